@@ -1,0 +1,5 @@
+module.exports = {
+  arrowParens: 'avoid',
+  printWidth: 100,
+  singleQuote: true,
+};

@@ -1,0 +1,44 @@
+const nodeProject = {
+  testEnvironment: '<rootDir>/test/support/nodeEnvironment.js',
+  transform: {
+    '\\.m?[jt]s$': [
+      'babel-jest',
+      {
+        configFile: false,
+        presets: [
+          ['@babel/preset-env', { targets: { node: 'current' } }],
+          '@babel/preset-typescript',
+        ],
+      },
+    ],
+  },
+  transformIgnorePatterns: ['/node_modules/(?!(uuid|jose)/)'],
+};
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: 'app',
+      preset: '@react-native/jest-preset',
+      resolver: 'react-native-worklets/jest/resolver.js',
+      setupFiles: ['<rootDir>/test/app/setup.js'],
+      transform: { '\\.mjs$': 'babel-jest' },
+      transformIgnorePatterns: [
+        '/node_modules/(?!(.*react-native|@react-navigation|@shopify|@?firebase|uuid))',
+      ],
+      testMatch: ['<rootDir>/{src,test/app}/**/*.test.{ts,tsx}'],
+    },
+    {
+      ...nodeProject,
+      displayName: 'server',
+      testMatch: ['<rootDir>/{core,functions,catalog,scripts,dev,test/static}/**/*.test.ts'],
+    },
+    { ...nodeProject, displayName: 'phone', testMatch: ['<rootDir>/test/phone/**/*.test.ts'] },
+    {
+      ...nodeProject,
+      displayName: 'emulator',
+      testMatch: ['<rootDir>/test/{rules,functions}/**/*.test.ts'],
+    },
+  ],
+};
