@@ -1,0 +1,65 @@
+import { z } from 'zod';
+import { defineContract } from './callable';
+import { idSchema } from './primitives';
+import { tasteSchema } from './taste';
+import { createTextSchema } from './text';
+import { tierSchema } from './tiers';
+import { winerySchema, wineSummarySchema, wineTypeSchema } from './wine';
+
+export const CATALOG_PAGE_SIZE = 20;
+export const MAX_SEARCH_LENGTH = 200;
+
+const searchTextSchema = createTextSchema(0, MAX_SEARCH_LENGTH);
+const cursorSchema = z.string().max(1000).nullish();
+
+export const searchFiltersSchema = z.object({
+  type: wineTypeSchema.nullish(),
+  country: z.string().max(100).nullish(),
+  tierRating: z.object({ tier: tierSchema, minAverage: z.number().min(1).max(5) }).nullish(),
+  wineryId: idSchema.nullish(),
+});
+export type SearchFilters = z.infer<typeof searchFiltersSchema>;
+
+/** An empty `text` lists every wine that passes the filters, best rated first. */
+export const searchCatalogContract = defineContract(
+  'searchCatalog',
+  z.object({ text: searchTextSchema, filters: searchFiltersSchema, cursor: cursorSchema }),
+  z.object({
+    wines: z.array(wineSummarySchema),
+    totalCount: z.int(),
+    nextCursor: z.string().nullable(),
+  }),
+);
+
+export const winerySummarySchema = winerySchema
+  .omit({ description: true })
+  .extend({ wineCount: z.int() });
+export type WinerySummary = z.infer<typeof winerySummarySchema>;
+
+/** An empty `text` lists every winery, most wines first. */
+export const searchWineriesContract = defineContract(
+  'searchWineries',
+  z.object({ text: searchTextSchema, cursor: cursorSchema }),
+  z.object({
+    wineries: z.array(winerySummarySchema),
+    totalCount: z.int(),
+    nextCursor: z.string().nullable(),
+  }),
+);
+
+/** Countries are ordered by wine count, descending. */
+export const listCountriesContract = defineContract(
+  'listCountries',
+  z.object({}),
+  z.object({ countries: z.array(z.string()) }),
+);
+
+/** `picks` is empty without a `palate`, and omits the wines that a member tasted or reviewed. */
+export const getDiscoverFeedContract = defineContract(
+  'getDiscoverFeed',
+  z.object({ palate: tasteSchema.nullable() }),
+  z.object({
+    picks: z.array(wineSummarySchema),
+    collections: z.array(z.object({ tier: tierSchema, wines: z.array(wineSummarySchema) })),
+  }),
+);

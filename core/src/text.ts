@@ -1,0 +1,51 @@
+import { z } from 'zod';
+
+/** Letters that Unicode normalization does not decompose into a base letter and a diacritic. */
+const LETTER_REPLACEMENTS: Record<string, string> = {
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ð: 'd',
+  þ: 'th',
+  ı: 'i',
+};
+
+/** Lowercases `text`, removes diacritics and replaces each run of punctuation with one space. */
+export function normalizeText(text: string): string {
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/[ßæœøłđðþı]/g, letter => LETTER_REPLACEMENTS[letter] ?? letter)
+    .replace(/[^\p{L}\p{N}]+/gu, ' ')
+    .trim();
+}
+
+export function tokenizeText(text: string): string[] {
+  return normalizeText(text).split(' ').filter(Boolean);
+}
+
+export function countCodePoints(text: string): number {
+  return [...text.trim()].length;
+}
+
+/** Schema of a trimmed string whose length in code points is within `minLength`..`maxLength`. */
+export function createTextSchema(minLength: number, maxLength: number) {
+  const tooShortMessage =
+    minLength === 1 ? 'This can’t be empty.' : `Use at least ${minLength} characters.`;
+  return z
+    .string()
+    .trim()
+    .refine(text => text.length <= 2 * maxLength && countCodePoints(text) <= maxLength, {
+      message: `Use at most ${maxLength.toLocaleString('en-US')} characters.`,
+      abort: true,
+    })
+    .refine(text => countCodePoints(text) >= minLength, tooShortMessage);
+}
+
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${count.toLocaleString('en-US')} ${count === 1 ? singular : plural}`;
+}
