@@ -1,0 +1,4 @@
+import { createFunctions } from './createFunctions';
+import { createServices } from './services/createServices';
+
+export = createFunctions(createServices());

@@ -1,0 +1,82 @@
+import type { CallableContract } from '@corklight/core/callable';
+import { AppError, INTERNAL_ERROR_MESSAGE } from '@corklight/core/errors';
+import * as logger from 'firebase-functions/logger';
+import { HttpsError, onCall } from 'firebase-functions/v2/https';
+import type { z } from 'zod';
+import { AUTHORIZERS, getClientAddress, type Access, type CallerByAccess } from './caller';
+import type { RuntimeOptions } from './runtime';
+
+interface CallableOptions<Level extends Access> {
+  access: Level;
+  runtime: RuntimeOptions;
+  /** Names of the Secret Manager secrets to expose as environment variables. */
+  secrets?: string[];
+}
+
+export type CallContext<Level extends Access> = CallerByAccess[Level] & {
+  clientAddress: string;
+  /** Sends one frame to a client that accepts a stream. Does nothing for other clients. */
+  sendChunk(chunk: unknown): Promise<void>;
+  /** Aborts when the client disconnects. */
+  signal: AbortSignal | undefined;
+};
+
+function toHttpsError(functionName: string, error: unknown): HttpsError {
+  if (error instanceof AppError && error.code !== 'offline') {
+    const { code, message, retryAt } = error;
+    return new HttpsError(code, message, { code, message, retryAt });
+  }
+  logError(`${functionName} failed`, error);
+  const message = INTERNAL_ERROR_MESSAGE;
+  return new HttpsError('internal', message, { code: 'internal', message });
+}
+
+/** Logs the type, code and stack frames of `error`. Its message is omitted: it can quote user data. */
+export function logError(summary: string, error: unknown): void {
+  if (!(error instanceof Error)) {
+    logger.error(summary);
+    return;
+  }
+  logger.error(summary, {
+    errorName: error.name,
+    errorCode: 'code' in error ? error.code : null,
+    stackFrames: error.stack?.split('\n').filter(line => line.startsWith('    at ')),
+  });
+}
+
+/** Creates a callable function that authorizes, validates its request and returns typed errors. */
+export function createCallable<
+  Request extends z.ZodType,
+  Response extends z.ZodType,
+  Level extends Access,
+>(
+  contract: CallableContract<Request, Response>,
+  { access, runtime, secrets = [] }: CallableOptions<Level>,
+  handleRequest: (
+    data: z.output<Request>,
+    context: CallContext<Level>,
+  ) => Promise<z.input<Response>>,
+) {
+  return onCall({ ...runtime, secrets }, async (request, response) => {
+    try {
+      const caller = await AUTHORIZERS[access](request);
+      const parsedRequest = contract.request.safeParse(request.data);
+      if (!parsedRequest.success) {
+        const message = parsedRequest.error.issues[0]?.message ?? 'That request isn’t valid.';
+        throw new AppError('invalid-argument', message);
+      }
+      const result = await handleRequest(parsedRequest.data, {
+        ...caller,
+        clientAddress: getClientAddress(request),
+        signal: response?.signal,
+        async sendChunk(chunk: unknown) {
+          await response?.sendChunk(chunk);
+        },
+      });
+      // Parsing strips every field that the contract does not declare.
+      return contract.response.parse(result);
+    } catch (error) {
+      throw toHttpsError(contract.name, error);
+    }
+  });
+}

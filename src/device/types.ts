@@ -1,0 +1,111 @@
+import type { ComponentType, Ref } from 'react';
+
+/** An image from the camera or the photo library, before compression. */
+export interface SourcePhoto {
+  uri: string;
+}
+
+/** An upright JPEG without metadata, at most 1,600 px wide. */
+export interface CompressedPhoto {
+  base64: string;
+}
+
+export interface PhotoService {
+  /** Resolves to an empty array if the user cancels. */
+  pickPhotos(maxCount: number): Promise<SourcePhoto[]>;
+  compressPhoto(photo: SourcePhoto): Promise<CompressedPhoto>;
+}
+
+export const MAX_PHOTO_WIDTH = 1600;
+
+export type CameraPermission = 'granted' | 'denied' | 'undetermined';
+
+export interface CameraHandle {
+  takePhoto(): Promise<SourcePhoto>;
+}
+
+/** The preview fills its parent. */
+export interface CameraPreviewProps {
+  ref: Ref<CameraHandle>;
+  isActive: boolean;
+  isTorchOn: boolean;
+  /** While set, receives the digits of each EAN or UPC code in view, possibly many times a second. */
+  onBarcode?: (digits: string) => void;
+  onReady(capabilities: { hasTorch: boolean }): void;
+  /** Called if the device has no camera or the capture session fails. */
+  onError(error: Error): void;
+}
+
+export interface CameraService {
+  getPermission(): Promise<CameraPermission>;
+  requestPermission(): Promise<CameraPermission>;
+  Preview: ComponentType<CameraPreviewProps>;
+}
+
+/** The interface of AsyncStorage that Firebase Auth persistence accepts. */
+export interface KeyValueStore {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
+
+export interface PickedFile {
+  name: string;
+  byteCount: number;
+  readBase64(): Promise<string>;
+}
+
+export interface FileService {
+  /** Resolves to null if the user cancels. */
+  pickFile(): Promise<PickedFile | null>;
+  shareFile(file: { name: string; mimeType: string; text: string }): Promise<void>;
+}
+
+export type SocialProvider = 'apple' | 'google';
+
+export interface SocialCredential {
+  provider: SocialProvider;
+  idToken: string;
+  /** Apple only: the nonce whose SHA-256 hash is in `idToken`. */
+  rawNonce?: string;
+  /** Apple only: single-use code with which the sign-in can be revoked. */
+  authorizationCode?: string;
+}
+
+export interface SocialSignInService {
+  /** The providers that this device supports. */
+  providers: SocialProvider[];
+  /** Resolves to null if the user cancels. */
+  requestCredential(provider: SocialProvider): Promise<SocialCredential | null>;
+}
+
+/** Mounting the picker opens it. Dates are `YYYY-MM-DD` in the device's time zone. */
+export interface DatePickerProps {
+  label: string;
+  value: string;
+  maximumDate: string;
+  onConfirm(date: string): void;
+  onCancel(): void;
+}
+
+export type HapticEffect = 'selection' | 'impact' | 'success';
+
+/** Everything that needs native code. An entry point passes one implementation to `App`. */
+export interface Device {
+  appVersion: string;
+  camera: CameraService;
+  photos: PhotoService;
+  files: FileService;
+  socialSignIn: SocialSignInService;
+  /** Encrypted storage for the sign-in. */
+  secretStore: KeyValueStore;
+  /** Persistent storage for values too large for AsyncStorage. Keys match /^[\w-]+$/. */
+  blobStore: KeyValueStore;
+  DatePicker: ComponentType<DatePickerProps>;
+  createUuid(): string;
+  copyText(text: string): void;
+  playHaptic(effect: HapticEffect): void;
+  openSettings(): Promise<void>;
+  /** Calls `listener` with the current state and on each change. Returns an unsubscribe function. */
+  subscribeToConnectivity(listener: (isConnected: boolean) => void): () => void;
+}
