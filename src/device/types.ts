@@ -1,4 +1,5 @@
 import type { ComponentType, Ref } from 'react';
+import type { AuthPersistence } from '../api/firebase';
 
 /** An image from the camera or the photo library, before compression. */
 export interface SourcePhoto {
@@ -42,7 +43,6 @@ export interface CameraService {
   Preview: ComponentType<CameraPreviewProps>;
 }
 
-/** The interface of AsyncStorage that Firebase Auth persistence accepts. */
 export interface KeyValueStore {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
@@ -97,8 +97,8 @@ export interface Device {
   photos: PhotoService;
   files: FileService;
   socialSignIn: SocialSignInService;
-  /** Encrypted storage for the sign-in. */
-  secretStore: KeyValueStore;
+  /** Where Firebase Auth stores the refresh token. */
+  authPersistence: AuthPersistence;
   /** Persistent storage for values too large for AsyncStorage. Keys match /^[\w-]+$/. */
   blobStore: KeyValueStore;
   DatePicker: ComponentType<DatePickerProps>;
