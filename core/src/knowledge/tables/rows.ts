@@ -1,0 +1,36 @@
+import type { Taste } from '../../taste';
+import type { WineType } from '../../wine';
+
+/** Values separated by `|`. In a cell of names the first is canonical and the rest are aliases. */
+type ListCell = string;
+
+export type TasteCell = [sweetness: number, acidity: number, tannin: number, body: number];
+
+/** The taste is that of a varietal wine from a mild climate. */
+export type GrapeRow = [names: ListCell, taste: TasteCell, flavours: ListCell];
+
+export type Climate = 'cold' | 'cool' | 'mild' | 'warm' | 'hot';
+
+export type CountryRow = [names: ListCell, climate: Climate];
+
+/** A grape that ends in `?` is usual but not certain. Without `taste`, the grapes give the taste. */
+export type RegionStyleCell = [grapes: ListCell, taste?: TasteCell, flavours?: ListCell];
+
+/**
+ * `parent` is the canonical name of an earlier row or of a country. The first key of `styles` is
+ * the usual type. A row without `styles` or `climate` inherits them from its parent.
+ */
+export type RegionRow = [
+  names: ListCell,
+  parent: string,
+  styles?: Partial<Record<WineType, RegionStyleCell>>,
+  climate?: Climate,
+];
+
+export function parseListCell(cell: ListCell = ''): string[] {
+  return cell === '' ? [] : cell.split('|');
+}
+
+export function parseTasteCell([sweetness, acidity, tannin, body]: TasteCell): Taste {
+  return { sweetness, acidity, tannin, body };
+}
