@@ -1,13 +1,13 @@
 import {
   DetectionService,
-  Image,
   type DetectionRuntimeOptions,
   type OrtInferenceSession,
   type OrtModule,
 } from 'paddleocr';
 import { mapQuad, type Point, type Quadrilateral } from './geometry';
 import { loadModels } from './models';
-import { CHANNEL_COUNT, createPipeline, renderPipeline, type RasterImage } from './photo';
+import { CHANNEL_COUNT, type RasterImage } from './photo';
+import { createDetectorInput } from './textMap';
 
 export interface DetectionSettings extends Pick<
   DetectionRuntimeOptions,
@@ -17,8 +17,6 @@ export interface DetectionSettings extends Pick<
   sideLength: number;
 }
 
-/** The detector's input sides must be multiples of this. */
-const INPUT_STRIDE = 32;
 const INPUT_NORMALIZATION: DetectionRuntimeOptions = {
   channelOrder: 'bgr',
   mean: [127.5, 127.5, 127.5],
@@ -30,18 +28,9 @@ export async function detectText(
   image: RasterImage,
   { sideLength, ...options }: DetectionSettings,
 ): Promise<Quadrilateral[]> {
-  const scale = sideLength / Math.max(image.width, image.height);
-  const scaleSide = (length: number) =>
-    Math.max(1, Math.round((length * scale) / INPUT_STRIDE)) * INPUT_STRIDE;
-  // sharp filters when it scales down; paddleocr's bilinear resize drops thin strokes.
-  const [{ runtime, detectionSession }, { data, width, height }] = await Promise.all([
-    loadModels(),
-    renderPipeline(
-      createPipeline(image).resize(scaleSide(image.width), scaleSide(image.height), {
-        fit: 'fill',
-      }),
-    ),
-  ]);
+  const { runtime, detectionSession } = await loadModels();
+  const input = await createDetectorInput(image, sideLength);
+  const { width, height } = input;
 
   // paddleocr declares its own, looser copies of ONNX Runtime's types.
   const detector = new DetectionService(
@@ -49,7 +38,7 @@ export async function detectText(
     detectionSession as OrtInferenceSession,
     INPUT_NORMALIZATION,
   );
-  const boxes = await detector.run(new Image(width, height, CHANNEL_COUNT, data), {
+  const boxes = await detector.run(input, {
     ...options,
     inputShape: [CHANNEL_COUNT, height, width],
   });

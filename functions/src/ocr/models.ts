@@ -47,3 +47,19 @@ export const loadModels = once(async () => {
     latinClasses,
   };
 });
+
+export async function runModel(
+  sessionName: 'detectionSession' | 'recognitionSession',
+  input: Float32Array,
+  dimensions: number[],
+): Promise<Float32Array> {
+  const models = await loadModels();
+  const outputs = await models[sessionName].run({
+    x: new models.runtime.Tensor(input, dimensions),
+  });
+  const output = Object.values(outputs)[0]?.data;
+  if (!(output instanceof Float32Array)) {
+    throw new Error(`${sessionName} returned no float32 tensor.`);
+  }
+  return output;
+}

@@ -1,7 +1,7 @@
 import { meanBy } from 'lodash';
 import type { Quadrilateral } from './geometry';
 import { createLineTensor } from './lineTensor';
-import { loadModels } from './models';
+import { loadModels, runModel } from './models';
 import type { RasterImage } from './photo';
 
 export interface RecognitionSettings {
@@ -37,13 +37,9 @@ export async function recognizeLine(
   quad: Quadrilateral,
   { widthScale }: RecognitionSettings = { widthScale: 1 },
 ): Promise<TextLine> {
-  const { runtime, recognitionSession, classCount, latinClasses } = await loadModels();
+  const { classCount, latinClasses } = await loadModels();
   const { data, dimensions } = createLineTensor(image, quad, widthScale);
-  const outputs = await recognitionSession.run({ x: new runtime.Tensor(data, dimensions) });
-  const probabilities = Object.values(outputs)[0]?.data;
-  if (!(probabilities instanceof Float32Array)) {
-    throw new Error('The recognition model returned no float32 tensor.');
-  }
+  const probabilities = await runModel('recognitionSession', data, dimensions);
 
   const frameCount = probabilities.length / classCount;
   const characters: RecognizedCharacter[] = [];
