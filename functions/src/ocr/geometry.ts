@@ -6,25 +6,43 @@ export interface Point {
 /** Corners in pixels, clockwise from the top left of the text. */
 export type Quadrilateral = [Point, Point, Point, Point];
 
-function getDistance(first: Point, second: Point): number {
+/** A segment across a text line, from above the letters to below them. */
+export interface CrossSection {
+  top: Point;
+  bottom: Point;
+}
+
+/** The outline of a straight or curved text line: evenly spaced cross sections in reading order. */
+export type TextBand = CrossSection[];
+
+export function getDistance(first: Point, second: Point): number {
   return Math.hypot(first.x - second.x, first.y - second.y);
 }
 
-/** Returns the size along the text direction (`width`) and across it (`height`). */
-export function getQuadSize([topLeft, topRight, bottomRight, bottomLeft]: Quadrilateral) {
-  return {
-    width: Math.max(getDistance(topLeft, topRight), getDistance(bottomLeft, bottomRight), 1),
-    height: Math.max(getDistance(topLeft, bottomLeft), getDistance(topRight, bottomRight), 1),
-  };
+export function interpolatePoints(start: Point, end: Point, fraction: number): Point {
+  return { x: start.x + (end.x - start.x) * fraction, y: start.y + (end.y - start.y) * fraction };
 }
 
-export function getQuadCenter([topLeft, topRight, bottomRight, bottomLeft]: Quadrilateral): Point {
-  return {
-    x: (topLeft.x + topRight.x + bottomRight.x + bottomLeft.x) / 4,
-    y: (topLeft.y + topRight.y + bottomRight.y + bottomLeft.y) / 4,
-  };
+/** Rotates `point` about the origin, clockwise on screen, by `angle` radians. */
+export function rotatePoint({ x, y }: Point, angle: number): Point {
+  const cosine = Math.cos(angle);
+  const sine = Math.sin(angle);
+  return { x: x * cosine - y * sine, y: x * sine + y * cosine };
 }
 
-export function mapQuad(quad: Quadrilateral, mapPoint: (point: Point) => Point): Quadrilateral {
-  return [mapPoint(quad[0]), mapPoint(quad[1]), mapPoint(quad[2]), mapPoint(quad[3])];
+export function convertQuadToBand([
+  topLeft,
+  topRight,
+  bottomRight,
+  bottomLeft,
+]: Quadrilateral): TextBand {
+  return [
+    { top: topLeft, bottom: bottomLeft },
+    { top: topRight, bottom: bottomRight },
+  ];
+}
+
+/** Returns the band that reads the same pixels rotated by 180 degrees. */
+export function reverseBand(band: TextBand): TextBand {
+  return band.map(({ top, bottom }) => ({ top: bottom, bottom: top })).reverse();
 }

@@ -1,5 +1,5 @@
-import { meanBy } from 'lodash';
-import type { Quadrilateral } from './geometry';
+import { meanBy, times } from 'lodash';
+import { convertQuadToBand, type Quadrilateral, type TextBand } from './geometry';
 import { createLineTensor } from './lineTensor';
 import { loadModels, runModel } from './models';
 import type { RasterImage } from './photo';
@@ -20,47 +20,62 @@ export interface RecognizedCharacter extends CharacterProbability {
   position: number;
 }
 
-export interface TextLine {
+/** The plausible characters of one time step, most probable first. */
+export type Frame = CharacterProbability[];
+
+export interface RecognizedText {
   text: string;
   /** The mean probability of the characters; 0 for an empty line. */
   confidence: number;
-  quad: Quadrilateral;
   characters: RecognizedCharacter[];
+  frames: Frame[];
 }
 
-/**
- * Reads the line inside `quad`. Decoding considers Latin classes only: paddleocr's allowlist drops
- * a letter that the model mistakes for a Chinese character, where this takes the best Latin one.
- */
-export async function recognizeLine(
-  image: RasterImage,
-  quad: Quadrilateral,
-  { widthScale }: RecognitionSettings = { widthScale: 1 },
-): Promise<TextLine> {
-  const { classCount, latinClasses } = await loadModels();
-  const { data, dimensions } = createLineTensor(image, quad, widthScale);
-  const probabilities = await runModel('recognitionSession', data, dimensions);
+export interface TextLine extends RecognizedText {
+  quad: Quadrilateral;
+}
 
-  const frameCount = probabilities.length / classCount;
-  const characters: RecognizedCharacter[] = [];
-  let previousCharacter = '';
-  for (let frameIndex = 0; frameIndex < frameCount; frameIndex++) {
-    let best: CharacterProbability = { character: '', probability: 0 };
-    for (const { character, classIndex } of latinClasses) {
-      const probability = probabilities[frameIndex * classCount + classIndex] ?? 0;
-      if (probability > best.probability) {
-        best = { character, probability };
-      }
-    }
-    if (best.character !== '' && best.character !== previousCharacter) {
-      characters.push({ ...best, position: (frameIndex + 0.5) / frameCount });
-    }
-    previousCharacter = best.character;
-  }
+const MIN_ALTERNATIVE_PROBABILITY = 1e-4;
 
+function decodeFrames(frames: Frame[]): RecognizedText {
+  const characters = frames.flatMap(([best], index) =>
+    best.character === '' || best.character === frames[index - 1]?.[0].character
+      ? []
+      : [{ ...best, position: (index + 0.5) / frames.length }],
+  );
   const text = characters
     .map(({ character }) => character)
     .join('')
     .trim();
-  return { text, confidence: text ? meanBy(characters, 'probability') : 0, quad, characters };
+  return { text, confidence: text ? meanBy(characters, 'probability') : 0, characters, frames };
+}
+
+/** Reads the text in `band`. The model also knows Chinese; only its Latin classes are decoded. */
+export async function recognizeBand(
+  image: RasterImage,
+  band: TextBand,
+  { widthScale }: RecognitionSettings = { widthScale: 1 },
+): Promise<RecognizedText> {
+  const { classCount, latinClasses } = await loadModels();
+  const { data, dimensions } = createLineTensor(image, band, widthScale);
+  const probabilities = await runModel('recognitionSession', data, dimensions);
+  const frames = times(probabilities.length / classCount, frameIndex => {
+    const frame: Frame = [];
+    for (const { character, classIndex } of latinClasses) {
+      const probability = probabilities[frameIndex * classCount + classIndex];
+      if (probability >= MIN_ALTERNATIVE_PROBABILITY || character === '') {
+        frame.push({ character, probability });
+      }
+    }
+    return frame.sort((first, second) => second.probability - first.probability);
+  });
+  return decodeFrames(frames);
+}
+
+export async function recognizeLine(
+  image: RasterImage,
+  quad: Quadrilateral,
+  settings?: RecognitionSettings,
+): Promise<TextLine> {
+  return { ...(await recognizeBand(image, convertQuadToBand(quad), settings)), quad };
 }

@@ -1,0 +1,160 @@
+import { meanBy, sumBy, times } from 'lodash';
+import { rotatePoint, type Point, type TextBand } from './geometry';
+import type { TextMap } from './textMap';
+
+export interface TraceSettings {
+  /** Map pixels above this probability belong to a line. */
+  pixelThreshold: number;
+  /** Components with fewer map pixels are dropped. */
+  minPixelCount: number;
+  /** How far the detector's shrunken core is expanded, as in DBNet. */
+  unclipRatio: number;
+}
+
+/** Lengths and points are in the pixels of the image, not of the map. */
+export interface TracedLine {
+  center: Point;
+  /** The direction of `centerLine` in radians, within a right angle of the dominant direction. */
+  angle: number;
+  /** Evenly spaced points along the core. */
+  centerLine: Point[];
+  coreLength: number;
+  coreThickness: number;
+  /** The core expanded to cover the letters. */
+  band: TextBand;
+  /** The height of `band`. */
+  height: number;
+  /** The mean probability of the core's pixels. */
+  score: number;
+}
+
+interface MapPixel extends Point {
+  probability: number;
+}
+
+const SEGMENT_COUNT = 8;
+/** A core that is less elongated has no reliable direction and takes the dominant one. */
+const MIN_DIRECTED_ELONGATION = 2;
+/** A core that is less elongated is too short to fit a curve to. */
+const MIN_CURVED_ELONGATION = 5;
+
+function findComponents(map: TextMap, pixelSize: Point, pixelThreshold: number): MapPixel[][] {
+  const unvisited = map.data.slice();
+  const components: MapPixel[][] = [];
+  for (let seedIndex = 0; seedIndex < unvisited.length; seedIndex++) {
+    if (unvisited[seedIndex] <= pixelThreshold) {
+      continue;
+    }
+    const pixels: MapPixel[] = [];
+    const stack = [seedIndex];
+    for (let index = stack.pop(); index !== undefined; index = stack.pop()) {
+      const probability = unvisited[index];
+      if (probability > pixelThreshold) {
+        unvisited[index] = 0;
+        const column = index % map.width;
+        const row = (index - column) / map.width;
+        pixels.push({ x: (column + 0.5) * pixelSize.x, y: (row + 0.5) * pixelSize.y, probability });
+        stack.push(
+          row > 0 ? index - map.width : index,
+          row < map.height - 1 ? index + map.width : index,
+          column > 0 ? index - 1 : index,
+          column < map.width - 1 ? index + 1 : index,
+        );
+      }
+    }
+    components.push(pixels);
+  }
+  return components;
+}
+
+function findPrincipalAxis(pixels: MapPixel[]) {
+  const center = { x: meanBy(pixels, pixel => pixel.x), y: meanBy(pixels, pixel => pixel.y) };
+  const varianceX = meanBy(pixels, ({ x }) => (x - center.x) ** 2);
+  const varianceY = meanBy(pixels, ({ y }) => (y - center.y) ** 2);
+  const covariance = meanBy(pixels, ({ x, y }) => (x - center.x) * (y - center.y));
+  const totalVariance = varianceX + varianceY + 1;
+  const varianceGap = Math.hypot(varianceX - varianceY, 2 * covariance);
+  return {
+    pixels,
+    center,
+    angle: Math.atan2(2 * covariance, varianceX - varianceY) / 2,
+    elongation: Math.sqrt((totalVariance + varianceGap) / (totalVariance - varianceGap)),
+  };
+}
+
+type Component = ReturnType<typeof findPrincipalAxis>;
+
+/** The area-weighted mean direction of the elongated components, between -π/2 and π/2. */
+function findDominantAngle(components: Component[]): number {
+  const directed = components.filter(({ elongation }) => elongation >= MIN_DIRECTED_ELONGATION);
+  const sineSum = sumBy(directed, ({ pixels, angle }) => pixels.length * Math.sin(2 * angle));
+  const cosineSum = sumBy(directed, ({ pixels, angle }) => pixels.length * Math.cos(2 * angle));
+  return Math.atan2(sineSum, cosineSum) / 2;
+}
+
+/** Fits y = curvature × (x² − mean x²) to points that are centered on their principal axis. */
+function fitParabola(points: Point[], isCurved: boolean) {
+  const meanSquare = meanBy(points, ({ x }) => x * x);
+  const curvature = isCurved
+    ? sumBy(points, ({ x, y }) => (x * x - meanSquare) * y) /
+      sumBy(points, ({ x }) => (x * x - meanSquare) ** 2)
+    : 0;
+  return {
+    getY: (x: number) => curvature * (x * x - meanSquare),
+    getSlopeAngle: (x: number) => Math.atan(2 * curvature * x),
+  };
+}
+
+function traceComponent(
+  { pixels, center, elongation }: Component,
+  angle: number,
+  pixelLength: number,
+  unclipRatio: number,
+): TracedLine {
+  const points = pixels.map(({ x, y }) =>
+    rotatePoint({ x: x - center.x, y: y - center.y }, -angle),
+  );
+  const { getY, getSlopeAngle } = fitParabola(points, elongation >= MIN_CURVED_ELONGATION);
+  const startX = points.reduce((minimum, { x }) => Math.min(minimum, x), 0) - pixelLength / 2;
+  const endX = points.reduce((maximum, { x }) => Math.max(maximum, x), 0) + pixelLength / 2;
+  const coreLength = endX - startX;
+  // A uniform strip of thickness t has a variance of t² / 12 across it.
+  const residualVariance = meanBy(points, ({ x, y }) => (y - getY(x)) ** 2);
+  const coreThickness = Math.sqrt(12 * residualVariance + pixelLength ** 2);
+  const margin = (unclipRatio * coreLength * coreThickness) / (2 * (coreLength + coreThickness));
+  const height = coreThickness + 2 * margin;
+
+  const getImagePoint = (x: number, normalOffset: number): Point => {
+    const normal = rotatePoint({ x: 0, y: normalOffset }, getSlopeAngle(x));
+    const offset = rotatePoint({ x: x + normal.x, y: getY(x) + normal.y }, angle);
+    return { x: center.x + offset.x, y: center.y + offset.y };
+  };
+  const centerLine = times(SEGMENT_COUNT + 1, index =>
+    getImagePoint(startX + (coreLength * index) / SEGMENT_COUNT, 0),
+  );
+  const band = times(SEGMENT_COUNT + 1, index => {
+    const x = startX - margin + ((coreLength + 2 * margin) * index) / SEGMENT_COUNT;
+    return { top: getImagePoint(x, -height / 2), bottom: getImagePoint(x, height / 2) };
+  });
+  const score = meanBy(pixels, pixel => pixel.probability);
+  return { center, angle, centerLine, coreLength, coreThickness, band, height, score };
+}
+
+/** Finds the straight and curved text lines of `map`, at any angle. */
+export function traceLines(
+  map: TextMap,
+  imageSize: { width: number; height: number },
+  { pixelThreshold, minPixelCount, unclipRatio }: TraceSettings,
+): TracedLine[] {
+  const pixelSize = { x: imageSize.width / map.width, y: imageSize.height / map.height };
+  const components = findComponents(map, pixelSize, pixelThreshold)
+    .filter(pixels => pixels.length >= minPixelCount)
+    .map(findPrincipalAxis);
+  const dominantAngle = findDominantAngle(components);
+  return components.map(component => {
+    const axisAngle =
+      component.elongation >= MIN_DIRECTED_ELONGATION ? component.angle : dominantAngle;
+    const angle = axisAngle + Math.PI * Math.round((dominantAngle - axisAngle) / Math.PI);
+    return traceComponent(component, angle, pixelSize.y, unclipRatio);
+  });
+}
