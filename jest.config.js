@@ -38,6 +38,7 @@ module.exports = {
     {
       ...nodeProject,
       displayName: 'emulator',
+      setupFilesAfterEnv: ['<rootDir>/test/support/emulatorSetup.ts'],
       testMatch: ['<rootDir>/test/{rules,functions}/**/*.test.ts'],
     },
   ],

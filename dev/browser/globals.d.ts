@@ -1,0 +1,1 @@
+declare const BROWSER_SETTINGS: import('../stack/browserSettings').BrowserSettings;

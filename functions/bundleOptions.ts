@@ -1,0 +1,20 @@
+import type { BuildOptions } from 'esbuild';
+import { dependencies } from './package.json';
+
+/**
+ * Returns the esbuild options for a functions entry point. The dependencies in package.json stay
+ * external, and `core` is bundled because only this directory is deployed. A dynamically imported
+ * module is evaluated on first use.
+ */
+export function createBundleOptions(entryPath: string, outputPath: string): BuildOptions {
+  return {
+    entryPoints: [entryPath],
+    outfile: outputPath,
+    bundle: true,
+    platform: 'node',
+    format: 'cjs',
+    target: 'node20',
+    external: Object.keys(dependencies),
+    sourcemap: true,
+  };
+}

@@ -1,0 +1,28 @@
+import { test as baseTest, expect } from '@playwright/test';
+import { HOST } from '../../../dev/stack/addresses';
+import { resetClientAddress } from '../../support/callFunction';
+
+export { expect };
+
+function isExternalUrl(url: URL): boolean {
+  return url.protocol.startsWith('http') && url.hostname !== HOST;
+}
+
+/** Each test has its own client address, and fails on a page error or a request off loopback. */
+export const test = baseTest.extend({
+  async context({ context }, runTest) {
+    const pageErrors: unknown[] = [];
+    const externalUrls: string[] = [];
+    context.on('weberror', webError => pageErrors.push(webError.error().stack));
+    await context.route(isExternalUrl, route => {
+      externalUrls.push(route.request().url());
+      return route.abort();
+    });
+    await context.setExtraHTTPHeaders({ 'X-Forwarded-For': resetClientAddress() });
+
+    await runTest(context);
+
+    expect(pageErrors, 'uncaught page errors').toEqual([]);
+    expect(externalUrls, 'requests off loopback').toEqual([]);
+  },
+});

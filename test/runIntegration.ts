@@ -1,0 +1,44 @@
+import { createShutdownSignal, runNode } from '../dev/stack/processes';
+import { runCommand } from '../scripts/runCommand';
+import { findChromium } from './e2e/support/chromium';
+import { startTestStack } from './support/stack';
+
+const JEST_ARGUMENTS = [
+  require.resolve('jest/bin/jest'),
+  '--selectProjects=emulator',
+  '--runInBand',
+];
+const PLAYWRIGHT_ARGUMENTS = [require.resolve('@playwright/test/cli'), 'test'];
+
+async function serveStack(signal: AbortSignal): Promise<void> {
+  const stack = await startTestStack({ webMode: 'development', signal });
+  console.log(`The test stack is ready at ${stack.appUrl}. Function logs: ${stack.logPath}`);
+  await stack.waitForShutdown();
+}
+
+async function runTests(signal: AbortSignal): Promise<void> {
+  // Reports a missing browser before the stack starts.
+  findChromium();
+  const stack = await startTestStack({ webMode: 'production', signal });
+  try {
+    const options = { env: stack.environment, signal };
+    const hasJestPassed = await runNode(JEST_ARGUMENTS, options);
+    const hasPlaywrightPassed = await runNode(PLAYWRIGHT_ARGUMENTS, options);
+    if (!hasJestPassed || !hasPlaywrightPassed) {
+      throw new Error(`Integration tests failed. Function logs: ${stack.logPath}`);
+    }
+  } finally {
+    await stack.close();
+  }
+}
+
+runCommand(async () => {
+  const command = process.argv[2];
+  if (command === 'serve') {
+    await serveStack(createShutdownSignal());
+  } else if (command === undefined) {
+    await runTests(createShutdownSignal());
+  } else {
+    throw new Error('Usage: tsx test/runIntegration.ts [serve]');
+  }
+});

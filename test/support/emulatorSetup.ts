@@ -1,0 +1,5 @@
+import { resetClientAddress } from './callFunction';
+
+beforeEach(() => {
+  resetClientAddress();
+});

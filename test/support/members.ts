@@ -1,0 +1,74 @@
+import { randomUUID } from 'node:crypto';
+import type { User } from '@corklight/core/account';
+import type { Palate } from '@corklight/core/palate';
+import { tasteSchema } from '@corklight/core/taste';
+import { deleteApp, initializeApp } from 'firebase/app';
+import { connectAuthEmulator, initializeAuth, signInWithCustomToken } from 'firebase/auth';
+import { Timestamp } from 'firebase-admin/firestore';
+import { auth } from './admin';
+import { appSettings, ports } from './environment';
+import { getOrigin } from '../../dev/stack/addresses';
+import {
+  createUser,
+  getPalateReference,
+  getUserReference,
+} from '../../functions/src/accounts/users';
+
+export interface Session {
+  uid: string;
+  idToken: string;
+  /** The user record as the Firebase client SDK persists it. */
+  serializedUser: string;
+}
+
+export interface Member extends Session {
+  email: string;
+}
+
+export interface MemberOptions extends Partial<
+  Pick<User, 'displayName' | 'role' | 'tier' | 'tokenBalance' | 'unlockedFeatures'>
+> {
+  palate?: Palate;
+}
+
+export function createEmailAddress(): string {
+  return `member-${randomUUID()}@example.com`;
+}
+
+/** Signs in to the Auth emulator through the client SDK. */
+export async function createSession(customToken: string): Promise<Session> {
+  const app = initializeApp(appSettings.firebase, randomUUID());
+  const clientAuth = initializeAuth(app);
+  connectAuthEmulator(clientAuth, getOrigin(ports.auth), { disableWarnings: true });
+  const { user } = await signInWithCustomToken(clientAuth, customToken);
+  const idToken = await user.getIdToken();
+  const serializedUser = JSON.stringify(user);
+  await deleteApp(app);
+  return { uid: user.uid, idToken, serializedUser };
+}
+
+/** Creates a signed-in Auth user that has no user document yet. */
+export async function createAuthUser({ emailVerified = true, claims = {} } = {}): Promise<Member> {
+  const email = createEmailAddress();
+  const { uid } = await auth.createUser({ email, emailVerified });
+  await auth.setCustomUserClaims(uid, claims);
+  return { email, ...(await createSession(await auth.createCustomToken(uid))) };
+}
+
+/** Creates a signed-in member. `tokenBalance` is set directly, without a token event. */
+export async function createMember(options: MemberOptions = {}): Promise<Member> {
+  const { displayName = 'Test Member', role = 'member', palate, ...userFields } = options;
+  const member = await createAuthUser({ claims: role === 'moderator' ? { moderator: true } : {} });
+  await createUser(member.uid, displayName);
+  await getUserReference(member.uid).update({ role, ...userFields });
+  if (palate) {
+    await getPalateReference(member.uid).set({
+      ...palate,
+      userId: member.uid,
+      quizTaste: tasteSchema.parse(palate),
+      quizTakenAt: Timestamp.now(),
+      updatedAt: Timestamp.now(),
+    });
+  }
+  return member;
+}
