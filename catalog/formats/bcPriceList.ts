@@ -1,0 +1,126 @@
+import { normalizeBarcode } from '@corklight/core/barcode';
+import { findWineTerms } from '@corklight/core/knowledge/findWineTerms';
+import type { WineType } from '@corklight/core/wine';
+import { createWineRecord, type WineRecord } from '../../functions/src/catalog/merging/wineRecord';
+import { parseDecimal } from '../../functions/src/tables/parseDecimal';
+import type { TableRow } from '../../functions/src/tables/readTable';
+import { measureStyleShare, parseProductName } from '../names/productName';
+import { createSpeller } from '../names/speller';
+import { WinerySplitter, type Product, type SplitName } from '../names/winerySplitter';
+import { readRows, RowError, type CatalogFormat, type ReaderContext } from './catalogFormat';
+import { parseAbv, parseCountry, parseRequiredText } from './cells';
+import { refineType } from './refineType';
+
+/** The first pattern that matches ITEM_CLASS_NAME gives the type. Fruit wines count as dessert. */
+const CLASS_TYPES: Array<[RegExp, WineType]> = [
+  [/sparkling|champagne|prosecco/i, 'sparkling'],
+  [/fortified|\bport\b|sherry|madeira|vermouth|aperitif/i, 'fortified'],
+  [/\bred\b/i, 'red'],
+  [/\bwhite\b/i, 'white'],
+  [/\bros[eé]/i, 'rose'],
+];
+
+/** The sweetness values that each code's sugar range spans. The index is the code. */
+const SWEETNESS_RANGES: Array<[number, number]> = [
+  [1, 1.4],
+  [1.4, 2.1],
+  [2.1, 2.6],
+  [2.6, 3],
+  [3, 3.3],
+  [3.2, 3.5],
+  [3.5, 3.7],
+  [3.7, 5],
+  [3.9, 5],
+  [4.1, 5],
+  [4.3, 5],
+];
+
+const ASSORTMENT =
+  /\b(GIFT (BOX|PACK|SET)|(MIXED|VERTICAL|COLLECTION) (CASE|PACK)|CAISSE|CALENDAR)\b/i;
+
+/** Returns the name of the row's category if that is not wine. */
+function findOtherCategory(row: TableRow): string | undefined {
+  const category = row.getCell('itemcategoryname');
+  if (!/^wine$/i.test(category)) {
+    return category || 'no category';
+  }
+  return /^sake$/i.exec(row.getCell('itemsubcategoryname'))?.[0];
+}
+
+function readProduct(row: TableRow): Product {
+  const className = row.getCell('itemclassname');
+  return {
+    ...parseProductName(parseRequiredText(row.getCell('productlongname'), 'name')),
+    country: parseCountry(row.getCell('productcountryoriginname')),
+    type: CLASS_TYPES.find(([pattern]) => pattern.test(className))?.[1] ?? 'dessert',
+  };
+}
+
+/** Orders the parts as labels do: "Bicicleta Pinot Noir", but "Rioja Reserva". */
+function orderNameParts({ cuvee, style }: SplitName): string[] {
+  const styleTerms = findWineTerms(style);
+  const isShelfLabel =
+    styleTerms.countries.length > 0 &&
+    styleTerms.grapes.length === 0 &&
+    measureStyleShare(style) === 1;
+  if (cuvee && isShelfLabel) {
+    return [cuvee];
+  }
+  const isStyleFirst =
+    styleTerms.grapes.length === 0 &&
+    styleTerms.regions.length > 0 &&
+    measureStyleShare(cuvee) === 1;
+  return (isStyleFirst ? [style, cuvee] : [cuvee, style]).filter(Boolean);
+}
+
+function createRowReader({ rows, getKnownWines }: ReaderContext) {
+  const knownWines = getKnownWines();
+  const wineRows = rows.filter(row => !findOtherCategory(row));
+  const splitter = new WinerySplitter(readRows(wineRows, readProduct).values, knownWines);
+  const restoreSpelling = createSpeller(knownWines);
+
+  return (row: TableRow): WineRecord => {
+    const otherCategory = findOtherCategory(row);
+    if (otherCategory) {
+      throw new RowError(`Not a wine (${otherCategory})`);
+    }
+    // The list drops leading zeros. Padding keeps a short code from being read as UPC-E.
+    const barcode = normalizeBarcode(row.getCell('productbaseupcno').padStart(14, '0'));
+    if (!barcode && ASSORTMENT.test(row.getCell('productlongname'))) {
+      throw new RowError('An assortment, not one wine');
+    }
+    const product = readProduct(row);
+    const { country, vintage, isNonVintage } = product;
+    const splitName = splitter.splitName(product);
+    const wineryName = splitName.knownWinery ?? restoreSpelling(splitName.winery, country);
+    const name =
+      orderNameParts(splitName)
+        .map(part => restoreSpelling(part, country))
+        .join(' ') || wineryName;
+    const facts = {
+      wineryName,
+      name,
+      country,
+      abv: parseAbv(row.getCell('productalcoholpercent')),
+    };
+    const sweetnessRange = SWEETNESS_RANGES[parseDecimal(row.getCell('sweetnesscode')) ?? -1];
+    return createWineRecord({
+      ...facts,
+      type:
+        product.type === 'white'
+          ? refineType('white', ['dessert', 'sparkling'], facts)
+          : product.type,
+      vintage,
+      isNonVintage,
+      barcodes: barcode ? [barcode] : [],
+      tasteRanges: sweetnessRange ? { sweetness: sweetnessRange } : {},
+      sources: ['bc'],
+      rowKeys: [`bc:${parseRequiredText(row.getCell('productskuno'), 'SKU')}`],
+    });
+  };
+}
+
+export const BC_PRICE_LIST_FORMAT: CatalogFormat = {
+  requiredColumnKeys: ['itemcategoryname', 'itemclassname', 'productskuno', 'productlongname'],
+  createRowReader,
+};

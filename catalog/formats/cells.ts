@@ -1,0 +1,48 @@
+import { findWineTerms } from '@corklight/core/knowledge/findWineTerms';
+import { tokenizeText } from '@corklight/core/text';
+import memoize from 'lodash/memoize';
+import { parseDecimal } from '../../functions/src/tables/parseDecimal';
+import { toTitleCase } from '../names/toTitleCase';
+import { RowError } from './catalogFormat';
+
+const MAX_NAME_LENGTH = 200;
+const MAX_ABV = 60;
+
+export function parseText(text: string, columnName: string, maxLength = MAX_NAME_LENGTH): string {
+  if (text.length > maxLength) {
+    throw new RowError(`The ${columnName} is longer than ${maxLength} characters`);
+  }
+  return text.replace(/\s+/g, ' ').trim();
+}
+
+export function parseRequiredText(text: string, columnName: string): string {
+  if (text.trim() === '') {
+    throw new RowError(`The ${columnName} is missing`);
+  }
+  return parseText(text, columnName);
+}
+
+/** Returns an empty string for the placeholders that mean "no value", such as `NA` and `-`. */
+export function dropPlaceholder(text: string): string {
+  return /^(#?n\/?a|null|none|nan|unknown|[-–—?])$/i.test(text) ? '' : text;
+}
+
+/** Returns the English name, so that "USA" and "UNITED STATES OF AMERICA" are one filter value. */
+export const parseCountry = memoize((cell: string): string => {
+  const text = parseText(dropPlaceholder(cell), 'country');
+  const tokenCount = tokenizeText(text).length;
+  const country = findWineTerms(text).countries.find(({ tokens }) => tokens.length === tokenCount);
+  return country?.name ?? toTitleCase(text);
+});
+
+/** Parses "13.5", "13,5 %" or "13.5% vol". An empty cell is unknown. */
+export function parseAbv(cell: string): number | null {
+  if (!dropPlaceholder(cell)) {
+    return null;
+  }
+  const abv = parseDecimal(cell.replace(/%\s*(vol\.?|abv)?$/i, ''));
+  if (abv === null || abv < 0 || abv > MAX_ABV) {
+    throw new RowError(`The alcohol "${cell}" is not a percentage from 0 to ${MAX_ABV}`);
+  }
+  return abv;
+}

@@ -1,0 +1,149 @@
+import { normalizeBarcode } from '@corklight/core/barcode';
+import { findWineTerms } from '@corklight/core/knowledge/findWineTerms';
+import { readWineStyle } from '@corklight/core/knowledge/readWineStyle';
+import { TASTE_AXES, type Taste } from '@corklight/core/taste';
+import { normalizeText } from '@corklight/core/text';
+import { tierSchema, TIERS, type Tier } from '@corklight/core/tiers';
+import { vintageTextSchema, type Vintage } from '@corklight/core/vintage';
+import { WINE_TYPES, type WineType } from '@corklight/core/wine';
+import memoize from 'lodash/memoize';
+import uniq from 'lodash/uniq';
+import { z } from 'zod';
+import { hashText } from '../../functions/src/catalog/hashText';
+import { createWineRecord, type WineRecord } from '../../functions/src/catalog/merging/wineRecord';
+import { parseDecimal } from '../../functions/src/tables/parseDecimal';
+import type { TableRow } from '../../functions/src/tables/readTable';
+import { RowError, type CatalogFormat } from './catalogFormat';
+import { dropPlaceholder, parseAbv, parseCountry, parseRequiredText, parseText } from './cells';
+
+const REQUIRED_COLUMN_KEYS = ['winery', 'name', 'type'];
+const MAX_NOTES_LENGTH = 2000;
+/** Older years at the end of a name, as in "Solera 1927", are part of the name. */
+const TRAILING_VINTAGE = /^(.+?),? \(?(19[89]\d|20[0-4]\d)\)?$/;
+const imageUrlSchema = z.url({ protocol: /^https?$/ }).max(1000);
+
+function splitList(cell: string): string[] {
+  return uniq(
+    dropPlaceholder(cell)
+      .split('|')
+      .map(value => value.trim())
+      .filter(Boolean),
+  );
+}
+
+const parseType = memoize((cell: string): WineType | null => {
+  const text = `${cell} wine`;
+  return (
+    WINE_TYPES.find(type => type === normalizeText(cell)) ??
+    (findWineTerms(text).types.length > 0 ? readWineStyle({ name: text }).type : null)
+  );
+});
+
+function parseTaste(row: TableRow): Partial<Taste> {
+  const taste: Partial<Taste> = {};
+  for (const axis of TASTE_AXES.filter(key => dropPlaceholder(row.getCell(key)))) {
+    const value = parseDecimal(row.getCell(axis));
+    if (value === null || value < 1 || value > 5) {
+      throw new RowError(`The ${axis} "${row.getCell(axis)}" is not a number from 1 to 5`);
+    }
+    taste[axis] = value;
+  }
+  return taste;
+}
+
+function parseVintage(cell: string): Vintage {
+  const { data: vintage } = vintageTextSchema.safeParse(cell.replace(/[.,]0+$/, ''));
+  if (!vintage) {
+    throw new RowError(`The vintage "${cell}" is not a year or NV`);
+  }
+  return vintage;
+}
+
+function parseBarcode(text: string): string {
+  const barcode = normalizeBarcode(text);
+  if (!barcode) {
+    const cause = /e\+/i.test(text)
+      ? 'was rounded by a spreadsheet; format the column as text'
+      : 'has a wrong length or check digit';
+    throw new RowError(`The barcode "${text}" ${cause}`);
+  }
+  return barcode;
+}
+
+function parseImageUrl(cell: string): string | null {
+  if (cell && !imageUrlSchema.safeParse(cell).success) {
+    throw new RowError('The imageUrl is not a web address');
+  }
+  return cell || null;
+}
+
+function parseTier(cell: string): Tier | null {
+  const { data: tier = null } = tierSchema.safeParse(cell.toLowerCase());
+  if (cell && !tier) {
+    throw new RowError(`The tier "${cell}" is not one of ${TIERS.join(', ')}`);
+  }
+  return tier;
+}
+
+/** Reads the cells that determine a wine's style. None is required. Throws a RowError for a bad value. */
+export function readStyleCells(row: TableRow) {
+  return {
+    wineryName: parseText(row.getCell('winery'), 'winery'),
+    name: parseText(row.getCell('name'), 'name'),
+    type: parseType(row.getCell('type')),
+    country: parseCountry(row.getCell('country')),
+    region: parseText(dropPlaceholder(row.getCell('region')), 'region'),
+    grapes: splitList(row.getCell('grapes')).map(grape => parseText(grape, 'grape')),
+    abv: parseAbv(row.getCell('abv')),
+    knownTaste: parseTaste(row),
+  };
+}
+
+/** Moves a trailing year out of the name, so that the rows of several vintages merge. */
+function splitVintage(fullName: string, vintageCell: string) {
+  const [, bareName, year] = TRAILING_VINTAGE.exec(fullName) ?? [];
+  return bareName && year && (vintageCell === '' || vintageCell === year)
+    ? { name: bareName, ...parseVintage(year) }
+    : { name: fullName, ...parseVintage(vintageCell) };
+}
+
+function readRow(row: TableRow, source: 'csv' | 'starter'): WineRecord {
+  const { type, ...cells } = readStyleCells(row);
+  const getOptionalCell = (...columnKeys: string[]) => dropPlaceholder(row.getCell(...columnKeys));
+  const wineryName = parseRequiredText(cells.wineryName, 'winery');
+  const { name, ...vintage } = splitVintage(
+    parseRequiredText(cells.name, 'name'),
+    getOptionalCell('vintage'),
+  );
+  if (!type) {
+    const typeCell = parseRequiredText(row.getCell('type'), 'type');
+    throw new RowError(`The type "${typeCell}" is not one of ${WINE_TYPES.join(', ')}`);
+  }
+  const identity = [wineryName, name, type, cells.country, cells.region, cells.grapes.join()];
+  return createWineRecord({
+    ...cells,
+    ...vintage,
+    name,
+    type,
+    barcodes: uniq(splitList(getOptionalCell('barcodes', 'barcode')).map(parseBarcode)),
+    imageUrl: parseImageUrl(getOptionalCell('imageurl')),
+    knownNotes: parseText(getOptionalCell('tastingnotes'), 'tasting note', MAX_NOTES_LENGTH),
+    curatedTier: parseTier(getOptionalCell('tier')),
+    sources: [source],
+    rowKeys: [`${source}:${hashText(identity.map(normalizeText).join('|'))}`],
+  });
+}
+
+export const CORKLIGHT_CSV_FORMAT: CatalogFormat = {
+  requiredColumnKeys: REQUIRED_COLUMN_KEYS,
+  createRowReader: () => row => readRow(row, 'csv'),
+};
+
+/** The same columns, but the tastes and notes are model-labelled and so count as estimates. */
+export const STARTER_FORMAT: CatalogFormat = {
+  requiredColumnKeys: REQUIRED_COLUMN_KEYS,
+  createRowReader: () => row => {
+    const { knownTaste, knownNotes, ...fields } = readRow(row, 'starter');
+    return createWineRecord({ ...fields, labelledTaste: knownTaste, labelledNotes: knownNotes });
+  },
+};

@@ -1,0 +1,81 @@
+import { identifyWine, type WineDescription } from '@corklight/core/knowledge/identifyWine';
+import { normalizeText } from '@corklight/core/text';
+import type { WineType } from '@corklight/core/wine';
+import { createWineRecord, type WineRecord } from '../../functions/src/catalog/merging/wineRecord';
+import type { TableRow } from '../../functions/src/tables/readTable';
+import { RowError, type CatalogFormat } from './catalogFormat';
+import { dropPlaceholder, parseCountry, parseRequiredText, parseText } from './cells';
+import { refineType } from './refineType';
+
+const COLOURS: WineType[] = ['red', 'white', 'rose'];
+
+function getValue(row: TableRow, columnKey: string): string {
+  return dropPlaceholder(row.getCell(columnKey));
+}
+
+function joinValues(row: TableRow, columnKeys: string[]): string {
+  return [...new Set(columnKeys.map(columnKey => getValue(row, columnKey)))].join(' ').trim();
+}
+
+/** DISPLAY_NAME is "Producer, Wine, Appellation". Unlike WINE, it includes the site and the rank. */
+function readName(row: TableRow): string {
+  const producerPartCount = getValue(row, 'producername').split(',').length;
+  const displayName = getValue(row, 'displayname')
+    .split(',')
+    .slice(producerPartCount)
+    .join(' ')
+    .trim();
+  const wine = getValue(row, 'wine');
+  if (!displayName) {
+    return joinValues(row, ['wine', 'subregion', 'site', 'parcel']) || getValue(row, 'region');
+  }
+  return normalizeText(displayName).includes(normalizeText(wine))
+    ? displayName
+    : `${wine} ${displayName}`;
+}
+
+function readType(row: TableRow, wine: WineDescription): WineType {
+  const colour = normalizeText(getValue(row, 'colour'));
+  if (colour === 'mixed') {
+    throw new RowError('An assortment, not one wine');
+  }
+  if (/fortified/i.test(getValue(row, 'type'))) {
+    return 'fortified';
+  }
+  if (/sparkling|champagne/i.test(getValue(row, 'subtype'))) {
+    return 'sparkling';
+  }
+  const type = COLOURS.find(candidate => candidate === colour) ?? identifyWine(wine).type;
+  if (!type) {
+    throw new RowError('The colour is missing');
+  }
+  return refineType(type, ['dessert'], wine);
+}
+
+function readRow(row: TableRow): WineRecord {
+  if (!/^live$/i.test(row.getCell('status'))) {
+    throw new RowError(`The status is "${row.getCell('status')}", not Live`);
+  }
+  if (!/^(fortified )?wine$/i.test(row.getCell('type'))) {
+    throw new RowError(`Not a wine (${row.getCell('type')})`);
+  }
+  const producerName = parseRequiredText(getValue(row, 'producername'), 'producer');
+  const wineryName = parseText(`${getValue(row, 'producertitle')} ${producerName}`, 'producer');
+  const facts = {
+    wineryName,
+    name: parseText(readName(row), 'name') || wineryName,
+    country: parseCountry(row.getCell('country')),
+    region: parseText(getValue(row, 'subregion') || getValue(row, 'region'), 'region'),
+  };
+  return createWineRecord({
+    ...facts,
+    type: readType(row, facts),
+    sources: ['lwin'],
+    rowKeys: [`lwin:${parseRequiredText(row.getCell('lwin'), 'LWIN')}`],
+  });
+}
+
+export const LWIN_FORMAT: CatalogFormat = {
+  requiredColumnKeys: ['lwin', 'status', 'producername', 'type'],
+  createRowReader: () => readRow,
+};

@@ -1,0 +1,70 @@
+import { normalizeText } from '@corklight/core/text';
+import type { Vintage } from '@corklight/core/vintage';
+import type { WineType } from '@corklight/core/wine';
+import max from 'lodash/max';
+import { createWineRecord, type WineRecord } from '../../functions/src/catalog/merging/wineRecord';
+import type { TableRow } from '../../functions/src/tables/readTable';
+import { RowError, type CatalogFormat } from './catalogFormat';
+import { parseAbv, parseCountry, parseRequiredText, parseText } from './cells';
+import { refineType } from './refineType';
+
+const TYPES = new Map<string, WineType>([
+  ['red', 'red'],
+  ['white', 'white'],
+  ['rose', 'rose'],
+  ['sparkling', 'sparkling'],
+  ['dessert', 'dessert'],
+  ['dessert port', 'fortified'],
+]);
+
+/** The classes describe a style rather than the wine, so they only bound the estimate. */
+const BODY_RANGES = new Map<string, [number, number]>([
+  ['very light bodied', [1, 2.2]],
+  ['light bodied', [1, 3]],
+  ['medium bodied', [1.5, 4]],
+  ['full bodied', [2.5, 5]],
+  ['very full bodied', [3.5, 5]],
+]);
+
+/** Reads the strings of a Python list literal, such as `['Syrah', "Nero d'Avola"]`. */
+function parseStringList(cell: string): string[] {
+  return [...cell.matchAll(/(['"])(.+?)\1/g)].map(([, , text = '']) => parseText(text, 'grape'));
+}
+
+/** The list has every year that users reported, with 'N.V.' for bottles that showed none. */
+function parseVintages(cell: string, type: WineType): Vintage {
+  const latestYear = max(cell.match(/\b(18|19|20)\d\d\b/g)?.map(Number)) ?? null;
+  const isNonVintage =
+    /N\.?V/i.test(cell) && (!latestYear || type === 'sparkling' || type === 'fortified');
+  return { vintage: isNonVintage ? null : latestYear, isNonVintage };
+}
+
+function readRow(row: TableRow): WineRecord {
+  const listedType = TYPES.get(normalizeText(row.getCell('type')));
+  if (!listedType) {
+    throw new RowError(`The type "${row.getCell('type')}" is not an X-Wines type`);
+  }
+  const facts = {
+    wineryName: parseRequiredText(row.getCell('wineryname'), 'winery'),
+    name: parseRequiredText(row.getCell('winename'), 'name'),
+    country: parseCountry(row.getCell('country')),
+    region: parseText(row.getCell('regionname'), 'region'),
+    grapes: parseStringList(row.getCell('grapes')),
+    abv: parseAbv(row.getCell('abv')),
+  };
+  const type = listedType === 'dessert' ? refineType(listedType, ['fortified'], facts) : listedType;
+  const bodyRange = BODY_RANGES.get(normalizeText(row.getCell('body')));
+  return createWineRecord({
+    ...facts,
+    ...parseVintages(row.getCell('vintages'), type),
+    type,
+    tasteRanges: bodyRange ? { body: bodyRange } : {},
+    sources: ['xwines'],
+    rowKeys: [`xwines:${parseRequiredText(row.getCell('wineid'), 'WineID')}`],
+  });
+}
+
+export const X_WINES_FORMAT: CatalogFormat = {
+  requiredColumnKeys: ['wineid', 'winename', 'wineryname', 'type'],
+  createRowReader: () => readRow,
+};

@@ -1,0 +1,75 @@
+import { findWineTerms } from '@corklight/core/knowledge/findWineTerms';
+import { tokenizeText } from '@corklight/core/text';
+import type { Vintage } from '@corklight/core/vintage';
+import { PARTICLES } from '../../functions/src/catalog/merging/wineryKey';
+
+/** The BC list cuts names at this length. */
+const MAX_LISTED_LENGTH = 60;
+const VINTAGE = /(?<!\b(?:BIN|SOLERA|NO\.?|CUVEE|EST\.?)) (19[5-9]\d|20[0-4]\d)(?:\/\d{2,4})*\b/;
+const NON_VINTAGE = / N[./]?V\b\.?/;
+const PACKAGING =
+  /\(REPACK\)|\b(\d+ ?X ?)?[\d.]+ ?(ML|L|LITRE|LTR)\b(?!')|\b(MAGNUM|TETRA|BIB|OWC)\b| CAN$/g;
+
+const ABBREVIATIONS: Array<[RegExp, string]> = [
+  [/\bCH(AT)?\b\.? ?/g, 'CHATEAU '],
+  [/\bDOM\b\.? (?!PERIGNON|RUINART)/g, 'DOMAINE '],
+  [/\b(1ER|PREMIER CRU)\b( CRU\b)?/g, 'PREMIER CRU'],
+  [/\bCAB\b\.?/g, 'CABERNET'],
+  [/\bSAUV\b\.?/g, 'SAUVIGNON'],
+  [/\bCHARD\b\.?/g, 'CHARDONNAY'],
+  [/\bBL\b/g, 'BLANC'],
+  [/\bVLY\b/g, 'VALLEY'],
+  [/\bVN?YD\b/g, 'VINEYARD'],
+  [/\bRSV\b/g, 'RESERVE'],
+  [/\bVV\b/g, 'VIEILLES VIGNES'],
+];
+
+/** A listed name in capitals, without its vintage and packaging. */
+export interface ProductName extends Vintage {
+  /** The text before the dash. Empty if there is no dash. */
+  left: string;
+  right: string;
+}
+
+/** The share of the words of `text` that are grapes, places or label terms. */
+export function measureStyleShare(text: string): number {
+  const styleTokens = new Set(
+    Object.values(findWineTerms(text))
+      .flat()
+      .flatMap(term => term.tokens),
+  );
+  const tokens = tokenizeText(text).filter(token => !PARTICLES.has(token));
+  return tokens.filter(token => styleTokens.has(token)).length / Math.max(1, tokens.length);
+}
+
+function splitAtDash(text: string): string[] {
+  const spacedParts = text.split(/ -+ ?|-+ /);
+  if (spacedParts.length > 1) {
+    return spacedParts;
+  }
+  // An unspaced hyphen separates the parts only if exactly one of them is a style.
+  const parts = text.split('-');
+  const styleCount = parts.filter(part => measureStyleShare(part) === 1).length;
+  return parts.length === 2 && styleCount === 1 ? parts : [text];
+}
+
+export function parseProductName(listedName: string): ProductName {
+  const upperName = listedName.toUpperCase();
+  const isCut = upperName.length >= MAX_LISTED_LENGTH;
+  const name = upperName.replace(isCut ? / (\d{1,3}|[A-Z]{1,2})$/ : / 20[12]$/, '');
+  const year = VINTAGE.exec(name)?.[1];
+  const bareName = name.replace(VINTAGE, '').replace(NON_VINTAGE, '').replace(PACKAGING, ' ');
+  const text = ABBREVIATIONS.reduce(
+    (result, abbreviation) => result.replace(...abbreviation),
+    bareName,
+  );
+  const [first = name, ...others] = splitAtDash(text.replace(/\s+/g, ' '))
+    .map(part => part.trim())
+    .filter(Boolean);
+  return {
+    left: others.length > 0 ? first : '',
+    right: others.length > 0 ? others.join(' ') : first,
+    vintage: year ? Number(year) : null,
+    isNonVintage: !year && NON_VINTAGE.test(name),
+  };
+}

@@ -1,0 +1,47 @@
+import { findTermsInTokens } from '@corklight/core/knowledge/findWineTerms';
+import { tokenizeText } from '@corklight/core/text';
+import range from 'lodash/range';
+import { isDistinctiveToken } from '../../functions/src/catalog/merging/wineryKey';
+
+/** Words that usually begin the name of a wine rather than continue that of a winery. */
+// prettier-ignore
+const CUVEE_OPENERS = new Set([
+  'CLASSIC', 'CLOS', 'CUVEE', 'EL', 'GRAN', 'GRAND', 'GRANDE', 'IL', 'LA', 'LE', 'LES', 'LIMITED', 'OLD', 'ORGANIC',
+  'PRIVATE', 'SELECT', 'SELECTION', 'SINGLE', 'THE', 'VIGNA', 'VIGNETO',
+]);
+const WINERY_SUFFIX = /^(CELLARS?|ESTATES?|FAMILY|FILS|FRERES|VINEYARDS|WINERY|WINES)$/;
+const CONNECTOR =
+  /^(&|AND|ET|BY|CASA|CASTELLO|CHATEAU|CLOS|POGGIO|QUINTA|SAINT|SAN|SANTA|ST\.?|STE\.?|VILLA)$/;
+
+export function isWinerySuffix(word = ''): boolean {
+  return WINERY_SUFFIX.test(word);
+}
+
+/** False for initials, particles and words such as "Domaine", which cannot end a winery's name. */
+export function isDistinctiveWord(word = ''): boolean {
+  return (
+    !CONNECTOR.test(word) &&
+    tokenizeText(word).some(token => token.length > 1 && isDistinctiveToken(token))
+  );
+}
+
+function startsWithStyleTerm(words: string[]): boolean {
+  const tokens = tokenizeText(words.join(' '));
+  const terms: Array<{ tokens: string[] }> = Object.values(findTermsInTokens(tokens)).flat();
+  return terms.some(term => term.tokens.every((token, index) => token === tokens[index]));
+}
+
+/** The most words of `words` that can be a winery: those before the first style term or cuvée opener. */
+export function findMaxWineryLength(words: string[]): number {
+  const isBoundary = (index: number) => {
+    const [previousWord, word = ''] = words.slice(index - 1);
+    if (isWinerySuffix(previousWord)) {
+      return index > 1 && !isWinerySuffix(word);
+    }
+    return (
+      isDistinctiveWord(previousWord) &&
+      (CUVEE_OPENERS.has(word) || /^(L'|\d)/.test(word) || startsWithStyleTerm(words.slice(index)))
+    );
+  };
+  return range(1, words.length).find(isBoundary) ?? words.length;
+}

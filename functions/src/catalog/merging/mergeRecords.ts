@@ -1,0 +1,47 @@
+import type { CatalogSource } from '@corklight/core/wine';
+import union from 'lodash/union';
+import type { IdentifiedRecord, WineRecord } from './wineRecord';
+
+/** Where sources disagree, the earlier one wins. */
+const SOURCE_PRECEDENCE: CatalogSource[] = ['csv', 'xwines', 'starter', 'lwin', 'bc'];
+
+/** Lower is more trusted. */
+export function getPrecedence({ sources }: WineRecord): number {
+  return SOURCE_PRECEDENCE.findIndex(source => sources.includes(source));
+}
+
+/** Combines two records of one wine under the ids of `existing`. `incoming` wins a tie. */
+export function mergeRecords(existing: IdentifiedRecord, incoming: WineRecord): IdentifiedRecord {
+  const [primary, secondary] =
+    getPrecedence(incoming) <= getPrecedence(existing)
+      ? [incoming, existing]
+      : [existing, incoming];
+  const latestVintage = Math.max(existing.vintage ?? 0, incoming.vintage ?? 0) || null;
+  const isNonVintage = primary.isNonVintage || (secondary.isNonVintage && !primary.vintage);
+  return {
+    id: existing.id,
+    wineryId: existing.wineryId,
+    wineryName: primary.wineryName,
+    name: primary.name,
+    type: primary.type,
+    country: primary.country || secondary.country,
+    region: primary.region || secondary.region,
+    grapes: primary.grapes.length > 0 ? primary.grapes : secondary.grapes,
+    abv: primary.abv ?? secondary.abv,
+    vintage: isNonVintage ? null : latestVintage,
+    isNonVintage,
+    imageUrl: primary.imageUrl ?? secondary.imageUrl,
+    barcodes: union(existing.barcodes, incoming.barcodes),
+    sources: SOURCE_PRECEDENCE.filter(
+      source => existing.sources.includes(source) || incoming.sources.includes(source),
+    ),
+    rowKeys: union(existing.rowKeys, incoming.rowKeys),
+    // Sources do not compete for the fields below, so the newer value wins.
+    curatedTier: incoming.curatedTier ?? existing.curatedTier,
+    knownTaste: { ...existing.knownTaste, ...incoming.knownTaste },
+    knownNotes: incoming.knownNotes || existing.knownNotes,
+    labelledTaste: { ...existing.labelledTaste, ...incoming.labelledTaste },
+    labelledNotes: incoming.labelledNotes || existing.labelledNotes,
+    tasteRanges: { ...existing.tasteRanges, ...incoming.tasteRanges },
+  };
+}

@@ -1,0 +1,111 @@
+import { normalizeText } from '@corklight/core/text';
+import memoize from 'lodash/memoize';
+import { hashText } from '../hashText';
+import { mergeRecords } from './mergeRecords';
+import type { IdentifiedRecord, WineRecord } from './wineRecord';
+import { getWineryKey } from './wineryKey';
+import { createSignature, isSameWine, type WineSignature } from './wineSignature';
+
+interface RegisteredWine {
+  record: IdentifiedRecord;
+  /** Computed on first use, from `record`. */
+  signature?: WineSignature;
+}
+
+interface RegisteredWinery {
+  id: string;
+  wines: RegisteredWine[];
+}
+
+/** In these sources one name is one brand in every country. Elsewhere namesakes are unrelated. */
+const BRAND_SOURCES = new Set(['starter', 'bc']);
+
+function isSameWinery(first: WineRecord, second: WineRecord): boolean {
+  return (
+    !first.country ||
+    !second.country ||
+    first.country === second.country ||
+    (first.wineryName === second.wineryName &&
+      [first, second].every(({ sources }) => sources.some(source => BRAND_SOURCES.has(source))))
+  );
+}
+
+function getSignature(wine: RegisteredWine): WineSignature {
+  wine.signature ??= createSignature(wine.record);
+  return wine.signature;
+}
+
+/** Returns the one wine that `signature` describes. An ambiguous record matches none. */
+function findSameWine(
+  wines: RegisteredWine[],
+  signature: WineSignature,
+): RegisteredWine | undefined {
+  const matches = wines.filter(wine => isSameWine(getSignature(wine), signature));
+  const nameMatches = matches.filter(wine => getSignature(wine).nameKey === signature.nameKey);
+  const regionMatches = nameMatches.filter(wine => wine.record.region === signature.record.region);
+  return (
+    regionMatches[0] ?? [nameMatches, matches].find(candidates => candidates.length === 1)?.[0]
+  );
+}
+
+/** Assigns ids to records, and merges the records that describe one wine. */
+export class WineRegistry {
+  private readonly winesById = new Map<string, RegisteredWine>();
+  private readonly winesByRowKey = new Map<string, RegisteredWine>();
+  private readonly wineriesByKey = new Map<string, RegisteredWinery[]>();
+  private readonly getWineryKey = memoize(getWineryKey);
+
+  constructor(publishedRecords: IdentifiedRecord[] = []) {
+    publishedRecords.forEach(record => this.insert({ record }));
+  }
+
+  listRecords(): IdentifiedRecord[] {
+    return [...this.winesById.values()].map(wine => wine.record);
+  }
+
+  /** Returns the record of the wine that `record` became or was merged into. */
+  addRecord(record: WineRecord): IdentifiedRecord {
+    const linkedWine = record.rowKeys.map(rowKey => this.winesByRowKey.get(rowKey)).find(Boolean);
+    if (linkedWine) {
+      return this.merge(linkedWine, record);
+    }
+    const wineryKey = this.getWineryKey(record.wineryName);
+    const winery = this.wineriesByKey
+      .get(wineryKey)
+      ?.find(({ wines }) => wines.some(wine => isSameWinery(wine.record, record)));
+    const wineryId = winery?.id ?? hashText(`${wineryKey}|${record.country}`);
+    const signature = createSignature(record);
+    const facts = normalizeText(
+      [record.type, record.country, record.region, ...record.grapes].join(' '),
+    );
+    const id = hashText(`${wineryId}|${signature.nameKey}|${facts}`);
+    const sameWine = findSameWine(winery?.wines ?? [], signature) ?? this.winesById.get(id);
+    return sameWine
+      ? this.merge(sameWine, record)
+      : this.insert({ record: { ...record, id, wineryId }, signature });
+  }
+
+  private merge(wine: RegisteredWine, record: WineRecord): IdentifiedRecord {
+    // A row stays with the wine that it first joined, because members' records refer to that wine.
+    const rowKeys = record.rowKeys.filter(rowKey => !this.winesByRowKey.has(rowKey));
+    wine.record = mergeRecords(wine.record, { ...record, rowKeys });
+    wine.signature = undefined;
+    rowKeys.forEach(rowKey => this.winesByRowKey.set(rowKey, wine));
+    return wine.record;
+  }
+
+  private insert(wine: RegisteredWine): IdentifiedRecord {
+    const { id, wineryId, wineryName, rowKeys } = wine.record;
+    const wineryKey = this.getWineryKey(wineryName);
+    const namesakes = this.wineriesByKey.get(wineryKey) ?? [];
+    const winery = namesakes.find(namesake => namesake.id === wineryId);
+    if (winery) {
+      winery.wines.push(wine);
+    } else {
+      this.wineriesByKey.set(wineryKey, [...namesakes, { id: wineryId, wines: [wine] }]);
+    }
+    this.winesById.set(id, wine);
+    rowKeys.forEach(rowKey => this.winesByRowKey.set(rowKey, wine));
+    return wine.record;
+  }
+}

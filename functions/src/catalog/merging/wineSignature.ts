@@ -1,0 +1,135 @@
+import {
+  areRegionsCompatible,
+  findTermsInTokens,
+  findWineTerms,
+} from '@corklight/core/knowledge/findWineTerms';
+import type { Region } from '@corklight/core/knowledge/regions';
+import { normalizeText } from '@corklight/core/text';
+import difference from 'lodash/difference';
+import intersection from 'lodash/intersection';
+import maxBy from 'lodash/maxBy';
+import uniq from 'lodash/uniq';
+import xor from 'lodash/xor';
+import type { WineRecord } from './wineRecord';
+import { PARTICLES, tokenizeIdentity } from './wineryKey';
+
+/** Wording that one source prints and another omits for the same wine. */
+const OPTIONAL_WORDING =
+  /\b((premier|deuxieme) )?grand cru classe( de graves)?\b|\bgrand vin\b|\b(aoc|docg?|igt|vqa)\b/g;
+
+/** A record's name, analysed for comparison with the other wines of its winery. */
+export interface WineSignature {
+  record: WineRecord;
+  /** The tokens of the name, sorted. */
+  nameKey: string;
+  /** `nameKey` without grapes, places and the wine's own type. */
+  cuveeKey: string;
+  namedGrapes: string[];
+  namedRegions: Region[];
+  /** The named grapes, or else those of the `grapes` field. */
+  grapes: string[];
+  /** The smallest named region, or else that of the `region` field. */
+  region: Region | undefined;
+}
+
+function joinKey(tokens: string[]): string {
+  return uniq(tokens).sort().join(' ');
+}
+
+function tokenizeWineName({ name, wineryName }: WineRecord): string[] {
+  const text = `${tokenizeIdentity(name).join(' ')} `;
+  const wineryPrefix = `${tokenizeIdentity(wineryName).join(' ')} `;
+  return (text.startsWith(wineryPrefix) ? text.slice(wineryPrefix.length) : text)
+    .split(' ')
+    .filter(Boolean);
+}
+
+export function createSignature(record: WineRecord): WineSignature {
+  const nameTokens = tokenizeWineName(record);
+  const tokens = nameTokens.join(' ').replace(OPTIONAL_WORDING, '').split(' ').filter(Boolean);
+  const terms = findTermsInTokens(tokens);
+  const isDomestic = (region: Region) => !record.country || region.country === record.country;
+  const namedRegions = terms.regions.filter(isDomestic);
+  const regions =
+    namedRegions.length > 0
+      ? namedRegions
+      : findWineTerms(record.region).regions.filter(isDomestic);
+  const namedGrapes = terms.grapes.map(grape => grape.name);
+  const ownTypes = terms.types.filter(term => term.type === record.type);
+  const descriptiveTokens = [...terms.grapes, ...namedRegions, ...ownTypes].flatMap(
+    term => term.tokens,
+  );
+  const cuveeTokens = difference(tokens, descriptiveTokens).filter(
+    token => token.length === 1 || !PARTICLES.has(token),
+  );
+  return {
+    record,
+    nameKey: joinKey(nameTokens),
+    cuveeKey: joinKey(cuveeTokens),
+    namedGrapes,
+    namedRegions,
+    grapes:
+      namedGrapes.length > 0
+        ? namedGrapes
+        : record.grapes.map(grape => findWineTerms(grape).grapes[0]?.name ?? grape),
+    region: maxBy(regions, region => region.path.length),
+  };
+}
+
+function areEqualOrUnknown(first: string, second: string): boolean {
+  return !first || !second || first === second || normalizeText(first) === normalizeText(second);
+}
+
+/** The BC list spells one wine in several ways. Every other source spells it in one. */
+function shareConsistentSource(first: WineRecord, second: WineRecord): boolean {
+  return first.sources.some(source => source !== 'bc' && second.sources.includes(source));
+}
+
+/** True if each grape and place in the name of `named` is also a fact about `other`. */
+function isNameSupported(named: WineSignature, other: WineSignature): boolean {
+  const { region } = other;
+  const isRegionSupported = (namedRegion: Region) =>
+    region
+      ? namedRegion.name === region.name ||
+        (region.name === named.region?.name && areRegionsCompatible(namedRegion, region))
+      : other.nameKey === '';
+  return (
+    (named.namedGrapes.length === 0 || xor(named.namedGrapes, other.grapes).length === 0) &&
+    named.namedRegions.every(isRegionSupported)
+  );
+}
+
+/** Compares two wines of one winery. */
+export function isSameWine(first: WineSignature, second: WineSignature): boolean {
+  if (
+    first.record.type !== second.record.type ||
+    !areEqualOrUnknown(first.record.country, second.record.country)
+  ) {
+    return false;
+  }
+  if (shareConsistentSource(first.record, second.record)) {
+    const haveDisjointGrapes =
+      first.grapes.length > 0 &&
+      second.grapes.length > 0 &&
+      intersection(first.grapes, second.grapes).length === 0;
+    return (
+      first.nameKey === second.nameKey &&
+      areEqualOrUnknown(first.record.region, second.record.region) &&
+      !haveDisjointGrapes
+    );
+  }
+  if (first.nameKey === second.nameKey) {
+    // A name that is only a grape does not tell a winery's wines from two regions apart.
+    return (
+      first.cuveeKey !== '' ||
+      !first.region ||
+      !second.region ||
+      areRegionsCompatible(first.region, second.region)
+    );
+  }
+  return (
+    first.cuveeKey === second.cuveeKey &&
+    isNameSupported(first, second) &&
+    isNameSupported(second, first)
+  );
+}

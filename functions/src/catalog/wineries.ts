@@ -1,0 +1,67 @@
+import type { WinerySummary } from '@corklight/core/catalog';
+import { formatCount } from '@corklight/core/text';
+import { WINE_TYPE_LABELS, type Wine, type Winery } from '@corklight/core/wine';
+import groupBy from 'lodash/groupBy';
+import orderBy from 'lodash/orderBy';
+
+type WineryWine = Pick<Wine, 'wineryId' | 'wineryName' | 'type' | 'country' | 'region' | 'grapes'>;
+
+const MAX_LISTED_VALUE_COUNT = 3;
+const listFormat = new Intl.ListFormat('en-GB');
+
+/** The distinct non-empty `values`, most frequent first, then in alphabetical order. */
+export function sortByFrequency(values: string[]): string[] {
+  const counts = new Map<string, number>();
+  for (const value of values.filter(Boolean)) {
+    counts.set(value, (counts.get(value) ?? 0) + 1);
+  }
+  return orderBy([...counts.keys()].sort(), value => counts.get(value), 'desc');
+}
+
+function groupByWinery(wines: readonly WineryWine[]) {
+  return Object.entries(groupBy(wines, wine => wine.wineryId));
+}
+
+function getWineryFacts(wines: WineryWine[]) {
+  const [name = ''] = sortByFrequency(wines.map(wine => wine.wineryName));
+  const [country = ''] = sortByFrequency(wines.map(wine => wine.country));
+  const domesticWines = wines.filter(wine => wine.country === country);
+  const [region = ''] = sortByFrequency(domesticWines.map(wine => wine.region));
+  return { name, country, region };
+}
+
+function formatExamples(label: string, values: string[]): string {
+  const examples = sortByFrequency(values).slice(0, MAX_LISTED_VALUE_COUNT);
+  return examples.length > 0 ? ` ${label} include ${listFormat.format(examples)}.` : '';
+}
+
+/** States only what the winery's catalog wines show. */
+function writeDescription(name: string, wines: WineryWine[]): string {
+  const types = sortByFrequency(wines.map(wine => WINE_TYPE_LABELS[wine.type].toLowerCase()));
+  return (
+    `We list ${formatCount(wines.length, `${listFormat.format(types)} wine`)} from ${name.replace(/\.$/, '')}.` +
+    formatExamples(
+      'Regions',
+      wines.map(wine => wine.region),
+    ) +
+    formatExamples(
+      'Grapes',
+      wines.flatMap(wine => wine.grapes),
+    )
+  );
+}
+
+export function summarizeWineries(wines: readonly WineryWine[]): WinerySummary[] {
+  return groupByWinery(wines).map(([id, wineryWines]) => ({
+    id,
+    ...getWineryFacts(wineryWines),
+    wineCount: wineryWines.length,
+  }));
+}
+
+export function buildWineries(wines: readonly WineryWine[]): Winery[] {
+  return groupByWinery(wines).map(([id, wineryWines]) => {
+    const facts = getWineryFacts(wineryWines);
+    return { id, ...facts, description: writeDescription(facts.name, wineryWines) };
+  });
+}
