@@ -1,0 +1,73 @@
+import type { Ratings } from '@corklight/core/ratings';
+import { TIERS } from '@corklight/core/tiers';
+import { FieldValue, type DocumentSnapshot, type Transaction } from 'firebase-admin/firestore';
+import { z } from 'zod';
+import { firestore } from '../platform/database';
+import { catalogEntrySchema } from './catalogEntry';
+import { getShardNumber, type ShardSet } from './shards';
+
+const RATING_SHARD_COUNT = 20;
+const RATING_SHARD_PREFIX = 'ratings-';
+
+/** Holds the wine shards and the rating shards, each with `updatedAt`. A cold start reads them all. */
+export const snapshotCollection = firestore.collection('catalogSnapshots');
+
+export const RATING_FIELDS = { ratingAvg: true, ratingCount: true, ratingByTier: true } as const;
+const unratedEntrySchema = catalogEntrySchema.omit(RATING_FIELDS);
+
+export const WINE_SHARDS: ShardSet<z.infer<typeof unratedEntrySchema>> = {
+  collection: snapshotCollection,
+  shardCount: 24,
+  itemSchema: unratedEntrySchema,
+};
+
+const averageAndCountSchema = z
+  .tuple([z.number(), z.int()])
+  .transform(([avg, count]) => ({ avg, count }));
+/** Overall, then each tier. Tuples keep a shard far below Firestore's document size limit. */
+const packedRatingsSchema = z
+  .tuple([
+    averageAndCountSchema,
+    averageAndCountSchema,
+    averageAndCountSchema,
+    averageAndCountSchema,
+  ])
+  .transform(([overall, beginner, intermediate, expert]): Ratings => ({
+    ratingAvg: overall.avg,
+    ratingCount: overall.count,
+    ratingByTier: { beginner, intermediate, expert },
+  }));
+
+export function isRatingShard(shard: DocumentSnapshot): boolean {
+  return shard.id.startsWith(RATING_SHARD_PREFIX);
+}
+
+export function decodeRatingShard(shard: DocumentSnapshot): Array<[wineId: string, Ratings]> {
+  const jsonByWineId = z.record(z.string(), z.string()).parse(shard.get('ratings'));
+  return Object.entries(jsonByWineId).map(([wineId, json]) => [
+    wineId,
+    packedRatingsSchema.parse(JSON.parse(json)),
+  ]);
+}
+
+/** Sets the averages of an existing wine and publishes them to the index. Performs no read. */
+export function writeWineRatings(transaction: Transaction, wineId: string, ratings: Ratings): void {
+  const { ratingAvg, ratingCount, ratingByTier } = ratings;
+  const packedRatings = [
+    [ratingAvg, ratingCount],
+    ...TIERS.map(tier => [ratingByTier[tier].avg, ratingByTier[tier].count]),
+  ];
+  transaction.update(firestore.collection('wines').doc(wineId), {
+    ratingAvg,
+    ratingCount,
+    ratingByTier,
+  });
+  transaction.set(
+    snapshotCollection.doc(RATING_SHARD_PREFIX + getShardNumber(wineId, RATING_SHARD_COUNT)),
+    {
+      ratings: { [wineId]: JSON.stringify(packedRatings) },
+      updatedAt: FieldValue.serverTimestamp(),
+    },
+    { merge: true },
+  );
+}
