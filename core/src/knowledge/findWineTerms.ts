@@ -1,24 +1,19 @@
 import once from 'lodash/once';
 import uniq from 'lodash/uniq';
-import uniqBy from 'lodash/uniqBy';
 import { tokenizeText } from '../text';
-import { getGrapesByName, type Grape } from './grapes';
-import {
-  listStyleTerms,
-  listSweetnessTerms,
-  listTypeTerms,
-  type StyleTerm,
-  type SweetnessTerm,
-  type TypeTerm,
-} from './labelTerms';
-import { createPhraseIndex, findPhrases, type PhraseMatch } from './phraseIndex';
-import { type Country, getCountriesByName, getRegionsByName, type Region } from './regions';
-import { PROPER_NAME_PREFIXES, PROPER_NAME_SUFFIXES } from './tables/properNames';
-
-type TermRecord = Grape | Region | Country | TypeTerm | SweetnessTerm | StyleTerm;
+import type { Grape } from './grapes';
+import type { StyleTerm, SweetnessTerm, TypeTerm } from './labelTerms';
+import { createPhraseIndex, findPhrases } from './phraseIndex';
+import type { Country, Region } from './regions';
+import { AMBIGUOUS_TOKENS, PROPER_NAME_PREFIXES, PROPER_NAME_SUFFIXES } from './tables/properNames';
+import { getTermPhrases, type TermRecord } from './termPhrases';
 
 /** A canonical record with the normalized tokens that it covered in the text. */
 export type Matched<Value> = Value & { tokens: string[] };
+
+type Term = Matched<TermRecord>;
+
+type FieldKind = keyof typeof AMBIGUOUS_TOKENS;
 
 export interface WineTerms {
   grapes: Matched<Grape>[];
@@ -29,41 +24,38 @@ export interface WineTerms {
   styleTerms: Matched<StyleTerm>[];
 }
 
-const getTermEntries = once((): Matched<TermRecord>[] => {
-  const records = [
-    ...getGrapesByName().values(),
-    ...getRegionsByName().values(),
-    ...getCountriesByName().values(),
-    ...listTypeTerms(),
-    ...listSweetnessTerms(),
-    ...listStyleTerms(),
-  ];
-  const entries = records.flatMap(record =>
-    [record.name, ...record.aliases].map(phrase => ({ ...record, tokens: tokenizeText(phrase) })),
-  );
-  return uniqBy(entries, ({ kind, name, tokens }) => [kind, name, ...tokens].join());
-});
-
-const getTermIndex = once(() => createPhraseIndex(getTermEntries()));
+const getTermIndex = once(() => createPhraseIndex(getTermPhrases()));
 
 /** Every normalized token of every known term, for correcting OCR errors. */
-export const getKnownTermTokens = once(() => uniq(getTermEntries().flatMap(entry => entry.tokens)));
+export const getKnownTermTokens = once(() =>
+  uniq(getTermPhrases().flatMap(({ term }) => term?.tokens ?? [])),
+);
 
-/** True for a single word such as the "Blanc" of "Cheval Blanc" or the "Dry" of "Dry River". */
-function isInsideProperName(tokens: string[], { startIndex, endIndex }: PhraseMatch<unknown>) {
+/** True for a single token such as the "Blanc" of "Cheval Blanc" or the "Dry" of "Dry River". */
+function isInsideProperName(tokens: string[], index: number): boolean {
   return (
-    endIndex - startIndex === 1 &&
-    (PROPER_NAME_PREFIXES.has(tokens[startIndex - 1]) || PROPER_NAME_SUFFIXES.has(tokens[endIndex]))
+    PROPER_NAME_PREFIXES.has(tokens[index - 1] ?? '') ||
+    PROPER_NAME_SUFFIXES.has(tokens[index + 1] ?? '')
   );
 }
 
-function addUnique<Term extends TermRecord>(list: Term[], term: Term): void {
+function isFalseMatch(term: Term, tokens: string[], index: number, fieldKind?: FieldKind): boolean {
+  if (term.tokens.length > 1) {
+    return false;
+  }
+  if (term.kind === 'grape' || term.kind === 'region') {
+    return term.kind !== fieldKind && AMBIGUOUS_TOKENS[term.kind].has(tokens[index] ?? '');
+  }
+  return isInsideProperName(tokens, index);
+}
+
+function addUnique<Value extends Term>(list: Value[], term: Value): void {
   if (!list.some(({ name }) => name === term.name)) {
     list.push(term);
   }
 }
 
-function addTerm(terms: WineTerms, term: Matched<TermRecord>): void {
+function addTerm(terms: WineTerms, term: Term): void {
   switch (term.kind) {
     case 'grape':
       return addUnique(terms.grapes, term);
@@ -80,8 +72,11 @@ function addTerm(terms: WineTerms, term: Matched<TermRecord>): void {
   }
 }
 
-/** Finds the terms in normalized `tokens`. Each list is in text order and has a record once. */
-export function findTermsInTokens(tokens: string[]): WineTerms {
+/**
+ * Finds the terms in normalized `tokens`. Each list is in text order and has a record once.
+ * `fieldKind` states that the tokens are a grape or region field, where "Melon" or "Orange" count.
+ */
+export function findTermsInTokens(tokens: string[], fieldKind?: FieldKind): WineTerms {
   const terms: WineTerms = {
     grapes: [],
     regions: [],
@@ -91,9 +86,8 @@ export function findTermsInTokens(tokens: string[]): WineTerms {
     styleTerms: [],
   };
   for (const match of findPhrases(getTermIndex(), tokens)) {
-    for (const term of match.entries) {
-      const isOrdinaryWord = term.kind !== 'grape' && term.kind !== 'region';
-      if (!isOrdinaryWord || !isInsideProperName(tokens, match)) {
+    for (const { term } of match.entries) {
+      if (term && !isFalseMatch(term, tokens, match.startIndex, fieldKind)) {
         addTerm(terms, term);
       }
     }
@@ -104,7 +98,7 @@ export function findTermsInTokens(tokens: string[]): WineTerms {
 /** Finds the terms in free text. Each list has the longest match first, then follows the text. */
 export function findWineTerms(text: string): WineTerms {
   const terms = findTermsInTokens(tokenizeText(text));
-  const lists: Matched<TermRecord>[][] = Object.values(terms);
+  const lists: Term[][] = Object.values(terms);
   lists.forEach(list => list.sort((first, second) => second.tokens.length - first.tokens.length));
   return terms;
 }

@@ -3,7 +3,7 @@ import uniq from 'lodash/uniq';
 import { tokenizeText } from '../text';
 import { createPhraseIndex, findPhrases } from './phraseIndex';
 import { GLOSSARY_ROWS } from './tables/glossaryTerms';
-import { parseListCell } from './tables/rows';
+import { parseNamesCell } from './tables/rows';
 
 export interface GlossaryEntry {
   term: string;
@@ -12,7 +12,7 @@ export interface GlossaryEntry {
 }
 
 export const GLOSSARY: GlossaryEntry[] = GLOSSARY_ROWS.map(([names, explanation]) => {
-  const [term, ...aliases] = parseListCell(names);
+  const { name: term, aliases } = parseNamesCell(names);
   return { term, aliases, explanation };
 });
 

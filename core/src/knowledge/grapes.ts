@@ -1,34 +1,48 @@
 import once from 'lodash/once';
 import type { Taste } from '../taste';
+import { tokenizeText } from '../text';
 import { RED_GRAPE_ROWS } from './tables/redGrapes';
-import { type GrapeRow, parseListCell, parseTasteCell } from './tables/rows';
+import { type GrapeRow, parseListCell, parseNamesCell, parseTasteCell } from './tables/rows';
 import { WHITE_GRAPE_ROWS } from './tables/whiteGrapes';
 
 export interface Grape {
   kind: 'grape';
+  /** The canonical name, which all synonyms share: "Syrah". */
   name: string;
-  aliases: string[];
+  /** The synonym to show: "Shiraz". */
+  label: string;
   colour: 'red' | 'white';
   taste: Taste;
   flavours: string[];
 }
 
-function parseGrapeRow([names, taste, flavours]: GrapeRow, colour: Grape['colour']): Grape {
-  const [name, ...aliases] = parseListCell(names);
-  return {
-    kind: 'grape',
-    name,
-    aliases,
-    colour,
-    taste: parseTasteCell(taste),
-    flavours: parseListCell(flavours),
-  };
+/** True for "Cab Sauv" or "Chenin", false for a synonym such as "Pinot Grigio". */
+function isAbbreviation(spelling: string, name: string): boolean {
+  const nameTokens = tokenizeText(name);
+  return tokenizeText(spelling).every(token =>
+    nameTokens.some(nameToken => nameToken.startsWith(token)),
+  );
 }
 
-export const getGrapesByName = once(() => {
-  const grapes = [
-    ...RED_GRAPE_ROWS.map(row => parseGrapeRow(row, 'red')),
-    ...WHITE_GRAPE_ROWS.map(row => parseGrapeRow(row, 'white')),
-  ];
-  return new Map(grapes.map(grape => [grape.name, grape]));
-});
+function parseGrapeRow([names, taste, flavours]: GrapeRow, colour: Grape['colour']) {
+  const { name, aliases } = parseNamesCell(names);
+  return [name, ...aliases].map((spelling): [string, Grape] => [
+    spelling,
+    {
+      kind: 'grape',
+      name,
+      label: isAbbreviation(spelling, name) ? name : spelling,
+      colour,
+      taste: parseTasteCell(taste),
+      flavours: parseListCell(flavours),
+    },
+  ]);
+}
+
+export const getGrapesBySpelling = once(
+  () =>
+    new Map([
+      ...RED_GRAPE_ROWS.flatMap(row => parseGrapeRow(row, 'red')),
+      ...WHITE_GRAPE_ROWS.flatMap(row => parseGrapeRow(row, 'white')),
+    ]),
+);

@@ -1,14 +1,15 @@
 import maxBy from 'lodash/maxBy';
-import uniqBy from 'lodash/uniqBy';
 import { normalizeText, tokenizeText } from '../text';
 import type { WineType } from '../wine';
-import { findTermsInTokens, type WineTerms } from './findWineTerms';
+import { type BlendPart, createBlend, parseBlend } from './blend';
+import { areRegionsCompatible, findTermsInTokens, type WineTerms } from './findWineTerms';
 import type { Grape } from './grapes';
+import { findNamedColour, inferWineType, isWineColour, type WineColour } from './inferWineType';
 import type { StyleTerm, SweetnessTerm } from './labelTerms';
 import {
   type Country,
+  findRegionStyle,
   getCountriesByName,
-  getRegionsByName,
   type Region,
   type RegionStyle,
 } from './regions';
@@ -20,85 +21,115 @@ export interface WineDescription {
   type?: WineType | null;
   country?: string | null;
   region?: string | null;
+  /** An entry may include a percentage: "Syrah 60%". */
   grapes?: string[] | null;
+  abv?: number | null;
 }
 
 /** The canonical records that a `WineDescription` resolves to. */
 export interface WineIdentity {
-  type: WineType | null;
-  /** The types that the name states, such as both `sparkling` and `rose`. */
-  namedTypes: WineType[];
+  /** See `inferWineType`. */
+  styleType: WineType | null;
+  /** Sparkling, dessert and fortified wines have a colour too. */
+  colour: WineColour;
   country?: Country;
   region?: Region;
-  /** The region's usual style for `type`, if `grapes` agree with it. */
+  /** The region's usual style for `styleType`, if the main grape agrees with it. */
   regionStyle?: RegionStyle;
   /** The grapes that are given or named. */
-  grapes: Grape[];
+  statedGrapes: Grape[];
+  /** The stated grapes, or else the usual grapes of `regionStyle`. */
+  blend: BlendPart[];
   sweetnessTerm?: SweetnessTerm;
   styleTerms: StyleTerm[];
 }
 
-/** These outrank a colour word, in this order: a "Brut Rosé" is sparkling. */
-const SPECIAL_TYPES: WineType[] = ['fortified', 'sparkling', 'dessert'];
+/** Sparkling wine from any other red grape is usually pressed white. */
+const RED_SPARKLING_GRAPES = ['Lambrusco', 'Brachetto', 'Syrah', 'Croatina', 'Barbera'];
 
-function findFieldTerms(field?: string | null): WineTerms {
-  return findTermsInTokens(field ? tokenizeText(field) : []);
-}
-
+/** Ignores the winery inside the name, unless nothing else remains: "Château Margaux". */
 function findNameTerms({ name, wineryName }: WineDescription): WineTerms {
-  const paddedName = ` ${normalizeText(name)} `;
-  const nameWithoutWinery = wineryName
-    ? paddedName.replace(` ${normalizeText(wineryName)} `, ' ')
-    : paddedName;
-  return findTermsInTokens(nameWithoutWinery.trim().split(' '));
+  const fullName = normalizeText(name);
+  const remainder = ` ${fullName} `.replace(` ${normalizeText(wineryName ?? '')} `, ' ').trim();
+  return findTermsInTokens((/[a-z]/.test(remainder) ? remainder : fullName).split(' '));
 }
 
-function isStyleCompatible(style: RegionStyle, grapes: Grape[]): boolean {
-  return (
-    grapes.length === 0 ||
-    style.usualGrapes.length === 0 ||
-    style.usualGrapes.some(({ name }) => name === grapes[0].name)
+function findSmallestRegion(regions: Region[], country?: Country): Region | undefined {
+  const candidates = regions.filter(region => !country || region.country === country.name);
+  return maxBy(candidates, region => region.path.length);
+}
+
+/** In a conflict within one country the name wins, because some sources give the winery's region. */
+function chooseRegion(namedRegion?: Region, givenRegion?: Region): Region | undefined {
+  if (!namedRegion || !givenRegion || namedRegion.country !== givenRegion.country) {
+    return givenRegion ?? namedRegion;
+  }
+  return areRegionsCompatible(namedRegion, givenRegion)
+    ? findSmallestRegion([namedRegion, givenRegion])
+    : namedRegion;
+}
+
+function readStatedBlend(wine: WineDescription, terms: WineTerms): BlendPart[] {
+  const givenBlend = parseBlend(wine.grapes ?? []);
+  const blend = givenBlend.length > 0 ? givenBlend : createBlend(terms.grapes);
+  const contradictsType = wine.type === 'red' && blend.every(part => part.grape.colour === 'white');
+  return contradictsType ? [] : blend;
+}
+
+function findStatedColour(types: (WineType | null | undefined)[], terms: WineTerms) {
+  return [...types, findNamedColour(terms), ...terms.styleTerms.map(term => term.colour)].find(
+    isWineColour,
   );
 }
 
-function inferType(terms: WineTerms, grapes: Grape[], region?: Region): WineType | null {
-  const regionType = region?.styles.find(style => isStyleCompatible(style, grapes))?.type;
-  const candidates = [
-    ...terms.types.map(term => term.type),
-    ...[...terms.styleTerms, ...terms.sweetnessTerms].map(term => term.impliedType),
-    regionType,
-    grapes[0]?.colour,
-  ];
-  return SPECIAL_TYPES.find(type => candidates.includes(type)) ?? candidates.find(Boolean) ?? null;
+function getUsualColour(styleType: WineType | null, mainGrape?: Grape): WineColour {
+  if (styleType === 'sparkling') {
+    return mainGrape && RED_SPARKLING_GRAPES.includes(mainGrape.name) ? 'red' : 'white';
+  }
+  return isWineColour(styleType) ? styleType : (mainGrape?.colour ?? 'white');
 }
 
-/** Searches `region`, then the regions that contain it. */
-function findRegionStyle(region: Region, type: WineType | null, grapes: Grape[]) {
-  return region.path
-    .flatMap(name => getRegionsByName().get(name)?.styles ?? [])
-    .find(style => style.type === type && isStyleCompatible(style, grapes));
+/** A rosé Champagne keeps the taste of Champagne but not its flavours; a white Port keeps neither. */
+function adaptStyleToColour(style: RegionStyle, usualColour: WineColour, colour: WineColour) {
+  if (colour === usualColour) {
+    return style;
+  }
+  return colour === 'red' || usualColour === 'red' ? undefined : { ...style, flavours: [] };
 }
 
 export function identifyWine(wine: WineDescription): WineIdentity {
-  const nameTerms = findNameTerms(wine);
-  const regionTerms = findFieldTerms(wine.region);
-  const country: Country | undefined =
-    findFieldTerms(wine.country).countries[0] ?? nameTerms.countries[0];
-  const regions = [...nameTerms.regions, ...regionTerms.regions].filter(
-    candidate => !country || candidate.country === country.name,
+  const terms = findNameTerms(wine);
+  const regionTerms = findTermsInTokens(tokenizeText(wine.region ?? ''), 'region');
+  const countryTerms = findTermsInTokens(tokenizeText(wine.country ?? ''));
+  const country = [...countryTerms.countries, ...regionTerms.countries, ...terms.countries].at(0);
+  const region = chooseRegion(
+    findSmallestRegion(terms.regions, country),
+    findSmallestRegion(regionTerms.regions, country),
   );
-  const region = maxBy(regions, candidate => candidate.path.length);
-  const givenGrapes = (wine.grapes ?? []).flatMap(name => findFieldTerms(name).grapes);
-  const grapes = uniqBy([...nameTerms.grapes, ...givenGrapes], grape => grape.name);
-  const type = wine.type ?? inferType(nameTerms, grapes, region);
+  const statedBlend = readStatedBlend(wine, terms);
+  const mainGrape = statedBlend.at(0)?.grape;
+  const styleType = inferWineType({
+    terms,
+    mainGrape,
+    region,
+    givenType: wine.type,
+    abv: wine.abv,
+  });
+  const usualStyle = region && findRegionStyle(region, styleType, mainGrape);
+  const usualColour = getUsualColour(styleType, mainGrape ?? usualStyle?.usualGrapes.at(0));
+  const colour = findStatedColour([wine.type, styleType], terms) ?? usualColour;
+  const regionStyle = usualStyle && adaptStyleToColour(usualStyle, usualColour, colour);
   return {
-    type,
-    namedTypes: nameTerms.types.map(term => term.type),
+    styleType,
+    colour,
     country: region ? getCountriesByName().get(region.country) : country,
     region,
-    regionStyle: region && findRegionStyle(region, type, grapes),
-    grapes,
-    sweetnessTerm: nameTerms.sweetnessTerms[0],
-    styleTerms: nameTerms.styleTerms,
+    regionStyle,
+    statedGrapes: statedBlend.map(part => part.grape),
+    blend: mainGrape ? statedBlend : createBlend(regionStyle?.usualGrapes ?? []),
+    sweetnessTerm: maxBy(terms.sweetnessTerms, term => term.tokens.length),
+    styleTerms: terms.styleTerms.filter(
+      term => (term.requiredType ?? term.impliedType ?? styleType) === styleType,
+    ),
   };
 }

@@ -1,6 +1,6 @@
 import type { Taste } from '../taste';
 import type { WineType } from '../wine';
-import { parseListCell, type TasteCell } from './tables/rows';
+import { parseListCell, parseNamesCell, type TasteCell } from './tables/rows';
 import { STYLE_TERM_ROWS } from './tables/styleTerms';
 import { SWEETNESS_TERM_ROWS } from './tables/sweetnessTerms';
 import { TYPE_TERM_ROWS } from './tables/typeTerms';
@@ -25,12 +25,18 @@ export interface SweetnessTerm {
 
 export interface StyleEffect {
   impliedType?: WineType;
-  /** Replaces the taste of the grapes and region, for a wine of `impliedType`. */
+  /** The term has no effect on a wine of another type. */
+  requiredType?: WineType;
+  /** Overrides the colour of the grapes. */
+  colour?: 'white';
+  /** Replaces the taste of the grapes and region, for a wine of the implied or required type. */
   taste?: TasteCell;
   /** Added to the taste of the grapes and region. */
   offset?: Partial<Taste>;
   /** The sweetness when the label has no sweetness term. */
   sweetness?: number;
+  /** The alcohol that grapes of this ripeness reach if all their sugar ferments. */
+  potentialAbv?: number;
   flavours?: string[];
 }
 
@@ -56,14 +62,14 @@ export function listTypeTerms(): TypeTerm[] {
 
 export function listSweetnessTerms(): SweetnessTerm[] {
   return SWEETNESS_TERM_ROWS.map(([names, stillSweetness, sparklingSweetness, impliedType]) => {
-    const [name, ...aliases] = parseListCell(names);
+    const { name, aliases } = parseNamesCell(names);
     return { kind: 'sweetness', name, aliases, stillSweetness, sparklingSweetness, impliedType };
   });
 }
 
 export function listStyleTerms(): StyleTerm[] {
   return STYLE_TERM_ROWS.map(([names, group, effect]) => {
-    const [name, ...aliases] = parseListCell(names);
+    const { name, aliases } = parseNamesCell(names);
     return { kind: 'style', name, aliases, group, ...effect };
   });
 }

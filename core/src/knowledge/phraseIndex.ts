@@ -29,12 +29,12 @@ export function createPhraseIndex<Entry extends { tokens: string[] }>(
 
 function findLongestPhrase<Entry>(index: PhraseIndex<Entry>, tokens: string[], startIndex: number) {
   let longestMatch: PhraseMatch<Entry> | null = null;
-  let node = index.children.get(tokens[startIndex]);
+  let node = index.children.get(tokens[startIndex] ?? '');
   for (let endIndex = startIndex + 1; node; endIndex++) {
     if (node.entries.length > 0) {
       longestMatch = { entries: node.entries, startIndex, endIndex };
     }
-    node = node.children.get(tokens[endIndex]);
+    node = node.children.get(tokens[endIndex] ?? '');
   }
   return longestMatch;
 }

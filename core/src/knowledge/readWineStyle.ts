@@ -1,11 +1,13 @@
-import meanBy from 'lodash/meanBy';
-import { createTaste, type Taste } from '../taste';
+import uniq from 'lodash/uniq';
+import { createTaste, type Taste, TASTE_AXES } from '../taste';
 import type { WineType } from '../wine';
-import { identifyWine, type WineDescription } from './identifyWine';
-import { parseTasteCell, type TasteCell } from './tables/rows';
+import { removePercentage } from './blend';
+import { convertSugarToSweetness } from './estimateSweetness';
+import { estimateTaste } from './estimateTaste';
+import { listFlavours } from './flavours';
+import { identifyWine, type WineDescription, type WineIdentity } from './identifyWine';
 
 export interface WineStyleInput extends WineDescription {
-  abv?: number | null;
   sugarGramsPerLitre?: number | null;
   knownTaste?: Partial<Taste>;
 }
@@ -24,31 +26,51 @@ export interface WineStyle {
   country: string;
 }
 
-const TYPE_TASTES: Record<WineType, TasteCell> = {
-  red: [1.2, 3.2, 3.2, 3.6],
-  white: [1.4, 3.6, 1, 2.4],
-  rose: [1.4, 3.5, 1.1, 2],
-  sparkling: [1.7, 4, 1, 2.1],
-  dessert: [4.6, 3.5, 1, 4.1],
-  fortified: [4.2, 2.8, 2, 4.5],
-};
+/** Outside this range `abv` is a data error or a de-alcoholized wine, and says nothing of taste. */
+const MIN_ABV = 4;
+const MAX_ABV = 24;
 
+/** Each piece of evidence removes its share of the remaining uncertainty. */
+function calculateConfidence(identity: WineIdentity, knownTaste: Partial<Taste>): number {
+  const knownAxisCount = TASTE_AXES.filter(axis => typeof knownTaste[axis] === 'number').length;
+  const evidenceShares = [
+    identity.styleType ? 0.2 : 0,
+    identity.country ? 0.05 : 0,
+    identity.region ? 0.1 : 0,
+    identity.statedGrapes.length > 0 || identity.regionStyle?.certainGrapes.length ? 0.5 : 0,
+    identity.regionStyle ? 0.3 : 0,
+    identity.styleTerms.some(term => term.taste) ? 0.6 : 0,
+    identity.sweetnessTerm || identity.styleTerms.length > 0 ? 0.1 : 0,
+    knownAxisCount / TASTE_AXES.length,
+  ];
+  const uncertainty = evidenceShares.reduce((product, share) => product * (1 - share), 1);
+  return Math.round(100 * (1 - uncertainty)) / 100;
+}
+
+function listGrapeNames(wine: WineStyleInput, { statedGrapes, regionStyle }: WineIdentity) {
+  if (wine.grapes?.length) {
+    return uniq(wine.grapes.map(removePercentage).filter(Boolean));
+  }
+  const grapes = statedGrapes.length > 0 ? statedGrapes : (regionStyle?.certainGrapes ?? []);
+  return grapes.map(grape => grape.label);
+}
+
+/** Estimates what `wine` leaves out. A given type, region, grape, sugar level or taste is kept. */
 export function readWineStyle(wine: WineStyleInput): WineStyle {
-  const { type, grapes, regionStyle, region, country } = identifyWine(wine);
-  const typeTaste = parseTasteCell(TYPE_TASTES[type ?? 'red']);
-  const blend = grapes.length > 0 ? grapes : (regionStyle?.certainGrapes ?? []);
+  const { sugarGramsPerLitre, knownTaste = {} } = wine;
+  const abv = wine.abv && wine.abv >= MIN_ABV && wine.abv <= MAX_ABV ? wine.abv : undefined;
+  const identity = identifyWine({ ...wine, abv });
+  const taste = estimateTaste(identity, abv);
+  if (typeof sugarGramsPerLitre === 'number' && sugarGramsPerLitre >= 0) {
+    taste.sweetness = convertSugarToSweetness(sugarGramsPerLitre);
+  }
   return {
-    type,
-    taste: createTaste(
-      axis =>
-        wine.knownTaste?.[axis] ??
-        regionStyle?.taste?.[axis] ??
-        (blend.length > 0 ? meanBy(blend, grape => grape.taste[axis]) : typeTaste[axis]),
-    ),
-    flavours: blend[0]?.flavours ?? [],
-    confidence: (type ? 0.2 : 0) + (blend.length > 0 ? 0.4 : 0) + (region ? 0.2 : 0),
-    grapes: wine.grapes?.length ? wine.grapes : blend.map(grape => grape.name),
-    region: wine.region || (region?.name ?? ''),
-    country: country?.name ?? wine.country ?? '',
+    type: wine.type ?? identity.styleType,
+    taste: createTaste(axis => knownTaste[axis] ?? taste[axis]),
+    flavours: listFlavours(identity),
+    confidence: calculateConfidence(identity, knownTaste),
+    grapes: listGrapeNames(wine, identity),
+    region: wine.region || (identity.region?.name ?? ''),
+    country: identity.country?.name ?? wine.country ?? '',
   };
 }

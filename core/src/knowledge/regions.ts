@@ -1,12 +1,28 @@
 import once from 'lodash/once';
 import type { Taste } from '../taste';
-import { type WineType, wineTypeSchema } from '../wine';
-import { getGrapesByName, type Grape } from './grapes';
+import type { WineType } from '../wine';
+import { getGrapesBySpelling, type Grape } from './grapes';
 import { COUNTRY_ROWS } from './tables/countries';
+import { EUROPE_ROWS } from './tables/regions/europe';
 import { FRANCE_ROWS } from './tables/regions/france';
-import { type Climate, parseListCell, parseTasteCell, type RegionStyleCell } from './tables/rows';
+import { IBERIA_ROWS } from './tables/regions/iberia';
+import { ITALY_ROWS } from './tables/regions/italy';
+import { NEW_WORLD_ROWS } from './tables/regions/newWorld';
+import {
+  type Climate,
+  parseListCell,
+  parseNamesCell,
+  parseTasteCell,
+  type RegionStyleCell,
+} from './tables/rows';
 
-export const REGION_ROWS = [...FRANCE_ROWS];
+const REGION_ROWS = [
+  ...FRANCE_ROWS,
+  ...ITALY_ROWS,
+  ...IBERIA_ROWS,
+  ...EUROPE_ROWS,
+  ...NEW_WORLD_ROWS,
+];
 
 export interface Country {
   kind: 'country';
@@ -21,6 +37,8 @@ export interface RegionStyle {
   /** The subset of `usualGrapes` that nearly every wine of this style contains. */
   certainGrapes: Grape[];
   taste: Taste | null;
+  /** The climate that `taste` already reflects. */
+  climate: Climate;
   flavours: string[];
 }
 
@@ -44,17 +62,18 @@ function getRecord<Value>(recordsByName: Map<string, Value>, name: string): Valu
   return record;
 }
 
-function parseStyleEntry([type, [grapes, taste, flavours]]: [
-  string,
-  RegionStyleCell,
-]): RegionStyle {
+function parseStyleCell(
+  [type, grapes, taste, flavours]: RegionStyleCell,
+  climate: Climate,
+): RegionStyle {
   const grapeNames = parseListCell(grapes);
-  const getGrape = (name: string) => getRecord(getGrapesByName(), name.replace('?', ''));
+  const getGrape = (name: string) => getRecord(getGrapesBySpelling(), name.replace('?', ''));
   return {
-    type: wineTypeSchema.parse(type),
+    type,
     usualGrapes: grapeNames.map(getGrape),
     certainGrapes: grapeNames.filter(name => !name.endsWith('?')).map(getGrape),
     taste: taste ? parseTasteCell(taste) : null,
+    climate,
     flavours: parseListCell(flavours),
   };
 }
@@ -62,7 +81,7 @@ function parseStyleEntry([type, [grapes, taste, flavours]]: [
 export const getCountriesByName = once(() => {
   const countries = new Map<string, Country>();
   for (const [names, climate] of COUNTRY_ROWS) {
-    const [name, ...aliases] = parseListCell(names);
+    const { name, aliases } = parseNamesCell(names);
     countries.set(name, { kind: 'country', name, aliases, climate });
   }
   return countries;
@@ -70,19 +89,45 @@ export const getCountriesByName = once(() => {
 
 export const getRegionsByName = once(() => {
   const regions = new Map<string, Region>();
-  for (const [names, parentName, styles, climate] of REGION_ROWS) {
-    const [name, ...aliases] = parseListCell(names);
+  for (const [names, parentName, ownClimate, ...styleCells] of REGION_ROWS) {
+    const { name, aliases } = parseNamesCell(names);
     const parent = regions.get(parentName);
     const country = getRecord(getCountriesByName(), parent?.country ?? parentName);
+    const climate = ownClimate ?? parent?.climate ?? country.climate;
+    const styles = styleCells.map(cell => parseStyleCell(cell, climate));
     regions.set(name, {
       kind: 'region',
       name,
       aliases,
       country: country.name,
       path: [name, ...(parent?.path ?? [])],
-      climate: climate ?? parent?.climate ?? country.climate,
-      styles: styles ? Object.entries(styles).map(parseStyleEntry) : (parent?.styles ?? []),
+      climate,
+      styles: styles.length > 0 ? styles : (parent?.styles ?? []),
     });
   }
   return regions;
 });
+
+export function isStyleCompatible({ usualGrapes }: RegionStyle, mainGrape?: Grape): boolean {
+  return (
+    !mainGrape ||
+    usualGrapes.length === 0 ||
+    usualGrapes.some(({ name }) => name === mainGrape.name)
+  );
+}
+
+/** Searches `region`, then the regions that contain it. */
+export function findRegionStyle(
+  region: Region,
+  type: WineType | null,
+  mainGrape?: Grape,
+): RegionStyle | undefined {
+  for (const name of region.path) {
+    const { styles } = getRecord(getRegionsByName(), name);
+    const match = styles.find(style => style.type === type && isStyleCompatible(style, mainGrape));
+    if (match) {
+      return match;
+    }
+  }
+  return undefined;
+}

@@ -1,15 +1,37 @@
 import { parseListCell } from './rows';
 
+function createTokenSet(...cells: string[]): Set<string> {
+  return new Set(cells.flatMap(cell => parseListCell(cell)));
+}
+
 /** A one-word label term directly after one of these is part of a name: "Cheval Blanc". */
-export const PROPER_NAME_PREFIXES = new Set(
-  parseListCell(
-    'chateau|domaine|clos|cheval|mont|monte|moulin|maison|mas|casa|cerro|rio|cabo|castel|castelo|poggio|sasso|baton|cordon|la|san|santa|saint',
-  ),
+export const PROPER_NAME_PREFIXES = createTokenSet(
+  'chateau|domaine|clos|mas|bodega|bodegas|cantina|weingut|castel|poggio|cheval|baton|cordon',
+  'mont|monte|moulin|cerro|rio|cabo|sasso|san|santa|saint',
 );
 
 /** A one-word label term directly before one of these is part of a name: "Dry River". */
-export const PROPER_NAME_SUFFIXES = new Set(
-  parseListCell(
-    'creek|river|hill|hills|mountain|rock|rocks|ridge|road|lane|bay|cliff|cliffs|barn|gate|door|label|car|truck|horse|rooster|tail|knot|cheeks|earth|stone|bridge|tree',
-  ),
+export const PROPER_NAME_SUFFIXES = createTokenSet(
+  'creek|river|hill|hills|mountain|rock|rocks|ridge|road|lane|bay|cliff|cliffs|earth|stone|stones',
+  'barn|gate|door|bridge|tree|label|car|truck|horse|rooster|tail|knot|cheeks|bones',
 );
+
+/** Names and idioms that contain a term and do not mean it. */
+// prettier-ignore
+export const PROPER_NAMES = [
+  'Concha y Toro', 'Sangre de Toro', 'Toro Albalá', 'Toro Bravo', 'Toro Loco', 'Toro de Piedra',
+  'Porto Carras', 'Porto Palo', 'Martini & Rossi', 'Carlo Rossi', 'Valentin Bianchi', 'Giovanni Rosso',
+  'Vidal-Fleury', 'Cuvée Bacchus', 'Giuseppe Cortese', 'Château La Rose', 'Dolce Vita', 'Vinho Fino', 'Vino Fino',
+];
+
+/** Single tokens that are also ordinary words or names. They count only in a field of their kind. */
+export const AMBIGUOUS_TOKENS = {
+  grape: createTokenSet(
+    'melon|norton|isabel|isabella|monica|regent|pais|ortega|solaris|niagara|ives|favorita|lucido',
+    'jaen|siria|calabrese|duras|rolle|carinena|cot|periquita|paien',
+  ),
+  region: createTokenSet(
+    'orange|victoria|nelson|kent|darling|wellington|robertson|rutherford|noto|emilia|virginia',
+    'geneva|campanha|aragon|castilla|alicante|madrid|marken|erden|ermitage',
+  ),
+};

@@ -14,21 +14,31 @@ export type Climate = 'cold' | 'cool' | 'mild' | 'warm' | 'hot';
 export type CountryRow = [names: ListCell, climate: Climate];
 
 /** A grape that ends in `?` is usual but not certain. Without `taste`, the grapes give the taste. */
-export type RegionStyleCell = [grapes: ListCell, taste?: TasteCell, flavours?: ListCell];
+export type RegionStyleCell = [
+  type: WineType,
+  grapes: ListCell,
+  taste?: TasteCell,
+  flavours?: ListCell,
+];
 
 /**
- * `parent` is the canonical name of an earlier row or of a country. The first key of `styles` is
- * the usual type. A row without `styles` or `climate` inherits them from its parent.
+ * `parent` is the canonical name of an earlier row or of a country. The usual style comes first.
+ * A row without a climate or styles inherits them from its parent.
  */
 export type RegionRow = [
   names: ListCell,
   parent: string,
-  styles?: Partial<Record<WineType, RegionStyleCell>>,
-  climate?: Climate,
+  climate?: Climate | null,
+  ...styles: RegionStyleCell[],
 ];
 
 export function parseListCell(cell: ListCell = ''): string[] {
   return cell === '' ? [] : cell.split('|');
+}
+
+export function parseNamesCell(cell: ListCell): { name: string; aliases: string[] } {
+  const [name = '', ...aliases] = parseListCell(cell);
+  return { name, aliases };
 }
 
 export function parseTasteCell([sweetness, acidity, tannin, body]: TasteCell): Taste {

@@ -4,15 +4,15 @@ import type { WineType } from '../../wine';
 // prettier-ignore
 export const TYPE_TERM_ROWS: [type: WineType, aliases: string][] = [
   ['red', 'reds|red wine|red wines|red blend|claret|rouge|rouges|vin rouge|vins rouges|rosso|rossi|vino rosso|vini rossi'],
-  ['red', 'tinto|tintos|vino tinto|vinos tintos|vinho tinto|vinhos tintos|negre|negres|rot|rotwein|rotweine|rode wijn|rode wijnen|rood'],
+  ['red', 'tinto|tintos|vino tinto|vinos tintos|vinho tinto|vinho tinto fino|vinhos tintos|negre|negres|rot|rotwein|rotweine|rode wijn|rode wijnen|rood'],
   ['white', 'whites|white wine|white wines|white blend|blanc|blancs|vin blanc|vins blancs|bianco|bianchi|vino bianco|vini bianchi'],
-  ['white', 'blanco|blancos|vino blanco|vinos blancos|branco|brancos|vinho branco|vinhos brancos|weiss|weisswein|weissweine|witte wijn|witte wijnen|orange wine|orange wines'],
+  ['white', 'blanco|blancos|vino blanco|vinos blancos|branco|brancos|vinho branco|vinho branco fino|vinhos brancos|weiss|weisswein|weissweine|witte wijn|witte wijnen|orange wine|orange wines'],
   ['rose', 'rosés|rosé wine|rosé wines|blush|pink|vin rosé|vins rosés|vin gris|clairet|oeil de perdrix|rosato|rosati|vini rosati|chiaretto'],
   ['rose', 'rosado|rosados|vinos rosados|rosat|roséwein|roséweine|weissherbst|rotling|schilcher|White Zinfandel|White Zin|White Merlot|White Grenache'],
-  ['sparkling', 'sparkling wine|sparkling wines|bubbles|bubbly|fizz|Champagne|champagnes|champagner|bulles|mousseux|effervescent|effervescents|vins effervescents|pétillant|pétillants|crémant|crémants'],
-  ['sparkling', 'bollicine|spumante|spumanti|frizzante|frizzanti|espumoso|espumosos|burbujas|espumante|espumantes|frisante|sekt|winzersekt|schaumwein|schaumweine|perlwein|mousserend|mousserende wijnen'],
+  ['sparkling', 'sparkling wine|sparkling wines|bubbles|bubbly|fizz|dry sparkling|Champagne|champagnes|champagner|bulles|mousseux|effervescent|effervescents|vins effervescents|pétillant|pétillants|crémant|crémants'],
+  ['sparkling', 'Prosecco|Lambrusco|Cava|cavas|bollicine|spumante|spumanti|frizzante|frizzanti|espumoso|espumosos|burbujas|espumante|espumantes|frisante|sekt|winzersekt|schaumwein|schaumweine|perlwein|mousserend|mousserende wijnen'],
   ['dessert', 'dessert wine|dessert wines|sweet wines|pudding wine|pudding wines|stickies|vin de dessert|vins de dessert|vins liquoreux|vins moelleux|vini dolci|vini da dessert|vini da meditazione|passiti'],
   ['dessert', 'vinos dulces|vino de postre|vinos de postre|vinho de sobremesa|vinhos de sobremesa|dessertwein|dessertweine|süsswein|süssweine|edelsüss|dessertwijn|dessertwijnen'],
-  ['fortified', 'fortified wine|fortified wines|ports|sherries|vin doux naturel|vins doux naturels|vin muté|vin de liqueur|liquoroso|vini liquorosi|generoso|generosos|vinos generosos|vino de licor'],
+  ['fortified', 'fortified wine|fortified wines|Port|ports|Sherry|sherries|vin doux naturel|vins doux naturels|vin muté|vin de liqueur|liquoroso|vini liquorosi|generoso|generosos|vinos generosos|vino de licor'],
   ['fortified', 'licoroso|vinho licoroso|fortificado|fortificados|likörwein|likörweine'],
 ];

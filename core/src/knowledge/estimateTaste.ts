@@ -1,0 +1,101 @@
+import clamp from 'lodash/clamp';
+import sumBy from 'lodash/sumBy';
+import type { Taste, TasteAxis } from '../taste';
+import type { WineType } from '../wine';
+import { estimateSweetness } from './estimateSweetness';
+import type { WineIdentity } from './identifyWine';
+import { isWineColour, type WineColour } from './inferWineType';
+import { type Climate, parseTasteCell } from './tables/rows';
+
+/** The taste of a wine about which only the type is known. */
+const TYPE_TASTES: Record<WineType, Taste> = {
+  red: { sweetness: 1.2, acidity: 3.3, tannin: 3.1, body: 3.5 },
+  white: { sweetness: 1.3, acidity: 3.6, tannin: 1, body: 2.4 },
+  rose: { sweetness: 1.4, acidity: 3.5, tannin: 1.1, body: 2 },
+  sparkling: { sweetness: 1.7, acidity: 4, tannin: 1, body: 2.1 },
+  dessert: { sweetness: 4.5, acidity: 3.5, tannin: 1, body: 4 },
+  fortified: { sweetness: 4.2, acidity: 2.8, tannin: 1.1, body: 4.4 },
+};
+const UNKNOWN_TASTE: Taste = { sweetness: 1.4, acidity: 3.4, tannin: 2.1, body: 3 };
+
+/** What grape skins add to a sparkling, dessert or fortified wine. */
+const COLOUR_OFFSETS: Record<WineColour, Partial<Taste>> = {
+  white: {},
+  rose: { tannin: 0.1, body: 0.1 },
+  red: { acidity: -0.3, tannin: 1.5, body: 0.4 },
+};
+
+/** The share of a grape's character that remains when it is not made as a still wine of its colour. */
+const GRAPE_CHARACTER_SHARE: Taste = { sweetness: 0.8, acidity: 0.5, tannin: 0.05, body: 0.3 };
+
+const CLIMATE_STEPS: Record<Climate, number> = { cold: -2, cool: -1, mild: 0, warm: 1, hot: 2 };
+const CHANGE_PER_CLIMATE_STEP: Taste = { sweetness: 0.03, acidity: -0.18, tannin: 0, body: 0.15 };
+
+/** The change for each 1% of alcohol above that which is usual for the wine's body. */
+const CHANGE_PER_ABV: Taste = { sweetness: 0, acidity: -0.08, tannin: 0.2, body: 0.35 };
+const MAX_ABV_DEVIATION = 2;
+
+/** Sugar makes a wine feel heavier. */
+const BODY_PER_SWEETNESS = 0.3;
+
+function mapAxes(getValue: (axis: TasteAxis) => number): Taste {
+  return {
+    sweetness: getValue('sweetness'),
+    acidity: getValue('acidity'),
+    tannin: getValue('tannin'),
+    body: getValue('body'),
+  };
+}
+
+function calculateBlendTaste({ styleType, colour, blend }: WineIdentity): Taste {
+  if (!styleType) {
+    return UNKNOWN_TASTE;
+  }
+  const colourOffset = isWineColour(styleType) ? {} : COLOUR_OFFSETS[colour];
+  return mapAxes(axis => {
+    const grapeOffset = sumBy(blend, ({ grape, share }) => {
+      const characterShare = grape.colour === styleType ? 1 : GRAPE_CHARACTER_SHARE[axis];
+      return share * characterShare * (grape.taste[axis] - TYPE_TASTES[grape.colour][axis]);
+    });
+    return TYPE_TASTES[styleType][axis] + (colourOffset[axis] ?? 0) + grapeOffset;
+  });
+}
+
+/** Uses the most specific source: a style term, then the region's style, then the grapes. */
+function calculateBaseTaste(identity: WineIdentity): Taste {
+  const { styleTerms, regionStyle, region, country } = identity;
+  const termTaste = styleTerms.find(term => term.taste)?.taste;
+  if (termTaste) {
+    return parseTasteCell(termTaste);
+  }
+  const taste = regionStyle?.taste ?? calculateBlendTaste(identity);
+  const referenceClimate = regionStyle?.taste ? regionStyle.climate : 'mild';
+  const stepCount =
+    CLIMATE_STEPS[(region ?? country)?.climate ?? 'mild'] - CLIMATE_STEPS[referenceClimate];
+  return mapAxes(axis => taste[axis] + stepCount * CHANGE_PER_CLIMATE_STEP[axis]);
+}
+
+function calculateAbvDeviation({ styleType }: WineIdentity, body: number, abv?: number): number {
+  if (!abv || !isWineColour(styleType)) {
+    return 0;
+  }
+  const usualAbv = (styleType === 'red' ? 11.3 : 11) + 0.6 * body;
+  return clamp(abv - usualAbv, -MAX_ABV_DEVIATION, MAX_ABV_DEVIATION);
+}
+
+/** Returns values that are neither rounded nor clamped. */
+export function estimateTaste(identity: WineIdentity, abv?: number): Taste {
+  const baseTaste = calculateBaseTaste(identity);
+  const sweetness = estimateSweetness(identity, baseTaste.sweetness, abv);
+  const sweetenedTaste = {
+    ...baseTaste,
+    sweetness,
+    body: baseTaste.body + BODY_PER_SWEETNESS * Math.max(0, sweetness - baseTaste.sweetness),
+  };
+  const termOffset = mapAxes(axis => sumBy(identity.styleTerms, term => term.offset?.[axis] ?? 0));
+  const abvDeviation = calculateAbvDeviation(identity, baseTaste.body + termOffset.body, abv);
+  const taste = mapAxes(
+    axis => sweetenedTaste[axis] + termOffset[axis] + abvDeviation * CHANGE_PER_ABV[axis],
+  );
+  return identity.colour === 'red' ? taste : { ...taste, tannin: baseTaste.tannin };
+}

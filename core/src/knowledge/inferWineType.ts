@@ -1,0 +1,65 @@
+import type { WineType } from '../wine';
+import type { WineTerms } from './findWineTerms';
+import type { Grape } from './grapes';
+import { isStyleCompatible, type Region } from './regions';
+
+export type WineColour = 'red' | 'white' | 'rose';
+
+export interface TypeEvidence {
+  /** The terms of the wine's name. */
+  terms: WineTerms;
+  mainGrape?: Grape;
+  region?: Region;
+  givenType?: WineType | null;
+  abv?: number | null;
+}
+
+/** These outrank a colour, in this order: a "Brut Rosé" is sparkling. */
+const SPECIAL_TYPES: WineType[] = ['fortified', 'sparkling', 'dessert'];
+const MIN_FORTIFIED_ABV = 15;
+const MAX_UNFORTIFIED_ABV = 17.5;
+const MAX_DRY_SWEETNESS = 2;
+
+export function isWineColour(type?: WineType | null): type is WineColour {
+  return type === 'red' || type === 'white' || type === 'rose';
+}
+
+/** The last colour word wins, because a brand precedes the description: "Red Bicycle White". */
+export function findNamedColour(terms: WineTerms): WineColour | undefined {
+  return terms.types
+    .map(term => term.type)
+    .filter(isWineColour)
+    .pop();
+}
+
+function inferRegionType({ terms, mainGrape, region, givenType }: TypeEvidence) {
+  const isDry = terms.sweetnessTerms.some(term => term.stillSweetness < MAX_DRY_SWEETNESS);
+  const types = (region?.styles ?? [])
+    .filter(style => isStyleCompatible(style, mainGrape) && !(isDry && style.type === 'dessert'))
+    .map(style => style.type);
+  const statedType = givenType ?? findNamedColour(terms);
+  return types.find(type => type === statedType) ?? types[0];
+}
+
+/**
+ * Returns the type that determines the taste. It can be more specific than a given colour, because
+ * many sources file Sauternes or Champagne as white.
+ */
+export function inferWineType(evidence: TypeEvidence): WineType | null {
+  const { terms, mainGrape, givenType, abv } = evidence;
+  if (givenType === 'sparkling' || givenType === 'fortified') {
+    return givenType;
+  }
+  if (abv && abv > MAX_UNFORTIFIED_ABV) {
+    return 'fortified';
+  }
+  const canBeFortified = !abv || abv >= MIN_FORTIFIED_ABV;
+  const candidates = [
+    ...(givenType ? [givenType] : [findNamedColour(terms), ...terms.types.map(term => term.type)]),
+    ...terms.styleTerms.map(term => term.impliedType),
+    ...terms.sweetnessTerms.map(term => term.impliedType),
+    inferRegionType(evidence),
+    mainGrape?.colour,
+  ].filter(type => type && (type !== 'fortified' || canBeFortified));
+  return SPECIAL_TYPES.find(type => candidates.includes(type)) ?? candidates[0] ?? null;
+}

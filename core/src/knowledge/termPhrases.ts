@@ -1,0 +1,64 @@
+import once from 'lodash/once';
+import uniq from 'lodash/uniq';
+import { normalizeText, tokenizeText } from '../text';
+import { getGrapesBySpelling, type Grape } from './grapes';
+import {
+  listStyleTerms,
+  listSweetnessTerms,
+  listTypeTerms,
+  type StyleTerm,
+  type SweetnessTerm,
+  type TypeTerm,
+} from './labelTerms';
+import { type Country, getCountriesByName, getRegionsByName, type Region } from './regions';
+import { PROPER_NAMES } from './tables/properNames';
+
+export type TermRecord = Grape | Region | Country | TypeTerm | SweetnessTerm | StyleTerm;
+
+interface TermPhrase {
+  tokens: string[];
+  /** Null for a proper name, which only prevents a match of the terms inside it. */
+  term: (TermRecord & { tokens: string[] }) | null;
+}
+
+/** Adds the forms "St" for "Saint" and "ae", "oe", "ue" for umlauts. */
+function createPhrases(record: TermRecord, spelling: string): TermPhrase[] {
+  const variants = [
+    spelling,
+    spelling.replace(/\bSaint/g, 'St'),
+    spelling.replace(/[äöü]/gi, '$&e'),
+  ];
+  return uniq(variants)
+    .map(tokenizeText)
+    .map(tokens => ({ tokens, term: { ...record, tokens } }));
+}
+
+/** Returns the grapes that a longer term names: "Barbera d’Asti", "White Zinfandel". */
+function findContainedGrapes(record: TermRecord, spelling: string): Grape[] {
+  if (record.kind === 'region') {
+    const grapes = record.styles[0]?.certainGrapes ?? [];
+    return grapes.filter(grape => normalizeText(spelling).includes(normalizeText(grape.label)));
+  }
+  const grape = getGrapesBySpelling().get(spelling.replace(/^White /, ''));
+  return record.kind === 'type' && grape ? [grape] : [];
+}
+
+export const getTermPhrases = once((): TermPhrase[] => {
+  const records = [
+    ...getRegionsByName().values(),
+    ...getCountriesByName().values(),
+    ...listTypeTerms(),
+    ...listSweetnessTerms(),
+    ...listStyleTerms(),
+  ];
+  const phrases = [...getGrapesBySpelling()].flatMap(([spelling, grape]) =>
+    createPhrases(grape, spelling),
+  );
+  for (const record of records) {
+    for (const spelling of [record.name, ...record.aliases]) {
+      const meanings = [record, ...findContainedGrapes(record, spelling)];
+      phrases.push(...meanings.flatMap(meaning => createPhrases(meaning, spelling)));
+    }
+  }
+  return [...phrases, ...PROPER_NAMES.map(name => ({ tokens: tokenizeText(name), term: null }))];
+});
