@@ -1,0 +1,160 @@
+import { areRegionsCompatible } from '@corklight/core/knowledge/findWineTerms';
+import type { WineType } from '@corklight/core/wine';
+import type { WineProfile } from './wineProfile';
+import type { WineTerm } from './wineTokens';
+
+/**
+ * How one aspect of a text relates to a wine. `named`: the wine's name says the same. `agrees`: its
+ * other fields do. `unknown`: the wine says nothing on it. `extra`: the text has a term that would
+ * be in the name if this were the wine. `conflict`: the wine says otherwise.
+ */
+export type TermRelation = 'named' | 'agrees' | 'unknown' | 'extra' | 'conflict';
+
+const COLOUR_TYPES: (WineType | null)[] = ['red', 'white', 'rose'];
+
+function filterTerms<Kind extends WineTerm['kind']>(terms: WineTerm[], kind: Kind) {
+  return terms.filter((term): term is Extract<WineTerm, { kind: Kind }> => term.kind === kind);
+}
+
+function includesName(records: { name: string }[], { name }: { name: string }): boolean {
+  return records.some(record => record.name === name);
+}
+
+function compareGrapes(
+  textTerms: WineTerm[],
+  nameTerms: WineTerm[],
+  { identity }: WineProfile,
+): TermRelation[] {
+  const textGrapes = filterTerms(textTerms, 'grape');
+  const nameGrapes = filterTerms(nameTerms, 'grape');
+  const otherGrapes = textGrapes.filter(grape => !includesName(nameGrapes, grape));
+  if (otherGrapes.length === 0) {
+    return [];
+  }
+  if (nameGrapes.length > 0) {
+    return [otherGrapes.length < textGrapes.length ? 'extra' : 'conflict'];
+  }
+  const knownGrapes = [...identity.grapes, ...(identity.regionStyle?.usualGrapes ?? [])];
+  if (otherGrapes.some(grape => includesName(knownGrapes, grape))) {
+    return ['agrees'];
+  }
+  const hasGrapeColour = identity.type === 'red' || identity.type === 'white';
+  if (hasGrapeColour && otherGrapes.every(grape => grape.colour !== identity.type)) {
+    return ['conflict'];
+  }
+  return [identity.grapes.length > 0 ? 'extra' : 'unknown'];
+}
+
+function compareRegions(
+  textTerms: WineTerm[],
+  nameTerms: WineTerm[],
+  { identity: { region } }: WineProfile,
+): TermRelation[] {
+  const textRegions = filterTerms(textTerms, 'region');
+  const nameRegions = filterTerms(nameTerms, 'region');
+  // "Pauillac, Bordeaux" must not agree with a Margaux by way of Bordeaux.
+  const smallestRegions = textRegions.filter(
+    ({ name }) => !textRegions.some(({ path }) => path.indexOf(name) > 0),
+  );
+  if (textRegions.length === 0 || smallestRegions.some(other => includesName(nameRegions, other))) {
+    return [];
+  }
+  if (smallestRegions.some(({ name }) => region?.path.includes(name))) {
+    return ['agrees'];
+  }
+  const subregions = smallestRegions.filter(
+    other => !region || areRegionsCompatible(other, region),
+  );
+  if (subregions.length > 0) {
+    const isAppellation = subregions.some(
+      ({ styles, path }) => styles.length > 0 && path.length > 1,
+    );
+    return [isAppellation ? 'extra' : 'unknown'];
+  }
+  // The region field often holds the winery's address, so only the name can conflict.
+  const isContradicted =
+    nameRegions.length > 0 && !nameRegions.some(other => includesName(textRegions, other));
+  return [isContradicted ? 'conflict' : 'extra'];
+}
+
+function compareCountries(
+  textTerms: WineTerm[],
+  { identity: { country } }: WineProfile,
+): TermRelation[] {
+  const countryNames = [
+    ...filterTerms(textTerms, 'country').map(term => term.name),
+    ...filterTerms(textTerms, 'region').map(term => term.country),
+  ];
+  return country && countryNames.length > 0 && !countryNames.includes(country.name)
+    ? ['conflict']
+    : [];
+}
+
+/** Compares a type that a text states, in a word or a heading, with the wine's. */
+export function compareType(type: WineType, { identity }: WineProfile): TermRelation {
+  const wineTypes = [identity.type, ...identity.namedTypes];
+  if (wineTypes.includes(type)) {
+    return identity.namedTypes.includes(type) ? 'named' : 'agrees';
+  }
+  if (COLOUR_TYPES.includes(type)) {
+    if (wineTypes.some(wineType => COLOUR_TYPES.includes(wineType))) {
+      return 'conflict';
+    }
+    // The rosé version of a sparkling or fortified wine says so in its name.
+    return type === 'rose' ? 'extra' : 'unknown';
+  }
+  // Catalogs and wine lists disagree on where sweet whites and fortified wines belong.
+  const isInterchangeable =
+    (type === 'dessert' && identity.type !== 'red' && identity.type !== 'rose') ||
+    (type !== 'dessert' && identity.type === 'dessert');
+  return isInterchangeable ? 'unknown' : 'conflict';
+}
+
+/** Returns the set of mutually exclusive terms that `term` belongs to, if there is one. */
+export function getExclusiveGroup(term: WineTerm): string | null {
+  if (term.kind === 'style') {
+    return term.group === 'other' ? null : term.group;
+  }
+  return term.kind === 'sweetness' ? term.kind : null;
+}
+
+function compareExclusiveTerm(
+  term: WineTerm,
+  textTerms: WineTerm[],
+  nameTerms: WineTerm[],
+): TermRelation {
+  const rivalTerms = nameTerms.filter(
+    other => getExclusiveGroup(other) === getExclusiveGroup(term),
+  );
+  if (includesName(rivalTerms, term)) {
+    return 'named';
+  }
+  if (rivalTerms.length > 0 && !rivalTerms.some(rival => includesName(textTerms, rival))) {
+    return 'conflict';
+  }
+  return isDefaultTerm(term) ? 'unknown' : 'extra';
+}
+
+/** True for a term that names and lists leave out because it goes without saying. */
+export function isDefaultTerm({ name }: WineTerm): boolean {
+  return name === 'Brut' || name === 'Dry';
+}
+
+/** Relates the grapes, places, colours, sweetness and style terms of a text to a wine. */
+export function compareTerms(allTextTerms: WineTerm[], profile: WineProfile): TermRelation[] {
+  const nameTerms = profile.terms.map(({ term }) => term);
+  // The "Réserve" of a winery called Réserve de Padulone is not an ageing term.
+  const textTerms = allTextTerms.filter(
+    term =>
+      includesName(nameTerms, term) || !term.tokens.every(token => profile.titleTokens.has(token)),
+  );
+  return [
+    ...compareGrapes(textTerms, nameTerms, profile),
+    ...compareRegions(textTerms, nameTerms, profile),
+    ...compareCountries(textTerms, profile),
+    ...filterTerms(textTerms, 'type').map(({ type }) => compareType(type, profile)),
+    ...textTerms
+      .filter(getExclusiveGroup)
+      .map(term => compareExclusiveTerm(term, textTerms, nameTerms)),
+  ];
+}

@@ -1,0 +1,107 @@
+import { sumBy } from 'lodash';
+import { compareTerms, getExclusiveGroup, isDefaultTerm, type TermRelation } from './compareTerms';
+import type { Feature, WineProfile } from './wineProfile';
+import { isSameTerm, type WineTerm } from './wineTokens';
+
+export interface TokenEvidence {
+  /** From 0 to 1: how sure it is that the text has the token. */
+  certainty: number;
+  /** From 0 to 1: how much the token's size and position suggest that it names the wine. */
+  emphasis: number;
+}
+
+/** What a label or a line of text says. */
+export interface TextEvidence {
+  tokens: Map<string, TokenEvidence>;
+  terms: WineTerm[];
+}
+
+export interface WineComparison {
+  /** Roughly the log-likelihood ratio, in nats, that the text names this wine. */
+  score: number;
+  /** The weighted share of the winery's distinctive tokens that the text has; null if it has none. */
+  wineryCoverage: number | null;
+  cuveeCoverage: number | null;
+  foundTerms: WineTerm[];
+  /** The name's terms that the text lacks and that set a wine apart from its siblings. */
+  missingTerms: WineTerm[];
+  relations: TermRelation[];
+}
+
+const RELATION_SCORES: Record<TermRelation, number> = {
+  named: 0,
+  agrees: 1,
+  unknown: 0,
+  extra: -1,
+  conflict: -4,
+};
+/** The share of a feature's weight that its absence costs. */
+const MISSING_FEATURE_PENALTY = 0.4;
+/** A term whose tokens are this well covered is present, although garbled or out of order. */
+const MIN_TERM_COVERAGE = 0.7;
+
+function measureCoverage(tokens: Feature['tokens'], evidence: TextEvidence) {
+  let totalWeight = 0;
+  let foundWeight = 0;
+  let emphasizedWeight = 0;
+  for (const { token, weight } of tokens) {
+    const { certainty = 0, emphasis = 0 } = evidence.tokens.get(token) ?? {};
+    totalWeight += weight;
+    foundWeight += weight * certainty;
+    emphasizedWeight += weight * certainty * emphasis;
+  }
+  return foundWeight > 0
+    ? { coverage: foundWeight / totalWeight, emphasis: emphasizedWeight / foundWeight }
+    : { coverage: 0, emphasis: 0 };
+}
+
+function measureDistinctiveCoverage(feature: Feature, evidence: TextEvidence): number | null {
+  const tokens = feature.tokens.filter(token => !token.isGeneric);
+  return tokens.length > 0 ? measureCoverage(tokens, evidence).coverage : null;
+}
+
+function scoreCoverage(weight: number, coverage: number, emphasis: number): number {
+  return weight * (coverage * emphasis - MISSING_FEATURE_PENALTY * (1 - coverage));
+}
+
+function isDistinguishingTerm(term: WineTerm): boolean {
+  return (
+    term.kind === 'grape' ||
+    term.kind === 'style' ||
+    (getExclusiveGroup(term) !== null && !isDefaultTerm(term))
+  );
+}
+
+export function compareWine(evidence: TextEvidence, profile: WineProfile): WineComparison {
+  const relations = compareTerms(evidence.terms, profile);
+  let score = sumBy(relations, relation => RELATION_SCORES[relation]);
+  for (const { tokens, weight } of [profile.winery, profile.cuvee]) {
+    const { coverage, emphasis } = measureCoverage(tokens, evidence);
+    score += scoreCoverage(weight, coverage, emphasis);
+  }
+
+  const foundTerms: WineTerm[] = [];
+  const missingTerms: WineTerm[] = [];
+  for (const { term, tokens, weight } of profile.terms) {
+    // The text may use a synonym: Shiraz for Syrah.
+    const textTerm = evidence.terms.find(other => isSameTerm(other, term));
+    const textTokens = textTerm?.tokens.map(token => ({ token, weight: 1, isGeneric: false }));
+    const { coverage, emphasis } = measureCoverage(textTokens ?? tokens, evidence);
+    // Half of a term is little evidence: Cabernet Franc is not Cabernet Sauvignon.
+    score += scoreCoverage(weight, coverage ** 2, emphasis);
+    if (textTerm || coverage ** 2 >= MIN_TERM_COVERAGE) {
+      foundTerms.push(term);
+    } else if (isDistinguishingTerm(term)) {
+      missingTerms.push(term);
+    }
+  }
+
+  return {
+    score,
+    wineryCoverage: measureDistinctiveCoverage(profile.winery, evidence),
+    cuveeCoverage: measureDistinctiveCoverage(profile.cuvee, evidence),
+    foundTerms,
+    missingTerms,
+    relations,
+  };
+}

@@ -1,0 +1,65 @@
+import { dropWhile, sortBy } from 'lodash';
+import { getKnownTermTokens } from '@corklight/core/knowledge/findWineTerms';
+import { listGenericWords, WINERY_PREFIXES } from './genericWords';
+import type { WineIndex } from './wineIndex';
+import { ABBREVIATIONS } from './wineTokens';
+
+export interface LexiconEntry {
+  /** Lowercase letters and digits, with no spaces. */
+  spelling: string;
+  tokens: string[];
+  /** The negative log-probability of the entry being on a label. */
+  cost: number;
+}
+
+/** The words that a label may carry, sorted by spelling so that they can be walked as a trie. */
+export interface Lexicon {
+  entries: LexiconEntry[];
+  /** For each entry, the length of the prefix that it shares with the previous one. */
+  sharedPrefixLengths: Uint8Array;
+}
+
+export const MAX_SPELLING_LENGTH = 32;
+const GENERIC_WORD_COST = 3.5;
+const MAX_TERM_TOKEN_COST = 8;
+const WINERY_PHRASE_COST = 11;
+
+function getSharedPrefixLength(first: string, second: string): number {
+  let length = 0;
+  while (length < first.length && first[length] === second[length]) {
+    length++;
+  }
+  return length;
+}
+
+export function createLexicon({ postings, wineryTokenLists, getRarity }: WineIndex): Lexicon {
+  const tokenCosts = new Map([...postings.keys()].map(token => [token, getRarity(token)]));
+  for (const token of getKnownTermTokens()) {
+    tokenCosts.set(token, Math.min(getRarity(token), MAX_TERM_TOKEN_COST));
+  }
+  for (const token of [...listGenericWords(), ...ABBREVIATIONS.keys()]) {
+    tokenCosts.set(token, ABBREVIATIONS.has(token) ? MAX_TERM_TOKEN_COST : GENERIC_WORD_COST);
+  }
+  const wordEntries = [...tokenCosts].map(([spelling, cost]) => ({
+    spelling,
+    tokens: [ABBREVIATIONS.get(spelling) ?? spelling],
+    cost,
+  }));
+
+  // A name made of short words, such as La Tour de By, survives a misread letter only as a whole.
+  const phraseEntries = wineryTokenLists
+    .map(tokens => dropWhile(tokens, token => WINERY_PREFIXES.has(token)))
+    .filter(tokens => tokens.length > 1)
+    .map(tokens => ({ spelling: tokens.join(''), tokens, cost: WINERY_PHRASE_COST }));
+
+  const entries = sortBy(
+    [...wordEntries, ...phraseEntries].filter(
+      ({ spelling }) => spelling.length <= MAX_SPELLING_LENGTH && /^[a-z0-9]+$/.test(spelling),
+    ),
+    'spelling',
+  );
+  const sharedPrefixLengths = Uint8Array.from(entries, ({ spelling }, index) =>
+    getSharedPrefixLength(spelling, entries[index - 1]?.spelling ?? ''),
+  );
+  return { entries, sharedPrefixLengths };
+}

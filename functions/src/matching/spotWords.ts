@@ -1,0 +1,100 @@
+import { times } from 'lodash';
+import { ALPHABET, type CharacterLattice } from './characterLattice';
+import { MAX_SPELLING_LENGTH, type Lexicon, type LexiconEntry } from './lexicon';
+
+/** An alignment of a lexicon entry with a run of a lattice's slots. */
+export interface WordAlignment {
+  entry: LexiconEntry;
+  startIndex: number;
+  /** Exclusive. */
+  endIndex: number;
+  /** How much better, in nats, the entry explains the slots than an unknown word does. */
+  gain: number;
+}
+
+/** For each slot index, the best alignment of a spelling's prefix that ends there. */
+interface AlignmentRow {
+  gains: Float32Array;
+  startIndexes: Uint16Array;
+}
+
+/** The cost of one letter of a word that the lexicon lacks. */
+export const UNKNOWN_LETTER_COST = 2.4;
+const WORD_BOUNDARY_GAIN = 1.2;
+/** The recognizer drops some spaces, so a word may start or end without one. */
+const MISSING_BOUNDARY_GAIN = -1.8;
+/** A prefix whose every alignment is below this gain is not extended. */
+const MIN_PREFIX_GAIN = -5;
+const MIN_WORD_GAIN = 2;
+
+/** Fills `row` with one step of a weighted edit distance, and returns its best gain. */
+function extendAlignments(
+  { slots, insertionCosts }: CharacterLattice,
+  previousRow: AlignmentRow,
+  row: AlignmentRow,
+  symbolIndex: number,
+): number {
+  let bestGain = -Infinity;
+  for (let index = 0; index <= slots.length; index++) {
+    let gain = previousRow.gains[index] - insertionCosts[index][symbolIndex];
+    let startIndex = previousRow.startIndexes[index];
+    if (index > 0) {
+      const { substitutionCosts, deletionCost } = slots[index - 1];
+      const substitutionGain =
+        previousRow.gains[index - 1] + UNKNOWN_LETTER_COST - substitutionCosts[symbolIndex];
+      if (substitutionGain > gain) {
+        gain = substitutionGain;
+        startIndex = previousRow.startIndexes[index - 1];
+      }
+      const deletionGain = row.gains[index - 1] - deletionCost;
+      if (deletionGain > gain) {
+        gain = deletionGain;
+        startIndex = row.startIndexes[index - 1];
+      }
+    }
+    row.gains[index] = gain;
+    row.startIndexes[index] = startIndex;
+    bestGain = Math.max(bestGain, gain);
+  }
+  return bestGain;
+}
+
+/** Finds every plausible occurrence of a lexicon entry in `lattice`. Occurrences may overlap. */
+export function spotWords(lattice: CharacterLattice, lexicon: Lexicon): WordAlignment[] {
+  const boundaryCount = lattice.slots.length + 1;
+  const boundaryGains = times(boundaryCount, index =>
+    index > 0 && lattice.slots[index]?.separator === ''
+      ? MISSING_BOUNDARY_GAIN
+      : WORD_BOUNDARY_GAIN,
+  );
+  // Row n belongs to the current spelling's prefix of length n; the next spelling reuses shared rows.
+  const rows = times(MAX_SPELLING_LENGTH + 1, () => ({
+    gains: Float32Array.from(boundaryGains),
+    startIndexes: Uint16Array.from(boundaryGains.keys()),
+  }));
+
+  const alignments: WordAlignment[] = [];
+  let prunedLength = Infinity;
+  for (let entryIndex = 0; entryIndex < lexicon.entries.length; entryIndex++) {
+    let length = lexicon.sharedPrefixLengths[entryIndex];
+    if (length >= prunedLength) {
+      continue;
+    }
+    const entry = lexicon.entries[entryIndex];
+    let bestGain = 0;
+    for (; length < entry.spelling.length && bestGain >= MIN_PREFIX_GAIN; length++) {
+      const symbolIndex = ALPHABET.indexOf(entry.spelling[length]);
+      bestGain = extendAlignments(lattice, rows[length], rows[length + 1], symbolIndex);
+    }
+    prunedLength = bestGain < MIN_PREFIX_GAIN ? length : Infinity;
+
+    const { gains, startIndexes } = rows[length];
+    for (let endIndex = 1; bestGain > 0 && endIndex < boundaryCount; endIndex++) {
+      const gain = gains[endIndex] + boundaryGains[endIndex];
+      if (gain >= MIN_WORD_GAIN && startIndexes[endIndex] < endIndex) {
+        alignments.push({ entry, startIndex: startIndexes[endIndex], endIndex, gain });
+      }
+    }
+  }
+  return alignments;
+}

@@ -1,0 +1,82 @@
+import { difference, sumBy, uniq, xor } from 'lodash';
+import { identifyWine, type WineIdentity } from '@corklight/core/knowledge/identifyWine';
+import { isGenericWord } from './genericWords';
+import type { MatchableWine, WineIndex } from './wineIndex';
+import { listTerms, tokenizeWineText, type WineTerm } from './wineTokens';
+
+export interface WeightedToken {
+  token: string;
+  weight: number;
+  isGeneric: boolean;
+}
+
+/** Tokens that occur together, and so weigh less than their sum. */
+export interface Feature {
+  tokens: WeightedToken[];
+  weight: number;
+}
+
+export interface TermFeature extends Feature {
+  term: WineTerm;
+}
+
+/** A wine's title, split into the parts that a text can confirm or contradict. */
+export interface WineProfile {
+  winery: Feature;
+  /** False if the winery's name has only wine terms and generic words, as Château Margaux has. */
+  hasProperWinery: boolean;
+  /** What remains of the name without the winery and the wine terms. */
+  cuvee: Feature;
+  terms: TermFeature[];
+  titleTokens: Set<string>;
+  /** The tokens of the region, country and grapes fields. */
+  contextTokens: Set<string>;
+  identity: WineIdentity;
+}
+
+const GENERIC_TOKEN_WEIGHT = 0.7;
+const MAX_FEATURE_WEIGHT = 13;
+/** Many wines share a term without having it in their name, so its rarity overstates its value. */
+const TERM_RARITY_FACTOR = 0.8;
+const MAX_TERM_WEIGHT = 5.5;
+
+function removeTerms(tokens: string[], terms: WineTerm[]): string[] {
+  return difference(tokens, ...terms.map(term => term.tokens));
+}
+
+export function createWineProfile(wine: MatchableWine, { getRarity }: WineIndex): WineProfile {
+  const createFeature = (featureTokens: string[]): Feature => {
+    const tokens = uniq(featureTokens).map(token => {
+      const isGeneric = isGenericWord(token);
+      return { token, isGeneric, weight: isGeneric ? GENERIC_TOKEN_WEIGHT : getRarity(token) };
+    });
+    return { tokens, weight: Math.min(sumBy(tokens, 'weight'), MAX_FEATURE_WEIGHT) };
+  };
+
+  const wineryTokens = tokenizeWineText(wine.wineryName);
+  const nameTokens = tokenizeWineText(wine.name);
+  const terms = listTerms(nameTokens);
+  const createTermFeature = (term: WineTerm): TermFeature => {
+    // One phrase can be several terms: Champagne is a region and a type.
+    const meaningCount = terms.filter(({ tokens }) => tokens.join() === term.tokens.join()).length;
+    const rarity = Math.max(...term.tokens.map(getRarity));
+    const weight = Math.min(TERM_RARITY_FACTOR * rarity, MAX_TERM_WEIGHT) / meaningCount;
+    return { ...createFeature(term.tokens), weight, term };
+  };
+
+  return {
+    winery: createFeature(wineryTokens),
+    hasProperWinery: !removeTerms(wineryTokens, listTerms(wineryTokens)).every(isGenericWord),
+    cuvee: createFeature(difference(removeTerms(nameTokens, terms), wineryTokens)),
+    terms: terms.map(createTermFeature),
+    titleTokens: new Set([...wineryTokens, ...nameTokens]),
+    contextTokens: new Set(tokenizeWineText([wine.region, wine.country, ...wine.grapes].join(' '))),
+    identity: identifyWine(wine),
+  };
+}
+
+/** True for two catalog entries of one wine, as when two sources order its words differently. */
+export function isSameWine(first: WineProfile, second: WineProfile): boolean {
+  const differentTokens = xor([...first.titleTokens], [...second.titleTokens]);
+  return first.identity.type === second.identity.type && differentTokens.every(isGenericWord);
+}

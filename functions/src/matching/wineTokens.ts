@@ -1,0 +1,37 @@
+import { findTermsInTokens, type WineTerms } from '@corklight/core/knowledge/findWineTerms';
+import { tokenizeText } from '@corklight/core/text';
+
+export type WineTerm = WineTerms[keyof WineTerms][number];
+
+export const ABBREVIATIONS = new Map([
+  ['st', 'saint'],
+  ['ste', 'sainte'],
+  ['ch', 'chateau'],
+  ['cht', 'chateau'],
+  ['dom', 'domaine'],
+  ['1er', 'premier'],
+  ['mt', 'mount'],
+  ['vyd', 'vineyard'],
+  ['cab', 'cabernet'],
+  ['sauv', 'sauvignon'],
+  ['chard', 'chardonnay'],
+  ['rsv', 'reserve'],
+]);
+
+/** Vintages, bottle sizes and strengths, which vary between bottles of one wine. */
+const BOTTLE_DETAIL_PATTERN =
+  /\b(19[5-9]\d|20[0-4]\d)\b|['’]\d\d\b|\b\d{1,4}([.,]\d{1,3})?\s?(ml\b|cl\b|l\b(?!['’])|%)/gi;
+
+/** Splits a wine's or winery's name into normalized tokens. "Jacob's" becomes `jacobs`. */
+export function tokenizeWineText(text: string): string[] {
+  const name = text.replace(BOTTLE_DETAIL_PATTERN, ' ').replace(/['’]s\b/gi, 's');
+  return tokenizeText(name).map(token => ABBREVIATIONS.get(token) ?? token);
+}
+
+export function listTerms(tokens: string[]): WineTerm[] {
+  return Object.values(findTermsInTokens(tokens)).flat();
+}
+
+export function isSameTerm(first: WineTerm, second: WineTerm): boolean {
+  return first.kind === second.kind && first.name === second.name;
+}

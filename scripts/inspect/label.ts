@@ -1,0 +1,26 @@
+import { readFile } from 'node:fs/promises';
+import { getWineMatcher } from '../../functions/src/matching/wineMatcher';
+import { loadModels } from '../../functions/src/ocr/models';
+import { createOcrLabelRecognitionService } from '../../functions/src/services/ocrLabelRecognition';
+import type { CreateInspector } from './inspector';
+
+export const createInspector: CreateInspector = async loadWines => {
+  const [wines] = await Promise.all([loadWines(), loadModels()]);
+  // Builds the catalog's indexes, which a running function keeps between photos.
+  getWineMatcher(wines).decodeLine([]);
+  const service = createOcrLabelRecognitionService();
+
+  return async photoPath => {
+    const { candidates, isConfident, reading } = await service.recognizeLabel(
+      await readFile(photoPath),
+      wines,
+    );
+    return [
+      {
+        confident: isConfident,
+        candidates: candidates.map(({ wineryName, name }) => ({ winery: wineryName, name })),
+        reading,
+      },
+    ];
+  };
+};
