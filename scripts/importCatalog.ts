@@ -1,0 +1,67 @@
+import path from 'node:path';
+import { parseArgs } from 'node:util';
+import { formatCount } from '@corklight/core/text';
+import groupBy from 'lodash/groupBy';
+import throttle from 'lodash/throttle';
+import { loadCatalog, type SkippedRow } from '../catalog/loadCatalog';
+import type { PublishProgress } from '../functions/src/catalog/publishCatalog';
+import { runCommand } from './runCommand';
+import { assertEmulatorRunning, selectProject } from './selectProject';
+
+const USAGE = 'Usage: npm run catalog:import -- [--project ID] [--dry-run] [--verbose] PATH...';
+const DEFAULT_LISTED_ROW_COUNT = 20;
+const PROGRESS_INTERVAL_MS = 1000;
+
+function printSkippedRows(skippedRows: SkippedRow[], maxListedCount: number): void {
+  const rowsByReason = groupBy(skippedRows, row => `${path.basename(row.filePath)}: ${row.reason}`);
+  for (const [reason, rows] of Object.entries(rowsByReason)) {
+    const rowNumbers = rows.slice(0, maxListedCount).map(row => row.rowNumber);
+    const suffix = rows.length > maxListedCount ? ', … (--verbose lists all)' : '';
+    console.log(
+      `${reason}. Skipped ${formatCount(rows.length, 'row')}: ${rowNumbers.join(', ')}${suffix}`,
+    );
+  }
+}
+
+const printProgress = throttle(({ writtenCount, totalCount }: PublishProgress) => {
+  console.log(
+    `Wrote ${writtenCount.toLocaleString('en-US')} of ${formatCount(totalCount, 'document')}`,
+  );
+}, PROGRESS_INTERVAL_MS);
+
+runCommand(async () => {
+  const { values, positionals } = parseArgs({
+    allowPositionals: true,
+    options: {
+      project: { type: 'string' },
+      'dry-run': { type: 'boolean' },
+      verbose: { type: 'boolean' },
+    },
+  });
+  if (positionals.length === 0) {
+    throw new Error(USAGE);
+  }
+  const target = selectProject(values.project);
+
+  // Every file is read before the first write, so a bad file changes nothing.
+  const { wines, wineries, skippedRows } = await loadCatalog(positionals);
+  printSkippedRows(skippedRows, values.verbose ? Infinity : DEFAULT_LISTED_ROW_COUNT);
+  const wineryCount = formatCount(wineries.length, 'winery', 'wineries');
+  const skippedCount = formatCount(skippedRows.length, 'row');
+  console.log(
+    `Read ${formatCount(wines.length, 'wine')} from ${wineryCount}; skipped ${skippedCount}.`,
+  );
+  if (values['dry-run']) {
+    return;
+  }
+
+  await assertEmulatorRunning();
+  console.log(`Importing into ${target}…`);
+  const { publishCatalog } = await import('../functions/src/catalog/publishCatalog');
+  const { addedCount, updatedCount, unchangedCount } = await publishCatalog(
+    { wines },
+    printProgress,
+  );
+  printProgress.flush();
+  console.log(`Wines: ${addedCount} added, ${updatedCount} updated, ${unchangedCount} unchanged.`);
+});
