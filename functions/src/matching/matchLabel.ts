@@ -11,8 +11,8 @@ export interface WeightedLine extends DecodedLine {
   confidence: number;
   /** The line's height relative to the label's largest text, from 0 to 1. */
   prominence: number;
-  /** From 0 to 1: how sure it is that the line is on the photographed bottle and not a neighbour. */
-  centrality: number;
+  /** False for the text of a neighbouring bottle or a shelf. */
+  isOnBottle: boolean;
 }
 
 export interface LabelMatch {
@@ -30,7 +30,7 @@ const CANDIDATE_COUNT = 3;
 const SHORTLIST_SIZE = 300;
 const MIN_CANDIDATE_SCORE = -1;
 const SMALL_PRINT_EMPHASIS = 0.6;
-const MIN_CENTRALITY = 0.5;
+const NEIGHBOUR_EMPHASIS = 0.35;
 
 const MIN_CONFIDENT_SCORE = 8;
 const MIN_CONFIDENT_MARGIN = 2;
@@ -43,14 +43,12 @@ function listLineTokens(lines: WeightedLine[]): string[] {
   return lines.flatMap(line => line.words.flatMap(word => word.tokens));
 }
 
-export function isCentralLine(line: Pick<WeightedLine, 'centrality'>): boolean {
-  return line.centrality >= MIN_CENTRALITY;
-}
-
 function collectEvidence(lines: WeightedLine[]): TextEvidence {
   const tokens: TextEvidence['tokens'] = new Map();
-  for (const { tokenCertainties, prominence, centrality } of lines) {
-    const emphasis = centrality * (SMALL_PRINT_EMPHASIS + (1 - SMALL_PRINT_EMPHASIS) * prominence);
+  for (const { tokenCertainties, prominence, isOnBottle } of lines) {
+    const emphasis = isOnBottle
+      ? SMALL_PRINT_EMPHASIS + (1 - SMALL_PRINT_EMPHASIS) * prominence
+      : NEIGHBOUR_EMPHASIS;
     for (const [token, certainty] of tokenCertainties) {
       const previous = tokens.get(token);
       if (!previous || certainty * emphasis > previous.certainty * previous.emphasis) {
@@ -58,7 +56,7 @@ function collectEvidence(lines: WeightedLine[]): TextEvidence {
       }
     }
   }
-  return { tokens, terms: listTerms(listLineTokens(lines.filter(isCentralLine))) };
+  return { tokens, terms: listTerms(listLineTokens(lines.filter(line => line.isOnBottle))) };
 }
 
 function shortlistWines(evidence: TextEvidence, { postings, getRarity }: WineIndex): number[] {
@@ -79,7 +77,7 @@ function shortlistWines(evidence: TextEvidence, { postings, getRarity }: WineInd
 function listHeadlineTokens(lines: WeightedLine[], { terms }: TextEvidence): string[] {
   const headlines = lines.filter(
     line =>
-      isCentralLine(line) &&
+      line.isOnBottle &&
       line.prominence >= MIN_HEADLINE_PROMINENCE &&
       line.confidence >= MIN_HEADLINE_CONFIDENCE,
   );

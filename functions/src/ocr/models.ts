@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { once } from 'lodash';
 import type { InferenceSession } from 'onnxruntime-node';
+import { createInferencePool } from './inferencePool';
 
 interface ModelPaths {
   detectionPath: string;
@@ -8,14 +9,19 @@ interface ModelPaths {
   dictionaryPath: string;
 }
 
-const SESSION_OPTIONS: InferenceSession.SessionOptions = {
-  intraOpNumThreads: 2,
-  interOpNumThreads: 1,
-  // Input shapes differ on every call, so a memory pattern would never be reused.
-  enableMemPattern: false,
-  logSeverityLevel: 3,
-  extra: { session: { intra_op: { allow_spinning: '0' } } },
-};
+/** The detector shares one image among this many threads; the recognizer reads a line in each. */
+const THREAD_COUNT = 2;
+
+function createSessionOptions(intraOpNumThreads: number): InferenceSession.SessionOptions {
+  return {
+    intraOpNumThreads,
+    interOpNumThreads: 1,
+    // Input shapes differ on every call, so a memory pattern would never be reused.
+    enableMemPattern: false,
+    logSeverityLevel: 3,
+    extra: { session: { intra_op: { allow_spinning: '0' } } },
+  };
+}
 
 /** The package is an ES module that uses `import.meta`, so it needs Node's own module loader. */
 function getModelPaths(): ModelPaths {
@@ -28,15 +34,16 @@ function normalizeCharacter(character: string): string {
   return character.normalize('NFKC').replace(/[∈ε]/, '€').replace('...', '.');
 }
 
-/** Loads ONNX Runtime and the PP-OCRv4 models on the first call. */
+/** Loads ONNX Runtime and the PP-OCRv4 models on the first call, and resolves when they are ready. */
 export const loadModels = once(async () => {
   // ONNX Runtime reads this variable when its native library loads.
   process.env.ORT_DISABLE_TELEMETRY = '1';
-  const runtime = await import('onnxruntime-node');
+  // The main thread owns the native library, so that it outlives the workers.
+  await import('onnxruntime-node');
   const paths = getModelPaths();
-  const [detectionSession, recognitionSession, dictionary] = await Promise.all([
-    runtime.InferenceSession.create(paths.detectionPath, SESSION_OPTIONS),
-    runtime.InferenceSession.create(paths.recognitionPath, SESSION_OPTIONS),
+  const [runDetector, runRecognizer, dictionary] = await Promise.all([
+    createInferencePool(paths.detectionPath, createSessionOptions(THREAD_COUNT), 1),
+    createInferencePool(paths.recognitionPath, createSessionOptions(1), THREAD_COUNT),
     readFile(paths.dictionaryPath, 'utf8'),
   ]);
   // The model's classes are the CTC blank, the dictionary's lines and a space.
@@ -44,27 +51,5 @@ export const loadModels = once(async () => {
   const latinClasses = classCharacters
     .map((character, classIndex) => ({ character: normalizeCharacter(character), classIndex }))
     .filter(({ character }) => /^[ -~\u00a1-\u017f–—‘’“”€]?$/.test(character));
-  return {
-    runtime,
-    detectionSession,
-    recognitionSession,
-    classCount: classCharacters.length,
-    latinClasses,
-  };
+  return { runDetector, runRecognizer, classCount: classCharacters.length, latinClasses };
 });
-
-export async function runModel(
-  sessionName: 'detectionSession' | 'recognitionSession',
-  input: Float32Array,
-  dimensions: number[],
-): Promise<Float32Array> {
-  const models = await loadModels();
-  const outputs = await models[sessionName].run({
-    x: new models.runtime.Tensor(input, dimensions),
-  });
-  const output = Object.values(outputs)[0]?.data;
-  if (!(output instanceof Float32Array)) {
-    throw new Error(`${sessionName} returned no float32 tensor.`);
-  }
-  return output;
-}

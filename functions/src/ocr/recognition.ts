@@ -1,7 +1,7 @@
 import { meanBy, times } from 'lodash';
 import { convertQuadToBand, type Quadrilateral, type TextBand } from './geometry';
 import { createLineTensor } from './lineTensor';
-import { loadModels, runModel } from './models';
+import { loadModels } from './models';
 import type { RasterImage } from './photo';
 
 export interface RecognitionSettings {
@@ -56,9 +56,9 @@ export async function recognizeBand(
   band: TextBand,
   { widthScale }: RecognitionSettings = { widthScale: 1 },
 ): Promise<RecognizedText> {
-  const { classCount, latinClasses } = await loadModels();
+  const { runRecognizer, classCount, latinClasses } = await loadModels();
   const { data, dimensions } = createLineTensor(image, band, widthScale);
-  const probabilities = await runModel('recognitionSession', data, dimensions);
+  const probabilities = await runRecognizer(data, dimensions);
   const frames = times(probabilities.length / classCount, frameIndex => {
     const frame: Frame = [];
     for (const { character, classIndex } of latinClasses) {

@@ -1,5 +1,5 @@
 import { Image } from 'paddleocr';
-import { runModel } from './models';
+import { loadModels } from './models';
 import { CHANNEL_COUNT, createPipeline, renderPipeline, type RasterImage } from './photo';
 
 /** For each pixel of the scaled image, the probability that it is in the core of a text line. */
@@ -13,7 +13,7 @@ export interface TextMap {
 const INPUT_STRIDE = 32;
 
 /** Scales with sharp, which filters; paddleocr's bilinear resize drops thin strokes. */
-export async function createDetectorInput(image: RasterImage, sideLength: number): Promise<Image> {
+async function createDetectorInput(image: RasterImage, sideLength: number): Promise<Image> {
   const scale = sideLength / Math.max(image.width, image.height);
   const scaleSide = (length: number) =>
     Math.max(1, Math.round((length * scale) / INPUT_STRIDE)) * INPUT_STRIDE;
@@ -32,6 +32,7 @@ export async function detectTextMap(image: RasterImage, sideLength: number): Pro
     mean_values: [127.5, 127.5, 127.5],
     norm_values: [1 / 127.5, 1 / 127.5, 1 / 127.5],
   });
-  const data = await runModel('detectionSession', tensor, [1, CHANNEL_COUNT, height, width]);
+  const { runDetector } = await loadModels();
+  const data = await runDetector(tensor, [1, CHANNEL_COUNT, height, width]);
   return { data, width, height };
 }

@@ -1,0 +1,78 @@
+import { max, maxBy, sortBy } from 'lodash';
+import { rotatePoint } from '../ocr/geometry';
+import type { RasterImage } from '../ocr/photo';
+import type { RecognizedText } from '../ocr/recognition';
+import type { TracedLine } from '../ocr/traceLines';
+
+export type RecognizedLine = TracedLine & RecognizedText;
+
+export interface LabelLine extends RecognizedText {
+  /** The center's offset from the image's center, in pixels, once the label is rotated upright. */
+  x: number;
+  y: number;
+  width: number;
+  height: number;
+  /** The line's height relative to the label's largest text, from 0 to 1. */
+  prominence: number;
+  /** False for the text of a neighbouring bottle or a shelf. */
+  isOnBottle: boolean;
+}
+
+const MIN_LEGIBLE_CONFIDENCE = 0.7;
+const MIN_LEGIBLE_LETTER_COUNT = 3;
+/** How far from the image's center the bottle is expected, as a share of the shorter side. */
+const CENTER_DEVIATION = 0.2;
+const MIN_LABEL_HALF_WIDTH = 0.15;
+const LABEL_WIDTH_TOLERANCE = 1.15;
+
+export function countLetters(text: string): number {
+  return text.match(/\p{L}/gu)?.length ?? 0;
+}
+
+export function isLegible({ text, confidence }: RecognizedText): boolean {
+  return confidence >= MIN_LEGIBLE_CONFIDENCE && countLetters(text) >= MIN_LEGIBLE_LETTER_COUNT;
+}
+
+/** Sorts `lines` from top to bottom and weighs them. `angle` is the direction of the label's text. */
+export function analyzeLayout(
+  lines: RecognizedLine[],
+  image: Pick<RasterImage, 'width' | 'height'>,
+  angle: number,
+): LabelLine[] {
+  const uprightLines = lines.map(
+    ({ text, confidence, characters, frames, center, coreLength, height }) => ({
+      text,
+      confidence,
+      characters,
+      frames,
+      ...rotatePoint({ x: center.x - image.width / 2, y: center.y - image.height / 2 }, -angle),
+      width: coreLength + height / 2,
+      height,
+    }),
+  );
+  const legibleLines = uprightLines.filter(isLegible);
+  const sideLength = Math.min(image.width, image.height);
+
+  // The bottle's axis passes through the largest text near the center.
+  const anchorLine = maxBy(
+    legibleLines,
+    ({ x, width, height }) =>
+      Math.sqrt(width * height) * Math.exp(-0.5 * (x / sideLength / CENTER_DEVIATION) ** 2),
+  );
+  const getAxisDistance = ({ x }: { x: number }) => Math.abs(x - (anchorLine?.x ?? 0));
+  const halfWidth = Math.max(
+    MIN_LABEL_HALF_WIDTH * sideLength,
+    ...legibleLines
+      .filter(line => getAxisDistance(line) < line.width / 2)
+      .map(line => getAxisDistance(line) + line.width / 2),
+  );
+  const isOnBottle = (line: { x: number }) =>
+    getAxisDistance(line) <= LABEL_WIDTH_TOLERANCE * halfWidth;
+  const maxHeight = max(legibleLines.filter(isOnBottle).map(line => line.height)) ?? Infinity;
+
+  return sortBy(uprightLines, 'y').map(line => ({
+    ...line,
+    prominence: Math.min(1, line.height / maxHeight),
+    isOnBottle: isOnBottle(line),
+  }));
+}

@@ -1,0 +1,169 @@
+import { clamp, orderBy, sumBy } from 'lodash';
+import { reverseBand } from '../ocr/geometry';
+import { createPipeline, renderPipeline, type RasterImage } from '../ocr/photo';
+import { recognizeBand, type RecognitionSettings } from '../ocr/recognition';
+import { detectTextMap } from '../ocr/textMap';
+import { traceLines, type TracedLine, type TraceSettings } from '../ocr/traceLines';
+import {
+  analyzeLayout,
+  countLetters,
+  isLegible,
+  type LabelLine,
+  type RecognizedLine,
+} from './labelLayout';
+
+export interface PassSettings extends TraceSettings, RecognitionSettings {
+  /** The detector's input size. */
+  sideLength: number;
+  /** Only this many of the largest lines are read. */
+  maxLineCount: number;
+}
+
+export const OVERVIEW_PASS: PassSettings = {
+  sideLength: 640,
+  pixelThreshold: 0.2,
+  minPixelCount: 24,
+  unclipRatio: 1.6,
+  widthScale: 1,
+  maxLineCount: 20,
+};
+/** Finds small and faint text. */
+const DETAIL_PASS: PassSettings = { ...OVERVIEW_PASS, sideLength: 800 };
+/** At a low resolution the detector keeps large script lettering in one piece. */
+const HEADLINE_PASS: PassSettings = {
+  sideLength: 320,
+  pixelThreshold: 0.1,
+  minPixelCount: 24,
+  unclipRatio: 1.9,
+  widthScale: 1.4,
+  maxLineCount: 6,
+};
+
+const ORIENTATION_SAMPLE_SIZE = 3;
+/** Upside-down text never reads with this confidence. */
+const UPRIGHT_CONFIDENCE = 0.9;
+/** With fewer legible letters, the overview is repeated with the photo on its side. */
+const MIN_OVERVIEW_LEGIBILITY = 12;
+/** Margins around the text that the overview found, as shares of its width. */
+const HORIZONTAL_CROP_MARGIN = 0.25;
+const VERTICAL_CROP_MARGIN = 0.4;
+
+/** Estimates the number of correctly read letters. */
+function measureLegibility(lines: RecognizedLine[]): number {
+  return sumBy(lines, ({ text, confidence }) => countLetters(text) * confidence ** 4);
+}
+
+function reverseLine(line: TracedLine): TracedLine {
+  return { ...line, band: reverseBand(line.band), angle: line.angle + Math.PI };
+}
+
+export async function findLines(image: RasterImage, settings: PassSettings): Promise<TracedLine[]> {
+  const lines = traceLines(await detectTextMap(image, settings.sideLength), image, settings);
+  return orderBy(
+    lines,
+    line => line.score * line.height * Math.sqrt(line.coreLength),
+    'desc',
+  ).slice(0, settings.maxLineCount);
+}
+
+export function recognizeLines(
+  image: RasterImage,
+  lines: TracedLine[],
+  settings: PassSettings,
+): Promise<RecognizedLine[]> {
+  return Promise.all(
+    lines.map(async line => ({ ...line, ...(await recognizeBand(image, line.band, settings)) })),
+  );
+}
+
+/** Reads the whole image. A line's shape gives its axis but not its direction, so both are tried. */
+async function readOverview(image: RasterImage) {
+  const lines = await findLines(image, OVERVIEW_PASS);
+  const sample = lines
+    .filter(line => line.coreLength > 2 * line.height)
+    .slice(0, ORIENTATION_SAMPLE_SIZE);
+  const remainingLines = lines.filter(line => !sample.includes(line));
+
+  const forwardSample = await recognizeLines(image, sample, OVERVIEW_PASS);
+  const isUpright =
+    forwardSample.filter(line => isLegible(line) && line.confidence >= UPRIGHT_CONFIDENCE).length >
+    sample.length / 2;
+  const reversedSample = isUpright
+    ? []
+    : await recognizeLines(image, sample.map(reverseLine), OVERVIEW_PASS);
+  const isReversed = measureLegibility(reversedSample) > measureLegibility(forwardSample);
+  return {
+    image,
+    lines: [
+      ...(isReversed ? reversedSample : forwardSample),
+      ...(await recognizeLines(
+        image,
+        isReversed ? remainingLines.map(reverseLine) : remainingLines,
+        OVERVIEW_PASS,
+      )),
+    ],
+  };
+}
+
+function findTextAngle(lines: RecognizedLine[]): number {
+  const legibleLines = lines.filter(isLegible);
+  return Math.atan2(
+    sumBy(legibleLines, line => line.coreLength * line.height * Math.sin(line.angle)),
+    sumBy(legibleLines, line => line.coreLength * line.height * Math.cos(line.angle)),
+  );
+}
+
+/** Returns the label upright, without its surroundings and with its contrast stretched. */
+async function cropLabel(
+  image: RasterImage,
+  angle: number,
+  lines: LabelLine[],
+): Promise<RasterImage> {
+  const upright = await renderPipeline(createPipeline(image).rotate((-angle * 180) / Math.PI));
+  const labelLines = lines.filter(line => line.isOnBottle && isLegible(line));
+  if (labelLines.length === 0) {
+    return renderPipeline(createPipeline(upright).normalise());
+  }
+
+  const xs = labelLines.flatMap(({ x, width }) => [x - width / 2, x + width / 2]);
+  const ys = labelLines.flatMap(({ y, height }) => [y - height / 2, y + height / 2]);
+  const textWidth = Math.max(
+    Math.max(...xs) - Math.min(...xs),
+    Math.min(image.width, image.height) / 2,
+  );
+  const getRange = (offsets: number[], margin: number, length: number) =>
+    [Math.min(...offsets) - margin * textWidth, Math.max(...offsets) + margin * textWidth].map(
+      offset => clamp(Math.round(length / 2 + offset), 0, length),
+    );
+  const [left, right] = getRange(xs, HORIZONTAL_CROP_MARGIN, upright.width);
+  const [top, bottom] = getRange(ys, VERTICAL_CROP_MARGIN, upright.height);
+  return renderPipeline(
+    createPipeline(upright)
+      .extract({ left, top, width: right - left, height: bottom - top })
+      .normalise(),
+  );
+}
+
+/** Yields successive readings of a label. Each is computed only when the caller asks for it. */
+export async function* readLabelPasses(photo: RasterImage): AsyncGenerator<LabelLine[]> {
+  let overview = await readOverview(photo);
+  if (measureLegibility(overview.lines) < MIN_OVERVIEW_LEGIBILITY) {
+    const sideways = await readOverview(
+      await renderPipeline(createPipeline(photo).rotate(90).normalise()),
+    );
+    overview =
+      measureLegibility(sideways.lines) > measureLegibility(overview.lines) ? sideways : overview;
+  }
+  const angle = findTextAngle(overview.lines);
+  const overviewLines = analyzeLayout(overview.lines, overview.image, angle);
+  yield overviewLines;
+
+  const label = await cropLabel(overview.image, angle, overviewLines);
+  for (const settings of [HEADLINE_PASS, DETAIL_PASS]) {
+    yield analyzeLayout(
+      await recognizeLines(label, await findLines(label, settings), settings),
+      label,
+      0,
+    );
+  }
+}
