@@ -1,4 +1,4 @@
-import { identifyWine, type WineDescription } from '@corklight/core/knowledge/identifyWine';
+import { readWineStyle, type WineStyleInput } from '@corklight/core/knowledge/readWineStyle';
 import { normalizeText } from '@corklight/core/text';
 import type { WineType } from '@corklight/core/wine';
 import { createWineRecord, type WineRecord } from '../../functions/src/catalog/merging/wineRecord';
@@ -34,7 +34,7 @@ function readName(row: TableRow): string {
     : `${wine} ${displayName}`;
 }
 
-function readType(row: TableRow, wine: WineDescription): WineType {
+function readType(row: TableRow, wine: WineStyleInput): WineType {
   const colour = normalizeText(getValue(row, 'colour'));
   if (colour === 'mixed') {
     throw new RowError('An assortment, not one wine');
@@ -45,7 +45,7 @@ function readType(row: TableRow, wine: WineDescription): WineType {
   if (/sparkling|champagne/i.test(getValue(row, 'subtype'))) {
     return 'sparkling';
   }
-  const type = COLOURS.find(candidate => candidate === colour) ?? identifyWine(wine).type;
+  const type = COLOURS.find(candidate => candidate === colour) ?? readWineStyle(wine).type;
   if (!type) {
     throw new RowError('The colour is missing');
   }

@@ -1,4 +1,4 @@
-import { identifyWine, type WineDescription } from '@corklight/core/knowledge/identifyWine';
+import { readWineStyle, type WineStyleInput } from '@corklight/core/knowledge/readWineStyle';
 import type { WineType } from '@corklight/core/wine';
 
 /** Fortification raises alcohol to at least this. */
@@ -11,9 +11,9 @@ const MIN_FORTIFIED_ABV = 15;
 export function refineType(
   listedType: WineType,
   allowedTypes: WineType[],
-  wine: Omit<WineDescription, 'type'> & { abv?: number | null },
+  wine: Omit<WineStyleInput, 'type'>,
 ): WineType {
-  const { type } = identifyWine(wine);
+  const { type } = readWineStyle(wine);
   const isTooWeak = type === 'fortified' && (wine.abv ?? 0) < MIN_FORTIFIED_ABV;
   return type && allowedTypes.includes(type) && !isTooWeak ? type : listedType;
 }

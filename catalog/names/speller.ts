@@ -1,4 +1,4 @@
-import { getGrapesByName } from '@corklight/core/knowledge/grapes';
+import { getGrapesBySpelling } from '@corklight/core/knowledge/grapes';
 import { listStyleTerms, listSweetnessTerms } from '@corklight/core/knowledge/labelTerms';
 import { getRegionsByName } from '@corklight/core/knowledge/regions';
 import { normalizeText } from '@corklight/core/text';
@@ -51,7 +51,7 @@ function replacePhrases(words: string[], phrasesByKey: Map<string, string>): str
 export function createSpeller(knownWines: WineRecord[]): (text: string, country: string) => string {
   const regions = [...getRegionsByName().values()];
   const termNames = [
-    ...getGrapesByName().values(),
+    ...getGrapesBySpelling().values(),
     ...listStyleTerms(),
     ...listSweetnessTerms(),
   ].map(term => term.name);

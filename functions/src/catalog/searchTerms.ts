@@ -1,6 +1,10 @@
 import type { WinerySummary } from '@corklight/core/catalog';
 import { findWineTerms } from '@corklight/core/knowledge/findWineTerms';
+import { getGrapesBySpelling } from '@corklight/core/knowledge/grapes';
+import groupBy from 'lodash/groupBy';
+import mapValues from 'lodash/mapValues';
 import memoize from 'lodash/memoize';
+import once from 'lodash/once';
 import type { CatalogEntry } from './catalogEntry';
 import type { IndexedTerms } from './textIndex';
 import { tokenizeName } from './tokenizeName';
@@ -22,12 +26,19 @@ function tokenizeRegion(country: string, region: string): string[] {
   return tokenizeName([country, region, ...regions.flatMap(known => known.path)].join(' '));
 }
 
-/** Includes its synonyms, so that "Shiraz" finds a Syrah. */
+/** The first two spellings of each grape, which are the ones that people type. */
+const getCommonSpellingsByGrape = once(() =>
+  mapValues(
+    groupBy([...getGrapesBySpelling().values()], grape => grape.name),
+    synonyms => synonyms.slice(0, 2).map(grape => grape.label),
+  ),
+);
+
+/** Includes its common synonym, so that "Shiraz" finds a Syrah. */
 function tokenizeGrape(grape: string): string[] {
-  const synonyms = findWineTerms(grape).grapes.flatMap(known => [
-    known.name,
-    ...known.aliases.slice(0, 1),
-  ]);
+  const synonyms = findWineTerms(grape).grapes.flatMap(
+    ({ name }) => getCommonSpellingsByGrape()[name],
+  );
   return [...new Set(tokenizeName([grape, ...synonyms].join(' ')))];
 }
 
