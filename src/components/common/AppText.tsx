@@ -1,0 +1,46 @@
+import { StyleSheet, Text, type TextProps } from 'react-native';
+import { colors, type ColorRole } from '../../theme/colors';
+import { typography, type TextVariant } from '../../theme/scales';
+
+const DEFAULT_COLORS: Record<TextVariant, ColorRole> = {
+  display: 'heading',
+  title: 'heading',
+  heading: 'heading',
+  strong: 'heading',
+  label: 'heading',
+  body: 'body',
+  small: 'secondary',
+  caption: 'secondary',
+};
+
+interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  color?: ColorRole;
+  isCentered?: boolean;
+}
+
+export function AppText({
+  variant = 'body',
+  color = DEFAULT_COLORS[variant],
+  isCentered,
+  style,
+  ...textProps
+}: AppTextProps) {
+  return (
+    <Text
+      {...textProps}
+      style={[
+        styles.text,
+        typography[variant],
+        { color: colors[color] },
+        isCentered && styles.centered,
+        style,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { flexShrink: 1 },
+  centered: { textAlign: 'center' },
+});

@@ -1,0 +1,46 @@
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { closeDialog, useDialogStore } from '../../stores/dialog';
+import { colors } from '../../theme/colors';
+import { spacing } from '../../theme/scales';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Card, Column } from './Layout';
+
+export function DialogHost() {
+  const dialog = useDialogStore(state => state.dialog);
+  if (!dialog) {
+    return null;
+  }
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={dialog.title}
+      onRequestClose={() => closeDialog(null)}
+    >
+      <View style={styles.scrim}>
+        <Card style={styles.dialog}>
+          <AppText role="heading" variant="heading" isCentered style={styles.title}>
+            {dialog.title}
+          </AppText>
+          <ScrollView tabIndex={0}>
+            <AppText isCentered>{dialog.message}</AppText>
+          </ScrollView>
+          <Column gap="sm" style={styles.buttons}>
+            {dialog.buttons.map((button, index) => (
+              <Button key={button.label} {...button} onPress={() => closeDialog(index)} />
+            ))}
+          </Column>
+        </Card>
+      </View>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, alignItems: 'center', justifyContent: 'center', backgroundColor: colors.scrim },
+  dialog: { width: 300, maxHeight: '85%', padding: spacing.gutter },
+  title: { flexShrink: 0 },
+  buttons: { marginTop: spacing.sm },
+});

@@ -1,0 +1,45 @@
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../theme/scales';
+import { Illustration } from '../art/Illustration';
+import { AppText } from './AppText';
+import { Button, type ButtonProps } from './Button';
+import type { IconName } from './Icon';
+import { Column } from './Layout';
+
+export interface EmptyStateProps {
+  icon: IconName;
+  title: string;
+  hint: string;
+  /** The first is drawn as the primary button. */
+  actions?: ButtonProps[];
+}
+
+export function EmptyState({ icon, title, hint, actions = [] }: EmptyStateProps) {
+  return (
+    <Column gap="sm" style={styles.container}>
+      <Illustration icon={icon} />
+      <AppText role="heading" variant="heading" isCentered>
+        {title}
+      </AppText>
+      <AppText color="secondary" isCentered style={styles.hint}>
+        {hint}
+      </AppText>
+      <Column gap="sm" style={styles.actions}>
+        {actions.map((action, index) => (
+          <Button key={action.label} variant={index === 0 ? 'primary' : 'secondary'} {...action} />
+        ))}
+      </Column>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingVertical: spacing.xl,
+  },
+  hint: { maxWidth: 320 },
+  actions: { width: '100%', maxWidth: 280, marginTop: spacing.md },
+});

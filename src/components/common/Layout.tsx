@@ -1,0 +1,46 @@
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { colors } from '../../theme/colors';
+import { radii, spacing, type SpacingSize } from '../../theme/scales';
+
+interface LayoutProps extends ViewProps {
+  gap?: SpacingSize;
+  /** Takes the parent's remaining space. */
+  isFlexible?: boolean;
+}
+
+export function Column({ gap, isFlexible, style, ...viewProps }: LayoutProps) {
+  return (
+    <View
+      {...viewProps}
+      style={[gap && { gap: spacing[gap] }, isFlexible && styles.flexible, style]}
+    />
+  );
+}
+
+interface RowProps extends LayoutProps {
+  isWrapping?: boolean;
+  /** Pushes the first and last child to the edges. */
+  isSpread?: boolean;
+}
+
+export function Row({ gap = 'sm', isWrapping, isSpread, style, ...layoutProps }: RowProps) {
+  return (
+    <Column
+      {...layoutProps}
+      gap={gap}
+      style={[styles.row, isWrapping && styles.wrapping, isSpread && styles.spread, style]}
+    />
+  );
+}
+
+export function Card({ gap = 'md', style, ...layoutProps }: LayoutProps) {
+  return <Column {...layoutProps} gap={gap} style={[styles.card, style]} />;
+}
+
+const styles = StyleSheet.create({
+  flexible: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  wrapping: { flexWrap: 'wrap' },
+  spread: { justifyContent: 'space-between' },
+  card: { backgroundColor: colors.card, borderRadius: radii.card, padding: spacing.lg },
+});

@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors } from '../../theme/colors';
+import { radii, spacing } from '../../theme/scales';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Column, Row } from './Layout';
+import { Touchable } from './Touchable';
+
+interface MenuRowProps {
+  label: string;
+  onPress(): void;
+  icon?: IconName;
+  detail?: string;
+  isDestructive?: boolean;
+}
+
+export function MenuRow({ label, onPress, icon, detail, isDestructive }: MenuRowProps) {
+  return (
+    <Touchable label={detail ? `${label}, ${detail}` : label} onPress={onPress}>
+      <Row gap="md" style={styles.row}>
+        {icon && <Icon name={icon} size={22} color={isDestructive ? 'errorText' : 'accentText'} />}
+        <Column isFlexible>
+          <AppText color={isDestructive ? 'errorText' : 'heading'}>{label}</AppText>
+          {detail ? <AppText variant="small">{detail}</AppText> : null}
+        </Column>
+        <Icon name="chevron-forward" size={18} color="hint" />
+      </Row>
+    </Touchable>
+  );
+}
+
+/** A card around a group of MenuRows. */
+export function MenuGroup({ children }: { children: ReactNode }) {
+  return <View style={styles.group}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: 54, paddingVertical: spacing.sm },
+  group: {
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.card,
+    backgroundColor: colors.card,
+  },
+});

@@ -1,0 +1,73 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../theme/scales';
+import { describeError } from '../../utils/describeError';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Column } from './Layout';
+import { QueryView, type QueryState } from './QueryView';
+import { SkeletonRows } from './Skeleton';
+
+/** A query whose data is an array. An infinite query gets there with `select`. */
+interface ListQueryState<Item> extends QueryState<Item[]> {
+  hasNextPage?: boolean;
+  isFetchNextPageError?: boolean;
+  isFetchingNextPage?: boolean;
+  fetchNextPage?(): unknown;
+}
+
+interface QueryListProps<Item> {
+  query: ListQueryState<Item>;
+  renderItem(item: Item, index: number): ReactElement;
+  emptyState: ReactElement | null;
+  header?: ReactElement | null;
+}
+
+function NextPageStatus<Item>({ query }: { query: ListQueryState<Item> }) {
+  if (!query.isFetchNextPageError || query.isFetchingNextPage) {
+    return <SkeletonRows rowCount={1} />;
+  }
+  return (
+    <Column style={styles.footer}>
+      <AppText variant="small" isCentered>
+        {describeError(query.error)}
+      </AppText>
+      <Button label="Load more" variant="plain" onPress={() => query.fetchNextPage?.()} />
+    </Column>
+  );
+}
+
+/** A virtualized list with loading, empty, error and offline states, and paging on scroll. */
+export function QueryList<Item extends { id: string }>({
+  query,
+  renderItem,
+  emptyState,
+  header,
+}: QueryListProps<Item>) {
+  return (
+    <FlashList
+      data={query.data ?? []}
+      keyExtractor={item => item.id}
+      renderItem={({ item, index }) => renderItem(item, index)}
+      ListHeaderComponent={header}
+      ListEmptyComponent={<QueryView query={query}>{() => emptyState}</QueryView>}
+      ListFooterComponent={query.hasNextPage ? <NextPageStatus query={query} /> : null}
+      onEndReached={() => {
+        if (query.hasNextPage && !query.isFetchingNextPage) {
+          query.fetchNextPage?.();
+        }
+      }}
+      onEndReachedThreshold={0.5}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      tabIndex={0}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.gutter, paddingTop: spacing.sm, paddingBottom: spacing.xl },
+  footer: { paddingTop: spacing.lg },
+});

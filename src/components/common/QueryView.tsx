@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { ErrorState } from './ErrorState';
+import { SkeletonRows } from './Skeleton';
+
+/** The part of a TanStack Query result that QueryView reads. */
+export interface QueryState<Data> {
+  data: Data | undefined;
+  error: unknown;
+  refetch(): unknown;
+}
+
+interface QueryViewProps<Data> {
+  query: QueryState<Data>;
+  skeleton?: ReactNode;
+  children(data: Data): ReactNode;
+}
+
+/** Renders the loading, error and offline states of `query`. Cached data takes precedence. */
+export function QueryView<Data>({
+  query,
+  skeleton = <SkeletonRows />,
+  children,
+}: QueryViewProps<Data>) {
+  if (query.data !== undefined) {
+    return children(query.data);
+  }
+  return query.error ? <ErrorState error={query.error} onRetry={query.refetch} /> : skeleton;
+}

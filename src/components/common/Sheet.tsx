@@ -1,0 +1,70 @@
+import { useEffect, type ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { registerOpenSheet } from '../../stores/dialog';
+import { colors } from '../../theme/colors';
+import { durations, radii, spacing } from '../../theme/scales';
+import { AppText } from './AppText';
+import { DialogHost } from './DialogHost';
+import { FadeIn } from './FadeIn';
+import { IconButton } from './IconButton';
+import { Row } from './Layout';
+import { ToastHost } from './ToastHost';
+
+interface SheetProps {
+  title: string;
+  onClose(): void;
+  children: ReactNode;
+}
+
+/** A bottom sheet, open while mounted. Unmount it before navigating or opening another sheet. */
+export function Sheet({ title, onClose, children }: SheetProps) {
+  const insets = useSafeAreaInsets();
+  useEffect(registerOpenSheet, []);
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+        />
+        <FadeIn
+          durationMs={durations.sheet}
+          style={[styles.sheet, { paddingBottom: insets.bottom }]}
+        >
+          <Row isSpread style={styles.header}>
+            <AppText role="heading" variant="heading">
+              {title}
+            </AppText>
+            <IconButton label="Close" icon="close" onPress={onClose} />
+          </Row>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+        </FadeIn>
+      </KeyboardAvoidingView>
+      <ToastHost />
+      <DialogHost />
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
+  sheet: {
+    maxHeight: '85%',
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.surface,
+  },
+  header: { padding: spacing.sm, paddingLeft: spacing.gutter },
+  content: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingBottom: spacing.gutter },
+});

@@ -1,0 +1,58 @@
+import { useState, type Ref } from 'react';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { colors } from '../../theme/colors';
+import { radii, spacing, typography } from '../../theme/scales';
+import { AppText } from './AppText';
+import { InlineError } from './InlineError';
+import { Column } from './Layout';
+
+export interface TextFieldProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
+  label: string;
+  hint?: string;
+  error?: string | null;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({ label, hint, error, style, ...inputProps }: TextFieldProps) {
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <Column gap="sm">
+      <AppText variant="label">{label}</AppText>
+      <TextInput
+        {...inputProps}
+        aria-label={label}
+        keyboardAppearance="dark"
+        placeholderTextColor={colors.hint}
+        selectionColor={colors.accentGraphic}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        style={[
+          styles.input,
+          inputProps.multiline && styles.multiline,
+          isFocused && styles.focused,
+          Boolean(error) && styles.invalid,
+          style,
+        ]}
+      />
+      <InlineError message={error} />
+      {hint ? <AppText variant="caption">{hint}</AppText> : null}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    minHeight: 50,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderWidth: 1,
+    borderColor: colors.fieldBorder,
+    borderRadius: radii.field,
+    backgroundColor: colors.card,
+    color: colors.heading,
+    fontSize: typography.body.fontSize,
+  },
+  multiline: { minHeight: 120, textAlignVertical: 'top' },
+  focused: { borderColor: colors.accentText },
+  invalid: { borderColor: colors.errorText },
+});
