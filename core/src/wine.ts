@@ -78,3 +78,10 @@ export function formatWineTitle(wine: Pick<WineSummary, 'name' | 'wineryName'>):
   const hasWinery = ` ${normalizeText(wine.name)} `.includes(` ${normalizeText(wine.wineryName)} `);
   return hasWinery ? wine.name : `${wine.wineryName} ${wine.name}`.trim();
 }
+
+export const PRIVATE_WINE_ID_PREFIX = 'private-';
+
+/** A private wine is stored in `privateWines`, and is visible only to the member who added it. */
+export function isPrivateWineId(wineId: string): boolean {
+  return wineId.startsWith(PRIVATE_WINE_ID_PREFIX);
+}

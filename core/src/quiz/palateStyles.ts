@@ -1,0 +1,59 @@
+import type { PalateType } from '../palate';
+import type { Taste } from '../taste';
+import type { WineType } from '../wine';
+
+interface PalateStyle {
+  label: string;
+  description: string;
+  /** What to say to a shop assistant or a waiter. */
+  shopSentence: string;
+  type: WineType;
+  /** The taste of a typical wine of this style. */
+  typicalTaste: Taste;
+}
+
+export const PALATE_STYLES: Record<PalateType, PalateStyle> = {
+  crisp_white: {
+    label: 'Crisp white',
+    description: 'You like it cold, clean and zesty, like a squeeze of lemon.',
+    shopSentence: 'I like dry, crisp whites, something like a Sauvignon Blanc or an Albariño.',
+    type: 'white',
+    typicalTaste: { sweetness: 1.1, acidity: 4.2, tannin: 1, body: 1.9 },
+  },
+  aromatic_white: {
+    label: 'Aromatic white',
+    description: 'You like ripe fruit, a flowery scent and a soft, rounded feel.',
+    shopSentence: 'I like fragrant, fruity whites, something like a Viognier or a Gewürztraminer.',
+    type: 'white',
+    typicalTaste: { sweetness: 1.8, acidity: 2.8, tannin: 1, body: 3.1 },
+  },
+  light_red: {
+    label: 'Light red',
+    description: 'You like juicy red berries in a smooth wine that never feels heavy.',
+    shopSentence: 'I like light, smooth reds, something like a Pinot Noir or a Beaujolais.',
+    type: 'red',
+    typicalTaste: { sweetness: 1.1, acidity: 3.7, tannin: 2.2, body: 2.6 },
+  },
+  bold_red: {
+    label: 'Bold red',
+    description: 'You like dark fruit and deep flavours in a wine that fills the mouth.',
+    shopSentence: 'I like full, dry reds, something like a Cabernet Sauvignon or a Malbec.',
+    type: 'red',
+    typicalTaste: { sweetness: 1.1, acidity: 3.1, tannin: 3.8, body: 4.4 },
+  },
+  sweet: {
+    label: 'Sweet',
+    description: 'You like honey and ripe fruit, with nothing bitter or sharp.',
+    shopSentence:
+      'I like sweet, fruity wines, something like a Moscato or a late-harvest Riesling.',
+    type: 'dessert',
+    typicalTaste: { sweetness: 4.1, acidity: 3.1, tannin: 1, body: 2.4 },
+  },
+  sparkling: {
+    label: 'Sparkling',
+    description: 'You like lively bubbles in a wine that feels light and refreshing.',
+    shopSentence: 'I like fresh, bubbly wines, something like a Prosecco or a Cava.',
+    type: 'sparkling',
+    typicalTaste: { sweetness: 1.7, acidity: 4.1, tannin: 1, body: 2 },
+  },
+};

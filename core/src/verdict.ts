@@ -1,0 +1,85 @@
+import sortBy from 'lodash/sortBy';
+import { calculateMatchScore, TASTE_AXES, toTenths, type Taste, type TasteAxis } from './taste';
+import { describeTasteLevel, TASTE_VOCABULARY } from './tasteVocabulary';
+import { WINE_TYPE_LABELS, type WineType } from './wine';
+
+/** Gap sizes, in tenths. */
+const NOTICEABLE_GAP = 4;
+const CLEAR_GAP = 10;
+const LARGE_GAP = 20;
+
+interface TasteGap {
+  axis: TasteAxis;
+  size: number;
+  isHigher: boolean;
+}
+
+function measureGaps(reference: Taste, wine: Taste): TasteGap[] {
+  return TASTE_AXES.map(axis => {
+    const difference = toTenths(wine[axis]) - toTenths(reference[axis]);
+    return { axis, size: Math.abs(difference), isHigher: difference > 0 };
+  });
+}
+
+function findLargestGap(gaps: TasteGap[]): TasteGap {
+  return gaps.reduce((largest, gap) => (gap.size > largest.size ? gap : largest));
+}
+
+function describeGap({ axis, size, isHigher }: TasteGap): string {
+  const comparative = TASTE_VOCABULARY[axis][isHigher ? 'higher' : 'lower'];
+  if (size >= LARGE_GAP) {
+    return `much ${comparative}`;
+  }
+  return size >= CLEAR_GAP ? comparative : `a little ${comparative}`;
+}
+
+// One large gap outweighs the score: a dry and a very sweet wine can score 75.
+function describeCloseness(score: number, largestGap: TasteGap): string {
+  if (score < 70 || largestGap.size >= LARGE_GAP) {
+    return 'Quite different';
+  }
+  if (score < 80) {
+    return 'A bit of a stretch';
+  }
+  return score < 90 || largestGap.size >= CLEAR_GAP ? 'Close' : 'Very close';
+}
+
+/**
+ * One line on how `wine` differs from `reference`: the largest gap, and a difference in type.
+ * `referenceName` completes "than …", as in "your favorite".
+ */
+export function writeVerdict(
+  reference: Taste & { type?: WineType },
+  wine: Taste & { type: WineType },
+  referenceName: string,
+): string {
+  const gap = findLargestGap(measureGaps(reference, wine));
+  const closeness = describeCloseness(calculateMatchScore(reference, wine), gap);
+  const comparison =
+    gap.size === 0
+      ? `The same balance as ${referenceName}`
+      : `${closeness}: ${describeGap(gap)} than ${referenceName}`;
+  if (!reference.type || reference.type === wine.type) {
+    return `${comparison}.`;
+  }
+  const wineLabel = WINE_TYPE_LABELS[wine.type].toLowerCase();
+  return `${comparison}, and a ${wineLabel} wine rather than ${WINE_TYPE_LABELS[reference.type].toLowerCase()}.`;
+}
+
+/** Why `wine` suits `palate`: the two most marked tastes that they share, and any noticeable gap. */
+export function writePickReason(palate: Taste, wine: Taste & { type: WineType }): string {
+  const gaps = measureGaps(palate, wine);
+  const largestGap = findLargestGap(gaps);
+  const sharedAxes = gaps.filter(gap => gap.size < NOTICEABLE_GAP).map(gap => gap.axis);
+  if (sharedAxes.length === 0 || largestGap.size >= CLEAR_GAP) {
+    return writeVerdict(palate, wine, 'your usual taste');
+  }
+  const traits = sortBy(sharedAxes, axis => -Math.abs(wine[axis] - 3))
+    .slice(0, 2)
+    .map(axis => describeTasteLevel(axis, wine[axis]))
+    .map((trait, index) => (index === 0 ? trait : trait.toLowerCase()))
+    .join(' and ');
+  return largestGap.size < NOTICEABLE_GAP
+    ? `${traits}, just how you like it.`
+    : `${traits} as you like, though ${describeGap(largestGap)}.`;
+}
