@@ -13,6 +13,11 @@ module.exports = {
   ignorePatterns: ['lib/', 'build/', 'android/', 'ios/', 'test-results/'],
   rules: { 'no-void': ['error', { allowAsStatement: true }] },
   overrides: [
+    {
+      files: ['index.js', 'App.tsx', 'src/**', 'core/**'],
+      excludedFiles: ['*.test.*'],
+      extends: ['./test/phone/hermes.eslintrc.js'],
+    },
     { files: ['test/**'], env: { jest: true } },
     {
       files: ['*.ts', '*.tsx'],

@@ -1,0 +1,58 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { ErrorBoundary, useErrorBoundary } from 'react-error-boundary';
+import { StatusBar, StyleSheet } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { MemberEffects } from './src/components/account/MemberEffects';
+import { CrashFallback } from './src/components/common/CrashFallback';
+import { OverlayHost } from './src/components/common/OverlayHost';
+import type { Device } from './src/device/types';
+import { AppSettingsContext } from './src/hooks/useAppSettings';
+import { AppNavigator } from './src/navigation/AppNavigator';
+import type { AppSettings } from './src/settings';
+import { startApp } from './src/startApp';
+import { useMember } from './src/stores/account';
+import { queryClient } from './src/stores/queryCache';
+import { colors } from './src/theme/colors';
+
+interface AppProps {
+  device: Device;
+  settings: AppSettings;
+}
+
+function AppContent({ device, settings }: AppProps) {
+  const [isStarted, setIsStarted] = useState(false);
+  const { showBoundary } = useErrorBoundary();
+  const member = useMember();
+  useEffect(() => {
+    startApp(device, settings).then(() => setIsStarted(true), showBoundary);
+  }, [device, settings, showBoundary]);
+
+  if (!isStarted) {
+    return null;
+  }
+  return (
+    <AppSettingsContext value={settings}>
+      <QueryClientProvider client={queryClient}>
+        <AppNavigator />
+        {member && <MemberEffects key={member.id} member={member} />}
+        <OverlayHost />
+      </QueryClientProvider>
+    </AppSettingsContext>
+  );
+}
+
+export function App(props: AppProps) {
+  return (
+    <SafeAreaProvider style={styles.root}>
+      <StatusBar barStyle="light-content" />
+      <ErrorBoundary FallbackComponent={CrashFallback}>
+        <AppContent {...props} />
+      </ErrorBoundary>
+    </SafeAreaProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { backgroundColor: colors.page },
+});

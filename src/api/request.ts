@@ -1,0 +1,106 @@
+import {
+  AppError,
+  errorDetailsSchema,
+  INTERNAL_ERROR_MESSAGE,
+  OFFLINE_MESSAGE,
+} from '@corklight/core/errors';
+import { onlineManager } from '@tanstack/react-query';
+import { z } from 'zod';
+import { getFirebase } from './firebase';
+
+export const DEFAULT_TIMEOUT_MS = 20_000;
+
+/** The codes with which the Firebase SDKs report a request that got no response. */
+const NETWORK_ERROR_CODES = new Set([
+  'unknown',
+  'unavailable',
+  'deadline-exceeded',
+  'functions/internal',
+  'functions/unavailable',
+  'functions/deadline-exceeded',
+  'auth/network-request-failed',
+]);
+
+const sdkErrorSchema = z.object({ code: z.string(), details: z.unknown().optional() });
+
+export function createOfflineError(): AppError {
+  return new AppError('offline', OFFLINE_MESSAGE);
+}
+
+/** Converts the `details` of a function's error. Returns null if they are not in its format. */
+export function parseErrorDetails(details: unknown): AppError | null {
+  const { data } = errorDetailsSchema.safeParse(details);
+  return data ? new AppError(data.code, data.message, data.retryAt) : null;
+}
+
+export function toAppError(error: unknown): AppError {
+  if (error instanceof AppError) {
+    return error;
+  }
+  const { code = '', details } = sdkErrorSchema.safeParse(error).data ?? {};
+  const serverError = parseErrorDetails(details);
+  if (serverError) {
+    return serverError;
+  }
+  if (NETWORK_ERROR_CODES.has(code)) {
+    return createOfflineError();
+  }
+  switch (code) {
+    case 'permission-denied':
+      return new AppError('permission-denied', 'Your account isn’t allowed to do that.');
+    case 'not-found':
+      return new AppError('not-found', 'That no longer exists.');
+    case 'unauthenticated':
+    case 'functions/unauthenticated':
+    case 'auth/user-token-expired':
+    case 'auth/user-disabled':
+      return new AppError('unauthenticated', 'Please sign in again.');
+    case 'auth/account-exists-with-different-credential':
+      return new AppError('already-exists', 'That address has an account. Continue with e-mail.');
+    default:
+      return new AppError('internal', INTERNAL_ERROR_MESSAGE);
+  }
+}
+
+/** Runs a Firebase request with a timeout. Every failure rejects with an AppError. */
+export async function runRequest<Result>(
+  sendRequest: () => Promise<Result>,
+  timeoutMs = DEFAULT_TIMEOUT_MS,
+): Promise<Result> {
+  if (!onlineManager.isOnline()) {
+    throw createOfflineError();
+  }
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const timeout = new Promise<never>((_resolve, reject) => {
+    timer = setTimeout(() => reject(createOfflineError()), timeoutMs);
+  });
+  try {
+    return await Promise.race([sendRequest(), timeout]);
+  } catch (error) {
+    throw toAppError(error);
+  } finally {
+    clearTimeout(timer);
+  }
+}
+
+/** Returns a valid ID token once the stored sign-in has loaded, or null for a guest. */
+export async function getIdToken(): Promise<string | null> {
+  const { auth } = getFirebase();
+  await auth.authStateReady();
+  return (await auth.currentUser?.getIdToken()) ?? null;
+}
+
+/** Like runRequest, but rejects with `unauthenticated` unless `userId` is the signed-in user. */
+export function runRequestAs<Result>(
+  userId: string,
+  sendRequest: () => Promise<Result>,
+  timeoutMs?: number,
+): Promise<Result> {
+  return runRequest(async () => {
+    await getIdToken();
+    if (getFirebase().auth.currentUser?.uid !== userId) {
+      throw new AppError('unauthenticated', 'Please sign in again.');
+    }
+    return sendRequest();
+  }, timeoutMs);
+}

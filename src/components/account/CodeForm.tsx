@@ -1,0 +1,72 @@
+import { emailCodeSchema } from '@corklight/core/account';
+import { useMutation } from '@tanstack/react-query';
+import { useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { signInWithEmailCode } from '../../api/auth';
+import { typography } from '../../theme/scales';
+import { describeError } from '../../utils/describeError';
+import { Button } from '../common/Button';
+import { Column } from '../common/Layout';
+import { TextField } from '../common/TextField';
+import { ResendButton } from './ResendButton';
+import { SignInHeading } from './SignInHeading';
+
+interface CodeFormProps {
+  email: string;
+  onAuthenticated(uid: string): Promise<void>;
+  onChangeAddress(): void;
+}
+
+function isCompleteCode(code: string): boolean {
+  return emailCodeSchema.safeParse(code).success;
+}
+
+export function CodeForm({ email, onAuthenticated, onChangeAddress }: CodeFormProps) {
+  const [code, setCode] = useState('');
+  // A code is single-use, so a retry after a later failure must not verify it again.
+  const authenticatedUid = useRef<string | null>(null);
+  const verifyCode = useMutation({
+    mutationFn: async (enteredCode: string) => {
+      authenticatedUid.current ??= await signInWithEmailCode(email, enteredCode);
+      await onAuthenticated(authenticatedUid.current);
+    },
+  });
+
+  function handleChangeText(text: string): void {
+    const digits = text.replace(/\D/g, '');
+    setCode(digits);
+    if (digits !== code && isCompleteCode(digits) && !verifyCode.isPending) {
+      verifyCode.mutate(digits);
+    }
+  }
+
+  return (
+    <Column gap="lg">
+      <SignInHeading title="Check your e-mail" subtitle={`We sent a 6-digit code to ${email}.`} />
+      <TextField
+        label="6-digit code"
+        autoFocus
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        value={code}
+        onChangeText={handleChangeText}
+        error={verifyCode.error && describeError(verifyCode.error)}
+        style={styles.code}
+      />
+      <Button
+        label="Continue"
+        isDisabled={!isCompleteCode(code)}
+        isLoading={verifyCode.isPending}
+        onPress={() => verifyCode.mutate(code)}
+      />
+      <Column>
+        <ResendButton email={email} />
+        <Button label="Use another address" variant="plain" onPress={onChangeAddress} />
+      </Column>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  code: { fontSize: typography.title.fontSize, letterSpacing: 8, textAlign: 'center' },
+});

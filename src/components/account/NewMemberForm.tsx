@@ -1,0 +1,73 @@
+import { completeSignUpContract, type User } from '@corklight/core/account';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { useController, useForm } from 'react-hook-form';
+import { completeSignUp } from '../../api/account';
+import { describeError } from '../../utils/describeError';
+import { AppText } from '../common/AppText';
+import { Button } from '../common/Button';
+import { ChoiceRow } from '../common/ChoiceRow';
+import { FormTextField } from '../common/FormTextField';
+import { InlineError } from '../common/InlineError';
+import { Column, Row } from '../common/Layout';
+import { SignInHeading } from './SignInHeading';
+
+export function NewMemberForm({ onCreated }: { onCreated(user: User): Promise<void> }) {
+  const navigation = useNavigation();
+  const form = useForm({
+    resolver: zodResolver(completeSignUpContract.request),
+    defaultValues: { displayName: '' },
+  });
+  const legalAge = useController({ control: form.control, name: 'isOfLegalAge' });
+  const signUp = useMutation({
+    mutationFn: async (displayName: string) => onCreated(await completeSignUp(displayName)),
+  });
+  return (
+    <Column gap="lg">
+      <SignInHeading title="Welcome to Corklight" subtitle="One last step." />
+      <FormTextField
+        control={form.control}
+        name="displayName"
+        label="Public name"
+        hint="Shown on your reviews. A nickname is fine."
+        autoFocus
+        autoComplete="nickname"
+      />
+      <Column>
+        <ChoiceRow
+          label="I’m of legal drinking age where I live"
+          role="checkbox"
+          isChecked={legalAge.field.value === true}
+          onPress={() => legalAge.field.onChange(!legalAge.field.value)}
+        />
+        <InlineError message={legalAge.fieldState.error?.message} />
+      </Column>
+      <InlineError message={signUp.error && describeError(signUp.error)} />
+      <Button
+        label="Create my account"
+        isLoading={signUp.isPending}
+        onPress={form.handleSubmit(({ displayName }) => signUp.mutate(displayName))}
+      />
+      <Column>
+        <AppText variant="small" isCentered>
+          By joining you agree to the community rules.
+        </AppText>
+        <Row isWrapping>
+          <Button
+            label="Community rules"
+            variant="plain"
+            isFlexible
+            onPress={() => navigation.navigate('CommunityRules')}
+          />
+          <Button
+            label="Privacy"
+            variant="plain"
+            isFlexible
+            onPress={() => navigation.navigate('Privacy')}
+          />
+        </Row>
+      </Column>
+    </Column>
+  );
+}

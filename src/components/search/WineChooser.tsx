@@ -1,0 +1,44 @@
+import type { WineSummary } from '@corklight/core/wine';
+import { useState, type ReactElement } from 'react';
+import { useCatalogSearch } from '../../hooks/useCatalog';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { EmptyState } from '../common/EmptyState';
+import { QueryList } from '../common/QueryList';
+import { Toolbar } from '../common/Screen';
+import { SearchField } from '../common/SearchField';
+import { WineRow } from '../wine/WineRow';
+import { SEARCH_LABEL } from './searchText';
+
+interface WineChooserProps {
+  onSelect(wine: WineSummary): void;
+  initialText?: string;
+  /** Extra choices above the catalog results, also shown offline. */
+  renderHeader?: (searchText: string) => ReactElement | null;
+}
+
+/** A catalog search that returns a wine. It fills a Screen that is not scrollable. */
+export function WineChooser({ onSelect, initialText = '', renderHeader }: WineChooserProps) {
+  const [text, setText] = useState(initialText);
+  const searchText = useDebouncedValue(text.trim());
+  const results = useCatalogSearch(searchText, {});
+  return (
+    <>
+      <Toolbar>
+        <SearchField label={SEARCH_LABEL} autoFocus value={text} onChangeText={setText} />
+      </Toolbar>
+      <QueryList
+        key={searchText}
+        query={results}
+        header={renderHeader?.(searchText)}
+        renderItem={wine => <WineRow wine={wine} onPress={() => onSelect(wine)} />}
+        emptyState={
+          <EmptyState
+            icon="search"
+            title="No wines found"
+            hint="Try fewer words, or just the winery."
+          />
+        }
+      />
+    </>
+  );
+}

@@ -1,0 +1,1 @@
+export const SEARCH_LABEL = 'Search wines, grapes, places';

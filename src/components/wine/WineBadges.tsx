@@ -1,0 +1,16 @@
+import { TIER_LABELS, type Tier } from '@corklight/core/tiers';
+import { WINE_TYPE_LABELS, type WineType } from '@corklight/core/wine';
+import { colors, tierColors, wineTypeColors } from '../../theme/colors';
+import { Badge } from '../common/Badge';
+
+export function WineTypeBadge({ type }: { type: WineType }) {
+  return <Badge label={WINE_TYPE_LABELS[type]} fillColor={wineTypeColors[type]} />;
+}
+
+export function TierBadge({ tier }: { tier: Tier }) {
+  return <Badge label={TIER_LABELS[tier]} fillColor={tierColors[tier]} />;
+}
+
+export function MatchBadge({ score }: { score: number }) {
+  return <Badge label={`${score}% match`} fillColor={colors.selectedText} />;
+}

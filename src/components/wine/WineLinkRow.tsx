@@ -1,0 +1,20 @@
+import type { WineSummary } from '@corklight/core/wine';
+import { useNavigation } from '@react-navigation/native';
+import { useMatchScore } from '../../hooks/usePalate';
+import { WineRow } from './WineRow';
+
+/** A WineRow that shows the member's match and opens Wine detail. */
+export function WineLinkRow({ wine, onOpen }: { wine: WineSummary; onOpen?: () => void }) {
+  const navigation = useNavigation();
+  const matchScore = useMatchScore(wine);
+  return (
+    <WineRow
+      wine={wine}
+      matchScore={matchScore}
+      onPress={() => {
+        onOpen?.();
+        navigation.navigate('Wine', { wineId: wine.id });
+      }}
+    />
+  );
+}

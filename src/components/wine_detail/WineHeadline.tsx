@@ -1,0 +1,69 @@
+import { formatVintage } from '@corklight/core/vintage';
+import { isPrivateWineId, type Wine } from '@corklight/core/wine';
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import { joinDetails } from '../../utils/joinDetails';
+import { AppText } from '../common/AppText';
+import { Badge } from '../common/Badge';
+import { Icon } from '../common/Icon';
+import { Column, Row } from '../common/Layout';
+import { Touchable } from '../common/Touchable';
+import { RatingSummary } from '../wine/RatingSummary';
+import { WineTypeBadge } from '../wine/WineBadges';
+import { WinePicture } from '../wine/WinePicture';
+
+function WineryLink({ wine }: { wine: Wine }) {
+  const navigation = useNavigation();
+  const link = isPrivateWineId(wine.id)
+    ? {
+        text: joinDetails(wine.wineryName, 'Edit'),
+        label: 'Edit this wine',
+        onPress: () => navigation.navigate('PrivateWineForm', { wineId: wine.id }),
+      }
+    : {
+        text: wine.wineryName,
+        label: `Winery: ${wine.wineryName}`,
+        onPress: () => navigation.navigate('Winery', { wineryId: wine.wineryId }),
+      };
+  return (
+    <Touchable label={link.label} onPress={link.onPress} style={styles.link}>
+      <AppText variant="strong" color="accentText">
+        {link.text}
+      </AppText>
+      <Icon name="chevron-forward" size={16} color="accentText" />
+    </Touchable>
+  );
+}
+
+export function WineHeadline({ wine }: { wine: Wine }) {
+  return (
+    <Column>
+      <WinePicture wine={wine} height={220} />
+      <WineryLink wine={wine} />
+      <Column gap="sm">
+        <AppText role="heading" variant="title">
+          {`${wine.name} ${formatVintage(wine)}`.trim()}
+        </AppText>
+        <Row isWrapping>
+          <WineTypeBadge type={wine.type} />
+          <AppText variant="small">{joinDetails(wine.region, wine.country)}</AppText>
+          {isPrivateWineId(wine.id) ? (
+            <Badge label="Only you see this wine" />
+          ) : (
+            <RatingSummary average={wine.ratingAvg} count={wine.ratingCount} />
+          )}
+        </Row>
+      </Column>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  link: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    paddingTop: 14,
+  },
+});

@@ -1,0 +1,98 @@
+import { findGlossaryEntries } from '@corklight/core/knowledge/glossary';
+import type { Wine } from '@corklight/core/wine';
+import { useNavigation } from '@react-navigation/native';
+import { useRequireMember } from '../../hooks/useRequireMember';
+import { useMember } from '../../stores/account';
+import { showMessage } from '../../stores/dialog';
+import { joinDetails } from '../../utils/joinDetails';
+import { AppText } from '../common/AppText';
+import { Carousel } from '../common/Carousel';
+import { Icon } from '../common/Icon';
+import { Column, Row } from '../common/Layout';
+import { MenuGroup, MenuRow } from '../common/MenuRow';
+import { Pill } from '../common/Pill';
+import { Section } from '../common/Section';
+import { TasteBars } from '../taste/TasteBars';
+import { SOURCE_CREDITS } from './sourceCredits';
+
+export const ESTIMATE_LABEL = 'Typical for this style';
+
+function GlossaryPills({ text }: { text: string }) {
+  const entries = findGlossaryEntries(text);
+  return entries.length === 0 ? null : (
+    <Section title="Wine words, explained">
+      <Carousel>
+        {entries.map(({ term, explanation }) => (
+          <Pill
+            key={term}
+            label={term}
+            icon="help-circle-outline"
+            onPress={() => showMessage(term, explanation)}
+          />
+        ))}
+      </Carousel>
+    </Section>
+  );
+}
+
+function WineLinks({ wineId }: { wineId: string }) {
+  const navigation = useNavigation();
+  const requireMember = useRequireMember();
+  const openChat = () =>
+    navigation.navigate('Tabs', { screen: 'Sommelier', params: { wineId } }, { pop: true });
+  const openMatch = () => navigation.navigate('WineMatch', { scannedWineId: wineId });
+  return (
+    <MenuGroup>
+      <MenuRow
+        icon="chatbubbles-outline"
+        label="Ask about this wine"
+        onPress={() => requireMember('ask the sommelier', openChat)}
+      />
+      <MenuRow
+        icon="git-compare-outline"
+        label="Compare with a favorite"
+        onPress={() => requireMember('use Wine Match', openMatch)}
+      />
+    </MenuGroup>
+  );
+}
+
+export function WineOverview({ wine }: { wine: Wine }) {
+  const tier = useMember()?.tier ?? 'beginner';
+  const pairings = wine.pairings
+    .filter(pairing => pairing.tier === tier)
+    .map(pairing => pairing.text);
+  const facts = joinDetails(wine.grapes.join(', '), wine.abv !== null && `${wine.abv}% alcohol`);
+  return (
+    <Column gap="xl">
+      <Section title="Tasting notes" subtitle={wine.areNotesEstimated ? ESTIMATE_LABEL : undefined}>
+        <AppText>{wine.tastingNotes}</AppText>
+      </Section>
+      <Section title="Taste" subtitle={wine.isTasteEstimated ? ESTIMATE_LABEL : undefined}>
+        <TasteBars taste={wine} />
+      </Section>
+      <Section title="Food pairings">
+        {pairings.map(text => (
+          <Row key={text} gap="md">
+            <Icon name="restaurant-outline" color="accentText" />
+            <AppText>{text}</AppText>
+          </Row>
+        ))}
+      </Section>
+      {facts !== '' && (
+        <Section title="In the bottle">
+          <AppText>{facts}</AppText>
+        </Section>
+      )}
+      <GlossaryPills text={[wine.name, wine.tastingNotes, ...pairings].join('. ')} />
+      <WineLinks wineId={wine.id} />
+      <Column gap="xs">
+        {wine.sources.map(source => (
+          <AppText key={source} variant="caption">
+            Source: {SOURCE_CREDITS[source]}
+          </AppText>
+        ))}
+      </Column>
+    </Column>
+  );
+}

@@ -1,0 +1,14 @@
+import { useQuery } from '@tanstack/react-query';
+import { refreshAccount } from '../stores/account';
+
+/** Refreshes the account store on mount, on reconnection and when the app returns to the foreground. */
+export function useAccountRefresh(userId: string) {
+  return useQuery({
+    queryKey: ['account', userId],
+    queryFn: async () => {
+      await refreshAccount(userId);
+      return null;
+    },
+    staleTime: 0,
+  });
+}

@@ -1,0 +1,36 @@
+import { CatalogSearchScreen } from '../screens/CatalogSearchScreen';
+import { FavoritesScreen } from '../screens/FavoritesScreen';
+import { PicksScreen } from '../screens/PicksScreen';
+import { QuizResultScreen } from '../screens/QuizResultScreen';
+import { QuizScreen } from '../screens/QuizScreen';
+import { SignInScreen } from '../screens/SignInScreen';
+import { WineriesScreen } from '../screens/WineriesScreen';
+import { WineryScreen } from '../screens/WineryScreen';
+import { WineScreen } from '../screens/WineScreen';
+import type { RouteTable } from './routes';
+
+export type CatalogRouteParams = {
+  Search: undefined;
+  /** `vintage` is the year or "NV" that a scan read; it prefills the cellar and tasting forms. */
+  Wine: { wineId: string; vintage?: string };
+  Winery: { wineryId: string };
+  Wineries: undefined;
+  Picks: undefined;
+  Favorites: undefined;
+  Quiz: undefined;
+  QuizResult: undefined;
+  /** `purpose` completes "Sign up to …". */
+  SignIn: { purpose: string };
+};
+
+export const CATALOG_ROUTES: RouteTable<CatalogRouteParams> = {
+  Search: { component: CatalogSearchScreen, path: 'search' },
+  Wine: { component: WineScreen, path: 'wines/:wineId' },
+  Winery: { component: WineryScreen, path: 'wineries/:wineryId' },
+  Wineries: { component: WineriesScreen, path: 'wineries' },
+  Picks: { component: PicksScreen, path: 'picks' },
+  Favorites: { component: FavoritesScreen, path: 'favorites' },
+  Quiz: { component: QuizScreen, path: 'quiz', isForm: true },
+  QuizResult: { component: QuizResultScreen, path: 'palate' },
+  SignIn: { component: SignInScreen, isForm: true },
+};

@@ -1,0 +1,13 @@
+import { ExportScreen } from '../screens/ExportScreen';
+import { ImportScreen } from '../screens/ImportScreen';
+import type { RouteTable } from './routes';
+
+export type TransferRouteParams = {
+  Import: undefined;
+  Export: undefined;
+};
+
+export const TRANSFER_ROUTES: RouteTable<TransferRouteParams> = {
+  Import: { component: ImportScreen },
+  Export: { component: ExportScreen },
+};

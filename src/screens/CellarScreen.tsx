@@ -1,0 +1,9 @@
+import { Screen } from '../components/common/Screen';
+
+export function CellarScreen() {
+  return (
+    <Screen kind="tab" title="Cellar">
+      {null}
+    </Screen>
+  );
+}

@@ -1,0 +1,5 @@
+import { Screen } from '../components/common/Screen';
+
+export function ReviewFormScreen() {
+  return <Screen title="ReviewForm">{null}</Screen>;
+}

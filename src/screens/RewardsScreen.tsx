@@ -1,0 +1,5 @@
+import { Screen } from '../components/common/Screen';
+
+export function RewardsScreen() {
+  return <Screen title="Rewards">{null}</Screen>;
+}

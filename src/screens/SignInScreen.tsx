@@ -1,0 +1,60 @@
+import type { User } from '@corklight/core/account';
+import { useEffect, useState } from 'react';
+import { fetchUser } from '../api/account';
+import { CodeForm } from '../components/account/CodeForm';
+import { EmailForm } from '../components/account/EmailForm';
+import { NewMemberForm } from '../components/account/NewMemberForm';
+import { SocialButtons } from '../components/account/SocialButtons';
+import { Screen } from '../components/common/Screen';
+import type { ScreenProps } from '../navigation/routes';
+import { takePendingAction } from '../stores/pendingAction';
+import { abandonSignIn, openSession } from '../stores/session';
+
+type SignInStep =
+  { name: 'email'; email: string } | { name: 'code'; email: string } | { name: 'newMember' };
+
+export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>) {
+  const [step, setStep] = useState<SignInStep>({ name: 'email', email: '' });
+  useEffect(() => abandonSignIn, []);
+
+  async function finishSignIn(user: User): Promise<void> {
+    await openSession(user);
+    const pendingAction = takePendingAction();
+    if (navigation.isFocused()) {
+      navigation.goBack();
+      pendingAction?.(user);
+    }
+  }
+
+  async function handleAuthenticated(uid: string): Promise<void> {
+    const user = await fetchUser(uid);
+    if (user) {
+      await finishSignIn(user);
+    } else {
+      setStep({ name: 'newMember' });
+    }
+  }
+
+  return (
+    <Screen title="Sign up or sign in" kind="form">
+      {step.name === 'email' && (
+        <>
+          <EmailForm
+            purpose={route.params.purpose}
+            initialEmail={step.email}
+            onCodeSent={email => setStep({ name: 'code', email })}
+          />
+          <SocialButtons onAuthenticated={handleAuthenticated} />
+        </>
+      )}
+      {step.name === 'code' && (
+        <CodeForm
+          email={step.email}
+          onAuthenticated={handleAuthenticated}
+          onChangeAddress={() => setStep({ ...step, name: 'email' })}
+        />
+      )}
+      {step.name === 'newMember' && <NewMemberForm onCreated={finishSignIn} />}
+    </Screen>
+  );
+}

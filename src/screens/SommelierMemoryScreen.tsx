@@ -1,0 +1,5 @@
+import { Screen } from '../components/common/Screen';
+
+export function SommelierMemoryScreen() {
+  return <Screen title="SommelierMemory">{null}</Screen>;
+}

@@ -1,0 +1,5 @@
+import { Screen } from '../components/common/Screen';
+
+export function TokenHistoryScreen() {
+  return <Screen title="TokenHistory">{null}</Screen>;
+}

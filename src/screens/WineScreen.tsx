@@ -1,0 +1,49 @@
+import { EmptyState } from '../components/common/EmptyState';
+import { QueryView } from '../components/common/QueryView';
+import { Screen } from '../components/common/Screen';
+import { SkeletonBlock, SkeletonGroup } from '../components/common/Skeleton';
+import { FavoriteButton } from '../components/wine_detail/FavoriteButton';
+import { WineActions } from '../components/wine_detail/WineActions';
+import { WineTabs } from '../components/wine_detail/WineTabs';
+import { useWineById } from '../hooks/useWines';
+import type { ScreenProps } from '../navigation/routes';
+
+const SKELETON = (
+  <SkeletonGroup>
+    <SkeletonBlock height={220} />
+    <SkeletonBlock width="75%" height={28} />
+    <SkeletonBlock width="50%" height={18} />
+    <SkeletonBlock height={100} />
+  </SkeletonGroup>
+);
+
+export function WineScreen({ route }: ScreenProps<'Wine'>) {
+  const { wineId, vintage } = route.params;
+  const wineQuery = useWineById(wineId);
+  const wine = wineQuery.data;
+  if (!wine) {
+    return (
+      <Screen title="Wine">
+        <QueryView query={wineQuery} skeleton={SKELETON}>
+          {() => (
+            <EmptyState
+              icon="search"
+              title="Wine not found"
+              hint="It isn’t in the catalog. Try a search instead."
+            />
+          )}
+        </QueryView>
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      title="Wine"
+      isScrollable={false}
+      action={<FavoriteButton wineId={wine.id} />}
+      footer={<WineActions wine={wine} vintage={vintage} />}
+    >
+      <WineTabs key={wine.id} wine={wine} />
+    </Screen>
+  );
+}

@@ -1,0 +1,66 @@
+import { userSchema, type User } from '@corklight/core/account';
+import { palateSchema, type Palate } from '@corklight/core/palate';
+import { z } from 'zod';
+import { fetchPalateProfile, fetchUser, saveQuizResult } from '../api/account';
+import { createPersistedStore } from './persistence';
+
+/** Stored on the device, so that a member's screens open without waiting for Firebase Auth. */
+export const useAccountStore = createPersistedStore({
+  name: 'account',
+  version: 1,
+  schema: z.object({
+    user: userSchema.nullable(),
+    memberPalate: palateSchema.nullable(),
+    guestPalate: palateSchema.nullable(),
+  }),
+  initialState: { user: null, memberPalate: null, guestPalate: null },
+});
+
+/** The signed-in member, or null for a guest. */
+export function useMember(): User | null {
+  return useAccountStore(state => state.user);
+}
+
+export function getMember(): User | null {
+  return useAccountStore.getState().user;
+}
+
+interface AccountUpdate {
+  user?: Partial<User>;
+  palate?: Palate | null;
+}
+
+let updateCount = 0;
+
+/** Applies values from the server. Does nothing if `userId` is no longer signed in. */
+export function updateAccount(userId: string, update: AccountUpdate): void {
+  const { user, memberPalate } = useAccountStore.getState();
+  if (user?.id === userId) {
+    updateCount += 1;
+    useAccountStore.setState({
+      user: { ...user, ...update.user },
+      memberPalate: update.palate === undefined ? memberPalate : update.palate,
+    });
+  }
+}
+
+/** Reads the member's user document and palate again. */
+export async function refreshAccount(userId: string): Promise<void> {
+  const initialUpdateCount = updateCount;
+  const [user, palate] = await Promise.all([fetchUser(userId), fetchPalateProfile(userId)]);
+  // An update that arrived during the read can be newer than its result.
+  if (user && updateCount === initialUpdateCount) {
+    updateAccount(userId, { user, palate });
+  }
+}
+
+/** Saves a quiz result to the member's account, or on the device for a guest. */
+export async function storeQuizResult(palate: Palate): Promise<void> {
+  const member = getMember();
+  if (!member) {
+    useAccountStore.setState({ guestPalate: palate });
+    return;
+  }
+  await saveQuizResult(member.id, palate);
+  updateAccount(member.id, { palate });
+}

@@ -1,0 +1,72 @@
+import type { User } from '@corklight/core/account';
+import type { Palate } from '@corklight/core/palate';
+import { PALATE_STYLES } from '@corklight/core/quiz/palateStyles';
+import { fetchPalateProfile, saveQuizResult } from '../api/account';
+import { getAuthenticatedUid, signOutOfFirebase, subscribeToAuthState } from '../api/auth';
+import { getMember, useAccountStore } from './account';
+import { confirmAction } from './dialog';
+import { clearQueryCache } from './queryCache';
+import { clearRecentSearches } from './recentSearches';
+import { dismissAllToasts } from './toast';
+
+function confirmPalateReplacement(savedPalate: Palate, guestPalate: Palate): Promise<boolean> {
+  const savedLabel = PALATE_STYLES[savedPalate.wineType].label;
+  const guestLabel = PALATE_STYLES[guestPalate.wineType].label;
+  return confirmAction({
+    title: 'Which palate should we keep?',
+    message: `Your account says “${savedLabel}”. The quiz on this phone says “${guestLabel}”.`,
+    confirmLabel: 'Use the new quiz result',
+    cancelLabel: 'Keep my saved palate',
+  });
+}
+
+/** Makes `user`, who is signed in to Firebase, the app's member, and merges a guest's quiz result. */
+export async function openSession(user: User): Promise<void> {
+  const { guestPalate } = useAccountStore.getState();
+  let memberPalate: Palate | null = await fetchPalateProfile(user.id);
+  const canMerge = guestPalate !== null && user.status === 'active';
+  if (canMerge && (!memberPalate || (await confirmPalateReplacement(memberPalate, guestPalate)))) {
+    await saveQuizResult(user.id, guestPalate);
+    memberPalate = guestPalate;
+  }
+  // The sign-in can be abandoned while the requests above are in flight.
+  if (getAuthenticatedUid() === user.id) {
+    useAccountStore.setState({ user, memberPalate, guestPalate: null });
+  }
+}
+
+function closeSession(): void {
+  if (getMember()) {
+    useAccountStore.setState({ user: null, memberPalate: null });
+    clearQueryCache();
+    clearRecentSearches();
+    dismissAllToasts();
+  }
+}
+
+export async function signOut(): Promise<void> {
+  await signOutOfFirebase();
+  closeSession();
+}
+
+/** Signs out of Firebase if the sign-in screen closed before a session was opened. */
+export function abandonSignIn(): void {
+  if (!getMember()) {
+    void signOutOfFirebase();
+  }
+}
+
+/** Keeps the stored member and Firebase Auth consistent. Call once the account store has loaded. */
+export function watchSession(): () => void {
+  let isInitialState = true;
+  return subscribeToAuthState(uid => {
+    if (uid !== getMember()?.id) {
+      closeSession();
+      // The keychain outlives a reinstall and an abandoned sign-up.
+      if (uid && isInitialState) {
+        void signOutOfFirebase();
+      }
+    }
+    isInitialState = false;
+  });
+}
