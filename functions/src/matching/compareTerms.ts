@@ -1,4 +1,5 @@
 import { areRegionsCompatible } from '@corklight/core/knowledge/findWineTerms';
+import { isWineColour } from '@corklight/core/knowledge/inferWineType';
 import type { WineType } from '@corklight/core/wine';
 import type { WineProfile } from './wineProfile';
 import type { WineTerm } from './wineTokens';
@@ -10,7 +11,7 @@ import type { WineTerm } from './wineTokens';
  */
 export type TermRelation = 'named' | 'agrees' | 'unknown' | 'extra' | 'conflict';
 
-const COLOUR_TYPES: (WineType | null)[] = ['red', 'white', 'rose'];
+const OPTIONAL_TERM_NAMES = ['Brut', 'Dry', 'Cru Bourgeois', 'Traditional Method'];
 
 function filterTerms<Kind extends WineTerm['kind']>(terms: WineTerm[], kind: Kind) {
   return terms.filter((term): term is Extract<WineTerm, { kind: Kind }> => term.kind === kind);
@@ -23,7 +24,7 @@ function includesName(records: { name: string }[], { name }: { name: string }): 
 function compareGrapes(
   textTerms: WineTerm[],
   nameTerms: WineTerm[],
-  { identity }: WineProfile,
+  { identity, type }: WineProfile,
 ): TermRelation[] {
   const textGrapes = filterTerms(textTerms, 'grape');
   const nameGrapes = filterTerms(nameTerms, 'grape');
@@ -34,15 +35,15 @@ function compareGrapes(
   if (nameGrapes.length > 0) {
     return [otherGrapes.length < textGrapes.length ? 'extra' : 'conflict'];
   }
-  const knownGrapes = [...identity.grapes, ...(identity.regionStyle?.usualGrapes ?? [])];
+  const knownGrapes = [...identity.statedGrapes, ...(identity.regionStyle?.usualGrapes ?? [])];
   if (otherGrapes.some(grape => includesName(knownGrapes, grape))) {
     return ['agrees'];
   }
-  const hasGrapeColour = identity.type === 'red' || identity.type === 'white';
-  if (hasGrapeColour && otherGrapes.every(grape => grape.colour !== identity.type)) {
+  const hasGrapeColour = type === 'red' || type === 'white';
+  if (hasGrapeColour && otherGrapes.every(grape => grape.colour !== type)) {
     return ['conflict'];
   }
-  return [identity.grapes.length > 0 ? 'extra' : 'unknown'];
+  return [identity.statedGrapes.length > 0 ? 'extra' : 'unknown'];
 }
 
 function compareRegions(
@@ -91,22 +92,17 @@ function compareCountries(
 }
 
 /** Compares a type that a text states, in a word or a heading, with the wine's. */
-export function compareType(type: WineType, { identity }: WineProfile): TermRelation {
-  const wineTypes = [identity.type, ...identity.namedTypes];
-  if (wineTypes.includes(type)) {
-    return identity.namedTypes.includes(type) ? 'named' : 'agrees';
+export function compareType(statedType: WineType, { type, identity }: WineProfile): TermRelation {
+  if ([type, identity.styleType, identity.colour].includes(statedType)) {
+    return 'agrees';
   }
-  if (COLOUR_TYPES.includes(type)) {
-    if (wineTypes.some(wineType => COLOUR_TYPES.includes(wineType))) {
-      return 'conflict';
-    }
-    // The rosé version of a sparkling or fortified wine says so in its name.
-    return type === 'rose' ? 'extra' : 'unknown';
+  if (isWineColour(statedType)) {
+    // The colour of a sparkling, dessert or fortified wine is an estimate.
+    return isWineColour(type) ? 'conflict' : 'extra';
   }
   // Catalogs and wine lists disagree on where sweet whites and fortified wines belong.
   const isInterchangeable =
-    (type === 'dessert' && identity.type !== 'red' && identity.type !== 'rose') ||
-    (type !== 'dessert' && identity.type === 'dessert');
+    type === 'dessert' || (statedType === 'dessert' && type !== 'red' && type !== 'rose');
   return isInterchangeable ? 'unknown' : 'conflict';
 }
 
@@ -132,12 +128,12 @@ function compareExclusiveTerm(
   if (rivalTerms.length > 0 && !rivalTerms.some(rival => includesName(textTerms, rival))) {
     return 'conflict';
   }
-  return isDefaultTerm(term) ? 'unknown' : 'extra';
+  return isOptionalTerm(term) || term.name === 'Oaked' ? 'unknown' : 'extra';
 }
 
-/** True for a term that names and lists leave out because it goes without saying. */
-export function isDefaultTerm({ name }: WineTerm): boolean {
-  return name === 'Brut' || name === 'Dry';
+/** True for a term that the same wine goes with and without, such as a château's classification. */
+export function isOptionalTerm({ name, tokens }: WineTerm): boolean {
+  return OPTIONAL_TERM_NAMES.includes(name) || tokens.includes('classe');
 }
 
 /** Relates the grapes, places, colours, sweetness and style terms of a text to a wine. */
@@ -152,7 +148,9 @@ export function compareTerms(allTextTerms: WineTerm[], profile: WineProfile): Te
     ...compareGrapes(textTerms, nameTerms, profile),
     ...compareRegions(textTerms, nameTerms, profile),
     ...compareCountries(textTerms, profile),
-    ...filterTerms(textTerms, 'type').map(({ type }) => compareType(type, profile)),
+    ...filterTerms(textTerms, 'type')
+      .filter(term => !includesName(nameTerms, term))
+      .map(({ type }) => compareType(type, profile)),
     ...textTerms
       .filter(getExclusiveGroup)
       .map(term => compareExclusiveTerm(term, textTerms, nameTerms)),

@@ -1,5 +1,5 @@
 import { sumBy } from 'lodash';
-import { compareTerms, getExclusiveGroup, isDefaultTerm, type TermRelation } from './compareTerms';
+import { compareTerms, isOptionalTerm, type TermRelation } from './compareTerms';
 import type { Feature, WineProfile } from './wineProfile';
 import { isSameTerm, type WineTerm } from './wineTokens';
 
@@ -65,11 +65,7 @@ function scoreCoverage(weight: number, coverage: number, emphasis: number): numb
 }
 
 function isDistinguishingTerm(term: WineTerm): boolean {
-  return (
-    term.kind === 'grape' ||
-    term.kind === 'style' ||
-    (getExclusiveGroup(term) !== null && !isDefaultTerm(term))
-  );
+  return ['grape', 'style', 'sweetness'].includes(term.kind) && !isOptionalTerm(term);
 }
 
 export function compareWine(evidence: TextEvidence, profile: WineProfile): WineComparison {

@@ -106,7 +106,7 @@ export function matchTokens(
   const isAmbiguous = others.some(
     ({ profile, score }) =>
       !isSameWine(best.profile, profile) &&
-      (best.score - score < MIN_MARGIN || profile.identity.type !== best.profile.identity.type),
+      (best.score - score < MIN_MARGIN || profile.type !== best.profile.type),
   );
   return best && !isAmbiguous ? best.wineIndex : null;
 }

@@ -1,5 +1,6 @@
 import { difference, sumBy, uniq, xor } from 'lodash';
 import { identifyWine, type WineIdentity } from '@corklight/core/knowledge/identifyWine';
+import type { WineType } from '@corklight/core/wine';
 import { isGenericWord } from './genericWords';
 import type { MatchableWine, WineIndex } from './wineIndex';
 import { listTerms, tokenizeWineText, type WineTerm } from './wineTokens';
@@ -31,6 +32,7 @@ export interface WineProfile {
   titleTokens: Set<string>;
   /** The tokens of the region, country and grapes fields. */
   contextTokens: Set<string>;
+  type: WineType;
   identity: WineIdentity;
 }
 
@@ -71,6 +73,7 @@ export function createWineProfile(wine: MatchableWine, { getRarity }: WineIndex)
     terms: terms.map(createTermFeature),
     titleTokens: new Set([...wineryTokens, ...nameTokens]),
     contextTokens: new Set(tokenizeWineText([wine.region, wine.country, ...wine.grapes].join(' '))),
+    type: wine.type,
     identity: identifyWine(wine),
   };
 }
@@ -78,5 +81,5 @@ export function createWineProfile(wine: MatchableWine, { getRarity }: WineIndex)
 /** True for two catalog entries of one wine, as when two sources order its words differently. */
 export function isSameWine(first: WineProfile, second: WineProfile): boolean {
   const differentTokens = xor([...first.titleTokens], [...second.titleTokens]);
-  return first.identity.type === second.identity.type && differentTokens.every(isGenericWord);
+  return first.type === second.type && differentTokens.every(isGenericWord);
 }
