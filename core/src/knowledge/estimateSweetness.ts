@@ -65,7 +65,7 @@ function inferSweetnessFromAbv(
     return Math.max(sweetness, usualSweetness);
   }
   if (abv >= Math.max(MIN_DRY_ABV, potentialAbv)) {
-    return Math.min(usualSweetness, (usualSweetness + DRY_SWEETNESS) / 2);
+    return Math.min(usualSweetness, (usualSweetness + 2 * DRY_SWEETNESS) / 3);
   }
   return Math.max(sweetness, (sweetness + 2 * usualSweetness) / 3);
 }

@@ -29,14 +29,23 @@ const COLOUR_OFFSETS: Record<WineColour, Partial<Taste>> = {
 const GRAPE_CHARACTER_SHARE: Taste = { sweetness: 0.8, acidity: 0.5, tannin: 0.05, body: 0.3 };
 
 const CLIMATE_STEPS: Record<Climate, number> = { cold: -2, cool: -1, mild: 0, warm: 1, hot: 2 };
-const CHANGE_PER_CLIMATE_STEP: Taste = { sweetness: 0.03, acidity: -0.18, tannin: 0, body: 0.15 };
+const CHANGE_PER_CLIMATE_STEP: Taste = { sweetness: 0.03, acidity: -0.18, tannin: 0, body: 0.1 };
 
 /** The change for each 1% of alcohol above that which is usual for the wine's body. */
-const CHANGE_PER_ABV: Taste = { sweetness: 0, acidity: -0.08, tannin: 0.2, body: 0.35 };
+const CHANGE_PER_ABV: Taste = { sweetness: 0, acidity: -0.08, tannin: 0.15, body: 0.4 };
 const MAX_ABV_DEVIATION = 2;
+const USUAL_ABV_INTERCEPTS: Record<WineColour, number> = { red: 11.3, white: 11, rose: 11.3 };
+const USUAL_ABV_PER_BODY = 0.6;
+/** The alcohol that one unit of sweetness would have given, had its sugar fermented. */
+const ABV_PER_SWEETNESS = 1;
+const DRY_SWEETNESS = 1.5;
 
-/** Sugar makes a wine feel heavier. */
-const BODY_PER_SWEETNESS = 0.3;
+/** The change for each unit of sweetness above the usual: sugar adds weight and masks sharpness. */
+const CHANGE_PER_SWEETNESS: Partial<Record<WineType, Partial<Taste>>> = {
+  red: { acidity: -0.2, tannin: -0.4 },
+  white: { body: 0.3 },
+  sparkling: { acidity: -0.3, body: 0.1 },
+};
 
 function mapAxes(getValue: (axis: TasteAxis) => number): Taste {
   return {
@@ -70,32 +79,36 @@ function calculateBaseTaste(identity: WineIdentity): Taste {
   }
   const taste = regionStyle?.taste ?? calculateBlendTaste(identity);
   const referenceClimate = regionStyle?.taste ? regionStyle.climate : 'mild';
-  const stepCount =
-    CLIMATE_STEPS[(region ?? country)?.climate ?? 'mild'] - CLIMATE_STEPS[referenceClimate];
+  const climate = (region ?? country)?.climate ?? referenceClimate;
+  const stepCount = CLIMATE_STEPS[climate] - CLIMATE_STEPS[referenceClimate];
   return mapAxes(axis => taste[axis] + stepCount * CHANGE_PER_CLIMATE_STEP[axis]);
 }
 
-function calculateAbvDeviation({ styleType }: WineIdentity, body: number, abv?: number): number {
+/** Returns 0 for a wine whose alcohol does not show the ripeness of its grapes. */
+function calculateAbvDeviation({ styleType }: WineIdentity, taste: Taste, abv?: number): number {
   if (!abv || !isWineColour(styleType)) {
     return 0;
   }
-  const usualAbv = (styleType === 'red' ? 11.3 : 11) + 0.6 * body;
-  return clamp(abv - usualAbv, -MAX_ABV_DEVIATION, MAX_ABV_DEVIATION);
+  const usualAbv = USUAL_ABV_INTERCEPTS[styleType] + USUAL_ABV_PER_BODY * taste.body;
+  const unfermentedAbv = ABV_PER_SWEETNESS * Math.max(0, taste.sweetness - DRY_SWEETNESS);
+  return clamp(abv + unfermentedAbv - usualAbv, -MAX_ABV_DEVIATION, MAX_ABV_DEVIATION);
 }
 
 /** Returns values that are neither rounded nor clamped. */
 export function estimateTaste(identity: WineIdentity, abv?: number): Taste {
   const baseTaste = calculateBaseTaste(identity);
-  const sweetness = estimateSweetness(identity, baseTaste.sweetness, abv);
-  const sweetenedTaste = {
-    ...baseTaste,
-    sweetness,
-    body: baseTaste.body + BODY_PER_SWEETNESS * Math.max(0, sweetness - baseTaste.sweetness),
-  };
-  const termOffset = mapAxes(axis => sumBy(identity.styleTerms, term => term.offset?.[axis] ?? 0));
-  const abvDeviation = calculateAbvDeviation(identity, baseTaste.body + termOffset.body, abv);
+  const labelTaste = mapAxes(
+    axis => baseTaste[axis] + sumBy(identity.styleTerms, term => term.offset?.[axis] ?? 0),
+  );
+  labelTaste.sweetness = estimateSweetness(identity, labelTaste.sweetness, abv);
+  const abvDeviation = calculateAbvDeviation(identity, labelTaste, abv);
+  const addedSweetness = Math.max(0, labelTaste.sweetness - baseTaste.sweetness);
+  const changePerSweetness = identity.styleType && CHANGE_PER_SWEETNESS[identity.styleType];
   const taste = mapAxes(
-    axis => sweetenedTaste[axis] + termOffset[axis] + abvDeviation * CHANGE_PER_ABV[axis],
+    axis =>
+      labelTaste[axis] +
+      abvDeviation * CHANGE_PER_ABV[axis] +
+      addedSweetness * (changePerSweetness?.[axis] ?? 0),
   );
   return identity.colour === 'red' ? taste : { ...taste, tannin: baseTaste.tannin };
 }

@@ -1,3 +1,4 @@
+import difference from 'lodash/difference';
 import uniq from 'lodash/uniq';
 import type { WineType } from '../wine';
 import type { WineIdentity } from './identifyWine';
@@ -14,21 +15,29 @@ const COLOUR_FLAVOURS: Record<WineColour, string[]> = {
   rose: ['strawberry', 'raspberry', 'watermelon'],
 };
 
+/** These replace all but the first flavour of the grapes. */
 const TYPE_FLAVOURS: Partial<Record<WineType, string[]>> = {
-  dessert: ['honey'],
+  dessert: ['honey', 'candied fruit'],
   fortified: ['raisin', 'caramel'],
 };
 
 function listGrapeFlavours({ blend, colour }: WineIdentity): string[] {
-  const [mainPart, ...otherParts] = blend.filter(part => part.grape.colour === colour);
-  return mainPart
-    ? [...mainPart.grape.flavours, ...otherParts.flatMap(part => part.grape.flavours)]
-    : COLOUR_FLAVOURS[colour];
+  const flavours = blend.flatMap(({ grape }) => (grape.colour === colour ? grape.flavours : []));
+  return flavours.length > 0 ? flavours : COLOUR_FLAVOURS[colour];
+}
+
+function listBaseFlavours(identity: WineIdentity, type: WineType): string[] {
+  if (identity.regionStyle?.flavours.length) {
+    return identity.regionStyle.flavours;
+  }
+  const grapeFlavours = listGrapeFlavours(identity);
+  const typeFlavours = TYPE_FLAVOURS[type];
+  return uniq(typeFlavours ? [...grapeFlavours.slice(0, 1), ...typeFlavours] : grapeFlavours);
 }
 
 /** Returns up to four typical flavours: those of the region or grapes, then those of the winemaking. */
 export function listFlavours(identity: WineIdentity): string[] {
-  const { styleType, styleTerms, regionStyle } = identity;
+  const { styleType, styleTerms } = identity;
   if (!styleType) {
     return [];
   }
@@ -36,16 +45,11 @@ export function listFlavours(identity: WineIdentity): string[] {
   if (termFlavours.length >= COMPLETE_FLAVOUR_COUNT) {
     return termFlavours.slice(0, MAX_FLAVOUR_COUNT);
   }
-  const regionFlavours = regionStyle?.flavours ?? [];
-  const hasRegionFlavours = regionFlavours.length > 0;
-  const addedFlavours = hasRegionFlavours
-    ? termFlavours
-    : uniq([...termFlavours, ...(TYPE_FLAVOURS[styleType] ?? [])]);
   const isUnoaked = styleTerms.some(term => term.name === 'Unoaked');
-  const baseFlavours = uniq(
-    hasRegionFlavours ? regionFlavours : listGrapeFlavours(identity),
-  ).filter(
-    flavour => !addedFlavours.includes(flavour) && !(isUnoaked && OAK_FLAVOURS.includes(flavour)),
+  const baseFlavours = difference(
+    listBaseFlavours(identity, styleType),
+    termFlavours,
+    isUnoaked ? OAK_FLAVOURS : [],
   );
-  return [...baseFlavours.slice(0, MAX_FLAVOUR_COUNT - addedFlavours.length), ...addedFlavours];
+  return [...baseFlavours.slice(0, MAX_FLAVOUR_COUNT - termFlavours.length), ...termFlavours];
 }

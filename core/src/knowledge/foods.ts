@@ -1,34 +1,88 @@
-import meanBy from 'lodash/meanBy';
-import { calculateMatchScore, type Taste } from '../taste';
+import once from 'lodash/once';
+import sumBy from 'lodash/sumBy';
+import uniqBy from 'lodash/uniqBy';
+import { type Taste, TASTE_AXES } from '../taste';
 import { tokenizeText } from '../text';
 import type { WineType } from '../wine';
-import { parseTasteCell } from './tables/rows';
+import { createPhraseIndex, findPhrases } from './phraseIndex';
+import { FOOD_ROWS } from './tables/foodGroups';
+import { parseListCell, parseTasteCell } from './tables/rows';
 
 export interface Food {
   /** The dish as the table spells it, such as "steak". */
   name: string;
   /** The types that suit it, best first. */
   types: WineType[];
-  /** The ideal taste of a wine of the first type. */
+  /** The ideal taste of the wine. */
   taste: Taste;
-  /** One plain sentence. */
+  /** Its influence among the foods of one meal: a sauce or spice outweighs the meat under it. */
+  weight: number;
+  /** One plain sentence. Foods of one group share it. */
   reason: string;
 }
 
-// prettier-ignore
-const FOODS: Food[] = [
-  { name: 'steak', types: ['red'], taste: parseTasteCell([1.1, 3.3, 4.2, 4.5]), reason: 'Rich red meat makes a bold, firm red taste smooth.' },
-  { name: 'fish', types: ['white', 'sparkling'], taste: parseTasteCell([1.1, 4.1, 1, 2.3]), reason: 'A crisp white lifts fish like a squeeze of lemon.' },
-];
+type PairedWine = { type: WineType } & Taste;
 
+const NEUTRAL_FIT = 50;
+const NEGATION_TOKENS = new Set([
+  'no',
+  'not',
+  'non',
+  'without',
+  'sans',
+  'senza',
+  'sin',
+  'sem',
+  'ohne',
+]);
+
+/** The points lost for each unit by which a wine is above or below the ideal taste. */
+const EXCESS_PENALTIES: Taste = { sweetness: 20, acidity: 4, tannin: 12, body: 14 };
+const SHORTFALL_PENALTIES: Taste = { sweetness: 20, acidity: 10, tannin: 9, body: 14 };
+const PENALTY_PER_TYPE_RANK = 4;
+const UNSUITABLE_TYPE_PENALTY = 25;
+
+const getFoodIndex = once(() => {
+  const foods = FOOD_ROWS.flatMap(([names, types, taste, weight, reason]) =>
+    parseListCell(names).map((name): Food => ({
+      name,
+      types,
+      taste: parseTasteCell(taste),
+      weight,
+      reason,
+    })),
+  );
+  return createPhraseIndex(
+    foods.flatMap(food =>
+      ['', 's', 'es'].map(suffix => ({ food, tokens: tokenizeText(food.name + suffix) })),
+    ),
+  );
+});
+
+/** Returns one food of each group that `text` mentions and does not negate, highest weight first. */
 export function findFoods(text: string): Food[] {
-  const tokens = tokenizeText(text);
-  return FOODS.filter(food => tokens.includes(food.name));
+  const tokens = tokenizeText(text.replace(/&/g, ' and '));
+  const foods = findPhrases(getFoodIndex(), tokens)
+    .filter(({ startIndex }) => !NEGATION_TOKENS.has(tokens[startIndex - 1] ?? ''))
+    .flatMap(({ entries }) => entries.map(entry => entry.food));
+  return uniqBy(foods, food => food.reason).sort((first, second) => second.weight - first.weight);
+}
+
+function calculateSingleFit(food: Food, wine: PairedWine): number {
+  const typeRank = food.types.indexOf(wine.type);
+  const typePenalty = typeRank === -1 ? UNSUITABLE_TYPE_PENALTY : typeRank * PENALTY_PER_TYPE_RANK;
+  const tastePenalty = sumBy(TASTE_AXES, axis => {
+    const difference = wine[axis] - food.taste[axis];
+    return Math.abs(difference) * (difference > 0 ? EXCESS_PENALTIES : SHORTFALL_PENALTIES)[axis];
+  });
+  return Math.max(0, 100 - typePenalty - tastePenalty);
 }
 
 /** Returns an integer of 0–100, or a neutral 50 when `foods` is empty. */
-export function calculateFoodFit(foods: Food[], wine: { type: WineType } & Taste): number {
-  const getFit = (food: Food) =>
-    calculateMatchScore(food.taste, wine) * (food.types.includes(wine.type) ? 1 : 0.4);
-  return foods.length === 0 ? 50 : Math.round(meanBy(foods, getFit));
+export function calculateFoodFit(foods: Food[], wine: PairedWine): number {
+  if (foods.length === 0) {
+    return NEUTRAL_FIT;
+  }
+  const weightedFit = sumBy(foods, food => food.weight * calculateSingleFit(food, wine));
+  return Math.round(weightedFit / sumBy(foods, food => food.weight));
 }

@@ -3,6 +3,7 @@ import type { Taste } from '../taste';
 import { tokenizeText } from '../text';
 import { RED_GRAPE_ROWS } from './tables/redGrapes';
 import { type GrapeRow, parseListCell, parseNamesCell, parseTasteCell } from './tables/rows';
+import { SYNONYM_TASTES } from './tables/synonymTastes';
 import { WHITE_GRAPE_ROWS } from './tables/whiteGrapes';
 
 export interface Grape {
@@ -33,7 +34,7 @@ function parseGrapeRow([names, taste, flavours]: GrapeRow, colour: Grape['colour
       name,
       label: isAbbreviation(spelling, name) ? name : spelling,
       colour,
-      taste: parseTasteCell(taste),
+      taste: parseTasteCell(SYNONYM_TASTES[spelling] ?? taste),
       flavours: parseListCell(flavours),
     },
   ]);

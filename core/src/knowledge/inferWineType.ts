@@ -35,8 +35,8 @@ export function findNamedColour(terms: WineTerms): WineColour | undefined {
 function inferRegionType({ terms, mainGrape, region, givenType }: TypeEvidence) {
   const isDry = terms.sweetnessTerms.some(term => term.stillSweetness < MAX_DRY_SWEETNESS);
   const types = (region?.styles ?? [])
-    .filter(style => isStyleCompatible(style, mainGrape) && !(isDry && style.type === 'dessert'))
-    .map(style => style.type);
+    .filter(style => isStyleCompatible(style, mainGrape))
+    .map(({ type, usualGrapes }) => (isDry && type === 'dessert' ? usualGrapes[0]?.colour : type));
   const statedType = givenType ?? findNamedColour(terms);
   return types.find(type => type === statedType) ?? types[0];
 }

@@ -28,7 +28,7 @@ export const PROPER_NAMES = [
 export const AMBIGUOUS_TOKENS = {
   grape: createTokenSet(
     'melon|norton|isabel|isabella|monica|regent|pais|ortega|solaris|niagara|ives|favorita|lucido',
-    'jaen|siria|calabrese|duras|rolle|carinena|cot|periquita|paien',
+    'jaen|siria|calabrese|duras|rolle|carinena|cot|periquita|paien|prosecco',
   ),
   region: createTokenSet(
     'orange|victoria|nelson|kent|darling|wellington|robertson|rutherford|noto|emilia|virginia',

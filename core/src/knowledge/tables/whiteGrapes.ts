@@ -8,7 +8,7 @@ export const WHITE_GRAPE_ROWS: GrapeRow[] = [
   ['Sauvignon Gris', [1.2, 3.7, 1, 2.7], 'grapefruit|mango|ginger'],
   ['Sémillon', [1.2, 3.4, 1, 2.9], 'lemon|pear|beeswax'],
   ['Chenin Blanc|Chenin|Steen|Pineau de la Loire', [1.4, 4.1, 1, 2.7], 'yellow apple|quince|honey'],
-  ['Pinot Gris|Pinot Grigio|Grauburgunder|Grauer Burgunder|Ruländer|Szürkebarát|Sivi Pinot', [1.3, 3.3, 1, 2.4], 'pear|lemon|white peach'],
+  ['Pinot Gris|Pinot Grigio|Grauburgunder|Grauer Burgunder|Ruländer|Szürkebarát|Sivi Pinot', [1.4, 3.2, 1, 2.8], 'pear|lemon|white peach'],
   ['Pinot Blanc|Pinot Bianco|Weissburgunder|Weisser Burgunder|Klevner', [1.3, 3.4, 1, 2.5], 'pear|yellow apple|almond'],
   ['Gewürztraminer|Gewurz|Traminer|Traminer Aromatico|Roter Traminer', [2.1, 2.1, 1, 3.5], 'lychee|rose petal|ginger'],
   ['Viognier', [1.4, 2.4, 1, 3.5], 'apricot|peach|honeysuckle'],
@@ -64,7 +64,7 @@ export const WHITE_GRAPE_ROWS: GrapeRow[] = [
   // Italy
   ['Trebbiano|Trebbiano Toscano|Ugni Blanc|Procanico', [1.2, 3.7, 1, 1.9], 'lemon|green apple|almond'],
   ['Garganega|Grecanico', [1.2, 3.5, 1, 2.4], 'white peach|melon|almond'],
-  ['Glera', [1.6, 3.5, 1, 1.7], 'pear|green apple|honeysuckle'],
+  ['Glera|Prosecco', [1.6, 3.5, 1, 1.7], 'pear|green apple|honeysuckle'],
   ['Cortese', [1.1, 4, 1, 2], 'lemon|green apple|almond'],
   ['Arneis', [1.2, 3.1, 1, 2.6], 'pear|white peach|almond'],
   ['Vermentino|Rolle|Pigato|Favorita|Vermentinu', [1.2, 3.6, 1, 2.4], 'lime|pear|sea salt'],

@@ -41,7 +41,7 @@ export const EUROPE_ROWS: RegionRow[] = [
   ['Traisental', 'Niederösterreich'],
   ['Thermenregion', 'Niederösterreich'],
   ['Carnuntum', 'Niederösterreich', 'mild', ['red', 'Zweigelt?|Blaufränkisch?']],
-  ['Burgenland', 'Austria', 'mild', ['red', 'Blaufränkisch?|Zweigelt?'], ['dessert', 'Welschriesling?|Chardonnay?']],
+  ['Burgenland', 'Austria', 'mild', ['red', 'Blaufränkisch?|Zweigelt?'], ['white', 'Welschriesling?|Chardonnay?']],
   ['Neusiedlersee', 'Burgenland'],
   ['Mittelburgenland', 'Burgenland'],
   ['Leithaberg', 'Burgenland'],

@@ -34,7 +34,7 @@ export const FRANCE_ROWS: RegionRow[] = [
   ['Cérons', 'Bordeaux', null, ['dessert', 'Sémillon|Sauvignon Blanc?', [4.4, 3.3, 1, 3.9], 'apricot|honey|candied fruit']],
   ['Crémant de Bordeaux', 'Bordeaux', null, ['sparkling', 'Sémillon?|Merlot?|Cabernet Franc?']],
   // Burgundy and Beaujolais
-  ['Burgundy|Bourgogne|Burgund|Borgogna|Borgoña|Borgonha', 'France', 'cool', ['red', 'Pinot Noir', [1, 4.1, 2.4, 2.6]], ['white', 'Chardonnay', [1.1, 3.9, 1, 2.8], 'yellow apple|lemon|hazelnut']],
+  ['Burgundy|Bourgogne|Burgund|Borgogna|Borgoña|Borgonha|Bourgondië', 'France', 'cool', ['red', 'Pinot Noir', [1, 4.1, 2.4, 2.6]], ['white', 'Chardonnay', [1.1, 3.9, 1, 2.8], 'yellow apple|lemon|hazelnut']],
   ['Crémant de Bourgogne', 'Burgundy', null, ['sparkling', 'Chardonnay?|Pinot Noir?', [1.5, 4.2, 1, 2.3], 'green apple|lemon|brioche']],
   ['Chablis', 'Burgundy', null, ['white', 'Chardonnay', [1, 4.5, 1, 2.3], 'lemon|green apple|wet stone']],
   ['Petit Chablis', 'Burgundy', null, ['white', 'Chardonnay', [1, 4.5, 1, 1.9], 'green apple|lemon|wet stone']],
@@ -131,7 +131,7 @@ export const FRANCE_ROWS: RegionRow[] = [
   ['Apremont', 'Savoie', null, ['white', 'Jacquère']],
   ['Bugey', 'France', 'cool'],
   // Loire
-  ['Loire|Loire Valley|Val de Loire|Vallée de la Loire|Loira', 'France', 'cool', ['white', 'Sauvignon Blanc?|Chenin Blanc?'], ['red', 'Cabernet Franc?|Gamay?']],
+  ['Loire|Loire Valley|Val de Loire|Vallée de la Loire|Loira|Loiretal|Loiredalen', 'France', 'cool', ['white', 'Sauvignon Blanc?|Chenin Blanc?'], ['red', 'Cabernet Franc?|Gamay?']],
   ['Sancerre', 'Loire', null, ['white', 'Sauvignon Blanc', [1, 4.5, 1, 2.3], 'grapefruit|gooseberry|flint'], ['red', 'Pinot Noir', [1, 4.1, 2.3, 2.4]], ['rose', 'Pinot Noir']],
   ['Pouilly-Fumé|Blanc Fumé de Pouilly', 'Loire', null, ['white', 'Sauvignon Blanc', [1, 4.4, 1, 2.4], 'grapefruit|flint|smoke']],
   ['Menetou-Salon', 'Loire', null, ['white', 'Sauvignon Blanc', [1, 4.4, 1, 2.1]], ['red', 'Pinot Noir']],
@@ -160,7 +160,7 @@ export const FRANCE_ROWS: RegionRow[] = [
   ['Muscadet', 'Loire', null, ['white', 'Melon de Bourgogne', [1, 4.5, 1, 1.3]]],
   ['Muscadet Sèvre et Maine|Muscadet de Sèvre et Maine|Sèvre et Maine', 'Muscadet'],
   // Rhône
-  ['Rhône|Rhône Valley|Vallée du Rhône|Rodano', 'France', 'warm', ['red', 'Grenache?|Syrah?|Mourvèdre?', [1.1, 3, 3.1, 3.6]], ['white', 'Grenache Blanc?|Viognier?|Marsanne?|Roussanne?|Clairette?'], ['rose', 'Grenache?|Cinsault?|Syrah?']],
+  ['Rhône|Rhône Valley|Vallée du Rhône|Rodano|Rhônetal|Rhônedalen', 'France', 'warm', ['red', 'Grenache?|Syrah?|Mourvèdre?', [1.1, 3, 3.1, 3.6]], ['white', 'Grenache Blanc?|Viognier?|Marsanne?|Roussanne?|Clairette?'], ['rose', 'Grenache?|Cinsault?|Syrah?']],
   ['Northern Rhône|Rhône Nord|Rhône Septentrional|Collines Rhodaniennes', 'Rhône', 'mild', ['red', 'Syrah', [1, 3.6, 3.5, 3.6]], ['white', 'Marsanne?|Roussanne?|Viognier?']],
   ['Côte-Rôtie', 'Northern Rhône', null, ['red', 'Syrah', [1, 3.7, 3.8, 4], 'blackberry|violet|smoked meat']],
   ['Hermitage|Ermitage', 'Northern Rhône', null, ['red', 'Syrah', [1, 3.6, 4.3, 4.5], 'blackberry|black olive|leather'], ['white', 'Marsanne|Roussanne?', [1.1, 2.8, 1.1, 4.3]]],

@@ -1,0 +1,31 @@
+import { readWineStyle } from '@corklight/core/knowledge/readWineStyle';
+import { readCatalogFile } from '../../catalog/catalogFiles';
+import {
+  CORKLIGHT_CSV_FORMAT,
+  readStyleCells,
+  STARTER_FORMAT,
+} from '../../catalog/formats/corklightCsv';
+import type { TableRow } from '../../functions/src/tables/readTable';
+import { getErrorMessage } from '../runCommand';
+import type { CreateInspector } from './inspector';
+
+function inspectRow(row: TableRow): object {
+  if (row.defect) {
+    return { error: row.defect };
+  }
+  try {
+    const cells = readStyleCells(row);
+    const { taste, ...style } = readWineStyle(cells);
+    return { winery: cells.wineryName, name: cells.name, ...taste, ...style };
+  } catch (error) {
+    return { error: getErrorMessage(error) };
+  }
+}
+
+export const createInspector: CreateInspector = async () => async filePath => {
+  const { format, rows } = readCatalogFile(filePath);
+  if (format !== CORKLIGHT_CSV_FORMAT && format !== STARTER_FORMAT) {
+    throw new Error(`${filePath}: inspect taste needs the columns winery, name and type.`);
+  }
+  return rows.map(row => ({ row: row.rowNumber, ...inspectRow(row) }));
+};
