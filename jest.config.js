@@ -21,8 +21,14 @@ module.exports = {
     {
       displayName: 'app',
       preset: '@react-native/jest-preset',
-      resolver: 'react-native-worklets/jest/resolver.js',
-      setupFiles: ['<rootDir>/test/app/setup.js'],
+      resolver: 'react-native-reanimated/jest/resolver.js',
+      setupFiles: [
+        '<rootDir>/node_modules/@react-native-documents/picker/jest/build/jest/setup.js',
+        '<rootDir>/node_modules/@react-native-google-signin/google-signin/jest/build/jest/setup.js',
+        '@shopify/flash-list/jestSetup.js',
+        '<rootDir>/test/app/setup.js',
+      ],
+      clearMocks: true,
       transform: { '\\.mjs$': 'babel-jest' },
       transformIgnorePatterns: [
         '/node_modules/(?!(.*react-native|@react-navigation|@shopify|@?firebase|uuid))',

@@ -1,0 +1,17 @@
+import React from 'react';
+import { AppRegistry } from 'react-native';
+import Config from 'react-native-config';
+import { App } from './App';
+import { name as appName } from './app.json';
+import { createNativeDevice } from './src/device/native/createNativeDevice';
+import { parseSettings } from './src/device/native/parseSettings';
+import { createSocialSignIn } from './src/device/native/socialSignIn';
+
+const { appSettings, googleClientIds } = parseSettings(Config);
+const device = createNativeDevice(createSocialSignIn(googleClientIds));
+
+function Root() {
+  return <App device={device} settings={appSettings} />;
+}
+
+AppRegistry.registerComponent(appName, () => Root);

@@ -1,0 +1,34 @@
+import { errorCodes, pick } from '@react-native-documents/picker';
+import { Dirs, FileSystem } from 'react-native-file-access';
+import Share from 'react-native-share';
+import type { FileService } from '../types';
+import { hasNativeErrorCode } from './hasNativeErrorCode';
+
+export const files: FileService = {
+  async pickFile() {
+    try {
+      // No type filter: Android's document providers disagree on the MIME type of a CSV file.
+      const [{ uri, name, size }] = await pick();
+      return {
+        name: name ?? 'Untitled',
+        byteCount: size ?? (await FileSystem.stat(uri)).size,
+        readBase64: () => FileSystem.readFile(uri, 'base64'),
+      };
+    } catch (error) {
+      if (hasNativeErrorCode(error, errorCodes.OPERATION_CANCELED)) {
+        return null;
+      }
+      throw error;
+    }
+  },
+
+  async shareFile({ name, mimeType, text }) {
+    // The file stays in the cache: on Android the receiving app reads it after `open` resolves.
+    await FileSystem.writeFile(`${Dirs.CacheDir}/${name}`, text);
+    await Share.open({
+      url: `file://${Dirs.CacheDir}/${encodeURIComponent(name)}`,
+      type: mimeType,
+      failOnCancel: false,
+    });
+  },
+};

@@ -1,0 +1,76 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+import plist from 'plist';
+import sharp from 'sharp';
+import { version } from '../../app.json';
+import { PROJECT_ROOT } from './runProgram';
+
+function readProjectFile(relativePath) {
+  return readFileSync(path.join(PROJECT_ROOT, relativePath), 'utf8');
+}
+
+function findCaptures(text, pattern) {
+  return Array.from(text.matchAll(pattern), match => match[1]);
+}
+
+describe('iOS', () => {
+  const ICON_DIRECTORY = 'ios/Corklight/Images.xcassets/AppIcon.appiconset';
+  const info = plist.parse(readProjectFile('ios/Corklight/Info.plist'));
+  const project = readProjectFile('ios/Corklight.xcodeproj/project.pbxproj');
+  const icons = JSON.parse(readProjectFile(`${ICON_DIRECTORY}/Contents.json`)).images;
+
+  test('has permission texts for the camera and the photo library only', () => {
+    expect(Object.keys(info).filter(key => key.endsWith('UsageDescription'))).toEqual([
+      'NSCameraUsageDescription',
+      'NSPhotoLibraryUsageDescription',
+    ]);
+  });
+
+  test('handles corklight:// links and the Google sign-in redirect', () => {
+    expect(info.CFBundleURLTypes.flatMap(type => type.CFBundleURLSchemes)).toEqual([
+      'corklight',
+      '$(GOOGLE_IOS_URL_SCHEME)',
+    ]);
+  });
+
+  test('registers the icon font', () => {
+    const fontDirectory = 'node_modules/@react-native-vector-icons/ionicons/fonts';
+
+    expect(info.UIAppFonts).toEqual(readdirSync(path.join(PROJECT_ROOT, fontDirectory)));
+  });
+
+  test('has the version of app.json in both build configurations', () => {
+    expect(findCaptures(project, /MARKETING_VERSION = (.+);/g)).toEqual([version, version]);
+  });
+
+  test.each(icons)('has an opaque $size icon at $scale', async ({ filename, size, scale }) => {
+    const width = parseFloat(size) * parseFloat(scale);
+
+    const metadata = await sharp(path.join(PROJECT_ROOT, ICON_DIRECTORY, filename)).metadata();
+
+    expect(metadata).toMatchObject({ width, height: width, hasAlpha: false });
+  });
+});
+
+describe('Android', () => {
+  const manifest = readProjectFile('android/app/src/main/AndroidManifest.xml');
+
+  test('declares the camera and internet permissions only', () => {
+    expect(findCaptures(manifest, /"android\.permission\.(\w+)" \/>/g)).toEqual([
+      'CAMERA',
+      'INTERNET',
+    ]);
+  });
+
+  test('handles corklight:// links', () => {
+    expect(findCaptures(manifest, /android:scheme="(\w+)"/g)).toEqual(['corklight']);
+  });
+
+  test('does not sign a release with the debug key', () => {
+    const buildScript = readProjectFile('android/app/build.gradle');
+
+    expect(findCaptures(buildScript, /release \{\s+signingConfig (\S+)/g)).toEqual([
+      'signingConfigs.release',
+    ]);
+  });
+});
