@@ -12,7 +12,7 @@ const nodeProject = {
       },
     ],
   },
-  transformIgnorePatterns: ['/node_modules/(?!(uuid|jose)/)'],
+  transformIgnorePatterns: ['/node_modules/(?!(uuid|jose|iconv-lite)/)'],
 };
 
 module.exports = {

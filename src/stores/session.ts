@@ -1,7 +1,7 @@
 import type { User } from '@corklight/core/account';
 import type { Palate } from '@corklight/core/palate';
 import { PALATE_STYLES } from '@corklight/core/quiz/palateStyles';
-import { fetchPalateProfile, saveQuizResult } from '../api/account';
+import { fetchPalateProfile, fetchUser, saveQuizResult } from '../api/account';
 import { getAuthenticatedUid, signOutOfFirebase, subscribeToAuthState } from '../api/auth';
 import { getMember, useAccountStore } from './account';
 import { confirmAction } from './dialog';
@@ -56,15 +56,24 @@ export function abandonSignIn(): void {
   }
 }
 
+/** The keychain can hold a sign-in with no stored member: after a reinstall or an interrupted sign-up. */
+async function restoreSession(uid: string): Promise<void> {
+  const user = await fetchUser(uid);
+  if (user) {
+    await openSession(user);
+  } else {
+    abandonSignIn();
+  }
+}
+
 /** Keeps the stored member and Firebase Auth consistent. Call once the account store has loaded. */
 export function watchSession(): () => void {
   let isInitialState = true;
   return subscribeToAuthState(uid => {
     if (uid !== getMember()?.id) {
       closeSession();
-      // The keychain outlives a reinstall and an abandoned sign-up.
       if (uid && isInitialState) {
-        void signOutOfFirebase();
+        restoreSession(uid).catch(abandonSignIn);
       }
     }
     isInitialState = false;
