@@ -1,10 +1,13 @@
 import { normalizeBarcode } from '@corklight/core/barcode';
 import { findWineTerms } from '@corklight/core/knowledge/findWineTerms';
+import { readWineStyle } from '@corklight/core/knowledge/readWineStyle';
+import { normalizeText } from '@corklight/core/text';
 import type { WineType } from '@corklight/core/wine';
+import memoize from 'lodash/memoize';
 import { createWineRecord, type WineRecord } from '../../functions/src/catalog/merging/wineRecord';
 import { parseDecimal } from '../../functions/src/tables/parseDecimal';
 import type { TableRow } from '../../functions/src/tables/readTable';
-import { measureStyleShare, parseProductName } from '../names/productName';
+import { completeCutName, measureStyleShare, parseProductName } from '../names/productName';
 import { createSpeller } from '../names/speller';
 import { WinerySplitter, type Product, type SplitName } from '../names/winerySplitter';
 import { readRows, RowError, type CatalogFormat, type ReaderContext } from './catalogFormat';
@@ -35,6 +38,8 @@ const SWEETNESS_RANGES: Array<[number, number]> = [
   [4.3, 5],
 ];
 
+const VINEYARD_NAME = /^(LES|CLOS|VIGNA|VIGNETO|PREMIER CRU|GRAND CRU) /;
+const CLASS_REGION = /\b(Champagne|Prosecco|Port|Sherry)\b/i;
 const ASSORTMENT =
   /\b(GIFT (BOX|PACK|SET)|(MIXED|VERTICAL|COLLECTION) (CASE|PACK)|CAISSE|CALENDAR)\b/i;
 
@@ -47,10 +52,11 @@ function findOtherCategory(row: TableRow): string | undefined {
   return /^sake$/i.exec(row.getCell('itemsubcategoryname'))?.[0];
 }
 
-function readProduct(row: TableRow): Product {
+function readProduct(row: TableRow, knownText: string): Product {
+  const listedName = parseRequiredText(row.getCell('productlongname'), 'name').toUpperCase();
   const className = row.getCell('itemclassname');
   return {
-    ...parseProductName(parseRequiredText(row.getCell('productlongname'), 'name')),
+    ...parseProductName(completeCutName(listedName, knownText)),
     country: parseCountry(row.getCell('productcountryoriginname')),
     type: CLASS_TYPES.find(([pattern]) => pattern.test(className))?.[1] ?? 'dessert',
   };
@@ -63,20 +69,30 @@ function orderNameParts({ cuvee, style }: SplitName): string[] {
     styleTerms.countries.length > 0 &&
     styleTerms.grapes.length === 0 &&
     measureStyleShare(style) === 1;
-  if (cuvee && isShelfLabel) {
+  if ((cuvee && isShelfLabel) || ` ${cuvee} `.includes(` ${style} `)) {
     return [cuvee];
+  }
+  if (` ${style} `.includes(` ${cuvee} `)) {
+    return [style];
   }
   const isStyleFirst =
     styleTerms.grapes.length === 0 &&
     styleTerms.regions.length > 0 &&
-    measureStyleShare(cuvee) === 1;
+    (measureStyleShare(cuvee) === 1 || VINEYARD_NAME.test(cuvee));
   return (isStyleFirst ? [style, cuvee] : [cuvee, style]).filter(Boolean);
 }
 
 function createRowReader({ rows, getKnownWines }: ReaderContext) {
   const knownWines = getKnownWines();
   const wineRows = rows.filter(row => !findOtherCategory(row));
-  const splitter = new WinerySplitter(readRows(wineRows, readProduct).values, knownWines);
+  const knownText = [
+    ...wineRows.map(row => row.getCell('productlongname')),
+    ...knownWines.map(wine => ` ${normalizeText(`${wine.wineryName} ${wine.name}`)} `),
+  ]
+    .join('\n')
+    .toUpperCase();
+  const getProduct = memoize((row: TableRow) => readProduct(row, knownText));
+  const splitter = new WinerySplitter(readRows(wineRows, getProduct).values, knownWines);
   const restoreSpelling = createSpeller(knownWines);
 
   return (row: TableRow): WineRecord => {
@@ -89,7 +105,7 @@ function createRowReader({ rows, getKnownWines }: ReaderContext) {
     if (!barcode && ASSORTMENT.test(row.getCell('productlongname'))) {
       throw new RowError('An assortment, not one wine');
     }
-    const product = readProduct(row);
+    const product = getProduct(row);
     const { country, vintage, isNonVintage } = product;
     const splitName = splitter.splitName(product);
     const wineryName = splitName.knownWinery ?? restoreSpelling(splitName.winery, country);
@@ -104,8 +120,14 @@ function createRowReader({ rows, getKnownWines }: ReaderContext) {
       abv: parseAbv(row.getCell('productalcoholpercent')),
     };
     const sweetnessRange = SWEETNESS_RANGES[parseDecimal(row.getCell('sweetnesscode')) ?? -1];
+    const [classRegion = ''] = CLASS_REGION.exec(row.getCell('itemclassname')) ?? [];
     return createWineRecord({
       ...facts,
+      region: readWineStyle({
+        ...facts,
+        name: `${splitName.style} ${splitName.cuvee} ${classRegion}`,
+        type: product.type,
+      }).region,
       type:
         product.type === 'white'
           ? refineType('white', ['dessert', 'sparkling'], facts)

@@ -22,6 +22,14 @@ export function parseRequiredText(text: string, columnName: string): string {
   return parseText(text, columnName);
 }
 
+/** Parses a winery or wine name. One in capitals is recased, unless it is short enough to be an acronym. */
+export function parseName(text: string, columnName: string): string {
+  const name = parseRequiredText(text, columnName);
+  return name === name.toUpperCase() && /\p{Lu}{5}|\p{Lu}{3} \p{Lu}{3}/u.test(name)
+    ? toTitleCase(name)
+    : name;
+}
+
 /** Returns an empty string for the placeholders that mean "no value", such as `NA` and `-`. */
 export function dropPlaceholder(text: string): string {
   return /^(#?n\/?a|null|none|nan|unknown|[-–—?])$/i.test(text) ? '' : text;

@@ -14,7 +14,14 @@ import { createWineRecord, type WineRecord } from '../../functions/src/catalog/m
 import { parseDecimal } from '../../functions/src/tables/parseDecimal';
 import type { TableRow } from '../../functions/src/tables/readTable';
 import { RowError, type CatalogFormat } from './catalogFormat';
-import { dropPlaceholder, parseAbv, parseCountry, parseRequiredText, parseText } from './cells';
+import {
+  dropPlaceholder,
+  parseAbv,
+  parseCountry,
+  parseName,
+  parseRequiredText,
+  parseText,
+} from './cells';
 
 const REQUIRED_COLUMN_KEYS = ['winery', 'name', 'type'];
 const MAX_NOTES_LENGTH = 2000;
@@ -110,9 +117,9 @@ function splitVintage(fullName: string, vintageCell: string) {
 function readRow(row: TableRow, source: 'csv' | 'starter'): WineRecord {
   const { type, ...cells } = readStyleCells(row);
   const getOptionalCell = (...columnKeys: string[]) => dropPlaceholder(row.getCell(...columnKeys));
-  const wineryName = parseRequiredText(cells.wineryName, 'winery');
+  const wineryName = parseName(cells.wineryName, 'winery');
   const { name, ...vintage } = splitVintage(
-    parseRequiredText(cells.name, 'name'),
+    parseName(cells.name, 'name'),
     getOptionalCell('vintage'),
   );
   if (!type) {
@@ -123,6 +130,7 @@ function readRow(row: TableRow, source: 'csv' | 'starter'): WineRecord {
   return createWineRecord({
     ...cells,
     ...vintage,
+    wineryName,
     name,
     type,
     barcodes: uniq(splitList(getOptionalCell('barcodes', 'barcode')).map(parseBarcode)),

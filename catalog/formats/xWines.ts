@@ -5,7 +5,7 @@ import max from 'lodash/max';
 import { createWineRecord, type WineRecord } from '../../functions/src/catalog/merging/wineRecord';
 import type { TableRow } from '../../functions/src/tables/readTable';
 import { RowError, type CatalogFormat } from './catalogFormat';
-import { parseAbv, parseCountry, parseRequiredText, parseText } from './cells';
+import { parseAbv, parseCountry, parseName, parseRequiredText, parseText } from './cells';
 import { refineType } from './refineType';
 
 const TYPES = new Map<string, WineType>([
@@ -45,8 +45,8 @@ function readRow(row: TableRow): WineRecord {
     throw new RowError(`The type "${row.getCell('type')}" is not an X-Wines type`);
   }
   const facts = {
-    wineryName: parseRequiredText(row.getCell('wineryname'), 'winery'),
-    name: parseRequiredText(row.getCell('winename'), 'name'),
+    wineryName: parseName(row.getCell('wineryname'), 'winery'),
+    name: parseName(row.getCell('winename'), 'name'),
     country: parseCountry(row.getCell('country')),
     region: parseText(row.getCell('regionname'), 'region'),
     grapes: parseStringList(row.getCell('grapes')),

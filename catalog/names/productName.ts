@@ -6,9 +6,11 @@ import { PARTICLES } from '../../functions/src/catalog/merging/wineryKey';
 /** The BC list cuts names at this length. */
 const MAX_LISTED_LENGTH = 60;
 const VINTAGE = /(?<!\b(?:BIN|SOLERA|NO\.?|CUVEE|EST\.?)) (19[5-9]\d|20[0-4]\d)(?:\/\d{2,4})*\b/;
+const SHORT_VINTAGE = / (20[12]|0\d(\/\d\d)*|(?<=.{54})[12]\d)$/;
+const CUT_FRAGMENT = / (\d{1,3}|[A-Z]{1,2})$/;
 const NON_VINTAGE = / N[./]?V\b\.?/;
 const PACKAGING =
-  /\(REPACK\)|\b(\d+ ?X ?)?[\d.]+ ?(ML|L|LITRE|LTR)\b(?!')|\b(MAGNUM|TETRA|BIB|OWC)\b| CAN$/g;
+  /\(?REPACK\)?|\b(\d+ ?X ?)?[\d.]+ ?(ML|L|LITRE|LTR)\b(?!')|\b(MAGNUM|TETRA|BIB|OWC)\b| CAN$/g;
 
 const ABBREVIATIONS: Array<[RegExp, string]> = [
   [/\bCH(AT)?\b\.? ?/g, 'CHATEAU '],
@@ -18,6 +20,7 @@ const ABBREVIATIONS: Array<[RegExp, string]> = [
   [/\bSAUV\b\.?/g, 'SAUVIGNON'],
   [/\bCHARD\b\.?/g, 'CHARDONNAY'],
   [/\bBL\b/g, 'BLANC'],
+  [/\bGC\b/g, 'GRAND CRU'],
   [/\bVLY\b/g, 'VALLEY'],
   [/\bVN?YD\b/g, 'VINEYARD'],
   [/\bRSV\b/g, 'RESERVE'],
@@ -53,10 +56,18 @@ function splitAtDash(text: string): string[] {
   return parts.length === 2 && styleCount === 1 ? parts : [text];
 }
 
+/** Completes the last word of a cut name from `knownText`, if the same two words occur there. */
+export function completeCutName(listedName: string, knownText: string): string {
+  const lastWords = / [A-Z]+ [A-Z]{3,}$/.exec(listedName)?.[0];
+  if (listedName.length < MAX_LISTED_LENGTH || !lastWords || knownText.includes(`${lastWords} `)) {
+    return listedName;
+  }
+  return listedName + (new RegExp(`${lastWords}([A-Z]+) `).exec(knownText)?.[1] ?? '');
+}
+
 export function parseProductName(listedName: string): ProductName {
-  const upperName = listedName.toUpperCase();
-  const isCut = upperName.length >= MAX_LISTED_LENGTH;
-  const name = upperName.replace(isCut ? / (\d{1,3}|[A-Z]{1,2})$/ : / 20[12]$/, '');
+  const isCut = listedName.length >= MAX_LISTED_LENGTH;
+  const name = listedName.replace(isCut ? CUT_FRAGMENT : SHORT_VINTAGE, '');
   const year = VINTAGE.exec(name)?.[1];
   const bareName = name.replace(VINTAGE, '').replace(NON_VINTAGE, '').replace(PACKAGING, ' ');
   const text = ABBREVIATIONS.reduce(

@@ -51,15 +51,16 @@ function replacePhrases(words: string[], phrasesByKey: Map<string, string>): str
 export function createSpeller(knownWines: WineRecord[]): (text: string, country: string) => string {
   const regions = [...getRegionsByName().values()];
   const termNames = [
-    ...getGrapesBySpelling().values(),
-    ...listStyleTerms(),
-    ...listSweetnessTerms(),
-  ].map(term => term.name);
-  const phrasesByKey = new Map(regions.map(({ name }) => [getPhraseKey(name), name]));
+    ...getGrapesBySpelling().keys(),
+    ...[...listStyleTerms(), ...listSweetnessTerms()].map(term => term.name),
+  ];
+  const phrasesByKey = new Map(
+    [...termNames, ...regions.map(region => region.name)].map(name => [getPhraseKey(name), name]),
+  );
   const getSpellings = memoize((country: string) =>
     collectSpellings([
       ...INTERNATIONAL_WORDS,
-      ...termNames,
+      ...termNames.filter(name => !name.includes(' ')),
       ...regions.filter(region => region.country === country).map(region => region.name),
       ...knownWines
         .filter(wine => wine.country === country)

@@ -11,7 +11,7 @@ const CUVEE_OPENERS = new Set([
 ]);
 const WINERY_SUFFIX = /^(CELLARS?|ESTATES?|FAMILY|FILS|FRERES|VINEYARDS|WINERY|WINES)$/;
 const CONNECTOR =
-  /^(&|AND|ET|BY|CASA|CASTELLO|CHATEAU|CLOS|POGGIO|QUINTA|SAINT|SAN|SANTA|ST\.?|STE\.?|VILLA)$/;
+  /^(&|AND|AU|ET|IN|BY|COMTES?|MARQUIS|PERE|VIEUX|CASA|CASTELLO|CHATEAU|CLOS|POGGIO|QUINTA|SAINT|SAN|SANTA|ST\.?|STE\.?|VILLA)$/;
 
 export function isWinerySuffix(word = ''): boolean {
   return WINERY_SUFFIX.test(word);
@@ -23,6 +23,11 @@ export function isDistinctiveWord(word = ''): boolean {
     !CONNECTOR.test(word) &&
     tokenizeText(word).some(token => token.length > 1 && isDistinctiveToken(token))
   );
+}
+
+/** True for a word that continues a name, such as "de", "&" or "Estate". */
+export function isContinuation(word = ''): boolean {
+  return isWinerySuffix(word) || /^(&|A|AND|ET|OF|PERE|Y|D[AEIOU]|DE[ILS]|DELL[AE])$/.test(word);
 }
 
 function startsWithStyleTerm(words: string[]): boolean {

@@ -1,5 +1,7 @@
 import { findWineTerms } from '@corklight/core/knowledge/findWineTerms';
 import type { WineType } from '@corklight/core/wine';
+import inRange from 'lodash/inRange';
+import memoize from 'lodash/memoize';
 import range from 'lodash/range';
 import type { WineRecord } from '../../functions/src/catalog/merging/wineRecord';
 import {
@@ -8,7 +10,12 @@ import {
   tokenizeIdentity,
 } from '../../functions/src/catalog/merging/wineryKey';
 import { measureStyleShare, type ProductName } from './productName';
-import { findMaxWineryLength, isDistinctiveWord, isWinerySuffix } from './wineryBoundary';
+import {
+  findMaxWineryLength,
+  isContinuation,
+  isDistinctiveWord,
+  isWinerySuffix,
+} from './wineryBoundary';
 
 export interface Product extends ProductName {
   country: string;
@@ -34,30 +41,53 @@ interface Sides {
 }
 
 const ESTATE_PREFIX = /^(VIEUX )?(CHATEAU|DOMAINE|CLOS) /;
-const COLOUR_SUFFIX = / (ROUGE|(?<!CHEVAL )BLANC|ROSE)( SEC)?$/;
+const ESTATE_SUFFIX =
+  / ((ROUGE|(?<!CHEVAL )BLANC|ROSE)( SEC)?|(CUVEE|RESERVE|CAISSE|GRAND CRU)\b.*)$/;
 
 function addToSet<Value>(setsByKey: Map<string, Set<Value>>, key: string, value: Value): void {
   setsByKey.set(key, (setsByKey.get(key) ?? new Set<Value>()).add(value));
 }
 
-function getPrefixKey(country: string, words: string[], wordCount: number): string {
-  return `${country}|${getWineryKey(words.slice(0, wordCount).join(' '))}`;
+const getCachedWineryKey = memoize(getWineryKey);
+
+function getPrefixKey(country: string, words: string[], wordCount = words.length): string {
+  return `${country}|${getCachedWineryKey(words.slice(0, wordCount).join(' '))}`;
 }
 
 function findBordeauxAppellation(text: string): string | undefined {
   return findWineTerms(text).regions.find(region => region.path.includes('Bordeaux'))?.name;
 }
 
+/** The distinctive tokens of an estate's name, each followed by a space. */
+const getEstateKey = memoize(
+  (estate: string) =>
+    `${tokenizeIdentity(estate.replace(ESTATE_PREFIX, '')).filter(isDistinctiveToken).join(' ')} `,
+);
+
+/** Returns the one of `estates` that a name such as "CARRUADES DE LAFITE" refers to. */
+function findParentEstate(name: string, estates: string[]): string | undefined {
+  const reference = /(?:\bD[EU] |\bD'|\bPETIT (?!.* D[EU] ))(.+)$/.exec(name)?.[1];
+  if (!reference) {
+    return undefined;
+  }
+  const parents = estates.filter(estate =>
+    getEstateKey(estate).startsWith(getEstateKey(reference)),
+  );
+  return new Set(parents.map(parent => getEstateKey(parent))).size === 1
+    ? parents[0]
+    : parents.find(parent => getEstateKey(parent) === getEstateKey(reference));
+}
+
 /** Finds the winery in a price list's names, from other sources and from the list's own repetitions. */
 export class WinerySplitter {
-  private readonly knownWineries = new Map<string, string>();
+  private readonly knownWineries = new Map<string, Set<string>>();
   /** For each prefix of a winery side, the words that follow it. '' marks the end of a name. */
   private readonly nextWordsByPrefix = new Map<string, Set<string>>();
   private readonly estatesByAppellation = new Map<string, Set<string>>();
 
   constructor(products: Product[], knownWines: WineRecord[]) {
     for (const { country, wineryName } of knownWines) {
-      this.knownWineries.set(getPrefixKey(country, [wineryName], 1), wineryName);
+      addToSet(this.knownWineries, getPrefixKey(country, [wineryName]), wineryName);
     }
     products.forEach(product => this.addEvidence(product));
   }
@@ -70,11 +100,17 @@ export class WinerySplitter {
       winery: words.slice(0, wordCount).join(' '),
       cuvee: words.slice(wordCount).join(' '),
     };
-    return { winery, knownWinery: this.findKnownWinery(product.country, winery), cuvee, style };
+    const spellings = [winery, `CHATEAU ${winery}`, winery.replace(/^CHATEAU /, '')];
+    const knownWinery = spellings
+      .map(spelling => this.findKnownWinery(product.country, spelling))
+      .find(Boolean);
+    return { winery, knownWinery, cuvee, style };
   }
 
   private findKnownWinery(country: string, text: string): string | undefined {
-    return this.knownWineries.get(getPrefixKey(country, [text], 1));
+    const spellings = [...(this.knownWineries.get(getPrefixKey(country, [text])) ?? [])];
+    const [firstWord = ''] = text.split(' ');
+    return spellings.find(spelling => spelling.toUpperCase().startsWith(firstWord)) ?? spellings[0];
   }
 
   private addEvidence(product: Product): void {
@@ -91,7 +127,7 @@ export class WinerySplitter {
     const appellation = findBordeauxAppellation(style);
     if (appellation && ESTATE_PREFIX.test(text)) {
       for (const key of [appellation, '']) {
-        addToSet(this.estatesByAppellation, key, text.replace(COLOUR_SUFFIX, ''));
+        addToSet(this.estatesByAppellation, key, text.replace(ESTATE_SUFFIX, ''));
       }
     }
   }
@@ -99,8 +135,10 @@ export class WinerySplitter {
   /** The list puts the winery first for Canadian, sparkling and fortified wines, with exceptions. */
   private assignSides({ left, right, country, type }: Product): Sides {
     const scoreAsWinery = (text: string) =>
-      Number(ESTATE_PREFIX.test(text) || this.findKnownWinery(country, text) !== undefined) -
-      measureStyleShare(text);
+      measureStyleShare(text) === 1
+        ? -1
+        : Number(ESTATE_PREFIX.test(text) || this.findKnownWinery(country, text) !== undefined) -
+          measureStyleShare(text);
     const isUsuallyFirst = country === 'Canada' || type === 'sparkling' || type === 'fortified';
     const isWineryFirst =
       left !== '' && scoreAsWinery(left) - scoreAsWinery(right) > (isUsuallyFirst ? -0.6 : 0.4);
@@ -112,39 +150,45 @@ export class WinerySplitter {
   private findWineryLength(country: string, { words, isWineryFirst }: Sides): number {
     const lengths = range(1, words.length + 1).filter(
       length =>
-        isDistinctiveWord(words[length - 1]) || (length > 1 && isWinerySuffix(words[length - 1])),
+        isDistinctiveWord(words[length - 1]) ||
+        (length > 1 && isWinerySuffix(words[length - 1])) ||
+        length === words.length,
     );
-    const knownLength = lengths.findLast(length =>
+    const countNameWords = (length: number) =>
+      words.slice(0, length).filter(word => isDistinctiveWord(word)).length;
+    // One shared word is weak evidence against a side that is usually the winery alone.
+    const plausibleLengths = isWineryFirst
+      ? lengths.filter(length => length === words.length || countNameWords(length) > 1)
+      : lengths;
+    const knownLength = plausibleLengths.findLast(length =>
       this.knownWineries.has(getPrefixKey(country, words, length)),
     );
     if (knownLength) {
       return knownLength;
     }
+
     const maxLength = isWineryFirst ? words.length : findMaxWineryLength(words);
-    const candidates = lengths.filter(
-      length => length <= maxLength && !isWinerySuffix(words[length]),
+    const candidates = plausibleLengths.filter(
+      length =>
+        length < maxLength &&
+        !isContinuation(words[length]) &&
+        countNameWords(length) < countNameWords(maxLength),
     );
     const getNextWords = (length: number) =>
       this.nextWordsByPrefix.get(getPrefixKey(country, words, length)) ?? new Set();
-    const countDistinctiveWords = (length: number) =>
-      words.slice(0, length).filter(word => isDistinctiveWord(word)).length;
-    const standaloneLength = candidates.find(
-      length => length < maxLength && getNextWords(length).has(''),
-    );
+    const standaloneLength = candidates.find(length => getNextWords(length).has(''));
     if (standaloneLength || isWineryFirst) {
       return standaloneLength ?? maxLength;
     }
     // French wineries often start with a first name that unrelated growers share.
     const minWordCount = country === 'France' ? 2 : 1;
-    const branchLength = candidates.findLast(
-      length =>
-        getNextWords(length).size > 1 &&
-        countDistinctiveWords(length) >= minWordCount &&
-        countDistinctiveWords(length) <= minWordCount + 1,
-    );
     return (
-      branchLength ??
-      candidates.find(length => countDistinctiveWords(length) > minWordCount) ??
+      candidates.findLast(
+        length =>
+          getNextWords(length).size > 1 &&
+          inRange(countNameWords(length), minWordCount, minWordCount + 2),
+      ) ??
+      candidates.find(length => countNameWords(length) > minWordCount) ??
       maxLength
     );
   }
@@ -156,20 +200,15 @@ export class WinerySplitter {
     if (appellation === undefined) {
       return null;
     }
-    const estate = text.replace(COLOUR_SUFFIX, '');
-    if (ESTATE_PREFIX.test(text)) {
-      return { winery: estate, cuvee: text.slice(estate.length).trim() };
+    const estate = text.replace(ESTATE_SUFFIX, '');
+    const estates = [...(this.estatesByAppellation.get(appellation) ?? [])];
+    const winery = ESTATE_PREFIX.test(text)
+      ? estate
+      : estates.find(candidate => getEstateKey(candidate) === getEstateKey(estate));
+    if (winery) {
+      return { winery, cuvee: style === '' ? text : text.slice(estate.length).trim() };
     }
-    const [, reference = ''] = /(?:\bD[EU] |\bD'|\bPETIT )(?:CHATEAU )?(.+)$/.exec(estate) ?? [];
-    const referenceTokens = tokenizeIdentity(reference).filter(isDistinctiveToken);
-    const parents = [...(this.estatesByAppellation.get(appellation) ?? [])].filter(
-      candidate =>
-        referenceTokens.length > 0 &&
-        referenceTokens.every(token => tokenizeIdentity(candidate).includes(token)),
-    );
-    const parent =
-      parents.find(candidate => getWineryKey(candidate) === getWineryKey(`CHATEAU ${reference}`)) ??
-      (new Set(parents.map(getWineryKey)).size === 1 ? parents[0] : undefined);
+    const parent = findParentEstate(estate, estates);
     return parent ? { winery: parent, cuvee: text } : null;
   }
 }

@@ -1,4 +1,6 @@
 import { normalizeText } from '@corklight/core/text';
+import type { CatalogSource } from '@corklight/core/wine';
+import intersection from 'lodash/intersection';
 import memoize from 'lodash/memoize';
 import { hashText } from '../hashText';
 import { mergeRecords } from './mergeRecords';
@@ -18,15 +20,30 @@ interface RegisteredWinery {
 }
 
 /** In these sources one name is one brand in every country. Elsewhere namesakes are unrelated. */
-const BRAND_SOURCES = new Set(['starter', 'bc']);
+const BRAND_SOURCES: CatalogSource[] = ['starter', 'bc'];
+/** These sources spell each winery in one way, so two spellings are two wineries. */
+const CURATED_SOURCES: CatalogSource[] = ['starter', 'xwines', 'lwin'];
 
-function isSameWinery(first: WineRecord, second: WineRecord): boolean {
+/** Chooses among the wineries that have the winery key of `record`. */
+function findSameWinery(namesakes: RegisteredWinery[], record: WineRecord) {
+  const hasSameCountry = ({ country }: WineRecord) =>
+    !country || !record.country || country === record.country;
+  const hasSameName = ({ wineryName }: WineRecord) =>
+    normalizeText(wineryName) === normalizeText(record.wineryName);
+  const isBrand = ({ sources }: WineRecord) => intersection(sources, BRAND_SOURCES).length > 0;
+
+  const findWinery = (predicate: (records: WineRecord[]) => boolean) =>
+    namesakes.find(({ wines }) => predicate(wines.map(wine => wine.record)));
+  // A merged record shows the spelling of its first source.
+  const isSpelledDifferently = (other: WineRecord) =>
+    CURATED_SOURCES.some(source => other.sources[0] === source && record.sources[0] === source) &&
+    !hasSameName(other);
   return (
-    !first.country ||
-    !second.country ||
-    first.country === second.country ||
-    (first.wineryName === second.wineryName &&
-      [first, second].every(({ sources }) => sources.some(source => BRAND_SOURCES.has(source))))
+    findWinery(records => records.some(other => hasSameCountry(other) && hasSameName(other))) ??
+    findWinery(records => records.some(hasSameCountry) && !records.some(isSpelledDifferently)) ??
+    findWinery(
+      records => isBrand(record) && records.some(other => isBrand(other) && hasSameName(other)),
+    )
   );
 }
 
@@ -70,10 +87,9 @@ export class WineRegistry {
       return this.merge(linkedWine, record);
     }
     const wineryKey = this.getWineryKey(record.wineryName);
-    const winery = this.wineriesByKey
-      .get(wineryKey)
-      ?.find(({ wines }) => wines.some(wine => isSameWinery(wine.record, record)));
-    const wineryId = winery?.id ?? hashText(`${wineryKey}|${record.country}`);
+    const winery = findSameWinery(this.wineriesByKey.get(wineryKey) ?? [], record);
+    const wineryId =
+      winery?.id ?? hashText(`${wineryKey}|${normalizeText(record.wineryName)}|${record.country}`);
     const signature = createSignature(record);
     const facts = normalizeText(
       [record.type, record.country, record.region, ...record.grapes].join(' '),

@@ -15,7 +15,7 @@ import { PARTICLES, tokenizeIdentity } from './wineryKey';
 
 /** Wording that one source prints and another omits for the same wine. */
 const OPTIONAL_WORDING =
-  /\b((premier|deuxieme) )?grand cru classe( de graves)?\b|\bgrand vin\b|\b(aoc|docg?|igt|vqa)\b/g;
+  /\b((premier|deuxieme) )?grand cru classe( de graves)?\b|(?<=emilion) grand cru\b(?! classe)|(?<=year) old\b|\bgrand vin\b|\b(aoc|docg?|igt|vqa)\b/g;
 
 /** A record's name, analysed for comparison with the other wines of its winery. */
 export interface WineSignature {
@@ -62,10 +62,12 @@ export function createSignature(record: WineRecord): WineSignature {
   const cuveeTokens = difference(tokens, descriptiveTokens).filter(
     token => token.length === 1 || !PARTICLES.has(token),
   );
+  // "Pavillon Rouge du Château Margaux" is "Pavillon Rouge", but "Pauillac de Latour" is not "Pauillac".
+  const ownTokens = difference(cuveeTokens, tokenizeIdentity(record.wineryName), ['d', 'l']);
   return {
     record,
     nameKey: joinKey(nameTokens),
-    cuveeKey: joinKey(cuveeTokens),
+    cuveeKey: joinKey(ownTokens.length > 0 ? ownTokens : cuveeTokens),
     namedGrapes,
     namedRegions,
     grapes:
@@ -85,18 +87,26 @@ function shareConsistentSource(first: WineRecord, second: WineRecord): boolean {
   return first.sources.some(source => source !== 'bc' && second.sources.includes(source));
 }
 
+function areNamedRegionsSupported(named: WineSignature, other: WineSignature): boolean {
+  const { region } = other;
+  if (named.namedRegions.length === 0) {
+    return true;
+  }
+  if (!region) {
+    // A bare grape name could be the winery's wine from any region.
+    return other.cuveeKey !== '' || other.namedGrapes.length === 0;
+  }
+  return (
+    region.name === named.region?.name &&
+    named.namedRegions.every(namedRegion => areRegionsCompatible(namedRegion, region))
+  );
+}
+
 /** True if each grape and place in the name of `named` is also a fact about `other`. */
 function isNameSupported(named: WineSignature, other: WineSignature): boolean {
-  const { region } = other;
-  const isRegionSupported = (namedRegion: Region) =>
-    region
-      ? namedRegion.name === region.name ||
-        (region.name === named.region?.name && areRegionsCompatible(namedRegion, region))
-      : other.nameKey === '';
-  return (
-    (named.namedGrapes.length === 0 || xor(named.namedGrapes, other.grapes).length === 0) &&
-    named.namedRegions.every(isRegionSupported)
-  );
+  const areGrapesSupported =
+    named.namedGrapes.length === 0 || xor(named.namedGrapes, other.grapes).length === 0;
+  return areGrapesSupported && areNamedRegionsSupported(named, other);
 }
 
 /** Compares two wines of one winery. */
