@@ -1,0 +1,48 @@
+import {
+  REPORT_REASON_LABELS,
+  REPORT_REASONS,
+  type ReportReason,
+  type ReportTarget,
+} from '@corklight/core/moderation';
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { reportContent } from '../../api/moderation';
+import { showToast } from '../../stores/toast';
+import { describeError } from '../../utils/describeError';
+import { AppText } from '../common/AppText';
+import { Button } from '../common/Button';
+import { InlineError } from '../common/InlineError';
+import { OptionList } from '../common/OptionSheet';
+import { Sheet } from '../common/Sheet';
+
+const REASON_OPTIONS = REPORT_REASONS.map(value => ({ value, label: REPORT_REASON_LABELS[value] }));
+
+const EXPLANATIONS: Record<ReportTarget['kind'], string> = {
+  review: 'A moderator will check it. The author won’t know who reported it.',
+  reply: 'A moderator will see this one reply, and nothing else from your chat.',
+};
+
+/** Lets a member report a review or a sommelier reply. Open while mounted. */
+export function ReportSheet({ onClose, ...target }: ReportTarget & { onClose(): void }) {
+  const [reason, setReason] = useState<ReportReason | null>(null);
+  const report = useMutation({
+    mutationFn: (selectedReason: ReportReason) => reportContent(target, selectedReason),
+    onSuccess: () => {
+      onClose();
+      showToast('Report sent. Thank you.');
+    },
+  });
+  return (
+    <Sheet title={`Report this ${target.kind}`} onClose={onClose}>
+      <AppText variant="small">{EXPLANATIONS[target.kind]}</AppText>
+      <OptionList title="Reason" options={REASON_OPTIONS} value={reason} onSelect={setReason} />
+      <InlineError message={report.error && describeError(report.error)} />
+      <Button
+        label="Send report"
+        isDisabled={!reason}
+        isLoading={report.isPending}
+        onPress={() => reason && report.mutate(reason)}
+      />
+    </Sheet>
+  );
+}

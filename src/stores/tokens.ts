@@ -1,0 +1,44 @@
+import type { EarningKind, TokenAward, TokenReference } from '@corklight/core/rewards';
+import { formatCount } from '@corklight/core/text';
+import { awardTokens } from '../api/rewards';
+import { getMember, updateAccount } from './account';
+import { queryClient } from './queryCache';
+import { showToast } from './toast';
+
+export function invalidateTokenHistory(): void {
+  void queryClient.invalidateQueries({ queryKey: ['tokenHistory'] });
+}
+
+function describeAward(kind: EarningKind, { amount, isLimitReached }: TokenAward): string | null {
+  if (amount > 0) {
+    return `+${formatCount(amount, 'token')} for your ${kind}`;
+  }
+  if (amount < 0) {
+    return `${formatCount(-amount, 'token')} taken back for the deleted ${kind}`;
+  }
+  return isLimitReached ? `You’ve earned all of today’s ${kind} tokens` : null;
+}
+
+/**
+ * Settles the tokens of a saved or deleted record, updates the account and shows the change.
+ * Never rejects: resolves to null if the call fails.
+ */
+export async function claimTokens(
+  userId: string,
+  reference: TokenReference,
+): Promise<TokenAward | null> {
+  const award = await awardTokens(userId, reference).catch(() => null);
+  invalidateTokenHistory();
+  if (!award) {
+    // The server can have changed the balance although the response was lost.
+    void queryClient.invalidateQueries({ queryKey: ['account', userId] });
+    return null;
+  }
+  const { tokenBalance, tier, triedCount, palate } = award;
+  updateAccount(userId, { user: { tokenBalance, tier, triedCount }, palate });
+  const message = describeAward(reference.kind, award);
+  if (message && getMember()?.id === userId) {
+    showToast(message, { kind: 'tokens' });
+  }
+  return award;
+}
