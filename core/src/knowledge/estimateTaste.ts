@@ -40,9 +40,9 @@ const USUAL_ABV_PER_BODY = 0.6;
 const ABV_PER_SWEETNESS = 1;
 const DRY_SWEETNESS = 1.5;
 
-/** The change for each unit of sweetness above the usual: sugar adds weight and masks sharpness. */
+/** The change for each unit of sweetness above the usual. Sweet reds are made light and soft. */
 const CHANGE_PER_SWEETNESS: Partial<Record<WineType, Partial<Taste>>> = {
-  red: { acidity: -0.2, tannin: -0.4 },
+  red: { acidity: -0.1, tannin: -0.5, body: -0.2 },
   white: { body: 0.3 },
   sparkling: { acidity: -0.3, body: 0.1 },
 };

@@ -69,17 +69,26 @@ function chooseRegion(namedRegion?: Region, givenRegion?: Region): Region | unde
     : namedRegion;
 }
 
+function findOrigin(
+  wine: WineDescription,
+  nameTerms: WineTerms,
+): Pick<WineIdentity, 'country' | 'region'> {
+  const regionTerms = findTermsInTokens(tokenizeText(wine.region ?? ''), 'region');
+  const countryTerms = findTermsInTokens(tokenizeText(wine.country ?? ''));
+  const givenCountry = countryTerms.countries.at(0) ?? regionTerms.countries.at(0);
+  const country = givenCountry ?? nameTerms.countries.at(-1);
+  const region = chooseRegion(
+    findSmallestRegion(nameTerms.regions, country),
+    findSmallestRegion([...regionTerms.regions, ...countryTerms.regions], givenCountry),
+  );
+  return { region, country: region ? getCountriesByName().get(region.country) : country };
+}
+
 function readStatedBlend(wine: WineDescription, terms: WineTerms): BlendPart[] {
   const givenBlend = parseBlend(wine.grapes ?? []);
   const blend = givenBlend.length > 0 ? givenBlend : createBlend(terms.grapes);
   const contradictsType = wine.type === 'red' && blend.every(part => part.grape.colour === 'white');
   return contradictsType ? [] : blend;
-}
-
-function findStatedColour(types: (WineType | null | undefined)[], terms: WineTerms) {
-  return [...types, findNamedColour(terms), ...terms.styleTerms.map(term => term.colour)].find(
-    isWineColour,
-  );
 }
 
 function getUsualColour(styleType: WineType | null, mainGrape?: Grape): WineColour {
@@ -99,13 +108,7 @@ function adaptStyleToColour(style: RegionStyle, usualColour: WineColour, colour:
 
 export function identifyWine(wine: WineDescription): WineIdentity {
   const terms = findNameTerms(wine);
-  const regionTerms = findTermsInTokens(tokenizeText(wine.region ?? ''), 'region');
-  const countryTerms = findTermsInTokens(tokenizeText(wine.country ?? ''));
-  const country = [...countryTerms.countries, ...regionTerms.countries, ...terms.countries].at(0);
-  const region = chooseRegion(
-    findSmallestRegion(terms.regions, country),
-    findSmallestRegion(regionTerms.regions, country),
-  );
+  const { country, region } = findOrigin(wine, terms);
   const statedBlend = readStatedBlend(wine, terms);
   const mainGrape = statedBlend.at(0)?.grape;
   const styleType = inferWineType({
@@ -117,12 +120,16 @@ export function identifyWine(wine: WineDescription): WineIdentity {
   });
   const usualStyle = region && findRegionStyle(region, styleType, mainGrape);
   const usualColour = getUsualColour(styleType, mainGrape ?? usualStyle?.usualGrapes.at(0));
-  const colour = findStatedColour([wine.type, styleType], terms) ?? usualColour;
+  const termColours = [
+    findNamedColour(terms, mainGrape),
+    ...terms.styleTerms.map(term => term.colour),
+  ];
+  const colour = [wine.type, styleType, ...termColours].find(isWineColour) ?? usualColour;
   const regionStyle = usualStyle && adaptStyleToColour(usualStyle, usualColour, colour);
   return {
     styleType,
     colour,
-    country: region ? getCountriesByName().get(region.country) : country,
+    country,
     region,
     regionStyle,
     statedGrapes: statedBlend.map(part => part.grape),

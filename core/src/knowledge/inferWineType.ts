@@ -24,12 +24,16 @@ export function isWineColour(type?: WineType | null): type is WineColour {
   return type === 'red' || type === 'white' || type === 'rose';
 }
 
-/** The last colour word wins, because a brand precedes the description: "Red Bicycle White". */
-export function findNamedColour(terms: WineTerms): WineColour | undefined {
-  return terms.types
+/**
+ * The last colour word wins, because a brand precedes the description: "Red Bicycle White".
+ * White grapes cannot make a red wine, so "Red Slate Riesling" names no colour.
+ */
+export function findNamedColour(terms: WineTerms, mainGrape?: Grape): WineColour | undefined {
+  const colour = terms.types
     .map(term => term.type)
     .filter(isWineColour)
     .pop();
+  return colour === 'red' && mainGrape?.colour === 'white' ? undefined : colour;
 }
 
 function inferRegionType({ terms, mainGrape, region, givenType }: TypeEvidence) {
@@ -37,7 +41,7 @@ function inferRegionType({ terms, mainGrape, region, givenType }: TypeEvidence) 
   const types = (region?.styles ?? [])
     .filter(style => isStyleCompatible(style, mainGrape))
     .map(({ type, usualGrapes }) => (isDry && type === 'dessert' ? usualGrapes[0]?.colour : type));
-  const statedType = givenType ?? findNamedColour(terms);
+  const statedType = givenType ?? findNamedColour(terms, mainGrape);
   return types.find(type => type === statedType) ?? types[0];
 }
 
@@ -54,8 +58,9 @@ export function inferWineType(evidence: TypeEvidence): WineType | null {
     return 'fortified';
   }
   const canBeFortified = !abv || abv >= MIN_FORTIFIED_ABV;
+  const namedSpecialTypes = terms.types.map(term => term.type).filter(type => !isWineColour(type));
   const candidates = [
-    ...(givenType ? [givenType] : [findNamedColour(terms), ...terms.types.map(term => term.type)]),
+    ...(givenType ? [givenType] : [findNamedColour(terms, mainGrape), ...namedSpecialTypes]),
     ...terms.styleTerms.map(term => term.impliedType),
     ...terms.sweetnessTerms.map(term => term.impliedType),
     inferRegionType(evidence),

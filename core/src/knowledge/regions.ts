@@ -109,11 +109,7 @@ export const getRegionsByName = once(() => {
 });
 
 export function isStyleCompatible({ usualGrapes }: RegionStyle, mainGrape?: Grape): boolean {
-  return (
-    !mainGrape ||
-    usualGrapes.length === 0 ||
-    usualGrapes.some(({ name }) => name === mainGrape.name)
-  );
+  return !mainGrape || usualGrapes.some(({ name }) => name === mainGrape.name);
 }
 
 /** Searches `region`, then the regions that contain it. */

@@ -7,7 +7,7 @@ function createTokenSet(...cells: string[]): Set<string> {
 /** A one-word label term directly after one of these is part of a name: "Cheval Blanc". */
 export const PROPER_NAME_PREFIXES = createTokenSet(
   'chateau|domaine|clos|mas|bodega|bodegas|cantina|weingut|castel|poggio|cheval|baton|cordon',
-  'mont|monte|moulin|cerro|rio|cabo|sasso|san|santa|saint',
+  'mont|monte|moulin|cerro|rio|cabo|sasso|san|santa|saint|des',
 );
 
 /** A one-word label term directly before one of these is part of a name: "Dry River". */
@@ -20,7 +20,7 @@ export const PROPER_NAME_SUFFIXES = createTokenSet(
 // prettier-ignore
 export const PROPER_NAMES = [
   'Concha y Toro', 'Sangre de Toro', 'Toro Albalá', 'Toro Bravo', 'Toro Loco', 'Toro de Piedra',
-  'Porto Carras', 'Porto Palo', 'Martini & Rossi', 'Carlo Rossi', 'Valentin Bianchi', 'Giovanni Rosso',
+  'Porto Carras', 'Porto Palo', 'Martini & Rossi', 'Carlo Rossi', 'Valentin Bianchi', 'Elsa Bianchi', 'Giovanni Rosso',
   'Vidal-Fleury', 'Cuvée Bacchus', 'Giuseppe Cortese', 'Château La Rose', 'Dolce Vita', 'Vinho Fino', 'Vino Fino',
 ];
 
@@ -32,6 +32,6 @@ export const AMBIGUOUS_TOKENS = {
   ),
   region: createTokenSet(
     'orange|victoria|nelson|kent|darling|wellington|robertson|rutherford|noto|emilia|virginia',
-    'geneva|campanha|aragon|castilla|alicante|madrid|marken|erden|ermitage',
+    'geneva|campanha|aragon|castilla|alicante|madrid|marken|erden|ermitage|sussex|crete',
   ),
 };

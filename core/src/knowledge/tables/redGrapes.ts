@@ -87,7 +87,7 @@ export const RED_GRAPE_ROWS: GrapeRow[] = [
   ['Monica', [1.1, 2.9, 2.5, 3], 'red cherry|plum|dried herbs'],
   // Spain and Portugal
   ['Tempranillo|Tinta Roriz|Aragonez|Aragonês|Tinto Fino|Tinta Fina|Tinta del País|Tinto del País|Tinta de Toro|Cencibel|Ull de Llebre', [1.1, 3.3, 3.3, 3.5], 'red cherry|plum|tobacco'],
-  ['Graciano|Tintilla|Morrastel', [1.1, 3.9, 3.7, 3.8], 'black cherry|violet|black pepper'],
+  ['Graciano|Tinta Miúda|Tintilla|Morrastel', [1.1, 3.9, 3.7, 3.8], 'black cherry|violet|black pepper'],
   ['Mencía|Jaen', [1.1, 3.7, 2.9, 3.1], 'sour cherry|pomegranate|violet'],
   ['Bobal', [1.1, 3.5, 3.5, 3.7], 'blackberry|plum|cocoa'],
   ['Prieto Picudo', [1.1, 3.8, 3.3, 3.5], 'redcurrant|blackberry|liquorice'],
@@ -102,6 +102,8 @@ export const RED_GRAPE_ROWS: GrapeRow[] = [
   ['Castelão|Periquita', [1.1, 3.4, 3.2, 3.3], 'redcurrant|plum|leather'],
   ['Baga', [1, 4.2, 4.3, 3.6], 'sour cherry|blackberry|tobacco'],
   ['Alfrocheiro', [1.1, 3.6, 3.1, 3.4], 'blackberry|strawberry|mint'],
+  ['Rufete', [1.1, 3.5, 2.3, 2.6], 'raspberry|red cherry|fresh herbs'],
+  ['Espadeiro', [1.2, 4.2, 1.9, 2], 'strawberry|redcurrant|sour cherry'],
   ['Sousão|Vinhão|Souzão|Sousón', [1.1, 4.3, 3.7, 3.6], 'blackberry|sour cherry|violet'],
   ['Tinta Negra|Negramoll|Tinta Negra Mole', [1.2, 3.5, 2.2, 2.6], 'red cherry|fig|dried herbs'],
   // Central and Eastern Europe, the Mediterranean
@@ -122,6 +124,7 @@ export const RED_GRAPE_ROWS: GrapeRow[] = [
   ['Areni|Areni Noir', [1.1, 3.7, 2.8, 3.1], 'sour cherry|pomegranate|black pepper'],
   ['Agiorgitiko', [1.1, 3.2, 3, 3.5], 'red cherry|plum|nutmeg'],
   ['Xinomavro', [1, 4.3, 4.4, 3.6], 'sour cherry|dried tomato|black olive'],
+  ['Kotsifali', [1.2, 2.9, 2.5, 3.2], 'red plum|dried cherry|sweet spice'],
   ['Mavrodaphne|Mavrodafni', [1.4, 3.2, 3.5, 4], 'prune|black cherry|bay leaf'],
   ['Öküzgözü', [1.1, 3.8, 2.8, 3.3], 'sour cherry|raspberry|mint'],
   ['Boğazkere', [1.1, 3.3, 4.6, 4.2], 'black cherry|fig|clove'],
@@ -134,6 +137,9 @@ export const RED_GRAPE_ROWS: GrapeRow[] = [
   ['Chambourcin', [1.2, 3.8, 2.6, 3.2], 'black cherry|plum|fresh herbs'],
   ['Norton|Cynthiana', [1.2, 4, 3.1, 3.9], 'black plum|sour cherry|sweet spice'],
   ['Concord', [3.2, 3.3, 1.7, 2.6], 'grape jelly|strawberry|candied fruit'],
+  ['Catawba', [3.2, 3.6, 1.4, 2.1], 'strawberry|grape jelly|candied fruit'],
+  ['Muscadine', [3.6, 3.1, 1.6, 2.5], 'grape jelly|banana|cranberry'],
+  ['Black Muscat|Muscat de Hambourg|Moscato Rosso|Red Moscato', [3.7, 2.9, 1.4, 2.2], 'raspberry|rose petal|fresh grape'],
   ['Isabella|Isabel', [2.2, 3.5, 1.7, 2.2], 'grape jelly|strawberry|raspberry'],
   ['Bordô|Ives', [2.2, 3.5, 2.2, 2.7], 'grape jelly|blackberry|strawberry'],
 ];

@@ -7,7 +7,7 @@ export const TYPE_TERM_ROWS: [type: WineType, aliases: string][] = [
   ['red', 'tinto|tintos|vino tinto|vinos tintos|vinho tinto|vinho tinto fino|vinhos tintos|negre|negres|rot|rotwein|rotweine|rode wijn|rode wijnen|rood'],
   ['white', 'whites|white wine|white wines|white blend|blanc|blancs|vin blanc|vins blancs|bianco|bianchi|vino bianco|vini bianchi'],
   ['white', 'blanco|blancos|vino blanco|vinos blancos|branco|brancos|vinho branco|vinho branco fino|vinhos brancos|weiss|weisswein|weissweine|witte wijn|witte wijnen|orange wine|orange wines'],
-  ['rose', 'rosés|rosé wine|rosé wines|blush|pink|vin rosé|vins rosés|vin gris|clairet|oeil de perdrix|rosato|rosati|vini rosati|chiaretto'],
+  ['rose', 'rosés|rosé wine|rosé wines|blush|pink|vin rosé|vins rosés|vin gris|gris de gris|clairet|oeil de perdrix|rosato|rosati|vini rosati|chiaretto'],
   ['rose', 'rosado|rosados|vinos rosados|rosat|roséwein|roséweine|weissherbst|rotling|schilcher|White Zinfandel|White Zin|White Merlot|White Grenache'],
   ['sparkling', 'sparkling wine|sparkling wines|bubbles|bubbly|fizz|dry sparkling|Champagne|champagnes|champagner|bulles|mousseux|effervescent|effervescents|vins effervescents|pétillant|pétillants|crémant|crémants'],
   ['sparkling', 'Prosecco|Lambrusco|Cava|cavas|bollicine|spumante|spumanti|frizzante|frizzanti|espumoso|espumosos|burbujas|espumante|espumantes|frisante|sekt|winzersekt|schaumwein|schaumweine|perlwein|mousserend|mousserende wijnen'],

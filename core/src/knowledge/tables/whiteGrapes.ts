@@ -129,6 +129,7 @@ export const WHITE_GRAPE_ROWS: GrapeRow[] = [
   ['Moschofilero', [1.2, 3.9, 1, 1.8], 'rose petal|lemon|melon'],
   ['Malagousia|Malagouzia', [1.3, 3.2, 1, 2.7], 'peach|jasmine|lime'],
   ['Roditis', [1.1, 3.5, 1, 1.9], 'lemon|green apple|melon'],
+  ['Robola', [1.1, 4.1, 1, 2.3], 'lemon|fennel|wet stone'],
   ['Savatiano', [1.2, 2.8, 1, 2.2], 'yellow apple|melon|hay'],
   ['Xynisteri', [1.2, 3.3, 1, 2], 'lemon|green apple|peach'],
   ['Rkatsiteli', [1.2, 3.9, 1.3, 2.6], 'quince|green apple|dried herbs'],

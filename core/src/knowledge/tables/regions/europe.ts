@@ -56,7 +56,7 @@ export const EUROPE_ROWS: RegionRow[] = [
   ['Ticino|Tessin', 'Switzerland', 'mild', ['red', 'Merlot']],
   ['Graubünden', 'Switzerland', null, ['red', 'Pinot Noir']],
   // Elsewhere in Europe and around the Mediterranean
-  ['England|English', 'United Kingdom', null, ['sparkling', 'Chardonnay?|Pinot Noir?|Pinot Meunier?', [1.5, 4.8, 1, 2.3], 'green apple|lemon|brioche'], ['white', 'Bacchus?']],
+  ['England|English', 'United Kingdom', null, ['sparkling', 'Chardonnay?|Pinot Noir?|Pinot Meunier?', [1.5, 4.8, 1, 2.3], 'green apple|lemon|brioche'], ['white', 'Bacchus?|Chardonnay?']],
   ['Sussex', 'England'],
   ['Kent', 'England'],
   ['Hampshire', 'England'],
@@ -83,6 +83,7 @@ export const EUROPE_ROWS: RegionRow[] = [
   ['Santorini', 'Greece', null, ['white', 'Assyrtiko', [1, 4.7, 1, 3.1]], ['dessert', 'Assyrtiko']],
   ['Peloponnese|Peloponnesos', 'Greece', null, ['red', 'Agiorgitiko?'], ['white', 'Moschofilero?|Roditis?']],
   ['Nemea', 'Peloponnese', null, ['red', 'Agiorgitiko']],
+  ['Mavrodaphne of Patras', 'Peloponnese', null, ['fortified', 'Mavrodaphne']],
   ['Mantinia|Mantineia', 'Peloponnese', null, ['white', 'Moschofilero']],
   ['Naoussa|Naousa', 'Greece', 'mild', ['red', 'Xinomavro']],
   ['Amyndeon|Amyntaio', 'Greece', 'mild', ['red', 'Xinomavro']],

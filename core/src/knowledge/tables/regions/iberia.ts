@@ -69,7 +69,7 @@ export const IBERIA_ROWS: RegionRow[] = [
   ['Douro|Douro Valley|Duriense', 'Portugal', null, ['red', 'Touriga Nacional?|Touriga Franca?|Tempranillo?|Tinta Barroca?', [1.1, 3.3, 3.8, 4.1], 'blackberry|violet|dried herbs'], ['white', 'Viosinho?|Rabigato?|Godello?'], ['fortified', 'Touriga Nacional?|Touriga Franca?|Tempranillo?|Tinta Barroca?', [4.4, 2.7, 3.3, 4.8], 'blackberry|prune|chocolate']],
   ['Porto|Port|Vinho do Porto|Oporto|Portwein|Port Wine', 'Douro', null, ['fortified', 'Touriga Nacional?|Touriga Franca?|Tempranillo?|Tinta Barroca?', [4.4, 2.7, 3.2, 4.7], 'blackberry|prune|chocolate']],
   ['Minho', 'Portugal', 'mild', ['white', 'Loureiro?|Albariño?']],
-  ['Vinho Verde|Vinhos Verdes', 'Minho', null, ['white', 'Loureiro?|Arinto?|Treixadura?|Azal?', [1.5, 4.4, 1, 1], 'lime|green apple|blossom'], ['red', 'Sousão?'], ['rose', '', [1.8, 4.1, 1, 1.3]]],
+  ['Vinho Verde|Vinhos Verdes', 'Minho', null, ['white', 'Loureiro?|Arinto?|Treixadura?|Azal?', [1.5, 4.4, 1, 1], 'lime|green apple|blossom'], ['red', 'Sousão?'], ['rose', 'Espadeiro?', [1.8, 4.1, 1, 1.3]]],
   ['Monção e Melgaço', 'Vinho Verde', null, ['white', 'Alvarinho']],
   ['Dão', 'Portugal', 'mild', ['red', 'Touriga Nacional?|Tempranillo?|Alfrocheiro?|Mencía?', [1, 3.7, 3.6, 3.6]], ['white', 'Encruzado?']],
   ['Bairrada', 'Portugal', 'mild', ['red', 'Baga?'], ['white', 'Bical?|Fernão Pires?'], ['sparkling', 'Baga?|Bical?']],

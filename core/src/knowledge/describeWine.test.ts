@@ -1,0 +1,56 @@
+import { describeStyle, writePairings, writeTastingNotes } from './describeWine';
+import { readWineStyle } from './readWineStyle';
+import { parseTasteCell } from './tables/rows';
+
+function createWine(name, overrides = {}) {
+  const style = readWineStyle({ name });
+  return { name, ...style, ...style.taste, ...overrides };
+}
+
+function getPairingText(wine, tier) {
+  return writePairings(wine).find(pairing => pairing.tier === tier).text;
+}
+
+test.each([
+  ['red', [1.2, 3, 4.2, 4.8], 'a bold, dry red'],
+  ['white', [1, 4.5, 1, 2.3], 'a crisp, dry white'],
+  ['rose', [3.1, 2.8, 1, 1.8], 'a light, fairly sweet rosé'],
+  ['dessert', [4.8, 3.4, 1, 4.5], 'a rich, very sweet dessert wine'],
+])('a %s of taste %j is %s', (type, values, expected) => {
+  expect(describeStyle(type, parseTasteCell(values))).toBe(expected);
+});
+
+test('notes name the flavours of the appellation', () => {
+  expect(writeTastingNotes(createWine('Barolo'))).toContain('red cherry, rose petal and tar');
+});
+
+test('notes follow the given values, not the usual ones of the style', () => {
+  expect(writeTastingNotes(createWine('Barolo', { tannin: 1.5 }))).toMatch(
+    /barely feel the tannins/,
+  );
+});
+
+test('notes of a white wine do not mention tannin', () => {
+  expect(writeTastingNotes(createWine('Chablis'))).not.toMatch(/tannin/);
+});
+
+test('notes of an unoaked wine have no oak flavours', () => {
+  expect(writeTastingNotes(createWine('California Unoaked Chardonnay'))).not.toMatch(
+    /vanilla|butter/,
+  );
+});
+
+test.each([
+  ['Chianti Classico', 'beginner', /pizza/i],
+  ['Chianti Classico', 'intermediate', /acidity/],
+  ['Chianti Classico', 'expert', /bistecca alla fiorentina/],
+  ['Pinotage', 'expert', /bobotie/],
+  ['Manzanilla', 'beginner', /olives/i],
+  ['Tawny Port', 'beginner', /chocolate/i],
+])('the pairing of %s for tier %s matches %s', (name, tier, expected) => {
+  expect(getPairingText(createWine(name), tier)).toMatch(expected);
+});
+
+test('a sweet wine gets its region’s desserts, not its savoury dishes', () => {
+  expect(getPairingText(createWine('Vouvray Moelleux'), 'expert')).toContain('tarte Tatin');
+});

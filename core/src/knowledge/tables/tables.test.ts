@@ -1,0 +1,43 @@
+import groupBy from 'lodash/groupBy';
+import uniq from 'lodash/uniq';
+import { getGrapesBySpelling } from '../grapes';
+import { getCountriesByName, getRegionsByName } from '../regions';
+import { getTermPhrases } from '../termPhrases';
+import { FOOD_ROWS } from './foodGroups';
+import { REGIONAL_DISH_ROWS } from './regionalDishes';
+import { parseListCell } from './rows';
+import { SYNONYM_TASTES } from './synonymTastes';
+
+const grapeNames = uniq([...getGrapesBySpelling().values()].map(grape => grape.name));
+
+test('there are at least 200 grapes', () => {
+  expect(grapeNames.length).toBeGreaterThanOrEqual(200);
+});
+
+test('there are at least 500 regions', () => {
+  expect(getRegionsByName().size).toBeGreaterThanOrEqual(500);
+});
+
+test('no phrase denotes two records of one kind', () => {
+  const terms = getTermPhrases().flatMap(phrase => phrase.term ?? []);
+  const termsByPhrase = groupBy(terms, term => `${term.kind}: ${term.tokens.join(' ')}`);
+  const ambiguousPhrases = Object.keys(termsByPhrase).filter(
+    phrase => uniq(termsByPhrase[phrase].map(term => term.name)).length > 1,
+  );
+  expect(ambiguousPhrases).toEqual([]);
+});
+
+test('every regional dish belongs to a known region, grape or country', () => {
+  const knownNames = [...grapeNames, ...getRegionsByName().keys(), ...getCountriesByName().keys()];
+  const names = REGIONAL_DISH_ROWS.flatMap(([cell]) => parseListCell(cell));
+  expect(names.filter(name => !knownNames.includes(name))).toEqual([]);
+});
+
+test('every synonym with its own taste is a known spelling', () => {
+  expect(Object.keys(SYNONYM_TASTES).filter(name => !getGrapesBySpelling().has(name))).toEqual([]);
+});
+
+test('no food is in two groups', () => {
+  const names = FOOD_ROWS.flatMap(([cell]) => parseListCell(cell));
+  expect(names).toEqual(uniq(names));
+});
