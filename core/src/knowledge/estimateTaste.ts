@@ -31,6 +31,9 @@ const GRAPE_CHARACTER_SHARE: Taste = { sweetness: 0.8, acidity: 0.5, tannin: 0.0
 const CLIMATE_STEPS: Record<Climate, number> = { cold: -2, cool: -1, mild: 0, warm: 1, hot: 2 };
 const CHANGE_PER_CLIMATE_STEP: Taste = { sweetness: 0.03, acidity: -0.18, tannin: 0, body: 0.1 };
 
+/** A wine that names a country but no region is usually an everyday blend, made softer. */
+const COUNTRY_WINE_OFFSET: Partial<Taste> = { tannin: -0.3, body: -0.2 };
+
 /** The change for each 1% of alcohol above that which is usual for the wine's body. */
 const CHANGE_PER_ABV: Taste = { sweetness: 0, acidity: -0.08, tannin: 0.15, body: 0.4 };
 const MAX_ABV_DEVIATION = 2;
@@ -81,7 +84,10 @@ function calculateBaseTaste(identity: WineIdentity): Taste {
   const referenceClimate = regionStyle?.taste ? regionStyle.climate : 'mild';
   const climate = (region ?? country)?.climate ?? referenceClimate;
   const stepCount = CLIMATE_STEPS[climate] - CLIMATE_STEPS[referenceClimate];
-  return mapAxes(axis => taste[axis] + stepCount * CHANGE_PER_CLIMATE_STEP[axis]);
+  const originOffset = country && !region ? COUNTRY_WINE_OFFSET : {};
+  return mapAxes(
+    axis => taste[axis] + stepCount * CHANGE_PER_CLIMATE_STEP[axis] + (originOffset[axis] ?? 0),
+  );
 }
 
 /** Returns 0 for a wine whose alcohol does not show the ripeness of its grapes. */

@@ -24,6 +24,7 @@ export interface Food {
 type PairedWine = { type: WineType } & Taste;
 
 const NEUTRAL_FIT = 50;
+const SWEET_TYPES: WineType[] = ['dessert', 'fortified'];
 const NEGATION_TOKENS = new Set([
   'no',
   'not',
@@ -71,9 +72,14 @@ export function findFoods(text: string): Food[] {
 function calculateSingleFit(food: Food, wine: PairedWine): number {
   const typeRank = food.types.indexOf(wine.type);
   const typePenalty = typeRank === -1 ? UNSUITABLE_TYPE_PENALTY : typeRank * PENALTY_PER_TYPE_RANK;
+  // A food that lists a sweet type, as cheese lists Port, tolerates that type's sweetness.
+  const toleratesSweetness = typeRank !== -1 && SWEET_TYPES.includes(wine.type);
+  const excessPenalties = toleratesSweetness
+    ? { ...EXCESS_PENALTIES, sweetness: 0 }
+    : EXCESS_PENALTIES;
   const tastePenalty = sumBy(TASTE_AXES, axis => {
     const difference = wine[axis] - food.taste[axis];
-    return Math.abs(difference) * (difference > 0 ? EXCESS_PENALTIES : SHORTFALL_PENALTIES)[axis];
+    return Math.abs(difference) * (difference > 0 ? excessPenalties : SHORTFALL_PENALTIES)[axis];
   });
   return Math.max(0, 100 - typePenalty - tastePenalty);
 }
