@@ -1,4 +1,4 @@
-// Libraries that ship a Jest mock.
+// Libraries that export a Jest mock.
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest'),
 );
@@ -19,7 +19,7 @@ jest.mock(
 );
 
 // Libraries that do not.
-jest.mock('react-native-haptic-feedback');
+jest.mock('react-native-haptic-feedback', () => ({ HapticFeedbackTypes: {}, trigger: jest.fn() }));
 jest.mock('react-native-image-picker');
 jest.mock('@bam.tech/react-native-image-resizer');
 jest.mock('react-native-keychain', () => ({
