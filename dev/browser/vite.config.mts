@@ -47,6 +47,10 @@ export default defineConfig(({ mode }) => {
       },
     },
     server: { warmup: { clientFiles: ['./renderApp.tsx'] } },
-    build: { chunkSizeWarningLimit: 4000, reportCompressedSize: false },
+    build: {
+      chunkSizeWarningLimit: 4000,
+      reportCompressedSize: false,
+      rolldownOptions: { checks: { bundlerTimings: false } },
+    },
   };
 });

@@ -1,4 +1,5 @@
 import path from 'node:path';
+import difference from 'lodash/difference';
 import type { InlineConfig } from 'vite';
 import { getAppSettings, getOrigin, HOST, type Ports } from './addresses';
 import type { BrowserSettings } from './browserSettings';
@@ -33,8 +34,13 @@ export async function startWebServer(stackDirectory: string, ports: Ports, mode:
   };
   if (mode === 'production') {
     await build(config);
-    return preview(config);
   }
-  const server = await createServer(config);
-  return server.listen();
+  const launcherListeners = process.listeners('SIGTERM');
+  const server =
+    mode === 'production' ? await preview(config) : await (await createServer(config)).listen();
+  // Vite's SIGTERM listener would exit the process before the emulators have stopped.
+  for (const listener of difference(process.listeners('SIGTERM'), launcherListeners)) {
+    process.off('SIGTERM', listener);
+  }
+  return server;
 }

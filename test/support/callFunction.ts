@@ -1,4 +1,5 @@
 import { randomInt } from 'node:crypto';
+import { AppError, serverErrorCodeSchema } from '@corklight/core/errors';
 import kebabCase from 'lodash/kebabCase';
 import times from 'lodash/times';
 import { appSettings } from './environment';
@@ -14,18 +15,6 @@ let defaultClientAddress = createClientAddress();
 export function resetClientAddress(): string {
   defaultClientAddress = createClientAddress();
   return defaultClientAddress;
-}
-
-export class CallError extends Error {
-  readonly code: string;
-  readonly retryAt: number | null;
-
-  constructor(code: string, message: string, retryAt: number | null = null) {
-    super(message);
-    this.name = 'CallError';
-    this.code = code;
-    this.retryAt = retryAt;
-  }
 }
 
 interface CallOptions {
@@ -54,15 +43,16 @@ export function postToFunction(
   });
 }
 
-/** Calls a function as `member`, or as a guest. Resolves to its result or rejects with a CallError. */
+/** Calls a function as `member`, or as a guest. Resolves to its result or rejects with an AppError. */
 export async function callFunction(...request: Parameters<typeof postToFunction>) {
   const response = await postToFunction(...request);
   if (!response.headers.get('Content-Type')?.includes('application/json')) {
-    throw new CallError('unavailable', `${response.url} returned HTTP ${response.status}.`);
+    throw new AppError('unavailable', `${response.url} returned HTTP ${response.status}.`);
   }
   const { result, error } = JSON.parse(await response.text());
   if (error) {
-    throw new CallError(kebabCase(error.status), error.message, error.details?.retryAt);
+    const code = serverErrorCodeSchema.parse(kebabCase(error.status));
+    throw new AppError(code, error.message, error.details?.retryAt);
   }
   return result;
 }
