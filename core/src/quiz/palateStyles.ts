@@ -36,7 +36,7 @@ export const PALATE_STYLES: Record<PalateType, PalateStyle> = {
   },
   bold_red: {
     label: 'Bold red',
-    description: 'You like dark fruit and deep flavours in a wine that fills the mouth.',
+    description: 'You like dark fruit and deep flavors in a wine that fills the mouth.',
     shopSentence: 'I like full, dry reds, something like a Cabernet Sauvignon or a Malbec.',
     type: 'red',
     typicalTaste: { sweetness: 1.1, acidity: 3.1, tannin: 3.8, body: 4.4 },
