@@ -4,13 +4,13 @@ import type { ComponentType } from 'react';
 import type { CatalogRouteParams } from './catalogRoutes';
 import type { CellarRouteParams } from './cellarRoutes';
 import type { CommunityRouteParams } from './communityRoutes';
-import type { ScanRouteParams, ScanTabParams } from './scanRoutes';
+import type { ScanRouteParams } from './scanRoutes';
 import type { SommelierRouteParams, SommelierTabParams } from './sommelierRoutes';
 import type { TransferRouteParams } from './transferRoutes';
 
 export type TabParams = {
   Discover: undefined;
-  Scan: ScanTabParams;
+  Scan: undefined;
   Sommelier: SommelierTabParams;
   Cellar: undefined;
   Profile: undefined;

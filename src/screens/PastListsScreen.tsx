@@ -1,5 +1,54 @@
+import { listScanSchema } from '@corklight/core/list_scans/listScan';
+import { formatCount } from '@corklight/core/text';
+import { useNavigation } from '@react-navigation/native';
+import { format } from 'date-fns/format';
+import { MemberGate } from '../components/account/MemberGate';
+import { EmptyState } from '../components/common/EmptyState';
+import { MenuRow } from '../components/common/MenuRow';
+import { QueryList } from '../components/common/QueryList';
 import { Screen } from '../components/common/Screen';
+import { useHistory } from '../hooks/useHistory';
+import { cacheListScan } from '../hooks/useListScans';
+import { joinDetails } from '../utils/joinDetails';
+
+function PastLists({ userId }: { userId: string }) {
+  const navigation = useNavigation();
+  const query = useHistory('listScans', listScanSchema, userId);
+  const openScanTab = () => navigation.navigate('Tabs', { screen: 'Scan' }, { pop: true });
+  return (
+    <QueryList
+      query={{ ...query, data: query.data?.filter(listScan => listScan.status === 'done') }}
+      renderItem={listScan => (
+        <MenuRow
+          icon="reader-outline"
+          label={format(listScan.createdAt, 'd MMM yyyy, p')}
+          detail={joinDetails(formatCount(listScan.entries.length, 'wine'), listScan.meal)}
+          onPress={() => {
+            cacheListScan(listScan);
+            navigation.navigate('WineList', { listScanId: listScan.id });
+          }}
+        />
+      )}
+      emptyState={
+        <EmptyState
+          icon="reader"
+          title="No wine lists yet"
+          hint="Photograph a restaurant’s list and we’ll rank it for you."
+          actions={[{ label: 'Open the camera', onPress: openScanTab }]}
+        />
+      }
+    />
+  );
+}
 
 export function PastListsScreen() {
-  return <Screen title="PastLists">{null}</Screen>;
+  return (
+    <MemberGate title="Past wine lists" icon="reader" purpose="scan wine lists">
+      {member => (
+        <Screen title="Past wine lists" isScrollable={false}>
+          <PastLists userId={member.id} />
+        </Screen>
+      )}
+    </MemberGate>
+  );
 }

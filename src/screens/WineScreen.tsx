@@ -41,7 +41,7 @@ export function WineScreen({ route }: ScreenProps<'Wine'>) {
       title="Wine"
       isScrollable={false}
       action={<FavoriteButton wineId={wine.id} />}
-      footer={<WineActions wine={wine} vintage={vintage} />}
+      footer={<WineActions wineId={wine.id} vintage={vintage} />}
     >
       <WineTabs key={wine.id} wine={wine} />
     </Screen>

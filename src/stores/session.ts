@@ -5,7 +5,9 @@ import { fetchPalateProfile, fetchUser, saveQuizResult } from '../api/account';
 import { getAuthenticatedUid, signOutOfFirebase, subscribeToAuthState } from '../api/auth';
 import { getMember, useAccountStore } from './account';
 import { confirmAction } from './dialog';
+import { clearKeptPhotos } from './keptPhotos';
 import { clearQueryCache } from './queryCache';
+import { clearRecentScans } from './recentScans';
 import { clearRecentSearches } from './recentSearches';
 import { dismissAllToasts } from './toast';
 
@@ -40,6 +42,8 @@ function closeSession(): void {
     useAccountStore.setState({ user: null, memberPalate: null });
     clearQueryCache();
     clearRecentSearches();
+    clearRecentScans();
+    clearKeptPhotos();
     dismissAllToasts();
   }
 }

@@ -1,3 +1,4 @@
+import noop from 'lodash/noop';
 import type { ReactNode } from 'react';
 import { ErrorState } from './ErrorState';
 import { SkeletonRows } from './Skeleton';
@@ -7,6 +8,11 @@ export interface QueryState<Data> {
   data: Data | undefined;
   error: unknown;
   refetch(): unknown;
+}
+
+/** Presents data that is already in memory as a query. */
+export function toLoadedQuery<Data>(data: Data): QueryState<Data> {
+  return { data, error: null, refetch: noop };
 }
 
 interface QueryViewProps<Data> {

@@ -72,6 +72,8 @@ const styles = StyleSheet.create({
   input: {
     flex: 1,
     minWidth: 0,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
     minHeight: MIN_TOUCH_SIZE,
     color: colors.heading,
     fontSize: typography.body.fontSize,

@@ -12,19 +12,30 @@ import { SEARCH_LABEL } from './searchText';
 interface WineChooserProps {
   onSelect(wine: WineSummary): void;
   initialText?: string;
+  autoFocus?: boolean;
   /** Extra choices above the catalog results, also shown offline. */
   renderHeader?: (searchText: string) => ReactElement | null;
 }
 
 /** A catalog search that returns a wine. It fills a Screen that is not scrollable. */
-export function WineChooser({ onSelect, initialText = '', renderHeader }: WineChooserProps) {
+export function WineChooser({
+  onSelect,
+  initialText = '',
+  autoFocus = true,
+  renderHeader,
+}: WineChooserProps) {
   const [text, setText] = useState(initialText);
   const searchText = useDebouncedValue(text.trim());
   const results = useCatalogSearch(searchText, {});
   return (
     <>
       <Toolbar>
-        <SearchField label={SEARCH_LABEL} autoFocus value={text} onChangeText={setText} />
+        <SearchField
+          label={SEARCH_LABEL}
+          autoFocus={autoFocus}
+          value={text}
+          onChangeText={setText}
+        />
       </Toolbar>
       <QueryList
         key={searchText}

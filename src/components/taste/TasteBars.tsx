@@ -17,6 +17,15 @@ export function showTasteExplanation(axis: TasteAxis): void {
   }
 }
 
+export function TasteLabel({ axis }: { axis: TasteAxis }) {
+  return (
+    <Row gap="xs">
+      <AppText variant="label">{TASTE_VOCABULARY[axis].label}</AppText>
+      <Icon name="help-circle-outline" size={16} color="hint" />
+    </Row>
+  );
+}
+
 /** The four tastes as bars. Tapping one explains it. */
 export function TasteBars({ taste }: { taste: Taste }) {
   return (
@@ -34,10 +43,7 @@ export function TasteBars({ taste }: { taste: Taste }) {
             style={styles.row}
           >
             <Row isSpread isWrapping>
-              <Row gap="xs">
-                <AppText variant="label">{label}</AppText>
-                <Icon name="help-circle-outline" size={16} color="hint" />
-              </Row>
+              <TasteLabel axis={axis} />
               <AppText variant="small">
                 {level} · <AppText variant="label">{value}</AppText>
               </AppText>

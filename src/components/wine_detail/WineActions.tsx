@@ -1,77 +1,37 @@
-import { isPrivateWineId, type Wine } from '@corklight/core/wine';
+import { isPrivateWineId } from '@corklight/core/wine';
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
 import { useRequireMember } from '../../hooks/useRequireMember';
-import { colors } from '../../theme/colors';
-import { radii, spacing } from '../../theme/scales';
-import { AppText } from '../common/AppText';
-import { Icon, type IconName } from '../common/Icon';
-import { Row } from '../common/Layout';
-import { Touchable } from '../common/Touchable';
+import { ActionBar, type BarAction } from '../common/ActionBar';
 
-interface MemberActionProps {
-  icon: IconName;
-  label: string;
-  purpose: string;
-  onPress(): void;
-  isPrimary?: boolean;
-}
-
-function MemberActionButton({ icon, label, purpose, onPress, isPrimary }: MemberActionProps) {
-  const requireMember = useRequireMember();
-  return (
-    <Touchable
-      label={label}
-      onPress={() => requireMember(purpose, onPress)}
-      style={[styles.action, isPrimary && styles.primary]}
-    >
-      <Icon name={icon} />
-      <AppText variant="label" isCentered maxFontSizeMultiplier={1.4}>
-        {label}
-      </AppText>
-    </Touchable>
-  );
-}
-
-export function WineActions({ wine, vintage }: { wine: Wine; vintage?: string }) {
+export function WineActions({ wineId, vintage }: { wineId: string; vintage?: string }) {
   const navigation = useNavigation();
-  const wineId = wine.id;
-  return (
-    <Row style={styles.row}>
-      <MemberActionButton
-        icon="add-circle-outline"
-        label="Add to cellar"
-        purpose="keep a cellar"
-        onPress={() => navigation.navigate('BottleForm', { wineId, vintage })}
-      />
-      <MemberActionButton
-        icon="create-outline"
-        label="Log tasting"
-        purpose="log tastings"
-        isPrimary
-        onPress={() => navigation.navigate('TastingForm', { wineId, vintage })}
-      />
-      {!isPrivateWineId(wineId) && (
-        <MemberActionButton
-          icon="star-outline"
-          label="Review"
-          purpose="write reviews"
-          onPress={() => navigation.navigate('ReviewForm', { wineId })}
-        />
-      )}
-    </Row>
-  );
+  const requireMember = useRequireMember();
+  const actions: BarAction[] = [
+    {
+      icon: 'add-circle-outline',
+      label: 'Add to cellar',
+      onPress: () =>
+        requireMember('keep a cellar', () =>
+          navigation.navigate('BottleForm', { wineId, vintage }),
+        ),
+    },
+    {
+      icon: 'create-outline',
+      label: 'Log tasting',
+      isPrimary: true,
+      onPress: () =>
+        requireMember('log tastings', () =>
+          navigation.navigate('TastingForm', { wineId, vintage }),
+        ),
+    },
+  ];
+  if (!isPrivateWineId(wineId)) {
+    actions.push({
+      icon: 'star-outline',
+      label: 'Review',
+      onPress: () =>
+        requireMember('write reviews', () => navigation.navigate('ReviewForm', { wineId })),
+    });
+  }
+  return <ActionBar actions={actions} />;
 }
-
-const styles = StyleSheet.create({
-  row: { alignItems: 'stretch' },
-  action: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingVertical: spacing.sm,
-    borderRadius: radii.button,
-    backgroundColor: colors.track,
-  },
-  primary: { backgroundColor: colors.accent },
-});

@@ -1,0 +1,14 @@
+import type { SavedMatch } from '@corklight/core/savedMatch';
+import { deleteDoc, serverTimestamp, setDoc } from 'firebase/firestore/lite';
+import { getDocumentReference } from './documents';
+import { runRequestAs } from './request';
+
+export function saveMatch(match: Omit<SavedMatch, 'createdAt'>): Promise<void> {
+  return runRequestAs(match.userId, () =>
+    setDoc(getDocumentReference('matches', match.id), { ...match, createdAt: serverTimestamp() }),
+  );
+}
+
+export function deleteMatch(match: SavedMatch): Promise<void> {
+  return runRequestAs(match.userId, () => deleteDoc(getDocumentReference('matches', match.id)));
+}

@@ -1,0 +1,43 @@
+import { getDevice } from '../../device/deviceRegistry';
+import { showErrorToast } from '../../stores/toast';
+import { EmptyState } from '../common/EmptyState';
+import { ScrollContent } from '../common/Screen';
+
+interface CameraUnavailableProps {
+  isDenied: boolean;
+  onRetry(): void;
+  onPickPhotos(): void;
+  onTypeBarcode?: () => void;
+}
+
+export function CameraUnavailable({
+  isDenied,
+  onRetry,
+  onPickPhotos,
+  onTypeBarcode,
+}: CameraUnavailableProps) {
+  const alternatives = [
+    { label: 'Pick from photos', onPress: onPickPhotos },
+    ...(onTypeBarcode ? [{ label: 'Type the number', onPress: onTypeBarcode }] : []),
+  ];
+  const openSettings = () => getDevice().openSettings().catch(showErrorToast);
+  return (
+    <ScrollContent>
+      {isDenied ? (
+        <EmptyState
+          icon="camera"
+          title="Camera access is off"
+          hint="Corklight uses the camera only to read labels, barcodes and wine lists. Allow it in Settings, or use a photo you already have."
+          actions={[{ label: 'Open settings', onPress: openSettings }, ...alternatives]}
+        />
+      ) : (
+        <EmptyState
+          icon="camera"
+          title="The camera isn’t available"
+          hint="You can still scan a photo you already have."
+          actions={[...alternatives, { label: 'Try the camera again', onPress: onRetry }]}
+        />
+      )}
+    </ScrollContent>
+  );
+}

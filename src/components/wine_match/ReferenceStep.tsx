@@ -1,0 +1,39 @@
+import { PALATE_STYLES } from '@corklight/core/quiz/palateStyles';
+import { useNavigation } from '@react-navigation/native';
+import { usePalate } from '../../hooks/usePalate';
+import { MenuGroup, MenuRow } from '../common/MenuRow';
+import { Screen, Toolbar } from '../common/Screen';
+import { FavoriteList } from '../wine/FavoriteList';
+import { WineRow } from '../wine/WineRow';
+import type { MatchReference } from './matchReference';
+import { StepHeading } from './StepHeading';
+
+export function ReferenceStep({ onSelect }: { onSelect(reference: MatchReference): void }) {
+  const navigation = useNavigation();
+  const palate = usePalate();
+  return (
+    <Screen
+      title="Wine Match"
+      isScrollable={false}
+      footer={
+        <MenuGroup>
+          <MenuRow
+            icon="sparkles-outline"
+            label="Use my palate instead"
+            detail={palate ? PALATE_STYLES[palate.wineType].label : 'Take the quiz first'}
+            onPress={() =>
+              palate ? onSelect({ wine: null, taste: palate }) : navigation.navigate('Quiz')
+            }
+          />
+        </MenuGroup>
+      }
+    >
+      <Toolbar>
+        <StepHeading stepNumber={1} title="Pick a wine you love" isActive />
+      </Toolbar>
+      <FavoriteList
+        renderWine={wine => <WineRow wine={wine} onPress={() => onSelect({ wine, taste: wine })} />}
+      />
+    </Screen>
+  );
+}

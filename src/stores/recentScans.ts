@@ -1,0 +1,22 @@
+import uniq from 'lodash/uniq';
+import { z } from 'zod';
+import { createPersistedStore } from './persistence';
+
+const MAX_RECENT_SCANS = 15;
+
+export const useRecentScanStore = createPersistedStore({
+  name: 'recentScans',
+  version: 1,
+  schema: z.object({ wineIds: z.array(z.string()) }),
+  initialState: { wineIds: [] },
+});
+
+export function addRecentScan(wineId: string): void {
+  useRecentScanStore.setState(({ wineIds }) => ({
+    wineIds: uniq([wineId, ...wineIds]).slice(0, MAX_RECENT_SCANS),
+  }));
+}
+
+export function clearRecentScans(): void {
+  useRecentScanStore.setState({ wineIds: [] });
+}
