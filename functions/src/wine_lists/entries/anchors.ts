@@ -1,0 +1,101 @@
+import type { ListLine } from '../layout/lines';
+import { getFraction, getQuantile } from '../statistics';
+import { continuesPhrase, hasPrice, hasVintage, haveSameStyle, STYLE_TOLERANCE } from './lineStyle';
+
+/** Lines of one entry are closer together than this fraction of the gap between entries. */
+const INNER_GAP_RATIO = 0.7;
+/** A lone number this many heights below the last text is a page number. */
+const MAX_PRICE_GAP = 3;
+
+function measureEntryGap(lines: ListLine[]): number {
+  return getQuantile(
+    lines
+      .slice(1)
+      .map(line => line.gapAbove)
+      .filter(Number.isFinite),
+    0.7,
+  );
+}
+
+/** With no prices, an entry starts at each vintage, or else at each line in the titles' style. */
+function findUnpricedAnchors(lines: ListLine[], title: ListLine): ListLine[] {
+  const entryGap = measureEntryGap(lines);
+  const titles = lines.filter((line, index) => {
+    const previous = lines[index - 1];
+    const isContinuation =
+      previous &&
+      haveSameStyle(previous, line) &&
+      (line.gapAbove < INNER_GAP_RATIO * entryGap || continuesPhrase(previous, line));
+    return line.text !== '' && !line.isProse && haveSameStyle(line, title) && !isContinuation;
+  });
+  const datedLines = lines.filter(line => hasVintage(line) && !line.isProse);
+  if (datedLines.length < titles.length / 2) {
+    return titles;
+  }
+  const areTitlesDated = getFraction(titles, hasVintage) >= 0.5;
+  return [...datedLines, ...(areTitlesDated ? titles.filter(line => !line.isGeneric) : [])];
+}
+
+/** Finds the wines that are set like the priced ones but whose price is missing or unread. */
+function findAnchorsWithoutPrice(lines: ListLine[], title: ListLine): ListLine[] {
+  const pricedTitles = lines.filter(
+    line =>
+      hasPrice(line) && line.text !== '' && line.prominence > title.prominence - STYLE_TOLERANCE,
+  );
+  const entryGap = getQuantile(
+    pricedTitles.filter(line => line !== lines[0]).map(line => line.gapAbove),
+    0.5,
+  );
+  const maxWidth = Math.max(...lines.map(({ left, right }) => right - left));
+  const isWrapped = (upper?: ListLine, lower?: ListLine) =>
+    upper !== undefined &&
+    lower !== undefined &&
+    haveSameStyle(upper, lower) &&
+    !lower.hasBinNumber &&
+    (lower.gapAbove <
+      INNER_GAP_RATIO * Math.max(entryGap, upper === lines[0] ? 0 : Math.min(upper.gapAbove, 3)) ||
+      continuesPhrase(upper, lower) ||
+      upper.hasBinNumber ||
+      (upper.right - upper.left > 0.85 * maxWidth && lower.right - lower.left < 0.45 * maxWidth));
+
+  const candidates = lines.filter(
+    line =>
+      !hasPrice(line) &&
+      line.text !== '' &&
+      !line.isProse &&
+      pricedTitles.some(
+        priced =>
+          haveSameStyle(priced, line) &&
+          (Math.abs(priced.left - line.left) < 0.6 ||
+            Math.abs(priced.left + priced.right - line.left - line.right) < 1.2),
+      ),
+  );
+  if (candidates.length > 0.5 * pricedTitles.length) {
+    return [];
+  }
+  return candidates.filter(line => {
+    const index = lines.indexOf(line);
+    const isPricedBelow =
+      lines[index + 1] && hasPrice(lines[index + 1]) && !pricedTitles.includes(lines[index + 1]);
+    return (
+      (!line.isGeneric || hasVintage(line) || line.hasBinNumber) &&
+      !isPricedBelow &&
+      !isWrapped(lines[index - 1], line) &&
+      !isWrapped(line, lines[index + 1])
+    );
+  });
+}
+
+/** Returns one line of each entry of a section, in order: usually the line with its price. */
+export function findAnchors(lines: ListLine[], title: ListLine): ListLine[] {
+  const pricedLines = lines.filter(
+    line =>
+      hasPrice(line) && (line.text !== '' || hasVintage(line) || line.gapAbove < MAX_PRICE_GAP),
+  );
+  const unpricedAnchors = findUnpricedAnchors(lines, title);
+  const anchors =
+    pricedLines.length > unpricedAnchors.length / 6
+      ? [...pricedLines, ...findAnchorsWithoutPrice(lines, title)]
+      : unpricedAnchors;
+  return lines.filter(line => anchors.includes(line));
+}

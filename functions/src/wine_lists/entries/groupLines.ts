@@ -1,0 +1,155 @@
+import { clamp, takeRightWhile, takeWhile } from 'lodash';
+import type { ListLine } from '../layout/lines';
+import { getFraction, getMedian } from '../statistics';
+import { findAnchors } from './anchors';
+import {
+  continuesPhrase,
+  findTypicalTitle,
+  hasVintage,
+  haveSameStyle,
+  STYLE_TOLERANCE,
+} from './lineStyle';
+import { splitSections } from './sections';
+
+/** The lines of one entry, and the headings between it and the previous entry. */
+export interface LineGroup {
+  headings: ListLine[];
+  /** The entry's lines above its anchor. */
+  leadingLines: ListLine[];
+  /** The line with the entry's price, or with its vintage or title if it has no price. */
+  anchor: ListLine;
+  trailingLines: ListLine[];
+}
+
+/** Lines that are more heights apart than this do not belong to one entry. */
+const MAX_INNER_GAP = 2.2;
+/** Boundary scores that differ by less than this are equal. */
+const MIN_SCORE_RANGE = 0.3;
+/** If this fraction of the anchors has lines above it, those lines are titles and not headings. */
+const MIN_LEADING_FRACTION = 0.7;
+
+/** Scores how likely a new entry or heading starts at `lower`. */
+function scoreBoundary(upper: ListLine, lower: ListLine): number {
+  if (lower.text === '' && !hasVintage(lower)) {
+    return -1;
+  }
+  const prominenceStep = upper.text === '' ? 0.2 : lower.prominence - upper.prominence;
+  return (
+    Math.min(lower.gapAbove, 1.5 * MAX_INNER_GAP) +
+    2.5 * clamp(prominenceStep, -0.3, 0.3) +
+    (lower.hasBinNumber ? 1 : 0) -
+    (lower.isProse ? 0.5 : 0) -
+    (continuesPhrase(upper, lower) ? 0.5 : 0)
+  );
+}
+
+/** `lines` runs from one anchor to the next. Returns how many lines between belong to the first. */
+function countTrailingLines(lines: ListLine[], isAnchorLast: boolean): number {
+  const scores = lines.slice(1).map((line, index) => scoreBoundary(lines[index], line));
+  const maxScore = Math.max(...scores);
+  const isBoundary = (score: number) => score > maxScore - MIN_SCORE_RANGE;
+  const bestIndex = isAnchorLast ? scores.findIndex(isBoundary) : scores.findLastIndex(isBoundary);
+  // A heading can be closer to the previous entry than to its own.
+  const headingIndex = lines
+    .slice(1)
+    .findIndex(
+      (line, index) =>
+        line.gapAbove > MAX_INNER_GAP ||
+        (line.text !== '' &&
+          !line.isProse &&
+          line.gapAbove > 0.7 * line.gapBelow &&
+          line.prominence >
+            Math.max(lines[0].prominence, lines[index].prominence) + STYLE_TOLERANCE),
+    );
+  return headingIndex < 0 ? bestIndex : Math.min(bestIndex, headingIndex);
+}
+
+/** Gives each line of a section to the anchor above it or to the one below it. */
+function assignLines(lines: ListLine[], anchors: ListLine[]): LineGroup[] {
+  const anchorIndexes = anchors.map(anchor => lines.indexOf(anchor));
+  const isAnchorLast = anchorIndexes[0] > 0 && anchors.at(-1) === lines.at(-1);
+  let startIndex = 0;
+  return anchorIndexes.map((anchorIndex, index) => {
+    const nextIndex = anchorIndexes[index + 1];
+    const trailingCount =
+      nextIndex === undefined
+        ? takeWhile(lines.slice(anchorIndex + 1), line => line.gapAbove < 0.7 * MAX_INNER_GAP)
+            .length
+        : countTrailingLines(lines.slice(anchorIndex, nextIndex + 1), isAnchorLast);
+    const leadingLines = lines.slice(startIndex, anchorIndex);
+    startIndex = anchorIndex + 1 + trailingCount;
+    return {
+      headings: [],
+      leadingLines,
+      anchor: lines[anchorIndex],
+      trailingLines: lines.slice(anchorIndex + 1, startIndex),
+    };
+  });
+}
+
+/** Returns the leading lines that are the entry's own. The others are minor headings. */
+function findOwnLeadingLines(
+  { leadingLines, anchor }: LineGroup,
+  title: ListLine,
+  usualCount: number,
+) {
+  const closeLines = takeRightWhile(
+    leadingLines,
+    line => line.gapBelow < MAX_INNER_GAP || (anchor.text === '' && line === leadingLines.at(-1)),
+  );
+  const isAnchorTitle =
+    anchor.text !== '' &&
+    !(anchor.isProse && anchor.prominence < title.prominence - STYLE_TOLERANCE);
+  if (usualCount === 0 && isAnchorTitle) {
+    return takeRightWhile(
+      closeLines,
+      line =>
+        line.hasBinNumber ||
+        hasVintage(line) ||
+        (!line.isGeneric &&
+          !line.isProse &&
+          (haveSameStyle(line, anchor) || haveSameStyle(line, title))),
+    );
+  }
+  const titleIndex = closeLines.findIndex((line, index) => {
+    const isExtraLine = closeLines.length - index > Math.max(1, usualCount);
+    return (
+      !isExtraLine ||
+      (haveSameStyle(line, title) &&
+        !line.isProse &&
+        !(line.isGeneric && haveSameStyle(closeLines[index + 1], title)))
+    );
+  });
+  return closeLines.slice(Math.max(0, titleIndex));
+}
+
+/** Groups the lines of a page, in reading order, into entries and the headings above them. */
+export function groupLines(lines: ListLine[]): LineGroup[] {
+  const title = findTypicalTitle(lines);
+  if (!title) {
+    return [];
+  }
+  const groups: LineGroup[] = [];
+  let pendingHeadings: ListLine[] = [];
+  for (const section of splitSections(lines, title)) {
+    pendingHeadings.push(...section.headings);
+    for (const group of assignLines(section.lines, findAnchors(section.lines, title))) {
+      groups.push({ ...group, headings: pendingHeadings });
+      pendingHeadings = [];
+    }
+  }
+
+  // A further price under an entry's first one says nothing about where titles are.
+  const leadingCounts = groups
+    .filter(group => group.anchor.text !== '' || group.leadingLines.length > 0)
+    .map(group => group.leadingLines.length);
+  const areTitlesAbove = getFraction(leadingCounts, count => count > 0) >= MIN_LEADING_FRACTION;
+  const usualCount = areTitlesAbove ? getMedian(leadingCounts) : 0;
+  return groups.map(group => {
+    const leadingLines = findOwnLeadingLines(group, title, usualCount);
+    const minorHeadings = group.leadingLines.filter(
+      line => !leadingLines.includes(line) && !line.isProse,
+    );
+    return { ...group, headings: [...group.headings, ...minorHeadings], leadingLines };
+  });
+}

@@ -1,0 +1,84 @@
+import { mapValues } from 'lodash';
+import { getMedian } from '../statistics';
+import { describeText, type TextTraits } from '../text/describeText';
+import { repairText } from '../text/repairText';
+import type { TextBox } from '../textBox';
+import { alignColumns } from './alignColumns';
+import { findBlocks } from './columns';
+import { findNumberConventions, parseRow, type ParsedRow } from './parseRow';
+
+/** One printed row of one column. Lengths are in heights of the page's usual text. */
+export interface ListLine extends ParsedRow, TextTraits {
+  /** The extent of the line's name, without its bin number and price cells. */
+  left: number;
+  right: number;
+  height: number;
+  /** A logarithmic measure of size, weight and capitals. Equal styles differ by about 0.1. */
+  prominence: number;
+  isUppercase: boolean;
+  /** The blank space to the next line of the column; Infinity at the column's ends. */
+  gapAbove: number;
+  gapBelow: number;
+  /** It stood in a margin, beside the next line. */
+  isInMargin: boolean;
+}
+
+const WEIGHT_PROMINENCE = 0.45;
+const UPPERCASE_PROMINENCE = 0.1;
+
+function normalizeScale(boxes: TextBox[]): TextBox[] {
+  const unit = getMedian(boxes.map(({ height }) => height));
+  return boxes.map(({ text, left, right, centerY, height, strokeWidth }) => ({
+    text,
+    ...mapValues({ left, right, centerY, height, strokeWidth }, length => length / unit),
+  }));
+}
+
+function getNameBoxes(row: TextBox[]): TextBox[] {
+  const nameBoxes = row.filter(({ text }) => /\p{L}{3}/u.test(text));
+  return nameBoxes.length > 0 ? nameBoxes : row;
+}
+
+function measureGap(upperRow: TextBox[] | undefined, lowerRow: TextBox[] | undefined): number {
+  if (!upperRow || !lowerRow) {
+    return Infinity;
+  }
+  const [upper] = getNameBoxes(upperRow);
+  const [lower] = getNameBoxes(lowerRow);
+  return lower.centerY - upper.centerY - (upper.height + lower.height) / 2;
+}
+
+function isUppercaseText(text: string): boolean {
+  return text.replace(/\P{Lu}/gu, '').length > 3 * text.replace(/\P{Ll}/gu, '').length;
+}
+
+/** Arranges the boxes of a page into lines in reading order. */
+export function findLines(pageBoxes: TextBox[]): ListLine[] {
+  const blocks = findBlocks(normalizeScale(alignColumns(repairText(pageBoxes))));
+  const conventions = findNumberConventions(blocks.flat());
+
+  return blocks.flatMap(rows =>
+    rows.map((row, index) => {
+      const parsedRow = parseRow(row, conventions);
+      const nameBoxes = getNameBoxes(row);
+      const { left, height, strokeWidth } = nameBoxes[0];
+      const isUppercase = isUppercaseText(parsedRow.text);
+      const gapBelow = measureGap(row, rows[index + 1]);
+      return {
+        ...parsedRow,
+        ...describeText(parsedRow.text),
+        left,
+        right: nameBoxes[nameBoxes.length - 1].right,
+        height,
+        prominence:
+          Math.log(height) +
+          WEIGHT_PROMINENCE * Math.log(strokeWidth + 0.01) +
+          (isUppercase ? UPPERCASE_PROMINENCE : 0),
+        isUppercase,
+        gapAbove: measureGap(rows[index - 1], row),
+        gapBelow,
+        isInMargin: row.length === 1 && gapBelow < -0.4 && rows[index + 1][0].left > row[0].right,
+      };
+    }),
+  );
+}

@@ -1,0 +1,58 @@
+import { meanBy, sortBy } from 'lodash';
+import { createPipeline, decodePhoto, renderPipeline, type RasterImage } from '../../ocr/photo';
+import { getQuantile } from '../statistics';
+import type { TextBox } from '../textBox';
+import { flattenLighting } from './flattenLighting';
+import { readTraces } from './readTraces';
+import { tracePage, type TracedPage } from './traces';
+
+const MAX_SIDE_LENGTH = 2400;
+const DETECTOR_SIDE_LENGTH = 1088;
+const FINE_DETECTOR_SIDE_LENGTH = 1760;
+/** Thinner lines, in the detector's pixels, merge with their neighbors or are missed. */
+const MIN_DETECTED_THICKNESS = 4.7;
+/** The detector is unreliable on text that is tilted by more radians than this. */
+const MAX_TILT = Math.PI / 8;
+const ORIENTATION_SAMPLE_COUNT = 8;
+const UPRIGHT_CONFIDENCE = 0.85;
+
+async function traceText(image: RasterImage): Promise<TracedPage> {
+  const page = await tracePage(image, DETECTOR_SIDE_LENGTH);
+  const scale = DETECTOR_SIDE_LENGTH / Math.max(image.width, image.height);
+  const thicknesses = page.traces.map(({ thickness }) => thickness * scale);
+  const isPrintSmall =
+    thicknesses.length > 0 && getQuantile(thicknesses, 0.25) < MIN_DETECTED_THICKNESS;
+  return isPrintSmall ? tracePage(image, FINE_DETECTOR_SIDE_LENGTH) : page;
+}
+
+async function rotatePage({ image }: TracedPage, degrees: number): Promise<TracedPage> {
+  const pipeline = createPipeline(image).rotate(degrees, { background: 'lightgray' });
+  return traceText(await renderPipeline(pipeline));
+}
+
+/** Reads the longest lines first, because their confidence tells whether the page is upright. */
+async function readSample(page: TracedPage) {
+  const traces = sortBy(page.traces, ({ left, right }) => left - right);
+  const boxes = await readTraces(page, traces.slice(0, ORIENTATION_SAMPLE_COUNT));
+  return {
+    confidence: meanBy(boxes, 'confidence') || 0,
+    readAll: async () => [
+      ...boxes,
+      ...(await readTraces(page, traces.slice(ORIENTATION_SAMPLE_COUNT))),
+    ],
+  };
+}
+
+/** Reads the text of a photographed page at any rotation, with tilt and curl removed. */
+export async function readPage(photo: Buffer): Promise<TextBox[]> {
+  let page = await traceText(await flattenLighting(await decodePhoto(photo, MAX_SIDE_LENGTH)));
+  if (Math.abs(page.angle) > MAX_TILT) {
+    page = await rotatePage(page, Math.round((-page.angle * 180) / Math.PI));
+  }
+  let sample = await readSample(page);
+  if (sample.confidence < UPRIGHT_CONFIDENCE && page.traces.length > 0) {
+    const invertedSample = await readSample(await rotatePage(page, 180));
+    sample = invertedSample.confidence > sample.confidence ? invertedSample : sample;
+  }
+  return (await sample.readAll()).filter(({ confidence }) => confidence >= 0.5);
+}

@@ -1,0 +1,107 @@
+import { normalizeText } from '@corklight/core/text';
+import { BOTTLE_WORDS, GLASS_WORDS, OTHER_SERVING_WORDS } from './vocabulary';
+
+export type Serving = 'glass' | 'bottle' | 'other';
+
+export interface RowToken {
+  /** `filler` is a strength or the mark of an empty price cell. */
+  kind: 'word' | 'amount' | 'year' | 'nonVintage' | 'serving' | 'filler';
+  text: string;
+  /** The offset of `text` in the tokenized string. */
+  index: number;
+  /** Set for an amount or a year. */
+  value: number;
+  serving: Serving | null;
+}
+
+export const CURRENCY = String.raw`(?:R?\$|[€£¥¤]|(?<!\p{L})(?:CHF|EUR|euros?|USD|GBP|S?Fr|kr|[DNS][EKO]K|zl|Kc|Rs)(?!\p{L})\.?)`;
+const NUMBER = String.raw`\d{1,3}(?:[.,'’]\d{3})+(?:[.,]\d\d)?(?!\d)|\d+(?:[.,]\d{1,2}(?!\d))?`;
+/** The recognizer confuses l, I and 1, so "75cl" can arrive as "75c1". */
+const UNIT = String.raw`[cdm][l1I]|[o0]z|ounces?|l(?:tr?|itres?|iters?|itros?)?`;
+
+const TOKEN_PATTERN = new RegExp(
+  [
+    String.raw`(?<volume>\d+(?:[.,]\d+)?? ?(?:${UNIT})(?![\p{L}\d'’])|(?<![\d.,])(?:0[.,]\d+ ?[lI]?|1[.,][05][1I]|1/[248] ?[lI]?)(?![\p{L}\d]))`,
+    String.raw`(?<filler>\d+(?:[.,]\d+)? ?[%°](?: ?(?:vol|abv|alc)\b)?|\b[n0]/[ad]?(?![\p{L}\d])|\bM\.?P\b)`,
+    String.raw`(?<nonVintage>\b(?:[NM][./]?V|non[- ]vintage|s\.a|o\.J)\b\.?)`,
+    String.raw`(?<shortYear>(?<!\d)['‘’"”]\d\d(?:/\d\d)?(?![\d\p{L}]|[.,]\d))`,
+    String.raw`(?<amount>(?:${CURRENCY} ?)?(?:${NUMBER})(?:[.,][-–—]+)?(?:[€¤]\d\d\b| ?${CURRENCY}(?!\d))?(?![\p{L}\d]))`,
+    String.raw`\p{L}{3,}|[\p{L}\d]+`,
+  ].join('|'),
+  'giu',
+);
+
+const MAX_GLASS_MILLILITERS = 250;
+const MILLILITERS_BY_UNIT: Record<string, number> = { m: 1, c: 10, d: 100, o: 29.57, z: 29.57 };
+const OLDEST_VINTAGE = 1920;
+
+function classifyVolume(text: string): Serving {
+  const [, quantity, divisor = '1', unit] =
+    /^([\d.,]+?)(?:\/(\d))? ?(?:0?(z)|([mcdo])|[lI]|$)/i
+      .exec(text)
+      ?.filter((part, index) => index < 3 || part) ?? [];
+  const milliliters =
+    (parseFloat(quantity.replace(',', '.')) / Number(divisor)) *
+    (MILLILITERS_BY_UNIT[unit?.toLowerCase()] ?? 1000);
+  if (milliliters <= MAX_GLASS_MILLILITERS + 20) {
+    return 'glass';
+  }
+  return Math.abs(milliliters - 725) <= 30 ? 'bottle' : 'other';
+}
+
+export function classifyServingWord(word: string): Serving | null {
+  if (GLASS_WORDS.has(word)) {
+    return 'glass';
+  }
+  if (BOTTLE_WORDS.has(word)) {
+    return 'bottle';
+  }
+  return OTHER_SERVING_WORDS.has(word) ? 'other' : null;
+}
+
+/** Reads "1.250,50", "1,250.50", "12,5" and "12€50". */
+function parseAmount(text: string): number {
+  const groups = text.match(/\d+/g) ?? [];
+  const decimals = groups.length > 1 && groups[groups.length - 1].length < 3 ? groups.pop() : '0';
+  return Number(`${groups.join('')}.${decimals}`);
+}
+
+/** Returns the latest year, up to the present, that ends in `twoDigitYear`. */
+export function expandYear(twoDigitYear: number): number {
+  return twoDigitYear + (2000 + twoDigitYear <= new Date().getFullYear() ? 2000 : 1900);
+}
+
+function createToken({ 0: text, index, groups = {} }: RegExpExecArray): RowToken {
+  const token = { text, index, value: 0, serving: null };
+  if (groups.volume) {
+    return { ...token, kind: 'serving', serving: classifyVolume(text) };
+  }
+  if (groups.filler || groups.nonVintage) {
+    return { ...token, kind: groups.filler ? 'filler' : 'nonVintage' };
+  }
+  if (groups.shortYear) {
+    return { ...token, kind: 'year', value: expandYear(Number(text.slice(1, 3))) };
+  }
+  if (groups.amount) {
+    const value = parseAmount(text);
+    const isYear =
+      /^¤?\d{4}¤?$/.test(text) && value >= OLDEST_VINTAGE && value <= new Date().getFullYear();
+    return { ...token, kind: isYear ? 'year' : 'amount', value };
+  }
+  const serving = classifyServingWord(normalizeText(text));
+  return { ...token, kind: serving ? 'serving' : 'word', serving };
+}
+
+/** Splits printed text into words, amounts, years and servings. Punctuation gives no token. */
+export function tokenizeRow(text: string): RowToken[] {
+  return [...text.matchAll(TOKEN_PATTERN)].map(createToken);
+}
+
+/** True for an amount with a currency or decimals, which cannot be a bin number or part of a name. */
+export function isFormattedAmount({ kind, text }: RowToken): boolean {
+  return kind === 'amount' && /\D/.test(text);
+}
+
+export function isNameWord({ kind, text }: RowToken): boolean {
+  return kind === 'word' && /\p{L}{3}/u.test(text);
+}

@@ -1,0 +1,15 @@
+/** A run of words with no wide gap, in the pixels of the straightened page. */
+export interface TextBox {
+  text: string;
+  left: number;
+  right: number;
+  /** Halfway between the baseline and the top of the capitals. */
+  centerY: number;
+  /** The height of the capitals. Distances on a page are measured in this unit. */
+  height: number;
+  /** The mean thickness of the strokes, which is larger for bold text. */
+  strokeWidth: number;
+}
+
+/** Stands for a glyph beside a number that the recognizer has no class for, such as `€`. */
+export const UNREAD_GLYPH = '¤';
