@@ -1,6 +1,10 @@
 import { createServices } from '../../functions/src/services/createServices';
 import type { Services } from '../../functions/src/services/services';
+import { createRuleBasedChatService } from './ruleBasedChat';
 
 export function createDevServices(): Services {
-  return createServices();
+  const services = createServices();
+  return process.env.MODEL_BASE_URL
+    ? services
+    : { ...services, chat: createRuleBasedChatService() };
 }
