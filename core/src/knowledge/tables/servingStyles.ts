@@ -28,7 +28,7 @@ export const SERVING_STYLES = {
   },
   firmRed: {
     servingTip: 'If it is young, decant it for an hour to soften it.',
-    everydayDishes: 'Steak, roast lamb, beef stew or mature cheddar.',
+    everydayDishes: 'Steak, roast lamb, beef stew or aged cheddar.',
     pairingReason: 'Marbled beef, lamb or aged cheese. Fat and salt soften its firm tannins, which lets the fruit show.',
     classicDishes: 'côte de boeuf, or saddle of venison with juniper',
   },
@@ -41,12 +41,12 @@ export const SERVING_STYLES = {
   sweetishRed: {
     servingTip: 'Serve it lightly chilled.',
     everydayDishes: 'Barbecue chicken, pepperoni pizza or spicy sausages.',
-    pairingReason: 'Glazed or spicy meat. Its sweetness matches a sticky sauce and calms chilli, which would make a dry red taste bitter.',
+    pairingReason: 'Glazed or spicy meat. Its sweetness matches a sticky sauce and calms chili, which would make a dry red taste bitter.',
     classicDishes: 'char siu pork, or duck with plum sauce',
   },
   crispWhite: {
     servingTip: 'Serve it well chilled.',
-    everydayDishes: 'Grilled fish, prawns, a green salad or goat’s cheese.',
+    everydayDishes: 'Grilled fish, shrimp, a green salad or goat cheese.',
     pairingReason: 'Shellfish, fried fish or tangy cheese. Its high acidity works like a squeeze of lemon, cutting oil and standing up to a dressing.',
     classicDishes: 'a plateau de fruits de mer, or sea bass baked in salt',
   },
@@ -58,19 +58,19 @@ export const SERVING_STYLES = {
   },
   richWhite: {
     servingTip: 'Take it out of the fridge 20 minutes before you pour it.',
-    everydayDishes: 'Roast chicken, salmon, creamy pasta or macaroni cheese.',
+    everydayDishes: 'Roast chicken, salmon, creamy pasta or mac and cheese.',
     pairingReason: 'Poultry, lobster or anything in a cream sauce. Its body matches a rich dish that would make a lighter white taste thin.',
     classicDishes: 'turbot with beurre blanc, or blanquette de veau',
   },
   sweetishWhite: {
     servingTip: 'Serve it well chilled.',
     everydayDishes: 'Thai curry, sweet and sour pork, spicy noodles or glazed ham.',
-    pairingReason: 'Spicy or sweet and sour dishes. Its sugar cools chilli heat, and it has no tannin to make the burn worse.',
+    pairingReason: 'Spicy or sweet and sour dishes. Its sugar cools chili heat, and it has no tannin to make the burn worse.',
     classicDishes: 'Sichuan tea-smoked duck, or roast pork with apples',
   },
   dryRose: {
     servingTip: 'Serve it well chilled, and drink it young.',
-    everydayDishes: 'Salads, grilled chicken, prawns or a picnic.',
+    everydayDishes: 'Salads, grilled chicken, shrimp or a picnic.',
     pairingReason: 'Garlic, herbs and olive oil. It has a white’s freshness for fish and just enough red fruit for grilled meat.',
     classicDishes: 'salade niçoise, pissaladière or grilled red mullet',
   },
@@ -107,7 +107,7 @@ export const SERVING_STYLES = {
   dryFortified: {
     servingTip: 'Serve it chilled, in small glasses.',
     everydayDishes: 'Olives, salted almonds, cured ham or hard cheese.',
-    pairingReason: 'Salty, savoury snacks. Its nutty tang stands up to brine and vinegar, which spoil most wines.',
+    pairingReason: 'Salty, savory snacks. Its nutty tang stands up to brine and vinegar, which spoil most wines.',
     classicDishes: 'jamón ibérico, pescaíto frito or aged Manchego',
   },
 } satisfies Record<string, ServingStyle>;

@@ -142,7 +142,7 @@ export const NEW_WORLD_ROWS: RegionRow[] = [
   ['Barossa|Barossa Valley', 'South Australia', 'hot', ['red', 'Syrah?', [1.3, 2.7, 3.7, 4.9], 'blackberry|dark chocolate|sweet spice']],
   ['Eden Valley', 'Barossa', 'mild', ['white', 'Riesling?', [1.1, 4.7, 1, 2.1], 'lime|blossom|wet stone'], ['red', 'Syrah?']],
   ['Clare Valley', 'South Australia', null, ['white', 'Riesling?', [1.1, 4.7, 1, 2.2], 'lime|green apple|wet stone'], ['red', 'Syrah?|Cabernet Sauvignon?']],
-  ['McLaren Vale', 'South Australia', null, ['red', 'Syrah?', [1.3, 2.9, 3.6, 4.7], 'blackberry|chocolate|liquorice']],
+  ['McLaren Vale', 'South Australia', null, ['red', 'Syrah?', [1.3, 2.9, 3.6, 4.7], 'blackberry|chocolate|licorice']],
   ['Limestone Coast', 'South Australia'],
   ['Langhorne Creek', 'South Australia'],
   ['Coonawarra', 'Limestone Coast', null, ['red', 'Cabernet Sauvignon?', [1.1, 3.4, 4.1, 4.3], 'blackcurrant|mint|cedar']],
