@@ -23,3 +23,8 @@ test('an invalid row gives an error line and does not stop later rows', async ()
   const lines = await inspectRows(['Vietti,Barolo,red,strong', 'Vietti,Barolo,red,']);
   expect(lines).toMatchObject([{ error: expect.stringContaining('"strong"') }, { tannin: 5 }]);
 });
+
+test('a row that describes no wine gives an error, not a default taste', async () => {
+  const lines = await inspectRows(['Total,,,']);
+  expect(lines).toEqual([{ row: 2, error: expect.stringContaining('no recognized type') }]);
+});

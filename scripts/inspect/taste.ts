@@ -16,6 +16,9 @@ function inspectRow(row: TableRow): object {
   try {
     const cells = readStyleCells(row);
     const { taste, ...style } = readWineStyle(cells);
+    if (style.confidence === 0) {
+      return { error: 'This row has no recognized type, grape, region or taste value' };
+    }
     return { winery: cells.wineryName, name: cells.name, ...taste, ...style };
   } catch (error) {
     return { error: getErrorMessage(error) };
