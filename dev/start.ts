@@ -1,7 +1,7 @@
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { runCommand } from '../scripts/runCommand';
-import { readPortOffset } from './stack/addresses';
+import { readPortOffset } from './stack/portOffset';
 import { ROOT_DIRECTORY } from './stack/paths';
 import { createShutdownSignal } from './stack/processes';
 import { startStack } from './stack/startStack';

@@ -1,9 +1,5 @@
-import {
-  getAppSettings,
-  getPorts,
-  getServerEnvironment,
-  readPortOffset,
-} from '../../dev/stack/addresses';
+import { getAppSettings, getPorts, getServerEnvironment } from '../../dev/stack/addresses';
+import { readPortOffset } from '../../dev/stack/portOffset';
 
 // Differs from the default of `npm run dev`, so that both stacks can run at once.
 const DEFAULT_TEST_PORT_OFFSET = 2000;

@@ -9,8 +9,8 @@ export async function waitUntil<Value>(
   condition: () => Value | Falsy | Promise<Value | Falsy>,
   timeoutMs = 45_000,
 ): Promise<Value> {
-  const deadline = Date.now() + timeoutMs;
-  while (Date.now() < deadline) {
+  const deadline = performance.now() + timeoutMs;
+  while (performance.now() < deadline) {
     const value = await condition();
     if (value) {
       return value;

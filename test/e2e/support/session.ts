@@ -13,4 +13,6 @@ export async function signIn(page: Page, member: Session, path = '/'): Promise<v
     value: member.serializedUser,
   });
   await page.goto(path);
+  // The app shows the guest UI until the account store holds the user document.
+  await page.waitForFunction(uid => localStorage.getItem('account')?.includes(uid), member.uid);
 }
