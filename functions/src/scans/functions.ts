@@ -13,13 +13,12 @@ import { getCatalogIndex } from '../catalog/getCatalogIndex';
 import { createCallable } from '../platform/callable';
 import { consumeQuota } from '../platform/quotas';
 import { RUNTIMES } from '../platform/runtime';
+import { MODEL_SECRETS } from '../services/modelServerChat';
 import type { Services } from '../services/services';
 import { findWinesByBarcode, recordBottleScan, saveMemberBarcode } from './bottleScans';
 import { correctListEntry, scanWineList, setListMeal } from './listScans';
 import { deleteListScan } from './listScanStore';
 import { GUEST_LABEL_QUOTA, MEMBER_LABEL_QUOTA } from './scanQuotas';
-
-const MODEL_SECRETS = ['MODEL_API_KEY'];
 
 export function createScanFunctions(services: Services) {
   return {

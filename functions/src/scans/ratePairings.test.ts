@@ -1,6 +1,8 @@
 import range from 'lodash/range';
 import { ratePairings } from './ratePairings';
 
+jest.mock('firebase-functions/logger');
+
 function buildEntry(body, acidity = 3) {
   return {
     wine: null,
