@@ -1,5 +1,6 @@
 import { AppError } from '@corklight/core/errors';
 import type { Winery } from '@corklight/core/wine';
+import once from 'lodash/once';
 import sortBy from 'lodash/sortBy';
 import uniq from 'lodash/uniq';
 import { getPrecedence } from '../functions/src/catalog/merging/mergeRecords';
@@ -26,6 +27,8 @@ export interface Catalog {
   skippedRows: SkippedRow[];
 }
 
+const getStarterRecords = once(() => readCatalogRecords(['starter']).records);
+
 /** Reads one record for each usable row, without merging. */
 export function readCatalogRecords(paths: string[]): {
   records: WineRecord[];
@@ -34,7 +37,7 @@ export function readCatalogRecords(paths: string[]): {
   const files = uniq(paths.flatMap(listCatalogFiles)).map(readCatalogFile);
   let records: WineRecord[] = [];
   let skippedRows: SkippedRow[] = [];
-  const getKnownWines = () => [...readCatalogRecords(['starter']).records, ...records];
+  const getKnownWines = () => [...getStarterRecords(), ...records];
 
   // The BC list is read last, because the other sources show where its winery names end.
   for (const { filePath, format, rows } of sortBy(

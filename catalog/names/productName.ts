@@ -1,6 +1,7 @@
 import { findWineTerms } from '@corklight/core/knowledge/findWineTerms';
 import { tokenizeText } from '@corklight/core/text';
 import type { Vintage } from '@corklight/core/vintage';
+import memoize from 'lodash/memoize';
 import { PARTICLES } from '../../functions/src/catalog/merging/wineryKey';
 
 /** The BC list cuts names at this length. */
@@ -35,7 +36,7 @@ export interface ProductName extends Vintage {
 }
 
 /** The share of the words of `text` that are grapes, places or label terms. */
-export function measureStyleShare(text: string): number {
+export const measureStyleShare = memoize((text: string): number => {
   const styleTokens = new Set(
     Object.values(findWineTerms(text))
       .flat()
@@ -43,7 +44,7 @@ export function measureStyleShare(text: string): number {
   );
   const tokens = tokenizeText(text).filter(token => !PARTICLES.has(token));
   return tokens.filter(token => styleTokens.has(token)).length / Math.max(1, tokens.length);
-}
+});
 
 function splitAtDash(text: string): string[] {
   const spacedParts = text.split(/ -+ ?|-+ /);

@@ -1,7 +1,6 @@
 import { getGrapesBySpelling } from '@corklight/core/knowledge/grapes';
 import { listStyleTerms, listSweetnessTerms } from '@corklight/core/knowledge/labelTerms';
 import { getRegionsByName } from '@corklight/core/knowledge/regions';
-import { normalizeText } from '@corklight/core/text';
 import groupBy from 'lodash/groupBy';
 import memoize from 'lodash/memoize';
 import rangeRight from 'lodash/rangeRight';
@@ -20,7 +19,7 @@ const getPhraseKey = memoize((phrase: string) => tokenizeIdentity(phrase).join('
 function collectSpellings(names: string[]): Map<string, string | undefined> {
   const wordsByKey = groupBy(
     names.flatMap(name => name.match(CAPITALIZED_WORD) ?? []),
-    normalizeText,
+    word => getPhraseKey(word),
   );
   return new Map(
     Object.entries(wordsByKey).map(([key, words]) => [key, sortByFrequency(words)[0]]),
@@ -70,7 +69,7 @@ export function createSpeller(knownWines: WineRecord[]): (text: string, country:
   return (text, country) => {
     const accentedText = toTitleCase(text).replace(
       CAPITALIZED_WORD,
-      word => getSpellings(country).get(normalizeText(word)) ?? word,
+      word => getSpellings(country).get(getPhraseKey(word)) ?? word,
     );
     return replacePhrases(accentedText.split(' '), phrasesByKey).join(' ');
   };

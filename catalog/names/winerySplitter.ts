@@ -54,9 +54,10 @@ function getPrefixKey(country: string, words: string[], wordCount = words.length
   return `${country}|${getCachedWineryKey(words.slice(0, wordCount).join(' '))}`;
 }
 
-function findBordeauxAppellation(text: string): string | undefined {
-  return findWineTerms(text).regions.find(region => region.path.includes('Bordeaux'))?.name;
-}
+const findBordeauxAppellation = memoize(
+  (text: string) =>
+    findWineTerms(text).regions.find(region => region.path.includes('Bordeaux'))?.name,
+);
 
 /** The distinctive tokens of an estate's name, each followed by a space. */
 const getEstateKey = memoize(

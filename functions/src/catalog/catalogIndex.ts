@@ -104,13 +104,15 @@ export function createCatalogIndex(entries: CatalogEntry[]): CatalogIndex {
     },
 
     rankByTaste(taste, { limit, filter }) {
+      const matches = (filter ? entries.filter(filter) : entries).map(wine => ({
+        wine,
+        score: calculateMatchScore(taste, wine),
+      }));
       return selectTop(
-        filter ? entries.filter(filter) : entries,
+        matches,
         limit,
-        (first, second) =>
-          calculateMatchScore(taste, second) - calculateMatchScore(taste, first) ||
-          compareByRating(first, second),
-      );
+        (first, second) => second.score - first.score || compareByRating(first.wine, second.wine),
+      ).map(({ wine }) => wine);
     },
   };
 }

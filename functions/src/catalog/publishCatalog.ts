@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { EMPTY_RATINGS } from '@corklight/core/ratings';
 import { wineSchema, type Wine, type Winery } from '@corklight/core/wine';
 import { FieldValue } from 'firebase-admin/firestore';
@@ -62,7 +63,10 @@ function mergeWithPublished(wines: ImportedWine[], states: ImportState[]): Impor
   const winesById = new Map<string, ImportedWine>();
   for (const wine of wines) {
     const record = wine.record && registry.addRecord({ ...wine.record, barcodes: wine.barcodes });
-    const mergedWine = record ? { ...completeWine(record), record } : wine;
+    const mergedWine =
+      record && !isDeepStrictEqual(record, wine.record)
+        ? { ...completeWine(record), record }
+        : wine;
     winesById.set(mergedWine.id, mergedWine);
   }
   return [...winesById.values()];

@@ -1,11 +1,14 @@
 import { AppError } from '@corklight/core/errors';
 import { formatCount, normalizeText } from '@corklight/core/text';
+import escapeRegExp from 'lodash/escapeRegExp';
+import isEqual from 'lodash/isEqual';
 import maxBy from 'lodash/maxBy';
 import Papa from 'papaparse';
 import { decodeText } from './decodeText';
 
 const DELIMITERS = [',', '\t', ';', '|'];
 const HEADER_SEARCH_ROW_COUNT = 50;
+const HEADER_SEARCH_LENGTH = 32_768;
 
 export interface TableRow {
   /** 1-based position in the file, counting title, header and empty rows. */
@@ -35,15 +38,24 @@ export interface ReadTableOptions {
   maxRowCount?: number;
 }
 
+interface Layout {
+  delimiter: string;
+  headerIndex: number;
+  header: string[];
+}
+
 /** Lowercase letters and digits only: "Wine Name" and "WINE_NAME" both give "winename". */
 export function toColumnKey(columnName: string): string {
   return normalizeText(columnName).replaceAll(' ', '');
 }
 
-function findHeader(text: string, { isHeader, missingHeaderMessage }: ReadTableOptions) {
+function findLayout(text: string, { isHeader, missingHeaderMessage }: ReadTableOptions): Layout {
   const declaredDelimiter = /^"?sep=(.)"?\n/i.exec(text)?.[1];
   const candidates = (declaredDelimiter ? [declaredDelimiter] : DELIMITERS).flatMap(delimiter => {
-    const { data } = Papa.parse<string[]>(text, { delimiter, preview: HEADER_SEARCH_ROW_COUNT });
+    const { data } = Papa.parse<string[]>(unpadQuotedCells(text, delimiter), {
+      delimiter,
+      preview: HEADER_SEARCH_ROW_COUNT,
+    });
     const headerIndex = data.findIndex(cells => isHeader(cells.map(toColumnKey)));
     const header = data[headerIndex]?.map(cell => cell.trim());
     return header ? [{ delimiter, headerIndex, header }] : [];
@@ -55,17 +67,57 @@ function findHeader(text: string, { isHeader, missingHeaderMessage }: ReadTableO
   return bestCandidate;
 }
 
-function parseRecords(text: string, delimiter: string): string[][] {
-  const { data, errors } = Papa.parse<string[]>(text, { delimiter });
-  const [quoteError] = errors;
-  if (!quoteError) {
-    return data;
+/** Papa Parse honours a quotation mark only as a cell's first character, so `a, "b, c"` needs this. */
+function unpadQuotedCells(text: string, delimiter: string): string {
+  const quotedCell = new RegExp(`(^|${escapeRegExp(delimiter)}) *("[^"]*(?:""[^"]*)*")`, 'gm');
+  return text.replace(quotedCell, '$1$2');
+}
+
+function createRow(rowNumber: number, cells: string[], columnKeys: string[]): TableRow {
+  return {
+    rowNumber,
+    cells,
+    defect: cells.slice(columnKeys.length).some(Boolean)
+      ? `It has ${cells.length} cells, but the header has ${columnKeys.length}`
+      : null,
+    getCell: (...keys) => keys.map(key => cells[columnKeys.indexOf(key)]).find(Boolean) ?? '',
+  };
+}
+
+/** Collects the non-empty rows below the header. Stops at a quote error, and one row past `maxRowCount`. */
+function parseRows(
+  text: string,
+  layout: Layout,
+  maxRowCount: number,
+  ignoreQuotes = false,
+): TableRow[] {
+  const { delimiter, header, headerIndex } = layout;
+  const columnKeys = header.map(toColumnKey);
+  const rows: TableRow[] = [];
+  let rowNumber = 0;
+  let hasQuoteError = false;
+  Papa.parse<string[]>(unpadQuotedCells(text, delimiter).concat('\n'), {
+    delimiter,
+    fastMode: ignoreQuotes,
+    step({ data, errors }, parser) {
+      rowNumber += 1;
+      hasQuoteError = errors.length > 0;
+      const cells = data.map(cell => cell.trim());
+      if (rowNumber > headerIndex && cells.some(Boolean) && !isEqual(cells, header)) {
+        rows.push(createRow(rowNumber, cells, columnKeys));
+      }
+      if (hasQuoteError || rows.length > maxRowCount) {
+        parser.abort();
+      }
+    },
+  });
+  if (!hasQuoteError) {
+    return rows;
   }
-  // Most TSV writers do not escape quotation marks. `fastMode` reads them as plain characters.
+  // Most TSV writers do not escape quotation marks.
   if (delimiter === '\t') {
-    return Papa.parse<string[]>(text, { delimiter, fastMode: true }).data;
+    return parseRows(text, layout, maxRowCount, true);
   }
-  const rowNumber = (quoteError.row ?? 0) + 1;
   throw new AppError(
     'invalid-argument',
     `This file is damaged or cut short: row ${rowNumber} has an unmatched quotation mark.`,
@@ -86,32 +138,15 @@ function assertNotTruncated(text: string, rows: TableRow[], columnCount: number)
 /** Reads a CSV or TSV file in any common encoding. Throws an AppError that names what is wrong. */
 export function readTable(bytes: Uint8Array, options: ReadTableOptions): Table {
   const text = decodeText(bytes).replace(/\r\n?/g, '\n').normalize('NFC');
-  const { delimiter, headerIndex, header } = findHeader(text, options);
-  const columnKeys = header.map(toColumnKey);
+  const layout = findLayout(text.slice(0, HEADER_SEARCH_LENGTH), options);
   const { maxRowCount = Infinity } = options;
-
-  const rows: TableRow[] = [];
-  for (const [index, record] of parseRecords(text, delimiter).entries()) {
-    const cells = record.map(cell => cell.trim());
-    const isRepeatedHeader = header.every((columnName, column) => cells[column] === columnName);
-    if (index <= headerIndex || isRepeatedHeader || !cells.some(Boolean)) {
-      continue;
-    }
-    if (rows.length === maxRowCount) {
-      throw new AppError(
-        'invalid-argument',
-        `This file has more than ${formatCount(maxRowCount, 'row')}. Split it into smaller files.`,
-      );
-    }
-    rows.push({
-      rowNumber: index + 1,
-      cells,
-      defect: cells.slice(header.length).some(Boolean)
-        ? `It has ${cells.length} cells, but the header has ${header.length}`
-        : null,
-      getCell: (...keys) => keys.map(key => cells[columnKeys.indexOf(key)]).find(Boolean) ?? '',
-    });
+  const rows = parseRows(text, layout, maxRowCount);
+  if (rows.length > maxRowCount) {
+    throw new AppError(
+      'invalid-argument',
+      `This file has more than ${formatCount(maxRowCount, 'row')}. Split it into smaller files.`,
+    );
   }
-  assertNotTruncated(text, rows, header.length);
-  return { header, columnKeys, rows };
+  assertNotTruncated(text, rows, layout.header.length);
+  return { header: layout.header, columnKeys: layout.header.map(toColumnKey), rows };
 }

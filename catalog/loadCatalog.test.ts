@@ -1,0 +1,156 @@
+import { TIERS } from '@corklight/core/tiers';
+import { wineSchema } from '@corklight/core/wine';
+import iconv from 'iconv-lite';
+import Papa from 'papaparse';
+import { buildTierCollection } from '../functions/src/catalog/tierCollections';
+import {
+  buildCatalogTable,
+  writeCatalogFile,
+  writeTemporaryFile,
+} from '../test/support/catalogFiles';
+import { loadCatalog } from './loadCatalog';
+
+const loadWines = async (...paths) => (await loadCatalog(paths)).wines;
+
+describe('the starter catalog', () => {
+  let catalog;
+  beforeAll(async () => {
+    catalog = await loadCatalog(['starter']);
+  });
+
+  test('has no skipped row', () => {
+    expect(catalog.skippedRows).toEqual([]);
+  });
+
+  test('has at least 3,000 wines from 900 wineries', () => {
+    expect(catalog.wines.length).toBeGreaterThanOrEqual(3000);
+    expect(catalog.wineries.length).toBeGreaterThanOrEqual(900);
+  });
+
+  test('has only valid wines', () => {
+    expect(catalog.wines.filter(wine => !wineSchema.safeParse(wine).success)).toEqual([]);
+  });
+
+  test('marks every taste and note as estimated', () => {
+    expect(catalog.wines.filter(wine => !wine.isTasteEstimated || !wine.areNotesEstimated)).toEqual(
+      [],
+    );
+  });
+
+  test.each(TIERS)('fills the %s collection', tier => {
+    expect(buildTierCollection(catalog.wines, tier)).toHaveLength(12);
+  });
+});
+
+describe.each(['csv', 'xwines', 'bc', 'lwin'])('a %s file', format => {
+  const table = buildCatalogTable(format);
+  const [header, row] = table;
+  const text = Papa.unparse(table);
+  const decimalCommaRow = row.map(cell => cell.replace(/^(\d+)\.(\d+)$/, '$1,$2'));
+
+  test.each([
+    ['semicolons and decimal commas', Papa.unparse([header, decimalCommaRow], { delimiter: ';' })],
+    ['tabs', Papa.unparse(table, { delimiter: '\t' })],
+    ['a sep= line', `sep=;\r\n${Papa.unparse(table, { delimiter: ';' })}`],
+    ['a byte-order mark', `\ufeff${text}`],
+    ['UTF-16', Buffer.from(`\ufeff${text}`, 'utf16le')],
+    ['Windows-1252', iconv.encode(text, 'windows-1252')],
+    ['an uppercase header', Papa.unparse([header.map(cell => cell.toUpperCase()), row])],
+    ['a lowercase header', Papa.unparse([header.map(cell => cell.toLowerCase()), row])],
+    ['padded cells', Papa.unparse(table.map(cells => cells.map(cell => ` ${cell} `)))],
+    [
+      'spaces around quoted cells',
+      table.map(cells => cells.map(cell => `"${cell}"`).join(' , ')).join('\n'),
+    ],
+    ['empty rows', Papa.unparse([[], header, [], row, header.map(() => '')])],
+    ['a title above the header', `Our wines, January\r\n\r\n${text}`],
+  ])('with %s gives the result of the clean file', async (_variant, content) => {
+    expect(await loadCatalog([writeTemporaryFile(content)])).toEqual(
+      await loadCatalog([writeTemporaryFile(text)]),
+    );
+  });
+});
+
+describe('merging', () => {
+  test('one wine in all four formats becomes one entry', async () => {
+    const wines = await loadWines(
+      writeCatalogFile('bc', [{ PRODUCT_BASE_UPC_NO: '36000291452' }]),
+      writeCatalogFile('lwin'),
+      writeCatalogFile('xwines', [{ WineName: 'Pomerol (Grand Cru Classé)' }]),
+      writeCatalogFile('csv', [{ name: 'Pomerol' }]),
+    );
+    expect(wines).toMatchObject([
+      {
+        wineryName: 'Château Héron',
+        name: 'Pomerol',
+        grapes: ['Merlot', 'Cabernet Franc'],
+        barcodes: ['00036000291452'],
+        sources: ['csv', 'xwines', 'lwin', 'bc'],
+      },
+    ]);
+  });
+
+  test('vintages merge into the latest', async () => {
+    const rows = [
+      { name: 'Merlot 2021', abv: 14 },
+      { name: 'Merlot', vintage: 2019 },
+    ];
+    expect(await loadWines(writeCatalogFile('csv', rows))).toMatchObject([
+      { name: 'Merlot', vintage: 2021, abv: 14 },
+    ]);
+  });
+
+  test.each([
+    [{ type: 'red' }, { type: 'white' }],
+    [
+      { name: 'Chardonnay', region: 'Jura' },
+      { name: 'Chardonnay', region: 'Limoux' },
+    ],
+    [{ grapes: 'Merlot' }, { grapes: 'Syrah' }],
+    [{ country: 'Chile' }, { country: 'Spain' }],
+  ])('rows %j and %j stay apart', async (...rows) => {
+    expect(await loadWines(writeCatalogFile('csv', rows))).toHaveLength(2);
+  });
+
+  test.each([
+    ['Riesling Spätlese', 'Riesling Auslese'],
+    ['Reserva', 'Gran Reserva'],
+    ['Chablis', 'Chablis Premier Cru'],
+    ['Bourgogne', 'Meursault'],
+    ['Bin 28', 'Bin 128'],
+    ['Réserve Merlot', 'Réserve'],
+    ['Pomerol de Héron', 'Pomerol'],
+  ])('%s and %s from two sources stay apart', async (name, otherName) => {
+    expect(
+      await loadWines(
+        writeCatalogFile('csv', [{ name }]),
+        writeCatalogFile('xwines', [{ WineName: otherName }]),
+      ),
+    ).toHaveLength(2);
+  });
+
+  test('a name that fits two wines joins neither', async () => {
+    const wines = await loadWines(
+      writeCatalogFile('csv', [{ name: 'Tradition Morgon' }, { name: 'Tradition Fleurie' }]),
+      writeCatalogFile('xwines', [{ WineName: 'Tradition', RegionName: '' }]),
+    );
+    expect(wines).toHaveLength(3);
+  });
+
+  test('similar winery names in one curated source are two wineries', async () => {
+    const rows = [{ WineryName: "Finch's Leap Cellars" }, { WineryName: "Finchs' Leap Winery" }];
+    expect((await loadCatalog([writeCatalogFile('xwines', rows)])).wineries).toHaveLength(2);
+  });
+});
+
+test.each([
+  ['No such file', () => 'missing.csv'],
+  ['needs the columns winery, name and type', () => writeTemporaryFile('winery,name\nHeron,Red\n')],
+  ['a header but no rows', () => writeCatalogFile('csv', [])],
+  [
+    'No row is a usable wine. Row 2: The winery is missing',
+    () => writeCatalogFile('csv', [{ winery: '' }]),
+  ],
+])('an unusable file is refused with "%s"', async (message, createFile) => {
+  await expect(loadCatalog([createFile()])).rejects.toThrow(message);
+});

@@ -1,0 +1,65 @@
+import { readTable } from './readTable';
+
+function read(content, options = {}) {
+  return readTable(Buffer.from(content), {
+    isHeader: columnKeys => columnKeys.includes('name'),
+    missingHeaderMessage: 'No name column.',
+    ...options,
+  });
+}
+
+test('row numbers count the title, the header and empty rows', () => {
+  const { rows } = read('My wines\n\nname,year\nAlpha,2020\n,\nBeta,2021\n');
+  expect(rows.map(row => row.rowNumber)).toEqual([4, 6]);
+});
+
+test('getCell returns the first non-empty synonym', () => {
+  const [row] = read('Name,Producer,Winery_Name\nAlpha,,Heron\n').rows;
+  expect(row.getCell('maker', 'producer', 'wineryname')).toBe('Heron');
+});
+
+test('a quoted cell keeps its delimiter and line break', () => {
+  expect(read('name,notes\r\nAlpha,"Dry,\r\nfresh"\r\n').rows[0].cells).toEqual([
+    'Alpha',
+    'Dry,\nfresh',
+  ]);
+});
+
+test('a TSV may contain unescaped quotation marks', () => {
+  expect(read('name\tyear\n"Le Clos" Rouge\t2020\n').rows[0].cells).toEqual([
+    '"Le Clos" Rouge',
+    '2020',
+  ]);
+});
+
+test('a repeated header is not a row', () => {
+  expect(read('name,year\nAlpha,2020\nname,year\nBeta,2021\n').rows).toHaveLength(2);
+});
+
+test('a row with more cells than the header is marked', () => {
+  expect(read('name,abv\nAlpha,13,5\n').rows[0].defect).toBe(
+    'It has 3 cells, but the header has 2',
+  );
+});
+
+test('a file past the row limit is refused', () => {
+  expect(() => read('name\nA\nB\nC\n', { maxRowCount: 2 })).toThrow('more than 2 rows');
+});
+
+test('a file at the row limit is read', () => {
+  expect(read('name\nA\nB\n\n', { maxRowCount: 2 }).rows).toHaveLength(2);
+});
+
+test.each([
+  ['is empty', ' \n'],
+  ['a web page', '<!DOCTYPE html><html><body>name</body></html>'],
+  ['Excel workbook', 'PK\x03\x04name'],
+  ['a PDF', '%PDF-1.7'],
+  ['a JSON document', '[{"name": "Alpha"}]'],
+  ['binary or damaged', 'name,year\nAlpha,20\0\0\0'],
+  ['row 3 has an unmatched quotation mark', 'name,year\nAlpha,2020\n"Beta,2021\nGamma,2022\n'],
+  ['cut short: row 3', 'name,year,type\nAlpha,2020,red\nBeta,20'],
+  ['No name column.', 'date,amount\n2020-01-01,5\n'],
+])('the refusal says "%s"', (message, content) => {
+  expect(() => read(content)).toThrow(message);
+});
