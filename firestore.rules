@@ -38,6 +38,10 @@ service cloud.firestore {
       return request.resource.data.diff(resource.data).affectedKeys().hasOnly(keys);
     }
 
+    function keepsFields(keys) {
+      return !request.resource.data.diff(resource.data).affectedKeys().hasAny(keys);
+    }
+
     function isId(value) {
       return value is string && value.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,199}');
     }
@@ -67,6 +71,57 @@ service cloud.firestore {
       return isId(wineId) && (wineId.matches('private-.*')
         ? isUser(getAfter(/databases/$(database)/documents/privateWines/$(wineId)).data.userId)
         : exists(/databases/$(database)/documents/wines/$(wineId)));
+    }
+
+    function isOptionalInteger(value, min, max) {
+      return value == null || isIntegerInRange(value, min, max);
+    }
+
+    function isOptionalNumber(value, min, max) {
+      return value == null || (value is number && value >= min && value <= max);
+    }
+
+    // A YYYY-MM-DD string that names an existing day.
+    function isCalendarDate(value) {
+      return value is string && value.matches('[0-9]{4}-(0[1-9]|1[0-2])-[0-3][0-9]')
+        && timestamp.date(int(value[0:4]), int(value[5:7]), int(value[8:10])).day()
+          == int(value[8:10]);
+    }
+
+    function hasVintage(data) {
+      return isOptionalInteger(data.vintage, 1800, 2100) && data.isNonVintage is bool;
+    }
+
+    function getDefaultCollectionId() {
+      return 'default-' + request.auth.uid;
+    }
+
+    // The outbox reads a record in a transaction before it creates it.
+    function canGetOwnDocument() {
+      return request.auth != null && (resource == null || isUser(resource.data.userId));
+    }
+
+    // Checks the owner and the fields that all synced records share. `keys` are the other fields.
+    function isOwnSyncedRecord(recordId, keys) {
+      let data = request.resource.data;
+      return hasExactKeys(data, keys.concat(['id', 'userId', 'isDeleted', 'importId', 'isEdited',
+          'operationIds', 'createdAt', 'updatedAt']))
+        && isActiveUser(data.userId) && data.id == recordId && isId(recordId)
+        && data.isDeleted is bool && data.isEdited == true && data.updatedAt == request.time
+        && data.operationIds is list && data.operationIds.size() <= 200
+        && data.operationIds.join('').size() <= 200 * 36
+        && (resource == null
+          ? data.importId == null && data.createdAt == request.time
+          : keepsFields(['userId', 'importId', 'createdAt']));
+    }
+
+    // The wine of a record is checked when the record is created, and never changes.
+    function hasValidWine() {
+      return resource == null ? isVisibleWine(request.resource.data.wineId) : keepsFields(['wineId']);
+    }
+
+    function isTombstone() {
+      return resource != null && resource.data.isDeleted;
     }
 
     match /wines/{wineId} {
@@ -129,6 +184,85 @@ service cloud.firestore {
       allow create: if isMatch(request.resource.data);
       allow update: if isUser(resource.data.userId) && isMatch(request.resource.data);
       allow delete: if canDeleteOwnDocument();
+    }
+
+    // Synced records are deleted by setting isDeleted. Only account deletion removes them.
+    match /cellarCollections/{collectionId} {
+      function isCollection(data) {
+        return isOwnSyncedRecord(collectionId, ['name', 'isDefault']) && isText(data.name, 1, 40)
+          && (collectionId.matches('default-.*')
+            ? collectionId == getDefaultCollectionId() && data.isDefault == true
+              && data.name == 'My cellar' && !data.isDeleted
+            : data.isDefault == false);
+      }
+
+      allow get: if canGetOwnDocument();
+      allow list: if isUser(resource.data.userId);
+      allow create, update: if isCollection(request.resource.data) && !isTombstone();
+    }
+
+    match /cellarBottles/{bottleId} {
+      function isOwnCollection(collectionId) {
+        let collection = getAfter(
+          /databases/$(database)/documents/cellarCollections/$(collectionId)).data;
+        return isUser(collection.userId) && !collection.isDeleted;
+      }
+
+      function isBottle(data) {
+        return isOwnSyncedRecord(bottleId, ['collectionId', 'wineId', 'quantity', 'vintage',
+            'isNonVintage', 'sizeMl', 'price', 'location', 'drinkFrom', 'drinkBy', 'purchaseDate',
+            'note'])
+          && hasValidWine() && hasVintage(data)
+          && isId(data.collectionId) && isOwnCollection(data.collectionId)
+          && isIntegerInRange(data.quantity, data.isDeleted ? 0 : 1, 999)
+          && isOptionalInteger(data.sizeMl, 1, 30000) && isOptionalNumber(data.price, 0, 100000000)
+          && isOptionalInteger(data.drinkFrom, 1800, 2200)
+          && isOptionalInteger(data.drinkBy, 1800, 2200)
+          && (data.purchaseDate == null || isCalendarDate(data.purchaseDate))
+          && isText(data.location, 0, 100) && isText(data.note, 0, 2000);
+      }
+
+      // An undo restores a deleted bottle as it was. An edit of its details cannot.
+      function isUndo() {
+        return changesOnly(['isDeleted', 'quantity', 'collectionId', 'isEdited', 'operationIds',
+          'updatedAt']);
+      }
+
+      allow get: if canGetOwnDocument();
+      allow list: if isUser(resource.data.userId);
+      allow create, update: if isBottle(request.resource.data) && (!isTombstone() || isUndo());
+    }
+
+    match /tastings/{tastingId} {
+      function isTasting(data) {
+        return isOwnSyncedRecord(tastingId, ['wineId', 'rating', 'sweetness', 'acidity', 'tannin',
+            'body', 'vintage', 'isNonVintage', 'notes', 'tastedOn'])
+          && hasValidWine() && isIntegerInRange(data.rating, 1, 5) && hasTaste(data)
+          && hasVintage(data) && isText(data.notes, 0, 2000) && isCalendarDate(data.tastedOn);
+      }
+
+      allow get: if canGetOwnDocument();
+      allow list: if isUser(resource.data.userId);
+      allow create, update: if isTasting(request.resource.data) && !isTombstone();
+    }
+
+    match /privateWines/{wineId} {
+      function isPrivateWine(data) {
+        return isOwnSyncedRecord(wineId, ['name', 'wineryName', 'type', 'country', 'region',
+            'grapes', 'abv', 'vintage', 'isNonVintage', 'sweetness', 'acidity', 'tannin', 'body',
+            'isTasteEstimated'])
+          && wineId.matches('private-.+')
+          && isText(data.name, 1, 200) && isText(data.wineryName, 0, 200)
+          && data.type in ['red', 'white', 'rose', 'sparkling', 'dessert', 'fortified']
+          && isText(data.country, 0, 200) && isText(data.region, 0, 200)
+          && data.grapes is list && data.grapes.size() <= 20 && data.grapes.join('').size() <= 4000
+          && isOptionalNumber(data.abv, 0, 100) && hasVintage(data) && hasTaste(data)
+          && data.isTasteEstimated is bool;
+      }
+
+      allow get: if canGetOwnDocument();
+      allow list: if isUser(resource.data.userId);
+      allow create, update: if isPrivateWine(request.resource.data) && !isTombstone();
     }
 
     match /listScans/{listScanId} {

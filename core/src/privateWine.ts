@@ -1,9 +1,11 @@
 import { z } from 'zod';
 import { syncedRecordSchema } from './cellar/syncedRecord';
+import { writePairings, writeTastingNotes } from './knowledge/describeWine';
+import { EMPTY_RATINGS } from './ratings';
 import { tasteSchema } from './taste';
 import { createTextSchema } from './text';
 import { vintageSchema } from './vintage';
-import { wineTypeSchema, type WineSummary } from './wine';
+import { wineTypeSchema, type Wine, type WineSummary } from './wine';
 
 export const MAX_WINE_NAME_LENGTH = 200;
 export const MAX_GRAPE_COUNT = 20;
@@ -31,4 +33,23 @@ export type PrivateWine = z.infer<typeof privateWineSchema>;
 
 export function summarizePrivateWine(wine: PrivateWineFields & { id: string }): WineSummary {
   return { ...wine, imageUrl: null, ratingAvg: 0, ratingCount: 0 };
+}
+
+/** Gives a private wine the shape of a catalog wine, with notes and pairings for its style. */
+export function expandPrivateWine(wine: PrivateWineFields & { id: string }): Wine {
+  return {
+    ...summarizePrivateWine(wine),
+    ...EMPTY_RATINGS,
+    // A private wine has no winery document.
+    wineryId: wine.id,
+    abv: wine.abv,
+    barcode: null,
+    barcodes: [],
+    isTasteEstimated: wine.isTasteEstimated,
+    tastingNotes: writeTastingNotes(wine),
+    areNotesEstimated: true,
+    pairings: writePairings(wine),
+    curatedTier: null,
+    sources: [],
+  };
 }

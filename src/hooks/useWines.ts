@@ -1,21 +1,100 @@
-import type { Wine, WineSummary } from '@corklight/core/wine';
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { findWine } from '@corklight/core/cellar/wineLookup';
+import { expandPrivateWine } from '@corklight/core/privateWine';
+import { isPrivateWineId, type Wine, type WineSummary } from '@corklight/core/wine';
+import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
 import keyBy from 'lodash/keyBy';
+import { useEffect, useMemo } from 'react';
 import { fetchCatalogWine, fetchCatalogWines } from '../api/catalog';
 import type { QueryState } from '../components/common/QueryView';
+import { useMember } from '../stores/account';
+import { getReplica, requestCellarPull } from '../stores/cellar/cellarStore';
+import { queryClient } from '../stores/queryCache';
+import { useCellarContents, useIsDownloaded, useReplica } from './useCellar';
 
-/** The data is null if no wine has `wineId`. */
+/** Whether a private wine that is absent from the device is known not to exist. */
+function useArePrivateWinesKnown(): boolean {
+  const isGuest = useMember() === null;
+  return useIsDownloaded('privateWines') || isGuest;
+}
+
+function usePrivateWine(wineId: string): QueryState<Wine | null> {
+  const record = useReplica(state => state.contents.tables.privateWines.get(wineId));
+  const wine = useMemo(() => record && expandPrivateWine(record), [record]);
+  const error = useReplica(state => (isPrivateWineId(wineId) && !record ? state.syncError : null));
+  const data = useArePrivateWinesKnown() ? (wine ?? null) : wine;
+  return { data, error, refetch: requestCellarPull };
+}
+
+/** Fills an empty query with the stored copy of a cellar or journal wine, marked as stale. */
+async function restoreStoredWine(userId: string, wineId: string): Promise<void> {
+  const queryKey = ['wine', wineId];
+  const isQueryEmpty = () => queryClient.getQueryData(queryKey) === undefined;
+  const wine = isQueryEmpty() ? await getReplica(userId).readWineDetails(wineId) : null;
+  if (wine && isQueryEmpty()) {
+    queryClient.setQueryData(queryKey, wine, { updatedAt: 0 });
+  }
+}
+
+/** A catalog wine or a private wine of the member. The data is null if no wine has `wineId`. */
 export function useWineById(wineId: string): QueryState<Wine | null> {
-  return useQuery({ queryKey: ['wine', wineId], queryFn: () => fetchCatalogWine(wineId) });
+  const userId = useMember()?.id;
+  const isPrivate = isPrivateWineId(wineId);
+  const privateQuery = usePrivateWine(wineId);
+  const catalogQuery = useQuery({
+    queryKey: ['wine', wineId],
+    queryFn: isPrivate ? skipToken : () => fetchCatalogWine(wineId),
+  });
+  useEffect(() => {
+    if (userId && !isPrivate) {
+      void restoreStoredWine(userId, wineId);
+    }
+  }, [userId, wineId, isPrivate]);
+  return isPrivate ? privateQuery : catalogQuery;
 }
 
 /** The wines for `wineIds`, in that order. Ids with no wine are omitted. */
 export function useWineSummaries(wineIds: readonly string[]): QueryState<WineSummary[]> {
-  const { data, error, refetch } = useQuery({
-    queryKey: ['wineSummaries', wineIds],
-    queryFn: () => fetchCatalogWines(wineIds),
+  const catalogIds = wineIds.filter(wineId => !isPrivateWineId(wineId));
+  const catalogQuery = useQuery({
+    queryKey: ['wineSummaries', catalogIds],
+    queryFn: () => fetchCatalogWines(catalogIds),
     placeholderData: keepPreviousData,
   });
-  const winesById = keyBy(data, 'id');
-  return { data: data && wineIds.flatMap(wineId => winesById[wineId] ?? []), error, refetch };
+  const contents = useCellarContents();
+  const hasPrivateWines = useArePrivateWinesKnown() || catalogIds.length === wineIds.length;
+  const syncError = useReplica(state => (hasPrivateWines ? null : state.syncError));
+
+  const winesById = keyBy(catalogQuery.data, 'id');
+  const wines = wineIds.flatMap(wineId => winesById[wineId] ?? findWine(contents, wineId) ?? []);
+  const isComplete =
+    wines.length === wineIds.length || (catalogQuery.data !== undefined && hasPrivateWines);
+  return {
+    data: isComplete ? wines : undefined,
+    error: catalogQuery.error ?? syncError,
+    refetch: () => {
+      requestCellarPull();
+      return catalogQuery.refetch();
+    },
+  };
+}
+
+/** Makes `wine` available to useWineSummary without a connection. */
+export function cacheWineSummary(wine: WineSummary): void {
+  if (!isPrivateWineId(wine.id)) {
+    queryClient.setQueryData(['wineSummaries', [wine.id]], [wine]);
+  }
+}
+
+/** Like useWineById, but satisfied by any summary on the device, so that forms open offline. */
+export function useWineSummary(wineId: string): QueryState<WineSummary | null> {
+  const { data, error, refetch } = useWineById(wineId);
+  const contents = useCellarContents();
+  const wine =
+    data ??
+    findWine(contents, wineId) ??
+    queryClient
+      .getQueriesData<WineSummary[]>({ queryKey: ['wineSummaries'] })
+      .flatMap(([, wines]) => wines ?? [])
+      .find(({ id }) => id === wineId);
+  return { data: wine ?? data, error, refetch };
 }

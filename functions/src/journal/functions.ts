@@ -1,3 +1,36 @@
+import { cellarCollectionSchema, tastingSchema } from '@corklight/core/cellar/records';
+import { onDocumentUpdated, onDocumentWritten } from 'firebase-functions/v2/firestore';
+import { RUNTIMES } from '../platform/runtime';
+import { emptyCollection } from './emptyCollection';
+import { reconcileTasting } from './reconcileTasting';
+
+// Both handlers are idempotent, so a failed event can be delivered again.
+const TRIGGER_OPTIONS = { ...RUNTIMES.standard, retry: true };
+
+/** `document` is undefined when account deletion has removed the tasting. */
+export async function handleTastingWrite(document: unknown): Promise<void> {
+  const tasting = tastingSchema.safeParse(document).data;
+  // An import calls recountJourney once, instead of one transaction for each of its tastings.
+  if (tasting && (tasting.importId === null || tasting.isEdited)) {
+    await reconcileTasting(tasting.userId, tasting.id);
+  }
+}
+
+export async function handleCollectionUpdate(document: unknown): Promise<void> {
+  const collection = cellarCollectionSchema.safeParse(document).data;
+  if (collection?.isDeleted && !collection.isDefault) {
+    await emptyCollection(collection.userId, collection.id);
+  }
+}
+
 export function createJournalFunctions() {
-  return {};
+  return {
+    onTastingWritten: onDocumentWritten({ ...TRIGGER_OPTIONS, document: 'tastings/{id}' }, event =>
+      handleTastingWrite(event.data?.after.data()),
+    ),
+    onCollectionUpdated: onDocumentUpdated(
+      { ...TRIGGER_OPTIONS, document: 'cellarCollections/{id}' },
+      event => handleCollectionUpdate(event.data?.after.data()),
+    ),
+  };
 }

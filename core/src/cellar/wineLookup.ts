@@ -1,0 +1,38 @@
+import { summarizePrivateWine } from '../privateWine';
+import { createTaste } from '../taste';
+import type { WineSummary } from '../wine';
+import type { Tables } from './tables';
+
+/** A member's records and the catalog wines that they refer to. */
+export interface CellarContents {
+  tables: Tables;
+  wines: ReadonlyMap<string, WineSummary>;
+}
+
+export function findWine(
+  { tables, wines }: CellarContents,
+  wineId: string,
+): WineSummary | undefined {
+  const privateWine = tables.privateWines.get(wineId);
+  return privateWine ? summarizePrivateWine(privateWine) : wines.get(wineId);
+}
+
+const UNAVAILABLE_WINE: Omit<WineSummary, 'id'> = {
+  name: 'Wine details unavailable',
+  wineryName: '',
+  type: 'red',
+  country: '',
+  region: '',
+  grapes: [],
+  imageUrl: null,
+  ratingAvg: 0,
+  ratingCount: 0,
+  vintage: null,
+  isNonVintage: false,
+  ...createTaste(() => 3),
+};
+
+/** A record stays visible when its wine is not downloaded yet or has left the catalog. */
+export function getRecordWine(contents: CellarContents, wineId: string): WineSummary {
+  return findWine(contents, wineId) ?? { ...UNAVAILABLE_WINE, id: wineId };
+}

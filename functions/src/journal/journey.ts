@@ -1,0 +1,94 @@
+import type { User } from '@corklight/core/account';
+import {
+  calculateDrift,
+  MAX_DRIFT_TASTINGS,
+  MIN_DRIFT_RATING,
+  type PalateProfile,
+} from '@corklight/core/palate';
+import { idSchema } from '@corklight/core/primitives';
+import { pickTaste, tasteSchema, type Taste } from '@corklight/core/taste';
+import { calculateTier } from '@corklight/core/tiers';
+import { isPrivateWineId } from '@corklight/core/wine';
+import { Timestamp, type Query, type Transaction } from 'firebase-admin/firestore';
+import isEqual from 'lodash/isEqual';
+import range from 'lodash/range';
+import uniq from 'lodash/uniq';
+import { z } from 'zod';
+import { getPalateReference, getUserReference, readPalateProfile } from '../accounts/users';
+import { getRatedWinesReference } from '../catalog/ratedWines';
+import { firestore } from '../platform/database';
+
+const LIKED_RATINGS = range(MIN_DRIFT_RATING, 6);
+
+const tastedWineSchema = tasteSchema.extend({ name: z.string(), wineryName: z.string() });
+
+/** Reads outside any transaction, so that one member's tasting does not lock catalog wines. */
+export async function readTastedWines(wineIds: string[]) {
+  const references = uniq(wineIds).map(wineId =>
+    firestore.collection(isPrivateWineId(wineId) ? 'privateWines' : 'wines').doc(wineId),
+  );
+  const fieldMask = Object.keys(tastedWineSchema.shape);
+  const snapshots =
+    references.length > 0 ? await firestore.getAll(...references, { fieldMask }) : [];
+  return new Map(
+    snapshots
+      .filter(snapshot => snapshot.exists)
+      .map(snapshot => [snapshot.id, tastedWineSchema.parse(snapshot.data())]),
+  );
+}
+
+export function queryLiveTastings(userId: string): Query {
+  return firestore
+    .collection('tastings')
+    .where('userId', '==', userId)
+    .where('isDeleted', '==', false);
+}
+
+export async function readWineIds(transaction: Transaction, tastings: Query): Promise<string[]> {
+  const snapshot = await transaction.get(tastings.select('wineId'));
+  return snapshot.docs.map(document => idSchema.parse(document.get('wineId')));
+}
+
+/** Replays the latest liked tastings since the quiz, in the order in which they were logged. */
+async function readDriftedTaste(transaction: Transaction, palate: PalateProfile): Promise<Taste> {
+  const likedTastings = queryLiveTastings(palate.userId)
+    .where('rating', 'in', LIKED_RATINGS)
+    .where('createdAt', '>=', Timestamp.fromMillis(palate.quizTakenAt))
+    .orderBy('createdAt', 'desc')
+    .limit(MAX_DRIFT_TASTINGS);
+  const wineIds = (await readWineIds(transaction, likedTastings)).reverse();
+  const wines = await readTastedWines(wineIds);
+  return calculateDrift(
+    palate.quizTaste,
+    wineIds.flatMap(wineId => wines.get(wineId) ?? []),
+  );
+}
+
+/** The read phase of updating the palate drift. Call the returned function in the write phase. */
+export async function prepareDrift(transaction: Transaction, userId: string): Promise<() => void> {
+  const palate = await readPalateProfile(userId, transaction);
+  const taste = palate && (await readDriftedTaste(transaction, palate));
+  return () => {
+    if (palate && !isEqual(taste, pickTaste(palate))) {
+      transaction.update(getPalateReference(userId), { ...taste, updatedAt: Timestamp.now() });
+    }
+  };
+}
+
+/** Writes the member's distinct tasted wines, and the count and tier that follow from them. */
+export function writeTastedWineIds(
+  transaction: Transaction,
+  user: User,
+  tastedWineIds: string[],
+): void {
+  const triedCount = tastedWineIds.length;
+  transaction.set(
+    getRatedWinesReference(user.id),
+    { userId: user.id, tastedWineIds },
+    { merge: true },
+  );
+  transaction.update(getUserReference(user.id), {
+    triedCount,
+    tier: calculateTier(triedCount, user.tier),
+  });
+}

@@ -1,0 +1,88 @@
+import {
+  listCellarItems,
+  listCollections,
+  type CellarItem,
+  type CollectionSummary,
+} from '@corklight/core/cellar/cellarItems';
+import {
+  countTriedWines,
+  listJournalEntries,
+  type JournalEntry,
+} from '@corklight/core/cellar/journalEntries';
+import { listChangedIds } from '@corklight/core/cellar/operations';
+import type { TableName } from '@corklight/core/cellar/tables';
+import type { CellarContents } from '@corklight/core/cellar/wineLookup';
+import type { User } from '@corklight/core/account';
+import { calculateTier } from '@corklight/core/tiers';
+import { useMemo } from 'react';
+import { createStore, useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import type { QueryState } from '../components/common/QueryView';
+import { useAccountStore } from '../stores/account';
+import { getReplica, requestCellarPull } from '../stores/cellar/cellarStore';
+import { isPendingEntry, type OutboxEntry } from '../stores/cellar/outboxStorage';
+import { INITIAL_REPLICA_STATE, type ReplicaState } from '../stores/cellar/replica';
+
+const guestStore = createStore((): ReplicaState => ({ ...INITIAL_REPLICA_STATE, isLoaded: true }));
+
+/** Selects from the signed-in member's replica. A guest's is empty. */
+export function useReplica<Value>(selector: (state: ReplicaState) => Value): Value {
+  const userId = useAccountStore(state => state.user?.id);
+  return useStore(userId ? getReplica(userId).store : guestStore, selector);
+}
+
+export function useCellarContents(): CellarContents {
+  return useReplica(state => state.contents);
+}
+
+/** Whether this device has downloaded all of `table` at least once. */
+export function useIsDownloaded(table: TableName): boolean {
+  return useReplica(state => state.cache.cursors[table] !== undefined);
+}
+
+/** An empty list counts as data only after a download: a failed load must not look empty. */
+function useRecordList<Item>(
+  table: TableName,
+  listItems: (contents: CellarContents) => Item[],
+): QueryState<Item[]> {
+  const contents = useCellarContents();
+  const items = useMemo(() => listItems(contents), [contents, listItems]);
+  const hasData = useIsDownloaded(table) || items.length > 0;
+  const error = useReplica(state => (hasData ? null : state.syncError));
+  return { data: hasData ? items : undefined, error, refetch: requestCellarPull };
+}
+
+export function useCellarItems(): QueryState<CellarItem[]> {
+  return useRecordList('cellarBottles', listCellarItems);
+}
+
+/** The member's tastings, newest first. */
+export function useJournalEntries(): QueryState<JournalEntry[]> {
+  return useRecordList('tastings', listJournalEntries);
+}
+
+export function useCollections(userId: string): CollectionSummary[] {
+  const collections = useReplica(state => state.contents.tables.cellarCollections);
+  return useMemo(() => listCollections(collections, userId), [collections, userId]);
+}
+
+/** Whether an edit of `recordId` is waiting to be sent. */
+export function useIsPending(recordId: string): boolean {
+  return useReplica(({ outbox }) =>
+    outbox.some(
+      entry => isPendingEntry(entry) && listChangedIds(entry.operation.change).includes(recordId),
+    ),
+  );
+}
+
+export function useRefusedEntries(): OutboxEntry[] {
+  return useReplica(useShallow(({ outbox }) => outbox.filter(entry => !isPendingEntry(entry))));
+}
+
+/** The member's progress including unsent tastings, so that a promotion shows at once. */
+export function useJourney(member: User): Pick<User, 'tier' | 'triedCount'> {
+  const tastings = useReplica(state => state.contents.tables.tastings);
+  const localCount = useMemo(() => countTriedWines(tastings), [tastings]);
+  const triedCount = useIsDownloaded('tastings') ? localCount : member.triedCount;
+  return { triedCount, tier: calculateTier(triedCount, member.tier) };
+}

@@ -1,0 +1,75 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import memoize from 'lodash/memoize';
+import { fetchChanges, fetchFullWines, sendOperation } from '../../api/cellar';
+import { getDevice } from '../../device/deviceRegistry';
+import { invalidateDiscoverFeed } from '../../hooks/useCatalog';
+import { getMember } from '../account';
+import { showToast } from '../toast';
+import { claimTokens } from '../tokens';
+import { createCacheStorage } from './cacheStorage';
+import { createOutboxStorage, isPendingEntry, type OutboxEntry } from './outboxStorage';
+import { Replica } from './replica';
+import { startSyncScheduler, type SyncScheduler } from './syncScheduler';
+
+let scheduler: SyncScheduler | null = null;
+
+/** Reads the server's changes in the background. Does nothing for a guest. */
+export function requestCellarPull(): void {
+  scheduler?.requestPull();
+}
+
+function handleSentEntry({ operation: { userId, change } }: OutboxEntry): void {
+  if (change.table === 'tastings') {
+    void claimTokens(userId, { kind: 'tasting', refId: change.recordId }).then(
+      invalidateDiscoverFeed,
+    );
+  }
+}
+
+function handleRefusedEntry({ operation, refusalReason }: OutboxEntry): void {
+  if (getMember()?.id === operation.userId) {
+    showToast(`A change wasn’t saved. ${refusalReason}`, { kind: 'error' });
+    requestCellarPull();
+  }
+}
+
+/** Each account has its own replica and storage keys, so that accounts never share state. */
+export const getReplica = memoize(
+  (userId: string) =>
+    new Replica({
+      server: {
+        sendOperation,
+        fetchChanges: (table, minUpdatedAt) => fetchChanges(userId, table, minUpdatedAt),
+        fetchWines: fetchFullWines,
+      },
+      outboxStorage: createOutboxStorage(AsyncStorage, userId),
+      cacheStorage: createCacheStorage(getDevice().blobStore, userId),
+      onSent: handleSentEntry,
+      onRefused: handleRefusedEntry,
+    }),
+);
+
+/** Keeps the member's replica in sync until the returned function is called. */
+export function startCellarSync(userId: string): () => void {
+  scheduler = startSyncScheduler(getReplica(userId));
+  return scheduler.stopScheduler;
+}
+
+/** Reads the server's changes, as after an import. Never rejects: a failure is retried later. */
+export async function pullCellarChanges(): Promise<void> {
+  const member = getMember();
+  if (member) {
+    await getReplica(member.id).pullChanges().catch(requestCellarPull);
+  }
+}
+
+/** The number of the signed-in member's edits that have not reached the server. */
+export function countUnsentEdits(): number {
+  const member = getMember();
+  return member ? getReplica(member.id).state.outbox.filter(isPendingEntry).length : 0;
+}
+
+/** Removes the cellar, journal and outbox of a deleted account from this device. */
+export function deleteLocalData(userId: string): Promise<void> {
+  return getReplica(userId).destroy();
+}

@@ -1,0 +1,71 @@
+import { MINUTE_MS } from '@corklight/core/primitives';
+import { focusManager } from '@tanstack/react-query';
+import { subscribeToOnline } from '../connectivity';
+import { isPendingEntry } from './outboxStorage';
+import type { Replica } from './replica';
+
+const INITIAL_RETRY_DELAY_MS = 1000;
+const MAX_RETRY_DELAY_MS = MINUTE_MS;
+
+/**
+ * Syncs `replica` now, after each edit, on reconnection and when the app returns to the foreground.
+ * A failed sync is retried with exponential backoff.
+ */
+export function startSyncScheduler(replica: Replica) {
+  let isStopped = false;
+  let isRunning = false;
+  let isPullNeeded = false;
+  let retryDelayMs = INITIAL_RETRY_DELAY_MS;
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+
+  async function runSync(): Promise<void> {
+    if (isRunning) {
+      return;
+    }
+    isRunning = true;
+    clearTimeout(retryTimer);
+    try {
+      while (!isStopped && (isPullNeeded || replica.state.outbox.some(isPendingEntry))) {
+        await replica.pushOperations();
+        if (isPullNeeded) {
+          isPullNeeded = false;
+          await replica.pullChanges();
+        }
+      }
+      retryDelayMs = INITIAL_RETRY_DELAY_MS;
+    } catch {
+      // The replica publishes the error as `syncError`.
+      isPullNeeded = true;
+      retryTimer = setTimeout(runSync, retryDelayMs);
+      retryDelayMs = Math.min(2 * retryDelayMs, MAX_RETRY_DELAY_MS);
+    } finally {
+      isRunning = false;
+    }
+  }
+
+  function requestPull(): void {
+    isPullNeeded = true;
+    retryDelayMs = INITIAL_RETRY_DELAY_MS;
+    void runSync();
+  }
+
+  const subscriptions = [
+    replica.store.subscribe((state, previousState) => {
+      if (state.outbox.length > previousState.outbox.length) {
+        void runSync();
+      }
+    }),
+    subscribeToOnline(isOnline => isOnline && requestPull()),
+    focusManager.subscribe(isFocused => isFocused && requestPull()),
+  ];
+
+  function stopScheduler(): void {
+    isStopped = true;
+    clearTimeout(retryTimer);
+    subscriptions.forEach(unsubscribe => unsubscribe());
+  }
+
+  requestPull();
+  return { requestPull, stopScheduler };
+}
+export type SyncScheduler = ReturnType<typeof startSyncScheduler>;
