@@ -49,7 +49,7 @@ function compareGrapes(
 function compareRegions(
   textTerms: WineTerm[],
   nameTerms: WineTerm[],
-  { identity: { region } }: WineProfile,
+  { identity: { region }, hasStandaloneCuvee }: WineProfile,
 ): TermRelation[] {
   const textRegions = filterTerms(textTerms, 'region');
   const nameRegions = filterTerms(nameTerms, 'region');
@@ -70,7 +70,8 @@ function compareRegions(
     const isAppellation = subregions.some(
       ({ styles, path }) => styles.length > 0 && path.length > 1,
     );
-    return [isAppellation ? 'extra' : 'unknown'];
+    const isNamedByCuvee = hasStandaloneCuvee && nameRegions.length === 0;
+    return [isAppellation && !isNamedByCuvee ? 'extra' : 'unknown'];
   }
   // The region field often holds the winery's address, so only the name can conflict.
   const isContradicted =

@@ -13,14 +13,17 @@ export interface TokenEvidence {
 /** What a label or a line of text says. */
 export interface TextEvidence {
   tokens: Map<string, TokenEvidence>;
+  /** The most probable tokens in reading order, joined by spaces. */
+  normalizedText: string;
   terms: WineTerm[];
 }
 
 export interface WineComparison {
   /** Roughly the log-likelihood ratio, in nats, that the text names this wine. */
   score: number;
-  /** The weighted share of the winery's distinctive tokens that the text has; null if it has none. */
-  wineryCoverage: number | null;
+  /** The weighted share of the winery's distinctive tokens that the text has. */
+  wineryCoverage: number;
+  /** The same for the cuvée; null if it has no distinctive token. */
   cuveeCoverage: number | null;
   foundTerms: WineTerm[];
   /** The name's terms that the text lacks and that set a wine apart from its siblings. */
@@ -39,6 +42,7 @@ const RELATION_SCORES: Record<TermRelation, number> = {
 const MISSING_FEATURE_PENALTY = 0.4;
 /** A term whose tokens are this well covered is present, although garbled or out of order. */
 const MIN_TERM_COVERAGE = 0.7;
+const AMBIGUOUS_WINERY_COVERAGE = 0.45;
 
 function measureCoverage(tokens: Feature['tokens'], evidence: TextEvidence) {
   let totalWeight = 0;
@@ -64,17 +68,38 @@ function scoreCoverage(weight: number, coverage: number, emphasis: number): numb
   return weight * (coverage * emphasis - MISSING_FEATURE_PENALTY * (1 - coverage));
 }
 
-function isDistinguishingTerm(term: WineTerm): boolean {
-  return ['grape', 'style', 'sweetness'].includes(term.kind) && !isOptionalTerm(term);
+function isDistinguishingTerm(term: WineTerm, { type }: WineProfile): boolean {
+  // Colheita is a style of Port, but on a table wine it only means harvest.
+  const isApplicable = term.kind !== 'style' || (term.requiredType ?? type) === type;
+  return (
+    ['grape', 'style', 'sweetness'].includes(term.kind) && isApplicable && !isOptionalTerm(term)
+  );
+}
+
+function scoreFeature(
+  { tokens, weight }: Feature,
+  evidence: TextEvidence,
+  maxCoverage = 1,
+): number {
+  const { coverage, emphasis } = measureCoverage(tokens, evidence);
+  return scoreCoverage(weight, Math.min(coverage, maxCoverage), emphasis);
+}
+
+export function isContradicted(relations: TermRelation[]): boolean {
+  return relations.includes('conflict') || relations.includes('extra');
 }
 
 export function compareWine(evidence: TextEvidence, profile: WineProfile): WineComparison {
+  // "Margaux" alone is the appellation; only "Château Margaux" is the winery.
+  const isWineryAmbiguous =
+    !profile.hasProperWinery &&
+    !evidence.normalizedText.includes(profile.winery.tokens.map(({ token }) => token).join(' '));
+  const maxWineryCoverage = isWineryAmbiguous ? AMBIGUOUS_WINERY_COVERAGE : 1;
   const relations = compareTerms(evidence.terms, profile);
-  let score = sumBy(relations, relation => RELATION_SCORES[relation]);
-  for (const { tokens, weight } of [profile.winery, profile.cuvee]) {
-    const { coverage, emphasis } = measureCoverage(tokens, evidence);
-    score += scoreCoverage(weight, coverage, emphasis);
-  }
+  let score =
+    scoreFeature(profile.winery, evidence, maxWineryCoverage) +
+    scoreFeature(profile.cuvee, evidence) +
+    sumBy(relations, relation => RELATION_SCORES[relation]);
 
   const foundTerms: WineTerm[] = [];
   const missingTerms: WineTerm[] = [];
@@ -87,14 +112,17 @@ export function compareWine(evidence: TextEvidence, profile: WineProfile): WineC
     score += scoreCoverage(weight, coverage ** 2, emphasis);
     if (textTerm || coverage ** 2 >= MIN_TERM_COVERAGE) {
       foundTerms.push(term);
-    } else if (isDistinguishingTerm(term)) {
+    } else if (isDistinguishingTerm(term, profile)) {
       missingTerms.push(term);
     }
   }
 
   return {
     score,
-    wineryCoverage: measureDistinctiveCoverage(profile.winery, evidence),
+    wineryCoverage: Math.min(
+      measureDistinctiveCoverage(profile.winery, evidence) ?? 1,
+      maxWineryCoverage,
+    ),
     cuveeCoverage: measureDistinctiveCoverage(profile.cuvee, evidence),
     foundTerms,
     missingTerms,

@@ -1,56 +1,21 @@
 import { groupBy, maxBy } from 'lodash';
 import type { Frame } from '../ocr/recognition';
-import { createLattice, type Slot } from './characterLattice';
+import { createLattice } from './characterLattice';
+import { listWords, type DecodedWord } from './decodedWords';
 import type { Lexicon } from './lexicon';
 import { spotWords, type WordAlignment } from './spotWords';
-import { tokenizeWineText } from './wineTokens';
-
-export interface DecodedWord {
-  /** As recognized. */
-  text: string;
-  /** The spaces and punctuation before the word. */
-  separator: string;
-  /** The tokens of the lexicon entry that `text` was read as, or else its own. */
-  tokens: string[];
-  isInLexicon: boolean;
-}
 
 export interface DecodedLine {
   /** The most probable division of the line into words. */
   words: DecodedWord[];
-  /** From 0 to 1 for each token that the line may contain; 1 for the tokens of known `words`. */
+  /** From 0 to 1 for each token that the line may contain. */
   tokenCertainties: Map<string, number>;
 }
 
+const MIN_PLAUSIBLE_CERTAINTY = 0.4;
+
 function getNetGain({ gain, entry }: WordAlignment): number {
   return gain - entry.cost;
-}
-
-function createWord(slots: Slot[], alignment?: WordAlignment): DecodedWord {
-  const text = slots
-    .map((slot, index) => (index > 0 ? slot.separator : '') + slot.character)
-    .join('');
-  return {
-    text,
-    separator: slots[0].separator,
-    tokens: alignment?.entry.tokens ?? tokenizeWineText(text),
-    isInLexicon: alignment !== undefined,
-  };
-}
-
-/** `bestAlignments[i]` is the first word of the best division of the slots from i on, if it starts at i. */
-function listWords(slots: Slot[], bestAlignments: (WordAlignment | undefined)[]): DecodedWord[] {
-  const words: DecodedWord[] = [];
-  for (let startIndex = 0; startIndex < slots.length;) {
-    const alignment = bestAlignments[startIndex];
-    let endIndex = alignment?.endIndex ?? startIndex + 1;
-    while (!alignment && slots[endIndex]?.separator === '' && !bestAlignments[endIndex]) {
-      endIndex++;
-    }
-    words.push(createWord(slots.slice(startIndex, endIndex), alignment));
-    startIndex = endIndex;
-  }
-  return words;
 }
 
 /**
@@ -87,15 +52,21 @@ export function decodeLine(frames: Frame[], lexicon: Lexicon): DecodedLine {
     }
   }
 
+  const getCertainty = (alignment: WordAlignment) => {
+    const loss = suffixGains[0] - prefixGains[alignment.startIndex] - getSuffixGain(alignment);
+    return 1 - loss / alignment.entry.cost;
+  };
   const tokenCertainties = new Map<string, number>();
   for (const alignment of alignments) {
-    const loss = suffixGains[0] - prefixGains[alignment.startIndex] - getSuffixGain(alignment);
-    const certainty = 1 - loss / alignment.entry.cost;
+    const certainty = getCertainty(alignment);
     for (const token of alignment.entry.tokens) {
       if (certainty > (tokenCertainties.get(token) ?? 0)) {
         tokenCertainties.set(token, certainty);
       }
     }
   }
-  return { words: listWords(lattice.slots, bestAlignments), tokenCertainties };
+  const plausibleAlignments = alignments.filter(
+    alignment => getCertainty(alignment) >= MIN_PLAUSIBLE_CERTAINTY,
+  );
+  return { words: listWords(lattice.slots, bestAlignments, plausibleAlignments), tokenCertainties };
 }

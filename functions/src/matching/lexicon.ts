@@ -1,8 +1,9 @@
 import { dropWhile, sortBy } from 'lodash';
 import { getKnownTermTokens } from '@corklight/core/knowledge/findWineTerms';
+import { getRegionsByName } from '@corklight/core/knowledge/regions';
 import { listGenericWords, WINERY_PREFIXES } from './genericWords';
 import type { WineIndex } from './wineIndex';
-import { ABBREVIATIONS } from './wineTokens';
+import { ABBREVIATIONS, tokenizeWineText } from './wineTokens';
 
 export interface LexiconEntry {
   /** Lowercase letters and digits, with no spaces. */
@@ -21,7 +22,7 @@ export interface Lexicon {
 
 export const MAX_SPELLING_LENGTH = 32;
 const GENERIC_WORD_COST = 3.5;
-const MAX_TERM_TOKEN_COST = 8;
+const MAX_TERM_COST = 8;
 const WINERY_PHRASE_COST = 11;
 
 function getSharedPrefixLength(first: string, second: string): number {
@@ -32,13 +33,19 @@ function getSharedPrefixLength(first: string, second: string): number {
   return length;
 }
 
+function createPhraseEntries(tokenLists: string[][], cost: number): LexiconEntry[] {
+  return tokenLists
+    .filter(tokens => tokens.length > 1)
+    .map(tokens => ({ spelling: tokens.join(''), tokens, cost }));
+}
+
 export function createLexicon({ postings, wineryTokenLists, getRarity }: WineIndex): Lexicon {
   const tokenCosts = new Map([...postings.keys()].map(token => [token, getRarity(token)]));
   for (const token of getKnownTermTokens()) {
-    tokenCosts.set(token, Math.min(getRarity(token), MAX_TERM_TOKEN_COST));
+    tokenCosts.set(token, Math.min(getRarity(token), MAX_TERM_COST));
   }
   for (const token of [...listGenericWords(), ...ABBREVIATIONS.keys()]) {
-    tokenCosts.set(token, ABBREVIATIONS.has(token) ? MAX_TERM_TOKEN_COST : GENERIC_WORD_COST);
+    tokenCosts.set(token, ABBREVIATIONS.has(token) ? MAX_TERM_COST : GENERIC_WORD_COST);
   }
   const wordEntries = [...tokenCosts].map(([spelling, cost]) => ({
     spelling,
@@ -47,10 +54,14 @@ export function createLexicon({ postings, wineryTokenLists, getRarity }: WineInd
   }));
 
   // A name made of short words, such as La Tour de By, survives a misread letter only as a whole.
-  const phraseEntries = wineryTokenLists
-    .map(tokens => dropWhile(tokens, token => WINERY_PREFIXES.has(token)))
-    .filter(tokens => tokens.length > 1)
-    .map(tokens => ({ spelling: tokens.join(''), tokens, cost: WINERY_PHRASE_COST }));
+  const wineryPhrases = wineryTokenLists.map(tokens =>
+    dropWhile(tokens, token => WINERY_PREFIXES.has(token)),
+  );
+  const regionPhrases = [...getRegionsByName().keys()].map(tokenizeWineText);
+  const phraseEntries = [
+    ...createPhraseEntries(wineryPhrases, WINERY_PHRASE_COST),
+    ...createPhraseEntries(regionPhrases, MAX_TERM_COST),
+  ];
 
   const entries = sortBy(
     [...wordEntries, ...phraseEntries].filter(

@@ -1,12 +1,14 @@
-import { difference, orderBy, uniqWith } from 'lodash';
-import { compareWine, type TextEvidence, type WineComparison } from './compareWine';
+import { orderBy, uniqWith } from 'lodash';
+import { compareWine, isContradicted, type TextEvidence, type WineComparison } from './compareWine';
 import type { DecodedLine } from './decodeLine';
+import type { DecodedWord } from './decodedWords';
 import { isGenericWord } from './genericWords';
 import type { WineIndex } from './wineIndex';
 import { isSameWine, type WineProfile } from './wineProfile';
 import { listTerms } from './wineTokens';
 
 export interface WeightedLine extends DecodedLine {
+  text: string;
   /** The recognizer's confidence, from 0 to 1. */
   confidence: number;
   /** The line's height relative to the label's largest text, from 0 to 1. */
@@ -34,14 +36,15 @@ const NEIGHBOUR_EMPHASIS = 0.35;
 
 const MIN_CONFIDENT_SCORE = 8;
 const MIN_CONFIDENT_MARGIN = 2;
-const MIN_CONFIDENT_COVERAGE = 0.75;
-const MIN_HEADLINE_PROMINENCE = 0.55;
-const MIN_HEADLINE_CONFIDENCE = 0.85;
-const MIN_HEADLINE_TOKEN_LENGTH = 4;
-
-function listLineTokens(lines: WeightedLine[]): string[] {
-  return lines.flatMap(line => line.words.flatMap(word => word.tokens));
-}
+const MIN_CONFIDENT_COVERAGE = 0.7;
+const MIN_WINERY_COVERAGE_WITH_CUVEE = 0.4;
+const MIN_HEADLINE_PROMINENCE = 0.45;
+/** A longer line is a sentence or an address, not a name. */
+const MAX_HEADLINE_LENGTH = 20;
+const MIN_HEADLINE_CONFIDENCE = 0.7;
+/** Any garbled name resembles some short common word. */
+const MIN_MISREAD_WORD_LENGTH = 7;
+const PRAISE_WORDS = ['grand', 'cuvee', 'limited', 'edition'];
 
 function collectEvidence(lines: WeightedLine[]): TextEvidence {
   const tokens: TextEvidence['tokens'] = new Map();
@@ -56,7 +59,12 @@ function collectEvidence(lines: WeightedLine[]): TextEvidence {
       }
     }
   }
-  return { tokens, terms: listTerms(listLineTokens(lines.filter(line => line.isOnBottle))) };
+  const tokenSequence = lines
+    .filter(line => line.isOnBottle)
+    .flatMap(line => line.words.flatMap(word => word.tokens));
+  // Abbreviations such as PX and GG turn up by chance in lot numbers and misread small print.
+  const terms = listTerms(tokenSequence).filter(term => term.tokens.join('').length > 2);
+  return { tokens, normalizedText: tokenSequence.join(' '), terms };
 }
 
 function shortlistWines(evidence: TextEvidence, { postings, getRarity }: WineIndex): number[] {
@@ -73,32 +81,59 @@ function shortlistWines(evidence: TextEvidence, { postings, getRarity }: WineInd
     .map(([wineIndex]) => wineIndex);
 }
 
-/** Returns the words in large, clear type that are neither wine terms nor generic. */
-function listHeadlineTokens(lines: WeightedLine[], { terms }: TextEvidence): string[] {
-  const headlines = lines.filter(
-    line =>
-      line.isOnBottle &&
-      line.prominence >= MIN_HEADLINE_PROMINENCE &&
-      line.confidence >= MIN_HEADLINE_CONFIDENCE,
-  );
-  return difference(listLineTokens(headlines), ...terms.map(term => term.tokens)).filter(
-    token =>
-      token.length >= MIN_HEADLINE_TOKEN_LENGTH && !/\d/.test(token) && !isGenericWord(token),
+/** Returns the words in large, clear type. A sure match accounts for each. */
+function listHeadlineWords(lines: WeightedLine[]): DecodedWord[] {
+  return lines
+    .filter(
+      line =>
+        line.isOnBottle &&
+        line.text.length <= MAX_HEADLINE_LENGTH &&
+        line.prominence >= MIN_HEADLINE_PROMINENCE &&
+        line.confidence >= MIN_HEADLINE_CONFIDENCE,
+    )
+    .flatMap(line => line.words)
+    .filter(word => /\p{L}{4}/u.test(word.text));
+}
+
+function isWordExplained(
+  { tokens, readings }: DecodedWord,
+  profile: WineProfile,
+  { terms }: TextEvidence,
+): boolean {
+  const isCommonToken = (token: string) =>
+    isGenericWord(token) ||
+    PRAISE_WORDS.includes(token) ||
+    terms.some(term => term.tokens.includes(token));
+  const isWineToken = (token: string) => profile.knownTokens.has(token);
+  return readings.some(
+    reading =>
+      reading.every(token => isWineToken(token) || isCommonToken(token)) &&
+      (reading === tokens ||
+        reading.some(isWineToken) ||
+        reading.join('').length >= MIN_MISREAD_WORD_LENGTH),
   );
 }
 
-function isConfidentMatch([best, runnerUp]: Candidate[], headlineTokens: string[]): boolean {
+function isConfidentMatch(
+  candidates: Candidate[],
+  lines: WeightedLine[],
+  evidence: TextEvidence,
+): boolean {
+  if (candidates.length === 0) {
+    return false;
+  }
+  const { score, profile, wineryCoverage, cuveeCoverage, missingTerms, relations } = candidates[0];
+  const minWineryCoverage = profile.hasStandaloneCuvee
+    ? MIN_WINERY_COVERAGE_WITH_CUVEE
+    : MIN_CONFIDENT_COVERAGE;
   return (
-    best !== undefined &&
-    best.score >= MIN_CONFIDENT_SCORE &&
-    best.score - (runnerUp?.score ?? 0) >= MIN_CONFIDENT_MARGIN &&
-    (best.wineryCoverage ?? 1) >= MIN_CONFIDENT_COVERAGE &&
-    (best.cuveeCoverage ?? 1) >= MIN_CONFIDENT_COVERAGE &&
-    best.missingTerms.length === 0 &&
-    !best.relations.some(relation => relation === 'conflict' || relation === 'extra') &&
-    headlineTokens.every(
-      token => best.profile.titleTokens.has(token) || best.profile.contextTokens.has(token),
-    )
+    score >= MIN_CONFIDENT_SCORE &&
+    score - (candidates.at(1)?.score ?? 0) >= MIN_CONFIDENT_MARGIN &&
+    wineryCoverage >= minWineryCoverage &&
+    (cuveeCoverage ?? 1) >= MIN_CONFIDENT_COVERAGE &&
+    missingTerms.length === 0 &&
+    !isContradicted(relations) &&
+    listHeadlineWords(lines).every(word => isWordExplained(word, profile, evidence))
   );
 }
 
@@ -118,6 +153,6 @@ export function matchLabel(
   );
   return {
     wineIndexes: candidates.slice(0, CANDIDATE_COUNT).map(({ wineIndex }) => wineIndex),
-    isConfident: isConfidentMatch(candidates, listHeadlineTokens(lines, evidence)),
+    isConfident: isConfidentMatch(candidates, lines, evidence),
   };
 }

@@ -1,23 +1,19 @@
 import { difference, orderBy, sortBy, union } from 'lodash';
 import type { WineType } from '@corklight/core/wine';
 import { compareType } from './compareTerms';
-import { compareWine, type TextEvidence, type WineComparison } from './compareWine';
+import { compareWine, isContradicted, type TextEvidence, type WineComparison } from './compareWine';
 import { isGenericWord } from './genericWords';
 import type { WineIndex } from './wineIndex';
 import { isSameWine, type WineProfile } from './wineProfile';
 import { listTerms } from './wineTokens';
 
 interface ParsedText extends TextEvidence {
-  /** The tokens joined by spaces. */
-  normalizedText: string;
   /** The tokens that are neither wine terms nor generic. A match must account for each. */
   properTokens: string[];
 }
 
 /** Lists shorten "Robert Mondavi" to "Mondavi". */
 const MIN_WINERY_COVERAGE = 0.5;
-/** A cuvée this rare, such as Tignanello, identifies a wine without its winery. */
-const MIN_STANDALONE_CUVEE_WEIGHT = 7.5;
 const MIN_MARGIN = 1;
 const LOOKUP_TOKEN_COUNT = 2;
 
@@ -31,21 +27,6 @@ function parseTokens(tokens: string[]): ParsedText {
       token => !isGenericWord(token) && listTerms([token]).length === 0,
     ),
   };
-}
-
-function isWineryIdentified(
-  text: ParsedText,
-  profile: WineProfile,
-  { wineryCoverage }: WineComparison,
-): boolean {
-  if (profile.cuvee.weight >= MIN_STANDALONE_CUVEE_WEIGHT) {
-    return true;
-  }
-  // "Margaux" alone is the appellation; only "Château Margaux" is the winery.
-  return profile.hasProperWinery
-    ? (wineryCoverage ?? 0) >= MIN_WINERY_COVERAGE
-    : wineryCoverage !== null &&
-        text.normalizedText.includes(profile.winery.tokens.map(({ token }) => token).join(' '));
 }
 
 function isNameIdentified(
@@ -83,11 +64,7 @@ export function matchTokens(
   const text = parseTokens(tokens);
   const matches = listCandidateIndexes(text, index).flatMap(wineIndex => {
     const profile = getProfile(wineIndex);
-    if (
-      !text.properTokens.every(
-        token => profile.titleTokens.has(token) || profile.contextTokens.has(token),
-      )
-    ) {
+    if (!text.properTokens.every(token => profile.knownTokens.has(token))) {
       return [];
     }
     const comparison = compareWine(text, profile);
@@ -95,9 +72,8 @@ export function matchTokens(
       ? [...comparison.relations, compareType(type, profile)]
       : comparison.relations;
     const isMatch =
-      !relations.includes('conflict') &&
-      !relations.includes('extra') &&
-      isWineryIdentified(text, profile, comparison) &&
+      !isContradicted(relations) &&
+      (comparison.wineryCoverage >= MIN_WINERY_COVERAGE || profile.hasStandaloneCuvee) &&
       isNameIdentified(profile, comparison);
     return isMatch ? [{ wineIndex, profile, score: comparison.score }] : [];
   });

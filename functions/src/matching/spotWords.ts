@@ -1,5 +1,5 @@
 import { times } from 'lodash';
-import { ALPHABET, type CharacterLattice } from './characterLattice';
+import { ALPHABET, type CharacterLattice, type Slot } from './characterLattice';
 import { MAX_SPELLING_LENGTH, type Lexicon, type LexiconEntry } from './lexicon';
 
 /** An alignment of a lexicon entry with a run of a lattice's slots. */
@@ -19,10 +19,12 @@ interface AlignmentRow {
 }
 
 /** The cost of one letter of a word that the lexicon lacks. */
-export const UNKNOWN_LETTER_COST = 2.4;
+const UNKNOWN_LETTER_COST = 2.4;
 const WORD_BOUNDARY_GAIN = 1.2;
 /** The recognizer drops some spaces, so a word may start or end without one. */
 const MISSING_BOUNDARY_GAIN = -1.8;
+/** Widely spaced letters are sometimes read with a space between them. */
+const SPLIT_WORD_COST = 2.5;
 /** A prefix whose every alignment is below this gain is not extended. */
 const MIN_PREFIX_GAIN = -5;
 const MIN_WORD_GAIN = 2;
@@ -59,6 +61,11 @@ function extendAlignments(
   return bestGain;
 }
 
+function getSplitCost(innerSlots: Slot[], { tokens }: LexiconEntry): number {
+  const separatorCount = innerSlots.filter(slot => slot.separator !== '').length;
+  return separatorCount >= tokens.length ? SPLIT_WORD_COST : 0;
+}
+
 /** Finds every plausible occurrence of a lexicon entry in `lattice`. Occurrences may overlap. */
 export function spotWords(lattice: CharacterLattice, lexicon: Lexicon): WordAlignment[] {
   const boundaryCount = lattice.slots.length + 1;
@@ -90,9 +97,11 @@ export function spotWords(lattice: CharacterLattice, lexicon: Lexicon): WordAlig
 
     const { gains, startIndexes } = rows[length];
     for (let endIndex = 1; bestGain > 0 && endIndex < boundaryCount; endIndex++) {
+      const startIndex = startIndexes[endIndex];
       const gain = gains[endIndex] + boundaryGains[endIndex];
-      if (gain >= MIN_WORD_GAIN && startIndexes[endIndex] < endIndex) {
-        alignments.push({ entry, startIndex: startIndexes[endIndex], endIndex, gain });
+      if (gain >= MIN_WORD_GAIN && startIndex < endIndex) {
+        const splitCost = getSplitCost(lattice.slots.slice(startIndex + 1, endIndex), entry);
+        alignments.push({ entry, startIndex, endIndex, gain: gain - splitCost });
       }
     }
   }

@@ -28,10 +28,12 @@ export interface WineProfile {
   hasProperWinery: boolean;
   /** What remains of the name without the winery and the wine terms. */
   cuvee: Feature;
+  /** True if the cuvée is rare enough to identify the wine without its winery, as Tignanello is. */
+  hasStandaloneCuvee: boolean;
   terms: TermFeature[];
   titleTokens: Set<string>;
-  /** The tokens of the region, country and grapes fields. */
-  contextTokens: Set<string>;
+  /** `titleTokens` and the tokens of the region, country and grapes fields. */
+  knownTokens: Set<string>;
   type: WineType;
   identity: WineIdentity;
 }
@@ -41,6 +43,8 @@ const MAX_FEATURE_WEIGHT = 13;
 /** Many wines share a term without having it in their name, so its rarity overstates its value. */
 const TERM_RARITY_FACTOR = 0.8;
 const MAX_TERM_WEIGHT = 5.5;
+const MIN_STANDALONE_CUVEE_WEIGHT = 7.5;
+const MIN_STANDALONE_TOKEN_WEIGHT = 7;
 
 function removeTerms(tokens: string[], terms: WineTerm[]): string[] {
   return difference(tokens, ...terms.map(term => term.tokens));
@@ -66,13 +70,21 @@ export function createWineProfile(wine: MatchableWine, { getRarity }: WineIndex)
     return { ...createFeature(term.tokens), weight, term };
   };
 
+  const cuvee = createFeature(difference(removeTerms(nameTokens, terms), wineryTokens));
   return {
     winery: createFeature(wineryTokens),
     hasProperWinery: !removeTerms(wineryTokens, listTerms(wineryTokens)).every(isGenericWord),
-    cuvee: createFeature(difference(removeTerms(nameTokens, terms), wineryTokens)),
+    cuvee,
+    hasStandaloneCuvee:
+      cuvee.weight >= MIN_STANDALONE_CUVEE_WEIGHT &&
+      cuvee.tokens.some(({ weight }) => weight >= MIN_STANDALONE_TOKEN_WEIGHT),
     terms: terms.map(createTermFeature),
     titleTokens: new Set([...wineryTokens, ...nameTokens]),
-    contextTokens: new Set(tokenizeWineText([wine.region, wine.country, ...wine.grapes].join(' '))),
+    knownTokens: new Set([
+      ...wineryTokens,
+      ...nameTokens,
+      ...tokenizeWineText([wine.region, wine.country, ...wine.grapes].join(' ')),
+    ]),
     type: wine.type,
     identity: identifyWine(wine),
   };

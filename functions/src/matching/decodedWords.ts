@@ -1,0 +1,104 @@
+import { distance } from 'fastest-levenshtein';
+import { tokenizeText } from '@corklight/core/text';
+import type { Slot } from './characterLattice';
+import type { LexiconEntry } from './lexicon';
+import type { WordAlignment } from './spotWords';
+import { tokenizeWineText } from './wineTokens';
+
+export interface DecodedWord {
+  /** As recognized. */
+  text: string;
+  /** The spaces and punctuation before the word. */
+  separator: string;
+  /** The tokens of the lexicon entry that `text` spells, or else its own. */
+  tokens: string[];
+  /** `tokens`, and those of each entry that `text` may be a misreading or a part of. */
+  readings: string[][];
+}
+
+interface WordSpan {
+  startIndex: number;
+  /** Exclusive. */
+  endIndex: number;
+  entry?: LexiconEntry;
+  /** True if the span is too short or inexact to count as a word with no space around it. */
+  isFragment: boolean;
+}
+
+/** A word takes the lexicon's spelling if at most one letter in this many differs. */
+const LETTERS_PER_CORRECTION = 6;
+const MIN_EMBEDDED_WORD_LENGTH = 6;
+
+function getSpanText(slots: Slot[], startIndex: number, endIndex: number): string {
+  return slots
+    .slice(startIndex, endIndex)
+    .map((slot, index) => (index > 0 ? slot.separator : '') + slot.character)
+    .join('');
+}
+
+function createAlignedSpan(
+  slots: Slot[],
+  { startIndex, endIndex, entry }: WordAlignment,
+): WordSpan {
+  const letters = tokenizeText(getSpanText(slots, startIndex, endIndex)).join('');
+  const editCount = distance(letters, entry.spelling);
+  return {
+    startIndex,
+    endIndex,
+    entry: editCount <= entry.spelling.length / LETTERS_PER_CORRECTION ? entry : undefined,
+    isFragment: editCount > 0 || letters.length < MIN_EMBEDDED_WORD_LENGTH,
+  };
+}
+
+/** A short known word that touches unknown letters, such as the "port" of "porte", is chance. */
+function appendSpan(spans: WordSpan[], span: WordSpan, slots: Slot[]): void {
+  const previous = spans.at(-1);
+  const isJoined = slots[span.startIndex].separator === '';
+  if (isJoined && previous?.isFragment && span.isFragment && !(previous.entry && span.entry)) {
+    spans.pop();
+    appendSpan(
+      spans,
+      { startIndex: previous.startIndex, endIndex: span.endIndex, isFragment: true },
+      slots,
+    );
+  } else {
+    spans.push(span);
+  }
+}
+
+function coversMostOf(alignment: WordAlignment, { startIndex, endIndex }: WordSpan): boolean {
+  const overlap =
+    Math.min(alignment.endIndex, endIndex) - Math.max(alignment.startIndex, startIndex);
+  return overlap >= 0.7 * (endIndex - startIndex);
+}
+
+/** `bestAlignments[i]` is the word that starts the best division of the slots from i on, if any. */
+export function listWords(
+  slots: Slot[],
+  bestAlignments: (WordAlignment | undefined)[],
+  plausibleAlignments: WordAlignment[],
+): DecodedWord[] {
+  const spans: WordSpan[] = [];
+  for (let startIndex = 0; startIndex < slots.length;) {
+    const alignment = bestAlignments[startIndex];
+    const span = alignment
+      ? createAlignedSpan(slots, alignment)
+      : { startIndex, endIndex: startIndex + 1, isFragment: true };
+    appendSpan(spans, span, slots);
+    startIndex = span.endIndex;
+  }
+
+  return spans.map(span => {
+    const text = getSpanText(slots, span.startIndex, span.endIndex);
+    const tokens = span.entry?.tokens ?? tokenizeWineText(text);
+    const otherReadings = plausibleAlignments
+      .filter(alignment => coversMostOf(alignment, span))
+      .map(({ entry }) => entry.tokens);
+    return {
+      text,
+      separator: slots[span.startIndex].separator,
+      tokens,
+      readings: [tokens, ...otherReadings],
+    };
+  });
+}
