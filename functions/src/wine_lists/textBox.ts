@@ -9,6 +9,8 @@ export interface TextBox {
   height: number;
   /** The mean thickness of the strokes, which is larger for bold text. */
   strokeWidth: number;
+  /** The recognizer's mean probability for the characters. */
+  confidence: number;
 }
 
 /** Stands for a glyph beside a number that the recognizer has no class for, such as `€`. */

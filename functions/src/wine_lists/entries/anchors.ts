@@ -1,21 +1,17 @@
 import type { ListLine } from '../layout/lines';
 import { getFraction, getQuantile } from '../statistics';
-import { continuesPhrase, hasPrice, hasVintage, haveSameStyle, STYLE_TOLERANCE } from './lineStyle';
+import {
+  continuesPhrase,
+  hasPrice,
+  hasVintage,
+  haveSameStyle,
+  INNER_GAP_RATIO,
+  isMoreProminent,
+  measureEntryGap,
+} from './lineStyle';
 
-/** Lines of one entry are closer together than this fraction of the gap between entries. */
-const INNER_GAP_RATIO = 0.7;
 /** A lone number this many heights below the last text is a page number. */
 const MAX_PRICE_GAP = 3;
-
-function measureEntryGap(lines: ListLine[]): number {
-  return getQuantile(
-    lines
-      .slice(1)
-      .map(line => line.gapAbove)
-      .filter(Number.isFinite),
-    0.7,
-  );
-}
 
 /** With no prices, an entry starts at each vintage, or else at each line in the titles' style. */
 function findUnpricedAnchors(lines: ListLine[], title: ListLine): ListLine[] {
@@ -26,7 +22,12 @@ function findUnpricedAnchors(lines: ListLine[], title: ListLine): ListLine[] {
       previous &&
       haveSameStyle(previous, line) &&
       (line.gapAbove < INNER_GAP_RATIO * entryGap || continuesPhrase(previous, line));
-    return line.text !== '' && !line.isProse && haveSameStyle(line, title) && !isContinuation;
+    return (
+      line.text !== '' &&
+      (!line.isProse || title.isProse) &&
+      haveSameStyle(line, title) &&
+      !isContinuation
+    );
   });
   const datedLines = lines.filter(line => hasVintage(line) && !line.isProse);
   if (datedLines.length < titles.length / 2) {
@@ -39,8 +40,7 @@ function findUnpricedAnchors(lines: ListLine[], title: ListLine): ListLine[] {
 /** Finds the wines that are set like the priced ones but whose price is missing or unread. */
 function findAnchorsWithoutPrice(lines: ListLine[], title: ListLine): ListLine[] {
   const pricedTitles = lines.filter(
-    line =>
-      hasPrice(line) && line.text !== '' && line.prominence > title.prominence - STYLE_TOLERANCE,
+    line => hasPrice(line) && line.text !== '' && !isMoreProminent(title, line),
   );
   const entryGap = getQuantile(
     pricedTitles.filter(line => line !== lines[0]).map(line => line.gapAbove),

@@ -1,99 +1,35 @@
-import { compact, uniq } from 'lodash';
+import { compact, difference, uniq } from 'lodash';
+import type { WineType } from '@corklight/core/wine';
 import type { ParsedListEntry } from '../../services/listParsing';
 import type { ListLine } from '../layout/lines';
+import type { ServingLabel } from '../layout/parseRow';
 import { getFraction } from '../statistics';
 import { hasWord } from '../text/describeText';
 import { PRODUCER_WORDS } from '../text/vocabulary';
-import type { LineGroup } from './groupLines';
-import { readHeadingContext, updateHeadings, type HeadingContext } from './headingContext';
-import { hasVintage, haveSameStyle, STYLE_TOLERANCE } from './lineStyle';
+import { getFactLines, type ListItem } from './collectItems';
+import { hasPrice, hasVintage, haveSameStyle } from './lineStyle';
 import { inferColumnLabels, readPrices } from './prices';
-import { selectWines } from './selectWines';
 import { readEntryType } from './wineType';
 
 /** An entry as it is printed, before it is matched to the catalog. */
 export interface PageEntry extends Omit<ParsedListEntry, 'wine'> {
   /** `name` without what headings added. */
   title: string;
-  /** The producer or grape that a heading added to `name`, normalized. */
+  /** The producer or grape that a heading added to `name`. */
   headingName: string | null;
-  /** The grapes and places that are printed under the name or in a heading. */
+  /** The known grapes, places and styles that are printed under the name. */
   details: string;
   /** The type if the list states it, where `type` may be inferred from a grape or a region. */
-  statedType: ParsedListEntry['type'];
+  statedType: WineType | null;
 }
 
-/** Something that the page offers, which may not be a wine. */
-export interface ListItem {
-  titleLines: ListLine[];
-  /** The item's own lines. They lack a title line that it shares with the item above. */
-  lines: ListLine[];
-  context: HeadingContext;
-}
-
-const MAX_TITLE_LINE_COUNT = 3;
-/** A page with this many headings that are proper names is arranged by producer. */
+/** A page with this many headings that are proper names may be arranged by producer. */
 const MIN_PRODUCER_HEADING_COUNT = 3;
+const MAX_WINES_PER_PRODUCER = 2.5;
+const MAX_RAW_LINE_COUNT = 3;
 
-/** The title is the first line, and the following ones that add a producer or a cuvée. */
-function findTitleLines({ leadingLines, anchor, trailingLines }: LineGroup): ListLine[] {
-  const [first, ...others] = [...leadingLines, anchor, ...trailingLines].filter(
-    line => line.text !== '',
-  );
-  if (!first) {
-    return [];
-  }
-  const proseIndex = others.findIndex(line => line.isProse);
-  const nameLines = others
-    .slice(0, proseIndex < 0 ? undefined : proseIndex)
-    .filter(
-      line => !line.isGeneric || hasVintage(line) || line === anchor || haveSameStyle(line, first),
-    );
-  return [first, ...nameLines].slice(0, MAX_TITLE_LINE_COUNT);
-}
-
-/** Returns the lines of the previous title that also apply to a group without one of its own. */
-function findSharedLines({ leadingLines, anchor }: LineGroup, previous: ListItem): ListLine[] {
-  if (leadingLines.length > 0) {
-    return [];
-  }
-  if (anchor.text === '') {
-    return previous.titleLines;
-  }
-  const peerIndex = previous.titleLines.findIndex(line => haveSameStyle(line, anchor));
-  return previous.titleLines
-    .slice(0, Math.max(0, peerIndex))
-    .filter(
-      line =>
-        line.prices.length === 0 &&
-        !hasVintage(line) &&
-        line.prominence > anchor.prominence + STYLE_TOLERANCE,
-    );
-}
-
-function collectItems(groups: LineGroup[]): ListItem[] {
-  const items: ListItem[] = [];
-  let headings: ListLine[] = [];
-  let context = readHeadingContext(headings);
-  for (const group of groups) {
-    if (group.headings.length > 0) {
-      headings = updateHeadings(headings, group.headings);
-      context = readHeadingContext(headings);
-    }
-    const lines = [...group.leadingLines, group.anchor, ...group.trailingLines];
-    const previous = group.headings.some(({ text }) => text !== '') ? undefined : items.at(-1);
-    const ownTitleLines = findTitleLines(group);
-    const isOtherVintage = hasVintage(group.anchor) && previous?.lines.some(hasVintage);
-    if (previous && lines[0].text === '' && !isOtherVintage) {
-      // A further price of the previous item, on a line of its own.
-      previous.lines.push(...lines);
-      continue;
-    }
-    const titleLines = [...(previous ? findSharedLines(group, previous) : []), ...ownTitleLines];
-    const fallbackLines = group.headings.filter(({ text }) => text !== '').slice(-1);
-    items.push({ titleLines: titleLines.length > 0 ? titleLines : fallbackLines, lines, context });
-  }
-  return items.filter(({ titleLines }) => titleLines.length > 0);
+function startsWithWineTerm({ titleLines: [{ terms, tokens }] }: ListItem): boolean {
+  return [...terms.regions, ...terms.grapes].some(term => term.tokens[0] === tokens[0]);
 }
 
 /** Tells producers' names from other unknown headings, such as "Sommelier's picks". */
@@ -104,51 +40,64 @@ function findProducerHeadings(items: ListItem[]): ListLine[] {
     const peerItems = items.filter(({ context }) =>
       peers.some(peer => peer === context.nameHeading),
     );
-    const lacksProducer = ({ titleLines: [{ terms, tokens }] }: ListItem) =>
-      [...terms.regions, ...terms.grapes].some(term => term.tokens[0] === tokens[0]);
-    return peers.length >= MIN_PRODUCER_HEADING_COUNT
-      ? peers.some(peer => hasWord(peer.tokens, PRODUCER_WORDS)) ||
-          getFraction(peerItems, lacksProducer) >= 0.4 ||
-          peerItems.length < 2.5 * peers.length
-      : hasWord(heading.tokens, PRODUCER_WORDS) &&
-          (peers.length > 1 || getFraction(peerItems, item => item.titleLines[0].isGeneric) >= 0.5);
+    const signs = [
+      peers.some(peer => hasWord(peer.tokens, PRODUCER_WORDS)),
+      getFraction(peerItems, startsWithWineTerm) >= 0.5,
+      peers.length >= MIN_PRODUCER_HEADING_COUNT,
+      peers.length > 1 && peerItems.length <= MAX_WINES_PER_PRODUCER * peers.length,
+    ];
+    return heading.isInMargin || signs.filter(Boolean).length >= 2;
   });
 }
 
-/** Turns the line groups of a page into its wines. */
-export function buildEntries(groups: LineGroup[]): PageEntry[] {
-  const items = selectWines(collectItems(groups));
+function listTermTexts({ terms }: ListLine): string[] {
+  return Object.values(terms).flatMap(matches =>
+    matches.map(({ tokens }: { tokens: string[] }) => tokens.join(' ')),
+  );
+}
+
+function buildEntry(
+  item: ListItem,
+  producer: ListLine | undefined,
+  inferredLabels: ServingLabel[],
+): PageEntry {
+  const { lines, context } = item;
+  const titleLines = compact([producer, ...item.titleLines]);
+  const factLines = getFactLines(lines);
+  const details = difference(factLines, titleLines).flatMap(listTermTexts).join(' ');
+  const grape = titleLines.some(({ terms }) => terms.grapes.length > 0) ? null : context.grape;
+  const title = item.titleLines.map(({ text }) => text).join(' ');
+  const name = compact([producer?.text, title, grape]).join(' ');
+  const datedLine = lines.find((line, index) => hasVintage(line) && (index <= 1 || !line.isProse));
+
+  // A line that is shared with the entry above has that entry's vintage and price.
+  const sharedTexts = difference(titleLines, lines).map(({ text }) => text);
+  const ownTexts = lines
+    .filter(
+      line =>
+        factLines.slice(0, MAX_RAW_LINE_COUNT).includes(line) ||
+        (!line.isProse && (hasPrice(line) || line === datedLine)),
+    )
+    .map(({ rawText }) => rawText);
+  return {
+    rawText: [...sharedTexts, ...ownTexts].join(' '),
+    name,
+    title,
+    headingName: producer?.text ?? grape,
+    details,
+    vintage: datedLine?.vintage ?? null,
+    isNonVintage: datedLine?.isNonVintage ?? false,
+    ...readPrices(lines, context, inferredLabels),
+    ...readEntryType(compact([name, details, context.region]).join(' '), context.types),
+  };
+}
+
+/** Gives each wine of a page its name, vintage, prices and type. */
+export function buildEntries(items: ListItem[]): PageEntry[] {
   const producerHeadings = findProducerHeadings(items);
   const inferredLabels = inferColumnLabels(items.flatMap(({ lines }) => lines));
-
   return items.map(item => {
-    const { lines, context } = item;
-    const producer = producerHeadings.find(line => line === context.nameHeading);
-    const titleLines = compact([producer, ...item.titleLines]);
-    const detailLines = lines.filter(line => !titleLines.includes(line) && !line.isProse);
-    const grape = titleLines.some(({ terms }) => terms.grapes.length > 0) ? null : context.grape;
-    const title = item.titleLines.map(({ text }) => text).join(' ');
-    const name = compact([producer?.text, title, grape]).join(' ');
-    const details = [...detailLines.map(({ text }) => text), context.region]
-      .filter(Boolean)
-      .join(' ');
-    const datedLine = lines.find(
-      line => hasVintage(line) && (!line.isProse || titleLines.includes(line)),
-    );
-    const printedLines = uniq([
-      ...titleLines,
-      ...lines.filter(line => line === datedLine || (line.prices.length > 0 && !line.isProse)),
-    ]);
-    return {
-      rawText: printedLines.map(({ rawText }) => rawText).join(' '),
-      name,
-      title,
-      headingName: producer?.tokens[0] ?? grape,
-      details,
-      vintage: datedLine?.vintage ?? null,
-      isNonVintage: datedLine?.isNonVintage ?? false,
-      ...readPrices(lines, context, inferredLabels),
-      ...readEntryType(`${name} ${details}`, context.types),
-    };
+    const producer = producerHeadings.find(heading => heading === item.context.nameHeading);
+    return buildEntry(item, producer, inferredLabels);
   });
 }

@@ -5,6 +5,7 @@ import { findAnchors } from './anchors';
 import {
   continuesPhrase,
   findTypicalTitle,
+  hasPrice,
   hasVintage,
   haveSameStyle,
   STYLE_TOLERANCE,
@@ -99,7 +100,7 @@ function findOwnLeadingLines(
   );
   const isAnchorTitle =
     anchor.text !== '' &&
-    !(anchor.isProse && anchor.prominence < title.prominence - STYLE_TOLERANCE);
+    !(isMoreProminent(title, anchor) && closeLines.some(line => haveSameStyle(line, title)));
   if (usualCount === 0 && isAnchorTitle) {
     return takeRightWhile(
       closeLines,
@@ -133,6 +134,12 @@ export function groupLines(lines: ListLine[]): LineGroup[] {
   let pendingHeadings: ListLine[] = [];
   for (const section of splitSections(lines, title)) {
     pendingHeadings.push(...section.headings);
+    const isMinorHeading = (line: ListLine) =>
+      line.isGeneric && !hasPrice(line) && !hasVintage(line);
+    if (section.lines.length === 1 && isMinorHeading(section.lines[0])) {
+      pendingHeadings.push(...section.lines);
+      continue;
+    }
     for (const group of assignLines(section.lines, findAnchors(section.lines, title))) {
       groups.push({ ...group, headings: pendingHeadings });
       pendingHeadings = [];

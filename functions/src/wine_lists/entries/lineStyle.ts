@@ -1,9 +1,12 @@
 import { sortBy } from 'lodash';
 import { FUNCTION_WORDS } from '../../matching/genericWords';
 import type { ListLine } from '../layout/lines';
+import { getQuantile } from '../statistics';
 
 /** Lines in one style differ in prominence by less than this. */
 export const STYLE_TOLERANCE = 0.13;
+/** Lines of one entry are closer together than this fraction of the gap between entries. */
+export const INNER_GAP_RATIO = 0.7;
 
 export function hasPrice(line: ListLine): boolean {
   return line.prices.length > 0;
@@ -18,6 +21,16 @@ export function haveSameStyle(first: ListLine, second: ListLine): boolean {
     first.isUppercase === second.isUppercase &&
     Math.abs(first.prominence - second.prominence) < STYLE_TOLERANCE
   );
+}
+
+export function isMoreProminent(first: ListLine, second: ListLine): boolean {
+  return first.prominence >= second.prominence + STYLE_TOLERANCE;
+}
+
+/** Returns the usual gap between two entries, which is larger than most gaps inside one. */
+export function measureEntryGap(lines: ListLine[]): number {
+  const gaps = lines.slice(1).map(line => line.gapAbove);
+  return getQuantile(gaps.filter(Number.isFinite), 0.75);
 }
 
 /** True if the wording shows that `lower` continues the phrase that `upper` began. */
@@ -44,6 +57,6 @@ export function findTypicalTitle(lines: ListLine[]): ListLine | undefined {
     nameLines.filter(hasVintage).length,
     nameLines.length / 2.5,
   );
-  const rank = Math.floor(0.6 * Math.min(entryCount, textLines.length));
+  const rank = Math.floor(0.5 * Math.min(entryCount, textLines.length));
   return sortBy(textLines, line => -line.prominence)[rank];
 }

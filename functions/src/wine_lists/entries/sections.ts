@@ -1,5 +1,13 @@
 import type { ListLine } from '../layout/lines';
-import { hasPrice, hasVintage, STYLE_TOLERANCE } from './lineStyle';
+import {
+  hasPrice,
+  hasVintage,
+  haveSameStyle,
+  INNER_GAP_RATIO,
+  isMoreProminent,
+  measureEntryGap,
+  STYLE_TOLERANCE,
+} from './lineStyle';
 
 /** The lines between two certain headings. Minor headings are still among `lines`. */
 export interface Section {
@@ -9,7 +17,12 @@ export interface Section {
 
 const MIN_HEADING_HEIGHT_RATIO = 1.22;
 
-function isHeading(line: ListLine, title: ListLine): boolean {
+function isHeading(
+  line: ListLine,
+  next: ListLine | undefined,
+  title: ListLine,
+  entryGap: number,
+): boolean {
   const excessProminence = line.prominence - title.prominence;
   const isLarge =
     line.height > MIN_HEADING_HEIGHT_RATIO * title.height &&
@@ -24,21 +37,26 @@ function isHeading(line: ListLine, title: ListLine): boolean {
   if (line.isInMargin || (isLarge && !hasVintage(line))) {
     return true;
   }
-  // A color under a wine's name is closer to that name than to the next wine.
-  const minGapRatio = excessProminence > -STYLE_TOLERANCE ? 0.85 : 1.15;
-  return (
-    line.isSectionName &&
-    !hasVintage(line) &&
-    (excessProminence > STYLE_TOLERANCE || line.gapAbove > minGapRatio * line.gapBelow)
-  );
+  if (!line.isSectionName || hasVintage(line)) {
+    return false;
+  }
+  // A color under a wine's name is close to that name; a wine named "Brut Rosé" is close to its details.
+  const isDetail = line.gapAbove < 0.85 * Math.max(entryGap, Math.min(line.gapBelow, 2 * entryGap));
+  const isTitle =
+    haveSameStyle(line, title) &&
+    next !== undefined &&
+    isMoreProminent(line, next) &&
+    line.gapBelow < INNER_GAP_RATIO * entryGap;
+  return isMoreProminent(line, title) || (!isDetail && !isTitle);
 }
 
 /** Splits a page at the lines that are headings by their size or their words. */
 export function splitSections(lines: ListLine[], title: ListLine): Section[] {
   const sections: Section[] = [{ headings: [], lines: [] }];
-  for (const line of lines) {
+  const entryGap = measureEntryGap(lines);
+  for (const [index, line] of lines.entries()) {
     const section = sections[sections.length - 1];
-    if (!isHeading(line, title)) {
+    if (!isHeading(line, lines[index + 1], title, entryGap)) {
       section.lines.push(line);
     } else if (section.lines.length === 0) {
       section.headings.push(line);

@@ -1,83 +1,108 @@
 import { getFraction } from '../statistics';
 import { hasWord } from '../text/describeText';
 import { FOOD_WORDS, NOTICE_WORDS, OTHER_DRINK_WORDS } from '../text/vocabulary';
-import type { ListItem } from './buildEntries';
+import type { ListItem } from './collectItems';
 import { hasPrice, hasVintage } from './lineStyle';
+
+/** What an item's own words say that it is. */
+type ItemKind = 'wine' | 'drink' | 'food' | 'notice' | 'unknown';
+
+interface ClassifiedItem extends ListItem {
+  kind: ItemKind;
+}
 
 /** With no heading to go by, this fraction of the items must be recognizable wines. */
 const MIN_WINE_FRACTION = 0.3;
 
-/** Returns what the item's own words say that it is, or null if they do not say. */
-function classifyItem({ titleLines, lines }: ListItem): 'wine' | 'other' | null {
-  const [{ tokens, terms }] = titleLines;
-  const nameLines = [...titleLines, ...lines.filter(line => !line.isProse)];
+function hasIngredients({ lines }: ListItem): boolean {
+  return lines.some(({ tokens }) => hasWord(tokens, OTHER_DRINK_WORDS, FOOD_WORDS));
+}
+
+function classifyItem(item: ListItem): ItemKind {
+  const [title] = item.titleLines;
+  const nameLines = [...item.titleLines, ...item.lines.filter(line => !line.isProse)];
   const isDated = nameLines.some(hasVintage);
-  if (hasWord(tokens, OTHER_DRINK_WORDS, FOOD_WORDS)) {
-    // A wine can be named "Whiskey Ridge" or "Lobster Reef".
-    const evidence = [
-      isDated,
-      terms.grapes.length > 0,
-      terms.regions.length + terms.countries.length > 0,
-    ];
-    return evidence.filter(Boolean).length >= 2 ? 'wine' : 'other';
+  const signCount = [
+    isDated,
+    nameLines.some(({ terms }) => terms.grapes.length > 0),
+    nameLines.some(({ terms }) => terms.regions.length + terms.countries.length > 0),
+  ].filter(Boolean).length;
+
+  // A wine can be named "Whiskey Ridge" or "Lobster Reef", and a grappa after its grape.
+  if (signCount < 2 && hasWord(title.tokens, OTHER_DRINK_WORDS, FOOD_WORDS)) {
+    return hasWord(title.tokens, OTHER_DRINK_WORDS) ? 'drink' : 'food';
   }
-  if (
+  if (signCount === 0 && hasWord(title.tokens, NOTICE_WORDS)) {
+    return 'notice';
+  }
+  const isWine =
     isDated ||
-    titleLines[0].mentionsWine ||
-    (titleLines[0].isGeneric && terms.types.length > 0)
-  ) {
-    return 'wine';
+    title.mentionsWine ||
+    (title.isGeneric && title.terms.types.length > 0) ||
+    (nameLines.some(line => line.mentionsWine) && !hasIngredients(item));
+  return isWine ? 'wine' : 'unknown';
+}
+
+function getWineFraction(items: ClassifiedItem[]): number {
+  return getFraction(items, ({ kind }) => kind === 'wine');
+}
+
+function getOtherFraction(items: ClassifiedItem[]): number {
+  return getFraction(items, ({ kind }) => kind === 'drink' || kind === 'food');
+}
+
+function isMostlyWine(items: ClassifiedItem[]): boolean {
+  return getWineFraction(items) >= Math.max(MIN_WINE_FRACTION, getOtherFraction(items));
+}
+
+function isPriced({ lines, context }: ListItem): boolean {
+  return lines.some(hasPrice) || context.prices.length > 0;
+}
+
+/** Decides by the item's heading, and by its neighbors in `section` and on the `page`. */
+function isWineInContext(
+  item: ClassifiedItem,
+  section: ClassifiedItem[],
+  page: ClassifiedItem[],
+): boolean {
+  const { kind, context, titleLines } = item;
+  if (context.isWineSection === false) {
+    // Champagne, port and sherry are often listed with aperitifs or desserts.
+    return (
+      kind === 'wine' &&
+      !hasIngredients(item) &&
+      (titleLines[0].isGeneric || getWineFraction(section) > 0.5)
+    );
   }
-  if (lines.some(line => hasWord(line.tokens, OTHER_DRINK_WORDS, FOOD_WORDS))) {
-    return null;
+  if (kind === 'food') {
+    return titleLines[0].mentionsWine && getWineFraction(section) > 0.5;
   }
-  return nameLines.some(line => line.mentionsWine) ? 'wine' : null;
+  if (context.isWineSection) {
+    return (
+      kind === 'wine' || isMostlyWine(section) || getOtherFraction(section) <= MIN_WINE_FRACTION
+    );
+  }
+  return isMostlyWine(page)
+    ? kind === 'wine' || isMostlyWine(section) || getOtherFraction(section) === 0
+    : section.length > 1 && getWineFraction(section) > 0.5;
 }
 
 /** Drops the items that are food, other drinks or notices. */
-export function selectWines(allItems: ListItem[]): ListItem[] {
-  const items = allItems.filter(({ titleLines }) => !hasWord(titleLines[0].tokens, NOTICE_WORDS));
-  const kinds = new Map(items.map(item => [item, classifyItem(item)]));
-  const getKindFraction = (group: ListItem[], kind: 'wine' | 'other') =>
-    getFraction(group, item => kinds.get(item) === kind);
-  const isMostlyWine = (group: ListItem[]) =>
-    getKindFraction(group, 'wine') >= Math.max(MIN_WINE_FRACTION, getKindFraction(group, 'other'));
-  const isPriced = ({ lines, context }: ListItem) =>
-    lines.some(hasPrice) || context.prices.length > 0;
-  const isPagePriced = getFraction(items, isPriced) > 0.5;
-
-  return items.filter(item => {
-    const kind = kinds.get(item);
-    const { isWineSection } = item.context;
-    const section = items.filter(({ context }) => context === item.context);
-    if (kind === 'other') {
-      return false;
-    }
-    if (isPagePriced && !isPriced(item)) {
-      const isAmongEntries =
-        section.length > 1 && (section.some(isPriced) || item.lines.some(hasVintage));
-      return kind === 'wine' && isWineSection !== false && isAmongEntries;
-    }
-    if (isWineSection === false) {
-      // Champagne, port and sherry are often listed with aperitifs or desserts.
-      const { grapes, regions } = item.titleLines[0].terms;
-      const isMixed = item.lines.some(line => hasWord(line.tokens, OTHER_DRINK_WORDS, FOOD_WORDS));
-      return (
-        kind === 'wine' &&
-        !isMixed &&
-        (item.titleLines[0].isGeneric ||
-          (grapes.length + regions.length > 0 && isMostlyWine(section)))
-      );
-    }
-    if (isWineSection) {
-      return (
-        kind === 'wine' ||
-        getKindFraction(section, 'other') <=
-          Math.max(MIN_WINE_FRACTION, getKindFraction(section, 'wine'))
-      );
-    }
-    return isMostlyWine(items)
-      ? kind === 'wine' || isMostlyWine(section) || getKindFraction(section, 'other') === 0
-      : isMostlyWine(section) && section.filter(other => kinds.get(other) === 'wine').length > 1;
+export function selectWines(items: ListItem[]): ListItem[] {
+  const page = items.map(item => ({ ...item, kind: classifyItem(item) }));
+  const isPagePriced = getFraction(page, isPriced) > 0.5;
+  return page.filter(item => {
+    const section = page.filter(({ context }) => context === item.context);
+    // On a page with prices, a line without one is more often a remark than a wine.
+    const isRemark =
+      isPagePriced &&
+      !isPriced(item) &&
+      (item.kind !== 'wine' || section.length < (section.some(isPriced) ? 2 : 3));
+    return (
+      item.kind !== 'drink' &&
+      item.kind !== 'notice' &&
+      !isRemark &&
+      isWineInContext(item, section, page)
+    );
   });
 }

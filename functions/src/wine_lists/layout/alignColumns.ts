@@ -43,6 +43,7 @@ export function alignColumns(boxes: TextBox[]): TextBox[] {
       const transformX = (x: number) => originX + (x - originX - shear * offsetY) / scale;
       return {
         text: box.text,
+        confidence: box.confidence,
         left: transformX(box.left),
         right: transformX(box.right),
         centerY: originY + offsetY / scale,

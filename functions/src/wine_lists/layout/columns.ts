@@ -1,4 +1,4 @@
-import { maxBy, minBy, partition, sortBy, sumBy, uniqBy } from 'lodash';
+import { difference, maxBy, minBy, partition, sortBy, sumBy, uniqBy } from 'lodash';
 import { getQuantile } from '../statistics';
 import { isFormattedAmount, isNameWord, tokenizeRow } from '../text/rowTokens';
 import type { TextBox } from '../textBox';
@@ -14,6 +14,7 @@ interface ClassifiedBox extends TextBox {
 const MIN_COLUMN_ENTRY_COUNT = 2;
 /** A margin column holds headings if it has text beside at most this fraction of the entries. */
 const MAX_MARGIN_FRACTION = 0.6;
+const MAX_PRICE_OFFSET = 1.25;
 
 function classifyBox(box: TextBox): ClassifiedBox {
   const tokens = tokenizeRow(box.text);
@@ -43,7 +44,10 @@ function scoreGutter(boxes: ClassifiedBox[], x: number): number {
     : Infinity;
   const nameCount = countPairs(box => box.hasName);
   const score = Math.min(entryCount, nameCount);
-  return score >= Math.max(MIN_COLUMN_ENTRY_COUNT, nameCount / 6) ? score : 0;
+  const arePricesDetached =
+    leftBoxes.filter(box => box.hasName).length <
+    groupRows(leftBoxes.filter(box => box.hasPrice)).length / 3;
+  return score >= Math.max(MIN_COLUMN_ENTRY_COUNT, nameCount / 6) && !arePricesDetached ? score : 0;
 }
 
 /** Splits boxes, ordered from top to bottom, at each one that spans the gutter. */
@@ -77,40 +81,39 @@ function trimBand(band: ClassifiedBox[], x: number): ClassifiedBox[] {
     .flat();
 }
 
-/** Finds the rows that are set in two columns, and the x between the columns. */
-function findColumnBand(boxes: ClassifiedBox[]) {
-  const isCrossing = (box: TextBox, x: number) => box.left < x && box.right > x;
-  const candidates = uniqBy(
-    boxes
-      .filter(box => box.hasName || box.hasPrice || box.hasVintage)
-      .map(box => box.left - box.height / 2),
+function isCrossing(box: TextBox, x: number): boolean {
+  return box.left < x && box.right > x;
+}
+
+/** Returns the rightmost of the best gutters, so that prices stay with the column on their left. */
+function findGutter(boxes: ClassifiedBox[]): number | undefined {
+  const positions = uniqBy(
+    boxes.map(box => box.left - box.height / 2),
     x => Math.round(2 * x),
-  ).map(x => {
-    const bands = findBands(boxes, box => isCrossing(box, x));
-    const left = getQuantile(
-      bands
-        .flat()
-        .filter(box => box.right <= x)
-        .map(box => box.right),
-      0.9,
-    );
-    return { x, left, score: sumBy(bands, band => scoreGutter(band, x)) };
-  });
-  const bestScore = maxBy(candidates, 'score')?.score;
-  // Numbers between two columns of names are prices of the left one, unless it has others.
-  const gutter = minBy(
-    candidates.filter(({ score }) => score === bestScore),
-    ({ x }) => -x,
   );
-  if (!gutter || gutter.score === 0) {
+  const candidates = sortBy(positions, x => -x).map(x => {
+    const bands = findBands(boxes, box => isCrossing(box, x));
+    return { x, score: sumBy(bands, band => scoreGutter(band, x)) };
+  });
+  return maxBy(
+    candidates.filter(({ score }) => score > 0),
+    ({ x, score }) => score - boxes.filter(box => isCrossing(box, x)).length,
+  )?.x;
+}
+
+/** Finds the first run of rows that is set in two columns, and the x between the columns. */
+function findColumnBand(boxes: ClassifiedBox[]) {
+  const x = findGutter(boxes);
+  if (x === undefined) {
     return null;
   }
-  const isCenteredHeading = (box: ClassifiedBox) =>
-    !box.hasPrice &&
-    Math.abs(box.left + box.right - gutter.left - gutter.x) < (box.right - box.left) / 2;
-  const bands = findBands(boxes, box => isCrossing(box, gutter.x) || isCenteredHeading(box));
-  const band = bands.find(candidate => scoreGutter(candidate, gutter.x) > 0);
-  return band ? { x: gutter.x, band: trimBand(band, gutter.x) } : null;
+  const leftEnds = boxes.map(box => box.right).filter(right => right <= x);
+  const gutterCenter = (getQuantile(leftEnds, 0.9) + x) / 2;
+  const isCenteredHeading = ({ left, right, hasName, hasPrice }: ClassifiedBox) =>
+    hasName && !hasPrice && Math.abs((left + right) / 2 - gutterCenter) < (right - left) / 4;
+  const bands = findBands(boxes, box => isCrossing(box, x) || isCenteredHeading(box));
+  const band = bands.find(candidate => scoreGutter(candidate, x) > 0);
+  return band ? { x, band: trimBand(band, x) } : null;
 }
 
 /** Moves the gutter to the left of the right column's bin numbers and vintages. */
@@ -150,6 +153,28 @@ function splitColumns(boxes: ClassifiedBox[]): ClassifiedBox[][] {
     : [boxes];
 }
 
+/** Joins prices that stand a little above or below a name, but clear of it, to its row. */
+function attachLoosePrices(rows: ClassifiedBox[][]): ClassifiedBox[][] {
+  const [namedRows, numberRows] = partition(rows, row => row.some(box => box.hasName));
+  const pricesByRow = new Map<ClassifiedBox[], ClassifiedBox[]>();
+  for (const numbers of numberRows.filter(row => row.some(box => box.hasPrice))) {
+    const getDistance = ([name]: ClassifiedBox[]) => Math.abs(name.centerY - numbers[0].centerY);
+    const row = minBy(namedRows, getDistance);
+    if (
+      row &&
+      getDistance(row) < MAX_PRICE_OFFSET &&
+      !pricesByRow.has(row) &&
+      row.every(box => box.right < numbers[0].left)
+    ) {
+      pricesByRow.set(row, numbers);
+    }
+  }
+  return difference(rows, [...pricesByRow.values()]).map(row => [
+    ...row,
+    ...(pricesByRow.get(row) ?? []),
+  ]);
+}
+
 /** Finds the headings or producers that stand in a margin, beside the first of their entries. */
 function findMarginHeadings(rows: ClassifiedBox[][]): ClassifiedBox[] {
   const entryRows = rows.filter(row => row.some(box => box.hasPrice || box.hasVintage));
@@ -173,7 +198,7 @@ function findMarginHeadings(rows: ClassifiedBox[][]): ClassifiedBox[] {
  */
 export function findBlocks(boxes: TextBox[]): TextBox[][][] {
   return splitColumns(sortBy(boxes, 'centerY').map(classifyBox)).map(block => {
-    const rows = groupRows(block);
+    const rows = attachLoosePrices(groupRows(block));
     const marginHeadings = findMarginHeadings(rows);
     return rows.flatMap(row =>
       marginHeadings.includes(row[0]) ? [[row[0]], row.slice(1)] : [row],

@@ -16,6 +16,7 @@ export interface ListLine extends ParsedRow, TextTraits {
   /** A logarithmic measure of size, weight and capitals. Equal styles differ by about 0.1. */
   prominence: number;
   isUppercase: boolean;
+  confidence: number;
   /** The blank space to the next line of the column; Infinity at the column's ends. */
   gapAbove: number;
   gapBelow: number;
@@ -23,15 +24,20 @@ export interface ListLine extends ParsedRow, TextTraits {
   isInMargin: boolean;
 }
 
+const MIN_GLYPH_HEIGHT = 0.55;
 const WEIGHT_PROMINENCE = 0.45;
 const UPPERCASE_PROMINENCE = 0.1;
 
+/** Converts lengths to heights of the usual text, and drops specks that were read as text. */
 function normalizeScale(boxes: TextBox[]): TextBox[] {
   const unit = getMedian(boxes.map(({ height }) => height));
-  return boxes.map(({ text, left, right, centerY, height, strokeWidth }) => ({
-    text,
-    ...mapValues({ left, right, centerY, height, strokeWidth }, length => length / unit),
-  }));
+  return boxes
+    .map(({ text, confidence, ...lengths }) => ({
+      text,
+      confidence,
+      ...mapValues(lengths, length => length / unit),
+    }))
+    .filter(({ text, height }) => text.length > 2 || height > MIN_GLYPH_HEIGHT);
 }
 
 function getNameBoxes(row: TextBox[]): TextBox[] {
@@ -61,7 +67,7 @@ export function findLines(pageBoxes: TextBox[]): ListLine[] {
     rows.map((row, index) => {
       const parsedRow = parseRow(row, conventions);
       const nameBoxes = getNameBoxes(row);
-      const { left, height, strokeWidth } = nameBoxes[0];
+      const { left, height, strokeWidth, confidence } = nameBoxes[0];
       const isUppercase = isUppercaseText(parsedRow.text);
       const gapBelow = measureGap(row, rows[index + 1]);
       return {
@@ -75,6 +81,7 @@ export function findLines(pageBoxes: TextBox[]): ListLine[] {
           WEIGHT_PROMINENCE * Math.log(strokeWidth + 0.01) +
           (isUppercase ? UPPERCASE_PROMINENCE : 0),
         isUppercase,
+        confidence,
         gapAbove: measureGap(rows[index - 1], row),
         gapBelow,
         isInMargin: row.length === 1 && gapBelow < -0.4 && rows[index + 1][0].left > row[0].right,

@@ -1,16 +1,9 @@
+import { compact, maxBy } from 'lodash';
 import type { Vintage } from '@corklight/core/vintage';
-import { normalizeText } from '@corklight/core/text';
-import { getFraction, getMedian } from '../statistics';
-import {
-  expandYear,
-  isFormattedAmount,
-  isNameWord,
-  tokenizeRow,
-  type RowToken,
-  type Serving,
-} from '../text/rowTokens';
-import { VINTAGE_WORDS } from '../text/vocabulary';
+import { expandYear, isFormattedAmount, isNameWord, type Serving } from '../text/rowTokens';
 import { UNREAD_GLYPH, type TextBox } from '../textBox';
+import { isBinNumber, isShortYear, type NumberConventions } from './numberConventions';
+import { getTrailingTokens, tokenizeBoxes, type PositionedToken } from './positionedTokens';
 
 export interface ServingLabel {
   serving: Serving;
@@ -33,94 +26,8 @@ export interface ParsedRow extends Vintage {
   hasBinNumber: boolean;
 }
 
-/** How a page prints its numbers, which decides what a bare number on one row is. */
-export interface NumberConventions {
-  /** Prices have a currency, decimals or a column, so a bare number after a name is not one. */
-  hasDistinctPrices: boolean;
-  /** Prices are large enough to look like years. */
-  hasLargePrices: boolean;
-  hasShortYears: boolean;
-  leadingNumberRole: 'bin' | 'price' | 'year' | null;
-  /** The right edge of each price that has a cell of its own. */
-  priceColumnRights: number[];
-  vintageColumnTitles: TextBox[];
-}
-
-interface PositionedToken extends RowToken {
-  box: TextBox;
-  x: number;
-  /** Its box has no name, as in a price column. */
-  isInOwnCell: boolean;
-}
-
-const BIN_PATTERN = /^\p{Lu}{0,2}\d{1,5}\p{L}?$/u;
 /** A number after one of these words is part of the wine's name. */
 const NUMBERED_NAME_PATTERN = /^(bin|no?|nr|lot|cuvee|block|cask|edition)$/i;
-
-function tokenizeBoxes(row: TextBox[]): PositionedToken[] {
-  return row.flatMap(box => {
-    const tokens = tokenizeRow(box.text);
-    const isInOwnCell = !tokens.some(isNameWord);
-    return tokens.map(token => {
-      const fraction = (token.index + token.text.length / 2) / box.text.length;
-      return { ...token, box, isInOwnCell, x: box.left + fraction * (box.right - box.left) };
-    });
-  });
-}
-
-/** Returns the tokens after the name. Short tags such as "V" or "DO" can stand among them. */
-function getTrailingTokens(tokens: PositionedToken[]): PositionedToken[] {
-  const trailingTokens = tokens.slice(tokens.findLastIndex(isNameWord) + 1);
-  const startIndex = trailingTokens.findIndex(({ kind }) => kind !== 'word');
-  return startIndex < 0 ? [] : trailingTokens.slice(startIndex);
-}
-
-function isShortYear({ kind, text, value }: RowToken): boolean {
-  return kind === 'amount' && /^\d\d$/.test(text) && expandYear(value) >= 1980;
-}
-
-function findLeadingNumberRole(namedRows: PositionedToken[][], pricedRowCount: number) {
-  const numbers = namedRows
-    .map(([first]) => first)
-    .filter(
-      token => token.kind === 'amount' || (token.kind === 'word' && BIN_PATTERN.test(token.text)),
-    );
-  if (numbers.length < Math.max(2, pricedRowCount / 2)) {
-    return null;
-  }
-  const isAscending =
-    getFraction(
-      numbers.slice(1),
-      token => token.value > numbers[numbers.indexOf(token) - 1].value,
-    ) > 0.75;
-  if (!isAscending && getFraction(numbers, isShortYear) > 0.9) {
-    return 'year';
-  }
-  const looksLikePrices = !isAscending || getFraction(numbers, isFormattedAmount) > 0.5;
-  return looksLikePrices && pricedRowCount < numbers.length / 3 ? 'price' : 'bin';
-}
-
-export function findNumberConventions(rows: TextBox[][]): NumberConventions {
-  const tokenRows = rows.map(tokenizeBoxes);
-  const lastAmounts = tokenRows.flatMap(
-    tokens => getTrailingTokens(tokens).findLast(({ kind }) => kind === 'amount') ?? [],
-  );
-  const shortYears = tokenRows
-    .flat()
-    .filter(({ kind, text }) => kind === 'year' && text.length === 3);
-  return {
-    hasDistinctPrices:
-      getFraction(lastAmounts, token => token.isInOwnCell || isFormattedAmount(token)) > 0.8,
-    hasLargePrices: getMedian(lastAmounts.map(({ value }) => value)) > 700,
-    hasShortYears: shortYears.length >= 2,
-    leadingNumberRole: findLeadingNumberRole(
-      tokenRows.filter(tokens => tokens.some(isNameWord)),
-      lastAmounts.length,
-    ),
-    priceColumnRights: lastAmounts.filter(token => token.isInOwnCell).map(({ box }) => box.right),
-    vintageColumnTitles: rows.flat().filter(({ text }) => VINTAGE_WORDS.has(normalizeText(text))),
-  };
-}
 
 function findPrices(tokens: PositionedToken[], conventions: NumberConventions): PositionedToken[] {
   const firstNameIndex = tokens.findIndex(isNameWord);
@@ -206,6 +113,17 @@ function joinWithout(row: TextBox[], removedTokens: PositionedToken[]): string {
     .replace(/^[\s.,:;|·*#)–—/-]+|[\s.,:;|·*(–—/\\-]+$/g, '');
 }
 
+/** "Half bottle" and "glass 175ml" are one label each. */
+function isContinuedLabel(previous: PositionedToken | undefined, token: PositionedToken): boolean {
+  return (
+    previous?.box === token.box &&
+    token.index - previous.index - previous.text.length <= 2 &&
+    (previous.serving === 'other'
+      ? !/\d/.test(token.text)
+      : previous.serving === token.serving && /\d/.test(previous.text) !== /\d/.test(token.text))
+  );
+}
+
 /** Separates a row's name from its bin number, vintage, servings and prices. */
 export function parseRow(row: TextBox[], conventions: NumberConventions): ParsedRow {
   const tokens = tokenizeBoxes(row);
@@ -214,11 +132,14 @@ export function parseRow(row: TextBox[], conventions: NumberConventions): Parsed
     tokens.filter(token => token !== shortYear),
     conventions,
   );
-  const year = tokens.find(token => token.kind === 'year' && !prices.includes(token));
+  const year = maxBy(
+    tokens.filter(token => token.kind === 'year' && !prices.includes(token)),
+    ({ text }) => Number(/\d{4}/.test(text)),
+  );
   const nonVintageMark = tokens.find(({ kind }) => kind === 'nonVintage');
   const binNumbers = tokens
     .slice(0, 1)
-    .filter(token => ![year, shortYear, ...prices].includes(token) && BIN_PATTERN.test(token.text))
+    .filter(token => ![year, shortYear, ...prices].includes(token) && isBinNumber(token))
     .filter(token => token.isInOwnCell || conventions.leadingNumberRole === 'bin');
 
   const trailingTokens = getTrailingTokens(tokens);
@@ -229,33 +150,17 @@ export function parseRow(row: TextBox[], conventions: NumberConventions): Parsed
   const vintage = year?.value ?? (shortYear ? expandYear(shortYear.value) : null);
   return {
     rawText: row.map(({ text }) => text.replaceAll(UNREAD_GLYPH, '')).join(' '),
-    text: tokens.some(isNameWord)
-      ? joinWithout(
-          row,
-          removedTokens.filter(token => token !== undefined),
-        )
-      : '',
+    text: tokens.some(isNameWord) ? joinWithout(row, compact(removedTokens)) : '',
     prices: prices.map(({ value, text, x }) => ({
       value,
       text: text.replace(UNREAD_GLYPH, '').trim(),
       x,
     })),
     servingLabels: labels.flatMap(({ serving, x }, index) =>
-      // "Half bottle" and "glass 175ml" are one label each.
       serving && !isContinuedLabel(labels[index - 1], labels[index]) ? [{ serving, x }] : [],
     ),
     hasBinNumber: binNumbers.length > 0,
     vintage,
     isNonVintage: vintage === null && nonVintageMark !== undefined,
   };
-}
-
-function isContinuedLabel(previous: PositionedToken | undefined, token: PositionedToken): boolean {
-  return (
-    previous?.box === token.box &&
-    token.index - previous.index - previous.text.length <= 2 &&
-    (previous.serving === 'other'
-      ? !/\d/.test(token.text)
-      : previous.serving === token.serving && /\d/.test(previous.text) !== /\d/.test(token.text))
-  );
 }

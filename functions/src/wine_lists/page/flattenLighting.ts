@@ -1,5 +1,4 @@
 import { createPipeline, renderPipeline, type RasterImage } from '../../ocr/photo';
-import { getQuantile } from '../statistics';
 
 /** The background is estimated on a copy whose longer side has this many pixels. */
 const BACKGROUND_SIDE_LENGTH = 128;

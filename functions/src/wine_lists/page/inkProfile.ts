@@ -1,5 +1,5 @@
 import { range } from 'lodash';
-import { getMedian, getQuantile } from '../statistics';
+import { getQuantile } from '../statistics';
 import { STRIP_HEIGHT, type LineStrip } from './lineStrip';
 
 /** Columns or rows of a strip. `end` is exclusive. */
@@ -11,7 +11,7 @@ export interface Span {
 /** A part of a strip between wide gaps or leaders. All values are in strip pixels. */
 export interface InkCell extends Span {
   /** The runs of columns that have ink: letters, or groups of letters that touch. */
-  glyphs: Span[];
+  glyphs: (Span & { height: number })[];
   baseline: number;
   /** The height of the capitals. */
   height: number;
@@ -99,7 +99,7 @@ export function findInkCells(strip: LineStrip): InkCell[] {
     hasInk(column) && isLetter({ start: column - radius, end: column + radius });
 
   return findSpans(allColumns, isInLetter, MIN_CELL_GAP * lineHeight).flatMap(columns => {
-    const glyphs = findSpans(columns, hasInk);
+    const glyphs = findSpans(columns, hasInk).map(span => ({ ...span, height: getHeight(span) }));
     // Blur joins letters, so the extents are sampled in letter-wide windows instead of by glyph.
     const windows = range(columns.start, columns.end, 2 * radius)
       .map(start => ({ start, end: Math.min(columns.end, start + 2 * radius) }))

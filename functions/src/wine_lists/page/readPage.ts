@@ -1,12 +1,12 @@
 import { meanBy, sortBy } from 'lodash';
-import { createPipeline, decodePhoto, renderPipeline, type RasterImage } from '../../ocr/photo';
+import { AppError } from '@corklight/core/errors';
+import { createPipeline, renderPipeline, type RasterImage } from '../../ocr/photo';
 import { getQuantile } from '../statistics';
 import type { TextBox } from '../textBox';
 import { flattenLighting } from './flattenLighting';
 import { readTraces } from './readTraces';
 import { tracePage, type TracedPage } from './traces';
 
-const MAX_SIDE_LENGTH = 2400;
 const DETECTOR_SIDE_LENGTH = 1088;
 const FINE_DETECTOR_SIDE_LENGTH = 1760;
 /** Thinner lines, in the detector's pixels, merge with their neighbors or are missed. */
@@ -15,6 +15,9 @@ const MIN_DETECTED_THICKNESS = 4.7;
 const MAX_TILT = Math.PI / 8;
 const ORIENTATION_SAMPLE_COUNT = 8;
 const UPRIGHT_CONFIDENCE = 0.85;
+const MIN_CONFIDENCE = 0.5;
+/** Bounds the time for one photo. A dense list has about 300 traces. */
+const MAX_TRACE_COUNT = 1200;
 
 async function traceText(image: RasterImage): Promise<TracedPage> {
   const page = await tracePage(image, DETECTOR_SIDE_LENGTH);
@@ -32,6 +35,12 @@ async function rotatePage({ image }: TracedPage, degrees: number): Promise<Trace
 
 /** Reads the longest lines first, because their confidence tells whether the page is upright. */
 async function readSample(page: TracedPage) {
+  if (page.traces.length > MAX_TRACE_COUNT) {
+    throw new AppError(
+      'invalid-argument',
+      'That photo has too much text. Take one page at a time.',
+    );
+  }
   const traces = sortBy(page.traces, ({ left, right }) => left - right);
   const boxes = await readTraces(page, traces.slice(0, ORIENTATION_SAMPLE_COUNT));
   return {
@@ -44,8 +53,8 @@ async function readSample(page: TracedPage) {
 }
 
 /** Reads the text of a photographed page at any rotation, with tilt and curl removed. */
-export async function readPage(photo: Buffer): Promise<TextBox[]> {
-  let page = await traceText(await flattenLighting(await decodePhoto(photo, MAX_SIDE_LENGTH)));
+export async function readPage(photo: RasterImage): Promise<TextBox[]> {
+  let page = await traceText(await flattenLighting(photo));
   if (Math.abs(page.angle) > MAX_TILT) {
     page = await rotatePage(page, Math.round((-page.angle * 180) / Math.PI));
   }
@@ -54,5 +63,5 @@ export async function readPage(photo: Buffer): Promise<TextBox[]> {
     const invertedSample = await readSample(await rotatePage(page, 180));
     sample = invertedSample.confidence > sample.confidence ? invertedSample : sample;
   }
-  return (await sample.readAll()).filter(({ confidence }) => confidence >= 0.5);
+  return (await sample.readAll()).filter(({ confidence }) => confidence >= MIN_CONFIDENCE);
 }

@@ -3,11 +3,15 @@ import { getMedian } from '../statistics';
 import { UNREAD_GLYPH } from '../textBox';
 import type { InkCell } from './inkProfile';
 
-export interface PositionedCharacter {
+export interface CellCharacter {
   character: string;
   /** The strip column at which the recognizer emitted the character. */
   column: number;
+  /** The digit that the recognizer found most probable there, if any was plausible. */
+  bestDigit?: string;
 }
+
+type CellShape = Pick<InkCell, 'start' | 'end' | 'glyphs' | 'height'>;
 
 /** The extra gap that makes a space, in heights of the capitals. */
 const WORD_GAP = 0.25;
@@ -17,50 +21,85 @@ const NUMBER_GAP = 0.5;
 const LETTER_SPACING = 0.28;
 /** Ink this far beyond the center of an outer digit belongs to another glyph. */
 const UNREAD_GLYPH_DISTANCE = 0.95;
+/** A price in which blurred digits were read as letters: "2SE", "$ll0", "4,5O". */
+const MISREAD_NUMBER_PATTERN =
+  /^(?:[$£][\dSIlOoB.,]+|\d[\dSIOB.,]*[\dSOB]|[\dSIlOB]{2,3}[€E]|[Il]\d+)$/;
 
-/**
- * Joins the recognized characters into text. The recognizer drops spaces, adds them to
- * letter-spaced headings and skips currency signs; the gaps in the cell's ink correct all three.
- */
-export function spellCell(
-  characters: PositionedCharacter[],
-  { start, end, glyphs, height }: Pick<InkCell, 'start' | 'end' | 'glyphs' | 'height'>,
-): string {
-  const gaps = glyphs.slice(1).map((glyph, index) => {
-    const gapStart = glyphs[index].end;
-    return { center: (gapStart + glyph.start) / 2, width: (glyph.start - gapStart) / height };
-  });
+/** Splits at the gaps in the ink: the recognizer drops spaces, and adds them to spaced letters. */
+function splitWords(characters: CellCharacter[], { glyphs, height }: CellShape): CellCharacter[][] {
+  const gaps = glyphs.slice(1).map((glyph, index) => ({
+    center: (glyphs[index].end + glyph.start) / 2,
+    width: (glyph.start - glyphs[index].end) / height,
+  }));
   const letters = characters
     .map((letter, index) => ({ ...letter, isAfterSpace: characters[index - 1]?.character === ' ' }))
     .filter(({ character }) => character !== ' ')
     .map((letter, index, allLetters) => {
       const previous = allLetters[index - 1] ?? letter;
       const gapsBefore = gaps.filter(
-        gap => gap.center > previous.column && gap.center <= letter.column,
+        ({ center }) => center > previous.column && center <= letter.column,
       );
       const isInNumber = /^[\d.,'’]{2}$/.test(previous.character + letter.character);
       return { ...letter, isInNumber, gap: max(gapsBefore.map(gap => gap.width)) ?? 0 };
     });
-
   const letterGap = letters.length > 3 ? getMedian(letters.slice(1).map(({ gap }) => gap)) : 0.1;
-  const isLetterSpaced = letterGap >= LETTER_SPACING;
-  return letters
-    .map(({ character, column, gap, isAfterSpace, isInNumber }, index) => {
-      const isBesideSpace = [letters[index - 1], letters[index + 1]].some(
-        neighbor => neighbor?.isAfterSpace && neighbor.gap < letterGap + WORD_GAP,
-      );
-      const isWideGap = gap >= letterGap + (isInNumber ? NUMBER_GAP : WORD_GAP);
-      const hasSpace = isLetterSpaced ? isWideGap : isAfterSpace || (isWideGap && !isBesideSpace);
-      const markUnreadGlyph = (isOuter: boolean, distance: number) =>
-        isOuter && /\d/.test(character) && distance > UNREAD_GLYPH_DISTANCE * height
-          ? UNREAD_GLYPH
-          : '';
-      return [
-        hasSpace && index > 0 ? ' ' : '',
-        markUnreadGlyph(index === 0, column - start),
-        character,
-        markUnreadGlyph(index === letters.length - 1, end - column),
-      ].join('');
-    })
-    .join('');
+
+  const words: CellCharacter[][] = [];
+  letters.forEach((letter, index) => {
+    const isWideGap = letter.gap >= letterGap + (letter.isInNumber ? NUMBER_GAP : WORD_GAP);
+    // Columns are approximate, so the gap of a recognized space can fall one letter off.
+    const isBesideSpace = [letters[index - 1], letters[index + 1]].some(
+      neighbor => neighbor?.isAfterSpace && neighbor.gap < letterGap + WORD_GAP,
+    );
+    const isLetterSpaced = letterGap >= LETTER_SPACING && !letter.isInNumber;
+    const startsWord = isLetterSpaced
+      ? isWideGap
+      : letter.isAfterSpace || (isWideGap && !isBesideSpace);
+    if (index === 0 || startsWord) {
+      words.push([]);
+    }
+    words[words.length - 1].push(letter);
+  });
+  return words;
+}
+
+/** The bar of "11 | 41" is read as a 1 or a letter, but it is taller than they are. */
+function restoreBar(letter: CellCharacter, { glyphs, height }: CellShape): CellCharacter {
+  const isBar =
+    /[1Il]/.test(letter.character) &&
+    glyphs.some(
+      (glyph, index) =>
+        Math.abs(glyph.start - letter.column) < 0.4 * height &&
+        glyph.end - glyph.start < 0.3 * height &&
+        glyph.height > 1.12 * height &&
+        glyph.start - (glyphs[index - 1]?.end ?? glyph.start) > WORD_GAP * height &&
+        (glyphs[index + 1]?.start ?? glyph.end) - glyph.end > WORD_GAP * height,
+    );
+  return isBar ? { ...letter, character: '|' } : letter;
+}
+
+function spellWord(word: CellCharacter[]): string {
+  const text = word.map(({ character }) => character).join('');
+  return MISREAD_NUMBER_PATTERN.test(text)
+    ? text.replace(/[SIlOoB]/g, (letter, index) => word[index].bestDigit ?? letter)
+    : text;
+}
+
+/** Joins the recognized characters into text, corrected by the ink of their cell. */
+export function spellCell(characters: CellCharacter[], cell: CellShape): string {
+  const words = splitWords(
+    characters.map(letter => restoreBar(letter, cell)),
+    cell,
+  );
+  const markUnreadGlyph = (letter: CellCharacter | undefined, edge: number) =>
+    letter &&
+    /\d/.test(letter.character) &&
+    Math.abs(letter.column - edge) > UNREAD_GLYPH_DISTANCE * cell.height
+      ? UNREAD_GLYPH
+      : '';
+  return (
+    markUnreadGlyph(words.flat().at(0), cell.start) +
+    words.map(spellWord).join(' ') +
+    markUnreadGlyph(words.flat().at(-1), cell.end)
+  );
 }

@@ -37,11 +37,16 @@ export function hasWord(tokens: string[], ...wordSets: ReadonlySet<string>[]): b
 
 function isProse(text: string, tokens: string[], termTokens: Set<string>): boolean {
   const words = (text.match(/\p{L}{3,}/gu) ?? []).filter(
-    word => !termTokens.has(tokenizeText(word)[0]),
+    word => !hasWord(tokenizeText(word), termTokens, LABEL_WORDS),
   );
   const tasteWordCount = tokens.filter(token => TASTE_WORDS.has(token)).length;
-  const isLowercase = words.length >= 4 && getFraction(words, word => /^\p{Ll}/u.test(word)) > 0.5;
-  return isLowercase || (tasteWordCount >= 2 && tokens.length >= 5);
+  const lowercaseFraction = getFraction(words, word => /^\p{Ll}/u.test(word));
+  // German capitalizes its nouns, so a long line needs fewer lowercase words.
+  const isLowercase = lowercaseFraction > (words.length >= 7 ? 0.3 : 0.5);
+  return (
+    (isLowercase && words.filter(word => word.length > 3).length >= 2) ||
+    (tasteWordCount >= 2 && tokens.length >= 5)
+  );
 }
 
 export function describeText(text: string): TextTraits {
@@ -64,6 +69,7 @@ export function describeText(text: string): TextTraits {
   const specificTokens = tokens.filter(
     token => /\p{L}{3}/u.test(token) && !hasWord([token], ...sectionWordSets, ...neutralWordSets),
   );
+  const isGeneric = specificTokens.every(token => termTokens.has(token));
   return {
     tokens,
     terms,
@@ -72,8 +78,8 @@ export function describeText(text: string): TextTraits {
       specificTokens.every(
         token => typeTokens.has(token) || hasWord([token], OTHER_DRINK_WORDS, FOOD_WORDS),
       ),
-    isGeneric: specificTokens.every(token => termTokens.has(token)),
-    isProse: isProse(text, tokens, termTokens),
+    isGeneric,
+    isProse: !isGeneric && isProse(text, tokens, termTokens),
     mentionsWine:
       [...grapes, ...regions, ...styleTerms].length > 0 ||
       hasWord(tokens, WINE_WORDS, PRODUCER_WORDS, LABEL_WORDS),

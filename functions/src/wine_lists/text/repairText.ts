@@ -1,76 +1,70 @@
 import { getFraction, getMedian } from '../statistics';
-import type { TextBox } from '../textBox';
+import { UNREAD_GLYPH, type TextBox } from '../textBox';
 
-/** Where a currency sign stands, and how the recognizer, which has no class for `€`, misreads it. */
+/** The recognizer's usual errors, in the order in which they are corrected. */
+const CORRECTIONS: [pattern: RegExp, replacement: string][] = [
+  // The remains of leaders.
+  [/(?: ?[.·_]){2,} ?|-{3,}/g, ' '],
+  [/^[-.·:_ ]+| +$/g, ''],
+  // Dropped spaces: "PinotNoir", "Rioja,Spain", "Chablis2019".
+  [/(?<=\p{Ll}{3})(?=\p{Lu})|(?<=\p{L}[,)])(?=[\p{L}\d])|(?<=\p{L}{3})(?=\d)/gu, ' '],
+  // Look-alikes: "ltaly", "lGT", "CEil", "<Cuvee>".
+  [/(?<![\p{L}\d])l(?=[lmnrst]|G[TP])/gu, 'I'],
+  [/\bCE(?=\p{Ll}{2})/gu, 'Œ'],
+  [/[<>]+/g, '"'],
+  // Decimal separators: "4, 50", "4:50".
+  [/(?<=(?<!\d)\d{1,3}) ?([.,]) ?(?=\d[05](?!\d))/g, '$1'],
+  [/(?<=\d):(?=\d0$)/g, '.'],
+  // A sign before an amount. E can be € or £, so it is left unread.
+  [/(?<=^|[ /])(R?)S ?(?=[1-9][\d.,]*(?:$| ?[/|]))/g, '$1$$'],
+  [/(?<=^|[ /])f ?(?=\d)/g, '£'],
+  [
+    /(?<=^|[/|] ?|\D )[Ee] ?(?=[1-9][\d.,]*(?:$| ?[/|]| [Ee]))|(?<=\d )[Ee](?=[1-9])/g,
+    UNREAD_GLYPH,
+  ],
+  [/^C ?(?=\d+[.,]\d\d$)/g, UNREAD_GLYPH],
+  // A euro sign after an amount: "28E", "12E50", "4,50 6".
+  [/(?<=\d ?)[EeCc](?=$| ?[/|(]| \d|\d\d$)|(?<=\d)[EC](?= )|(?<=\d)¤/g, '€'],
+  [/(?<=[1-9]\d*[.,]\d\d ?)(?:[EeC](?= )|[68](?=$| ?\/))/g, '€'],
+];
+
+/** Where a currency sign can stand, and the digits that it is mistaken for there. */
 const SIGN_POSITIONS = [
   {
-    pricePattern: /(?<![\p{L}\d.,$'’])\d+(?:[.,]\d+)? ?[€¤]?(?=$| ?[/|])/gu,
-    misreadSignPattern: /(?<=\d) ?[68]$/,
+    pricePattern: /(?<![\p{L}\d.,$'’])\d+(?:[.,]\d+)? ?€?(?=$| ?[/|])/gu,
+    misreadSignPattern: /(?<=\d)[680]$/,
+    sign: '€',
   },
   {
-    pricePattern: /(?<![\p{L}\d.,$'’])(?:[€£¤] ?)?\d+(?:[.,]\d+)?(?=$| ?[/|])/gu,
-    misreadSignPattern: /^[62](?=\d)/,
+    pricePattern: /(?<![\p{L}\d.,$'’])(?:[€£¤] ?|^6 )?\d+(?:[.,]\d+)?(?=$| ?[/|])/gu,
+    misreadSignPattern: /^[625] ?(?=[1-9])/,
+    sign: UNREAD_GLYPH,
   },
 ];
-const MIN_SIGNED_FRACTION = 0.6;
-const MIN_PRICE_COUNT = 4;
-const DIGITS_BY_LETTER: Record<string, string> = { O: '0', o: '0', l: '1', I: '1' };
+const MIN_SIGNED_FRACTION = 0.4;
+/** A price with a sign read as a digit is at least this many times the page's usual price. */
+const MIN_MISREAD_RATIO = 4;
 
-function repairSpelling(text: string): string {
-  return (
-    text
-      // Leaders, and spaces that the recognizer dropped.
-      .replace(/(?: ?[.·_]){2,}|-{3,}/g, ' ')
-      .replace(/^[-.·:_ ]+/, '')
-      .replace(/(?<=\p{Ll}{3})(?=\p{Lu})/gu, ' ')
-      .replace(/(?<=\p{L}[,)]|\p{L}{3}(?=\d))(?=[\p{L}\d])/gu, ' ')
-      // A capital I that was read as l at the start of a word.
-      .replace(/\bl(?=[lmnrst]\p{Ll}*\b|G[TP]\b)/gu, 'I')
-      .trim()
-  );
-}
-
-function repairNumbers(text: string): string {
-  return (
-    text
-      .replace(
-        /(?<=\d[.,]?[Oo]?)[Oo](?=[Oo\d]*(?!\p{L}))|(?<![\p{L}\d])[lI](?=\d)/gu,
-        letter => DIGITS_BY_LETTER[letter],
-      )
-      .replace(/(?<=(?<!\d)\d{1,3})(?: ([.,]) ?|([.,:]) ?)(?=\d[05](?!\d))/g, separator =>
-        separator.trim().replace(':', '.'),
-      )
-      .replace(/(?<![\p{L}\d])S(?=\d+(?:[.,]\d\d)?(?:$| ?\/))(?!0)/gu, '$')
-      .replace(/(?<![\p{L}\d])f(?= ?\d)/gu, '£')
-      // Either sign can be read as E, so the price is shown without one.
-      .replace(
-        /(?<![\p{L}\d] ?|\p{L})[EeC](?= ?[1-9][\d.,]*(?:$| ?[/|]))|(?<= )[EeC](?=[1-9][\d.,]*(?:$| ?[/|]))|(?<=\p{L} )[EC](?= [1-9]\d*[.,]\d\d$)/gu,
-        '¤',
-      )
-      .replace(
-        /(?<=\d ?)[EeCc](?=$| ?[/|(]| \d|\d\d$)|(?<=\d)[EC](?= )|(?<=[.,]\d\d ?)[EeC](?= )/g,
-        '€',
-      )
-      .replace(/(?<=[1-9]\d*[.,]\d\d) ?[68](?=$| ?\/)/g, '€')
-      .replace(/(?<=\d)¤/g, '€')
+function correctText(text: string): string {
+  return CORRECTIONS.reduce(
+    (result, [pattern, replacement]) => result.replace(pattern, replacement),
+    text,
   );
 }
 
 /** On a page whose prices have two decimals, a third decimal is a misread sign: "4,000". */
-function repairThirdDecimals(texts: string[]): string[] {
+function repairThirdDecimals(texts: string[], separator: string): string[] {
   const countMatches = (pattern: RegExp) => texts.filter(text => pattern.test(text)).length;
-  return [',', '\\.'].reduce((repairedTexts, separator) => {
-    const misreadPattern = new RegExp(`(?<=[1-9]\\d*${separator}\\d\\d)\\d$`);
-    return countMatches(new RegExp(`\\d${separator}\\d\\d ?€?$`)) > countMatches(misreadPattern)
-      ? repairedTexts.map(text => text.replace(misreadPattern, '€'))
-      : repairedTexts;
-  }, texts);
+  const misreadPattern = new RegExp(`(?<=[1-9]\\d*[${separator}]\\d\\d)\\d$`);
+  return countMatches(new RegExp(`\\d[${separator}]\\d\\d ?€?$`)) > countMatches(misreadPattern)
+    ? texts.map(text => text.replace(misreadPattern, '€'))
+    : texts;
 }
 
 /** On a page whose prices have signs, "286" among "21€" and "34€" is "28€". */
 function repairSigns(
   texts: string[],
-  { pricePattern, misreadSignPattern }: (typeof SIGN_POSITIONS)[number],
+  { pricePattern, misreadSignPattern, sign }: (typeof SIGN_POSITIONS)[number],
 ): string[] {
   const hasSign = (price: string) => /[€£¤]/.test(price);
   const isYear = (price: string) => /^(19|20)\d\d$/.test(price);
@@ -78,32 +72,25 @@ function repairSigns(
   const prices = texts
     .flatMap(text => text.match(pricePattern) ?? [])
     .filter(price => !isYear(price));
-  const signedPrices = prices.filter(hasSign);
-  const minFraction = signedPrices.length > 0 ? MIN_SIGNED_FRACTION : 1;
-  const mayHaveSign = (price: string) =>
-    hasSign(price) ||
-    (misreadSignPattern.test(price) && (signedPrices.length > 1 || /^6\d\d|\d\d6$/.test(price)));
-  if (prices.length < MIN_PRICE_COUNT || getFraction(prices, mayHaveSign) < minFraction) {
+  if (getFraction(prices, hasSign) < MIN_SIGNED_FRACTION) {
     return texts;
   }
-
-  const typicalValue = getMedian(signedPrices.map(getValue)) || 1;
-  const getDeviation = (price: string) => Math.abs(Math.log(getValue(price) / typicalValue));
+  const minMisreadValue = MIN_MISREAD_RATIO * getMedian(prices.filter(hasSign).map(getValue));
   return texts.map(text =>
-    text.replace(pricePattern, price => {
-      const repairedPrice = price.replace(misreadSignPattern, '¤').replace(/¤$/, '€');
-      const isMisread =
-        !hasSign(price) && !isYear(price) && getDeviation(repairedPrice) < getDeviation(price);
-      return isMisread ? repairedPrice : price;
-    }),
+    text.replace(pricePattern, price =>
+      hasSign(price) || isYear(price) || getValue(price) < minMisreadValue
+        ? price
+        : price.replace(misreadSignPattern, sign),
+    ),
   );
 }
 
-/** Corrects the recognizer's usual errors, using the rest of the page as evidence. */
+/** Corrects the recognizer's usual errors. It has no class for `€`, so most concern prices. */
 export function repairText(boxes: TextBox[]): TextBox[] {
+  const correctedTexts = boxes.map(({ text }) => correctText(text));
   const texts = SIGN_POSITIONS.reduce(
     repairSigns,
-    repairThirdDecimals(boxes.map(({ text }) => repairNumbers(repairSpelling(text)))),
+    [',', '.'].reduce(repairThirdDecimals, correctedTexts),
   );
   return boxes
     .map((box, index) => ({ ...box, text: texts[index] }))

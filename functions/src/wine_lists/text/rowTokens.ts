@@ -14,7 +14,7 @@ export interface RowToken {
   serving: Serving | null;
 }
 
-export const CURRENCY = String.raw`(?:R?\$|[€£¥¤]|(?<!\p{L})(?:CHF|EUR|euros?|USD|GBP|S?Fr|kr|[DNS][EKO]K|zl|Kc|Rs)(?!\p{L})\.?)`;
+const CURRENCY = String.raw`(?:R?\$|[€£¥¤]|(?<!\p{L})(?:CHF|EUR|euros?|USD|GBP|S?Fr|kr|[DNS][EKO]K|zl|Kc|Rs)(?!\p{L})\.?)`;
 const NUMBER = String.raw`\d{1,3}(?:[.,'’]\d{3})+(?:[.,]\d\d)?(?!\d)|\d+(?:[.,]\d{1,2}(?!\d))?`;
 /** The recognizer confuses l, I and 1, so "75cl" can arrive as "75c1". */
 const UNIT = String.raw`[cdm][l1I]|[o0]z|ounces?|l(?:tr?|itres?|iters?|itros?)?`;
@@ -31,19 +31,20 @@ const TOKEN_PATTERN = new RegExp(
   'giu',
 );
 
-const MAX_GLASS_MILLILITERS = 250;
-const MILLILITERS_BY_UNIT: Record<string, number> = { m: 1, c: 10, d: 100, o: 29.57, z: 29.57 };
+/** The largest usual pour is 9 oz. */
+const MAX_GLASS_MILLILITERS = 270;
+const MILLILITERS_BY_UNIT: Record<string, number> = { m: 1, c: 10, d: 100, z: 29.57, l: 1000 };
 const OLDEST_VINTAGE = 1920;
 
 function classifyVolume(text: string): Serving {
-  const [, quantity, divisor = '1', unit] =
-    /^([\d.,]+?)(?:\/(\d))? ?(?:0?(z)|([mcdo])|[lI]|$)/i
-      .exec(text)
-      ?.filter((part, index) => index < 3 || part) ?? [];
-  const milliliters =
-    (parseFloat(quantity.replace(',', '.')) / Number(divisor)) *
-    (MILLILITERS_BY_UNIT[unit?.toLowerCase()] ?? 1000);
-  if (milliliters <= MAX_GLASS_MILLILITERS + 20) {
+  const [quantity, divisor = 1] = text
+    .replace(',', '.')
+    .replace(/0z/i, 'z')
+    .split('/')
+    .map(part => parseFloat(part));
+  const unit = /[mcdz]/.exec(text.toLowerCase())?.[0] ?? 'l';
+  const milliliters = (quantity / divisor) * MILLILITERS_BY_UNIT[unit];
+  if (milliliters <= MAX_GLASS_MILLILITERS) {
     return 'glass';
   }
   return Math.abs(milliliters - 725) <= 30 ? 'bottle' : 'other';

@@ -1,0 +1,108 @@
+import { takeWhile } from 'lodash';
+import type { ListLine } from '../layout/lines';
+import type { LineGroup } from './groupLines';
+import { readHeadingContext, updateHeadings, type HeadingContext } from './headingContext';
+import { hasPrice, hasVintage, haveSameStyle, INNER_GAP_RATIO, isMoreProminent } from './lineStyle';
+
+/** Something that the page offers, which may not be a wine. */
+export interface ListItem {
+  titleLines: ListLine[];
+  /** The item's own lines. They lack a title line that it shares with the item above. */
+  lines: ListLine[];
+  context: HeadingContext;
+}
+
+const MAX_TITLE_LINE_COUNT = 3;
+/** Small print that was read with less confidence would add garbled words to a name. */
+const MIN_TITLE_CONFIDENCE = 0.88;
+
+/** Returns the lines with text that come before the item's tasting note. */
+export function getFactLines(lines: ListLine[]): ListLine[] {
+  const textLines = lines.filter(({ text }) => text !== '');
+  return takeWhile(textLines, (line, index) => index === 0 || !line.isProse);
+}
+
+/** The title runs to the price, and on through lines that add a producer or a cuvée. */
+function findTitleLines({ leadingLines, anchor, trailingLines }: LineGroup): ListLine[] {
+  return getFactLines([...leadingLines, anchor, ...trailingLines])
+    .filter(
+      (line, _, [first]) =>
+        !trailingLines.includes(line) ||
+        haveSameStyle(line, first) ||
+        (line.confidence >= MIN_TITLE_CONFIDENCE && (!line.isGeneric || hasVintage(line))),
+    )
+    .slice(0, MAX_TITLE_LINE_COUNT);
+}
+
+/** Returns the previous title for a bare vintage, and its producer line for a further cuvée. */
+function findSharedLines(
+  { leadingLines, anchor }: LineGroup,
+  { titleLines }: ListItem,
+): ListLine[] {
+  if (leadingLines.length > 0) {
+    return [];
+  }
+  if (anchor.text === '') {
+    return titleLines;
+  }
+  const [producer, cuvee] = titleLines;
+  const isShared =
+    cuvee !== undefined &&
+    (hasPrice(cuvee) || hasVintage(cuvee)) &&
+    !hasPrice(producer) &&
+    !hasVintage(producer) &&
+    isMoreProminent(producer, cuvee) &&
+    anchor.prominence < (producer.prominence + cuvee.prominence) / 2;
+  return isShared ? [producer] : [];
+}
+
+/** True if `line`, the first of its group, only adds another serving's price to `previous`. */
+function isFurtherPrice(line: ListLine, { lines }: ListItem): boolean {
+  if (hasVintage(line) && lines.some(hasVintage)) {
+    return false;
+  }
+  const [first] = lines;
+  const isClose = line.gapAbove < INNER_GAP_RATIO * Math.min(first.gapAbove, 2.5);
+  const hasOtherServing =
+    line.servingLabels.length === 1 &&
+    first.servingLabels.length === 1 &&
+    line.servingLabels[0].serving !== first.servingLabels[0].serving;
+  const signs = [isClose, hasOtherServing, isMoreProminent(first, line)];
+  return line.text === '' || (hasPrice(first) && signs.filter(Boolean).length >= 2);
+}
+
+/** Gives each group its title and the context of its headings. */
+export function collectItems(groups: LineGroup[]): ListItem[] {
+  const items: ListItem[] = [];
+  let headings: ListLine[] = [];
+  let context = readHeadingContext(headings);
+  for (const group of groups) {
+    if (group.headings.length > 0) {
+      headings = updateHeadings(headings, group.headings);
+      context = readHeadingContext(headings);
+    }
+    const lines = [...group.leadingLines, group.anchor, ...group.trailingLines];
+    const textHeadings = group.headings.filter(({ text }) => text !== '');
+    const previous = textHeadings.length > 0 ? undefined : items.at(-1);
+    if (previous && isFurtherPrice(lines[0], previous)) {
+      previous.lines.push(...lines);
+      if (previous.titleLines.length === 1) {
+        previous.titleLines.push(
+          ...findTitleLines(group).filter(line => !line.isGeneric && !line.isProse),
+        );
+      }
+      continue;
+    }
+    const titleLines = [
+      ...(previous ? findSharedLines(group, previous) : []),
+      ...findTitleLines(group),
+    ];
+    // A wine named only "Champagne" or "House red" looks like a heading.
+    items.push({
+      titleLines: titleLines.length > 0 ? titleLines : textHeadings.slice(-1),
+      lines,
+      context,
+    });
+  }
+  return items.filter(({ titleLines }) => titleLines.length > 0);
+}
