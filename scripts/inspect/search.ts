@@ -6,14 +6,14 @@ import { toInspectResult } from './toInspectResult';
 export const createInspector: CreateInspector = async loadWines => {
   const index = createCatalogIndex(await loadWines());
   // The first search builds the text index, which is set-up rather than search time.
-  index.searchWines({ text: 'wine' });
+  index.searchCatalog({ text: 'wine' });
 
   return async text => {
     const { data: query, error } = searchCatalogContract.request.safeParse({ text, filters: {} });
     if (error) {
       throw new Error(error.issues[0]?.message);
     }
-    const { wines, totalCount } = index.searchWines(query);
+    const { wines, totalCount } = index.searchCatalog(query);
     return [{ totalCount, results: wines.map(toInspectResult) }];
   };
 };

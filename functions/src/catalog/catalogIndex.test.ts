@@ -39,13 +39,13 @@ describe('text search', () => {
     ['2019', 'Grand Vin'],
     ['chateau heron grand vin magnum', 'Grand Vin'],
   ])('"%s" finds only %s', (text, expected) => {
-    expect(getNames(index.searchWines({ text }).wines)).toEqual([expected]);
+    expect(getNames(index.searchCatalog({ text }).wines)).toEqual([expected]);
   });
 
   test.each(['xylophone', 'heron xylophone', '?!', '__proto__', 'constructor'])(
     '"%s" finds nothing',
     text => {
-      expect(index.searchWines({ text })).toEqual({ wines: [], totalCount: 0, nextCursor: null });
+      expect(index.searchCatalog({ text })).toEqual({ wines: [], totalCount: 0, nextCursor: null });
     },
   );
 
@@ -54,12 +54,12 @@ describe('text search', () => {
       { name: 'Blend', grapes: ['Merlot'] },
       { name: 'Barrel Merlot' },
       { name: 'Merlot' },
-    ]).searchWines({ text: 'heron ridge merlot' });
+    ]).searchCatalog({ text: 'heron ridge merlot' });
     expect(getNames(wines)).toEqual(['Merlot', 'Barrel Merlot', 'Blend']);
   });
 
   test('similar words are left out when the query has a literal match', () => {
-    const { wines } = createIndex([{ name: 'Port' }, { name: 'Fort' }]).searchWines({
+    const { wines } = createIndex([{ name: 'Port' }, { name: 'Fort' }]).searchCatalog({
       text: 'port',
     });
     expect(getNames(wines)).toEqual(['Port']);
@@ -84,7 +84,7 @@ describe('filters', () => {
     [{ tierRating: { tier: 'beginner', minAverage: 1 } }, []],
     [{ type: 'white', country: 'Spain' }, []],
   ])('%j keeps %j', (filters, expected) => {
-    expect(getNames(index.searchWines({ text: '', filters }).wines)).toEqual(expected);
+    expect(getNames(index.searchCatalog({ text: '', filters }).wines)).toEqual(expected);
   });
 });
 
@@ -98,7 +98,7 @@ describe('paging', () => {
       const pages = [];
       let cursor = null;
       do {
-        const page = index.searchWines({ text, filters: { type: 'white' }, cursor });
+        const page = index.searchCatalog({ text, filters: { type: 'white' }, cursor });
         pages.push(page.wines.map(wine => wine.id));
         cursor = page.nextCursor;
       } while (cursor);
@@ -108,8 +108,8 @@ describe('paging', () => {
   );
 
   test('an import between two pages causes no repeat', () => {
-    const { nextCursor } = createIndex(whiteWines).searchWines({ text: '' });
-    const { wines } = createIndex([{ id: 'wine-000' }, ...whiteWines]).searchWines({
+    const { nextCursor } = createIndex(whiteWines).searchCatalog({ text: '' });
+    const { wines } = createIndex([{ id: 'wine-000' }, ...whiteWines]).searchCatalog({
       text: '',
       cursor: nextCursor,
     });
@@ -117,7 +117,7 @@ describe('paging', () => {
   });
 
   test('a malformed cursor is refused', () => {
-    expect(() => createIndex([]).searchWines({ text: '', cursor: 'page 2' })).toThrow(
+    expect(() => createIndex([]).searchCatalog({ text: '', cursor: 'page 2' })).toThrow(
       'search again',
     );
   });

@@ -32,7 +32,7 @@ export interface CatalogIndex {
   getWine(id: string): CatalogEntry | undefined;
   /** Accepts any spelling of a barcode. One code can fit several wines. */
   findByBarcode(digits: string): CatalogEntry[];
-  searchWines(query: TextQuery & { filters?: SearchFilters }): Page & { wines: CatalogEntry[] };
+  searchCatalog(query: TextQuery & { filters?: SearchFilters }): Page & { wines: CatalogEntry[] };
   searchWineries(query: TextQuery): Page & { wineries: WinerySummary[] };
   /** Ordered by wine count, descending. */
   listCountries(): string[];
@@ -84,7 +84,7 @@ export function createCatalogIndex(entries: CatalogEntry[]): CatalogIndex {
       getEntriesByBarcode().get(normalizeBarcode(digits))?.toSorted(compareByRating) ?? [],
     listCountries: once(() => sortByFrequency(entries.map(entry => entry.country))),
 
-    searchWines({ text, filters = {}, cursor }) {
+    searchCatalog({ text, filters = {}, cursor }) {
       const results = findMatches(text, entries, getWineTextIndex)
         .filter(({ item }) => passesFilters(item, filters))
         .map(({ item, score }) => {

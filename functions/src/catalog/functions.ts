@@ -17,7 +17,7 @@ export function createCatalogFunctions() {
   const options = { access: 'public', runtime: RUNTIMES.catalog } as const;
   return {
     searchCatalog: createCallable(searchCatalogContract, options, async query =>
-      (await getCatalogIndex()).searchWines(query),
+      (await getCatalogIndex()).searchCatalog(query),
     ),
 
     searchWineries: createCallable(searchWineriesContract, options, async query =>

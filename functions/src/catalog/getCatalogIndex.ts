@@ -4,7 +4,12 @@ import { firestore } from '../platform/database';
 import type { CatalogEntry } from './catalogEntry';
 import { createCatalogIndex, type CatalogIndex } from './catalogIndex';
 import { decodeItems } from './shards';
-import { decodeRatingShard, isRatingShard, snapshotCollection, WINE_SHARDS } from './snapshots';
+import {
+  decodeRatingShard,
+  isRatingShard,
+  snapshotCollection,
+  type UnratedEntry,
+} from './snapshots';
 
 /** A server timestamp precedes its commit, so each change query overlaps the previous one. */
 const QUERY_OVERLAP_MS = 10_000;
@@ -44,7 +49,7 @@ function applyRatingShard(shard: DocumentSnapshot): void {
 }
 
 function applyWineShard(shard: DocumentSnapshot): void {
-  const entries = decodeItems(WINE_SHARDS, shard).map(entry =>
+  const entries = decodeItems<UnratedEntry>(shard).map(entry =>
     Object.assign(entry, ratingsByWineId.get(entry.id) ?? EMPTY_RATINGS),
   );
   entriesByShard.set(shard.id, entries);

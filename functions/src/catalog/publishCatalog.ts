@@ -1,5 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
+import { AppError } from '@corklight/core/errors';
 import { EMPTY_RATINGS } from '@corklight/core/ratings';
+import { formatCount } from '@corklight/core/text';
 import { wineSchema, type Wine, type Winery } from '@corklight/core/wine';
 import { FieldValue } from 'firebase-admin/firestore';
 import chunk from 'lodash/chunk';
@@ -14,6 +16,8 @@ import { readAllItems, upsertItems, type ShardSet } from './shards';
 import { RATING_FIELDS, WINE_SHARDS } from './snapshots';
 import { buildWineries } from './wineries';
 
+/** Keeps every shard below Firestore's document size limit of 1 MiB. */
+const MAX_WINE_COUNT = 350_000;
 const BATCH_SIZE = 250;
 const CONCURRENT_BATCH_COUNT = 4;
 
@@ -118,15 +122,20 @@ export async function publishCatalog(
     .map(wine => ({ ...wine, contentHash: hashWine(wine) }))
     .filter(wine => wine.contentHash !== publishedHashes.get(wine.id));
 
+  const addedCount = changedWines.filter(wine => !publishedHashes.has(wine.id)).length;
+  if (states.length + addedCount > MAX_WINE_COUNT) {
+    const message = `The catalog holds at most ${formatCount(MAX_WINE_COUNT, 'wine')}. Nothing was changed.`;
+    throw new AppError('resource-exhausted', message);
+  }
+
   if (changedWines.length > 0) {
     await writeDocuments(changedWines, onProgress);
     await upsertItems(WINE_SHARDS, changedWines);
     await upsertItems(IMPORT_STATE_SHARDS, changedWines);
   }
-  const updatedCount = changedWines.filter(wine => publishedHashes.has(wine.id)).length;
   return {
-    addedCount: changedWines.length - updatedCount,
-    updatedCount,
+    addedCount,
+    updatedCount: changedWines.length - addedCount,
     unchangedCount: wines.length - changedWines.length,
   };
 }

@@ -1,10 +1,12 @@
 import type { WinerySummary } from '@corklight/core/catalog';
 import { findWineTerms } from '@corklight/core/knowledge/findWineTerms';
 import { getGrapesBySpelling } from '@corklight/core/knowledge/grapes';
+import { formatVintage } from '@corklight/core/vintage';
 import groupBy from 'lodash/groupBy';
 import mapValues from 'lodash/mapValues';
 import memoize from 'lodash/memoize';
 import once from 'lodash/once';
+import union from 'lodash/union';
 import type { CatalogEntry } from './catalogEntry';
 import type { IndexedTerms } from './textIndex';
 import { tokenizeName } from './tokenizeName';
@@ -19,11 +21,9 @@ const ALTERNATIVE_SPELLINGS = new Map([
 ]);
 
 /** Includes the regions that contain it, so that "Bordeaux" finds a Pauillac. */
-function tokenizeRegion(country: string, region: string): string[] {
-  const regions = findWineTerms(region).regions.filter(
-    known => !country || known.country === country,
-  );
-  return tokenizeName([country, region, ...regions.flatMap(known => known.path)].join(' '));
+function tokenizeRegion(region: string): string[] {
+  const [knownRegion] = findWineTerms(region).regions;
+  return tokenizeName(union([region], knownRegion?.path).join(' '));
 }
 
 /** The first two spellings of each grape, which are the ones that people type. */
@@ -42,24 +42,32 @@ function tokenizeGrape(grape: string): string[] {
   return [...new Set(tokenizeName([grape, ...synonyms].join(' ')))];
 }
 
+/** lodash's default cache is slower than a Map at this many keys. */
+function cacheTerms(getTerms: (text: string) => string[]): (text: string) => string[] {
+  return Object.assign(memoize(getTerms), { cache: new Map() });
+}
+
 /** Returns a function from a wine to its search terms, which caches the values that wines share. */
 export function createWineTokenizer(): (wine: CatalogEntry) => IndexedTerms {
-  const getWineryTerms = memoize(tokenizeName);
-  const getRegionTerms = memoize(tokenizeRegion, (country, region) => `${country}|${region}`);
-  const getGrapeTerms = memoize(tokenizeGrape);
+  const getWordTerms = cacheTerms(tokenizeName);
+  const getRegionTerms = cacheTerms(tokenizeRegion);
+  const getGrapeTerms = cacheTerms(tokenizeGrape);
   return wine => {
-    const title = [...new Set([...getWineryTerms(wine.wineryName), ...tokenizeName(wine.name)])];
-    const context = ['wine', wine.type, ...getRegionTerms(wine.country, wine.region)];
-    for (const grape of wine.grapes) {
-      context.push(...getGrapeTerms(grape));
+    const wineryTerms = getWordTerms(wine.wineryName);
+    const title = [...wineryTerms];
+    for (const word of wine.name.split(' ')) {
+      title.push(...getWordTerms(word).filter(term => !wineryTerms.includes(term)));
     }
+    const context = ['wine', wine.type].concat(
+      getWordTerms(wine.country),
+      getRegionTerms(wine.region),
+      ...wine.grapes.map(grape => getGrapeTerms(grape)),
+      getWordTerms(formatVintage(wine)),
+    );
     for (const [term, alternative] of ALTERNATIVE_SPELLINGS) {
       if (title.includes(term)) {
         context.push(alternative);
       }
-    }
-    if (wine.vintage || wine.isNonVintage) {
-      context.push(String(wine.vintage ?? 'nv'));
     }
     return { title, context };
   };

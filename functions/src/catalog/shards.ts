@@ -22,22 +22,17 @@ export function getShardNumber(itemId: string, shardCount: number): number {
   return parseInt(hashText(itemId).slice(0, 8), 16) % shardCount;
 }
 
-/** Returns no items for a missing document, or for one that is not an item shard. */
-export function decodeItems<Item extends { id: string }>(
-  { itemSchema }: ShardSet<Item>,
-  shard: DocumentSnapshot,
-): Item[] {
+/** Returns no items for a missing document. Items are validated when written, which keeps reads fast. */
+export function decodeItems<Item>(shard: DocumentSnapshot): Item[] {
   const gzippedJson: Buffer | undefined = shard.get('gzippedJson');
-  return gzippedJson
-    ? z.array(itemSchema).parse(JSON.parse(gunzipSync(gzippedJson).toString()))
-    : [];
+  return gzippedJson ? JSON.parse(gunzipSync(gzippedJson).toString()) : [];
 }
 
 export async function readAllItems<Item extends { id: string }>(
   shardSet: ShardSet<Item>,
 ): Promise<Item[]> {
   const { docs } = await shardSet.collection.select('gzippedJson').get();
-  return docs.flatMap(shard => decodeItems(shardSet, shard));
+  return docs.flatMap(shard => decodeItems<Item>(shard));
 }
 
 /** Adds `items` or replaces them by id. Each shard has its own transaction, so imports can overlap. */
@@ -52,7 +47,7 @@ export async function upsertItems<Item extends { id: string }>(
   const transactions = Object.entries(itemsByShard).map(([shardNumber, newItems]) =>
     firestore.runTransaction(async transaction => {
       const shard = await transaction.get(collection.doc(`items-${shardNumber}`));
-      const shardItems = unionBy(newItems, decodeItems(shardSet, shard), item => item.id);
+      const shardItems = unionBy(newItems, decodeItems<Item>(shard), item => item.id);
       transaction.set(shard.ref, {
         gzippedJson: gzipSync(JSON.stringify(shardItems)),
         updatedAt: FieldValue.serverTimestamp(),

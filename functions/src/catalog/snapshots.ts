@@ -6,7 +6,7 @@ import { firestore } from '../platform/database';
 import { catalogEntrySchema } from './catalogEntry';
 import { getShardNumber, type ShardSet } from './shards';
 
-const RATING_SHARD_COUNT = 20;
+const RATING_SHARD_COUNT = 16;
 const RATING_SHARD_PREFIX = 'ratings-';
 
 /** Holds the wine shards and the rating shards, each with `updatedAt`. A cold start reads them all. */
@@ -15,9 +15,11 @@ export const snapshotCollection = firestore.collection('catalogSnapshots');
 export const RATING_FIELDS = { ratingAvg: true, ratingCount: true, ratingByTier: true } as const;
 const unratedEntrySchema = catalogEntrySchema.omit(RATING_FIELDS);
 
-export const WINE_SHARDS: ShardSet<z.infer<typeof unratedEntrySchema>> = {
+export type UnratedEntry = z.infer<typeof unratedEntrySchema>;
+
+export const WINE_SHARDS: ShardSet<UnratedEntry> = {
   collection: snapshotCollection,
-  shardCount: 24,
+  shardCount: 30,
   itemSchema: unratedEntrySchema,
 };
 
