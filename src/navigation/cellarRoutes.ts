@@ -1,29 +1,53 @@
 import type { WineType } from '@corklight/core/wine';
 import { BottleFormScreen } from '../screens/BottleFormScreen';
+import { BottleScreen } from '../screens/BottleScreen';
+import { CollectionsScreen } from '../screens/CollectionsScreen';
 import { JournalScreen } from '../screens/JournalScreen';
 import { PrivateWineFormScreen } from '../screens/PrivateWineFormScreen';
 import { TastingFormScreen } from '../screens/TastingFormScreen';
+import { TastingScreen } from '../screens/TastingScreen';
+import { WinePickerScreen } from '../screens/WinePickerScreen';
 import type { RouteTable } from './routes';
 
+/** Fills a form with the values of a refused edit. Saving the form dismisses that refusal. */
+type RefusalParams = { refusedOperationId?: string };
+
+/** `vintage` is a year or "NV". A form edits the record whose id it is given, or creates one. */
 export type CellarRouteParams = {
-  BottleForm: { wineId: string; vintage?: string };
-  TastingForm: { wineId: string; vintage?: string };
-  PrivateWineForm: {
+  WinePicker: { next: 'BottleForm' | 'TastingForm'; collectionId?: string };
+  Bottle: { bottleId: string };
+  BottleForm: RefusalParams & {
+    wineId: string;
+    vintage?: string;
+    collectionId?: string;
+    bottleId?: string;
+  };
+  Collections: undefined;
+  Journal: undefined;
+  Tasting: { tastingId: string };
+  TastingForm: RefusalParams & { wineId: string; vintage?: string; tastingId?: string };
+  PrivateWineForm: RefusalParams & {
     wineId?: string;
     name?: string;
     wineryName?: string;
     vintage?: string;
     type?: WineType | null;
     abv?: number | null;
+    /** The text of a scanned label, as further evidence of the style. */
     labelText?: string;
+    /** The screen that receives the saved wine. The default is Wine detail. */
     next?: 'BottleForm' | 'TastingForm' | 'WineMatch';
+    collectionId?: string;
   };
-  Journal: undefined;
 };
 
 export const CELLAR_ROUTES: RouteTable<CellarRouteParams> = {
-  BottleForm: { component: BottleFormScreen },
-  TastingForm: { component: TastingFormScreen },
-  PrivateWineForm: { component: PrivateWineFormScreen },
-  Journal: { component: JournalScreen },
+  WinePicker: { component: WinePickerScreen, isForm: true },
+  Bottle: { component: BottleScreen },
+  BottleForm: { component: BottleFormScreen, isForm: true },
+  Collections: { component: CollectionsScreen, path: 'collections' },
+  Journal: { component: JournalScreen, path: 'journal' },
+  Tasting: { component: TastingScreen },
+  TastingForm: { component: TastingFormScreen, isForm: true },
+  PrivateWineForm: { component: PrivateWineFormScreen, isForm: true },
 };

@@ -1,9 +1,110 @@
-import { Screen } from '../components/common/Screen';
+import {
+  EMPTY_CELLAR_FILTER,
+  type CellarFilter,
+  type CellarSortOrder,
+} from '@corklight/core/cellar/cellarItems';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { MemberGate } from '../components/account/MemberGate';
+import { CellarGrid } from '../components/cellar/CellarGrid';
+import { CellarToolbar } from '../components/cellar/CellarToolbar';
+import { GridSkeleton } from '../components/cellar/RecordGrid';
+import { RefusalList } from '../components/cellar/RefusalList';
+import { EmptyState } from '../components/common/EmptyState';
+import { IconButton } from '../components/common/IconButton';
+import { Row } from '../components/common/Layout';
+import { QueryView } from '../components/common/QueryView';
+import { Screen, ScrollContent } from '../components/common/Screen';
+import { useCellarItems, useCollections } from '../hooks/useCellar';
+import { requestCellarPull } from '../stores/cellar/cellarStore';
+
+function EmptyCellar({ onAddBottle }: { onAddBottle(): void }) {
+  const navigation = useNavigation();
+  return (
+    <EmptyState
+      icon="add"
+      title="Your cellar is empty"
+      hint="Keep track of the bottles you have at home, even with no signal."
+      actions={[
+        { label: 'Find a wine', onPress: onAddBottle },
+        { label: 'Scan a label', onPress: () => navigation.navigate('Tabs', { screen: 'Scan' }) },
+        { label: 'Import from another app', onPress: () => navigation.navigate('Import') },
+      ]}
+    />
+  );
+}
+
+function MemberCellar({ userId }: { userId: string }) {
+  const navigation = useNavigation();
+  const itemQuery = useCellarItems();
+  const collections = useCollections(userId);
+  const [filter, setFilter] = useState(EMPTY_CELLAR_FILTER);
+  const [sortOrder, setSortOrder] = useState<CellarSortOrder>('recent');
+  useFocusEffect(requestCellarPull);
+
+  const updateFilter = (change: Partial<CellarFilter>) => setFilter({ ...filter, ...change });
+  const collectionId = collections.find(({ id }) => id === filter.collectionId)?.id;
+  if (filter.collectionId !== null && !collectionId) {
+    // The selected collection was deleted.
+    updateFilter({ collectionId: null });
+  }
+  const addBottle = () => navigation.navigate('WinePicker', { next: 'BottleForm', collectionId });
+
+  return (
+    <Screen
+      kind="tab"
+      title="Cellar"
+      isScrollable={false}
+      action={
+        <Row gap="xs">
+          <IconButton
+            label="Collections"
+            icon="albums-outline"
+            onPress={() => navigation.navigate('Collections')}
+          />
+          <IconButton
+            label="Add a bottle"
+            icon="add-circle"
+            size={32}
+            color="accentText"
+            onPress={addBottle}
+          />
+        </Row>
+      }
+    >
+      {itemQuery.data?.length ? (
+        <>
+          <CellarToolbar
+            collections={collections}
+            filter={filter}
+            sortOrder={sortOrder}
+            onChangeFilter={updateFilter}
+            onChangeSortOrder={setSortOrder}
+          />
+          <CellarGrid
+            items={itemQuery.data}
+            filter={filter}
+            sortOrder={sortOrder}
+            onChangeFilter={updateFilter}
+            onAddBottle={addBottle}
+          />
+        </>
+      ) : (
+        <ScrollContent>
+          <RefusalList />
+          <QueryView query={itemQuery} skeleton={<GridSkeleton />}>
+            {() => <EmptyCellar onAddBottle={addBottle} />}
+          </QueryView>
+        </ScrollContent>
+      )}
+    </Screen>
+  );
+}
 
 export function CellarScreen() {
   return (
-    <Screen kind="tab" title="Cellar">
-      {null}
-    </Screen>
+    <MemberGate kind="tab" title="Cellar" icon="albums" purpose="keep a cellar">
+      {member => <MemberCellar userId={member.id} />}
+    </MemberGate>
   );
 }

@@ -1,5 +1,14 @@
-import { Screen } from '../components/common/Screen';
+import { WineFormGate } from '../components/cellar/WineFormGate';
+import { TastingForm } from '../components/journal/TastingForm';
+import type { ScreenProps } from '../navigation/routes';
 
-export function TastingFormScreen() {
-  return <Screen title="TastingForm">{null}</Screen>;
+export function TastingFormScreen({ route: { params } }: ScreenProps<'TastingForm'>) {
+  const title = params.tastingId ? 'Edit tasting' : 'Log tasting';
+  return (
+    <WineFormGate title={title} purpose="log tastings" wineId={params.wineId}>
+      {(member, wine) => (
+        <TastingForm title={title} userId={member.id} wine={wine} params={params} />
+      )}
+    </WineFormGate>
+  );
 }

@@ -65,6 +65,11 @@ export function buildBottleAddition(tables: Tables, fields: BottleFields, newId:
     : { kind: 'create', table, recordId: newId, fields };
 }
 
+/** Whether `change` adds its form's whole quantity. An edit adds less, since a bottle has at least 1. */
+export function isBottleAddition(change: Extract<Change, { fields: unknown }>): boolean {
+  return change.kind === 'create' || change.quantityDelta === change.fields.quantity;
+}
+
 export interface BottleMove {
   bottle: CellarBottle;
   count: number;

@@ -5,6 +5,7 @@ import type { WineSummary } from '../wine';
 import { createOptionalNumberSchema } from './numberText';
 import {
   bottleFieldsSchema,
+  collectionFieldsSchema,
   MAX_QUANTITY,
   tastingFieldsSchema,
   type BottleFields,
@@ -98,4 +99,13 @@ export type TastingFormValues = z.input<ReturnType<typeof createTastingFormSchem
 export function toTastingFormValues(tasting: TastingFields): TastingFormValues {
   const { rating, notes, tastedOn } = tasting;
   return { rating, notes, tastedOn, taste: pickTaste(tasting), vintage: formatVintage(tasting) };
+}
+
+export function createCollectionFormSchema(otherNames: string[]) {
+  return z.object({
+    name: collectionFieldsSchema.shape.name.refine(
+      name => !otherNames.some(otherName => otherName.toLowerCase() === name.toLowerCase()),
+      'You already have a collection with this name.',
+    ),
+  });
 }

@@ -1,7 +1,9 @@
+import orderBy from 'lodash/orderBy';
+import uniq from 'lodash/uniq';
 import { summarizePrivateWine } from '../privateWine';
 import { createTaste } from '../taste';
 import type { WineSummary } from '../wine';
-import type { Tables } from './tables';
+import { listLiveRecords, type Tables } from './tables';
 
 /** A member's records and the catalog wines that they refer to. */
 export interface CellarContents {
@@ -35,4 +37,16 @@ const UNAVAILABLE_WINE: Omit<WineSummary, 'id'> = {
 /** A record stays visible when its wine is not downloaded yet or has left the catalog. */
 export function getRecordWine(contents: CellarContents, wineId: string): WineSummary {
   return findWine(contents, wineId) ?? { ...UNAVAILABLE_WINE, id: wineId };
+}
+
+/** The member's private, cellared and tasted wines, most recently used first. */
+export function listOwnWines(contents: CellarContents): WineSummary[] {
+  const { privateWines, cellarBottles, tastings } = contents.tables;
+  const records = [
+    ...listLiveRecords(privateWines).map(({ id, updatedAt }) => ({ wineId: id, updatedAt })),
+    ...listLiveRecords(cellarBottles),
+    ...listLiveRecords(tastings),
+  ];
+  const wineIds = uniq(orderBy(records, 'updatedAt', 'desc').map(record => record.wineId));
+  return wineIds.flatMap(wineId => findWine(contents, wineId) ?? []);
 }

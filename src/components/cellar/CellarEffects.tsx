@@ -1,8 +1,11 @@
 import type { User } from '@corklight/core/account';
 import { useEffect } from 'react';
+import { useReplica } from '../../hooks/useCellar';
 import { startCellarSync } from '../../stores/cellar/cellarStore';
+import { PromotionWatcher } from '../profile/PromotionWatcher';
 
 export function CellarEffects({ member }: { member: User }) {
   useEffect(() => startCellarSync(member.id), [member.id]);
-  return null;
+  const isLoaded = useReplica(state => state.isLoaded);
+  return isLoaded ? <PromotionWatcher member={member} /> : null;
 }

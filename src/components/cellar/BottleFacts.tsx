@@ -1,0 +1,53 @@
+import type { CellarItem } from '@corklight/core/cellar/cellarItems';
+import { formatDrinkWindow, getDrinkStatus } from '@corklight/core/cellar/drinkWindow';
+import { formatCount } from '@corklight/core/text';
+import { StyleSheet } from 'react-native';
+import { useCollections } from '../../hooks/useCellar';
+import { colors } from '../../theme/colors';
+import { formatCalendarDate } from '../../utils/calendarDates';
+import { AppText } from '../common/AppText';
+import { Badge } from '../common/Badge';
+import { Card, Row } from '../common/Layout';
+import { formatPrice, formatSize } from './bottleText';
+
+const STATUS_BADGES = {
+  early: { label: 'Keep it for now' },
+  ready: { label: 'Ready to drink', fillColor: colors.success },
+  overdue: { label: 'Drink it soon', fillColor: colors.errorText },
+};
+
+/** The quantity of a bottle, and each of its details that is known. */
+export function BottleFacts({ item: { bottle, collectionId } }: { item: CellarItem }) {
+  const collection = useCollections(bottle.userId).find(({ id }) => id === collectionId);
+  const status = getDrinkStatus(bottle, new Date().getFullYear());
+  const facts = [
+    { label: 'Collection', value: collection?.name },
+    { label: 'Location', value: bottle.location },
+    { label: 'When to drink', value: formatDrinkWindow(bottle) },
+    { label: 'Size', value: bottle.sizeMl !== null && formatSize(bottle.sizeMl) },
+    { label: 'Price of one', value: bottle.price !== null && formatPrice(bottle.price) },
+    { label: 'Bought on', value: bottle.purchaseDate && formatCalendarDate(bottle.purchaseDate) },
+  ];
+  return (
+    <Card>
+      <Row isSpread isWrapping>
+        <AppText role="heading" variant="title">
+          {formatCount(bottle.quantity, 'bottle')}
+        </AppText>
+        {status !== 'unknown' && <Badge {...STATUS_BADGES[status]} />}
+      </Row>
+      {facts
+        .filter(fact => fact.value)
+        .map(({ label, value }) => (
+          <Row key={label} gap="lg" accessible>
+            <AppText variant="small">{label}</AppText>
+            <AppText variant="label" style={styles.value}>
+              {value}
+            </AppText>
+          </Row>
+        ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ value: { flex: 1, textAlign: 'right' } });

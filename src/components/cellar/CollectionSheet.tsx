@@ -1,0 +1,79 @@
+import { createCollectionFormSchema } from '@corklight/core/cellar/forms';
+import type { CellarCollection } from '@corklight/core/cellar/records';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMutation } from '@tanstack/react-query';
+import { useForm } from 'react-hook-form';
+import { useCollections } from '../../hooks/useCellar';
+import { saveRecord } from '../../stores/cellar/edits';
+import { confirmAction } from '../../stores/dialog';
+import { describeError } from '../../utils/describeError';
+import { Button } from '../common/Button';
+import { FormTextField } from '../common/FormTextField';
+import { Sheet } from '../common/Sheet';
+
+interface CollectionSheetProps {
+  userId: string;
+  /** The collection to rename. Without it, a collection is created. */
+  collection?: CellarCollection;
+  onClose(): void;
+  onSaved?: (collectionId: string) => void;
+}
+
+export function CollectionSheet({ userId, collection, onClose, onSaved }: CollectionSheetProps) {
+  const otherNames = useCollections(userId)
+    .filter(({ id }) => id !== collection?.id)
+    .map(({ name }) => name);
+  const { control, formState, handleSubmit } = useForm({
+    resolver: zodResolver(createCollectionFormSchema(otherNames)),
+    defaultValues: { name: collection?.name ?? '' },
+  });
+  const { isDirty } = formState;
+  const save = useMutation({
+    mutationFn: (name: string) =>
+      saveRecord('cellarCollections', {
+        userId,
+        original: collection,
+        fields: { name, isDefault: false },
+      }),
+    onSuccess: collectionId => {
+      onSaved?.(collectionId);
+      onClose();
+    },
+  });
+  const submitForm = handleSubmit(({ name }) => save.mutate(name));
+
+  async function confirmClose(): Promise<void> {
+    const canClose =
+      !isDirty ||
+      (await confirmAction({
+        title: 'Discard this name?',
+        message: 'It hasn’t been saved.',
+        confirmLabel: 'Discard',
+        cancelLabel: 'Keep editing',
+        isDestructive: true,
+      }));
+    if (canClose) {
+      onClose();
+    }
+  }
+
+  return (
+    <Sheet title={collection ? 'Rename collection' : 'New collection'} onClose={confirmClose}>
+      <FormTextField
+        control={control}
+        name="name"
+        label="Name"
+        placeholder="Such as Weeknights or Gifts"
+        autoFocus={!collection}
+        enterKeyHint="done"
+        onSubmitEditing={submitForm}
+        error={save.error && describeError(save.error)}
+      />
+      <Button
+        label={collection ? 'Rename' : 'Create'}
+        isLoading={save.isPending}
+        onPress={submitForm}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,93 @@
+import type { CellarItem } from '@corklight/core/cellar/cellarItems';
+import { createQuantityTextSchema } from '@corklight/core/cellar/forms';
+import { formatCount } from '@corklight/core/text';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { z } from 'zod';
+import { useCollections } from '../../hooks/useCellar';
+import { moveBottles } from '../../stores/cellar/edits';
+import { showErrorToast, showToast } from '../../stores/toast';
+import { Button } from '../common/Button';
+import { InlineError } from '../common/InlineError';
+import { Column } from '../common/Layout';
+import { MenuRow } from '../common/MenuRow';
+import { OptionList } from '../common/OptionSheet';
+import { Sheet } from '../common/Sheet';
+import { CollectionSheet } from './CollectionSheet';
+import { QuantityField } from './QuantityField';
+
+interface MoveSheetProps {
+  item: CellarItem;
+  onClose(): void;
+  /** Called when no bottle of `item` is left in its collection. */
+  onMovedAll(): void;
+}
+
+export function MoveSheet({ item, onClose, onMovedAll }: MoveSheetProps) {
+  const { bottle, wine } = item;
+  const [isCreatingCollection, setIsCreatingCollection] = useState(false);
+  const targets = useCollections(bottle.userId).filter(({ id }) => id !== item.collectionId);
+  const schema = z.object({
+    collectionId: z.string().min(1, 'Create a collection to move to first.'),
+    count: createQuantityTextSchema(bottle.quantity),
+  });
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: { collectionId: targets[0]?.id ?? '', count: String(bottle.quantity) },
+  });
+  const target = useController({ control, name: 'collectionId' });
+  const count = useController({ control, name: 'count' });
+  const move = useMutation({
+    mutationFn: async (values: z.output<typeof schema>) => {
+      await moveBottles({ bottle, ...values }, wine);
+      showToast(`Moved ${formatCount(values.count, 'bottle')}`);
+      onClose();
+      if (values.count === bottle.quantity) {
+        onMovedAll();
+      }
+    },
+    onError: showErrorToast,
+  });
+
+  if (isCreatingCollection) {
+    return (
+      <CollectionSheet
+        userId={bottle.userId}
+        onSaved={target.field.onChange}
+        onClose={() => setIsCreatingCollection(false)}
+      />
+    );
+  }
+  return (
+    <Sheet title="Move to" onClose={onClose}>
+      <Column>
+        <OptionList
+          title="Collection"
+          options={targets.map(({ id, name }) => ({ value: id, label: name }))}
+          value={target.field.value}
+          onSelect={target.field.onChange}
+        />
+        <MenuRow
+          icon="add-circle-outline"
+          label="New collection"
+          onPress={() => setIsCreatingCollection(true)}
+        />
+        <InlineError message={target.fieldState.error?.message} />
+      </Column>
+      <QuantityField
+        label="Bottles to move"
+        value={count.field.value}
+        maxQuantity={bottle.quantity}
+        error={count.fieldState.error?.message}
+        onChange={count.field.onChange}
+      />
+      <Button
+        label="Move"
+        isLoading={move.isPending}
+        onPress={handleSubmit(values => move.mutate(values))}
+      />
+    </Sheet>
+  );
+}

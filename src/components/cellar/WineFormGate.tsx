@@ -1,0 +1,43 @@
+import type { User } from '@corklight/core/account';
+import type { WineSummary } from '@corklight/core/wine';
+import type { ReactNode } from 'react';
+import { useWineSummary } from '../../hooks/useWines';
+import { MemberGate } from '../account/MemberGate';
+import { EmptyState } from '../common/EmptyState';
+import { QueryView } from '../common/QueryView';
+import { Screen } from '../common/Screen';
+import { SkeletonRows } from '../common/Skeleton';
+
+interface WineFormGateProps {
+  title: string;
+  /** Completes "Sign up to …". */
+  purpose: string;
+  wineId: string;
+  children(member: User, wine: WineSummary): ReactNode;
+}
+
+/** Renders a form about `wineId` once there is a member and the wine has loaded. */
+export function WineFormGate({ title, purpose, wineId, children }: WineFormGateProps) {
+  const wineQuery = useWineSummary(wineId);
+  return (
+    <MemberGate kind="form" title={title} icon="wine" purpose={purpose}>
+      {member =>
+        wineQuery.data ? (
+          children(member, wineQuery.data)
+        ) : (
+          <Screen kind="form" title={title}>
+            <QueryView query={wineQuery} skeleton={<SkeletonRows rowCount={1} />}>
+              {() => (
+                <EmptyState
+                  icon="search"
+                  title="Wine not found"
+                  hint="Go back and choose another wine."
+                />
+              )}
+            </QueryView>
+          </Screen>
+        )
+      }
+    </MemberGate>
+  );
+}

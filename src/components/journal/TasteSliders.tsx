@@ -1,0 +1,93 @@
+import { pickTaste, TASTE_AXES, toTenths, type Taste, type TasteAxis } from '@corklight/core/taste';
+import { describeTasteLevel, TASTE_VOCABULARY } from '@corklight/core/tasteVocabulary';
+import Slider from '@react-native-community/slider';
+import { StyleSheet } from 'react-native';
+import { colors } from '../../theme/colors';
+import { MIN_TOUCH_SIZE, spacing } from '../../theme/scales';
+import { AppText } from '../common/AppText';
+import { Icon } from '../common/Icon';
+import { Card, Column, Row } from '../common/Layout';
+import { Touchable } from '../common/Touchable';
+import { showTasteExplanation } from '../taste/TasteBars';
+
+/** Everyday comparisons for the two ends of each scale. */
+const SCALE_ENDS: Record<TasteAxis, [string, string]> = {
+  sweetness: ['No sugar', 'Like honey'],
+  acidity: ['Like melon', 'Like lemon'],
+  tannin: ['Silky', 'Like strong tea'],
+  body: ['Like water', 'Like cream'],
+};
+
+interface TasteSliderProps {
+  axis: TasteAxis;
+  value: number;
+  onChange(value: number): void;
+}
+
+function TasteSlider({ axis, value, onChange }: TasteSliderProps) {
+  const { label } = TASTE_VOCABULARY[axis];
+  const level = describeTasteLevel(axis, value);
+  return (
+    <Card style={styles.card}>
+      <Row isSpread isWrapping>
+        <Touchable
+          label={`What is ${label.toLowerCase()}?`}
+          onPress={() => showTasteExplanation(axis)}
+        >
+          <Row gap="xs">
+            <AppText variant="strong">{label}</AppText>
+            <Icon name="help-circle-outline" size={18} color="hint" />
+          </Row>
+        </Touchable>
+        <AppText variant="label" color="accentText">
+          {level} · {value.toFixed(1)}
+        </AppText>
+      </Row>
+      <Slider
+        aria-label={label}
+        // Native accessibility values must be integers.
+        aria-valuemin={10}
+        aria-valuemax={50}
+        aria-valuenow={toTenths(value)}
+        aria-valuetext={`${level}, ${value.toFixed(1)} of 5`}
+        minimumValue={1}
+        maximumValue={5}
+        step={0.1}
+        value={value}
+        onValueChange={onChange}
+        tapToSeek
+        minimumTrackTintColor={colors.accentGraphic}
+        maximumTrackTintColor={colors.fieldBorder}
+        thumbTintColor={colors.heading}
+        style={styles.slider}
+      />
+      <Row isSpread>
+        {SCALE_ENDS[axis].map(comparison => (
+          <AppText key={comparison} variant="caption">
+            {comparison}
+          </AppText>
+        ))}
+      </Row>
+    </Card>
+  );
+}
+
+export function TasteSliders({ taste, onChange }: { taste: Taste; onChange(taste: Taste): void }) {
+  return (
+    <Column gap="sm">
+      {TASTE_AXES.map(axis => (
+        <TasteSlider
+          key={axis}
+          axis={axis}
+          value={taste[axis]}
+          onChange={value => onChange(pickTaste({ ...taste, [axis]: value }))}
+        />
+      ))}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingTop: 0, paddingBottom: spacing.md },
+  slider: { height: MIN_TOUCH_SIZE, marginVertical: -spacing.sm },
+});

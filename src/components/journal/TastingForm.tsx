@@ -1,0 +1,106 @@
+import { createTastingFormSchema, toTastingFormValues } from '@corklight/core/cellar/forms';
+import { tastingFieldsSchema, type TastingFields } from '@corklight/core/cellar/records';
+import { pickTaste } from '@corklight/core/taste';
+import { formatVintage } from '@corklight/core/vintage';
+import type { WineSummary } from '@corklight/core/wine';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import { useController, useForm } from 'react-hook-form';
+import { useEditedRecord, useRecordSave } from '../../hooks/useRecordForm';
+import type { StackParams } from '../../navigation/routes';
+import { saveRecord } from '../../stores/cellar/edits';
+import { showToast } from '../../stores/toast';
+import { getToday } from '../../utils/calendarDates';
+import { DateField } from '../cellar/DateField';
+import { RecordHeading } from '../cellar/RecordHeading';
+import { VINTAGE_FIELD } from '../cellar/vintageField';
+import { AppText } from '../common/AppText';
+import { Button } from '../common/Button';
+import { FormTextField } from '../common/FormTextField';
+import { InlineError } from '../common/InlineError';
+import { Card, Column } from '../common/Layout';
+import { Screen } from '../common/Screen';
+import { Section } from '../common/Section';
+import { StarInput } from '../common/Stars';
+import { TasteSliders } from './TasteSliders';
+
+interface TastingFormProps {
+  title: string;
+  userId: string;
+  wine: WineSummary;
+  params: StackParams['TastingForm'];
+}
+
+export function TastingForm({ title, userId, wine, params }: TastingFormProps) {
+  const navigation = useNavigation();
+  const { tastingId: recordId, refusedOperationId } = params;
+  const { original, initialFields } = useEditedRecord('tastings', tastingFieldsSchema, {
+    recordId,
+    refusedOperationId,
+  });
+  const { control, formState, handleSubmit } = useForm({
+    resolver: zodResolver(createTastingFormSchema(wine)),
+    defaultValues: initialFields
+      ? toTastingFormValues(initialFields)
+      : {
+          rating: 0,
+          taste: pickTaste(wine),
+          vintage: params.vintage ?? formatVintage(wine),
+          notes: '',
+          tastedOn: getToday(),
+        },
+  });
+  const rating = useController({ control, name: 'rating' });
+  const taste = useController({ control, name: 'taste' }).field;
+  const tastedOn = useController({ control, name: 'tastedOn' }).field;
+  const { submitInput, isSaving } = useRecordSave({
+    hasUnsavedChanges: formState.isDirty,
+    refusedOperationId,
+    saveInput: (fields: TastingFields) =>
+      saveRecord('tastings', { userId, original, fields, wine }),
+    onSaved: () => {
+      showToast('Saved to your journal');
+      navigation.goBack();
+    },
+  });
+
+  return (
+    <Screen
+      kind="form"
+      title={title}
+      footer={
+        <>
+          {/* The stars cannot take focus, so they can be off screen when they are missing. */}
+          <InlineError message={rating.fieldState.error?.message} />
+          <Button label="Save" isLoading={isSaving} onPress={handleSubmit(submitInput)} />
+        </>
+      }
+    >
+      <RecordHeading wine={wine} />
+      <Card gap="sm">
+        <AppText role="heading" variant="heading" isCentered>
+          How was it?
+        </AppText>
+        <StarInput value={rating.field.value} onChange={rating.field.onChange} />
+      </Card>
+      <Section
+        title="How did it taste?"
+        subtitle="Stars are enough. These start at the wine’s usual taste, so move one only if you found it different."
+      >
+        <TasteSliders taste={taste.value} onChange={taste.onChange} />
+      </Section>
+      <Column gap="lg">
+        <FormTextField
+          control={control}
+          name="notes"
+          label="Notes"
+          placeholder="What you ate, who you were with, what it reminded you of"
+          hint="Only you see your journal."
+          multiline
+        />
+        <DateField label="Tasted on" value={tastedOn.value} onChange={tastedOn.onChange} />
+        <FormTextField control={control} {...VINTAGE_FIELD} />
+      </Column>
+    </Screen>
+  );
+}

@@ -1,0 +1,72 @@
+import {
+  writePairings,
+  writeTastingNotes,
+  type DescribedWine,
+} from '@corklight/core/knowledge/describeWine';
+import { pickTaste, type Taste } from '@corklight/core/taste';
+import { useMember } from '../../stores/account';
+import { joinDetails } from '../../utils/joinDetails';
+import { AppText } from '../common/AppText';
+import { Button } from '../common/Button';
+import { Section } from '../common/Section';
+import { TasteSliders } from '../journal/TasteSliders';
+import { TasteBars } from '../taste/TasteBars';
+import { PalateFitCard } from '../wine_detail/PalateFitCard';
+import { ESTIMATE_LABEL } from '../wine_detail/WineOverview';
+
+interface StylePreviewProps {
+  wine: DescribedWine;
+  isTasteEstimated: boolean;
+  /** Null returns to the estimate. */
+  onChangeTaste(taste: Taste | null): void;
+}
+
+/** What a wine of this style is like, before it is saved. */
+export function StylePreview({ wine, isTasteEstimated, onChangeTaste }: StylePreviewProps) {
+  const tier = useMember()?.tier ?? 'beginner';
+  return (
+    <>
+      <PalateFitCard wine={wine} />
+      {isTasteEstimated ? (
+        <Section
+          title="Taste"
+          subtitle={ESTIMATE_LABEL}
+          action={
+            <Button
+              label="Adjust"
+              accessibleLabel="Adjust the taste"
+              variant="plain"
+              onPress={() => onChangeTaste(pickTaste(wine))}
+            />
+          }
+        >
+          <TasteBars taste={wine} />
+        </Section>
+      ) : (
+        <Section
+          title="Taste"
+          subtitle="As you describe it"
+          action={
+            <Button
+              label="Reset"
+              accessibleLabel="Reset the taste"
+              variant="plain"
+              onPress={() => onChangeTaste(null)}
+            />
+          }
+        >
+          <TasteSliders taste={wine} onChange={onChangeTaste} />
+        </Section>
+      )}
+      <Section
+        title="What to expect"
+        subtitle={joinDetails(wine.grapes.join(', '), wine.region, wine.country)}
+      >
+        <AppText>{writeTastingNotes(wine)}</AppText>
+      </Section>
+      <Section title="Food pairings">
+        <AppText>{writePairings(wine).find(pairing => pairing.tier === tier)?.text}</AppText>
+      </Section>
+    </>
+  );
+}

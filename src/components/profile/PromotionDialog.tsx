@@ -1,0 +1,63 @@
+import { formatCount } from '@corklight/core/text';
+import { TIER_LABELS, type Tier } from '@corklight/core/tiers';
+import { useEffect } from 'react';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { getDevice } from '../../device/deviceRegistry';
+import { colors } from '../../theme/colors';
+import { spacing } from '../../theme/scales';
+import { AppText } from '../common/AppText';
+import { Button } from '../common/Button';
+import { Card } from '../common/Layout';
+import { Confetti } from './Confetti';
+import { TierMedal } from './TierMedal';
+
+interface PromotionDialogProps {
+  tier: Tier;
+  triedCount: number;
+  onClose(): void;
+}
+
+export function PromotionDialog({ tier, triedCount, onClose }: PromotionDialogProps) {
+  const title = `You’ve reached ${TIER_LABELS[tier]}!`;
+  useEffect(() => {
+    getDevice().playHaptic('success');
+  }, []);
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <ScrollView style={styles.scrim} contentContainerStyle={styles.content}>
+        <Card style={styles.card}>
+          <View aria-hidden style={styles.art}>
+            <Confetti />
+            <TierMedal tier={tier} size={88} />
+          </View>
+          <AppText role="heading" variant="title" isCentered>
+            {title}
+          </AppText>
+          <AppText isCentered>
+            That’s {formatCount(triedCount, 'different wine')} tried. Your food pairings and your
+            sommelier now go a step deeper.
+          </AppText>
+          <Button label="Cheers" onPress={onClose} />
+        </Card>
+      </ScrollView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { backgroundColor: colors.scrim },
+  content: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingVertical: 2 * spacing.xxl,
+  },
+  card: { width: 300, padding: spacing.gutter },
+  art: { height: 176, alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,47 @@
+import type { CellarItem } from '@corklight/core/cellar/cellarItems';
+import { formatVintage } from '@corklight/core/vintage';
+import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { getDevice } from '../device/deviceRegistry';
+import { removeBottles } from '../stores/cellar/edits';
+import { showErrorToast, showToast } from '../stores/toast';
+
+function createUndoAction(undoChange: () => Promise<unknown>) {
+  return { label: 'Undo', onPress: () => undoChange().catch(showErrorToast) };
+}
+
+/** The actions of the bottle screen. Those that remove the entry also leave the screen. */
+export function useBottleActions(item: CellarItem) {
+  const navigation = useNavigation();
+  const { bottle } = item;
+
+  function logTasting(): void {
+    navigation.navigate('TastingForm', { wineId: bottle.wineId, vintage: formatVintage(bottle) });
+  }
+
+  const drink = useMutation({
+    mutationFn: async () => {
+      const remainingCount = bottle.quantity - 1;
+      const undoDrink = await removeBottles('drink', item);
+      getDevice().playHaptic('success');
+      showToast(remainingCount > 0 ? `Cheers! ${remainingCount} left.` : 'That was the last one.', {
+        actions: [createUndoAction(undoDrink), { label: 'Log tasting', onPress: logTasting }],
+      });
+      if (remainingCount === 0) {
+        navigation.goBack();
+      }
+    },
+    onError: showErrorToast,
+  });
+
+  const deletion = useMutation({
+    mutationFn: async () => {
+      const undoDelete = await removeBottles('delete', item);
+      showToast('Deleted from your cellar', { actions: [createUndoAction(undoDelete)] });
+      navigation.goBack();
+    },
+    onError: showErrorToast,
+  });
+
+  return { drinkOne: drink.mutate, deleteBottle: deletion.mutate, logTasting };
+}

@@ -1,0 +1,78 @@
+import { getRecordWine } from '@corklight/core/cellar/wineLookup';
+import { RecordHeading } from '../components/cellar/RecordHeading';
+import { RemovedRecord } from '../components/cellar/RemovedRecord';
+import { AppText } from '../components/common/AppText';
+import { IconButton } from '../components/common/IconButton';
+import { Card, Row } from '../components/common/Layout';
+import { MenuGroup, MenuRow } from '../components/common/MenuRow';
+import { Screen } from '../components/common/Screen';
+import { Section } from '../components/common/Section';
+import { Stars } from '../components/common/Stars';
+import { TasteRadar } from '../components/taste/TasteRadar';
+import { useCellarContents } from '../hooks/useCellar';
+import type { ScreenProps } from '../navigation/routes';
+import { deleteRecord } from '../stores/cellar/edits';
+import { confirmAction } from '../stores/dialog';
+import { showErrorToast } from '../stores/toast';
+import { formatCalendarDate } from '../utils/calendarDates';
+
+export function TastingScreen({ navigation, route }: ScreenProps<'Tasting'>) {
+  const { tastingId } = route.params;
+  const contents = useCellarContents();
+  const tasting = contents.tables.tastings.get(tastingId);
+  if (!tasting || tasting.isDeleted) {
+    return <RemovedRecord title="Tasting" hint="This tasting is no longer in your journal." />;
+  }
+  const wine = getRecordWine(contents, tasting.wineId);
+
+  const confirmDeletion = async () => {
+    const isConfirmed = await confirmAction({
+      title: 'Delete this tasting?',
+      message: 'This can’t be undone. Any tokens it earned are taken back.',
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await deleteRecord('tastings', tasting, wine).then(navigation.goBack, showErrorToast);
+    }
+  };
+
+  return (
+    <Screen
+      title="Tasting"
+      action={
+        <IconButton
+          label="Edit tasting"
+          icon="pencil"
+          size={20}
+          onPress={() => navigation.navigate('TastingForm', { wineId: wine.id, tastingId })}
+        />
+      }
+    >
+      <RecordHeading wine={wine} record={tasting} />
+      <Card>
+        <Row isSpread isWrapping>
+          <Stars value={tasting.rating} size={22} />
+          <AppText variant="small">{formatCalendarDate(tasting.tastedOn)}</AppText>
+        </Row>
+        {tasting.notes !== '' && <AppText selectable>{tasting.notes}</AppText>}
+      </Card>
+      <Section title="How it tasted to you">
+        <TasteRadar taste={tasting} />
+      </Section>
+      <MenuGroup>
+        <MenuRow
+          icon="information-circle-outline"
+          label="About this wine"
+          onPress={() => navigation.navigate('Wine', { wineId: wine.id })}
+        />
+        <MenuRow
+          icon="trash-outline"
+          label="Delete tasting"
+          isDestructive
+          onPress={confirmDeletion}
+        />
+      </MenuGroup>
+    </Screen>
+  );
+}

@@ -1,0 +1,158 @@
+import type { CellarBottle } from '@corklight/core/cellar/records';
+import type { Page } from '@playwright/test';
+import { readLiveRecords, storeRecords, storeWines } from '../support/cellarDocuments';
+import { buildBottle, buildCollection } from '../support/cellarRecords';
+import { ports } from '../support/environment';
+import { createMember } from '../support/members';
+import { expectAccessible } from './support/accessibility';
+import { setOffline } from './support/device';
+import { expect, test } from './support/fixtures';
+import { signIn } from './support/session';
+
+test.use({ timezoneId: 'America/Los_Angeles', contextOptions: { reducedMotion: 'reduce' } });
+
+const getButton = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true });
+const getTile = (page: Page) => getButton(page, /Estate Red.*bottle/);
+
+async function openCellarWithBottle(page: Page, overrides: Partial<CellarBottle> = {}) {
+  const [member, [wine]] = await Promise.all([createMember(), storeWines()]);
+  const bottle = buildBottle({ userId: member.uid, wineId: wine.id, ...overrides });
+  await storeRecords('cellarBottles', [bottle]);
+  await signIn(page, member, '/cellar');
+  await expect(getTile(page)).toBeVisible();
+  return bottle;
+}
+
+function pollBottles(userId: string) {
+  return expect.poll(() => readLiveRecords('cellarBottles', userId));
+}
+
+test('acceptance 10: a bottle added offline is pending, survives a restart, then syncs', async ({
+  page,
+}) => {
+  const [member, [wine]] = await Promise.all([createMember(), storeWines()]);
+  const collection = buildCollection({ userId: member.uid });
+  await storeRecords('cellarCollections', [collection]);
+  await signIn(page, member, `/wines/${wine.id}`);
+  await getButton(page, 'Add to cellar').click();
+  await page.getByRole('radio', { name: 'Gifts' }).click();
+
+  await setOffline(page, true);
+  await getButton(page, 'One more').click();
+  await getButton(page, /More details/).click();
+  await expectAccessible(page);
+  await getButton(page, 'Save').click();
+  await getButton(page, 'Back').click();
+  await page.getByLabel('Cellar', { exact: true }).click();
+  await expect(getTile(page)).toContainText('Pending');
+  await page.reload();
+  await expect(getTile(page)).toContainText('Pending');
+  await expectAccessible(page);
+  expect(await readLiveRecords('cellarBottles', member.uid)).toEqual([]);
+
+  await setOffline(page, false);
+  await expect(getTile(page)).not.toContainText('Pending');
+  await pollBottles(member.uid).toMatchObject([{ quantity: 2, collectionId: collection.id }]);
+});
+
+test('a bottle and its wine open after a cold start on a network that hangs', async ({ page }) => {
+  const { userId } = await openCellarWithBottle(page, { purchaseDate: '2026-03-01' });
+  // The journal is the last table that a sync saves.
+  await expect
+    .poll(() =>
+      page.evaluate(async key => Boolean(await caches.match(key)), `/cellar-${userId}-tastings`),
+    )
+    .toBe(true);
+  await page.route(
+    url => Number(url.port) !== ports.app,
+    () => {},
+  );
+  await page.reload();
+
+  await getTile(page).click();
+  await expect(page.getByText('1 March 2026')).toBeVisible();
+  await expectAccessible(page);
+  await getButton(page, 'About this wine').click();
+  await expect(page.getByText('Dry, with black cherry and plum.')).toBeVisible();
+});
+
+test('drinking the last bottle can be undone, and offers a tasting', async ({ page }) => {
+  const { userId } = await openCellarWithBottle(page, { quantity: 1, vintage: 2015 });
+  await getTile(page).click();
+  await getButton(page, 'Drink one').click();
+  await getButton(page, 'Undo').click();
+  await pollBottles(userId).toMatchObject([
+    { quantity: 1, operationIds: [expect.any(String), expect.any(String)] },
+  ]);
+
+  await getTile(page).click();
+  await getButton(page, 'Drink one').click();
+  await getButton(page, 'Log tasting').click();
+  await expect(page.getByLabel('Vintage')).toHaveValue('2015');
+  await pollBottles(userId).toEqual([]);
+});
+
+test('bottles moved to a collection return to My cellar when it is deleted', async ({ page }) => {
+  const { userId, collectionId } = await openCellarWithBottle(page);
+  await getTile(page).click();
+  await getButton(page, 'Move to a collection').click();
+  await getButton(page, 'New collection').click();
+  await page.getByLabel('Name').fill('Party');
+  await getButton(page, 'Create').click();
+  await getButton(page, 'One fewer').click();
+  await expectAccessible(page);
+  await getButton(page, 'Move').click();
+  await getButton(page, 'Back').click();
+  await page.getByRole('radio', { name: 'Party' }).click();
+  await expect(getTile(page)).toHaveText([/×2/]);
+
+  await getButton(page, 'Collections').click();
+  await expectAccessible(page);
+  await getButton(page, 'Delete Party').click();
+  await getButton(page, 'Delete').click();
+  await expect(page.getByText('3 bottles · Your main collection')).toBeVisible();
+  await pollBottles(userId).toMatchObject([{ collectionId }, { collectionId }]);
+});
+
+test('a refused edit shows its reason and reopens with what was typed', async ({ page }) => {
+  const bottle = await openCellarWithBottle(page);
+  await setOffline(page, true);
+  await getTile(page).click();
+  await getButton(page, 'Edit bottle').click();
+  await page.getByLabel('Location').fill('Rack B');
+  await getButton(page, 'Save').click();
+  await getButton(page, 'Back').click();
+  await storeRecords('cellarBottles', [{ ...bottle, isDeleted: true }]);
+
+  await setOffline(page, false);
+  await expect(page.getByRole('alert')).toContainText('It was already removed');
+  await expect(page.getByText('Your cellar is empty')).toBeVisible();
+  await expectAccessible(page);
+  await getButton(page, 'Reopen').click();
+  await getButton(page, 'Save').click();
+  await pollBottles(bottle.userId).toMatchObject([{ location: 'Rack B' }]);
+  await expect(page.getByRole('alert')).toBeHidden();
+});
+
+test('a private wine is created and cellared offline', async ({ page }) => {
+  const member = await createMember();
+  await signIn(page, member, '/cellar');
+  await expect(page.getByText('Your cellar is empty')).toBeVisible();
+  await setOffline(page, true);
+  await getButton(page, 'Add a bottle').click();
+  await expectAccessible(page);
+  await getButton(page, /Add a wine yourself/).click();
+  await page.getByLabel('Wine name').fill('Uncle Leo’s Barolo');
+  await expect(page.getByText('Typical for this style')).toBeVisible();
+  await expectAccessible(page);
+  await getButton(page, 'Save and continue').click();
+  await getButton(page, 'Save').click();
+  await expect(getButton(page, /Barolo/)).toContainText('Pending');
+
+  await setOffline(page, false);
+  await pollBottles(member.uid).toHaveLength(1);
+  expect(await readLiveRecords('privateWines', member.uid)).toMatchObject([
+    { type: 'red', country: 'Italy' },
+  ]);
+});

@@ -1,0 +1,72 @@
+import times from 'lodash/times';
+import { firestore } from '../support/admin';
+import { readLiveRecords, storeRecords, storeWines } from '../support/cellarDocuments';
+import { buildTasting } from '../support/cellarRecords';
+import { createMember } from '../support/members';
+import { recountJourney } from '../../functions/src/journal/recountJourney';
+import { expectAccessible } from './support/accessibility';
+import { pickDate } from './support/device';
+import { expect, test } from './support/fixtures';
+import { signIn } from './support/session';
+
+test.use({ contextOptions: { reducedMotion: 'reduce' } });
+
+/** The tastings are marked as imported, so that the setup does not wait for triggers. */
+async function createMemberWithTastings(wineCount: number) {
+  const member = await createMember({
+    palate: { wineType: 'bold_red', sweetness: 2, acidity: 3, tannin: 4, body: 4 },
+  });
+  const wines = await storeWines(times(wineCount, () => ({})));
+  await storeRecords(
+    'tastings',
+    wines.map(wine =>
+      buildTasting({ userId: member.uid, wineId: wine.id, importId: 'import', isEdited: false }),
+    ),
+  );
+  await recountJourney(member.uid);
+  return member;
+}
+
+test('acceptance 6: the 10th distinct wine promotes to intermediate, at 10/30', async ({
+  page,
+}) => {
+  const [member, [wine]] = await Promise.all([createMemberWithTastings(9), storeWines()]);
+  await signIn(page, member, `/wines/${wine.id}`);
+  await page.getByRole('button', { name: 'Log tasting' }).click();
+  await page.getByRole('radio', { name: '4 stars' }).click();
+  await expectAccessible(page);
+  await page.getByRole('button', { name: 'Save' }).click();
+
+  await expect(page.getByRole('heading', { name: 'You’ve reached Intermediate!' })).toBeVisible();
+  await expectAccessible(page);
+  await page.getByRole('button', { name: 'Cheers' }).click();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByLabel('Profile', { exact: true }).click();
+  await expect(page.getByText('10/30')).toBeVisible();
+  await expectAccessible(page);
+  await expect
+    .poll(async () => (await firestore.doc(`users/${member.uid}`).get()).data())
+    .toMatchObject({ tier: 'intermediate', triedCount: 10, tokenBalance: 5 });
+});
+
+test('a tasting is edited, then deleted', async ({ page }) => {
+  const member = await createMemberWithTastings(1);
+  await signIn(page, member, '/journal');
+  await expect(page.getByText('1 tasting')).toBeVisible();
+  await expectAccessible(page);
+  await page.getByRole('button', { name: /Estate Red/ }).click();
+  await page.getByRole('button', { name: 'Edit tasting' }).click();
+  await page.getByLabel('Notes').fill('With pizza');
+  await pickDate(page, page.getByRole('button', { name: /Tasted on/ }), '2025-12-24');
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(page.getByRole('button', { name: 'Delete tasting' })).toBeVisible();
+  await expectAccessible(page);
+  await expect
+    .poll(() => readLiveRecords('tastings', member.uid))
+    .toMatchObject([{ notes: 'With pizza', tastedOn: '2025-12-24', isEdited: true }]);
+
+  await page.getByRole('button', { name: 'Delete tasting' }).click();
+  await page.getByRole('button', { name: 'Delete', exact: true }).click();
+  await expect(page.getByText('No tastings yet')).toBeVisible();
+  await expect.poll(() => readLiveRecords('tastings', member.uid)).toEqual([]);
+});
