@@ -59,8 +59,8 @@ export const dismissReportsContract = defineContract(
 
 export const listHiddenReviewsContract = defineContract(
   'listHiddenReviews',
-  z.object({ cursor: reviewCursorSchema }),
-  z.object({ reviews: z.array(moderatedReviewSchema), nextCursor: reviewCursorSchema }),
+  z.object({ cursor: reviewCursorSchema.nullish() }),
+  z.object({ items: z.array(moderatedReviewSchema), nextCursor: reviewCursorSchema.nullable() }),
 );
 
 /** Also closes the review's reports. */

@@ -40,16 +40,17 @@ export const publicReviewSchema = reviewSchema
   .extend({ authorName: z.string().nullable(), isOwn: z.boolean() });
 export type PublicReview = z.infer<typeof publicReviewSchema>;
 
-export const reviewCursorSchema = z
-  .object({ createdAt: z.int().min(0).max(Date.UTC(9999, 0)), id: idSchema })
-  .nullish();
+export const reviewCursorSchema = z.object({
+  createdAt: z.int().min(0).max(Date.UTC(9999, 0)),
+  id: idSchema,
+});
 export type ReviewCursor = z.infer<typeof reviewCursorSchema>;
 
 /** Visible reviews, newest first, without those of the authors that the caller blocked. */
 export const listReviewsContract = defineContract(
   'listReviews',
-  z.object({ wineId: idSchema, tier: tierSchema.nullish(), cursor: reviewCursorSchema }),
-  z.object({ reviews: z.array(publicReviewSchema), nextCursor: reviewCursorSchema }),
+  z.object({ wineId: idSchema, tier: tierSchema.nullish(), cursor: reviewCursorSchema.nullish() }),
+  z.object({ items: z.array(publicReviewSchema), nextCursor: reviewCursorSchema.nullable() }),
 );
 
 export const getOwnReviewContract = defineContract(

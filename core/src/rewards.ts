@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { premiumFeatureSchema, userSchema } from './account';
+import { premiumFeatureSchema, userSchema, type User } from './account';
 import { defineContract } from './callable';
 import { palateSchema } from './palate';
 import { idSchema, timestampSchema } from './primitives';
@@ -99,17 +99,18 @@ export type RedemptionRequest = z.infer<typeof redeemPerkContract.request>;
 
 export type PerkAvailability = 'available' | 'limit_reached' | 'out_of_stock' | 'unaffordable';
 
-/** `redeemedCount` is the number of times that the member has already redeemed `perk`. */
 export function getPerkAvailability(
   perk: Perk,
-  tokenBalance: number,
-  redeemedCount: number,
+  member: Pick<User, 'tokenBalance' | 'unlockedFeatures'>,
+  memberRedemptions: readonly Pick<Redemption, 'perkId'>[],
 ): PerkAvailability {
-  if (redeemedCount >= perk.limitPerMember) {
+  const redeemedCount = memberRedemptions.filter(({ perkId }) => perkId === perk.id).length;
+  const isUnlocked = member.unlockedFeatures.some(feature => feature === perk.id);
+  if (isUnlocked || redeemedCount >= perk.limitPerMember) {
     return 'limit_reached';
   }
   if (perk.stock !== null && perk.stock <= 0) {
     return 'out_of_stock';
   }
-  return tokenBalance < perk.cost ? 'unaffordable' : 'available';
+  return member.tokenBalance < perk.cost ? 'unaffordable' : 'available';
 }

@@ -1,0 +1,47 @@
+import type { User } from '@corklight/core/account';
+import { AppError } from '@corklight/core/errors';
+import { reviewSchema, type Review } from '@corklight/core/reviews';
+import type { Transaction } from 'firebase-admin/firestore';
+import { z } from 'zod';
+import { firestore, readDocument } from '../platform/database';
+import { deriveId } from '../rewards/deriveId';
+
+export const reviewCollection = firestore.collection('reviews');
+
+/** A server-only `reviewSlots` document, one per member and wine. It outlives the review. */
+const reviewSlotSchema = z.object({
+  /** Null after the review is deleted. */
+  reviewId: z.string().nullable(),
+  /** Whether the deleted review was hidden. A repost inherits it. */
+  wasHidden: z.boolean(),
+});
+type ReviewSlot = z.infer<typeof reviewSlotSchema>;
+
+function getSlotReference(userId: string, wineId: string) {
+  return firestore.collection('reviewSlots').doc(deriveId(userId, wineId));
+}
+
+export function readReviewSlot(userId: string, wineId: string, transaction?: Transaction) {
+  return readDocument(getSlotReference(userId, wineId), reviewSlotSchema, transaction);
+}
+
+export function writeReviewSlot(
+  transaction: Transaction,
+  { id: userId }: User,
+  wineId: string,
+  slot: ReviewSlot,
+): void {
+  transaction.set(getSlotReference(userId, wineId), { userId, wineId, ...slot });
+}
+
+export function readReview(reviewId: string, transaction?: Transaction): Promise<Review | null> {
+  return readDocument(reviewCollection.doc(reviewId), reviewSchema, transaction);
+}
+
+export async function requireReview(reviewId: string, transaction: Transaction): Promise<Review> {
+  const review = await readReview(reviewId, transaction);
+  if (!review) {
+    throw new AppError('not-found', 'That review has been deleted.');
+  }
+  return review;
+}
