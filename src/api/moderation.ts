@@ -48,7 +48,7 @@ export function dismissReports({ kind, targetId }: ReportTarget) {
   return callAsModerator(dismissReportsContract, { kind, targetId });
 }
 
-export function fetchHiddenReviews(cursor: ReviewCursor) {
+export function fetchHiddenReviews(cursor: ReviewCursor | null) {
   return callAsModerator(listHiddenReviewsContract, { cursor });
 }
 

@@ -1,12 +1,18 @@
+import { formatCount } from '@corklight/core/text';
 import { useMutation } from '@tanstack/react-query';
+import { countUnsentEdits } from '../stores/cellar/cellarStore';
 import { confirmAction } from '../stores/dialog';
 import { signOut } from '../stores/session';
 import { showErrorToast } from '../stores/toast';
 
 async function confirmAndSignOut(): Promise<void> {
+  const unsentCount = countUnsentEdits();
   const isConfirmed = await confirmAction({
     title: 'Sign out?',
-    message: 'Everything stays in your account for when you come back.',
+    message:
+      unsentCount > 0
+        ? `${formatCount(unsentCount, 'edit hasn’t', 'edits haven’t')} been sent yet. Unsent edits stay on this phone until you sign in here again.`
+        : 'Everything stays in your account for when you come back.',
     confirmLabel: 'Sign out',
   });
   if (isConfirmed) {

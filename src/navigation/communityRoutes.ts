@@ -1,9 +1,16 @@
+import { BlockedAuthorsScreen } from '../screens/BlockedAuthorsScreen';
 import { CommunityRulesScreen } from '../screens/CommunityRulesScreen';
+import { CreditsScreen } from '../screens/CreditsScreen';
+import { DeleteAccountScreen } from '../screens/DeleteAccountScreen';
 import { ModerationScreen } from '../screens/ModerationScreen';
+import { PalateReportScreen } from '../screens/PalateReportScreen';
+import { PerkFormScreen } from '../screens/PerkFormScreen';
 import { PrivacyScreen } from '../screens/PrivacyScreen';
+import { PublicNameScreen } from '../screens/PublicNameScreen';
 import { ReviewFormScreen } from '../screens/ReviewFormScreen';
 import { RewardsScreen } from '../screens/RewardsScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
+import { TastingFlightsScreen } from '../screens/TastingFlightsScreen';
 import { TokenHistoryScreen } from '../screens/TokenHistoryScreen';
 import type { RouteTable } from './routes';
 
@@ -11,18 +18,33 @@ export type CommunityRouteParams = {
   ReviewForm: { wineId: string };
   Rewards: undefined;
   TokenHistory: undefined;
-  Settings: undefined;
+  PalateReport: undefined;
+  TastingFlights: undefined;
   Moderation: undefined;
+  /** Without `perkId`, the form creates a partner perk. */
+  PerkForm: { perkId?: string };
+  Settings: undefined;
+  PublicName: undefined;
+  BlockedAuthors: undefined;
   CommunityRules: undefined;
   Privacy: undefined;
+  Credits: undefined;
+  DeleteAccount: undefined;
 };
 
 export const COMMUNITY_ROUTES: RouteTable<CommunityRouteParams> = {
-  ReviewForm: { component: ReviewFormScreen },
-  Rewards: { component: RewardsScreen },
-  TokenHistory: { component: TokenHistoryScreen },
-  Settings: { component: SettingsScreen },
-  Moderation: { component: ModerationScreen },
-  CommunityRules: { component: CommunityRulesScreen },
-  Privacy: { component: PrivacyScreen },
+  ReviewForm: { component: ReviewFormScreen, isForm: true },
+  Rewards: { component: RewardsScreen, path: 'rewards' },
+  TokenHistory: { component: TokenHistoryScreen, path: 'tokens' },
+  PalateReport: { component: PalateReportScreen, path: 'palate-report' },
+  TastingFlights: { component: TastingFlightsScreen, path: 'tasting-flights' },
+  Moderation: { component: ModerationScreen, path: 'moderation' },
+  PerkForm: { component: PerkFormScreen, isForm: true },
+  Settings: { component: SettingsScreen, path: 'settings' },
+  PublicName: { component: PublicNameScreen, isForm: true },
+  BlockedAuthors: { component: BlockedAuthorsScreen },
+  CommunityRules: { component: CommunityRulesScreen, path: 'community-rules' },
+  Privacy: { component: PrivacyScreen, path: 'privacy' },
+  Credits: { component: CreditsScreen },
+  DeleteAccount: { component: DeleteAccountScreen },
 };

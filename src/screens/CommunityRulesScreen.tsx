@@ -1,5 +1,6 @@
-import { Screen } from '../components/common/Screen';
+import { PolicyPage } from '../components/settings/PolicyPage';
+import { COMMUNITY_RULES } from '../components/settings/policyTexts';
 
 export function CommunityRulesScreen() {
-  return <Screen title="CommunityRules">{null}</Screen>;
+  return <PolicyPage {...COMMUNITY_RULES} />;
 }

@@ -1,5 +1,6 @@
-import { Screen } from '../components/common/Screen';
+import { PolicyPage } from '../components/settings/PolicyPage';
+import { PRIVACY } from '../components/settings/policyTexts';
 
 export function PrivacyScreen() {
-  return <Screen title="Privacy">{null}</Screen>;
+  return <PolicyPage {...PRIVACY} />;
 }

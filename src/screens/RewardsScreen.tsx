@@ -1,5 +1,41 @@
+import type { User } from '@corklight/core/account';
+import { useNavigation } from '@react-navigation/native';
+import { MemberGate } from '../components/account/MemberGate';
+import { IconButton } from '../components/common/IconButton';
+import { QueryView } from '../components/common/QueryView';
 import { Screen } from '../components/common/Screen';
+import { BalanceHero } from '../components/rewards/BalanceHero';
+import { RewardSections } from '../components/rewards/RewardSections';
+import { useAccountRefresh } from '../hooks/useAccountRefresh';
+import { useRewards } from '../hooks/useRewards';
+
+function MemberRewards({ member }: { member: User }) {
+  const navigation = useNavigation();
+  const rewardsQuery = useRewards(member.id);
+  useAccountRefresh(member.id);
+  return (
+    <Screen
+      title="Rewards"
+      action={
+        <IconButton
+          label="Token history"
+          icon="time-outline"
+          onPress={() => navigation.navigate('TokenHistory')}
+        />
+      }
+    >
+      <BalanceHero tokenBalance={member.tokenBalance} />
+      <QueryView query={rewardsQuery}>
+        {rewards => <RewardSections member={member} {...rewards} />}
+      </QueryView>
+    </Screen>
+  );
+}
 
 export function RewardsScreen() {
-  return <Screen title="Rewards">{null}</Screen>;
+  return (
+    <MemberGate title="Rewards" icon="gift" purpose="earn rewards">
+      {member => <MemberRewards member={member} />}
+    </MemberGate>
+  );
 }

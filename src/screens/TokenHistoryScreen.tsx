@@ -1,5 +1,42 @@
+import type { User } from '@corklight/core/account';
+import { tokenEventSchema } from '@corklight/core/rewards';
+import { useNavigation } from '@react-navigation/native';
+import { MemberGate } from '../components/account/MemberGate';
+import { EmptyState } from '../components/common/EmptyState';
+import { QueryList } from '../components/common/QueryList';
 import { Screen } from '../components/common/Screen';
+import { BalanceHero } from '../components/rewards/BalanceHero';
+import { TokenEventRow } from '../components/rewards/TokenEventRow';
+import { useAccountRefresh } from '../hooks/useAccountRefresh';
+import { useHistory } from '../hooks/useHistory';
+
+function TokenHistory({ member }: { member: User }) {
+  const navigation = useNavigation();
+  const historyQuery = useHistory('tokenEvents', tokenEventSchema, member.id);
+  useAccountRefresh(member.id);
+  return (
+    <Screen title="Token history" isScrollable={false}>
+      <QueryList
+        query={historyQuery}
+        header={historyQuery.data && <BalanceHero tokenBalance={member.tokenBalance} />}
+        renderItem={event => <TokenEventRow event={event} />}
+        emptyState={
+          <EmptyState
+            icon="sparkles"
+            title="No tokens yet"
+            hint="Scan a bottle, log a tasting or write a review to earn your first."
+            actions={[{ label: 'Find a wine', onPress: () => navigation.navigate('Search') }]}
+          />
+        }
+      />
+    </Screen>
+  );
+}
 
 export function TokenHistoryScreen() {
-  return <Screen title="TokenHistory">{null}</Screen>;
+  return (
+    <MemberGate title="Token history" icon="sparkles" purpose="earn tokens">
+      {member => <TokenHistory member={member} />}
+    </MemberGate>
+  );
 }

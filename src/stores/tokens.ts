@@ -1,13 +1,10 @@
 import type { EarningKind, TokenAward, TokenReference } from '@corklight/core/rewards';
 import { formatCount } from '@corklight/core/text';
 import { awardTokens } from '../api/rewards';
+import { invalidateHistory } from '../hooks/useHistory';
 import { getMember, updateAccount } from './account';
 import { queryClient } from './queryCache';
 import { showToast } from './toast';
-
-export function invalidateTokenHistory(): void {
-  void queryClient.invalidateQueries({ queryKey: ['tokenHistory'] });
-}
 
 function describeAward(kind: EarningKind, { amount, isLimitReached }: TokenAward): string | null {
   if (amount > 0) {
@@ -28,7 +25,7 @@ export async function claimTokens(
   reference: TokenReference,
 ): Promise<TokenAward | null> {
   const award = await awardTokens(userId, reference).catch(() => null);
-  invalidateTokenHistory();
+  invalidateHistory('tokenEvents');
   if (!award) {
     // The server can have changed the balance although the response was lost.
     void queryClient.invalidateQueries({ queryKey: ['account', userId] });

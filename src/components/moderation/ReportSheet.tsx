@@ -22,8 +22,9 @@ const EXPLANATIONS: Record<ReportTarget['kind'], string> = {
   reply: 'A moderator will see this one reply, and nothing else from your chat.',
 };
 
-/** Lets a member report a review or a sommelier reply. Open while mounted. */
-export function ReportSheet({ onClose, ...target }: ReportTarget & { onClose(): void }) {
+type ReportProps = ReportTarget & { onClose(): void };
+
+export function ReportForm({ onClose, ...target }: ReportProps) {
   const [reason, setReason] = useState<ReportReason | null>(null);
   const report = useMutation({
     mutationFn: (selectedReason: ReportReason) => reportContent(target, selectedReason),
@@ -33,7 +34,7 @@ export function ReportSheet({ onClose, ...target }: ReportTarget & { onClose(): 
     },
   });
   return (
-    <Sheet title={`Report this ${target.kind}`} onClose={onClose}>
+    <>
       <AppText variant="small">{EXPLANATIONS[target.kind]}</AppText>
       <OptionList title="Reason" options={REASON_OPTIONS} value={reason} onSelect={setReason} />
       <InlineError message={report.error && describeError(report.error)} />
@@ -43,6 +44,15 @@ export function ReportSheet({ onClose, ...target }: ReportTarget & { onClose(): 
         isLoading={report.isPending}
         onPress={() => reason && report.mutate(reason)}
       />
+    </>
+  );
+}
+
+/** Lets a member report a review or a sommelier reply. Open while mounted. */
+export function ReportSheet(props: ReportProps) {
+  return (
+    <Sheet title={`Report this ${props.kind}`} onClose={props.onClose}>
+      <ReportForm {...props} />
     </Sheet>
   );
 }

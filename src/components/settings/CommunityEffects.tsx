@@ -1,5 +1,7 @@
 import type { User } from '@corklight/core/account';
+import { useDeletionResume } from '../../hooks/useAccountDeletion';
 
-export function CommunityEffects(_props: { member: User }) {
+export function CommunityEffects({ member }: { member: User }) {
+  useDeletionResume(member);
   return null;
 }

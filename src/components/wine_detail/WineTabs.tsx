@@ -1,8 +1,17 @@
+import type { PublicReview } from '@corklight/core/reviews';
+import type { Tier } from '@corklight/core/tiers';
 import { isPrivateWineId, type Wine } from '@corklight/core/wine';
 import { useState } from 'react';
+import { useRequireMember } from '../../hooks/useRequireMember';
+import { useWineReviews } from '../../hooks/useReviews';
 import { Column } from '../common/Layout';
-import { ScrollContent } from '../common/Screen';
+import { QueryList } from '../common/QueryList';
 import { UnderlineTabs } from '../common/UnderlineTabs';
+import { HiddenNotice } from '../reviews/HiddenNotice';
+import { NoReviews } from '../reviews/NoReviews';
+import { ReviewItem } from '../reviews/ReviewItem';
+import { ReviewMenu } from '../reviews/ReviewMenu';
+import { TierFilter } from '../reviews/TierFilter';
 import { PalateFitCard } from './PalateFitCard';
 import { WineHeadline } from './WineHeadline';
 import { WineOverview } from './WineOverview';
@@ -12,16 +21,43 @@ const TABS = [
   { value: 'reviews', label: 'Reviews' },
 ] as const;
 
+/** Both tabs share one list, so that switching between them keeps the scroll position. */
 export function WineTabs({ wine }: { wine: Wine }) {
+  const requireMember = useRequireMember();
   const [tab, setTab] = useState<(typeof TABS)[number]['value']>('overview');
+  const [tier, setTier] = useState<Tier | null>(null);
+  const [menuReview, setMenuReview] = useState<PublicReview | null>(null);
+  const isOverview = tab === 'overview';
+  const reviewQuery = useWineReviews(wine.id, tier);
   return (
-    <ScrollContent>
-      <Column gap="lg">
-        <WineHeadline wine={wine} />
-        <PalateFitCard wine={wine} />
-        {!isPrivateWineId(wine.id) && <UnderlineTabs tabs={TABS} value={tab} onChange={setTab} />}
-        {tab === 'overview' && <WineOverview wine={wine} />}
-      </Column>
-    </ScrollContent>
+    <>
+      <QueryList
+        query={isOverview ? { ...reviewQuery, data: [], hasNextPage: false } : reviewQuery}
+        header={
+          <Column gap="lg">
+            <WineHeadline wine={wine} />
+            <PalateFitCard wine={wine} />
+            {!isPrivateWineId(wine.id) && (
+              <UnderlineTabs tabs={TABS} value={tab} onChange={setTab} />
+            )}
+            {isOverview ? (
+              <WineOverview wine={wine} />
+            ) : (
+              <TierFilter ratings={wine} tier={tier} onChange={setTier} />
+            )}
+          </Column>
+        }
+        renderItem={review => (
+          <ReviewItem
+            review={review}
+            onOpenMenu={() => requireMember('report a review', () => setMenuReview(review))}
+          >
+            {review.hidden && <HiddenNotice />}
+          </ReviewItem>
+        )}
+        emptyState={isOverview ? null : <NoReviews wineId={wine.id} tier={tier} />}
+      />
+      {menuReview && <ReviewMenu review={menuReview} onClose={() => setMenuReview(null)} />}
+    </>
   );
 }

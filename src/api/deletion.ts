@@ -1,0 +1,45 @@
+import { deleteAccountContract } from '@corklight/core/deletion';
+import { MINUTE_MS } from '@corklight/core/primitives';
+import type { AppSettings } from '../settings';
+import { callFunction } from './callFunction';
+import { getFirebase } from './firebase';
+import { getIdToken, runRequest, runRequestAs } from './request';
+
+const DELETION_TIMEOUT_MS = 2 * MINUTE_MS;
+const REVOKE_TOKEN_ENDPOINT = 'identitytoolkit.googleapis.com/v2/accounts:revokeToken';
+/** The client id for which Apple issues the authorization code. */
+const IOS_BUNDLE_ID = 'com.corklight.app';
+
+export function requestAccountDeletion(userId: string) {
+  return runRequestAs(
+    userId,
+    () => callFunction(deleteAccountContract, {}, DELETION_TIMEOUT_MS),
+    DELETION_TIMEOUT_MS,
+  );
+}
+
+export function hasAppleSignIn(): boolean {
+  const providers = getFirebase().auth.currentUser?.providerData ?? [];
+  return providers.some(provider => provider.providerId === 'apple.com');
+}
+
+/** Uses the REST API: the SDK's revokeAccessToken does not accept an authorization code. */
+export function revokeAppleSignIn(settings: AppSettings, authorizationCode: string): Promise<void> {
+  const urlPrefix = settings.emulators ? `${settings.emulators.authUrl}/` : 'https://';
+  const url = `${urlPrefix}${REVOKE_TOKEN_ENDPOINT}?key=${settings.firebase.apiKey}`;
+  return runRequest(async () => {
+    const response = await fetch(url, {
+      method: 'POST',
+      headers: { 'Content-Type': 'application/json', 'X-Ios-Bundle-Identifier': IOS_BUNDLE_ID },
+      body: JSON.stringify({
+        providerId: 'apple.com',
+        tokenType: 'CODE',
+        token: authorizationCode,
+        idToken: await getIdToken(),
+      }),
+    });
+    if (!response.ok) {
+      throw new Error(`accounts:revokeToken returned HTTP ${response.status}.`);
+    }
+  });
+}

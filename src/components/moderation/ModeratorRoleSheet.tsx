@@ -1,0 +1,53 @@
+import { setModeratorRoleContract } from '@corklight/core/moderation';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMutation } from '@tanstack/react-query';
+import { useController, useForm } from 'react-hook-form';
+import { setModeratorRole } from '../../api/moderation';
+import { showToast } from '../../stores/toast';
+import { FormTextField } from '../common/FormTextField';
+import { PillGroup } from '../common/PillGroup';
+import { Sheet } from '../common/Sheet';
+import { SubmitButton } from '../common/SubmitButton';
+
+const ROLE_OPTIONS = [
+  { value: true, label: 'Moderator' },
+  { value: false, label: 'Member' },
+];
+
+export function ModeratorRoleSheet({ onClose }: { onClose(): void }) {
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(setModeratorRoleContract.request),
+    defaultValues: { email: '', isModerator: true },
+  });
+  const role = useController({ control, name: 'isModerator' }).field;
+  const roleChange = useMutation({
+    mutationFn: setModeratorRole,
+    onSuccess: ({ displayName }, { isModerator }) => {
+      onClose();
+      showToast(`${displayName} is ${isModerator ? 'now' : 'no longer'} a moderator`);
+    },
+  });
+  return (
+    <Sheet title="Change a role" onClose={onClose}>
+      <FormTextField
+        control={control}
+        name="email"
+        label="Member’s e-mail address"
+        inputMode="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      <PillGroup
+        label="New role"
+        options={ROLE_OPTIONS}
+        value={role.value}
+        onChange={role.onChange}
+      />
+      <SubmitButton
+        label="Save role"
+        mutation={roleChange}
+        onPress={handleSubmit(request => roleChange.mutate(request))}
+      />
+    </Sheet>
+  );
+}

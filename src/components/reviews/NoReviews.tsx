@@ -1,0 +1,27 @@
+import type { Tier } from '@corklight/core/tiers';
+import { useNavigation } from '@react-navigation/native';
+import { useRequireMember } from '../../hooks/useRequireMember';
+import { EmptyState } from '../common/EmptyState';
+
+export function NoReviews({ wineId, tier }: { wineId: string; tier: Tier | null }) {
+  const navigation = useNavigation();
+  const requireMember = useRequireMember();
+  if (tier) {
+    return (
+      <EmptyState
+        icon="chatbubble-ellipses"
+        title={`No ${tier} reviews yet`}
+        hint="Choose All to see what the other tiers think."
+      />
+    );
+  }
+  const openForm = () => navigation.navigate('ReviewForm', { wineId });
+  return (
+    <EmptyState
+      icon="chatbubble-ellipses"
+      title="No reviews to show yet"
+      hint="Tried it? A sentence in your own words helps the next person choose."
+      actions={[{ label: 'Write one', onPress: () => requireMember('write reviews', openForm) }]}
+    />
+  );
+}

@@ -1,0 +1,108 @@
+import type { User } from '@corklight/core/account';
+import { MAX_REVIEW_LENGTH, reviewInputSchema, type OwnReviewState } from '@corklight/core/reviews';
+import { TOKEN_AMOUNTS } from '@corklight/core/rewards';
+import { countCodePoints } from '@corklight/core/text';
+import { TIER_LABELS } from '@corklight/core/tiers';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import { useController, useForm, useWatch } from 'react-hook-form';
+import { useFormClose } from '../../hooks/useFormClose';
+import { useDeleteReview, useSaveReview } from '../../hooks/useReviews';
+import { useWineById } from '../../hooks/useWines';
+import { AppText } from '../common/AppText';
+import { Button } from '../common/Button';
+import { FormTextField } from '../common/FormTextField';
+import { IconButton } from '../common/IconButton';
+import { IconNote } from '../common/IconNote';
+import { InlineError } from '../common/InlineError';
+import { Card, Column } from '../common/Layout';
+import { Screen } from '../common/Screen';
+import { StarInput } from '../common/Stars';
+import { SubmitButton } from '../common/SubmitButton';
+import { WineRow } from '../wine/WineRow';
+import { HiddenNotice } from './HiddenNotice';
+
+interface ReviewEditorProps extends OwnReviewState {
+  member: User;
+  wineId: string;
+}
+
+/** Writes a review, or edits the member's existing one. */
+export function ReviewEditor({ member, wineId, review, canEarnTokens }: ReviewEditorProps) {
+  const navigation = useNavigation();
+  const wine = useWineById(wineId).data;
+  const { control, formState, handleSubmit } = useForm({
+    resolver: zodResolver(reviewInputSchema),
+    values: { stars: review?.stars ?? 0, text: review?.text ?? '' },
+    resetOptions: { keepDirtyValues: true },
+  });
+  const stars = useController({ control, name: 'stars' });
+  const textLength = countCodePoints(useWatch({ control, name: 'text' }));
+  // keepDirtyValues needs a subscription to dirtyFields.
+  const closeForm = useFormClose(Object.values(formState.dirtyFields).some(Boolean));
+  const save = useSaveReview(member.id, wineId, review?.id);
+  const deletion = useDeleteReview(closeForm);
+  const tierLabel = TIER_LABELS[review?.authorTier ?? member.tier];
+
+  return (
+    <Screen
+      kind="form"
+      title={review ? 'Edit your review' : 'Write a review'}
+      action={
+        review && (
+          <IconButton
+            label="Delete review"
+            icon="trash-outline"
+            color="errorText"
+            disabled={deletion.isPending}
+            onPress={() => deletion.confirmDeletion(review)}
+          />
+        )
+      }
+      footer={
+        <SubmitButton
+          label={review ? 'Save changes' : 'Post review'}
+          mutation={save}
+          isDisabled={deletion.isPending}
+          onPress={handleSubmit(input => save.mutate(input, { onSuccess: closeForm }))}
+        />
+      }
+    >
+      <Column gap="sm">
+        {wine && <WineRow wine={wine} />}
+        {review && (
+          <AppText variant="small">
+            You’ve already reviewed this wine. You can edit it here.
+          </AppText>
+        )}
+        {review?.hidden && <HiddenNotice />}
+        <Card>
+          <StarInput value={stars.field.value} onChange={stars.field.onChange} />
+        </Card>
+        <InlineError message={stars.fieldState.error?.message} />
+      </Column>
+      <FormTextField
+        control={control}
+        name="text"
+        label="Your review"
+        placeholder="What did it taste like? What did you eat with it? Everyday words are best."
+        hint={`${textLength.toLocaleString('en-US')} / ${MAX_REVIEW_LENGTH.toLocaleString('en-US')}`}
+        multiline
+      />
+      <Column gap="sm">
+        {canEarnTokens && (
+          <IconNote icon="sparkles" text={`This review earns ${TOKEN_AMOUNTS.review} tokens.`} />
+        )}
+        <IconNote
+          icon="people-outline"
+          text={`Reviews are public. Yours is signed ${member.displayName}, ${tierLabel}.`}
+        />
+        <Button
+          label="Community rules"
+          variant="plain"
+          onPress={() => navigation.navigate('CommunityRules')}
+        />
+      </Column>
+    </Screen>
+  );
+}

@@ -1,0 +1,60 @@
+import type { PublicReview } from '@corklight/core/reviews';
+import { format } from 'date-fns/format';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../theme/scales';
+import { joinDetails } from '../../utils/joinDetails';
+import { AppText } from '../common/AppText';
+import { Badge } from '../common/Badge';
+import { IconButton } from '../common/IconButton';
+import { Card, Column, Row } from '../common/Layout';
+import { Stars } from '../common/Stars';
+import { TierBadge } from '../wine/WineBadges';
+
+interface ReviewItemProps {
+  review: PublicReview;
+  onOpenMenu?: () => void;
+  children?: ReactNode;
+}
+
+export function ReviewItem({ review, onOpenMenu, children }: ReviewItemProps) {
+  const authorName = review.authorName ?? 'Former member';
+  return (
+    <Card role="article" style={styles.card}>
+      <Row style={styles.header}>
+        <Column isFlexible gap="xs">
+          <Row isWrapping style={styles.line}>
+            <AppText variant="strong">{authorName}</AppText>
+            <TierBadge tier={review.authorTier} />
+            {review.isOwn && <Badge label="You" />}
+          </Row>
+          <Row isWrapping style={styles.line}>
+            <Stars value={review.stars} />
+            <AppText variant="caption">
+              {joinDetails(format(review.createdAt, 'PP'), review.editedAt !== null && 'Edited')}
+            </AppText>
+          </Row>
+        </Column>
+        {onOpenMenu && (
+          <IconButton
+            label={`Options for ${review.isOwn ? 'your review' : `the review by ${authorName}`}`}
+            icon="ellipsis-horizontal"
+            color="secondary"
+            size={20}
+            onPress={onOpenMenu}
+            style={styles.menuButton}
+          />
+        )}
+      </Row>
+      <AppText>{review.text}</AppText>
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { marginTop: spacing.md },
+  header: { alignItems: 'flex-start' },
+  line: { rowGap: spacing.xs },
+  menuButton: { marginTop: -spacing.md, marginRight: -spacing.md },
+});

@@ -1,0 +1,40 @@
+import type { TokenEvent } from '@corklight/core/rewards';
+import { format } from 'date-fns/format';
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../theme/scales';
+import { joinDetails } from '../../utils/joinDetails';
+import { AppText } from '../common/AppText';
+import { IconTile } from '../common/IconTile';
+import { Column, Row } from '../common/Layout';
+import { TOKEN_EVENT_STYLES } from './tokenEventStyles';
+
+export function TokenEventRow({ event }: { event: TokenEvent }) {
+  const { label, icon } = TOKEN_EVENT_STYLES[event.kind];
+  const isCredit = event.amount > 0;
+  const amountText = isCredit ? `+${event.amount}` : String(event.amount).replace('-', '−');
+  const details = joinDetails(label, format(event.createdAt, 'PP'));
+  return (
+    <Row
+      accessible
+      role="group"
+      aria-label={joinDetails(`${amountText} tokens`, event.title, details)}
+      gap="md"
+      style={styles.row}
+    >
+      <IconTile icon={icon} />
+      <Column isFlexible>
+        <AppText variant="strong" numberOfLines={2}>
+          {event.title || label}
+        </AppText>
+        <AppText variant="small">{details}</AppText>
+      </Column>
+      <AppText variant="heading" color={isCredit ? 'success' : 'body'}>
+        {amountText}
+      </AppText>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingTop: spacing.gutter },
+});

@@ -1,0 +1,30 @@
+import type { BlockedAuthor, PublicReview } from '@corklight/core/reviews';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { blockAuthor, fetchBlockedAuthors, unblockAuthor } from '../api/reviews';
+import { queryClient } from '../stores/queryCache';
+import { showErrorToast, showToast } from '../stores/toast';
+
+async function applyBlockChange(message: string): Promise<void> {
+  await queryClient.invalidateQueries({ queryKey: ['reviews'] });
+  showToast(message);
+}
+
+export function useBlockedAuthors(userId: string) {
+  return useQuery({ queryKey: ['reviews', userId, 'blocks'], queryFn: fetchBlockedAuthors });
+}
+
+export function useBlockAuthor({ id, authorName }: PublicReview) {
+  return useMutation({
+    mutationFn: () => blockAuthor(id),
+    onSuccess: () => applyBlockChange(`${authorName} is blocked. You can undo this in Settings.`),
+    onError: showErrorToast,
+  });
+}
+
+export function useUnblockAuthor({ id, authorName }: BlockedAuthor) {
+  return useMutation({
+    mutationFn: () => unblockAuthor(id),
+    onSuccess: () => applyBlockChange(`${authorName} is unblocked`),
+    onError: showErrorToast,
+  });
+}
