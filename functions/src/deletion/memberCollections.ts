@@ -21,6 +21,7 @@ export const MEMBER_CONTENT_COLLECTIONS = [
 /** Collections of server state about a member. Not for export: `blocks` holds other members' ids. */
 const MEMBER_STATE_COLLECTIONS = [
   'blocks',
+  'importBatches',
   'quotas',
   'ratedWines',
   'reviewSlots',

@@ -1,3 +1,48 @@
+import { exportAccountPageContract, exportCsvPageContract } from '@corklight/core/transfer/exports';
+import {
+  commitImportContract,
+  listImportsContract,
+  previewImportContract,
+  undoImportContract,
+} from '@corklight/core/transfer/imports';
+import { createCallable } from '../platform/callable';
+import { RUNTIMES } from '../platform/runtime';
+import { commitImport } from './commitImport';
+import { exportAccountPage } from './exportAccountPage';
+import { exportCsvPage } from './exportCsvPage';
+import { listImports } from './importStore';
+import { prepareImport } from './prepareImport';
+import { undoImport } from './undoImport';
+
+const BULK_OPTIONS = { access: 'member', runtime: RUNTIMES.bulk } as const;
+
 export function createTransferFunctions() {
-  return {};
+  return {
+    previewImport: createCallable(
+      previewImportContract,
+      BULK_OPTIONS,
+      async (request, { user }) => (await prepareImport(user.id, request)).preview,
+    ),
+    commitImport: createCallable(commitImportContract, BULK_OPTIONS, (request, context) =>
+      commitImport(context.user.id, request, context),
+    ),
+    undoImport: createCallable(undoImportContract, BULK_OPTIONS, ({ importId }, context) =>
+      undoImport(context.user.id, importId, context),
+    ),
+    listImports: createCallable(
+      listImportsContract,
+      { access: 'member', runtime: RUNTIMES.standard },
+      async (_request, { user }) => ({ imports: await listImports(user.id) }),
+    ),
+    exportCsvPage: createCallable(
+      exportCsvPageContract,
+      BULK_OPTIONS,
+      ({ kind, cursor }, { user }) => exportCsvPage(user.id, kind, cursor),
+    ),
+    exportAccountPage: createCallable(
+      exportAccountPageContract,
+      BULK_OPTIONS,
+      ({ cursor }, { user }) => exportAccountPage(user.id, cursor),
+    ),
+  };
 }

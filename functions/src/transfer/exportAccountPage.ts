@@ -1,0 +1,65 @@
+import type { AccountCursor, AccountPage } from '@corklight/core/transfer/exports';
+import { Timestamp, type DocumentData } from 'firebase-admin/firestore';
+import cloneDeepWith from 'lodash/cloneDeepWith';
+import omit from 'lodash/omit';
+import { getUserReference } from '../accounts/users';
+import { MEMBER_CONTENT_COLLECTIONS } from '../deletion/memberCollections';
+import { auth } from '../platform/database';
+import { readDocumentPage } from './memberDocuments';
+
+/** A page ends with the document that takes it past this size. */
+const MAX_PAGE_BYTES = 2_000_000;
+const SYNC_FIELDS = ['isDeleted', 'isEdited', 'operationIds'];
+
+function toExportedDocument(data: DocumentData): unknown {
+  return cloneDeepWith(omit(data, SYNC_FIELDS), value =>
+    value instanceof Timestamp ? value.toDate().toISOString() : undefined,
+  );
+}
+
+async function readExportedUser(userId: string): Promise<unknown> {
+  const [document, { email = null }] = await Promise.all([
+    getUserReference(userId).get(),
+    auth.getUser(userId),
+  ]);
+  return toExportedDocument({ ...document.data(), email });
+}
+
+async function* iterateLiveDocuments(
+  collectionName: string,
+  userId: string,
+  startCursor: string | null,
+) {
+  let cursor = startCursor;
+  do {
+    const { documents, nextCursor } = await readDocumentPage(collectionName, userId, cursor);
+    yield* documents.filter(document => !document.get('isDeleted'));
+    cursor = nextCursor;
+  } while (cursor);
+}
+
+export async function exportAccountPage(
+  userId: string,
+  cursor: AccountCursor | null,
+): Promise<AccountPage> {
+  const collections: AccountPage['collections'] = cursor
+    ? {}
+    : { users: [await readExportedUser(userId)] };
+  let pageBytes = 0;
+  for (const [collectionIndex, name] of MEMBER_CONTENT_COLLECTIONS.entries()) {
+    if (cursor && collectionIndex < cursor.collectionIndex) {
+      continue;
+    }
+    const startCursor = cursor?.collectionIndex === collectionIndex ? cursor.documentId : null;
+    collections[name] = [];
+    for await (const document of iterateLiveDocuments(name, userId, startCursor)) {
+      const exportedDocument = toExportedDocument(document.data());
+      collections[name].push(exportedDocument);
+      pageBytes += Buffer.byteLength(JSON.stringify(exportedDocument));
+      if (pageBytes > MAX_PAGE_BYTES) {
+        return { collections, nextCursor: { collectionIndex, documentId: document.id } };
+      }
+    }
+  }
+  return { collections, nextCursor: null };
+}

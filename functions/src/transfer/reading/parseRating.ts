@@ -1,0 +1,61 @@
+import clamp from 'lodash/clamp';
+import { parseDecimal } from '../../tables/parseDecimal';
+
+export const STAR_SCALE = 5;
+const SCALES = [STAR_SCALE, 10, 20, 100];
+/** The lowest 100-point score of 2, 3, 4 and 5 stars. */
+const POINT_THRESHOLDS = [80, 85, 90, 95];
+
+/** Matches "4.5", "92+", "90-92", "92 pts", "8/10" and "4 out of 5 stars". */
+const SCORE_PATTERN =
+  /^(\d+(?:[.,]\d+)?)(?: ?[-–] ?\d+)?[+-]?(?: ?(?:\/|out of|of) ?(\d+))? ?(?:stars?|points?|pts?\.?|[*★%])?$/i;
+
+export interface Rating {
+  stars: number;
+  /** The score as the file states it, out of `scale`. */
+  score: number;
+  scale: number;
+}
+
+function parseScore(text: string): { score: number; scale: number | null } | null {
+  if (/^(?:[★⭐*☆½ ]|\ufe0f)+$/u.test(text)) {
+    const starCount = text.match(/[★⭐*]/gu)?.length ?? 0;
+    return { score: starCount + (text.includes('½') ? 0.5 : 0), scale: STAR_SCALE };
+  }
+  const [, scoreText = '', scaleText] = SCORE_PATTERN.exec(text) ?? [];
+  const score = parseDecimal(scoreText);
+  return score === null ? null : { score, scale: scaleText ? Number(scaleText) : null };
+}
+
+/** Returns the scale that `header` names, or else the smallest that fits the scores up to 20. */
+export function detectRatingScale(header: string, cells: string[]): number {
+  const statedScale = Number(header.match(/\d+/g)?.at(-1));
+  if (SCALES.includes(statedScale)) {
+    return statedScale;
+  }
+  const scores = cells
+    .map(parseScore)
+    .flatMap(rating => (rating && rating.scale === null && rating.score <= 20 ? rating.score : []));
+  return SCALES.find(scale => scores.every(score => score <= scale)) ?? STAR_SCALE;
+}
+
+function convertToStars(score: number, scale: number): number {
+  if (scale < 20) {
+    return clamp(Math.floor((score * STAR_SCALE) / scale), 1, STAR_SCALE);
+  }
+  // The 100-point scale starts at 50.
+  const points = scale === 20 ? 50 + 2.5 * score : score;
+  return 1 + POINT_THRESHOLDS.filter(threshold => points >= threshold).length;
+}
+
+/** Returns null for an empty, zero or unreadable rating. A score above 20 is out of 100. */
+export function parseRating(text: string, columnScale: number): Rating | null {
+  const { score, scale: statedScale } = parseScore(text) ?? {};
+  if (!score) {
+    return null;
+  }
+  const scale = statedScale ?? (score > 20 ? 100 : columnScale);
+  return SCALES.includes(scale) && score <= scale
+    ? { stars: convertToStars(score, scale), score, scale }
+    : null;
+}

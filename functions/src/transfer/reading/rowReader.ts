@@ -1,0 +1,47 @@
+import type { AmbiguousDate } from '@corklight/core/transfer/imports';
+import type { Field } from './columnNames';
+import type { FileFormat } from './detectFormat';
+import type { ImportRow, ImportTable } from './importTable';
+import { findAmbiguousDate, parseDate } from './parseDate';
+
+/** Parses the cells of one row, and records each value that cannot be stored as written. */
+export class RowReader {
+  readonly warnings = new Set<string>();
+  /** "Header: text" for each unreadable cell, to be kept in the record's note. */
+  readonly unparsedCells: string[] = [];
+  ambiguousDate: AmbiguousDate | null = null;
+
+  constructor(
+    readonly row: ImportRow,
+    readonly format: FileFormat,
+    private readonly table: ImportTable,
+  ) {}
+
+  readValue<Value>(field: Field, parseText: (text: string) => Value | null): Value | null {
+    const text = this.row.getCell(field);
+    const value = text ? parseText(text) : null;
+    if (text && value === null) {
+      const header = this.table.getHeader(field);
+      this.unparsedCells.push(`${header}: ${text}`);
+      this.warnings.add(`We couldn’t read “${header}”, so it’s kept in the notes.`);
+    }
+    return value;
+  }
+
+  readDate(field: Field): string | null {
+    if (!this.format.isDateOrderProven) {
+      this.ambiguousDate ??= findAmbiguousDate(this.row.getCell(field));
+    }
+    return this.readValue(field, text => parseDate(text, this.format.dateOrder));
+  }
+
+  /** Truncates `text` to `maxLength` code points. */
+  truncateText(text: string, maxLength: number): string {
+    const codePoints = text.length > maxLength ? [...text] : [];
+    if (codePoints.length <= maxLength) {
+      return text;
+    }
+    this.warnings.add(`Text over ${maxLength.toLocaleString('en-US')} characters is shortened.`);
+    return `${codePoints.slice(0, maxLength - 1).join('')}…`;
+  }
+}

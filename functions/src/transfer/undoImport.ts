@@ -1,0 +1,109 @@
+import { getDefaultCollectionId } from '@corklight/core/cellar/records';
+import { AppError } from '@corklight/core/errors';
+import { FieldValue } from 'firebase-admin/firestore';
+import once from 'lodash/once';
+import sortBy from 'lodash/sortBy';
+import sumBy from 'lodash/sumBy';
+import { runMemberTransaction } from '../accounts/runMemberTransaction';
+import { recountJourney } from '../journal/recountJourney';
+import {
+  deleteLoggedBatch,
+  getImportReference,
+  listImports,
+  listLoggedBatches,
+  readChangedDocuments,
+  WRITE_TIME_LIMIT_MS,
+  type LoggedBatch,
+  type ProgressContext,
+} from './importStore';
+import { queryMemberDocuments } from './memberDocuments';
+import { IMPORT_TABLES } from './planning/memberRecords';
+
+/** The fields that can hold the id of a private wine or of a cellar collection. */
+const REFERENCE_FIELDS = {
+  cellarBottles: ['wineId', 'collectionId'],
+  tastings: ['wineId'],
+  favorites: ['wineId'],
+  matches: ['favoriteWineId', 'scannedWineId'],
+  memberBarcodes: ['wineId'],
+};
+
+async function readReferencedIds(userId: string): Promise<Set<string>> {
+  const ids = new Set([getDefaultCollectionId(userId)]);
+  for (const [collectionName, fields] of Object.entries(REFERENCE_FIELDS)) {
+    const query = queryMemberDocuments(collectionName, userId).select('isDeleted', ...fields);
+    const { docs } = await query.get();
+    for (const document of docs.filter(candidate => !candidate.get('isDeleted'))) {
+      fields.forEach(field => ids.add(document.get(field)));
+    }
+  }
+  return ids;
+}
+
+/** Reverts the records that are neither edited nor in `keptIds`. Returns how many live ones it kept. */
+function revertBatch(userId: string, batch: LoggedBatch, keptIds?: Set<string>): Promise<number> {
+  return runMemberTransaction(userId, async transaction => {
+    const documents = await readChangedDocuments(transaction, batch);
+    let keptCount = 0;
+    for (const [index, document] of documents.entries()) {
+      if (!document.get('isEdited') && !keptIds?.has(document.id)) {
+        const { undoFields } = batch.changes[index];
+        transaction.update(document.ref, {
+          ...undoFields,
+          updatedAt: FieldValue.serverTimestamp(),
+        });
+      } else if (!document.get('isDeleted')) {
+        keptCount += 1;
+      }
+    }
+    deleteLoggedBatch(transaction, batch);
+    return keptCount;
+  });
+}
+
+/**
+ * Reverts as much of the import as the time limit allows. A repeated call continues it. Only the
+ * latest import can be undone, because a later one depends on the records that it found unchanged.
+ */
+export async function undoImport(
+  userId: string,
+  importId: string,
+  { sendChunk, signal }: ProgressContext,
+) {
+  const importIndex = (await listImports(userId)).findIndex(record => record.id === importId);
+  if (importIndex === -1) {
+    return { remainingCount: 0, keptCount: 0 };
+  }
+  if (importIndex > 0) {
+    throw new AppError('failed-precondition', 'Undo your newer imports first.');
+  }
+  const importReference = getImportReference(importId);
+  await runMemberTransaction(userId, async transaction => {
+    transaction.update(importReference, { status: 'undoing' });
+  });
+
+  const loggedBatches = await listLoggedBatches(userId, importId);
+  const batches = sortBy(loggedBatches, batch => IMPORT_TABLES.indexOf(batch.table)).reverse();
+  // The first call comes after the last batch of bottles and tastings.
+  const getReferencedIds = once(() => readReferencedIds(userId));
+  const deadline = Date.now() + WRITE_TIME_LIMIT_MS;
+  let remainingCount = sumBy(batches, batch => batch.changes.length);
+  let keptCount = 0;
+  for (const batch of batches) {
+    await sendChunk({ remainingCount });
+    if (signal?.aborted || Date.now() > deadline) {
+      break;
+    }
+    if (batch.table === 'cellarBottles' || batch.table === 'tastings') {
+      keptCount += await revertBatch(userId, batch);
+    } else {
+      await revertBatch(userId, batch, await getReferencedIds());
+    }
+    remainingCount -= batch.changes.length;
+  }
+  await recountJourney(userId);
+  if (remainingCount === 0) {
+    await importReference.delete();
+  }
+  return { remainingCount, keptCount };
+}
