@@ -1,0 +1,124 @@
+import { formatCount } from '@corklight/core/text';
+import {
+  assertImportSize,
+  type ImportAnswers,
+  type ImportRecord,
+  type ImportRequest,
+} from '@corklight/core/transfer/imports';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { formatISO } from 'date-fns/formatISO';
+import { useRef, useState } from 'react';
+import { commitImport, fetchImports, previewImport, undoImport } from '../api/transfer';
+import { getDevice } from '../device/deviceRegistry';
+import { pullCellarChanges } from '../stores/cellar/cellarStore';
+import { confirmAction } from '../stores/dialog';
+import { queryClient } from '../stores/queryCache';
+import { showToast } from '../stores/toast';
+
+export function useImportHistory(userId: string) {
+  return useQuery({ queryKey: ['imports', userId], queryFn: fetchImports, staleTime: 0 });
+}
+
+/** An import or undo, even a partial one, changes the cellar, journal, tier, palate and picks. */
+function refreshMemberData(): void {
+  void pullCellarChanges();
+  void queryClient.invalidateQueries();
+}
+
+/** The state of one import, from choosing a file to undoing it. */
+export function useImport(userId: string) {
+  const [request, setRequest] = useState<ImportRequest | null>(null);
+  const [progress, setProgress] = useState(0);
+  const [isPaused, setIsPaused] = useState(false);
+  const abortController = useRef<AbortController>(null);
+
+  const preview = useMutation({ mutationFn: previewImport });
+
+  const commit = useMutation({
+    mutationFn: (answeredRequest: ImportRequest) => {
+      setProgress(0);
+      setIsPaused(false);
+      abortController.current = new AbortController();
+      const { signal } = abortController.current;
+      return commitImport(userId, answeredRequest, { onProgress: setProgress, signal });
+    },
+    onSettled: refreshMemberData,
+  });
+
+  const pickFile = useMutation({
+    mutationFn: async () => {
+      const file = await getDevice().files.pickFile();
+      if (!file) {
+        return;
+      }
+      assertImportSize(file.byteCount);
+      const today = formatISO(Date.now(), { representation: 'date' });
+      const fileRequest = { fileName: file.name, content: await file.readBase64(), today };
+      commit.reset();
+      setRequest(fileRequest);
+      preview.mutate(fileRequest);
+    },
+  });
+
+  const undo = useMutation({
+    mutationFn: (importId: string) => {
+      setProgress(0);
+      return undoImport(userId, importId, { onProgress: setProgress });
+    },
+    onSuccess: (keptCount, importId) => {
+      queryClient.setQueryData<ImportRecord[]>(['imports', userId], imports =>
+        imports?.filter(record => record.id !== importId),
+      );
+      const keptEntries = formatCount(keptCount, 'entry', 'entries');
+      showToast(
+        keptCount > 0 ? `Import undone. We kept ${keptEntries} you had edited.` : 'Import undone',
+      );
+    },
+    onSettled: refreshMemberData,
+  });
+
+  function resetImport(): void {
+    setRequest(null);
+    [pickFile, preview, commit, undo].forEach(mutation => mutation.reset());
+  }
+
+  function answerQuestion(answers: ImportAnswers): void {
+    if (request) {
+      setRequest({ ...request, ...answers });
+      preview.mutate({ ...request, ...answers });
+    }
+  }
+
+  function pauseImport(): void {
+    setIsPaused(true);
+    abortController.current?.abort();
+  }
+
+  async function confirmUndo(importId: string): Promise<void> {
+    const isConfirmed = await confirmAction({
+      title: 'Undo this import?',
+      message:
+        'Everything it added or changed goes back. Entries you’ve edited since, and your tier, stay.',
+      confirmLabel: 'Undo import',
+      cancelLabel: 'Keep it',
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      undo.mutate(importId, { onSuccess: resetImport });
+    }
+  }
+
+  return {
+    request,
+    progress,
+    isPaused,
+    pickFile,
+    preview,
+    commit,
+    undo,
+    answerQuestion,
+    pauseImport,
+    confirmUndo,
+    resetImport,
+  };
+}
