@@ -1,0 +1,92 @@
+import { z } from 'zod';
+import { defineContract } from '../callable';
+import { idSchema, timestampSchema } from '../primitives';
+import { createTextSchema } from '../text';
+import { wineSummarySchema, type WineSummary } from '../wine';
+
+export const DAILY_MESSAGE_LIMIT = 30;
+export const MAX_MESSAGE_LENGTH = 2000;
+
+export const questionTextSchema = createTextSchema(1, MAX_MESSAGE_LENGTH);
+
+/** A message, or one streamed chunk of it, with the wines that it links. */
+export const linkedTextSchema = z.object({
+  text: z.string(),
+  wines: z.array(wineSummarySchema).default([]),
+});
+export type LinkedText = z.infer<typeof linkedTextSchema>;
+
+export const EMPTY_LINKED_TEXT: LinkedText = { text: '', wines: [] };
+
+export function appendChunk(reply: LinkedText, chunk: LinkedText): LinkedText {
+  return { text: reply.text + chunk.text, wines: [...reply.wines, ...chunk.wines] };
+}
+
+/** A `chatMessages/{id}` document. In a question, `wines` holds the wine that was asked about. */
+export const chatMessageSchema = linkedTextSchema.extend({
+  id: idSchema,
+  userId: idSchema,
+  role: z.enum(['user', 'assistant']),
+  /** False for a reply that was stopped or cut off. */
+  isComplete: z.boolean().default(true),
+  createdAt: timestampSchema,
+});
+export type ChatMessage = z.infer<typeof chatMessageSchema>;
+
+const exchangeSchema = z.object({ question: chatMessageSchema, reply: chatMessageSchema });
+export type Exchange = z.infer<typeof exchangeSchema>;
+
+/** A reply has its question's `createdAt` and this id, so it sorts directly after the question. */
+export function getReplyId(questionId: string): string {
+  return `${questionId}-reply`;
+}
+
+interface QuestionFields extends Pick<ChatMessage, 'id' | 'userId' | 'text' | 'createdAt'> {
+  topicWine: WineSummary | null;
+}
+
+/** Creates a question and its empty, incomplete reply. */
+export function createExchange({
+  id,
+  userId,
+  text,
+  createdAt,
+  topicWine,
+}: QuestionFields): Exchange {
+  const common = { userId, createdAt };
+  const wines = topicWine ? [wineSummarySchema.parse(topicWine)] : [];
+  return {
+    question: { ...common, id, role: 'user', text, wines, isComplete: true },
+    reply: {
+      ...common,
+      ...EMPTY_LINKED_TEXT,
+      id: getReplyId(id),
+      role: 'assistant',
+      isComplete: false,
+    },
+  };
+}
+
+const chatQuotaSchema = z.object({ remainingCount: z.int(), resetAt: z.number() });
+export type ChatQuota = z.infer<typeof chatQuotaSchema>;
+
+/** Streams LinkedText chunks. */
+export const sommelierChatContract = defineContract(
+  'sommelierChat',
+  z.object({
+    text: questionTextSchema,
+    /** A retry with the same id returns the saved reply, if it is complete, at no cost. */
+    questionId: z.uuid().nullish(),
+    /** The wine of "Ask about this wine". */
+    wineId: idSchema.nullish(),
+  }),
+  exchangeSchema.extend({ quota: chatQuotaSchema, newFact: z.string().nullable() }),
+);
+export type SommelierRequest = z.infer<typeof sommelierChatContract.request>;
+export type SommelierResponse = z.infer<typeof sommelierChatContract.response>;
+
+export const getSommelierStatusContract = defineContract(
+  'getSommelierStatus',
+  z.object({}),
+  z.object({ quota: chatQuotaSchema, hasBottles: z.boolean() }),
+);

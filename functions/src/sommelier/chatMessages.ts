@@ -1,0 +1,62 @@
+import { AppError } from '@corklight/core/errors';
+import {
+  chatMessageSchema,
+  getReplyId,
+  type ChatMessage,
+  type Exchange,
+} from '@corklight/core/sommelier/chat';
+import { Timestamp, type Transaction } from 'firebase-admin/firestore';
+import { runMemberTransaction } from '../accounts/runMemberTransaction';
+import { firestore } from '../platform/database';
+
+const HISTORY_MESSAGE_COUNT = 20;
+
+const messageCollection = firestore.collection('chatMessages');
+
+/** Returns the latest messages, oldest first. */
+export async function readRecentMessages(userId: string): Promise<ChatMessage[]> {
+  const { docs } = await messageCollection
+    .where('userId', '==', userId)
+    .orderBy('createdAt', 'desc')
+    .limit(HISTORY_MESSAGE_COUNT)
+    .get();
+  return docs.map(document => chatMessageSchema.parse(document.data())).reverse();
+}
+
+/** Returns the exchange if its reply is complete. Throws if `questionId` belongs to another member. */
+export async function readCompleteExchange(
+  transaction: Transaction,
+  userId: string,
+  questionId: string,
+): Promise<Exchange | null> {
+  const snapshots = await transaction.getAll(
+    messageCollection.doc(questionId),
+    messageCollection.doc(getReplyId(questionId)),
+  );
+  if (!snapshots.every(snapshot => snapshot.exists)) {
+    return null;
+  }
+  const [question, reply] = snapshots.map(snapshot => chatMessageSchema.parse(snapshot.data()));
+  if (question.userId !== userId) {
+    throw new AppError('already-exists', 'That message couldn’t be sent. Please type it again.');
+  }
+  return reply.isComplete ? { question, reply } : null;
+}
+
+/** Saves both messages or neither, so that roles alternate. Never overwrites a complete reply. */
+export function saveExchange(exchange: Exchange): Promise<Exchange> {
+  const { userId, id } = exchange.question;
+  return runMemberTransaction(userId, async transaction => {
+    const savedExchange = await readCompleteExchange(transaction, userId, id);
+    if (savedExchange) {
+      return savedExchange;
+    }
+    for (const message of [exchange.question, exchange.reply]) {
+      transaction.set(messageCollection.doc(message.id), {
+        ...message,
+        createdAt: Timestamp.fromMillis(message.createdAt),
+      });
+    }
+    return exchange;
+  });
+}

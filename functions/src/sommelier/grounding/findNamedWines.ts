@@ -1,0 +1,65 @@
+import { formatWineTitle, type WineSummary } from '@corklight/core/wine';
+import uniqBy from 'lodash/uniqBy';
+import type { CatalogIndex } from '../../catalog/catalogIndex';
+import { tokenizeName } from '../../catalog/tokenizeName';
+import { isGenericWord } from '../../matching/genericWords';
+import { isEverydayWord, isKnownWord, isSpellingOf, normalizeQuestion } from './vocabulary';
+
+const MAX_SEARCH_COUNT = 3;
+/** One unknown word is a name only after one of these: "about Tignanello", but not "for graduation". */
+const NAME_PREFIXES = new Set(
+  'about and compare does hate hated is like liked love loved of or than to tried versus vs whats with'.split(
+    ' ',
+  ),
+);
+
+function isProperWord(token: string): boolean {
+  return !isKnownWord(token) && !isGenericWord(token);
+}
+
+/** Lists the runs of tokens between everyday words that could name a wine. */
+function listNamePhrases(sentence: string): string[][] {
+  const phrases = [{ canBeOneWord: true, tokens: new Array<string>() }];
+  for (const token of normalizeQuestion(sentence).split(' ').filter(Boolean)) {
+    if (isEverydayWord(token)) {
+      phrases.push({ canBeOneWord: NAME_PREFIXES.has(token), tokens: [] });
+    } else {
+      phrases[phrases.length - 1].tokens.push(token);
+    }
+  }
+  return phrases
+    .filter(({ canBeOneWord, tokens }) => canBeOneWord || tokens.length > 1)
+    .map(({ tokens }) => tokens)
+    .filter(tokens => tokens.some(isProperWord) || (tokens[0] === 'chateau' && tokens.length > 1));
+}
+
+function isNamedBy(wine: WineSummary, tokens: string[]): boolean {
+  const titleWords = tokenizeName(formatWineTitle(wine));
+  const allWords = [
+    ...titleWords,
+    ...tokenizeName([wine.type, wine.region, ...wine.grapes].join(' ')),
+  ];
+  return tokens
+    .filter(token => !/^\d{4}$/.test(token))
+    .every(token =>
+      (isProperWord(token) ? titleWords : allWords).some(word => isSpellingOf(token, word)),
+    );
+}
+
+/** Finds the wines that `question` names, among `memberWines` first and then in the catalog. */
+export function findNamedWines(
+  question: string,
+  memberWines: WineSummary[],
+  catalog: CatalogIndex,
+): WineSummary[] {
+  const phrases = question.split(/[,;?!\n]/).flatMap(listNamePhrases);
+  const wines = phrases.slice(0, MAX_SEARCH_COUNT).flatMap(tokens => {
+    const isMatch = (wine: WineSummary) => isNamedBy(wine, tokens);
+    return (
+      memberWines.find(isMatch) ??
+      catalog.searchWines({ text: tokens.join(' ') }).wines.find(isMatch) ??
+      []
+    );
+  });
+  return uniqBy(wines, 'id');
+}

@@ -1,0 +1,49 @@
+import sumBy from 'lodash/sumBy';
+import type { PromptMessage } from '../../services/chat';
+
+const CONTEXT_TOKENS = 8000;
+export const MAX_REPLY_TOKENS = 600;
+export const MAX_PROMPT_TOKENS = CONTEXT_TOKENS - MAX_REPLY_TOKENS;
+
+/** The chat template's markers around each message. */
+const MESSAGE_OVERHEAD_TOKENS = 5;
+const SHORTENED_MESSAGE_TOKENS = 60;
+
+/** The server's tokenizer is unknown, so these rates are higher than those of common ones. */
+function estimateCharacterTokens(character: string): number {
+  return /[a-z ]/i.test(character) ? 0.3 : Math.max(1, Buffer.byteLength(character) - 1);
+}
+
+export function estimateTokens(text: string): number {
+  return Math.ceil(sumBy([...text], estimateCharacterTokens));
+}
+
+export function estimatePromptTokens(messages: PromptMessage[]): number {
+  return sumBy(messages, ({ content }) => estimateTokens(content) + MESSAGE_OVERHEAD_TOKENS);
+}
+
+export function truncateToTokens(text: string, maxTokens: number): string {
+  let tokenCount = 0;
+  let prefix = '';
+  for (const character of text) {
+    tokenCount += estimateCharacterTokens(character);
+    if (tokenCount > maxTokens) {
+      return `${prefix}…`;
+    }
+    prefix += character;
+  }
+  return text;
+}
+
+/** Shortens long messages, oldest first, until `history` fits `maxTokens`. Drops no message. */
+export function shortenHistory(history: PromptMessage[], maxTokens: number): PromptMessage[] {
+  let excessTokens = estimatePromptTokens(history) - maxTokens;
+  return history.map(message => {
+    if (excessTokens <= 0) {
+      return message;
+    }
+    const content = truncateToTokens(message.content, SHORTENED_MESSAGE_TOKENS);
+    excessTokens -= estimateTokens(message.content) - estimateTokens(content);
+    return { ...message, content };
+  });
+}
