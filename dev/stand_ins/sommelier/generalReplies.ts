@@ -1,5 +1,5 @@
 import { toSecondPerson } from './findFact';
-import { citeWine, formatList, joinParagraphs, joinSentences } from './phrases';
+import { citeWine, formatList, joinParagraphs, joinSentences, listTermNotes } from './phrases';
 import { listWines, type ReplyRule } from './readPrompt';
 
 export const ABILITIES =
@@ -78,12 +78,16 @@ export const explainTerm: ReplyRule = prompt => {
   ) {
     return null;
   }
+  const isYesNoQuestion = /^(?:is|are|does)\b/.test(question);
   const example =
-    request.asksFor && !request.notFound && !/^(?:is|are|does)\b/.test(question)
+    request.asksFor && !request.notFound && !isYesNoQuestion
       ? listWines(prompt, 'suggestion').at(0)
       : undefined;
   return joinParagraphs(
-    ...terms.map(({ term, explanation }) => `${term}: ${explanation}`),
+    ...listTermNotes(prompt),
+    isYesNoQuestion &&
+      terms[0].taste &&
+      'Makers differ, so check the taste bars of the bottle you have in mind.',
     example && `To taste it for yourself, try ${citeWine(example)}.`,
   );
 };

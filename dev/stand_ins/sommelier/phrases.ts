@@ -1,3 +1,4 @@
+import { formatCount } from '@corklight/core/text';
 import type { PromptWine } from '../../../functions/src/sommelier/prompt/promptData';
 import type { ParsedPrompt } from './readPrompt';
 
@@ -20,6 +21,24 @@ export function formatList(commaList: string, conjunction = 'and'): string {
 
 export function citeWine({ id }: Pick<PromptWine, 'id'>): string {
   return `[[${id}]]`;
+}
+
+export function listTermNotes({ terms }: ParsedPrompt): string[] {
+  return terms.map(({ term, explanation }) => `${term}: ${explanation}`);
+}
+
+export function describeStock({ stock }: PromptWine, { year }: ParsedPrompt): string {
+  if (!stock) {
+    return '';
+  }
+  const { quantity, vintage, drinkFrom, drinkBy } = stock;
+  return joinSentences(
+    `You have ${formatCount(quantity, 'bottle')}${vintage ? ` of the ${vintage}` : ''}.`,
+    drinkBy !== null && drinkBy <= year && `It’s best by ${drinkBy}, so now is the time.`,
+    drinkFrom !== null &&
+      drinkFrom > year &&
+      `It will be better from ${drinkFrom}, if you can wait.`,
+  );
 }
 
 /** Returns a noun phrase with as much detail as the member's tier calls for. */

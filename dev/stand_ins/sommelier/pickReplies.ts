@@ -1,8 +1,9 @@
-import { formatCount } from '@corklight/core/text';
+import { findFoods } from '@corklight/core/knowledge/foods';
 import type { PromptWine } from '../../../functions/src/sommelier/prompt/promptData';
 import { toSecondPerson } from './findFact';
 import {
   citeWine,
+  describeStock,
   describeWine,
   formatList,
   joinParagraphs,
@@ -10,13 +11,15 @@ import {
   PRICE_NOTE,
 } from './phrases';
 import { listWines, type ParsedPrompt, type ReplyRule } from './readPrompt';
-import { describeDishes, FOOD_QUESTION, MIN_FAIR_FOOD_FIT } from './wineReplies';
+import { describeDishes, MIN_FAIR_FOOD_FIT } from './wineReplies';
 
 const PICK_QUESTION =
   /\b(?:wines?|bottles?|pick|recommend\w*|suggest\w*|try|buy|drink|bring|gift|start|surprise|something|anything|another|else|more|other)\b/;
 const MEAL_QUESTION = /\b(?:goes|go|pairs?|drink|wine) (?:well )?with\b|\b(?:eating|cooking)\b/;
 const NAME_QUESTION =
   /\b(?:tell me about|heard of|think (?:of|about)|any good|similar to|chateau|domaine)\b/;
+const DISH_QUESTION = /^what (?:food|dish|goes|pairs|(?:should i|can i|to) (?:eat|cook|serve))\b/;
+const NEGATION = /\b(?:no|not|nothing|dont|too|less|without|hate|anything but|headaches?)\b/;
 
 function writePicks(prompt: ParsedPrompt): string {
   const [first, second] = listWines(prompt, 'suggestion');
@@ -38,20 +41,6 @@ function describeAlternative(first: PromptWine, second: PromptWine, prompt: Pars
   return description === describeWine(first, prompt)
     ? `${citeWine(second)} is another in the same style.`
     : `Or go for ${citeWine(second)}, ${description}.`;
-}
-
-function describeStock({ stock }: PromptWine, year: number): string {
-  if (!stock) {
-    return '';
-  }
-  const { quantity, vintage, drinkFrom, drinkBy } = stock;
-  return joinSentences(
-    `You have ${formatCount(quantity, 'bottle')}${vintage ? ` of the ${vintage}` : ''}.`,
-    drinkBy !== null && drinkBy <= year && `It’s best by ${drinkBy}, so now is the time.`,
-    drinkFrom !== null &&
-      drinkFrom > year &&
-      `It will be better from ${drinkFrom}, if you can wait.`,
-  );
 }
 
 function describeMissingBottle({ cellar }: ParsedPrompt): string {
@@ -80,55 +69,62 @@ export const pickFromCellar: ReplyRule = prompt => {
         ? `From your cellar, I’d open ${citeWine(first)}.`
         : `Nothing in your cellar is ideal, but ${citeWine(first)} comes closest.`,
       `It’s ${describeWine(first, prompt)}.`,
-      describeStock(first, prompt.year),
+      describeStock(first, prompt),
     ),
     second && `You also have ${citeWine(second)}, ${describeWine(second, prompt)}.`,
   );
 };
 
-export const pickFromCatalog: ReplyRule = prompt => {
-  const { question, request, statedFact, mentionsPrice } = prompt;
-  const food = request.foods.at(0);
-  const [firstWine] = listWines(prompt, 'suggestion');
-  if (
-    !food &&
-    request.asksFor &&
-    FOOD_QUESTION.test(question) &&
-    firstWine?.serving &&
-    /^what (?:food|goes|should|can|do|to)\b/.test(question)
-  ) {
-    return describeDishes(firstWine, prompt);
+export const suggestDishes: ReplyRule = prompt => {
+  const { question, request } = prompt;
+  const wine = listWines(prompt, 'suggestion').at(0);
+  const asksForDishes =
+    DISH_QUESTION.test(question) && request.asksFor && request.foods.length === 0;
+  return asksForDishes && wine?.serving ? describeDishes(wine, prompt) : null;
+};
+
+/** Admits a wine or dish that the prompt has no data on, rather than guess. */
+export const admitUnknown: ReplyRule = prompt => {
+  const { question, request } = prompt;
+  if (request.similarTo || request.foods.length > 0) {
+    return null;
   }
-  const isUnknownName = NAME_QUESTION.test(question) && !request.similarTo && !food;
-  const isUnknownMeal = MEAL_QUESTION.test(question) && !food && !request.asksFor;
-  const statesDislike = /\b(?:no|not|too|less|without)\b/.test(question) && request.avoids;
-  const hasRequest = request.asksFor || request.similarTo || food || statesDislike || statedFact;
-  if (!(
-    hasRequest ||
-    mentionsPrice ||
-    isUnknownName ||
-    isUnknownMeal ||
-    PICK_QUESTION.test(question)
-  )) {
+  if (NAME_QUESTION.test(question)) {
+    return joinParagraphs(
+      'I can’t find that wine in the catalog, so I won’t guess. If you have the bottle, try its label in the Scan tab.',
+      request.asksFor && writePicks(prompt),
+    );
+  }
+  return MEAL_QUESTION.test(question) && !request.asksFor
+    ? 'Tell me the main ingredient or sauce of the dish, and I’ll find a wine to match.'
+    : null;
+};
+
+function writeIntroduction({ question, request, statedFact, mentionsPrice }: ParsedPrompt): string {
+  // A follow-up inherits the meal, whose advice has already been given.
+  const isNewMeal = findFoods(question).length > 0;
+  const explainsOmission = request.notFound || NEGATION.test(question);
+  return joinSentences(
+    statedFact && `Got it: ${toSecondPerson(statedFact)}.`,
+    mentionsPrice && PRICE_NOTE,
+    isNewMeal && request.foods.at(0)?.advice,
+    request.similarTo && `These come closest to ${citeWine({ id: request.similarTo })}.`,
+    explainsOmission && request.avoids && `I’ve left out ${formatList(request.avoids)} wines.`,
+    request.notFound && `I found no match for “${request.asksFor}”, so these are the nearest.`,
+  );
+}
+
+export const pickFromCatalog: ReplyRule = prompt => {
+  const introduction = writeIntroduction(prompt);
+  const isOpenRequest = !introduction && !prompt.request.asksFor;
+  if (isOpenRequest && !PICK_QUESTION.test(prompt.question)) {
     return null;
   }
   return joinParagraphs(
-    joinSentences(
-      statedFact && `Got it: ${toSecondPerson(statedFact)}.`,
-      mentionsPrice && PRICE_NOTE,
-      isUnknownName &&
-        'I can’t find that one in the catalog, so I won’t guess about it. Here’s what I do know.',
-      isUnknownMeal &&
-        'I don’t know that dish. Tell me its main ingredient or sauce, and I’ll match it. Until then, here’s a safe bet.',
-      food?.advice,
-      request.similarTo && `These come closest to ${citeWine({ id: request.similarTo })}.`,
-      request.notFound &&
-        `I found no ${request.asksFor} in the catalog that suits you, so these are the nearest.`,
-      request.avoids && `I’ve left out ${formatList(request.avoids)} wines.`,
-    ),
+    introduction,
     writePicks(prompt),
-    !prompt.palate &&
-      !hasRequest &&
+    isOpenRequest &&
+      !prompt.palate &&
       'Take the palate quiz on Discover, and I’ll tune my picks to your taste.',
   );
 };

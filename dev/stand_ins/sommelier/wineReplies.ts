@@ -1,13 +1,20 @@
-import { TASTE_AXES } from '@corklight/core/taste';
+import { TASTE_AXES, type Taste } from '@corklight/core/taste';
 import { TASTE_VOCABULARY } from '@corklight/core/tasteVocabulary';
-import { formatCount } from '@corklight/core/text';
 import lowerFirst from 'lodash/lowerFirst';
 import sortBy from 'lodash/sortBy';
 import type { PromptWine } from '../../../functions/src/sommelier/prompt/promptData';
-import { citeWine, describeWine, joinParagraphs, joinSentences, PRICE_NOTE } from './phrases';
+import {
+  citeWine,
+  describeStock,
+  describeWine,
+  joinParagraphs,
+  joinSentences,
+  listTermNotes,
+  PRICE_NOTE,
+} from './phrases';
 import { listWines, type ParsedPrompt, type ReplyRule } from './readPrompt';
 
-const MIN_NOTICEABLE_GAP = 0.4;
+const MIN_NOTICEABLE_GAP = 0.25;
 const MIN_STRONG_MATCH = 88;
 const MIN_FAIR_MATCH = 75;
 export const MIN_FAIR_FOOD_FIT = 65;
@@ -20,13 +27,13 @@ const NEW_PICK_QUESTION = /\b(?:another|else|other|something|instead|too)\b/;
 export const FOOD_QUESTION = /\b(?:food|eat|cook|dish|goes with|go with|pairs? with|serve with)\b/;
 const SERVING_QUESTION = /\b(?:serve|chill|chilled|cold|temperature|decant|fridge)\b/;
 
-function describeDifference(first: PromptWine, second: PromptWine): string {
+function describeDifference(firstName: string, first: Taste, second: Taste): string {
   const differences = sortBy(TASTE_AXES, axis => -Math.abs(first[axis] - second[axis]))
     .filter(axis => Math.abs(first[axis] - second[axis]) >= MIN_NOTICEABLE_GAP)
     .slice(0, 2)
     .map(axis => TASTE_VOCABULARY[axis][first[axis] > second[axis] ? 'higher' : 'lower']);
   return differences.length > 0
-    ? `The first is ${differences.join(' and ')}.`
+    ? `${firstName} is ${differences.join(' and ')}.`
     : 'They are very close in style.';
 }
 
@@ -50,19 +57,24 @@ export const compareWines: ReplyRule = prompt => {
     return joinParagraphs(
       ...[first, second].map(wine => `${citeWine(wine)} is ${describeWine(wine, prompt)}.`),
       joinSentences(
-        describeDifference(first, second),
+        describeDifference('The first', first, second),
         describeBetterMatch(first, second),
         prompt.mentionsPrice && PRICE_NOTE,
       ),
     );
   }
+  if (refersToLastReply && !prompt.request.isAboutCellar && prompt.request.foods.length === 0) {
+    return 'Name two wines, grapes or regions, and I’ll compare them.';
+  }
   if (!isComparison || terms.length < 2 || prompt.request.foods.length > 0) {
     return null;
   }
+  const [{ term, taste }, { taste: otherTaste }] = terms;
   const example =
     prompt.palate && prompt.request.asksFor ? listWines(prompt, 'suggestion').at(0) : undefined;
   return joinParagraphs(
-    ...terms.map(({ term, explanation }) => `${term}: ${explanation}`),
+    ...listTermNotes(prompt),
+    taste && otherTaste && describeDifference(term, taste, otherTaste),
     example && `For your palate, I’d start with ${citeWine(example)}.`,
   );
 };
@@ -123,13 +135,14 @@ export const describeTopicWine: ReplyRule = prompt => {
   if (SERVING_QUESTION.test(question)) {
     return joinSentences(`${citeWine(wine)} is ${wine.style}.`, wine.serving?.tip);
   }
+  if (prompt.mentionsPrice) {
+    return `I can’t see prices or shops, so I don’t know what ${citeWine(wine)} costs. ${describeMatch(wine)}`;
+  }
   return joinParagraphs(
-    prompt.mentionsPrice && PRICE_NOTE,
     joinSentences(prompt.statedFact && 'Noted!', description),
     joinSentences(
       !prompt.statedFact && describeMatch(wine),
-      wine.stock &&
-        `You have ${formatCount(wine.stock.quantity, 'bottle')}${wine.stock.vintage ? ` of the ${wine.stock.vintage}` : ''} in your cellar.`,
+      describeStock(wine, prompt),
       !wine.stock && request.isAboutCellar && 'I don’t see it in your cellar.',
     ),
   );

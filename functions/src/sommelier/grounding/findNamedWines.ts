@@ -34,7 +34,11 @@ function listNamePhrases(sentence: string): string[][] {
 }
 
 function isNamedBy(wine: WineSummary, tokens: string[]): boolean {
-  const titleWords = tokenizeName(formatWineTitle(wine));
+  // The joined winery name lets "yellowtail" name Yellow Tail.
+  const titleWords = [
+    ...tokenizeName(formatWineTitle(wine)),
+    tokenizeName(wine.wineryName).join(''),
+  ];
   const allWords = [
     ...titleWords,
     ...tokenizeName([wine.type, wine.region, ...wine.grapes].join(' ')),
@@ -46,6 +50,17 @@ function isNamedBy(wine: WineSummary, tokens: string[]): boolean {
     );
 }
 
+/** A winery's name alone stands for its best-known wine, which is the curated one. */
+function searchCatalog(catalog: CatalogIndex, tokens: string[]): WineSummary | undefined {
+  const wines = catalog
+    .searchWines({ text: tokens.join(' ') })
+    .wines.filter(wine => isNamedBy(wine, tokens));
+  const fullyNamedWine = wines.find(
+    wine => tokenizeName(formatWineTitle(wine)).length <= tokens.length,
+  );
+  return fullyNamedWine ?? wines.find(wine => wine.curatedTier) ?? wines.at(0);
+}
+
 /** Finds the wines that `question` names, among `memberWines` first and then in the catalog. */
 export function findNamedWines(
   question: string,
@@ -53,13 +68,11 @@ export function findNamedWines(
   catalog: CatalogIndex,
 ): WineSummary[] {
   const phrases = question.split(/[,;?!\n]/).flatMap(listNamePhrases);
-  const wines = phrases.slice(0, MAX_SEARCH_COUNT).flatMap(tokens => {
-    const isMatch = (wine: WineSummary) => isNamedBy(wine, tokens);
-    return (
-      memberWines.find(isMatch) ??
-      catalog.searchWines({ text: tokens.join(' ') }).wines.find(isMatch) ??
-      []
+  const wines = phrases
+    .slice(0, MAX_SEARCH_COUNT)
+    .flatMap(
+      tokens =>
+        memberWines.find(wine => isNamedBy(wine, tokens)) ?? searchCatalog(catalog, tokens) ?? [],
     );
-  });
   return uniqBy(wines, 'id');
 }

@@ -98,6 +98,7 @@ function rankBottles({ bottles }: MemberContext, intent: Intent, scoreWine: Wine
   const year = new Date().getFullYear();
   return sortBy(
     bottles.filter(({ wine }) => fitsIntent(wine)),
+    ({ wine }) => intent.shownWineIds.includes(wine.id),
     ({ wine, stock }) => -(scoreWine(wine) + scoreDrinkWindow(stock, year)),
   );
 }
@@ -153,7 +154,7 @@ export function groundQuestion(
   const entries = requiredType
     ? catalog.entries.filter(({ type }) => type === requiredType)
     : catalog.entries;
-  const scoreWine = createScorer(referenceWine ?? member.palate, intent.foods);
+  const scoreWine = createScorer(referenceWine ?? member.palate, intent);
   const selectEntries = createSelector(entries, scoreWine, member.tier);
   const selectWines: WineSelector = (filter, limit) =>
     selectEntries(wine => filter(wine) && !excludedIds.has(wine.id), limit);

@@ -1,4 +1,4 @@
-import { calculateFoodFit, type Food } from '@corklight/core/knowledge/foods';
+import { calculateFoodFit } from '@corklight/core/knowledge/foods';
 import { compareByRating } from '@corklight/core/ratings';
 import { calculateMatchScore, type Taste } from '@corklight/core/taste';
 import type { Tier } from '@corklight/core/tiers';
@@ -8,22 +8,33 @@ import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
 import type { CatalogEntry } from '../../catalog/catalogEntry';
 import type { Stock } from './memberContext';
+import type { Preferences } from './parsePreferences';
 import type { WinePredicate } from './traits';
 
 /** The meal outweighs the palate, or a lover of bold reds would be offered one with oysters. */
 const FOOD_WEIGHT = 0.75;
 /** Favors the widely sold wines that the catalog curates for the member's tier. */
 const CURATED_BONUS = 4;
+/** Favors a wine that is named after the requested grape over a blend that starts with it. */
+const VARIETAL_BONUS = 4;
 const DUE_BONUS = 15;
 const TOO_YOUNG_PENALTY = 30;
 
+/** Until the quiz is taken, picks aim at a soft, medium-weight wine. */
+const DEFAULT_TASTE: Taste = { sweetness: 1.4, acidity: 3.3, tannin: 1.7, body: 2.7 };
+
 export type WineScorer = (wine: WineSummary) => number;
 
-export function createScorer(targetTaste: Taste | null, foods: Food[]): WineScorer {
+export function createScorer(
+  targetTaste: Taste | null,
+  { foods, requested }: Preferences,
+): WineScorer {
+  const grapes = requested.filter(({ kind }) => kind === 'grape');
   const foodWeight = foods.length > 0 ? FOOD_WEIGHT : 0;
   return wine =>
     foodWeight * calculateFoodFit(foods, wine) +
-    (1 - foodWeight) * (targetTaste ? calculateMatchScore(targetTaste, wine) : 0);
+    (1 - foodWeight) * calculateMatchScore(targetTaste ?? DEFAULT_TASTE, wine) +
+    (grapes.some(({ name }) => wine.name.includes(name)) ? VARIETAL_BONUS : 0);
 }
 
 export function scoreDrinkWindow({ drinkFrom, drinkBy }: Stock, year: number): number {

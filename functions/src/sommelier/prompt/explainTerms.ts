@@ -3,6 +3,7 @@ import { findWineTerms } from '@corklight/core/knowledge/findWineTerms';
 import { findGlossaryEntries } from '@corklight/core/knowledge/glossary';
 import type { Grape } from '@corklight/core/knowledge/grapes';
 import type { Region } from '@corklight/core/knowledge/regions';
+import type { Taste } from '@corklight/core/taste';
 import { WINE_TYPE_LABELS, type WineType } from '@corklight/core/wine';
 import { normalizeQuestion } from '../grounding/vocabulary';
 
@@ -11,6 +12,8 @@ const MAX_TERM_COUNT = 3;
 export interface TermNote {
   term: string;
   explanation: string;
+  /** The typical taste of a grape or region. */
+  taste?: Taste;
 }
 
 const TYPE_EXPLANATIONS: Record<WineType, string> = {
@@ -23,11 +26,13 @@ const TYPE_EXPLANATIONS: Record<WineType, string> = {
     'Wine with grape spirit added, such as Port or Sherry. It is stronger, so pours are small.',
 };
 
-const listFormat = new Intl.ListFormat('en-US');
+/** This locale omits the serial comma, as the rest of the app does. */
+const listFormat = new Intl.ListFormat('en-GB');
 
 function explainGrape({ label, colour, taste, flavours }: Grape): TermNote {
   return {
     term: label,
+    taste,
     explanation: `A grape that usually makes ${describeStyle(colour, taste)}, with flavors of ${listFormat.format(flavours)}.`,
   };
 }
@@ -41,7 +46,8 @@ function explainRegion({ name, country, styles }: Region): TermNote {
   const grapes = listFormat.format(style.usualGrapes.slice(0, 3).map(grape => grape.label));
   return {
     term: name,
-    explanation: `A wine named after its home region in ${country}. It is usually ${describeStyle(style.type, taste)}${grapes && ` made from ${grapes}`}.`,
+    taste,
+    explanation: `A wine named after its home region in ${country.replace(/^United/, 'the United')}. It is usually ${describeStyle(style.type, taste)}${grapes && ` made from ${grapes}`}.`,
   };
 }
 

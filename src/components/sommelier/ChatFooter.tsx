@@ -1,0 +1,72 @@
+import { questionTextSchema, type ChatQuota } from '@corklight/core/sommelier/chat';
+import { FOLLOW_UP_PROMPT, TOPIC_PROMPTS } from '@corklight/core/sommelier/suggestedPrompts';
+import type { WineSummary } from '@corklight/core/wine';
+import { useState } from 'react';
+import type { SommelierChat } from '../../hooks/useSommelierChat';
+import { Carousel } from '../common/Carousel';
+import { Pill } from '../common/Pill';
+import { DataNotice, FailureNotice, LimitNotice, TopicNotice } from './ChatNotices';
+import { Composer } from './Composer';
+
+interface ChatFooterProps {
+  chat: SommelierChat;
+  quota: ChatQuota | null;
+  /** The prompts that fit the member. */
+  memberPrompts: string[];
+  topicWine: WineSummary | null;
+  onChangeTopic(wineId: string | undefined): void;
+}
+
+export function ChatFooter({
+  chat,
+  quota,
+  memberPrompts,
+  topicWine,
+  onChangeTopic,
+}: ChatFooterProps) {
+  const [draft, setDraft] = useState('');
+  const isLimitReached = quota?.remainingCount === 0;
+  const canSend = chat.history.data !== undefined && !chat.isStreaming && !isLimitReached;
+  const canRetry = canSend && questionTextSchema.safeParse(draft).success;
+  const followUpPrompts = chat.messages[0]?.wines.length > 1 ? [FOLLOW_UP_PROMPT] : [];
+  const prompts = topicWine ? TOPIC_PROMPTS : [...followUpPrompts, ...memberPrompts];
+
+  async function sendText(text: string): Promise<void> {
+    setDraft('');
+    onChangeTopic(undefined);
+    const isAnswered = await chat.sendQuestion({ text, topicWine });
+    if (!isAnswered) {
+      // Keeps whatever was typed during the request too.
+      setDraft(newDraft => `${text}\n${newDraft}`.trim());
+      onChangeTopic(topicWine?.id);
+    }
+  }
+
+  const sendDraft = () => sendText(draft.trim());
+
+  return (
+    <>
+      {chat.messages.length === 0 && chat.history.data && <DataNotice />}
+      {isLimitReached && <LimitNotice resetAt={quota.resetAt} />}
+      {!isLimitReached && chat.error !== null && (
+        <FailureNotice error={chat.error} onRetry={canRetry ? sendDraft : undefined} />
+      )}
+      {topicWine && <TopicNotice wine={topicWine} onClear={() => onChangeTopic(undefined)} />}
+      {canSend && draft === '' && (
+        <Carousel>
+          {prompts.map(prompt => (
+            <Pill key={prompt} label={prompt} onPress={() => sendText(prompt)} />
+          ))}
+        </Carousel>
+      )}
+      <Composer
+        text={draft}
+        canSend={canSend}
+        isStreaming={chat.isStreaming}
+        onChangeText={setDraft}
+        onSend={sendDraft}
+        onStop={chat.stopReply}
+      />
+    </>
+  );
+}
