@@ -8,6 +8,6 @@ export type TransferRouteParams = {
 };
 
 export const TRANSFER_ROUTES: RouteTable<TransferRouteParams> = {
-  Import: { component: ImportScreen },
-  Export: { component: ExportScreen },
+  Import: { component: ImportScreen, path: 'import' },
+  Export: { component: ExportScreen, path: 'export' },
 };

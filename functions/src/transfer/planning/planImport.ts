@@ -24,7 +24,7 @@ export interface ImportPlan {
  */
 export function planImport(file: ImportFile, options: PlanOptions): ImportPlan {
   const { userId, today, records, catalog } = options;
-  const wines = createWineResolver(userId, records.privateWines, catalog);
+  const wines = createWineResolver(userId, records, catalog);
   const collections = createCollectionResolver(userId, records.cellarCollections);
   const context = {
     userId,

@@ -1,0 +1,26 @@
+import type { AmbiguousDate, DateOrder } from '@corklight/core/transfer/imports';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import { EmptyState } from '../common/EmptyState';
+
+const DATE_ORDERS: DateOrder[] = ['monthFirst', 'dayFirst'];
+
+interface DateOrderQuestionProps {
+  date: AmbiguousDate;
+  onAnswer(dateOrder: DateOrder): void;
+}
+
+export function DateOrderQuestion({ date, onAnswer }: DateOrderQuestionProps) {
+  return (
+    <EmptyState
+      icon="calendar"
+      title={`Which day is ${date.text}?`}
+      hint="The dates in your file can be read two ways. We’ll use your answer for all of them."
+      actions={DATE_ORDERS.map(dateOrder => ({
+        label: format(parseISO(date[dateOrder]), 'MMMM d, yyyy'),
+        variant: 'primary',
+        onPress: () => onAnswer(dateOrder),
+      }))}
+    />
+  );
+}

@@ -1,0 +1,55 @@
+import { format } from 'date-fns/format';
+import { useImportHistory } from '../../hooks/useImport';
+import { joinDetails } from '../../utils/joinDetails';
+import { AppText } from '../common/AppText';
+import { Button } from '../common/Button';
+import { Card } from '../common/Layout';
+import { Section } from '../common/Section';
+import { describeCounts } from './describeCounts';
+import { IconHeading } from './IconHeading';
+
+const STATUS_HINTS = {
+  running: 'Not finished. Choose the same file to continue.',
+  undoing: 'Partly undone. Undo it again to finish.',
+};
+
+interface ImportHistoryProps {
+  userId: string;
+  onUndo(importId: string): void;
+}
+
+export function ImportHistory({ userId, onUndo }: ImportHistoryProps) {
+  const { data: imports = [] } = useImportHistory(userId);
+  if (imports.length === 0) {
+    return null;
+  }
+  return (
+    <Section
+      title="Your imports"
+      subtitle={imports.length > 1 ? 'You can undo them, newest first.' : undefined}
+    >
+      {imports.map((record, index) => (
+        <Card key={record.id}>
+          <IconHeading
+            icon="document-text-outline"
+            title={record.fileName}
+            detail={joinDetails(describeCounts(record), format(record.createdAt, 'd MMM yyyy'))}
+          />
+          {record.status !== 'done' && (
+            <AppText variant="small" color="warning">
+              {STATUS_HINTS[record.status]}
+            </AppText>
+          )}
+          {index === 0 && (
+            <Button
+              label="Undo this import"
+              variant="secondary"
+              icon="arrow-undo-outline"
+              onPress={() => onUndo(record.id)}
+            />
+          )}
+        </Card>
+      ))}
+    </Section>
+  );
+}

@@ -1,0 +1,37 @@
+import { hasErrorCode, OFFLINE_MESSAGE } from '@corklight/core/errors';
+import { describeError } from '../../utils/describeError';
+import { EmptyState } from '../common/EmptyState';
+
+const SAVED_HINT = 'What’s imported so far is saved. Continuing adds no duplicates.';
+
+interface ImportInterruptedProps {
+  error: unknown;
+  isPaused: boolean;
+  onContinue(): void;
+  onClose(): void;
+}
+
+export function ImportInterrupted({
+  error,
+  isPaused,
+  onContinue,
+  onClose,
+}: ImportInterruptedProps) {
+  const actions = [
+    { label: 'Continue importing', onPress: onContinue },
+    { label: 'Not now', onPress: onClose },
+  ];
+  if (isPaused) {
+    return <EmptyState icon="pause" title="Import paused" hint={SAVED_HINT} actions={actions} />;
+  }
+  return hasErrorCode(error, 'offline') ? (
+    <EmptyState icon="cloud-offline" title={OFFLINE_MESSAGE} hint={SAVED_HINT} actions={actions} />
+  ) : (
+    <EmptyState
+      icon="alert"
+      title="The import stopped"
+      hint={describeError(error)}
+      actions={actions}
+    />
+  );
+}
