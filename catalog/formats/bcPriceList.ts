@@ -11,7 +11,7 @@ import { completeCutName, measureStyleShare, parseProductName } from '../names/p
 import { createSpeller } from '../names/speller';
 import { WinerySplitter, type Product, type SplitName } from '../names/winerySplitter';
 import { readRows, RowError, type CatalogFormat, type ReaderContext } from './catalogFormat';
-import { parseAbv, parseCountry, parseRequiredText } from './cells';
+import { parseAbv, parseCountry, parseDigits, parseRequiredText, parseRowId } from './cells';
 import { refineType } from './refineType';
 
 /** The first pattern that matches ITEM_CLASS_NAME gives the type. Fruit wines count as dessert. */
@@ -101,7 +101,9 @@ function createRowReader({ rows, getKnownWines }: ReaderContext) {
       throw new RowError(`Not a wine (${otherCategory})`);
     }
     // The list drops leading zeros. Padding keeps a short code from being read as UPC-E.
-    const barcode = normalizeBarcode(row.getCell('productbaseupcno').padStart(14, '0'));
+    const barcode = normalizeBarcode(
+      parseDigits(row.getCell('productbaseupcno'), 'barcode').padStart(14, '0'),
+    );
     if (!barcode && ASSORTMENT.test(row.getCell('productlongname'))) {
       throw new RowError('An assortment, not one wine');
     }
@@ -137,7 +139,7 @@ function createRowReader({ rows, getKnownWines }: ReaderContext) {
       barcodes: barcode ? [barcode] : [],
       tasteRanges: sweetnessRange ? { sweetness: sweetnessRange } : {},
       sources: ['bc'],
-      rowKeys: [`bc:${parseRequiredText(row.getCell('productskuno'), 'SKU')}`],
+      rowKeys: [`bc:${parseRowId(row.getCell('productskuno'), 'SKU')}`],
     });
   };
 }

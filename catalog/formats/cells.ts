@@ -12,7 +12,7 @@ export function parseText(text: string, columnName: string, maxLength = MAX_NAME
   if (text.length > maxLength) {
     throw new RowError(`The ${columnName} is longer than ${maxLength} characters`);
   }
-  return text.replace(/\s+/g, ' ').trim();
+  return text.replace(/[\s\p{Cc}]+/gu, ' ').trim();
 }
 
 export function parseRequiredText(text: string, columnName: string): string {
@@ -22,12 +22,31 @@ export function parseRequiredText(text: string, columnName: string): string {
   return parseText(text, columnName);
 }
 
-/** Parses a winery or wine name. One in capitals is recased, unless it is short enough to be an acronym. */
+/** Recases text that is all in one letter case, unless it is short enough to be an acronym. */
+function restoreCase(text: string): string {
+  const hasOneCase = text === text.toUpperCase() || text === text.toLowerCase();
+  return hasOneCase && /\p{L}{5}|\p{L}{3} \p{L}{3}/u.test(text) ? toTitleCase(text) : text;
+}
+
 export function parseName(text: string, columnName: string): string {
-  const name = parseRequiredText(text, columnName);
-  return name === name.toUpperCase() && /\p{Lu}{5}|\p{Lu}{3} \p{Lu}{3}/u.test(name)
-    ? toTitleCase(name)
-    : name;
+  return restoreCase(parseRequiredText(text, columnName));
+}
+
+export function parseOptionalName(text: string, columnName: string): string {
+  return restoreCase(parseText(dropPlaceholder(text), columnName));
+}
+
+/** Undoes the number format "2019.0". Throws a RowError for "8.1091E+11", whose digits are lost. */
+export function parseDigits(text: string, columnName: string): string {
+  if (/^[\d.,]+e\+\d+$/i.test(text)) {
+    throw new RowError(`The ${columnName} was rounded by a spreadsheet; format its column as text`);
+  }
+  return text.replace(/[.,]0+$/, '');
+}
+
+/** Parses a source's own identifier for a row. */
+export function parseRowId(text: string, columnName: string): string {
+  return parseDigits(parseRequiredText(text, columnName), columnName);
 }
 
 /** Returns an empty string for the placeholders that mean "no value", such as `NA` and `-`. */

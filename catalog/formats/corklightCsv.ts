@@ -18,7 +18,9 @@ import {
   dropPlaceholder,
   parseAbv,
   parseCountry,
+  parseDigits,
   parseName,
+  parseOptionalName,
   parseRequiredText,
   parseText,
 } from './cells';
@@ -59,7 +61,7 @@ function parseTaste(row: TableRow): Partial<Taste> {
 }
 
 function parseVintage(cell: string): Vintage {
-  const { data: vintage } = vintageTextSchema.safeParse(cell.replace(/[.,]0+$/, ''));
+  const { data: vintage } = vintageTextSchema.safeParse(parseDigits(cell, 'vintage'));
   if (!vintage) {
     throw new RowError(`The vintage "${cell}" is not a year or NV`);
   }
@@ -67,12 +69,9 @@ function parseVintage(cell: string): Vintage {
 }
 
 function parseBarcode(text: string): string {
-  const barcode = normalizeBarcode(text);
+  const barcode = normalizeBarcode(parseDigits(text, 'barcode'));
   if (!barcode) {
-    const cause = /e\+/i.test(text)
-      ? 'was rounded by a spreadsheet; format the column as text'
-      : 'has a wrong length or check digit';
-    throw new RowError(`The barcode "${text}" ${cause}`);
+    throw new RowError(`The barcode "${text}" has a wrong length or check digit`);
   }
   return barcode;
 }
@@ -99,8 +98,8 @@ export function readStyleCells(row: TableRow) {
     name: parseText(row.getCell('name'), 'name'),
     type: parseType(row.getCell('type')),
     country: parseCountry(row.getCell('country')),
-    region: parseText(dropPlaceholder(row.getCell('region')), 'region'),
-    grapes: splitList(row.getCell('grapes')).map(grape => parseText(grape, 'grape')),
+    region: parseOptionalName(row.getCell('region'), 'region'),
+    grapes: splitList(row.getCell('grapes')).map(grape => parseOptionalName(grape, 'grape')),
     abv: parseAbv(row.getCell('abv')),
     knownTaste: parseTaste(row),
   };

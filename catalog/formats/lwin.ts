@@ -4,7 +4,13 @@ import type { WineType } from '@corklight/core/wine';
 import { createWineRecord, type WineRecord } from '../../functions/src/catalog/merging/wineRecord';
 import type { TableRow } from '../../functions/src/tables/readTable';
 import { RowError, type CatalogFormat } from './catalogFormat';
-import { dropPlaceholder, parseCountry, parseRequiredText, parseText } from './cells';
+import {
+  dropPlaceholder,
+  parseCountry,
+  parseOptionalName,
+  parseRequiredText,
+  parseRowId,
+} from './cells';
 import { refineType } from './refineType';
 
 const COLOURS: WineType[] = ['red', 'white', 'rose'];
@@ -60,18 +66,21 @@ function readRow(row: TableRow): WineRecord {
     throw new RowError(`Not a wine (${row.getCell('type')})`);
   }
   const producerName = parseRequiredText(getValue(row, 'producername'), 'producer');
-  const wineryName = parseText(`${getValue(row, 'producertitle')} ${producerName}`, 'producer');
+  const wineryName = parseOptionalName(
+    `${getValue(row, 'producertitle')} ${producerName}`,
+    'producer',
+  );
   const facts = {
     wineryName,
-    name: parseText(readName(row), 'name') || wineryName,
+    name: parseOptionalName(readName(row), 'name') || wineryName,
     country: parseCountry(row.getCell('country')),
-    region: parseText(getValue(row, 'subregion') || getValue(row, 'region'), 'region'),
+    region: parseOptionalName(getValue(row, 'subregion') || getValue(row, 'region'), 'region'),
   };
   return createWineRecord({
     ...facts,
     type: readType(row, facts),
     sources: ['lwin'],
-    rowKeys: [`lwin:${parseRequiredText(row.getCell('lwin'), 'LWIN')}`],
+    rowKeys: [`lwin:${parseRowId(row.getCell('lwin'), 'LWIN')}`],
   });
 }
 

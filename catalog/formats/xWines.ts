@@ -5,7 +5,7 @@ import max from 'lodash/max';
 import { createWineRecord, type WineRecord } from '../../functions/src/catalog/merging/wineRecord';
 import type { TableRow } from '../../functions/src/tables/readTable';
 import { RowError, type CatalogFormat } from './catalogFormat';
-import { parseAbv, parseCountry, parseName, parseRequiredText, parseText } from './cells';
+import { parseAbv, parseCountry, parseName, parseOptionalName, parseRowId } from './cells';
 import { refineType } from './refineType';
 
 const TYPES = new Map<string, WineType>([
@@ -28,7 +28,9 @@ const BODY_RANGES = new Map<string, [number, number]>([
 
 /** Reads the strings of a Python list literal, such as `['Syrah', "Nero d'Avola"]`. */
 function parseStringList(cell: string): string[] {
-  return [...cell.matchAll(/(['"])(.+?)\1/g)].map(([, , text = '']) => parseText(text, 'grape'));
+  return [...cell.matchAll(/(['"])(.+?)\1/g)].map(([, , text = '']) =>
+    parseOptionalName(text, 'grape'),
+  );
 }
 
 /** The list has every year that users reported, with 'N.V.' for bottles that showed none. */
@@ -48,7 +50,7 @@ function readRow(row: TableRow): WineRecord {
     wineryName: parseName(row.getCell('wineryname'), 'winery'),
     name: parseName(row.getCell('winename'), 'name'),
     country: parseCountry(row.getCell('country')),
-    region: parseText(row.getCell('regionname'), 'region'),
+    region: parseOptionalName(row.getCell('regionname'), 'region'),
     grapes: parseStringList(row.getCell('grapes')),
     abv: parseAbv(row.getCell('abv')),
   };
@@ -60,7 +62,7 @@ function readRow(row: TableRow): WineRecord {
     type,
     tasteRanges: bodyRange ? { body: bodyRange } : {},
     sources: ['xwines'],
-    rowKeys: [`xwines:${parseRequiredText(row.getCell('wineid'), 'WineID')}`],
+    rowKeys: [`xwines:${parseRowId(row.getCell('wineid'), 'WineID')}`],
   });
 }
 

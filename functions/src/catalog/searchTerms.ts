@@ -21,9 +21,11 @@ const ALTERNATIVE_SPELLINGS = new Map([
 ]);
 
 /** Includes the regions that contain it, so that "Bordeaux" finds a Pauillac. */
-function tokenizeRegion(region: string): string[] {
-  const [knownRegion] = findWineTerms(region).regions;
-  return tokenizeName(union([region], knownRegion?.path).join(' '));
+function tokenizeRegion(country: string, region: string): string[] {
+  const knownRegion = findWineTerms(region).regions.find(
+    known => !country || known.country === country,
+  );
+  return tokenizeName(union([country, region], knownRegion?.path).join(' '));
 }
 
 /** The first two spellings of each grape, which are the ones that people type. */
@@ -50,7 +52,9 @@ function cacheTerms(getTerms: (text: string) => string[]): (text: string) => str
 /** Returns a function from a wine to its search terms, which caches the values that wines share. */
 export function createWineTokenizer(): (wine: CatalogEntry) => IndexedTerms {
   const getWordTerms = cacheTerms(tokenizeName);
-  const getRegionTerms = cacheTerms(tokenizeRegion);
+  const getRegionTokenizer = memoize((country: string) =>
+    cacheTerms(region => tokenizeRegion(country, region)),
+  );
   const getGrapeTerms = cacheTerms(tokenizeGrape);
   return wine => {
     const wineryTerms = getWordTerms(wine.wineryName);
@@ -59,8 +63,7 @@ export function createWineTokenizer(): (wine: CatalogEntry) => IndexedTerms {
       title.push(...getWordTerms(word).filter(term => !wineryTerms.includes(term)));
     }
     const context = ['wine', wine.type].concat(
-      getWordTerms(wine.country),
-      getRegionTerms(wine.region),
+      getRegionTokenizer(wine.country)(wine.region),
       ...wine.grapes.map(grape => getGrapeTerms(grape)),
       getWordTerms(formatVintage(wine)),
     );

@@ -34,7 +34,18 @@ function detectEncoding(buffer: Buffer): string {
     return 'UTF-8';
   }
   const encoding = chardet.detect(buffer.subarray(0, 65_536));
-  return encoding && /^UTF-(16|32)/.test(encoding) ? encoding : 'windows-1252';
+  if (encoding && /^UTF-(16|32)/.test(encoding)) {
+    return encoding;
+  }
+  // Decoding mostly valid UTF-8 as Windows-1252 would corrupt every accent without an error.
+  const nonAsciiText = buffer.toString().replace(/\p{ASCII}+/gu, '');
+  if (2 * nonAsciiText.replaceAll('\ufffd', '').length > nonAsciiText.length) {
+    throw new AppError(
+      'invalid-argument',
+      `This file is damaged: some of its characters can’t be read. ${SAVE_AS_CSV}`,
+    );
+  }
+  return 'windows-1252';
 }
 
 /** Decodes a text file and drops its byte-order mark. Throws an AppError for any other format. */

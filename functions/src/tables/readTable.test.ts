@@ -58,6 +58,7 @@ test.each([
   ['a JSON document', '[{"name": "Alpha"}]'],
   ['binary or damaged', 'name,year\nAlpha,20\0\0\0'],
   ['row 3 has an unmatched quotation mark', 'name,year\nAlpha,2020\n"Beta,2021\nGamma,2022\n'],
+  ['characters can’t be read', Buffer.from('name\nChâteau Héron\nRosé').subarray(0, -1)],
   ['cut short: row 3', 'name,year,type\nAlpha,2020,red\nBeta,20'],
   ['No name column.', 'date,amount\n2020-01-01,5\n'],
 ])('the refusal says "%s"', (message, content) => {
