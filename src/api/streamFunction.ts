@@ -39,6 +39,7 @@ function sendStreamRequest({ url, idToken, data, onMessage, signal }: StreamRequ
         }
       } catch (error) {
         reject(error);
+        request.abort();
       }
     }
 

@@ -20,7 +20,7 @@ const PALATE_PROMPTS: Record<PalateType, string> = {
 
 const TIER_PROMPTS: Record<Tier, string[]> = {
   beginner: ['What goes with pizza?', 'What does “dry” mean?'],
-  intermediate: ['What goes with Thai curry?', 'How do Malbec and Merlot differ?'],
+  intermediate: ['What goes with Thai curry?', 'How do Malbec and Pinot Noir differ?'],
   expert: ['What goes with roast duck?', 'Compare Barolo and Barbaresco'],
 };
 

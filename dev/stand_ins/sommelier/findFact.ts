@@ -16,7 +16,8 @@ const SUBJECT =
   "(?<!\\b(?:will|would|do|might|if|should|what|wines?) )\\bi[' ]?(?:(?:really|also|just|usually|actually|absolutely|now|do) )*";
 const OBJECT =
   '(.{3,80}?)(?=[.,;!?\\n]| (?:but|because|so|and i|what|which|can|any ?more|now|any)\\b|$)';
-const PRONOUN = /^(?:it|that|this|them|those|these|you|to|the (?:first|second|last))\b/i;
+const PRONOUN =
+  /^(?:it|that|this|them|those|these|you|your|my|how|to|the (?:first|second|last))\b/i;
 
 function getObject(fact: string): string {
   return normalizeText(fact).replace(/^\w+ /, '');

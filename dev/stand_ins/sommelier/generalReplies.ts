@@ -1,3 +1,4 @@
+import { findTraits } from '../../../functions/src/sommelier/grounding/traits';
 import { toSecondPerson } from './findFact';
 import { citeWine, formatList, joinParagraphs, joinSentences, listTermNotes } from './phrases';
 import { listWines, type ReplyRule } from './readPrompt';
@@ -27,6 +28,7 @@ const SMALL_TALK_ROWS: ReplyRow[] = [
 
 // prettier-ignore
 const HOW_TO_ROWS: ReplyRow[] = [
+  [/\b(?:non alcoholic|alcohol free|no alcohol|calories|carbs|gluten|organic)\b/, 'I can’t see that in the catalog, so I won’t guess. The back label or the maker’s website is the place to check.'],
   [/\bhow long\b.*\b(?:open|opened|opening|last|keep)\b|\bleftover\b|\bgo(?:es)? bad\b/, 'Put the cork or cap back and keep the bottle in the fridge, even a red. Most wines taste good for three to five days, and sparkling wine for one or two.'],
   [/\bhow\b.*\bstore\b/, 'Keep bottles somewhere cool, dark and steady, away from the stove. Lay those with a cork on their side. Most wine is made to be enjoyed within a year or two.'],
   [/\btemperature\b|\b(?:should|do|can)\b.*\b(?:chill|chilled|fridge|refrigerate|cold)\b/, 'Give whites, rosés and sparkling wines about two hours in the fridge. Reds taste best a little cooler than the room, so 20 minutes is plenty.'],
@@ -70,9 +72,13 @@ const PICK_QUESTION =
 
 export const explainTerm: ReplyRule = prompt => {
   const { question, terms, request } = prompt;
+  // "What's a sweet white?" asks for a bottle.
+  const asksForBottle =
+    /^what(?:s| is) an? /.test(question) && findTraits(question.split(' ')).length > 1;
   const isBareTerm = !question.includes(' ') && !request.asksFor;
   if (
     terms.length === 0 ||
+    asksForBottle ||
     !(isBareTerm || DEFINITION_QUESTION.test(question)) ||
     PICK_QUESTION.test(question)
   ) {

@@ -14,12 +14,12 @@ import { listWines, type ParsedPrompt, type ReplyRule } from './readPrompt';
 import { describeDishes, MIN_FAIR_FOOD_FIT } from './wineReplies';
 
 const PICK_QUESTION =
-  /\b(?:wines?|bottles?|pick|recommend\w*|suggest\w*|try|buy|drink|bring|gift|start|surprise|something|anything|another|else|more|other)\b/;
+  /\b(?:wines?|bottles?|pick|recommend\w*|suggest\w*|try|buy|get|yes|sure|drink|bring|gift|start|surprise|something|anything|another|else|more|other)\b/;
 const MEAL_QUESTION = /\b(?:goes|go|pairs?|drink|wine) (?:well )?with\b|\b(?:eating|cooking)\b/;
 const NAME_QUESTION =
   /\b(?:tell me about|heard of|think (?:of|about)|any good|similar to|chateau|domaine)\b/;
 const DISH_QUESTION = /^what (?:food|dish|goes|pairs|(?:should i|can i|to) (?:eat|cook|serve))\b/;
-const NEGATION = /\b(?:no|not|nothing|dont|too|less|without|hate|anything but|headaches?)\b/;
+const NEGATION = /\b(?:no|not|nothing|dont|too|less|without|hates?|anything but|headaches?)\b/;
 
 function writePicks(prompt: ParsedPrompt): string {
   const [first, second] = listWines(prompt, 'suggestion');

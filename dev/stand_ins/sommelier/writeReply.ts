@@ -6,7 +6,7 @@ import {
   describeMember,
   explainTerm,
 } from './generalReplies';
-import { pickFromCatalog, pickFromCellar } from './pickReplies';
+import { admitUnknown, pickFromCatalog, pickFromCellar, suggestDishes } from './pickReplies';
 import type { ParsedPrompt } from './readPrompt';
 import { compareWines, describeTopicWine } from './wineReplies';
 
@@ -19,7 +19,9 @@ const REPLY_RULES = [
   describeTopicWine,
   answerHowTo,
   pickFromCellar,
+  suggestDishes,
   explainTerm,
+  admitUnknown,
   pickFromCatalog,
 ];
 

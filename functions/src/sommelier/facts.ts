@@ -5,7 +5,7 @@ import { z } from 'zod';
 import type { ChatService } from '../services/chat';
 import { requestJsonReply } from '../services/requestJsonReply';
 import { parsePreferences } from './grounding/parsePreferences';
-import type { Trait } from './grounding/traits';
+import { getTraitKey } from './grounding/traits';
 import { escapePromptText } from './prompt/escapePromptText';
 
 export const FACT_SCHEMA_NAME = 'member_fact';
@@ -58,13 +58,6 @@ export async function extractFact(
   // Small models write "null" or "none" as a string.
   const isEmpty = /^(null|none|n a|)$/.test(normalizeText(text));
   return isEmpty ? null : { fact: truncate(text, { length: MAX_FACT_LENGTH }), contradicts };
-}
-
-function getTraitKey(traits: Trait[]): string {
-  return traits
-    .map(trait => trait.name)
-    .sort()
-    .join();
 }
 
 /** True if `dislikeFact` rules out exactly what `likeFact` asks for. */

@@ -19,7 +19,9 @@ function isProperWord(token: string): boolean {
 
 /** Lists the runs of tokens between everyday words that could name a wine. */
 function listNamePhrases(sentence: string): string[][] {
-  const phrases = [{ canBeOneWord: true, tokens: new Array<string>() }];
+  const phrases: { canBeOneWord: boolean; tokens: string[] }[] = [
+    { canBeOneWord: true, tokens: [] },
+  ];
   for (const token of normalizeQuestion(sentence).split(' ').filter(Boolean)) {
     if (isEverydayWord(token)) {
       phrases.push({ canBeOneWord: NAME_PREFIXES.has(token), tokens: [] });
@@ -51,9 +53,9 @@ function isNamedBy(wine: WineSummary, tokens: string[]): boolean {
 }
 
 /** A winery's name alone stands for its best-known wine, which is the curated one. */
-function searchCatalog(catalog: CatalogIndex, tokens: string[]): WineSummary | undefined {
+function findCatalogWine(catalog: CatalogIndex, tokens: string[]): WineSummary | undefined {
   const wines = catalog
-    .searchWines({ text: tokens.join(' ') })
+    .searchCatalog({ text: tokens.join(' ') })
     .wines.filter(wine => isNamedBy(wine, tokens));
   const fullyNamedWine = wines.find(
     wine => tokenizeName(formatWineTitle(wine)).length <= tokens.length,
@@ -72,7 +74,7 @@ export function findNamedWines(
     .slice(0, MAX_SEARCH_COUNT)
     .flatMap(
       tokens =>
-        memberWines.find(wine => isNamedBy(wine, tokens)) ?? searchCatalog(catalog, tokens) ?? [],
+        memberWines.find(wine => isNamedBy(wine, tokens)) ?? findCatalogWine(catalog, tokens) ?? [],
     );
   return uniqBy(wines, 'id');
 }

@@ -14,7 +14,7 @@ import {
   type WineScorer,
   type WineSelector,
 } from './ranking';
-import { createTraitFilter, type Trait, type WinePredicate } from './traits';
+import { createTraitFilter, getTraitKey, type Trait, type WinePredicate } from './traits';
 
 const SUGGESTION_COUNT = 6;
 const CELLAR_COUNT = 4;
@@ -51,9 +51,13 @@ function addDislikes(intent: Intent, facts: string[]): Intent {
   const requestedNames = intent.requested.map(trait => trait.name);
   const avoided = [
     ...intent.avoided,
-    ...facts.flatMap(fact => parsePreferences(fact).avoided),
+    ...facts.toReversed().flatMap(fact => parsePreferences(fact).avoided),
   ].filter(traits => !traits.every(trait => requestedNames.includes(trait.name)));
-  return { ...intent, avoided: uniqBy(avoided, traits => traits.map(trait => trait.name).join()) };
+  // Every wine is sweet or dry, so only the newer of those two dislikes can hold.
+  return {
+    ...intent,
+    avoided: uniqBy(avoided, traits => getTraitKey(traits).replace('dry', 'sweet')),
+  };
 }
 
 function createIntentFilter({ requested, avoided }: Intent): WinePredicate {

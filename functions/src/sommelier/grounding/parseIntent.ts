@@ -13,7 +13,7 @@ export interface Intent extends Preferences {
 }
 
 const CELLAR_QUESTION =
-  /\b(?:my (?:cellar|collection|bottles|wines|rack)|(?<!how )(?:should|can|could|shall|do) (?:i|we) open|(?<!how )to open|open (?:tonight|now|next|first)|(?:do i|i already) (?:have|own)(?! to)|i own|in stock|drink (?:soon|first))\b/;
+  /\b(?:my (?:cellar|collection|bottles|wines|rack)|(?<!how )(?:should|can|could|shall|do) (?:i|we) open|(?<!how )to open|open (?:tonight|now|next|first)|(?:do i|i already) (?:have|own)(?! to)|i own|in stock|drink (?:tonight|soon|first))\b/;
 const SIMILAR_QUESTION =
   /\b(?:similar|alternatives?|(?:something|anything|wines?|more|else|one) like)\b/;
 const FOLLOW_UP =
@@ -52,7 +52,7 @@ function applyQuestion(previous: Intent | null, question: string): Intent {
       ...intent.requested,
       ...previous.requested.filter(trait => !isReplaced(trait, preferences)),
     ],
-    avoided: [...previous.avoided, ...intent.avoided],
+    avoided: [...intent.avoided, ...previous.avoided],
     foods: previous.foods,
     isAboutCellar,
     asksForSimilar: previous.asksForSimilar && !namesWineKind,

@@ -71,7 +71,7 @@ const STYLE_ROWS: [words: string, group: string, matches: WinePredicate][] = [
   ['earthy', 'flavor', hasFlavor(/earth|forest|leather|truffle/)],
   ['fragrant floral flowery aromatic', 'flavor', hasFlavor(/blossom|petal|violet|jasmine|honeysuckle/)],
   ['mineral minerally flinty salty', 'flavor', hasFlavor(/stone|flint|salt/)],
-  ['fruity fruitier juicy jammy', 'flavor', wine => wine.tannin < TANNIN.firm && hasFlavor(/berry|plum|peach|apricot|mango|melon/)(wine)],
+  ['fruity fruitier juice juicy jammy', 'flavor', wine => wine.tannin < TANNIN.firm && hasFlavor(/berry|plum|peach|apricot|mango|melon/)(wine)],
 ];
 
 const STYLES = STYLE_ROWS.map(([wordList, group, matches]) => {
@@ -101,6 +101,14 @@ export function findTraits(tokens: string[]): Trait[] {
       ({ trait }) => trait,
     ),
   ];
+}
+
+/** Equal for the same traits in any order. */
+export function getTraitKey(traits: Trait[]): string {
+  return traits
+    .map(trait => trait.name)
+    .sort()
+    .join();
 }
 
 /** Accepts a wine that has at least one trait of each group in `traits`. */

@@ -41,6 +41,7 @@ const OFTEN_MISSPELLED_WORDS = tokenizeText(`
 /** Short forms, and misspellings that fuzzy correction cannot safely reach. */
 // prettier-ignore
 const REPLACEMENTS = new Map(Object.entries({
+  blank: 'blanc', n: 'and', noire: 'noir', rosay: 'rose', sav: 'sauvignon', syra: 'syrah',
   bordo: 'bordeaux', cab: 'cabernet', cabs: 'cabernet', champaign: 'champagne', champain: 'champagne',
   chard: 'chardonnay', favourite: 'favorite', favourites: 'favorites', oakey: 'oaky', pino: 'pinot',
   piza: 'pizza', rec: 'recommend', smokey: 'smoky', stake: 'steak', sweat: 'sweet', swet: 'sweet',

@@ -1,0 +1,168 @@
+import { randomUUID } from 'node:crypto';
+import { pickTaste } from '@corklight/core/taste';
+import { Timestamp } from 'firebase-admin/firestore';
+import times from 'lodash/times';
+import { getUserReference, readActiveUser } from '../../functions/src/accounts/users';
+import { consumeQuota } from '../../functions/src/platform/quotas';
+import { answerQuestion, CHAT_QUOTA } from '../../functions/src/sommelier/answerQuestion';
+import { readRecentMessages } from '../../functions/src/sommelier/chatMessages';
+import { readFacts, updateFacts } from '../../functions/src/sommelier/memories';
+import { readMemberContext } from '../../functions/src/sommelier/readMemberContext';
+import { firestore } from '../support/admin';
+import { callFunction } from '../support/callFunction';
+import { createMember } from '../support/members';
+import { publishTestWines } from '../support/publishTestWines';
+import { WINES } from '../support/sommelier';
+import { saveBottle, saveSmallTalk, saveSyncedRecord } from '../support/sommelierRecords';
+
+let member;
+
+beforeEach(async () => {
+  member = await createMember();
+});
+
+const askQuestion = (text, fields = {}) =>
+  callFunction('sommelierChat', { text, ...fields }, member);
+const getRemainingCount = async () =>
+  (await callFunction('getSommelierStatus', {}, member)).quota.remainingCount;
+const readContext = async wineId =>
+  (await readMemberContext(await readActiveUser(member.uid), wineId)).member;
+
+async function askModel(streamReply, fields = {}) {
+  const caller = { user: await readActiveUser(member.uid), sendChunk: async () => {} };
+  return answerQuestion({ streamReply }, { text: 'Hello', ...fields }, caller);
+}
+
+function failAfter(chunks) {
+  return async function* () {
+    yield* chunks;
+    throw new Error('Model failed.');
+  };
+}
+
+test('a guest is refused', async () => {
+  await expect(callFunction('sommelierChat', { text: 'Hello' })).rejects.toMatchObject({
+    code: 'unauthenticated',
+  });
+});
+
+test('a message past the limit is refused', async () => {
+  await expect(askQuestion('a'.repeat(2001))).rejects.toThrow('Use at most 2,000 characters.');
+});
+
+test('parallel calls get exactly the messages that are left', async () => {
+  await consumeQuota(CHAT_QUOTA, { userId: member.uid }, 28);
+  const results = await Promise.allSettled(times(5, () => askQuestion('Hello')));
+  expect(results.map(result => result.reason?.code ?? 'answered').sort()).toEqual([
+    ...times(2, () => 'answered'),
+    ...times(3, () => 'resource-exhausted'),
+  ]);
+});
+
+test('a call that fails before any reply costs nothing and saves nothing', async () => {
+  await expect(askModel(failAfter([]))).rejects.toThrow('Model failed.');
+  expect([await getRemainingCount(), await readRecentMessages(member.uid)]).toEqual([30, []]);
+});
+
+test('a reply that is cut off is saved as incomplete and counts', async () => {
+  await askModel(failAfter(['Try a']));
+  expect(await readRecentMessages(member.uid)).toMatchObject([
+    { text: 'Hello' },
+    { text: 'Try a', isComplete: false },
+  ]);
+  expect(await getRemainingCount()).toBe(29);
+});
+
+test('a retry replaces an incomplete reply', async () => {
+  const questionId = randomUUID();
+  await askModel(failAfter(['Try a']), { questionId });
+  await askQuestion('Hello', { questionId });
+  expect(await readRecentMessages(member.uid)).toMatchObject([
+    { role: 'user' },
+    { isComplete: true },
+  ]);
+});
+
+test('a retry of a complete reply returns it at no cost', async () => {
+  const questionId = randomUUID();
+  const { reply } = await askQuestion('Hello', { questionId });
+  expect(await askQuestion('Hello', { questionId })).toMatchObject({
+    reply,
+    quota: { remainingCount: 29 },
+  });
+});
+
+test('the question id of another member is refused', async () => {
+  const { question } = await callFunction('sommelierChat', { text: 'Hello' }, await createMember());
+  await expect(askQuestion('Hello', { questionId: question.id })).rejects.toMatchObject({
+    code: 'already-exists',
+  });
+});
+
+test('a reply that ends after a deletion began is not saved', async () => {
+  const result = askModel(async function* () {
+    await getUserReference(member.uid).update({ status: 'deleting' });
+    yield 'Hello.';
+  });
+  await expect(result).rejects.toMatchObject({ code: 'unauthenticated' });
+  expect(await readRecentMessages(member.uid)).toEqual([]);
+});
+
+test('the context has the last 20 messages, oldest first', async () => {
+  await saveSmallTalk(member.uid, 11);
+  const { history } = await readContext();
+  expect([history.length, history[0].text, history[19].text]).toEqual([
+    20,
+    'Question 2',
+    'Reply 11',
+  ]);
+});
+
+test('the context has favorites and tastings, except deleted ones', async () => {
+  const [{ id: wineId }] = await publishTestWines();
+  await firestore
+    .doc(`favorites/${member.uid}_${wineId}`)
+    .set({ userId: member.uid, wineId, createdAt: Timestamp.now() });
+  const tasting = {
+    ...pickTaste(WINES.merlot),
+    wineId,
+    vintage: null,
+    isNonVintage: false,
+    notes: '',
+    tastedOn: '2026-01-01',
+  };
+  await saveSyncedRecord('tastings', member.uid, { ...tasting, rating: 5 });
+  await saveSyncedRecord('tastings', member.uid, { ...tasting, rating: 1, isDeleted: true });
+  expect(await readContext()).toMatchObject({
+    favorites: [{ wine: { id: wineId } }],
+    tastings: [{ stars: 5 }],
+  });
+});
+
+test('"What should I open tonight?" links a private wine in stock and no emptied bottle', async () => {
+  const [stockedId, emptiedId] = times(2, () => `private-${randomUUID()}`);
+  await saveSyncedRecord('privateWines', member.uid, { ...WINES.merlot, id: stockedId });
+  await saveSyncedRecord('privateWines', member.uid, { ...WINES.syrah, id: emptiedId });
+  await saveBottle(member.uid, { wineId: stockedId });
+  await saveBottle(member.uid, { wineId: emptiedId, quantity: 0, isDeleted: true });
+  const { reply } = await askQuestion('What should I open tonight?');
+  expect(reply.wines).toMatchObject([{ id: stockedId }]);
+});
+
+test('the private wine of another member cannot be the topic', async () => {
+  const id = `private-${randomUUID()}`;
+  await saveSyncedRecord('privateWines', 'another-member', { ...WINES.merlot, id });
+  expect((await readContext(id)).topicWine).toBeNull();
+});
+
+test('a contradiction replaces the remembered fact', async () => {
+  await askQuestion('I love Merlot');
+  await askQuestion('I don’t like Merlot anymore');
+  expect(await readFacts(member.uid)).toEqual(['Dislikes Merlot']);
+});
+
+test('a member deletes one fact', async () => {
+  await updateFacts(member.uid, () => ['Loves Merlot', 'Dislikes oak']);
+  await callFunction('forgetFacts', { facts: ['Loves Merlot'] }, member);
+  expect(await readFacts(member.uid)).toEqual(['Dislikes oak']);
+});
