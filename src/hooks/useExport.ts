@@ -1,13 +1,13 @@
 import { formatCount } from '@corklight/core/text';
 import type { ExportKind } from '@corklight/core/transfer/exports';
 import { useMutation } from '@tanstack/react-query';
-import { formatISO } from 'date-fns/formatISO';
 import { fetchAccountExport, fetchCsvExport } from '../api/transfer';
 import { getDevice } from '../device/deviceRegistry';
 import { getMember } from '../stores/account';
 import { countUnsentEdits } from '../stores/cellar/cellarStore';
 import { getIsOnline } from '../stores/connectivity';
 import { confirmAction } from '../stores/dialog';
+import { getToday } from '../utils/calendarDates';
 
 async function confirmOmittedEdits(): Promise<boolean> {
   const editCount = countUnsentEdits();
@@ -22,7 +22,7 @@ async function confirmOmittedEdits(): Promise<boolean> {
 }
 
 async function fetchExportFile(userId: string, kind: ExportKind) {
-  const baseName = `corklight-${kind}-${formatISO(Date.now(), { representation: 'date' })}`;
+  const baseName = `corklight-${kind}-${getToday()}`;
   if (kind === 'account') {
     const text = await fetchAccountExport(userId);
     return { name: `${baseName}.json`, mimeType: 'application/json', text };

@@ -6,7 +6,6 @@ import {
   type ImportRequest,
 } from '@corklight/core/transfer/imports';
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { formatISO } from 'date-fns/formatISO';
 import { useRef, useState } from 'react';
 import { commitImport, fetchImports, previewImport, undoImport } from '../api/transfer';
 import { getDevice } from '../device/deviceRegistry';
@@ -14,6 +13,7 @@ import { pullCellarChanges } from '../stores/cellar/cellarStore';
 import { confirmAction } from '../stores/dialog';
 import { queryClient } from '../stores/queryCache';
 import { showToast } from '../stores/toast';
+import { getToday } from '../utils/calendarDates';
 
 export function useImportHistory(userId: string) {
   return useQuery({ queryKey: ['imports', userId], queryFn: fetchImports, staleTime: 0 });
@@ -52,8 +52,11 @@ export function useImport(userId: string) {
         return;
       }
       assertImportSize(file.byteCount);
-      const today = formatISO(Date.now(), { representation: 'date' });
-      const fileRequest = { fileName: file.name, content: await file.readBase64(), today };
+      const fileRequest = {
+        fileName: file.name,
+        content: await file.readBase64(),
+        today: getToday(),
+      };
       commit.reset();
       setRequest(fileRequest);
       preview.mutate(fileRequest);

@@ -1,6 +1,5 @@
 import type { AmbiguousDate, DateOrder } from '@corklight/core/transfer/imports';
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
+import { formatCalendarDate } from '../../utils/calendarDates';
 import { EmptyState } from '../common/EmptyState';
 
 const DATE_ORDERS: DateOrder[] = ['monthFirst', 'dayFirst'];
@@ -17,7 +16,7 @@ export function DateOrderQuestion({ date, onAnswer }: DateOrderQuestionProps) {
       title={`Which day is ${date.text}?`}
       hint="The dates in your file can be read two ways. We’ll use your answer for all of them."
       actions={DATE_ORDERS.map(dateOrder => ({
-        label: format(parseISO(date[dateOrder]), 'MMMM d, yyyy'),
+        label: formatCalendarDate(date[dateOrder]),
         variant: 'primary',
         onPress: () => onAnswer(dateOrder),
       }))}

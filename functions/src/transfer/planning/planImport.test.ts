@@ -1,0 +1,168 @@
+import mapValues from 'lodash/mapValues';
+import { buildWine } from '../../../../test/support/catalog';
+import { createCatalogIndex } from '../../catalog/catalogIndex';
+import { readImportFile } from '../reading/readImportFile';
+import { NO_RECORDS, type MemberRecords } from './memberRecords';
+import { planImport } from './planImport';
+
+const CATALOG = createCatalogIndex([
+  buildWine({ wineryName: 'Heron Ridge', name: 'Solstice', grapes: ['Syrah'] }),
+]);
+const EMPTY_CATALOG = createCatalogIndex([]);
+const NO_CHANGES = { cellarCollections: [], privateWines: [], cellarBottles: [], tastings: [] };
+const HEADER = 'Winery,Wine,Year,Qty,Price';
+const CELLAR = [HEADER, 'Heron Ridge,Solstice,2019,6,20'];
+
+function planLines(
+  lines: string[],
+  { records = NO_RECORDS, catalog = CATALOG, today = '2026-03-01' } = {},
+) {
+  const file = readImportFile(Buffer.from(`${lines.join('\n')}\n`));
+  return planImport(file, { userId: 'owner', today, records, catalog });
+}
+
+/** Returns the records of an empty account after the import of `lines`. */
+function importLines(lines: string[], catalog = CATALOG) {
+  return mapValues(planLines(lines, { catalog }).changes, changes =>
+    changes.map(change => ({ ...change, isDeleted: false, isEdited: false, updatedAt: 0 })),
+  ) as unknown as MemberRecords;
+}
+
+describe('wines', () => {
+  test('only a sure match links to the catalog', () => {
+    expect(planLines([...CELLAR, 'Heron Ridge,Equinox,2019,1,20']).preview).toMatchObject({
+      matchedWines: [{ title: 'Heron Ridge Solstice' }],
+      privateWines: [{ title: 'Heron Ridge Equinox' }],
+    });
+  });
+
+  test('another grape prevents a match', () => {
+    expect(
+      planLines(['Winery,Wine,Grape', 'Heron Ridge,Solstice,Merlot']).preview.matchedWines,
+    ).toEqual([]);
+  });
+
+  test('the vintages of a wine share one private wine', () => {
+    expect(planLines(['Wine,Year', 'Alder,2018', 'ALDER,2019']).changes.privateWines).toHaveLength(
+      1,
+    );
+  });
+
+  test('a red and a white of one name are two wines', () => {
+    expect(planLines(['Wine,Type', 'Alder,Red', 'Alder,White']).changes.privateWines).toHaveLength(
+      2,
+    );
+  });
+
+  test('a skipped row creates nothing', () => {
+    expect(planLines(['Wine,Qty', 'Alder,0']).changes).toEqual(NO_CHANGES);
+  });
+});
+
+describe('rows', () => {
+  const listQuantities = (lines: string[]) =>
+    planLines(lines).changes.cellarBottles.map(change => change.fields.quantity);
+
+  test('identical bottles are summed', () => {
+    expect(listQuantities([...CELLAR, CELLAR[1]])).toEqual([12]);
+  });
+
+  test('a sum above the maximum quantity is split', () => {
+    expect(listQuantities(['Wine,Qty', 'Alder,600', 'Alder,600'])).toEqual([600, 600]);
+  });
+
+  test('purchases at different prices stay separate', () => {
+    expect(listQuantities([...CELLAR, 'Heron Ridge,Solstice,2019,2,25'])).toEqual([6, 2]);
+  });
+
+  test('a repeated tasting is skipped with the row that it repeats', () => {
+    expect(planLines(['Wine,Rating', 'Alder,4', 'Alder,4']).preview.skippedRows).toMatchObject([
+      { row: 3, reason: 'The same tasting as row 2' },
+    ]);
+  });
+
+  test('tastings are written in date order', () => {
+    const { changes } = planLines(['Wine,Rating,Date', 'Alder,4,2021-01-01', 'Birch,4,2020-01-01']);
+    expect(changes.tastings.map(change => change.fields.tastedOn)).toEqual([
+      '2020-01-01',
+      '2021-01-01',
+    ]);
+  });
+});
+
+describe('a repeated file changes nothing', () => {
+  test('on a later day, for an undated tasting', () => {
+    const lines = ['Wine,Rating', 'Alder,4'];
+    expect(planLines(lines, { records: importLines(lines), today: '2026-04-01' }).changes).toEqual(
+      NO_CHANGES,
+    );
+  });
+
+  test('after the catalog gains its wine', () => {
+    expect(planLines(CELLAR, { records: importLines(CELLAR, EMPTY_CATALOG) }).changes).toEqual(
+      NO_CHANGES,
+    );
+  });
+
+  test('after its match becomes ambiguous', () => {
+    const whiteWine = buildWine({
+      id: 'white',
+      wineryName: 'Heron Ridge',
+      name: 'Solstice',
+      type: 'white',
+    });
+    const catalog = createCatalogIndex([...CATALOG.entries, whiteWine]);
+    expect(planLines(CELLAR, { records: importLines(CELLAR), catalog }).changes).toEqual(
+      NO_CHANGES,
+    );
+  });
+
+  test('after the member edits the bottle', () => {
+    const records = importLines(CELLAR);
+    Object.assign(records.cellarBottles[0].fields, { quantity: 5, location: 'Kitchen' });
+    expect(planLines(CELLAR, { records }).changes).toEqual(NO_CHANGES);
+  });
+
+  test('after the member deletes the bottle', () => {
+    const records = importLines(CELLAR);
+    Object.assign(records.cellarBottles[0], { isDeleted: true, isEdited: true });
+    expect(planLines(CELLAR, { records }).changes).toEqual(NO_CHANGES);
+  });
+});
+
+describe('a newer file', () => {
+  const planBottleChanges = (...lines: string[]) =>
+    planLines(lines, { records: importLines(CELLAR) }).changes.cellarBottles;
+
+  test('updates the changed values, and erases none', () => {
+    expect(
+      planBottleChanges(HEADER, 'Heron Ridge,Solstice,2019,4,').map(change => change.fields),
+    ).toEqual([{ quantity: 4 }]);
+  });
+
+  test('removes a bottle whose quantity is now 0', () => {
+    expect(planBottleChanges(HEADER, 'Heron Ridge,Solstice,2019,0,20')).toMatchObject([
+      { kind: 'removed' },
+    ]);
+  });
+
+  test('leaves a bottle that it does not list', () => {
+    expect(planBottleChanges(HEADER, 'Heron Ridge,Solstice,2020,1,20')).toMatchObject([
+      { kind: 'created' },
+    ]);
+  });
+
+  test('removes nothing if it is a log of consumed bottles', () => {
+    expect(
+      planBottleChanges('Winery,Wine,Year,Consumed', 'Heron Ridge,Solstice,2019,2024-01-01'),
+    ).toEqual([]);
+  });
+
+  test('does not overwrite a bottle that the member added', () => {
+    const records = importLines(CELLAR);
+    records.cellarBottles[0].importedFields = null;
+    const { changes, preview } = planLines([HEADER, 'Heron Ridge,Solstice,2019,4,20'], { records });
+    expect(changes).toEqual(NO_CHANGES);
+    expect(preview.skippedRows).toHaveLength(1);
+  });
+});
