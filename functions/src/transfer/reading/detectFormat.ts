@@ -5,7 +5,7 @@ import type {
   ImportSource,
 } from '@corklight/core/transfer/imports';
 import { QUANTITY_FIELDS, STORAGE_FIELDS, type Field } from './columnNames';
-import type { ImportTable } from './importTable';
+import { isTotalRow, type ImportTable } from './importTable';
 import { detectDateOrder } from './parseDate';
 import { detectRatingScale } from './parseRating';
 
@@ -16,9 +16,7 @@ export interface FileFormat {
   isFileKindAmbiguous: boolean;
   /** Set for a table that holds neither the member's bottles nor their tastings. */
   skipReason: string | null;
-  hasWineryColumn: boolean;
-  hasVintageColumn: boolean;
-  hasRatingColumn: boolean;
+  hasField(field: Field): boolean;
   /** Null means one bottle a row. */
   quantityField: Field | null;
   /** The unit that the size column's header names. */
@@ -68,15 +66,13 @@ export function detectFormat(table: ImportTable, answers: ImportAnswers): FileFo
   const { fileKind, isAmbiguous } = detectFileKind(table);
   const provenDateOrder = detectDateOrder(rows.flatMap(row => DATE_FIELDS.flatMap(row.getCells)));
   const skipReasons = source === 'cellartracker' ? CELLARTRACKER_SKIP_REASONS : [];
-  const ratingCells = rows.map(row => row.getCell('rating'));
+  const ratingCells = rows.filter(row => !isTotalRow(row)).map(row => row.getCell('rating'));
   return {
     source,
     fileKind: isAmbiguous ? (answers.fileKind ?? fileKind) : fileKind,
     isFileKindAmbiguous: isAmbiguous,
     skipReason: skipReasons.find(({ columnKey }) => columnKeys.includes(columnKey))?.reason ?? null,
-    hasWineryColumn: hasField('winery'),
-    hasVintageColumn: hasField('vintage'),
-    hasRatingColumn: hasField('rating'),
+    hasField,
     quantityField: QUANTITY_FIELDS.find(field => hasValues(table, field)) ?? null,
     sizeUnit: /\b(ml|cl|l)\b/.exec(getHeader('size').toLowerCase())?.[1],
     ratingScale: detectRatingScale(getHeader('rating'), ratingCells),

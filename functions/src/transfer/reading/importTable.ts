@@ -42,6 +42,11 @@ const MISSING_HEADER_MESSAGE =
 /** A unit or scale after a column's name: "Price (EUR)", "Rating /10", "Score out of 20". */
 const HEADER_SUFFIX_PATTERN = /[([].*|(\/|out of) ?\d+$|\b(usd|eur|gbp|chf|cad|aud)$/i;
 const PLACEHOLDER_PATTERN = /^(unknown|\(?n\/a\)?|#n\/a|null|[-–—?])$/i;
+const TOTAL_PATTERN = /^(grand |sub ?)?totals?( bottles)?:?$/i;
+
+export function isTotalRow({ getCell }: ImportRow): boolean {
+  return TOTAL_PATTERN.test(getCell('winery') || getCell('name')) && !getCell('wineId');
+}
 
 function readTableWithHeader(bytes: Uint8Array, minKnownColumnCount: number): Table {
   return readTable(bytes, {

@@ -37,9 +37,13 @@ const SIZES_BY_NAME = new Map(
 );
 const ML_PER_UNIT: Record<string, number> = { ml: 1, cl: 10, dl: 100, l: 1000, oz: 29.5735 };
 
+/** A spreadsheet can format a year as a number: "2,015" or "2015.0". */
+function removeNumberFormat(text: string): string {
+  return text.replace(/^(\d)[,.\s](\d{3})\b/, '$1$2').replace(/[.,]0+$/, '');
+}
+
 export function parseVintage(text: string): Vintage | null {
-  // A spreadsheet can format a year as a number: "2,015" or "2015.0".
-  const year = text.replace(/^(\d)[,. ](\d{3})\b/, '$1$2').replace(/[.,]0+$/, '');
+  const year = removeNumberFormat(text);
   if (NON_VINTAGE_PATTERN.test(year)) {
     return { vintage: null, isNonVintage: true };
   }
@@ -94,7 +98,7 @@ export function parsePrice(text: string): number | null {
 
 /** Parses one end of a drink window, as a year or a date. `year` is null for "unknown". */
 export function parseDrinkYear(text: string): { year: number | null } | null {
-  const year = /\b(18|19|20|21)\d\d\b|\b2200\b/.exec(text)?.[0];
+  const year = /\b(18|19|20|21)\d\d\b|\b2200\b/.exec(removeNumberFormat(text))?.[0];
   if (year) {
     return { year: Number(year) };
   }

@@ -46,6 +46,10 @@ describe('CellarTracker', () => {
     ).toEqual([1, 'Already drunk', 'On order']);
   });
 
+  test('Bottles: an unknown state is not in stock', () => {
+    expect(readFirstRow('BottleState,iWine,Wine', '(1),1,Alder').bottle).toBeUndefined();
+  });
+
   test('Consumed: no row is in stock', () => {
     expect(
       readStock('iConsumed,iWine,Consumed,Location,Wine', '9,1,5/21/2020,Cellar,Alder'),
@@ -177,6 +181,10 @@ describe('a spreadsheet', () => {
       bottle: { quantity: 2 },
       tasting: { rating: 5 },
     });
+  });
+
+  test('keeps its rating scale despite a total row', () => {
+    expect(readFirstRow('Wine,Rating', 'Alder,5', 'Birch,4', 'Total,9').tasting?.rating).toBe(5);
   });
 
   test('is ambiguous with ratings and no quantities', () => {

@@ -9,6 +9,7 @@ import { TASTE_AXES, tasteSchema, type Taste } from '@corklight/core/taste';
 import type { Vintage } from '@corklight/core/vintage';
 import uniq from 'lodash/uniq';
 import { parseDecimal } from '../../tables/parseDecimal';
+import { isTotalRow } from './importTable';
 import { parseDate } from './parseDate';
 import { parseRating, STAR_SCALE, type Rating } from './parseRating';
 import {
@@ -37,8 +38,6 @@ export interface RowContent {
   depletedBottle?: BottleIdentity & Pick<Stock, 'depletion'>;
   skipReason: string | null;
 }
-
-const TOTAL_ROW_PATTERN = /^(grand |sub ?)?totals?( bottles)?:?$/i;
 
 function buildNote(reader: RowReader, paragraphs: string[]): string {
   const note = uniq([...paragraphs, ...reader.unparsedCells]).join('\n');
@@ -94,9 +93,8 @@ function readBottle(reader: RowReader, quantity: number, hasTasting: boolean): F
 }
 
 function readRating(reader: RowReader): Rating | null {
-  const { fileKind, ratingScale } = reader.format;
-  const field =
-    fileKind === 'journal' && !reader.format.hasRatingColumn ? 'averagePersonalScore' : 'rating';
+  const { fileKind, ratingScale, hasField } = reader.format;
+  const field = fileKind === 'journal' && !hasField('rating') ? 'averagePersonalScore' : 'rating';
   const isUnrated = parseDecimal(reader.row.getCell(field)) === 0;
   return isUnrated ? null : reader.readValue(field, text => parseRating(text, ratingScale));
 }
@@ -187,7 +185,7 @@ export function readRow(reader: RowReader): RowContent {
   if (!wine.name) {
     return { wine, skipReason: 'No wine name' };
   }
-  if (TOTAL_ROW_PATTERN.test(wine.wineryName || wine.name)) {
+  if (isTotalRow(reader.row)) {
     return { wine, skipReason: 'A total, not a wine' };
   }
   return reader.format.fileKind === 'journal'

@@ -1,5 +1,6 @@
 import { MAX_QUANTITY } from '@corklight/core/cellar/records';
 import { formatCount } from '@corklight/core/text';
+import { parseDecimal } from '../../tables/parseDecimal';
 import type { FileFormat } from './detectFormat';
 import type { ImportRow } from './importTable';
 import { parseDate } from './parseDate';
@@ -22,11 +23,11 @@ const FALSE_PATTERN = /^(false|no|n|0|non|nein|falsch|faux)$/i;
 const ORDERED_STATUS_PATTERN = /^(pending|on order|ordered|pre-?order|in transit|en primeur)/i;
 const CONSUMED_STATUS_PATTERN = /^(consumed|dr[au]nk|finished|empty|gone|sold|gifted|given)/i;
 /** The values of CellarTracker's BottleState column. */
-const BOTTLE_STATES = { pending: -1, consumed: 0 };
+const BOTTLE_STATES = { pending: -1, consumed: 0, inStock: 1 };
 
 function isOnOrder({ getCell, getCells }: ImportRow, { quantityField }: FileFormat): boolean {
   return (
-    parseInt(getCell('bottleState'), 10) === BOTTLE_STATES.pending ||
+    parseDecimal(getCell('bottleState')) === BOTTLE_STATES.pending ||
     [...getCells('location'), ...getCells('bin')].some(cell => /^\(pending\)$/i.test(cell)) ||
     FALSE_PATTERN.test(getCell('delivered')) ||
     ORDERED_STATUS_PATTERN.test(getCell('status')) ||
@@ -42,7 +43,7 @@ function isMarkedConsumed({ getCell }: ImportRow, format: FileFormat): boolean {
   }
   const consumed = getCell('consumed');
   return (
-    parseInt(getCell('bottleState'), 10) === BOTTLE_STATES.consumed ||
+    parseDecimal(getCell('bottleState')) === BOTTLE_STATES.consumed ||
     CONSUMED_STATUS_PATTERN.test(getCell('status')) ||
     TRUE_PATTERN.test(consumed) ||
     parseDate(consumed, format.dateOrder) !== null ||
@@ -78,6 +79,12 @@ export function readStock(row: ImportRow, format: FileFormat): Stock {
   }
   if (/^wish/i.test(row.getCell('status'))) {
     return { quantity: 0, skipReason: ON_WISH_LIST };
+  }
+  if (
+    format.hasField('bottleState') &&
+    parseDecimal(row.getCell('bottleState')) !== BOTTLE_STATES.inStock
+  ) {
+    return { quantity: 0, skipReason: 'Its BottleState isn’t 1, which means in stock' };
   }
   return countStock(row, format);
 }

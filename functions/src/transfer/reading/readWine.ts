@@ -78,11 +78,13 @@ function readNames({ row, format }: RowReader): Pick<FileWine, 'name' | 'wineryN
     return { name: row.getCell('name'), wineryName: row.getCell('winery') };
   }
   // Home-made spreadsheets often call the producer "Vineyard".
-  const isVineyardWinery = format.source === 'spreadsheet' && !format.hasWineryColumn;
+  const isVineyardWinery = format.source === 'spreadsheet' && !format.hasField('winery');
   const wineryName = row.getCell(isVineyardWinery ? 'vineyard' : 'winery').replace(/\s+/g, ' ');
   const fullName = row.getCell('name').replace(/\s+/g, ' ');
   if (fullName) {
-    const name = format.hasVintageColumn ? fullName : fullName.replace(VINTAGE_IN_NAME_PATTERN, '');
+    const name = format.hasField('vintage')
+      ? fullName
+      : fullName.replace(VINTAGE_IN_NAME_PATTERN, '');
     return { name: removeWineryPrefix(name.trim(), wineryName) || wineryName, wineryName };
   }
   const parts = [
@@ -114,7 +116,7 @@ export function readWine(reader: RowReader): FileWine {
 }
 
 export function readVintage(reader: RowReader): Vintage {
-  const vintage = reader.format.hasVintageColumn
+  const vintage = reader.format.hasField('vintage')
     ? reader.readValue('vintage', parseVintage)
     : parseVintage(VINTAGE_IN_NAME_PATTERN.exec(reader.row.getCell('name'))?.[0] ?? '');
   return vintage ?? UNKNOWN_VINTAGE;
