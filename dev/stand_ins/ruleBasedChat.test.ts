@@ -28,6 +28,7 @@ test.each([
   ['How do Malbec and Pinot Noir differ?', /Pinot Noir: .*Malbec: .*Pinot Noir is /s],
   ['Larkspur or Heron Ridge?', /The first is .*lighter.*choose the second/],
   ['What food goes with Merlot?', /^With a wine like Otter Bank/],
+  ['wine with no oak', /left out oaky/],
   ['a red under $15', /can’t see prices/],
   ['Tell me about Château Quillfeather', /can’t find that wine/],
   ['What should I open tonight?', /cellar is empty/],

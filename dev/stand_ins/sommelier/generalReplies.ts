@@ -72,9 +72,9 @@ const PICK_QUESTION =
 
 export const explainTerm: ReplyRule = prompt => {
   const { question, terms, request } = prompt;
+  const traits = findTraits(question.split(' '));
   // "What's a sweet white?" asks for a bottle.
-  const asksForBottle =
-    /^what(?:s| is) an? /.test(question) && findTraits(question.split(' ')).length > 1;
+  const asksForBottle = /^what(?:s| is) an? /.test(question) && traits.length > 1;
   const isBareTerm = !question.includes(' ') && !request.asksFor;
   if (
     terms.length === 0 ||
@@ -85,8 +85,9 @@ export const explainTerm: ReplyRule = prompt => {
     return null;
   }
   const isYesNoQuestion = /^(?:is|are|does)\b/.test(question);
+  const hasExample = terms[0].taste || traits.some(({ kind }) => kind === 'style');
   const example =
-    request.asksFor && !request.notFound && !isYesNoQuestion
+    hasExample && !request.notFound && !isYesNoQuestion
       ? listWines(prompt, 'suggestion').at(0)
       : undefined;
   return joinParagraphs(

@@ -1,4 +1,3 @@
-import { findFoods } from '@corklight/core/knowledge/foods';
 import type { PromptWine } from '../../../functions/src/sommelier/prompt/promptData';
 import { toSecondPerson } from './findFact';
 import {
@@ -15,11 +14,13 @@ import { describeDishes, MIN_FAIR_FOOD_FIT } from './wineReplies';
 
 const PICK_QUESTION =
   /\b(?:wines?|bottles?|pick|recommend\w*|suggest\w*|try|buy|get|yes|sure|drink|bring|gift|start|surprise|something|anything|another|else|more|other)\b/;
-const MEAL_QUESTION = /\b(?:goes|go|pairs?|drink|wine) (?:well )?with\b|\b(?:eating|cooking)\b/;
+const MEAL_QUESTION =
+  /\b(?:goes|go|pairs?|drink|wine) (?:well )?with\b(?! (?:no|less|low)\b)|\b(?:eating|cooking)\b/;
 const NAME_QUESTION =
   /\b(?:tell me about|heard of|think (?:of|about)|any good|similar to|chateau|domaine)\b/;
 const DISH_QUESTION = /^what (?:food|dish|goes|pairs|(?:should i|can i|to) (?:eat|cook|serve))\b/;
-const NEGATION = /\b(?:no|not|nothing|dont|too|less|without|hates?|anything but|headaches?)\b/;
+const NEGATION =
+  /\b(?:no|not|nothing|isnt|dont(?! know)|too|less|without|hates?|anything but|headaches?)\b/;
 
 function writePicks(prompt: ParsedPrompt): string {
   const [first, second] = listWines(prompt, 'suggestion');
@@ -63,7 +64,7 @@ export const pickFromCellar: ReplyRule = prompt => {
   }
   const second = others.find(wine => isFit(wine) && (wine.stock?.drinkFrom ?? 0) <= prompt.year);
   return joinParagraphs(
-    prompt.request.foods.at(0)?.advice,
+    prompt.mealAdvice,
     joinSentences(
       isFit(first)
         ? `From your cellar, I’d open ${citeWine(first)}.`
@@ -100,14 +101,14 @@ export const admitUnknown: ReplyRule = prompt => {
     : null;
 };
 
-function writeIntroduction({ question, request, statedFact, mentionsPrice }: ParsedPrompt): string {
-  // A follow-up inherits the meal, whose advice has already been given.
-  const isNewMeal = findFoods(question).length > 0;
+function writeIntroduction(prompt: ParsedPrompt): string {
+  const { question, request, statedFact, mentionsPrice, mealAdvice } = prompt;
+
   const explainsOmission = request.notFound || NEGATION.test(question);
   return joinSentences(
     statedFact && `Got it: ${toSecondPerson(statedFact)}.`,
     mentionsPrice && PRICE_NOTE,
-    isNewMeal && request.foods.at(0)?.advice,
+    mealAdvice,
     request.similarTo && `These come closest to ${citeWine({ id: request.similarTo })}.`,
     explainsOmission && request.avoids && `I’ve left out ${formatList(request.avoids)} wines.`,
     request.notFound && `I found no match for “${request.asksFor}”, so these are the nearest.`,

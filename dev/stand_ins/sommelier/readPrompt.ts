@@ -1,3 +1,4 @@
+import { findFoods } from '@corklight/core/knowledge/foods';
 import type { PromptMessage } from '../../../functions/src/services/chat';
 import { normalizeQuestion } from '../../../functions/src/sommelier/grounding/vocabulary';
 import type { PromptData, PromptWine } from '../../../functions/src/sommelier/prompt/promptData';
@@ -7,6 +8,8 @@ export interface ParsedPrompt extends PromptData {
   /** Lowercase, without punctuation and with typos corrected. */
   question: string;
   mentionsPrice: boolean;
+  /** Undefined in a follow-up that only inherits its meal. */
+  mealAdvice: string | undefined;
   /** The preference that the question states, such as "Loves smoky reds". */
   statedFact: string | null;
 }
@@ -22,9 +25,11 @@ export function readPrompt(messages: PromptMessage[]): ParsedPrompt {
   const systemText = messages[0].content;
   const data: PromptData = JSON.parse(systemText.slice(systemText.lastIndexOf('\n')));
   const message = messages[messages.length - 1].content;
+  const question = normalizeQuestion(message);
   return {
     ...data,
-    question: normalizeQuestion(message),
+    question,
+    mealAdvice: findFoods(question).length > 0 ? data.request.foods.at(0)?.advice : undefined,
     mentionsPrice: PRICE.test(message),
     statedFact: findFact({ facts: [], message }).fact,
   };

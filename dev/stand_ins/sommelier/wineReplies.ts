@@ -113,10 +113,9 @@ export const describeTopicWine: ReplyRule = prompt => {
   if (!wine) {
     return null;
   }
-  const { question, request } = prompt;
-  const food = request.foods.at(0);
+  const { question, request, mealAdvice } = prompt;
   const description = `${citeWine(wine)} is ${describeWine(wine, prompt)}.`;
-  if (food) {
+  if (mealAdvice) {
     const isFit = (wine.foodFit ?? 0) >= MIN_FAIR_FOOD_FIT;
     const alternative = listWines(prompt, 'suggestion').find(
       ({ foodFit = 0 }) => foodFit >= MIN_FAIR_FOOD_FIT,
@@ -125,7 +124,7 @@ export const describeTopicWine: ReplyRule = prompt => {
       isFit
         ? `Yes, ${citeWine(wine)} should work well.`
         : `${citeWine(wine)} wouldn’t be my first choice for that.`,
-      food.advice,
+      !isFit && mealAdvice,
       !isFit && alternative && `Try ${citeWine(alternative)} instead.`,
     );
   }

@@ -71,6 +71,11 @@ test('a follow-up keeps the request and skips the wines already shown', () => {
   expect(listNames('suggestion', 'something else', { history })).toEqual(['Albariño', 'Riesling']);
 });
 
+test('a follow-up resumes the request after a question about a wine', () => {
+  const history = [...buildHistory('a white', [WINES.chardonnay]), ...buildHistory('is it sweet?')];
+  expect(listNames('suggestion', 'another one', { history })).toEqual(['Albariño', 'Riesling']);
+});
+
 test('a new question inherits nothing', () => {
   expect(listNames('suggestion', 'Pick a wine', { history: buildHistory('a white') })[0]).toBe(
     'Cabernet Sauvignon',
