@@ -8,6 +8,7 @@ import {
   hasPrice,
   hasVintage,
   haveSameStyle,
+  isMoreProminent,
   STYLE_TOLERANCE,
 } from './lineStyle';
 import { splitSections } from './sections';

@@ -5,7 +5,8 @@ import { repairText } from '../text/repairText';
 import type { TextBox } from '../textBox';
 import { alignColumns } from './alignColumns';
 import { findBlocks } from './columns';
-import { findNumberConventions, parseRow, type ParsedRow } from './parseRow';
+import { findNumberConventions } from './numberConventions';
+import { parseRow, type ParsedRow } from './parseRow';
 
 /** One printed row of one column. Lengths are in heights of the page's usual text. */
 export interface ListLine extends ParsedRow, TextTraits {
