@@ -37,6 +37,11 @@ body {
   scrollbar-width: none;
 }
 
+/* On a phone, a multiline input grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
 .device-dialog {
   width: 280px;
   padding: 20px;
@@ -73,6 +78,7 @@ body {
     color: var(--text);
     font-family: inherit;
     font-size: 16px;
+    white-space: nowrap;
   }
 
   input {

@@ -40,6 +40,8 @@ export default defineConfig(({ mode }) => {
     define,
     resolve: { alias: [{ find: /^react-native$/, replacement: 'react-native-web' }], extensions },
     optimizeDeps: {
+      // With a cached scan, a newly imported dependency fails the first page load.
+      force: true,
       rolldownOptions: {
         resolve: { extensions },
         transform: { define },

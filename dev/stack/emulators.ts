@@ -5,6 +5,7 @@ import { mkdir, mkdtemp, open, readFile, rm, symlink, writeFile } from 'node:fs/
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
+import omitBy from 'lodash/omitBy';
 import { getServerEnvironment, HOST, PROJECT_ID, type Ports } from './addresses';
 import { ROOT_DIRECTORY } from './paths';
 
@@ -13,6 +14,7 @@ export const MAX_PARALLEL_INVOCATIONS = 4;
 
 const RULES_FILE_NAME = 'firestore.rules';
 const READY_POLL_INTERVAL_MS = 100;
+const SECRET_NAME_PATTERN = /KEY|TOKEN|SECRET|PASSWORD|CREDENTIAL|AUTH/i;
 
 /**
  * The CLI runs this script once the emulators are up, and shuts them down when it ends. It ends
@@ -51,17 +53,21 @@ async function writeFirebaseConfig(stackDirectory: string, ports: Ports): Promis
 }
 
 /** Isolates the CLI from the user's login and other stacks, and disables its network requests. */
-async function createCliEnvironment(temporaryDirectory: string) {
+async function createCliEnvironment(temporaryDirectory: string, ports: Ports) {
   const preferencesPath = path.join(temporaryDirectory, 'configstore/firebase-tools.json');
   const preferences = { usage: false, motd: { fetched: Number.MAX_SAFE_INTEGER } };
   await mkdir(path.dirname(preferencesPath));
   await writeFile(preferencesPath, JSON.stringify(preferences));
   return {
+    // The CLI writes its whole environment to firebase-debug.log.
+    ...omitBy(process.env, (_value, name) => SECRET_NAME_PATTERN.test(name)),
+    ...getServerEnvironment(ports),
     TMPDIR: temporaryDirectory,
     XDG_CONFIG_HOME: temporaryDirectory,
     CI: 'true',
     NO_COLOR: '1',
     NO_UPDATE_NOTIFIER: '1',
+    VSCODE_WEBHOOK_PORT: String(ports.inbox),
     npm_config_offline: 'true',
     FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: 'true',
     FUNCTIONS_DISCOVERY_TIMEOUT: '120',
@@ -79,12 +85,12 @@ export async function startEmulators({ stackDirectory, ports, dataDirectory }: E
   }
 
   const temporaryDirectory = await mkdtemp(path.join(tmpdir(), 'corklight-'));
-  const cliEnvironment = await createCliEnvironment(temporaryDirectory);
+  const cliEnvironment = await createCliEnvironment(temporaryDirectory, ports);
   const logPath = path.join(stackDirectory, 'emulators.log');
   const logFile = await open(logPath, 'w');
   const cli = spawn('firebase', ['emulators:exec', KEEP_ALIVE_SCRIPT, ...cliArguments], {
     cwd: stackDirectory,
-    env: { ...process.env, ...getServerEnvironment(ports), ...cliEnvironment },
+    env: cliEnvironment,
     stdio: ['pipe', logFile.fd, logFile.fd],
     // A second Ctrl-C that reached the CLI would abort the export and orphan Java.
     detached: true,

@@ -77,7 +77,7 @@ export async function startStack(options: StackOptions) {
       throw new Error('Seeding failed: dev/seed/main.ts exited with an error.');
     }
     if (webMode) {
-      services.push(await startWebServer(stackDirectory, ports, webMode));
+      services.push(await startWebServer(portOffset, webMode));
     }
     signal.throwIfAborted();
     const aborted = once(signal, 'abort');
