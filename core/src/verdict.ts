@@ -70,7 +70,11 @@ export function writeVerdict(
 export function writePickReason(palate: Taste, wine: Taste & { type: WineType }): string {
   const gaps = measureGaps(palate, wine);
   const largestGap = findLargestGap(gaps);
-  const sharedAxes = gaps.filter(gap => gap.size < NOTICEABLE_GAP).map(gap => gap.axis);
+  const sharedAxes = gaps
+    .filter(gap => gap.size < NOTICEABLE_GAP)
+    .map(gap => gap.axis)
+    // Only red wines vary in tannin, so it distinguishes no other wine.
+    .filter(axis => axis !== 'tannin' || wine.type === 'red');
   if (sharedAxes.length === 0 || largestGap.size >= CLEAR_GAP) {
     return writeVerdict(palate, wine, 'your usual taste');
   }

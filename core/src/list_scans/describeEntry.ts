@@ -25,8 +25,8 @@ export function writeEntryReason(
   const flavors = readWineStyle(wine).flavours.slice(0, 2).join(' and ');
   return [
     flavors && `${upperFirst(flavors)}.`,
-    writePickReason(palate, wine),
     describePairingFit(pairingFit),
+    writePickReason(palate, wine),
   ]
     .filter(Boolean)
     .join(' ');

@@ -2,6 +2,7 @@ import type { RankedEntry } from '@corklight/core/list_scans/rankEntries';
 import { formatVintage } from '@corklight/core/vintage';
 import { useNavigation } from '@react-navigation/native';
 import { useFavoriteToggle } from '../../hooks/useFavorites';
+import { cacheWineSummary } from '../../hooks/useWines';
 import { AppText } from '../common/AppText';
 import { MenuGroup, MenuRow } from '../common/MenuRow';
 import { Sheet } from '../common/Sheet';
@@ -32,8 +33,9 @@ export function EntrySheet({ listScanId, entry, onClose }: EntrySheetProps) {
   // An unmatched entry becomes a private wine on the way to its destination.
   function openWine(destination: 'Wine' | 'BottleForm' | 'TastingForm'): void {
     onClose();
-    if (wineId) {
-      navigation.navigate(destination, { wineId, vintage });
+    if (entry.wine) {
+      cacheWineSummary(entry.wine);
+      navigation.navigate(destination, { wineId: entry.wine.id, vintage });
       return;
     }
     navigation.navigate('PrivateWineForm', {

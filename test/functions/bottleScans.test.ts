@@ -1,0 +1,111 @@
+import sharp from 'sharp';
+import { consumeQuota } from '../../functions/src/platform/quotas';
+import { GUEST_LABEL_QUOTA, MEMBER_LABEL_QUOTA } from '../../functions/src/scans/scanQuotas';
+import { firestore } from '../support/admin';
+import { createBarcode } from '../support/barcodes';
+import { callFunction, resetClientAddress } from '../support/callFunction';
+import { createMember } from '../support/members';
+import { publishTestWines } from '../support/publishTestWines';
+import { renderLabel } from '../support/renderLabel';
+
+const renderKnownLabel = () => renderLabel(['MEIOMI', 'Pinot Noir', 'California', '2021']);
+
+function recognizeLabel(photo, member) {
+  return callFunction('recognizeLabel', { image: photo.toString('base64') }, member);
+}
+
+function renderBlankPhoto(sideLength) {
+  return sharp({
+    create: { width: sideLength, height: sideLength, channels: 3, background: 'white' },
+  })
+    .jpeg()
+    .toBuffer();
+}
+
+describe('recognizeLabel', () => {
+  test.each([
+    ['a non-image', async () => Buffer.from('<html></html>'), /couldn’t be opened/],
+    [
+      'a truncated JPEG',
+      async () => (await renderKnownLabel()).subarray(0, 2000),
+      /couldn’t be opened/,
+    ],
+    ['a blank photo', () => renderBlankPhoto(500), /blank/],
+    ['a photo over 25 megapixels', () => renderBlankPhoto(5100), /25 megapixel/],
+    ['a file over 5 MB', async () => Buffer.alloc(6_000_000), /5 MB/],
+  ])('rejects %s with a typed error', async (_title, createPhoto, expectedMessage) => {
+    await expect(recognizeLabel(await createPhoto())).rejects.toMatchObject({
+      code: 'invalid-argument',
+      message: expect.stringMatching(expectedMessage),
+    });
+  });
+
+  test('a guest gets the wine and no scan id', async () => {
+    const scan = await recognizeLabel(await renderKnownLabel());
+    expect(scan.candidates[0]).toMatchObject({ wineryName: 'Meiomi', name: 'Pinot Noir' });
+    expect(scan.scanId).toBeNull();
+  });
+
+  test('an unconfirmed scan changes neither the catalog nor the balance', async () => {
+    const member = await createMember();
+    const startTime = Date.now();
+    const scan = await recognizeLabel(await renderKnownLabel(), member);
+
+    expect(
+      (await firestore.doc(`wines/${scan.wineIds[0]}`).get()).updateTime.toMillis(),
+    ).toBeLessThan(startTime);
+    expect((await firestore.doc(`users/${member.uid}`).get()).get('tokenBalance')).toBe(0);
+  });
+
+  test('a member’s 301st scan of the day is refused', async () => {
+    const member = await createMember();
+    await consumeQuota(MEMBER_LABEL_QUOTA, { userId: member.uid }, 300);
+    await expect(recognizeLabel(await renderKnownLabel(), member)).rejects.toMatchObject({
+      code: 'resource-exhausted',
+    });
+  });
+
+  test('a guest client’s 61st scan of the hour is refused', async () => {
+    await consumeQuota(GUEST_LABEL_QUOTA, { key: resetClientAddress() }, 60);
+    await expect(recognizeLabel(await renderKnownLabel())).rejects.toMatchObject({
+      code: 'resource-exhausted',
+    });
+  });
+});
+
+describe('lookUpBarcode', () => {
+  test('the 12-digit and 13-digit spellings find the same wine', async () => {
+    const [wine] = await publishTestWines([{ id: 'upc-spellings', barcodes: ['00810910020858'] }]);
+    for (const barcode of ['810910020858', '0810910020858']) {
+      expect((await callFunction('lookUpBarcode', { barcode })).wineIds).toEqual([wine.id]);
+    }
+  });
+
+  test('a code that two wines share returns both', async () => {
+    const barcode = createBarcode();
+    await publishTestWines([{ barcodes: [`0${barcode}`] }, { barcodes: [`0${barcode}`] }]);
+    expect((await callFunction('lookUpBarcode', { barcode })).candidates).toHaveLength(2);
+  });
+
+  test('a miss gives a member no scan id', async () => {
+    const scan = await callFunction(
+      'lookUpBarcode',
+      { barcode: createBarcode() },
+      await createMember(),
+    );
+    expect(scan).toEqual({ scanId: null, wineIds: [], candidates: [] });
+  });
+
+  test('a remembered barcode is found for its member only', async () => {
+    const [member, otherMember, [wine]] = await Promise.all([
+      createMember(),
+      createMember(),
+      publishTestWines(),
+    ]);
+    const barcode = createBarcode();
+    await callFunction('rememberBarcode', { barcode, wineId: wine.id }, member);
+
+    expect((await callFunction('lookUpBarcode', { barcode }, member)).wineIds).toEqual([wine.id]);
+    expect((await callFunction('lookUpBarcode', { barcode }, otherMember)).wineIds).toEqual([]);
+  });
+});
