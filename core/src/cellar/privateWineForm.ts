@@ -42,8 +42,10 @@ function estimateStyle(
   { labelText = '', savedWine }: StyleEvidence,
 ): EstimatedStyle {
   const { name, wineryName, type, abv } = input;
-  if (savedWine?.name !== name) {
-    return readWineStyle({ name: `${name} ${labelText}`.trim(), wineryName, type, abv });
+  const style = readWineStyle({ name: `${name} ${labelText}`.trim(), wineryName, type, abv });
+  const doesNameGiveStyle = style.region !== '' || style.grapes.length > 0;
+  if (!savedWine || (name !== savedWine.name && doesNameGiveStyle)) {
+    return style;
   }
   // The saved values can come from a label or an import, which the form no longer has.
   const { grapes, region, country } = savedWine;

@@ -1,0 +1,59 @@
+import { onlineManager } from '@tanstack/react-query';
+import { createFakeServer, createTestDevice } from '../../../test/app/replicaHarness';
+import { startSyncScheduler } from './syncScheduler';
+
+const CHANGE = {
+  kind: 'create',
+  table: 'cellarCollections',
+  recordId: 'gifts',
+  fields: { name: 'Gifts', isDefault: false },
+};
+
+let server;
+let device;
+let scheduler;
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  server = createFakeServer();
+  device = createTestDevice(server);
+  scheduler = startSyncScheduler(device.replica);
+  await jest.advanceTimersByTimeAsync(0);
+});
+
+afterEach(() => scheduler.stopScheduler());
+
+async function failFirstAttempt() {
+  device.network = 'offline';
+  await device.submitChange(CHANGE);
+  await jest.advanceTimersByTimeAsync(0);
+  device.network = 'online';
+}
+
+async function countSentAfter(durationMs) {
+  await jest.advanceTimersByTimeAsync(durationMs);
+  return server.tables.cellarCollections.size;
+}
+
+test('sends an edit at once', async () => {
+  await device.submitChange(CHANGE);
+  expect(await countSentAfter(0)).toBe(1);
+});
+
+test('retries a failed send after a delay', async () => {
+  await failFirstAttempt();
+  expect([await countSentAfter(999), await countSentAfter(1)]).toEqual([0, 1]);
+});
+
+test('sends on reconnection without waiting for the retry', async () => {
+  onlineManager.setOnline(false);
+  await failFirstAttempt();
+  onlineManager.setOnline(true);
+  expect(await countSentAfter(0)).toBe(1);
+});
+
+test('sends nothing once it is stopped', async () => {
+  await failFirstAttempt();
+  scheduler.stopScheduler();
+  expect(await countSentAfter(120_000)).toBe(0);
+});
