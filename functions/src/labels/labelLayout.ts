@@ -1,4 +1,4 @@
-import { max, maxBy, sortBy } from 'lodash';
+import { max, maxBy, sortBy, sumBy } from 'lodash';
 import { rotatePoint } from '../ocr/geometry';
 import type { RasterImage } from '../ocr/photo';
 import type { RecognizedText } from '../ocr/recognition';
@@ -18,6 +18,14 @@ export interface LabelLine extends RecognizedText {
   isOnBottle: boolean;
 }
 
+/** A rectangle in the upright coordinates of `LabelLine`. */
+export interface TextBounds {
+  left: number;
+  right: number;
+  top: number;
+  bottom: number;
+}
+
 const MIN_LEGIBLE_CONFIDENCE = 0.7;
 const MIN_LEGIBLE_LETTER_COUNT = 3;
 /** How far from the image's center the bottle is expected, as a share of the shorter side. */
@@ -25,12 +33,17 @@ const CENTER_DEVIATION = 0.2;
 const MIN_LABEL_HALF_WIDTH = 0.15;
 const LABEL_WIDTH_TOLERANCE = 1.15;
 
-export function countLetters(text: string): number {
+function countLetters(text: string): number {
   return text.match(/\p{L}/gu)?.length ?? 0;
 }
 
 export function isLegible({ text, confidence }: RecognizedText): boolean {
   return confidence >= MIN_LEGIBLE_CONFIDENCE && countLetters(text) >= MIN_LEGIBLE_LETTER_COUNT;
+}
+
+/** Estimates the number of correctly read letters. */
+export function measureLegibility(lines: RecognizedText[]): number {
+  return sumBy(lines, ({ text, confidence }) => countLetters(text) * confidence ** 4);
 }
 
 /** Sorts `lines` from top to bottom and weighs them. `angle` is the direction of the label's text. */
@@ -75,4 +88,19 @@ export function analyzeLayout(
     prominence: Math.min(1, line.height / maxHeight),
     isOnBottle: isOnBottle(line),
   }));
+}
+
+/** Returns the rectangle around the bottle's legible text, or null if there is none. */
+export function findTextBounds(lines: LabelLine[]): TextBounds | null {
+  const labelLines = lines.filter(line => line.isOnBottle && isLegible(line));
+  const xs = labelLines.flatMap(({ x, width }) => [x - width / 2, x + width / 2]);
+  const ys = labelLines.flatMap(({ y, height }) => [y - height / 2, y + height / 2]);
+  return labelLines.length > 0
+    ? {
+        left: Math.min(...xs),
+        right: Math.max(...xs),
+        top: Math.min(...ys),
+        bottom: Math.max(...ys),
+      }
+    : null;
 }

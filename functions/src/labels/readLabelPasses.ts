@@ -1,25 +1,34 @@
-import { clamp, orderBy, sumBy } from 'lodash';
+import { orderBy, sumBy } from 'lodash';
 import { reverseBand } from '../ocr/geometry';
 import { createPipeline, renderPipeline, type RasterImage } from '../ocr/photo';
 import { recognizeBand, type RecognitionSettings } from '../ocr/recognition';
 import { detectTextMap } from '../ocr/textMap';
 import { traceLines, type TracedLine, type TraceSettings } from '../ocr/traceLines';
+import { isPaleBottle } from './bottleColour';
+import { cropLabel, stretchContrast } from './labelImage';
 import {
   analyzeLayout,
-  countLetters,
+  findTextBounds,
   isLegible,
+  measureLegibility,
   type LabelLine,
   type RecognizedLine,
 } from './labelLayout';
 
-export interface PassSettings extends TraceSettings, RecognitionSettings {
+export interface LabelPass {
+  lines: LabelLine[];
+  /** True if the bottle visibly holds a white or rosé wine. */
+  isPale: boolean;
+}
+
+interface PassSettings extends TraceSettings, RecognitionSettings {
   /** The detector's input size. */
   sideLength: number;
   /** Only this many of the largest lines are read. */
   maxLineCount: number;
 }
 
-export const OVERVIEW_PASS: PassSettings = {
+const OVERVIEW_PASS: PassSettings = {
   sideLength: 640,
   pixelThreshold: 0.2,
   minPixelCount: 24,
@@ -44,20 +53,12 @@ const ORIENTATION_SAMPLE_SIZE = 3;
 const UPRIGHT_CONFIDENCE = 0.9;
 /** With fewer legible letters, the overview is repeated with the photo on its side. */
 const MIN_OVERVIEW_LEGIBILITY = 12;
-/** Margins around the text that the overview found, as shares of its width. */
-const HORIZONTAL_CROP_MARGIN = 0.25;
-const VERTICAL_CROP_MARGIN = 0.4;
-
-/** Estimates the number of correctly read letters. */
-function measureLegibility(lines: RecognizedLine[]): number {
-  return sumBy(lines, ({ text, confidence }) => countLetters(text) * confidence ** 4);
-}
 
 function reverseLine(line: TracedLine): TracedLine {
   return { ...line, band: reverseBand(line.band), angle: line.angle + Math.PI };
 }
 
-export async function findLines(image: RasterImage, settings: PassSettings): Promise<TracedLine[]> {
+async function findLines(image: RasterImage, settings: PassSettings): Promise<TracedLine[]> {
   const lines = traceLines(await detectTextMap(image, settings.sideLength), image, settings);
   return orderBy(
     lines,
@@ -66,7 +67,7 @@ export async function findLines(image: RasterImage, settings: PassSettings): Pro
   ).slice(0, settings.maxLineCount);
 }
 
-export function recognizeLines(
+function recognizeLines(
   image: RasterImage,
   lines: TracedLine[],
   settings: PassSettings,
@@ -113,57 +114,25 @@ function findTextAngle(lines: RecognizedLine[]): number {
   );
 }
 
-/** Returns the label upright, without its surroundings and with its contrast stretched. */
-async function cropLabel(
-  image: RasterImage,
-  angle: number,
-  lines: LabelLine[],
-): Promise<RasterImage> {
-  const upright = await renderPipeline(createPipeline(image).rotate((-angle * 180) / Math.PI));
-  const labelLines = lines.filter(line => line.isOnBottle && isLegible(line));
-  if (labelLines.length === 0) {
-    return renderPipeline(createPipeline(upright).normalise());
-  }
-
-  const xs = labelLines.flatMap(({ x, width }) => [x - width / 2, x + width / 2]);
-  const ys = labelLines.flatMap(({ y, height }) => [y - height / 2, y + height / 2]);
-  const textWidth = Math.max(
-    Math.max(...xs) - Math.min(...xs),
-    Math.min(image.width, image.height) / 2,
-  );
-  const getRange = (offsets: number[], margin: number, length: number) =>
-    [Math.min(...offsets) - margin * textWidth, Math.max(...offsets) + margin * textWidth].map(
-      offset => clamp(Math.round(length / 2 + offset), 0, length),
-    );
-  const [left, right] = getRange(xs, HORIZONTAL_CROP_MARGIN, upright.width);
-  const [top, bottom] = getRange(ys, VERTICAL_CROP_MARGIN, upright.height);
-  return renderPipeline(
-    createPipeline(upright)
-      .extract({ left, top, width: right - left, height: bottom - top })
-      .normalise(),
-  );
-}
-
 /** Yields successive readings of a label. Each is computed only when the caller asks for it. */
-export async function* readLabelPasses(photo: RasterImage): AsyncGenerator<LabelLine[]> {
-  let overview = await readOverview(photo);
+export async function* readLabelPasses(photo: RasterImage): AsyncGenerator<LabelPass> {
+  let overview = await readOverview(await stretchContrast(photo));
   if (measureLegibility(overview.lines) < MIN_OVERVIEW_LEGIBILITY) {
     const sideways = await readOverview(
-      await renderPipeline(createPipeline(photo).rotate(90).normalise()),
+      await renderPipeline(createPipeline(overview.image).rotate(90)),
     );
     overview =
       measureLegibility(sideways.lines) > measureLegibility(overview.lines) ? sideways : overview;
   }
   const angle = findTextAngle(overview.lines);
   const overviewLines = analyzeLayout(overview.lines, overview.image, angle);
-  yield overviewLines;
+  const bounds = findTextBounds(overviewLines);
+  const isPale = bounds !== null && isPaleBottle(overview.image, angle, bounds);
+  yield { lines: overviewLines, isPale };
 
-  const label = await cropLabel(overview.image, angle, overviewLines);
+  const label = bounds ? await cropLabel(overview.image, angle, bounds) : overview.image;
   for (const settings of [HEADLINE_PASS, DETAIL_PASS]) {
-    yield analyzeLayout(
-      await recognizeLines(label, await findLines(label, settings), settings),
-      label,
-      0,
-    );
+    const lines = await recognizeLines(label, await findLines(label, settings), settings);
+    yield { lines: analyzeLayout(lines, label, 0), isPale };
   }
 }

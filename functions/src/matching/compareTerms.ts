@@ -5,12 +5,15 @@ import type { WineProfile } from './wineProfile';
 import type { WineTerm } from './wineTokens';
 
 /**
- * How one aspect of a text relates to a wine. `named`: the wine's name says the same. `agrees`: its
- * other fields do. `unknown`: the wine says nothing on it. `extra`: the text has a term that would
- * be in the name if this were the wine. `conflict`: the wine says otherwise.
+ * How a term that a text has and a wine's name lacks relates to the wine. `agrees`: its other fields
+ * say the same. `unknown`: it says nothing on it. `extra`: the term would be in the name if this were
+ * the wine. `conflict`: it says otherwise.
  */
-export type TermRelation = 'named' | 'agrees' | 'unknown' | 'extra' | 'conflict';
+export type TermRelation = 'agrees' | 'unknown' | 'extra' | 'conflict';
 
+/** A label or list may say these of a wine whose name lacks them. */
+const DESCRIPTIVE_TERM_NAMES = ['Oaked', 'Sur Lie', 'Buttery'];
+/** One wine goes with and without these, as it does with a château's classification. */
 const OPTIONAL_TERM_NAMES = ['Brut', 'Dry', 'Cru Bourgeois', 'Traditional Method'];
 
 function filterTerms<Kind extends WineTerm['kind']>(terms: WineTerm[], kind: Kind) {
@@ -37,7 +40,11 @@ function compareGrapes(
   }
   const knownGrapes = [...identity.statedGrapes, ...(identity.regionStyle?.usualGrapes ?? [])];
   if (otherGrapes.some(grape => includesName(knownGrapes, grape))) {
-    return ['agrees'];
+    // A range has its blend, "Rosário Tinto", beside its varietals, "Rosário Syrah".
+    const isOtherBlend =
+      identity.statedGrapes.length > textGrapes.length &&
+      filterTerms(nameTerms, 'type').some(term => !includesName(textTerms, term));
+    return [isOtherBlend ? 'extra' : 'agrees'];
   }
   const hasGrapeColour = type === 'red' || type === 'white';
   if (hasGrapeColour && otherGrapes.every(grape => grape.colour !== type)) {
@@ -108,33 +115,47 @@ export function compareType(statedType: WineType, { type, identity }: WineProfil
 }
 
 /** Returns the set of mutually exclusive terms that `term` belongs to, if there is one. */
-export function getExclusiveGroup(term: WineTerm): string | null {
+function getExclusiveGroup(term: WineTerm): string | null {
   if (term.kind === 'style') {
     return term.group === 'other' ? null : term.group;
   }
   return term.kind === 'sweetness' ? term.kind : null;
 }
 
-function compareExclusiveTerm(
+/** True if a wine with `term` in its name and one without it are different wines. */
+export function isDistinguishingTerm(term: WineTerm, { type }: WineProfile): boolean {
+  if (OPTIONAL_TERM_NAMES.includes(term.name) || term.tokens.includes('classe')) {
+    return false;
+  }
+  switch (term.kind) {
+    case 'style':
+      // Colheita and Vintage are styles of Port, but on a table wine they only mean harvest.
+      return (
+        (term.requiredType ?? type) === type || (term.name === 'Vintage' && type === 'sparkling')
+      );
+    case 'type':
+      return term.type === 'rose' && type !== 'rose';
+    default:
+      return term.kind === 'grape' || term.kind === 'sweetness';
+  }
+}
+
+function compareStyleTerm(
   term: WineTerm,
   textTerms: WineTerm[],
   nameTerms: WineTerm[],
+  profile: WineProfile,
 ): TermRelation {
+  const group = getExclusiveGroup(term);
   const rivalTerms = nameTerms.filter(
-    other => getExclusiveGroup(other) === getExclusiveGroup(term),
+    other => group !== null && getExclusiveGroup(other) === group,
   );
-  if (includesName(rivalTerms, term)) {
-    return 'named';
-  }
   if (rivalTerms.length > 0 && !rivalTerms.some(rival => includesName(textTerms, rival))) {
     return 'conflict';
   }
-  return isOptionalTerm(term) || term.name === 'Oaked' ? 'unknown' : 'extra';
-}
-
-/** True for a term that the same wine goes with and without, such as a château's classification. */
-export function isOptionalTerm({ name, tokens }: WineTerm): boolean {
-  return OPTIONAL_TERM_NAMES.includes(name) || tokens.includes('classe');
+  return isDistinguishingTerm(term, profile) && !DESCRIPTIVE_TERM_NAMES.includes(term.name)
+    ? 'extra'
+    : 'unknown';
 }
 
 /** Relates the grapes, places, colours, sweetness and style terms of a text to a wine. */
@@ -145,15 +166,14 @@ export function compareTerms(allTextTerms: WineTerm[], profile: WineProfile): Te
     term =>
       includesName(nameTerms, term) || !term.tokens.every(token => profile.titleTokens.has(token)),
   );
+  const otherTerms = textTerms.filter(term => !includesName(nameTerms, term));
   return [
     ...compareGrapes(textTerms, nameTerms, profile),
     ...compareRegions(textTerms, nameTerms, profile),
     ...compareCountries(textTerms, profile),
-    ...filterTerms(textTerms, 'type')
-      .filter(term => !includesName(nameTerms, term))
-      .map(({ type }) => compareType(type, profile)),
-    ...textTerms
-      .filter(getExclusiveGroup)
-      .map(term => compareExclusiveTerm(term, textTerms, nameTerms)),
+    ...filterTerms(otherTerms, 'type').map(({ type }) => compareType(type, profile)),
+    ...otherTerms
+      .filter(({ kind }) => kind === 'style' || kind === 'sweetness')
+      .map(term => compareStyleTerm(term, textTerms, nameTerms, profile)),
   ];
 }

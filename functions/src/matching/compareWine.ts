@@ -1,5 +1,5 @@
 import { sumBy } from 'lodash';
-import { compareTerms, isOptionalTerm, type TermRelation } from './compareTerms';
+import { compareTerms, isDistinguishingTerm, type TermRelation } from './compareTerms';
 import type { Feature, WineProfile } from './wineProfile';
 import { isSameTerm, type WineTerm } from './wineTokens';
 
@@ -32,7 +32,6 @@ export interface WineComparison {
 }
 
 const RELATION_SCORES: Record<TermRelation, number> = {
-  named: 0,
   agrees: 1,
   unknown: 0,
   extra: -1,
@@ -66,14 +65,6 @@ function measureDistinctiveCoverage(feature: Feature, evidence: TextEvidence): n
 
 function scoreCoverage(weight: number, coverage: number, emphasis: number): number {
   return weight * (coverage * emphasis - MISSING_FEATURE_PENALTY * (1 - coverage));
-}
-
-function isDistinguishingTerm(term: WineTerm, { type }: WineProfile): boolean {
-  // Colheita is a style of Port, but on a table wine it only means harvest.
-  const isApplicable = term.kind !== 'style' || (term.requiredType ?? type) === type;
-  return (
-    ['grape', 'style', 'sweetness'].includes(term.kind) && isApplicable && !isOptionalTerm(term)
-  );
 }
 
 function scoreFeature(

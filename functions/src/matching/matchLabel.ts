@@ -17,7 +17,13 @@ export interface WeightedLine extends DecodedLine {
   isOnBottle: boolean;
 }
 
-export interface LabelMatch {
+export interface LabelObservation {
+  lines: WeightedLine[];
+  /** True if the bottle visibly holds a white or rosé wine. */
+  isPale: boolean;
+}
+
+interface LabelMatch {
   /** Best first. */
   wineIndexes: number[];
   isConfident: boolean;
@@ -26,11 +32,14 @@ export interface LabelMatch {
 interface Candidate extends WineComparison {
   wineIndex: number;
   profile: WineProfile;
+  isColourWrong: boolean;
 }
 
 const CANDIDATE_COUNT = 3;
 const SHORTLIST_SIZE = 300;
 const MIN_CANDIDATE_SCORE = -1;
+/** Mild, because an emptied bottle of red wine looks pale too. */
+const WRONG_COLOUR_PENALTY = 3.5;
 const SMALL_PRINT_EMPHASIS = 0.6;
 const NEIGHBOUR_EMPHASIS = 0.35;
 
@@ -122,7 +131,8 @@ function isConfidentMatch(
   if (candidates.length === 0) {
     return false;
   }
-  const { score, profile, wineryCoverage, cuveeCoverage, missingTerms, relations } = candidates[0];
+  const { score, profile, wineryCoverage, cuveeCoverage, missingTerms, relations, isColourWrong } =
+    candidates[0];
   const minWineryCoverage = profile.hasStandaloneCuvee
     ? MIN_WINERY_COVERAGE_WITH_CUVEE
     : MIN_CONFIDENT_COVERAGE;
@@ -133,19 +143,23 @@ function isConfidentMatch(
     (cuveeCoverage ?? 1) >= MIN_CONFIDENT_COVERAGE &&
     missingTerms.length === 0 &&
     !isContradicted(relations) &&
+    !isColourWrong &&
     listHeadlineWords(lines).every(word => isWordExplained(word, profile, evidence))
   );
 }
 
 export function matchLabel(
-  lines: WeightedLine[],
+  { lines, isPale }: LabelObservation,
   index: WineIndex,
   getProfile: (wineIndex: number) => WineProfile,
 ): LabelMatch {
   const evidence = collectEvidence(lines);
   const comparisons = shortlistWines(evidence, index).map(wineIndex => {
     const profile = getProfile(wineIndex);
-    return { ...compareWine(evidence, profile), wineIndex, profile };
+    const comparison = compareWine(evidence, profile);
+    const isColourWrong = isPale && profile.type === 'red';
+    const score = comparison.score - (isColourWrong ? WRONG_COLOUR_PENALTY : 0);
+    return { ...comparison, score, wineIndex, profile, isColourWrong };
   });
   const plausible = comparisons.filter(({ score }) => score >= MIN_CANDIDATE_SCORE);
   const candidates = uniqWith(orderBy(plausible, 'score', 'desc').slice(0, 20), (first, second) =>

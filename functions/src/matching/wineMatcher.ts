@@ -3,7 +3,7 @@ import type { WineType } from '@corklight/core/wine';
 import type { Frame } from '../ocr/recognition';
 import { decodeLine, type DecodedLine } from './decodeLine';
 import { createLexicon } from './lexicon';
-import { matchLabel, type WeightedLine } from './matchLabel';
+import { matchLabel, type LabelObservation } from './matchLabel';
 import { matchTokens } from './matchText';
 import { createSpellingCorrector } from './spelling';
 import { createWineIndex, type MatchableWine } from './wineIndex';
@@ -22,9 +22,11 @@ export interface WineMatcher<Wine> {
   matchText(query: TextQuery): Wine | null;
   /** Finds the catalog's words in one recognized line. */
   decodeLine(frames: Frame[]): DecodedLine;
-  /** Returns up to three wines for a label's lines, best first. */
-  matchLabel(lines: WeightedLine[]): { candidates: Wine[]; isConfident: boolean };
+  /** Returns up to three wines for a label, best first. */
+  matchLabel(label: LabelObservation): { candidates: Wine[]; isConfident: boolean };
 }
+
+const SHORT_VINTAGE_PATTERN = /['‘’]\d\d(\/\d\d)?\b/g;
 
 const getCatalogIndexes = memoize((wines: readonly MatchableWine[]) => {
   const index = createWineIndex(wines);
@@ -45,13 +47,14 @@ export function getWineMatcher<Wine extends MatchableWine>(
   const { index, getProfile, getLexicon, getSpellingCorrector } = getCatalogIndexes(wines);
   return {
     matchText({ text, wineryName, type = null }) {
-      const tokens = getSpellingCorrector()(tokenizeWineText(`${wineryName ?? ''} ${text}`));
+      const title = `${wineryName ?? ''} ${text}`.replace(SHORT_VINTAGE_PATTERN, ' ');
+      const tokens = getSpellingCorrector()(tokenizeWineText(title));
       const wineIndex = matchTokens(tokens, type, index, getProfile);
       return wineIndex === null ? null : wines[wineIndex];
     },
     decodeLine: frames => decodeLine(frames, getLexicon()),
-    matchLabel(lines) {
-      const { wineIndexes, isConfident } = matchLabel(lines, index, getProfile);
+    matchLabel(label) {
+      const { wineIndexes, isConfident } = matchLabel(label, index, getProfile);
       return { candidates: wineIndexes.map(wineIndex => wines[wineIndex]), isConfident };
     },
   };

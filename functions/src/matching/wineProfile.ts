@@ -1,9 +1,9 @@
 import { difference, sumBy, uniq, xor } from 'lodash';
 import { identifyWine, type WineIdentity } from '@corklight/core/knowledge/identifyWine';
 import type { WineType } from '@corklight/core/wine';
-import { isGenericWord } from './genericWords';
+import { FUNCTION_WORDS, isGenericWord, WINERY_PREFIXES } from './genericWords';
 import type { MatchableWine, WineIndex } from './wineIndex';
-import { listTerms, tokenizeWineText, type WineTerm } from './wineTokens';
+import { listTerms, removeTerms, tokenizeWineText, type WineTerm } from './wineTokens';
 
 export interface WeightedToken {
   token: string;
@@ -32,13 +32,14 @@ export interface WineProfile {
   hasStandaloneCuvee: boolean;
   terms: TermFeature[];
   titleTokens: Set<string>;
-  /** `titleTokens` and the tokens of the region, country and grapes fields. */
+  /** `titleTokens` and the tokens of the region, the country and grapes that are not wine terms. */
   knownTokens: Set<string>;
   type: WineType;
   identity: WineIdentity;
 }
 
 const GENERIC_TOKEN_WEIGHT = 0.7;
+const MIN_RANGE_NAME_RARITY = 5.5;
 const MAX_FEATURE_WEIGHT = 13;
 /** Many wines share a term without having it in their name, so its rarity overstates its value. */
 const TERM_RARITY_FACTOR = 0.8;
@@ -46,21 +47,25 @@ const MAX_TERM_WEIGHT = 5.5;
 const MIN_STANDALONE_CUVEE_WEIGHT = 7.5;
 const MIN_STANDALONE_TOKEN_WEIGHT = 7;
 
-function removeTerms(tokens: string[], terms: WineTerm[]): string[] {
-  return difference(tokens, ...terms.map(term => term.tokens));
-}
-
 export function createWineProfile(wine: MatchableWine, { getRarity }: WineIndex): WineProfile {
+  const wineryTokens = tokenizeWineText(wine.wineryName);
+  const nameTokens = tokenizeWineText(wine.name);
+  // A generic word that few wines have in their name, as in "Origem Merlot", names a range.
+  const isRangeName = (token: string) =>
+    token === nameTokens[0] &&
+    !FUNCTION_WORDS.has(token) &&
+    !WINERY_PREFIXES.has(token) &&
+    getRarity(token) >= MIN_RANGE_NAME_RARITY;
   const createFeature = (featureTokens: string[]): Feature => {
-    const tokens = uniq(featureTokens).map(token => {
-      const isGeneric = isGenericWord(token);
-      return { token, isGeneric, weight: isGeneric ? GENERIC_TOKEN_WEIGHT : getRarity(token) };
-    });
+    const tokens = uniq(featureTokens).map(token =>
+      isGenericWord(token)
+        ? { token, isGeneric: !isRangeName(token), weight: GENERIC_TOKEN_WEIGHT }
+        : { token, isGeneric: false, weight: getRarity(token) },
+    );
     return { tokens, weight: Math.min(sumBy(tokens, 'weight'), MAX_FEATURE_WEIGHT) };
   };
 
-  const wineryTokens = tokenizeWineText(wine.wineryName);
-  const nameTokens = tokenizeWineText(wine.name);
+  const grapeTokens = tokenizeWineText(wine.grapes.join(' '));
   const terms = listTerms(nameTokens);
   const createTermFeature = (term: WineTerm): TermFeature => {
     // One phrase can be several terms: Champagne is a region and a type.
@@ -83,15 +88,19 @@ export function createWineProfile(wine: MatchableWine, { getRarity }: WineIndex)
     knownTokens: new Set([
       ...wineryTokens,
       ...nameTokens,
-      ...tokenizeWineText([wine.region, wine.country, ...wine.grapes].join(' ')),
+      ...tokenizeWineText(`${wine.region} ${wine.country}`),
+      ...removeTerms(grapeTokens, listTerms(grapeTokens)),
     ]),
     type: wine.type,
     identity: identifyWine(wine),
   };
 }
 
-/** True for two catalog entries of one wine, as when two sources order its words differently. */
+/** True for two catalog entries of one wine, as when only one source says "Rouge" or "Domaine". */
 export function isSameWine(first: WineProfile, second: WineProfile): boolean {
+  const typeTerms = [...first.terms, ...second.terms]
+    .map(({ term }) => term)
+    .filter(term => term.kind === 'type' && term.type === first.type);
   const differentTokens = xor([...first.titleTokens], [...second.titleTokens]);
-  return first.type === second.type && differentTokens.every(isGenericWord);
+  return first.type === second.type && removeTerms(differentTokens, typeTerms).every(isGenericWord);
 }

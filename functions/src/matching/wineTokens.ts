@@ -8,7 +8,6 @@ export const ABBREVIATIONS = new Map([
   ['ste', 'sainte'],
   ['ch', 'chateau'],
   ['cht', 'chateau'],
-  ['dom', 'domaine'],
   ['1er', 'premier'],
   ['mt', 'mount'],
   ['vyd', 'vineyard'],
@@ -20,16 +19,23 @@ export const ABBREVIATIONS = new Map([
 
 /** Vintages, bottle sizes and strengths, which vary between bottles of one wine. */
 const BOTTLE_DETAIL_PATTERN =
-  /\b(19[5-9]\d|20[0-4]\d)\b|['’]\d\d\b|\b\d{1,4}([.,]\d{1,3})?\s?(ml\b|cl\b|l\b(?!['’])|%)/gi;
+  /\b(19[5-9]\d|20[0-4]\d)\b|\b\d{1,4}([.,]\d{1,3})?\s?(ml\b|cl\b|l\b(?!['’])|%)/gi;
 
 /** Splits a wine's or winery's name into normalized tokens. "Jacob's" becomes `jacobs`. */
 export function tokenizeWineText(text: string): string[] {
-  const name = text.replace(BOTTLE_DETAIL_PATTERN, ' ').replace(/['’]s\b/gi, 's');
+  const name = text
+    .replace(BOTTLE_DETAIL_PATTERN, ' ')
+    .replace(/['’]s\b/gi, 's')
+    .replace(/\bdom\./gi, 'domaine ');
   return tokenizeText(name).map(token => ABBREVIATIONS.get(token) ?? token);
 }
 
 export function listTerms(tokens: string[]): WineTerm[] {
   return Object.values(findTermsInTokens(tokens)).flat();
+}
+
+export function removeTerms(tokens: string[], terms: WineTerm[]): string[] {
+  return tokens.filter(token => !terms.some(term => term.tokens.includes(token)));
 }
 
 export function isSameTerm(first: WineTerm, second: WineTerm): boolean {

@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import { availableParallelism } from 'node:os';
 import { once } from 'lodash';
 import type { InferenceSession } from 'onnxruntime-node';
 import { createInferencePool } from './inferencePool';
@@ -10,7 +11,7 @@ interface ModelPaths {
 }
 
 /** The detector shares one image among this many threads; the recognizer reads a line in each. */
-const THREAD_COUNT = 2;
+const THREAD_COUNT = Math.min(4, availableParallelism());
 
 function createSessionOptions(intraOpNumThreads: number): InferenceSession.SessionOptions {
   return {

@@ -1,5 +1,6 @@
 import sharp, { type Sharp } from 'sharp';
 import { AppError } from '@corklight/core/errors';
+import { MAX_PHOTO_BYTES, PHOTO_SIZE_MESSAGE } from '@corklight/core/scans';
 
 /** Interleaved 8-bit RGB pixels. */
 export interface RasterImage {
@@ -9,7 +10,6 @@ export interface RasterImage {
 }
 
 export const CHANNEL_COUNT = 3;
-const MAX_PHOTO_BYTES = 5 * 1024 * 1024;
 const MAX_PHOTO_PIXELS = 25_000_000;
 const MIN_SIDE_LENGTH = 32;
 /** A photo is blank if no sample differs from the first pixel's by more than this. */
@@ -52,7 +52,7 @@ function throwUnreadablePhoto(): never {
  */
 export async function decodePhoto(photo: Buffer, maxSideLength: number): Promise<RasterImage> {
   if (photo.length > MAX_PHOTO_BYTES) {
-    throw new AppError('invalid-argument', 'That photo is over the 5 MB limit.');
+    throw new AppError('invalid-argument', PHOTO_SIZE_MESSAGE);
   }
   if (!PHOTO_SIGNATURE_PATTERN.test(photo.toString('hex', 0, 12))) {
     throwUnreadablePhoto();

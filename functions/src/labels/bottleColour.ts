@@ -1,0 +1,68 @@
+import { range, sortBy } from 'lodash';
+import { rotatePoint } from '../ocr/geometry';
+import { CHANNEL_COUNT, type RasterImage } from '../ocr/photo';
+import type { TextBounds } from './labelLayout';
+
+type Colour = number[];
+
+/** Distances are shares of the text's width. */
+const ROW_SPACING = 0.03;
+const SEARCH_DISTANCE = 1;
+const COLUMN_OFFSETS = range(-0.3, 0.31, 0.05);
+const MIN_PALE_ROW_COUNT = 6;
+const MAX_DARK_ROW_COUNT = 1;
+const MAX_DARK_BRIGHTNESS = 55;
+/** White and rosé wines absorb blue light: blue is at most this share of the brightest channel. */
+const MAX_WINE_BLUE_SHARE = 0.6;
+/** Below this share of green a colour is a red foil or band. */
+const MIN_WINE_GREEN_SHARE = 0.35;
+
+function getBrightness(colour: Colour): number {
+  return Math.max(...colour);
+}
+
+function isPaleWineColour(colour: Colour): boolean {
+  const [, green, blue] = colour;
+  const brightness = getBrightness(colour);
+  return blue <= MAX_WINE_BLUE_SHARE * brightness && green >= MIN_WINE_GREEN_SHARE * brightness;
+}
+
+/**
+ * True if the glass above and below the label shows a white or rosé wine. A maker's red and white
+ * often share every word of a label. Dark glass proves nothing, as any wine may come in it.
+ */
+export function isPaleBottle(
+  image: RasterImage,
+  angle: number,
+  { left, right, top, bottom }: TextBounds,
+): boolean {
+  const textWidth = right - left;
+  const samplePixel = (x: number, y: number): Colour[] => {
+    const offset = rotatePoint({ x, y }, angle);
+    const column = Math.floor(image.width / 2 + offset.x);
+    const row = Math.floor(image.height / 2 + offset.y);
+    const index = (row * image.width + column) * CHANNEL_COUNT;
+    const isInside = column >= 0 && column < image.width && row >= 0 && row < image.height;
+    return isInside ? [[...image.data.subarray(index, index + CHANNEL_COUNT)]] : [];
+  };
+  // A row's median ignores letters and reflections.
+  const sampleRows = (startY: number, endY: number) =>
+    range(startY, endY, ROW_SPACING * textWidth).flatMap(y => {
+      const colours = COLUMN_OFFSETS.flatMap(offset =>
+        samplePixel(left + (0.5 + offset) * textWidth, y),
+      );
+      return sortBy(colours, getBrightness).splice(Math.floor(colours.length / 2), 1);
+    });
+
+  const paperRows = sampleRows(top, bottom);
+  const outerRows = [
+    ...sampleRows(top - SEARCH_DISTANCE * textWidth, top),
+    ...sampleRows(bottom, bottom + SEARCH_DISTANCE * textWidth),
+  ];
+  return (
+    paperRows.filter(isPaleWineColour).length < paperRows.length / 3 &&
+    outerRows.filter(isPaleWineColour).length >= MIN_PALE_ROW_COUNT &&
+    outerRows.filter(colour => getBrightness(colour) <= MAX_DARK_BRIGHTNESS).length <=
+      MAX_DARK_ROW_COUNT
+  );
+}
