@@ -1,13 +1,16 @@
 import { readFile } from 'node:fs/promises';
-import { createOcrListParsingService } from '../../functions/src/services/ocrListParsing';
+import { getWineMatcher } from '../../functions/src/matching/wineMatcher';
+import { loadModels } from '../../functions/src/ocr/models';
+import { readWineList } from '../../functions/src/wine_lists/readWineList';
 import type { CreateInspector } from './inspector';
 
 /** Reads each photo as a list of its own. */
 export const createInspector: CreateInspector = async loadWines => {
-  const wines = await loadWines();
-  const service = createOcrListParsingService();
+  const [wines] = await Promise.all([loadWines(), loadModels()]);
+  // Builds the catalog's indexes, which a running function keeps between lists.
+  getWineMatcher(wines).matchText({ text: '' });
   return async photoPath => {
-    const entries = await service.parseList([await readFile(photoPath)], wines);
+    const entries = await readWineList([await readFile(photoPath)], wines);
     return [
       {
         entries: entries.map(({ wine, ...entry }) => ({

@@ -75,7 +75,7 @@ function isWineInContext(
     );
   }
   if (kind === 'food') {
-    return titleLines[0].mentionsWine && getWineFraction(section) > 0.5;
+    return (context.isWineSection ?? titleLines[0].mentionsWine) && getOtherFraction(section) < 0.5;
   }
   if (context.isWineSection) {
     return (

@@ -1,10 +1,10 @@
-import { difference, maxBy, minBy, partition, sortBy, sumBy, uniqBy } from 'lodash';
+import { maxBy, partition, sortBy, sum, sumBy, uniqBy } from 'lodash';
 import { getQuantile } from '../statistics';
 import { isFormattedAmount, isNameWord, tokenizeRow } from '../text/rowTokens';
 import type { TextBox } from '../textBox';
 import { areOnSameRow, groupRows } from './rows';
 
-interface ClassifiedBox extends TextBox {
+export interface ClassifiedBox extends TextBox {
   hasName: boolean;
   hasPrice: boolean;
   hasVintage: boolean;
@@ -12,9 +12,8 @@ interface ClassifiedBox extends TextBox {
 
 /** Each side of a gutter needs this many entries. */
 const MIN_COLUMN_ENTRY_COUNT = 2;
-/** A margin column holds headings if it has text beside at most this fraction of the entries. */
-const MAX_MARGIN_FRACTION = 0.6;
-const MAX_PRICE_OFFSET = 1.25;
+const MAX_LINES_PER_ENTRY = 7;
+const MIN_NAMED_PRICE_FRACTION = 0.45;
 
 function classifyBox(box: TextBox): ClassifiedBox {
   const tokens = tokenizeRow(box.text);
@@ -28,26 +27,44 @@ function classifyBox(box: TextBox): ClassifiedBox {
   };
 }
 
+/** A bare number before the name is a bin number, not a price. */
+function isPricedRow(row: ClassifiedBox[]): boolean {
+  const nameIndex = row.findIndex(box => box.hasName);
+  return row.some(
+    (box, index) => box.hasPrice && (index >= nameIndex || /[^\w.]|\.\d/.test(box.text)),
+  );
+}
+
+/** Counts the priced entries of one side of a gutter; 0 if its prices are cut off from their names. */
+function countPricedEntries(boxes: ClassifiedBox[]): number {
+  const rows = groupRows(boxes);
+  const hasName = (row?: ClassifiedBox[]) => row?.some(box => box.hasName);
+  const entryRows = rows.filter(
+    (row, index) => isPricedRow(row) && (hasName(row) || hasName(rows[index - 1])),
+  );
+  return entryRows.length >= MIN_NAMED_PRICE_FRACTION * rows.filter(isPricedRow).length
+    ? entryRows.length
+    : 0;
+}
+
 /** Counts the entries that both sides of `x` have. A table has its prices on one side only. */
 function scoreGutter(boxes: ClassifiedBox[], x: number): number {
-  const [leftBoxes, rightBoxes] = partition(boxes, box => box.right <= x);
-  const rightNames = rightBoxes.filter(box => box.hasName);
-  const countPairs = (predicate: (box: ClassifiedBox) => boolean) =>
-    Math.min(...[leftBoxes, rightBoxes].map(side => side.filter(predicate).length));
-  const hasNumbers =
-    boxes.filter(box => box.hasPrice || box.hasVintage).length > rightNames.length / 3;
-  const entryCount = hasNumbers
-    ? Math.max(
-        countPairs(box => box.hasPrice),
-        countPairs(box => box.hasVintage),
-      )
-    : Infinity;
-  const nameCount = countPairs(box => box.hasName);
-  const score = Math.min(entryCount, nameCount);
-  const arePricesDetached =
-    leftBoxes.filter(box => box.hasName).length <
-    groupRows(leftBoxes.filter(box => box.hasPrice)).length / 3;
-  return score >= Math.max(MIN_COLUMN_ENTRY_COUNT, nameCount / 6) && !arePricesDetached ? score : 0;
+  const sides = partition(boxes, box => box.right <= x);
+  const countBoxes = (key: 'hasName' | 'hasPrice' | 'hasVintage') =>
+    sides.map(side => side.filter(box => box[key]).length);
+  const nameCount = Math.min(...countBoxes('hasName'));
+  if (nameCount < MIN_COLUMN_ENTRY_COUNT) {
+    return 0;
+  }
+  let entryCount = nameCount;
+  if (sum(countBoxes('hasPrice')) > Math.max(nameCount / 4, sum(countBoxes('hasVintage')) / 3)) {
+    entryCount = Math.min(...sides.map(countPricedEntries));
+  } else if (sum(countBoxes('hasVintage')) > nameCount / 4) {
+    entryCount = Math.min(nameCount, ...countBoxes('hasVintage'));
+  }
+  return entryCount >= Math.max(MIN_COLUMN_ENTRY_COUNT, nameCount / MAX_LINES_PER_ENTRY)
+    ? entryCount
+    : 0;
 }
 
 /** Splits boxes, ordered from top to bottom, at each one that spans the gutter. */
@@ -88,7 +105,7 @@ function isCrossing(box: TextBox, x: number): boolean {
 /** Returns the rightmost of the best gutters, so that prices stay with the column on their left. */
 function findGutter(boxes: ClassifiedBox[]): number | undefined {
   const positions = uniqBy(
-    boxes.map(box => box.left - box.height / 2),
+    boxes.filter(box => box.hasName).map(box => box.left - box.height / 2),
     x => Math.round(2 * x),
   );
   const candidates = sortBy(positions, x => -x).map(x => {
@@ -122,7 +139,7 @@ function includeLeadingNumbers(band: ClassifiedBox[], x: number): number {
   const leadingNumbers = rows.flatMap(row => {
     const index = row.findIndex(box => box.left >= x) - 1;
     const number = row[index];
-    if (!number || number.hasName || !/^\w+\.?$/.test(number.text)) {
+    if (!number || number.hasName) {
       return [];
     }
     const gapAfter = row[index + 1].left - number.right;
@@ -139,7 +156,7 @@ function includeLeadingNumbers(band: ClassifiedBox[], x: number): number {
     : x;
 }
 
-function splitColumns(boxes: ClassifiedBox[]): ClassifiedBox[][] {
+function splitAtGutters(boxes: ClassifiedBox[]): ClassifiedBox[][] {
   const columnBand = findColumnBand(boxes);
   if (!columnBand) {
     return boxes.length > 0 ? [boxes] : [];
@@ -149,59 +166,11 @@ function splitColumns(boxes: ClassifiedBox[]): ClassifiedBox[][] {
   const [above, below] = partition(others, box => box.centerY < band[0].centerY);
   const [left, right] = partition(band, box => box.right <= x);
   return left.length > 0 && right.length > 0
-    ? [above, left, right, below].flatMap(splitColumns)
+    ? [above, left, right, below].flatMap(splitAtGutters)
     : [boxes];
 }
 
-/** Joins prices that stand a little above or below a name, but clear of it, to its row. */
-function attachLoosePrices(rows: ClassifiedBox[][]): ClassifiedBox[][] {
-  const [namedRows, numberRows] = partition(rows, row => row.some(box => box.hasName));
-  const pricesByRow = new Map<ClassifiedBox[], ClassifiedBox[]>();
-  for (const numbers of numberRows.filter(row => row.some(box => box.hasPrice))) {
-    const getDistance = ([name]: ClassifiedBox[]) => Math.abs(name.centerY - numbers[0].centerY);
-    const row = minBy(namedRows, getDistance);
-    if (
-      row &&
-      getDistance(row) < MAX_PRICE_OFFSET &&
-      !pricesByRow.has(row) &&
-      row.every(box => box.right < numbers[0].left)
-    ) {
-      pricesByRow.set(row, numbers);
-    }
-  }
-  return difference(rows, [...pricesByRow.values()]).map(row => [
-    ...row,
-    ...(pricesByRow.get(row) ?? []),
-  ]);
-}
-
-/** Finds the headings or producers that stand in a margin, beside the first of their entries. */
-function findMarginHeadings(rows: ClassifiedBox[][]): ClassifiedBox[] {
-  const entryRows = rows.filter(row => row.some(box => box.hasPrice || box.hasVintage));
-  const names = entryRows.map(row => row.filter(box => box.hasName)).filter(row => row.length > 0);
-  const pairs = names.filter(([first, second]) => second && !first.hasPrice && !first.hasVintage);
-  const marginRight = getQuantile(
-    pairs.map(([first]) => first.right),
-    0.5,
-  );
-  const [marginRows, indentedRows] = partition(names, ([first]) => first.left < marginRight);
-  const isMargin =
-    indentedRows.length >= 2 &&
-    marginRows.length <= MAX_MARGIN_FRACTION * entryRows.length &&
-    marginRows.filter(row => pairs.includes(row)).length >= 0.8 * marginRows.length;
-  return isMargin ? marginRows.filter(row => row.length > 1).map(([first]) => first) : [];
-}
-
-/**
- * Splits a page into blocks of rows, in reading order: a column is read to its end before the next
- * one. A heading in a margin gets a row of its own, above the entry that it stood beside.
- */
-export function findBlocks(boxes: TextBox[]): TextBox[][][] {
-  return splitColumns(sortBy(boxes, 'centerY').map(classifyBox)).map(block => {
-    const rows = attachLoosePrices(groupRows(block));
-    const marginHeadings = findMarginHeadings(rows);
-    return rows.flatMap(row =>
-      marginHeadings.includes(row[0]) ? [[row[0]], row.slice(1)] : [row],
-    );
-  });
+/** Splits a page into columns and full-width parts, in reading order. */
+export function splitColumns(boxes: TextBox[]): ClassifiedBox[][] {
+  return splitAtGutters(sortBy(boxes, 'centerY').map(classifyBox));
 }

@@ -4,7 +4,7 @@ import { describeText, type TextTraits } from '../text/describeText';
 import { repairText } from '../text/repairText';
 import type { TextBox } from '../textBox';
 import { alignColumns } from './alignColumns';
-import { findBlocks } from './columns';
+import { findBlocks } from './blocks';
 import { findNumberConventions } from './numberConventions';
 import { parseRow, type ParsedRow } from './parseRow';
 

@@ -10,6 +10,8 @@ import { getTrailingTokens, tokenizeBoxes, type PositionedToken } from './positi
 export interface NumberConventions {
   /** Prices have a currency, decimals or a column, so a bare number after a name is not one. */
   hasDistinctPrices: boolean;
+  /** Prices have decimals, so a lone digit beside one is a misread leader or mark. */
+  hasDecimalPrices: boolean;
   /** Prices are large enough to look like years. */
   hasLargePrices: boolean;
   hasShortYears: boolean;
@@ -57,6 +59,7 @@ export function findNumberConventions(rows: TextBox[][]): NumberConventions {
   return {
     hasDistinctPrices:
       getFraction(lastAmounts, token => token.isInOwnCell || isFormattedAmount(token)) > 0.8,
+    hasDecimalPrices: getFraction(lastAmounts, ({ text }) => /[.,]\d\d/.test(text)) > 0.9,
     hasLargePrices: getMedian(lastAmounts.map(({ value }) => value)) > 700,
     hasShortYears: years.filter(({ text }) => text.length === 3).length >= 2,
     leadingNumberRole: findLeadingNumberRole(namedRows, lastAmounts.length),

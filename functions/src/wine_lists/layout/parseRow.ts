@@ -35,7 +35,8 @@ function findPrices(tokens: PositionedToken[], conventions: NumberConventions): 
   const amounts = tokens.filter(
     (token, index) =>
       token.kind === 'amount' &&
-      token.value >= 1 &&
+      token.value > 1 &&
+      !(conventions.hasDecimalPrices && token.text.length === 1) &&
       (index > firstNameIndex || conventions.leadingNumberRole === 'price'),
   );
   const distinctAmounts = amounts.filter(

@@ -23,7 +23,7 @@ const LETTER_SPACING = 0.28;
 const UNREAD_GLYPH_DISTANCE = 0.95;
 /** A price in which blurred digits were read as letters: "2SE", "$ll0", "4,5O". */
 const MISREAD_NUMBER_PATTERN =
-  /^(?:[$£][\dSIlOoB.,]+|\d[\dSIOB.,]*[\dSOB]|[\dSIlOB]{2,3}[€E]|[Il]\d+)$/;
+  /^(?:[$£][\dSIlOoB.,]+|\d[\dSIOB.,]*[\dSOB]|(?:\d[\dSIlOB]{1,2}|[SIl]\d|SS)[€Ee]|[Il]\d+)$/;
 
 /** Splits at the gaps in the ink: the recognizer drops spaces, and adds them to spaced letters. */
 function splitWords(characters: CellCharacter[], { glyphs, height }: CellShape): CellCharacter[][] {

@@ -9,7 +9,7 @@ const CORRECTIONS: [pattern: RegExp, replacement: string][] = [
   // Dropped spaces: "PinotNoir", "Rioja,Spain", "Chablis2019".
   [/(?<=\p{Ll}{3})(?=\p{Lu})|(?<=\p{L}[,)])(?=[\p{L}\d])|(?<=\p{L}{3})(?=\d)/gu, ' '],
   // Look-alikes: "ltaly", "lGT", "CEil", "<Cuvee>".
-  [/(?<![\p{L}\d])l(?=[lmnrst]|G[TP])/gu, 'I'],
+  [/(?<![\p{L}\d])l(?=[bclmnrst]|G[TP])/gu, 'I'],
   [/\bCE(?=\p{Ll}{2})/gu, 'Œ'],
   [/[<>]+/g, '"'],
   // Decimal separators: "4, 50", "4:50".
@@ -24,7 +24,7 @@ const CORRECTIONS: [pattern: RegExp, replacement: string][] = [
   ],
   [/^C ?(?=\d+[.,]\d\d$)/g, UNREAD_GLYPH],
   // A euro sign after an amount: "28E", "12E50", "4,50 6".
-  [/(?<=\d ?)[EeCc](?=$| ?[/|(]| \d|\d\d$)|(?<=\d)[EC](?= )|(?<=\d)¤/g, '€'],
+  [/(?<=\d ?)[EeCcf](?=$| ?[/|(]| \d|\d\d$)|(?<=\d)[EC](?= )|(?<=\d)¤/g, '€'],
   [/(?<=[1-9]\d*[.,]\d\d ?)(?:[EeC](?= )|[68](?=$| ?\/))/g, '€'],
 ];
 
