@@ -1,18 +1,27 @@
 import type { GlobalOptions } from 'firebase-functions/v2';
 
 export type RuntimeOptions = Required<
-  Pick<GlobalOptions, 'memory' | 'cpu' | 'concurrency' | 'timeoutSeconds' | 'maxInstances'>
+  Pick<
+    GlobalOptions,
+    'region' | 'memory' | 'cpu' | 'concurrency' | 'timeoutSeconds' | 'maxInstances'
+  >
 >;
+
+/** Part of every callable's URL, so the app's FUNCTIONS_URL setting must name the same region. */
+export const FUNCTIONS_REGION = 'us-central1';
+
+/** Cloud Run rejects a function whose `maxInstances` exceeds the quota, which starts low. */
+const SHARED_OPTIONS = { region: FUNCTIONS_REGION, maxInstances: 10 };
 
 /** Resource limits by workload. Every function and trigger uses one of these. */
 export const RUNTIMES = {
-  standard: { memory: '512MiB', cpu: 1, concurrency: 80, timeoutSeconds: 60, maxInstances: 50 },
+  standard: { ...SHARED_OPTIONS, memory: '512MiB', cpu: 1, concurrency: 80, timeoutSeconds: 60 },
   /** Holds the catalog index in memory. */
-  catalog: { memory: '1GiB', cpu: 1, concurrency: 40, timeoutSeconds: 60, maxInstances: 50 },
+  catalog: { ...SHARED_OPTIONS, memory: '1GiB', cpu: 1, concurrency: 40, timeoutSeconds: 60 },
   /** Holds the catalog index and waits for the model server. */
-  model: { memory: '1GiB', cpu: 1, concurrency: 40, timeoutSeconds: 180, maxInstances: 20 },
+  model: { ...SHARED_OPTIONS, memory: '1GiB', cpu: 1, concurrency: 40, timeoutSeconds: 180 },
   /** Runs the OCR engine, which saturates its CPUs. */
-  ocr: { memory: '2GiB', cpu: 2, concurrency: 1, timeoutSeconds: 180, maxInstances: 100 },
+  ocr: { ...SHARED_OPTIONS, memory: '2GiB', cpu: 2, concurrency: 1, timeoutSeconds: 180 },
   /** Reads or writes all records of one member. */
-  bulk: { memory: '2GiB', cpu: 1, concurrency: 4, timeoutSeconds: 540, maxInstances: 20 },
+  bulk: { ...SHARED_OPTIONS, memory: '2GiB', cpu: 1, concurrency: 4, timeoutSeconds: 540 },
 } as const satisfies Record<string, RuntimeOptions>;
