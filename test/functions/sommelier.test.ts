@@ -26,10 +26,10 @@ const askQuestion = (text, fields = {}) =>
 const getRemainingCount = async () =>
   (await callFunction('getSommelierStatus', {}, member)).quota.remainingCount;
 const readContext = async wineId =>
-  (await readMemberContext(await readActiveUser(member.uid), wineId)).member;
+  (await readMemberContext(await readActiveUser(member.uid), { wineId })).member;
 
-async function askModel(streamReply, fields = {}) {
-  const caller = { user: await readActiveUser(member.uid), sendChunk: async () => {} };
+async function askModel(streamReply, fields = {}, sendChunk = jest.fn()) {
+  const caller = { user: await readActiveUser(member.uid), sendChunk };
   return answerQuestion({ streamReply }, { text: 'Hello', ...fields }, caller);
 }
 
@@ -59,6 +59,19 @@ test('parallel calls get exactly the messages that are left', async () => {
   ]);
 });
 
+test('a chunk is forwarded before the model writes the next', async () => {
+  const sendChunk = jest.fn();
+  const { reply } = await askModel(
+    async function* () {
+      yield 'Chunks sent:';
+      yield ` ${sendChunk.mock.calls.length}`;
+    },
+    {},
+    sendChunk,
+  );
+  expect(reply.text).toBe('Chunks sent: 1');
+});
+
 test('a call that fails before any reply costs nothing and saves nothing', async () => {
   await expect(askModel(failAfter([]))).rejects.toThrow('Model failed.');
   expect([await getRemainingCount(), await readRecentMessages(member.uid)]).toEqual([30, []]);
@@ -81,6 +94,11 @@ test('a retry replaces an incomplete reply', async () => {
     { role: 'user' },
     { isComplete: true },
   ]);
+});
+
+test('the history of a retry omits the earlier attempt', async () => {
+  const { question } = await askModel(failAfter(['Try a']));
+  expect(await readRecentMessages(member.uid, question.id)).toEqual([]);
 });
 
 test('a retry of a complete reply returns it at no cost', async () => {

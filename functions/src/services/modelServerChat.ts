@@ -146,7 +146,7 @@ export function createModelServerChatService(
           'unavailable',
           status === 429
             ? 'The sommelier is busy. Please try again in a minute.'
-            : 'The sommelier can’t answer right now. Please try again shortly.',
+            : 'The sommelier can’t answer right now.',
         );
       }
     },

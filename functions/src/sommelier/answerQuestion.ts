@@ -78,14 +78,10 @@ async function relayReply(chunks: AsyncIterable<LinkedText>, sendChunk: Caller['
   }
 }
 
-async function generateReply(
-  chat: ChatService,
-  { text, wineId }: SommelierRequest,
-  caller: Caller,
-) {
-  const { member, catalog } = await readMemberContext(caller.user, wineId);
+async function generateReply(chat: ChatService, request: SommelierRequest, caller: Caller) {
+  const { member, catalog } = await readMemberContext(caller.user, request);
   const signal = AbortSignal.any(compact([caller.signal, AbortSignal.timeout(REPLY_TIMEOUT_MS)]));
-  const chunks = streamAnswer(chat, { question: text, member, catalog, signal });
+  const chunks = streamAnswer(chat, { question: request.text, member, catalog, signal });
   return { member, content: await relayReply(chunks, caller.sendChunk) };
 }
 

@@ -13,14 +13,21 @@ const HISTORY_MESSAGE_COUNT = 20;
 
 const messageCollection = firestore.collection('chatMessages');
 
-/** Returns the latest messages, oldest first. */
-export async function readRecentMessages(userId: string): Promise<ChatMessage[]> {
+/** Returns the latest messages, oldest first, without an earlier attempt at `retriedQuestionId`. */
+export async function readRecentMessages(
+  userId: string,
+  retriedQuestionId?: string | null,
+): Promise<ChatMessage[]> {
   const { docs } = await messageCollection
     .where('userId', '==', userId)
     .orderBy('createdAt', 'desc')
     .limit(HISTORY_MESSAGE_COUNT)
     .get();
-  return docs.map(document => chatMessageSchema.parse(document.data())).reverse();
+  const retriedIds = retriedQuestionId ? [retriedQuestionId, getReplyId(retriedQuestionId)] : [];
+  return docs
+    .filter(({ id }) => !retriedIds.includes(id))
+    .map(document => chatMessageSchema.parse(document.data()))
+    .reverse();
 }
 
 /** Returns the exchange if its reply is complete. Throws if `questionId` belongs to another member. */

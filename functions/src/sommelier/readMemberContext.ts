@@ -1,6 +1,7 @@
 import type { User } from '@corklight/core/account';
 import { cellarBottleSchema, tastingSchema } from '@corklight/core/cellar/records';
 import { privateWineSchema, summarizePrivateWine } from '@corklight/core/privateWine';
+import type { SommelierRequest } from '@corklight/core/sommelier/chat';
 import { isPrivateWineId, type WineSummary } from '@corklight/core/wine';
 import type { Query } from 'firebase-admin/firestore';
 import uniq from 'lodash/uniq';
@@ -84,13 +85,13 @@ async function readPrivateWines(
 /** Records whose wine no longer exists, or is another member's private wine, are omitted. */
 export async function readMemberContext(
   { id: userId, tier }: User,
-  topicWineId?: string | null,
+  { wineId: topicWineId, questionId }: Omit<SommelierRequest, 'text'>,
 ): Promise<{ member: MemberContext; catalog: CatalogIndex }> {
   const [catalog, palate, facts, history, cellar, tastingRows, favoriteRows] = await Promise.all([
     getCatalogIndex(),
     readPalateProfile(userId),
     readFacts(userId),
-    readRecentMessages(userId),
+    readRecentMessages(userId, questionId),
     readCellar(userId),
     readRows(limitToNewest(queryLive('tastings', userId), TASTING_COUNT), tastingRowSchema),
     readRows(limitToNewest(queryOwned('favorites', userId), FAVORITE_COUNT), favoriteRowSchema),

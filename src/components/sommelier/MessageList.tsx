@@ -2,7 +2,7 @@ import type { ChatMessage } from '@corklight/core/sommelier/chat';
 import { format } from 'date-fns/format';
 import { isSameDay } from 'date-fns/isSameDay';
 import { isToday } from 'date-fns/isToday';
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import type { SommelierChat } from '../../hooks/useSommelierChat';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme/scales';
@@ -11,6 +11,7 @@ import { Button } from '../common/Button';
 import { ReportSheet } from '../moderation/ReportSheet';
 import { MessageBubble } from './MessageBubble';
 import { ReplyFooter } from './ReplyFooter';
+import { useReplyScroll } from './useReplyScroll';
 
 function DayLabel({ timestamp }: { timestamp: number }) {
   return (
@@ -24,12 +25,7 @@ function DayLabel({ timestamp }: { timestamp: number }) {
 export function MessageList({ chat }: { chat: SommelierChat }) {
   const { messages, history, isStreaming, lastAnswer } = chat;
   const [reportedId, setReportedId] = useState<string | null>(null);
-  const listRef = useRef<FlatList<ChatMessage>>(null);
-  useEffect(() => {
-    if (isStreaming) {
-      listRef.current?.scrollToOffset({ offset: 0, animated: false });
-    }
-  }, [isStreaming]);
+  const { listProps, onReplyLayout } = useReplyScroll(isStreaming);
 
   function retryLatestQuestion(): void {
     const { text, wines } = messages[1];
@@ -47,7 +43,7 @@ export function MessageList({ chat }: { chat: SommelierChat }) {
     const startsDay = !previousMessage || !isSameDay(previousMessage.createdAt, message.createdAt);
     const isLatest = index === 0;
     return (
-      <View>
+      <View onLayout={isLatest ? onReplyLayout : undefined}>
         {startsDay && <DayLabel timestamp={message.createdAt} />}
         <MessageBubble message={message} />
         {message.role === 'assistant' && !(isLatest && isStreaming) && (
@@ -66,7 +62,7 @@ export function MessageList({ chat }: { chat: SommelierChat }) {
   return (
     <>
       <FlatList
-        ref={listRef}
+        {...listProps}
         inverted
         data={messages}
         renderItem={renderMessage}
