@@ -10,12 +10,13 @@ export interface LabelLine {
 export interface LabelOptions {
   /** Clockwise, in degrees. */
   rotation?: number;
+  /** The CSS colour around the label. */
+  bottleColor?: string;
 }
 
 const PHOTO_WIDTH = 900;
 const PHOTO_HEIGHT = 1200;
 const TEXT_WIDTH = 600;
-const BACKGROUND_COLOR = '#3a2f2a';
 /** An upper bound on a glyph's mean advance, in ems. */
 const GLYPH_WIDTH = 0.72;
 const LINE_SPACING = 1.7;
@@ -23,7 +24,7 @@ const LINE_SPACING = 1.7;
 /** Draws a JPEG of a label with centered `lines`. The first line is the largest by default. */
 export async function renderLabel(
   lines: (string | LabelLine)[],
-  { rotation = 0 }: LabelOptions = {},
+  { rotation = 0, bottleColor = '#3a2f2a' }: LabelOptions = {},
 ): Promise<Buffer> {
   let baseline = 300;
   const textElements = lines.map((line, index) => {
@@ -34,12 +35,9 @@ export async function renderLabel(
     return `<text x="${PHOTO_WIDTH / 2}" y="${baseline}" font-size="${fittedSize}">${escape(text)}</text>`;
   });
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${PHOTO_WIDTH}" height="${PHOTO_HEIGHT}">
-    <rect width="100%" height="100%" fill="${BACKGROUND_COLOR}"/>
+    <rect width="100%" height="100%" fill="${bottleColor}"/>
     <rect x="110" y="220" width="680" height="780" rx="12" fill="#f4ecdc"/>
     <g font-family="Liberation Serif, DejaVu Serif, serif" text-anchor="middle" fill="#26160f">${textElements.join('')}</g>
   </svg>`;
-  return sharp(Buffer.from(svg))
-    .rotate(rotation, { background: BACKGROUND_COLOR })
-    .jpeg()
-    .toBuffer();
+  return sharp(Buffer.from(svg)).rotate(rotation, { background: bottleColor }).jpeg().toBuffer();
 }

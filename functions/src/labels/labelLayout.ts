@@ -46,7 +46,7 @@ export function measureLegibility(lines: RecognizedText[]): number {
   return sumBy(lines, ({ text, confidence }) => countLetters(text) * confidence ** 4);
 }
 
-/** Sorts `lines` from top to bottom and weighs them. `angle` is the direction of the label's text. */
+/** Sorts `lines` into reading order and weighs them. `angle` is the direction of the label's text. */
 export function analyzeLayout(
   lines: RecognizedLine[],
   image: Pick<RasterImage, 'width' | 'height'>,
@@ -83,7 +83,15 @@ export function analyzeLayout(
     getAxisDistance(line) <= LABEL_WIDTH_TOLERANCE * halfWidth;
   const maxHeight = max(legibleLines.filter(isOnBottle).map(line => line.height)) ?? Infinity;
 
-  return sortBy(uprightLines, 'y').map(line => ({
+  // The parts of one row share a sort key, and so run from left to right.
+  const getRowY = ({ y, height }: { y: number; height: number }) =>
+    Math.min(
+      ...uprightLines
+        .filter(other => Math.abs(other.y - y) < Math.min(other.height, height) / 2)
+        .map(other => other.y),
+    );
+
+  return sortBy(uprightLines, [getRowY, 'x']).map(line => ({
     ...line,
     prominence: Math.min(1, line.height / maxHeight),
     isOnBottle: isOnBottle(line),

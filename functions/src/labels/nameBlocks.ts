@@ -1,4 +1,4 @@
-import { max, orderBy } from 'lodash';
+import { dropRightWhile, max, meanBy, orderBy } from 'lodash';
 import { getKnownTermTokens } from '@corklight/core/knowledge/findWineTerms';
 import { toTitleCase } from '../../../catalog/names/toTitleCase';
 import type { DecodedWord } from '../matching/decodedWords';
@@ -11,7 +11,7 @@ import {
   WINERY_SUFFIXES,
 } from '../matching/genericWords';
 import { listTerms, removeTerms, tokenizeWineText } from '../matching/wineTokens';
-import { measureLegibility, type LabelLine } from './labelLayout';
+import type { LabelLine } from './labelLayout';
 
 export type DecodedLabelLine = LabelLine & DecodedLine;
 
@@ -20,14 +20,15 @@ export interface NameBlock {
   text: string;
   tokens: string[];
   prominence: number;
-  /** See `measureLegibility`. */
-  legibility: number;
+  confidence: number;
   /** True if it starts with a word such as Château, or ends with one such as Vineyards. */
   isWinery: boolean;
 }
 
 const MIN_NAME_CONFIDENCE = 0.7;
 const MAX_NAME_LENGTH = 32;
+/** Two shorter known words with no space between them are more likely one unknown name. */
+const MIN_STANDALONE_WORD_LENGTH = 7;
 /** Lines of one name are at most this far apart, as a multiple of their mean height. */
 const MAX_LINE_SPACING = 1.9;
 const MIN_SIMILAR_HEIGHT_RATIO = 0.8;
@@ -50,14 +51,22 @@ function isCommonWord({ tokens }: DecodedWord): boolean {
   );
 }
 
+function isSpaceDropped(previous: DecodedWord, word: DecodedWord): boolean {
+  return (
+    isCommonWord(previous) ||
+    isCommonWord(word) ||
+    Math.max(previous.text.length, word.text.length) >= MIN_STANDALONE_WORD_LENGTH
+  );
+}
+
 /** Restores dropped spaces and fixes common words. A name keeps its letters: the catalog may lack it. */
 function formatWords(words: DecodedWord[]): string {
   const parts = words.map((word, index) => {
     const ownTokens = tokenizeWineText(word.text);
     const isRespelled =
       ownTokens.join(' ') !== word.tokens.join(' ') &&
-      (isCommonWord(word) || ownTokens.join('') === word.tokens.join(''));
-    const isSpaceMissing = index > 0 && (isCommonWord(word) || isCommonWord(words[index - 1]));
+      (word.tokens.every(isGenericWord) || ownTokens.join('') === word.tokens.join(''));
+    const isSpaceMissing = index > 0 && isSpaceDropped(words[index - 1], word);
     const separator = index === 0 ? '' : word.separator || (isSpaceMissing ? ' ' : '');
     return separator + (isRespelled ? word.tokens.join(' ') : word.text);
   });
@@ -67,9 +76,19 @@ function formatWords(words: DecodedWord[]): string {
     .replace(/\s*&\s*/g, ' & ');
 }
 
-function hasProperWord(tokens: string[]): boolean {
-  return removeTerms(tokens, listTerms(tokens)).some(
+/** True if a word of `line` is not generic, not a wine term, and not a misreading of a long one. */
+function hasProperWord(line: DecodedLine): boolean {
+  const tokens = listLineTokens(line);
+  const properTokens = removeTerms(tokens, listTerms(tokens)).filter(
     token => /[a-z]{3}/.test(token) && !isGenericWord(token),
+  );
+  const isLongCommonPhrase = (reading: string[]) =>
+    reading.join('').length >= MIN_STANDALONE_WORD_LENGTH &&
+    removeTerms(reading, listTerms(reading)).every(isGenericWord);
+  return line.words.some(
+    word =>
+      word.tokens.some(token => properTokens.includes(token)) &&
+      !word.readings.some(isLongCommonPhrase),
   );
 }
 
@@ -78,12 +97,17 @@ function isOpenEnded(line: DecodedLabelLine): boolean {
   return WINERY_PREFIXES.has(lastToken) || FUNCTION_WORDS.has(lastToken);
 }
 
+export function hasBoilerplate(line: DecodedLine): boolean {
+  return listLineTokens(line).some(token => token.length > 2 && BOILERPLATE_WORDS.has(token));
+}
+
 function isNameLine(line: DecodedLabelLine): boolean {
   return (
     line.confidence >= MIN_NAME_CONFIDENCE &&
     /\p{L}{2}/u.test(line.text) &&
+    !/%|\d\s?[mc]l/i.test(line.text) &&
     line.text.length <= MAX_NAME_LENGTH &&
-    !listLineTokens(line).some(token => token.length > 2 && BOILERPLATE_WORDS.has(token))
+    !hasBoilerplate(line)
   );
 }
 
@@ -95,10 +119,11 @@ function continuesName(previous: DecodedLabelLine, line: DecodedLabelLine): bool
   }
   const isSameTypeSize = Math.min(...heights) >= MIN_SIMILAR_HEIGHT_RATIO * Math.max(...heights);
   return (
-    isOpenEnded(previous) ||
-    (hasProperWord(listLineTokens(previous)) &&
+    (isOpenEnded(previous) &&
+      (listTerms(tokens).length === 0 || hasProperWord(line) || line.prominence === 1)) ||
+    (hasProperWord(previous) &&
       !WINERY_PREFIXES.has(tokens[0]) &&
-      (tokens.every(isGenericWord) || (isSameTypeSize && hasProperWord(tokens))))
+      (tokens.every(isGenericWord) || (isSameTypeSize && hasProperWord(line))))
   );
 }
 
@@ -109,7 +134,7 @@ function createBlock(lines: DecodedLabelLine[]): NameBlock {
     text: text.replace(/\p{L}+/gu, word => ACCENTED_WORDS.get(word) ?? word),
     tokens,
     prominence: max(lines.map(line => line.prominence)) ?? 0,
-    legibility: measureLegibility(lines),
+    confidence: meanBy(lines, 'confidence'),
     isWinery: WINERY_PREFIXES.has(tokens[0]) || WINERY_SUFFIXES.has(tokens[tokens.length - 1]),
   };
 }
@@ -125,10 +150,14 @@ export function findNameBlocks(lines: DecodedLabelLine[]): NameBlock[] {
       groups.push([line]);
     }
   }
-  const blocks = groups
-    .map(createBlock)
-    .filter(
-      ({ tokens, isWinery }) => hasProperWord(tokens) || (isWinery && !tokens.every(isGenericWord)),
+  const blocks = groups.flatMap(group => {
+    // A name does not end with "de".
+    const block = createBlock(
+      dropRightWhile(group, line => isOpenEnded(line) && !hasProperWord(line)),
     );
+    return group.some(hasProperWord) || (block.isWinery && !block.tokens.every(isGenericWord))
+      ? [block]
+      : [];
+  });
   return orderBy(blocks, 'prominence', 'desc');
 }

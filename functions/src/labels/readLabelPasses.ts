@@ -44,6 +44,7 @@ const HEADLINE_PASS: PassSettings = {
   pixelThreshold: 0.1,
   minPixelCount: 24,
   unclipRatio: 1.9,
+  endPadding: 0.4,
   widthScale: 1.4,
   maxLineCount: 6,
 };

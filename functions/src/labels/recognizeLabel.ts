@@ -2,7 +2,8 @@ import type { MatchableWine } from '../matching/wineIndex';
 import { getWineMatcher } from '../matching/wineMatcher';
 import { decodePhoto } from '../ocr/photo';
 import type { LabelRecognition } from '../services/labelRecognition';
-import { createLabelReading, type DecodedLabelLine } from './labelReading';
+import { createLabelReading } from './labelReading';
+import type { DecodedLabelLine } from './nameBlocks';
 import { readLabelPasses, type LabelPass } from './readLabelPasses';
 
 const MAX_SIDE_LENGTH = 1600;
@@ -22,7 +23,8 @@ export async function matchPasses<Wine extends MatchableWine>(
       break;
     }
   }
-  return { ...match, reading: createLabelReading(decodedPasses) };
+  const wineryNames = match.candidates.map(wine => wine.wineryName);
+  return { ...match, reading: createLabelReading(decodedPasses, wineryNames) };
 }
 
 export async function recognizeLabel<Wine extends MatchableWine>(

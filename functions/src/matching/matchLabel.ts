@@ -5,7 +5,7 @@ import type { DecodedWord } from './decodedWords';
 import { isGenericWord } from './genericWords';
 import type { WineIndex } from './wineIndex';
 import { isSameWine, type WineProfile } from './wineProfile';
-import { listTerms } from './wineTokens';
+import { listLabelTerms } from './wineTokens';
 
 export interface WeightedLine extends DecodedLine {
   text: string;
@@ -71,8 +71,7 @@ function collectEvidence(lines: WeightedLine[]): TextEvidence {
   const tokenSequence = lines
     .filter(line => line.isOnBottle)
     .flatMap(line => line.words.flatMap(word => word.tokens));
-  // Abbreviations such as PX and GG turn up by chance in lot numbers and misread small print.
-  const terms = listTerms(tokenSequence).filter(term => term.tokens.join('').length > 2);
+  const terms = listLabelTerms(tokenSequence);
   return { tokens, normalizedText: tokenSequence.join(' '), terms };
 }
 

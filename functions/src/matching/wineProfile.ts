@@ -44,6 +44,8 @@ const MAX_FEATURE_WEIGHT = 13;
 /** Many wines share a term without having it in their name, so its rarity overstates its value. */
 const TERM_RARITY_FACTOR = 0.8;
 const MAX_TERM_WEIGHT = 5.5;
+/** Catalogs add a colour word to names whose label has none. */
+const MAX_TYPE_TERM_WEIGHT = 2.5;
 const MIN_STANDALONE_CUVEE_WEIGHT = 7.5;
 const MIN_STANDALONE_TOKEN_WEIGHT = 7;
 
@@ -71,7 +73,8 @@ export function createWineProfile(wine: MatchableWine, { getRarity }: WineIndex)
     // One phrase can be several terms: Champagne is a region and a type.
     const meaningCount = terms.filter(({ tokens }) => tokens.join() === term.tokens.join()).length;
     const rarity = Math.max(...term.tokens.map(getRarity));
-    const weight = Math.min(TERM_RARITY_FACTOR * rarity, MAX_TERM_WEIGHT) / meaningCount;
+    const maxWeight = term.kind === 'type' ? MAX_TYPE_TERM_WEIGHT : MAX_TERM_WEIGHT;
+    const weight = Math.min(TERM_RARITY_FACTOR * rarity, maxWeight) / meaningCount;
     return { ...createFeature(term.tokens), weight, term };
   };
 

@@ -34,6 +34,11 @@ export function listTerms(tokens: string[]): WineTerm[] {
   return Object.values(findTermsInTokens(tokens)).flat();
 }
 
+/** Leaves out abbreviations such as PX, which turn up by chance in misread small print. */
+export function listLabelTerms(tokens: string[]): WineTerm[] {
+  return listTerms(tokens).filter(term => term.tokens.join('').length > 2);
+}
+
 export function removeTerms(tokens: string[], terms: WineTerm[]): string[] {
   return tokens.filter(token => !terms.some(term => term.tokens.includes(token)));
 }

@@ -9,6 +9,8 @@ export interface TraceSettings {
   minPixelCount: number;
   /** How far the detector's shrunken core is expanded, as in DBNet. */
   unclipRatio: number;
+  /** Extends each end of a band by this share of its height, to take in ornate initials. */
+  endPadding?: number;
 }
 
 /** Lengths and points are in the pixels of the image, not of the map. */
@@ -109,7 +111,7 @@ function traceComponent(
   { pixels, center, elongation }: Component,
   angle: number,
   pixelLength: number,
-  unclipRatio: number,
+  { unclipRatio, endPadding = 0 }: TraceSettings,
 ): TracedLine {
   const points = pixels.map(({ x, y }) =>
     rotatePoint({ x: x - center.x, y: y - center.y }, -angle),
@@ -123,6 +125,7 @@ function traceComponent(
   const coreThickness = Math.sqrt(12 * residualVariance + pixelLength ** 2);
   const margin = (unclipRatio * coreLength * coreThickness) / (2 * (coreLength + coreThickness));
   const height = coreThickness + 2 * margin;
+  const endMargin = margin + endPadding * height;
 
   const getImagePoint = (x: number, normalOffset: number): Point => {
     const normal = rotatePoint({ x: 0, y: normalOffset }, getSlopeAngle(x));
@@ -133,7 +136,7 @@ function traceComponent(
     getImagePoint(startX + (coreLength * index) / SEGMENT_COUNT, 0),
   );
   const band = times(SEGMENT_COUNT + 1, index => {
-    const x = startX - margin + ((coreLength + 2 * margin) * index) / SEGMENT_COUNT;
+    const x = startX - endMargin + ((coreLength + 2 * endMargin) * index) / SEGMENT_COUNT;
     return { top: getImagePoint(x, -height / 2), bottom: getImagePoint(x, height / 2) };
   });
   const score = meanBy(pixels, pixel => pixel.probability);
@@ -144,17 +147,17 @@ function traceComponent(
 export function traceLines(
   map: TextMap,
   imageSize: { width: number; height: number },
-  { pixelThreshold, minPixelCount, unclipRatio }: TraceSettings,
+  settings: TraceSettings,
 ): TracedLine[] {
   const pixelSize = { x: imageSize.width / map.width, y: imageSize.height / map.height };
-  const components = findComponents(map, pixelSize, pixelThreshold)
-    .filter(pixels => pixels.length >= minPixelCount)
+  const components = findComponents(map, pixelSize, settings.pixelThreshold)
+    .filter(pixels => pixels.length >= settings.minPixelCount)
     .map(findPrincipalAxis);
   const dominantAngle = findDominantAngle(components);
   return components.map(component => {
     const axisAngle =
       component.elongation >= MIN_DIRECTED_ELONGATION ? component.angle : dominantAngle;
     const angle = axisAngle + Math.PI * Math.round((dominantAngle - axisAngle) / Math.PI);
-    return traceComponent(component, angle, pixelSize.y, unclipRatio);
+    return traceComponent(component, angle, pixelSize.y, settings);
   });
 }
