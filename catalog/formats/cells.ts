@@ -1,8 +1,8 @@
 import { findWineTerms } from '@corklight/core/knowledge/findWineTerms';
 import { tokenizeText } from '@corklight/core/text';
+import { toTitleCase } from '@corklight/core/toTitleCase';
 import memoize from 'lodash/memoize';
 import { parseDecimal } from '../../functions/src/tables/parseDecimal';
-import { toTitleCase } from '../names/toTitleCase';
 import { RowError } from './catalogFormat';
 
 const MAX_NAME_LENGTH = 200;

@@ -1,13 +1,13 @@
 import { getGrapesBySpelling } from '@corklight/core/knowledge/grapes';
 import { listStyleTerms, listSweetnessTerms } from '@corklight/core/knowledge/labelTerms';
 import { getRegionsByName } from '@corklight/core/knowledge/regions';
+import { toTitleCase } from '@corklight/core/toTitleCase';
 import groupBy from 'lodash/groupBy';
 import memoize from 'lodash/memoize';
 import rangeRight from 'lodash/rangeRight';
 import type { WineRecord } from '../../functions/src/catalog/merging/wineRecord';
 import { tokenizeIdentity } from '../../functions/src/catalog/merging/wineryKey';
 import { sortByFrequency } from '../../functions/src/catalog/wineries';
-import { toTitleCase } from './toTitleCase';
 
 const MAX_PHRASE_WORD_COUNT = 6;
 const CAPITALIZED_WORD = /\p{Lu}\p{Ll}{3,}/gu;

@@ -16,9 +16,9 @@ function capitalizeWord(word: string, index: number): string {
   if (INITIALISM.test(word) && !ABBREVIATIONS.has(word)) {
     return word.toUpperCase();
   }
-  const capitalizedWord = word.replace(
-    /(?<=^|[-/(.&"]|^mc|^(?:[dlo]|dell|sant)['’])\p{L}/gu,
-    upperFirst,
+  const capitalizedWord = upperFirst(word).replace(
+    /([-/(.&"]|^Mc|^(?:[DLO]|Dell|Sant)['’])(\p{L})/gu,
+    (_match, prefix, letter) => prefix + upperFirst(letter),
   );
   return index > 0 ? capitalizedWord.replace(/^D(?=(ell)?['’])/, 'd') : capitalizedWord;
 }
