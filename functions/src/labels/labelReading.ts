@@ -1,7 +1,7 @@
 import { distance } from 'fastest-levenshtein';
 import { maxBy, minBy, orderBy, uniqBy } from 'lodash';
 import { normalizeText } from '@corklight/core/text';
-import { toTitleCase } from '../../../catalog/names/toTitleCase';
+import { toTitleCase } from '@corklight/core/toTitleCase';
 import { isGenericWord } from '../matching/genericWords';
 import { listLabelTerms, tokenizeWineText, type WineTerm } from '../matching/wineTokens';
 import type { LabelReading } from '../services/labelRecognition';

@@ -1,6 +1,6 @@
 import { dropRightWhile, max, meanBy, orderBy } from 'lodash';
 import { getKnownTermTokens } from '@corklight/core/knowledge/findWineTerms';
-import { toTitleCase } from '../../../catalog/names/toTitleCase';
+import { toTitleCase } from '@corklight/core/toTitleCase';
 import type { DecodedWord } from '../matching/decodedWords';
 import type { DecodedLine } from '../matching/decodeLine';
 import {
