@@ -11,6 +11,7 @@ import {
   commitImportContract,
   importProgressSchema,
   listImportsContract,
+  pauseImportContract,
   previewImportContract,
   undoImportContract,
   type ImportPreview,
@@ -18,6 +19,7 @@ import {
   type ImportRecord,
   type ImportRequest,
 } from '@corklight/core/transfer/imports';
+import noop from 'lodash/noop';
 import sumBy from 'lodash/sumBy';
 import { callFunction } from './callFunction';
 import { runRequestAs } from './request';
@@ -26,19 +28,16 @@ import { streamFunction } from './streamFunction';
 /** Allows for a 10 MB upload on a slow connection. */
 const TRANSFER_TIMEOUT_MS = 180_000;
 
-interface ProgressOptions {
-  /** Receives the completed share, from 0 to 1. */
-  onProgress(fraction: number): void;
-  signal?: AbortSignal;
-}
+/** Receives the completed share, from 0 to 1. */
+type ProgressListener = (fraction: number) => void;
 
-function createStreamOptions({ onProgress, signal }: ProgressOptions) {
+function createStreamOptions(onProgress: ProgressListener) {
   let totalCount = 1;
   function onChunk({ remainingCount }: ImportProgress): void {
     totalCount = Math.max(totalCount, remainingCount);
     onProgress(1 - remainingCount / totalCount);
   }
-  return { chunkSchema: importProgressSchema, onChunk, signal };
+  return { chunkSchema: importProgressSchema, onChunk };
 }
 
 /** Sends requests until a response `isFinal`. Rejects if `userId` signs out in between. */
@@ -60,28 +59,38 @@ export function previewImport(request: ImportRequest): Promise<ImportPreview> {
   return callFunction(previewImportContract, request, TRANSFER_TIMEOUT_MS);
 }
 
-/** Resolves to the import's id, or to null if the file changed nothing. */
+/** Runs the import until it is complete or `isPauseRequested` returns true. */
 export async function commitImport(
   userId: string,
   request: ImportRequest,
-  options: ProgressOptions,
-): Promise<string | null> {
-  const streamOptions = createStreamOptions(options);
-  const [{ importId }] = await collectResponses(
+  onProgress: ProgressListener,
+  isPauseRequested: () => boolean,
+) {
+  const streamOptions = createStreamOptions(fraction => {
+    onProgress(fraction);
+    // A chunk proves that the import exists on the server. The next chunk repeats a failed request.
+    if (isPauseRequested()) {
+      callFunction(pauseImportContract, {}).catch(noop);
+    }
+  });
+  const responses = await collectResponses(
     userId,
     () => streamFunction(commitImportContract, request, streamOptions),
-    response => response.remainingCount === 0,
+    response => response.remainingCount === 0 || isPauseRequested(),
   );
-  return importId;
+  return {
+    importId: responses[0].importId,
+    isComplete: responses.some(response => response.remainingCount === 0),
+  };
 }
 
 /** Resolves to the number of records that were kept because the member had edited them. */
 export async function undoImport(
   userId: string,
   importId: string,
-  options: ProgressOptions,
+  onProgress: ProgressListener,
 ): Promise<number> {
-  const streamOptions = createStreamOptions(options);
+  const streamOptions = createStreamOptions(onProgress);
   const responses = await collectResponses(
     userId,
     () => streamFunction(undoImportContract, { importId }, streamOptions),

@@ -5,6 +5,7 @@ import {
   type ImportRecord,
   type ImportRequest,
 } from '@corklight/core/transfer/imports';
+import { useNavigation } from '@react-navigation/native';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 import { commitImport, fetchImports, previewImport, undoImport } from '../api/transfer';
@@ -27,20 +28,31 @@ function refreshMemberData(): void {
 
 /** The state of one import, from choosing a file to undoing it. */
 export function useImport(userId: string) {
+  const navigation = useNavigation();
   const [request, setRequest] = useState<ImportRequest | null>(null);
   const [progress, setProgress] = useState(0);
-  const [isPaused, setIsPaused] = useState(false);
-  const abortController = useRef<AbortController>(null);
+  const [isPausing, setIsPausing] = useState(false);
+  const isPauseRequested = useRef(false);
 
   const preview = useMutation({ mutationFn: previewImport });
 
   const commit = useMutation({
     mutationFn: (answeredRequest: ImportRequest) => {
       setProgress(0);
-      setIsPaused(false);
-      abortController.current = new AbortController();
-      const { signal } = abortController.current;
-      return commitImport(userId, answeredRequest, { onProgress: setProgress, signal });
+      setIsPausing(false);
+      isPauseRequested.current = false;
+      return commitImport(userId, answeredRequest, setProgress, () => isPauseRequested.current);
+    },
+    // The import continues after the member leaves the screen.
+    onSuccess: ({ isComplete }) => {
+      if (isComplete && !navigation.isFocused()) {
+        showToast('Your import is finished');
+      }
+    },
+    onError: () => {
+      if (!navigation.isFocused()) {
+        showToast('Your import stopped. Import the same file to continue.', { kind: 'error' });
+      }
     },
     onSettled: refreshMemberData,
   });
@@ -66,7 +78,7 @@ export function useImport(userId: string) {
   const undo = useMutation({
     mutationFn: (importId: string) => {
       setProgress(0);
-      return undoImport(userId, importId, { onProgress: setProgress });
+      return undoImport(userId, importId, setProgress);
     },
     onSuccess: (keptCount, importId) => {
       queryClient.setQueryData<ImportRecord[]>(['imports', userId], imports =>
@@ -93,15 +105,15 @@ export function useImport(userId: string) {
   }
 
   function pauseImport(): void {
-    setIsPaused(true);
-    abortController.current?.abort();
+    setIsPausing(true);
+    isPauseRequested.current = true;
   }
 
   async function confirmUndo(importId: string): Promise<void> {
     const isConfirmed = await confirmAction({
       title: 'Undo this import?',
       message:
-        'Everything it added or changed goes back. Entries you’ve edited since, and your tier, stay.',
+        'This removes what it added and restores what it changed. You keep your tier and anything you’ve edited since.',
       confirmLabel: 'Undo import',
       cancelLabel: 'Keep it',
       isDestructive: true,
@@ -114,7 +126,7 @@ export function useImport(userId: string) {
   return {
     request,
     progress,
-    isPaused,
+    isPausing,
     pickFile,
     preview,
     commit,

@@ -13,7 +13,7 @@ import { useImport } from '../hooks/useImport';
 import { describeError } from '../utils/describeError';
 
 function ImportSteps({ userId }: { userId: string }) {
-  const { request, progress, isPaused, pickFile, preview, commit, undo, ...actions } =
+  const { request, progress, isPausing, pickFile, preview, commit, undo, ...actions } =
     useImport(userId);
   const { answerQuestion, pauseImport, confirmUndo, resetImport } = actions;
   const openFilePicker = () => pickFile.mutate();
@@ -74,7 +74,9 @@ function ImportSteps({ userId }: { userId: string }) {
     return (
       <Screen
         title="Import"
-        footer={<Button label="Pause" variant="secondary" onPress={pauseImport} />}
+        footer={
+          <Button label="Pause" variant="secondary" isLoading={isPausing} onPress={pauseImport} />
+        }
       >
         <ImportProgress
           icon="download"
@@ -85,12 +87,11 @@ function ImportSteps({ userId }: { userId: string }) {
       </Screen>
     );
   }
-  if (commit.isError) {
+  if (commit.isError || commit.data?.isComplete === false) {
     return (
       <Screen title="Import" onBack={resetImport}>
         <ImportInterrupted
           error={commit.error}
-          isPaused={isPaused}
           onContinue={() => commit.mutate(request)}
           onClose={resetImport}
         />

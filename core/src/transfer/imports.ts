@@ -87,7 +87,7 @@ export const importRecordSchema = importCountsSchema.extend({
   userId: idSchema,
   fileName: z.string(),
   fileHash: z.string(),
-  status: z.enum(['running', 'done', 'undoing']),
+  status: z.enum(['running', 'paused', 'done', 'undoing']),
   createdAt: timestampSchema,
 });
 export type ImportRecord = z.infer<typeof importRecordSchema>;
@@ -108,6 +108,9 @@ export const commitImportContract = defineContract(
   importRequestSchema,
   importProgressSchema.extend({ importId: idSchema.nullable() }),
 );
+
+/** Stops a running `commitImport` before its next batch. A disconnect may not reach the function. */
+export const pauseImportContract = defineContract('pauseImport', z.object({}), z.object({}));
 
 /** Repeat the call until `remainingCount` is 0. `keptCount` counts the edited records of one call. */
 export const undoImportContract = defineContract(

@@ -14,6 +14,7 @@ import {
   type ChangeBatch,
   type ProgressContext,
 } from './importStore';
+import { queryMemberDocuments } from './memberDocuments';
 import { IMPORT_TABLES } from './planning/memberRecords';
 import { prepareImport } from './prepareImport';
 
@@ -56,25 +57,42 @@ function startImport(record: Omit<ImportRecord, 'status' | 'createdAt'>): Promis
   });
 }
 
-async function assertNotUndone(transaction: Transaction, importId: string): Promise<void> {
+/** Throws if the import was undone. */
+async function isImportPaused(transaction: Transaction, importId: string): Promise<boolean> {
   const document = await transaction.get(getImportReference(importId));
   if (!document.exists || document.get('status') === 'undoing') {
     throw new AppError('failed-precondition', 'This import was undone.');
   }
+  return document.get('status') === 'paused';
+}
+
+export function pauseImport(userId: string): Promise<void> {
+  return runMemberTransaction(userId, async transaction => {
+    const query = queryMemberDocuments('imports', userId).where('status', '==', 'running');
+    const { docs } = await transaction.get(query);
+    docs.forEach(document => transaction.update(document.ref, { status: 'paused' }));
+  });
 }
 
 function finishImport({ userId, importId }: WriteContext): Promise<void> {
   return runMemberTransaction(userId, async transaction => {
-    await assertNotUndone(transaction, importId);
-    transaction.update(getImportReference(importId), { status: 'done' });
+    const document = await transaction.get(getImportReference(importId));
+    if (document.exists && document.get('status') !== 'undoing') {
+      transaction.update(document.ref, { status: 'done' });
+    }
   });
 }
 
-/** Returns the number of records written. One that changed since planning is left to the next call. */
-function writeBatch(batch: ChangeBatch, context: WriteContext): Promise<number> {
+/**
+ * Returns the number of records written, or null if the import is paused. A record that changed
+ * since planning is left to the next call.
+ */
+function writeBatch(batch: ChangeBatch, context: WriteContext): Promise<number | null> {
   const { userId, importId, plannedUpdateTimes } = context;
   return runMemberTransaction(userId, async transaction => {
-    await assertNotUndone(transaction, importId);
+    if (await isImportPaused(transaction, importId)) {
+      return null;
+    }
     const documents = await readChangedDocuments(transaction, batch);
     const writes = documents
       .map((document, index) => ({ document, change: batch.changes[index] }))
@@ -112,7 +130,7 @@ function writeBatch(batch: ChangeBatch, context: WriteContext): Promise<number> 
 export async function commitImport(
   userId: string,
   request: ImportRequest,
-  { sendChunk, signal }: ProgressContext,
+  { sendChunk }: ProgressContext,
 ) {
   const { preview, changes, records } = await prepareImport(userId, request);
   if (preview.ambiguousDate && !request.dateOrder) {
@@ -144,10 +162,11 @@ export async function commitImport(
   let remainingCount = sumBy(batches, batch => batch.changes.length);
   for (const batch of batches) {
     await sendChunk({ remainingCount });
-    if (signal?.aborted || Date.now() > deadline) {
+    const writtenCount = await writeBatch(batch, context);
+    remainingCount -= writtenCount ?? 0;
+    if (writtenCount === null || Date.now() > deadline) {
       break;
     }
-    remainingCount -= await writeBatch(batch, context);
   }
   if (tastingCount > 0) {
     await recountJourney(userId);

@@ -2,12 +2,13 @@ import { exportAccountPageContract, exportCsvPageContract } from '@corklight/cor
 import {
   commitImportContract,
   listImportsContract,
+  pauseImportContract,
   previewImportContract,
   undoImportContract,
 } from '@corklight/core/transfer/imports';
 import { createCallable } from '../platform/callable';
 import { RUNTIMES } from '../platform/runtime';
-import { commitImport } from './commitImport';
+import { commitImport, pauseImport } from './commitImport';
 import { exportAccountPage } from './exportAccountPage';
 import { exportCsvPage } from './exportCsvPage';
 import { listImports } from './importStore';
@@ -15,6 +16,7 @@ import { prepareImport } from './prepareImport';
 import { undoImport } from './undoImport';
 
 const BULK_OPTIONS = { access: 'member', runtime: RUNTIMES.bulk } as const;
+const STANDARD_OPTIONS = { access: 'member', runtime: RUNTIMES.standard } as const;
 
 export function createTransferFunctions() {
   return {
@@ -26,12 +28,20 @@ export function createTransferFunctions() {
     commitImport: createCallable(commitImportContract, BULK_OPTIONS, (request, context) =>
       commitImport(context.user.id, request, context),
     ),
+    pauseImport: createCallable(
+      pauseImportContract,
+      STANDARD_OPTIONS,
+      async (_request, { user }) => {
+        await pauseImport(user.id);
+        return {};
+      },
+    ),
     undoImport: createCallable(undoImportContract, BULK_OPTIONS, ({ importId }, context) =>
       undoImport(context.user.id, importId, context),
     ),
     listImports: createCallable(
       listImportsContract,
-      { access: 'member', runtime: RUNTIMES.standard },
+      STANDARD_OPTIONS,
       async (_request, { user }) => ({ imports: await listImports(user.id) }),
     ),
     exportCsvPage: createCallable(

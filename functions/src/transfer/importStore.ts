@@ -29,7 +29,6 @@ export const WRITE_TIME_LIMIT_MS = MINUTE_MS;
 
 export interface ProgressContext {
   sendChunk(progress: ImportProgress): Promise<void>;
-  signal: AbortSignal | undefined;
 }
 
 /** The changes of one transaction. */

@@ -65,11 +65,7 @@ function revertBatch(userId: string, batch: LoggedBatch, keptIds?: Set<string>):
  * Reverts as much of the import as the time limit allows. A repeated call continues it. Only the
  * latest import can be undone, because a later one depends on the records that it found unchanged.
  */
-export async function undoImport(
-  userId: string,
-  importId: string,
-  { sendChunk, signal }: ProgressContext,
-) {
+export async function undoImport(userId: string, importId: string, { sendChunk }: ProgressContext) {
   const importIndex = (await listImports(userId)).findIndex(record => record.id === importId);
   if (importIndex === -1) {
     return { remainingCount: 0, keptCount: 0 };
@@ -91,7 +87,7 @@ export async function undoImport(
   let keptCount = 0;
   for (const batch of batches) {
     await sendChunk({ remainingCount });
-    if (signal?.aborted || Date.now() > deadline) {
+    if (Date.now() > deadline) {
       break;
     }
     if (batch.table === 'cellarBottles' || batch.table === 'tastings') {

@@ -30,8 +30,6 @@ export function ImportDone({ counts, importId, onPickFile, onUndo }: ImportDoneP
     actions.push({ label: 'Undo this import', variant: 'plain', onPress: () => onUndo(importId) });
   }
   const summary = describeCounts(counts);
-  const hint = summary
-    ? `Corklight now has ${summary} from this file.`
-    : 'Your cellar is up to date.';
+  const hint = summary ? `${summary} imported.` : 'Your cellar is up to date.';
   return <EmptyState icon="checkmark" title={TITLE} hint={hint} actions={actions} />;
 }

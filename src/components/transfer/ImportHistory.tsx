@@ -8,11 +8,6 @@ import { Section } from '../common/Section';
 import { describeCounts } from './describeCounts';
 import { IconHeading } from './IconHeading';
 
-const STATUS_HINTS = {
-  running: 'Not finished. Choose the same file to continue.',
-  undoing: 'Partly undone. Undo it again to finish.',
-};
-
 interface ImportHistoryProps {
   userId: string;
   onUndo(importId: string): void;
@@ -37,7 +32,9 @@ export function ImportHistory({ userId, onUndo }: ImportHistoryProps) {
           />
           {record.status !== 'done' && (
             <AppText variant="small" color="warning">
-              {STATUS_HINTS[record.status]}
+              {record.status === 'undoing'
+                ? 'Partly undone. Undo it again to finish.'
+                : 'Not finished. Choose the same file to continue.'}
             </AppText>
           )}
           {index === 0 && (

@@ -5,23 +5,18 @@ import { EmptyState } from '../common/EmptyState';
 const SAVED_HINT = 'What’s imported so far is saved. Continuing adds no duplicates.';
 
 interface ImportInterruptedProps {
-  error: unknown;
-  isPaused: boolean;
+  /** Null if the member paused the import. */
+  error: Error | null;
   onContinue(): void;
   onClose(): void;
 }
 
-export function ImportInterrupted({
-  error,
-  isPaused,
-  onContinue,
-  onClose,
-}: ImportInterruptedProps) {
+export function ImportInterrupted({ error, onContinue, onClose }: ImportInterruptedProps) {
   const actions = [
     { label: 'Continue importing', onPress: onContinue },
     { label: 'Not now', onPress: onClose },
   ];
-  if (isPaused) {
+  if (!error) {
     return <EmptyState icon="pause" title="Import paused" hint={SAVED_HINT} actions={actions} />;
   }
   return hasErrorCode(error, 'offline') ? (

@@ -17,17 +17,17 @@ type TabName = (typeof TAB_NAMES)[number];
 
 const TABS: Record<TabName, { label: string; hint: string; emptyHint: string }> = {
   matchedWines: {
-    label: 'Matched',
+    label: 'matched',
     hint: 'We found these wines in the catalog.',
     emptyHint: 'No wine is a sure match for one in the catalog.',
   },
   privateWines: {
-    label: 'Private',
+    label: 'private',
     hint: 'With no sure match in the catalog, these become wines that only you can see.',
     emptyHint: 'No private wines are needed.',
   },
   skippedRows: {
-    label: 'Skipped',
+    label: 'skipped',
     hint: 'What we’re leaving out, and why.',
     emptyHint: 'No rows are skipped.',
   },
@@ -64,7 +64,7 @@ export function PreviewList({ preview, header }: { preview: ImportPreview; heade
   const items = useMemo(() => listItems(preview, tabName), [preview, tabName]);
   const tabs = TAB_NAMES.map(name => ({
     value: name,
-    label: `${preview[name].length.toLocaleString('en-US')}\n${TABS[name].label}`,
+    label: `${preview[name].length.toLocaleString('en-US')} ${TABS[name].label}`,
   }));
   return (
     <QueryList

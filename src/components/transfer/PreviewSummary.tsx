@@ -1,14 +1,10 @@
 import { formatCount } from '@corklight/core/text';
 import type { FileKind, ImportPreview, ImportSource } from '@corklight/core/transfer/imports';
-import { StyleSheet } from 'react-native';
-import { joinDetails } from '../../utils/joinDetails';
 import { AppText } from '../common/AppText';
-import { Icon } from '../common/Icon';
 import { Card, Column, Row } from '../common/Layout';
 import { PillGroup } from '../common/PillGroup';
 import { IconHeading } from './IconHeading';
-
-const MAX_LISTED_ROW_COUNT = 5;
+import { PreviewNotices } from './PreviewNotices';
 
 const SOURCE_LABELS: Record<ImportSource, string> = {
   cellartracker: 'From CellarTracker',
@@ -21,36 +17,6 @@ const FILE_KIND_OPTIONS: { value: FileKind; label: string }[] = [
   { value: 'cellar', label: 'I own them' },
   { value: 'journal', label: 'I only tasted them' },
 ];
-
-function describeRows(rows: number[]): string {
-  const listedRows = rows.slice(0, MAX_LISTED_ROW_COUNT).join(', ');
-  const unlistedCount = rows.length - MAX_LISTED_ROW_COUNT;
-  const suffix = unlistedCount > 0 ? ` and ${unlistedCount.toLocaleString('en-US')} more` : '';
-  return `${rows.length === 1 ? 'Row' : 'Rows'} ${listedRows}${suffix}`;
-}
-
-function listNotices({ recordCounts, tastingCount, warnings, ignoredColumns }: ImportPreview) {
-  const { created, updated, removed, unchanged } = recordCounts;
-  const notices: { message: string; detail?: string }[] = [];
-  if (updated + removed + unchanged > 0) {
-    const counts = Object.entries({ new: created, updated, removed, unchanged }).map(
-      ([label, count]) => count > 0 && `${count.toLocaleString('en-US')} ${label}`,
-    );
-    notices.push({
-      message: 'Entries you already have aren’t added twice.',
-      detail: joinDetails(...counts),
-    });
-  }
-  if (tastingCount > 0) {
-    notices.push({ message: 'Tastings count toward your tier and palate, but earn no tokens.' });
-  }
-  notices.push(...warnings.map(({ message, rows }) => ({ message, detail: describeRows(rows) })));
-  if (ignoredColumns.length > 0) {
-    const message = `${formatCount(ignoredColumns.length, 'column is', 'columns are')} left out.`;
-    notices.push({ message, detail: ignoredColumns.join(', ') });
-  }
-  return notices;
-}
 
 function CountTile({ count, noun }: { count: number; noun: string }) {
   return (
@@ -89,19 +55,7 @@ export function PreviewSummary({ fileName, preview, onChangeFileKind }: PreviewS
         <CountTile count={preview.bottleCount} noun="bottle" />
         <CountTile count={preview.tastingCount} noun="tasting" />
       </Row>
-      {listNotices(preview).map(({ message, detail }) => (
-        <Row key={message} style={styles.notice}>
-          <Icon name="information-circle-outline" size={18} color="accentText" />
-          <Column isFlexible>
-            <AppText variant="small" color="body">
-              {message}
-            </AppText>
-            {detail ? <AppText variant="caption">{detail}</AppText> : null}
-          </Column>
-        </Row>
-      ))}
+      <PreviewNotices preview={preview} />
     </Column>
   );
 }
-
-const styles = StyleSheet.create({ notice: { alignItems: 'flex-start' } });

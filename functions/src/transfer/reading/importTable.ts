@@ -76,7 +76,9 @@ function detectSource(columnKeys: string[]): ImportSource {
 }
 
 function findColumnIndexes(header: string[], source: ImportSource): Record<Field, number[]> {
-  const unrelatedKeys = source === 'cellartracker' ? CELLARTRACKER_UNRELATED_KEYS : [];
+  const hasWineColumn = header.map(toColumnKey).includes('wine');
+  const unrelatedKeys =
+    source === 'cellartracker' && hasWineColumn ? CELLARTRACKER_UNRELATED_KEYS : [];
   const columns = header
     .map((name, index) => ({ index, key: toColumnKey(name.replace(HEADER_SUFFIX_PATTERN, '')) }))
     .filter(column => !unrelatedKeys.includes(column.key));

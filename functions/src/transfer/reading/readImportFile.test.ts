@@ -77,7 +77,7 @@ describe('CellarTracker', () => {
   });
 
   test('Tag: a list holds no bottles', () => {
-    expect(readStock('ListName,iWine,Wine', 'Wishlist,1,Alder')).toEqual([
+    expect(readStock('ListName,iWine,Wine', 'To buy,1,Alder')).toEqual([
       'On a list, not in your cellar',
     ]);
   });
