@@ -26,6 +26,8 @@ export interface TextBounds {
   bottom: number;
 }
 
+type RowPosition = Pick<LabelLine, 'y' | 'height'>;
+
 const MIN_LEGIBLE_CONFIDENCE = 0.7;
 const MIN_LEGIBLE_LETTER_COUNT = 3;
 /** How far from the image's center the bottle is expected, as a share of the shorter side. */
@@ -44,6 +46,10 @@ export function isLegible({ text, confidence }: RecognizedText): boolean {
 /** Estimates the number of correctly read letters. */
 export function measureLegibility(lines: RecognizedText[]): number {
   return sumBy(lines, ({ text, confidence }) => countLetters(text) * confidence ** 4);
+}
+
+export function isSameRow(first: RowPosition, second: RowPosition): boolean {
+  return Math.abs(first.y - second.y) < Math.min(first.height, second.height) / 2;
 }
 
 /** Sorts `lines` into reading order and weighs them. `angle` is the direction of the label's text. */
@@ -80,16 +86,13 @@ export function analyzeLayout(
       .map(line => getAxisDistance(line) + line.width / 2),
   );
   const isOnBottle = (line: { x: number }) =>
-    getAxisDistance(line) <= LABEL_WIDTH_TOLERANCE * halfWidth;
+    getAxisDistance(line) <= LABEL_WIDTH_TOLERANCE * halfWidth ||
+    Math.abs(line.x) <= MIN_LABEL_HALF_WIDTH * sideLength;
   const maxHeight = max(legibleLines.filter(isOnBottle).map(line => line.height)) ?? Infinity;
 
   // The parts of one row share a sort key, and so run from left to right.
-  const getRowY = ({ y, height }: { y: number; height: number }) =>
-    Math.min(
-      ...uprightLines
-        .filter(other => Math.abs(other.y - y) < Math.min(other.height, height) / 2)
-        .map(other => other.y),
-    );
+  const getRowY = (line: RowPosition) =>
+    Math.min(...uprightLines.filter(other => isSameRow(line, other)).map(other => other.y));
 
   return sortBy(uprightLines, [getRowY, 'x']).map(line => ({
     ...line,

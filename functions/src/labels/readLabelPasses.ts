@@ -1,4 +1,4 @@
-import { orderBy, sumBy } from 'lodash';
+import { maxBy, orderBy, sumBy } from 'lodash';
 import { reverseBand } from '../ocr/geometry';
 import { createPipeline, renderPipeline, type RasterImage } from '../ocr/photo';
 import { recognizeBand, type RecognitionSettings } from '../ocr/recognition';
@@ -55,6 +55,10 @@ const UPRIGHT_CONFIDENCE = 0.9;
 /** With fewer legible letters, the overview is repeated with the photo on its side. */
 const MIN_OVERVIEW_LEGIBILITY = 12;
 
+function isAligned(line: TracedLine, angle: number): boolean {
+  return Math.cos(line.angle - angle) > Math.SQRT1_2;
+}
+
 function reverseLine(line: TracedLine): TracedLine {
   return { ...line, band: reverseBand(line.band), angle: line.angle + Math.PI };
 }
@@ -108,11 +112,24 @@ async function readOverview(image: RasterImage) {
 }
 
 function findTextAngle(lines: RecognizedLine[]): number {
-  const legibleLines = lines.filter(isLegible);
+  const getAlignedLines = ({ angle }: RecognizedLine) =>
+    lines.filter(line => isLegible(line) && isAligned(line, angle));
+  const mainLines = maxBy(lines.map(getAlignedLines), measureLegibility) ?? [];
   return Math.atan2(
-    sumBy(legibleLines, line => line.coreLength * line.height * Math.sin(line.angle)),
-    sumBy(legibleLines, line => line.coreLength * line.height * Math.cos(line.angle)),
+    sumBy(mainLines, line => line.coreLength * line.height * Math.sin(line.angle)),
+    sumBy(mainLines, line => line.coreLength * line.height * Math.cos(line.angle)),
   );
+}
+
+/** Reads an upright label. Text that runs along the bottle is read in both directions. */
+async function readUprightLabel(label: RasterImage, settings: PassSettings): Promise<LabelLine[]> {
+  const lines = (await findLines(label, settings)).map(async line => {
+    const directions = [line, reverseLine(line)].filter(
+      direction => !isAligned(direction, Math.PI),
+    );
+    return orderBy(await recognizeLines(label, directions, settings), 'confidence', 'desc')[0];
+  });
+  return analyzeLayout(await Promise.all(lines), label, 0);
 }
 
 /** Yields successive readings of a label. Each is computed only when the caller asks for it. */
@@ -133,7 +150,6 @@ export async function* readLabelPasses(photo: RasterImage): AsyncGenerator<Label
 
   const label = bounds ? await cropLabel(overview.image, angle, bounds) : overview.image;
   for (const settings of [HEADLINE_PASS, DETAIL_PASS]) {
-    const lines = await recognizeLines(label, await findLines(label, settings), settings);
-    yield { lines: analyzeLayout(lines, label, 0), isPale };
+    yield { lines: await readUprightLabel(label, settings), isPale };
   }
 }

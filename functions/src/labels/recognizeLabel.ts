@@ -2,6 +2,8 @@ import type { MatchableWine } from '../matching/wineIndex';
 import { getWineMatcher } from '../matching/wineMatcher';
 import { decodePhoto } from '../ocr/photo';
 import type { LabelRecognition } from '../services/labelRecognition';
+import { joinFragments } from './joinFragments';
+import type { LabelLine } from './labelLayout';
 import { createLabelReading } from './labelReading';
 import type { DecodedLabelLine } from './nameBlocks';
 import { readLabelPasses, type LabelPass } from './readLabelPasses';
@@ -14,11 +16,15 @@ export async function matchPasses<Wine extends MatchableWine>(
   wines: readonly Wine[],
 ): Promise<LabelRecognition<Wine>> {
   const matcher = getWineMatcher(wines);
+  const decodeLine = (line: LabelLine) => ({ ...line, ...matcher.decodeLine(line.frames) });
   const decodedPasses: DecodedLabelLine[][] = [];
+  const joinedLines: DecodedLabelLine[] = [];
   let match = matcher.matchLabel({ lines: [], isPale: false });
   for await (const { lines, isPale } of passes) {
-    decodedPasses.push(lines.map(line => ({ ...line, ...matcher.decodeLine(line.frames) })));
-    match = matcher.matchLabel({ lines: decodedPasses.flat(), isPale });
+    decodedPasses.push(lines.map(decodeLine));
+    // A joined line only suggests tokens; its words are already those of its fragments.
+    joinedLines.push(...joinFragments(lines).map(line => ({ ...decodeLine(line), words: [] })));
+    match = matcher.matchLabel({ lines: [...decodedPasses.flat(), ...joinedLines], isPale });
     if (match.isConfident) {
       break;
     }

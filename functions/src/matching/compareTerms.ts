@@ -123,7 +123,10 @@ function getExclusiveGroup(term: WineTerm): string | null {
 }
 
 /** True if a wine with `term` in its name and one without it are different wines. */
-export function isDistinguishingTerm(term: WineTerm, { type }: WineProfile): boolean {
+export function isDistinguishingTerm(
+  term: WineTerm,
+  { type, hasStandaloneCuvee }: WineProfile,
+): boolean {
   if (OPTIONAL_TERM_NAMES.includes(term.name) || term.tokens.includes('classe')) {
     return false;
   }
@@ -131,7 +134,8 @@ export function isDistinguishingTerm(term: WineTerm, { type }: WineProfile): boo
     case 'style':
       // Colheita and Vintage are styles of Port, but on a table wine they only mean harvest.
       return (
-        (term.requiredType ?? type) === type || (term.name === 'Vintage' && type === 'sparkling')
+        (term.requiredType ?? type) === type ||
+        (term.name === 'Vintage' && type === 'sparkling' && !hasStandaloneCuvee)
       );
     case 'type':
       return term.type === 'rose' && type !== 'rose';

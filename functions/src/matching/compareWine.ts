@@ -1,7 +1,7 @@
 import { sumBy } from 'lodash';
 import { compareTerms, isDistinguishingTerm, type TermRelation } from './compareTerms';
 import type { Feature, WineProfile } from './wineProfile';
-import { isSameTerm, type WineTerm } from './wineTokens';
+import { isSameTerm, removeTerms, type WineTerm } from './wineTokens';
 
 export interface TokenEvidence {
   /** From 0 to 1: how sure it is that the text has the token. */
@@ -86,11 +86,9 @@ export function compareWine(evidence: TextEvidence, profile: WineProfile): WineC
     !profile.hasProperWinery &&
     !evidence.normalizedText.includes(profile.winery.tokens.map(({ token }) => token).join(' '));
   const maxWineryCoverage = isWineryAmbiguous ? AMBIGUOUS_WINERY_COVERAGE : 1;
-  const relations = compareTerms(evidence.terms, profile);
   let score =
     scoreFeature(profile.winery, evidence, maxWineryCoverage) +
-    scoreFeature(profile.cuvee, evidence) +
-    sumBy(relations, relation => RELATION_SCORES[relation]);
+    scoreFeature(profile.cuvee, evidence);
 
   const foundTerms: WineTerm[] = [];
   const missingTerms: WineTerm[] = [];
@@ -108,8 +106,14 @@ export function compareWine(evidence: TextEvidence, profile: WineProfile): WineC
     }
   }
 
+  // An appellation that is there but garbled keeps the bottler's address from contradicting it.
+  const garbledRegions = foundTerms.filter(
+    ({ kind, tokens }) =>
+      kind === 'region' && removeTerms(tokens, evidence.terms).length === tokens.length,
+  );
+  const relations = compareTerms([...evidence.terms, ...garbledRegions], profile);
   return {
-    score,
+    score: score + sumBy(relations, relation => RELATION_SCORES[relation]),
     wineryCoverage: Math.min(
       measureDistinctiveCoverage(profile.winery, evidence) ?? 1,
       maxWineryCoverage,

@@ -38,6 +38,7 @@ const GENERIC_WORDS = new Set([
   ...WINERY_SUFFIXES,
   ...FUNCTION_WORDS,
   ...BOILERPLATE_WORDS,
+  'cuvee',
 ]);
 
 export function listGenericWords(): string[] {

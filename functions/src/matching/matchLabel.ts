@@ -53,7 +53,7 @@ const MAX_HEADLINE_LENGTH = 20;
 const MIN_HEADLINE_CONFIDENCE = 0.7;
 /** Any garbled name resembles some short common word. */
 const MIN_MISREAD_WORD_LENGTH = 7;
-const PRAISE_WORDS = ['grand', 'cuvee', 'limited', 'edition'];
+const PRAISE_WORDS = ['grand', 'limited', 'edition'];
 
 function collectEvidence(lines: WeightedLine[]): TextEvidence {
   const tokens: TextEvidence['tokens'] = new Map();
@@ -113,12 +113,17 @@ function isWordExplained(
     PRAISE_WORDS.includes(token) ||
     terms.some(term => term.tokens.includes(token));
   const isWineToken = (token: string) => profile.knownTokens.has(token);
-  return readings.some(
-    reading =>
-      reading.every(token => isWineToken(token) || isCommonToken(token)) &&
-      (reading === tokens ||
-        reading.some(isWineToken) ||
-        reading.join('').length >= MIN_MISREAD_WORD_LENGTH),
+  // Glare or the bottle's edge may leave only a part of a word.
+  const isFragment = [...profile.titleTokens].join('').includes(tokens.join(''));
+  return (
+    isFragment ||
+    readings.some(
+      reading =>
+        reading.every(token => isWineToken(token) || isCommonToken(token)) &&
+        (reading === tokens ||
+          reading.some(isWineToken) ||
+          reading.join('').length >= MIN_MISREAD_WORD_LENGTH),
+    )
   );
 }
 

@@ -44,8 +44,21 @@ const MAX_FEATURE_WEIGHT = 13;
 /** Many wines share a term without having it in their name, so its rarity overstates its value. */
 const TERM_RARITY_FACTOR = 0.8;
 const MAX_TERM_WEIGHT = 5.5;
-/** Catalogs add a colour word to names whose label has none. */
+/** Catalogs and labels add or omit a colour word and "dry" freely. */
 const MAX_TYPE_TERM_WEIGHT = 2.5;
+/** Here a wine's name is usually that of a vineyard, which many makers share. */
+const SHARED_VINEYARD_REGIONS = [
+  'Burgundy',
+  'Alsace',
+  'Barolo',
+  'Barbaresco',
+  'Mosel',
+  'Rheingau',
+  'Pfalz',
+  'Nahe',
+  'Rheinhessen',
+  'Wachau',
+];
 const MIN_STANDALONE_CUVEE_WEIGHT = 7.5;
 const MIN_STANDALONE_TOKEN_WEIGHT = 7;
 
@@ -73,17 +86,20 @@ export function createWineProfile(wine: MatchableWine, { getRarity }: WineIndex)
     // One phrase can be several terms: Champagne is a region and a type.
     const meaningCount = terms.filter(({ tokens }) => tokens.join() === term.tokens.join()).length;
     const rarity = Math.max(...term.tokens.map(getRarity));
-    const maxWeight = term.kind === 'type' ? MAX_TYPE_TERM_WEIGHT : MAX_TERM_WEIGHT;
+    const maxWeight =
+      term.kind === 'type' || term.name === 'Dry' ? MAX_TYPE_TERM_WEIGHT : MAX_TERM_WEIGHT;
     const weight = Math.min(TERM_RARITY_FACTOR * rarity, maxWeight) / meaningCount;
     return { ...createFeature(term.tokens), weight, term };
   };
 
+  const identity = identifyWine(wine);
   const cuvee = createFeature(difference(removeTerms(nameTokens, terms), wineryTokens));
   return {
     winery: createFeature(wineryTokens),
     hasProperWinery: !removeTerms(wineryTokens, listTerms(wineryTokens)).every(isGenericWord),
     cuvee,
     hasStandaloneCuvee:
+      !identity.region?.path.some(name => SHARED_VINEYARD_REGIONS.includes(name)) &&
       cuvee.weight >= MIN_STANDALONE_CUVEE_WEIGHT &&
       cuvee.tokens.some(({ weight }) => weight >= MIN_STANDALONE_TOKEN_WEIGHT),
     terms: terms.map(createTermFeature),
@@ -95,7 +111,7 @@ export function createWineProfile(wine: MatchableWine, { getRarity }: WineIndex)
       ...removeTerms(grapeTokens, listTerms(grapeTokens)),
     ]),
     type: wine.type,
-    identity: identifyWine(wine),
+    identity,
   };
 }
 
