@@ -27,6 +27,7 @@ import {
 import chunk from 'lodash/chunk';
 import compact from 'lodash/compact';
 import omit from 'lodash/omit';
+import { ZodError } from 'zod';
 import { getDocumentReference, queryDocuments } from './documents';
 import { getFirebase } from './firebase';
 import { runRequestAs } from './request';
@@ -102,7 +103,11 @@ function commitOperation(operation: Operation): Promise<RecordBatch[]> {
         { maxAttempts: 1 },
       );
     } catch (error) {
-      throw error instanceof FirestoreError && error.code === 'invalid-argument'
+      // These failures would repeat on every retry and block the outbox, so they are refusals.
+      const isInvalid =
+        error instanceof ZodError ||
+        (error instanceof FirestoreError && error.code === 'invalid-argument');
+      throw isInvalid
         ? new AppError('invalid-argument', 'Some of its details can’t be stored.')
         : error;
     }

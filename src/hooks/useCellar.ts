@@ -10,10 +10,11 @@ import {
   type JournalEntry,
 } from '@corklight/core/cellar/journalEntries';
 import { listChangedIds } from '@corklight/core/cellar/operations';
-import type { TableName } from '@corklight/core/cellar/tables';
+import { EMPTY_TABLES, type TableName } from '@corklight/core/cellar/tables';
 import type { CellarContents } from '@corklight/core/cellar/wineLookup';
 import type { User } from '@corklight/core/account';
 import { calculateTier } from '@corklight/core/tiers';
+import pick from 'lodash/pick';
 import { useMemo } from 'react';
 import { createStore, useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
@@ -45,8 +46,15 @@ function useRecordList<Item>(
   table: TableName,
   listItems: (contents: CellarContents) => Item[],
 ): QueryState<Item[]> {
-  const contents = useCellarContents();
-  const items = useMemo(() => listItems(contents), [contents, listItems]);
+  // Selects only what the list reads, so that editing a bottle does not sort the journal again.
+  const tables = useReplica(
+    useShallow(state => pick(state.contents.tables, table, 'cellarCollections', 'privateWines')),
+  );
+  const wines = useReplica(state => state.contents.wines);
+  const items = useMemo(
+    () => listItems({ tables: { ...EMPTY_TABLES, ...tables }, wines }),
+    [tables, wines, listItems],
+  );
   const hasData = useIsDownloaded(table) || items.length > 0;
   const error = useReplica(state => (hasData ? null : state.syncError));
   return { data: hasData ? items : undefined, error, refetch: requestCellarPull };

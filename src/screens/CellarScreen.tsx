@@ -75,6 +75,7 @@ function MemberCellar({ userId }: { userId: string }) {
       {itemQuery.data?.length ? (
         <>
           <CellarToolbar
+            userId={userId}
             collections={collections}
             filter={filter}
             sortOrder={sortOrder}
@@ -91,7 +92,7 @@ function MemberCellar({ userId }: { userId: string }) {
         </>
       ) : (
         <ScrollContent>
-          <RefusalList />
+          <RefusalList screen="cellar" />
           <QueryView query={itemQuery} skeleton={<GridSkeleton />}>
             {() => <EmptyCellar onAddBottle={addBottle} />}
           </QueryView>

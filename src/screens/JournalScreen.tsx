@@ -35,7 +35,7 @@ export function JournalScreen({ navigation }: ScreenProps<'Journal'>) {
             <JournalGrid entries={entryQuery.data} />
           ) : (
             <ScrollContent>
-              <RefusalList />
+              <RefusalList screen="journal" />
               <QueryView query={entryQuery} skeleton={<GridSkeleton />}>
                 {() => (
                   <EmptyState

@@ -7,6 +7,7 @@ import { recountJourney } from '../../functions/src/journal/recountJourney';
 import { expectAccessible } from './support/accessibility';
 import { pickDate } from './support/device';
 import { expect, test } from './support/fixtures';
+import { getButton, openTab } from './support/flows';
 import { signIn } from './support/session';
 
 test.use({ contextOptions: { reducedMotion: 'reduce' } });
@@ -32,16 +33,16 @@ test('acceptance 6: the 10th distinct wine promotes to intermediate, at 10/30', 
 }) => {
   const [member, [wine]] = await Promise.all([createMemberWithTastings(9), storeWines()]);
   await signIn(page, member, `/wines/${wine.id}`);
-  await page.getByRole('button', { name: 'Log tasting' }).click();
+  await getButton(page, 'Log tasting').click();
   await page.getByRole('radio', { name: '4 stars' }).click();
   await expectAccessible(page);
-  await page.getByRole('button', { name: 'Save' }).click();
+  await getButton(page, 'Save').click();
 
   await expect(page.getByRole('heading', { name: 'You’ve reached Intermediate!' })).toBeVisible();
   await expectAccessible(page);
-  await page.getByRole('button', { name: 'Cheers' }).click();
-  await page.getByRole('button', { name: 'Back' }).click();
-  await page.getByLabel('Profile', { exact: true }).click();
+  await getButton(page, 'Cheers').click();
+  await getButton(page, 'Back').click();
+  await openTab(page, 'Profile');
   await expect(page.getByText('10/30')).toBeVisible();
   await expectAccessible(page);
   await expect
@@ -54,19 +55,19 @@ test('a tasting is edited, then deleted', async ({ page }) => {
   await signIn(page, member, '/journal');
   await expect(page.getByText('1 tasting')).toBeVisible();
   await expectAccessible(page);
-  await page.getByRole('button', { name: /Estate Red/ }).click();
-  await page.getByRole('button', { name: 'Edit tasting' }).click();
-  await page.getByLabel('Notes').fill('With pizza');
-  await pickDate(page, page.getByRole('button', { name: /Tasted on/ }), '2025-12-24');
-  await page.getByRole('button', { name: 'Save' }).click();
-  await expect(page.getByRole('button', { name: 'Delete tasting' })).toBeVisible();
+  await getButton(page, /Estate Red/).click();
+  await getButton(page, 'Edit tasting').click();
+  await page.getByRole('textbox', { name: 'Notes' }).fill('With pizza');
+  await pickDate(page, getButton(page, /Tasted on/), '2025-12-24');
+  await getButton(page, 'Save').click();
+  await expect(getButton(page, 'Delete tasting')).toBeVisible();
   await expectAccessible(page);
   await expect
     .poll(() => readLiveRecords('tastings', member.uid))
     .toMatchObject([{ notes: 'With pizza', tastedOn: '2025-12-24', isEdited: true }]);
 
-  await page.getByRole('button', { name: 'Delete tasting' }).click();
-  await page.getByRole('button', { name: 'Delete', exact: true }).click();
+  await getButton(page, 'Delete tasting').click();
+  await getButton(page, 'Delete').click();
   await expect(page.getByText('No tastings yet')).toBeVisible();
   await expect.poll(() => readLiveRecords('tastings', member.uid)).toEqual([]);
 });

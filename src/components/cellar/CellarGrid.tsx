@@ -84,7 +84,7 @@ export function CellarGrid(props: CellarGridProps) {
       renderTile={({ bottle, wine }) => <BottleTile bottle={bottle} wine={wine} />}
       header={
         <>
-          <RefusalList />
+          <RefusalList screen="cellar" />
           <Row>
             <CellarTotals items={visibleItems} />
             <Pill

@@ -11,6 +11,7 @@ import { OptionSheet } from '../common/OptionSheet';
 import { Pill } from '../common/Pill';
 import { Toolbar } from '../common/Screen';
 import { SearchField } from '../common/SearchField';
+import { CollectionSheet } from './CollectionSheet';
 
 const SORT_OPTIONS: { value: CellarSortOrder; label: string }[] = [
   { value: 'recent', label: 'Recently added' },
@@ -22,6 +23,7 @@ const SORT_OPTIONS: { value: CellarSortOrder; label: string }[] = [
 ];
 
 interface CellarToolbarProps {
+  userId: string;
   collections: CollectionSummary[];
   filter: CellarFilter;
   sortOrder: CellarSortOrder;
@@ -30,12 +32,14 @@ interface CellarToolbarProps {
 }
 
 export function CellarToolbar({
+  userId,
   collections,
   filter,
   sortOrder,
   onChangeFilter,
   onChangeSortOrder,
 }: CellarToolbarProps) {
+  const [isCreatingCollection, setIsCreatingCollection] = useState(false);
   const [isSortOpen, setIsSortOpen] = useState(false);
   return (
     <Toolbar>
@@ -66,7 +70,15 @@ export function CellarToolbar({
             />
           ))}
         </Row>
+        <Pill label="Add a collection" icon="add" onPress={() => setIsCreatingCollection(true)} />
       </Carousel>
+      {isCreatingCollection && (
+        <CollectionSheet
+          userId={userId}
+          onSaved={collectionId => onChangeFilter({ collectionId })}
+          onClose={() => setIsCreatingCollection(false)}
+        />
+      )}
       {isSortOpen && (
         <OptionSheet
           title="Sort by"

@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { getDevice } from '../../device/deviceRegistry';
-import { colors } from '../../theme/colors';
-import { radii, spacing } from '../../theme/scales';
+import { spacing } from '../../theme/scales';
 import { formatCalendarDate, getToday } from '../../utils/calendarDates';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
 import { Column, Row } from '../common/Layout';
 import { Touchable } from '../common/Touchable';
+import { FIELD_FRAME } from './fieldFrame';
 
 interface DateFieldProps {
   label: string;
@@ -26,7 +26,7 @@ export function DateField({ label, value, onChange, onClear }: DateFieldProps) {
   return (
     <Column gap="sm">
       <AppText variant="label">{label}</AppText>
-      <Row style={styles.field}>
+      <Row style={FIELD_FRAME}>
         <Touchable
           label={`${label}: ${text}`}
           onPress={() => {
@@ -67,11 +67,5 @@ export function DateField({ label, value, onChange, onClear }: DateFieldProps) {
 }
 
 const styles = StyleSheet.create({
-  field: {
-    borderWidth: 1,
-    borderColor: colors.fieldBorder,
-    borderRadius: radii.field,
-    backgroundColor: colors.card,
-  },
-  target: { flex: 1, paddingHorizontal: spacing.md },
+  target: { flex: 1, justifyContent: 'center', paddingHorizontal: spacing.md },
 });

@@ -1,11 +1,12 @@
 import clamp from 'lodash/clamp';
 import { StyleSheet, TextInput } from 'react-native';
 import { colors } from '../../theme/colors';
-import { MIN_TOUCH_SIZE, radii, typography } from '../../theme/scales';
+import { MIN_TOUCH_SIZE, typography } from '../../theme/scales';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
 import { InlineError } from '../common/InlineError';
 import { Column, Row } from '../common/Layout';
+import { FIELD_FRAME } from './fieldFrame';
 
 interface QuantityFieldProps {
   label: string;
@@ -22,7 +23,7 @@ export function QuantityField({ label, value, maxQuantity, error, onChange }: Qu
   return (
     <Column gap="sm">
       <AppText variant="label">{label}</AppText>
-      <Row style={[styles.field, Boolean(error) && styles.invalid]}>
+      <Row style={[FIELD_FRAME, Boolean(error) && styles.invalid]}>
         <IconButton
           label="One fewer"
           icon="remove"
@@ -54,12 +55,6 @@ export function QuantityField({ label, value, maxQuantity, error, onChange }: Qu
 }
 
 const styles = StyleSheet.create({
-  field: {
-    borderWidth: 1,
-    borderColor: colors.fieldBorder,
-    borderRadius: radii.field,
-    backgroundColor: colors.card,
-  },
   invalid: { borderColor: colors.errorText },
   input: {
     flex: 1,

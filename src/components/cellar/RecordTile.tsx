@@ -67,7 +67,7 @@ export function RecordTile({
 }
 
 const styles = StyleSheet.create({
-  tile: { gap: spacing.sm, justifyContent: 'flex-start' },
+  tile: { gap: spacing.sm },
   badge: {
     position: 'absolute',
     top: spacing.xs,

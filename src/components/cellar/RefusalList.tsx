@@ -15,6 +15,11 @@ import { Button } from '../common/Button';
 import { Icon } from '../common/Icon';
 import { Card, Column, Row } from '../common/Layout';
 
+const TABLES_BY_SCREEN: Record<'cellar' | 'journal', TableName[]> = {
+  cellar: ['cellarBottles', 'cellarCollections', 'privateWines'],
+  journal: ['tastings', 'privateWines'],
+};
+
 const RECORD_NOUNS: Record<TableName, string> = {
   cellarBottles: 'bottle',
   cellarCollections: 'collection',
@@ -86,7 +91,7 @@ function RefusalCard({ entry }: { entry: OutboxEntry }) {
       </Column>
       <Row>
         <Button
-          label="Discard"
+          label={reopenForm ? 'Discard' : 'Got it'}
           variant="secondary"
           isFlexible
           onPress={() => dismissRefusal(entry.operation).catch(showErrorToast)}
@@ -98,8 +103,10 @@ function RefusalCard({ entry }: { entry: OutboxEntry }) {
 }
 
 /** The edits that the server refused, each with its reason and what was typed. */
-export function RefusalList() {
-  return useRefusedEntries().map(entry => <RefusalCard key={entry.operation.id} entry={entry} />);
+export function RefusalList({ screen }: { screen: keyof typeof TABLES_BY_SCREEN }) {
+  return useRefusedEntries()
+    .filter(entry => TABLES_BY_SCREEN[screen].includes(entry.operation.change.table))
+    .map(entry => <RefusalCard key={entry.operation.id} entry={entry} />);
 }
 
 const styles = StyleSheet.create({

@@ -24,7 +24,7 @@ export function JournalGrid({ entries }: { entries: JournalEntry[] }) {
         renderTile={({ tasting, wine }) => <TastingTile tasting={tasting} wine={wine} />}
         header={
           <>
-            <RefusalList />
+            <RefusalList screen="journal" />
             <Row isSpread>
               <AppText variant="strong">{formatCount(visibleEntries.length, 'tasting')}</AppText>
               <AppText variant="caption">Newest first</AppText>

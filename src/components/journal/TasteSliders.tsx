@@ -33,6 +33,7 @@ function TasteSlider({ axis, value, onChange }: TasteSliderProps) {
         <Touchable
           label={`What is ${label.toLowerCase()}?`}
           onPress={() => showTasteExplanation(axis)}
+          style={styles.help}
         >
           <Row gap="xs">
             <AppText variant="strong">{label}</AppText>
@@ -89,5 +90,6 @@ export function TasteSliders({ taste, onChange }: { taste: Taste; onChange(taste
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingTop: 0, paddingBottom: spacing.md },
+  help: { justifyContent: 'center' },
   slider: { height: MIN_TOUCH_SIZE, marginVertical: -spacing.sm },
 });

@@ -24,6 +24,7 @@ interface StylePreviewProps {
 /** What a wine of this style is like, before it is saved. */
 export function StylePreview({ wine, isTasteEstimated, onChangeTaste }: StylePreviewProps) {
   const tier = useMember()?.tier ?? 'beginner';
+  const facts = joinDetails(wine.grapes.join(', '), wine.region, wine.country);
   return (
     <>
       <PalateFitCard wine={wine} />
@@ -58,11 +59,9 @@ export function StylePreview({ wine, isTasteEstimated, onChangeTaste }: StylePre
           <TasteSliders taste={wine} onChange={onChangeTaste} />
         </Section>
       )}
-      <Section
-        title="What to expect"
-        subtitle={joinDetails(wine.grapes.join(', '), wine.region, wine.country)}
-      >
+      <Section title="What to expect" subtitle={ESTIMATE_LABEL}>
         <AppText>{writeTastingNotes(wine)}</AppText>
+        {facts !== '' && <AppText variant="label">{facts}</AppText>}
       </Section>
       <Section title="Food pairings">
         <AppText>{writePairings(wine).find(pairing => pairing.tier === tier)?.text}</AppText>

@@ -15,7 +15,7 @@ export function PalateSection() {
         <MenuRow
           icon="sparkles-outline"
           label="Take the quiz"
-          detail="Eight easy questions reveal your wine type"
+          detail="Find your wine type in a minute"
           onPress={openQuiz}
         />
       </MenuGroup>

@@ -12,6 +12,7 @@ import { Replica } from './replica';
 import { startSyncScheduler, type SyncScheduler } from './syncScheduler';
 
 let scheduler: SyncScheduler | null = null;
+let lastTokenClaim = Promise.resolve();
 
 /** Reads the server's changes in the background. Does nothing for a guest. */
 export function requestCellarPull(): void {
@@ -20,9 +21,10 @@ export function requestCellarPull(): void {
 
 function handleSentEntry({ operation: { userId, change } }: OutboxEntry): void {
   if (change.table === 'tastings') {
-    void claimTokens(userId, { kind: 'tasting', refId: change.recordId }).then(
-      invalidateDiscoverFeed,
-    );
+    // Claims run in order, so that an older balance cannot overwrite a newer one.
+    lastTokenClaim = lastTokenClaim
+      .then(() => claimTokens(userId, { kind: 'tasting', refId: change.recordId }))
+      .then(invalidateDiscoverFeed);
   }
 }
 

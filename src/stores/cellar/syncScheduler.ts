@@ -18,6 +18,8 @@ export function startSyncScheduler(replica: Replica) {
   let retryDelayMs = INITIAL_RETRY_DELAY_MS;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
+  const hasPendingEntries = () => replica.state.outbox.some(isPendingEntry);
+
   async function runSync(): Promise<void> {
     if (isRunning) {
       return;
@@ -25,9 +27,10 @@ export function startSyncScheduler(replica: Replica) {
     isRunning = true;
     clearTimeout(retryTimer);
     try {
-      while (!isStopped && (isPullNeeded || replica.state.outbox.some(isPendingEntry))) {
-        await replica.pushOperations();
-        if (isPullNeeded) {
+      while (!isStopped && (isPullNeeded || hasPendingEntries())) {
+        if (hasPendingEntries()) {
+          await replica.pushOperations();
+        } else {
           isPullNeeded = false;
           await replica.pullChanges();
         }
