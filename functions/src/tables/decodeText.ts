@@ -38,7 +38,7 @@ function detectEncoding(buffer: Buffer): string {
     return encoding;
   }
   // Decoding mostly valid UTF-8 as Windows-1252 would corrupt every accent without an error.
-  const nonAsciiText = buffer.toString().replace(/\p{ASCII}+/gu, '');
+  const nonAsciiText = buffer.toString().replace(/[^\u0080-\uffff]+/g, '');
   if (2 * nonAsciiText.replaceAll('\ufffd', '').length > nonAsciiText.length) {
     throw new AppError(
       'invalid-argument',

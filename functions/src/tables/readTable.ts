@@ -69,7 +69,10 @@ function findLayout(text: string, { isHeader, missingHeaderMessage }: ReadTableO
 
 /** Papa Parse honours a quotation mark only as a cell's first character, so `a, "b, c"` needs this. */
 function unpadQuotedCells(text: string, delimiter: string): string {
-  const quotedCell = new RegExp(`(^|${escapeRegExp(delimiter)}) *("[^"]*(?:""[^"]*)*")`, 'gm');
+  const quotedCell = new RegExp(
+    `(^|${escapeRegExp(delimiter)}) *("[^"]*(?:""[^"]*){0,1000}")`,
+    'gm',
+  );
   return text.replace(quotedCell, '$1$2');
 }
 
