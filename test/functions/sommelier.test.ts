@@ -4,7 +4,11 @@ import { Timestamp } from 'firebase-admin/firestore';
 import times from 'lodash/times';
 import { getUserReference, readActiveUser } from '../../functions/src/accounts/users';
 import { consumeQuota } from '../../functions/src/platform/quotas';
-import { answerQuestion, CHAT_QUOTA } from '../../functions/src/sommelier/answerQuestion';
+import {
+  answerQuestion,
+  CHAT_QUOTA,
+  EARLY_DISCONNECT_QUOTA,
+} from '../../functions/src/sommelier/answerQuestion';
 import { readRecentMessages } from '../../functions/src/sommelier/chatMessages';
 import { readFacts, updateFacts } from '../../functions/src/sommelier/memories';
 import { readMemberContext } from '../../functions/src/sommelier/readMemberContext';
@@ -28,8 +32,8 @@ const getRemainingCount = async () =>
 const readContext = async wineId =>
   (await readMemberContext(await readActiveUser(member.uid), { wineId })).member;
 
-async function askModel(streamReply, fields = {}, sendChunk = jest.fn()) {
-  const caller = { user: await readActiveUser(member.uid), sendChunk };
+async function askModel(streamReply, fields = {}, callerFields = {}) {
+  const caller = { user: await readActiveUser(member.uid), sendChunk: jest.fn(), ...callerFields };
   return answerQuestion({ streamReply }, { text: 'Hello', ...fields }, caller);
 }
 
@@ -67,7 +71,7 @@ test('a chunk is forwarded before the model writes the next', async () => {
       yield ` ${sendChunk.mock.calls.length}`;
     },
     {},
-    sendChunk,
+    { sendChunk },
   );
   expect(reply.text).toBe('Chunks sent: 1');
 });
@@ -75,6 +79,14 @@ test('a chunk is forwarded before the model writes the next', async () => {
 test('a call that fails before any reply costs nothing and saves nothing', async () => {
   await expect(askModel(failAfter([]))).rejects.toThrow('Model failed.');
   expect([await getRemainingCount(), await readRecentMessages(member.uid)]).toEqual([30, []]);
+});
+
+test('only 30 disconnects before the first chunk are refunded in a day', async () => {
+  await consumeQuota(EARLY_DISCONNECT_QUOTA, { userId: member.uid }, 29);
+  const caller = { signal: AbortSignal.abort() };
+  await expect(askModel(failAfter([]), {}, caller)).rejects.toThrow();
+  await expect(askModel(failAfter([]), {}, caller)).rejects.toThrow();
+  expect(await getRemainingCount()).toBe(29);
 });
 
 test('a reply that is cut off is saved as incomplete and counts', async () => {

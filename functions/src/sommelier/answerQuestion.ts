@@ -12,6 +12,7 @@ import {
   type SommelierResponse,
 } from '@corklight/core/sommelier/chat';
 import compact from 'lodash/compact';
+import noop from 'lodash/noop';
 import { runMemberTransaction } from '../accounts/runMemberTransaction';
 import {
   assertQuotaAvailable,
@@ -32,6 +33,9 @@ export const CHAT_QUOTA: Quota = {
   windowMs: DAY_MS,
   message: `You’ve used today’s ${DAILY_MESSAGE_LIMIT} messages.`,
 };
+
+/** A disconnect before the first chunk still loads the model server, so its refunds are limited. */
+export const EARLY_DISCONNECT_QUOTA: Quota = { ...CHAT_QUOTA, name: 'sommelierEarlyDisconnect' };
 
 /** Leaves time within the function's timeout to save the reply and update the memory. */
 const REPLY_TIMEOUT_MS = 140_000;
@@ -78,10 +82,24 @@ async function relayReply(chunks: AsyncIterable<LinkedText>, sendChunk: Caller['
   }
 }
 
-async function generateReply(chat: ChatService, request: SommelierRequest, caller: Caller) {
-  const { member, catalog } = await readMemberContext(caller.user, request);
+/** Throws once EARLY_DISCONNECT_QUOTA is exhausted. */
+function countEarlyDisconnect(userId: string): Promise<void> {
+  return runMemberTransaction(userId, async transaction => {
+    const quota = await readQuota(EARLY_DISCONNECT_QUOTA, { userId }, transaction);
+    assertQuotaAvailable(quota);
+    incrementQuota(transaction, quota);
+  });
+}
+
+async function generateReply(
+  chat: ChatService,
+  question: string,
+  pendingContext: ReturnType<typeof readMemberContext>,
+  caller: Caller,
+) {
+  const { member, catalog } = await pendingContext;
   const signal = AbortSignal.any(compact([caller.signal, AbortSignal.timeout(REPLY_TIMEOUT_MS)]));
-  const chunks = streamAnswer(chat, { question: request.text, member, catalog, signal });
+  const chunks = streamAnswer(chat, { question, member, catalog, signal });
   return { member, content: await relayReply(chunks, caller.sendChunk) };
 }
 
@@ -94,15 +112,23 @@ export async function answerQuestion(
   const createdAt = Date.now();
   const userId = caller.user.id;
   const id = request.questionId ?? randomUUID();
+  // The context is read during the reservation. If it fails, generateReply rejects and the quota is refunded.
+  const pendingContext = readMemberContext(caller.user, request);
+  pendingContext.catch(noop);
   const { quota, savedExchange } = await reserveMessage(userId, id);
   if (savedExchange) {
     return { ...savedExchange, quota, newFact: null };
   }
 
-  const { member, content } = await generateReply(chat, request, caller).catch(async error => {
-    await refundQuota(quota);
-    throw error;
-  });
+  const { member, content } = await generateReply(chat, text, pendingContext, caller).catch(
+    async error => {
+      if (caller.signal?.aborted) {
+        await countEarlyDisconnect(userId);
+      }
+      await refundQuota(quota);
+      throw error;
+    },
+  );
   const { question, reply } = createExchange({
     id,
     userId,
