@@ -1,32 +1,51 @@
 import { distance } from 'fastest-levenshtein';
-import { difference, maxBy } from 'lodash';
+import { difference, minBy } from 'lodash';
+import { AppError } from '@corklight/core/errors';
+import { findWineTerms } from '@corklight/core/knowledge/findWineTerms';
 import { tokenizeText } from '@corklight/core/text';
 import type { PageEntry } from './entries/buildEntries';
 
+const MAX_LIST_ENTRIES = 600;
 /** Two readings of one name differ in at most this fraction of their letters. */
-const MAX_NAME_DIFFERENCE = 0.12;
+const MAX_TEXT_DIFFERENCE = 0.12;
 
-function getTitleDifference(first: PageEntry, second: PageEntry): number {
-  const [firstText, secondText] = [first, second].map(({ title }) => tokenizeText(title).join(''));
-  return distance(firstText, secondText) / Math.max(firstText.length, secondText.length);
+function measureDifference(first: string, second: string): number {
+  const [firstLetters, secondLetters] = [first, second].map(text => tokenizeText(text).join(''));
+  return (
+    distance(firstLetters, secondLetters) / Math.max(firstLetters.length, secondLetters.length)
+  );
 }
 
-/** The edge of a photo can cut off a heading or a price, so a missing value is no conflict. */
+/** The edge of a photo can cut off a heading, so a missing text is no conflict. */
+function areTextsCompatible(first: string | null, second: string | null): boolean {
+  return (
+    first === null || second === null || measureDifference(first, second) <= MAX_TEXT_DIFFERENCE
+  );
+}
+
+function isEitherSubset<Value>(first: Value[], second: Value[]): boolean {
+  return difference(first, second).length === 0 || difference(second, first).length === 0;
+}
+
+/** Sibling wines differ in a few letters that matter: "Bin 28" and "Bin 128", or a ripeness. */
+function listDistinctions({ title }: PageEntry): string[] {
+  const terms: { name: string }[] = Object.values(findWineTerms(title)).flat();
+  return [...terms.map(({ name }) => name), ...(title.match(/\d+/g) ?? [])];
+}
+
 function isSameEntry(first: PageEntry, second: PageEntry): boolean {
-  const isCompatible = <Value>(firstValue: Value | null, secondValue: Value | null) =>
-    firstValue === null || secondValue === null || firstValue === secondValue;
   return (
     first.vintage === second.vintage &&
-    isCompatible(first.statedType, second.statedType) &&
-    isCompatible(first.headingName, second.headingName) &&
-    (difference(first.prices, second.prices).length === 0 ||
-      difference(second.prices, first.prices).length === 0) &&
-    getTitleDifference(first, second) <= MAX_NAME_DIFFERENCE
+    isEitherSubset(first.prices, second.prices) &&
+    areTextsCompatible(first.title, second.title) &&
+    areTextsCompatible(first.statedType, second.statedType) &&
+    areTextsCompatible(first.headingName, second.headingName) &&
+    isEitherSubset(listDistinctions(first), listDistinctions(second))
   );
 }
 
 function countKnownFields({ prices, statedType, headingName }: PageEntry): number {
-  return 3 * prices.length + [statedType, headingName].filter(Boolean).length;
+  return [...prices, statedType, headingName].filter(Boolean).length;
 }
 
 /**
@@ -38,9 +57,9 @@ export function mergePages(pages: PageEntry[][]): PageEntry[] {
   for (const page of pages) {
     const unpairedEntries = new Set(mergedEntries);
     for (const entry of page) {
-      const duplicate = maxBy(
+      const duplicate = minBy(
         [...unpairedEntries].filter(other => isSameEntry(entry, other)),
-        other => -getTitleDifference(entry, other),
+        other => measureDifference(entry.title, other.title),
       );
       if (!duplicate) {
         mergedEntries.push(entry);
@@ -51,6 +70,12 @@ export function mergePages(pages: PageEntry[][]): PageEntry[] {
         mergedEntries[mergedEntries.indexOf(duplicate)] = entry;
       }
     }
+  }
+  if (mergedEntries.length > MAX_LIST_ENTRIES) {
+    throw new AppError(
+      'invalid-argument',
+      `That list has more than ${MAX_LIST_ENTRIES} wines. Scan fewer pages at a time.`,
+    );
   }
   return mergedEntries;
 }

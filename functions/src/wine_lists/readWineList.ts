@@ -9,7 +9,6 @@ import { mergePages } from './mergePages';
 import { readPage } from './page/readPage';
 import { parsePage } from './parsePage';
 
-const MAX_LIST_ENTRIES = 600;
 const MAX_SIDE_LENGTH = 2400;
 
 export const readWineList: ListParsingService['parseList'] = async (images, wines, onProgress) => {
@@ -23,14 +22,6 @@ export const readWineList: ListParsingService['parseList'] = async (images, wine
     pages.push(parsePage(await readPage(photo)));
     onProgress?.(pages.length);
   }
-
-  const entries = mergePages(pages);
-  if (entries.length > MAX_LIST_ENTRIES) {
-    throw new AppError(
-      'invalid-argument',
-      `That list has more than ${MAX_LIST_ENTRIES} wines. Scan fewer pages at a time.`,
-    );
-  }
   const matcher = getWineMatcher(wines);
-  return entries.map(entry => matchEntry(entry, matcher));
+  return mergePages(pages).map(entry => matchEntry(entry, matcher));
 };

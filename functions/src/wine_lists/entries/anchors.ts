@@ -80,6 +80,7 @@ function findAnchorsWithoutPrice(lines: ListLine[], title: ListLine): ListLine[]
     return (
       (!line.isGeneric || hasVintage(line) || line.hasBinNumber) &&
       !isPricedBelow &&
+      Math.min(line.gapAbove, line.gapBelow) < entryGap / INNER_GAP_RATIO &&
       !isWrapped(lines[index - 1], line) &&
       !isWrapped(line, lines[index + 1])
     );

@@ -13,6 +13,8 @@ export interface ListItem {
 }
 
 const MAX_TITLE_LINE_COUNT = 3;
+/** A larger gap above an entry, in heights, comes from a heading or the top of a column. */
+const MAX_ENTRY_GAP = 2.5;
 /** Small print that was read with less confidence would add garbled words to a name. */
 const MIN_TITLE_CONFIDENCE = 0.88;
 
@@ -46,14 +48,18 @@ function findSharedLines(
     return titleLines;
   }
   const [producer, cuvee] = titleLines;
-  const isShared =
-    cuvee !== undefined &&
-    (hasPrice(cuvee) || hasVintage(cuvee)) &&
-    !hasPrice(producer) &&
-    !hasVintage(producer) &&
+  const hasNumbers = (line: ListLine) => hasPrice(line) || hasVintage(line);
+  if (!cuvee || !hasNumbers(cuvee) || hasNumbers(producer)) {
+    return [];
+  }
+  const isStyledLikeCuvee =
     isMoreProminent(producer, cuvee) &&
     anchor.prominence < (producer.prominence + cuvee.prominence) / 2;
-  return isShared ? [producer] : [];
+  const isInParagraph =
+    anchor.gapAbove < INNER_GAP_RATIO * Math.min(producer.gapAbove, MAX_ENTRY_GAP);
+  return isStyledLikeCuvee || (isInParagraph && producer.prominence > anchor.prominence)
+    ? [producer]
+    : [];
 }
 
 /** True if `line`, the first of its group, only adds another serving's price to `previous`. */
@@ -62,7 +68,7 @@ function isFurtherPrice(line: ListLine, { lines }: ListItem): boolean {
     return false;
   }
   const [first] = lines;
-  const isClose = line.gapAbove < INNER_GAP_RATIO * Math.min(first.gapAbove, 2.5);
+  const isClose = line.gapAbove < INNER_GAP_RATIO * Math.min(first.gapAbove, MAX_ENTRY_GAP);
   const hasOtherServing =
     line.servingLabels.length === 1 &&
     first.servingLabels.length === 1 &&

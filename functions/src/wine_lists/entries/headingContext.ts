@@ -59,7 +59,7 @@ function endsSection(older: ListLine, newer: ListLine): boolean {
   // Lists often set colors, places and producers in one style.
   const isSubdivision =
     (newerKind === 'place' && olderKind === 'type' && older.terms.regions.length === 0) ||
-    (newerKind === 'name' && !haveSameStyle(older, newer));
+    (newerKind === 'name' && (newer.isInMargin || !haveSameStyle(older, newer)));
   return !isSmaller && !isSubdivision;
 }
 

@@ -48,9 +48,7 @@ export function continuesPhrase(upper: ListLine, lower: ListLine): boolean {
  * heading, so titles are the most prominent lines that are about as frequent as the entries.
  */
 export function findTypicalTitle(lines: ListLine[]): ListLine | undefined {
-  const textLines = lines.filter(
-    line => line.text !== '' && (hasPrice(line) || !line.isSectionName),
-  );
+  const textLines = lines.filter(line => line.text !== '' && !line.isSectionName);
   const nameLines = textLines.filter(line => !line.isProse);
   const entryCount = Math.max(
     lines.filter(hasPrice).length,
@@ -58,5 +56,5 @@ export function findTypicalTitle(lines: ListLine[]): ListLine | undefined {
     nameLines.length / 2.5,
   );
   const rank = Math.floor(0.5 * Math.min(entryCount, textLines.length));
-  return sortBy(textLines, line => -line.prominence)[rank];
+  return sortBy(textLines, line => -line.prominence)[rank] ?? lines.find(hasPrice);
 }

@@ -32,7 +32,8 @@ function classifyItem(item: ListItem): ItemKind {
   if (signCount < 2 && hasWord(title.tokens, OTHER_DRINK_WORDS, FOOD_WORDS)) {
     return hasWord(title.tokens, OTHER_DRINK_WORDS) ? 'drink' : 'food';
   }
-  if (signCount === 0 && hasWord(title.tokens, NOTICE_WORDS)) {
+  const isSentence = title.isProse && title.tokens.length >= 8 && !title.mentionsWine;
+  if (signCount === 0 && (isSentence || hasWord(title.tokens, NOTICE_WORDS))) {
     return 'notice';
   }
   const isWine =

@@ -1,25 +1,66 @@
-import { difference, minBy, partition } from 'lodash';
-import { getQuantile } from '../statistics';
+import { difference, maxBy, meanBy, minBy, partition, range, sortBy, sumBy } from 'lodash';
+import { getMedian, getQuantile } from '../statistics';
 import type { TextBox } from '../textBox';
 import { splitColumns, type ClassifiedBox } from './columns';
-import { groupRows } from './rows';
+import { areStacked, groupRows } from './rows';
+
+type Row = ClassifiedBox[];
 
 /** A margin column holds headings if it has text beside at most this fraction of the entries. */
 const MAX_MARGIN_FRACTION = 0.6;
-const MAX_PRICE_OFFSET = 1.25;
+/** How far a row can drift vertically for each unit of blank space that it crosses. */
+const MAX_DRIFT = 0.025;
+/** Rows that are closer than this many heights overlap, so they are parts of one row. */
+const MAX_OVERLAP_DISTANCE = 1.25;
+
+function hasName(row: Row): boolean {
+  return row.some(box => box.hasName);
+}
+
+function hasPrice(row: Row): boolean {
+  return row.some(box => box.hasPrice);
+}
+
+function getDistance(first: Row, second: Row): number {
+  return Math.abs(meanBy(first, 'centerY') - meanBy(second, 'centerY'));
+}
+
+/**
+ * Shifts a distant price column to where most of its prices are level with a name. The page's curl
+ * is measured on text, so it is uncertain across a wide blank space.
+ */
+function alignPriceColumn(boxes: ClassifiedBox[]): ClassifiedBox[] {
+  const names = boxes.filter(box => box.hasName);
+  const namesRight = getQuantile(
+    names.map(box => box.right),
+    0.8,
+  );
+  const [numbers, others] = partition(boxes, box => !box.hasName && box.left > namesRight);
+  if (numbers.length < 5 || names.length === 0) {
+    return boxes;
+  }
+  const maxShift = MAX_DRIFT * (getMedian(numbers.map(box => box.left)) - namesRight);
+  const measureFit = (y: number) =>
+    Math.max(...names.map(name => Math.exp(-((3 * (name.centerY - y)) ** 2))));
+  const bestShift = maxBy(
+    range(-10, 11).map(step => (maxShift * step) / 10),
+    shift => sumBy(numbers, box => measureFit(box.centerY + shift)) - Math.abs(shift),
+  );
+  return [...others, ...numbers.map(box => ({ ...box, centerY: box.centerY + (bestShift ?? 0) }))];
+}
 
 /** Joins prices that stand a little above or below a name, but clear of it, to its row. */
-function attachLoosePrices(rows: ClassifiedBox[][]): ClassifiedBox[][] {
-  const [namedRows, numberRows] = partition(rows, row => row.some(box => box.hasName));
-  const pricesByRow = new Map<ClassifiedBox[], ClassifiedBox[]>();
-  for (const numbers of numberRows.filter(row => row.some(box => box.hasPrice))) {
-    const getDistance = ([name]: ClassifiedBox[]) => Math.abs(name.centerY - numbers[0].centerY);
-    const row = minBy(namedRows, getDistance);
+function attachLoosePrices(rows: Row[]): Row[] {
+  const [namedRows, numberRows] = partition(rows, hasName);
+  const pricesByRow = new Map<Row, Row>();
+  for (const numbers of numberRows.filter(hasPrice)) {
+    const row = minBy(namedRows, namedRow => getDistance(namedRow, numbers));
+    const isBeside = row?.every(box => box.right < numbers[0].left);
     if (
       row &&
-      getDistance(row) < MAX_PRICE_OFFSET &&
-      !pricesByRow.has(row) &&
-      row.every(box => box.right < numbers[0].left)
+      isBeside &&
+      getDistance(row, numbers) < MAX_OVERLAP_DISTANCE &&
+      !pricesByRow.has(row)
     ) {
       pricesByRow.set(row, numbers);
     }
@@ -30,33 +71,76 @@ function attachLoosePrices(rows: ClassifiedBox[][]): ClassifiedBox[][] {
   ]);
 }
 
+/** Joins a table row whose two-line cells stand half a line above and below its other cells. */
+function joinWrappedCells(rows: Row[]): Row[] {
+  const joinedRows = [...rows];
+  for (let index = 1; index < joinedRows.length - 1; index++) {
+    const [above, row, below] = joinedRows.slice(index - 1, index + 2);
+    const isWrapped =
+      above.some(upper => below.some(lower => areStacked(upper, lower))) &&
+      [above, below].every(
+        other => !hasPrice(other) && getDistance(other, row) < MAX_OVERLAP_DISTANCE,
+      ) &&
+      row.every(box => [...above, ...below].every(other => !areStacked(box, other)));
+    if (isWrapped) {
+      const getColumnX = (box: TextBox) =>
+        (above.find(upper => areStacked(upper, box)) ?? box).left;
+      const cells = sortBy([...above, ...row, ...below], getColumnX);
+      joinedRows.splice(
+        index - 1,
+        3,
+        cells.map(box => ({ ...box, centerY: row[0].centerY })),
+      );
+    }
+  }
+  return joinedRows;
+}
+
 /** Finds the headings or producers that stand in a margin, beside the first of their entries. */
-function findMarginHeadings(rows: ClassifiedBox[][]): ClassifiedBox[] {
+function findMarginHeadings(rows: Row[]): ClassifiedBox[] {
   const entryRows = rows.filter(row => row.some(box => box.hasPrice || box.hasVintage));
-  const names = entryRows.map(row => row.filter(box => box.hasName)).filter(row => row.length > 0);
+  const names = entryRows.filter(hasName).map(row => row.filter(box => box.hasName));
   const pairs = names.filter(([first, second]) => second && !first.hasPrice && !first.hasVintage);
-  const marginRight = getQuantile(
-    pairs.map(([first]) => first.right),
-    0.5,
-  );
+  const marginRight = getMedian(pairs.map(([first]) => first.right));
   const [marginRows, indentedRows] = partition(names, ([first]) => first.left < marginRight);
   const isMargin =
+    pairs.length > 0 &&
     indentedRows.length >= 2 &&
     marginRows.length <= MAX_MARGIN_FRACTION * entryRows.length &&
     marginRows.filter(row => pairs.includes(row)).length >= 0.8 * marginRows.length;
-  return isMargin ? marginRows.filter(row => row.length > 1).map(([first]) => first) : [];
+  if (!isMargin) {
+    return [];
+  }
+  const namesLeft = getMedian(indentedRows.map(([first]) => first.left));
+  return rows
+    .map(([first]) => first)
+    .filter(box => box.hasName && box.left < marginRight && box.right < namesLeft);
+}
+
+/** Gives each margin heading a row of its own, above the entry that it stands beside. */
+function separateMarginHeadings(rows: Row[]): Row[] {
+  const headings = findMarginHeadings(rows);
+  const bodyRows = rows.map(row => difference(row, headings)).filter(row => row.length > 0);
+  const findNearestRow = (heading: ClassifiedBox) =>
+    minBy(bodyRows, row => getDistance(row, [heading]));
+  const nearestRows = headings.map(findNearestRow);
+  return bodyRows.flatMap(row => {
+    const headingRow = headings.filter((_, index) => nearestRows[index] === row);
+    return headingRow.length > 0
+      ? [headingRow.map(box => ({ ...box, centerY: row[0].centerY })), row]
+      : [row];
+  });
 }
 
 /**
  * Splits a page into blocks of rows, in reading order: a column is read to its end before the next
- * one. A heading in a margin gets a row of its own, above the entry that it stood beside.
+ * one. The lengths of `boxes` are in heights of the page's usual text.
  */
 export function findBlocks(boxes: TextBox[]): TextBox[][][] {
-  return splitColumns(boxes).map(block => {
-    const rows = attachLoosePrices(groupRows(block));
-    const marginHeadings = findMarginHeadings(rows);
-    return rows.flatMap(row =>
-      marginHeadings.includes(row[0]) ? [[row[0]], row.slice(1)] : [row],
-    );
-  });
+  return splitColumns(boxes)
+    .map(alignPriceColumn)
+    .map(groupRows)
+    .map(attachLoosePrices)
+    .map(joinWrappedCells)
+    .map(separateMarginHeadings);
 }

@@ -1,5 +1,5 @@
-import { maxBy, partition, sortBy, sum, sumBy, uniqBy } from 'lodash';
-import { getQuantile } from '../statistics';
+import { maxBy, partition, sortBy, sumBy, uniqBy } from 'lodash';
+import { getMedian, getQuantile } from '../statistics';
 import { isFormattedAmount, isNameWord, tokenizeRow } from '../text/rowTokens';
 import type { TextBox } from '../textBox';
 import { areOnSameRow, groupRows } from './rows';
@@ -9,6 +9,8 @@ export interface ClassifiedBox extends TextBox {
   hasPrice: boolean;
   hasVintage: boolean;
 }
+
+type CountEntries = (boxes: ClassifiedBox[]) => number;
 
 /** Each side of a gutter needs this many entries. */
 const MIN_COLUMN_ENTRY_COUNT = 2;
@@ -27,41 +29,41 @@ function classifyBox(box: TextBox): ClassifiedBox {
   };
 }
 
-/** A bare number before the name is a bin number, not a price. */
-function isPricedRow(row: ClassifiedBox[]): boolean {
-  const nameIndex = row.findIndex(box => box.hasName);
-  return row.some(
-    (box, index) => box.hasPrice && (index >= nameIndex || /[^\w.]|\.\d/.test(box.text)),
-  );
+function countNames(boxes: ClassifiedBox[]): number {
+  return boxes.filter(box => box.hasName).length;
 }
 
 /** Counts the priced entries of one side of a gutter; 0 if its prices are cut off from their names. */
 function countPricedEntries(boxes: ClassifiedBox[]): number {
-  const rows = groupRows(boxes);
+  const namesLeft = getMedian(boxes.filter(box => box.hasName).map(box => box.left));
+  const isBinNumber = (box: ClassifiedBox) => box.right < namesLeft && /^\w+\.?$/.test(box.text);
+  const rows = groupRows(boxes.filter(box => !isBinNumber(box)));
   const hasName = (row?: ClassifiedBox[]) => row?.some(box => box.hasName);
-  const entryRows = rows.filter(
-    (row, index) => isPricedRow(row) && (hasName(row) || hasName(rows[index - 1])),
+  const hasPrice = (row: ClassifiedBox[]) => row.some(box => box.hasPrice);
+  const { length } = rows.filter(
+    (row, index) => hasPrice(row) && (hasName(row) || hasName(rows[index - 1])),
   );
-  return entryRows.length >= MIN_NAMED_PRICE_FRACTION * rows.filter(isPricedRow).length
-    ? entryRows.length
-    : 0;
+  return length >= MIN_NAMED_PRICE_FRACTION * rows.filter(hasPrice).length ? length : 0;
+}
+
+/** Entries are counted by their prices, or on a page without prices by their vintages or names. */
+function selectEntryCounter(page: ClassifiedBox[]): CountEntries {
+  const countVintages = (boxes: ClassifiedBox[]) => boxes.filter(box => box.hasVintage).length;
+  const minCount = countNames(page) / (2 * MAX_LINES_PER_ENTRY);
+  if (page.filter(box => box.hasPrice).length > Math.max(2, minCount, countVintages(page) / 3)) {
+    return countPricedEntries;
+  }
+  return countVintages(page) > 2 * minCount ? countVintages : countNames;
 }
 
 /** Counts the entries that both sides of `x` have. A table has its prices on one side only. */
-function scoreGutter(boxes: ClassifiedBox[], x: number): number {
+function scoreGutter(boxes: ClassifiedBox[], x: number, countEntries: CountEntries): number {
   const sides = partition(boxes, box => box.right <= x);
-  const countBoxes = (key: 'hasName' | 'hasPrice' | 'hasVintage') =>
-    sides.map(side => side.filter(box => box[key]).length);
-  const nameCount = Math.min(...countBoxes('hasName'));
+  const nameCount = Math.min(...sides.map(countNames));
   if (nameCount < MIN_COLUMN_ENTRY_COUNT) {
     return 0;
   }
-  let entryCount = nameCount;
-  if (sum(countBoxes('hasPrice')) > Math.max(nameCount / 4, sum(countBoxes('hasVintage')) / 3)) {
-    entryCount = Math.min(...sides.map(countPricedEntries));
-  } else if (sum(countBoxes('hasVintage')) > nameCount / 4) {
-    entryCount = Math.min(nameCount, ...countBoxes('hasVintage'));
-  }
+  const entryCount = Math.min(...sides.map(countEntries));
   return entryCount >= Math.max(MIN_COLUMN_ENTRY_COUNT, nameCount / MAX_LINES_PER_ENTRY)
     ? entryCount
     : 0;
@@ -103,14 +105,14 @@ function isCrossing(box: TextBox, x: number): boolean {
 }
 
 /** Returns the rightmost of the best gutters, so that prices stay with the column on their left. */
-function findGutter(boxes: ClassifiedBox[]): number | undefined {
+function findGutter(boxes: ClassifiedBox[], countEntries: CountEntries): number | undefined {
   const positions = uniqBy(
     boxes.filter(box => box.hasName).map(box => box.left - box.height / 2),
     x => Math.round(2 * x),
   );
   const candidates = sortBy(positions, x => -x).map(x => {
     const bands = findBands(boxes, box => isCrossing(box, x));
-    return { x, score: sumBy(bands, band => scoreGutter(band, x)) };
+    return { x, score: sumBy(bands, band => scoreGutter(band, x, countEntries)) };
   });
   return maxBy(
     candidates.filter(({ score }) => score > 0),
@@ -119,8 +121,8 @@ function findGutter(boxes: ClassifiedBox[]): number | undefined {
 }
 
 /** Finds the first run of rows that is set in two columns, and the x between the columns. */
-function findColumnBand(boxes: ClassifiedBox[]) {
-  const x = findGutter(boxes);
+function findColumnBand(boxes: ClassifiedBox[], countEntries: CountEntries) {
+  const x = findGutter(boxes, countEntries);
   if (x === undefined) {
     return null;
   }
@@ -129,7 +131,7 @@ function findColumnBand(boxes: ClassifiedBox[]) {
   const isCenteredHeading = ({ left, right, hasName, hasPrice }: ClassifiedBox) =>
     hasName && !hasPrice && Math.abs((left + right) / 2 - gutterCenter) < (right - left) / 4;
   const bands = findBands(boxes, box => isCrossing(box, x) || isCenteredHeading(box));
-  const band = bands.find(candidate => scoreGutter(candidate, x) > 0);
+  const band = bands.find(candidate => scoreGutter(candidate, x, countEntries) > 0);
   return band ? { x, band: trimBand(band, x) } : null;
 }
 
@@ -156,8 +158,8 @@ function includeLeadingNumbers(band: ClassifiedBox[], x: number): number {
     : x;
 }
 
-function splitAtGutters(boxes: ClassifiedBox[]): ClassifiedBox[][] {
-  const columnBand = findColumnBand(boxes);
+function splitAtGutters(boxes: ClassifiedBox[], countEntries: CountEntries): ClassifiedBox[][] {
+  const columnBand = findColumnBand(boxes, countEntries);
   if (!columnBand) {
     return boxes.length > 0 ? [boxes] : [];
   }
@@ -166,11 +168,12 @@ function splitAtGutters(boxes: ClassifiedBox[]): ClassifiedBox[][] {
   const [above, below] = partition(others, box => box.centerY < band[0].centerY);
   const [left, right] = partition(band, box => box.right <= x);
   return left.length > 0 && right.length > 0
-    ? [above, left, right, below].flatMap(splitAtGutters)
+    ? [above, left, right, below].flatMap(part => splitAtGutters(part, countEntries))
     : [boxes];
 }
 
 /** Splits a page into columns and full-width parts, in reading order. */
 export function splitColumns(boxes: TextBox[]): ClassifiedBox[][] {
-  return splitAtGutters(sortBy(boxes, 'centerY').map(classifyBox));
+  const page = sortBy(boxes, 'centerY').map(classifyBox);
+  return splitAtGutters(page, selectEntryCounter(page));
 }

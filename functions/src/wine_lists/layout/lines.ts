@@ -26,6 +26,7 @@ export interface ListLine extends ParsedRow, TextTraits {
 }
 
 const MIN_GLYPH_HEIGHT = 0.55;
+const MIN_NOTE_CONFIDENCE = 0.85;
 const WEIGHT_PROMINENCE = 0.45;
 const UPPERCASE_PROMINENCE = 0.1;
 
@@ -44,6 +45,14 @@ function normalizeScale(boxes: TextBox[]): TextBox[] {
 function getNameBoxes(row: TextBox[]): TextBox[] {
   const nameBoxes = row.filter(({ text }) => /\p{L}{3}/u.test(text));
   return nameBoxes.length > 0 ? nameBoxes : row;
+}
+
+/** Small print beside a name, such as its grapes, would add garbled words and numbers. */
+function omitIllegibleNotes(row: TextBox[]): TextBox[] {
+  const [name] = getNameBoxes(row);
+  return row.filter(
+    box => box.confidence >= MIN_NOTE_CONFIDENCE || box.height >= 0.9 * name.height,
+  );
 }
 
 function measureGap(upperRow: TextBox[] | undefined, lowerRow: TextBox[] | undefined): number {
@@ -66,7 +75,7 @@ export function findLines(pageBoxes: TextBox[]): ListLine[] {
 
   return blocks.flatMap(rows =>
     rows.map((row, index) => {
-      const parsedRow = parseRow(row, conventions);
+      const parsedRow = parseRow(omitIllegibleNotes(row), conventions);
       const nameBoxes = getNameBoxes(row);
       const { left, height, strokeWidth, confidence } = nameBoxes[0];
       const isUppercase = isUppercaseText(parsedRow.text);
@@ -85,7 +94,10 @@ export function findLines(pageBoxes: TextBox[]): ListLine[] {
         confidence,
         gapAbove: measureGap(rows[index - 1], row),
         gapBelow,
-        isInMargin: row.length === 1 && gapBelow < -0.4 && rows[index + 1][0].left > row[0].right,
+        isInMargin:
+          parsedRow.prices.length === 0 &&
+          gapBelow < -0.4 &&
+          rows[index + 1][0].left > row[0].right,
       };
     }),
   );

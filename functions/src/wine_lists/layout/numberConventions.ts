@@ -58,7 +58,8 @@ export function findNumberConventions(rows: TextBox[][]): NumberConventions {
   const years = tokenRows.flat().filter(({ kind }) => kind === 'year');
   return {
     hasDistinctPrices:
-      getFraction(lastAmounts, token => token.isInOwnCell || isFormattedAmount(token)) > 0.8,
+      getFraction(lastAmounts, token => token.isInOwnCell || /[^\d.,]|[.,]\d\d/.test(token.text)) >
+      0.8,
     hasDecimalPrices: getFraction(lastAmounts, ({ text }) => /[.,]\d\d/.test(text)) > 0.9,
     hasLargePrices: getMedian(lastAmounts.map(({ value }) => value)) > 700,
     hasShortYears: years.filter(({ text }) => text.length === 3).length >= 2,

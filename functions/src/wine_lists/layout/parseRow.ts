@@ -1,6 +1,7 @@
 import { compact, maxBy } from 'lodash';
 import type { Vintage } from '@corklight/core/vintage';
-import { expandYear, isFormattedAmount, isNameWord, type Serving } from '../text/rowTokens';
+import { FUNCTION_WORDS } from '../../matching/genericWords';
+import { expandYear, isNameWord, type Serving } from '../text/rowTokens';
 import { UNREAD_GLYPH, type TextBox } from '../textBox';
 import { isBinNumber, isShortYear, type NumberConventions } from './numberConventions';
 import { getTrailingTokens, tokenizeBoxes, type PositionedToken } from './positionedTokens';
@@ -26,8 +27,10 @@ export interface ParsedRow extends Vintage {
   hasBinNumber: boolean;
 }
 
-/** A number after one of these words is part of the wine's name. */
-const NUMBERED_NAME_PATTERN = /^(bin|no?|nr|lot|cuvee|block|cask|edition)$/i;
+/** A number after one of these words is a strength or part of a name, not a price. */
+const NUMBER_LABEL_PATTERN =
+  /^(bin|no?|nr|lot|cuvee|block|cask|edition|alc\w*|alk\w*|abv|grad\w*)$/i;
+const PHONE_NUMBER_PATTERN = /\d{3}[-.]\d{4}|(?<![\d.,'’])0\d+ \d+ \d/;
 
 function findPrices(tokens: PositionedToken[], conventions: NumberConventions): PositionedToken[] {
   const firstNameIndex = tokens.findIndex(isNameWord);
@@ -40,17 +43,16 @@ function findPrices(tokens: PositionedToken[], conventions: NumberConventions): 
       (index > firstNameIndex || conventions.leadingNumberRole === 'price'),
   );
   const distinctAmounts = amounts.filter(
-    token =>
-      token.isInOwnCell ||
-      token === tokens[0] ||
-      /[^\d.,]|[.,]\d\d$/.test(token.text) ||
-      (isFormattedAmount(token) && trailingTokens.includes(token)),
+    token => token.isInOwnCell || token === tokens[0] || /[^\d.,]|[.,]\d\d$/.test(token.text),
   );
 
   const isBarePrice = (token: PositionedToken) => {
     const { box, index, text } = token;
     const previousText = tokens[tokens.indexOf(token) - 1]?.text ?? '';
-    if (!trailingTokens.includes(token) || NUMBERED_NAME_PATTERN.test(previousText)) {
+    const isInPhrase =
+      NUMBER_LABEL_PATTERN.test(previousText) ||
+      (previousText.length < 3 && FUNCTION_WORDS.has(previousText));
+    if (!trailingTokens.includes(token) || isInPhrase || PHONE_NUMBER_PATTERN.test(box.text)) {
       return false;
     }
     if (distinctAmounts.length > 0) {

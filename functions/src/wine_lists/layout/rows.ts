@@ -9,7 +9,7 @@ export function areOnSameRow(first: TextBox, second: TextBox): boolean {
   return Math.abs(first.centerY - second.centerY) < tolerance;
 }
 
-function areStacked(first: TextBox, second: TextBox): boolean {
+export function areStacked(first: TextBox, second: TextBox): boolean {
   return Math.min(first.right, second.right) - Math.max(first.left, second.left) > first.height;
 }
 

@@ -47,8 +47,8 @@ export async function flattenLighting(photo: RasterImage): Promise<RasterImage> 
   const gain = (TEXT_LEVEL - PAPER_LEVEL) / measureTextContrast(getContrast, samples.length);
   const data = new Uint8ClampedArray(photo.data.length);
   for (let index = 0; index < samples.length; index++) {
-    const level = Math.round(PAPER_LEVEL + gain * getContrast(index));
-    data[3 * index] = data[3 * index + 1] = data[3 * index + 2] = level;
+    data[3 * index] = PAPER_LEVEL + gain * getContrast(index);
+    data[3 * index + 1] = data[3 * index + 2] = data[3 * index];
   }
   return { data: new Uint8Array(data.buffer), width, height };
 }

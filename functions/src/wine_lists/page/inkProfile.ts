@@ -77,7 +77,7 @@ export function findInkCells(strip: LineStrip): InkCell[] {
   for (let row = rows.start; row < rows.end; row++) {
     for (let column = 0; column < width; column++) {
       if (ink[row * width + column] > INK_THRESHOLD) {
-        tops[column] = Math.min(row, tops[column]);
+        tops[column] = bottoms[column] === 0 ? row : tops[column];
         bottoms[column] = row + 1;
       }
     }

@@ -21,16 +21,19 @@ const MARGIN_RATIO = 1.6;
 /** The center line is smoothed over this many thicknesses. */
 const SMOOTHING_RATIO = 10;
 
+// The pixel loops call these millions of times, and a global lookup is slow in a VM context.
+const { floor, max, min } = Math;
+
 function samplePixel({ data, width, height }: RasterImage, pointX: number, pointY: number): number {
-  const x = Math.max(0, Math.min(width - 2, pointX - 0.5));
-  const y = Math.max(0, Math.min(height - 2, pointY - 0.5));
-  const rightWeight = x - Math.floor(x);
-  const topOffset = (Math.floor(y) * width + Math.floor(x)) * CHANNEL_COUNT;
+  const x = max(0, min(width - 2, pointX - 0.5));
+  const y = max(0, min(height - 2, pointY - 0.5));
+  const rightWeight = x - floor(x);
+  const topOffset = (floor(y) * width + floor(x)) * CHANNEL_COUNT;
   const bottomOffset = topOffset + width * CHANNEL_COUNT;
   const top = data[topOffset] * (1 - rightWeight) + data[topOffset + CHANNEL_COUNT] * rightWeight;
   const bottom =
     data[bottomOffset] * (1 - rightWeight) + data[bottomOffset + CHANNEL_COUNT] * rightWeight;
-  return top + (bottom - top) * (y - Math.floor(y));
+  return top + (bottom - top) * (y - floor(y));
 }
 
 /** Follows the page's curve, corrected by the trace's own points near `x`. */
@@ -49,7 +52,7 @@ function getCenterY({ points, thickness }: Trace, x: number, getRowY: (point: Po
 function findPaperAndText(samples: Float32Array) {
   const histogram = new Uint32Array(256);
   for (let index = 0; index < samples.length; index++) {
-    histogram[Math.floor(samples[index])]++;
+    histogram[floor(samples[index])]++;
   }
   const getLevel = (fraction: number) => {
     let remainingCount = fraction * samples.length;
@@ -76,7 +79,7 @@ export function cutLineStrip({ image, angle, getRowY }: TracedPage, trace: Trace
   for (let startColumn = 0; startColumn < width; startColumn += STRIP_HEIGHT) {
     const start = rotatePoint(getPagePoint(startColumn, 0), angle);
     const end = rotatePoint(getPagePoint(startColumn + STRIP_HEIGHT, 0), angle);
-    for (let offset = 0; offset < Math.min(STRIP_HEIGHT, width - startColumn); offset++) {
+    for (let offset = 0; offset < min(STRIP_HEIGHT, width - startColumn); offset++) {
       const x = start.x + ((end.x - start.x) * offset) / STRIP_HEIGHT;
       const y = start.y + ((end.y - start.y) * offset) / STRIP_HEIGHT;
       for (let row = 0; row < STRIP_HEIGHT; row++) {

@@ -4,7 +4,8 @@ import { createPipeline, renderPipeline, type RasterImage } from '../../ocr/phot
 import { getQuantile } from '../statistics';
 import type { TextBox } from '../textBox';
 import { flattenLighting } from './flattenLighting';
-import { readTraces } from './readTraces';
+import { readTraces, type RecognizedCell } from './readTraces';
+import { fitRowCurves } from './rowCurves';
 import { tracePage, type TracedPage } from './traces';
 
 const DETECTOR_SIDE_LENGTH = 1088;
@@ -16,6 +17,8 @@ const MAX_TILT = Math.PI / 8;
 const ORIENTATION_SAMPLE_COUNT = 8;
 const UPRIGHT_CONFIDENCE = 0.85;
 const MIN_CONFIDENCE = 0.5;
+/** The typical error of a baseline point, in pixels. */
+const BASELINE_NOISE = 0.3;
 /** Bounds the time for one photo. A dense list has about 300 traces. */
 const MAX_TRACE_COUNT = 1200;
 
@@ -42,14 +45,26 @@ async function readSample(page: TracedPage) {
     );
   }
   const traces = sortBy(page.traces, ({ left, right }) => left - right);
-  const boxes = await readTraces(page, traces.slice(0, ORIENTATION_SAMPLE_COUNT));
+  const cells = await readTraces(page, traces.slice(0, ORIENTATION_SAMPLE_COUNT));
   return {
-    confidence: meanBy(boxes, 'confidence') || 0,
+    confidence: meanBy(cells, 'confidence') || 0,
     readAll: async () => [
-      ...boxes,
+      ...cells,
       ...(await readTraces(page, traces.slice(ORIENTATION_SAMPLE_COUNT))),
     ],
   };
+}
+
+function straightenRows(cells: RecognizedCell[], photo: RasterImage): TextBox[] {
+  const getRowY = fitRowCurves(
+    cells.map(({ baseline }) => baseline),
+    photo,
+    BASELINE_NOISE,
+  );
+  return cells.map(({ baseline, ...cell }) => ({
+    ...cell,
+    centerY: meanBy(baseline, getRowY) - cell.height / 2,
+  }));
 }
 
 /** Reads the text of a photographed page at any rotation, with tilt and curl removed. */
@@ -63,5 +78,9 @@ export async function readPage(photo: RasterImage): Promise<TextBox[]> {
     const invertedSample = await readSample(await rotatePage(page, 180));
     sample = invertedSample.confidence > sample.confidence ? invertedSample : sample;
   }
-  return (await sample.readAll()).filter(({ confidence }) => confidence >= MIN_CONFIDENCE);
+  const cells = await sample.readAll();
+  return straightenRows(
+    cells.filter(({ confidence }) => confidence >= MIN_CONFIDENCE),
+    photo,
+  );
 }

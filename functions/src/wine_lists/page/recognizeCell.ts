@@ -33,8 +33,8 @@ function drawCell(
   for (let row = 0; row < STRIP_HEIGHT; row++) {
     for (let column = Math.max(0, cell.start - 2); column < endColumn; column++) {
       const offset = (row * width + column - startColumn) * CHANNEL_COUNT;
-      const level = PAPER_LEVEL + (TEXT_LEVEL - PAPER_LEVEL) * ink[row * stripWidth + column];
-      data[offset] = data[offset + 1] = data[offset + 2] = Math.trunc(level);
+      data[offset] = PAPER_LEVEL + (TEXT_LEVEL - PAPER_LEVEL) * ink[row * stripWidth + column];
+      data[offset + 1] = data[offset + 2] = data[offset];
     }
   }
   return { data: new Uint8Array(data.buffer), width, height: STRIP_HEIGHT };

@@ -12,16 +12,19 @@ const TERMS = [
   { xPower: 3, yPower: 0, prior: 0.004 },
   { xPower: 4, yPower: 0, prior: 0.002 },
 ];
-/** The typical error of a traced point, in pixels. */
-const POINT_NOISE = 1;
 const REWEIGHTING_COUNT = 4;
 
 /**
  * Fits one smooth surface to the tilt, perspective and curl of `rows`, each a list of points on one
  * printed line. Returns a function that gives the y of a point on the flat page, so that a price
- * far from its wine gets the same y. `scale` is about half of the page's size in pixels.
+ * far from its wine gets the same y. `pointNoise` is the typical error of a point, in pixels.
  */
-export function fitRowCurves(rows: Point[][], scale: number): (point: Point) => number {
+export function fitRowCurves(
+  rows: Point[][],
+  { width, height }: { width: number; height: number },
+  pointNoise: number,
+): (point: Point) => number {
+  const scale = Math.max(width, height) / 3;
   const origin = { x: meanBy(rows.flat(), 'x'), y: meanBy(rows.flat(), 'y') };
   const evaluateTerms = ({ x, y }: Point) =>
     TERMS.map(
@@ -40,13 +43,13 @@ export function fitRowCurves(rows: Point[][], scale: number): (point: Point) => 
     }));
   });
 
-  const penalties = TERMS.map(({ prior }) => (POINT_NOISE / prior) ** 2);
+  const penalties = TERMS.map(({ prior }) => (pointNoise / prior) ** 2);
   let solution: number[] = [];
   for (let iteration = 0; iteration < REWEIGHTING_COUNT; iteration++) {
     solution = solveLeastSquares(equations, penalties);
     for (const equation of equations) {
       const residual = equation.value - getDotProduct(equation.coefficients, solution);
-      equation.weight = 1 / (1 + (residual / (2 * POINT_NOISE)) ** 2);
+      equation.weight = 1 / (1 + (residual / (2 * pointNoise)) ** 2);
     }
   }
   return point => point.y - getDotProduct(evaluateTerms(point), solution);

@@ -1,4 +1,4 @@
-import { max } from 'lodash';
+import { max, sum } from 'lodash';
 import { getMedian } from '../statistics';
 import { UNREAD_GLYPH } from '../textBox';
 import type { InkCell } from './inkProfile';
@@ -23,7 +23,7 @@ const LETTER_SPACING = 0.28;
 const UNREAD_GLYPH_DISTANCE = 0.95;
 /** A price in which blurred digits were read as letters: "2SE", "$ll0", "4,5O". */
 const MISREAD_NUMBER_PATTERN =
-  /^(?:[$£][\dSIlOoB.,]+|\d[\dSIOB.,]*[\dSOB]|(?:\d[\dSIlOB]{1,2}|[SIl]\d|SS)[€Ee]|[Il]\d+)$/;
+  /^(?:[$£][\dSIlOoB.,]+|\d[\dSIOoB.,]*[\dSOoB%]|(?:\d[\dSIlOB]{1,2}|[SIl]\d|SS)[€Ee]|[Il]\d+)$/;
 
 /** Splits at the gaps in the ink: the recognizer drops spaces, and adds them to spaced letters. */
 function splitWords(characters: CellCharacter[], { glyphs, height }: CellShape): CellCharacter[][] {
@@ -39,8 +39,9 @@ function splitWords(characters: CellCharacter[], { glyphs, height }: CellShape):
       const gapsBefore = gaps.filter(
         ({ center }) => center > previous.column && center <= letter.column,
       );
+      const widths = gapsBefore.map(({ width }) => width);
       const isInNumber = /^[\d.,'’]{2}$/.test(previous.character + letter.character);
-      return { ...letter, isInNumber, gap: max(gapsBefore.map(gap => gap.width)) ?? 0 };
+      return { ...letter, isInNumber, gap: (isInNumber ? sum(widths) : max(widths)) ?? 0 };
     });
   const letterGap = letters.length > 3 ? getMedian(letters.slice(1).map(({ gap }) => gap)) : 0.1;
 
@@ -81,14 +82,19 @@ function restoreBar(letter: CellCharacter, { glyphs, height }: CellShape): CellC
 function spellWord(word: CellCharacter[]): string {
   const text = word.map(({ character }) => character).join('');
   return MISREAD_NUMBER_PATTERN.test(text)
-    ? text.replace(/[SIlOoB]/g, (letter, index) => word[index].bestDigit ?? letter)
+    ? text.replace(
+        /[SIlOoB]/g,
+        (letter, index) => word[index].bestDigit ?? letter.replace(/o/i, '0'),
+      )
     : text;
 }
 
 /** Joins the recognized characters into text, corrected by the ink of their cell. */
 export function spellCell(characters: CellCharacter[], cell: CellShape): string {
   const words = splitWords(
-    characters.map(letter => restoreBar(letter, cell)),
+    characters.map((letter, index) =>
+      /[\d ]/.test(characters[index - 1]?.character ?? '') ? restoreBar(letter, cell) : letter,
+    ),
     cell,
   );
   const markUnreadGlyph = (letter: CellCharacter | undefined, edge: number) =>

@@ -27,8 +27,10 @@ export interface TracedPage {
 
 const TRACE_SETTINGS = { pixelThreshold: 0.2, minPixelCount: 8, unclipRatio: 1.5 };
 /** The lengths, in thicknesses, from which a run's direction and its curve can be trusted. */
-const MIN_DIRECTED_LENGTH = 8;
+const MIN_DIRECTED_LENGTH = 5;
 const MIN_CURVED_LENGTH = 30;
+/** The typical error of a center line's point, in pixels. */
+const CENTER_LINE_NOISE = 1;
 
 function selectReliablePoints({ center, centerLine, coreLength, coreThickness }: TracedLine) {
   if (coreLength >= MIN_CURVED_LENGTH * coreThickness) {
@@ -55,7 +57,8 @@ export async function tracePage(image: RasterImage, sideLength: number): Promise
   });
   const getRowY = fitRowCurves(
     traces.map(({ points }) => points),
-    Math.max(image.width, image.height) / 3,
+    image,
+    CENTER_LINE_NOISE,
   );
   return { image, angle, traces: joinTraces(traces, getRowY), getRowY };
 }

@@ -42,7 +42,7 @@ function isProse(text: string, tokens: string[], termTokens: Set<string>): boole
   const tasteWordCount = tokens.filter(token => TASTE_WORDS.has(token)).length;
   const lowercaseFraction = getFraction(words, word => /^\p{Ll}/u.test(word));
   // German capitalizes its nouns, so a long line needs fewer lowercase words.
-  const isLowercase = lowercaseFraction > (words.length >= 7 ? 0.3 : 0.5);
+  const isLowercase = lowercaseFraction >= (words.length >= 7 ? 0.3 : 0.5);
   return (
     (isLowercase && words.filter(word => word.length > 3).length >= 2) ||
     (tasteWordCount >= 2 && tokens.length >= 5)

@@ -3,9 +3,11 @@ import { UNREAD_GLYPH, type TextBox } from '../textBox';
 
 /** The recognizer's usual errors, in the order in which they are corrected. */
 const CORRECTIONS: [pattern: RegExp, replacement: string][] = [
-  // The remains of leaders.
+  // The remains of leaders and table rules.
   [/(?: ?[.·_]){2,} ?|-{3,}/g, ' '],
-  [/^[-.·:_ ]+| +$/g, ''],
+  [/^[-.·:_|[\] ]+|[|[\] ]+$/g, ''],
+  // Letter-spaced words: "R E D".
+  [/(?<=(?:^| )\p{Lu}) (?=\p{Lu}(?: |$))/gu, ''],
   // Dropped spaces: "PinotNoir", "Rioja,Spain", "Chablis2019".
   [/(?<=\p{Ll}{3})(?=\p{Lu})|(?<=\p{L}[,)])(?=[\p{L}\d])|(?<=\p{L}{3})(?=\d)/gu, ' '],
   // Look-alikes: "ltaly", "lGT", "CEil", "<Cuvee>".
@@ -22,6 +24,7 @@ const CORRECTIONS: [pattern: RegExp, replacement: string][] = [
     /(?<=^|[/|] ?|\D )[Ee] ?(?=[1-9][\d.,]*(?:$| ?[/|]| [Ee]))|(?<=\d )[Ee](?=[1-9])/g,
     UNREAD_GLYPH,
   ],
+  [/(?<=^| )E(?=[1-9]\d*(?:[.,]\d\d| ?\p{L}{3}))/gu, UNREAD_GLYPH],
   [/^C ?(?=\d+[.,]\d\d$)/g, UNREAD_GLYPH],
   // A euro sign after an amount: "28E", "12E50", "4,50 6".
   [/(?<=\d ?)[EeCcf](?=$| ?[/|(]| \d|\d\d$)|(?<=\d)[EC](?= )|(?<=\d)¤/g, '€'],
@@ -53,46 +56,54 @@ function correctText(text: string): string {
 }
 
 /** On a page whose prices have two decimals, a third decimal is a misread sign: "4,000". */
-function repairThirdDecimals(texts: string[], separator: string): string[] {
-  const countMatches = (pattern: RegExp) => texts.filter(text => pattern.test(text)).length;
+function repairThirdDecimals(boxes: TextBox[], separator: string): TextBox[] {
+  const countMatches = (pattern: RegExp) => boxes.filter(({ text }) => pattern.test(text)).length;
   const misreadPattern = new RegExp(`(?<=[1-9]\\d*[${separator}]\\d\\d)\\d$`);
   return countMatches(new RegExp(`\\d[${separator}]\\d\\d ?€?$`)) > countMatches(misreadPattern)
-    ? texts.map(text => text.replace(misreadPattern, '€'))
-    : texts;
+    ? boxes.map(box => ({ ...box, text: box.text.replace(misreadPattern, '€') }))
+    : boxes;
 }
 
-/** On a page whose prices have signs, "286" among "21€" and "34€" is "28€". */
+/** True if both boxes end a name with a number, or both are numbers in one column. */
+function arePositionedAlike(first: TextBox, second: TextBox): boolean {
+  const nameCount = [first, second].filter(({ text }) => /\p{L}{3}/u.test(text)).length;
+  return (
+    nameCount === 2 || (nameCount === 0 && first.left < second.right && second.left < first.right)
+  );
+}
+
+/** Where the other prices have signs, "286" among "21€" and "34€" is "28€". */
 function repairSigns(
-  texts: string[],
+  boxes: TextBox[],
   { pricePattern, misreadSignPattern, sign }: (typeof SIGN_POSITIONS)[number],
-): string[] {
+): TextBox[] {
   const hasSign = (price: string) => /[€£¤]/.test(price);
   const isYear = (price: string) => /^(19|20)\d\d$/.test(price);
   const getValue = (price: string) => parseFloat(price.replace(/[€£¤ ]/g, '').replace(',', '.'));
-  const prices = texts
-    .flatMap(text => text.match(pricePattern) ?? [])
-    .filter(price => !isYear(price));
-  if (getFraction(prices, hasSign) < MIN_SIGNED_FRACTION) {
-    return texts;
-  }
-  const minMisreadValue = MIN_MISREAD_RATIO * getMedian(prices.filter(hasSign).map(getValue));
-  return texts.map(text =>
-    text.replace(pricePattern, price =>
-      hasSign(price) || isYear(price) || getValue(price) < minMisreadValue
-        ? price
-        : price.replace(misreadSignPattern, sign),
-    ),
+  const prices = boxes.flatMap(box =>
+    (box.text.match(pricePattern) ?? []).filter(text => !isYear(text)).map(text => ({ box, text })),
   );
+  const isMisread = (price: string, box: TextBox) => {
+    const peers = prices.filter(peer => arePositionedAlike(peer.box, box)).map(({ text }) => text);
+    return (
+      getFraction(peers, hasSign) >= MIN_SIGNED_FRACTION &&
+      getValue(price) >= MIN_MISREAD_RATIO * getMedian(peers.filter(hasSign).map(getValue))
+    );
+  };
+  return boxes.map(box => ({
+    ...box,
+    text: box.text.replace(pricePattern, price =>
+      !hasSign(price) && !isYear(price) && isMisread(price, box)
+        ? price.replace(misreadSignPattern, sign)
+        : price,
+    ),
+  }));
 }
 
 /** Corrects the recognizer's usual errors. It has no class for `€`, so most concern prices. */
 export function repairText(boxes: TextBox[]): TextBox[] {
-  const correctedTexts = boxes.map(({ text }) => correctText(text));
-  const texts = SIGN_POSITIONS.reduce(
-    repairSigns,
-    [',', '.'].reduce(repairThirdDecimals, correctedTexts),
-  );
-  return boxes
-    .map((box, index) => ({ ...box, text: texts[index] }))
+  const correctedBoxes = boxes
+    .map(box => ({ ...box, text: correctText(box.text) }))
     .filter(({ text }) => /[\p{L}\d&]/u.test(text));
+  return SIGN_POSITIONS.reduce(repairSigns, [',', '.'].reduce(repairThirdDecimals, correctedBoxes));
 }

@@ -15,7 +15,9 @@ export interface RowToken {
 }
 
 const CURRENCY = String.raw`(?:R?\$|[€£¥¤]|(?<!\p{L})(?:CHF|EUR|euros?|USD|GBP|S?Fr|kr|[DNS][EKO]K|zl|Kc|Rs)(?!\p{L})\.?)`;
-const NUMBER = String.raw`(?:\d{1,3}(?:[.,'’]\d{3})+(?:[.,]\d\d)?(?!\d)|\d+(?:[.,]\d{1,2}(?!\d))?)(?:[.,][-–—]+)?`;
+/** "1 250" is one amount, but "25 100" is a glass and a bottle. */
+const SPACED_THOUSANDS = String.raw`(?:[1-9] \d|1\d [2-9]|\d\d 0)\d\d(?!\d| ?m)`;
+const NUMBER = String.raw`(?:\d{1,3}(?:[.,'’]\d{3})+(?:[.,]\d\d)?(?!\d)|(?:${SPACED_THOUSANDS}|\d+)(?:[.,]\d{1,2}(?!\d))?)(?:[.,:][-–—]+)?`;
 /** "12€50" and "12 €", but not the sign of the next amount, as in "2019 € 38". */
 const TRAILING_CURRENCY = String.raw`(?<!\d{4})€\d\d\b|(?<!\d{4}) ?${CURRENCY}(?! ?${NUMBER}(?![\d.,]| ?${CURRENCY}))| ?${CURRENCY}(?! ?\d)`;
 /** The recognizer confuses l, I and 1, so "75cl" can arrive as "75c1". */
@@ -23,10 +25,11 @@ const UNIT = String.raw`[cdm][l1I]|[o0]z|ounces?|l(?:tr?|itres?|iters?|itros?)?`
 
 const TOKEN_PATTERN = new RegExp(
   [
-    String.raw`(?<volume>\d+(?:[.,]\d+)?? ?(?:${UNIT})(?![\p{L}\d'’])|(?<![\d.,])(?:(?:0[.,]\d+|1/[248])(?: ?[lI1])?|1[.,][05] ?[1I])(?![\p{L}\d]|[.,]\d))`,
+    String.raw`(?<volume>\d+(?:[.,]\d+)?? ?(?:${UNIT})(?![\p{L}\d'’])|(?<!\d[.,]?)(?:(?:0[.,]\d+|1/[248])(?: ?[lI1])?|1[.,][05] ?[1I])(?![\p{L}\d]|[.,]\d))`,
     String.raw`(?<filler>\d+(?:[.,]\d+)? ?[%°](?: ?(?:vol|abv|alc)\b)?|\b[n0]/[ad]?(?![\p{L}\d])|\bM\.?P\b)`,
     String.raw`(?<nonVintage>\b(?:[NM][./]?V|non[- ]vintage|s\.a|o\.J)\b\.?)`,
     String.raw`(?<shortYear>(?<!\d)['‘’"”]\d\d(?:/\d\d)?(?![\d\p{L}]|[.,]\d))`,
+    String.raw`(?<suffixedYear>(?:19|20)\d\d(?:er| er\b))`,
     String.raw`(?<amount>(?:${CURRENCY} ?${NUMBER}|${NUMBER}(?:${TRAILING_CURRENCY})?)(?![\p{L}\d]))`,
     String.raw`\p{L}{3,}|[\p{L}\d]+`,
   ].join('|'),
@@ -84,6 +87,9 @@ function createToken({ 0: text, index, groups = {} }: RegExpExecArray): RowToken
   }
   if (groups.shortYear) {
     return { ...token, kind: 'year', value: expandYear(Number(text.slice(1, 3))) };
+  }
+  if (groups.suffixedYear) {
+    return { ...token, kind: 'year', value: parseInt(text, 10) };
   }
   if (groups.amount) {
     const value = parseAmount(text);

@@ -55,7 +55,8 @@ export const LABEL_WORDS = createWordSet('doc docg doca igt aoc qba vdp dac cuve
 /** Headings of sections that list something other than wine. */
 export const OTHER_SECTION_WORDS = createWordSet(`
   beer beers draft drafts draught tap cans cider ciders cocktail cocktails mocktails martinis spirits
-  liqueurs liquors whiskies whiskeys whiskys gins rums vodkas tequilas shots drinks beverages softs
+  liqueurs liquors whiskies whiskeys whiskys malts scotch bourbons brandies cognacs
+  gins rums vodkas tequilas shots drinks beverages softs
   sodas juices coffees teas aperitif aperitifs digestif digestifs proof alcoholic
   biere bieres pression cidres spiritueux alcools rhums boissons eaux cafes
   birra birre spina liquori distillati amari grappe digestivi aperitivi bibite bevande analcolici
@@ -92,4 +93,5 @@ export const FOOD_WORDS = createWordSet(`
 export const NOTICE_WORDS = createWordSet(`
   corkage gratuity surcharge vat tax taxes included inclusive prices tva compris nets prix iva incluido
   incluida incluso inclusa coperto prezzi precios descorche precos rolha taxa mwst inkl preise korkgeld
-  zapfengeld btw sulphites sulfites sulfite solfiti sulfitos allergens tel phone www page pagina seite`);
+  zapfengeld btw sulphites sulfites sulfite solfiti sulfitos allergens tel phone www page pagina seite
+  hour hours request responsibly`);

@@ -1,0 +1,33 @@
+import { UNREAD_GLYPH } from '../textBox';
+import { spellCell } from './spellCell';
+
+const ADVANCE = 14;
+
+/** `printed` gives the ink. `recognized` has "_" where the recognizer emitted nothing. */
+function spellPrintedText(printed, recognized, bestDigit?) {
+  const glyphs = [...printed].flatMap((character, index) =>
+    character === ' '
+      ? []
+      : [{ start: index * ADVANCE, end: (index + 1) * ADVANCE - 1, height: 20 }],
+  );
+  const characters = [...recognized].flatMap((character, index) =>
+    character === '_' ? [] : [{ character, column: (index + 0.5) * ADVANCE, bestDigit }],
+  );
+  return spellCell(characters, { start: 0, end: printed.length * ADVANCE, glyphs, height: 20 });
+}
+
+it('restores a space at a gap in the ink', () => {
+  expect(spellPrintedText('PINOT NOIR', 'PINOT_NOIR')).toBe('PINOT NOIR');
+});
+
+it('joins a letter-spaced word', () => {
+  expect(spellPrintedText('W H I T E', 'W H I T E')).toBe('WHITE');
+});
+
+it('marks ink after a number that was not recognized', () => {
+  expect(spellPrintedText('28€', '28_')).toBe(`28${UNREAD_GLYPH}`);
+});
+
+it('takes the most probable digit for a letter inside a price', () => {
+  expect(spellPrintedText('$28', '$2S', '8')).toBe('$28');
+});
