@@ -15,6 +15,7 @@ import {
   createReplyTarget,
   createReport,
   createReview,
+  createRunningImport,
   createScanTicket,
   createWine,
   getCatalogWineId,
@@ -157,6 +158,7 @@ export const CALLABLE_ACCESS: Record<string, CallableAccess> = {
     createRecords: createImport,
     getFields: buildImportRequest,
   },
+  pauseImport: { errors: MEMBERS_ONLY, createRecords: createRunningImport },
   undoImport: { errors: MEMBERS_ONLY, createRecords: createImport },
   listImports: { errors: MEMBERS_ONLY, createRecords: createImport },
   exportCsvPage: {

@@ -151,3 +151,7 @@ export async function createMemory({ owner }: Callers) {
   await firestore.collection('memories').doc(owner.uid).set({ userId: owner.uid, facts });
   return { facts };
 }
+
+export async function createRunningImport({ owner }: Callers) {
+  return { importId: await storeOwnedDocument('imports', owner, { status: 'running' }) };
+}
