@@ -22,7 +22,7 @@ function createMemoryStorage() {
     getAllKeys: async () => [...storage.items.keys()].reverse(),
     getMany: async (keys: string[]) =>
       Object.fromEntries(keys.map(key => [key, storage.items.get(key) ?? null])),
-    removeItem: async (key: string) => void storage.items.delete(key),
+    removeItem: (key: string) => storage.removeMany([key]),
     removeMany: async (keys: string[]) => keys.forEach(key => storage.items.delete(key)),
     async setItem(key: string, value: string) {
       if (storage.isFull) {

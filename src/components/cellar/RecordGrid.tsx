@@ -1,8 +1,7 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useMutation } from '@tanstack/react-query';
 import range from 'lodash/range';
 import { useEffect, useRef, type ReactElement } from 'react';
-import { RefreshControl, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { FlatList, RefreshControl, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { pullCellarChanges } from '../../stores/cellar/cellarStore';
 import { colors } from '../../theme/colors';
 import { spacing } from '../../theme/scales';
@@ -12,6 +11,8 @@ import { TILE_PICTURE_HEIGHT } from './RecordTile';
 
 /** In points, at the default text size. */
 const MIN_WIDTH_FOR_THREE_COLUMNS = 340;
+const INITIAL_ROW_COUNT = 4;
+const RENDERED_SCREEN_COUNT = 5;
 const CELL_PADDING = spacing.md / 2;
 
 export function useColumnCount(): number {
@@ -47,7 +48,10 @@ interface RecordGridProps<Item> {
   emptyState: ReactElement;
 }
 
-/** A virtualized grid of RecordTiles. Pulling it down reads the server's changes. */
+/**
+ * A virtualized grid of RecordTiles. Pulling it down reads the server's changes. It is a FlatList,
+ * because FlashList renders every item when its screen is hidden and the cells measure 0.
+ */
 export function RecordGrid<Item extends { id: string }>({
   items,
   scrollKey,
@@ -57,17 +61,21 @@ export function RecordGrid<Item extends { id: string }>({
 }: RecordGridProps<Item>) {
   const columnCount = useColumnCount();
   const refresh = useMutation({ mutationFn: pullCellarChanges });
-  const list = useRef<FlashListRef<Item>>(null);
+  const list = useRef<FlatList<Item>>(null);
   useEffect(() => {
-    list.current?.scrollToTop({ animated: false });
+    list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [scrollKey]);
   return (
-    <FlashList
+    <FlatList
+      // FlatList cannot change numColumns while it is mounted.
+      key={columnCount}
       ref={list}
       data={items}
       numColumns={columnCount}
       keyExtractor={item => item.id}
-      renderItem={({ item }) => <View style={styles.cell}>{renderTile(item)}</View>}
+      renderItem={({ item }) => (
+        <View style={[styles.cell, { width: `${100 / columnCount}%` }]}>{renderTile(item)}</View>
+      )}
       ListHeaderComponent={<View style={styles.header}>{header}</View>}
       ListEmptyComponent={emptyState}
       refreshControl={
@@ -77,7 +85,8 @@ export function RecordGrid<Item extends { id: string }>({
           tintColor={colors.accentText}
         />
       }
-      maintainVisibleContentPosition={{ disabled: true }}
+      initialNumToRender={INITIAL_ROW_COUNT}
+      windowSize={RENDERED_SCREEN_COUNT}
       keyboardShouldPersistTaps="handled"
       tabIndex={0}
       contentContainerStyle={styles.content}

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import memoize from 'lodash/memoize';
+import throttle from 'lodash/throttle';
 import { fetchChanges, fetchFullWines, sendOperation } from '../../api/cellar';
 import { getDevice } from '../../device/deviceRegistry';
 import { invalidateDiscoverFeed } from '../../hooks/useCatalog';
@@ -10,6 +11,8 @@ import { createCacheStorage } from './cacheStorage';
 import { createOutboxStorage, isPendingEntry, type OutboxEntry } from './outboxStorage';
 import { Replica } from './replica';
 import { startSyncScheduler, type SyncScheduler } from './syncScheduler';
+
+const REFUSAL_TOAST_INTERVAL_MS = 4000;
 
 let scheduler: SyncScheduler | null = null;
 let lastTokenClaim = Promise.resolve();
@@ -28,9 +31,17 @@ function handleSentEntry({ operation: { userId, change } }: OutboxEntry): void {
   }
 }
 
-function handleRefusedEntry({ operation, refusalReason }: OutboxEntry): void {
+/** One cause often refuses several edits in a row, which then share one toast. */
+const announceRefusal = throttle(
+  (screenName: string) =>
+    showToast(`A change wasn’t saved. Your ${screenName} shows why.`, { kind: 'error' }),
+  REFUSAL_TOAST_INTERVAL_MS,
+  { trailing: false },
+);
+
+function handleRefusedEntry({ operation }: OutboxEntry): void {
   if (getMember()?.id === operation.userId) {
-    showToast(`A change wasn’t saved. ${refusalReason}`, { kind: 'error' });
+    announceRefusal(operation.change.table === 'tastings' ? 'journal' : 'cellar');
     requestCellarPull();
   }
 }
