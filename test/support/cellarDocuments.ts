@@ -7,7 +7,10 @@ import chunk from 'lodash/chunk';
 import { firestore } from './admin';
 import { buildWine } from './catalog';
 
-async function writeDocuments(collectionName: string, documents: { id: string }[]): Promise<void> {
+export async function writeDocuments(
+  collectionName: string,
+  documents: { id: string }[],
+): Promise<void> {
   for (const page of chunk(documents, 500)) {
     const batch = firestore.batch();
     page.forEach(document =>

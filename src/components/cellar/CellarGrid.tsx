@@ -8,7 +8,7 @@ import {
   type CellarSortOrder,
 } from '@corklight/core/cellar/cellarItems';
 import { formatCount } from '@corklight/core/text';
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { joinDetails } from '../../utils/joinDetails';
 import { AppText } from '../common/AppText';
 import { EmptyState, type EmptyStateProps } from '../common/EmptyState';
@@ -72,7 +72,9 @@ function CellarTotals({ items }: { items: CellarItem[] }) {
 }
 
 export function CellarGrid(props: CellarGridProps) {
-  const { items, filter, sortOrder, onChangeFilter } = props;
+  const { filter, sortOrder, onChangeFilter } = props;
+  // An edit paints on its own screen before the grid behind that screen is sorted again.
+  const items = useDeferredValue(props.items);
   const visibleItems = useMemo(
     () => sortCellarItems(filterCellarItems(items, filter, new Date().getFullYear()), sortOrder),
     [items, filter, sortOrder],

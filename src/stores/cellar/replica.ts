@@ -32,7 +32,7 @@ const REFUSAL_CODES: ErrorCode[] = [
 
 /** Below MAX_OPERATION_IDS, so that every operation that a restart repeats is recognized. */
 const CHECKPOINT_INTERVAL = 50;
-const WINES_PER_REQUEST = 300;
+const WINES_PER_REQUEST = 120;
 
 export interface ReplicaOptions {
   server: {
