@@ -103,7 +103,7 @@ function ImportSteps({ userId }: { userId: string }) {
       <Screen title="Import">
         <ImportDone
           counts={preview.data}
-          importId={commit.data}
+          importId={commit.data.importId}
           onPickFile={openFilePicker}
           onUndo={confirmUndo}
         />

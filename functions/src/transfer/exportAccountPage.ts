@@ -5,7 +5,9 @@ import omit from 'lodash/omit';
 import { getUserReference } from '../accounts/users';
 import { MEMBER_CONTENT_COLLECTIONS } from '../deletion/memberCollections';
 import { auth } from '../platform/database';
+import { consumeQuota } from '../platform/quotas';
 import { readDocumentPage } from './memberDocuments';
+import { EXPORT_PAGE_QUOTA } from './transferQuotas';
 
 /** A page ends with the document that takes it past this size. */
 const MAX_PAGE_BYTES = 2_000_000;
@@ -42,6 +44,7 @@ export async function exportAccountPage(
   userId: string,
   cursor: AccountCursor | null,
 ): Promise<AccountPage> {
+  await consumeQuota(EXPORT_PAGE_QUOTA, { userId });
   const collections: AccountPage['collections'] = cursor
     ? {}
     : { users: [await readExportedUser(userId)] };

@@ -11,8 +11,10 @@ import keyBy from 'lodash/keyBy';
 import uniq from 'lodash/uniq';
 import { getCatalogIndex } from '../catalog/getCatalogIndex';
 import { firestore } from '../platform/database';
+import { consumeQuota } from '../platform/quotas';
 import { CELLAR_COLUMNS, formatCsvRows, JOURNAL_COLUMNS } from './csvColumns';
 import { readDocumentPage } from './memberDocuments';
+import { EXPORT_PAGE_QUOTA } from './transferQuotas';
 
 /** Returns the data of those documents in `ids` that exist and belong to `userId`. */
 async function readOwnDocuments(collectionName: string, userId: string, ids: string[]) {
@@ -67,6 +69,7 @@ export async function exportCsvPage(
   kind: CsvKind,
   cursor: string | null,
 ): Promise<CsvPage> {
+  await consumeQuota(EXPORT_PAGE_QUOTA, { userId });
   const { collectionName, formatDocuments } = CSV_SOURCES[kind];
   const { documents, nextCursor } = await readDocumentPage(collectionName, userId, cursor);
   const liveDocuments = documents.map(document => document.data()).filter(data => !data.isDeleted);
