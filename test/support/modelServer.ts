@@ -91,6 +91,10 @@ export async function startModelServer(initialHandler = replyWithChunks(['Hello.
       server.close().closeAllConnections();
       await once(server, 'close');
     },
+    /** Listens on the same port again, after `close`. */
+    async reopen(): Promise<void> {
+      await once(server.listen(port, '127.0.0.1'), 'listening');
+    },
   };
 }
 
