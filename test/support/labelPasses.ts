@@ -24,7 +24,7 @@ function createFrames(text: string): Frame[] {
 }
 
 /** Builds one OCR pass over a label without a photo. The first line is the largest by default. */
-export function createLabelPass(lines: (string | LineOptions)[], isPale = false): LabelPass {
+export function createLabelPass(lines: (string | LineOptions)[]): LabelPass {
   const labelLines = lines.map((line, index) => {
     const {
       text,
@@ -46,5 +46,5 @@ export function createLabelPass(lines: (string | LineOptions)[], isPale = false)
       height: prominence * MAX_LINE_HEIGHT,
     };
   });
-  return { lines: labelLines, isPale };
+  return { lines: labelLines, excludedTypes: [] };
 }

@@ -1,4 +1,5 @@
-import { range, sortBy } from 'lodash';
+import { meanBy, range, sortBy } from 'lodash';
+import type { WineType } from '@corklight/core/wine';
 import { rotatePoint } from '../ocr/geometry';
 import { CHANNEL_COUNT, type RasterImage } from '../ocr/photo';
 import type { TextBounds } from './labelLayout';
@@ -16,6 +17,9 @@ const MAX_DARK_BRIGHTNESS = 55;
 const MAX_WINE_BLUE_SHARE = 0.6;
 /** Below this share of green a colour is a red foil or band. */
 const MIN_WINE_GREEN_SHARE = 0.35;
+/** Between these two, a white in warm light and a pale rosé look alike. */
+const MAX_ROSE_GREEN_SHARE = 0.56;
+const MIN_WHITE_GREEN_SHARE = 0.85;
 
 function getBrightness(colour: Colour): number {
   return Math.max(...colour);
@@ -28,14 +32,14 @@ function isPaleWineColour(colour: Colour): boolean {
 }
 
 /**
- * True if the glass above and below the label shows a white or rosé wine. A maker's red and white
- * often share every word of a label. Dark glass proves nothing, as any wine may come in it.
+ * Returns the types that the wine's colour, seen above and below the label, rules out. A maker's red,
+ * white and rosé often share every word of a label. Dark glass rules out nothing.
  */
-export function isPaleBottle(
+export function listExcludedTypes(
   image: RasterImage,
   angle: number,
   { left, right, top, bottom }: TextBounds,
-): boolean {
+): WineType[] {
   const textWidth = right - left;
   const samplePixel = (x: number, y: number): Colour[] => {
     const offset = rotatePoint({ x, y }, angle);
@@ -59,10 +63,18 @@ export function isPaleBottle(
     ...sampleRows(top - SEARCH_DISTANCE * textWidth, top),
     ...sampleRows(bottom, bottom + SEARCH_DISTANCE * textWidth),
   ];
-  return (
+  const wineRows = outerRows.filter(isPaleWineColour);
+  const isPale =
     paperRows.filter(isPaleWineColour).length < paperRows.length / 3 &&
-    outerRows.filter(isPaleWineColour).length >= MIN_PALE_ROW_COUNT &&
+    wineRows.length >= MIN_PALE_ROW_COUNT &&
     outerRows.filter(colour => getBrightness(colour) <= MAX_DARK_BRIGHTNESS).length <=
-      MAX_DARK_ROW_COUNT
-  );
+      MAX_DARK_ROW_COUNT;
+  if (!isPale) {
+    return [];
+  }
+  const greenShare = meanBy(wineRows, colour => colour[1] / getBrightness(colour));
+  if (greenShare >= MIN_WHITE_GREEN_SHARE) {
+    return ['red', 'rose'];
+  }
+  return greenShare <= MAX_ROSE_GREEN_SHARE ? ['red', 'white'] : ['red'];
 }

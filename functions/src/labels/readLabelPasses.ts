@@ -1,10 +1,11 @@
 import { maxBy, orderBy, sumBy } from 'lodash';
+import type { WineType } from '@corklight/core/wine';
 import { reverseBand } from '../ocr/geometry';
 import { createPipeline, renderPipeline, type RasterImage } from '../ocr/photo';
 import { recognizeBand, type RecognitionSettings } from '../ocr/recognition';
 import { detectTextMap } from '../ocr/textMap';
 import { traceLines, type TracedLine, type TraceSettings } from '../ocr/traceLines';
-import { isPaleBottle } from './bottleColour';
+import { listExcludedTypes } from './bottleColour';
 import { cropLabel, stretchContrast } from './labelImage';
 import {
   analyzeLayout,
@@ -17,8 +18,8 @@ import {
 
 export interface LabelPass {
   lines: LabelLine[];
-  /** True if the bottle visibly holds a white or rosé wine. */
-  isPale: boolean;
+  /** The types that the wine's visible colour rules out. */
+  excludedTypes: WineType[];
 }
 
 interface PassSettings extends TraceSettings, RecognitionSettings {
@@ -145,11 +146,11 @@ export async function* readLabelPasses(photo: RasterImage): AsyncGenerator<Label
   const angle = findTextAngle(overview.lines);
   const overviewLines = analyzeLayout(overview.lines, overview.image, angle);
   const bounds = findTextBounds(overviewLines);
-  const isPale = bounds !== null && isPaleBottle(overview.image, angle, bounds);
-  yield { lines: overviewLines, isPale };
+  const excludedTypes = bounds ? listExcludedTypes(overview.image, angle, bounds) : [];
+  yield { lines: overviewLines, excludedTypes };
 
   const label = bounds ? await cropLabel(overview.image, angle, bounds) : overview.image;
   for (const settings of [HEADLINE_PASS, DETAIL_PASS]) {
-    yield { lines: await readUprightLabel(label, settings), isPale };
+    yield { lines: await readUprightLabel(label, settings), excludedTypes };
   }
 }

@@ -19,12 +19,12 @@ export async function matchPasses<Wine extends MatchableWine>(
   const decodeLine = (line: LabelLine) => ({ ...line, ...matcher.decodeLine(line.frames) });
   const decodedPasses: DecodedLabelLine[][] = [];
   const joinedLines: DecodedLabelLine[] = [];
-  let match = matcher.matchLabel({ lines: [], isPale: false });
-  for await (const { lines, isPale } of passes) {
+  let match = matcher.matchLabel({ lines: [], excludedTypes: [] });
+  for await (const { lines, excludedTypes } of passes) {
     decodedPasses.push(lines.map(decodeLine));
     // A joined line only suggests tokens; its words are already those of its fragments.
     joinedLines.push(...joinFragments(lines).map(line => ({ ...decodeLine(line), words: [] })));
-    match = matcher.matchLabel({ lines: [...decodedPasses.flat(), ...joinedLines], isPale });
+    match = matcher.matchLabel({ lines: [...decodedPasses.flat(), ...joinedLines], excludedTypes });
     if (match.isConfident) {
       break;
     }

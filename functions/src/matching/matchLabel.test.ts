@@ -22,13 +22,13 @@ const WINES = [
   grapes: [],
 }));
 
-function matchLines(lineTexts, { isPale = false, wines = WINES } = {}) {
+function matchLines(lineTexts, { excludedTypes = [], wines = WINES } = {}) {
   const matcher = getWineMatcher(wines);
   const lines = createLabelPass(lineTexts).lines.map(line => ({
     ...line,
     ...matcher.decodeLine(line.frames),
   }));
-  const { candidates, isConfident } = matcher.matchLabel({ lines, isPale });
+  const { candidates, isConfident } = matcher.matchLabel({ lines, excludedTypes });
   return { firstId: candidates[0]?.id, isConfident };
 }
 
@@ -65,7 +65,7 @@ test('prefers the photographed bottle to a neighbour with a longer name', () => 
 });
 
 test('prefers the white wine when the bottle is pale', () => {
-  expect(matchLines(['MOUTON CADET', 'BORDEAUX'], { isPale: true }).firstId).toBe(
+  expect(matchLines(['MOUTON CADET', 'BORDEAUX'], { excludedTypes: ['red'] }).firstId).toBe(
     'Mouton Cadet / Bordeaux Blanc',
   );
 });

@@ -1,4 +1,5 @@
 import { orderBy, uniqWith } from 'lodash';
+import type { WineType } from '@corklight/core/wine';
 import { compareWine, isContradicted, type TextEvidence, type WineComparison } from './compareWine';
 import type { DecodedLine } from './decodeLine';
 import type { DecodedWord } from './decodedWords';
@@ -19,8 +20,8 @@ export interface WeightedLine extends DecodedLine {
 
 export interface LabelObservation {
   lines: WeightedLine[];
-  /** True if the bottle visibly holds a white or rosé wine. */
-  isPale: boolean;
+  /** The types that the wine's visible colour rules out. */
+  excludedTypes: WineType[];
 }
 
 interface LabelMatch {
@@ -46,6 +47,7 @@ const NEIGHBOUR_EMPHASIS = 0.35;
 const MIN_CONFIDENT_SCORE = 8;
 const MIN_CONFIDENT_MARGIN = 2;
 const MIN_CONFIDENT_COVERAGE = 0.7;
+const MIN_CONFIDENT_CERTAINTY = 0.95;
 const MIN_WINERY_COVERAGE_WITH_CUVEE = 0.4;
 const MIN_HEADLINE_PROMINENCE = 0.45;
 /** A longer line is a sentence or an address, not a name. */
@@ -140,7 +142,13 @@ function isConfidentMatch(
   const minWineryCoverage = profile.hasStandaloneCuvee
     ? MIN_WINERY_COVERAGE_WITH_CUVEE
     : MIN_CONFIDENT_COVERAGE;
+  // A resemblance, such as that of a misread Suduiraut to Guiraud, is not enough.
+  const isWineryRead = profile.winery.tokens.some(
+    ({ token, isGeneric }) =>
+      !isGeneric && (evidence.tokens.get(token)?.certainty ?? 0) >= MIN_CONFIDENT_CERTAINTY,
+  );
   return (
+    isWineryRead &&
     score >= MIN_CONFIDENT_SCORE &&
     score - (candidates.at(1)?.score ?? 0) >= MIN_CONFIDENT_MARGIN &&
     wineryCoverage >= minWineryCoverage &&
@@ -153,7 +161,7 @@ function isConfidentMatch(
 }
 
 export function matchLabel(
-  { lines, isPale }: LabelObservation,
+  { lines, excludedTypes }: LabelObservation,
   index: WineIndex,
   getProfile: (wineIndex: number) => WineProfile,
 ): LabelMatch {
@@ -161,7 +169,7 @@ export function matchLabel(
   const comparisons = shortlistWines(evidence, index).map(wineIndex => {
     const profile = getProfile(wineIndex);
     const comparison = compareWine(evidence, profile);
-    const isColourWrong = isPale && profile.type === 'red';
+    const isColourWrong = excludedTypes.includes(profile.type);
     const score = comparison.score - (isColourWrong ? WRONG_COLOUR_PENALTY : 0);
     return { ...comparison, score, wineIndex, profile, isColourWrong };
   });

@@ -8,6 +8,7 @@ const WINES = [
   { ...COMMON_FIELDS, id: 'sancerre', wineryName: 'Henri Bourgeois', name: 'Sancerre' },
   { ...COMMON_FIELDS, id: 'red', wineryName: 'Mouton Cadet', name: 'Bordeaux', type: 'red' },
   { ...COMMON_FIELDS, id: 'white', wineryName: 'Mouton Cadet', name: 'Bordeaux Blanc' },
+  { ...COMMON_FIELDS, id: 'rose', wineryName: 'Mouton Cadet', name: 'Bordeaux Rosé', type: 'rose' },
 ];
 const SPATLESE_LINES = ['Selbach-Oster', '2019', 'Riesling Spätlese', 'Mosel'];
 const SURE_SPATLESE = { candidates: [WINES[0]], isConfident: true };
@@ -44,6 +45,7 @@ test('ranks the middle one of three bottles first', async () => {
 
 test.each([
   ['white', '#c8b450'],
+  ['rose', '#f0825a'],
   ['red', '#140a0c'],
 ])('ranks the %s wine first by the colour of the bottle', async (expectedId, bottleColor) => {
   const photo = await renderLabel(['MOUTON CADET', 'BORDEAUX'], { bottleColor });
