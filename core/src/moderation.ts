@@ -44,7 +44,7 @@ const reportedItemSchema = reportTargetSchema.extend({
 });
 export type ReportedItem = z.infer<typeof reportedItemSchema>;
 
-/** The targets of the oldest open reports, oldest first. */
+/** The targets of the latest open reports, newest first. */
 export const listReportsContract = defineContract(
   'listReports',
   z.object({}),

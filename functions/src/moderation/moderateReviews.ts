@@ -36,7 +36,10 @@ async function toModeratedReview(review: Review): Promise<ModeratedReview> {
 }
 
 export async function listReportedItems(): Promise<ReportedItem[]> {
-  const { docs } = await reportCollection.orderBy('createdAt').limit(MAX_LISTED_REPORTS).get();
+  const { docs } = await reportCollection
+    .orderBy('createdAt', 'desc')
+    .limit(MAX_LISTED_REPORTS)
+    .get();
   const reports = docs.map(doc => reportSchema.parse(doc.data()));
   return Promise.all(
     uniqBy(reports, getTargetKey).map(async report => {
