@@ -74,7 +74,7 @@ export const redemptionSchema = z.object({
 });
 export type Redemption = z.infer<typeof redemptionSchema>;
 
-/** The active perks, cheapest first, and the caller's redemptions, newest first. */
+/** The active perks, and the caller's redemptions, newest first. */
 export const getRewardsContract = defineContract(
   'getRewards',
   z.object({}),

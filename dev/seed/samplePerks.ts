@@ -9,7 +9,7 @@ export const SAMPLE_PERKS: SavePerkRequest[] = [
   {
     perkId: 'sample-discount',
     title: '10% off at Sample Wine Shop',
-    description: 'Enter the code at checkout, or show it at the till. One order for each code.',
+    description: 'Enter the code at checkout, or show it in the store. One order for each code.',
     cost: 50,
     limitPerMember: 2,
     active: true,

@@ -43,13 +43,13 @@ export const FLIGHT_GUIDANCE: Record<TasteAxis, GuidanceByDirection> = {
   },
   body: {
     higher: [
-      'Hold a sip on your tongue and think only about its weight, not its flavour.',
-      'This feels rounder, like moving from skimmed milk to whole milk.',
+      'Hold a sip on your tongue and think only about its weight, not its flavor.',
+      'This feels rounder, like moving from skim milk to whole milk.',
       'It coats your mouth and feels warm as you swallow. Count how long the taste lasts.',
     ],
     lower: [
       'Hold a sip on your tongue and notice how it fills your mouth and lingers.',
-      'This weighs less, like moving from whole milk to skimmed.',
+      'This weighs less, like moving from whole milk to skim.',
       'The lightest of the three refreshes rather than fills. Smell it first: delicate scents show more.',
     ],
   },

@@ -35,9 +35,13 @@ export async function readPerk(perkId: string, transaction: Transaction): Promis
   return storedPerk ?? FEATURE_PERKS.find(perk => perk.id === perkId) ?? null;
 }
 
-/** Returns active and inactive perks, cheapest first. */
+/** Returns active and inactive perks, cheapest first, with those out of stock last. */
 export async function listPerks(): Promise<Perk[]> {
   const { docs } = await perkCollection.get();
   const storedPerks = docs.map(doc => perkSchema.parse(doc.data()));
-  return sortBy(unionBy<Perk>(storedPerks, FEATURE_PERKS, 'id'), ['cost', 'title']);
+  return sortBy(unionBy<Perk>(storedPerks, FEATURE_PERKS, 'id'), [
+    perk => perk.stock === 0,
+    'cost',
+    'title',
+  ]);
 }

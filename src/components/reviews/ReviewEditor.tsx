@@ -95,7 +95,7 @@ export function ReviewEditor({ member, wineId, review, canEarnTokens }: ReviewEd
         )}
         <IconNote
           icon="people-outline"
-          text={`Reviews are public. Yours is signed ${member.displayName}, ${tierLabel}.`}
+          text={`Shown publicly as ${member.displayName} (${tierLabel}).`}
         />
         <Button
           label="Community rules"

@@ -59,7 +59,7 @@ function ReaderActions({ review, onClose }: ReviewMenuProps) {
             onPress={() => block.mutate(undefined, { onSuccess: onClose })}
           />
           <AppText variant="small" isCentered>
-            Blocking hides all their reviews from you. They aren’t told.
+            Blocking hides their reviews. They aren’t told.
           </AppText>
         </>
       )}

@@ -32,7 +32,7 @@ function FlightSteps({ axis, direction, steps }: TastingFlight & { axis: TasteAx
   return (
     <Section
       title={`Toward ${vocabulary[direction]} wines`}
-      subtitle="Taste them in order, together or on different days."
+      subtitle="Taste them in order, at your own pace"
       action={
         <IconButton
           label={`What is ${vocabulary.label.toLowerCase()}?`}

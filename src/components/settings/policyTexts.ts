@@ -20,11 +20,11 @@ export const COMMUNITY_RULES: PolicyText = {
     [
       'heart-outline',
       'Be kind',
-      'Criticise the wine, never a person. Hate, threats, harassment and sexual content are not tolerated.',
+      'Criticize the wine, never a person. Hate, threats, harassment and sexual content are not tolerated.',
     ],
     [
       'megaphone-outline',
-      'No adverts or personal details',
+      'No ads or personal details',
       'Leave out links, offers, and anyone’s contact details, including your own.',
     ],
     [
@@ -47,7 +47,7 @@ export const COMMUNITY_RULES: PolicyText = {
 
 export const PRIVACY: PolicyText = {
   title: 'Privacy',
-  introduction: 'Corklight has no adverts and no tracking. We keep what the app needs to work.',
+  introduction: 'Corklight has no ads and no tracking. We keep what the app needs to work.',
   topics: [
     [
       'server-outline',
