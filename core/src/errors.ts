@@ -24,6 +24,7 @@ export const errorDetailsSchema = z.object({
 export type ErrorCode = z.infer<typeof serverErrorCodeSchema> | 'offline';
 
 export const OFFLINE_MESSAGE = 'Needs a connection';
+export const BUSY_MESSAGE = 'Corklight is busy. Please try again in a moment.';
 export const INTERNAL_ERROR_MESSAGE = 'Something went wrong. Please try again.';
 
 /** An expected failure. `message` is shown to the user. */

@@ -6,7 +6,7 @@ import { SAMPLE_PERKS } from './samplePerks';
 import { seedMember } from './seedMember';
 import { hasSampleReviews, seedReviews, selectPopularWines } from './seedReviews';
 
-async function setTriggersEnabled(isEnabled: boolean): Promise<void> {
+export async function setTriggersEnabled(isEnabled: boolean): Promise<void> {
   const hubHost = process.env.FIREBASE_EMULATOR_HUB;
   if (!hubHost) {
     throw new Error('FIREBASE_EMULATOR_HUB is not set.');

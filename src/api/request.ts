@@ -1,5 +1,6 @@
 import {
   AppError,
+  BUSY_MESSAGE,
   errorDetailsSchema,
   INTERNAL_ERROR_MESSAGE,
   OFFLINE_MESSAGE,
@@ -48,6 +49,10 @@ export function toAppError(error: unknown): AppError {
   switch (code) {
     case 'permission-denied':
       return new AppError('permission-denied', 'Your account isn’t allowed to do that.');
+    case 'aborted':
+    case 'resource-exhausted':
+    case 'functions/resource-exhausted':
+      return new AppError('unavailable', BUSY_MESSAGE);
     case 'not-found':
       return new AppError('not-found', 'That no longer exists.');
     case 'unauthenticated':

@@ -1,8 +1,9 @@
 import type { CallableContract } from '@corklight/core/callable';
-import { AppError, INTERNAL_ERROR_MESSAGE } from '@corklight/core/errors';
+import { AppError, BUSY_MESSAGE, INTERNAL_ERROR_MESSAGE } from '@corklight/core/errors';
+import { GrpcStatus } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 import { HttpsError, onCall } from 'firebase-functions/v2/https';
-import type { z } from 'zod';
+import { z } from 'zod';
 import { AUTHORIZERS, getClientAddress, type Access, type CallerByAccess } from './caller';
 import type { RuntimeOptions } from './runtime';
 
@@ -21,14 +22,26 @@ export type CallContext<Level extends Access> = CallerByAccess[Level] & {
   signal: AbortSignal | undefined;
 };
 
+/** A Firestore failure from contention or overload that outlasted the SDK's own retries. */
+const transientErrorSchema = z.object({
+  code: z.literal([
+    GrpcStatus.ABORTED,
+    GrpcStatus.DEADLINE_EXCEEDED,
+    GrpcStatus.RESOURCE_EXHAUSTED,
+    GrpcStatus.UNAVAILABLE,
+  ]),
+});
+
 function toHttpsError(functionName: string, error: unknown): HttpsError {
   if (error instanceof AppError && error.code !== 'offline') {
     const { code, message, retryAt } = error;
     return new HttpsError(code, message, { code, message, retryAt });
   }
   logError(`${functionName} failed`, error);
-  const message = INTERNAL_ERROR_MESSAGE;
-  return new HttpsError('internal', message, { code: 'internal', message });
+  const { code, message } = transientErrorSchema.safeParse(error).success
+    ? { code: 'unavailable' as const, message: BUSY_MESSAGE }
+    : { code: 'internal' as const, message: INTERNAL_ERROR_MESSAGE };
+  return new HttpsError(code, message, { code, message });
 }
 
 /** Logs the type, code and stack frames of `error`. Its message is omitted: it can quote user data. */
