@@ -1,4 +1,5 @@
 import mapValues from 'lodash/mapValues';
+import { FUNCTIONS_REGION } from '../../functions/src/platform/region';
 import type { AppSettings } from '../../src/settings';
 
 export const HOST = '127.0.0.1';
@@ -33,7 +34,7 @@ export function getOrigin(port: number): string {
 export function getAppSettings(ports: Ports): AppSettings {
   return {
     firebase: { apiKey: 'demo-api-key', projectId: PROJECT_ID, appId: 'demo-app' },
-    functionsUrl: `${getOrigin(ports.functions)}/${PROJECT_ID}/us-central1/callables`,
+    functionsUrl: `${getOrigin(ports.functions)}/${PROJECT_ID}/${FUNCTIONS_REGION}/callables`,
     emulators: {
       authUrl: getOrigin(ports.auth),
       firestoreHost: HOST,
@@ -59,6 +60,6 @@ export function getServerEnvironment(ports: Ports) {
     FIREBASE_EMULATOR_HUB: `${HOST}:${ports.hub}`,
     SMTP_URL: `smtp://${HOST}:${ports.smtp}`,
     MAIL_FROM: 'Corklight <hello@corklight.example>',
-    EMAIL_CODE_SECRET: 'local-development-secret',
+    HASH_SECRET: 'local-development-secret',
   };
 }

@@ -9,9 +9,9 @@ import { ROOT_DIRECTORY } from './paths';
 
 /** The emulator asks Secret Manager for each declared secret that is missing or empty in this file. */
 function formatSecretsFile(ports: Ports): string {
-  const { EMAIL_CODE_SECRET, SMTP_URL } = getServerEnvironment(ports);
+  const { HASH_SECRET, SMTP_URL } = getServerEnvironment(ports);
   const MODEL_API_KEY = process.env.MODEL_API_KEY || 'unused';
-  return Object.entries({ EMAIL_CODE_SECRET, SMTP_URL, MODEL_API_KEY })
+  return Object.entries({ HASH_SECRET, SMTP_URL, MODEL_API_KEY })
     .map(([name, value]) => `${name}=${JSON.stringify(value)}\n`)
     .join('');
 }

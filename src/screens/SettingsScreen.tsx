@@ -11,7 +11,8 @@ import { useSignOut } from '../hooks/useSignOut';
 import type { ScreenProps } from '../navigation/routes';
 import { useMember } from '../stores/account';
 
-type LinkedRoute = 'Quiz' | 'BlockedAuthors' | 'Export' | 'CommunityRules' | 'Privacy' | 'Credits';
+type LinkedRoute =
+  'Quiz' | 'BlockedAuthors' | 'Import' | 'Export' | 'CommunityRules' | 'Privacy' | 'Credits';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
   const member = useMember();
@@ -43,6 +44,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
           )}
           {renderLink(palate ? 'Retake the quiz' : 'Take the quiz', 'sparkles-outline', 'Quiz')}
           {member && renderLink('Blocked authors', 'ban-outline', 'BlockedAuthors')}
+          {member && renderLink('Import your wines', 'cloud-upload-outline', 'Import')}
           {member && renderLink('Export your data', 'download-outline', 'Export')}
         </MenuGroup>
       </Section>

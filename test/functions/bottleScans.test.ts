@@ -1,4 +1,6 @@
 import sharp from 'sharp';
+import { toClientNetwork } from '../../functions/src/platform/caller';
+import { computeHmac } from '../../functions/src/platform/computeHmac';
 import { consumeQuota } from '../../functions/src/platform/quotas';
 import { GUEST_LABEL_QUOTA, MEMBER_LABEL_QUOTA } from '../../functions/src/scans/scanQuotas';
 import { firestore } from '../support/admin';
@@ -66,7 +68,11 @@ describe('recognizeLabel', () => {
   });
 
   test('a guest client’s 61st scan of the hour is refused', async () => {
-    await consumeQuota(GUEST_LABEL_QUOTA, { key: resetClientAddress() }, 60);
+    await consumeQuota(
+      GUEST_LABEL_QUOTA,
+      { key: computeHmac(toClientNetwork(resetClientAddress())) },
+      60,
+    );
     await expect(recognizeLabel(await renderKnownLabel())).rejects.toMatchObject({
       code: 'resource-exhausted',
     });

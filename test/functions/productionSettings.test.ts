@@ -89,7 +89,7 @@ describe('secrets', () => {
 
 describe('a missing setting', () => {
   test.each([
-    ['EMAIL_CODE_SECRET', 'requestEmailCode'],
+    ['HASH_SECRET', 'requestEmailCode'],
     ['SMTP_URL', 'requestEmailCode'],
     ['MAIL_FROM', 'requestEmailCode'],
     ['MODEL_BASE_URL', 'sommelierChat'],

@@ -1,9 +1,10 @@
-import { createHmac, randomInt, timingSafeEqual } from 'node:crypto';
+import { randomInt, timingSafeEqual } from 'node:crypto';
 import { EMAIL_CODE_RESEND_DELAY_MS } from '@corklight/core/account';
 import { AppError } from '@corklight/core/errors';
 import { DAY_MS, HOUR_MS, MINUTE_MS, timestampSchema } from '@corklight/core/primitives';
 import { Timestamp } from 'firebase-admin/firestore';
 import { z } from 'zod';
+import { computeHmac } from '../platform/computeHmac';
 import { firestore, readDocument } from '../platform/database';
 import {
   assertQuotaAvailable,
@@ -12,7 +13,6 @@ import {
   refundQuota,
   type Quota,
 } from '../platform/quotas';
-import { requireSetting } from '../platform/settings';
 import type { MailService } from '../services/mail';
 
 const CODE_LIFETIME_MINUTES = 10;
@@ -43,10 +43,6 @@ const codeRecordSchema = z.object({
   sentAt: timestampSchema,
   expiresAt: timestampSchema,
 });
-
-function computeHmac(value: string): string {
-  return createHmac('sha256', requireSetting('EMAIL_CODE_SECRET')).update(value).digest('hex');
-}
 
 function getCodeReference(email: string) {
   return firestore.collection('emailCodes').doc(computeHmac(email));

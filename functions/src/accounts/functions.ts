@@ -16,7 +16,7 @@ export function createAccountFunctions({ mail }: Services) {
   return {
     requestEmailCode: createCallable(
       requestEmailCodeContract,
-      { access: 'public', runtime: RUNTIMES.standard, secrets: ['EMAIL_CODE_SECRET', 'SMTP_URL'] },
+      { access: 'public', runtime: RUNTIMES.standard, secrets: ['HASH_SECRET', 'SMTP_URL'] },
       async ({ email }, { clientAddress }) => {
         await sendEmailCode(mail, email, clientAddress);
         return {};
@@ -25,7 +25,7 @@ export function createAccountFunctions({ mail }: Services) {
 
     verifyEmailCode: createCallable(
       verifyEmailCodeContract,
-      { access: 'public', runtime: RUNTIMES.standard, secrets: ['EMAIL_CODE_SECRET'] },
+      { access: 'public', runtime: RUNTIMES.standard, secrets: ['HASH_SECRET'] },
       async ({ email, code }) => {
         await consumeEmailCode(email, code);
         return { customToken: await auth.createCustomToken(await resolveVerifiedEmail(email)) };

@@ -1,6 +1,7 @@
 import type { DocumentReference, Query, WriteBatch } from 'firebase-admin/firestore';
 import { findAuthUser } from '../accounts/authUsers';
 import { getUserReference } from '../accounts/users';
+import { logError } from '../platform/callable';
 import { auth, firestore } from '../platform/database';
 import { blockCollection } from '../reviews/blocks';
 import { reviewCollection } from '../reviews/reviewDocuments';
@@ -58,6 +59,6 @@ export async function deleteAccount(userId: string): Promise<void> {
 export async function resumeDeletions(): Promise<void> {
   const { docs } = await firestore.collection('users').where('status', '==', 'deleting').get();
   for (const { id } of docs) {
-    await deleteAccount(id);
+    await deleteAccount(id).catch(error => logError('Resuming a deletion failed', error));
   }
 }

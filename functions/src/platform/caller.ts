@@ -1,6 +1,7 @@
 import type { User } from '@corklight/core/account';
 import { AppError } from '@corklight/core/errors';
 import type { CallableRequest } from 'firebase-functions/v2/https';
+import ipaddr from 'ipaddr.js';
 import { readActiveUser } from '../accounts/users';
 
 /** What a handler knows about its caller at each access level. */
@@ -53,11 +54,22 @@ export const AUTHORIZERS: {
   moderator: authorizeModerator,
 };
 
+/** One IPv6 device controls a whole /64, so that prefix identifies the client. */
+export function toClientNetwork(address: string): string {
+  if (!ipaddr.isValid(address)) {
+    return address;
+  }
+  const parsedAddress = ipaddr.process(address);
+  return parsedAddress instanceof ipaddr.IPv6
+    ? new ipaddr.IPv6([...parsedAddress.parts.slice(0, 4), 0, 0, 0, 0]).toString()
+    : parsedAddress.toString();
+}
+
 /**
  * Google's front end appends the peer address to X-Forwarded-For, so only the last entry is
  * trustworthy. Earlier entries are set by the caller.
  */
 export function getClientAddress({ rawRequest }: CallableRequest): string {
   const forwardedAddress = rawRequest.header('x-forwarded-for')?.split(',').at(-1)?.trim();
-  return forwardedAddress ?? rawRequest.socket.remoteAddress ?? 'unknown';
+  return toClientNetwork(forwardedAddress ?? rawRequest.socket.remoteAddress ?? 'unknown');
 }

@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { AppError } from '@corklight/core/errors';
 import { FieldValue, Timestamp, type Transaction } from 'firebase-admin/firestore';
+import { runMemberTransaction } from '../accounts/runMemberTransaction';
 import { firestore } from './database';
 
 /** A fixed-window rate limit. Windows are aligned to the epoch, so a day is a UTC day. */
@@ -53,12 +54,15 @@ export function incrementQuota(transaction: Transaction, state: QuotaState, amou
 
 /** Atomically consumes `amount` and returns the new state, or throws `resource-exhausted`. */
 export function consumeQuota(quota: Quota, subject: QuotaSubject, amount = 1): Promise<QuotaState> {
-  return firestore.runTransaction(async transaction => {
+  async function consumeAmount(transaction: Transaction): Promise<QuotaState> {
     const state = await readQuota(quota, subject, transaction);
     assertQuotaAvailable(state, amount);
     incrementQuota(transaction, state, amount);
     return { ...state, remainingCount: state.remainingCount - amount };
-  });
+  }
+  return 'userId' in subject
+    ? runMemberTransaction(subject.userId, consumeAmount)
+    : firestore.runTransaction(consumeAmount);
 }
 
 /** Returns `amount` to the window from which `consumeQuota` took it. */

@@ -1,4 +1,5 @@
 import type { GlobalOptions } from 'firebase-functions/v2';
+import { FUNCTIONS_REGION } from './region';
 
 export type RuntimeOptions = Required<
   Pick<
@@ -6,9 +7,6 @@ export type RuntimeOptions = Required<
     'region' | 'memory' | 'cpu' | 'concurrency' | 'timeoutSeconds' | 'maxInstances'
   >
 >;
-
-/** Part of every callable's URL, so the app's FUNCTIONS_URL setting must name the same region. */
-export const FUNCTIONS_REGION = 'us-central1';
 
 /** Cloud Run rejects a function whose `maxInstances` exceeds the quota, which starts low. */
 const SHARED_OPTIONS = { region: FUNCTIONS_REGION, maxInstances: 10 };

@@ -11,6 +11,7 @@ import {
 } from '@corklight/core/scans';
 import { getCatalogIndex } from '../catalog/getCatalogIndex';
 import { createCallable } from '../platform/callable';
+import { computeHmac } from '../platform/computeHmac';
 import { consumeQuota } from '../platform/quotas';
 import { RUNTIMES } from '../platform/runtime';
 import { MODEL_SECRETS } from '../services/modelServerChat';
@@ -24,13 +25,13 @@ export function createScanFunctions(services: Services) {
   return {
     recognizeLabel: createCallable(
       recognizeLabelContract,
-      { access: 'public', runtime: RUNTIMES.ocr },
+      { access: 'public', runtime: RUNTIMES.ocr, secrets: ['HASH_SECRET'] },
       async ({ image }, { user, clientAddress }) => {
         const [index] = await Promise.all([
           getCatalogIndex(),
           user
             ? consumeQuota(MEMBER_LABEL_QUOTA, { userId: user.id })
-            : consumeQuota(GUEST_LABEL_QUOTA, { key: clientAddress }),
+            : consumeQuota(GUEST_LABEL_QUOTA, { key: computeHmac(clientAddress) }),
         ]);
         const { candidates, isConfident, reading } = await services.labelRecognition.recognizeLabel(
           Buffer.from(image, 'base64'),
