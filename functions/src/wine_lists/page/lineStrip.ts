@@ -1,5 +1,5 @@
 import { rotatePoint, type Point } from '../../ocr/geometry';
-import { CHANNEL_COUNT, type RasterImage } from '../../ocr/photo';
+import type { GrayImage } from './grayImage';
 import type { Trace, TracedPage } from './traces';
 
 /** A straightened copy of one trace and its surroundings, STRIP_HEIGHT pixels tall. */
@@ -24,15 +24,14 @@ const SMOOTHING_RATIO = 10;
 // The pixel loops call these millions of times, and a global lookup is slow in a VM context.
 const { floor, max, min } = Math;
 
-function samplePixel({ data, width, height }: RasterImage, pointX: number, pointY: number): number {
+function samplePixel({ levels, width, height }: GrayImage, pointX: number, pointY: number): number {
   const x = max(0, min(width - 2, pointX - 0.5));
   const y = max(0, min(height - 2, pointY - 0.5));
   const rightWeight = x - floor(x);
-  const topOffset = (floor(y) * width + floor(x)) * CHANNEL_COUNT;
-  const bottomOffset = topOffset + width * CHANNEL_COUNT;
-  const top = data[topOffset] * (1 - rightWeight) + data[topOffset + CHANNEL_COUNT] * rightWeight;
+  const index = floor(y) * width + floor(x);
+  const top = levels[index] * (1 - rightWeight) + levels[index + 1] * rightWeight;
   const bottom =
-    data[bottomOffset] * (1 - rightWeight) + data[bottomOffset + CHANNEL_COUNT] * rightWeight;
+    levels[index + width] * (1 - rightWeight) + levels[index + width + 1] * rightWeight;
   return top + (bottom - top) * (y - floor(y));
 }
 

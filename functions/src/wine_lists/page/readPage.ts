@@ -1,9 +1,10 @@
 import { meanBy, sortBy } from 'lodash';
 import { AppError } from '@corklight/core/errors';
-import { createPipeline, renderPipeline, type RasterImage } from '../../ocr/photo';
+import type { RasterImage } from '../../ocr/photo';
 import { getQuantile } from '../statistics';
 import type { TextBox } from '../textBox';
 import { flattenLighting } from './flattenLighting';
+import { createGrayPipeline, renderGrayPipeline, type GrayImage } from './grayImage';
 import { readTraces, type RecognizedCell } from './readTraces';
 import { fitRowCurves } from './rowCurves';
 import { tracePage, type TracedPage } from './traces';
@@ -22,7 +23,7 @@ const BASELINE_NOISE = 0.3;
 /** Bounds the time for one photo. A dense list has about 300 traces. */
 const MAX_TRACE_COUNT = 1200;
 
-async function traceText(image: RasterImage): Promise<TracedPage> {
+async function traceText(image: GrayImage): Promise<TracedPage> {
   const page = await tracePage(image, DETECTOR_SIDE_LENGTH);
   const scale = DETECTOR_SIDE_LENGTH / Math.max(image.width, image.height);
   const thicknesses = page.traces.map(({ thickness }) => thickness * scale);
@@ -32,8 +33,8 @@ async function traceText(image: RasterImage): Promise<TracedPage> {
 }
 
 async function rotatePage({ image }: TracedPage, degrees: number): Promise<TracedPage> {
-  const pipeline = createPipeline(image).rotate(degrees, { background: 'lightgray' });
-  return traceText(await renderPipeline(pipeline));
+  const pipeline = createGrayPipeline(image).rotate(degrees, { background: 'lightgray' });
+  return traceText(await renderGrayPipeline(pipeline));
 }
 
 /** Reads the longest lines first, because their confidence tells whether the page is upright. */

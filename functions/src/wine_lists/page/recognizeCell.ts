@@ -6,15 +6,18 @@ import { STRIP_HEIGHT, type LineStrip } from './lineStrip';
 import { spellCell } from './spellCell';
 
 /** The margins around a cell, in heights of its capitals. */
-const SIDE_MARGIN = 0.5;
+const SIDE_MARGIN = 0.3;
 const TOP_MARGIN = 0.3;
 const BOTTOM_MARGIN = 0.4;
 const REFERENCE_DIGIT_MARGIN = 1.4;
 const MAX_SHORT_CELL_WIDTH = 3;
+const MIN_PHRASE_WIDTH = 7;
+const MIN_LAST_PHRASE_WIDTH = 5;
+const MIN_PHRASE_GAP = 0.38;
 
 /** Text whose capitals have fewer pixels is stretched: the recognizer drops blurred letters. */
 const SHARP_TEXT_HEIGHT = 18;
-const MIN_WIDTH_SCALE = 0.85;
+const MIN_WIDTH_SCALE = 0.8;
 const MAX_WIDTH_SCALE = 1.4;
 
 /** Both levels are outside 0..255, so that clipping removes the noise of paper and text. */
@@ -29,10 +32,11 @@ function drawCell(
 ): RasterImage {
   const width = Math.ceil(cell.end + SIDE_MARGIN * cell.height) + 2 - startColumn;
   const data = new Uint8ClampedArray(width * STRIP_HEIGHT * CHANNEL_COUNT).fill(PAPER_LEVEL);
+  const pixelStride = CHANNEL_COUNT;
   const endColumn = Math.min(stripWidth, cell.end + 2);
   for (let row = 0; row < STRIP_HEIGHT; row++) {
     for (let column = Math.max(0, cell.start - 2); column < endColumn; column++) {
-      const offset = (row * width + column - startColumn) * CHANNEL_COUNT;
+      const offset = (row * width + column - startColumn) * pixelStride;
       data[offset] = PAPER_LEVEL + (TEXT_LEVEL - PAPER_LEVEL) * ink[row * stripWidth + column];
       data[offset + 1] = data[offset + 2] = data[offset];
     }
@@ -54,7 +58,29 @@ function drawReferenceDigit({ data, width }: RasterImage, { baseline, height }: 
   }
 }
 
-export async function recognizeCell(strip: LineStrip, cell: InkCell) {
+/** Splits a long cell between words. A short input fits the CPU's cache and is read faster. */
+function splitIntoPhrases(cell: InkCell): InkCell[] {
+  const { glyphs, height } = cell;
+  const splitIndex = glyphs.findIndex(
+    (glyph, index) =>
+      glyph.start - cell.start > MIN_PHRASE_WIDTH * height &&
+      cell.end - glyph.start > MIN_LAST_PHRASE_WIDTH * height &&
+      glyph.start - glyphs[index - 1].end > MIN_PHRASE_GAP * height,
+  );
+  if (splitIndex < 0) {
+    return [cell];
+  }
+  return [
+    { ...cell, end: glyphs[splitIndex - 1].end, glyphs: glyphs.slice(0, splitIndex) },
+    ...splitIntoPhrases({
+      ...cell,
+      start: glyphs[splitIndex].start,
+      glyphs: glyphs.slice(splitIndex),
+    }),
+  ];
+}
+
+async function recognizeCharacters(strip: LineStrip, cell: InkCell) {
   const isShort = cell.end - cell.start < MAX_SHORT_CELL_WIDTH * cell.height;
   const leftMargin = (isShort ? REFERENCE_DIGIT_MARGIN : SIDE_MARGIN) * cell.height;
   const startColumn = Math.floor(cell.start - leftMargin) - 2;
@@ -74,16 +100,21 @@ export async function recognizeCell(strip: LineStrip, cell: InkCell) {
       MAX_WIDTH_SCALE,
     ),
   });
-  const cellCharacters = characters
+  return characters
     .map(({ character, probability, position }) => ({
       character,
       probability,
       column: startColumn + position * image.width,
-      bestDigit: frames[Math.floor(position * frames.length)].find(alternative =>
-        /\d/.test(alternative.character),
-      )?.character,
+      alternatives: frames[Math.floor(position * frames.length)],
     }))
-    .filter(({ column }) => column > cell.start - SIDE_MARGIN * cell.height);
-  const letters = cellCharacters.filter(({ character }) => character !== ' ');
-  return { text: spellCell(cellCharacters, cell), confidence: meanBy(letters, 'probability') || 0 };
+    .filter(({ column }) => column > cell.start - cell.height / 2);
+}
+
+export async function recognizeCell(strip: LineStrip, cell: InkCell) {
+  const phrases = await Promise.all(
+    splitIntoPhrases(cell).map(phrase => recognizeCharacters(strip, phrase)),
+  );
+  const characters = phrases.flat();
+  const letters = characters.filter(({ character }) => character !== ' ');
+  return { text: spellCell(characters, cell), confidence: meanBy(letters, 'probability') || 0 };
 }

@@ -4,14 +4,14 @@ import { spellCell } from './spellCell';
 const ADVANCE = 14;
 
 /** `printed` gives the ink. `recognized` has "_" where the recognizer emitted nothing. */
-function spellPrintedText(printed, recognized, bestDigit?) {
+function spellPrintedText(printed, recognized, alternatives = []) {
   const glyphs = [...printed].flatMap((character, index) =>
     character === ' '
       ? []
       : [{ start: index * ADVANCE, end: (index + 1) * ADVANCE - 1, height: 20 }],
   );
   const characters = [...recognized].flatMap((character, index) =>
-    character === '_' ? [] : [{ character, column: (index + 0.5) * ADVANCE, bestDigit }],
+    character === '_' ? [] : [{ character, column: (index + 0.5) * ADVANCE, alternatives }],
   );
   return spellCell(characters, { start: 0, end: printed.length * ADVANCE, glyphs, height: 20 });
 }
@@ -29,5 +29,15 @@ it('marks ink after a number that was not recognized', () => {
 });
 
 it('takes the most probable digit for a letter inside a price', () => {
-  expect(spellPrintedText('$28', '$2S', '8')).toBe('$28');
+  expect(spellPrintedText('$28', '$2S', [{ character: '8', probability: 0.2 }])).toBe('$28');
+});
+
+it('takes a last 6 for a currency sign if it could also be an E', () => {
+  expect(spellPrintedText('18€', '186', [{ character: 'E', probability: 0.03 }])).toBe(
+    `18${UNREAD_GLYPH}`,
+  );
+});
+
+it('keeps a last 6 that could be nothing else', () => {
+  expect(spellPrintedText('186', '186')).toBe('186');
 });

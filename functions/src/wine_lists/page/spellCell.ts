@@ -1,4 +1,5 @@
-import { max, sum } from 'lodash';
+import { max, sum, sumBy } from 'lodash';
+import type { Frame } from '../../ocr/recognition';
 import { getMedian } from '../statistics';
 import { UNREAD_GLYPH } from '../textBox';
 import type { InkCell } from './inkProfile';
@@ -7,8 +8,8 @@ export interface CellCharacter {
   character: string;
   /** The strip column at which the recognizer emitted the character. */
   column: number;
-  /** The digit that the recognizer found most probable there, if any was plausible. */
-  bestDigit?: string;
+  /** Every character that was plausible at that column, most probable first. */
+  alternatives: Frame;
 }
 
 type CellShape = Pick<InkCell, 'start' | 'end' | 'glyphs' | 'height'>;
@@ -20,7 +21,10 @@ const NUMBER_GAP = 0.5;
 /** From this usual gap between letters, the text is letter-spaced. */
 const LETTER_SPACING = 0.28;
 /** Ink this far beyond the center of an outer digit belongs to another glyph. */
-const UNREAD_GLYPH_DISTANCE = 0.95;
+const UNREAD_GLYPH_DISTANCE = 0.8;
+const MIN_SIGN_PROBABILITY = 0.006;
+/** Two or more digits that are not a year. */
+const AMOUNT_PATTERN = /^(?!(?:19|20)\d\d$)\d[\d.,]*\d$/;
 /** A price in which blurred digits were read as letters: "2SE", "$ll0", "4,5O". */
 const MISREAD_NUMBER_PATTERN =
   /^(?:[$£][\dSIlOoB.,]+|\d[\dSIOoB.,]*[\dSOoB%]|(?:\d[\dSIlOB]{1,2}|[SIl]\d|SS)[€Ee]|[Il]\d+)$/;
@@ -79,14 +83,24 @@ function restoreBar(letter: CellCharacter, { glyphs, height }: CellShape): CellC
   return isBar ? { ...letter, character: '|' } : letter;
 }
 
+/** A real digit leaves the letters that resemble € and £ next to no probability. */
+function isSignReadAsDigit({ alternatives }: CellCharacter, digitCount: number): boolean {
+  const lookAlikes = alternatives.filter(({ character }) => /[Eef€£]/.test(character));
+  const minProbability = digitCount > 2 ? MIN_SIGN_PROBABILITY : 5 * MIN_SIGN_PROBABILITY;
+  return sumBy(lookAlikes, 'probability') >= minProbability;
+}
+
 function spellWord(word: CellCharacter[]): string {
   const text = word.map(({ character }) => character).join('');
-  return MISREAD_NUMBER_PATTERN.test(text)
-    ? text.replace(
-        /[SIlOoB]/g,
-        (letter, index) => word[index].bestDigit ?? letter.replace(/o/i, '0'),
-      )
-    : text;
+  if (AMOUNT_PATTERN.test(text)) {
+    return text.replace(/^[256]|[068]$/g, (digit, index) =>
+      isSignReadAsDigit(word[index], text.length) ? UNREAD_GLYPH : digit,
+    );
+  }
+  const findBestDigit = (letter: string, index: number) =>
+    word[index].alternatives.find(({ character }) => /\d/.test(character))?.character ??
+    letter.replace(/o/i, '0');
+  return MISREAD_NUMBER_PATTERN.test(text) ? text.replace(/[SIlOoB]/g, findBestDigit) : text;
 }
 
 /** Joins the recognized characters into text, corrected by the ink of their cell. */

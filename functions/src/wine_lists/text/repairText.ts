@@ -27,7 +27,7 @@ const CORRECTIONS: [pattern: RegExp, replacement: string][] = [
   [/(?<=^| )E(?=[1-9]\d*(?:[.,]\d\d| ?\p{L}{3}))/gu, UNREAD_GLYPH],
   [/^C ?(?=\d+[.,]\d\d$)/g, UNREAD_GLYPH],
   // A euro sign after an amount: "28E", "12E50", "4,50 6".
-  [/(?<=\d ?)[EeCcf](?=$| ?[/|(]| \d|\d\d$)|(?<=\d)[EC](?= )|(?<=\d)¤/g, '€'],
+  [/(?<=\d ?)[EeCcf](?=$| ?[/|(]| \d|\d\d$)|(?<=\d)[EC](?= )|(?<=\d)(?<!\d{4})¤/g, '€'],
   [/(?<=[1-9]\d*[.,]\d\d ?)(?:[EeC](?= )|[68](?=$| ?\/))/g, '€'],
 ];
 
@@ -68,7 +68,7 @@ function repairThirdDecimals(boxes: TextBox[], separator: string): TextBox[] {
 function arePositionedAlike(first: TextBox, second: TextBox): boolean {
   const nameCount = [first, second].filter(({ text }) => /\p{L}{3}/u.test(text)).length;
   return (
-    nameCount === 2 || (nameCount === 0 && first.left < second.right && second.left < first.right)
+    nameCount === 2 || (nameCount === 0 && Math.abs(first.right - second.right) < 4 * first.height)
   );
 }
 
