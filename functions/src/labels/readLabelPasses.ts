@@ -55,6 +55,8 @@ const ORIENTATION_SAMPLE_SIZE = 3;
 const UPRIGHT_CONFIDENCE = 0.9;
 /** With fewer legible letters, the overview is repeated with the photo on its side. */
 const MIN_OVERVIEW_LEGIBILITY = 12;
+/** Artwork can read as this many letters, which must not decide the rotation or the crop. */
+const MAX_NOISE_LEGIBILITY = 5;
 
 function isAligned(line: TracedLine, angle: number): boolean {
   return Math.cos(line.angle - angle) > Math.SQRT1_2;
@@ -140,12 +142,13 @@ export async function* readLabelPasses(photo: RasterImage): AsyncGenerator<Label
     const sideways = await readOverview(
       await renderPipeline(createPipeline(overview.image).rotate(90)),
     );
-    overview =
-      measureLegibility(sideways.lines) > measureLegibility(overview.lines) ? sideways : overview;
+    const requiredLegibility = Math.max(measureLegibility(overview.lines), MAX_NOISE_LEGIBILITY);
+    overview = measureLegibility(sideways.lines) > requiredLegibility ? sideways : overview;
   }
   const angle = findTextAngle(overview.lines);
   const overviewLines = analyzeLayout(overview.lines, overview.image, angle);
-  const bounds = findTextBounds(overviewLines);
+  const bounds =
+    measureLegibility(overviewLines) > MAX_NOISE_LEGIBILITY ? findTextBounds(overviewLines) : null;
   const excludedTypes = bounds ? listExcludedTypes(overview.image, angle, bounds) : [];
   yield { lines: overviewLines, excludedTypes };
 
