@@ -32,7 +32,7 @@ export interface Table {
 
 export interface ReadTableOptions {
   /** Recognizes the header row. Rows above it are skipped. */
-  isHeader(columnKeys: string[]): boolean;
+  isHeader(columnKeys: string[], cells: string[]): boolean;
   /** The error message when no row satisfies `isHeader`. */
   missingHeaderMessage: string;
   maxRowCount?: number;
@@ -56,7 +56,7 @@ function findLayout(text: string, { isHeader, missingHeaderMessage }: ReadTableO
       delimiter,
       preview: HEADER_SEARCH_ROW_COUNT,
     });
-    const headerIndex = data.findIndex(cells => isHeader(cells.map(toColumnKey)));
+    const headerIndex = data.findIndex(cells => isHeader(cells.map(toColumnKey), cells));
     const header = data[headerIndex]?.map(cell => cell.trim());
     return header ? [{ delimiter, headerIndex, header }] : [];
   });
@@ -67,7 +67,7 @@ function findLayout(text: string, { isHeader, missingHeaderMessage }: ReadTableO
   return bestCandidate;
 }
 
-/** Papa Parse honours a quotation mark only as a cell's first character, so `a, "b, c"` needs this. */
+/** Papa Parse honors a quotation mark only as a cell's first character, so `a, "b, c"` needs this. */
 function unpadQuotedCells(text: string, delimiter: string): string {
   const quotedCell = new RegExp(
     `(^|${escapeRegExp(delimiter)}) *("[^"]*(?:""[^"]*){0,1000}")`,

@@ -2,13 +2,27 @@ import { AppError } from '@corklight/core/errors';
 import { MAX_IMPORT_ROWS, type ImportSource } from '@corklight/core/transfer/imports';
 import intersection from 'lodash/intersection';
 import mapValues from 'lodash/mapValues';
-import { readTable, toColumnKey, type Table } from '../../tables/readTable';
+import { readTable, type Table, type TableRow } from '../../tables/readTable';
 import { unescapeFormula } from '../formulaEscape';
-import { CELLARTRACKER_UNRELATED_KEYS, COLUMN_KEYS, type Field } from './columnNames';
+import {
+  resolveDescriptionKey,
+  resolveSpreadsheetKey,
+  toBaseKey,
+  toSpreadsheetKey,
+} from './columnKeys';
+import {
+  CELLARTRACKER_UNRELATED_KEYS,
+  KEYS_BY_FIELD,
+  KNOWN_KEYS,
+  TITLE_KEYS,
+  type Field,
+} from './columnNames';
 
 export interface ImportRow {
   rowNumber: number;
   defect: string | null;
+  /** True if the row has one non-empty cell, in a table of three columns or more. */
+  hasSingleCell: boolean;
   /** The non-empty cells of `field`, in order of precedence. */
   getCells(field: Field): string[];
   /** The first of `getCells`, or an empty string. */
@@ -26,10 +40,6 @@ export interface ImportTable {
   listUnreadColumns(): string[];
 }
 
-const KEYS_BY_FIELD = mapValues(COLUMN_KEYS, keys => keys.split(' '));
-const KNOWN_KEYS = Object.values(KEYS_BY_FIELD).flat();
-const TITLE_KEYS = [...KEYS_BY_FIELD.name, ...KEYS_BY_FIELD.winery, ...KEYS_BY_FIELD.vineyard];
-
 const SOURCE_SIGNATURES: [ImportSource, string[]][] = [
   ['corklight', ['corklightwineid', 'corklightformat']],
   ['vivino', ['regionalwinestyle', 'linktowine', 'usercellarcount', 'scanreviewlocation']],
@@ -39,10 +49,10 @@ const SOURCE_SIGNATURES: [ImportSource, string[]][] = [
 const MISSING_HEADER_MESSAGE =
   'This file has no column of wine names. Add a header row with names such as Winery, Wine and Year.';
 
-/** A unit or scale after a column's name: "Price (EUR)", "Rating /10", "Score out of 20". */
-const HEADER_SUFFIX_PATTERN = /[([].*|(\/|out of) ?\d+$|\b(usd|eur|gbp|chf|cad|aud)$/i;
 const PLACEHOLDER_PATTERN = /^(unknown|\(?n\/a\)?|#n\/a|null|[-–—?])$/i;
-const TOTAL_PATTERN = /^(grand |sub ?)?totals?( bottles)?:?$/i;
+const TOTAL_PATTERN =
+  /^(grand |sub ?)?totals?( (bottles|wines|value|cost|spent|reds?|whites?))?:?$/i;
+const DITTO_PATTERN = /^(["”〃]|''|ditto)$/i;
 
 export function isTotalRow({ getCell }: ImportRow): boolean {
   return TOTAL_PATTERN.test(getCell('winery') || getCell('name')) && !getCell('wineId');
@@ -50,9 +60,13 @@ export function isTotalRow({ getCell }: ImportRow): boolean {
 
 function readTableWithHeader(bytes: Uint8Array, minKnownColumnCount: number): Table {
   return readTable(bytes, {
-    isHeader: keys =>
-      intersection(keys, TITLE_KEYS).length > 0 &&
-      intersection(keys, KNOWN_KEYS).length >= minKnownColumnCount,
+    isHeader(_, cells) {
+      const keys = resolveDescriptionKey(cells.map(toSpreadsheetKey));
+      return (
+        intersection(keys, TITLE_KEYS).length > 0 &&
+        intersection(keys, KNOWN_KEYS).length >= minKnownColumnCount
+      );
+    },
     missingHeaderMessage: MISSING_HEADER_MESSAGE,
     maxRowCount: MAX_IMPORT_ROWS,
   });
@@ -75,13 +89,29 @@ function detectSource(columnKeys: string[]): ImportSource {
   return signature?.[0] ?? 'spreadsheet';
 }
 
-function findColumnIndexes(header: string[], source: ImportSource): Record<Field, number[]> {
-  const hasWineColumn = header.map(toColumnKey).includes('wine');
+function replaceDittoMarks(rows: TableRow[]): void {
+  rows.forEach((row, rowIndex) => {
+    row.cells = row.cells.map((cell, columnIndex) =>
+      DITTO_PATTERN.test(cell) ? (rows[rowIndex - 1]?.cells[columnIndex] ?? '') : cell,
+    );
+  });
+}
+
+function resolveColumnKeys({ header, columnKeys, rows }: Table, source: ImportSource): string[] {
+  if (source === 'spreadsheet') {
+    const listCells = (index: number) =>
+      rows.map(row => row.cells[index]).filter(cell => cell && !PLACEHOLDER_PATTERN.test(cell));
+    return resolveDescriptionKey(
+      header.map((name, index) => resolveSpreadsheetKey(name, () => listCells(index))),
+    );
+  }
   const unrelatedKeys =
-    source === 'cellartracker' && hasWineColumn ? CELLARTRACKER_UNRELATED_KEYS : [];
-  const columns = header
-    .map((name, index) => ({ index, key: toColumnKey(name.replace(HEADER_SUFFIX_PATTERN, '')) }))
-    .filter(column => !unrelatedKeys.includes(column.key));
+    source === 'cellartracker' && columnKeys.includes('wine') ? CELLARTRACKER_UNRELATED_KEYS : [];
+  return header.map(toBaseKey).map(key => (unrelatedKeys.includes(key) ? '' : key));
+}
+
+function findColumnIndexes(columnKeys: string[]): Record<Field, number[]> {
+  const columns = columnKeys.map((key, index) => ({ key, index }));
   return mapValues(KEYS_BY_FIELD, keys =>
     keys.flatMap(key => columns.filter(column => column.key === key).map(column => column.index)),
   );
@@ -89,9 +119,13 @@ function findColumnIndexes(header: string[], source: ImportSource): Record<Field
 
 /** Reads a member's CSV or TSV file and maps its columns to fields by name. */
 export function readImportTable(bytes: Uint8Array): ImportTable {
-  const { header, columnKeys, rows } = readWineTable(bytes);
+  const table = readWineTable(bytes);
+  const { header, columnKeys, rows } = table;
   const source = detectSource(columnKeys);
-  const indexesByField = findColumnIndexes(header, source);
+  if (source === 'spreadsheet') {
+    replaceDittoMarks(rows);
+  }
+  const indexesByField = findColumnIndexes(resolveColumnKeys(table, source));
   const readFields = new Set<Field>();
 
   function hasValue(cell = ''): boolean {
@@ -112,6 +146,7 @@ export function readImportTable(bytes: Uint8Array): ImportTable {
     rows: rows.map(({ rowNumber, defect, cells }) => ({
       rowNumber,
       defect,
+      hasSingleCell: header.length >= 3 && cells.filter(Boolean).length === 1,
       getCells: field => readCells(cells, field),
       getCell: field => readCells(cells, field)[0] ?? '',
     })),

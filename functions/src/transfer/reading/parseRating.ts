@@ -3,6 +3,8 @@ import { parseDecimal } from '../../tables/parseDecimal';
 
 export const STAR_SCALE = 5;
 const SCALES = [STAR_SCALE, 10, 20, 100];
+/** Below 1, so that a mistyped score does not rescale the others. */
+const MIN_SHARE_IN_SCALE = 0.9;
 /** The lowest 100-point score of 2, 3, 4 and 5 stars. */
 const POINT_THRESHOLDS = [80, 85, 90, 95];
 
@@ -27,7 +29,7 @@ function parseScore(text: string): { score: number; scale: number | null } | nul
   return score === null ? null : { score, scale: scaleText ? Number(scaleText) : null };
 }
 
-/** Returns the scale that `header` names, or else the smallest that fits the scores up to 20. */
+/** Returns the scale that `header` names, or else the smallest that fits most scores up to 20. */
 export function detectRatingScale(header: string, cells: string[]): number {
   const statedScale = Number(header.match(/\d+/g)?.at(-1));
   if (SCALES.includes(statedScale)) {
@@ -36,7 +38,9 @@ export function detectRatingScale(header: string, cells: string[]): number {
   const scores = cells
     .map(parseScore)
     .flatMap(rating => (rating && rating.scale === null && rating.score <= 20 ? rating.score : []));
-  return SCALES.find(scale => scores.every(score => score <= scale)) ?? STAR_SCALE;
+  const fitsScores = (scale: number) =>
+    scores.filter(score => score <= scale).length >= MIN_SHARE_IN_SCALE * scores.length;
+  return SCALES.find(fitsScores) ?? STAR_SCALE;
 }
 
 function convertToStars(score: number, scale: number): number {

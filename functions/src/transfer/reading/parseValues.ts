@@ -60,6 +60,18 @@ export function parseCount(text: string): number | null {
   return digits ? Number(digits) : null;
 }
 
+export function parseBoolean(text: string): boolean | null {
+  if (/^(true|yes|y|x|✓|✔|oui|ja|s[ií]|wahr|vrai)$/i.test(text)) {
+    return true;
+  }
+  return /^(false|no|n|non|nein|falsch|faux)$/i.test(text) ? false : null;
+}
+
+/** Parses the number of bottles in a size such as "6x75cl". */
+export function parseCaseSize(text: string): number | null {
+  return parseCount(/^(\d+) ?[x×] ?\d/i.exec(text)?.[1] ?? '');
+}
+
 function inferSizeUnit(amount: number): string {
   if (amount <= 18) {
     return 'l';
@@ -105,9 +117,11 @@ export function parseDrinkYear(text: string): { year: number | null } | null {
   return /^0$|\b(1001|9999)\b/.test(text) ? { year: null } : null;
 }
 
-/** Parses "2020-2035", "2020 2035", "from 2020", "2020+" or "by 2035". */
+/** Parses "2020-2035", "2020-35", "2020 2035", "from 2020", "2020+" or "by 2035". */
 export function parseDrinkWindow(text: string): { from: number | null; by: number | null } | null {
-  const years = (text.match(/\b(19|20|21)\d\d\b/g) ?? []).map(Number);
+  // An end of 12 or less could be a month.
+  const expandedText = text.replace(/^(20\d\d) ?[-–] ?(1[3-9]|[2-9]\d)$/, '$1-20$2');
+  const years = (expandedText.match(/\b(19|20|21)\d\d\b/g) ?? []).map(Number);
   if (years.length === 2) {
     return { from: years[0], by: years[1] };
   }

@@ -19,8 +19,8 @@ import {
   parsePrice,
   parseSizeMl,
 } from './parseValues';
-import { ON_WISH_LIST, readStock, type Stock } from './readStock';
-import { readVintage, readWine, type FileWine } from './readWine';
+import { findQuantityWarning, ON_WISH_LIST, readStock, type Stock } from './readStock';
+import { isCategoryName, readVintage, readWine, type FileWine } from './readWine';
 import type { RowReader } from './rowReader';
 
 type BottleIdentity = Vintage & Pick<BottleFields, 'sizeMl' | 'location'>;
@@ -165,6 +165,10 @@ function readJournalRow(reader: RowReader, wine: FileWine): RowContent {
 
 function readCellarRow(reader: RowReader, wine: FileWine): RowContent {
   const { quantity, skipReason, depletion } = readStock(reader.row, reader.format);
+  const quantityWarning = findQuantityWarning(reader.row, reader.format);
+  if (quantityWarning) {
+    reader.warnings.add(quantityWarning);
+  }
   const tasting = readTasting(reader);
   return {
     wine,
@@ -187,6 +191,9 @@ export function readRow(reader: RowReader): RowContent {
   }
   if (isTotalRow(reader.row)) {
     return { wine, skipReason: 'A total, not a wine' };
+  }
+  if (reader.row.hasSingleCell && isCategoryName(wine.name)) {
+    return { wine, skipReason: 'A heading, not a wine' };
   }
   return reader.format.fileKind === 'journal'
     ? readJournalRow(reader, wine)

@@ -1,10 +1,11 @@
 import { MAX_QUANTITY } from '@corklight/core/cellar/records';
 import { formatCount } from '@corklight/core/text';
 import { parseDecimal } from '../../tables/parseDecimal';
+import type { Field } from './columnNames';
 import type { FileFormat } from './detectFormat';
 import type { ImportRow } from './importTable';
 import { parseDate } from './parseDate';
-import { parseCount } from './parseValues';
+import { parseBoolean, parseCaseSize, parseCount } from './parseValues';
 
 export interface Stock {
   quantity: number;
@@ -18,20 +19,25 @@ const ON_ORDER = 'On order';
 const ALREADY_DRUNK = 'Already drunk';
 export const ON_WISH_LIST = 'On your wish list';
 
-const TRUE_PATTERN = /^(true|yes|y|x|✓|✔|oui|ja|s[ií]|wahr|vrai)$/i;
-const FALSE_PATTERN = /^(false|no|n|0|non|nein|falsch|faux)$/i;
+const SMALLEST_USUAL_CASE_SIZE = 6;
 const ORDERED_STATUS_PATTERN = /^(pending|on order|ordered|pre-?order|in transit|en primeur)/i;
 const CONSUMED_STATUS_PATTERN = /^(consumed|dr[au]nk|finished|empty|gone|sold|gifted|given)/i;
 /** The values of CellarTracker's BottleState column. */
 const BOTTLE_STATES = { pending: -1, consumed: 0, inStock: 1 };
+/** For a quantity that includes bottles that are not in stock, the field that counts those. */
+const DEDUCTED_FIELDS: Partial<Record<Field, Field>> = {
+  totalQuantity: 'pending',
+  purchasedQuantity: 'consumed',
+};
 
 function isOnOrder({ getCell, getCells }: ImportRow, { quantityField }: FileFormat): boolean {
   return (
     parseDecimal(getCell('bottleState')) === BOTTLE_STATES.pending ||
     [...getCells('location'), ...getCells('bin')].some(cell => /^\(pending\)$/i.test(cell)) ||
-    FALSE_PATTERN.test(getCell('delivered')) ||
+    parseBoolean(getCell('delivered')) === false ||
+    getCell('delivered') === '0' ||
     ORDERED_STATUS_PATTERN.test(getCell('status')) ||
-    TRUE_PATTERN.test(getCell('pending')) ||
+    parseBoolean(getCell('pending')) === true ||
     (quantityField === null && Boolean(parseCount(getCell('pending'))))
   );
 }
@@ -45,21 +51,43 @@ function isMarkedConsumed({ getCell }: ImportRow, format: FileFormat): boolean {
   return (
     parseDecimal(getCell('bottleState')) === BOTTLE_STATES.consumed ||
     CONSUMED_STATUS_PATTERN.test(getCell('status')) ||
-    TRUE_PATTERN.test(consumed) ||
+    parseBoolean(consumed) === true ||
+    parseBoolean(getCell('isInStock')) === false ||
     parseDate(consumed, format.dateOrder) !== null ||
     (format.quantityField === null && Boolean(parseCount(consumed)))
   );
 }
 
-function countStock({ getCell }: ImportRow, { quantityField }: FileFormat): Stock {
-  const text = quantityField ? getCell(quantityField) : '1';
-  const count = parseCount(text);
+/** Returns null if the row counts cases of an unknown size. */
+function addCases({ getCell }: ImportRow, bottleCount: number): number | null {
+  const caseCount = parseDecimal(getCell('caseCount')) ?? 0;
+  const caseSize =
+    parseCount(getCell('caseSize')) ?? parseCaseSize(getCell('caseSize') || getCell('size'));
+  const includesCases = bottleCount >= caseCount * (caseSize ?? SMALLEST_USUAL_CASE_SIZE);
+  if (includesCases) {
+    return bottleCount;
+  }
+  return caseSize === null ? null : Math.round(caseCount * caseSize) + bottleCount;
+}
+
+function countStock(row: ImportRow, { quantityField }: FileFormat): Stock {
+  const { getCell } = row;
+  const hasCases = Boolean(parseDecimal(getCell('caseCount')));
+  const statedText = quantityField && getCell(quantityField);
+  const text = hasCases ? statedText || '0' : (statedText ?? '1');
+  const bottleCount = parseCount(text);
+  const count = bottleCount === null ? null : addCases(row, bottleCount);
+  if (count === null && bottleCount !== null) {
+    return { quantity: 0, skipReason: 'Counted in cases, with no case size' };
+  }
   if (count === null || count > MAX_QUANTITY) {
     const invalidReason = `The quantity isn’t a whole number from 0 to ${MAX_QUANTITY}`;
     return { quantity: 0, skipReason: text ? invalidReason : 'No quantity' };
   }
   const pendingCount = parseCount(getCell('pending')) ?? 0;
-  const quantity = quantityField === 'totalQuantity' ? Math.max(0, count - pendingCount) : count;
+  const deductedField = quantityField && DEDUCTED_FIELDS[quantityField];
+  const deductedCount = deductedField ? (parseCount(getCell(deductedField)) ?? 0) : 0;
+  const quantity = Math.max(0, count - deductedCount);
   if (pendingCount > 0) {
     const partialReason = `${formatCount(pendingCount, 'more bottle')} on order`;
     return { quantity, skipReason: quantity > 0 ? partialReason : ON_ORDER };
@@ -67,6 +95,19 @@ function countStock({ getCell }: ImportRow, { quantityField }: FileFormat): Stoc
   return quantity > 0
     ? { quantity, skipReason: null }
     : { quantity, skipReason: ALREADY_DRUNK, depletion: 'counted' };
+}
+
+/** Returns a warning if a spreadsheet's quantity has a second plausible meaning. */
+export function findQuantityWarning({ getCell }: ImportRow, format: FileFormat): string | null {
+  if (format.source !== 'spreadsheet' || format.quantityField !== 'quantity') {
+    return null;
+  }
+  if (parseCount(getCell('consumed')) && !format.hasField('purchasedQuantity')) {
+    return 'The quantity is read as the bottles you have now, so drunk ones aren’t subtracted.';
+  }
+  return parseCaseSize(getCell('size')) && !format.hasField('caseCount')
+    ? 'The quantity is read as bottles, not cases.'
+    : null;
 }
 
 /** Returns how many of the row's bottles the member has now. */

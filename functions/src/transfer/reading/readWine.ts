@@ -5,9 +5,12 @@ import {
   privateWineFieldsSchema,
 } from '@corklight/core/privateWine';
 import { tasteSchema, type Taste, type TasteAxis } from '@corklight/core/taste';
+import { tokenizeText } from '@corklight/core/text';
 import type { Vintage } from '@corklight/core/vintage';
 import type { WineType } from '@corklight/core/wine';
+import inRange from 'lodash/inRange';
 import mapValues from 'lodash/mapValues';
+import round from 'lodash/round';
 import uniq from 'lodash/uniq';
 import { parseDecimal } from '../../tables/parseDecimal';
 import type { Field } from './columnNames';
@@ -42,8 +45,34 @@ const WINE_TASTE_FIELDS: Record<TasteAxis, Field> = {
   tannin: 'wineTannin',
   body: 'wineBody',
 };
-const VINTAGE_IN_NAME_PATTERN =
-  /^(?:(?:19|20)\d\d|N\.?V\.?)(?= )|(?<= )(?:(?:19|20)\d\d|N\.?V\.?)$/i;
+/** At the end, at the start, then inside, where an early year is more likely part of a brand. */
+const VINTAGE_IN_NAME_PATTERNS = [
+  /,? \(?((?:19|20)\d\d|N\.?V\.?|['’]\d\d)\)?$/i,
+  /^((?:19|20)\d\d|N\.?V\.?)(?= )/i,
+  /(?<!\bbin),? \(?(19[6-9]\d|20[0-4]\d)\)?(?=,? )/i,
+];
+
+/** True for a name such as "Reds" or "France" that is only a type, a place or a grape. */
+export function isCategoryName(name: string): boolean {
+  const { types, countries, regions, grapes } = findWineTerms(name);
+  const tokenCount = tokenizeText(name).length;
+  return [...types, ...countries, ...regions, ...grapes].some(
+    term => term.tokens.length === tokenCount,
+  );
+}
+
+/** Separates the vintage from the name cell, unless the vintage column states another one. */
+function splitNameCell({ row, format }: RowReader): { name: string; vintageText: string } {
+  const name = row.getCell('name').replace(/\s+/g, ' ');
+  const statedVintage = row.getCell('vintage');
+  const canHoldVintage = format.source === 'spreadsheet' || !format.hasField('vintage');
+  const match = (canHoldVintage ? VINTAGE_IN_NAME_PATTERNS : [])
+    .map(pattern => pattern.exec(name))
+    .find(candidate => candidate && (!statedVintage || candidate[1] === statedVintage));
+  return match
+    ? { name: name.replace(match[0], '').trim(), vintageText: match[1] }
+    : { name, vintageText: '' };
+}
 
 function parseWineType(text: string): WineType | null {
   const namedTypes = findWineTerms(text).types.map(term => term.type);
@@ -65,7 +94,11 @@ function parseGrapes(text: string): string[] {
 
 function parseAbv(text: string): number | null {
   const abv = parseDecimal(text.replace(/%.*/, ''));
-  return privateWineFieldsSchema.shape.abv.safeParse(abv).data ?? null;
+  // An unformatted percentage cell holds a fraction.
+  const isFraction = abv !== null && !text.includes('%') && inRange(abv, 0.055, 0.25);
+  return (
+    privateWineFieldsSchema.shape.abv.safeParse(isFraction ? round(abv * 100, 1) : abv).data ?? null
+  );
 }
 
 function removeWineryPrefix(name: string, wineryName: string): string {
@@ -73,22 +106,28 @@ function removeWineryPrefix(name: string, wineryName: string): string {
   return hasPrefix ? name.slice(wineryName.length).replace(/^[\s\-–]+/, '') : name;
 }
 
-function readNames({ row, format }: RowReader): Pick<FileWine, 'name' | 'wineryName'> {
+/** Spreadsheets often hold the grape in their type column. */
+function readGrapes({ row }: RowReader, typeText: string): string[] {
+  const grapes = row.getCell('grapes');
+  return grapes ? parseGrapes(grapes) : findWineTerms(typeText).grapes.map(({ label }) => label);
+}
+
+function readNames(reader: RowReader): Pick<FileWine, 'name' | 'wineryName'> {
+  const { row, format } = reader;
   if (format.source === 'corklight') {
     return { name: row.getCell('name'), wineryName: row.getCell('winery') };
   }
   // Home-made spreadsheets often call the producer "Vineyard".
   const isVineyardWinery = format.source === 'spreadsheet' && !format.hasField('winery');
   const wineryName = row.getCell(isVineyardWinery ? 'vineyard' : 'winery').replace(/\s+/g, ' ');
-  const fullName = row.getCell('name').replace(/\s+/g, ' ');
-  if (fullName) {
-    const name = format.hasField('vintage')
-      ? fullName
-      : fullName.replace(VINTAGE_IN_NAME_PATTERN, '');
-    return { name: removeWineryPrefix(name.trim(), wineryName) || wineryName, wineryName };
+  const { name } = splitNameCell(reader);
+  if (name) {
+    return { name: removeWineryPrefix(name, wineryName) || wineryName, wineryName };
   }
+  const typeText = row.getCell('type').slice(0, MAX_WINE_NAME_LENGTH);
+  const styleName = parseWineType(typeText) ? '' : typeText;
   const parts = [
-    row.getCell('grapes') || row.getCell('region'),
+    row.getCell('grapes') || styleName || row.getCell('region') || typeText,
     row.getCell('designation'),
     isVineyardWinery ? '' : row.getCell('vineyard'),
   ];
@@ -103,12 +142,13 @@ export function readWine(reader: RowReader): FileWine {
   const [localeCountry, ...localeRegions] = getCell('locale').split(', ');
   const region = getCell('region');
   const taste = mapValues(WINE_TASTE_FIELDS, field => parseDecimal(getCell(field)));
+  const typeText = truncateName(uniq(getCells('type')).join(' '));
   return {
     ...mapValues(readNames(reader), truncateName),
-    type: parseWineType(truncateName(uniq(getCells('type')).join(' '))),
+    type: parseWineType(typeText),
     country: truncateName(getCell('country') || localeCountry),
     region: truncateName(localeRegions.at(-1) ?? region),
-    grapes: parseGrapes(getCell('grapes')).slice(0, MAX_GRAPE_COUNT).map(truncateName),
+    grapes: readGrapes(reader, typeText).slice(0, MAX_GRAPE_COUNT).map(truncateName),
     abv: reader.readValue('abv', parseAbv),
     exportedId: getCell('wineId'),
     knownTaste: taste.body === null ? undefined : tasteSchema.safeParse(taste).data,
@@ -116,8 +156,8 @@ export function readWine(reader: RowReader): FileWine {
 }
 
 export function readVintage(reader: RowReader): Vintage {
-  const vintage = reader.format.hasField('vintage')
+  const vintage = reader.row.getCell('vintage')
     ? reader.readValue('vintage', parseVintage)
-    : parseVintage(VINTAGE_IN_NAME_PATTERN.exec(reader.row.getCell('name'))?.[0] ?? '');
+    : parseVintage(splitNameCell(reader).vintageText);
   return vintage ?? UNKNOWN_VINTAGE;
 }
