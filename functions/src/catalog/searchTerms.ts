@@ -1,7 +1,10 @@
 import type { WinerySummary } from '@corklight/core/catalog';
 import { findWineTerms } from '@corklight/core/knowledge/findWineTerms';
 import { getGrapesBySpelling } from '@corklight/core/knowledge/grapes';
+import { getCountriesByName } from '@corklight/core/knowledge/regions';
+import { TASTE_THRESHOLDS } from '@corklight/core/knowledge/tasteThresholds';
 import { formatVintage } from '@corklight/core/vintage';
+import type { WineType } from '@corklight/core/wine';
 import groupBy from 'lodash/groupBy';
 import mapValues from 'lodash/mapValues';
 import memoize from 'lodash/memoize';
@@ -18,14 +21,55 @@ const ALTERNATIVE_SPELLINGS = new Map([
   ['ste', 'sainte'],
   ['mount', 'mt'],
   ['mt', 'mount'],
+  ['eiswein', 'icewine'],
+  // Taylor Fladgate is Taylor's in the UK, and Wakefield is Taylors in Australia.
+  ['fladgate', 'taylors'],
+  ['wakefield', 'taylors'],
 ]);
+
+const TYPE_TRAITS: Record<WineType, string[]> = {
+  red: ['red', 'reds'],
+  white: ['white', 'whites'],
+  rose: ['rose', 'pink', 'blush'],
+  sparkling: ['sparkling', 'bubbly', 'bubbles', 'fizz'],
+  dessert: ['dessert'],
+  fortified: ['fortified'],
+};
+
+/** The English names of a region's wines of one type. */
+const REGIONAL_NAMES: Partial<Record<WineType, { regionTerm: string; name: string }>> = {
+  red: { regionTerm: 'bordeaux', name: 'claret' },
+  fortified: { regionTerm: 'jerez', name: 'sherry' },
+};
+
+const { sweetness: SWEETNESS, acidity: ACIDITY, body: BODY } = TASTE_THRESHOLDS;
+const MAX_SMOOTH_TANNIN = 3;
+const TASTE_TRAITS: [terms: string[], hasTrait: (wine: CatalogEntry) => boolean][] = [
+  [['dry'], wine => wine.sweetness < SWEETNESS.offDry],
+  [['sweet'], wine => wine.sweetness >= SWEETNESS.mediumSweet],
+  [['crisp'], wine => wine.type !== 'red' && wine.acidity >= ACIDITY.high],
+  [['smooth', 'fruity'], wine => wine.type === 'red' && wine.tannin < MAX_SMOOTH_TANNIN],
+  [['light'], wine => wine.body < (wine.type === 'red' ? BODY.mediumRed : BODY.mediumWhite)],
+  [['bold', 'full'], wine => wine.body >= (wine.type === 'red' ? BODY.fullRed : BODY.fullWhite)],
+];
+
+function listTraits(wine: CatalogEntry): string[] {
+  const traits = [...TYPE_TRAITS[wine.type]];
+  for (const [terms, hasTrait] of TASTE_TRAITS) {
+    if (hasTrait(wine)) {
+      traits.push(...terms);
+    }
+  }
+  return traits;
+}
 
 /** Includes the regions that contain it, so that "Bordeaux" finds a Pauillac. */
 function tokenizeRegion(country: string, region: string): string[] {
   const knownRegion = findWineTerms(region).regions.find(
     known => !country || known.country === country,
   );
-  return tokenizeName(union([country, region], knownRegion?.path).join(' '));
+  const [countryAdjective = ''] = getCountriesByName().get(country)?.aliases ?? [];
+  return tokenizeName(union([country, countryAdjective, region], knownRegion?.path).join(' '));
 }
 
 /** The first two spellings of each grape, which are the ones that people type. */
@@ -67,15 +111,20 @@ export function createWineTokenizer(): (wine: CatalogEntry) => IndexedTerms {
       ...wine.grapes.map(grape => getGrapeTerms(grape)),
       getWordTerms(formatVintage(wine)),
     );
-    for (const [term, alternative] of ALTERNATIVE_SPELLINGS) {
-      if (title.includes(term)) {
+    for (const term of title) {
+      const alternative = ALTERNATIVE_SPELLINGS.get(term);
+      if (alternative) {
         context.push(alternative);
       }
     }
-    return { title, context };
+    const regionalName = REGIONAL_NAMES[wine.type];
+    if (regionalName && context.includes(regionalName.regionTerm)) {
+      context.push(regionalName.name);
+    }
+    return { title, context, traits: listTraits(wine) };
   };
 }
 
 export function tokenizeWinery({ name, region, country }: WinerySummary): IndexedTerms {
-  return { title: tokenizeName(name), context: tokenizeName(`${region} ${country}`) };
+  return { title: tokenizeName(name), context: tokenizeName(`${region} ${country}`), traits: [] };
 }

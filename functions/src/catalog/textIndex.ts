@@ -1,12 +1,15 @@
 import maxBy from 'lodash/maxBy';
 import range from 'lodash/range';
 import SearchableMap from 'minisearch/SearchableMap';
+import { replaceQueryAliases } from './queryAliases';
 
 export interface IndexedTerms {
   /** The terms that name the item. */
   title: string[];
   /** Other terms that find it, at a lower score. */
   context: string[];
+  /** Words that describe it, such as "dry". They match only in full, and outrank a title. */
+  traits: string[];
 }
 
 export interface TextMatch<Item> {
@@ -26,7 +29,9 @@ interface Expansion {
 const PREFIX_QUALITY = 0.7;
 const TYPO_QUALITY = 0.8;
 const CONTEXT_WEIGHT = 0.75;
-/** Favours the item whose title has the fewest terms that the query lacks. */
+/** Above 1, so that "dry white" ranks dry whites above a Dry White Port. */
+const TRAIT_WEIGHT = 1.15;
+/** Favors the item whose title has the fewest terms that the query lacks. */
 const TITLE_COVERAGE_WEIGHT = 0.2;
 const MIN_LENGTH_FOR_TWO_EDITS = 7;
 /** When no item has every query term, one with this share of them still matches. */
@@ -34,6 +39,8 @@ const MIN_MATCHED_SHARE = 0.75;
 const MAX_QUERY_TERM_COUNT = 24;
 const MAX_RESPACED_QUERY_COUNT = 4;
 const YEAR_PATTERN = /^(19|20)\d\d$/;
+/** Bottle sizes and filler words, which a match need not contain. */
+const FILLER_PATTERN = /^(\d+[mc]l|magnum|bottles?|bodied|best|cheap|good|nice|from|of|wines)$/;
 
 function listTranspositions(term: string): string[] {
   return range(1, term.length).map(
@@ -56,7 +63,7 @@ export class TextIndex<Item> {
       for (const term of terms) {
         let postings = postingsByTerm.get(term);
         if (!postings) {
-          postings = { title: [], context: [] };
+          postings = { title: [], context: [], traits: [] };
           postingsByTerm.set(term, postings);
         }
         postings[field].push(itemIndex);
@@ -66,17 +73,18 @@ export class TextIndex<Item> {
     this.items = items;
     this.titleLengths = new Uint16Array(items.length);
     items.forEach((item, itemIndex) => {
-      const { title, context } = getTerms(item);
+      const { title, context, traits } = getTerms(item);
       this.titleLengths[itemIndex] = title.length;
       addPostings(title, 'title', itemIndex);
       addPostings(context, 'context', itemIndex);
+      addPostings(traits, 'traits', itemIndex);
     });
     this.vocabulary = SearchableMap.from(postingsByTerm);
   }
 
   /** Returns unordered matches. Corrections are tried only if the query as typed has no match. */
   search(queryTerms: string[]): TextMatch<Item>[] {
-    const terms = queryTerms.slice(0, MAX_QUERY_TERM_COUNT);
+    const terms = replaceQueryAliases(queryTerms).slice(0, MAX_QUERY_TERM_COUNT);
     const literalMatches = this.findMatches(terms, { allowTypos: false });
     if (literalMatches.length > 0) {
       return literalMatches;
@@ -99,7 +107,7 @@ export class TextIndex<Item> {
           [term.slice(0, offset), term.slice(offset)],
           [term.slice(0, offset), term.slice(offset + 1)],
         ])
-        .filter(parts => parts.every(isKnown))
+        .filter(parts => parts[1].length > 1 && parts.every(isKnown))
         .map(parts => terms.toSpliced(index, 1, ...parts)),
     );
     const joinedQueries = terms.slice(1).flatMap((term, index) => {
@@ -132,22 +140,31 @@ export class TextIndex<Item> {
     const titleMatchCounts = new Uint8Array(itemCount);
     const requiredMatchCounts = new Uint8Array(itemCount);
     // An entry stands for every vintage of a wine, so a year beside other terms is optional.
-    const hasOnlyYears = terms.every(term => YEAR_PATTERN.test(term));
-    const isRequired = (term: string) => hasOnlyYears || !YEAR_PATTERN.test(term);
+    const isOptional = (term: string) => YEAR_PATTERN.test(term) || FILLER_PATTERN.test(term);
+    const isRequired = (term: string) => !isOptional(term) || terms.every(isOptional);
 
     terms.forEach((term, termIndex) => {
       const isInitial = term.length === 1 && termIndex < terms.length - 1;
+      const exactPostings = this.vocabulary.get(term);
       const expansions = [
-        { postings: this.vocabulary.get(term), quality: 1 },
+        { postings: exactPostings, quality: 1 },
         ...(isInitial ? [] : this.listCompletions(term)),
         ...(allowTypos ? this.listCorrections(term) : []),
       ];
       const titleQualities = this.getBestQualities(expansions, 'title');
       const contextQualities = this.getBestQualities(expansions, 'context');
+      const traitQualities = this.getBestQualities(
+        [{ postings: exactPostings, quality: TRAIT_WEIGHT }],
+        'traits',
+      );
       const requiredIncrement = Number(isRequired(term));
       for (let index = 0; index < itemCount; index++) {
         const titleQuality = titleQualities[index] ?? 0;
-        const quality = Math.max(titleQuality, CONTEXT_WEIGHT * (contextQualities[index] ?? 0));
+        const quality = Math.max(
+          titleQuality,
+          CONTEXT_WEIGHT * (contextQualities[index] ?? 0),
+          traitQualities[index] ?? 0,
+        );
         if (quality > 0) {
           qualitySums[index] = (qualitySums[index] ?? 0) + quality;
           titleMatchCounts[index] = (titleMatchCounts[index] ?? 0) + Math.sign(titleQuality);

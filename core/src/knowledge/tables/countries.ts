@@ -1,5 +1,6 @@
 import type { CountryRow } from './rows';
 
+/** The first alias is the one that people search for, usually the adjective. */
 // prettier-ignore
 export const COUNTRY_ROWS: CountryRow[] = [
   ['France|French|Francia|França|Frankreich|Frankrijk|Frankrike', 'mild'],
@@ -9,7 +10,7 @@ export const COUNTRY_ROWS: CountryRow[] = [
   ['Germany|German|Deutschland|Allemagne|Germania|Alemania|Alemanha|Duitsland|Tyskland', 'cool'],
   ['Austria|Austrian|Österreich|Autriche|Oostenrijk|Østerrike|Österrike', 'cool'],
   ['Switzerland|Swiss|Schweiz|Suisse|Svizzera|Suiza|Suíça', 'cool'],
-  ['United States|USA|U.S.A.|United States of America|American|États-Unis|Stati Uniti|Estados Unidos|EEUU|Vereinigte Staaten', 'warm'],
+  ['United States|American|USA|U.S.A.|United States of America|États-Unis|Stati Uniti|Estados Unidos|EEUU|Vereinigte Staaten', 'warm'],
   ['Canada|Canadian|Kanada', 'cool'],
   ['Mexico|Mexique|Messico|Mexiko', 'hot'],
   ['Argentina|Argentine|Argentinian|Argentinean|Argentinien', 'warm'],
