@@ -113,6 +113,20 @@ describe('merging', () => {
   });
 
   test.each([
+    ['Cuvée Plume Brut', 'Plume', 'Champagne'],
+    ['Chablis Grand Cru Les Clos', 'Chablis Les Clos', 'Chablis'],
+    ['Plume Bordeaux', 'Plume', 'Pomerol'],
+  ])('%s and %s from two sources merge', async (name, otherName, region) => {
+    expect(
+      await loadWines(
+        writeCatalogFile('csv', [{ name, region }]),
+        writeCatalogFile('xwines', [{ WineName: otherName, RegionName: region }]),
+      ),
+    ).toHaveLength(1);
+  });
+
+  test.each([
+    ['Plume Brut', 'Plume Extra Brut'],
     ['Riesling Spätlese', 'Riesling Auslese'],
     ['Reserva', 'Gran Reserva'],
     ['Chablis', 'Chablis Premier Cru'],

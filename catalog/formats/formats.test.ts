@@ -85,6 +85,12 @@ describe('the BC price list', () => {
     ['GARZA REAL - RIOJA RESERVA', 'SPAIN', 'Garza Real', 'Rioja Reserva'],
     ["BARBERA D'ALBA - AIRONE", 'ITALY', 'Airone', 'Barbera d’Alba'],
     ['TOSCANA - ANTINORI AIRONE', 'ITALY', 'Antinori', 'Airone Toscana'],
+    ['MALBEC - FINCA GARZA', 'ARGENTINA', 'Finca Garza', 'Malbec'],
+    ['MEURSAULT - JEAN MARC BELLEGRUE', 'FRANCE', 'Jean Marc Bellegrue', 'Meursault'],
+    ['CORNAS - CHAPOUTIER', 'FRANCE', 'M. Chapoutier', 'Cornas'],
+    ['PAUILLAC - CH LAFITE ROTHCHILD', 'FRANCE', 'Château Lafite Rothschild', 'Pauillac'],
+    ['TOSCANA - AIRONE BY ANTINORI', 'ITALY', 'Antinori', 'Airone Toscana'],
+    ['TOSCANA - AIRONE ANTINORI', 'ITALY', 'Airone Antinori', 'Toscana'],
   ])('splits %s', async (listedName, country, wineryName, name) => {
     expect(await loadWines('bc', createRow(listedName, country))).toMatchObject([
       { wineryName, name },

@@ -11,7 +11,7 @@ const SHORT_VINTAGE = / (20[12]|0\d(\/\d\d)*|(?<=.{54})[12]\d)$/;
 const CUT_FRAGMENT = / (\d{1,3}|[A-Z]{1,2})$/;
 const NON_VINTAGE = / N[./]?V\b\.?/;
 const PACKAGING =
-  /\(?REPACK\)?|\b(\d+ ?X ?)?[\d.]+ ?(ML|L|LITRE|LTR)\b(?!')|\b(MAGNUM|TETRA|BIB|OWC)\b| CAN$/g;
+  /\(?REPACK\)?|\[ ?\]|\b(\d+ ?X ?)?[\d.]+ ?(ML|L|LITRE|LTR)\b(?!')|\b(MAGNUM|PICCOLO|TETRA|BIB|OWC|CDN)\b| CAN$/g;
 
 const ABBREVIATIONS: Array<[RegExp, string]> = [
   [/\bCH(AT)?\b\.? ?/g, 'CHATEAU '],
@@ -22,6 +22,7 @@ const ABBREVIATIONS: Array<[RegExp, string]> = [
   [/\bCHARD\b\.?/g, 'CHARDONNAY'],
   [/\bBL\b/g, 'BLANC'],
   [/\bGC\b/g, 'GRAND CRU'],
+  [/\bCTY\b/g, 'COUNTY'],
   [/\bVLY\b/g, 'VALLEY'],
   [/\bVN?YD\b/g, 'VINEYARD'],
   [/\bRSV\b/g, 'RESERVE'],

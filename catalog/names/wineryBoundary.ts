@@ -6,12 +6,19 @@ import { isDistinctiveToken } from '../../functions/src/catalog/merging/wineryKe
 /** Words that usually begin the name of a wine rather than continue that of a winery. */
 // prettier-ignore
 const CUVEE_OPENERS = new Set([
-  'CLASSIC', 'CLOS', 'CUVEE', 'EL', 'GRAN', 'GRAND', 'GRANDE', 'IL', 'LA', 'LE', 'LES', 'LIMITED', 'OLD', 'ORGANIC',
-  'PRIVATE', 'SELECT', 'SELECTION', 'SINGLE', 'THE', 'VIGNA', 'VIGNETO',
+  'BIN', 'CLASSIC', 'CLOS', 'CUVEE', 'DOMAINE', 'EL', 'GRAN', 'GRAND', 'GRANDE', 'IL', 'LA', 'LE', 'LES', 'LIMITED', 'OLD', 'ORGANIC',
+  'MONOPOLE', 'PRIVATE', 'SELECT', 'SELECTION', 'SINGLE', 'THE', 'TRADITION', 'VIGNA', 'VIGNETO',
 ]);
 const WINERY_SUFFIX = /^(CELLARS?|ESTATES?|FAMILY|FILS|FRERES|VINEYARDS|WINERY|WINES)$/;
 const CONNECTOR =
-  /^(&|AND|AU|ET|IN|BY|COMTES?|MARQUIS|PERE|VIEUX|CASA|CASTELLO|CHATEAU|CLOS|POGGIO|QUINTA|SAINT|SAN|SANTA|ST\.?|STE\.?|VILLA)$/;
+  /^(&|AND|AU|ET|IN|BY|COMTES?|MARQUIS|PERE|VIEUX|CASA|CASTELLO|CHATEAUX?|CLOS|DOMAIN|FINCA|HERDADE|PODERE|POGGIO|QUINTA|SAINT|SAN|SANTA|SARL|SAS|ST\.?|STE\.?|VILLA)$/;
+const FIRST_NAME =
+  /^(ALAIN|ANDRE|BERNARD|BRUNO|CHARLES|CLAUDE|FRANCOIS|GEORGES|GIACOMO|GIOVANNI|GIUSEPPE|HENRI|JACQUES|JEAN|JOSE|JOSEPH|JUAN|LOUIS|LUC|LUIGI|MARC|MARIE|MICHEL|PAOLO|PAUL|PHILIPPE|PIERRE|YVES)$/;
+
+/** True for words such as "Domaine Jean Marc", which lack a surname. */
+export function hasOnlyFirstNames(words: string[]): boolean {
+  return words.filter(word => isDistinctiveWord(word)).every(word => FIRST_NAME.test(word));
+}
 
 export function isWinerySuffix(word = ''): boolean {
   return WINERY_SUFFIX.test(word);

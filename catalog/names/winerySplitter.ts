@@ -3,6 +3,7 @@ import type { WineType } from '@corklight/core/wine';
 import inRange from 'lodash/inRange';
 import memoize from 'lodash/memoize';
 import range from 'lodash/range';
+import SearchableMap from 'minisearch/SearchableMap';
 import type { WineRecord } from '../../functions/src/catalog/merging/wineRecord';
 import {
   getWineryKey,
@@ -12,6 +13,7 @@ import {
 import { measureStyleShare, type ProductName } from './productName';
 import {
   findMaxWineryLength,
+  hasOnlyFirstNames,
   isContinuation,
   isDistinctiveWord,
   isWinerySuffix,
@@ -43,6 +45,10 @@ interface Sides {
 const ESTATE_PREFIX = /^(VIEUX )?(CHATEAU|DOMAINE|CLOS) /;
 const ESTATE_SUFFIX =
   / ((ROUGE|(?<!CHEVAL )BLANC|ROSE)( SEC)?|(CUVEE|RESERVE|CAISSE|GRAND CRU)\b.*)$/;
+/** Parts that a price list omits: "M. Chapoutier", "Paul Jaboulet Aîné". */
+const OPTIONAL_NAME_PARTS = /^(\p{Lu}\. ?)+| (Aîné|Frères)$/gu;
+/** Shorter names that differ in one letter are often two wineries. */
+const MIN_KEY_LENGTH_FOR_TYPO = 12;
 
 function addToSet<Value>(setsByKey: Map<string, Set<Value>>, key: string, value: Value): void {
   setsByKey.set(key, (setsByKey.get(key) ?? new Set<Value>()).add(value));
@@ -82,6 +88,7 @@ function findParentEstate(name: string, estates: string[]): string | undefined {
 /** Finds the winery in a price list's names, from other sources and from the list's own repetitions. */
 export class WinerySplitter {
   private readonly knownWineries = new Map<string, Set<string>>();
+  private readonly fuzzyWineries: SearchableMap<Set<string>>;
   /** For each prefix of a winery side, the words that follow it. '' marks the end of a name. */
   private readonly nextWordsByPrefix = new Map<string, Set<string>>();
   private readonly estatesByAppellation = new Map<string, Set<string>>();
@@ -90,6 +97,18 @@ export class WinerySplitter {
     for (const { country, wineryName } of knownWines) {
       addToSet(this.knownWineries, getPrefixKey(country, [wineryName]), wineryName);
     }
+    for (const { country, wineryName } of knownWines) {
+      const variants = [
+        wineryName.replace(OPTIONAL_NAME_PARTS, ''),
+        wineryName.replace(/[ .]/g, ''),
+      ];
+      for (const key of variants.map(variant => getPrefixKey(country, [variant]))) {
+        if (!this.knownWineries.has(key)) {
+          addToSet(this.knownWineries, key, wineryName);
+        }
+      }
+    }
+    this.fuzzyWineries = SearchableMap.from(this.knownWineries);
     products.forEach(product => this.addEvidence(product));
   }
 
@@ -97,15 +116,30 @@ export class WinerySplitter {
     const sides = this.assignSides(product);
     const { words, style } = sides;
     const wordCount = this.findWineryLength(product.country, sides);
-    const { winery, cuvee } = this.splitBordeauxName(product, sides) ?? {
-      winery: words.slice(0, wordCount).join(' '),
-      cuvee: words.slice(wordCount).join(' '),
-    };
+    const { winery, cuvee } = this.splitBordeauxName(product, sides) ??
+      this.splitTrailingWinery(product, sides) ?? {
+        winery: words.slice(0, wordCount).join(' '),
+        cuvee: words.slice(wordCount).join(' '),
+      };
     const spellings = [winery, `CHATEAU ${winery}`, winery.replace(/^CHATEAU /, '')];
     const knownWinery = spellings
       .map(spelling => this.findKnownWinery(product.country, spelling))
       .find(Boolean);
-    return { winery, knownWinery, cuvee, style };
+    return {
+      winery,
+      knownWinery: knownWinery ?? this.findMisspelledWinery(product.country, winery),
+      cuvee,
+      style,
+    };
+  }
+
+  private findMisspelledWinery(country: string, text: string): string | undefined {
+    if (getCachedWineryKey(text).length < MIN_KEY_LENGTH_FOR_TYPO) {
+      return undefined;
+    }
+    const matches = [...this.fuzzyWineries.fuzzyGet(getPrefixKey(country, [text]), 1).values()];
+    const names = matches.flatMap(([spellings]) => [...spellings]);
+    return matches.length === 1 ? names[0] : undefined;
   }
 
   private findKnownWinery(country: string, text: string): string | undefined {
@@ -173,6 +207,7 @@ export class WinerySplitter {
       length =>
         length < maxLength &&
         !isContinuation(words[length]) &&
+        !hasOnlyFirstNames(words.slice(0, length)) &&
         countNameWords(length) < countNameWords(maxLength),
     );
     const getNextWords = (length: number) =>
@@ -192,6 +227,28 @@ export class WinerySplitter {
       candidates.find(length => countNameWords(length) > minWordCount) ??
       maxLength
     );
+  }
+
+  /** A few names put the cuvée before a known winery. One word alone is too often a coincidence. */
+  private splitTrailingWinery({ country }: Product, { words }: Sides) {
+    const isKnown = (part: string[]) => this.knownWineries.has(getPrefixKey(country, part));
+    if (words.some((_, index) => isKnown(words.slice(0, index + 1)))) {
+      return null;
+    }
+    const isWinery = (part: string[]) => isKnown(part) && measureStyleShare(part.join(' ')) === 0;
+    const startIndex = range(1, words.length).find(
+      index =>
+        isWinery(words.slice(index)) &&
+        (words[index - 1] === 'BY' || words.slice(index).filter(isDistinctiveWord).length > 1),
+    );
+    if (!startIndex) {
+      return null;
+    }
+    const cuvee = words
+      .slice(0, startIndex)
+      .join(' ')
+      .replace(/ ?\bBY$/, '');
+    return { winery: words.slice(startIndex).join(' '), cuvee };
   }
 
   /** In Bordeaux the whole text is an estate, or a second wine that is named after its estate. */

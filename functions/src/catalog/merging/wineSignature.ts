@@ -15,9 +15,13 @@ import { PARTICLES, tokenizeIdentity } from './wineryKey';
 
 /** Wording that one source prints and another omits for the same wine. */
 const OPTIONAL_WORDING =
-  /\b((premier|deuxieme) )?grand cru classe( de graves)?\b|(?<=emilion) grand cru\b(?! classe)|(?<=year) old\b|\bgrand vin\b|\b(aoc|docg?|igt|vqa)\b/g;
+  /\b((premier|deuxieme) )?grand cru classe( de graves)?\b|(?<=emilion) grand cru\b(?! classe)|(?<=year) old\b|\b(grand vin|vin de france|aoc|docg?|igt|vqa|vegan|sustainable|monopole)\b/g;
+/** Beside a cuvée's name, these do not tell two wines apart: "Cristal Brut" is "Cristal". */
+const IMPLIED_TOKENS = ['d', 'l', 'cuvee', 'brut'];
+/** In Burgundy the vineyard determines the rank. */
+const BURGUNDY_RANK_TOKENS = ['premier', 'grand', 'cru'];
 
-/** A record's name, analysed for comparison with the other wines of its winery. */
+/** A record's name, analyzed for comparison with the other wines of its winery. */
 export interface WineSignature {
   record: WineRecord;
   /** The tokens of the name, sorted. */
@@ -62,8 +66,15 @@ export function createSignature(record: WineRecord): WineSignature {
   const cuveeTokens = difference(tokens, descriptiveTokens).filter(
     token => token.length === 1 || !PARTICLES.has(token),
   );
+  const region = maxBy(regions, ({ path }) => path.length);
+  const hasBurgundyRank = region?.path.includes('Burgundy') && tokens.includes('cru');
   // "Pavillon Rouge du Château Margaux" is "Pavillon Rouge", but "Pauillac de Latour" is not "Pauillac".
-  const ownTokens = difference(cuveeTokens, tokenizeIdentity(record.wineryName), ['d', 'l']);
+  const ownTokens = difference(
+    cuveeTokens,
+    tokenizeIdentity(record.wineryName),
+    IMPLIED_TOKENS,
+    hasBurgundyRank ? BURGUNDY_RANK_TOKENS : [],
+  );
   return {
     record,
     nameKey: joinKey(nameTokens),
@@ -74,7 +85,7 @@ export function createSignature(record: WineRecord): WineSignature {
       namedGrapes.length > 0
         ? namedGrapes
         : record.grapes.map(grape => findWineTerms(grape).grapes[0]?.name ?? grape),
-    region: maxBy(regions, region => region.path.length),
+    region,
   };
 }
 
@@ -96,8 +107,11 @@ function areNamedRegionsSupported(named: WineSignature, other: WineSignature): b
     // A bare grape name could be the winery's wine from any region.
     return other.cuveeKey !== '' || other.namedGrapes.length === 0;
   }
+  // A cuvée's name identifies the wine even under the name of a larger region.
+  const supportedNames =
+    other.cuveeKey !== '' && other.namedRegions.length === 0 ? region.path : [region.name];
   return (
-    region.name === named.region?.name &&
+    supportedNames.includes(named.region?.name ?? '') &&
     named.namedRegions.every(namedRegion => areRegionsCompatible(namedRegion, region))
   );
 }
