@@ -30,6 +30,17 @@ test('notes follow the given values, not the usual ones of the style', () => {
   );
 });
 
+test.each([
+  ['LBV', /sweet fortified wine with notes of black cherry/],
+  ['Bristol Cream', /sweet fortified wine/],
+  ['Amontillado Medium', /fairly sweet fortified wine/],
+  ['Extra Dry Vermouth', /dry fortified wine/],
+  ['Sangria', /sweet red/],
+  ['Meritage', /dry red/],
+])('the notes of %s match %s', (name, expected) => {
+  expect(writeTastingNotes(createWine(name))).toMatch(expected);
+});
+
 test('notes of a white wine do not mention tannin', () => {
   expect(writeTastingNotes(createWine('Chablis'))).not.toMatch(/tannin/);
 });
@@ -46,6 +57,8 @@ test.each([
   ['Chianti Classico', 'expert', /bistecca alla fiorentina/],
   ['Pinotage', 'expert', /bobotie/],
   ['Manzanilla', 'beginner', /olives/i],
+  ['Barolo', 'beginner', /Without meat.*Skip fish/],
+  ['Muscat de Beaumes-de-Venise', 'beginner', /apple pie/i],
   ['Tawny Port', 'beginner', /chocolate/i],
 ])('the pairing of %s for tier %s matches %s', (name, tier, expected) => {
   expect(getPairingText(createWine(name), tier)).toMatch(expected);

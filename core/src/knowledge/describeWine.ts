@@ -121,17 +121,15 @@ function writeRegionalPairing(identity: WineIdentity, taste: Taste): string | un
   return undefined;
 }
 
-/** Returns one pairing for each tier: everyday dishes, the reason, and regional classics. */
+/** Returns one pairing for each tier: everyday dishes, the reason, and regional classics, each with a tip. */
 export function writePairings(wine: DescribedWine): Pairing[] {
   const identity = identifyWine(wine);
   const style = chooseServingStyle(identity, wine);
+  const classicPairing =
+    writeRegionalPairing(identity, wine) ?? `Classic with this style: ${style.classicDishes}.`;
   return [
-    { tier: 'beginner', text: style.everydayDishes },
-    { tier: 'intermediate', text: style.pairingReason },
-    {
-      tier: 'expert',
-      text:
-        writeRegionalPairing(identity, wine) ?? `Classic with this style: ${style.classicDishes}.`,
-    },
+    { tier: 'beginner', text: `${style.everydayDishes} ${style.beginnerTip}` },
+    { tier: 'intermediate', text: `${style.pairingReason} ${style.intermediateTip}` },
+    { tier: 'expert', text: `${classicPairing} ${style.expertTip}` },
   ];
 }

@@ -33,6 +33,8 @@ const CHANGE_PER_CLIMATE_STEP: Taste = { sweetness: 0.03, acidity: -0.18, tannin
 
 /** A wine that names a country but no region is usually an everyday blend, made softer. */
 const COUNTRY_WINE_OFFSET: Partial<Taste> = { tannin: -0.3, body: -0.2 };
+/** So, to a lesser degree, is one whose region is not known for this grape and type. */
+const REGIONAL_WINE_OFFSET: Partial<Taste> = { tannin: -0.2, body: -0.15 };
 
 /** The change for each 1% of alcohol above that which is usual for the wine's body. */
 const CHANGE_PER_ABV: Taste = { sweetness: 0, acidity: -0.08, tannin: 0.15, body: 0.4 };
@@ -84,7 +86,8 @@ function calculateBaseTaste(identity: WineIdentity): Taste {
   const referenceClimate = regionStyle?.taste ? regionStyle.climate : 'mild';
   const climate = (region ?? country)?.climate ?? referenceClimate;
   const stepCount = CLIMATE_STEPS[climate] - CLIMATE_STEPS[referenceClimate];
-  const originOffset = country && !region ? COUNTRY_WINE_OFFSET : {};
+  const regionOffset = region && !regionStyle ? REGIONAL_WINE_OFFSET : {};
+  const originOffset = country && !region ? COUNTRY_WINE_OFFSET : regionOffset;
   return mapAxes(
     axis => taste[axis] + stepCount * CHANGE_PER_CLIMATE_STEP[axis] + (originOffset[axis] ?? 0),
   );

@@ -41,7 +41,9 @@ export function chooseServingStyle(
     return chooseRedStyle(taste);
   }
   if (styleType === 'fortified') {
-    return isMediumSweet ? SERVING_STYLES.darkSweet : SERVING_STYLES.dryFortified;
+    const isPale = colour === 'white' && taste.body < BODY.fullRed;
+    const sweetStyle = isPale ? SERVING_STYLES.richSweet : SERVING_STYLES.darkSweet;
+    return isMediumSweet ? sweetStyle : SERVING_STYLES.dryFortified;
   }
   if (taste.sweetness >= SWEETNESS.sweet && taste.body >= BODY.fullWhite) {
     return colour === 'red' ? SERVING_STYLES.darkSweet : SERVING_STYLES.richSweet;
