@@ -151,6 +151,6 @@ export const STARTER_FORMAT: CatalogFormat = {
   requiredColumnKeys: REQUIRED_COLUMN_KEYS,
   createRowReader: () => row => {
     const { knownTaste, knownNotes, ...fields } = readRow(row, 'starter');
-    return createWineRecord({ ...fields, labelledTaste: knownTaste, labelledNotes: knownNotes });
+    return createWineRecord({ ...fields, labeledTaste: knownTaste, labeledNotes: knownNotes });
   },
 };

@@ -13,7 +13,7 @@ import {
 } from './cells';
 import { refineType } from './refineType';
 
-const COLOURS: WineType[] = ['red', 'white', 'rose'];
+const COLORS: WineType[] = ['red', 'white', 'rose'];
 
 function getValue(row: TableRow, columnKey: string): string {
   return dropPlaceholder(row.getCell(columnKey));
@@ -51,7 +51,7 @@ function readType(row: TableRow, wine: WineStyleInput): WineType {
   if (/sparkling|champagne/i.test(getValue(row, 'subtype'))) {
     return 'sparkling';
   }
-  const type = COLOURS.find(candidate => candidate === colour) ?? readWineStyle(wine).type;
+  const type = COLORS.find(candidate => candidate === colour) ?? readWineStyle(wine).type;
   if (!type) {
     throw new RowError('The colour is missing');
   }

@@ -20,7 +20,7 @@ test.each([
   expect(describeStyle(type, parseTasteCell(values))).toBe(expected);
 });
 
-test('notes name the flavours of the appellation', () => {
+test('notes name the flavors of the appellation', () => {
   expect(writeTastingNotes(createWine('Barolo'))).toContain('red cherry, rose petal and tar');
 });
 
@@ -45,7 +45,7 @@ test('notes of a white wine do not mention tannin', () => {
   expect(writeTastingNotes(createWine('Chablis'))).not.toMatch(/tannin/);
 });
 
-test('notes of an unoaked wine have no oak flavours', () => {
+test('notes of an unoaked wine have no oak flavors', () => {
   expect(writeTastingNotes(createWine('California Unoaked Chardonnay'))).not.toMatch(
     /vanilla|butter/,
   );
@@ -64,6 +64,6 @@ test.each([
   expect(getPairingText(createWine(name), tier)).toMatch(expected);
 });
 
-test('a sweet wine gets its region’s desserts, not its savoury dishes', () => {
+test('a sweet wine gets its region’s desserts, not its savory dishes', () => {
   expect(getPairingText(createWine('Vouvray Moelleux'), 'expert')).toContain('tarte Tatin');
 });

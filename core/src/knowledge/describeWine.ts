@@ -2,7 +2,7 @@ import once from 'lodash/once';
 import upperFirst from 'lodash/upperFirst';
 import type { Taste } from '../taste';
 import type { Pairing, WineSummary, WineType } from '../wine';
-import { listFlavours } from './flavours';
+import { listFlavors } from './flavors';
 import { identifyWine, type WineIdentity } from './identifyWine';
 import { chooseServingStyle, getPairingType } from './servingStyle';
 import { REGIONAL_DISH_ROWS } from './tables/regionalDishes';
@@ -88,7 +88,7 @@ export function writeTastingNotes(wine: DescribedWine): string {
     ? `${describeTannin(wine)}, and ${describeAcidity(wine)}`
     : describeAcidity(wine);
   return [
-    `${upperFirst(describeStyle(wine.type, wine))} with notes of ${joinWords(listFlavours(identity))}.`,
+    `${upperFirst(describeStyle(wine.type, wine))} with notes of ${joinWords(listFlavors(identity))}.`,
     `${upperFirst(structure)}.`,
     chooseServingStyle(identity, wine).servingTip,
   ].join(' ');

@@ -1,11 +1,11 @@
 import type { WineIdentity } from './identifyWine';
 
 // prettier-ignore
-const SUGAR_SCALE: [gramsPerLitre: number, sweetness: number][] = [
+const SUGAR_SCALE: [gramsPerLiter: number, sweetness: number][] = [
   [2, 1], [5, 1.4], [10, 1.8], [20, 2.4], [35, 3], [55, 3.5], [90, 4.2], [130, 4.8], [180, 5],
 ];
 
-/** Fermenting this many grams of sugar a litre gives 1% of alcohol. */
+/** Fermenting this many grams of sugar a liter gives 1% of alcohol. */
 const SUGAR_GRAMS_PER_ABV = 17;
 const DRY_WINE_SUGAR_GRAMS = 4;
 /** The alcohol that barely ripe grapes reach if all their sugar ferments. */
@@ -17,11 +17,11 @@ const MIN_SWEET_TERM_SWEETNESS = 3.5;
 /** Low alcohol in these regions comes from early picking, not from unfermented sugar. */
 const EARLY_PICKING_REGIONS = ['Vinho Verde', 'Txakoli', 'Hunter Valley', 'Côtes de Gascogne'];
 
-export function convertSugarToSweetness(gramsPerLitre: number): number {
+export function convertSugarToSweetness(gramsPerLiter: number): number {
   let [lowerGrams, lowerSweetness] = [0, 1];
   for (const [upperGrams, upperSweetness] of SUGAR_SCALE) {
-    if (gramsPerLitre < upperGrams) {
-      const fraction = (gramsPerLitre - lowerGrams) / (upperGrams - lowerGrams);
+    if (gramsPerLiter < upperGrams) {
+      const fraction = (gramsPerLiter - lowerGrams) / (upperGrams - lowerGrams);
       return lowerSweetness + fraction * (upperSweetness - lowerSweetness);
     }
     [lowerGrams, lowerSweetness] = [upperGrams, upperSweetness];

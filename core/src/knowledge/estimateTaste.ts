@@ -4,7 +4,7 @@ import type { Taste, TasteAxis } from '../taste';
 import type { WineType } from '../wine';
 import { estimateSweetness } from './estimateSweetness';
 import type { WineIdentity } from './identifyWine';
-import { isWineColour, type WineColour } from './inferWineType';
+import { isWineColour, type WineColor } from './inferWineType';
 import { type Climate, parseTasteCell } from './tables/rows';
 
 /** The taste of a wine about which only the type is known. */
@@ -19,13 +19,13 @@ const TYPE_TASTES: Record<WineType, Taste> = {
 const UNKNOWN_TASTE: Taste = { sweetness: 1.4, acidity: 3.4, tannin: 2.1, body: 3 };
 
 /** What grape skins add to a sparkling, dessert or fortified wine. */
-const COLOUR_OFFSETS: Record<WineColour, Partial<Taste>> = {
+const COLOR_OFFSETS: Record<WineColor, Partial<Taste>> = {
   white: {},
   rose: { tannin: 0.1, body: 0.1 },
   red: { acidity: -0.3, tannin: 1.5, body: 0.4 },
 };
 
-/** The share of a grape's character that remains when it is not made as a still wine of its colour. */
+/** The share of a grape's character that remains when it is not made as a still wine of its color. */
 const GRAPE_CHARACTER_SHARE: Taste = { sweetness: 0.8, acidity: 0.5, tannin: 0.05, body: 0.3 };
 
 const CLIMATE_STEPS: Record<Climate, number> = { cold: -2, cool: -1, mild: 0, warm: 1, hot: 2 };
@@ -39,7 +39,7 @@ const REGIONAL_WINE_OFFSET: Partial<Taste> = { tannin: -0.2, body: -0.15 };
 /** The change for each 1% of alcohol above that which is usual for the wine's body. */
 const CHANGE_PER_ABV: Taste = { sweetness: 0, acidity: -0.08, tannin: 0.15, body: 0.4 };
 const MAX_ABV_DEVIATION = 2;
-const USUAL_ABV_INTERCEPTS: Record<WineColour, number> = { red: 11.3, white: 11, rose: 11.3 };
+const USUAL_ABV_INTERCEPTS: Record<WineColor, number> = { red: 11.3, white: 11, rose: 11.3 };
 const USUAL_ABV_PER_BODY = 0.6;
 /** The alcohol that one unit of sweetness would have given, had its sugar fermented. */
 const ABV_PER_SWEETNESS = 1;
@@ -65,13 +65,13 @@ function calculateBlendTaste({ styleType, colour, blend }: WineIdentity): Taste 
   if (!styleType) {
     return UNKNOWN_TASTE;
   }
-  const colourOffset = isWineColour(styleType) ? {} : COLOUR_OFFSETS[colour];
+  const colorOffset = isWineColour(styleType) ? {} : COLOR_OFFSETS[colour];
   return mapAxes(axis => {
     const grapeOffset = sumBy(blend, ({ grape, share }) => {
       const characterShare = grape.colour === styleType ? 1 : GRAPE_CHARACTER_SHARE[axis];
       return share * characterShare * (grape.taste[axis] - TYPE_TASTES[grape.colour][axis]);
     });
-    return TYPE_TASTES[styleType][axis] + (colourOffset[axis] ?? 0) + grapeOffset;
+    return TYPE_TASTES[styleType][axis] + (colorOffset[axis] ?? 0) + grapeOffset;
   });
 }
 

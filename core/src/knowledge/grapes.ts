@@ -14,7 +14,7 @@ export interface Grape {
   label: string;
   colour: 'red' | 'white';
   taste: Taste;
-  flavours: string[];
+  flavors: string[];
 }
 
 /** True for "Cab Sauv" or "Chenin", false for a synonym such as "Pinot Grigio". */
@@ -25,7 +25,7 @@ function isAbbreviation(spelling: string, name: string): boolean {
   );
 }
 
-function parseGrapeRow([names, taste, flavours]: GrapeRow, colour: Grape['colour']) {
+function parseGrapeRow([names, taste, flavors]: GrapeRow, colour: Grape['colour']) {
   const { name, aliases } = parseNamesCell(names);
   return [name, ...aliases].map((spelling): [string, Grape] => [
     spelling,
@@ -35,7 +35,7 @@ function parseGrapeRow([names, taste, flavours]: GrapeRow, colour: Grape['colour
       label: isAbbreviation(spelling, name) ? name : spelling,
       colour,
       taste: parseTasteCell(SYNONYM_TASTES[spelling] ?? taste),
-      flavours: parseListCell(flavours),
+      flavors: parseListCell(flavors),
     },
   ]);
 }

@@ -4,7 +4,7 @@ import type { WineType } from '../wine';
 import { type BlendPart, createBlend, parseBlend } from './blend';
 import { areRegionsCompatible, findTermsInTokens, type WineTerms } from './findWineTerms';
 import type { Grape } from './grapes';
-import { findNamedColour, inferWineType, isWineColour, type WineColour } from './inferWineType';
+import { findNamedColor, inferWineType, isWineColour, type WineColor } from './inferWineType';
 import type { StyleTerm, SweetnessTerm } from './labelTerms';
 import {
   type Country,
@@ -30,8 +30,8 @@ export interface WineDescription {
 export interface WineIdentity {
   /** See `inferWineType`. */
   styleType: WineType | null;
-  /** Sparkling, dessert and fortified wines have a colour too. */
-  colour: WineColour;
+  /** Sparkling, dessert and fortified wines have a color too. */
+  colour: WineColor;
   country?: Country;
   region?: Region;
   /** The region's usual style for `styleType`, if the main grape agrees with it. */
@@ -91,19 +91,19 @@ function readStatedBlend(wine: WineDescription, terms: WineTerms): BlendPart[] {
   return contradictsType ? [] : blend;
 }
 
-function getUsualColour(styleType: WineType | null, mainGrape?: Grape): WineColour {
+function getUsualColor(styleType: WineType | null, mainGrape?: Grape): WineColor {
   if (styleType === 'sparkling') {
     return mainGrape && RED_SPARKLING_GRAPES.includes(mainGrape.name) ? 'red' : 'white';
   }
   return isWineColour(styleType) ? styleType : (mainGrape?.colour ?? 'white');
 }
 
-/** A rosé Champagne keeps the taste of Champagne but not its flavours; a white Port keeps neither. */
-function adaptStyleToColour(style: RegionStyle, usualColour: WineColour, colour: WineColour) {
-  if (colour === usualColour) {
+/** A rosé Champagne keeps the taste of Champagne but not its flavors; a white Port keeps neither. */
+function adaptStyleToColor(style: RegionStyle, usualColor: WineColor, colour: WineColor) {
+  if (colour === usualColor) {
     return style;
   }
-  return colour === 'red' || usualColour === 'red' ? undefined : { ...style, flavours: [] };
+  return colour === 'red' || usualColor === 'red' ? undefined : { ...style, flavors: [] };
 }
 
 export function identifyWine(wine: WineDescription): WineIdentity {
@@ -119,13 +119,13 @@ export function identifyWine(wine: WineDescription): WineIdentity {
     abv: wine.abv,
   });
   const usualStyle = region && findRegionStyle(region, styleType, mainGrape);
-  const usualColour = getUsualColour(styleType, mainGrape ?? usualStyle?.usualGrapes.at(0));
-  const termColours = [
-    findNamedColour(terms, mainGrape),
+  const usualColor = getUsualColor(styleType, mainGrape ?? usualStyle?.usualGrapes.at(0));
+  const termColors = [
+    findNamedColor(terms, mainGrape),
     ...terms.styleTerms.map(term => term.colour),
   ];
-  const colour = [wine.type, styleType, ...termColours].find(isWineColour) ?? usualColour;
-  const regionStyle = usualStyle && adaptStyleToColour(usualStyle, usualColour, colour);
+  const colour = [wine.type, styleType, ...termColors].find(isWineColour) ?? usualColor;
+  const regionStyle = usualStyle && adaptStyleToColor(usualStyle, usualColor, colour);
   return {
     styleType,
     colour,

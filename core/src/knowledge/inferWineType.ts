@@ -3,7 +3,7 @@ import type { WineTerms } from './findWineTerms';
 import type { Grape } from './grapes';
 import { isStyleCompatible, type Region } from './regions';
 
-export type WineColour = 'red' | 'white' | 'rose';
+export type WineColor = 'red' | 'white' | 'rose';
 
 export interface TypeEvidence {
   /** The terms of the wine's name. */
@@ -14,21 +14,21 @@ export interface TypeEvidence {
   abv?: number | null;
 }
 
-/** These outrank a colour, in this order: a "Brut Rosé" is sparkling. */
+/** These outrank a color, in this order: a "Brut Rosé" is sparkling. */
 const SPECIAL_TYPES: WineType[] = ['fortified', 'sparkling', 'dessert'];
 const MIN_FORTIFIED_ABV = 15;
 const MAX_UNFORTIFIED_ABV = 17.5;
 const MAX_DRY_SWEETNESS = 2;
 
-export function isWineColour(type?: WineType | null): type is WineColour {
+export function isWineColour(type?: WineType | null): type is WineColor {
   return type === 'red' || type === 'white' || type === 'rose';
 }
 
 /**
- * The last colour word wins, because a brand precedes the description: "Red Bicycle White".
- * White grapes cannot make a red wine, so "Red Slate Riesling" names no colour.
+ * The last color word wins, because a brand precedes the description: "Red Bicycle White".
+ * White grapes cannot make a red wine, so "Red Slate Riesling" names no color.
  */
-export function findNamedColour(terms: WineTerms, mainGrape?: Grape): WineColour | undefined {
+export function findNamedColor(terms: WineTerms, mainGrape?: Grape): WineColor | undefined {
   const colour = terms.types
     .map(term => term.type)
     .filter(isWineColour)
@@ -41,12 +41,12 @@ function inferRegionType({ terms, mainGrape, region, givenType }: TypeEvidence) 
   const types = (region?.styles ?? [])
     .filter(style => isStyleCompatible(style, mainGrape))
     .map(({ type, usualGrapes }) => (isDry && type === 'dessert' ? usualGrapes[0]?.colour : type));
-  const statedType = givenType ?? findNamedColour(terms, mainGrape);
+  const statedType = givenType ?? findNamedColor(terms, mainGrape);
   return types.find(type => type === statedType) ?? types[0];
 }
 
 /**
- * Returns the type that determines the taste. It can be more specific than a given colour, because
+ * Returns the type that determines the taste. It can be more specific than a given color, because
  * many sources file Sauternes or Champagne as white.
  */
 export function inferWineType(evidence: TypeEvidence): WineType | null {
@@ -60,7 +60,7 @@ export function inferWineType(evidence: TypeEvidence): WineType | null {
   const canBeFortified = !abv || abv >= MIN_FORTIFIED_ABV;
   const namedSpecialTypes = terms.types.map(term => term.type).filter(type => !isWineColour(type));
   const candidates = [
-    ...(givenType ? [givenType] : [findNamedColour(terms, mainGrape), ...namedSpecialTypes]),
+    ...(givenType ? [givenType] : [findNamedColor(terms, mainGrape), ...namedSpecialTypes]),
     ...terms.styleTerms.map(term => term.impliedType),
     ...terms.sweetnessTerms.map(term => term.impliedType),
     inferRegionType(evidence),

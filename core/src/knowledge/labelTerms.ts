@@ -5,7 +5,7 @@ import { STYLE_TERM_ROWS } from './tables/styleTerms';
 import { SWEETNESS_TERM_ROWS } from './tables/sweetnessTerms';
 import { TYPE_TERM_ROWS } from './tables/typeTerms';
 
-/** A colour or section word. `name` equals `type`. */
+/** A color or section word. `name` equals `type`. */
 export interface TypeTerm {
   kind: 'type';
   name: string;
@@ -27,7 +27,7 @@ export interface StyleEffect {
   impliedType?: WineType;
   /** The term has no effect on a wine of another type. */
   requiredType?: WineType;
-  /** Overrides the colour of the grapes. */
+  /** Overrides the color of the grapes. */
   colour?: 'white' | 'red';
   /** Replaces the taste of the grapes and region, for a wine of the implied or required type. */
   taste?: TasteCell;
@@ -37,12 +37,12 @@ export interface StyleEffect {
   sweetness?: number;
   /** The alcohol that grapes of this ripeness reach if all their sugar ferments. */
   potentialAbv?: number;
-  flavours?: string[];
+  flavors?: string[];
 }
 
 /** Two different terms of one group, `other` excepted, denote different wines. */
 export type StyleGroup =
-  'ageing' | 'ripeness' | 'rank' | 'fortified' | 'sparkling' | 'method' | 'other';
+  'aging' | 'ripeness' | 'rank' | 'fortified' | 'sparkling' | 'method' | 'other';
 
 export interface StyleTerm extends StyleEffect {
   kind: 'style';

@@ -95,11 +95,11 @@ test('a region of another country than the given one is ignored', () => {
 });
 
 test('a sugar level outranks a label term', () => {
-  expect(readTaste('Dry Riesling', { sugarGramsPerLitre: 35 }).sweetness).toBe(3);
+  expect(readTaste('Dry Riesling', { sugarGramsPerLiter: 35 }).sweetness).toBe(3);
 });
 
 test('a known taste value outranks a sugar level', () => {
-  const fields = { sugarGramsPerLitre: 35, knownTaste: { sweetness: 1.2 } };
+  const fields = { sugarGramsPerLiter: 35, knownTaste: { sweetness: 1.2 } };
   expect(readTaste('Riesling', fields).sweetness).toBe(1.2);
 });
 
@@ -122,10 +122,10 @@ test('a named grape keeps its synonym, and an abbreviation is expanded', () => {
   ]);
 });
 
-test('unrecognized text has no type, no flavours and no confidence', () => {
+test('unrecognized text has no type, no flavors and no confidence', () => {
   expect(readWineStyle({ name: 'Opening hours' })).toMatchObject({
     type: null,
-    flavours: [],
+    flavors: [],
     confidence: 0,
   });
 });
@@ -133,8 +133,8 @@ test('unrecognized text has no type, no flavours and no confidence', () => {
 test('any mix of terms and numbers gives a taste on the scale', () => {
   const nameArbitrary = fc.array(fc.constantFrom(...getKnownTermTokens()), { maxLength: 8 });
   fc.assert(
-    fc.property(nameArbitrary, fc.double(), fc.double(), (tokens, abv, sugarGramsPerLitre) => {
-      const taste = readTaste(tokens.join(' '), { abv, sugarGramsPerLitre });
+    fc.property(nameArbitrary, fc.double(), fc.double(), (tokens, abv, sugarGramsPerLiter) => {
+      const taste = readTaste(tokens.join(' '), { abv, sugarGramsPerLiter });
       expect(tasteSchema.safeParse(taste).success).toBe(true);
     }),
     { seed: 1, numRuns: 500 },

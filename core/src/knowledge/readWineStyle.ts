@@ -4,18 +4,18 @@ import type { WineType } from '../wine';
 import { removePercentage } from './blend';
 import { convertSugarToSweetness } from './estimateSweetness';
 import { estimateTaste } from './estimateTaste';
-import { listFlavours } from './flavours';
+import { listFlavors } from './flavors';
 import { identifyWine, type WineDescription, type WineIdentity } from './identifyWine';
 
 export interface WineStyleInput extends WineDescription {
-  sugarGramsPerLitre?: number | null;
+  sugarGramsPerLiter?: number | null;
   knownTaste?: Partial<Taste>;
 }
 
 export interface WineStyle {
   type: WineType | null;
   taste: Taste;
-  flavours: string[];
+  flavors: string[];
   /** 0–1; 0 when nothing was recognized. */
   confidence: number;
   /** Only grapes that are given, named or near-certain from the appellation. */
@@ -57,17 +57,17 @@ function listGrapeNames(wine: WineStyleInput, { statedGrapes, regionStyle }: Win
 
 /** Estimates what `wine` leaves out. A given type, region, grape, sugar level or taste is kept. */
 export function readWineStyle(wine: WineStyleInput): WineStyle {
-  const { sugarGramsPerLitre, knownTaste = {} } = wine;
+  const { sugarGramsPerLiter, knownTaste = {} } = wine;
   const abv = wine.abv && wine.abv >= MIN_ABV && wine.abv <= MAX_ABV ? wine.abv : undefined;
   const identity = identifyWine({ ...wine, abv });
   const taste = estimateTaste(identity, abv);
-  if (typeof sugarGramsPerLitre === 'number' && sugarGramsPerLitre >= 0) {
-    taste.sweetness = convertSugarToSweetness(sugarGramsPerLitre);
+  if (typeof sugarGramsPerLiter === 'number' && sugarGramsPerLiter >= 0) {
+    taste.sweetness = convertSugarToSweetness(sugarGramsPerLiter);
   }
   return {
     type: wine.type ?? identity.styleType,
     taste: createTaste(axis => knownTaste[axis] ?? taste[axis]),
-    flavours: listFlavours(identity),
+    flavors: listFlavors(identity),
     confidence: calculateConfidence(identity, knownTaste),
     grapes: listGrapeNames(wine, identity),
     region: wine.region || (identity.region?.name ?? ''),

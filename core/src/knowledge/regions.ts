@@ -39,7 +39,7 @@ export interface RegionStyle {
   taste: Taste | null;
   /** The climate that `taste` already reflects. */
   climate: Climate;
-  flavours: string[];
+  flavors: string[];
 }
 
 export interface Region {
@@ -63,7 +63,7 @@ function getRecord<Value>(recordsByName: Map<string, Value>, name: string): Valu
 }
 
 function parseStyleCell(
-  [type, grapes, taste, flavours]: RegionStyleCell,
+  [type, grapes, taste, flavors]: RegionStyleCell,
   climate: Climate,
 ): RegionStyle {
   const grapeNames = parseListCell(grapes);
@@ -74,7 +74,7 @@ function parseStyleCell(
     certainGrapes: grapeNames.filter(name => !name.endsWith('?')).map(getGrape),
     taste: taste ? parseTasteCell(taste) : null,
     climate,
-    flavours: parseListCell(flavours),
+    flavors: parseListCell(flavors),
   };
 }
 

@@ -22,7 +22,7 @@ export function writeEntryReason(
   palate: Taste,
   pairingFit: number | null,
 ): string {
-  const flavors = readWineStyle(wine).flavours.slice(0, 2).join(' and ');
+  const flavors = readWineStyle(wine).flavors.slice(0, 2).join(' and ');
   return [
     flavors && `${upperFirst(flavors)}.`,
     describePairingFit(pairingFit),

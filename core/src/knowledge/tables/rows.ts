@@ -7,7 +7,7 @@ type ListCell = string;
 export type TasteCell = [sweetness: number, acidity: number, tannin: number, body: number];
 
 /** The taste is that of a varietal wine from a mild climate. */
-export type GrapeRow = [names: ListCell, taste: TasteCell, flavours: ListCell];
+export type GrapeRow = [names: ListCell, taste: TasteCell, flavors: ListCell];
 
 export type Climate = 'cold' | 'cool' | 'mild' | 'warm' | 'hot';
 
@@ -18,7 +18,7 @@ export type RegionStyleCell = [
   type: WineType,
   grapes: ListCell,
   taste?: TasteCell,
-  flavours?: ListCell,
+  flavors?: ListCell,
 ];
 
 /**

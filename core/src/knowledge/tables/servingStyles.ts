@@ -22,7 +22,7 @@ export const SERVING_STYLES = {
   },
   freshRed: {
     servingTip: 'It tastes best with food, at cool room temperature.',
-    everydayDishes: 'Pizza, spaghetti bolognese, lasagne or roast pork.',
+    everydayDishes: 'Pizza, spaghetti bolognese, lasagna or roast pork.',
     beginnerTip: 'Without meat, try eggplant parmesan. Skip sweet sauces, which make it taste sour.',
     pairingReason: 'Tomato sauces, roast pork or duck. Its acidity keeps up with a tangy sauce and cuts through fat, where a softer red would taste flat.',
     intermediateTip: 'Salt and hard cheese round it out, while sugar sharpens it.',
@@ -121,7 +121,7 @@ export const SERVING_STYLES = {
   },
   redSparkling: {
     servingTip: 'Serve it chilled, even though it is red.',
-    everydayDishes: 'Pizza, lasagne or a plate of ham and salami.',
+    everydayDishes: 'Pizza, lasagna or a plate of ham and salami.',
     beginnerTip: 'For a snack, try chunks of Parmesan. Skip delicate fish, which it overpowers.',
     pairingReason: 'Cured meat or rich pasta. Bubbles and a little tannin both clear fat from the mouth.',
     intermediateTip: 'The saltier and fattier the dish, the fruitier it tastes.',

@@ -1,6 +1,6 @@
 import type { WineType } from '../../wine';
 
-/** Colour words of labels and section headings of wine lists. */
+/** Color words of labels and section headings of wine lists. */
 // prettier-ignore
 export const TYPE_TERM_ROWS: [type: WineType, aliases: string][] = [
   ['red', 'reds|red wine|red wines|red blend|claret|rouge|rouges|vin rouge|vins rouges|rosso|rossi|vino rosso|vini rossi'],

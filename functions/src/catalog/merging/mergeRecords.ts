@@ -40,8 +40,8 @@ export function mergeRecords(existing: IdentifiedRecord, incoming: WineRecord): 
     curatedTier: incoming.curatedTier ?? existing.curatedTier,
     knownTaste: { ...existing.knownTaste, ...incoming.knownTaste },
     knownNotes: incoming.knownNotes || existing.knownNotes,
-    labelledTaste: { ...existing.labelledTaste, ...incoming.labelledTaste },
-    labelledNotes: incoming.labelledNotes || existing.labelledNotes,
+    labeledTaste: { ...existing.labeledTaste, ...incoming.labeledTaste },
+    labeledNotes: incoming.labeledNotes || existing.labeledNotes,
     tasteRanges: { ...existing.tasteRanges, ...incoming.tasteRanges },
   };
 }

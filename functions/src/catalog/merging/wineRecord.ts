@@ -29,8 +29,8 @@ export const wineRecordSchema = wineSchema
     knownTaste: tasteSchema.partial(),
     knownNotes: z.string(),
     /** The starter catalog's model-labelled values. They rank between known values and estimates. */
-    labelledTaste: tasteSchema.partial(),
-    labelledNotes: z.string(),
+    labeledTaste: tasteSchema.partial(),
+    labeledNotes: z.string(),
     /** Bounds from coarse source values, such as a sweetness code. */
     tasteRanges: z.partialRecord(z.enum(TASTE_AXES), z.tuple([z.number(), z.number()])),
   });
@@ -63,8 +63,8 @@ export function createWineRecord(
     rowKeys: [],
     knownTaste: {},
     knownNotes: '',
-    labelledTaste: {},
-    labelledNotes: '',
+    labeledTaste: {},
+    labeledNotes: '',
     tasteRanges: {},
     ...fields,
   };
@@ -75,7 +75,7 @@ export function completeWine(record: IdentifiedRecord): Wine {
   const { id, wineryId, wineryName, name, type, abv, barcodes, knownTaste, knownNotes } = record;
   const style = readWineStyle(record);
   const taste = createTaste(axis => {
-    const estimate = record.labelledTaste[axis] ?? style.taste[axis];
+    const estimate = record.labeledTaste[axis] ?? style.taste[axis];
     const [minimum, maximum] = record.tasteRanges[axis] ?? [1, 5];
     const bounded = clamp(estimate, minimum, maximum);
     return knownTaste[axis] ?? (estimate - bounded > MAX_RANGE_CORRECTION ? estimate : bounded);
@@ -100,7 +100,7 @@ export function completeWine(record: IdentifiedRecord): Wine {
     barcodes,
     imageUrl: record.imageUrl,
     isTasteEstimated: TASTE_AXES.some(axis => knownTaste[axis] === undefined),
-    tastingNotes: knownNotes || record.labelledNotes || writeTastingNotes(describedWine),
+    tastingNotes: knownNotes || record.labeledNotes || writeTastingNotes(describedWine),
     areNotesEstimated: !knownNotes,
     pairings: writePairings(describedWine),
     curatedTier: record.curatedTier,

@@ -1,5 +1,5 @@
 import { findTermsInTokens } from '@corklight/core/knowledge/findWineTerms';
-import { listFlavours } from '@corklight/core/knowledge/flavours';
+import { listFlavors } from '@corklight/core/knowledge/flavors';
 import { identifyWine } from '@corklight/core/knowledge/identifyWine';
 import { TASTE_THRESHOLDS } from '@corklight/core/knowledge/tasteThresholds';
 import type { WineSummary } from '@corklight/core/wine';
@@ -25,7 +25,7 @@ export const getWineAttributes = memoize((wine: WineSummary) => {
   return {
     mainGrape: identity.blend.at(0)?.grape.name,
     origins: [...(identity.region?.path ?? []), identity.country?.name],
-    flavors: listFlavours(identity),
+    flavors: listFlavors(identity),
   };
 });
 // Lets the wines of a replaced catalog be garbage collected.

@@ -69,7 +69,7 @@ export const ITALY_ROWS: RegionRow[] = [
   ['Lambrusco di Sorbara', 'Emilia-Romagna', null, ['sparkling', 'Lambrusco', [1.6, 4.3, 1.6, 1.9]]],
   ['Lambrusco Grasparossa di Castelvetro', 'Emilia-Romagna', null, ['sparkling', 'Lambrusco', [2.2, 3.7, 2.5, 2.8]]],
   ['Reggiano', 'Emilia-Romagna', null, ['sparkling', 'Lambrusco', [2.2, 3.7, 2.5, 2.8]]],
-  // The centre
+  // The center
   ['Tuscany|Toscana|Toscane|Toskana|Toscano|Tuscan', 'Italy', null, ['red', 'Sangiovese?|Cabernet Sauvignon?|Merlot?'], ['white', 'Vermentino?|Trebbiano?']],
   ['Chianti', 'Tuscany', null, ['red', 'Sangiovese', [1, 4, 3.2, 3]]],
   ['Chianti Classico', 'Chianti', null, ['red', 'Sangiovese', [1, 4.1, 3.6, 3.4]]],
