@@ -4,7 +4,7 @@ import { idSchema } from './primitives';
 import { tasteSchema } from './taste';
 import { createTextSchema } from './text';
 import { tierSchema } from './tiers';
-import { winerySchema, wineSummarySchema, wineTypeSchema } from './wine';
+import { winerySchema, wineSchema, wineSummarySchema, wineTypeSchema } from './wine';
 
 export const CATALOG_PAGE_SIZE = 20;
 export const MAX_SEARCH_LENGTH = 200;
@@ -29,6 +29,15 @@ export const searchCatalogContract = defineContract(
     totalCount: z.int(),
     nextCursor: z.string().nullable(),
   }),
+);
+
+export const MAX_WINES_PER_REQUEST = 300;
+
+/** Ids with no wine are omitted. */
+export const getWinesContract = defineContract(
+  'getWines',
+  z.object({ wineIds: z.array(idSchema).min(1).max(MAX_WINES_PER_REQUEST) }),
+  z.object({ wines: z.array(wineSchema) }),
 );
 
 export const winerySummarySchema = winerySchema

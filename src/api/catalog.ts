@@ -1,40 +1,32 @@
 import {
   getDiscoverFeedContract,
+  getWinesContract,
   listCountriesContract,
+  MAX_WINES_PER_REQUEST,
   searchCatalogContract,
   searchWineriesContract,
   type SearchFilters,
 } from '@corklight/core/catalog';
 import { idSchema } from '@corklight/core/primitives';
 import type { Taste } from '@corklight/core/taste';
-import {
-  winerySchema,
-  wineSchema,
-  wineSummarySchema,
-  type Wine,
-  type Winery,
-  type WineSummary,
-} from '@corklight/core/wine';
-import { documentId, where } from 'firebase/firestore/lite';
+import { winerySchema, wineSchema, type Wine, type Winery } from '@corklight/core/wine';
 import chunk from 'lodash/chunk';
 import { callFunction } from './callFunction';
-import { fetchDocument, queryDocuments } from './documents';
-
-/** Firestore's limit on the values of an `in` filter. */
-const MAX_IDS_PER_QUERY = 30;
+import { fetchDocument } from './documents';
 
 /** `wineId` can come from a link, so an invalid id resolves to null like a missing wine. */
 export async function fetchCatalogWine(wineId: string): Promise<Wine | null> {
   return idSchema.safeParse(wineId).success ? fetchDocument('wines', wineId, wineSchema) : null;
 }
 
-export async function fetchCatalogWines(wineIds: readonly string[]): Promise<WineSummary[]> {
-  const batches = await Promise.all(
-    chunk(wineIds, MAX_IDS_PER_QUERY).map(ids =>
-      queryDocuments('wines', wineSummarySchema, where(documentId(), 'in', ids)),
+/** Ids with no wine are omitted. */
+export async function fetchCatalogWines(wineIds: readonly string[]): Promise<Wine[]> {
+  const responses = await Promise.all(
+    chunk(wineIds, MAX_WINES_PER_REQUEST).map(ids =>
+      callFunction(getWinesContract, { wineIds: ids }),
     ),
   );
-  return batches.flat();
+  return responses.flatMap(response => response.wines);
 }
 
 export async function fetchWinery(wineryId: string): Promise<Winery | null> {

@@ -7,10 +7,9 @@ import {
   type TableName,
 } from '@corklight/core/cellar/tables';
 import { AppError, hasErrorCode } from '@corklight/core/errors';
-import { isPrivateWineId, wineSchema, type Wine } from '@corklight/core/wine';
+import { isPrivateWineId } from '@corklight/core/wine';
 import {
   collection,
-  documentId,
   FirestoreError,
   getDocs,
   limit,
@@ -24,17 +23,14 @@ import {
   type QueryDocumentSnapshot,
   type Transaction,
 } from 'firebase/firestore/lite';
-import chunk from 'lodash/chunk';
 import compact from 'lodash/compact';
 import omit from 'lodash/omit';
 import { ZodError } from 'zod';
-import { getDocumentReference, queryDocuments } from './documents';
+import { getDocumentReference } from './documents';
 import { getFirebase } from './firebase';
 import { runRequestAs } from './request';
 
 const PAGE_SIZE = 500;
-/** Firestore's limit on the values of an `in` filter. */
-const MAX_IDS_PER_QUERY = 30;
 
 async function readRecords<Name extends TableName>(
   transaction: Transaction,
@@ -156,14 +152,4 @@ export async function fetchChanges<Name extends TableName>(
     documents.map(snapshot => RECORD_SCHEMAS[table].safeParse(snapshot.data()).data),
   );
   return { table, records };
-}
-
-/** Reads complete catalog wines. Ids with no wine are omitted. */
-export async function fetchFullWines(wineIds: string[]): Promise<Wine[]> {
-  const pages = await Promise.all(
-    chunk(wineIds, MAX_IDS_PER_QUERY).map(ids =>
-      queryDocuments('wines', wineSchema, where(documentId(), 'in', ids)),
-    ),
-  );
-  return pages.flat();
 }

@@ -10,7 +10,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 import { commitImport, fetchImports, previewImport, undoImport } from '../api/transfer';
 import { getDevice } from '../device/deviceRegistry';
-import { pullCellarChanges } from '../stores/cellar/cellarStore';
+import { requestCellarPull } from '../stores/cellar/cellarStore';
 import { confirmAction } from '../stores/dialog';
 import { queryClient } from '../stores/queryCache';
 import { showToast } from '../stores/toast';
@@ -22,7 +22,7 @@ export function useImportHistory(userId: string) {
 
 /** An import or undo, even a partial one, changes the cellar, journal, tier, palate and picks. */
 function refreshMemberData(): void {
-  void pullCellarChanges();
+  requestCellarPull();
   void queryClient.invalidateQueries();
 }
 

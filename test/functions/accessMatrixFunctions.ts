@@ -70,6 +70,7 @@ export const CALLABLE_ACCESS: Record<string, CallableAccess> = {
 
   searchCatalog: { errors: PUBLIC, getFields: () => ({ text: 'malbec', filters: {} }) },
   searchWineries: { errors: PUBLIC, getFields: () => ({ text: 'alamos' }) },
+  getWines: { errors: PUBLIC, getFields: async () => ({ wineIds: [await getCatalogWineId()] }) },
   listCountries: { errors: PUBLIC },
   getDiscoverFeed: { errors: PUBLIC, getFields: () => ({ palate: null }) },
 

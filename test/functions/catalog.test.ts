@@ -70,3 +70,8 @@ test('picks omit the wines that the member tasted or reviewed', async () => {
   const { picks } = await callFunction('getDiscoverFeed', { palate: UNUSUAL_TASTE }, member);
   expect(getIds(picks).filter(id => id.startsWith('pick-'))).toEqual(['pick-unrated']);
 });
+
+test('getWines omits an id that has no wine', async () => {
+  const { wines } = await callFunction('getWines', { wineIds: ['missing', 'pick-unrated'] });
+  expect(getIds(wines)).toEqual(['pick-unrated']);
+});

@@ -1,11 +1,14 @@
 import {
   getDiscoverFeedContract,
+  getWinesContract,
   listCountriesContract,
   searchCatalogContract,
   searchWineriesContract,
 } from '@corklight/core/catalog';
 import { TIERS } from '@corklight/core/tiers';
+import { wineSchema } from '@corklight/core/wine';
 import { createCallable } from '../platform/callable';
+import { firestore } from '../platform/database';
 import { RUNTIMES } from '../platform/runtime';
 import { getCatalogIndex } from './getCatalogIndex';
 import { readRatedWineIds } from './ratedWines';
@@ -22,6 +25,20 @@ export function createCatalogFunctions() {
 
     searchWineries: createCallable(searchWineriesContract, options, async query =>
       (await getCatalogIndex()).searchWineries(query),
+    ),
+
+    getWines: createCallable(
+      getWinesContract,
+      { access: 'public', runtime: RUNTIMES.standard },
+      async ({ wineIds }) => {
+        const references = wineIds.map(wineId => firestore.collection('wines').doc(wineId));
+        const snapshots = await firestore.getAll(...references);
+        return {
+          wines: snapshots
+            .filter(snapshot => snapshot.exists)
+            .map(snapshot => wineSchema.parse(snapshot.data())),
+        };
+      },
     ),
 
     listCountries: createCallable(listCountriesContract, options, async () => ({

@@ -1,7 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import memoize from 'lodash/memoize';
 import throttle from 'lodash/throttle';
-import { fetchChanges, fetchFullWines, sendOperation } from '../../api/cellar';
+import { fetchCatalogWines } from '../../api/catalog';
+import { fetchChanges, sendOperation } from '../../api/cellar';
 import { getDevice } from '../../device/deviceRegistry';
 import { invalidateDiscoverFeed } from '../../hooks/useCatalog';
 import { getMember } from '../account';
@@ -53,7 +54,7 @@ export const getReplica = memoize(
       server: {
         sendOperation,
         fetchChanges: (table, minUpdatedAt) => fetchChanges(userId, table, minUpdatedAt),
-        fetchWines: fetchFullWines,
+        fetchWines: fetchCatalogWines,
       },
       outboxStorage: createOutboxStorage(AsyncStorage, userId),
       cacheStorage: createCacheStorage(getDevice().blobStore, userId),
@@ -68,11 +69,11 @@ export function startCellarSync(userId: string): () => void {
   return scheduler.stopScheduler;
 }
 
-/** Reads the server's changes, as after an import. Never rejects: a failure is retried later. */
+/** Reads the server's changes now, and rejects if that fails. */
 export async function pullCellarChanges(): Promise<void> {
   const member = getMember();
   if (member) {
-    await getReplica(member.id).pullChanges().catch(requestCellarPull);
+    await getReplica(member.id).pullChanges();
   }
 }
 

@@ -1,3 +1,4 @@
+import { MAX_WINES_PER_REQUEST } from '@corklight/core/catalog';
 import { applyOperation } from '@corklight/core/cellar/applyOperation';
 import type { Operation } from '@corklight/core/cellar/operations';
 import { advanceCursor, INITIAL_CURSOR } from '@corklight/core/cellar/pullCursor';
@@ -32,7 +33,6 @@ const REFUSAL_CODES: ErrorCode[] = [
 
 /** Below MAX_OPERATION_IDS, so that every operation that a restart repeats is recognized. */
 const CHECKPOINT_INTERVAL = 50;
-const WINES_PER_REQUEST = 120;
 
 export interface ReplicaOptions {
   server: {
@@ -250,7 +250,7 @@ export class Replica {
   private async commitWithWines(cache: CellarCache): Promise<void> {
     const wines: Wine[] = [];
     try {
-      for (const wineIds of chunk(listMissingWineIds(cache), WINES_PER_REQUEST)) {
+      for (const wineIds of chunk(listMissingWineIds(cache), MAX_WINES_PER_REQUEST)) {
         wines.push(...(await this.options.server.fetchWines(wineIds)));
       }
     } finally {
