@@ -12,6 +12,10 @@ export function formatVintage({ vintage, isNonVintage }: Vintage): string {
   return isNonVintage ? 'NV' : String(vintage ?? '');
 }
 
+export function appendVintage(name: string, vintage: Vintage): string {
+  return `${name} ${formatVintage(vintage)}`.trim();
+}
+
 /** Parses typed text: a four-digit year, "NV" in any spelling, or an empty string for unknown. */
 export const vintageTextSchema = z
   .string()

@@ -18,6 +18,7 @@ export interface PhotoService {
 }
 
 export const MAX_PHOTO_WIDTH = 1600;
+export const UNREADABLE_PHOTO_MESSAGE = 'Couldn’t open that photo. Try another one.';
 
 export type CameraPermission = 'granted' | 'denied' | 'undetermined';
 
@@ -25,10 +26,9 @@ export interface CameraHandle {
   takePhoto(): Promise<SourcePhoto>;
 }
 
-/** The preview fills its parent. */
+/** The preview fills its parent, and holds the camera while it is mounted. */
 export interface CameraPreviewProps {
   ref: Ref<CameraHandle>;
-  isActive: boolean;
   isTorchOn: boolean;
   /** While set, receives the digits of each EAN or UPC code in view, possibly many times a second. */
   onBarcode?: (digits: string) => void;
@@ -59,6 +59,8 @@ export interface FileService {
   /** Resolves to null if the user cancels. */
   pickFile(): Promise<PickedFile | null>;
   shareFile(file: { name: string; mimeType: string; text: string }): Promise<void>;
+  /** Deletes the copies that `shareFile` left on the device. */
+  deleteSharedFiles(): Promise<void>;
 }
 
 export type SocialProvider = 'apple' | 'google';

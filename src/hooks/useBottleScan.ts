@@ -12,7 +12,8 @@ import { claimTokens } from '../stores/tokens';
 
 export type ScanInput = { kind: 'label'; photoId: string } | { kind: 'barcode'; barcode: string };
 export type ScanResult =
-  ({ kind: 'label' } & LabelScan) | ({ kind: 'barcode'; barcode: string } & BottleScan);
+  | ({ kind: 'label'; photoId: string } & LabelScan)
+  | ({ kind: 'barcode'; barcode: string } & BottleScan);
 
 export interface ScannedWine {
   wineId: string;
@@ -25,9 +26,7 @@ async function runScan(input: ScanInput): Promise<ScanResult> {
     return { ...input, ...(await lookUpBarcode(input.barcode)) };
   }
   try {
-    const scan = await recognizeLabel(await readKeptPhoto(input.photoId));
-    await discardPhotos([input.photoId]);
-    return { kind: 'label', ...scan };
+    return { ...input, ...(await recognizeLabel(await readKeptPhoto(input.photoId))) };
   } catch (error) {
     // The photo is kept for a retry, unless the photo itself is at fault.
     if (hasErrorCode(error, 'invalid-argument')) {
@@ -61,10 +60,13 @@ export function useBottleScan({ onConfirmed, onBarcodeMiss }: BottleScanOptions)
     onConfirmed({ wineId, vintage: vintage || undefined });
   }
 
+  // Not called for a scan that was closed early, whose photo is therefore kept.
   function handleResult(result: ScanResult): void {
-    if (result.kind === 'barcode' && result.wineIds.length === 1) {
+    if (result.kind === 'label') {
+      void discardPhotos([result.photoId]);
+    } else if (result.wineIds.length === 1) {
       confirmWine(result, result.wineIds[0], null);
-    } else if (result.kind === 'barcode' && result.wineIds.length === 0) {
+    } else if (result.wineIds.length === 0) {
       onBarcodeMiss(result.barcode);
     }
   }

@@ -1,15 +1,13 @@
 import { mealSchema } from '@corklight/core/list_scans/listScan';
-import { Button } from '../components/common/Button';
-import { InlineError } from '../components/common/InlineError';
 import { Screen } from '../components/common/Screen';
 import { Section } from '../components/common/Section';
+import { SubmitButton } from '../components/common/SubmitButton';
 import { ListProgress } from '../components/wine_list/ListProgress';
 import { MealField } from '../components/wine_list/MealField';
 import { PhotoSlots } from '../components/wine_list/PhotoSlots';
 import { useListParsing } from '../hooks/useListScans';
 import type { ScreenProps } from '../navigation/routes';
 import { setDraftMeal, useKeptPhotoStore } from '../stores/keptPhotos';
-import { describeError } from '../utils/describeError';
 
 export function ListPhotosScreen({ navigation }: ScreenProps<'ListPhotos'>) {
   const { list: photoIds, meal } = useKeptPhotoStore();
@@ -36,14 +34,12 @@ export function ListPhotosScreen({ navigation }: ScreenProps<'ListPhotos'>) {
     <Screen
       title="Wine list"
       footer={
-        <>
-          <InlineError message={parseList.error && describeError(parseList.error)} />
-          <Button
-            label={parseList.error ? 'Try again' : 'Rank this list'}
-            isDisabled={photoIds.length === 0 || !mealSchema.safeParse(meal).success}
-            onPress={submitList}
-          />
-        </>
+        <SubmitButton
+          mutation={parseList}
+          label={parseList.error ? 'Try again' : 'Rank this list'}
+          isDisabled={photoIds.length === 0 || !mealSchema.safeParse(meal).success}
+          onPress={submitList}
+        />
       }
     >
       <Section title="Your photos" subtitle="They stay on this phone until the list is read.">

@@ -1,21 +1,18 @@
 import { QUIZ_QUESTIONS, type QuizOption } from '@corklight/core/quiz/questions';
 import { scoreQuiz } from '@corklight/core/quiz/scoreQuiz';
-import { usePreventRemove } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { AppText } from '../components/common/AppText';
-import { Button } from '../components/common/Button';
 import { FadeIn } from '../components/common/FadeIn';
-import { InlineError } from '../components/common/InlineError';
 import { Column } from '../components/common/Layout';
 import { ProgressBar } from '../components/common/ProgressBar';
 import { Screen } from '../components/common/Screen';
+import { SubmitButton } from '../components/common/SubmitButton';
 import { AnswerCard } from '../components/quiz/AnswerCard';
 import { getDevice } from '../device/deviceRegistry';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import type { ScreenProps } from '../navigation/routes';
 import { storeQuizResult } from '../stores/account';
-import { describeError } from '../utils/describeError';
 
 export function QuizScreen({ navigation }: ScreenProps<'Quiz'>) {
   const [questionIndex, setQuestionIndex] = useState(0);
@@ -28,15 +25,6 @@ export function QuizScreen({ navigation }: ScreenProps<'Quiz'>) {
   const isLastQuestion = questionIndex === QUIZ_QUESTIONS.length - 1;
   useAnnouncement(question?.prompt);
 
-  // The header button, the Android back button and the iOS swipe all go to the previous question.
-  usePreventRemove(questionIndex > 0, ({ data }) => {
-    if (data.action.type === 'GO_BACK' || data.action.type === 'POP') {
-      setQuestionIndex(questionIndex - 1);
-    } else {
-      navigation.dispatch(data.action);
-    }
-  });
-
   function selectAnswer(option: QuizOption): void {
     getDevice().playHaptic('selection');
     setAnswers({ ...answers, [questionIndex]: option });
@@ -45,16 +33,14 @@ export function QuizScreen({ navigation }: ScreenProps<'Quiz'>) {
   return (
     <Screen
       title={`Question ${questionIndex + 1} of ${QUIZ_QUESTIONS.length}`}
+      onBack={questionIndex > 0 ? () => setQuestionIndex(questionIndex - 1) : undefined}
       footer={
-        <>
-          <InlineError message={saveResult.error && describeError(saveResult.error)} />
-          <Button
-            label={isLastQuestion ? 'See my result' : 'Next'}
-            isDisabled={!answers[questionIndex]}
-            isLoading={saveResult.isPending}
-            onPress={isLastQuestion ? saveResult.mutate : () => setQuestionIndex(questionIndex + 1)}
-          />
-        </>
+        <SubmitButton
+          label={isLastQuestion ? 'See my result' : 'Next'}
+          isDisabled={!answers[questionIndex]}
+          mutation={saveResult}
+          onPress={isLastQuestion ? saveResult.mutate : () => setQuestionIndex(questionIndex + 1)}
+        />
       }
     >
       <ProgressBar label="Quiz progress" value={questionIndex + 1} max={QUIZ_QUESTIONS.length} />

@@ -28,7 +28,10 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>) {
 
   async function handleAuthenticated(uid: string): Promise<void> {
     const user = await fetchUser(uid);
-    if (user) {
+    if (!navigation.isFocused()) {
+      // The screen was closed while the sign-in was in flight.
+      abandonSignIn();
+    } else if (user) {
       await finishSignIn(user);
     } else {
       setStep({ name: 'newMember' });

@@ -19,7 +19,7 @@ export function WineMatchScreen({ navigation, route }: ScreenProps<'WineMatch'>)
     navigation.setParams({ scannedWineId: wineId, vintage: undefined });
 
   function renderStep(userId: string) {
-    if (!isOnline) {
+    if (!isOnline && !(reference && scannedWineId)) {
       return (
         <Screen title="Wine Match">
           <EmptyState

@@ -13,7 +13,7 @@ interface DialogContent {
 
 interface DialogState {
   dialog: (DialogContent & { resolve(buttonIndex: number | null): void }) | null;
-  /** iOS presents a second modal only from inside the first, so an open sheet hosts the dialog. */
+  /** A sheet covers the root's toasts, so it draws them while it is open. */
   openSheetCount: number;
 }
 

@@ -30,9 +30,7 @@ export async function keepPhoto(kind: PhotoKind, photo: SourcePhoto): Promise<st
     );
   }
   const device = getDevice();
-  const { base64 } = await device.photos.compressPhoto(photo).catch(() => {
-    throw new AppError('invalid-argument', 'That file couldn’t be opened as a photo.');
-  });
+  const { base64 } = await device.photos.compressPhoto(photo);
   const photoId = device.createUuid();
   await device.blobStore.setItem(getBlobKey(photoId), base64);
   useKeptPhotoStore.setState(state => ({ [kind]: [...state[kind], photoId] }));

@@ -3,13 +3,14 @@ import type { Palate } from '@corklight/core/palate';
 import { PALATE_STYLES } from '@corklight/core/quiz/palateStyles';
 import { fetchPalateProfile, fetchUser, saveQuizResult } from '../api/account';
 import { getAuthenticatedUid, signOutOfFirebase, subscribeToAuthState } from '../api/auth';
+import { getDevice } from '../device/deviceRegistry';
 import { getMember, useAccountStore } from './account';
 import { confirmAction } from './dialog';
 import { clearKeptPhotos } from './keptPhotos';
 import { clearQueryCache } from './queryCache';
 import { clearRecentScans } from './recentScans';
 import { clearRecentSearches } from './recentSearches';
-import { dismissAllToasts } from './toast';
+import { dismissAllToasts, showErrorToast } from './toast';
 
 function confirmPalateReplacement(savedPalate: Palate, guestPalate: Palate): Promise<boolean> {
   const savedLabel = PALATE_STYLES[savedPalate.wineType].label;
@@ -44,6 +45,7 @@ function closeSession(): void {
     clearRecentSearches();
     clearRecentScans();
     clearKeptPhotos();
+    getDevice().files.deleteSharedFiles().catch(showErrorToast);
     dismissAllToasts();
   }
 }

@@ -30,4 +30,3 @@ export const labelPalettes = [
   { paper: '#f3ecf7', ink: '#4d2368', foil: '#7d45a3' },
   { paper: '#23395d', ink: '#f5ead0', foil: '#b9bfc9' },
 ] as const;
-export type LabelPalette = (typeof labelPalettes)[number];

@@ -12,13 +12,13 @@ const videoStyle: CSSProperties = {
   objectFit: 'cover',
 };
 
-export function CameraPreview({ ref, isActive, onBarcode, onReady, onError }: CameraPreviewProps) {
+export function CameraPreview({ ref, onBarcode, onReady, onError }: CameraPreviewProps) {
   const videoRef = useRef<HTMLVideoElement>(null);
   const reportError = useEffectEvent(onError);
   const reportBarcodes = useEffectEvent((codes: string[]) => {
     codes.forEach(digits => onBarcode?.(digits));
   });
-  const isScanning = isActive && onBarcode !== undefined;
+  const isScanning = onBarcode !== undefined;
 
   useImperativeHandle(ref, () => ({
     async takePhoto() {
@@ -32,7 +32,7 @@ export function CameraPreview({ ref, isActive, onBarcode, onReady, onError }: Ca
 
   useEffect(() => {
     const video = videoRef.current;
-    if (!isActive || !video) {
+    if (!video) {
       return;
     }
     const streamRequest = openCameraStream();
@@ -43,7 +43,7 @@ export function CameraPreview({ ref, isActive, onBarcode, onReady, onError }: Ca
     return () => {
       streamRequest.then(stopStream, () => {});
     };
-  }, [isActive]);
+  }, []);
 
   useEffect(() => {
     const video = videoRef.current;

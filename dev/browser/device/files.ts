@@ -32,4 +32,6 @@ export const files: FileService = {
     Object.assign(document.createElement('a'), { href, download: name }).click();
     URL.revokeObjectURL(href);
   },
+  // A download leaves no copy in the app's storage.
+  async deleteSharedFiles() {},
 };

@@ -1,4 +1,9 @@
-import { MAX_PHOTO_WIDTH, type PhotoService } from '../../../src/device/types';
+import { AppError } from '@corklight/core/errors';
+import {
+  MAX_PHOTO_WIDTH,
+  UNREADABLE_PHOTO_MESSAGE,
+  type PhotoService,
+} from '../../../src/device/types';
 import { chooseFiles, readBase64 } from './files';
 
 const JPEG_QUALITY = 0.85;
@@ -24,7 +29,9 @@ export const photos: PhotoService = {
   async compressPhoto({ uri }) {
     // An image element applies the EXIF orientation to its size and pixels.
     const image = Object.assign(new Image(), { src: uri });
-    await image.decode();
+    await image.decode().catch(() => {
+      throw new AppError('invalid-argument', UNREADABLE_PHOTO_MESSAGE);
+    });
     const width = Math.min(image.naturalWidth, MAX_PHOTO_WIDTH);
     const height = Math.ceil((image.naturalHeight * width) / image.naturalWidth);
     const { canvas } = drawImage(image, width, height);

@@ -4,13 +4,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useController, useForm } from 'react-hook-form';
 import { completeSignUp } from '../../api/account';
-import { describeError } from '../../utils/describeError';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { ChoiceRow } from '../common/ChoiceRow';
 import { FormTextField } from '../common/FormTextField';
 import { InlineError } from '../common/InlineError';
 import { Column, Row } from '../common/Layout';
+import { SubmitButton } from '../common/SubmitButton';
 import { SignInHeading } from './SignInHeading';
 
 export function NewMemberForm({ onCreated }: { onCreated(user: User): Promise<void> }) {
@@ -43,10 +43,9 @@ export function NewMemberForm({ onCreated }: { onCreated(user: User): Promise<vo
         />
         <InlineError message={legalAge.fieldState.error?.message} />
       </Column>
-      <InlineError message={signUp.error && describeError(signUp.error)} />
-      <Button
+      <SubmitButton
         label="Create my account"
-        isLoading={signUp.isPending}
+        mutation={signUp}
         onPress={form.handleSubmit(({ displayName }) => signUp.mutate(displayName))}
       />
       <Column>

@@ -3,6 +3,7 @@ import range from 'lodash/range';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { FlatList, RefreshControl, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { pullCellarChanges } from '../../stores/cellar/cellarStore';
+import { showErrorToast } from '../../stores/toast';
 import { colors } from '../../theme/colors';
 import { spacing } from '../../theme/scales';
 import { Column, Row } from '../common/Layout';
@@ -60,7 +61,7 @@ export function RecordGrid<Item extends { id: string }>({
   emptyState,
 }: RecordGridProps<Item>) {
   const columnCount = useColumnCount();
-  const refresh = useMutation({ mutationFn: pullCellarChanges });
+  const refresh = useMutation({ mutationFn: pullCellarChanges, onError: showErrorToast });
   const list = useRef<FlatList<Item>>(null);
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });

@@ -1,4 +1,4 @@
-import { formatVintage, type Vintage } from '@corklight/core/vintage';
+import { appendVintage, type Vintage } from '@corklight/core/vintage';
 import type { WineSummary } from '@corklight/core/wine';
 import { joinDetails } from '../../utils/joinDetails';
 import { AppText } from '../common/AppText';
@@ -19,7 +19,7 @@ export function RecordHeading({ wine, record }: RecordHeadingProps) {
       <WinePicture wine={wine} width={record ? 104 : 64} height={record ? 140 : 80} />
       <Column isFlexible gap="xs">
         <AppText variant={record ? 'heading' : 'strong'}>
-          {record ? `${wine.name} ${formatVintage(record)}`.trim() : wine.name}
+          {record ? appendVintage(wine.name, record) : wine.name}
         </AppText>
         <AppText variant="small">{joinDetails(wine.wineryName, wine.country)}</AppText>
         <Row isWrapping>

@@ -1,10 +1,11 @@
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { closeDialog, useDialogStore } from '../../stores/dialog';
 import { colors } from '../../theme/colors';
 import { spacing } from '../../theme/scales';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Card, Column } from './Layout';
+import { Overlay } from './Overlay';
 
 export function DialogHost() {
   const dialog = useDialogStore(state => state.dialog);
@@ -12,13 +13,7 @@ export function DialogHost() {
     return null;
   }
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={dialog.title}
-      onRequestClose={() => closeDialog(null)}
-    >
+    <Overlay label={dialog.title} onRequestClose={() => closeDialog(null)}>
       <View style={styles.scrim}>
         <Card style={styles.dialog}>
           <AppText role="heading" variant="heading" isCentered style={styles.title}>
@@ -34,7 +29,7 @@ export function DialogHost() {
           </Column>
         </Card>
       </View>
-    </Modal>
+    </Overlay>
   );
 }
 

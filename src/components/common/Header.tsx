@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useBackStep } from '../../hooks/useBackStep';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme/scales';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -11,28 +12,30 @@ export interface HeaderProps {
   /** `tab` has a large title and no back button. `form` has a close button. */
   kind?: 'page' | 'tab' | 'form';
   action?: ReactNode;
-  /** Replaces the default, which leaves the screen. */
+  /** Makes the back button and gesture go to a previous step instead of leaving the screen. */
   onBack?: () => void;
 }
 
-export function Header({ title, kind = 'page', action, onBack }: HeaderProps) {
+function TabHeader({ title, action }: HeaderProps) {
+  return (
+    <Row isSpread isWrapping style={[styles.header, styles.tabHeader]}>
+      <AppText role="heading" variant="title">
+        {title}
+      </AppText>
+      {action}
+    </Row>
+  );
+}
+
+function StackHeader({ title, kind, action, onBack }: HeaderProps) {
   const navigation = useNavigation();
-  if (kind === 'tab') {
-    return (
-      <Row isSpread style={[styles.header, styles.tabHeader]}>
-        <AppText role="heading" variant="title">
-          {title}
-        </AppText>
-        {action}
-      </Row>
-    );
-  }
+  useBackStep(onBack);
   return (
     <Row style={styles.header}>
       <IconButton
         label={kind === 'form' ? 'Close' : 'Back'}
         icon={kind === 'form' ? 'close' : 'chevron-back'}
-        onPress={onBack ?? navigation.goBack}
+        onPress={navigation.goBack}
       />
       <AppText role="heading" variant="heading" numberOfLines={2} isCentered style={styles.title}>
         {title}
@@ -42,9 +45,13 @@ export function Header({ title, kind = 'page', action, onBack }: HeaderProps) {
   );
 }
 
+export function Header(props: HeaderProps) {
+  return props.kind === 'tab' ? <TabHeader {...props} /> : <StackHeader {...props} />;
+}
+
 const styles = StyleSheet.create({
   header: { minHeight: 56, paddingHorizontal: spacing.sm },
-  tabHeader: { minHeight: 64, paddingLeft: spacing.gutter },
+  tabHeader: { minHeight: 64, alignContent: 'center', rowGap: 0, paddingLeft: spacing.gutter },
   title: { flex: 1 },
   action: { minWidth: MIN_TOUCH_SIZE },
 });

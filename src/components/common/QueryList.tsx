@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -45,6 +46,7 @@ export function QueryList<Item extends { id: string }>({
   emptyState,
   header,
 }: QueryListProps<Item>) {
+  const navigation = useNavigation();
   return (
     <FlashList
       data={query.data ?? []}
@@ -54,7 +56,8 @@ export function QueryList<Item extends { id: string }>({
       ListEmptyComponent={<QueryView query={query}>{() => emptyState}</QueryView>}
       ListFooterComponent={query.hasNextPage ? <NextPageStatus query={query} /> : null}
       onEndReached={() => {
-        if (query.hasNextPage && !query.isFetchingNextPage) {
+        // A hidden list measures 0 and reports that its end was reached.
+        if (navigation.isFocused() && query.hasNextPage && !query.isFetchingNextPage) {
           query.fetchNextPage?.();
         }
       }}

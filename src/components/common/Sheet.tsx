@@ -1,14 +1,14 @@
 import { useEffect, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { registerOpenSheet } from '../../stores/dialog';
 import { colors } from '../../theme/colors';
 import { durations, radii, spacing } from '../../theme/scales';
 import { AppText } from './AppText';
-import { DialogHost } from './DialogHost';
 import { FadeIn } from './FadeIn';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
+import { Overlay } from './Overlay';
 import { ToastHost } from './ToastHost';
 
 interface SheetProps {
@@ -17,18 +17,12 @@ interface SheetProps {
   children: ReactNode;
 }
 
-/** A bottom sheet, open while mounted. Unmount it before navigating or opening another sheet. */
+/** A bottom sheet, open while mounted. Unmount it before navigating. */
 export function Sheet({ title, onClose, children }: SheetProps) {
   const insets = useSafeAreaInsets();
   useEffect(registerOpenSheet, []);
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Overlay label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <Pressable
           accessible={false}
@@ -52,8 +46,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
         </FadeIn>
       </KeyboardAvoidingView>
       <ToastHost />
-      <DialogHost />
-    </Modal>
+    </Overlay>
   );
 }
 

@@ -21,6 +21,8 @@ export function TextField({ label, hint, error, style, ...inputProps }: TextFiel
       <TextInput
         {...inputProps}
         aria-label={label}
+        // A field that grows instead of scrolling lets iOS move its caret above the keyboard.
+        scrollEnabled={false}
         keyboardAppearance="dark"
         placeholderTextColor={colors.hint}
         selectionColor={colors.accentGraphic}

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
 import { dismissToast, useToastStore, type Toast } from '../../stores/toast';
 import { colors } from '../../theme/colors';
 import { MIN_TOUCH_SIZE, radii, spacing } from '../../theme/scales';
@@ -30,21 +31,23 @@ function ToastView({ toast }: { toast: Toast }) {
         <Icon {...ICONS[toast.kind]} />
         <AppText variant="label">{toast.message}</AppText>
       </Row>
-      {toast.actions.map(action => (
-        <Touchable
-          key={action.label}
-          label={action.label}
-          onPress={() => {
-            dismissToast(toast.id);
-            action.onPress();
-          }}
-          style={styles.action}
-        >
-          <AppText variant="label" color="selectedText">
-            {action.label}
-          </AppText>
-        </Touchable>
-      ))}
+      <Row>
+        {toast.actions.map(action => (
+          <Touchable
+            key={action.label}
+            label={action.label}
+            onPress={() => {
+              dismissToast(toast.id);
+              action.onPress();
+            }}
+            style={styles.action}
+          >
+            <AppText variant="label" color="selectedText">
+              {action.label}
+            </AppText>
+          </Touchable>
+        ))}
+      </Row>
     </Row>
   );
 }
@@ -52,8 +55,11 @@ function ToastView({ toast }: { toast: Toast }) {
 export function ToastHost() {
   const toasts = useToastStore(state => state.toasts);
   const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardHeight();
   return (
-    <View style={[styles.host, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+    <View
+      style={[styles.host, { bottom: Math.max(insets.bottom, keyboardHeight) + BOTTOM_OFFSET }]}
+    >
       {toasts.map(toast => (
         <ToastView key={toast.id} toast={toast} />
       ))}

@@ -27,6 +27,7 @@ interface TasteSliderProps {
 function TasteSlider({ axis, value, onChange }: TasteSliderProps) {
   const { label } = TASTE_VOCABULARY[axis];
   const level = describeTasteLevel(axis, value);
+  const valueText = `${level}, ${value.toFixed(1)} of 5`;
   return (
     <Card style={styles.card}>
       <Row isSpread isWrapping>
@@ -45,12 +46,14 @@ function TasteSlider({ axis, value, onChange }: TasteSliderProps) {
         </AppText>
       </Row>
       <Slider
+        // The native slider reads only the accessibility* props, and the web one only aria-*.
+        accessibilityLabel={label}
+        accessibilityValue={{ text: valueText }}
         aria-label={label}
-        // Native accessibility values must be integers.
         aria-valuemin={10}
         aria-valuemax={50}
         aria-valuenow={toTenths(value)}
-        aria-valuetext={`${level}, ${value.toFixed(1)} of 5`}
+        aria-valuetext={valueText}
         minimumValue={1}
         maximumValue={5}
         step={0.1}

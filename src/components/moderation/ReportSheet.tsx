@@ -8,12 +8,10 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { reportContent } from '../../api/moderation';
 import { showToast } from '../../stores/toast';
-import { describeError } from '../../utils/describeError';
 import { AppText } from '../common/AppText';
-import { Button } from '../common/Button';
-import { InlineError } from '../common/InlineError';
 import { OptionList } from '../common/OptionSheet';
 import { Sheet } from '../common/Sheet';
+import { SubmitButton } from '../common/SubmitButton';
 
 const REASON_OPTIONS = REPORT_REASONS.map(value => ({ value, label: REPORT_REASON_LABELS[value] }));
 
@@ -37,11 +35,10 @@ export function ReportForm({ onClose, ...target }: ReportProps) {
     <>
       <AppText variant="small">{EXPLANATIONS[target.kind]}</AppText>
       <OptionList title="Reason" options={REASON_OPTIONS} value={reason} onSelect={setReason} />
-      <InlineError message={report.error && describeError(report.error)} />
-      <Button
+      <SubmitButton
         label="Send report"
         isDisabled={!reason}
-        isLoading={report.isPending}
+        mutation={report}
         onPress={() => reason && report.mutate(reason)}
       />
     </>

@@ -1,13 +1,14 @@
 import { formatCount } from '@corklight/core/text';
 import { TIER_LABELS, type Tier } from '@corklight/core/tiers';
 import { useEffect } from 'react';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { getDevice } from '../../device/deviceRegistry';
 import { colors } from '../../theme/colors';
 import { spacing } from '../../theme/scales';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Card } from '../common/Layout';
+import { Overlay } from '../common/Overlay';
 import { Confetti } from './Confetti';
 import { TierMedal } from './TierMedal';
 
@@ -23,13 +24,7 @@ export function PromotionDialog({ tier, triedCount, onClose }: PromotionDialogPr
     getDevice().playHaptic('success');
   }, []);
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Overlay label={title} onRequestClose={onClose}>
       <ScrollView style={styles.scrim} contentContainerStyle={styles.content}>
         <Card style={styles.card}>
           <View aria-hidden style={styles.art}>
@@ -46,7 +41,7 @@ export function PromotionDialog({ tier, triedCount, onClose }: PromotionDialogPr
           <Button label="Cheers" onPress={onClose} />
         </Card>
       </ScrollView>
-    </Modal>
+    </Overlay>
   );
 }
 

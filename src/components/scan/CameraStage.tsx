@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getDevice } from '../../device/deviceRegistry';
 import type { CameraHandle, SourcePhoto } from '../../device/types';
@@ -44,6 +44,12 @@ export function CameraStage({
   const [hasFailed, setHasFailed] = useState(false);
   const [isTorchOn, setIsTorchOn] = useState(false);
   const isUnavailable = permission === 'denied' || hasFailed;
+  useEffect(() => {
+    if (!isFocused) {
+      setCapabilities(null);
+      setIsTorchOn(false);
+    }
+  }, [isFocused]);
 
   function handleBarcode(digits: string): void {
     const now = Date.now();
@@ -76,13 +82,13 @@ export function CameraStage({
         />
       ) : (
         <View style={styles.viewfinder}>
-          {permission === 'granted' && (
+          {/* Android has one camera session, so a screen that is not focused must release it. */}
+          {permission === 'granted' && isFocused && (
             <View style={StyleSheet.absoluteFill}>
               <Preview
                 ref={camera}
-                isActive={isFocused}
-                isTorchOn={isTorchOn && isFocused}
-                onBarcode={mode === 'barcode' && isFocused ? handleBarcode : undefined}
+                isTorchOn={isTorchOn}
+                onBarcode={mode === 'barcode' ? handleBarcode : undefined}
                 onReady={setCapabilities}
                 onError={() => setHasFailed(true)}
               />

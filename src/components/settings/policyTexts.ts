@@ -67,7 +67,7 @@ export const PRIVACY: PolicyText = {
     [
       'chatbubbles-outline',
       'The sommelier',
-      'To answer you, an AI model is given your recent messages, tier, palate and the facts that it remembers, which you can see and delete. A moderator sees a reply only if you report it.',
+      'To answer you, an AI model is given your recent messages, tier, palate, favorites, ratings, the wines in your cellar and the facts that it remembers, which you can see and delete. To rank a wine list, it is given your meal and the wines’ styles. A moderator sees a reply only if you report it.',
     ],
     [
       'options-outline',

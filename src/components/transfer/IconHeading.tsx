@@ -1,8 +1,7 @@
-import { StyleSheet, View } from 'react-native';
-import { colors } from '../../theme/colors';
-import { radii } from '../../theme/scales';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../common/AppText';
-import { Icon, type IconName } from '../common/Icon';
+import type { IconName } from '../common/Icon';
+import { IconTile } from '../common/IconTile';
 import { Column, Row } from '../common/Layout';
 
 export interface IconHeadingProps {
@@ -14,9 +13,7 @@ export interface IconHeadingProps {
 export function IconHeading({ icon, title, detail }: IconHeadingProps) {
   return (
     <Row gap="md" style={styles.row}>
-      <View style={styles.iconTile}>
-        <Icon name={icon} size={22} color="selectedText" />
-      </View>
+      <IconTile icon={icon} />
       <Column isFlexible>
         <AppText variant="strong">{title}</AppText>
         <AppText variant="small">{detail}</AppText>
@@ -27,12 +24,4 @@ export function IconHeading({ icon, title, detail }: IconHeadingProps) {
 
 const styles = StyleSheet.create({
   row: { alignItems: 'flex-start' },
-  iconTile: {
-    width: 42,
-    height: 42,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.button,
-    backgroundColor: colors.selectedChip,
-  },
 });

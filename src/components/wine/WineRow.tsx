@@ -1,4 +1,4 @@
-import { formatVintage } from '@corklight/core/vintage';
+import { appendVintage, formatVintage } from '@corklight/core/vintage';
 import { formatWineTitle, WINE_TYPE_LABELS, type WineSummary } from '@corklight/core/wine';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../theme/scales';
@@ -33,7 +33,7 @@ export function WineRow({ wine, onPress, matchScore = null }: WineRowProps) {
       <WinePicture wine={wine} width={64} height={80} />
       <Column isFlexible gap="xs">
         <AppText variant="strong" numberOfLines={2}>
-          {`${wine.name} ${formatVintage(wine)}`.trim()}
+          {appendVintage(wine.name, wine)}
         </AppText>
         <AppText variant="small" numberOfLines={1}>
           {joinDetails(wine.wineryName, wine.country)}

@@ -1,4 +1,4 @@
-import { formatVintage } from '@corklight/core/vintage';
+import { appendVintage } from '@corklight/core/vintage';
 import { isPrivateWineId, type Wine } from '@corklight/core/wine';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
@@ -42,7 +42,7 @@ export function WineHeadline({ wine }: { wine: Wine }) {
       <WineryLink wine={wine} />
       <Column gap="sm">
         <AppText role="heading" variant="title">
-          {`${wine.name} ${formatVintage(wine)}`.trim()}
+          {appendVintage(wine.name, wine)}
         </AppText>
         <Row isWrapping>
           <WineTypeBadge type={wine.type} />

@@ -1,7 +1,8 @@
 import { findGlossaryEntries } from '@corklight/core/knowledge/glossary';
 import type { Wine } from '@corklight/core/wine';
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useRequireMember } from '../../hooks/useRequireMember';
+import type { ScreenProps } from '../../navigation/routes';
 import { useMember } from '../../stores/account';
 import { showMessage } from '../../stores/dialog';
 import { joinDetails } from '../../utils/joinDetails';
@@ -35,12 +36,13 @@ function GlossaryPills({ text }: { text: string }) {
   );
 }
 
-function WineLinks({ wineId }: { wineId: string }) {
+function WineLinks() {
+  const { wineId, vintage } = useRoute<ScreenProps<'Wine'>['route']>().params;
   const navigation = useNavigation();
   const requireMember = useRequireMember();
   const openChat = () =>
     navigation.navigate('Tabs', { screen: 'Sommelier', params: { wineId } }, { pop: true });
-  const openMatch = () => navigation.navigate('WineMatch', { scannedWineId: wineId });
+  const openMatch = () => navigation.navigate('WineMatch', { scannedWineId: wineId, vintage });
   return (
     <MenuGroup>
       <MenuRow
@@ -85,7 +87,7 @@ export function WineOverview({ wine }: { wine: Wine }) {
         </Section>
       )}
       <GlossaryPills text={[wine.name, wine.tastingNotes, ...pairings].join('. ')} />
-      <WineLinks wineId={wine.id} />
+      <WineLinks />
       <Column gap="xs">
         {wine.sources.map(source => (
           <AppText key={source} variant="caption">

@@ -1,7 +1,7 @@
 import { writeEntryHint, writeEntryReason } from '@corklight/core/list_scans/describeEntry';
 import { getEntryStyle, type ListEntry } from '@corklight/core/list_scans/listScan';
 import type { Taste } from '@corklight/core/taste';
-import { formatVintage } from '@corklight/core/vintage';
+import { appendVintage } from '@corklight/core/vintage';
 import { formatWineTitle } from '@corklight/core/wine';
 import { StyleSheet } from 'react-native';
 import { colors } from '../../theme/colors';
@@ -25,7 +25,7 @@ interface EntryCardProps {
 }
 
 export function getEntryTitle(entry: ListEntry): string {
-  return entry.wine ? `${formatWineTitle(entry.wine)} ${formatVintage(entry)}`.trim() : entry.name;
+  return entry.wine ? appendVintage(formatWineTitle(entry.wine), entry) : entry.name;
 }
 
 export function EntryCard({ entry, rank, palate, onPress }: EntryCardProps) {

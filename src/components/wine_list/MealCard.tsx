@@ -2,11 +2,9 @@ import { mealSchema, type ListScan } from '@corklight/core/list_scans/listScan';
 import { isMealApplied } from '@corklight/core/list_scans/rankEntries';
 import { useState } from 'react';
 import { useSetListMeal } from '../../hooks/useListScans';
-import { describeError } from '../../utils/describeError';
-import { Button } from '../common/Button';
-import { InlineError } from '../common/InlineError';
 import { MenuGroup, MenuRow } from '../common/MenuRow';
 import { Sheet } from '../common/Sheet';
+import { SubmitButton } from '../common/SubmitButton';
 import { MealField } from './MealField';
 
 function describeMealStatus(listScan: ListScan): string {
@@ -38,11 +36,10 @@ export function MealCard({ listScan }: { listScan: ListScan }) {
       {isEditing && (
         <Sheet title="Your meal" onClose={closeSheet}>
           <MealField value={meal} onChangeText={setMeal} onSubmit={submitMeal} />
-          <InlineError message={saveMeal.error && describeError(saveMeal.error)} />
-          <Button
+          <SubmitButton
             label="Re-rank the list"
             isDisabled={!mealSchema.safeParse(meal).success}
-            isLoading={saveMeal.isPending}
+            mutation={saveMeal}
             onPress={submitMeal}
           />
         </Sheet>

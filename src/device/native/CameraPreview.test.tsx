@@ -14,14 +14,14 @@ function startSession({ hasTorch }) {
 test('takePhoto resolves to a file URI', async () => {
   const ref = createRef();
   usePhotoOutput.mockReturnValue({ capturePhotoToFile: async () => ({ filePath: '/a/b.jpg' }) });
-  render(<CameraPreview ref={ref} isActive />);
+  render(<CameraPreview ref={ref} />);
 
   expect(await ref.current.takePhoto()).toEqual({ uri: 'file:///a/b.jpg' });
 });
 
 test('reports the torch once the session runs', () => {
   const onReady = jest.fn();
-  render(<CameraPreview isActive onReady={onReady} />);
+  render(<CameraPreview onReady={onReady} />);
 
   startSession({ hasTorch: true });
 
@@ -29,7 +29,7 @@ test('reports the torch once the session runs', () => {
 });
 
 test('turns the torch on again when the session restarts', () => {
-  render(<CameraPreview isActive isTorchOn onReady={jest.fn()} />);
+  render(<CameraPreview isTorchOn onReady={jest.fn()} />);
 
   startSession({ hasTorch: true });
   act(Camera.mock.lastCall[0].onStopped);
@@ -39,7 +39,7 @@ test('turns the torch on again when the session restarts', () => {
 });
 
 test('sends no torch request to a camera without a torch', () => {
-  render(<CameraPreview isActive isTorchOn={false} onReady={jest.fn()} />);
+  render(<CameraPreview isTorchOn={false} onReady={jest.fn()} />);
 
   startSession({ hasTorch: false });
 

@@ -4,14 +4,7 @@ import { Camera, usePhotoOutput, type CameraRef } from 'react-native-vision-came
 import type { CameraPreviewProps } from '../types';
 import { useBarcodeOutput } from './useBarcodeOutput';
 
-export function CameraPreview({
-  ref,
-  isActive,
-  isTorchOn,
-  onBarcode,
-  onReady,
-  onError,
-}: CameraPreviewProps) {
+export function CameraPreview({ ref, isTorchOn, onBarcode, onReady, onError }: CameraPreviewProps) {
   const cameraRef = useRef<CameraRef>(null);
   const [isRunning, setIsRunning] = useState(false);
   const photoOutput = usePhotoOutput({ containerFormat: 'jpeg' });
@@ -48,7 +41,7 @@ export function CameraPreview({
       ref={cameraRef}
       style={StyleSheet.absoluteFill}
       device="back"
-      isActive={isActive}
+      isActive
       outputs={[photoOutput, barcodeOutput]}
       // The motion sensor cannot tell the orientation of a phone held flat above a wine list.
       orientationSource="interface"

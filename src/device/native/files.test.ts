@@ -1,4 +1,5 @@
 import { errorCodes, pick } from '@react-native-documents/picker';
+import { dirname } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { FileSystem } from 'react-native-file-access';
 import Share from 'react-native-share';
@@ -52,4 +53,14 @@ test('shareFile shares the URL of a file that holds the text', async () => {
 
   const [{ url }] = Share.open.mock.lastCall;
   expect(FileSystem.filesystem.get(fileURLToPath(url))).toBe('Château');
+});
+
+test('deleteSharedFiles removes the directory of a shared file', async () => {
+  await files.shareFile({ name: 'account.json', mimeType: 'application/json', text: '{}' });
+  const [{ url }] = Share.open.mock.lastCall;
+  FileSystem.exists.mockResolvedValueOnce(true);
+
+  await files.deleteSharedFiles();
+
+  expect(FileSystem.unlink).toHaveBeenLastCalledWith(dirname(fileURLToPath(url)));
 });

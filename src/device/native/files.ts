@@ -4,6 +4,14 @@ import Share from 'react-native-share';
 import type { FileService } from '../types';
 import { hasNativeErrorCode } from './hasNativeErrorCode';
 
+const EXPORT_DIRECTORY = `${Dirs.CacheDir}/exports`;
+
+async function deleteSharedFiles(): Promise<void> {
+  if (await FileSystem.exists(EXPORT_DIRECTORY)) {
+    await FileSystem.unlink(EXPORT_DIRECTORY);
+  }
+}
+
 export const files: FileService = {
   async pickFile() {
     try {
@@ -23,12 +31,16 @@ export const files: FileService = {
   },
 
   async shareFile({ name, mimeType, text }) {
+    await deleteSharedFiles();
+    await FileSystem.mkdir(EXPORT_DIRECTORY);
     // The file stays in the cache: on Android the receiving app reads it after `open` resolves.
-    await FileSystem.writeFile(`${Dirs.CacheDir}/${name}`, text);
+    await FileSystem.writeFile(`${EXPORT_DIRECTORY}/${name}`, text);
     await Share.open({
-      url: `file://${Dirs.CacheDir}/${encodeURIComponent(name)}`,
+      url: `file://${EXPORT_DIRECTORY}/${encodeURIComponent(name)}`,
       type: mimeType,
       failOnCancel: false,
     });
   },
+
+  deleteSharedFiles,
 };

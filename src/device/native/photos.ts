@@ -4,6 +4,7 @@ import { FileSystem } from 'react-native-file-access';
 import { launchImageLibrary } from 'react-native-image-picker';
 import {
   MAX_PHOTO_WIDTH,
+  UNREADABLE_PHOTO_MESSAGE,
   type CompressedPhoto,
   type PhotoService,
   type SourcePhoto,
@@ -53,7 +54,7 @@ async function resizePhoto(photo: SourcePhoto): Promise<string> {
     );
     return uri;
   } catch {
-    throw new AppError('invalid-argument', 'Couldn’t open that photo. Try another one.');
+    throw new AppError('invalid-argument', UNREADABLE_PHOTO_MESSAGE);
   }
 }
 
