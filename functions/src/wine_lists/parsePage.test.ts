@@ -204,3 +204,9 @@ it('gives named entries with finite prices for any arrangement of boxes', () => 
     { seed: 1, numRuns: 60 },
   );
 });
+
+it('ignores a digit that was read a second time as a fragment', () => {
+  const boxes = createTextBoxes('Muga Rioja    2019    30');
+  const fragment = { ...boxes[1], text: '2', right: boxes[1].left + 14 };
+  expect(parsePage([...boxes, fragment])).toMatchObject([{ prices: [30] }]);
+});

@@ -12,6 +12,8 @@ import {
 
 /** A lone number this many heights below the last text is a page number. */
 const MAX_PRICE_GAP = 3;
+/** A dated line this short is a wine even if it is in lowercase. */
+const MAX_CUVEE_WORD_COUNT = 5;
 
 /** With no prices, an entry starts at each vintage, or else at each line in the titles' style. */
 function findUnpricedAnchors(lines: ListLine[], title: ListLine): ListLine[] {
@@ -29,7 +31,9 @@ function findUnpricedAnchors(lines: ListLine[], title: ListLine): ListLine[] {
       !isContinuation
     );
   });
-  const datedLines = lines.filter(line => hasVintage(line) && !line.isProse);
+  const datedLines = lines.filter(
+    line => hasVintage(line) && (!line.isProse || line.tokens.length <= MAX_CUVEE_WORD_COUNT),
+  );
   if (datedLines.length < titles.length / 2) {
     return titles;
   }

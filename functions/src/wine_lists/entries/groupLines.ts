@@ -1,6 +1,6 @@
 import { clamp, takeRightWhile, takeWhile } from 'lodash';
 import type { ListLine } from '../layout/lines';
-import { getFraction, getMedian } from '../statistics';
+import { getFraction, getMedian, getQuantile } from '../statistics';
 import { findAnchors } from './anchors';
 import {
   continuesPhrase,
@@ -8,6 +8,7 @@ import {
   hasPrice,
   hasVintage,
   haveSameStyle,
+  INNER_GAP_RATIO,
   isMoreProminent,
   STYLE_TOLERANCE,
 } from './lineStyle';
@@ -23,7 +24,7 @@ export interface LineGroup {
   trailingLines: ListLine[];
 }
 
-/** Lines that are more heights apart than this do not belong to one entry. */
+/** At the usual line spacing, lines more heights apart than this are not in one entry. */
 const MAX_INNER_GAP = 2.2;
 /** Boundary scores that differ by less than this are equal. */
 const MIN_SCORE_RANGE = 0.3;
@@ -37,7 +38,7 @@ function scoreBoundary(upper: ListLine, lower: ListLine): number {
   }
   const prominenceStep = upper.text === '' ? 0.2 : lower.prominence - upper.prominence;
   return (
-    Math.min(lower.gapAbove, 1.5 * MAX_INNER_GAP) +
+    Math.min(lower.gapAbove, 2 * MAX_INNER_GAP) +
     2.5 * clamp(prominenceStep, -0.3, 0.3) +
     (lower.hasBinNumber ? 1 : 0) -
     (lower.isProse ? 0.5 : 0) -
@@ -46,7 +47,7 @@ function scoreBoundary(upper: ListLine, lower: ListLine): number {
 }
 
 /** `lines` runs from one anchor to the next. Returns how many lines between belong to the first. */
-function countTrailingLines(lines: ListLine[], isAnchorLast: boolean): number {
+function countTrailingLines(lines: ListLine[], isAnchorLast: boolean, maxGap: number): number {
   const scores = lines.slice(1).map((line, index) => scoreBoundary(lines[index], line));
   const maxScore = Math.max(...scores);
   const isBoundary = (score: number) => score > maxScore - MIN_SCORE_RANGE;
@@ -56,10 +57,10 @@ function countTrailingLines(lines: ListLine[], isAnchorLast: boolean): number {
     .slice(1)
     .findIndex(
       (line, index) =>
-        line.gapAbove > MAX_INNER_GAP ||
+        line.gapAbove > maxGap ||
         (line.text !== '' &&
           !line.isProse &&
-          line.gapAbove > 0.7 * line.gapBelow &&
+          line.gapAbove > INNER_GAP_RATIO * line.gapBelow &&
           line.prominence >
             Math.max(lines[0].prominence, lines[index].prominence) + STYLE_TOLERANCE),
     );
@@ -67,7 +68,7 @@ function countTrailingLines(lines: ListLine[], isAnchorLast: boolean): number {
 }
 
 /** Gives each line of a section to the anchor above it or to the one below it. */
-function assignLines(lines: ListLine[], anchors: ListLine[]): LineGroup[] {
+function assignLines(lines: ListLine[], anchors: ListLine[], maxGap: number): LineGroup[] {
   const anchorIndexes = anchors.map(anchor => lines.indexOf(anchor));
   const isAnchorLast = anchorIndexes[0] > 0 && anchors.at(-1) === lines.at(-1);
   let startIndex = 0;
@@ -75,9 +76,11 @@ function assignLines(lines: ListLine[], anchors: ListLine[]): LineGroup[] {
     const nextIndex = anchorIndexes[index + 1];
     const trailingCount =
       nextIndex === undefined
-        ? takeWhile(lines.slice(anchorIndex + 1), line => line.gapAbove < 0.7 * MAX_INNER_GAP)
-            .length
-        : countTrailingLines(lines.slice(anchorIndex, nextIndex + 1), isAnchorLast);
+        ? takeWhile(
+            lines.slice(anchorIndex + 1),
+            line => !hasPrice(line) && line.gapAbove < INNER_GAP_RATIO * maxGap,
+          ).length
+        : countTrailingLines(lines.slice(anchorIndex, nextIndex + 1), isAnchorLast, maxGap);
     const leadingLines = lines.slice(startIndex, anchorIndex);
     startIndex = anchorIndex + 1 + trailingCount;
     return {
@@ -94,10 +97,11 @@ function findOwnLeadingLines(
   { leadingLines, anchor }: LineGroup,
   title: ListLine,
   usualCount: number,
+  maxGap: number,
 ) {
   const closeLines = takeRightWhile(
     leadingLines,
-    line => line.gapBelow < MAX_INNER_GAP || (anchor.text === '' && line === leadingLines.at(-1)),
+    line => line.gapBelow < maxGap || (anchor.text === '' && line === leadingLines.at(-1)),
   );
   const isAnchorTitle =
     anchor.text !== '' &&
@@ -131,6 +135,8 @@ export function groupLines(lines: ListLine[]): LineGroup[] {
   if (!title) {
     return [];
   }
+  const lineSpacing = getQuantile(lines.map(line => line.gapAbove).filter(Number.isFinite), 0.25);
+  const maxGap = Math.max(MAX_INNER_GAP, 1.6 * lineSpacing);
   const groups: LineGroup[] = [];
   let pendingHeadings: ListLine[] = [];
   for (const section of splitSections(lines, title)) {
@@ -141,7 +147,7 @@ export function groupLines(lines: ListLine[]): LineGroup[] {
       pendingHeadings.push(...section.lines);
       continue;
     }
-    for (const group of assignLines(section.lines, findAnchors(section.lines, title))) {
+    for (const group of assignLines(section.lines, findAnchors(section.lines, title), maxGap)) {
       groups.push({ ...group, headings: pendingHeadings });
       pendingHeadings = [];
     }
@@ -154,7 +160,7 @@ export function groupLines(lines: ListLine[]): LineGroup[] {
   const areTitlesAbove = getFraction(leadingCounts, count => count > 0) >= MIN_LEADING_FRACTION;
   const usualCount = areTitlesAbove ? getMedian(leadingCounts) : 0;
   return groups.map(group => {
-    const leadingLines = findOwnLeadingLines(group, title, usualCount);
+    const leadingLines = findOwnLeadingLines(group, title, usualCount, maxGap);
     const minorHeadings = group.leadingLines.filter(
       line => !leadingLines.includes(line) && !line.isProse,
     );

@@ -1,6 +1,6 @@
 import { getFraction } from '../statistics';
 import { hasWord } from '../text/describeText';
-import { FOOD_WORDS, NOTICE_WORDS, OTHER_DRINK_WORDS } from '../text/vocabulary';
+import { FOOD_WORDS, LABEL_WORDS, NOTICE_WORDS, OTHER_DRINK_WORDS } from '../text/vocabulary';
 import type { ListItem } from './collectItems';
 import { hasPrice, hasVintage } from './lineStyle';
 
@@ -24,6 +24,7 @@ function classifyItem(item: ListItem): ItemKind {
   const isDated = nameLines.some(hasVintage);
   const signCount = [
     isDated,
+    hasWord(title.tokens, LABEL_WORDS),
     nameLines.some(({ terms }) => terms.grapes.length > 0),
     nameLines.some(({ terms }) => terms.regions.length + terms.countries.length > 0),
   ].filter(Boolean).length;

@@ -124,12 +124,12 @@ function separateMarginHeadings(rows: Row[]): Row[] {
   const findNearestRow = (heading: ClassifiedBox) =>
     minBy(bodyRows, row => getDistance(row, [heading]));
   const nearestRows = headings.map(findNearestRow);
-  return bodyRows.flatMap(row => {
-    const headingRow = headings.filter((_, index) => nearestRows[index] === row);
-    return headingRow.length > 0
-      ? [headingRow.map(box => ({ ...box, centerY: row[0].centerY })), row]
-      : [row];
-  });
+  return bodyRows.flatMap(row => [
+    ...headings
+      .filter((_, index) => nearestRows[index] === row)
+      .map(heading => [{ ...heading, centerY: row[0].centerY }]),
+    row,
+  ]);
 }
 
 /**

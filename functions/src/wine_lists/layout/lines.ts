@@ -1,4 +1,4 @@
-import { mapValues } from 'lodash';
+import { inRange, mapValues } from 'lodash';
 import { getMedian } from '../statistics';
 import { describeText, type TextTraits } from '../text/describeText';
 import { repairText } from '../text/repairText';
@@ -7,6 +7,7 @@ import { alignColumns } from './alignColumns';
 import { findBlocks } from './blocks';
 import { findNumberConventions } from './numberConventions';
 import { parseRow, type ParsedRow } from './parseRow';
+import { areOnSameRow } from './rows';
 
 /** One printed row of one column. Lengths are in heights of the page's usual text. */
 export interface ListLine extends ParsedRow, TextTraits {
@@ -42,6 +43,15 @@ function normalizeScale(boxes: TextBox[]): TextBox[] {
     .filter(({ text, height }) => text.length > 2 || height > MIN_GLYPH_HEIGHT);
 }
 
+/** The margin of one line can include the end of its neighbor, which is then read twice. */
+function dropFragments(boxes: TextBox[]): TextBox[] {
+  const isInside = (box: TextBox, other: TextBox) =>
+    other.text.length > box.text.length &&
+    areOnSameRow(box, other) &&
+    inRange((box.left + box.right) / 2, other.left, other.right);
+  return boxes.filter(box => !boxes.some(other => isInside(box, other)));
+}
+
 function getNameBoxes(row: TextBox[]): TextBox[] {
   const nameBoxes = row.filter(({ text }) => /\p{L}{3}/u.test(text));
   return nameBoxes.length > 0 ? nameBoxes : row;
@@ -70,7 +80,7 @@ function isUppercaseText(text: string): boolean {
 
 /** Arranges the boxes of a page into lines in reading order. */
 export function findLines(pageBoxes: TextBox[]): ListLine[] {
-  const blocks = findBlocks(normalizeScale(alignColumns(repairText(pageBoxes))));
+  const blocks = findBlocks(normalizeScale(alignColumns(repairText(dropFragments(pageBoxes)))));
   const conventions = findNumberConventions(blocks.flat());
 
   return blocks.flatMap(rows =>

@@ -18,6 +18,7 @@ type CellShape = Pick<InkCell, 'start' | 'end' | 'glyphs' | 'height'>;
 const WORD_GAP = 0.25;
 /** Tabular digits such as 1 have wide margins, so a space inside a number needs a wider gap. */
 const NUMBER_GAP = 0.5;
+const USUAL_LETTER_GAP = 0.13;
 /** From this usual gap between letters, the text is letter-spaced. */
 const LETTER_SPACING = 0.28;
 /** Ink this far beyond the center of an outer digit belongs to another glyph. */
@@ -47,11 +48,14 @@ function splitWords(characters: CellCharacter[], { glyphs, height }: CellShape):
       const isInNumber = /^[\d.,'’]{2}$/.test(previous.character + letter.character);
       return { ...letter, isInNumber, gap: (isInNumber ? sum(widths) : max(widths)) ?? 0 };
     });
-  const letterGap = letters.length > 3 ? getMedian(letters.slice(1).map(({ gap }) => gap)) : 0.1;
+  const letterGap =
+    letters.length > 3 ? getMedian(letters.slice(1).map(({ gap }) => gap)) : USUAL_LETTER_GAP;
+  const wordGap =
+    WORD_GAP + (letterGap >= LETTER_SPACING ? letterGap : Math.min(letterGap, USUAL_LETTER_GAP));
 
   const words: CellCharacter[][] = [];
   letters.forEach((letter, index) => {
-    const isWideGap = letter.gap >= letterGap + (letter.isInNumber ? NUMBER_GAP : WORD_GAP);
+    const isWideGap = letter.gap >= (letter.isInNumber ? letterGap + NUMBER_GAP : wordGap);
     // Columns are approximate, so the gap of a recognized space can fall one letter off.
     const isBesideSpace = [letters[index - 1], letters[index + 1]].some(
       neighbor => neighbor?.isAfterSpace && neighbor.gap < letterGap + WORD_GAP,
@@ -90,10 +94,19 @@ function isSignReadAsDigit({ alternatives }: CellCharacter, digitCount: number):
   return sumBy(lookAlikes, 'probability') >= minProbability;
 }
 
-function spellWord(word: CellCharacter[]): string {
+/** True if there is room for a skipped glyph before the last two digits, as in "23€00". */
+function hasGlyphBeforeCents(word: CellCharacter[], height: number): boolean {
+  const [units, tenths, hundredths] = word.slice(-3).map(({ column }) => column);
+  return tenths - units > Math.max(height, 1.6 * (hundredths - tenths));
+}
+
+function spellWord(word: CellCharacter[], height: number): string {
   const text = word.map(({ character }) => character).join('');
+  if (/^\d{3,}$/.test(text) && hasGlyphBeforeCents(word, height)) {
+    return text.slice(0, -2) + UNREAD_GLYPH + text.slice(-2);
+  }
   if (AMOUNT_PATTERN.test(text)) {
-    return text.replace(/^[256]|[068]$/g, (digit, index) =>
+    return text.replace(/^[256]|[068]$|6(?=\d\d$)/g, (digit, index) =>
       isSignReadAsDigit(word[index], text.length) ? UNREAD_GLYPH : digit,
     );
   }
@@ -119,7 +132,7 @@ export function spellCell(characters: CellCharacter[], cell: CellShape): string 
       : '';
   return (
     markUnreadGlyph(words.flat().at(0), cell.start) +
-    words.map(spellWord).join(' ') +
+    words.map(word => spellWord(word, cell.height)).join(' ') +
     markUnreadGlyph(words.flat().at(-1), cell.end)
   );
 }

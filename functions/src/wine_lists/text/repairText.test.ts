@@ -33,3 +33,16 @@ it('keeps a trailing 6 of a price in the usual range', () => {
 it('keeps a trailing 6 of a bin number', () => {
   expect(repairLines('205   Rioja   21€', '206   Toro    34€')).toContain('206');
 });
+
+it('reads cents where most prices have a sign before them', () => {
+  expect(repairLines('6¤50', '13¤00', '29€00', '2300')).toEqual([
+    '6€50',
+    '13€00',
+    '29€00',
+    '23€00',
+  ]);
+});
+
+it('ignores a stray glyph inside one price', () => {
+  expect(repairLines('1¤50', '130', '290')).toEqual(['150', '130', '290']);
+});

@@ -8,17 +8,21 @@ const CORRECTIONS: [pattern: RegExp, replacement: string][] = [
   [/^[-.·:_|[\] ]+|[|[\] ]+$/g, ''],
   // Letter-spaced words: "R E D".
   [/(?<=(?:^| )\p{Lu}) (?=\p{Lu}(?: |$))/gu, ''],
+  // An accented o: "Edici6n".
+  [/(?<=\p{L})6(?=\p{Ll})/gu, 'ó'],
   // Dropped spaces: "PinotNoir", "Rioja,Spain", "Chablis2019".
   [/(?<=\p{Ll}{3})(?=\p{Lu})|(?<=\p{L}[,)])(?=[\p{L}\d])|(?<=\p{L}{3})(?=\d)/gu, ' '],
   // Look-alikes: "ltaly", "lGT", "CEil", "<Cuvee>".
   [/(?<![\p{L}\d])l(?=[bclmnrst]|G[TP])/gu, 'I'],
   [/\bCE(?=\p{Ll}{2})/gu, 'Œ'],
   [/[<>]+/g, '"'],
+  // A letter-spaced number: "6 0".
+  [/(?<=(?:^| )\d\d?) (?=0$)/g, ''],
   // Decimal separators: "4, 50", "4:50".
   [/(?<=(?<!\d)\d{1,3}) ?([.,]) ?(?=\d[05](?!\d))/g, '$1'],
   [/(?<=\d):(?=\d0$)/g, '.'],
   // A sign before an amount. E can be € or £, so it is left unread.
-  [/(?<=^|[ /])(R?)S ?(?=[1-9][\d.,]*(?:$| ?[/|]))/g, '$1$$'],
+  [/(?<=^|[ /])(R?)S ?(?=[1-9][\d.,]*(?:$| ?[/|]| [a-z]))/g, '$1$$'],
   [/(?<=^|[ /])f ?(?=\d)/g, '£'],
   [
     /(?<=^|[/|] ?|\D )[Ee] ?(?=[1-9][\d.,]*(?:$| ?[/|]| [Ee]))|(?<=\d )[Ee](?=[1-9])/g,
@@ -27,7 +31,7 @@ const CORRECTIONS: [pattern: RegExp, replacement: string][] = [
   [/(?<=^| )E(?=[1-9]\d*(?:[.,]\d\d| ?\p{L}{3}))/gu, UNREAD_GLYPH],
   [/^C ?(?=\d+[.,]\d\d$)/g, UNREAD_GLYPH],
   // A euro sign after an amount: "28E", "12E50", "4,50 6".
-  [/(?<=\d ?)[EeCcf](?=$| ?[/|(]| \d|\d\d$)|(?<=\d)[EC](?= )|(?<=\d)(?<!\d{4})¤/g, '€'],
+  [/(?<=\d ?)[EeCcf](?=$| ?[/|(]| \d|\d\d$)|(?<=\d)[EC](?= )|(?<=\d)(?<!\d{4})¤(?!\d)/g, '€'],
   [/(?<=[1-9]\d*[.,]\d\d ?)(?:[EeC](?= )|[68](?=$| ?\/))/g, '€'],
 ];
 
@@ -62,6 +66,18 @@ function repairThirdDecimals(boxes: TextBox[], separator: string): TextBox[] {
   return countMatches(new RegExp(`\\d[${separator}]\\d\\d ?€?$`)) > countMatches(misreadPattern)
     ? boxes.map(box => ({ ...box, text: box.text.replace(misreadPattern, '€') }))
     : boxes;
+}
+
+/** An unread glyph inside a number is a euro sign only if most prices of the page have one. */
+function repairInnerSigns(boxes: TextBox[]): TextBox[] {
+  const amountPattern = /(?<![\d.,])(?!20[0-3]\d)(\d+)[€¤]?(\d[05])(?![\d.,]| ?\p{L})/gu;
+  const amounts = boxes.flatMap(({ text }) => text.match(amountPattern) ?? []);
+  const signedCount = amounts.filter(amount => /\D/.test(amount)).length;
+  const hasInnerSigns = signedCount >= Math.max(3, amounts.length / 2);
+  return boxes.map(box => {
+    const text = hasInnerSigns ? box.text.replace(amountPattern, '$1€$2') : box.text;
+    return { ...box, text: text.replace(/(?<=\d)¤(?=\d)/g, '') };
+  });
 }
 
 /** True if both boxes end a name with a number, or both are numbers in one column. */
@@ -105,5 +121,8 @@ export function repairText(boxes: TextBox[]): TextBox[] {
   const correctedBoxes = boxes
     .map(box => ({ ...box, text: correctText(box.text) }))
     .filter(({ text }) => /[\p{L}\d&]/u.test(text));
-  return SIGN_POSITIONS.reduce(repairSigns, [',', '.'].reduce(repairThirdDecimals, correctedBoxes));
+  return SIGN_POSITIONS.reduce(
+    repairSigns,
+    [',', '.'].reduce(repairThirdDecimals, repairInnerSigns(correctedBoxes)),
+  );
 }

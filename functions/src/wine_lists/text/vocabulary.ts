@@ -50,7 +50,7 @@ export const TASTE_WORDS = createWordSet(`
 export const PRODUCER_WORDS = new Set([...WINERY_PREFIXES, ...WINERY_SUFFIXES]);
 
 /** Label words that the wine knowledge has no record for. */
-export const LABEL_WORDS = createWordSet('doc docg doca igt aoc qba vdp dac cuvee cru');
+export const LABEL_WORDS = createWordSet('doc docg doca dop igt igp aoc aop qba vdp dac cuvee cru');
 
 /** Headings of sections that list something other than wine. */
 export const OTHER_SECTION_WORDS = createWordSet(`
