@@ -75,21 +75,21 @@ function areQuantities(cells: string[]): boolean {
 export function resolveSpreadsheetKey(header: string, listCells: () => string[]): string {
   const key = toSpreadsheetKey(header);
   const getCells = once(listCells);
-  const canParseAll = (parseCell: (cell: string) => unknown) =>
-    getCells().length > 0 && getCells().every(cell => parseCell(cell) !== null);
+  const canParseMost = (parseCell: (cell: string) => unknown) =>
+    getCells().filter(cell => parseCell(cell) !== null).length > getCells().length / 2;
   const countKey = COUNT_KEYS.get(key);
   // "Bought" can also hold years.
-  if (countKey && canParseAll(parseCount) && !getCells().some(cell => /\d{4}/.test(cell))) {
+  if (countKey && canParseMost(cell => (/\d{4}/.test(cell) ? null : parseCount(cell)))) {
     return countKey;
   }
-  if (NUMBER_KEYS.includes(key) && canParseAll(parseCount) && areQuantities(getCells())) {
+  if (NUMBER_KEYS.includes(key) && canParseMost(parseCount) && areQuantities(getCells())) {
     return 'inferredquantity';
   }
-  if (KEYS_BY_FIELD.remainingQuantity.includes(key) && canParseAll(parseBoolean)) {
+  if (KEYS_BY_FIELD.remainingQuantity.includes(key) && canParseMost(parseBoolean)) {
     return 'isinstock';
   }
   // "Note" is French and German for a score.
-  return key === 'note' && canParseAll(cell => parseRating(cell, 20)) ? 'rating' : key;
+  return key === 'note' && canParseMost(cell => parseRating(cell, 20)) ? 'rating' : key;
 }
 
 /** Merchants' lists call the wine "Description". Elsewhere that column is a note. */

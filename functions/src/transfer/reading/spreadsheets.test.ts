@@ -6,6 +6,11 @@ const readStock = lines => readRows(...lines).map(row => row.bottle?.quantity ??
 test.each([
   ['bought less drunk', ['Wine,Bought,Drunk', 'Alder,6,2', 'Birch,3,3'], [4, 'Already drunk']],
   ['count words in headers', ['Wine,Qty Purchased,Bottles drunk', 'Alder,6,2'], [4]],
+  [
+    'a stray word under Bought',
+    ['Wine,Bought', 'Alder,6', 'Birch,2', 'Cedar,some'],
+    [6, 2, expect.stringContaining('whole number')],
+  ],
   ['a year under Bought', ['Wine,Bought', 'Alder,2019'], [1]],
   ['quantities under #', ['Wine,#', 'Alder,6', 'Birch,2'], [6, 2]],
   ['row numbers under #', ['#,Wine', '1,Alder', '2,Birch'], [1, 1]],
