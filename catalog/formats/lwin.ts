@@ -41,8 +41,8 @@ function readName(row: TableRow): string {
 }
 
 function readType(row: TableRow, wine: WineStyleInput): WineType {
-  const colour = normalizeText(getValue(row, 'colour'));
-  if (colour === 'mixed') {
+  const color = normalizeText(getValue(row, 'colour'));
+  if (color === 'mixed') {
     throw new RowError('An assortment, not one wine');
   }
   if (/fortified/i.test(getValue(row, 'type'))) {
@@ -51,9 +51,9 @@ function readType(row: TableRow, wine: WineStyleInput): WineType {
   if (/sparkling|champagne/i.test(getValue(row, 'subtype'))) {
     return 'sparkling';
   }
-  const type = COLORS.find(candidate => candidate === colour) ?? readWineStyle(wine).type;
+  const type = COLORS.find(candidate => candidate === color) ?? readWineStyle(wine).type;
   if (!type) {
-    throw new RowError('The colour is missing');
+    throw new RowError('The color is missing');
   }
   return refineType(type, ['dessert'], wine);
 }

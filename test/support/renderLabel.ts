@@ -10,7 +10,7 @@ export interface LabelLine {
 export interface LabelOptions {
   /** Clockwise, in degrees. */
   rotation?: number;
-  /** The CSS colour around the label. */
+  /** The CSS color around the label. */
   bottleColor?: string;
 }
 

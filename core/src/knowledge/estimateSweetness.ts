@@ -30,7 +30,7 @@ export function convertSugarToSweetness(gramsPerLiter: number): number {
 }
 
 function readLabelSweetness(
-  { styleType, colour, sweetnessTerm }: WineIdentity,
+  { styleType, color, sweetnessTerm }: WineIdentity,
   usualSweetness: number,
 ) {
   if (!sweetnessTerm) {
@@ -38,7 +38,7 @@ function readLabelSweetness(
   }
   // "Dry" Port and Madeira, like "dry" sparkling wine, still hold noticeable sugar.
   const usesSparklingScale =
-    (styleType === 'sparkling' && colour !== 'red') ||
+    (styleType === 'sparkling' && color !== 'red') ||
     (styleType === 'fortified' && usualSweetness >= 3);
   const sweetness = usesSparklingScale
     ? sweetnessTerm.sparklingSweetness

@@ -4,7 +4,7 @@ import type { Taste, TasteAxis } from '../taste';
 import type { WineType } from '../wine';
 import { estimateSweetness } from './estimateSweetness';
 import type { WineIdentity } from './identifyWine';
-import { isWineColour, type WineColor } from './inferWineType';
+import { isWineColor, type WineColor } from './inferWineType';
 import { type Climate, parseTasteCell } from './tables/rows';
 
 /** The taste of a wine about which only the type is known. */
@@ -61,15 +61,15 @@ function mapAxes(getValue: (axis: TasteAxis) => number): Taste {
   };
 }
 
-function calculateBlendTaste({ styleType, colour, blend }: WineIdentity): Taste {
+function calculateBlendTaste({ styleType, color, blend }: WineIdentity): Taste {
   if (!styleType) {
     return UNKNOWN_TASTE;
   }
-  const colorOffset = isWineColour(styleType) ? {} : COLOR_OFFSETS[colour];
+  const colorOffset = isWineColor(styleType) ? {} : COLOR_OFFSETS[color];
   return mapAxes(axis => {
     const grapeOffset = sumBy(blend, ({ grape, share }) => {
-      const characterShare = grape.colour === styleType ? 1 : GRAPE_CHARACTER_SHARE[axis];
-      return share * characterShare * (grape.taste[axis] - TYPE_TASTES[grape.colour][axis]);
+      const characterShare = grape.color === styleType ? 1 : GRAPE_CHARACTER_SHARE[axis];
+      return share * characterShare * (grape.taste[axis] - TYPE_TASTES[grape.color][axis]);
     });
     return TYPE_TASTES[styleType][axis] + (colorOffset[axis] ?? 0) + grapeOffset;
   });
@@ -95,7 +95,7 @@ function calculateBaseTaste(identity: WineIdentity): Taste {
 
 /** Returns 0 for a wine whose alcohol does not show the ripeness of its grapes. */
 function calculateAbvDeviation({ styleType }: WineIdentity, taste: Taste, abv?: number): number {
-  if (!abv || !isWineColour(styleType)) {
+  if (!abv || !isWineColor(styleType)) {
     return 0;
   }
   const usualAbv = USUAL_ABV_INTERCEPTS[styleType] + USUAL_ABV_PER_BODY * taste.body;
@@ -119,5 +119,5 @@ export function estimateTaste(identity: WineIdentity, abv?: number): Taste {
       abvDeviation * CHANGE_PER_ABV[axis] +
       addedSweetness * (changePerSweetness?.[axis] ?? 0),
   );
-  return identity.colour === 'red' ? taste : { ...taste, tannin: baseTaste.tannin };
+  return identity.color === 'red' ? taste : { ...taste, tannin: baseTaste.tannin };
 }

@@ -21,9 +21,9 @@ const TYPE_FLAVORS: Partial<Record<WineType, string[]>> = {
   fortified: ['raisin', 'caramel'],
 };
 
-function listGrapeFlavors({ blend, colour }: WineIdentity): string[] {
-  const flavors = blend.flatMap(({ grape }) => (grape.colour === colour ? grape.flavors : []));
-  return flavors.length > 0 ? flavors : COLOR_FLAVORS[colour];
+function listGrapeFlavors({ blend, color }: WineIdentity): string[] {
+  const flavors = blend.flatMap(({ grape }) => (grape.color === color ? grape.flavors : []));
+  return flavors.length > 0 ? flavors : COLOR_FLAVORS[color];
 }
 
 function listBaseFlavors(identity: WineIdentity, type: WineType): string[] {

@@ -12,7 +12,7 @@ export interface Grape {
   name: string;
   /** The synonym to show: "Shiraz". */
   label: string;
-  colour: 'red' | 'white';
+  color: 'red' | 'white';
   taste: Taste;
   flavors: string[];
 }
@@ -25,7 +25,7 @@ function isAbbreviation(spelling: string, name: string): boolean {
   );
 }
 
-function parseGrapeRow([names, taste, flavors]: GrapeRow, colour: Grape['colour']) {
+function parseGrapeRow([names, taste, flavors]: GrapeRow, color: Grape['color']) {
   const { name, aliases } = parseNamesCell(names);
   return [name, ...aliases].map((spelling): [string, Grape] => [
     spelling,
@@ -33,7 +33,7 @@ function parseGrapeRow([names, taste, flavors]: GrapeRow, colour: Grape['colour'
       kind: 'grape',
       name,
       label: isAbbreviation(spelling, name) ? name : spelling,
-      colour,
+      color,
       taste: parseTasteCell(SYNONYM_TASTES[spelling] ?? taste),
       flavors: parseListCell(flavors),
     },

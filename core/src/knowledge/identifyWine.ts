@@ -4,7 +4,7 @@ import type { WineType } from '../wine';
 import { type BlendPart, createBlend, parseBlend } from './blend';
 import { areRegionsCompatible, findTermsInTokens, type WineTerms } from './findWineTerms';
 import type { Grape } from './grapes';
-import { findNamedColor, inferWineType, isWineColour, type WineColor } from './inferWineType';
+import { findNamedColor, inferWineType, isWineColor, type WineColor } from './inferWineType';
 import type { StyleTerm, SweetnessTerm } from './labelTerms';
 import {
   type Country,
@@ -31,7 +31,7 @@ export interface WineIdentity {
   /** See `inferWineType`. */
   styleType: WineType | null;
   /** Sparkling, dessert and fortified wines have a color too. */
-  colour: WineColor;
+  color: WineColor;
   country?: Country;
   region?: Region;
   /** The region's usual style for `styleType`, if the main grape agrees with it. */
@@ -87,7 +87,7 @@ function findOrigin(
 function readStatedBlend(wine: WineDescription, terms: WineTerms): BlendPart[] {
   const givenBlend = parseBlend(wine.grapes ?? []);
   const blend = givenBlend.length > 0 ? givenBlend : createBlend(terms.grapes);
-  const contradictsType = wine.type === 'red' && blend.every(part => part.grape.colour === 'white');
+  const contradictsType = wine.type === 'red' && blend.every(part => part.grape.color === 'white');
   return contradictsType ? [] : blend;
 }
 
@@ -95,15 +95,15 @@ function getUsualColor(styleType: WineType | null, mainGrape?: Grape): WineColor
   if (styleType === 'sparkling') {
     return mainGrape && RED_SPARKLING_GRAPES.includes(mainGrape.name) ? 'red' : 'white';
   }
-  return isWineColour(styleType) ? styleType : (mainGrape?.colour ?? 'white');
+  return isWineColor(styleType) ? styleType : (mainGrape?.color ?? 'white');
 }
 
 /** A rosé Champagne keeps the taste of Champagne but not its flavors; a white Port keeps neither. */
-function adaptStyleToColor(style: RegionStyle, usualColor: WineColor, colour: WineColor) {
-  if (colour === usualColor) {
+function adaptStyleToColor(style: RegionStyle, usualColor: WineColor, color: WineColor) {
+  if (color === usualColor) {
     return style;
   }
-  return colour === 'red' || usualColor === 'red' ? undefined : { ...style, flavors: [] };
+  return color === 'red' || usualColor === 'red' ? undefined : { ...style, flavors: [] };
 }
 
 export function identifyWine(wine: WineDescription): WineIdentity {
@@ -122,13 +122,13 @@ export function identifyWine(wine: WineDescription): WineIdentity {
   const usualColor = getUsualColor(styleType, mainGrape ?? usualStyle?.usualGrapes.at(0));
   const termColors = [
     findNamedColor(terms, mainGrape),
-    ...terms.styleTerms.map(term => term.colour),
+    ...terms.styleTerms.map(term => term.color),
   ];
-  const colour = [wine.type, styleType, ...termColors].find(isWineColour) ?? usualColor;
-  const regionStyle = usualStyle && adaptStyleToColor(usualStyle, usualColor, colour);
+  const color = [wine.type, styleType, ...termColors].find(isWineColor) ?? usualColor;
+  const regionStyle = usualStyle && adaptStyleToColor(usualStyle, usualColor, color);
   return {
     styleType,
-    colour,
+    color,
     country,
     region,
     regionStyle,

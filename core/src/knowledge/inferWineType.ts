@@ -20,7 +20,7 @@ const MIN_FORTIFIED_ABV = 15;
 const MAX_UNFORTIFIED_ABV = 17.5;
 const MAX_DRY_SWEETNESS = 2;
 
-export function isWineColour(type?: WineType | null): type is WineColor {
+export function isWineColor(type?: WineType | null): type is WineColor {
   return type === 'red' || type === 'white' || type === 'rose';
 }
 
@@ -29,18 +29,18 @@ export function isWineColour(type?: WineType | null): type is WineColor {
  * White grapes cannot make a red wine, so "Red Slate Riesling" names no color.
  */
 export function findNamedColor(terms: WineTerms, mainGrape?: Grape): WineColor | undefined {
-  const colour = terms.types
+  const color = terms.types
     .map(term => term.type)
-    .filter(isWineColour)
+    .filter(isWineColor)
     .pop();
-  return colour === 'red' && mainGrape?.colour === 'white' ? undefined : colour;
+  return color === 'red' && mainGrape?.color === 'white' ? undefined : color;
 }
 
 function inferRegionType({ terms, mainGrape, region, givenType }: TypeEvidence) {
   const isDry = terms.sweetnessTerms.some(term => term.stillSweetness < MAX_DRY_SWEETNESS);
   const types = (region?.styles ?? [])
     .filter(style => isStyleCompatible(style, mainGrape))
-    .map(({ type, usualGrapes }) => (isDry && type === 'dessert' ? usualGrapes[0]?.colour : type));
+    .map(({ type, usualGrapes }) => (isDry && type === 'dessert' ? usualGrapes[0]?.color : type));
   const statedType = givenType ?? findNamedColor(terms, mainGrape);
   return types.find(type => type === statedType) ?? types[0];
 }
@@ -58,13 +58,13 @@ export function inferWineType(evidence: TypeEvidence): WineType | null {
     return 'fortified';
   }
   const canBeFortified = !abv || abv >= MIN_FORTIFIED_ABV;
-  const namedSpecialTypes = terms.types.map(term => term.type).filter(type => !isWineColour(type));
+  const namedSpecialTypes = terms.types.map(term => term.type).filter(type => !isWineColor(type));
   const candidates = [
     ...(givenType ? [givenType] : [findNamedColor(terms, mainGrape), ...namedSpecialTypes]),
     ...terms.styleTerms.map(term => term.impliedType),
     ...terms.sweetnessTerms.map(term => term.impliedType),
     inferRegionType(evidence),
-    mainGrape?.colour,
+    mainGrape?.color,
   ].filter(type => type && (type !== 'fortified' || canBeFortified));
   return SPECIAL_TYPES.find(type => candidates.includes(type)) ?? candidates[0] ?? null;
 }

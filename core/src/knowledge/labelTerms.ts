@@ -28,7 +28,7 @@ export interface StyleEffect {
   /** The term has no effect on a wine of another type. */
   requiredType?: WineType;
   /** Overrides the color of the grapes. */
-  colour?: 'white' | 'red';
+  color?: 'white' | 'red';
   /** Replaces the taste of the grapes and region, for a wine of the implied or required type. */
   taste?: TasteCell;
   /** Added to the taste of the grapes and region. */

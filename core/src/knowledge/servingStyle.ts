@@ -32,37 +32,34 @@ function chooseDryWhiteStyle({ acidity, body }: Taste): ServingStyle {
   return acidity >= ACIDITY.high ? SERVING_STYLES.crispWhite : SERVING_STYLES.softWhite;
 }
 
-export function chooseServingStyle(
-  { styleType, colour }: WineIdentity,
-  taste: Taste,
-): ServingStyle {
+export function chooseServingStyle({ styleType, color }: WineIdentity, taste: Taste): ServingStyle {
   const isMediumSweet = taste.sweetness >= SWEETNESS.mediumSweet;
   if (styleType === 'red') {
     return chooseRedStyle(taste);
   }
   if (styleType === 'fortified') {
-    const isPale = colour === 'white' && taste.body < BODY.fullRed;
+    const isPale = color === 'white' && taste.body < BODY.fullRed;
     const sweetStyle = isPale ? SERVING_STYLES.richSweet : SERVING_STYLES.darkSweet;
     return isMediumSweet ? sweetStyle : SERVING_STYLES.dryFortified;
   }
   if (taste.sweetness >= SWEETNESS.sweet && taste.body >= BODY.fullWhite) {
-    return colour === 'red' ? SERVING_STYLES.darkSweet : SERVING_STYLES.richSweet;
+    return color === 'red' ? SERVING_STYLES.darkSweet : SERVING_STYLES.richSweet;
   }
   if (taste.sweetness >= SWEETNESS.sweet || (styleType === 'sparkling' && isMediumSweet)) {
     return SERVING_STYLES.lightSweet;
   }
   if (styleType === 'sparkling') {
-    return colour === 'red' ? SERVING_STYLES.redSparkling : SERVING_STYLES.drySparkling;
+    return color === 'red' ? SERVING_STYLES.redSparkling : SERVING_STYLES.drySparkling;
   }
   if (taste.sweetness >= SWEETNESS.offDry) {
     return SERVING_STYLES.sweetishWhite;
   }
-  return colour === 'rose' ? SERVING_STYLES.dryRose : chooseDryWhiteStyle(taste);
+  return color === 'rose' ? SERVING_STYLES.dryRose : chooseDryWhiteStyle(taste);
 }
 
 /** Returns the type whose regional dishes suit the wine, or null if its sweetness rules them out. */
 export function getPairingType(
-  { styleType, colour }: WineIdentity,
+  { styleType, color }: WineIdentity,
   { sweetness }: Taste,
 ): WineType | null {
   const isMediumSweet = sweetness >= SWEETNESS.mediumSweet;
@@ -70,7 +67,7 @@ export function getPairingType(
     return isMediumSweet ? 'fortified' : null;
   }
   if (sweetness >= SWEETNESS.sweet) {
-    return colour === 'white' ? 'dessert' : null;
+    return color === 'white' ? 'dessert' : null;
   }
   return isMediumSweet || styleType === 'dessert' ? null : styleType;
 }

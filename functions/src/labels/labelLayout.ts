@@ -14,7 +14,7 @@ export interface LabelLine extends RecognizedText {
   height: number;
   /** The line's height relative to the label's largest text, from 0 to 1. */
   prominence: number;
-  /** False for the text of a neighbouring bottle or a shelf. */
+  /** False for the text of a neighboring bottle or a shelf. */
   isOnBottle: boolean;
 }
 

@@ -41,7 +41,7 @@ test('uses the pass that read a line best', async () => {
   expect(reading.wineryName).toBe('Templier');
 });
 
-test('leaves out the text of a neighbouring bottle', async () => {
+test('leaves out the text of a neighboring bottle', async () => {
   const reading = await readPasses(['CITRAN', { text: 'CHABLIS 2020', isOnBottle: false }]);
   expect(reading).toMatchObject({ text: 'CITRAN', vintage: null });
 });

@@ -5,7 +5,7 @@ import { createPipeline, renderPipeline, type RasterImage } from '../ocr/photo';
 import { recognizeBand, type RecognitionSettings } from '../ocr/recognition';
 import { detectTextMap } from '../ocr/textMap';
 import { traceLines, type TracedLine, type TraceSettings } from '../ocr/traceLines';
-import { listExcludedTypes } from './bottleColour';
+import { listExcludedTypes } from './bottleColor';
 import { cropLabel, stretchContrast } from './labelImage';
 import {
   analyzeLayout,
@@ -18,7 +18,7 @@ import {
 
 export interface LabelPass {
   lines: LabelLine[];
-  /** The types that the wine's visible colour rules out. */
+  /** The types that the wine's visible color rules out. */
   excludedTypes: WineType[];
 }
 

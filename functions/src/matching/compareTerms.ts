@@ -1,5 +1,5 @@
 import { areRegionsCompatible } from '@corklight/core/knowledge/findWineTerms';
-import { isWineColour } from '@corklight/core/knowledge/inferWineType';
+import { isWineColor } from '@corklight/core/knowledge/inferWineType';
 import type { WineType } from '@corklight/core/wine';
 import type { WineProfile } from './wineProfile';
 import type { WineTerm } from './wineTokens';
@@ -46,8 +46,8 @@ function compareGrapes(
       filterTerms(nameTerms, 'type').some(term => !includesName(textTerms, term));
     return [isOtherBlend ? 'extra' : 'agrees'];
   }
-  const hasGrapeColour = type === 'red' || type === 'white';
-  if (hasGrapeColour && otherGrapes.every(grape => grape.colour !== type)) {
+  const hasGrapeColor = type === 'red' || type === 'white';
+  if (hasGrapeColor && otherGrapes.every(grape => grape.color !== type)) {
     return ['conflict'];
   }
   return [identity.statedGrapes.length > 0 ? 'extra' : 'unknown'];
@@ -101,12 +101,12 @@ function compareCountries(
 
 /** Compares a type that a text states, in a word or a heading, with the wine's. */
 export function compareType(statedType: WineType, { type, identity }: WineProfile): TermRelation {
-  if ([type, identity.styleType, identity.colour].includes(statedType)) {
+  if ([type, identity.styleType, identity.color].includes(statedType)) {
     return 'agrees';
   }
-  if (isWineColour(statedType)) {
-    // The colour of a sparkling, dessert or fortified wine is an estimate.
-    return isWineColour(type) ? 'conflict' : 'extra';
+  if (isWineColor(statedType)) {
+    // The color of a sparkling, dessert or fortified wine is an estimate.
+    return isWineColor(type) ? 'conflict' : 'extra';
   }
   // Catalogs and wine lists disagree on where sweet whites and fortified wines belong.
   const isInterchangeable =
@@ -162,10 +162,10 @@ function compareStyleTerm(
     : 'unknown';
 }
 
-/** Relates the grapes, places, colours, sweetness and style terms of a text to a wine. */
+/** Relates the grapes, places, colors, sweetness and style terms of a text to a wine. */
 export function compareTerms(allTextTerms: WineTerm[], profile: WineProfile): TermRelation[] {
   const nameTerms = profile.terms.map(({ term }) => term);
-  // The "Réserve" of a winery called Réserve de Padulone is not an ageing term.
+  // The "Réserve" of a winery called Réserve de Padulone is not an aging term.
   const textTerms = allTextTerms.filter(
     term =>
       includesName(nameTerms, term) || !term.tokens.every(token => profile.titleTokens.has(token)),

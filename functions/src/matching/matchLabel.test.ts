@@ -49,17 +49,17 @@ test.each([
   ['another sweetness', ['DOMAINE HUET', 'VOUVRAY', 'DEMI-SEC']],
   ['another cuvée', ['GERARD BERTRAND', 'Villemajou', 'CORBIERES']],
   ['an appellation that is also a winery', ['MARGAUX', 'MIS EN BOUTEILLE AU CHATEAU']],
-  ['no word for its colour', ['MOUTON CADET', 'BORDEAUX']],
+  ['no word for its color', ['MOUTON CADET', 'BORDEAUX']],
 ])('only guesses at a label with %s', (_description, lines) => {
   expect(matchLines(lines)).toEqual({ firstId: expect.any(String), isConfident: false });
 });
 
-test('prefers the photographed bottle to a neighbour with a longer name', () => {
-  const neighbourLines = ['GERARD BERTRAND', 'Naturae', 'MERLOT'].map(text => ({
+test('prefers the photographed bottle to a neighbor with a longer name', () => {
+  const neighborLines = ['GERARD BERTRAND', 'Naturae', 'MERLOT'].map(text => ({
     text,
     isOnBottle: false,
   }));
-  expect(matchLines(['CHATEAU GREYSAC', 'MEDOC', ...neighbourLines]).firstId).toBe(
+  expect(matchLines(['CHATEAU GREYSAC', 'MEDOC', ...neighborLines]).firstId).toBe(
     'Château Greysac / Médoc',
   );
 });

@@ -14,13 +14,13 @@ export interface WeightedLine extends DecodedLine {
   confidence: number;
   /** The line's height relative to the label's largest text, from 0 to 1. */
   prominence: number;
-  /** False for the text of a neighbouring bottle or a shelf. */
+  /** False for the text of a neighboring bottle or a shelf. */
   isOnBottle: boolean;
 }
 
 export interface LabelObservation {
   lines: WeightedLine[];
-  /** The types that the wine's visible colour rules out. */
+  /** The types that the wine's visible color rules out. */
   excludedTypes: WineType[];
 }
 
@@ -33,16 +33,16 @@ interface LabelMatch {
 interface Candidate extends WineComparison {
   wineIndex: number;
   profile: WineProfile;
-  isColourWrong: boolean;
+  isColorWrong: boolean;
 }
 
 const CANDIDATE_COUNT = 3;
 const SHORTLIST_SIZE = 300;
 const MIN_CANDIDATE_SCORE = -1;
 /** Mild, because an emptied bottle of red wine looks pale too. */
-const WRONG_COLOUR_PENALTY = 3.5;
+const WRONG_COLOR_PENALTY = 3.5;
 const SMALL_PRINT_EMPHASIS = 0.6;
-const NEIGHBOUR_EMPHASIS = 0.35;
+const NEIGHBOR_EMPHASIS = 0.35;
 
 const MIN_CONFIDENT_SCORE = 8;
 const MIN_CONFIDENT_MARGIN = 2;
@@ -62,7 +62,7 @@ function collectEvidence(lines: WeightedLine[]): TextEvidence {
   for (const { tokenCertainties, prominence, isOnBottle } of lines) {
     const emphasis = isOnBottle
       ? SMALL_PRINT_EMPHASIS + (1 - SMALL_PRINT_EMPHASIS) * prominence
-      : NEIGHBOUR_EMPHASIS;
+      : NEIGHBOR_EMPHASIS;
     for (const [token, certainty] of tokenCertainties) {
       const previous = tokens.get(token);
       if (!previous || certainty * emphasis > previous.certainty * previous.emphasis) {
@@ -137,7 +137,7 @@ function isConfidentMatch(
   if (candidates.length === 0) {
     return false;
   }
-  const { score, profile, wineryCoverage, cuveeCoverage, missingTerms, relations, isColourWrong } =
+  const { score, profile, wineryCoverage, cuveeCoverage, missingTerms, relations, isColorWrong } =
     candidates[0];
   const minWineryCoverage = profile.hasStandaloneCuvee
     ? MIN_WINERY_COVERAGE_WITH_CUVEE
@@ -155,7 +155,7 @@ function isConfidentMatch(
     (cuveeCoverage ?? 1) >= MIN_CONFIDENT_COVERAGE &&
     missingTerms.length === 0 &&
     !isContradicted(relations) &&
-    !isColourWrong &&
+    !isColorWrong &&
     listHeadlineWords(lines).every(word => isWordExplained(word, profile, evidence))
   );
 }
@@ -169,9 +169,9 @@ export function matchLabel(
   const comparisons = shortlistWines(evidence, index).map(wineIndex => {
     const profile = getProfile(wineIndex);
     const comparison = compareWine(evidence, profile);
-    const isColourWrong = excludedTypes.includes(profile.type);
-    const score = comparison.score - (isColourWrong ? WRONG_COLOUR_PENALTY : 0);
-    return { ...comparison, score, wineIndex, profile, isColourWrong };
+    const isColorWrong = excludedTypes.includes(profile.type);
+    const score = comparison.score - (isColorWrong ? WRONG_COLOR_PENALTY : 0);
+    return { ...comparison, score, wineIndex, profile, isColorWrong };
   });
   const plausible = comparisons.filter(({ score }) => score >= MIN_CANDIDATE_SCORE);
   const candidates = uniqWith(orderBy(plausible, 'score', 'desc').slice(0, 20), (first, second) =>

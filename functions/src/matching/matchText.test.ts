@@ -44,16 +44,16 @@ test.each([
 
 test.each([
   ['another ripeness level', 'Dr. Loosen Wehlener Sonnenuhr Riesling Auslese'],
-  ['another ageing term', 'Marqués de Riscal Gran Reserva'],
-  ['no ageing term', 'Marqués de Riscal Rioja'],
+  ['another aging term', 'Marqués de Riscal Gran Reserva'],
+  ['no aging term', 'Marqués de Riscal Rioja'],
   ['another grape', 'Robert Mondavi Merlot'],
   ['another appellation', 'Louis Jadot Meursault'],
   ['a village within the appellation', 'Louis Jadot Pommard Pinot Noir, Bourgogne'],
   ['a higher rank', 'Louis Jadot Chablis Premier Cru'],
   ['another cuvée', 'Robert Mondavi Woodbridge Cabernet Sauvignon'],
   ['another bin number', 'Penfolds Bin 128 Shiraz'],
-  ['another colour', 'Mouton Cadet Bordeaux Rosé'],
-  ['no colour, when there are two', 'Mouton Cadet Bordeaux'],
+  ['another color', 'Mouton Cadet Bordeaux Rosé'],
+  ['no color, when there are two', 'Mouton Cadet Bordeaux'],
   ['no "rosé", for a sparkling rosé', 'Billecart-Salmon Brut'],
   ['an appellation that is also a winery', 'Margaux 2015'],
   ['a part of a château’s name', 'Château Le Gay Pomerol'],
@@ -65,7 +65,7 @@ test.each([
   expect(matchId({ text })).toBeNull();
 });
 
-test('uses the type to choose between colours', () => {
+test('uses the type to choose between colors', () => {
   expect(matchId({ text: 'Mouton Cadet Bordeaux', type: 'white' })).toBe(
     'Mouton Cadet / Bordeaux Blanc',
   );

@@ -1,6 +1,6 @@
 import { max, orderBy, sortBy, sortedIndexOf, union } from 'lodash';
 import { identifyWine } from '@corklight/core/knowledge/identifyWine';
-import { isWineColour } from '@corklight/core/knowledge/inferWineType';
+import { isWineColor } from '@corklight/core/knowledge/inferWineType';
 import type { WineType } from '@corklight/core/wine';
 import { compareType } from './compareTerms';
 import { compareWine, isContradicted, type TextEvidence, type WineComparison } from './compareWine';
@@ -65,7 +65,7 @@ function isNameIdentified(
 function isTypeCompatible({ type, normalizedText }: ParsedText, profile: WineProfile): boolean {
   if (
     profile.type === 'sparkling' &&
-    isWineColour(type) &&
+    isWineColor(type) &&
     identifyWine({ name: normalizedText }).styleType !== 'sparkling'
   ) {
     return false;

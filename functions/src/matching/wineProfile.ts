@@ -44,7 +44,7 @@ const MAX_FEATURE_WEIGHT = 13;
 /** Many wines share a term without having it in their name, so its rarity overstates its value. */
 const TERM_RARITY_FACTOR = 0.8;
 const MAX_TERM_WEIGHT = 5.5;
-/** Catalogs and labels add or omit a colour word and "dry" freely. */
+/** Catalogs and labels add or omit a color word and "dry" freely. */
 const MAX_TYPE_TERM_WEIGHT = 2.5;
 /** Here a wine's name is usually that of a vineyard, which many makers share. */
 const SHARED_VINEYARD_REGIONS = [

@@ -35,8 +35,8 @@ test('is not sure of a maker’s Auslese when the catalog has only their Spätle
 });
 
 test('ranks the middle one of three bottles first', async () => {
-  const neighbour = await renderLabel(SPATLESE_LINES);
-  const bottles = [neighbour, await renderLabel(['Henri Bourgeois', 'Sancerre']), neighbour];
+  const neighbor = await renderLabel(SPATLESE_LINES);
+  const bottles = [neighbor, await renderLabel(['Henri Bourgeois', 'Sancerre']), neighbor];
   const photo = await sharp(bottles, { join: { across: 3 } })
     .jpeg()
     .toBuffer();
@@ -47,7 +47,7 @@ test.each([
   ['white', '#c8b450'],
   ['rose', '#f0825a'],
   ['red', '#140a0c'],
-])('ranks the %s wine first by the colour of the bottle', async (expectedId, bottleColor) => {
+])('ranks the %s wine first by the color of the bottle', async (expectedId, bottleColor) => {
   const photo = await renderLabel(['MOUTON CADET', 'BORDEAUX'], { bottleColor });
   expect((await recognizeLabel(photo)).candidates[0].id).toBe(expectedId);
 });

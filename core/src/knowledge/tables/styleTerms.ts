@@ -36,7 +36,7 @@ export const STYLE_TERM_ROWS: [names: string, group: StyleGroup, effect: StyleEf
 
   ['Ruby', 'fortified', { requiredType: 'fortified', taste: [4.4, 2.6, 3.1, 4.6], flavors: ['black cherry', 'blackberry', 'chocolate'] }],
   ['Tawny', 'fortified', { impliedType: 'fortified', taste: [4.4, 3, 2.1, 4.4], flavors: ['caramel', 'walnut', 'fig'] }],
-  ['Late Bottled Vintage|LBV|L.B.V.|late bottled', 'fortified', { impliedType: 'fortified', colour: 'red', taste: [4.4, 2.7, 3.6, 4.9] }],
+  ['Late Bottled Vintage|LBV|L.B.V.|late bottled', 'fortified', { impliedType: 'fortified', color: 'red', taste: [4.4, 2.7, 3.6, 4.9] }],
   ['Crusted', 'fortified', { requiredType: 'fortified', taste: [4.4, 2.8, 3.8, 4.9] }],
   ['Fino', 'fortified', { impliedType: 'fortified', taste: [1, 2.6, 1, 2.2], flavors: ['almond', 'fresh bread', 'sea salt'] }],
   ['Manzanilla', 'fortified', { impliedType: 'fortified', taste: [1, 2.8, 1, 2], flavors: ['chamomile', 'almond', 'sea salt'] }],
@@ -54,14 +54,14 @@ export const STYLE_TERM_ROWS: [names: string, group: StyleGroup, effect: StyleEf
   ['Bual|Boal', 'fortified', { impliedType: 'fortified', taste: [4.1, 4.4, 1.1, 4.3], flavors: ['caramel', 'raisin', 'walnut'] }],
   ['Malmsey', 'fortified', { impliedType: 'fortified', taste: [4.7, 4.2, 1.1, 4.7], flavors: ['toffee', 'fig', 'coffee'] }],
 
-  ['Blanc de Blancs|blanc de blanc|blancs de blancs', 'sparkling', { impliedType: 'sparkling', colour: 'white', offset: { acidity: 0.1, body: -0.2 } }],
-  ['Blanc de Noirs|blanc de noir|blancs de noirs', 'sparkling', { impliedType: 'sparkling', colour: 'white', offset: { acidity: -0.1, body: 0.3 }, flavors: ['red apple'] }],
+  ['Blanc de Blancs|blanc de blanc|blancs de blancs', 'sparkling', { impliedType: 'sparkling', color: 'white', offset: { acidity: 0.1, body: -0.2 } }],
+  ['Blanc de Noirs|blanc de noir|blancs de noirs', 'sparkling', { impliedType: 'sparkling', color: 'white', offset: { acidity: -0.1, body: 0.3 }, flavors: ['red apple'] }],
 
   ['Oaked|oak aged|french oak|american oak|wooded|barrel fermented|barrel aged|barrel select|bourbon barrel|barrique|barriques|barricato|barrica|barricas|fût de chêne|fûts de chêne|holzfass', 'method', { offset: { body: 0.35, tannin: 0.15, acidity: -0.15 }, flavors: ['vanilla'] }],
   ['Unoaked|unwooded|no oak|sin madera|inox', 'method', { offset: { body: -0.5, tannin: -0.2, acidity: 0.3 } }],
   ['Appassimento|appassito|appassite|passimento', 'method', { offset: { sweetness: 0.6, body: 0.4, acidity: -0.3 }, flavors: ['raisin'] }],
   ['Passito|recioto|vin de paille|straw wine|strohwein|schilfwein', 'method', { impliedType: 'dessert', sweetness: 4.6, offset: { body: 0.2 }, flavors: ['raisin'] }],
-  ['Vin Santo|vinsanto|vino santo', 'method', { impliedType: 'dessert', colour: 'white', taste: [4.6, 3.4, 1.1, 4.4], flavors: ['dried apricot', 'hazelnut', 'caramel'] }],
+  ['Vin Santo|vinsanto|vino santo', 'method', { impliedType: 'dessert', color: 'white', taste: [4.6, 3.4, 1.1, 4.4], flavors: ['dried apricot', 'hazelnut', 'caramel'] }],
   ['Blush|White Zinfandel|White Zin|White Merlot|White Grenache', 'method', { impliedType: 'rose', taste: [3.1, 2.8, 1, 1.8], flavors: ['strawberry', 'watermelon', 'candied fruit'] }],
   ['Sangria', 'method', { impliedType: 'red', sweetness: 3.8, offset: { body: -0.7 }, flavors: ['orange peel'] }],
   ['Mulled Wine|glühwein|vin chaud|glögg', 'method', { impliedType: 'red', sweetness: 4, flavors: ['orange peel', 'cinnamon', 'clove'] }],

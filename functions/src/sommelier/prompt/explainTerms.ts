@@ -29,11 +29,11 @@ const TYPE_EXPLANATIONS: Record<WineType, string> = {
 /** This locale omits the serial comma, as the rest of the app does. */
 const listFormat = new Intl.ListFormat('en-GB');
 
-function explainGrape({ label, colour, taste, flavors }: Grape): TermNote {
+function explainGrape({ label, color, taste, flavors }: Grape): TermNote {
   return {
     term: label,
     taste,
-    explanation: `A grape that usually makes ${describeStyle(colour, taste)}, with flavors of ${listFormat.format(flavors)}.`,
+    explanation: `A grape that usually makes ${describeStyle(color, taste)}, with flavors of ${listFormat.format(flavors)}.`,
   };
 }
 

@@ -4,7 +4,7 @@ import { rotatePoint } from '../ocr/geometry';
 import { CHANNEL_COUNT, type RasterImage } from '../ocr/photo';
 import type { TextBounds } from './labelLayout';
 
-type Colour = number[];
+type Color = number[];
 
 /** Distances are shares of the text's width. */
 const ROW_SPACING = 0.03;
@@ -15,24 +15,24 @@ const MAX_DARK_ROW_COUNT = 1;
 const MAX_DARK_BRIGHTNESS = 55;
 /** White and rosé wines absorb blue light: blue is at most this share of the brightest channel. */
 const MAX_WINE_BLUE_SHARE = 0.6;
-/** Below this share of green a colour is a red foil or band. */
+/** Below this share of green a color is a red foil or band. */
 const MIN_WINE_GREEN_SHARE = 0.35;
 /** Between these two, a white in warm light and a pale rosé look alike. */
 const MAX_ROSE_GREEN_SHARE = 0.56;
 const MIN_WHITE_GREEN_SHARE = 0.85;
 
-function getBrightness(colour: Colour): number {
-  return Math.max(...colour);
+function getBrightness(color: Color): number {
+  return Math.max(...color);
 }
 
-function isPaleWineColour(colour: Colour): boolean {
-  const [, green, blue] = colour;
-  const brightness = getBrightness(colour);
+function isPaleWineColor(color: Color): boolean {
+  const [, green, blue] = color;
+  const brightness = getBrightness(color);
   return blue <= MAX_WINE_BLUE_SHARE * brightness && green >= MIN_WINE_GREEN_SHARE * brightness;
 }
 
 /**
- * Returns the types that the wine's colour, seen above and below the label, rules out. A maker's red,
+ * Returns the types that the wine's color, seen above and below the label, rules out. A maker's red,
  * white and rosé often share every word of a label. Dark glass rules out nothing.
  */
 export function listExcludedTypes(
@@ -41,7 +41,7 @@ export function listExcludedTypes(
   { left, right, top, bottom }: TextBounds,
 ): WineType[] {
   const textWidth = right - left;
-  const samplePixel = (x: number, y: number): Colour[] => {
+  const samplePixel = (x: number, y: number): Color[] => {
     const offset = rotatePoint({ x, y }, angle);
     const column = Math.floor(image.width / 2 + offset.x);
     const row = Math.floor(image.height / 2 + offset.y);
@@ -52,10 +52,10 @@ export function listExcludedTypes(
   // A row's median ignores letters and reflections.
   const sampleRows = (startY: number, endY: number) =>
     range(startY, endY, ROW_SPACING * textWidth).flatMap(y => {
-      const colours = COLUMN_OFFSETS.flatMap(offset =>
+      const colors = COLUMN_OFFSETS.flatMap(offset =>
         samplePixel(left + (0.5 + offset) * textWidth, y),
       );
-      return sortBy(colours, getBrightness).splice(Math.floor(colours.length / 2), 1);
+      return sortBy(colors, getBrightness).splice(Math.floor(colors.length / 2), 1);
     });
 
   const paperRows = sampleRows(top, bottom);
@@ -63,16 +63,16 @@ export function listExcludedTypes(
     ...sampleRows(top - SEARCH_DISTANCE * textWidth, top),
     ...sampleRows(bottom, bottom + SEARCH_DISTANCE * textWidth),
   ];
-  const wineRows = outerRows.filter(isPaleWineColour);
+  const wineRows = outerRows.filter(isPaleWineColor);
   const isPale =
-    paperRows.filter(isPaleWineColour).length < paperRows.length / 3 &&
+    paperRows.filter(isPaleWineColor).length < paperRows.length / 3 &&
     wineRows.length >= MIN_PALE_ROW_COUNT &&
-    outerRows.filter(colour => getBrightness(colour) <= MAX_DARK_BRIGHTNESS).length <=
+    outerRows.filter(color => getBrightness(color) <= MAX_DARK_BRIGHTNESS).length <=
       MAX_DARK_ROW_COUNT;
   if (!isPale) {
     return [];
   }
-  const greenShare = meanBy(wineRows, colour => colour[1] / getBrightness(colour));
+  const greenShare = meanBy(wineRows, color => color[1] / getBrightness(color));
   if (greenShare >= MIN_WHITE_GREEN_SHARE) {
     return ['red', 'rose'];
   }
