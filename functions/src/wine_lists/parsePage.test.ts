@@ -210,3 +210,7 @@ it('ignores a digit that was read a second time as a fragment', () => {
   const fragment = { ...boxes[1], text: '2', right: boxes[1].left + 14 };
   expect(parsePage([...boxes, fragment])).toMatchObject([{ prices: [30] }]);
 });
+
+it('finds no list on the label of a bottle', () => {
+  expect(readNamesAndPrices('#Château Belmont\nAppellation Bordeaux Contrôlée\n2019')).toEqual([]);
+});

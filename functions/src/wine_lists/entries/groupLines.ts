@@ -112,6 +112,7 @@ function findOwnLeadingLines(
       line =>
         line.hasBinNumber ||
         hasVintage(line) ||
+        (haveSameStyle(line, anchor) && continuesPhrase(line, anchor)) ||
         (!line.isGeneric &&
           !line.isProse &&
           (haveSameStyle(line, anchor) || haveSameStyle(line, title))),

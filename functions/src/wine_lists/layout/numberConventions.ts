@@ -61,7 +61,8 @@ export function findNumberConventions(rows: TextBox[][]): NumberConventions {
       getFraction(lastAmounts, token => token.isInOwnCell || /[^\d.,]|[.,]\d\d/.test(token.text)) >
       0.8,
     hasDecimalPrices: getFraction(lastAmounts, ({ text }) => /[.,]\d\d/.test(text)) > 0.9,
-    hasLargePrices: getMedian(lastAmounts.map(({ value }) => value)) > 700,
+    hasLargePrices:
+      lastAmounts.length >= 3 && getMedian(lastAmounts.map(({ value }) => value)) > 700,
     hasShortYears: years.filter(({ text }) => text.length === 3).length >= 2,
     leadingNumberRole: findLeadingNumberRole(namedRows, lastAmounts.length),
     priceColumnRights: namedRows
