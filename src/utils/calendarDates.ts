@@ -10,3 +10,8 @@ export function getToday(): string {
 export function formatCalendarDate(date: string, pattern = 'd MMMM yyyy'): string {
   return format(parseISO(date), pattern);
 }
+
+/** Formats the local day of a timestamp, such as "3 Jan 2027". */
+export function formatDay(timestamp: number): string {
+  return format(timestamp, 'd MMM yyyy');
+}

@@ -74,6 +74,7 @@ describe('secrets', () => {
       const fields = { ...(await row.createRecords?.(callers)), ...(await row.getFields?.()) };
       // With a stored questionId, sommelierChat would return the stored reply and not call the model.
       const request = omit(fields, 'questionId');
+      const guestRequest = { ...(await row.getFields?.()) };
       const readNames = recordEnvironmentReads();
 
       await runCallable(
@@ -81,6 +82,10 @@ describe('secrets', () => {
         request,
         row.errors.owner ? callers.moderator : callers.owner,
       );
+      // A guest's call can take another path, such as the per-client quota.
+      if (!row.errors.guest) {
+        await runCallable(functions[name], guestRequest);
+      }
 
       expect(intersection(secretNames, readNames).sort()).toEqual(getDeclaredSecrets(name).sort());
     },

@@ -19,6 +19,8 @@ import { publishTestWines } from '../support/publishTestWines';
 import { WINES } from '../support/sommelier';
 import { saveBottle, saveSmallTalk, saveSyncedRecord } from '../support/sommelierRecords';
 
+jest.mock('firebase-functions/logger');
+
 let member;
 
 beforeEach(async () => {

@@ -1,6 +1,5 @@
-import upperFirst from 'lodash/upperFirst';
+import { describeFlavors } from '../knowledge/describeFlavors';
 import { describeStyle } from '../knowledge/describeWine';
-import { readWineStyle } from '../knowledge/readWineStyle';
 import { calculateMatchScore, type Taste } from '../taste';
 import { writePickReason } from '../verdict';
 import type { WineSummary } from '../wine';
@@ -22,12 +21,7 @@ export function writeEntryReason(
   palate: Taste,
   pairingFit: number | null,
 ): string {
-  const flavors = readWineStyle(wine).flavors.slice(0, 2).join(' and ');
-  return [
-    flavors && `${upperFirst(flavors)}.`,
-    describePairingFit(pairingFit),
-    writePickReason(palate, wine),
-  ]
+  return [describeFlavors(wine), describePairingFit(pairingFit), writePickReason(palate, wine)]
     .filter(Boolean)
     .join(' ');
 }

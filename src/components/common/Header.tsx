@@ -22,7 +22,7 @@ function TabHeader({ title, action }: HeaderProps) {
       <AppText role="heading" variant="title">
         {title}
       </AppText>
-      {action}
+      <View style={styles.tabAction}>{action}</View>
     </Row>
   );
 }
@@ -52,6 +52,7 @@ export function Header(props: HeaderProps) {
 const styles = StyleSheet.create({
   header: { minHeight: 56, paddingHorizontal: spacing.sm },
   tabHeader: { minHeight: 64, alignContent: 'center', rowGap: 0, paddingLeft: spacing.gutter },
+  tabAction: { marginLeft: 'auto' },
   title: { flex: 1 },
   action: { minWidth: MIN_TOUCH_SIZE },
 });

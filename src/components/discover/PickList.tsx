@@ -1,3 +1,4 @@
+import { describeFlavors } from '@corklight/core/knowledge/describeFlavors';
 import type { Palate } from '@corklight/core/palate';
 import { writePickReason } from '@corklight/core/verdict';
 import { StyleSheet } from 'react-native';
@@ -26,7 +27,7 @@ export function PickList({ palate, maxCount }: { palate: Palate; maxCount?: numb
               <Card key={wine.id} gap="xs" style={styles.card}>
                 <WineLinkRow wine={wine} />
                 <AppText variant="small" color="accentText">
-                  {writePickReason(palate, wine)}
+                  {describeFlavors(wine)} {writePickReason(palate, wine)}
                 </AppText>
               </Card>
             ))}

@@ -1,8 +1,8 @@
 import type { PublicReview } from '@corklight/core/reviews';
-import { format } from 'date-fns/format';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../theme/scales';
+import { formatDay } from '../../utils/calendarDates';
 import { joinDetails } from '../../utils/joinDetails';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
@@ -31,7 +31,7 @@ export function ReviewItem({ review, onOpenMenu, children }: ReviewItemProps) {
           <Row isWrapping style={styles.line}>
             <Stars value={review.stars} />
             <AppText variant="caption">
-              {joinDetails(format(review.createdAt, 'PP'), review.editedAt !== null && 'Edited')}
+              {joinDetails(formatDay(review.createdAt), review.editedAt !== null && 'Edited')}
             </AppText>
           </Row>
         </Column>

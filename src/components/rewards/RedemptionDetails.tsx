@@ -1,11 +1,11 @@
 import type { Redemption } from '@corklight/core/rewards';
 import { useNavigation } from '@react-navigation/native';
-import { format } from 'date-fns/format';
 import { StyleSheet } from 'react-native';
 import { getDevice } from '../../device/deviceRegistry';
 import { showToast } from '../../stores/toast';
 import { colors } from '../../theme/colors';
 import { radii, spacing } from '../../theme/scales';
+import { formatDay } from '../../utils/calendarDates';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Icon } from '../common/Icon';
@@ -41,7 +41,7 @@ export function RedemptionDetails({ redemption, onOpenFeature }: RedemptionDetai
     <Column gap="md">
       <Column>
         <AppText variant="strong">{title}</AppText>
-        <AppText variant="caption">Redeemed {format(createdAt, 'PP')}</AppText>
+        <AppText variant="caption">Redeemed {formatDay(createdAt)}</AppText>
       </Column>
       {description ? <AppText variant="small">{description}</AppText> : null}
       {code ? <PartnerCode code={code} /> : null}

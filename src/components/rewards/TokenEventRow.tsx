@@ -1,7 +1,7 @@
 import type { TokenEvent } from '@corklight/core/rewards';
-import { format } from 'date-fns/format';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../theme/scales';
+import { formatDay } from '../../utils/calendarDates';
 import { joinDetails } from '../../utils/joinDetails';
 import { AppText } from '../common/AppText';
 import { IconTile } from '../common/IconTile';
@@ -12,7 +12,7 @@ export function TokenEventRow({ event }: { event: TokenEvent }) {
   const { label, icon } = TOKEN_EVENT_STYLES[event.kind];
   const isCredit = event.amount > 0;
   const amountText = isCredit ? `+${event.amount}` : String(event.amount).replace('-', '−');
-  const details = joinDetails(label, format(event.createdAt, 'PP'));
+  const details = joinDetails(label, formatDay(event.createdAt));
   return (
     <Row
       accessible

@@ -26,7 +26,14 @@ const styles = StyleSheet.create({
     padding: spacing.lg,
     pointerEvents: 'none',
   },
-  frame: { flex: 1, borderWidth: 3, borderColor: colors.heading, borderRadius: radii.sheet },
+  frame: {
+    flex: 1,
+    borderWidth: 3,
+    borderColor: colors.heading,
+    borderRadius: radii.sheet,
+    // The shadow's spread dims the preview outside the frame.
+    boxShadow: `0 0 0 600px ${colors.scrim}`,
+  },
   label: { width: '76%', maxHeight: 380 },
   barcode: { width: '88%', maxHeight: 160 },
   list: { width: '100%' },

@@ -1,11 +1,11 @@
 import type { ChatMessage } from '@corklight/core/sommelier/chat';
-import { format } from 'date-fns/format';
 import { isSameDay } from 'date-fns/isSameDay';
 import { isToday } from 'date-fns/isToday';
 import { useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import type { SommelierChat } from '../../hooks/useSommelierChat';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme/scales';
+import { formatDay } from '../../utils/calendarDates';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { ReportSheet } from '../moderation/ReportSheet';
@@ -16,7 +16,7 @@ import { useReplyScroll } from './useReplyScroll';
 function DayLabel({ timestamp }: { timestamp: number }) {
   return (
     <AppText variant="caption" isCentered style={styles.dayLabel}>
-      {isToday(timestamp) ? 'Today' : format(timestamp, 'PP')}
+      {isToday(timestamp) ? 'Today' : formatDay(timestamp)}
     </AppText>
   );
 }

@@ -1,5 +1,5 @@
-import { format } from 'date-fns/format';
 import { useImportHistory } from '../../hooks/useImport';
+import { formatDay } from '../../utils/calendarDates';
 import { joinDetails } from '../../utils/joinDetails';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
@@ -28,7 +28,7 @@ export function ImportHistory({ userId, onUndo }: ImportHistoryProps) {
           <IconHeading
             icon="document-text-outline"
             title={record.fileName}
-            detail={joinDetails(describeCounts(record), format(record.createdAt, 'd MMM yyyy'))}
+            detail={joinDetails(describeCounts(record), formatDay(record.createdAt))}
           />
           {record.status !== 'done' && (
             <AppText variant="small" color="warning">
