@@ -10,6 +10,8 @@ jest.mock('@react-native-documents/picker');
 const DOCUMENT = { uri: 'content://downloads/1', name: 'cellar.csv', size: 3 };
 
 beforeEach(() => {
+  // The library's Jest mock omits mkdir.
+  FileSystem.mkdir = jest.fn();
   FileSystem.filesystem.set(DOCUMENT.uri, 'YSxi');
 });
 
