@@ -160,16 +160,19 @@ export async function commitImport(
   const context = { userId, importId, plannedUpdateTimes };
   const deadline = Date.now() + WRITE_TIME_LIMIT_MS;
   let remainingCount = sumBy(batches, batch => batch.changes.length);
-  for (const batch of batches) {
-    await sendChunk({ remainingCount });
-    const writtenCount = await writeBatch(batch, context);
-    remainingCount -= writtenCount ?? 0;
-    if (writtenCount === null || Date.now() > deadline) {
-      break;
+  try {
+    for (const batch of batches) {
+      await sendChunk({ remainingCount });
+      const writtenCount = await writeBatch(batch, context);
+      remainingCount -= writtenCount ?? 0;
+      if (writtenCount === null || Date.now() > deadline) {
+        break;
+      }
     }
-  }
-  if (tastingCount > 0) {
-    await recountJourney(userId);
+  } finally {
+    if (tastingCount > 0) {
+      await recountJourney(userId);
+    }
   }
   if (remainingCount === 0) {
     await finishImport(context);

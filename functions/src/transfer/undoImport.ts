@@ -85,19 +85,22 @@ export async function undoImport(userId: string, importId: string, { sendChunk }
   const deadline = Date.now() + WRITE_TIME_LIMIT_MS;
   let remainingCount = sumBy(batches, batch => batch.changes.length);
   let keptCount = 0;
-  for (const batch of batches) {
-    await sendChunk({ remainingCount });
-    if (Date.now() > deadline) {
-      break;
+  try {
+    for (const batch of batches) {
+      await sendChunk({ remainingCount });
+      if (Date.now() > deadline) {
+        break;
+      }
+      if (batch.table === 'cellarBottles' || batch.table === 'tastings') {
+        keptCount += await revertBatch(userId, batch);
+      } else {
+        await revertBatch(userId, batch, await getReferencedIds());
+      }
+      remainingCount -= batch.changes.length;
     }
-    if (batch.table === 'cellarBottles' || batch.table === 'tastings') {
-      keptCount += await revertBatch(userId, batch);
-    } else {
-      await revertBatch(userId, batch, await getReferencedIds());
-    }
-    remainingCount -= batch.changes.length;
+  } finally {
+    await recountJourney(userId);
   }
-  await recountJourney(userId);
   if (remainingCount === 0) {
     await importReference.delete();
   }

@@ -11,6 +11,10 @@ export function createCollectionResolver(
   const liveCollections = storedCollections.filter(collection => !collection.isDeleted);
   const usedIds = new Set(liveCollections.map(collection => collection.id));
   const idsByName = new Map([[DEFAULT_COLLECTION_NAME.toLowerCase(), defaultId]]);
+  // A renamed collection still answers to its imported name, unless another one now has that name.
+  for (const { id, fields, importedFields } of liveCollections) {
+    idsByName.set({ ...fields, ...importedFields }.name.toLowerCase(), id);
+  }
   liveCollections.forEach(({ id, fields }) => idsByName.set(fields.name.toLowerCase(), id));
   const creations = usedIds.has(defaultId)
     ? []

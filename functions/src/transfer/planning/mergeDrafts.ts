@@ -97,14 +97,44 @@ function buildUpdate(
     (value, key) => value !== record.importedFields?.[key] && value !== record.fields[key],
   );
   const undoFields = { ...pick(record.fields, Object.keys(fields)), isEdited: record.isEdited };
-  return isEmpty(fields)
+  // A value that both sides changed alike writes no field, but must become the next merge base.
+  const isBaseCurrent = isMatch({ ...statedFields, ...record.importedFields }, statedFields);
+  return isEmpty(fields) && isBaseCurrent
     ? null
     : { id: record.id, kind: 'updated', fields, undoFields, importedFields: statedFields };
 }
 
-function findRejectionReason(record: StoredRecord<AnyFields>, statedFields: AnyFields) {
+/** Whether the row is a new purchase of bottles whose earlier entry the member removed. */
+function isRepurchase(
+  { isDeleted, importedFields }: StoredRecord<AnyFields>,
+  statedFields: AnyFields,
+): boolean {
+  return (
+    isDeleted &&
+    (Number(statedFields.quantity) > Number(importedFields?.quantity) ||
+      ['purchaseDate', 'price'].some(
+        key =>
+          statedFields[key] && importedFields?.[key] && statedFields[key] !== importedFields[key],
+      ))
+  );
+}
+
+/** `hasSibling` means that the member has an entry of their own with the same identity. */
+function findRejectionReason(
+  record: StoredRecord<AnyFields>,
+  statedFields: AnyFields,
+  hasSibling: boolean,
+) {
   if (record.isDeleted) {
     return 'You removed it after an earlier import';
+  }
+  const quantities = [
+    statedFields.quantity,
+    record.importedFields?.quantity,
+    record.fields.quantity,
+  ];
+  if (hasSibling && record.importedFields && new Set(quantities).size === quantities.length) {
+    return 'You split this entry after an earlier import, so your counts stay';
   }
   const isConflict = !record.importedFields && !isMatch(record.fields, statedFields);
   return isConflict ? 'You already added it yourself, so your entry stays' : null;
@@ -114,7 +144,7 @@ function findRejectionReason(record: StoredRecord<AnyFields>, statedFields: AnyF
 export function mergeDrafts<Fields extends AnyFields>(
   options: MergeOptions<Fields>,
 ): MergeResult<Fields> {
-  const { userId, drafts, records } = options;
+  const { userId, drafts, records, getIdentity } = options;
   const { pairs, unpairedRecords } = pairDrafts(options);
   // The tombstones that an undo leaves are reused.
   const usedIds = new Set(
@@ -126,9 +156,22 @@ export function mergeDrafts<Fields extends AnyFields>(
     rejectedRows: [],
     unpairedRecords: unpairedRecords.filter(record => record.importedFields && !record.isDeleted),
   };
+  const ownIdentities = new Set(
+    unpairedRecords
+      .filter(record => !record.importedFields)
+      .map(record => getIdentity(record.fields)),
+  );
   for (const draft of drafts) {
-    const record = pairs.get(draft);
-    const reason = record && findRejectionReason(record, draft.statedFields);
+    const pairedRecord = pairs.get(draft);
+    const record =
+      pairedRecord && !isRepurchase(pairedRecord, draft.statedFields) ? pairedRecord : undefined;
+    const reason =
+      record &&
+      findRejectionReason(
+        record,
+        draft.statedFields,
+        ownIdentities.has(getIdentity(record.fields)),
+      );
     if (reason) {
       result.rejectedRows.push(...draft.rows.map(row => ({ row, reason })));
       continue;

@@ -166,3 +166,40 @@ describe('a newer file', () => {
     expect(preview.skippedRows).toHaveLength(1);
   });
 });
+
+describe('after edits in the app', () => {
+  function importAndEdit(lines: string[], fields: object, isDeleted = false) {
+    const records = importLines(lines);
+    const [bottle] = records.cellarBottles;
+    Object.assign(bottle, { isDeleted, isEdited: true, fields: { ...bottle.fields, ...fields } });
+    return records;
+  }
+
+  test('a wine that was drunk and then bought again is imported', () => {
+    const records = importAndEdit(CELLAR, { quantity: 0 }, true);
+    const { changes } = planLines([HEADER, 'Heron Ridge,Solstice,2019,3,25'], { records });
+    expect(changes.cellarBottles).toMatchObject([{ kind: 'created', fields: { quantity: 3 } }]);
+  });
+
+  test('a newer count does not inflate an entry that was split', () => {
+    const records = importAndEdit(CELLAR, { quantity: 4 });
+    const [bottle] = records.cellarBottles;
+    const fields = { ...bottle.fields, quantity: 2, collectionId: 'party' };
+    records.cellarBottles.push({ ...bottle, id: 'moved', importedFields: undefined, fields });
+    const { changes } = planLines([HEADER, 'Heron Ridge,Solstice,2019,5,20'], { records });
+    expect(changes).toEqual(NO_CHANGES);
+  });
+
+  test('a count that the file and the member both changed alike becomes the merge base', () => {
+    const records = importAndEdit(CELLAR, { quantity: 5 });
+    const { changes } = planLines([HEADER, 'Heron Ridge,Solstice,2019,5,20'], { records });
+    expect(changes.cellarBottles).toMatchObject([{ importedFields: { quantity: 5 } }]);
+  });
+
+  test('the same file does not recreate a renamed collection', () => {
+    const lines = ['Wine,Qty,Collection', 'Alder,2,Party'];
+    const records = importLines(lines);
+    records.cellarCollections[0].fields = { name: 'Wedding', isDefault: false };
+    expect(planLines(lines, { records }).changes).toEqual(NO_CHANGES);
+  });
+});

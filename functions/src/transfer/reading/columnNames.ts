@@ -2,7 +2,7 @@ import mapValues from 'lodash/mapValues';
 
 /** The column keys (see `toColumnKey`) of each field, separated by spaces, in order of precedence. */
 // prettier-ignore
-export const COLUMN_KEYS = {
+const COLUMN_KEYS = {
   name: 'wine winename nameofwine winetitle winedescription producerwine winerywine fullname name wines title productname product itemname item vin nomduvin nom wein weinname vino nome nombre vinho wijn cuvee label bottle bottlename',
   winery: 'producer winery producername wineryname producerwinery wineryproducer winemaker maker vintner estate domaine chateau brand house producteur weingut winzer erzeuger produttore cantina bodega productor produtor vinicola producent',
   designation: 'designation',
