@@ -106,6 +106,11 @@ test('"What should I open tonight?" offers only bottles in stock', () => {
   ]);
 });
 
+test('a cellar of only disliked wines still answers "What should I open?"', () => {
+  const member = { bottles: [buildStockedWine(WINES.riesling)], facts: ['Dislikes Riesling'] };
+  expect(listNames('cellar', 'What should I open?', member)).toEqual([WINES.riesling.name]);
+});
+
 test('a bottle that is due precedes one that is too young', () => {
   const bottles = [
     buildStockedWine(WINES.cabernet, { drinkFrom: 2200 }),

@@ -136,7 +136,8 @@ export function groundQuestion(
   member: MemberContext,
   catalog: CatalogIndex,
 ): Grounding {
-  const intent = addDislikes(parseIntent(question, member.history), member.facts);
+  const statedIntent = parseIntent(question, member.history);
+  const intent = addDislikes(statedIntent, member.facts);
   const asked = findAskedWines(question, member, catalog);
   const lastReply = (member.history.at(-1)?.wines ?? []).map(wine => ({ wine }));
   const references = /\bfavou?rites?\b/i.test(question)
@@ -165,7 +166,12 @@ export function groundQuestion(
 
   const { wines, unmetTraits } = selectClosest(selectWines, intent);
   const liked = referenceWine ? [] : selectLiked(selectWines, intent, member.facts);
-  const bottles = rankBottles(member, intent, scoreWine);
+  const likedBottles = rankBottles(member, intent, scoreWine);
+  // A cellar question is answered from the cellar, even if it holds only disliked wines.
+  const bottles =
+    likedBottles.length === 0 && intent.isAboutCellar
+      ? rankBottles(member, statedIntent, scoreWine)
+      : likedBottles;
   const candidates = [
     ...toCandidates('asked', asked),
     ...toCandidates('suggestion', [...liked, ...wines.map(wine => ({ wine }))], SUGGESTION_COUNT),

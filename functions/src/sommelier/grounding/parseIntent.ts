@@ -18,7 +18,7 @@ const SIMILAR_QUESTION =
   /\b(?:similar|alternatives?|(?:something|anything|wines?|more|else|one) like)\b/;
 const FOLLOW_UP =
   /^(?:and|or|but|no|not|ok|maybe|actually)\b|\b(?:another|else|others?|more|less|too|instead|different|(?:what|how) about|cheaper|sweeter|drier|lighter|bolder|smoother|fruitier)\b/;
-const ASIDE = /\b(?:it|why|(?:that|first|second) one)\b/i;
+const BACK_REFERENCE = /\b(?:it|why|(?:that|first|second) one)\b/i;
 
 /** A new type, grape or origin replaces all three; a new style replaces its own group. */
 function isReplaced(trait: Trait, { requested, avoided }: Preferences): boolean {
@@ -66,7 +66,7 @@ function isAside(question: string): boolean {
   const { requested, avoided, foods } = parsePreferences(question);
   const addsNothing =
     avoided.length + foods.length === 0 && requested.every(({ kind }) => kind === 'style');
-  return addsNothing && ASIDE.test(question);
+  return addsNothing && BACK_REFERENCE.test(question);
 }
 
 /** Reads `question`. A follow-up such as "something lighter" inherits from `history` (oldest first). */

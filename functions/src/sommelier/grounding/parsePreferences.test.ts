@@ -13,6 +13,12 @@ test.each([
   ['reds give me a headache', '', ['red']],
   ['I don’t know much about red wine', 'red', []],
   ['a chardonay or a reisling', 'Chardonnay,Riesling', []],
+  ['I have not tried Malbec', 'Malbec', []],
+  ['Can’t get enough Malbec', 'Malbec', []],
+  ['A red that won’t give me a headache', 'red', []],
+  ['What’s a no-fuss red?', 'red', []],
+  ['Doesn’t drink anything but red', 'red', []],
+  ['Dislikes reds except Pinot Noir', 'Pinot Noir', []],
   ['Dislikes sweet wines', '', ['sweet']],
 ])('"%s" requests "%s" and avoids %j', (text, requested, avoided) => {
   const preferences = parsePreferences(text);

@@ -17,6 +17,8 @@ const NEGATION =
 /** In text without punctuation, these end a negation: "i hate oak give me a white". */
 const NEW_REQUEST =
   /\b(?=(?:what|which|give me|show me|find me|can you|i (?:want|need|love|like|prefer))\b)/;
+/** After a negation, this names what is liked after all: "dislikes reds except Pinot Noir". */
+const EXCEPTION = /\b(?:except|anything but|other than)\b/;
 /** Negates the words before it: "reds give me a headache". */
 const COMPLAINT =
   /\b(?:headaches?|gross|awful|disgusting|yuck|(?:not|isnt|arent) (?:for me|my thing))\b/;
@@ -24,7 +26,7 @@ const COMPLAINT =
 const NEGATED_WORD =
   /\b(?:(?:not|nothing|isnt|arent) (?:too|so|very|that|overly|super)|too much|too|less|low|non) (\w+)/g;
 const NON_NEGATING_PHRASE =
-  /\b(?:dont (?:know|mind|understand)|not sure|no (?:idea|clue)|never (?:had|tried)|cant (?:decide|choose)|know nothing|why not)\b/g;
+  /\b(?:dont (?:know|mind|understand)|not sure|no (?:idea|clue)|(?:never|not|havent) (?:had|tried)|cant (?:decide|choose|get enough|wait)|know nothing|why not|no (?:fuss|frills)|(?:wont|doesnt|without) (?:give me |giving me )?(?:a )?headaches?)\b/g;
 
 /** These describe a food after a word such as "with", or before a food, and a wine otherwise. */
 const AMBIGUOUS_WORD =
@@ -68,10 +70,15 @@ function parseStatement(statement: string): Omit<Preferences, 'foods'> {
   const negatedWords = [...statement.matchAll(NEGATED_WORD)].map(match => match[1]);
   const text = statement.replace(NEGATED_WORD, '');
   const negationOffset = COMPLAINT.test(text) ? 0 : (NEGATION.exec(text)?.index ?? text.length);
-  const negatedPhrases = text.slice(negationOffset).split(/\b(?:or|nor|and|no|not)\b/);
+  const exceptionIndex = EXCEPTION.exec(text)?.index ?? 0;
+  const exceptionOffset = exceptionIndex > negationOffset ? exceptionIndex : text.length;
+  const requestedText = text.slice(0, negationOffset) + text.slice(exceptionOffset);
+  const negatedText = text.slice(negationOffset, exceptionOffset);
+  const negatedPhrases = negatedText.split(/\b(?:or|nor|and|no|not)\b/);
   return {
-    requested: findTraits(text.slice(0, negationOffset).split(' ')),
-    avoided: [...negatedWords, ...negatedPhrases]
+    requested: findTraits(requestedText.split(' ')),
+    // An avoided trait is a hard filter, which would also rule out its exception.
+    avoided: [...negatedWords, ...(exceptionOffset < text.length ? [] : negatedPhrases)]
       .map(phrase => findTraits(phrase.split(' ')))
       .filter(traits => traits.length > 0),
   };

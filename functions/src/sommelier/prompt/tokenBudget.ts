@@ -14,7 +14,7 @@ function estimateCharacterTokens(character: string): number {
   return /[a-z ]/i.test(character) ? 0.3 : Math.max(1, Buffer.byteLength(character) - 1);
 }
 
-export function estimateTokens(text: string): number {
+function estimateTokens(text: string): number {
   return Math.ceil(sumBy([...text], estimateCharacterTokens));
 }
 
