@@ -1,3 +1,6 @@
+// West of UTC, so that a calendar date that is read as UTC shows the wrong day.
+process.env.TZ = 'America/Los_Angeles';
+
 const nodeProject = {
   testEnvironment: '<rootDir>/test/support/nodeEnvironment.js',
   transform: {

@@ -30,7 +30,7 @@ export interface Catalog {
 const getStarterRecords = once(() => readCatalogRecords(['starter']).records);
 
 /** Reads one record for each usable row, without merging. */
-export function readCatalogRecords(paths: string[]): {
+function readCatalogRecords(paths: string[]): {
   records: WineRecord[];
   skippedRows: SkippedRow[];
 } {

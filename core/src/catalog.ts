@@ -12,7 +12,7 @@ export const MAX_SEARCH_LENGTH = 200;
 const searchTextSchema = createTextSchema(0, MAX_SEARCH_LENGTH);
 const cursorSchema = z.string().max(1000).nullish();
 
-export const searchFiltersSchema = z.object({
+const searchFiltersSchema = z.object({
   type: wineTypeSchema.nullish(),
   country: z.string().max(100).nullish(),
   tierRating: z.object({ tier: tierSchema, minAverage: z.number().min(1).max(5) }).nullish(),
@@ -40,9 +40,7 @@ export const getWinesContract = defineContract(
   z.object({ wines: z.array(wineSchema) }),
 );
 
-export const winerySummarySchema = winerySchema
-  .omit({ description: true })
-  .extend({ wineCount: z.int() });
+const winerySummarySchema = winerySchema.omit({ description: true }).extend({ wineCount: z.int() });
 export type WinerySummary = z.infer<typeof winerySummarySchema>;
 
 /** An empty `text` lists every winery, most wines first. */

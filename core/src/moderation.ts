@@ -82,7 +82,6 @@ export const perkInputSchema = z.object({
   limitPerMember: createCountSchema(100),
   active: z.boolean(),
 });
-export type PerkInput = z.infer<typeof perkInputSchema>;
 
 const MAX_CODES_PER_REQUEST = 400;
 const MAX_CODE_LENGTH = 64;

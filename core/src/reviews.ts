@@ -5,7 +5,7 @@ import { createTextSchema } from './text';
 import { tierSchema } from './tiers';
 
 export const REVIEW_PAGE_SIZE = 20;
-export const MIN_REVIEW_LENGTH = 10;
+const MIN_REVIEW_LENGTH = 10;
 export const MAX_REVIEW_LENGTH = 1000;
 
 const STARS_MESSAGE = 'Choose from 1 to 5 stars.';

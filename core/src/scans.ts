@@ -12,7 +12,7 @@ export const base64PhotoSchema = z
   .min(1, 'That photo is empty.')
   .max(4 * Math.ceil(MAX_PHOTO_BYTES / 3), PHOTO_SIZE_MESSAGE);
 
-export const barcodeTextSchema = z
+const barcodeTextSchema = z
   .string()
   .trim()
   .regex(/^(\d[ -]?){8,14}$/, 'Enter the 8 to 14 digits under the bars.');

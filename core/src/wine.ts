@@ -38,10 +38,10 @@ export const wineSummarySchema = z.object({
 });
 export type WineSummary = z.infer<typeof wineSummarySchema>;
 
-export const catalogSourceSchema = z.enum(['starter', 'csv', 'xwines', 'bc', 'lwin']);
+const catalogSourceSchema = z.enum(['starter', 'csv', 'xwines', 'bc', 'lwin']);
 export type CatalogSource = z.infer<typeof catalogSourceSchema>;
 
-export const pairingSchema = z.object({ tier: tierSchema, text: z.string() });
+const pairingSchema = z.object({ tier: tierSchema, text: z.string() });
 export type Pairing = z.infer<typeof pairingSchema>;
 
 /** A `wines/{id}` document. */

@@ -106,10 +106,12 @@ describe('publishCatalog', () => {
 
   test('completes an interrupted run', async () => {
     const wine = buildWine({ id: randomUUID() });
-    const interrupt = () => {
+    const interruptPublishing = () => {
       throw new Error('Interrupted');
     };
-    await expect(publishCatalog({ wines: [wine] }, interrupt)).rejects.toThrow('Interrupted');
+    await expect(publishCatalog({ wines: [wine] }, interruptPublishing)).rejects.toThrow(
+      'Interrupted',
+    );
     await publishCatalog({ wines: [wine] });
     expect((await getCatalogIndex()).getWine(wine.id)).toBeDefined();
   });

@@ -1,6 +1,7 @@
 import path from 'node:path';
 import { union, without } from 'lodash';
 import configuration from '../../firestore.indexes.json';
+import { MEMBER_COLLECTIONS } from '../../functions/src/deletion/memberCollections';
 import { COLLECTION_ACCESS } from '../functions/accessMatrixCollections';
 import { createProgram, findFirestoreUsage } from './firestoreUsage';
 import { canServeQuery, findIndexProblems } from './indexRequirements';
@@ -53,6 +54,19 @@ describe('collections', () => {
 
   test('the access matrix lists every collection in the source and the rules', () => {
     expect(Object.keys(COLLECTION_ACCESS).sort()).toEqual(allNames);
+  });
+
+  test('account deletion covers every collection that holds a member’s documents', () => {
+    expect(without(allNames, 'users', ...MEMBER_COLLECTIONS)).toEqual([
+      'catalogImportState',
+      'catalogSnapshots',
+      'countedVotes',
+      'emailCodes',
+      'partnerCodes',
+      'perks',
+      'wineries',
+      'wines',
+    ]);
   });
 
   test('docs/data-model.md has a row for every collection', () => {

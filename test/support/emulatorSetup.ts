@@ -1,5 +1,7 @@
 import { resetClientAddress } from './callFunction';
+import { waitForQuotaWindow } from './waitForQuotaWindow';
 
-beforeEach(() => {
+beforeEach(async () => {
+  await waitForQuotaWindow();
   resetClientAddress();
 });

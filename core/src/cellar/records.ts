@@ -8,8 +8,8 @@ import { syncedRecordSchema } from './syncedRecord';
 export const DEFAULT_COLLECTION_NAME = 'My cellar';
 export const MAX_COLLECTION_NAME_LENGTH = 40;
 export const MAX_QUANTITY = 999;
-export const MAX_SIZE_ML = 30_000;
-export const MAX_PRICE = 100_000_000;
+const MAX_SIZE_ML = 30_000;
+const MAX_PRICE = 100_000_000;
 export const MAX_LOCATION_LENGTH = 100;
 export const MAX_NOTE_LENGTH = 2000;
 

@@ -11,7 +11,7 @@ export interface GlossaryEntry {
   explanation: string;
 }
 
-export const GLOSSARY: GlossaryEntry[] = GLOSSARY_ROWS.map(([names, explanation]) => {
+const GLOSSARY: GlossaryEntry[] = GLOSSARY_ROWS.map(([names, explanation]) => {
   const { name: term, aliases } = parseNamesCell(names);
   return { term, aliases, explanation };
 });

@@ -17,7 +17,7 @@ const scoreSchema = z.int().min(0).max(100);
 const entryStyleSchema = tasteSchema.extend({ type: wineTypeSchema, grapes: z.array(z.string()) });
 export type EntryStyle = z.infer<typeof entryStyleSchema>;
 
-export const listEntrySchema = vintageSchema.extend({
+const listEntrySchema = vintageSchema.extend({
   rawText: z.string(),
   name: z.string(),
   /** As printed. */

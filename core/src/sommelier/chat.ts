@@ -5,7 +5,7 @@ import { createTextSchema } from '../text';
 import { wineSummarySchema, type WineSummary } from '../wine';
 
 export const DAILY_MESSAGE_LIMIT = 30;
-export const MAX_MESSAGE_LENGTH = 2000;
+const MAX_MESSAGE_LENGTH = 2000;
 
 export const questionTextSchema = createTextSchema(1, MAX_MESSAGE_LENGTH);
 

@@ -24,7 +24,7 @@ const CHOICE_QUESTION = /\bwhich (?:one|is|of)\b|\bbetter\b/;
 const BACK_REFERENCE =
   /\b(?:it|(?:that|this) (?:one|wine|bottle)|the (?:first|second|third|last))\b|\b(?:that|this)$|^why\b/;
 const NEW_PICK_QUESTION = /\b(?:another|else|other|something|instead|too)\b/;
-export const FOOD_QUESTION = /\b(?:food|eat|cook|dish|goes with|go with|pairs? with|serve with)\b/;
+const FOOD_QUESTION = /\b(?:food|eat|cook|dish|goes with|go with|pairs? with|serve with)\b/;
 const SERVING_QUESTION = /\b(?:serve|chill|chilled|cold|temperature|decant|fridge)\b/;
 
 function describeDifference(firstName: string, first: Taste, second: Taste): string {

@@ -151,10 +151,13 @@ function compareStyleTerm(
   profile: WineProfile,
 ): TermRelation {
   const group = getExclusiveGroup(term);
-  const rivalTerms = nameTerms.filter(
+  const conflictingTerms = nameTerms.filter(
     other => group !== null && getExclusiveGroup(other) === group,
   );
-  if (rivalTerms.length > 0 && !rivalTerms.some(rival => includesName(textTerms, rival))) {
+  if (
+    conflictingTerms.length > 0 &&
+    !conflictingTerms.some(conflictingTerm => includesName(textTerms, conflictingTerm))
+  ) {
     return 'conflict';
   }
   return isDistinguishingTerm(term, profile) && !DESCRIPTIVE_TERM_NAMES.includes(term.name)

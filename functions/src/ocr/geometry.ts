@@ -30,18 +30,6 @@ export function rotatePoint({ x, y }: Point, angle: number): Point {
   return { x: x * cosine - y * sine, y: x * sine + y * cosine };
 }
 
-export function convertQuadToBand([
-  topLeft,
-  topRight,
-  bottomRight,
-  bottomLeft,
-]: Quadrilateral): TextBand {
-  return [
-    { top: topLeft, bottom: bottomLeft },
-    { top: topRight, bottom: bottomRight },
-  ];
-}
-
 /** Returns the band that reads the same pixels rotated by 180 degrees. */
 export function reverseBand(band: TextBand): TextBand {
   return band.map(({ top, bottom }) => ({ top: bottom, bottom: top })).reverse();

@@ -2,7 +2,7 @@ import { clamp, meanBy, sum } from 'lodash';
 import { getDistance, interpolatePoints, type CrossSection, type TextBand } from './geometry';
 import { CHANNEL_COUNT, type RasterImage } from './photo';
 
-export const LINE_HEIGHT = 48;
+const LINE_HEIGHT = 48;
 /** The recognizer emits one frame for this many input columns. */
 const FRAME_WIDTH = 8;
 const MIN_FRAME_COUNT = 3;

@@ -1,5 +1,5 @@
 import { meanBy, times } from 'lodash';
-import { convertQuadToBand, type Quadrilateral, type TextBand } from './geometry';
+import { type TextBand } from './geometry';
 import { createLineTensor } from './lineTensor';
 import { loadModels } from './models';
 import type { RasterImage } from './photo';
@@ -29,10 +29,6 @@ export interface RecognizedText {
   confidence: number;
   characters: RecognizedCharacter[];
   frames: Frame[];
-}
-
-export interface TextLine extends RecognizedText {
-  quad: Quadrilateral;
 }
 
 const MIN_ALTERNATIVE_PROBABILITY = 1e-4;
@@ -70,12 +66,4 @@ export async function recognizeBand(
     return frame.sort((first, second) => second.probability - first.probability);
   });
   return decodeFrames(frames);
-}
-
-export async function recognizeLine(
-  image: RasterImage,
-  quad: Quadrilateral,
-  settings?: RecognitionSettings,
-): Promise<TextLine> {
-  return { ...(await recognizeBand(image, convertQuadToBand(quad), settings)), quad };
 }

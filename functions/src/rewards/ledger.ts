@@ -82,8 +82,8 @@ export async function prepareTokenChange(
     transaction.set(reference, { userId: user.id, kind, refId, ...fields });
   }
 
-  function creditTokens(amount: number, earnedAmount: number): void {
-    writeAward({ earnedAmount, reversedAmount: null, unreportedAmount: amount });
+  function creditTokens(amount: number): void {
+    writeAward({ earnedAmount: amount, reversedAmount: null, unreportedAmount: amount });
     if (amount > 0) {
       appendTokenEvent(transaction, user, { kind, amount, refId, title });
     }
@@ -104,7 +104,7 @@ export async function prepareTokenChange(
     const quota = await readDailyQuota(transaction, user.id, kind);
     const amount = quota && quota.remainingCount <= 0 ? 0 : TOKEN_AMOUNTS[kind];
     return () => {
-      creditTokens(amount, amount);
+      creditTokens(amount);
       if (quota && amount > 0) {
         incrementQuota(transaction, quota);
       }
@@ -112,10 +112,6 @@ export async function prepareTokenChange(
   }
 
   const { earnedAmount, reversedAmount } = award;
-  if (isEarning && reversedAmount !== null) {
-    // An undone deletion refunds only what the reversal took, so that it cannot create tokens.
-    return () => creditTokens(reversedAmount, earnedAmount);
-  }
   if (!isEarning && reversedAmount === null && earnedAmount > 0) {
     return () => reverseTokens(earnedAmount);
   }

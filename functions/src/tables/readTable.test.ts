@@ -1,6 +1,6 @@
 import { readTable } from './readTable';
 
-function read(content, options = {}) {
+function readTestTable(content, options = {}) {
   return readTable(Buffer.from(content), {
     isHeader: columnKeys => columnKeys.includes('name'),
     missingHeaderMessage: 'No name column.',
@@ -9,45 +9,45 @@ function read(content, options = {}) {
 }
 
 test('row numbers count the title, the header and empty rows', () => {
-  const { rows } = read('My wines\n\nname,year\nAlpha,2020\n,\nBeta,2021\n');
+  const { rows } = readTestTable('My wines\n\nname,year\nAlpha,2020\n,\nBeta,2021\n');
   expect(rows.map(row => row.rowNumber)).toEqual([4, 6]);
 });
 
 test('getCell returns the first non-empty synonym', () => {
-  const [row] = read('Name,Producer,Winery_Name\nAlpha,,Heron\n').rows;
+  const [row] = readTestTable('Name,Producer,Winery_Name\nAlpha,,Heron\n').rows;
   expect(row.getCell('maker', 'producer', 'wineryname')).toBe('Heron');
 });
 
 test('a quoted cell keeps its delimiter and line break', () => {
-  expect(read('name,notes\r\nAlpha,"Dry,\r\nfresh"\r\n').rows[0].cells).toEqual([
+  expect(readTestTable('name,notes\r\nAlpha,"Dry,\r\nfresh"\r\n').rows[0].cells).toEqual([
     'Alpha',
     'Dry,\nfresh',
   ]);
 });
 
 test('a TSV may contain unescaped quotation marks', () => {
-  expect(read('name\tyear\n"Le Clos" Rouge\t2020\n').rows[0].cells).toEqual([
+  expect(readTestTable('name\tyear\n"Le Clos" Rouge\t2020\n').rows[0].cells).toEqual([
     '"Le Clos" Rouge',
     '2020',
   ]);
 });
 
 test('a repeated header is not a row', () => {
-  expect(read('name,year\nAlpha,2020\nname,year\nBeta,2021\n').rows).toHaveLength(2);
+  expect(readTestTable('name,year\nAlpha,2020\nname,year\nBeta,2021\n').rows).toHaveLength(2);
 });
 
 test('a row with more cells than the header is marked', () => {
-  expect(read('name,abv\nAlpha,13,5\n').rows[0].defect).toBe(
+  expect(readTestTable('name,abv\nAlpha,13,5\n').rows[0].defect).toBe(
     'It has 3 cells, but the header has 2',
   );
 });
 
 test('a file past the row limit is refused', () => {
-  expect(() => read('name\nA\nB\nC\n', { maxRowCount: 2 })).toThrow('more than 2 rows');
+  expect(() => readTestTable('name\nA\nB\nC\n', { maxRowCount: 2 })).toThrow('more than 2 rows');
 });
 
 test('a file at the row limit is read', () => {
-  expect(read('name\nA\nB\n\n', { maxRowCount: 2 }).rows).toHaveLength(2);
+  expect(readTestTable('name\nA\nB\n\n', { maxRowCount: 2 }).rows).toHaveLength(2);
 });
 
 test.each([
@@ -62,5 +62,5 @@ test.each([
   ['cut short: row 3', 'name,year,type\nAlpha,2020,red\nBeta,20'],
   ['No name column.', 'date,amount\n2020-01-01,5\n'],
 ])('the refusal says "%s"', (message, content) => {
-  expect(() => read(content)).toThrow(message);
+  expect(() => readTestTable(content)).toThrow(message);
 });

@@ -1,6 +1,7 @@
 import { test as baseTest, expect } from '@playwright/test';
 import { HOST } from '../../../dev/stack/addresses';
 import { resetClientAddress } from '../../support/callFunction';
+import { waitForQuotaWindow } from '../../support/waitForQuotaWindow';
 
 export { expect };
 
@@ -20,6 +21,7 @@ export const test = baseTest.extend({
     });
     await context.setExtraHTTPHeaders({ 'X-Forwarded-For': resetClientAddress() });
 
+    await waitForQuotaWindow();
     await runTest(context);
 
     expect(pageErrors, 'uncaught page errors').toEqual([]);

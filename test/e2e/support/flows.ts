@@ -3,7 +3,7 @@ import { readLatestCode } from '../../support/inbox';
 import { createEmailAddress } from '../../support/members';
 import { pickFiles } from './device';
 
-export const BOLD_RED_ANSWERS = [0, 3, 0, 2, 2, 0, 0, 3];
+const BOLD_RED_ANSWERS = [0, 3, 0, 2, 2, 0, 0, 3];
 
 export function getButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true });

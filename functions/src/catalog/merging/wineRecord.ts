@@ -7,7 +7,7 @@ import clamp from 'lodash/clamp';
 import { z } from 'zod';
 
 /** What the sources state about one wine. Estimates are derived from it and never stored in it. */
-export const wineRecordSchema = wineSchema
+const wineRecordSchema = wineSchema
   .pick({
     wineryName: true,
     name: true,

@@ -19,13 +19,13 @@ interface RegisteredWinery {
   wines: RegisteredWine[];
 }
 
-/** In these sources one name is one brand in every country. Elsewhere namesakes are unrelated. */
+/** In these sources one name is one brand in every country. Elsewhere wineriesWithSameKey are unrelated. */
 const BRAND_SOURCES: CatalogSource[] = ['starter', 'bc'];
 /** These sources spell each winery in one way, so two spellings are two wineries. */
 const CURATED_SOURCES: CatalogSource[] = ['starter', 'xwines', 'lwin'];
 
 /** Chooses among the wineries that have the winery key of `record`. */
-function findSameWinery(namesakes: RegisteredWinery[], record: WineRecord) {
+function findSameWinery(wineriesWithSameKey: RegisteredWinery[], record: WineRecord) {
   const hasSameCountry = ({ country }: WineRecord) =>
     !country || !record.country || country === record.country;
   const hasSameName = ({ wineryName }: WineRecord) =>
@@ -33,7 +33,7 @@ function findSameWinery(namesakes: RegisteredWinery[], record: WineRecord) {
   const isBrand = ({ sources }: WineRecord) => intersection(sources, BRAND_SOURCES).length > 0;
 
   const findWinery = (predicate: (records: WineRecord[]) => boolean) =>
-    namesakes.find(({ wines }) => predicate(wines.map(wine => wine.record)));
+    wineriesWithSameKey.find(({ wines }) => predicate(wines.map(wine => wine.record)));
   // A merged record shows the spelling of its first source.
   const isSpelledDifferently = (other: WineRecord) =>
     CURATED_SOURCES.some(source => other.sources[0] === source && record.sources[0] === source) &&
@@ -113,12 +113,12 @@ export class WineRegistry {
   private insert(wine: RegisteredWine): IdentifiedRecord {
     const { id, wineryId, wineryName, rowKeys } = wine.record;
     const wineryKey = this.getWineryKey(wineryName);
-    const namesakes = this.wineriesByKey.get(wineryKey) ?? [];
-    const winery = namesakes.find(namesake => namesake.id === wineryId);
+    const wineriesWithSameKey = this.wineriesByKey.get(wineryKey) ?? [];
+    const winery = wineriesWithSameKey.find(namesake => namesake.id === wineryId);
     if (winery) {
       winery.wines.push(wine);
     } else {
-      this.wineriesByKey.set(wineryKey, [...namesakes, { id: wineryId, wines: [wine] }]);
+      this.wineriesByKey.set(wineryKey, [...wineriesWithSameKey, { id: wineryId, wines: [wine] }]);
     }
     this.winesById.set(id, wine);
     rowKeys.forEach(rowKey => this.winesByRowKey.set(rowKey, wine));
