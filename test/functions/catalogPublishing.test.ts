@@ -5,7 +5,7 @@ import { EMPTY_RATINGS } from '@corklight/core/ratings';
 import { wineSchema } from '@corklight/core/wine';
 import times from 'lodash/times';
 import { loadCatalog } from '../../catalog/loadCatalog';
-import { getCatalogIndex } from '../../functions/src/catalog/getCatalogIndex';
+import { getCatalogIndex, getTierCollections } from '../../functions/src/catalog/getCatalogIndex';
 import { publishCatalog } from '../../functions/src/catalog/publishCatalog';
 import { writeWineRatings } from '../../functions/src/catalog/snapshots';
 import { firestore } from '../support/admin';
@@ -161,4 +161,17 @@ describe('catalog:import', () => {
     });
     expect(await readWines('Hazel')).toEqual([]);
   });
+});
+
+test('a new rating changes the cached tier collections', async () => {
+  // The lowest id wins the tie with the wines that other tests rated.
+  const [wine] = await publishTestWines([{ id: '0' }]);
+  await getCatalogIndex();
+  getTierCollections();
+
+  await rateWine(wine.id);
+  await getCatalogIndex();
+
+  const { wines } = getTierCollections().find(({ tier }) => tier === 'expert');
+  expect(wines.map(({ id }) => id)).toContain(wine.id);
 });

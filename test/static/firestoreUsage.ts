@@ -24,7 +24,7 @@ const INDEX_NEUTRAL_METHODS = ['limit', 'select', 'startAfter', 'startAt', 'endB
 /** The app's functions that take a source and then constraints. */
 const CLIENT_QUERY_NAMES = ['query', 'queryDocuments'];
 /** These need kinds of index that `findIndexProblems` does not check. */
-const UNSUPPORTED_NAMES = ['collectionGroup', 'limitToLast', 'findNearest', 'aggregate'];
+const UNSUPPORTED_NAMES = ['collectionGroup', 'limitToLast', 'findNearest'];
 
 function getLocation(node: ts.Node): string {
   const sourceFile = node.getSourceFile();
@@ -130,6 +130,16 @@ export function findFirestoreUsage(program: ts.Program, filePaths: string[]) {
     );
   }
 
+  /** One aggregation over a whole collection needs only the automatic index of its field. */
+  function needsCompositeIndex({ expression, arguments: [fields] }: ts.CallExpression): boolean {
+    return (
+      !ts.isPropertyAccessExpression(expression) ||
+      !ts.isObjectLiteralExpression(fields) ||
+      fields.properties.length > 1 ||
+      readQueries({ node: expression.expression }).some(query => query.constraints.length > 0)
+    );
+  }
+
   const findCalls = (names: string[]) => calls.filter(call => names.includes(getCalleeName(call)));
   const constraintCalls = calls.filter(isFirestoreConstraint);
   const queries = [
@@ -138,6 +148,7 @@ export function findFirestoreUsage(program: ts.Program, filePaths: string[]) {
   ].flatMap(node => readQueryCall({ node }));
 
   findCalls(UNSUPPORTED_NAMES).forEach(throwAnalysisError);
+  findCalls(['aggregate']).filter(needsCompositeIndex).forEach(throwAnalysisError);
   constraintCalls.filter(call => !analyzedCalls.has(call)).forEach(throwAnalysisError);
 
   return { queries, collectionNames: uniq(compact(queries.map(query => query.collectionName))) };

@@ -5,14 +5,12 @@ import {
   searchCatalogContract,
   searchWineriesContract,
 } from '@corklight/core/catalog';
-import { TIERS } from '@corklight/core/tiers';
 import { wineSchema } from '@corklight/core/wine';
 import { createCallable } from '../platform/callable';
 import { firestore } from '../platform/database';
 import { RUNTIMES } from '../platform/runtime';
-import { getCatalogIndex } from './getCatalogIndex';
+import { getCatalogIndex, getTierCollections } from './getCatalogIndex';
 import { readRatedWineIds } from './ratedWines';
-import { buildTierCollection } from './tierCollections';
 
 const PICK_COUNT = 20;
 
@@ -60,10 +58,7 @@ export function createCatalogFunctions() {
                 filter: ({ id }) => !ratedWineIds.has(id),
               })
             : [],
-          collections: TIERS.map(tier => ({
-            tier,
-            wines: buildTierCollection(index.entries, tier),
-          })),
+          collections: getTierCollections(),
         };
       },
     ),

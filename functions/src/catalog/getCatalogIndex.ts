@@ -1,23 +1,27 @@
 import { EMPTY_RATINGS, type Ratings } from '@corklight/core/ratings';
-import type { DocumentSnapshot, Timestamp } from 'firebase-admin/firestore';
+import { TIERS, type Tier } from '@corklight/core/tiers';
+import { AggregateField, type DocumentSnapshot, type Timestamp } from 'firebase-admin/firestore';
+import sum from 'lodash/sum';
 import { firestore } from '../platform/database';
 import type { CatalogEntry } from './catalogEntry';
 import { createCatalogIndex, type CatalogIndex } from './catalogIndex';
-import { decodeItems } from './shards';
+import { decodeItems, getShardVersion } from './shards';
 import {
   decodeRatingShard,
   isRatingShard,
   snapshotCollection,
   type UnratedEntry,
 } from './snapshots';
+import { buildTierCollection } from './tierCollections';
 
 /** A server timestamp precedes its commit, so each change query overlaps the previous one. */
 const QUERY_OVERLAP_MS = 10_000;
 
-const updateTimesByShard = new Map<string, Timestamp | undefined>();
+const versionsByShard = new Map<string, number>();
 const entriesByShard = new Map<string, CatalogEntry[]>();
 const ratingsByWineId = new Map<string, Ratings>();
 let index = createCatalogIndex([]);
+let tierCollections: { tier: Tier; wines: CatalogEntry[] }[] | null = null;
 let lastReadTime: Timestamp | null = null;
 let previousRefresh: Promise<unknown> = Promise.resolve();
 let queuedRefresh: Promise<CatalogIndex> | null = null;
@@ -27,12 +31,19 @@ async function readChangedShards(): Promise<{ shards: DocumentSnapshot[]; readTi
     const { docs, readTime } = await snapshotCollection.get();
     return { shards: docs, readTime };
   }
+  // The sum costs one read, whereas the query below costs one for each recently changed shard.
+  const totals = await snapshotCollection
+    .aggregate({ version: AggregateField.sum('version') })
+    .get();
+  if (totals.data().version === sum([...versionsByShard.values()])) {
+    return { shards: [], readTime: totals.readTime };
+  }
   const { docs, readTime } = await snapshotCollection
     .where('updatedAt', '>', new Date(lastReadTime.toMillis() - QUERY_OVERLAP_MS))
-    .select()
+    .select('version')
     .get();
   const references = docs
-    .filter(shard => !updateTimesByShard.get(shard.id)?.isEqual(shard.updateTime))
+    .filter(shard => versionsByShard.get(shard.id) !== getShardVersion(shard))
     .map(shard => shard.ref);
   return { shards: references.length > 0 ? await firestore.getAll(...references) : [], readTime };
 }
@@ -63,7 +74,10 @@ async function refreshIndex(): Promise<CatalogIndex> {
     wineShards.forEach(applyWineShard);
     index = createCatalogIndex([...entriesByShard.values()].flat());
   }
-  shards.forEach(shard => updateTimesByShard.set(shard.id, shard.updateTime));
+  if (shards.length > 0) {
+    tierCollections = null;
+  }
+  shards.forEach(shard => versionsByShard.set(shard.id, getShardVersion(shard)));
   lastReadTime = readTime;
   return index;
 }
@@ -81,4 +95,13 @@ export function getCatalogIndex(): Promise<CatalogIndex> {
     previousRefresh = queuedRefresh;
   }
   return queuedRefresh;
+}
+
+/** Returns the collections as of the latest `getCatalogIndex`. They are rebuilt after each change. */
+export function getTierCollections() {
+  tierCollections ??= TIERS.map(tier => ({
+    tier,
+    wines: buildTierCollection(index.entries, tier),
+  }));
+  return tierCollections;
 }

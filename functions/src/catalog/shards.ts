@@ -22,6 +22,11 @@ export function getShardNumber(itemId: string, shardCount: number): number {
   return parseInt(hashText(itemId).slice(0, 8), 16) % shardCount;
 }
 
+/** The number of writes to `shard`. */
+export function getShardVersion(shard: DocumentSnapshot): number {
+  return shard.get('version') ?? 0;
+}
+
 /** Returns no items for a missing document. Items are validated when written, which keeps reads fast. */
 export function decodeItems<Item>(shard: DocumentSnapshot): Item[] {
   const gzippedJson: Buffer | undefined = shard.get('gzippedJson');
@@ -50,6 +55,7 @@ export async function upsertItems<Item extends { id: string }>(
       const shardItems = unionBy(newItems, decodeItems<Item>(shard), item => item.id);
       transaction.set(shard.ref, {
         gzippedJson: gzipSync(JSON.stringify(shardItems)),
+        version: getShardVersion(shard) + 1,
         updatedAt: FieldValue.serverTimestamp(),
       });
     }),

@@ -6,10 +6,10 @@ import { firestore } from '../platform/database';
 import { catalogEntrySchema } from './catalogEntry';
 import { getShardNumber, type ShardSet } from './shards';
 
-const RATING_SHARD_COUNT = 16;
+export const RATING_SHARD_COUNT = 16;
 const RATING_SHARD_PREFIX = 'ratings-';
 
-/** Holds the wine shards and the rating shards, each with `updatedAt`. A cold start reads them all. */
+/** The wine shards and rating shards, each with `version` and `updatedAt`. A cold start reads all. */
 export const snapshotCollection = firestore.collection('catalogSnapshots');
 
 export const RATING_FIELDS = { ratingAvg: true, ratingCount: true, ratingByTier: true } as const;
@@ -68,6 +68,7 @@ export function writeWineRatings(transaction: Transaction, wineId: string, ratin
     snapshotCollection.doc(RATING_SHARD_PREFIX + getShardNumber(wineId, RATING_SHARD_COUNT)),
     {
       ratings: { [wineId]: JSON.stringify(packedRatings) },
+      version: FieldValue.increment(1),
       updatedAt: FieldValue.serverTimestamp(),
     },
     { merge: true },
