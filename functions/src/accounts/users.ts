@@ -1,7 +1,9 @@
 import { userSchema, type User } from '@corklight/core/account';
 import { palateProfileSchema, type PalateProfile } from '@corklight/core/palate';
 import { Timestamp, type Transaction } from 'firebase-admin/firestore';
-import { firestore, readDocument } from '../platform/database';
+import { firestore, readDocument, readDocumentsById } from '../platform/database';
+
+const userNameSchema = userSchema.pick({ displayName: true, status: true });
 
 export function getUserReference(userId: string) {
   return firestore.collection('users').doc(userId);
@@ -21,6 +23,13 @@ export async function readActiveUser(
 ): Promise<User | null> {
   const user = await readDocument(getUserReference(userId), userSchema, transaction);
   return user?.status === 'active' ? user : null;
+}
+
+/** Returns the display name of each active user among `userIds`. */
+export async function readDisplayNames(userIds: string[]): Promise<Map<string, string>> {
+  const users = await readDocumentsById(firestore.collection('users'), userIds, userNameSchema);
+  const activeUsers = [...users].filter(([, user]) => user.status === 'active');
+  return new Map(activeUsers.map(([id, user]) => [id, user.displayName]));
 }
 
 export function readPalateProfile(

@@ -11,12 +11,12 @@ import { calculateTier } from '@corklight/core/tiers';
 import { isPrivateWineId } from '@corklight/core/wine';
 import { Timestamp, type Query, type Transaction } from 'firebase-admin/firestore';
 import isEqual from 'lodash/isEqual';
+import partition from 'lodash/partition';
 import range from 'lodash/range';
-import uniq from 'lodash/uniq';
 import { z } from 'zod';
 import { getPalateReference, getUserReference, readPalateProfile } from '../accounts/users';
 import { getRatedWinesReference } from '../catalog/ratedWines';
-import { firestore } from '../platform/database';
+import { firestore, readDocumentsById } from '../platform/database';
 
 const LIKED_RATINGS = range(MIN_DRIFT_RATING, 6);
 
@@ -24,17 +24,12 @@ const tastedWineSchema = tasteSchema.extend({ name: z.string(), wineryName: z.st
 
 /** Reads outside any transaction, so that one member's tasting does not lock catalog wines. */
 export async function readTastedWines(wineIds: string[]) {
-  const references = uniq(wineIds).map(wineId =>
-    firestore.collection(isPrivateWineId(wineId) ? 'privateWines' : 'wines').doc(wineId),
-  );
-  const fieldMask = Object.keys(tastedWineSchema.shape);
-  const snapshots =
-    references.length > 0 ? await firestore.getAll(...references, { fieldMask }) : [];
-  return new Map(
-    snapshots
-      .filter(snapshot => snapshot.exists)
-      .map(snapshot => [snapshot.id, tastedWineSchema.parse(snapshot.data())]),
-  );
+  const [privateIds, catalogIds] = partition(wineIds, isPrivateWineId);
+  const [privateWines, catalogWines] = await Promise.all([
+    readDocumentsById(firestore.collection('privateWines'), privateIds, tastedWineSchema),
+    readDocumentsById(firestore.collection('wines'), catalogIds, tastedWineSchema),
+  ]);
+  return new Map([...privateWines, ...catalogWines]);
 }
 
 export function queryLiveTastings(userId: string): Query {

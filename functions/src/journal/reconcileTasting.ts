@@ -3,7 +3,7 @@ import { formatWineTitle } from '@corklight/core/wine';
 import without from 'lodash/without';
 import { readActiveUser } from '../accounts/users';
 import { getRatedWinesReference } from '../catalog/ratedWines';
-import { firestore, readDocument } from '../platform/database';
+import { firestore } from '../platform/database';
 import { prepareTokenChange } from '../rewards/ledger';
 import {
   prepareDrift,
@@ -19,18 +19,24 @@ import {
  */
 export function reconcileTasting(userId: string, tastingId: string): Promise<void> {
   return firestore.runTransaction(async transaction => {
-    const [user, tasting] = await Promise.all([
+    const [user, snapshot, ratedWines] = await Promise.all([
       readActiveUser(userId, transaction),
-      readDocument(firestore.collection('tastings').doc(tastingId), tastingSchema, transaction),
+      transaction.get(firestore.collection('tastings').doc(tastingId)),
+      transaction.get(getRatedWinesReference(userId)),
     ]);
-    if (!user || tasting?.userId !== userId) {
+    if (!user || snapshot.get('userId') !== userId) {
       return;
     }
+    // The trigger and awardTokens both report each write. The second skips the drift's reads.
+    const writeId = `${tastingId}@${snapshot.updateTime?.valueOf()}`;
+    if (ratedWines.get('lastReconciledWrite') === writeId) {
+      return;
+    }
+    const tasting = tastingSchema.parse(snapshot.data());
     const { wineId } = tasting;
     const wine = (await readTastedWines([wineId])).get(wineId);
-    const [liveWineIds, ratedWines, writeDrift, writeTokens] = await Promise.all([
+    const [liveWineIds, writeDrift, writeTokens] = await Promise.all([
       readWineIds(transaction, queryLiveTastings(userId).where('wineId', '==', wineId).limit(1)),
-      transaction.get(getRatedWinesReference(userId)),
       prepareDrift(transaction, userId),
       prepareTokenChange(transaction, user, {
         kind: 'tasting',
@@ -45,6 +51,7 @@ export function reconcileTasting(userId: string, tastingId: string): Promise<voi
     if (tastedWineIds.length !== storedWineIds.length) {
       writeTastedWineIds(transaction, user, tastedWineIds);
     }
+    transaction.set(ratedWines.ref, { userId, lastReconciledWrite: writeId }, { merge: true });
     writeDrift();
     writeTokens();
   });

@@ -4,15 +4,15 @@ import {
   type ModeratedReview,
   type ReportedItem,
 } from '@corklight/core/moderation';
-import type { Review, ReviewCursor } from '@corklight/core/reviews';
+import { reviewSchema, type Review, type ReviewCursor } from '@corklight/core/reviews';
 import uniq from 'lodash/uniq';
 import uniqBy from 'lodash/uniqBy';
 import { z } from 'zod';
-import { firestore } from '../platform/database';
-import { readReviewPage, toPublicReview } from '../reviews/readReviews';
-import { readWineTitle } from '../reviews/readWineTitle';
+import { firestore, readDocumentsById } from '../platform/database';
+import { readReviewPage, toPublicReviews } from '../reviews/readReviews';
+import { readWineTitles } from '../reviews/readWineTitle';
 import { prepareRatingChange } from '../reviews/reconcileRatings';
-import { readReview, requireReview, reviewCollection } from '../reviews/reviewDocuments';
+import { requireReview, reviewCollection } from '../reviews/reviewDocuments';
 import { prepareReportRemoval, reportCollection } from './reports';
 
 const MAX_LISTED_REPORTS = 200;
@@ -27,44 +27,40 @@ function getTargetKey({ kind, targetId }: Report): string {
   return `${kind}:${targetId}`;
 }
 
-async function toModeratedReview(review: Review): Promise<ModeratedReview> {
-  const [publicReview, wineTitle] = await Promise.all([
-    toPublicReview(review, null),
-    readWineTitle(review.wineId),
+async function toModeratedReviews(reviews: Review[]): Promise<ModeratedReview[]> {
+  const [publicReviews, wineTitles] = await Promise.all([
+    toPublicReviews(reviews, null),
+    readWineTitles(reviews.map(review => review.wineId)),
   ]);
-  return { ...publicReview, wineTitle: wineTitle ?? '' };
+  return publicReviews.map(review => ({
+    ...review,
+    wineTitle: wineTitles.get(review.wineId) ?? '',
+  }));
 }
 
 export async function listReportedItems(): Promise<ReportedItem[]> {
-  const { docs } = await reportCollection
-    .orderBy('createdAt', 'desc')
-    .limit(MAX_LISTED_REPORTS)
-    .get();
+  const { docs } = await reportCollection.orderBy('createdAt').limit(MAX_LISTED_REPORTS).get();
   const reports = docs.map(doc => reportSchema.parse(doc.data()));
-  return Promise.all(
-    uniqBy(reports, getTargetKey).map(async report => {
-      const id = getTargetKey(report);
-      const reasons = reports
-        .filter(other => getTargetKey(other) === id)
-        .map(other => other.reason);
-      const review = report.kind === 'review' ? await readReview(report.targetId) : null;
-      return {
-        ...report,
-        id,
-        reportCount: reasons.length,
-        reasons: uniq(reasons),
-        review: review && (await toModeratedReview(review)),
-      };
-    }),
-  );
+  const reviewIds = reports.filter(({ kind }) => kind === 'review').map(report => report.targetId);
+  const storedReviews = await readDocumentsById(reviewCollection, reviewIds, reviewSchema);
+  const reviews = await toModeratedReviews([...storedReviews.values()]);
+  return uniqBy(reports, getTargetKey).map(report => {
+    const id = getTargetKey(report);
+    const reasons = reports.filter(other => getTargetKey(other) === id).map(other => other.reason);
+    const review = reviews.find(other => report.kind === 'review' && other.id === report.targetId);
+    return {
+      ...report,
+      id,
+      reportCount: reasons.length,
+      reasons: uniq(reasons),
+      review: review ?? null,
+    };
+  });
 }
 
 export async function listHiddenReviews(cursor?: ReviewCursor | null) {
   const page = await readReviewPage(reviewCollection.where('hidden', '==', true), cursor);
-  return {
-    items: await Promise.all(page.reviews.map(toModeratedReview)),
-    nextCursor: page.nextCursor,
-  };
+  return { items: await toModeratedReviews(page.reviews), nextCursor: page.nextCursor };
 }
 
 export function setReviewHidden(reviewId: string, hidden: boolean): Promise<void> {

@@ -1,6 +1,12 @@
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
-import { getFirestore, type DocumentReference, type Transaction } from 'firebase-admin/firestore';
+import {
+  getFirestore,
+  type CollectionReference,
+  type DocumentReference,
+  type Transaction,
+} from 'firebase-admin/firestore';
+import uniq from 'lodash/uniq';
 import type { z } from 'zod';
 
 // The project and the emulator addresses come from the environment.
@@ -17,4 +23,20 @@ export async function readDocument<Schema extends z.ZodType>(
 ): Promise<z.output<Schema> | null> {
   const snapshot = await (transaction ? transaction.get(reference) : reference.get());
   return snapshot.exists ? schema.parse(snapshot.data()) : null;
+}
+
+/** Reads the fields of `schema` for `ids` in one request. Missing documents are omitted. */
+export async function readDocumentsById<Schema extends z.ZodObject>(
+  collection: CollectionReference,
+  ids: string[],
+  schema: Schema,
+): Promise<Map<string, z.output<Schema>>> {
+  const references = uniq(ids).map(id => collection.doc(id));
+  const fieldMask = Object.keys(schema.shape);
+  const snapshots = ids.length > 0 ? await firestore.getAll(...references, { fieldMask }) : [];
+  return new Map(
+    snapshots
+      .filter(snapshot => snapshot.exists)
+      .map(snapshot => [snapshot.id, schema.parse(snapshot.data())]),
+  );
 }

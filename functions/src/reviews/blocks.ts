@@ -4,7 +4,7 @@ import compact from 'lodash/compact';
 import sortBy from 'lodash/sortBy';
 import { z } from 'zod';
 import { runMemberTransaction } from '../accounts/runMemberTransaction';
-import { readActiveUser } from '../accounts/users';
+import { readActiveUser, readDisplayNames } from '../accounts/users';
 import { firestore, readDocument } from '../platform/database';
 import { deriveId } from '../rewards/deriveId';
 import { requireReview } from './reviewDocuments';
@@ -42,11 +42,10 @@ export async function unblockAuthor(userId: string, blockId: string): Promise<vo
 
 export async function listBlockedAuthors(userId: string): Promise<BlockedAuthor[]> {
   const blocks = await readBlocks(userId);
-  const authors = await Promise.all(
-    blocks.map(async ({ id, blockedUserId }) => {
-      const author = await readActiveUser(blockedUserId);
-      return author && { id, authorName: author.displayName };
-    }),
-  );
+  const names = await readDisplayNames(blocks.map(block => block.blockedUserId));
+  const authors = blocks.map(({ id, blockedUserId }) => {
+    const authorName = names.get(blockedUserId);
+    return authorName && { id, authorName };
+  });
   return sortBy(compact(authors), author => author.authorName.toLowerCase());
 }

@@ -8,17 +8,20 @@ import {
 } from '@corklight/core/reviews';
 import type { Tier } from '@corklight/core/tiers';
 import { FieldPath, Timestamp, type Query } from 'firebase-admin/firestore';
-import { readActiveUser } from '../accounts/users';
+import { readDisplayNames } from '../accounts/users';
 import { readBlocks } from './blocks';
 import { readReview, readReviewSlot, reviewCollection } from './reviewDocuments';
 
-/** The name is read from the user document, so that a rename or a deletion applies at once. */
-export async function toPublicReview(
-  review: Review,
+/** Names are read from the user documents, so that a rename or a deletion applies at once. */
+export async function toPublicReviews(
+  reviews: Review[],
   viewerId: string | null,
-): Promise<PublicReview> {
-  const author = review.userId ? await readActiveUser(review.userId) : null;
-  return { ...review, authorName: author?.displayName ?? null, isOwn: author?.id === viewerId };
+): Promise<PublicReview[]> {
+  const names = await readDisplayNames(reviews.flatMap(review => review.userId ?? []));
+  return reviews.map(({ userId, ...review }) => {
+    const authorName = (userId && names.get(userId)) ?? null;
+    return { ...review, authorName, isOwn: authorName !== null && userId === viewerId };
+  });
 }
 
 /** Reads the page of `query` that follows `cursor`, newest first. */
@@ -55,10 +58,7 @@ export async function listReviews({ wineId, tier, cursor }: ReviewFilter, viewer
     nextCursor = page.nextCursor;
   } while (reviews.length === 0 && nextCursor);
 
-  return {
-    items: await Promise.all(reviews.map(review => toPublicReview(review, viewerId))),
-    nextCursor,
-  };
+  return { items: await toPublicReviews(reviews, viewerId), nextCursor };
 }
 
 export async function readOwnReview(userId: string, wineId: string): Promise<OwnReviewState> {
