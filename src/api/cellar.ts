@@ -6,7 +6,7 @@ import {
   type RecordBatch,
   type TableName,
 } from '@corklight/core/cellar/tables';
-import { AppError, hasErrorCode } from '@corklight/core/errors';
+import { AppError, BUSY_MESSAGE, hasErrorCode } from '@corklight/core/errors';
 import { isPrivateWineId } from '@corklight/core/wine';
 import {
   collection,
@@ -31,6 +31,8 @@ import { getFirebase } from './firebase';
 import { runRequestAs } from './request';
 
 const PAGE_SIZE = 500;
+/** The codes of a commit whose documents were written after the transaction read them. */
+const WRITE_CONFLICT_CODES = ['failed-precondition', 'already-exists'];
 
 async function readRecords<Name extends TableName>(
   transaction: Transaction,
@@ -99,6 +101,9 @@ function commitOperation(operation: Operation): Promise<RecordBatch[]> {
         { maxAttempts: 1 },
       );
     } catch (error) {
+      if (error instanceof FirestoreError && WRITE_CONFLICT_CODES.includes(error.code)) {
+        throw new AppError('unavailable', BUSY_MESSAGE);
+      }
       // These failures would repeat on every retry and block the outbox, so they are refusals.
       const isInvalid =
         error instanceof ZodError ||
