@@ -74,7 +74,7 @@ async function runStressTest(services: Services, options: Options): Promise<void
   await sendMalformedRequests(scenario, options.malformed, options.seed);
   printOutcomes(log);
 
-  assertNoFailures([...(await recountDatabase(writes)), ...log.violations]);
+  assertNoFailures([...(await recountDatabase(scenario)), ...log.violations]);
   console.log(`The recount agrees, and ${writes.fieldsByPath.size} acknowledged documents match.`);
   assertNoFailures(await findUndetectedCorruptions(writes));
   console.log('Each check of the recount detected a deliberate corruption.');

@@ -55,16 +55,16 @@ function listOutages({ network }: Scenario, { stack, modelServer }: Services): O
   ];
 }
 
-/** Causes each outage in turn. `getProgress` returns the share of finished members, from 0 to 1. */
+/** Causes each outage in turn. `getFinishedShare` returns the share of finished members, from 0 to 1. */
 export async function runOutages(
   scenario: Scenario,
   services: Services,
-  getProgress: () => number,
+  getFinishedShare: () => number,
 ): Promise<void> {
   const { log } = scenario;
   for (const outage of listOutages(scenario, services)) {
     const { name, startProgress, expectedCode } = outage;
-    await waitUntil(() => getProgress() >= startProgress, Infinity);
+    await waitUntil(() => getFinishedShare() >= startProgress, Infinity);
     const initialFailureCount = log.countOutcomes(expectedCode);
     const countFailures = () => log.countOutcomes(expectedCode) - initialFailureCount;
 
@@ -73,7 +73,10 @@ export async function runOutages(
     }
     await outage.begin();
     await sleep(MIN_OUTAGE_MS);
-    await waitUntil(() => countFailures() >= MIN_FAILURE_COUNT || getProgress() === 1, Infinity);
+    await waitUntil(
+      () => countFailures() >= MIN_FAILURE_COUNT || getFinishedShare() === 1,
+      Infinity,
+    );
     await outage.end();
     log.offlineAllowedUntil = Math.min(log.offlineAllowedUntil, performance.now());
 

@@ -30,6 +30,7 @@ export async function createValidRequests(
     searchCatalog: { text: 'malbec', filters, cursor: null },
     searchWineries: { text: 'heron', cursor: null },
     getDiscoverFeed: { palate: BOLD_RED_PALATE },
+    getWines: { wineIds: [wineId] },
     recognizeLabel: { image: labelImage },
     lookUpBarcode: { barcode },
     rememberBarcode: { barcode, wineId },

@@ -1,11 +1,16 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { FieldValue } from 'firebase-admin/firestore';
+import { getVoteReference } from '../../../functions/src/reviews/reconcileRatings';
+import { REVIEW_INPUT } from '../../functions/accessMatrixRecords';
 import { firestore } from '../../support/admin';
+import { waitUntil } from '../../support/waitUntil';
 import type { AcknowledgedWrites } from '../acknowledgedWrites';
+import type { Scenario } from '../scenario';
 import * as checks from './checks';
 import { readDatabase, type Database } from './database';
 
-const TRIGGER_TIMEOUT_MS = 45_000;
+const BACKLOG_TIMEOUT_MS = 300_000;
+const TRIGGER_TIMEOUT_MS = 15_000;
 const RECOUNT_INTERVAL_MS = 3000;
 
 interface Corruption {
@@ -15,8 +20,25 @@ interface Corruption {
   reportedPath?: string;
 }
 
+/** The emulator delivers events in order, so a new review is counted after the backlog. */
+async function waitForTriggerBacklog(wineId: string): Promise<void> {
+  const reference = firestore.collection('reviews').doc();
+  await reference.set({
+    ...REVIEW_INPUT,
+    id: reference.id,
+    userId: null,
+    wineId,
+    authorTier: 'beginner',
+    hidden: false,
+    createdAt: new Date(),
+  });
+  const isCounted = async () => (await getVoteReference(reference.id).get()).exists;
+  await waitUntil(isCounted, BACKLOG_TIMEOUT_MS);
+}
+
 /** Returns the discrepancies that remain once the triggers have had time to finish. */
-export async function recountDatabase(writes: AcknowledgedWrites): Promise<string[]> {
+export async function recountDatabase({ writes, wines }: Scenario): Promise<string[]> {
+  await waitForTriggerBacklog(wines[0].id);
   const deadline = performance.now() + TRIGGER_TIMEOUT_MS;
   while (true) {
     const database = await readDatabase();
