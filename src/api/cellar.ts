@@ -8,9 +8,10 @@ import {
 } from '@corklight/core/cellar/tables';
 import { AppError, BUSY_MESSAGE, hasErrorCode } from '@corklight/core/errors';
 import { isPrivateWineId } from '@corklight/core/wine';
+import { FirebaseError } from 'firebase/app';
 import {
   collection,
-  FirestoreError,
+  getDoc,
   getDocs,
   limit,
   orderBy,
@@ -49,7 +50,7 @@ async function readRecords<Name extends TableName>(
 }
 
 /** The rules check this too, but a denial by the rules has no reason to show. */
-async function assertWineExists(transaction: Transaction, { change }: Operation): Promise<void> {
+async function assertWineExists({ change }: Operation): Promise<void> {
   const wineId = change.kind === 'create' ? change.fields.wineId : undefined;
   if (typeof wineId !== 'string') {
     return;
@@ -58,7 +59,8 @@ async function assertWineExists(transaction: Transaction, { change }: Operation)
     isPrivateWineId(wineId) ? 'privateWines' : 'wines',
     wineId,
   );
-  if (!(await transaction.get(reference)).exists()) {
+  // Read outside the transaction, which any member's review of the wine would otherwise abort.
+  if (!(await getDoc(reference)).exists()) {
     throw new AppError('not-found', 'This wine is no longer available.');
   }
 }
@@ -71,7 +73,7 @@ async function writeOperation(
     readRecords(transaction, table, ids),
   );
   if (!inputs[operation.change.table].has(operation.change.recordId)) {
-    await assertWineExists(transaction, operation);
+    await assertWineExists(operation);
   }
   const batches = applyOperation(inputs, operation, Date.now());
   for (const { table, records } of batches) {
@@ -101,13 +103,13 @@ function commitOperation(operation: Operation): Promise<RecordBatch[]> {
         { maxAttempts: 1 },
       );
     } catch (error) {
-      if (error instanceof FirestoreError && WRITE_CONFLICT_CODES.includes(error.code)) {
+      // The SDK's errors fail `instanceof FirestoreError`.
+      const code = error instanceof FirebaseError ? error.code : '';
+      if (WRITE_CONFLICT_CODES.includes(code)) {
         throw new AppError('unavailable', BUSY_MESSAGE);
       }
       // These failures would repeat on every retry and block the outbox, so they are refusals.
-      const isInvalid =
-        error instanceof ZodError ||
-        (error instanceof FirestoreError && error.code === 'invalid-argument');
+      const isInvalid = error instanceof ZodError || code === 'invalid-argument';
       throw isInvalid
         ? new AppError('invalid-argument', 'Some of its details can’t be stored.')
         : error;

@@ -34,7 +34,7 @@ function sendStreamRequest({ url, idToken, data, onMessage, signal }: StreamRequ
           );
         } else if (frame.result !== undefined) {
           resolve(frame.result);
-        } else {
+        } else if (frame.message !== undefined) {
           onMessage(frame.message);
         }
       } catch (error) {

@@ -300,3 +300,9 @@ describe('completeSignUp', () => {
     await expect(call).rejects.toMatchObject({ code: 'unauthenticated' });
   });
 });
+
+test('a lone surrogate in a request is stored as a replacement character', async () => {
+  const request = { displayName: 'Sam 🍷 \ud83c', isOfLegalAge: true };
+  const { user } = await callFunction('completeSignUp', request, await createAuthUser());
+  expect(user.displayName).toBe('Sam 🍷 \ufffd');
+});

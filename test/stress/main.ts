@@ -92,16 +92,15 @@ async function runOnNewStack(): Promise<void> {
   const modelServer = await startModelServer(replyWithService(createRuleBasedChatService(2)));
   Object.assign(process.env, modelServer.settings);
   const stack = await startTestStack({ signal });
-  try {
-    console.log(`Function logs: ${stack.logPath}`);
-    await Promise.race([runStressTest({ stack, modelServer }, options), aborted]);
-    signal.throwIfAborted();
-  } finally {
-    await stack.close();
-  }
+  console.log(`Function logs: ${stack.logPath}`);
+  await Promise.race([
+    runStressTest({ stack, modelServer }, options).finally(stack.close),
+    aborted,
+  ]);
+  signal.throwIfAborted();
 }
 
-// An explicit exit ends the members that an interrupted run leaves retrying.
+// After an interruption, the exit ends the members. The emulators stop when their launcher exits.
 runOnNewStack().then(
   () => process.exit(0),
   error => {

@@ -3,6 +3,7 @@ import { AppError, BUSY_MESSAGE, INTERNAL_ERROR_MESSAGE } from '@corklight/core/
 import { GrpcStatus } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 import { HttpsError, onCall } from 'firebase-functions/v2/https';
+import cloneDeepWith from 'lodash/cloneDeepWith';
 import { z } from 'zod';
 import { AUTHORIZERS, getClientAddress, type Access, type CallerByAccess } from './caller';
 import type { RuntimeOptions } from './runtime';
@@ -23,14 +24,28 @@ export type CallContext<Level extends Access> = CallerByAccess[Level] & {
 };
 
 /** A Firestore failure from contention or overload that outlasted the SDK's own retries. */
-const transientErrorSchema = z.object({
-  code: z.literal([
-    GrpcStatus.ABORTED,
-    GrpcStatus.DEADLINE_EXCEEDED,
-    GrpcStatus.RESOURCE_EXHAUSTED,
-    GrpcStatus.UNAVAILABLE,
-  ]),
-});
+const transientErrorSchema = z.union([
+  z.object({
+    code: z.literal([
+      GrpcStatus.ABORTED,
+      GrpcStatus.DEADLINE_EXCEEDED,
+      GrpcStatus.RESOURCE_EXHAUSTED,
+      GrpcStatus.UNAVAILABLE,
+    ]),
+  }),
+  // A read that was in flight when its transaction was aborted.
+  z.object({
+    code: z.literal(GrpcStatus.INVALID_ARGUMENT),
+    details: z.string().regex(/transaction (has expired|is invalid)/i),
+  }),
+]);
+
+/** A lone surrogate has no UTF-8 encoding, so Firestore rejects a write that contains one. */
+function replaceLoneSurrogates<Data>(data: Data): Data {
+  return cloneDeepWith(data, value =>
+    typeof value === 'string' ? value.replace(/\p{Surrogate}/gu, '\ufffd') : undefined,
+  );
+}
 
 function toHttpsError(functionName: string, error: unknown): HttpsError {
   if (error instanceof AppError && error.code !== 'offline') {
@@ -78,7 +93,7 @@ export function createCallable<
         const message = parsedRequest.error.issues[0]?.message ?? 'That request isn’t valid.';
         throw new AppError('invalid-argument', message);
       }
-      const result = await handleRequest(parsedRequest.data, {
+      const result = await handleRequest(replaceLoneSurrogates(parsedRequest.data), {
         ...caller,
         clientAddress: getClientAddress(request),
         signal: response?.signal,
