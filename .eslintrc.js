@@ -18,7 +18,13 @@ module.exports = {
       excludedFiles: ['*.test.*'],
       extends: ['./test/phone/hermes.eslintrc.js'],
     },
-    { files: ['test/**'], env: { jest: true } },
+    // tsc does not check tests, so ESLint must find their undefined names.
+    {
+      files: ['test/**', '*.test.*'],
+      env: { jest: true, browser: true },
+      globals: { NodeJS: 'readonly' },
+      rules: { 'no-undef': 'error' },
+    },
     {
       files: ['*.ts', '*.tsx'],
       rules: { '@typescript-eslint/no-explicit-any': 'error', 'no-redeclare': 'off' },
