@@ -3,6 +3,7 @@ import type { SearchFilters, WinerySummary } from '@corklight/core/catalog';
 import { calculateWeightedRating, compareByRating } from '@corklight/core/ratings';
 import { calculateMatchScore, type Taste } from '@corklight/core/taste';
 import once from 'lodash/once';
+import times from 'lodash/times';
 import type { CatalogEntry } from './catalogEntry';
 import { selectPage, selectTop } from './paging';
 import { createWineTokenizer, tokenizeWinery } from './searchTerms';
@@ -103,16 +104,18 @@ export function createCatalogIndex(entries: CatalogEntry[]): CatalogIndex {
       return { wineries: items, ...page };
     },
 
-    rankByTaste(taste, { limit, filter }) {
-      const matches = (filter ? entries.filter(filter) : entries).map(wine => ({
-        wine,
-        score: calculateMatchScore(taste, wine),
-      }));
-      return selectTop(
-        matches,
-        limit,
-        (first, second) => second.score - first.score || compareByRating(first.wine, second.wine),
-      ).map(({ wine }) => wine);
+    rankByTaste(taste, { limit, filter = () => true }) {
+      // Scores are integers from 0 to 100, so only the best buckets need filtering and sorting.
+      const winesByScore = times(101, (): CatalogEntry[] => []);
+      for (const wine of entries) {
+        winesByScore[calculateMatchScore(taste, wine)].push(wine);
+      }
+      const rankedWines: CatalogEntry[] = [];
+      for (let score = 100; score >= 0 && rankedWines.length < limit; score--) {
+        const wines = winesByScore[score].filter(filter);
+        rankedWines.push(...selectTop(wines, limit - rankedWines.length, compareByRating));
+      }
+      return rankedWines;
     },
   };
 }

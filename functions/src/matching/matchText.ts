@@ -19,6 +19,8 @@ interface ParsedText extends TextEvidence {
 const MIN_WINERY_COVERAGE = 0.5;
 const MIN_MARGIN = 1;
 const LOOKUP_TOKEN_COUNT = 2;
+/** A token that more wines share, such as "cabernet", identifies none of them. */
+const MAX_LOOKUP_WINE_COUNT = 1000;
 /** Lists abbreviate states and countries. */
 const PLACE_CODES = new Set(['ca', 'or', 'wa', 'ny', 'bc', 'nz', 'fr', 'it', 'es', 'us']);
 
@@ -82,7 +84,8 @@ function listCandidateIndexes(
     lookupTokens.map(token => postings.get(token)).filter(list => list !== undefined);
   const properLists = getPostingLists(properTokens);
   const lookupLists = properTokens.length > 0 ? properLists : getPostingLists([...tokens.keys()]);
-  const wineIndexes = union(...sortBy(lookupLists, 'length').slice(0, LOOKUP_TOKEN_COUNT));
+  const selectiveLists = lookupLists.filter(list => list.length <= MAX_LOOKUP_WINE_COUNT);
+  const wineIndexes = union(...sortBy(selectiveLists, 'length').slice(0, LOOKUP_TOKEN_COUNT));
   const tokenCounts = wineIndexes.map(
     wineIndex => properLists.filter(list => sortedIndexOf(list, wineIndex) >= 0).length,
   );
