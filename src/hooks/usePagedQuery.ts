@@ -12,6 +12,7 @@ interface ResultPage<Item, Cursor> {
 export function usePagedQuery<Item extends { id: string }, Cursor = string>(
   queryKey: unknown[],
   fetchPage: (cursor: Cursor | null) => Promise<ResultPage<Item, Cursor>>,
+  { enabled = true } = {},
 ) {
   type Page = ResultPage<Item, Cursor>;
   const query = useInfiniteQuery<
@@ -22,6 +23,7 @@ export function usePagedQuery<Item extends { id: string }, Cursor = string>(
     { cursor: Cursor | null }
   >({
     queryKey,
+    enabled,
     queryFn: ({ pageParam }) => fetchPage(pageParam.cursor),
     initialPageParam: { cursor: null },
     getNextPageParam: ({ nextCursor }) => (nextCursor === null ? null : { cursor: nextCursor }),

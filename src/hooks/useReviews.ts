@@ -6,7 +6,6 @@ import type {
   ReviewInput,
 } from '@corklight/core/reviews';
 import type { Tier } from '@corklight/core/tiers';
-import { isPrivateWineId } from '@corklight/core/wine';
 import { queryOptions, skipToken, useMutation, useQuery } from '@tanstack/react-query';
 import uniqBy from 'lodash/uniqBy';
 import {
@@ -42,14 +41,17 @@ export function useOwnReview(userId: string, wineId: string) {
 }
 
 /** A wine's reviews by authors of `tier`, or of all tiers. The member's own comes first, even if hidden. */
-export function useWineReviews(wineId: string, tier: Tier | null) {
+export function useWineReviews(
+  wineId: string,
+  tier: Tier | null,
+  { enabled }: { enabled: boolean },
+) {
   const member = useMember();
-  const isPrivate = isPrivateWineId(wineId);
-  const ownQuery = useQuery({ ...getOwnReviewOptions(member?.id, wineId), enabled: !isPrivate });
+  const ownQuery = useQuery({ ...getOwnReviewOptions(member?.id, wineId), enabled });
   const query = usePagedQuery<PublicReview, ReviewCursor>(
     ['reviews', member?.id, wineId, tier],
-    async cursor =>
-      isPrivate ? { items: [], nextCursor: null } : fetchReviewPage(wineId, tier, cursor),
+    cursor => fetchReviewPage(wineId, tier, cursor),
+    { enabled },
   );
   const ownReview = ownQuery.data?.review;
   const pinnedReviews: PublicReview[] =

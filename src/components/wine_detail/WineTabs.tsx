@@ -28,7 +28,7 @@ export function WineTabs({ wine }: { wine: Wine }) {
   const [tier, setTier] = useState<Tier | null>(null);
   const [menuReview, setMenuReview] = useState<PublicReview | null>(null);
   const isOverview = tab === 'overview';
-  const reviewQuery = useWineReviews(wine.id, tier);
+  const reviewQuery = useWineReviews(wine.id, tier, { enabled: !isOverview });
   return (
     <>
       <QueryList
