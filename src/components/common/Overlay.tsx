@@ -9,18 +9,23 @@ interface OverlayProps {
   children: ReactNode;
 }
 
+function WindowOverlay({ onRequestClose, children }: Omit<OverlayProps, 'label'>) {
+  // Unlike a Modal, it does not take the focus from the field beneath it.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
+  return (
+    <FullWindowOverlay>
+      <View onAccessibilityEscape={onRequestClose} style={StyleSheet.absoluteFill}>
+        {children}
+      </View>
+    </FullWindowOverlay>
+  );
+}
+
 /** A modal layer above the whole app, shown while mounted. */
 export function Overlay({ label, onRequestClose, children }: OverlayProps) {
-  useLayoutEffect(() => Keyboard.dismiss(), []);
-  // UIKit refuses to present a Modal while another is shown or closing. A window overlay has no such limit.
+  // UIKit refuses to present a Modal while another is shown or closing.
   if (Platform.OS === 'ios') {
-    return (
-      <FullWindowOverlay>
-        <View onAccessibilityEscape={onRequestClose} style={StyleSheet.absoluteFill}>
-          {children}
-        </View>
-      </FullWindowOverlay>
-    );
+    return <WindowOverlay onRequestClose={onRequestClose}>{children}</WindowOverlay>;
   }
   return (
     <Modal
