@@ -74,7 +74,7 @@ describe('secrets', () => {
       const fields = { ...(await row.createRecords?.(callers)), ...(await row.getFields?.()) };
       // With a stored questionId, sommelierChat would return the stored reply and not call the model.
       const request = omit(fields, 'questionId');
-      const guestRequest = { ...(await row.getFields?.()) };
+      const guestRequest = { ...request, ...(await row.getFields?.()) };
       const readNames = recordEnvironmentReads();
 
       await runCallable(

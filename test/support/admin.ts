@@ -1,4 +1,9 @@
 // Must be evaluated before the Admin SDK reads the environment.
 import './environment';
 
-export { auth, firestore } from '../../functions/src/platform/database';
+import { retryClosedTransactions } from '../../dev/functions/retryClosedTransactions';
+import { auth, firestore } from '../../functions/src/platform/database';
+
+retryClosedTransactions(firestore);
+
+export { auth, firestore };
