@@ -1,10 +1,4 @@
-function restrictImports(...patterns) {
-  const toolingPattern = {
-    group: ['**/dev/**', '**/test/**'],
-    message: 'Product code must not import from dev/ or test/.',
-  };
-  return { 'no-restricted-imports': ['error', { patterns: [toolingPattern, ...patterns] }] };
-}
+const importZones = require('./importLayers');
 
 module.exports = {
   root: true,
@@ -30,17 +24,32 @@ module.exports = {
       rules: { '@typescript-eslint/no-explicit-any': 'error', 'no-redeclare': 'off' },
     },
     {
-      files: ['core/**', 'functions/**', 'catalog/**', 'scripts/**', 'src/api/**'],
-      excludedFiles: ['*.test.*'],
-      rules: restrictImports(),
+      files: ['*.js', '*.ts', '*.tsx'],
+      excludedFiles: ['*.test.*', 'test/**'],
+      plugins: ['import'],
+      settings: {
+        'import/resolver': 'typescript',
+        'import/extensions': ['.js', '.ts', '.tsx'],
+        'import/ignore': ['node_modules'],
+      },
+      rules: {
+        'import/no-restricted-paths': ['error', { basePath: __dirname, zones: importZones }],
+        'import/no-cycle': 'error',
+      },
     },
     {
       files: ['App.tsx', 'src/**'],
       excludedFiles: ['*.test.*', 'src/api/**'],
-      rules: restrictImports({
-        group: ['firebase/*'],
-        message: 'Only src/api may import the Firebase SDK.',
-      }),
+      rules: {
+        'no-restricted-imports': [
+          'error',
+          {
+            patterns: [
+              { group: ['firebase/*'], message: 'Only src/api may import the Firebase SDK.' },
+            ],
+          },
+        ],
+      },
     },
   ],
 };

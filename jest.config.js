@@ -41,7 +41,9 @@ module.exports = {
     {
       ...nodeProject,
       displayName: 'server',
-      testMatch: ['<rootDir>/{core,functions,catalog,scripts,dev,test/static}/**/*.test.ts'],
+      testMatch: [
+        '<rootDir>/{core,server_core,functions,catalog,scripts,dev,test/static}/**/*.test.ts',
+      ],
     },
     { ...nodeProject, displayName: 'phone', testMatch: ['<rootDir>/test/phone/**/*.test.ts'] },
     {

@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { AppError } from '@corklight/core/errors';
-import { readTable, type TableRow } from '../functions/src/tables/readTable';
+import { readTable, type TableRow } from '../server_core/tables/readTable';
 import { BC_PRICE_LIST_FORMAT } from './formats/bcPriceList';
 import type { CatalogFormat } from './formats/catalogFormat';
 import { CORKLIGHT_CSV_FORMAT, STARTER_FORMAT } from './formats/corklightCsv';

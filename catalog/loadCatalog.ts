@@ -3,14 +3,10 @@ import type { Winery } from '@corklight/core/wine';
 import once from 'lodash/once';
 import sortBy from 'lodash/sortBy';
 import uniq from 'lodash/uniq';
-import { getPrecedence } from '../functions/src/catalog/merging/mergeRecords';
-import {
-  completeWine,
-  type ImportedWine,
-  type WineRecord,
-} from '../functions/src/catalog/merging/wineRecord';
-import { WineRegistry } from '../functions/src/catalog/merging/wineRegistry';
-import { buildWineries } from '../functions/src/catalog/wineries';
+import { getPrecedence } from './merging/mergeRecords';
+import { completeWine, type ImportedWine, type WineRecord } from './merging/wineRecord';
+import { WineRegistry } from './merging/wineRegistry';
+import { buildWineries } from '../server_core/wineries';
 import { listCatalogFiles, readCatalogFile } from './catalogFiles';
 import { BC_PRICE_LIST_FORMAT } from './formats/bcPriceList';
 import { readRows } from './formats/catalogFormat';

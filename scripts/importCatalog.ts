@@ -4,7 +4,7 @@ import { formatCount } from '@corklight/core/text';
 import groupBy from 'lodash/groupBy';
 import throttle from 'lodash/throttle';
 import { loadCatalog, type SkippedRow } from '../catalog/loadCatalog';
-import type { PublishProgress } from '../functions/src/catalog/publishCatalog';
+import type { PublishProgress } from './catalog/publishCatalog';
 import { runCommand } from './runCommand';
 import { assertEmulatorRunning, selectProject } from './selectProject';
 
@@ -57,7 +57,7 @@ runCommand(async () => {
 
   await assertEmulatorRunning();
   console.log(`Importing into ${target}…`);
-  const { publishCatalog } = await import('../functions/src/catalog/publishCatalog');
+  const { publishCatalog } = await import('./catalog/publishCatalog');
   const { addedCount, updatedCount, unchangedCount } = await publishCatalog(
     { wines },
     printProgress,

@@ -1,5 +1,5 @@
-import type { WineRecord } from '../../functions/src/catalog/merging/wineRecord';
-import type { TableRow } from '../../functions/src/tables/readTable';
+import type { WineRecord } from '../merging/wineRecord';
+import type { TableRow } from '../../server_core/tables/readTable';
 
 /** Thrown while reading a row, to skip it. `message` is the reason that the operator sees. */
 export class RowError extends Error {}

@@ -2,7 +2,7 @@ import { findWineTerms } from '@corklight/core/knowledge/findWineTerms';
 import { tokenizeText } from '@corklight/core/text';
 import { toTitleCase } from '@corklight/core/toTitleCase';
 import memoize from 'lodash/memoize';
-import { parseDecimal } from '../../functions/src/tables/parseDecimal';
+import { parseDecimal } from '../../server_core/tables/parseDecimal';
 import { RowError } from './catalogFormat';
 
 const MAX_NAME_LENGTH = 200;

@@ -9,10 +9,10 @@ import { WINE_TYPES, type WineType } from '@corklight/core/wine';
 import memoize from 'lodash/memoize';
 import uniq from 'lodash/uniq';
 import { z } from 'zod';
-import { hashText } from '../../functions/src/catalog/hashText';
-import { createWineRecord, type WineRecord } from '../../functions/src/catalog/merging/wineRecord';
-import { parseDecimal } from '../../functions/src/tables/parseDecimal';
-import type { TableRow } from '../../functions/src/tables/readTable';
+import { hashText } from '../../server_core/hashText';
+import { createWineRecord, type WineRecord } from '../merging/wineRecord';
+import { parseDecimal } from '../../server_core/tables/parseDecimal';
+import type { TableRow } from '../../server_core/tables/readTable';
 import { RowError, type CatalogFormat } from './catalogFormat';
 import {
   dropPlaceholder,

@@ -1,8 +1,8 @@
 import { readWineStyle, type WineStyleInput } from '@corklight/core/knowledge/readWineStyle';
 import { normalizeText } from '@corklight/core/text';
 import type { WineType } from '@corklight/core/wine';
-import { createWineRecord, type WineRecord } from '../../functions/src/catalog/merging/wineRecord';
-import type { TableRow } from '../../functions/src/tables/readTable';
+import { createWineRecord, type WineRecord } from '../merging/wineRecord';
+import type { TableRow } from '../../server_core/tables/readTable';
 import { RowError, type CatalogFormat } from './catalogFormat';
 import {
   dropPlaceholder,

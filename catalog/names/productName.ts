@@ -2,7 +2,7 @@ import { findWineTerms } from '@corklight/core/knowledge/findWineTerms';
 import { tokenizeText } from '@corklight/core/text';
 import type { Vintage } from '@corklight/core/vintage';
 import memoize from 'lodash/memoize';
-import { PARTICLES } from '../../functions/src/catalog/merging/wineryKey';
+import { PARTICLES } from '../merging/wineryKey';
 
 /** The BC list cuts names at this length. */
 const MAX_LISTED_LENGTH = 60;

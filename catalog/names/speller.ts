@@ -5,9 +5,9 @@ import { toTitleCase } from '@corklight/core/toTitleCase';
 import groupBy from 'lodash/groupBy';
 import memoize from 'lodash/memoize';
 import rangeRight from 'lodash/rangeRight';
-import type { WineRecord } from '../../functions/src/catalog/merging/wineRecord';
-import { tokenizeIdentity } from '../../functions/src/catalog/merging/wineryKey';
-import { sortByFrequency } from '../../functions/src/catalog/wineries';
+import type { WineRecord } from '../merging/wineRecord';
+import { tokenizeIdentity } from '../merging/wineryKey';
+import { sortByFrequency } from '../../server_core/wineries';
 
 const MAX_PHRASE_WORD_COUNT = 6;
 const CAPITALIZED_WORD = /\p{Lu}\p{Ll}{3,}/gu;

@@ -4,12 +4,8 @@ import inRange from 'lodash/inRange';
 import memoize from 'lodash/memoize';
 import range from 'lodash/range';
 import SearchableMap from 'minisearch/SearchableMap';
-import type { WineRecord } from '../../functions/src/catalog/merging/wineRecord';
-import {
-  getWineryKey,
-  isDistinctiveToken,
-  tokenizeIdentity,
-} from '../../functions/src/catalog/merging/wineryKey';
+import type { WineRecord } from '../merging/wineRecord';
+import { getWineryKey, isDistinctiveToken, tokenizeIdentity } from '../merging/wineryKey';
 import { measureStyleShare, type ProductName } from './productName';
 import {
   findMaxWineryLength,

@@ -1,6 +1,6 @@
 import { parseArgs } from 'node:util';
 import { loadCatalog } from '../../catalog/loadCatalog';
-import { publishCatalog } from '../../functions/src/catalog/publishCatalog';
+import { publishCatalog } from '../../scripts/catalog/publishCatalog';
 import { runCommand } from '../../scripts/runCommand';
 import { addSampleBarcodes } from './sampleBarcodes';
 import { seedSamples } from './seedSamples';

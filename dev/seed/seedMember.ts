@@ -4,6 +4,7 @@ import {
   type BottleFields,
   type TastingFields,
 } from '@corklight/core/cellar/records';
+import { COLLECTIONS, type CollectionName } from '@corklight/core/collections';
 import { DAY_MS } from '@corklight/core/primitives';
 import { TOKEN_AMOUNTS } from '@corklight/core/rewards';
 import { calculateMatchScore, pickTaste } from '@corklight/core/taste';
@@ -16,11 +17,11 @@ import {
   getPalateReference,
   getUserReference,
   readPalateProfile,
-} from '../../functions/src/accounts/users';
+} from '../../functions/src/platform/users';
 import { recountJourney } from '../../functions/src/journal/recountJourney';
 import { setModeratorRole } from '../../functions/src/moderation/setModeratorRole';
 import { firestore } from '../../functions/src/platform/database';
-import { getAwardReference } from '../../functions/src/rewards/ledger';
+import { getAwardReference } from '../../functions/src/tokens/ledger';
 import { redeemPerk } from '../../functions/src/rewards/redemptions';
 import type { SampleAccount } from './sampleAccounts';
 
@@ -42,7 +43,7 @@ function getPastDate(dayCount: number): Date {
 
 function writeSyncedRecord(
   batch: WriteBatch,
-  collectionName: string,
+  collectionName: CollectionName,
   record: Record<string, unknown> & { id: string; userId: string; createdAt: Date },
 ): void {
   batch.set(firestore.collection(collectionName).doc(record.id), {
@@ -69,13 +70,13 @@ function writeTastings(batch: WriteBatch, userId: string, wines: Wine[]): void {
       isNonVintage: wine.isNonVintage,
       tastedOn: lightFormat(createdAt, 'yyyy-MM-dd'),
     };
-    writeSyncedRecord(batch, 'tastings', { ...fields, id, userId, createdAt });
+    writeSyncedRecord(batch, COLLECTIONS.tastings, { ...fields, id, userId, createdAt });
 
     const source = { userId, kind: 'tasting', refId: id };
     const award = { earnedAmount: amount, reversedAmount: null, unreportedAmount: null };
     const event = { id, amount, title: formatWineTitle(wine), createdAt };
     batch.set(getAwardReference(userId, 'tasting', id), { ...source, ...award });
-    batch.set(firestore.collection('tokenEvents').doc(id), { ...source, ...event });
+    batch.set(firestore.collection(COLLECTIONS.tokenEvents).doc(id), { ...source, ...event });
   }
   batch.update(getUserReference(userId), {
     tokenBalance: FieldValue.increment(wines.length * amount),
@@ -89,7 +90,12 @@ function writeCellar(batch: WriteBatch, userId: string, wines: Wine[]): void {
   const special = { id: `${userId}-special`, name: 'Special occasions' };
   for (const collection of [everyday, special]) {
     const isDefault = collection === everyday;
-    writeSyncedRecord(batch, 'cellarCollections', { ...collection, isDefault, userId, createdAt });
+    writeSyncedRecord(batch, COLLECTIONS.cellarCollections, {
+      ...collection,
+      isDefault,
+      userId,
+      createdAt,
+    });
   }
   for (const [index, wine] of wines.entries()) {
     const isSpecial = wine.curatedTier === 'expert' || index === 0;
@@ -108,7 +114,7 @@ function writeCellar(batch: WriteBatch, userId: string, wines: Wine[]): void {
       note: '',
     };
     const id = `${userId}-${index}`;
-    writeSyncedRecord(batch, 'cellarBottles', { ...fields, id, userId, createdAt });
+    writeSyncedRecord(batch, COLLECTIONS.cellarBottles, { ...fields, id, userId, createdAt });
   }
 }
 
@@ -133,7 +139,7 @@ export async function seedMember(userId: string, account: SampleAccount, wines: 
   writeCellar(batch, userId, rankedWines.slice(0, BOTTLE_COUNT));
   for (const { id: wineId } of rankedWines.slice(0, FAVORITE_COUNT)) {
     const favorite = { userId, wineId, createdAt: quizTakenAt };
-    batch.set(firestore.collection('favorites').doc(`${userId}_${wineId}`), favorite);
+    batch.set(firestore.collection(COLLECTIONS.favorites).doc(`${userId}_${wineId}`), favorite);
   }
   await batch.commit();
 

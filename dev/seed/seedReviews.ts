@@ -1,3 +1,4 @@
+import { COLLECTIONS } from '@corklight/core/collections';
 import { DAY_MS } from '@corklight/core/primitives';
 import { ratingsSchema } from '@corklight/core/ratings';
 import type { Review } from '@corklight/core/reviews';
@@ -5,10 +6,10 @@ import { TIERS, type Tier } from '@corklight/core/tiers';
 import type { Wine } from '@corklight/core/wine';
 import { Timestamp } from 'firebase-admin/firestore';
 import sortBy from 'lodash/sortBy';
-import { createUser } from '../../functions/src/accounts/users';
-import { hashText } from '../../functions/src/catalog/hashText';
+import { createUser } from '../../functions/src/platform/users';
+import { hashText } from '../../server_core/hashText';
 import { writeWineRatings } from '../../functions/src/catalog/snapshots';
-import { reportContent } from '../../functions/src/moderation/reports';
+import { reportContent } from '../../functions/src/reviews/reports';
 import { firestore } from '../../functions/src/platform/database';
 import { adjustRatings } from '../../functions/src/reviews/adjustRatings';
 import { getVoteReference, voteSchema } from '../../functions/src/reviews/reconcileRatings';
@@ -70,7 +71,7 @@ function buildReviews(wine: Wine, tier: Tier): Review[] {
 function writeReviews(wines: Wine[]): Promise<void> {
   return firestore.runTransaction(async transaction => {
     const snapshots = await transaction.getAll(
-      ...wines.map(({ id }) => firestore.doc(`wines/${id}`)),
+      ...wines.map(({ id }) => firestore.doc(`${COLLECTIONS.wines}/${id}`)),
     );
     for (const [index, wine] of wines.entries()) {
       let ratings = ratingsSchema.parse(snapshots[index]?.data());

@@ -1,4 +1,4 @@
-import { createServices } from '../../functions/src/services/createServices';
+import { createServices } from '../../functions/src/createServices';
 import type { Services } from '../../functions/src/services/services';
 import { createRuleBasedChatService } from './ruleBasedChat';
 

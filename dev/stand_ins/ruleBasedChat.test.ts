@@ -1,4 +1,4 @@
-import { ratePairings } from '../../functions/src/scans/ratePairings';
+import { ratePairings } from '../../functions/src/list_scans/ratePairings';
 import { extractFact } from '../../functions/src/sommelier/facts';
 import { streamAnswer } from '../../functions/src/sommelier/streamAnswer';
 import { collectReply } from '../../scripts/evaluate_sommelier/scoreCase';

@@ -1,6 +1,9 @@
 import { setTimeout as delay } from 'node:timers/promises';
 import { calculateFoodFit, findFoods } from '@corklight/core/knowledge/foods';
-import { PAIRING_SCHEMA_NAME, type PairingQuestion } from '../../functions/src/scans/ratePairings';
+import {
+  PAIRING_SCHEMA_NAME,
+  type PairingQuestion,
+} from '../../functions/src/list_scans/ratePairings';
 import type { ChatService } from '../../functions/src/services/chat';
 import { FACT_SCHEMA_NAME } from '../../functions/src/sommelier/facts';
 import { findFact } from './sommelier/findFact';

@@ -1,11 +1,12 @@
 import { createAccountFunctions } from './accounts/functions';
+import { createBottleScanFunctions } from './bottle_scans/functions';
 import { createCatalogFunctions } from './catalog/functions';
 import { createDeletionFunctions } from './deletion/functions';
 import { createJournalFunctions } from './journal/functions';
+import { createListScanFunctions } from './list_scans/functions';
 import { createModerationFunctions } from './moderation/functions';
 import { createReviewFunctions } from './reviews/functions';
 import { createRewardFunctions } from './rewards/functions';
-import { createScanFunctions } from './scans/functions';
 import { createSommelierFunctions } from './sommelier/functions';
 import { createTransferFunctions } from './transfer/functions';
 import type { Services } from './services/services';
@@ -13,13 +14,14 @@ import type { Services } from './services/services';
 export function createFunctions(services: Services) {
   return {
     ...createAccountFunctions(services),
+    ...createBottleScanFunctions(services),
     ...createCatalogFunctions(),
     ...createDeletionFunctions(),
     ...createJournalFunctions(),
+    ...createListScanFunctions(services),
     ...createModerationFunctions(),
     ...createReviewFunctions(),
     ...createRewardFunctions(),
-    ...createScanFunctions(services),
     ...createSommelierFunctions(services),
     ...createTransferFunctions(),
   };

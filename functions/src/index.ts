@@ -1,4 +1,4 @@
 import { createFunctions } from './createFunctions';
-import { createServices } from './services/createServices';
+import { createServices } from './createServices';
 
 export = createFunctions(createServices());

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { getWineMatcher } from '../../functions/src/matching/wineMatcher';
 import { loadModels } from '../../functions/src/ocr/models';
-import { createOcrLabelRecognitionService } from '../../functions/src/services/ocrLabelRecognition';
+import { createOcrLabelRecognitionService } from '../../functions/src/bottle_scans/ocrLabelRecognition';
 import type { CreateInspector } from './inspector';
 
 export const createInspector: CreateInspector = async loadWines => {

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { getWineMatcher } from '../../functions/src/matching/wineMatcher';
 import { loadModels } from '../../functions/src/ocr/models';
-import { readWineList } from '../../functions/src/wine_lists/readWineList';
+import { readWineList } from '../../functions/src/list_scans/reader/readWineList';
 import type { CreateInspector } from './inspector';
 
 /** Reads each photo as a list of its own. */

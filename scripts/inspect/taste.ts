@@ -5,7 +5,7 @@ import {
   readStyleCells,
   STARTER_FORMAT,
 } from '../../catalog/formats/corklightCsv';
-import type { TableRow } from '../../functions/src/tables/readTable';
+import type { TableRow } from '../../server_core/tables/readTable';
 import { getErrorMessage } from '../runCommand';
 import type { CreateInspector } from './inspector';
 

@@ -1,4 +1,5 @@
 import { completeSignUpContract, userSchema, type User } from '@corklight/core/account';
+import { COLLECTIONS } from '@corklight/core/collections';
 import { palateProfileSchema, type Palate, type PalateProfile } from '@corklight/core/palate';
 import { pickTaste } from '@corklight/core/taste';
 import { serverTimestamp, setDoc, updateDoc } from 'firebase/firestore/lite';
@@ -7,7 +8,7 @@ import { fetchDocument, getDocumentReference } from './documents';
 import { runRequestAs } from './request';
 
 export function fetchUser(userId: string): Promise<User | null> {
-  return fetchDocument('users', userId, userSchema);
+  return fetchDocument(COLLECTIONS.users, userId, userSchema);
 }
 
 export async function completeSignUp(displayName: string): Promise<User> {
@@ -16,18 +17,18 @@ export async function completeSignUp(displayName: string): Promise<User> {
 
 export function saveDisplayName(userId: string, displayName: string): Promise<void> {
   return runRequestAs(userId, () =>
-    updateDoc(getDocumentReference('users', userId), { displayName }),
+    updateDoc(getDocumentReference(COLLECTIONS.users, userId), { displayName }),
   );
 }
 
 export function fetchPalateProfile(userId: string): Promise<PalateProfile | null> {
-  return fetchDocument('palateProfiles', userId, palateProfileSchema);
+  return fetchDocument(COLLECTIONS.palateProfiles, userId, palateProfileSchema);
 }
 
 export function saveQuizResult(userId: string, palate: Palate): Promise<void> {
   const taste = pickTaste(palate);
   return runRequestAs(userId, () =>
-    setDoc(getDocumentReference('palateProfiles', userId), {
+    setDoc(getDocumentReference(COLLECTIONS.palateProfiles, userId), {
       userId,
       wineType: palate.wineType,
       ...taste,

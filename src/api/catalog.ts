@@ -7,6 +7,7 @@ import {
   searchWineriesContract,
   type SearchFilters,
 } from '@corklight/core/catalog';
+import { COLLECTIONS } from '@corklight/core/collections';
 import { idSchema } from '@corklight/core/primitives';
 import type { Taste } from '@corklight/core/taste';
 import { winerySchema, wineSchema, type Wine, type Winery } from '@corklight/core/wine';
@@ -16,7 +17,9 @@ import { fetchDocument } from './documents';
 
 /** `wineId` can come from a link, so an invalid id resolves to null like a missing wine. */
 export async function fetchCatalogWine(wineId: string): Promise<Wine | null> {
-  return idSchema.safeParse(wineId).success ? fetchDocument('wines', wineId, wineSchema) : null;
+  return idSchema.safeParse(wineId).success
+    ? fetchDocument(COLLECTIONS.wines, wineId, wineSchema)
+    : null;
 }
 
 /** Ids with no wine are omitted. */
@@ -31,7 +34,7 @@ export async function fetchCatalogWines(wineIds: readonly string[]): Promise<Win
 
 export async function fetchWinery(wineryId: string): Promise<Winery | null> {
   return idSchema.safeParse(wineryId).success
-    ? fetchDocument('wineries', wineryId, winerySchema)
+    ? fetchDocument(COLLECTIONS.wineries, wineryId, winerySchema)
     : null;
 }
 

@@ -6,6 +6,7 @@ import {
   type RecordBatch,
   type TableName,
 } from '@corklight/core/cellar/tables';
+import { COLLECTIONS } from '@corklight/core/collections';
 import { AppError, BUSY_MESSAGE, hasErrorCode } from '@corklight/core/errors';
 import { isPrivateWineId } from '@corklight/core/wine';
 import { FirebaseError } from 'firebase/app';
@@ -56,7 +57,7 @@ async function assertWineExists({ change }: Operation): Promise<void> {
     return;
   }
   const reference = getDocumentReference(
-    isPrivateWineId(wineId) ? 'privateWines' : 'wines',
+    isPrivateWineId(wineId) ? COLLECTIONS.privateWines : COLLECTIONS.wines,
     wineId,
   );
   // Read outside the transaction, which any member's review of the wine would otherwise abort.

@@ -1,3 +1,4 @@
+import type { CollectionName } from '@corklight/core/collections';
 import {
   collection,
   doc,
@@ -10,13 +11,13 @@ import type { z } from 'zod';
 import { getFirebase } from './firebase';
 import { runRequest } from './request';
 
-export function getDocumentReference(collectionName: string, id: string) {
+export function getDocumentReference(collectionName: CollectionName, id: string) {
   return doc(getFirebase().firestore, collectionName, id);
 }
 
 /** Reads and validates one document. Resolves to null if it does not exist. */
 export function fetchDocument<Schema extends z.ZodType>(
-  collectionName: string,
+  collectionName: CollectionName,
   id: string,
   schema: Schema,
 ): Promise<z.output<Schema> | null> {
@@ -27,7 +28,7 @@ export function fetchDocument<Schema extends z.ZodType>(
 }
 
 export function queryDocuments<Schema extends z.ZodType>(
-  collectionName: string,
+  collectionName: CollectionName,
   schema: Schema,
   ...constraints: QueryConstraint[]
 ): Promise<z.output<Schema>[]> {

@@ -1,3 +1,4 @@
+import { COLLECTIONS } from '@corklight/core/collections';
 import { deleteDoc, orderBy, serverTimestamp, setDoc, where } from 'firebase/firestore/lite';
 import { z } from 'zod';
 import { getDocumentReference, queryDocuments } from './documents';
@@ -8,7 +9,7 @@ const favoriteSchema = z.object({ wineId: z.string() });
 /** Resolves to wine ids, newest first. */
 export async function fetchFavoriteIds(userId: string): Promise<string[]> {
   const favorites = await queryDocuments(
-    'favorites',
+    COLLECTIONS.favorites,
     favoriteSchema,
     where('userId', '==', userId),
     orderBy('createdAt', 'desc'),
@@ -17,7 +18,7 @@ export async function fetchFavoriteIds(userId: string): Promise<string[]> {
 }
 
 export function saveFavorite(userId: string, wineId: string, isFavorite: boolean): Promise<void> {
-  const reference = getDocumentReference('favorites', `${userId}_${wineId}`);
+  const reference = getDocumentReference(COLLECTIONS.favorites, `${userId}_${wineId}`);
   return runRequestAs(userId, () =>
     isFavorite
       ? setDoc(reference, { userId, wineId, createdAt: serverTimestamp() })

@@ -1,3 +1,4 @@
+import { COLLECTIONS } from '@corklight/core/collections';
 import {
   correctListEntryContract,
   deleteListScanContract,
@@ -28,7 +29,7 @@ export async function parseWineList(
 }
 
 export function fetchListScan(listScanId: string): Promise<ListScan | null> {
-  return fetchDocument('listScans', listScanId, listScanSchema);
+  return fetchDocument(COLLECTIONS.listScans, listScanId, listScanSchema);
 }
 
 export async function setListMeal(listScanId: string, meal: string): Promise<ListScan> {

@@ -1,3 +1,4 @@
+import { COLLECTIONS } from '@corklight/core/collections';
 import type { SavedMatch } from '@corklight/core/savedMatch';
 import { deleteDoc, serverTimestamp, setDoc } from 'firebase/firestore/lite';
 import { getDocumentReference } from './documents';
@@ -5,10 +6,15 @@ import { runRequestAs } from './request';
 
 export function saveMatch(match: Omit<SavedMatch, 'createdAt'>): Promise<void> {
   return runRequestAs(match.userId, () =>
-    setDoc(getDocumentReference('matches', match.id), { ...match, createdAt: serverTimestamp() }),
+    setDoc(getDocumentReference(COLLECTIONS.matches, match.id), {
+      ...match,
+      createdAt: serverTimestamp(),
+    }),
   );
 }
 
 export function deleteMatch(match: SavedMatch): Promise<void> {
-  return runRequestAs(match.userId, () => deleteDoc(getDocumentReference('matches', match.id)));
+  return runRequestAs(match.userId, () =>
+    deleteDoc(getDocumentReference(COLLECTIONS.matches, match.id)),
+  );
 }

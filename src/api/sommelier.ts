@@ -1,3 +1,4 @@
+import { COLLECTIONS } from '@corklight/core/collections';
 import {
   getSommelierStatusContract,
   linkedTextSchema,
@@ -27,7 +28,7 @@ export function fetchSommelierStatus() {
 }
 
 export async function fetchFacts(userId: string): Promise<string[]> {
-  return (await fetchDocument('memories', userId, memorySchema))?.facts ?? [];
+  return (await fetchDocument(COLLECTIONS.memories, userId, memorySchema))?.facts ?? [];
 }
 
 /** Resolves to the facts that remain. */

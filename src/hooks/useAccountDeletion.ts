@@ -1,6 +1,7 @@
 import type { User } from '@corklight/core/account';
 import { useIsMutating, useMutation, useQuery } from '@tanstack/react-query';
 import { deleteAccount, resumeAccountDeletion } from '../stores/accountDeletion';
+import { createQueryKey } from '../stores/queryKeys';
 import { useAppSettings } from './useAppSettings';
 
 const MUTATION_KEY = ['deleteAccount'];
@@ -18,7 +19,7 @@ export function useDeleteAccount(userId: string) {
 export function useDeletionResume({ id, status }: User): void {
   const isDeleting = useIsMutating({ mutationKey: MUTATION_KEY }) > 0;
   useQuery({
-    queryKey: ['deletionResume', id, status],
+    queryKey: createQueryKey('deletionResume', id, status),
     queryFn: () => resumeAccountDeletion(id, status).then(() => null),
     enabled: !isDeleting,
     staleTime: 0,

@@ -1,10 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
 import { refreshAccount } from '../stores/account';
+import { createQueryKey } from '../stores/queryKeys';
 
 /** Refreshes the account store on mount, on reconnection and when the app returns to the foreground. */
 export function useAccountRefresh(userId: string) {
   return useQuery({
-    queryKey: ['account', userId],
+    queryKey: createQueryKey('account', userId),
     queryFn: async () => {
       await refreshAccount(userId);
       return null;

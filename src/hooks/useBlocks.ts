@@ -1,16 +1,20 @@
 import type { BlockedAuthor, PublicReview } from '@corklight/core/reviews';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { blockAuthor, fetchBlockedAuthors, unblockAuthor } from '../api/reviews';
-import { queryClient } from '../stores/queryCache';
+import { invalidateQueries } from '../stores/queryCache';
+import { createQueryKey } from '../stores/queryKeys';
 import { showErrorToast, showToast } from '../stores/toast';
 
 async function applyBlockChange(message: string): Promise<void> {
-  await queryClient.invalidateQueries({ queryKey: ['reviews'] });
+  await invalidateQueries('reviews', 'blockedAuthors');
   showToast(message);
 }
 
 export function useBlockedAuthors(userId: string) {
-  return useQuery({ queryKey: ['reviews', userId, 'blocks'], queryFn: fetchBlockedAuthors });
+  return useQuery({
+    queryKey: createQueryKey('blockedAuthors', userId),
+    queryFn: fetchBlockedAuthors,
+  });
 }
 
 export function useBlockAuthor({ id, authorName }: PublicReview) {

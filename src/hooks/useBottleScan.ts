@@ -1,8 +1,8 @@
 import { hasErrorCode } from '@corklight/core/errors';
-import type { BottleScan, LabelScan } from '@corklight/core/scans';
+import type { BottleScan, LabelScan } from '@corklight/core/bottle_scans/bottleScan';
 import { formatVintage } from '@corklight/core/vintage';
 import { useMutation } from '@tanstack/react-query';
-import { lookUpBarcode, recognizeLabel, rememberBarcode } from '../api/scans';
+import { lookUpBarcode, recognizeLabel, rememberBarcode } from '../api/bottleScans';
 import { getDevice } from '../device/deviceRegistry';
 import { getMember } from '../stores/account';
 import { discardPhotos, readKeptPhoto } from '../stores/keptPhotos';

@@ -9,53 +9,50 @@ import {
   searchWineries,
 } from '../api/catalog';
 import { useMember } from '../stores/account';
-import { queryClient } from '../stores/queryCache';
+import { invalidateQueries } from '../stores/queryCache';
+import { createQueryKey } from '../stores/queryKeys';
 import { usePagedQuery } from './usePagedQuery';
 import { usePalate } from './usePalate';
 import { useRefetchOnFocus } from './useRefetchOnFocus';
 
 // Each text and filter has its own key, so a late reply cannot replace a newer search.
 export function useCatalogSearch(text: string, filters: SearchFilters) {
-  return usePagedQuery(['catalogSearch', text, filters], async cursor => {
+  return usePagedQuery(createQueryKey('catalogSearch', text, filters), async cursor => {
     const { wines, ...page } = await searchCatalog(text, filters, cursor);
     return { ...page, items: wines };
   });
 }
 
 export function useWinerySearch(text: string) {
-  return usePagedQuery(['winerySearch', text], async cursor => {
+  return usePagedQuery(createQueryKey('winerySearch', text), async cursor => {
     const { wineries, ...page } = await searchWineries(text, cursor);
     return { ...page, items: wineries };
   });
 }
 
 export function useWinery(wineryId: string) {
-  return useQuery({ queryKey: ['winery', wineryId], queryFn: () => fetchWinery(wineryId) });
+  return useQuery({
+    queryKey: createQueryKey('winery', wineryId),
+    queryFn: () => fetchWinery(wineryId),
+  });
 }
 
 export function useCountries() {
-  return useQuery({ queryKey: ['countries'], queryFn: fetchCountries });
+  return useQuery({ queryKey: createQueryKey('countries'), queryFn: fetchCountries });
 }
 
 export function useDiscoverFeed() {
-  const userId = useMember()?.id ?? null;
+  const userId = useMember()?.id;
   const palate = usePalate();
   const taste = palate && pickTaste(palate);
   useRefetchOnFocus('discoverFeed');
   return useQuery({
-    queryKey: ['discoverFeed', userId, taste],
+    queryKey: createQueryKey('discoverFeed', userId, taste),
     queryFn: () => fetchDiscoverFeed(taste),
   });
 }
 
-/** Call after a tasting or review, which removes a wine from the picks. */
-export function invalidateDiscoverFeed(): void {
-  void queryClient.invalidateQueries({ queryKey: ['discoverFeed'] });
-}
-
 /** Call after a wine's averages change. */
 export function invalidateRatings(): void {
-  for (const rootKey of ['wine', 'wineSummaries', 'catalogSearch', 'discoverFeed']) {
-    void queryClient.invalidateQueries({ queryKey: [rootKey] });
-  }
+  void invalidateQueries('wine', 'wineSummaries', 'catalogSearch', 'discoverFeed');
 }

@@ -18,11 +18,11 @@ import pick from 'lodash/pick';
 import { useMemo } from 'react';
 import { createStore, useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import type { QueryState } from '../components/common/QueryView';
 import { useAccountStore } from '../stores/account';
 import { getReplica, requestCellarPull } from '../stores/cellar/cellarStore';
 import { isPendingEntry, type OutboxEntry } from '../stores/cellar/outboxStorage';
 import { INITIAL_REPLICA_STATE, type ReplicaState } from '../stores/cellar/replica';
+import type { QueryState } from './queryState';
 
 const guestStore = createStore((): ReplicaState => ({ ...INITIAL_REPLICA_STATE, isLoaded: true }));
 

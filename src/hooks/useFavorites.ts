@@ -3,6 +3,7 @@ import { fetchFavoriteIds, saveFavorite } from '../api/favorites';
 import { getDevice } from '../device/deviceRegistry';
 import { useMember } from '../stores/account';
 import { queryClient } from '../stores/queryCache';
+import { createQueryKey } from '../stores/queryKeys';
 import { showErrorToast } from '../stores/toast';
 import { useRequireMember } from './useRequireMember';
 
@@ -14,7 +15,7 @@ interface FavoriteChange {
 
 function getFavoriteQueryOptions(userId: string | undefined) {
   return queryOptions({
-    queryKey: ['favorites', userId],
+    queryKey: createQueryKey('favorites', userId),
     queryFn: userId ? () => fetchFavoriteIds(userId) : skipToken,
   });
 }

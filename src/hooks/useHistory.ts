@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 import { fetchHistoryPage, type HistoryCollection, type HistoryCursor } from '../api/history';
-import { queryClient } from '../stores/queryCache';
+import { createQueryKey } from '../stores/queryKeys';
 import { usePagedQuery } from './usePagedQuery';
 
 /** The member's documents in `collectionName`, newest first and paged. */
@@ -9,11 +9,7 @@ export function useHistory<Item extends { id: string }>(
   schema: z.ZodType<Item>,
   userId: string,
 ) {
-  return usePagedQuery<Item, HistoryCursor>([collectionName, userId], cursor =>
+  return usePagedQuery<Item, HistoryCursor>(createQueryKey(collectionName, userId), cursor =>
     fetchHistoryPage(collectionName, schema, userId, cursor),
   );
-}
-
-export function invalidateHistory(collectionName: HistoryCollection): void {
-  void queryClient.invalidateQueries({ queryKey: [collectionName] });
 }

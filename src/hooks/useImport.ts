@@ -13,11 +13,16 @@ import { getDevice } from '../device/deviceRegistry';
 import { requestCellarPull } from '../stores/cellar/cellarStore';
 import { confirmAction } from '../stores/dialog';
 import { queryClient } from '../stores/queryCache';
+import { createQueryKey } from '../stores/queryKeys';
 import { showToast } from '../stores/toast';
 import { getToday } from '../utils/calendarDates';
 
 export function useImportHistory(userId: string) {
-  return useQuery({ queryKey: ['imports', userId], queryFn: fetchImports, staleTime: 0 });
+  return useQuery({
+    queryKey: createQueryKey('imports', userId),
+    queryFn: fetchImports,
+    staleTime: 0,
+  });
 }
 
 /** An import or undo, even a partial one, changes the cellar, journal, tier, palate and picks. */
@@ -81,7 +86,7 @@ export function useImport(userId: string) {
       return undoImport(userId, importId, setProgress);
     },
     onSuccess: (keptCount, importId) => {
-      queryClient.setQueryData<ImportRecord[]>(['imports', userId], imports =>
+      queryClient.setQueryData<ImportRecord[]>(createQueryKey('imports', userId), imports =>
         imports?.filter(record => record.id !== importId),
       );
       const keptEntries = formatCount(keptCount, 'entry', 'entries');

@@ -10,24 +10,27 @@ import {
 } from '../api/listScans';
 import { getMember } from '../stores/account';
 import { discardPhotos, readKeptPhoto, setDraftMeal } from '../stores/keptPhotos';
-import { queryClient } from '../stores/queryCache';
+import { invalidateQueries, queryClient } from '../stores/queryCache';
+import { createQueryKey } from '../stores/queryKeys';
 import { showErrorToast } from '../stores/toast';
-import { invalidateHistory } from './useHistory';
 
 export function useListScan(listScanId: string) {
-  return useQuery({ queryKey: ['listScan', listScanId], queryFn: () => fetchListScan(listScanId) });
+  return useQuery({
+    queryKey: createQueryKey('listScan', listScanId),
+    queryFn: () => fetchListScan(listScanId),
+  });
 }
 
 export function cacheListScan(listScan: ListScan): void {
   // A reply can arrive after its member signed out.
   if (listScan.userId === getMember()?.id) {
-    queryClient.setQueryData(['listScan', listScan.id], listScan);
+    queryClient.setQueryData(createQueryKey('listScan', listScan.id), listScan);
   }
 }
 
 function handleListChange(listScan: ListScan): void {
   cacheListScan(listScan);
-  invalidateHistory('listScans');
+  void invalidateQueries('listScans');
 }
 
 export function useListParsing() {
@@ -65,7 +68,9 @@ export function useCorrectListEntry(listScanId: string, entryIndex: number) {
 export function useDeleteListScan(listScanId: string) {
   return useMutation({
     mutationFn: () => deleteListScan(listScanId),
-    onSuccess: () => invalidateHistory('listScans'),
+    onSuccess: () => {
+      void invalidateQueries('listScans');
+    },
     onError: showErrorToast,
   });
 }

@@ -1,4 +1,4 @@
-import type { ReportTarget } from '@corklight/core/moderation';
+import type { ReportReason, ReportTarget } from '@corklight/core/moderation';
 import { formatCount } from '@corklight/core/text';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import {
@@ -6,34 +6,40 @@ import {
   fetchAllPerks,
   fetchHiddenReviews,
   fetchReportedItems,
+  reportContent,
   savePerk,
+  setModeratorRole,
   setReviewHidden,
 } from '../api/moderation';
-import { queryClient } from '../stores/queryCache';
+import { invalidateQueries } from '../stores/queryCache';
+import { createQueryKey } from '../stores/queryKeys';
 import { showErrorToast, showToast } from '../stores/toast';
 import { joinDetails } from '../utils/joinDetails';
 import { usePagedQuery } from './usePagedQuery';
 import { invalidateReviews } from './useReviews';
 
 async function applyModeration(message: string): Promise<void> {
-  await queryClient.invalidateQueries({ queryKey: ['moderation'] });
+  await invalidateQueries('moderation');
   showToast(message);
 }
 
 export function useReportedItems(userId: string) {
   return useQuery({
-    queryKey: ['moderation', userId, 'reports'],
+    queryKey: createQueryKey('moderation', userId, 'reports'),
     queryFn: fetchReportedItems,
     staleTime: 0,
   });
 }
 
 export function useHiddenReviews(userId: string) {
-  return usePagedQuery(['moderation', userId, 'hidden'], fetchHiddenReviews);
+  return usePagedQuery(createQueryKey('moderation', userId, 'hidden'), fetchHiddenReviews);
 }
 
 export function useAllPerks(userId: string) {
-  return useQuery({ queryKey: ['moderation', userId, 'perks'], queryFn: fetchAllPerks });
+  return useQuery({
+    queryKey: createQueryKey('moderation', userId, 'perks'),
+    queryFn: fetchAllPerks,
+  });
 }
 
 export function useSetReviewHidden(reviewId: string, hidden: boolean) {
@@ -64,5 +70,25 @@ export function useSavePerk() {
           duplicateCodeCount > 0 && `${formatCount(duplicateCodeCount, 'duplicate')} skipped`,
         ),
       ),
+  });
+}
+
+export function useSetModeratorRole(onSaved: () => void) {
+  return useMutation({
+    mutationFn: setModeratorRole,
+    onSuccess: ({ displayName }, { isModerator }) => {
+      onSaved();
+      showToast(`${displayName} is ${isModerator ? 'now' : 'no longer'} a moderator`);
+    },
+  });
+}
+
+export function useReportContent(target: ReportTarget, onSent: () => void) {
+  return useMutation({
+    mutationFn: (reason: ReportReason) => reportContent(target, reason),
+    onSuccess: () => {
+      onSent();
+      showToast('Report sent. Thank you.');
+    },
   });
 }

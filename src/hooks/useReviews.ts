@@ -18,20 +18,21 @@ import {
 import { getDevice } from '../device/deviceRegistry';
 import { useMember } from '../stores/account';
 import { confirmAction } from '../stores/dialog';
-import { queryClient } from '../stores/queryCache';
+import { invalidateQueries, queryClient } from '../stores/queryCache';
+import { createQueryKey } from '../stores/queryKeys';
 import { showErrorToast, showToast } from '../stores/toast';
 import { claimTokens } from '../stores/tokens';
 import { invalidateRatings } from './useCatalog';
 import { usePagedQuery } from './usePagedQuery';
 
 export function invalidateReviews(): void {
-  void queryClient.invalidateQueries({ queryKey: ['reviews'] });
+  void invalidateQueries('reviews');
   invalidateRatings();
 }
 
 function getOwnReviewOptions(userId: string | undefined, wineId: string) {
   return queryOptions({
-    queryKey: ['reviews', userId, wineId, 'own'],
+    queryKey: createQueryKey('reviews', userId, wineId, 'own'),
     queryFn: userId ? () => fetchOwnReview(wineId) : skipToken,
   });
 }
@@ -49,7 +50,7 @@ export function useWineReviews(
   const member = useMember();
   const ownQuery = useQuery({ ...getOwnReviewOptions(member?.id, wineId), enabled });
   const query = usePagedQuery<PublicReview, ReviewCursor>(
-    ['reviews', member?.id, wineId, tier],
+    createQueryKey('reviews', member?.id, wineId, tier),
     cursor => fetchReviewPage(wineId, tier, cursor),
     { enabled },
   );

@@ -4,12 +4,16 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { fetchPalateReport, fetchRewards, fetchTastingFlight, redeemPerk } from '../api/rewards';
 import { getDevice } from '../device/deviceRegistry';
 import { updateAccount } from '../stores/account';
-import { queryClient } from '../stores/queryCache';
+import { invalidateQueries } from '../stores/queryCache';
+import { createQueryKey } from '../stores/queryKeys';
 import { showErrorToast } from '../stores/toast';
-import { invalidateHistory } from './useHistory';
 
 export function useRewards(userId: string) {
-  return useQuery({ queryKey: ['rewards', userId], queryFn: fetchRewards, staleTime: 0 });
+  return useQuery({
+    queryKey: createQueryKey('rewards', userId),
+    queryFn: fetchRewards,
+    staleTime: 0,
+  });
 }
 
 export function useRedeemPerk(userId: string) {
@@ -23,22 +27,26 @@ export function useRedeemPerk(userId: string) {
     },
     onError: error => {
       showErrorToast(error);
-      void queryClient.invalidateQueries({ queryKey: ['account', userId] });
+      void invalidateQueries('account');
     },
     onSettled: () => {
-      invalidateHistory('tokenEvents');
-      void queryClient.invalidateQueries({ queryKey: ['rewards', userId] });
+      void invalidateQueries('tokenEvents');
+      void invalidateQueries('rewards');
     },
   });
 }
 
 export function usePalateReport(userId: string) {
-  return useQuery({ queryKey: ['palateReport', userId], queryFn: fetchPalateReport, staleTime: 0 });
+  return useQuery({
+    queryKey: createQueryKey('palateReport', userId),
+    queryFn: fetchPalateReport,
+    staleTime: 0,
+  });
 }
 
 export function useTastingFlight(userId: string, axis: TasteAxis) {
   return useQuery({
-    queryKey: ['tastingFlight', userId, axis],
+    queryKey: createQueryKey('tastingFlight', userId, axis),
     queryFn: () => fetchTastingFlight(axis),
   });
 }

@@ -1,8 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import { deleteMatch, saveMatch } from '../api/matches';
 import { getDevice } from '../device/deviceRegistry';
+import { invalidateQueries } from '../stores/queryCache';
 import { showErrorToast, showToast } from '../stores/toast';
-import { invalidateHistory } from './useHistory';
 
 export function useSaveMatch() {
   return useMutation({
@@ -10,7 +10,7 @@ export function useSaveMatch() {
     onSuccess: () => {
       getDevice().playHaptic('success');
       showToast('Match saved to your profile');
-      invalidateHistory('matches');
+      void invalidateQueries('matches');
     },
     onError: showErrorToast,
   });
@@ -19,7 +19,9 @@ export function useSaveMatch() {
 export function useDeleteMatch() {
   return useMutation({
     mutationFn: deleteMatch,
-    onSuccess: () => invalidateHistory('matches'),
+    onSuccess: () => {
+      void invalidateQueries('matches');
+    },
     onError: showErrorToast,
   });
 }

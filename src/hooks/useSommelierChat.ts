@@ -13,6 +13,7 @@ import { useEffect, useRef, useState } from 'react';
 import { askSommelier } from '../api/sommelier';
 import { getDevice } from '../device/deviceRegistry';
 import { queryClient } from '../stores/queryCache';
+import { createQueryKey } from '../stores/queryKeys';
 import { useHistory } from './useHistory';
 import { useRefetchOnFocus } from './useRefetchOnFocus';
 import { getStatusQueryOptions } from './useSommelierStatus';
@@ -30,7 +31,7 @@ type RequestState =
 
 /** Prepends to the first page, which saves refetching every loaded page after each reply. */
 async function cacheExchange({ question, reply }: Exchange): Promise<void> {
-  const queryKey = ['chatMessages', question.userId];
+  const queryKey = createQueryKey('chatMessages', question.userId);
   await queryClient.cancelQueries({ queryKey });
   queryClient.setQueryData<InfiniteData<{ items: ChatMessage[] }>>(queryKey, data => {
     if (!data) {
@@ -127,4 +128,4 @@ export function useSommelierChat(userId: string) {
   };
 }
 
-export type SommelierChat = ReturnType<typeof useSommelierChat>;
+export type ChatController = ReturnType<typeof useSommelierChat>;

@@ -1,11 +1,12 @@
 import { queryOptions, useMutation, useQuery } from '@tanstack/react-query';
 import { fetchFacts, forgetFacts } from '../api/sommelier';
 import { queryClient } from '../stores/queryCache';
+import { createQueryKey } from '../stores/queryKeys';
 import { showErrorToast } from '../stores/toast';
 
 export function useSommelierMemory(userId: string) {
   const options = queryOptions({
-    queryKey: ['memories', userId],
+    queryKey: createQueryKey('memories', userId),
     queryFn: () => fetchFacts(userId),
     staleTime: 0,
   });

@@ -1,11 +1,12 @@
 import { MINUTE_MS } from '@corklight/core/primitives';
 import { queryOptions, useQuery } from '@tanstack/react-query';
 import { fetchSommelierStatus } from '../api/sommelier';
+import { createQueryKey } from '../stores/queryKeys';
 import { useRefetchOnFocus } from './useRefetchOnFocus';
 
 export function getStatusQueryOptions(userId: string) {
   return queryOptions({
-    queryKey: ['sommelierStatus', userId],
+    queryKey: createQueryKey('sommelierStatus', userId),
     queryFn: fetchSommelierStatus,
     staleTime: 0,
     // Refetches when the quota resets.

@@ -5,10 +5,11 @@ import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
 import keyBy from 'lodash/keyBy';
 import { useEffect, useMemo } from 'react';
 import { fetchCatalogWine, fetchCatalogWines } from '../api/catalog';
-import type { QueryState } from '../components/common/QueryView';
 import { useMember } from '../stores/account';
 import { getReplica, requestCellarPull } from '../stores/cellar/cellarStore';
 import { queryClient } from '../stores/queryCache';
+import { createQueryKey } from '../stores/queryKeys';
+import type { QueryState } from './queryState';
 import { useCellarContents, useIsDownloaded, useReplica } from './useCellar';
 
 /** Whether a private wine that is absent from the device is known not to exist. */
@@ -27,7 +28,7 @@ function usePrivateWine(wineId: string): QueryState<Wine | null> {
 
 /** Fills an empty query with the stored copy of a cellar or journal wine, marked as stale. */
 async function restoreStoredWine(userId: string, wineId: string): Promise<void> {
-  const queryKey = ['wine', wineId];
+  const queryKey = createQueryKey('wine', wineId);
   const isQueryEmpty = () => queryClient.getQueryData(queryKey) === undefined;
   const wine = isQueryEmpty() ? await getReplica(userId).readWineDetails(wineId) : null;
   if (wine && isQueryEmpty()) {
@@ -41,7 +42,7 @@ export function useWineById(wineId: string): QueryState<Wine | null> {
   const isPrivate = isPrivateWineId(wineId);
   const privateQuery = usePrivateWine(wineId);
   const catalogQuery = useQuery({
-    queryKey: ['wine', wineId],
+    queryKey: createQueryKey('wine', wineId),
     queryFn: isPrivate ? skipToken : () => fetchCatalogWine(wineId),
   });
   useEffect(() => {
@@ -56,7 +57,7 @@ export function useWineById(wineId: string): QueryState<Wine | null> {
 export function useWineSummaries(wineIds: readonly string[]): QueryState<WineSummary[]> {
   const catalogIds = wineIds.filter(wineId => !isPrivateWineId(wineId));
   const catalogQuery = useQuery({
-    queryKey: ['wineSummaries', catalogIds],
+    queryKey: createQueryKey('wineSummaries', catalogIds),
     queryFn: () => fetchCatalogWines(catalogIds),
     placeholderData: keepPreviousData,
   });
@@ -81,7 +82,7 @@ export function useWineSummaries(wineIds: readonly string[]): QueryState<WineSum
 /** Makes `wine` available to useWineSummary without a connection. */
 export function cacheWineSummary(wine: WineSummary): void {
   if (!isPrivateWineId(wine.id)) {
-    queryClient.setQueryData(['wineSummaries', [wine.id]], [wine]);
+    queryClient.setQueryData(createQueryKey('wineSummaries', [wine.id]), [wine]);
   }
 }
 

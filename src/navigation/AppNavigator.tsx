@@ -9,20 +9,22 @@ import { useEffect, useState, type ComponentType } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useAccountStore } from '../stores/account';
 import { colors } from '../theme/colors';
+import { BOTTLE_SCAN_ROUTES } from './bottleScanRoutes';
 import { CATALOG_ROUTES } from './catalogRoutes';
 import { CELLAR_ROUTES } from './cellarRoutes';
 import { COMMUNITY_ROUTES } from './communityRoutes';
+import { LIST_SCAN_ROUTES } from './listScanRoutes';
 import type { StackParams } from './routes';
-import { SCAN_ROUTES } from './scanRoutes';
 import { SOMMELIER_ROUTES } from './sommelierRoutes';
 import { TAB_PATHS, TabNavigator } from './TabNavigator';
 import { TRANSFER_ROUTES } from './transferRoutes';
 
 const ROUTES = Object.entries({
+  ...BOTTLE_SCAN_ROUTES,
   ...CATALOG_ROUTES,
   ...CELLAR_ROUTES,
   ...COMMUNITY_ROUTES,
-  ...SCAN_ROUTES,
+  ...LIST_SCAN_ROUTES,
   ...SOMMELIER_ROUTES,
   ...TRANSFER_ROUTES,
 });

@@ -7,21 +7,8 @@ import { SignInScreen } from '../screens/SignInScreen';
 import { WineriesScreen } from '../screens/WineriesScreen';
 import { WineryScreen } from '../screens/WineryScreen';
 import { WineScreen } from '../screens/WineScreen';
+import type { CatalogRouteParams } from './params/catalogParams';
 import type { RouteTable } from './routes';
-
-export type CatalogRouteParams = {
-  Search: undefined;
-  /** `vintage` is the year or "NV" that a scan read; it prefills the cellar and tasting forms. */
-  Wine: { wineId: string; vintage?: string };
-  Winery: { wineryId: string };
-  Wineries: undefined;
-  Picks: undefined;
-  Favorites: undefined;
-  Quiz: undefined;
-  QuizResult: undefined;
-  /** `purpose` completes "Sign up to …". */
-  SignIn: { purpose: string };
-};
 
 export const CATALOG_ROUTES: RouteTable<CatalogRouteParams> = {
   Search: { component: CatalogSearchScreen, path: 'search' },

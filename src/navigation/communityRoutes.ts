@@ -12,25 +12,8 @@ import { RewardsScreen } from '../screens/RewardsScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { TastingFlightsScreen } from '../screens/TastingFlightsScreen';
 import { TokenHistoryScreen } from '../screens/TokenHistoryScreen';
+import type { CommunityRouteParams } from './params/communityParams';
 import type { RouteTable } from './routes';
-
-export type CommunityRouteParams = {
-  ReviewForm: { wineId: string };
-  Rewards: undefined;
-  TokenHistory: undefined;
-  PalateReport: undefined;
-  TastingFlights: undefined;
-  Moderation: undefined;
-  /** Without `perkId`, the form creates a partner perk. */
-  PerkForm: { perkId?: string };
-  Settings: undefined;
-  PublicName: undefined;
-  BlockedAuthors: undefined;
-  CommunityRules: undefined;
-  Privacy: undefined;
-  Credits: undefined;
-  DeleteAccount: undefined;
-};
 
 export const COMMUNITY_ROUTES: RouteTable<CommunityRouteParams> = {
   ReviewForm: { component: ReviewFormScreen, isForm: true },

@@ -1,12 +1,13 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
-import type { CatalogRouteParams } from './catalogRoutes';
-import type { CellarRouteParams } from './cellarRoutes';
-import type { CommunityRouteParams } from './communityRoutes';
-import type { ScanRouteParams } from './scanRoutes';
-import type { SommelierRouteParams, SommelierTabParams } from './sommelierRoutes';
-import type { TransferRouteParams } from './transferRoutes';
+import type { BottleScanRouteParams } from './params/bottleScanParams';
+import type { CatalogRouteParams } from './params/catalogParams';
+import type { CellarRouteParams } from './params/cellarParams';
+import type { CommunityRouteParams } from './params/communityParams';
+import type { ListScanRouteParams } from './params/listScanParams';
+import type { SommelierRouteParams, SommelierTabParams } from './params/sommelierParams';
+import type { TransferRouteParams } from './params/transferParams';
 
 export type TabParams = {
   Discover: undefined;
@@ -18,10 +19,11 @@ export type TabParams = {
 
 export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
-} & CatalogRouteParams &
+} & BottleScanRouteParams &
+  CatalogRouteParams &
   CellarRouteParams &
   CommunityRouteParams &
-  ScanRouteParams &
+  ListScanRouteParams &
   SommelierRouteParams &
   TransferRouteParams;
 

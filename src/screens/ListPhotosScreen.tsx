@@ -2,9 +2,9 @@ import { mealSchema } from '@corklight/core/list_scans/listScan';
 import { Screen } from '../components/common/Screen';
 import { Section } from '../components/common/Section';
 import { SubmitButton } from '../components/common/SubmitButton';
-import { ListProgress } from '../components/wine_list/ListProgress';
-import { MealField } from '../components/wine_list/MealField';
-import { PhotoSlots } from '../components/wine_list/PhotoSlots';
+import { ListProgress } from '../components/list_scans/ListProgress';
+import { MealField } from '../components/list_scans/MealField';
+import { PhotoSlots } from '../components/list_scans/PhotoSlots';
 import { useListParsing } from '../hooks/useListScans';
 import type { ScreenProps } from '../navigation/routes';
 import { setDraftMeal, useKeptPhotoStore } from '../stores/keptPhotos';
@@ -16,7 +16,7 @@ export function ListPhotosScreen({ navigation }: ScreenProps<'ListPhotos'>) {
   function submitList(): void {
     parseList.mutate(
       { photoIds, meal },
-      { onSuccess: listScan => navigation.replace('WineList', { listScanId: listScan.id }) },
+      { onSuccess: listScan => navigation.replace('ListScan', { listScanId: listScan.id }) },
     );
   }
 

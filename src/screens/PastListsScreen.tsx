@@ -25,7 +25,7 @@ function PastLists({ userId }: { userId: string }) {
           detail={joinDetails(formatCount(listScan.entries.length, 'wine'), listScan.meal)}
           onPress={() => {
             cacheListScan(listScan);
-            navigation.navigate('WineList', { listScanId: listScan.id });
+            navigation.navigate('ListScan', { listScanId: listScan.id });
           }}
         />
       )}

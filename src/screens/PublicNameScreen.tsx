@@ -1,15 +1,13 @@
 import { displayNameSchema, type User } from '@corklight/core/account';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMutation } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
-import { saveDisplayName } from '../api/account';
 import { MemberGate } from '../components/account/MemberGate';
 import { FormTextField } from '../components/common/FormTextField';
 import { Screen } from '../components/common/Screen';
 import { SubmitButton } from '../components/common/SubmitButton';
 import { useFormClose } from '../hooks/useFormClose';
-import { updateAccount } from '../stores/account';
+import { useSaveDisplayName } from '../hooks/useSaveDisplayName';
 
 const nameFormSchema = z.object({ displayName: displayNameSchema });
 
@@ -19,10 +17,7 @@ function PublicNameForm({ member }: { member: User }) {
     defaultValues: { displayName: member.displayName },
   });
   const closeForm = useFormClose(formState.isDirty);
-  const save = useMutation({
-    mutationFn: (displayName: string) => saveDisplayName(member.id, displayName),
-    onSuccess: (_result, displayName) => updateAccount(member.id, { user: { displayName } }),
-  });
+  const save = useSaveDisplayName(member.id);
   const submit = handleSubmit(input => save.mutate(input.displayName, { onSuccess: closeForm }));
   return (
     <Screen

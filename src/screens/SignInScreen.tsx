@@ -1,6 +1,5 @@
 import type { User } from '@corklight/core/account';
 import { useEffect, useState } from 'react';
-import { fetchUser } from '../api/account';
 import { CodeForm } from '../components/account/CodeForm';
 import { EmailForm } from '../components/account/EmailForm';
 import { NewMemberForm } from '../components/account/NewMemberForm';
@@ -26,8 +25,7 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>) {
     }
   }
 
-  async function handleAuthenticated(uid: string): Promise<void> {
-    const user = await fetchUser(uid);
+  async function handleAuthenticated(user: User | null): Promise<void> {
     if (!navigation.isFocused()) {
       // The screen was closed while the sign-in was in flight.
       abandonSignIn();

@@ -3,6 +3,7 @@ import { QueryClient } from '@tanstack/react-query';
 import { persistQueryClient, type PersistedClient } from '@tanstack/react-query-persist-client';
 import sortBy from 'lodash/sortBy';
 import type { KeyValueStore } from '../device/types';
+import type { QueryName } from './queryKeys';
 
 const MAX_PERSISTED_QUERIES = 300;
 const STALE_TIME_MS = 30_000;
@@ -50,6 +51,11 @@ export async function startQueryPersistence(
     dehydrateOptions: { shouldDehydrateQuery: query => query.state.data !== undefined },
   });
   await restored;
+}
+
+/** Marks every query with one of `names` as stale. Resolves once the active ones are refetched. */
+export async function invalidateQueries(...names: QueryName[]): Promise<void> {
+  await Promise.all(names.map(name => queryClient.invalidateQueries({ queryKey: [name] })));
 }
 
 export function clearQueryCache(): void {

@@ -1,9 +1,8 @@
 import type { EarningKind, TokenAward, TokenReference } from '@corklight/core/rewards';
 import { formatCount } from '@corklight/core/text';
 import { awardTokens } from '../api/rewards';
-import { invalidateHistory } from '../hooks/useHistory';
 import { getMember, updateAccount } from './account';
-import { queryClient } from './queryCache';
+import { invalidateQueries } from './queryCache';
 import { showToast } from './toast';
 
 function describeAward(kind: EarningKind, { amount, isLimitReached }: TokenAward): string | null {
@@ -25,10 +24,10 @@ export async function claimTokens(
   reference: TokenReference,
 ): Promise<TokenAward | null> {
   const award = await awardTokens(userId, reference).catch(() => null);
-  invalidateHistory('tokenEvents');
+  void invalidateQueries('tokenEvents');
   if (!award) {
     // The server can have changed the balance although the response was lost.
-    void queryClient.invalidateQueries({ queryKey: ['account', userId] });
+    void invalidateQueries('account');
     return null;
   }
   const { tokenBalance, tier, triedCount, palate } = award;

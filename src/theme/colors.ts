@@ -35,7 +35,7 @@ export const colors = {
 } as const;
 export type ColorRole = keyof typeof colors;
 
-export const wineTypeColors: Record<WineType, string> = {
+export const colorsByWineType: Record<WineType, string> = {
   red: '#ef5350',
   white: '#f4d03f',
   rose: '#f1948a',

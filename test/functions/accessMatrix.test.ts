@@ -1,3 +1,4 @@
+import { DELETED_COLLECTIONS } from '@corklight/core/collections';
 import {
   collection,
   deleteDoc,
@@ -13,10 +14,9 @@ import {
 import { initializeApp } from 'firebase-admin/app';
 import { getFirestore } from 'firebase-admin/firestore';
 import { isEqual, mapValues, omit } from 'lodash';
-import { getUserReference } from '../../functions/src/accounts/users';
+import { getUserReference } from '../../functions/src/platform/users';
 import { createFunctions } from '../../functions/src/createFunctions';
-import { MEMBER_COLLECTIONS } from '../../functions/src/deletion/memberCollections';
-import { createServices } from '../../functions/src/services/createServices';
+import { createServices } from '../../functions/src/createServices';
 import { firestore } from '../support/admin';
 import { callFunction } from '../support/callFunction';
 import { buildDefaultCollection, OWNER_ID } from '../support/cellarRecords';
@@ -124,7 +124,7 @@ describe('functions', () => {
 
   async function listOwnedReferences(userId) {
     const snapshots = await Promise.all(
-      MEMBER_COLLECTIONS.map(name =>
+      DELETED_COLLECTIONS.map(name =>
         firestore.collection(name).where('userId', '==', userId).get(),
       ),
     );

@@ -2,7 +2,7 @@ import sharp from 'sharp';
 import { toClientNetwork } from '../../functions/src/platform/caller';
 import { computeHmac } from '../../functions/src/platform/computeHmac';
 import { consumeQuota } from '../../functions/src/platform/quotas';
-import { GUEST_LABEL_QUOTA, MEMBER_LABEL_QUOTA } from '../../functions/src/scans/scanQuotas';
+import { GUEST_LABEL_QUOTA, MEMBER_LABEL_QUOTA } from '../../functions/src/bottle_scans/quotas';
 import { firestore } from '../support/admin';
 import { createBarcode } from '../support/barcodes';
 import { callFunction, resetClientAddress } from '../support/callFunction';

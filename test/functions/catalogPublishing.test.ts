@@ -6,7 +6,7 @@ import { wineSchema } from '@corklight/core/wine';
 import times from 'lodash/times';
 import { loadCatalog } from '../../catalog/loadCatalog';
 import { getCatalogIndex, getTierCollections } from '../../functions/src/catalog/getCatalogIndex';
-import { publishCatalog } from '../../functions/src/catalog/publishCatalog';
+import { publishCatalog } from '../../scripts/catalog/publishCatalog';
 import { writeWineRatings } from '../../functions/src/catalog/snapshots';
 import { firestore } from '../support/admin';
 import { buildWine } from '../support/catalog';

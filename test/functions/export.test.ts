@@ -1,6 +1,6 @@
+import { EXPORTED_COLLECTIONS } from '@corklight/core/collections';
 import { joinAccountPages, joinCsvPages } from '@corklight/core/transfer/exports';
 import times from 'lodash/times';
-import { MEMBER_CONTENT_COLLECTIONS } from '../../functions/src/deletion/memberCollections';
 import { callFunction } from '../support/callFunction';
 import { storeRecords } from '../support/cellarDocuments';
 import {
@@ -107,7 +107,7 @@ describe('a small account', () => {
 
   test('the JSON export has every content collection', async () => {
     const { collections } = await exportAccount(member);
-    expect(Object.keys(collections)).toEqual(['users', ...MEMBER_CONTENT_COLLECTIONS]);
+    expect(Object.keys(collections)).toEqual(['users', ...EXPORTED_COLLECTIONS]);
   });
 
   test('the JSON export has only the live records of its member', async () => {

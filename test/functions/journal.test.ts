@@ -7,7 +7,7 @@ import {
   createUser,
   getPalateReference,
   getUserReference,
-} from '../../functions/src/accounts/users';
+} from '../../functions/src/platform/users';
 import { readRatedWineIds } from '../../functions/src/catalog/ratedWines';
 import { handleCollectionUpdate, handleTastingWrite } from '../../functions/src/journal/functions';
 import { reconcileTasting } from '../../functions/src/journal/reconcileTasting';

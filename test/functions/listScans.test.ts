@@ -1,7 +1,7 @@
 import { calculateMatchScore, calculateMealScore } from '@corklight/core/taste';
 import { consumeQuota } from '../../functions/src/platform/quotas';
-import { correctListEntry, setListMeal } from '../../functions/src/scans/listScans';
-import { LIST_PHOTO_QUOTA, RERANKING_QUOTA } from '../../functions/src/scans/scanQuotas';
+import { correctListEntry, setListMeal } from '../../functions/src/list_scans/listScans';
+import { LIST_PHOTO_QUOTA, RERANKING_QUOTA } from '../../functions/src/list_scans/quotas';
 import { firestore } from '../support/admin';
 import { callFunction, postToFunction } from '../support/callFunction';
 import { createMember } from '../support/members';

@@ -6,7 +6,7 @@ import { intersection, omit, uniq } from 'lodash';
 import { SMTPServer } from 'smtp-server';
 import { HOST } from '../../dev/stack/addresses';
 import { createFunctions } from '../../functions/src/createFunctions';
-import { createServices } from '../../functions/src/services/createServices';
+import { createServices } from '../../functions/src/createServices';
 import { auth } from '../support/admin';
 import { createClientAddress } from '../support/callFunction';
 import { createEmailAddress, createMember } from '../support/members';

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { pickTaste } from '@corklight/core/taste';
 import { Timestamp } from 'firebase-admin/firestore';
 import times from 'lodash/times';
-import { getUserReference, readActiveUser } from '../../functions/src/accounts/users';
+import { getUserReference, readActiveUser } from '../../functions/src/platform/users';
 import { consumeQuota } from '../../functions/src/platform/quotas';
 import {
   answerQuestion,

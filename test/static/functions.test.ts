@@ -7,7 +7,7 @@ import { ROOT_DIRECTORY } from '../../dev/stack/paths';
 import { createBundleOptions } from '../../functions/bundleOptions';
 import { dependencies } from '../../functions/package.json';
 import { createFunctions } from '../../functions/src/createFunctions';
-import { createServices } from '../../functions/src/services/createServices';
+import { createServices } from '../../functions/src/createServices';
 import { findInFile, listSourcePaths, readProjectFile } from './sourceFiles';
 
 const SOURCE_PATHS = listSourcePaths('functions/src');
@@ -79,9 +79,10 @@ describe('the production bundle', () => {
     }));
   });
 
-  test('contains only functions/src and core/src', () => {
+  test('contains only functions/src, core/src and server_core', () => {
     const otherPaths = Object.keys(metafile.inputs).filter(
-      filePath => !/^(functions|core)\/src\//.test(filePath) || filePath.includes('.test.'),
+      filePath =>
+        !/^(functions\/src|core\/src|server_core)\//.test(filePath) || filePath.includes('.test.'),
     );
     expect(otherPaths).toEqual([]);
   });

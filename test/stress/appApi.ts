@@ -11,7 +11,7 @@ export * from '../../src/api/listScans';
 export * from '../../src/api/moderation';
 export * from '../../src/api/reviews';
 export * from '../../src/api/rewards';
-export * from '../../src/api/scans';
+export * from '../../src/api/bottleScans';
 export * from '../../src/api/sommelier';
 export * from '../../src/api/transfer';
 export { inMemoryPersistence, signInWithCustomToken } from 'firebase/auth';

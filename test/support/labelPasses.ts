@@ -1,4 +1,4 @@
-import type { LabelPass } from '../../functions/src/labels/readLabelPasses';
+import type { LabelPass } from '../../functions/src/bottle_scans/reader/readLabelPasses';
 import type { Frame } from '../../functions/src/ocr/recognition';
 
 interface LineOptions {

@@ -12,7 +12,7 @@ import {
   createUser,
   getPalateReference,
   getUserReference,
-} from '../../functions/src/accounts/users';
+} from '../../functions/src/platform/users';
 
 export interface Session {
   uid: string;

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { EMPTY_RATINGS } from '@corklight/core/ratings';
 import type { Wine } from '@corklight/core/wine';
 import isMatch from 'lodash/isMatch';
-import { publishCatalog } from '../../functions/src/catalog/publishCatalog';
+import { publishCatalog } from '../../scripts/catalog/publishCatalog';
 import { writeWineRatings } from '../../functions/src/catalog/snapshots';
 import { firestore } from '../../functions/src/platform/database';
 import { buildWine } from './catalog';

@@ -1,4 +1,4 @@
-import type { TextBox } from '../../functions/src/wine_lists/textBox';
+import type { TextBox } from '../../functions/src/list_scans/reader/textBox';
 
 const CHARACTER_WIDTH = 14;
 const STYLES = {

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { defineContract } from '../callable';
 import { idSchema, timestampSchema } from '../primitives';
-import { base64PhotoSchema } from '../scans';
+import { base64PhotoSchema } from '../bottle_scans/bottleScan';
 import { tasteSchema } from '../taste';
 import { createTextSchema } from '../text';
 import { vintageSchema } from '../vintage';

@@ -1,5 +1,6 @@
 import { randomInt, timingSafeEqual } from 'node:crypto';
 import { EMAIL_CODE_RESEND_DELAY_MS } from '@corklight/core/account';
+import { COLLECTIONS } from '@corklight/core/collections';
 import { AppError } from '@corklight/core/errors';
 import { DAY_MS, HOUR_MS, MINUTE_MS, timestampSchema } from '@corklight/core/primitives';
 import { Timestamp } from 'firebase-admin/firestore';
@@ -45,7 +46,7 @@ const codeRecordSchema = z.object({
 });
 
 function getCodeReference(email: string) {
-  return firestore.collection('emailCodes').doc(computeHmac(email));
+  return firestore.collection(COLLECTIONS.emailCodes).doc(computeHmac(email));
 }
 
 function hashCode(email: string, code: string): string {

@@ -10,7 +10,7 @@ import { RUNTIMES } from '../platform/runtime';
 import type { Services } from '../services/services';
 import { findAuthUser, resolveVerifiedEmail } from './authUsers';
 import { consumeEmailCode, sendEmailCode } from './emailCodes';
-import { createUser } from './users';
+import { createUser } from '../platform/users';
 
 export function createAccountFunctions({ mail }: Services) {
   return {

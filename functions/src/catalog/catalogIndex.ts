@@ -8,8 +8,8 @@ import type { CatalogEntry } from './catalogEntry';
 import { selectPage, selectTop } from './paging';
 import { createWineTokenizer, tokenizeWinery } from './searchTerms';
 import { TextIndex, type TextMatch } from './textIndex';
-import { tokenizeName } from './tokenizeName';
-import { sortByFrequency, summarizeWineries } from './wineries';
+import { tokenizeName } from '@corklight/core/names/tokenizeName';
+import { sortByFrequency, summarizeWineries } from '../../../server_core/wineries';
 
 interface TextQuery {
   /** An empty text matches everything. */

@@ -5,6 +5,7 @@ import {
   searchCatalogContract,
   searchWineriesContract,
 } from '@corklight/core/catalog';
+import { COLLECTIONS } from '@corklight/core/collections';
 import { wineSchema } from '@corklight/core/wine';
 import { createCallable } from '../platform/callable';
 import { firestore } from '../platform/database';
@@ -29,7 +30,9 @@ export function createCatalogFunctions() {
       getWinesContract,
       { access: 'public', runtime: RUNTIMES.standard },
       async ({ wineIds }) => {
-        const references = wineIds.map(wineId => firestore.collection('wines').doc(wineId));
+        const references = wineIds.map(wineId =>
+          firestore.collection(COLLECTIONS.wines).doc(wineId),
+        );
         const snapshots = await firestore.getAll(...references);
         return {
           wines: snapshots

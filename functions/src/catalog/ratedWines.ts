@@ -1,3 +1,4 @@
+import { COLLECTIONS } from '@corklight/core/collections';
 import { z } from 'zod';
 import { firestore, readDocument } from '../platform/database';
 
@@ -8,7 +9,7 @@ const ratedWinesSchema = z.object({
 
 /** The server-only `{ userId, tastedWineIds?, reviewedWineIds? }` document of a member. */
 export function getRatedWinesReference(userId: string) {
-  return firestore.collection('ratedWines').doc(userId);
+  return firestore.collection(COLLECTIONS.ratedWines).doc(userId);
 }
 
 export async function readRatedWineIds(userId: string): Promise<Set<string>> {

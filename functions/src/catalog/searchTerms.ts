@@ -12,7 +12,7 @@ import once from 'lodash/once';
 import union from 'lodash/union';
 import type { CatalogEntry } from './catalogEntry';
 import type { IndexedTerms } from './textIndex';
-import { tokenizeName } from './tokenizeName';
+import { tokenizeName } from '@corklight/core/names/tokenizeName';
 
 const ALTERNATIVE_SPELLINGS = new Map([
   ['saint', 'st'],

@@ -8,7 +8,7 @@ import groupBy from 'lodash/groupBy';
 import unionBy from 'lodash/unionBy';
 import { z } from 'zod';
 import { firestore } from '../platform/database';
-import { hashText } from './hashText';
+import { hashText } from '../../../server_core/hashText';
 
 /** A list of items that is stored as gzipped JSON in `shardCount` documents, split by item id. */
 export interface ShardSet<Item extends { id: string }> {

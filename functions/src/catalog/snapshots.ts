@@ -1,3 +1,4 @@
+import { COLLECTIONS } from '@corklight/core/collections';
 import type { Ratings } from '@corklight/core/ratings';
 import { TIERS } from '@corklight/core/tiers';
 import { FieldValue, type DocumentSnapshot, type Transaction } from 'firebase-admin/firestore';
@@ -10,7 +11,7 @@ export const RATING_SHARD_COUNT = 16;
 const RATING_SHARD_PREFIX = 'ratings-';
 
 /** The wine shards and rating shards, each with `version` and `updatedAt`. A cold start reads all. */
-export const snapshotCollection = firestore.collection('catalogSnapshots');
+export const snapshotCollection = firestore.collection(COLLECTIONS.catalogSnapshots);
 
 export const RATING_FIELDS = { ratingAvg: true, ratingCount: true, ratingByTier: true } as const;
 const unratedEntrySchema = catalogEntrySchema.omit(RATING_FIELDS);
@@ -59,7 +60,7 @@ export function writeWineRatings(transaction: Transaction, wineId: string, ratin
     [ratingAvg, ratingCount],
     ...TIERS.map(tier => [ratingByTier[tier].avg, ratingByTier[tier].count]),
   ];
-  transaction.update(firestore.collection('wines').doc(wineId), {
+  transaction.update(firestore.collection(COLLECTIONS.wines).doc(wineId), {
     ratingAvg,
     ratingCount,
     ratingByTier,

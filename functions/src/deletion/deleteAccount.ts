@@ -1,11 +1,11 @@
+import { COLLECTIONS, DELETED_COLLECTIONS } from '@corklight/core/collections';
 import type { DocumentReference, Query, WriteBatch } from 'firebase-admin/firestore';
 import { findAuthUser } from '../accounts/authUsers';
-import { getUserReference } from '../accounts/users';
+import { getUserReference } from '../platform/users';
 import { logError } from '../platform/callable';
 import { auth, firestore } from '../platform/database';
 import { blockCollection } from '../reviews/blocks';
 import { reviewCollection } from '../reviews/reviewDocuments';
-import { MEMBER_COLLECTIONS } from './memberCollections';
 
 const BATCH_SIZE = 400;
 
@@ -43,7 +43,7 @@ export async function deleteAccount(userId: string): Promise<void> {
   // Anonymised reviews no longer match the `userId` queries that follow.
   await drainQuery(reviewCollection.where('userId', '==', userId), anonymiseReview);
   const queries = [
-    ...MEMBER_COLLECTIONS.map(name => firestore.collection(name).where('userId', '==', userId)),
+    ...DELETED_COLLECTIONS.map(name => firestore.collection(name).where('userId', '==', userId)),
     blockCollection.where('blockedUserId', '==', userId),
   ];
   await Promise.all(queries.map(query => drainQuery(query, deleteDocument)));
@@ -57,7 +57,10 @@ export async function deleteAccount(userId: string): Promise<void> {
 
 /** Finishes the deletions whose device never called again after a failure. */
 export async function resumeDeletions(): Promise<void> {
-  const { docs } = await firestore.collection('users').where('status', '==', 'deleting').get();
+  const { docs } = await firestore
+    .collection(COLLECTIONS.users)
+    .where('status', '==', 'deleting')
+    .get();
   for (const { id } of docs) {
     await deleteAccount(id).catch(error => logError('Resuming a deletion failed', error));
   }

@@ -1,6 +1,7 @@
 import { getDefaultCollectionId } from '@corklight/core/cellar/records';
+import { COLLECTIONS } from '@corklight/core/collections';
 import { FieldValue } from 'firebase-admin/firestore';
-import { readActiveUser } from '../accounts/users';
+import { readActiveUser } from '../platform/users';
 import { firestore } from '../platform/database';
 
 const BATCH_SIZE = 400;
@@ -8,7 +9,7 @@ const BATCH_SIZE = 400;
 /** Returns the number of bottles that it moved. */
 function moveBottleBatch(userId: string, collectionId: string): Promise<number> {
   const bottles = firestore
-    .collection('cellarBottles')
+    .collection(COLLECTIONS.cellarBottles)
     .where('userId', '==', userId)
     .where('collectionId', '==', collectionId)
     .select()

@@ -1,4 +1,5 @@
 import { cellarCollectionSchema, tastingSchema } from '@corklight/core/cellar/records';
+import { COLLECTIONS } from '@corklight/core/collections';
 import { onDocumentUpdated, onDocumentWritten } from 'firebase-functions/v2/firestore';
 import { RUNTIMES } from '../platform/runtime';
 import { emptyCollection } from './emptyCollection';
@@ -25,11 +26,12 @@ export async function handleCollectionUpdate(document: unknown): Promise<void> {
 
 export function createJournalFunctions() {
   return {
-    onTastingWritten: onDocumentWritten({ ...TRIGGER_OPTIONS, document: 'tastings/{id}' }, event =>
-      handleTastingWrite(event.data?.after.data()),
+    onTastingWritten: onDocumentWritten(
+      { ...TRIGGER_OPTIONS, document: `${COLLECTIONS.tastings}/{id}` },
+      event => handleTastingWrite(event.data?.after.data()),
     ),
     onCollectionUpdated: onDocumentUpdated(
-      { ...TRIGGER_OPTIONS, document: 'cellarCollections/{id}' },
+      { ...TRIGGER_OPTIONS, document: `${COLLECTIONS.cellarCollections}/{id}` },
       event => handleCollectionUpdate(event.data?.after.data()),
     ),
   };

@@ -1,4 +1,5 @@
 import type { User } from '@corklight/core/account';
+import { COLLECTIONS } from '@corklight/core/collections';
 import {
   calculateDrift,
   MAX_DRIFT_TASTINGS,
@@ -14,7 +15,7 @@ import isEqual from 'lodash/isEqual';
 import partition from 'lodash/partition';
 import range from 'lodash/range';
 import { z } from 'zod';
-import { getPalateReference, getUserReference, readPalateProfile } from '../accounts/users';
+import { getPalateReference, getUserReference, readPalateProfile } from '../platform/users';
 import { getRatedWinesReference } from '../catalog/ratedWines';
 import { firestore, readDocumentsById } from '../platform/database';
 
@@ -26,15 +27,15 @@ const tastedWineSchema = tasteSchema.extend({ name: z.string(), wineryName: z.st
 export async function readTastedWines(wineIds: string[]) {
   const [privateIds, catalogIds] = partition(wineIds, isPrivateWineId);
   const [privateWines, catalogWines] = await Promise.all([
-    readDocumentsById(firestore.collection('privateWines'), privateIds, tastedWineSchema),
-    readDocumentsById(firestore.collection('wines'), catalogIds, tastedWineSchema),
+    readDocumentsById(firestore.collection(COLLECTIONS.privateWines), privateIds, tastedWineSchema),
+    readDocumentsById(firestore.collection(COLLECTIONS.wines), catalogIds, tastedWineSchema),
   ]);
   return new Map([...privateWines, ...catalogWines]);
 }
 
 export function queryLiveTastings(userId: string): Query {
   return firestore
-    .collection('tastings')
+    .collection(COLLECTIONS.tastings)
     .where('userId', '==', userId)
     .where('isDeleted', '==', false);
 }

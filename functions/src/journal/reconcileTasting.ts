@@ -1,10 +1,11 @@
 import { tastingSchema } from '@corklight/core/cellar/records';
+import { COLLECTIONS } from '@corklight/core/collections';
 import { formatWineTitle } from '@corklight/core/wine';
 import without from 'lodash/without';
-import { readActiveUser } from '../accounts/users';
+import { readActiveUser } from '../platform/users';
 import { getRatedWinesReference } from '../catalog/ratedWines';
 import { firestore } from '../platform/database';
-import { prepareTokenChange } from '../rewards/ledger';
+import { prepareTokenChange } from '../tokens/ledger';
 import {
   prepareDrift,
   queryLiveTastings,
@@ -21,7 +22,7 @@ export function reconcileTasting(userId: string, tastingId: string): Promise<voi
   return firestore.runTransaction(async transaction => {
     const [user, snapshot, ratedWines] = await Promise.all([
       readActiveUser(userId, transaction),
-      transaction.get(firestore.collection('tastings').doc(tastingId)),
+      transaction.get(firestore.collection(COLLECTIONS.tastings).doc(tastingId)),
       transaction.get(getRatedWinesReference(userId)),
     ]);
     if (!user || snapshot.get('userId') !== userId) {

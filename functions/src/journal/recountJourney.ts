@@ -1,5 +1,5 @@
 import uniq from 'lodash/uniq';
-import { readActiveUser } from '../accounts/users';
+import { readActiveUser } from '../platform/users';
 import { firestore } from '../platform/database';
 import { prepareDrift, queryLiveTastings, readWineIds, writeTastedWineIds } from './journey';
 

@@ -12,7 +12,7 @@ import { createCallable } from '../platform/callable';
 import { RUNTIMES } from '../platform/runtime';
 import { listPerks } from '../rewards/perks';
 import { listHiddenReviews, listReportedItems, setReviewHidden } from './moderateReviews';
-import { dismissReports, reportContent } from './reports';
+import { dismissReports, reportContent } from '../reviews/reports';
 import { savePerk } from './savePerk';
 import { setModeratorRole } from './setModeratorRole';
 

@@ -10,10 +10,10 @@ import uniqBy from 'lodash/uniqBy';
 import { z } from 'zod';
 import { firestore, readDocumentsById } from '../platform/database';
 import { readReviewPage, toPublicReviews } from '../reviews/readReviews';
-import { readWineTitles } from '../reviews/readWineTitle';
+import { readWineTitles } from '../catalog/readWineTitle';
 import { prepareRatingChange } from '../reviews/reconcileRatings';
 import { requireReview, reviewCollection } from '../reviews/reviewDocuments';
-import { prepareReportRemoval, reportCollection } from './reports';
+import { prepareReportRemoval, reportCollection } from '../reviews/reports';
 
 const MAX_LISTED_REPORTS = 200;
 

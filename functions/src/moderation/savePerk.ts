@@ -4,7 +4,7 @@ import type { Perk } from '@corklight/core/rewards';
 import type { Transaction } from 'firebase-admin/firestore';
 import uniq from 'lodash/uniq';
 import { firestore } from '../platform/database';
-import { deriveId } from '../rewards/deriveId';
+import { deriveId } from '../platform/deriveId';
 import { partnerCodeCollection, perkCollection, readPerk } from '../rewards/perks';
 
 /** The id depends on the code alone, and used codes are kept, so no code can be stocked twice. */

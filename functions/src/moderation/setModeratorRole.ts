@@ -1,7 +1,7 @@
 import type { User } from '@corklight/core/account';
 import { AppError } from '@corklight/core/errors';
 import { findAuthUser } from '../accounts/authUsers';
-import { getUserReference, readActiveUser } from '../accounts/users';
+import { getUserReference, readActiveUser } from '../platform/users';
 import { auth } from '../platform/database';
 
 /** Sets the custom claim and the `role` field. `callerId` is null for the operator's command. */

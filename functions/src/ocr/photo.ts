@@ -1,6 +1,6 @@
 import sharp, { type Sharp } from 'sharp';
 import { AppError } from '@corklight/core/errors';
-import { MAX_PHOTO_BYTES, PHOTO_SIZE_MESSAGE } from '@corklight/core/scans';
+import { MAX_PHOTO_BYTES, PHOTO_SIZE_MESSAGE } from '@corklight/core/bottle_scans/bottleScan';
 
 /** Interleaved 8-bit RGB pixels. */
 export interface RasterImage {

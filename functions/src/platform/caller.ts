@@ -2,7 +2,7 @@ import type { User } from '@corklight/core/account';
 import { AppError } from '@corklight/core/errors';
 import type { CallableRequest } from 'firebase-functions/v2/https';
 import ipaddr from 'ipaddr.js';
-import { readActiveUser } from '../accounts/users';
+import { readActiveUser } from './users';
 
 /** What a handler knows about its caller at each access level. */
 export interface CallerByAccess {

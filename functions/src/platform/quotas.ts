@@ -1,7 +1,8 @@
 import { createHash } from 'node:crypto';
+import { COLLECTIONS } from '@corklight/core/collections';
 import { AppError } from '@corklight/core/errors';
 import { FieldValue, Timestamp, type Transaction } from 'firebase-admin/firestore';
-import { runMemberTransaction } from '../accounts/runMemberTransaction';
+import { runMemberTransaction } from './runMemberTransaction';
 import { firestore } from './database';
 
 /** A fixed-window rate limit. Windows are aligned to the epoch, so a day is a UTC day. */
@@ -23,7 +24,7 @@ function locateCounter(quota: Quota, subject: QuotaSubject, now: number) {
     .update(`${quota.name}:${windowIndex}:${subjectKey}`)
     .digest('hex');
   return {
-    reference: firestore.collection('quotas').doc(id),
+    reference: firestore.collection(COLLECTIONS.quotas).doc(id),
     resetAt: (windowIndex + 1) * quota.windowMs,
   };
 }

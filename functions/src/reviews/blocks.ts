@@ -1,15 +1,16 @@
+import { COLLECTIONS } from '@corklight/core/collections';
 import { AppError } from '@corklight/core/errors';
 import type { BlockedAuthor } from '@corklight/core/reviews';
 import compact from 'lodash/compact';
 import sortBy from 'lodash/sortBy';
 import { z } from 'zod';
-import { runMemberTransaction } from '../accounts/runMemberTransaction';
-import { readActiveUser, readDisplayNames } from '../accounts/users';
+import { runMemberTransaction } from '../platform/runMemberTransaction';
+import { readActiveUser, readDisplayNames } from '../platform/users';
 import { firestore, readDocument } from '../platform/database';
-import { deriveId } from '../rewards/deriveId';
+import { deriveId } from '../platform/deriveId';
 import { requireReview } from './reviewDocuments';
 
-export const blockCollection = firestore.collection('blocks');
+export const blockCollection = firestore.collection(COLLECTIONS.blocks);
 
 const blockSchema = z.object({ id: z.string(), userId: z.string(), blockedUserId: z.string() });
 

@@ -1,3 +1,4 @@
+import { COLLECTIONS } from '@corklight/core/collections';
 import {
   blockAuthorContract,
   deleteReviewContract,
@@ -68,7 +69,7 @@ export function createReviewFunctions() {
 
     // The callables update the averages in their own transaction. This covers every other writer.
     onReviewWritten: onDocumentWritten(
-      { ...RUNTIMES.standard, document: 'reviews/{reviewId}', retry: true },
+      { ...RUNTIMES.standard, document: `${COLLECTIONS.reviews}/{reviewId}`, retry: true },
       event => reconcileRatings(event.params.reviewId),
     ),
   };

@@ -8,7 +8,7 @@ import {
 } from '@corklight/core/reviews';
 import type { Tier } from '@corklight/core/tiers';
 import { FieldPath, Timestamp, type Query } from 'firebase-admin/firestore';
-import { readDisplayNames } from '../accounts/users';
+import { readDisplayNames } from '../platform/users';
 import { readBlocks } from './blocks';
 import { readReview, readReviewSlot, reviewCollection } from './reviewDocuments';
 

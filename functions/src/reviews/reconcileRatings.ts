@@ -1,3 +1,4 @@
+import { COLLECTIONS } from '@corklight/core/collections';
 import { ratingsSchema } from '@corklight/core/ratings';
 import { reviewSchema, type Review } from '@corklight/core/reviews';
 import type { Transaction } from 'firebase-admin/firestore';
@@ -12,7 +13,7 @@ import { readReview } from './reviewDocuments';
 export const voteSchema = reviewSchema.pick({ wineId: true, authorTier: true, stars: true });
 
 export function getVoteReference(reviewId: string) {
-  return firestore.collection('countedVotes').doc(reviewId);
+  return firestore.collection(COLLECTIONS.countedVotes).doc(reviewId);
 }
 
 /**
@@ -31,7 +32,7 @@ export async function prepareRatingChange(
   if (!wineId || isEqual(oldVote, newVote)) {
     return noop;
   }
-  const wineReference = firestore.collection('wines').doc(wineId);
+  const wineReference = firestore.collection(COLLECTIONS.wines).doc(wineId);
   const ratings = await readDocument(wineReference, ratingsSchema, transaction);
   if (!ratings) {
     return noop;

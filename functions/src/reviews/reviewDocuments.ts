@@ -1,12 +1,13 @@
 import type { User } from '@corklight/core/account';
+import { COLLECTIONS } from '@corklight/core/collections';
 import { AppError } from '@corklight/core/errors';
 import { reviewSchema, type Review } from '@corklight/core/reviews';
 import type { Transaction } from 'firebase-admin/firestore';
 import { z } from 'zod';
 import { firestore, readDocument } from '../platform/database';
-import { deriveId } from '../rewards/deriveId';
+import { deriveId } from '../platform/deriveId';
 
-export const reviewCollection = firestore.collection('reviews');
+export const reviewCollection = firestore.collection(COLLECTIONS.reviews);
 
 /** A server-only `reviewSlots` document, one per member and wine. It outlives the review. */
 const reviewSlotSchema = z.object({
@@ -18,7 +19,7 @@ const reviewSlotSchema = z.object({
 type ReviewSlot = z.infer<typeof reviewSlotSchema>;
 
 function getSlotReference(userId: string, wineId: string) {
-  return firestore.collection('reviewSlots').doc(deriveId(userId, wineId));
+  return firestore.collection(COLLECTIONS.reviewSlots).doc(deriveId(userId, wineId));
 }
 
 export function readReviewSlot(userId: string, wineId: string, transaction?: Transaction) {

@@ -2,11 +2,11 @@ import { AppError } from '@corklight/core/errors';
 import { reviewSchema, type Review, type ReviewInput } from '@corklight/core/reviews';
 import { FieldValue, Timestamp } from 'firebase-admin/firestore';
 import isMatch from 'lodash/isMatch';
-import { runMemberTransaction } from '../accounts/runMemberTransaction';
+import { runMemberTransaction } from '../platform/runMemberTransaction';
 import { getRatedWinesReference } from '../catalog/ratedWines';
-import { prepareReportRemoval } from '../moderation/reports';
-import { prepareTokenChange } from '../rewards/ledger';
-import { readWineTitle } from './readWineTitle';
+import { prepareReportRemoval } from './reports';
+import { prepareTokenChange } from '../tokens/ledger';
+import { readWineTitle } from '../catalog/readWineTitle';
 import { prepareRatingChange } from './reconcileRatings';
 import {
   readReview,

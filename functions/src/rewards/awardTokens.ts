@@ -1,13 +1,14 @@
+import { COLLECTIONS } from '@corklight/core/collections';
 import { AppError } from '@corklight/core/errors';
 import { timestampSchema } from '@corklight/core/primitives';
 import type { TokenAward, TokenReference } from '@corklight/core/rewards';
 import { z } from 'zod';
-import { runMemberTransaction } from '../accounts/runMemberTransaction';
-import { readPalateProfile } from '../accounts/users';
+import { runMemberTransaction } from '../platform/runMemberTransaction';
+import { readPalateProfile } from '../platform/users';
 import { reconcileTasting } from '../journal/reconcileTasting';
 import { firestore, readDocument } from '../platform/database';
-import { readWineTitle } from '../reviews/readWineTitle';
-import { awardSchema, getAwardReference, prepareTokenChange } from './ledger';
+import { readWineTitle } from '../catalog/readWineTitle';
+import { awardSchema, getAwardReference, prepareTokenChange } from '../tokens/ledger';
 
 const scanTicketSchema = z.object({
   userId: z.string(),
@@ -18,7 +19,7 @@ const scanTicketSchema = z.object({
 /** The award document of `scanId` makes the ticket single-use. */
 async function confirmScan(userId: string, scanId: string, wineId: string): Promise<void> {
   const [ticket, title] = await Promise.all([
-    readDocument(firestore.collection('scanTickets').doc(scanId), scanTicketSchema),
+    readDocument(firestore.collection(COLLECTIONS.scanTickets).doc(scanId), scanTicketSchema),
     readWineTitle(wineId),
   ]);
   if (ticket?.userId !== userId || ticket.expiresAt <= Date.now()) {

@@ -1,14 +1,15 @@
 import type { PremiumFeature } from '@corklight/core/account';
+import { COLLECTIONS } from '@corklight/core/collections';
 import { perkSchema, type Perk } from '@corklight/core/rewards';
 import type { Transaction } from 'firebase-admin/firestore';
 import sortBy from 'lodash/sortBy';
 import unionBy from 'lodash/unionBy';
 import { firestore, readDocument } from '../platform/database';
 
-export const perkCollection = firestore.collection('perks');
+export const perkCollection = firestore.collection(COLLECTIONS.perks);
 
 /** Server-only `{ perkId, code, isUsed }` documents. */
-export const partnerCodeCollection = firestore.collection('partnerCodes');
+export const partnerCodeCollection = firestore.collection(COLLECTIONS.partnerCodes);
 
 const FEATURE_DEFAULTS = { kind: 'feature', active: true, stock: null, limitPerMember: 1 } as const;
 

@@ -1,11 +1,12 @@
 import type { PremiumFeature, User } from '@corklight/core/account';
 import { tastingSchema } from '@corklight/core/cellar/records';
+import { COLLECTIONS } from '@corklight/core/collections';
 import { AppError } from '@corklight/core/errors';
 import type { PalateProfile } from '@corklight/core/palate';
 import type { PalateReport, TastingFlight } from '@corklight/core/premiumFeatures';
 import { privateWineSchema, summarizePrivateWine } from '@corklight/core/privateWine';
 import type { TasteAxis } from '@corklight/core/taste';
-import { readPalateProfile } from '../accounts/users';
+import { readPalateProfile } from '../platform/users';
 import { getCatalogIndex } from '../catalog/getCatalogIndex';
 import { readRatedWineIds } from '../catalog/ratedWines';
 import { firestore } from '../platform/database';
@@ -36,11 +37,11 @@ export async function getPalateReport(user: User): Promise<PalateReport> {
   const [index, tastings, privateWines] = await Promise.all([
     getCatalogIndex(),
     firestore
-      .collection('tastings')
+      .collection(COLLECTIONS.tastings)
       .where('userId', '==', user.id)
       .select(...ratingFieldsSchema.keyof().options)
       .get(),
-    firestore.collection('privateWines').where('userId', '==', user.id).get(),
+    firestore.collection(COLLECTIONS.privateWines).where('userId', '==', user.id).get(),
   ]);
   const privateWinesById = new Map(
     privateWines.docs.map(doc => [

@@ -1,4 +1,5 @@
 import { premiumFeatureSchema, type User } from '@corklight/core/account';
+import { COLLECTIONS } from '@corklight/core/collections';
 import { AppError } from '@corklight/core/errors';
 import {
   getPerkAvailability,
@@ -10,14 +11,14 @@ import {
 import { formatCount } from '@corklight/core/text';
 import { Timestamp, type Transaction } from 'firebase-admin/firestore';
 import sortBy from 'lodash/sortBy';
-import { runMemberTransaction } from '../accounts/runMemberTransaction';
-import { getUserReference } from '../accounts/users';
+import { runMemberTransaction } from '../platform/runMemberTransaction';
+import { getUserReference } from '../platform/users';
 import { firestore } from '../platform/database';
-import { deriveId } from './deriveId';
-import { appendTokenEvent } from './ledger';
+import { deriveId } from '../platform/deriveId';
+import { appendTokenEvent } from '../tokens/ledger';
 import { partnerCodeCollection, perkCollection, readPerk } from './perks';
 
-const redemptionCollection = firestore.collection('redemptions');
+const redemptionCollection = firestore.collection(COLLECTIONS.redemptions);
 
 const OUT_OF_STOCK_MESSAGE = 'That perk is out of stock. No tokens were spent.';
 

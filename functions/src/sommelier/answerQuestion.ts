@@ -13,7 +13,7 @@ import {
 } from '@corklight/core/sommelier/chat';
 import compact from 'lodash/compact';
 import noop from 'lodash/noop';
-import { runMemberTransaction } from '../accounts/runMemberTransaction';
+import { runMemberTransaction } from '../platform/runMemberTransaction';
 import {
   assertQuotaAvailable,
   incrementQuota,

@@ -1,3 +1,4 @@
+import { COLLECTIONS } from '@corklight/core/collections';
 import { AppError } from '@corklight/core/errors';
 import {
   chatMessageSchema,
@@ -6,12 +7,12 @@ import {
   type Exchange,
 } from '@corklight/core/sommelier/chat';
 import { Timestamp, type Transaction } from 'firebase-admin/firestore';
-import { runMemberTransaction } from '../accounts/runMemberTransaction';
+import { runMemberTransaction } from '../platform/runMemberTransaction';
 import { firestore } from '../platform/database';
 
 const HISTORY_MESSAGE_COUNT = 20;
 
-const messageCollection = firestore.collection('chatMessages');
+const messageCollection = firestore.collection(COLLECTIONS.chatMessages);
 
 /** Returns the latest messages, oldest first, without an earlier attempt at `retriedQuestionId`. */
 export async function readRecentMessages(

@@ -1,13 +1,14 @@
+import { COLLECTIONS } from '@corklight/core/collections';
 import { memorySchema } from '@corklight/core/sommelier/memory';
 import type { Transaction } from 'firebase-admin/firestore';
-import { runMemberTransaction } from '../accounts/runMemberTransaction';
+import { runMemberTransaction } from '../platform/runMemberTransaction';
 import { logError } from '../platform/callable';
 import { firestore, readDocument } from '../platform/database';
 import type { ChatService } from '../services/chat';
 import { extractFact, mergeFact, type FactQuestion } from './facts';
 
 function getMemoryReference(userId: string) {
-  return firestore.collection('memories').doc(userId);
+  return firestore.collection(COLLECTIONS.memories).doc(userId);
 }
 
 export async function readFacts(userId: string, transaction?: Transaction): Promise<string[]> {

@@ -1,5 +1,6 @@
 import type { User } from '@corklight/core/account';
 import { cellarBottleSchema, tastingSchema } from '@corklight/core/cellar/records';
+import { COLLECTIONS, type CollectionName } from '@corklight/core/collections';
 import { privateWineSchema, summarizePrivateWine } from '@corklight/core/privateWine';
 import type { SommelierRequest } from '@corklight/core/sommelier/chat';
 import { isPrivateWineId, type WineSummary } from '@corklight/core/wine';
@@ -7,7 +8,7 @@ import type { Query } from 'firebase-admin/firestore';
 import uniq from 'lodash/uniq';
 import uniqBy from 'lodash/uniqBy';
 import type { z } from 'zod';
-import { readPalateProfile } from '../accounts/users';
+import { readPalateProfile } from '../platform/users';
 import type { CatalogIndex } from '../catalog/catalogIndex';
 import { getCatalogIndex } from '../catalog/getCatalogIndex';
 import { firestore } from '../platform/database';
@@ -31,11 +32,11 @@ const bottleRowSchema = cellarBottleSchema.pick({
 const tastingRowSchema = tastingSchema.pick({ wineId: true, rating: true });
 const favoriteRowSchema = tastingSchema.pick({ wineId: true });
 
-function queryOwned(collectionName: string, userId: string): Query {
+function queryOwned(collectionName: CollectionName, userId: string): Query {
   return firestore.collection(collectionName).where('userId', '==', userId);
 }
 
-function queryLive(collectionName: string, userId: string): Query {
+function queryLive(collectionName: CollectionName, userId: string): Query {
   return queryOwned(collectionName, userId).where('isDeleted', '==', false);
 }
 
@@ -50,13 +51,13 @@ async function readRows<Schema extends z.ZodObject>(query: Query, schema: Schema
 }
 
 export async function hasBottlesInStock(userId: string): Promise<boolean> {
-  const snapshot = await queryLive('cellarBottles', userId).select().limit(1).get();
+  const snapshot = await queryLive(COLLECTIONS.cellarBottles, userId).select().limit(1).get();
   return !snapshot.empty;
 }
 
 /** Of a large cellar, reads the newest bottles and those whose drink window ends first. */
 async function readCellar(userId: string) {
-  const query = queryLive('cellarBottles', userId);
+  const query = queryLive(COLLECTIONS.cellarBottles, userId);
   const newestRows = await readRows(limitToNewest(query, NEWEST_BOTTLE_COUNT), bottleRowSchema);
   const isPartial = newestRows.length === NEWEST_BOTTLE_COUNT;
   const dueQuery = query.where('drinkBy', '>', 0).orderBy('drinkBy').limit(DUE_BOTTLE_COUNT);
@@ -69,7 +70,7 @@ async function readPrivateWines(
   wineIds: string[],
 ): Promise<Map<string, WineSummary>> {
   const references = uniq(wineIds.filter(isPrivateWineId)).map(id =>
-    firestore.collection('privateWines').doc(id),
+    firestore.collection(COLLECTIONS.privateWines).doc(id),
   );
   const snapshots = references.length > 0 ? await firestore.getAll(...references) : [];
   return new Map(
@@ -93,8 +94,14 @@ export async function readMemberContext(
     readFacts(userId),
     readRecentMessages(userId, questionId),
     readCellar(userId),
-    readRows(limitToNewest(queryLive('tastings', userId), TASTING_COUNT), tastingRowSchema),
-    readRows(limitToNewest(queryOwned('favorites', userId), FAVORITE_COUNT), favoriteRowSchema),
+    readRows(
+      limitToNewest(queryLive(COLLECTIONS.tastings, userId), TASTING_COUNT),
+      tastingRowSchema,
+    ),
+    readRows(
+      limitToNewest(queryOwned(COLLECTIONS.favorites, userId), FAVORITE_COUNT),
+      favoriteRowSchema,
+    ),
   ]);
   const topicRows = topicWineId ? [{ wineId: topicWineId }] : [];
   const allRows = [...topicRows, ...cellar.rows, ...tastingRows, ...favoriteRows];

@@ -1,10 +1,11 @@
+import { COLLECTIONS, IMPORTED_COLLECTIONS } from '@corklight/core/collections';
 import { AppError } from '@corklight/core/errors';
 import type { ImportRecord, ImportRequest } from '@corklight/core/transfer/imports';
 import { FieldValue, Timestamp, type Transaction } from 'firebase-admin/firestore';
 import sumBy from 'lodash/sumBy';
-import { runMemberTransaction } from '../accounts/runMemberTransaction';
+import { runMemberTransaction } from '../platform/runMemberTransaction';
 import { recountJourney } from '../journal/recountJourney';
-import { deriveId } from '../rewards/deriveId';
+import { deriveId } from '../platform/deriveId';
 import {
   getImportReference,
   listImports,
@@ -15,7 +16,6 @@ import {
   type ProgressContext,
 } from './importStore';
 import { queryMemberDocuments } from './memberDocuments';
-import { IMPORT_TABLES } from './planning/memberRecords';
 import { prepareImport } from './prepareImport';
 
 const MAX_BATCH_SIZE = 250;
@@ -68,7 +68,11 @@ async function isImportPaused(transaction: Transaction, importId: string): Promi
 
 export function pauseImport(userId: string): Promise<void> {
   return runMemberTransaction(userId, async transaction => {
-    const query = queryMemberDocuments('imports', userId).where('status', '==', 'running');
+    const query = queryMemberDocuments(COLLECTIONS.imports, userId).where(
+      'status',
+      '==',
+      'running',
+    );
     const { docs } = await transaction.get(query);
     docs.forEach(document => transaction.update(document.ref, { status: 'paused' }));
   });
@@ -139,7 +143,7 @@ export async function commitImport(
   const fileHash = deriveId(request.content);
   const latestImport = (await listImports(userId)).at(0);
   const isContinued = latestImport?.fileHash === fileHash && latestImport.status !== 'undoing';
-  const batches = IMPORT_TABLES.flatMap(table =>
+  const batches = IMPORTED_COLLECTIONS.flatMap(table =>
     splitIntoBatches({ table, changes: changes[table] }),
   );
   if (batches.length === 0 && !isContinued) {
@@ -154,7 +158,7 @@ export async function commitImport(
   await startImport({ id: importId, userId, fileName, fileHash, bottleCount, tastingCount });
 
   const plannedUpdateTimes = new Map<string, number>();
-  for (const table of IMPORT_TABLES) {
+  for (const table of IMPORTED_COLLECTIONS) {
     records[table].forEach(record => plannedUpdateTimes.set(record.id, record.updatedAt));
   }
   const context = { userId, importId, plannedUpdateTimes };

@@ -1,9 +1,9 @@
+import { EXPORTED_COLLECTIONS, type CollectionName } from '@corklight/core/collections';
 import type { AccountCursor, AccountPage } from '@corklight/core/transfer/exports';
 import { Timestamp, type DocumentData } from 'firebase-admin/firestore';
 import cloneDeepWith from 'lodash/cloneDeepWith';
 import omit from 'lodash/omit';
-import { getUserReference } from '../accounts/users';
-import { MEMBER_CONTENT_COLLECTIONS } from '../deletion/memberCollections';
+import { getUserReference } from '../platform/users';
 import { auth } from '../platform/database';
 import { consumeQuota } from '../platform/quotas';
 import { readDocumentPage } from './memberDocuments';
@@ -28,7 +28,7 @@ async function readExportedUser(userId: string): Promise<unknown> {
 }
 
 async function* iterateLiveDocuments(
-  collectionName: string,
+  collectionName: CollectionName,
   userId: string,
   startCursor: string | null,
 ) {
@@ -49,7 +49,7 @@ export async function exportAccountPage(
     ? {}
     : { users: [await readExportedUser(userId)] };
   let pageBytes = 0;
-  for (const [collectionIndex, name] of MEMBER_CONTENT_COLLECTIONS.entries()) {
+  for (const [collectionIndex, name] of EXPORTED_COLLECTIONS.entries()) {
     if (cursor && collectionIndex < cursor.collectionIndex) {
       continue;
     }

@@ -4,6 +4,7 @@ import {
   DEFAULT_COLLECTION_NAME,
   tastingFieldsSchema,
 } from '@corklight/core/cellar/records';
+import { COLLECTIONS, type CollectionName } from '@corklight/core/collections';
 import { privateWineSchema, summarizePrivateWine } from '@corklight/core/privateWine';
 import type { CsvKind, CsvPage } from '@corklight/core/transfer/exports';
 import { isPrivateWineId } from '@corklight/core/wine';
@@ -17,7 +18,7 @@ import { readDocumentPage } from './memberDocuments';
 import { EXPORT_PAGE_QUOTA } from './transferQuotas';
 
 /** Returns the data of those documents in `ids` that exist and belong to `userId`. */
-async function readOwnDocuments(collectionName: string, userId: string, ids: string[]) {
+async function readOwnDocuments(collectionName: CollectionName, userId: string, ids: string[]) {
   const references = uniq(ids).map(id => firestore.collection(collectionName).doc(id));
   const documents = references.length > 0 ? await firestore.getAll(...references) : [];
   return documents
@@ -29,7 +30,7 @@ async function attachWines<Row extends { wineId: string }>(userId: string, rows:
   const privateWineIds = rows.map(row => row.wineId).filter(isPrivateWineId);
   const [catalog, documents] = await Promise.all([
     getCatalogIndex(),
-    readOwnDocuments('privateWines', userId, privateWineIds),
+    readOwnDocuments(COLLECTIONS.privateWines, userId, privateWineIds),
   ]);
   const privateWines = privateWineSchema.array().parse(documents).map(summarizePrivateWine);
   const privateWinesById = keyBy(privateWines, 'id');
@@ -44,7 +45,7 @@ async function formatBottles(userId: string, documents: unknown[]) {
   const collectionIds = bottles.map(bottle => bottle.collectionId);
   const collections = cellarCollectionSchema
     .array()
-    .parse(await readOwnDocuments('cellarCollections', userId, collectionIds))
+    .parse(await readOwnDocuments(COLLECTIONS.cellarCollections, userId, collectionIds))
     .filter(collection => !collection.isDeleted);
   const namesById = new Map(collections.map(({ id, name }) => [id, name]));
   const rows = bottles.map(bottle => ({
@@ -60,8 +61,8 @@ async function formatTastings(userId: string, documents: unknown[]) {
 }
 
 const CSV_SOURCES = {
-  cellar: { collectionName: 'cellarBottles', formatDocuments: formatBottles },
-  journal: { collectionName: 'tastings', formatDocuments: formatTastings },
+  cellar: { collectionName: COLLECTIONS.cellarBottles, formatDocuments: formatBottles },
+  journal: { collectionName: COLLECTIONS.tastings, formatDocuments: formatTastings },
 };
 
 export async function exportCsvPage(

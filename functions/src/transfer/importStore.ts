@@ -4,6 +4,7 @@ import {
   tastingFieldsSchema,
 } from '@corklight/core/cellar/records';
 import { syncedRecordSchema } from '@corklight/core/cellar/syncedRecord';
+import { COLLECTIONS, IMPORTED_COLLECTIONS } from '@corklight/core/collections';
 import { idSchema, MINUTE_MS, timestampSchema } from '@corklight/core/primitives';
 import { privateWineFieldsSchema } from '@corklight/core/privateWine';
 import {
@@ -17,7 +18,6 @@ import { z } from 'zod';
 import { firestore } from '../platform/database';
 import { queryMemberDocuments } from './memberDocuments';
 import {
-  IMPORT_TABLES,
   recordChangeSchema,
   type ImportTableName,
   type MemberRecords,
@@ -40,7 +40,7 @@ export interface ChangeBatch {
 /** An `importBatches/{id}` document. `changes` is JSON text, which Firestore does not index by field. */
 const loggedBatchSchema = z.object({
   id: idSchema,
-  table: z.enum(IMPORT_TABLES),
+  table: z.enum(IMPORTED_COLLECTIONS),
   changes: z
     .string()
     .transform(json => JSON.parse(json))
@@ -50,12 +50,12 @@ const loggedBatchSchema = z.object({
 export type LoggedBatch = z.infer<typeof loggedBatchSchema>;
 
 export function getImportReference(importId: string) {
-  return firestore.collection('imports').doc(importId);
+  return firestore.collection(COLLECTIONS.imports).doc(importId);
 }
 
 /** Newest first. */
 export async function listImports(userId: string): Promise<ImportRecord[]> {
-  const { docs } = await queryMemberDocuments('imports', userId).get();
+  const { docs } = await queryMemberDocuments(COLLECTIONS.imports, userId).get();
   const imports = docs.map(document => importRecordSchema.parse(document.data()));
   return orderBy(imports, 'createdAt', 'desc');
 }
@@ -69,7 +69,7 @@ export function logBatch(
   owner: { userId: string; importId: string },
   { table, changes }: ChangeBatch,
 ): void {
-  const reference = firestore.collection('importBatches').doc();
+  const reference = firestore.collection(COLLECTIONS.importBatches).doc();
   transaction.create(reference, {
     ...owner,
     id: reference.id,
@@ -80,12 +80,12 @@ export function logBatch(
 }
 
 export function deleteLoggedBatch(transaction: Transaction, batch: LoggedBatch): void {
-  transaction.delete(firestore.collection('importBatches').doc(batch.id));
+  transaction.delete(firestore.collection(COLLECTIONS.importBatches).doc(batch.id));
 }
 
 /** Returns the batches of `importId`, or of all the member's imports, oldest first. */
 export async function listLoggedBatches(userId: string, importId?: string): Promise<LoggedBatch[]> {
-  const query = queryMemberDocuments('importBatches', userId);
+  const query = queryMemberDocuments(COLLECTIONS.importBatches, userId);
   const { docs } = await (importId ? query.where('importId', '==', importId) : query).get();
   const batches = docs.map(document => loggedBatchSchema.parse(document.data()));
   return orderBy(batches, 'createdAt');
@@ -115,10 +115,10 @@ export async function readMemberRecords(userId: string): Promise<MemberRecords> 
   }
 
   const [cellarCollections, privateWines, cellarBottles, tastings] = await Promise.all([
-    readRecords('cellarCollections', collectionFieldsSchema),
-    readRecords('privateWines', privateWineFieldsSchema),
-    readRecords('cellarBottles', bottleFieldsSchema),
-    readRecords('tastings', tastingFieldsSchema),
+    readRecords(COLLECTIONS.cellarCollections, collectionFieldsSchema),
+    readRecords(COLLECTIONS.privateWines, privateWineFieldsSchema),
+    readRecords(COLLECTIONS.cellarBottles, bottleFieldsSchema),
+    readRecords(COLLECTIONS.tastings, tastingFieldsSchema),
   ]);
   return { cellarCollections, privateWines, cellarBottles, tastings };
 }

@@ -1,16 +1,17 @@
+import type { CollectionName } from '@corklight/core/collections';
 import { FieldPath, type Query } from 'firebase-admin/firestore';
 import { firestore } from '../platform/database';
 
 /** 1,000 CSV rows with the longest notes and names are 15 MB; a response can hold 32 MB. */
 const PAGE_SIZE = 1000;
 
-export function queryMemberDocuments(collectionName: string, userId: string): Query {
+export function queryMemberDocuments(collectionName: CollectionName, userId: string): Query {
   return firestore.collection(collectionName).where('userId', '==', userId);
 }
 
 /** Reads the member's documents whose ids follow `cursor`. */
 export async function readDocumentPage(
-  collectionName: string,
+  collectionName: CollectionName,
   userId: string,
   cursor: string | null,
 ) {

@@ -1,10 +1,11 @@
 import { getDefaultCollectionId } from '@corklight/core/cellar/records';
+import { COLLECTIONS, IMPORTED_COLLECTIONS } from '@corklight/core/collections';
 import { AppError } from '@corklight/core/errors';
 import { FieldValue } from 'firebase-admin/firestore';
 import once from 'lodash/once';
 import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
-import { runMemberTransaction } from '../accounts/runMemberTransaction';
+import { runMemberTransaction } from '../platform/runMemberTransaction';
 import { recountJourney } from '../journal/recountJourney';
 import {
   deleteLoggedBatch,
@@ -17,20 +18,19 @@ import {
   type ProgressContext,
 } from './importStore';
 import { queryMemberDocuments } from './memberDocuments';
-import { IMPORT_TABLES } from './planning/memberRecords';
 
 /** The fields that can hold the id of a private wine or of a cellar collection. */
-const REFERENCE_FIELDS = {
-  cellarBottles: ['wineId', 'collectionId'],
-  tastings: ['wineId'],
-  favorites: ['wineId'],
-  matches: ['favoriteWineId', 'scannedWineId'],
-  memberBarcodes: ['wineId'],
-};
+const REFERENCE_FIELDS = new Map([
+  [COLLECTIONS.cellarBottles, ['wineId', 'collectionId']],
+  [COLLECTIONS.tastings, ['wineId']],
+  [COLLECTIONS.favorites, ['wineId']],
+  [COLLECTIONS.matches, ['favoriteWineId', 'scannedWineId']],
+  [COLLECTIONS.memberBarcodes, ['wineId']],
+]);
 
 async function readReferencedIds(userId: string): Promise<Set<string>> {
   const ids = new Set([getDefaultCollectionId(userId)]);
-  for (const [collectionName, fields] of Object.entries(REFERENCE_FIELDS)) {
+  for (const [collectionName, fields] of REFERENCE_FIELDS) {
     const query = queryMemberDocuments(collectionName, userId).select('isDeleted', ...fields);
     const { docs } = await query.get();
     for (const document of docs.filter(candidate => !candidate.get('isDeleted'))) {
@@ -79,7 +79,9 @@ export async function undoImport(userId: string, importId: string, { sendChunk }
   });
 
   const loggedBatches = await listLoggedBatches(userId, importId);
-  const batches = sortBy(loggedBatches, batch => IMPORT_TABLES.indexOf(batch.table)).reverse();
+  const batches = sortBy(loggedBatches, batch =>
+    IMPORTED_COLLECTIONS.indexOf(batch.table),
+  ).reverse();
   // The first call comes after the last batch of bottles and tastings.
   const getReferencedIds = once(() => readReferencedIds(userId));
   const deadline = Date.now() + WRITE_TIME_LIMIT_MS;

@@ -1,8 +1,7 @@
 import { emailCodeSchema } from '@corklight/core/account';
-import { useMutation } from '@tanstack/react-query';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { signInWithEmailCode } from '../../api/auth';
+import { useEmailCodeSignIn, type AuthenticationHandler } from '../../hooks/useSignIn';
 import { typography } from '../../theme/scales';
 import { describeError } from '../../utils/describeError';
 import { Button } from '../common/Button';
@@ -13,7 +12,7 @@ import { SignInHeading } from './SignInHeading';
 
 interface CodeFormProps {
   email: string;
-  onAuthenticated(uid: string): Promise<void>;
+  onAuthenticated: AuthenticationHandler;
   onChangeAddress(): void;
 }
 
@@ -23,14 +22,7 @@ function isCompleteCode(code: string): boolean {
 
 export function CodeForm({ email, onAuthenticated, onChangeAddress }: CodeFormProps) {
   const [code, setCode] = useState('');
-  // A code is single-use, so a retry after a later failure must not verify it again.
-  const authenticatedUid = useRef<string | null>(null);
-  const verifyCode = useMutation({
-    mutationFn: async (enteredCode: string) => {
-      authenticatedUid.current ??= await signInWithEmailCode(email, enteredCode);
-      await onAuthenticated(authenticatedUid.current);
-    },
-  });
+  const verifyCode = useEmailCodeSignIn(email, onAuthenticated);
 
   function handleChangeText(text: string): void {
     const digits = text.replace(/\D/g, '');

@@ -1,9 +1,8 @@
 import { requestEmailCodeContract } from '@corklight/core/account';
 import { hasErrorCode } from '@corklight/core/errors';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMutation } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
-import { requestEmailCode } from '../../api/auth';
+import { useEmailCodeRequest } from '../../hooks/useSignIn';
 import { describeError } from '../../utils/describeError';
 import { Button } from '../common/Button';
 import { FormTextField } from '../common/FormTextField';
@@ -21,16 +20,20 @@ export function EmailForm({ purpose, initialEmail, onCodeSent }: EmailFormProps)
     resolver: zodResolver(requestEmailCodeContract.request),
     defaultValues: { email: initialEmail },
   });
-  const sendCode = useMutation({
-    mutationFn: (email: string) => requestEmailCode(email),
-    onSettled: (_result, error, email) => {
-      // `already-exists` means that a code sent in the last minute is still valid.
-      if (!error || hasErrorCode(error, 'already-exists')) {
-        onCodeSent(email);
-      }
-    },
-  });
-  const submitForm = form.handleSubmit(({ email }) => sendCode.mutate(email));
+  const sendCode = useEmailCodeRequest();
+
+  function requestCode(email: string): void {
+    sendCode.mutate(email, {
+      onSettled: (_result, error) => {
+        // `already-exists` means that a code sent in the last minute is still valid.
+        if (!error || hasErrorCode(error, 'already-exists')) {
+          onCodeSent(email);
+        }
+      },
+    });
+  }
+
+  const submitForm = form.handleSubmit(({ email }) => requestCode(email));
   return (
     <Column gap="lg">
       <SignInHeading

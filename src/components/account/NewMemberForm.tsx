@@ -1,9 +1,8 @@
 import { completeSignUpContract, type User } from '@corklight/core/account';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import { useController, useForm } from 'react-hook-form';
-import { completeSignUp } from '../../api/account';
+import { useSignUp } from '../../hooks/useSignIn';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { ChoiceRow } from '../common/ChoiceRow';
@@ -20,9 +19,7 @@ export function NewMemberForm({ onCreated }: { onCreated(user: User): Promise<vo
     defaultValues: { displayName: '' },
   });
   const legalAge = useController({ control: form.control, name: 'isOfLegalAge' });
-  const signUp = useMutation({
-    mutationFn: async (displayName: string) => onCreated(await completeSignUp(displayName)),
-  });
+  const signUp = useSignUp(onCreated);
   return (
     <Column gap="lg">
       <SignInHeading title="Welcome to Corklight" subtitle="One last step." />

@@ -1,7 +1,6 @@
 import { EMAIL_CODE_RESEND_DELAY_MS } from '@corklight/core/account';
-import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import { requestEmailCode } from '../../api/auth';
+import { useEmailCodeRequest } from '../../hooks/useSignIn';
 import { showErrorToast, showToast } from '../../stores/toast';
 import { Button } from '../common/Button';
 
@@ -12,14 +11,18 @@ export function ResendButton({ email }: { email: string }) {
     const timer = setInterval(() => setNow(Date.now()), 1000);
     return () => clearInterval(timer);
   }, []);
-  const resendCode = useMutation({
-    mutationFn: () => requestEmailCode(email),
-    onSuccess: () => {
-      setSentAt(Date.now());
-      showToast('We sent a new code');
-    },
-    onError: showErrorToast,
-  });
+  const resendCode = useEmailCodeRequest();
+
+  function requestNewCode(): void {
+    resendCode.mutate(email, {
+      onSuccess: () => {
+        setSentAt(Date.now());
+        showToast('We sent a new code');
+      },
+      onError: showErrorToast,
+    });
+  }
+
   const remainingSeconds = Math.ceil((sentAt + EMAIL_CODE_RESEND_DELAY_MS - now) / 1000);
   return (
     <Button
@@ -27,7 +30,7 @@ export function ResendButton({ email }: { email: string }) {
       variant="plain"
       isDisabled={remainingSeconds > 0}
       isLoading={resendCode.isPending}
-      onPress={resendCode.mutate}
+      onPress={requestNewCode}
     />
   );
 }

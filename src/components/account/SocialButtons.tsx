@@ -1,7 +1,5 @@
-import { useMutation } from '@tanstack/react-query';
-import { signInWithSocialCredential } from '../../api/auth';
 import { getDevice } from '../../device/deviceRegistry';
-import type { SocialProvider } from '../../device/types';
+import { useSocialSignIn, type AuthenticationHandler } from '../../hooks/useSignIn';
 import { describeError } from '../../utils/describeError';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
@@ -13,20 +11,9 @@ const PROVIDER_BUTTONS = {
   google: { label: 'Continue with Google', icon: 'logo-google' },
 } as const;
 
-export function SocialButtons({
-  onAuthenticated,
-}: {
-  onAuthenticated(uid: string): Promise<void>;
-}) {
+export function SocialButtons({ onAuthenticated }: { onAuthenticated: AuthenticationHandler }) {
   const { socialSignIn } = getDevice();
-  const signIn = useMutation({
-    mutationFn: async (provider: SocialProvider) => {
-      const credential = await socialSignIn.requestCredential(provider);
-      if (credential) {
-        await onAuthenticated(await signInWithSocialCredential(credential));
-      }
-    },
-  });
+  const signIn = useSocialSignIn(onAuthenticated);
   return (
     <Column gap="md">
       <AppText variant="small" isCentered>

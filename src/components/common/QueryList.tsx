@@ -2,12 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import type { QueryState } from '../../hooks/queryState';
 import { spacing } from '../../theme/scales';
 import { describeError } from '../../utils/describeError';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Column } from './Layout';
-import { QueryView, type QueryState } from './QueryView';
+import { QueryView } from './QueryView';
 import { SkeletonRows } from './Skeleton';
 
 /** A query whose data is an array. An infinite query gets there with `select`. */

@@ -1,14 +1,8 @@
 import noop from 'lodash/noop';
 import type { ReactNode } from 'react';
+import type { QueryState } from '../../hooks/queryState';
 import { ErrorState } from './ErrorState';
 import { SkeletonRows } from './Skeleton';
-
-/** The part of a TanStack Query result that QueryView reads. */
-export interface QueryState<Data> {
-  data: Data | undefined;
-  error: unknown;
-  refetch(): unknown;
-}
 
 /** Presents data that is already in memory as a query. */
 export function toLoadedQuery<Data>(data: Data): QueryState<Data> {

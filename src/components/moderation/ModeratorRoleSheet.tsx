@@ -1,9 +1,7 @@
 import { setModeratorRoleContract } from '@corklight/core/moderation';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMutation } from '@tanstack/react-query';
 import { useController, useForm } from 'react-hook-form';
-import { setModeratorRole } from '../../api/moderation';
-import { showToast } from '../../stores/toast';
+import { useSetModeratorRole } from '../../hooks/useModeration';
 import { FormTextField } from '../common/FormTextField';
 import { PillGroup } from '../common/PillGroup';
 import { Sheet } from '../common/Sheet';
@@ -20,13 +18,7 @@ export function ModeratorRoleSheet({ onClose }: { onClose(): void }) {
     defaultValues: { email: '', isModerator: true },
   });
   const role = useController({ control, name: 'isModerator' }).field;
-  const roleChange = useMutation({
-    mutationFn: setModeratorRole,
-    onSuccess: ({ displayName }, { isModerator }) => {
-      onClose();
-      showToast(`${displayName} is ${isModerator ? 'now' : 'no longer'} a moderator`);
-    },
-  });
+  const roleChange = useSetModeratorRole(onClose);
   return (
     <Sheet title="Change a role" onClose={onClose}>
       <FormTextField

@@ -4,10 +4,8 @@ import {
   type ReportReason,
   type ReportTarget,
 } from '@corklight/core/moderation';
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { reportContent } from '../../api/moderation';
-import { showToast } from '../../stores/toast';
+import { useReportContent } from '../../hooks/useModeration';
 import { AppText } from '../common/AppText';
 import { OptionList } from '../common/OptionSheet';
 import { Sheet } from '../common/Sheet';
@@ -24,13 +22,7 @@ type ReportProps = ReportTarget & { onClose(): void };
 
 export function ReportForm({ onClose, ...target }: ReportProps) {
   const [reason, setReason] = useState<ReportReason | null>(null);
-  const report = useMutation({
-    mutationFn: (selectedReason: ReportReason) => reportContent(target, selectedReason),
-    onSuccess: () => {
-      onClose();
-      showToast('Report sent. Thank you.');
-    },
-  });
+  const report = useReportContent(target, onClose);
   return (
     <>
       <AppText variant="small">{EXPLANATIONS[target.kind]}</AppText>

@@ -2,15 +2,15 @@ import range from 'lodash/range';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { useAnimatedNumber } from '../../hooks/useAnimatedNumber';
-import { colors, wineTypeColors } from '../../theme/colors';
+import { colors, colorsByWineType } from '../../theme/colors';
 import { durations } from '../../theme/scales';
 
 const PARTICLE_COUNT = 20;
 const PARTICLE_COLORS = [
   colors.star,
   colors.accentText,
-  wineTypeColors.rose,
-  wineTypeColors.sparkling,
+  colorsByWineType.rose,
+  colorsByWineType.sparkling,
   colors.success,
 ];
 

@@ -1,4 +1,4 @@
-import { lookUpBarcodeContract } from '@corklight/core/scans';
+import { lookUpBarcodeContract } from '@corklight/core/bottle_scans/bottleScan';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { Button } from '../common/Button';

@@ -2,14 +2,14 @@ import { questionTextSchema, type ChatQuota } from '@corklight/core/sommelier/ch
 import { FOLLOW_UP_PROMPT, TOPIC_PROMPTS } from '@corklight/core/sommelier/suggestedPrompts';
 import type { WineSummary } from '@corklight/core/wine';
 import { useState } from 'react';
-import type { SommelierChat } from '../../hooks/useSommelierChat';
+import type { ChatController } from '../../hooks/useSommelierChat';
 import { Carousel } from '../common/Carousel';
 import { Pill } from '../common/Pill';
 import { DataNotice, FailureNotice, LimitNotice, TopicNotice } from './ChatNotices';
 import { Composer } from './Composer';
 
 interface ChatFooterProps {
-  chat: SommelierChat;
+  chat: ChatController;
   quota: ChatQuota | null;
   /** The prompts that fit the member. */
   memberPrompts: string[];

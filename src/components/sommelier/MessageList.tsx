@@ -3,7 +3,7 @@ import { isSameDay } from 'date-fns/isSameDay';
 import { isToday } from 'date-fns/isToday';
 import { useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import type { SommelierChat } from '../../hooks/useSommelierChat';
+import type { ChatController } from '../../hooks/useSommelierChat';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme/scales';
 import { formatDay } from '../../utils/calendarDates';
 import { AppText } from '../common/AppText';
@@ -22,7 +22,7 @@ function DayLabel({ timestamp }: { timestamp: number }) {
 }
 
 /** The list is inverted, so the newest text stays in view while it grows or the keyboard opens. */
-export function MessageList({ chat }: { chat: SommelierChat }) {
+export function MessageList({ chat }: { chat: ChatController }) {
   const { messages, history, isStreaming, lastAnswer } = chat;
   const [reportedId, setReportedId] = useState<string | null>(null);
   const { listProps, onReplyLayout } = useReplyScroll(isStreaming);

@@ -2,7 +2,7 @@ import type { ImportPreview } from '@corklight/core/transfer/imports';
 import { WINE_TYPE_LABELS } from '@corklight/core/wine';
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, wineTypeColors } from '../../theme/colors';
+import { colors, colorsByWineType } from '../../theme/colors';
 import { radii, spacing } from '../../theme/scales';
 import { joinDetails } from '../../utils/joinDetails';
 import { AppText } from '../common/AppText';
@@ -53,7 +53,7 @@ function listItems(preview: ImportPreview, tabName: TabName): PreviewItem[] {
     id: wine.id,
     title: wine.title,
     detail: joinDetails(WINE_TYPE_LABELS[wine.type], describeCounts(wine)),
-    color: wineTypeColors[wine.type],
+    color: colorsByWineType[wine.type],
   }));
 }
 

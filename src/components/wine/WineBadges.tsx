@@ -1,10 +1,10 @@
 import { TIER_LABELS, type Tier } from '@corklight/core/tiers';
 import { WINE_TYPE_LABELS, type WineType } from '@corklight/core/wine';
-import { colors, tierColors, wineTypeColors } from '../../theme/colors';
+import { colors, tierColors, colorsByWineType } from '../../theme/colors';
 import { Badge } from '../common/Badge';
 
 export function WineTypeBadge({ type }: { type: WineType }) {
-  return <Badge label={WINE_TYPE_LABELS[type]} fillColor={wineTypeColors[type]} />;
+  return <Badge label={WINE_TYPE_LABELS[type]} fillColor={colorsByWineType[type]} />;
 }
 
 export function TierBadge({ tier }: { tier: Tier }) {

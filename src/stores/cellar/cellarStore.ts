@@ -4,8 +4,8 @@ import throttle from 'lodash/throttle';
 import { fetchCatalogWines } from '../../api/catalog';
 import { fetchChanges, sendOperation } from '../../api/cellar';
 import { getDevice } from '../../device/deviceRegistry';
-import { invalidateDiscoverFeed } from '../../hooks/useCatalog';
 import { getMember } from '../account';
+import { invalidateQueries } from '../queryCache';
 import { showToast } from '../toast';
 import { claimTokens } from '../tokens';
 import { createCacheStorage } from './cacheStorage';
@@ -28,7 +28,9 @@ function handleSentEntry({ operation: { userId, change } }: OutboxEntry): void {
     // Claims run in order, so that an older balance cannot overwrite a newer one.
     lastTokenClaim = lastTokenClaim
       .then(() => claimTokens(userId, { kind: 'tasting', refId: change.recordId }))
-      .then(invalidateDiscoverFeed);
+      .then(() => {
+        void invalidateQueries('discoverFeed');
+      });
   }
 }
 

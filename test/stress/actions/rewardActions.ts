@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { AppError } from '@corklight/core/errors';
 import type { TokenReference } from '@corklight/core/rewards';
-import { getAwardReference } from '../../../functions/src/rewards/ledger';
+import { getAwardReference } from '../../../functions/src/tokens/ledger';
 import { PERK_COST } from '../scenario';
 import type { Session } from './session';
 

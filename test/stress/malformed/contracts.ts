@@ -7,13 +7,13 @@ import * as moderation from '@corklight/core/moderation';
 import * as premiumFeatures from '@corklight/core/premiumFeatures';
 import * as reviews from '@corklight/core/reviews';
 import * as rewards from '@corklight/core/rewards';
-import * as scans from '@corklight/core/scans';
+import * as scans from '@corklight/core/bottle_scans/bottleScan';
 import * as chat from '@corklight/core/sommelier/chat';
 import * as memory from '@corklight/core/sommelier/memory';
 import * as exportFiles from '@corklight/core/transfer/exports';
 import * as importFiles from '@corklight/core/transfer/imports';
 import { createFunctions } from '../../../functions/src/createFunctions';
-import { createServices } from '../../../functions/src/services/createServices';
+import { createServices } from '../../../functions/src/createServices';
 
 const CORE_EXPORTS = {
   ...account,

@@ -1,5 +1,5 @@
 import type { CallableContract } from '@corklight/core/callable';
-import { MAX_PHOTO_BYTES } from '@corklight/core/scans';
+import { MAX_PHOTO_BYTES } from '@corklight/core/bottle_scans/bottleScan';
 import { MAX_IMPORT_BYTES, MAX_IMPORT_ROWS } from '@corklight/core/transfer/imports';
 import cloneDeep from 'lodash/cloneDeep';
 import isObject from 'lodash/isObject';

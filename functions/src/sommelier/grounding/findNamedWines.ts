@@ -1,7 +1,7 @@
 import { formatWineTitle, type WineSummary } from '@corklight/core/wine';
 import uniqBy from 'lodash/uniqBy';
 import type { CatalogIndex } from '../../catalog/catalogIndex';
-import { tokenizeName } from '../../catalog/tokenizeName';
+import { tokenizeName } from '@corklight/core/names/tokenizeName';
 import { isGenericWord } from '../../matching/genericWords';
 import { isEverydayWord, isKnownWord, isSpellingOf, normalizeQuestion } from './vocabulary';
 

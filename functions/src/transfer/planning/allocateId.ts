@@ -1,4 +1,4 @@
-import { deriveId } from '../../rewards/deriveId';
+import { deriveId } from '../../platform/deriveId';
 
 /**
  * Returns the first id derived from `keyParts` that is not in `usedIds`, and adds it to `usedIds`.

@@ -1,16 +1,10 @@
 import type { BottleFields, CollectionFields, TastingFields } from '@corklight/core/cellar/records';
+import { IMPORTED_COLLECTIONS } from '@corklight/core/collections';
 import { idSchema } from '@corklight/core/primitives';
 import type { PrivateWineFields } from '@corklight/core/privateWine';
 import { z } from 'zod';
 
-/** In write order: a record follows the records that it refers to. */
-export const IMPORT_TABLES = [
-  'cellarCollections',
-  'privateWines',
-  'cellarBottles',
-  'tastings',
-] as const;
-export type ImportTableName = (typeof IMPORT_TABLES)[number];
+export type ImportTableName = (typeof IMPORTED_COLLECTIONS)[number];
 
 export interface StoredRecord<Fields> {
   id: string;

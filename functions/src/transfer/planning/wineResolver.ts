@@ -11,7 +11,7 @@ import {
 import intersection from 'lodash/intersection';
 import memoize from 'lodash/memoize';
 import type { CatalogIndex } from '../../catalog/catalogIndex';
-import { hashText } from '../../catalog/hashText';
+import { hashText } from '../../../../server_core/hashText';
 import { getWineMatcher } from '../../matching/wineMatcher';
 import { UNKNOWN_VINTAGE } from '../reading/parseValues';
 import type { FileWine } from '../reading/readWine';

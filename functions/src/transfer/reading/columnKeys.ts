@@ -1,6 +1,6 @@
 import { tokenizeText } from '@corklight/core/text';
 import once from 'lodash/once';
-import { toColumnKey } from '../../tables/readTable';
+import { toColumnKey } from '../../../../server_core/tables/readTable';
 import { KEYS_BY_FIELD, KNOWN_KEYS, TITLE_KEYS } from './columnNames';
 import { parseRating } from './parseRating';
 import { parseBoolean, parseCount } from './parseValues';

@@ -2,7 +2,7 @@ import { AppError } from '@corklight/core/errors';
 import { MAX_IMPORT_ROWS, type ImportSource } from '@corklight/core/transfer/imports';
 import intersection from 'lodash/intersection';
 import mapValues from 'lodash/mapValues';
-import { readTable, type Table, type TableRow } from '../../tables/readTable';
+import { readTable, type Table, type TableRow } from '../../../../server_core/tables/readTable';
 import { unescapeFormula } from '../formulaEscape';
 import {
   resolveDescriptionKey,

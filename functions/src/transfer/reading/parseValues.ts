@@ -1,7 +1,7 @@
 import { bottleFieldsSchema } from '@corklight/core/cellar/records';
 import { normalizeText } from '@corklight/core/text';
 import { vintageTextSchema, type Vintage } from '@corklight/core/vintage';
-import { parseDecimal } from '../../tables/parseDecimal';
+import { parseDecimal } from '../../../../server_core/tables/parseDecimal';
 import { expandYear } from './parseDate';
 
 // Each parser returns null for text that it cannot read.

@@ -8,7 +8,7 @@ import {
 import { TASTE_AXES, tasteSchema, type Taste } from '@corklight/core/taste';
 import type { Vintage } from '@corklight/core/vintage';
 import uniq from 'lodash/uniq';
-import { parseDecimal } from '../../tables/parseDecimal';
+import { parseDecimal } from '../../../../server_core/tables/parseDecimal';
 import { isTotalRow } from './importTable';
 import { parseDate } from './parseDate';
 import { parseRating, STAR_SCALE, type Rating } from './parseRating';
@@ -24,7 +24,9 @@ import { isCategoryName, readVintage, readWine, type FileWine } from './readWine
 import type { RowReader } from './rowReader';
 
 type BottleIdentity = Vintage & Pick<BottleFields, 'sizeMl' | 'location'>;
-export type FileBottle = Omit<BottleFields, 'wineId' | 'collectionId'> & { collectionName: string };
+export type FileBottle = Omit<BottleFields, 'wineId' | 'collectionId'> & {
+  collectionName: string;
+};
 export type FileTasting = Vintage &
   Partial<Taste> &
   Pick<TastingFields, 'rating' | 'notes'> & { tastedOn: string | undefined };

@@ -1,6 +1,6 @@
 import { MAX_QUANTITY } from '@corklight/core/cellar/records';
 import { formatCount } from '@corklight/core/text';
-import { parseDecimal } from '../../tables/parseDecimal';
+import { parseDecimal } from '../../../../server_core/tables/parseDecimal';
 import type { Field } from './columnNames';
 import type { FileFormat } from './detectFormat';
 import type { ImportRow } from './importTable';

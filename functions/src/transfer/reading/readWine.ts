@@ -12,7 +12,7 @@ import inRange from 'lodash/inRange';
 import mapValues from 'lodash/mapValues';
 import round from 'lodash/round';
 import uniq from 'lodash/uniq';
-import { parseDecimal } from '../../tables/parseDecimal';
+import { parseDecimal } from '../../../../server_core/tables/parseDecimal';
 import type { Field } from './columnNames';
 import { parseVintage, UNKNOWN_VINTAGE } from './parseValues';
 import type { RowReader } from './rowReader';

@@ -1,0 +1,163 @@
+import { dropRightWhile, max, meanBy, orderBy } from 'lodash';
+import { getKnownTermTokens } from '@corklight/core/knowledge/findWineTerms';
+import { toTitleCase } from '@corklight/core/toTitleCase';
+import type { DecodedWord } from '../../matching/decodedWords';
+import type { DecodedLine } from '../../matching/decodeLine';
+import {
+  BOILERPLATE_WORDS,
+  FUNCTION_WORDS,
+  isGenericWord,
+  WINERY_PREFIXES,
+  WINERY_SUFFIXES,
+} from '../../matching/genericWords';
+import { listTerms, removeTerms, tokenizeWineText } from '../../matching/wineTokens';
+import type { LabelLine } from './labelLayout';
+
+export type DecodedLabelLine = LabelLine & DecodedLine;
+
+/** One name, which a label may set on several lines: "Baron / de la / Varière". */
+export interface NameBlock {
+  text: string;
+  tokens: string[];
+  prominence: number;
+  confidence: number;
+  /** True if it starts with a word such as Château, or ends with one such as Vineyards. */
+  isWinery: boolean;
+}
+
+const MIN_NAME_CONFIDENCE = 0.7;
+const MAX_NAME_LENGTH = 32;
+/** Two shorter known words with no space between them are more likely one unknown name. */
+const MIN_STANDALONE_WORD_LENGTH = 7;
+/** Lines of one name are at most this far apart, as a multiple of their mean height. */
+const MAX_LINE_SPACING = 1.9;
+const MIN_SIMILAR_HEIGHT_RATIO = 0.8;
+const ACCENTED_WORDS = new Map([
+  ['Chateau', 'Château'],
+  ['Cuvee', 'Cuvée'],
+  ['Freres', 'Frères'],
+  ['Pere', 'Père'],
+  ['Vina', 'Viña'],
+]);
+
+export function listLineTokens({ words }: DecodedLine): string[] {
+  return words.flatMap(word => word.tokens);
+}
+
+function isCommonWord({ tokens }: DecodedWord): boolean {
+  return (
+    tokens.join('').length > 4 &&
+    tokens.every(token => isGenericWord(token) || getKnownTermTokens().includes(token))
+  );
+}
+
+function isSpaceDropped(previous: DecodedWord, word: DecodedWord): boolean {
+  return (
+    isCommonWord(previous) ||
+    isCommonWord(word) ||
+    Math.max(previous.text.length, word.text.length) >= MIN_STANDALONE_WORD_LENGTH
+  );
+}
+
+/** Restores dropped spaces and fixes common words. A name keeps its letters: the catalog may lack it. */
+function formatWords(words: DecodedWord[]): string {
+  const parts = words.map((word, index) => {
+    const ownTokens = tokenizeWineText(word.text);
+    const isRespelled =
+      ownTokens.join(' ') !== word.tokens.join(' ') &&
+      (word.tokens.every(isGenericWord) || ownTokens.join('') === word.tokens.join(''));
+    const isSpaceMissing = index > 0 && isSpaceDropped(words[index - 1], word);
+    const separator = index === 0 ? '' : word.separator || (isSpaceMissing ? ' ' : '');
+    return separator + (isRespelled ? word.tokens.join(' ') : word.text);
+  });
+  return parts
+    .join('')
+    .replace(/(?<=\p{Ll}{2})(?=\p{Lu}\p{Ll})/gu, ' ')
+    .replace(/\s*&\s*/g, ' & ');
+}
+
+/** True if a word of `line` is not generic, not a wine term, and not a misreading of a long one. */
+function hasProperWord(line: DecodedLine): boolean {
+  const tokens = listLineTokens(line);
+  const properTokens = removeTerms(tokens, listTerms(tokens)).filter(
+    token => /[a-z]{3}/.test(token) && !isGenericWord(token),
+  );
+  const isLongCommonPhrase = (reading: string[]) =>
+    reading.join('').length >= MIN_STANDALONE_WORD_LENGTH &&
+    removeTerms(reading, listTerms(reading)).every(isGenericWord);
+  return line.words.some(
+    word =>
+      word.tokens.some(token => properTokens.includes(token)) &&
+      !word.readings.some(isLongCommonPhrase),
+  );
+}
+
+function isOpenEnded(line: DecodedLabelLine): boolean {
+  const lastToken = listLineTokens(line).at(-1) ?? '';
+  return WINERY_PREFIXES.has(lastToken) || FUNCTION_WORDS.has(lastToken);
+}
+
+export function hasBoilerplate(line: DecodedLine): boolean {
+  return listLineTokens(line).some(token => token.length > 2 && BOILERPLATE_WORDS.has(token));
+}
+
+function isNameLine(line: DecodedLabelLine): boolean {
+  return (
+    line.confidence >= MIN_NAME_CONFIDENCE &&
+    /\p{L}{2}/u.test(line.text) &&
+    !/%|\d\s?[mc]l/i.test(line.text) &&
+    line.text.length <= MAX_NAME_LENGTH &&
+    !hasBoilerplate(line)
+  );
+}
+
+function continuesName(previous: DecodedLabelLine, line: DecodedLabelLine): boolean {
+  const tokens = listLineTokens(line);
+  const heights = [previous.height, line.height];
+  if (line.y - previous.y > (MAX_LINE_SPACING * (previous.height + line.height)) / 2) {
+    return false;
+  }
+  const isSameTypeSize = Math.min(...heights) >= MIN_SIMILAR_HEIGHT_RATIO * Math.max(...heights);
+  return (
+    (isOpenEnded(previous) &&
+      (listTerms(tokens).length === 0 || hasProperWord(line) || line.prominence === 1)) ||
+    (hasProperWord(previous) &&
+      !WINERY_PREFIXES.has(tokens[0]) &&
+      (tokens.every(isGenericWord) || (isSameTypeSize && hasProperWord(line))))
+  );
+}
+
+function createBlock(lines: DecodedLabelLine[]): NameBlock {
+  const tokens = lines.flatMap(listLineTokens);
+  const text = toTitleCase(lines.map(line => formatWords(line.words)).join(' '));
+  return {
+    text: text.replace(/\p{L}+/gu, word => ACCENTED_WORDS.get(word) ?? word),
+    tokens,
+    prominence: max(lines.map(line => line.prominence)) ?? 0,
+    confidence: meanBy(lines, 'confidence'),
+    isWinery: WINERY_PREFIXES.has(tokens[0]) || WINERY_SUFFIXES.has(tokens[tokens.length - 1]),
+  };
+}
+
+/** Returns the proper names among `lines`, which run from top to bottom, largest first. */
+export function findNameBlocks(lines: DecodedLabelLine[]): NameBlock[] {
+  const groups: DecodedLabelLine[][] = [];
+  for (const line of lines.filter(isNameLine)) {
+    const group = groups.at(-1);
+    if (group && continuesName(group[group.length - 1], line)) {
+      group.push(line);
+    } else {
+      groups.push([line]);
+    }
+  }
+  const blocks = groups.flatMap(group => {
+    // A name does not end with "de".
+    const block = createBlock(
+      dropRightWhile(group, line => isOpenEnded(line) && !hasProperWord(line)),
+    );
+    return group.some(hasProperWord) || (block.isWinery && !block.tokens.every(isGenericWord))
+      ? [block]
+      : [];
+  });
+  return orderBy(blocks, 'prominence', 'desc');
+}

@@ -1,0 +1,89 @@
+import { COLLECTIONS } from '@corklight/core/collections';
+import { AppError } from '@corklight/core/errors';
+import { listScanSchema, type ListScan } from '@corklight/core/list_scans/listScan';
+import { rankEntries } from '@corklight/core/list_scans/rankEntries';
+import { DAY_MS } from '@corklight/core/primitives';
+import { FieldValue, Timestamp, type Transaction } from 'firebase-admin/firestore';
+import { runMemberTransaction } from '../platform/runMemberTransaction';
+import { readPalateProfile } from '../platform/users';
+import { firestore, readDocument } from '../platform/database';
+
+function getListScanReference(listScanId: string) {
+  return firestore.collection(COLLECTIONS.listScans).doc(listScanId);
+}
+
+/** Resolves to the new id. The document expires unless `updateListScan` completes it. */
+export async function createListScan(userId: string, meal: string | null): Promise<string> {
+  const reference = firestore.collection(COLLECTIONS.listScans).doc();
+  await runMemberTransaction(userId, async transaction => {
+    transaction.set(reference, {
+      id: reference.id,
+      userId,
+      meal,
+      status: 'parsing',
+      entries: [],
+      createdAt: Timestamp.now(),
+      expiresAt: Timestamp.fromMillis(Date.now() + DAY_MS),
+    });
+  });
+  return reference.id;
+}
+
+export async function markListScanFailed(userId: string, listScanId: string): Promise<void> {
+  await runMemberTransaction(userId, async transaction => {
+    transaction.update(getListScanReference(listScanId), { status: 'failed' });
+  });
+}
+
+/** Rejects with `not-found` for a missing list and for another member's alike. */
+export async function readOwnListScan(
+  userId: string,
+  listScanId: string,
+  transaction?: Transaction,
+): Promise<ListScan> {
+  const listScan = await readDocument(
+    getListScanReference(listScanId),
+    listScanSchema,
+    transaction,
+  );
+  if (listScan?.userId !== userId) {
+    throw new AppError('not-found', 'That wine list no longer exists.');
+  }
+  return listScan;
+}
+
+/** Applies `getChanges` to the current document, recalculates the scores and marks it done. */
+export function updateListScan(
+  userId: string,
+  listScanId: string,
+  getChanges: (current: ListScan) => Partial<Pick<ListScan, 'meal' | 'entries'>>,
+): Promise<ListScan> {
+  return runMemberTransaction(userId, async transaction => {
+    const [current, palate] = await Promise.all([
+      readOwnListScan(userId, listScanId, transaction),
+      readPalateProfile(userId, transaction),
+    ]);
+    const changed = { ...current, ...getChanges(current) };
+    const scores = new Map(
+      rankEntries(changed, palate).map(entry => [entry.entryIndex, entry.score]),
+    );
+    const update = {
+      status: 'done' as const,
+      meal: changed.meal,
+      entries: changed.entries.map((entry, index) => ({
+        ...entry,
+        score: scores.get(index) ?? null,
+      })),
+    };
+    transaction.update(getListScanReference(listScanId), {
+      ...update,
+      expiresAt: FieldValue.delete(),
+    });
+    return { ...current, ...update };
+  });
+}
+
+export async function deleteListScan(userId: string, listScanId: string): Promise<void> {
+  await readOwnListScan(userId, listScanId);
+  await getListScanReference(listScanId).delete();
+}

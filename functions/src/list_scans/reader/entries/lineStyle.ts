@@ -1,0 +1,60 @@
+import { sortBy } from 'lodash';
+import { FUNCTION_WORDS } from '../../../matching/genericWords';
+import type { ListLine } from '../layout/lines';
+import { getQuantile } from '../statistics';
+
+/** Lines in one style differ in prominence by less than this. */
+export const STYLE_TOLERANCE = 0.13;
+/** Lines of one entry are closer together than this fraction of the gap between entries. */
+export const INNER_GAP_RATIO = 0.7;
+
+export function hasPrice(line: ListLine): boolean {
+  return line.prices.length > 0;
+}
+
+export function hasVintage(line: ListLine): boolean {
+  return line.vintage !== null || line.isNonVintage;
+}
+
+export function haveSameStyle(first: ListLine, second: ListLine): boolean {
+  return (
+    first.isUppercase === second.isUppercase &&
+    Math.abs(first.prominence - second.prominence) < STYLE_TOLERANCE
+  );
+}
+
+export function isMoreProminent(first: ListLine, second: ListLine): boolean {
+  return first.prominence >= second.prominence + STYLE_TOLERANCE;
+}
+
+/** Returns the usual gap between two entries, which is larger than most gaps inside one. */
+export function measureEntryGap(lines: ListLine[]): number {
+  const gaps = lines.slice(1).map(line => line.gapAbove);
+  return getQuantile(gaps.filter(Number.isFinite), 0.75);
+}
+
+/** True if the wording shows that `lower` continues the phrase that `upper` began. */
+export function continuesPhrase(upper: ListLine, lower: ListLine): boolean {
+  const lastWord = upper.tokens.at(-1) ?? '';
+  return (
+    (!hasPrice(upper) && /[,&–-]$/.test(upper.rawText)) ||
+    (lastWord.length > 1 && lastWord !== 'do' && FUNCTION_WORDS.has(lastWord)) ||
+    (/^[\p{Ll}(]/u.test(lower.text) && !/^\p{Ll}/u.test(upper.text))
+  );
+}
+
+/**
+ * Returns a line in the style of the wines' titles. Each entry has a title and only some have a
+ * heading, so titles are the most prominent lines that are about as frequent as the entries.
+ */
+export function findTypicalTitle(lines: ListLine[]): ListLine | undefined {
+  const textLines = lines.filter(line => line.text !== '' && !line.isSectionName);
+  const nameLines = textLines.filter(line => !line.isProse);
+  const entryCount = Math.max(
+    lines.filter(hasPrice).length,
+    nameLines.filter(hasVintage).length,
+    nameLines.length / 2.5,
+  );
+  const rank = Math.floor(0.5 * Math.min(entryCount, textLines.length));
+  return sortBy(textLines, line => -line.prominence)[rank] ?? lines.find(hasPrice);
+}

@@ -1,0 +1,169 @@
+import { compact, maxBy } from 'lodash';
+import type { Vintage } from '@corklight/core/vintage';
+import { FUNCTION_WORDS } from '../../../matching/genericWords';
+import { expandYear, isNameWord, type Serving } from '../text/rowTokens';
+import { UNREAD_GLYPH, type TextBox } from '../textBox';
+import { isBinNumber, isShortYear, type NumberConventions } from './numberConventions';
+import { getTrailingTokens, tokenizeBoxes, type PositionedToken } from './positionedTokens';
+
+export interface ServingLabel {
+  serving: Serving;
+  x: number;
+}
+
+export interface PrintedPrice {
+  value: number;
+  text: string;
+  x: number;
+}
+
+export interface ParsedRow extends Vintage {
+  rawText: string;
+  /** The row without its bin number, vintage and prices. */
+  text: string;
+  prices: PrintedPrice[];
+  /** The sizes and words such as "glass" that follow the text. */
+  servingLabels: ServingLabel[];
+  hasBinNumber: boolean;
+}
+
+/** A number after one of these words is a strength or part of a name, not a price. */
+const NUMBER_LABEL_PATTERN =
+  /^(bin|no?|nr|lot|cuvee|block|cask|edition|alc\w*|alk\w*|abv|grad\w*)$/i;
+const PHONE_NUMBER_PATTERN = /\d{3}[-.]\d{4}|(?<![\d.,'’])0\d+ \d+ \d/;
+
+function findPrices(tokens: PositionedToken[], conventions: NumberConventions): PositionedToken[] {
+  const firstNameIndex = tokens.findIndex(isNameWord);
+  const trailingTokens = getTrailingTokens(tokens);
+  const amounts = tokens.filter(
+    (token, index) =>
+      token.kind === 'amount' &&
+      token.value > 1 &&
+      !(conventions.hasDecimalPrices && token.text.length === 1) &&
+      (index > firstNameIndex || conventions.leadingNumberRole === 'price'),
+  );
+  const distinctAmounts = amounts.filter(
+    token => token.isInOwnCell || token === tokens[0] || /[^\d.,]|[.,]\d\d$/.test(token.text),
+  );
+
+  const isBarePrice = (token: PositionedToken) => {
+    const { box, index, text } = token;
+    const previousText = tokens[tokens.indexOf(token) - 1]?.text ?? '';
+    const isInPhrase =
+      NUMBER_LABEL_PATTERN.test(previousText) ||
+      (previousText.length < 3 && FUNCTION_WORDS.has(previousText));
+    if (!trailingTokens.includes(token) || isInPhrase || PHONE_NUMBER_PATTERN.test(box.text)) {
+      return false;
+    }
+    if (distinctAmounts.length > 0) {
+      // The first of "9 / 32.50".
+      return /^ ?[/|]/.test(box.text.slice(index + text.length)) || token.x > distinctAmounts[0].x;
+    }
+    // A long name can run into its price.
+    const endsInPriceColumn = conventions.priceColumnRights.some(
+      right => Math.abs(right - box.right) < box.height,
+    );
+    return !conventions.hasDistinctPrices || endsInPriceColumn;
+  };
+  const prices = amounts.filter(token => distinctAmounts.includes(token) || isBarePrice(token));
+  const lastYear = trailingTokens.findLast(token => token.kind === 'year' && token.isInOwnCell);
+  const hasOtherYear = tokens.some(token => token.kind === 'year' && token !== lastYear);
+  return prices.length === 0 && lastYear && (conventions.hasLargePrices || hasOtherYear)
+    ? [lastYear]
+    : prices;
+}
+
+function findVintageToken(tokens: PositionedToken[], conventions: NumberConventions) {
+  const isUnderVintageTitle = ({ x }: PositionedToken) =>
+    conventions.vintageColumnTitles.some(title => title.left < x && x < title.right);
+  const [firstTrailingToken, secondTrailingToken] = getTrailingTokens(tokens);
+  return tokens.find(
+    token =>
+      isShortYear(token) &&
+      ((token === tokens[0] &&
+        conventions.leadingNumberRole === 'year' &&
+        tokens.some(isNameWord)) ||
+        (token.isInOwnCell && isUnderVintageTitle(token)) ||
+        // The recognizer often drops the apostrophe of a short year.
+        (token === firstTrailingToken &&
+          !token.isInOwnCell &&
+          conventions.hasShortYears &&
+          conventions.hasDistinctPrices &&
+          secondTrailingToken !== undefined)),
+  );
+}
+
+function joinWithout(row: TextBox[], removedTokens: PositionedToken[]): string {
+  const texts = row.map(box =>
+    removedTokens
+      .filter(token => token.box === box)
+      .reduce(
+        (text, token) =>
+          text.slice(0, token.index) +
+          ' '.repeat(token.text.length) +
+          text.slice(token.index + token.text.length),
+        box.text,
+      ),
+  );
+  return texts
+    .join(' ')
+    .replace(/\([\s/|,]*\)|[€£$¤]/g, ' ')
+    .replace(/\s+/g, ' ')
+    .replace(/ ?([,|·–—/-])(?: ?[,|·–—/-])+/g, (match, separator) =>
+      separator === ',' ? ',' : ` ${separator}`,
+    )
+    .replace(/ ,/g, ',')
+    .replace(/^[\s.,:;|·*#)–—/-]+|[\s.,:;|·*(–—/\\-]+$/g, '');
+}
+
+/** "Half bottle" and "glass 175ml" are one label each. */
+function isContinuedLabel(previous: PositionedToken | undefined, token: PositionedToken): boolean {
+  return (
+    previous?.box === token.box &&
+    token.index - previous.index - previous.text.length <= 2 &&
+    (previous.serving === 'other'
+      ? !/\d/.test(token.text)
+      : previous.serving === token.serving && /\d/.test(previous.text) !== /\d/.test(token.text))
+  );
+}
+
+/** Separates a row's name from its bin number, vintage, servings and prices. */
+export function parseRow(row: TextBox[], conventions: NumberConventions): ParsedRow {
+  const tokens = tokenizeBoxes(row);
+  const shortYear = findVintageToken(tokens, conventions);
+  const prices = findPrices(
+    tokens.filter(token => token !== shortYear),
+    conventions,
+  );
+  const year = maxBy(
+    tokens.filter(token => token.kind === 'year' && !prices.includes(token)),
+    ({ text }) => Number(/\d{4}/.test(text)),
+  );
+  const nonVintageMark = tokens.find(({ kind }) => kind === 'nonVintage');
+  const binNumbers = tokens
+    .slice(0, 1)
+    .filter(token => ![year, shortYear, ...prices].includes(token) && isBinNumber(token))
+    .filter(token => token.isInOwnCell || conventions.leadingNumberRole === 'bin');
+
+  const trailingTokens = getTrailingTokens(tokens);
+  const labels = trailingTokens.filter(
+    token => token.kind !== 'amount' && (token.isInOwnCell || prices.length > 0),
+  );
+  const removedTokens = [...binNumbers, ...prices, ...labels, year, shortYear, nonVintageMark];
+  const vintage = year?.value ?? (shortYear ? expandYear(shortYear.value) : null);
+  return {
+    rawText: row.map(({ text }) => text.replaceAll(UNREAD_GLYPH, '')).join(' '),
+    text: tokens.some(isNameWord) ? joinWithout(row, compact(removedTokens)) : '',
+    prices: prices.map(({ value, text, x }) => ({
+      value,
+      text: text.replace(UNREAD_GLYPH, '').trim(),
+      x,
+    })),
+    servingLabels: labels.flatMap(({ serving, x }, index) =>
+      serving && !isContinuedLabel(labels[index - 1], labels[index]) ? [{ serving, x }] : [],
+    ),
+    hasBinNumber: binNumbers.length > 0,
+    vintage,
+    isNonVintage: vintage === null && nonVintageMark !== undefined,
+  };
+}

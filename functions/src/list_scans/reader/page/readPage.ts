@@ -1,0 +1,87 @@
+import { meanBy, sortBy } from 'lodash';
+import { AppError } from '@corklight/core/errors';
+import type { RasterImage } from '../../../ocr/photo';
+import { getQuantile } from '../statistics';
+import type { TextBox } from '../textBox';
+import { flattenLighting } from './flattenLighting';
+import { createGrayPipeline, renderGrayPipeline, type GrayImage } from './grayImage';
+import { readTraces, type RecognizedCell } from './readTraces';
+import { fitRowCurves } from './rowCurves';
+import { tracePage, type TracedPage } from './traces';
+
+const DETECTOR_SIDE_LENGTH = 1088;
+const FINE_DETECTOR_SIDE_LENGTH = 1760;
+/** Thinner lines, in the detector's pixels, merge with their neighbors or are missed. */
+const MIN_DETECTED_THICKNESS = 4.7;
+/** The detector is unreliable on text that is tilted by more radians than this. */
+const MAX_TILT = Math.PI / 8;
+const ORIENTATION_SAMPLE_COUNT = 8;
+const UPRIGHT_CONFIDENCE = 0.85;
+const MIN_CONFIDENCE = 0.5;
+/** The typical error of a baseline point, in pixels. */
+const BASELINE_NOISE = 0.3;
+/** Bounds the time for one photo. A dense list has about 300 traces. */
+const MAX_TRACE_COUNT = 1200;
+
+async function traceText(image: GrayImage): Promise<TracedPage> {
+  const page = await tracePage(image, DETECTOR_SIDE_LENGTH);
+  const scale = DETECTOR_SIDE_LENGTH / Math.max(image.width, image.height);
+  const thicknesses = page.traces.map(({ thickness }) => thickness * scale);
+  const isPrintSmall =
+    thicknesses.length > 0 && getQuantile(thicknesses, 0.25) < MIN_DETECTED_THICKNESS;
+  return isPrintSmall ? tracePage(image, FINE_DETECTOR_SIDE_LENGTH) : page;
+}
+
+async function rotatePage({ image }: TracedPage, degrees: number): Promise<TracedPage> {
+  const pipeline = createGrayPipeline(image).rotate(degrees, { background: 'lightgray' });
+  return traceText(await renderGrayPipeline(pipeline));
+}
+
+/** Reads the longest lines first, because their confidence tells whether the page is upright. */
+async function readSample(page: TracedPage) {
+  if (page.traces.length > MAX_TRACE_COUNT) {
+    throw new AppError(
+      'invalid-argument',
+      'That photo has too much text. Take one page at a time.',
+    );
+  }
+  const traces = sortBy(page.traces, ({ left, right }) => left - right);
+  const cells = await readTraces(page, traces.slice(0, ORIENTATION_SAMPLE_COUNT));
+  return {
+    confidence: meanBy(cells, 'confidence') || 0,
+    readAll: async () => [
+      ...cells,
+      ...(await readTraces(page, traces.slice(ORIENTATION_SAMPLE_COUNT))),
+    ],
+  };
+}
+
+function straightenRows(cells: RecognizedCell[], photo: RasterImage): TextBox[] {
+  const getRowY = fitRowCurves(
+    cells.map(({ baseline }) => baseline),
+    photo,
+    BASELINE_NOISE,
+  );
+  return cells.map(({ baseline, ...cell }) => ({
+    ...cell,
+    centerY: meanBy(baseline, getRowY) - cell.height / 2,
+  }));
+}
+
+/** Reads the text of a photographed page at any rotation, with tilt and curl removed. */
+export async function readPage(photo: RasterImage): Promise<TextBox[]> {
+  let page = await traceText(await flattenLighting(photo));
+  if (Math.abs(page.angle) > MAX_TILT) {
+    page = await rotatePage(page, Math.round((-page.angle * 180) / Math.PI));
+  }
+  let sample = await readSample(page);
+  if (sample.confidence < UPRIGHT_CONFIDENCE && page.traces.length > 0) {
+    const invertedSample = await readSample(await rotatePage(page, 180));
+    sample = invertedSample.confidence > sample.confidence ? invertedSample : sample;
+  }
+  const cells = await sample.readAll();
+  return straightenRows(
+    cells.filter(({ confidence }) => confidence >= MIN_CONFIDENCE),
+    photo,
+  );
+}

@@ -1,0 +1,138 @@
+import { max, sum, sumBy } from 'lodash';
+import type { Frame } from '../../../ocr/recognition';
+import { getMedian } from '../statistics';
+import { UNREAD_GLYPH } from '../textBox';
+import type { InkCell } from './inkProfile';
+
+export interface CellCharacter {
+  character: string;
+  /** The strip column at which the recognizer emitted the character. */
+  column: number;
+  /** Every character that was plausible at that column, most probable first. */
+  alternatives: Frame;
+}
+
+type CellShape = Pick<InkCell, 'start' | 'end' | 'glyphs' | 'height'>;
+
+/** The extra gap that makes a space, in heights of the capitals. */
+const WORD_GAP = 0.25;
+/** Tabular digits such as 1 have wide margins, so a space inside a number needs a wider gap. */
+const NUMBER_GAP = 0.5;
+const USUAL_LETTER_GAP = 0.13;
+/** From this usual gap between letters, the text is letter-spaced. */
+const LETTER_SPACING = 0.28;
+/** Ink this far beyond the center of an outer digit belongs to another glyph. */
+const UNREAD_GLYPH_DISTANCE = 0.8;
+const MIN_SIGN_PROBABILITY = 0.006;
+/** Two or more digits that are not a year. */
+const AMOUNT_PATTERN = /^(?!(?:19|20)\d\d$)\d[\d.,]*\d$/;
+/** A price in which blurred digits were read as letters: "2SE", "$ll0", "4,5O". */
+const MISREAD_NUMBER_PATTERN =
+  /^(?:[$£][\dSIlOoB.,]+|\d[\dSIOoB.,]*[\dSOoB%]|(?:\d[\dSIlOB]{1,2}|[SIl]\d|SS)[€Ee]|[Il]\d+)$/;
+
+/** Splits at the gaps in the ink: the recognizer drops spaces, and adds them to spaced letters. */
+function splitWords(characters: CellCharacter[], { glyphs, height }: CellShape): CellCharacter[][] {
+  const gaps = glyphs.slice(1).map((glyph, index) => ({
+    center: (glyphs[index].end + glyph.start) / 2,
+    width: (glyph.start - glyphs[index].end) / height,
+  }));
+  const letters = characters
+    .map((letter, index) => ({ ...letter, isAfterSpace: characters[index - 1]?.character === ' ' }))
+    .filter(({ character }) => character !== ' ')
+    .map((letter, index, allLetters) => {
+      const previous = allLetters[index - 1] ?? letter;
+      const gapsBefore = gaps.filter(
+        ({ center }) => center > previous.column && center <= letter.column,
+      );
+      const widths = gapsBefore.map(({ width }) => width);
+      const isInNumber = /^[\d.,'’]{2}$/.test(previous.character + letter.character);
+      return { ...letter, isInNumber, gap: (isInNumber ? sum(widths) : max(widths)) ?? 0 };
+    });
+  const letterGap =
+    letters.length > 3 ? getMedian(letters.slice(1).map(({ gap }) => gap)) : USUAL_LETTER_GAP;
+  const wordGap =
+    WORD_GAP + (letterGap >= LETTER_SPACING ? letterGap : Math.min(letterGap, USUAL_LETTER_GAP));
+
+  const words: CellCharacter[][] = [];
+  letters.forEach((letter, index) => {
+    const isWideGap = letter.gap >= (letter.isInNumber ? letterGap + NUMBER_GAP : wordGap);
+    // Columns are approximate, so the gap of a recognized space can fall one letter off.
+    const isBesideSpace = [letters[index - 1], letters[index + 1]].some(
+      neighbor => neighbor?.isAfterSpace && neighbor.gap < letterGap + WORD_GAP,
+    );
+    const isLetterSpaced = letterGap >= LETTER_SPACING && !letter.isInNumber;
+    const startsWord = isLetterSpaced
+      ? isWideGap
+      : letter.isAfterSpace || (isWideGap && !isBesideSpace);
+    if (index === 0 || startsWord) {
+      words.push([]);
+    }
+    words[words.length - 1].push(letter);
+  });
+  return words;
+}
+
+/** The bar of "11 | 41" is read as a 1 or a letter, but it is taller than they are. */
+function restoreBar(letter: CellCharacter, { glyphs, height }: CellShape): CellCharacter {
+  const isBar =
+    /[1Il]/.test(letter.character) &&
+    glyphs.some(
+      (glyph, index) =>
+        Math.abs(glyph.start - letter.column) < 0.4 * height &&
+        glyph.end - glyph.start < 0.3 * height &&
+        glyph.height > 1.12 * height &&
+        glyph.start - (glyphs[index - 1]?.end ?? glyph.start) > WORD_GAP * height &&
+        (glyphs[index + 1]?.start ?? glyph.end) - glyph.end > WORD_GAP * height,
+    );
+  return isBar ? { ...letter, character: '|' } : letter;
+}
+
+/** A real digit leaves the letters that resemble € and £ next to no probability. */
+function isSignReadAsDigit({ alternatives }: CellCharacter, digitCount: number): boolean {
+  const lookAlikes = alternatives.filter(({ character }) => /[Eef€£]/.test(character));
+  const minProbability = digitCount > 2 ? MIN_SIGN_PROBABILITY : 5 * MIN_SIGN_PROBABILITY;
+  return sumBy(lookAlikes, 'probability') >= minProbability;
+}
+
+/** True if there is room for a skipped glyph before the last two digits, as in "23€00". */
+function hasGlyphBeforeCents(word: CellCharacter[], height: number): boolean {
+  const [units, tenths, hundredths] = word.slice(-3).map(({ column }) => column);
+  return tenths - units > Math.max(height, 1.6 * (hundredths - tenths));
+}
+
+function spellWord(word: CellCharacter[], height: number): string {
+  const text = word.map(({ character }) => character).join('');
+  if (/^\d{3,}$/.test(text) && hasGlyphBeforeCents(word, height)) {
+    return text.slice(0, -2) + UNREAD_GLYPH + text.slice(-2);
+  }
+  if (AMOUNT_PATTERN.test(text)) {
+    return text.replace(/^[256]|[068]$|6(?=\d\d$)/g, (digit, index) =>
+      isSignReadAsDigit(word[index], text.length) ? UNREAD_GLYPH : digit,
+    );
+  }
+  const findBestDigit = (letter: string, index: number) =>
+    word[index].alternatives.find(({ character }) => /\d/.test(character))?.character ??
+    letter.replace(/o/i, '0');
+  return MISREAD_NUMBER_PATTERN.test(text) ? text.replace(/[SIlOoB]/g, findBestDigit) : text;
+}
+
+/** Joins the recognized characters into text, corrected by the ink of their cell. */
+export function spellCell(characters: CellCharacter[], cell: CellShape): string {
+  const words = splitWords(
+    characters.map((letter, index) =>
+      /[\d ]/.test(characters[index - 1]?.character ?? '') ? restoreBar(letter, cell) : letter,
+    ),
+    cell,
+  );
+  const markUnreadGlyph = (letter: CellCharacter | undefined, edge: number) =>
+    letter &&
+    /\d/.test(letter.character) &&
+    Math.abs(letter.column - edge) > UNREAD_GLYPH_DISTANCE * cell.height
+      ? UNREAD_GLYPH
+      : '';
+  return (
+    markUnreadGlyph(words.flat().at(0), cell.start) +
+    words.map(word => spellWord(word, cell.height)).join(' ') +
+    markUnreadGlyph(words.flat().at(-1), cell.end)
+  );
+}

@@ -1,0 +1,27 @@
+import { AppError } from '@corklight/core/errors';
+import { MAX_LIST_PHOTOS } from '@corklight/core/list_scans/listScan';
+import { getWineMatcher } from '../../matching/wineMatcher';
+import { decodePhoto } from '../../ocr/photo';
+import type { ListParsingService } from '../../services/listParsing';
+import type { PageEntry } from './entries/buildEntries';
+import { matchEntry } from './matchEntry';
+import { mergePages } from './mergePages';
+import { readPage } from './page/readPage';
+import { parsePage } from './parsePage';
+
+const MAX_SIDE_LENGTH = 2400;
+
+export const readWineList: ListParsingService['parseList'] = async (images, wines, onProgress) => {
+  if (images.length === 0 || images.length > MAX_LIST_PHOTOS) {
+    throw new AppError('invalid-argument', `Use 1 to ${MAX_LIST_PHOTOS} photos of the wine list.`);
+  }
+  // Decoding comes first, so that a corrupt photo is refused before any page is read.
+  const photos = await Promise.all(images.map(image => decodePhoto(image, MAX_SIDE_LENGTH)));
+  const pages: PageEntry[][] = [];
+  for (const photo of photos) {
+    pages.push(parsePage(await readPage(photo)));
+    onProgress?.(pages.length);
+  }
+  const matcher = getWineMatcher(wines);
+  return mergePages(pages).map(entry => matchEntry(entry, matcher));
+};

@@ -1,0 +1,48 @@
+import { createTextBoxes } from '../../../../../test/support/textBoxes';
+import { repairText } from './repairText';
+
+function repairLines(...lines) {
+  return repairText(createTextBoxes(lines.join('\n'))).map(({ text }) => text);
+}
+
+it.each([
+  ['Chianti......18,00', 'Chianti 18,00'],
+  ['PinotNoir,ltaly2019', 'Pinot Noir, Italy 2019'],
+  ['R E D', 'RED'],
+  ['Rioja 28E', 'Rioja 28€'],
+  ['4, 50', '4,50'],
+  ['16,006', '16,00€'],
+  ['S55', '$55'],
+  ['f9.50', '£9.50'],
+])('corrects "%s" to "%s"', (text, expectedText) => {
+  expect(repairLines(text)).toEqual([expectedText]);
+});
+
+it('reads a trailing 6 as a euro sign where the other prices have one', () => {
+  expect(repairLines('21€', '286', '34€')).toEqual(['21€', '28€', '34€']);
+});
+
+it('keeps a trailing 6 where no price has a sign', () => {
+  expect(repairLines('21', '286', '34')).toEqual(['21', '286', '34']);
+});
+
+it('keeps a trailing 6 of a price in the usual range', () => {
+  expect(repairLines('21€', '36', '34€')).toEqual(['21€', '36', '34€']);
+});
+
+it('keeps a trailing 6 of a bin number', () => {
+  expect(repairLines('205   Rioja   21€', '206   Toro    34€')).toContain('206');
+});
+
+it('reads cents where most prices have a sign before them', () => {
+  expect(repairLines('6¤50', '13¤00', '29€00', '2300')).toEqual([
+    '6€50',
+    '13€00',
+    '29€00',
+    '23€00',
+  ]);
+});
+
+it('ignores a stray glyph inside one price', () => {
+  expect(repairLines('1¤50', '130', '290')).toEqual(['150', '130', '290']);
+});

@@ -1,0 +1,42 @@
+import type { User } from '@corklight/core/account';
+import { useMutation } from '@tanstack/react-query';
+import { useRef } from 'react';
+import { completeSignUp, fetchUser } from '../api/account';
+import { requestEmailCode, signInWithEmailCode, signInWithSocialCredential } from '../api/auth';
+import { getDevice } from '../device/deviceRegistry';
+import type { SocialProvider } from '../device/types';
+
+/** Receives the user document of the authenticated account, or null if it has none yet. */
+export type AuthenticationHandler = (user: User | null) => Promise<void>;
+
+export function useEmailCodeRequest() {
+  return useMutation({ mutationFn: requestEmailCode });
+}
+
+export function useEmailCodeSignIn(email: string, onAuthenticated: AuthenticationHandler) {
+  // A code is single-use, so a retry after a later step failed must not send it again.
+  const authenticatedUid = useRef<string | null>(null);
+  return useMutation({
+    mutationFn: async (code: string) => {
+      authenticatedUid.current ??= await signInWithEmailCode(email, code);
+      await onAuthenticated(await fetchUser(authenticatedUid.current));
+    },
+  });
+}
+
+export function useSocialSignIn(onAuthenticated: AuthenticationHandler) {
+  return useMutation({
+    mutationFn: async (provider: SocialProvider) => {
+      const credential = await getDevice().socialSignIn.requestCredential(provider);
+      if (credential) {
+        await onAuthenticated(await fetchUser(await signInWithSocialCredential(credential)));
+      }
+    },
+  });
+}
+
+export function useSignUp(onCreated: (user: User) => Promise<void>) {
+  return useMutation({
+    mutationFn: async (displayName: string) => onCreated(await completeSignUp(displayName)),
+  });
+}

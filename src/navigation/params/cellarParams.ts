@@ -1,0 +1,33 @@
+import type { WineType } from '@corklight/core/wine';
+
+/** Fills a form with the values of a refused edit. Saving the form dismisses that refusal. */
+type RefusalParams = { refusedOperationId?: string };
+
+/** `vintage` is a year or "NV". A form edits the record whose id it is given, or creates one. */
+export type CellarRouteParams = {
+  WinePicker: { next: 'BottleForm' | 'TastingForm'; collectionId?: string };
+  Bottle: { bottleId: string };
+  BottleForm: RefusalParams & {
+    wineId: string;
+    vintage?: string;
+    collectionId?: string;
+    bottleId?: string;
+  };
+  Collections: undefined;
+  Journal: undefined;
+  Tasting: { tastingId: string };
+  TastingForm: RefusalParams & { wineId: string; vintage?: string; tastingId?: string };
+  PrivateWineForm: RefusalParams & {
+    wineId?: string;
+    name?: string;
+    wineryName?: string;
+    vintage?: string;
+    type?: WineType | null;
+    abv?: number | null;
+    /** The text of a scanned label, as further evidence of the style. */
+    labelText?: string;
+    /** The screen that receives the saved wine. The default is Wine detail. */
+    next?: 'BottleForm' | 'TastingForm' | 'WineMatch';
+    collectionId?: string;
+  };
+};

@@ -1,0 +1,5 @@
+export type SommelierTabParams = { wineId?: string } | undefined;
+
+export type SommelierRouteParams = {
+  SommelierMemory: undefined;
+};

@@ -1,0 +1,4 @@
+export type TransferRouteParams = {
+  Import: undefined;
+  Export: undefined;
+};

@@ -1,0 +1,50 @@
+import type { SearchFilters } from '@corklight/core/catalog';
+import type { Taste, TasteAxis } from '@corklight/core/taste';
+import type { Tier } from '@corklight/core/tiers';
+
+/** Undefined for a guest. */
+type OptionalUserId = string | undefined;
+
+/** The parameters that follow each query's name in its key. */
+interface QueryParameters {
+  account: [userId: string];
+  deletionResume: [userId: string, status: string];
+  favorites: [userId: OptionalUserId];
+
+  wine: [wineId: string];
+  wineSummaries: [wineIds: string[]];
+  winery: [wineryId: string];
+  countries: [];
+  catalogSearch: [text: string, filters: SearchFilters];
+  winerySearch: [text: string];
+
+  discoverFeed: [userId: OptionalUserId, palate: Taste | null];
+
+  listScan: [listScanId: string];
+  listScans: [userId: string];
+  matches: [userId: string];
+
+  chatMessages: [userId: string];
+  memories: [userId: string];
+  sommelierStatus: [userId: string];
+
+  imports: [userId: string];
+
+  reviews: [userId: OptionalUserId, wineId: string, filter: Tier | 'own' | null];
+  blockedAuthors: [userId: string];
+  moderation: [userId: string, section: 'reports' | 'hidden' | 'perks'];
+
+  rewards: [userId: string];
+  tokenEvents: [userId: string];
+  palateReport: [userId: string];
+  tastingFlight: [userId: string, axis: TasteAxis];
+}
+
+export type QueryName = keyof QueryParameters;
+
+export function createQueryKey<Name extends QueryName>(
+  name: Name,
+  ...parameters: QueryParameters[Name]
+): unknown[] {
+  return [name, ...parameters];
+}
