@@ -85,14 +85,16 @@ export function createDataFlow(checker: ts.TypeChecker, sourceFiles: ts.SourceFi
 
   /** Returns each string that `value` can be, with null for one that is unknown until run time. */
   function traceStrings(value: Value): (string | null)[] {
+    const sourceStrings = listSources(value).flatMap(traceStrings);
+    if (sourceStrings.length > 0 && !sourceStrings.includes(null)) {
+      return sourceStrings;
+    }
     const declaredType = checker.getTypeAtLocation(value.node);
     const type = checker.getBaseConstraintOfType(declaredType) ?? declaredType;
     const members = type.isUnion() ? type.types : [type];
-    if (members.every(member => member.isStringLiteral())) {
-      return members.map(member => member.value);
-    }
-    const sources = listSources(value);
-    return sources.length > 0 ? sources.flatMap(traceStrings) : [null];
+    return members.every(member => member.isStringLiteral())
+      ? members.map(member => member.value)
+      : [...sourceStrings, null];
   }
 
   return { calls, findDeclaration, traceValue, traceStrings };
