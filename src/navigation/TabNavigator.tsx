@@ -1,8 +1,10 @@
 import {
   createBottomTabNavigator,
+  type BottomTabBarProps,
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet, View } from 'react-native';
+import { FloatingTabBar } from '../components/common/FloatingTabBar';
 import { Icon, type IconName } from '../components/common/Icon';
 import { CellarScreen } from '../screens/CellarScreen';
 import { DiscoverScreen } from '../screens/DiscoverScreen';
@@ -10,10 +12,8 @@ import { ProfileScreen } from '../screens/ProfileScreen';
 import { ScanScreen } from '../screens/ScanScreen';
 import { SommelierScreen } from '../screens/SommelierScreen';
 import { colors } from '../theme/colors';
-import { typography } from '../theme/scales';
+import { radii, typography } from '../theme/scales';
 import type { TabParams } from './routes';
-
-const TAB_BAR_HEIGHT = 64;
 
 export const TAB_PATHS: Record<keyof TabParams, string> = {
   Discover: '',
@@ -42,18 +42,29 @@ function createTabOptions(
   };
 }
 
+function renderScanIcon() {
+  return (
+    <View style={styles.scanIcon}>
+      <Icon name="scan" size={18} color="onAccent" />
+    </View>
+  );
+}
+
+function renderTabBar(props: BottomTabBarProps) {
+  return <FloatingTabBar {...props} />;
+}
+
 export function TabNavigator() {
-  const insets = useSafeAreaInsets();
   return (
     <Tab.Navigator
+      tabBar={renderTabBar}
       screenOptions={{
         headerShown: false,
         tabBarInactiveTintColor: colors.hint,
         tabBarLabelPosition: 'below-icon',
         tabBarAllowFontScaling: false,
-        // The negative margin cancels the item's padding, so that "Sommelier" fits at 320 points.
-        tabBarLabelStyle: { ...typography.caption, marginHorizontal: -5, maxWidth: 80 },
-        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingTop: 4 },
+        tabBarLabelStyle: styles.label,
+        tabBarStyle: styles.tabBar,
       }}
     >
       <Tab.Screen
@@ -64,7 +75,7 @@ export function TabNavigator() {
       <Tab.Screen
         name="Scan"
         component={ScanScreen}
-        options={createTabOptions('Scan', 'scan', 'scan-outline')}
+        options={{ tabBarAccessibilityLabel: 'Scan', tabBarIcon: renderScanIcon }}
       />
       <Tab.Screen
         name="Sommelier"
@@ -84,3 +95,17 @@ export function TabNavigator() {
     </Tab.Navigator>
   );
 }
+
+const styles = StyleSheet.create({
+  tabBar: { height: '100%', borderTopWidth: 0, elevation: 0, backgroundColor: 'transparent' },
+  // The negative margin cancels the item's padding, so that "Sommelier" fits at 320 points.
+  label: { ...typography.caption, letterSpacing: -0.3, marginHorizontal: -5, maxWidth: 80 },
+  scanIcon: {
+    width: 40,
+    height: 26,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.round,
+    backgroundColor: colors.accent,
+  },
+});

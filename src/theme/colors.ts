@@ -2,38 +2,53 @@ import type { Tier } from '@corklight/core/tiers';
 import type { WineType } from '@corklight/core/wine';
 
 export const colors = {
-  page: '#1a1a1a',
-  pageDeep: '#121212',
-  surface: '#222222',
-  card: '#2a2a2a',
-  track: '#333333',
+  pageDeep: '#121113',
+  page: '#1a191b',
+  surface: '#201f23',
+  card: '#242327',
+  track: '#343335',
+  border: '#ffffff14',
+  borderStrong: '#ffffff29',
   fieldBorder: '#808080',
-  chartGrid: '#4a4a4a',
+  chartGrid: '#4a494d',
   scrim: '#00000099',
+  /** A translucent fill for use on a gradient. */
+  translucent: '#ffffff1a',
 
-  heading: '#ffffff',
-  body: '#cccccc',
+  heading: '#fcfbff',
+  body: '#cfced2',
   secondary: '#aaaaaa',
   hint: '#9e9e9e',
   onAccent: '#ffffff',
-  onBadge: '#121212',
+  onBadge: '#121113',
 
-  accent: '#8e44ad',
-  accentDeep: '#5b2a78',
+  accent: '#9231bf',
+  accentDeep: '#4a086b',
   accentGraphic: '#a862c8',
-  accentText: '#c48be0',
-  accentGlow: '#8e44ad55',
-  selectedCard: '#2a1a2a',
+  accentText: '#c795e5',
+  accentGlow: '#9231bf55',
+  accentBorder: '#9231bf73',
+  selectedCard: '#301d39',
   selectedChip: '#3e204a',
   selectedText: '#d4acfb',
 
   star: '#f1c40f',
   success: '#2ecc71',
-  warning: '#f5b041',
+  warning: '#f5a623',
   errorText: '#ff7b6e',
   errorFill: '#c0392b',
 } as const;
 export type ColorRole = keyof typeof colors;
+
+/** How well a wine suits the member. */
+export type FitGrade = 'high' | 'medium' | 'low';
+
+export const fitColors: Record<FitGrade, { foreground: ColorRole; tint: string; border: string }> =
+  {
+    high: { foreground: 'success', tint: '#1c2e25', border: '#2ecc7159' },
+    medium: { foreground: 'warning', tint: '#32281c', border: '#f5a62359' },
+    low: { foreground: 'secondary', tint: colors.card, border: colors.borderStrong },
+  };
 
 export const colorsByWineType: Record<WineType, string> = {
   red: '#ef5350',

@@ -43,7 +43,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     paddingVertical: spacing.sm,
-    borderRadius: radii.button,
+    borderRadius: radii.card,
     backgroundColor: colors.track,
   },
   primary: { backgroundColor: colors.accent },

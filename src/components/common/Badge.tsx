@@ -1,18 +1,21 @@
 import { StyleSheet, View } from 'react-native';
-import { colors } from '../../theme/colors';
-import { radii } from '../../theme/scales';
+import { colors, type ColorRole } from '../../theme/colors';
+import { radii, spacing } from '../../theme/scales';
 import { AppText } from './AppText';
 
 interface BadgeProps {
   label: string;
-  /** A light fill from the theme; the text is then dark. The default is neutral. */
-  fillColor?: string;
+  /** The text color of a status. A fact keeps the neutral default. */
+  color?: ColorRole;
+  /** Draws a dot before the label. */
+  dotColor?: string;
 }
 
-export function Badge({ label, fillColor }: BadgeProps) {
+export function Badge({ label, color = 'body', dotColor }: BadgeProps) {
   return (
-    <View style={[styles.badge, { backgroundColor: fillColor ?? colors.track }]}>
-      <AppText variant="caption" color={fillColor ? 'onBadge' : 'body'} style={styles.text}>
+    <View style={styles.badge}>
+      {dotColor ? <View style={[styles.dot, { backgroundColor: dotColor }]} /> : null}
+      <AppText variant="caption" color={color} style={styles.text}>
         {label}
       </AppText>
     </View>
@@ -20,6 +23,16 @@ export function Badge({ label, fillColor }: BadgeProps) {
 }
 
 const styles = StyleSheet.create({
-  badge: { flexShrink: 1, paddingHorizontal: 6, paddingVertical: 2, borderRadius: radii.badge },
-  text: { fontWeight: '700' },
+  badge: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 5,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: 3,
+    borderRadius: radii.badge,
+    backgroundColor: colors.track,
+  },
+  dot: { width: 8, height: 8, borderRadius: radii.round },
+  text: { fontWeight: '600' },
 });

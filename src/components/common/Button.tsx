@@ -41,6 +41,7 @@ export function Button({
   style,
 }: ButtonProps) {
   const { backgroundColor } = VARIANTS[variant];
+  const isFilled = backgroundColor !== 'transparent';
   const textColor = isDisabled ? 'hint' : VARIANTS[variant].textColor;
   return (
     <Touchable
@@ -51,7 +52,8 @@ export function Button({
       style={[
         styles.button,
         { backgroundColor },
-        isDisabled && backgroundColor !== 'transparent' && styles.disabled,
+        !isFilled && styles.unfilled,
+        isFilled && isDisabled && styles.disabled,
         isFlexible && styles.flexible,
         style,
       ]}
@@ -72,10 +74,11 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spacing.gutter,
     paddingVertical: spacing.sm,
-    borderRadius: radii.button,
+    borderRadius: radii.sheet,
   },
+  unfilled: { paddingHorizontal: spacing.sm },
   disabled: { backgroundColor: colors.track },
   flexible: { flexGrow: 1, flexShrink: 1 },
 });

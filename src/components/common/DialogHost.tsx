@@ -1,7 +1,7 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { closeDialog, useDialogStore } from '../../stores/dialog';
 import { colors } from '../../theme/colors';
-import { spacing } from '../../theme/scales';
+import { radii, spacing } from '../../theme/scales';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Card, Column } from './Layout';
@@ -19,7 +19,7 @@ export function DialogHost() {
           <AppText role="heading" variant="heading" isCentered style={styles.title}>
             {dialog.title}
           </AppText>
-          <ScrollView tabIndex={0}>
+          <ScrollView>
             <AppText isCentered>{dialog.message}</AppText>
           </ScrollView>
           <Column gap="sm" style={styles.buttons}>
@@ -35,7 +35,7 @@ export function DialogHost() {
 
 const styles = StyleSheet.create({
   scrim: { flex: 1, alignItems: 'center', justifyContent: 'center', backgroundColor: colors.scrim },
-  dialog: { width: 300, maxHeight: '85%', padding: spacing.gutter },
+  dialog: { width: 300, maxHeight: '85%', padding: spacing.gutter, borderRadius: radii.sheet },
   title: { flexShrink: 0 },
   buttons: { marginTop: spacing.sm },
 });

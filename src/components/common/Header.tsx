@@ -2,26 +2,34 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useBackStep } from '../../hooks/useBackStep';
+import { colors } from '../../theme/colors';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme/scales';
 import { AppText } from './AppText';
-import { IconButton } from './IconButton';
+import { IconButton, IconButtonVariantContext } from './IconButton';
 import { Row } from './Layout';
 
 export interface HeaderProps {
   title: string;
   /** `tab` has a large title and no back button. `form` has a close button. */
   kind?: 'page' | 'tab' | 'form';
+  /** Drawn before the title of a `tab` header, such as an avatar. */
+  leading?: ReactNode;
   action?: ReactNode;
   /** Makes the back button and gesture go to a previous step instead of leaving the screen. */
   onBack?: () => void;
+  /** Omits the rule and darkens the buttons, for use over a gradient or a camera preview. */
+  isTransparent?: boolean;
 }
 
-function TabHeader({ title, action }: HeaderProps) {
+function TabHeader({ title, leading, action }: HeaderProps) {
   return (
     <Row isSpread isWrapping style={[styles.header, styles.tabHeader]}>
-      <AppText role="heading" variant="title">
-        {title}
-      </AppText>
+      <Row gap="md">
+        {leading}
+        <AppText role="heading" variant="title">
+          {title}
+        </AppText>
+      </Row>
       <View style={styles.tabAction}>{action}</View>
     </Row>
   );
@@ -46,12 +54,19 @@ function StackHeader({ title, kind, action, onBack }: HeaderProps) {
 }
 
 export function Header(props: HeaderProps) {
-  return props.kind === 'tab' ? <TabHeader {...props} /> : <StackHeader {...props} />;
+  return (
+    <IconButtonVariantContext value={props.isTransparent ? 'overlay' : 'round'}>
+      <View style={!props.isTransparent && styles.rule}>
+        {props.kind === 'tab' ? <TabHeader {...props} /> : <StackHeader {...props} />}
+      </View>
+    </IconButtonVariantContext>
+  );
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: 56, paddingHorizontal: spacing.sm },
-  tabHeader: { minHeight: 64, alignContent: 'center', rowGap: 0, paddingLeft: spacing.gutter },
+  rule: { borderBottomWidth: 1, borderBottomColor: colors.border },
+  header: { minHeight: 56, paddingHorizontal: spacing.lg },
+  tabHeader: { alignContent: 'center', rowGap: 0, paddingLeft: spacing.gutter },
   tabAction: { marginLeft: 'auto' },
   title: { flex: 1 },
   action: { minWidth: MIN_TOUCH_SIZE },

@@ -1,39 +1,36 @@
-import { useId, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
-import { colors } from '../../theme/colors';
 import { radii, spacing } from '../../theme/scales';
+import { surfaceStyles } from '../../theme/surfaceStyles';
+import { Gradient } from './Gradient';
+import { Column, Row } from './Layout';
 
-/** The purple gradient card that leads a screen. */
-export function HeroCard({ children }: { children: ReactNode }) {
-  const gradientId = useId();
+interface HeroCardProps {
+  children: ReactNode;
+  /** Drawn to the right of `children`. */
+  art?: ReactNode;
+  /** The main button, below the text and the art. */
+  action?: ReactNode;
+}
+
+/** The dark card with a violet wash that leads a screen. */
+export function HeroCard({ children, art, action }: HeroCardProps) {
   return (
-    <View style={styles.card}>
-      <View aria-hidden style={StyleSheet.absoluteFill}>
-        <Svg width="100%" height="100%">
-          <Defs>
-            <LinearGradient id={gradientId} x1="0" y1="0" x2="1" y2="1">
-              <Stop offset="0" stopColor={colors.accent} />
-              <Stop offset="1" stopColor={colors.accentDeep} />
-            </LinearGradient>
-          </Defs>
-          <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
-          <Circle cx="88%" cy="78%" r={96} fill={colors.onAccent} opacity={0.07} />
-          <Circle cx="88%" cy="78%" r={136} fill={colors.onAccent} opacity={0.04} />
-        </Svg>
-      </View>
-      {children}
+    <View style={[surfaceStyles.card, styles.card]}>
+      <Gradient from="topRight" color="accent" opacity={0.3} />
+      <Row>
+        <Column isFlexible gap="sm">
+          {children}
+        </Column>
+        {art ? <View style={styles.art}>{art}</View> : null}
+      </Row>
+      {action ? <View style={styles.action}>{action}</View> : null}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
-    gap: spacing.sm,
-    padding: spacing.gutter,
-    borderRadius: radii.sheet,
-    overflow: 'hidden',
-    backgroundColor: colors.accent,
-    boxShadow: `0 6px 20px ${colors.accentGlow}`,
-  },
+  card: { gap: spacing.md, padding: spacing.gutter, borderRadius: radii.sheet, overflow: 'hidden' },
+  art: { width: '38%', alignItems: 'center' },
+  action: { alignSelf: 'flex-start', maxWidth: '100%' },
 });

@@ -6,7 +6,7 @@ import { Row } from './Layout';
 export function IconNote({ icon, text }: { icon: IconName; text: string }) {
   return (
     <Row gap="md" style={styles.row}>
-      <Icon name={icon} color="accentText" />
+      <Icon name={icon} color="secondary" />
       <AppText variant="small" color="body">
         {text}
       </AppText>

@@ -6,11 +6,11 @@ import { Icon, type IconName } from './Icon';
 export function IconTile({ icon }: { icon: IconName }) {
   return (
     <View style={styles.tile}>
-      <Icon name={icon} size={22} color="selectedText" />
+      <Icon name={icon} size={22} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  tile: { padding: 10, borderRadius: radii.button, backgroundColor: colors.selectedChip },
+  tile: { padding: 10, borderRadius: radii.button, backgroundColor: colors.track },
 });

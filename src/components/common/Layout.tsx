@@ -1,6 +1,6 @@
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { colors } from '../../theme/colors';
-import { radii, spacing, type SpacingSize } from '../../theme/scales';
+import { spacing, type SpacingSize } from '../../theme/scales';
+import { surfaceStyles } from '../../theme/surfaceStyles';
 
 interface LayoutProps extends ViewProps {
   gap?: SpacingSize;
@@ -33,8 +33,12 @@ export function Row({ gap = 'sm', isWrapping, isSpread, style, ...layoutProps }:
   );
 }
 
-export function Card({ gap = 'md', style, ...layoutProps }: LayoutProps) {
-  return <Column {...layoutProps} gap={gap} style={[styles.card, style]} />;
+interface CardProps extends LayoutProps {
+  surface?: keyof typeof surfaceStyles;
+}
+
+export function Card({ gap = 'md', surface = 'card', style, ...layoutProps }: CardProps) {
+  return <Column {...layoutProps} gap={gap} style={[surfaceStyles[surface], styles.card, style]} />;
 }
 
 const styles = StyleSheet.create({
@@ -42,5 +46,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   wrapping: { flexWrap: 'wrap' },
   spread: { justifyContent: 'space-between' },
-  card: { backgroundColor: colors.card, borderRadius: radii.card, padding: spacing.lg },
+  card: { padding: spacing.lg },
 });

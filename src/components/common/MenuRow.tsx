@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors } from '../../theme/colors';
-import { radii, spacing } from '../../theme/scales';
+import { spacing } from '../../theme/scales';
+import { surfaceStyles } from '../../theme/surfaceStyles';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Layout';
@@ -19,7 +19,7 @@ export function MenuRow({ label, onPress, icon, detail, isDestructive }: MenuRow
   return (
     <Touchable label={detail ? `${label}, ${detail}` : label} onPress={onPress}>
       <Row gap="md" style={styles.row}>
-        {icon && <Icon name={icon} size={22} color={isDestructive ? 'errorText' : 'accentText'} />}
+        {icon && <Icon name={icon} size={22} color={isDestructive ? 'errorText' : 'body'} />}
         <Column isFlexible>
           <AppText color={isDestructive ? 'errorText' : 'heading'}>{label}</AppText>
           {detail ? <AppText variant="small">{detail}</AppText> : null}
@@ -32,15 +32,10 @@ export function MenuRow({ label, onPress, icon, detail, isDestructive }: MenuRow
 
 /** A card around a group of MenuRows. */
 export function MenuGroup({ children }: { children: ReactNode }) {
-  return <View style={styles.group}>{children}</View>;
+  return <View style={[surfaceStyles.card, styles.group]}>{children}</View>;
 }
 
 const styles = StyleSheet.create({
   row: { minHeight: 54, paddingVertical: spacing.sm },
-  group: {
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.xs,
-    borderRadius: radii.card,
-    backgroundColor: colors.card,
-  },
+  group: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
 });

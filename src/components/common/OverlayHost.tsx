@@ -1,12 +1,20 @@
-import { useDialogStore } from '../../stores/dialog';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useToastStore } from '../../stores/toast';
 import { DialogHost } from './DialogHost';
-import { ToastHost } from './ToastHost';
 
+function ToastAnnouncement({ message }: { message: string }) {
+  useAnnouncement(message);
+  return null;
+}
+
+/** Shows dialogs, and announces each toast once, however many screens show it. */
 export function OverlayHost() {
-  const hasOpenSheet = useDialogStore(state => state.openSheetCount > 0);
+  const toasts = useToastStore(state => state.toasts);
   return (
     <>
-      {!hasOpenSheet && <ToastHost />}
+      {toasts.map(toast => (
+        <ToastAnnouncement key={toast.id} message={toast.message} />
+      ))}
       <DialogHost />
     </>
   );

@@ -25,7 +25,7 @@ export function Pill({
   icon,
   trailingIcon,
 }: PillProps) {
-  const color = isSelected ? 'selectedText' : 'body';
+  const color = isSelected ? 'onAccent' : 'body';
   return (
     <Touchable
       label={label}
@@ -56,8 +56,8 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     borderRadius: radii.sheet,
     borderWidth: 1,
-    borderColor: colors.track,
-    backgroundColor: colors.card,
+    borderColor: colors.borderStrong,
+    backgroundColor: colors.surface,
   },
-  selected: { backgroundColor: colors.selectedChip, borderColor: colors.accentGraphic },
+  selected: { backgroundColor: colors.accent, borderColor: colors.accentGraphic },
 });

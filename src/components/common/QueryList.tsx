@@ -65,13 +65,12 @@ export function QueryList<Item extends { id: string }>({
       onEndReachedThreshold={0.5}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
-      tabIndex={0}
       contentContainerStyle={styles.content}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.gutter, paddingTop: spacing.sm, paddingBottom: spacing.xl },
+  content: { paddingHorizontal: spacing.gutter, paddingTop: spacing.md, paddingBottom: spacing.xl },
   footer: { paddingTop: spacing.lg },
 });

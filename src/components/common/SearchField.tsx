@@ -65,15 +65,15 @@ export function SearchButton({ label, onPress }: { label: string; onPress(): voi
 const styles = StyleSheet.create({
   field: {
     minHeight: MIN_TOUCH_SIZE,
-    paddingLeft: spacing.md,
-    borderRadius: radii.button,
+    paddingLeft: spacing.lg,
+    borderRadius: radii.round,
+    borderWidth: 1,
+    borderColor: colors.border,
     backgroundColor: colors.card,
   },
   input: {
     flex: 1,
     minWidth: 0,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
     minHeight: MIN_TOUCH_SIZE,
     color: colors.heading,
     fontSize: typography.body.fontSize,

@@ -23,29 +23,24 @@ export function Sheet({ title, onClose, children }: SheetProps) {
   useEffect(registerOpenSheet, []);
   return (
     <Overlay label={title} onRequestClose={onClose}>
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <Pressable
-          accessible={false}
-          tabIndex={-1}
-          onPress={onClose}
-          style={StyleSheet.absoluteFill}
-        />
+      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: insets.top }]}>
+        <Pressable accessible={false} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <ToastHost />
         <FadeIn
           durationMs={durations.sheet}
           style={[styles.sheet, { paddingBottom: insets.bottom }]}
         >
-          <Row isSpread style={styles.header}>
-            <AppText role="heading" variant="heading">
+          <Row style={styles.header}>
+            <AppText role="heading" variant="heading" numberOfLines={3} style={styles.title}>
               {title}
             </AppText>
-            <IconButton label="Close" icon="close" onPress={onClose} />
+            <IconButton label="Close" icon="close" variant="round" onPress={onClose} />
           </Row>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             {children}
           </ScrollView>
         </FadeIn>
       </KeyboardAvoidingView>
-      <ToastHost />
     </Overlay>
   );
 }
@@ -53,11 +48,14 @@ export function Sheet({ title, onClose, children }: SheetProps) {
 const styles = StyleSheet.create({
   scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
   sheet: {
+    flexShrink: 1,
     maxHeight: '85%',
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.surface,
+    boxShadow: `0 -1px 0 ${colors.borderStrong}`,
   },
-  header: { padding: spacing.sm, paddingLeft: spacing.gutter },
+  header: { padding: spacing.md, paddingLeft: spacing.gutter },
+  title: { flex: 1 },
   content: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingBottom: spacing.gutter },
 });

@@ -54,5 +54,5 @@ export function SkeletonRows({ rowCount = 6 }: { rowCount?: number }) {
 
 const styles = StyleSheet.create({
   group: { gap: spacing.lg, overflow: 'hidden' },
-  block: { borderRadius: radii.button, backgroundColor: colors.card },
+  block: { borderRadius: radii.tile, backgroundColor: colors.card },
 });

@@ -1,7 +1,6 @@
+import { useIsFocused } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
+import { useDialogStore } from '../../stores/dialog';
 import { dismissToast, useToastStore, type Toast } from '../../stores/toast';
 import { colors } from '../../theme/colors';
 import { MIN_TOUCH_SIZE, radii, spacing } from '../../theme/scales';
@@ -10,9 +9,6 @@ import { Icon } from './Icon';
 import { Row } from './Layout';
 import { Touchable } from './Touchable';
 
-/** Clears the tab bar and a pinned footer. */
-const BOTTOM_OFFSET = 92;
-
 const ICONS = {
   success: { name: 'checkmark-circle', color: 'success' },
   error: { name: 'alert-circle', color: 'errorText' },
@@ -20,13 +16,8 @@ const ICONS = {
 } as const;
 
 function ToastView({ toast }: { toast: Toast }) {
-  useAnnouncement(toast.message);
   return (
-    <Row
-      role="status"
-      isWrapping
-      style={[styles.toast, toast.actions.length === 0 && styles.passive]}
-    >
+    <Row role="status" isWrapping style={styles.toast}>
       <Row style={styles.message}>
         <Icon {...ICONS[toast.kind]} />
         <AppText variant="label">{toast.message}</AppText>
@@ -52,14 +43,14 @@ function ToastView({ toast }: { toast: Toast }) {
   );
 }
 
+/** The current toasts. They take their own space in the layout, so they cover no field. */
 export function ToastHost() {
   const toasts = useToastStore(state => state.toasts);
-  const insets = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardHeight();
+  if (toasts.length === 0) {
+    return null;
+  }
   return (
-    <View
-      style={[styles.host, { bottom: Math.max(insets.bottom, keyboardHeight) + BOTTOM_OFFSET }]}
-    >
+    <View style={styles.host}>
       {toasts.map(toast => (
         <ToastView key={toast.id} toast={toast} />
       ))}
@@ -67,25 +58,25 @@ export function ToastHost() {
   );
 }
 
+/** Shows the toasts on the focused screen, unless an open sheet shows them. */
+export function ScreenToastHost() {
+  const isFocused = useIsFocused();
+  const hasOpenSheet = useDialogStore(state => state.openSheetCount > 0);
+  return isFocused && !hasOpenSheet ? <ToastHost /> : null;
+}
+
 const styles = StyleSheet.create({
-  host: {
-    position: 'absolute',
-    left: spacing.lg,
-    right: spacing.lg,
-    gap: spacing.sm,
-    pointerEvents: 'box-none',
-  },
+  host: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
   toast: {
     justifyContent: 'flex-end',
     rowGap: 0,
     paddingHorizontal: spacing.md,
-    borderRadius: radii.button,
+    borderRadius: radii.card,
     borderWidth: 1,
-    borderColor: colors.accent,
-    backgroundColor: colors.selectedChip,
+    borderColor: colors.borderStrong,
+    backgroundColor: colors.track,
     boxShadow: `0 4px 12px ${colors.scrim}`,
   },
-  passive: { pointerEvents: 'none' },
   message: {
     flexGrow: 1,
     flexShrink: 1,

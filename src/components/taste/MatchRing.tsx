@@ -1,27 +1,35 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
-import { colors } from '../../theme/colors';
+import { colors, fitColors, type FitGrade } from '../../theme/colors';
 import { AppText } from '../common/AppText';
 
 const RADIUS = 46;
 const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
+const TEXT_VARIANTS = { small: 'label', large: 'display' } as const;
 
-export function MatchRing({ score, size }: { score: number; size: 'small' | 'large' }) {
+interface MatchRingProps {
+  score: number;
+  size: keyof typeof TEXT_VARIANTS;
+  /** Sets the color. Without it, the ring is neutral. */
+  grade?: FitGrade;
+}
+
+export function MatchRing({ score, size, grade }: MatchRingProps) {
   return (
     <View accessible role="img" aria-label={`${score}% match`} style={[styles.ring, styles[size]]}>
       <Svg viewBox="-50 -50 100 100" style={StyleSheet.absoluteFill}>
-        <Circle r={RADIUS} fill="none" stroke={colors.chartGrid} strokeWidth={8} />
+        <Circle r={RADIUS} fill="none" stroke={colors.borderStrong} strokeWidth={8} />
         <Circle
           r={RADIUS}
           fill="none"
-          stroke={colors.accentGraphic}
+          stroke={colors[grade ? fitColors[grade].foreground : 'body']}
           strokeWidth={8}
           strokeLinecap="round"
           strokeDasharray={[(CIRCUMFERENCE * score) / 100, CIRCUMFERENCE]}
           transform="rotate(-90)"
         />
       </Svg>
-      <AppText variant={size === 'large' ? 'display' : 'strong'} maxFontSizeMultiplier={1.2}>
+      <AppText variant={TEXT_VARIANTS[size]} maxFontSizeMultiplier={1.2}>
         {score}%
       </AppText>
     </View>
@@ -30,6 +38,6 @@ export function MatchRing({ score, size }: { score: number; size: 'small' | 'lar
 
 const styles = StyleSheet.create({
   ring: { alignItems: 'center', justifyContent: 'center' },
-  small: { width: 68, height: 68 },
+  small: { width: 56, height: 56 },
   large: { width: 120, height: 120 },
 });

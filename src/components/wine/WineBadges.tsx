@@ -1,16 +1,16 @@
 import { TIER_LABELS, type Tier } from '@corklight/core/tiers';
 import { WINE_TYPE_LABELS, type WineType } from '@corklight/core/wine';
-import { colors, tierColors, colorsByWineType } from '../../theme/colors';
+import { colorsByWineType, fitColors, tierColors, type FitGrade } from '../../theme/colors';
 import { Badge } from '../common/Badge';
 
 export function WineTypeBadge({ type }: { type: WineType }) {
-  return <Badge label={WINE_TYPE_LABELS[type]} fillColor={colorsByWineType[type]} />;
+  return <Badge label={WINE_TYPE_LABELS[type]} dotColor={colorsByWineType[type]} />;
 }
 
 export function TierBadge({ tier }: { tier: Tier }) {
-  return <Badge label={TIER_LABELS[tier]} fillColor={tierColors[tier]} />;
+  return <Badge label={TIER_LABELS[tier]} dotColor={tierColors[tier]} />;
 }
 
-export function MatchBadge({ score }: { score: number }) {
-  return <Badge label={`${score}% match`} fillColor={colors.selectedText} />;
+export function MatchBadge({ score, grade }: { score: number; grade?: FitGrade }) {
+  return <Badge label={`${score}% match`} color={grade && fitColors[grade].foreground} />;
 }

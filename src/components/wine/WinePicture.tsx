@@ -41,7 +41,7 @@ const styles = StyleSheet.create({
   tile: {
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: radii.button,
+    borderRadius: radii.tile,
     overflow: 'hidden',
   },
   photo: { width: '90%', height: '90%' },
