@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { Button } from '../components/common/Button';
 import { IconButton } from '../components/common/IconButton';
 import { Screen, Toolbar } from '../components/common/Screen';
-import { UnderlineTabs } from '../components/common/UnderlineTabs';
+import { SegmentedControl } from '../components/common/SegmentedControl';
 import { HiddenReviewList, ReportList } from '../components/moderation/ModerationLists';
 import { ModeratorGate } from '../components/moderation/ModeratorGate';
 import { ModeratorRoleSheet } from '../components/moderation/ModeratorRoleSheet';
@@ -42,7 +42,7 @@ export function ModerationScreen({ navigation }: ScreenProps<'Moderation'>) {
           }
         >
           <Toolbar>
-            <UnderlineTabs tabs={TABS} value={tab} onChange={setTab} />
+            <SegmentedControl options={TABS} value={tab} onChange={setTab} />
           </Toolbar>
           {tab === 'reports' && <ReportList userId={moderator.id} />}
           {tab === 'hidden' && <HiddenReviewList userId={moderator.id} />}

@@ -3,7 +3,6 @@ import { formatDrinkWindow, getDrinkStatus } from '@corklight/core/cellar/drinkW
 import { formatCount } from '@corklight/core/text';
 import { StyleSheet } from 'react-native';
 import { useCollections } from '../../hooks/useCellar';
-import { colors } from '../../theme/colors';
 import { formatCalendarDate } from '../../utils/calendarDates';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
@@ -12,9 +11,9 @@ import { formatPrice, formatSize } from './bottleText';
 
 const STATUS_BADGES = {
   early: { label: 'Keep it for now' },
-  ready: { label: 'Ready to drink', fillColor: colors.success },
-  overdue: { label: 'Drink it soon', fillColor: colors.errorText },
-};
+  ready: { label: 'Ready to drink', color: 'success' },
+  overdue: { label: 'Drink it soon', color: 'errorText' },
+} as const;
 
 /** The quantity of a bottle, and each of its details that is known. */
 export function BottleFacts({ item: { bottle, collectionId } }: { item: CellarItem }) {

@@ -1,10 +1,9 @@
 import { useIsPending } from '../../hooks/useCellar';
-import { colors } from '../../theme/colors';
 import { Badge } from '../common/Badge';
 
 export const PENDING_LABEL = 'Pending';
 
 /** Shown while an edit of `recordId` is waiting to be sent. */
 export function PendingBadge({ recordId }: { recordId: string }) {
-  return useIsPending(recordId) ? <Badge label={PENDING_LABEL} fillColor={colors.warning} /> : null;
+  return useIsPending(recordId) ? <Badge label={PENDING_LABEL} color="warning" /> : null;
 }

@@ -1,6 +1,5 @@
 import { EARNING_KINDS, TOKEN_AMOUNTS } from '@corklight/core/rewards';
 import { formatCount } from '@corklight/core/text';
-import { colors } from '../../theme/colors';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
 import { HeroCard } from '../common/HeroCard';
@@ -21,11 +20,7 @@ export function BalanceHero({ tokenBalance }: { tokenBalance: number }) {
       </Column>
       <Row isWrapping>
         {EARNING_KINDS.map(kind => (
-          <Badge
-            key={kind}
-            label={`${TOKEN_EVENT_STYLES[kind].label} +${TOKEN_AMOUNTS[kind]}`}
-            fillColor={colors.selectedText}
-          />
+          <Badge key={kind} label={`${TOKEN_EVENT_STYLES[kind].label} +${TOKEN_AMOUNTS[kind]}`} />
         ))}
       </Row>
     </HeroCard>

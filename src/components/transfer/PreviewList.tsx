@@ -9,7 +9,7 @@ import { AppText } from '../common/AppText';
 import { Column, Row } from '../common/Layout';
 import { QueryList } from '../common/QueryList';
 import { toLoadedQuery } from '../common/QueryView';
-import { UnderlineTabs } from '../common/UnderlineTabs';
+import { SegmentedControl } from '../common/SegmentedControl';
 import { describeCounts } from './describeCounts';
 
 const TAB_NAMES = ['matchedWines', 'privateWines', 'skippedRows'] as const;
@@ -73,7 +73,7 @@ export function PreviewList({ preview, header }: { preview: ImportPreview; heade
       header={
         <Column gap="md">
           {header}
-          <UnderlineTabs tabs={tabs} value={tabName} onChange={setTabName} />
+          <SegmentedControl options={tabs} value={tabName} onChange={setTabName} />
           <AppText variant="small">
             {TABS[tabName][items.length > 0 ? 'hint' : 'emptyHint']}
           </AppText>

@@ -6,7 +6,7 @@ import { useRequireMember } from '../../hooks/useRequireMember';
 import { useWineReviews } from '../../hooks/useReviews';
 import { Column } from '../common/Layout';
 import { QueryList } from '../common/QueryList';
-import { UnderlineTabs } from '../common/UnderlineTabs';
+import { SegmentedControl } from '../common/SegmentedControl';
 import { HiddenNotice } from '../reviews/HiddenNotice';
 import { NoReviews } from '../reviews/NoReviews';
 import { ReviewItem } from '../reviews/ReviewItem';
@@ -38,7 +38,7 @@ export function WineTabs({ wine }: { wine: Wine }) {
             <WineHeadline wine={wine} />
             <PalateFitCard wine={wine} />
             {!isPrivateWineId(wine.id) && (
-              <UnderlineTabs tabs={TABS} value={tab} onChange={setTab} />
+              <SegmentedControl options={TABS} value={tab} onChange={setTab} />
             )}
             {isOverview ? (
               <WineOverview wine={wine} />
