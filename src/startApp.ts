@@ -5,7 +5,7 @@ import { initializeFirebase } from './api/firebase';
 import { registerDevice } from './device/deviceRegistry';
 import type { Device } from './device/types';
 import type { AppSettings } from './settings';
-import { useAccountStore } from './stores/account';
+import { loadPersistedStores } from './stores/persistence';
 import { startQueryPersistence } from './stores/queryCache';
 import { watchSession } from './stores/session';
 
@@ -18,7 +18,7 @@ export const startApp = once(async (device: Device, settings: AppSettings): Prom
 
   // An unreadable cache is deleted by its persister, and must not prevent the start.
   await Promise.allSettled([
-    useAccountStore.persist.rehydrate(),
+    loadPersistedStores(),
     startQueryPersistence(device.blobStore, device.appVersion),
   ]);
   watchSession();

@@ -1,30 +1,116 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import type { z } from 'zod';
+import memoize from 'lodash/memoize';
 import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { persist, type PersistStorage } from 'zustand/middleware';
+import { reportError } from '../utils/errorReporting';
+import { getFormatVersion, type StoredFormat } from './formats/storedFormat';
+import { parseStoredJson } from './storedJson';
 
-interface PersistedStoreOptions<State> {
-  /** The AsyncStorage key. */
-  name: string;
-  /** A change to `schema` that rejects stored state needs a new version and a migration. */
-  version: number;
-  schema: z.ZodType<State>;
-  initialState: NoInfer<State>;
+const MEMBER_KEY_PREFIX = 'member:';
+const BACKUP_KEY_INFIX = ':unreadable:';
+
+/**
+ * AsyncStorage as it was at launch, so that a store that is created later hydrates synchronously.
+ * While it is null no store writes, because the write could replace state that has not been read.
+ */
+let storedTexts: Map<string, string | null> | null = null;
+const rehydrators: (() => unknown)[] = [];
+const removedKeyPrefixes: string[] = [];
+
+function getMemberKeyPrefix(userId: string): string {
+  return `${MEMBER_KEY_PREFIX}${userId}:`;
 }
 
-/** Creates a small store whose state is saved to AsyncStorage and validated when it loads. */
-export function createPersistedStore<State extends object>({
-  name,
-  version,
-  schema,
-  initialState,
-}: PersistedStoreOptions<State>) {
-  return create<State>()(
+function createStateStorage<State>(format: StoredFormat<State>): PersistStorage<State> {
+  /** Unreadable text by backup key. It is saved together with the state that replaces it. */
+  let pendingBackup: Record<string, string> = {};
+
+  return {
+    getItem(key) {
+      const text = storedTexts?.get(key);
+      if (!text) {
+        return null;
+      }
+      const state = parseStoredJson(text, format, 'state');
+      if (state === null) {
+        pendingBackup = { [`${key}${BACKUP_KEY_INFIX}${Date.now()}`]: text };
+        return null;
+      }
+      return { state, version: getFormatVersion(format) };
+    },
+    async setItem(key, value) {
+      if (!storedTexts || removedKeyPrefixes.some(prefix => key.startsWith(prefix))) {
+        return;
+      }
+      try {
+        await AsyncStorage.setMany({ ...pendingBackup, [key]: JSON.stringify(value) });
+        pendingBackup = {};
+      } catch (error) {
+        reportError(error, { kind: 'storage', source: format.name });
+      }
+    },
+    removeItem: key => AsyncStorage.removeItem(key),
+  };
+}
+
+function createStoreAtKey<State extends object>(
+  key: string,
+  format: StoredFormat<State>,
+  initialState: State,
+) {
+  const store = create<State>()(
     persist(() => initialState, {
-      name,
-      version,
-      storage: createJSONStorage(() => AsyncStorage),
-      merge: (storedState, currentState) => schema.safeParse(storedState).data ?? currentState,
+      name: key,
+      version: getFormatVersion(format),
+      storage: createStateStorage(format),
     }),
   );
+  rehydrators.push(store.persist.rehydrate);
+  return store;
+}
+
+/** Creates a small store whose state is saved to AsyncStorage, once for the whole device. */
+export function createPersistedStore<State extends object>(
+  format: StoredFormat<State>,
+  initialState: NoInfer<State>,
+) {
+  return createStoreAtKey(format.name, format, initialState);
+}
+
+/**
+ * Like createPersistedStore, with one store for each account. Returns the function that gets a
+ * member's store. Its state outlasts a sign-out, and is removed when the account is deleted.
+ */
+export function createMemberStore<State extends object>(
+  format: StoredFormat<State>,
+  initialState: NoInfer<State>,
+) {
+  return memoize((userId: string) =>
+    createStoreAtKey(getMemberKeyPrefix(userId) + format.name, format, initialState),
+  );
+}
+
+/** Reads the state of every persisted store. After a failure, the stores work in memory only. */
+export async function loadPersistedStores(): Promise<void> {
+  try {
+    const keys = await AsyncStorage.getAllKeys();
+    storedTexts = new Map(Object.entries(keys.length > 0 ? await AsyncStorage.getMany(keys) : {}));
+  } catch (error) {
+    reportError(error, { kind: 'storage', source: 'AsyncStorage' });
+  }
+  rehydrators.forEach(rehydrate => rehydrate());
+}
+
+/** Removes the stores of a deleted account. Later writes to them are ignored. */
+export async function removeMemberStores(userId: string): Promise<void> {
+  const keyPrefix = getMemberKeyPrefix(userId);
+  removedKeyPrefixes.push(keyPrefix);
+  // The backup of a device-wide store can hold this member's data too.
+  const isDeviceBackup = (key: string) =>
+    key.includes(BACKUP_KEY_INFIX) && !key.startsWith(MEMBER_KEY_PREFIX);
+  for (const key of await AsyncStorage.getAllKeys()) {
+    if (key.startsWith(keyPrefix) || isDeviceBackup(key)) {
+      await AsyncStorage.removeItem(key);
+    }
+  }
 }

@@ -1,30 +1,28 @@
-import { pullCursorSchema, type PullCursor } from '@corklight/core/cellar/pullCursor';
+import type { PullCursor } from '@corklight/core/cellar/pullCursor';
 import {
   EMPTY_TABLES,
   mergeBatches,
-  RECORD_SCHEMAS,
   TABLE_NAMES,
   type TableName,
   type Tables,
 } from '@corklight/core/cellar/tables';
-import { wineSchema, wineSummarySchema, type Wine } from '@corklight/core/wine';
+import type { Wine } from '@corklight/core/wine';
 import groupBy from 'lodash/groupBy';
 import range from 'lodash/range';
 import sumBy from 'lodash/sumBy';
 import unionBy from 'lodash/unionBy';
-import { z } from 'zod';
 import type { KeyValueStore } from '../../device/types';
-import { parseStoredJson } from './storedJson';
+import { reportError } from '../../utils/errorReporting';
+import {
+  cachedWinesFormat,
+  TABLE_FORMATS,
+  wineDetailsFormat,
+  type CachedWine,
+} from '../formats/cellarCache';
+import { getFormatVersion, type StoredFormat } from '../formats/storedFormat';
+import { parseStoredJson } from '../storedJson';
 
-/** A blob of another version is ignored, and its content is downloaded again. */
-const CACHE_VERSION = 1;
 const DETAIL_SHARD_COUNT = 32;
-
-const cachedWineSchema = wineSummarySchema.extend({
-  /** Whether the complete wine is stored too. */
-  hasDetails: z.boolean(),
-});
-export type CachedWine = z.infer<typeof cachedWineSchema>;
 
 /** The last known state of the server. */
 export interface CellarCache {
@@ -52,42 +50,46 @@ export function createCacheStorage(blobStore: KeyValueStore, userId: string) {
   let isRemoved = false;
   const getKey = (name: string) => `cellar-${userId}-${name}`;
 
-  async function readBlob<Content>(name: string, schema: z.ZodType<Content>) {
-    const text = await blobStore.getItem(getKey(name)).catch(() => null);
-    return parseStoredJson(text, z.object({ version: z.literal(CACHE_VERSION), content: schema }))
-      ?.content;
+  async function readBlob<Content>(name: string, format: StoredFormat<Content>) {
+    const text = await blobStore.getItem(getKey(name)).catch(error => {
+      reportError(error, { kind: 'storage', source: format.name });
+      return null;
+    });
+    return text === null ? null : parseStoredJson(text, format, 'content');
   }
 
-  async function writeBlob(name: string, content: unknown): Promise<void> {
+  async function writeBlob<Content>(name: string, format: StoredFormat<Content>, content: Content) {
     if (!isRemoved) {
-      await blobStore.setItem(getKey(name), JSON.stringify({ version: CACHE_VERSION, content }));
+      const text = JSON.stringify({ version: getFormatVersion(format), content });
+      await blobStore.setItem(getKey(name), text);
     }
   }
 
   async function readTable<Name extends TableName>(table: Name) {
-    const schema = z.object({
-      cursor: pullCursorSchema.optional(),
-      records: z.array(RECORD_SCHEMAS[table]),
-    });
-    const content = await readBlob(table, schema);
+    const content = await readBlob(table, TABLE_FORMATS[table]);
     return { table, cursor: content?.cursor, records: content?.records ?? [] };
   }
 
+  function writeTable<Name extends TableName>(table: Name, { cursors, tables }: CellarCache) {
+    const content = { cursor: cursors[table], records: [...tables[table].values()] };
+    return writeBlob(table, TABLE_FORMATS[table], content);
+  }
+
   async function readShard(name: string): Promise<Wine[]> {
-    return (await readBlob(name, z.array(wineSchema))) ?? [];
+    return (await readBlob(name, wineDetailsFormat)) ?? [];
   }
 
   return {
-    /** Never rejects: an unreadable blob counts as empty. */
+    /** Never rejects: an unreadable blob is reported, and its content is downloaded again. */
     async readCache(): Promise<CellarCache> {
-      const [batches, wines = []] = await Promise.all([
+      const [batches, wines] = await Promise.all([
         Promise.all(TABLE_NAMES.map(readTable)),
-        readBlob('wines', z.array(cachedWineSchema)),
+        readBlob('wines', cachedWinesFormat),
       ]);
       savedCache = {
         tables: mergeBatches(EMPTY_TABLES, batches),
         cursors: Object.fromEntries(batches.map(({ table, cursor }) => [table, cursor])),
-        wines: new Map(wines.map(wine => [wine.id, wine])),
+        wines: new Map(wines?.map(wine => [wine.id, wine])),
       };
       return savedCache;
     },
@@ -95,15 +97,14 @@ export function createCacheStorage(blobStore: KeyValueStore, userId: string) {
     /** Writes the parts of `cache` that changed since it was last read or saved. */
     async saveCache(cache: CellarCache): Promise<void> {
       if (cache.wines !== savedCache.wines) {
-        await writeBlob('wines', [...cache.wines.values()]);
+        await writeBlob('wines', cachedWinesFormat, [...cache.wines.values()]);
       }
       for (const table of TABLE_NAMES) {
-        const cursor = cache.cursors[table];
         if (
           cache.tables[table] !== savedCache.tables[table] ||
-          cursor !== savedCache.cursors[table]
+          cache.cursors[table] !== savedCache.cursors[table]
         ) {
-          await writeBlob(table, { cursor, records: [...cache.tables[table].values()] });
+          await writeTable(table, cache);
         }
       }
       savedCache = cache;
@@ -117,7 +118,7 @@ export function createCacheStorage(blobStore: KeyValueStore, userId: string) {
       for (const [name, newWines] of Object.entries(
         groupBy(wines, wine => findShardName(wine.id)),
       )) {
-        await writeBlob(name, unionBy(newWines, await readShard(name), 'id'));
+        await writeBlob(name, wineDetailsFormat, unionBy(newWines, await readShard(name), 'id'));
       }
     },
 

@@ -1,29 +1,16 @@
-import { operationSchema } from '@corklight/core/cellar/operations';
 import { AppError } from '@corklight/core/errors';
-import { wineSummarySchema } from '@corklight/core/wine';
 import type { AsyncStorage } from '@react-native-async-storage/async-storage';
 import compact from 'lodash/compact';
 import sortBy from 'lodash/sortBy';
-import { z } from 'zod';
-import { parseStoredJson } from './storedJson';
-
-export const OUTBOX_VERSION = 1;
+import type { z } from 'zod';
+import { outboxEntryFormat } from '../formats/outbox';
+import { getFormatVersion } from '../formats/storedFormat';
+import { parseStoredJson } from '../storedJson';
 
 /** At 3 bytes a character this is half of Android's 6 MB AsyncStorage database. */
 const MAX_OUTBOX_LENGTH = 1_000_000;
 
-const outboxEntrySchema = z.object({
-  version: z.literal(OUTBOX_VERSION),
-  /** The position in the sending order. */
-  sequence: z.int(),
-  createdAt: z.number(),
-  operation: operationSchema,
-  /** The wine of the record, so that the entry can be shown without the cache. */
-  wine: wineSummarySchema.nullable(),
-  /** Null while the operation is pending. A refused entry stays until the member dismisses it. */
-  refusalReason: z.string().nullable(),
-});
-export type OutboxEntry = z.infer<typeof outboxEntrySchema>;
+export type OutboxEntry = z.infer<typeof outboxEntryFormat.schema>;
 
 export function isPendingEntry(entry: OutboxEntry): boolean {
   return entry.refusalReason === null;
@@ -49,17 +36,18 @@ export function createOutboxStorage(backend: OutboxBackend, userId: string) {
   }
 
   return {
-    /** An entry that this version cannot parse is skipped and stays stored. */
+    /** An entry that this version cannot parse is reported, is skipped and stays stored. */
     async readEntries(): Promise<OutboxEntry[]> {
       const keys = await listKeys();
       const texts = keys.length > 0 ? Object.values(await backend.getMany(keys)) : [];
-      return sortBy(
-        compact(texts.map(text => parseStoredJson(text, outboxEntrySchema))),
-        'sequence',
+      const entries = compact(texts).flatMap(
+        text => parseStoredJson(text, outboxEntryFormat) ?? [],
       );
+      return sortBy(entries, 'sequence');
     },
     saveEntry(entry: OutboxEntry): Promise<void> {
-      return backend.setItem(keyPrefix + entry.operation.id, JSON.stringify(entry));
+      const text = JSON.stringify({ version: getFormatVersion(outboxEntryFormat), ...entry });
+      return backend.setItem(keyPrefix + entry.operation.id, text);
     },
     async removeEntries(operationIds: string[]): Promise<void> {
       if (operationIds.length > 0) {

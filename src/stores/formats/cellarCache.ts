@@ -1,0 +1,103 @@
+import type { PullCursor } from '@corklight/core/cellar/pullCursor';
+import type { CellarBottle, CellarCollection, Tasting } from '@corklight/core/cellar/records';
+import type { RecordByTable, TableName } from '@corklight/core/cellar/tables';
+import type { PrivateWine } from '@corklight/core/privateWine';
+import { z } from 'zod';
+import { defineStoredSchema, type StoredFormat } from './storedFormat';
+import {
+  storedTasteSchema,
+  storedVintageSchema,
+  storedWineSchema,
+  storedWineSummarySchema,
+  storedWineTypeSchema,
+} from './wine';
+
+const cursorSchema = defineStoredSchema<PullCursor>()(
+  z.object({ minUpdatedAt: z.number(), latestUpdatedAt: z.number(), observedAt: z.number() }),
+);
+
+const syncedRecordSchema = z.object({
+  id: z.string(),
+  userId: z.string(),
+  isDeleted: z.boolean(),
+  importId: z.string().nullable(),
+  isEdited: z.boolean(),
+  operationIds: z.array(z.string()),
+  createdAt: z.number(),
+  updatedAt: z.number(),
+});
+
+const collectionSchema = defineStoredSchema<CellarCollection>()(
+  syncedRecordSchema.extend({ name: z.string(), isDefault: z.boolean() }),
+);
+
+const privateWineSchema = defineStoredSchema<PrivateWine>()(
+  syncedRecordSchema.extend({
+    name: z.string(),
+    wineryName: z.string(),
+    type: storedWineTypeSchema,
+    country: z.string(),
+    region: z.string(),
+    grapes: z.array(z.string()),
+    abv: z.number().nullable(),
+    ...storedVintageSchema.shape,
+    ...storedTasteSchema.shape,
+    isTasteEstimated: z.boolean(),
+  }),
+);
+
+const bottleSchema = defineStoredSchema<CellarBottle>()(
+  syncedRecordSchema.extend({
+    collectionId: z.string(),
+    wineId: z.string(),
+    quantity: z.number(),
+    ...storedVintageSchema.shape,
+    sizeMl: z.number().nullable(),
+    price: z.number().nullable(),
+    location: z.string(),
+    drinkFrom: z.number().nullable(),
+    drinkBy: z.number().nullable(),
+    purchaseDate: z.string().nullable(),
+    note: z.string(),
+  }),
+);
+
+const tastingSchema = defineStoredSchema<Tasting>()(
+  syncedRecordSchema.extend({
+    wineId: z.string(),
+    rating: z.number(),
+    ...storedTasteSchema.shape,
+    ...storedVintageSchema.shape,
+    notes: z.string(),
+    tastedOn: z.string(),
+  }),
+);
+
+type TableFormat<Item> = StoredFormat<{ cursor?: PullCursor; records: Item[] }>;
+
+function defineTableFormat<Item>(
+  name: TableName,
+  recordSchema: z.ZodType<Item>,
+): TableFormat<Item> {
+  return {
+    name,
+    schema: z.object({ cursor: cursorSchema.optional(), records: z.array(recordSchema) }),
+  };
+}
+
+export const TABLE_FORMATS: { [Name in TableName]: TableFormat<RecordByTable[Name]> } = {
+  cellarCollections: defineTableFormat('cellarCollections', collectionSchema),
+  privateWines: defineTableFormat('privateWines', privateWineSchema),
+  cellarBottles: defineTableFormat('cellarBottles', bottleSchema),
+  tastings: defineTableFormat('tastings', tastingSchema),
+};
+
+const cachedWineSchema = storedWineSummarySchema.extend({
+  /** Whether the complete wine is stored too. */
+  hasDetails: z.boolean(),
+});
+export type CachedWine = z.infer<typeof cachedWineSchema>;
+
+export const cachedWinesFormat = { name: 'cellarWines', schema: z.array(cachedWineSchema) };
+
+export const wineDetailsFormat = { name: 'cellarWineDetails', schema: z.array(storedWineSchema) };

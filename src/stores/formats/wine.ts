@@ -1,0 +1,59 @@
+import type { Wine, WineSummary } from '@corklight/core/wine';
+import { z } from 'zod';
+import { defineStoredSchema } from './storedFormat';
+
+export const storedTierSchema = z.enum(['beginner', 'intermediate', 'expert']);
+
+export const storedWineTypeSchema = z.enum([
+  'red',
+  'white',
+  'rose',
+  'sparkling',
+  'dessert',
+  'fortified',
+]);
+
+export const storedTasteSchema = z.object({
+  sweetness: z.number(),
+  acidity: z.number(),
+  tannin: z.number(),
+  body: z.number(),
+});
+
+export const storedVintageSchema = z.object({
+  vintage: z.number().nullable(),
+  isNonVintage: z.boolean(),
+});
+
+export const storedWineSummarySchema = defineStoredSchema<WineSummary>()(
+  z.object({
+    id: z.string(),
+    name: z.string(),
+    wineryName: z.string(),
+    type: storedWineTypeSchema,
+    country: z.string(),
+    region: z.string(),
+    grapes: z.array(z.string()),
+    imageUrl: z.string().nullable(),
+    ratingAvg: z.number(),
+    ratingCount: z.number(),
+    ...storedVintageSchema.shape,
+    ...storedTasteSchema.shape,
+  }),
+);
+
+export const storedWineSchema = defineStoredSchema<Wine>()(
+  storedWineSummarySchema.extend({
+    wineryId: z.string(),
+    abv: z.number().nullable(),
+    barcode: z.string().nullable(),
+    barcodes: z.array(z.string()),
+    isTasteEstimated: z.boolean(),
+    tastingNotes: z.string(),
+    areNotesEstimated: z.boolean(),
+    pairings: z.array(z.object({ tier: storedTierSchema, text: z.string() })),
+    ratingByTier: z.record(storedTierSchema, z.object({ avg: z.number(), count: z.number() })),
+    curatedTier: storedTierSchema.nullable(),
+    sources: z.array(z.enum(['starter', 'csv', 'xwines', 'bc', 'lwin'])),
+  }),
+);
