@@ -51,5 +51,23 @@ module.exports = {
         ],
       },
     },
+    {
+      files: ['src/stores/formats/**'],
+      excludedFiles: ['*.test.*'],
+      rules: {
+        '@typescript-eslint/no-restricted-imports': [
+          'error',
+          {
+            patterns: [
+              {
+                group: ['@corklight/*', '../*'],
+                allowTypeImports: true,
+                message: 'A stored format must not change with live code; import only its types.',
+              },
+            ],
+          },
+        ],
+      },
+    },
   ],
 };

@@ -1,19 +1,14 @@
-import { userSchema, type User } from '@corklight/core/account';
-import { palateSchema, type Palate } from '@corklight/core/palate';
-import { z } from 'zod';
+import type { User } from '@corklight/core/account';
+import type { Palate } from '@corklight/core/palate';
 import { fetchPalateProfile, fetchUser, saveQuizResult } from '../api/account';
+import { accountFormat } from './formats/account';
 import { createPersistedStore } from './persistence';
 
 /** Stored on the device, so that a member's screens open without waiting for Firebase Auth. */
-export const useAccountStore = createPersistedStore({
-  name: 'account',
-  version: 1,
-  schema: z.object({
-    user: userSchema.nullable(),
-    memberPalate: palateSchema.nullable(),
-    guestPalate: palateSchema.nullable(),
-  }),
-  initialState: { user: null, memberPalate: null, guestPalate: null },
+export const useAccountStore = createPersistedStore(accountFormat, {
+  user: null,
+  memberPalate: null,
+  guestPalate: null,
 });
 
 /** The signed-in member, or null for a guest. */

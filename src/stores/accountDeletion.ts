@@ -9,6 +9,7 @@ import type { AppSettings } from '../settings';
 import { getMember } from './account';
 import { deleteLocalData } from './cellar/cellarStore';
 import { showMessage } from './dialog';
+import { removeMemberStores } from './persistence';
 import { signOut } from './session';
 
 /** Holds the user id from the request until the device is cleared, in case the response is lost. */
@@ -44,6 +45,7 @@ async function unlinkApple(settings: AppSettings): Promise<'unlinked' | 'linked'
 
 async function clearDevice(userId: string, message: string): Promise<void> {
   await deleteLocalData(userId);
+  await removeMemberStores(userId);
   if (getMember()?.id === userId) {
     await signOut();
   }

@@ -1,8 +1,8 @@
 import { AppError } from '@corklight/core/errors';
 import { MAX_LIST_PHOTOS } from '@corklight/core/list_scans/listScan';
-import { z } from 'zod';
 import { getDevice } from '../device/deviceRegistry';
 import type { SourcePhoto } from '../device/types';
+import { keptPhotosFormat } from './formats/keptPhotos';
 import { createPersistedStore } from './persistence';
 
 export type PhotoKind = 'label' | 'list';
@@ -10,11 +10,10 @@ export type PhotoKind = 'label' | 'list';
 const MAX_PHOTO_COUNTS: Record<PhotoKind, number> = { label: 20, list: MAX_LIST_PHOTOS };
 
 /** The ids of photos that the server has not read yet. Their bytes are in the blob store. */
-export const useKeptPhotoStore = createPersistedStore({
-  name: 'keptPhotos',
-  version: 1,
-  schema: z.object({ label: z.array(z.string()), list: z.array(z.string()), meal: z.string() }),
-  initialState: { label: [], list: [], meal: '' },
+export const useKeptPhotoStore = createPersistedStore(keptPhotosFormat, {
+  label: [],
+  list: [],
+  meal: '',
 });
 
 function getBlobKey(photoId: string): string {

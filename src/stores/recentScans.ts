@@ -1,15 +1,10 @@
 import uniq from 'lodash/uniq';
-import { z } from 'zod';
+import { recentScansFormat } from './formats/recentScans';
 import { createPersistedStore } from './persistence';
 
 const MAX_RECENT_SCANS = 15;
 
-export const useRecentScanStore = createPersistedStore({
-  name: 'recentScans',
-  version: 1,
-  schema: z.object({ wineIds: z.array(z.string()) }),
-  initialState: { wineIds: [] },
-});
+export const useRecentScanStore = createPersistedStore(recentScansFormat, { wineIds: [] });
 
 export function addRecentScan(wineId: string): void {
   useRecentScanStore.setState(({ wineIds }) => ({

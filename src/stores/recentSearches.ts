@@ -1,16 +1,11 @@
 import { normalizeText } from '@corklight/core/text';
 import uniqBy from 'lodash/uniqBy';
-import { z } from 'zod';
+import { recentSearchesFormat } from './formats/recentSearches';
 import { createPersistedStore } from './persistence';
 
 const MAX_RECENT_SEARCHES = 8;
 
-export const useRecentSearchStore = createPersistedStore({
-  name: 'recentSearches',
-  version: 1,
-  schema: z.object({ searches: z.array(z.string()) }),
-  initialState: { searches: [] },
-});
+export const useRecentSearchStore = createPersistedStore(recentSearchesFormat, { searches: [] });
 
 export function addRecentSearch(text: string): void {
   if (text.trim() !== '') {

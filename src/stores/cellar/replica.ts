@@ -18,7 +18,6 @@ import { addEntryWines, addWines, applyOutbox, listMissingWineIds } from './cach
 import {
   assertOutboxFits,
   isPendingEntry,
-  OUTBOX_VERSION,
   type OutboxEntry,
   type OutboxStorage,
 } from './outboxStorage';
@@ -169,7 +168,6 @@ export class Replica {
   private async appendEntry(operation: Operation, wine: WineSummary | null): Promise<void> {
     await this.load();
     const entry: OutboxEntry = {
-      version: OUTBOX_VERSION,
       sequence: this.nextSequence++,
       createdAt: Date.now(),
       operation,
