@@ -1,4 +1,4 @@
-import { readWineStyle } from '@corklight/core/knowledge/readWineStyle';
+import { estimateWine } from '@corklight/core/knowledge/estimateWine';
 import { readCatalogFile } from '../../catalog/catalogFiles';
 import {
   CORKLIGHT_CSV_FORMAT,
@@ -15,7 +15,7 @@ function inspectRow(row: TableRow): object {
   }
   try {
     const cells = readStyleCells(row);
-    const { taste, ...style } = readWineStyle(cells);
+    const { taste, ...style } = estimateWine(cells);
     if (style.confidence === 0) {
       return { error: 'This row has no recognized type, grape, region or taste value' };
     }

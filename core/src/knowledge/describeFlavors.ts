@@ -1,8 +1,8 @@
 import upperFirst from 'lodash/upperFirst';
-import { readWineStyle, type WineStyleInput } from './readWineStyle';
+import { estimateWine, type WineEstimateInput } from './estimateWine';
 
 /** The two main flavors as a sentence, such as "Blackcurrant and cedar." Empty if none is known. */
-export function describeFlavors(wine: WineStyleInput): string {
-  const flavors = readWineStyle(wine).flavors.slice(0, 2).join(' and ');
+export function describeFlavors(wine: WineEstimateInput): string {
+  const flavors = estimateWine(wine).flavors.slice(0, 2).join(' and ');
   return flavors && `${upperFirst(flavors)}.`;
 }

@@ -1,9 +1,9 @@
 import { describeStyle, writePairings, writeTastingNotes } from './describeWine';
-import { readWineStyle } from './readWineStyle';
+import { estimateWine } from './estimateWine';
 import { parseTasteCell } from './tables/rows';
 
 function createWine(name, overrides = {}) {
-  const style = readWineStyle({ name });
+  const style = estimateWine({ name });
   return { name, ...style, ...style.taste, ...overrides };
 }
 

@@ -1,8 +1,8 @@
 import { calculateFoodFit, findFoods } from './foods';
-import { readWineStyle } from './readWineStyle';
+import { estimateWine } from './estimateWine';
 
 function calculateFit(meal, name) {
-  const { type, taste } = readWineStyle({ name });
+  const { type, taste } = estimateWine({ name });
   return calculateFoodFit(findFoods(meal), { type, ...taste });
 }
 

@@ -28,6 +28,8 @@ export interface WineDescription {
 
 /** The canonical records that a `WineDescription` resolves to. */
 export interface WineIdentity {
+  /** The wine's name without its winery. */
+  normalizedName: string;
   /** See `inferWineType`. */
   styleType: WineType | null;
   /** Sparkling, dessert and fortified wines have a color too. */
@@ -38,20 +40,31 @@ export interface WineIdentity {
   regionStyle?: RegionStyle;
   /** The grapes that are given or named. */
   statedGrapes: Grape[];
+  /** The grapes that the wine is sold under: those in its name. */
+  namedGrapes: Grape[];
   /** The stated grapes, or else the usual grapes of `regionStyle`. */
   blend: BlendPart[];
   sweetnessTerm?: SweetnessTerm;
   styleTerms: StyleTerm[];
 }
 
+/** What a label or a style rule states, before the region supplies the rest. */
+interface StatedIdentity extends Omit<
+  WineIdentity,
+  'color' | 'regionStyle' | 'statedGrapes' | 'blend'
+> {
+  statedColor?: WineColor;
+  statedBlend: BlendPart[];
+}
+
 /** Sparkling wine from any other red grape is usually pressed white. */
 const RED_SPARKLING_GRAPES = ['Lambrusco', 'Brachetto', 'Syrah', 'Croatina', 'Barbera'];
 
 /** Ignores the winery inside the name, unless nothing else remains: "Château Margaux". */
-function findNameTerms({ name, wineryName }: WineDescription): WineTerms {
+function normalizeName({ name, wineryName }: WineDescription): string {
   const fullName = normalizeText(name);
   const remainder = ` ${fullName} `.replace(` ${normalizeText(wineryName ?? '')} `, ' ').trim();
-  return findTermsInTokens((/[a-z]/.test(remainder) ? remainder : fullName).split(' '));
+  return /[a-z]/.test(remainder) ? remainder : fullName;
 }
 
 function findSmallestRegion(regions: Region[], country?: Country): Region | undefined {
@@ -106,37 +119,46 @@ function adaptStyleToColor(style: RegionStyle, usualColor: WineColor, color: Win
   return color === 'red' || usualColor === 'red' ? undefined : { ...style, flavors: [] };
 }
 
-export function identifyWine(wine: WineDescription): WineIdentity {
-  const terms = findNameTerms(wine);
-  const { country, region } = findOrigin(wine, terms);
-  const statedBlend = readStatedBlend(wine, terms);
+export function completeIdentity(stated: StatedIdentity): WineIdentity {
+  const { styleType, region, statedBlend, styleTerms } = stated;
   const mainGrape = statedBlend.at(0)?.grape;
-  const styleType = inferWineType({
-    terms,
-    mainGrape,
-    region,
-    givenType: wine.type,
-    abv: wine.abv,
-  });
   const usualStyle = region && findRegionStyle(region, styleType, mainGrape);
   const usualColor = getUsualColor(styleType, mainGrape ?? usualStyle?.usualGrapes.at(0));
-  const termColors = [
-    findNamedColor(terms, mainGrape),
-    ...terms.styleTerms.map(term => term.color),
-  ];
-  const color = [wine.type, styleType, ...termColors].find(isWineColor) ?? usualColor;
+  const colors = [styleType, stated.statedColor, ...styleTerms.map(term => term.color)];
+  const color = colors.find(isWineColor) ?? usualColor;
   const regionStyle = usualStyle && adaptStyleToColor(usualStyle, usualColor, color);
   return {
+    normalizedName: stated.normalizedName,
     styleType,
     color,
-    country,
+    country: stated.country,
     region,
     regionStyle,
     statedGrapes: statedBlend.map(part => part.grape),
+    namedGrapes: stated.namedGrapes,
     blend: mainGrape ? statedBlend : createBlend(regionStyle?.usualGrapes ?? []),
-    sweetnessTerm: maxBy(terms.sweetnessTerms, term => term.tokens.length),
-    styleTerms: terms.styleTerms.filter(
+    sweetnessTerm: stated.sweetnessTerm,
+    styleTerms: styleTerms.filter(
       term => (term.requiredType ?? term.impliedType ?? styleType) === styleType,
     ),
   };
+}
+
+export function identifyWine(wine: WineDescription): WineIdentity {
+  const normalizedName = normalizeName(wine);
+  const terms = findTermsInTokens(normalizedName.split(' '));
+  const { country, region } = findOrigin(wine, terms);
+  const statedBlend = readStatedBlend(wine, terms);
+  const mainGrape = statedBlend.at(0)?.grape;
+  return completeIdentity({
+    normalizedName,
+    styleType: inferWineType({ terms, mainGrape, region, givenType: wine.type, abv: wine.abv }),
+    statedColor: isWineColor(wine.type) ? wine.type : findNamedColor(terms, mainGrape),
+    country,
+    region,
+    statedBlend,
+    namedGrapes: mainGrape ? terms.grapes : [],
+    sweetnessTerm: maxBy(terms.sweetnessTerms, term => term.tokens.length),
+    styleTerms: terms.styleTerms,
+  });
 }

@@ -2,7 +2,7 @@ import type { Taste } from '../../taste';
 import type { WineType } from '../../wine';
 
 /** Values separated by `|`. In a cell of names the first is canonical and the rest are aliases. */
-type ListCell = string;
+export type ListCell = string;
 
 export type TasteCell = [sweetness: number, acidity: number, tannin: number, body: number];
 

@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 import { calculateMatchScore, tasteSchema } from '../taste';
 import { getKnownTermTokens } from './findWineTerms';
-import { readWineStyle } from './readWineStyle';
+import { estimateWine } from './estimateWine';
 import { parseTasteCell } from './tables/rows';
 
-const readTaste = (name, fields = {}) => readWineStyle({ name, ...fields }).taste;
+const readTaste = (name, fields = {}) => estimateWine({ name, ...fields }).taste;
 
 test.each([
   ['Muscadet', 'white', [1, 4.5, 1, 1.3]],
@@ -19,7 +19,7 @@ test.each([
   ['Fino Sherry', 'fortified', [1, 2.6, 1, 2.2]],
   ['Pedro Ximénez', 'fortified', [5, 1.5, 1, 5]],
 ])('%s is a %s wine near its anchor on the scale', (name, expectedType, anchor) => {
-  const { type, taste } = readWineStyle({ name });
+  const { type, taste } = estimateWine({ name });
   expect(type).toBe(expectedType);
   expect(calculateMatchScore(taste, parseTasteCell(anchor))).toBeGreaterThanOrEqual(97);
 });
@@ -36,7 +36,7 @@ test.each([
   ['Pinot Noir Brut Rosé', 'sparkling'],
   ['White Port', 'fortified'],
 ])('the type of %s is %s', (name, expected) => {
-  expect(readWineStyle({ name }).type).toBe(expected);
+  expect(estimateWine({ name }).type).toBe(expected);
 });
 
 test.each([
@@ -75,7 +75,7 @@ test('percentages outrank the order of grapes', () => {
 });
 
 test('a Sauternes filed as white keeps that type and tastes sweet', () => {
-  const style = readWineStyle({ name: 'Réserve', type: 'white', region: 'Sauternes, Bordeaux' });
+  const style = estimateWine({ name: 'Réserve', type: 'white', region: 'Sauternes, Bordeaux' });
   expect(style).toMatchObject({ type: 'white', taste: { sweetness: 4.8 } });
 });
 
@@ -91,7 +91,7 @@ test('terms inside the winery name are ignored', () => {
 });
 
 test('a region of another country than the given one is ignored', () => {
-  expect(readWineStyle({ name: 'Hearty Burgundy', country: 'USA' }).region).toBe('');
+  expect(estimateWine({ name: 'Hearty Burgundy', country: 'USA' }).region).toBe('');
 });
 
 test('a sugar level outranks a label term', () => {
@@ -104,7 +104,7 @@ test('a known taste value outranks a sugar level', () => {
 });
 
 test('an appellation gives its region, country and certain grape', () => {
-  expect(readWineStyle({ name: 'barolo 2019' })).toMatchObject({
+  expect(estimateWine({ name: 'barolo 2019' })).toMatchObject({
     region: 'Barolo',
     country: 'Italy',
     grapes: ['Nebbiolo'],
@@ -112,18 +112,18 @@ test('an appellation gives its region, country and certain grape', () => {
 });
 
 test('a grape that is only usual in a region is not returned', () => {
-  expect(readWineStyle({ name: 'Napa Valley Red' }).grapes).toEqual([]);
+  expect(estimateWine({ name: 'Napa Valley Red' }).grapes).toEqual([]);
 });
 
 test('a named grape keeps its synonym, and an abbreviation is expanded', () => {
-  expect(readWineStyle({ name: 'SHIRAZ CAB SAUV' }).grapes).toEqual([
+  expect(estimateWine({ name: 'SHIRAZ CAB SAUV' }).grapes).toEqual([
     'Shiraz',
     'Cabernet Sauvignon',
   ]);
 });
 
 test('unrecognized text has no type, no flavors and no confidence', () => {
-  expect(readWineStyle({ name: 'Opening hours' })).toMatchObject({
+  expect(estimateWine({ name: 'Opening hours' })).toMatchObject({
     type: null,
     flavors: [],
     confidence: 0,

@@ -6,14 +6,17 @@ import { convertSugarToSweetness } from './estimateSweetness';
 import { estimateTaste } from './estimateTaste';
 import { listFlavors } from './flavors';
 import { identifyWine, type WineDescription, type WineIdentity } from './identifyWine';
+import { matchStyleId } from './matchStyle';
 
-export interface WineStyleInput extends WineDescription {
+export interface WineEstimateInput extends WineDescription {
   sugarGramsPerLiter?: number | null;
   knownTaste?: Partial<Taste>;
 }
 
-export interface WineStyle {
+export interface WineEstimate {
   type: WineType | null;
+  /** The most specific style. Null when `type` is. */
+  styleId: string | null;
   taste: Taste;
   flavors: string[];
   /** 0–1; 0 when nothing was recognized. */
@@ -47,7 +50,7 @@ function calculateConfidence(identity: WineIdentity, knownTaste: Partial<Taste>)
   return Math.round(100 * (1 - uncertainty)) / 100;
 }
 
-function listGrapeNames(wine: WineStyleInput, { statedGrapes, regionStyle }: WineIdentity) {
+function listGrapeNames(wine: WineEstimateInput, { statedGrapes, regionStyle }: WineIdentity) {
   if (wine.grapes?.length) {
     return uniq(wine.grapes.map(removePercentage).filter(Boolean));
   }
@@ -56,7 +59,7 @@ function listGrapeNames(wine: WineStyleInput, { statedGrapes, regionStyle }: Win
 }
 
 /** Estimates what `wine` leaves out. A given type, region, grape, sugar level or taste is kept. */
-export function readWineStyle(wine: WineStyleInput): WineStyle {
+export function estimateWine(wine: WineEstimateInput): WineEstimate {
   const { sugarGramsPerLiter, knownTaste = {} } = wine;
   const abv = wine.abv && wine.abv >= MIN_ABV && wine.abv <= MAX_ABV ? wine.abv : undefined;
   const identity = identifyWine({ ...wine, abv });
@@ -66,6 +69,7 @@ export function readWineStyle(wine: WineStyleInput): WineStyle {
   }
   return {
     type: wine.type ?? identity.styleType,
+    styleId: matchStyleId(identity, knownTaste.sweetness ?? taste.sweetness),
     taste: createTaste(axis => knownTaste[axis] ?? taste[axis]),
     flavors: listFlavors(identity),
     confidence: calculateConfidence(identity, knownTaste),

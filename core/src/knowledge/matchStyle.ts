@@ -1,0 +1,146 @@
+import type { WineType } from '../wine';
+import type { WineIdentity } from './identifyWine';
+import { findRegionStyle } from './regions';
+import { listStyleRules, type StyleRule } from './styleRules';
+import { TASTE_THRESHOLDS } from './tasteThresholds';
+
+/** The style of a wine about which only the type is known. */
+export const ROOT_STYLE_IDS: Record<WineType, string> = {
+  red: 'red-wine',
+  white: 'white-wine',
+  rose: 'rose',
+  sparkling: 'sparkling-wine',
+  dessert: 'dessert-wine',
+  fortified: 'fortified-wine',
+};
+
+/** What each condition adds to the specificity of a rule. */
+const SPECIFICITY = {
+  priority: 1000,
+  region: 100,
+  regionLevel: 10,
+  /** Less than a level, so that Sancerre outranks Loire Sauvignon Blanc. */
+  grapeInRegion: 5,
+  grape: 50,
+  labelTerm: 40,
+  colorOrSweetness: 35,
+  area: 15,
+  areaLevel: 1,
+  blend: 12,
+  country: 10,
+};
+
+/** The values of one wine that rules compare, computed once for all rules. */
+interface StyleEvidence {
+  identity: WineIdentity;
+  regionPath: string[];
+  mainGrape?: string;
+  /** Empty for a wine that is sold under the name of one grape. */
+  otherGrapes: string[];
+  /** False when grapes are stated and the region is known for none of them. */
+  hasRegionalGrapes: boolean;
+  sweetness: number;
+}
+
+function collectEvidence(identity: WineIdentity, sweetness: number): StyleEvidence {
+  const { region, regionStyle, styleType, statedGrapes, namedGrapes } = identity;
+  const grapes = namedGrapes.length > 0 ? namedGrapes : statedGrapes;
+  return {
+    identity,
+    regionPath: region?.path ?? [],
+    mainGrape: (grapes[0] ?? regionStyle?.certainGrapes[0])?.name,
+    otherGrapes: grapes.slice(1).map(grape => grape.name),
+    hasRegionalGrapes:
+      grapes.length === 0 ||
+      grapes.some(grape => region && findRegionStyle(region, styleType, grape)),
+    sweetness,
+  };
+}
+
+/** Returns the level of the smallest of `names` in `regionPath`: 1 for the largest region, 0 for none. */
+function findRegionLevel(names: string[], regionPath: string[]): number {
+  const index = regionPath.findIndex(name => names.includes(name));
+  return index === -1 ? 0 : regionPath.length - index;
+}
+
+function matchesGrapes(rule: StyleRule, { mainGrape, otherGrapes }: StyleEvidence): boolean {
+  return (
+    (rule.grapes.length === 0 ||
+      (mainGrape ? rule.grapes.includes(mainGrape) : rule.isGrapeOptional)) &&
+    (!rule.isBlend || otherGrapes.length > 0) &&
+    (rule.blendedWith.length === 0 || rule.blendedWith.includes(otherGrapes[0] ?? ''))
+  );
+}
+
+function matchesOrigin(rule: StyleRule, { identity, regionPath }: StyleEvidence): boolean {
+  return (
+    (rule.regions.length === 0 || findRegionLevel(rule.regions, regionPath) > 0) &&
+    (rule.areas.length === 0 || findRegionLevel(rule.areas, regionPath) > 0) &&
+    (rule.countries.length === 0 || rule.countries.includes(identity.country?.name ?? ''))
+  );
+}
+
+function matchesLabel(rule: StyleRule, { identity }: StyleEvidence): boolean {
+  const { color, styleTerms, normalizedName } = identity;
+  return (
+    (!rule.color || rule.color === color) &&
+    (rule.terms.length === 0 || styleTerms.some(term => rule.terms.includes(term.name))) &&
+    (rule.words.length === 0 ||
+      rule.words.some(word => ` ${normalizedName} `.includes(` ${word} `)))
+  );
+}
+
+function matchesSweetness(rule: StyleRule, { sweetness }: StyleEvidence): boolean {
+  if (rule.sweetness === 'dry') {
+    return sweetness < TASTE_THRESHOLDS.sweetness.offDry;
+  }
+  return !rule.sweetness || sweetness >= TASTE_THRESHOLDS.sweetness[rule.sweetness];
+}
+
+function scoreOriginAndGrape(rule: StyleRule, evidence: StyleEvidence): number {
+  const hasGrape = rule.grapes.length > 0;
+  const regionLevel = findRegionLevel(rule.regions, evidence.regionPath);
+  if (regionLevel > 0 && (hasGrape || evidence.hasRegionalGrapes)) {
+    const grapeScore = hasGrape ? SPECIFICITY.grapeInRegion : 0;
+    return SPECIFICITY.region + regionLevel * SPECIFICITY.regionLevel + grapeScore;
+  }
+  const areaLevel = regionLevel || findRegionLevel(rule.areas, evidence.regionPath);
+  return (
+    (hasGrape ? SPECIFICITY.grape : 0) +
+    (areaLevel > 0 ? SPECIFICITY.area + areaLevel * SPECIFICITY.areaLevel : 0) +
+    (rule.countries.length > 0 ? SPECIFICITY.country : 0)
+  );
+}
+
+function scoreSpecificity(rule: StyleRule, evidence: StyleEvidence): number {
+  return (
+    rule.priority * SPECIFICITY.priority +
+    scoreOriginAndGrape(rule, evidence) +
+    (rule.terms.length > 0 ? SPECIFICITY.labelTerm : 0) +
+    (rule.words.length > 0 ? SPECIFICITY.labelTerm : 0) +
+    (rule.color ? SPECIFICITY.colorOrSweetness : 0) +
+    (rule.sweetness ? SPECIFICITY.colorOrSweetness : 0) +
+    (rule.isBlend ? SPECIFICITY.blend : 0)
+  );
+}
+
+/** Returns the id of the style with the most specific matching rule; the earlier row wins a tie. */
+export function matchStyleId(identity: WineIdentity, sweetness: number): string | null {
+  if (!identity.styleType) {
+    return null;
+  }
+  const evidence = collectEvidence(identity, sweetness);
+  let best = { styleId: ROOT_STYLE_IDS[identity.styleType], specificity: 0 };
+  for (const rule of listStyleRules(identity.styleType)) {
+    const isMatch =
+      matchesGrapes(rule, evidence) &&
+      matchesOrigin(rule, evidence) &&
+      matchesSweetness(rule, evidence) &&
+      matchesLabel(rule, evidence);
+    const specificity = isMatch ? scoreSpecificity(rule, evidence) : 0;
+    if (specificity > best.specificity) {
+      best = { styleId: rule.styleId, specificity };
+    }
+  }
+  return best.styleId;
+}

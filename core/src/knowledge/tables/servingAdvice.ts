@@ -1,0 +1,23 @@
+// prettier-ignore
+export const SERVING_ADVICE = {
+  chilledRed: 'Serve it chilled, at about 50°F (10°C): an hour or so in the fridge.',
+  lightRed: 'Serve it slightly cool, at about 57°F (14°C): half an hour in the fridge.',
+  fragrantRed: 'Serve it at about 60°F (16°C), after 20 minutes in the fridge, in your widest glass so that the scent opens up.',
+  red: 'Serve it just below room temperature, at about 61°F (16°C): 15 minutes in the fridge.',
+  boldRed: 'Serve it at cool room temperature, about 64°F (18°C). A big glass and a few minutes of air soften it.',
+  decantedRed: 'Serve it at about 64°F (18°C). Pour a young bottle into a jug an hour ahead to soften it, and pour an old one gently to leave the sediment behind.',
+  white: 'Serve it cold, at about 46°F (8°C): two to three hours in the fridge.',
+  richWhite: 'Serve it cool, at about 52°F (11°C). Take it out of the fridge 20 minutes early, because cold hides its flavor.',
+  amber: 'Serve it barely chilled, at about 57°F (14°C), and give it some air. Fridge-cold, it tastes hard.',
+  sparkling: 'Serve it very cold, at about 43°F (6°C). Keep a thumb on the cork, point it away from people and twist the bottle.',
+  fineSparkling: 'Serve it at about 48°F (9°C) in a white wine glass, which shows more than a flute. Hold the cork and twist the bottle.',
+  cloudySparkling: 'Chill it well, standing up so that the sediment settles, and open it over the sink: it can foam.',
+  dessert: 'Serve it cold, at about 48°F (9°C), in small glasses. Once open it keeps for a week or more in the fridge.',
+  sweetRed: 'Serve it slightly cool, at about 60°F (16°C), in small glasses. Once open it keeps for a week or two in the fridge.',
+  vintagePort: 'Stand it up for a day, then pour it slowly into a jug to leave the sediment behind. Serve it at about 64°F (18°C) and finish it within three days.',
+  paleFortified: 'Serve it very cold, at about 45°F (7°C), in a white wine glass. Keep it in the fridge and finish it within a week.',
+  agedFortified: 'Serve it lightly chilled, at about 55°F (13°C), in small glasses. Once open it keeps for a month or two in the fridge.',
+  madeira: 'Serve it slightly cool, at about 57°F (14°C), in small glasses. An open bottle keeps for many months.',
+  overIce: 'Serve it cold over ice, with a slice of orange or lemon. Keep the open bottle in the fridge.',
+  warm: 'Warm it gently in a pan without letting it boil, and serve it in mugs.',
+};
