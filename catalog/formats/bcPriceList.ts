@@ -1,6 +1,6 @@
 import { normalizeBarcode } from '@corklight/core/barcode';
 import { findWineTerms } from '@corklight/core/knowledge/findWineTerms';
-import { readWineStyle } from '@corklight/core/knowledge/readWineStyle';
+import { estimateWine } from '@corklight/core/knowledge/estimateWine';
 import { normalizeText } from '@corklight/core/text';
 import type { WineType } from '@corklight/core/wine';
 import memoize from 'lodash/memoize';
@@ -125,7 +125,7 @@ function createRowReader({ rows, getKnownWines }: ReaderContext) {
     const [classRegion = ''] = CLASS_REGION.exec(row.getCell('itemclassname')) ?? [];
     return createWineRecord({
       ...facts,
-      region: readWineStyle({
+      region: estimateWine({
         ...facts,
         name: `${splitName.style} ${splitName.cuvee} ${classRegion}`,
         type: product.type,

@@ -1,6 +1,6 @@
 import { normalizeBarcode } from '@corklight/core/barcode';
 import { findWineTerms } from '@corklight/core/knowledge/findWineTerms';
-import { readWineStyle } from '@corklight/core/knowledge/readWineStyle';
+import { estimateWine } from '@corklight/core/knowledge/estimateWine';
 import { TASTE_AXES, type Taste } from '@corklight/core/taste';
 import { normalizeText } from '@corklight/core/text';
 import { tierSchema, TIERS, type Tier } from '@corklight/core/tiers';
@@ -44,7 +44,7 @@ const parseType = memoize((cell: string): WineType | null => {
   const text = `${cell} wine`;
   return (
     WINE_TYPES.find(type => type === normalizeText(cell)) ??
-    (findWineTerms(text).types.length > 0 ? readWineStyle({ name: text }).type : null)
+    (findWineTerms(text).types.length > 0 ? estimateWine({ name: text }).type : null)
   );
 });
 

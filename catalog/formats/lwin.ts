@@ -1,4 +1,4 @@
-import { readWineStyle, type WineStyleInput } from '@corklight/core/knowledge/readWineStyle';
+import { estimateWine, type WineEstimateInput } from '@corklight/core/knowledge/estimateWine';
 import { normalizeText } from '@corklight/core/text';
 import type { WineType } from '@corklight/core/wine';
 import { createWineRecord, type WineRecord } from '../merging/wineRecord';
@@ -40,7 +40,7 @@ function readName(row: TableRow): string {
     : `${wine} ${displayName}`;
 }
 
-function readType(row: TableRow, wine: WineStyleInput): WineType {
+function readType(row: TableRow, wine: WineEstimateInput): WineType {
   const color = normalizeText(getValue(row, 'colour'));
   if (color === 'mixed') {
     throw new RowError('An assortment, not one wine');
@@ -51,7 +51,7 @@ function readType(row: TableRow, wine: WineStyleInput): WineType {
   if (/sparkling|champagne/i.test(getValue(row, 'subtype'))) {
     return 'sparkling';
   }
-  const type = COLORS.find(candidate => candidate === color) ?? readWineStyle(wine).type;
+  const type = COLORS.find(candidate => candidate === color) ?? estimateWine(wine).type;
   if (!type) {
     throw new RowError('The color is missing');
   }

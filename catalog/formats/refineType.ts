@@ -1,4 +1,4 @@
-import { readWineStyle, type WineStyleInput } from '@corklight/core/knowledge/readWineStyle';
+import { estimateWine, type WineEstimateInput } from '@corklight/core/knowledge/estimateWine';
 import type { WineType } from '@corklight/core/wine';
 
 /** Fortification raises alcohol to at least this. */
@@ -11,9 +11,9 @@ const MIN_FORTIFIED_ABV = 15;
 export function refineType(
   listedType: WineType,
   allowedTypes: WineType[],
-  wine: Omit<WineStyleInput, 'type'>,
+  wine: Omit<WineEstimateInput, 'type'>,
 ): WineType {
-  const { type } = readWineStyle(wine);
+  const { type } = estimateWine(wine);
   const isTooWeak = type === 'fortified' && (wine.abv ?? 0) < MIN_FORTIFIED_ABV;
   return type && allowedTypes.includes(type) && !isTooWeak ? type : listedType;
 }

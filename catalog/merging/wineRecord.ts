@@ -1,5 +1,5 @@
 import { writePairings, writeTastingNotes } from '@corklight/core/knowledge/describeWine';
-import { readWineStyle } from '@corklight/core/knowledge/readWineStyle';
+import { estimateWine } from '@corklight/core/knowledge/estimateWine';
 import { EMPTY_RATINGS } from '@corklight/core/ratings';
 import { createTaste, TASTE_AXES, tasteSchema } from '@corklight/core/taste';
 import { wineSchema, type Wine } from '@corklight/core/wine';
@@ -73,7 +73,7 @@ export function createWineRecord(
 /** Fills in the tastes, notes, pairings, region and grapes that the sources lack. */
 export function completeWine(record: IdentifiedRecord): Wine {
   const { id, wineryId, wineryName, name, type, abv, barcodes, knownTaste, knownNotes } = record;
-  const style = readWineStyle(record);
+  const style = estimateWine(record);
   const taste = createTaste(axis => {
     const estimate = record.labeledTaste[axis] ?? style.taste[axis];
     const [minimum, maximum] = record.tasteRanges[axis] ?? [1, 5];
@@ -93,6 +93,7 @@ export function completeWine(record: IdentifiedRecord): Wine {
     ...describedWine,
     id,
     wineryId,
+    styleId: estimateWine({ ...record, knownTaste: taste }).styleId,
     abv,
     vintage: record.vintage,
     isNonVintage: record.isNonVintage,

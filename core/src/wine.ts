@@ -30,6 +30,8 @@ export const wineSummarySchema = z.object({
   /** Empty when unknown. */
   region: z.string(),
   grapes: z.array(z.string()),
+  /** Set at catalog import, otherwise null. Read it through `getWineStyle`. */
+  styleId: z.string().nullable().default(null),
   imageUrl: z.string().nullable(),
   ratingAvg: ratingsSchema.shape.ratingAvg,
   ratingCount: ratingsSchema.shape.ratingCount,

@@ -1,4 +1,4 @@
-import { readWineStyle } from '@corklight/core/knowledge/readWineStyle';
+import { estimateWine } from '@corklight/core/knowledge/estimateWine';
 import { describeTasteLevel } from '@corklight/core/tasteVocabulary';
 import type { Tier } from '@corklight/core/tiers';
 import type { Wine } from '@corklight/core/wine';
@@ -6,7 +6,7 @@ import upperFirst from 'lodash/upperFirst';
 
 /** The texts that a reviewer of `tier` could write about `wine`, for 4 or 5 stars and for fewer. */
 export function listReviewTexts(wine: Wine, tier: Tier): Record<'positive' | 'mixed', string[]> {
-  const [flavor = 'ripe fruit', secondFlavor = 'spice'] = readWineStyle(wine).flavors;
+  const [flavor = 'ripe fruit', secondFlavor = 'spice'] = estimateWine(wine).flavors;
   const body = describeTasteLevel('body', wine.body).toLowerCase();
   const acidity = describeTasteLevel('acidity', wine.acidity).toLowerCase();
   const isRed = wine.type === 'red';

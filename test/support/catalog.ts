@@ -19,6 +19,7 @@ export function buildWine(overrides: Partial<Wine> = {}): Wine {
     abv: 13,
     barcode: barcodes[0] ?? null,
     barcodes,
+    styleId: null,
     imageUrl: null,
     sweetness: 1.2,
     acidity: 3.4,

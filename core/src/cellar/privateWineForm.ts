@@ -1,6 +1,6 @@
 import round from 'lodash/round';
 import { z } from 'zod';
-import { readWineStyle, type WineStyle } from '../knowledge/readWineStyle';
+import { estimateWine, type WineEstimate } from '../knowledge/estimateWine';
 import {
   MAX_GRAPE_COUNT,
   MAX_WINE_NAME_LENGTH,
@@ -35,14 +35,14 @@ export interface StyleEvidence {
 }
 
 type StyleInput = Pick<z.output<typeof formValuesSchema>, 'name' | 'wineryName' | 'type' | 'abv'>;
-export type EstimatedStyle = Pick<WineStyle, 'type' | 'taste' | 'grapes' | 'region' | 'country'>;
+export type EstimatedStyle = Pick<WineEstimate, 'type' | 'taste' | 'grapes' | 'region' | 'country'>;
 
 function estimateStyle(
   input: StyleInput,
   { labelText = '', savedWine }: StyleEvidence,
 ): EstimatedStyle {
   const { name, wineryName, type, abv } = input;
-  const style = readWineStyle({ name: `${name} ${labelText}`.trim(), wineryName, type, abv });
+  const style = estimateWine({ name: `${name} ${labelText}`.trim(), wineryName, type, abv });
   const doesNameGiveStyle = style.region !== '' || style.grapes.length > 0;
   if (!savedWine || (name !== savedWine.name && doesNameGiveStyle)) {
     return style;
@@ -51,7 +51,7 @@ function estimateStyle(
   const { grapes, region, country } = savedWine;
   return savedWine.isTasteEstimated && savedWine.type === type && savedWine.abv === abv
     ? { type, grapes, region, country, taste: pickTaste(savedWine) }
-    : readWineStyle({ name, wineryName, type, abv, grapes, region, country });
+    : estimateWine({ name, wineryName, type, abv, grapes, region, country });
 }
 
 /** Estimates the style from unvalidated form values, for the live preview. */

@@ -26,6 +26,7 @@ const UNAVAILABLE_WINE: Omit<WineSummary, 'id'> = {
   country: '',
   region: '',
   grapes: [],
+  styleId: null,
   imageUrl: null,
   ratingAvg: 0,
   ratingCount: 0,

@@ -1,5 +1,5 @@
 import { AppError } from '@corklight/core/errors';
-import { readWineStyle } from '@corklight/core/knowledge/readWineStyle';
+import { estimateWine } from '@corklight/core/knowledge/estimateWine';
 import {
   NO_WINE_LIST_MESSAGE,
   type ListEntry,
@@ -26,7 +26,7 @@ import { LIST_PHOTO_QUOTA, RERANKING_QUOTA } from './quotas';
 const MAX_ENTRY_TEXT_LENGTH = 200;
 
 function toListEntry(parsed: ParsedListEntry): ListEntry {
-  const { type, taste, grapes } = readWineStyle({
+  const { type, taste, grapes } = estimateWine({
     name: `${parsed.name} ${parsed.rawText}`,
     type: parsed.type,
   });

@@ -1,5 +1,5 @@
 import { findWineTerms } from '@corklight/core/knowledge/findWineTerms';
-import { readWineStyle } from '@corklight/core/knowledge/readWineStyle';
+import { estimateWine } from '@corklight/core/knowledge/estimateWine';
 import type { PrivateWineFields } from '@corklight/core/privateWine';
 import { normalizeText } from '@corklight/core/text';
 import {
@@ -19,7 +19,10 @@ import { allocateId } from './allocateId';
 import { buildCreation, type MemberRecords, type RecordChange } from './memberRecords';
 
 export type ImportCatalog = Pick<CatalogIndex, 'entries' | 'getWine'>;
-export type ResolvedWine = Omit<WineSummary, 'imageUrl' | 'ratingAvg' | 'ratingCount'> & {
+export type ResolvedWine = Omit<
+  WineSummary,
+  'styleId' | 'imageUrl' | 'ratingAvg' | 'ratingCount'
+> & {
   /** True if neither the file nor the name gives a type. */
   isTypeAssumed?: boolean;
 };
@@ -52,7 +55,7 @@ function isCompatible(fileWine: FileWine, wine: ResolvedWine): boolean {
 }
 
 function buildPrivateWine(wine: FileWine) {
-  const { type, taste, grapes, region, country } = readWineStyle(wine);
+  const { type, taste, grapes, region, country } = estimateWine(wine);
   const fields: PrivateWineFields = {
     name: wine.name,
     wineryName: wine.wineryName,

@@ -1,5 +1,5 @@
 import { findWineTerms } from '@corklight/core/knowledge/findWineTerms';
-import { readWineStyle } from '@corklight/core/knowledge/readWineStyle';
+import { estimateWine } from '@corklight/core/knowledge/estimateWine';
 import type { WineType } from '@corklight/core/wine';
 
 /** Short lists put a Prosecco under "Whites", and a port under "Dessert wines". */
@@ -11,7 +11,7 @@ const OVERRIDING_TYPES: Partial<Record<WineType, WineType>> = {
 
 /** Combines the types of an entry's heading with what its own `text` says. */
 export function readEntryType(text: string, headingTypes: WineType[]) {
-  const inferredType = readWineStyle({ name: text }).type;
+  const inferredType = estimateWine({ name: text }).type;
   const isNamed = findWineTerms(text).types.some(({ type }) => type === inferredType);
   if (headingTypes.length !== 1) {
     const isStated = isNamed || headingTypes.some(type => type === inferredType);
