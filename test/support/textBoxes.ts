@@ -1,3 +1,4 @@
+import { parsePage } from '../../functions/src/list_scans/reader/parsePage';
 import type { TextBox } from '../../functions/src/list_scans/reader/textBox';
 
 const CHARACTER_WIDTH = 14;
@@ -30,4 +31,12 @@ export function createTextBoxes(page: string): TextBox[] {
       ...(STYLES_BY_MARK[mark] ?? STYLES.regular),
     }));
   });
+}
+
+/** Parses a page in the notation of `createTextBoxes`. `amounts` abbreviates an entry's prices. */
+export function parseTextPage(page: string) {
+  return parsePage(createTextBoxes(page)).map(entry => ({
+    ...entry,
+    amounts: entry.prices.map(({ amount }) => amount),
+  }));
 }

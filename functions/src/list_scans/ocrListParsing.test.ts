@@ -29,7 +29,7 @@ const EXPECTED_ENTRIES = [
   { name: 'Trimbach Riesling', vintage: 2020, type: 'white', prices: [9, 36] },
   { name: 'Muga Rioja Reserva', vintage: 2018, type: 'red', prices: [52] },
   { name: 'Catena Malbec', vintage: 2021, type: 'red', prices: [8, 31] },
-];
+].map(entry => ({ ...entry, prices: entry.prices.map(amount => ({ amount })) }));
 
 it('reads a dim, tilted and curled photo', async () => {
   const page = await renderWineList([WHITES, REDS]);
@@ -39,19 +39,19 @@ it('reads a dim, tilted and curled photo', async () => {
     curl: 0.02,
     brightness: 0.5,
   });
-  expect(await parseList([photo], [])).toMatchObject(EXPECTED_ENTRIES);
+  expect(await parseList([photo], [])).toMatchObject({ entries: EXPECTED_ENTRIES });
 });
 
 it.each([90, 270])('reads a light-on-dark page that is turned by %i degrees', async degrees => {
   const page = await renderWineList([WHITES, REDS], { isLightOnDark: true });
   const photo = await sharp(page).rotate(degrees).toBuffer();
-  expect(await parseList([photo], [])).toMatchObject(EXPECTED_ENTRIES);
+  expect(await parseList([photo], [])).toMatchObject({ entries: EXPECTED_ENTRIES });
 });
 
 it('merges overlapping photos and reports each as it is read', async () => {
   const photos = await Promise.all([renderWineList([WHITES]), renderWineList([WHITES, REDS])]);
   const onProgress = jest.fn();
-  expect(await parseList(photos, [], onProgress)).toMatchObject(EXPECTED_ENTRIES);
+  expect(await parseList(photos, [], onProgress)).toMatchObject({ entries: EXPECTED_ENTRIES });
   expect(onProgress.mock.calls).toEqual([[1], [2]]);
 });
 
@@ -65,13 +65,13 @@ it('leaves a maker’s Auslese unmatched when the catalog has only their Spätle
     { name: 'Dr. Loosen Riesling Spätlese 2020', prices: ['48'] },
     { name: 'Dr. Loosen Riesling Auslese 2020', prices: ['72'] },
   ];
-  const entries = await parseList([await renderWineList([{ items }])], [spatlese]);
+  const { entries } = await parseList([await renderWineList([{ items }])], [spatlese]);
   expect(entries.map(({ wine }) => wine)).toEqual([spatlese, null]);
 });
 
 it('finds no entry in a photo without text', async () => {
   const photo = await photographPage(await renderWineList([{ items: [] }]), { brightness: 0.5 });
-  expect(await parseList([photo], [])).toEqual([]);
+  expect(await parseList([photo], [])).toMatchObject({ entries: [], pageStatuses: ['unreadable'] });
 });
 
 it('refuses a corrupt photo before it reads any page', async () => {

@@ -1,5 +1,5 @@
 import { distance } from 'fastest-levenshtein';
-import { difference, minBy } from 'lodash';
+import { difference, map, minBy } from 'lodash';
 import { AppError } from '@corklight/core/errors';
 import { findWineTerms } from '@corklight/core/knowledge/findWineTerms';
 import { tokenizeText } from '@corklight/core/text';
@@ -36,7 +36,7 @@ function listDistinctions({ title }: PageEntry): string[] {
 function isSameEntry(first: PageEntry, second: PageEntry): boolean {
   return (
     first.vintage === second.vintage &&
-    isEitherSubset(first.prices, second.prices) &&
+    isEitherSubset(map(first.prices, 'amount'), map(second.prices, 'amount')) &&
     areTextsCompatible(first.title, second.title) &&
     areTextsCompatible(first.statedType, second.statedType) &&
     areTextsCompatible(first.headingName, second.headingName) &&

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
-import { createTextBoxes } from '../../../../test/support/textBoxes';
+import { createTextBoxes, parseTextPage } from '../../../../test/support/textBoxes';
 import { parsePage } from './parsePage';
 
 function readNamesAndPrices(page) {
-  return parsePage(createTextBoxes(page)).map(({ name, prices }) => [name, ...prices]);
+  return parseTextPage(page).map(({ name, amounts }) => [name, ...amounts]);
 }
 
 describe('columns', () => {
@@ -132,15 +132,13 @@ describe('entries over several lines', () => {
 
   it('repeats the name for a vintage on its own line', () => {
     expect(
-      parsePage(
-        createTextBoxes(`
+      parseTextPage(`
       Vajra Barolo      2016     90
                         2013     120
     `),
-      ),
     ).toMatchObject([
-      { name: 'Vajra Barolo', vintage: 2016, prices: [90] },
-      { name: 'Vajra Barolo', vintage: 2013, prices: [120], rawText: 'Vajra Barolo 2013 120' },
+      { name: 'Vajra Barolo', vintage: 2016, amounts: [90] },
+      { name: 'Vajra Barolo', vintage: 2013, amounts: [120], rawText: 'Vajra Barolo 2013 120' },
     ]);
   });
 });
@@ -199,7 +197,9 @@ it('gives named entries with finite prices for any arrangement of boxes', () => 
     .map(box => ({ ...box, right: box.left + 14 * box.text.length, confidence: 1 }));
   fc.assert(
     fc.property(fc.array(boxArbitrary, { maxLength: 40, size: 'max' }), boxes =>
-      parsePage(boxes).every(({ name, prices }) => name !== '' && prices.every(Number.isFinite)),
+      parsePage(boxes).every(
+        ({ name, prices }) => name !== '' && prices.every(({ amount }) => Number.isFinite(amount)),
+      ),
     ),
     { seed: 1, numRuns: 60 },
   );
@@ -208,7 +208,7 @@ it('gives named entries with finite prices for any arrangement of boxes', () => 
 it('ignores a digit that was read a second time as a fragment', () => {
   const boxes = createTextBoxes('Muga Rioja    2019    30');
   const fragment = { ...boxes[1], text: '2', right: boxes[1].left + 14 };
-  expect(parsePage([...boxes, fragment])).toMatchObject([{ prices: [30] }]);
+  expect(parsePage([...boxes, fragment])).toMatchObject([{ prices: [{ amount: 30 }] }]);
 });
 
 it('finds no list on the label of a bottle', () => {

@@ -2,12 +2,14 @@ import { AppError } from '@corklight/core/errors';
 import { MAX_LIST_PHOTOS } from '@corklight/core/list_scans/listScan';
 import { getWineMatcher } from '../../matching/wineMatcher';
 import { decodePhoto } from '../../ocr/photo';
-import type { ListParsingService } from '../../services/listParsing';
+import type { ListParsingService, PageStatus } from '../../services/listParsing';
 import type { PageEntry } from './entries/buildEntries';
 import { matchEntry } from './matchEntry';
 import { mergePages } from './mergePages';
 import { readPage } from './page/readPage';
+import { getPageStatus } from './pageStatus';
 import { parsePage } from './parsePage';
+import { findCurrency } from './text/currency';
 
 const MAX_SIDE_LENGTH = 2400;
 
@@ -18,10 +20,15 @@ export const readWineList: ListParsingService['parseList'] = async (images, wine
   // Decoding comes first, so that a corrupt photo is refused before any page is read.
   const photos = await Promise.all(images.map(image => decodePhoto(image, MAX_SIDE_LENGTH)));
   const pages: PageEntry[][] = [];
+  const pageStatuses: PageStatus[] = [];
   for (const photo of photos) {
-    pages.push(parsePage(await readPage(photo)));
+    const boxes = await readPage(photo);
+    const pageEntries = parsePage(boxes);
+    pages.push(pageEntries);
+    pageStatuses.push(getPageStatus(boxes, pageEntries.length));
     onProgress?.(pages.length);
   }
   const matcher = getWineMatcher(wines);
-  return mergePages(pages).map(entry => matchEntry(entry, matcher));
+  const entries = mergePages(pages).map(entry => matchEntry(entry, matcher));
+  return { entries, pageStatuses, currency: findCurrency(entries.map(({ price }) => price ?? '')) };
 };

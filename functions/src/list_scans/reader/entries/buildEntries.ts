@@ -2,17 +2,16 @@ import { compact, difference, uniq } from 'lodash';
 import type { WineType } from '@corklight/core/wine';
 import type { ParsedListEntry } from '../../../services/listParsing';
 import type { ListLine } from '../layout/lines';
-import type { ServingLabel } from '../layout/parseRow';
 import { getFraction } from '../statistics';
 import { hasWord } from '../text/describeText';
 import { PRODUCER_WORDS } from '../text/vocabulary';
 import { getFactLines, type ListItem } from './collectItems';
 import { hasPrice, hasVintage, haveSameStyle } from './lineStyle';
-import { inferColumnLabels, readPrices } from './prices';
+import { readPrices, type EntryPrices } from './prices';
 import { readEntryType } from './wineType';
 
 /** An entry as it is printed, before it is matched to the catalog. */
-export interface PageEntry extends Omit<ParsedListEntry, 'wine'> {
+export interface PageEntry extends Omit<ParsedListEntry, 'wine' | 'styleId'> {
   /** `name` without what headings added. */
   title: string;
   /** The producer or grape that a heading added to `name`. */
@@ -59,7 +58,7 @@ function listTermTexts({ terms }: ListLine): string[] {
 function buildEntry(
   item: ListItem,
   producer: ListLine | undefined,
-  inferredLabels: ServingLabel[],
+  prices: EntryPrices,
 ): PageEntry {
   const { lines, context } = item;
   const titleLines = compact([producer, ...item.titleLines]);
@@ -87,7 +86,13 @@ function buildEntry(
     details,
     vintage: datedLine?.vintage ?? null,
     isNonVintage: datedLine?.isNonVintage ?? false,
-    ...readPrices(lines, context, inferredLabels),
+    description:
+      difference(lines, factLines)
+        .map(({ text }) => text)
+        .join(' ')
+        .trim() || null,
+    tasteHeading: context.tasteHeading,
+    ...prices,
     ...readEntryType(compact([name, details, context.region]).join(' '), context.types),
   };
 }
@@ -95,9 +100,9 @@ function buildEntry(
 /** Gives each wine of a page its name, vintage, prices and type. */
 export function buildEntries(items: ListItem[]): PageEntry[] {
   const producerHeadings = findProducerHeadings(items);
-  const inferredLabels = inferColumnLabels(items.flatMap(({ lines }) => lines));
-  return items.map(item => {
+  const prices = readPrices(items);
+  return items.map((item, index) => {
     const producer = producerHeadings.find(heading => heading === item.context.nameHeading);
-    return buildEntry(item, producer, inferredLabels);
+    return buildEntry(item, producer, prices[index]);
   });
 }

@@ -1,11 +1,16 @@
-import { uniq } from 'lodash';
-import { tokenizeText } from '@corklight/core/text';
 import type { WineType } from '@corklight/core/wine';
 import type { ListLine } from '../layout/lines';
-import type { PrintedPrice, ServingLabel } from '../layout/parseRow';
+import type { ServingLabel } from '../layout/parseRow';
 import { hasWord } from '../text/describeText';
-import { classifyServingWord, type Serving } from '../text/rowTokens';
-import { FOOD_WORDS, OTHER_DRINK_WORDS, OTHER_SECTION_WORDS, WINE_WORDS } from '../text/vocabulary';
+import { tokenizeRow } from '../text/rowTokens';
+import type { Serving } from '../text/servings';
+import {
+  FOOD_WORDS,
+  OTHER_DRINK_WORDS,
+  OTHER_SECTION_WORDS,
+  TASTE_WORDS,
+  WINE_WORDS,
+} from '../text/vocabulary';
 import { hasPrice, haveSameStyle, STYLE_TOLERANCE } from './lineStyle';
 
 /** What the headings above an entry say about it. */
@@ -20,8 +25,10 @@ export interface HeadingContext {
   nameHeading: ListLine | null;
   serving: Serving | null;
   columnLabels: ServingLabel[];
-  /** The prices of a heading such as "Whites 9 / 34". */
-  prices: PrintedPrice[];
+  /** A heading such as "Whites 9 / 34". */
+  pricedHeading: ListLine | null;
+  /** The text of a heading such as "Light and crisp". */
+  tasteHeading: string | null;
 }
 
 type HeadingKind = 'other' | 'type' | 'grape' | 'place' | 'columns' | 'general' | 'name';
@@ -81,7 +88,7 @@ export function updateHeadings(headings: ListLine[], newHeadings: ListLine[]): L
 }
 
 function findServings({ rawText, text }: ListLine): Serving[] {
-  return uniq(tokenizeText(text || rawText).flatMap(token => classifyServingWord(token) ?? []));
+  return tokenizeRow(text || rawText).flatMap(({ serving }) => serving ?? []);
 }
 
 /** `headings` is ordered from the outermost to the innermost. */
@@ -104,9 +111,10 @@ export function readHeadingContext(headings: ListLine[]): HeadingContext {
     region: regions.length === 1 ? regions[0].name : null,
     nameHeading:
       innermostHeading && classifyHeading(innermostHeading) === 'name' ? innermostHeading : null,
-    serving: servings.length === 1 || servings[0] === 'other' ? servings[0] : null,
+    serving: new Set(servings.map(({ serving }) => serving)).size === 1 ? servings[0] : null,
     columnLabels:
       headings.findLast(({ servingLabels }) => servingLabels.length > 0)?.servingLabels ?? [],
-    prices: headings.findLast(hasPrice)?.prices ?? [],
+    pricedHeading: headings.findLast(hasPrice) ?? null,
+    tasteHeading: headings.findLast(({ tokens }) => hasWord(tokens, TASTE_WORDS))?.text ?? null,
   };
 }

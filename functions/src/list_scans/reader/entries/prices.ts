@@ -1,28 +1,35 @@
-import { max, min, minBy } from 'lodash';
+import { compact, max, min, minBy } from 'lodash';
+import type { ListPrice, ServingKind } from '@corklight/core/list_scans/listPrice';
+import { FUNCTION_WORDS } from '../../../matching/genericWords';
 import type { ListLine } from '../layout/lines';
 import type { PrintedPrice, ServingLabel } from '../layout/parseRow';
-import { classifyServingWord, type Serving } from '../text/rowTokens';
-import type { HeadingContext } from './headingContext';
+import { getMedian } from '../statistics';
+import { findCurrency } from '../text/currency';
+import { tokenizeRow } from '../text/rowTokens';
+import { createServing, toBottledServing, type Serving } from '../text/servings';
+import type { ListItem } from './collectItems';
 
 export interface EntryPrices {
-  prices: number[];
+  prices: ListPrice[];
   price: string | null;
-  glassPrice: number | null;
-  bottlePrice: number | null;
 }
 
-/** A bottle costs at least this many times as much as a glass; a half bottle costs more. */
+/** `serving` is undefined until a label or a comparison with other prices settles it. */
+interface LabeledPrice extends PrintedPrice {
+  serving: Serving | undefined;
+}
+
+/** A bottle costs at least this many times as much as a glass. */
 const MIN_BOTTLE_TO_GLASS_RATIO = 2.4;
 /** A price belongs to a column whose title is within this many heights. */
 const MAX_COLUMN_DISTANCE = 3;
+/** A section of bottles has a higher median price than this, by currency. */
+const MAX_GLASS_PRICES: Record<string, number> = { $: 19, '£': 12, '€': 8, CHF: 16, R$: 45 };
+const DEFAULT_MAX_GLASS_PRICE = 13;
 
-function findNearestLabel(labels: ServingLabel[], { x }: PrintedPrice): ServingLabel | undefined {
-  return minBy(labels, label => Math.abs(label.x - x));
-}
-
-function findColumnServing(labels: ServingLabel[], price: PrintedPrice): Serving | undefined {
-  const label = findNearestLabel(labels, price);
-  return label && Math.abs(label.x - price.x) < MAX_COLUMN_DISTANCE ? label.serving : undefined;
+function findColumnServing(labels: ServingLabel[], { x }: PrintedPrice): Serving | undefined {
+  const label = minBy(labels, candidate => Math.abs(candidate.x - x));
+  return label && Math.abs(label.x - x) < MAX_COLUMN_DISTANCE ? label.serving : undefined;
 }
 
 /** Finds the label that is printed on the price's own line. */
@@ -30,61 +37,107 @@ function findInlineServing({ prices, servingLabels }: ListLine, price: PrintedPr
   if (servingLabels.length === prices.length) {
     return servingLabels[prices.indexOf(price)].serving;
   }
-  return servingLabels.find(label => minBy(prices, ({ x }) => Math.abs(label.x - x)) === price)
+  return servingLabels.findLast(label => minBy(prices, ({ x }) => Math.abs(label.x - x)) === price)
     ?.serving;
 }
 
-function inferServing({ value }: PrintedPrice, prices: PrintedPrice[]): Serving {
-  return prices.some(other => other.value >= MIN_BOTTLE_TO_GLASS_RATIO * value)
-    ? 'glass'
-    : 'bottle';
+/** Finds a size inside a name: "Sauternes 37.5cl, France", "Magnum Krug", "Coupe de Champagne". */
+function findTitleServing({ titleLines }: ListItem): Serving | undefined {
+  const tokens = titleLines.flatMap(({ rawText }) => tokenizeRow(rawText));
+  const token = tokens.find(
+    ({ serving, text }, index) =>
+      serving &&
+      (serving.serving === 'magnum' ||
+        /[\d -]/.test(text) ||
+        (index === 0 && FUNCTION_WORDS.has(tokens[1]?.text.toLowerCase()))),
+  );
+  return token?.serving ?? undefined;
 }
 
-/** Labels untitled price columns by the lines that have both a glass and a bottle price. */
-export function inferColumnLabels(lines: ListLine[]): ServingLabel[] {
-  return lines.flatMap(({ prices, right }) => {
-    const labels = prices.map(price => ({ serving: inferServing(price, prices), x: price.x }));
-    const isInColumns = labels.every(({ x }) => x > right);
-    return isInColumns && labels.some(({ serving }) => serving === 'glass') ? labels : [];
-  });
+/** Compares a price with the entry's others. Only a wide spread tells a glass from a bottle. */
+function compareWithinEntry({ value }: PrintedPrice, prices: PrintedPrice[]): Serving | undefined {
+  const values = prices.map(price => price.value);
+  const [lowest, highest] = [Math.min(...values), Math.max(...values)];
+  if (highest < MIN_BOTTLE_TO_GLASS_RATIO * lowest) {
+    return undefined;
+  }
+  const smallerKind = highest >= MIN_BOTTLE_TO_GLASS_RATIO * value ? 'glass' : 'carafe';
+  return createServing(value === highest ? 'bottle' : smallerKind);
 }
 
-/** Reads the prices of an entry's `lines` and decides which are for a glass and for a bottle. */
-export function readPrices(
-  lines: ListLine[],
-  context: HeadingContext,
-  inferredLabels: ServingLabel[],
-): EntryPrices {
-  const ownPrices = lines.flatMap(line => line.prices);
-  const prices = ownPrices.length > 0 ? ownPrices : context.prices;
+function labelPrices(item: ListItem): LabeledPrice[] {
+  const { lines, context } = item;
   const { columnLabels } = context;
+  const ownLines = lines.filter(line => line.prices.length > 0);
+  const pricedLines = ownLines.length > 0 ? ownLines : compact([context.pricedHeading]);
+  const prices = pricedLines.flatMap(line => line.prices);
+  return pricedLines.flatMap(line =>
+    line.prices.map(price => {
+      const ownServing =
+        findInlineServing(line, price) ??
+        (prices.length === 1 ? findTitleServing(item) : undefined);
+      const columnServing =
+        prices.length > 1 && columnLabels.length === prices.length
+          ? columnLabels[prices.indexOf(price)].serving
+          : findColumnServing(columnLabels, price);
+      // A wine that is poured into carafes is also sold in another size.
+      const isBottled = ownServing && prices.length === 1 && context.serving?.serving !== 'carafe';
+      const serving = isBottled ? toBottledServing(ownServing) : (ownServing ?? columnServing);
+      return { ...price, serving: serving ?? compareWithinEntry(price, prices) };
+    }),
+  );
+}
 
-  const servings = prices.map((price, index) => {
-    const line = lines.find(candidate => candidate.prices.includes(price));
-    const labeledServing =
-      (line && findInlineServing(line, price)) ??
-      (prices.length > 1 && columnLabels.length === prices.length
-        ? columnLabels[index].serving
-        : findColumnServing(columnLabels, price));
-    if (labeledServing) {
-      return labeledServing;
-    }
-    if (prices.some(other => inferServing(other, prices) === 'glass')) {
-      return inferServing(price, prices);
-    }
-    return (
-      classifyServingWord(lines[0].tokens[0]) ??
-      findColumnServing(inferredLabels, price) ??
-      context.serving ??
-      'bottle'
-    );
+function listValues(prices: LabeledPrice[], kind: ServingKind): number[] {
+  return prices.filter(({ serving }) => serving?.serving === kind).map(({ value }) => value);
+}
+
+/** True if `value` is among the page's glass prices, and below all of its bottle prices. */
+function isPricedLikeGlass(value: number, pagePrices: LabeledPrice[]): boolean {
+  const highestGlass = max(listValues(pagePrices, 'glass')) ?? 0;
+  const lowestBottle = min(listValues(pagePrices, 'bottle')) ?? highestGlass + 1;
+  return value < Math.min(lowestBottle, Math.sqrt(highestGlass * lowestBottle));
+}
+
+/** Of two close prices that are not for glasses, a magnum costs at least twice as much. */
+function inferBottleKind(value: number, values: number[]): ServingKind {
+  const [lowest, highest] = [Math.min(...values), Math.max(...values)];
+  if (highest >= 2 * lowest) {
+    return value === highest ? 'magnum' : 'bottle';
+  }
+  return value === highest ? 'bottle' : 'half';
+}
+
+/** Reads the prices of a page's `items`, and decides what each one buys. */
+export function readPrices(items: ListItem[]): EntryPrices[] {
+  const pricesByItem = items.map(labelPrices);
+  const pagePrices = pricesByItem.flat();
+  const maxGlassPrice =
+    MAX_GLASS_PRICES[findCurrency(pagePrices.map(({ text }) => text)) ?? ''] ??
+    DEFAULT_MAX_GLASS_PRICE;
+
+  return items.map(({ context }, itemIndex) => {
+    const prices = pricesByItem[itemIndex];
+    const values = prices.map(({ value }) => value);
+    const sectionPrices = pricesByItem.filter((_, index) => items[index].context === context);
+    const sectionMedian = getMedian(sectionPrices.flatMap(row => max(row.map(p => p.value)) ?? []));
+    const inferServing = ({ value }: PrintedPrice): Serving => {
+      // Under "Wines by the glass", a wine can be sold by the bottle only.
+      const isPricedLikeBottle = value >= Math.min(...listValues(sectionPrices.flat(), 'bottle'));
+      if (context.serving && context.serving.serving !== 'bottle' && !isPricedLikeBottle) {
+        return prices.length === 1 ? context.serving : createServing(context.serving.serving);
+      }
+      const isGlass =
+        !context.serving &&
+        (sectionMedian <= maxGlassPrice || isPricedLikeGlass(Math.min(...values), pagePrices));
+      return createServing(isGlass ? 'glass' : inferBottleKind(value, values));
+    };
+    return {
+      prices: prices.map(price => ({
+        amount: price.value,
+        ...(price.serving ?? inferServing(price)),
+      })),
+      price: prices.map(({ text }) => text).join(' / ') || null,
+    };
   });
-  const getValues = (serving: Serving) =>
-    prices.filter((_, index) => servings[index] === serving).map(({ value }) => value);
-  return {
-    prices: prices.map(({ value }) => value),
-    price: prices.map(({ text }) => text).join(' / ') || null,
-    glassPrice: min(getValues('glass')) ?? null,
-    bottlePrice: max(getValues('bottle')) ?? max(getValues('other')) ?? null,
-  };
 }

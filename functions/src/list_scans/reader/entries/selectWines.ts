@@ -58,7 +58,7 @@ function isMostlyWine(items: ClassifiedItem[]): boolean {
 }
 
 function isPriced({ lines, context }: ListItem): boolean {
-  return lines.some(hasPrice) || context.prices.length > 0;
+  return lines.some(hasPrice) || context.pricedHeading !== null;
 }
 
 /** Decides by the item's heading, and by its neighbors in `section` and on the `page`. */

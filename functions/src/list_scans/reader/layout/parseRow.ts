@@ -1,7 +1,8 @@
 import { compact, maxBy } from 'lodash';
 import type { Vintage } from '@corklight/core/vintage';
 import { FUNCTION_WORDS } from '../../../matching/genericWords';
-import { expandYear, isNameWord, type Serving } from '../text/rowTokens';
+import { expandYear, isNameWord } from '../text/rowTokens';
+import type { Serving } from '../text/servings';
 import { UNREAD_GLYPH, type TextBox } from '../textBox';
 import { isBinNumber, isShortYear, type NumberConventions } from './numberConventions';
 import { getTrailingTokens, tokenizeBoxes, type PositionedToken } from './positionedTokens';
@@ -116,17 +117,6 @@ function joinWithout(row: TextBox[], removedTokens: PositionedToken[]): string {
     .replace(/^[\s.,:;|·*#)–—/-]+|[\s.,:;|·*(–—/\\-]+$/g, '');
 }
 
-/** "Half bottle" and "glass 175ml" are one label each. */
-function isContinuedLabel(previous: PositionedToken | undefined, token: PositionedToken): boolean {
-  return (
-    previous?.box === token.box &&
-    token.index - previous.index - previous.text.length <= 2 &&
-    (previous.serving === 'other'
-      ? !/\d/.test(token.text)
-      : previous.serving === token.serving && /\d/.test(previous.text) !== /\d/.test(token.text))
-  );
-}
-
 /** Separates a row's name from its bin number, vintage, servings and prices. */
 export function parseRow(row: TextBox[], conventions: NumberConventions): ParsedRow {
   const tokens = tokenizeBoxes(row);
@@ -159,9 +149,7 @@ export function parseRow(row: TextBox[], conventions: NumberConventions): Parsed
       text: text.replace(UNREAD_GLYPH, '').trim(),
       x,
     })),
-    servingLabels: labels.flatMap(({ serving, x }, index) =>
-      serving && !isContinuedLabel(labels[index - 1], labels[index]) ? [{ serving, x }] : [],
-    ),
+    servingLabels: labels.flatMap(({ serving, x }) => (serving ? [{ serving, x }] : [])),
     hasBinNumber: binNumbers.length > 0,
     vintage,
     isNonVintage: vintage === null && nonVintageMark !== undefined,

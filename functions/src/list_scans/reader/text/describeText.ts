@@ -3,15 +3,13 @@ import { tokenizeText } from '@corklight/core/text';
 import { FUNCTION_WORDS } from '../../../matching/genericWords';
 import { getFraction } from '../statistics';
 import {
-  BOTTLE_WORDS,
   FOOD_WORDS,
-  GLASS_WORDS,
   HEADING_WORDS,
   LABEL_WORDS,
   OTHER_DRINK_WORDS,
   OTHER_SECTION_WORDS,
-  OTHER_SERVING_WORDS,
   PRODUCER_WORDS,
+  SERVING_WORDS,
   TASTE_WORDS,
   VINTAGE_WORDS,
   WINE_WORDS,
@@ -58,13 +56,7 @@ export function describeText(text: string): TextTraits {
   const typeTokens = collectTokens([...types, ...sweetnessTerms, ...countries]);
   const termTokens = collectTokens(Object.values(terms).flat());
 
-  const sectionWordSets = [
-    WINE_WORDS,
-    GLASS_WORDS,
-    BOTTLE_WORDS,
-    OTHER_SERVING_WORDS,
-    OTHER_SECTION_WORDS,
-  ];
+  const sectionWordSets = [WINE_WORDS, OTHER_SECTION_WORDS, ...Object.values(SERVING_WORDS)];
   const neutralWordSets = [HEADING_WORDS, TASTE_WORDS, FUNCTION_WORDS, VINTAGE_WORDS, LABEL_WORDS];
   const specificTokens = tokens.filter(
     token => /\p{L}{3}/u.test(token) && !hasWord([token], ...sectionWordSets, ...neutralWordSets),

@@ -1,7 +1,11 @@
 import { normalizeText } from '@corklight/core/text';
-import { BOTTLE_WORDS, GLASS_WORDS, OTHER_SERVING_WORDS } from './vocabulary';
-
-export type Serving = 'glass' | 'bottle' | 'other';
+import {
+  createServing,
+  joinServings,
+  parseServingWord,
+  parseVolume,
+  type Serving,
+} from './servings';
 
 export interface RowToken {
   /** `filler` is a strength or the mark of an empty price cell. */
@@ -26,6 +30,7 @@ const UNIT = String.raw`[cdm][l1I]|[o0]z|ounces?|l(?:tr?|itres?|iters?|itros?)?`
 const TOKEN_PATTERN = new RegExp(
   [
     String.raw`(?<volume>\d+(?:[.,]\d+)?? ?(?:${UNIT})(?![\p{L}\d'’])|(?<!\d[.,]?)(?:(?:0[.,]\d+|1/[248])(?: ?[lI1])?|1[.,][05] ?[1I])(?![\p{L}\d]|[.,]\d))`,
+    String.raw`(?<halfBottle>(?:demi|medias?)[ -]?bo(?:uteille|tella)s?)`,
     String.raw`(?<filler>\d+(?:[.,]\d+)? ?[%°](?: ?(?:vol|abv|alc)\b)?|\b[n0]/[ad]?(?![\p{L}\d])|\bM\.?P\b)`,
     String.raw`(?<nonVintage>\b(?:[NM][./]?V|non[- ]vintage|s\.a|o\.J)\b\.?)`,
     String.raw`(?<shortYear>(?<!\d)['‘’"”]\d\d(?:/\d\d)?(?![\d\p{L}]|[.,]\d))`,
@@ -36,34 +41,7 @@ const TOKEN_PATTERN = new RegExp(
   'giu',
 );
 
-/** The largest usual pour is 9 oz. */
-const MAX_GLASS_MILLILITERS = 270;
-const MILLILITERS_BY_UNIT: Record<string, number> = { m: 1, c: 10, d: 100, z: 29.57, l: 1000 };
 const OLDEST_VINTAGE = 1920;
-
-function classifyVolume(text: string): Serving {
-  const [quantity, divisor = 1] = text
-    .replace(',', '.')
-    .replace(/0z/i, 'z')
-    .split('/')
-    .map(part => parseFloat(part));
-  const unit = /[mcdz]/.exec(text.toLowerCase())?.[0] ?? 'l';
-  const milliliters = (quantity / divisor) * MILLILITERS_BY_UNIT[unit];
-  if (milliliters <= MAX_GLASS_MILLILITERS) {
-    return 'glass';
-  }
-  return Math.abs(milliliters - 725) <= 30 ? 'bottle' : 'other';
-}
-
-export function classifyServingWord(word: string): Serving | null {
-  if (GLASS_WORDS.has(word)) {
-    return 'glass';
-  }
-  if (BOTTLE_WORDS.has(word)) {
-    return 'bottle';
-  }
-  return OTHER_SERVING_WORDS.has(word) ? 'other' : null;
-}
 
 /** Reads "1.250,50", "1,250.50", "12,5" and "12€50". */
 function parseAmount(text: string): number {
@@ -80,7 +58,10 @@ export function expandYear(twoDigitYear: number): number {
 function createToken({ 0: text, index, groups = {} }: RegExpExecArray): RowToken {
   const token = { text, index, value: 0, serving: null };
   if (groups.volume) {
-    return { ...token, kind: 'serving', serving: classifyVolume(text) };
+    return { ...token, kind: 'serving', serving: parseVolume(text) };
+  }
+  if (groups.halfBottle) {
+    return { ...token, kind: 'serving', serving: createServing('half') };
   }
   if (groups.filler || groups.nonVintage) {
     return { ...token, kind: groups.filler ? 'filler' : 'nonVintage' };
@@ -97,13 +78,26 @@ function createToken({ 0: text, index, groups = {} }: RegExpExecArray): RowToken
       /^¤?\d{4}¤?$/.test(text) && value >= OLDEST_VINTAGE && value <= new Date().getFullYear();
     return { ...token, kind: isYear ? 'year' : 'amount', value };
   }
-  const serving = classifyServingWord(normalizeText(text));
+  const serving = parseServingWord(normalizeText(text));
   return { ...token, kind: serving ? 'serving' : 'word', serving };
 }
 
 /** Splits printed text into words, amounts, years and servings. Punctuation gives no token. */
 export function tokenizeRow(text: string): RowToken[] {
-  return [...text.matchAll(TOKEN_PATTERN)].map(createToken);
+  const tokens: RowToken[] = [];
+  for (const token of [...text.matchAll(TOKEN_PATTERN)].map(createToken)) {
+    const previous = tokens.at(-1);
+    const joinedText = text.slice(previous?.index, token.index + token.text.length);
+    const separator = joinedText.slice(previous?.text.length, -token.text.length);
+    const serving =
+      previous?.serving && token.serving && joinServings(previous.serving, token.serving);
+    if (serving && !/[/|]/.test(separator)) {
+      tokens[tokens.length - 1] = { ...previous, text: joinedText, serving };
+    } else {
+      tokens.push(token);
+    }
+  }
+  return tokens;
 }
 
 /** True for an amount with a currency or decimals, which cannot be a bin number or part of a name. */

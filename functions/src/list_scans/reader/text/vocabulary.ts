@@ -1,3 +1,4 @@
+import type { ServingKind } from '@corklight/core/list_scans/listPrice';
 import { WINERY_PREFIXES, WINERY_SUFFIXES } from '../../../matching/genericWords';
 
 // Words of restaurant menus in English, French, Italian, Spanish, Portuguese, German and Dutch.
@@ -7,19 +8,20 @@ function createWordSet(text: string): ReadonlySet<string> {
   return new Set(text.trim().split(/\s+/));
 }
 
-export const GLASS_WORDS = createWordSet(`
-  glass glasses gl gls btg taste verre verres coupe flute calice calici bicchiere bicchieri mescita
-  copa copas copo copos taca tacas glas glaser glasweise offen offene offenwein offenweine
-  offenausschank`);
-
-export const BOTTLE_WORDS = createWordSet(`
-  bottle bottles btl btls btle bt bot bott bouteille bouteilles bottiglia bottiglie botella botellas
-  garrafa garrafas flasche flaschen flaschenweine fl fles`);
-
-/** Servings that are neither a glass nor a standard bottle. */
-export const OTHER_SERVING_WORDS = createWordSet(`
-  half halves magnum magnums mag jeroboam split carafe carafes pichet pichets pot caraffa mezza jarra
-  jarro meia karaffe karaf litre liter litro`);
+export const SERVING_WORDS: Record<ServingKind, ReadonlySet<string>> = {
+  glass: createWordSet(`
+    glass glasses gl gls btg taste split splits verre verres coupe flute calice calici bicchiere
+    bicchieri mescita copa copas copo copos taca tacas glas glaser glasweise offen offene offenwein
+    offenweine offenausschank achtel viertel schoppen`),
+  carafe: createWordSet(`
+    carafe carafes pichet pichets pot caraffa quartino sfuso jarra jarro karaffe karaf litre liter
+    litro`),
+  half: createWordSet('half halves demie demies mezza mezze meia meias halbe'),
+  bottle: createWordSet(`
+    bottle bottles btl btls btle btlle blle bt bot bott bout bouteille bouteilles bottiglia bottiglie
+    botella botellas garrafa garrafas flasche flaschen flaschenweine fl fles`),
+  magnum: createWordSet('magnum magnums mag jeroboam'),
+};
 
 export const VINTAGE_WORDS = createWordSet(
   'vintage year millesime annee annata anno anada cosecha safra ano jahrgang jahr',
