@@ -1,11 +1,13 @@
 import { AppError } from '@corklight/core/errors';
 import { estimateWine } from '@corklight/core/knowledge/estimateWine';
+import type { ServingKind } from '@corklight/core/list_scans/listPrice';
 import {
   NO_WINE_LIST_MESSAGE,
   type ListEntry,
   type ListScan,
 } from '@corklight/core/list_scans/listScan';
 import { wineSummarySchema } from '@corklight/core/wine';
+import min from 'lodash/min';
 import truncate from 'lodash/truncate';
 import { getCatalogIndex } from '../catalog/getCatalogIndex';
 import { consumeQuota } from '../platform/quotas';
@@ -30,14 +32,16 @@ function toListEntry(parsed: ParsedListEntry): ListEntry {
     name: `${parsed.name} ${parsed.rawText}`,
     type: parsed.type,
   });
+  const listAmounts = (kind: ServingKind) =>
+    parsed.prices.filter(({ serving }) => serving === kind).map(({ amount }) => amount);
   return {
     rawText: truncate(parsed.rawText, { length: MAX_ENTRY_TEXT_LENGTH }),
     name: truncate(parsed.name, { length: MAX_ENTRY_TEXT_LENGTH }),
     vintage: parsed.vintage,
     isNonVintage: parsed.isNonVintage,
     price: parsed.price,
-    glassPrice: parsed.glassPrice,
-    bottlePrice: parsed.bottlePrice,
+    glassPrice: min(listAmounts('glass')) ?? null,
+    bottlePrice: min(listAmounts('bottle')) ?? null,
     wineId: parsed.wine?.id ?? null,
     wine: parsed.wine && wineSummarySchema.parse(parsed.wine),
     estimatedStyle: type && { type, grapes, ...taste },
@@ -61,7 +65,11 @@ export async function scanWineList(
   onProgress(0);
   const [listScanId, index] = await Promise.all([createListScan(userId, meal), getCatalogIndex()]);
   try {
-    const parsedEntries = await listParsing.parseList(images, index.entries, onProgress);
+    const { entries: parsedEntries } = await listParsing.parseList(
+      images,
+      index.entries,
+      onProgress,
+    );
     if (parsedEntries.length === 0) {
       throw new AppError('failed-precondition', NO_WINE_LIST_MESSAGE);
     }
