@@ -3,30 +3,62 @@ import type { WineType } from '@corklight/core/wine';
 export const artColors = {
   highlight: '#ffffff',
   shadow: '#000000',
-  gold: '#d9b45b',
-  cork: '#d8a86b',
-  corkSpeck: '#9c6b35',
-  flame: '#ffb13d',
-  flameCore: '#fff1b8',
-  redWine: '#c2275a',
+  ink: '#43231c',
+  cork: '#e6b377',
+  corkTop: '#fadfae',
+  corkShade: '#b97c46',
+  blush: '#f0787a',
+  flame: '#ff9d38',
+  flameMiddle: '#ffc94d',
+  flameCore: '#fff6d2',
+  gold: '#f4c34f',
+  goldShade: '#cf9430',
+  paper: '#fbf3e2',
+  paperShade: '#dccfb6',
+  wood: '#9a6240',
+  woodShade: '#3a221f',
+  violet: '#7a2aa6',
+  lilac: '#b98ae0',
+  leaf: '#4fa877',
+  bottleGreen: '#35805a',
+  silver: '#dcdae6',
+  silverShade: '#8f8ba0',
+  heart: '#f0527a',
+  redWine: '#b8265a',
 } as const;
 
-/** `glass` is the filled bottle, `liquid` the poured wine, and `backdrop` the tile behind them. */
-export const bottleColors: Record<WineType, { glass: string; liquid: string; backdrop: string }> = {
-  red: { glass: '#5e1428', liquid: '#c2275a', backdrop: '#3d2c33' },
-  white: { glass: '#c3c46a', liquid: '#f1e7a0', backdrop: '#34362a' },
-  rose: { glass: '#f0a397', liquid: '#f7b3a8', backdrop: '#3d2f2f' },
-  sparkling: { glass: '#2f6244', liquid: '#f5df94', backdrop: '#28333c' },
-  dessert: { glass: '#dd9f34', liquid: '#f0b649', backdrop: '#3b3226' },
-  fortified: { glass: '#24140f', liquid: '#9c3524', backdrop: '#403a3a' },
+export const liquidColors: Record<WineType, string> = {
+  red: '#c2275a',
+  white: '#f1e7a0',
+  rose: '#f7b3a8',
+  sparkling: '#f5df94',
+  dessert: '#f0b649',
+  fortified: '#9c3524',
 };
 
+/** The colors that a filled bottle of each type can have. */
+export const glassColors = {
+  red: ['#5a1226', '#1f2a1c', '#35142f', '#33290f', '#1b161a'],
+  white: ['#d6cf74', '#a9bd62', '#c2ae45', '#7ea653'],
+  rose: ['#f4a394', '#ee8791', '#f5b494'],
+  sparkling: ['#1f4a32', '#3d4a1a', '#16291f'],
+  dessert: ['#e5a52e', '#d18522', '#e9bb47'],
+  fortified: ['#21130f', '#3f200e', '#18211a'],
+} as const satisfies Record<WineType, readonly string[]>;
+
+/** `trim` colors the capsule and the label's ornament, and `tile` the background. */
 export const labelPalettes = [
-  { paper: '#f6efdd', ink: '#5b1a2b', foil: '#a32a45' },
-  { paper: '#fbfaf5', ink: '#22304f', foil: '#3a5590' },
-  { paper: '#1d1d21', ink: '#e3c57a', foil: '#c9a24d' },
-  { paper: '#efe3c4', ink: '#2f4a35', foil: '#44785a' },
-  { paper: '#e9873a', ink: '#2a1608', foil: '#c9682a' },
-  { paper: '#f3ecf7', ink: '#4d2368', foil: '#7d45a3' },
-  { paper: '#23395d', ink: '#f5ead0', foil: '#b9bfc9' },
+  { paper: '#faf3e1', ink: '#5b1a2b', trim: '#b02a45', tile: '#f0dcd6' },
+  { paper: '#fdfcf7', ink: '#1d2b4d', trim: '#35559b', tile: '#d9e2ee' },
+  { paper: '#2b2a30', ink: '#f3dc9c', trim: '#c9a24d', tile: '#ece3d0' },
+  { paper: '#f3ead0', ink: '#22402c', trim: '#3f7d58', tile: '#dbe6d6' },
+  { paper: '#f29a45', ink: '#2a1608', trim: '#8c3a16', tile: '#f7e6cf' },
+  { paper: '#f6effa', ink: '#45195f', trim: '#7d45a3', tile: '#e3daee' },
+  { paper: '#24457a', ink: '#fff7e2', trim: '#a9b6cb', tile: '#e4e9f0' },
+  { paper: '#ad2433', ink: '#fff6e6', trim: '#e0b65c', tile: '#f3e3da' },
+  { paper: '#f7d55c', ink: '#26200f', trim: '#33302b', tile: '#f1ecd4' },
+  { paper: '#176a6c', ink: '#f8f5e7', trim: '#dba672', tile: '#d6e9e6' },
+  { paper: '#ffffff', ink: '#1c1b1e', trim: '#d9572b', tile: '#e6e2de' },
+  { paper: '#fbdfdc', ink: '#5c1f36', trim: '#c2587a', tile: '#f4e9ea' },
+  { paper: '#cfe7f0', ink: '#14364a', trim: '#2b7ea1', tile: '#ebe8df' },
 ] as const;

@@ -1,66 +1,67 @@
+import { memo } from 'react';
 import { Platform } from 'react-native';
-import Svg, { Circle, Path, Rect, Text } from 'react-native-svg';
-import { artColors, bottleColors } from '../../theme/artColors';
-import { BOTTLE_SHAPES, designBottle, type DrawableWine } from './bottleDesign';
+import Svg, { G, Path, Text } from 'react-native-svg';
+import { artColors } from '../../theme/artColors';
+import type { BottleDesign } from './bottleDesign';
+import { BOTTLE_SHAPES, BOTTLE_VIEW_BOX, LABEL_CENTER_Y } from './bottleShapes';
+import { layOutLabelText } from './labelText';
 
 const SERIF_FONT = Platform.select({ ios: 'Georgia', default: 'serif' });
+const SANS_SERIF_FONT = Platform.select({ ios: 'Avenir Next', default: 'sans-serif' });
+/** Narrows the outline to the lit side of the glass. */
+const SHEEN_TRANSFORM = 'translate(-2 0) scale(0.7 1)';
 
-export function BottleArt({ wine, height }: { wine: DrawableWine; height: number }) {
-  const { shape, palette, hasCrest, monogram } = designBottle(wine);
-  const { outline, foil, bodyWidth } = BOTTLE_SHAPES[shape];
-  const bodyLeft = 50 - bodyWidth / 2;
+/** Fills its parent. It has no gradients, masks or filters, because grids draw many at once. */
+export const BottleArt = memo(({ design }: { design: BottleDesign }) => {
+  const { producer, glassColor, layout, palette } = design;
+  const shape = BOTTLE_SHAPES[design.shape];
+  const { fontSize, lines } = layOutLabelText(producer, layout.textBox);
   return (
-    <Svg aria-hidden width={height / 3} height={height} viewBox="0 0 100 300">
+    <Svg
+      aria-hidden
+      width="100%"
+      height="100%"
+      viewBox={BOTTLE_VIEW_BOX}
+      preserveAspectRatio="xMidYMax meet"
+    >
+      <Path d={shape.outline} fill={glassColor} stroke={artColors.shadow} strokeOpacity={0.14} />
+      <Path d={shape.capsule} fill={palette.trim} />
       <Path
-        d={outline}
-        fill={bottleColors[wine.type].glass}
-        stroke={artColors.highlight}
-        strokeOpacity={0.22}
-        strokeWidth={1.5}
+        d={shape.outline}
+        fill={artColors.highlight}
+        fillOpacity={0.1}
+        transform={SHEEN_TRANSFORM}
       />
-      <Path d={foil} fill={shape === 'champagne' ? artColors.gold : palette.foil} />
-      <Rect x={bodyLeft} y={174} width={bodyWidth} height={92} fill={palette.paper} />
-      {hasCrest ? (
-        <Circle cx={50} cy={208} r={23} fill="none" stroke={palette.ink} strokeWidth={1.5} />
-      ) : (
-        <Rect x={bodyLeft} y={174} width={bodyWidth} height={9} fill={palette.foil} />
-      )}
-      <Text
-        x={50}
-        y={219}
-        fontSize={31}
-        fontFamily={SERIF_FONT}
-        fontWeight="bold"
-        textAnchor="middle"
-        fill={palette.ink}
-      >
-        {monogram}
-      </Text>
+      <Path d={shape.capsuleBand} fill="none" stroke={palette.paper} strokeOpacity={0.7} />
       <Path
-        d="M30 243H70M39 253H61"
-        stroke={palette.ink}
-        strokeOpacity={0.6}
+        d={shape.reflection}
+        fill="none"
+        stroke={artColors.highlight}
+        strokeOpacity={0.35}
         strokeWidth={2.5}
         strokeLinecap="round"
       />
-      <Rect
-        x={bodyLeft + 6}
-        y={152}
-        width={5}
-        height={134}
-        rx={2.5}
-        fill={artColors.highlight}
-        opacity={0.22}
-      />
-      <Rect
-        x={bodyLeft + bodyWidth - 9}
-        y={168}
-        width={9}
-        height={122}
-        rx={4}
-        fill={artColors.shadow}
-        opacity={0.14}
-      />
+      <G transform={`translate(0 ${LABEL_CENTER_Y}) scale(${shape.labelScale})`}>
+        <Path d={layout.paper} fill={palette.paper} />
+        {layout.ornament ? <Path d={layout.ornament} fill={palette.trim} /> : null}
+        {layout.rules ? (
+          <Path d={layout.rules} fill="none" stroke={palette.trim} strokeWidth={0.8} />
+        ) : null}
+        {lines.map(({ text, baselineY }) => (
+          <Text
+            key={baselineY}
+            y={baselineY}
+            fontSize={fontSize}
+            fontFamily={layout.isSerif ? SERIF_FONT : SANS_SERIF_FONT}
+            fontStyle={layout.isItalic ? 'italic' : 'normal'}
+            fontWeight="bold"
+            textAnchor="middle"
+            fill={palette.ink}
+          >
+            {text}
+          </Text>
+        ))}
+      </G>
     </Svg>
   );
-}
+});

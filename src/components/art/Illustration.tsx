@@ -1,44 +1,44 @@
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Path } from 'react-native-svg';
-import { colors } from '../../theme/colors';
-import { radii } from '../../theme/scales';
+import Svg, { Circle, Ellipse } from 'react-native-svg';
+import { artColors } from '../../theme/artColors';
 import { Icon, type IconName } from '../common/Icon';
-import { GlassArt } from './GlassArt';
+import { SCENE_BOUNDS, SCENES, type SceneName } from './mascot/scenes';
+import { SIGN_BOUNDS, SignScene } from './mascot/statusScenes';
 
-/** A wine glass with a badge that shows the subject of an empty, error or offline state. */
-export function Illustration({ icon }: { icon: IconName }) {
+const { x, y, width, height } = SCENE_BOUNDS;
+
+/** A subject with no scene of its own gives an icon, which the mascot shows on a sign. */
+export type IllustrationProps =
+  { scene: SceneName; icon?: never } | { icon: IconName; scene?: never };
+
+/** A picture of the mascot. It shrinks to its parent's width. */
+export function Illustration({ scene, icon }: IllustrationProps) {
+  const Scene = scene ? SCENES[scene] : SignScene;
   return (
     <View aria-hidden style={styles.canvas}>
-      <Svg width={200} height={170}>
-        <Circle cx={100} cy={85} r={76} fill={colors.selectedChip} />
-        <Circle cx={20} cy={122} r={6} fill={colors.accent} />
-        <Circle cx={184} cy={52} r={4} fill={colors.accentGraphic} />
-        <Path d="M30 18Q31 29 42 30Q31 31 30 42Q29 31 18 30Q29 29 30 18Z" fill={colors.star} />
+      <Svg width="100%" height="100%" viewBox={`${x} ${y} ${width} ${height}`}>
+        <Circle cy={-72} r={80} fill={artColors.violet} opacity={0.2} />
+        <Ellipse rx={94} ry={9} fill={artColors.lilac} opacity={0.14} />
+        <Scene />
       </Svg>
-      <View style={styles.glass}>
-        <GlassArt height={116} />
-      </View>
-      <View style={styles.badge}>
-        <Icon name={icon} size={28} />
-      </View>
+      {icon && (
+        <View style={styles.sign}>
+          <Icon name={icon} size={32} color="accent" />
+        </View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  canvas: { width: 200, height: 170 },
-  glass: { position: 'absolute', left: 58, top: 26, transform: [{ rotate: '-8deg' }] },
-  badge: {
+  canvas: { width: 210, maxWidth: '100%', aspectRatio: width / height },
+  sign: {
     position: 'absolute',
-    right: 16,
-    bottom: 12,
-    width: 64,
-    height: 64,
+    left: `${(100 * (SIGN_BOUNDS.x - x)) / width}%`,
+    top: `${(100 * (SIGN_BOUNDS.y - y)) / height}%`,
+    width: `${(100 * SIGN_BOUNDS.width) / width}%`,
+    height: `${(100 * SIGN_BOUNDS.height) / height}%`,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: radii.round,
-    borderWidth: 4,
-    borderColor: colors.page,
-    backgroundColor: colors.accent,
   },
 });

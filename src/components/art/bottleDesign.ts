@@ -1,77 +1,69 @@
 import { normalizeText } from '@corklight/core/text';
 import type { WineSummary } from '@corklight/core/wine';
-import { labelPalettes } from '../../theme/artColors';
+import { glassColors, labelPalettes } from '../../theme/artColors';
+import { LABEL_LAYOUTS, type BottleShapeName } from './bottleShapes';
 
-export type DrawableWine = Pick<WineSummary, 'name' | 'wineryName' | 'type' | 'grapes'>;
+export type DrawableWine = Pick<WineSummary, 'name' | 'wineryName' | 'type' | 'grapes'> &
+  Partial<Pick<WineSummary, 'region'>>;
 
-/** Coordinates are in a 100 × 300 view box. */
-export const BOTTLE_SHAPES = {
-  bordeaux: {
-    outline:
-      'M39 8H61V72C61 88 86 88 86 120V286Q86 296 76 296H24Q14 296 14 286V120C14 88 39 88 39 72Z',
-    foil: 'M38 7Q38 4 41 4H59Q62 4 62 7V56H38Z',
-    bodyWidth: 72,
-  },
-  burgundy: {
-    outline:
-      'M39 8H61V56C61 104 88 116 88 166V286Q88 296 78 296H22Q12 296 12 286V166C12 116 39 104 39 56Z',
-    foil: 'M38 7Q38 4 41 4H59Q62 4 62 7V52H38Z',
-    bodyWidth: 76,
-  },
-  flute: {
-    outline:
-      'M40 4H60V44C60 100 82 124 82 172V286Q82 296 72 296H28Q18 296 18 286V172C18 124 40 100 40 44Z',
-    foil: 'M39 3Q39 0 42 0H58Q61 0 61 3V50H39Z',
-    bodyWidth: 64,
-  },
-  champagne: {
-    outline:
-      'M38 20H62V50C62 104 90 118 90 168V286Q90 296 80 296H20Q10 296 10 286V168C10 118 38 104 38 50Z',
-    foil: 'M34 13Q34 2 50 2Q66 2 66 13Q66 21 63 25V50Q63 76 70 98L50 114L30 98Q37 76 37 50V25Q34 21 34 13Z',
-    bodyWidth: 80,
-  },
-  port: {
-    outline:
-      'M39 34H61C61 54 67 76 62 98C62 108 88 104 88 132V286Q88 296 78 296H22Q12 296 12 286V132C12 104 38 108 38 98C33 76 39 54 39 34Z',
-    foil: 'M36 29Q36 26 39 26H61Q64 26 64 29V66H36Z',
-    bodyWidth: 76,
-  },
-} as const;
+const SHAPES_BY_TYPE: Partial<Record<DrawableWine['type'], BottleShapeName>> = {
+  sparkling: 'sparkling',
+  fortified: 'port',
+  dessert: 'halfBottle',
+};
 
-const FLUTE_GRAPES = /riesling|gewurz|gruner|silvaner|albarino|alvarinho|loureiro/;
-const BURGUNDY_GRAPES =
-  /pinot n|chardonnay|syrah|shiraz|grenache|garnacha|gamay|nebbiolo|viognier|chenin/;
-const GENERIC_WINERY_WORDS =
-  /^(chateau|domaine|bodegas?|weingut|tenuta|quinta|cantina|maison|vina|casa|the|l[aeo]s?|el|d[aeiou]s?|del)$/;
+/** The first match applies, so a region's tradition takes precedence over its grape's. */
+const SHAPE_RULES: [RegExp, BottleShapeName][] = [
+  [/\b(alsace|mosel|rheingau|nahe|wachau|vinho verde)\b/, 'flute'],
+  [/\b(bordeaux|rioja|chianti)\b/, 'bordeaux'],
+  [/\b(bourgogne|burgundy|beaujolais|chablis|rhone|sancerre|pouilly|loire|touraine)\b/, 'burgundy'],
+  [/riesling|gewurz|gruner|s[iy]lvaner|albarino|alvarinho|picpoul/, 'flute'],
+  [
+    /pinot n|burgunder|chardonnay|syrah|shiraz|grenache|garnacha|gamay|nebbiolo|viognier|chenin/,
+    'burgundy',
+  ],
+];
 
-function selectShape(wine: DrawableWine): keyof typeof BOTTLE_SHAPES {
-  if (wine.type === 'sparkling') {
-    return 'champagne';
+const ROSE_NAME = /\b(rose|rosado|rosato)\b/;
+const HASH_MODULUS = 1_000_003;
+
+function selectShape({ type, name, grapes, region = '' }: DrawableWine): BottleShapeName {
+  const description = normalizeText(`${region} ${grapes[0] ?? name}`);
+  if (type === 'rose' && description.includes('provence')) {
+    return 'provence';
   }
-  if (wine.type === 'fortified') {
-    return 'port';
-  }
-  const mainGrape = normalizeText(wine.grapes[0] ?? wine.name);
-  if (FLUTE_GRAPES.test(mainGrape)) {
-    return 'flute';
-  }
-  return BURGUNDY_GRAPES.test(mainGrape) ? 'burgundy' : 'bordeaux';
+  return (
+    SHAPES_BY_TYPE[type] ??
+    SHAPE_RULES.find(([pattern]) => pattern.test(description))?.[1] ??
+    'bordeaux'
+  );
 }
 
-function getMonogram(producer: string): string {
-  const words = normalizeText(producer).split(' ');
-  const [firstLetter = ''] = words.find(word => !GENERIC_WINERY_WORDS.test(word)) ?? producer;
-  return firstLetter.toUpperCase();
+/** The same `seed` always selects the same option. */
+function selectByHash<Option>(
+  options: readonly Option[] & { 0: NoInfer<Option> },
+  seed: string,
+): Option {
+  const hash = [...seed].reduce(
+    (sum, character) => (sum * 31 + character.charCodeAt(0)) % HASH_MODULUS,
+    0,
+  );
+  return options[hash % options.length] ?? options[0];
 }
 
-/** The shape follows the style. The label follows the winery, so that its wines look related. */
+/**
+ * The shape and glass follow the kind of wine. A producer's wines share a label layout, and each
+ * has its own colors.
+ */
 export function designBottle(wine: DrawableWine) {
   const producer = wine.wineryName || wine.name;
-  const hash = [...producer].reduce((sum, letter) => (sum * 31 + letter.charCodeAt(0)) % 9973, 0);
+  const isSparklingRose = wine.type === 'sparkling' && ROSE_NAME.test(normalizeText(wine.name));
   return {
+    producer,
     shape: selectShape(wine),
-    palette: labelPalettes[hash % labelPalettes.length] ?? labelPalettes[0],
-    hasCrest: hash % 2 === 0,
-    monogram: getMonogram(producer),
+    glassColor: selectByHash(glassColors[isSparklingRose ? 'rose' : wine.type], producer),
+    layout: selectByHash(LABEL_LAYOUTS, producer),
+    palette: selectByHash(labelPalettes, `${producer} ${wine.name}`),
   };
 }
+export type BottleDesign = ReturnType<typeof designBottle>;

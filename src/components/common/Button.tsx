@@ -9,7 +9,6 @@ const VARIANTS = {
   primary: { backgroundColor: colors.accent, textColor: 'onAccent' },
   secondary: { backgroundColor: colors.track, textColor: 'heading' },
   danger: { backgroundColor: colors.errorFill, textColor: 'onAccent' },
-  inverse: { backgroundColor: colors.heading, textColor: 'accent' },
   plain: { backgroundColor: 'transparent', textColor: 'accentText' },
   plainDanger: { backgroundColor: 'transparent', textColor: 'errorText' },
 } satisfies Record<string, { backgroundColor: string; textColor: ColorRole }>;

@@ -6,7 +6,7 @@ export function CrashFallback({ resetErrorBoundary }: FallbackProps) {
   return (
     <ScrollContent>
       <EmptyState
-        icon="alert"
+        scene="error"
         title="Something went wrong"
         hint="Corklight couldn’t show this screen. Everything you saved is safe."
         actions={[{ label: 'Start again', onPress: resetErrorBoundary }]}

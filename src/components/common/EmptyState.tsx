@@ -1,23 +1,21 @@
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../theme/scales';
-import { Illustration } from '../art/Illustration';
+import { Illustration, type IllustrationProps } from '../art/Illustration';
 import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
-import type { IconName } from './Icon';
 import { Column } from './Layout';
 
-export interface EmptyStateProps {
-  icon: IconName;
+export type EmptyStateProps = IllustrationProps & {
   title: string;
   hint: string;
   /** The first is drawn as the primary button. */
   actions?: ButtonProps[];
-}
+};
 
-export function EmptyState({ icon, title, hint, actions = [] }: EmptyStateProps) {
+export function EmptyState({ title, hint, actions = [], ...illustrationProps }: EmptyStateProps) {
   return (
     <Column gap="sm" style={styles.container}>
-      <Illustration icon={icon} />
+      <Illustration {...illustrationProps} />
       <AppText role="heading" variant="heading" isCentered>
         {title}
       </AppText>

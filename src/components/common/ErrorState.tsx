@@ -6,14 +6,14 @@ export function ErrorState({ error, onRetry }: { error: unknown; onRetry(): void
   const actions = [{ label: 'Try again', onPress: onRetry }];
   return hasErrorCode(error, 'offline') ? (
     <EmptyState
-      icon="cloud-offline"
+      scene="offline"
       title={OFFLINE_MESSAGE}
       hint="Check your signal or Wi-Fi, then try again."
       actions={actions}
     />
   ) : (
     <EmptyState
-      icon="alert"
+      scene="error"
       title="That didn’t work"
       hint={describeError(error)}
       actions={actions}

@@ -17,7 +17,7 @@ function NoFavorites() {
   const navigation = useNavigation();
   return (
     <EmptyState
-      icon="heart"
+      scene="favorites"
       title="No favorites yet"
       hint="Tap the heart on a wine you love to keep it here."
       actions={[{ label: 'Browse the catalog', onPress: () => navigation.navigate('Search') }]}

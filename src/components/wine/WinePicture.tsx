@@ -1,9 +1,9 @@
-import { useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { Image, StyleSheet, View, type DimensionValue } from 'react-native';
-import { bottleColors } from '../../theme/artColors';
+import { artColors } from '../../theme/artColors';
 import { radii } from '../../theme/scales';
 import { BottleArt } from '../art/BottleArt';
-import type { DrawableWine } from '../art/bottleDesign';
+import { designBottle, type DrawableWine } from '../art/bottleDesign';
 
 interface WinePictureProps {
   wine: DrawableWine & { imageUrl?: string | null };
@@ -17,11 +17,12 @@ interface WinePictureProps {
 export function WinePicture({ wine, width, height, children }: WinePictureProps) {
   const [failedUrl, setFailedUrl] = useState<string | null>(null);
   const { imageUrl } = wine;
+  const hasPhoto = imageUrl && imageUrl !== failedUrl;
+  const design = useMemo(() => designBottle(wine), [wine]);
+  const backgroundColor = hasPhoto ? artColors.highlight : design.palette.tile;
   return (
-    <View
-      style={[styles.tile, { width, height, backgroundColor: bottleColors[wine.type].backdrop }]}
-    >
-      {imageUrl && imageUrl !== failedUrl ? (
+    <View style={[styles.tile, { width, height, backgroundColor }]}>
+      {hasPhoto ? (
         <Image
           aria-hidden
           source={{ uri: imageUrl }}
@@ -30,7 +31,7 @@ export function WinePicture({ wine, width, height, children }: WinePictureProps)
           style={styles.photo}
         />
       ) : (
-        <BottleArt wine={wine} height={height * 0.86} />
+        <BottleArt design={design} />
       )}
       {children}
     </View>

@@ -8,6 +8,7 @@ import { Column, Row } from '../common/Layout';
 import { Touchable } from '../common/Touchable';
 import { describeRating, RatingSummary } from './RatingSummary';
 import { MatchBadge, WineTypeBadge } from './WineBadges';
+import { getWineHeading } from './wineHeading';
 import { WinePicture } from './WinePicture';
 
 interface WineRowProps {
@@ -28,15 +29,16 @@ export function getWineAccessibleLabel(wine: WineSummary, matchScore: number | n
 }
 
 export function WineRow({ wine, onPress, matchScore = null }: WineRowProps) {
+  const { title, subtitle } = getWineHeading(wine);
   const content = (
     <Row gap="md">
-      <WinePicture wine={wine} width={64} height={80} />
+      <WinePicture wine={wine} width={68} height={92} />
       <Column isFlexible gap="xs">
-        <AppText variant="strong" numberOfLines={2}>
-          {appendVintage(wine.name, wine)}
+        <AppText variant="strong" numberOfLines={3}>
+          {appendVintage(title, wine)}
         </AppText>
         <AppText variant="small" numberOfLines={1}>
-          {joinDetails(wine.wineryName, wine.country)}
+          {subtitle}
         </AppText>
         <Row isWrapping>
           <WineTypeBadge type={wine.type} />
