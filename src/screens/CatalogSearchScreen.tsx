@@ -25,14 +25,14 @@ export function CatalogSearchScreen({ navigation }: ScreenProps<'Search'>) {
 
   const emptyState = Object.values(filters).some(Boolean) ? (
     <EmptyState
-      icon="search"
+      scene="search"
       title="No wines found"
       hint="Nothing passes these filters."
       actions={[{ label: 'Clear filters', onPress: () => setFilters({}) }]}
     />
   ) : (
     <EmptyState
-      icon="search"
+      scene="search"
       title="No wines found"
       hint="Try fewer words, or add the wine yourself and we’ll estimate its taste."
       actions={[

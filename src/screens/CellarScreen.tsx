@@ -22,7 +22,7 @@ function EmptyCellar({ onAddBottle }: { onAddBottle(): void }) {
   const navigation = useNavigation();
   return (
     <EmptyState
-      icon="add"
+      scene="cellar"
       title="Your cellar is empty"
       hint="Keep track of the bottles you have at home, even with no signal."
       actions={[

@@ -44,7 +44,7 @@ function ImportSteps({ userId }: { userId: string }) {
     return (
       <Screen title="Import" onBack={resetImport}>
         <EmptyState
-          icon="alert"
+          scene="error"
           title="We can’t read that file"
           hint={describeError(pickFile.error ?? preview.error)}
           actions={[{ label: 'Choose another file', onPress: openFilePicker }]}

@@ -39,7 +39,7 @@ export function JournalScreen({ navigation }: ScreenProps<'Journal'>) {
               <QueryView query={entryQuery} skeleton={<GridSkeleton />}>
                 {() => (
                   <EmptyState
-                    icon="book"
+                    scene="journal"
                     title="No tastings yet"
                     hint="Give a wine some stars. The ones you love shape your picks."
                     actions={[{ label: 'Log your first tasting', onPress: logTasting }]}

@@ -30,7 +30,7 @@ export function ListScanScreen({ navigation, route }: ScreenProps<'ListScan'>) {
         <QueryView query={listQuery}>
           {() => (
             <EmptyState
-              icon="reader"
+              scene="lists"
               title="This list was deleted"
               hint="Scan it again to rank it."
             />

@@ -31,7 +31,7 @@ function PastLists({ userId }: { userId: string }) {
       )}
       emptyState={
         <EmptyState
-          icon="reader"
+          scene="lists"
           title="No wine lists yet"
           hint="Photograph a restaurant’s list and we’ll rank it for you."
           actions={[{ label: 'Open the camera', onPress: openScanTab }]}

@@ -25,7 +25,7 @@ export function RecentScansScreen({ navigation }: ScreenProps<'RecentScans'>) {
         renderItem={wine => <WineLinkRow wine={wine} />}
         emptyState={
           <EmptyState
-            icon="scan"
+            scene="scans"
             title="No bottles scanned yet"
             hint="The bottles you scan are listed here."
             actions={[{ label: 'Scan a bottle', onPress: navigation.goBack }]}

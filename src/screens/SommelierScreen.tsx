@@ -62,7 +62,7 @@ function Chat({ member, topicWineId, onChangeTopic }: ChatProps) {
           <QueryView query={chat.history} skeleton={<ChatSkeleton />}>
             {() => (
               <EmptyState
-                icon="chatbubbles"
+                scene="chat"
                 title="No question is too simple"
                 hint="Ask for a pick, a match for dinner or what a word means. Tell me what you love, and I’ll remember it."
               />

@@ -22,7 +22,7 @@ function TokenHistory({ member }: { member: User }) {
         renderItem={event => <TokenEventRow event={event} />}
         emptyState={
           <EmptyState
-            icon="sparkles"
+            scene="rewards"
             title="No tokens yet"
             hint="Scan a bottle, log a tasting or write a review to earn your first."
             actions={[{ label: 'Find a wine', onPress: () => navigation.navigate('Search') }]}

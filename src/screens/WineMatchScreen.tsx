@@ -23,7 +23,7 @@ export function WineMatchScreen({ navigation, route }: ScreenProps<'WineMatch'>)
       return (
         <Screen title="Wine Match">
           <EmptyState
-            icon="cloud-offline"
+            scene="offline"
             title={OFFLINE_MESSAGE}
             hint="Wine Match continues as soon as you’re back online."
           />

@@ -27,7 +27,7 @@ export function WineScreen({ route }: ScreenProps<'Wine'>) {
         <QueryView query={wineQuery} skeleton={SKELETON}>
           {() => (
             <EmptyState
-              icon="search"
+              scene="search"
               title="Wine not found"
               hint="It isn’t in the catalog. Try a search instead."
             />

@@ -35,7 +35,7 @@ export function WineriesScreen({ navigation }: ScreenProps<'Wineries'>) {
           />
         )}
         emptyState={
-          <EmptyState icon="search" title="No wineries found" hint="Try a shorter name." />
+          <EmptyState scene="search" title="No wineries found" hint="Try a shorter name." />
         }
       />
     </Screen>

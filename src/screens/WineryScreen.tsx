@@ -22,7 +22,7 @@ export function WineryScreen({ route }: ScreenProps<'Winery'>) {
         <QueryView query={wineryQuery}>
           {() => (
             <EmptyState
-              icon="search"
+              scene="search"
               title="Winery not found"
               hint="It isn’t in the catalog. Try a search instead."
             />

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { LogoArt } from '../art/LogoArt';
+import { SommelierAvatar } from '../art/SommelierAvatar';
 import { AppText } from '../common/AppText';
 import { Column } from '../common/Layout';
 
@@ -7,7 +7,7 @@ export function SignInHeading({ title, subtitle }: { title: string; subtitle: st
   return (
     <Column gap="sm">
       <Column style={styles.logo}>
-        <LogoArt size={104} />
+        <SommelierAvatar size={104} />
       </Column>
       <AppText role="heading" variant="title" isCentered>
         {title}

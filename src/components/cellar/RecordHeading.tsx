@@ -1,9 +1,9 @@
 import { appendVintage, type Vintage } from '@corklight/core/vintage';
 import type { WineSummary } from '@corklight/core/wine';
-import { joinDetails } from '../../utils/joinDetails';
 import { AppText } from '../common/AppText';
 import { Column, Row } from '../common/Layout';
 import { WineTypeBadge } from '../wine/WineBadges';
+import { getWineHeading } from '../wine/wineHeading';
 import { WinePicture } from '../wine/WinePicture';
 import { PendingBadge } from './PendingBadge';
 
@@ -14,14 +14,15 @@ interface RecordHeadingProps {
 }
 
 export function RecordHeading({ wine, record }: RecordHeadingProps) {
+  const { title, subtitle } = getWineHeading(wine);
   return (
     <Row gap="lg">
       <WinePicture wine={wine} width={record ? 104 : 64} height={record ? 140 : 80} />
       <Column isFlexible gap="xs">
         <AppText variant={record ? 'heading' : 'strong'}>
-          {record ? appendVintage(wine.name, record) : wine.name}
+          {record ? appendVintage(title, record) : title}
         </AppText>
-        <AppText variant="small">{joinDetails(wine.wineryName, wine.country)}</AppText>
+        <AppText variant="small">{subtitle}</AppText>
         <Row isWrapping>
           <WineTypeBadge type={wine.type} />
           {record && <PendingBadge recordId={record.id} />}

@@ -1,4 +1,4 @@
-import { formatWineTitle, type WineSummary } from '@corklight/core/wine';
+import type { WineSummary } from '@corklight/core/wine';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsPending } from '../../hooks/useCellar';
@@ -8,6 +8,7 @@ import { joinDetails } from '../../utils/joinDetails';
 import { AppText } from '../common/AppText';
 import { Column, Row } from '../common/Layout';
 import { Touchable } from '../common/Touchable';
+import { getWineHeading } from '../wine/wineHeading';
 import { WinePicture } from '../wine/WinePicture';
 import { PENDING_LABEL, PendingBadge } from './PendingBadge';
 
@@ -33,9 +34,10 @@ export function RecordTile({
   onPress,
 }: RecordTileProps) {
   const isPending = useIsPending(recordId);
+  const { title, subtitle } = getWineHeading(wine);
   return (
     <Touchable
-      label={joinDetails(formatWineTitle(wine), caption, badgeLabel, isPending && PENDING_LABEL)}
+      label={joinDetails(title, caption, badgeLabel, isPending && PENDING_LABEL)}
       onPress={onPress}
       style={styles.tile}
     >
@@ -48,12 +50,12 @@ export function RecordTile({
         </View>
       </WinePicture>
       <Column>
-        <AppText variant="label" numberOfLines={2}>
-          {wine.name}
+        <AppText variant="label" numberOfLines={3}>
+          {title}
         </AppText>
-        {wine.wineryName !== '' && (
+        {subtitle !== '' && (
           <AppText variant="caption" numberOfLines={1}>
-            {wine.wineryName}
+            {subtitle}
           </AppText>
         )}
         {caption !== '' && (

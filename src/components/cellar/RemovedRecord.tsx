@@ -8,7 +8,7 @@ export function RemovedRecord({ title, hint }: { title: string; hint: string }) 
   return (
     <Screen title={title}>
       <EmptyState
-        icon="checkmark"
+        scene="success"
         title="All gone"
         hint={hint}
         actions={[{ label: 'Go back', onPress: navigation.goBack }]}

@@ -29,7 +29,7 @@ export function WineFormGate({ title, purpose, wineId, children }: WineFormGateP
             <QueryView query={wineQuery} skeleton={<SkeletonRows rowCount={1} />}>
               {() => (
                 <EmptyState
-                  icon="search"
+                  scene="search"
                   title="Wine not found"
                   hint="Go back and choose another wine."
                 />

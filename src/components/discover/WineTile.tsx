@@ -11,6 +11,7 @@ import { Column, Row } from '../common/Layout';
 import { Touchable } from '../common/Touchable';
 import { RatingSummary } from '../wine/RatingSummary';
 import { MatchBadge, WineTypeBadge } from '../wine/WineBadges';
+import { getWineHeading } from '../wine/wineHeading';
 import { WinePicture } from '../wine/WinePicture';
 import { getWineAccessibleLabel } from '../wine/WineRow';
 
@@ -23,6 +24,7 @@ export function WineTile({ wine, isPick }: { wine: WineSummary; isPick?: boolean
   const palate = usePalate();
   const matchScore = useMatchScore(wine);
   const reason = isPick && palate ? writePickReason(palate, wine) : null;
+  const { title, subtitle } = getWineHeading(wine);
   return (
     <Touchable
       label={joinDetails(getWineAccessibleLabel(wine, matchScore), reason)}
@@ -35,11 +37,11 @@ export function WineTile({ wine, isPick }: { wine: WineSummary; isPick?: boolean
         </Row>
       </WinePicture>
       <Column gap="xs" style={styles.text}>
-        <AppText variant="label" numberOfLines={2}>
-          {wine.name}
+        <AppText variant="label" numberOfLines={3}>
+          {title}
         </AppText>
         <AppText variant="caption" numberOfLines={1}>
-          {wine.wineryName}
+          {subtitle}
         </AppText>
         {reason !== null && (
           <AppText variant="caption" color="accentText">

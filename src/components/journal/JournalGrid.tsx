@@ -33,7 +33,7 @@ export function JournalGrid({ entries }: { entries: JournalEntry[] }) {
         }
         emptyState={
           <EmptyState
-            icon="search"
+            scene="search"
             title="No tastings found"
             hint="Try a wine, or a word from your notes."
           />

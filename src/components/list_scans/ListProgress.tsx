@@ -28,7 +28,7 @@ export function ListProgress(props: ListProgressProps) {
   return (
     <Column isFlexible gap="lg" style={styles.container}>
       <Column style={styles.illustration}>
-        <Illustration icon="reader" />
+        <Illustration scene="lists" />
       </Column>
       <AppText variant="heading" isCentered>
         {status}

@@ -66,7 +66,7 @@ export function RankedList({ listScan }: { listScan: ListScan }) {
         )}
         emptyState={
           <EmptyState
-            icon="funnel"
+            scene="search"
             title="No wines pass these filters"
             hint="Raise the budget, or try another color."
             actions={[{ label: 'Clear filters', onPress: () => setFilters(NO_LIST_FILTERS) }]}

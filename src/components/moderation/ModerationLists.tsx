@@ -74,7 +74,7 @@ export function ReportList({ userId }: { userId: string }) {
       renderItem={item => <ReportCard key={item.id} item={item} />}
       emptyState={
         <EmptyState
-          icon="shield-checkmark"
+          scene="success"
           title="All clear"
           hint="Reviews and sommelier replies that members report appear here."
         />

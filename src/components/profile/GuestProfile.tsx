@@ -33,7 +33,6 @@ export function GuestProfile() {
           </Column>
           <Button
             label="Sign up or sign in"
-            variant="inverse"
             onPress={() =>
               requireMember(hasPalate ? 'save your palate' : 'start your wine journey')
             }

@@ -6,7 +6,7 @@ export function QuizInvitation() {
   const navigation = useNavigation();
   return (
     <EmptyState
-      icon="sparkles"
+      scene="quiz"
       title="Tell us what you like first"
       hint="Eight quick questions about coffee, fruit and dinner."
       actions={[{ label: 'Take the quiz', onPress: () => navigation.navigate('Quiz') }]}

@@ -9,7 +9,7 @@ export function NoReviews({ wineId, tier }: { wineId: string; tier: Tier | null 
   if (tier) {
     return (
       <EmptyState
-        icon="chatbubble-ellipses"
+        scene="reviews"
         title={`No ${tier} reviews yet`}
         hint="Choose All to see what the other tiers think."
       />
@@ -18,7 +18,7 @@ export function NoReviews({ wineId, tier }: { wineId: string; tier: Tier | null 
   const openForm = () => navigation.navigate('ReviewForm', { wineId });
   return (
     <EmptyState
-      icon="chatbubble-ellipses"
+      scene="reviews"
       title="No reviews to show yet"
       hint="Tried it? A sentence in your own words helps the next person choose."
       actions={[{ label: 'Write one', onPress: () => requireMember('write reviews', openForm) }]}

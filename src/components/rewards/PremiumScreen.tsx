@@ -25,7 +25,7 @@ export function PremiumScreen({ feature, children }: PremiumScreenProps) {
     }
     return (
       <EmptyState
-        icon="lock-closed"
+        scene="rewards"
         title="Not unlocked yet"
         hint="Scans, tastings and reviews earn the tokens that unlock it."
         actions={[{ label: 'Open Rewards', onPress: () => navigation.navigate('Rewards') }]}

@@ -44,7 +44,7 @@ export function WineChooser({
         renderItem={wine => <WineRow wine={wine} onPress={() => onSelect(wine)} />}
         emptyState={
           <EmptyState
-            icon="search"
+            scene="search"
             title="No wines found"
             hint="Try fewer words, or just the winery."
           />

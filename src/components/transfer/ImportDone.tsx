@@ -31,5 +31,5 @@ export function ImportDone({ counts, importId, onPickFile, onUndo }: ImportDoneP
   }
   const summary = describeCounts(counts);
   const hint = summary ? `${summary} imported.` : 'Your cellar is up to date.';
-  return <EmptyState icon="checkmark" title={TITLE} hint={hint} actions={actions} />;
+  return <EmptyState scene="success" title={TITLE} hint={hint} actions={actions} />;
 }

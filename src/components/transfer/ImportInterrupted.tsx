@@ -20,10 +20,10 @@ export function ImportInterrupted({ error, onContinue, onClose }: ImportInterrup
     return <EmptyState icon="pause" title="Import paused" hint={SAVED_HINT} actions={actions} />;
   }
   return hasErrorCode(error, 'offline') ? (
-    <EmptyState icon="cloud-offline" title={OFFLINE_MESSAGE} hint={SAVED_HINT} actions={actions} />
+    <EmptyState scene="offline" title={OFFLINE_MESSAGE} hint={SAVED_HINT} actions={actions} />
   ) : (
     <EmptyState
-      icon="alert"
+      scene="error"
       title="The import stopped"
       hint={describeError(error)}
       actions={actions}

@@ -10,6 +10,7 @@ import { Column, Row } from '../common/Layout';
 import { Touchable } from '../common/Touchable';
 import { RatingSummary } from '../wine/RatingSummary';
 import { WineTypeBadge } from '../wine/WineBadges';
+import { getWineHeading } from '../wine/wineHeading';
 import { WinePicture } from '../wine/WinePicture';
 
 function WineryLink({ wine }: { wine: Wine }) {
@@ -42,7 +43,7 @@ export function WineHeadline({ wine }: { wine: Wine }) {
       <WineryLink wine={wine} />
       <Column gap="sm">
         <AppText role="heading" variant="title">
-          {appendVintage(wine.name, wine)}
+          {appendVintage(getWineHeading(wine).title, wine)}
         </AppText>
         <Row isWrapping>
           <WineTypeBadge type={wine.type} />

@@ -39,7 +39,7 @@ export function MatchResult({
         <QueryView query={wineQuery}>
           {() => (
             <EmptyState
-              icon="search"
+              scene="search"
               title="Wine not found"
               hint="It isn’t in the catalog."
               actions={[{ label: 'Pick another bottle', onPress: onChangeBottle }]}
