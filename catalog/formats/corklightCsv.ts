@@ -1,4 +1,5 @@
 import { normalizeBarcode } from '@corklight/core/barcode';
+import { parseNumberText } from '@corklight/core/cellar/numberText';
 import { findWineTerms } from '@corklight/core/knowledge/findWineTerms';
 import { estimateWine } from '@corklight/core/knowledge/estimateWine';
 import { TASTE_AXES, type Taste } from '@corklight/core/taste';
@@ -27,6 +28,7 @@ import {
 
 const REQUIRED_COLUMN_KEYS = ['winery', 'name', 'type'];
 const MAX_NOTES_LENGTH = 2000;
+const MAX_PRICE_USD = 100_000;
 /** Older years at the end of a name, as in "Solera 1927", are part of the name. */
 const TRAILING_VINTAGE = /^(.+?),? \(?(19[89]\d|20[0-4]\d)\)?$/;
 const imageUrlSchema = z.url({ protocol: /^https?$/ }).max(1000);
@@ -83,6 +85,17 @@ function parseImageUrl(cell: string): string | null {
   return cell || null;
 }
 
+function parsePriceUsd(cell: string): number | null {
+  if (!cell) {
+    return null;
+  }
+  const price = /[€£¥%]/.test(cell) ? NaN : parseNumberText(cell);
+  if (!(price >= 1 && price <= MAX_PRICE_USD)) {
+    throw new RowError(`The priceUsd "${cell}" is not a dollar amount from 1 to ${MAX_PRICE_USD}`);
+  }
+  return price;
+}
+
 function parseTier(cell: string): Tier | null {
   const { data: tier = null } = tierSchema.safeParse(cell.toLowerCase());
   if (cell && !tier) {
@@ -135,6 +148,7 @@ function readRow(row: TableRow, source: 'csv' | 'starter'): WineRecord {
     barcodes: uniq(splitList(getOptionalCell('barcodes', 'barcode')).map(parseBarcode)),
     imageUrl: parseImageUrl(getOptionalCell('imageurl')),
     knownNotes: parseText(getOptionalCell('tastingnotes'), 'tasting note', MAX_NOTES_LENGTH),
+    knownPriceUsd: parsePriceUsd(getOptionalCell('priceusd', 'typicalpriceusd')),
     curatedTier: parseTier(getOptionalCell('tier')),
     sources: [source],
     rowKeys: [`${source}:${hashText(identity.map(normalizeText).join('|'))}`],
@@ -146,11 +160,16 @@ export const CORKLIGHT_CSV_FORMAT: CatalogFormat = {
   createRowReader: () => row => readRow(row, 'csv'),
 };
 
-/** The same columns, but the tastes and notes are model-labelled and so count as estimates. */
+/** The same columns, but the tastes, notes and prices are model-labelled and so count as estimates. */
 export const STARTER_FORMAT: CatalogFormat = {
   requiredColumnKeys: REQUIRED_COLUMN_KEYS,
   createRowReader: () => row => {
-    const { knownTaste, knownNotes, ...fields } = readRow(row, 'starter');
-    return createWineRecord({ ...fields, labeledTaste: knownTaste, labeledNotes: knownNotes });
+    const { knownTaste, knownNotes, knownPriceUsd, ...fields } = readRow(row, 'starter');
+    return createWineRecord({
+      ...fields,
+      labeledTaste: knownTaste,
+      labeledNotes: knownNotes,
+      labeledPriceUsd: knownPriceUsd,
+    });
   },
 };

@@ -14,6 +14,8 @@ test.each([
   ['csv', { region: 'POMEROL', grapes: 'merlot' }, { region: 'Pomerol', grapes: ['Merlot'] }],
   ['csv', { country: 'USA' }, { country: 'United States' }],
   ['csv', { abv: '12,5 %' }, { abv: 12.5 }],
+  ['csv', { priceUsd: '$1,249.50' }, { typicalPriceUsd: 1249.5, isPriceEstimated: false }],
+  ['csv', { priceUsd: '' }, { typicalPriceUsd: null, isPriceEstimated: true }],
   ['csv', { tier: 'Expert' }, { curatedTier: 'expert' }],
   ['csv', { barcodes: '810910020858 | 0810910020858' }, { barcodes: ['00810910020858'] }],
   ['csv', { body: '1,2' }, { body: 1.2, isTasteEstimated: true }],
@@ -43,6 +45,7 @@ test.each([
 test.each([
   ['csv', { type: 'lager' }, 'The type "lager" is not one of'],
   ['csv', { body: 7 }, 'The body "7" is not a number from 1 to 5'],
+  ['csv', { priceUsd: '12,50 €' }, 'is not a dollar amount'],
   ['csv', { abv: 135 }, 'The alcohol "135"'],
   ['csv', { vintage: 'old' }, 'The vintage "old"'],
   ['csv', { barcodes: '810910020859' }, 'check digit'],

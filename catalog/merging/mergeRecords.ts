@@ -40,8 +40,10 @@ export function mergeRecords(existing: IdentifiedRecord, incoming: WineRecord): 
     curatedTier: incoming.curatedTier ?? existing.curatedTier,
     knownTaste: { ...existing.knownTaste, ...incoming.knownTaste },
     knownNotes: incoming.knownNotes || existing.knownNotes,
+    knownPriceUsd: incoming.knownPriceUsd ?? existing.knownPriceUsd,
     labeledTaste: { ...existing.labeledTaste, ...incoming.labeledTaste },
     labeledNotes: incoming.labeledNotes || existing.labeledNotes,
+    labeledPriceUsd: incoming.labeledPriceUsd ?? existing.labeledPriceUsd,
     tasteRanges: { ...existing.tasteRanges, ...incoming.tasteRanges },
   };
 }

@@ -28,9 +28,11 @@ const wineRecordSchema = wineSchema
     rowKeys: z.array(z.string()),
     knownTaste: tasteSchema.partial(),
     knownNotes: z.string(),
+    knownPriceUsd: z.number().nullable().default(null),
     /** The starter catalog's model-labelled values. They rank between known values and estimates. */
     labeledTaste: tasteSchema.partial(),
     labeledNotes: z.string(),
+    labeledPriceUsd: z.number().nullable().default(null),
     /** Bounds from coarse source values, such as a sweetness code. */
     tasteRanges: z.partialRecord(z.enum(TASTE_AXES), z.tuple([z.number(), z.number()])),
   });
@@ -63,8 +65,10 @@ export function createWineRecord(
     rowKeys: [],
     knownTaste: {},
     knownNotes: '',
+    knownPriceUsd: null,
     labeledTaste: {},
     labeledNotes: '',
+    labeledPriceUsd: null,
     tasteRanges: {},
     ...fields,
   };
@@ -99,6 +103,8 @@ export function completeWine(record: IdentifiedRecord): Wine {
     isNonVintage: record.isNonVintage,
     barcode: barcodes[0] ?? null,
     barcodes,
+    typicalPriceUsd: record.knownPriceUsd ?? record.labeledPriceUsd,
+    isPriceEstimated: record.knownPriceUsd === null,
     imageUrl: record.imageUrl,
     isTasteEstimated: TASTE_AXES.some(axis => knownTaste[axis] === undefined),
     tastingNotes: knownNotes || record.labeledNotes || writeTastingNotes(describedWine),

@@ -32,7 +32,15 @@ export const privateWineSchema = syncedRecordSchema.extend(privateWineFieldsSche
 export type PrivateWine = z.infer<typeof privateWineSchema>;
 
 export function summarizePrivateWine(wine: PrivateWineFields & { id: string }): WineSummary {
-  return { ...wine, styleId: null, imageUrl: null, ratingAvg: 0, ratingCount: 0 };
+  return {
+    ...wine,
+    styleId: null,
+    typicalPriceUsd: null,
+    isPriceEstimated: true,
+    imageUrl: null,
+    ratingAvg: 0,
+    ratingCount: 0,
+  };
 }
 
 /** Gives a private wine the shape of a catalog wine, with notes and pairings for its style. */

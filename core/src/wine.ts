@@ -32,6 +32,10 @@ export const wineSummarySchema = z.object({
   grapes: z.array(z.string()),
   /** Set at catalog import, otherwise null. Read it through `getWineStyle`. */
   styleId: z.string().nullable().default(null),
+  abv: z.number().nullable().default(null),
+  /** Null if only the price of the style is known. Read it through `getWinePrice`. */
+  typicalPriceUsd: z.number().nullable().default(null),
+  isPriceEstimated: z.boolean().default(true),
   imageUrl: z.string().nullable(),
   ratingAvg: ratingsSchema.shape.ratingAvg,
   ratingCount: ratingsSchema.shape.ratingCount,
@@ -49,7 +53,6 @@ export type Pairing = z.infer<typeof pairingSchema>;
 /** A `wines/{id}` document. */
 export const wineSchema = wineSummarySchema.extend({
   wineryId: idSchema,
-  abv: z.number().nullable(),
   /** The first of `barcodes`. */
   barcode: z.string().nullable(),
   /** 14-digit GTINs. */

@@ -20,6 +20,8 @@ export function buildWine(overrides: Partial<Wine> = {}): Wine {
     barcode: barcodes[0] ?? null,
     barcodes,
     styleId: null,
+    typicalPriceUsd: null,
+    isPriceEstimated: true,
     imageUrl: null,
     sweetness: 1.2,
     acidity: 3.4,

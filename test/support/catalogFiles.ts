@@ -25,6 +25,7 @@ const DEFAULT_ROWS = {
     tastingNotes: '',
     imageUrl: '',
     tier: '',
+    priceUsd: '',
   }),
   xwines: (index: number) => ({
     WineID: 900_000 + index,

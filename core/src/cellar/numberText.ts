@@ -5,7 +5,7 @@ const UNIT_PATTERN = /^[$€£¥]\s*|\s*[$€£¥%]$/g;
 const NUMBER_PATTERN = /^(\d+|[1-9]\d{0,2}(?:[,. ]\d{3})+)(?:[.,](\d{0,2}))?$/;
 
 /** Parses "12.5", "12,50 €" or "1,200". Returns NaN for anything else. */
-function parseNumberText(text: string): number {
+export function parseNumberText(text: string): number {
   const [, integerPart, decimals = ''] = NUMBER_PATTERN.exec(text.replace(UNIT_PATTERN, '')) ?? [];
   return integerPart ? Number(`${integerPart.replace(/\D/g, '')}.${decimals}`) : NaN;
 }

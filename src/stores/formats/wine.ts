@@ -34,6 +34,10 @@ export const storedWineSummarySchema = defineStoredSchema<WineSummary>()(
     country: z.string(),
     region: z.string(),
     grapes: z.array(z.string()),
+    styleId: z.string().nullable().default(null),
+    abv: z.number().nullable().default(null),
+    typicalPriceUsd: z.number().nullable().default(null),
+    isPriceEstimated: z.boolean().default(true),
     imageUrl: z.string().nullable(),
     ratingAvg: z.number(),
     ratingCount: z.number(),
@@ -45,7 +49,6 @@ export const storedWineSummarySchema = defineStoredSchema<WineSummary>()(
 export const storedWineSchema = defineStoredSchema<Wine>()(
   storedWineSummarySchema.extend({
     wineryId: z.string(),
-    abv: z.number().nullable(),
     barcode: z.string().nullable(),
     barcodes: z.array(z.string()),
     isTasteEstimated: z.boolean(),

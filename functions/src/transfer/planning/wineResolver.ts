@@ -21,7 +21,7 @@ import { buildCreation, type MemberRecords, type RecordChange } from './memberRe
 export type ImportCatalog = Pick<CatalogIndex, 'entries' | 'getWine'>;
 export type ResolvedWine = Omit<
   WineSummary,
-  'styleId' | 'imageUrl' | 'ratingAvg' | 'ratingCount'
+  'styleId' | 'typicalPriceUsd' | 'isPriceEstimated' | 'imageUrl' | 'ratingAvg' | 'ratingCount'
 > & {
   /** True if neither the file nor the name gives a type. */
   isTypeAssumed?: boolean;
