@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import { requireStyle } from '@corklight/core/knowledge/styles';
 import { getWineMatcher } from '../../functions/src/matching/wineMatcher';
 import { loadModels } from '../../functions/src/ocr/models';
 import { createOcrLabelRecognitionService } from '../../functions/src/bottle_scans/ocrLabelRecognition';
@@ -15,10 +16,13 @@ export const createInspector: CreateInspector = async loadWines => {
       await readFile(photoPath),
       wines,
     );
+    const style = reading.styleId ? requireStyle(reading.styleId) : null;
     return [
       {
         confident: isConfident,
         candidates: candidates.map(({ wineryName, name }) => ({ winery: wineryName, name })),
+        style: style && { name: style.name, type: style.type },
+        vintage: reading.vintage,
         reading,
       },
     ];

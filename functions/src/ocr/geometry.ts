@@ -1,3 +1,5 @@
+import { meanBy, sum } from 'lodash';
+
 export interface Point {
   x: number;
   y: number;
@@ -33,4 +35,22 @@ export function rotatePoint({ x, y }: Point, angle: number): Point {
 /** Returns the band that reads the same pixels rotated by 180 degrees. */
 export function reverseBand(band: TextBand): TextBand {
   return band.map(({ top, bottom }) => ({ top: bottom, bottom: top })).reverse();
+}
+
+export function getBandHeight(band: TextBand): number {
+  return meanBy(band, ({ top, bottom }) => getDistance(top, bottom));
+}
+
+export function getBandLength(band: TextBand): number {
+  return sum(band.slice(1).map(({ top }, index) => getDistance(band[index].top, top)));
+}
+
+/** `fraction` runs from 0 at the start of the band to just below 1 at its end. */
+export function getCrossSection(band: TextBand, fraction: number): CrossSection {
+  const position = fraction * (band.length - 1);
+  const index = Math.floor(position);
+  return {
+    top: interpolatePoints(band[index].top, band[index + 1].top, position - index),
+    bottom: interpolatePoints(band[index].bottom, band[index + 1].bottom, position - index),
+  };
 }

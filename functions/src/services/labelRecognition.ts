@@ -1,17 +1,8 @@
-import type { Vintage } from '@corklight/core/vintage';
+import type { LabelReading } from '@corklight/core/bottle_scans/labelReading';
 import type { MatchableWine } from '../matching/wineIndex';
 
-/** What the label itself says, as a prefill for a private wine. Unread text fields are empty. */
-export interface LabelReading extends Vintage {
-  /** The label's legible lines from top to bottom, separated by newlines. */
-  text: string;
-  wineryName: string;
-  name: string;
-  abv: number | null;
-}
-
 export interface LabelRecognition<Wine> {
-  /** Up to three wines, best first. */
+  /** Up to three wines that could be this bottle, best first. */
   candidates: Wine[];
   /** True if the first candidate is a sure match and not a guess. */
   isConfident: boolean;

@@ -1,5 +1,6 @@
-import { max, maxBy, sortBy, sumBy } from 'lodash';
+import { max, maxBy, sortBy } from 'lodash';
 import { rotatePoint } from '../../ocr/geometry';
+import { countLetters } from '../../ocr/orientation';
 import type { RasterImage } from '../../ocr/photo';
 import type { RecognizedText } from '../../ocr/recognition';
 import type { TracedLine } from '../../ocr/traceLines';
@@ -35,17 +36,8 @@ const CENTER_DEVIATION = 0.2;
 const MIN_LABEL_HALF_WIDTH = 0.15;
 const LABEL_WIDTH_TOLERANCE = 1.15;
 
-function countLetters(text: string): number {
-  return text.match(/\p{L}/gu)?.length ?? 0;
-}
-
 export function isLegible({ text, confidence }: RecognizedText): boolean {
   return confidence >= MIN_LEGIBLE_CONFIDENCE && countLetters(text) >= MIN_LEGIBLE_LETTER_COUNT;
-}
-
-/** Estimates the number of correctly read letters. */
-export function measureLegibility(lines: RecognizedText[]): number {
-  return sumBy(lines, ({ text, confidence }) => countLetters(text) * confidence ** 4);
 }
 
 export function isSameRow(first: RowPosition, second: RowPosition): boolean {

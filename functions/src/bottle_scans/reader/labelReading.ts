@@ -1,12 +1,14 @@
+import type { LabelReading } from '@corklight/core/bottle_scans/labelReading';
+import { identifyWine } from '@corklight/core/knowledge/identifyWine';
+import { resolveStyle } from '@corklight/core/knowledge/resolveStyle';
 import { distance } from 'fastest-levenshtein';
 import { maxBy, minBy, orderBy, uniqBy } from 'lodash';
 import { normalizeText } from '@corklight/core/text';
 import { toTitleCase } from '@corklight/core/toTitleCase';
 import { isGenericWord } from '../../matching/genericWords';
 import { listLabelTerms, tokenizeWineText, type WineTerm } from '../../matching/wineTokens';
-import type { LabelReading } from '../../services/labelRecognition';
+import { measureLegibility } from '../../ocr/orientation';
 import { findAbv, findVintage } from './bottleDetails';
-import { measureLegibility } from './labelLayout';
 import {
   findNameBlocks,
   listLineTokens,
@@ -122,10 +124,23 @@ export function createLabelReading(
   const cuvee = blocks.find(block => isCuvee(block, winery?.tokens ?? []));
   const terms = selectNameTerms(lines, [...(winery?.tokens ?? []), ...(cuvee?.tokens ?? [])]);
   const wineryName = winery?.text ?? '';
+  const name = [cuvee?.text ?? '', ...terms.map(spellTerm)].join(' ').trim() || wineryName;
+  const identity = identifyWine({ name });
   return {
     text: (maxBy(passes, measureLegibility) ?? []).map(line => line.text).join('\n'),
     wineryName,
-    name: [cuvee?.text ?? '', ...terms.map(spellTerm)].join(' ').trim() || wineryName,
+    name,
+    region: identity.region?.name ?? '',
+    country: identity.country?.name ?? '',
+    grapes: identity.statedGrapes.map(grape => grape.label),
+    type: identity.styleType,
+    typeOptions: identity.styleType
+      ? []
+      : (['red', 'white', 'rose'] as const).flatMap(type => {
+          const style = resolveStyle({ name, type });
+          return style ? [{ type, styleId: style.id }] : [];
+        }),
+    styleId: resolveStyle({ name })?.id ?? null,
     ...findVintage(lineTexts, new Date().getUTCFullYear()),
     abv: findAbv(lineTexts),
   };

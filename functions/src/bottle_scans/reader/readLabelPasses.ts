@@ -1,6 +1,7 @@
 import { maxBy, orderBy, sumBy } from 'lodash';
 import type { WineType } from '@corklight/core/wine';
 import { reverseBand } from '../../ocr/geometry';
+import { measureLegibility, readUprightSample } from '../../ocr/orientation';
 import { createPipeline, renderPipeline, type RasterImage } from '../../ocr/photo';
 import { recognizeBand, type RecognitionSettings } from '../../ocr/recognition';
 import { detectTextMap } from '../../ocr/textMap';
@@ -11,7 +12,6 @@ import {
   analyzeLayout,
   findTextBounds,
   isLegible,
-  measureLegibility,
   type LabelLine,
   type RecognizedLine,
 } from './labelLayout';
@@ -51,8 +51,6 @@ const HEADLINE_PASS: PassSettings = {
 };
 
 const ORIENTATION_SAMPLE_SIZE = 3;
-/** Upside-down text never reads with this confidence. */
-const UPRIGHT_CONFIDENCE = 0.9;
 /** With fewer legible letters, the overview is repeated with the photo on its side. */
 const MIN_OVERVIEW_LEGIBILITY = 12;
 /** Artwork can read as this many letters, which must not decide the rotation or the crop. */
@@ -93,24 +91,15 @@ async function readOverview(image: RasterImage) {
     .slice(0, ORIENTATION_SAMPLE_SIZE);
   const remainingLines = lines.filter(line => !sample.includes(line));
 
-  const forwardSample = await recognizeLines(image, sample, OVERVIEW_PASS);
-  const isUpright =
-    forwardSample.filter(line => isLegible(line) && line.confidence >= UPRIGHT_CONFIDENCE).length >
-    sample.length / 2;
-  const reversedSample = isUpright
-    ? []
-    : await recognizeLines(image, sample.map(reverseLine), OVERVIEW_PASS);
-  const isReversed = measureLegibility(reversedSample) > measureLegibility(forwardSample);
+  const readLines = (tracedLines: TracedLine[], isReversed: boolean) =>
+    recognizeLines(image, isReversed ? tracedLines.map(reverseLine) : tracedLines, OVERVIEW_PASS);
+  const upright = await readUprightSample(async isReversed => ({
+    isReversed,
+    lines: await readLines(sample, isReversed),
+  }));
   return {
     image,
-    lines: [
-      ...(isReversed ? reversedSample : forwardSample),
-      ...(await recognizeLines(
-        image,
-        isReversed ? remainingLines.map(reverseLine) : remainingLines,
-        OVERVIEW_PASS,
-      )),
-    ],
+    lines: [...upright.lines, ...(await readLines(remainingLines, upright.isReversed))],
   };
 }
 
