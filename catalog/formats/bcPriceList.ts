@@ -11,7 +11,7 @@ import { completeCutName, measureStyleShare, parseProductName } from '../names/p
 import { createSpeller } from '../names/speller';
 import { WinerySplitter, type Product, type SplitName } from '../names/winerySplitter';
 import { readRows, RowError, type CatalogFormat, type ReaderContext } from './catalogFormat';
-import { parseAbv, parseCountry, parseDigits, parseRequiredText, parseRowId } from './cells';
+import { readAbvCell, parseCountry, parseDigits, parseRequiredText, parseRowId } from './cells';
 import { refineType } from './refineType';
 
 /** The first pattern that matches ITEM_CLASS_NAME gives the type. Fruit wines count as dessert. */
@@ -119,7 +119,7 @@ function createRowReader({ rows, getKnownWines }: ReaderContext) {
       wineryName,
       name,
       country,
-      abv: parseAbv(row.getCell('productalcoholpercent')),
+      abv: readAbvCell(row.getCell('productalcoholpercent')),
     };
     const sweetnessRange = SWEETNESS_RANGES[parseDecimal(row.getCell('sweetnesscode')) ?? -1];
     const [classRegion = ''] = CLASS_REGION.exec(row.getCell('itemclassname')) ?? [];

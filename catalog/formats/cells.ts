@@ -2,11 +2,10 @@ import { findWineTerms } from '@corklight/core/knowledge/findWineTerms';
 import { tokenizeText } from '@corklight/core/text';
 import { toTitleCase } from '@corklight/core/toTitleCase';
 import memoize from 'lodash/memoize';
-import { parseDecimal } from '../../server_core/tables/parseDecimal';
+import { MAX_ABV, parseAbv } from '../../server_core/wineValues';
 import { RowError } from './catalogFormat';
 
 const MAX_NAME_LENGTH = 200;
-const MAX_ABV = 60;
 
 export function parseText(text: string, columnName: string, maxLength = MAX_NAME_LENGTH): string {
   if (text.length > maxLength) {
@@ -62,13 +61,13 @@ export const parseCountry = memoize((cell: string): string => {
   return country?.name ?? toTitleCase(text);
 });
 
-/** Parses "13.5", "13,5 %" or "13.5% vol". An empty cell is unknown. */
-export function parseAbv(cell: string): number | null {
+/** An empty cell is unknown. */
+export function readAbvCell(cell: string): number | null {
   if (!dropPlaceholder(cell)) {
     return null;
   }
-  const abv = parseDecimal(cell.replace(/%\s*(vol\.?|abv)?$/i, ''));
-  if (abv === null || abv < 0 || abv > MAX_ABV) {
+  const abv = parseAbv(cell);
+  if (abv === null) {
     throw new RowError(`The alcohol "${cell}" is not a percentage from 0 to ${MAX_ABV}`);
   }
   return abv;

@@ -5,19 +5,20 @@ import { estimateWine } from '@corklight/core/knowledge/estimateWine';
 import { TASTE_AXES, type Taste } from '@corklight/core/taste';
 import { normalizeText } from '@corklight/core/text';
 import { tierSchema, TIERS, type Tier } from '@corklight/core/tiers';
-import { vintageTextSchema, type Vintage } from '@corklight/core/vintage';
+import type { Vintage } from '@corklight/core/vintage';
 import { WINE_TYPES, type WineType } from '@corklight/core/wine';
 import memoize from 'lodash/memoize';
 import uniq from 'lodash/uniq';
 import { z } from 'zod';
 import { hashText } from '../../server_core/hashText';
+import { parseVintage } from '../../server_core/wineValues';
 import { createWineRecord, type WineRecord } from '../merging/wineRecord';
 import { parseDecimal } from '../../server_core/tables/parseDecimal';
 import type { TableRow } from '../../server_core/tables/readTable';
 import { RowError, type CatalogFormat } from './catalogFormat';
 import {
   dropPlaceholder,
-  parseAbv,
+  readAbvCell,
   parseCountry,
   parseDigits,
   parseName,
@@ -62,8 +63,8 @@ function parseTaste(row: TableRow): Partial<Taste> {
   return taste;
 }
 
-function parseVintage(cell: string): Vintage {
-  const { data: vintage } = vintageTextSchema.safeParse(parseDigits(cell, 'vintage'));
+function readVintageCell(cell: string): Vintage {
+  const vintage = parseVintage(parseDigits(cell, 'vintage'));
   if (!vintage) {
     throw new RowError(`The vintage "${cell}" is not a year or NV`);
   }
@@ -113,7 +114,7 @@ export function readStyleCells(row: TableRow) {
     country: parseCountry(row.getCell('country')),
     region: parseOptionalName(row.getCell('region'), 'region'),
     grapes: splitList(row.getCell('grapes')).map(grape => parseOptionalName(grape, 'grape')),
-    abv: parseAbv(row.getCell('abv')),
+    abv: readAbvCell(row.getCell('abv')),
     knownTaste: parseTaste(row),
   };
 }
@@ -122,8 +123,8 @@ export function readStyleCells(row: TableRow) {
 function splitVintage(fullName: string, vintageCell: string) {
   const [, bareName, year] = TRAILING_VINTAGE.exec(fullName) ?? [];
   return bareName && year && (vintageCell === '' || vintageCell === year)
-    ? { name: bareName, ...parseVintage(year) }
-    : { name: fullName, ...parseVintage(vintageCell) };
+    ? { name: bareName, ...readVintageCell(year) }
+    : { name: fullName, ...readVintageCell(vintageCell) };
 }
 
 function readRow(row: TableRow, source: 'csv' | 'starter'): WineRecord {

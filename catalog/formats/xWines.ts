@@ -5,7 +5,7 @@ import max from 'lodash/max';
 import { createWineRecord, type WineRecord } from '../merging/wineRecord';
 import type { TableRow } from '../../server_core/tables/readTable';
 import { RowError, type CatalogFormat } from './catalogFormat';
-import { parseAbv, parseCountry, parseName, parseOptionalName, parseRowId } from './cells';
+import { readAbvCell, parseCountry, parseName, parseOptionalName, parseRowId } from './cells';
 import { refineType } from './refineType';
 
 const TYPES = new Map<string, WineType>([
@@ -52,7 +52,7 @@ function readRow(row: TableRow): WineRecord {
     country: parseCountry(row.getCell('country')),
     region: parseOptionalName(row.getCell('regionname'), 'region'),
     grapes: parseStringList(row.getCell('grapes')),
-    abv: parseAbv(row.getCell('abv')),
+    abv: readAbvCell(row.getCell('abv')),
   };
   const type = listedType === 'dessert' ? refineType(listedType, ['fortified'], facts) : listedType;
   const bodyRange = BODY_RANGES.get(normalizeText(row.getCell('body')));

@@ -7,6 +7,14 @@ export const vintageSchema = z.object({
 });
 export type Vintage = z.infer<typeof vintageSchema>;
 
+export const UNKNOWN_VINTAGE: Vintage = { vintage: null, isNonVintage: false };
+
+/** Gives a two-digit `year` the latest century that puts it no later than next year. */
+export function expandYear(year: number, currentYear = new Date().getFullYear()): number {
+  const latestYear = currentYear + 1;
+  return year < 100 ? latestYear - ((latestYear - year) % 100) : year;
+}
+
 /** Returns the year, "NV", or an empty string when the vintage is unknown. */
 export function formatVintage({ vintage, isNonVintage }: Vintage): string {
   return isNonVintage ? 'NV' : String(vintage ?? '');

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { defineContract } from '../callable';
 import { idSchema } from '../primitives';
-import { vintageSchema } from '../vintage';
 import { wineSummarySchema } from '../wine';
+import { labelReadingSchema } from './labelReading';
 
 export const MAX_PHOTO_BYTES = 5 * 1024 * 1024;
 export const PHOTO_SIZE_MESSAGE = 'That photo is over the 5 MB limit.';
@@ -25,13 +25,6 @@ const bottleScanSchema = z.object({
   candidates: z.array(wineSummarySchema),
 });
 export type BottleScan = z.infer<typeof bottleScanSchema>;
-
-const labelReadingSchema = vintageSchema.extend({
-  text: z.string(),
-  wineryName: z.string(),
-  name: z.string(),
-  abv: z.number().nullable(),
-});
 
 export const recognizeLabelContract = defineContract(
   'recognizeLabel',

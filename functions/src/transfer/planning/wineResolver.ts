@@ -2,6 +2,7 @@ import { findWineTerms } from '@corklight/core/knowledge/findWineTerms';
 import { estimateWine } from '@corklight/core/knowledge/estimateWine';
 import type { PrivateWineFields } from '@corklight/core/privateWine';
 import { normalizeText } from '@corklight/core/text';
+import { UNKNOWN_VINTAGE } from '@corklight/core/vintage';
 import {
   formatWineTitle,
   isPrivateWineId,
@@ -13,7 +14,6 @@ import memoize from 'lodash/memoize';
 import type { CatalogIndex } from '../../catalog/catalogIndex';
 import { hashText } from '../../../../server_core/hashText';
 import { getWineMatcher } from '../../matching/wineMatcher';
-import { UNKNOWN_VINTAGE } from '../reading/parseValues';
 import type { FileWine } from '../reading/readWine';
 import { allocateId } from './allocateId';
 import { buildCreation, type MemberRecords, type RecordChange } from './memberRecords';

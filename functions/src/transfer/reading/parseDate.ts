@@ -1,5 +1,6 @@
 import { calendarDateSchema, DAY_MS } from '@corklight/core/primitives';
 import type { AmbiguousDate, DateOrder } from '@corklight/core/transfer/imports';
+import { expandYear } from '@corklight/core/vintage';
 
 const MONTH_PREFIXES = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
 const YEAR_FIRST_PATTERN = /^(\d{4})[-/.](\d\d?)[-/.](\d\d?)(?!\d)/;
@@ -12,18 +13,9 @@ const MONTH_NAME_PATTERNS = [
 /** An unformatted spreadsheet date is a count of days. This pattern covers 1982 to 2064. */
 const SERIAL_DATE_PATTERN = /^[345]\d{4}([.,]\d+)?$/;
 const SERIAL_DATE_EPOCH_MS = Date.UTC(1899, 11, 30);
-const TWO_DIGIT_YEAR_PIVOT = 45;
-
-export function expandYear(digits: string): number {
-  const year = Number(digits);
-  if (digits.length > 2) {
-    return year;
-  }
-  return year < TWO_DIGIT_YEAR_PIVOT ? 2000 + year : 1900 + year;
-}
 
 function toCalendarDate(year: string, month: string, day: string): string | null {
-  const date = `${expandYear(year)}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`;
+  const date = `${expandYear(Number(year))}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`;
   return /^(19|20)/.test(date) && calendarDateSchema.safeParse(date).success ? date : null;
 }
 

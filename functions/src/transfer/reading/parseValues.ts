@@ -1,16 +1,9 @@
 import { bottleFieldsSchema } from '@corklight/core/cellar/records';
 import { normalizeText } from '@corklight/core/text';
-import { vintageTextSchema, type Vintage } from '@corklight/core/vintage';
 import { parseDecimal } from '../../../../server_core/tables/parseDecimal';
-import { expandYear } from './parseDate';
+import { removeNumberFormat } from '../../../../server_core/wineValues';
 
 // Each parser returns null for text that it cannot read.
-
-export const UNKNOWN_VINTAGE: Vintage = { vintage: null, isNonVintage: false };
-
-/** CellarTracker writes 1001 for non-vintage, and Vivino 8888. */
-const NON_VINTAGE_PATTERN = /^(1001|8888|m\.?v\.?)$/i;
-const UNKNOWN_YEAR_PATTERN = /^(0|1000|9999|u\.?v\.?)$/i;
 
 const SIZES_BY_NAME = new Map(
   Object.entries({
@@ -36,23 +29,6 @@ const SIZES_BY_NAME = new Map(
   }),
 );
 const ML_PER_UNIT: Record<string, number> = { ml: 1, cl: 10, dl: 100, l: 1000, oz: 29.5735 };
-
-/** A spreadsheet can format a year as a number: "2,015" or "2015.0". */
-function removeNumberFormat(text: string): string {
-  return text.replace(/^(\d)[,.\s](\d{3})\b/, '$1$2').replace(/[.,]0+$/, '');
-}
-
-export function parseVintage(text: string): Vintage | null {
-  const year = removeNumberFormat(text);
-  if (NON_VINTAGE_PATTERN.test(year)) {
-    return { vintage: null, isNonVintage: true };
-  }
-  if (UNKNOWN_YEAR_PATTERN.test(year)) {
-    return UNKNOWN_VINTAGE;
-  }
-  const shortYear = /^['’]?(\d\d)$/.exec(year)?.[1];
-  return vintageTextSchema.safeParse(shortYear ? String(expandYear(shortYear)) : year).data ?? null;
-}
 
 /** Parses "6", "6.0", "x6" or "6 bottles". */
 export function parseCount(text: string): number | null {

@@ -1,20 +1,14 @@
 import { findWineTerms } from '@corklight/core/knowledge/findWineTerms';
-import {
-  MAX_GRAPE_COUNT,
-  MAX_WINE_NAME_LENGTH,
-  privateWineFieldsSchema,
-} from '@corklight/core/privateWine';
+import { MAX_GRAPE_COUNT, MAX_WINE_NAME_LENGTH } from '@corklight/core/privateWine';
 import { tasteSchema, type Taste, type TasteAxis } from '@corklight/core/taste';
 import { tokenizeText } from '@corklight/core/text';
-import type { Vintage } from '@corklight/core/vintage';
+import { UNKNOWN_VINTAGE, type Vintage } from '@corklight/core/vintage';
 import type { WineType } from '@corklight/core/wine';
-import inRange from 'lodash/inRange';
 import mapValues from 'lodash/mapValues';
-import round from 'lodash/round';
 import uniq from 'lodash/uniq';
 import { parseDecimal } from '../../../../server_core/tables/parseDecimal';
+import { parseAbv, parseVintage } from '../../../../server_core/wineValues';
 import type { Field } from './columnNames';
-import { parseVintage, UNKNOWN_VINTAGE } from './parseValues';
 import type { RowReader } from './rowReader';
 
 /** A wine as the file states it. Unstated text is empty. */
@@ -90,15 +84,6 @@ function parseGrapes(text: string): string[] {
       /\bblend\b/i.test(grape) ? findWineTerms(grape).grapes.map(({ label }) => label) : grape,
     )
     .filter(Boolean);
-}
-
-function parseAbv(text: string): number | null {
-  const abv = parseDecimal(text.replace(/%.*/, ''));
-  // An unformatted percentage cell holds a fraction.
-  const isFraction = abv !== null && !text.includes('%') && inRange(abv, 0.055, 0.25);
-  return (
-    privateWineFieldsSchema.shape.abv.safeParse(isFraction ? round(abv * 100, 1) : abv).data ?? null
-  );
 }
 
 function removeWineryPrefix(name: string, wineryName: string): string {

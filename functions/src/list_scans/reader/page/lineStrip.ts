@@ -1,5 +1,6 @@
+import { times } from 'lodash';
 import { rotatePoint, type Point } from '../../../ocr/geometry';
-import type { GrayImage } from './grayImage';
+import { straightenBand } from '../../../ocr/straightenBand';
 import type { Trace, TracedPage } from './traces';
 
 /** A straightened copy of one trace and its surroundings, STRIP_HEIGHT pixels tall. */
@@ -21,20 +22,6 @@ const MARGIN_RATIO = 1.6;
 /** The center line is smoothed over this many thicknesses. */
 const SMOOTHING_RATIO = 10;
 
-// The pixel loops call these millions of times, and a global lookup is slow in a VM context.
-const { floor, max, min } = Math;
-
-function samplePixel({ levels, width, height }: GrayImage, pointX: number, pointY: number): number {
-  const x = max(0, min(width - 2, pointX - 0.5));
-  const y = max(0, min(height - 2, pointY - 0.5));
-  const rightWeight = x - floor(x);
-  const index = floor(y) * width + floor(x);
-  const top = levels[index] * (1 - rightWeight) + levels[index + 1] * rightWeight;
-  const bottom =
-    levels[index + width] * (1 - rightWeight) + levels[index + width + 1] * rightWeight;
-  return top + (bottom - top) * (y - floor(y));
-}
-
 /** Follows the page's curve, corrected by the trace's own points near `x`. */
 function getCenterY({ points, thickness }: Trace, x: number, getRowY: (point: Point) => number) {
   let weightSum = 0;
@@ -50,8 +37,8 @@ function getCenterY({ points, thickness }: Trace, x: number, getRowY: (point: Po
 /** Text is the tail of the histogram that is farther from the median. */
 function findPaperAndText(samples: Float32Array) {
   const histogram = new Uint32Array(256);
-  for (let index = 0; index < samples.length; index++) {
-    histogram[floor(samples[index])]++;
+  for (const level of new Uint8Array(samples)) {
+    histogram[level]++;
   }
   const getLevel = (fraction: number) => {
     let remainingCount = fraction * samples.length;
@@ -72,21 +59,15 @@ export function cutLineStrip({ image, angle, getRowY }: TracedPage, trace: Trace
     return { x, y: getCenterY(trace, x, getRowY) + (row - STRIP_HEIGHT / 2) * scale };
   };
 
-  // The curve is evaluated at the ends of each square segment, and is straight in between.
-  const samples = new Float32Array(width * STRIP_HEIGHT);
-  const rowStep = rotatePoint({ x: 0, y: scale }, angle);
-  for (let startColumn = 0; startColumn < width; startColumn += STRIP_HEIGHT) {
-    const start = rotatePoint(getPagePoint(startColumn, 0), angle);
-    const end = rotatePoint(getPagePoint(startColumn + STRIP_HEIGHT, 0), angle);
-    for (let offset = 0; offset < min(STRIP_HEIGHT, width - startColumn); offset++) {
-      const x = start.x + ((end.x - start.x) * offset) / STRIP_HEIGHT;
-      const y = start.y + ((end.y - start.y) * offset) / STRIP_HEIGHT;
-      for (let row = 0; row < STRIP_HEIGHT; row++) {
-        const sample = samplePixel(image, x + row * rowStep.x, y + row * rowStep.y);
-        samples[row * width + startColumn + offset] = sample;
-      }
-    }
-  }
+  // The curve is evaluated at the ends of roughly square segments, and is straight in between.
+  const segmentCount = Math.ceil(width / STRIP_HEIGHT);
+  const getPixelCorner = (column: number, row: number) =>
+    rotatePoint(getPagePoint(column - 0.5, row - 0.5), angle);
+  const band = times(segmentCount + 1, index => ({
+    top: getPixelCorner((width * index) / segmentCount, 0),
+    bottom: getPixelCorner((width * index) / segmentCount, STRIP_HEIGHT),
+  }));
+  const samples = straightenBand({ ...image, data: image.levels }, band, width, STRIP_HEIGHT);
 
   const { paper, text } = findPaperAndText(samples);
   const range = text - paper || 1;

@@ -1,5 +1,6 @@
 import { meanBy, sortBy } from 'lodash';
 import { AppError } from '@corklight/core/errors';
+import { readUprightSample } from '../../../ocr/orientation';
 import type { RasterImage } from '../../../ocr/photo';
 import { getQuantile } from '../statistics';
 import type { TextBox } from '../textBox';
@@ -16,7 +17,6 @@ const MIN_DETECTED_THICKNESS = 4.7;
 /** The detector is unreliable on text that is tilted by more radians than this. */
 const MAX_TILT = Math.PI / 8;
 const ORIENTATION_SAMPLE_COUNT = 8;
-const UPRIGHT_CONFIDENCE = 0.85;
 const MIN_CONFIDENCE = 0.5;
 /** The typical error of a baseline point, in pixels. */
 const BASELINE_NOISE = 0.3;
@@ -48,7 +48,7 @@ async function readSample(page: TracedPage) {
   const traces = sortBy(page.traces, ({ left, right }) => left - right);
   const cells = await readTraces(page, traces.slice(0, ORIENTATION_SAMPLE_COUNT));
   return {
-    confidence: meanBy(cells, 'confidence') || 0,
+    lines: cells,
     readAll: async () => [
       ...cells,
       ...(await readTraces(page, traces.slice(ORIENTATION_SAMPLE_COUNT))),
@@ -74,11 +74,9 @@ export async function readPage(photo: RasterImage): Promise<TextBox[]> {
   if (Math.abs(page.angle) > MAX_TILT) {
     page = await rotatePage(page, Math.round((-page.angle * 180) / Math.PI));
   }
-  let sample = await readSample(page);
-  if (sample.confidence < UPRIGHT_CONFIDENCE && page.traces.length > 0) {
-    const invertedSample = await readSample(await rotatePage(page, 180));
-    sample = invertedSample.confidence > sample.confidence ? invertedSample : sample;
-  }
+  const sample = await readUprightSample(async isReversed =>
+    readSample(isReversed ? await rotatePage(page, 180) : page),
+  );
   const cells = await sample.readAll();
   return straightenRows(
     cells.filter(({ confidence }) => confidence >= MIN_CONFIDENCE),
