@@ -4,16 +4,7 @@ process.env.TZ = 'America/Los_Angeles';
 const nodeProject = {
   testEnvironment: '<rootDir>/test/support/nodeEnvironment.js',
   transform: {
-    '\\.m?[jt]s$': [
-      'babel-jest',
-      {
-        configFile: false,
-        presets: [
-          ['@babel/preset-env', { targets: { node: 'current' } }],
-          '@babel/preset-typescript',
-        ],
-      },
-    ],
+    '\\.m?[jt]s$': ['@swc/jest', { jsc: { target: 'es2022', parser: { syntax: 'typescript' } } }],
   },
   transformIgnorePatterns: ['/node_modules/(?!(uuid|jose|iconv-lite)/)'],
 };
