@@ -13,6 +13,7 @@ export default defineConfig({
   use: {
     baseURL: getOrigin(ports.app),
     viewport: { width: 390, height: 844 },
+    contextOptions: { reducedMotion: 'reduce' },
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
     launchOptions: getLaunchOptions(),

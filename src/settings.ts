@@ -3,7 +3,7 @@ export interface AppSettings {
   firebase: { apiKey: string; projectId: string; appId: string };
   /** Base URL of the callable functions, without a trailing slash. */
   functionsUrl: string;
-  /** Addresses that replace Google's Auth and Firestore endpoints. */
-  emulators?: { authUrl: string; firestoreHost: string; firestorePort: number };
+  /** Base URL of the Firebase Auth REST API, without a trailing slash. */
+  authApiUrl: string;
   supportEmail: string;
 }

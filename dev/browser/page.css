@@ -42,6 +42,20 @@ textarea {
   field-sizing: content;
 }
 
+/* A phone draws no focus ring around a text field. */
+:is(input, textarea)[dir] {
+  outline: none;
+}
+
+/*
+ * On a phone, a screen beneath another keeps its layout. The web navigator sets `display: none`,
+ * so its lists would measure 0 and lose their scroll position.
+ */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 .device-dialog {
   width: 280px;
   padding: 20px;

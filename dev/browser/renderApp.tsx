@@ -1,7 +1,9 @@
 import type { Root } from 'react-dom/client';
 import { App } from '../../App';
+import { connectEmulators } from '../connectEmulators';
 import { browserDevice } from './device/browserDevice';
 
 export function renderApp(root: Root): void {
+  connectEmulators(BROWSER_SETTINGS.app, browserDevice.authPersistence);
   root.render(<App device={browserDevice} settings={BROWSER_SETTINGS.app} />);
 }

@@ -1,11 +1,6 @@
 import { initializeApp } from 'firebase/app';
-import { connectAuthEmulator, initializeAuth, type Auth, type Persistence } from 'firebase/auth';
-import {
-  connectFirestoreEmulator,
-  getFirestore,
-  setLogLevel,
-  type Firestore,
-} from 'firebase/firestore/lite';
+import { initializeAuth, type Auth, type Persistence } from 'firebase/auth';
+import { getFirestore, setLogLevel, type Firestore } from 'firebase/firestore/lite';
 import { getFunctions, type Functions } from 'firebase/functions';
 import type { AppSettings } from '../settings';
 
@@ -20,19 +15,23 @@ interface FirebaseClients {
 
 let clients: FirebaseClients | null = null;
 
-export function initializeFirebase(settings: AppSettings, persistence: AuthPersistence): void {
+function createClients(settings: AppSettings, persistence: AuthPersistence): FirebaseClients {
   const app = initializeApp(settings.firebase);
   const auth = initializeAuth(app, { persistence });
   // The lite SDK has no write queue or cache of its own, so a failed request is reported as failed.
   const firestore = getFirestore(app);
   // At the default level, the SDK logs the body of each failed request.
   setLogLevel('error');
-  if (settings.emulators) {
-    const { authUrl, firestoreHost, firestorePort } = settings.emulators;
-    connectAuthEmulator(auth, authUrl, { disableWarnings: true });
-    connectFirestoreEmulator(firestore, firestoreHost, firestorePort);
-  }
-  clients = { auth, firestore, functions: getFunctions(app), functionsUrl: settings.functionsUrl };
+  return { auth, firestore, functions: getFunctions(app), functionsUrl: settings.functionsUrl };
+}
+
+/** A repeated call returns the clients of the first one. */
+export function initializeFirebase(
+  settings: AppSettings,
+  persistence: AuthPersistence,
+): FirebaseClients {
+  clients ??= createClients(settings, persistence);
+  return clients;
 }
 
 export function getFirebase(): FirebaseClients {

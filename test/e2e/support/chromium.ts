@@ -21,6 +21,7 @@ export function getLaunchOptions(): LaunchOptions {
       '--disable-quic',
       '--disable-sync',
       `--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE ${HOST}`,
+      '--no-proxy-server',
       '--use-fake-device-for-media-stream',
     ],
   };

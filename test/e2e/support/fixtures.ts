@@ -2,6 +2,7 @@ import { test as baseTest, expect } from '@playwright/test';
 import { HOST } from '../../../dev/stack/addresses';
 import { resetClientAddress } from '../../support/callFunction';
 import { waitForQuotaWindow } from '../../support/waitForQuotaWindow';
+import { synchronizeTimers } from './timers';
 
 export { expect };
 
@@ -15,10 +16,13 @@ export const test = baseTest.extend({
     const pageErrors: unknown[] = [];
     const externalUrls: string[] = [];
     context.on('weberror', webError => pageErrors.push(webError.error().stack));
-    await context.route(isExternalUrl, route => {
-      externalUrls.push(route.request().url());
-      return route.abort();
+    // Chromium's resolver rules block these. A route would slow every request and disable the cache.
+    context.on('request', request => {
+      if (isExternalUrl(new URL(request.url()))) {
+        externalUrls.push(request.url());
+      }
     });
+    await synchronizeTimers(context);
     await context.setExtraHTTPHeaders({ 'X-Forwarded-For': resetClientAddress() });
 
     await waitForQuotaWindow();

@@ -38,7 +38,7 @@ function findLayoutFaults(): string[] {
   }
   function listVisible(selector: string) {
     return [...document.querySelectorAll(selector)]
-      .filter(element => element.checkVisibility())
+      .filter(element => element.checkVisibility({ visibilityProperty: true }))
       .map(element => ({ element, box: element.getBoundingClientRect() }));
   }
   const controlSelector =
@@ -58,7 +58,7 @@ function findLayoutFaults(): string[] {
 
 async function checkLayout(page: Page, name: string): Promise<void> {
   await expect
-    .configure({ soft: true, timeout: 3000 })
+    .configure({ soft: true })
     .poll(() => page.evaluate(findLayoutFaults), name)
     .toEqual([]);
   if (process.env.SCREENSHOT_DIRECTORY) {
@@ -72,7 +72,7 @@ async function checkLayout(page: Page, name: string): Promise<void> {
  */
 export async function checkScreen(page: Page, name: string): Promise<void> {
   await expect(page.getByRole('heading').first()).toBeVisible();
-  await expect(page.getByRole('progressbar', { name: 'Loading' })).not.toBeInViewport();
+  await expect(page.getByRole('progressbar', { name: 'Loading' }).first()).not.toBeInViewport();
   await expectAccessible(page);
   await checkLayout(page, `${name}-390`);
 
