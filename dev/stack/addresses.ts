@@ -31,10 +31,15 @@ export function getOrigin(port: number): string {
   return `http://${HOST}:${port}`;
 }
 
-export function getAppSettings(ports: Ports): AppSettings {
+export interface DevSettings extends AppSettings {
+  emulators: { authUrl: string; firestoreHost: string; firestorePort: number };
+}
+
+export function getAppSettings(ports: Ports): DevSettings {
   return {
     firebase: { apiKey: 'demo-api-key', projectId: PROJECT_ID, appId: 'demo-app' },
     functionsUrl: `${getOrigin(ports.functions)}/${PROJECT_ID}/${FUNCTIONS_REGION}/callables`,
+    authApiUrl: `${getOrigin(ports.auth)}/identitytoolkit.googleapis.com`,
     emulators: {
       authUrl: getOrigin(ports.auth),
       firestoreHost: HOST,

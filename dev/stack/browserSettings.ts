@@ -1,7 +1,7 @@
-import type { AppSettings } from '../../src/settings';
+import type { DevSettings } from './addresses';
 
 /** The values that the launcher compiles into the browser build as `BROWSER_SETTINGS`. */
 export interface BrowserSettings {
-  app: AppSettings;
+  app: DevSettings;
   hasModelServer: boolean;
 }

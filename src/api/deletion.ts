@@ -6,7 +6,6 @@ import { getFirebase } from './firebase';
 import { getIdToken, runRequest, runRequestAs } from './request';
 
 const DELETION_TIMEOUT_MS = 2 * MINUTE_MS;
-const REVOKE_TOKEN_ENDPOINT = 'identitytoolkit.googleapis.com/v2/accounts:revokeToken';
 /** The client id for which Apple issues the authorization code. */
 const IOS_BUNDLE_ID = 'com.corklight.app';
 
@@ -25,8 +24,7 @@ export function hasAppleSignIn(): boolean {
 
 /** Uses the REST API: the SDK's revokeAccessToken does not accept an authorization code. */
 export function revokeAppleSignIn(settings: AppSettings, authorizationCode: string): Promise<void> {
-  const urlPrefix = settings.emulators ? `${settings.emulators.authUrl}/` : 'https://';
-  const url = `${urlPrefix}${REVOKE_TOKEN_ENDPOINT}?key=${settings.firebase.apiKey}`;
+  const url = `${settings.authApiUrl}/v2/accounts:revokeToken?key=${settings.firebase.apiKey}`;
   return runRequest(async () => {
     const response = await fetch(url, {
       method: 'POST',

@@ -72,7 +72,7 @@ export function AppNavigator() {
   const navigationKey = String(useSignOutCount());
   const isMotionReduced = useReducedMotion();
   return (
-    <NavigationContainer theme={THEME} linking={LINKING} documentTitle={{ enabled: false }}>
+    <NavigationContainer theme={THEME} linking={LINKING}>
       <Stack.Navigator
         screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
       >

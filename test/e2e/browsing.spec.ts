@@ -7,6 +7,7 @@ import { setOffline } from './support/device';
 import { expect, test } from './support/fixtures';
 import { getButton, getHeading } from './support/flows';
 import { signIn } from './support/session';
+import { waitForCachedText } from './support/storage';
 
 test('acceptance 1: a guest reads a wine, and Favorite opens Sign up', async ({ page }) => {
   await page.goto('/');
@@ -90,11 +91,9 @@ test('a submitted search is offered as a recent search', async ({ page }) => {
 
 test('a viewed wine opens after a restart with no connection', async ({ page }) => {
   const [wine] = await publishTestWines([{ tastingNotes: 'Readable in a basement.' }]);
-  await page.clock.install();
   await page.goto(`/wines/${wine.id}`);
   await expect(page.getByText(wine.tastingNotes)).toBeVisible();
-  // The cache is saved at most once a second.
-  await page.clock.runFor(3000);
+  await waitForCachedText(page, wine.tastingNotes);
 
   await setOffline(page, true);
   await page.reload();

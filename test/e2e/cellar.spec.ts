@@ -10,7 +10,7 @@ import { expect, test } from './support/fixtures';
 import { getButton, openTab } from './support/flows';
 import { signIn } from './support/session';
 
-test.use({ timezoneId: 'America/Los_Angeles', contextOptions: { reducedMotion: 'reduce' } });
+test.use({ timezoneId: 'America/Los_Angeles' });
 
 const getTile = (page: Page) => getButton(page, /Estate Red.*bottle/);
 

@@ -8,7 +8,7 @@ test.use({ viewport: { width: 1360, height: 900 } });
 test('a wide window shows the app at the size of a phone', async ({ page }) => {
   await signIn(page, await createMember());
   const app = page.getByTitle('Corklight app').contentFrame().locator('#root');
-  expect(await app.boundingBox()).toMatchObject({ width: 390, height: 844 });
+  await expect.poll(() => app.boundingBox()).toMatchObject({ width: 390, height: 844 });
 });
 
 test('the inbox shows new mail as plain text', async ({ page }) => {

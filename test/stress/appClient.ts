@@ -28,7 +28,7 @@ export function createAppClient(sendRequest: typeof fetch): AppClient {
   const clientModule = { exports: {} as AppClient };
   compileAppApi()(clientModule, require, sendRequest, createXmlHttpRequestClass(sendRequest));
   const client = clientModule.exports;
-  client.initializeFirebase(appSettings, client.inMemoryPersistence);
+  client.connectEmulators(appSettings, client.inMemoryPersistence);
   return client;
 }
 

@@ -89,7 +89,6 @@ export function RecordGrid<Item extends { id: string }>({
       initialNumToRender={INITIAL_ROW_COUNT}
       windowSize={RENDERED_SCREEN_COUNT}
       keyboardShouldPersistTaps="handled"
-      tabIndex={0}
       contentContainerStyle={styles.content}
     />
   );

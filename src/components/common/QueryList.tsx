@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -47,7 +46,6 @@ export function QueryList<Item extends { id: string }>({
   emptyState,
   header,
 }: QueryListProps<Item>) {
-  const navigation = useNavigation();
   return (
     <FlashList
       data={query.data ?? []}
@@ -57,8 +55,7 @@ export function QueryList<Item extends { id: string }>({
       ListEmptyComponent={<QueryView query={query}>{() => emptyState}</QueryView>}
       ListFooterComponent={query.hasNextPage ? <NextPageStatus query={query} /> : null}
       onEndReached={() => {
-        // A hidden list measures 0 and reports that its end was reached.
-        if (navigation.isFocused() && query.hasNextPage && !query.isFetchingNextPage) {
+        if (query.hasNextPage && !query.isFetchingNextPage) {
           query.fetchNextPage?.();
         }
       }}

@@ -1,4 +1,4 @@
-import { pickTaste, TASTE_AXES, toTenths, type Taste, type TasteAxis } from '@corklight/core/taste';
+import { pickTaste, TASTE_AXES, type Taste, type TasteAxis } from '@corklight/core/taste';
 import { describeTasteLevel, TASTE_VOCABULARY } from '@corklight/core/tasteVocabulary';
 import Slider from '@react-native-community/slider';
 import { StyleSheet } from 'react-native';
@@ -46,14 +46,8 @@ function TasteSlider({ axis, value, onChange }: TasteSliderProps) {
         </AppText>
       </Row>
       <Slider
-        // The native slider reads only the accessibility* props, and the web one only aria-*.
         accessibilityLabel={label}
         accessibilityValue={{ text: valueText }}
-        aria-label={label}
-        aria-valuemin={10}
-        aria-valuemax={50}
-        aria-valuenow={toTenths(value)}
-        aria-valuetext={valueText}
         minimumValue={1}
         maximumValue={5}
         step={0.1}

@@ -79,7 +79,6 @@ export function MessageList({ chat }: { chat: ChatController }) {
           ) : null
         }
         keyboardShouldPersistTaps="handled"
-        tabIndex={0}
         contentContainerStyle={styles.content}
       />
       {reportedId && (

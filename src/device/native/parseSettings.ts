@@ -40,6 +40,7 @@ export function parseSettings(environment: Record<string, string | undefined>): 
         appId: values.FIREBASE_APP_ID,
       },
       functionsUrl: values.FUNCTIONS_URL.replace(/\/+$/, ''),
+      authApiUrl: 'https://identitytoolkit.googleapis.com',
       supportEmail: values.SUPPORT_EMAIL,
     },
     googleClientIds: {
