@@ -8,7 +8,7 @@ import { createWineRecord, type WineRecord } from '../merging/wineRecord';
 import { parseDecimal } from '../../server_core/tables/parseDecimal';
 import type { TableRow } from '../../server_core/tables/readTable';
 import { completeCutName, measureStyleShare, parseProductName } from '../names/productName';
-import { createSpeller } from '../names/speller';
+import { createSpellingRestorer } from '../names/spellingRestorer';
 import { WinerySplitter, type Product, type SplitName } from '../names/winerySplitter';
 import { readRows, RowError, type CatalogFormat, type ReaderContext } from './catalogFormat';
 import { readAbvCell, parseCountry, parseDigits, parseRequiredText, parseRowId } from './cells';
@@ -93,7 +93,7 @@ function createRowReader({ rows, getKnownWines }: ReaderContext) {
     .toUpperCase();
   const getProduct = memoize((row: TableRow) => readProduct(row, knownText));
   const splitter = new WinerySplitter(readRows(wineRows, getProduct).values, knownWines);
-  const restoreSpelling = createSpeller(knownWines);
+  const restoreSpelling = createSpellingRestorer(knownWines);
 
   return (row: TableRow): WineRecord => {
     const otherCategory = findOtherCategory(row);

@@ -1,11 +1,11 @@
+import { getWineryKey } from '@corklight/core/names/wineryKey';
 import { normalizeText } from '@corklight/core/text';
 import type { CatalogSource } from '@corklight/core/wine';
 import intersection from 'lodash/intersection';
 import memoize from 'lodash/memoize';
-import { hashText } from '../../server_core/hashText';
 import { mergeRecords } from './mergeRecords';
+import { deriveWineId, deriveWineryId } from './wineIds';
 import type { IdentifiedRecord, WineRecord } from './wineRecord';
-import { getWineryKey } from './wineryKey';
 import { createSignature, isSameWine, type WineSignature } from './wineSignature';
 
 interface RegisteredWine {
@@ -88,13 +88,9 @@ export class WineRegistry {
     }
     const wineryKey = this.getWineryKey(record.wineryName);
     const winery = findSameWinery(this.wineriesByKey.get(wineryKey) ?? [], record);
-    const wineryId =
-      winery?.id ?? hashText(`${wineryKey}|${normalizeText(record.wineryName)}|${record.country}`);
+    const wineryId = winery?.id ?? deriveWineryId(record);
     const signature = createSignature(record);
-    const facts = normalizeText(
-      [record.type, record.country, record.region, ...record.grapes].join(' '),
-    );
-    const id = hashText(`${wineryId}|${signature.nameKey}|${facts}`);
+    const id = deriveWineId(record, wineryId);
     const sameWine = findSameWine(winery?.wines ?? [], signature) ?? this.winesById.get(id);
     return sameWine
       ? this.merge(sameWine, record)

@@ -4,6 +4,8 @@ import {
   findWineTerms,
 } from '@corklight/core/knowledge/findWineTerms';
 import type { Region } from '@corklight/core/knowledge/regions';
+import { FUNCTION_WORDS } from '@corklight/core/names/genericWords';
+import { tokenizeName } from '@corklight/core/names/tokenizeName';
 import { normalizeText } from '@corklight/core/text';
 import difference from 'lodash/difference';
 import intersection from 'lodash/intersection';
@@ -11,11 +13,10 @@ import maxBy from 'lodash/maxBy';
 import uniq from 'lodash/uniq';
 import xor from 'lodash/xor';
 import type { WineRecord } from './wineRecord';
-import { PARTICLES, tokenizeIdentity } from './wineryKey';
 
 /** Wording that one source prints and another omits for the same wine. */
 const OPTIONAL_WORDING =
-  /\b((premier|deuxieme) )?grand cru classe( de graves)?\b|(?<=emilion) grand cru\b(?! classe)|(?<=year) old\b|\b(grand vin|vin de france|aoc|docg?|igt|vqa|vegan|sustainable|monopole)\b/g;
+  /\b((premier|deuxieme) )?grand cru classe( de graves)?\b|(?<=emilion) grand cru\b(?! classe)|\b(grand vin|vin de france|aoc|docg?|igt|vqa|vegan|sustainable|monopole)\b/g;
 /** Beside a cuvée's name, these do not tell two wines apart: "Cristal Brut" is "Cristal". */
 const IMPLIED_TOKENS = ['d', 'l', 'cuvee', 'brut'];
 /** In Burgundy the vineyard determines the rank. */
@@ -40,16 +41,20 @@ function joinKey(tokens: string[]): string {
   return uniq(tokens).sort().join(' ');
 }
 
-function tokenizeWineName({ name, wineryName }: WineRecord): string[] {
-  const text = `${tokenizeIdentity(name).join(' ')} `;
-  const wineryPrefix = `${tokenizeIdentity(wineryName).join(' ')} `;
-  return (text.startsWith(wineryPrefix) ? text.slice(wineryPrefix.length) : text)
-    .split(' ')
-    .filter(Boolean);
+/** Omits "and" and "et", which other sources write as "&". */
+function tokenizeIdentity(name: string): string[] {
+  return tokenizeName(name).filter(token => token !== 'and' && token !== 'et');
+}
+
+function tokenizeWineName(name: string, wineryTokens: string[]): string[] {
+  const tokens = tokenizeIdentity(name);
+  const startsWithWinery = wineryTokens.every((token, index) => token === tokens[index]);
+  return startsWithWinery ? tokens.slice(wineryTokens.length) : tokens;
 }
 
 export function createSignature(record: WineRecord): WineSignature {
-  const nameTokens = tokenizeWineName(record);
+  const wineryTokens = tokenizeIdentity(record.wineryName);
+  const nameTokens = tokenizeWineName(record.name, wineryTokens);
   const tokens = nameTokens.join(' ').replace(OPTIONAL_WORDING, '').split(' ').filter(Boolean);
   const terms = findTermsInTokens(tokens);
   const isDomestic = (region: Region) => !record.country || region.country === record.country;
@@ -64,14 +69,14 @@ export function createSignature(record: WineRecord): WineSignature {
     term => term.tokens,
   );
   const cuveeTokens = difference(tokens, descriptiveTokens).filter(
-    token => token.length === 1 || !PARTICLES.has(token),
+    token => token.length === 1 || !FUNCTION_WORDS.has(token),
   );
   const region = maxBy(regions, ({ path }) => path.length);
   const hasBurgundyRank = region?.path.includes('Burgundy') && tokens.includes('cru');
   // "Pavillon Rouge du Château Margaux" is "Pavillon Rouge", but "Pauillac de Latour" is not "Pauillac".
   const ownTokens = difference(
     cuveeTokens,
-    tokenizeIdentity(record.wineryName),
+    wineryTokens,
     IMPLIED_TOKENS,
     hasBurgundyRank ? BURGUNDY_RANK_TOKENS : [],
   );

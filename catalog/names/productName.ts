@@ -1,8 +1,9 @@
 import { findWineTerms } from '@corklight/core/knowledge/findWineTerms';
+import { expandAbbreviation } from '@corklight/core/names/aliases';
+import { FUNCTION_WORDS } from '@corklight/core/names/genericWords';
 import { tokenizeText } from '@corklight/core/text';
 import type { Vintage } from '@corklight/core/vintage';
 import memoize from 'lodash/memoize';
-import { PARTICLES } from '../merging/wineryKey';
 
 /** The BC list cuts names at this length. */
 const MAX_LISTED_LENGTH = 60;
@@ -13,21 +14,20 @@ const NON_VINTAGE = / N[./]?V\b\.?/;
 const PACKAGING =
   /\(?REPACK\)?|\[ ?\]|\b(\d+ ?X ?)?[\d.]+ ?(ML|L|LITRE|LTR)\b(?!')|\b(MAGNUM|PICCOLO|TETRA|BIB|OWC|CDN)\b| CAN$/g;
 
-const ABBREVIATIONS: Array<[RegExp, string]> = [
-  [/\bCH(AT)?\b\.? ?/g, 'CHATEAU '],
-  [/\bDOM\b\.? (?!PERIGNON|RUINART)/g, 'DOMAINE '],
-  [/\b(1ER|PREMIER CRU)\b( CRU\b)?/g, 'PREMIER CRU'],
-  [/\bCAB\b\.?/g, 'CABERNET'],
-  [/\bSAUV\b\.?/g, 'SAUVIGNON'],
-  [/\bCHARD\b\.?/g, 'CHARDONNAY'],
-  [/\bBL\b/g, 'BLANC'],
-  [/\bGC\b/g, 'GRAND CRU'],
-  [/\bCTY\b/g, 'COUNTY'],
-  [/\bVLY\b/g, 'VALLEY'],
-  [/\bVN?YD\b/g, 'VINEYARD'],
-  [/\bRSV\b/g, 'RESERVE'],
-  [/\bVV\b/g, 'VIEILLES VIGNES'],
-];
+/** Wineries print these abbreviated: St. Francis, Mt. Difficulty. */
+const PRINTED_ABBREVIATION = /^(ST[AE]?|MT|BROS|ZIN)$/;
+
+function expandAbbreviations(listedName: string): string {
+  return listedName
+    .replace(/\bDOM\b\.? (?!PERIGNON|RUINART)/g, 'DOMAINE ')
+    .replace(/\b1ER\b(?! CRU\b)/g, '1ER CRU')
+    .replace(/([\p{L}\d]+)(\. ?)?/gu, (text, word: string, period) => {
+      const expansion = PRINTED_ABBREVIATION.test(word)
+        ? ''
+        : expandAbbreviation(word.toLowerCase());
+      return expansion ? expansion.toUpperCase() + (period ? ' ' : '') : text;
+    });
+}
 
 /** A listed name in capitals, without its vintage and packaging. */
 export interface ProductName extends Vintage {
@@ -43,7 +43,7 @@ export const measureStyleShare = memoize((text: string): number => {
       .flat()
       .flatMap(term => term.tokens),
   );
-  const tokens = tokenizeText(text).filter(token => !PARTICLES.has(token));
+  const tokens = tokenizeText(text).filter(token => !FUNCTION_WORDS.has(token));
   return tokens.filter(token => styleTokens.has(token)).length / Math.max(1, tokens.length);
 });
 
@@ -72,10 +72,7 @@ export function parseProductName(listedName: string): ProductName {
   const name = listedName.replace(isCut ? CUT_FRAGMENT : SHORT_VINTAGE, '');
   const year = VINTAGE.exec(name)?.[1];
   const bareName = name.replace(VINTAGE, '').replace(NON_VINTAGE, '').replace(PACKAGING, ' ');
-  const text = ABBREVIATIONS.reduce(
-    (result, abbreviation) => result.replace(...abbreviation),
-    bareName,
-  );
+  const text = expandAbbreviations(bareName);
   const [first = name, ...others] = splitAtDash(text.replace(/\s+/g, ' '))
     .map(part => part.trim())
     .filter(Boolean);

@@ -1,7 +1,7 @@
 import { findTermsInTokens } from '@corklight/core/knowledge/findWineTerms';
+import { isDistinctiveToken } from '@corklight/core/names/wineryKey';
 import { tokenizeText } from '@corklight/core/text';
 import range from 'lodash/range';
-import { isDistinctiveToken } from '../merging/wineryKey';
 
 /** Words that usually begin the name of a wine rather than continue that of a winery. */
 // prettier-ignore

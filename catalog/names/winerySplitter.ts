@@ -1,11 +1,12 @@
 import { findWineTerms } from '@corklight/core/knowledge/findWineTerms';
+import { countEdits, createSpeller, type Speller } from '@corklight/core/names/speller';
+import { tokenizeName } from '@corklight/core/names/tokenizeName';
+import { getWineryKey, isDistinctiveToken } from '@corklight/core/names/wineryKey';
 import type { WineType } from '@corklight/core/wine';
 import inRange from 'lodash/inRange';
 import memoize from 'lodash/memoize';
 import range from 'lodash/range';
-import SearchableMap from 'minisearch/SearchableMap';
 import type { WineRecord } from '../merging/wineRecord';
-import { getWineryKey, isDistinctiveToken, tokenizeIdentity } from '../merging/wineryKey';
 import { measureStyleShare, type ProductName } from './productName';
 import {
   findMaxWineryLength,
@@ -64,7 +65,7 @@ const findBordeauxAppellation = memoize(
 /** The distinctive tokens of an estate's name, each followed by a space. */
 const getEstateKey = memoize(
   (estate: string) =>
-    `${tokenizeIdentity(estate.replace(ESTATE_PREFIX, '')).filter(isDistinctiveToken).join(' ')} `,
+    `${tokenizeName(estate.replace(ESTATE_PREFIX, '')).filter(isDistinctiveToken).join(' ')} `,
 );
 
 /** Returns the one of `estates` that a name such as "CARRUADES DE LAFITE" refers to. */
@@ -84,7 +85,7 @@ function findParentEstate(name: string, estates: string[]): string | undefined {
 /** Finds the winery in a price list's names, from other sources and from the list's own repetitions. */
 export class WinerySplitter {
   private readonly knownWineries = new Map<string, Set<string>>();
-  private readonly fuzzyWineries: SearchableMap<Set<string>>;
+  private readonly keySpeller: Speller;
   /** For each prefix of a winery side, the words that follow it. '' marks the end of a name. */
   private readonly nextWordsByPrefix = new Map<string, Set<string>>();
   private readonly estatesByAppellation = new Map<string, Set<string>>();
@@ -104,7 +105,9 @@ export class WinerySplitter {
         }
       }
     }
-    this.fuzzyWineries = SearchableMap.from(this.knownWineries);
+    this.keySpeller = createSpeller({
+      words: knownWines.map(wine => getCachedWineryKey(wine.wineryName)),
+    });
     products.forEach(product => this.addEvidence(product));
   }
 
@@ -130,12 +133,13 @@ export class WinerySplitter {
   }
 
   private findMisspelledWinery(country: string, text: string): string | undefined {
-    if (getCachedWineryKey(text).length < MIN_KEY_LENGTH_FOR_TYPO) {
-      return undefined;
-    }
-    const matches = [...this.fuzzyWineries.fuzzyGet(getPrefixKey(country, [text]), 1).values()];
-    const names = matches.flatMap(([spellings]) => [...spellings]);
-    return matches.length === 1 ? names[0] : undefined;
+    const key = getCachedWineryKey(text);
+    const corrections =
+      key.length < MIN_KEY_LENGTH_FOR_TYPO ? [] : this.keySpeller.listCorrections(key);
+    const matches = corrections
+      .filter(({ word }) => countEdits(key, word) === 1)
+      .flatMap(({ word }) => this.knownWineries.get(`${country}|${word}`) ?? []);
+    return matches.length === 1 ? [...matches[0]][0] : undefined;
   }
 
   private findKnownWinery(country: string, text: string): string | undefined {

@@ -17,6 +17,9 @@ const searchFiltersSchema = z.object({
   country: z.string().max(100).nullish(),
   tierRating: z.object({ tier: tierSchema, minAverage: z.number().min(1).max(5) }).nullish(),
   wineryId: idSchema.nullish(),
+  /** Includes the narrower styles. */
+  styleId: z.string().max(100).nullish(),
+  maxPriceUsd: z.number().positive().nullish(),
 });
 export type SearchFilters = z.infer<typeof searchFiltersSchema>;
 

@@ -1,11 +1,10 @@
 import { tokenizeText } from '../text';
+import { replaceAliases } from './aliases';
 
-/** Tokenizes so that "Stag's" equals "Stags", "1er" equals "Premier", and "&" equals "and" or "et". */
-export function tokenizeName(name: string): string[] {
-  return tokenizeText(
-    name
-      .replace(/['’`´]s\b/gi, 's')
-      .replace(/\b1er\b/gi, 'premier')
-      .replace(/ (and|et) /gi, ' '),
-  );
+/**
+ * Splits a wine's name, a query or a sentence into canonical tokens. Case, accents and punctuation
+ * are removed, "Stag's" becomes `stags`, and aliases such as "Ch." and "CdP" are expanded.
+ */
+export function tokenizeName(text: string): string[] {
+  return replaceAliases(tokenizeText(text.replace(/(\S)['’`´]s(?![\p{L}\p{M}])/giu, '$1s')));
 }

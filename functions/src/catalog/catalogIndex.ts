@@ -1,5 +1,7 @@
+import { getWinePrice } from '@corklight/core/advice/price';
 import { normalizeBarcode } from '@corklight/core/barcode';
 import type { SearchFilters, WinerySummary } from '@corklight/core/catalog';
+import { getWineStyle } from '@corklight/core/knowledge/resolveStyle';
 import { calculateWeightedRating, compareByRating } from '@corklight/core/ratings';
 import { calculateMatchScore, type Taste } from '@corklight/core/taste';
 import once from 'lodash/once';
@@ -41,11 +43,14 @@ export interface CatalogIndex {
   rankByTaste(taste: Taste, options: RankOptions): CatalogEntry[];
 }
 
-function passesFilters(wine: CatalogEntry, { type, country, wineryId, tierRating }: SearchFilters) {
+function passesFilters(wine: CatalogEntry, filters: SearchFilters) {
+  const { type, country, wineryId, styleId, maxPriceUsd, tierRating } = filters;
   return (
     (!type || wine.type === type) &&
     (!country || wine.country === country) &&
     (!wineryId || wine.wineryId === wineryId) &&
+    (!styleId || getWineStyle(wine).path.includes(styleId)) &&
+    (!maxPriceUsd || getWinePrice(wine).usd <= maxPriceUsd) &&
     (!tierRating || wine.ratingByTier[tierRating.tier].avg >= tierRating.minAverage)
   );
 }

@@ -14,7 +14,7 @@ export type TermRelation = 'agrees' | 'unknown' | 'extra' | 'conflict';
 /** A label or list may say these of a wine whose name lacks them. */
 const DESCRIPTIVE_TERM_NAMES = ['Oaked', 'Sur Lie', 'Buttery'];
 /** One wine goes with and without these, as it does with a château's classification. */
-const OPTIONAL_TERM_NAMES = ['Brut', 'Dry', 'Cru Bourgeois', 'Traditional Method'];
+const OPTIONAL_TERM_NAMES = ['Brut', 'Cru Bourgeois', 'Traditional Method'];
 
 function filterTerms<Kind extends WineTerm['kind']>(terms: WineTerm[], kind: Kind) {
   return terms.filter((term): term is Extract<WineTerm, { kind: Kind }> => term.kind === kind);
@@ -125,9 +125,22 @@ function getExclusiveGroup(term: WineTerm): string | null {
 /** True if a wine with `term` in its name and one without it are different wines. */
 export function isDistinguishingTerm(
   term: WineTerm,
-  { type, hasStandaloneCuvee }: WineProfile,
+  { type, terms, identity, hasStandaloneCuvee }: WineProfile,
 ): boolean {
-  if (OPTIONAL_TERM_NAMES.includes(term.name) || term.tokens.includes('classe')) {
+  if (term.name === 'Dry') {
+    // A Kabinett or a Sauternes is sweet unless it says otherwise.
+    return (
+      type === 'dessert' ||
+      terms.some(
+        other =>
+          getExclusiveGroup(other.term) === 'ripeness' && identity.country?.name === 'Germany',
+      )
+    );
+  }
+  const isClassification =
+    term.tokens.includes('classe') ||
+    (term.name === 'Grand Cru' && identity.region?.path.includes('Bordeaux'));
+  if (OPTIONAL_TERM_NAMES.includes(term.name) || isClassification) {
     return false;
   }
   switch (term.kind) {

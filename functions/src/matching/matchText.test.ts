@@ -17,6 +17,22 @@ const WINES = [
   ['Jacob’s Creek', 'Shiraz', 'red', 'Australia', '', ['Shiraz']],
   ['Penfolds', 'Bin 28 Shiraz', 'red', 'Australia', '', ['Shiraz']],
   ['Billecart-Salmon', 'Brut Rosé', 'sparkling', 'France', 'Champagne', []],
+  ['Château Canon', 'Saint-Émilion Grand Cru', 'red', 'France', 'Saint-Émilion', []],
+  ['Château Potensac', 'Médoc', 'red', 'France', 'Médoc', []],
+  ['Château de Beaucastel', 'Châteauneuf-du-Pape', 'red', 'France', 'Châteauneuf-du-Pape', []],
+  ['Domaine de la Romanée-Conti', 'La Tâche', 'red', 'France', 'La Tâche', []],
+  ['Krug', 'Grande Cuvée', 'sparkling', 'France', 'Champagne', []],
+  ['Veuve Clicquot', 'Yellow Label Brut', 'sparkling', 'France', 'Champagne', []],
+  ['Mionetto', 'Il Prosecco', 'sparkling', 'Italy', 'Prosecco', []],
+  ['Mionetto', 'Prestige Prosecco Treviso Brut', 'sparkling', 'Italy', 'Prosecco', []],
+  ['Ca’ Marcanda', 'Promis', 'red', 'Italy', 'Tuscany', []],
+  ['Gaja', 'Barbaresco', 'red', 'Italy', 'Barbaresco', []],
+  ['Berlucchi', '’61 Franciacorta Satèn', 'sparkling', 'Italy', 'Franciacorta', []],
+  ['Taylor Fladgate', '10 Year Tawny Port', 'fortified', 'Portugal', 'Porto', []],
+  ['Ravenswood', 'Lodi Old Vine Zinfandel', 'red', 'United States', 'Lodi', []],
+  ['Josh Cellars', 'Legacy Red Blend', 'red', 'United States', 'California', []],
+  ['Penfolds', 'Koonunga Hill Shiraz', 'red', 'Australia', '', ['Shiraz']],
+  ['Penfolds', 'Koonunga Hill Cabernet Sauvignon', 'red', 'Australia', '', []],
 ].map(([wineryName, name, type, country, region, grapes]) => (
   { id: `${wineryName} / ${name}`, wineryName, name, type, country, region, grapes }
 ));
@@ -38,6 +54,17 @@ test.each([
   ['a typo', 'Robert Mondavl Cabernet Sauvignon', 'Robert Mondavi / Cabernet Sauvignon'],
   ['joined words', 'RobertMondavi CabernetSauvignon', 'Robert Mondavi / Cabernet Sauvignon'],
   ['a split word', 'Pen folds Bin 28 Shiraz', 'Penfolds / Bin 28 Shiraz'],
+  ['an appellation’s initials', 'Beaucastel CdP', 'Château de Beaucastel / Châteauneuf-du-Pape'],
+  ['a bin number and no grape', 'Penfolds, Bin 28', 'Penfolds / Bin 28 Shiraz'],
+  ['a bare bin number', 'Penfolds 28', 'Penfolds / Bin 28 Shiraz'],
+  ['an edition', 'Krug Grande Cuvée 171ème Édition', 'Krug / Grande Cuvée'],
+  ['a classification rank', 'Cht Talbot 4ème Cru Classé', 'Château Talbot / Saint-Julien'],
+  ['a cru bourgeois rank', 'Château Potensac Médoc Cru Bourgeois Exceptionnel', 'Château Potensac / Médoc'],
+  ['the winery’s other name', 'Taylor’s 10 Year Old Tawny Port', 'Taylor Fladgate / 10 Year Tawny Port'],
+  ['the winery’s owner', 'Ca’ Marcanda (Gaja) Promis', 'Ca’ Marcanda / Promis'],
+  ['a winery named after another vineyard', 'Romanée-Conti La Tâche', 'Domaine de la Romanée-Conti / La Tâche'],
+  ['a year that is part of the name', 'Berlucchi ’61 Franciacorta Satèn', 'Berlucchi / ’61 Franciacorta Satèn'],
+  ['a spelling by ear', 'Veuve Clicko Yellow Label', 'Veuve Clicquot / Yellow Label Brut'],
 ])('matches a title with %s', (_description, text, expectedId) => {
   expect(matchId({ text })).toBe(expectedId);
 });
@@ -58,6 +85,11 @@ test.each([
   ['an appellation that is also a winery', 'Margaux 2015'],
   ['a part of a château’s name', 'Château Le Gay Pomerol'],
   ['a shared vineyard and no winery', 'Saint Aubin 1er Cru En Remilly'],
+  ['"Trocken" on a sweet wine', 'Dr. Loosen Wehlener Sonnenuhr Riesling Spätlese Trocken'],
+  ['Clos for Château', 'Clos Canon Saint-Émilion Grand Cru'],
+  ['the words that two of a maker’s wines share', 'Mionetto Prosecco Brut'],
+  ['a range and no grape', 'Penfolds Koonunga Hill'],
+  ['one word of a longer name and no winery', 'The Legacy 2019'],
   ['a winery alone', 'Louis Jadot'],
   ['a grape alone', 'Cabernet Sauvignon'],
   ['no words', ' – '],
@@ -69,6 +101,20 @@ test('uses the type to choose between colors', () => {
   expect(matchId({ text: 'Mouton Cadet Bordeaux', type: 'white' })).toBe(
     'Mouton Cadet / Bordeaux Blanc',
   );
+});
+
+test.each([
+  { text: 'Ravenswood Old Vine Zinfandel', region: 'Napa Valley' },
+  { text: 'Château Canon', region: 'Canon-Fronsac' },
+  { text: 'Jacob’s Creek Shiraz', country: 'Argentina' },
+  { text: 'Penfolds Bin 28', grapes: ['Merlot'] },
+])('refuses a wine that a stated fact contradicts: %j', query => {
+  expect(matchId({ text: query.text })).not.toBeNull();
+  expect(matchId(query)).toBeNull();
+});
+
+test('accepts a stated region that contains the wine’s', () => {
+  expect(matchId({ text: 'Château Talbot', region: 'Bordeaux' })).not.toBeNull();
 });
 
 test('refuses a wine of another type', () => {

@@ -1,18 +1,46 @@
-import { max, orderBy, sortBy, sortedIndexOf, union } from 'lodash';
+import { isTermToken } from '@corklight/core/names/speller';
+import { intersection, max, orderBy, sortBy } from 'lodash';
+import { areRegionsCompatible, findTermsInTokens } from '@corklight/core/knowledge/findWineTerms';
 import { identifyWine } from '@corklight/core/knowledge/identifyWine';
 import { isWineColor } from '@corklight/core/knowledge/inferWineType';
+import {
+  ESTATE_PREFIXES,
+  FUNCTION_WORDS,
+  isGenericWord,
+  WINERY_PREFIXES,
+} from '@corklight/core/names/genericWords';
+import { tokenizeName } from '@corklight/core/names/tokenizeName';
 import type { WineType } from '@corklight/core/wine';
 import { compareType } from './compareTerms';
 import { compareWine, isContradicted, type TextEvidence, type WineComparison } from './compareWine';
-import { isGenericWord, WINERY_PREFIXES } from './genericWords';
+import { includesIndex } from './postings';
 import type { WineIndex } from './wineIndex';
-import { isSameWine, type WineProfile } from './wineProfile';
+import { isSameWine, NUMBERING_WORDS, type WineProfile } from './wineProfile';
 import { listTerms, removeTerms } from './wineTokens';
+
+/** What a heading or another column states about a wine. A fact can refuse a wine, but names none. */
+export interface StatedFacts {
+  type?: WineType | null;
+  region?: string | null;
+  country?: string | null;
+  grapes?: string[] | null;
+}
+
+export interface MatchingCatalog {
+  index: WineIndex;
+  /** The tokens of the wine's title, in order. Much cheaper than its profile. */
+  getTitleTokens(wineIndex: number): { title: string[]; winery: string[] };
+  getProfile(wineIndex: number): WineProfile;
+}
 
 interface ParsedText extends TextEvidence {
   /** The tokens that are neither wine terms nor generic. A match must account for each. */
   properTokens: string[];
-  type: WineType | null;
+}
+
+interface Match extends WineComparison {
+  wineIndex: number;
+  profile: WineProfile;
 }
 
 /** Lists shorten "Robert Mondavi" to "Mondavi". */
@@ -24,7 +52,7 @@ const MAX_LOOKUP_WINE_COUNT = 1000;
 /** Lists abbreviate states and countries. */
 const PLACE_CODES = new Set(['ca', 'or', 'wa', 'ny', 'bc', 'nz', 'fr', 'it', 'es', 'us']);
 
-function parseTokens(tokens: string[], type: WineType | null): ParsedText {
+function parseTokens(tokens: string[]): ParsedText {
   const terms = listTerms(tokens);
   return {
     tokens: new Map(tokens.map(token => [token, { certainty: 1, emphasis: 1 }])),
@@ -33,46 +61,115 @@ function parseTokens(tokens: string[], type: WineType | null): ParsedText {
     properTokens: removeTerms(tokens, terms).filter(
       token => !isGenericWord(token) && !PLACE_CODES.has(token),
     ),
-    type,
   };
 }
 
-function isWineryIdentified(
-  text: ParsedText,
-  profile: WineProfile,
-  { wineryCoverage }: WineComparison,
-): boolean {
-  // A text that says "Château" or "Quinta" gives the winery's name in full.
-  const prefixes = [...text.tokens.keys()].filter(token => WINERY_PREFIXES.has(token));
+/** True for "Clos Canon" against Château Canon, but not for "Maison Jadot" against Domaine Jadot. */
+export function hasOtherEstatePrefix(textTokens: string[], titleTokens: string[]): boolean {
+  const [textPrefixes, titlePrefixes] = [textTokens, titleTokens].map(tokens =>
+    tokens.filter(token => WINERY_PREFIXES.has(token)),
+  );
   return (
-    wineryCoverage >= (prefixes.length > 0 ? 1 : MIN_WINERY_COVERAGE) ||
-    (profile.hasStandaloneCuvee && prefixes.every(prefix => profile.titleTokens.has(prefix)))
+    textPrefixes.length > 0 &&
+    titlePrefixes.includes(titleTokens[0]) &&
+    intersection(textPrefixes, titlePrefixes).length === 0 &&
+    [...textPrefixes, titleTokens[0]].some(prefix => ESTATE_PREFIXES.has(prefix))
   );
 }
 
-function isNameIdentified(
-  profile: WineProfile,
-  { cuveeCoverage, foundTerms, missingTerms }: WineComparison,
-): boolean {
-  if (missingTerms.length > 0) {
-    return false;
+/** One word, such as "Legacy", names a wine without its winery only if it is the whole name. */
+function isNamedByCuveeAlone(text: ParsedText, { profile, foundTerms, relations }: Match): boolean {
+  const isConfirmed =
+    profile.cuvee.tokens.filter(({ isGeneric }) => !isGeneric).length > 1 ||
+    foundTerms.length > 0 ||
+    relations.includes('agrees') ||
+    profile.terms.every(({ term }) => term.kind !== 'type' || !isWineColor(term.type));
+  const prefixes = [...text.tokens.keys()].filter(token => WINERY_PREFIXES.has(token));
+  return (
+    profile.hasStandaloneCuvee &&
+    isConfirmed &&
+    prefixes.every(prefix => profile.titleTokens.has(prefix))
+  );
+}
+
+function isWineryNamed(text: ParsedText, { profile, wineryCoverage }: Match): boolean {
+  // A text that says "Château" or "Quinta" gives the winery's name in full.
+  const tokens = [...text.tokens.keys()];
+  const hasPrefix = tokens.some(token => WINERY_PREFIXES.has(token));
+  return (
+    wineryCoverage >= (hasPrefix ? 1 : MIN_WINERY_COVERAGE) &&
+    !hasOtherEstatePrefix(tokens, [...profile.titleTokens])
+  );
+}
+
+/** `namesakeCount` counts the wines whose titles have every word that the text shares with this one. */
+function isTitleIdentified(text: ParsedText, match: Match, namesakeCount: number): boolean {
+  const { profile, cuveeCoverage, foundTerms, missingTerms } = match;
+  if (!isWineryNamed(text, match)) {
+    return cuveeCoverage === 1 && missingTerms.length === 0 && isNamedByCuveeAlone(text, match);
   }
   if (cuveeCoverage !== null) {
-    return cuveeCoverage === 1;
+    // "Bin 389" needs no grape, whereas a range such as Koonunga Hill has a wine for each.
+    const isGrapeImplied = namesakeCount === 1 && !text.terms.some(term => term.kind === 'grape');
+    return (
+      cuveeCoverage === 1 && missingTerms.every(term => term.kind === 'grape' && isGrapeImplied)
+    );
+  }
+  // Only its article tells "Il Prosecco" from its maker's other Proseccos.
+  const lacksArticle = profile.cuvee.tokens.some(
+    ({ token }) => FUNCTION_WORDS.has(token) && !text.tokens.has(token),
+  );
+  if (missingTerms.length > 0 || (lacksArticle && namesakeCount > 1)) {
+    return false;
   }
   // A château's main wine goes by the château's name alone.
   return foundTerms.length > 0 || profile.terms.length === 0 || profile.titleTokens.has('chateau');
 }
 
-function isTypeCompatible({ type, normalizedText }: ParsedText, profile: WineProfile): boolean {
+function isTypeCompatible(text: ParsedText, type: WineType, profile: WineProfile): boolean {
   if (
     profile.type === 'sparkling' &&
     isWineColor(type) &&
-    identifyWine({ name: normalizedText }).styleType !== 'sparkling'
+    identifyWine({ name: text.normalizedText }).styleType !== 'sparkling'
   ) {
     return false;
   }
-  return type === null || !isContradicted([compareType(type, profile)]);
+  return !isContradicted([compareType(type, profile)]);
+}
+
+/** Sources file one wine under different regions, so the region decides only what the name leaves open. */
+function isRegionCompatible(
+  regionText: string,
+  { profile, cuveeCoverage, foundTerms }: Match,
+): boolean {
+  const { region } = profile.identity;
+  const { regions } = findTermsInTokens(tokenizeName(regionText), 'region');
+  return (
+    !region ||
+    regions.length === 0 ||
+    cuveeCoverage !== null ||
+    foundTerms.some(term => term.kind === 'region' && term.name === region.name) ||
+    regions.some(other => areRegionsCompatible(other, region))
+  );
+}
+
+function areDisjoint(first: { name: string }[], second: { name: string }[]): boolean {
+  const isShared = ({ name }: { name: string }) => second.some(other => other.name === name);
+  return first.length > 0 && second.length > 0 && !first.some(isShared);
+}
+
+function areFactsCompatible(text: ParsedText, facts: StatedFacts, match: Match): boolean {
+  const { country, statedGrapes } = match.profile.identity;
+  const { countries } = findTermsInTokens(tokenizeName(facts.country ?? ''));
+  const grapes = (facts.grapes ?? []).flatMap(
+    grape => findTermsInTokens(tokenizeName(grape), 'grape').grapes,
+  );
+  return (
+    (!facts.type || isTypeCompatible(text, facts.type, match.profile)) &&
+    isRegionCompatible(facts.region ?? '', match) &&
+    !areDisjoint(countries, country ? [country] : []) &&
+    !areDisjoint(grapes, statedGrapes)
+  );
 }
 
 /** Returns the wines that have one of the rarest tokens, and as many proper tokens as any wine has. */
@@ -85,41 +182,70 @@ function listCandidateIndexes(
   const properLists = getPostingLists(properTokens);
   const lookupLists = properTokens.length > 0 ? properLists : getPostingLists([...tokens.keys()]);
   const selectiveLists = lookupLists.filter(list => list.length <= MAX_LOOKUP_WINE_COUNT);
-  const wineIndexes = union(...sortBy(selectiveLists, 'length').slice(0, LOOKUP_TOKEN_COUNT));
+  const rarestLists = sortBy(selectiveLists, 'length').slice(0, LOOKUP_TOKEN_COUNT);
+  const wineIndexes = [...new Set(rarestLists.flatMap(list => [...list]))];
   const tokenCounts = wineIndexes.map(
-    wineIndex => properLists.filter(list => sortedIndexOf(list, wineIndex) >= 0).length,
+    wineIndex => properLists.filter(list => includesIndex(list, wineIndex)).length,
   );
   const maxTokenCount = max(tokenCounts);
   return wineIndexes.filter((_wineIndex, index) => tokenCounts[index] === maxTokenCount);
 }
 
+/** Returns the best of `matches`, unless another wine is nearly as good. */
+function selectClearMatch(matches: Match[]): Match | undefined {
+  const getScore = ({ score, profile }: Match) => score + (profile.isWellKnown ? MIN_MARGIN : 0);
+  const [best, ...others] = orderBy(matches, getScore, 'desc');
+  const isAmbiguous = others.some(
+    other =>
+      !isSameWine(best.profile, other.profile) &&
+      (getScore(best) - getScore(other) < MIN_MARGIN || other.profile.type !== best.profile.type) &&
+      (other.profile.isWellKnown || !best.profile.isWellKnown),
+  );
+  return isAmbiguous ? undefined : best;
+}
+
 /** Returns the index of the one wine that `tokens` name, or null if there is any doubt. */
 export function matchTokens(
   tokens: string[],
-  type: WineType | null,
-  index: WineIndex,
-  getProfile: (wineIndex: number) => WineProfile,
+  facts: StatedFacts,
+  { index, getTitleTokens, getProfile }: MatchingCatalog,
 ): number | null {
-  const text = parseTokens(tokens, type);
-  const matches = listCandidateIndexes(text, index).flatMap(wineIndex => {
+  const text = parseTokens(tokens);
+  const candidates = listCandidateIndexes(text, index).map(wineIndex => ({
+    wineIndex,
+    ...getTitleTokens(wineIndex),
+  }));
+  const verbatimMatches: Match[] = [];
+  const matches: Match[] = [];
+  for (const { wineIndex, title, winery } of candidates) {
+    const canBeOmitted = (token: string) =>
+      isGenericWord(token) ||
+      isTermToken(token) ||
+      winery.includes(token) ||
+      NUMBERING_WORDS.includes(token);
+    if (!title.every(token => text.tokens.has(token) || canBeOmitted(token))) {
+      continue;
+    }
     const profile = getProfile(wineIndex);
     if (!text.properTokens.every(token => profile.knownTokens.has(token))) {
-      return [];
+      continue;
     }
-    const comparison = compareWine(text, profile);
-    const isMatch =
-      !isContradicted(comparison.relations) &&
-      isWineryIdentified(text, profile, comparison) &&
-      isNameIdentified(profile, comparison) &&
-      isTypeCompatible(text, profile);
-    return isMatch ? [{ wineIndex, profile, score: comparison.score }] : [];
-  });
-
-  const [best, ...others] = orderBy(matches, 'score', 'desc');
-  const isAmbiguous = others.some(
-    ({ profile, score }) =>
-      !isSameWine(best.profile, profile) &&
-      (best.score - score < MIN_MARGIN || profile.type !== best.profile.type),
-  );
-  return best && !isAmbiguous ? best.wineIndex : null;
+    const match = { wineIndex, profile, ...compareWine(text, profile) };
+    const sharedTokens = tokens.filter(token => title.includes(token) && !isGenericWord(token));
+    const namesakes = candidates.filter(other =>
+      sharedTokens.every(token => other.title.includes(token)),
+    );
+    if (title.join(' ') === text.normalizedText) {
+      verbatimMatches.push(match);
+    } else if (
+      !isContradicted(match.relations) &&
+      isTitleIdentified(text, match, namesakes.length)
+    ) {
+      matches.push(match);
+    }
+  }
+  const compatibleMatches = [verbatimMatches, matches]
+    .map(group => group.filter(match => areFactsCompatible(text, facts, match)))
+    .find(group => group.length > 0);
+  return selectClearMatch(compatibleMatches ?? [])?.wineIndex ?? null;
 }

@@ -1,46 +1,84 @@
-import { memoize } from 'lodash';
+import { isGenericWord } from '@corklight/core/names/genericWords';
+import { createSpeller, type Speller } from '@corklight/core/names/speller';
+import { tokenizeName } from '@corklight/core/names/tokenizeName';
 import type { WineSummary } from '@corklight/core/wine';
-import { tokenizeWineText } from './wineTokens';
+import once from 'lodash/once';
+import { memoizeByKey } from '../../../server_core/memoizeByKey';
+import { buildPostings, intersectIndexes, Postings, type StoredPostings } from './postings';
+import type { ProminenceFields } from './prominence';
 
-export type MatchableWine = Pick<
-  WineSummary,
-  'id' | 'name' | 'wineryName' | 'type' | 'region' | 'country' | 'grapes'
->;
+export type MatchableWine = ProminenceFields &
+  Pick<WineSummary, 'id' | 'name' | 'wineryName' | 'type' | 'region' | 'country' | 'grapes'>;
 
-/** An inverted index over the tokens of each wine's name and winery. */
+/** The JSON form of a `WineIndex`, which a catalog import builds. */
+export interface StoredWineIndex {
+  postings: StoredPostings;
+  /** The tokens of each distinct winery name, joined by spaces. */
+  wineryPhrases: string[];
+}
+
+/** An inverted index over the tokens of each wine's name and winery. Search and matching share it. */
 export interface WineIndex {
-  /** For each token, the ascending array indexes of the wines that have it. */
-  postings: Map<string, number[]>;
+  postings: Postings;
   /** The tokens of each distinct winery name. */
   wineryTokenLists: string[][];
   /** The information that `token` gives about the wine, in nats. */
   getRarity(token: string): number;
+  getSpeller(): Speller;
 }
 
 /** A small catalog is a sample of a larger market, so its unique tokens still count as rare. */
 const MIN_POPULATION_SIZE = 5000;
+/** A token predicts the tokens that at least this share of its wines have. */
+const MIN_PREDICTED_SHARE = 0.05;
 
-export function createWineIndex(wines: readonly MatchableWine[]): WineIndex {
-  const tokenizeName = memoize(tokenizeWineText);
-  const postings = new Map<string, number[]>();
-  const wineryTokenLists = new Set<string[]>();
-  wines.forEach((wine, wineIndex) => {
-    const wineryTokens = tokenizeName(wine.wineryName);
-    wineryTokenLists.add(wineryTokens);
-    for (const token of [...wineryTokens, ...tokenizeName(wine.name)]) {
-      const wineIndexes = postings.get(token);
-      if (!wineIndexes) {
-        postings.set(token, [wineIndex]);
-      } else if (wineIndexes.at(-1) !== wineIndex) {
-        wineIndexes.push(wineIndex);
-      }
-    }
+export function buildWineIndex(wines: readonly MatchableWine[]): StoredWineIndex {
+  const wineryPhrases = new Set<string>();
+  const tokenizeWinery = memoizeByKey((wineryName: string) => {
+    const tokens = tokenizeName(wineryName);
+    wineryPhrases.add(tokens.join(' '));
+    return tokens;
   });
+  const postings = buildPostings(wines, wine =>
+    tokenizeWinery(wine.wineryName).concat(tokenizeName(wine.name)),
+  );
+  return { postings, wineryPhrases: [...wineryPhrases] };
+}
 
-  const populationSize = Math.max(wines.length, MIN_POPULATION_SIZE);
+function createWineIndex(stored: StoredWineIndex, wineCount: number): WineIndex {
+  const postings = new Postings(stored.postings);
+  const getFrequency = (token: string) => postings.get(token)?.length ?? 0;
+
+  function isPredictedBy(token: string, neighbor: string): boolean {
+    const [tokenWines, neighborWines] = [postings.get(token), postings.get(neighbor)];
+    if (
+      !tokenWines ||
+      !neighborWines ||
+      token === neighbor ||
+      [token, neighbor].some(isGenericWord)
+    ) {
+      return false;
+    }
+    const sharedCount = intersectIndexes(tokenWines, neighborWines).length;
+    return sharedCount >= MIN_PREDICTED_SHARE * neighborWines.length;
+  }
+
+  const populationSize = Math.max(wineCount, MIN_POPULATION_SIZE);
   return {
     postings,
-    wineryTokenLists: [...wineryTokenLists],
-    getRarity: token => Math.log(1 + populationSize / (postings.get(token)?.length ?? 1)),
+    wineryTokenLists: stored.wineryPhrases.map(phrase => phrase.split(' ')),
+    getRarity: token => Math.log(1 + populationSize / Math.max(1, getFrequency(token))),
+    getSpeller: once(() => createSpeller({ words: postings.keys(), getFrequency, isPredictedBy })),
   };
+}
+
+/** Weak, so that the index of a replaced catalog is garbage collected. */
+const indexesByWines = new WeakMap<readonly MatchableWine[], WineIndex>();
+
+/** Returns the one index of `wines`, which must not change afterwards. `stored` saves building it. */
+export function getWineIndex(wines: readonly MatchableWine[], stored?: StoredWineIndex): WineIndex {
+  const index =
+    indexesByWines.get(wines) ?? createWineIndex(stored ?? buildWineIndex(wines), wines.length);
+  indexesByWines.set(wines, index);
+  return index;
 }

@@ -1,20 +1,20 @@
-import { memoize, once } from 'lodash';
-import type { WineType } from '@corklight/core/wine';
+import { memoize, once, uniq } from 'lodash';
+import { listAliasReadings } from '@corklight/core/names/aliases';
+import { formatWineTitle } from '@corklight/core/wine';
+import { memoizeByKey } from '../../../server_core/memoizeByKey';
 import type { Frame } from '../ocr/recognition';
 import { decodeLine, type DecodedLine } from './decodeLine';
 import { createLexicon } from './lexicon';
 import { matchLabel, type LabelObservation } from './matchLabel';
-import { matchTokens } from './matchText';
-import { createSpellingCorrector } from './spelling';
-import { createWineIndex, type MatchableWine } from './wineIndex';
+import { matchTokens, type StatedFacts } from './matchText';
+import { getWineIndex, type MatchableWine } from './wineIndex';
 import { createWineProfile } from './wineProfile';
-import { tokenizeWineText } from './wineTokens';
+import { listTerms, tokenizeWineText } from './wineTokens';
 
-export interface TextQuery {
+export interface TextQuery extends StatedFacts {
   /** The wine's title. It may include winery, vintage, size, grapes and origin, but no price or description. */
   text: string;
   wineryName?: string | null;
-  type?: WineType | null;
 }
 
 export interface WineMatcher<Wine> {
@@ -29,12 +29,16 @@ export interface WineMatcher<Wine> {
 const SHORT_VINTAGE_PATTERN = /['‘’]\d\d(\/\d\d)?\b/g;
 
 const getCatalogIndexes = memoize((wines: readonly MatchableWine[]) => {
-  const index = createWineIndex(wines);
+  const index = getWineIndex(wines);
   return {
     index,
-    getProfile: memoize((wineIndex: number) => createWineProfile(wines[wineIndex], index)),
+    getTitleTokens: memoizeByKey((wineIndex: number) => ({
+      title: tokenizeWineText(formatWineTitle(wines[wineIndex])),
+      winery: tokenizeWineText(wines[wineIndex].wineryName),
+    })),
+    getProfile: memoizeByKey((wineIndex: number) => createWineProfile(wines[wineIndex], index)),
     getLexicon: once(() => createLexicon(index)),
-    getSpellingCorrector: once(() => createSpellingCorrector(index)),
+    getWineryPhrases: once(() => new Set(index.wineryTokenLists.map(tokens => tokens.join(' ')))),
   };
 });
 // Lets the indexes of a replaced catalog be garbage collected.
@@ -44,13 +48,31 @@ getCatalogIndexes.cache = new WeakMap();
 export function getWineMatcher<Wine extends MatchableWine>(
   wines: readonly Wine[],
 ): WineMatcher<Wine> {
-  const { index, getProfile, getLexicon, getSpellingCorrector } = getCatalogIndexes(wines);
+  const catalog = getCatalogIndexes(wines);
+  const { index, getProfile, getLexicon, getWineryPhrases } = catalog;
+
+  /** Removes the "(Gaja)" of "Ca' Marcanda (Gaja)", which names the winery's owner. */
+  function removeOwnerNames(title: string): string {
+    return title.replace(/\(.*?\)/g, note => {
+      const tokens = tokenizeWineText(note);
+      return listTerms(tokens).length === 0 && getWineryPhrases().has(tokens.join(' '))
+        ? ' '
+        : note;
+    });
+  }
+
   return {
-    matchText({ text, wineryName, type = null }) {
-      const title = `${wineryName ?? ''} ${text}`.replace(SHORT_VINTAGE_PATTERN, ' ');
-      const tokens = getSpellingCorrector()(tokenizeWineText(title));
-      const wineIndex = matchTokens(tokens, type, index, getProfile);
-      return wineIndex === null ? null : wines[wineIndex];
+    matchText({ text, wineryName, ...facts }) {
+      const title = formatWineTitle({ wineryName: wineryName ?? '', name: text });
+      const bareTitle = removeOwnerNames(title).replace(SHORT_VINTAGE_PATTERN, ' ');
+      const readings = uniq([title, bareTitle]).map(tokenizeWineText).flatMap(listAliasReadings);
+      for (const tokens of readings) {
+        const wineIndex = matchTokens(index.getSpeller().correctTokens(tokens), facts, catalog);
+        if (wineIndex !== null) {
+          return wines[wineIndex];
+        }
+      }
+      return null;
     },
     decodeLine: frames => decodeLine(frames, getLexicon()),
     matchLabel(label) {

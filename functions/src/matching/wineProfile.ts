@@ -1,7 +1,8 @@
+import { FUNCTION_WORDS, isGenericWord, WINERY_PREFIXES } from '@corklight/core/names/genericWords';
 import { difference, sumBy, uniq, xor } from 'lodash';
 import { identifyWine, type WineIdentity } from '@corklight/core/knowledge/identifyWine';
 import type { WineType } from '@corklight/core/wine';
-import { FUNCTION_WORDS, isGenericWord, WINERY_PREFIXES } from './genericWords';
+import { isWellKnown } from './prominence';
 import type { MatchableWine, WineIndex } from './wineIndex';
 import { listTerms, removeTerms, tokenizeWineText, type WineTerm } from './wineTokens';
 
@@ -24,7 +25,7 @@ export interface TermFeature extends Feature {
 /** A wine's title, split into the parts that a text can confirm or contradict. */
 export interface WineProfile {
   winery: Feature;
-  /** False if the winery's name has only wine terms and generic words, as Château Margaux has. */
+  /** False if the winery's name only repeats the wine's origin or style, as Château Margaux does. */
   hasProperWinery: boolean;
   /** What remains of the name without the winery and the wine terms. */
   cuvee: Feature;
@@ -36,6 +37,7 @@ export interface WineProfile {
   knownTokens: Set<string>;
   type: WineType;
   identity: WineIdentity;
+  isWellKnown: boolean;
 }
 
 const GENERIC_TOKEN_WEIGHT = 0.7;
@@ -61,6 +63,16 @@ const SHARED_VINEYARD_REGIONS = [
 ];
 const MIN_STANDALONE_CUVEE_WEIGHT = 7.5;
 const MIN_STANDALONE_TOKEN_WEIGHT = 7;
+/** Before a number these are optional: "Penfolds 389" is Bin 389. */
+export const NUMBERING_WORDS = ['bin', 'no', 'n', 'lot'];
+
+/** False for the Romanée-Conti of "Domaine de la Romanée-Conti La Tâche", which only names the winery. */
+function isOriginOf(wine: MatchableWine, { region }: WineIdentity, term: WineTerm): boolean {
+  const originTokens = tokenizeWineText(
+    [wine.name, wine.region, ...(region?.path.slice(1) ?? [])].join(' '),
+  );
+  return !region || term.tokens.every(token => originTokens.includes(token));
+}
 
 export function createWineProfile(wine: MatchableWine, { getRarity }: WineIndex): WineProfile {
   const wineryTokens = tokenizeWineText(wine.wineryName);
@@ -93,10 +105,16 @@ export function createWineProfile(wine: MatchableWine, { getRarity }: WineIndex)
   };
 
   const identity = identifyWine(wine);
-  const cuvee = createFeature(difference(removeTerms(nameTokens, terms), wineryTokens));
+  const cuveeTokens = difference(removeTerms(nameTokens, terms), wineryTokens).filter(
+    (token, index, tokens) => !NUMBERING_WORDS.includes(token) || !/^\d/.test(tokens[index + 1]),
+  );
+  const cuvee = createFeature(cuveeTokens);
+  const originTerms = listTerms(wineryTokens).filter(
+    term => term.kind !== 'region' || isOriginOf(wine, identity, term),
+  );
   return {
     winery: createFeature(wineryTokens),
-    hasProperWinery: !removeTerms(wineryTokens, listTerms(wineryTokens)).every(isGenericWord),
+    hasProperWinery: !removeTerms(wineryTokens, originTerms).every(isGenericWord),
     cuvee,
     hasStandaloneCuvee:
       !identity.region?.path.some(name => SHARED_VINEYARD_REGIONS.includes(name)) &&
@@ -112,6 +130,7 @@ export function createWineProfile(wine: MatchableWine, { getRarity }: WineIndex)
     ]),
     type: wine.type,
     identity,
+    isWellKnown: isWellKnown(wine),
   };
 }
 

@@ -1,33 +1,31 @@
 import { findTermsInTokens, type WineTerms } from '@corklight/core/knowledge/findWineTerms';
-import { tokenizeText } from '@corklight/core/text';
+import { tokenizeName } from '@corklight/core/names/tokenizeName';
 
 export type WineTerm = WineTerms[keyof WineTerms][number];
 
-export const ABBREVIATIONS = new Map([
-  ['st', 'saint'],
-  ['ste', 'sainte'],
-  ['ch', 'chateau'],
-  ['cht', 'chateau'],
-  ['1er', 'premier'],
-  ['mt', 'mount'],
-  ['vyd', 'vineyard'],
-  ['cab', 'cabernet'],
-  ['sauv', 'sauvignon'],
-  ['chard', 'chardonnay'],
-  ['rsv', 'reserve'],
-]);
+/** The abbreviations that labels print, with their canonical tokens. */
+export const ABBREVIATIONS = new Map(
+  'st ste ch cht 1er mt vyd cab sauv chard rsv'
+    .split(' ')
+    .map(word => [word, tokenizeName(word)[0]]),
+);
 
-/** Vintages, bottle sizes and strengths, which vary between bottles of one wine. */
-const BOTTLE_DETAIL_PATTERN =
-  /\b(19[5-9]\d|20[0-4]\d)\b|\b\d{1,4}([.,]\d{1,3})?\s?(ml\b|cl\b|l\b(?!['’])|%)/gi;
+/** Details that vary between the bottles and listings of one wine. */
+const BOTTLE_DETAIL_PATTERNS = [
+  // Vintages, sizes and strengths.
+  /\b(19[5-9]\d|20[0-4]\d)\b|\b\d{1,4}([.,]\d{1,3})?\s?(ml\b|cl\b|l\b(?!['’])|%)/gi,
+  // "171ème Édition", "Edition 171".
+  /\b\d+\s?([èe]me|e|st|nd|rd|th)\s[ée]dition|[ée]dition\s\d+\b/gi,
+  // A château's rank in the classification: "4ème Cru Classé", "Second Growth".
+  /\b(\d\s?([èe]me|e)|(deux|trois|quatr|cinqu)i[èe]me|second)(?=\s(grand\s)?cru\sclass)/gi,
+  /\b(\d(st|nd|rd|th)|first|second|third|fourth|fifth)\sgrowth/gi,
+];
 
-/** Splits a wine's or winery's name into normalized tokens. "Jacob's" becomes `jacobs`. */
+/** Tokenizes a wine's title without its bottle details. */
 export function tokenizeWineText(text: string): string[] {
-  const name = text
-    .replace(BOTTLE_DETAIL_PATTERN, ' ')
-    .replace(/['’]s\b/gi, 's')
-    .replace(/\bdom\./gi, 'domaine ');
-  return tokenizeText(name).map(token => ABBREVIATIONS.get(token) ?? token);
+  return tokenizeName(
+    BOTTLE_DETAIL_PATTERNS.reduce((name, pattern) => name.replace(pattern, ' '), text),
+  );
 }
 
 export function listTerms(tokens: string[]): WineTerm[] {

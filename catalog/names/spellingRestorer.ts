@@ -1,19 +1,19 @@
 import { getGrapesBySpelling } from '@corklight/core/knowledge/grapes';
 import { listStyleTerms, listSweetnessTerms } from '@corklight/core/knowledge/labelTerms';
 import { getRegionsByName } from '@corklight/core/knowledge/regions';
+import { tokenizeName } from '@corklight/core/names/tokenizeName';
 import { toTitleCase } from '@corklight/core/toTitleCase';
 import groupBy from 'lodash/groupBy';
 import memoize from 'lodash/memoize';
 import rangeRight from 'lodash/rangeRight';
 import type { WineRecord } from '../merging/wineRecord';
-import { tokenizeIdentity } from '../merging/wineryKey';
 import { sortByFrequency } from '../../server_core/wineries';
 
 const MAX_PHRASE_WORD_COUNT = 6;
 const CAPITALIZED_WORD = /\p{Lu}\p{Ll}{3,}/gu;
 const INTERNATIONAL_WORDS = ['Château', 'Cuvée', 'Rosé'];
 
-const getPhraseKey = memoize((phrase: string) => tokenizeIdentity(phrase).join(' '));
+const getPhraseKey = memoize((phrase: string) => tokenizeName(phrase).join(' '));
 
 /** Maps each word of `names`, without its accents, to its most frequent spelling. */
 function collectSpellings(names: string[]): Map<string, string | undefined> {
@@ -47,7 +47,9 @@ function replacePhrases(words: string[], phrasesByKey: Map<string, string>): str
  * Returns a function that restores the letter case, accents and hyphens of a name in capitals, from
  * the wine knowledge and from the spellings that `knownWines` of the same country use.
  */
-export function createSpeller(knownWines: WineRecord[]): (text: string, country: string) => string {
+export function createSpellingRestorer(
+  knownWines: WineRecord[],
+): (text: string, country: string) => string {
   const regions = [...getRegionsByName().values()];
   const termNames = [
     ...getGrapesBySpelling().keys(),

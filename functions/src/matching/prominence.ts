@@ -1,0 +1,24 @@
+import type { Wine } from '@corklight/core/wine';
+
+export type ProminenceFields = Partial<Pick<Wine, 'sources' | 'curatedTier'>>;
+
+const CURATED_PROMINENCE = 1;
+export const WELL_KNOWN_PROMINENCE = 0.75;
+const PROMINENCE_PER_EXTRA_SOURCE = 0.1;
+
+/**
+ * From 0 to 1: how likely it is that a person means this wine rather than a similar one. The wines
+ * that the starter catalog or the operator chose outrank those that only bulk sources list.
+ */
+export function getProminence({ sources = [], curatedTier }: ProminenceFields): number {
+  if (curatedTier) {
+    return CURATED_PROMINENCE;
+  }
+  return sources.length === 0 || sources.includes('starter') || sources.includes('csv')
+    ? WELL_KNOWN_PROMINENCE
+    : PROMINENCE_PER_EXTRA_SOURCE * (sources.length - 1);
+}
+
+export function isWellKnown(wine: ProminenceFields): boolean {
+  return getProminence(wine) >= WELL_KNOWN_PROMINENCE;
+}
