@@ -9,7 +9,7 @@ export type RunInference = (input: Float32Array, dimensions: number[]) => Promis
 const WORKER_SOURCE = `
   const { parentPort, workerData } = require('node:worker_threads');
   const { InferenceSession, Tensor } = require(workerData.runtimePath);
-  InferenceSession.create(workerData.modelPath, workerData.options).then(session => {
+  InferenceSession.create(workerData.modelBytes, workerData.options).then(session => {
     parentPort.on('message', async ({ input, dimensions }) => {
       try {
         const [{ data }] = Object.values(await session.run({ x: new Tensor(input, dimensions) }));
@@ -27,11 +27,11 @@ const WORKER_SOURCE = `
  * calling thread, and a text line is too small for its intra-op threads to speed up.
  */
 export async function createInferencePool(
-  modelPath: string,
+  modelBytes: Uint8Array,
   options: InferenceSession.SessionOptions,
   workerCount: number,
 ): Promise<RunInference> {
-  const workerData = { runtimePath: require.resolve('onnxruntime-node'), modelPath, options };
+  const workerData = { runtimePath: require.resolve('onnxruntime-node'), modelBytes, options };
   const idleWorkers = times(
     workerCount,
     () => new Worker(WORKER_SOURCE, { eval: true, execArgv: [], workerData }),

@@ -1,0 +1,85 @@
+import { parse } from 'protobufjs';
+
+/** The part of the ONNX format (onnx.proto) that the PP-OCRv4 models use. */
+const ONNX_SCHEMA = `
+  syntax = "proto2";
+  message Model {
+    optional int64 irVersion = 1;
+    optional Graph graph = 7;
+    repeated bytes opsetImport = 8;
+  }
+  message Graph {
+    repeated Node node = 1;
+    optional string name = 2;
+    repeated bytes input = 11;
+    repeated bytes output = 12;
+  }
+  message Node {
+    repeated string input = 1;
+    repeated string output = 2;
+    optional string opType = 4;
+    repeated Attribute attribute = 5;
+  }
+  message Attribute {
+    optional string name = 1;
+    optional float f = 2;
+    optional int64 i = 3;
+    optional bytes s = 4;
+    optional Tensor t = 5;
+    repeated int64 ints = 8;
+    optional int32 type = 20;
+  }
+  message Tensor {
+    repeated int32 dims = 1;
+    optional int32 dataType = 2;
+    optional bytes rawData = 9;
+  }
+`;
+const MODEL_TYPE = parse(ONNX_SCHEMA).root.lookupType('Model');
+const FLOAT_DATA_TYPE = 1;
+export const ATTRIBUTE_TYPES = { float: 1, integer: 2, tensor: 4 };
+
+export interface OnnxNode {
+  opType: string;
+  input: string[];
+  output: string[];
+  attribute: {
+    name: string;
+    type: number;
+    f?: number;
+    i?: number;
+    t?: { dims: number[]; dataType: number; rawData: Uint8Array };
+  }[];
+}
+
+export interface FloatTensor {
+  dimensions: number[];
+  values: Float32Array;
+}
+
+/** Returns the serialized model with its topologically sorted nodes replaced. */
+export function rewriteNodes(
+  modelBytes: Uint8Array,
+  rewrite: (nodes: OnnxNode[]) => OnnxNode[],
+): Uint8Array {
+  const model = MODEL_TYPE.decode(modelBytes) as unknown as { graph: { node: OnnxNode[] } };
+  model.graph.node = rewrite(model.graph.node);
+  return MODEL_TYPE.encode(model).finish();
+}
+
+export function readConstant(nodes: OnnxNode[], name: string): FloatTensor {
+  const tensor = nodes.find(node => node.output[0] === name)?.attribute[0]?.t;
+  if (tensor?.dataType !== FLOAT_DATA_TYPE) {
+    throw new Error(`The model's value "${name}" is not a float constant.`);
+  }
+  return {
+    dimensions: tensor.dims,
+    values: new Float32Array(new Uint8Array(tensor.rawData).buffer),
+  };
+}
+
+export function createConstant(name: string, { dimensions, values }: FloatTensor): OnnxNode {
+  const t = { dims: dimensions, dataType: FLOAT_DATA_TYPE, rawData: new Uint8Array(values.buffer) };
+  const attribute = [{ name: 'value', type: ATTRIBUTE_TYPES.tensor, t }];
+  return { opType: 'Constant', input: [], output: [name], attribute };
+}
