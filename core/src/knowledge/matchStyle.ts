@@ -1,6 +1,8 @@
 import type { WineType } from '../wine';
+import type { Grape } from './grapes';
 import type { WineIdentity } from './identifyWine';
-import { findRegionStyle } from './regions';
+import { isWineColor } from './inferWineType';
+import { isStyleCompatible, listNearestStyles } from './regions';
 import { listStyleRules, type StyleRule } from './styleRules';
 import { TASTE_THRESHOLDS } from './tasteThresholds';
 
@@ -22,6 +24,8 @@ const SPECIFICITY = {
   /** Less than a level, so that Sancerre outranks Loire Sauvignon Blanc. */
   grapeInRegion: 5,
   grape: 50,
+  /** Shiraz outranks Syrah for a wine that is labelled Shiraz. */
+  grapeSynonym: 51,
   labelTerm: 40,
   colorOrSweetness: 35,
   area: 15,
@@ -34,7 +38,7 @@ const SPECIFICITY = {
 interface StyleEvidence {
   identity: WineIdentity;
   regionPath: string[];
-  mainGrape?: string;
+  mainGrape?: Grape;
   /** Empty for a wine that is sold under the name of one grape. */
   otherGrapes: string[];
   /** False when grapes are stated and the region is known for none of them. */
@@ -42,17 +46,24 @@ interface StyleEvidence {
   sweetness: number;
 }
 
+function hasRegionalGrapes({ region, styleType }: WineIdentity, grapes: Grape[]): boolean {
+  // A sparkling, dessert or fortified wine is defined by its origin, whatever its grapes.
+  if (!region || grapes.length === 0 || !isWineColor(styleType)) {
+    return true;
+  }
+  const styles = listNearestStyles(region, styleType);
+  return grapes.some(grape => styles.some(style => isStyleCompatible(style, grape)));
+}
+
 function collectEvidence(identity: WineIdentity, sweetness: number): StyleEvidence {
-  const { region, regionStyle, styleType, statedGrapes, namedGrapes } = identity;
+  const { region, regionStyle, statedGrapes, namedGrapes } = identity;
   const grapes = namedGrapes.length > 0 ? namedGrapes : statedGrapes;
   return {
     identity,
     regionPath: region?.path ?? [],
-    mainGrape: (grapes[0] ?? regionStyle?.certainGrapes[0])?.name,
+    mainGrape: grapes[0] ?? regionStyle?.certainGrapes[0],
     otherGrapes: grapes.slice(1).map(grape => grape.name),
-    hasRegionalGrapes:
-      grapes.length === 0 ||
-      grapes.some(grape => region && findRegionStyle(region, styleType, grape)),
+    hasRegionalGrapes: hasRegionalGrapes(identity, grapes),
     sweetness,
   };
 }
@@ -63,10 +74,13 @@ function findRegionLevel(names: string[], regionPath: string[]): number {
   return index === -1 ? 0 : regionPath.length - index;
 }
 
+function matchesMainGrape({ grapes, isGrapeOptional }: StyleRule, grape?: Grape): boolean {
+  return grape ? grapes.includes(grape.name) || grapes.includes(grape.label) : isGrapeOptional;
+}
+
 function matchesGrapes(rule: StyleRule, { mainGrape, otherGrapes }: StyleEvidence): boolean {
   return (
-    (rule.grapes.length === 0 ||
-      (mainGrape ? rule.grapes.includes(mainGrape) : rule.isGrapeOptional)) &&
+    (rule.grapes.length === 0 || matchesMainGrape(rule, mainGrape)) &&
     (!rule.isBlend || otherGrapes.length > 0) &&
     (rule.blendedWith.length === 0 || rule.blendedWith.includes(otherGrapes[0] ?? ''))
   );
@@ -97,6 +111,14 @@ function matchesSweetness(rule: StyleRule, { sweetness }: StyleEvidence): boolea
   return !rule.sweetness || sweetness >= TASTE_THRESHOLDS.sweetness[rule.sweetness];
 }
 
+/** An optional grape that the wine does not state is no evidence. */
+function scoreGrape({ grapes }: StyleRule, { mainGrape }: StyleEvidence): number {
+  if (!mainGrape || grapes.length === 0) {
+    return 0;
+  }
+  return grapes.includes(mainGrape.name) ? SPECIFICITY.grape : SPECIFICITY.grapeSynonym;
+}
+
 function scoreOriginAndGrape(rule: StyleRule, evidence: StyleEvidence): number {
   const hasGrape = rule.grapes.length > 0;
   const regionLevel = findRegionLevel(rule.regions, evidence.regionPath);
@@ -106,7 +128,7 @@ function scoreOriginAndGrape(rule: StyleRule, evidence: StyleEvidence): number {
   }
   const areaLevel = regionLevel || findRegionLevel(rule.areas, evidence.regionPath);
   return (
-    (hasGrape ? SPECIFICITY.grape : 0) +
+    scoreGrape(rule, evidence) +
     (areaLevel > 0 ? SPECIFICITY.area + areaLevel * SPECIFICITY.areaLevel : 0) +
     (rule.countries.length > 0 ? SPECIFICITY.country : 0)
   );

@@ -127,3 +127,14 @@ export function findRegionStyle(
   }
   return undefined;
 }
+
+/** Returns the styles of `type` of the smallest region on the path of `region` that has any. */
+export function listNearestStyles(region: Region, type: WineType): RegionStyle[] {
+  for (const name of region.path) {
+    const styles = getRecord(getRegionsByName(), name).styles.filter(style => style.type === type);
+    if (styles.length > 0) {
+      return styles;
+    }
+  }
+  return [];
+}

@@ -10,7 +10,10 @@ export interface StyleRuleCell {
   /** Regions that the grape outranks: a Merlot from the Pays d’Oc is a Merlot. */
   areas?: ListCell;
   countries?: ListCell;
-  /** The main grape. With a trailing `?`, a wine that states no grape matches too. */
+  /**
+   * The main grape. A synonym matches only a wine that is labelled with it.
+   * With a trailing `?`, a wine that states no grape matches too.
+   */
   grapes?: ListCell;
   /** Another grape of a blend. */
   blendedWith?: ListCell;

@@ -53,6 +53,7 @@ export const EUROPE_ROWS: RegionRow[] = [
   ['Geneva|Genève', 'Switzerland', null, ['white', 'Chasselas?'], ['red', 'Pinot Noir?|Gamay?']],
   ['Neuchâtel', 'Switzerland', null, ['white', 'Chasselas?'], ['red', 'Pinot Noir?|Gamay?']],
   ['Lavaux', 'Vaud'],
+  ['Chablais', 'Vaud'],
   ['Ticino|Tessin', 'Switzerland', 'mild', ['red', 'Merlot']],
   ['Graubünden', 'Switzerland', null, ['red', 'Pinot Noir']],
   // Elsewhere in Europe and around the Mediterranean
