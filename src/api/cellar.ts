@@ -1,14 +1,21 @@
 import { applyOperation, readOperationInputs } from '@corklight/core/cellar/applyOperation';
-import type { Operation } from '@corklight/core/cellar/operations';
+import { getAssignedWineId, type Operation } from '@corklight/core/cellar/operations';
 import {
   RECORD_SCHEMAS,
   TABLE_NAMES,
   type RecordBatch,
   type TableName,
+  type Tables,
 } from '@corklight/core/cellar/tables';
+import {
+  winePhotoFileSchema,
+  type WinePhoto,
+  type WinePhotoFile,
+} from '@corklight/core/cellar/winePhotos';
 import { COLLECTIONS } from '@corklight/core/collections';
-import { AppError, BUSY_MESSAGE, hasErrorCode } from '@corklight/core/errors';
+import { AppError, BUSY_MESSAGE } from '@corklight/core/errors';
 import { isPrivateWineId } from '@corklight/core/wine';
+import type { MeteredWrite } from '@corklight/core/writeQuota';
 import { FirebaseError } from 'firebase/app';
 import {
   collection,
@@ -28,9 +35,11 @@ import {
 import compact from 'lodash/compact';
 import omit from 'lodash/omit';
 import { ZodError } from 'zod';
-import { getDocumentReference } from './documents';
+import { fetchDocument, getDocumentReference } from './documents';
+import { getFavoriteId } from './favorites';
 import { getFirebase } from './firebase';
 import { runRequestAs } from './request';
+import { runMeteredRequest, type ChargeQuota } from './writeQuota';
 
 const PAGE_SIZE = 500;
 /** The codes of a commit whose documents were written after the transaction read them. */
@@ -51,11 +60,7 @@ async function readRecords<Name extends TableName>(
 }
 
 /** The rules check this too, but a denial by the rules has no reason to show. */
-async function assertWineExists({ change }: Operation): Promise<void> {
-  const wineId = change.kind === 'create' ? change.fields.wineId : undefined;
-  if (typeof wineId !== 'string') {
-    return;
-  }
+async function assertWineExists(wineId: string): Promise<void> {
   const reference = getDocumentReference(
     isPrivateWineId(wineId) ? COLLECTIONS.privateWines : COLLECTIONS.wines,
     wineId,
@@ -66,27 +71,66 @@ async function assertWineExists({ change }: Operation): Promise<void> {
   }
 }
 
+function writeRecords(
+  transaction: Transaction,
+  inputs: Tables,
+  batch: RecordBatch,
+): MeteredWrite[] {
+  return batch.records.map(record => {
+    const reference = getDocumentReference(batch.table, record.id);
+    const document = { ...omit(record, 'createdAt'), updatedAt: serverTimestamp() };
+    const isCreation = !inputs[batch.table].has(record.id);
+    if (isCreation) {
+      transaction.set(reference, { ...document, createdAt: serverTimestamp() });
+    } else {
+      transaction.update(reference, document);
+    }
+    return { collection: batch.table, id: record.id, isCreation };
+  });
+}
+
+/** Writes the unsynced documents that follow a record: a photo's image, a private wine's favorite. */
+function writeDependents(
+  transaction: Transaction,
+  { userId, change }: Operation,
+  photoBase64: string | null,
+): MeteredWrite[] {
+  const { kind, table, recordId } = change;
+  const fileReference = getDocumentReference(COLLECTIONS.winePhotoFiles, recordId);
+  if (kind === 'setPhoto') {
+    const file = winePhotoFileSchema.parse({ ...change, userId, base64: photoBase64 });
+    transaction.set(fileReference, file);
+    return [{ collection: COLLECTIONS.winePhotoFiles, id: recordId, isCreation: true }];
+  }
+  if (kind === 'delete' && table === COLLECTIONS.winePhotos) {
+    transaction.delete(fileReference);
+  }
+  if (kind === 'delete' && table === COLLECTIONS.privateWines) {
+    transaction.delete(
+      getDocumentReference(COLLECTIONS.favorites, getFavoriteId(userId, recordId)),
+    );
+  }
+  return [];
+}
+
 async function writeOperation(
   transaction: Transaction,
+  chargeQuota: ChargeQuota,
   operation: Operation,
+  photoBase64: string | null,
 ): Promise<RecordBatch[]> {
   const inputs = await readOperationInputs(operation, (table, ids) =>
     readRecords(transaction, table, ids),
   );
-  if (!inputs[operation.change.table].has(operation.change.recordId)) {
-    await assertWineExists(operation);
-  }
   const batches = applyOperation(inputs, operation, Date.now());
-  for (const { table, records } of batches) {
-    for (const record of records) {
-      const reference = getDocumentReference(table, record.id);
-      const document = { ...omit(record, 'createdAt'), updatedAt: serverTimestamp() };
-      if (inputs[table].has(record.id)) {
-        transaction.update(reference, document);
-      } else {
-        transaction.set(reference, { ...document, createdAt: serverTimestamp() });
-      }
+  const writes = batches.flatMap(batch => writeRecords(transaction, inputs, batch));
+  // A repeated operation writes nothing.
+  if (writes.length > 0) {
+    const wineId = getAssignedWineId(operation.change);
+    if (wineId !== null) {
+      await assertWineExists(wineId);
     }
+    chargeQuota(transaction, [...writes, ...writeDependents(transaction, operation, photoBase64)]);
   }
   return [
     ...TABLE_NAMES.map(table => ({ table, records: [...inputs[table].values()] })),
@@ -94,13 +138,20 @@ async function writeOperation(
   ];
 }
 
-function commitOperation(operation: Operation): Promise<RecordBatch[]> {
-  return runRequestAs(operation.userId, async () => {
+/**
+ * Applies `operation` at most once. Resolves to the current state of the records that it concerns.
+ * `photoBase64` is the image of a `setPhoto` change.
+ */
+export function sendOperation(
+  operation: Operation,
+  photoBase64: string | null = null,
+): Promise<RecordBatch[]> {
+  return runMeteredRequest(operation.userId, async chargeQuota => {
     try {
       // The outbox owns the retries. The SDK's would continue after the request's timeout.
       return await runTransaction(
         getFirebase().firestore,
-        transaction => writeOperation(transaction, operation),
+        transaction => writeOperation(transaction, chargeQuota, operation, photoBase64),
         { maxAttempts: 1 },
       );
     } catch (error) {
@@ -118,17 +169,10 @@ function commitOperation(operation: Operation): Promise<RecordBatch[]> {
   });
 }
 
-/** Applies `operation` at most once. Resolves to the current state of the records that it concerns. */
-export async function sendOperation(operation: Operation): Promise<RecordBatch[]> {
-  try {
-    return await commitOperation(operation);
-  } catch (error) {
-    if (!hasErrorCode(error, 'permission-denied')) {
-      throw error;
-    }
-    // The rules also deny a commit that races with another write or with a sign-out.
-    return commitOperation(operation);
-  }
+export function fetchPhotoFile({ id, userId }: WinePhoto): Promise<WinePhotoFile | null> {
+  return runRequestAs(userId, () =>
+    fetchDocument(COLLECTIONS.winePhotoFiles, id, winePhotoFileSchema),
+  );
 }
 
 /** Reads the member's records whose `updatedAt` is at least `minUpdatedAt`, tombstones included. */

@@ -3,7 +3,7 @@ import { formatVintage } from '@corklight/core/vintage';
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { getDevice } from '../device/deviceRegistry';
-import { removeBottles } from '../stores/cellar/edits';
+import { deleteBottles, drinkBottle } from '../stores/cellar/edits';
 import { showErrorToast, showToast } from '../stores/toast';
 
 function createUndoAction(undoChange: () => Promise<unknown>) {
@@ -22,7 +22,7 @@ export function useBottleActions(item: CellarItem) {
   const drink = useMutation({
     mutationFn: async () => {
       const remainingCount = bottle.quantity - 1;
-      const undoDrink = await removeBottles('drink', item);
+      const undoDrink = await drinkBottle(item);
       getDevice().playHaptic('success');
       showToast(remainingCount > 0 ? `Cheers! ${remainingCount} left.` : 'That was the last one.', {
         actions: [createUndoAction(undoDrink), { label: 'Log tasting', onPress: logTasting }],
@@ -36,7 +36,7 @@ export function useBottleActions(item: CellarItem) {
 
   const deletion = useMutation({
     mutationFn: async () => {
-      const undoDelete = await removeBottles('delete', item);
+      const undoDelete = await deleteBottles(bottle, item.wine);
       showToast('Deleted from your cellar', { actions: [createUndoAction(undoDelete)] });
       navigation.goBack();
     },

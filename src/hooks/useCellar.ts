@@ -1,16 +1,14 @@
 import {
   listCellarItems,
   listCollections,
+  listDueItems,
   type CellarItem,
   type CollectionSummary,
 } from '@corklight/core/cellar/cellarItems';
-import {
-  countTriedWines,
-  listJournalEntries,
-  type JournalEntry,
-} from '@corklight/core/cellar/journalEntries';
+import { listJournalEntries, type JournalEntry } from '@corklight/core/cellar/journalEntries';
 import { listChangedIds } from '@corklight/core/cellar/operations';
 import { EMPTY_TABLES, type TableName } from '@corklight/core/cellar/tables';
+import { calculatePeakTriedCount, listTriedWineIds } from '@corklight/core/cellar/triedCount';
 import type { CellarContents } from '@corklight/core/cellar/wineLookup';
 import type { User } from '@corklight/core/account';
 import { calculateTier } from '@corklight/core/tiers';
@@ -64,6 +62,12 @@ export function useCellarItems(): QueryState<CellarItem[]> {
   return useRecordList('cellarBottles', listCellarItems);
 }
 
+/** The entries that are past their best or due this year. Empty until the cellar has loaded. */
+export function useDueBottles(): CellarItem[] {
+  const items = useCellarItems().data;
+  return useMemo(() => listDueItems(items ?? []), [items]);
+}
+
 /** The member's tastings, newest first. */
 export function useJournalEntries(): QueryState<JournalEntry[]> {
   return useRecordList('tastings', listJournalEntries);
@@ -78,7 +82,7 @@ export function useCollections(userId: string): CollectionSummary[] {
 export function useIsPending(recordId: string): boolean {
   return useReplica(({ outbox }) =>
     outbox.some(
-      entry => isPendingEntry(entry) && listChangedIds(entry.operation.change).includes(recordId),
+      entry => isPendingEntry(entry) && listChangedIds(entry.operation).includes(recordId),
     ),
   );
 }
@@ -90,7 +94,14 @@ export function useRefusedEntries(): OutboxEntry[] {
 /** The member's progress including unsent tastings, so that a promotion shows at once. */
 export function useJourney(member: User): Pick<User, 'tier' | 'triedCount'> {
   const tastings = useReplica(state => state.contents.tables.tastings);
-  const localCount = useMemo(() => countTriedWines(tastings), [tastings]);
-  const triedCount = useIsDownloaded('tastings') ? localCount : member.triedCount;
-  return { triedCount, tier: calculateTier(triedCount, member.tier) };
+  const { triedCount, peakCount } = useMemo(() => {
+    const records = [...tastings.values()];
+    return {
+      triedCount: listTriedWineIds(records).length,
+      peakCount: calculatePeakTriedCount(records),
+    };
+  }, [tastings]);
+  return useIsDownloaded('tastings')
+    ? { triedCount, tier: calculateTier(peakCount, member.tier) }
+    : pick(member, 'triedCount', 'tier');
 }

@@ -1,26 +1,50 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useCallback, useRef } from 'react';
-import { confirmAction } from '../stores/dialog';
+import { useRef } from 'react';
+import { confirmAction, showDialog, type DialogButton } from '../stores/dialog';
+import type { FormDraft } from './useFormDraft';
 
-/** Asks before a form with unsaved changes closes. Call the returned function once it is saved. */
-export function useDiscardGuard(hasUnsavedChanges: boolean): () => void {
+const KEEP_DRAFT_BUTTON: DialogButton = { label: 'Keep as a draft', variant: 'primary' };
+const DISCARD_BUTTON: DialogButton = { label: 'Discard', variant: 'danger' };
+const STAY_BUTTON: DialogButton = { label: 'Keep editing', variant: 'secondary' };
+
+function confirmDiscard(): Promise<boolean> {
+  return confirmAction({
+    title: 'Discard your changes?',
+    message: 'What you entered hasn’t been saved.',
+    confirmLabel: DISCARD_BUTTON.label,
+    cancelLabel: STAY_BUTTON.label,
+    isDestructive: true,
+  });
+}
+
+async function confirmLeavingDraft(draft: FormDraft): Promise<boolean> {
+  const buttons = [KEEP_DRAFT_BUTTON, DISCARD_BUTTON, STAY_BUTTON];
+  const buttonIndex = await showDialog({
+    title: 'Finish this later?',
+    message: 'What you entered hasn’t been saved. A draft stays on this phone.',
+    buttons,
+  });
+  const button = buttonIndex === null ? STAY_BUTTON : buttons[buttonIndex];
+  if (button === DISCARD_BUTTON) {
+    draft.closeDraft();
+  }
+  return button !== STAY_BUTTON;
+}
+
+/**
+ * Asks before a form with unsaved changes closes, and offers to keep its `draft`. Call the returned
+ * function once the form is saved.
+ */
+export function useDiscardGuard(hasUnsavedChanges: boolean, draft?: FormDraft): () => void {
   const navigation = useNavigation();
   const isSaved = useRef(false);
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
-    const canLeave =
-      isSaved.current ||
-      (await confirmAction({
-        title: 'Discard your changes?',
-        message: 'What you entered hasn’t been saved.',
-        confirmLabel: 'Discard',
-        cancelLabel: 'Keep editing',
-        isDestructive: true,
-      }));
-    if (canLeave) {
+    if (isSaved.current || (await (draft ? confirmLeavingDraft(draft) : confirmDiscard()))) {
       navigation.dispatch(data.action);
     }
   });
-  return useCallback(() => {
+  return () => {
     isSaved.current = true;
-  }, []);
+    draft?.closeDraft();
+  };
 }

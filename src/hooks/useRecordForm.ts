@@ -7,6 +7,7 @@ import { dismissRefusal } from '../stores/cellar/edits';
 import { showErrorToast } from '../stores/toast';
 import { useReplica } from './useCellar';
 import { useDiscardGuard } from './useDiscardGuard';
+import type { FormDraft } from './useFormDraft';
 
 function useOutboxOperation(operationId: string | undefined) {
   return useReplica(
@@ -37,6 +38,7 @@ export function useEditedRecord<Name extends TableName, Fields>(
 
 interface RecordSaveOptions<Input, Result> {
   hasUnsavedChanges: boolean;
+  draft?: FormDraft;
   refusedOperationId?: string;
   saveInput(input: Input): Promise<Result>;
   onSaved(result: Result, input: Input): void;
@@ -44,7 +46,7 @@ interface RecordSaveOptions<Input, Result> {
 
 /** Saves a form at most once, and asks before it closes with unsaved changes. */
 export function useRecordSave<Input, Result>(options: RecordSaveOptions<Input, Result>) {
-  const markSaved = useDiscardGuard(options.hasUnsavedChanges);
+  const markSaved = useDiscardGuard(options.hasUnsavedChanges, options.draft);
   const refusedOperation = useOutboxOperation(options.refusedOperationId);
   // A second tap can arrive before the render that disables the button.
   const isSubmitted = useRef(false);

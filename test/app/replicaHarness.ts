@@ -10,6 +10,7 @@ import { AppError } from '@corklight/core/errors';
 import uniqueId from 'lodash/uniqueId';
 import { createCacheStorage } from '../../src/stores/cellar/cacheStorage';
 import { createOutboxStorage } from '../../src/stores/cellar/outboxStorage';
+import { createPhotoStorage } from '../../src/stores/cellar/photoStorage';
 import { Replica } from '../../src/stores/cellar/replica';
 import { buildWine } from '../support/catalog';
 import { OWNER_ID } from '../support/cellarRecords';
@@ -39,6 +40,8 @@ export function createFakeServer(initialBatches: RecordBatch[] = []) {
   const server = {
     tables: mergeBatches(EMPTY_TABLES, initialBatches),
     readCount: 0,
+    /** The fields in which every catalog wine differs from the default. */
+    wineOverrides: {},
     async sendOperation(operation: Operation) {
       const readBatches: RecordBatch[] = [];
       const inputs = await readOperationInputs(operation, async (table, ids) => {
@@ -79,6 +82,7 @@ export function createTestDevice(server: ReturnType<typeof createFakeServer>) {
     return new Replica({
       outboxStorage: createOutboxStorage(asyncStorage, userId),
       cacheStorage: createCacheStorage(blobStore, userId),
+      photoStorage: createPhotoStorage(blobStore, userId),
       server: {
         async sendOperation(operation) {
           failIfNetworkIs('offline');
@@ -93,7 +97,7 @@ export function createTestDevice(server: ReturnType<typeof createFakeServer>) {
         },
         async fetchWines(wineIds) {
           failIfNetworkIs('offline');
-          return wineIds.map(id => buildWine({ id }));
+          return wineIds.map(id => buildWine({ id, ...server.wineOverrides }));
         },
       },
     });

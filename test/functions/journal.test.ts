@@ -121,6 +121,32 @@ test('a tier is kept when the count falls', async () => {
   expect(await readJourney()).toMatchObject({ tier: 'intermediate', triedCount: 9 });
 });
 
+describe('with nine tried wines', () => {
+  let tastings;
+
+  beforeEach(async () => {
+    tastings = await storeTastings(...times(9, index => ({ wineId: `wine-${index}` })));
+    await recountJourney(userId);
+  });
+
+  test('a tenth that is deleted before its first event still promotes', async () => {
+    await logTastings({ isDeleted: true });
+    expect(await readJourney()).toMatchObject({ tier: 'intermediate', triedCount: 9 });
+  });
+
+  test('a relinked tasting does not count as a tenth', async () => {
+    const [tasting] = await storeTastings({ ...tastings[0], wineId: 'full' });
+    await reconcileTasting(userId, tasting.id);
+    expect(await readJourney()).toMatchObject({ tier: 'beginner', triedCount: 9 });
+  });
+
+  test('relinking a tasting to another tried wine leaves eight', async () => {
+    const [tasting] = await storeTastings({ ...tastings[0], wineId: 'wine-1' });
+    await handleTastingWrite(tasting, 'wine-0');
+    expect((await readJourney()).triedCount).toBe(8);
+  });
+});
+
 describe('the palate', () => {
   test('does not stall on steps that round to zero', async () => {
     await logTastings(...times(3, () => ({ wineId: 'similar' })));

@@ -1,3 +1,4 @@
+import { buildQuotaCharge } from '@corklight/core/writeQuota';
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 import {
   collection,
@@ -5,12 +6,15 @@ import {
   doc,
   getDoc,
   getDocs,
+  increment,
   query,
   serverTimestamp,
   setDoc,
   updateDoc,
   where,
+  writeBatch,
 } from 'firebase/firestore';
+import memoize from 'lodash/memoize';
 import {
   buildBottle,
   buildCollection,
@@ -19,7 +23,7 @@ import {
   buildTasting,
   OWNER_ID,
 } from '../support/cellarRecords';
-import { createRulesEnvironment } from '../support/rules';
+import { createRulesEnvironment, writeAsMember } from '../support/rules';
 
 const BUILDERS = {
   cellarCollections: buildCollection,
@@ -32,6 +36,8 @@ let environment;
 let owner;
 let other;
 
+const getDatabase = memoize(userId => environment.authenticatedContext(userId).firestore());
+
 async function seedRecord(table, record) {
   await environment.withSecurityRulesDisabled(context =>
     setDoc(doc(context.firestore(), table, record.id), record),
@@ -39,18 +45,18 @@ async function seedRecord(table, record) {
   return record.id;
 }
 
-function createRecord(table, overrides, database = owner) {
+function createRecord(table, overrides, userId = OWNER_ID) {
   const record = {
     ...BUILDERS[table](),
     createdAt: serverTimestamp(),
     updatedAt: serverTimestamp(),
     ...overrides,
   };
-  return setDoc(doc(database, table, record.id), record);
+  return writeAsMember(userId, 'set', doc(getDatabase(userId), table, record.id), record);
 }
 
-function updateRecord(table, id, fields, database = owner) {
-  return updateDoc(doc(database, table, id), {
+function updateRecord(table, id, fields, userId = OWNER_ID) {
+  return writeAsMember(userId, 'update', doc(getDatabase(userId), table, id), {
     isEdited: true,
     updatedAt: serverTimestamp(),
     ...fields,
@@ -59,8 +65,8 @@ function updateRecord(table, id, fields, database = owner) {
 
 beforeAll(async () => {
   environment = await createRulesEnvironment();
-  owner = environment.authenticatedContext(OWNER_ID).firestore();
-  other = environment.authenticatedContext('other').firestore();
+  owner = getDatabase(OWNER_ID);
+  other = getDatabase('other');
   await Promise.all([
     seedRecord('users', {
       id: OWNER_ID,
@@ -112,8 +118,8 @@ describe.each(Object.keys(BUILDERS))('%s', table => {
     ],
     ['a read by another member', () => getDoc(doc(other, table, id))],
     ['a list by another member', () => listRecords(other)],
-    ['a record created for another member', () => createRecord(table, {}, other)],
-    ['an edit by another member', () => updateRecord(table, id, { userId: 'other' }, other)],
+    ['a record created for another member', () => createRecord(table, {}, 'other')],
+    ['an edit by another member', () => updateRecord(table, id, { userId: 'other' }, 'other')],
     ['a deletion without a tombstone', () => deleteDoc(doc(owner, table, id))],
     ['an import mark from the client', () => createRecord(table, { importId: 'import' })],
     ['the removal of an import mark', () => updateRecord(table, id, { importId: null })],
@@ -131,6 +137,9 @@ test.each([
       quantity: 999,
       vintage: 2015,
       price: 12.5,
+      valuation: 40,
+      currency: 'EUR',
+      drunkOn: Array(200).fill('2026-03-01'),
       drinkFrom: 2020,
       drinkBy: 2035,
       purchaseDate: '2024-02-29',
@@ -138,7 +147,16 @@ test.each([
       wineId: 'private-own',
     },
   ],
-  ['tastings', { notes: '🍷\n'.repeat(1000), wineId: 'private-own' }],
+  [
+    'tastings',
+    {
+      notes: '🍷\n'.repeat(1000),
+      flavors: Array(12).fill('🍷'.repeat(40)),
+      dislikeReason: 'thin',
+      vintage: 2015,
+      wineId: 'private-own',
+    },
+  ],
   ['privateWines', { grapes: ['Merlot'], abv: 13.5 }],
 ])('%s accepts values at their limits (%#)', (table, fields) =>
   assertSucceeds(createRecord(table, fields)),
@@ -161,11 +179,18 @@ test.each([
   ['cellarBottles', { vintage: '2015' }],
   ['cellarBottles', { price: -1 }],
   ['cellarBottles', { sizeMl: 0 }],
+  ['cellarBottles', { valuation: -1 }],
+  ['cellarBottles', { currency: 'euro' }],
+  ['cellarBottles', { drunkOn: ['yesterday'] }],
+  ['cellarBottles', { deletedQuantity: -1 }],
+  ['cellarBottles', { operationIds: ['first', 'second'] }],
   ['cellarBottles', { drinkBy: 30 }],
   ['cellarBottles', { purchaseDate: '01/03/2026' }],
   ['tastings', { rating: 0 }],
   ['tastings', { rating: 4.5 }],
   ['tastings', { body: 5.1 }],
+  ['tastings', { dislikeReason: 'boring' }],
+  ['tastings', { flavors: Array(13).fill('fig') }],
   ['tastings', { body: 3.25 }],
   ['tastings', { tastedOn: '2026-02-30' }],
   ['tastings', { wineId: 'private-foreign' }],
@@ -186,9 +211,48 @@ test('a bottle cannot be moved to another member’s collection', async () => {
   await assertFails(updateRecord('cellarBottles', id, { collectionId: 'foreign' }));
 });
 
-test('the wine of a tasting cannot change', async () => {
-  const id = await seedRecord('tastings', buildTasting());
-  await assertFails(updateRecord('tastings', id, { wineId: 'second-wine' }));
+describe.each(['cellarBottles', 'tastings'])('relinking a record of %s', table => {
+  const relinkRecord = async wineId =>
+    updateRecord(table, await seedRecord(table, BUILDERS[table]()), { wineId });
+
+  test.each(['second-wine', 'private-own'])('to %s is allowed', wineId =>
+    assertSucceeds(relinkRecord(wineId)),
+  );
+
+  test.each(['missing', 'private-foreign'])('to %s is denied', wineId =>
+    assertFails(relinkRecord(wineId)),
+  );
+});
+
+test('the costliest commit stays within the expression limit', async () => {
+  const source = buildBottle({
+    wineId: 'private-own',
+    vintage: 2015,
+    price: 12.5,
+    valuation: 40,
+    currency: 'EUR',
+    drinkFrom: 2020,
+    drinkBy: 2035,
+    purchaseDate: '2024-02-29',
+    location: '🍷'.repeat(100),
+    note: '🍷'.repeat(2000),
+  });
+  await seedRecord('cellarBottles', source);
+  const times = { createdAt: serverTimestamp(), updatedAt: serverTimestamp() };
+  const newCollection = buildCollection(times);
+  const writes = [
+    ['cellarCollections', newCollection],
+    ['cellarBottles', { ...source, ...times, id: 'split', collectionId: newCollection.id }],
+    ['cellarBottles', { ...source, quantity: 1, updatedAt: serverTimestamp() }],
+  ];
+  const charge = buildQuotaCharge(
+    OWNER_ID,
+    writes.map(([table, { id }]) => ({ collection: table, id, isCreation: id !== source.id })),
+    { increment, serverTimestamp },
+  );
+  const batch = writeBatch(owner).set(doc(owner, 'writeQuotas', OWNER_ID), charge, { merge: true });
+  writes.forEach(([table, record]) => batch.set(doc(owner, table, record.id), record));
+  await assertSucceeds(batch.commit());
 });
 
 test.each([
@@ -206,13 +270,7 @@ test('an undo restores a bottle that was drunk', async () => {
 });
 
 test('a member whose account is being deleted cannot write', () =>
-  assertFails(
-    createRecord(
-      'tastings',
-      { userId: 'leaving' },
-      environment.authenticatedContext('leaving').firestore(),
-    ),
-  ));
+  assertFails(createRecord('tastings', { userId: 'leaving' }, 'leaving')));
 
 test.each([{ tier: 'expert' }, { triedCount: 30 }, { tokenBalance: 100 }])(
   'only the server writes %j',

@@ -6,6 +6,7 @@ import {
   type Tasting,
 } from '@corklight/core/cellar/records';
 import type { SyncedRecord } from '@corklight/core/cellar/syncedRecord';
+import { getWinePhotoId, type WinePhoto } from '@corklight/core/cellar/winePhotos';
 import type { PrivateWine } from '@corklight/core/privateWine';
 
 export const OWNER_ID = 'owner';
@@ -48,11 +49,15 @@ export function buildBottle(overrides: Partial<CellarBottle> = {}): CellarBottle
     isNonVintage: false,
     sizeMl: 750,
     price: null,
+    valuation: null,
+    currency: null,
     location: '',
     drinkFrom: null,
     drinkBy: null,
     purchaseDate: null,
     note: '',
+    drunkOn: [],
+    deletedQuantity: 0,
     ...overrides,
   };
 }
@@ -67,6 +72,8 @@ export function buildTasting(overrides: Partial<Tasting> = {}): Tasting {
     isNonVintage: false,
     notes: '',
     tastedOn: '2026-03-01',
+    flavors: [],
+    dislikeReason: null,
     ...overrides,
   };
 }
@@ -88,4 +95,9 @@ export function buildPrivateWine(overrides: Partial<PrivateWine> = {}): PrivateW
     isTasteEstimated: true,
     ...overrides,
   };
+}
+
+export function buildWinePhoto(overrides: Partial<WinePhoto> = {}): WinePhoto {
+  const photo = { ...buildMetadata(), wineId: 'wine', fileId: randomUUID(), ...overrides };
+  return { ...photo, id: getWinePhotoId(photo.userId, photo.wineId) };
 }

@@ -1,6 +1,6 @@
 import { buildBottle, buildCollection, OWNER_ID } from '../../../test/support/cellarRecords';
 import { applyOperation } from './applyOperation';
-import { buildBottleAddition, buildBottleMove } from './changes';
+import { buildBottleAddition, buildBottleMove, buildRelink } from './changes';
 import { bottleFieldsSchema, getDefaultCollectionId } from './records';
 import { EMPTY_TABLES, listLiveRecords, mergeBatches } from './tables';
 
@@ -50,6 +50,44 @@ test('undoing a deletion restores the quantity', () => {
   const undo = buildChange('undoDelete', { undoneOperationId: '0' });
   expect(applyChanges(createTables(), buildChange('delete'), undo)).toMatchObject([
     { quantity: 3 },
+  ]);
+});
+
+test('undoing a partial deletion restores the bottles that it removed', () => {
+  const deletion = buildChange('delete', { seenQuantity: 1 });
+  const undo = { ...deletion, kind: 'undoDelete', undoneOperationId: '0' };
+  expect(applyChanges(createTables(), deletion, undo)).toMatchObject([{ quantity: 3 }]);
+});
+
+test('two devices that delete and undo restore the bottles once', () => {
+  const deletion = buildChange('delete', { seenQuantity: 3 });
+  const undos = ['0', '1'].map(undoneOperationId => ({
+    ...deletion,
+    kind: 'undoDelete',
+    undoneOperationId,
+  }));
+  expect(applyChanges(createTables(), deletion, deletion, ...undos)).toMatchObject([
+    { quantity: 3 },
+  ]);
+});
+
+test('undoing one of two drinks on a day keeps the date of the other', () => {
+  const drink = buildChange('drink', { drunkOn: '2026-03-01' });
+  const undo = { ...drink, kind: 'undoDrink', undoneOperationId: '1' };
+  expect(applyChanges(createTables(), drink, drink, undo)).toMatchObject([
+    { quantity: 2, drunkOn: ['2026-03-01'] },
+  ]);
+});
+
+test('splitting an entry does not copy the dates on which it was drunk', () => {
+  const tables = createTables([{ ...bottle, drunkOn: ['2026-03-01'] }]);
+  expect(moveToGifts(tables, 1).flatMap(({ drunkOn }) => drunkOn)).toEqual(['2026-03-01']);
+});
+
+test('relinking changes only the wine', () => {
+  const tables = createTables([{ ...bottle, quantity: 9, note: 'Gift' }]);
+  expect(applyChanges(tables, buildRelink(bottle, 'other'))).toMatchObject([
+    { wineId: 'other', quantity: 9, note: 'Gift' },
   ]);
 });
 

@@ -1,15 +1,15 @@
 import pick from 'lodash/pick';
 import uniq from 'lodash/uniq';
 import { AppError } from '../errors';
-import { formatCount } from '../text';
+import { applyBottleChange } from './applyBottleChange';
 import { listChangedIds, type Change, type Operation } from './operations';
+import { DEFAULT_COLLECTION_NAME, getDefaultCollectionId, type CellarBottle } from './records';
 import {
-  DEFAULT_COLLECTION_NAME,
-  getDefaultCollectionId,
-  MAX_QUANTITY,
-  type CellarBottle,
-} from './records';
-import { MAX_OPERATION_IDS, type SyncedRecord } from './syncedRecord';
+  createMetadata,
+  MAX_OPERATION_IDS,
+  requireLiveRecord,
+  type SyncedRecord,
+} from './syncedRecord';
 import {
   EMPTY_TABLES,
   mergeBatches,
@@ -20,62 +20,12 @@ import {
   type Tables,
 } from './tables';
 
-function createMetadata(id: string, userId: string, now: number): SyncedRecord {
-  return {
-    id,
-    userId,
-    isDeleted: false,
-    importId: null,
-    isEdited: true,
-    operationIds: [],
-    createdAt: now,
-    updatedAt: now,
-  };
-}
-
-function requireLiveRecord<Item extends SyncedRecord>(record: Item | undefined): Item {
-  if (!record) {
-    throw new AppError('not-found', 'It isn’t in your account.');
-  }
-  if (record.isDeleted) {
-    throw new AppError('not-found', 'It was already removed, perhaps on another device.');
-  }
-  return record;
-}
-
-/** A bottle whose quantity reaches 0 becomes a tombstone. */
-function adjustQuantity(bottle: CellarBottle, delta: number): CellarBottle {
-  const quantity = bottle.quantity + delta;
-  if (quantity < 0) {
-    const remainder = formatCount(bottle.quantity, 'bottle');
-    throw new AppError('failed-precondition', `You have only ${remainder} of it left.`);
-  }
-  if (quantity > MAX_QUANTITY) {
-    throw new AppError('failed-precondition', `One entry holds at most ${MAX_QUANTITY} bottles.`);
-  }
-  return { ...bottle, quantity, isDeleted: quantity === 0 };
-}
-
-function undoChange(tables: Tables, change: Extract<Change, { undoneOperationId: string }>) {
-  const bottle = tables.cellarBottles.get(change.recordId);
-  // The undone operation is absent if it was refused.
-  if (!bottle?.operationIds.includes(change.undoneOperationId)) {
-    return [];
-  }
-  if (change.kind === 'undoDelete') {
-    return [{ ...bottle, isDeleted: bottle.quantity === 0 }];
-  }
-  const wasDeletedExplicitly = bottle.isDeleted && bottle.quantity > 0;
-  return [{ ...adjustQuantity(bottle, 1), isDeleted: wasDeletedExplicitly }];
-}
-
-function deleteRecord(tables: Tables, { userId, change }: Operation): SyncedRecord[] {
+function deleteRecord(record: SyncedRecord | undefined, { userId, change }: Operation) {
   if (change.recordId === getDefaultCollectionId(userId)) {
     throw new AppError('failed-precondition', `“${DEFAULT_COLLECTION_NAME}” can’t be deleted.`);
   }
-  const record = tables[change.table].get(change.recordId);
-  // A bottle can be restored, so its tombstone must record the operation to skip a repeat of it.
-  const isFinal = record?.isDeleted && change.table !== 'cellarBottles';
+  // A photo can be set again, so its tombstone must record the operation to skip a repeat of it.
+  const isFinal = record?.isDeleted && change.table !== 'winePhotos';
   return !record || isFinal ? [] : [{ ...record, isDeleted: true }];
 }
 
@@ -83,37 +33,19 @@ function deleteRecord(tables: Tables, { userId, change }: Operation): SyncedReco
 function calculateRecords(tables: Tables, operation: Operation, now: number): SyncedRecord[] {
   const { userId, change } = operation;
   const record = tables[change.table].get(change.recordId);
-  const bottle = tables.cellarBottles.get(change.recordId);
-  switch (change.kind) {
-    case 'create':
-      return record ? [] : [{ ...change.fields, ...createMetadata(change.recordId, userId, now) }];
-    case 'update': {
-      const current = change.quantityDelta
-        ? adjustQuantity(requireLiveRecord(bottle), change.quantityDelta)
-        : requireLiveRecord(record);
-      return [{ ...current, ...pick(change.fields, change.changedKeys) }];
-    }
-    case 'delete':
-      return deleteRecord(tables, operation);
-    case 'drink':
-      return [adjustQuantity(requireLiveRecord(bottle), -1)];
-    case 'undoDrink':
-    case 'undoDelete':
-      return undoChange(tables, change);
-    case 'move': {
-      const source = requireLiveRecord(bottle);
-      const target = tables.cellarBottles.get(change.targetId) ?? {
-        ...source,
-        ...createMetadata(change.targetId, userId, now),
-        collectionId: change.collectionId,
-        quantity: 0,
-      };
-      return [
-        adjustQuantity(source, -change.count),
-        adjustQuantity(requireLiveRecord(target), change.count),
-      ];
-    }
+  const metadata = createMetadata(change.recordId, userId, now);
+  if (change.kind === 'create') {
+    return record ? [] : [{ ...change.fields, ...metadata }];
   }
+  if (change.kind === 'setPhoto') {
+    return [{ ...(record ?? metadata), ...pick(change, 'wineId', 'fileId'), isDeleted: false }];
+  }
+  if (change.table === 'cellarBottles') {
+    return applyBottleChange(tables.cellarBottles, { ...operation, change }, now);
+  }
+  return change.kind === 'update'
+    ? [{ ...requireLiveRecord(record), ...pick(change.fields, change.changedKeys) }]
+    : deleteRecord(record, operation);
 }
 
 /** Validates `records` and marks them as written by `operationId`. */
@@ -144,9 +76,9 @@ function calculateBatch<Name extends TableName>(
   operation: Operation,
   now: number,
 ): RecordBatch<Name> {
-  const isApplied = tables[table]
-    .get(operation.change.recordId)
-    ?.operationIds.includes(operation.id);
+  const isApplied = listChangedIds(operation).some(id =>
+    tables[table].get(id)?.operationIds.includes(operation.id),
+  );
   const records = isApplied ? [] : calculateRecords(tables, operation, now);
   return createBatch(table, records, operation.id, now);
 }
@@ -194,7 +126,7 @@ export async function readOperationInputs(
   readRecords: (table: TableName, ids: string[]) => Promise<RecordBatch>,
 ): Promise<Tables> {
   const { table } = operation.change;
-  const changedRecords = await readRecords(table, listChangedIds(operation.change));
+  const changedRecords = await readRecords(table, listChangedIds(operation));
   const tables = mergeBatches(EMPTY_TABLES, [changedRecords]);
   if (table !== 'cellarBottles') {
     return tables;

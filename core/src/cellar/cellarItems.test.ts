@@ -3,21 +3,29 @@ import { buildBottle } from '../../../test/support/cellarRecords';
 import { formatVintage } from '../vintage';
 import {
   calculateTotals,
+  createCellarItem,
   EMPTY_CELLAR_FILTER,
   filterCellarItems,
+  listDueItems,
   sortCellarItems,
 } from './cellarItems';
+import { EMPTY_TABLES } from './tables';
 
 const wine = buildWine({ wineryName: 'Château Bel Air', name: 'Bordeaux' });
 
 function buildItems(...bottleOverrides) {
-  return bottleOverrides
-    .map(buildBottle)
-    .map(bottle => ({ id: bottle.id, bottle, wine, collectionId: bottle.collectionId }));
+  const contents = {
+    tables: EMPTY_TABLES,
+    wines: new Map([
+      ['wine', wine],
+      ['rose', buildWine({ type: 'rose' })],
+    ]),
+  };
+  return bottleOverrides.map(overrides => createCellarItem(contents, buildBottle(overrides), 2026));
 }
 
 const filterBottles = (items, filter) =>
-  filterCellarItems(items, { ...EMPTY_CELLAR_FILTER, ...filter }, 2026).map(item => item.bottle);
+  filterCellarItems(items, { ...EMPTY_CELLAR_FILTER, ...filter }).map(item => item.bottle);
 const sortBottles = (items, order) => sortCellarItems(items, order).map(item => item.bottle);
 
 test('"Rack B" finds only the bottles in Rack B', () => {
@@ -38,12 +46,31 @@ test('a search ignores accents and word order', () => {
   expect(filterBottles(items, { text: '2015 chateau' })).toMatchObject([{ vintage: 2015 }]);
 });
 
-test('"Ready to drink" keeps the bottles whose window has opened', () => {
-  const items = buildItems({ drinkFrom: 2026 }, { drinkFrom: 2027 }, { drinkBy: 2020 }, {});
-  expect(filterBottles(items, { isReadyOnly: true })).toMatchObject([
-    { drinkFrom: 2026 },
-    { drinkBy: 2020 },
+test('a type chip keeps the wines of its type', () => {
+  expect(filterBottles(buildItems({}, { wineId: 'rose' }), { type: 'rose' })).toMatchObject([
+    { wineId: 'rose' },
   ]);
+});
+
+describe('in 2026', () => {
+  const items = buildItems(
+    { drinkFrom: 2030, drinkBy: 2040 },
+    ...[2035, 2016, 2026, 2024].map(drinkBy => ({ drinkFrom: 2010, drinkBy })),
+  );
+
+  test('"Ready" leaves out a bottle that was due in 2016', () => {
+    expect(filterBottles(items, { status: 'ready' })).toMatchObject([{ drinkBy: 2035 }]);
+  });
+
+  test('a sort by window runs from past its best to hold', () => {
+    expect(sortBottles(items, 'window').map(bottle => bottle.drinkBy)).toEqual([
+      2016, 2024, 2026, 2035, 2040,
+    ]);
+  });
+
+  test('the due bottles start with the one most worth opening', () => {
+    expect(listDueItems(items).map(item => item.bottle.drinkBy)).toEqual([2026, 2024, 2016]);
+  });
 });
 
 test('a sort by vintage keeps NV and unknown bottles, after the years', () => {

@@ -2,8 +2,14 @@ import orderBy from 'lodash/orderBy';
 import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
 import { formatVintage } from '../vintage';
-import type { WineSummary } from '../wine';
-import { getDrinkStatus, isReadyToDrink } from './drinkWindow';
+import { formatWineTitle, type WineSummary, type WineType } from '../wine';
+import {
+  calculateDrinkWindow,
+  DRINK_STATUSES,
+  isDue,
+  type DrinkStatus,
+  type DrinkWindow,
+} from './drinkWindow';
 import {
   DEFAULT_COLLECTION_NAME,
   getDefaultCollectionId,
@@ -20,20 +26,30 @@ export interface CellarItem {
   wine: WineSummary;
   /** The live collection that holds the bottle. */
   collectionId: string;
+  window: DrinkWindow;
 }
 
-export function createCellarItem(contents: CellarContents, bottle: CellarBottle): CellarItem {
+export function createCellarItem(
+  contents: CellarContents,
+  bottle: CellarBottle,
+  currentYear = new Date().getFullYear(),
+): CellarItem {
+  const wine = getRecordWine(contents, bottle.wineId);
   return {
     id: bottle.id,
     bottle,
-    wine: getRecordWine(contents, bottle.wineId),
+    wine,
     collectionId: resolveCollectionId(contents.tables.cellarCollections, bottle),
+    window: calculateDrinkWindow(bottle, wine, currentYear),
   };
 }
 
-export function listCellarItems(contents: CellarContents): CellarItem[] {
+export function listCellarItems(
+  contents: CellarContents,
+  currentYear = new Date().getFullYear(),
+): CellarItem[] {
   return listLiveRecords(contents.tables.cellarBottles).map(bottle =>
-    createCellarItem(contents, bottle),
+    createCellarItem(contents, bottle, currentYear),
   );
 }
 
@@ -51,28 +67,32 @@ export function listCollections(
   ];
 }
 
+/** A null field keeps every bottle. */
 export interface CellarFilter {
   text: string;
-  /** Null for all collections. */
   collectionId: string | null;
-  isReadyOnly: boolean;
+  type: WineType | null;
+  /** `due` is both "Past its best" and "Drink this year". */
+  status: DrinkStatus | 'due' | null;
 }
 
 export const EMPTY_CELLAR_FILTER: CellarFilter = {
   text: '',
   collectionId: null,
-  isReadyOnly: false,
+  type: null,
+  status: null,
 };
 
-export function filterCellarItems(
-  items: CellarItem[],
-  filter: CellarFilter,
-  currentYear: number,
-): CellarItem[] {
+function hasStatus({ window }: CellarItem, status: NonNullable<CellarFilter['status']>): boolean {
+  return status === 'due' ? isDue(window.status) : window.status === status;
+}
+
+export function filterCellarItems(items: CellarItem[], filter: CellarFilter): CellarItem[] {
   const candidates = items.filter(
     item =>
       (filter.collectionId === null || item.collectionId === filter.collectionId) &&
-      (!filter.isReadyOnly || isReadyToDrink(getDrinkStatus(item.bottle, currentYear))),
+      (filter.type === null || item.wine.type === filter.type) &&
+      (filter.status === null || hasStatus(item, filter.status)),
   );
   return filterByText(
     candidates,
@@ -82,19 +102,40 @@ export function filterCellarItems(
   );
 }
 
+type SortKey = (item: CellarItem) => number | string;
+
+const getRecencyKey: SortKey = ({ bottle }) => -bottle.createdAt;
+
 /** Ascending sort keys. An unknown value sorts last, and NV after every year. */
 const SORT_KEYS = {
-  recent: ({ bottle }) => -bottle.createdAt,
-  name: ({ wine }) => normalizeCached(wine.name),
-  vintage: ({ bottle }) => bottle.vintage ?? (bottle.isNonVintage ? Number.MAX_VALUE : Infinity),
-  drinkBy: ({ bottle }) => bottle.drinkBy ?? Infinity,
-  price: ({ bottle }) => -(bottle.price ?? -Infinity),
-  quantity: ({ bottle }) => -bottle.quantity,
-} satisfies Record<string, (item: CellarItem) => number | string>;
+  window: [
+    ({ window }) => DRINK_STATUSES.indexOf(window.status),
+    ({ window }) => (window.status === 'hold' ? window.fromYear : window.byYear),
+    getRecencyKey,
+  ],
+  recent: [getRecencyKey],
+  name: [({ wine }) => normalizeCached(formatWineTitle(wine))],
+  vintage: [({ bottle }) => bottle.vintage ?? (bottle.isNonVintage ? Number.MAX_VALUE : Infinity)],
+  drinkBy: [({ bottle }) => bottle.drinkBy ?? Infinity],
+  price: [({ bottle }) => -(bottle.price ?? -Infinity)],
+  quantity: [({ bottle }) => -bottle.quantity],
+} satisfies Record<string, SortKey[]>;
 export type CellarSortOrder = keyof typeof SORT_KEYS;
 
 export function sortCellarItems(items: CellarItem[], order: CellarSortOrder): CellarItem[] {
-  return orderBy(items, [SORT_KEYS[order], item => item.id]);
+  return orderBy(items, [...SORT_KEYS[order], item => item.id]);
+}
+
+/** The bottles to open first: this year's, then those most recently past their best. */
+export function listDueItems(items: CellarItem[]): CellarItem[] {
+  return orderBy(
+    items.filter(item => hasStatus(item, 'due')),
+    [({ window }) => -window.byYear, 'id'],
+  );
+}
+
+export function countBottles(items: readonly CellarItem[]): number {
+  return sumBy(items, ({ bottle }) => bottle.quantity);
 }
 
 export function calculateTotals(items: CellarItem[]) {

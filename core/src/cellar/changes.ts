@@ -1,8 +1,16 @@
 import isEqual from 'lodash/isEqual';
-import isMatch from 'lodash/isMatch';
+import omit from 'lodash/omit';
 import union from 'lodash/union';
-import type { Change } from './operations';
-import { bottleFieldsSchema, MAX_QUANTITY, type BottleFields, type CellarBottle } from './records';
+import without from 'lodash/without';
+import { canMergeInto, type CountConflict } from './applyBottleChange';
+import type { Change, ChangeOfKind } from './operations';
+import {
+  bottleFieldsSchema,
+  tastingFieldsSchema,
+  type BottleFields,
+  type CellarBottle,
+  type Tasting,
+} from './records';
 import {
   listLiveRecords,
   type RecordByTable,
@@ -24,7 +32,7 @@ export function buildUpdate<Name extends TableName>(
   table: Name,
   original: RecordByTable[Name],
   fields: RecordFields<Name>,
-): Extract<Change, { kind: 'update' }> {
+): ChangeOfKind<'update'> {
   const changedKeys = listChangedKeys(original, fields);
   return { kind: 'update', table, recordId: original.id, fields, changedKeys };
 }
@@ -33,20 +41,16 @@ export function buildBottleUpdate(original: CellarBottle, fields: BottleFields):
   const update = buildUpdate('cellarBottles', original, fields);
   return {
     ...update,
-    changedKeys: update.changedKeys.filter(key => key !== 'quantity'),
+    // Only drinking changes `drunkOn`.
+    fields: omit(fields, 'drunkOn'),
+    changedKeys: without(update.changedKeys, 'quantity', 'drunkOn'),
     quantityDelta: fields.quantity - original.quantity,
   };
 }
 
-/** Finds a bottle that differs from `fields` only in quantity, and has capacity for that quantity. */
 function findEquivalentBottle(tables: Tables, fields: BottleFields): CellarBottle | undefined {
-  const { quantity, ...details } = bottleFieldsSchema.parse(fields);
-  return listLiveRecords(tables.cellarBottles).find(
-    bottle =>
-      bottle.wineId === details.wineId &&
-      bottle.quantity + quantity <= MAX_QUANTITY &&
-      isMatch(bottle, details),
-  );
+  const validFields = bottleFieldsSchema.parse(fields);
+  return listLiveRecords(tables.cellarBottles).find(bottle => canMergeInto(bottle, validFields));
 }
 
 /** Raises the quantity of an equivalent bottle, or creates the bottle `newId`. */
@@ -65,9 +69,27 @@ export function buildBottleAddition(tables: Tables, fields: BottleFields, newId:
     : { kind: 'create', table, recordId: newId, fields };
 }
 
-/** Whether `change` adds its form's whole quantity. An edit adds less, since a bottle has at least 1. */
-export function isBottleAddition(change: Extract<Change, { fields: unknown }>): boolean {
-  return change.kind === 'create' || change.quantityDelta === change.fields.quantity;
+export function buildRelink(record: CellarBottle | Tasting, wineId: string): Change {
+  return 'rating' in record
+    ? buildUpdate('tastings', record, { ...tastingFieldsSchema.parse(record), wineId })
+    : buildBottleUpdate(record, { ...bottleFieldsSchema.parse(record), wineId });
+}
+
+export function buildBottleDeletion({ id, quantity }: CellarBottle) {
+  return { kind: 'delete', table: 'cellarBottles', recordId: id, seenQuantity: quantity } as const;
+}
+
+/** Repeats an edit whose count conflicted, with the count that the member then chose. */
+export function buildCountResolution(
+  change: ChangeOfKind<'update'>,
+  { storedQuantity }: CountConflict,
+  quantity: number,
+): Change {
+  return {
+    ...change,
+    fields: { ...change.fields, quantity },
+    quantityDelta: quantity - storedQuantity,
+  };
 }
 
 export interface BottleMove {

@@ -1,32 +1,86 @@
-import type { BottleFields } from './records';
+import { getWineStyle, type StyledWine } from '../knowledge/resolveStyle';
+import type { CellarBottle } from './records';
 
-type DrinkWindow = Pick<BottleFields, 'drinkFrom' | 'drinkBy'>;
+/** Most urgent first. */
+export const DRINK_STATUSES = ['pastBest', 'thisYear', 'ready', 'hold'] as const;
+export type DrinkStatus = (typeof DRINK_STATUSES)[number];
 
-export type DrinkStatus = 'unknown' | 'early' | 'ready' | 'overdue';
+export const DRINK_STATUS_LABELS: Record<DrinkStatus, string> = {
+  pastBest: 'Past its best',
+  thisYear: 'Drink this year',
+  ready: 'Ready',
+  hold: 'Hold',
+};
 
-/** Both years of the window are inclusive. */
-export function getDrinkStatus(
-  { drinkFrom, drinkBy }: DrinkWindow,
+export interface DrinkWindow {
+  /** Both years are inclusive. */
+  fromYear: number;
+  byYear: number;
+  status: DrinkStatus;
+  /** Whether the year that decides `status` comes from the style instead of the member. */
+  isEstimated: boolean;
+}
+
+export type DatedBottle = Pick<
+  CellarBottle,
+  'vintage' | 'drinkFrom' | 'drinkBy' | 'purchaseDate' | 'createdAt'
+>;
+type WindowYears = Pick<DrinkWindow, 'fromYear' | 'byYear'>;
+
+function estimateYears(bottle: DatedBottle, wine: StyledWine): WindowYears {
+  const { readyFrom, bestBy } = getWineStyle(wine).keepingYears;
+  if (bottle.vintage !== null) {
+    return { fromYear: bottle.vintage + readyFrom, byYear: bottle.vintage + bestBy };
+  }
+  // A bottle of unknown age is taken to be ready when it is bought.
+  const purchaseYear = bottle.purchaseDate
+    ? Number(bottle.purchaseDate.slice(0, 4))
+    : new Date(bottle.createdAt).getFullYear();
+  return { fromYear: purchaseYear, byYear: purchaseYear + Math.max(1, bestBy - readyFrom) };
+}
+
+/** Estimates each year that the member left out, without contradicting the other. */
+function completeYears(bottle: DatedBottle, wine: StyledWine): WindowYears {
+  const { drinkFrom, drinkBy } = bottle;
+  if (drinkFrom !== null && drinkBy !== null) {
+    return { fromYear: drinkFrom, byYear: drinkBy };
+  }
+  const estimate = estimateYears(bottle, wine);
+  const fromYear = drinkFrom ?? Math.min(estimate.fromYear, drinkBy ?? Infinity);
+  const delayYears = Math.max(0, fromYear - estimate.fromYear);
+  return { fromYear, byYear: drinkBy ?? estimate.byYear + delayYears };
+}
+
+function getDrinkStatus({ fromYear, byYear }: WindowYears, currentYear: number): DrinkStatus {
+  if (currentYear >= byYear) {
+    return currentYear > byYear ? 'pastBest' : 'thisYear';
+  }
+  return currentYear < fromYear ? 'hold' : 'ready';
+}
+
+export function calculateDrinkWindow(
+  bottle: DatedBottle,
+  wine: StyledWine,
   currentYear: number,
-): DrinkStatus {
-  if (drinkFrom === null && drinkBy === null) {
-    return 'unknown';
-  }
-  if (drinkBy !== null && currentYear > drinkBy) {
-    return 'overdue';
-  }
-  return drinkFrom !== null && currentYear < drinkFrom ? 'early' : 'ready';
+): DrinkWindow {
+  const years = completeYears(bottle, wine);
+  const status = getDrinkStatus(years, currentYear);
+  const statedYear = status === 'hold' ? bottle.drinkFrom : bottle.drinkBy;
+  return { ...years, status, isEstimated: statedYear === null };
 }
 
-/** An overdue bottle counts, because it is the one to open first. */
-export function isReadyToDrink(status: DrinkStatus): boolean {
-  return status === 'ready' || status === 'overdue';
+export function isDue(status: DrinkStatus): boolean {
+  return status === 'pastBest' || status === 'thisYear';
 }
 
-/** Returns an empty string when neither year is known. */
-export function formatDrinkWindow({ drinkFrom, drinkBy }: DrinkWindow): string {
-  if (drinkFrom === null) {
-    return drinkBy === null ? '' : `By ${drinkBy}`;
-  }
-  return drinkBy === null ? `From ${drinkFrom}` : `${drinkFrom}–${drinkBy}`;
+/** The next step in a few words, such as "Hold until 2030" or "Drink by 2028 (estimate)". */
+export function describeDrinkWindow(window: DrinkWindow): string {
+  const { fromYear, byYear, status, isEstimated } = window;
+  const text = {
+    pastBest: `Best by ${byYear}`,
+    thisYear: `Drink in ${byYear}`,
+    ready: `Drink by ${byYear}`,
+    hold: `Hold until ${fromYear}`,
+  }[status];
+  return isEstimated ? `${text} (estimate)` : text;
 }

@@ -59,6 +59,9 @@ export function createBottleFormSchema(wine: FormWine) {
     .transform((values): BottleFields => ({
       ...values,
       ...completeVintage(values.vintage, wine),
+      valuation: null,
+      currency: null,
+      drunkOn: [],
       wineId: wine.id,
     }));
 }
@@ -90,6 +93,8 @@ export function createTastingFormSchema(wine: FormWine) {
     .transform(({ taste, vintage, ...values }): TastingFields => ({
       ...values,
       ...pickTaste(taste),
+      flavors: [],
+      dislikeReason: null,
       ...completeVintage(vintage, wine),
       wineId: wine.id,
     }));

@@ -2,7 +2,7 @@ import orderBy from 'lodash/orderBy';
 import { formatVintage } from '../vintage';
 import type { WineSummary } from '../wine';
 import type { Tasting } from './records';
-import { listLiveRecords, type Tables } from './tables';
+import { listLiveRecords } from './tables';
 import { filterByText, getWineSearchText } from './textFilter';
 import { getRecordWine, type CellarContents } from './wineLookup';
 
@@ -30,8 +30,4 @@ export function filterJournalEntries(entries: JournalEntry[], query: string): Jo
     query,
     ({ wine, tasting }) => `${getWineSearchText(wine)} ${formatVintage(tasting)} ${tasting.notes}`,
   );
-}
-
-export function countTriedWines(tastings: Tables['tastings']): number {
-  return new Set(listLiveRecords(tastings).map(tasting => tasting.wineId)).size;
 }

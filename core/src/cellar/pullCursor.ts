@@ -39,6 +39,10 @@ export function advanceCursor(cursor: PullCursor, pull: CompletedPull): PullCurs
     };
   }
   const hasOverlap = cursor.minUpdatedAt <= cursor.latestUpdatedAt;
+  if (hasOverlap && pull.startedAt < cursor.observedAt) {
+    // The device's clock was set back, so the delay is measured again from this pull.
+    return { ...cursor, observedAt: pull.finishedAt };
+  }
   return hasOverlap && pull.startedAt - cursor.observedAt >= COMMIT_DELAY_MS
     ? { ...cursor, minUpdatedAt: cursor.latestUpdatedAt + 1 }
     : cursor;

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { AppError } from '../errors';
 import { idSchema, timestampSchema } from '../primitives';
 
 export const MAX_OPERATION_IDS = 200;
@@ -20,3 +21,26 @@ export const syncedRecordSchema = z.object({
   updatedAt: timestampSchema,
 });
 export type SyncedRecord = z.infer<typeof syncedRecordSchema>;
+
+export function createMetadata(id: string, userId: string, now: number): SyncedRecord {
+  return {
+    id,
+    userId,
+    isDeleted: false,
+    importId: null,
+    isEdited: true,
+    operationIds: [],
+    createdAt: now,
+    updatedAt: now,
+  };
+}
+
+export function requireLiveRecord<Item extends SyncedRecord>(record: Item | undefined): Item {
+  if (!record) {
+    throw new AppError('not-found', 'It isn’t in your account.');
+  }
+  if (record.isDeleted) {
+    throw new AppError('not-found', 'It was already removed, perhaps on another device.');
+  }
+  return record;
+}

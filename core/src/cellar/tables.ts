@@ -11,11 +11,13 @@ import {
   type Tasting,
 } from './records';
 import type { SyncedRecord } from './syncedRecord';
+import { winePhotoSchema, type WinePhoto } from './winePhotos';
 
 /** The synced Firestore collections. They are called tables, since a cellar has collections too. */
 export const TABLE_NAMES = [
   'cellarCollections',
   'privateWines',
+  'winePhotos',
   'cellarBottles',
   'tastings',
 ] as const;
@@ -25,16 +27,21 @@ export type TableName = z.infer<typeof tableNameSchema>;
 export interface RecordByTable {
   cellarCollections: CellarCollection;
   privateWines: PrivateWine;
+  winePhotos: WinePhoto;
   cellarBottles: CellarBottle;
   tastings: Tasting;
 }
 
 /** The fields of a record that the member enters. */
-export type RecordFields<Name extends TableName> = Omit<RecordByTable[Name], keyof SyncedRecord>;
+export type RecordFields<Name extends TableName> = Omit<
+  RecordByTable[Name],
+  keyof SyncedRecord | 'deletedQuantity'
+>;
 
 export const RECORD_SCHEMAS: { [Name in TableName]: z.ZodType<RecordByTable[Name]> } = {
   cellarCollections: cellarCollectionSchema,
   privateWines: privateWineSchema,
+  winePhotos: winePhotoSchema,
   cellarBottles: cellarBottleSchema,
   tastings: tastingSchema,
 };
@@ -45,6 +52,7 @@ export type Tables = { [Name in TableName]: ReadonlyMap<string, RecordByTable[Na
 export const EMPTY_TABLES: Tables = {
   cellarCollections: new Map(),
   privateWines: new Map(),
+  winePhotos: new Map(),
   cellarBottles: new Map(),
   tastings: new Map(),
 };

@@ -1,6 +1,6 @@
 import orderBy from 'lodash/orderBy';
 import uniq from 'lodash/uniq';
-import { summarizePrivateWine } from '../privateWine';
+import { summarizePrivateWine, type PrivateWine } from '../privateWine';
 import { createTaste } from '../taste';
 import type { WineSummary } from '../wine';
 import { listLiveRecords, type Tables } from './tables';
@@ -11,12 +11,27 @@ export interface CellarContents {
   wines: ReadonlyMap<string, WineSummary>;
 }
 
-export function findWine(
+/** Keeps one summary for each version of a record, so that its rows do not render again. */
+const summariesByPrivateWine = new WeakMap<PrivateWine, WineSummary>();
+
+function findStoredWine(
   { tables, wines }: CellarContents,
   wineId: string,
 ): WineSummary | undefined {
   const privateWine = tables.privateWines.get(wineId);
-  return privateWine ? summarizePrivateWine(privateWine) : wines.get(wineId);
+  if (!privateWine) {
+    return wines.get(wineId);
+  }
+  const summary = summariesByPrivateWine.get(privateWine) ?? summarizePrivateWine(privateWine);
+  summariesByPrivateWine.set(privateWine, summary);
+  return summary;
+}
+
+/** Returns undefined for a deleted private wine. */
+export function findWine(contents: CellarContents, wineId: string): WineSummary | undefined {
+  return contents.tables.privateWines.get(wineId)?.isDeleted
+    ? undefined
+    : findStoredWine(contents, wineId);
 }
 
 const UNAVAILABLE_WINE: Omit<WineSummary, 'id'> = {
@@ -38,9 +53,9 @@ const UNAVAILABLE_WINE: Omit<WineSummary, 'id'> = {
   ...createTaste(() => 3),
 };
 
-/** A record stays visible when its wine is not downloaded yet or has left the catalog. */
+/** A record stays visible when its wine is not downloaded yet, or no longer exists. */
 export function getRecordWine(contents: CellarContents, wineId: string): WineSummary {
-  return findWine(contents, wineId) ?? { ...UNAVAILABLE_WINE, id: wineId };
+  return findStoredWine(contents, wineId) ?? { ...UNAVAILABLE_WINE, id: wineId };
 }
 
 /** The member's private, cellared and tasted wines, most recently used first. */
@@ -53,4 +68,12 @@ export function listOwnWines(contents: CellarContents): WineSummary[] {
   ];
   const wineIds = uniq(orderBy(records, 'updatedAt', 'desc').map(record => record.wineId));
   return wineIds.flatMap(wineId => findWine(contents, wineId) ?? []);
+}
+
+/** The live bottles and tastings of a wine. */
+export function listWineRecords({ cellarBottles, tastings }: Tables, wineId: string) {
+  return {
+    bottles: listLiveRecords(cellarBottles).filter(bottle => bottle.wineId === wineId),
+    tastings: listLiveRecords(tastings).filter(tasting => tasting.wineId === wineId),
+  };
 }

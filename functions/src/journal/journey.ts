@@ -1,4 +1,6 @@
 import type { User } from '@corklight/core/account';
+import { tastingSchema } from '@corklight/core/cellar/records';
+import { calculatePeakTriedCount, listTriedWineIds } from '@corklight/core/cellar/triedCount';
 import { COLLECTIONS } from '@corklight/core/collections';
 import {
   calculateDrift,
@@ -8,7 +10,7 @@ import {
 } from '@corklight/core/palate';
 import { idSchema } from '@corklight/core/primitives';
 import { pickTaste, tasteSchema, type Taste } from '@corklight/core/taste';
-import { calculateTier } from '@corklight/core/tiers';
+import { calculateTier, type Tier } from '@corklight/core/tiers';
 import { isPrivateWineId } from '@corklight/core/wine';
 import { Timestamp, type Query, type Transaction } from 'firebase-admin/firestore';
 import isEqual from 'lodash/isEqual';
@@ -20,6 +22,13 @@ import { getRatedWinesReference } from '../catalog/ratedWines';
 import { firestore, readDocumentsById } from '../platform/database';
 
 const LIKED_RATINGS = range(MIN_DRIFT_RATING, 6);
+
+const tastingLifetimeSchema = tastingSchema.pick({
+  wineId: true,
+  isDeleted: true,
+  createdAt: true,
+  updatedAt: true,
+});
 
 const tastedWineSchema = tasteSchema.extend({ name: z.string(), wineryName: z.string() });
 
@@ -71,20 +80,32 @@ export async function prepareDrift(transaction: Transaction, userId: string): Pr
   };
 }
 
-/** Writes the member's distinct tasted wines, and the count and tier that follow from them. */
-export function writeTastedWineIds(
-  transaction: Transaction,
-  user: User,
-  tastedWineIds: string[],
-): void {
-  const triedCount = tastedWineIds.length;
-  transaction.set(
-    getRatedWinesReference(user.id),
-    { userId: user.id, tastedWineIds },
-    { merge: true },
+export interface Progress {
+  /** The distinct wines with a live tasting. */
+  tastedWineIds: string[];
+  tier: Tier;
+}
+
+/** Reads the whole journal, tombstones included. */
+export async function recountProgress(transaction: Transaction, user: User): Promise<Progress> {
+  const snapshot = await transaction.get(
+    firestore
+      .collection(COLLECTIONS.tastings)
+      .where('userId', '==', user.id)
+      .select('wineId', 'isDeleted', 'createdAt', 'updatedAt'),
   );
-  transaction.update(getUserReference(user.id), {
-    triedCount,
-    tier: calculateTier(triedCount, user.tier),
-  });
+  const tastings = snapshot.docs.map(document => tastingLifetimeSchema.parse(document.data()));
+  return {
+    tastedWineIds: listTriedWineIds(tastings),
+    tier: calculateTier(calculatePeakTriedCount(tastings), user.tier),
+  };
+}
+
+export function writeProgress(
+  transaction: Transaction,
+  userId: string,
+  { tastedWineIds, tier }: Progress,
+): void {
+  transaction.set(getRatedWinesReference(userId), { userId, tastedWineIds }, { merge: true });
+  transaction.update(getUserReference(userId), { triedCount: tastedWineIds.length, tier });
 }

@@ -1,7 +1,11 @@
-import { tastingSchema } from '@corklight/core/cellar/records';
+import type { User } from '@corklight/core/account';
+import { tastingSchema, type Tasting } from '@corklight/core/cellar/records';
 import { COLLECTIONS } from '@corklight/core/collections';
+import { calculateTier, getNextTier } from '@corklight/core/tiers';
 import { formatWineTitle } from '@corklight/core/wine';
+import type { Transaction } from 'firebase-admin/firestore';
 import without from 'lodash/without';
+import xor from 'lodash/xor';
 import { readActiveUser } from '../platform/users';
 import { getRatedWinesReference } from '../catalog/ratedWines';
 import { firestore } from '../platform/database';
@@ -11,8 +15,29 @@ import {
   queryLiveTastings,
   readTastedWines,
   readWineIds,
-  writeTastedWineIds,
+  recountProgress,
+  writeProgress,
+  type Progress,
 } from './journey';
+
+/** Updates `storedWineIds` for one tasting, and recounts the journal only if the tier can rise. */
+async function readProgress(
+  transaction: Transaction,
+  user: User,
+  { wineId, isDeleted }: Tasting,
+  storedWineIds: string[],
+): Promise<Progress> {
+  const liveWineIds = await readWineIds(
+    transaction,
+    queryLiveTastings(user.id).where('wineId', '==', wineId).limit(1),
+  );
+  const tastedWineIds = [...without(storedWineIds, wineId), ...liveWineIds];
+  // A tasting can be deleted before its creation is handled, and still have earned a promotion.
+  const canPromote = isDeleted
+    ? getNextTier(user.tier) !== null
+    : calculateTier(tastedWineIds.length, user.tier) !== user.tier;
+  return canPromote ? recountProgress(transaction, user) : { tastedWineIds, tier: user.tier };
+}
 
 /**
  * Makes triedCount, tier, palate, tasted wines and tokens agree with the stored tasting. It reads
@@ -36,8 +61,9 @@ export function reconcileTasting(userId: string, tastingId: string): Promise<voi
     const tasting = tastingSchema.parse(snapshot.data());
     const { wineId } = tasting;
     const wine = (await readTastedWines([wineId])).get(wineId);
-    const [liveWineIds, writeDrift, writeTokens] = await Promise.all([
-      readWineIds(transaction, queryLiveTastings(userId).where('wineId', '==', wineId).limit(1)),
+    const storedWineIds: string[] = ratedWines.get('tastedWineIds') ?? [];
+    const [progress, writeDrift, writeTokens] = await Promise.all([
+      readProgress(transaction, user, tasting, storedWineIds),
       prepareDrift(transaction, userId),
       prepareTokenChange(transaction, user, {
         kind: 'tasting',
@@ -47,10 +73,8 @@ export function reconcileTasting(userId: string, tastingId: string): Promise<voi
       }),
     ]);
 
-    const storedWineIds: string[] = ratedWines.get('tastedWineIds') ?? [];
-    const tastedWineIds = [...without(storedWineIds, wineId), ...liveWineIds];
-    if (tastedWineIds.length !== storedWineIds.length) {
-      writeTastedWineIds(transaction, user, tastedWineIds);
+    if (progress.tier !== user.tier || xor(progress.tastedWineIds, storedWineIds).length > 0) {
+      writeProgress(transaction, userId, progress);
     }
     transaction.set(ratedWines.ref, { userId, lastReconciledWrite: writeId }, { merge: true });
     writeDrift();

@@ -1,7 +1,6 @@
-import uniq from 'lodash/uniq';
 import { readActiveUser } from '../platform/users';
 import { firestore } from '../platform/database';
-import { prepareDrift, queryLiveTastings, readWineIds, writeTastedWineIds } from './journey';
+import { prepareDrift, recountProgress, writeProgress } from './journey';
 
 /** Recalculates triedCount, tier and palate from the whole journal. Call once after a bulk write. */
 export function recountJourney(userId: string): Promise<void> {
@@ -10,11 +9,11 @@ export function recountJourney(userId: string): Promise<void> {
     if (!user) {
       return;
     }
-    const [wineIds, writeDrift] = await Promise.all([
-      readWineIds(transaction, queryLiveTastings(userId)),
+    const [progress, writeDrift] = await Promise.all([
+      recountProgress(transaction, user),
       prepareDrift(transaction, userId),
     ]);
-    writeTastedWineIds(transaction, user, uniq(wineIds));
+    writeProgress(transaction, userId, progress);
     writeDrift();
   });
 }

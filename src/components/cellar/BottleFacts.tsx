@@ -1,5 +1,5 @@
 import type { CellarItem } from '@corklight/core/cellar/cellarItems';
-import { formatDrinkWindow, getDrinkStatus } from '@corklight/core/cellar/drinkWindow';
+import { describeDrinkWindow, DRINK_STATUS_LABELS } from '@corklight/core/cellar/drinkWindow';
 import { formatCount } from '@corklight/core/text';
 import { StyleSheet } from 'react-native';
 import { useCollections } from '../../hooks/useCellar';
@@ -9,20 +9,13 @@ import { Badge } from '../common/Badge';
 import { Card, Row } from '../common/Layout';
 import { formatPrice, formatSize } from './bottleText';
 
-const STATUS_BADGES = {
-  early: { label: 'Keep it for now' },
-  ready: { label: 'Ready to drink', color: 'success' },
-  overdue: { label: 'Drink it soon', color: 'errorText' },
-} as const;
-
 /** The quantity of a bottle, and each of its details that is known. */
-export function BottleFacts({ item: { bottle, collectionId } }: { item: CellarItem }) {
+export function BottleFacts({ item: { bottle, collectionId, window } }: { item: CellarItem }) {
   const collection = useCollections(bottle.userId).find(({ id }) => id === collectionId);
-  const status = getDrinkStatus(bottle, new Date().getFullYear());
   const facts = [
     { label: 'Collection', value: collection?.name },
     { label: 'Location', value: bottle.location },
-    { label: 'When to drink', value: formatDrinkWindow(bottle) },
+    { label: 'When to drink', value: describeDrinkWindow(window) },
     { label: 'Size', value: bottle.sizeMl !== null && formatSize(bottle.sizeMl) },
     { label: 'Price of one', value: bottle.price !== null && formatPrice(bottle.price) },
     { label: 'Bought on', value: bottle.purchaseDate && formatCalendarDate(bottle.purchaseDate) },
@@ -33,7 +26,7 @@ export function BottleFacts({ item: { bottle, collectionId } }: { item: CellarIt
         <AppText role="heading" variant="title">
           {formatCount(bottle.quantity, 'bottle')}
         </AppText>
-        {status !== 'unknown' && <Badge {...STATUS_BADGES[status]} />}
+        <Badge label={DRINK_STATUS_LABELS[window.status]} />
       </Row>
       {facts
         .filter(fact => fact.value)

@@ -43,7 +43,7 @@ function describeEmptyResult({
       actions,
     };
   }
-  if (filter.isReadyOnly) {
+  if (filter.status === 'ready') {
     const hint =
       'Give a bottle its “Drink from” or “Drink by” year, and it shows here when it’s time.';
     return { icon: 'time', title: 'Nothing is marked ready', hint, actions };
@@ -76,7 +76,7 @@ export function CellarGrid(props: CellarGridProps) {
   // An edit paints on its own screen before the grid behind that screen is sorted again.
   const items = useDeferredValue(props.items);
   const visibleItems = useMemo(
-    () => sortCellarItems(filterCellarItems(items, filter, new Date().getFullYear()), sortOrder),
+    () => sortCellarItems(filterCellarItems(items, filter), sortOrder),
     [items, filter, sortOrder],
   );
   return (
@@ -92,9 +92,9 @@ export function CellarGrid(props: CellarGridProps) {
             <Pill
               label="Ready to drink"
               role="checkbox"
-              icon={filter.isReadyOnly ? 'checkmark' : 'time-outline'}
-              isSelected={filter.isReadyOnly}
-              onPress={() => onChangeFilter({ isReadyOnly: !filter.isReadyOnly })}
+              icon={filter.status === 'ready' ? 'checkmark' : 'time-outline'}
+              isSelected={filter.status === 'ready'}
+              onPress={() => onChangeFilter({ status: filter.status ? null : 'ready' })}
             />
           </Row>
         </>

@@ -1,5 +1,4 @@
-import { isBottleAddition } from '@corklight/core/cellar/changes';
-import type { Change } from '@corklight/core/cellar/operations';
+import { isPurchase, type Change } from '@corklight/core/cellar/operations';
 import type { TableName } from '@corklight/core/cellar/tables';
 import { formatWineTitle } from '@corklight/core/wine';
 import { useNavigation } from '@react-navigation/native';
@@ -16,8 +15,8 @@ import { Icon } from '../common/Icon';
 import { Card, Column, Row } from '../common/Layout';
 
 const TABLES_BY_SCREEN: Record<'cellar' | 'journal', TableName[]> = {
-  cellar: ['cellarBottles', 'cellarCollections', 'privateWines'],
-  journal: ['tastings', 'privateWines'],
+  cellar: ['cellarBottles', 'cellarCollections', 'privateWines', 'winePhotos'],
+  journal: ['tastings', 'privateWines', 'winePhotos'],
 };
 
 const RECORD_NOUNS: Record<TableName, string> = {
@@ -25,6 +24,7 @@ const RECORD_NOUNS: Record<TableName, string> = {
   cellarCollections: 'collection',
   privateWines: 'wine',
   tastings: 'tasting',
+  winePhotos: 'photo',
 };
 
 const CHANGE_VERBS: Record<Change['kind'], string> = {
@@ -35,6 +35,7 @@ const CHANGE_VERBS: Record<Change['kind'], string> = {
   undoDrink: 'put back',
   undoDelete: 'put back',
   move: 'move',
+  setPhoto: 'save',
 };
 
 const typedTextSchema = z
@@ -59,7 +60,7 @@ function useReopenForm({ operation, wine }: OutboxEntry): (() => void) | null {
   if (change.table === 'tastings') {
     return () => navigation.navigate('TastingForm', { ...params, tastingId: change.recordId });
   }
-  const bottleId = isBottleAddition(change) ? undefined : change.recordId;
+  const bottleId = isPurchase(change) ? undefined : change.recordId;
   return () => navigation.navigate('BottleForm', { ...params, bottleId });
 }
 

@@ -1,7 +1,11 @@
+import type { CellarFilter } from '@corklight/core/cellar/cellarItems';
 import type { WineType } from '@corklight/core/wine';
 
 /** Fills a form with the values of a refused edit. Saving the form dismisses that refusal. */
 type RefusalParams = { refusedOperationId?: string };
+
+/** Replaces the cellar's filter. */
+export type CellarTabParams = Partial<CellarFilter> | undefined;
 
 /** `vintage` is a year or "NV". A form edits the record whose id it is given, or creates one. */
 export type CellarRouteParams = {

@@ -1,26 +1,32 @@
+import { MAX_WINES_PER_REQUEST } from '@corklight/core/catalog';
 import { applyOperation } from '@corklight/core/cellar/applyOperation';
-import { createTablesDraft, listLiveRecords } from '@corklight/core/cellar/tables';
-import type { CellarContents } from '@corklight/core/cellar/wineLookup';
+import { createTablesDraft, listLiveRecords, type Tables } from '@corklight/core/cellar/tables';
 import { AppError } from '@corklight/core/errors';
+import { DAY_MS } from '@corklight/core/primitives';
 import { isPrivateWineId, wineSummarySchema, type WineSummary } from '@corklight/core/wine';
+import sortBy from 'lodash/sortBy';
 import uniq from 'lodash/uniq';
+import type { CachedWine } from '../formats/cellarCache';
 import type { CellarCache } from './cacheStorage';
 import { isPendingEntry, type OutboxEntry } from './outboxStorage';
 
+export const WINE_MAX_AGE_MS = DAY_MS;
+
 type CachedWines = CellarCache['wines'];
+
+/** The records and wines that the member sees. */
+export type VisibleContents = Pick<CellarCache, 'tables' | 'wines'>;
 
 export function addWines(
   wines: CachedWines,
   newWines: WineSummary[],
-  { hasDetails }: { hasDetails: boolean },
+  status: Pick<CachedWine, 'hasDetails' | 'fetchedAt'>,
 ): CachedWines {
   if (newWines.length === 0) {
     return wines;
   }
   const winesById = new Map(wines);
-  newWines.forEach(wine =>
-    winesById.set(wine.id, { ...wineSummarySchema.parse(wine), hasDetails }),
-  );
+  newWines.forEach(wine => winesById.set(wine.id, { ...wineSummarySchema.parse(wine), ...status }));
   return winesById;
 }
 
@@ -29,18 +35,31 @@ export function addEntryWines(wines: CachedWines, entries: OutboxEntry[]): Cache
   const newWines = entries
     .flatMap(entry => entry.wine ?? [])
     .filter(wine => !isPrivateWineId(wine.id) && !wines.has(wine.id));
-  return addWines(wines, newWines, { hasDetails: false });
+  return addWines(wines, newWines, { hasDetails: false, fetchedAt: 0 });
+}
+
+function listCatalogWineIds({ cellarBottles, tastings }: Tables): string[] {
+  const records = [...listLiveRecords(cellarBottles), ...listLiveRecords(tastings)];
+  return uniq(records.map(record => record.wineId)).filter(id => !isPrivateWineId(id));
 }
 
 /** The catalog wines of live records whose details are not stored. */
 export function listMissingWineIds({ tables, wines }: CellarCache): string[] {
-  const records = [...listLiveRecords(tables.cellarBottles), ...listLiveRecords(tables.tastings)];
-  const wineIds = records.map(record => record.wineId);
-  return uniq(wineIds.filter(id => !isPrivateWineId(id) && !wines.get(id)?.hasDetails));
+  return listCatalogWineIds(tables).filter(id => !wines.get(id)?.hasDetails);
+}
+
+/** The stored wines of live records that are due for a download, oldest first, for one request. */
+export function listStaleWines({ tables, wines }: CellarCache, maxAgeMs: number): CachedWine[] {
+  const now = Date.now();
+  const staleWines = listCatalogWineIds(tables)
+    .flatMap(id => wines.get(id) ?? [])
+    // `fetchedAt` is in the future after the device's clock is set back.
+    .filter(wine => wine.hasDetails && Math.abs(now - wine.fetchedAt) >= maxAgeMs);
+  return sortBy(staleWines, 'fetchedAt').slice(0, MAX_WINES_PER_REQUEST);
 }
 
 /** What the member sees: the server's state with the pending operations applied in order. */
-export function applyOutbox(cache: CellarCache, outbox: OutboxEntry[]): CellarContents {
+export function applyOutbox(cache: CellarCache, outbox: OutboxEntry[]): VisibleContents {
   const { tables, writeBatch } = createTablesDraft(cache.tables);
   for (const entry of outbox.filter(isPendingEntry)) {
     try {

@@ -10,10 +10,12 @@ import { showToast } from '../toast';
 import { claimTokens } from '../tokens';
 import { createCacheStorage } from './cacheStorage';
 import { createOutboxStorage, isPendingEntry, type OutboxEntry } from './outboxStorage';
+import { createPhotoStorage } from './photoStorage';
 import { Replica } from './replica';
 import { startSyncScheduler, type SyncScheduler } from './syncScheduler';
 
 const REFUSAL_TOAST_INTERVAL_MS = 4000;
+const MANUAL_REFRESH_WINE_AGE_MS = 10_000;
 
 let scheduler: SyncScheduler | null = null;
 let lastTokenClaim = Promise.resolve();
@@ -49,6 +51,10 @@ function handleRefusedEntry({ operation }: OutboxEntry): void {
   }
 }
 
+export const getPhotoStorage = memoize((userId: string) =>
+  createPhotoStorage(getDevice().blobStore, userId),
+);
+
 /** Each account has its own replica and storage keys, so that accounts never share state. */
 export const getReplica = memoize(
   (userId: string) =>
@@ -60,6 +66,7 @@ export const getReplica = memoize(
       },
       outboxStorage: createOutboxStorage(AsyncStorage, userId),
       cacheStorage: createCacheStorage(getDevice().blobStore, userId),
+      photoStorage: getPhotoStorage(userId),
       onSent: handleSentEntry,
       onRefused: handleRefusedEntry,
     }),
@@ -71,11 +78,11 @@ export function startCellarSync(userId: string): () => void {
   return scheduler.stopScheduler;
 }
 
-/** Reads the server's changes now, and rejects if that fails. */
+/** Reads the server's changes now, downloads the stored wines again, and rejects if that fails. */
 export async function pullCellarChanges(): Promise<void> {
   const member = getMember();
   if (member) {
-    await getReplica(member.id).pullChanges();
+    await getReplica(member.id).pullChanges(MANUAL_REFRESH_WINE_AGE_MS);
   }
 }
 

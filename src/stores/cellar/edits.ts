@@ -1,20 +1,24 @@
 import {
   buildBottleAddition,
+  buildBottleDeletion,
   buildBottleMove,
   buildBottleUpdate,
+  buildRelink,
   buildUpdate,
   type BottleMove,
 } from '@corklight/core/cellar/changes';
 import type { CellarItem } from '@corklight/core/cellar/cellarItems';
 import type { Change } from '@corklight/core/cellar/operations';
-import type { BottleFields, CellarBottle } from '@corklight/core/cellar/records';
+import type { BottleFields, CellarBottle, Tasting } from '@corklight/core/cellar/records';
 import type { RecordByTable, RecordFields, TableName } from '@corklight/core/cellar/tables';
 import { PRIVATE_WINE_ID_PREFIX, type WineSummary } from '@corklight/core/wine';
 import { getDevice } from '../../device/deviceRegistry';
+import { getToday } from '../../utils/calendarDates';
 import { getReplica } from './cellarStore';
+import type { OutboxEntry } from './outboxStorage';
 
 /** Resolves to the operation id once `change` is stored on the device. */
-async function submitChange(
+export async function submitChange(
   userId: string,
   change: Change,
   wine: WineSummary | null,
@@ -33,7 +37,7 @@ interface RecordEdit<Name extends TableName> {
 }
 
 /** Creates or updates a record. Resolves to its id. */
-export async function saveRecord<Name extends Exclude<TableName, 'cellarBottles'>>(
+export async function saveRecord<Name extends Exclude<TableName, 'cellarBottles' | 'winePhotos'>>(
   table: Name,
   { userId, original, fields, wine }: RecordEdit<Name>,
 ): Promise<string> {
@@ -46,7 +50,7 @@ export async function saveRecord<Name extends Exclude<TableName, 'cellarBottles'
 }
 
 export async function deleteRecord(
-  table: 'cellarCollections' | 'tastings',
+  table: 'cellarCollections' | 'privateWines' | 'tastings',
   record: { id: string; userId: string },
   wine?: WineSummary,
 ): Promise<void> {
@@ -72,14 +76,42 @@ export async function moveBottles(move: BottleMove, wine: WineSummary): Promise<
   await submitChange(userId, buildBottleMove(tables, move, getDevice().createUuid()), wine);
 }
 
-const UNDO_KINDS = { drink: 'undoDrink', delete: 'undoDelete' } as const;
-
-/** `drink` removes one bottle and `delete` all of them. Resolves to a function that undoes it. */
-export async function removeBottles(kind: 'drink' | 'delete', { bottle, wine }: CellarItem) {
-  const target = { table: 'cellarBottles', recordId: bottle.id } as const;
-  const undoneOperationId = await submitChange(bottle.userId, { ...target, kind }, wine);
+/** Resolves to a function that puts the bottle back. */
+export async function drinkBottle({ bottle, wine }: CellarItem) {
+  const change = {
+    kind: 'drink',
+    table: 'cellarBottles',
+    recordId: bottle.id,
+    drunkOn: getToday(),
+  } as const;
+  const undoneOperationId = await submitChange(bottle.userId, change, wine);
   return () =>
-    submitChange(bottle.userId, { ...target, kind: UNDO_KINDS[kind], undoneOperationId }, wine);
+    submitChange(bottle.userId, { ...change, kind: 'undoDrink', undoneOperationId }, wine);
+}
+
+/** Deletes the bottles that `bottle` shows. Resolves to a function that puts them back. */
+export async function deleteBottles(bottle: CellarBottle, wine: WineSummary) {
+  const change = buildBottleDeletion(bottle);
+  const undoneOperationId = await submitChange(bottle.userId, change, wine);
+  return () =>
+    submitChange(bottle.userId, { ...change, kind: 'undoDelete', undoneOperationId }, wine);
+}
+
+/** Makes a saved bottle or tasting refer to `wine`, and keeps its other fields. */
+export async function relinkRecord(
+  record: CellarBottle | Tasting,
+  wine: WineSummary,
+): Promise<void> {
+  await submitChange(record.userId, buildRelink(record, wine.id), wine);
+}
+
+/** Replaces a refused edit with `change`. */
+export async function resubmitRefusal(
+  { operation, wine }: OutboxEntry,
+  change: Change,
+): Promise<void> {
+  await submitChange(operation.userId, change, wine);
+  await dismissRefusal(operation);
 }
 
 export function dismissRefusal(operation: { id: string; userId: string }): Promise<void> {

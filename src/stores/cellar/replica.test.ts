@@ -1,16 +1,26 @@
-import { buildBottleUpdate } from '@corklight/core/cellar/changes';
+import { findCountConflict } from '@corklight/core/cellar/applyBottleChange';
+import {
+  buildBottleAddition,
+  buildBottleDeletion,
+  buildBottleUpdate,
+  buildCountResolution,
+} from '@corklight/core/cellar/changes';
 import { COMMIT_DELAY_MS } from '@corklight/core/cellar/pullCursor';
 import { bottleFieldsSchema, tastingFieldsSchema } from '@corklight/core/cellar/records';
+import { AppError } from '@corklight/core/errors';
+import { DAY_MS } from '@corklight/core/primitives';
 import { createFakeServer, createTestDevice } from '../../../test/app/replicaHarness';
+import { buildWine } from '../../../test/support/catalog';
 import {
   buildBottle,
   buildDefaultCollection,
   buildTasting,
 } from '../../../test/support/cellarRecords';
+import { WINE_MAX_AGE_MS } from './cacheUpdates';
 
 const bottle = buildBottle({ quantity: 3 });
 const DRINK = { kind: 'drink', table: 'cellarBottles', recordId: bottle.id };
-const DELETE = { ...DRINK, kind: 'delete' };
+const DELETE = buildBottleDeletion(bottle);
 
 const buildEdit = fields =>
   buildBottleUpdate(bottle, bottleFieldsSchema.parse({ ...bottle, ...fields }));
@@ -59,6 +69,151 @@ describe('two devices', () => {
     await phone.submitChange(buildEdit({ quantity: 6 }));
     await syncBothDevices();
     expect(getBottle(phone.getTables()).isDeleted).toBe(true);
+  });
+});
+
+describe('a purchase', () => {
+  function addBottles(device, quantity) {
+    const fields = bottleFieldsSchema.parse({ ...bottle, quantity });
+    return device.submitChange(buildBottleAddition(device.getTables(), fields, 'new'));
+  }
+
+  test('survives a deletion that was made without seeing it', async () => {
+    await phone.submitChange(DELETE);
+    await addBottles(tablet, 12);
+    await syncBothDevices();
+    expect(getBottle(server.tables)).toMatchObject({ quantity: 12, isDeleted: false });
+  });
+
+  test.each([
+    ['deleted', [DELETE]],
+    ['emptied', [DRINK, DRINK, DRINK]],
+  ])('lands on an entry that was %s meanwhile', async (_name, changes) => {
+    await addBottles(phone, 6);
+    await Promise.all(changes.map(tablet.submitChange));
+    await syncBothDevices();
+    expect(getBottle(server.tables)).toMatchObject({ quantity: 6, isDeleted: false });
+  });
+
+  test('keeps its wine when the entry was relinked meanwhile', async () => {
+    await addBottles(phone, 6);
+    await tablet.submitChange(buildEdit({ wineId: 'other' }));
+    await syncBothDevices();
+    expect([...server.tables.cellarBottles.values()].at(-1)).toMatchObject({
+      wineId: 'wine',
+      quantity: 6,
+    });
+  });
+});
+
+describe('two typed counts', () => {
+  async function typeCounts(tabletQuantity, phoneQuantity) {
+    await tablet.submitChange(buildEdit({ quantity: tabletQuantity }));
+    await phone.submitChange(buildEdit({ quantity: phoneQuantity, note: 'Recounted' }));
+    await syncBothDevices();
+  }
+
+  test('that agree are applied once', async () => {
+    await typeCounts(1, 1);
+    expect(getBottle(server.tables)).toMatchObject({ quantity: 1, note: 'Recounted' });
+  });
+
+  test('that differ leave the first count and a question', async () => {
+    await typeCounts(1, 2);
+    const [{ operation }] = phone.replica.state.outbox;
+    expect(findCountConflict(phone.getTables().cellarBottles, operation.change)).toEqual({
+      seenQuantity: 3,
+      typedQuantity: 2,
+      storedQuantity: 1,
+    });
+  });
+
+  test.each([1, 2])('end at the answer %i, with the rest of the edit', async quantity => {
+    await typeCounts(1, 2);
+    const { change } = phone.replica.state.outbox[0].operation;
+    const conflict = findCountConflict(phone.getTables().cellarBottles, change);
+    await phone.submitChange(buildCountResolution(change, conflict, quantity));
+    await phone.syncReplica();
+    expect(getBottle(server.tables)).toMatchObject({ quantity, note: 'Recounted' });
+  });
+});
+
+test('an edit above the rate limit stays pending', async () => {
+  jest
+    .spyOn(server, 'sendOperation')
+    .mockRejectedValue(new AppError('resource-exhausted', 'Limit.'));
+  await phone.submitChange(DRINK);
+  await expect(phone.syncReplica()).rejects.toThrow('Limit.');
+  expect(phone.replica.state.outbox).toMatchObject([{ refusalReason: null }]);
+});
+
+describe('a corrected catalog wine', () => {
+  const getBody = () => phone.replica.state.contents.wines.get(bottle.wineId).body;
+
+  beforeEach(() => {
+    server.wineOverrides = { body: 1.1 };
+  });
+
+  test('is not downloaded by every pull', async () => {
+    await phone.syncReplica();
+    expect(getBody()).not.toBe(1.1);
+  });
+
+  test('replaces a stale copy', async () => {
+    jest.advanceTimersByTime(WINE_MAX_AGE_MS);
+    await phone.syncReplica();
+    await phone.restartApp();
+    expect([getBody(), (await phone.replica.readWineDetails(bottle.wineId)).body]).toEqual([
+      1.1, 1.1,
+    ]);
+  });
+
+  test('replaces the copy as soon as its page downloads it', async () => {
+    await phone.replica.updateStoredWine(buildWine({ id: bottle.wineId, body: 1.1 }));
+    expect(getBody()).toBe(1.1);
+  });
+});
+
+describe('a photo', () => {
+  const listStoredFiles = () =>
+    [...phone.blobStore.items.keys()].filter(key => key.startsWith('winePhoto-'));
+
+  async function setPhoto(fileId) {
+    await phone.blobStore.setItem(`winePhoto-owner-${fileId}`, '/9j/');
+    await phone.submitChange({
+      kind: 'setPhoto',
+      table: 'winePhotos',
+      recordId: 'owner_wine',
+      wineId: 'wine',
+      fileId,
+    });
+  }
+
+  test('keeps its file while it is unsent', async () => {
+    await setPhoto('first');
+    phone.network = 'offline';
+    await phone.restartApp();
+    await expect(phone.syncReplica()).rejects.toThrow();
+    expect(listStoredFiles()).toEqual(['winePhoto-owner-first']);
+  });
+
+  test('reaches another device', async () => {
+    await setPhoto('first');
+    await syncBothDevices();
+    expect(tablet.getTables().winePhotos.get('owner_wine').fileId).toBe('first');
+  });
+
+  test('removes the file that it replaces', async () => {
+    await setPhoto('first');
+    await setPhoto('second');
+    await phone.syncReplica();
+    expect(listStoredFiles()).toEqual(['winePhoto-owner-second']);
+  });
+
+  test('is removed from the device with its account', async () => {
+    await setPhoto('first');
+    await phone.replica.destroy();
+    expect(listStoredFiles()).toEqual([]);
   });
 });
 
@@ -182,6 +337,18 @@ describe('a pull', () => {
     await phone.restartApp();
     await phone.syncReplica();
     expect(server.readCount).toBe(1);
+  });
+
+  test('stops rereading after one sync with the clock a day ahead', async () => {
+    const newDevice = createTestDevice(server);
+    const now = Date.now();
+    for (const time of [now + DAY_MS, now, now + COMMIT_DELAY_MS]) {
+      jest.setSystemTime(time);
+      await newDevice.syncReplica();
+    }
+    server.readCount = 0;
+    await newDevice.syncReplica();
+    expect(server.readCount).toBe(0);
   });
 
   test('finds a commit that became visible after a newer one', async () => {

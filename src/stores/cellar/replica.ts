@@ -1,4 +1,5 @@
 import { MAX_WINES_PER_REQUEST } from '@corklight/core/catalog';
+import { findCountConflict } from '@corklight/core/cellar/applyBottleChange';
 import { applyOperation } from '@corklight/core/cellar/applyOperation';
 import type { Operation } from '@corklight/core/cellar/operations';
 import { advanceCursor, INITIAL_CURSOR } from '@corklight/core/cellar/pullCursor';
@@ -8,19 +9,28 @@ import {
   type RecordBatch,
   type TableName,
 } from '@corklight/core/cellar/tables';
-import type { CellarContents } from '@corklight/core/cellar/wineLookup';
 import { AppError, type ErrorCode } from '@corklight/core/errors';
 import { wineSummarySchema, type Wine, type WineSummary } from '@corklight/core/wine';
 import chunk from 'lodash/chunk';
+import isEqual from 'lodash/isEqual';
 import { createStore } from 'zustand';
 import { EMPTY_CACHE, type CacheStorage, type CellarCache } from './cacheStorage';
-import { addEntryWines, addWines, applyOutbox, listMissingWineIds } from './cacheUpdates';
+import {
+  addEntryWines,
+  addWines,
+  applyOutbox,
+  listMissingWineIds,
+  listStaleWines,
+  WINE_MAX_AGE_MS,
+  type VisibleContents,
+} from './cacheUpdates';
 import {
   assertOutboxFits,
   isPendingEntry,
   type OutboxEntry,
   type OutboxStorage,
 } from './outboxStorage';
+import { listUsedFileIds, type PhotoStorage } from './photoStorage';
 
 /** Any other failure leaves the operation in the outbox. */
 const REFUSAL_CODES: ErrorCode[] = [
@@ -35,12 +45,13 @@ const CHECKPOINT_INTERVAL = 50;
 
 export interface ReplicaOptions {
   server: {
-    sendOperation(operation: Operation): Promise<RecordBatch[]>;
+    sendOperation(operation: Operation, photoBase64: string | null): Promise<RecordBatch[]>;
     fetchChanges(table: TableName, minUpdatedAt: number): Promise<RecordBatch>;
     fetchWines(wineIds: string[]): Promise<Wine[]>;
   };
   outboxStorage: OutboxStorage;
   cacheStorage: CacheStorage;
+  photoStorage: PhotoStorage;
   onSent?(entry: OutboxEntry): void;
   onRefused?(entry: OutboxEntry): void;
 }
@@ -50,7 +61,7 @@ export interface ReplicaState {
   cache: CellarCache;
   outbox: OutboxEntry[];
   /** Derived from `cache` and `outbox`. */
-  contents: CellarContents;
+  contents: VisibleContents;
   /** The last failure of a push or pull. A successful pull clears it. */
   syncError: unknown;
 }
@@ -85,10 +96,11 @@ export class Replica {
 
   /** Reads the stored state once. It makes no network request. */
   load(): Promise<void> {
-    const { cacheStorage, outboxStorage } = this.options;
+    const { cacheStorage, outboxStorage, photoStorage } = this.options;
     this.loading ??= Promise.all([cacheStorage.readCache(), outboxStorage.readEntries()]).then(
       ([cache, outbox]) => {
         this.nextSequence = (outbox.at(-1)?.sequence ?? 0) + 1;
+        photoStorage.trackFiles(listUsedFileIds(cache.tables, outbox));
         this.updateState({ cache, outbox, isLoaded: true });
       },
       error => {
@@ -97,6 +109,12 @@ export class Replica {
       },
     );
     return this.loading;
+  }
+
+  /** What the member sees once the stored state has loaded and earlier edits are stored. */
+  async readContents(): Promise<VisibleContents> {
+    await Promise.all([this.load(), this.lastEnqueue]);
+    return this.state.contents;
   }
 
   /** Stores `operation`, then shows it. Rejects if it is invalid or cannot be stored. */
@@ -114,20 +132,13 @@ export class Replica {
   /** Sends the pending operations in order. Rejects at the first one that gets no answer. */
   pushOperations(): Promise<void> {
     return this.runSyncTask(async () => {
-      let entry = this.state.outbox.find(isPendingEntry);
-      while (entry) {
-        if (this.sentOperationIds.length >= CHECKPOINT_INTERVAL) {
-          await this.saveCheckpoint();
-        }
-        await this.sendEntry(entry);
-        entry = this.state.outbox.find(isPendingEntry);
-      }
+      await this.sendPendingEntries().finally(() => this.updateState({}));
       await this.commitWithWines(this.state.cache);
     });
   }
 
-  /** Reads the records that changed since the last pull, and their wines. */
-  pullChanges(): Promise<void> {
+  /** Reads the records that changed since the last pull, and their new or stale wines. */
+  pullChanges(wineMaxAgeMs = WINE_MAX_AGE_MS): Promise<void> {
     return this.runSyncTask(async () => {
       const results = await Promise.all(TABLE_NAMES.map(table => this.pullTable(table)));
       const { cache } = this.state;
@@ -136,8 +147,20 @@ export class Replica {
         tables: mergeBatches(cache.tables, results),
         cursors: Object.fromEntries(results.map(({ table, cursor }) => [table, cursor])),
       });
+      await this.refreshWines(wineMaxAgeMs);
       this.store.setState({ syncError: null });
     });
+  }
+
+  /** Replaces the stored copy of a wine that was just downloaded, if there is one and it differs. */
+  async updateStoredWine(wine: Wine): Promise<void> {
+    const storedWine = this.state.cache.wines.get(wine.id);
+    if (
+      storedWine &&
+      !isEqual(wineSummarySchema.parse(storedWine), wineSummarySchema.parse(wine))
+    ) {
+      await this.runSyncTask(() => this.commitCache(this.state.cache, [wine]));
+    }
   }
 
   readWineDetails(wineId: string): Promise<Wine | null> {
@@ -151,14 +174,20 @@ export class Replica {
     await Promise.all([
       this.options.outboxStorage.removeAllEntries(),
       this.options.cacheStorage.removeCache(),
+      this.options.photoStorage.removeAllFiles(),
     ]);
   }
 
-  private updateState(update: Partial<Pick<ReplicaState, 'cache' | 'outbox' | 'isLoaded'>>): void {
+  private setState(update: Partial<ReplicaState>): void {
     if (!this.isDestroyed) {
-      const { cache, outbox } = { ...this.state, ...update };
-      this.store.setState({ ...update, contents: applyOutbox(cache, outbox) });
+      this.store.setState(update);
     }
+  }
+
+  /** Also derives `contents` again, which applies the whole outbox. */
+  private updateState(update: Partial<Pick<ReplicaState, 'cache' | 'outbox' | 'isLoaded'>>): void {
+    const { cache, outbox } = { ...this.state, ...update };
+    this.setState({ ...update, contents: applyOutbox(cache, outbox) });
   }
 
   private listOtherEntries(operationId: string): OutboxEntry[] {
@@ -174,11 +203,26 @@ export class Replica {
       wine: wine && wineSummarySchema.parse(wine),
       refusalReason: null,
     };
-    // Throws if the operation conflicts with what the member sees.
-    applyOperation(this.state.contents.tables, operation, entry.createdAt);
+    const { contents } = this.state;
+    // A conflict with what the member sees throws, except that of a count, about which a card asks.
+    const batches = findCountConflict(contents.tables.cellarBottles, operation.change)
+      ? []
+      : applyOperation(contents.tables, operation, entry.createdAt);
     assertOutboxFits([...this.state.outbox, entry]);
     await this.options.outboxStorage.saveEntry(entry);
-    this.updateState({ outbox: [...this.state.outbox, entry] });
+    this.options.photoStorage.trackFiles(listUsedFileIds(EMPTY_CACHE.tables, [entry]));
+
+    const outbox = [...this.state.outbox, entry];
+    if (this.state.contents === contents) {
+      const tables = mergeBatches(contents.tables, batches);
+      this.setState({
+        outbox,
+        contents: { tables, wines: addEntryWines(contents.wines, [entry]) },
+      });
+    } else {
+      // A sync changed the records while the entry was being stored.
+      this.updateState({ outbox });
+    }
   }
 
   /** Pushes and pulls never overlap, so that an older reply cannot overwrite a newer one. */
@@ -195,12 +239,28 @@ export class Replica {
     await this.options.cacheStorage.saveCache(this.state.cache);
     await this.options.outboxStorage.removeEntries(this.sentOperationIds);
     this.sentOperationIds = [];
+    const { cache, outbox } = this.state;
+    await this.options.photoStorage.retainFiles(listUsedFileIds(cache.tables, outbox));
+  }
+
+  private async sendPendingEntries(): Promise<void> {
+    let entry = this.state.outbox.find(isPendingEntry);
+    while (entry) {
+      if (this.sentOperationIds.length >= CHECKPOINT_INTERVAL) {
+        await this.saveCheckpoint();
+      }
+      await this.sendEntry(entry);
+      entry = this.state.outbox.find(isPendingEntry);
+    }
   }
 
   private async sendEntry(entry: OutboxEntry): Promise<void> {
+    const { change } = entry.operation;
+    const photoBase64 =
+      change.kind === 'setPhoto' ? await this.options.photoStorage.readFile(change.fileId) : null;
     let batches: RecordBatch[];
     try {
-      batches = await this.options.server.sendOperation(entry.operation);
+      batches = await this.options.server.sendOperation(entry.operation, photoBase64);
     } catch (error) {
       if (error instanceof AppError && REFUSAL_CODES.includes(error.code)) {
         return this.recordRefusal({ ...entry, refusalReason: error.message });
@@ -209,7 +269,8 @@ export class Replica {
     }
     const { cache } = this.state;
     this.sentOperationIds.push(entry.operation.id);
-    this.updateState({
+    // `contents` already shows the edit, and is derived again once the push ends.
+    this.setState({
       cache: {
         ...cache,
         tables: mergeBatches(cache.tables, batches),
@@ -252,13 +313,28 @@ export class Replica {
         wines.push(...(await this.options.server.fetchWines(wineIds)));
       }
     } finally {
-      const [saveResult] = await Promise.allSettled([
-        this.options.cacheStorage.saveWineDetails(wines),
-      ]);
-      const hasDetails = saveResult.status === 'fulfilled';
-      this.updateState({
-        cache: { ...cache, wines: addWines(cache.wines, wines, { hasDetails }) },
-      });
+      await this.commitCache(cache, wines);
     }
+  }
+
+  private async refreshWines(maxAgeMs: number): Promise<void> {
+    const { cache } = this.state;
+    const staleWines = listStaleWines(cache, maxAgeMs);
+    if (staleWines.length > 0) {
+      const downloadedWines = await this.options.server.fetchWines(staleWines.map(({ id }) => id));
+      // A wine that has left the catalog keeps its stored copy.
+      const wines = addWines(cache.wines, staleWines, { hasDetails: true, fetchedAt: Date.now() });
+      await this.commitCache({ ...cache, wines }, downloadedWines);
+    }
+  }
+
+  private async commitCache(cache: CellarCache, downloadedWines: Wine[]): Promise<void> {
+    const [saveResult] = await Promise.allSettled([
+      this.options.cacheStorage.saveWineDetails(downloadedWines),
+    ]);
+    const status = { hasDetails: saveResult.status === 'fulfilled', fetchedAt: Date.now() };
+    this.updateState({
+      cache: { ...cache, wines: addWines(cache.wines, downloadedWines, status) },
+    });
   }
 }

@@ -1,0 +1,53 @@
+import {
+  findSamePrivateWine,
+  mergePrivateWineFields,
+} from '@corklight/core/cellar/privateWineIdentity';
+import { listWineRecords } from '@corklight/core/cellar/wineLookup';
+import {
+  privateWineFieldsSchema,
+  summarizePrivateWine,
+  type PrivateWine,
+  type PrivateWineFields,
+} from '@corklight/core/privateWine';
+import type { WineSummary } from '@corklight/core/wine';
+import isEqual from 'lodash/isEqual';
+import { getReplica } from './cellarStore';
+import { deleteBottles, deleteRecord, saveRecord } from './edits';
+import { removeWinePhoto } from './winePhotos';
+
+let lastSave: Promise<unknown> = Promise.resolve();
+
+async function findOrCreateWine(userId: string, newFields: PrivateWineFields) {
+  const { tables } = await getReplica(userId).readContents();
+  const original = findSamePrivateWine(tables.privateWines, newFields);
+  const savedFields = original && privateWineFieldsSchema.parse(original);
+  const fields = savedFields ? mergePrivateWineFields(savedFields, newFields) : newFields;
+  const id =
+    original && isEqual(fields, savedFields)
+      ? original.id
+      : await saveRecord('privateWines', { userId, original, fields });
+  return summarizePrivateWine({ ...fields, id });
+}
+
+/** Saves a described wine as a private wine, or resolves to the member's existing one. */
+export function savePrivateWine(userId: string, fields: PrivateWineFields): Promise<WineSummary> {
+  // Saves run in order, so that two calls for one wine cannot both create it.
+  const result = lastSave.then(() => findOrCreateWine(userId, fields));
+  lastSave = Promise.allSettled([result]);
+  return result;
+}
+
+/** Deletes `wine` with its bottles, tastings and photo. The server also removes its favorite. */
+export async function deletePrivateWine(wine: PrivateWine): Promise<void> {
+  const { tables } = await getReplica(wine.userId).readContents();
+  const { bottles, tastings } = listWineRecords(tables, wine.id);
+  const summary = summarizePrivateWine(wine);
+  for (const bottle of bottles) {
+    await deleteBottles(bottle, summary);
+  }
+  for (const tasting of tastings) {
+    await deleteRecord('tastings', tasting, summary);
+  }
+  await removeWinePhoto(wine.userId, summary);
+  await deleteRecord('privateWines', wine, summary);
+}
