@@ -101,23 +101,49 @@ service cloud.firestore {
       return request.auth != null && (resource == null || isUser(resource.data.userId));
     }
 
+    // Decided by the id alone, so that the result does not reveal another member's documents.
+    function hasOwnIdPrefix(documentId) {
+      return isUser(documentId.split('_')[0]);
+    }
+
+    function getChargedQuota() {
+      return getAfter(/databases/$(database)/documents/writeQuotas/$(request.auth.uid)).data;
+    }
+
+    function isCountedCreation(collection, documentId) {
+      return getChargedQuota().created[collection].lastId == documentId;
+    }
+
+    // The same commit must charge the write to the caller's quota.
+    function isMetered(collection, documentId) {
+      let quota = getChargedQuota();
+      return quota.updatedAt == request.time && (collection + '/' + documentId) in quota.lastPaths
+        && (resource != null || isCountedCreation(collection, documentId));
+    }
+
+    // A write adds at most one uuid to the list.
+    function isOperationIdList(ids) {
+      return ids is list && ids.size() <= 200 && ids.join('').size() <= 36 * ids.size()
+        && ids.size() <= (resource == null ? 1 : resource.data.operationIds.size() + 1);
+    }
+
     // Checks the owner and the fields that all synced records share. `keys` are the other fields.
-    function isOwnSyncedRecord(recordId, keys) {
+    function isOwnSyncedRecord(collection, recordId, keys) {
       let data = request.resource.data;
       return hasExactKeys(data, keys.concat(['id', 'userId', 'isDeleted', 'importId', 'isEdited',
           'operationIds', 'createdAt', 'updatedAt']))
         && isActiveUser(data.userId) && data.id == recordId && isId(recordId)
         && data.isDeleted is bool && data.isEdited == true && data.updatedAt == request.time
-        && data.operationIds is list && data.operationIds.size() <= 200
-        && data.operationIds.join('').size() <= 200 * 36
+        && isOperationIdList(data.operationIds) && isMetered(collection, recordId)
         && (resource == null
           ? data.importId == null && data.createdAt == request.time
           : keepsFields(['userId', 'importId', 'createdAt']));
     }
 
-    // The wine of a record is checked when the record is created, and never changes.
+    // The wine of a record is checked when the record is created or relinked.
     function hasValidWine() {
-      return resource == null ? isVisibleWine(request.resource.data.wineId) : keepsFields(['wineId']);
+      let wineId = request.resource.data.wineId;
+      return (resource != null && resource.data.wineId == wineId) || isVisibleWine(wineId);
     }
 
     function isTombstone() {
@@ -155,11 +181,60 @@ service cloud.firestore {
       allow create, update: if isActiveUser(userId) && isQuizResult(request.resource.data);
     }
 
+    // Bounds how fast and how much a member writes. core/src/writeQuota.ts has the same limits.
+    match /writeQuotas/{userId} {
+      function isCounted(after, before, collection, maxCount) {
+        return after.get(collection, null) == before.get(collection, null)
+          || (after[collection].size() == 2 && isId(after[collection].lastId)
+            && after[collection].count == before.get([collection, 'count'], 0) + 1
+            && after[collection].count <= maxCount);
+      }
+
+      function areCreationsCounted(after, before) {
+        return after.keys().hasOnly(['cellarCollections', 'cellarBottles', 'tastings',
+            'privateWines', 'winePhotos', 'winePhotoFiles', 'favorites', 'matches'])
+          && isCounted(after, before, 'cellarCollections', 500)
+          && isCounted(after, before, 'cellarBottles', 20000)
+          && isCounted(after, before, 'tastings', 20000)
+          && isCounted(after, before, 'privateWines', 20000)
+          && isCounted(after, before, 'winePhotos', 10000)
+          && isCounted(after, before, 'winePhotoFiles', 10000)
+          && isCounted(after, before, 'favorites', 20000)
+          && isCounted(after, before, 'matches', 20000);
+      }
+
+      function isCharge(after, before) {
+        return after.diff(before).affectedKeys().hasOnly(['userId', 'lastPaths', 'lastCost',
+            'minuteCost', 'dayCost', 'created', 'updatedAt'])
+          && after.userId == userId && after.updatedAt == request.time
+          && after.lastPaths.size() <= 3 && after.lastPaths.join('').size() <= 3 * 250
+          && after.lastCost is int && after.lastCost >= after.lastPaths.size() && after.lastCost > 0
+          && after.minuteCost == before.get('minuteCost', 0) + after.lastCost
+          && after.dayCost == before.get('dayCost', 0) + after.lastCost
+          && after.minuteCost <= 500 && after.dayCost <= 3000
+          && areCreationsCounted(after.get('created', {}), before.get('created', {}));
+      }
+
+      function isRestart(window, length) {
+        let startKey = window + 'StartedAt';
+        return changesOnly([window + 'Cost', startKey])
+          && request.resource.data[window + 'Cost'] == 0
+          && request.resource.data[startKey] == request.time
+          && request.time >= resource.data.get(startKey, timestamp.value(0)) + length;
+      }
+
+      allow get: if isUser(userId);
+      allow create: if isActiveUser(userId) && isCharge(request.resource.data, {});
+      allow update: if isActiveUser(userId) && (isCharge(request.resource.data, resource.data)
+        || isRestart('minute', duration.value(1, 'm')) || isRestart('day', duration.value(1, 'd')));
+    }
+
     match /favorites/{favoriteId} {
       function isFavorite(data) {
         return hasExactKeys(data, ['userId', 'wineId', 'createdAt'])
           && isActiveUser(data.userId) && isVisibleWine(data.wineId)
-          && favoriteId == data.userId + '_' + data.wineId && data.createdAt == request.time;
+          && favoriteId == data.userId + '_' + data.wineId && data.createdAt == request.time
+          && isMetered('favorites', favoriteId);
       }
 
       allow list: if isUser(resource.data.userId);
@@ -177,7 +252,7 @@ service cloud.firestore {
           && data.id == matchId && isId(matchId) && isActiveUser(data.userId)
           && (data.favoriteWineId == null || isVisibleWine(data.favoriteWineId))
           && isVisibleWine(data.scannedWineId) && isIntegerInRange(data.score, 0, 100)
-          && data.createdAt == request.time;
+          && data.createdAt == request.time && isMetered('matches', matchId);
       }
 
       allow read: if isUser(resource.data.userId);
@@ -189,7 +264,8 @@ service cloud.firestore {
     // Synced records are deleted by setting isDeleted. Only account deletion removes them.
     match /cellarCollections/{collectionId} {
       function isCollection(data) {
-        return isOwnSyncedRecord(collectionId, ['name', 'isDefault']) && isText(data.name, 1, 40)
+        return isOwnSyncedRecord('cellarCollections', collectionId, ['name', 'isDefault'])
+          && isText(data.name, 1, 40)
           && (collectionId.matches('default-.*')
             ? collectionId == getDefaultCollectionId() && data.isDefault == true
               && data.name == 'My cellar' && !data.isDeleted
@@ -208,35 +284,47 @@ service cloud.firestore {
         return isUser(collection.userId) && !collection.isDeleted;
       }
 
+      function isDateList(dates) {
+        return dates is list && dates.size() <= 200
+          && dates.concat(['']).join(',').matches('([0-9]{4}-[01][0-9]-[0-3][0-9],){0,200}');
+      }
+
       function isBottle(data) {
-        return isOwnSyncedRecord(bottleId, ['collectionId', 'wineId', 'quantity', 'vintage',
-            'isNonVintage', 'sizeMl', 'price', 'location', 'drinkFrom', 'drinkBy', 'purchaseDate',
-            'note'])
+        return isOwnSyncedRecord('cellarBottles', bottleId, ['collectionId', 'wineId', 'quantity',
+            'deletedQuantity', 'vintage', 'isNonVintage', 'sizeMl', 'price', 'valuation',
+            'currency', 'location', 'drinkFrom', 'drinkBy', 'purchaseDate', 'drunkOn', 'note'])
           && hasValidWine() && hasVintage(data)
           && isId(data.collectionId) && isOwnCollection(data.collectionId)
           && isIntegerInRange(data.quantity, data.isDeleted ? 0 : 1, 999)
           && isOptionalInteger(data.sizeMl, 1, 30000) && isOptionalNumber(data.price, 0, 100000000)
+          && isOptionalNumber(data.valuation, 0, 100000000)
+          && (data.currency == null || data.currency.matches('[A-Z]{3}'))
+          && data.deletedQuantity is int && data.deletedQuantity >= 0 && isDateList(data.drunkOn)
           && isOptionalInteger(data.drinkFrom, 1800, 2200)
           && isOptionalInteger(data.drinkBy, 1800, 2200)
           && (data.purchaseDate == null || isCalendarDate(data.purchaseDate))
           && isText(data.location, 0, 100) && isText(data.note, 0, 2000);
       }
 
-      // An undo restores a deleted bottle as it was. An edit of its details cannot.
-      function isUndo() {
-        return changesOnly(['isDeleted', 'quantity', 'collectionId', 'isEdited', 'operationIds',
-          'updatedAt']);
+      // An undo or a purchase restocks a removed entry as it was. An edit of its details cannot.
+      function isRestock() {
+        return keepsFields(['wineId', 'vintage', 'isNonVintage', 'sizeMl', 'price', 'location',
+          'drinkFrom', 'drinkBy', 'purchaseDate', 'note']);
       }
 
       allow get: if canGetOwnDocument();
       allow list: if isUser(resource.data.userId);
-      allow create, update: if isBottle(request.resource.data) && (!isTombstone() || isUndo());
+      allow create, update: if isBottle(request.resource.data) && (!isTombstone() || isRestock());
     }
 
     match /tastings/{tastingId} {
       function isTasting(data) {
-        return isOwnSyncedRecord(tastingId, ['wineId', 'rating', 'sweetness', 'acidity', 'tannin',
-            'body', 'vintage', 'isNonVintage', 'notes', 'tastedOn'])
+        return isOwnSyncedRecord('tastings', tastingId, ['wineId', 'rating', 'sweetness', 'acidity',
+            'tannin', 'body', 'vintage', 'isNonVintage', 'notes', 'tastedOn', 'flavors',
+            'dislikeReason'])
+          && data.flavors is list && data.flavors.size() <= 12
+          && isText(data.flavors.join(''), 0, 12 * 40)
+          && data.dislikeReason in [null, 'sweet', 'sour', 'drying', 'heavy', 'thin']
           && hasValidWine() && isIntegerInRange(data.rating, 1, 5) && hasTaste(data)
           && hasVintage(data) && isText(data.notes, 0, 2000) && isCalendarDate(data.tastedOn);
       }
@@ -248,9 +336,9 @@ service cloud.firestore {
 
     match /privateWines/{wineId} {
       function isPrivateWine(data) {
-        return isOwnSyncedRecord(wineId, ['name', 'wineryName', 'type', 'country', 'region',
-            'grapes', 'abv', 'vintage', 'isNonVintage', 'sweetness', 'acidity', 'tannin', 'body',
-            'isTasteEstimated'])
+        return isOwnSyncedRecord('privateWines', wineId, ['name', 'wineryName', 'type', 'country',
+            'region', 'grapes', 'abv', 'vintage', 'isNonVintage', 'sweetness', 'acidity', 'tannin',
+            'body', 'isTasteEstimated'])
           && wineId.matches('private-.+')
           && isText(data.name, 1, 200) && isText(data.wineryName, 0, 200)
           && data.type in ['red', 'white', 'rose', 'sparkling', 'dessert', 'fortified']
@@ -263,6 +351,33 @@ service cloud.firestore {
       allow get: if canGetOwnDocument();
       allow list: if isUser(resource.data.userId);
       allow create, update: if isPrivateWine(request.resource.data) && !isTombstone();
+    }
+
+    match /winePhotos/{photoId} {
+      function isPhoto(data) {
+        return isOwnSyncedRecord('winePhotos', photoId, ['wineId', 'fileId'])
+          && photoId == data.userId + '_' + data.wineId && hasValidWine() && isId(data.fileId);
+      }
+
+      allow get: if hasOwnIdPrefix(photoId);
+      allow list: if isUser(resource.data.userId);
+      allow create, update: if isPhoto(request.resource.data);
+    }
+
+    match /winePhotoFiles/{photoId} {
+      // A JPEG of at most 60 KB. Each upload counts as a creation, and costs four other writes.
+      function isPhotoFile(data) {
+        return hasExactKeys(data, ['userId', 'wineId', 'fileId', 'base64'])
+          && isActiveUser(data.userId) && photoId == data.userId + '_' + data.wineId
+          && hasValidWine() && isId(data.fileId)
+          && data.base64.size() <= 80000 && data.base64.matches('/9j/[A-Za-z0-9+/]*=*')
+          && isMetered('winePhotoFiles', photoId) && isCountedCreation('winePhotoFiles', photoId)
+          && getChargedQuota().lastCost >= 4;
+      }
+
+      allow get: if hasOwnIdPrefix(photoId);
+      allow create, update: if isPhotoFile(request.resource.data);
+      allow delete: if hasOwnIdPrefix(photoId) && isMember();
     }
 
     match /listScans/{listScanId} {

@@ -20,6 +20,7 @@ const COVERAGE_BY_COLLECTION = {
   users: UNOWNED,
   emailCodes: UNOWNED,
   quotas: MEMBER_STATE,
+  writeQuotas: MEMBER_STATE,
   palateProfiles: MEMBER_CONTENT,
   ratedWines: MEMBER_STATE,
 
@@ -27,6 +28,8 @@ const COVERAGE_BY_COLLECTION = {
   privateWines: IMPORTED_CONTENT,
   cellarBottles: IMPORTED_CONTENT,
   tastings: IMPORTED_CONTENT,
+  winePhotos: MEMBER_STATE,
+  winePhotoFiles: MEMBER_CONTENT,
 
   imports: MEMBER_CONTENT,
   importBatches: MEMBER_STATE,

@@ -69,6 +69,8 @@ function writeTastings(batch: WriteBatch, userId: string, wines: Wine[]): void {
       vintage: wine.vintage,
       isNonVintage: wine.isNonVintage,
       tastedOn: lightFormat(createdAt, 'yyyy-MM-dd'),
+      flavors: [],
+      dislikeReason: null,
     };
     writeSyncedRecord(batch, COLLECTIONS.tastings, { ...fields, id, userId, createdAt });
 
@@ -107,6 +109,9 @@ function writeCellar(batch: WriteBatch, userId: string, wines: Wine[]): void {
       isNonVintage: wine.isNonVintage,
       sizeMl: 750,
       price: null,
+      valuation: null,
+      currency: null,
+      drunkOn: [],
       location: isSpecial ? 'Under the stairs' : 'Kitchen rack',
       drinkFrom: null,
       drinkBy: isSpecial ? year + 4 : null,

@@ -1,8 +1,9 @@
 import { COLLECTIONS } from '@corklight/core/collections';
-import { deleteDoc, orderBy, serverTimestamp, setDoc, where } from 'firebase/firestore/lite';
+import { deleteDoc, orderBy, serverTimestamp, where } from 'firebase/firestore/lite';
 import { z } from 'zod';
 import { getDocumentReference, queryDocuments } from './documents';
 import { runRequestAs } from './request';
+import { setMeteredDocument } from './writeQuota';
 
 const favoriteSchema = z.object({ wineId: z.string() });
 
@@ -17,11 +18,17 @@ export async function fetchFavoriteIds(userId: string): Promise<string[]> {
   return favorites.map(favorite => favorite.wineId);
 }
 
+export function getFavoriteId(userId: string, wineId: string): string {
+  return `${userId}_${wineId}`;
+}
+
 export function saveFavorite(userId: string, wineId: string, isFavorite: boolean): Promise<void> {
-  const reference = getDocumentReference(COLLECTIONS.favorites, `${userId}_${wineId}`);
-  return runRequestAs(userId, () =>
-    isFavorite
-      ? setDoc(reference, { userId, wineId, createdAt: serverTimestamp() })
-      : deleteDoc(reference),
-  );
+  const id = getFavoriteId(userId, wineId);
+  return isFavorite
+    ? setMeteredDocument(COLLECTIONS.favorites, id, {
+        userId,
+        wineId,
+        createdAt: serverTimestamp(),
+      })
+    : runRequestAs(userId, () => deleteDoc(getDocumentReference(COLLECTIONS.favorites, id)));
 }

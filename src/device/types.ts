@@ -14,7 +14,15 @@ export interface CompressedPhoto {
 export interface PhotoService {
   /** Resolves to an empty array if the user cancels. */
   pickPhotos(maxCount: number): Promise<SourcePhoto[]>;
+  /** Opens the system's camera, which needs the camera permission. Resolves to null on cancel. */
+  capturePhoto(): Promise<SourcePhoto | null>;
   compressPhoto(photo: SourcePhoto): Promise<CompressedPhoto>;
+  /** A copy at thumbnail quality whose longer side is at most `maxSide` pixels. */
+  shrinkPhoto(photo: CompressedPhoto, maxSide: number): Promise<CompressedPhoto>;
+}
+
+export function toPhotoUri({ base64 }: CompressedPhoto): string {
+  return `data:image/jpeg;base64,${base64}`;
 }
 
 export const MAX_PHOTO_WIDTH = 1600;

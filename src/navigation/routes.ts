@@ -3,7 +3,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 import type { BottleScanRouteParams } from './params/bottleScanParams';
 import type { CatalogRouteParams } from './params/catalogParams';
-import type { CellarRouteParams } from './params/cellarParams';
+import type { CellarRouteParams, CellarTabParams } from './params/cellarParams';
 import type { CommunityRouteParams } from './params/communityParams';
 import type { ListScanRouteParams } from './params/listScanParams';
 import type { SommelierRouteParams, SommelierTabParams } from './params/sommelierParams';
@@ -13,7 +13,7 @@ export type TabParams = {
   Discover: undefined;
   Scan: undefined;
   Sommelier: SommelierTabParams;
-  Cellar: undefined;
+  Cellar: CellarTabParams;
   Profile: undefined;
 };
 

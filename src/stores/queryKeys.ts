@@ -13,6 +13,7 @@ interface QueryParameters {
 
   wine: [wineId: string];
   wineSummaries: [wineIds: string[]];
+  winePhoto: [fileId: string | undefined];
   winery: [wineryId: string];
   countries: [];
   catalogSearch: [text: string, filters: SearchFilters];

@@ -7,8 +7,6 @@ import {
   getDocs,
   query,
   serverTimestamp,
-  setDoc,
-  updateDoc,
   where,
 } from 'firebase/firestore';
 import { initializeApp } from 'firebase-admin/app';
@@ -20,7 +18,7 @@ import { createServices } from '../../functions/src/createServices';
 import { firestore } from '../support/admin';
 import { callFunction } from '../support/callFunction';
 import { buildDefaultCollection, OWNER_ID } from '../support/cellarRecords';
-import { createRulesEnvironment } from '../support/rules';
+import { createRulesEnvironment, writeAsMember } from '../support/rules';
 import { COLLECTION_ACCESS, OPERATIONS } from './accessMatrixCollections';
 import { CALLABLE_ACCESS, EVENT_FUNCTION_NAMES } from './accessMatrixFunctions';
 import { createCallers, PRIVATE_TEXT } from './accessMatrixRecords';
@@ -47,7 +45,8 @@ describe('collections', () => {
     return mapValues(document, (value, key) => (key.endsWith('At') ? time : value));
   }
 
-  function createOperations(client, name, row) {
+  function createOperations(role, name, row) {
+    const client = clients[role];
     const reference = doc(client, getPath(name, row));
     const data = setTimeFields(row.document, serverTimestamp());
     // A synced record keeps its createdAt. A favorite or a match is rewritten as a whole.
@@ -57,9 +56,9 @@ describe('collections', () => {
       get: () => getDoc(reference),
       list: () => getDocs(query(collection(client, name), where(field, '==', value))),
       listAll: () => getDocs(collection(client, name)),
-      create: () => setDoc(reference, data),
-      update: () => updateDoc(reference, changes),
-      changeOwner: () => updateDoc(reference, { ...changes, userId: 'other' }),
+      create: () => writeAsMember(role, 'set', reference, data),
+      update: () => writeAsMember(role, 'update', reference, changes),
+      changeOwner: () => writeAsMember(role, 'update', reference, { ...changes, userId: 'other' }),
       delete: () => deleteDoc(reference),
     };
   }
@@ -83,7 +82,7 @@ describe('collections', () => {
       : reference.set(setTimeFields(row.document, new Date())));
     const allowedRoles = [];
     for (const role of ROLES) {
-      if (await isAllowed(createOperations(clients[role], name, row)[operationName]())) {
+      if (await isAllowed(createOperations(role, name, row)[operationName]())) {
         allowedRoles.push(role);
       }
     }

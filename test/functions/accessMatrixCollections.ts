@@ -5,6 +5,7 @@ import {
   buildCollection,
   buildPrivateWine,
   buildTasting,
+  buildWinePhoto,
   OWNER_ID,
 } from '../support/cellarRecords';
 import { BOLD_RED_PALATE } from '../support/palates';
@@ -80,6 +81,24 @@ export const COLLECTION_ACCESS: Record<string, CollectionAccess> = {
   cellarBottles: { allow: OWNER_SYNCS, document: buildBottle() },
   tastings: { allow: OWNER_SYNCS, document: buildTasting() },
   privateWines: { allow: OWNER_SYNCS, document: buildPrivateWine() },
+  winePhotos: { allow: OWNER_SYNCS, document: buildWinePhoto() },
+  winePhotoFiles: {
+    allow: { get: OWNER, create: OWNER, update: OWNER, delete: OWNER },
+    document: { userId: OWNER_ID, wineId: 'wine', fileId: 'file', base64: '/9j/4AAQ' },
+    documentId: `${OWNER_ID}_wine`,
+  },
+  // An update must raise the counters, which test/rules/cellarWriteQuota.test.ts covers.
+  writeQuotas: {
+    allow: { get: OWNER, create: OWNER },
+    document: {
+      userId: OWNER_ID,
+      lastPaths: [],
+      lastCost: 1,
+      minuteCost: 1,
+      dayCost: 1,
+      updatedAt: 0,
+    },
+  },
 
   listScans: { allow: OWNER_READS, document: OWNED_DOCUMENT },
   tokenEvents: { allow: OWNER_READS, document: OWNED_DOCUMENT },

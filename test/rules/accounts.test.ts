@@ -1,6 +1,6 @@
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
-import { serverTimestamp } from 'firebase/firestore';
-import { createRulesEnvironment } from '../support/rules';
+import { doc, serverTimestamp } from 'firebase/firestore';
+import { createRulesEnvironment, writeAsMember } from '../support/rules';
 
 const taste = { sweetness: 1.1, acidity: 3, tannin: 4.3, body: 5 };
 const palate = {
@@ -23,6 +23,10 @@ const match = {
 
 let environment;
 let databases;
+
+function setDocument(caller, path, data) {
+  return writeAsMember(caller, 'set', doc(databases[caller], path), data);
+}
 
 beforeAll(async () => {
   environment = await createRulesEnvironment();
@@ -80,7 +84,7 @@ describe('users', () => {
   });
 
   test('a client cannot create its own user document', async () => {
-    await assertFails(databases.deleted.doc('users/deleted').set({ status: 'active' }));
+    await assertFails(setDocument('deleted', 'users/deleted', { status: 'active' }));
   });
 });
 
@@ -111,24 +115,24 @@ describe.each([
   ],
 ])('%s', (path, document, invalidFields) => {
   test('the owner can write it, and write it again', async () => {
-    await assertSucceeds(databases.owner.doc(path).set(document));
-    await assertSucceeds(databases.owner.doc(path).set(document));
+    await assertSucceeds(setDocument('owner', path, document));
+    await assertSucceeds(setDocument('owner', path, document));
   });
 
   test.each([...invalidFields, { userId: 'other' }, { extraField: true }])(
     'the owner cannot write %j',
     async fields => {
-      await assertFails(databases.owner.doc(path).set({ ...document, ...fields }));
+      await assertFails(setDocument('owner', path, { ...document, ...fields }));
     },
   );
 
   test.each(['guest', 'other'])('%s cannot write it', async caller => {
-    await assertFails(databases[caller].doc(path).set(document));
-    await assertFails(databases[caller].doc(path).set({ ...document, userId: caller }));
+    await assertFails(setDocument(caller, path, document));
+    await assertFails(setDocument(caller, path, { ...document, userId: caller }));
   });
 
   test('another member cannot delete it', async () => {
-    await databases.owner.doc(path).set(document);
+    await setDocument('owner', path, document);
     await assertFails(databases.other.doc(path).delete());
   });
 });
@@ -136,27 +140,21 @@ describe.each([
 test.each(['deleting', 'deleted'])(
   'the token of a %s account cannot add a favorite',
   async userId => {
-    await assertFails(
-      databases[userId].doc(`favorites/${userId}_wine`).set({ ...favorite, userId }),
-    );
+    await assertFails(setDocument(userId, `favorites/${userId}_wine`, { ...favorite, userId }));
   },
 );
 
 test('only the owner of a private wine can favorite it', async () => {
   await assertSucceeds(
-    databases.owner.doc('favorites/owner_private-own').set({ ...favorite, wineId: 'private-own' }),
+    setDocument('owner', 'favorites/owner_private-own', { ...favorite, wineId: 'private-own' }),
   );
   await assertFails(
-    databases.owner
-      .doc('favorites/owner_private-other')
-      .set({ ...favorite, wineId: 'private-other' }),
+    setDocument('owner', 'favorites/owner_private-other', { ...favorite, wineId: 'private-other' }),
   );
 });
 
 test('a match may compare with the palate', async () => {
-  await assertSucceeds(
-    databases.owner.doc('matches/match').set({ ...match, favoriteWineId: null }),
-  );
+  await assertSucceeds(setDocument('owner', 'matches/match', { ...match, favoriteWineId: null }));
 });
 
 test.each(['favorites/owner_wine', 'matches/match'])(

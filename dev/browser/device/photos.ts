@@ -1,12 +1,14 @@
 import { AppError } from '@corklight/core/errors';
 import {
   MAX_PHOTO_WIDTH,
+  toPhotoUri,
   UNREADABLE_PHOTO_MESSAGE,
   type PhotoService,
 } from '../../../src/device/types';
 import { chooseFiles, readBase64 } from './files';
 
 const JPEG_QUALITY = 0.85;
+const THUMBNAIL_JPEG_QUALITY = 0.7;
 
 /** Draws `source` at the given size on a white canvas, as JPEG has no transparency. */
 export function drawImage(source: CanvasImageSource, width: number, height: number) {
@@ -21,21 +23,28 @@ export function drawImage(source: CanvasImageSource, width: number, height: numb
   return context;
 }
 
+async function resizeImage(uri: string, maxWidth: number, maxHeight: number, quality: number) {
+  // An image element applies the EXIF orientation to its size and pixels.
+  const image = Object.assign(new Image(), { src: uri });
+  await image.decode().catch(() => {
+    throw new AppError('invalid-argument', UNREADABLE_PHOTO_MESSAGE);
+  });
+  const aspectRatio = image.naturalWidth / image.naturalHeight;
+  const width = Math.min(image.naturalWidth, maxWidth, Math.ceil(maxHeight * aspectRatio));
+  const { canvas } = drawImage(image, width, Math.min(maxHeight, Math.ceil(width / aspectRatio)));
+  return { base64: await readBase64(await canvas.convertToBlob({ type: 'image/jpeg', quality })) };
+}
+
+async function pickPhotos(maxCount: number) {
+  const chosenFiles = await chooseFiles({ accept: 'image/*', multiple: maxCount > 1 });
+  return chosenFiles.slice(0, maxCount).map(file => ({ uri: URL.createObjectURL(file) }));
+}
+
 export const photos: PhotoService = {
-  async pickPhotos(maxCount) {
-    const chosenFiles = await chooseFiles({ accept: 'image/*', multiple: maxCount > 1 });
-    return chosenFiles.slice(0, maxCount).map(file => ({ uri: URL.createObjectURL(file) }));
-  },
-  async compressPhoto({ uri }) {
-    // An image element applies the EXIF orientation to its size and pixels.
-    const image = Object.assign(new Image(), { src: uri });
-    await image.decode().catch(() => {
-      throw new AppError('invalid-argument', UNREADABLE_PHOTO_MESSAGE);
-    });
-    const width = Math.min(image.naturalWidth, MAX_PHOTO_WIDTH);
-    const height = Math.ceil((image.naturalHeight * width) / image.naturalWidth);
-    const { canvas } = drawImage(image, width, height);
-    const jpeg = await canvas.convertToBlob({ type: 'image/jpeg', quality: JPEG_QUALITY });
-    return { base64: await readBase64(jpeg) };
-  },
+  pickPhotos,
+  // A desktop browser has no system camera, so the file chooser stands in for it.
+  capturePhoto: async () => (await pickPhotos(1))[0] ?? null,
+  compressPhoto: ({ uri }) => resizeImage(uri, MAX_PHOTO_WIDTH, Infinity, JPEG_QUALITY),
+  shrinkPhoto: (photo, maxSide) =>
+    resizeImage(toPhotoUri(photo), maxSide, maxSide, THUMBNAIL_JPEG_QUALITY),
 };

@@ -62,7 +62,7 @@ export const PRIVACY: PolicyText = {
     [
       'camera-outline',
       'Your photos',
-      'Our server reads a label or list photo and then discards it. It stores none.',
+      'Our server reads a label or list photo and then discards it. We store a small copy, without its location, of a photo that you add to a wine, and of a confirmed scan if you choose to keep scan photos. Only you see them, and you can remove each one.',
     ],
     [
       'chatbubbles-outline',

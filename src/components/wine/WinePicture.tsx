@@ -1,22 +1,24 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { Image, StyleSheet, View, type DimensionValue } from 'react-native';
+import { useWinePhotoUri } from '../../hooks/useWinePhoto';
 import { artColors } from '../../theme/artColors';
 import { radii } from '../../theme/scales';
 import { BottleArt } from '../art/BottleArt';
 import { designBottle, type DrawableWine } from '../art/bottleDesign';
 
 interface WinePictureProps {
-  wine: DrawableWine & { imageUrl?: string | null };
+  wine: DrawableWine & { id?: string; imageUrl?: string | null };
   width?: DimensionValue;
   height: number;
   /** Absolutely positioned overlays, such as a corner badge. */
   children?: ReactNode;
 }
 
-/** The wine's photo, or a drawn bottle when there is none or it fails to load. */
+/** The member's photo, else the catalog's, or a drawn bottle when there is none or it fails to load. */
 export function WinePicture({ wine, width, height, children }: WinePictureProps) {
   const [failedUrl, setFailedUrl] = useState<string | null>(null);
-  const { imageUrl } = wine;
+  const memberPhotoUri = useWinePhotoUri(wine.id);
+  const imageUrl = memberPhotoUri ?? wine.imageUrl;
   const hasPhoto = imageUrl && imageUrl !== failedUrl;
   const design = useMemo(() => designBottle(wine), [wine]);
   const backgroundColor = hasPhoto ? artColors.highlight : design.palette.tile;
@@ -26,9 +28,9 @@ export function WinePicture({ wine, width, height, children }: WinePictureProps)
         <Image
           aria-hidden
           source={{ uri: imageUrl }}
-          resizeMode="contain"
+          resizeMode={memberPhotoUri ? 'cover' : 'contain'}
           onError={() => setFailedUrl(imageUrl)}
-          style={styles.photo}
+          style={memberPhotoUri ? StyleSheet.absoluteFill : styles.photo}
         />
       ) : (
         <BottleArt design={design} />

@@ -1,9 +1,10 @@
 import ImageResizer from '@bam.tech/react-native-image-resizer';
 import { AppError } from '@corklight/core/errors';
 import { FileSystem } from 'react-native-file-access';
-import { launchImageLibrary } from 'react-native-image-picker';
+import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import {
   MAX_PHOTO_WIDTH,
+  toPhotoUri,
   UNREADABLE_PHOTO_MESSAGE,
   type CompressedPhoto,
   type PhotoService,
@@ -13,6 +14,7 @@ import {
 /** Keeps a long screenshot legible and within the server's pixel limit. */
 const MAX_PHOTO_HEIGHT = 4 * MAX_PHOTO_WIDTH;
 const JPEG_QUALITY = 85;
+const THUMBNAIL_JPEG_QUALITY = 60;
 /** The resizer applies the EXIF orientation itself, before it scales. */
 const EXTRA_ROTATION_DEGREES = 0;
 const KEEP_METADATA = false;
@@ -38,15 +40,29 @@ async function pickPhotos(maxCount: number): Promise<SourcePhoto[]> {
   return uris.slice(0, maxCount).map(uri => ({ uri }));
 }
 
+async function capturePhoto(): Promise<SourcePhoto | null> {
+  const { assets, errorCode } = await launchCamera({ mediaType: 'photo' });
+  if (errorCode) {
+    throw new AppError('unavailable', 'Couldn’t open the camera. Pick a photo instead.');
+  }
+  const uri = assets?.[0]?.uri;
+  return uri ? { uri } : null;
+}
+
 /** Resolves to the URI of a new temporary file. */
-async function resizePhoto(photo: SourcePhoto): Promise<string> {
+async function resizePhoto(
+  sourceUri: string,
+  maxWidth: number,
+  maxHeight: number,
+  quality: number,
+): Promise<string> {
   try {
     const { uri } = await ImageResizer.createResizedImage(
-      photo.uri,
-      MAX_PHOTO_WIDTH,
-      MAX_PHOTO_HEIGHT,
+      sourceUri,
+      maxWidth,
+      maxHeight,
       'JPEG',
-      JPEG_QUALITY,
+      quality,
       EXTRA_ROTATION_DEGREES,
       null,
       KEEP_METADATA,
@@ -58,16 +74,29 @@ async function resizePhoto(photo: SourcePhoto): Promise<string> {
   }
 }
 
-/** Deletes the file of `photo`, which is a temporary copy that may contain a location. */
-async function compressPhoto(photo: SourcePhoto): Promise<CompressedPhoto> {
-  const temporaryUris = [photo.uri];
+async function consumeTemporaryFile(uri: string): Promise<CompressedPhoto> {
   try {
-    const resizedUri = await resizePhoto(photo);
-    temporaryUris.push(resizedUri);
-    return { base64: await FileSystem.readFile(resizedUri, 'base64') };
+    return { base64: await FileSystem.readFile(uri, 'base64') };
   } finally {
-    await deleteTemporaryFiles(temporaryUris);
+    await deleteTemporaryFiles([uri]);
   }
 }
 
-export const photos: PhotoService = { pickPhotos, compressPhoto };
+/** Deletes the source file, which is a temporary copy that may contain a location. */
+async function compressPhoto({ uri }: SourcePhoto): Promise<CompressedPhoto> {
+  try {
+    return await consumeTemporaryFile(
+      await resizePhoto(uri, MAX_PHOTO_WIDTH, MAX_PHOTO_HEIGHT, JPEG_QUALITY),
+    );
+  } finally {
+    await deleteTemporaryFiles([uri]);
+  }
+}
+
+async function shrinkPhoto(photo: CompressedPhoto, maxSide: number): Promise<CompressedPhoto> {
+  return consumeTemporaryFile(
+    await resizePhoto(toPhotoUri(photo), maxSide, maxSide, THUMBNAIL_JPEG_QUALITY),
+  );
+}
+
+export const photos: PhotoService = { pickPhotos, capturePhoto, compressPhoto, shrinkPhoto };

@@ -2,13 +2,14 @@ import { AppError } from '@corklight/core/errors';
 import type { AsyncStorage } from '@react-native-async-storage/async-storage';
 import compact from 'lodash/compact';
 import sortBy from 'lodash/sortBy';
+import sumBy from 'lodash/sumBy';
 import type { z } from 'zod';
 import { outboxEntryFormat } from '../formats/outbox';
 import { getFormatVersion } from '../formats/storedFormat';
 import { parseStoredJson } from '../storedJson';
 
-/** At 3 bytes a character this is half of Android's 6 MB AsyncStorage database. */
-const MAX_OUTBOX_LENGTH = 1_000_000;
+/** At 3 bytes a character this is 3.6 MB of Android's 6 MB AsyncStorage database. */
+const MAX_OUTBOX_LENGTH = 1_200_000;
 
 export type OutboxEntry = z.infer<typeof outboxEntryFormat.schema>;
 
@@ -16,8 +17,16 @@ export function isPendingEntry(entry: OutboxEntry): boolean {
   return entry.refusalReason === null;
 }
 
+const entryLengths = new WeakMap<OutboxEntry, number>();
+
+function measureEntry(entry: OutboxEntry): number {
+  const length = entryLengths.get(entry) ?? JSON.stringify(entry).length;
+  entryLengths.set(entry, length);
+  return length;
+}
+
 export function assertOutboxFits(entries: OutboxEntry[]): void {
-  if (JSON.stringify(entries).length > MAX_OUTBOX_LENGTH) {
+  if (sumBy(entries, measureEntry) > MAX_OUTBOX_LENGTH) {
     throw new AppError(
       'resource-exhausted',
       'Too many changes are waiting on this phone. Connect to send them, then try again.',

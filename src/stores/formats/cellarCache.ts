@@ -1,6 +1,7 @@
 import type { PullCursor } from '@corklight/core/cellar/pullCursor';
 import type { CellarBottle, CellarCollection, Tasting } from '@corklight/core/cellar/records';
 import type { RecordByTable, TableName } from '@corklight/core/cellar/tables';
+import type { WinePhoto } from '@corklight/core/cellar/winePhotos';
 import type { PrivateWine } from '@corklight/core/privateWine';
 import { z } from 'zod';
 import { defineStoredSchema, type StoredFormat } from './storedFormat';
@@ -59,6 +60,10 @@ const bottleSchema = defineStoredSchema<CellarBottle>()(
     drinkBy: z.number().nullable(),
     purchaseDate: z.string().nullable(),
     note: z.string(),
+    valuation: z.number().nullable().default(null),
+    currency: z.string().nullable().default(null),
+    drunkOn: z.array(z.string()).default([]),
+    deletedQuantity: z.number().default(0),
   }),
 );
 
@@ -70,7 +75,13 @@ const tastingSchema = defineStoredSchema<Tasting>()(
     ...storedVintageSchema.shape,
     notes: z.string(),
     tastedOn: z.string(),
+    flavors: z.array(z.string()).default([]),
+    dislikeReason: z.enum(['sweet', 'sour', 'drying', 'heavy', 'thin']).nullable().default(null),
   }),
+);
+
+const winePhotoSchema = defineStoredSchema<WinePhoto>()(
+  syncedRecordSchema.extend({ wineId: z.string(), fileId: z.string() }),
 );
 
 type TableFormat<Item> = StoredFormat<{ cursor?: PullCursor; records: Item[] }>;
@@ -88,6 +99,7 @@ function defineTableFormat<Item>(
 export const TABLE_FORMATS: { [Name in TableName]: TableFormat<RecordByTable[Name]> } = {
   cellarCollections: defineTableFormat('cellarCollections', collectionSchema),
   privateWines: defineTableFormat('privateWines', privateWineSchema),
+  winePhotos: defineTableFormat('winePhotos', winePhotoSchema),
   cellarBottles: defineTableFormat('cellarBottles', bottleSchema),
   tastings: defineTableFormat('tastings', tastingSchema),
 };
@@ -95,6 +107,8 @@ export const TABLE_FORMATS: { [Name in TableName]: TableFormat<RecordByTable[Nam
 const cachedWineSchema = storedWineSummarySchema.extend({
   /** Whether the complete wine is stored too. */
   hasDetails: z.boolean(),
+  /** The device time of the last download. */
+  fetchedAt: z.number().default(0),
 });
 export type CachedWine = z.infer<typeof cachedWineSchema>;
 

@@ -4,7 +4,7 @@ import { defineStoredSchema } from './storedFormat';
 import { storedWineSummarySchema } from './wine';
 
 const recordChangeSchema = z.object({
-  table: z.enum(['cellarCollections', 'privateWines', 'cellarBottles', 'tastings']),
+  table: z.enum(['cellarCollections', 'privateWines', 'winePhotos', 'cellarBottles', 'tastings']),
   recordId: z.string(),
 });
 const bottleChangeSchema = recordChangeSchema.extend({ table: z.literal('cellarBottles') });
@@ -18,11 +18,23 @@ const changeSchema = z.discriminatedUnion('kind', [
     changedKeys: z.array(z.string()),
     quantityDelta: z.number().optional(),
   }),
-  recordChangeSchema.extend({ kind: z.literal('delete') }),
-  bottleChangeSchema.extend({ kind: z.literal('drink') }),
+  recordChangeSchema.extend({ kind: z.literal('delete'), seenQuantity: z.number().optional() }),
+  bottleChangeSchema.extend({ kind: z.literal('drink'), drunkOn: z.string().optional() }),
   bottleChangeSchema.extend({
-    kind: z.enum(['undoDrink', 'undoDelete']),
+    kind: z.literal('undoDelete'),
     undoneOperationId: z.string(),
+    seenQuantity: z.number().optional(),
+  }),
+  bottleChangeSchema.extend({
+    kind: z.literal('undoDrink'),
+    undoneOperationId: z.string(),
+    drunkOn: z.string().optional(),
+  }),
+  recordChangeSchema.extend({
+    kind: z.literal('setPhoto'),
+    table: z.literal('winePhotos'),
+    wineId: z.string(),
+    fileId: z.string(),
   }),
   bottleChangeSchema.extend({
     kind: z.literal('move'),

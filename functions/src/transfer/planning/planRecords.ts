@@ -126,7 +126,13 @@ export function planTastings(context: PlanContext): MergeResult<TastingFields> {
       rows: [row],
       wine,
       statedFields: omitEmptyValues(tasting),
-      fields: { ...pickTaste(wine), ...tasting, tastedOn: tasting.tastedOn ?? context.today },
+      fields: {
+        ...pickTaste(wine),
+        flavors: [],
+        dislikeReason: null,
+        ...tasting,
+        tastedOn: tasting.tastedOn ?? context.today,
+      },
     });
   }
   const result = mergeDrafts({

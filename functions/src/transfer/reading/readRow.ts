@@ -86,6 +86,9 @@ function readBottle(reader: RowReader, quantity: number, hasTasting: boolean): F
     ),
     // CellarTracker writes 0 for an unknown price.
     price: price === 0 && reader.format.source === 'cellartracker' ? null : price,
+    valuation: null,
+    currency: null,
+    drunkOn: [],
     purchaseDate: reader.readDate('purchaseDate') ?? reader.readDate('date'),
     drinkFrom: reader.readValue('drinkFrom', parseDrinkYear)?.year ?? drinkWindow?.from ?? null,
     drinkBy: reader.readValue('drinkBy', parseDrinkYear)?.year ?? drinkWindow?.by ?? null,
