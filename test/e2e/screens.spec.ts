@@ -103,7 +103,13 @@ test('a collector’s cellar and journal are accessible and fit small phones', a
   await visitScreen(page, 'Add a bottle', 'wine-picker');
   await openScreen(page, /\d bottles/, 'bottle');
   await visitScreen(page, 'Edit bottle', 'bottle-form');
-  await visitScreen(page, 'Move to a collection', 'move');
+  await getButton(page, 'Move to a collection').click();
+  await getButton(page, 'New collection').click();
+  await page.getByRole('textbox', { name: 'Name' }).fill('W'.repeat(40));
+  await getButton(page, 'Create').click();
+  await expect(page.getByRole('radio', { name: /^W{40}$/ })).toBeChecked();
+  await checkScreen(page, 'move');
+  await goBack(page);
   await openScreen(page, 'About this wine', 'wine');
   await openScreen(page, 'Review', 'review-form');
   await page.goto('/journal');
@@ -111,6 +117,20 @@ test('a collector’s cellar and journal are accessible and fit small phones', a
   await openScreen(page, /stars/, 'tasting');
   await setOffline(page, true);
   await openScreen(page, 'Edit tasting', 'tasting-form');
+});
+
+test('a toast stays above an open sheet', async ({ page }) => {
+  await signIn(page, await createCollector(), '/cellar');
+  await getButton(page, /\d bottles/)
+    .first()
+    .click();
+  await getButton(page, /^Drink/).click();
+  await getButton(page, 'Move to a collection').click();
+
+  const sheet = page.getByRole('dialog');
+  const toastBox = await sheet.getByRole('status').last().boundingBox();
+  const titleBox = await sheet.getByRole('heading').boundingBox();
+  expect(toastBox.y + toastBox.height).toBeLessThan(titleBox.y);
 });
 
 test('a member’s profile and rewards are accessible and fit small phones', async ({ page }) => {

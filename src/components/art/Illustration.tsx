@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, Ellipse } from 'react-native-svg';
 import { artColors } from '../../theme/artColors';
 import { Icon, type IconName } from '../common/Icon';
@@ -6,6 +6,8 @@ import { SCENE_BOUNDS, SCENES, type SceneName } from './mascot/scenes';
 import { SIGN_BOUNDS, SignScene } from './mascot/statusScenes';
 
 const { x, y, width, height } = SCENE_BOUNDS;
+/** Keeps the text and button below the picture in view on a short phone. */
+const WIDTH_PER_WINDOW_HEIGHT = 0.25;
 
 /** A subject with no scene of its own gives an icon, which the mascot shows on a sign. */
 export type IllustrationProps =
@@ -14,8 +16,9 @@ export type IllustrationProps =
 /** A picture of the mascot. It shrinks to its parent's width. */
 export function Illustration({ scene, icon }: IllustrationProps) {
   const Scene = scene ? SCENES[scene] : SignScene;
+  const canvasWidth = useWindowDimensions().height * WIDTH_PER_WINDOW_HEIGHT;
   return (
-    <View aria-hidden style={styles.canvas}>
+    <View aria-hidden style={[styles.canvas, { width: canvasWidth }]}>
       <Svg width="100%" height="100%" viewBox={`${x} ${y} ${width} ${height}`}>
         <Circle cy={-72} r={80} fill={artColors.violet} opacity={0.2} />
         <Ellipse rx={94} ry={9} fill={artColors.lilac} opacity={0.14} />
@@ -23,7 +26,7 @@ export function Illustration({ scene, icon }: IllustrationProps) {
       </Svg>
       {icon && (
         <View style={styles.sign}>
-          <Icon name={icon} size={32} color="accent" />
+          <Icon name={icon} size={28} color="accent" />
         </View>
       )}
     </View>
@@ -31,7 +34,7 @@ export function Illustration({ scene, icon }: IllustrationProps) {
 }
 
 const styles = StyleSheet.create({
-  canvas: { width: 210, maxWidth: '100%', aspectRatio: width / height },
+  canvas: { maxWidth: '100%', aspectRatio: width / height },
   sign: {
     position: 'absolute',
     left: `${(100 * (SIGN_BOUNDS.x - x)) / width}%`,

@@ -1,7 +1,7 @@
 import type { TextBox } from './labelText';
 
 /** Bottles are centered on x = 0 and cropped below the label, which leaves the label large. */
-export const BOTTLE_VIEW_BOX = '-40 0 80 150';
+export const BOTTLE_VIEW_BOX = '-40 -6 80 156';
 
 interface BottleShape {
   outline: string;

@@ -41,6 +41,6 @@ export function AppText({
 }
 
 const styles = StyleSheet.create({
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, minWidth: 0 },
   centered: { textAlign: 'center' },
 });

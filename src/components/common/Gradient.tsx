@@ -14,6 +14,8 @@ interface GradientProps {
   from?: keyof typeof VECTORS;
   color?: 'accent' | 'accentDeep' | 'page' | 'pageDeep';
   opacity?: number;
+  /** The part of its length, from 0 to 1, before the fade starts. */
+  solidFraction?: number;
   /** Overrides the bounds, which default to the parent's. */
   style?: StyleProp<ViewStyle>;
 }
@@ -23,6 +25,7 @@ export function Gradient({
   from = 'top',
   color = 'accentDeep',
   opacity = 1,
+  solidFraction = 0,
   style,
 }: GradientProps) {
   const gradientId = useId();
@@ -31,7 +34,7 @@ export function Gradient({
       <Svg width="100%" height="100%">
         <Defs>
           <LinearGradient id={gradientId} {...VECTORS[from]}>
-            <Stop offset={0} stopColor={colors[color]} stopOpacity={opacity} />
+            <Stop offset={solidFraction} stopColor={colors[color]} stopOpacity={opacity} />
             <Stop offset={1} stopColor={colors[color]} stopOpacity={0} />
           </LinearGradient>
         </Defs>

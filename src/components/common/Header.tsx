@@ -8,6 +8,8 @@ import { AppText } from './AppText';
 import { IconButton, IconButtonVariantContext } from './IconButton';
 import { Row } from './Layout';
 
+const MAX_TITLE_SCALE = 1.3;
+
 export interface HeaderProps {
   title: string;
   /** `tab` has a large title and no back button. `form` has a close button. */
@@ -26,7 +28,7 @@ function TabHeader({ title, leading, action }: HeaderProps) {
     <Row isSpread isWrapping style={[styles.header, styles.tabHeader]}>
       <Row gap="md">
         {leading}
-        <AppText role="heading" variant="title">
+        <AppText role="heading" variant="title" maxFontSizeMultiplier={MAX_TITLE_SCALE}>
           {title}
         </AppText>
       </Row>
@@ -45,7 +47,14 @@ function StackHeader({ title, kind, action, onBack }: HeaderProps) {
         icon={kind === 'form' ? 'close' : 'chevron-back'}
         onPress={navigation.goBack}
       />
-      <AppText role="heading" variant="heading" numberOfLines={2} isCentered style={styles.title}>
+      <AppText
+        role="heading"
+        variant="heading"
+        numberOfLines={2}
+        maxFontSizeMultiplier={MAX_TITLE_SCALE}
+        isCentered
+        style={styles.title}
+      >
         {title}
       </AppText>
       <View style={styles.action}>{action}</View>
@@ -65,7 +74,7 @@ export function Header(props: HeaderProps) {
 
 const styles = StyleSheet.create({
   rule: { borderBottomWidth: 1, borderBottomColor: colors.border },
-  header: { minHeight: 56, paddingHorizontal: spacing.lg },
+  header: { minHeight: 56, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
   tabHeader: { alignContent: 'center', rowGap: 0, paddingLeft: spacing.gutter },
   tabAction: { marginLeft: 'auto' },
   title: { flex: 1 },

@@ -1,36 +1,41 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { radii, spacing } from '../../theme/scales';
 import { surfaceStyles } from '../../theme/surfaceStyles';
 import { Gradient } from './Gradient';
 import { Column, Row } from './Layout';
 
+/** In points, at the default text size. */
+const MIN_WIDTH_FOR_ART = 340;
+
 interface HeroCardProps {
   children: ReactNode;
-  /** Drawn to the right of `children`. */
+  /** Drawn at the right, unless a narrow window or large text needs the space. */
   art?: ReactNode;
-  /** The main button, below the text and the art. */
+  /** The main button, below `children`. */
   action?: ReactNode;
 }
 
 /** The dark card with a violet wash that leads a screen. */
 export function HeroCard({ children, art, action }: HeroCardProps) {
+  const { width, fontScale } = useWindowDimensions();
+  const hasRoomForArt = width / fontScale >= MIN_WIDTH_FOR_ART;
   return (
     <View style={[surfaceStyles.card, styles.card]}>
       <Gradient from="topRight" color="accent" opacity={0.3} />
-      <Row>
+      <Row gap="xs">
         <Column isFlexible gap="sm">
           {children}
+          {action ? <View style={styles.action}>{action}</View> : null}
         </Column>
-        {art ? <View style={styles.art}>{art}</View> : null}
+        {art && hasRoomForArt ? <View style={styles.art}>{art}</View> : null}
       </Row>
-      {action ? <View style={styles.action}>{action}</View> : null}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.md, padding: spacing.gutter, borderRadius: radii.sheet, overflow: 'hidden' },
-  art: { width: '38%', alignItems: 'center' },
-  action: { alignSelf: 'flex-start', maxWidth: '100%' },
+  card: { padding: spacing.gutter, borderRadius: radii.sheet, overflow: 'hidden' },
+  art: { width: '48%', marginRight: -spacing.md, alignItems: 'center' },
+  action: { alignSelf: 'flex-start', maxWidth: '100%', marginTop: spacing.xs },
 });

@@ -11,7 +11,7 @@ import { OfflineBanner } from './OfflineBanner';
 import { ScreenToastHost } from './ToastHost';
 
 /** Less than a list's bottom padding, so that its last row clears the tab bar. */
-const LIST_TAB_BAR_OVERLAP = spacing.lg;
+const LIST_TAB_BAR_OVERLAP = spacing.sm;
 
 interface ScreenProps extends Omit<HeaderProps, 'isTransparent'> {
   children: ReactNode;
@@ -51,7 +51,7 @@ export function Screen({
           )}
           {isBehindTabBar && (
             <View style={[styles.fade, { height: overlap }]}>
-              <Gradient from="bottom" color="page" />
+              <Gradient from="bottom" color="page" solidFraction={0.4} />
             </View>
           )}
         </View>
