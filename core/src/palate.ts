@@ -12,7 +12,11 @@ export const PALATE_TYPES = [
 ] as const;
 export type PalateType = (typeof PALATE_TYPES)[number];
 
-export const palateSchema = tasteSchema.extend({ wineType: z.enum(PALATE_TYPES) });
+export const palateSchema = tasteSchema.extend({
+  wineType: z.enum(PALATE_TYPES),
+  /** The taste before drift. Absent from a new quiz result, which has not drifted. */
+  quizTaste: tasteSchema.optional(),
+});
 export type Palate = z.infer<typeof palateSchema>;
 
 /** A `palateProfiles/{userId}` document. The four top-level values include the drift. */

@@ -66,24 +66,26 @@ export function writeVerdict(
   return `${comparison}, and a ${wineLabel} wine rather than ${WINE_TYPE_LABELS[reference.type].toLowerCase()}.`;
 }
 
-/** Why `wine` suits `palate`: the two most marked tastes that they share, and any noticeable gap. */
-export function writePickReason(palate: Taste, wine: Taste & { type: WineType }): string {
-  const gaps = measureGaps(palate, wine);
-  const largestGap = findLargestGap(gaps);
-  const sharedAxes = gaps
-    .filter(gap => gap.size < NOTICEABLE_GAP)
-    .map(gap => gap.axis)
-    // Only red wines vary in tannin, so it distinguishes no other wine.
-    .filter(axis => axis !== 'tannin' || wine.type === 'red');
-  if (sharedAxes.length === 0 || largestGap.size >= CLEAR_GAP) {
-    return writeVerdict(palate, wine, 'your usual taste');
-  }
-  const traits = sortBy(sharedAxes, axis => -Math.abs(wine[axis] - 3))
+type TypedTaste = Taste & { type: WineType };
+
+/** Only red wines vary in tannin, so it describes no other wine. */
+function measureTellingGaps(reference: Taste, wine: TypedTaste): TasteGap[] {
+  return measureGaps(reference, wine).filter(
+    ({ axis }) => axis !== 'tannin' || wine.type === 'red',
+  );
+}
+
+/** A comparative such as "much sweeter". Null if no gap is noticeable. */
+export function describeLargestGap(reference: Taste, wine: TypedTaste): string | null {
+  const gap = findLargestGap(measureTellingGaps(reference, wine));
+  return gap.size < NOTICEABLE_GAP ? null : describeGap(gap);
+}
+
+/** The two most marked tastes that `wine` shares with `reference`, as in "dry and full". Can be empty. */
+export function describeSharedTastes(reference: Taste, wine: TypedTaste): string {
+  const sharedGaps = measureTellingGaps(reference, wine).filter(gap => gap.size < NOTICEABLE_GAP);
+  return sortBy(sharedGaps, ({ axis }) => -Math.abs(wine[axis] - 3))
     .slice(0, 2)
-    .map(axis => describeTasteLevel(axis, wine[axis]))
-    .map((trait, index) => (index === 0 ? trait : trait.toLowerCase()))
+    .map(({ axis }) => describeTasteLevel(axis, wine[axis]).toLowerCase())
     .join(' and ');
-  return largestGap.size < NOTICEABLE_GAP
-    ? `${traits}, just how you like it.`
-    : `${traits} as you like, though ${describeGap(largestGap)}.`;
 }

@@ -7,7 +7,7 @@ import { DiscoverFeed, DiscoverFeedSkeleton } from '../components/discover/Disco
 import { DiscoverHero } from '../components/discover/DiscoverHero';
 import { ShortcutTiles } from '../components/discover/ShortcutTiles';
 import { SEARCH_LABEL } from '../components/search/searchText';
-import { useDiscoverFeed } from '../hooks/useCatalog';
+import { useDiscoverFeed } from '../hooks/useAdvice';
 
 export function DiscoverScreen() {
   const navigation = useNavigation();

@@ -5,9 +5,5 @@ import { usePalate } from '../hooks/usePalate';
 
 export function PicksScreen() {
   const palate = usePalate();
-  return (
-    <Screen title="Picks for you">
-      {palate ? <PickList palate={palate} /> : <QuizInvitation />}
-    </Screen>
-  );
+  return <Screen title="Picks for you">{palate ? <PickList /> : <QuizInvitation />}</Screen>;
 }

@@ -60,7 +60,7 @@ export function QuizResultScreen({ navigation }: ScreenProps<'QuizResult'>) {
         </HeroCard>
       </FadeIn>
       <Section title="Your first picks">
-        <PickList palate={palate} maxCount={FIRST_PICK_COUNT} />
+        <PickList maxCount={FIRST_PICK_COUNT} />
       </Section>
     </Screen>
   );

@@ -10,6 +10,10 @@ interface PalateStyle {
   type: WineType;
   /** The taste of a typical wine of this style. */
   typicalTaste: Taste;
+  /** Canonical names of the grapes whose scent suits it, which the four tastes do not measure. */
+  signatureGrapes: string[];
+  /** Widely sold styles to start with. */
+  styleIds: string[];
 }
 
 export const PALATE_STYLES: Record<PalateType, PalateStyle> = {
@@ -19,6 +23,8 @@ export const PALATE_STYLES: Record<PalateType, PalateStyle> = {
     shopSentence: 'I like dry, crisp whites, something like a Sauvignon Blanc or an Albariño.',
     type: 'white',
     typicalTaste: { sweetness: 1.1, acidity: 4.2, tannin: 1, body: 1.9 },
+    signatureGrapes: ['Sauvignon Blanc', 'Albariño', 'Grüner Veltliner', 'Verdejo'],
+    styleIds: ['sauvignon-blanc'],
   },
   aromatic_white: {
     label: 'Aromatic white',
@@ -26,6 +32,8 @@ export const PALATE_STYLES: Record<PalateType, PalateStyle> = {
     shopSentence: 'I like fragrant, fruity whites, something like a Viognier or a Gewürztraminer.',
     type: 'white',
     typicalTaste: { sweetness: 1.8, acidity: 2.8, tannin: 1, body: 3.1 },
+    signatureGrapes: ['Viognier', 'Gewürztraminer', 'Torrontés', 'Riesling', 'Pinot Gris'],
+    styleIds: ['chardonnay'],
   },
   light_red: {
     label: 'Light red',
@@ -33,6 +41,8 @@ export const PALATE_STYLES: Record<PalateType, PalateStyle> = {
     shopSentence: 'I like light, smooth reds, something like a Pinot Noir or a Beaujolais.',
     type: 'red',
     typicalTaste: { sweetness: 1.1, acidity: 3.7, tannin: 2.2, body: 2.6 },
+    signatureGrapes: ['Pinot Noir', 'Gamay'],
+    styleIds: ['pinot-noir'],
   },
   bold_red: {
     label: 'Bold red',
@@ -40,6 +50,8 @@ export const PALATE_STYLES: Record<PalateType, PalateStyle> = {
     shopSentence: 'I like full, dry reds, something like a Cabernet Sauvignon or a Malbec.',
     type: 'red',
     typicalTaste: { sweetness: 1.1, acidity: 3.1, tannin: 3.8, body: 4.4 },
+    signatureGrapes: ['Cabernet Sauvignon', 'Malbec', 'Syrah'],
+    styleIds: ['malbec'],
   },
   sweet: {
     label: 'Sweet',
@@ -48,6 +60,8 @@ export const PALATE_STYLES: Record<PalateType, PalateStyle> = {
       'I like sweet, fruity wines, something like a Moscato or a late-harvest Riesling.',
     type: 'dessert',
     typicalTaste: { sweetness: 4.1, acidity: 3.1, tannin: 1, body: 2.4 },
+    signatureGrapes: ['Muscat', 'Riesling'],
+    styleIds: ['dessert-wine'],
   },
   sparkling: {
     label: 'Sparkling',
@@ -55,5 +69,7 @@ export const PALATE_STYLES: Record<PalateType, PalateStyle> = {
     shopSentence: 'I like fresh, bubbly wines, something like a Prosecco or a Cava.',
     type: 'sparkling',
     typicalTaste: { sweetness: 1.7, acidity: 4.1, tannin: 1, body: 2 },
+    signatureGrapes: ['Glera', 'Macabeo'],
+    styleIds: ['sparkling-wine'],
   },
 };

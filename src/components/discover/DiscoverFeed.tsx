@@ -7,7 +7,7 @@ import { Row } from '../common/Layout';
 import { Section } from '../common/Section';
 import { SkeletonBlock, SkeletonGroup } from '../common/Skeleton';
 import { EmptyState } from '../common/EmptyState';
-import { WINE_TILE_WIDTH, WineTile } from './WineTile';
+import { TILE_SIZES, WineTile } from './WineTile';
 
 const VISIBLE_PICK_COUNT = 8;
 
@@ -54,7 +54,7 @@ export function DiscoverFeed({ picks, collections }: DiscoverFeedProps) {
         >
           <Carousel gap="md">
             {picks.slice(0, VISIBLE_PICK_COUNT).map(wine => (
-              <WineTile key={wine.id} wine={wine} isPick />
+              <WineTile key={wine.id} wine={wine} variant="pick" />
             ))}
           </Carousel>
         </Section>
@@ -77,9 +77,9 @@ export function DiscoverFeedSkeleton() {
     <SkeletonGroup>
       <SkeletonBlock width={180} height={24} />
       <Row gap="md">
-        <SkeletonBlock width={WINE_TILE_WIDTH} height={240} />
-        <SkeletonBlock width={WINE_TILE_WIDTH} height={240} />
-        <SkeletonBlock width={WINE_TILE_WIDTH} height={240} />
+        <SkeletonBlock width={TILE_SIZES.pick.width} height={240} />
+        <SkeletonBlock width={TILE_SIZES.pick.width} height={240} />
+        <SkeletonBlock width={TILE_SIZES.pick.width} height={240} />
       </Row>
     </SkeletonGroup>
   );

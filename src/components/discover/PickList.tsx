@@ -1,35 +1,30 @@
-import { describeFlavors } from '@corklight/core/knowledge/describeFlavors';
-import type { Palate } from '@corklight/core/palate';
-import { writePickReason } from '@corklight/core/verdict';
-import { StyleSheet } from 'react-native';
-import { useDiscoverFeed } from '../../hooks/useCatalog';
-import { spacing } from '../../theme/scales';
-import { AppText } from '../common/AppText';
+import { judgeWine } from '@corklight/core/advice/judgeWine';
+import { useDiscoverFeed } from '../../hooks/useAdvice';
+import { useMemberModel } from '../../hooks/useVerdict';
+import { AdvisedWineCard } from '../advice/AdvisedWineCard';
 import { EmptyState } from '../common/EmptyState';
-import { Card, Column } from '../common/Layout';
+import { Column } from '../common/Layout';
 import { QueryView } from '../common/QueryView';
 import { SkeletonRows } from '../common/Skeleton';
-import { WineLinkRow } from '../wine/WineLinkRow';
 
-export function PickList({ palate, maxCount }: { palate: Palate; maxCount?: number }) {
+export function PickList({ maxCount }: { maxCount?: number }) {
+  const model = useMemberModel();
+  const { data: feed, isOutdated, ...query } = useDiscoverFeed();
+  // An outdated feed without picks does not mean that there are none.
+  const data = isOutdated && feed?.picks.length === 0 ? undefined : feed?.picks;
   return (
-    <QueryView query={useDiscoverFeed()} skeleton={<SkeletonRows rowCount={maxCount} />}>
-      {({ picks }) =>
+    <QueryView query={{ ...query, data }} skeleton={<SkeletonRows rowCount={maxCount} />}>
+      {picks =>
         picks.length === 0 ? (
           <EmptyState
-            icon="sparkles"
+            scene="search"
             title="No picks right now"
-            hint="New wines appear here as the catalog grows."
+            hint="Nothing new fits your taste and budget. A higher budget opens up more wines."
           />
         ) : (
           <Column gap="md">
             {picks.slice(0, maxCount).map(wine => (
-              <Card key={wine.id} gap="xs" style={styles.card}>
-                <WineLinkRow wine={wine} />
-                <AppText variant="small" color="accentText">
-                  {describeFlavors(wine)} {writePickReason(palate, wine)}
-                </AppText>
-              </Card>
+              <AdvisedWineCard key={wine.id} wine={wine} reason={judgeWine(model, wine).reason} />
             ))}
           </Column>
         )
@@ -37,7 +32,3 @@ export function PickList({ palate, maxCount }: { palate: Palate; maxCount?: numb
     </QueryView>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { paddingTop: spacing.sm },
-});

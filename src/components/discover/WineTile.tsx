@@ -1,56 +1,74 @@
-import { writePickReason } from '@corklight/core/verdict';
+import { formatWinePrice } from '@corklight/core/advice/price';
 import type { WineSummary } from '@corklight/core/wine';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { useMatchScore, usePalate } from '../../hooks/usePalate';
-import { colors } from '../../theme/colors';
-import { radii, spacing } from '../../theme/scales';
+import { useMatchScore } from '../../hooks/usePalate';
+import { useVerdict } from '../../hooks/useVerdict';
+import { fitColors } from '../../theme/colors';
+import { spacing } from '../../theme/scales';
+import { surfaceStyles } from '../../theme/surfaceStyles';
 import { joinDetails } from '../../utils/joinDetails';
 import { AppText } from '../common/AppText';
 import { Column, Row } from '../common/Layout';
 import { Touchable } from '../common/Touchable';
 import { RatingSummary } from '../wine/RatingSummary';
-import { MatchBadge, WineTypeBadge } from '../wine/WineBadges';
+import { MatchBadge } from '../wine/WineBadges';
 import { getWineHeading } from '../wine/wineHeading';
 import { WinePicture } from '../wine/WinePicture';
 import { getWineAccessibleLabel } from '../wine/WineRow';
 
-export const WINE_TILE_WIDTH = 156;
+export const TILE_SIZES = {
+  pick: { width: 164, pictureHeight: 152 },
+  plain: { width: 116, pictureHeight: 136 },
+};
 
-/** A card in a Discover carousel. A pick also states why it suits the palate. */
-export function WineTile({ wine, isPick }: { wine: WineSummary; isPick?: boolean }) {
+interface WineTileProps {
+  wine: WineSummary;
+  /** A pick is a card that also gives the verdict's reason and the match. */
+  variant?: keyof typeof TILE_SIZES;
+}
+
+/** A wine in a rail. */
+export function WineTile({ wine, variant = 'plain' }: WineTileProps) {
   const navigation = useNavigation();
   const { fontScale } = useWindowDimensions();
-  const palate = usePalate();
   const matchScore = useMatchScore(wine);
-  const reason = isPick && palate ? writePickReason(palate, wine) : null;
-  const { title, subtitle } = getWineHeading(wine);
+  const verdict = useVerdict(wine);
+  const { width, pictureHeight } = TILE_SIZES[variant];
+  const isPick = variant === 'pick';
   return (
     <Touchable
-      label={joinDetails(getWineAccessibleLabel(wine, matchScore), reason)}
+      label={joinDetails(
+        getWineAccessibleLabel(wine, matchScore, verdict),
+        isPick && verdict?.reason,
+      )}
       onPress={() => navigation.navigate('Wine', { wineId: wine.id })}
-      style={[styles.tile, { width: WINE_TILE_WIDTH * Math.max(1, fontScale) }]}
+      style={[
+        isPick && [surfaceStyles.card, styles.inset],
+        { width: width * Math.max(1, fontScale) },
+      ]}
     >
-      <WinePicture wine={wine} height={136}>
-        <Row style={styles.typeBadge}>
-          <WineTypeBadge type={wine.type} />
-        </Row>
-      </WinePicture>
-      <Column gap="xs" style={styles.text}>
+      <WinePicture wine={wine} height={pictureHeight} />
+      <Column gap="xs" style={[isPick && styles.inset, styles.text]}>
         <AppText variant="label" numberOfLines={3}>
-          {title}
+          {getWineHeading(wine).title}
         </AppText>
-        <AppText variant="caption" numberOfLines={1}>
-          {subtitle}
-        </AppText>
-        {reason !== null && (
-          <AppText variant="caption" color="accentText">
-            {reason}
+        <AppText variant="caption">{formatWinePrice(wine)}</AppText>
+        {verdict && (
+          <AppText variant="caption" color={fitColors[verdict.grade].foreground}>
+            {verdict.title}
           </AppText>
         )}
-        <Row isWrapping gap="xs" style={styles.scores}>
-          {matchScore !== null && <MatchBadge score={matchScore} />}
-          <RatingSummary average={wine.ratingAvg} count={wine.ratingCount} />
+        {isPick && verdict && (
+          <AppText variant="caption" color="body">
+            {verdict.reason}
+          </AppText>
+        )}
+        <Row isWrapping gap="xs" style={isPick && styles.scores}>
+          {isPick && matchScore !== null && <MatchBadge score={matchScore} />}
+          {wine.ratingCount > 0 && (
+            <RatingSummary average={wine.ratingAvg} count={wine.ratingCount} />
+          )}
         </Row>
       </Column>
     </Touchable>
@@ -58,8 +76,7 @@ export function WineTile({ wine, isPick }: { wine: WineSummary; isPick?: boolean
 }
 
 const styles = StyleSheet.create({
-  tile: { padding: 6, borderRadius: radii.card, backgroundColor: colors.card },
-  typeBadge: { position: 'absolute', top: 6, left: 6 },
-  text: { flexGrow: 1, padding: 6, paddingTop: spacing.sm },
+  inset: { padding: 6 },
+  text: { flexGrow: 1, paddingTop: spacing.sm },
   scores: { marginTop: 'auto', paddingTop: spacing.xs },
 });

@@ -4,6 +4,7 @@ import { isPrivateWineId, type Wine } from '@corklight/core/wine';
 import { useState } from 'react';
 import { useRequireMember } from '../../hooks/useRequireMember';
 import { useWineReviews } from '../../hooks/useReviews';
+import { VerdictBanner } from '../advice/VerdictBanner';
 import { Column } from '../common/Layout';
 import { QueryList } from '../common/QueryList';
 import { SegmentedControl } from '../common/SegmentedControl';
@@ -12,7 +13,6 @@ import { NoReviews } from '../reviews/NoReviews';
 import { ReviewItem } from '../reviews/ReviewItem';
 import { ReviewMenu } from '../reviews/ReviewMenu';
 import { TierFilter } from '../reviews/TierFilter';
-import { PalateFitCard } from './PalateFitCard';
 import { WineHeadline } from './WineHeadline';
 import { WineOverview } from './WineOverview';
 
@@ -36,7 +36,7 @@ export function WineTabs({ wine }: { wine: Wine }) {
         header={
           <Column gap="lg">
             <WineHeadline wine={wine} />
-            <PalateFitCard wine={wine} />
+            <VerdictBanner wine={wine} />
             {!isPrivateWineId(wine.id) && (
               <SegmentedControl options={TABS} value={tab} onChange={setTab} />
             )}

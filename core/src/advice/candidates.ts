@@ -1,0 +1,62 @@
+import groupBy from 'lodash/groupBy';
+import meanBy from 'lodash/meanBy';
+import memoize from 'lodash/memoize';
+import sortBy from 'lodash/sortBy';
+import union from 'lodash/union';
+import uniqBy from 'lodash/uniqBy';
+import { getWineStyle } from '../knowledge/resolveStyle';
+import type { WineSummary } from '../wine';
+import type { AdviceWine } from './adviceWine';
+import { getPriceLimitUsd } from './budget';
+import { gradeStars } from './evidence';
+import type { MemberModel } from './memberModel';
+import { MIN_LIKED_RATING } from './opinions';
+import { getWinePrice } from './price';
+import { isAlcoholFree } from './similarWines';
+import { getWineTraits } from './wineTraits';
+
+/** A catalog with fewer priced or reviewed wines than this also recommends its other wines. */
+const MIN_BUYABLE_WINE_COUNT = 500;
+const MAX_SMALL_CATALOG_SIZE = 5000;
+const SAMPLE_SIZE_PER_STYLE = 15;
+
+const sampleEachStyle = memoize((catalogWines: readonly WineSummary[]) =>
+  Object.values(groupBy(catalogWines, wine => getWineStyle(wine).id)).flatMap(wines =>
+    uniqBy(sortBy(wines, 'id'), 'wineryName').slice(0, SAMPLE_SIZE_PER_STYLE),
+  ),
+);
+sampleEachStyle.cache = new WeakMap();
+
+/** The wines known to be on sale: those with a review or their own price, as every starter wine has. */
+export function listBuyableWines(catalogWines: readonly WineSummary[]): readonly WineSummary[] {
+  const wines = catalogWines.filter(wine => wine.typicalPriceUsd || wine.ratingCount > 0);
+  if (wines.length >= MIN_BUYABLE_WINE_COUNT) {
+    return wines;
+  }
+  return catalogWines.length <= MAX_SMALL_CATALOG_SIZE
+    ? catalogWines
+    : union(wines, sampleEachStyle(catalogWines));
+}
+
+/** Whether the member rated the narrowest style of `wine` that they know poorly. */
+export function hasDislikedStyle(model: MemberModel, wine: AdviceWine): boolean {
+  const opinions = getWineTraits(wine)
+    .groups.filter(({ kind }) => kind === 'style' || kind === 'parentStyle')
+    .map(group => model.listGroupOpinions(group.key))
+    .find(groupOpinions => groupOpinions.length > 0);
+  return opinions !== undefined && gradeStars(meanBy(opinions, 'rating')) === 'low';
+}
+
+/** The wines within the member's price limit. Alcohol-free ones count once they have liked one. */
+export function listAffordableWines(
+  model: MemberModel,
+  buyableWines: readonly WineSummary[],
+): WineSummary[] {
+  const priceLimit = getPriceLimitUsd(model);
+  const likesAlcoholFree = model.opinions.some(
+    ({ wine, rating }) => rating >= MIN_LIKED_RATING && isAlcoholFree(wine),
+  );
+  return buyableWines.filter(
+    wine => getWinePrice(wine).usd <= priceLimit && (likesAlcoholFree || !isAlcoholFree(wine)),
+  );
+}

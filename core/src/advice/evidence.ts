@@ -1,0 +1,117 @@
+import meanBy from 'lodash/meanBy';
+import round from 'lodash/round';
+import type { Palate } from '../palate';
+import { PALATE_STYLES } from '../quiz/palateStyles';
+import { formatCount } from '../text';
+import { describeLargestGap, describeSharedTastes } from '../verdict';
+import type { AdviceWine } from './adviceWine';
+import type { MemberModel } from './memberModel';
+import type { Opinion } from './opinions';
+import { calculateQuizOffset, matchesQuizType } from './priorRating';
+import { calculateLimitExcess } from './tasteLimits';
+import { getWineTraits, TYPE_NOUNS, type WineGroup } from './wineTraits';
+
+export type Grade = 'high' | 'medium' | 'low';
+
+/** One fact that speaks for a grade. */
+export interface Evidence {
+  grade: Grade;
+  /** Starts in lower case and has no final period, so that two can be joined. */
+  clause: string;
+}
+
+const COUNT_WORDS = ['two', 'three', 'four', 'five', 'six', 'seven', 'eight', 'nine'];
+const MIN_COMMUNITY_REVIEW_COUNT = 3;
+const QUIZ_OFFSET_GRADES = { minHigh: 0.05, minMedium: -0.5 };
+
+export function gradeStars(stars: number): Grade {
+  if (stars <= 2.5) {
+    return 'low';
+  }
+  return stars >= 3.75 ? 'high' : 'medium';
+}
+
+/** "Riojas" and "Burgundies", but "Chablis wines" and "Côtes du Rhône wines". */
+function pluralizeNoun(noun: string): string {
+  if (/([sxz)]$| (d['’]|d[eiou] |del|dei |of |from |and ))/.test(noun) && !/ wine$/.test(noun)) {
+    return `${noun} wines`;
+  }
+  return /(und|err)y$/.test(noun) ? `${noun.slice(0, -1)}ies` : `${noun}s`;
+}
+
+function describeOtherWines({ noun, origin }: WineGroup, count: number): string {
+  const wines =
+    count === 1
+      ? `another ${noun}`
+      : `${COUNT_WORDS[count - 2] ?? count} other ${pluralizeNoun(noun)}`;
+  return origin ? `${wines} from ${origin}` : wines;
+}
+
+function describeGroupOpinions(group: WineGroup, opinions: Opinion[]): Evidence {
+  const ratedOpinions = opinions.filter(opinion => opinion.hasStars);
+  if (ratedOpinions.length === 0) {
+    const clause = `your favorites include ${describeOtherWines(group, opinions.length)}`;
+    return { grade: 'high', clause };
+  }
+  const average = meanBy(ratedOpinions, 'rating');
+  const stars = formatCount(round(average, 1), 'star');
+  const suffix = ratedOpinions.every(({ rating }) => rating === average) ? '' : ' on average';
+  return {
+    grade: gradeStars(average),
+    clause: `you gave ${describeOtherWines(group, ratedOpinions.length)} ${stars}${suffix}`,
+  };
+}
+
+/** Reads only the narrowest group with opinions, which outweighs the broader ones. */
+function findExperienceEvidence(model: MemberModel, wine: AdviceWine): Evidence | null {
+  for (const group of getWineTraits(wine).groups) {
+    const opinions = model.listGroupOpinions(group.key);
+    // One wine says too little about every wine of its weight.
+    if (opinions.length >= (group.kind === 'taste' ? 2 : 1)) {
+      return describeGroupOpinions(group, opinions);
+    }
+  }
+  return null;
+}
+
+function findLimitEvidence(model: MemberModel, wine: AdviceWine): Evidence | null {
+  const limit = model.tasteLimits.find(candidate => calculateLimitExcess(candidate, wine) > 0.5);
+  return limit
+    ? { grade: 'low', clause: `you found a wine too ${limit.reason}, and this one may be as well` }
+    : null;
+}
+
+function describeQuizFit(palate: Palate, wine: AdviceWine): Evidence {
+  const quizTaste = palate.quizTaste ?? palate;
+  const offset = calculateQuizOffset(palate, wine);
+  const gap = describeLargestGap(quizTaste, wine);
+  if (offset >= QUIZ_OFFSET_GRADES.minHigh) {
+    const sharedTastes = describeSharedTastes(quizTaste, wine);
+    const flavors = getWineTraits(wine).style.flavors.slice(0, 2).join(' and ');
+    const fit = sharedTastes ? `it’s ${sharedTastes}, as you like` : 'it’s close to your taste';
+    return { grade: 'high', clause: flavors ? `${fit}, with ${flavors}` : fit };
+  }
+  const grade = offset >= QUIZ_OFFSET_GRADES.minMedium ? 'medium' : 'low';
+  if (matchesQuizType(palate, wine) || palate.wineType === 'sweet') {
+    return { grade, clause: `it’s ${gap ?? 'a little different'} than you usually like` };
+  }
+  const quizNoun = TYPE_NOUNS[PALATE_STYLES[palate.wineType].type];
+  const comparison = gap ? `${gap} than` : `a ${TYPE_NOUNS[wine.type]} with the balance of`;
+  return { grade, clause: `it’s ${comparison} the ${quizNoun}s you usually like` };
+}
+
+function findCommunityEvidence({ ratingAvg = 0, ratingCount = 0 }: AdviceWine): Evidence | null {
+  return ratingCount < MIN_COMMUNITY_REVIEW_COUNT
+    ? null
+    : { grade: gradeStars(ratingAvg), clause: `members rate it ${ratingAvg.toFixed(1)} of 5` };
+}
+
+/** What speaks for or against `wine`, most personal first. */
+export function listEvidence(model: MemberModel, wine: AdviceWine): Evidence[] {
+  return [
+    findExperienceEvidence(model, wine),
+    findLimitEvidence(model, wine),
+    model.palate && describeQuizFit(model.palate, wine),
+    findCommunityEvidence(wine),
+  ].filter(evidence => evidence !== null);
+}

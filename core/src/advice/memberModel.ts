@@ -1,0 +1,97 @@
+import clamp from 'lodash/clamp';
+import once from 'lodash/once';
+import type { Palate } from '../palate';
+import type { AdviceWine } from './adviceWine';
+import type { Opinion } from './opinions';
+import {
+  BASE_RATING,
+  blendCommunityAverage,
+  calculateQuizOffset,
+  calculateStyleOffset,
+} from './priorRating';
+import { fitRidgeRegression } from './ridgeRegression';
+import { calculateLimitPenalty, listTasteLimits, type TasteLimit } from './tasteLimits';
+import { getWineTraits } from './wineTraits';
+
+/** Older opinions still decide the verdict on their own wine, and teach nothing about others. */
+export const MAX_LEARNED_OPINIONS = 500;
+
+/** The variance, in squared stars, of a rating around what its traits predict. */
+const NOISE_VARIANCE = 0.3;
+/** Beginners don't prefer prestigious styles, so their reputation counts more with each opinion. */
+const STYLE_WEIGHT = { initial: 0.3, perOpinion: 0.07 };
+const OWN_RATING_WEIGHT = 0.85;
+
+export interface MemberTaste {
+  palate: Palate | null;
+  budgetUsd: number | null;
+  /** From `listOpinions`. */
+  opinions: readonly Opinion[];
+}
+
+/** What is known of one member's taste. Build it once, and pass it to every advice function. */
+export interface MemberModel extends MemberTaste {
+  tasteLimits: TasteLimit[];
+  findOpinion(wine: AdviceWine): Opinion | undefined;
+  /** The opinions of the wines in the WineGroup with `groupKey`. */
+  listGroupOpinions(groupKey: string): Opinion[];
+  /** The stars, from 1 to 5 and unrounded, that the member is expected to give `wine`. */
+  predictRating(wine: AdviceWine): number;
+}
+
+function indexByGroup(opinions: readonly Opinion[]): Map<string, Opinion[]> {
+  const opinionsByGroup = new Map<string, Opinion[]>();
+  for (const opinion of opinions) {
+    for (const { key } of getWineTraits(opinion.wine).groups) {
+      const groupOpinions = opinionsByGroup.get(key) ?? [];
+      groupOpinions.push(opinion);
+      opinionsByGroup.set(key, groupOpinions);
+    }
+  }
+  return opinionsByGroup;
+}
+
+/** The regression is fitted on first use, so a model that no screen reads costs little. */
+export function createMemberModel(taste: MemberTaste): MemberModel {
+  const { palate, budgetUsd } = taste;
+  const opinionsByWineId = new Map(taste.opinions.map(opinion => [opinion.wine.id, opinion]));
+  const opinions = taste.opinions.slice(0, MAX_LEARNED_OPINIONS);
+  const tasteLimits = listTasteLimits(opinions);
+  const styleWeight = Math.min(1, STYLE_WEIGHT.initial + STYLE_WEIGHT.perOpinion * opinions.length);
+
+  const calculatePrior = (wine: AdviceWine) =>
+    BASE_RATING +
+    blendCommunityAverage(wine, styleWeight * calculateStyleOffset(wine)) +
+    (palate ? calculateQuizOffset(palate, wine) : 0) -
+    calculateLimitPenalty(tasteLimits, wine);
+  const getResidualModel = once(() =>
+    fitRidgeRegression(
+      opinions.map(({ wine, rating }) => ({
+        features: getWineTraits(wine).features,
+        target: rating - calculatePrior(wine),
+      })),
+      NOISE_VARIANCE,
+    ),
+  );
+  const getOpinionsByGroup = once(() => indexByGroup(opinions));
+  const findOpinion = (wine: AdviceWine) => opinionsByWineId.get(wine.id ?? '');
+
+  return {
+    palate,
+    budgetUsd,
+    opinions,
+    tasteLimits,
+    findOpinion,
+    listGroupOpinions: groupKey => getOpinionsByGroup().get(groupKey) ?? [],
+    predictRating(wine) {
+      const estimate = calculatePrior(wine) + getResidualModel()(getWineTraits(wine).features);
+      const ownRating = findOpinion(wine)?.rating ?? estimate;
+      return clamp(estimate + OWN_RATING_WEIGHT * (ownRating - estimate), 1, 5);
+    },
+  };
+}
+
+/** False for someone with no quiz result, rating or favorite. They get the quiz, not a verdict. */
+export function hasKnownTaste({ palate, opinions }: MemberTaste): boolean {
+  return palate !== null || opinions.length > 0;
+}

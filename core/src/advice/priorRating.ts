@@ -1,0 +1,67 @@
+import clamp from 'lodash/clamp';
+import sumBy from 'lodash/sumBy';
+import type { Palate } from '../palate';
+import { PALATE_STYLES } from '../quiz/palateStyles';
+import { calculateTasteDistance, type AdviceWine } from './adviceWine';
+import { getWinePrice } from './price';
+import { STYLE_RATINGS } from './styleRatings';
+import { getWineTraits, isSweetWine } from './wineTraits';
+
+/** The usual rating of a wine at REFERENCE_PRICE_USD. Every term here is an offset from it. */
+export const BASE_RATING = 3.75;
+export const REFERENCE_PRICE_USD = 18;
+
+/** A bottle far dearer than its style is bought for more than its taste. */
+const MAX_PRICE_RATIO = 3;
+/** At this many reviews, the community's average and the style weigh the same. */
+const STYLE_PRIOR_REVIEW_COUNT = 3;
+
+const QUIZ_OFFSETS = {
+  exactTaste: 0.5,
+  perTasteDistance: -0.28,
+  otherType: -0.35,
+  signatureGrape: 0.15,
+  minimum: -1.4,
+};
+
+/** How far above the base wines of this style and price are usually rated. */
+export function calculateStyleOffset(wine: AdviceWine): number {
+  const { path, typicalPriceUsd: stylePrice } = getWineTraits(wine).style;
+  const price = clamp(
+    getWinePrice(wine).usd,
+    stylePrice / MAX_PRICE_RATIO,
+    stylePrice * MAX_PRICE_RATIO,
+  );
+  return (
+    STYLE_RATINGS.starsPerLogPrice * Math.log(price / REFERENCE_PRICE_USD) +
+    sumBy(path, styleId => STYLE_RATINGS.offsets[styleId] ?? 0)
+  );
+}
+
+/** Moves `styleOffset` toward the community's average as reviews accumulate. */
+export function blendCommunityAverage(wine: AdviceWine, styleOffset: number): number {
+  const { ratingAvg = 0, ratingCount = 0 } = wine;
+  const communityWeight = ratingCount / (ratingCount + STYLE_PRIOR_REVIEW_COUNT);
+  return styleOffset + communityWeight * (ratingAvg - BASE_RATING - styleOffset);
+}
+
+/** The sweet palate covers sweet wines of every type, and the others only their own type. */
+export function matchesQuizType(palate: Palate, wine: AdviceWine): boolean {
+  return palate.wineType === 'sweet'
+    ? isSweetWine(wine)
+    : wine.type === PALATE_STYLES[palate.wineType].type && !isSweetWine(wine);
+}
+
+/** Uses the taste before drift, because the drifted taste averages separate loves. */
+export function calculateQuizOffset(palate: Palate, wine: AdviceWine): number {
+  const { signatureGrapes } = PALATE_STYLES[palate.wineType];
+  const grapeOffset = signatureGrapes.includes(getWineTraits(wine).mainGrape)
+    ? QUIZ_OFFSETS.signatureGrape
+    : 0;
+  return Math.max(
+    QUIZ_OFFSETS.minimum,
+    QUIZ_OFFSETS.exactTaste +
+      QUIZ_OFFSETS.perTasteDistance * calculateTasteDistance(palate.quizTaste ?? palate, wine) +
+      (matchesQuizType(palate, wine) ? grapeOffset : QUIZ_OFFSETS.otherType),
+  );
+}

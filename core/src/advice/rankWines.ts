@@ -1,0 +1,89 @@
+import orderBy from 'lodash/orderBy';
+import { calculateFoodFit, type Food } from '../knowledge/foods';
+import type { AdviceWine } from './adviceWine';
+import type { Grade } from './evidence';
+import { judgeWine, type Verdict } from './judgeWine';
+import { hasKnownTaste, type MemberModel } from './memberModel';
+import { getWinePrice } from './price';
+
+export interface WineOption {
+  wine: AdviceWine;
+  /** From 0 to 100. Replaces the fit that the wine knowledge gives for `foods`. */
+  pairingFit?: number | null;
+}
+
+export interface RankedWine<Option> {
+  option: Option;
+  verdict: Verdict;
+  /** Null without a meal. */
+  pairingFit: number | null;
+  /** False if the member is unlikely to enjoy it or it clashes with the meal. Never call it a pick. */
+  isSuitable: boolean;
+  /** The fit with the meal and the budget, and the verdict's reason. Empty if nothing is known. */
+  reason: string;
+}
+
+interface RankingContext {
+  /** From `findFoods`. */
+  foods?: Food[];
+  /** A shop budget. A wine whose typical price is above it ranks lower. */
+  budgetUsd?: number | null;
+}
+
+/** The lowest pairing fit of each grade. */
+export const MIN_PAIRING_FITS = { high: 78, medium: 55 };
+
+/** Every weight is in stars. */
+const WEIGHTS = { perFitPoint: 0.025, perLogPrice: -0.12, overBudget: -0.5 };
+const GRADE_BONUSES: Record<Grade, number> = { high: 0.3, medium: 0, low: -0.3 };
+
+/** The expected rating, adjusted for the meal, and for price so that the dearest doesn't always win. */
+export function scoreWine(
+  model: MemberModel,
+  wine: AdviceWine,
+  pairingFit: number | null = null,
+): number {
+  return (
+    model.predictRating(wine) +
+    WEIGHTS.perLogPrice * Math.log(getWinePrice(wine).usd) +
+    WEIGHTS.perFitPoint * (pairingFit ?? 0)
+  );
+}
+
+function describeMealFit(pairingFit: number, foods: Food[]): string {
+  const meal = foods.length === 1 ? foods[0].name : 'your meal';
+  if (pairingFit < MIN_PAIRING_FITS.medium) {
+    return `Not a natural match for ${meal}.`;
+  }
+  return `${pairingFit >= MIN_PAIRING_FITS.high ? 'Great' : 'Good'} with ${meal}.`;
+}
+
+/** Orders `options` best first, the suitable ones before the others. Ties keep their order. */
+export function rankWines<Option extends WineOption>(
+  model: MemberModel,
+  options: readonly Option[],
+  { foods = [], budgetUsd = null }: RankingContext = {},
+): RankedWine<Option>[] {
+  const rankedWines = options.map(option => {
+    const { wine } = option;
+    const verdict = judgeWine(model, wine);
+    const pairingFit =
+      option.pairingFit ?? (foods.length > 0 ? calculateFoodFit(foods, wine) : null);
+    const isOverBudget = budgetUsd !== null && getWinePrice(wine).usd > budgetUsd;
+    const suitsMeal = pairingFit === null || pairingFit >= MIN_PAIRING_FITS.medium;
+    const reason = [
+      pairingFit !== null && describeMealFit(pairingFit, foods),
+      hasKnownTaste(model) && verdict.reason,
+      isOverBudget && 'It usually costs more than your budget.',
+    ]
+      .filter(Boolean)
+      .join(' ');
+    const score =
+      scoreWine(model, wine, pairingFit) +
+      GRADE_BONUSES[verdict.grade] +
+      (isOverBudget ? WEIGHTS.overBudget : 0);
+    const isSuitable = suitsMeal && verdict.grade !== 'low';
+    return { option, verdict, pairingFit, isSuitable, reason, score };
+  });
+  return orderBy(rankedWines, ['isSuitable', 'score'], ['desc', 'desc']);
+}

@@ -1,0 +1,139 @@
+import orderBy from 'lodash/orderBy';
+import type { Palate } from '../palate';
+import { compareByRating } from '../ratings';
+import { calculateMatchScore } from '../taste';
+import { describeLargestGap } from '../verdict';
+import { formatWineTitle, type WineSummary } from '../wine';
+import { listAffordableWines } from './candidates';
+import type { LoveRail, Recommendations } from './contracts';
+import { judgeWine, MIN_EXPECTED_RATINGS } from './judgeWine';
+import { listSeparateLoves } from './loves';
+import type { MemberModel } from './memberModel';
+import { MIN_LIKED_RATING, type Opinion } from './opinions';
+import { matchesQuizType } from './priorRating';
+import { scoreWine } from './rankWines';
+import { selectVariedWines } from './selectVariedWines';
+import { areSimilar, calculateSimilarity } from './similarWines';
+import { interleaveLists } from './styleJourney';
+import { getWineTraits } from './wineTraits';
+
+const PICK_LIMITS = { count: 12, maxPerStyle: 2, maxPerGrape: 4 };
+const RAIL_LIMITS = { count: 5, maxPerStyle: 1, maxPerGrape: 3 };
+const STRETCH_LIMITS = { count: 1, maxPerStyle: 1, maxPerGrape: 1 };
+const MAX_RAIL_COUNT = 2;
+const MAX_LOVES_IN_PICKS = 4;
+
+function sortByScore(wines: WineSummary[], getScore: (wine: WineSummary) => number) {
+  return orderBy(wines, [getScore, 'id'], ['desc', 'asc']);
+}
+
+function sortByMatch(palate: Palate, wines: WineSummary[]): WineSummary[] {
+  return [...wines].sort(
+    (first, second) =>
+      calculateMatchScore(palate, second) - calculateMatchScore(palate, first) ||
+      compareByRating(first, second),
+  );
+}
+
+function rankNearLove(model: MemberModel, love: Opinion, wines: WineSummary[]): WineSummary[] {
+  return sortByScore(
+    wines.filter(wine => areSimilar(love.wine, wine)),
+    wine => scoreWine(model, wine) + calculateSimilarity(love.wine, wine),
+  );
+}
+
+function createRailTitle({ wine, rating }: Opinion): string {
+  return `Because you ${rating > MIN_LIKED_RATING ? 'loved' : 'liked'} ${formatWineTitle(wine)}`;
+}
+
+/** Each of `rankings` takes turns, so that one love does not crowd out another. */
+function selectPicks(
+  model: MemberModel,
+  palate: Palate,
+  rankings: WineSummary[][],
+  shownWines: WineSummary[],
+): WineSummary[] {
+  const isLikelyLoved = (wine: WineSummary) =>
+    model.predictRating(wine) >= MIN_EXPECTED_RATINGS.high;
+  const rankedWines = orderBy(interleaveLists(rankings), isLikelyLoved, 'desc');
+  return sortByMatch(palate, selectVariedWines(model, rankedWines, { ...PICK_LIMITS, shownWines }));
+}
+
+/** A wine of a grape that is new to the member, in a style that follows from a recommended one. */
+function selectStretch(
+  model: MemberModel,
+  rankedWines: WineSummary[],
+  shownWines: WineSummary[],
+): Recommendations['stretch'] {
+  const knownWines = [...shownWines, ...model.opinions.map(({ wine }) => wine)];
+  const knownGrapes = new Set(knownWines.map(wine => getWineTraits(wine).mainGrape));
+  const knownStyles = new Set(knownWines.map(wine => getWineTraits(wine).style));
+  const findOrigin = (wine: WineSummary) =>
+    shownWines.find(origin =>
+      getWineTraits(origin).style.nextStyleIds.includes(getWineTraits(wine).style.id),
+    );
+  const candidates = orderBy(
+    rankedWines.filter(wine => !knownStyles.has(getWineTraits(wine).style) && findOrigin(wine)),
+    wine => knownGrapes.has(getWineTraits(wine).mainGrape),
+  );
+  const [wine] = selectVariedWines(model, candidates, { ...STRETCH_LIMITS, shownWines });
+  const origin = wine && findOrigin(wine);
+  if (!origin) {
+    return null;
+  }
+  const gap = describeLargestGap(origin, wine);
+  const comparison = gap ? `${gap} than` : 'a close neighbor of';
+  const [style, originStyle] = [wine, origin].map(item => getWineTraits(item).style);
+  return { wine, reason: `${style.name} is new to you. It’s ${comparison} ${originStyle.name}.` };
+}
+
+/** Every personal recommendation on Discover. No wine repeats, and no style shows more than twice. */
+export function recommendWines(
+  model: MemberModel,
+  buyableWines: readonly WineSummary[],
+): Recommendations {
+  const { palate } = model;
+  const wines = listAffordableWines(model, buyableWines).filter(wine => !model.findOpinion(wine));
+  const loves = listSeparateLoves(model).slice(0, MAX_LOVES_IN_PICKS);
+  const loveRankings = loves.map(love => rankNearLove(model, love, wines));
+
+  const shownWines: WineSummary[] = [];
+  const loveRails: LoveRail[] = [];
+  for (const [index, love] of loves.entries()) {
+    const railWines = selectVariedWines(model, loveRankings[index], { ...RAIL_LIMITS, shownWines });
+    if (railWines.length > 0 && loveRails.length < MAX_RAIL_COUNT) {
+      loveRails.push({ title: createRailTitle(love), wines: railWines });
+      shownWines.push(...railWines);
+    }
+  }
+  if (!palate) {
+    return { picks: [], loveRails, stretch: null };
+  }
+
+  const quizRanking = sortByScore(
+    wines.filter(wine => matchesQuizType(palate, wine)),
+    wine => scoreWine(model, wine),
+  );
+  const rankings = [quizRanking, ...loveRankings];
+  const picks = selectPicks(model, palate, rankings, shownWines);
+  const stretch = selectStretch(model, interleaveLists(rankings), [...shownWines, ...picks]);
+  return { picks, loveRails, stretch };
+}
+
+/** Keeps those of an earlier taste's recommendations that `model` would still make. */
+export function pruneRecommendations(
+  model: MemberModel,
+  { picks, loveRails }: Recommendations,
+): Recommendations {
+  const filterSuitable = (wines: WineSummary[]) =>
+    listAffordableWines(model, wines).filter(
+      wine => !model.findOpinion(wine) && judgeWine(model, wine).grade === 'high',
+    );
+  return {
+    picks: model.palate ? sortByMatch(model.palate, filterSuitable(picks)) : [],
+    loveRails: loveRails
+      .map(rail => ({ ...rail, wines: filterSuitable(rail.wines) }))
+      .filter(rail => rail.wines.length > 0),
+    stretch: null,
+  };
+}

@@ -1,0 +1,94 @@
+import groupBy from 'lodash/groupBy';
+import meanBy from 'lodash/meanBy';
+import memoize from 'lodash/memoize';
+import orderBy from 'lodash/orderBy';
+import uniqBy from 'lodash/uniqBy';
+import zip from 'lodash/zip';
+import { listStyles, requireStyle, type WineStyle } from '../knowledge/styles';
+import { PALATE_STYLES } from '../quiz/palateStyles';
+import { createStyleWine } from './adviceWine';
+import { getPriceLimitUsd } from './budget';
+import { hasDislikedStyle } from './candidates';
+import { gradeStars, type Grade } from './evidence';
+import { judgeWine } from './judgeWine';
+import { listSeparateLoves } from './loves';
+import type { MemberModel } from './memberModel';
+import { scoreWine } from './rankWines';
+import { getWineTraits } from './wineTraits';
+
+export interface TriedStyle {
+  style: WineStyle;
+  wineCount: number;
+  averageRating: number;
+  grade: Grade;
+}
+
+export interface StyleSuggestion {
+  style: WineStyle;
+  /** The liked style that leads to it, if one does. */
+  fromStyle: WineStyle | null;
+}
+
+/** One object for each style, so that its traits stay cached. */
+export const getTypicalWine = memoize((style: WineStyle) => createStyleWine(style));
+
+/** The styles of the wines that the member rated, best liked first. */
+export function listTriedStyles(model: MemberModel): TriedStyle[] {
+  const ratedOpinions = model.opinions.filter(opinion => opinion.hasStars);
+  const opinionsByStyleId = groupBy(ratedOpinions, ({ wine }) => getWineTraits(wine).style.id);
+  const triedStyles = Object.entries(opinionsByStyleId).map(([styleId, opinions]) => {
+    const averageRating = meanBy(opinions, 'rating');
+    const grade = gradeStars(averageRating);
+    return { style: requireStyle(styleId), wineCount: opinions.length, averageRating, grade };
+  });
+  return orderBy(triedStyles, ['averageRating', 'wineCount'], ['desc', 'desc']);
+}
+
+/** Takes the first item of each list, then the second of each, and so on. */
+export function interleaveLists<Item>(lists: Item[][]): Item[] {
+  return zip(...lists).flatMap(items => items.filter(item => item !== undefined));
+}
+
+/** Untried, affordable styles: first those that follow from each love, then those that suit the quiz. */
+export function suggestNextStyles(model: MemberModel, count: number): StyleSuggestion[] {
+  const priceLimit = getPriceLimitUsd(model);
+  const triedStyleIds = new Set(
+    model.opinions.flatMap(({ wine }) => getWineTraits(wine).style.path),
+  );
+  const loveSuggestions = listSeparateLoves(model).map(({ wine }) => {
+    const fromStyle = getWineTraits(wine).style;
+    return fromStyle.nextStyleIds.map(styleId => ({ style: requireStyle(styleId), fromStyle }));
+  });
+  const palateStyles = model.palate
+    ? [PALATE_STYLES[model.palate.wineType]]
+    : Object.values(PALATE_STYLES);
+  const otherStyles = [
+    ...interleaveLists(palateStyles.map(({ styleIds }) => styleIds)).map(requireStyle),
+    ...orderBy(listStyles(), style => scoreWine(model, getTypicalWine(style)), 'desc'),
+  ];
+  const candidates = uniqBy<StyleSuggestion>(
+    [
+      ...interleaveLists(loveSuggestions),
+      ...otherStyles.map(style => ({ style, fromStyle: null })),
+    ],
+    'style',
+  ).filter(
+    ({ style }) =>
+      style.parentId !== null &&
+      style.typicalPriceUsd <= priceLimit &&
+      !triedStyleIds.has(style.id),
+  );
+
+  const suggestions: StyleSuggestion[] = [];
+  for (const candidate of candidates) {
+    const wine = getTypicalWine(candidate.style);
+    if (
+      suggestions.length < count &&
+      !hasDislikedStyle(model, wine) &&
+      judgeWine(model, wine).grade !== 'low'
+    ) {
+      suggestions.push(candidate);
+    }
+  }
+  return suggestions;
+}

@@ -1,0 +1,129 @@
+import memoize from 'lodash/memoize';
+import { removePercentage } from '../knowledge/blend';
+import { getGrapesBySpelling } from '../knowledge/grapes';
+import { getWineStyle } from '../knowledge/resolveStyle';
+import { requireStyle, type WineStyle } from '../knowledge/styles';
+import { TASTE_THRESHOLDS } from '../knowledge/tasteThresholds';
+import type { TasteAxis } from '../taste';
+import type { WineType } from '../wine';
+import type { AdviceWine } from './adviceWine';
+import type { Feature } from './ridgeRegression';
+
+/** A set of wines that one member tends to rate alike. */
+export interface WineGroup {
+  kind: 'style' | 'parentStyle' | 'grape' | 'region' | 'countryAndTaste' | 'taste';
+  key: string;
+  /** A singular noun, such as "Rioja" or "light red". */
+  noun: string;
+  /** Follows the noun, as in "light reds from Italy". Can be empty. */
+  origin: string;
+}
+
+export interface WineTraits {
+  style: WineStyle;
+  /** The wine type, with its sweet wines apart. */
+  family: string;
+  /** The canonical name. Empty when unknown. */
+  mainGrape: string;
+  /** Narrowest first. */
+  groups: WineGroup[];
+  features: Feature[];
+}
+
+export const TYPE_NOUNS: Record<WineType, string> = {
+  red: 'red',
+  white: 'white',
+  rose: 'rosé',
+  sparkling: 'sparkling wine',
+  dessert: 'dessert wine',
+  fortified: 'fortified wine',
+};
+
+/** The standard deviation, in stars, of one member's liking for each kind of trait. */
+const DEVIATIONS = {
+  member: 0.17,
+  family: 0.14,
+  style: 0.35,
+  parentStyle: 0.22,
+  grape: 0.26,
+  region: 0.17,
+  countryAndTaste: 0.2,
+  taste: 0.1,
+  tasteLevel: 0.17,
+};
+
+export function isSweetWine(wine: AdviceWine): boolean {
+  return wine.sweetness >= TASTE_THRESHOLDS.sweetness.mediumSweet;
+}
+
+/** "light red", "sweet white" or "sparkling wine". */
+function getTasteNoun(wine: AdviceWine): string {
+  const typeNoun = TYPE_NOUNS[wine.type];
+  if (isSweetWine(wine) && wine.type !== 'dessert') {
+    return `sweet ${typeNoun}`;
+  }
+  if (wine.type !== 'red' && wine.type !== 'white') {
+    return typeNoun;
+  }
+  const { mediumRed, fullRed, mediumWhite, fullWhite } = TASTE_THRESHOLDS.body;
+  const [medium, full] = wine.type === 'red' ? [mediumRed, fullRed] : [mediumWhite, fullWhite];
+  if (wine.body < medium) {
+    return `light ${typeNoun}`;
+  }
+  return `${wine.body < full ? 'medium' : 'full'}-bodied ${typeNoun}`;
+}
+
+function findMainGrape(wine: AdviceWine, style: WineStyle): { name: string; label: string } {
+  const [spelling = ''] = removePercentage(wine.grapes?.[0] ?? style.grapes[0] ?? '').split('/');
+  return getGrapesBySpelling().get(spelling) ?? { name: spelling, label: spelling };
+}
+
+/** Interpolates between the two nearest whole levels, so that a liking can peak at any level. */
+function listLevelFeatures(family: string, axis: TasteAxis, level: number): Feature[] {
+  const lowerLevel = Math.floor(level);
+  return [lowerLevel, lowerLevel + 1].map(knot => ({
+    key: `${family}:${axis}:${knot}`,
+    value: DEVIATIONS.tasteLevel * (1 - Math.abs(level - knot)),
+  }));
+}
+
+/** Cached for each wine object. */
+export const getWineTraits = memoize((wine: AdviceWine): WineTraits => {
+  const { type, region, country } = wine;
+  const style = getWineStyle(wine);
+  const family = isSweetWine(wine) ? `sweet ${type}` : type;
+  const grape = findMainGrape(wine, style);
+  const tasteNoun = getTasteNoun(wine);
+
+  const groups = style.path.slice(0, -1).map((styleId, index): WineGroup => ({
+    kind: index === 0 ? 'style' : 'parentStyle',
+    key: `style:${styleId}`,
+    noun: requireStyle(styleId).name,
+    origin: '',
+  }));
+  if (grape.name) {
+    const noun = `${grape.label} ${type === 'red' || type === 'white' ? 'wine' : TYPE_NOUNS[type]}`;
+    groups.push({ kind: 'grape', key: `${family}:grape:${grape.name}`, noun, origin: '' });
+  }
+  if (region) {
+    const key = `${family}:region:${region}`;
+    groups.push({ kind: 'region', key, noun: TYPE_NOUNS[type], origin: region });
+  }
+  if (country) {
+    const key = `${tasteNoun}:country:${country}`;
+    groups.push({ kind: 'countryAndTaste', key, noun: tasteNoun, origin: country });
+  }
+  groups.push({ kind: 'taste', key: `taste:${tasteNoun}`, noun: tasteNoun, origin: '' });
+
+  // Only red wines vary in tannin.
+  const structureAxis = type === 'red' ? 'tannin' : 'acidity';
+  const features = [
+    { key: 'member', value: DEVIATIONS.member },
+    { key: family, value: DEVIATIONS.family },
+    ...groups.map(({ key, kind }) => ({ key, value: DEVIATIONS[kind] })),
+    ...listLevelFeatures(family, 'body', wine.body),
+    ...listLevelFeatures(family, structureAxis, wine[structureAxis]),
+  ];
+  return { style, family, mainGrape: grape.name, groups, features };
+});
+getWineTraits.cache = new WeakMap();

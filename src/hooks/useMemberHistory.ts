@@ -1,0 +1,63 @@
+import type { OwnReview } from '@corklight/core/advice/contracts';
+import { summarizeHistory } from '@corklight/core/advice/memberHistory';
+import type { Opinion } from '@corklight/core/advice/opinions';
+import { findOwnRecord, type OwnRecord } from '@corklight/core/advice/ownRecord';
+import { EMPTY_TABLES, listLiveRecords } from '@corklight/core/cellar/tables';
+import { findWine } from '@corklight/core/cellar/wineLookup';
+import { HOUR_MS } from '@corklight/core/primitives';
+import type { WineSummary } from '@corklight/core/wine';
+import { skipToken, useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { fetchOwnReviews, fetchRecentFavorites } from '../api/advice';
+import { useMember } from '../stores/account';
+import { createQueryKey } from '../stores/queryKeys';
+import { useReplica } from './useCellar';
+
+/** A write on this device invalidates its query, so only other devices' writes wait this long. */
+const QUERY_OPTIONS = { staleTime: HOUR_MS };
+
+const NO_REVIEWS: OwnReview[] = [];
+const NO_WINES: WineSummary[] = [];
+
+function useOwnReviews(): OwnReview[] {
+  const userId = useMember()?.id;
+  const { data } = useQuery({
+    queryKey: createQueryKey('ownReviews', userId),
+    queryFn: userId ? fetchOwnReviews : skipToken,
+    ...QUERY_OPTIONS,
+  });
+  return data?.reviews ?? NO_REVIEWS;
+}
+
+/** Newest first. */
+export function useRecentFavorites(): WineSummary[] {
+  const userId = useMember()?.id;
+  const { data } = useQuery({
+    queryKey: createQueryKey('recentFavorites', userId),
+    queryFn: userId ? fetchRecentFavorites : skipToken,
+    ...QUERY_OPTIONS,
+  });
+  return data?.wines ?? NO_WINES;
+}
+
+/** From the journal on the device, unsent tastings included, and the latest reviews and favorites. */
+export function useOpinions(): Opinion[] {
+  const tastings = useReplica(state => state.contents.tables.tastings);
+  const privateWines = useReplica(state => state.contents.tables.privateWines);
+  const wines = useReplica(state => state.contents.wines);
+  const reviews = useOwnReviews();
+  const favorites = useRecentFavorites();
+  return useMemo(() => {
+    const contents = { tables: { ...EMPTY_TABLES, privateWines }, wines };
+    return summarizeHistory({ tastings: listLiveRecords(tastings), reviews, favorites }, wineId =>
+      findWine(contents, wineId),
+    );
+  }, [tastings, privateWines, wines, reviews, favorites]);
+}
+
+/** The member's tastings, review and bottles of a wine. Null if there are none. */
+export function useOwnRecord(wineId: string | null | undefined): OwnRecord | null {
+  const tables = useReplica(state => state.contents.tables);
+  const reviews = useOwnReviews();
+  return wineId ? findOwnRecord(wineId, tables, reviews) : null;
+}
