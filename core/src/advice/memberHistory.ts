@@ -2,11 +2,13 @@ import orderBy from 'lodash/orderBy';
 import type { Tasting } from '../cellar/records';
 import { DAY_MS } from '../primitives';
 import type { OwnReview } from './contracts';
-import { listOpinions, type IdentifiedWine, type MemberRating, type Opinion } from './opinions';
+import { listOpinions, type IdentifiedWine, type Opinion } from './opinions';
 
 export interface MemberHistory {
-  tastings: readonly (Pick<Tasting, 'wineId' | 'tastedOn' | 'createdAt'> &
-    Omit<MemberRating, 'wine'>)[];
+  tastings: readonly Pick<
+    Tasting,
+    'wineId' | 'rating' | 'dislikeReason' | 'tastedOn' | 'createdAt'
+  >[];
   reviews: readonly OwnReview[];
   /** Newest first. */
   favorites: readonly IdentifiedWine[];

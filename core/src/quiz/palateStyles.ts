@@ -24,7 +24,7 @@ export const PALATE_STYLES: Record<PalateType, PalateStyle> = {
     type: 'white',
     typicalTaste: { sweetness: 1.1, acidity: 4.2, tannin: 1, body: 1.9 },
     signatureGrapes: ['Sauvignon Blanc', 'Albariño', 'Grüner Veltliner', 'Verdejo'],
-    styleIds: ['sauvignon-blanc'],
+    styleIds: ['sauvignon-blanc', 'albarino', 'pinot-grigio', 'vinho-verde'],
   },
   aromatic_white: {
     label: 'Aromatic white',
@@ -33,7 +33,7 @@ export const PALATE_STYLES: Record<PalateType, PalateStyle> = {
     type: 'white',
     typicalTaste: { sweetness: 1.8, acidity: 2.8, tannin: 1, body: 3.1 },
     signatureGrapes: ['Viognier', 'Gewürztraminer', 'Torrontés', 'Riesling', 'Pinot Gris'],
-    styleIds: ['chardonnay'],
+    styleIds: ['viognier', 'gewurztraminer', 'torrontes', 'off-dry-riesling'],
   },
   light_red: {
     label: 'Light red',
@@ -42,7 +42,7 @@ export const PALATE_STYLES: Record<PalateType, PalateStyle> = {
     type: 'red',
     typicalTaste: { sweetness: 1.1, acidity: 3.7, tannin: 2.2, body: 2.6 },
     signatureGrapes: ['Pinot Noir', 'Gamay'],
-    styleIds: ['pinot-noir'],
+    styleIds: ['pinot-noir', 'beaujolais', 'valpolicella', 'barbera'],
   },
   bold_red: {
     label: 'Bold red',
@@ -51,7 +51,7 @@ export const PALATE_STYLES: Record<PalateType, PalateStyle> = {
     type: 'red',
     typicalTaste: { sweetness: 1.1, acidity: 3.1, tannin: 3.8, body: 4.4 },
     signatureGrapes: ['Cabernet Sauvignon', 'Malbec', 'Syrah'],
-    styleIds: ['malbec'],
+    styleIds: ['malbec', 'cabernet-sauvignon', 'shiraz', 'monastrell'],
   },
   sweet: {
     label: 'Sweet',
@@ -61,7 +61,7 @@ export const PALATE_STYLES: Record<PalateType, PalateStyle> = {
     type: 'dessert',
     typicalTaste: { sweetness: 4.1, acidity: 3.1, tannin: 1, body: 2.4 },
     signatureGrapes: ['Muscat', 'Riesling'],
-    styleIds: ['dessert-wine'],
+    styleIds: ['moscato-d-asti', 'moscato', 'riesling-spatlese', 'late-harvest'],
   },
   sparkling: {
     label: 'Sparkling',
@@ -70,6 +70,6 @@ export const PALATE_STYLES: Record<PalateType, PalateStyle> = {
     type: 'sparkling',
     typicalTaste: { sweetness: 1.7, acidity: 4.1, tannin: 1, body: 2 },
     signatureGrapes: ['Glera', 'Macabeo'],
-    styleIds: ['sparkling-wine'],
+    styleIds: ['prosecco', 'cava', 'cremant', 'champagne'],
   },
 };

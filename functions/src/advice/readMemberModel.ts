@@ -22,6 +22,7 @@ const wineIdRowSchema = tastingSchema.pick({ wineId: true });
 const tastingRowSchema = tastingSchema.pick({
   wineId: true,
   rating: true,
+  dislikeReason: true,
   tastedOn: true,
   createdAt: true,
 });
