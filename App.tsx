@@ -4,6 +4,7 @@ import { ErrorBoundary, useErrorBoundary } from 'react-error-boundary';
 import { StatusBar, StyleSheet } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { MemberEffects } from './src/components/account/MemberEffects';
+import { MemberModelProvider } from './src/components/advice/MemberModelProvider';
 import { CrashFallback } from './src/components/common/CrashFallback';
 import { OverlayHost } from './src/components/common/OverlayHost';
 import type { Device } from './src/device/types';
@@ -34,9 +35,11 @@ function AppContent({ device, settings }: AppProps) {
   return (
     <AppSettingsContext value={settings}>
       <QueryClientProvider client={queryClient}>
-        <AppNavigator />
-        {member && <MemberEffects key={member.id} member={member} />}
-        <OverlayHost />
+        <MemberModelProvider>
+          <AppNavigator />
+          {member && <MemberEffects key={member.id} member={member} />}
+          <OverlayHost />
+        </MemberModelProvider>
       </QueryClientProvider>
     </AppSettingsContext>
   );

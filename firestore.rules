@@ -229,6 +229,16 @@ service cloud.firestore {
         || isRestart('minute', duration.value(1, 'm')) || isRestart('day', duration.value(1, 'd')));
     }
 
+    match /preferences/{userId} {
+      function isPreferences(data) {
+        return hasExactKeys(data, ['userId', 'budgetUsd', 'updatedAt']) && data.userId == userId
+          && isOptionalNumber(data.budgetUsd, 1, 100000) && data.updatedAt == request.time;
+      }
+
+      allow get: if isUser(userId);
+      allow create, update: if isActiveUser(userId) && isPreferences(request.resource.data);
+    }
+
     match /favorites/{favoriteId} {
       function isFavorite(data) {
         return hasExactKeys(data, ['userId', 'wineId', 'createdAt'])

@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import { defineContract } from './callable';
 import { idSchema } from './primitives';
-import { tasteSchema } from './taste';
 import { createTextSchema } from './text';
 import { tierSchema } from './tiers';
 import { winerySchema, wineSchema, wineSummarySchema, wineTypeSchema } from './wine';
@@ -62,14 +61,4 @@ export const listCountriesContract = defineContract(
   'listCountries',
   z.object({}),
   z.object({ countries: z.array(z.string()) }),
-);
-
-/** `picks` is empty without a `palate`, and omits the wines that a member tasted or reviewed. */
-export const getDiscoverFeedContract = defineContract(
-  'getDiscoverFeed',
-  z.object({ palate: tasteSchema.nullable() }),
-  z.object({
-    picks: z.array(wineSummarySchema),
-    collections: z.array(z.object({ tier: tierSchema, wines: z.array(wineSummarySchema) })),
-  }),
 );

@@ -22,6 +22,7 @@ const COVERAGE_BY_COLLECTION = {
   quotas: MEMBER_STATE,
   writeQuotas: MEMBER_STATE,
   palateProfiles: MEMBER_CONTENT,
+  preferences: MEMBER_CONTENT,
   ratedWines: MEMBER_STATE,
 
   cellarCollections: IMPORTED_CONTENT,

@@ -1,4 +1,5 @@
 import { createAccountFunctions } from './accounts/functions';
+import { createAdviceFunctions } from './advice/functions';
 import { createBottleScanFunctions } from './bottle_scans/functions';
 import { createCatalogFunctions } from './catalog/functions';
 import { createDeletionFunctions } from './deletion/functions';
@@ -14,6 +15,7 @@ import type { Services } from './services/services';
 export function createFunctions(services: Services) {
   return {
     ...createAccountFunctions(services),
+    ...createAdviceFunctions(),
     ...createBottleScanFunctions(services),
     ...createCatalogFunctions(),
     ...createDeletionFunctions(),

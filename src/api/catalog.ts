@@ -1,5 +1,4 @@
 import {
-  getDiscoverFeedContract,
   getWinesContract,
   listCountriesContract,
   MAX_WINES_PER_REQUEST,
@@ -9,7 +8,6 @@ import {
 } from '@corklight/core/catalog';
 import { COLLECTIONS } from '@corklight/core/collections';
 import { idSchema } from '@corklight/core/primitives';
-import type { Taste } from '@corklight/core/taste';
 import { winerySchema, wineSchema, type Wine, type Winery } from '@corklight/core/wine';
 import chunk from 'lodash/chunk';
 import { callFunction } from './callFunction';
@@ -48,8 +46,4 @@ export function searchWineries(text: string, cursor: string | null) {
 
 export async function fetchCountries(): Promise<string[]> {
   return (await callFunction(listCountriesContract, {})).countries;
-}
-
-export function fetchDiscoverFeed(palate: Taste | null) {
-  return callFunction(getDiscoverFeedContract, { palate });
 }

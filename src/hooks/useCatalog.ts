@@ -1,19 +1,9 @@
 import type { SearchFilters } from '@corklight/core/catalog';
-import { pickTaste } from '@corklight/core/taste';
 import { useQuery } from '@tanstack/react-query';
-import {
-  fetchCountries,
-  fetchDiscoverFeed,
-  fetchWinery,
-  searchCatalog,
-  searchWineries,
-} from '../api/catalog';
-import { useMember } from '../stores/account';
+import { fetchCountries, fetchWinery, searchCatalog, searchWineries } from '../api/catalog';
 import { invalidateQueries } from '../stores/queryCache';
 import { createQueryKey } from '../stores/queryKeys';
 import { usePagedQuery } from './usePagedQuery';
-import { usePalate } from './usePalate';
-import { useRefetchOnFocus } from './useRefetchOnFocus';
 
 // Each text and filter has its own key, so a late reply cannot replace a newer search.
 export function useCatalogSearch(text: string, filters: SearchFilters) {
@@ -39,17 +29,6 @@ export function useWinery(wineryId: string) {
 
 export function useCountries() {
   return useQuery({ queryKey: createQueryKey('countries'), queryFn: fetchCountries });
-}
-
-export function useDiscoverFeed() {
-  const userId = useMember()?.id;
-  const palate = usePalate();
-  const taste = palate && pickTaste(palate);
-  useRefetchOnFocus('discoverFeed');
-  return useQuery({
-    queryKey: createQueryKey('discoverFeed', userId, taste),
-    queryFn: () => fetchDiscoverFeed(taste),
-  });
 }
 
 /** Call after a wine's averages change. */

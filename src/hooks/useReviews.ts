@@ -71,6 +71,7 @@ function applyReviewChange(
   const state: OwnReviewState = { review, canEarnTokens: false };
   queryClient.setQueryData(getOwnReviewOptions(userId, wineId).queryKey, state);
   invalidateReviews();
+  void invalidateQueries('ownReviews');
   void claimTokens(userId, { kind: 'review', refId: id });
 }
 

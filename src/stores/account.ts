@@ -1,6 +1,7 @@
 import type { User } from '@corklight/core/account';
 import type { Palate } from '@corklight/core/palate';
 import { fetchPalateProfile, fetchUser, saveQuizResult } from '../api/account';
+import { fetchBudget, saveBudget } from '../api/advice';
 import { accountFormat } from './formats/account';
 import { createPersistedStore } from './persistence';
 
@@ -9,6 +10,8 @@ export const useAccountStore = createPersistedStore(accountFormat, {
   user: null,
   memberPalate: null,
   guestPalate: null,
+  memberBudgetUsd: null,
+  guestBudgetUsd: null,
 });
 
 /** The signed-in member, or null for a guest. */
@@ -23,18 +26,20 @@ export function getMember(): User | null {
 interface AccountUpdate {
   user?: Partial<User>;
   palate?: Palate | null;
+  budgetUsd?: number | null;
 }
 
 let updateCount = 0;
 
 /** Applies values from the server. Does nothing if `userId` is no longer signed in. */
 export function updateAccount(userId: string, update: AccountUpdate): void {
-  const { user, memberPalate } = useAccountStore.getState();
+  const { user, memberPalate, memberBudgetUsd } = useAccountStore.getState();
   if (user?.id === userId) {
     updateCount += 1;
     useAccountStore.setState({
       user: { ...user, ...update.user },
       memberPalate: update.palate === undefined ? memberPalate : update.palate,
+      memberBudgetUsd: update.budgetUsd === undefined ? memberBudgetUsd : update.budgetUsd,
     });
   }
 }
@@ -42,10 +47,14 @@ export function updateAccount(userId: string, update: AccountUpdate): void {
 /** Reads the member's user document and palate again. */
 export async function refreshAccount(userId: string): Promise<void> {
   const initialUpdateCount = updateCount;
-  const [user, palate] = await Promise.all([fetchUser(userId), fetchPalateProfile(userId)]);
+  const [user, palate, budgetUsd] = await Promise.all([
+    fetchUser(userId),
+    fetchPalateProfile(userId),
+    fetchBudget(userId),
+  ]);
   // An update that arrived during the read can be newer than its result.
   if (user && updateCount === initialUpdateCount) {
-    updateAccount(userId, { user, palate });
+    updateAccount(userId, { user, palate, budgetUsd });
   }
 }
 
@@ -58,4 +67,15 @@ export async function storeQuizResult(palate: Palate): Promise<void> {
   }
   await saveQuizResult(member.id, palate);
   updateAccount(member.id, { palate });
+}
+
+/** Saves a budget to the member's account, or on the device for a guest. */
+export async function storeBudget(budgetUsd: number | null): Promise<void> {
+  const member = getMember();
+  if (!member) {
+    useAccountStore.setState({ guestBudgetUsd: budgetUsd });
+    return;
+  }
+  await saveBudget(member.id, budgetUsd);
+  updateAccount(member.id, { budgetUsd });
 }

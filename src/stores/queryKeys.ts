@@ -1,5 +1,6 @@
+import type { TasteRequest, WineReference } from '@corklight/core/advice/contracts';
 import type { SearchFilters } from '@corklight/core/catalog';
-import type { Taste, TasteAxis } from '@corklight/core/taste';
+import type { TasteAxis } from '@corklight/core/taste';
 import type { Tier } from '@corklight/core/tiers';
 
 /** Undefined for a guest. */
@@ -19,7 +20,11 @@ interface QueryParameters {
   catalogSearch: [text: string, filters: SearchFilters];
   winerySearch: [text: string];
 
-  discoverFeed: [userId: OptionalUserId, palate: Taste | null];
+  discoverFeed: [userId: OptionalUserId, taste: TasteRequest];
+  dinnerWines: [meal: string, taste: TasteRequest];
+  similarWines: [wine: WineReference];
+  ownReviews: [userId: OptionalUserId];
+  recentFavorites: [userId: OptionalUserId];
 
   listScan: [listScanId: string];
   listScans: [userId: string];

@@ -2,6 +2,7 @@ import type { User } from '@corklight/core/account';
 import type { Palate } from '@corklight/core/palate';
 import { PALATE_STYLES } from '@corklight/core/quiz/palateStyles';
 import { fetchPalateProfile, fetchUser, saveQuizResult } from '../api/account';
+import { fetchBudget, saveBudget } from '../api/advice';
 import { getAuthenticatedUid, signOutOfFirebase, subscribeToAuthState } from '../api/auth';
 import { getDevice } from '../device/deviceRegistry';
 import { getMember, useAccountStore } from './account';
@@ -23,6 +24,18 @@ function confirmPalateReplacement(savedPalate: Palate, guestPalate: Palate): Pro
   });
 }
 
+/** A guest's budget goes with their quiz result, and otherwise only fills a missing budget. */
+async function mergeGuestBudget(user: User, isGuestPalateKept: boolean): Promise<number | null> {
+  const { guestBudgetUsd } = useAccountStore.getState();
+  const savedBudgetUsd = await fetchBudget(user.id);
+  const canMerge = guestBudgetUsd !== null && user.status === 'active';
+  if (canMerge && (isGuestPalateKept || savedBudgetUsd === null)) {
+    await saveBudget(user.id, guestBudgetUsd);
+    return guestBudgetUsd;
+  }
+  return savedBudgetUsd;
+}
+
 /** Makes `user`, who is signed in to Firebase, the app's member, and merges a guest's quiz result. */
 export async function openSession(user: User): Promise<void> {
   const { guestPalate } = useAccountStore.getState();
@@ -32,15 +45,22 @@ export async function openSession(user: User): Promise<void> {
     await saveQuizResult(user.id, guestPalate);
     memberPalate = guestPalate;
   }
+  const memberBudgetUsd = await mergeGuestBudget(user, memberPalate === guestPalate);
   // The sign-in can be abandoned while the requests above are in flight.
   if (getAuthenticatedUid() === user.id) {
-    useAccountStore.setState({ user, memberPalate, guestPalate: null });
+    useAccountStore.setState({
+      user,
+      memberPalate,
+      memberBudgetUsd,
+      guestPalate: null,
+      guestBudgetUsd: null,
+    });
   }
 }
 
 function closeSession(): void {
   if (getMember()) {
-    useAccountStore.setState({ user: null, memberPalate: null });
+    useAccountStore.setState({ user: null, memberPalate: null, memberBudgetUsd: null });
     clearQueryCache();
     clearRecentSearches();
     clearRecentScans();

@@ -62,6 +62,10 @@ export const COLLECTION_ACCESS: Record<string, CollectionAccess> = {
       updatedAt: 0,
     },
   },
+  preferences: {
+    allow: { get: OWNER, create: OWNER, update: OWNER },
+    document: { userId: OWNER_ID, budgetUsd: 15, updatedAt: 0 },
+  },
   favorites: {
     allow: { list: OWNER, create: OWNER, update: OWNER, delete: OWNER },
     document: { ...OWNED_DOCUMENT, wineId: 'wine' },

@@ -73,6 +73,13 @@ export const CALLABLE_ACCESS: Record<string, CallableAccess> = {
   getWines: { errors: PUBLIC, getFields: async () => ({ wineIds: [await getCatalogWineId()] }) },
   listCountries: { errors: PUBLIC },
   getDiscoverFeed: { errors: PUBLIC, getFields: () => ({ palate: null }) },
+  getDinnerWines: { errors: PUBLIC, getFields: () => ({ palate: null, meal: 'steak' }) },
+  getSimilarWines: {
+    errors: PUBLIC,
+    getFields: async () => ({ wineId: await getCatalogWineId() }),
+  },
+  listOwnReviews: { errors: MEMBERS_ONLY },
+  listRecentFavorites: { errors: MEMBERS_ONLY },
 
   recognizeLabel: { errors: PUBLIC, getFields: async () => ({ image: await renderLabelImage() }) },
   lookUpBarcode: { errors: PUBLIC, getFields: () => ({ barcode: createBarcode() }) },

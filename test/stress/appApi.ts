@@ -1,6 +1,7 @@
 // The entry point of the bundle that appClient.ts evaluates once for each device.
 export * from '../../dev/connectEmulators';
 export * from '../../src/api/account';
+export * from '../../src/api/advice';
 export * from '../../src/api/auth';
 export * from '../../src/api/callFunction';
 export * from '../../src/api/catalog';

@@ -1,7 +1,7 @@
 import { describeFlavors } from '../knowledge/describeFlavors';
 import { describeStyle } from '../knowledge/describeWine';
 import { calculateMatchScore, type Taste } from '../taste';
-import { writePickReason } from '../verdict';
+import { writeVerdict } from '../verdict';
 import type { WineSummary } from '../wine';
 import type { ListEntry } from './listScan';
 
@@ -21,7 +21,11 @@ export function writeEntryReason(
   palate: Taste,
   pairingFit: number | null,
 ): string {
-  return [describeFlavors(wine), describePairingFit(pairingFit), writePickReason(palate, wine)]
+  return [
+    describeFlavors(wine),
+    describePairingFit(pairingFit),
+    writeVerdict(palate, wine, 'your usual taste'),
+  ]
     .filter(Boolean)
     .join(' ');
 }

@@ -1,5 +1,4 @@
 import {
-  getDiscoverFeedContract,
   getWinesContract,
   listCountriesContract,
   searchCatalogContract,
@@ -10,10 +9,7 @@ import { wineSchema } from '@corklight/core/wine';
 import { createCallable } from '../platform/callable';
 import { firestore } from '../platform/database';
 import { RUNTIMES } from '../platform/runtime';
-import { getCatalogIndex, getTierCollections } from './getCatalogIndex';
-import { readRatedWineIds } from './ratedWines';
-
-const PICK_COUNT = 20;
+import { getCatalogIndex } from './getCatalogIndex';
 
 export function createCatalogFunctions() {
   const options = { access: 'public', runtime: RUNTIMES.catalog } as const;
@@ -45,25 +41,5 @@ export function createCatalogFunctions() {
     listCountries: createCallable(listCountriesContract, options, async () => ({
       countries: (await getCatalogIndex()).listCountries(),
     })),
-
-    getDiscoverFeed: createCallable(
-      getDiscoverFeedContract,
-      options,
-      async ({ palate }, { user }) => {
-        const [index, ratedWineIds] = await Promise.all([
-          getCatalogIndex(),
-          user && palate ? readRatedWineIds(user.id) : new Set(),
-        ]);
-        return {
-          picks: palate
-            ? index.rankByTaste(palate, {
-                limit: PICK_COUNT,
-                filter: ({ id }) => !ratedWineIds.has(id),
-              })
-            : [],
-          collections: getTierCollections(),
-        };
-      },
-    ),
   };
 }

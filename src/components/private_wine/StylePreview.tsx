@@ -6,12 +6,12 @@ import {
 import { pickTaste, type Taste } from '@corklight/core/taste';
 import { useMember } from '../../stores/account';
 import { joinDetails } from '../../utils/joinDetails';
+import { VerdictBanner } from '../advice/VerdictBanner';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Section } from '../common/Section';
 import { TasteSliders } from '../journal/TasteSliders';
 import { TasteBars } from '../taste/TasteBars';
-import { PalateFitCard } from '../wine_detail/PalateFitCard';
 import { ESTIMATE_LABEL } from '../wine_detail/WineOverview';
 
 interface StylePreviewProps {
@@ -27,7 +27,7 @@ export function StylePreview({ wine, isTasteEstimated, onChangeTaste }: StylePre
   const facts = joinDetails(wine.grapes.join(', '), wine.region, wine.country);
   return (
     <>
-      <PalateFitCard wine={wine} />
+      <VerdictBanner wine={wine} />
       {isTasteEstimated ? (
         <Section
           title="Taste"

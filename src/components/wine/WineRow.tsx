@@ -1,9 +1,13 @@
+import type { Verdict } from '@corklight/core/advice/judgeWine';
+import { formatWinePrice } from '@corklight/core/advice/price';
 import { appendVintage, formatVintage } from '@corklight/core/vintage';
 import { formatWineTitle, WINE_TYPE_LABELS, type WineSummary } from '@corklight/core/wine';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../theme/scales';
 import { joinDetails } from '../../utils/joinDetails';
+import { VerdictBadge } from '../advice/VerdictBadge';
 import { AppText } from '../common/AppText';
+import { Badge } from '../common/Badge';
 import { Column, Row } from '../common/Layout';
 import { Touchable } from '../common/Touchable';
 import { describeRating, RatingSummary } from './RatingSummary';
@@ -16,19 +20,26 @@ interface WineRowProps {
   /** Without it, the row is static. */
   onPress?: () => void;
   matchScore?: number | null;
+  verdict?: Verdict | null;
 }
 
-export function getWineAccessibleLabel(wine: WineSummary, matchScore: number | null): string {
+export function getWineAccessibleLabel(
+  wine: WineSummary,
+  matchScore: number | null,
+  verdict: Verdict | null = null,
+): string {
   return joinDetails(
     formatWineTitle(wine),
     formatVintage(wine),
     WINE_TYPE_LABELS[wine.type],
+    formatWinePrice(wine),
+    verdict?.title,
     matchScore !== null && `${matchScore}% match`,
     describeRating(wine.ratingAvg, wine.ratingCount),
   );
 }
 
-export function WineRow({ wine, onPress, matchScore = null }: WineRowProps) {
+export function WineRow({ wine, onPress, matchScore = null, verdict = null }: WineRowProps) {
   const { title, subtitle } = getWineHeading(wine);
   const content = (
     <Row gap="md">
@@ -42,6 +53,8 @@ export function WineRow({ wine, onPress, matchScore = null }: WineRowProps) {
         </AppText>
         <Row isWrapping>
           <WineTypeBadge type={wine.type} />
+          <Badge label={formatWinePrice(wine)} />
+          {verdict && <VerdictBadge verdict={verdict} />}
           {matchScore !== null && <MatchBadge score={matchScore} />}
           <RatingSummary average={wine.ratingAvg} count={wine.ratingCount} />
         </Row>

@@ -29,6 +29,7 @@ const palateSchema = defineStoredSchema<Palate>()(
       'sweet',
       'sparkling',
     ]),
+    quizTaste: storedTasteSchema.optional(),
   }),
 );
 
@@ -38,5 +39,7 @@ export const accountFormat = {
     user: userSchema.nullable(),
     memberPalate: palateSchema.nullable(),
     guestPalate: palateSchema.nullable(),
+    memberBudgetUsd: z.number().nullable().default(null),
+    guestBudgetUsd: z.number().nullable().default(null),
   }),
 };

@@ -8,7 +8,8 @@ const SEARCH_TEXTS = ['', 'malbec', 'chateau', 'cabernet sauvingon', 'heron rid'
 const QUESTIONS = ['I love smoky reds', 'What goes with salmon?', 'What should I open tonight?'];
 
 export async function browseCatalog({ client, log, random, wines }: Session) {
-  const taste = pickTaste(random.drawElement(wines));
+  const palate = { wineType: 'bold_red', ...pickTaste(random.drawElement(wines)) };
+  const taste = { palate, budgetUsd: null, opinions: [] };
   const text = random.drawElement(SEARCH_TEXTS);
   await log.sendWithRetry('getDiscoverFeed', () => client.fetchDiscoverFeed(taste));
   await log.sendWithRetry('searchCatalog', () => client.searchCatalog(text, {}, null));
