@@ -4,7 +4,7 @@ import { colors } from '../../theme/colors';
 import { radii } from '../../theme/scales';
 import { Mascot } from './mascot/Mascot';
 
-export function SommelierAvatar({ size }: { size: number }) {
+export function MascotAvatar({ size }: { size: number }) {
   return (
     <View aria-hidden style={[styles.circle, { width: size, height: size }]}>
       <Svg width="100%" height="100%" viewBox="-59 -140 118 118">
