@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { SommelierAvatar } from '../art/SommelierAvatar';
+import { MascotAvatar } from '../art/MascotAvatar';
 import { AppText } from '../common/AppText';
 import { Column } from '../common/Layout';
 
@@ -7,7 +7,7 @@ export function SignInHeading({ title, subtitle }: { title: string; subtitle: st
   return (
     <Column gap="sm">
       <Column style={styles.logo}>
-        <SommelierAvatar size={104} />
+        <MascotAvatar size={104} />
       </Column>
       <AppText role="heading" variant="title" isCentered>
         {title}
