@@ -95,6 +95,11 @@ export function findTermsInTokens(tokens: string[], fieldKind?: FieldKind): Wine
   return terms;
 }
 
+export function startsWithWineTerm(tokens: string[]): boolean {
+  const match = findPhrases(getTermIndex(), tokens).at(0);
+  return match?.startIndex === 0 && match.entries.some(({ term }) => term !== null);
+}
+
 /** Finds the terms in free text. Each list has the longest match first, then follows the text. */
 export function findWineTerms(text: string): WineTerms {
   const terms = findTermsInTokens(tokenizeText(text));

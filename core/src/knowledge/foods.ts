@@ -1,41 +1,23 @@
-import once from 'lodash/once';
+import memoize from 'lodash/memoize';
 import sumBy from 'lodash/sumBy';
-import uniqBy from 'lodash/uniqBy';
 import { type Taste, TASTE_AXES } from '../taste';
-import { tokenizeText } from '../text';
 import type { WineType } from '../wine';
-import { createPhraseIndex, findPhrases } from './phraseIndex';
-import { FOOD_ROWS } from './tables/foodGroups';
-import { parseListCell, parseTasteCell } from './tables/rows';
+import { splitMeal } from './dishes';
+import type { Food } from './findFoods';
+import { getWineStyle, type StyledWine } from './resolveStyle';
+import { getStyle, requireStyle, type WineStyle } from './styles';
+import { TASTE_THRESHOLDS } from './tasteThresholds';
 
-export interface Food {
-  /** The dish as the table spells it, such as "steak". */
-  name: string;
-  /** The types that suit it, best first. */
-  types: WineType[];
-  /** The ideal taste of the wine. */
-  taste: Taste;
-  /** Its influence among the foods of one meal: a sauce or spice outweighs the meat under it. */
-  weight: number;
-  /** One plain sentence. Foods of one group share it. */
-  reason: string;
-}
+export { findFoods, type Food } from './findFoods';
 
-type PairedWine = { type: WineType } & Taste;
+/** A wine summary, or a type and taste with an optional style. */
+export type PairedWine = Taste & (StyledWine | { type: WineType; styleId?: string | null });
 
 const NEUTRAL_FIT = 50;
+/** Taste alone reaches this fit, so that a classic pairing ranks above an accidental one. */
+const MAX_TASTE_FIT = 92;
+const MAX_SWEETNESS_DEVIATION = 1;
 const SWEET_TYPES: WineType[] = ['dessert', 'fortified'];
-const NEGATION_TOKENS = new Set([
-  'no',
-  'not',
-  'non',
-  'without',
-  'sans',
-  'senza',
-  'sin',
-  'sem',
-  'ohne',
-]);
 
 /** The points lost for each unit by which a wine is above or below the ideal taste. */
 const EXCESS_PENALTIES: Taste = { sweetness: 20, acidity: 4, tannin: 12, body: 14 };
@@ -43,33 +25,39 @@ const SHORTFALL_PENALTIES: Taste = { sweetness: 20, acidity: 10, tannin: 9, body
 const PENALTY_PER_TYPE_RANK = 4;
 const UNSUITABLE_TYPE_PENALTY = 25;
 
-const getFoodIndex = once(() => {
-  const foods = FOOD_ROWS.flatMap(([names, types, taste, weight, reason]) =>
-    parseListCell(names).map((name): Food => ({
-      name,
-      types,
-      taste: parseTasteCell(taste),
-      weight,
-      reason,
-    })),
-  );
-  return createPhraseIndex(
-    foods.flatMap(food =>
-      ['', 's', 'es'].map(suffix => ({ food, tokens: tokenizeText(food.name + suffix) })),
-    ),
-  );
-});
+/** The share of the distance from the taste fit to 100 that each kind of affinity closes. */
+const AFFINITIES = { classicAndNamed: 0.75, classic: 0.6, namedDish: 0.5, relatedDish: 0.25 };
 
-/** Returns one food of each group that `text` mentions and does not negate, highest weight first. */
-export function findFoods(text: string): Food[] {
-  const tokens = tokenizeText(text.replace(/&/g, ' and '));
-  const foods = findPhrases(getFoodIndex(), tokens)
-    .filter(({ startIndex }) => !NEGATION_TOKENS.has(tokens[startIndex - 1] ?? ''))
-    .flatMap(({ entries }) => entries.map(entry => entry.food));
-  return uniqBy(foods, food => food.reason).sort((first, second) => second.weight - first.weight);
+/** The main food of each dish in the style's pairings. */
+const getPairedFoods = memoize((style: WineStyle): Food[] =>
+  Object.values(style.pairings)
+    .flatMap(text => splitMeal(text.split('. ')[0] ?? ''))
+    .flatMap(dish => dish.foods.slice(0, 1)),
+);
+
+function isSweet({ sweetness }: Taste): boolean {
+  return sweetness >= TASTE_THRESHOLDS.sweetness.mediumSweet;
 }
 
-function calculateSingleFit(food: Food, wine: PairedWine): number {
+function calculateAffinity(food: Food, style: WineStyle): number {
+  const pairedFoods = getPairedFoods(style);
+  const isNamed = pairedFoods.includes(food);
+  // Demi-Sec Champagne does not inherit the oysters of Champagne.
+  const isClassic = style.path.some(
+    styleId =>
+      food.classicStyleIds.includes(styleId) &&
+      isSweet(requireStyle(styleId).taste) === isSweet(style.taste),
+  );
+  if (isClassic) {
+    return isNamed ? AFFINITIES.classicAndNamed : AFFINITIES.classic;
+  }
+  if (isNamed) {
+    return AFFINITIES.namedDish;
+  }
+  return pairedFoods.some(({ reason }) => reason === food.reason) ? AFFINITIES.relatedDish : 0;
+}
+
+function calculateTasteFit(food: Food, wine: PairedWine): number {
   const typeRank = food.types.indexOf(wine.type);
   const typePenalty = typeRank === -1 ? UNSUITABLE_TYPE_PENALTY : typeRank * PENALTY_PER_TYPE_RANK;
   // A food that lists a sweet type, as cheese lists Port, tolerates that type's sweetness.
@@ -81,7 +69,7 @@ function calculateSingleFit(food: Food, wine: PairedWine): number {
     const difference = wine[axis] - food.taste[axis];
     return Math.abs(difference) * (difference > 0 ? excessPenalties : SHORTFALL_PENALTIES)[axis];
   });
-  return Math.max(0, 100 - typePenalty - tastePenalty);
+  return (MAX_TASTE_FIT * Math.max(0, 100 - typePenalty - tastePenalty)) / 100;
 }
 
 /** Returns an integer of 0–100, or a neutral 50 when `foods` is empty. */
@@ -89,6 +77,18 @@ export function calculateFoodFit(foods: Food[], wine: PairedWine): number {
   if (foods.length === 0) {
     return NEUTRAL_FIT;
   }
-  const weightedFit = sumBy(foods, food => food.weight * calculateSingleFit(food, wine));
+  const style = 'name' in wine ? getWineStyle(wine) : getStyle(wine.styleId);
+  // The pairings of a dry style do not hold for a sweet bottle of it, nor the reverse.
+  const isTypical =
+    style && Math.abs(style.taste.sweetness - wine.sweetness) <= MAX_SWEETNESS_DEVIATION;
+  const weightedFit = sumBy(foods, food => {
+    const tasteFit = calculateTasteFit(food, wine);
+    const affinity = isTypical ? calculateAffinity(food, style) : 0;
+    return food.weight * (tasteFit + affinity * (100 - tasteFit));
+  });
   return Math.round(weightedFit / sumBy(foods, food => food.weight));
+}
+
+export function calculateStyleFoodFit(foods: Food[], { id, type, taste }: WineStyle): number {
+  return calculateFoodFit(foods, { styleId: id, type, ...taste });
 }

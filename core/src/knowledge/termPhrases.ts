@@ -11,13 +11,15 @@ import {
   type TypeTerm,
 } from './labelTerms';
 import { type Country, getCountriesByName, getRegionsByName, type Region } from './regions';
+import { FOOD_ROWS } from './tables/foodGroups';
 import { PROPER_NAMES } from './tables/properNames';
+import { parseListCell } from './tables/rows';
 
 export type TermRecord = Grape | Region | Country | TypeTerm | SweetnessTerm | StyleTerm;
 
 interface TermPhrase {
   tokens: string[];
-  /** Null for a proper name, which only prevents a match of the terms inside it. */
+  /** Null for a proper name or a dish, which only prevents a match of the terms inside it. */
   term: (TermRecord & { tokens: string[] }) | null;
 }
 
@@ -60,5 +62,12 @@ export const getTermPhrases = once((): TermPhrase[] => {
       phrases.push(...meanings.flatMap(meaning => createPhrases(meaning, spelling)));
     }
   }
-  return [...phrases, ...PROPER_NAMES.map(name => ({ tokens: tokenizeText(name), term: null }))];
+  // "Chilean sea bass" names no country, and "chicken Marsala" no wine.
+  const dishNames = FOOD_ROWS.flatMap(([names]) => parseListCell(names)).filter(name =>
+    name.includes(' '),
+  );
+  return [
+    ...phrases,
+    ...[...PROPER_NAMES, ...dishNames].map(name => ({ tokens: tokenizeText(name), term: null })),
+  ];
 });
