@@ -2,6 +2,29 @@ import type { LaunchOptions } from '@playwright/test';
 import which from 'which';
 import { HOST } from '../../../dev/stack/addresses';
 
+const DISABLED_FEATURES = [
+  // Each context would otherwise spend a CPU-second on renderers for the unseen address bar.
+  'InitialWebUI',
+  'PreloadTopChromeWebUI',
+  'SpareRendererForSitePerProcess',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxFullPopup',
+  'WebUIOmniboxPopup',
+  'WebUIReloadButton',
+  // This switch replaces Playwright's own, which disables the following.
+  'AimEnabled',
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'ThirdPartyStoragePartitioning',
+];
+
 export function findChromium(): string {
   const command = process.env.CHROMIUM_PATH || 'chromium';
   const executablePath = which.sync(command, { nothrow: true });
@@ -17,6 +40,7 @@ export function getLaunchOptions(): LaunchOptions {
     args: [
       '--disable-background-networking',
       '--disable-component-update',
+      `--disable-features=${DISABLED_FEATURES.join(',')}`,
       '--disable-gpu',
       '--disable-quic',
       '--disable-sync',
