@@ -7,27 +7,20 @@ import { MemberEffects } from './src/components/account/MemberEffects';
 import { MemberModelProvider } from './src/components/advice/MemberModelProvider';
 import { CrashFallback } from './src/components/common/CrashFallback';
 import { OverlayHost } from './src/components/common/OverlayHost';
-import type { Device } from './src/device/types';
 import { AppSettingsContext } from './src/hooks/useAppSettings';
 import { AppNavigator } from './src/navigation/AppNavigator';
-import type { AppSettings } from './src/settings';
-import { startApp } from './src/startApp';
+import { startApp, type AppDependencies } from './src/startApp';
 import { useMember } from './src/stores/account';
 import { queryClient } from './src/stores/queryCache';
 import { colors } from './src/theme/colors';
 
-interface AppProps {
-  device: Device;
-  settings: AppSettings;
-}
-
-function AppContent({ device, settings }: AppProps) {
+function AppContent({ device, settings, errorReporter }: AppDependencies) {
   const [isStarted, setIsStarted] = useState(false);
   const { showBoundary } = useErrorBoundary();
   const member = useMember();
   useEffect(() => {
-    startApp(device, settings).then(() => setIsStarted(true), showBoundary);
-  }, [device, settings, showBoundary]);
+    startApp({ device, settings, errorReporter }).then(() => setIsStarted(true), showBoundary);
+  }, [device, settings, errorReporter, showBoundary]);
 
   if (!isStarted) {
     return null;
@@ -45,11 +38,14 @@ function AppContent({ device, settings }: AppProps) {
   );
 }
 
-export function App(props: AppProps) {
+export function App(props: AppDependencies) {
   return (
     <SafeAreaProvider style={styles.root}>
       <StatusBar barStyle="light-content" />
-      <ErrorBoundary FallbackComponent={CrashFallback}>
+      <ErrorBoundary
+        FallbackComponent={CrashFallback}
+        onError={error => props.errorReporter.captureError(error, { kind: 'crash' })}
+      >
         <AppContent {...props} />
       </ErrorBoundary>
     </SafeAreaProvider>

@@ -6,20 +6,36 @@ import { registerDevice } from './device/deviceRegistry';
 import type { Device } from './device/types';
 import type { AppSettings } from './settings';
 import { loadPersistedStores } from './stores/persistence';
-import { startQueryPersistence } from './stores/queryCache';
+import { startQueryPersistence } from './stores/queryPersistence';
 import { watchSession } from './stores/session';
+import { registerErrorReporter, type ErrorReporter } from './utils/errorReporting';
+
+/** What an entry point passes to `App`. */
+export interface AppDependencies {
+  device: Device;
+  settings: AppSettings;
+  errorReporter: ErrorReporter;
+}
 
 /** Connects the services and loads stored state. It never waits for the network. */
-export const startApp = once(async (device: Device, settings: AppSettings): Promise<void> => {
-  registerDevice(device);
-  initializeFirebase(settings, device.authPersistence);
-  onlineManager.setEventListener(device.subscribeToConnectivity);
-  AppState.addEventListener('change', state => focusManager.setFocused(state === 'active'));
+export const startApp = once(
+  async ({ device, settings, errorReporter }: AppDependencies): Promise<void> => {
+    registerDevice(device);
+    registerErrorReporter(errorReporter);
+    device.watchUnhandledErrors((error, isFatal) =>
+      errorReporter.captureError(error, { kind: isFatal ? 'crash' : 'unhandled' }),
+    );
+    initializeFirebase(settings, device.authPersistence);
+    onlineManager.setEventListener(device.subscribeToConnectivity);
+    AppState.addEventListener('change', state => focusManager.setFocused(state === 'active'));
 
-  // An unreadable cache is deleted by its persister, and must not prevent the start.
-  await Promise.allSettled([
-    loadPersistedStores(),
-    startQueryPersistence(device.blobStore, device.appVersion),
-  ]);
-  watchSession();
-});
+    await Promise.all([loadPersistedStores(), startQueryPersistence(device.blobStore)]);
+    watchSession();
+    void errorReporter.sendReports();
+    onlineManager.subscribe(isOnline => {
+      if (isOnline) {
+        void errorReporter.sendReports();
+      }
+    });
+  },
+);

@@ -3,6 +3,7 @@ import { AppRegistry } from 'react-native';
 import { App } from '../../App';
 import { name as appName } from '../../app.json';
 import { createNativeDevice } from '../../src/device/native/createNativeDevice';
+import { serverErrorReporter } from '../../src/stores/serverErrorReporter';
 import { connectEmulators } from '../connectEmulators';
 import { getAppSettings, getPorts } from '../stack/addresses';
 
@@ -12,7 +13,7 @@ const settings = getAppSettings(getPorts(0));
 connectEmulators(settings, device.authPersistence);
 
 function Root() {
-  return <App device={device} settings={settings} />;
+  return <App device={device} settings={settings} errorReporter={serverErrorReporter} />;
 }
 
 AppRegistry.registerComponent(appName, () => Root);

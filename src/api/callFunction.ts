@@ -2,6 +2,7 @@ import type { CallableContract } from '@corklight/core/callable';
 import { httpsCallableFromURL } from 'firebase/functions';
 import type { z } from 'zod';
 import { getFirebase } from './firebase';
+import { parseResponse } from './parseResponse';
 import { DEFAULT_TIMEOUT_MS, getIdToken, runRequest } from './request';
 
 /** Calls a function and validates its response. Every failure rejects with an AppError. */
@@ -16,6 +17,6 @@ export function callFunction<Request extends z.ZodType, Response extends z.ZodTy
     const { functions, functionsUrl } = getFirebase();
     const url = `${functionsUrl}/${contract.name}`;
     const result = await httpsCallableFromURL(functions, url, { timeout: timeoutMs })(request);
-    return contract.response.parse(result.data);
+    return parseResponse(contract.response, result.data, contract.name);
   }, timeoutMs);
 }

@@ -1,7 +1,8 @@
 import { findWine } from '@corklight/core/cellar/wineLookup';
 import { expandPrivateWine } from '@corklight/core/privateWine';
 import { isPrivateWineId, type Wine, type WineSummary } from '@corklight/core/wine';
-import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
+import { skipToken, useQueries, useQuery } from '@tanstack/react-query';
+import DataLoader from 'dataloader';
 import keyBy from 'lodash/keyBy';
 import { useEffect, useMemo } from 'react';
 import { fetchCatalogWine, fetchCatalogWines } from '../api/catalog';
@@ -53,28 +54,42 @@ export function useWineById(wineId: string): QueryState<Wine | null> {
   return isPrivate ? privateQuery : catalogQuery;
 }
 
-/** The wines for `wineIds`, in that order. Ids with no wine are omitted. */
+/** Joins the reads of one render into one request. The query cache holds each wine separately. */
+const wineLoader = new DataLoader<string, Wine | null>(
+  async wineIds => {
+    const winesById = keyBy(await fetchCatalogWines(wineIds), 'id');
+    return wineIds.map(wineId => winesById[wineId] ?? null);
+  },
+  { cache: false },
+);
+
+/**
+ * The wines for `wineIds`, in that order. Ids with no wine are omitted. While some are loading or
+ * unreachable, the data holds those that are on the device.
+ */
 export function useWineSummaries(wineIds: readonly string[]): QueryState<WineSummary[]> {
   const catalogIds = wineIds.filter(wineId => !isPrivateWineId(wineId));
-  const catalogQuery = useQuery({
-    queryKey: createQueryKey('wineSummaries', catalogIds),
-    queryFn: () => fetchCatalogWines(catalogIds),
-    placeholderData: keepPreviousData,
+  const catalogQueries = useQueries({
+    queries: catalogIds.map(wineId => ({
+      queryKey: createQueryKey('wine', wineId),
+      queryFn: () => wineLoader.load(wineId),
+    })),
   });
   const contents = useCellarContents();
   const hasPrivateWines = useArePrivateWinesKnown() || catalogIds.length === wineIds.length;
   const syncError = useReplica(state => (hasPrivateWines ? null : state.syncError));
 
-  const winesById = keyBy(catalogQuery.data, 'id');
-  const wines = wineIds.flatMap(wineId => winesById[wineId] ?? findWine(contents, wineId) ?? []);
-  const isComplete =
-    wines.length === wineIds.length || (catalogQuery.data !== undefined && hasPrivateWines);
+  const winesById = new Map(catalogQueries.map(({ data }, index) => [catalogIds[index], data]));
+  const wines = wineIds.flatMap(
+    wineId => winesById.get(wineId) ?? findWine(contents, wineId) ?? [],
+  );
+  const isComplete = hasPrivateWines && catalogQueries.every(({ data }) => data !== undefined);
   return {
-    data: isComplete ? wines : undefined,
-    error: catalogQuery.error ?? syncError,
+    data: isComplete || wines.length > 0 ? wines : undefined,
+    error: catalogQueries.find(({ error }) => error)?.error ?? syncError,
     refetch: () => {
       requestCellarPull();
-      return catalogQuery.refetch();
+      return Promise.all(catalogQueries.map(query => query.refetch()));
     },
   };
 }
@@ -82,7 +97,7 @@ export function useWineSummaries(wineIds: readonly string[]): QueryState<WineSum
 /** Makes `wine` available to useWineSummary without a connection. */
 export function cacheWineSummary(wine: WineSummary): void {
   if (!isPrivateWineId(wine.id)) {
-    queryClient.setQueryData(createQueryKey('wineSummaries', [wine.id]), [wine]);
+    queryClient.setQueryData(createQueryKey('wineSummary', wine.id), wine);
   }
 }
 
@@ -93,9 +108,6 @@ export function useWineSummary(wineId: string): QueryState<WineSummary | null> {
   const wine =
     data ??
     findWine(contents, wineId) ??
-    queryClient
-      .getQueriesData<WineSummary[]>({ queryKey: ['wineSummaries'] })
-      .flatMap(([, wines]) => wines ?? [])
-      .find(({ id }) => id === wineId);
+    queryClient.getQueryData<WineSummary>(createQueryKey('wineSummary', wineId));
   return { data: wine ?? data, error, refetch };
 }

@@ -4,13 +4,13 @@ import { z } from 'zod';
 const NOTES_FORMAT = { name: 'notes', schema: z.object({ notes: z.array(z.string()) }) };
 const EMPTY_STATE = { notes: [] };
 const SAVED_STATE = { notes: ['Cherry'] };
-const reporter = jest.fn();
+const captureError = jest.fn();
 
 /** Returns a new instance of the module, as after a restart, over the same AsyncStorage. */
 function importPersistence() {
   let persistence;
   jest.isolateModules(() => {
-    require('../utils/errorReporting').registerErrorReporter(reporter);
+    require('../utils/errorReporting').registerErrorReporter({ captureError });
     persistence = require('./persistence');
   });
   return persistence;
@@ -66,7 +66,7 @@ describe('a persisted store', () => {
     const error = new Error('Disk is full.');
     jest.spyOn(AsyncStorage, 'setMany').mockRejectedValueOnce(error);
     await (await openStore()).setState({ notes: ['Plum'] });
-    expect(reporter).toHaveBeenCalledWith(error, { kind: 'storage', source: 'notes' });
+    expect(captureError).toHaveBeenCalledWith(error, { kind: 'storage', source: 'notes' });
   });
 });
 
@@ -79,7 +79,10 @@ describe.each([
 
   test('is reported, and the store starts empty', async () => {
     expect((await openStore()).getState()).toEqual(EMPTY_STATE);
-    expect(reporter).toHaveBeenCalledWith(expect.anything(), { kind: 'storage', source: 'notes' });
+    expect(captureError).toHaveBeenCalledWith(expect.anything(), {
+      kind: 'storage',
+      source: 'notes',
+    });
   });
 
   test('is backed up when it is overwritten', async () => {

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import memoize from 'lodash/memoize';
+import once from 'lodash/once';
 import { create } from 'zustand';
 import { persist, type PersistStorage } from 'zustand/middleware';
 import { reportError } from '../utils/errorReporting';
@@ -91,7 +92,7 @@ export function createMemberStore<State extends object>(
 }
 
 /** Reads the state of every persisted store. After a failure, the stores work in memory only. */
-export async function loadPersistedStores(): Promise<void> {
+export const loadPersistedStores = once(async (): Promise<void> => {
   try {
     const keys = await AsyncStorage.getAllKeys();
     storedTexts = new Map(Object.entries(keys.length > 0 ? await AsyncStorage.getMany(keys) : {}));
@@ -99,7 +100,7 @@ export async function loadPersistedStores(): Promise<void> {
     reportError(error, { kind: 'storage', source: 'AsyncStorage' });
   }
   rehydrators.forEach(rehydrate => rehydrate());
-}
+});
 
 /** Removes the stores of a deleted account. Later writes to them are ignored. */
 export async function removeMemberStores(userId: string): Promise<void> {

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { reportError } from '../utils/errorReporting';
 import { parseStoredContent, type StoredFormat } from './formats/storedFormat';
 
-const envelopeSchema = z.looseObject({ version: z.int().positive() });
+const envelopeSchema = z.looseObject({ version: z.int().positive().default(1) });
 
 /**
  * Parses a JSON object with a `version`. Its content is the property `contentKey`, or else the

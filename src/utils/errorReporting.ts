@@ -1,10 +1,18 @@
+import type { ErrorReport } from '@corklight/core/errorReports';
+
 export interface ErrorContext {
-  kind: 'crash' | 'unhandled' | 'response' | 'storage';
-  /** The name of the function, collection or stored format. Never a member's text or id. */
+  kind: ErrorReport['kind'];
+  /** The name of the function, collection, query or stored format. Never a member's text or id. */
   source?: string;
 }
 
-export type ErrorReporter = (error: unknown, context: ErrorContext) => void;
+/** An entry point passes one implementation to `App`. Its methods never reject. */
+export interface ErrorReporter {
+  /** Resolves once the report would survive the end of the process. */
+  captureError(error: unknown, context: ErrorContext): Promise<void>;
+  /** Called at launch and on each reconnection. */
+  sendReports(): Promise<void>;
+}
 
 let registeredReporter: ErrorReporter | null = null;
 
@@ -14,5 +22,5 @@ export function registerErrorReporter(reporter: ErrorReporter): void {
 
 /** Passes an unexpected failure to the reporter that the entry point gave to `App`. */
 export function reportError(error: unknown, context: ErrorContext): void {
-  registeredReporter?.(error, context);
+  void registeredReporter?.captureError(error, context);
 }
