@@ -3,6 +3,7 @@ import { createAdviceFunctions } from './advice/functions';
 import { createBottleScanFunctions } from './bottle_scans/functions';
 import { createCatalogFunctions } from './catalog/functions';
 import { createDeletionFunctions } from './deletion/functions';
+import { createDiagnosticFunctions } from './diagnostics/functions';
 import { createJournalFunctions } from './journal/functions';
 import { createListScanFunctions } from './list_scans/functions';
 import { createModerationFunctions } from './moderation/functions';
@@ -19,6 +20,7 @@ export function createFunctions(services: Services) {
     ...createBottleScanFunctions(services),
     ...createCatalogFunctions(),
     ...createDeletionFunctions(),
+    ...createDiagnosticFunctions(),
     ...createJournalFunctions(),
     ...createListScanFunctions(services),
     ...createModerationFunctions(),

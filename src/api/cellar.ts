@@ -38,6 +38,7 @@ import { ZodError } from 'zod';
 import { fetchDocument, getDocumentReference } from './documents';
 import { getFavoriteId } from './favorites';
 import { getFirebase } from './firebase';
+import { parseResponse, safeParseResponse } from './parseResponse';
 import { runRequestAs } from './request';
 import { runMeteredRequest, type ChargeQuota } from './writeQuota';
 
@@ -55,7 +56,7 @@ async function readRecords<Name extends TableName>(
   );
   const records = snapshots
     .filter(snapshot => snapshot.exists())
-    .map(snapshot => RECORD_SCHEMAS[table].parse(snapshot.data()));
+    .map(snapshot => parseResponse(RECORD_SCHEMAS[table], snapshot.data(), table));
   return { table, records };
 }
 
@@ -201,7 +202,9 @@ export async function fetchChanges<Name extends TableName>(
   }
   // One malformed document must not make the other records unreachable.
   const records = compact(
-    documents.map(snapshot => RECORD_SCHEMAS[table].safeParse(snapshot.data()).data),
+    documents.map(
+      snapshot => safeParseResponse(RECORD_SCHEMAS[table], snapshot.data(), table).data,
+    ),
   );
   return { table, records };
 }

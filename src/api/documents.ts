@@ -9,6 +9,7 @@ import {
 } from 'firebase/firestore/lite';
 import type { z } from 'zod';
 import { getFirebase } from './firebase';
+import { parseResponse } from './parseResponse';
 import { runRequest } from './request';
 
 export function getDocumentReference(collectionName: CollectionName, id: string) {
@@ -23,7 +24,7 @@ export function fetchDocument<Schema extends z.ZodType>(
 ): Promise<z.output<Schema> | null> {
   return runRequest(async () => {
     const snapshot = await getDoc(getDocumentReference(collectionName, id));
-    return snapshot.exists() ? schema.parse(snapshot.data()) : null;
+    return snapshot.exists() ? parseResponse(schema, snapshot.data(), collectionName) : null;
   });
 }
 
@@ -36,6 +37,6 @@ export function queryDocuments<Schema extends z.ZodType>(
     const snapshot = await getDocs(
       query(collection(getFirebase().firestore, collectionName), ...constraints),
     );
-    return snapshot.docs.map(document => schema.parse(document.data()));
+    return snapshot.docs.map(document => parseResponse(schema, document.data(), collectionName));
   });
 }

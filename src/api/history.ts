@@ -1,6 +1,7 @@
 import { documentId, limit, orderBy, startAfter, Timestamp, where } from 'firebase/firestore/lite';
 import { z } from 'zod';
 import { queryDocuments } from './documents';
+import { parseResponse } from './parseResponse';
 
 const PAGE_SIZE = 20;
 
@@ -8,11 +9,11 @@ const PAGE_SIZE = 20;
 export type HistoryCollection = 'chatMessages' | 'listScans' | 'matches' | 'tokenEvents';
 
 // The cursor keeps nanoseconds, because a server timestamp does not survive conversion to milliseconds.
-const cursorSchema = z.object({
+export const historyCursorSchema = z.object({
   id: z.string(),
   createdAt: z.object({ seconds: z.int(), nanoseconds: z.int() }),
 });
-export type HistoryCursor = z.infer<typeof cursorSchema>;
+export type HistoryCursor = z.infer<typeof historyCursorSchema>;
 
 export async function fetchHistoryPage<Schema extends z.ZodType>(
   collectionName: HistoryCollection,
@@ -37,7 +38,7 @@ export async function fetchHistoryPage<Schema extends z.ZodType>(
     limit(PAGE_SIZE),
   );
   return {
-    items: documents.map(document => schema.parse(document)),
-    nextCursor: documents.length === PAGE_SIZE ? cursorSchema.parse(documents.at(-1)) : null,
+    items: documents.map(document => parseResponse(schema, document, collectionName)),
+    nextCursor: documents.length === PAGE_SIZE ? historyCursorSchema.parse(documents.at(-1)) : null,
   };
 }

@@ -3,6 +3,7 @@ import { AppError, INTERNAL_ERROR_MESSAGE } from '@corklight/core/errors';
 import { createParser } from 'eventsource-parser';
 import { z } from 'zod';
 import { getFirebase } from './firebase';
+import { parseResponse } from './parseResponse';
 import { createOfflineError, getIdToken, parseErrorDetails, runRequest } from './request';
 
 const STREAM_TIMEOUT_MS = 180_000;
@@ -95,10 +96,10 @@ export async function streamFunction<Request extends z.ZodType, Response extends
 ): Promise<z.output<Response>> {
   const idToken = await runRequest(getIdToken);
   const url = `${getFirebase().functionsUrl}/${contract.name}`;
-  const onMessage = (message: unknown) => onChunk(chunkSchema.parse(message));
-  return runRequest(
-    async () =>
-      contract.response.parse(await sendStreamRequest({ url, idToken, data, onMessage, signal })),
-    STREAM_TIMEOUT_MS,
-  );
+  const onMessage = (message: unknown) =>
+    onChunk(parseResponse(chunkSchema, message, contract.name));
+  return runRequest(async () => {
+    const result = await sendStreamRequest({ url, idToken, data, onMessage, signal });
+    return parseResponse(contract.response, result, contract.name);
+  }, STREAM_TIMEOUT_MS);
 }

@@ -100,6 +100,9 @@ export interface DatePickerProps {
 
 export type HapticEffect = 'selection' | 'impact' | 'success';
 
+/** After a fatal error, the process ends once the returned promise has settled. */
+export type UnhandledErrorListener = (error: unknown, isFatal: boolean) => Promise<void>;
+
 /** Everything that needs native code. An entry point passes one implementation to `App`. */
 export interface Device {
   appVersion: string;
@@ -118,4 +121,6 @@ export interface Device {
   openSettings(): Promise<void>;
   /** Calls `listener` with the current state and on each change. Returns an unsubscribe function. */
   subscribeToConnectivity(listener: (isConnected: boolean) => void): () => void;
+  /** Calls `listener` for each uncaught exception and unhandled promise rejection. */
+  watchUnhandledErrors(listener: UnhandledErrorListener): void;
 }

@@ -33,5 +33,5 @@ export function useCountries() {
 
 /** Call after a wine's averages change. */
 export function invalidateRatings(): void {
-  void invalidateQueries('wine', 'wineSummaries', 'catalogSearch', 'discoverFeed');
+  void invalidateQueries('wine', 'catalogSearch', 'discoverFeed');
 }

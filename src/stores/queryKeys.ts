@@ -13,7 +13,7 @@ interface QueryParameters {
   favorites: [userId: OptionalUserId];
 
   wine: [wineId: string];
-  wineSummaries: [wineIds: string[]];
+  wineSummary: [wineId: string];
   winePhoto: [fileId: string | undefined];
   winery: [wineryId: string];
   countries: [];

@@ -1,5 +1,6 @@
 import { createBarcode } from '../support/barcodes';
 import { callFunction } from '../support/callFunction';
+import { ERROR_REPORT } from '../support/errorReport';
 import { createEmailAddress } from '../support/members';
 import {
   buildImportRequest,
@@ -67,6 +68,7 @@ export const CALLABLE_ACCESS: Record<string, CallableAccess> = {
     getFields: () => ({ displayName: 'Sam', isOfLegalAge: true }),
   },
   deleteAccount: { errors: MEMBERS_ONLY, createRecords: createMemory },
+  logClientError: { errors: PUBLIC, getFields: () => ERROR_REPORT },
 
   searchCatalog: { errors: PUBLIC, getFields: () => ({ text: 'malbec', filters: {} }) },
   searchWineries: { errors: PUBLIC, getFields: () => ({ text: 'alamos' }) },

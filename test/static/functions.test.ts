@@ -57,11 +57,12 @@ describe('settings', () => {
   });
 });
 
-test('only logError and requireSetting write to the log', () => {
+test('only logClientError, logError and requireSetting write to the log', () => {
   const loggingPaths = [...SOURCE_PATHS, ...listSourcePaths('core/src')]
     .filter(filePath => /\b(logger|console)\./.test(readProjectFile(filePath)))
     .map(filePath => path.relative(ROOT_DIRECTORY, filePath));
   expect(loggingPaths.sort()).toEqual([
+    'functions/src/diagnostics/functions.ts',
     'functions/src/platform/callable.ts',
     'functions/src/platform/settings.ts',
   ]);

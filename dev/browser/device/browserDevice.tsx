@@ -40,4 +40,8 @@ export const browserDevice: Device = {
     reportState();
     return () => controller.abort();
   },
+  watchUnhandledErrors(listener) {
+    window.addEventListener('error', event => listener(event.error, false));
+    window.addEventListener('unhandledrejection', event => listener(event.reason, false));
+  },
 };

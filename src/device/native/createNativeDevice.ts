@@ -12,6 +12,7 @@ import { files } from './files';
 import { playHaptic } from './haptics';
 import { keychainStore } from './keychainStore';
 import { photos } from './photos';
+import { watchUnhandledErrors } from './unhandledErrors';
 
 export function createNativeDevice(socialSignIn: SocialSignInService): Device {
   return {
@@ -28,5 +29,6 @@ export function createNativeDevice(socialSignIn: SocialSignInService): Device {
     playHaptic,
     openSettings: () => Linking.openSettings(),
     subscribeToConnectivity,
+    watchUnhandledErrors,
   };
 }

@@ -2,6 +2,7 @@ import * as account from '@corklight/core/account';
 import type { CallableContract } from '@corklight/core/callable';
 import * as catalog from '@corklight/core/catalog';
 import * as deletion from '@corklight/core/deletion';
+import * as errorReports from '@corklight/core/errorReports';
 import * as listScan from '@corklight/core/list_scans/listScan';
 import * as moderation from '@corklight/core/moderation';
 import * as premiumFeatures from '@corklight/core/premiumFeatures';
@@ -20,6 +21,7 @@ const CORE_EXPORTS = {
   ...catalog,
   ...chat,
   ...deletion,
+  ...errorReports,
   ...exportFiles,
   ...importFiles,
   ...listScan,

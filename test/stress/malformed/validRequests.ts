@@ -6,6 +6,7 @@ import {
   REVIEW_INPUT,
 } from '../../functions/accessMatrixRecords';
 import { callFunction } from '../../support/callFunction';
+import { ERROR_REPORT } from '../../support/errorReport';
 import { createEmailAddress, type Member } from '../../support/members';
 import { BOLD_RED_PALATE } from '../../support/palates';
 import type { Scenario } from '../scenario';
@@ -27,6 +28,7 @@ export async function createValidRequests(
     requestEmailCode: { email },
     verifyEmailCode: { email, code: '123456' },
     completeSignUp: { displayName: 'Sam', isOfLegalAge: true },
+    logClientError: ERROR_REPORT,
     searchCatalog: { text: 'malbec', filters, cursor: null },
     searchWineries: { text: 'heron', cursor: null },
     getDiscoverFeed: {
