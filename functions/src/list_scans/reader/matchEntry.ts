@@ -1,20 +1,64 @@
-import { omit } from 'lodash';
+import { countBy, maxBy, omit, uniq } from 'lodash';
 import { getWineStyle, resolveStyle } from '@corklight/core/knowledge/resolveStyle';
+import { requireStyle, type WineStyle } from '@corklight/core/knowledge/styles';
+import { isGenericWord } from '@corklight/core/names/genericWords';
 import type { WineSummary } from '@corklight/core/wine';
-import type { WineMatcher } from '../../matching/wineMatcher';
+import { getWineIndex } from '../../matching/wineIndex';
+import { getWineMatcher } from '../../matching/wineMatcher';
+import { listTerms, removeTerms, tokenizeWineText } from '../../matching/wineTokens';
 import type { ParsedListEntry } from '../../services/listParsing';
 import type { PageEntry } from './entries/buildEntries';
 
+/** A word that more wines share names no producer. */
+const MAX_PRODUCER_WINE_COUNT = 100;
+
+function listProperTokens(text: string): string[] {
+  const tokens = tokenizeWineText(text);
+  return removeTerms(tokens, listTerms(tokens)).filter(token => !isGenericWord(token));
+}
+
+/** Returns the catalog's wines whose producer or cuvée makes up at least half of `name`. */
+function findRelatedWines(name: string, wines: readonly WineSummary[]): WineSummary[] {
+  const index = getWineIndex(wines);
+  const tokens = index.getSpeller().correctTokens(listProperTokens(name));
+  const wineIndexes = tokens
+    .map(token => [...(index.postings.get(token) ?? [])])
+    .filter(postings => postings.length <= MAX_PRODUCER_WINE_COUNT);
+  const isNamed = (part: string[]) =>
+    2 * part.length >= tokens.length && part.every(token => tokens.includes(token));
+  return uniq(wineIndexes.flat())
+    .map(wineIndex => wines[wineIndex])
+    .filter(wine => [wine.wineryName, wine.name].map(listProperTokens).some(isNamed));
+}
+
+/** Many lists print only a brand. Its style is then the narrowest that most of its wines share. */
+function findProducerStyle({ name, type }: PageEntry, wines: readonly WineSummary[]) {
+  const styles = findRelatedWines(name, wines)
+    .filter(wine => !type || wine.type === type)
+    .map(getWineStyle);
+  const styleIds = styles.flatMap(({ path }) => path);
+  const counts = countBy(styleIds);
+  return maxBy(
+    styleIds.filter(styleId => counts[styleId] > styles.length / 2).map(requireStyle),
+    ({ path }) => path.length,
+  );
+}
+
+function resolveEntryStyle(entry: PageEntry, wines: readonly WineSummary[]): WineStyle | null {
+  const style = resolveStyle({ name: entry.styleText, type: entry.type });
+  return style?.parentId ? style : (findProducerStyle(entry, wines) ?? style);
+}
+
 export function matchEntry<WineRecord extends WineSummary>(
-  { details, statedType, ...entry }: PageEntry,
-  matcher: WineMatcher<WineRecord>,
+  entry: PageEntry,
+  wines: readonly WineRecord[],
 ): ParsedListEntry<WineRecord> {
-  const text = `${entry.name} ${details}`;
-  const wine = matcher.matchText({ text, type: statedType });
-  const style = wine ? getWineStyle(wine) : resolveStyle({ name: text, type: entry.type });
+  const { name, details, statedType } = entry;
+  const wine = getWineMatcher(wines).matchText({ text: `${name} ${details}`, type: statedType });
+  const style = wine ? getWineStyle(wine) : resolveEntryStyle(entry, wines);
   return {
-    ...omit(entry, 'title', 'headingName'),
-    type: wine?.type ?? entry.type,
+    ...omit(entry, 'title', 'headingName', 'details', 'styleText', 'statedType'),
+    type: (wine ?? style ?? entry).type,
     styleId: style?.id ?? null,
     wine,
   };

@@ -88,8 +88,8 @@ describe('entries over several lines', () => {
       Zenato
     `),
     ).toEqual([
-      ['Rioja Reserva Bodegas Muga', 30],
-      ['Lugana Zenato', 26],
+      ['Rioja Reserva, Bodegas Muga', 30],
+      ['Lugana, Zenato', 26],
     ]);
   });
 
@@ -103,7 +103,7 @@ describe('entries over several lines', () => {
          *Sancerre
          ~Loire, France
              11 / 42
-    `).map(([name, ...prices]) => [name.split(' ')[0], ...prices]),
+    `).map(([name, ...prices]) => [name.split(/\W/)[0], ...prices]),
     ).toEqual([
       ['Chianti', 9, 34],
       ['Sancerre', 11, 42],
@@ -127,7 +127,7 @@ describe('entries over several lines', () => {
       *Riesling trocken      0,2 l     7,50
       Weingut Leitz          0,75 l    26,00
     `),
-    ).toEqual([['Riesling trocken Weingut Leitz', 7.5, 26]]);
+    ).toEqual([['Riesling trocken, Weingut Leitz', 7.5, 26]]);
   });
 
   it('repeats the name for a vintage on its own line', () => {

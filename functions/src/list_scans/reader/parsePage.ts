@@ -1,4 +1,4 @@
-import { BOILERPLATE_WORDS } from '../../matching/genericWords';
+import { BOILERPLATE_WORDS } from '@corklight/core/names/genericWords';
 import { buildEntries, type PageEntry } from './entries/buildEntries';
 import { collectItems } from './entries/collectItems';
 import { groupLines } from './entries/groupLines';

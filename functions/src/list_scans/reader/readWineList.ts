@@ -1,6 +1,5 @@
 import { AppError } from '@corklight/core/errors';
 import { MAX_LIST_PHOTOS } from '@corklight/core/list_scans/listScan';
-import { getWineMatcher } from '../../matching/wineMatcher';
 import { decodePhoto } from '../../ocr/photo';
 import type { ListParsingService, PageStatus } from '../../services/listParsing';
 import type { PageEntry } from './entries/buildEntries';
@@ -28,7 +27,6 @@ export const readWineList: ListParsingService['parseList'] = async (images, wine
     pageStatuses.push(getPageStatus(boxes, pageEntries.length));
     onProgress?.(pages.length);
   }
-  const matcher = getWineMatcher(wines);
-  const entries = mergePages(pages).map(entry => matchEntry(entry, matcher));
+  const entries = mergePages(pages).map(entry => matchEntry(entry, wines));
   return { entries, pageStatuses, currency: findCurrency(entries.map(({ price }) => price ?? '')) };
 };

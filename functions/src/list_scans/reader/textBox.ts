@@ -9,8 +9,12 @@ export interface TextBox {
   height: number;
   /** The mean thickness of the strokes, which is larger for bold text. */
   strokeWidth: number;
+  /** The `strokeWidth` of each space-separated word of `text`, as a multiple of the box's. */
+  wordWeights?: number[];
   /** The recognizer's mean probability for the characters. */
   confidence: number;
+  /** It is a tasting note that follows a name on the same line. */
+  isNote?: boolean;
 }
 
 /** Stands for a glyph beside a number that the recognizer has no class for, such as `€`. */

@@ -6,6 +6,7 @@ import {
   hasVintage,
   haveSameStyle,
   INNER_GAP_RATIO,
+  isCenteredOn,
   isMoreProminent,
   measureEntryGap,
 } from './lineStyle';
@@ -24,12 +25,9 @@ function findUnpricedAnchors(lines: ListLine[], title: ListLine): ListLine[] {
       previous &&
       haveSameStyle(previous, line) &&
       (line.gapAbove < INNER_GAP_RATIO * entryGap || continuesPhrase(previous, line));
-    return (
-      line.text !== '' &&
-      (!line.isProse || title.isProse) &&
-      haveSameStyle(line, title) &&
-      !isContinuation
-    );
+    const isTitle =
+      (!line.isProse || title.isProse) && haveSameStyle(line, title) && !isContinuation;
+    return line.text !== '' && (isTitle || (line.note !== '' && title.note !== ''));
   });
   const datedLines = lines.filter(
     line => hasVintage(line) && (!line.isProse || line.tokens.length <= MAX_CUVEE_WORD_COUNT),
@@ -44,7 +42,11 @@ function findUnpricedAnchors(lines: ListLine[], title: ListLine): ListLine[] {
 /** Finds the wines that are set like the priced ones but whose price is missing or unread. */
 function findAnchorsWithoutPrice(lines: ListLine[], title: ListLine): ListLine[] {
   const pricedTitles = lines.filter(
-    line => hasPrice(line) && line.text !== '' && !isMoreProminent(title, line),
+    line =>
+      hasPrice(line) &&
+      line.text !== '' &&
+      (!line.isProse || title.isProse) &&
+      !isMoreProminent(title, line),
   );
   const entryGap = getQuantile(
     pricedTitles.filter(line => line !== lines[0]).map(line => line.gapAbove),
@@ -70,8 +72,7 @@ function findAnchorsWithoutPrice(lines: ListLine[], title: ListLine): ListLine[]
       pricedTitles.some(
         priced =>
           haveSameStyle(priced, line) &&
-          (Math.abs(priced.left - line.left) < 0.6 ||
-            Math.abs(priced.left + priced.right - line.left - line.right) < 1.2),
+          (Math.abs(priced.left - line.left) < 0.6 || isCenteredOn(priced, line)),
       ),
   );
   if (candidates.length > 0.5 * pricedTitles.length) {

@@ -1,34 +1,36 @@
 import { compact, difference, uniq } from 'lodash';
-import type { WineType } from '@corklight/core/wine';
+import { findWineTerms } from '@corklight/core/knowledge/findWineTerms';
+import { identifyWine } from '@corklight/core/knowledge/identifyWine';
 import type { ParsedListEntry } from '../../../services/listParsing';
 import type { ListLine } from '../layout/lines';
 import { getFraction } from '../statistics';
-import { hasWord } from '../text/describeText';
-import { PRODUCER_WORDS } from '../text/vocabulary';
-import { getFactLines, type ListItem } from './collectItems';
-import { hasPrice, hasVintage, haveSameStyle } from './lineStyle';
-import { readPrices, type EntryPrices } from './prices';
-import { readEntryType } from './wineType';
+import { describeText, hasWord } from '../text/describeText';
+import { PRODUCER_WORDS, TASTE_WORDS } from '../text/vocabulary';
+import { getFactLines, isNoteLine, type ListItem } from './collectItems';
+import { continuesPhrase, hasPrice, hasVintage, haveSameStyle } from './lineStyle';
+import { readPrices } from './prices';
+import { readEntryTypes, type EntryType } from './wineType';
 
 /** An entry as it is printed, before it is matched to the catalog. */
-export interface PageEntry extends Omit<ParsedListEntry, 'wine' | 'styleId'> {
+export interface PageEntry extends Omit<ParsedListEntry, 'wine' | 'styleId'>, EntryType {
   /** `name` without what headings added. */
   title: string;
   /** The producer or grape that a heading added to `name`. */
   headingName: string | null;
   /** The known grapes, places and styles that are printed under the name. */
   details: string;
-  /** The type if the list states it, where `type` may be inferred from a grape or a region. */
-  statedType: WineType | null;
+  /** Everything that says what kind of wine it is, with misread terms corrected. */
+  styleText: string;
 }
 
 /** A page with this many headings that are proper names may be arranged by producer. */
 const MIN_PRODUCER_HEADING_COUNT = 3;
 const MAX_WINES_PER_PRODUCER = 2.5;
-const MAX_RAW_LINE_COUNT = 3;
+const MAX_RAW_LINE_COUNT = 4;
 
-function startsWithWineTerm({ titleLines: [{ terms, tokens }] }: ListItem): boolean {
-  return [...terms.regions, ...terms.grapes].some(term => term.tokens[0] === tokens[0]);
+/** True for a title such as `Meursault "Les Tillets"`, which has only a cuvée besides its terms. */
+function lacksProducer({ titleLines: [title] }: ListItem): boolean {
+  return title.mentionsWine && describeText(title.text.replace(/ ['"‘“«`].*['"’”»]/, '')).isGeneric;
 }
 
 /** Tells producers' names from other unknown headings, such as "Sommelier's picks". */
@@ -41,36 +43,72 @@ function findProducerHeadings(items: ListItem[]): ListLine[] {
     );
     const signs = [
       peers.some(peer => hasWord(peer.tokens, PRODUCER_WORDS)),
-      getFraction(peerItems, startsWithWineTerm) >= 0.5,
+      getFraction(peerItems, lacksProducer) >= 0.5,
       peers.length >= MIN_PRODUCER_HEADING_COUNT,
       peers.length > 1 && peerItems.length <= MAX_WINES_PER_PRODUCER * peers.length,
     ];
-    return heading.isInMargin || signs.filter(Boolean).length >= 2;
+    const areTastes = getFraction(peers, peer => hasWord(peer.tokens, TASTE_WORDS)) >= 0.5;
+    return !areTastes && (heading.isInMargin || signs.filter(Boolean).length >= 2);
   });
 }
 
-function listTermTexts({ terms }: ListLine): string[] {
-  return Object.values(terms).flatMap(matches =>
-    matches.map(({ tokens }: { tokens: string[] }) => tokens.join(' ')),
-  );
+function joinTerms(terms: { tokens: string[] }[]): string {
+  return terms.map(({ tokens }) => tokens.join(' ')).join(', ');
 }
 
-function buildEntry(
-  item: ListItem,
-  producer: ListLine | undefined,
-  prices: EntryPrices,
-): PageEntry {
-  const { lines, context } = item;
-  const titleLines = compact([producer, ...item.titleLines]);
+/** A line in another style is another part of the name, and one in the same style a wrapped line. */
+function joinTitleLines(lines: ListLine[]): string {
+  const isWrapped = (upper: ListLine, lower: ListLine) =>
+    !upper.rawText.endsWith(',') && (haveSameStyle(upper, lower) || continuesPhrase(upper, lower));
+  return lines
+    .map((line, index) => {
+      const next = lines.at(index + 1);
+      return !next || isWrapped(line, next) ? line.text : `${line.text},`;
+    })
+    .join(' ');
+}
+
+/** Adds to the first of `sources` the grapes, places and styles that only a later one has. */
+function collectStyleText(sources: string[]): string {
+  return sources.reduce((text, source) => {
+    const { region, regionStyle, statedGrapes } = identifyWine({ name: text });
+    const { grapes, regions, countries, styleTerms } = findWineTerms(source);
+    const missingTerms = [
+      ...(statedGrapes.length > 0 || regionStyle?.certainGrapes.length ? [] : grapes),
+      ...(region ? [] : [...regions, ...countries]),
+      ...styleTerms,
+    ];
+    return `${text}, ${joinTerms(missingTerms)}`;
+  });
+}
+
+function describeItem(item: ListItem, producerLine: ListLine | undefined) {
+  const { lines, titleLines, context } = item;
   const factLines = getFactLines(lines);
-  const details = difference(factLines, titleLines).flatMap(listTermTexts).join(' ');
-  const grape = titleLines.some(({ terms }) => terms.grapes.length > 0) ? null : context.grape;
-  const title = item.titleLines.map(({ text }) => text).join(' ');
-  const name = compact([producer?.text, title, grape]).join(' ');
+  const noteLines = difference(lines, factLines).filter(
+    line => isNoteLine(line) || !line.isGeneric,
+  );
+  const detailLines = difference(lines, titleLines, noteLines);
+  const details = joinTerms(detailLines.flatMap(({ terms }) => Object.values(terms).flat()));
+  const description = compact(
+    lines.flatMap(line => [noteLines.includes(line) && line.text, line.note]),
+  ).join(' ');
+
+  // A heading can add the producer's village: "Domaine Raveneau, Chablis".
+  const producer = producerLine?.text.split(/, | - | \(/)[0];
+  const [detailGrape, ...otherGrapes] = detailLines.flatMap(({ terms }) => terms.grapes);
+  const needsVariety =
+    otherGrapes.length === 0 && lines.every(({ terms }) => terms.regions.length === 0);
+  const grape = titleLines.some(({ terms }) => terms.grapes.length > 0)
+    ? null
+    : (context.grape ?? (needsVariety ? detailGrape?.label : null));
+  const title = joinTitleLines(titleLines);
   const datedLine = lines.find((line, index) => hasVintage(line) && (index <= 1 || !line.isProse));
 
   // A line that is shared with the entry above has that entry's vintage and price.
-  const sharedTexts = difference(titleLines, lines).map(({ text }) => text);
+  const sharedTexts = compact([producerLine, ...difference(titleLines, lines)]).map(
+    ({ text }) => text,
+  );
   const ownTexts = lines
     .filter(
       line =>
@@ -78,31 +116,39 @@ function buildEntry(
         (!line.isProse && (hasPrice(line) || line === datedLine)),
     )
     .map(({ rawText }) => rawText);
+  const ownStyleText = compact([joinTerms(titleLines), details, grape]).join(', ');
   return {
     rawText: [...sharedTexts, ...ownTexts].join(' '),
-    name,
+    name: compact([producer, title, grape]).join(' '),
     title,
-    headingName: producer?.text ?? grape,
+    headingName: producer ?? grape ?? null,
     details,
+    description: description || null,
+    tasteHeading: context.tasteHeading,
+    styleText: collectStyleText([
+      ownStyleText,
+      context.origin,
+      description,
+      producerLine?.text ?? '',
+    ]),
     vintage: datedLine?.vintage ?? null,
     isNonVintage: datedLine?.isNonVintage ?? false,
-    description:
-      difference(lines, factLines)
-        .map(({ text }) => text)
-        .join(' ')
-        .trim() || null,
-    tasteHeading: context.tasteHeading,
-    ...prices,
-    ...readEntryType(compact([name, details, context.region]).join(' '), context.types),
   };
 }
 
-/** Gives each wine of a page its name, vintage, prices and type. */
+/** Gives each wine of a page its name, description, vintage, prices and type. */
 export function buildEntries(items: ListItem[]): PageEntry[] {
   const producerHeadings = findProducerHeadings(items);
+  const entries = items.map(item =>
+    describeItem(
+      item,
+      producerHeadings.find(heading => heading === item.context.nameHeading),
+    ),
+  );
   const prices = readPrices(items);
-  return items.map((item, index) => {
-    const producer = producerHeadings.find(heading => heading === item.context.nameHeading);
-    return buildEntry(item, producer, prices[index]);
-  });
+  const types = readEntryTypes(
+    items,
+    entries.map(({ styleText }) => styleText),
+  );
+  return entries.map((entry, index) => ({ ...entry, ...prices[index], ...types[index] }));
 }

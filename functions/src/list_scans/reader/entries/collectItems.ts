@@ -1,8 +1,18 @@
-import { takeWhile } from 'lodash';
+import { isEqual, takeWhile } from 'lodash';
 import type { ListLine } from '../layout/lines';
+import { getMedian } from '../statistics';
+import { hasWord } from '../text/describeText';
+import { TASTE_WORDS } from '../text/vocabulary';
 import type { LineGroup } from './groupLines';
 import { readHeadingContext, updateHeadings, type HeadingContext } from './headingContext';
-import { hasPrice, hasVintage, haveSameStyle, INNER_GAP_RATIO, isMoreProminent } from './lineStyle';
+import {
+  hasPrice,
+  hasVintage,
+  haveSameStyle,
+  INNER_GAP_RATIO,
+  isMoreProminent,
+  namesCategory,
+} from './lineStyle';
 
 /** Something that the page offers, which may not be a wine. */
 export interface ListItem {
@@ -10,18 +20,27 @@ export interface ListItem {
   /** The item's own lines. They lack a title line that it shares with the item above. */
   lines: ListLine[];
   context: HeadingContext;
+  /** It is the first under a heading, in a column, or after an unusually wide gap. */
+  startsBlock: boolean;
 }
 
 const MAX_TITLE_LINE_COUNT = 3;
 /** A larger gap above an entry, in heights, comes from a heading or the top of a column. */
 const MAX_ENTRY_GAP = 2.5;
+/** Two servings of one wine differ in price by at least this factor. */
+const MIN_SERVING_PRICE_RATIO = 1.15;
 /** Small print that was read with less confidence would add garbled words to a name. */
 const MIN_TITLE_CONFIDENCE = 0.88;
+
+/** "Light and crisp" is a note too, although it could be a heading. */
+export function isNoteLine({ isProse, isGeneric, tokens }: ListLine): boolean {
+  return isProse || (isGeneric && hasWord(tokens, TASTE_WORDS));
+}
 
 /** Returns the lines with text that come before the item's tasting note. */
 export function getFactLines(lines: ListLine[]): ListLine[] {
   const textLines = lines.filter(({ text }) => text !== '');
-  return takeWhile(textLines, (line, index) => index === 0 || !line.isProse);
+  return takeWhile(textLines, (line, index) => index === 0 || !isNoteLine(line));
 }
 
 /** The title runs to the price, and on through lines that add a producer or a cuvée. */
@@ -49,7 +68,7 @@ function findSharedLines(
   }
   const [producer, cuvee] = titleLines;
   const hasNumbers = (line: ListLine) => hasPrice(line) || hasVintage(line);
-  if (!cuvee || !hasNumbers(cuvee) || hasNumbers(producer)) {
+  if (!cuvee || !hasNumbers(cuvee) || hasNumbers(producer) || namesCategory(producer)) {
     return [];
   }
   const isStyledLikeCuvee =
@@ -62,6 +81,12 @@ function findSharedLines(
     : [];
 }
 
+function hasDistinctPrice({ prices: [price] }: ListLine, { prices: [other] }: ListLine): boolean {
+  return (
+    !price || Math.abs(Math.log(price.value / other.value)) > Math.log(MIN_SERVING_PRICE_RATIO)
+  );
+}
+
 /** True if `line`, the first of its group, only adds another serving's price to `previous`. */
 function isFurtherPrice(line: ListLine, { lines }: ListItem): boolean {
   if (hasVintage(line) && lines.some(hasVintage)) {
@@ -69,17 +94,28 @@ function isFurtherPrice(line: ListLine, { lines }: ListItem): boolean {
   }
   const [first] = lines;
   const isClose = line.gapAbove < INNER_GAP_RATIO * Math.min(first.gapAbove, MAX_ENTRY_GAP);
+  const isApart =
+    lines.length > 1 &&
+    lines.slice(1).every(({ gapAbove }) => gapAbove < INNER_GAP_RATIO * line.gapAbove);
   const hasOtherServing =
-    line.servingLabels.length === 1 &&
-    first.servingLabels.length === 1 &&
-    line.servingLabels[0].serving !== first.servingLabels[0].serving;
+    line.servingLabels.length > 0 &&
+    !isEqual(line.servingLabels[0].serving, first.servingLabels.at(0)?.serving);
   const signs = [isClose, hasOtherServing, isMoreProminent(first, line)];
-  return line.text === '' || (hasPrice(first) && signs.filter(Boolean).length >= 2);
+  const namesNothing = line.isGeneric && !line.mentionsWine && line.terms.types.length === 0;
+  return (
+    line.text === '' ||
+    (namesNothing && hasOtherServing) ||
+    (hasPrice(first) &&
+      !isApart &&
+      hasDistinctPrice(line, first) &&
+      signs.filter(Boolean).length >= 2)
+  );
 }
 
 /** Gives each group its title and the context of its headings. */
 export function collectItems(groups: LineGroup[]): ListItem[] {
   const items: ListItem[] = [];
+  const entryGap = getMedian(groups.map(group => (group.leadingLines[0] ?? group.anchor).gapAbove));
   let headings: ListLine[] = [];
   let context = readHeadingContext(headings);
   for (const group of groups) {
@@ -108,6 +144,7 @@ export function collectItems(groups: LineGroup[]): ListItem[] {
       titleLines: titleLines.length > 0 ? titleLines : textHeadings.slice(-1),
       lines,
       context,
+      startsBlock: group.headings.length > 0 || INNER_GAP_RATIO * lines[0].gapAbove > entryGap,
     });
   }
   return items.filter(({ titleLines }) => titleLines.length > 0);

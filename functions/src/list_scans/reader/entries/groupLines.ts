@@ -9,7 +9,9 @@ import {
   hasVintage,
   haveSameStyle,
   INNER_GAP_RATIO,
+  isCenteredOn,
   isMoreProminent,
+  namesCategory,
   STYLE_TOLERANCE,
 } from './lineStyle';
 import { splitSections } from './sections';
@@ -26,6 +28,8 @@ export interface LineGroup {
 
 /** At the usual line spacing, lines more heights apart than this are not in one entry. */
 const MAX_INNER_GAP = 2.2;
+/** A line that starts more heights to the right of an entry is a centered heading. */
+const MAX_INDENT = 8;
 /** Boundary scores that differ by less than this are equal. */
 const MIN_SCORE_RANGE = 0.3;
 /** If this fraction of the anchors has lines above it, those lines are titles and not headings. */
@@ -40,7 +44,7 @@ function scoreBoundary(upper: ListLine, lower: ListLine): number {
   return (
     Math.min(lower.gapAbove, 2 * MAX_INNER_GAP) +
     2.5 * clamp(prominenceStep, -0.3, 0.3) +
-    (lower.hasBinNumber ? 1 : 0) -
+    (lower.hasBinNumber || lower.note !== '' ? 1 : 0) -
     (lower.isProse ? 0.5 : 0) -
     (continuesPhrase(upper, lower) ? 0.5 : 0)
   );
@@ -78,7 +82,7 @@ function assignLines(lines: ListLine[], anchors: ListLine[], maxGap: number): Li
       nextIndex === undefined
         ? takeWhile(
             lines.slice(anchorIndex + 1),
-            line => !hasPrice(line) && line.gapAbove < INNER_GAP_RATIO * maxGap,
+            line => (!hasPrice(line) || line.isProse) && line.gapAbove < INNER_GAP_RATIO * maxGap,
           ).length
         : countTrailingLines(lines.slice(anchorIndex, nextIndex + 1), isAnchorLast, maxGap);
     const leadingLines = lines.slice(startIndex, anchorIndex);
@@ -101,7 +105,10 @@ function findOwnLeadingLines(
 ) {
   const closeLines = takeRightWhile(
     leadingLines,
-    line => line.gapBelow < maxGap || (anchor.text === '' && line === leadingLines.at(-1)),
+    line =>
+      (line.gapBelow < maxGap &&
+        !(line.isGeneric && line.left > anchor.left + MAX_INDENT && !isCenteredOn(line, anchor))) ||
+      (anchor.text === '' && line === leadingLines.at(-1)),
   );
   const isAnchorTitle =
     anchor.text !== '' &&
@@ -112,8 +119,10 @@ function findOwnLeadingLines(
       line =>
         line.hasBinNumber ||
         hasVintage(line) ||
+        (anchor.isProse && (line.isProse || line.note !== '') && !title.isProse) ||
         (haveSameStyle(line, anchor) && continuesPhrase(line, anchor)) ||
         (!line.isGeneric &&
+          !(namesCategory(line) && line.prominence > anchor.prominence) &&
           !line.isProse &&
           (haveSameStyle(line, anchor) || haveSameStyle(line, title))),
     );
@@ -163,7 +172,7 @@ export function groupLines(lines: ListLine[]): LineGroup[] {
   return groups.map(group => {
     const leadingLines = findOwnLeadingLines(group, title, usualCount, maxGap);
     const minorHeadings = group.leadingLines.filter(
-      line => !leadingLines.includes(line) && !line.isProse,
+      line => !leadingLines.includes(line) && (!line.isProse || line.prominence > title.prominence),
     );
     return { ...group, headings: [...group.headings, ...minorHeadings], leadingLines };
   });

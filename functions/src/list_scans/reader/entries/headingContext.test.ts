@@ -47,9 +47,9 @@ it('adds the producer of a heading to each of their wines', () => {
   `,
     ),
   ).toEqual([
-    'Domaine Leflaive Meursault',
-    'Domaine Leflaive Puligny-Montrachet',
-    'Domaine Huet Vouvray',
+    'Domaine Leflaive, Meursault',
+    'Domaine Leflaive, Puligny-Montrachet',
+    'Domaine Huet, Vouvray',
   ]);
 });
 

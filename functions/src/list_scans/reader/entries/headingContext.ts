@@ -1,26 +1,31 @@
+import { uniq, uniqBy } from 'lodash';
+import { areRegionsCompatible } from '@corklight/core/knowledge/findWineTerms';
 import type { WineType } from '@corklight/core/wine';
 import type { ListLine } from '../layout/lines';
 import type { ServingLabel } from '../layout/parseRow';
 import { hasWord } from '../text/describeText';
-import { tokenizeRow } from '../text/rowTokens';
-import type { Serving } from '../text/servings';
 import {
   FOOD_WORDS,
+  MIXED_SECTION_WORDS,
   OTHER_DRINK_WORDS,
   OTHER_SECTION_WORDS,
-  TASTE_WORDS,
-  WINE_WORDS,
-} from '../text/vocabulary';
-import { hasPrice, haveSameStyle, STYLE_TOLERANCE } from './lineStyle';
+} from '../text/nonWineVocabulary';
+import { tokenizeRow } from '../text/rowTokens';
+import type { Serving } from '../text/servings';
+import { ORANGE_WINE_WORDS, TASTE_WORDS, WINE_WORDS } from '../text/vocabulary';
+import { hasPrice, haveSameStyle, INNER_GAP_RATIO, STYLE_TOLERANCE } from './lineStyle';
 
 /** What the headings above an entry say about it. */
 export interface HeadingContext {
-  /** Null if no heading says whether the section lists wine. */
-  isWineSection: boolean | null;
+  /** What the section lists. `mixed` is for "Port & brandy" or "Aperitifs". */
+  subject: 'wine' | 'mixed' | 'other' | null;
+  /** The heading of `types`, which the contexts of its subheadings share. */
+  typeHeading: ListLine | null;
   /** More than one for a heading such as "Rosé and sparkling". */
   types: WineType[];
   grape: string | null;
-  region: string | null;
+  /** The places and styles of headings that name just one, such as "France" and "Champagne". */
+  origin: string;
   /** A heading that is a proper name, which may be a producer's. */
   nameHeading: ListLine | null;
   serving: Serving | null;
@@ -31,17 +36,29 @@ export interface HeadingContext {
   tasteHeading: string | null;
 }
 
-type HeadingKind = 'other' | 'type' | 'grape' | 'place' | 'columns' | 'general' | 'name';
+type HeadingKind = 'other' | 'mixed' | 'type' | 'grape' | 'place' | 'columns' | 'general' | 'name';
 
-function classifyHeading({ text, tokens, terms, isGeneric }: ListLine): HeadingKind {
+const CONJUNCTION_PATTERN = /[&+/,]| (and|et|und|[ey]) /i;
+
+function listTypes({ terms, tokens, isGeneric }: ListLine): WineType[] {
+  const isOrange = isGeneric && hasWord(tokens, ORANGE_WINE_WORDS);
+  return uniq([...terms.types.map(({ type }) => type), ...(isOrange ? ['white' as const] : [])]);
+}
+
+function classifyHeading(line: ListLine): HeadingKind {
+  const { text, tokens, terms, isGeneric } = line;
   const namesWine = terms.types.length > 0 || hasWord(tokens, WINE_WORDS);
-  if (!namesWine && hasWord(tokens, OTHER_SECTION_WORDS, OTHER_DRINK_WORDS, FOOD_WORDS)) {
-    return 'other';
+  if (hasWord(tokens, OTHER_SECTION_WORDS, OTHER_DRINK_WORDS)) {
+    // "Wine & beer" lists both, and "Champagne cocktails" no wine.
+    return namesWine && CONJUNCTION_PATTERN.test(text) ? 'mixed' : 'other';
+  }
+  if (!hasWord(tokens, WINE_WORDS) && hasWord(tokens, MIXED_SECTION_WORDS, FOOD_WORDS)) {
+    return 'mixed';
   }
   if (text === '') {
     return 'columns';
   }
-  if (terms.types.length > 0) {
+  if (listTypes(line).length > 0) {
     return 'type';
   }
   if (!isGeneric) {
@@ -65,7 +82,10 @@ function endsSection(older: ListLine, newer: ListLine): boolean {
   }
   // Lists often set colors, places and producers in one style.
   const isSubdivision =
-    (newerKind === 'place' && olderKind === 'type' && older.terms.regions.length === 0) ||
+    (newerKind === 'place' &&
+      olderKind === 'type' &&
+      older.terms.regions.length === 0 &&
+      !hasWord(newer.tokens, WINE_WORDS)) ||
     (newerKind === 'name' && (newer.isInMargin || !haveSameStyle(older, newer)));
   return !isSmaller && !isSubdivision;
 }
@@ -91,27 +111,47 @@ function findServings({ rawText, text }: ListLine): Serving[] {
   return tokenizeRow(text || rawText).flatMap(({ serving }) => serving ?? []);
 }
 
+function readOrigin({ text, tokens, terms, isGeneric }: ListLine): string[] {
+  const namesSeveral = terms.types.length > 0 && CONJUNCTION_PATTERN.test(text);
+  const areNested = terms.regions.every(region => areRegionsCompatible(region, terms.regions[0]));
+  const hasOneOrigin = !namesSeveral && areNested && terms.countries.length <= 1;
+  const names = [...terms.regions, ...terms.countries, ...terms.styleTerms].map(({ name }) => name);
+  const isOrange = terms.types.length === 0 && hasWord(tokens, ORANGE_WINE_WORDS);
+  return isGeneric && hasOneOrigin ? [...names, ...(isOrange ? ['skin contact'] : [])] : [];
+}
+
+function readSubject(heading: ListLine): HeadingContext['subject'] {
+  const kind = classifyHeading(heading);
+  if (kind === 'other' || kind === 'mixed') {
+    return kind;
+  }
+  return kind === 'type' || (heading.isGeneric && heading.mentionsWine) ? 'wine' : null;
+}
+
 /** `headings` is ordered from the outermost to the innermost. */
 export function readHeadingContext(headings: ListLine[]): HeadingContext {
   const findHeading = (...kinds: HeadingKind[]) =>
     headings.findLast(heading => kinds.includes(classifyHeading(heading)));
-  const subjectHeading = headings.findLast(
-    heading =>
-      ['other', 'type', 'grape'].includes(classifyHeading(heading)) ||
-      (heading.isGeneric && heading.mentionsWine),
-  );
+  const typeHeading = findHeading('type', 'mixed') ?? null;
   const grapes = findHeading('grape', 'type')?.terms.grapes ?? [];
-  const regions = findHeading('place')?.terms.regions ?? [];
   const servings = headings.map(findServings).findLast(found => found.length > 0) ?? [];
-  const innermostHeading = headings.findLast(({ text }) => text !== '');
+  // A producer's village can stand right under their name, in smaller type.
+  const isSubtitle = (heading: ListLine, index: number) =>
+    index > 0 &&
+    classifyHeading(headings[index - 1]) === 'name' &&
+    heading.gapAbove < INNER_GAP_RATIO * heading.gapBelow;
+  const innermostHeading = headings.findLast(
+    (heading, index) => heading.text !== '' && !isSubtitle(heading, index),
+  );
   return {
-    isWineSection: subjectHeading ? classifyHeading(subjectHeading) !== 'other' : null,
-    types: findHeading('type')?.terms.types.map(({ type }) => type) ?? [],
-    grape: grapes.length === 1 ? grapes[0].name : null,
-    region: regions.length === 1 ? regions[0].name : null,
+    subject: headings.map(readSubject).findLast(Boolean) ?? null,
+    typeHeading,
+    types: typeHeading ? listTypes(typeHeading) : [],
+    grape: grapes.length === 1 ? grapes[0].label : null,
+    origin: headings.flatMap(readOrigin).join(' '),
     nameHeading:
       innermostHeading && classifyHeading(innermostHeading) === 'name' ? innermostHeading : null,
-    serving: new Set(servings.map(({ serving }) => serving)).size === 1 ? servings[0] : null,
+    serving: uniqBy(servings, 'serving').length === 1 ? servings[0] : null,
     columnLabels:
       headings.findLast(({ servingLabels }) => servingLabels.length > 0)?.servingLabels ?? [],
     pricedHeading: headings.findLast(hasPrice) ?? null,

@@ -1,7 +1,8 @@
+import { FUNCTION_WORDS } from '@corklight/core/names/genericWords';
 import { sortBy } from 'lodash';
-import { FUNCTION_WORDS } from '../../../matching/genericWords';
 import type { ListLine } from '../layout/lines';
-import { getQuantile } from '../statistics';
+import { getFraction, getQuantile } from '../statistics';
+import { TASTE_WORDS } from '../text/vocabulary';
 
 /** Lines in one style differ in prominence by less than this. */
 export const STYLE_TOLERANCE = 0.13;
@@ -25,6 +26,20 @@ export function haveSameStyle(first: ListLine, second: ListLine): boolean {
 
 export function isMoreProminent(first: ListLine, second: ListLine): boolean {
   return first.prominence >= second.prominence + STYLE_TOLERANCE;
+}
+
+export function isCenteredOn(first: ListLine, second: ListLine): boolean {
+  return Math.abs(first.left + first.right - second.left - second.right) < 2 * first.height;
+}
+
+/** True if at least half of the words are colors or tastes: "Big, bold reds", "Tiny bubbles". */
+export function namesCategory({ tokens, terms, mentionsWine }: ListLine): boolean {
+  const typeTokens = new Set(terms.types.flatMap(term => term.tokens));
+  const words = tokens.filter(token => !FUNCTION_WORDS.has(token));
+  return (
+    !mentionsWine &&
+    getFraction(words, word => typeTokens.has(word) || TASTE_WORDS.has(word)) >= 0.5
+  );
 }
 
 /** Returns the usual gap between two entries, which is larger than most gaps inside one. */

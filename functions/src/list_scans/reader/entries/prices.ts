@@ -1,6 +1,6 @@
-import { compact, max, min, minBy } from 'lodash';
+import { FUNCTION_WORDS } from '@corklight/core/names/genericWords';
+import { compact, map, max, min, minBy } from 'lodash';
 import type { ListPrice, ServingKind } from '@corklight/core/list_scans/listPrice';
-import { FUNCTION_WORDS } from '../../../matching/genericWords';
 import type { ListLine } from '../layout/lines';
 import type { PrintedPrice, ServingLabel } from '../layout/parseRow';
 import { getMedian } from '../statistics';
@@ -8,6 +8,7 @@ import { findCurrency } from '../text/currency';
 import { tokenizeRow } from '../text/rowTokens';
 import { createServing, toBottledServing, type Serving } from '../text/servings';
 import type { ListItem } from './collectItems';
+import { hasPrice } from './lineStyle';
 
 export interface EntryPrices {
   prices: ListPrice[];
@@ -21,15 +22,36 @@ interface LabeledPrice extends PrintedPrice {
 
 /** A bottle costs at least this many times as much as a glass. */
 const MIN_BOTTLE_TO_GLASS_RATIO = 2.4;
+const MIN_CARAFE_TO_BOTTLE_RATIO = 0.4;
 /** A price belongs to a column whose title is within this many heights. */
 const MAX_COLUMN_DISTANCE = 3;
 /** A section of bottles has a higher median price than this, by currency. */
 const MAX_GLASS_PRICES: Record<string, number> = { $: 19, '£': 12, '€': 8, CHF: 16, R$: 45 };
 const DEFAULT_MAX_GLASS_PRICE = 13;
 
-function findColumnServing(labels: ServingLabel[], { x }: PrintedPrice): Serving | undefined {
-  const label = minBy(labels, candidate => Math.abs(candidate.x - x));
-  return label && Math.abs(label.x - x) < MAX_COLUMN_DISTANCE ? label.serving : undefined;
+function findNearest<Item extends { x: number }>(items: Item[], { x }: { x: number }) {
+  return minBy(items, item => Math.abs(item.x - x));
+}
+
+/** Finds the title of the column that `price`, one of an entry's `prices`, stands in. */
+function findColumnServing({ context }: ListItem, price: PrintedPrice, prices: PrintedPrice[]) {
+  const labels = context.columnLabels;
+  const nearestLabel = findNearest(labels, price);
+  const isInColumn =
+    nearestLabel &&
+    Math.abs(nearestLabel.x - price.x) < MAX_COLUMN_DISTANCE &&
+    findNearest(prices, nearestLabel) === price;
+  const hasEveryColumn = prices.length > 1 && labels.length === prices.length;
+  const label = hasEveryColumn
+    ? labels[prices.indexOf(price)]
+    : isInColumn
+      ? nearestLabel
+      : undefined;
+  // The column "Bottle" under the heading "Half bottles".
+  const isSizedByHeading =
+    label?.serving.serving === 'bottle' &&
+    ['half', 'magnum'].includes(context.serving?.serving ?? '');
+  return isSizedByHeading ? undefined : label?.serving;
 }
 
 /** Finds the label that is printed on the price's own line. */
@@ -37,13 +59,12 @@ function findInlineServing({ prices, servingLabels }: ListLine, price: PrintedPr
   if (servingLabels.length === prices.length) {
     return servingLabels[prices.indexOf(price)].serving;
   }
-  return servingLabels.findLast(label => minBy(prices, ({ x }) => Math.abs(label.x - x)) === price)
-    ?.serving;
+  return servingLabels.findLast(label => findNearest(prices, label) === price)?.serving;
 }
 
 /** Finds a size inside a name: "Sauternes 37.5cl, France", "Magnum Krug", "Coupe de Champagne". */
-function findTitleServing({ titleLines }: ListItem): Serving | undefined {
-  const tokens = titleLines.flatMap(({ rawText }) => tokenizeRow(rawText));
+function findTitleServing({ lines }: ListItem): Serving | undefined {
+  const tokens = lines.filter(line => !line.isProse).flatMap(({ rawText }) => tokenizeRow(rawText));
   const token = tokens.find(
     ({ serving, text }, index) =>
       serving &&
@@ -55,37 +76,41 @@ function findTitleServing({ titleLines }: ListItem): Serving | undefined {
 }
 
 /** Compares a price with the entry's others. Only a wide spread tells a glass from a bottle. */
-function compareWithinEntry({ value }: PrintedPrice, prices: PrintedPrice[]): Serving | undefined {
-  const values = prices.map(price => price.value);
-  const [lowest, highest] = [Math.min(...values), Math.max(...values)];
-  if (highest < MIN_BOTTLE_TO_GLASS_RATIO * lowest) {
+function compareWithinEntry({ value }: LabeledPrice, prices: LabeledPrice[]): Serving | undefined {
+  const lowest = Math.min(...prices.map(price => price.value));
+  const bottleValue = Math.max(
+    ...prices
+      .filter(({ serving }) => !serving || serving.serving === 'bottle')
+      .map(price => price.value),
+  );
+  if (bottleValue < MIN_BOTTLE_TO_GLASS_RATIO * lowest) {
     return undefined;
   }
-  const smallerKind = highest >= MIN_BOTTLE_TO_GLASS_RATIO * value ? 'glass' : 'carafe';
-  return createServing(value === highest ? 'bottle' : smallerKind);
+  const isGlass = value === lowest || value < MIN_CARAFE_TO_BOTTLE_RATIO * bottleValue;
+  return createServing(value === bottleValue ? 'bottle' : isGlass ? 'glass' : 'carafe');
 }
 
 function labelPrices(item: ListItem): LabeledPrice[] {
   const { lines, context } = item;
-  const { columnLabels } = context;
-  const ownLines = lines.filter(line => line.prices.length > 0);
+  const ownLines = lines.filter(hasPrice);
   const pricedLines = ownLines.length > 0 ? ownLines : compact([context.pricedHeading]);
   const prices = pricedLines.flatMap(line => line.prices);
-  return pricedLines.flatMap(line =>
-    line.prices.map(price => {
-      const ownServing =
-        findInlineServing(line, price) ??
-        (prices.length === 1 ? findTitleServing(item) : undefined);
-      const columnServing =
-        prices.length > 1 && columnLabels.length === prices.length
-          ? columnLabels[prices.indexOf(price)].serving
-          : findColumnServing(columnLabels, price);
-      // A wine that is poured into carafes is also sold in another size.
-      const isBottled = ownServing && prices.length === 1 && context.serving?.serving !== 'carafe';
-      const serving = isBottled ? toBottledServing(ownServing) : (ownServing ?? columnServing);
-      return { ...price, serving: serving ?? compareWithinEntry(price, prices) };
-    }),
-  );
+  const findServing = (line: ListLine, price: PrintedPrice) => {
+    const isOnlyPrice = prices.length === 1;
+    const serving =
+      findInlineServing(line, price) ?? (isOnlyPrice ? findTitleServing(item) : undefined);
+    // A wine that is poured into carafes is also sold in another size.
+    const isBottled = serving && isOnlyPrice && context.serving?.serving !== 'carafe';
+    return isBottled
+      ? toBottledServing(serving)
+      : (serving ?? findColumnServing(item, price, prices));
+  };
+  return pricedLines
+    .flatMap(line => line.prices.map(price => ({ ...price, serving: findServing(line, price) })))
+    .map((price, _, labeledPrices) => ({
+      ...price,
+      serving: price.serving ?? compareWithinEntry(price, labeledPrices),
+    }));
 }
 
 function listValues(prices: LabeledPrice[], kind: ServingKind): number[] {
@@ -120,7 +145,7 @@ export function readPrices(items: ListItem[]): EntryPrices[] {
     const prices = pricesByItem[itemIndex];
     const values = prices.map(({ value }) => value);
     const sectionPrices = pricesByItem.filter((_, index) => items[index].context === context);
-    const sectionMedian = getMedian(sectionPrices.flatMap(row => max(row.map(p => p.value)) ?? []));
+    const sectionMedian = getMedian(sectionPrices.flatMap(row => max(map(row, 'value')) ?? []));
     const inferServing = ({ value }: PrintedPrice): Serving => {
       // Under "Wines by the glass", a wine can be sold by the bottle only.
       const isPricedLikeBottle = value >= Math.min(...listValues(sectionPrices.flat(), 'bottle'));

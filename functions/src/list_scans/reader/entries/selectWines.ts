@@ -1,48 +1,71 @@
-import { getFraction } from '../statistics';
+import { max } from 'lodash';
+import { getFraction, getMedian } from '../statistics';
 import { hasWord } from '../text/describeText';
-import { FOOD_WORDS, LABEL_WORDS, NOTICE_WORDS, OTHER_DRINK_WORDS } from '../text/vocabulary';
+import { FOOD_WORDS, NOTICE_WORDS, OTHER_DRINK_WORDS } from '../text/nonWineVocabulary';
+import { LABEL_WORDS, WINE_WORDS } from '../text/vocabulary';
 import type { ListItem } from './collectItems';
 import { hasPrice, hasVintage } from './lineStyle';
 
-/** What an item's own words say that it is. */
-type ItemKind = 'wine' | 'drink' | 'food' | 'notice' | 'unknown';
+/** What an item's own words say that it is. `doubtful` mentions food or a cocktail's ingredient. */
+type ItemKind = 'wine' | 'drink' | 'doubtful' | 'notice' | 'unknown';
 
 interface ClassifiedItem extends ListItem {
   kind: ItemKind;
+  /** How many of a vintage, a label word, a grape and a place it has. */
+  wineSignCount: number;
 }
 
 /** With no heading to go by, this fraction of the items must be recognizable wines. */
 const MIN_WINE_FRACTION = 0.3;
+/** A shot, a can or a beer bottle. */
+const OTHER_MEASURE_PATTERN =
+  /(?<![\d.,])(?:(?:[234]|33|66) ?cl|(?:25|35|330|355|440|568) ?ml|0[.,]33|(?:12|16) ?oz)\b|\bcl\.? ?(?:33|66)\b/i;
 
 function hasIngredients({ lines }: ListItem): boolean {
   return lines.some(({ tokens }) => hasWord(tokens, OTHER_DRINK_WORDS, FOOD_WORDS));
 }
 
-function classifyItem(item: ListItem): ItemKind {
+function classifyItem(item: ListItem): ClassifiedItem {
   const [title] = item.titleLines;
   const nameLines = [...item.titleLines, ...item.lines.filter(line => !line.isProse)];
   const isDated = nameLines.some(hasVintage);
-  const signCount = [
+  const hasGrape = nameLines.some(({ terms }) => terms.grapes.length > 0);
+  const wineSignCount = [
     isDated,
+    hasGrape,
     hasWord(title.tokens, LABEL_WORDS),
-    nameLines.some(({ terms }) => terms.grapes.length > 0),
     nameLines.some(({ terms }) => terms.regions.length + terms.countries.length > 0),
   ].filter(Boolean).length;
+  const withKind = (kind: ItemKind) => ({ ...item, kind, wineSignCount });
 
-  // A wine can be named "Whiskey Ridge" or "Lobster Reef", and a grappa after its grape.
-  if (signCount < 2 && hasWord(title.tokens, OTHER_DRINK_WORDS, FOOD_WORDS)) {
-    return hasWord(title.tokens, OTHER_DRINK_WORDS) ? 'drink' : 'food';
+  // A wine can be named "Whiskey Ridge" or "Louis Martini", and a grappa after its grape.
+  if (wineSignCount < 2 && hasWord(title.tokens, OTHER_DRINK_WORDS)) {
+    const isHeadWord = hasWord([title.tokens[0], ...title.tokens.slice(-1)], OTHER_DRINK_WORDS);
+    return withKind(hasGrape && !isHeadWord ? 'unknown' : 'drink');
   }
-  const isSentence = title.isProse && title.tokens.length >= 8 && !title.mentionsWine;
-  if (signCount === 0 && (isSentence || hasWord(title.tokens, NOTICE_WORDS))) {
-    return 'notice';
+  if (wineSignCount < 2 && hasWord(title.tokens, FOOD_WORDS)) {
+    return withKind('doubtful');
   }
-  const isWine =
-    isDated ||
-    title.mentionsWine ||
-    (title.isGeneric && title.terms.types.length > 0) ||
-    (nameLines.some(line => line.mentionsWine) && !hasIngredients(item));
-  return isWine ? 'wine' : 'unknown';
+  const isSentence = title.isProse && title.tokens.length >= 8;
+  if (wineSignCount === 0 && (isSentence || hasWord(title.tokens, NOTICE_WORDS))) {
+    return withKind('notice');
+  }
+  if (isDated || title.terms.grapes.length > 0) {
+    return withKind('wine');
+  }
+  // A cocktail lists its spirits, but a tasting note can mention cola or espresso too.
+  if (item.lines.some(({ tokens }) => hasWord(tokens, OTHER_DRINK_WORDS))) {
+    return withKind('doubtful');
+  }
+  if (title.mentionsWine || (title.isGeneric && title.terms.types.length > 0)) {
+    return withKind('wine');
+  }
+  if (!hasGrape && item.lines.some(({ rawText }) => OTHER_MEASURE_PATTERN.test(rawText))) {
+    return withKind('drink');
+  }
+  // The "red wine" of a sauce is no origin.
+  const hasOrigin = nameLines.some(line => line.mentionsWine && !hasWord(line.tokens, WINE_WORDS));
+  return withKind((hasGrape || hasOrigin) && !hasIngredients(item) ? 'wine' : 'unknown');
 }
 
 function getWineFraction(items: ClassifiedItem[]): number {
@@ -50,7 +73,7 @@ function getWineFraction(items: ClassifiedItem[]): number {
 }
 
 function getOtherFraction(items: ClassifiedItem[]): number {
-  return getFraction(items, ({ kind }) => kind === 'drink' || kind === 'food');
+  return getFraction(items, ({ kind }) => kind === 'drink' || kind === 'doubtful');
 }
 
 function isMostlyWine(items: ClassifiedItem[]): boolean {
@@ -61,6 +84,18 @@ function isPriced({ lines, context }: ListItem): boolean {
   return lines.some(hasPrice) || context.pricedHeading !== null;
 }
 
+function getTypicalPrice(items: ClassifiedItem[]): number {
+  const getTopPrice = ({ lines }: ListItem) =>
+    max(lines.flatMap(({ prices }) => prices.map(({ value }) => value)));
+  return getMedian(items.flatMap(item => getTopPrice(item) ?? []));
+}
+
+/** Unknown names under an unknown heading are wines if they are priced like the page's wines. */
+function resemblesWines(section: ClassifiedItem[], page: ClassifiedItem[]): boolean {
+  const winePrice = getTypicalPrice(page.filter(({ kind }) => kind === 'wine'));
+  return getOtherFraction(section) === 0 && getTypicalPrice(section) >= winePrice / 2;
+}
+
 /** Decides by the item's heading, and by its neighbors in `section` and on the `page`. */
 function isWineInContext(
   item: ClassifiedItem,
@@ -68,30 +103,41 @@ function isWineInContext(
   page: ClassifiedItem[],
 ): boolean {
   const { kind, context, titleLines } = item;
-  if (context.isWineSection === false) {
-    // Champagne, port and sherry are often listed with aperitifs or desserts.
+  if (context.subject === 'other') {
+    // The next heading may be unread, so the rest of the section can be wines.
+    const rest = section.slice(section.findLastIndex(other => other.kind === 'drink') + 1);
+    const isWineList = getFraction(rest, other => other.wineSignCount >= 2) >= 0.5;
+    return kind === 'wine' && rest.includes(item) && isWineList;
+  }
+  if (context.subject === 'mixed') {
+    const isPlainWine = kind === 'wine' && !hasIngredients(item);
     return (
-      kind === 'wine' &&
-      !hasIngredients(item) &&
-      (titleLines[0].isGeneric || getWineFraction(section) > 0.5)
+      isPlainWine ||
+      (getWineFraction(section) > 0.5 && (kind === 'wine' || resemblesWines([item], section)))
     );
   }
-  if (kind === 'food') {
-    return (context.isWineSection ?? titleLines[0].mentionsWine) && getOtherFraction(section) < 0.5;
+  if (kind === 'doubtful') {
+    return (
+      (context.subject === 'wine' || titleLines[0].mentionsWine) && getOtherFraction(section) < 0.5
+    );
   }
-  if (context.isWineSection) {
+  if (context.subject === 'wine') {
     return (
       kind === 'wine' || isMostlyWine(section) || getOtherFraction(section) <= MIN_WINE_FRACTION
     );
   }
-  return isMostlyWine(page)
-    ? kind === 'wine' || isMostlyWine(section) || getOtherFraction(section) === 0
-    : section.length > 1 && getWineFraction(section) > 0.5;
+  if (getWineFraction(section) > 0.5) {
+    return section.length > 1 || isMostlyWine(page);
+  }
+  return (
+    isMostlyWine(page) &&
+    (resemblesWines(section, page) || (kind === 'wine' && titleLines[0].mentionsWine))
+  );
 }
 
 /** Drops the items that are food, other drinks or notices. */
 export function selectWines(items: ListItem[]): ListItem[] {
-  const page = items.map(item => ({ ...item, kind: classifyItem(item) }));
+  const page = items.map(classifyItem);
   const isPagePriced = getFraction(page, isPriced) > 0.5;
   return page.filter(item => {
     const section = page.filter(({ context }) => context === item.context);

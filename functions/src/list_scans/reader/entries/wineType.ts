@@ -1,26 +1,136 @@
+import { countBy, difference, maxBy, takeWhile, uniq } from 'lodash';
 import { findWineTerms } from '@corklight/core/knowledge/findWineTerms';
-import { estimateWine } from '@corklight/core/knowledge/estimateWine';
+import { identifyWine } from '@corklight/core/knowledge/identifyWine';
+import { isWineColor } from '@corklight/core/knowledge/inferWineType';
 import type { WineType } from '@corklight/core/wine';
+import { getFraction } from '../statistics';
+import type { ListItem } from './collectItems';
 
-/** Short lists put a Prosecco under "Whites", and a port under "Dessert wines". */
-const OVERRIDING_TYPES: Partial<Record<WineType, WineType>> = {
-  white: 'sparkling',
-  rose: 'sparkling',
-  dessert: 'fortified',
+export interface EntryType {
+  type: WineType | null;
+  /** The type if the list states it, where `type` may be inferred from a grape or a region. */
+  statedType: WineType | null;
+}
+
+/** What an entry's own words say about its type. */
+interface TypeEvidence extends ListItem {
+  likelyType: WineType | null;
+  isNamed: boolean;
+  /** The types that its words usually stand for: one for "Merlot", three for "Rioja". */
+  usualTypes: WineType[];
+  /** Set if it names the type, or grapes of one color, or an appellation for one kind of wine. */
+  certainType: WineType | null;
+}
+
+/** Short lists put a Prosecco or a Sauternes under "Whites", and a port under "Dessert wines". */
+const INCLUDED_TYPES: Record<WineType, WineType[]> = {
+  white: ['sparkling', 'rose', 'dessert', 'fortified'],
+  rose: ['sparkling'],
+  red: [],
+  sparkling: [],
+  dessert: ['fortified'],
+  fortified: ['dessert'],
 };
+/** Neighbors settle a type if there are this many, and this fraction of them agrees. */
+const MIN_NEIGHBOR_COUNT = 2;
+const MIN_NEIGHBOR_AGREEMENT = 0.8;
 
-/** Combines the types of an entry's heading with what its own `text` says. */
-export function readEntryType(text: string, headingTypes: WineType[]) {
-  const inferredType = estimateWine({ name: text }).type;
-  const isNamed = findWineTerms(text).types.some(({ type }) => type === inferredType);
-  if (headingTypes.length !== 1) {
-    const isStated = isNamed || headingTypes.some(type => type === inferredType);
-    return { type: inferredType, statedType: isStated ? inferredType : null };
+function readTypeEvidence(item: ListItem, text: string): TypeEvidence {
+  const { styleType, statedGrapes, region, regionStyle } = identifyWine({ name: text });
+  const { types, sweetnessTerms, styleTerms } = findWineTerms(text);
+  const isNamed =
+    types.some(({ type }) => type === styleType) ||
+    [...sweetnessTerms, ...styleTerms].some(({ impliedType }) => impliedType === styleType);
+  const otherTypes =
+    statedGrapes.length > 0
+      ? statedGrapes.map(({ color }) => color)
+      : (region?.styles.map(({ type }) => type) ?? []);
+  const usualTypes = styleType ? [...new Set([styleType, ...(isNamed ? [] : otherTypes)])] : [];
+  const hasGrapes = [...statedGrapes, ...(regionStyle?.certainGrapes ?? [])].length > 0;
+  const certainType = usualTypes.length === 1 && (isNamed || hasGrapes) ? styleType : null;
+  return { ...item, likelyType: styleType, isNamed, usualTypes, certainType };
+}
+
+function agreesWithHeading({ context: { types }, certainType }: TypeEvidence): boolean {
+  return types.flatMap(type => [type, ...INCLUDED_TYPES[type]]).some(type => type === certainType);
+}
+
+/** Red and white exclude each other, whereas any grape can be rosé, sparkling or sweet. */
+function contradictsHeading({
+  context: { types },
+  certainType: type,
+  isNamed,
+}: TypeEvidence): boolean {
+  return (
+    (type === 'red' || type === 'white') &&
+    !types.includes(type) &&
+    types.every(other => (isNamed ? isWineColor(other) : other === 'red' || other === 'white'))
+  );
+}
+
+/** True if `run`, a series of entries under one heading, is about other wines than the heading. */
+function departsFromHeading(run: TypeEvidence[], scope: TypeEvidence[]): boolean {
+  const [first] = run;
+  if (run.some(agreesWithHeading) || !(first.startsBlock || contradictsHeading(first))) {
+    return false;
   }
-  const [headingType] = headingTypes;
-  const isOverridden =
-    inferredType === OVERRIDING_TYPES[headingType] ||
-    (isNamed && inferredType === 'rose' && headingType === 'white');
-  const type = isOverridden ? inferredType : headingType;
-  return { type, statedType: type };
+  const isUnusual =
+    run.length > 1 &&
+    first.context.nameHeading === null &&
+    getFraction(scope.slice(0, scope.indexOf(first)), agreesWithHeading) > 0.5 &&
+    getFraction(run, ({ certainType }) => certainType !== null) > 0.5;
+  return isUnusual || getFraction(run, contradictsHeading) >= 1 / 3;
+}
+
+/** Finds the entries that follow a heading but are not under it, as in a box without a title. */
+function findStrayEntries(scope: TypeEvidence[]): TypeEvidence[] {
+  return scope.flatMap((_, index) => {
+    const rest = scope.slice(index);
+    const block = takeWhile(rest, entry => entry === rest[0] || !entry.startsBlock);
+    const runs = rest[0].startsBlock && block.some(contradictsHeading) ? [rest, block] : [rest];
+    return runs.find(run => departsFromHeading(run, scope)) ?? [];
+  });
+}
+
+function chooseHeadingType(entry: TypeEvidence): WineType {
+  const {
+    usualTypes,
+    context: { types },
+  } = entry;
+  // Under "White and rosé", a red grape is a rosé.
+  const fallbackType = usualTypes[0] === 'red' && types.includes('rose') ? 'rose' : types[0];
+  return usualTypes.find(type => agreesWithHeading(entry) || types.includes(type)) ?? fallbackType;
+}
+
+/** Returns the type that nearly all of the `neighbors` with a certain type have. */
+function findCommonType(neighbors: TypeEvidence[]): WineType | undefined {
+  const types = neighbors.flatMap(({ certainType }) => certainType ?? []);
+  const counts = countBy(types);
+  const type = maxBy(types, candidate => counts[candidate]);
+  const minCount = Math.max(MIN_NEIGHBOR_COUNT, MIN_NEIGHBOR_AGREEMENT * types.length);
+  return type && counts[type] >= minCount ? type : undefined;
+}
+
+/** Gives each item a type from its heading, from its own words in `texts`, or from its neighbors. */
+export function readEntryTypes(items: ListItem[], texts: string[]): EntryType[] {
+  const entries = items.map((item, index) => readTypeEvidence(item, texts[index]));
+  const headedEntries = entries.filter(({ context }) => context.types.length > 0);
+  const strayEntries = uniq(headedEntries.map(({ context }) => context.typeHeading)).flatMap(
+    heading =>
+      findStrayEntries(headedEntries.filter(({ context }) => context.typeHeading === heading)),
+  );
+  const looseEntries = difference(entries, difference(headedEntries, strayEntries));
+
+  return entries.map(entry => {
+    if (!looseEntries.includes(entry)) {
+      const type = chooseHeadingType(entry);
+      return { type, statedType: type };
+    }
+    const { likelyType, usualTypes, isNamed } = entry;
+    const commonType =
+      findCommonType(looseEntries.filter(({ context }) => context === entry.context)) ??
+      findCommonType(looseEntries);
+    const isPlausible = commonType && (usualTypes.length === 0 || usualTypes.includes(commonType));
+    return { type: isPlausible ? commonType : likelyType, statedType: isNamed ? likelyType : null };
+  });
 }

@@ -1,4 +1,4 @@
-import { maxBy, partition, sortBy, sumBy, uniqBy } from 'lodash';
+import { inRange, maxBy, partition, sortBy, sumBy, uniqBy } from 'lodash';
 import { getMedian, getQuantile } from '../statistics';
 import { isFormattedAmount, isNameWord, tokenizeRow } from '../text/rowTokens';
 import type { TextBox } from '../textBox';
@@ -22,7 +22,7 @@ function classifyBox(box: TextBox): ClassifiedBox {
   const trailingTokens = tokens.slice(tokens.findLastIndex(isNameWord) + 1);
   return {
     ...box,
-    hasName: tokens.some(isNameWord),
+    hasName: !box.isNote && tokens.some(isNameWord),
     hasPrice:
       tokens.some(isFormattedAmount) || trailingTokens.some(({ kind }) => kind === 'amount'),
     hasVintage: tokens.some(({ kind }) => kind === 'year' || kind === 'nonVintage'),
@@ -146,7 +146,12 @@ function includeLeadingNumbers(band: ClassifiedBox[], x: number): number {
     }
     const gapAfter = row[index + 1].left - number.right;
     const previous = row[index - 1];
-    const isFree = !previous || (previous.hasPrice && number.left - previous.right > gapAfter);
+    const isBeyondPrices = band.some(
+      box => box.hasPrice && !box.hasName && inRange(number.left - box.right, gapAfter, x / 2),
+    );
+    const isFree =
+      !previous ||
+      ((previous.hasPrice || isBeyondPrices) && number.left - previous.right > gapAfter);
     return isFree && gapAfter < 4 * number.height ? [number] : [];
   });
   const rightEntryCount = rows.filter(row => row.some(box => box.hasPrice && box.left >= x)).length;

@@ -1,13 +1,15 @@
-import { inRange, mapValues } from 'lodash';
+import { inRange, mapValues, pick } from 'lodash';
 import { getMedian } from '../statistics';
-import { describeText, type TextTraits } from '../text/describeText';
+import { describeText, respellTerms, type TextTraits } from '../text/describeText';
 import { repairText } from '../text/repairText';
+import { tokenizeRow } from '../text/rowTokens';
 import type { TextBox } from '../textBox';
 import { alignColumns } from './alignColumns';
 import { findBlocks } from './blocks';
 import { findNumberConventions } from './numberConventions';
 import { parseRow, type ParsedRow } from './parseRow';
 import { areOnSameRow } from './rows';
+import { separateRunInNotes } from './runInNotes';
 
 /** One printed row of one column. Lengths are in heights of the page's usual text. */
 export interface ListLine extends ParsedRow, TextTraits {
@@ -26,8 +28,14 @@ export interface ListLine extends ParsedRow, TextTraits {
   isInMargin: boolean;
 }
 
+const LENGTH_FIELDS = ['left', 'right', 'centerY', 'height', 'strokeWidth'] as const;
+const MIN_CONFIDENCE = 0.5;
+/** Text below this fraction of a name's height is small print. */
+const SMALL_PRINT_RATIO = 0.8;
 const MIN_GLYPH_HEIGHT = 0.55;
-const MIN_NOTE_CONFIDENCE = 0.85;
+const MIN_NOTE_CONFIDENCE = 0.92;
+/** Equal gaps are measured within this many heights of each other. */
+const GAP_TOLERANCE = 0.4;
 const WEIGHT_PROMINENCE = 0.45;
 const UPPERCASE_PROMINENCE = 0.1;
 
@@ -35,11 +43,7 @@ const UPPERCASE_PROMINENCE = 0.1;
 function normalizeScale(boxes: TextBox[]): TextBox[] {
   const unit = getMedian(boxes.map(({ height }) => height));
   return boxes
-    .map(({ text, confidence, ...lengths }) => ({
-      text,
-      confidence,
-      ...mapValues(lengths, length => length / unit),
-    }))
+    .map(box => ({ ...box, ...mapValues(pick(box, LENGTH_FIELDS), length => length / unit) }))
     .filter(({ text, height }) => text.length > 2 || height > MIN_GLYPH_HEIGHT);
 }
 
@@ -60,8 +64,17 @@ function getNameBoxes(row: TextBox[]): TextBox[] {
 /** Small print beside a name, such as its grapes, would add garbled words and numbers. */
 function omitIllegibleNotes(row: TextBox[]): TextBox[] {
   const [name] = getNameBoxes(row);
+  const isSmall = (box: TextBox) => box.height < SMALL_PRINT_RATIO * name.height;
+  const isNumber = ({ text }: TextBox) => tokenizeRow(text).every(({ kind }) => kind !== 'word');
+  const hasPriceCell = row.some(box => box.left > name.left && isNumber(box) && !isSmall(box));
+  const isNoteFragment = (box: TextBox, previous?: TextBox) =>
+    hasPriceCell && previous && box.left - previous.right < name.height;
   return row.filter(
-    box => box.confidence >= MIN_NOTE_CONFIDENCE || box.height >= 0.9 * name.height,
+    (box, index) =>
+      !isSmall(box) ||
+      (isNumber(box)
+        ? !isNoteFragment(box, row[index - 1])
+        : box.confidence >= MIN_NOTE_CONFIDENCE),
   );
 }
 
@@ -78,21 +91,39 @@ function isUppercaseText(text: string): boolean {
   return text.replace(/\P{Lu}/gu, '').length > 3 * text.replace(/\P{Ll}/gu, '').length;
 }
 
+/** The last words of a note, such as "red wine", do not read as a sentence by themselves. */
+function markNoteEndings(lines: ListLine[]): ListLine[] {
+  const markedLines: ListLine[] = [];
+  for (const line of lines) {
+    const previous = markedLines.at(-1);
+    const continuesNote =
+      previous !== undefined &&
+      (previous.note !== '' || (previous.isProse && previous.prices.length === 0)) &&
+      /^\p{Ll}/u.test(line.text) &&
+      line.gapAbove < Math.min(previous.gapAbove, line.gapBelow) + GAP_TOLERANCE;
+    markedLines.push(continuesNote ? { ...line, isProse: true, isSectionName: false } : line);
+  }
+  return markedLines;
+}
+
 /** Arranges the boxes of a page into lines in reading order. */
 export function findLines(pageBoxes: TextBox[]): ListLine[] {
-  const blocks = findBlocks(normalizeScale(alignColumns(repairText(dropFragments(pageBoxes)))));
+  const boxes = dropFragments(pageBoxes.filter(({ confidence }) => confidence >= MIN_CONFIDENCE));
+  const blocks = findBlocks(normalizeScale(alignColumns(repairText(separateRunInNotes(boxes)))));
   const conventions = findNumberConventions(blocks.flat());
 
-  return blocks.flatMap(rows =>
+  const lines = blocks.flatMap(rows =>
     rows.map((row, index) => {
       const parsedRow = parseRow(omitIllegibleNotes(row), conventions);
+      const traits = describeText(parsedRow.text);
       const nameBoxes = getNameBoxes(row);
       const { left, height, strokeWidth, confidence } = nameBoxes[0];
       const isUppercase = isUppercaseText(parsedRow.text);
       const gapBelow = measureGap(row, rows[index + 1]);
       return {
         ...parsedRow,
-        ...describeText(parsedRow.text),
+        ...traits,
+        text: traits.isProse ? parsedRow.text : respellTerms(parsedRow.text, traits.terms),
         left,
         right: nameBoxes[nameBoxes.length - 1].right,
         height,
@@ -111,4 +142,5 @@ export function findLines(pageBoxes: TextBox[]): ListLine[] {
       };
     }),
   );
+  return markNoteEndings(lines);
 }

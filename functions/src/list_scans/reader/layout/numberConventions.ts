@@ -1,7 +1,8 @@
+import { expandYear } from '@corklight/core/vintage';
 import { uniqBy } from 'lodash';
 import { normalizeText } from '@corklight/core/text';
 import { getFraction, getMedian } from '../statistics';
-import { expandYear, isFormattedAmount, isNameWord, type RowToken } from '../text/rowTokens';
+import { isFormattedAmount, isNameWord, type RowToken } from '../text/rowTokens';
 import { VINTAGE_WORDS } from '../text/vocabulary';
 import type { TextBox } from '../textBox';
 import { getTrailingTokens, tokenizeBoxes, type PositionedToken } from './positionedTokens';

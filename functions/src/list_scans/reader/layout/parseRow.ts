@@ -1,8 +1,10 @@
-import { compact, maxBy } from 'lodash';
-import type { Vintage } from '@corklight/core/vintage';
-import { FUNCTION_WORDS } from '../../../matching/genericWords';
-import { expandYear, isNameWord } from '../text/rowTokens';
+import { FUNCTION_WORDS } from '@corklight/core/names/genericWords';
+import { compact, maxBy, partition } from 'lodash';
+import { expandYear, type Vintage } from '@corklight/core/vintage';
+import { hasWord } from '../text/describeText';
+import { isNameWord } from '../text/rowTokens';
 import type { Serving } from '../text/servings';
+import { SENTENCE_WORDS } from '../text/vocabulary';
 import { UNREAD_GLYPH, type TextBox } from '../textBox';
 import { isBinNumber, isShortYear, type NumberConventions } from './numberConventions';
 import { getTrailingTokens, tokenizeBoxes, type PositionedToken } from './positionedTokens';
@@ -22,6 +24,8 @@ export interface ParsedRow extends Vintage {
   rawText: string;
   /** The row without its bin number, vintage and prices. */
   text: string;
+  /** A tasting note that follows `text` on the row. */
+  note: string;
   prices: PrintedPrice[];
   /** The sizes and words such as "glass" that follow the text. */
   servingLabels: ServingLabel[];
@@ -31,6 +35,8 @@ export interface ParsedRow extends Vintage {
 /** A number after one of these words is a strength or part of a name, not a price. */
 const NUMBER_LABEL_PATTERN =
   /^(bin|no?|nr|lot|cuvee|block|cask|edition|alc\w*|alk\w*|abv|grad\w*)$/i;
+/** Codes for diets and sweetness: "(VG)", "(org, v)", "(2)". */
+const TAG_PATTERN = /[([](?:(?:v[eg]?|org|bio|bd|gf|\w)\b[,/ ]*)+[)\]]/gi;
 const PHONE_NUMBER_PATTERN = /\d{3}[-.]\d{4}|(?<![\d.,'’])0\d+ \d+ \d/;
 
 function findPrices(tokens: PositionedToken[], conventions: NumberConventions): PositionedToken[] {
@@ -52,7 +58,7 @@ function findPrices(tokens: PositionedToken[], conventions: NumberConventions): 
     const previousText = tokens[tokens.indexOf(token) - 1]?.text ?? '';
     const isInPhrase =
       NUMBER_LABEL_PATTERN.test(previousText) ||
-      (previousText.length < 3 && FUNCTION_WORDS.has(previousText));
+      hasWord([previousText], FUNCTION_WORDS, SENTENCE_WORDS);
     if (!trailingTokens.includes(token) || isInPhrase || PHONE_NUMBER_PATTERN.test(box.text)) {
       return false;
     }
@@ -108,6 +114,7 @@ function joinWithout(row: TextBox[], removedTokens: PositionedToken[]): string {
   );
   return texts
     .join(' ')
+    .replace(TAG_PATTERN, ' ')
     .replace(/\([\s/|,]*\)|[€£$¤]/g, ' ')
     .replace(/\s+/g, ' ')
     .replace(/ ?([,|·–—/-])(?: ?[,|·–—/-])+/g, (match, separator) =>
@@ -132,8 +139,16 @@ export function parseRow(row: TextBox[], conventions: NumberConventions): Parsed
   const nonVintageMark = tokens.find(({ kind }) => kind === 'nonVintage');
   const binNumbers = tokens
     .slice(0, 1)
-    .filter(token => ![year, shortYear, ...prices].includes(token) && isBinNumber(token))
-    .filter(token => token.isInOwnCell || conventions.leadingNumberRole === 'bin');
+    .filter(token => ![year, shortYear, ...prices].includes(token))
+    .filter(token => {
+      // Two of the three signs suffice, because "W10" can be read as "wo".
+      const signs = [
+        isBinNumber(token),
+        token.isInOwnCell && tokens.some(isNameWord),
+        conventions.leadingNumberRole === 'bin',
+      ];
+      return token.kind !== 'serving' && signs.filter(Boolean).length >= 2;
+    });
 
   const trailingTokens = getTrailingTokens(tokens);
   const labels = trailingTokens.filter(
@@ -141,9 +156,15 @@ export function parseRow(row: TextBox[], conventions: NumberConventions): Parsed
   );
   const removedTokens = [...binNumbers, ...prices, ...labels, year, shortYear, nonVintageMark];
   const vintage = year?.value ?? (shortYear ? expandYear(shortYear.value) : null);
+  const words = tokens.filter(({ kind }) => kind === 'word').map(({ text }) => text);
+  // A letter-spaced heading can be read in pieces: "RE D".
+  const hasName =
+    tokens.some(isNameWord) || (words.length === tokens.length && words.join('').length > 2);
+  const [noteBoxes, nameBoxes] = partition(row, 'isNote');
   return {
-    rawText: row.map(({ text }) => text.replaceAll(UNREAD_GLYPH, '')).join(' '),
-    text: tokens.some(isNameWord) ? joinWithout(row, compact(removedTokens)) : '',
+    rawText: nameBoxes.map(({ text }) => text.replaceAll(UNREAD_GLYPH, '')).join(' '),
+    text: hasName ? joinWithout(nameBoxes, compact(removedTokens)) : '',
+    note: joinWithout(noteBoxes, [...prices, ...labels]),
     prices: prices.map(({ value, text, x }) => ({
       value,
       text: text.replace(UNREAD_GLYPH, '').trim(),

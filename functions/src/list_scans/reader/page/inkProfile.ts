@@ -23,10 +23,16 @@ const INK_THRESHOLD = 0.45;
 const MIN_LETTER_HEIGHT = 0.4;
 /** A gap or leader of this many heights separates two cells. */
 const MIN_CELL_GAP = 1.3;
+/** Rules are often fainter than text. They cross at least this fraction of a strip. */
+const RULE_INK_THRESHOLD = 0.3;
+const MIN_RULE_HEIGHT = 0.88;
 
 function findSpans(bounds: Span, isIncluded: (index: number) => boolean, maxGap = 0): Span[] {
   const spans: Span[] = [];
-  for (const index of range(bounds.start, bounds.end).filter(isIncluded)) {
+  for (let index = bounds.start; index < bounds.end; index++) {
+    if (!isIncluded(index)) {
+      continue;
+    }
     const previous = spans.at(-1);
     if (previous && index - previous.end <= maxGap) {
       previous.end = index + 1;
@@ -35,6 +41,22 @@ function findSpans(bounds: Span, isIncluded: (index: number) => boolean, maxGap 
     }
   }
   return spans;
+}
+
+/** Erases the vertical rules of tables and frames, which are taller than any letter. */
+export function eraseRules({ ink, width }: LineStrip): void {
+  const inkCounts = new Uint8Array(width);
+  for (let row = 0; row < STRIP_HEIGHT; row++) {
+    for (let column = 0; column < width; column++) {
+      inkCounts[column] += ink[row * width + column] > RULE_INK_THRESHOLD ? 1 : 0;
+    }
+  }
+  const isRule = (column: number) => inkCounts[column] >= MIN_RULE_HEIGHT * STRIP_HEIGHT;
+  for (const { start, end } of findSpans({ start: 0, end: width }, isRule)) {
+    for (let offset = 0; offset < ink.length; offset += width) {
+      ink.fill(0, offset + Math.max(0, start - 2), offset + Math.min(width, end + 2));
+    }
+  }
 }
 
 /** Returns the rows of the strip's own line, without the parts of the lines above and below. */
@@ -55,7 +77,16 @@ function findLineRows({ ink, width }: LineStrip): Span {
   };
 }
 
-function measureStrokeWidth({ ink, width }: LineStrip, columns: Span, rows: Span): number {
+/** Measures the lower half of the letters, which has mostly stems in capitals and in lowercase. */
+export function measureStrokeWidth(
+  { ink, width }: LineStrip,
+  columns: Span,
+  { baseline, height }: Pick<InkCell, 'baseline' | 'height'>,
+): number {
+  const rows = {
+    start: Math.round(baseline - 0.45 * height),
+    end: Math.round(baseline - 0.2 * height) + 1,
+  };
   let area = 0;
   let crossingCount = 1;
   for (let row = rows.start; row < rows.end; row++) {
@@ -106,12 +137,7 @@ export function findInkCells(strip: LineStrip): InkCell[] {
       .filter(isLetter);
     const baseline = getQuantile(windows.map(getBottom), 0.4);
     const height = baseline - getQuantile(windows.map(getTop), 0.12);
-    // The lower half of the letters has mostly stems, in capitals and in lowercase.
-    const stemRows = {
-      start: Math.round(baseline - 0.45 * height),
-      end: Math.round(baseline - 0.2 * height) + 1,
-    };
-    const strokeWidth = measureStrokeWidth(strip, columns, stemRows);
+    const strokeWidth = measureStrokeWidth(strip, columns, { baseline, height });
     return height > 0 ? [{ ...columns, glyphs, baseline, height, strokeWidth }] : [];
   });
 }

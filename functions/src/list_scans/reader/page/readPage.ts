@@ -17,7 +17,6 @@ const MIN_DETECTED_THICKNESS = 4.7;
 /** The detector is unreliable on text that is tilted by more radians than this. */
 const MAX_TILT = Math.PI / 8;
 const ORIENTATION_SAMPLE_COUNT = 8;
-const MIN_CONFIDENCE = 0.5;
 /** The typical error of a baseline point, in pixels. */
 const BASELINE_NOISE = 0.3;
 /** Bounds the time for one photo. A dense list has about 300 traces. */
@@ -77,9 +76,5 @@ export async function readPage(photo: RasterImage): Promise<TextBox[]> {
   const sample = await readUprightSample(async isReversed =>
     readSample(isReversed ? await rotatePage(page, 180) : page),
   );
-  const cells = await sample.readAll();
-  return straightenRows(
-    cells.filter(({ confidence }) => confidence >= MIN_CONFIDENCE),
-    photo,
-  );
+  return straightenRows(await sample.readAll(), photo);
 }

@@ -2,7 +2,7 @@ import { times } from 'lodash';
 import type { Point } from '../../../ocr/geometry';
 import type { TextBox } from '../textBox';
 import { traceBaseline } from './baseline';
-import { findInkCells, type InkCell } from './inkProfile';
+import { eraseRules, findInkCells, type InkCell } from './inkProfile';
 import { cutLineStrip, type LineStrip } from './lineStrip';
 import { recognizeCell } from './recognizeCell';
 import type { Trace, TracedPage } from './traces';
@@ -32,6 +32,7 @@ export async function readTraces(page: TracedPage, traces: Trace[]): Promise<Rec
   const drainQueue = async () => {
     for (const [index, trace] of queue) {
       const strip = cutLineStrip(page, trace);
+      eraseRules(strip);
       cellsByTrace[index] = await Promise.all(
         findInkCells(strip).map(cell => readCell(strip, cell)),
       );

@@ -1,7 +1,7 @@
-import { clamp, meanBy } from 'lodash';
+import { clamp, maxBy, meanBy, sumBy } from 'lodash';
 import { CHANNEL_COUNT, type RasterImage } from '../../../ocr/photo';
 import { recognizeBand } from '../../../ocr/recognition';
-import type { InkCell } from './inkProfile';
+import { measureStrokeWidth, type InkCell } from './inkProfile';
 import { STRIP_HEIGHT, type LineStrip } from './lineStrip';
 import { spellCell } from './spellCell';
 
@@ -19,6 +19,10 @@ const MIN_PHRASE_GAP = 0.38;
 const SHARP_TEXT_HEIGHT = 18;
 const MIN_WIDTH_SCALE = 0.8;
 const MAX_WIDTH_SCALE = 1.4;
+/** A cell as short as a price is read again at these scales if any character is less probable. */
+const MIN_CERTAIN_PROBABILITY = 0.8;
+const MAX_PRICE_WIDTH = 6;
+const RETRY_WIDTH_SCALES = [1.2, 1.9];
 
 /** Both levels are outside 0..255, so that clipping removes the noise of paper and text. */
 const PAPER_LEVEL = 275;
@@ -80,7 +84,7 @@ function splitIntoPhrases(cell: InkCell): InkCell[] {
   ];
 }
 
-async function recognizeCharacters(strip: LineStrip, cell: InkCell) {
+async function recognizeCharacters(strip: LineStrip, cell: InkCell, widthScale: number) {
   const isShort = cell.end - cell.start < MAX_SHORT_CELL_WIDTH * cell.height;
   const leftMargin = (isShort ? REFERENCE_DIGIT_MARGIN : SIDE_MARGIN) * cell.height;
   const startColumn = Math.floor(cell.start - leftMargin) - 2;
@@ -93,13 +97,7 @@ async function recognizeCharacters(strip: LineStrip, cell: InkCell) {
     top: { x, y: cell.baseline - (1 + TOP_MARGIN) * cell.height },
     bottom: { x, y: cell.baseline + BOTTOM_MARGIN * cell.height },
   }));
-  const { characters, frames } = await recognizeBand(image, band, {
-    widthScale: clamp(
-      SHARP_TEXT_HEIGHT / (cell.height * strip.scale),
-      MIN_WIDTH_SCALE,
-      MAX_WIDTH_SCALE,
-    ),
-  });
+  const { characters, frames } = await recognizeBand(image, band, { widthScale });
   return characters
     .map(({ character, probability, position }) => ({
       character,
@@ -110,11 +108,37 @@ async function recognizeCharacters(strip: LineStrip, cell: InkCell) {
     .filter(({ column }) => column > cell.start - cell.height / 2);
 }
 
-export async function recognizeCell(strip: LineStrip, cell: InkCell) {
+async function readAtScale(strip: LineStrip, cell: InkCell, widthScale: number) {
   const phrases = await Promise.all(
-    splitIntoPhrases(cell).map(phrase => recognizeCharacters(strip, phrase)),
+    splitIntoPhrases(cell).map(phrase => recognizeCharacters(strip, phrase, widthScale)),
   );
   const characters = phrases.flat();
   const letters = characters.filter(({ character }) => character !== ' ');
-  return { text: spellCell(characters, cell), confidence: meanBy(letters, 'probability') || 0 };
+  return {
+    words: spellCell(characters, cell),
+    confidence: meanBy(letters, 'probability') || 0,
+    // A reading that skips a character must not win by its mean probability.
+    score: sumBy(letters, ({ probability }) => probability - 0.5),
+    // One glyph can be a currency sign, which the recognizer skips.
+    isCertain:
+      letters.length >= cell.glyphs.length - 1 &&
+      letters.every(({ probability }) => probability >= MIN_CERTAIN_PROBABILITY),
+  };
+}
+
+export async function recognizeCell(strip: LineStrip, cell: InkCell) {
+  const textHeight = cell.height * strip.scale;
+  const widthScale = clamp(SHARP_TEXT_HEIGHT / textHeight, MIN_WIDTH_SCALE, MAX_WIDTH_SCALE);
+  const reading = await readAtScale(strip, cell, widthScale);
+  const isDoubtfulPrice =
+    !reading.isCertain && cell.end - cell.start < MAX_PRICE_WIDTH * cell.height;
+  const retries = await Promise.all(
+    (isDoubtfulPrice ? RETRY_WIDTH_SCALES : []).map(scale => readAtScale(strip, cell, scale)),
+  );
+  const { words, confidence } = maxBy([reading, ...retries], 'score') ?? reading;
+  return {
+    text: words.map(({ text }) => text).join(' '),
+    wordWeights: words.map(word => measureStrokeWidth(strip, word, cell) / cell.strokeWidth),
+    confidence,
+  };
 }

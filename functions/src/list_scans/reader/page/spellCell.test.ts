@@ -8,12 +8,21 @@ function spellPrintedText(printed, recognized, alternatives = []) {
   const glyphs = [...printed].flatMap((character, index) =>
     character === ' '
       ? []
-      : [{ start: index * ADVANCE, end: (index + 1) * ADVANCE - 1, height: 20 }],
+      : [
+          {
+            start: index * ADVANCE,
+            end: (index + 1) * ADVANCE - 1,
+            height: character === '–' ? 2 : 20,
+          },
+        ],
   );
   const characters = [...recognized].flatMap((character, index) =>
     character === '_' ? [] : [{ character, column: (index + 0.5) * ADVANCE, alternatives }],
   );
-  return spellCell(characters, { start: 0, end: printed.length * ADVANCE, glyphs, height: 20 });
+  const cell = { start: 0, end: printed.length * ADVANCE, glyphs, height: 20 };
+  return spellCell(characters, cell)
+    .map(({ text }) => text)
+    .join(' ');
 }
 
 it('restores a space at a gap in the ink', () => {
@@ -40,4 +49,8 @@ it('takes a last 6 for a currency sign if it could also be an E', () => {
 
 it('keeps a last 6 that could be nothing else', () => {
   expect(spellPrintedText('186', '186')).toBe('186');
+});
+
+it('restores a dash that was skipped', () => {
+  expect(spellPrintedText('MUGA – RIOJA', 'MUGA___RIOJA')).toBe('MUGA - RIOJA');
 });

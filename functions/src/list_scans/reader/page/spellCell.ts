@@ -2,7 +2,7 @@ import { max, sum, sumBy } from 'lodash';
 import type { Frame } from '../../../ocr/recognition';
 import { getMedian } from '../statistics';
 import { UNREAD_GLYPH } from '../textBox';
-import type { InkCell } from './inkProfile';
+import type { InkCell, Span } from './inkProfile';
 
 export interface CellCharacter {
   character: string;
@@ -10,6 +10,10 @@ export interface CellCharacter {
   column: number;
   /** Every character that was plausible at that column, most probable first. */
   alternatives: Frame;
+}
+
+export interface SpelledWord extends Span {
+  text: string;
 }
 
 type CellShape = Pick<InkCell, 'start' | 'end' | 'glyphs' | 'height'>;
@@ -28,7 +32,7 @@ const MIN_SIGN_PROBABILITY = 0.006;
 const AMOUNT_PATTERN = /^(?!(?:19|20)\d\d$)\d[\d.,]*\d$/;
 /** A price in which blurred digits were read as letters: "2SE", "$ll0", "4,5O". */
 const MISREAD_NUMBER_PATTERN =
-  /^(?:[$£][\dSIlOoB.,]+|\d[\dSIOoB.,]*[\dSOoB%]|(?:\d[\dSIlOB]{1,2}|[SIl]\d|SS)[€Ee]|[Il]\d+)$/;
+  /^(?:[$£][\dSIlOoB.,]+|\d[\dSIOoB.,]*[\dSOoB%]|(?:\d[\dSIlOB]{1,2}|[SIl]\d|SS)[€Ee]|[Il]+\d*[.,]\d\d|[Il]\d+)$/;
 
 /** Splits at the gaps in the ink: the recognizer drops spaces, and adds them to spaced letters. */
 function splitWords(characters: CellCharacter[], { glyphs, height }: CellShape): CellCharacter[][] {
@@ -112,27 +116,40 @@ function spellWord(word: CellCharacter[], height: number): string {
   }
   const findBestDigit = (letter: string, index: number) =>
     word[index].alternatives.find(({ character }) => /\d/.test(character))?.character ??
-    letter.replace(/o/i, '0');
+    letter.replace(/o/i, '0').replace(/[Il]/, '1');
   return MISREAD_NUMBER_PATTERN.test(text) ? text.replace(/[SIlOoB]/g, findBestDigit) : text;
 }
 
-/** Joins the recognized characters into text, corrected by the ink of their cell. */
-export function spellCell(characters: CellCharacter[], cell: CellShape): string {
+/** The recognizer skips long dashes. One is a flat glyph that stands alone between two words. */
+function findDash(start: number, end: number, { glyphs, height }: CellShape): Span | undefined {
+  const [glyph, ...otherGlyphs] = glyphs.filter(span => span.start > start && span.end < end);
+  const isFlat = glyph && glyph.end - glyph.start > Math.max(2 * glyph.height, WORD_GAP * height);
+  return isFlat && otherGlyphs.length === 0 ? glyph : undefined;
+}
+
+/** Groups the recognized characters into words, corrected by the ink of their cell. */
+export function spellCell(characters: CellCharacter[], cell: CellShape): SpelledWord[] {
   const words = splitWords(
     characters.map((letter, index) =>
       /[\d ]/.test(characters[index - 1]?.character ?? '') ? restoreBar(letter, cell) : letter,
     ),
     cell,
   );
-  const markUnreadGlyph = (letter: CellCharacter | undefined, edge: number) =>
-    letter &&
-    /\d/.test(letter.character) &&
-    Math.abs(letter.column - edge) > UNREAD_GLYPH_DISTANCE * cell.height
+  const markUnreadGlyph = ({ character, column }: CellCharacter, edge: number) =>
+    /\d/.test(character) && Math.abs(column - edge) > UNREAD_GLYPH_DISTANCE * cell.height
       ? UNREAD_GLYPH
       : '';
-  return (
-    markUnreadGlyph(words.flat().at(0), cell.start) +
-    words.map(word => spellWord(word, cell.height)).join(' ') +
-    markUnreadGlyph(words.flat().at(-1), cell.end)
-  );
+  return words.flatMap((word, index) => {
+    const [first, last] = [word[0], word[word.length - 1]];
+    const nextWord = words.at(index + 1);
+    const text =
+      (index === 0 ? markUnreadGlyph(first, cell.start) : '') +
+      spellWord(word, cell.height) +
+      (nextWord ? '' : markUnreadGlyph(last, cell.end));
+    const dash = nextWord && findDash(last.column, nextWord[0].column, cell);
+    return [
+      { text, start: Math.round(first.column), end: Math.round(last.column) },
+      ...(dash ? [{ ...dash, text: '-' }] : []),
+    ];
+  });
 }

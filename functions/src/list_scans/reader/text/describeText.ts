@@ -1,14 +1,24 @@
+import { normalizeText } from '@corklight/core/text';
+import { once, toUpper, upperFirst } from 'lodash';
 import { findTermsInTokens, type WineTerms } from '@corklight/core/knowledge/findWineTerms';
-import { tokenizeText } from '@corklight/core/text';
-import { FUNCTION_WORDS } from '../../../matching/genericWords';
+import { isEverydayWord } from '@corklight/core/names/everydayWords';
+import { FUNCTION_WORDS } from '@corklight/core/names/genericWords';
+import { createSpeller } from '@corklight/core/names/speller';
+import { tokenizeName } from '@corklight/core/names/tokenizeName';
 import { getFraction } from '../statistics';
 import {
   FOOD_WORDS,
-  HEADING_WORDS,
-  LABEL_WORDS,
+  MIXED_SECTION_WORDS,
+  NOTICE_WORDS,
   OTHER_DRINK_WORDS,
   OTHER_SECTION_WORDS,
+} from './nonWineVocabulary';
+import {
+  FLAVOR_WORDS,
+  HEADING_WORDS,
+  LABEL_WORDS,
   PRODUCER_WORDS,
+  SENTENCE_WORDS,
   SERVING_WORDS,
   TASTE_WORDS,
   VINTAGE_WORDS,
@@ -18,6 +28,8 @@ import {
 /** What the words of a line say about its role, whatever its position and type. */
 export interface TextTraits {
   tokens: string[];
+  /** The tokens that are no menu word, grape or place, and so may name a producer or a cuvée. */
+  properTokens: string[];
   terms: WineTerms;
   /** It names only a color, a serving or another kind of drink or dish: "Reds by the glass". */
   isSectionName: boolean;
@@ -29,51 +41,107 @@ export interface TextTraits {
   mentionsWine: boolean;
 }
 
+const SECTION_WORD_SETS = [
+  WINE_WORDS,
+  MIXED_SECTION_WORDS,
+  OTHER_SECTION_WORDS,
+  ...Object.values(SERVING_WORDS),
+];
+const NEUTRAL_WORD_SETS = [HEADING_WORDS, TASTE_WORDS, FUNCTION_WORDS, VINTAGE_WORDS, LABEL_WORDS];
+const OTHER_WORD_SETS = [FLAVOR_WORDS, OTHER_DRINK_WORDS, FOOD_WORDS, NOTICE_WORDS];
+/** Shorter names are often one letter away from a wine term: "Gravel" and "Graves". */
+const MIN_CORRECTED_LENGTH = 8;
+const MIN_SENTENCE_LENGTH = 8;
+
+const getSpeller = once(() =>
+  createSpeller({
+    words: [...SECTION_WORD_SETS, ...NEUTRAL_WORD_SETS, ...OTHER_WORD_SETS].flatMap(set => [
+      ...set,
+    ]),
+  }),
+);
+
 export function hasWord(tokens: string[], ...wordSets: ReadonlySet<string>[]): boolean {
   return tokens.some(token => wordSets.some(words => words.has(token)));
 }
 
-function isProse(text: string, tokens: string[], termTokens: Set<string>): boolean {
-  const words = (text.match(/\p{L}{3,}/gu) ?? []).filter(
-    word => !hasWord(tokenizeText(word), termTokens, LABEL_WORDS),
-  );
-  const tasteWordCount = tokens.filter(token => TASTE_WORDS.has(token)).length;
-  const lowercaseFraction = getFraction(words, word => /^\p{Ll}/u.test(word));
-  // German capitalizes its nouns, so a long line needs fewer lowercase words.
-  const isLowercase = lowercaseFraction >= (words.length >= 7 ? 0.3 : 0.5);
-  return (
-    (isLowercase && words.filter(word => word.length > 3).length >= 2) ||
-    (tasteWordCount >= 2 && tokens.length >= 5)
+function collectTokens(matches: { tokens: string[] }[]): Set<string> {
+  return new Set(matches.flatMap(match => match.tokens));
+}
+
+/** Corrects misread terms, and joins a letter-spaced heading that was read in pieces: "RE D". */
+function readTokens(text: string): string[] {
+  const speller = getSpeller();
+  const joinedTokens = tokenizeName(text.replaceAll(' ', ''));
+  if (joinedTokens.every(speller.isKnown)) {
+    return joinedTokens;
+  }
+  return speller.correctTokens(
+    tokenizeName(text),
+    token => token.length < MIN_CORRECTED_LENGTH || isEverydayWord(token),
   );
 }
 
+function isProse(text: string, tokens: string[], termTokens: Set<string>): boolean {
+  const words = (text.match(/\p{L}{3,}/gu) ?? []).filter(
+    word => !hasWord(tokenizeName(word), termTokens, LABEL_WORDS, PRODUCER_WORDS),
+  );
+  const noteWordCount = tokens.filter(token => hasWord([token], TASTE_WORDS, FLAVOR_WORDS)).length;
+  const lowercaseFraction = getFraction(words, word => /^\p{Ll}/u.test(word));
+  // German capitalizes its nouns, so a long line needs fewer lowercase words.
+  const isLowercase =
+    lowercaseFraction >= (words.length >= 7 ? 0.3 : 0.5) &&
+    words.filter(word => word.length > 3).length >= 2;
+  // Some lists print grapes, producers and places in lowercase.
+  const listsFacts =
+    termTokens.size > 0 &&
+    noteWordCount === 0 &&
+    words.length < MIN_SENTENCE_LENGTH &&
+    !hasWord(tokens, SENTENCE_WORDS);
+  return (isLowercase && !listsFacts) || noteWordCount >= (tokens.length >= 5 ? 2 : 3);
+}
+
 export function describeText(text: string): TextTraits {
-  const tokens = tokenizeText(text);
+  const tokens = readTokens(text);
   const terms = findTermsInTokens(tokens);
   const { grapes, regions, countries, types, sweetnessTerms, styleTerms } = terms;
-  const collectTokens = (matches: { tokens: string[] }[]) =>
-    new Set(matches.flatMap(match => match.tokens));
   const typeTokens = collectTokens([...types, ...sweetnessTerms, ...countries]);
   const termTokens = collectTokens(Object.values(terms).flat());
-
-  const sectionWordSets = [WINE_WORDS, OTHER_SECTION_WORDS, ...Object.values(SERVING_WORDS)];
-  const neutralWordSets = [HEADING_WORDS, TASTE_WORDS, FUNCTION_WORDS, VINTAGE_WORDS, LABEL_WORDS];
   const specificTokens = tokens.filter(
-    token => /\p{L}{3}/u.test(token) && !hasWord([token], ...sectionWordSets, ...neutralWordSets),
+    token =>
+      /\p{L}{3}/u.test(token) && !hasWord([token], ...SECTION_WORD_SETS, ...NEUTRAL_WORD_SETS),
   );
-  const isGeneric = specificTokens.every(token => termTokens.has(token));
+  const properTokens = specificTokens.filter(
+    // `terms` has each record once, so it lacks the second word of "Champagne & Sparkling".
+    token =>
+      !termTokens.has(token) &&
+      (types.length === 0 || findTermsInTokens([token]).types.length === 0),
+  );
+  const isGeneric = properTokens.length === 0;
+  const namesOtherThing = (token: string) => hasWord([token], OTHER_DRINK_WORDS, FOOD_WORDS);
   return {
     tokens,
+    properTokens,
     terms,
     isSectionName:
-      (types.length > 0 || hasWord(tokens, ...sectionWordSets, OTHER_DRINK_WORDS, FOOD_WORDS)) &&
-      specificTokens.every(
-        token => typeTokens.has(token) || hasWord([token], OTHER_DRINK_WORDS, FOOD_WORDS),
-      ),
+      (types.length > 0 || hasWord(tokens, ...SECTION_WORD_SETS) || tokens.some(namesOtherThing)) &&
+      properTokens.every(namesOtherThing) &&
+      specificTokens.every(token => typeTokens.has(token) || !termTokens.has(token)),
     isGeneric,
     isProse: !isGeneric && isProse(text, tokens, termTokens),
     mentionsWine:
       [...grapes, ...regions, ...styleTerms].length > 0 ||
       hasWord(tokens, WINE_WORDS, PRODUCER_WORDS, LABEL_WORDS),
   };
+}
+
+/** Spells the misread grapes and places of `text` as `terms` has them: "Gewirztraminer". */
+export function respellTerms(text: string, { grapes, regions }: WineTerms): string {
+  const termTokens = collectTokens([...grapes, ...regions]);
+  return text.replace(/\p{L}+/gu, word => {
+    const spelling = readTokens(word).join(' ');
+    const isMisread = word.length >= MIN_CORRECTED_LENGTH && spelling !== normalizeText(word);
+    const restoreCase = word === word.toUpperCase() ? toUpper : upperFirst;
+    return isMisread && termTokens.has(spelling) ? restoreCase(spelling) : word;
+  });
 }

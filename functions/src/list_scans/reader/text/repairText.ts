@@ -12,15 +12,19 @@ const CORRECTIONS: [pattern: RegExp, replacement: string][] = [
   [/(?<=\p{L})6(?=\p{Ll})/gu, 'ó'],
   // Dropped spaces: "PinotNoir", "Rioja,Spain", "Chablis2019".
   [/(?<=\p{Ll}{3})(?=\p{Lu})|(?<=\p{L}[,)])(?=[\p{L}\d])|(?<=\p{L}{3})(?=\d)/gu, ' '],
-  // Look-alikes: "ltaly", "lGT", "CEil", "<Cuvee>".
+  // Look-alikes: "ltaly", "lGT", "D0C", "vvhite", "CEil", "<Cuvee>".
   [/(?<![\p{L}\d])l(?=[bclmnrst]|G[TP])/gu, 'I'],
+  [/(?<=\b\p{Lu})0(?=\p{Lu})/gu, 'O'],
+  [/\bvv(?=\p{Ll})/giu, 'W'],
   [/\bCE(?=\p{Ll}{2})/gu, 'Œ'],
-  [/[<>]+/g, '"'],
+  [/[<>]+|["“”]{2,}/g, '"'],
+  [/`/g, "'"],
   // A letter-spaced number: "6 0".
   [/(?<=(?:^| )\d\d?) (?=0$)/g, ''],
-  // Decimal separators: "4, 50", "4:50".
+  // Decimal separators: "4, 50", "4:50", "4'50".
   [/(?<=(?<!\d)\d{1,3}) ?([.,]) ?(?=\d[05](?!\d))/g, '$1'],
   [/(?<=\d):(?=\d0$)/g, '.'],
+  [/(?<=(?<!\d)\d{1,3})['’´`](?=\d[05](?!\d\b)|\d[05][68]$)/g, ','],
   // A sign before an amount. E can be € or £, so it is left unread.
   [/(?<=^|[ /])(R?)S ?(?=[1-9][\d.,]*(?:$| ?[/|]| [a-z]))/g, '$1$$'],
   [/(?<=^|[ /])f ?(?=\d)/g, '£'],
@@ -52,11 +56,16 @@ const MIN_SIGNED_FRACTION = 0.4;
 /** A price with a sign read as a digit is at least this many times the page's usual price. */
 const MIN_MISREAD_RATIO = 4;
 
+/** Letters such as C, O and V differ from their lowercase only in size: "DoCG", "CLICQUOt". */
+function restoreCapitals(word: string): string {
+  return word.replace(/\P{Lu}/gu, '').length > word.length / 2 ? word.toUpperCase() : word;
+}
+
 function correctText(text: string): string {
   return CORRECTIONS.reduce(
     (result, [pattern, replacement]) => result.replace(pattern, replacement),
     text,
-  );
+  ).replace(/\p{L}{3,}/gu, restoreCapitals);
 }
 
 /** On a page whose prices have two decimals, a third decimal is a misread sign: "4,000". */

@@ -1,4 +1,5 @@
 import { normalizeText } from '@corklight/core/text';
+import { expandYear } from '@corklight/core/vintage';
 import {
   createServing,
   joinServings,
@@ -26,15 +27,21 @@ const NUMBER = String.raw`(?:\d{1,3}(?:[.,'’]\d{3})+(?:[.,]\d\d)?(?!\d)|(?:${S
 const TRAILING_CURRENCY = String.raw`(?<!\d{4})€\d\d\b|(?<!\d{4}) ?${CURRENCY}(?! ?${NUMBER}(?![\d.,]| ?${CURRENCY}))| ?${CURRENCY}(?! ?\d)`;
 /** The recognizer confuses l, I and 1, so "75cl" can arrive as "75c1". */
 const UNIT = String.raw`[cdm][l1I]|[o0]z|ounces?|l(?:tr?|itres?|iters?|itros?)?`;
+/** Italian lists print the unit first: "cl. 75". */
+const USUAL_VOLUME = String.raw`(?:0[.,]\d+|1[.,]5|37[.,]?5|(?:10|15|20|25|33|50|66|70|75|150)0?|1)`;
+/** A critic's score, such as "WS 92" or "94 pts". */
+const SCORE = String.raw`\b(?:WS|WE|RP|JS|JD|Parker) ?(?:[89]\d|100)\b|\d+\+? ?(?:pts?|points|punkte|puntos|punti)\b`;
 
 const TOKEN_PATTERN = new RegExp(
   [
-    String.raw`(?<volume>\d+(?:[.,]\d+)?? ?(?:${UNIT})(?![\p{L}\d'’])|(?<!\d[.,]?)(?:(?:0[.,]\d+|1/[248])(?: ?[lI1])?|1[.,][05] ?[1I])(?![\p{L}\d]|[.,]\d))`,
+    String.raw`(?<volume>\b(?:[cm]l|lt)\.? ?${USUAL_VOLUME}(?![.,]?\d)|\d+(?:[.,]\d+)?? ?(?:${UNIT})(?![\p{L}\d'’])|(?<!\d[.,]?)(?:(?:0[.,]\d+|1/[248])(?: ?[lI1])?|1[.,][05] ?[1I])(?![\p{L}\d]|[.,]\d))`,
     String.raw`(?<halfBottle>(?:demi|medias?)[ -]?bo(?:uteille|tella)s?)`,
-    String.raw`(?<filler>\d+(?:[.,]\d+)? ?[%°](?: ?(?:vol|abv|alc)\b)?|\b[n0]/[ad]?(?![\p{L}\d])|\bM\.?P\b)`,
+    String.raw`(?<filler>${SCORE}|\d+(?:[.,]\d+)? ?[%°](?: ?(?:vol|abv|alc)\b)?|\b[n0]/[ad]?(?![\p{L}\d])|\bM\.?P\b)`,
     String.raw`(?<nonVintage>\b(?:[NM][./]?V|non[- ]vintage|s\.a|o\.J)\b\.?)`,
     String.raw`(?<shortYear>(?<!\d)['‘’"”]\d\d(?:/\d\d)?(?![\d\p{L}]|[.,]\d))`,
     String.raw`(?<suffixedYear>(?:19|20)\d\d(?:er| er\b))`,
+    // An age, such as "10 yr", is a word of the name.
+    String.raw`\d+ ?(?:yr|yo)\b`,
     String.raw`(?<amount>(?:${CURRENCY} ?${NUMBER}|${NUMBER}(?:${TRAILING_CURRENCY})?)(?![\p{L}\d]))`,
     String.raw`\p{L}{3,}|[\p{L}\d]+`,
   ].join('|'),
@@ -48,11 +55,6 @@ function parseAmount(text: string): number {
   const groups = text.match(/\d+/g) ?? [];
   const decimals = groups.length > 1 && groups[groups.length - 1].length < 3 ? groups.pop() : '0';
   return Number(`${groups.join('')}.${decimals}`);
-}
-
-/** Returns the latest year, up to the present, that ends in `twoDigitYear`. */
-export function expandYear(twoDigitYear: number): number {
-  return twoDigitYear + (2000 + twoDigitYear <= new Date().getFullYear() ? 2000 : 1900);
 }
 
 function createToken({ 0: text, index, groups = {} }: RegExpExecArray): RowToken {

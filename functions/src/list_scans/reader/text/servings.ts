@@ -30,15 +30,19 @@ export function createServing(kind: ServingKind): Serving {
   return { serving: kind, volumeMl: null, volumeText: null };
 }
 
-/** Reads "175ml", "5 oz", "0,2" and "1/4 l". The recognizer confuses l with 1, and o with 0. */
+/** Reads "175ml", "5 oz", "cl. 75", "0,2" and "1/4 l". The recognizer confuses l with 1, and o with 0. */
 export function parseVolume(text: string): Serving {
   const spelling = text
     .toLowerCase()
     .replace(',', '.')
     .replace(/0z|ounce/, 'z')
     .replace(/(?<=\.\d+)1$/, 'l');
-  const [numerator, denominator] = spelling.split('/').map(part => parseFloat(part));
-  const unit = UNITS[/[mcdz]/.exec(spelling)?.[0] ?? 'l'];
+  const [numerator, denominator] = spelling
+    .split('/')
+    .map(part => parseFloat(part.replace(/^\D+/, '')));
+  const unitLetter = /[mcdz]/.exec(spelling)?.[0] ?? 'l';
+  // A blurred "cl" looks like "dl", and no serving holds 20 dl.
+  const unit = UNITS[unitLetter === 'd' && numerator >= 20 ? 'c' : unitLetter];
   const volumeMl = Math.round((numerator / (denominator ?? 1)) * unit.milliliters);
   // 250 ml is a large glass in Britain, and 25 cl or 1/4 l a small jug on the Continent.
   const isSmallCarafe = volumeMl === 250 && (unit.name === 'cl' || denominator !== undefined);

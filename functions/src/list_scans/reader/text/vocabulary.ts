@@ -1,16 +1,15 @@
 import type { ServingKind } from '@corklight/core/list_scans/listPrice';
-import { WINERY_PREFIXES, WINERY_SUFFIXES } from '../../../matching/genericWords';
+import {
+  createWordSet,
+  WINERY_PREFIXES,
+  WINERY_SUFFIXES,
+} from '@corklight/core/names/genericWords';
 
 // Words of restaurant menus in English, French, Italian, Spanish, Portuguese, German and Dutch.
 
-/** `text` has normalized words, separated by white space. */
-function createWordSet(text: string): ReadonlySet<string> {
-  return new Set(text.trim().split(/\s+/));
-}
-
 export const SERVING_WORDS: Record<ServingKind, ReadonlySet<string>> = {
   glass: createWordSet(`
-    glass glasses gl gls btg taste split splits verre verres coupe flute calice calici bicchiere
+    glass glasses gl gls btg dl taste split splits verre verres coupe flute calice calici bicchiere
     bicchieri mescita copa copas copo copos taca tacas glas glaser glasweise offen offene offenwein
     offenweine offenausschank achtel viertel schoppen`),
   carafe: createWordSet(`
@@ -31,69 +30,50 @@ export const WINE_WORDS = createWordSet(`
   wine wines winelist vin vins vino vini vinos vinho vinhos wein weine weinkarte wijn wijnen wijnkaart
   offenwein offenweine flaschenweine hauswein hausweine huiswijn`);
 
+export const ORANGE_WINE_WORDS = createWordSet('orange amber skin maceration macerati');
+
 /** Words that can be part of a section heading without naming a wine. */
 export const HEADING_WORDS = createWordSet(`
   list menu carte carta lista karte selection selections selezione seleccion selecao auswahl our nos
   nostri nostre nuestros nossos unsere house maison other others more autres altri otros outros
   weitere international internazionali internacionales internacionais imported importados domestic
   nacionales nacionais local world old new monde mondo mundo interesting premium featured classic
-  varietals varieties blends still fermi fermo tranquilles tranquilos sweet orange natural skin
+  varietals varieties blends still fermi fermo tranquilles tranquilos sweet orange amber maceration macerati natural skin
   contact large medium small format formats bin price prices prix prezzo precio preco preis region
-  producer name grape continued`);
+  producer name grape grapes varietal country appellation continued cont suite bins north south
+  east west northern southern eastern western hemisphere europe european america americas iberia
+  rest otras denominaciones regions regionen`);
 
 /** Words of headings that group wines by style, and of tasting notes. */
 export const TASTE_WORDS = createWordSet(`
-  light crisp fresh rich bold full bodied smooth soft fruity aromatic elegant juicy spicy zesty
-  refreshing intense powerful floral mineral oaky ripe round silky notes aromas flavours flavors
-  finish palate nose hints tannins acidity leger legers frais fruite fruites puissant puissants
-  aromes bouche nez fresco freschi fruttato profumo sentori sapore gusto colore elegante afrutado
-  ligero notas aroma boca nariz frutado leve encorpado frisch fruchtig kraftig aromen gaumen abgang`);
+  light lighter crisp fresh rich richer bold full fuller bodied smooth soft fruity aromatic elegant
+  juicy spicy zesty refreshing intense powerful floral mineral oaky oaked unoaked ripe round rounded
+  silky velvety creamy buttery delicate delicious lively bright vibrant balanced complex earthy
+  savoury savory peppery warming herbaceous fragrant robust structured mellow sweeter easy drinking
+  driven notes aroma aromas flavour flavours flavor flavors finish palate nose hint hints tannins
+  acidity leger legers frais fruite fruites puissant puissants souple souples gourmand gourmands
+  charpente charpentes rond vif boise tanins aromes bouche nez robe finale fresco freschi
+  fruttato sapido morbido armonico strutturato intenso profumo sentori sapore gusto colore elegante
+  afrutado afrutados ligero ligeros sabroso equilibrado notas boca nariz frutado leve encorpado
+  frisch fruchtig kraftig leicht saftig wurzig mineralisch vollmundig samtig spritzig duft bukett
+  saure aromen gaumen abgang`);
+
+/** What tasting notes compare a wine to. */
+export const FLAVOR_WORDS = createWordSet(`
+  fruit fruits apple apples pear peach apricot citrus lemon lime grapefruit melon pineapple tropical
+  gooseberry cherry cherries berry berries strawberry raspberry blackberry blueberry cranberry
+  blackcurrant currant cassis plum plums vanilla spice spices pepper chocolate mocha tobacco leather
+  honey honeysuckle blossom brioche toast zest herbs agrumes epices cerise framboise peche pomme
+  fleurs vanille frutta frutti ciliegia agrumi mela pesca fiori spezie vaniglia fruta frutas frutos
+  citricos citricas manzana cereza vainilla especias cereja baunilha frucht fruchte apfel birne
+  pfirsich aprikose quitte zitrus kirsche kirschen brombeere himbeere erdbeere beeren pflaume`);
+
+/** Words that occur in sentences and not in names. */
+export const SENTENCE_WORDS = createWordSet(`
+  is are has this that with very from for est avec tres pour aux con molto muy para com muito ist mit
+  sehr ein eine`);
 
 export const PRODUCER_WORDS = new Set([...WINERY_PREFIXES, ...WINERY_SUFFIXES]);
 
 /** Label words that the wine knowledge has no record for. */
 export const LABEL_WORDS = createWordSet('doc docg doca dop igt igp aoc aop qba vdp dac cuvee cru');
-
-/** Headings of sections that list something other than wine. */
-export const OTHER_SECTION_WORDS = createWordSet(`
-  beer beers draft drafts draught tap cans cider ciders cocktail cocktails mocktails martinis spirits
-  liqueurs liquors whiskies whiskeys whiskys malts scotch bourbons brandies cognacs
-  gins rums vodkas tequilas shots drinks beverages softs
-  sodas juices coffees teas aperitif aperitifs digestif digestifs proof alcoholic
-  biere bieres pression cidres spiritueux alcools rhums boissons eaux cafes
-  birra birre spina liquori distillati amari grappe digestivi aperitivi bibite bevande analcolici
-  caffetteria cerveza cervezas cocteles combinados licores destilados ginebras rones refrescos aguas
-  bebidas zumos infusiones aperitivos vermuts sangrias cerveja cervejas coqueteis caipirinhas sucos
-  sumos refrigerantes aguardentes digestivos sakes saques bier spirituosen schnapse edelbrande likore
-  getranke heissgetranke alkoholfrei alkoholfreie longdrinks safte bieren frisdranken
-  food starters appetizers appetisers mains courses entrees sides salads soups snacks sandwiches
-  burgers pizzas pastas plates desserts cheeses plats viandes poissons salades fromages antipasti
-  primi secondi contorni pizze insalate dolci formaggi entrantes tapas raciones ensaladas carnes
-  pescados arroces postres entradas petiscos pratos peixes sobremesas vorspeisen suppen salate
-  hauptgerichte hauptspeisen nachspeisen speisen speisekarte voorgerechten hoofdgerechten`);
-
-/** Drinks that are not wine, even when a grape or a wine region is part of their name. */
-export const OTHER_DRINK_WORDS = createWordSet(`
-  spritz spritzer sprizz gespritzter schorle weinschorle gluhwein mulled sangria mimosa bellini kir
-  negroni mojito caipirinha daiquiri cocktail gin vodka rum rhum tequila mezcal whisky whiskey cognac
-  armagnac calvados brandy grappa orujo aguardente cachaca liqueur liquore limoncello aperol campari
-  vermouth vermut beer lager ale ipa pils pilsner pilsener stout weissbier weizen hefeweizen radler
-  bier biere birra cerveza cerveja cider cidre sidra sake junmai ginjo daiginjo cola lemonade tonic
-  soda juice water mineralwasser syrup bitters espresso cappuccino`);
-
-export const FOOD_WORDS = createWordSet(`
-  chicken beef pork lamb steak ribs bacon ham salmon tuna shrimp prawns mussels oysters scallops
-  lobster crab cheese salad soup sauce fries potatoes bread burger sandwich pizza pasta risotto
-  ravioli gnocchi spaghetti tagliatelle grilled fried braised garlic onion cake
-  poulet boeuf porc agneau canard veau coq jambon saumon moules huitres foie fromage salade soupe
-  frites tarte entrecote pollo manzo maiale vitello brasato prosciutto mozzarella pomodoro funghi
-  insalata zuppa tiramisu ternera cerdo cordero solomillo jamon chorizo queso gambas pulpo bacalao
-  ensalada patatas croquetas arroz salsa frango bacalhau polvo camarao queijo salada sopa batatas molho
-  schnitzel braten wurst kase suppe salat kartoffeln pommes`);
-
-/** Words of footnotes, fees and addresses. */
-export const NOTICE_WORDS = createWordSet(`
-  corkage gratuity surcharge vat tax taxes included inclusive prices tva compris nets prix iva incluido
-  incluida incluso inclusa coperto prezzi precios descorche precos rolha taxa mwst inkl preise korkgeld
-  zapfengeld btw sulphites sulfites sulfite solfiti sulfitos allergens tel phone www page pagina seite
-  hour hours request responsibly`);
