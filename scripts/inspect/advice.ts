@@ -18,7 +18,6 @@ import { calculateMatchScore, pickTaste } from '@corklight/core/taste';
 import type { WineSummary } from '@corklight/core/wine';
 import round from 'lodash/round';
 import { z } from 'zod';
-import { decodeText } from '../../server_core/tables/decodeText';
 import { createWineFinder } from './adviceWineFinder';
 import type { CreateInspector } from './inspector';
 import { toInspectResult } from './toInspectResult';
@@ -44,7 +43,7 @@ type MemberFile = z.infer<typeof memberFileSchema>;
 
 async function readMemberFile(filePath: string): Promise<MemberFile> {
   const { data, error } = memberFileSchema.safeParse(
-    JSON.parse(decodeText(await readFile(filePath))),
+    JSON.parse(new TextDecoder().decode(await readFile(filePath))),
   );
   if (error) {
     throw new Error(z.prettifyError(error));

@@ -22,7 +22,7 @@ export interface Evidence {
 
 const COUNT_WORDS = ['two', 'three', 'four', 'five', 'six', 'seven', 'eight', 'nine'];
 const MIN_COMMUNITY_REVIEW_COUNT = 3;
-const QUIZ_OFFSET_GRADES = { minHigh: 0.05, minMedium: -0.5 };
+const QUIZ_OFFSET_GRADES = { minHigh: 0.2, minMedium: -0.35 };
 
 export function gradeStars(stars: number): Grade {
   if (stars <= 2.5) {

@@ -11,7 +11,7 @@ import {
 } from './priorRating';
 import { fitRidgeRegression } from './ridgeRegression';
 import { calculateLimitPenalty, listTasteLimits, type TasteLimit } from './tasteLimits';
-import { getWineTraits } from './wineTraits';
+import { getWineTraits, MEMBER_FEATURE } from './wineTraits';
 
 /** Older opinions still decide the verdict on their own wine, and teach nothing about others. */
 export const MAX_LEARNED_OPINIONS = 500;
@@ -20,6 +20,8 @@ export const MAX_LEARNED_OPINIONS = 500;
 const NOISE_VARIANCE = 0.3;
 /** Beginners don't prefer prestigious styles, so their reputation counts more with each opinion. */
 const STYLE_WEIGHT = { initial: 0.3, perOpinion: 0.07 };
+/** A learned liking of this many stars counts by half. */
+const HALF_SHRUNK_LIKING = 0.4;
 const OWN_RATING_WEIGHT = 0.85;
 
 export interface MemberTaste {
@@ -32,6 +34,8 @@ export interface MemberTaste {
 /** What is known of one member's taste. Build it once, and pass it to every advice function. */
 export interface MemberModel extends MemberTaste {
   tasteLimits: TasteLimit[];
+  /** How much a style's reputation counts, from 0 to 1. */
+  styleWeight: number;
   findOpinion(wine: AdviceWine): Opinion | undefined;
   /** The opinions of the wines in the WineGroup with `groupKey`. */
   listGroupOpinions(groupKey: string): Opinion[];
@@ -49,6 +53,11 @@ function indexByGroup(opinions: readonly Opinion[]): Map<string, Opinion[]> {
     }
   }
   return opinionsByGroup;
+}
+
+/** A slight learned liking is mostly noise and shrinks toward 0. A strong one stays almost whole. */
+function shrinkLiking(liking: number): number {
+  return liking ** 3 / (liking ** 2 + HALF_SHRUNK_LIKING ** 2);
 }
 
 /** The regression is fitted on first use, so a model that no screen reads costs little. */
@@ -81,10 +90,14 @@ export function createMemberModel(taste: MemberTaste): MemberModel {
     budgetUsd,
     opinions,
     tasteLimits,
+    styleWeight,
     findOpinion,
     listGroupOpinions: groupKey => getOpinionsByGroup().get(groupKey) ?? [],
     predictRating(wine) {
-      const estimate = calculatePrior(wine) + getResidualModel()(getWineTraits(wine).features);
+      const predictResidual = getResidualModel();
+      const memberBias = predictResidual([MEMBER_FEATURE]);
+      const liking = predictResidual(getWineTraits(wine).features) - memberBias;
+      const estimate = calculatePrior(wine) + memberBias + shrinkLiking(liking);
       const ownRating = findOpinion(wine)?.rating ?? estimate;
       return clamp(estimate + OWN_RATING_WEIGHT * (ownRating - estimate), 1, 5);
     },

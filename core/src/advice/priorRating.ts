@@ -4,11 +4,11 @@ import type { Palate } from '../palate';
 import { PALATE_STYLES } from '../quiz/palateStyles';
 import { calculateTasteDistance, type AdviceWine } from './adviceWine';
 import { getWinePrice } from './price';
-import { STYLE_RATINGS } from './styleRatings';
+import { STARS_PER_LOG_PRICE, STYLE_RATING_OFFSETS } from './styleRatings';
 import { getWineTraits, isSweetWine } from './wineTraits';
 
 /** The usual rating of a wine at REFERENCE_PRICE_USD. Every term here is an offset from it. */
-export const BASE_RATING = 3.75;
+export const BASE_RATING = 3.6;
 export const REFERENCE_PRICE_USD = 18;
 
 /** A bottle far dearer than its style is bought for more than its taste. */
@@ -17,25 +17,28 @@ const MAX_PRICE_RATIO = 3;
 const STYLE_PRIOR_REVIEW_COUNT = 3;
 
 const QUIZ_OFFSETS = {
-  exactTaste: 0.5,
+  exactTaste: 0.65,
   perTasteDistance: -0.28,
   otherType: -0.35,
   signatureGrape: 0.15,
-  minimum: -1.4,
+  minimum: -1.25,
 };
 
-/** How far above the base wines of this style and price are usually rated. */
-export function calculateStyleOffset(wine: AdviceWine): number {
-  const { path, typicalPriceUsd: stylePrice } = getWineTraits(wine).style;
+/** How far above the base wines of this price are usually rated. */
+export function calculatePriceOffset(wine: AdviceWine): number {
+  const stylePrice = getWineTraits(wine).style.typicalPriceUsd;
   const price = clamp(
     getWinePrice(wine).usd,
     stylePrice / MAX_PRICE_RATIO,
     stylePrice * MAX_PRICE_RATIO,
   );
-  return (
-    STYLE_RATINGS.starsPerLogPrice * Math.log(price / REFERENCE_PRICE_USD) +
-    sumBy(path, styleId => STYLE_RATINGS.offsets[styleId] ?? 0)
-  );
+  return STARS_PER_LOG_PRICE * Math.log(price / REFERENCE_PRICE_USD);
+}
+
+/** How far above the base wines of this style and price are usually rated. */
+export function calculateStyleOffset(wine: AdviceWine): number {
+  const { path } = getWineTraits(wine).style;
+  return calculatePriceOffset(wine) + sumBy(path, styleId => STYLE_RATING_OFFSETS[styleId] ?? 0);
 }
 
 /** Moves `styleOffset` toward the community's average as reviews accumulate. */

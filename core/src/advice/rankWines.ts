@@ -5,6 +5,7 @@ import type { Grade } from './evidence';
 import { judgeWine, type Verdict } from './judgeWine';
 import { hasKnownTaste, type MemberModel } from './memberModel';
 import { getWinePrice } from './price';
+import { calculatePriceOffset } from './priorRating';
 
 export interface WineOption {
   wine: AdviceWine;
@@ -34,7 +35,9 @@ interface RankingContext {
 export const MIN_PAIRING_FITS = { high: 78, medium: 55 };
 
 /** Every weight is in stars. */
-const WEIGHTS = { perFitPoint: 0.025, perLogPrice: -0.12, overBudget: -0.5 };
+const WEIGHTS = { perFitPoint: 0.025, overBudget: -0.5 };
+/** The share of a wine's price advantage that a ranking ignores. */
+const PRICE_HANDICAP = 0.75;
 const GRADE_BONUSES: Record<Grade, number> = { high: 0.3, medium: 0, low: -0.3 };
 
 /** The expected rating, adjusted for the meal, and for price so that the dearest doesn't always win. */
@@ -44,8 +47,8 @@ export function scoreWine(
   pairingFit: number | null = null,
 ): number {
   return (
-    model.predictRating(wine) +
-    WEIGHTS.perLogPrice * Math.log(getWinePrice(wine).usd) +
+    model.predictRating(wine) -
+    PRICE_HANDICAP * model.styleWeight * calculatePriceOffset(wine) +
     WEIGHTS.perFitPoint * (pairingFit ?? 0)
   );
 }

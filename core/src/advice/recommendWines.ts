@@ -15,7 +15,7 @@ import { scoreWine } from './rankWines';
 import { selectVariedWines } from './selectVariedWines';
 import { areSimilar, calculateSimilarity } from './similarWines';
 import { interleaveLists } from './styleJourney';
-import { getWineTraits } from './wineTraits';
+import { getStyleNoun, getWineTraits } from './wineTraits';
 
 const PICK_LIMITS = { count: 12, maxPerStyle: 2, maxPerGrape: 4 };
 const RAIL_LIMITS = { count: 5, maxPerStyle: 1, maxPerGrape: 3 };
@@ -84,7 +84,10 @@ function selectStretch(
   const gap = describeLargestGap(origin, wine);
   const comparison = gap ? `${gap} than` : 'a close neighbor of';
   const [style, originStyle] = [wine, origin].map(item => getWineTraits(item).style);
-  return { wine, reason: `${style.name} is new to you. It’s ${comparison} ${originStyle.name}.` };
+  return {
+    wine,
+    reason: `${style.name} is new to you. It’s ${comparison} ${getStyleNoun(originStyle)}.`,
+  };
 }
 
 /** Every personal recommendation on Discover. No wine repeats, and no style shows more than twice. */

@@ -41,7 +41,7 @@ export const TYPE_NOUNS: Record<WineType, string> = {
 
 /** The standard deviation, in stars, of one member's liking for each kind of trait. */
 const DEVIATIONS = {
-  member: 0.17,
+  member: 0.2,
   family: 0.14,
   style: 0.35,
   parentStyle: 0.22,
@@ -52,8 +52,21 @@ const DEVIATIONS = {
   tasteLevel: 0.17,
 };
 
+/** Every wine has it, so its coefficient is how generously the member rates. */
+export const MEMBER_FEATURE: Feature = { key: 'member', value: DEVIATIONS.member };
+
 export function isSweetWine(wine: AdviceWine): boolean {
   return wine.sweetness >= TASTE_THRESHOLDS.sweetness.mediumSweet;
+}
+
+const COMMON_FIRST_WORD =
+  /^(Red|White|Rosé|Orange|Sweet|Dry|Off|Late|Noble|Aged|Oaked|Unoaked|Sparkling|Alcohol|Low|Cool|Traditional|Mulled|Dessert|Fortified)(?=[ -]|$)/;
+
+/** The style's name as it is written inside a sentence: "red Burgundy", but "Rioja". */
+export function getStyleNoun(style: WineStyle): string {
+  return style.name
+    .replace(COMMON_FIRST_WORD, word => word.toLowerCase())
+    .replace(/sparkling$/, '$& wine');
 }
 
 /** "light red", "sweet white" or "sparkling wine". */
@@ -98,7 +111,7 @@ export const getWineTraits = memoize((wine: AdviceWine): WineTraits => {
   const groups = style.path.slice(0, -1).map((styleId, index): WineGroup => ({
     kind: index === 0 ? 'style' : 'parentStyle',
     key: `style:${styleId}`,
-    noun: requireStyle(styleId).name,
+    noun: getStyleNoun(requireStyle(styleId)),
     origin: '',
   }));
   if (grape.name) {
@@ -118,7 +131,7 @@ export const getWineTraits = memoize((wine: AdviceWine): WineTraits => {
   // Only red wines vary in tannin.
   const structureAxis = type === 'red' ? 'tannin' : 'acidity';
   const features = [
-    { key: 'member', value: DEVIATIONS.member },
+    MEMBER_FEATURE,
     { key: family, value: DEVIATIONS.family },
     ...groups.map(({ key, kind }) => ({ key, value: DEVIATIONS[kind] })),
     ...listLevelFeatures(family, 'body', wine.body),
