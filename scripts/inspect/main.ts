@@ -10,6 +10,7 @@ const INSPECTOR_LOADERS = new Map<string, () => Promise<{ createInspector: Creat
   ['barcode', () => import('./barcode')],
   ['taste', () => import('./taste')],
   ['export', () => import('./export')],
+  ['advice', () => import('./advice')],
 ]);
 
 runCommand(async () => {
