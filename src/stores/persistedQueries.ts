@@ -1,8 +1,10 @@
 import {
   getDiscoverFeedContract,
-  searchCatalogContract,
-  searchWineriesContract,
-} from '@corklight/core/catalog';
+  getSimilarWinesContract,
+  listOwnReviewsContract,
+  listRecentFavoritesContract,
+} from '@corklight/core/advice/contracts';
+import { searchCatalogContract, searchWineriesContract } from '@corklight/core/catalog';
 import { listScanSchema } from '@corklight/core/list_scans/listScan';
 import { getPalateReportContract, getTastingFlightContract } from '@corklight/core/premiumFeatures';
 import { getOwnReviewContract, listReviewsContract } from '@corklight/core/reviews';
@@ -46,6 +48,9 @@ export const PERSISTED_QUERY_SCHEMAS: Partial<Record<QueryName, z.ZodType>> = {
   winerySearch: createSearchSchema(searchWineriesContract.response, 'wineries'),
 
   discoverFeed: getDiscoverFeedContract.response,
+  similarWines: getSimilarWinesContract.response,
+  ownReviews: listOwnReviewsContract.response,
+  recentFavorites: listRecentFavoritesContract.response,
   favorites: z.array(z.string()),
 
   listScan: listScanSchema.nullable(),
