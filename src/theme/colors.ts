@@ -1,3 +1,4 @@
+import type { Grade } from '@corklight/core/advice/evidence';
 import type { Tier } from '@corklight/core/tiers';
 import type { WineType } from '@corklight/core/wine';
 
@@ -40,15 +41,11 @@ export const colors = {
 } as const;
 export type ColorRole = keyof typeof colors;
 
-/** How well a wine suits the member. */
-export type FitGrade = 'high' | 'medium' | 'low';
-
-export const fitColors: Record<FitGrade, { foreground: ColorRole; tint: string; border: string }> =
-  {
-    high: { foreground: 'success', tint: '#1c2e25', border: '#2ecc7159' },
-    medium: { foreground: 'warning', tint: '#32281c', border: '#f5a62359' },
-    low: { foreground: 'secondary', tint: colors.card, border: colors.borderStrong },
-  };
+export const fitColors: Record<Grade, { foreground: ColorRole; tint: string; border: string }> = {
+  high: { foreground: 'success', tint: '#1c2e25', border: '#2ecc7159' },
+  medium: { foreground: 'warning', tint: '#32281c', border: '#f5a62359' },
+  low: { foreground: 'secondary', tint: colors.card, border: colors.borderStrong },
+};
 
 export const colorsByWineType: Record<WineType, string> = {
   red: '#ef5350',

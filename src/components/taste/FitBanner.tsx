@@ -1,6 +1,7 @@
+import type { Grade } from '@corklight/core/advice/evidence';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { fitColors, type FitGrade } from '../../theme/colors';
+import { fitColors } from '../../theme/colors';
 import { radii, spacing } from '../../theme/scales';
 import { joinDetails } from '../../utils/joinDetails';
 import { AppText } from '../common/AppText';
@@ -10,7 +11,7 @@ import { Touchable } from '../common/Touchable';
 import { MatchRing } from './MatchRing';
 
 interface FitBannerProps {
-  grade: FitGrade;
+  grade: Grade;
   title: string;
   reason: string;
   /** The match percentage. Without it, there is no ring. */

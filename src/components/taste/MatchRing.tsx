@@ -1,6 +1,7 @@
+import type { Grade } from '@corklight/core/advice/evidence';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
-import { colors, fitColors, type FitGrade } from '../../theme/colors';
+import { colors, fitColors } from '../../theme/colors';
 import { AppText } from '../common/AppText';
 
 const RADIUS = 46;
@@ -11,7 +12,7 @@ interface MatchRingProps {
   score: number;
   size: keyof typeof TEXT_VARIANTS;
   /** Sets the color. Without it, the ring is neutral. */
-  grade?: FitGrade;
+  grade?: Grade;
 }
 
 export function MatchRing({ score, size, grade }: MatchRingProps) {

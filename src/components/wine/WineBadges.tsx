@@ -1,6 +1,7 @@
+import type { Grade } from '@corklight/core/advice/evidence';
 import { TIER_LABELS, type Tier } from '@corklight/core/tiers';
 import { WINE_TYPE_LABELS, type WineType } from '@corklight/core/wine';
-import { colorsByWineType, fitColors, tierColors, type FitGrade } from '../../theme/colors';
+import { colorsByWineType, fitColors, tierColors } from '../../theme/colors';
 import { Badge } from '../common/Badge';
 
 export function WineTypeBadge({ type }: { type: WineType }) {
@@ -11,6 +12,6 @@ export function TierBadge({ tier }: { tier: Tier }) {
   return <Badge label={TIER_LABELS[tier]} dotColor={tierColors[tier]} />;
 }
 
-export function MatchBadge({ score, grade }: { score: number; grade?: FitGrade }) {
+export function MatchBadge({ score, grade }: { score: number; grade?: Grade }) {
   return <Badge label={`${score}% match`} color={grade && fitColors[grade].foreground} />;
 }
