@@ -1,8 +1,9 @@
+import { TASTE_THRESHOLDS } from './knowledge/tasteThresholds';
 import type { TasteAxis } from './taste';
 
 interface AxisVocabulary {
   label: string;
-  /** Descriptions of the values 1 to 5. */
+  /** From lowest to highest, divided by `TASTE_THRESHOLDS`. Each suits every type of wine. */
   levels: readonly [string, string, string, string, string];
   lower: string;
   higher: string;
@@ -12,15 +13,15 @@ interface AxisVocabulary {
 export const TASTE_VOCABULARY: Record<TasteAxis, AxisVocabulary> = {
   sweetness: {
     label: 'Sweetness',
-    levels: ['Dry', 'A touch sweet', 'Medium sweet', 'Sweet', 'Very sweet'],
+    levels: ['Dry', 'Slightly sweet', 'Medium sweet', 'Sweet', 'Very sweet'],
     lower: 'drier',
     higher: 'sweeter',
   },
   acidity: {
     label: 'Acidity',
-    levels: ['Very mellow', 'Mellow', 'Fresh', 'Crisp', 'Very zesty'],
-    lower: 'less crisp',
-    higher: 'crisper',
+    levels: ['Very mellow', 'Mellow', 'Fresh', 'Tangy', 'Very tangy'],
+    lower: 'mellower',
+    higher: 'tangier',
   },
   tannin: {
     label: 'Tannin',
@@ -30,13 +31,18 @@ export const TASTE_VOCABULARY: Record<TasteAxis, AxisVocabulary> = {
   },
   body: {
     label: 'Body',
-    levels: ['Very light', 'Light', 'Medium weight', 'Full', 'Very full'],
+    levels: ['Very light', 'Light', 'Medium-bodied', 'Full-bodied', 'Very full-bodied'],
     lower: 'lighter',
     higher: 'fuller',
   },
 };
 
+/** Returns 0 for the lowest level of `axis` and 4 for the highest. */
+export function getTasteLevel(axis: TasteAxis, value: number): number {
+  return Object.values(TASTE_THRESHOLDS[axis]).filter(threshold => value >= threshold).length;
+}
+
 export function describeTasteLevel(axis: TasteAxis, value: number): string {
   const { levels } = TASTE_VOCABULARY[axis];
-  return levels[Math.round(value) - 1] ?? levels[0];
+  return levels[getTasteLevel(axis, value)] ?? levels[0];
 }

@@ -1,5 +1,7 @@
+import countBy from 'lodash/countBy';
 import memoize from 'lodash/memoize';
 import once from 'lodash/once';
+import sortBy from 'lodash/sortBy';
 import type { Tier } from '../tiers';
 import type { WineType } from '../wine';
 import { getStyleRow, getStyleRowsById, getStyleType, parseStyleRule } from './styleRules';
@@ -74,3 +76,16 @@ export function getStyle(styleId: string | null | undefined): WineStyle | null {
 }
 
 export const listStyles = once((): WineStyle[] => STYLE_ROWS.map(row => requireStyle(row.id)));
+
+export function listChildStyles(styleId: string): WineStyle[] {
+  return STYLE_ROWS.filter(row => 'parent' in row && row.parent === styleId).map(row =>
+    requireStyle(row.id),
+  );
+}
+
+/** Omits the root styles. A style is prominent if many others name it as one to try next. */
+export const listStylesByProminence = once((): WineStyle[] => {
+  const styles = listStyles().filter(style => style.parentId !== null);
+  const referenceCounts = countBy(styles.flatMap(style => style.nextStyleIds));
+  return sortBy(styles, style => -(referenceCounts[style.id] ?? 0));
+});
