@@ -4,6 +4,8 @@ import { PicksScreen } from '../screens/PicksScreen';
 import { QuizResultScreen } from '../screens/QuizResultScreen';
 import { QuizScreen } from '../screens/QuizScreen';
 import { SignInScreen } from '../screens/SignInScreen';
+import { StyleScreen } from '../screens/StyleScreen';
+import { StylesScreen } from '../screens/StylesScreen';
 import { WineriesScreen } from '../screens/WineriesScreen';
 import { WineryScreen } from '../screens/WineryScreen';
 import { WineScreen } from '../screens/WineScreen';
@@ -15,6 +17,8 @@ export const CATALOG_ROUTES: RouteTable<CatalogRouteParams> = {
   Wine: { component: WineScreen, path: 'wines/:wineId' },
   Winery: { component: WineryScreen, path: 'wineries/:wineryId' },
   Wineries: { component: WineriesScreen, path: 'wineries' },
+  Style: { component: StyleScreen, path: 'styles/:styleId' },
+  Styles: { component: StylesScreen, path: 'styles' },
   Picks: { component: PicksScreen, path: 'picks' },
   Favorites: { component: FavoritesScreen, path: 'favorites' },
   Quiz: { component: QuizScreen, path: 'quiz', isForm: true },

@@ -10,6 +10,7 @@ import { SearchField } from '../components/common/SearchField';
 import { FilterBar } from '../components/search/FilterBar';
 import { RecentSearches } from '../components/search/RecentSearches';
 import { SEARCH_LABEL } from '../components/search/searchText';
+import { StyleSearchResults } from '../components/styles/StyleSearchResults';
 import { WineLinkRow } from '../components/wine/WineLinkRow';
 import { useCatalogSearch } from '../hooks/useCatalog';
 import { useDebouncedValue } from '../hooks/useDebouncedValue';
@@ -63,6 +64,7 @@ export function CatalogSearchScreen({ navigation }: ScreenProps<'Search'>) {
         header={
           <Column gap="sm">
             {searchText === '' && <RecentSearches onSelect={setText} />}
+            <StyleSearchResults text={searchText} />
             {results.totalCount ? (
               <AppText variant="small">{formatCount(results.totalCount, 'wine')}</AppText>
             ) : null}

@@ -78,8 +78,7 @@ function getTasteNoun(wine: AdviceWine): string {
   if (wine.type !== 'red' && wine.type !== 'white') {
     return typeNoun;
   }
-  const { mediumRed, fullRed, mediumWhite, fullWhite } = TASTE_THRESHOLDS.body;
-  const [medium, full] = wine.type === 'red' ? [mediumRed, fullRed] : [mediumWhite, fullWhite];
+  const { medium, full } = TASTE_THRESHOLDS.body;
   if (wine.body < medium) {
     return `light ${typeNoun}`;
   }

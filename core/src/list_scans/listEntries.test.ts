@@ -103,7 +103,7 @@ describe('passesListFilters', () => {
 
 test('the hint of an unmatched entry names its likely style', () => {
   expect(writeEntryHint(buildEntry({ estimatedStyle: boldRed }), palate)).toBe(
-    'Likely your style: a bold, dry red.',
+    'Likely your style: a full-bodied, dry red.',
   );
 });
 

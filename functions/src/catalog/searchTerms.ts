@@ -49,8 +49,8 @@ const TASTE_TRAITS: [terms: string[], hasTrait: (wine: CatalogEntry) => boolean]
   [['sweet'], wine => wine.sweetness >= SWEETNESS.mediumSweet],
   [['crisp'], wine => wine.type !== 'red' && wine.acidity >= ACIDITY.high],
   [['smooth', 'fruity'], wine => wine.type === 'red' && wine.tannin < MAX_SMOOTH_TANNIN],
-  [['light'], wine => wine.body < (wine.type === 'red' ? BODY.mediumRed : BODY.mediumWhite)],
-  [['bold', 'full'], wine => wine.body >= (wine.type === 'red' ? BODY.fullRed : BODY.fullWhite)],
+  [['light'], wine => wine.body < BODY.medium],
+  [['bold', 'full'], wine => wine.body >= BODY.full],
 ];
 
 function listTraits(wine: CatalogEntry): string[] {

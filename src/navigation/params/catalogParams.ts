@@ -4,6 +4,8 @@ export type CatalogRouteParams = {
   Wine: { wineId: string; vintage?: string };
   Winery: { wineryId: string };
   Wineries: undefined;
+  Style: { styleId: string };
+  Styles: undefined;
   Picks: undefined;
   Favorites: undefined;
   Quiz: undefined;

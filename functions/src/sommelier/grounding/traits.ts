@@ -37,12 +37,12 @@ function hasFlavor(pattern: RegExp): WinePredicate {
 
 const hasOakFlavor = hasFlavor(/vanilla|toast|cedar|butter/);
 
-function isBold({ type, body }: WineSummary): boolean {
-  return body >= (type === 'red' ? BODY.fullRed : BODY.fullWhite);
+function isBold({ body }: WineSummary): boolean {
+  return body >= BODY.full;
 }
 
-function isLight({ type, body }: WineSummary): boolean {
-  return body < (type === 'red' ? BODY.mediumRed : BODY.mediumWhite);
+function isLight({ body }: WineSummary): boolean {
+  return body < BODY.medium;
 }
 
 function isSmooth({ tannin, acidity }: WineSummary): boolean {

@@ -1,7 +1,6 @@
 import { describeStyle, writePairings } from '@corklight/core/knowledge/describeWine';
 import { calculateFoodFit } from '@corklight/core/knowledge/foods';
-import { identifyWine } from '@corklight/core/knowledge/identifyWine';
-import { chooseServingStyle } from '@corklight/core/knowledge/servingStyle';
+import { getWineStyle } from '@corklight/core/knowledge/resolveStyle';
 import { PALATE_STYLES } from '@corklight/core/quiz/palateStyles';
 import { calculateMatchScore, pickTaste } from '@corklight/core/taste';
 import { formatWineTitle, WINE_TYPE_LABELS } from '@corklight/core/wine';
@@ -33,7 +32,7 @@ function formatTraits(traits: Trait[]): string {
 function describeServing({ wine }: Candidate, { tier }: MemberContext) {
   return {
     foods: writePairings(wine).find(pairing => pairing.tier === tier)?.text,
-    tip: chooseServingStyle(identifyWine(wine), wine).servingTip,
+    tip: getWineStyle(wine).serving,
   };
 }
 
