@@ -84,7 +84,12 @@ export function describeLargestGap(reference: Taste, wine: TypedTaste): string |
 /** The two most marked tastes that `wine` shares with `reference`, as in "dry and full". Can be empty. */
 export function describeSharedTastes(reference: Taste, wine: TypedTaste): string {
   const sharedGaps = measureTellingGaps(reference, wine).filter(gap => gap.size < NOTICEABLE_GAP);
-  return sortBy(sharedGaps, ({ axis }) => -Math.abs(wine[axis] - 3))
+  // Most wines are dry, so that says least.
+  return sortBy(
+    sharedGaps,
+    ({ axis }) => axis === 'sweetness' && wine.sweetness < 2,
+    ({ axis }) => -Math.abs(wine[axis] - 3),
+  )
     .slice(0, 2)
     .map(({ axis }) => describeTasteLevel(axis, wine[axis]).toLowerCase())
     .join(' and ');

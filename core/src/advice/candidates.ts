@@ -38,8 +38,12 @@ export function listBuyableWines(catalogWines: readonly WineSummary[]): readonly
     : union(wines, sampleEachStyle(catalogWines));
 }
 
-/** Whether the member rated the narrowest style of `wine` that they know poorly. */
-export function hasDislikedStyle(model: MemberModel, wine: AdviceWine): boolean {
+/** Whether the member gave low ratings to `wine`, or to the narrowest of its styles that they know. */
+export function isDisliked(model: MemberModel, wine: AdviceWine): boolean {
+  const ownOpinion = model.findOpinion(wine);
+  if (ownOpinion && gradeStars(ownOpinion.rating) === 'low') {
+    return true;
+  }
   const opinions = getWineTraits(wine)
     .groups.filter(({ kind }) => kind === 'style' || kind === 'parentStyle')
     .map(group => model.listGroupOpinions(group.key))

@@ -1,26 +1,71 @@
-import orderBy from 'lodash/orderBy';
-import { calculateFoodFit, type Food } from '../knowledge/foods';
+import uniqBy from 'lodash/uniqBy';
+import type { CellarItem } from '../cellar/cellarItems';
+import { calculateFoodFit, calculateStyleFoodFit, type Food } from '../knowledge/foods';
+import type { WineStyle } from '../knowledge/styles';
+import { suggestStyles } from '../knowledge/stylesForFoods';
 import type { WineSummary } from '../wine';
-import { listAffordableWines } from './candidates';
+import { getPriceLimitUsd } from './budget';
+import { isDisliked, listAffordableWines } from './candidates';
 import type { MemberModel } from './memberModel';
-import { MIN_PAIRING_FITS, scoreWine } from './rankWines';
-import { selectVariedWines } from './selectVariedWines';
+import { MIN_PAIRING_FITS, rankWines, scoreWine, type RankedWine } from './rankWines';
+import { getTypicalWine } from './styleJourney';
+import { sortByScore } from './wineLists';
+import { getWineTraits } from './wineTraits';
 
-const BOTTLE_LIMITS = { count: 5, maxPerStyle: 1, maxPerGrape: 2 };
+/** A style that usually costs a little more than the budget still has bottles within it. */
+const STYLE_PRICE_MARGIN = 1.3;
+const CLASSIC_STYLE_COUNT = 10;
+const STYLE_COUNT = 3;
+const BOTTLE_COUNT = 5;
+const CELLAR_BOTTLE_COUNT = 3;
 
-/** Bottles within the member's budget that suit `foods`, best first. */
+/** The classic partners of `foods` that are within the member's budget, best for their taste first. */
+function rankDinnerStyles(model: MemberModel, foods: Food[]): WineStyle[] {
+  const priceLimit = getPriceLimitUsd(model);
+  const isEligible = (style: WineStyle) =>
+    style.typicalPriceUsd <= STYLE_PRICE_MARGIN * priceLimit &&
+    calculateStyleFoodFit(foods, style) >= MIN_PAIRING_FITS.medium &&
+    !isDisliked(model, getTypicalWine(style));
+  const options = suggestStyles(foods, CLASSIC_STYLE_COUNT, isEligible).map(style => ({
+    style,
+    wine: getTypicalWine(style),
+  }));
+  return rankWines(model, options, { foods }).map(({ option }) => option.style);
+}
+
+export function selectDinnerStyles(model: MemberModel, foods: Food[]): WineStyle[] {
+  return rankDinnerStyles(model, foods).slice(0, STYLE_COUNT);
+}
+
+/** The best bottle within the budget for each of the styles that suit `foods`. */
 export function selectDinnerWines(
   model: MemberModel,
   foods: Food[],
   buyableWines: readonly WineSummary[],
 ): WineSummary[] {
-  const options = listAffordableWines(model, buyableWines)
-    .map(wine => ({ wine, pairingFit: calculateFoodFit(foods, wine) }))
-    .filter(({ pairingFit }) => pairingFit >= MIN_PAIRING_FITS.medium);
-  const rankedWines = orderBy(
-    options,
-    [({ wine, pairingFit }) => scoreWine(model, wine, pairingFit), ({ wine }) => wine.id],
-    ['desc', 'asc'],
-  ).map(({ wine }) => wine);
-  return selectVariedWines(model, rankedWines, BOTTLE_LIMITS);
+  const wines = listAffordableWines(model, buyableWines);
+  const bestWines = rankDinnerStyles(model, foods).flatMap(style => {
+    const styleWines = wines.filter(
+      wine => getWineTraits(wine).style.path.includes(style.id) && !isDisliked(model, wine),
+    );
+    return sortByScore(styleWines, wine =>
+      scoreWine(model, wine, calculateFoodFit(foods, wine)),
+    ).slice(0, 1);
+  });
+  return bestWines.slice(0, BOTTLE_COUNT);
+}
+
+/** The cellar's bottles that suit `foods` and the member, and are not being held for later. */
+export function selectDinnerBottles(
+  model: MemberModel,
+  foods: Food[],
+  cellarItems: readonly CellarItem[],
+): RankedWine<CellarItem>[] {
+  const readyItems = uniqBy(
+    cellarItems.filter(item => item.window.status !== 'hold'),
+    item => item.wine.id,
+  );
+  return rankWines(model, readyItems, { foods })
+    .filter(({ isSuitable }) => isSuitable)
+    .slice(0, CELLAR_BOTTLE_COUNT);
 }

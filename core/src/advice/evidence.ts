@@ -9,7 +9,7 @@ import type { MemberModel } from './memberModel';
 import type { Opinion } from './opinions';
 import { calculateQuizOffset, matchesQuizType } from './priorRating';
 import { calculateLimitExcess } from './tasteLimits';
-import { getWineTraits, TYPE_NOUNS, type WineGroup } from './wineTraits';
+import { getWineTraits, type WineGroup } from './wineTraits';
 
 export type Grade = 'high' | 'medium' | 'low';
 
@@ -18,10 +18,14 @@ export interface Evidence {
   grade: Grade;
   /** Starts in lower case and has no final period, so that two can be joined. */
   clause: string;
+  /** Open the reason when the clause stands alone. */
+  flavors?: string[];
 }
 
 const COUNT_WORDS = ['two', 'three', 'four', 'five', 'six', 'seven', 'eight', 'nine'];
 const MIN_COMMUNITY_REVIEW_COUNT = 3;
+/** Below this weight, ratings have overruled the quiz. */
+const MIN_QUIZ_WEIGHT = 0.5;
 const QUIZ_OFFSET_GRADES = { minHigh: 0.2, minMedium: -0.35 };
 
 export function gradeStars(stars: number): Grade {
@@ -83,21 +87,25 @@ function findLimitEvidence(model: MemberModel, wine: AdviceWine): Evidence | nul
 
 function describeQuizFit(palate: Palate, wine: AdviceWine): Evidence {
   const quizTaste = palate.quizTaste ?? palate;
+  const { style, tasteGroup } = getWineTraits(wine);
   const offset = calculateQuizOffset(palate, wine);
-  const gap = describeLargestGap(quizTaste, wine);
   if (offset >= QUIZ_OFFSET_GRADES.minHigh) {
     const sharedTastes = describeSharedTastes(quizTaste, wine);
-    const flavors = getWineTraits(wine).style.flavors.slice(0, 2).join(' and ');
-    const fit = sharedTastes ? `it’s ${sharedTastes}, as you like` : 'it’s close to your taste';
-    return { grade: 'high', clause: flavors ? `${fit}, with ${flavors}` : fit };
+    const clause = sharedTastes ? `it’s ${sharedTastes}, as you like` : 'it’s close to your taste';
+    return { grade: 'high', clause, flavors: style.flavors.slice(0, 2) };
   }
   const grade = offset >= QUIZ_OFFSET_GRADES.minMedium ? 'medium' : 'low';
-  if (matchesQuizType(palate, wine) || palate.wineType === 'sweet') {
-    return { grade, clause: `it’s ${gap ?? 'a little different'} than you usually like` };
+  const { pluralNoun } = PALATE_STYLES[palate.wineType];
+  if (matchesQuizType(palate, wine)) {
+    const gap = describeLargestGap(quizTaste, wine);
+    return { grade, clause: gap ? `it’s ${gap} than you usually like` : 'it’s near your taste' };
   }
-  const quizNoun = TYPE_NOUNS[PALATE_STYLES[palate.wineType].type];
-  const comparison = gap ? `${gap} than` : `a ${TYPE_NOUNS[wine.type]} with the balance of`;
-  return { grade, clause: `it’s ${comparison} the ${quizNoun}s you usually like` };
+  if (palate.wineType === 'sweet') {
+    return { grade, clause: 'it’s drier than you usually like' };
+  }
+  return grade === 'medium'
+    ? { grade, clause: `it’s a ${tasteGroup.noun}, not far from the ${pluralNoun} you like` }
+    : { grade, clause: `it’s a ${tasteGroup.noun}, and you lean toward ${pluralNoun}` };
 }
 
 function findCommunityEvidence({ ratingAvg = 0, ratingCount = 0 }: AdviceWine): Evidence | null {
@@ -111,7 +119,9 @@ export function listEvidence(model: MemberModel, wine: AdviceWine): Evidence[] {
   return [
     findExperienceEvidence(model, wine),
     findLimitEvidence(model, wine),
-    model.palate && describeQuizFit(model.palate, wine),
+    model.palate && model.getQuizWeight(wine) >= MIN_QUIZ_WEIGHT
+      ? describeQuizFit(model.palate, wine)
+      : null,
     findCommunityEvidence(wine),
   ].filter(evidence => evidence !== null);
 }

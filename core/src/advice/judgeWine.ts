@@ -15,14 +15,14 @@ export interface Verdict {
   expectedRating: number;
 }
 
-export const GRADE_TITLES: Record<Grade, string> = {
+const GRADE_TITLES: Record<Grade, string> = {
   high: 'Great for you',
   medium: 'Worth a try',
   low: 'Not your style',
 };
 
 /** The lowest expected rating of each grade. */
-export const MIN_EXPECTED_RATINGS = { high: 3.85, medium: 3.2 };
+export const MIN_EXPECTED_RATINGS = { high: 3.85, medium: 3.1 };
 
 function describeOwnOpinion({ rating, hasStars, dislikeReason }: Opinion) {
   const grade = gradeStars(rating);
@@ -48,20 +48,30 @@ function selectGrade(expectedRating: number, evidence: Evidence[]): Grade {
   if (expectedRating >= MIN_EXPECTED_RATINGS.high) {
     return grades.includes('high') ? 'high' : 'medium';
   }
-  const isUnopposed = grades.every(grade => grade === 'low');
-  return grades.includes('low') && (isUnopposed || expectedRating < MIN_EXPECTED_RATINGS.medium)
-    ? 'low'
-    : 'medium';
+  if (grades.length > 0 && grades.every(grade => grade === 'low')) {
+    return 'low';
+  }
+  const hasDoubt = grades.some(grade => grade !== 'high');
+  return hasDoubt && expectedRating < MIN_EXPECTED_RATINGS.medium ? 'low' : 'medium';
 }
 
-function selectClause(grade: Grade, evidence: Evidence[]): string {
-  const findClause = (evidenceGrade: Grade) =>
-    evidence.find(candidate => candidate.grade === evidenceGrade)?.clause;
-  const [positive, negative] = [findClause('high'), findClause('low')];
+function formatSentence(clause: string): string {
+  return `${upperFirst(clause.replace(/^it’s /, ''))}.`;
+}
+
+function writeReason(grade: Grade, evidence: Evidence[]): string {
+  const findEvidence = (evidenceGrade: Grade) =>
+    evidence.find(item => item.grade === evidenceGrade);
+  const [positive, negative] = [findEvidence('high'), findEvidence('low')];
   if (grade === 'medium' && positive && negative) {
-    return `${positive}, but ${negative}`;
+    return formatSentence(`${positive.clause}, but ${negative.clause}`);
   }
-  return findClause(grade) ?? positive ?? negative ?? 'you haven’t rated anything like it yet';
+  const main = findEvidence(grade) ?? findEvidence('medium') ?? positive ?? negative;
+  if (!main) {
+    return 'You haven’t rated anything like it yet.';
+  }
+  const flavors = main.flavors?.join(' and ') ?? '';
+  return [flavors, main.clause].filter(Boolean).map(formatSentence).join(' ');
 }
 
 /** The one verdict that every screen shows. Check `hasKnownTaste` first. */
@@ -73,6 +83,6 @@ export function judgeWine(model: MemberModel, wine: AdviceWine): Verdict {
   }
   const evidence = listEvidence(model, wine);
   const grade = selectGrade(expectedRating, evidence);
-  const reason = `${upperFirst(selectClause(grade, evidence).replace(/^it’s /, ''))}.`;
+  const reason = writeReason(grade, evidence);
   return { grade, title: GRADE_TITLES[grade], reason, expectedRating };
 }

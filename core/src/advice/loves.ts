@@ -1,10 +1,8 @@
 import orderBy from 'lodash/orderBy';
-import { hasDislikedStyle } from './candidates';
+import { isDisliked } from './candidates';
 import type { MemberModel } from './memberModel';
-import { MIN_LIKED_RATING, type Opinion } from './opinions';
+import { MIN_LIKED_RATING, NEUTRAL_RATING, type Opinion } from './opinions';
 import { areSimilar } from './similarWines';
-
-const NEUTRAL_RATING = 3;
 
 /** Clusters the liked wines by taste. Returns the best wine of each cluster, strongest cluster first. */
 export function listSeparateLoves(model: MemberModel): Opinion[] {
@@ -15,7 +13,7 @@ export function listSeparateLoves(model: MemberModel): Opinion[] {
     const cluster = clusters.find(({ best }) => areSimilar(best.wine, opinion.wine));
     if (cluster) {
       cluster.strength += strength;
-    } else if (!hasDislikedStyle(model, opinion.wine)) {
+    } else if (!isDisliked(model, opinion.wine)) {
       clusters.push({ best: opinion, strength });
     }
   }

@@ -2,7 +2,7 @@ import clamp from 'lodash/clamp';
 import once from 'lodash/once';
 import type { Palate } from '../palate';
 import type { AdviceWine } from './adviceWine';
-import type { Opinion } from './opinions';
+import { NEUTRAL_RATING, type Opinion } from './opinions';
 import {
   BASE_RATING,
   blendCommunityAverage,
@@ -22,6 +22,8 @@ const NOISE_VARIANCE = 0.3;
 const STYLE_WEIGHT = { initial: 0.3, perOpinion: 0.07 };
 /** A learned liking of this many stars counts by half. */
 const HALF_SHRUNK_LIKING = 0.4;
+/** This many ratings against the quiz halve its weight for wines like them. */
+const QUIZ_HALVING_COUNT = 1.5;
 const OWN_RATING_WEIGHT = 0.85;
 
 export interface MemberTaste {
@@ -39,25 +41,35 @@ export interface MemberModel extends MemberTaste {
   findOpinion(wine: AdviceWine): Opinion | undefined;
   /** The opinions of the wines in the WineGroup with `groupKey`. */
   listGroupOpinions(groupKey: string): Opinion[];
+  /** From 1, down toward 0 as ratings of wines like `wine` contradict the quiz. */
+  getQuizWeight(wine: AdviceWine): number;
   /** The stars, from 1 to 5 and unrounded, that the member is expected to give `wine`. */
   predictRating(wine: AdviceWine): number;
 }
 
-function indexByGroup(opinions: readonly Opinion[]): Map<string, Opinion[]> {
-  const opinionsByGroup = new Map<string, Opinion[]>();
+interface GroupExperience {
+  opinions: Opinion[];
+  /** Liked wines minus disliked ones. */
+  netLikeCount: number;
+}
+
+function indexByGroup(opinions: readonly Opinion[]): Map<string, GroupExperience> {
+  const experienceByGroup = new Map<string, GroupExperience>();
   for (const opinion of opinions) {
     for (const { key } of getWineTraits(opinion.wine).groups) {
-      const groupOpinions = opinionsByGroup.get(key) ?? [];
-      groupOpinions.push(opinion);
-      opinionsByGroup.set(key, groupOpinions);
+      const experience = experienceByGroup.get(key) ?? { opinions: [], netLikeCount: 0 };
+      experience.opinions.push(opinion);
+      experience.netLikeCount += Math.sign(opinion.rating - NEUTRAL_RATING);
+      experienceByGroup.set(key, experience);
     }
   }
-  return opinionsByGroup;
+  return experienceByGroup;
 }
 
 /** A slight learned liking is mostly noise and shrinks toward 0. A strong one stays almost whole. */
 function shrinkLiking(liking: number): number {
-  return liking ** 3 / (liking ** 2 + HALF_SHRUNK_LIKING ** 2);
+  const square = liking * liking;
+  return (liking * square) / (square + HALF_SHRUNK_LIKING ** 2);
 }
 
 /** The regression is fitted on first use, so a model that no screen reads costs little. */
@@ -67,23 +79,43 @@ export function createMemberModel(taste: MemberTaste): MemberModel {
   const opinions = taste.opinions.slice(0, MAX_LEARNED_OPINIONS);
   const tasteLimits = listTasteLimits(opinions);
   const styleWeight = Math.min(1, STYLE_WEIGHT.initial + STYLE_WEIGHT.perOpinion * opinions.length);
-
-  const calculatePrior = (wine: AdviceWine) =>
-    BASE_RATING +
-    blendCommunityAverage(wine, styleWeight * calculateStyleOffset(wine)) +
-    (palate ? calculateQuizOffset(palate, wine) : 0) -
-    calculateLimitPenalty(tasteLimits, wine);
-  const getResidualModel = once(() =>
-    fitRidgeRegression(
-      opinions.map(({ wine, rating }) => ({
-        features: getWineTraits(wine).features,
-        target: rating - calculatePrior(wine),
-      })),
-      NOISE_VARIANCE,
-    ),
-  );
-  const getOpinionsByGroup = once(() => indexByGroup(opinions));
+  const getExperienceByGroup = once(() => indexByGroup(opinions));
   const findOpinion = (wine: AdviceWine) => opinionsByWineId.get(wine.id ?? '');
+  const getQuizOffset = (wine: AdviceWine) => (palate ? calculateQuizOffset(palate, wine) : 0);
+
+  function getQuizWeight(wine: AdviceWine, quizOffset = getQuizOffset(wine)): number {
+    const netLikeCount =
+      getExperienceByGroup().get(getWineTraits(wine).tasteGroup.key)?.netLikeCount ?? 0;
+    const contradictionCount = Math.max(0, -Math.sign(quizOffset) * netLikeCount);
+    return 1 / (1 + contradictionCount / QUIZ_HALVING_COUNT);
+  }
+
+  function calculatePrior(wine: AdviceWine): number {
+    const quizOffset = getQuizOffset(wine);
+    return (
+      BASE_RATING +
+      blendCommunityAverage(wine, styleWeight * calculateStyleOffset(wine)) +
+      getQuizWeight(wine, quizOffset) * quizOffset -
+      calculateLimitPenalty(tasteLimits, wine)
+    );
+  }
+
+  const getResidualModel = once(() => {
+    const samples = opinions.map(({ wine, rating }) => ({
+      features: getWineTraits(wine).features,
+      target: rating - calculatePrior(wine),
+    }));
+    const predictResidual = fitRidgeRegression(samples, NOISE_VARIANCE);
+    return { predictResidual, memberBias: predictResidual([MEMBER_FEATURE]) };
+  });
+
+  function predictRating(wine: AdviceWine): number {
+    const { predictResidual, memberBias } = getResidualModel();
+    const liking = predictResidual(getWineTraits(wine).features) - memberBias;
+    const estimate = calculatePrior(wine) + memberBias + shrinkLiking(liking);
+    const ownRating = findOpinion(wine)?.rating ?? estimate;
+    return clamp(estimate + OWN_RATING_WEIGHT * (ownRating - estimate), 1, 5);
+  }
 
   return {
     palate,
@@ -92,19 +124,8 @@ export function createMemberModel(taste: MemberTaste): MemberModel {
     tasteLimits,
     styleWeight,
     findOpinion,
-    listGroupOpinions: groupKey => getOpinionsByGroup().get(groupKey) ?? [],
-    predictRating(wine) {
-      const predictResidual = getResidualModel();
-      const memberBias = predictResidual([MEMBER_FEATURE]);
-      const liking = predictResidual(getWineTraits(wine).features) - memberBias;
-      const estimate = calculatePrior(wine) + memberBias + shrinkLiking(liking);
-      const ownRating = findOpinion(wine)?.rating ?? estimate;
-      return clamp(estimate + OWN_RATING_WEIGHT * (ownRating - estimate), 1, 5);
-    },
+    listGroupOpinions: groupKey => getExperienceByGroup().get(groupKey)?.opinions ?? [],
+    getQuizWeight,
+    predictRating,
   };
-}
-
-/** False for someone with no quiz result, rating or favorite. They get the quiz, not a verdict. */
-export function hasKnownTaste({ palate, opinions }: MemberTaste): boolean {
-  return palate !== null || opinions.length > 0;
 }

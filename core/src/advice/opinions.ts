@@ -2,9 +2,10 @@ import type { WineSummary } from '../wine';
 import type { AdviceWine } from './adviceWine';
 import { MAX_DISLIKED_RATING, type DislikeReason } from './dislikeReasons';
 
+export const NEUTRAL_RATING = 3;
 export const MIN_LIKED_RATING = 4;
 /** The rating that stands for a favorite without stars. */
-export const FAVORITE_RATING = 4.7;
+const FAVORITE_RATING = 4.7;
 
 export type IdentifiedWine = AdviceWine & Pick<WineSummary, 'id' | 'wineryName'>;
 

@@ -19,8 +19,10 @@ const STYLE_PRIOR_REVIEW_COUNT = 3;
 const QUIZ_OFFSETS = {
   exactTaste: 0.65,
   perTasteDistance: -0.28,
+  /** Sweet wines range from Asti to Port, and someone with a sweet palate forgives their weight. */
+  perSweetTasteDistance: -0.17,
   otherType: -0.35,
-  signatureGrape: 0.15,
+  signatureGrape: 0.25,
   minimum: -1.25,
 };
 
@@ -55,16 +57,25 @@ export function matchesQuizType(palate: Palate, wine: AdviceWine): boolean {
     : wine.type === PALATE_STYLES[palate.wineType].type && !isSweetWine(wine);
 }
 
+export function hasSignatureGrape(palate: Palate, wine: AdviceWine): boolean {
+  return PALATE_STYLES[palate.wineType].signatureGrapes.includes(getWineTraits(wine).mainGrape);
+}
+
 /** Uses the taste before drift, because the drifted taste averages separate loves. */
 export function calculateQuizOffset(palate: Palate, wine: AdviceWine): number {
-  const { signatureGrapes } = PALATE_STYLES[palate.wineType];
-  const grapeOffset = signatureGrapes.includes(getWineTraits(wine).mainGrape)
-    ? QUIZ_OFFSETS.signatureGrape
-    : 0;
-  return Math.max(
-    QUIZ_OFFSETS.minimum,
-    QUIZ_OFFSETS.exactTaste +
-      QUIZ_OFFSETS.perTasteDistance * calculateTasteDistance(palate.quizTaste ?? palate, wine) +
-      (matchesQuizType(palate, wine) ? grapeOffset : QUIZ_OFFSETS.otherType),
-  );
+  const {
+    exactTaste,
+    perTasteDistance,
+    perSweetTasteDistance,
+    otherType,
+    signatureGrape,
+    minimum,
+  } = QUIZ_OFFSETS;
+  const distance = calculateTasteDistance(palate.quizTaste ?? palate, wine);
+  if (!matchesQuizType(palate, wine)) {
+    return Math.max(minimum, exactTaste + perTasteDistance * distance + otherType);
+  }
+  const slope = palate.wineType === 'sweet' ? perSweetTasteDistance : perTasteDistance;
+  const grapeOffset = hasSignatureGrape(palate, wine) ? signatureGrape : 0;
+  return Math.max(minimum, exactTaste + slope * distance + grapeOffset);
 }

@@ -48,7 +48,7 @@ export function scoreWine(
 ): number {
   return (
     model.predictRating(wine) -
-    PRICE_HANDICAP * model.styleWeight * calculatePriceOffset(wine) +
+    PRICE_HANDICAP * model.styleWeight * Math.max(0, calculatePriceOffset(wine)) +
     WEIGHTS.perFitPoint * (pairingFit ?? 0)
   );
 }

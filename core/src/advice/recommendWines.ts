@@ -1,4 +1,5 @@
 import orderBy from 'lodash/orderBy';
+import type { WineStyle } from '../knowledge/styles';
 import type { Palate } from '../palate';
 import { compareByRating } from '../ratings';
 import { calculateMatchScore } from '../taste';
@@ -10,21 +11,35 @@ import { judgeWine, MIN_EXPECTED_RATINGS } from './judgeWine';
 import { listSeparateLoves } from './loves';
 import type { MemberModel } from './memberModel';
 import { MIN_LIKED_RATING, type Opinion } from './opinions';
-import { matchesQuizType } from './priorRating';
+import { hasSignatureGrape, matchesQuizType } from './priorRating';
 import { scoreWine } from './rankWines';
 import { selectVariedWines } from './selectVariedWines';
 import { areSimilar, calculateSimilarity } from './similarWines';
-import { interleaveLists } from './styleJourney';
+import { interleaveLists, sortByScore } from './wineLists';
 import { getStyleNoun, getWineTraits } from './wineTraits';
 
-const PICK_LIMITS = { count: 12, maxPerStyle: 2, maxPerGrape: 4 };
+const PICK_LIMITS = { count: 12, maxPerStyle: 2, maxPerGrape: 4, maxPerCountry: 5 };
 const RAIL_LIMITS = { count: 5, maxPerStyle: 1, maxPerGrape: 3 };
 const STRETCH_LIMITS = { count: 1, maxPerStyle: 1, maxPerGrape: 1 };
 const MAX_RAIL_COUNT = 2;
 const MAX_LOVES_IN_PICKS = 4;
+/** A wine near a love is offered only if it is expected to please too. */
+const MIN_NEAR_LOVE_RATING = 3.6;
+/** More than a screen shows, because some are skipped for their winery. */
+const MAX_CANDIDATES_PER_STYLE = 5;
 
-function sortByScore(wines: WineSummary[], getScore: (wine: WineSummary) => number) {
-  return orderBy(wines, [getScore, 'id'], ['desc', 'asc']);
+/** The best few wines of each style, best first. */
+function rankCandidates(
+  wines: WineSummary[],
+  getScore: (wine: WineSummary) => number,
+): WineSummary[] {
+  const countsByStyle = new Map<WineStyle, number>();
+  return sortByScore(wines, getScore).filter(wine => {
+    const { style } = getWineTraits(wine);
+    const count = (countsByStyle.get(style) ?? 0) + 1;
+    countsByStyle.set(style, count);
+    return count <= MAX_CANDIDATES_PER_STYLE;
+  });
 }
 
 function sortByMatch(palate: Palate, wines: WineSummary[]): WineSummary[] {
@@ -36,9 +51,19 @@ function sortByMatch(palate: Palate, wines: WineSummary[]): WineSummary[] {
 }
 
 function rankNearLove(model: MemberModel, love: Opinion, wines: WineSummary[]): WineSummary[] {
-  return sortByScore(
+  return rankCandidates(
     wines.filter(wine => areSimilar(love.wine, wine)),
     wine => scoreWine(model, wine) + calculateSimilarity(love.wine, wine),
+  ).filter(wine => model.predictRating(wine) >= MIN_NEAR_LOVE_RATING);
+}
+
+/** Leaves out the styles that surprise people, unless their grape is what the quiz asked for. */
+function rankForQuiz(model: MemberModel, palate: Palate, wines: WineSummary[]): WineSummary[] {
+  const isSafeChoice = (wine: WineSummary) =>
+    getWineTraits(wine).style.warning === null || hasSignatureGrape(palate, wine);
+  return rankCandidates(
+    wines.filter(wine => matchesQuizType(palate, wine) && isSafeChoice(wine)),
+    wine => scoreWine(model, wine),
   );
 }
 
@@ -59,7 +84,7 @@ function selectPicks(
   return sortByMatch(palate, selectVariedWines(model, rankedWines, { ...PICK_LIMITS, shownWines }));
 }
 
-/** A wine of a grape that is new to the member, in a style that follows from a recommended one. */
+/** An untried style that follows from a recommended one, of a new grape if there is one. */
 function selectStretch(
   model: MemberModel,
   rankedWines: WineSummary[],
@@ -68,20 +93,31 @@ function selectStretch(
   const knownWines = [...shownWines, ...model.opinions.map(({ wine }) => wine)];
   const knownGrapes = new Set(knownWines.map(wine => getWineTraits(wine).mainGrape));
   const knownStyles = new Set(knownWines.map(wine => getWineTraits(wine).style));
-  const findOrigin = (wine: WineSummary) =>
-    shownWines.find(origin =>
-      getWineTraits(origin).style.nextStyleIds.includes(getWineTraits(wine).style.id),
+  const steps = rankedWines.flatMap(wine => {
+    const { style, mainGrape } = getWineTraits(wine);
+    const origin = shownWines.find(shown =>
+      getWineTraits(shown).style.nextStyleIds.includes(style.id),
     );
-  const candidates = orderBy(
-    rankedWines.filter(wine => !knownStyles.has(getWineTraits(wine).style) && findOrigin(wine)),
-    wine => knownGrapes.has(getWineTraits(wine).mainGrape),
+    return origin && !knownStyles.has(style)
+      ? [
+          {
+            wine,
+            origin,
+            gap: describeLargestGap(origin, wine),
+            isKnownGrape: knownGrapes.has(mainGrape),
+          },
+        ]
+      : [];
+  });
+  const candidates = orderBy(steps, ['isKnownGrape', ({ gap }) => gap === null]).map(
+    ({ wine }) => wine,
   );
-  const [wine] = selectVariedWines(model, candidates, { ...STRETCH_LIMITS, shownWines });
-  const origin = wine && findOrigin(wine);
-  if (!origin) {
+  const [selectedWine] = selectVariedWines(model, candidates, { ...STRETCH_LIMITS, shownWines });
+  const step = steps.find(({ wine }) => wine === selectedWine);
+  if (!step) {
     return null;
   }
-  const gap = describeLargestGap(origin, wine);
+  const { wine, origin, gap } = step;
   const comparison = gap ? `${gap} than` : 'a close neighbor of';
   const [style, originStyle] = [wine, origin].map(item => getWineTraits(item).style);
   return {
@@ -113,11 +149,7 @@ export function recommendWines(
     return { picks: [], loveRails, stretch: null };
   }
 
-  const quizRanking = sortByScore(
-    wines.filter(wine => matchesQuizType(palate, wine)),
-    wine => scoreWine(model, wine),
-  );
-  const rankings = [quizRanking, ...loveRankings];
+  const rankings = [...loveRankings, rankForQuiz(model, palate, wines)];
   const picks = selectPicks(model, palate, rankings, shownWines);
   const stretch = selectStretch(model, interleaveLists(rankings), [...shownWines, ...picks]);
   return { picks, loveRails, stretch };

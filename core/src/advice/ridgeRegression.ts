@@ -11,7 +11,7 @@ interface Sample {
   target: number;
 }
 
-const PASS_COUNT = 20;
+const PASS_COUNT = 12;
 
 /** Fits a sparse linear model by dual coordinate descent. Returns its prediction function. */
 export function fitRidgeRegression(
@@ -32,7 +32,10 @@ export function fitRidgeRegression(
 
   for (let pass = 0; pass < PASS_COUNT; pass++) {
     for (const row of rows) {
-      const prediction = sumBy(row.terms, term => term.coefficient.value * term.value);
+      const prediction = row.terms.reduce(
+        (sum, term) => sum + term.coefficient.value * term.value,
+        0,
+      );
       const step = (row.target - prediction - noiseVariance * row.dualValue) / row.variance;
       row.dualValue += step;
       for (const term of row.terms) {
@@ -41,5 +44,5 @@ export function fitRidgeRegression(
     }
   }
   return features =>
-    sumBy(features, ({ key, value }) => (coefficients.get(key)?.value ?? 0) * value);
+    features.reduce((sum, { key, value }) => sum + (coefficients.get(key)?.value ?? 0) * value, 0);
 }

@@ -1,5 +1,5 @@
 import type { WineSummary } from '../wine';
-import { hasDislikedStyle } from './candidates';
+import { isDisliked } from './candidates';
 import { judgeWine } from './judgeWine';
 import type { MemberModel } from './memberModel';
 import { getWineTraits } from './wineTraits';
@@ -12,15 +12,16 @@ interface SelectionOptions {
   /** Limits within this list. */
   maxPerStyle: number;
   maxPerGrape: number;
+  maxPerCountry?: number;
   /** The wines of the screen's other lists. */
   shownWines?: readonly WineSummary[];
 }
 
-/** Takes wines in order, skipping disliked ones and repeats of a winery, style or grape. */
+/** Takes wines in order, skipping disliked ones and repeats of a winery, style, grape or country. */
 export function selectVariedWines(
   model: MemberModel,
   rankedWines: readonly WineSummary[],
-  { count, maxPerStyle, maxPerGrape, shownWines = [] }: SelectionOptions,
+  { count, maxPerStyle, maxPerGrape, maxPerCountry = count, shownWines = [] }: SelectionOptions,
 ): WineSummary[] {
   const selection: WineSummary[] = [];
 
@@ -33,6 +34,8 @@ export function selectVariedWines(
       styleCount < maxPerStyle &&
       styleCount + shownWines.filter(hasSameStyle).length < MAX_WINES_PER_STYLE &&
       (mainGrape === '' || selection.filter(hasSameGrape).length < maxPerGrape) &&
+      (wine.country === '' ||
+        selection.filter(other => other.country === wine.country).length < maxPerCountry) &&
       !selection.some(other => other.wineryName === wine.wineryName) &&
       !shownWines.includes(wine)
     );
@@ -42,11 +45,7 @@ export function selectVariedWines(
     if (selection.length === count) {
       break;
     }
-    if (
-      addsVariety(wine) &&
-      !hasDislikedStyle(model, wine) &&
-      judgeWine(model, wine).grade !== 'low'
-    ) {
+    if (addsVariety(wine) && !isDisliked(model, wine) && judgeWine(model, wine).grade !== 'low') {
       selection.push(wine);
     }
   }

@@ -1,8 +1,8 @@
-import orderBy from 'lodash/orderBy';
 import uniqBy from 'lodash/uniqBy';
 import type { WineSummary } from '../wine';
 import { calculateTasteDistance, type AdviceWine } from './adviceWine';
 import { getPriceBandIndex, getWinePrice } from './price';
+import { sortByScore } from './wineLists';
 import { getWineTraits } from './wineTraits';
 
 const SIMILAR_WINE_COUNT = 6;
@@ -34,11 +34,12 @@ export function areSimilar(first: AdviceWine, second: AdviceWine): boolean {
 export function calculateSimilarity(reference: AdviceWine, wine: AdviceWine): number {
   const { style, mainGrape } = getWineTraits(reference);
   const traits = getWineTraits(wine);
-  const relatedStyleIds = [...style.path.slice(0, -1), ...style.nextStyleIds];
+  const isRelated = traits.style.path
+    .slice(0, -1)
+    .some(id => style.path.includes(id) || style.nextStyleIds.includes(id));
   return (
     SIMILARITY_WEIGHTS.style * Number(style === traits.style) +
-    SIMILARITY_WEIGHTS.relatedStyle *
-      Number(traits.style.path.some(id => relatedStyleIds.includes(id))) +
+    SIMILARITY_WEIGHTS.relatedStyle * Number(isRelated) +
     SIMILARITY_WEIGHTS.grape * Number(mainGrape !== '' && mainGrape === traits.mainGrape) +
     SIMILARITY_WEIGHTS.country * Number(reference.country === wine.country) -
     calculateTasteDistance(reference, wine) / MAX_SIMILAR_TASTE_DISTANCE
@@ -59,8 +60,7 @@ export function findSimilarWines<Wine extends WineSummary>(
     const scoreCandidate = (wine: Wine) =>
       calculateSimilarity(reference, wine) -
       PENALTY_PER_LOG_PRICE * Math.abs(Math.log(getWinePrice(wine).usd / idealPrice));
-    const rankedWines = orderBy(wines, [scoreCandidate, 'id'], ['desc', 'asc']);
-    return uniqBy(rankedWines, 'wineryName').slice(0, count);
+    return uniqBy(sortByScore(wines, scoreCandidate), 'wineryName').slice(0, count);
   }
   function isCheaper(wine: Wine): boolean {
     const { usd } = getWinePrice(wine);

@@ -3,17 +3,17 @@ import meanBy from 'lodash/meanBy';
 import memoize from 'lodash/memoize';
 import orderBy from 'lodash/orderBy';
 import uniqBy from 'lodash/uniqBy';
-import zip from 'lodash/zip';
 import { listStyles, requireStyle, type WineStyle } from '../knowledge/styles';
 import { PALATE_STYLES } from '../quiz/palateStyles';
 import { createStyleWine } from './adviceWine';
 import { getPriceLimitUsd } from './budget';
-import { hasDislikedStyle } from './candidates';
+import { isDisliked } from './candidates';
 import { gradeStars, type Grade } from './evidence';
 import { judgeWine } from './judgeWine';
 import { listSeparateLoves } from './loves';
 import type { MemberModel } from './memberModel';
 import { scoreWine } from './rankWines';
+import { interleaveLists, sortByScore } from './wineLists';
 import { getWineTraits } from './wineTraits';
 
 export interface TriedStyle {
@@ -44,11 +44,6 @@ export function listTriedStyles(model: MemberModel): TriedStyle[] {
   return orderBy(triedStyles, ['averageRating', 'wineCount'], ['desc', 'desc']);
 }
 
-/** Takes the first item of each list, then the second of each, and so on. */
-export function interleaveLists<Item>(lists: Item[][]): Item[] {
-  return zip(...lists).flatMap(items => items.filter(item => item !== undefined));
-}
-
 /** Untried, affordable styles: first those that follow from each love, then those that suit the quiz. */
 export function suggestNextStyles(model: MemberModel, count: number): StyleSuggestion[] {
   const priceLimit = getPriceLimitUsd(model);
@@ -64,7 +59,7 @@ export function suggestNextStyles(model: MemberModel, count: number): StyleSugge
     : Object.values(PALATE_STYLES);
   const otherStyles = [
     ...interleaveLists(palateStyles.map(({ styleIds }) => styleIds)).map(requireStyle),
-    ...orderBy(listStyles(), style => scoreWine(model, getTypicalWine(style)), 'desc'),
+    ...sortByScore(listStyles(), style => scoreWine(model, getTypicalWine(style))),
   ];
   const candidates = uniqBy<StyleSuggestion>(
     [
@@ -84,7 +79,7 @@ export function suggestNextStyles(model: MemberModel, count: number): StyleSugge
     const wine = getTypicalWine(candidate.style);
     if (
       suggestions.length < count &&
-      !hasDislikedStyle(model, wine) &&
+      !isDisliked(model, wine) &&
       judgeWine(model, wine).grade !== 'low'
     ) {
       suggestions.push(candidate);

@@ -58,5 +58,8 @@ export function calculateLimitExcess(
 
 /** In stars. */
 export function calculateLimitPenalty(limits: readonly TasteLimit[], wine: AdviceWine): number {
-  return MAX_PENALTY * Math.max(0, ...limits.map(limit => calculateLimitExcess(limit, wine)));
+  return (
+    MAX_PENALTY *
+    limits.reduce((excess, limit) => Math.max(excess, calculateLimitExcess(limit, wine)), 0)
+  );
 }

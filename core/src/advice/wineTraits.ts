@@ -27,10 +27,12 @@ export interface WineTraits {
   mainGrape: string;
   /** Narrowest first. */
   groups: WineGroup[];
+  /** The last of `groups`: all wines of this type and weight. */
+  tasteGroup: WineGroup;
   features: Feature[];
 }
 
-export const TYPE_NOUNS: Record<WineType, string> = {
+const TYPE_NOUNS: Record<WineType, string> = {
   red: 'red',
   white: 'white',
   rose: 'rosé',
@@ -41,7 +43,7 @@ export const TYPE_NOUNS: Record<WineType, string> = {
 
 /** The standard deviation, in stars, of one member's liking for each kind of trait. */
 const DEVIATIONS = {
-  member: 0.2,
+  member: 0.13,
   family: 0.14,
   style: 0.35,
   parentStyle: 0.22,
@@ -125,7 +127,13 @@ export const getWineTraits = memoize((wine: AdviceWine): WineTraits => {
     const key = `${tasteNoun}:country:${country}`;
     groups.push({ kind: 'countryAndTaste', key, noun: tasteNoun, origin: country });
   }
-  groups.push({ kind: 'taste', key: `taste:${tasteNoun}`, noun: tasteNoun, origin: '' });
+  const tasteGroup: WineGroup = {
+    kind: 'taste',
+    key: `taste:${tasteNoun}`,
+    noun: tasteNoun,
+    origin: '',
+  };
+  groups.push(tasteGroup);
 
   // Only red wines vary in tannin.
   const structureAxis = type === 'red' ? 'tannin' : 'acidity';
@@ -136,6 +144,6 @@ export const getWineTraits = memoize((wine: AdviceWine): WineTraits => {
     ...listLevelFeatures(family, 'body', wine.body),
     ...listLevelFeatures(family, structureAxis, wine[structureAxis]),
   ];
-  return { style, family, mainGrape: grape.name, groups, features };
+  return { style, family, mainGrape: grape.name, groups, tasteGroup, features };
 });
 getWineTraits.cache = new WeakMap();

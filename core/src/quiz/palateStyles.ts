@@ -4,6 +4,8 @@ import type { WineType } from '../wine';
 
 interface PalateStyle {
   label: string;
+  /** Completes "you lean toward …". */
+  pluralNoun: string;
   description: string;
   /** What to say to a shop assistant or a waiter. */
   shopSentence: string;
@@ -19,6 +21,7 @@ interface PalateStyle {
 export const PALATE_STYLES: Record<PalateType, PalateStyle> = {
   crisp_white: {
     label: 'Crisp white',
+    pluralNoun: 'crisp whites',
     description: 'You like it cold, clean and zesty, like a squeeze of lemon.',
     shopSentence: 'I like dry, crisp whites, something like a Sauvignon Blanc or an Albariño.',
     type: 'white',
@@ -28,6 +31,7 @@ export const PALATE_STYLES: Record<PalateType, PalateStyle> = {
   },
   aromatic_white: {
     label: 'Aromatic white',
+    pluralNoun: 'aromatic whites',
     description: 'You like ripe fruit, a flowery scent and a soft, rounded feel.',
     shopSentence: 'I like fragrant, fruity whites, something like a Viognier or a Gewürztraminer.',
     type: 'white',
@@ -37,6 +41,7 @@ export const PALATE_STYLES: Record<PalateType, PalateStyle> = {
   },
   light_red: {
     label: 'Light red',
+    pluralNoun: 'light reds',
     description: 'You like juicy red berries in a smooth wine that never feels heavy.',
     shopSentence: 'I like light, smooth reds, something like a Pinot Noir or a Beaujolais.',
     type: 'red',
@@ -46,6 +51,7 @@ export const PALATE_STYLES: Record<PalateType, PalateStyle> = {
   },
   bold_red: {
     label: 'Bold red',
+    pluralNoun: 'bold reds',
     description: 'You like dark fruit and deep flavors in a wine that fills the mouth.',
     shopSentence: 'I like full, dry reds, something like a Cabernet Sauvignon or a Malbec.',
     type: 'red',
@@ -55,16 +61,18 @@ export const PALATE_STYLES: Record<PalateType, PalateStyle> = {
   },
   sweet: {
     label: 'Sweet',
+    pluralNoun: 'sweet wines',
     description: 'You like honey and ripe fruit, with nothing bitter or sharp.',
     shopSentence:
       'I like sweet, fruity wines, something like a Moscato or a late-harvest Riesling.',
     type: 'dessert',
     typicalTaste: { sweetness: 4.1, acidity: 3.1, tannin: 1, body: 2.4 },
-    signatureGrapes: ['Muscat', 'Riesling'],
+    signatureGrapes: ['Muscat', 'Riesling', 'Brachetto', 'Sémillon'],
     styleIds: ['moscato-d-asti', 'moscato', 'riesling-spatlese', 'late-harvest'],
   },
   sparkling: {
     label: 'Sparkling',
+    pluralNoun: 'sparkling wines',
     description: 'You like lively bubbles in a wine that feels light and refreshing.',
     shopSentence: 'I like fresh, bubbly wines, something like a Prosecco or a Cava.',
     type: 'sparkling',
