@@ -1,4 +1,5 @@
 import sortBy from 'lodash/sortBy';
+import { TASTE_THRESHOLDS } from './knowledge/tasteThresholds';
 import { calculateMatchScore, TASTE_AXES, toTenths, type Taste, type TasteAxis } from './taste';
 import { describeTasteLevel, TASTE_VOCABULARY } from './tasteVocabulary';
 import { WINE_TYPE_LABELS, type WineType } from './wine';
@@ -83,11 +84,15 @@ export function describeLargestGap(reference: Taste, wine: TypedTaste): string |
 
 /** The two most marked tastes that `wine` shares with `reference`, as in "dry and full". Can be empty. */
 export function describeSharedTastes(reference: Taste, wine: TypedTaste): string {
-  const sharedGaps = measureTellingGaps(reference, wine).filter(gap => gap.size < NOTICEABLE_GAP);
+  const { offDry, mediumSweet } = TASTE_THRESHOLDS.sweetness;
+  const areBothSweet = Math.min(reference.sweetness, wine.sweetness) >= mediumSweet;
+  const sharedGaps = measureTellingGaps(reference, wine).filter(
+    ({ axis, size }) => size < NOTICEABLE_GAP || (axis === 'sweetness' && areBothSweet),
+  );
   // Most wines are dry, so that says least.
   return sortBy(
     sharedGaps,
-    ({ axis }) => axis === 'sweetness' && wine.sweetness < 2,
+    ({ axis }) => axis === 'sweetness' && wine.sweetness < offDry,
     ({ axis }) => -Math.abs(wine[axis] - 3),
   )
     .slice(0, 2)

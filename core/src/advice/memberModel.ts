@@ -24,6 +24,8 @@ const STYLE_WEIGHT = { initial: 0.3, perOpinion: 0.07 };
 const HALF_SHRUNK_LIKING = 0.4;
 /** This many ratings against the quiz halve its weight for wines like them. */
 const QUIZ_HALVING_COUNT = 1.5;
+/** This many opinions halve the quiz's bonus, so that proven loves come to outrank it. */
+const QUIZ_BONUS_HALVING_COUNT = 20;
 const OWN_RATING_WEIGHT = 0.85;
 
 export interface MemberTaste {
@@ -81,7 +83,11 @@ export function createMemberModel(taste: MemberTaste): MemberModel {
   const styleWeight = Math.min(1, STYLE_WEIGHT.initial + STYLE_WEIGHT.perOpinion * opinions.length);
   const getExperienceByGroup = once(() => indexByGroup(opinions));
   const findOpinion = (wine: AdviceWine) => opinionsByWineId.get(wine.id ?? '');
-  const getQuizOffset = (wine: AdviceWine) => (palate ? calculateQuizOffset(palate, wine) : 0);
+
+  function getQuizOffset(wine: AdviceWine): number {
+    const offset = palate ? calculateQuizOffset(palate, wine) : 0;
+    return offset > 0 ? offset / (1 + opinions.length / QUIZ_BONUS_HALVING_COUNT) : offset;
+  }
 
   function getQuizWeight(wine: AdviceWine, quizOffset = getQuizOffset(wine)): number {
     const netLikeCount =
@@ -128,4 +134,9 @@ export function createMemberModel(taste: MemberTaste): MemberModel {
     getQuizWeight,
     predictRating,
   };
+}
+
+/** False for someone with no quiz result, rating or favorite. They get the quiz, not a verdict. */
+export function hasKnownTaste({ palate, opinions }: MemberTaste): boolean {
+  return palate !== null || opinions.length > 0;
 }

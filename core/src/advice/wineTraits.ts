@@ -45,9 +45,9 @@ const TYPE_NOUNS: Record<WineType, string> = {
 const DEVIATIONS = {
   member: 0.13,
   family: 0.14,
-  style: 0.35,
+  style: 0.32,
   parentStyle: 0.22,
-  grape: 0.26,
+  grape: 0.3,
   region: 0.17,
   countryAndTaste: 0.2,
   taste: 0.1,
