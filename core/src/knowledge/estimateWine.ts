@@ -4,6 +4,7 @@ import type { WineType } from '../wine';
 import { removePercentage } from './blend';
 import { convertSugarToSweetness } from './estimateSweetness';
 import { estimateTaste } from './estimateTaste';
+import { findFamousRegion } from './famousRegion';
 import { listFlavors } from './flavors';
 import { identifyWine, type WineDescription, type WineIdentity } from './identifyWine';
 import { matchStyleId } from './matchStyle';
@@ -58,11 +59,25 @@ function listGrapeNames(wine: WineEstimateInput, { statedGrapes, regionStyle }: 
   return grapes.map(grape => grape.label);
 }
 
+/** A famous name stands for its region, unless the wine's origin, type or grape contradicts it. */
+function identifyWithFamousRegion(wine: WineDescription): WineIdentity {
+  const identity = identifyWine(wine);
+  if (identity.region || wine.region) {
+    return identity;
+  }
+  const region = findFamousRegion(`${wine.wineryName ?? ''} ${wine.name}`);
+  if (!region || (identity.country && identity.country.name !== region.country)) {
+    return identity;
+  }
+  const regionalIdentity = identifyWine({ ...wine, region: region.name });
+  return regionalIdentity.regionStyle ? regionalIdentity : identity;
+}
+
 /** Estimates what `wine` leaves out. A given type, region, grape, sugar level or taste is kept. */
 export function estimateWine(wine: WineEstimateInput): WineEstimate {
   const { sugarGramsPerLiter, knownTaste = {} } = wine;
   const abv = wine.abv && wine.abv >= MIN_ABV && wine.abv <= MAX_ABV ? wine.abv : undefined;
-  const identity = identifyWine({ ...wine, abv });
+  const identity = identifyWithFamousRegion({ ...wine, abv });
   const taste = estimateTaste(identity, abv);
   if (typeof sugarGramsPerLiter === 'number' && sugarGramsPerLiter >= 0) {
     taste.sweetness = convertSugarToSweetness(sugarGramsPerLiter);

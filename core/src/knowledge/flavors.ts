@@ -1,8 +1,8 @@
 import difference from 'lodash/difference';
 import uniq from 'lodash/uniq';
-import type { WineType } from '../wine';
 import type { WineIdentity } from './identifyWine';
 import type { WineColor } from './inferWineType';
+import { TASTE_THRESHOLDS } from './tasteThresholds';
 
 const MAX_FLAVOR_COUNT = 4;
 /** A term with this many flavors describes the whole wine, as "Tawny" does. */
@@ -15,24 +15,37 @@ const COLOR_FLAVORS: Record<WineColor, string[]> = {
   rose: ['strawberry', 'raspberry', 'watermelon'],
 };
 
-/** These replace all but the first flavor of the grapes. */
-const TYPE_FLAVORS: Partial<Record<WineType, string[]>> = {
-  dessert: ['honey', 'candied fruit'],
-  fortified: ['raisin', 'caramel'],
+/** Sugar turns fresh fruit into these. They follow the first flavor of the grapes, if any. */
+const SWEET_FLAVORS: Record<WineColor, string[]> = {
+  red: ['blackberry jam', 'raisin', 'chocolate'],
+  white: ['apricot', 'honey', 'candied fruit'],
+  rose: ['strawberry', 'raspberry', 'candied fruit'],
 };
 
-function listGrapeFlavors({ blend, color }: WineIdentity): string[] {
-  const flavors = blend.flatMap(({ grape }) => (grape.color === color ? grape.flavors : []));
-  return flavors.length > 0 ? flavors : COLOR_FLAVORS[color];
+function isSweetWine({ styleType, color, sweetnessTerm }: WineIdentity): boolean {
+  const labelSweetness = sweetnessTerm?.stillSweetness ?? 1;
+  return (
+    styleType === 'dessert' ||
+    styleType === 'fortified' ||
+    (color !== 'red' && labelSweetness >= TASTE_THRESHOLDS.sweetness.mediumSweet)
+  );
 }
 
-function listBaseFlavors(identity: WineIdentity, type: WineType): string[] {
-  if (identity.regionStyle?.flavors.length) {
-    return identity.regionStyle.flavors;
+function listBaseFlavors(identity: WineIdentity): string[] {
+  const { regionStyle, blend, color } = identity;
+  if (regionStyle?.flavors.length) {
+    return regionStyle.flavors;
   }
-  const grapeFlavors = listGrapeFlavors(identity);
-  const typeFlavors = TYPE_FLAVORS[type];
-  return uniq(typeFlavors ? [...grapeFlavors.slice(0, 1), ...typeFlavors] : grapeFlavors);
+  const grapeFlavors = uniq(
+    blend.flatMap(({ grape }) => (grape.color === color ? grape.flavors : [])),
+  );
+  if (isSweetWine(identity)) {
+    return uniq([...grapeFlavors.slice(0, 1), ...SWEET_FLAVORS[color]]).slice(
+      0,
+      COMPLETE_FLAVOR_COUNT,
+    );
+  }
+  return grapeFlavors.length > 0 ? grapeFlavors : COLOR_FLAVORS[color];
 }
 
 /** Returns up to four typical flavors: those of the region or grapes, then those of the winemaking. */
@@ -47,7 +60,7 @@ export function listFlavors(identity: WineIdentity): string[] {
   }
   const isUnoaked = styleTerms.some(term => term.name === 'Unoaked');
   const baseFlavors = difference(
-    listBaseFlavors(identity, styleType),
+    listBaseFlavors(identity),
     termFlavors,
     isUnoaked ? OAK_FLAVORS : [],
   );

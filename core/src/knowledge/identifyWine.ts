@@ -157,7 +157,9 @@ export function identifyWine(wine: WineDescription): WineIdentity {
     country,
     region,
     statedBlend,
-    namedGrapes: mainGrape ? terms.grapes : [],
+    namedGrapes: terms.grapes.filter(({ name }) =>
+      statedBlend.some(part => part.grape.name === name),
+    ),
     sweetnessTerm: maxBy(terms.sweetnessTerms, term => term.tokens.length),
     styleTerms: terms.styleTerms,
   });

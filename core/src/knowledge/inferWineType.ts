@@ -2,6 +2,7 @@ import type { WineType } from '../wine';
 import type { WineTerms } from './findWineTerms';
 import type { Grape } from './grapes';
 import { isStyleCompatible, type Region } from './regions';
+import { TASTE_THRESHOLDS } from './tasteThresholds';
 
 export type WineColor = 'red' | 'white' | 'rose';
 
@@ -41,6 +42,12 @@ function inferRegionType({ terms, mainGrape, region, givenType }: TypeEvidence) 
   const types = (region?.styles ?? [])
     .filter(style => isStyleCompatible(style, mainGrape))
     .map(({ type, usualGrapes }) => (isDry && type === 'dessert' ? usualGrapes[0]?.color : type));
+  const isSweet = terms.sweetnessTerms.some(
+    term => term.stillSweetness >= TASTE_THRESHOLDS.sweetness.sweet,
+  );
+  if (isSweet && types.includes('dessert')) {
+    return 'dessert';
+  }
   const statedType = givenType ?? findNamedColor(terms, mainGrape);
   return types.find(type => type === statedType) ?? types[0];
 }

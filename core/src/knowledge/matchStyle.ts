@@ -1,9 +1,11 @@
+import compact from 'lodash/compact';
+import uniq from 'lodash/uniq';
 import type { WineType } from '../wine';
 import type { Grape } from './grapes';
 import type { WineIdentity } from './identifyWine';
 import { isWineColor } from './inferWineType';
 import { isStyleCompatible, listNearestStyles } from './regions';
-import { listStyleRules, type StyleRule } from './styleRules';
+import { listCandidateRules, type StyleRule } from './styleRules';
 import { TASTE_THRESHOLDS } from './tasteThresholds';
 
 /** The style of a wine about which only the type is known. */
@@ -21,18 +23,23 @@ const SPECIFICITY = {
   priority: 1000,
   region: 100,
   regionLevel: 10,
-  /** Less than a level, so that Sancerre outranks Loire Sauvignon Blanc. */
+  /** Together less than a level, so that Bolgheri outranks Tuscan Cabernet. */
   grapeInRegion: 5,
+  blendInRegion: 2,
   grape: 50,
   /** Shiraz outranks Syrah for a wine that is labelled Shiraz. */
   grapeSynonym: 51,
   labelTerm: 40,
   colorOrSweetness: 35,
-  area: 15,
+  /** More than a country and a blend together. */
+  area: 23,
   areaLevel: 1,
   blend: 12,
   country: 10,
 };
+
+const MIN_EVEN_BLEND_SIZE = 3;
+const MIN_VARIETAL_SHARE = 0.75;
 
 /** The values of one wine that rules compare, computed once for all rules. */
 interface StyleEvidence {
@@ -41,6 +48,8 @@ interface StyleEvidence {
   mainGrape?: Grape;
   /** Empty for a wine that is sold under the name of one grape. */
   otherGrapes: string[];
+  /** True for a blend that no grape dominates, which must not take the style of its first grape. */
+  isEvenBlend: boolean;
   /** False when grapes are stated and the region is known for none of them. */
   hasRegionalGrapes: boolean;
   sweetness: number;
@@ -55,6 +64,17 @@ function hasRegionalGrapes({ region, styleType }: WineIdentity, grapes: Grape[])
   return grapes.some(grape => styles.some(style => isStyleCompatible(style, grape)));
 }
 
+function isEvenBlend({ blend, statedGrapes, namedGrapes, regionStyle }: WineIdentity): boolean {
+  const mainPart = blend.at(0);
+  return (
+    mainPart !== undefined &&
+    namedGrapes.length !== 1 &&
+    statedGrapes.length >= MIN_EVEN_BLEND_SIZE &&
+    mainPart.share < MIN_VARIETAL_SHARE &&
+    regionStyle?.certainGrapes[0]?.name !== mainPart.grape.name
+  );
+}
+
 function collectEvidence(identity: WineIdentity, sweetness: number): StyleEvidence {
   const { region, regionStyle, statedGrapes, namedGrapes } = identity;
   const grapes = namedGrapes.length > 0 ? namedGrapes : statedGrapes;
@@ -63,6 +83,7 @@ function collectEvidence(identity: WineIdentity, sweetness: number): StyleEviden
     regionPath: region?.path ?? [],
     mainGrape: grapes[0] ?? regionStyle?.certainGrapes[0],
     otherGrapes: grapes.slice(1).map(grape => grape.name),
+    isEvenBlend: isEvenBlend(identity),
     hasRegionalGrapes: hasRegionalGrapes(identity, grapes),
     sweetness,
   };
@@ -78,8 +99,11 @@ function matchesMainGrape({ grapes, isGrapeOptional }: StyleRule, grape?: Grape)
   return grape ? grapes.includes(grape.name) || grapes.includes(grape.label) : isGrapeOptional;
 }
 
-function matchesGrapes(rule: StyleRule, { mainGrape, otherGrapes }: StyleEvidence): boolean {
+function matchesGrapes(rule: StyleRule, evidence: StyleEvidence): boolean {
+  const { mainGrape, otherGrapes } = evidence;
+  const isVarietalRule = rule.grapes.length > 0 && !rule.isGrapeOptional && !rule.isBlend;
   return (
+    !(isVarietalRule && evidence.isEvenBlend) &&
     (rule.grapes.length === 0 || matchesMainGrape(rule, mainGrape)) &&
     (!rule.isBlend || otherGrapes.length > 0) &&
     (rule.blendedWith.length === 0 || rule.blendedWith.includes(otherGrapes[0] ?? ''))
@@ -124,11 +148,13 @@ function scoreOriginAndGrape(rule: StyleRule, evidence: StyleEvidence): number {
   const regionLevel = findRegionLevel(rule.regions, evidence.regionPath);
   if (regionLevel > 0 && (hasGrape || evidence.hasRegionalGrapes)) {
     const grapeScore = hasGrape ? SPECIFICITY.grapeInRegion : 0;
-    return SPECIFICITY.region + regionLevel * SPECIFICITY.regionLevel + grapeScore;
+    const blendScore = rule.isBlend ? SPECIFICITY.blendInRegion : 0;
+    return SPECIFICITY.region + regionLevel * SPECIFICITY.regionLevel + grapeScore + blendScore;
   }
   const areaLevel = regionLevel || findRegionLevel(rule.areas, evidence.regionPath);
   return (
     scoreGrape(rule, evidence) +
+    (rule.isBlend ? SPECIFICITY.blend : 0) +
     (areaLevel > 0 ? SPECIFICITY.area + areaLevel * SPECIFICITY.areaLevel : 0) +
     (rule.countries.length > 0 ? SPECIFICITY.country : 0)
   );
@@ -141,19 +167,22 @@ function scoreSpecificity(rule: StyleRule, evidence: StyleEvidence): number {
     (rule.terms.length > 0 ? SPECIFICITY.labelTerm : 0) +
     (rule.words.length > 0 ? SPECIFICITY.labelTerm : 0) +
     (rule.color ? SPECIFICITY.colorOrSweetness : 0) +
-    (rule.sweetness ? SPECIFICITY.colorOrSweetness : 0) +
-    (rule.isBlend ? SPECIFICITY.blend : 0)
+    (rule.sweetness ? SPECIFICITY.colorOrSweetness : 0)
   );
 }
 
-/** Returns the id of the style with the most specific matching rule; the earlier row wins a tie. */
+/** Returns the id of the style with the most specific matching rule. */
 export function matchStyleId(identity: WineIdentity, sweetness: number): string | null {
   if (!identity.styleType) {
     return null;
   }
   const evidence = collectEvidence(identity, sweetness);
+  const { regionPath, mainGrape } = evidence;
+  const names = uniq(
+    compact([...regionPath, mainGrape?.name, mainGrape?.label, identity.country?.name]),
+  );
   let best = { styleId: ROOT_STYLE_IDS[identity.styleType], specificity: 0 };
-  for (const rule of listStyleRules(identity.styleType)) {
+  for (const rule of listCandidateRules(identity.styleType, names)) {
     const isMatch =
       matchesGrapes(rule, evidence) &&
       matchesOrigin(rule, evidence) &&

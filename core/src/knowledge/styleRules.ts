@@ -1,4 +1,5 @@
-import groupBy from 'lodash/groupBy';
+import flatten from 'lodash/flatten';
+import memoize from 'lodash/memoize';
 import once from 'lodash/once';
 import type { WineType } from '../wine';
 import { parseListCell } from './tables/rows';
@@ -52,13 +53,30 @@ export function parseStyleRule(styleId: string, cell: StyleRuleCell): StyleRule 
   };
 }
 
-const getRulesByType = once(() =>
-  groupBy(
-    STYLE_ROWS.flatMap(row => row.rules.map(cell => parseStyleRule(row.id, cell))),
-    rule => getStyleType(getStyleRow(rule.styleId)),
-  ),
-);
+/** The key of the rules that need no particular place or grape. */
+const GENERAL_KEY = '';
 
-export function listStyleRules(type: WineType): StyleRule[] {
-  return getRulesByType()[type] ?? [];
+/** A wine can match `rule` only if it has one of these place or grape names. */
+function listRuleKeys(rule: StyleRule): string[] {
+  const requiredGrapes = rule.isGrapeOptional ? [] : rule.grapes;
+  const conditions = [rule.regions, rule.areas, requiredGrapes, rule.countries];
+  return conditions.find(names => names.length > 0) ?? [GENERAL_KEY];
+}
+
+const getRulesByKey = memoize((type: WineType) => {
+  const rulesByKey = new Map<string, StyleRule[]>();
+  for (const row of STYLE_ROWS.filter(candidate => getStyleType(candidate) === type)) {
+    for (const rule of row.rules.map(cell => parseStyleRule(row.id, cell))) {
+      listRuleKeys(rule).forEach(key =>
+        rulesByKey.set(key, [...(rulesByKey.get(key) ?? []), rule]),
+      );
+    }
+  }
+  return rulesByKey;
+});
+
+/** Returns the rules that a wine with these place and grape names can match, in the order of `names`. */
+export function listCandidateRules(type: WineType, names: string[]): StyleRule[] {
+  const rulesByKey = getRulesByKey(type);
+  return flatten([...names, GENERAL_KEY].map(key => rulesByKey.get(key) ?? []));
 }

@@ -30,15 +30,16 @@ const SWEETNESS_TERM_NAMES = { dry: 'Dry', offDry: 'Off-Dry', mediumSweet: 'Medi
 const getStyleTerms = once(listStyleTerms);
 const getSweetnessTerms = once(listSweetnessTerms);
 
-/** Returns the label term that brings `usualSweetness` into the range that `rule` requires. */
-function findSweetnessTerm({ sweetness }: StyleRule, usualSweetness: number) {
-  if (
-    !sweetness ||
-    (sweetness !== 'dry' && usualSweetness >= TASTE_THRESHOLDS.sweetness[sweetness])
-  ) {
-    return undefined;
+/** Returns the label term that `rule` names, or one that brings `usualSweetness` into its range. */
+function findSweetnessTerm({ sweetness, words }: StyleRule, usualSweetness: number) {
+  if (!sweetness) {
+    return getSweetnessTerms().find(term => term.name.toLowerCase() === words[0]);
   }
-  return getSweetnessTerms().find(term => term.name === SWEETNESS_TERM_NAMES[sweetness]);
+  const isSweetEnough =
+    sweetness !== 'dry' && usualSweetness >= TASTE_THRESHOLDS.sweetness[sweetness];
+  return isSweetEnough
+    ? undefined
+    : getSweetnessTerms().find(term => term.name === SWEETNESS_TERM_NAMES[sweetness]);
 }
 
 /** Reads the records by their canonical names, so the phrase index is not built. */
@@ -64,7 +65,7 @@ export function describeTypicalWine(type: WineType, rule: StyleRule): TypicalWin
   return {
     color: identity.color,
     taste: createTaste(axis => taste[axis]),
-    flavors: listFlavors(identity),
+    flavors: listFlavors({ ...identity, sweetnessTerm }),
     grapes: identity.blend.map(part => part.grape.label),
     region: regionNames.length === 1 ? (region?.name ?? '') : '',
     country: rule.countries.length > 1 ? '' : (country?.name ?? ''),

@@ -48,7 +48,7 @@ export const COUNTRY_ROWS: CountryRow[] = [
   ['Cyprus|Chypre|Zypern', 'hot'],
   ['Malta', 'hot'],
   ['Türkiye|Turquie|Türkei', 'warm'],
-  ['Lebanon|Liban|Libano|Libanon', 'hot'],
+  ['Lebanon|Lebanese|Liban|Libano|Libanon', 'hot'],
   ['Israel|Israeli', 'hot'],
   ['Morocco|Maroc|Marokko', 'hot'],
   ['Tunisia|Tunisie', 'hot'],

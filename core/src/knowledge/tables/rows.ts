@@ -17,7 +17,7 @@ export type CountryRow = [names: ListCell, climate: Climate];
 export type RegionStyleCell = [
   type: WineType,
   grapes: ListCell,
-  taste?: TasteCell,
+  taste?: TasteCell | null,
   flavors?: ListCell,
 ];
 

@@ -7,7 +7,7 @@ export const STYLE_TERM_ROWS: [names: string, group: StyleGroup, effect: StyleEf
   ['Roble|semi crianza', 'aging', { offset: { body: -0.2, tannin: -0.3 }, flavors: ['vanilla'] }],
   ['Crianza|criança', 'aging', { flavors: ['vanilla'] }],
   ['Reserva|riserva|reserve|reserva especial|special reserve|private reserve', 'aging', { offset: { body: 0.2, tannin: 0.2 } }],
-  ['Gran Reserva|grande reserva|grande réserve|grand reserve|gran riserva', 'aging', { offset: { body: 0.3, tannin: 0.3 } }],
+  ['Gran Reserva|grande reserva|grande réserve|grand reserve|gran riserva', 'aging', { offset: { body: 0.3, tannin: 0.3 }, flavors: ['toast'] }],
   ['Garrafeira', 'aging', { offset: { body: 0.3, tannin: 0.3 } }],
   ['Gran Selezione', 'aging', { offset: { body: 0.6, tannin: 0.5 } }],
 

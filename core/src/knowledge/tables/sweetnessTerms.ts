@@ -12,7 +12,7 @@ export const SWEETNESS_TERM_ROWS: SweetnessTermRow[] = [
   ['Off-Dry|feinherb|sec tendre|abboccato|abocado', 2.2, 2.6],
   ['Demi-Sec|medium dry|semi dry|halbtrocken|semi seco|semiseco|semi sec|semisecco|meio seco', 2.3, 3.2],
   ['Medium Sweet|semi sweet|semisweet|lieblich|fruchtsüss|restsüss|amabile|semi dulce|semidulce|meio doce|suave|demi doux', 3.2, 3.4],
-  ['Moelleux', 3.9, 3.7],
+  ['Moelleux', 3.9, 3.7, 'white'],
   ['Sweet|doux|dolce|dulce|doce|dolç|süss|édes', 3.9, 4.1],
   ['Liquoreux', 4.7, 4.5, 'dessert'],
 ];

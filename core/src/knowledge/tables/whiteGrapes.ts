@@ -19,7 +19,7 @@ export const WHITE_GRAPE_ROWS: GrapeRow[] = [
   ['Clairette|Clairette Blanche', [1.2, 2.8, 1, 2.8], 'yellow apple|fennel|blossom'],
   ['Bourboulenc', [1.1, 3.6, 1, 2.5], 'lemon|green apple|blossom'],
   ['Picpoul|Piquepoul|Picpoul Blanc', [1.1, 4.3, 1, 1.8], 'lemon|green apple|sea salt'],
-  ['Muscat|Muscat Blanc|Muscat Blanc à Petits Grains|Muscat à Petits Grains|Moscato|Moscato Bianco|Moscatel|Moscatel Galego|Muskateller|Gelber Muskateller|Muscat Canelli|Sárgamuskotály|Muskat|Muscatel', [2.5, 3, 1, 2.1], 'fresh grape|orange blossom|peach'],
+  ['Muscat|Muscat Blanc|Muscat Blanc à Petits Grains|Muscat à Petits Grains|Moscato|Moscato Bianco|Moscatel|Moscatel Galego|Muskateller|Gelber Muskateller|Muscat Canelli|Orange Muscat|Sárgamuskotály|Muskat|Muscatel', [2.5, 3, 1, 2.1], 'fresh grape|orange blossom|peach'],
   ['Muscat of Alexandria|Muscat d’Alexandrie|Zibibbo|Moscatel de Alejandría|Moscatel Graúdo|Hanepoot', [2.3, 2.8, 1, 2.6], 'fresh grape|orange peel|jasmine'],
   ['Muscat Ottonel', [1.9, 2.7, 1, 2.1], 'fresh grape|rose petal|peach'],
   ['Moscato Giallo|Goldmuskateller', [2.2, 3, 1, 2.2], 'fresh grape|peach|nutmeg'],

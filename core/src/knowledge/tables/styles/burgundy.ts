@@ -75,7 +75,7 @@ export const BURGUNDY_STYLE_ROWS: StyleRow[] = [
     pairings: ['Roast chicken, fish or creamy pasta.', 'Salmon or mushroom risotto. It has body for butter and acidity to lighten it.', 'Escargots in garlic butter, or gougères.'],
   },
   {
-    id: 'chablis', name: 'Chablis', pronunciation: 'shah-BLEE', parent: 'white-burgundy', priceUsd: 30, years: [1, 7], serving: 'white', next: 'chablis-premier-cru|muscadet|sancerre',
+    id: 'chablis', name: 'Chablis', pronunciation: 'shah-BLEE', parent: 'white-burgundy', priceUsd: 34, years: [1, 7], serving: 'white', next: 'chablis-premier-cru|muscadet|sancerre',
     rules: [{ regions: 'Chablis' }],
     description: 'Chardonnay from Burgundy’s cold northern tip, usually made with no taste of oak. It is bone dry, lemony and stony, and nothing like a buttery Chardonnay.',
     pairings: ['Oysters, white fish or shrimp.', 'Sushi or sole. Its sharp, saline edge suits the most delicate seafood.', 'Oysters, escargots or jambon à la chablisienne.'],
@@ -124,7 +124,7 @@ export const BURGUNDY_STYLE_ROWS: StyleRow[] = [
   },
   {
     id: 'grand-cru-white-burgundy', name: 'Grand Cru white Burgundy', pronunciation: 'grahn KROO white BUR-gun-dee', parent: 'white-burgundy', priceUsd: 350, years: [7, 20], next: 'puligny-montrachet|chablis-grand-cru|meursault',
-    rules: [{ regions: 'Montrachet|Bâtard-Montrachet|Chevalier-Montrachet|Corton-Charlemagne|Corton' }],
+    rules: [{ regions: 'Montrachet|Bâtard-Montrachet|Chevalier-Montrachet|Corton-Charlemagne|Corton' }, { regions: 'Côte d’Or', terms: 'Grand Cru' }],
     description: 'A handful of vineyards, led by Montrachet and Corton-Charlemagne, give the most concentrated Chardonnay in the world. They are rich and fresh at once, and need years to unfold.',
     pairings: ['Lobster, scallops or simply roasted chicken.', 'Turbot or veal in cream. Choose fine ingredients and little spice.', 'Poularde de Bresse with morels, or butter-poached lobster.'],
   },
@@ -142,8 +142,8 @@ export const BURGUNDY_STYLE_ROWS: StyleRow[] = [
   },
   {
     id: 'saint-veran', name: 'Saint-Véran', pronunciation: 'san vay-RAHN', parent: 'macon', priceUsd: 26, years: [1, 6], next: 'pouilly-fuisse|macon|cote-chalonnaise-white',
-    rules: [{ regions: 'Saint-Véran|Viré-Clessé' }],
-    description: 'Saint-Véran and nearby Viré-Clessé are a step up from Mâcon, on better limestone. They give much of Pouilly-Fuissé’s peachy roundness for less.',
+    rules: [{ regions: 'Saint-Véran' }],
+    description: 'A step up from Mâcon, on the limestone at either side of Pouilly-Fuissé. This Chardonnay gives much of its neighbor’s peachy roundness for less.',
     pairings: ['Roast chicken, salmon or risotto.', 'Pork in cream or scallops. It is round enough for a light sauce.', 'Chicken with cream and tarragon, or andouillette.'],
   },
   {
@@ -206,5 +206,17 @@ export const BURGUNDY_STYLE_ROWS: StyleRow[] = [
     rules: [{ regions: 'Brouilly|Côte de Brouilly' }],
     description: 'The largest Beaujolais cru, and the classic cool red of Paris bistros, soft and full of berries. Côte de Brouilly, from the hill in the middle, is a bit more intense.',
     pairings: ['Charcuterie, roast chicken or burgers.', 'Steak tartare or ham. Juicy fruit and a light chill suit cold meat.', 'Salade lyonnaise, or rabbit terrine.'],
+  },
+  {
+    id: 'vire-clesse', name: 'Viré-Clessé', pronunciation: 'vee-RAY kleh-SAY', parent: 'macon', priceUsd: 27, years: [1, 7], next: 'saint-veran|pouilly-fuisse|macon',
+    rules: [{ regions: 'Viré-Clessé' }],
+    description: 'Two Mâcon villages good enough to have earned a name of their own in 1999. Their Chardonnay is ripe and floral, with a typical hint of honey.',
+    pairings: ['Roast chicken, fish pie or goat cheese.', 'Scallops or mild curry. Honeyed fruit suits gentle spice.', 'Frogs’ legs in cream, or pike quenelles.'],
+  },
+  {
+    id: 'morey-saint-denis', name: 'Morey-Saint-Denis', pronunciation: 'moh-RAY san duh-NEE', parent: 'cote-de-nuits', priceUsd: 90, years: [5, 16], next: 'gevrey-chambertin|chambolle-musigny|grand-cru-red-burgundy',
+    rules: [{ regions: 'Morey-Saint-Denis' }],
+    description: 'A small village squeezed between Gevrey-Chambertin and Chambolle-Musigny. Its Pinot Noir borrows some muscle from the first and some perfume from the second.',
+    pairings: ['Roast duck, beef fillet or mushrooms.', 'Guinea fowl or pheasant. Its balance suits game birds.', 'Partridge with cabbage, or coq au vin.'],
   },
 ];

@@ -16,7 +16,7 @@ export const CENTRAL_EUROPE_STYLE_ROWS: StyleRow[] = [
   },
   {
     id: 'dry-german-riesling', name: 'Dry German Riesling', pronunciation: 'Dry German REES-ling', parent: 'german-riesling', priceUsd: 20, years: [1, 8], next: 'grosses-gewachs-riesling|alsace-riesling|clare-and-eden-valley-riesling',
-    rules: [{ regions: 'Pfalz|Rheinhessen|Nahe|Mosel|Mittelrhein|Franken|Baden|Württemberg', grapes: 'Riesling', sweetness: 'dry' }, { grapes: 'Riesling', words: 'trocken' }],
+    rules: [{ regions: 'Pfalz|Rheinhessen|Nahe|Mosel|Mittelrhein|Franken|Baden|Württemberg', grapes: 'Riesling', sweetness: 'dry' }, { grapes: 'Riesling', words: 'trocken' }, { countries: 'Germany', grapes: 'Riesling', words: 'dry' }],
     description: 'Marked trocken, this is how Germans mostly drink their Riesling. It is racy and stony, with citrus and white peach and no sweetness to soften it.',
     pairings: ['Schnitzel, grilled fish or sushi.', 'Pork belly or trout. Its acidity cuts fat like a knife.', 'White asparagus with ham, or Pfälzer Saumagen.'],
   },
@@ -62,7 +62,7 @@ export const CENTRAL_EUROPE_STYLE_ROWS: StyleRow[] = [
   },
   {
     id: 'liebfraumilch', name: 'Liebfraumilch', pronunciation: 'LEEB-frow-milkh', parent: 'sweet-white', priceUsd: 9, years: [0, 2], next: 'riesling-kabinett|moscato|muller-thurgau',
-    rules: [{ regions: 'Liebfraumilch' }, { countries: 'Germany', sweetness: 'mediumSweet' }],
+    rules: [{ regions: 'Liebfraumilch', priority: 1 }],
     description: 'A soft, sweetish German blend that was a huge export in the 1970s, like its cousins Hock and Piesporter. It is mild, grapey and low in alcohol.',
     pairings: ['Mild curry, sweet and sour pork or fruit.', 'Spicy noodles or ham. Its sugar offsets salt and chili.', 'Coronation chicken, or apple pancakes.'],
     warning: 'It is medium sweet.',
@@ -105,13 +105,13 @@ export const CENTRAL_EUROPE_STYLE_ROWS: StyleRow[] = [
   },
   {
     id: 'spatburgunder', name: 'Spätburgunder', pronunciation: 'SHPAYT-boor-goon-der', parent: 'pinot-noir', priceUsd: 26, years: [2, 9], next: 'red-burgundy|sankt-laurent|oregon-pinot-noir',
-    rules: [{ countries: 'Germany|Austria|Switzerland', grapes: 'Spätburgunder|Pinot Noir' }, { grapes: 'Spätburgunder|Blauburgunder' }, { regions: 'Baden|Ahr', grapes: 'Pinot Noir?' }],
+    rules: [{ regions: 'Baden|Ahr', grapes: 'Spätburgunder|Pinot Noir?' }, { countries: 'Germany|Austria|Switzerland', grapes: 'Spätburgunder|Pinot Noir' }, { grapes: 'Spätburgunder|Blauburgunder' }],
     description: 'German for Pinot Noir, of which Germany is the third-largest grower; Austria and Switzerland also say Blauburgunder. It is light and savory, with cranberry, spice and a little smoke.',
     pairings: ['Roast chicken, pork or salmon.', 'Duck or mushrooms. Bright acidity cuts rich poultry.', 'Roast goose, or venison with spätzle.'],
   },
   {
-    id: 'dornfelder', name: 'Dornfelder', pronunciation: 'DORN-fel-der', parent: 'red-wine', priceUsd: 13, years: [0, 4], serving: 'lightRed', next: 'zweigelt|spatburgunder|sweet-red',
-    rules: [{ grapes: 'Dornfelder|Portugieser|Regent' }, { countries: 'Germany' }, { countries: 'Germany', isBlend: true }],
+    id: 'dornfelder', name: 'Dornfelder', pronunciation: 'DORN-fel-der', parent: 'german-red', priceUsd: 13, years: [0, 4], serving: 'lightRed', next: 'zweigelt|spatburgunder|sweet-red',
+    rules: [{ grapes: 'Dornfelder' }],
     description: 'Germany’s everyday red is deep purple, soft and full of black cherry. It is often blended with the paler Portugieser.',
     pairings: ['Sausages, pizza or cold cuts.', 'Roast pork or meatloaf. Low tannin suits salty, simple food.', 'Frikadellen, or Sauerbraten.'],
     warning: 'Many bottles are sweetish. Trocken means dry.',
@@ -160,7 +160,7 @@ export const CENTRAL_EUROPE_STYLE_ROWS: StyleRow[] = [
   },
   {
     id: 'austrian-red', name: 'Austrian red', parent: 'red-wine', priceUsd: 19, years: [1, 7], next: 'zweigelt|blaufrankisch|sankt-laurent',
-    rules: [{ countries: 'Austria' }, { countries: 'Austria', isBlend: true }],
+    rules: [{ areas: 'Burgenland|Carnuntum' }, { countries: 'Austria' }, { countries: 'Austria', isBlend: true }],
     description: 'Most comes from the warm east, near Hungary, and blends Zweigelt with Blaufränkisch. Expect fresh cherry fruit, pepper and moderate weight.',
     pairings: ['Roast pork, sausages or duck.', 'Goulash or beef with onions. Fresh acidity suits paprika.', 'Zwiebelrostbraten, or Martini goose.'],
   },
@@ -214,8 +214,14 @@ export const CENTRAL_EUROPE_STYLE_ROWS: StyleRow[] = [
   },
   {
     id: 'bikaver', name: 'Bikavér', pronunciation: 'BEE-kah-vair', parent: 'red-wine', priceUsd: 17, years: [2, 8], next: 'blaufrankisch|cotes-du-rhone|chianti',
-    rules: [{ regions: 'Eger|Szekszárd' }, { countries: 'Hungary' }, { countries: 'Hungary', isBlend: true }, { grapes: 'Kadarka' }],
+    rules: [{ regions: 'Eger' }, { words: 'bikaver|bull s blood|bulls blood', priority: 1 }],
     description: 'Hungary’s best-known red, Bull’s Blood, is a blend built on Kékfrankos. Despite the name it is medium in weight, with sour cherry and spice.',
     pairings: ['Beef stew, sausages or stuffed peppers.', 'Goulash or duck. Its spice and acidity suit paprika.', 'Pörkölt, or goose leg with cabbage.'],
+  },
+  {
+    id: 'german-red', name: 'German red', parent: 'red-wine', priceUsd: 16, years: [1, 5], serving: 'lightRed', next: 'spatburgunder|dornfelder|blaufrankisch',
+    rules: [{ areas: 'Pfalz|Württemberg' }, { countries: 'Germany' }, { countries: 'Germany', isBlend: true }, { grapes: 'Portugieser|Regent' }],
+    description: 'About a third of Germany’s vines are red, mostly in the warmer south and west. The wines are generally light and fruity, and trocken on the label means dry.',
+    pairings: ['Sausages, roast pork or cold cuts.', 'Duck or meatballs. Soft tannin and fresh fruit offset salt.', 'Zwiebelrostbraten, or Maultaschen.'],
   },
 ];

@@ -107,7 +107,7 @@ export const DESSERT_STYLE_ROWS: StyleRow[] = [
   },
   {
     id: 'sweet-muscat', name: 'Sweet Muscat', pronunciation: 'Sweet MUSS-kat', parent: 'dessert-wine', priceUsd: 18, years: [0, 6], next: 'muscat-de-beaumes-de-venise|moscato-d-asti|passito-di-pantelleria',
-    rules: [{ grapes: 'Muscat|Muscat of Alexandria|Moscato Giallo' }, { regions: 'Samos|Málaga' }],
+    rules: [{ grapes: 'Muscat of Alexandria|Muscat|Moscato Giallo', terms: 'Late Harvest' }, { grapes: 'Muscat|Muscat of Alexandria|Moscato Giallo' }, { regions: 'Samos|Málaga' }],
     description: 'Muscat makes golden dessert wines all around the Mediterranean, from Samos to Valencia, and in South Africa’s Constantia. All taste of grapes, orange blossom and honey.',
     pairings: ['Fruit salad, orange cake or ice cream.', 'Baklava or almond tart. Its floral sweetness suits honey and nuts.', 'Turrón, or crema catalana.'],
   },
@@ -116,5 +116,11 @@ export const DESSERT_STYLE_ROWS: StyleRow[] = [
     rules: [{ regions: 'Commandaria' }],
     description: 'Made on Cyprus from sun-dried grapes, under a name that dates from the Crusades. It is brown and syrupy, with raisin, fig and caramel.',
     pairings: ['Nuts, dried fruit or ice cream.', 'Baklava or blue cheese. Raisin flavors suit nuts and salt.', 'Loukoumades, or aged halloumi.'],
+  },
+  {
+    id: 'late-harvest-riesling', name: 'Late-harvest Riesling', pronunciation: 'Late-harvest REES-ling', parent: 'late-harvest', priceUsd: 32, years: [1, 20], next: 'riesling-auslese|beerenauslese|icewine',
+    rules: [{ grapes: 'Riesling', terms: 'Late Harvest|Auslese|Spätlese' }, { grapes: 'Riesling', countries: 'Germany' }],
+    description: 'Riesling keeps its acidity however ripe it gets, so its sweet wines never cloy. Expect peach, honey and lime, usually with little alcohol.',
+    pairings: ['Apple pie, peach tart or blue cheese.', 'Lemon tart or pâté. Its tang matches sharp fruit and cuts fat.', 'Apple strudel, or foie gras.'],
   },
 ];

@@ -41,7 +41,7 @@ export const EASTERN_MEDITERRANEAN_STYLE_ROWS: StyleRow[] = [
   },
   {
     id: 'greek-red', name: 'Greek red', parent: 'red-wine', priceUsd: 17, years: [1, 6], next: 'agiorgitiko|xinomavro|sicilian-red',
-    rules: [{ countries: 'Greece|Cyprus' }, { countries: 'Greece', isBlend: true }, { grapes: 'Kotsifali|Mavrodaphne' }],
+    rules: [{ areas: 'Peloponnese|Crete' }, { countries: 'Greece|Cyprus' }, { countries: 'Greece', isBlend: true }, { grapes: 'Kotsifali|Mavrodaphne' }],
     description: 'Greek reds often mix native grapes with Syrah or Merlot. They are warm and savory, with red fruit and dried herbs.',
     pairings: ['Lamb kebabs, moussaka or meatballs.', 'Roast lamb or baked eggplant. Herbal fruit suits oregano and cinnamon.', 'Stifado, or kleftiko.'],
   },
@@ -78,7 +78,7 @@ export const EASTERN_MEDITERRANEAN_STYLE_ROWS: StyleRow[] = [
   },
   {
     id: 'eastern-european-red', name: 'Eastern European red', parent: 'red-wine', priceUsd: 13, years: [1, 6], next: 'saperavi|blaufrankisch|plavac-mali',
-    rules: [{ countries: 'Romania|Bulgaria|Moldova|North Macedonia|Serbia|Montenegro|Croatia|Slovenia|Ukraine|Czech Republic|Slovakia|Russia' }, { grapes: 'Fetească Neagră|Rară Neagră|Mavrud|Vranac' }],
+    rules: [{ countries: 'Romania|Hungary|Bulgaria|Moldova|North Macedonia|Serbia|Montenegro|Croatia|Slovenia|Ukraine|Czech Republic|Slovakia|Russia' }, { grapes: 'Fetească Neagră|Rară Neagră|Mavrud|Vranac|Kadarka' }],
     description: 'Romania, Moldova and the Balkans have long wine histories and low prices. Native grapes such as Fetească Neagră, Mavrud and Vranac give dark, plummy, spicy reds.',
     pairings: ['Sausages, stew or grilled pork.', 'Stuffed cabbage or kebabs. Plummy fruit suits smoky, peppery meat.', 'Sarmale, or ćevapi with ajvar.'],
   },

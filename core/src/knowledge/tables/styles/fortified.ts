@@ -39,7 +39,7 @@ export const FORTIFIED_STYLE_ROWS: StyleRow[] = [
   },
   {
     id: 'aged-tawny-port', name: 'Aged Tawny Port', pronunciation: 'Aged TAW-nee Port', parent: 'tawny-port', priceUsd: 45, years: [0, 10], next: 'bual-madeira|oloroso-sherry|rutherglen-muscat',
-    rules: [{ regions: 'Porto|Douro', terms: 'Tawny', words: '10|20|30|40|50|ten|twenty', priority: 1 }, { regions: 'Porto|Douro', terms: 'Colheita', priority: 2 }, { regions: 'Porto|Douro', color: 'red', words: 'year|years|anos|ans', priority: 1 }],
+    rules: [{ regions: 'Porto|Douro', terms: 'Tawny', words: '10|20|30|40|50|ten|twenty|10yr|20yr', priority: 1 }, { terms: 'Tawny', words: '10|20|30|40|50|10yr|20yr' }, { regions: 'Porto|Douro', terms: 'Colheita', priority: 2 }, { regions: 'Porto|Douro', color: 'red', words: 'year|years|anos|ans', priority: 1 }],
     description: 'Tawny labelled 10, 20, 30 or 40 years old, or Colheita if it is from a single harvest. Each decade in barrel adds more walnut, toffee and orange peel.',
     pairings: ['Nuts, caramel desserts or aged cheese.', 'Pecan pie or sticky toffee pudding. Nutty depth matches toffee.', 'Pudim Abade de Priscos, or aged Gouda.'],
     warning: 'It is sweet and about 20% alcohol.',
@@ -166,8 +166,8 @@ export const FORTIFIED_STYLE_ROWS: StyleRow[] = [
   },
   {
     id: 'muscat-de-beaumes-de-venise', name: 'Muscat de Beaumes-de-Venise', pronunciation: 'moos-KAH duh BOHM duh vuh-NEEZ', parent: 'fortified-wine', priceUsd: 28, years: [0, 4], serving: 'dessert', next: 'sweet-muscat|moscatel-de-setubal|sauternes',
-    rules: [{ regions: 'Muscat de Beaumes-de-Venise|Muscat de Rivesaltes|Muscat de Frontignan|Muscat de Saint-Jean-de-Minervois' }, { countries: 'France', grapes: 'Muscat|Muscat of Alexandria' }],
-    description: 'The best known of southern France’s lightly fortified Muscats, along with those of Rivesaltes and Frontignan. It is pale gold and tastes of fresh grapes, peach and blossom.',
+    rules: [{ regions: 'Muscat de Beaumes-de-Venise' }],
+    description: 'The most delicate of southern France’s sweet, lightly fortified Muscats, from a village in the Rhône. It is pale gold and tastes of fresh grapes, peach and blossom.',
     pairings: ['Fruit tart, melon or lemon cake.', 'Peaches or crème caramel. Its fresh perfume suits fruit.', 'Apricot tart, or Cavaillon melon.'],
   },
   {
@@ -208,5 +208,12 @@ export const FORTIFIED_STYLE_ROWS: StyleRow[] = [
     description: 'The pale, herbal fortified wine in a Martini. Over ice with a twist of lemon, it makes a light drink of its own.',
     pairings: ['Olives, almonds or shrimp.', 'Oysters or smoked fish. Its herbs work like a garnish.', 'Anchovy toast, or fish in vermouth sauce.'],
     warning: 'It is herbal and slightly bitter.',
+  },
+  {
+    id: 'fortified-muscat', name: 'Fortified Muscat', pronunciation: 'Fortified MUSS-kat', parent: 'fortified-wine', priceUsd: 18, years: [0, 4], serving: 'dessert', next: 'muscat-de-beaumes-de-venise|moscatel-de-setubal|sweet-muscat',
+    rules: [{ regions: 'Muscat de Rivesaltes|Muscat de Frontignan|Muscat de Saint-Jean-de-Minervois' }, { grapes: 'Muscat|Muscat of Alexandria' }],
+    description: 'Spirit stops the fermentation early, keeping Muscat’s sugar and its scent of fresh grapes and honey. Rivesaltes and Frontignan in southern France are the best-known sources.',
+    pairings: ['Melon, fruit tart or blue cheese.', 'Lemon tart or pâté. Grapey sweetness works before a meal as well as after.', 'Crème catalane, or Roquefort.'],
+    warning: 'It is sweet, and about 15% alcohol.',
   },
 ];

@@ -3,7 +3,7 @@ import type { StyleRow } from '../styleRow';
 // prettier-ignore
 export const GENERAL_STYLE_ROWS: StyleRow[] = [
   {
-    id: 'red-wine', name: 'Red wine', type: 'red', priceUsd: 15, years: [1, 5], serving: 'red', next: 'merlot|pinot-noir|malbec',
+    id: 'red-wine', name: 'Red wine', type: 'red', priceUsd: 17, years: [1, 5], serving: 'red', next: 'merlot|pinot-noir|malbec',
     rules: [],
     description: 'Dark grapes are fermented with their skins, which give the color and the drying feel called tannin. Reds run from pale and tangy to inky and powerful, and the grape or the place on the label tells you which to expect.',
     pairings: ['Burgers, roast meat or pizza.', 'Sausages or hard cheese. Fat and salt make tannin feel softer.', 'Braised beef with a fuller bottle, or roast duck with a lighter one.'],
@@ -15,7 +15,7 @@ export const GENERAL_STYLE_ROWS: StyleRow[] = [
     pairings: ['Chicken, fish or salad.', 'Shrimp or soft cheese. Acidity does the job of a squeeze of lemon.', 'Sole meunière with a lean bottle, or chicken in cream sauce with a rich one.'],
   },
   {
-    id: 'rose', name: 'Rosé', pronunciation: 'roh-ZAY', type: 'rose', priceUsd: 13, years: [0, 2], serving: 'white', next: 'provence-rose|spanish-rosado|pinot-noir-rose',
+    id: 'rose', name: 'Rosé', pronunciation: 'roh-ZAY', type: 'rose', priceUsd: 15, years: [0, 2], serving: 'white', next: 'provence-rose|spanish-rosado|pinot-noir-rose',
     rules: [],
     description: 'Red grapes soak with their skins for just a few hours, long enough to turn the juice pink. It drinks like a white wine with a taste of red berries, and the shade tells you nothing about how sweet it is.',
     pairings: ['Salads, grilled chicken or a picnic.', 'Grilled shrimp or mezze. It has the freshness of a white with enough fruit for garlic and spice.', 'Salade niçoise, or grilled sardines.'],
@@ -60,14 +60,14 @@ export const GENERAL_STYLE_ROWS: StyleRow[] = [
   },
   {
     id: 'sweet-white', name: 'Sweet white', parent: 'white-wine', priceUsd: 10, years: [0, 3], next: 'moscato|off-dry-riesling|vouvray',
-    rules: [{ sweetness: 'mediumSweet' }],
+    rules: [{ sweetness: 'mediumSweet' }, { sweetness: 'mediumSweet', grapes: 'Chardonnay|Sauvignon Blanc|Macabeo|Verdejo|Airén|Trebbiano|Müller-Thurgau|Silvaner|Malvasia|Colombard|Pinot Gris' }, { regions: 'Rioja|Rueda', sweetness: 'mediumSweet' }],
     description: 'A light, fruity white with noticeable sugar, though far less than a dessert wine. Labels may say medium sweet, moelleux, lieblich, amabile or semidulce.',
     pairings: ['Curry, sweet and sour chicken or fruit salad.', 'Pad thai or glazed ham. Sweetness softens chili and salt.', 'Chicken liver parfait, or pork with apricots.'],
     warning: 'Expect clear sweetness, even if it is listed among the dry whites.',
   },
   {
     id: 'orange-wine', name: 'Orange wine', parent: 'white-wine', priceUsd: 25, years: [1, 6], serving: 'amber', next: 'georgian-amber-wine|ramato|jura-white',
-    rules: [{ terms: 'Skin Contact', priority: 2 }, { words: 'orange|orangewein|naranja|arancione|maceration', priority: 1 }],
+    rules: [{ terms: 'Skin Contact', priority: 2 }, { words: 'orange|orangewein|naranja|arancione|maceration' }, { words: 'orange|maceration', grapes: 'Pinot Gris|Gewürztraminer|Rkatsiteli|Ribolla Gialla|Malvasia|Grenache Blanc|Catarratto|Trebbiano|Macabeo|Verdejo|Grüner Veltliner', priority: 1 }],
     description: 'White grapes are fermented with their skins, the way red wine is made; no oranges are involved. The skins give an amber color, flavors of dried apricot and tea, and a light drying grip.',
     pairings: ['Hummus, roasted vegetables or hard cheese.', 'Korean food or mild curry. It has the grip for bold, fermented flavors that flatten most whites.', 'Chicken tagine with preserved lemon, or roast cauliflower with tahini.'],
     warning: 'It is amber, often cloudy, and dries the mouth like a light red. Some bottles taste a little like cider.',
@@ -81,7 +81,7 @@ export const GENERAL_STYLE_ROWS: StyleRow[] = [
   },
   {
     id: 'georgian-amber-wine', name: 'Georgian amber wine', parent: 'orange-wine', priceUsd: 22, years: [1, 8], next: 'ramato|saperavi|vin-jaune',
-    rules: [{ terms: 'Skin Contact', countries: 'Georgia', grapes: 'Rkatsiteli?', priority: 2 }, { terms: 'Skin Contact', countries: 'Georgia', priority: 2 }, { terms: 'Skin Contact', grapes: 'Rkatsiteli|Mtsvane|Kisi', priority: 2 }, { countries: 'Georgia', words: 'amber|qvevri|kvevri', priority: 2 }],
+    rules: [{ terms: 'Skin Contact', countries: 'Georgia', grapes: 'Rkatsiteli?', priority: 2 }, { terms: 'Skin Contact', countries: 'Georgia', priority: 2 }, { terms: 'Skin Contact', grapes: 'Rkatsiteli|Mtsvane|Kisi', priority: 2 }, { countries: 'Georgia', words: 'amber|qvevri|qvevris|kvevri', priority: 2 }],
     description: 'In the country of Georgia, white grapes spend months on their skins in buried clay jars called qvevri, as they have for thousands of years. The result is the deepest and most gripping orange wine, tasting of dried fruit, walnuts and strong tea.',
     pairings: ['Roast chicken, grilled eggplant or pork kebabs.', 'Roast lamb or dishes with walnuts. It has enough tannin for meat that would usually call for a red.', 'Khachapuri, or chicken satsivi.'],
     warning: 'It is deep amber, bone dry and as mouth-drying as many reds.',

@@ -9,7 +9,7 @@ export const IBERIA_STYLE_ROWS: StyleRow[] = [
     pairings: ['Chorizo, roast chicken or tapas.', 'Lamb chops or meatballs. Ripe fruit and gentle oak suit paprika and garlic.', 'Cocido, or lentils with chorizo.'],
   },
   {
-    id: 'rioja', name: 'Rioja', pronunciation: 'ree-OH-hah', parent: 'tempranillo', priceUsd: 15, years: [1, 6], next: 'rioja-crianza|rioja-reserva|ribera-del-duero',
+    id: 'rioja', name: 'Rioja', pronunciation: 'ree-OH-hah', parent: 'tempranillo', priceUsd: 16, years: [1, 6], next: 'rioja-crianza|rioja-reserva|ribera-del-duero',
     rules: [{ regions: 'Rioja' }],
     description: 'Spain’s most famous red, made mainly from Tempranillo. With no aging word on the label it is usually young and juicy, though some makers skip those words for their top modern wines.',
     pairings: ['Tapas, roast chicken or sausages.', 'Lamb chops or stuffed peppers. Medium weight makes it easy with a table of shared plates.', 'Patatas a la riojana, or chuletillas al sarmiento.'],
@@ -21,7 +21,7 @@ export const IBERIA_STYLE_ROWS: StyleRow[] = [
     pairings: ['Roast chicken, chorizo or pork chops.', 'Lamb chops or jamón. Light oak and fresh fruit suit salty, savory meat.', 'Patatas a la riojana, or piquillo peppers stuffed with meat.'],
   },
   {
-    id: 'rioja-reserva', name: 'Rioja Reserva', pronunciation: 'ree-OH-hah reh-SAIR-vah', parent: 'rioja', priceUsd: 25, years: [4, 15], serving: 'boldRed', next: 'rioja-gran-reserva|ribera-del-duero-reserva|chianti-classico-riserva',
+    id: 'rioja-reserva', name: 'Rioja Reserva', pronunciation: 'ree-OH-hah reh-SAIR-vah', parent: 'rioja', priceUsd: 28, years: [4, 15], serving: 'boldRed', next: 'rioja-gran-reserva|ribera-del-duero-reserva|chianti-classico-riserva',
     rules: [{ regions: 'Rioja', terms: 'Reserva' }],
     description: 'Better grapes, aged for at least three years before sale, so it is ready when you buy it. It is smooth and mellow, with cherry, vanilla and leather.',
     pairings: ['Roast lamb, steak or Manchego.', 'Leg of lamb or mushrooms. Softened tannin and savory flavors suit a roast.', 'Chuletillas al sarmiento, or roast suckling pig.'],
@@ -40,7 +40,7 @@ export const IBERIA_STYLE_ROWS: StyleRow[] = [
   },
   {
     id: 'ribera-del-duero-reserva', name: 'Ribera del Duero Reserva', pronunciation: 'ree-BEH-rah del DWEH-roh reh-SAIR-vah', parent: 'ribera-del-duero', priceUsd: 52, years: [5, 20], serving: 'decantedRed', next: 'rioja-gran-reserva|priorat|pauillac',
-    rules: [{ regions: 'Ribera del Duero', terms: 'Reserva|Gran Reserva' }, { regions: 'Ribera del Duero', words: 'unico|valbuena|pingus' }],
+    rules: [{ regions: 'Ribera del Duero', terms: 'Reserva|Gran Reserva' }, { regions: 'Ribera del Duero', words: 'unico|valbuena' }],
     description: 'The region’s top wines, aged for three years or more. They are dense and polished, with blackberry, cedar and coffee.',
     pairings: ['Steak, roast lamb or aged cheese.', 'Rib of beef or venison. Its concentration matches well-aged meat.', 'Lechazo from a wood oven, or oxtail.'],
   },
@@ -168,7 +168,7 @@ export const IBERIA_STYLE_ROWS: StyleRow[] = [
   },
   {
     id: 'white-rioja-reserva', name: 'White Rioja Reserva', pronunciation: 'White ree-OH-hah reh-SAIR-vah', parent: 'white-rioja', priceUsd: 34, years: [3, 18], serving: 'richWhite', next: 'jura-white|white-pessac-leognan|oaked-chardonnay',
-    rules: [{ regions: 'Rioja', terms: 'Oaked|Reserva|Gran Reserva|Crianza' }],
+    rules: [{ regions: 'Rioja', terms: 'Gran Reserva|Reserva|Crianza' }],
     description: 'White Rioja that has been aged in oak, sometimes for many years. It is golden and savory, with hazelnut, honey and dried apple.',
     pairings: ['Roast chicken, pork or Manchego.', 'Salt cod or mushrooms. Nutty depth suits strong, savory flavors.', 'Bacalao al pil-pil, or roast turbot.'],
     warning: 'Traditional bottles taste nutty and mature rather than fruity.',
@@ -198,7 +198,7 @@ export const IBERIA_STYLE_ROWS: StyleRow[] = [
     pairings: ['Steak, roast lamb or beef stew.', 'Roast pork or duck rice. Concentrated fruit and tannin suit rich meat.', 'Roast kid, or posta mirandesa.'],
   },
   {
-    id: 'dao-red', name: 'Dão red', pronunciation: 'DOWN red', parent: 'portuguese-red', priceUsd: 15, years: [2, 12], next: 'douro-red|bairrada|mencia',
+    id: 'dao-red', name: 'Dão red', pronunciation: 'DOWNG red', parent: 'portuguese-red', priceUsd: 15, years: [2, 12], next: 'douro-red|bairrada|mencia',
     rules: [{ regions: 'Dão' }],
     description: 'From a granite plateau ringed by mountains and pine forest. It is Portugal’s most graceful red, fresher and lighter than the Douro’s.',
     pairings: ['Roast pork, chicken or mushrooms.', 'Duck or veal. Its acidity suits fatty roasts.', 'Vitela de Lafões, or Serra da Estrela cheese.'],

@@ -4,7 +4,7 @@ import type { StyleRow } from '../styleRow';
 export const ITALIAN_REDS_STYLE_ROWS: StyleRow[] = [
   {
     id: 'italian-red', name: 'Italian red', parent: 'red-wine', priceUsd: 13, years: [1, 5], next: 'chianti|montepulciano-d-abruzzo|primitivo',
-    rules: [{ countries: 'Italy' }, { countries: 'Italy', isBlend: true }],
+    rules: [{ areas: 'Romagna|Umbria|Lazio|Marche' }, { countries: 'Italy' }, { countries: 'Italy', isBlend: true }],
     description: 'Italy grows hundreds of its own grapes, and nearly all its reds are made for the table. They tend to taste of cherries and herbs, with a tang that suits tomato and olive oil.',
     pairings: ['Pizza, pasta with tomato sauce or salami.', 'Lasagna or sausages. Its acidity keeps up with tomato and cheese.', 'Pollo alla cacciatora, or eggplant parmigiana.'],
   },
@@ -15,14 +15,14 @@ export const ITALIAN_REDS_STYLE_ROWS: StyleRow[] = [
     pairings: ['Pasta with meat sauce, salami or pizza.', 'Mushroom risotto or veal. Fresh acidity balances butter and cheese.', 'Agnolotti del plin, or bollito misto.'],
   },
   {
-    id: 'barolo', name: 'Barolo', pronunciation: 'bah-ROH-loh', parent: 'nebbiolo', priceUsd: 58, years: [7, 25], serving: 'decantedRed', next: 'barbaresco|brunello-di-montalcino|taurasi',
+    id: 'barolo', name: 'Barolo', pronunciation: 'bah-ROH-loh', parent: 'nebbiolo', priceUsd: 70, years: [7, 25], serving: 'decantedRed', next: 'barbaresco|brunello-di-montalcino|taurasi',
     rules: [{ regions: 'Barolo' }],
     description: 'Italy’s most revered red is pure Nebbiolo, aged for over three years before it is sold. It smells of roses, cherries and tar, and has a fierce grip that eases with time.',
     pairings: ['Beef stew, steak or mushroom risotto.', 'Short ribs or truffle pasta. Fat and slow-cooked meat absorb its tannin.', 'Brasato al Barolo, or tajarin with white truffle.'],
     warning: 'It looks pale but is among the most mouth-drying of all wines, especially when young.',
   },
   {
-    id: 'barbaresco', name: 'Barbaresco', pronunciation: 'bar-bah-RESS-koh', parent: 'nebbiolo', priceUsd: 48, years: [5, 20], serving: 'decantedRed', next: 'barolo|langhe-nebbiolo|etna-rosso',
+    id: 'barbaresco', name: 'Barbaresco', pronunciation: 'bar-bah-RESS-koh', parent: 'nebbiolo', priceUsd: 58, years: [5, 20], serving: 'decantedRed', next: 'barolo|langhe-nebbiolo|etna-rosso',
     rules: [{ regions: 'Barbaresco' }],
     description: 'Barolo’s neighbor grows the same Nebbiolo on slightly warmer, lower hills. It is just as fragrant, a little gentler, and ready sooner.',
     pairings: ['Roast beef, mushroom pasta or duck.', 'Veal or porcini risotto. Its finer tannin suits rich but delicate dishes.', 'Tajarin with white truffle, or carne cruda.'],
@@ -72,7 +72,7 @@ export const ITALIAN_REDS_STYLE_ROWS: StyleRow[] = [
   },
   {
     id: 'valpolicella', name: 'Valpolicella', pronunciation: 'val-poh-lee-CHEL-lah', parent: 'italian-red', priceUsd: 16, years: [1, 4], serving: 'lightRed', next: 'valpolicella-ripasso|bardolino|beaujolais',
-    rules: [{ regions: 'Valpolicella' }, { grapes: 'Corvina|Corvinone' }],
+    rules: [{ regions: 'Valpolicella' }],
     description: 'A light, lively red from the hills above Verona, tasting of sour cherries with a hint of almond. The same grapes, dried, make Amarone.',
     pairings: ['Pizza, pasta with tomato sauce or chicken.', 'Salami or grilled salmon. It is light and tangy enough to serve cool.', 'Bigoli with duck, or risotto al tastasal.'],
   },
@@ -83,7 +83,7 @@ export const ITALIAN_REDS_STYLE_ROWS: StyleRow[] = [
     pairings: ['Lasagna, steak or beef stew.', 'Braised pork or mushroom risotto. Its hint of raisin suits slow-cooked, savory food.', 'Pastissada, or aged Monte Veronese.'],
   },
   {
-    id: 'amarone', name: 'Amarone', pronunciation: 'ah-mah-ROH-neh', parent: 'valpolicella', priceUsd: 55, years: [5, 20], serving: 'decantedRed', next: 'valpolicella-ripasso|primitivo-di-manduria|recioto-della-valpolicella',
+    id: 'amarone', name: 'Amarone', pronunciation: 'ah-mah-ROH-neh', parent: 'valpolicella', priceUsd: 65, years: [5, 20], serving: 'decantedRed', next: 'valpolicella-ripasso|primitivo-di-manduria|recioto-della-valpolicella',
     rules: [{ regions: 'Amarone della Valpolicella' }],
     description: 'Grapes are dried for about three months before fermenting, which concentrates everything. The wine is huge and velvety, tasting of dried cherries, figs and chocolate, yet nearly dry.',
     pairings: ['Beef stew, short ribs or Parmesan.', 'Venison or aged cheese. Only the richest food matches its weight.', 'Risotto all’Amarone, or braised beef cheek.'],
@@ -97,14 +97,14 @@ export const ITALIAN_REDS_STYLE_ROWS: StyleRow[] = [
   },
   {
     id: 'appassimento', name: 'Appassimento', pronunciation: 'ah-pahss-see-MEN-toh', parent: 'italian-red', priceUsd: 15, years: [1, 5], serving: 'boldRed', next: 'valpolicella-ripasso|primitivo|amarone',
-    rules: [{ terms: 'Appassimento', countries: 'Italy', priority: 1 }, { terms: 'Appassimento' }],
+    rules: [{ terms: 'Appassimento', areas: 'Puglia|Veneto', priority: 1 }, { terms: 'Appassimento', countries: 'Italy', priority: 1 }, { terms: 'Appassimento' }],
     description: 'The word means that some of the grapes were partly dried, as for Amarone. The result is a smooth, dense red with raisin and plum flavors at a modest price.',
     pairings: ['Barbecue, lasagna or hard cheese.', 'Ribs or braised beef. Its ripe sweetness suits sticky, rich sauces.', 'Beef cheek with polenta, or aged pecorino.'],
     warning: 'It often tastes slightly sweet for a red.',
   },
   {
     id: 'veneto-red', name: 'Veneto red', pronunciation: 'VEH-neh-toh red', parent: 'italian-red', priceUsd: 14, years: [1, 5], next: 'valpolicella-ripasso|appassimento|merlot',
-    rules: [{ areas: 'Verona|Veneto' }, { regions: 'Verona', isBlend: true }],
+    rules: [{ areas: 'Verona|Veneto' }, { regions: 'Verona', isBlend: true }, { grapes: 'Corvina|Corvinone' }],
     description: 'Reds labelled Veneto or Verona mix local Corvina with grapes such as Merlot. Many use a share of dried grapes, which makes them soft and ripe.',
     pairings: ['Pizza, pasta with meat sauce or burgers.', 'Sausages with polenta or roast pork. Soft, ripe fruit suits comfort food.', 'Fegato alla veneziana, or pasta e fagioli.'],
   },
@@ -116,7 +116,7 @@ export const ITALIAN_REDS_STYLE_ROWS: StyleRow[] = [
   },
   {
     id: 'teroldego', name: 'Teroldego', pronunciation: 'teh-ROL-deh-goh', parent: 'italian-red', priceUsd: 21, years: [1, 8], next: 'lagrein|barbera|refosco',
-    rules: [{ grapes: 'Teroldego|Marzemino' }],
+    rules: [{ grapes: 'Teroldego' }],
     description: 'Trentino’s own red grows on a gravel plain beneath the Dolomites. It is deep purple and juicy, with blackberry and pomegranate and only moderate grip.',
     pairings: ['Roast pork, pizza or sausages.', 'Mushroom polenta or duck. Bright acidity lightens earthy dishes.', 'Carne salada, or rabbit with polenta.'],
   },
@@ -128,8 +128,8 @@ export const ITALIAN_REDS_STYLE_ROWS: StyleRow[] = [
   },
   {
     id: 'refosco', name: 'Refosco', pronunciation: 'reh-FOSS-koh', parent: 'italian-red', priceUsd: 19, years: [1, 7], next: 'teroldego|mondeuse|barbera',
-    rules: [{ grapes: 'Refosco|Schioppettino|Raboso' }, { areas: 'Friuli-Venezia Giulia' }],
-    description: 'The best known of the dark, tangy reds of Italy’s northeast corner, along with peppery Schioppettino. Expect wild berries, high acidity and a bitter twist.',
+    rules: [{ grapes: 'Refosco' }],
+    description: 'The best known of the dark, tangy reds of Italy’s northeast corner and neighboring Slovenia. Expect wild berries, high acidity and a bitter twist.',
     pairings: ['Sausages, salami or pork chops.', 'Pork belly or goulash. Sharp acidity cuts through fat.', 'Musetto with brovada, or frico.'],
   },
   {
@@ -145,7 +145,7 @@ export const ITALIAN_REDS_STYLE_ROWS: StyleRow[] = [
     pairings: ['Pizza, pasta with tomato sauce or steak.', 'Sausages or roast pork. Cherry tang and moderate grip suit meat with herbs.', 'Pappardelle with wild boar, or ribollita.'],
   },
   {
-    id: 'chianti', name: 'Chianti', pronunciation: 'kee-AHN-tee', parent: 'sangiovese', priceUsd: 13, years: [1, 5], next: 'chianti-classico|montepulciano-d-abruzzo|barbera-d-asti',
+    id: 'chianti', name: 'Chianti', pronunciation: 'kee-AHN-tee', parent: 'sangiovese', priceUsd: 15, years: [1, 5], next: 'chianti-classico|montepulciano-d-abruzzo|barbera-d-asti',
     rules: [{ regions: 'Chianti' }],
     description: 'Tuscany’s everyday red, made mainly from Sangiovese. It is dry and tangy, with sour cherry and herbs, and tastes much better with food than alone.',
     pairings: ['Pizza, spaghetti with tomato sauce or lasagna.', 'Meatballs or eggplant parmesan. Its acidity matches tomato, which flattens softer reds.', 'Pappa al pomodoro, or crostini with chicken liver.'],
@@ -188,12 +188,12 @@ export const ITALIAN_REDS_STYLE_ROWS: StyleRow[] = [
   },
   {
     id: 'super-tuscan', name: 'Super Tuscan', parent: 'tuscan-red', priceUsd: 50, years: [4, 18], serving: 'decantedRed', next: 'bolgheri|chianti-classico-riserva|napa-cabernet-sauvignon',
-    rules: [{ regions: 'Tuscany', grapes: 'Cabernet Sauvignon|Merlot|Cabernet Franc|Petit Verdot|Syrah' }, { words: 'super tuscan|supertuscan|tignanello|solaia|flaccianello|cepparello|pergole torte', priority: 1 }],
+    rules: [{ regions: 'Tuscany', grapes: 'Cabernet Sauvignon|Merlot|Cabernet Franc|Petit Verdot|Syrah' }, { regions: 'Tuscany', grapes: 'Cabernet Sauvignon|Merlot|Cabernet Franc|Petit Verdot|Syrah', isBlend: true }, { words: 'super tuscan|supertuscan|tignanello|solaia|flaccianello|cepparello|pergole torte', priority: 1 }],
     description: 'A nickname for ambitious Tuscan reds that broke the local rules in the 1970s with French grapes and new oak barrels. They are rich and polished, with an Italian tang underneath.',
     pairings: ['Steak, roast lamb or hard cheese.', 'Beef fillet or venison. Cabernet’s structure wants rare red meat.', 'Bistecca alla fiorentina, or pigeon with rosemary.'],
   },
   {
-    id: 'bolgheri', name: 'Bolgheri', pronunciation: 'BOHL-geh-ree', parent: 'super-tuscan', priceUsd: 48, years: [3, 18], next: 'super-tuscan|pauillac|napa-cabernet-sauvignon',
+    id: 'bolgheri', name: 'Bolgheri', pronunciation: 'BOHL-geh-ree', parent: 'super-tuscan', priceUsd: 55, years: [3, 18], next: 'super-tuscan|pauillac|napa-cabernet-sauvignon',
     rules: [{ regions: 'Bolgheri' }],
     description: 'A strip of Tuscan coast planted with Bordeaux’s grapes, made famous by Sassicaia and Ornellaia. The wines are sunnier than Bordeaux, with blackcurrant and Mediterranean herbs.',
     pairings: ['Steak, lamb chops or roast beef.', 'Tagliata or duck. Ripe, fine tannin suits grilled meat.', 'Wild boar with olives, or roast pigeon.'],
@@ -206,13 +206,13 @@ export const ITALIAN_REDS_STYLE_ROWS: StyleRow[] = [
   },
   {
     id: 'rosso-conero-and-piceno', name: 'Rosso Conero and Piceno', pronunciation: 'ROSS-soh KOH-neh-roh and pee-CHEH-noh', parent: 'italian-red', priceUsd: 17, years: [2, 8], next: 'montepulciano-d-abruzzo|montefalco-rosso|chianti-classico',
-    rules: [{ regions: 'Rosso Conero|Rosso Piceno' }, { areas: 'Marche|Molise' }],
+    rules: [{ regions: 'Rosso Conero|Rosso Piceno' }],
     description: 'The reds of the Marche, on the Adriatic coast, are built on the Montepulciano grape. Conero is the darker and firmer, while Piceno is lightened with Sangiovese.',
     pairings: ['Lasagna, roast pork or sausages.', 'Lamb or rabbit with fennel. Dark cherry fruit suits herby roasts.', 'Vincisgrassi, or coniglio in porchetta.'],
   },
   {
     id: 'montefalco-rosso', name: 'Montefalco Rosso', pronunciation: 'mon-teh-FAHL-koh ROSS-soh', parent: 'sangiovese', priceUsd: 21, years: [2, 9], serving: 'boldRed', next: 'sagrantino|chianti-classico|vino-nobile-di-montepulciano',
-    rules: [{ regions: 'Montefalco|Torgiano', grapes: 'Sangiovese?' }, { areas: 'Umbria' }],
+    rules: [{ regions: 'Montefalco', grapes: 'Sangiovese?' }],
     description: 'Umbria’s reds are based on Sangiovese, and around Montefalco it is stiffened with a little Sagrantino. Think of a darker, earthier Chianti.',
     pairings: ['Sausages, pasta with meat sauce or roast pork.', 'Lentils or mushroom pasta. Its earthy side suits pulses and truffles.', 'Porchetta, or strangozzi with black truffle.'],
   },
@@ -225,7 +225,7 @@ export const ITALIAN_REDS_STYLE_ROWS: StyleRow[] = [
   },
   {
     id: 'cesanese', name: 'Cesanese', pronunciation: 'cheh-zah-NEH-zeh', parent: 'italian-red', priceUsd: 21, years: [1, 6], next: 'morellino-di-scansano|etna-rosso|frascati',
-    rules: [{ grapes: 'Cesanese' }, { areas: 'Lazio' }],
+    rules: [{ grapes: 'Cesanese' }],
     description: 'The local red of Rome, from hills southeast of the city. It is soft and scented, with cherry, mulberry and a hint of juniper.',
     pairings: ['Pasta with tomato sauce, pizza or lamb.', 'Amatriciana or roast pork. Gentle tannin suits salty cured pork.', 'Abbacchio, or coda alla vaccinara.'],
   },
@@ -269,7 +269,7 @@ export const ITALIAN_REDS_STYLE_ROWS: StyleRow[] = [
   },
   {
     id: 'primitivo', name: 'Primitivo', pronunciation: 'pree-mee-TEE-voh', parent: 'zinfandel', priceUsd: 14, years: [1, 5], next: 'primitivo-di-manduria|negroamaro|zinfandel',
-    rules: [{ grapes: 'Primitivo', countries: 'Italy' }, { grapes: 'Zinfandel', countries: 'Italy' }, { grapes: 'Primitivo' }],
+    rules: [{ grapes: 'Primitivo|Zinfandel', areas: 'Puglia' }, { grapes: 'Zinfandel', countries: 'Italy' }, { grapes: 'Primitivo' }],
     description: 'The same grape as Zinfandel, grown in Puglia in Italy’s heel. It is smooth, warm and jammy, often with a hint of sweetness.',
     pairings: ['Barbecue, pizza or burgers.', 'Meatballs or eggplant parmesan. Sweet, ripe fruit suits rich tomato sauces.', 'Bombette, or orecchiette al ragù.'],
   },
@@ -288,7 +288,7 @@ export const ITALIAN_REDS_STYLE_ROWS: StyleRow[] = [
   },
   {
     id: 'ciro', name: 'Cirò', pronunciation: 'chee-ROH', parent: 'italian-red', priceUsd: 17, years: [2, 8], next: 'etna-rosso|nebbiolo|negroamaro',
-    rules: [{ regions: 'Cirò' }, { grapes: 'Gaglioppo|Magliocco' }, { areas: 'Calabria' }],
+    rules: [{ regions: 'Cirò' }, { grapes: 'Gaglioppo' }],
     description: 'Calabria’s ancient red, from the Gaglioppo grape in the toe of Italy. It is pale and orange-tinged, with dried cherry, herbs and a surprising grip.',
     pairings: ['Sausages, pasta with tomato sauce or lamb.', 'Pork ragù or roast peppers. Savory tannin suits rustic food.', 'Fileja with ’nduja, or roast kid.'],
   },

@@ -52,7 +52,7 @@ export const ITALIAN_WHITES_STYLE_ROWS: StyleRow[] = [
   },
   {
     id: 'soave', name: 'Soave', pronunciation: 'SWAH-veh', parent: 'italian-white', priceUsd: 15, years: [0, 4], next: 'lugana|gavi|verdicchio',
-    rules: [{ regions: 'Soave|Custoza' }, { grapes: 'Garganega' }],
+    rules: [{ regions: 'Soave' }, { grapes: 'Garganega', areas: 'Veneto' }],
     description: 'A gentle dry white from the Garganega grape near Verona, with white peach and almond. Classico on the label means the volcanic hills, where the best is grown.',
     pairings: ['Risotto, white fish or chicken.', 'Scallops or pasta with peas. Its soft texture suits mild, sweet flavors.', 'Risi e bisi, or baccalà alla vicentina.'],
   },
@@ -112,8 +112,8 @@ export const ITALIAN_WHITES_STYLE_ROWS: StyleRow[] = [
   },
   {
     id: 'pecorino', name: 'Pecorino', pronunciation: 'peh-koh-REE-noh', parent: 'italian-white', priceUsd: 16, years: [0, 4], next: 'verdicchio|falanghina|greco-di-tufo',
-    rules: [{ grapes: 'Pecorino|Passerina' }, { regions: 'Offida' }],
-    description: 'A grape, not the cheese, from the hills of Abruzzo and the Marche. It is fuller than most Italian whites but still zesty, with peach and sage; its partner Passerina is lighter.',
+    rules: [{ grapes: 'Pecorino' }],
+    description: 'A grape, not the cheese, from the hills of Abruzzo and the Marche. It is fuller than most Italian whites but still zesty, with peach and sage.',
     pairings: ['Seafood pasta, roast chicken or cheese.', 'Cacio e pepe or grilled shrimp. It has the body for salty cheese.', 'Olive all’ascolana, or brodetto.'],
   },
   {
@@ -124,19 +124,19 @@ export const ITALIAN_WHITES_STYLE_ROWS: StyleRow[] = [
   },
   {
     id: 'orvieto', name: 'Orvieto', pronunciation: 'or-VYEH-toh', parent: 'italian-white', priceUsd: 13, years: [0, 3], next: 'frascati|soave|vernaccia-di-san-gimignano',
-    rules: [{ regions: 'Orvieto' }, { grapes: 'Grechetto' }, { areas: 'Umbria' }],
+    rules: [{ regions: 'Orvieto' }],
     description: 'Umbria’s soft, pear-scented white, based on Grechetto and Trebbiano. Most is dry, but abboccato or amabile on the label means a little sweet.',
     pairings: ['Chicken, light pasta or white fish.', 'Frittata or bean soup. Gentle fruit suits plain country food.', 'Umbricelli with truffle, or lake perch.'],
   },
   {
     id: 'frascati', name: 'Frascati', pronunciation: 'frah-SKAH-tee', parent: 'italian-white', priceUsd: 13, years: [0, 2], next: 'orvieto|falanghina|malvasia',
-    rules: [{ regions: 'Frascati|Castelli Romani|Est! Est!! Est!!! di Montefiascone' }, { areas: 'Lazio' }],
+    rules: [{ regions: 'Frascati|Castelli Romani' }],
     description: 'The carafe white of Rome, from volcanic hills just outside the city. It is light and soft, with a floral touch from Malvasia.',
     pairings: ['Carbonara, salad or white fish.', 'Cacio e pepe or artichokes. It rinses away salty cheese without competing.', 'Porchetta, or carciofi alla romana.'],
   },
   {
     id: 'falanghina', name: 'Falanghina', pronunciation: 'fah-lahn-GHEE-nah', parent: 'italian-white', priceUsd: 17, years: [0, 3], next: 'fiano|greco-di-tufo|vermentino',
-    rules: [{ grapes: 'Falanghina|Coda di Volpe' }, { areas: 'Campania' }],
+    rules: [{ grapes: 'Falanghina' }],
     description: 'The everyday white of Naples and the Amalfi coast. It is sunny and fresh, with apple, citrus blossom and a little salt.',
     pairings: ['Seafood pasta, margherita pizza or mozzarella.', 'Clams or caprese. Bright fruit suits fresh tomato and shellfish.', 'Spaghetti alle vongole, or impepata di cozze.'],
   },
@@ -148,7 +148,7 @@ export const ITALIAN_WHITES_STYLE_ROWS: StyleRow[] = [
   },
   {
     id: 'greco-di-tufo', name: 'Greco di Tufo', pronunciation: 'GREH-koh dee TOO-foh', parent: 'italian-white', priceUsd: 23, years: [1, 6], next: 'fiano|etna-bianco|assyrtiko',
-    rules: [{ regions: 'Greco di Tufo' }, { grapes: 'Greco' }],
+    rules: [{ regions: 'Greco di Tufo' }],
     description: 'Grown on sulfur-rich volcanic soil inland from Naples. It is firm and stony, with peach and lemon peel and almost the grip of a red.',
     pairings: ['Grilled fish, shrimp or mozzarella.', 'Octopus or swordfish. Its structure handles oily, meaty seafood.', 'Frittura di paranza, or spaghetti with sea urchin.'],
   },
@@ -175,5 +175,17 @@ export const ITALIAN_WHITES_STYLE_ROWS: StyleRow[] = [
     rules: [{ regions: 'Vermentino di Sardegna|Sardinia', grapes: 'Vermentino?' }],
     description: 'Sardinia’s sun and wind give a riper Vermentino, with pear, herbs and sea salt. The fullest comes from the granite of Gallura in the north.',
     pairings: ['Grilled fish, shrimp or seafood pasta.', 'Clams or lobster. Its salty finish mirrors shellfish.', 'Spaghetti with bottarga, or fregola with clams.'],
+  },
+  {
+    id: 'central-italian-white', name: 'Central Italian white', parent: 'italian-white', priceUsd: 15, years: [0, 3], next: 'verdicchio|pecorino|orvieto',
+    rules: [{ areas: 'Marche|Umbria|Lazio|Abruzzo|Molise|Emilia-Romagna' }, { grapes: 'Grechetto|Passerina|Pignoletto|Albana' }],
+    description: 'The hills from Bologna to Rome grow Trebbiano alongside local grapes such as Grechetto and Passerina. The wines are dry and gently nutty, with pear and herbs.',
+    pairings: ['Light pasta, chicken or grilled fish.', 'Carbonara or fried vegetables. A savory finish suits cheese and oil.', 'Olive all’ascolana, or porchetta.'],
+  },
+  {
+    id: 'southern-italian-white', name: 'Southern Italian white', parent: 'italian-white', priceUsd: 16, years: [0, 3], next: 'falanghina|fiano|greco-di-tufo',
+    rules: [{ areas: 'Campania|Puglia|Calabria|Basilicata|Sardinia' }, { grapes: 'Coda di Volpe|Greco' }],
+    description: 'Ancient grapes, high ground and sea air keep the whites of Italy’s south fresher than you might expect. They taste of ripe lemon and peach, often with a salty edge.',
+    pairings: ['Seafood pasta, mozzarella or grilled fish.', 'Mussels or calamari. Sunny fruit suits garlic and parsley.', 'Spaghetti alle vongole, or tiella barese.'],
   },
 ];

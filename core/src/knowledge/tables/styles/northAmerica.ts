@@ -65,14 +65,14 @@ export const NORTH_AMERICA_STYLE_ROWS: StyleRow[] = [
   },
   {
     id: 'russian-river-pinot-noir', name: 'Russian River Pinot Noir', pronunciation: 'Russian River PEE-noh NWAHR', parent: 'california-pinot-noir', priceUsd: 40, years: [2, 9], serving: 'fragrantRed', next: 'sonoma-coast-pinot-noir|central-otago-pinot-noir|oregon-pinot-noir',
-    rules: [{ regions: 'Russian River Valley|Carneros', grapes: 'Pinot Noir?' }, { regions: 'Sonoma County', grapes: 'Pinot Noir' }],
-    description: 'Morning fog cools this part of Sonoma, and nearby Carneros, enough for Pinot Noir. The style is plush and generous, with black cherry, cola and baking spice.',
+    rules: [{ regions: 'Russian River Valley', grapes: 'Pinot Noir?' }],
+    description: 'Morning fog cools this part of Sonoma enough for Pinot Noir. The style is plush and generous, with black cherry, cola and baking spice.',
     pairings: ['Duck, salmon or roast pork.', 'Pork tenderloin or mushrooms. It is full enough for richer meat than most Pinot.', 'Sonoma duck breast, or quail with figs.'],
   },
   {
     id: 'sonoma-coast-pinot-noir', name: 'Sonoma Coast Pinot Noir', pronunciation: 'suh-NOH-muh Coast PEE-noh NWAHR', parent: 'california-pinot-noir', priceUsd: 40, years: [2, 10], serving: 'fragrantRed', next: 'oregon-pinot-noir|russian-river-pinot-noir|volnay',
-    rules: [{ regions: 'Sonoma Coast|Anderson Valley', grapes: 'Pinot Noir?' }],
-    description: 'Cold ridges near the Pacific, here and in Anderson Valley, give California’s freshest Pinot. Expect cranberry, tea and forest scents.',
+    rules: [{ regions: 'Sonoma Coast', grapes: 'Pinot Noir?' }],
+    description: 'Cold ridges near the Pacific give California’s freshest Pinot. Expect cranberry, tea and forest scents.',
     pairings: ['Salmon, roast chicken or mushrooms.', 'Duck or seared tuna. Bright acidity suits oily fish and poultry.', 'King salmon with chanterelles, or squab.'],
   },
   {
@@ -101,7 +101,7 @@ export const NORTH_AMERICA_STYLE_ROWS: StyleRow[] = [
   },
   {
     id: 'napa-chardonnay', name: 'Napa Chardonnay', pronunciation: 'NAP-uh shar-doh-NAY', parent: 'california-chardonnay', priceUsd: 38, years: [1, 7], next: 'sonoma-chardonnay|meursault|oaked-chardonnay',
-    rules: [{ regions: 'Napa Valley|Carneros', grapes: 'Chardonnay' }],
+    rules: [{ regions: 'Carneros|Napa Valley', grapes: 'Chardonnay' }, { regions: 'Carneros', grapes: 'Chardonnay?' }],
     description: 'Mostly grown in Carneros, at the valley’s cool end by the bay. It is full and polished, with baked apple, cream and toasty oak.',
     pairings: ['Lobster, roast chicken or creamy pasta.', 'Scallops or pork chops. Its richness suits browned butter.', 'Butter-poached lobster, or halibut with corn.'],
   },
@@ -160,9 +160,9 @@ export const NORTH_AMERICA_STYLE_ROWS: StyleRow[] = [
     pairings: ['Burgers, steak or pizza.', 'Pot roast or grilled lamb. Dark fruit and moderate grip suit most red meat.', 'Braised short ribs, or flank steak with onions.'],
   },
   {
-    id: 'washington-riesling', name: 'Washington Riesling', pronunciation: 'Washington REES-ling', parent: 'off-dry-riesling', priceUsd: 11, years: [0, 4], next: 'mosel-riesling|finger-lakes-riesling|gewurztraminer',
+    id: 'washington-riesling', name: 'Washington Riesling', pronunciation: 'Washington REES-ling', parent: 'riesling', priceUsd: 11, years: [0, 4], next: 'mosel-riesling|finger-lakes-riesling|gewurztraminer',
     rules: [{ regions: 'Washington', grapes: 'Riesling' }],
-    description: 'Washington makes more Riesling than any other state. Most is slightly sweet and peachy, and many back labels have a scale that shows how sweet.',
+    description: 'Washington is America’s leading source of Riesling. Most is slightly sweet and peachy, and many back labels have a scale that shows how sweet.',
     pairings: ['Thai food, Chinese takeout or ham.', 'Spicy shrimp or pork with apples. Soft sweetness tames chili.', 'Crab with ginger, or Korean fried chicken.'],
   },
   {
@@ -182,5 +182,17 @@ export const NORTH_AMERICA_STYLE_ROWS: StyleRow[] = [
     rules: [{ countries: 'Canada' }, { countries: 'Canada', isBlend: true }],
     description: 'Short, bright summers give fresh, aromatic whites in the Okanagan, Niagara and Nova Scotia. Blends are often fruity, with a hint of sweetness.',
     pairings: ['Salmon, salad or chicken.', 'Scallops or stir fry. Lively fruit suits sweet seafood.', 'Nova Scotia lobster, or spot prawns.'],
+  },
+  {
+    id: 'carneros-pinot-noir', name: 'Carneros Pinot Noir', pronunciation: 'kar-NAIR-ohss PEE-noh NWAHR', parent: 'california-pinot-noir', priceUsd: 35, years: [2, 8], serving: 'fragrantRed', next: 'russian-river-pinot-noir|sonoma-coast-pinot-noir|california-sparkling',
+    rules: [{ regions: 'Carneros', grapes: 'Pinot Noir?' }],
+    description: 'From the windy southern end of Napa and Sonoma, cooled by the bay. It is lighter than Russian River Pinot, with strawberry, spice and a herbal touch.',
+    pairings: ['Salmon, roast chicken or pork.', 'Duck or mushroom pasta. Gentle red fruit suits mild meat.', 'Grilled quail, or lamb loin with herbs.'],
+  },
+  {
+    id: 'anderson-valley-pinot-noir', name: 'Anderson Valley Pinot Noir', pronunciation: 'Anderson Valley PEE-noh NWAHR', parent: 'california-pinot-noir', priceUsd: 40, years: [2, 10], serving: 'fragrantRed', next: 'sonoma-coast-pinot-noir|oregon-pinot-noir|california-sparkling',
+    rules: [{ regions: 'Anderson Valley', grapes: 'Pinot Noir?' }],
+    description: 'A remote, foggy valley among the redwoods of Mendocino. Its Pinot is bright and earthy, about halfway between California and Oregon in taste.',
+    pairings: ['Salmon, duck or mushrooms.', 'Pork loin or roast turkey. Fresh acidity suits autumn dishes.', 'Wild mushroom tart, or squab with huckleberries.'],
   },
 ];

@@ -10,7 +10,7 @@ export const NORTHERN_FRANCE_STYLE_ROWS: StyleRow[] = [
   },
   {
     id: 'touraine-sauvignon', name: 'Touraine Sauvignon', pronunciation: 'too-REN soh-vin-YOHN', parent: 'sauvignon-blanc', priceUsd: 15, years: [0, 3], next: 'sancerre|menetou-salon|white-bordeaux',
-    rules: [{ regions: 'Touraine|Loire', grapes: 'Sauvignon Blanc' }],
+    rules: [{ regions: 'Touraine', grapes: 'Sauvignon Blanc' }],
     description: 'The Loire’s everyday Sauvignon Blanc comes from the château country around Tours. It is light, grassy and dry, like a simpler Sancerre at half the price.',
     pairings: ['Goat cheese, salad or grilled fish.', 'Asparagus or quiche. Its grassy tang suits green vegetables.', 'Sainte-Maure goat cheese, or fried river fish.'],
   },
@@ -28,8 +28,8 @@ export const NORTHERN_FRANCE_STYLE_ROWS: StyleRow[] = [
   },
   {
     id: 'menetou-salon', name: 'Menetou-Salon', pronunciation: 'men-uh-TOO sah-LOHN', parent: 'sauvignon-blanc', priceUsd: 23, years: [0, 4], next: 'sancerre|pouilly-fume|touraine-sauvignon',
-    rules: [{ regions: 'Menetou-Salon|Quincy|Reuilly|Coteaux du Giennois' }],
-    description: 'Menetou-Salon, Quincy and Reuilly are Sancerre’s less famous neighbors. They grow the same grape in much the same way, and are the smart order when Sancerre looks dear.',
+    rules: [{ regions: 'Menetou-Salon' }],
+    description: 'Sancerre’s less famous neighbor grows Sauvignon Blanc on the same chalky clay. It tastes much the same, and is the smart order when Sancerre looks dear.',
     pairings: ['Goat cheese, shrimp or salad.', 'Sea bass or asparagus. Citrus and herbs season the dish like a dressing.', 'Valençay cheese, or trout with sorrel.'],
   },
   {
@@ -152,5 +152,11 @@ export const NORTHERN_FRANCE_STYLE_ROWS: StyleRow[] = [
     rules: [{ grapes: 'Mondeuse' }, { areas: 'Savoie|Bugey' }],
     description: 'The red of the French Alps is dark and peppery but low in alcohol. Think of a mountain cousin of Syrah with the weight of Beaujolais.',
     pairings: ['Sausages, ham or roast chicken.', 'Duck or mountain cheese. Peppery freshness cuts fat.', 'Diots with polenta, or Tomme de Savoie.'],
+  },
+  {
+    id: 'quincy-and-reuilly', name: 'Quincy and Reuilly', pronunciation: 'kan-SEE and ruh-YEE', parent: 'sauvignon-blanc', priceUsd: 21, years: [0, 3], next: 'menetou-salon|sancerre|touraine-sauvignon',
+    rules: [{ regions: 'Quincy|Reuilly' }],
+    description: 'Two small districts west of Sancerre that also grow Sauvignon Blanc. Sand and gravel make the wine a little rounder, with grapefruit and mint.',
+    pairings: ['Goat cheese, salad or shrimp.', 'Trout or asparagus. Lively citrus suits light, green dishes.', 'Valençay cheese, or Berry potato pie.'],
   },
 ];

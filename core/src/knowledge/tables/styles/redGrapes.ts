@@ -3,9 +3,9 @@ import type { StyleRow } from '../styleRow';
 // prettier-ignore
 export const RED_GRAPES_STYLE_ROWS: StyleRow[] = [
   {
-    id: 'cabernet-sauvignon', name: 'Cabernet Sauvignon', pronunciation: 'kab-er-NAY soh-vin-YOHN', parent: 'red-wine', priceUsd: 16, years: [2, 8], serving: 'boldRed', next: 'malbec|red-bordeaux|napa-cabernet-sauvignon',
+    id: 'cabernet-sauvignon', name: 'Cabernet Sauvignon', pronunciation: 'kab-er-NAY soh-vin-YOHN', parent: 'red-wine', priceUsd: 19, years: [2, 8], serving: 'boldRed', next: 'malbec|red-bordeaux|napa-cabernet-sauvignon',
     rules: [{ grapes: 'Cabernet Sauvignon' }],
-    description: 'The world’s most planted wine grape makes dark, firm reds that taste of blackcurrant, often with cedar from oak barrels. Its thick skins give plenty of tannin, the drying feel that makes it so good with meat.',
+    description: 'The world’s best-known red grape makes dark, firm reds that taste of blackcurrant, often with cedar from oak barrels. Its thick skins give plenty of tannin, the drying feel that makes it so good with meat.',
     pairings: ['Steak, burgers or aged cheddar.', 'Ribeye or lamb chops. Fat and salt soften the tannin and let the fruit through.', 'Rack of lamb with rosemary, or braised short ribs.'],
   },
   {
@@ -15,25 +15,25 @@ export const RED_GRAPES_STYLE_ROWS: StyleRow[] = [
     pairings: ['Meatloaf, roast chicken or burgers.', 'Roast pork or mushroom pasta. Its mild tannin needs no fatty cut to soften it.', 'Duck breast with cherries, or beef Wellington.'],
   },
   {
-    id: 'pinot-noir', name: 'Pinot Noir', pronunciation: 'PEE-noh NWAHR', parent: 'red-wine', priceUsd: 19, years: [1, 6], serving: 'lightRed', next: 'oregon-pinot-noir|red-burgundy|beaujolais',
+    id: 'pinot-noir', name: 'Pinot Noir', pronunciation: 'PEE-noh NWAHR', parent: 'red-wine', priceUsd: 22, years: [1, 6], serving: 'lightRed', next: 'oregon-pinot-noir|red-burgundy|beaujolais',
     rules: [{ grapes: 'Pinot Noir|Pinot Meunier|Frühburgunder' }],
     description: 'A pale, silky red that is more about scent than power: cherries, raspberries and a hint of damp leaves. The grape is hard to grow, so good bottles cost a little more.',
     pairings: ['Roast chicken, salmon or mushroom pasta.', 'Duck or roast turkey. Its freshness cuts the fat, and there is too little tannin to bury mild meat.', 'Roast quail with lentils, or seared tuna.'],
   },
   {
-    id: 'syrah', name: 'Syrah', pronunciation: 'sih-RAH', parent: 'red-wine', priceUsd: 18, years: [2, 8], serving: 'boldRed', next: 'crozes-hermitage|shiraz|cotes-du-rhone',
+    id: 'syrah', name: 'Syrah', pronunciation: 'sih-RAH', parent: 'red-wine', priceUsd: 23, years: [2, 8], serving: 'boldRed', next: 'crozes-hermitage|shiraz|cotes-du-rhone',
     rules: [{ grapes: 'Syrah' }],
     description: 'A dark, savory red that tastes of blackberries, black pepper and sometimes smoked meat. It is the same grape as Shiraz, but makers who write Syrah usually mean a fresher, less jammy wine.',
     pairings: ['Sausages, lamb chops or steak.', 'Pepper steak or lamb kebabs. The grape has the same aroma compound as black pepper.', 'Venison with juniper, or daube of beef with olives.'],
   },
   {
-    id: 'malbec', name: 'Malbec', pronunciation: 'MAL-bek', parent: 'red-wine', priceUsd: 14, years: [1, 6], next: 'mendoza-malbec|cahors|shiraz',
+    id: 'malbec', name: 'Malbec', pronunciation: 'MAL-bek', parent: 'red-wine', priceUsd: 16, years: [1, 6], next: 'mendoza-malbec|cahors|shiraz',
     rules: [{ grapes: 'Malbec' }],
     description: 'Deep purple and full of plum and blackberry, Malbec feels rich without being harsh. It comes from southwest France but found fame in Argentina.',
     pairings: ['Steak, burgers or beef tacos.', 'Flank steak or roast pork. Its rounded tannin suits leaner cuts than Cabernet does.', 'Skirt steak with chimichurri, or lamb with cumin.'],
   },
   {
-    id: 'shiraz', name: 'Shiraz', pronunciation: 'shih-RAZ', parent: 'syrah', priceUsd: 13, years: [1, 6], next: 'barossa-shiraz|zinfandel|crozes-hermitage',
+    id: 'shiraz', name: 'Shiraz', pronunciation: 'shih-RAZ', parent: 'syrah', priceUsd: 15, years: [1, 6], next: 'barossa-shiraz|zinfandel|crozes-hermitage',
     rules: [{ grapes: 'Shiraz' }],
     description: 'Shiraz is the Australian name for Syrah, and it signals the grape’s ripe, generous side. Expect blackberry, sweet spice and a warm, smooth finish.',
     pairings: ['Barbecue, burgers or sausages.', 'Ribs or grilled lamb. Its ripe fruit keeps up with smoke and sticky sauces.', 'Slow-roast lamb shoulder, or black pepper beef.'],
@@ -45,19 +45,19 @@ export const RED_GRAPES_STYLE_ROWS: StyleRow[] = [
     pairings: ['Roast pork, sausages or roasted vegetables.', 'Lamb tagine or chicken with paprika. Sweet fruit and low tannin suit warm spices.', 'Slow-roast goat, or duck with five spice.'],
   },
   {
-    id: 'cabernet-franc', name: 'Cabernet Franc', pronunciation: 'kab-er-NAY FRAHN', parent: 'red-wine', priceUsd: 20, years: [2, 8], next: 'chinon|carmenere|saint-emilion',
+    id: 'cabernet-franc', name: 'Cabernet Franc', pronunciation: 'kab-er-NAY FRAHN', parent: 'red-wine', priceUsd: 24, years: [2, 8], next: 'chinon|carmenere|saint-emilion',
     rules: [{ grapes: 'Cabernet Franc' }],
     description: 'A parent of Cabernet Sauvignon, and lighter and more fragrant than its child. Raspberry fruit comes with a leafy note, like fresh bell pepper, that its fans love.',
     pairings: ['Roast pork, stuffed peppers or meatballs.', 'Lamb with herbs or ratatouille. Its leafy side links up with green herbs and vegetables.', 'Duck with green olives, or lentils with sausage.'],
   },
   {
-    id: 'zinfandel', name: 'Zinfandel', pronunciation: 'ZIN-fan-del', parent: 'red-wine', priceUsd: 17, years: [1, 6], next: 'lodi-zinfandel|primitivo|petite-sirah',
+    id: 'zinfandel', name: 'Zinfandel', pronunciation: 'ZIN-fan-del', parent: 'red-wine', priceUsd: 20, years: [1, 6], next: 'lodi-zinfandel|primitivo|petite-sirah',
     rules: [{ grapes: 'Zinfandel' }],
-    description: 'California’s own big, friendly red, tasting of blackberry jam and baking spice. It is high in alcohol but not very drying, and so ripe that it can seem sweet.',
+    description: 'California’s signature big, friendly red, tasting of blackberry jam and baking spice. It is high in alcohol but not very drying, and so ripe that it can seem sweet.',
     pairings: ['Barbecue ribs, burgers or pepperoni pizza.', 'Pulled pork or chili con carne. Jammy fruit matches a sweet, smoky sauce.', 'Santa Maria tri-tip, or smoked brisket.'],
   },
   {
-    id: 'petite-sirah', name: 'Petite Sirah', pronunciation: 'puh-TEET sih-RAH', parent: 'red-wine', priceUsd: 18, years: [2, 10], serving: 'decantedRed', next: 'tannat|zinfandel|petit-verdot',
+    id: 'petite-sirah', name: 'Petite Sirah', pronunciation: 'puh-TEET sih-RAH', parent: 'red-wine', priceUsd: 21, years: [2, 10], serving: 'decantedRed', next: 'tannat|zinfandel|petit-verdot',
     rules: [{ grapes: 'Petite Sirah' }],
     description: 'Only the berries are small: this is one of the darkest, densest reds there is, full of blueberry and dark chocolate. It is a different grape from Syrah, and Australians call it Durif.',
     pairings: ['Brisket, steak or beef stew.', 'Short ribs or aged Gouda. Its heavy tannin needs fat to work on.', 'Braised oxtail, or venison with blackberries.'],
@@ -119,7 +119,7 @@ export const RED_GRAPES_STYLE_ROWS: StyleRow[] = [
     pairings: ['Chorizo, roast chicken or tacos.', 'Lamb chops or grilled peppers. It is savory and moderate enough for a table of mixed dishes.', 'Pisto manchego, or lentils with chorizo.'],
   },
   {
-    id: 'sangiovese', name: 'Sangiovese', pronunciation: 'san-joh-VAY-zeh', parent: 'red-wine', priceUsd: 13, years: [1, 5], next: 'chianti-classico|montepulciano-d-abruzzo|barbera',
+    id: 'sangiovese', name: 'Sangiovese', pronunciation: 'san-joh-VAY-zeh', parent: 'red-wine', priceUsd: 15, years: [1, 5], next: 'chianti-classico|montepulciano-d-abruzzo|barbera',
     rules: [{ grapes: 'Sangiovese' }],
     description: 'Italy’s most planted grape, and the one behind Chianti. Its sour cherry tang and dry finish can seem sharp alone, and make perfect sense with food.',
     pairings: ['Pizza, spaghetti with tomato sauce or lasagna.', 'Meatballs or sausages. Its acidity matches tomato, which makes softer reds taste flat.', 'Tagliatelle al ragù, or piadina with prosciutto.'],
@@ -132,7 +132,7 @@ export const RED_GRAPES_STYLE_ROWS: StyleRow[] = [
     warning: 'It looks pale and light but is very mouth-drying.',
   },
   {
-    id: 'barbera', name: 'Barbera', pronunciation: 'bar-BEH-rah', parent: 'red-wine', priceUsd: 16, years: [1, 5], next: 'barbera-d-asti|dolcetto|sangiovese',
+    id: 'barbera', name: 'Barbera', pronunciation: 'bar-BEH-rah', parent: 'red-wine', priceUsd: 18, years: [1, 5], next: 'barbera-d-asti|dolcetto|sangiovese',
     rules: [{ grapes: 'Barbera' }],
     description: 'The everyday red of Piedmont is dark and juicy, with lots of mouthwatering acidity and very little tannin. That makes it one of the most useful reds at the table.',
     pairings: ['Pizza, pasta with tomato sauce or salami.', 'Sausages or mushroom lasagna. Acidity rather than tannin does the work of cutting fat.', 'Bagna cauda, or agnolotti.'],

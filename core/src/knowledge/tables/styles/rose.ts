@@ -141,9 +141,9 @@ export const ROSE_STYLE_ROWS: StyleRow[] = [
   },
   {
     id: 'pink-moscato', name: 'Pink Moscato', pronunciation: 'Pink moh-SKAH-toh', parent: 'sweet-rose', priceUsd: 9, years: [0, 1], next: 'moscato|brachetto-d-acqui|white-zinfandel',
-    rules: [{ grapes: 'Moscato|Muscat|Black Muscat', priority: 1 }],
+    rules: [{ grapes: 'Moscato|Muscat|Black Muscat', sweetness: 'mediumSweet', priority: 1 }, { grapes: 'Moscato|Black Muscat', priority: 1 }],
     description: 'Moscato with a splash of red wine for color. It adds a taste of raspberries to the grape’s peach and blossom.',
     pairings: ['Berries, cupcakes or spicy food.', 'Hot wings or fruit salad. Low alcohol and sugar cool the heat.', 'Pavlova, or strawberries and cream.'],
-    warning: 'It is very sweet for a rosé.',
+    warning: 'It is sweet, unlike most rosé on the shelf.',
   },
 ];

@@ -4,7 +4,7 @@ import type { StyleRow } from '../styleRow';
 export const SOUTHERN_FRANCE_STYLE_ROWS: StyleRow[] = [
   {
     id: 'rhone-red', name: 'Rhône red', pronunciation: 'ROHN red', parent: 'french-red', priceUsd: 14, years: [1, 5], next: 'cotes-du-rhone|ventoux|crozes-hermitage',
-    rules: [{ areas: 'Rhône' }],
+    rules: [{ areas: 'Rhône' }, { regions: 'Vinsobres|Beaumes-de-Venise' }],
     description: 'The Rhône valley runs south from Lyon toward the Mediterranean. Most of its reds are warm, soft blends of Grenache and Syrah with a scent of wild herbs.',
     pairings: ['Sausages, pizza or roast chicken.', 'Lamb or ratatouille. Its herbal warmth suits garlic and thyme.', 'Caillettes, or gardiane de taureau.'],
   },
@@ -40,14 +40,14 @@ export const SOUTHERN_FRANCE_STYLE_ROWS: StyleRow[] = [
   },
   {
     id: 'rasteau-and-cairanne', name: 'Rasteau and Cairanne', pronunciation: 'rass-TOH and keh-RAHN', parent: 'rhone-red', priceUsd: 24, years: [2, 10], serving: 'boldRed', next: 'vacqueyras|gigondas|cotes-du-rhone-villages',
-    rules: [{ regions: 'Rasteau|Cairanne|Lirac|Vinsobres|Beaumes-de-Venise' }],
-    description: 'With Lirac and Vinsobres, these villages are good enough to drop Côtes du Rhône from their labels. They make generous, spicy Grenache blends that are still fairly priced.',
+    rules: [{ regions: 'Rasteau|Cairanne' }],
+    description: 'These two neighboring villages are good enough to drop Côtes du Rhône from their labels. They make generous, spicy Grenache blends that are still fairly priced.',
     pairings: ['Beef stew, barbecue or lamb.', 'Lamb shoulder or cassoulet. Ripe fruit and warmth match long-cooked dishes.', 'Daube with orange peel, or thrush pâté.'],
   },
   {
     id: 'ventoux', name: 'Ventoux', pronunciation: 'vahn-TOO', parent: 'rhone-red', priceUsd: 13, years: [1, 4], next: 'cotes-du-rhone|languedoc-red|minervois',
-    rules: [{ regions: 'Ventoux|Luberon|Costières de Nîmes|Grignan-les-Adhémar' }],
-    description: 'Ventoux, Luberon and Costières de Nîmes lie on the edges of the Rhône valley, cooled by mountain or sea air. Their reds are like a fresher, cheaper Côtes du Rhône.',
+    rules: [{ regions: 'Ventoux' }],
+    description: 'Grown on the slopes of Mont Ventoux, the giant of the Tour de France, which cools the vines at night. The reds are like a fresher, cheaper Côtes du Rhône.',
     pairings: ['Pizza, grilled chicken or sausages.', 'Stuffed vegetables or pork chops. Juicy fruit suits summer cooking.', 'Petits farcis, or tian of vegetables with lamb.'],
   },
   {
@@ -124,13 +124,13 @@ export const SOUTHERN_FRANCE_STYLE_ROWS: StyleRow[] = [
   },
   {
     id: 'corbieres', name: 'Corbières', pronunciation: 'kor-BYAIR', parent: 'languedoc-red', priceUsd: 15, years: [1, 7], next: 'minervois|roussillon-red|carignan',
-    rules: [{ regions: 'Corbières|Fitou' }],
-    description: 'Corbières and neighboring Fitou are rugged, windy hill country with a lot of old Carignan. The reds are hearty and a bit wild, with dark berries and herbs.',
+    rules: [{ regions: 'Corbières' }],
+    description: 'Rugged, windy hill country between Carcassonne and the sea, with a lot of old Carignan. The reds are hearty and a bit wild, with dark berries and herbs.',
     pairings: ['Sausages, beef stew or barbecue.', 'Duck confit or lamb. Rustic grip suits fatty meat.', 'Cassoulet de Castelnaudary, or wild boar stew.'],
   },
   {
     id: 'minervois', name: 'Minervois', pronunciation: 'mee-nair-VWAH', parent: 'languedoc-red', priceUsd: 16, years: [1, 7], next: 'corbieres|saint-chinian-and-faugeres|cotes-du-rhone-villages',
-    rules: [{ regions: 'Minervois|Cabardès' }],
+    rules: [{ regions: 'Minervois' }],
     description: 'From sunny slopes near Carcassonne, with a good share of Syrah. It is smoother than Corbières, with plum, violets and spice.',
     pairings: ['Roast lamb, sausages or lasagna.', 'Duck breast or pork with herbs. Supple fruit suits roasts.', 'Cassoulet, or rabbit with Lucques olives.'],
   },
@@ -142,8 +142,8 @@ export const SOUTHERN_FRANCE_STYLE_ROWS: StyleRow[] = [
   },
   {
     id: 'pic-saint-loup', name: 'Pic Saint-Loup', pronunciation: 'peek san LOO', parent: 'languedoc-red', priceUsd: 25, years: [2, 10], serving: 'boldRed', next: 'saint-joseph|gigondas|bandol',
-    rules: [{ regions: 'Pic Saint-Loup|Terrasses du Larzac|La Clape' }],
-    description: 'With Terrasses du Larzac and La Clape, this is the Languedoc at its most refined. Cool nights or sea winds give Syrah blends that are deep but fresh, with black olive and thyme.',
+    rules: [{ regions: 'Pic Saint-Loup' }],
+    description: 'Named for a limestone peak north of Montpellier, this is the Languedoc at its most refined. Cool nights give Syrah blends that are deep but fresh, with black olive and thyme.',
     pairings: ['Roast lamb, steak or stew.', 'Leg of lamb or venison. Depth and freshness suit herb-crusted meat.', 'Gardiane de taureau, or Larzac lamb.'],
   },
   {
@@ -181,5 +181,35 @@ export const SOUTHERN_FRANCE_STYLE_ROWS: StyleRow[] = [
     rules: [{ regions: 'Picpoul de Pinet' }, { grapes: 'Picpoul' }],
     description: 'The grape’s name is said to mean lip-stinger, for its lemony bite. It grows beside a lagoon full of oyster beds, and comes in a tall green bottle.',
     pairings: ['Oysters, shrimp or fish and chips.', 'Mussels or calamari. Sharp and salty, it replaces the lemon.', 'Bouzigues oysters, or tielle sétoise.'],
+  },
+  {
+    id: 'luberon', name: 'Luberon', pronunciation: 'loo-buh-ROHN', parent: 'rhone-red', priceUsd: 13, years: [1, 4], next: 'ventoux|cotes-du-rhone|provence-red',
+    rules: [{ regions: 'Luberon' }],
+    description: 'Hill country of lavender and perched villages, where the Rhône valley meets Provence. A high share of Syrah makes its reds fresh and peppery.',
+    pairings: ['Grilled chicken, pizza or sausages.', 'Lamb chops or ratatouille. Fresh berry fruit suits herbs and olive oil.', 'Crespeou, or daube with black olives.'],
+  },
+  {
+    id: 'costieres-de-nimes', name: 'Costières de Nîmes', pronunciation: 'koss-TYAIR duh NEEM', parent: 'rhone-red', priceUsd: 14, years: [1, 5], next: 'cotes-du-rhone-villages|languedoc-red|lirac',
+    rules: [{ regions: 'Costières de Nîmes' }],
+    description: 'The Rhône’s southernmost vineyards lie on beds of round pebbles at the edge of the Camargue marshes. Sea breezes keep their dark, ripe Syrah and Grenache juicy.',
+    pairings: ['Barbecue, sausages or beef stew.', 'Grilled lamb or paella. Ripe fruit and soft tannin suit smoky food.', 'Gardiane de taureau, or petits pâtés nîmois.'],
+  },
+  {
+    id: 'lirac', name: 'Lirac', pronunciation: 'lee-RAK', parent: 'rhone-red', priceUsd: 23, years: [2, 10], serving: 'boldRed', next: 'chateauneuf-du-pape|vacqueyras|tavel',
+    rules: [{ regions: 'Lirac' }],
+    description: 'Directly across the river from Châteauneuf-du-Pape, with the same stony ground and grapes. It gives a similar warm, spicy red for less than half the price.',
+    pairings: ['Roast lamb, stew or sausages.', 'Duck or pork with herbs. Generous fruit suits a Sunday roast.', 'Lamb daube, or rabbit with thyme.'],
+  },
+  {
+    id: 'fitou', name: 'Fitou', pronunciation: 'fee-TOO', parent: 'languedoc-red', priceUsd: 15, years: [2, 7], serving: 'boldRed', next: 'corbieres|roussillon-red|carignan',
+    rules: [{ regions: 'Fitou' }],
+    description: 'The Languedoc’s oldest named red, from dry, rocky land near the Spanish end of the coast. Carignan and Grenache make it sturdy, with prune, bay leaf and leather.',
+    pairings: ['Beef stew, sausages or lamb chops.', 'Pork belly or game. Rugged tannin suits fatty, slow-cooked meat.', 'Wild boar civet, or cassoulet.'],
+  },
+  {
+    id: 'terrasses-du-larzac', name: 'Terrasses du Larzac', pronunciation: 'teh-RAHSS doo lar-ZAK', parent: 'languedoc-red', priceUsd: 28, years: [2, 12], serving: 'boldRed', next: 'pic-saint-loup|gigondas|saint-chinian-and-faugeres',
+    rules: [{ regions: 'Terrasses du Larzac' }],
+    description: 'Stony terraces under a high plateau, where cold air slides down at night. The slow ripening gives deep but fresh reds, and has drawn many of the Languedoc’s best growers.',
+    pairings: ['Roast lamb, steak or duck.', 'Lamb shoulder or mushrooms. Fine tannin and wild herbs suit roasts.', 'Larzac lamb, or pigeon with juniper.'],
   },
 ];

@@ -4,13 +4,13 @@ import type { StyleRow } from '../styleRow';
 export const SOUTHERN_HEMISPHERE_STYLE_ROWS: StyleRow[] = [
   {
     id: 'argentine-red', name: 'Argentine red', parent: 'red-wine', priceUsd: 14, years: [1, 6], next: 'mendoza-malbec|argentine-cabernet-sauvignon|bonarda',
-    rules: [{ countries: 'Argentina' }, { countries: 'Argentina', isBlend: true }, { countries: 'Argentina', words: 'red blend' }],
+    rules: [{ areas: 'Mendoza|Patagonia' }, { countries: 'Argentina' }, { countries: 'Argentina', isBlend: true }, { countries: 'Argentina', words: 'red blend' }],
     description: 'Argentina’s vineyards lie in high desert at the foot of the Andes. Strong sun gives deep, ripe, smooth reds, and most blends are built on Malbec.',
     pairings: ['Steak, burgers or empanadas.', 'Sausages or ribs. Ripe fruit suits meat from the grill.', 'Asado, or choripán.'],
   },
   {
-    id: 'mendoza-malbec', name: 'Mendoza Malbec', pronunciation: 'men-DOH-sah MAL-bek', parent: 'malbec', priceUsd: 15, years: [1, 6], next: 'uco-valley-malbec|cahors|carmenere',
-    rules: [{ regions: 'Mendoza', grapes: 'Malbec?' }, { countries: 'Argentina', grapes: 'Malbec' }],
+    id: 'mendoza-malbec', name: 'Mendoza Malbec', pronunciation: 'men-DOH-sah MAL-bek', parent: 'argentine-malbec', priceUsd: 15, years: [1, 6], next: 'uco-valley-malbec|cahors|carmenere',
+    rules: [{ regions: 'Mendoza', grapes: 'Malbec?' }],
     description: 'The wine that made Malbec famous, from the province that grows most of Argentina’s grapes. It is plush and dark, with plum, cocoa and soft tannin.',
     pairings: ['Steak, burgers or empanadas.', 'Skirt steak or sausages. Juicy fruit suits lean, charred beef.', 'Asado with chimichurri, or provoleta.'],
   },
@@ -21,7 +21,7 @@ export const SOUTHERN_HEMISPHERE_STYLE_ROWS: StyleRow[] = [
     pairings: ['Steak, lamb chops or mushrooms.', 'Ribeye or roast lamb. Extra acidity handles fattier cuts.', 'Ojo de bife, or chivito al asador.'],
   },
   {
-    id: 'salta-malbec', name: 'Salta Malbec', pronunciation: 'SAHL-tah MAL-bek', parent: 'malbec', priceUsd: 22, years: [2, 9], serving: 'boldRed', next: 'uco-valley-malbec|tannat|torrontes',
+    id: 'salta-malbec', name: 'Salta Malbec', pronunciation: 'SAHL-tah MAL-bek', parent: 'argentine-malbec', priceUsd: 22, years: [2, 9], serving: 'boldRed', next: 'uco-valley-malbec|tannat|torrontes',
     rules: [{ regions: 'Salta', grapes: 'Malbec?' }],
     description: 'From some of the highest vineyards on earth, a mile or more up in Argentina’s far north. Fierce light gives an inky, intense wine with black fruit and a herbal, peppery edge.',
     pairings: ['Steak, beef stew or empanadas.', 'Lamb or chili con carne. Its intensity suits cumin and paprika.', 'Locro, or empanadas salteñas.'],
@@ -40,7 +40,7 @@ export const SOUTHERN_HEMISPHERE_STYLE_ROWS: StyleRow[] = [
   },
   {
     id: 'chilean-red', name: 'Chilean red', parent: 'red-wine', priceUsd: 12, years: [1, 5], next: 'chilean-cabernet-sauvignon|carmenere|chilean-merlot',
-    rules: [{ countries: 'Chile' }, { countries: 'Chile', isBlend: true }, { countries: 'Chile', words: 'red blend' }],
+    rules: [{ areas: 'Central Valley' }, { countries: 'Chile' }, { countries: 'Chile', isBlend: true }, { countries: 'Chile', words: 'red blend' }],
     description: 'Sheltered between the Andes and the Pacific, Chile ripens grapes with ease. Its reds have bright blackcurrant fruit and a minty, leafy note, at very fair prices.',
     pairings: ['Burgers, sausages or tacos.', 'Grilled beef or stuffed peppers. Its herbal edge suits peppers and cilantro.', 'Empanadas de pino, or pastel de choclo.'],
   },
@@ -100,7 +100,7 @@ export const SOUTHERN_HEMISPHERE_STYLE_ROWS: StyleRow[] = [
   },
   {
     id: 'australian-red', name: 'Australian red', parent: 'red-wine', priceUsd: 12, years: [1, 4], next: 'australian-shiraz|shiraz-cabernet|california-red-blend',
-    rules: [{ countries: 'Australia' }, { countries: 'Australia', isBlend: true }, { countries: 'Australia', words: 'red blend' }],
+    rules: [{ areas: 'South Eastern Australia' }, { countries: 'Australia' }, { countries: 'Australia', isBlend: true }, { countries: 'Australia', words: 'red blend' }],
     description: 'Australia’s everyday reds are ripe, soft and generous, usually with Shiraz in the mix. Expect dark berries, vanilla and sometimes a hint of sweetness.',
     pairings: ['Barbecue, burgers or pizza.', 'Sausages or ribs. Sweet fruit matches char and sauce.', 'Meat pie, or lamb chops on the grill.'],
   },
@@ -124,14 +124,14 @@ export const SOUTHERN_HEMISPHERE_STYLE_ROWS: StyleRow[] = [
   },
   {
     id: 'cool-climate-shiraz', name: 'Cool-climate Shiraz', pronunciation: 'Cool-climate shih-RAZ', parent: 'australian-shiraz', priceUsd: 28, years: [2, 12], serving: 'red', next: 'saint-joseph|hawke-s-bay-red|barossa-shiraz',
-    rules: [{ regions: 'Yarra Valley|Port Phillip|Grampians|Canberra District|Adelaide Hills|Great Southern|Orange|Tasmania', grapes: 'Syrah' }],
+    rules: [{ regions: 'Yarra Valley|Port Phillip|Grampians|Canberra District|Adelaide Hills|Great Southern|Orange|Tasmania', grapes: 'Shiraz|Syrah' }],
     description: 'From Australia’s cooler corners, such as the Yarra Valley, the Grampians and Canberra. It is fragrant and peppery rather than jammy, and is often labelled Syrah.',
     pairings: ['Lamb, duck or sausages.', 'Pepper steak or roast pork. Spice and freshness suit simply cooked meat.', 'Peking duck, or kangaroo fillet.'],
   },
   {
     id: 'shiraz-cabernet', name: 'Shiraz-Cabernet', pronunciation: 'shih-RAZ kab-er-NAY', parent: 'red-blend', priceUsd: 14, years: [1, 8], serving: 'boldRed', next: 'australian-shiraz|coonawarra-cabernet-sauvignon|bordeaux-style-blend',
-    rules: [{ grapes: 'Shiraz|Syrah|Cabernet Sauvignon', blendedWith: 'Cabernet Sauvignon|Syrah' }, { regions: 'South Eastern Australia', grapes: 'Syrah|Cabernet Sauvignon', blendedWith: 'Cabernet Sauvignon|Syrah' }],
-    description: 'Australia’s own classic blend, in which Shiraz fills out Cabernet’s firm frame with ripe fruit. The grape named first makes up the larger share.',
+    rules: [{ grapes: 'Shiraz|Syrah|Cabernet Sauvignon', blendedWith: 'Cabernet Sauvignon|Syrah' }, { regions: 'South Eastern Australia|South Australia', grapes: 'Syrah|Cabernet Sauvignon', blendedWith: 'Cabernet Sauvignon|Syrah' }],
+    description: 'A blend that Australia made its own, in which Shiraz fills out Cabernet’s firm frame with ripe fruit. The grape named first makes up the larger share.',
     pairings: ['Steak, barbecue or meat pie.', 'Roast lamb or sausages. It has both grip for the meat and fruit for the char.', 'Rib of beef, or lamb with rosemary.'],
   },
   {
@@ -172,7 +172,7 @@ export const SOUTHERN_HEMISPHERE_STYLE_ROWS: StyleRow[] = [
   },
   {
     id: 'clare-and-eden-valley-riesling', name: 'Clare and Eden Valley Riesling', pronunciation: 'Clare and Eden Valley REES-ling', parent: 'riesling', priceUsd: 20, years: [1, 15], next: 'dry-german-riesling|hunter-valley-semillon|austrian-riesling',
-    rules: [{ regions: 'Clare Valley|Eden Valley', grapes: 'Riesling?' }, { countries: 'Australia', grapes: 'Riesling' }],
+    rules: [{ regions: 'Clare Valley|Eden Valley', grapes: 'Riesling?' }],
     description: 'Australian Riesling, led by these two valleys, is bone dry and tastes like fresh lime juice. With age it gains flavors of toast and a whiff of kerosene that fans prize.',
     pairings: ['Shrimp, sushi or fish and chips.', 'Oysters or Thai salad. Its lime flavor seasons seafood.', 'Salt and pepper squid, or King George whiting.'],
   },
@@ -232,7 +232,7 @@ export const SOUTHERN_HEMISPHERE_STYLE_ROWS: StyleRow[] = [
   },
   {
     id: 'south-african-red', name: 'South African red', parent: 'red-wine', priceUsd: 14, years: [1, 6], next: 'pinotage|stellenbosch-cabernet-sauvignon|swartland-syrah',
-    rules: [{ countries: 'South Africa' }, { countries: 'South Africa', isBlend: true }, { countries: 'South Africa', words: 'red blend' }],
+    rules: [{ areas: 'Paarl|Western Cape' }, { countries: 'South Africa' }, { countries: 'South Africa', isBlend: true }, { countries: 'South Africa', words: 'red blend' }],
     description: 'Cape reds sit between Europe’s savory style and the ripe fruit of Australia or California. They often have a smoky, earthy note, and a Cape Blend includes Pinotage.',
     pairings: ['Barbecue, sausages or burgers.', 'Lamb chops or venison. Smoky flavors suit the fire.', 'Boerewors, or potjiekos.'],
   },
@@ -265,5 +265,11 @@ export const SOUTHERN_HEMISPHERE_STYLE_ROWS: StyleRow[] = [
     rules: [{ countries: 'South Africa' }, { countries: 'South Africa', isBlend: true }, { countries: 'South Africa', grapes: 'Chenin Blanc', isBlend: true, priority: 1 }],
     description: 'Cape white blends usually start with Chenin Blanc and add Chardonnay or Rhône grapes. They run from simple and fruity to some of the country’s finest wines.',
     pairings: ['Chicken, grilled fish or salad.', 'Pork or mild curry. Round fruit suits gentle spice.', 'Pickled fish, or crayfish from the braai.'],
+  },
+  {
+    id: 'argentine-malbec', name: 'Argentine Malbec', pronunciation: 'Argentine MAL-bek', parent: 'malbec', priceUsd: 12, years: [1, 5], next: 'mendoza-malbec|salta-malbec|carmenere',
+    rules: [{ countries: 'Argentina', grapes: 'Malbec' }],
+    description: 'Malbec arrived from France in the 1850s and thrived in Argentina’s dry mountain sun. Everyday bottles are soft and juicy, with blackberry and plum.',
+    pairings: ['Steak, burgers or pizza.', 'Sausages or empanadas. Ripe fruit and mild tannin suit anything grilled.', 'Choripán, or matambre.'],
   },
 ];

@@ -21,7 +21,7 @@ export const SPARKLING_STYLE_ROWS: StyleRow[] = [
     pairings: ['Roast chicken, salmon or ham.', 'Pork or mushrooms. It has the body for a main course.', 'Boudin blanc de Rethel, or roast quail.'],
   },
   {
-    id: 'rose-champagne', name: 'Rosé Champagne', pronunciation: 'roh-ZAY sham-PAYN', parent: 'champagne', priceUsd: 72, years: [0, 6], next: 'sparkling-rose|blanc-de-noirs-champagne|sancerre-rose',
+    id: 'rose-champagne', name: 'Rosé Champagne', pronunciation: 'roh-ZAY sham-PAYN', parent: 'champagne', priceUsd: 80, years: [0, 6], next: 'sparkling-rose|blanc-de-noirs-champagne|sancerre-rose',
     rules: [{ regions: 'Champagne', color: 'rose' }],
     description: 'Usually made by adding a little still red wine to the blend. It is just as dry as white Champagne, with strawberry and raspberry over the toast.',
     pairings: ['Salmon, charcuterie or sushi.', 'Duck or seared tuna. Red fruit lets it go with pink meat.', 'Lobster, or pigeon with cherries.'],
@@ -54,7 +54,7 @@ export const SPARKLING_STYLE_ROWS: StyleRow[] = [
   },
   {
     id: 'cremant', name: 'Crémant', pronunciation: 'kray-MAHN', parent: 'sparkling-wine', priceUsd: 20, years: [0, 3], next: 'cremant-de-bourgogne|cava|champagne',
-    rules: [{ regions: 'Crémant de Limoux|Crémant de Bordeaux|Crémant du Jura|Limoux|Jura|Bordeaux|Savoie' }, { words: 'cremant' }],
+    rules: [{ regions: 'Crémant de Limoux|Crémant de Bordeaux|Crémant du Jura|Limoux|Jura|Bordeaux|Savoie' }, { words: 'cremant' }, { words: 'cremant', color: 'rose' }],
     description: 'French sparkling wine made the same way as Champagne, in other regions such as Limoux, the Jura and Bordeaux. It is dry and a little softer, at a third of the price.',
     pairings: ['Salty snacks, smoked salmon or quiche.', 'Fried fish or soft cheese. Fine bubbles lighten rich starters.', 'Gougères, or Comté.'],
   },
@@ -90,7 +90,7 @@ export const SPARKLING_STYLE_ROWS: StyleRow[] = [
   },
   {
     id: 'prosecco-superiore', name: 'Prosecco Superiore', pronunciation: 'proh-SEK-koh soo-peh-RYOH-reh', parent: 'prosecco', priceUsd: 20, years: [0, 2], next: 'franciacorta|prosecco-rose|cremant-d-alsace',
-    rules: [{ regions: 'Conegliano Valdobbiadene|Asolo' }],
+    rules: [{ regions: 'Conegliano Valdobbiadene|Asolo' }, { regions: 'Prosecco', terms: 'Superiore' }],
     description: 'From the steep original hills of Conegliano, Valdobbiadene and Asolo rather than the plains. It is finer and more fragrant for only a few dollars more.',
     pairings: ['Prosciutto, shrimp or light starters.', 'Risotto or sushi. Its delicacy suits mild seafood.', 'Scampi crudi, or sopressa.'],
   },
@@ -148,7 +148,7 @@ export const SPARKLING_STYLE_ROWS: StyleRow[] = [
   },
   {
     id: 'sparkling-moscato', name: 'Sparkling Moscato', pronunciation: 'Sparkling moh-SKAH-toh', parent: 'sweet-sparkling', priceUsd: 11, years: [0, 1], next: 'moscato-d-asti|asti|moscato',
-    rules: [{ grapes: 'Moscato|Muscat|Muscat of Alexandria|Moscato Giallo' }, { regions: 'Clairette de Die' }],
+    rules: [{ grapes: 'Moscato|Muscat|Muscat of Alexandria|Moscato Giallo', sweetness: 'offDry' }, { regions: 'Clairette de Die' }],
     description: 'Muscat grapes make sweet, scented fizz all over the world, from Brazil’s Moscatel to France’s Clairette de Die. It tastes of fresh grapes and peaches, and is low in alcohol.',
     pairings: ['Fruit salad, cake or brunch.', 'Sorbet or spicy noodles. It is light enough not to cloy.', 'Peach tart, or passion fruit mousse.'],
     warning: 'It is sweet.',
@@ -176,7 +176,7 @@ export const SPARKLING_STYLE_ROWS: StyleRow[] = [
   },
   {
     id: 'cava', name: 'Cava', pronunciation: 'KAH-vah', parent: 'sparkling-wine', priceUsd: 13, years: [0, 3], next: 'gran-reserva-cava|cremant|champagne',
-    rules: [{ regions: 'Cava|Penedès' }, { grapes: 'Macabeo|Xarel·lo|Parellada' }],
+    rules: [{ regions: 'Cava|Penedès' }, { grapes: 'Macabeo|Xarel·lo|Parellada' }, { grapes: 'Macabeo|Xarel·lo|Parellada', isBlend: true }],
     description: 'Spain’s sparkling wine is made like Champagne but priced like Prosecco. It is drier and more savory than Prosecco, with apple, lemon and almond.',
     pairings: ['Tapas, fried fish or ham.', 'Croquettes or paella. Dry bubbles cut through oil.', 'Pa amb tomàquet with jamón, or fideuà.'],
   },
@@ -188,7 +188,7 @@ export const SPARKLING_STYLE_ROWS: StyleRow[] = [
   },
   {
     id: 'cava-rosado', name: 'Cava rosado', pronunciation: 'KAH-vah roh-SAH-doh', parent: 'cava', priceUsd: 14, years: [0, 2], next: 'sparkling-rose|spanish-rosado|rose-champagne',
-    rules: [{ regions: 'Cava', color: 'rose' }, { countries: 'Spain', color: 'rose' }],
+    rules: [{ regions: 'Cava|Penedès', color: 'rose' }, { countries: 'Spain', color: 'rose' }],
     description: 'Pink Cava from Garnacha, Trepat or Pinot Noir. It is dry, with bolder strawberry fruit than most pink fizz.',
     pairings: ['Tapas, ham or salmon.', 'Chorizo or paella. Berry fruit suits paprika.', 'Coca de recapte, or red prawns.'],
   },
@@ -224,7 +224,7 @@ export const SPARKLING_STYLE_ROWS: StyleRow[] = [
   },
   {
     id: 'cap-classique', name: 'Cap Classique', pronunciation: 'kap klah-SEEK', parent: 'sparkling-wine', priceUsd: 20, years: [0, 4], next: 'cremant-de-loire|cava|champagne',
-    rules: [{ countries: 'South Africa', terms: 'Traditional Method' }, { countries: 'South Africa' }],
+    rules: [{ countries: 'South Africa', terms: 'Traditional Method' }, { countries: 'South Africa' }, { words: 'cap classique', priority: 1 }],
     description: 'South Africa’s name for sparkling wine made the Champagne way. It has ripe apple fruit and real toastiness at a modest price.',
     pairings: ['Oysters, snacks or smoked salmon.', 'Calamari or roast chicken. Ripe fruit and bubbles suit both.', 'Smoked snoek pâté, or Knysna oysters.'],
   },

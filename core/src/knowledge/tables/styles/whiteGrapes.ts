@@ -27,7 +27,7 @@ export const WHITE_GRAPES_STYLE_ROWS: StyleRow[] = [
     pairings: ['Roast chicken, mac and cheese or lobster.', 'Scallops or corn chowder. Browned butter and cream echo the barrel.', 'Turbot with beurre blanc, or veal with morels.'],
   },
   {
-    id: 'unoaked-chardonnay', name: 'Unoaked Chardonnay', pronunciation: 'Unoaked shar-doh-NAY', parent: 'chardonnay', priceUsd: 14, years: [0, 3], serving: 'white', next: 'chablis|macon|pinot-blanc',
+    id: 'unoaked-chardonnay', name: 'Unoaked Chardonnay', pronunciation: 'Unoaked shar-doh-NAY', parent: 'chardonnay', priceUsd: 16, years: [0, 3], serving: 'white', next: 'chablis|macon|pinot-blanc',
     rules: [{ grapes: 'Chardonnay', terms: 'Unoaked', priority: 1 }],
     description: 'Made in steel tanks, so it tastes of fresh apple and lemon with no vanilla or butter. Try it if you think you dislike Chardonnay.',
     pairings: ['Grilled fish, chicken salad or shrimp.', 'Pea risotto or crab. It has some roundness but no oak to cover delicate flavors.', 'Moules marinière, or trout with almonds.'],
@@ -69,7 +69,7 @@ export const WHITE_GRAPES_STYLE_ROWS: StyleRow[] = [
     pairings: ['Pork chops, roast chicken or mild curry.', 'Sweet and sour dishes or squash. Its apple fruit and acidity suit food with a sweet edge.', 'Pork belly with quince, or pike with beurre blanc.'],
   },
   {
-    id: 'gewurztraminer', name: 'Gewürztraminer', pronunciation: 'guh-VURTS-trah-mee-ner', parent: 'white-wine', priceUsd: 15, years: [0, 4], next: 'alsace-gewurztraminer|torrontes|viognier',
+    id: 'gewurztraminer', name: 'Gewürztraminer', pronunciation: 'guh-VURTS-trah-mee-ner', parent: 'white-wine', priceUsd: 18, years: [0, 4], next: 'alsace-gewurztraminer|torrontes|viognier',
     rules: [{ grapes: 'Gewürztraminer' }],
     description: 'The most perfumed wine of all, smelling of lychees, roses and ginger. It feels soft and full, with little acidity.',
     pairings: ['Curry, Chinese food or strong cheese.', 'Thai curry or tagine. Its perfume matches ginger and sweet spices.', 'Duck with five spice, or Munster with cumin.'],
@@ -127,7 +127,7 @@ export const WHITE_GRAPES_STYLE_ROWS: StyleRow[] = [
     pairings: ['Roast chicken, grilled fish or paella.', 'Pork loin or fish stew. It has the body for garlic and olive oil.', 'Salt cod with aioli, or fideuà.'],
   },
   {
-    id: 'albarino', name: 'Albariño', pronunciation: 'al-bah-REE-nyoh', parent: 'white-wine', priceUsd: 17, years: [0, 3], next: 'rias-baixas-albarino|alvarinho|vermentino',
+    id: 'albarino', name: 'Albariño', pronunciation: 'al-bah-REE-nyoh', parent: 'white-wine', priceUsd: 19, years: [0, 3], next: 'rias-baixas-albarino|alvarinho|vermentino',
     rules: [{ grapes: 'Albariño' }],
     description: 'A zesty, peachy white with a salty finish, native to the Atlantic coast of Spain and Portugal. It now does well by the sea in Uruguay, California and New Zealand too.',
     pairings: ['Shrimp, fish tacos or grilled fish.', 'Mussels or ceviche. It acts like lemon and sea salt on shellfish.', 'Grilled octopus, or razor clams.'],

@@ -1,0 +1,37 @@
+import type { ListCell } from './rows';
+
+/**
+ * Producers and cuvées that wine lists print with no region, because everyone is assumed to know it.
+ * A name belongs here only if nearly all that is sold under it comes from that region.
+ */
+// prettier-ignore
+export const FAMOUS_NAME_ROWS: [region: string, names: ListCell][] = [
+  ['Champagne', 'Moët|Dom Pérignon|Veuve Clicquot|Krug|Bollinger|Taittinger|Ruinart|Louis Roederer|Roederer Cristal|Laurent-Perrier|Perrier-Jouët|Pol Roger|Billecart-Salmon|Heidsieck|Pommery|Lanson|Nicolas Feuillatte|Cordon Rouge|Gosset|Drappier|Armand de Brignac|Canard-Duchêne|Duval-Leroy|Philipponnat|Jacquesson'],
+  ['Cava', 'Freixenet Cordon Negro|Codorníu|Juvé y Camps|Juvé & Camps|Segura Viudas'],
+  ['Corpinnat', 'Gramona|Recaredo'],
+  ['Franciacorta', 'Ca’ del Bosco|Berlucchi'],
+  ['England', 'Nyetimber|Gusbourne|Ridgeview|Chapel Down'],
+  ['Pauillac', 'Château Lafite|Mouton Rothschild|Château Latour|Lynch-Bages|Pichon Baron|Pichon Longueville|Pichon Lalande|Pontet-Canet|Grand-Puy-Lacoste|Duhart-Milon|Clerc Milon|Batailley'],
+  ['Margaux', 'Château Palmer|Rauzan-Ségla|Brane-Cantenac|Giscours|Lascombes|Château d’Issan|Château Kirwan'],
+  ['Saint-Julien', 'Léoville|Ducru-Beaucaillou|Gruaud Larose|Beychevelle|Château Talbot|Branaire-Ducru|Langoa Barton'],
+  ['Saint-Estèphe', 'Cos d’Estournel|Château Montrose|Calon-Ségur|Phélan Ségur|Lafon-Rochet'],
+  ['Pessac-Léognan', 'Haut-Brion|Smith Haut Lafitte|Pape Clément|Haut-Bailly|Domaine de Chevalier|Carbonnieux|Château Latour-Martillac'],
+  ['Saint-Émilion', 'Château Cheval Blanc|Ausone|Château Angélus|Château Pavie|Figeac|Troplong Mondot'],
+  ['Pomerol', 'Pétrus|Vieux Château Certan|La Conseillante|Trotanoy'],
+  ['Sauternes', 'Yquem|Suduiraut|Rieussec|Climens|Château Guiraud'],
+  ['Bordeaux', 'Mouton Cadet'],
+  ['Châteauneuf-du-Pape', 'Château de Beaucastel|Vieux Télégraphe|Clos des Papes|Château La Nerthe'],
+  ['Côtes de Provence', 'Whispering Angel|Rock Angel|Miraval|Minuty|Domaines Ott'],
+  ['Bolgheri', 'Sassicaia|Ornellaia|Guado al Tasso|Il Bruciato|Masseto'],
+  ['Tuscany', 'Tignanello|Solaia|Flaccianello|Cepparello|Pergole Torte|Super Tuscan'],
+  ['Rioja', 'Muga|Marqués de Riscal|Marqués de Cáceres|Marqués de Murrieta|Campo Viejo|Viña Tondonia|López de Heredia|Viña Ardanza|Viña Alberdi|CVNE|Cune|Viña Real|Faustino|Ramón Bilbao|Beronia|El Coto|Luis Cañas|Viña Pomal|Remelluri'],
+  ['Ribera del Duero', 'Vega Sicilia|Pingus|Pesquera|Protos|Emilio Moro|Pago de Carraovejas|Matarromera|Arzuaga|Pago de los Capellanes'],
+  ['Toro', 'Numanthia|Termanthia'],
+  ['Rías Baixas', 'Martín Códax|Terras Gauda|Pazo de Señorans|Mar de Frades|Paco & Lola'],
+  ['Rueda', 'José Pariente'],
+  ['Vinho Verde', 'Casal Garcia|Gazela|Soalheiro'],
+  ['Douro', 'Barca Velha|Papa Figos|Quinta do Crasto'],
+  ['Alentejo', 'Esporão|Monte Velho|Cartuxa|Pêra-Manca'],
+  ['Napa Valley', 'Opus One|Screaming Eagle|Harlan Estate|Dominus|Quintessa'],
+  ['Bekaa Valley', 'Musar|Ksara'],
+];
