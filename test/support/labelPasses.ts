@@ -1,4 +1,6 @@
 import type { LabelPass } from '../../functions/src/bottle_scans/reader/readLabelPasses';
+import { matchPasses } from '../../functions/src/bottle_scans/reader/recognizeLabel';
+import type { MatchableWine } from '../../functions/src/matching/wineIndex';
 import type { Frame } from '../../functions/src/ocr/recognition';
 
 interface LineOptions {
@@ -46,5 +48,16 @@ export function createLabelPass(lines: (string | LineOptions)[]): LabelPass {
       height: prominence * MAX_LINE_HEIGHT,
     };
   });
-  return { lines: labelLines, excludedTypes: [] };
+  return { lines: labelLines, glassColors: [], isHeadlinePending: false };
+}
+
+/** Runs everything after OCR on one pass. */
+export function recognizeLines(
+  lines: (string | LineOptions)[],
+  { wines = [], glassColors = [] }: { wines?: MatchableWine[] } & Partial<LabelPass> = {},
+) {
+  async function* readPasses() {
+    yield { ...createLabelPass(lines), glassColors };
+  }
+  return matchPasses(readPasses(), wines);
 }

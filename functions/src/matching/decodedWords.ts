@@ -27,6 +27,8 @@ interface WordSpan {
 
 /** A word takes the lexicon's spelling if at most one letter in this many differs. */
 const LETTERS_PER_CORRECTION = 6;
+/** A short word in clear print lacks this gain, so that Merlet does not become Merlot. */
+const MIN_CORRECTION_NET_GAIN = 4;
 const MIN_EMBEDDED_WORD_LENGTH = 6;
 
 function getSpanText(slots: Slot[], startIndex: number, endIndex: number): string {
@@ -38,14 +40,17 @@ function getSpanText(slots: Slot[], startIndex: number, endIndex: number): strin
 
 function createAlignedSpan(
   slots: Slot[],
-  { startIndex, endIndex, entry }: WordAlignment,
+  { startIndex, endIndex, entry, gain }: WordAlignment,
 ): WordSpan {
   const letters = tokenizeText(getSpanText(slots, startIndex, endIndex)).join('');
   const editCount = distance(letters, entry.spelling);
+  const isCorrectable =
+    editCount <= entry.spelling.length / LETTERS_PER_CORRECTION &&
+    gain - entry.cost >= MIN_CORRECTION_NET_GAIN;
   return {
     startIndex,
     endIndex,
-    entry: editCount <= entry.spelling.length / LETTERS_PER_CORRECTION ? entry : undefined,
+    entry: editCount === 0 || isCorrectable ? entry : undefined,
     isFragment: editCount > 0 || letters.length < MIN_EMBEDDED_WORD_LENGTH,
   };
 }

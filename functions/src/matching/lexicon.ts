@@ -1,7 +1,8 @@
 import { dropWhile, sortBy } from 'lodash';
 import { getKnownTermTokens } from '@corklight/core/knowledge/findWineTerms';
-import { getRegionsByName } from '@corklight/core/knowledge/regions';
-import { listGenericWords, WINERY_PREFIXES } from './genericWords';
+import { getTermPhrases } from '@corklight/core/knowledge/termPhrases';
+import { listGenericWords, WINERY_PREFIXES } from '@corklight/core/names/genericWords';
+import { ESTATE_NOUNS } from './lexiconNouns';
 import type { WineIndex } from './wineIndex';
 import { ABBREVIATIONS, tokenizeWineText } from './wineTokens';
 
@@ -22,6 +23,7 @@ export interface Lexicon {
 
 export const MAX_SPELLING_LENGTH = 32;
 const GENERIC_WORD_COST = 3.5;
+const ESTATE_NOUN_COST = 5;
 const MAX_TERM_COST = 8;
 const WINERY_PHRASE_COST = 11;
 
@@ -44,6 +46,9 @@ export function createLexicon({ postings, wineryTokenLists, getRarity }: WineInd
   for (const token of getKnownTermTokens()) {
     tokenCosts.set(token, Math.min(getRarity(token), MAX_TERM_COST));
   }
+  ESTATE_NOUNS.forEach(token =>
+    tokenCosts.set(token, Math.min(getRarity(token), ESTATE_NOUN_COST)),
+  );
   for (const token of [...listGenericWords(), ...ABBREVIATIONS.keys()]) {
     tokenCosts.set(token, ABBREVIATIONS.has(token) ? MAX_TERM_COST : GENERIC_WORD_COST);
   }
@@ -57,10 +62,13 @@ export function createLexicon({ postings, wineryTokenLists, getRarity }: WineInd
   const wineryPhrases = wineryTokenLists.map(tokens =>
     dropWhile(tokens, token => WINERY_PREFIXES.has(token)),
   );
-  const regionPhrases = [...getRegionsByName().keys()].map(tokenizeWineText);
+  const termPhrases = getTermPhrases().flatMap(({ term }) => (term ? [term.tokens] : []));
   const phraseEntries = [
     ...createPhraseEntries(wineryPhrases, WINERY_PHRASE_COST),
-    ...createPhraseEntries(regionPhrases, MAX_TERM_COST),
+    ...createPhraseEntries(termPhrases, MAX_TERM_COST).map(entry => ({
+      ...entry,
+      tokens: tokenizeWineText(entry.tokens.join(' ')),
+    })),
   ];
 
   const entries = sortBy(

@@ -1,5 +1,4 @@
-import { createLabelPass } from '../../../test/support/labelPasses';
-import { getWineMatcher } from './wineMatcher';
+import { recognizeLines } from '../../../test/support/labelPasses';
 
 const WINES = [
   ['Château La Tour de By', 'Médoc', 'red'],
@@ -22,13 +21,8 @@ const WINES = [
   grapes: [],
 }));
 
-function matchLines(lineTexts, { excludedTypes = [], wines = WINES } = {}) {
-  const matcher = getWineMatcher(wines);
-  const lines = createLabelPass(lineTexts).lines.map(line => ({
-    ...line,
-    ...matcher.decodeLine(line.frames),
-  }));
-  const { candidates, isConfident } = matcher.matchLabel({ lines, excludedTypes });
+async function matchLines(lines, options = {}) {
+  const { candidates, isConfident } = await recognizeLines(lines, { wines: WINES, ...options });
   return { firstId: candidates[0]?.id, isConfident };
 }
 
@@ -38,43 +32,51 @@ test.each([
   ['doubtful letters in short words', ['La [CT]our de [PB]y', 'MEDOC'], 'Château La Tour de By / Médoc'],
   ['a missed initial', ['Le Pas du', 'EMPLIER', 'MINERVOIS'], 'Le Pas du Templier / Minervois'],
   ['the grape of one sibling', ['Naturae', 'SYRAH', 'GERARD BERTRAND'], 'Gérard Bertrand / Naturae Syrah'],
+  ['a winery named after its appellation', ['CHATEAU MARGAUX', 'MARGAUX'], 'Château Margaux / Margaux'],
   ['a grape synonym', ['Naturae', 'SHIRAZ', 'GERARD BERTRAND'], 'Gérard Bertrand / Naturae Syrah'],
-])('is sure of a label with %s', (_description, lines, firstId) => {
-  expect(matchLines(lines)).toEqual({ firstId, isConfident: true });
+])('is sure of a label with %s', async (_description, lines, firstId) => {
+  expect(await matchLines(lines)).toEqual({ firstId, isConfident: true });
 });
 
 test.each([
   ['another grape', ['Naturae', 'CHARDONNAY', 'GERARD BERTRAND']],
   ['another appellation', ['GERARD BERTRAND', 'FITOU']],
   ['another sweetness', ['DOMAINE HUET', 'VOUVRAY', 'DEMI-SEC']],
-  ['another cuvée', ['GERARD BERTRAND', 'Villemajou', 'CORBIERES']],
   ['an appellation that is also a winery', ['MARGAUX', 'MIS EN BOUTEILLE AU CHATEAU']],
-  ['no word for its color', ['MOUTON CADET', 'BORDEAUX']],
-])('only guesses at a label with %s', (_description, lines) => {
-  expect(matchLines(lines)).toEqual({ firstId: expect.any(String), isConfident: false });
+  ['only the appellation in common', ['CHATEAU BELORME', 'MEDOC']],
+  ['a winery as part of a longer name', ['CHATEAU BELLEVUE GREYSAC', 'MEDOC']],
+])('offers no candidate for a label with %s', async (_description, lines) => {
+  expect((await matchLines(lines)).firstId).toBeUndefined();
 });
 
-test('prefers the photographed bottle to a neighbor with a longer name', () => {
+test.each([
+  ['another cuvée', ['GERARD BERTRAND', 'Villemajou', 'CORBIERES']],
+  ['no word for its color', ['MOUTON CADET', 'BORDEAUX']],
+])('only guesses at a label with %s', async (_description, lines) => {
+  expect(await matchLines(lines)).toEqual({ firstId: expect.any(String), isConfident: false });
+});
+
+test('prefers the photographed bottle to a neighbor with a longer name', async () => {
   const neighborLines = ['GERARD BERTRAND', 'Naturae', 'MERLOT'].map(text => ({
     text,
     isOnBottle: false,
   }));
-  expect(matchLines(['CHATEAU GREYSAC', 'MEDOC', ...neighborLines]).firstId).toBe(
+  expect((await matchLines(['CHATEAU GREYSAC', 'MEDOC', ...neighborLines])).firstId).toBe(
     'Château Greysac / Médoc',
   );
 });
 
-test('prefers the white wine when the bottle is pale', () => {
-  expect(matchLines(['MOUTON CADET', 'BORDEAUX'], { excludedTypes: ['red'] }).firstId).toBe(
+test('prefers the white wine when the bottle is pale', async () => {
+  expect((await matchLines(['MOUTON CADET', 'BORDEAUX'], { glassColors: ['white'] })).firstId).toBe(
     'Mouton Cadet / Bordeaux Blanc',
   );
 });
 
-test('stays sure when the catalog lists the wine twice', () => {
+test('stays sure when the catalog lists the wine twice', async () => {
   const wines = [...WINES, { ...WINES[1], id: 'duplicate', name: 'Médoc Rouge' }];
-  expect(matchLines(['CHATEAU GREYSAC', 'MEDOC'], { wines }).isConfident).toBe(true);
+  expect((await matchLines(['CHATEAU GREYSAC', 'MEDOC'], { wines })).isConfident).toBe(true);
 });
 
-test('offers no candidate for text that is not a wine label', () => {
-  expect(matchLines(['KETCHUP', 'Shake well']).firstId).toBeUndefined();
+test('offers no candidate for text that is not a wine label', async () => {
+  expect((await matchLines(['KETCHUP', 'Shake well'])).firstId).toBeUndefined();
 });

@@ -1,65 +1,72 @@
+import { isGenericWord } from '@corklight/core/names/genericWords';
 import { orderBy, uniqWith } from 'lodash';
-import type { WineType } from '@corklight/core/wine';
+import { isWineColor, type WineColor } from '@corklight/core/knowledge/inferWineType';
 import { compareWine, isContradicted, type TextEvidence, type WineComparison } from './compareWine';
-import type { DecodedLine } from './decodeLine';
-import type { DecodedWord } from './decodedWords';
-import { isGenericWord } from './genericWords';
+import {
+  listForeignHeadlines,
+  listNameLines,
+  measureNameProminence,
+  type NameLine,
+  type WeightedLine,
+} from './matchLabelWords';
 import type { WineIndex } from './wineIndex';
-import { isSameWine, type WineProfile } from './wineProfile';
-import { listLabelTerms } from './wineTokens';
-
-export interface WeightedLine extends DecodedLine {
-  text: string;
-  /** The recognizer's confidence, from 0 to 1. */
-  confidence: number;
-  /** The line's height relative to the label's largest text, from 0 to 1. */
-  prominence: number;
-  /** False for the text of a neighboring bottle or a shelf. */
-  isOnBottle: boolean;
-}
+import { isSameWine, type Feature, type WineProfile } from './wineProfile';
+import type { WineTerm } from './wineTokens';
 
 export interface LabelObservation {
+  /** The best reading of each of the bottle's lines, from top to bottom. */
   lines: WeightedLine[];
-  /** The types that the wine's visible color rules out. */
-  excludedTypes: WineType[];
+  /** Readings that only suggest tokens: runners-up, joined fragments and neighboring text. */
+  otherLines: WeightedLine[];
+  /** What the label states about the wine. */
+  terms: WineTerm[];
+  /** The wine colors that fit the look of the glass; empty if it tells nothing. */
+  glassColors: WineColor[];
 }
 
 interface LabelMatch {
   /** Best first. */
   wineIndexes: number[];
   isConfident: boolean;
+  /** Wines, candidates or not, whose winery the label names. */
+  sameWineryIndexes: number[];
 }
 
 interface Candidate extends WineComparison {
   wineIndex: number;
   profile: WineProfile;
   isColorWrong: boolean;
+  /** The prominence of the largest line with the winery or the cuvée; 0 if there is none. */
+  wineryProminence: number;
+  cuveeProminence: number;
+  /** The same for a name that is not the wine's. */
+  foreignProminence: number;
 }
 
 const CANDIDATE_COUNT = 3;
 const SHORTLIST_SIZE = 300;
-const MIN_CANDIDATE_SCORE = -1;
+const FINALIST_COUNT = 20;
 /** Mild, because an emptied bottle of red wine looks pale too. */
 const WRONG_COLOR_PENALTY = 3.5;
+const FOREIGN_NAME_PENALTY = 3;
+const WELL_KNOWN_BONUS = 0.5;
 const SMALL_PRINT_EMPHASIS = 0.6;
 const NEIGHBOR_EMPHASIS = 0.35;
+
+const MIN_CANDIDATE_SCORE = 4;
+const MIN_CANDIDATE_COVERAGE = 0.55;
+/** A wine this far behind the best one is its sibling, not an alternative. */
+const MAX_CANDIDATE_MARGIN = 4;
 
 const MIN_CONFIDENT_SCORE = 8;
 const MIN_CONFIDENT_MARGIN = 2;
 const MIN_CONFIDENT_COVERAGE = 0.7;
 const MIN_CONFIDENT_CERTAINTY = 0.95;
 const MIN_WINERY_COVERAGE_WITH_CUVEE = 0.4;
-const MIN_HEADLINE_PROMINENCE = 0.45;
-/** A longer line is a sentence or an address, not a name. */
-const MAX_HEADLINE_LENGTH = 20;
-const MIN_HEADLINE_CONFIDENCE = 0.7;
-/** Any garbled name resembles some short common word. */
-const MIN_MISREAD_WORD_LENGTH = 7;
-const PRAISE_WORDS = ['grand', 'limited', 'edition'];
 
-function collectEvidence(lines: WeightedLine[]): TextEvidence {
+function collectEvidence({ lines, otherLines, terms }: LabelObservation): TextEvidence {
   const tokens: TextEvidence['tokens'] = new Map();
-  for (const { tokenCertainties, prominence, isOnBottle } of lines) {
+  for (const { tokenCertainties, prominence, isOnBottle } of [...lines, ...otherLines]) {
     const emphasis = isOnBottle
       ? SMALL_PRINT_EMPHASIS + (1 - SMALL_PRINT_EMPHASIS) * prominence
       : NEIGHBOR_EMPHASIS;
@@ -70,10 +77,7 @@ function collectEvidence(lines: WeightedLine[]): TextEvidence {
       }
     }
   }
-  const tokenSequence = lines
-    .filter(line => line.isOnBottle)
-    .flatMap(line => line.words.flatMap(word => word.tokens));
-  const terms = listLabelTerms(tokenSequence);
+  const tokenSequence = lines.flatMap(line => line.words.flatMap(word => word.tokens));
   return { tokens, normalizedText: tokenSequence.join(' '), terms };
 }
 
@@ -91,94 +95,126 @@ function shortlistWines(evidence: TextEvidence, { postings, getRarity }: WineInd
     .map(([wineIndex]) => wineIndex);
 }
 
-/** Returns the words in large, clear type. A sure match accounts for each. */
-function listHeadlineWords(lines: WeightedLine[]): DecodedWord[] {
-  return lines
-    .filter(
-      line =>
-        line.isOnBottle &&
-        line.text.length <= MAX_HEADLINE_LENGTH &&
-        line.prominence >= MIN_HEADLINE_PROMINENCE &&
-        line.confidence >= MIN_HEADLINE_CONFIDENCE,
-    )
-    .flatMap(line => line.words)
-    .filter(word => /\p{L}{4}/u.test(word.text));
+/** Dark glass rules out only rosé, which is sold in clear glass. */
+function contradictsGlass({ type }: WineProfile, glassColors: WineColor[]): boolean {
+  if (glassColors.includes('red')) {
+    return type === 'rose';
+  }
+  return glassColors.length > 0 && isWineColor(type) && !glassColors.includes(type);
 }
 
-function isWordExplained(
-  { tokens, readings }: DecodedWord,
-  profile: WineProfile,
-  { terms }: TextEvidence,
-): boolean {
-  const isCommonToken = (token: string) =>
-    isGenericWord(token) ||
-    PRAISE_WORDS.includes(token) ||
-    terms.some(term => term.tokens.includes(token));
-  const isWineToken = (token: string) => profile.knownTokens.has(token);
-  // Glare or the bottle's edge may leave only a part of a word.
-  const isFragment = [...profile.titleTokens].join('').includes(tokens.join(''));
-  return (
-    isFragment ||
-    readings.some(
-      reading =>
-        reading.every(token => isWineToken(token) || isCommonToken(token)) &&
-        (reading === tokens ||
-          reading.some(isWineToken) ||
-          reading.join('').length >= MIN_MISREAD_WORD_LENGTH),
-    )
+function assessCandidate(
+  comparison: WineComparison & Pick<Candidate, 'wineIndex' | 'profile'>,
+  lines: NameLine[],
+  otherLines: NameLine[],
+  glassColors: WineColor[],
+): Candidate {
+  const { profile } = comparison;
+  const allLines = [...lines, ...otherLines];
+  const isColorWrong = contradictsGlass(profile, glassColors);
+  const foreignProminence = Math.max(
+    0,
+    ...listForeignHeadlines(lines, profile).map(line => line.prominence),
   );
+  return {
+    ...comparison,
+    isColorWrong,
+    foreignProminence,
+    wineryProminence: measureNameProminence(allLines, profile.winery, profile),
+    cuveeProminence: measureNameProminence(allLines, profile.cuvee, profile),
+    score:
+      comparison.score +
+      (profile.isWellKnown ? WELL_KNOWN_BONUS : 0) -
+      (isColorWrong ? WRONG_COLOR_PENALTY : 0) -
+      FOREIGN_NAME_PENALTY * foreignProminence,
+  };
 }
 
-function isConfidentMatch(
-  candidates: Candidate[],
-  lines: WeightedLine[],
-  evidence: TextEvidence,
-): boolean {
-  if (candidates.length === 0) {
+/** A shared grape or appellation is not enough: the label must name the maker or the cuvée. */
+function couldBeBottle(candidate: Candidate): boolean {
+  const { score, profile, wineryCoverage, cuveeCoverage, relations, foreignProminence } = candidate;
+  const isWineryNamed = candidate.wineryProminence > 0 && wineryCoverage >= MIN_CANDIDATE_COVERAGE;
+  const isCuveeNamed =
+    candidate.cuveeProminence > 0 && (cuveeCoverage ?? 0) >= MIN_CANDIDATE_COVERAGE;
+  const hasOtherName = foreignProminence > 0;
+  if (score < MIN_CANDIDATE_SCORE || relations.includes('conflict')) {
     return false;
   }
-  const { score, profile, wineryCoverage, cuveeCoverage, missingTerms, relations, isColorWrong } =
-    candidates[0];
+  if (!isWineryNamed) {
+    return (
+      isCuveeNamed && !hasOtherName && (profile.hasStandaloneCuvee || score >= MIN_CONFIDENT_SCORE)
+    );
+  }
+  // One difference can be a misreading or text on the back label. Several make it another wine.
+  const lacksCuvee = cuveeCoverage !== null && !isCuveeNamed;
+  const doubtCount = [
+    lacksCuvee,
+    candidate.missingTerms.length > 0,
+    hasOtherName,
+    isContradicted(relations),
+  ].filter(Boolean).length;
+  return doubtCount <= (candidate.cuveeProminence > 0 ? 2 : 1);
+}
+
+function isConfidentMatch(best: Candidate, rivalScore: number, evidence: TextEvidence): boolean {
+  const { score, profile, wineryCoverage, cuveeCoverage, foreignProminence } = best;
+  // A resemblance, such as that of a misread Suduiraut to Guiraud, is not enough.
+  const isRead = ({ tokens }: Feature) =>
+    tokens.some(
+      ({ token, isGeneric }) =>
+        !isGeneric && (evidence.tokens.get(token)?.certainty ?? 0) >= MIN_CONFIDENT_CERTAINTY,
+    );
   const minWineryCoverage = profile.hasStandaloneCuvee
     ? MIN_WINERY_COVERAGE_WITH_CUVEE
     : MIN_CONFIDENT_COVERAGE;
-  // A resemblance, such as that of a misread Suduiraut to Guiraud, is not enough.
-  const isWineryRead = profile.winery.tokens.some(
-    ({ token, isGeneric }) =>
-      !isGeneric && (evidence.tokens.get(token)?.certainty ?? 0) >= MIN_CONFIDENT_CERTAINTY,
-  );
+  // A second wine or a brand may leave its maker to the back label.
+  const isBrandRead =
+    profile.hasStandaloneCuvee &&
+    isRead(profile.cuvee) &&
+    best.foundTerms.length > 0 &&
+    foreignProminence === 0;
   return (
-    isWineryRead &&
+    (isBrandRead || (isRead(profile.winery) && wineryCoverage >= minWineryCoverage)) &&
     score >= MIN_CONFIDENT_SCORE &&
-    score - (candidates.at(1)?.score ?? 0) >= MIN_CONFIDENT_MARGIN &&
-    wineryCoverage >= minWineryCoverage &&
+    score - rivalScore >= MIN_CONFIDENT_MARGIN &&
     (cuveeCoverage ?? 1) >= MIN_CONFIDENT_COVERAGE &&
-    missingTerms.length === 0 &&
-    !isContradicted(relations) &&
-    !isColorWrong &&
-    listHeadlineWords(lines).every(word => isWordExplained(word, profile, evidence))
+    best.missingTerms.length === 0 &&
+    !isContradicted(best.relations) &&
+    !best.isColorWrong &&
+    // Another name can be a sibling's cuvée, unless the wine's own is set larger.
+    foreignProminence <= best.cuveeProminence
   );
 }
 
 export function matchLabel(
-  { lines, excludedTypes }: LabelObservation,
+  label: LabelObservation,
   index: WineIndex,
   getProfile: (wineIndex: number) => WineProfile,
 ): LabelMatch {
-  const evidence = collectEvidence(lines);
+  const evidence = collectEvidence(label);
   const comparisons = shortlistWines(evidence, index).map(wineIndex => {
     const profile = getProfile(wineIndex);
-    const comparison = compareWine(evidence, profile);
-    const isColorWrong = excludedTypes.includes(profile.type);
-    const score = comparison.score - (isColorWrong ? WRONG_COLOR_PENALTY : 0);
-    return { ...comparison, score, wineIndex, profile, isColorWrong };
+    return { ...compareWine(evidence, profile), wineIndex, profile };
   });
-  const plausible = comparisons.filter(({ score }) => score >= MIN_CANDIDATE_SCORE);
-  const candidates = uniqWith(orderBy(plausible, 'score', 'desc').slice(0, 20), (first, second) =>
-    isSameWine(first.profile, second.profile),
+  const lines = listNameLines(label.lines);
+  const otherLines = listNameLines(label.otherLines.filter(line => line.isOnBottle));
+  const finalists = orderBy(comparisons, 'score', 'desc')
+    .slice(0, FINALIST_COUNT)
+    .map(comparison => assessCandidate(comparison, lines, otherLines, label.glassColors));
+  const candidates = uniqWith(
+    orderBy(finalists.filter(couldBeBottle), 'score', 'desc'),
+    (first, second) => isSameWine(first.profile, second.profile),
   );
   return {
-    wineIndexes: candidates.slice(0, CANDIDATE_COUNT).map(({ wineIndex }) => wineIndex),
-    isConfident: isConfidentMatch(candidates, lines, evidence),
+    wineIndexes: candidates
+      .filter(({ score }) => candidates[0].score - score <= MAX_CANDIDATE_MARGIN)
+      .slice(0, CANDIDATE_COUNT)
+      .map(({ wineIndex }) => wineIndex),
+    isConfident:
+      candidates.length > 0 &&
+      isConfidentMatch(candidates[0], candidates.at(1)?.score ?? 0, evidence),
+    sameWineryIndexes: comparisons
+      .filter(({ wineryCoverage }) => wineryCoverage >= MIN_CONFIDENT_CERTAINTY)
+      .map(({ wineIndex }) => wineIndex),
   };
 }

@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import { chunk, max } from 'lodash';
 import sharp from 'sharp';
 import { renderLabel } from '../../../test/support/renderLabel';
 import { createInferencePool } from './inferencePool';
@@ -14,19 +15,35 @@ async function createInput(width, height) {
   return Float32Array.from([...levels, ...levels, ...levels], level => level / 127.5 - 1);
 }
 
-test.each([
-  ['runDetector', 'detectionPath', 32],
-  ['runRecognizer', 'recognitionPath', 48],
-])('%s gives the output of the unfolded model', async (runnerName, pathName, height) => {
-  const dimensions = [1, 3, height, 6 * height];
-  const input = await createInput(6 * height, height);
-  const runFolded = (await loadModels())[runnerName];
-  const modelBytes = await readFile(getModelPaths()[pathName]);
-  const runUnfolded = await createInferencePool(modelBytes, { intraOpNumThreads: 1 }, 1);
+async function runUnfoldedModel(modelPath, input, dimensions) {
+  const runModel = await createInferencePool(
+    await readFile(modelPath),
+    { intraOpNumThreads: 1 },
+    1,
+  );
+  return runModel(input, dimensions);
+}
 
-  const expected = await runUnfolded(input, dimensions);
-  const actual = await runFolded(input, dimensions);
+function expectSameProbabilities(actual, expected) {
+  expect(actual).toHaveLength(expected.length);
+  expect(max(expected)).toBeGreaterThan(0.9);
+  expect(max(expected.map((value, index) => Math.abs(value - actual[index])))).toBeLessThan(1e-3);
+}
 
-  expect(expected.some(probability => probability > 0.9)).toBe(true);
-  expect(expected.every((value, index) => Math.abs(value - actual[index]) < 1e-3)).toBe(true);
+test('the detector gives the output of the unfolded model', async () => {
+  const [input, dimensions] = [await createInput(192, 32), [1, 3, 32, 192]];
+  const { runDetector } = await loadModels();
+  const expected = await runUnfoldedModel(getModelPaths().detectionPath, input, dimensions);
+  expectSameProbabilities(await runDetector(input, dimensions), expected);
+});
+
+test('the recognizer gives the Latin classes of the unfolded model', async () => {
+  const [input, dimensions] = [await createInput(288, 48), [1, 3, 48, 288]];
+  const frameCount = 36;
+  const { runRecognizer, latinClasses } = await loadModels();
+  const allClasses = await runUnfoldedModel(getModelPaths().recognitionPath, input, dimensions);
+  const expected = chunk(allClasses, allClasses.length / frameCount).flatMap(frame =>
+    latinClasses.map(({ classIndex }) => frame[classIndex]),
+  );
+  expectSameProbabilities(await runRecognizer(input, dimensions), expected);
 });

@@ -3,7 +3,6 @@ import {
   ATTRIBUTE_TYPES,
   createConstant,
   readConstant,
-  rewriteNodes,
   type FloatTensor,
   type OnnxNode,
 } from './onnxModel';
@@ -23,8 +22,8 @@ function createConvolution(
 ): OnnxNode[] {
   const input = [node.input[0], `${output}/weights`, `${output}/biases`];
   return [
-    createConstant(input[1], weights),
-    createConstant(input[2], { dimensions: [biases.length], values: biases }),
+    createConstant(input[1], weights.dimensions, weights.values),
+    createConstant(input[2], [biases.length], biases),
     { opType: 'Conv', input, output: [output], attribute: node.attribute },
   ];
 }
@@ -70,19 +69,30 @@ function foldLayer(layer: OnnxNode[], constants: OnnxNode[]): OnnxNode[] {
   ];
 }
 
-/** Returns an equivalent model with the scalars of each backbone layer folded into its weights. */
-export function foldModel(modelBytes: Uint8Array): Uint8Array {
-  return rewriteNodes(modelBytes, nodes => {
-    const [constants, operators] = partition(nodes, node => node.opType === 'Constant');
-    const foldedNodes: OnnxNode[] = [];
-    while (operators.length > 0) {
-      const pattern = [ACTIVATED_LAYER, LINEAR_LAYER].find(opTypes =>
-        opTypes.every((opType, index) => operators[index]?.opType === opType),
-      );
-      const layer = operators.splice(0, pattern?.length ?? 1);
-      foldedNodes.push(...(pattern ? foldLayer(layer, constants) : layer));
-    }
-    const usedNames = new Set(foldedNodes.flatMap(node => node.input));
-    return [...constants.filter(node => usedNames.has(node.output[0])), ...foldedNodes];
-  });
+/** Returns equivalent nodes with the scalars of each backbone layer folded into its weights. */
+export function foldLayers(nodes: OnnxNode[]): OnnxNode[] {
+  const [constants, operators] = partition(nodes, node => node.opType === 'Constant');
+  const foldedNodes: OnnxNode[] = [];
+  while (operators.length > 0) {
+    const pattern = [ACTIVATED_LAYER, LINEAR_LAYER].find(opTypes =>
+      opTypes.every((opType, index) => operators[index]?.opType === opType),
+    );
+    const layer = operators.splice(0, pattern?.length ?? 1);
+    foldedNodes.push(...(pattern ? foldLayer(layer, constants) : layer));
+  }
+  const usedNames = new Set(foldedNodes.flatMap(node => node.input));
+  return [...constants.filter(node => usedNames.has(node.output[0])), ...foldedNodes];
+}
+
+/** Keeps only `classIndexes` on the last axis of the recognizer's output, which is the last node's. */
+export function selectClasses(nodes: OnnxNode[], classIndexes: number[]): OnnxNode[] {
+  const lastNode = nodes[nodes.length - 1];
+  const input = ['allClasses', 'classIndexes'];
+  const attribute = [{ name: 'axis', type: ATTRIBUTE_TYPES.integer, i: 2 }];
+  return [
+    ...nodes.slice(0, -1),
+    { ...lastNode, output: [input[0]] },
+    createConstant(input[1], [classIndexes.length], Int32Array.from(classIndexes)),
+    { opType: 'Gather', input, output: lastNode.output, attribute },
+  ];
 }

@@ -2,8 +2,9 @@ import { readFile } from 'node:fs/promises';
 import { availableParallelism } from 'node:os';
 import { once } from 'lodash';
 import type { InferenceSession } from 'onnxruntime-node';
-import { foldModel } from './foldModel';
+import { foldLayers, selectClasses } from './foldModel';
 import { createInferencePool, type RunInference } from './inferencePool';
+import { rewriteNodes, type RewriteNodes } from './onnxModel';
 
 interface ModelPaths {
   detectionPath: string;
@@ -26,9 +27,17 @@ function createSessionOptions(intraOpNumThreads: number): InferenceSession.Sessi
 }
 
 /** Divides THREAD_COUNT threads among `workerCount` sessions. */
-async function startModel(modelPath: string, workerCount: number): Promise<RunInference> {
+async function startModel(
+  modelPath: string,
+  workerCount: number,
+  rewrite: RewriteNodes,
+): Promise<RunInference> {
   const options = createSessionOptions(THREAD_COUNT / workerCount);
-  return createInferencePool(foldModel(await readFile(modelPath)), options, workerCount);
+  return createInferencePool(
+    rewriteNodes(await readFile(modelPath), rewrite),
+    options,
+    workerCount,
+  );
 }
 
 /** The package is an ES module that uses `import.meta`, so it needs Node's own module loader. */
@@ -49,15 +58,18 @@ export const loadModels = once(async () => {
   // The main thread owns the native library, so that it outlives the workers.
   await import('onnxruntime-node');
   const paths = getModelPaths();
-  const [runDetector, runRecognizer, dictionary] = await Promise.all([
-    startModel(paths.detectionPath, 1),
-    startModel(paths.recognitionPath, THREAD_COUNT),
-    readFile(paths.dictionaryPath, 'utf8'),
-  ]);
+  const dictionary = await readFile(paths.dictionaryPath, 'utf8');
   // The model's classes are the CTC blank, the dictionary's lines and a space.
   const classCharacters = ['', ...dictionary.trimEnd().split(/\r?\n/), ' '];
   const latinClasses = classCharacters
     .map((character, classIndex) => ({ character: normalizeCharacter(character), classIndex }))
     .filter(({ character }) => /^[ -~\u00a1-\u017f–—‘’“”€]?$/.test(character));
-  return { runDetector, runRecognizer, classCount: classCharacters.length, latinClasses };
+  const classIndexes = latinClasses.map(({ classIndex }) => classIndex);
+  const [runDetector, runRecognizer] = await Promise.all([
+    startModel(paths.detectionPath, 1, foldLayers),
+    startModel(paths.recognitionPath, THREAD_COUNT, nodes =>
+      selectClasses(foldLayers(nodes), classIndexes),
+    ),
+  ]);
+  return { runDetector, runRecognizer, latinClasses };
 });

@@ -12,7 +12,11 @@ const ONNX_SCHEMA = `
     repeated Node node = 1;
     optional string name = 2;
     repeated bytes input = 11;
-    repeated bytes output = 12;
+    repeated ValueInfo output = 12;
+  }
+  // Without its declared shape, an output takes the one that the nodes give it.
+  message ValueInfo {
+    optional string name = 1;
   }
   message Node {
     repeated string input = 1;
@@ -37,6 +41,7 @@ const ONNX_SCHEMA = `
 `;
 const MODEL_TYPE = parse(ONNX_SCHEMA).root.lookupType('Model');
 const FLOAT_DATA_TYPE = 1;
+const INT32_DATA_TYPE = 6;
 export const ATTRIBUTE_TYPES = { float: 1, integer: 2, tensor: 4 };
 
 export interface OnnxNode {
@@ -52,16 +57,15 @@ export interface OnnxNode {
   }[];
 }
 
+export type RewriteNodes = (nodes: OnnxNode[]) => OnnxNode[];
+
 export interface FloatTensor {
   dimensions: number[];
   values: Float32Array;
 }
 
 /** Returns the serialized model with its topologically sorted nodes replaced. */
-export function rewriteNodes(
-  modelBytes: Uint8Array,
-  rewrite: (nodes: OnnxNode[]) => OnnxNode[],
-): Uint8Array {
+export function rewriteNodes(modelBytes: Uint8Array, rewrite: RewriteNodes): Uint8Array {
   const model = MODEL_TYPE.decode(modelBytes) as unknown as { graph: { node: OnnxNode[] } };
   model.graph.node = rewrite(model.graph.node);
   return MODEL_TYPE.encode(model).finish();
@@ -78,8 +82,13 @@ export function readConstant(nodes: OnnxNode[], name: string): FloatTensor {
   };
 }
 
-export function createConstant(name: string, { dimensions, values }: FloatTensor): OnnxNode {
-  const t = { dims: dimensions, dataType: FLOAT_DATA_TYPE, rawData: new Uint8Array(values.buffer) };
+export function createConstant(
+  name: string,
+  dimensions: number[],
+  values: Float32Array | Int32Array,
+): OnnxNode {
+  const dataType = values instanceof Int32Array ? INT32_DATA_TYPE : FLOAT_DATA_TYPE;
+  const t = { dims: dimensions, dataType, rawData: new Uint8Array(values.buffer) };
   const attribute = [{ name: 'value', type: ATTRIBUTE_TYPES.tensor, t }];
   return { opType: 'Constant', input: [], output: [name], attribute };
 }

@@ -5,8 +5,9 @@ interface ScoredText {
   confidence: number;
 }
 
-/** Upside-down text never reads with this mean confidence. */
-const UPRIGHT_CONFIDENCE = 0.87;
+const MIN_CLEAR_CONFIDENCE = 0.9;
+/** Upside-down text never has this share of its letters clearly read. */
+const UPRIGHT_CLEAR_SHARE = 0.25;
 
 export function countLetters(text: string): number {
   return text.match(/\p{L}/gu)?.length ?? 0;
@@ -17,9 +18,13 @@ export function measureLegibility(lines: ScoredText[]): number {
   return sumBy(lines, ({ text, confidence }) => countLetters(text) * confidence ** 4);
 }
 
-function measureConfidence(lines: ScoredText[]): number {
-  const characterCount = sumBy(lines, ({ text }) => text.length);
-  return sumBy(lines, ({ text, confidence }) => text.length * confidence) / characterCount;
+export function isClearlyRead({ confidence }: ScoredText): boolean {
+  return confidence >= MIN_CLEAR_CONFIDENCE;
+}
+
+function isUpright(lines: ScoredText[]): boolean {
+  const sumLetters = (someLines: ScoredText[]) => sumBy(someLines, line => countLetters(line.text));
+  return sumLetters(lines.filter(isClearlyRead)) > UPRIGHT_CLEAR_SHARE * sumLetters(lines);
 }
 
 /**
@@ -30,7 +35,7 @@ export async function readUprightSample<Sample extends { lines: ScoredText[] }>(
   readSample: (isReversed: boolean) => Promise<Sample>,
 ): Promise<Sample> {
   const forward = await readSample(false);
-  if (forward.lines.length === 0 || measureConfidence(forward.lines) >= UPRIGHT_CONFIDENCE) {
+  if (forward.lines.length === 0 || isUpright(forward.lines)) {
     return forward;
   }
   const reversed = await readSample(true);

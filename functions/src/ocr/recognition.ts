@@ -52,13 +52,15 @@ export async function recognizeBand(
   band: TextBand,
   { widthScale }: RecognitionSettings = { widthScale: 1 },
 ): Promise<RecognizedText> {
-  const { runRecognizer, classCount, latinClasses } = await loadModels();
+  const { runRecognizer, latinClasses } = await loadModels();
+  const classCount = latinClasses.length;
   const { data, dimensions } = createLineTensor(image, band, widthScale);
   const probabilities = await runRecognizer(data, dimensions);
   const frames = times(probabilities.length / classCount, frameIndex => {
     const frame: Frame = [];
-    for (const { character, classIndex } of latinClasses) {
-      const probability = probabilities[frameIndex * classCount + classIndex];
+    for (let column = 0; column < classCount; column++) {
+      const { character } = latinClasses[column];
+      const probability = probabilities[frameIndex * classCount + column];
       if (probability >= MIN_ALTERNATIVE_PROBABILITY || character === '') {
         frame.push({ character, probability });
       }

@@ -1,45 +1,118 @@
-import { meanBy, range, sortBy } from 'lodash';
-import type { WineType } from '@corklight/core/wine';
+import { dropWhile, intersection, range, sortBy, takeWhile } from 'lodash';
+import type { WineColor } from '@corklight/core/knowledge/inferWineType';
 import { rotatePoint } from '../../ocr/geometry';
 import { CHANNEL_COUNT, type RasterImage } from '../../ocr/photo';
 import type { TextBounds } from './labelLayout';
 
+/** The wine colors that fit the look of the glass, most probable first. Empty if it tells nothing. */
+export type GlassColors = WineColor[];
+
+/** Red, green and blue. */
 type Color = number[];
 
 /** Distances are shares of the text's width. */
-const ROW_SPACING = 0.03;
-const SEARCH_DISTANCE = 1;
+const ROW_SPACING = 0.02;
+const SEARCH_DISTANCE = 1.2;
 const COLUMN_OFFSETS = range(-0.3, 0.31, 0.05);
-const MIN_PALE_ROW_COUNT = 6;
-const MAX_DARK_ROW_COUNT = 1;
-const MAX_DARK_BRIGHTNESS = 55;
-/** White and rosé wines absorb blue light: blue is at most this share of the brightest channel. */
-const MAX_WINE_BLUE_SHARE = 0.6;
-/** Below this share of green a color is a red foil or band. */
-const MIN_WINE_GREEN_SHARE = 0.35;
-/** Between these two, a white in warm light and a pale rosé look alike. */
-const MAX_ROSE_GREEN_SHARE = 0.56;
-const MIN_WHITE_GREEN_SHARE = 0.85;
+/** Fewer rows are an ornament of the label, and more reach the capsule, a hand or the table. */
+const MIN_GLASS_ROW_COUNT = 3;
+const MAX_GLASS_ROW_COUNT = 14;
+
+/** Brightness is relative to the paper's, and hues are in degrees from red. */
+const MIN_PAPER_BRIGHTNESS = 0.6;
+const MAX_PAPER_TINT_DIFFERENCE = 0.12;
+const MAX_NEUTRAL_SATURATION = 0.3;
+const MAX_DARK_LEVEL = 55;
+const MAX_GRAY_SATURATION = 0.2;
+const MIN_WINE_LEVEL = 70;
+const MIN_WINE_SATURATION = 0.12;
+const MIN_ROSE_HUE = -15;
+/** From MIN_WHITE_HUE to MAX_ROSE_HUE, a white in warm light and a pale rosé look alike. */
+const MIN_WHITE_HUE = 31;
+const MAX_ROSE_HUE = 39;
+/** A greener hue is that of the glass, which an emptied bottle of any wine shows. */
+const MAX_WHITE_HUE = 65;
 
 function getBrightness(color: Color): number {
-  return Math.max(...color);
+  return Math.max(1, ...color);
 }
 
-function isPaleWineColor(color: Color): boolean {
-  const [, green, blue] = color;
-  const brightness = getBrightness(color);
-  return blue <= MAX_WINE_BLUE_SHARE * brightness && green >= MIN_WINE_GREEN_SHARE * brightness;
+function getSaturation(color: Color): number {
+  return 1 - Math.min(...color) / getBrightness(color);
 }
 
-/**
- * Returns the types that the wine's color, seen above and below the label, rules out. A maker's red,
- * white and rosé often share every word of a label. Dark glass rules out nothing.
- */
-export function listExcludedTypes(
+function getHue([red, green, blue]: Color): number {
+  return (Math.atan2(Math.sqrt(3) * (green - blue), 2 * red - green - blue) * 180) / Math.PI;
+}
+
+/** The median ignores letters and reflections. */
+function getMedianColor(colors: Color[]): Color {
+  return sortBy(colors, getBrightness)[Math.floor(colors.length / 2)];
+}
+
+function isPaperColor(color: Color, paper: Color): boolean {
+  const [brightness, paperBrightness] = [color, paper].map(getBrightness);
+  return (
+    brightness >= MIN_PAPER_BRIGHTNESS * paperBrightness &&
+    color.every(
+      (level, channel) =>
+        Math.abs(level / brightness - paper[channel] / paperBrightness) <=
+        MAX_PAPER_TINT_DIFFERENCE,
+    )
+  );
+}
+
+/** `rows` run outward from the text. Returns the first run of them that shows no paper. */
+function findGlassRows(rows: Color[][], paper: Color): Color[][] {
+  const isOffLabel = (row: Color[]) =>
+    row.filter(color => isPaperColor(color, paper)).length < row.length / 4;
+  const outerRows = dropWhile(
+    rows,
+    (_row, index) =>
+      rows.slice(index, index + MIN_GLASS_ROW_COUNT).filter(isOffLabel).length <
+      MIN_GLASS_ROW_COUNT,
+  );
+  return takeWhile(outerRows, isOffLabel).slice(0, MAX_GLASS_ROW_COUNT);
+}
+
+function classifyGlass(glass: Color, paper: Color): GlassColors {
+  // Nearly neutral paper shows the tint of the light.
+  const balanced =
+    getSaturation(paper) <= MAX_NEUTRAL_SATURATION
+      ? glass.map((level, channel) => (level * getBrightness(paper)) / paper[channel])
+      : glass;
+  const [brightness, saturation, hue] = [
+    getBrightness(balanced),
+    getSaturation(balanced),
+    getHue(balanced),
+  ];
+  // Opaque glass is black, or gray where it mirrors the room.
+  const isBluish = balanced[2] === brightness;
+  const isMirroring =
+    (saturation <= MAX_GRAY_SATURATION || isBluish) &&
+    brightness < MIN_PAPER_BRIGHTNESS * getBrightness(paper);
+  if (brightness <= MAX_DARK_LEVEL || isMirroring) {
+    return ['red'];
+  }
+  if (
+    brightness < MIN_WINE_LEVEL ||
+    saturation < MIN_WINE_SATURATION ||
+    hue < MIN_ROSE_HUE ||
+    hue > MAX_WHITE_HUE
+  ) {
+    return [];
+  }
+  const paleColors: GlassColors =
+    hue < (MIN_WHITE_HUE + MAX_ROSE_HUE) / 2 ? ['rose', 'white'] : ['white', 'rose'];
+  return hue >= MIN_WHITE_HUE && hue <= MAX_ROSE_HUE ? paleColors : paleColors.slice(0, 1);
+}
+
+/** Looks at the glass just above and below the label. `angle` is the direction of its text. */
+export function findGlassColors(
   image: RasterImage,
   angle: number,
   { left, right, top, bottom }: TextBounds,
-): WineType[] {
+): GlassColors {
   const textWidth = right - left;
   const samplePixel = (x: number, y: number): Color[] => {
     const offset = rotatePoint({ x, y }, angle);
@@ -49,32 +122,24 @@ export function listExcludedTypes(
     const isInside = column >= 0 && column < image.width && row >= 0 && row < image.height;
     return isInside ? [[...image.data.subarray(index, index + CHANNEL_COUNT)]] : [];
   };
-  // A row's median ignores letters and reflections.
   const sampleRows = (startY: number, endY: number) =>
-    range(startY, endY, ROW_SPACING * textWidth).flatMap(y => {
-      const colors = COLUMN_OFFSETS.flatMap(offset =>
-        samplePixel(left + (0.5 + offset) * textWidth, y),
-      );
-      return sortBy(colors, getBrightness).splice(Math.floor(colors.length / 2), 1);
-    });
+    range(startY, endY, Math.sign(endY - startY) * ROW_SPACING * textWidth).map(y =>
+      COLUMN_OFFSETS.flatMap(offset => samplePixel(left + (0.5 + offset) * textWidth, y)),
+    );
 
-  const paperRows = sampleRows(top, bottom);
-  const outerRows = [
-    ...sampleRows(top - SEARCH_DISTANCE * textWidth, top),
-    ...sampleRows(bottom, bottom + SEARCH_DISTANCE * textWidth),
-  ];
-  const wineRows = outerRows.filter(isPaleWineColor);
-  const isPale =
-    paperRows.filter(isPaleWineColor).length < paperRows.length / 3 &&
-    wineRows.length >= MIN_PALE_ROW_COUNT &&
-    outerRows.filter(color => getBrightness(color) <= MAX_DARK_BRIGHTNESS).length <=
-      MAX_DARK_ROW_COUNT;
-  if (!isPale) {
+  const paper = getMedianColor(sampleRows(top, bottom).flat());
+  // A black label has no visible edge on a dark bottle.
+  if (!paper || getBrightness(paper) <= MAX_DARK_LEVEL) {
     return [];
   }
-  const greenShare = meanBy(wineRows, color => color[1] / getBrightness(color));
-  if (greenShare >= MIN_WHITE_GREEN_SHARE) {
-    return ['red', 'rose'];
-  }
-  return greenShare <= MAX_ROSE_GREEN_SHARE ? ['red', 'white'] : ['red'];
+  const sides = [
+    sampleRows(top, top - SEARCH_DISTANCE * textWidth),
+    sampleRows(bottom, bottom + SEARCH_DISTANCE * textWidth),
+  ]
+    .map(rows => findGlassRows(rows, paper).flat())
+    .filter(colors => colors.length > 0)
+    .map(colors => classifyGlass(getMedianColor(colors), paper))
+    .filter(glassColors => glassColors.length > 0);
+  // If the sides disagree, either may be artwork or an emptied part of the bottle.
+  return intersection(...sides);
 }

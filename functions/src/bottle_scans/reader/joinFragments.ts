@@ -13,11 +13,13 @@ const SYLLABLE_PATTERN = /^\p{L}{1,5}$/u;
 /** Returns one line for each two consecutive `lines` that glare or lettering may have split. */
 export function joinFragments(lines: LabelLine[]): LabelLine[] {
   const fragments = lines.filter(line => /\p{L}/u.test(line.text));
-  return fragments.slice(1).flatMap((second, index) => {
-    const first = fragments[index];
+  return fragments.flatMap((first, index) => {
+    const second = fragments.slice(index + 1).find(line => line.height >= first.height / 2);
     if (
-      !isSameRow(first, second) &&
-      ![first, second].every(({ text }) => SYLLABLE_PATTERN.test(text))
+      !second ||
+      !(
+        isSameRow(first, second) || [first, second].every(({ text }) => SYLLABLE_PATTERN.test(text))
+      )
     ) {
       return [];
     }

@@ -1,16 +1,25 @@
 import { clamp } from 'lodash';
+import { rotatePoint, type Point } from '../../ocr/geometry';
 import { createPipeline, renderPipeline, type RasterImage } from '../../ocr/photo';
 import type { TextBounds } from './labelLayout';
+
+export interface LabelCrop {
+  image: RasterImage;
+  /** The center of the whole photo, in the pixels of `image`. */
+  origin: Point;
+}
 
 const CONTRAST_SAMPLE_COUNT = 5000;
 /** The share of samples that is clipped at each end of the range. */
 const CLIPPED_SHARE = 0.005;
+/** A smaller gain is not worth a pass over the pixels. */
+const MIN_CONTRAST_GAIN = 1.25;
 const MAX_CONTRAST_GAIN = 10;
 /** Margins around the text that has been found, as shares of its width. */
 const HORIZONTAL_CROP_MARGIN = 0.25;
 const VERTICAL_CROP_MARGIN = 0.5;
 
-export function stretchContrast(image: RasterImage): Promise<RasterImage> {
+export async function stretchContrast(image: RasterImage): Promise<RasterImage> {
   const step = image.data.length / CONTRAST_SAMPLE_COUNT;
   const samples = Uint8Array.from(
     { length: CONTRAST_SAMPLE_COUNT },
@@ -24,24 +33,29 @@ export function stretchContrast(image: RasterImage): Promise<RasterImage> {
     255 / (samples[samples.length - clippedCount] - blackLevel),
     MAX_CONTRAST_GAIN,
   );
-  return renderPipeline(createPipeline(image).linear(gain, -gain * blackLevel));
+  return gain < MIN_CONTRAST_GAIN
+    ? image
+    : renderPipeline(createPipeline(image).linear(gain, -gain * blackLevel));
 }
 
-/** Returns the label upright and without its surroundings. `angle` is the direction of its text. */
+/** Returns the label without its surroundings. `angle` is the direction of its text. */
 export async function cropLabel(
   image: RasterImage,
   angle: number,
   bounds: TextBounds,
-): Promise<RasterImage> {
-  const upright = await renderPipeline(createPipeline(image).rotate((-angle * 180) / Math.PI));
+): Promise<LabelCrop> {
   const labelWidth = Math.max(bounds.right - bounds.left, Math.min(image.width, image.height) / 2);
-  const getColumn = (x: number) => clamp(Math.round(upright.width / 2 + x), 0, upright.width);
-  const getRow = (y: number) => clamp(Math.round(upright.height / 2 + y), 0, upright.height);
-  const left = getColumn(bounds.left - HORIZONTAL_CROP_MARGIN * labelWidth);
-  const top = getRow(bounds.top - VERTICAL_CROP_MARGIN * labelWidth);
-  const width = getColumn(bounds.right + HORIZONTAL_CROP_MARGIN * labelWidth) - left;
-  const height = getRow(bounds.bottom + VERTICAL_CROP_MARGIN * labelWidth) - top;
-  return stretchContrast(
-    await renderPipeline(createPipeline(upright).extract({ left, top, width, height })),
+  const marginX = HORIZONTAL_CROP_MARGIN * labelWidth;
+  const marginY = VERTICAL_CROP_MARGIN * labelWidth;
+  const corners = [bounds.left - marginX, bounds.right + marginX].flatMap(x =>
+    [bounds.top - marginY, bounds.bottom + marginY].map(y => rotatePoint({ x, y }, angle)),
   );
+  const columns = corners.map(({ x }) => clamp(Math.round(image.width / 2 + x), 0, image.width));
+  const rows = corners.map(({ y }) => clamp(Math.round(image.height / 2 + y), 0, image.height));
+  const [left, top] = [Math.min(...columns), Math.min(...rows)];
+  const region = { left, top, width: Math.max(...columns) - left, height: Math.max(...rows) - top };
+  return {
+    image: await stretchContrast(await renderPipeline(createPipeline(image).extract(region))),
+    origin: { x: image.width / 2 - left, y: image.height / 2 - top },
+  };
 }

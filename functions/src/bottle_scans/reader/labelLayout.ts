@@ -1,5 +1,5 @@
-import { max, maxBy, sortBy } from 'lodash';
-import { rotatePoint } from '../../ocr/geometry';
+import { max, maxBy, orderBy, sortBy } from 'lodash';
+import { rotatePoint, type Point } from '../../ocr/geometry';
 import { countLetters } from '../../ocr/orientation';
 import type { RasterImage } from '../../ocr/photo';
 import type { RecognizedText } from '../../ocr/recognition';
@@ -7,12 +7,17 @@ import type { TracedLine } from '../../ocr/traceLines';
 
 export type RecognizedLine = TracedLine & RecognizedText;
 
-export interface LabelLine extends RecognizedText {
+interface LineBox {
   /** The center's offset from the image's center, in pixels, once the label is rotated upright. */
   x: number;
   y: number;
   width: number;
   height: number;
+}
+
+export type LocatedLine = LineBox & RecognizedText;
+
+export interface LabelLine extends LocatedLine {
   /** The line's height relative to the label's largest text, from 0 to 1. */
   prominence: number;
   /** False for the text of a neighboring bottle or a shelf. */
@@ -29,12 +34,21 @@ export interface TextBounds {
 
 type RowPosition = Pick<LabelLine, 'y' | 'height'>;
 
+const MIN_TEXT_CONFIDENCE = 0.6;
+/** A line covers another if it spans this share of its width. */
+const MIN_COVERED_SHARE = 0.7;
 const MIN_LEGIBLE_CONFIDENCE = 0.7;
 const MIN_LEGIBLE_LETTER_COUNT = 3;
 /** How far from the image's center the bottle is expected, as a share of the shorter side. */
 const CENTER_DEVIATION = 0.2;
 const MIN_LABEL_HALF_WIDTH = 0.15;
 const LABEL_WIDTH_TOLERANCE = 1.15;
+const MAX_LETTER_ASPECT_RATIO = 2.5;
+
+/** The band around curved or merged small print is much taller than its letters. */
+function getTypeSize({ text, width, height }: LocatedLine): number {
+  return Math.min(height, (MAX_LETTER_ASPECT_RATIO * width) / text.length);
+}
 
 export function isLegible({ text, confidence }: RecognizedText): boolean {
   return confidence >= MIN_LEGIBLE_CONFIDENCE && countLetters(text) >= MIN_LEGIBLE_LETTER_COUNT;
@@ -44,24 +58,45 @@ export function isSameRow(first: RowPosition, second: RowPosition): boolean {
   return Math.abs(first.y - second.y) < Math.min(first.height, second.height) / 2;
 }
 
-/** Sorts `lines` into reading order and weighs them. `angle` is the direction of the label's text. */
-export function analyzeLayout(
-  lines: RecognizedLine[],
-  image: Pick<RasterImage, 'width' | 'height'>,
+/** Adds the line's box, relative to `origin`. `angle` is the direction of the label's text. */
+export function locateLine<Line extends TracedLine>(
+  line: Line,
+  origin: Point,
   angle: number,
+): Line & LineBox {
+  const { center, coreLength, height } = line;
+  const offset = rotatePoint({ x: center.x - origin.x, y: center.y - origin.y }, -angle);
+  return { ...line, ...offset, width: coreLength + height / 2 };
+}
+
+export function isCoveredBy(line: LineBox, other: LineBox): boolean {
+  const overlap =
+    Math.min(line.x + line.width / 2, other.x + other.width / 2) -
+    Math.max(line.x - line.width / 2, other.x - other.width / 2);
+  return isSameRow(line, other) && overlap >= MIN_COVERED_SHARE * line.width;
+}
+
+/** Drops noise, and keeps the most legible of the readings that several passes have of one line. */
+export function selectBestReadings(lines: LabelLine[]): LabelLine[] {
+  const getScore = ({ text, confidence }: LabelLine) => text.length * confidence ** 2;
+  const selectedLines: LabelLine[] = [];
+  for (const line of orderBy(lines, getScore, 'desc')) {
+    const isDuplicate = selectedLines.some(
+      other => isCoveredBy(line, other) || isCoveredBy(other, line),
+    );
+    if (line.confidence >= MIN_TEXT_CONFIDENCE && !isDuplicate) {
+      selectedLines.push(line);
+    }
+  }
+  return lines.filter(line => selectedLines.includes(line));
+}
+
+/** Sorts `lines` into reading order and weighs them. */
+export function analyzeLayout(
+  lines: LocatedLine[],
+  image: Pick<RasterImage, 'width' | 'height'>,
 ): LabelLine[] {
-  const uprightLines = lines.map(
-    ({ text, confidence, characters, frames, center, coreLength, height }) => ({
-      text,
-      confidence,
-      characters,
-      frames,
-      ...rotatePoint({ x: center.x - image.width / 2, y: center.y - image.height / 2 }, -angle),
-      width: coreLength + height / 2,
-      height,
-    }),
-  );
-  const legibleLines = uprightLines.filter(isLegible);
+  const legibleLines = lines.filter(isLegible);
   const sideLength = Math.min(image.width, image.height);
 
   // The bottle's axis passes through the largest text near the center.
@@ -77,18 +112,19 @@ export function analyzeLayout(
       .filter(line => getAxisDistance(line) < line.width / 2)
       .map(line => getAxisDistance(line) + line.width / 2),
   );
+  // An anchor beside the center may be one half of an asymmetric label.
   const isOnBottle = (line: { x: number }) =>
     getAxisDistance(line) <= LABEL_WIDTH_TOLERANCE * halfWidth ||
-    Math.abs(line.x) <= MIN_LABEL_HALF_WIDTH * sideLength;
-  const maxHeight = max(legibleLines.filter(isOnBottle).map(line => line.height)) ?? Infinity;
+    Math.abs(line.x) <= Math.abs(anchorLine?.x ?? 0) + MIN_LABEL_HALF_WIDTH * sideLength;
+  const maxTypeSize = max(legibleLines.filter(isOnBottle).map(getTypeSize)) ?? Infinity;
 
   // The parts of one row share a sort key, and so run from left to right.
   const getRowY = (line: RowPosition) =>
-    Math.min(...uprightLines.filter(other => isSameRow(line, other)).map(other => other.y));
+    Math.min(...lines.filter(other => isSameRow(line, other)).map(other => other.y));
 
-  return sortBy(uprightLines, [getRowY, 'x']).map(line => ({
+  return sortBy(lines, [getRowY, 'x']).map(line => ({
     ...line,
-    prominence: Math.min(1, line.height / maxHeight),
+    prominence: Math.min(1, getTypeSize(line) / maxTypeSize),
     isOnBottle: isOnBottle(line),
   }));
 }

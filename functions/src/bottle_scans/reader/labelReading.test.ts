@@ -1,18 +1,11 @@
-import { createLabelPass } from '../../../../test/support/labelPasses';
-import { matchPasses } from './recognizeLabel';
+import { recognizeLines } from '../../../../test/support/labelPasses';
 
-const NO_WINES = [];
-
-async function readPasses(...passes) {
-  const { reading } = await matchPasses(
-    passes.map(lines => createLabelPass(lines)),
-    NO_WINES,
-  );
-  return reading;
+async function readLines(lines, wines = []) {
+  return (await recognizeLines(lines, { wines })).reading;
 }
 
 test('joins a winery that is set on several lines', async () => {
-  const reading = await readPasses([
+  const reading = await readLines([
     { text: 'CHATEAU DU', prominence: 0.4 },
     { text: 'BOUSQUET', prominence: 1 },
   ]);
@@ -20,7 +13,7 @@ test('joins a winery that is set on several lines', async () => {
 });
 
 test('takes the line that says Vineyards as the winery, and the larger one as the cuvée', async () => {
-  const reading = await readPasses(['GEYSERVILLE ROAD', 'RIDGE VINEYARDS', 'ZINFANDEL']);
+  const reading = await readLines(['GEYSERVILLE ROAD', 'RIDGE VINEYARDS', 'ZINFANDEL']);
   expect(reading).toMatchObject({
     wineryName: 'Ridge Vineyards',
     name: 'Geyserville Road Zinfandel',
@@ -28,20 +21,34 @@ test('takes the line that says Vineyards as the winery, and the larger one as th
 });
 
 test('names the wine by its smallest appellation, with accents', async () => {
-  const reading = await readPasses(['PEYROUQUET', 'GRAND VIN DE BORDEAUX', 'SAINTEMILION']);
+  const reading = await readLines(['PEYROUQUET', 'GRAND VIN DE BORDEAUX', 'SAINTEMILION']);
   expect(reading.name).toBe('Saint-Émilion');
 });
 
 test('keeps the spelling of a name that resembles a wine term', async () => {
-  expect((await readPasses(['Naturae', 'MERLOT'])).wineryName).toBe('Naturae');
+  expect((await readLines(['Naturae', 'MERLOT'])).wineryName).toBe('Naturae');
 });
 
-test('uses the pass that read a line best', async () => {
-  const reading = await readPasses([{ text: 'EMPLIER', confidence: 0.9 }], ['TEMPLIER']);
-  expect(reading.wineryName).toBe('Templier');
+test('does not correct a name into that of a catalog winery', async () => {
+  const latour = {
+    id: 'latour',
+    wineryName: 'Château Latour',
+    name: 'Pauillac',
+    type: 'red',
+    country: '',
+    region: '',
+    grapes: [],
+  };
+  const reading = await readLines(['CHATEAU', 'La Tour de By', 'MEDOC'], [latour]);
+  expect(reading.wineryName).toBe('Château La Tour de By');
+});
+
+test('restores an ordinary word in a doubtful line', async () => {
+  const reading = await readLines([{ text: 'Le [NM]oulin Belorme', confidence: 0.8 }]);
+  expect(reading.wineryName).toBe('Le Moulin Belorme');
 });
 
 test('leaves out the text of a neighboring bottle', async () => {
-  const reading = await readPasses(['CITRAN', { text: 'CHABLIS 2020', isOnBottle: false }]);
+  const reading = await readLines(['CITRAN', { text: 'CHABLIS 2020', isOnBottle: false }]);
   expect(reading).toMatchObject({ text: 'CITRAN', vintage: null });
 });

@@ -1,4 +1,4 @@
-import { dropRightWhile, max, meanBy, orderBy } from 'lodash';
+import { dropRightWhile, max, meanBy, orderBy, upperFirst } from 'lodash';
 import { getKnownTermTokens } from '@corklight/core/knowledge/findWineTerms';
 import { toTitleCase } from '@corklight/core/toTitleCase';
 import type { DecodedWord } from '../../matching/decodedWords';
@@ -9,11 +9,11 @@ import {
   isGenericWord,
   WINERY_PREFIXES,
   WINERY_SUFFIXES,
-} from '../../matching/genericWords';
-import { listTerms, removeTerms, tokenizeWineText } from '../../matching/wineTokens';
-import type { LabelLine } from './labelLayout';
-
-export type DecodedLabelLine = LabelLine & DecodedLine;
+} from '@corklight/core/names/genericWords';
+import { ESTATE_NOUNS } from '../../matching/lexiconNouns';
+import { listTerms, tokenizeWineText } from '../../matching/wineTokens';
+import { isClearlyRead } from '../../ocr/orientation';
+import { isSentence, listLineTokens, listProperTokens, type DecodedLabelLine } from './lineRoles';
 
 /** One name, which a label may set on several lines: "Baron / de la / Varière". */
 export interface NameBlock {
@@ -32,6 +32,7 @@ const MIN_STANDALONE_WORD_LENGTH = 7;
 /** Lines of one name are at most this far apart, as a multiple of their mean height. */
 const MAX_LINE_SPACING = 1.9;
 const MIN_SIMILAR_HEIGHT_RATIO = 0.8;
+const LEADING_ADJECTIVE_PATTERN = /^(grand|haut|petit)e?s?$/;
 const ACCENTED_WORDS = new Map([
   ['Chateau', 'Château'],
   ['Cuvee', 'Cuvée'],
@@ -39,10 +40,6 @@ const ACCENTED_WORDS = new Map([
   ['Pere', 'Père'],
   ['Vina', 'Viña'],
 ]);
-
-export function listLineTokens({ words }: DecodedLine): string[] {
-  return words.flatMap(word => word.tokens);
-}
 
 function isCommonWord({ tokens }: DecodedWord): boolean {
   return (
@@ -59,16 +56,28 @@ function isSpaceDropped(previous: DecodedWord, word: DecodedWord): boolean {
   );
 }
 
-/** Restores dropped spaces and fixes common words. A name keeps its letters: the catalog may lack it. */
-function formatWords(words: DecodedWord[]): string {
+/** Fixes common words. A name keeps its letters and spaces: the catalog may lack it. */
+function spellWord({ text, tokens, readings }: DecodedWord, isLineClear: boolean): string {
+  const ownTokens = tokenizeWineText(text);
+  const letters = ownTokens.join('');
+  const noun = readings
+    .map(reading => reading.join(' '))
+    .find(word => ESTATE_NOUNS.has(word) && word.length === letters.length);
+  if (noun && noun !== letters && !isLineClear) {
+    return noun;
+  }
+  const isRespelled =
+    letters === tokens.join('') ? tokens.length > ownTokens.length : tokens.every(isGenericWord);
+  return isRespelled ? tokens.join(' ') : text;
+}
+
+/** Restores dropped spaces. */
+function formatLine(line: DecodedLabelLine): string {
+  const { words } = line;
   const parts = words.map((word, index) => {
-    const ownTokens = tokenizeWineText(word.text);
-    const isRespelled =
-      ownTokens.join(' ') !== word.tokens.join(' ') &&
-      (word.tokens.every(isGenericWord) || ownTokens.join('') === word.tokens.join(''));
     const isSpaceMissing = index > 0 && isSpaceDropped(words[index - 1], word);
     const separator = index === 0 ? '' : word.separator || (isSpaceMissing ? ' ' : '');
-    return separator + (isRespelled ? word.tokens.join(' ') : word.text);
+    return separator + spellWord(word, isClearlyRead(line));
   });
   return parts
     .join('')
@@ -78,13 +87,11 @@ function formatWords(words: DecodedWord[]): string {
 
 /** True if a word of `line` is not generic, not a wine term, and not a misreading of a long one. */
 function hasProperWord(line: DecodedLine): boolean {
-  const tokens = listLineTokens(line);
-  const properTokens = removeTerms(tokens, listTerms(tokens)).filter(
-    token => /[a-z]{3}/.test(token) && !isGenericWord(token),
+  const properTokens = listProperTokens(listLineTokens(line)).filter(token =>
+    /[a-z]{3}/.test(token),
   );
   const isLongCommonPhrase = (reading: string[]) =>
-    reading.join('').length >= MIN_STANDALONE_WORD_LENGTH &&
-    removeTerms(reading, listTerms(reading)).every(isGenericWord);
+    reading.join('').length >= MIN_STANDALONE_WORD_LENGTH && listProperTokens(reading).length === 0;
   return line.words.some(
     word =>
       word.tokens.some(token => properTokens.includes(token)) &&
@@ -94,7 +101,11 @@ function hasProperWord(line: DecodedLine): boolean {
 
 function isOpenEnded(line: DecodedLabelLine): boolean {
   const lastToken = listLineTokens(line).at(-1) ?? '';
-  return WINERY_PREFIXES.has(lastToken) || FUNCTION_WORDS.has(lastToken);
+  return (
+    WINERY_PREFIXES.has(lastToken) ||
+    FUNCTION_WORDS.has(lastToken) ||
+    LEADING_ADJECTIVE_PATTERN.test(lastToken)
+  );
 }
 
 export function hasBoilerplate(line: DecodedLine): boolean {
@@ -118,18 +129,21 @@ function continuesName(previous: DecodedLabelLine, line: DecodedLabelLine): bool
     return false;
   }
   const isSameTypeSize = Math.min(...heights) >= MIN_SIMILAR_HEIGHT_RATIO * Math.max(...heights);
+  const isSameCase = /\p{Ll}{3}/u.test(previous.text) === /\p{Ll}{3}/u.test(line.text);
   return (
     (isOpenEnded(previous) &&
+      line.height >= previous.height / 2 &&
       (listTerms(tokens).length === 0 || hasProperWord(line) || line.prominence === 1)) ||
     (hasProperWord(previous) &&
       !WINERY_PREFIXES.has(tokens[0]) &&
-      (tokens.every(isGenericWord) || (isSameTypeSize && hasProperWord(line))))
+      (tokens.every(isGenericWord) || (isSameTypeSize && isSameCase && hasProperWord(line))))
   );
 }
 
 function createBlock(lines: DecodedLabelLine[]): NameBlock {
   const tokens = lines.flatMap(listLineTokens);
-  const text = toTitleCase(lines.map(line => formatWords(line.words)).join(' '));
+  // The last word is never a function word: La Tour de By.
+  const text = toTitleCase(lines.map(formatLine).join(' ')).replace(/(?<= )\p{L}+$/u, upperFirst);
   return {
     text: text.replace(/\p{L}+/gu, word => ACCENTED_WORDS.get(word) ?? word),
     tokens,
@@ -142,7 +156,7 @@ function createBlock(lines: DecodedLabelLine[]): NameBlock {
 /** Returns the proper names among `lines`, which run from top to bottom, largest first. */
 export function findNameBlocks(lines: DecodedLabelLine[]): NameBlock[] {
   const groups: DecodedLabelLine[][] = [];
-  for (const line of lines.filter(isNameLine)) {
+  for (const line of lines.filter(candidate => isNameLine(candidate) && !isSentence(candidate))) {
     const group = groups.at(-1);
     if (group && continuesName(group[group.length - 1], line)) {
       group.push(line);

@@ -1,32 +1,36 @@
-import { maxBy, orderBy, sumBy } from 'lodash';
-import type { WineType } from '@corklight/core/wine';
+import { maxBy, orderBy, sumBy, takeWhile } from 'lodash';
 import { reverseBand } from '../../ocr/geometry';
-import { measureLegibility, readUprightSample } from '../../ocr/orientation';
+import { isClearlyRead, measureLegibility, readUprightSample } from '../../ocr/orientation';
 import { createPipeline, renderPipeline, type RasterImage } from '../../ocr/photo';
-import { recognizeBand, type RecognitionSettings } from '../../ocr/recognition';
+import { recognizeBand } from '../../ocr/recognition';
 import { detectTextMap } from '../../ocr/textMap';
 import { traceLines, type TracedLine, type TraceSettings } from '../../ocr/traceLines';
-import { listExcludedTypes } from './bottleColor';
-import { cropLabel, stretchContrast } from './labelImage';
+import { findGlassColors, type GlassColors } from './bottleColor';
+import { cropLabel, stretchContrast, type LabelCrop } from './labelImage';
 import {
   analyzeLayout,
   findTextBounds,
+  isCoveredBy,
   isLegible,
+  locateLine,
   type LabelLine,
+  type LocatedLine,
   type RecognizedLine,
 } from './labelLayout';
 
 export interface LabelPass {
+  /** The lines of this pass and the earlier ones. A doubtful line can have several readings. */
   lines: LabelLine[];
-  /** The types that the wine's visible color rules out. */
-  excludedTypes: WineType[];
+  glassColors: GlassColors;
+  /** True if the next pass rereads large lettering that this one read poorly. */
+  isHeadlinePending: boolean;
 }
 
-interface PassSettings extends TraceSettings, RecognitionSettings {
+interface PassSettings extends TraceSettings {
   /** The detector's input size. */
   sideLength: number;
-  /** Only this many of the largest lines are read. */
-  maxLineCount: number;
+  /** Bounds the recognizer's work: the summed length of the lines that are read, in line heights. */
+  maxTextLength: number;
 }
 
 const OVERVIEW_PASS: PassSettings = {
@@ -34,25 +38,21 @@ const OVERVIEW_PASS: PassSettings = {
   pixelThreshold: 0.2,
   minPixelCount: 24,
   unclipRatio: 1.6,
-  widthScale: 1,
-  maxLineCount: 20,
+  endPadding: 0.35,
+  maxTextLength: 100,
 };
 /** Finds small and faint text. */
 const DETAIL_PASS: PassSettings = { ...OVERVIEW_PASS, sideLength: 800 };
 /** At a low resolution the detector keeps large script lettering in one piece. */
 const HEADLINE_PASS: PassSettings = {
+  ...OVERVIEW_PASS,
   sideLength: 320,
   pixelThreshold: 0.1,
-  minPixelCount: 24,
   unclipRatio: 1.9,
-  endPadding: 0.4,
-  widthScale: 1.4,
-  maxLineCount: 6,
+  maxTextLength: 16,
 };
 
-const ORIENTATION_SAMPLE_SIZE = 3;
-/** With fewer legible letters, the overview is repeated with the photo on its side. */
-const MIN_OVERVIEW_LEGIBILITY = 12;
+const MIN_HEADLINE_PROMINENCE = 0.6;
 /** Artwork can read as this many letters, which must not decide the rotation or the crop. */
 const MAX_NOISE_LEGIBILITY = 5;
 
@@ -64,43 +64,45 @@ function reverseLine(line: TracedLine): TracedLine {
   return { ...line, band: reverseBand(line.band), angle: line.angle + Math.PI };
 }
 
-async function findLines(image: RasterImage, settings: PassSettings): Promise<TracedLine[]> {
+/** Prefers large and short lines, so that the sentences of a wordy label are what is left out. */
+async function findLines(
+  image: RasterImage,
+  settings: PassSettings,
+  isUnread: (line: TracedLine) => boolean = () => true,
+): Promise<TracedLine[]> {
   const lines = traceLines(await detectTextMap(image, settings.sideLength), image, settings);
-  return orderBy(
-    lines,
-    line => line.score * line.height * Math.sqrt(line.coreLength),
-    'desc',
-  ).slice(0, settings.maxLineCount);
+  const getLength = (line: TracedLine) => 1 + line.coreLength / line.height;
+  const getPriority = (line: TracedLine) =>
+    (line.score * line.height ** 2) / Math.sqrt(getLength(line));
+  let totalLength = 0;
+  return takeWhile(orderBy(lines.filter(isUnread), getPriority, 'desc'), line => {
+    totalLength += getLength(line);
+    return totalLength <= settings.maxTextLength;
+  });
 }
 
-function recognizeLines(
-  image: RasterImage,
-  lines: TracedLine[],
-  settings: PassSettings,
-): Promise<RecognizedLine[]> {
+function recognizeLines(image: RasterImage, lines: TracedLine[]): Promise<RecognizedLine[]> {
   return Promise.all(
-    lines.map(async line => ({ ...line, ...(await recognizeBand(image, line.band, settings)) })),
+    lines.map(async line => ({ ...line, ...(await recognizeBand(image, line.band)) })),
   );
 }
 
-/** Reads the whole image. A line's shape gives its axis but not its direction, so both are tried. */
-async function readOverview(image: RasterImage) {
+async function readImage(image: RasterImage) {
   const lines = await findLines(image, OVERVIEW_PASS);
-  const sample = lines
-    .filter(line => line.coreLength > 2 * line.height)
-    .slice(0, ORIENTATION_SAMPLE_SIZE);
-  const remainingLines = lines.filter(line => !sample.includes(line));
-
-  const readLines = (tracedLines: TracedLine[], isReversed: boolean) =>
-    recognizeLines(image, isReversed ? tracedLines.map(reverseLine) : tracedLines, OVERVIEW_PASS);
-  const upright = await readUprightSample(async isReversed => ({
-    isReversed,
-    lines: await readLines(sample, isReversed),
-  }));
-  return {
+  return readUprightSample(async isReversed => ({
     image,
-    lines: [...upright.lines, ...(await readLines(remainingLines, upright.isReversed))],
-  };
+    lines: await recognizeLines(image, isReversed ? lines.map(reverseLine) : lines),
+  }));
+}
+
+/** Reads the whole photo. The detector can miss vertical text, so an illegible one is rotated. */
+async function readOverview(photo: RasterImage) {
+  const overview = await readImage(await stretchContrast(photo));
+  if (measureLegibility(overview.lines) > MAX_NOISE_LEGIBILITY) {
+    return overview;
+  }
+  const rotated = await readImage(await renderPipeline(createPipeline(overview.image).rotate(90)));
+  return measureLegibility(rotated.lines) > MAX_NOISE_LEGIBILITY ? rotated : overview;
 }
 
 function findTextAngle(lines: RecognizedLine[]): number {
@@ -113,36 +115,54 @@ function findTextAngle(lines: RecognizedLine[]): number {
   );
 }
 
-/** Reads an upright label. Text that runs along the bottle is read in both directions. */
-async function readUprightLabel(label: RasterImage, settings: PassSettings): Promise<LabelLine[]> {
-  const lines = (await findLines(label, settings)).map(async line => {
-    const directions = [line, reverseLine(line)].filter(
-      direction => !isAligned(direction, Math.PI),
-    );
-    return orderBy(await recognizeLines(label, directions, settings), 'confidence', 'desc')[0];
-  });
-  return analyzeLayout(await Promise.all(lines), label, 0);
+/** Reads what `knownLines` lack or leave in doubt. Text along the bottle is read in both directions. */
+async function readRemainingLines(
+  { image, origin }: LabelCrop,
+  angle: number,
+  knownLines: LocatedLine[],
+  settings: PassSettings,
+): Promise<LocatedLine[]> {
+  const clearLines = knownLines.filter(isClearlyRead);
+  const lines = await findLines(
+    image,
+    settings,
+    line => !clearLines.some(clearLine => isCoveredBy(locateLine(line, origin, angle), clearLine)),
+  );
+  const directedLines = [...lines, ...lines.map(reverseLine)].filter(
+    line => !isAligned(line, angle + Math.PI),
+  );
+  return (await recognizeLines(image, directedLines)).map(line => locateLine(line, origin, angle));
 }
 
 /** Yields successive readings of a label. Each is computed only when the caller asks for it. */
 export async function* readLabelPasses(photo: RasterImage): AsyncGenerator<LabelPass> {
-  let overview = await readOverview(await stretchContrast(photo));
-  if (measureLegibility(overview.lines) < MIN_OVERVIEW_LEGIBILITY) {
-    const sideways = await readOverview(
-      await renderPipeline(createPipeline(overview.image).rotate(90)),
+  const { image, lines: overviewLines } = await readOverview(photo);
+  const hasText = measureLegibility(overviewLines) > MAX_NOISE_LEGIBILITY;
+  const angle = hasText ? findTextAngle(overviewLines) : 0;
+  const origin = { x: image.width / 2, y: image.height / 2 };
+  let lines = analyzeLayout(
+    overviewLines.map(line => locateLine(line, origin, angle)),
+    image,
+  );
+  const bounds = hasText ? findTextBounds(lines) : null;
+  const glassColors = bounds ? findGlassColors(image, angle, bounds) : [];
+  const isHeadlinePending =
+    !bounds ||
+    lines.some(
+      line =>
+        line.isOnBottle &&
+        line.prominence >= MIN_HEADLINE_PROMINENCE &&
+        line.text.length > 2 &&
+        !isClearlyRead(line),
     );
-    const requiredLegibility = Math.max(measureLegibility(overview.lines), MAX_NOISE_LEGIBILITY);
-    overview = measureLegibility(sideways.lines) > requiredLegibility ? sideways : overview;
-  }
-  const angle = findTextAngle(overview.lines);
-  const overviewLines = analyzeLayout(overview.lines, overview.image, angle);
-  const bounds =
-    measureLegibility(overviewLines) > MAX_NOISE_LEGIBILITY ? findTextBounds(overviewLines) : null;
-  const excludedTypes = bounds ? listExcludedTypes(overview.image, angle, bounds) : [];
-  yield { lines: overviewLines, excludedTypes };
+  yield { lines, glassColors, isHeadlinePending };
 
-  const label = bounds ? await cropLabel(overview.image, angle, bounds) : overview.image;
-  for (const settings of [HEADLINE_PASS, DETAIL_PASS]) {
-    yield { lines: await readUprightLabel(label, settings), excludedTypes };
+  const crop = bounds ? await cropLabel(image, angle, bounds) : { image, origin };
+  for (const settings of isHeadlinePending ? [HEADLINE_PASS, DETAIL_PASS] : [DETAIL_PASS]) {
+    lines = analyzeLayout(
+      [...lines, ...(await readRemainingLines(crop, angle, lines, settings))],
+      image,
+    );
+    yield { lines, glassColors, isHeadlinePending: false };
   }
 }

@@ -1,36 +1,49 @@
+import { memoize } from 'lodash';
 import type { MatchableWine } from '../../matching/wineIndex';
 import { getWineMatcher } from '../../matching/wineMatcher';
 import { decodePhoto } from '../../ocr/photo';
 import type { LabelRecognition } from '../../services/labelRecognition';
 import { joinFragments } from './joinFragments';
-import type { LabelLine } from './labelLayout';
+import { selectBestReadings, type LabelLine } from './labelLayout';
 import { createLabelReading } from './labelReading';
-import type { DecodedLabelLine } from './nameBlocks';
+import { readLabelTerms } from './labelTerms';
 import { readLabelPasses, type LabelPass } from './readLabelPasses';
 
 const MAX_SIDE_LENGTH = 1600;
 
-/** Matches the lines of all passes so far, and stops at the first pass that leaves no doubt. */
+/** Stops at the first pass that gives a sure match, or a name with a grape, region or type. */
 export async function matchPasses<Wine extends MatchableWine>(
   passes: AsyncIterable<LabelPass>,
   wines: readonly Wine[],
 ): Promise<LabelRecognition<Wine>> {
   const matcher = getWineMatcher(wines);
-  const decodeLine = (line: LabelLine) => ({ ...line, ...matcher.decodeLine(line.frames) });
-  const decodedPasses: DecodedLabelLine[][] = [];
-  const joinedLines: DecodedLabelLine[] = [];
-  let match = matcher.matchLabel({ lines: [], excludedTypes: [] });
-  for await (const { lines, excludedTypes } of passes) {
-    decodedPasses.push(lines.map(decodeLine));
-    // A joined line only suggests tokens; its words are already those of its fragments.
-    joinedLines.push(...joinFragments(lines).map(line => ({ ...decodeLine(line), words: [] })));
-    match = matcher.matchLabel({ lines: [...decodedPasses.flat(), ...joinedLines], excludedTypes });
-    if (match.isConfident) {
+  const decodeFrames = memoize(matcher.decodeLine);
+  const decodeLine = (line: LabelLine) => ({ ...line, ...decodeFrames(line.frames) });
+
+  const matchPass = ({ lines, glassColors }: Omit<LabelPass, 'isHeadlinePending'>) => {
+    const bestLines = selectBestReadings(lines);
+    const bottleLines = bestLines.filter(line => line.isOnBottle).map(decodeLine);
+    const terms = readLabelTerms(bottleLines);
+    const { candidates, isConfident, wineryNames } = matcher.matchLabel({
+      lines: bottleLines,
+      otherLines: [...lines, ...joinFragments(bestLines)].map(decodeLine),
+      terms,
+      glassColors,
+    });
+    const reading = createLabelReading({ lines: bottleLines, terms, glassColors }, wineryNames);
+    return { candidates, isConfident, reading };
+  };
+
+  let recognition = matchPass({ lines: [], glassColors: [] });
+  for await (const pass of passes) {
+    recognition = matchPass(pass);
+    const { wineryName, region, type } = recognition.reading;
+    const isReadingComplete = !pass.isHeadlinePending && wineryName && (region || type);
+    if (recognition.isConfident || isReadingComplete) {
       break;
     }
   }
-  const wineryNames = match.candidates.map(wine => wine.wineryName);
-  return { ...match, reading: createLabelReading(decodedPasses, wineryNames) };
+  return recognition;
 }
 
 export async function recognizeLabel<Wine extends MatchableWine>(

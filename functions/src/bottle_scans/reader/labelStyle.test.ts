@@ -1,0 +1,50 @@
+import { requireStyle } from '@corklight/core/knowledge/styles';
+import { recognizeLines } from '../../../../test/support/labelPasses';
+
+async function readLabel(lines, glassColors = []) {
+  return (await recognizeLines(['BELORME', ...lines], { glassColors })).reading;
+}
+
+test.each([
+  [['CHABLIS'], [], 'white'],
+  [['BAROLO'], ['white'], 'red'],
+  [['SYRAH ROSE'], [], 'rose'],
+  [['CHARDONNAY'], ['red'], 'white'],
+  [['BRUT ROSE'], [], 'sparkling'],
+  [['MOELLEUX', 'COTES DE BERGERAC'], [], 'white'],
+  [['ILE DE BEAUTE'], ['rose'], 'rose'],
+  [['BORDEAUX'], ['white'], 'white'],
+  [['BORDEAUX'], ['red'], 'red'],
+])('%j in glass that fits %j is %s', async (lines, glassColors, type) => {
+  expect(await readLabel(lines, glassColors)).toMatchObject({ type, typeOptions: [] });
+});
+
+test.each([
+  [['BORDEAUX'], [], ['red', 'white', 'rose']],
+  [['SANCERRE'], ['red'], ['white', 'red', 'rose']],
+  [['LANGUEDOC'], ['rose', 'white'], ['rose', 'white']],
+  [['GRENACHE'], ['rose'], ['rose', 'red']],
+  [[], [], ['red', 'white', 'rose', 'sparkling']],
+])('%j in glass that fits %j asks about %j', async (lines, glassColors, types) => {
+  expect(await readLabel(lines, glassColors)).toMatchObject({
+    type: null,
+    typeOptions: types.map(type => ({ type })),
+  });
+});
+
+test('gives each option a style of its type', async () => {
+  const { typeOptions } = await readLabel(['BORDEAUX']);
+  expect(typeOptions.map(option => requireStyle(option.styleId).type)).toEqual([
+    'red',
+    'white',
+    'rose',
+  ]);
+});
+
+test('resolves the most specific style', async () => {
+  expect((await readLabel(['RIOJA', 'RESERVA'], ['red'])).styleId).toBe('rioja-reserva');
+});
+
+test('has no style when nothing hints at a type', async () => {
+  expect((await readLabel([])).styleId).toBeNull();
+});

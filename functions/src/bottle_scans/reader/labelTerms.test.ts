@@ -1,0 +1,44 @@
+import { recognizeLines } from '../../../../test/support/labelPasses';
+
+function createSmallPrint(text) {
+  return { text, prominence: 0.3 };
+}
+
+// prettier-ignore
+test.each([
+  ['a village beside the country', ['CHABLIS', 'MEURSAULT - COTE D’OR - FRANCE'], 'Chablis'],
+  ['a village inside the declared region', ['BOURGOGNE', 'APPELLATION BOURGOGNE CONTROLEE', createSmallPrint('BEAUNE')], 'Burgundy'],
+  ['a grower’s village', ['BOURGOGNE', 'VITICULTEUR A VOSNE-ROMANEE'], 'Burgundy'],
+  ['a postal code', ['LANGHE', '12060 BAROLO'], 'Langhe'],
+  ['a bottler on several lines', ['ZINFANDEL', 'BOTTLED BY', 'BELORME CELLARS', 'NAPA, CALIFORNIA'], ''],
+  ['a village in the producer’s name', ['CHATEAU DE MEURSAULT', 'BOURGOGNE'], 'Burgundy'],
+  ['only an address', ['BELORME', 'POMMARD - FRANCE'], 'Burgundy'],
+  ['an origin beside its country', ['BELORME', 'BAROSSA VALLEY, AUSTRALIA'], 'Barossa'],
+  ['an appellation below its region', ['GRAND VIN DE BORDEAUX', 'PAUILLAC'], 'Pauillac'],
+  ['an appellation after the bottling statement', ['BORDEAUX', 'MIS EN BOUTEILLE AU CHATEAU', 'MARGAUX'], 'Margaux'],
+])('reads the region of a label with %s', async (_description, lines, expected) => {
+  expect((await recognizeLines(lines)).reading.region).toBe(expected);
+});
+
+test('takes the country from an address', async () => {
+  const { reading } = await recognizeLines(['MERLOT', 'MIS EN BOUTEILLE PAR BELORME, FRANCE']);
+  expect(reading.country).toBe('France');
+});
+
+test('reads a grape that runs over two lines', async () => {
+  const { reading } = await recognizeLines(['BELORME', 'CABERNET', 'FRANC']);
+  expect(reading.grapes).toEqual(['Cabernet Franc']);
+});
+
+test('does not read a clearly printed name as the grape that it resembles', async () => {
+  expect((await recognizeLines(['CHATEAU MERLET', 'GRAVES'])).reading.grapes).toEqual([]);
+});
+
+test('ignores the color words of a sentence', async () => {
+  const lines = [
+    'BELORME',
+    'CHARDONNAY',
+    'Grown beside the old red windmill behind our farmhouse kitchen',
+  ];
+  expect((await recognizeLines(lines)).reading.name).toBe('Chardonnay');
+});

@@ -1,0 +1,55 @@
+import { isGenericWord } from '@corklight/core/names/genericWords';
+import type { DecodedLine } from '../../matching/decodeLine';
+import { listTerms, removeTerms } from '../../matching/wineTokens';
+import type { LabelLine } from './labelLayout';
+
+export type DecodedLabelLine = LabelLine & DecodedLine;
+
+const BOTTLED_BY_PATTERN =
+  /\b(bouteilles?|bottled|produced|vinted|cellared|imported|imbottigliato|embotellado|elaborado|engarrafado|abgefullt)\b.*\b(par|by|da|dall?|dalla|por|von)\b/;
+const BUSINESS_PATTERN =
+  /\b(proprietaires?|viticulteurs?|recoltants?|negociants?|vignerons?|eleveurs?|scea|earl|sarl|srl|spa|lda|gmbh|ltd|abfuller)\b/;
+const POSTAL_CODE_PATTERN = /(?<!\d)\d{5}[\s-]*\p{L}{3}/u;
+/** The bottler's name and town can follow "bottled by" on this many lines, in type of about its size. */
+const ADDRESS_LINE_COUNT = 2;
+const MAX_ADDRESS_HEIGHT_RATIO = 1.25;
+/** A line with more letters outside wine terms and legal wording is a sentence. */
+const MAX_NAME_LETTER_COUNT = 20;
+
+export function listLineTokens({ words }: DecodedLine): string[] {
+  return words.flatMap(word => word.tokens);
+}
+
+/** Returns the tokens that are neither generic words nor wine terms. */
+export function listProperTokens(tokens: string[]): string[] {
+  return removeTerms(tokens, listTerms(tokens)).filter(token => !isGenericWord(token));
+}
+
+function introducesBottler(line: DecodedLine): boolean {
+  return BOTTLED_BY_PATTERN.test(listLineTokens(line).join(' '));
+}
+
+/** True if `line` says where a bottler or importer is. `lines` run from top to bottom. */
+export function isAddress(line: DecodedLabelLine, lines: DecodedLabelLine[]): boolean {
+  const index = lines.indexOf(line);
+  const tokens = listLineTokens(line);
+  const isInBottlerStatement = lines
+    .slice(Math.max(0, index - ADDRESS_LINE_COUNT), index + 1)
+    .some(
+      first => introducesBottler(first) && line.height <= MAX_ADDRESS_HEIGHT_RATIO * first.height,
+    );
+  const describesWine = listTerms(tokens).some(
+    ({ kind }) => kind === 'grape' || kind === 'type' || kind === 'sweetness',
+  );
+  return (
+    !describesWine &&
+    (isInBottlerStatement ||
+      BUSINESS_PATTERN.test(tokens.join(' ')) ||
+      POSTAL_CODE_PATTERN.test(line.text))
+  );
+}
+
+export function isSentence(line: DecodedLine): boolean {
+  const letters = listProperTokens(listLineTokens(line)).join('').replace(/\d/g, '');
+  return letters.length > MAX_NAME_LETTER_COUNT;
+}

@@ -1,0 +1,108 @@
+import { sumBy } from 'lodash';
+import { BOILERPLATE_WORDS, isGenericWord } from '@corklight/core/names/genericWords';
+import type { DecodedWord } from './decodedWords';
+import type { DecodedLine } from './decodeLine';
+import type { Feature, WineProfile } from './wineProfile';
+import { listTerms, removeTerms } from './wineTokens';
+
+export interface WeightedLine extends DecodedLine {
+  text: string;
+  /** The recognizer's confidence, from 0 to 1. */
+  confidence: number;
+  /** The line's height relative to the label's largest text, from 0 to 1. */
+  prominence: number;
+  /** False for the text of a neighboring bottle or a shelf. */
+  isOnBottle: boolean;
+}
+
+/** A line with its words that are neither generic nor wine terms. */
+export interface NameLine extends WeightedLine {
+  nameWords: DecodedWord[];
+  /** The tokens that the label uses as part of a grape, place or other wine term. */
+  termTokens: Set<string>;
+}
+
+const MIN_HEADLINE_PROMINENCE = 0.5;
+/** A longer line is a sentence or an address, not a name. */
+const MAX_HEADLINE_LENGTH = 24;
+const MIN_HEADLINE_CONFIDENCE = 0.75;
+/** Any garbled name resembles some short common word. */
+const MIN_MISREAD_WORD_LENGTH = 7;
+const MIN_NAMED_CERTAINTY = 0.5;
+const MIN_NAMED_LETTER_SHARE = 0.6;
+const PRAISE_WORDS = ['grand', 'limited', 'edition', 'selection'];
+
+/** `lines` run from top to bottom. */
+export function listNameLines(lines: WeightedLine[]): NameLine[] {
+  const terms = listTerms(lines.flatMap(line => line.words.flatMap(word => word.tokens)));
+  const isCommon = (tokens: string[]) =>
+    removeTerms(tokens, terms).every(token => isGenericWord(token) || PRAISE_WORDS.includes(token));
+  const isNameWord = ({ text, tokens, readings }: DecodedWord) =>
+    /\p{L}{4}/u.test(text) &&
+    !isCommon(tokens) &&
+    !readings.some(
+      reading => reading.join('').length >= MIN_MISREAD_WORD_LENGTH && isCommon(reading),
+    );
+  const termTokens = new Set(terms.flatMap(term => term.tokens));
+  return lines.map(line => {
+    // Alone in the largest type, even a word of legal text is a name: "Origem".
+    const isTitle =
+      line.prominence === 1 &&
+      BOILERPLATE_WORDS.has(line.words.flatMap(word => word.tokens).join());
+    return { ...line, termTokens, nameWords: isTitle ? line.words : line.words.filter(isNameWord) };
+  });
+}
+
+function isWordExplained({ tokens, readings }: DecodedWord, profile: WineProfile): boolean {
+  const isWineToken = (token: string) => profile.knownTokens.has(token) && !isGenericWord(token);
+  // Glare or the bottle's edge may leave only a part of a word.
+  const isFragment = [...profile.knownTokens].join('').includes(tokens.join(''));
+  return (
+    isFragment ||
+    readings.some(
+      reading =>
+        reading.some(isWineToken) &&
+        reading.every(token => isWineToken(token) || isGenericWord(token)),
+    )
+  );
+}
+
+/** Returns the names in large, clear type that the wine does not account for. */
+export function listForeignHeadlines(lines: NameLine[], profile: WineProfile): NameLine[] {
+  return lines.filter(
+    line =>
+      line.text.length <= MAX_HEADLINE_LENGTH &&
+      line.prominence >= MIN_HEADLINE_PROMINENCE &&
+      line.confidence >= MIN_HEADLINE_CONFIDENCE &&
+      line.nameWords.some(word => !isWordExplained(word, profile)),
+  );
+}
+
+/**
+ * Returns the prominence of the largest line that names `feature`, or 0 if there is none. A part of
+ * a longer name does not count: Bellevue Figeac is not Figeac, nor Aix-en-Provence a maker called Aix.
+ */
+export function measureNameProminence(
+  lines: NameLine[],
+  feature: Feature,
+  profile: WineProfile,
+): number {
+  const countLetters = (words: DecodedWord[]) => sumBy(words, word => word.text.length);
+  const labelText = lines.flatMap(line => line.words.flatMap(word => word.tokens)).join(' ');
+  // "Margaux" is the appellation, and "Château Margaux" the winery.
+  const isSpelledOut =
+    feature.tokens.some(({ isGeneric }) => isGeneric) &&
+    labelText.includes(feature.tokens.map(({ token }) => token).join(' '));
+  const namingLines = lines.filter(
+    ({ tokenCertainties, nameWords, termTokens }) =>
+      feature.tokens.some(
+        ({ token, isGeneric }) =>
+          !isGeneric &&
+          (isSpelledOut || !termTokens.has(token)) &&
+          (tokenCertainties.get(token) ?? 0) >= MIN_NAMED_CERTAINTY,
+      ) &&
+      countLetters(nameWords.filter(word => isWordExplained(word, profile))) >=
+        MIN_NAMED_LETTER_SHARE * countLetters(nameWords),
+  );
+  return Math.max(0, ...namingLines.map(line => line.prominence));
+}
