@@ -22,8 +22,12 @@ export interface WineMatcher<Wine> {
   matchText(query: TextQuery): Wine | null;
   /** Finds the catalog's words in one recognized line. */
   decodeLine(frames: Frame[]): DecodedLine;
-  /** Returns up to three wines for a label, best first. */
-  matchLabel(label: LabelObservation): { candidates: Wine[]; isConfident: boolean };
+  /** Returns up to three wines for a label, best first, and the wineries that it names. */
+  matchLabel(label: LabelObservation): {
+    candidates: Wine[];
+    isConfident: boolean;
+    wineryNames: string[];
+  };
 }
 
 const SHORT_VINTAGE_PATTERN = /['‘’]\d\d(\/\d\d)?\b/g;
@@ -76,8 +80,12 @@ export function getWineMatcher<Wine extends MatchableWine>(
     },
     decodeLine: frames => decodeLine(frames, getLexicon()),
     matchLabel(label) {
-      const { wineIndexes, isConfident } = matchLabel(label, index, getProfile);
-      return { candidates: wineIndexes.map(wineIndex => wines[wineIndex]), isConfident };
+      const { wineIndexes, isConfident, sameWineryIndexes } = matchLabel(label, index, getProfile);
+      return {
+        candidates: wineIndexes.map(wineIndex => wines[wineIndex]),
+        isConfident,
+        wineryNames: sameWineryIndexes.map(wineIndex => wines[wineIndex].wineryName),
+      };
     },
   };
 }
