@@ -1,14 +1,27 @@
 import { TIERS } from '@corklight/core/tiers';
-import { wineSchema } from '@corklight/core/wine';
+import { formatWineTitle, wineSchema } from '@corklight/core/wine';
 import iconv from 'iconv-lite';
+import mapValues from 'lodash/mapValues';
+import pick from 'lodash/pick';
 import Papa from 'papaparse';
+import { createCatalogIndex } from '../functions/src/catalog/catalogIndex';
 import { buildTierCollection } from '../functions/src/catalog/tierCollections';
+import { findNamedWines } from '../functions/src/matching/findNamedWines';
+import { getWineMatcher } from '../functions/src/matching/wineMatcher';
 import {
   buildCatalogTable,
   writeCatalogFile,
   writeTemporaryFile,
 } from '../test/support/catalogFiles';
 import { loadCatalog } from './loadCatalog';
+
+const RELEASED_IDS = {
+  "Penfolds Max's Shiraz Cabernet": { id: '06435f63cfd36ec8', wineryId: 'b608479209ba19f8' },
+  'Penfolds St Henri Shiraz': { id: 'ed04c1c8672233dd', wineryId: 'b608479209ba19f8' },
+  'Domaine de la Romanée-Conti La Tâche': { id: 'fbce8f9fdeac1149', wineryId: '4aeb6744ff123c1f' },
+  'Moët & Chandon Grand Vintage': { id: '3c8a3d5844396bd2', wineryId: '2669f42dcad95e31' },
+  'Taylor Fladgate 10 Year Tawny Port': { id: 'afd9b881d56cd1fc', wineryId: '7c420acfdcc89e48' },
+};
 
 const loadWines = async (...paths) => (await loadCatalog(paths)).wines;
 
@@ -35,6 +48,39 @@ describe('the starter catalog', () => {
     expect(catalog.wines.filter(wine => !wine.isTasteEstimated || !wine.areNotesEstimated)).toEqual(
       [],
     );
+  });
+
+  test('keeps the ids of release 1.0', () => {
+    const getIds = title =>
+      pick(
+        catalog.wines.find(wine => formatWineTitle(wine) === title),
+        'id',
+        'wineryId',
+      );
+    expect(mapValues(RELEASED_IDS, (_ids, title) => getIds(title))).toEqual(RELEASED_IDS);
+  });
+
+  test('places a winery in the region of most of its wines', () => {
+    expect(catalog.wineries.find(winery => winery.name === 'Louis Latour').region).toBe('Burgundy');
+  });
+
+  // `npm run bench -- names` tries every title.
+  test.each([
+    [
+      'search',
+      wines => {
+        const index = createCatalogIndex(wines);
+        return text => index.searchCatalog({ text }).wines[0];
+      },
+    ],
+    ['the matcher', wines => text => getWineMatcher(wines).matchText({ text })],
+    ['a sentence', wines => text => findNamedWines(`Is ${text} any good?`, wines)[0]?.wine],
+  ])('has titles that find themselves in %s', (_finder, createFinder) => {
+    const findWine = createFinder(catalog.wines);
+    const sample = catalog.wines.filter((_wine, index) => index % 15 === 0);
+    expect(
+      sample.filter(wine => findWine(formatWineTitle(wine)) !== wine).map(formatWineTitle),
+    ).toEqual([]);
   });
 
   test.each(TIERS)('fills the %s collection', tier => {
@@ -149,6 +195,34 @@ describe('merging', () => {
       writeCatalogFile('xwines', [{ WineName: 'Tradition', RegionName: '' }]),
     );
     expect(wines).toHaveLength(3);
+  });
+
+  test('all wines of a winery show the most trusted spelling of its name', async () => {
+    const wines = await loadWines(
+      writeCatalogFile('csv', [{ winery: 'Heron Vineyards', name: 'Plume' }]),
+      writeCatalogFile('xwines', [{ WineryName: 'Heron', WineName: 'Aigrette' }]),
+    );
+    expect(wines.map(wine => wine.wineryName)).toEqual(['Heron Vineyards', 'Heron Vineyards']);
+  });
+
+  test.each([
+    ['Plume', 1],
+    ['Merlot', 2],
+  ])('a shortened winery name with a shared %s gives %d wineries', async (name, expectedCount) => {
+    const { wineries } = await loadCatalog([
+      writeCatalogFile('csv', [{ winery: 'Lucien Héron', name }]),
+      writeCatalogFile('xwines', [{ WineryName: 'Héron', WineName: name }]),
+    ]);
+    expect(wineries).toHaveLength(expectedCount);
+  });
+
+  test('a second wine with the same key is skipped', async () => {
+    const filePath = writeTemporaryFile(
+      'key,winery,name,type\n007,Heron,Plume,red\n7,Heron,Aigrette,red\n',
+    );
+    expect((await loadCatalog([filePath])).skippedRows).toMatchObject([
+      { rowNumber: 3, reason: 'Its key already belongs to another wine, in row 2' },
+    ]);
   });
 
   test('similar winery names in one curated source are two wineries', async () => {

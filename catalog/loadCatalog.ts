@@ -1,13 +1,12 @@
 import { AppError } from '@corklight/core/errors';
-import type { Winery } from '@corklight/core/wine';
 import once from 'lodash/once';
 import sortBy from 'lodash/sortBy';
 import uniq from 'lodash/uniq';
 import { getPrecedence } from './merging/mergeRecords';
-import { completeWine, type ImportedWine, type WineRecord } from './merging/wineRecord';
+import { addDescriptions, estimateMissingFacts, type WineRecord } from './merging/wineRecord';
 import { WineRegistry } from './merging/wineRegistry';
 import { buildWineries } from '../server_core/wineries';
-import { listCatalogFiles, readCatalogFile } from './catalogFiles';
+import { listCatalogFiles, readCatalogFile, type CatalogFile } from './catalogFiles';
 import { BC_PRICE_LIST_FORMAT } from './formats/bcPriceList';
 import { readRows } from './formats/catalogFormat';
 
@@ -17,10 +16,11 @@ export interface SkippedRow {
   reason: string;
 }
 
-export interface Catalog {
-  wines: ImportedWine[];
-  wineries: Winery[];
-  skippedRows: SkippedRow[];
+/** A row's own spelling. Its wine shows that of the most trusted source. */
+export interface RowName {
+  wineId: string;
+  wineryName: string;
+  name: string;
 }
 
 const getStarterRecords = once(() => readCatalogRecords(['starter']).records);
@@ -30,16 +30,11 @@ function readCatalogRecords(paths: string[]): {
   records: WineRecord[];
   skippedRows: SkippedRow[];
 } {
-  const files = uniq(paths.flatMap(listCatalogFiles)).map(readCatalogFile);
   let records: WineRecord[] = [];
   let skippedRows: SkippedRow[] = [];
   const getKnownWines = () => [...getStarterRecords(), ...records];
 
-  // The BC list is read last, because the other sources show where its winery names end.
-  for (const { filePath, format, rows } of sortBy(
-    files,
-    file => file.format === BC_PRICE_LIST_FORMAT,
-  )) {
+  function addFile({ filePath, format, rows }: CatalogFile): void {
     const result = readRows(rows, format.createRowReader({ rows, getKnownWines }));
     const [firstSkippedRow] = result.skippedRows;
     if (result.values.length === 0 && firstSkippedRow) {
@@ -52,20 +47,47 @@ function readCatalogRecords(paths: string[]): {
     records = records.concat(result.values);
     skippedRows = skippedRows.concat(result.skippedRows.map(row => ({ filePath, ...row })));
   }
+
+  // The BC list is read last, because the other sources show where its winery names end.
+  const priceLists: CatalogFile[] = [];
+  for (const filePath of uniq(paths.flatMap(listCatalogFiles))) {
+    const file = readCatalogFile(filePath);
+    if (file.format === BC_PRICE_LIST_FORMAT) {
+      priceLists.push(file);
+    } else {
+      addFile(file);
+    }
+  }
+  priceLists.forEach(addFile);
   return { records, skippedRows };
+}
+
+function readMergedRecords(paths: string[]) {
+  const { records, skippedRows } = readCatalogRecords(paths);
+  const registry = new WineRegistry();
+  // Within a source a later record wins, so the latest vintage is added last.
+  const rows = sortBy(records, getPrecedence, ({ vintage }) => vintage ?? 0);
+  const rowNames = registry
+    .addRecords(rows)
+    .map((wineId, index): RowName => ({
+      wineId,
+      wineryName: rows[index].wineryName,
+      name: rows[index].name,
+    }));
+  return { records: registry.listRecords(), rowNames, skippedRows };
 }
 
 /**
  * Reads catalog files and merges each wine across sources, vintages and sizes. Each of `paths` is a
- * file, a directory or the word `starter`. Rejects with an AppError if any file is unusable.
+ * file, a directory or the word `starter`. Throws an AppError if any file is unusable.
  */
-export async function loadCatalog(paths: string[]): Promise<Catalog> {
-  const { records, skippedRows } = readCatalogRecords(paths);
-  const registry = new WineRegistry();
-  // Within a source a later record wins, so the latest vintage is added last.
-  for (const record of sortBy(records, getPrecedence, ({ vintage }) => vintage ?? 0)) {
-    registry.addRecord(record);
-  }
-  const wines = registry.listRecords().map(record => ({ ...completeWine(record), record }));
-  return { wines, wineries: buildWineries(wines), skippedRows };
+export function readCatalog(paths: string[]) {
+  const { records, ...rows } = readMergedRecords(paths);
+  return { wines: records.map(estimateMissingFacts), ...rows };
+}
+
+/** Like `readCatalog`, with notes, pairings and wineries, which take as long again. */
+export async function loadCatalog(paths: string[]) {
+  const { wines, skippedRows } = readCatalog(paths);
+  return { wines: wines.map(addDescriptions), wineries: buildWineries(wines), skippedRows };
 }

@@ -3,7 +3,7 @@ import { parseArgs } from 'node:util';
 import { formatCount } from '@corklight/core/text';
 import groupBy from 'lodash/groupBy';
 import throttle from 'lodash/throttle';
-import { loadCatalog, type SkippedRow } from '../catalog/loadCatalog';
+import { readCatalog, type SkippedRow } from '../catalog/loadCatalog';
 import type { PublishProgress } from './catalog/publishCatalog';
 import { runCommand } from './runCommand';
 import { assertEmulatorRunning, selectProject } from './selectProject';
@@ -23,9 +23,9 @@ function printSkippedRows(skippedRows: SkippedRow[], maxListedCount: number): vo
   }
 }
 
-const printProgress = throttle(({ writtenCount, totalCount }: PublishProgress) => {
+const printProgress = throttle(({ checkedCount, totalCount }: PublishProgress) => {
   console.log(
-    `Wrote ${writtenCount.toLocaleString('en-US')} of ${formatCount(totalCount, 'document')}`,
+    `Published ${checkedCount.toLocaleString('en-US')} of ${formatCount(totalCount, 'wine')}`,
   );
 }, PROGRESS_INTERVAL_MS);
 
@@ -44,9 +44,13 @@ runCommand(async () => {
   const target = selectProject(values.project);
 
   // Every file is read before the first write, so a bad file changes nothing.
-  const { wines, wineries, skippedRows } = await loadCatalog(positionals);
+  const { wines, skippedRows } = readCatalog(positionals);
   printSkippedRows(skippedRows, values.verbose ? Infinity : DEFAULT_LISTED_ROW_COUNT);
-  const wineryCount = formatCount(wineries.length, 'winery', 'wineries');
+  const wineryCount = formatCount(
+    new Set(wines.map(wine => wine.wineryId)).size,
+    'winery',
+    'wineries',
+  );
   const skippedCount = formatCount(skippedRows.length, 'row');
   console.log(
     `Read ${formatCount(wines.length, 'wine')} from ${wineryCount}; skipped ${skippedCount}.`,

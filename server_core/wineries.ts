@@ -1,8 +1,12 @@
 import type { WinerySummary } from '@corklight/core/catalog';
-import { formatCount } from '@corklight/core/text';
+import { findTermsInTokens } from '@corklight/core/knowledge/findWineTerms';
+import { formatCount, tokenizeText } from '@corklight/core/text';
 import { WINE_TYPE_LABELS, type Wine, type Winery } from '@corklight/core/wine';
+import countBy from 'lodash/countBy';
 import groupBy from 'lodash/groupBy';
+import maxBy from 'lodash/maxBy';
 import orderBy from 'lodash/orderBy';
+import { memoizeByKey } from './memoizeByKey';
 
 type WineryWine = Pick<Wine, 'wineryId' | 'wineryName' | 'type' | 'country' | 'region' | 'grapes'>;
 
@@ -22,12 +26,31 @@ function groupByWinery(wines: readonly WineryWine[]) {
   return Object.entries(groupBy(wines, wine => wine.wineryId));
 }
 
+/** The region and those that contain it, smallest first. */
+const getRegionPath = memoizeByKey((region: string): string[] => {
+  const { regions } = findTermsInTokens(tokenizeText(region), 'region');
+  return maxBy(regions, ({ path }) => path.length)?.path ?? [region];
+});
+
+/** The smallest region that holds most of `wines`: Burgundy, for a house with a few wines from elsewhere. */
+function findHomeRegion(wines: WineryWine[]): string {
+  const regions = wines.map(wine => wine.region).filter(Boolean);
+  if (regions.every(region => region === regions[0])) {
+    return regions[0] ?? '';
+  }
+  const paths = regions.map(region => getRegionPath(region));
+  const wineCounts = countBy(paths.flat());
+  const majorityPaths = paths.map(path => path.filter(name => wineCounts[name] > paths.length / 2));
+  return (
+    maxBy(majorityPaths, 'length')?.[0] ?? sortByFrequency(paths.flatMap(path => path.slice(-1)))[0]
+  );
+}
+
 function getWineryFacts(wines: WineryWine[]) {
   const [name = ''] = sortByFrequency(wines.map(wine => wine.wineryName));
   const [country = ''] = sortByFrequency(wines.map(wine => wine.country));
   const domesticWines = wines.filter(wine => wine.country === country);
-  const [region = ''] = sortByFrequency(domesticWines.map(wine => wine.region));
-  return { name, country, region };
+  return { name, country, region: findHomeRegion(domesticWines) };
 }
 
 function formatExamples(label: string, values: string[]): string {

@@ -127,6 +127,12 @@ function splitVintage(fullName: string, vintageCell: string) {
     : { name: fullName, ...readVintageCell(vintageCell) };
 }
 
+/** Ignores what a spreadsheet changes: letter case, leading zeros and a trailing ".0". */
+function readKey(row: TableRow): string {
+  const key = parseDigits(parseText(dropPlaceholder(row.getCell('key')), 'key'), 'key');
+  return key.toLowerCase().replace(/^0+(?=\d+$)/, '');
+}
+
 function readRow(row: TableRow, source: 'csv' | 'starter'): WineRecord {
   const { type, ...cells } = readStyleCells(row);
   const getOptionalCell = (...columnKeys: string[]) => dropPlaceholder(row.getCell(...columnKeys));
@@ -139,6 +145,7 @@ function readRow(row: TableRow, source: 'csv' | 'starter'): WineRecord {
     const typeCell = parseRequiredText(row.getCell('type'), 'type');
     throw new RowError(`The type "${typeCell}" is not one of ${WINE_TYPES.join(', ')}`);
   }
+  const key = readKey(row);
   const identity = [wineryName, name, type, cells.country, cells.region, cells.grapes.join()];
   return createWineRecord({
     ...cells,
@@ -152,13 +159,29 @@ function readRow(row: TableRow, source: 'csv' | 'starter'): WineRecord {
     knownPriceUsd: parsePriceUsd(getOptionalCell('priceusd', 'typicalpriceusd')),
     curatedTier: parseTier(getOptionalCell('tier')),
     sources: [source],
-    rowKeys: [`${source}:${hashText(identity.map(normalizeText).join('|'))}`],
+    // The operator's key comes first, so that it decides which wine an edited row updates.
+    rowKeys: [
+      ...(key ? [`key:${key}`] : []),
+      `${source}:${hashText(identity.map(normalizeText).join('|'))}`,
+    ],
   });
 }
 
 export const CORKLIGHT_CSV_FORMAT: CatalogFormat = {
   requiredColumnKeys: REQUIRED_COLUMN_KEYS,
-  createRowReader: () => row => readRow(row, 'csv'),
+  createRowReader() {
+    const firstRowsByKey = new Map<string, { rowNumber: number; contentKey: string }>();
+    return row => {
+      const record = readRow(row, 'csv');
+      const [key, contentKey = key] = record.rowKeys;
+      const firstRow = firstRowsByKey.get(key) ?? { rowNumber: row.rowNumber, contentKey };
+      if (firstRow.contentKey !== contentKey) {
+        throw new RowError(`Its key already belongs to another wine, in row ${firstRow.rowNumber}`);
+      }
+      firstRowsByKey.set(key, firstRow);
+      return record;
+    };
+  },
 };
 
 /** The same columns, but the tastes, notes and prices are model-labelled and so count as estimates. */

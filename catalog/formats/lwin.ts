@@ -42,7 +42,7 @@ function readName(row: TableRow): string {
 
 function readType(row: TableRow, wine: WineEstimateInput): WineType {
   const color = normalizeText(getValue(row, 'colour'));
-  if (color === 'mixed') {
+  if (color === 'mixed' || /\bassortment\b/i.test(wine.name)) {
     throw new RowError('An assortment, not one wine');
   }
   if (/fortified/i.test(getValue(row, 'type'))) {

@@ -1,4 +1,4 @@
-import { estimateWine, type WineEstimateInput } from '@corklight/core/knowledge/estimateWine';
+import { identifyWine, type WineDescription } from '@corklight/core/knowledge/identifyWine';
 import type { WineType } from '@corklight/core/wine';
 
 /** Fortification raises alcohol to at least this. */
@@ -11,9 +11,9 @@ const MIN_FORTIFIED_ABV = 15;
 export function refineType(
   listedType: WineType,
   allowedTypes: WineType[],
-  wine: Omit<WineEstimateInput, 'type'>,
+  wine: Omit<WineDescription, 'type'>,
 ): WineType {
-  const { type } = estimateWine(wine);
+  const type = identifyWine(wine).styleType;
   const isTooWeak = type === 'fortified' && (wine.abv ?? 0) < MIN_FORTIFIED_ABV;
   return type && allowedTypes.includes(type) && !isTooWeak ? type : listedType;
 }

@@ -2,8 +2,8 @@ import type { CatalogSource } from '@corklight/core/wine';
 import union from 'lodash/union';
 import type { IdentifiedRecord, WineRecord } from './wineRecord';
 
-/** Where sources disagree, the earlier one wins. */
-const SOURCE_PRECEDENCE: CatalogSource[] = ['csv', 'xwines', 'starter', 'lwin', 'bc'];
+/** Where sources disagree, the earlier one wins. A bulk source never renames a starter wine. */
+const SOURCE_PRECEDENCE: CatalogSource[] = ['csv', 'starter', 'xwines', 'lwin', 'bc'];
 
 /** Lower is more trusted. */
 export function getPrecedence({ sources }: WineRecord): number {

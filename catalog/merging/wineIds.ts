@@ -1,6 +1,7 @@
 import { normalizeText, tokenizeText } from '@corklight/core/text';
 import uniq from 'lodash/uniq';
 import { hashText } from '../../server_core/hashText';
+import { memoizeByKey } from '../../server_core/memoizeByKey';
 import type { WineRecord } from './wineRecord';
 
 // Exports and links hold these ids, and the same file must give the same ids in every project and
@@ -30,9 +31,12 @@ function listIdTokens(name: string): string[] {
   return tokenizeText(text).map(token => REPLACED_TOKENS.get(token) ?? token);
 }
 
+const listWineryTokens = memoizeByKey(listIdTokens);
+const normalizeFacts = memoizeByKey(normalizeText);
+
 /** The id of the winery that `record` is the first wine of. */
 export function deriveWineryId({ wineryName, country }: WineRecord): string {
-  const tokens = listIdTokens(wineryName);
+  const tokens = listWineryTokens(wineryName);
   const key =
     tokens.filter(token => !IGNORED_WINERY_TOKENS.has(token)).join('') ||
     tokens.join('') ||
@@ -43,12 +47,12 @@ export function deriveWineryId({ wineryName, country }: WineRecord): string {
 /** The id of the wine that `record` is the first row of. */
 export function deriveWineId(record: WineRecord, wineryId: string): string {
   const nameTokens = listIdTokens(record.name);
-  const wineryTokens = listIdTokens(record.wineryName);
+  const wineryTokens = listWineryTokens(record.wineryName);
   const startsWithWinery = wineryTokens.every((token, index) => token === nameTokens[index]);
   const nameKey = uniq(nameTokens.slice(startsWithWinery ? wineryTokens.length : 0))
     .sort()
     .join(' ');
-  const facts = normalizeText(
+  const facts = normalizeFacts(
     [record.type, record.country, record.region, ...record.grapes].join(' '),
   );
   return hashText(`${wineryId}|${nameKey}|${facts}`);

@@ -43,8 +43,10 @@ export const identifiedRecordSchema = wineRecordSchema.extend(
 );
 export type IdentifiedRecord = z.infer<typeof identifiedRecordSchema>;
 
-/** A wine that was read from catalog files carries the `record` that it was built from. */
-export type ImportedWine = Wine & { record?: IdentifiedRecord };
+/** A wine without the texts that only its own page shows, with the `record` that it was built from. */
+export type UndescribedWine = Omit<Wine, 'tastingNotes' | 'pairings'> & {
+  record: IdentifiedRecord;
+};
 
 /** A range further than this from the estimate is an error in the source, such as a dry Sauternes. */
 const MAX_RANGE_CORRECTION = 2.5;
@@ -74,31 +76,32 @@ export function createWineRecord(
   };
 }
 
-/** Fills in the tastes, notes, pairings, region and grapes that the sources lack. */
-export function completeWine(record: IdentifiedRecord): Wine {
-  const { id, wineryId, wineryName, name, type, abv, barcodes, knownTaste, knownNotes } = record;
-  const style = estimateWine(record);
+/** Fills in the taste, style, region and grapes that the sources lack. */
+export function estimateMissingFacts(record: IdentifiedRecord): UndescribedWine {
+  const { barcodes, knownTaste } = record;
+  const estimate = estimateWine(record);
   const taste = createTaste(axis => {
-    const estimate = record.labeledTaste[axis] ?? style.taste[axis];
+    const value = record.labeledTaste[axis] ?? estimate.taste[axis];
     const [minimum, maximum] = record.tasteRanges[axis] ?? [1, 5];
-    const bounded = clamp(estimate, minimum, maximum);
-    return knownTaste[axis] ?? (estimate - bounded > MAX_RANGE_CORRECTION ? estimate : bounded);
+    const bounded = clamp(value, minimum, maximum);
+    return knownTaste[axis] ?? (value - bounded > MAX_RANGE_CORRECTION ? value : bounded);
   });
-  const describedWine = {
-    name,
-    wineryName,
-    type,
-    country: record.country || style.country,
-    region: record.region || style.region,
-    grapes: record.grapes.length > 0 ? record.grapes : style.grapes,
-    ...taste,
-  };
+  // Sweetness is the only taste that a style depends on.
+  const { styleId } =
+    taste.sweetness === estimate.taste.sweetness
+      ? estimate
+      : estimateWine({ ...record, knownTaste: taste });
   return {
-    ...describedWine,
-    id,
-    wineryId,
-    styleId: estimateWine({ ...record, knownTaste: taste }).styleId,
-    abv,
+    id: record.id,
+    wineryId: record.wineryId,
+    name: record.name,
+    wineryName: record.wineryName,
+    type: record.type,
+    country: record.country || estimate.country,
+    region: record.region || estimate.region,
+    grapes: record.grapes.length > 0 ? record.grapes : estimate.grapes,
+    styleId,
+    abv: record.abv,
     vintage: record.vintage,
     isNonVintage: record.isNonVintage,
     barcode: barcodes[0] ?? null,
@@ -107,11 +110,20 @@ export function completeWine(record: IdentifiedRecord): Wine {
     isPriceEstimated: record.knownPriceUsd === null,
     imageUrl: record.imageUrl,
     isTasteEstimated: TASTE_AXES.some(axis => knownTaste[axis] === undefined),
-    tastingNotes: knownNotes || record.labeledNotes || writeTastingNotes(describedWine),
-    areNotesEstimated: !knownNotes,
-    pairings: writePairings(describedWine),
+    areNotesEstimated: !record.knownNotes,
     curatedTier: record.curatedTier,
     sources: record.sources,
+    record,
+    ...taste,
     ...EMPTY_RATINGS,
+  };
+}
+
+export function addDescriptions(wine: UndescribedWine): UndescribedWine & Wine {
+  const { knownNotes, labeledNotes } = wine.record;
+  return {
+    tastingNotes: knownNotes || labeledNotes || writeTastingNotes(wine),
+    pairings: writePairings(wine),
+    ...wine,
   };
 }

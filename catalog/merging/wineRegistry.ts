@@ -1,123 +1,100 @@
 import { getWineryKey } from '@corklight/core/names/wineryKey';
-import { normalizeText } from '@corklight/core/text';
-import type { CatalogSource } from '@corklight/core/wine';
-import intersection from 'lodash/intersection';
-import memoize from 'lodash/memoize';
-import { mergeRecords } from './mergeRecords';
-import { deriveWineId, deriveWineryId } from './wineIds';
-import type { IdentifiedRecord, WineRecord } from './wineRecord';
-import { createSignature, isSameWine, type WineSignature } from './wineSignature';
+import { appendToGroup } from '../../server_core/appendToGroup';
+import { getPrecedence, mergeRecords } from './mergeRecords';
+import { deriveWineId } from './wineIds';
+import { createWineRecord, type IdentifiedRecord, type WineRecord } from './wineRecord';
+import { getSpellingKey, WineryRegistry, type RegisteredWinery } from './wineryRegistry';
+import type { RegisteredWine } from './wineryWines';
+import { getNameKey } from './wineSignature';
 
-interface RegisteredWine {
-  record: IdentifiedRecord;
-  /** Computed on first use, from `record`. */
-  signature?: WineSignature;
+interface WineOfWinery extends RegisteredWine {
+  winery: RegisteredWinery;
 }
 
-interface RegisteredWinery {
-  id: string;
-  wines: RegisteredWine[];
+/** In V8, `{ ...record, id }` is ten times slower. */
+function identifyRecord(record: WineRecord, id: string, wineryId: string): IdentifiedRecord {
+  return Object.assign(createWineRecord(record), { id, wineryId });
 }
 
-/** In these sources one name is one brand in every country. Elsewhere wineriesWithSameKey are unrelated. */
-const BRAND_SOURCES: CatalogSource[] = ['starter', 'bc'];
-/** These sources spell each winery in one way, so two spellings are two wineries. */
-const CURATED_SOURCES: CatalogSource[] = ['starter', 'xwines', 'lwin'];
-
-/** Chooses among the wineries that have the winery key of `record`. */
-function findSameWinery(wineriesWithSameKey: RegisteredWinery[], record: WineRecord) {
-  const hasSameCountry = ({ country }: WineRecord) =>
-    !country || !record.country || country === record.country;
-  const hasSameName = ({ wineryName }: WineRecord) =>
-    normalizeText(wineryName) === normalizeText(record.wineryName);
-  const isBrand = ({ sources }: WineRecord) => intersection(sources, BRAND_SOURCES).length > 0;
-
-  const findWinery = (predicate: (records: WineRecord[]) => boolean) =>
-    wineriesWithSameKey.find(({ wines }) => predicate(wines.map(wine => wine.record)));
-  // A merged record shows the spelling of its first source.
-  const isSpelledDifferently = (other: WineRecord) =>
-    CURATED_SOURCES.some(source => other.sources[0] === source && record.sources[0] === source) &&
-    !hasSameName(other);
-  return (
-    findWinery(records => records.some(other => hasSameCountry(other) && hasSameName(other))) ??
-    findWinery(records => records.some(hasSameCountry) && !records.some(isSpelledDifferently)) ??
-    findWinery(
-      records => isBrand(record) && records.some(other => isBrand(other) && hasSameName(other)),
-    )
-  );
-}
-
-function getSignature(wine: RegisteredWine): WineSignature {
-  wine.signature ??= createSignature(wine.record);
-  return wine.signature;
-}
-
-/** Returns the one wine that `signature` describes. An ambiguous record matches none. */
-function findSameWine(
-  wines: RegisteredWine[],
-  signature: WineSignature,
-): RegisteredWine | undefined {
-  const matches = wines.filter(wine => isSameWine(getSignature(wine), signature));
-  const nameMatches = matches.filter(wine => getSignature(wine).nameKey === signature.nameKey);
-  const regionMatches = nameMatches.filter(wine => wine.record.region === signature.record.region);
-  return (
-    regionMatches[0] ?? [nameMatches, matches].find(candidates => candidates.length === 1)?.[0]
-  );
-}
-
-/** Assigns ids to records, and merges the records that describe one wine. */
+/** Assigns ids to records, and merges the records that describe one wine, in linear time. */
 export class WineRegistry {
-  private readonly winesById = new Map<string, RegisteredWine>();
-  private readonly winesByRowKey = new Map<string, RegisteredWine>();
-  private readonly wineriesByKey = new Map<string, RegisteredWinery[]>();
-  private readonly getWineryKey = memoize(getWineryKey);
+  private readonly wineries = new WineryRegistry();
+  private readonly winesById = new Map<string, WineOfWinery>();
+  private readonly winesByRowKey = new Map<string, WineOfWinery>();
 
   constructor(publishedRecords: IdentifiedRecord[] = []) {
-    publishedRecords.forEach(record => this.insert({ record }));
+    publishedRecords.forEach(record =>
+      this.insertWine(record, this.wineries.restoreWinery(record)),
+    );
   }
 
+  /** A published record that nothing changed is returned as the same object. */
   listRecords(): IdentifiedRecord[] {
-    return [...this.winesById.values()].map(wine => wine.record);
+    return Array.from(this.winesById.values(), ({ record, winery }) =>
+      record.wineryName === winery.name && record.wineryId === winery.id
+        ? record
+        : Object.assign(identifyRecord(record, record.id, winery.id), { wineryName: winery.name }),
+    );
   }
 
-  /** Returns the record of the wine that `record` became or was merged into. */
-  addRecord(record: WineRecord): IdentifiedRecord {
+  /** Within a source, a later record wins. Returns the id of each record's wine. */
+  addRecords(records: WineRecord[]): string[] {
+    const recordsBySpelling = new Map<string, WineRecord[]>();
+    records.forEach(record => appendToGroup(recordsBySpelling, getSpellingKey(record), record));
+    return records.map(
+      record =>
+        this.addRecord(record, recordsBySpelling.get(getSpellingKey(record)) ?? []).record.id,
+    );
+  }
+
+  private addRecord(record: WineRecord, siblings: WineRecord[]): WineOfWinery {
     const linkedWine = record.rowKeys.map(rowKey => this.winesByRowKey.get(rowKey)).find(Boolean);
     if (linkedWine) {
-      return this.merge(linkedWine, record);
+      this.applyWineryEdit(linkedWine, record, siblings);
+      return this.mergeRecord(linkedWine, record);
     }
-    const wineryKey = this.getWineryKey(record.wineryName);
-    const winery = findSameWinery(this.wineriesByKey.get(wineryKey) ?? [], record);
-    const wineryId = winery?.id ?? deriveWineryId(record);
-    const signature = createSignature(record);
-    const id = deriveWineId(record, wineryId);
-    const sameWine = findSameWine(winery?.wines ?? [], signature) ?? this.winesById.get(id);
-    return sameWine
-      ? this.merge(sameWine, record)
-      : this.insert({ record: { ...record, id, wineryId }, signature });
+    const winery = this.wineries.resolveWinery(record, siblings);
+    const nameKey = getNameKey(record);
+    const sameWine = winery.wines.findSameWine(record, nameKey);
+    const id = sameWine?.record.id ?? deriveWineId(record, winery.id);
+    const existingWine = this.winesById.get(id);
+    if (existingWine) {
+      return this.mergeRecord(existingWine, record);
+    }
+    return this.insertWine(identifyRecord(record, id, winery.id), winery, nameKey);
   }
 
-  private merge(wine: RegisteredWine, record: WineRecord): IdentifiedRecord {
+  /** A row that now names another winery moves its wine there. A respelling renames the winery. */
+  private applyWineryEdit(wine: WineOfWinery, record: WineRecord, siblings: WineRecord[]): void {
+    const precedence = getPrecedence(record);
+    if (record.wineryName === wine.winery.name || precedence > wine.winery.namePrecedence) {
+      return;
+    }
+    if (getWineryKey(record.wineryName) === getWineryKey(wine.winery.name)) {
+      Object.assign(wine.winery, { name: record.wineryName, namePrecedence: precedence });
+    } else {
+      wine.winery = this.wineries.resolveWinery(record, siblings);
+      wine.winery.wines.addWine(wine);
+    }
+  }
+
+  private mergeRecord(wine: WineOfWinery, record: WineRecord): WineOfWinery {
     // A row stays with the wine that it first joined, because members' records refer to that wine.
     const rowKeys = record.rowKeys.filter(rowKey => !this.winesByRowKey.has(rowKey));
+    const previousName = wine.record.name;
     wine.record = mergeRecords(wine.record, { ...record, rowKeys });
-    wine.signature = undefined;
     rowKeys.forEach(rowKey => this.winesByRowKey.set(rowKey, wine));
-    return wine.record;
+    if (wine.record.name !== previousName) {
+      wine.winery.wines.addWine(wine);
+    }
+    return wine;
   }
 
-  private insert(wine: RegisteredWine): IdentifiedRecord {
-    const { id, wineryId, wineryName, rowKeys } = wine.record;
-    const wineryKey = this.getWineryKey(wineryName);
-    const wineriesWithSameKey = this.wineriesByKey.get(wineryKey) ?? [];
-    const winery = wineriesWithSameKey.find(namesake => namesake.id === wineryId);
-    if (winery) {
-      winery.wines.push(wine);
-    } else {
-      this.wineriesByKey.set(wineryKey, [...wineriesWithSameKey, { id: wineryId, wines: [wine] }]);
-    }
-    this.winesById.set(id, wine);
-    rowKeys.forEach(rowKey => this.winesByRowKey.set(rowKey, wine));
-    return wine.record;
+  private insertWine(record: IdentifiedRecord, winery: RegisteredWinery, nameKey?: string) {
+    const wine: WineOfWinery = { record, winery, signature: null };
+    winery.wines.addWine(wine, nameKey);
+    this.winesById.set(record.id, wine);
+    record.rowKeys.forEach(rowKey => this.winesByRowKey.set(rowKey, wine));
+    return wine;
   }
 }

@@ -7,11 +7,13 @@ import type { Region } from '@corklight/core/knowledge/regions';
 import { FUNCTION_WORDS } from '@corklight/core/names/genericWords';
 import { tokenizeName } from '@corklight/core/names/tokenizeName';
 import { normalizeText } from '@corklight/core/text';
+import type { CatalogSource } from '@corklight/core/wine';
 import difference from 'lodash/difference';
 import intersection from 'lodash/intersection';
 import maxBy from 'lodash/maxBy';
 import uniq from 'lodash/uniq';
 import xor from 'lodash/xor';
+import { memoizeByKey } from '../../server_core/memoizeByKey';
 import type { WineRecord } from './wineRecord';
 
 /** Wording that one source prints and another omits for the same wine. */
@@ -46,14 +48,22 @@ function tokenizeIdentity(name: string): string[] {
   return tokenizeName(name).filter(token => token !== 'and' && token !== 'et');
 }
 
+const tokenizeWinery = memoizeByKey(tokenizeIdentity);
+const findFieldTerms = memoizeByKey(findWineTerms);
+
 function tokenizeWineName(name: string, wineryTokens: string[]): string[] {
   const tokens = tokenizeIdentity(name);
   const startsWithWinery = wineryTokens.every((token, index) => token === tokens[index]);
   return startsWithWinery ? tokens.slice(wineryTokens.length) : tokens;
 }
 
+/** The `nameKey` of the signature of `record`, at a fraction of its cost. */
+export function getNameKey({ name, wineryName }: WineRecord): string {
+  return joinKey(tokenizeWineName(name, tokenizeWinery(wineryName)));
+}
+
 export function createSignature(record: WineRecord): WineSignature {
-  const wineryTokens = tokenizeIdentity(record.wineryName);
+  const wineryTokens = tokenizeWinery(record.wineryName);
   const nameTokens = tokenizeWineName(record.name, wineryTokens);
   const tokens = nameTokens.join(' ').replace(OPTIONAL_WORDING, '').split(' ').filter(Boolean);
   const terms = findTermsInTokens(tokens);
@@ -62,7 +72,7 @@ export function createSignature(record: WineRecord): WineSignature {
   const regions =
     namedRegions.length > 0
       ? namedRegions
-      : findWineTerms(record.region).regions.filter(isDomestic);
+      : findFieldTerms(record.region).regions.filter(isDomestic);
   const namedGrapes = terms.grapes.map(grape => grape.name);
   const ownTypes = terms.types.filter(term => term.type === record.type);
   const descriptiveTokens = [...terms.grapes, ...namedRegions, ...ownTypes].flatMap(
@@ -89,7 +99,7 @@ export function createSignature(record: WineRecord): WineSignature {
     grapes:
       namedGrapes.length > 0
         ? namedGrapes
-        : record.grapes.map(grape => findWineTerms(grape).grapes[0]?.name ?? grape),
+        : record.grapes.map(grape => findFieldTerms(grape).grapes[0]?.name ?? grape),
     region,
   };
 }
@@ -99,8 +109,12 @@ function areEqualOrUnknown(first: string, second: string): boolean {
 }
 
 /** The BC list spells one wine in several ways. Every other source spells it in one. */
+export function hasConsistentSource({ sources }: WineRecord, source: CatalogSource): boolean {
+  return source !== 'bc' && sources.includes(source);
+}
+
 function shareConsistentSource(first: WineRecord, second: WineRecord): boolean {
-  return first.sources.some(source => source !== 'bc' && second.sources.includes(source));
+  return first.sources.some(source => hasConsistentSource(second, source));
 }
 
 function areNamedRegionsSupported(named: WineSignature, other: WineSignature): boolean {

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { defineContract } from './callable';
 import { idSchema } from './primitives';
+import { EMPTY_RATINGS } from './ratings';
 import { createTextSchema } from './text';
 import { tierSchema } from './tiers';
 import { winerySchema, wineSchema, wineSummarySchema, wineTypeSchema } from './wine';
@@ -22,12 +23,29 @@ const searchFiltersSchema = z.object({
 });
 export type SearchFilters = z.infer<typeof searchFiltersSchema>;
 
-/** An empty `text` lists every wine that passes the filters, best rated first. */
+/** How a search understood its text. */
+const queryReadingSchema = z.object({
+  /** What it took as a description, in words for the user: "Sweet", "Up to $15". */
+  traits: z.array(z.string()),
+  /** The dishes that the wines go with. */
+  meal: z.string().nullable(),
+  /** The text as the first result spells it, if that differs. */
+  correctedText: z.string().nullable(),
+  ignoredWords: z.array(z.string()),
+});
+export type QueryReading = z.infer<typeof queryReadingSchema>;
+
+/** An empty `text` lists every wine that passes the filters, best rated first. A `tierRating` filter sorts by that tier's average. */
 export const searchCatalogContract = defineContract(
   'searchCatalog',
   z.object({ text: searchTextSchema, filters: searchFiltersSchema, cursor: cursorSchema }),
   z.object({
-    wines: z.array(wineSummarySchema),
+    wines: z.array(
+      wineSummarySchema.extend({
+        ratingByTier: wineSchema.shape.ratingByTier.default(EMPTY_RATINGS.ratingByTier),
+      }),
+    ),
+    reading: queryReadingSchema.optional(),
     totalCount: z.int(),
     nextCursor: z.string().nullable(),
   }),

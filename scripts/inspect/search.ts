@@ -13,7 +13,7 @@ export const createInspector: CreateInspector = async loadWines => {
     if (error) {
       throw new Error(error.issues[0]?.message);
     }
-    const { wines, totalCount } = index.searchCatalog(query);
-    return [{ totalCount, results: wines.map(toInspectResult) }];
+    const { wines, totalCount, reading } = index.searchCatalog(query);
+    return [{ totalCount, reading, results: wines.map(toInspectResult) }];
   };
 };

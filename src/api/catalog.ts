@@ -13,11 +13,18 @@ import chunk from 'lodash/chunk';
 import { callFunction } from './callFunction';
 import { fetchDocument } from './documents';
 
-/** `wineId` can come from a link, so an invalid id resolves to null like a missing wine. */
+const wineDocumentSchema = wineSchema.extend({ mergedIntoId: idSchema.optional() });
+
+/**
+ * The id of a merged wine resolves to the wine that replaced it. `wineId` can come from a link, so
+ * an invalid id resolves to null like a missing wine.
+ */
 export async function fetchCatalogWine(wineId: string): Promise<Wine | null> {
-  return idSchema.safeParse(wineId).success
-    ? fetchDocument(COLLECTIONS.wines, wineId, wineSchema)
-    : null;
+  if (!idSchema.safeParse(wineId).success) {
+    return null;
+  }
+  const wine = await fetchDocument(COLLECTIONS.wines, wineId, wineDocumentSchema);
+  return wine?.mergedIntoId ? fetchCatalogWine(wine.mergedIntoId) : wine;
 }
 
 /** Ids with no wine are omitted. */

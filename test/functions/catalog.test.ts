@@ -1,9 +1,14 @@
 import { randomUUID } from 'node:crypto';
+import { HOUR_MS } from '@corklight/core/primitives';
 import times from 'lodash/times';
+import { consumeWineReads } from '../../functions/src/catalog/quotas';
 import { getRatedWinesReference } from '../../functions/src/catalog/ratedWines';
-import { callFunction } from '../support/callFunction';
+import { createBatchedQuota } from '../../functions/src/platform/batchedQuota';
+import { readQuota } from '../../functions/src/platform/quotas';
+import { callFunction, createClientAddress } from '../support/callFunction';
 import { createMember } from '../support/members';
 import { publishTestWines } from '../support/publishTestWines';
+import { waitForQuotaWindow } from '../support/waitForQuotaWindow';
 
 /** No real wine is close to this taste. */
 const UNUSUAL_TASTE = { sweetness: 5, acidity: 5, tannin: 5, body: 1 };
@@ -74,4 +79,22 @@ test('picks omit the wines that the member tasted or reviewed', async () => {
 test('getWines omits an id that has no wine', async () => {
   const { wines } = await callFunction('getWines', { wineIds: ['missing', 'pick-unrated'] });
   expect(getIds(wines)).toEqual(['pick-unrated']);
+});
+
+test('a guest who loads thousands of wines is refused', async () => {
+  await waitForQuotaWindow();
+  const caller = { user: null, clientAddress: createClientAddress() };
+  await consumeWineReads(caller, 2000);
+  await expect(consumeWineReads(caller, 300)).rejects.toMatchObject({ code: 'resource-exhausted' });
+});
+
+test('instances share a batched quota, and write it once a batch', async () => {
+  await waitForQuotaWindow();
+  const quota = { name: 'batched', limit: 10, windowMs: HOUR_MS, message: 'Limit reached.' };
+  const subject = { key: randomUUID() };
+  const [consumeHere, consumeThere] = times(2, () => createBatchedQuota(quota, 10));
+  await consumeHere(subject, 9);
+  expect((await readQuota(quota, subject)).remainingCount).toBe(10);
+  await consumeThere(subject, 10);
+  await expect(consumeHere(subject)).rejects.toThrow('Limit reached.');
 });

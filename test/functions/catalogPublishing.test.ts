@@ -1,11 +1,14 @@
 import '../support/emptyProject';
 import { spawnSync } from 'node:child_process';
-import { randomUUID } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 import { EMPTY_RATINGS } from '@corklight/core/ratings';
 import { wineSchema } from '@corklight/core/wine';
+import noop from 'lodash/noop';
 import times from 'lodash/times';
 import { loadCatalog } from '../../catalog/loadCatalog';
 import { getCatalogIndex, getTierCollections } from '../../functions/src/catalog/getCatalogIndex';
+import { RatingReplica } from '../../functions/src/catalog/storage/ratingReplica';
+import { readSnapshot, writeSnapshot } from '../../functions/src/catalog/storage/snapshotStore';
 import { publishCatalog } from '../../scripts/catalog/publishCatalog';
 import { writeWineRatings } from '../../functions/src/catalog/snapshots';
 import { firestore } from '../support/admin';
@@ -104,6 +107,16 @@ describe('publishCatalog', () => {
     expect(winery.get('description')).toBe('We list 2 red and white wines from Fir.');
   });
 
+  test('updates the wine of a keyed row whose name, type and winery were corrected', async () => {
+    const importRow = async row =>
+      publishCatalog(await loadCatalog([writeTemporaryFile(`key,winery,name,type\nA-1,${row}\n`)]));
+    await importRow('Junipr,Old Blok,white');
+    const [{ id, wineryId }] = await readWines('Junipr');
+    await importRow('Juniper,Old Block,red');
+    expect(await readWines('Juniper')).toMatchObject([{ id, name: 'Old Block', type: 'red' }]);
+    expect((await firestore.doc(`wineries/${wineryId}`).get()).exists).toBe(false);
+  });
+
   test('completes an interrupted run', async () => {
     const wine = buildWine({ id: randomUUID() });
     const interruptPublishing = () => {
@@ -139,6 +152,24 @@ describe('getCatalogIndex', () => {
     const index = await getCatalogIndex();
     expect(wines.filter(wine => index.getWine(wine.id).ratingCount === 0)).toEqual([]);
   });
+});
+
+test('a new instance gets old ratings from the checkpoint that another one saved', async () => {
+  const [wine] = await publishTestWines();
+  await rateWine(wine.id);
+  await new RatingReplica(1).refreshRatings(noop);
+  await firestore.doc(`wines/${wine.id}`).update({ ratedAt: new Date(0) });
+
+  const replica = new RatingReplica();
+  await replica.refreshRatings(noop);
+  expect(replica.ratingsByWineId.get(wine.id)).toEqual(RATINGS);
+});
+
+test('a snapshot larger than a document is stored whole', async () => {
+  const previous = await readSnapshot('averages');
+  const value = { readTimeMs: 0, rows: [], padding: randomBytes(1_500_000).toString('base64') };
+  await writeSnapshot('averages', value, previous?.generation ?? null);
+  expect((await readSnapshot('averages')).value).toEqual(value);
 });
 
 describe('catalog:import', () => {

@@ -16,7 +16,7 @@ const ABBREVIATIONS: AliasTable = {
 // prettier-ignore
 const OTHER_NAMES: AliasTable = {
   // Nicknames.
-  'savvy b': 'sauvignon blanc', gewurz: 'gewurztraminer', aussie: 'australian', kj: 'kendall jackson',
+  'savvy b': 'sauvignon blanc', gewurz: 'gewurztraminer', aussie: 'australian', 'usa|u s a': 'united states', kj: 'kendall jackson',
   drc: 'domaine de la romanee conti', 'lbv|l b v': 'late bottled vintage',
   // Wording that varies between the labels, lists and exports of one wine.
   'years|yr|yrs|year old|years old|yr old|yrs old': 'year', doctor: 'dr', 'number|nr': 'no',
@@ -40,9 +40,14 @@ function listAliases(table: AliasTable) {
   );
 }
 
+/** Every rule that `replaceAliases` applies. */
+export function listAliasRules() {
+  return listAliases({ ...ABBREVIATIONS, ...OTHER_NAMES });
+}
+
 const getAliasIndex = once(() =>
   createPhraseIndex(
-    listAliases({ ...ABBREVIATIONS, ...OTHER_NAMES }).map(({ spelling, canonical }) => ({
+    listAliasRules().map(({ spelling, canonical }) => ({
       tokens: spelling.split(' '),
       canonicalTokens: canonical.split(' '),
     })),

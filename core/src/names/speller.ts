@@ -22,6 +22,7 @@ export interface Correction {
   word: string;
   /** From 0 to 1; higher for a closer spelling. */
   quality: number;
+  soundsAlike: boolean;
   /** False if unrelated words often resemble each other this much, so that context must confirm it. */
   isReliable: boolean;
 }
@@ -43,7 +44,13 @@ const MIN_LENGTH_FOR_TWO_EDITS = 7;
 const MIN_RELIABLE_LENGTHS = { oneEdit: 6, sameSound: 9, twoEdits: 10, split: 6 };
 /** With fewer, ordinary words sound like wine terms: "barely" and Barolo, "sorry" and Syrah. */
 const MIN_TERM_CONSONANT_COUNT = 4;
-const QUALITIES = { oneEdit: 0.75, sameSound: 0.7, twoEdits: 0.55, sameSoundBonus: 0.08 };
+const QUALITIES = {
+  oneEdit: 0.75,
+  sameSoundBonus: 0.08,
+  sameSound: 0.72,
+  perSoundEdit: 0.01,
+  twoEdits: 0.55,
+};
 /** One edit leaves the first or the last `AFFIX_LENGTH` letters intact. */
 const AFFIX_LENGTH = 2;
 const MIN_PART_LENGTH = 2;
@@ -67,24 +74,27 @@ function rateCorrection(token: string, word: string): Correction | null {
   const editCount = countEdits(token, word);
   const wordKeys = listSoundKeys(word);
   const sharedKey = listSoundKeys(token).find(key => wordKeys.includes(key));
+  const soundsAlike = sharedKey !== undefined;
   const isSoundReliable =
-    sharedKey !== undefined &&
+    soundsAlike &&
     (token.length >= MIN_RELIABLE_LENGTHS.sameSound ||
       (isTermToken(word) && countConsonantSounds(sharedKey) >= MIN_TERM_CONSONANT_COUNT));
   if (editCount === 1) {
     const isUmlaut = token.replace(/([aou])e/, '$1') === word;
     return {
       word,
-      quality: QUALITIES.oneEdit + (sharedKey ? QUALITIES.sameSoundBonus : 0),
+      quality: QUALITIES.oneEdit + (soundsAlike ? QUALITIES.sameSoundBonus : 0),
+      soundsAlike,
       isReliable: isUmlaut || token.length >= MIN_RELIABLE_LENGTHS.oneEdit,
     };
   }
   const isTwoEdits = editCount === 2 && token.length >= MIN_LENGTH_FOR_TWO_EDITS;
   const isReliable =
     isSoundReliable || (isTwoEdits && token.length >= MIN_RELIABLE_LENGTHS.twoEdits);
-  return sharedKey || isTwoEdits
-    ? { word, quality: sharedKey ? QUALITIES.sameSound : QUALITIES.twoEdits, isReliable }
-    : null;
+  const quality = soundsAlike
+    ? QUALITIES.sameSound - QUALITIES.perSoundEdit * editCount
+    : QUALITIES.twoEdits;
+  return soundsAlike || isTwoEdits ? { word, quality, soundsAlike, isReliable } : null;
 }
 
 /** Returns a function that lists the few of `words` that are near a token in spelling or sound. */
@@ -199,7 +209,9 @@ export function createSpeller({
           // The space is missing, or a letter was typed in its place.
           ...offsets.flatMap(offset => [
             ...replaceTokens(1, [token.slice(0, offset), token.slice(offset)]),
-            ...replaceTokens(1, [token.slice(0, offset), token.slice(offset + 1)]),
+            ...(offset < token.length - MIN_PART_LENGTH
+              ? replaceTokens(1, [token.slice(0, offset), token.slice(offset + 1)])
+              : []),
           ]),
         ];
       });

@@ -1,4 +1,5 @@
-import { FUNCTION_WORDS, TRADE_WORDS } from './genericWords';
+import intersection from 'lodash/intersection';
+import { ESTATE_PREFIXES, FUNCTION_WORDS, TRADE_WORDS, WINERY_PREFIXES } from './genericWords';
 import { tokenizeName } from './tokenizeName';
 
 /** False for the tokens that vary between spellings of a winery, as in "Champagne Pol Roger & Co". */
@@ -10,4 +11,17 @@ export function isDistinctiveToken(token: string): boolean {
 export function getWineryKey(wineryName: string): string {
   const tokens = tokenizeName(wineryName);
   return tokens.filter(isDistinctiveToken).join('') || tokens.join('') || wineryName;
+}
+
+/** True for "Clos Canon" against Château Canon, but not for "Maison Jadot" against Domaine Jadot. */
+export function hasOtherEstatePrefix(textTokens: string[], titleTokens: string[]): boolean {
+  const [textPrefixes, titlePrefixes] = [textTokens, titleTokens].map(tokens =>
+    tokens.filter(token => WINERY_PREFIXES.has(token)),
+  );
+  return (
+    textPrefixes.length > 0 &&
+    titlePrefixes.includes(titleTokens[0]) &&
+    intersection(textPrefixes, titlePrefixes).length === 0 &&
+    [...textPrefixes, titleTokens[0]].some(prefix => ESTATE_PREFIXES.has(prefix))
+  );
 }

@@ -1,113 +1,112 @@
-import { getWinePrice } from '@corklight/core/advice/price';
 import { normalizeBarcode } from '@corklight/core/barcode';
-import type { SearchFilters, WinerySummary } from '@corklight/core/catalog';
-import { getWineStyle } from '@corklight/core/knowledge/resolveStyle';
-import { calculateWeightedRating, compareByRating } from '@corklight/core/ratings';
+import { compareByRating } from '@corklight/core/ratings';
 import { calculateMatchScore, type Taste } from '@corklight/core/taste';
 import once from 'lodash/once';
 import times from 'lodash/times';
-import type { CatalogEntry } from './catalogEntry';
-import { selectPage, selectTop } from './paging';
-import { createWineTokenizer, tokenizeWinery } from './searchTerms';
-import { TextIndex, type TextMatch } from './textIndex';
-import { tokenizeName } from '@corklight/core/names/tokenizeName';
-import { sortByFrequency, summarizeWineries } from '../../../server_core/wineries';
-
-interface TextQuery {
-  /** An empty text matches everything. */
-  text: string;
-  cursor?: string | null;
-}
-
-interface Page {
-  totalCount: number;
-  nextCursor: string | null;
-}
+import uniq from 'lodash/uniq';
+import { appendToGroup } from '../../../server_core/appendToGroup';
+import { sortByFrequency } from '../../../server_core/wineries';
+import { Postings } from '../matching/postings';
+import { getWineIndex } from '../matching/wineIndex';
+import type { CatalogEntry, WithdrawnWine } from './catalogEntry';
+import { selectTop } from './paging';
+import { createWinerySearch, type WineryPage, type WineryQuery } from './search/searchWineries';
+import { createWineSearch, type WinePage, type WineQuery } from './search/searchWines';
+import {
+  buildContexts,
+  buildWineryIndex,
+  decodeWineries,
+  type PrebuiltIndexes,
+} from './storage/storedCatalog';
 
 interface RankOptions {
   limit: number;
   filter?: (wine: CatalogEntry) => boolean;
 }
 
+interface IndexOptions {
+  withdrawnWines?: WithdrawnWine<CatalogEntry>[];
+  indexes?: PrebuiltIndexes | null;
+}
+
 export interface CatalogIndex {
   /** The same array until an import changes the catalog. Ratings are updated in place. */
   entries: CatalogEntry[];
+  /** Also finds a retired wine. For a merged wine it returns the one that replaced it. */
   getWine(id: string): CatalogEntry | undefined;
   /** Accepts any spelling of a barcode. One code can fit several wines. */
   findByBarcode(digits: string): CatalogEntry[];
-  searchCatalog(query: TextQuery & { filters?: SearchFilters }): Page & { wines: CatalogEntry[] };
-  searchWineries(query: TextQuery): Page & { wineries: WinerySummary[] };
+  searchCatalog(query: WineQuery): WinePage;
+  searchWineries(query: WineryQuery): WineryPage;
   /** Ordered by wine count, descending. */
   listCountries(): string[];
   /** Ordered by match score, then count-weighted rating, then id. */
   rankByTaste(taste: Taste, options: RankOptions): CatalogEntry[];
 }
 
-function passesFilters(wine: CatalogEntry, filters: SearchFilters) {
-  const { type, country, wineryId, styleId, maxPriceUsd, tierRating } = filters;
-  return (
-    (!type || wine.type === type) &&
-    (!country || wine.country === country) &&
-    (!wineryId || wine.wineryId === wineryId) &&
-    (!styleId || getWineStyle(wine).path.includes(styleId)) &&
-    (!maxPriceUsd || getWinePrice(wine).usd <= maxPriceUsd) &&
-    (!tierRating || wine.ratingByTier[tierRating.tier].avg >= tierRating.minAverage)
+function indexById(entries: CatalogEntry[], withdrawnWines: WithdrawnWine<CatalogEntry>[]) {
+  const entriesById = new Map<string, CatalogEntry>();
+  entries.forEach(entry => entriesById.set(entry.id, entry));
+  withdrawnWines.forEach(({ entry }) => entriesById.set(entry.id, entry));
+  for (const { entry, mergedIntoId } of withdrawnWines) {
+    entriesById.set(entry.id, entriesById.get(mergedIntoId ?? '') ?? entry);
+  }
+  return entriesById;
+}
+
+/** A merged wine's barcodes find the wine that replaced it. */
+function groupByBarcode(entries: CatalogEntry[], withdrawnWines: WithdrawnWine<CatalogEntry>[]) {
+  const mergedEntries = new Map<string | null, CatalogEntry[]>();
+  withdrawnWines.forEach(({ entry, mergedIntoId }) =>
+    appendToGroup(mergedEntries, mergedIntoId, entry),
   );
-}
-
-function findMatches<Item>(
-  text: string,
-  items: Item[],
-  getTextIndex: () => TextIndex<Item>,
-): TextMatch<Item>[] {
-  return text.trim() === ''
-    ? items.map(item => ({ item, score: 0 }))
-    : getTextIndex().search(tokenizeName(text));
-}
-
-function groupByBarcode(entries: CatalogEntry[]): Map<string | null, CatalogEntry[]> {
   const entriesByBarcode = new Map<string | null, CatalogEntry[]>();
   for (const entry of entries) {
-    for (const barcode of entry.barcodes) {
-      entriesByBarcode.set(barcode, [...(entriesByBarcode.get(barcode) ?? []), entry]);
+    for (const { barcodes } of [entry, ...(mergedEntries.get(entry.id) ?? [])]) {
+      barcodes.forEach(barcode => appendToGroup(entriesByBarcode, barcode, entry));
     }
   }
   return entriesByBarcode;
 }
 
-/** Each lookup structure is built on first use. */
-export function createCatalogIndex(entries: CatalogEntry[]): CatalogIndex {
-  const getEntriesById = once(() => new Map(entries.map(entry => [entry.id, entry])));
-  const getEntriesByBarcode = once(() => groupByBarcode(entries));
-  const getWineTextIndex = once(() => new TextIndex(entries, createWineTokenizer()));
-  const getWineries = once(() => summarizeWineries(entries));
-  const getWineryTextIndex = once(() => new TextIndex(getWineries(), tokenizeWinery));
+/** Each lookup structure that `indexes` lacks is built on first use. */
+export function createCatalogIndex(
+  entries: CatalogEntry[],
+  options: IndexOptions = {},
+): CatalogIndex {
+  const { withdrawnWines = [], indexes } = options;
+  // Decoded at once, so that no closure keeps the larger stored form alive.
+  const titleIndex = indexes && getWineIndex(entries, indexes.titles);
+  const contexts = indexes && new Postings(indexes.contexts);
+  const storedWineries = indexes?.wineries;
+
+  const getEntriesById = once(() => indexById(entries, withdrawnWines));
+  const getEntriesByBarcode = once(() => groupByBarcode(entries, withdrawnWines));
+  const getWineSearch = once(() =>
+    createWineSearch(
+      entries,
+      (titleIndex ?? getWineIndex(entries)).postings,
+      contexts ?? new Postings(buildContexts(entries)),
+    ),
+  );
+  const getWinerySearch = once(() => {
+    const stored = storedWineries ?? buildWineryIndex(entries);
+    return createWinerySearch(
+      decodeWineries(stored),
+      entries,
+      new Postings(stored.titles),
+      new Postings(stored.contexts),
+    );
+  });
 
   return {
     entries,
     getWine: id => getEntriesById().get(id),
     findByBarcode: digits =>
-      getEntriesByBarcode().get(normalizeBarcode(digits))?.toSorted(compareByRating) ?? [],
+      uniq(getEntriesByBarcode().get(normalizeBarcode(digits))).sort(compareByRating),
     listCountries: once(() => sortByFrequency(entries.map(entry => entry.country))),
-
-    searchCatalog({ text, filters = {}, cursor }) {
-      const results = findMatches(text, entries, getWineTextIndex)
-        .filter(({ item }) => passesFilters(item, filters))
-        .map(({ item, score }) => {
-          const weight = calculateWeightedRating(item.ratingAvg, item.ratingCount);
-          return { item, score, weight, id: item.id };
-        });
-      const { items, ...page } = selectPage(results, cursor);
-      return { wines: items, ...page };
-    },
-
-    searchWineries({ text, cursor }) {
-      const results = findMatches(text, getWineries(), getWineryTextIndex).map(
-        ({ item, score }) => ({ item, score, weight: item.wineCount, id: item.id }),
-      );
-      const { items, ...page } = selectPage(results, cursor);
-      return { wineries: items, ...page };
-    },
+    searchCatalog: query => getWineSearch()(query),
+    searchWineries: query => getWinerySearch()(query),
 
     rankByTaste(taste, { limit, filter = () => true }) {
       // Scores are integers from 0 to 100, so only the best buckets need filtering and sorting.

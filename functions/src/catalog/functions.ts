@@ -6,26 +6,33 @@ import {
 } from '@corklight/core/catalog';
 import { COLLECTIONS } from '@corklight/core/collections';
 import { wineSchema } from '@corklight/core/wine';
-import { createCallable } from '../platform/callable';
+import { createCallable, type CallContext } from '../platform/callable';
 import { firestore } from '../platform/database';
 import { RUNTIMES } from '../platform/runtime';
 import { getCatalogIndex } from './getCatalogIndex';
+import { consumeCatalogRequest, consumeWineReads } from './quotas';
+
+async function getIndexWithinQuota(caller: CallContext<'public'>) {
+  await consumeCatalogRequest(caller);
+  return getCatalogIndex();
+}
 
 export function createCatalogFunctions() {
   const options = { access: 'public', runtime: RUNTIMES.catalog } as const;
   return {
-    searchCatalog: createCallable(searchCatalogContract, options, async query =>
-      (await getCatalogIndex()).searchCatalog(query),
+    searchCatalog: createCallable(searchCatalogContract, options, async (query, caller) =>
+      (await getIndexWithinQuota(caller)).searchCatalog(query),
     ),
 
-    searchWineries: createCallable(searchWineriesContract, options, async query =>
-      (await getCatalogIndex()).searchWineries(query),
+    searchWineries: createCallable(searchWineriesContract, options, async (query, caller) =>
+      (await getIndexWithinQuota(caller)).searchWineries(query),
     ),
 
     getWines: createCallable(
       getWinesContract,
       { access: 'public', runtime: RUNTIMES.standard },
-      async ({ wineIds }) => {
+      async ({ wineIds }, caller) => {
+        await consumeWineReads(caller, wineIds.length);
         const references = wineIds.map(wineId =>
           firestore.collection(COLLECTIONS.wines).doc(wineId),
         );
@@ -38,8 +45,8 @@ export function createCatalogFunctions() {
       },
     ),
 
-    listCountries: createCallable(listCountriesContract, options, async () => ({
-      countries: (await getCatalogIndex()).listCountries(),
+    listCountries: createCallable(listCountriesContract, options, async (_request, caller) => ({
+      countries: (await getIndexWithinQuota(caller)).listCountries(),
     })),
   };
 }

@@ -1,84 +1,46 @@
-import { EMPTY_RATINGS, type Ratings } from '@corklight/core/ratings';
+import type { Ratings } from '@corklight/core/ratings';
 import { TIERS, type Tier } from '@corklight/core/tiers';
-import { AggregateField, type DocumentSnapshot, type Timestamp } from 'firebase-admin/firestore';
-import sum from 'lodash/sum';
-import { firestore } from '../platform/database';
 import type { CatalogEntry } from './catalogEntry';
 import { createCatalogIndex, type CatalogIndex } from './catalogIndex';
-import { decodeItems, getShardVersion } from './shards';
-import {
-  decodeRatingShard,
-  isRatingShard,
-  snapshotCollection,
-  type UnratedEntry,
-} from './snapshots';
+import { readPublishedCatalog } from './storage/catalogStore';
+import { RatingReplica } from './storage/ratingReplica';
+import { readGeneration } from './storage/snapshotStore';
 import { buildTierCollection } from './tierCollections';
 
-/** A server timestamp precedes its commit, so each change query overlaps the previous one. */
-const QUERY_OVERLAP_MS = 10_000;
-
-const versionsByShard = new Map<string, number>();
-const entriesByShard = new Map<string, CatalogEntry[]>();
-const ratingsByWineId = new Map<string, Ratings>();
+const ratingReplica = new RatingReplica();
 let index = createCatalogIndex([]);
+/** Undefined until the catalog is first read. */
+let indexGeneration: string | null | undefined;
 let tierCollections: { tier: Tier; wines: CatalogEntry[] }[] | null = null;
-let lastReadTime: Timestamp | null = null;
 let previousRefresh: Promise<unknown> = Promise.resolve();
 let queuedRefresh: Promise<CatalogIndex> | null = null;
 
-async function readChangedShards(): Promise<{ shards: DocumentSnapshot[]; readTime: Timestamp }> {
-  if (!lastReadTime) {
-    const { docs, readTime } = await snapshotCollection.get();
-    return { shards: docs, readTime };
-  }
-  // The sum costs one read, whereas the query below costs one for each recently changed shard.
-  const totals = await snapshotCollection
-    .aggregate({ version: AggregateField.sum('version') })
-    .get();
-  if (totals.data().version === sum([...versionsByShard.values()])) {
-    return { shards: [], readTime: totals.readTime };
-  }
-  const { docs, readTime } = await snapshotCollection
-    .where('updatedAt', '>', new Date(lastReadTime.toMillis() - QUERY_OVERLAP_MS))
-    .select('version')
-    .get();
-  const references = docs
-    .filter(shard => versionsByShard.get(shard.id) !== getShardVersion(shard))
-    .map(shard => shard.ref);
-  return { shards: references.length > 0 ? await firestore.getAll(...references) : [], readTime };
-}
-
-/** Updates the entries in place, so that a rating invalidates nothing that is derived from their text. */
-function applyRatingShard(shard: DocumentSnapshot): void {
-  for (const [wineId, ratings] of decodeRatingShard(shard)) {
-    ratingsByWineId.set(wineId, ratings);
-    const entry = index.getWine(wineId);
-    if (entry) {
-      Object.assign(entry, ratings);
-    }
+/** Updates the entry in place, so that a rating invalidates nothing that is derived from its text. */
+function applyRatings(wineId: string, ratings: Ratings): void {
+  const entry = index.getWine(wineId);
+  // The id of a merged wine resolves to another wine, which has its own averages.
+  if (entry?.id === wineId) {
+    Object.assign(entry, ratings);
+    tierCollections = null;
   }
 }
 
-function applyWineShard(shard: DocumentSnapshot): void {
-  const entries = decodeItems<UnratedEntry>(shard).map(entry =>
-    Object.assign(entry, ratingsByWineId.get(entry.id) ?? EMPTY_RATINGS),
-  );
-  entriesByShard.set(shard.id, entries);
+async function refreshWines(): Promise<void> {
+  if (indexGeneration !== undefined && indexGeneration === (await readGeneration('index'))) {
+    return;
+  }
+  const { generation, entries, ...options } = await readPublishedCatalog();
+  index = createCatalogIndex(entries, options);
+  indexGeneration = generation;
+  tierCollections = null;
+  ratingReplica.ratingsByWineId.forEach((ratings, wineId) => applyRatings(wineId, ratings));
 }
 
 async function refreshIndex(): Promise<CatalogIndex> {
-  const { shards, readTime } = await readChangedShards();
-  shards.filter(isRatingShard).forEach(applyRatingShard);
-  const wineShards = shards.filter(shard => !isRatingShard(shard));
-  if (wineShards.length > 0) {
-    wineShards.forEach(applyWineShard);
-    index = createCatalogIndex([...entriesByShard.values()].flat());
-  }
-  if (shards.length > 0) {
-    tierCollections = null;
-  }
-  shards.forEach(shard => versionsByShard.set(shard.id, getShardVersion(shard)));
-  lastReadTime = readTime;
+  const refreshes = [refreshWines(), ratingReplica.refreshRatings(applyRatings)];
+  // Even after a failure, both must end before the next refresh starts.
+  await Promise.allSettled(refreshes);
+  await Promise.all(refreshes);
   return index;
 }
 

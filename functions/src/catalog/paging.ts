@@ -12,7 +12,7 @@ export interface RankedItem<Item> extends SortKey {
   item: Item;
 }
 
-function compareSortKeys(first: SortKey, second: SortKey): number {
+export function compareSortKeys(first: SortKey, second: SortKey): number {
   return (
     second.score - first.score ||
     second.weight - first.weight ||

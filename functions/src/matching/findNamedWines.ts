@@ -8,6 +8,7 @@ import {
   isGenericWord,
   WINERY_PREFIXES,
 } from '@corklight/core/names/genericWords';
+import { hasOtherEstatePrefix } from '@corklight/core/names/wineryKey';
 import { formatWineTitle } from '@corklight/core/wine';
 import {
   countBy,
@@ -22,9 +23,8 @@ import {
 } from 'lodash';
 import { compareTerms } from './compareTerms';
 import { isContradicted } from './compareWine';
-import { hasOtherEstatePrefix } from './matchText';
 import { intersectIndexes } from './postings';
-import { getProminence, isWellKnown } from './prominence';
+import { isWellKnown, sortByFame } from './prominence';
 import { getWineIndex, type MatchableWine } from './wineIndex';
 import { createWineProfile } from './wineProfile';
 import { listTerms, removeTerms, tokenizeWineText } from './wineTokens';
@@ -133,7 +133,7 @@ function selectNamedWine<Wine extends MatchableWine>(
     !isCommonNoun &&
     !WINERY_PREFIXES.has(tokens[0]);
 
-  const namedWines = orderBy(candidates, getProminence, 'desc')
+  const namedWines = sortByFame(candidates)
     .slice(0, MAX_COMPARED_WINE_COUNT)
     .flatMap(wine => {
       const fullWinery = tokenizeWineText(wine.wineryName);

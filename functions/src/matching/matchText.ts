@@ -1,14 +1,10 @@
 import { isTermToken } from '@corklight/core/names/speller';
-import { intersection, max, orderBy, sortBy } from 'lodash';
+import { hasOtherEstatePrefix } from '@corklight/core/names/wineryKey';
+import { max, orderBy, sortBy } from 'lodash';
 import { areRegionsCompatible, findTermsInTokens } from '@corklight/core/knowledge/findWineTerms';
 import { identifyWine } from '@corklight/core/knowledge/identifyWine';
 import { isWineColor } from '@corklight/core/knowledge/inferWineType';
-import {
-  ESTATE_PREFIXES,
-  FUNCTION_WORDS,
-  isGenericWord,
-  WINERY_PREFIXES,
-} from '@corklight/core/names/genericWords';
+import { FUNCTION_WORDS, isGenericWord, WINERY_PREFIXES } from '@corklight/core/names/genericWords';
 import { tokenizeName } from '@corklight/core/names/tokenizeName';
 import type { WineType } from '@corklight/core/wine';
 import { compareType } from './compareTerms';
@@ -62,19 +58,6 @@ function parseTokens(tokens: string[]): ParsedText {
       token => !isGenericWord(token) && !PLACE_CODES.has(token),
     ),
   };
-}
-
-/** True for "Clos Canon" against Château Canon, but not for "Maison Jadot" against Domaine Jadot. */
-export function hasOtherEstatePrefix(textTokens: string[], titleTokens: string[]): boolean {
-  const [textPrefixes, titlePrefixes] = [textTokens, titleTokens].map(tokens =>
-    tokens.filter(token => WINERY_PREFIXES.has(token)),
-  );
-  return (
-    textPrefixes.length > 0 &&
-    titlePrefixes.includes(titleTokens[0]) &&
-    intersection(textPrefixes, titlePrefixes).length === 0 &&
-    [...textPrefixes, titleTokens[0]].some(prefix => ESTATE_PREFIXES.has(prefix))
-  );
 }
 
 /** One word, such as "Legacy", names a wine without its winery only if it is the whole name. */

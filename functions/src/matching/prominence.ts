@@ -1,4 +1,6 @@
 import type { Wine } from '@corklight/core/wine';
+import countBy from 'lodash/countBy';
+import sortBy from 'lodash/sortBy';
 
 export type ProminenceFields = Partial<Pick<Wine, 'sources' | 'curatedTier'>>;
 
@@ -21,4 +23,20 @@ export function getProminence({ sources = [], curatedTier }: ProminenceFields): 
 
 export function isWellKnown(wine: ProminenceFields): boolean {
   return getProminence(wine) >= WELL_KNOWN_PROMINENCE;
+}
+
+type RangeWine = ProminenceFields &
+  Pick<Wine, 'type' | 'grapes'> &
+  Partial<Pick<Wine, 'typicalPriceUsd'>>;
+
+/** Orders one winery's wines by fame: its best-known one is usually the cheapest of its main kind. */
+export function sortByFame<Item extends RangeWine>(wines: Item[]): Item[] {
+  const getKind = ({ type, grapes }: RangeWine) => `${type} ${grapes[0]}`;
+  const kindCounts = countBy(wines.filter(isWellKnown), getKind);
+  return sortBy(
+    wines,
+    wine => -getProminence(wine),
+    wine => -(kindCounts[getKind(wine)] ?? 0),
+    wine => wine.typicalPriceUsd ?? Infinity,
+  );
 }

@@ -1,0 +1,198 @@
+import { listAliasReadings } from '@corklight/core/names/aliases';
+import { isGenericWord, TRADE_WORDS } from '@corklight/core/names/genericWords';
+import { isTermToken } from '@corklight/core/names/speller';
+import { tokenizeName } from '@corklight/core/names/tokenizeName';
+import {
+  getWineryKey,
+  hasOtherEstatePrefix,
+  isDistinctiveToken,
+} from '@corklight/core/names/wineryKey';
+import type { CatalogSource } from '@corklight/core/wine';
+import dropWhile from 'lodash/dropWhile';
+import minBy from 'lodash/minBy';
+import range from 'lodash/range';
+import uniq from 'lodash/uniq';
+import xor from 'lodash/xor';
+import { appendToGroup } from '../../server_core/appendToGroup';
+import { getPrecedence } from './mergeRecords';
+import { deriveWineryId } from './wineIds';
+import type { IdentifiedRecord, WineRecord } from './wineRecord';
+import { WineryWines } from './wineryWines';
+import { createSignature } from './wineSignature';
+
+export interface RegisteredWinery {
+  id: string;
+  /** The spelling of the most trusted source, which all of its wines show. */
+  name: string;
+  namePrecedence: number;
+  spellings: Spelling[];
+  wines: WineryWines;
+}
+
+/** One way in which `sources` name a winery. */
+interface Spelling {
+  tokens: string[];
+  /** Equal for spellings that certainly mean one name. */
+  fullName: string;
+  country: string;
+  sources: CatalogSource[];
+}
+
+/** In these sources one name is one brand in every country. Elsewhere namesakes are unrelated. */
+const BRAND_SOURCES: CatalogSource[] = ['starter', 'bc'];
+/** These sources spell each winery in one way, so two spellings are two wineries. */
+const CURATED_SOURCES: CatalogSource[] = ['starter', 'xwines', 'lwin'];
+/** Without a shared cuvée, it takes this many shared wines to show that two names mean one winery. */
+const MIN_SHARED_WINE_COUNT = 3;
+
+export function getSpellingKey({ wineryName, country, sources }: WineRecord): string {
+  return `${wineryName}|${country}|${sources}`;
+}
+
+function createSpelling({ wineryName, country, sources }: WineRecord): Spelling {
+  const tokens = tokenizeName(wineryName).filter(token => token !== 'and' && token !== 'et');
+  // Domaine Louis Jadot is Maison Louis Jadot, whereas Domaine Leroy is not Maison Leroy.
+  const untitledTokens = dropWhile(tokens, token => TRADE_WORDS.has(token));
+  const isPersonalName = untitledTokens.filter(isDistinctiveToken).length > 1;
+  return {
+    tokens,
+    fullName: (isPersonalName ? untitledTokens : tokens).join(' '),
+    country,
+    sources,
+  };
+}
+
+function haveSameCountry(first: Spelling, second: Spelling): boolean {
+  return !first.country || !second.country || first.country === second.country;
+}
+
+function isBrand({ sources }: Spelling): boolean {
+  return BRAND_SOURCES.some(source => sources.includes(source));
+}
+
+/** False if the country differs, or if a curated source knows `winery` by another name. */
+function canHaveSpelling({ spellings }: RegisteredWinery, spelling: Spelling): boolean {
+  const isContradiction = ({ fullName, sources }: Spelling) =>
+    fullName !== spelling.fullName &&
+    CURATED_SOURCES.some(source => sources.includes(source) && spelling.sources.includes(source));
+  return (
+    spellings.some(other => haveSameCountry(other, spelling)) && !spellings.some(isContradiction)
+  );
+}
+
+/** Chooses among the wineries that have the winery key of `spelling`. */
+function selectNamesake(namesakes: RegisteredWinery[], spelling: Spelling) {
+  const findByFullName = (isSameWinery: (other: Spelling) => boolean) =>
+    namesakes.find(({ spellings }) =>
+      spellings.some(other => other.fullName === spelling.fullName && isSameWinery(other)),
+    );
+  return (
+    findByFullName(other => haveSameCountry(other, spelling)) ??
+    minBy(
+      namesakes.filter(winery => canHaveSpelling(winery, spelling)),
+      winery => xor(winery.spellings[0].tokens, spelling.tokens).length,
+    ) ??
+    findByFullName(other => isBrand(other) && isBrand(spelling))
+  );
+}
+
+/** The winery keys of a name's beginnings and endings: "Sandrone" for "Luciano Sandrone". */
+function listShortKeys({ tokens }: Spelling): string[] {
+  const nameTokens = tokens.filter(isDistinctiveToken);
+  return range(1, nameTokens.length, 1)
+    .flatMap(length => [nameTokens.slice(0, length), nameTokens.slice(length)])
+    .filter(part => !part.every(isGenericWord))
+    .map(part => part.join(''));
+}
+
+/** True for a wine named by its maker. Many makers share a Burgundy vineyard or a "Reserva". */
+function hasOwnCuvee(record: WineRecord): boolean {
+  const { cuveeKey, region } = createSignature(record);
+  const isProperToken = (token: string) => token && !isGenericWord(token) && !isTermToken(token);
+  return !region?.path.includes('Burgundy') && cuveeKey.split(' ').some(isProperToken);
+}
+
+/** True if the wines show that a longer and a shorter name mean one winery. */
+function isConfirmedByWines(winery: RegisteredWinery, spelling: Spelling, records: WineRecord[]) {
+  const { tokens } = winery.spellings[0];
+  if (!canHaveSpelling(winery, spelling) || hasOtherEstatePrefix(spelling.tokens, tokens)) {
+    return false;
+  }
+  const sharedRecords = records.filter(record => winery.wines.findSameWine(record));
+  const minSharedCount = xor(tokens, spelling.tokens).every(isGenericWord)
+    ? 1
+    : MIN_SHARED_WINE_COUNT;
+  return sharedRecords.length >= minSharedCount || sharedRecords.some(hasOwnCuvee);
+}
+
+/** Decides which spellings mean one winery. Each spelling is examined once. */
+export class WineryRegistry {
+  private readonly wineriesById = new Map<string, RegisteredWinery>();
+  private readonly wineriesBySpelling = new Map<string, RegisteredWinery>();
+  private readonly wineriesByKey = new Map<string, RegisteredWinery[]>();
+  private readonly wineriesByShortKey = new Map<string, RegisteredWinery[]>();
+
+  /** Returns the winery whose id the published `record` has. */
+  restoreWinery(record: IdentifiedRecord): RegisteredWinery {
+    const winery = this.getOrCreateWinery(record.wineryId, record);
+    if (!this.wineriesBySpelling.has(getSpellingKey(record)) || winery.spellings.length === 0) {
+      this.addSpelling(winery, record, createSpelling(record));
+    }
+    return winery;
+  }
+
+  /** Finds or creates the winery of `record`. `siblings` are all records with its spelling key. */
+  resolveWinery(record: WineRecord, siblings: WineRecord[]): RegisteredWinery {
+    const knownWinery = this.wineriesBySpelling.get(getSpellingKey(record));
+    if (knownWinery) {
+      return knownWinery;
+    }
+    const spelling = createSpelling(record);
+    const namesakes = listAliasReadings(spelling.tokens).flatMap(
+      tokens => this.wineriesByKey.get(getWineryKey(tokens.join(' ') || record.wineryName)) ?? [],
+    );
+    const winery =
+      selectNamesake(namesakes, spelling) ??
+      this.findRelatedWinery(record, spelling, siblings) ??
+      this.getOrCreateWinery(deriveWineryId(record), record);
+    this.addSpelling(winery, record, spelling);
+    return winery;
+  }
+
+  /** Finds the only winery of the country whose name extends or shortens this one. */
+  private findRelatedWinery(record: WineRecord, spelling: Spelling, siblings: WineRecord[]) {
+    const relatedWineries = uniq([
+      ...(this.wineriesByShortKey.get(getWineryKey(record.wineryName)) ?? []),
+      ...listShortKeys(spelling).flatMap(key => this.wineriesByKey.get(key) ?? []),
+    ]).filter(winery => winery.spellings.some(other => haveSameCountry(other, spelling)));
+    const [winery] = relatedWineries;
+    return relatedWineries.length === 1 && isConfirmedByWines(winery, spelling, siblings)
+      ? winery
+      : undefined;
+  }
+
+  private getOrCreateWinery(id: string, record: WineRecord): RegisteredWinery {
+    const winery = this.wineriesById.get(id) ?? {
+      id,
+      name: record.wineryName,
+      namePrecedence: getPrecedence(record),
+      spellings: [],
+      wines: new WineryWines(),
+    };
+    this.wineriesById.set(id, winery);
+    return winery;
+  }
+
+  private addSpelling(winery: RegisteredWinery, record: WineRecord, spelling: Spelling): void {
+    if (!winery.spellings.some(({ fullName }) => fullName === spelling.fullName)) {
+      appendToGroup(this.wineriesByKey, getWineryKey(record.wineryName), winery);
+      listShortKeys(spelling).forEach(key => appendToGroup(this.wineriesByShortKey, key, winery));
+    }
+    winery.spellings.push(spelling);
+    this.wineriesBySpelling.set(getSpellingKey(record), winery);
+    if (getPrecedence(record) < winery.namePrecedence) {
+      winery.name = record.wineryName;
+      winery.namePrecedence = getPrecedence(record);
+    }
+  }
+}

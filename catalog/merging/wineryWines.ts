@@ -1,0 +1,65 @@
+import type { CatalogSource } from '@corklight/core/wine';
+import union from 'lodash/union';
+import { appendToGroup } from '../../server_core/appendToGroup';
+import type { IdentifiedRecord, WineRecord } from './wineRecord';
+import {
+  createSignature,
+  getNameKey,
+  hasConsistentSource,
+  isSameWine,
+  type WineSignature,
+} from './wineSignature';
+
+export interface RegisteredWine {
+  record: IdentifiedRecord;
+  /** Computed on first use, and valid while its `record` is this one. */
+  signature: WineSignature | null;
+}
+
+function getSignature(wine: RegisteredWine): WineSignature {
+  if (wine.signature?.record !== wine.record) {
+    wine.signature = createSignature(wine.record);
+  }
+  return wine.signature;
+}
+
+/** The wines of one winery, indexed so that a row is compared only with its namesakes. */
+export class WineryWines {
+  private readonly winesByName = new Map<string, RegisteredWine[]>();
+  private readonly winesByCuvee = new Map<string, RegisteredWine[]>();
+  /** A name is analyzed only once a row of another source needs comparing with it. */
+  private readonly unanalyzedWines = new Map<CatalogSource, RegisteredWine[]>();
+
+  /** Call it again after the name of `wine` changes. */
+  addWine(wine: RegisteredWine, nameKey = getNameKey(wine.record)): void {
+    appendToGroup(this.winesByName, nameKey, wine);
+    appendToGroup(this.unanalyzedWines, wine.record.sources[0], wine);
+  }
+
+  /** Returns the one wine that `record` describes. An ambiguous record matches none. */
+  findSameWine(record: WineRecord, nameKey = getNameKey(record)): RegisteredWine | undefined {
+    this.analyzeOtherSources(record);
+    const namesakes = this.winesByName.get(nameKey);
+    if (!namesakes && this.winesByCuvee.size === 0) {
+      return undefined;
+    }
+    const signature = createSignature(record);
+    const matches = union(namesakes, this.winesByCuvee.get(signature.cuveeKey)).filter(
+      wine => wine.record.type === record.type && isSameWine(getSignature(wine), signature),
+    );
+    const nameMatches = matches.filter(wine => getSignature(wine).nameKey === nameKey);
+    return (
+      nameMatches.find(wine => wine.record.region === record.region) ??
+      [nameMatches, matches].find(candidates => candidates.length === 1)?.[0]
+    );
+  }
+
+  private analyzeOtherSources(record: WineRecord): void {
+    for (const [source, wines] of this.unanalyzedWines) {
+      if (!hasConsistentSource(record, source)) {
+        wines.forEach(wine => appendToGroup(this.winesByCuvee, getSignature(wine).cuveeKey, wine));
+        this.unanalyzedWines.delete(source);
+      }
+    }
+  }
+}

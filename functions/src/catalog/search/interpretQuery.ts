@@ -1,0 +1,165 @@
+import { FOOD_ROWS } from '@corklight/core/knowledge/tables/foodGroups';
+import { parseListCell } from '@corklight/core/knowledge/tables/rows';
+import { WINERY_PREFIXES } from '@corklight/core/names/genericWords';
+import difference from 'lodash/difference';
+import isEqual from 'lodash/isEqual';
+import maxBy from 'lodash/maxBy';
+import once from 'lodash/once';
+import type { Postings } from '../../matching/postings';
+import { isWellKnown } from '../../matching/prominence';
+import type { CatalogEntry } from '../catalogEntry';
+import { selectTop } from '../paging';
+import { parseDescription, type Description } from './parseDescription';
+import { includesWinery } from './rankWines';
+import { TextSearch, type TextMatch, type TextResult } from './textSearch';
+import { TRAITS_BY_PHRASE, type Trait } from './traits';
+
+/** How a text was understood, with the wines that its words match. */
+export interface Interpretation extends TextResult {
+  isName: boolean;
+  ignoredTokens: string[];
+  traits: Trait[];
+  meal: Description['meal'];
+}
+
+/** Whether a query is a name is decided from this many of its closest titles. */
+const NAME_CANDIDATE_COUNT = 10;
+const FOOD_WORDS = FOOD_ROWS.flatMap(([names]) => parseListCell(names)).filter(name =>
+  /^[a-z]+$/.test(name),
+);
+
+function createTextSearch(entries: CatalogEntry[], titles: Postings, contexts: Postings) {
+  function listIndexes({ isTrueOf }: Trait): Uint32Array {
+    return Uint32Array.from(entries.keys()).filter(index => isTrueOf(entries[index]));
+  }
+  const traitWords = [...TRAITS_BY_PHRASE].filter(([phrase]) => !phrase.includes(' '));
+  return new TextSearch({
+    itemCount: entries.length,
+    titles,
+    contexts,
+    traits: new Map(traitWords.map(([word, trait]) => [word, once(() => listIndexes(trait))])),
+    otherWords: FOOD_WORDS,
+    isPreferred: index => isWellKnown(entries[index]),
+  });
+}
+
+/** Returns a function that decides whether a query's tokens are a name or a description. */
+export function createQueryInterpreter(
+  entries: CatalogEntry[],
+  titles: Postings,
+  contexts: Postings,
+) {
+  const textSearch = createTextSearch(entries, titles, contexts);
+  const isWellKnownMatch = (match: TextMatch) => isWellKnown(entries[match.itemIndex]);
+
+  function searchTokens(tokens: string[], typedPrefix?: string): TextResult {
+    return tokens.length > 0 ? textSearch.search(tokens, typedPrefix) : textSearch.matchAll();
+  }
+
+  /** True for "Château Margaux" and "Oyster Bay", whose words could also describe a wine or a meal. */
+  function namesWinery(tokens: string[], matches: TextMatch[]): boolean {
+    const compareCoverage = (first: TextMatch, second: TextMatch) =>
+      second.titleCoverage - first.titleCoverage;
+    const hasPrefix = tokens.some(token => WINERY_PREFIXES.has(token));
+    return selectTop(
+      hasPrefix ? matches : matches.filter(isWellKnownMatch),
+      NAME_CANDIDATE_COUNT,
+      compareCoverage,
+    ).some(match => includesWinery(tokens, entries[match.itemIndex]));
+  }
+
+  /** Respells "piza" as a food, and otherwise each token as the best of `result` spells it. */
+  function respellTokens(tokens: string[], description: Description, result: TextResult): string[] {
+    const bestMatch = maxBy(
+      result.matches,
+      match => match.quality + Number(isWellKnownMatch(match)),
+    );
+    const spelling = bestMatch?.isClosest
+      ? result.getSpelling(bestMatch.itemIndex)
+      : description.searchTokens;
+    if (spelling.length !== description.searchTokens.length) {
+      // A space was added or removed.
+      return [...spelling, ...difference(tokens, description.searchTokens)];
+    }
+    return tokens.map(token => {
+      if (!description.properTokens.includes(token)) {
+        return token;
+      }
+      const isInCatalog = titles.getByPrefix(token).some(index => isWellKnown(entries[index]));
+      const corrections = isInCatalog ? [] : textSearch.getSpeller().listCorrections(token);
+      const soundAlike = corrections.find(correction => correction.soundsAlike)?.word ?? '';
+      return FOOD_WORDS.includes(soundAlike)
+        ? soundAlike
+        : spelling[description.searchTokens.indexOf(token)];
+    });
+  }
+
+  function interpretDescription(
+    tokens: string[],
+    description: Description,
+    { matches }: TextResult,
+    ignoredTokens: string[] = [],
+  ): Interpretation {
+    const { traits, wordTraits, meal } = description;
+    // No wine is of the types white and fortified at once, so "white port" matches by its title.
+    const areWordTraitsMet = matches.some(({ itemIndex }) =>
+      wordTraits.every(trait => trait.isTrueOf(entries[itemIndex])),
+    );
+    return {
+      matches,
+      getSpelling: () => tokens,
+      isName: false,
+      ignoredTokens,
+      traits: areWordTraitsMet ? [...wordTraits, ...traits] : traits,
+      meal,
+    };
+  }
+
+  function interpretQuery(tokens: string[], typedPrefix?: string): Interpretation {
+    const description = parseDescription(tokens);
+    const { traits, wordTraits, meal, properTokens } = description;
+    const isSentence = description.searchTokens.length < tokens.length;
+    const asTyped = isSentence
+      ? textSearch.searchLiterally(tokens)
+      : searchTokens(tokens, typedPrefix);
+    const asName = { ...asTyped, isName: true, ignoredTokens: [], traits: [], meal: null };
+    if (
+      properTokens.length > 0
+        ? isSentence && asTyped.matches.length > 0
+        : namesWinery(tokens, asTyped.matches)
+    ) {
+      return asName;
+    }
+    const result = isSentence ? searchTokens(description.searchTokens) : asTyped;
+    if (properTokens.length === 0) {
+      return interpretDescription(tokens, description, result);
+    }
+
+    const respelledTokens = respellTokens(tokens, description, result);
+    if (
+      !isEqual(respelledTokens, tokens) &&
+      parseDescription(respelledTokens).properTokens.length === 0
+    ) {
+      return interpretQuery(respelledTokens);
+    }
+    if (!isSentence) {
+      return asName;
+    }
+    // In "a lovely sweet wine" and "homemade lasagne", the unknown word is not a name.
+    const isDescriptive = meal !== null || traits.length + wordTraits.length > 0;
+    if (isDescriptive && !result.matches.some(isWellKnownMatch)) {
+      const knownTokens = difference(description.searchTokens, properTokens);
+      return interpretDescription(tokens, description, searchTokens(knownTokens), properTokens);
+    }
+    return {
+      ...asName,
+      matches: result.matches,
+      getSpelling: () => respelledTokens,
+      isName: !meal,
+      traits,
+      meal,
+    };
+  }
+
+  return interpretQuery;
+}
