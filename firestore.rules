@@ -150,12 +150,13 @@ service cloud.firestore {
       return resource != null && resource.data.isDeleted;
     }
 
+    // Lists come from the catalog functions, which have quotas.
     match /wines/{wineId} {
-      allow read: if true;
+      allow get: if true;
     }
 
     match /wineries/{wineryId} {
-      allow read: if true;
+      allow get: if true;
     }
 
     match /users/{userId} {

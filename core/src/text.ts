@@ -13,8 +13,17 @@ const LETTER_REPLACEMENTS: Record<string, string> = {
   ı: 'i',
 };
 
+const PRINTABLE_ASCII = /^[ -~]*$/;
+
 /** Lowercases `text`, removes diacritics and replaces each run of punctuation with one space. */
 export function normalizeText(text: string): string {
+  // Several times faster, and most names take this path.
+  if (PRINTABLE_ASCII.test(text)) {
+    return text
+      .toLowerCase()
+      .replace(/[^a-z0-9]+/g, ' ')
+      .trim();
+  }
   return text
     .normalize('NFKD')
     .toLowerCase()
@@ -25,7 +34,8 @@ export function normalizeText(text: string): string {
 }
 
 export function tokenizeText(text: string): string[] {
-  return normalizeText(text).split(' ').filter(Boolean);
+  const normalizedText = normalizeText(text);
+  return normalizedText ? normalizedText.split(' ') : [];
 }
 
 export function countCodePoints(text: string): number {

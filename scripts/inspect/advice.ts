@@ -96,9 +96,9 @@ function warmUp(catalogWines: readonly WineSummary[]): void {
   }
 }
 
-export const createInspector: CreateInspector = async loadWines => {
+export const createInspector: CreateInspector = async (loadWines, listRowNames) => {
   const catalogWines = await loadWines();
-  const findWine = createWineFinder(catalogWines);
+  const findWine = createWineFinder(catalogWines, listRowNames());
   warmUp(catalogWines);
 
   return async filePath => {

@@ -1,5 +1,6 @@
 import { parseArgs } from 'node:util';
-import { loadCatalog } from '../../catalog/loadCatalog';
+import once from 'lodash/once';
+import { readCatalog } from '../../catalog/loadCatalog';
 import { getErrorMessage, runCommand } from '../runCommand';
 import type { CreateInspector } from './inspector';
 
@@ -26,7 +27,11 @@ runCommand(async () => {
   }
 
   const { createInspector } = await loadInspector();
-  const inspectInput = await createInspector(async () => (await loadCatalog(values.catalog)).wines);
+  const getCatalog = once(() => readCatalog(values.catalog));
+  const inspectInput = await createInspector(
+    async () => getCatalog().wines,
+    () => getCatalog().rowNames,
+  );
   for (const input of inputs) {
     const startTime = performance.now();
     const lines = await inspectInput(input).catch(error => [{ error: getErrorMessage(error) }]);

@@ -37,7 +37,7 @@ interface CollectionAccess {
 
 const OWNER_READS = { get: OWNER, list: OWNER };
 const OWNER_SYNCS = { ...OWNER_READS, create: OWNER, update: OWNER };
-const PUBLIC_READS = { get: EVERYONE, list: EVERYONE, listAll: EVERYONE };
+const PUBLIC_READS = { get: EVERYONE };
 
 /** No rule validates the fields of a collection that only the server writes. */
 const OWNED_DOCUMENT = { userId: OWNER_ID, createdAt: 0 };

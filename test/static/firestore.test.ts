@@ -34,9 +34,9 @@ describe('indexes', () => {
   });
 
   test('exempting a queried field is reported', () => {
-    const fieldOverrides = [{ collectionGroup: 'catalogSnapshots', fieldPath: 'updatedAt' }];
+    const fieldOverrides = [{ collectionGroup: 'wines', fieldPath: 'ratedAt' }];
     expect(findIndexProblems(queries, { ...configuration, fieldOverrides })).toContainEqual(
-      expect.stringContaining('uses the exempt field catalogSnapshots.updatedAt'),
+      expect.stringContaining('uses the exempt field wines.ratedAt'),
     );
   });
 

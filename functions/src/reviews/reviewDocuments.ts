@@ -18,7 +18,7 @@ const reviewSlotSchema = z.object({
 });
 type ReviewSlot = z.infer<typeof reviewSlotSchema>;
 
-function getSlotReference(userId: string, wineId: string) {
+export function getSlotReference(userId: string, wineId: string) {
   return firestore.collection(COLLECTIONS.reviewSlots).doc(deriveId(userId, wineId));
 }
 

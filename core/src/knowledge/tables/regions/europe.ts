@@ -58,7 +58,7 @@ export const EUROPE_ROWS: RegionRow[] = [
   ['Ticino|Tessin', 'Switzerland', 'mild', ['red', 'Merlot']],
   ['Graubünden', 'Switzerland', null, ['red', 'Pinot Noir']],
   // Elsewhere in Europe and around the Mediterranean
-  ['England|English', 'United Kingdom', null, ['sparkling', 'Chardonnay?|Pinot Noir?|Pinot Meunier?', [1.5, 4.8, 1, 2.3], 'green apple|lemon|brioche'], ['white', 'Bacchus?|Chardonnay?']],
+  ['England|English|Cornwall', 'United Kingdom', null, ['sparkling', 'Chardonnay?|Pinot Noir?|Pinot Meunier?', [1.5, 4.8, 1, 2.3], 'green apple|lemon|brioche'], ['white', 'Bacchus?|Chardonnay?']],
   ['Sussex', 'England'],
   ['Kent', 'England'],
   ['Hampshire', 'England'],
