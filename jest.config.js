@@ -1,10 +1,12 @@
 // West of UTC, so that a calendar date that is read as UTC shows the wrong day.
 process.env.TZ = 'America/Los_Angeles';
 
+const swcTransform = ['@swc/jest', { jsc: { target: 'es2022', parser: { syntax: 'typescript' } } }];
+
 const nodeProject = {
   testEnvironment: '<rootDir>/test/support/nodeEnvironment.js',
   transform: {
-    '\\.m?[jt]s$': ['@swc/jest', { jsc: { target: 'es2022', parser: { syntax: 'typescript' } } }],
+    '\\.m?[jt]s$': swcTransform,
   },
   transformIgnorePatterns: ['/node_modules/(?!(uuid|jose|iconv-lite)/)'],
 };
@@ -23,17 +25,22 @@ module.exports = {
         '<rootDir>/test/app/setup.js',
       ],
       clearMocks: true,
-      transform: { '\\.mjs$': 'babel-jest' },
+      // These packages need only their module syntax converted. The preset's Babel takes the rest.
+      transform: { '/node_modules/(@?firebase|@react-navigation|uuid)/.+\\.m?js$': swcTransform },
       transformIgnorePatterns: [
         '/node_modules/(?!(.*react-native|@react-navigation|@shopify|@?firebase|uuid))',
       ],
-      testMatch: ['<rootDir>/{src,test/app}/**/*.test.{ts,tsx}'],
+      testMatch: [
+        '<rootDir>/{src,test/app}/**/*.test.{ts,tsx}',
+        '<rootDir>/test/releases/device.test.ts',
+      ],
     },
     {
       ...nodeProject,
       displayName: 'server',
       testMatch: [
         '<rootDir>/{core,server_core,functions,catalog,scripts,dev,test/static}/**/*.test.ts',
+        '<rootDir>/test/releases/commands.test.ts',
       ],
     },
     { ...nodeProject, displayName: 'phone', testMatch: ['<rootDir>/test/phone/**/*.test.ts'] },
@@ -41,7 +48,10 @@ module.exports = {
       ...nodeProject,
       displayName: 'emulator',
       setupFilesAfterEnv: ['<rootDir>/test/support/emulatorSetup.ts'],
-      testMatch: ['<rootDir>/test/{rules,functions}/**/*.test.ts'],
+      testMatch: [
+        '<rootDir>/test/{rules,functions}/**/*.test.ts',
+        '<rootDir>/test/releases/*.emulator.test.ts',
+      ],
     },
   ],
 };

@@ -9,6 +9,8 @@ const JEST_ARGUMENTS = [
   '--runInBand',
 ];
 const PLAYWRIGHT_ARGUMENTS = [require.resolve('@playwright/test/cli'), 'test'];
+/** The emulator's optimizing compiler costs more CPU time than it saves in a test run. */
+const JAVA_OPTIONS = '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC';
 
 async function serveStack(signal: AbortSignal): Promise<void> {
   const stack = await startTestStack({ webMode: 'development', signal });
@@ -33,6 +35,7 @@ async function runTests(signal: AbortSignal): Promise<void> {
 }
 
 runCommand(async () => {
+  process.env.JAVA_TOOL_OPTIONS = `${JAVA_OPTIONS} ${process.env.JAVA_TOOL_OPTIONS ?? ''}`;
   const command = process.argv[2];
   if (command === 'serve') {
     await serveStack(createShutdownSignal());

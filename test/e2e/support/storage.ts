@@ -9,3 +9,18 @@ export function readBlob(page: Page, key: string): Promise<string> {
 export async function waitForCachedText(page: Page, text: string): Promise<void> {
   await expect.poll(() => readBlob(page, 'queryCache')).toContain(text);
 }
+
+/** Fills AsyncStorage and the blob store before the app starts. Each holds texts by key. */
+export async function writeDeviceStorage(
+  page: Page,
+  storage: { asyncStorage: Record<string, string>; files: Record<string, string> },
+): Promise<void> {
+  await page.goto('/favicon.svg');
+  await page.evaluate(async ({ asyncStorage, files }) => {
+    Object.assign(localStorage, asyncStorage);
+    const blobCache = await caches.open('blobStore');
+    for (const [key, text] of Object.entries(files)) {
+      await blobCache.put(`/${key}`, new Response(text));
+    }
+  }, storage);
+}
