@@ -50,7 +50,7 @@ function BlockedAuthorList({ userId }: { userId: string }) {
 
 export function BlockedAuthorsScreen() {
   return (
-    <MemberGate title="Blocked authors" icon="ban" purpose="block authors">
+    <MemberGate title="Blocked authors" purpose="block authors">
       {member => <BlockedAuthorList userId={member.id} />}
     </MemberGate>
   );

@@ -104,7 +104,7 @@ function MemberCellar({ userId }: { userId: string }) {
 
 export function CellarScreen() {
   return (
-    <MemberGate kind="tab" title="Cellar" icon="albums" purpose="keep a cellar">
+    <MemberGate kind="tab" title="Cellar" purpose="keep a cellar">
       {member => <MemberCellar userId={member.id} />}
     </MemberGate>
   );

@@ -12,7 +12,7 @@ export function CollectionsScreen() {
   const itemQuery = useCellarItems();
   const [isCreating, setIsCreating] = useState(false);
   return (
-    <MemberGate title="Collections" icon="albums" purpose="keep a cellar">
+    <MemberGate title="Collections" purpose="keep a cellar">
       {member => (
         <Screen
           title="Collections"

@@ -76,7 +76,7 @@ function DeletionSummary({ member }: { member: User }) {
 
 export function DeleteAccountScreen() {
   return (
-    <MemberGate title="Delete account" icon="person" purpose="manage your account">
+    <MemberGate title="Delete account" purpose="manage your account">
       {member => <DeletionSummary member={member} />}
     </MemberGate>
   );

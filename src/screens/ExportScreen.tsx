@@ -58,7 +58,7 @@ function ExportOptions({ userId }: { userId: string }) {
 
 export function ExportScreen() {
   return (
-    <MemberGate title="Export" icon="share" purpose="export your wines">
+    <MemberGate title="Export" purpose="export your wines">
       {member => (
         <Screen title="Export">
           <Column gap="xs">

@@ -5,7 +5,7 @@ import { WineLinkRow } from '../components/wine/WineLinkRow';
 
 export function FavoritesScreen() {
   return (
-    <MemberGate title="Favorites" icon="heart" purpose="save favorites">
+    <MemberGate title="Favorites" purpose="save favorites">
       {() => (
         <Screen title="Favorites" isScrollable={false}>
           <FavoriteList renderWine={wine => <WineLinkRow wine={wine} />} />

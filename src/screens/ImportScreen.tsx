@@ -124,7 +124,7 @@ function ImportSteps({ userId }: { userId: string }) {
 
 export function ImportScreen() {
   return (
-    <MemberGate title="Import" icon="download" purpose="import your wines">
+    <MemberGate title="Import" purpose="import your wines">
       {member => <ImportSteps userId={member.id} />}
     </MemberGate>
   );

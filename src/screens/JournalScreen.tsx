@@ -16,7 +16,7 @@ export function JournalScreen({ navigation }: ScreenProps<'Journal'>) {
   useFocusEffect(requestCellarPull);
   const logTasting = () => navigation.navigate('WinePicker', { next: 'TastingForm' });
   return (
-    <MemberGate title="Journal" icon="book" purpose="keep a tasting journal">
+    <MemberGate title="Journal" purpose="keep a tasting journal">
       {() => (
         <Screen
           title="Journal"

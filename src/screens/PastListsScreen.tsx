@@ -43,7 +43,7 @@ function PastLists({ userId }: { userId: string }) {
 
 export function PastListsScreen() {
   return (
-    <MemberGate title="Past wine lists" icon="reader" purpose="scan wine lists">
+    <MemberGate title="Past wine lists" purpose="scan wine lists">
       {member => (
         <Screen title="Past wine lists" isScrollable={false}>
           <PastLists userId={member.id} />

@@ -41,7 +41,7 @@ function PublicNameForm({ member }: { member: User }) {
 
 export function PublicNameScreen() {
   return (
-    <MemberGate kind="form" title="Your name" icon="person" purpose="choose a name">
+    <MemberGate kind="form" title="Your name" purpose="choose a name">
       {member => <PublicNameForm member={member} />}
     </MemberGate>
   );

@@ -23,7 +23,7 @@ function ReviewLoader({ member, wineId }: { member: User; wineId: string }) {
 
 export function ReviewFormScreen({ route }: ScreenProps<'ReviewForm'>) {
   return (
-    <MemberGate kind="form" title="Review" icon="star" purpose="write reviews">
+    <MemberGate kind="form" title="Review" purpose="write reviews">
       {member => <ReviewLoader member={member} wineId={route.params.wineId} />}
     </MemberGate>
   );

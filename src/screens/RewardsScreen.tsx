@@ -34,7 +34,7 @@ function MemberRewards({ member }: { member: User }) {
 
 export function RewardsScreen() {
   return (
-    <MemberGate title="Rewards" icon="gift" purpose="earn rewards">
+    <MemberGate title="Rewards" purpose="earn rewards">
       {member => <MemberRewards member={member} />}
     </MemberGate>
   );

@@ -39,7 +39,7 @@ function SavedMatches({ userId }: { userId: string }) {
 
 export function SavedMatchesScreen() {
   return (
-    <MemberGate title="Saved matches" icon="git-compare" purpose="use Wine Match">
+    <MemberGate title="Saved matches" purpose="use Wine Match">
       {member => (
         <Screen title="Saved matches" isScrollable={false}>
           <SavedMatches userId={member.id} />

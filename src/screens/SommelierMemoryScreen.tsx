@@ -80,7 +80,7 @@ function Memory({ userId }: { userId: string }) {
 
 export function SommelierMemoryScreen() {
   return (
-    <MemberGate title={TITLE} icon="bookmark" purpose="ask the sommelier">
+    <MemberGate title={TITLE} purpose="ask the sommelier">
       {member => <Memory userId={member.id} />}
     </MemberGate>
   );

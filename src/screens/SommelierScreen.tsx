@@ -79,7 +79,7 @@ export function SommelierScreen({
   navigation,
 }: BottomTabScreenProps<TabParams, 'Sommelier'>) {
   return (
-    <MemberGate kind="tab" title="Sommelier" icon="chatbubbles" purpose="ask the sommelier">
+    <MemberGate kind="tab" title="Sommelier" purpose="ask the sommelier">
       {member => (
         <Chat
           member={member}

@@ -35,7 +35,7 @@ function TokenHistory({ member }: { member: User }) {
 
 export function TokenHistoryScreen() {
   return (
-    <MemberGate title="Token history" icon="sparkles" purpose="earn tokens">
+    <MemberGate title="Token history" purpose="earn tokens">
       {member => <TokenHistory member={member} />}
     </MemberGate>
   );

@@ -55,7 +55,7 @@ export function WineMatchScreen({ navigation, route }: ScreenProps<'WineMatch'>)
   }
 
   return (
-    <MemberGate title="Wine Match" icon="git-compare" purpose="use Wine Match">
+    <MemberGate title="Wine Match" purpose="use Wine Match">
       {member => renderStep(member.id)}
     </MemberGate>
   );

@@ -4,18 +4,16 @@ import { useRequireMember } from '../../hooks/useRequireMember';
 import { useMember } from '../../stores/account';
 import { EmptyState } from '../common/EmptyState';
 import type { HeaderProps } from '../common/Header';
-import type { IconName } from '../common/Icon';
 import { Screen } from '../common/Screen';
 
 interface MemberGateProps extends HeaderProps {
-  icon: IconName;
   /** Completes "Sign up to …", as in "keep a cellar". */
   purpose: string;
   children(member: User): ReactNode;
 }
 
 /** Renders a member's screen, or a screen that invites a guest to sign up. */
-export function MemberGate({ icon, purpose, children, ...headerProps }: MemberGateProps) {
+export function MemberGate({ purpose, children, ...headerProps }: MemberGateProps) {
   const member = useMember();
   const requireMember = useRequireMember();
   if (member) {
@@ -24,7 +22,7 @@ export function MemberGate({ icon, purpose, children, ...headerProps }: MemberGa
   return (
     <Screen {...headerProps}>
       <EmptyState
-        icon={icon}
+        scene="signUp"
         title={`Sign up to ${purpose}`}
         hint="An account is free, and needs no password."
         actions={[{ label: 'Sign up or sign in', onPress: () => requireMember(purpose) }]}

@@ -20,7 +20,7 @@ interface WineFormGateProps {
 export function WineFormGate({ title, purpose, wineId, children }: WineFormGateProps) {
   const wineQuery = useWineSummary(wineId);
   return (
-    <MemberGate kind="form" title={title} icon="wine" purpose={purpose}>
+    <MemberGate kind="form" title={title} purpose={purpose}>
       {member =>
         wineQuery.data ? (
           children(member, wineQuery.data)

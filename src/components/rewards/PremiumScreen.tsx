@@ -17,7 +17,7 @@ interface PremiumScreenProps {
 export function PremiumScreen({ feature, children }: PremiumScreenProps) {
   const navigation = useNavigation();
   const palate = usePalate();
-  const { title, icon } = FEATURE_SCREENS[feature];
+  const { title } = FEATURE_SCREENS[feature];
 
   function renderFeature(member: User): ReactNode {
     if (member.unlockedFeatures.includes(feature)) {
@@ -34,7 +34,7 @@ export function PremiumScreen({ feature, children }: PremiumScreenProps) {
   }
 
   return (
-    <MemberGate title={title} icon={icon} purpose="unlock rewards">
+    <MemberGate title={title} purpose="unlock rewards">
       {member => <Screen title={title}>{renderFeature(member)}</Screen>}
     </MemberGate>
   );
