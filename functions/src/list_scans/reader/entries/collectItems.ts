@@ -101,7 +101,10 @@ function isFurtherPrice(line: ListLine, { lines }: ListItem): boolean {
     line.servingLabels.length > 0 &&
     !isEqual(line.servingLabels[0].serving, first.servingLabels.at(0)?.serving);
   const signs = [isClose, hasOtherServing, isMoreProminent(first, line)];
-  const namesNothing = line.isGeneric && !line.mentionsWine && line.terms.types.length === 0;
+  const isSizeList =
+    line.isGeneric ||
+    (line.properTokens.length < line.servingLabels.length && isMoreProminent(first, line));
+  const namesNothing = isSizeList && !line.mentionsWine && line.terms.types.length === 0;
   return (
     line.text === '' ||
     (namesNothing && hasOtherServing) ||

@@ -17,9 +17,9 @@ interface ClassifiedItem extends ListItem {
 
 /** With no heading to go by, this fraction of the items must be recognizable wines. */
 const MIN_WINE_FRACTION = 0.3;
-/** A shot, a can or a beer bottle. */
+/** A shot, a can, a beer bottle or the strength of a beer. */
 const OTHER_MEASURE_PATTERN =
-  /(?<![\d.,])(?:(?:[234]|33|66) ?cl|(?:25|35|330|355|440|568) ?ml|0[.,]33|(?:12|16) ?oz)\b|\bcl\.? ?(?:33|66)\b/i;
+  /(?<![\d.,])(?:(?:[234]|33|66) ?cl|(?:25|35|330|355|440|568) ?ml|0[.,]33|(?:12|16) ?oz)\b|\bcl\.? ?(?:33|66)\b|(?<![\d.,])[3-8][.,]\d ?%/i;
 
 function hasIngredients({ lines }: ListItem): boolean {
   return lines.some(({ tokens }) => hasWord(tokens, OTHER_DRINK_WORDS, FOOD_WORDS));

@@ -11,7 +11,7 @@ import { getTrailingTokens, tokenizeBoxes, type PositionedToken } from './positi
 export interface NumberConventions {
   /** Prices have a currency, decimals or a column, so a bare number after a name is not one. */
   hasDistinctPrices: boolean;
-  /** Prices have decimals, so a lone digit beside one is a misread leader or mark. */
+  /** Prices have decimals, so a whole number beside one is a misread leader, size or mark. */
   hasDecimalPrices: boolean;
   /** Prices are large enough to look like years. */
   hasLargePrices: boolean;
@@ -25,6 +25,10 @@ export interface NumberConventions {
 
 export function isBinNumber({ kind, text }: RowToken): boolean {
   return kind !== 'year' && /^\p{L}{0,2}\d{1,5}\p{L}?$/u.test(text);
+}
+
+export function hasDecimals({ text }: RowToken): boolean {
+  return /[.,]\d/.test(text);
 }
 
 export function isShortYear({ kind, text, value }: RowToken): boolean {
@@ -61,7 +65,7 @@ export function findNumberConventions(rows: TextBox[][]): NumberConventions {
     hasDistinctPrices:
       getFraction(lastAmounts, token => token.isInOwnCell || /[^\d.,]|[.,]\d\d/.test(token.text)) >
       0.8,
-    hasDecimalPrices: getFraction(lastAmounts, ({ text }) => /[.,]\d\d/.test(text)) > 0.9,
+    hasDecimalPrices: lastAmounts.length >= 3 && getFraction(lastAmounts, hasDecimals) > 0.85,
     hasLargePrices:
       lastAmounts.length >= 3 && getMedian(lastAmounts.map(({ value }) => value)) > 700,
     hasShortYears: years.filter(({ text }) => text.length === 3).length >= 2,

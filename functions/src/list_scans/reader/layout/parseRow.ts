@@ -6,7 +6,7 @@ import { isNameWord } from '../text/rowTokens';
 import type { Serving } from '../text/servings';
 import { SENTENCE_WORDS } from '../text/vocabulary';
 import { UNREAD_GLYPH, type TextBox } from '../textBox';
-import { isBinNumber, isShortYear, type NumberConventions } from './numberConventions';
+import { hasDecimals, isBinNumber, isShortYear, type NumberConventions } from './numberConventions';
 import { getTrailingTokens, tokenizeBoxes, type PositionedToken } from './positionedTokens';
 
 export interface ServingLabel {
@@ -39,6 +39,16 @@ const NUMBER_LABEL_PATTERN =
 const TAG_PATTERN = /[([](?:(?:v[eg]?|org|bio|bd|gf|\w)\b[,/ ]*)+[)\]]/gi;
 const PHONE_NUMBER_PATTERN = /\d{3}[-.]\d{4}|(?<![\d.,'’])0\d+ \d+ \d/;
 
+/** True for a whole number that is too small for a bottle, or that precedes a lower price. */
+function isStrayNumber(token: PositionedToken, tokens: PositionedToken[]): boolean {
+  const next = tokens.at(tokens.indexOf(token) + 1);
+  const isBeforePrice = next?.kind === 'amount' && hasDecimals(next);
+  const isMisplaced = isBeforePrice
+    ? token.value > next.value || token.value < 4
+    : token.value < 10;
+  return !hasDecimals(token) && isMisplaced;
+}
+
 function findPrices(tokens: PositionedToken[], conventions: NumberConventions): PositionedToken[] {
   const firstNameIndex = tokens.findIndex(isNameWord);
   const trailingTokens = getTrailingTokens(tokens);
@@ -46,7 +56,7 @@ function findPrices(tokens: PositionedToken[], conventions: NumberConventions): 
     (token, index) =>
       token.kind === 'amount' &&
       token.value > 1 &&
-      !(conventions.hasDecimalPrices && token.text.length === 1) &&
+      !(conventions.hasDecimalPrices && isStrayNumber(token, tokens)) &&
       (index > firstNameIndex || conventions.leadingNumberRole === 'price'),
   );
   const distinctAmounts = amounts.filter(

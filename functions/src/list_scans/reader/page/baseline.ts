@@ -1,4 +1,4 @@
-import { clamp, range, sum, sumBy, times } from 'lodash';
+import { clamp, range, sumBy, times } from 'lodash';
 import type { InkCell, Span } from './inkProfile';
 import { STRIP_HEIGHT, type LineStrip } from './lineStrip';
 
@@ -11,8 +11,13 @@ const SEARCH_RADIUS = 0.25;
 function findBaselineRow({ ink, width }: LineStrip, { baseline, height }: InkCell, columns: Span) {
   const radius = Math.ceil(SEARCH_RADIUS * height);
   const rows = range(Math.max(1, baseline - radius), Math.min(STRIP_HEIGHT, baseline + radius + 1));
-  const sumRow = (row: number) =>
-    sum(ink.subarray(row * width + columns.start, row * width + columns.end));
+  const sumRow = (row: number) => {
+    let total = 0;
+    for (let column = columns.start; column < columns.end; column++) {
+      total += ink[row * width + column];
+    }
+    return total;
+  };
   const drops = rows.map(row => ({ row, weight: Math.max(0, sumRow(row - 1) - sumRow(row)) ** 3 }));
   return sumBy(drops, ({ row, weight }) => row * weight) / sumBy(drops, 'weight') || baseline;
 }

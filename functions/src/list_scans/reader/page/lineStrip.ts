@@ -37,8 +37,9 @@ function getCenterY({ points, thickness }: Trace, x: number, getRowY: (point: Po
 /** Text is the tail of the histogram that is farther from the median. */
 function findPaperAndText(samples: Float32Array) {
   const histogram = new Uint32Array(256);
-  for (const level of new Uint8Array(samples)) {
-    histogram[level]++;
+  const levels = new Uint8Array(samples);
+  for (let index = 0; index < levels.length; index++) {
+    histogram[levels[index]]++;
   }
   const getLevel = (fraction: number) => {
     let remainingCount = fraction * samples.length;
@@ -71,6 +72,8 @@ export function cutLineStrip({ image, angle, getRowY }: TracedPage, trace: Trace
 
   const { paper, text } = findPaperAndText(samples);
   const range = text - paper || 1;
-  const ink = samples.map(sample => (sample - paper) / range);
-  return { ink, width, contrast: Math.abs(range) / 255, scale, getPagePoint };
+  for (let index = 0; index < samples.length; index++) {
+    samples[index] = (samples[index] - paper) / range;
+  }
+  return { ink: samples, width, contrast: Math.abs(range) / 255, scale, getPagePoint };
 }

@@ -11,7 +11,7 @@ import { fitRowCurves } from './rowCurves';
 import { tracePage, type TracedPage } from './traces';
 
 const DETECTOR_SIDE_LENGTH = 1088;
-const FINE_DETECTOR_SIDE_LENGTH = 1760;
+const FINE_DETECTOR_SIDE_LENGTH = 1536;
 /** Thinner lines, in the detector's pixels, merge with their neighbors or are missed. */
 const MIN_DETECTED_THICKNESS = 4.7;
 /** The detector is unreliable on text that is tilted by more radians than this. */

@@ -1,48 +1,44 @@
 import { clamp, maxBy, meanBy, sumBy } from 'lodash';
-import { CHANNEL_COUNT, type RasterImage } from '../../../ocr/photo';
-import { recognizeBand } from '../../../ocr/recognition';
+import type { RasterImage } from '../../../ocr/photo';
+import { recognizeBand, type RecognitionSettings } from '../../../ocr/recognition';
 import { measureStrokeWidth, type InkCell } from './inkProfile';
 import { STRIP_HEIGHT, type LineStrip } from './lineStrip';
 import { spellCell } from './spellCell';
 
 /** The margins around a cell, in heights of its capitals. */
 const SIDE_MARGIN = 0.3;
-const TOP_MARGIN = 0.3;
-const BOTTOM_MARGIN = 0.4;
+const TOP_MARGIN = 0.25;
+const BOTTOM_MARGIN = 0.35;
 const REFERENCE_DIGIT_MARGIN = 1.4;
 const MAX_SHORT_CELL_WIDTH = 3;
 const MIN_PHRASE_WIDTH = 7;
 const MIN_LAST_PHRASE_WIDTH = 5;
 const MIN_PHRASE_GAP = 0.38;
 
-/** Text whose capitals have fewer pixels is stretched: the recognizer drops blurred letters. */
-const SHARP_TEXT_HEIGHT = 18;
-const MIN_WIDTH_SCALE = 0.8;
-const MAX_WIDTH_SCALE = 1.4;
-/** A cell as short as a price is read again at these scales if any character is less probable. */
-const MIN_CERTAIN_PROBABILITY = 0.8;
-const MAX_PRICE_WIDTH = 6;
-const RETRY_WIDTH_SCALES = [1.2, 1.9];
+/** The smallest input at which words are read as well as at the recognizer's full size. */
+const FAST_SETTINGS = { lineHeight: 36, widthScale: 1.04 };
+/** A wrong digit costs more than a wrong letter, so a doubtful number is read again, larger. */
+const RETRY_SETTINGS = [{ widthScale: 1 }, { widthScale: 1.6 }];
+const MIN_CERTAIN_PROBABILITY = 0.85;
+const MAX_PRICE_WIDTH = 5;
 
 /** Both levels are outside 0..255, so that clipping removes the noise of paper and text. */
 const PAPER_LEVEL = 275;
 const TEXT_LEVEL = -25;
 
-/** Draws the cell alone as black text on white. Column 0 is the strip's `startColumn`. */
+/** Draws the cell alone as black text on white, in one channel. Column 0 is the strip's `startColumn`. */
 function drawCell(
   { ink, width: stripWidth }: LineStrip,
   cell: InkCell,
   startColumn: number,
 ): RasterImage {
   const width = Math.ceil(cell.end + SIDE_MARGIN * cell.height) + 2 - startColumn;
-  const data = new Uint8ClampedArray(width * STRIP_HEIGHT * CHANNEL_COUNT).fill(PAPER_LEVEL);
-  const pixelStride = CHANNEL_COUNT;
+  const data = new Uint8ClampedArray(width * STRIP_HEIGHT).fill(PAPER_LEVEL);
   const endColumn = Math.min(stripWidth, cell.end + 2);
   for (let row = 0; row < STRIP_HEIGHT; row++) {
     for (let column = Math.max(0, cell.start - 2); column < endColumn; column++) {
-      const offset = (row * width + column - startColumn) * pixelStride;
-      data[offset] = PAPER_LEVEL + (TEXT_LEVEL - PAPER_LEVEL) * ink[row * stripWidth + column];
-      data[offset + 1] = data[offset + 2] = data[offset];
+      data[row * width + column - startColumn] =
+        PAPER_LEVEL + (TEXT_LEVEL - PAPER_LEVEL) * ink[row * stripWidth + column];
     }
   }
   return { data: new Uint8Array(data.buffer), width, height: STRIP_HEIGHT };
@@ -56,8 +52,7 @@ function drawReferenceDigit({ data, width }: RasterImage, { baseline, height }: 
   for (let row = 0; row < height; row++) {
     const right = 0.7 * height - 0.4 * row;
     const left = row < 0.12 * height ? 0.1 * height : right - 0.14 * height;
-    const getOffset = (column: number) =>
-      ((baseline - height + row) * width + Math.round(column)) * CHANNEL_COUNT;
+    const getOffset = (column: number) => (baseline - height + row) * width + Math.round(column);
     data.fill(0, getOffset(left), getOffset(right));
   }
 }
@@ -84,7 +79,7 @@ function splitIntoPhrases(cell: InkCell): InkCell[] {
   ];
 }
 
-async function recognizeCharacters(strip: LineStrip, cell: InkCell, widthScale: number) {
+async function recognizeCharacters(strip: LineStrip, cell: InkCell, settings: RecognitionSettings) {
   const isShort = cell.end - cell.start < MAX_SHORT_CELL_WIDTH * cell.height;
   const leftMargin = (isShort ? REFERENCE_DIGIT_MARGIN : SIDE_MARGIN) * cell.height;
   const startColumn = Math.floor(cell.start - leftMargin) - 2;
@@ -97,7 +92,7 @@ async function recognizeCharacters(strip: LineStrip, cell: InkCell, widthScale: 
     top: { x, y: cell.baseline - (1 + TOP_MARGIN) * cell.height },
     bottom: { x, y: cell.baseline + BOTTOM_MARGIN * cell.height },
   }));
-  const { characters, frames } = await recognizeBand(image, band, { widthScale });
+  const { characters, frames } = await recognizeBand(image, band, settings);
   return characters
     .map(({ character, probability, position }) => ({
       character,
@@ -108,37 +103,49 @@ async function recognizeCharacters(strip: LineStrip, cell: InkCell, widthScale: 
     .filter(({ column }) => column > cell.start - cell.height / 2);
 }
 
-async function readAtScale(strip: LineStrip, cell: InkCell, widthScale: number) {
-  const phrases = await Promise.all(
-    splitIntoPhrases(cell).map(phrase => recognizeCharacters(strip, phrase, widthScale)),
+type Reading = Awaited<ReturnType<typeof recognizeCharacters>>;
+
+function omitSpaces(reading: Reading): Reading {
+  return reading.filter(({ character }) => character !== ' ');
+}
+
+/** True if `reading` may have a wrong or a missing digit. */
+function hasDoubtfulNumber(reading: Reading, { start, end, height, glyphs }: InkCell): boolean {
+  const letters = omitSpaces(reading);
+  const isDigit = (index: number) => /\d/.test(letters[index]?.character ?? '');
+  const isShort = end - start < MAX_PRICE_WIDTH * height;
+  // One glyph can be a currency sign, which the recognizer skips.
+  const hasSkippedGlyphs = isShort && letters.length < glyphs.length - 1;
+  return (
+    hasSkippedGlyphs ||
+    letters.some(
+      ({ probability }, index) =>
+        probability < MIN_CERTAIN_PROBABILITY && (letters.length <= 3 || isDigit(index)),
+    )
   );
-  const characters = phrases.flat();
-  const letters = characters.filter(({ character }) => character !== ' ');
-  return {
-    words: spellCell(characters, cell),
-    confidence: meanBy(letters, 'probability') || 0,
-    // A reading that skips a character must not win by its mean probability.
-    score: sumBy(letters, ({ probability }) => probability - 0.5),
-    // One glyph can be a currency sign, which the recognizer skips.
-    isCertain:
-      letters.length >= cell.glyphs.length - 1 &&
-      letters.every(({ probability }) => probability >= MIN_CERTAIN_PROBABILITY),
-  };
+}
+
+async function recognizePhrase(strip: LineStrip, phrase: InkCell): Promise<Reading> {
+  const readings = [await recognizeCharacters(strip, phrase, FAST_SETTINGS)];
+  for (const settings of RETRY_SETTINGS) {
+    if (readings.every(reading => hasDoubtfulNumber(reading, phrase))) {
+      readings.push(await recognizeCharacters(strip, phrase, settings));
+    }
+  }
+  // A reading that skips a character must not win by its mean probability.
+  const getScore = (reading: Reading) =>
+    sumBy(omitSpaces(reading), ({ probability }) => probability - 0.5);
+  return maxBy(readings, getScore) ?? [];
 }
 
 export async function recognizeCell(strip: LineStrip, cell: InkCell) {
-  const textHeight = cell.height * strip.scale;
-  const widthScale = clamp(SHARP_TEXT_HEIGHT / textHeight, MIN_WIDTH_SCALE, MAX_WIDTH_SCALE);
-  const reading = await readAtScale(strip, cell, widthScale);
-  const isDoubtfulPrice =
-    !reading.isCertain && cell.end - cell.start < MAX_PRICE_WIDTH * cell.height;
-  const retries = await Promise.all(
-    (isDoubtfulPrice ? RETRY_WIDTH_SCALES : []).map(scale => readAtScale(strip, cell, scale)),
+  const phrases = await Promise.all(
+    splitIntoPhrases(cell).map(phrase => recognizePhrase(strip, phrase)),
   );
-  const { words, confidence } = maxBy([reading, ...retries], 'score') ?? reading;
+  const words = spellCell(phrases.flat(), cell);
   return {
     text: words.map(({ text }) => text).join(' '),
     wordWeights: words.map(word => measureStrokeWidth(strip, word, cell) / cell.strokeWidth),
-    confidence,
+    confidence: meanBy(omitSpaces(phrases.flat()), 'probability') || 0,
   };
 }

@@ -10,8 +10,11 @@ const CORRECTIONS: [pattern: RegExp, replacement: string][] = [
   [/(?<=(?:^| )\p{Lu}) (?=\p{Lu}(?: |$))/gu, ''],
   // An accented o: "Edici6n".
   [/(?<=\p{L})6(?=\p{Ll})/gu, 'ó'],
-  // Dropped spaces: "PinotNoir", "Rioja,Spain", "Chablis2019".
+  // A sharp s: "WeiBwein", "Weifburgunder".
+  [/(?<=[Ww]ei)(?:B|[fjl][Ss3]|f(?=[bwh]|e[rs]?\b))|(?<=Gro|[Ss][uü])B/g, 'ß'],
+  // Dropped spaces: "PinotNoir", "Rioja,Spain", "Chablis2019", "125ml4.50".
   [/(?<=\p{Ll}{3})(?=\p{Lu})|(?<=\p{L}[,)])(?=[\p{L}\d])|(?<=\p{L}{3})(?=\d)/gu, ' '],
+  [/(?<=\d ?[cm]l)(?=\d)|(?<=\p{L}{2})(?=\d+(?:\/|[.,]\d\d))/gu, ' '],
   // Look-alikes: "ltaly", "lGT", "D0C", "vvhite", "CEil", "<Cuvee>".
   [/(?<![\p{L}\d])l(?=[bclmnrst]|G[TP])/gu, 'I'],
   [/(?<=\b\p{Lu})0(?=\p{Lu})/gu, 'O'],
@@ -19,12 +22,14 @@ const CORRECTIONS: [pattern: RegExp, replacement: string][] = [
   [/\bCE(?=\p{Ll}{2})/gu, 'Œ'],
   [/[<>]+|["“”]{2,}/g, '"'],
   [/`/g, "'"],
+  [/(?<=[$£]\d+)[ilI](?!\p{L})/gu, '1'],
   // A letter-spaced number: "6 0".
   [/(?<=(?:^| )\d\d?) (?=0$)/g, ''],
-  // Decimal separators: "4, 50", "4:50", "4'50".
+  // Decimal separators: "4, 50", "4:50", "4'50", "0751" for 0,75 l.
   [/(?<=(?<!\d)\d{1,3}) ?([.,]) ?(?=\d[05](?!\d))/g, '$1'],
   [/(?<=\d):(?=\d0$)/g, '.'],
   [/(?<=(?<!\d)\d{1,3})['’´`](?=\d[05](?!\d\b)|\d[05][68]$)/g, ','],
+  [/(?<=^| )0(?=3?75[1l]\b|[1257]l\b)/g, '0,'],
   // A sign before an amount. E can be € or £, so it is left unread.
   [/(?<=^|[ /])(R?)S ?(?=[1-9][\d.,]*(?:$| ?[/|]| [a-z]))/g, '$1$$'],
   [/(?<=^|[ /])f ?(?=\d)/g, '£'],
@@ -33,7 +38,7 @@ const CORRECTIONS: [pattern: RegExp, replacement: string][] = [
     UNREAD_GLYPH,
   ],
   [/(?<=^| )E(?=[1-9]\d*(?:[.,]\d\d| ?\p{L}{3}))/gu, UNREAD_GLYPH],
-  [/^C ?(?=\d+[.,]\d\d$)/g, UNREAD_GLYPH],
+  [/(?<=^| )[CFLt(](?=\d+[.,]\d\d(?: |$))|^C (?=\d+[.,]\d\d$)/g, UNREAD_GLYPH],
   // A euro sign after an amount: "28E", "12E50", "4,50 6".
   [/(?<=\d ?)[EeCcf](?=$| ?[/|(]| \d|\d\d$)|(?<=\d)[EC](?= )|(?<=\d)(?<!\d{4})¤(?!\d)/g, '€'],
   [/(?<=[1-9]\d*[.,]\d\d ?)(?:[EeC](?= )|[68](?=$| ?\/))/g, '€'],
@@ -125,6 +130,32 @@ function repairSigns(
   }));
 }
 
+/** Where the other prices have two decimals, "1795" among "4.25" and "18.95" is "17.95". */
+function repairDecimalPoints(boxes: TextBox[]): TextBox[] {
+  const numberPattern = /(?<![\p{L}\d.,'’])\d+(?:[.,]\d\d)?(?=[ €]*$| ?[/|]| [£$€¤]?\d)/gu;
+  const numbers = boxes.flatMap(box =>
+    (box.text.match(numberPattern) ?? []).map(text => ({ box, text })),
+  );
+  const lacksPoint = (number: string, box: TextBox) => {
+    const peers = numbers.filter(peer => arePositionedAlike(peer.box, box)).map(({ text }) => text);
+    const decimals = peers.filter(text => /[.,]/.test(text)).map(text => parseInt(text, 10));
+    return (
+      decimals.length >= Math.max(3, peers.length / 3) &&
+      getFraction(peers, text => text.length <= 2) < 0.1 &&
+      Number(number) > 2 * Math.max(...decimals) &&
+      Number(number) / 100 >= Math.min(...decimals) / 2
+    );
+  };
+  return boxes.map(box => ({
+    ...box,
+    text: box.text.replace(numberPattern, number =>
+      /^(?!19|20)\d{2,3}[05]$/.test(number) && lacksPoint(number, box)
+        ? `${number.slice(0, -2)}.${number.slice(-2)}`
+        : number,
+    ),
+  }));
+}
+
 /** Corrects the recognizer's usual errors. It has no class for `€`, so most concern prices. */
 export function repairText(boxes: TextBox[]): TextBox[] {
   const correctedBoxes = boxes
@@ -132,6 +163,6 @@ export function repairText(boxes: TextBox[]): TextBox[] {
     .filter(({ text }) => /[\p{L}\d&]/u.test(text));
   return SIGN_POSITIONS.reduce(
     repairSigns,
-    [',', '.'].reduce(repairThirdDecimals, repairInnerSigns(correctedBoxes)),
+    [',', '.'].reduce(repairThirdDecimals, repairDecimalPoints(repairInnerSigns(correctedBoxes))),
   );
 }
