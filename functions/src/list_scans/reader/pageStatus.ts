@@ -2,17 +2,28 @@ import { sumBy } from 'lodash';
 import type { PageStatus } from '../../services/listParsing';
 import type { TextBox } from './textBox';
 
-/** Text that was read with less confidence has several wrong letters in each word. */
-const MIN_LEGIBLE_CONFIDENCE = 0.8;
-const MIN_LEGIBLE_FRACTION = 0.75;
+/** Text that was read with less confidence has wrong letters in most words. */
+const MIN_LEGIBLE_CONFIDENCE = 0.85;
+/** The legible fractions of a page's text from which it counts as read and as partly read. */
+const MIN_READ_FRACTION = 0.75;
+const MIN_PARTLY_READ_FRACTION = 0.3;
+/** A blurred page can have a few legible headings, and no other text that is even detected. */
+const MIN_MENU_BOX_COUNT = 8;
+
+function measureLength(boxes: TextBox[]): number {
+  return sumBy(boxes, ({ left, right, height }) => (right - left) / height);
+}
 
 /** Judges a photo by how much of its detected text is legible, and by its number of wines. */
 export function getPageStatus(boxes: TextBox[], entryCount: number): PageStatus {
-  const measureLength = (someBoxes: TextBox[]) => sumBy(someBoxes, box => box.right - box.left);
   const legibleBoxes = boxes.filter(({ confidence }) => confidence >= MIN_LEGIBLE_CONFIDENCE);
-  const isLegible = measureLength(legibleBoxes) > MIN_LEGIBLE_FRACTION * measureLength(boxes);
-  if (entryCount > 0) {
-    return isLegible ? 'read' : 'partlyRead';
+  const legibleFraction = measureLength(legibleBoxes) / measureLength(boxes);
+  const isLegible = legibleFraction >= MIN_READ_FRACTION;
+  if (entryCount === 0) {
+    return isLegible && legibleBoxes.length >= MIN_MENU_BOX_COUNT ? 'noWines' : 'unreadable';
   }
-  return isLegible ? 'noWines' : 'unreadable';
+  if (isLegible) {
+    return 'read';
+  }
+  return legibleFraction >= MIN_PARTLY_READ_FRACTION ? 'partlyRead' : 'unreadable';
 }

@@ -23,8 +23,9 @@ export const readWineList: ListParsingService['parseList'] = async (images, wine
   for (const photo of photos) {
     const boxes = await readPage(photo);
     const pageEntries = parsePage(boxes);
-    pages.push(pageEntries);
-    pageStatuses.push(getPageStatus(boxes, pageEntries.length));
+    const status = getPageStatus(boxes, pageEntries.length);
+    pages.push(status === 'unreadable' ? [] : pageEntries);
+    pageStatuses.push(status);
     onProgress?.(pages.length);
   }
   const entries = mergePages(pages).map(entry => matchEntry(entry, wines));

@@ -19,7 +19,7 @@ export function hasVintage(line: ListLine): boolean {
 
 export function haveSameStyle(first: ListLine, second: ListLine): boolean {
   return (
-    first.isUppercase === second.isUppercase &&
+    Math.abs(first.uppercaseFraction - second.uppercaseFraction) < 0.55 &&
     Math.abs(first.prominence - second.prominence) < STYLE_TOLERANCE
   );
 }

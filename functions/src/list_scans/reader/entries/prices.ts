@@ -29,18 +29,18 @@ const MAX_COLUMN_DISTANCE = 3;
 const MAX_GLASS_PRICES: Record<string, number> = { $: 19, '£': 12, '€': 8, CHF: 16, R$: 45 };
 const DEFAULT_MAX_GLASS_PRICE = 13;
 
-function findNearest<Item extends { x: number }>(items: Item[], { x }: { x: number }) {
+function findNearestByX<Item extends { x: number }>(items: Item[], { x }: { x: number }) {
   return minBy(items, item => Math.abs(item.x - x));
 }
 
 /** Finds the title of the column that `price`, one of an entry's `prices`, stands in. */
 function findColumnServing({ context }: ListItem, price: PrintedPrice, prices: PrintedPrice[]) {
   const labels = context.columnLabels;
-  const nearestLabel = findNearest(labels, price);
+  const nearestLabel = findNearestByX(labels, price);
   const isInColumn =
     nearestLabel &&
     Math.abs(nearestLabel.x - price.x) < MAX_COLUMN_DISTANCE &&
-    findNearest(prices, nearestLabel) === price;
+    findNearestByX(prices, nearestLabel) === price;
   const hasEveryColumn = prices.length > 1 && labels.length === prices.length;
   const label = hasEveryColumn
     ? labels[prices.indexOf(price)]
@@ -59,7 +59,7 @@ function findInlineServing({ prices, servingLabels }: ListLine, price: PrintedPr
   if (servingLabels.length === prices.length) {
     return servingLabels[prices.indexOf(price)].serving;
   }
-  return servingLabels.findLast(label => findNearest(prices, label) === price)?.serving;
+  return servingLabels.findLast(label => findNearestByX(prices, label) === price)?.serving;
 }
 
 /** Finds a size inside a name: "Sauternes 37.5cl, France", "Magnum Krug", "Coupe de Champagne". */

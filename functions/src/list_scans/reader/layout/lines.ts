@@ -1,5 +1,5 @@
 import { inRange, mapValues, pick } from 'lodash';
-import { getMedian } from '../statistics';
+import { getFraction, getMedian } from '../statistics';
 import { describeText, respellTerms, type TextTraits } from '../text/describeText';
 import { repairText } from '../text/repairText';
 import { tokenizeRow } from '../text/rowTokens';
@@ -19,7 +19,8 @@ export interface ListLine extends ParsedRow, TextTraits {
   height: number;
   /** A logarithmic measure of size, weight and capitals. Equal styles differ by about 0.1. */
   prominence: number;
-  isUppercase: boolean;
+  /** The fraction of its letters that are capitals. */
+  uppercaseFraction: number;
   confidence: number;
   /** The blank space to the next line of the column; Infinity at the column's ends. */
   gapAbove: number;
@@ -87,8 +88,8 @@ function measureGap(upperRow: TextBox[] | undefined, lowerRow: TextBox[] | undef
   return lower.centerY - upper.centerY - (upper.height + lower.height) / 2;
 }
 
-function isUppercaseText(text: string): boolean {
-  return text.replace(/\P{Lu}/gu, '').length > 3 * text.replace(/\P{Ll}/gu, '').length;
+function measureUppercase(text: string): number {
+  return getFraction(text.match(/\p{L}/gu) ?? [], letter => letter === letter.toUpperCase());
 }
 
 /** The last words of a note, such as "red wine", do not read as a sentence by themselves. */
@@ -118,7 +119,7 @@ export function findLines(pageBoxes: TextBox[]): ListLine[] {
       const traits = describeText(parsedRow.text);
       const nameBoxes = getNameBoxes(row);
       const { left, height, strokeWidth, confidence } = nameBoxes[0];
-      const isUppercase = isUppercaseText(parsedRow.text);
+      const uppercaseFraction = measureUppercase(parsedRow.text);
       const gapBelow = measureGap(row, rows[index + 1]);
       return {
         ...parsedRow,
@@ -130,8 +131,8 @@ export function findLines(pageBoxes: TextBox[]): ListLine[] {
         prominence:
           Math.log(height) +
           WEIGHT_PROMINENCE * Math.log(strokeWidth + 0.01) +
-          (isUppercase ? UPPERCASE_PROMINENCE : 0),
-        isUppercase,
+          UPPERCASE_PROMINENCE * uppercaseFraction ** 2,
+        uppercaseFraction,
         confidence,
         gapAbove: measureGap(rows[index - 1], row),
         gapBelow,

@@ -23,11 +23,12 @@ const INK_THRESHOLD = 0.45;
 const MIN_LETTER_HEIGHT = 0.4;
 /** A gap or leader of this many heights separates two cells. */
 const MIN_CELL_GAP = 1.3;
-/** Rules are often fainter than text. They cross at least this fraction of a strip. */
-const RULE_INK_THRESHOLD = 0.3;
-const MIN_RULE_HEIGHT = 0.88;
 
-function findSpans(bounds: Span, isIncluded: (index: number) => boolean, maxGap = 0): Span[] {
+export function findSpans(
+  bounds: Span,
+  isIncluded: (index: number) => boolean,
+  maxGap = 0,
+): Span[] {
   const spans: Span[] = [];
   for (let index = bounds.start; index < bounds.end; index++) {
     if (!isIncluded(index)) {
@@ -41,22 +42,6 @@ function findSpans(bounds: Span, isIncluded: (index: number) => boolean, maxGap 
     }
   }
   return spans;
-}
-
-/** Erases the vertical rules of tables and frames, which are taller than any letter. */
-export function eraseRules({ ink, width }: LineStrip): void {
-  const inkCounts = new Uint8Array(width);
-  for (let row = 0; row < STRIP_HEIGHT; row++) {
-    for (let column = 0; column < width; column++) {
-      inkCounts[column] += ink[row * width + column] > RULE_INK_THRESHOLD ? 1 : 0;
-    }
-  }
-  const isRule = (column: number) => inkCounts[column] >= MIN_RULE_HEIGHT * STRIP_HEIGHT;
-  for (const { start, end } of findSpans({ start: 0, end: width }, isRule)) {
-    for (let offset = 0; offset < ink.length; offset += width) {
-      ink.fill(0, offset + Math.max(0, start - 2), offset + Math.min(width, end + 2));
-    }
-  }
 }
 
 /** Returns the rows of the strip's own line, without the parts of the lines above and below. */
