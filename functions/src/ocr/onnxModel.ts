@@ -11,12 +11,20 @@ const ONNX_SCHEMA = `
   message Graph {
     repeated Node node = 1;
     optional string name = 2;
-    repeated bytes input = 11;
+    repeated Input input = 11;
     repeated ValueInfo output = 12;
   }
   // Without its declared shape, an output takes the one that the nodes give it.
   message ValueInfo {
     optional string name = 1;
+  }
+  message Input {
+    message Dimension { optional int64 size = 1; optional string name = 2; }
+    message Shape { repeated Dimension dim = 1; }
+    message TensorType { optional int32 elemType = 1; optional Shape shape = 2; }
+    message Type { optional TensorType tensorType = 1; }
+    optional string name = 1;
+    optional Type type = 2;
   }
   message Node {
     repeated string input = 1;
@@ -42,6 +50,7 @@ const ONNX_SCHEMA = `
 const MODEL_TYPE = parse(ONNX_SCHEMA).root.lookupType('Model');
 const FLOAT_DATA_TYPE = 1;
 const INT32_DATA_TYPE = 6;
+const HEIGHT_AXIS = 2;
 export const ATTRIBUTE_TYPES = { float: 1, integer: 2, tensor: 4 };
 
 export interface OnnxNode {
@@ -59,14 +68,20 @@ export interface OnnxNode {
 
 export type RewriteNodes = (nodes: OnnxNode[]) => OnnxNode[];
 
+interface OnnxGraph {
+  node: OnnxNode[];
+  input: { type: { tensorType: { shape: { dim: { name?: string }[] } } } }[];
+}
+
 export interface FloatTensor {
   dimensions: number[];
   values: Float32Array;
 }
 
-/** Returns the serialized model with its topologically sorted nodes replaced. */
+/** Returns the serialized model with a variable input height and its sorted nodes replaced. */
 export function rewriteNodes(modelBytes: Uint8Array, rewrite: RewriteNodes): Uint8Array {
-  const model = MODEL_TYPE.decode(modelBytes) as unknown as { graph: { node: OnnxNode[] } };
+  const model = MODEL_TYPE.decode(modelBytes) as unknown as { graph: OnnxGraph };
+  model.graph.input[0].type.tensorType.shape.dim[HEIGHT_AXIS] = { name: 'height' };
   model.graph.node = rewrite(model.graph.node);
   return MODEL_TYPE.encode(model).finish();
 }

@@ -7,6 +7,8 @@ import type { RasterImage } from './photo';
 export interface RecognitionSettings {
   /** Horizontal stretch of the line. Below 1 is faster; above 1 separates narrow letters. */
   widthScale: number;
+  /** The input's rows, from 33 to the default of 48. Fewer are faster. */
+  lineHeight?: number;
 }
 
 export interface CharacterProbability {
@@ -50,11 +52,11 @@ function decodeFrames(frames: Frame[]): RecognizedText {
 export async function recognizeBand(
   image: RasterImage,
   band: TextBand,
-  { widthScale }: RecognitionSettings = { widthScale: 1 },
+  { widthScale, lineHeight }: RecognitionSettings = { widthScale: 1 },
 ): Promise<RecognizedText> {
   const { runRecognizer, latinClasses } = await loadModels();
   const classCount = latinClasses.length;
-  const { data, dimensions } = createLineTensor(image, band, widthScale);
+  const { data, dimensions } = createLineTensor(image, band, widthScale, lineHeight);
   const probabilities = await runRecognizer(data, dimensions);
   const frames = times(probabilities.length / classCount, frameIndex => {
     const frame: Frame = [];
