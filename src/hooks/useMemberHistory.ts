@@ -19,7 +19,7 @@ const QUERY_OPTIONS = { staleTime: HOUR_MS };
 const NO_REVIEWS: OwnReview[] = [];
 const NO_WINES: WineSummary[] = [];
 
-function useOwnReviews(): OwnReview[] {
+export function useOwnReviews(): OwnReview[] {
   const userId = useMember()?.id;
   const { data } = useQuery({
     queryKey: createQueryKey('ownReviews', userId),

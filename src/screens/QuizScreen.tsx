@@ -2,63 +2,69 @@ import { QUIZ_QUESTIONS, type QuizOption } from '@corklight/core/quiz/questions'
 import { scoreQuiz } from '@corklight/core/quiz/scoreQuiz';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { AppText } from '../components/common/AppText';
-import { FadeIn } from '../components/common/FadeIn';
-import { Column } from '../components/common/Layout';
 import { ProgressBar } from '../components/common/ProgressBar';
 import { Screen } from '../components/common/Screen';
 import { SubmitButton } from '../components/common/SubmitButton';
-import { AnswerCard } from '../components/quiz/AnswerCard';
-import { getDevice } from '../device/deviceRegistry';
-import { useAnnouncement } from '../hooks/useAnnouncement';
+import { BUDGET_OPTIONS, BUDGET_PROMPT } from '../components/quiz/budgetOptions';
+import { QuizStep } from '../components/quiz/QuizStep';
+import { useBudget } from '../hooks/usePalate';
 import type { ScreenProps } from '../navigation/routes';
-import { storeQuizResult } from '../stores/account';
+import { storeBudget, storeQuizResult } from '../stores/account';
 
+const QUESTION_COUNT = QUIZ_QUESTIONS.length;
+
+/** The eight questions, and then the optional budget. */
 export function QuizScreen({ navigation }: ScreenProps<'Quiz'>) {
-  const [questionIndex, setQuestionIndex] = useState(0);
+  const savedBudgetUsd = useBudget();
+  const [stepIndex, setStepIndex] = useState(0);
   const [answers, setAnswers] = useState<Record<number, QuizOption>>({});
+  const [budgetUsd, setBudgetUsd] = useState(savedBudgetUsd);
   const saveResult = useMutation({
-    mutationFn: () => storeQuizResult(scoreQuiz(Object.values(answers))),
+    mutationFn: async () => {
+      // The budget is saved first, so that the first picks already keep to it.
+      if (budgetUsd !== savedBudgetUsd) {
+        await storeBudget(budgetUsd);
+      }
+      await storeQuizResult(scoreQuiz(Object.values(answers)));
+    },
     onSuccess: () => navigation.replace('QuizResult'),
   });
-  const question = QUIZ_QUESTIONS[questionIndex];
-  const isLastQuestion = questionIndex === QUIZ_QUESTIONS.length - 1;
-  useAnnouncement(question?.prompt);
-
-  function selectAnswer(option: QuizOption): void {
-    getDevice().playHaptic('selection');
-    setAnswers({ ...answers, [questionIndex]: option });
-  }
+  const question = QUIZ_QUESTIONS.at(stepIndex);
 
   return (
     <Screen
-      title={`Question ${questionIndex + 1} of ${QUIZ_QUESTIONS.length}`}
-      onBack={questionIndex > 0 ? () => setQuestionIndex(questionIndex - 1) : undefined}
+      title={question ? `Question ${stepIndex + 1} of ${QUESTION_COUNT}` : 'Your budget'}
+      onBack={stepIndex > 0 ? () => setStepIndex(stepIndex - 1) : undefined}
       footer={
         <SubmitButton
-          label={isLastQuestion ? 'See my result' : 'Next'}
-          isDisabled={!answers[questionIndex]}
+          label={question ? 'Next' : 'See my result'}
+          isDisabled={question && !answers[stepIndex]}
           mutation={saveResult}
-          onPress={isLastQuestion ? saveResult.mutate : () => setQuestionIndex(questionIndex + 1)}
+          onPress={question ? () => setStepIndex(stepIndex + 1) : saveResult.mutate}
         />
       }
     >
-      <ProgressBar label="Quiz progress" value={questionIndex + 1} max={QUIZ_QUESTIONS.length} />
-      <AppText role="heading" variant="title">
-        {question?.prompt}
-      </AppText>
-      <FadeIn key={questionIndex}>
-        <Column role="radiogroup" aria-label={question?.prompt} gap="md">
-          {question?.options.map(option => (
-            <AnswerCard
-              key={option.label}
-              option={option}
-              isSelected={answers[questionIndex] === option}
-              onPress={() => selectAnswer(option)}
-            />
-          ))}
-        </Column>
-      </FadeIn>
+      <ProgressBar
+        label="Quiz progress"
+        value={Math.min(stepIndex + 1, QUESTION_COUNT)}
+        max={QUESTION_COUNT}
+      />
+      {question ? (
+        <QuizStep
+          prompt={question.prompt}
+          options={question.options}
+          selectedOption={answers[stepIndex]}
+          onSelect={option => setAnswers({ ...answers, [stepIndex]: option })}
+        />
+      ) : (
+        <QuizStep
+          prompt={BUDGET_PROMPT}
+          hint="Optional. Your picks keep to it, and you can change it in Profile."
+          options={BUDGET_OPTIONS}
+          selectedOption={BUDGET_OPTIONS.find(({ value }) => value === budgetUsd)}
+          onSelect={({ value }) => setBudgetUsd(value)}
+        />
+      )}
     </Screen>
   );
 }

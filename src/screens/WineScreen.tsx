@@ -1,4 +1,5 @@
 import { EmptyState } from '../components/common/EmptyState';
+import { Column, Row } from '../components/common/Layout';
 import { QueryView } from '../components/common/QueryView';
 import { Screen } from '../components/common/Screen';
 import { SkeletonBlock, SkeletonGroup } from '../components/common/Skeleton';
@@ -10,10 +11,15 @@ import type { ScreenProps } from '../navigation/routes';
 
 const SKELETON = (
   <SkeletonGroup>
-    <SkeletonBlock height={220} />
-    <SkeletonBlock width="75%" height={28} />
-    <SkeletonBlock width="50%" height={18} />
-    <SkeletonBlock height={100} />
+    <Row gap="lg">
+      <SkeletonBlock width={120} height={160} />
+      <Column isFlexible gap="md">
+        <SkeletonBlock height={24} />
+        <SkeletonBlock width="60%" height={18} />
+      </Column>
+    </Row>
+    <SkeletonBlock height={80} />
+    <SkeletonBlock height={160} />
   </SkeletonGroup>
 );
 

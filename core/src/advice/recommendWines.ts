@@ -122,7 +122,7 @@ function selectStretch(
   const [style, originStyle] = [wine, origin].map(item => getWineTraits(item).style);
   return {
     wine,
-    reason: `${style.name} is new to you. It’s ${comparison} ${getStyleNoun(originStyle)}.`,
+    reason: `A stretch: ${getStyleNoun(style)} is new to you. It’s ${comparison} ${getStyleNoun(originStyle)}.`,
   };
 }
 

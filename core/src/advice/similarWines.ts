@@ -11,7 +11,7 @@ const MAX_CHEAPER_PRICE_RATIO = 0.7;
 const IDEAL_CHEAPER_PRICE_RATIO = 0.5;
 /** The alternative to a collector's bottle is still one that people buy. */
 const MAX_IDEAL_CHEAPER_PRICE_USD = 50;
-const PENALTY_PER_LOG_PRICE = 0.4;
+const PENALTY_PER_LOG_PRICE = 0.7;
 
 const MAX_SIMILAR_TASTE_DISTANCE = 2;
 const MAX_ALCOHOL_FREE_ABV = 1.2;

@@ -8,7 +8,7 @@ import { PALATE_STYLES } from '../quiz/palateStyles';
 import { createStyleWine } from './adviceWine';
 import { getPriceLimitUsd } from './budget';
 import { isDisliked } from './candidates';
-import { gradeStars, type Grade } from './evidence';
+import { gradeStars } from './evidence';
 import { judgeWine } from './judgeWine';
 import { listSeparateLoves } from './loves';
 import type { MemberModel } from './memberModel';
@@ -18,9 +18,7 @@ import { getWineTraits } from './wineTraits';
 
 export interface TriedStyle {
   style: WineStyle;
-  wineCount: number;
-  averageRating: number;
-  grade: Grade;
+  isLiked: boolean;
 }
 
 export interface StyleSuggestion {
@@ -38,8 +36,8 @@ export function listTriedStyles(model: MemberModel): TriedStyle[] {
   const opinionsByStyleId = groupBy(ratedOpinions, ({ wine }) => getWineTraits(wine).style.id);
   const triedStyles = Object.entries(opinionsByStyleId).map(([styleId, opinions]) => {
     const averageRating = meanBy(opinions, 'rating');
-    const grade = gradeStars(averageRating);
-    return { style: requireStyle(styleId), wineCount: opinions.length, averageRating, grade };
+    const isLiked = gradeStars(averageRating) === 'high';
+    return { style: requireStyle(styleId), wineCount: opinions.length, averageRating, isLiked };
   });
   return orderBy(triedStyles, ['averageRating', 'wineCount'], ['desc', 'desc']);
 }

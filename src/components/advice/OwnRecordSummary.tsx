@@ -6,7 +6,7 @@ import { Icon } from '../common/Icon';
 import { Column, Row } from '../common/Layout';
 import { Stars } from '../common/Stars';
 
-interface OwnRatingProps {
+export interface OwnRatingProps {
   stars: number;
   caption: string;
   note: string;

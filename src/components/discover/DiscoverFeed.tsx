@@ -1,85 +1,116 @@
-import type { Tier } from '@corklight/core/tiers';
-import type { WineSummary } from '@corklight/core/wine';
+import type { DiscoverFeed as Feed } from '@corklight/core/advice/contracts';
+import { suggestNextStyles } from '@corklight/core/advice/styleJourney';
 import { useNavigation } from '@react-navigation/native';
-import { Button } from '../common/Button';
-import { Carousel } from '../common/Carousel';
+import partition from 'lodash/partition';
+import { useMemo, type ReactNode } from 'react';
+import { useMemberModel } from '../../hooks/useVerdict';
+import { useMember } from '../../stores/account';
+import { AdvisedWineCard } from '../advice/AdvisedWineCard';
+import { SeeAllButton } from '../advice/SeeAllButton';
+import { StyleSuggestionList } from '../advice/StyleSuggestionList';
 import { Row } from '../common/Layout';
 import { Section } from '../common/Section';
 import { SkeletonBlock, SkeletonGroup } from '../common/Skeleton';
-import { EmptyState } from '../common/EmptyState';
-import { TILE_SIZES, WineTile } from './WineTile';
+import { COLLECTION_TEXTS } from './collectionTexts';
+import { WineRail } from './WineRail';
+import { TILE_WIDTHS } from './WineTile';
 
-const VISIBLE_PICK_COUNT = 8;
+const VISIBLE_COLLECTION_WINE_COUNT = 6;
+const SUGGESTED_STYLE_COUNT = 3;
 
-const COLLECTION_TEXT: Record<Tier, { title: string; subtitle: string }> = {
-  beginner: { title: 'For beginners', subtitle: 'Easy to like from the first sip' },
-  intermediate: {
-    title: 'For intermediates',
-    subtitle: 'The next step, once you know your basics',
-  },
-  expert: { title: 'For experts', subtitle: 'Classics that reward your attention' },
-};
-
-interface DiscoverFeedProps {
-  picks: WineSummary[];
-  collections: { tier: Tier; wines: WineSummary[] }[];
+function CollectionRail({ tier, wines }: Feed['collections'][number]) {
+  const navigation = useNavigation();
+  const { title, subtitle } = COLLECTION_TEXTS[tier];
+  return (
+    <Section
+      title={title}
+      subtitle={subtitle}
+      action={
+        <SeeAllButton
+          subject={`wines ${title.toLowerCase()}`}
+          onPress={() => navigation.navigate('TierCollection', { tier })}
+        />
+      }
+    >
+      <WineRail wines={wines.slice(0, VISIBLE_COLLECTION_WINE_COUNT)} />
+    </Section>
+  );
 }
 
-export function DiscoverFeed({ picks, collections }: DiscoverFeedProps) {
+/** Its styles are chosen on the device, so it shows offline too. */
+export function StylesToTry({ stretch = null }: { stretch?: Feed['stretch'] }) {
   const navigation = useNavigation();
-  const filledCollections = collections.filter(collection => collection.wines.length > 0);
-  if (picks.length === 0 && filledCollections.length === 0) {
-    return (
-      <EmptyState
-        icon="albums"
-        title="No collections yet"
-        hint="They fill up as members review wines. Try a search in the meantime."
-      />
-    );
+  const model = useMemberModel();
+  const suggestions = useMemo(() => suggestNextStyles(model, SUGGESTED_STYLE_COUNT), [model]);
+  if (suggestions.length === 0 && !stretch) {
+    return null;
   }
   return (
+    <Section
+      title="Styles to try"
+      action={<SeeAllButton subject="styles" onPress={() => navigation.navigate('Styles')} />}
+    >
+      <StyleSuggestionList suggestions={suggestions} />
+      {stretch && <AdvisedWineCard wine={stretch.wine} reason={stretch.reason} />}
+    </Section>
+  );
+}
+
+interface DiscoverFeedProps {
+  feed: Feed;
+  /** Takes the place of the picks while they are loading or unavailable. */
+  picksPlaceholder: ReactNode;
+}
+
+export function DiscoverFeed({ feed, picksPlaceholder }: DiscoverFeedProps) {
+  const navigation = useNavigation();
+  const { budgetUsd } = useMemberModel();
+  const memberTier = useMember()?.tier ?? 'beginner';
+  const [ownCollections, otherCollections] = partition(
+    feed.collections.filter(collection => collection.wines.length > 0),
+    collection => collection.tier === memberTier,
+  );
+  return (
     <>
-      {picks.length > 0 && (
+      {feed.picks.length > 0 ? (
         <Section
           title="Picks for you"
-          subtitle="Closest to your palate"
-          action={
-            <Button
-              label="See all"
-              accessibleLabel="See all picks"
-              variant="plain"
-              onPress={() => navigation.navigate('Picks')}
-            />
+          subtitle={
+            budgetUsd === null
+              ? 'Closest to your taste first'
+              : `For your taste, up to $${budgetUsd}`
           }
+          action={<SeeAllButton subject="picks" onPress={() => navigation.navigate('Picks')} />}
         >
-          <Carousel gap="md">
-            {picks.slice(0, VISIBLE_PICK_COUNT).map(wine => (
-              <WineTile key={wine.id} wine={wine} variant="pick" />
-            ))}
-          </Carousel>
+          <WineRail wines={feed.picks} variant="pick" />
         </Section>
+      ) : (
+        picksPlaceholder
       )}
-      {filledCollections.map(({ tier, wines }) => (
-        <Section key={tier} {...COLLECTION_TEXT[tier]}>
-          <Carousel gap="md">
-            {wines.map(wine => (
-              <WineTile key={wine.id} wine={wine} />
-            ))}
-          </Carousel>
+      {ownCollections.map(collection => (
+        <CollectionRail key={collection.tier} {...collection} />
+      ))}
+      {feed.loveRails.map(({ title, wines }) => (
+        <Section key={wines[0]?.id} title={title}>
+          <WineRail wines={wines} variant="wide" />
         </Section>
+      ))}
+      <StylesToTry stretch={feed.stretch} />
+      {otherCollections.map(collection => (
+        <CollectionRail key={collection.tier} {...collection} />
       ))}
     </>
   );
 }
 
-export function DiscoverFeedSkeleton() {
+export function RailSkeleton() {
   return (
     <SkeletonGroup>
       <SkeletonBlock width={180} height={24} />
       <Row gap="md">
-        <SkeletonBlock width={TILE_SIZES.pick.width} height={240} />
-        <SkeletonBlock width={TILE_SIZES.pick.width} height={240} />
-        <SkeletonBlock width={TILE_SIZES.pick.width} height={240} />
+        <SkeletonBlock width={TILE_WIDTHS.pick} height={280} />
+        <SkeletonBlock width={TILE_WIDTHS.pick} height={280} />
+        <SkeletonBlock width={TILE_WIDTHS.pick} height={280} />
       </Row>
     </SkeletonGroup>
   );

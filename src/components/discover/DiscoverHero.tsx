@@ -5,33 +5,37 @@ import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { HeroCard } from '../common/HeroCard';
 
-/** Offers the quiz until a palate exists, and a scan afterwards. */
+const QUIZ_CONTENT = {
+  title: 'Find your wine type',
+  subtitle: 'Eight quick questions. No wine words.',
+  buttonLabel: 'Take the quiz',
+  route: 'Quiz',
+  scene: 'quiz',
+} as const;
+
+const DINNER_CONTENT = {
+  title: 'What are you eating?',
+  subtitle: 'Name a dish, and we’ll pick the wine.',
+  buttonLabel: 'Pair my meal',
+  route: 'Dinner',
+  scene: 'dinner',
+} as const;
+
+/** Offers the quiz until a palate exists, and dinner advice afterwards. */
 export function DiscoverHero() {
   const navigation = useNavigation();
-  const palate = usePalate();
-  const content = palate
-    ? {
-        title: 'Will you like that bottle?',
-        subtitle: 'Point your camera at a label or a wine list.',
-        button: {
-          label: 'Scan a bottle',
-          onPress: () => navigation.navigate('Tabs', { screen: 'Scan' }),
-        },
-      }
-    : {
-        title: 'Find your wine type',
-        subtitle: 'Eight quick questions. No wine words.',
-        button: { label: 'Take the quiz', onPress: () => navigation.navigate('Quiz') },
-      };
+  const { title, subtitle, buttonLabel, route, scene } = usePalate()
+    ? DINNER_CONTENT
+    : QUIZ_CONTENT;
   return (
     <HeroCard
-      art={<Illustration scene={palate ? 'scans' : 'quiz'} />}
-      action={<Button {...content.button} />}
+      art={<Illustration scene={scene} />}
+      action={<Button label={buttonLabel} onPress={() => navigation.navigate(route)} />}
     >
       <AppText role="heading" variant="title">
-        {content.title}
+        {title}
       </AppText>
-      <AppText variant="small">{content.subtitle}</AppText>
+      <AppText variant="small">{subtitle}</AppText>
     </HeroCard>
   );
 }

@@ -1,9 +1,13 @@
+import { countBottles } from '@corklight/core/cellar/cellarItems';
+import { formatCount } from '@corklight/core/text';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
-import { useRequireMember } from '../../hooks/useRequireMember';
+import { useCellarItems, useJournalEntries } from '../../hooks/useCellar';
+import { spacing } from '../../theme/scales';
+import { surfaceStyles } from '../../theme/surfaceStyles';
 import { AppText } from '../common/AppText';
 import { Icon, type IconName } from '../common/Icon';
-import { Card, Row } from '../common/Layout';
+import { Column, Row } from '../common/Layout';
 import { Touchable } from '../common/Touchable';
 
 interface ShortcutTileProps {
@@ -15,39 +19,50 @@ interface ShortcutTileProps {
 
 function ShortcutTile({ icon, title, detail, onPress }: ShortcutTileProps) {
   return (
-    <Touchable label={title} accessibilityHint={detail} onPress={onPress} style={styles.tile}>
-      <Card gap="xs" style={styles.card}>
-        <Icon name={icon} size={28} color="accentText" />
-        <AppText variant="strong">{title}</AppText>
-        <AppText variant="small">{detail}</AppText>
-      </Card>
+    <Touchable
+      label={`${title}, ${detail}`}
+      onPress={onPress}
+      style={[surfaceStyles.card, styles.tile]}
+    >
+      <Row>
+        <Icon name={icon} size={22} color="body" />
+        <Column>
+          <AppText variant="label">{title}</AppText>
+          <AppText variant="caption">{detail}</AppText>
+        </Column>
+      </Row>
     </Touchable>
   );
 }
 
+/** A member's journal and cellar, with their counts once they are known. */
 export function ShortcutTiles() {
   const navigation = useNavigation();
-  const requireMember = useRequireMember();
+  const entries = useJournalEntries().data;
+  const cellarItems = useCellarItems().data;
   return (
-    <Row gap="md" style={styles.row}>
+    <Row gap="md" isWrapping>
       <ShortcutTile
-        icon="git-compare-outline"
-        title="Wine Match"
-        detail="Compare a bottle with one you love"
-        onPress={() => requireMember('use Wine Match', () => navigation.navigate('WineMatch'))}
+        icon="create-outline"
+        title="Rate a wine"
+        detail={entries ? formatCount(entries.length, 'tasting') : 'Your journal'}
+        onPress={() => navigation.navigate('WinePicker', { next: 'TastingForm' })}
       />
       <ShortcutTile
-        icon="storefront-outline"
-        title="Wineries"
-        detail="Browse wines by who makes them"
-        onPress={() => navigation.navigate('Wineries')}
+        icon="file-tray-stacked-outline"
+        title="At home"
+        detail={cellarItems ? formatCount(countBottles(cellarItems), 'bottle') : 'Your bottles'}
+        onPress={() => navigation.navigate('Tabs', { screen: 'Cellar' })}
       />
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { alignItems: 'stretch' },
-  tile: { flex: 1 },
-  card: { flexGrow: 1 },
+  tile: {
+    flexGrow: 1,
+    minWidth: '45%',
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
 });

@@ -1,7 +1,7 @@
 import { formatWinePrice } from '@corklight/core/advice/price';
 import type { WineSummary } from '@corklight/core/wine';
-import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useOpenWine } from '../../hooks/useOpenWine';
 import { useMatchScore } from '../../hooks/usePalate';
 import { useVerdict } from '../../hooks/useVerdict';
 import { fitColors } from '../../theme/colors';
@@ -17,39 +17,45 @@ import { getWineHeading } from '../wine/wineHeading';
 import { WinePicture } from '../wine/WinePicture';
 import { getWineAccessibleLabel } from '../wine/WineRow';
 
-export const TILE_SIZES = {
-  pick: { width: 164, pictureHeight: 152 },
-  plain: { width: 116, pictureHeight: 136 },
+/** A `pick` also gives the verdict's reason and the match. A `wide` tile has its picture at the side. */
+export type TileVariant = 'plain' | 'pick' | 'wide';
+
+export const TILE_WIDTHS = { plain: 116, pick: 164, wide: 264 };
+const PICTURE_SIZES = {
+  plain: { height: 140 },
+  pick: { height: 148 },
+  wide: { width: 76, height: 100 },
 };
+/** At large text sizes, the next tile still shows at the edge. */
+const MAX_WINDOW_SHARE = 0.8;
 
-interface WineTileProps {
+export function WineTile({
+  wine,
+  variant = 'plain',
+}: {
   wine: WineSummary;
-  /** A pick is a card that also gives the verdict's reason and the match. */
-  variant?: keyof typeof TILE_SIZES;
-}
-
-/** A wine in a rail. */
-export function WineTile({ wine, variant = 'plain' }: WineTileProps) {
-  const navigation = useNavigation();
-  const { fontScale } = useWindowDimensions();
+  variant?: TileVariant;
+}) {
+  const openWine = useOpenWine();
+  const window = useWindowDimensions();
   const matchScore = useMatchScore(wine);
   const verdict = useVerdict(wine);
-  const { width, pictureHeight } = TILE_SIZES[variant];
   const isPick = variant === 'pick';
+  const width = Math.min(
+    TILE_WIDTHS[variant] * Math.max(1, window.fontScale),
+    MAX_WINDOW_SHARE * window.width,
+  );
   return (
     <Touchable
       label={joinDetails(
         getWineAccessibleLabel(wine, matchScore, verdict),
         isPick && verdict?.reason,
       )}
-      onPress={() => navigation.navigate('Wine', { wineId: wine.id })}
-      style={[
-        isPick && [surfaceStyles.card, styles.inset],
-        { width: width * Math.max(1, fontScale) },
-      ]}
+      onPress={() => openWine(wine.id)}
+      style={[tileStyles[variant], { width }]}
     >
-      <WinePicture wine={wine} height={pictureHeight} />
-      <Column gap="xs" style={[isPick && styles.inset, styles.text]}>
+      <WinePicture wine={wine} {...PICTURE_SIZES[variant]} />
+      <Column gap="xs" style={textStyles[variant]}>
         <AppText variant="label" numberOfLines={3}>
           {getWineHeading(wine).title}
         </AppText>
@@ -60,11 +66,11 @@ export function WineTile({ wine, variant = 'plain' }: WineTileProps) {
           </AppText>
         )}
         {isPick && verdict && (
-          <AppText variant="caption" color="body">
+          <AppText variant="caption" color="body" style={styles.reason}>
             {verdict.reason}
           </AppText>
         )}
-        <Row isWrapping gap="xs" style={isPick && styles.scores}>
+        <Row isWrapping gap="xs">
           {isPick && matchScore !== null && <MatchBadge score={matchScore} />}
           {wine.ratingCount > 0 && (
             <RatingSummary average={wine.ratingAvg} count={wine.ratingCount} />
@@ -75,8 +81,23 @@ export function WineTile({ wine, variant = 'plain' }: WineTileProps) {
   );
 }
 
-const styles = StyleSheet.create({
-  inset: { padding: 6 },
-  text: { flexGrow: 1, paddingTop: spacing.sm },
-  scores: { marginTop: 'auto', paddingTop: spacing.xs },
+const CARD_PADDING = 6;
+
+const tileStyles = StyleSheet.create({
+  plain: { justifyContent: 'flex-start' },
+  pick: { ...surfaceStyles.card, padding: CARD_PADDING },
+  wide: {
+    ...surfaceStyles.card,
+    padding: CARD_PADDING,
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
 });
+
+const textStyles = StyleSheet.create({
+  plain: { paddingTop: spacing.sm },
+  pick: { flexGrow: 1, padding: CARD_PADDING, paddingTop: spacing.sm },
+  wide: { flex: 1, paddingHorizontal: spacing.md },
+});
+
+const styles = StyleSheet.create({ reason: { flexGrow: 1 } });

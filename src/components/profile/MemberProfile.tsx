@@ -12,6 +12,7 @@ import { PalateSection } from './PalateSection';
 import { RecentFavorites } from './RecentFavorites';
 import { RecentTastings } from './RecentTastings';
 import { StatTiles } from './StatTiles';
+import { StyleJourney } from './StyleJourney';
 import { TierMedal } from './TierMedal';
 
 export function MemberProfile({ member }: { member: User }) {
@@ -37,6 +38,7 @@ export function MemberProfile({ member }: { member: User }) {
         <StatTiles member={member} />
       </Column>
       <PalateSection />
+      <StyleJourney />
       <RecentTastings />
       <RecentFavorites />
       <MenuGroup>

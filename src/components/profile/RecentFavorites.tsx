@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useFavoriteIds } from '../../hooks/useFavorites';
-import { useWineSummaries } from '../../hooks/useWines';
-import { Button } from '../common/Button';
+import { useRecentFavorites } from '../../hooks/useMemberHistory';
+import { SeeAllButton } from '../advice/SeeAllButton';
 import { Column } from '../common/Layout';
 import { Section } from '../common/Section';
 import { WineLinkRow } from '../wine/WineLinkRow';
@@ -10,22 +9,14 @@ const VISIBLE_FAVORITE_COUNT = 3;
 
 export function RecentFavorites() {
   const navigation = useNavigation();
-  const wineIds = useFavoriteIds().data?.slice(0, VISIBLE_FAVORITE_COUNT) ?? [];
-  const wines = useWineSummaries(wineIds).data;
-  if (!wines?.length) {
+  const wines = useRecentFavorites().slice(0, VISIBLE_FAVORITE_COUNT);
+  if (wines.length === 0) {
     return null;
   }
   return (
     <Section
       title="Your favorites"
-      action={
-        <Button
-          label="See all"
-          accessibleLabel="See all favorites"
-          variant="plain"
-          onPress={() => navigation.navigate('Favorites')}
-        />
-      }
+      action={<SeeAllButton subject="favorites" onPress={() => navigation.navigate('Favorites')} />}
     >
       <Column>
         {wines.map(wine => (

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import range from 'lodash/range';
 import { StyleSheet } from 'react-native';
 import { useJournalEntries } from '../../hooks/useCellar';
+import { SeeAllButton } from '../advice/SeeAllButton';
 import { useColumnCount } from '../cellar/RecordGrid';
-import { Button } from '../common/Button';
 import { Column, Row } from '../common/Layout';
 import { Section } from '../common/Section';
 import { TastingTile } from '../journal/TastingTile';
@@ -19,14 +19,7 @@ export function RecentTastings() {
   return (
     <Section
       title="Recent tastings"
-      action={
-        <Button
-          label="See all"
-          accessibleLabel="See all tastings"
-          variant="plain"
-          onPress={() => navigation.navigate('Journal')}
-        />
-      }
+      action={<SeeAllButton subject="tastings" onPress={() => navigation.navigate('Journal')} />}
     >
       <Row gap="md" style={styles.row}>
         {range(columnCount).map(index => {

@@ -3,8 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { useJournalEntries } from '../../hooks/useCellar';
 import { useFavoriteIds } from '../../hooks/useFavorites';
-import { colors } from '../../theme/colors';
-import { radii, spacing } from '../../theme/scales';
+import { spacing } from '../../theme/scales';
+import { surfaceStyles } from '../../theme/surfaceStyles';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { Row } from '../common/Layout';
@@ -38,7 +38,7 @@ export function StatTiles({ member }: { member: User }) {
           key={label}
           label={count === undefined ? label : `${label}: ${count}`}
           onPress={() => navigation.navigate(route)}
-          style={styles.tile}
+          style={[surfaceStyles.card, styles.tile]}
         >
           <Icon name={icon} color={color} />
           <AppText variant="title">{count?.toLocaleString('en-US') ?? '–'}</AppText>
@@ -55,7 +55,5 @@ const styles = StyleSheet.create({
     minWidth: '30%',
     alignItems: 'center',
     padding: spacing.md,
-    borderRadius: radii.card,
-    backgroundColor: colors.card,
   },
 });

@@ -1,33 +1,48 @@
-import type { QuizOption } from '@corklight/core/quiz/questions';
 import { StyleSheet } from 'react-native';
-import { colors } from '../../theme/colors';
-import { radii, spacing } from '../../theme/scales';
+import { spacing } from '../../theme/scales';
+import { surfaceStyles } from '../../theme/surfaceStyles';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { Column } from '../common/Layout';
 import { Touchable } from '../common/Touchable';
 
+export interface Answer {
+  label: string;
+  detail: string;
+  emoji?: string;
+}
+
 interface AnswerCardProps {
-  option: QuizOption;
+  answer: Answer;
   isSelected: boolean;
   onPress(): void;
 }
 
-export function AnswerCard({ option, isSelected, onPress }: AnswerCardProps) {
+export function AnswerCard({
+  answer: { label, detail, emoji },
+  isSelected,
+  onPress,
+}: AnswerCardProps) {
   return (
     <Touchable
-      label={`${option.label}. ${option.detail}`}
+      label={`${label}. ${detail}`}
       role="radio"
       aria-checked={isSelected}
       onPress={onPress}
-      style={[styles.card, isSelected && styles.selected]}
+      style={[
+        surfaceStyles[isSelected ? 'selected' : 'card'],
+        styles.card,
+        !emoji && styles.compact,
+      ]}
     >
-      <AppText variant="display" allowFontScaling={false}>
-        {option.emoji}
-      </AppText>
+      {emoji ? (
+        <AppText variant="display" allowFontScaling={false}>
+          {emoji}
+        </AppText>
+      ) : null}
       <Column isFlexible>
-        <AppText variant="strong">{option.label}</AppText>
-        <AppText variant="small">{option.detail}</AppText>
+        <AppText variant="strong">{label}</AppText>
+        <AppText variant="small">{detail}</AppText>
       </Column>
       {isSelected && <Icon name="checkmark-circle" size={24} color="accentText" />}
     </Touchable>
@@ -35,15 +50,6 @@ export function AnswerCard({ option, isSelected, onPress }: AnswerCardProps) {
 }
 
 const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.lg,
-    padding: spacing.lg,
-    borderRadius: radii.card,
-    borderWidth: 2,
-    borderColor: colors.card,
-    backgroundColor: colors.card,
-  },
-  selected: { borderColor: colors.accentGraphic, backgroundColor: colors.selectedCard },
+  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg, padding: spacing.lg },
+  compact: { paddingVertical: spacing.md },
 });

@@ -1,7 +1,8 @@
+import { formatWinePrice } from '@corklight/core/advice/price';
 import { appendVintage } from '@corklight/core/vintage';
 import { isPrivateWineId, type Wine } from '@corklight/core/wine';
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { joinDetails } from '../../utils/joinDetails';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
@@ -12,6 +13,9 @@ import { RatingSummary } from '../wine/RatingSummary';
 import { WineTypeBadge } from '../wine/WineBadges';
 import { getWineHeading } from '../wine/wineHeading';
 import { WinePicture } from '../wine/WinePicture';
+
+/** In points, at the default text size. A narrower window puts the picture above the text. */
+const MIN_SIDE_BY_SIDE_WIDTH = 340;
 
 function WineryLink({ wine }: { wine: Wine }) {
   const navigation = useNavigation();
@@ -28,7 +32,7 @@ function WineryLink({ wine }: { wine: Wine }) {
       };
   return (
     <Touchable label={link.label} onPress={link.onPress} style={styles.link}>
-      <AppText variant="strong" color="accentText">
+      <AppText variant="label" color="accentText">
         {link.text}
       </AppText>
       <Icon name="chevron-forward" size={16} color="accentText" />
@@ -37,17 +41,22 @@ function WineryLink({ wine }: { wine: Wine }) {
 }
 
 export function WineHeadline({ wine }: { wine: Wine }) {
+  const { width, fontScale } = useWindowDimensions();
+  const isSideBySide = width / fontScale >= MIN_SIDE_BY_SIDE_WIDTH;
+  const Frame = isSideBySide ? Row : Column;
+  const origin = joinDetails(wine.region, wine.country);
   return (
-    <Column>
-      <WinePicture wine={wine} height={220} />
-      <WineryLink wine={wine} />
-      <Column gap="sm">
-        <AppText role="heading" variant="title">
+    <Frame gap="lg" style={styles.frame}>
+      <WinePicture wine={wine} width={120} height={160} />
+      <Column isFlexible={isSideBySide} style={styles.text}>
+        <AppText role="heading" variant="heading">
           {appendVintage(getWineHeading(wine).title, wine)}
         </AppText>
+        {origin !== '' && <AppText variant="small">{origin}</AppText>}
+        <WineryLink wine={wine} />
         <Row isWrapping>
           <WineTypeBadge type={wine.type} />
-          <AppText variant="small">{joinDetails(wine.region, wine.country)}</AppText>
+          <Badge label={formatWinePrice(wine)} />
           {isPrivateWineId(wine.id) ? (
             <Badge label="Only you see this wine" />
           ) : (
@@ -55,16 +64,12 @@ export function WineHeadline({ wine }: { wine: Wine }) {
           )}
         </Row>
       </Column>
-    </Column>
+    </Frame>
   );
 }
 
 const styles = StyleSheet.create({
-  link: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    alignSelf: 'flex-start',
-    maxWidth: '100%',
-    paddingTop: 14,
-  },
+  frame: { alignItems: 'flex-start' },
+  text: { maxWidth: '100%' },
+  link: { flexDirection: 'row', alignItems: 'center', alignSelf: 'flex-start', maxWidth: '100%' },
 });

@@ -1,11 +1,11 @@
 import { findGlossaryEntries } from '@corklight/core/knowledge/glossary';
+import { getWineStyle } from '@corklight/core/knowledge/resolveStyle';
 import type { Wine } from '@corklight/core/wine';
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useRequireMember } from '../../hooks/useRequireMember';
 import type { ScreenProps } from '../../navigation/routes';
 import { useMember } from '../../stores/account';
 import { showMessage } from '../../stores/dialog';
-import { joinDetails } from '../../utils/joinDetails';
 import { AppText } from '../common/AppText';
 import { Carousel } from '../common/Carousel';
 import { Icon } from '../common/Icon';
@@ -13,8 +13,13 @@ import { Column, Row } from '../common/Layout';
 import { MenuGroup, MenuRow } from '../common/MenuRow';
 import { Pill } from '../common/Pill';
 import { Section } from '../common/Section';
+import { StyleRow } from '../styles/StyleRow';
+import { StyleWarning } from '../styles/StyleWarning';
 import { TasteBars } from '../taste/TasteBars';
+import { PriceCard } from './PriceCard';
+import { SimilarWines } from './SimilarWines';
 import { SOURCE_CREDITS } from './sourceCredits';
+import { WineFacts } from './WineFacts';
 
 export const ESTIMATE_LABEL = 'Typical for this style';
 
@@ -61,33 +66,31 @@ function WineLinks() {
 
 export function WineOverview({ wine }: { wine: Wine }) {
   const tier = useMember()?.tier ?? 'beginner';
-  const pairings = wine.pairings
-    .filter(pairing => pairing.tier === tier)
-    .map(pairing => pairing.text);
-  const facts = joinDetails(wine.grapes.join(', '), wine.abv !== null && `${wine.abv}% alcohol`);
+  const style = getWineStyle(wine);
+  const pairing = style.pairings[tier];
   return (
     <Column gap="xl">
       <Section title="Tasting notes" subtitle={wine.areNotesEstimated ? ESTIMATE_LABEL : undefined}>
         <AppText>{wine.tastingNotes}</AppText>
       </Section>
+      <StyleWarning wineStyle={style} />
       <Section title="Taste" subtitle={wine.isTasteEstimated ? ESTIMATE_LABEL : undefined}>
         <TasteBars taste={wine} />
       </Section>
       <Section title="Food pairings">
-        {pairings.map(text => (
-          <Row key={text} gap="md">
-            <Icon name="restaurant-outline" color="accentText" />
-            <AppText>{text}</AppText>
-          </Row>
-        ))}
+        <Row gap="md">
+          <Icon name="restaurant-outline" color="secondary" />
+          <AppText>{pairing}</AppText>
+        </Row>
       </Section>
-      {facts !== '' && (
-        <Section title="In the bottle">
-          <AppText>{facts}</AppText>
-        </Section>
-      )}
-      <GlossaryPills text={[wine.name, wine.tastingNotes, ...pairings].join('. ')} />
+      <PriceCard wine={wine} />
+      <Section title="Its style">
+        <StyleRow wineStyle={style} />
+      </Section>
+      <WineFacts wine={wine} />
+      <GlossaryPills text={[wine.name, wine.tastingNotes, pairing].join('. ')} />
       <WineLinks />
+      <SimilarWines wine={wine} />
       <Column gap="xs">
         {wine.sources.map(source => (
           <AppText key={source} variant="caption">

@@ -2,6 +2,7 @@ import type { PublicReview } from '@corklight/core/reviews';
 import type { Tier } from '@corklight/core/tiers';
 import { isPrivateWineId, type Wine } from '@corklight/core/wine';
 import { useState } from 'react';
+import { useOwnRecord } from '../../hooks/useMemberHistory';
 import { useRequireMember } from '../../hooks/useRequireMember';
 import { useWineReviews } from '../../hooks/useReviews';
 import { VerdictBanner } from '../advice/VerdictBanner';
@@ -13,38 +14,47 @@ import { NoReviews } from '../reviews/NoReviews';
 import { ReviewItem } from '../reviews/ReviewItem';
 import { ReviewMenu } from '../reviews/ReviewMenu';
 import { TierFilter } from '../reviews/TierFilter';
+import { OwnRecordTab } from './OwnRecordTab';
 import { WineHeadline } from './WineHeadline';
 import { WineOverview } from './WineOverview';
 
 const TABS = [
+  { value: 'record', label: 'Yours' },
   { value: 'overview', label: 'Overview' },
   { value: 'reviews', label: 'Reviews' },
 ] as const;
+type Tab = (typeof TABS)[number]['value'];
 
-/** Both tabs share one list, so that switching between them keeps the scroll position. */
+/** The tabs share one list, so that switching between them keeps the scroll position. */
 export function WineTabs({ wine }: { wine: Wine }) {
   const requireMember = useRequireMember();
-  const [tab, setTab] = useState<(typeof TABS)[number]['value']>('overview');
+  const record = useOwnRecord(wine.id);
+  const [chosenTab, setChosenTab] = useState<Tab | null>(null);
   const [tier, setTier] = useState<Tier | null>(null);
   const [menuReview, setMenuReview] = useState<PublicReview | null>(null);
-  const isOverview = tab === 'overview';
-  const reviewQuery = useWineReviews(wine.id, tier, { enabled: !isOverview });
+  const isAvailable = {
+    record: record !== null,
+    overview: true,
+    reviews: !isPrivateWineId(wine.id),
+  };
+  const tabs = TABS.filter(({ value }) => isAvailable[value]);
+  const tab = chosenTab && isAvailable[chosenTab] ? chosenTab : tabs[0].value;
+  const isReviewTab = tab === 'reviews';
+  const reviewQuery = useWineReviews(wine.id, tier, { enabled: isReviewTab });
   return (
     <>
       <QueryList
-        query={isOverview ? { ...reviewQuery, data: [], hasNextPage: false } : reviewQuery}
+        query={isReviewTab ? reviewQuery : { ...reviewQuery, data: [], hasNextPage: false }}
         header={
           <Column gap="lg">
             <WineHeadline wine={wine} />
             <VerdictBanner wine={wine} />
-            {!isPrivateWineId(wine.id) && (
-              <SegmentedControl options={TABS} value={tab} onChange={setTab} />
+            {tabs.length > 1 && (
+              <SegmentedControl options={tabs} value={tab} onChange={setChosenTab} />
             )}
-            {isOverview ? (
-              <WineOverview wine={wine} />
-            ) : (
-              <TierFilter ratings={wine} tier={tier} onChange={setTier} />
-            )}
+            {tab === 'record' && record && <OwnRecordTab record={record} />}
+            {tab === 'overview' && <WineOverview wine={wine} />}
+            {isReviewTab && <TierFilter ratings={wine} tier={tier} onChange={setTier} />}
           </Column>
         }
         renderItem={review => (
@@ -55,7 +65,7 @@ export function WineTabs({ wine }: { wine: Wine }) {
             {review.hidden && <HiddenNotice />}
           </ReviewItem>
         )}
-        emptyState={isOverview ? null : <NoReviews wineId={wine.id} tier={tier} />}
+        emptyState={isReviewTab ? <NoReviews wineId={wine.id} tier={tier} /> : null}
       />
       {menuReview && <ReviewMenu review={menuReview} onClose={() => setMenuReview(null)} />}
     </>

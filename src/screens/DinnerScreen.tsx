@@ -1,0 +1,70 @@
+import { MAX_DINNER_LENGTH } from '@corklight/core/advice/contracts';
+import { findFoods } from '@corklight/core/knowledge/foods';
+import { useMemo, useState } from 'react';
+import { Keyboard } from 'react-native';
+import { EmptyState } from '../components/common/EmptyState';
+import { Row } from '../components/common/Layout';
+import { Pill } from '../components/common/Pill';
+import { Screen } from '../components/common/Screen';
+import { SearchField } from '../components/common/SearchField';
+import { Section } from '../components/common/Section';
+import { DinnerAdvice } from '../components/discover/DinnerAdvice';
+import { useDebouncedValue } from '../hooks/useDebouncedValue';
+
+const COMMON_DISHES = [
+  'Pasta',
+  'Pizza',
+  'Steak',
+  'Roast chicken',
+  'Salmon',
+  'Sushi',
+  'Burgers',
+  'Tacos',
+  'Curry',
+  'Salad',
+  'Cheese',
+  'Chocolate',
+];
+
+export function DinnerScreen() {
+  const [text, setText] = useState('');
+  const meal = useDebouncedValue(text.trim().slice(0, MAX_DINNER_LENGTH));
+  const foods = useMemo(() => findFoods(meal), [meal]);
+
+  function selectDish(dish: string): void {
+    Keyboard.dismiss();
+    setText(dish);
+  }
+
+  return (
+    <Screen title="Pair a meal">
+      <SearchField label="What are you eating?" value={text} onChangeText={setText} />
+      {foods.length > 0 ? (
+        <DinnerAdvice name={meal} foods={foods} />
+      ) : (
+        <>
+          <Section title="Common dishes">
+            <Row isWrapping>
+              {COMMON_DISHES.map(dish => (
+                <Pill key={dish} label={dish} onPress={() => selectDish(dish)} />
+              ))}
+            </Row>
+          </Section>
+          {meal === '' ? (
+            <EmptyState
+              scene="dinner"
+              title="Start with the food"
+              hint="Type a dish or tap one. Mention the sauce: it often decides the wine."
+            />
+          ) : (
+            <EmptyState
+              scene="search"
+              title="We don’t know that dish"
+              hint="Try its main ingredient or its sauce, such as lamb or tomato."
+            />
+          )}
+        </>
+      )}
+    </Screen>
+  );
+}

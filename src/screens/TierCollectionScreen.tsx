@@ -1,0 +1,38 @@
+import { tierSchema } from '@corklight/core/tiers';
+import { AppText } from '../components/common/AppText';
+import { EmptyState } from '../components/common/EmptyState';
+import { QueryList } from '../components/common/QueryList';
+import { Screen } from '../components/common/Screen';
+import { COLLECTION_TEXTS } from '../components/discover/collectionTexts';
+import { WineLinkRow } from '../components/wine/WineLinkRow';
+import { useDiscoverFeed } from '../hooks/useAdvice';
+import type { ScreenProps } from '../navigation/routes';
+
+export function TierCollectionScreen({ route }: ScreenProps<'TierCollection'>) {
+  const tier = tierSchema.catch('beginner').parse(route.params.tier);
+  const { title, subtitle } = COLLECTION_TEXTS[tier];
+  const { data: feed, error, refetch } = useDiscoverFeed();
+  const wines = feed?.collections.flatMap(collection =>
+    collection.tier === tier ? collection.wines : [],
+  );
+  return (
+    <Screen title={title} isScrollable={false}>
+      <QueryList
+        query={{ data: wines, error, refetch }}
+        header={
+          <AppText variant="small">
+            {subtitle}. The wines that members at this level rate best come first.
+          </AppText>
+        }
+        renderItem={wine => <WineLinkRow wine={wine} />}
+        emptyState={
+          <EmptyState
+            scene="reviews"
+            title="Nothing here yet"
+            hint="This collection fills up as members review wines."
+          />
+        }
+      />
+    </Screen>
+  );
+}
