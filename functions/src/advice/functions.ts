@@ -12,7 +12,8 @@ import { recommendWines } from '@corklight/core/advice/recommendWines';
 import { findSimilarWines } from '@corklight/core/advice/similarWines';
 import { resolveTasteRequest, resolveWineReference } from '@corklight/core/advice/tasteRequest';
 import { findFoods } from '@corklight/core/knowledge/foods';
-import { getCatalogIndex, getTierCollections } from '../catalog/getCatalogIndex';
+import { getTierCollections } from '../catalog/getCatalogIndex';
+import { getIndexWithinQuota } from '../catalog/quotas';
 import { readRatedWineIds } from '../catalog/ratedWines';
 import { createCallable } from '../platform/callable';
 import { RUNTIMES } from '../platform/runtime';
@@ -25,11 +26,11 @@ export function createAdviceFunctions() {
     getDiscoverFeed: createCallable(
       getDiscoverFeedContract,
       publicOptions,
-      async (request, { user }) => {
+      async (request, caller) => {
         const [catalog, ratedWineIds] = await Promise.all([
-          getCatalogIndex(),
+          getIndexWithinQuota(caller),
           // The request lacks old opinions, and those of a journal that is still downloading.
-          user ? readRatedWineIds(user.id) : new Set(),
+          caller.user ? readRatedWineIds(caller.user.id) : new Set(),
         ]);
         const model = createMemberModel(resolveTasteRequest(request, catalog.getWine));
         const wines = listBuyableWines(catalog.entries).filter(({ id }) => !ratedWineIds.has(id));
@@ -37,34 +38,42 @@ export function createAdviceFunctions() {
       },
     ),
 
-    getDinnerWines: createCallable(getDinnerWinesContract, publicOptions, async request => {
-      const catalog = await getCatalogIndex();
-      const model = createMemberModel(resolveTasteRequest(request, catalog.getWine));
-      const foods = findFoods(request.meal);
-      return { wines: selectDinnerWines(model, foods, listBuyableWines(catalog.entries)) };
-    }),
+    getDinnerWines: createCallable(
+      getDinnerWinesContract,
+      publicOptions,
+      async (request, caller) => {
+        const catalog = await getIndexWithinQuota(caller);
+        const model = createMemberModel(resolveTasteRequest(request, catalog.getWine));
+        const foods = findFoods(request.meal);
+        return { wines: selectDinnerWines(model, foods, listBuyableWines(catalog.entries)) };
+      },
+    ),
 
-    getSimilarWines: createCallable(getSimilarWinesContract, publicOptions, async reference => {
-      const catalog = await getCatalogIndex();
-      const wine = resolveWineReference(reference, catalog.getWine);
-      return wine
-        ? findSimilarWines(wine, listBuyableWines(catalog.entries))
-        : { similar: [], cheaper: [] };
-    }),
+    getSimilarWines: createCallable(
+      getSimilarWinesContract,
+      publicOptions,
+      async (reference, caller) => {
+        const catalog = await getIndexWithinQuota(caller);
+        const wine = resolveWineReference(reference, catalog.getWine);
+        return wine
+          ? findSimilarWines(wine, listBuyableWines(catalog.entries))
+          : { similar: [], cheaper: [] };
+      },
+    ),
 
     listOwnReviews: createCallable(
       listOwnReviewsContract,
       memberOptions,
-      async (_request, { user }) => ({
-        reviews: await readOwnReviews(user.id, await getCatalogIndex()),
+      async (_request, caller) => ({
+        reviews: await readOwnReviews(caller.user.id, await getIndexWithinQuota(caller)),
       }),
     ),
 
     listRecentFavorites: createCallable(
       listRecentFavoritesContract,
       memberOptions,
-      async (_request, { user }) => ({
-        wines: await readRecentFavorites(user.id, await getCatalogIndex()),
+      async (_request, caller) => ({
+        wines: await readRecentFavorites(caller.user.id, await getIndexWithinQuota(caller)),
       }),
     ),
   };
