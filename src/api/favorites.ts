@@ -18,6 +18,17 @@ export async function fetchFavoriteIds(userId: string): Promise<string[]> {
   return favorites.map(favorite => favorite.wineId);
 }
 
+/** A query, because the rules allow no `get` of a favorite. */
+export async function fetchIsFavorite(userId: string, wineId: string): Promise<boolean> {
+  const favorites = await queryDocuments(
+    COLLECTIONS.favorites,
+    favoriteSchema,
+    where('userId', '==', userId),
+    where('wineId', '==', wineId),
+  );
+  return favorites.length > 0;
+}
+
 export function getFavoriteId(userId: string, wineId: string): string {
   return `${userId}_${wineId}`;
 }

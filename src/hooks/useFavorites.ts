@@ -1,8 +1,8 @@
 import { queryOptions, skipToken, useMutation, useQuery } from '@tanstack/react-query';
-import { fetchFavoriteIds, saveFavorite } from '../api/favorites';
+import { fetchFavoriteIds, fetchIsFavorite, saveFavorite } from '../api/favorites';
 import { getDevice } from '../device/deviceRegistry';
 import { useMember } from '../stores/account';
-import { queryClient } from '../stores/queryCache';
+import { invalidateQueries, queryClient } from '../stores/queryCache';
 import { createQueryKey } from '../stores/queryKeys';
 import { showErrorToast } from '../stores/toast';
 import { useRequireMember } from './useRequireMember';
@@ -25,7 +25,19 @@ export function useFavoriteIds() {
   return useQuery(getFavoriteQueryOptions(useMember()?.id));
 }
 
+/** Reads one favorite. Until it arrives, and offline, the cached list answers. */
+function useIsFavorite(wineId: string): boolean {
+  const userId = useMember()?.id;
+  const { data } = useQuery({
+    queryKey: createQueryKey('isFavorite', userId, wineId),
+    queryFn: userId ? () => fetchIsFavorite(userId, wineId) : skipToken,
+  });
+  const cachedIds = queryClient.getQueryData(getFavoriteQueryOptions(userId).queryKey);
+  return data ?? cachedIds?.includes(wineId) ?? false;
+}
+
 function updateCachedFavorites({ userId, wineId, isFavorite }: FavoriteChange): void {
+  queryClient.setQueryData(createQueryKey('isFavorite', userId, wineId), isFavorite);
   queryClient.setQueryData(getFavoriteQueryOptions(userId).queryKey, wineIds => {
     const otherIds = wineIds?.filter(id => id !== wineId);
     return otherIds && isFavorite ? [wineId, ...otherIds] : otherIds;
@@ -34,7 +46,7 @@ function updateCachedFavorites({ userId, wineId, isFavorite }: FavoriteChange): 
 
 export function useFavoriteToggle(wineId: string) {
   const requireMember = useRequireMember();
-  const isFavorite = useFavoriteIds().data?.includes(wineId) ?? false;
+  const isFavorite = useIsFavorite(wineId);
   const { mutate } = useMutation({
     // One scope sends quick successive toggles in order.
     scope: { id: 'favorites' },
@@ -42,14 +54,17 @@ export function useFavoriteToggle(wineId: string) {
       saveFavorite(change.userId, change.wineId, change.isFavorite),
     onMutate: async change => {
       await queryClient.cancelQueries(getFavoriteQueryOptions(change.userId));
+      await queryClient.cancelQueries({
+        queryKey: createQueryKey('isFavorite', change.userId, change.wineId),
+      });
       updateCachedFavorites(change);
     },
     onError: (error, change) => {
       updateCachedFavorites({ ...change, isFavorite: !change.isFavorite });
       showErrorToast(error);
     },
-    onSettled: (_result, _error, change) => {
-      void queryClient.invalidateQueries(getFavoriteQueryOptions(change.userId));
+    onSettled: () => {
+      void invalidateQueries('isFavorite', 'favorites', 'recentFavorites');
     },
   });
 

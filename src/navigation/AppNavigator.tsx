@@ -9,6 +9,7 @@ import { useEffect, useState, type ComponentType } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useAccountStore } from '../stores/account';
 import { colors } from '../theme/colors';
+import { ADVICE_ROUTES } from './adviceRoutes';
 import { BOTTLE_SCAN_ROUTES } from './bottleScanRoutes';
 import { CATALOG_ROUTES } from './catalogRoutes';
 import { CELLAR_ROUTES } from './cellarRoutes';
@@ -20,6 +21,7 @@ import { TAB_PATHS, TabNavigator } from './TabNavigator';
 import { TRANSFER_ROUTES } from './transferRoutes';
 
 const ROUTES = Object.entries({
+  ...ADVICE_ROUTES,
   ...BOTTLE_SCAN_ROUTES,
   ...CATALOG_ROUTES,
   ...CELLAR_ROUTES,

@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
+import type { AdviceRouteParams } from './params/adviceParams';
 import type { BottleScanRouteParams } from './params/bottleScanParams';
 import type { CatalogRouteParams } from './params/catalogParams';
 import type { CellarRouteParams, CellarTabParams } from './params/cellarParams';
@@ -19,7 +20,8 @@ export type TabParams = {
 
 export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
-} & BottleScanRouteParams &
+} & AdviceRouteParams &
+  BottleScanRouteParams &
   CatalogRouteParams &
   CellarRouteParams &
   CommunityRouteParams &

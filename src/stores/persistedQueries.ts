@@ -51,6 +51,7 @@ export const PERSISTED_QUERY_SCHEMAS: Partial<Record<QueryName, z.ZodType>> = {
   similarWines: getSimilarWinesContract.response,
   ownReviews: listOwnReviewsContract.response,
   recentFavorites: listRecentFavoritesContract.response,
+  isFavorite: z.boolean(),
   favorites: z.array(z.string()),
 
   listScan: listScanSchema.nullable(),

@@ -11,6 +11,7 @@ interface QueryParameters {
   account: [userId: string];
   deletionResume: [userId: string, status: string];
   favorites: [userId: OptionalUserId];
+  isFavorite: [userId: OptionalUserId, wineId: string];
 
   wine: [wineId: string];
   wineSummary: [wineId: string];

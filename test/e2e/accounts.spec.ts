@@ -28,7 +28,7 @@ test('acceptance 2: a guest’s quiz result carries over on sign-up', async ({ p
   await page.goto('/');
   await getButton(page, 'Take the quiz').click();
   await expectAccessible(page);
-  await answerQuiz(page);
+  await answerQuiz(page, 'Up to $15');
   await expectAccessible(page);
   const guestResult = await palateCard.textContent();
   expect(guestResult).toMatch(/Bold red.*Sweetness\d\.\d/);
@@ -43,6 +43,7 @@ test('acceptance 2: a guest’s quiz result carries over on sign-up', async ({ p
 
   await expect(page.getByText('New member')).toBeVisible();
   await expect(palateCard).toHaveText(guestResult);
+  await expect(getButton(page, 'Budget, Up to $15 a bottle')).toBeVisible();
 });
 
 test('Back in the quiz shows the previous question with its answer', async ({ page }) => {

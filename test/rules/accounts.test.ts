@@ -100,6 +100,11 @@ describe.each([
       { quizTakenAt: new Date(0) },
     ],
   ],
+  [
+    'preferences/owner',
+    { userId: 'owner', budgetUsd: 15, updatedAt: serverTimestamp() },
+    [{ budgetUsd: 0 }, { budgetUsd: '15' }, { updatedAt: new Date(0) }],
+  ],
   ['favorites/owner_wine', favorite, [{ wineId: 'private-own' }, { createdAt: new Date(0) }]],
   [
     'matches/match',

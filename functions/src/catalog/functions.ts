@@ -6,16 +6,10 @@ import {
 } from '@corklight/core/catalog';
 import { COLLECTIONS } from '@corklight/core/collections';
 import { wineSchema } from '@corklight/core/wine';
-import { createCallable, type CallContext } from '../platform/callable';
+import { createCallable } from '../platform/callable';
 import { firestore } from '../platform/database';
 import { RUNTIMES } from '../platform/runtime';
-import { getCatalogIndex } from './getCatalogIndex';
-import { consumeCatalogRequest, consumeWineReads } from './quotas';
-
-async function getIndexWithinQuota(caller: CallContext<'public'>) {
-  await consumeCatalogRequest(caller);
-  return getCatalogIndex();
-}
+import { consumeWineReads, getIndexWithinQuota } from './quotas';
 
 export function createCatalogFunctions() {
   const options = { access: 'public', runtime: RUNTIMES.catalog } as const;

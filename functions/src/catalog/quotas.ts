@@ -1,6 +1,7 @@
 import { DAY_MS, HOUR_MS } from '@corklight/core/primitives';
 import { createBatchedQuota } from '../platform/batchedQuota';
 import type { CallContext } from '../platform/callable';
+import { getCatalogIndex } from './getCatalogIndex';
 
 type Caller = Pick<CallContext<'public'>, 'user' | 'clientAddress'>;
 
@@ -29,6 +30,11 @@ const consumeGuestWines = createBatchedQuota(
 /** Counts one search or other call that reads the catalog index. */
 export function consumeCatalogRequest({ user, clientAddress }: Caller): Promise<void> {
   return consumeRequests(user ? { userId: user.id } : { key: clientAddress });
+}
+
+export async function getIndexWithinQuota(caller: Caller) {
+  await consumeCatalogRequest(caller);
+  return getCatalogIndex();
 }
 
 export function consumeWineReads(

@@ -35,11 +35,11 @@ test('the ratings and curated wines of another tier do not count', () => {
   expect(listIds([buildRatedWine('rated', 5, 5, 'expert')], 'beginner')).toEqual([]);
 });
 
-test('a collection of curated wines has 12 wines and every type', () => {
+test('a collection of curated wines has 20 wines and every type', () => {
   const wines = WINE_TYPES.flatMap(type =>
     times(15, index => buildWine({ wineryName: `${type} ${index}`, type, curatedTier: 'expert' })),
   );
   const collection = buildTierCollection(wines, 'expert');
-  expect(collection).toHaveLength(12);
+  expect(collection).toHaveLength(20);
   expect(new Set(collection.map(wine => wine.type))).toEqual(new Set(WINE_TYPES));
 });

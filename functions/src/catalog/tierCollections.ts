@@ -6,7 +6,7 @@ import sortBy from 'lodash/sortBy';
 import type { CatalogEntry } from './catalogEntry';
 import { selectTop } from './paging';
 
-const COLLECTION_SIZE = 12;
+const COLLECTION_SIZE = 20;
 const MIN_ENJOYED_AVERAGE = 3.5;
 
 /** The relative share of each type in a collection that is filled from curated wines. */

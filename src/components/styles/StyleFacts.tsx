@@ -6,7 +6,7 @@ import { AppText } from '../common/AppText';
 import { Icon, type IconName } from '../common/Icon';
 import { Card, Column, Row } from '../common/Layout';
 
-function Fact({ icon, label, text }: { icon: IconName; label: string; text: string }) {
+export function Fact({ icon, label, text }: { icon: IconName; label: string; text: string }) {
   return (
     <Row gap="md" style={styles.fact}>
       <Icon name={icon} color="secondary" />

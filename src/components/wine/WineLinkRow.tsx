@@ -1,12 +1,12 @@
 import type { WineSummary } from '@corklight/core/wine';
-import { useNavigation } from '@react-navigation/native';
+import { useOpenWine } from '../../hooks/useOpenWine';
 import { useMatchScore } from '../../hooks/usePalate';
 import { useVerdict } from '../../hooks/useVerdict';
 import { WineRow } from './WineRow';
 
 /** A WineRow that shows the member's match and opens Wine detail. */
 export function WineLinkRow({ wine, onOpen }: { wine: WineSummary; onOpen?: () => void }) {
-  const navigation = useNavigation();
+  const openWine = useOpenWine();
   const matchScore = useMatchScore(wine);
   const verdict = useVerdict(wine);
   return (
@@ -16,7 +16,7 @@ export function WineLinkRow({ wine, onOpen }: { wine: WineSummary; onOpen?: () =
       verdict={verdict}
       onPress={() => {
         onOpen?.();
-        navigation.navigate('Wine', { wineId: wine.id });
+        openWine(wine.id);
       }}
     />
   );

@@ -5,7 +5,6 @@ import { fetchCatalogWines } from '../../api/catalog';
 import { fetchChanges, sendOperation } from '../../api/cellar';
 import { getDevice } from '../../device/deviceRegistry';
 import { getMember } from '../account';
-import { invalidateQueries } from '../queryCache';
 import { showToast } from '../toast';
 import { claimTokens } from '../tokens';
 import { createCacheStorage } from './cacheStorage';
@@ -18,7 +17,7 @@ const REFUSAL_TOAST_INTERVAL_MS = 4000;
 const MANUAL_REFRESH_WINE_AGE_MS = 10_000;
 
 let scheduler: SyncScheduler | null = null;
-let lastTokenClaim = Promise.resolve();
+let lastTokenClaim: Promise<unknown> = Promise.resolve();
 
 /** Reads the server's changes in the background. Does nothing for a guest. */
 export function requestCellarPull(): void {
@@ -28,11 +27,9 @@ export function requestCellarPull(): void {
 function handleSentEntry({ operation: { userId, change } }: OutboxEntry): void {
   if (change.table === 'tastings') {
     // Claims run in order, so that an older balance cannot overwrite a newer one.
-    lastTokenClaim = lastTokenClaim
-      .then(() => claimTokens(userId, { kind: 'tasting', refId: change.recordId }))
-      .then(() => {
-        void invalidateQueries('discoverFeed');
-      });
+    lastTokenClaim = lastTokenClaim.then(() =>
+      claimTokens(userId, { kind: 'tasting', refId: change.recordId }),
+    );
   }
 }
 

@@ -17,11 +17,13 @@ export async function openTab(page: Page, name: string): Promise<void> {
   await page.getByRole('tab', { name }).click();
 }
 
-export async function answerQuiz(page: Page, optionIndexes = BOLD_RED_ANSWERS): Promise<void> {
-  for (const optionIndex of optionIndexes) {
+export async function answerQuiz(page: Page, budgetLabel = 'No set budget'): Promise<void> {
+  for (const optionIndex of BOLD_RED_ANSWERS) {
     await page.getByRole('radio').nth(optionIndex).click();
-    await getButton(page, /^(Next|See my result)$/).click();
+    await getButton(page, 'Next').click();
   }
+  await page.getByRole('radio', { name: `${budgetLabel}.` }).click();
+  await getButton(page, 'See my result').click();
   await expect(getHeading(page, 'Your palate')).toBeVisible();
 }
 
