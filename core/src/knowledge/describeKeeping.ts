@@ -9,5 +9,5 @@ export function describeKeeping({ type, keepingYears }: WineStyle): string {
   const duration = bestBy === 1 ? 'a year' : `${bestBy} years`;
   const isUsuallyNonVintage = type === 'sparkling' || type === 'fortified';
   const start = isUsuallyNonVintage ? 'buying it' : 'the year on the label';
-  return `Ready when you buy it, and best within ${duration} of ${start}.`;
+  return `Ready to drink now, and best within ${duration} of ${start}.`;
 }

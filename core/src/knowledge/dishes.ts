@@ -50,8 +50,12 @@ function continuesDish(left: string, separator: string, right: string): boolean 
   if (!CONJUNCTION_PATTERN.test(separator)) {
     return GARNISH_PATTERN.test(left) && hasOnlyFoodsOf(right, ACCOMPANIMENTS);
   }
+  const isSeasoning = tokenizeText(left).length === 1 && findFoods(left).length === 0;
   return (
-    hasOnlyFoodsOf(right, ACCOMPANIMENTS) || isOnePhrase(left, right) || isFirstFilling(left, right)
+    isSeasoning ||
+    hasOnlyFoodsOf(right, ACCOMPANIMENTS) ||
+    isOnePhrase(left, right) ||
+    isFirstFilling(left, right)
   );
 }
 

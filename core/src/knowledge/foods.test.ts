@@ -1,9 +1,11 @@
+import { findWineTerms } from './findWineTerms';
 import { calculateFoodFit, findFoods } from './foods';
 import { estimateWine } from './estimateWine';
+import { suggestStyles } from './stylesForFoods';
 
 function calculateFit(meal, name) {
-  const { type, taste } = estimateWine({ name });
-  return calculateFoodFit(findFoods(meal), { type, ...taste });
+  const { type, styleId, taste } = estimateWine({ name });
+  return calculateFoodFit(findFoods(meal), { type, styleId, ...taste });
 }
 
 test.each([
@@ -12,6 +14,8 @@ test.each([
   ['tuna steak', ['tuna steak']],
   ['chicken curry', ['curry', 'chicken']],
   ['pizza, no mushrooms', ['pizza']],
+  ['an Italian red for Greek food', ['greek']],
+  ['a blue cheese burger', ['burger']],
   ['something nice for Friday', []],
 ])('the foods of "%s" are %j', (meal, expected) => {
   expect(findFoods(meal).map(food => food.name)).toEqual(expected);
@@ -36,4 +40,32 @@ test('the worst fit is 0, not negative', () => {
 
 test('the fit without a recognized food is neutral', () => {
   expect(calculateFit('', 'Merlot')).toBe(50);
+});
+
+test.each([
+  ['oysters', 'Muscadet', 'Côtes de Gascogne'],
+  ['penne with tomato sauce', 'Chianti', 'Pommard'],
+  ['goat cheese', 'Sancerre', 'Chablis'],
+])('%s prefers the classic %s to %s, which tastes similar', (meal, classicName, otherName) => {
+  expect(calculateFit(meal, classicName)).toBeGreaterThan(calculateFit(meal, otherName));
+});
+
+test('a sweet Champagne does not inherit the oysters of Champagne', () => {
+  expect(calculateFit('oysters', 'Champagne Demi-Sec')).toBeLessThan(50);
+});
+
+test.each(['Chilean sea bass', 'New York strip', 'chicken Marsala', 'red snapper'])(
+  'the dish "%s" names no place or type of wine',
+  dish => {
+    expect(findWineTerms(dish)).toMatchObject({ countries: [], regions: [], types: [] });
+  },
+);
+
+test('the first suggestion for tomato pasta is Chianti', () => {
+  expect(suggestStyles(findFoods('spaghetti pomodoro'), 3)[0].id).toBe('chianti');
+});
+
+test('suggested styles have different main grapes', () => {
+  const mainGrapes = suggestStyles(findFoods('steak'), 5).map(style => style.grapes[0]);
+  expect(new Set(mainGrapes).size).toBe(5);
 });

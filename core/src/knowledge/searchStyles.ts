@@ -1,28 +1,47 @@
 import compact from 'lodash/compact';
+import keyBy from 'lodash/keyBy';
 import once from 'lodash/once';
 import sortBy from 'lodash/sortBy';
 import uniq from 'lodash/uniq';
 import { createSpeller } from '../names/speller';
 import { tokenizeName } from '../names/tokenizeName';
 import { findFoods } from './findFoods';
+import { listStyleTerms } from './labelTerms';
 import { getCountriesByName, getRegionsByName } from './regions';
 import { resolveStyle } from './resolveStyle';
+import { getStyleRow } from './styleRules';
 import { listStyles, type WineStyle } from './styles';
 import { suggestStyles } from './stylesForFoods';
 
 interface IndexedStyle {
   style: WineStyle;
   nameTokens: string[];
-  /** `nameTokens`, and those of the style's type, origin and main grape. */
+  /** `nameTokens`, and those of the style's type, origin, main grape and label term. */
   allTokens: string[];
 }
 
 const FOOD_SUGGESTION_COUNT = 6;
 
+const getStyleTermsByName = once(() => keyBy(listStyleTerms(), term => term.name));
+
+/** Other label words for the style: "non alcoholic" for "Alcohol-free red". */
+function listTermAliases(style: WineStyle): string[] {
+  const termName = getStyleRow(style.id).rules[0]?.terms;
+  const term = termName ? getStyleTermsByName()[termName] : undefined;
+  return term ? [term.name, ...term.aliases] : [];
+}
+
 function indexStyle(style: WineStyle): IndexedStyle {
   const countryAdjective = getCountriesByName().get(style.country)?.aliases[0];
   const regionPath = getRegionsByName().get(style.region)?.path ?? [];
-  const facts = [style.type, style.country, countryAdjective, ...regionPath, style.grapes[0]];
+  const facts = [
+    style.type,
+    style.country,
+    countryAdjective,
+    ...regionPath,
+    style.grapes[0],
+    ...listTermAliases(style),
+  ];
   const nameTokens = tokenizeName(style.name);
   return { style, nameTokens, allTokens: [...nameTokens, ...tokenizeName(facts.join(' '))] };
 }

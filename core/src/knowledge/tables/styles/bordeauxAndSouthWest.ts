@@ -168,7 +168,7 @@ export const BORDEAUX_AND_SOUTH_WEST_STYLE_ROWS: StyleRow[] = [
   },
   {
     id: 'jurancon-sec', name: 'Jurançon Sec', pronunciation: 'zhoo-rahn-SOHN SEK', parent: 'southwest-french-white', priceUsd: 20, years: [1, 6], next: 'jurancon|savennieres|dry-furmint',
-    rules: [{ regions: 'Jurançon|Pacherenc du Vic-Bilh', grapes: 'Gros Manseng?' }, { grapes: 'Gros Manseng|Petit Manseng|Petit Courbu', sweetness: 'dry', areas: 'Jurançon' }],
+    rules: [{ regions: 'Jurançon|Pacherenc du Vic-Bilh', grapes: 'Gros Manseng|Petit Manseng|Petit Courbu?', sweetness: 'dry' }],
     description: 'A dry white from the Manseng grapes of the Pyrenean foothills. It combines ripe pineapple and grapefruit with startling acidity.',
     pairings: ['Salmon, roast chicken or shrimp.', 'Scallops or mild curry. Tropical fruit and sharp acidity cut through rich sauces.', 'Pyrenean trout with ham, or Ossau-Iraty.'],
   },

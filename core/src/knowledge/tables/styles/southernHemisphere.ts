@@ -4,7 +4,7 @@ import type { StyleRow } from '../styleRow';
 export const SOUTHERN_HEMISPHERE_STYLE_ROWS: StyleRow[] = [
   {
     id: 'argentine-red', name: 'Argentine red', parent: 'red-wine', priceUsd: 14, years: [1, 6], next: 'mendoza-malbec|argentine-cabernet-sauvignon|bonarda',
-    rules: [{ areas: 'Mendoza|Patagonia' }, { countries: 'Argentina' }, { countries: 'Argentina', isBlend: true }, { countries: 'Argentina', words: 'red blend' }],
+    rules: [{ countries: 'Argentina', grapes: 'Malbec', blendedWith: 'Cabernet Sauvignon|Bonarda|Syrah|Merlot' }, { countries: 'Argentina' }, { countries: 'Argentina', isBlend: true }, { countries: 'Argentina', words: 'red blend' }],
     description: 'Argentina’s vineyards lie in high desert at the foot of the Andes. Strong sun gives deep, ripe, smooth reds, and most blends are built on Malbec.',
     pairings: ['Steak, burgers or empanadas.', 'Sausages or ribs. Ripe fruit suits meat from the grill.', 'Asado, or choripán.'],
   },

@@ -1,0 +1,64 @@
+import { getWineStyle, resolveStyle } from './resolveStyle';
+
+test.each([
+  ['House Merlot', 'merlot'],
+  ['Merlot, Central Valley, Chile', 'chilean-merlot'],
+  ['Merlot, Pays d’Oc', 'merlot'],
+  ['Pays d’Oc rouge', 'southern-french-red'],
+  ['Sauvignon Blanc, Sancerre, Loire', 'sancerre'],
+  ['Sancerre Rosé', 'sancerre-rose'],
+  ['Sancerre Rouge', 'red-sancerre'],
+  ['Bourgogne Aligoté', 'aligote'],
+  ['La Tâche', 'grand-cru-red-burgundy'],
+  ['Chablis 1er Cru', 'chablis-premier-cru'],
+  ['Bordeaux Moelleux', 'french-moelleux'],
+  ['Jurançon', 'jurancon'],
+  ['Jurançon Sec', 'jurancon-sec'],
+  ['Rioja Reserva 2016', 'rioja-reserva'],
+  ['Barbera, Barolo', 'barbera'],
+  ['Shiraz', 'shiraz'],
+  ['Syrah', 'syrah'],
+  ['Cabernet-Merlot', 'bordeaux-style-blend'],
+  ['Mosel Riesling Kabinett', 'riesling-kabinett'],
+  ['Mosel Riesling Kabinett trocken', 'dry-german-riesling'],
+  ['Champagne Brut Rosé', 'rose-champagne'],
+  ['White Zinfandel', 'white-zinfandel'],
+  ['Alsace Riesling, skin contact', 'orange-wine'],
+  ['Orange Muscat', 'moscato'],
+  ['Vouvray Pét-Nat', 'pet-nat'],
+  ['Alcohol-Free Marlborough Sauvignon Blanc', 'alcohol-free-white'],
+  ['20 Year Tawny Port', 'aged-tawny-port'],
+  ['Veuve Clicquot Yellow Label', 'champagne'],
+  ['Château d’Yquem', 'sauternes'],
+  ['Marqués de Riscal Verdejo', 'verdejo'],
+  ['House red', 'red-wine'],
+])('"%s" resolves to %s', (name, expected) => {
+  expect(resolveStyle({ name }).id).toBe(expected);
+});
+
+test.each([
+  ['Valpolicella', ['Corvina', 'Rondinella', 'Molinara'], 'valpolicella'],
+  ['Sicily', ['Nero d’Avola', 'Merlot', 'Syrah'], 'sicilian-red'],
+  ['Sicily', ['Nero d’Avola 85%', 'Merlot 10%', 'Syrah 5%'], 'nero-d-avola'],
+  ['Pomerol', ['Merlot'], 'pomerol'],
+])('a red from %s of %j is %s', (region, grapes, expected) => {
+  expect(resolveStyle({ name: 'Cuvée', type: 'red', region, grapes }).id).toBe(expected);
+});
+
+test('text that does not settle the type has no style', () => {
+  expect(resolveStyle({ name: 'Les Trois Amis 2021' })).toBeNull();
+});
+
+test('a stored style id takes precedence over the name', () => {
+  expect(getWineStyle({ name: 'Merlot', type: 'red', styleId: 'pomerol' }).id).toBe('pomerol');
+});
+
+test.each([null, 'from-a-newer-release'])('a wine with style id %j is resolved', styleId => {
+  expect(getWineStyle({ name: 'Chianti', type: 'red', styleId }).id).toBe('chianti');
+});
+
+test('an edited wine gets a new style', () => {
+  const wine = { name: 'Sancerre', type: 'white' };
+  getWineStyle(wine);
+  expect(getWineStyle({ ...wine, type: 'rose' }).id).toBe('sancerre-rose');
+});
