@@ -8,13 +8,14 @@ export default defineConfig({
   reporter: 'list',
   retries: 0,
   workers: 2,
-  timeout: 120_000,
-  expect: { timeout: 20_000 },
+  // On a busy machine, the cold start of a function takes over 20 seconds.
+  timeout: 240_000,
+  expect: { timeout: 45_000 },
   use: {
     baseURL: getOrigin(ports.app),
     viewport: { width: 390, height: 844 },
     contextOptions: { reducedMotion: 'reduce' },
-    actionTimeout: 30_000,
+    actionTimeout: 45_000,
     screenshot: 'only-on-failure',
     launchOptions: getLaunchOptions(),
   },
