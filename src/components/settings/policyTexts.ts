@@ -70,6 +70,11 @@ export const PRIVACY: PolicyText = {
       'To answer you, an AI model is given your recent messages, tier, palate, favorites, ratings, the wines in your cellar and the facts that it remembers, which you can see and delete. To rank a wine list, it is given your meal and the wines’ styles. A moderator sees a reply only if you report it.',
     ],
     [
+      'bug-outline',
+      'When something goes wrong',
+      'The app tells our server which part of it failed, so that we can fix it. That report never holds your name or anything you wrote.',
+    ],
+    [
       'options-outline',
       'Your choices',
       'In Settings you can export your data, or delete your account. Deleting erases your records and takes your name off your reviews.',
