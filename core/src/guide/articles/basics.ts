@@ -1,0 +1,124 @@
+import type { ArticleRow } from '../articleRow';
+
+export const BASICS_ROWS: ArticleRow[] = [
+  {
+    id: 'where-to-start',
+    title: 'Where to start',
+    paragraphs: [
+      'Start from what you already drink. If you like soda or sweet tea, try Moscato or a slightly sweet Riesling. If you like lemonade, try Sauvignon Blanc. If you take coffee black, try Malbec or Cabernet. Pinot Noir and Merlot are gentle first reds.',
+      'Spend $10 to $15, try one new style at a time and note what you thought. Nobody’s taste is wrong.',
+    ],
+    phrasings:
+      'I’m new to wine, where do I start|I know nothing about wine|best wine for a beginner|how do I get into wine|first wine to try|never had wine before|easy starter wine for a newbie or novice|how can I learn about wine|I just turned 21',
+  },
+  {
+    id: 'finding-your-taste',
+    title: 'Finding out what you like',
+    paragraphs: [
+      'Taste two different wines side by side and ask only which you prefer. Then ask why: is it sweeter, fresher, smoother or heavier? A few such pairs teach you more than a book.',
+      'Photograph the labels that you enjoy, and look for a grape or a place that keeps coming back. Taste changes with time, so give a style a second chance next year.',
+    ],
+    phrasings:
+      'how do I figure out what wine I like|how to develop or train my palate|get better at tasting|how do I remember wines I enjoyed|discover my preferences|will my taste change over time|keep track of wines in a journal|is wine an acquired taste',
+  },
+  {
+    id: 'not-liking-wine',
+    title: 'If you don’t like wine yet',
+    paragraphs: [
+      'Work out what puts you off. If it’s bitter or dries your mouth, leave big reds for whites, rosé or Beaujolais. If it’s sour, try Moscato, Viognier or a soft Merlot. If it burns, look for 11% alcohol or less and serve it cool.',
+      'Food makes most wine friendlier. And it’s fine never to like wine at all.',
+    ],
+    phrasings:
+      'I hate the taste of wine|all wine tastes gross to me|why don’t I like wine|wine that doesn’t taste like wine|how can I learn to like red wine|wine for people who don’t like wine|wine tastes nasty and disgusting|how to enjoy wine when I can’t stand it',
+  },
+  {
+    id: 'for-beer-drinkers',
+    title: 'Wine for beer, cider and cocktail drinkers',
+    paragraphs: [
+      'Lager drinkers tend to enjoy Cava or Pinot Grigio. For IPA, try Sauvignon Blanc; for stout, Shiraz; for sour beer, Lambrusco or a pét-nat. Cider leads to Chenin Blanc or Prosecco.',
+      'If you like margaritas or gin and tonic, try Albariño or dry Riesling. Bourbon and whiskey fans often take to Zinfandel, Rioja or tawny Port.',
+    ],
+    phrasings:
+      'I usually drink beer, what wine would I like|wine for an IPA or lager lover|I like whiskey or bourbon, which wine|wine for a cocktail or margarita person|I drink cider or hard seltzer|switching from beer to wine|gin or vodka drinker',
+  },
+  {
+    id: 'red-and-white',
+    title: 'Red and white: the difference',
+    paragraphs: [
+      'Nearly all grape juice is pale. Red wine ferments with dark grape skins, which give it color, weight and the drying feel called tannin. White wine ferments without skins, so it’s usually lighter and fresher.',
+      'Whites tend to taste of citrus, apple or peach and are served cold. Reds taste of berries, plum and spice and are served just cool. Neither is better.',
+    ],
+    phrasings:
+      'what is the difference between red and white wine|why is red wine red|where does the color come from|can white wine be made from red grapes|is white wine made from green grapes|red versus white, which is better',
+  },
+  {
+    id: 'main-types',
+    title: 'The main kinds of wine',
+    paragraphs: [
+      'There are six: red, white, rosé, sparkling, dessert and fortified. Sparkling wine has bubbles, dessert wine is very sweet, and fortified wine, such as Port, has spirit added.',
+      'Reds run from light (Pinot Noir) through medium (Merlot) to bold (Cabernet). Whites run from crisp (Pinot Grigio, Sauvignon Blanc) through fragrant (Riesling) to rich (oaked Chardonnay).',
+    ],
+    phrasings:
+      'what are the different types of wine|how many kinds of wine are there|basic wine categories|overview of wine styles|what is still wine|what is table wine|lightest to heaviest wines',
+  },
+  {
+    id: 'common-grapes',
+    title: 'Eight grapes worth knowing',
+    paragraphs: [
+      'Among reds, Pinot Noir is light and silky, Merlot soft and plummy, Syrah dark and peppery, and Cabernet Sauvignon full and firm.',
+      'Among whites, Pinot Grigio is light and mild, Sauvignon Blanc sharp and grassy, Riesling fragrant and anything from dry to sweet, and Chardonnay round, often with oak. Those eight cover most of a supermarket shelf.',
+    ],
+    phrasings:
+      'what are the most common or popular grapes|main grape varieties I should know|what is a varietal|is Merlot a grape or a brand|are wine grapes the same as table grapes that we eat|famous grape names',
+  },
+  {
+    id: 'old-and-new-world',
+    title: 'Old World and New World',
+    paragraphs: [
+      'Old World means Europe’s traditional wine countries, such as France, Italy and Spain. New World means the Americas, Australia, New Zealand and South Africa.',
+      'Old World wines are often named after a place, and tend to be lighter, tarter and more savory. New World wines usually name the grape, and tend to be riper and fruitier. There are many exceptions.',
+    ],
+    phrasings:
+      'what does old world mean|old world versus new world|difference between European and American wine|is French wine better than Californian|which country makes the best wine',
+  },
+  {
+    id: 'climate',
+    title: 'Why one grape tastes different from place to place',
+    paragraphs: [
+      'Warm places ripen grapes further, so their wine is fuller, softer and stronger. Cool places make lighter, tarter wine. Soil, slope and the maker’s choices add the rest.',
+      'The French word terroir (tehr-WAHR) means this mark of a place. To taste it, put a Chablis beside a California Chardonnay: they are the same grape.',
+    ],
+    phrasings:
+      'what is terroir|does the region matter|cool climate versus warm climate|why does the same grape taste different|does soil or weather affect the flavor|why does it matter where grapes are grown',
+  },
+  {
+    id: 'pronunciation',
+    title: 'Saying wine names',
+    paragraphs: [
+      'Cabernet Sauvignon is ka-behr-NAY so-vee-NYOHN, Merlot mer-LOH, Pinot Noir PEE-noh NWAHR, Pinot Grigio PEE-noh GREE-joh and Riesling REES-ling. Rioja is ree-OH-hah, Chianti kee-AHN-tee, Viognier vee-oh-NYAY and Gewürztraminer guh-VURTS-trah-mee-ner.',
+      'Each style’s page shows how to say it. Pointing at the list and saying “this one, please” is completely normal.',
+    ],
+    phrasings:
+      'how do I pronounce wine names|how do you say it|I’m afraid of saying the name wrong|pronunciation of French wines|what if I can’t pronounce or mispronounce the wine',
+  },
+  {
+    id: 'sweet-wines',
+    title: 'Which wines are sweet',
+    paragraphs: [
+      'For gentle sweetness, try Moscato, White Zinfandel, a German Riesling marked Kabinett, or Lambrusco marked amabile or dolce. Brachetto is a sweet, fizzy red. Port, Sauternes and icewine are dessert-sweet.',
+      'Cabernet, Merlot, Pinot Noir, Malbec, Chardonnay, Pinot Grigio and Sauvignon Blanc are nearly always dry.',
+    ],
+    phrasings:
+      'which wines are sweet and which are dry|what is the sweetest wine|are there sweet red wines|list from dry to sweet|is white wine sweeter than red|what is the driest or least sweet wine|I have a sweet tooth',
+  },
+  {
+    id: 'smooth-reds',
+    title: 'Smooth, gentle reds',
+    paragraphs: [
+      'A red feels smooth when it has little tannin, the part that dries your gums. Pinot Noir, Beaujolais, Grenache, Zinfandel and inexpensive Merlot are all gentle. Young Cabernet, Barolo and Tannat are at the other end.',
+      'Salty or fatty food makes any red feel softer.',
+    ],
+    phrasings:
+      'what does smooth mean|which reds are low in tannin|red wine that isn’t bitter or harsh|least bitter mellow red|what makes a wine easy drinking|what do silky and velvety mean',
+  },
+];

@@ -1,0 +1,94 @@
+import type { ArticleRow } from '../articleRow';
+
+export const BUYING_ROWS: ArticleRow[] = [
+  {
+    id: 'choosing-in-a-shop',
+    title: 'Choosing a bottle in a shop',
+    paragraphs: [
+      'Decide on a color, a price and what it’s for before you look at the shelf. In a wine shop, tell the staff those three things. In a supermarket, go by a grape or place that you’ve enjoyed, and take a recent year for whites and rosés.',
+      'Pretty labels and heavy bottles tell you nothing. Scan a label, and Corklight says whether it suits you.',
+    ],
+    phrasings:
+      'how do I pick a good wine at the grocery store|overwhelmed in the wine aisle|what should I look for when buying wine|what do I ask at a wine shop or liquor store|is supermarket wine any good|should I choose by the label',
+  },
+  {
+    id: 'price-and-quality',
+    title: 'Is expensive wine better?',
+    paragraphs: [
+      'Up to a point. From about $8 to $25, more money usually buys better grapes and more character. Above $50 or so, you pay increasingly for fame, costly land and scarcity.',
+      'In blind tastings, most casual drinkers don’t prefer the dearer wine. For everyday bottles, $12 to $20 is plenty.',
+    ],
+    phrasings:
+      'does expensive wine taste better|how much should I spend on a decent bottle|is cheap wine bad|difference between a $10 and a $100 bottle|why are some wines so pricey|is it worth paying more|does price matter or mean quality',
+  },
+  {
+    id: 'good-value',
+    title: 'Where the good value is',
+    paragraphs: [
+      'Look beside the famous places. For reds, try Portugal, Spanish Garnacha, Argentine Malbec, Chilean Cabernet and Montepulciano d’Abruzzo. For whites, try Vinho Verde, Muscadet, Rueda and South African Chenin Blanc.',
+      'For bubbles, Cava and Crémant are made like Champagne at half the price or less. Many shops take 10% off a mixed dozen.',
+    ],
+    phrasings:
+      'which wines are the best value for money|best bang for the buck|which countries or regions make good inexpensive wine|how do I find bargains and deals|underrated affordable wines|how many bottles are in a case, and is there a discount',
+  },
+  {
+    id: 'scores',
+    title: 'Scores and medals',
+    paragraphs: [
+      'A score such as “92 points” is one critic’s opinion, on a scale where nearly everything lands between 85 and 100. It suggests that the wine is well made, not that you’ll like its style.',
+      'Many competitions give a medal to most entries. Check that a shelf tag is for the year on the bottle, and trust your own ratings first.',
+    ],
+    phrasings:
+      'what does 90 points mean|can I trust wine ratings|do gold medal or award stickers matter|how does the 100 point scale work|who are the critics|number on the shelf tag',
+  },
+  {
+    id: 'boxed-wine',
+    title: 'Boxed and canned wine',
+    paragraphs: [
+      'The package doesn’t decide the quality, and plenty of good everyday wine comes in boxes and cans. A 3-liter box equals four bottles, and stays fresh in the fridge for about a month after opening, because its bag keeps air out.',
+      'Neither is for aging, so mind the date. A 375 ml can is half a bottle.',
+    ],
+    phrasings:
+      'is boxed wine any good|how long does box wine last|is wine in a can OK|bag-in-box or carton versus bottle|how many bottles are in a box',
+  },
+  {
+    id: 'bottle-sizes',
+    title: 'Bottle sizes',
+    paragraphs: [
+      'A standard bottle is 750 ml. A split or piccolo is 187 ml, one generous glass. A half bottle is 375 ml, a magnum is two bottles, and a double magnum is four.',
+      'Half bottles suit one or two people. A magnum looks festive, and ages more slowly.',
+    ],
+    phrasings:
+      'what is a magnum|names of wine bottle sizes|what is a split or half bottle|what are the big or giant bottles called|mini single-serve bottles',
+  },
+  {
+    id: 'bottle-shapes',
+    title: 'Bottle shapes, weight and the dent',
+    paragraphs: [
+      'The dent in the base, called a punt, is a leftover from glassblowing that also helps sparkling bottles to bear pressure. Neither a deep punt nor heavy glass means better wine.',
+      'Shapes follow tradition: high shoulders for Cabernet, sloping ones for Pinot Noir and Chardonnay, tall and slim for Riesling. Dark glass protects wine from light.',
+    ],
+    phrasings:
+      'why is there a dent, dimple or indent in the bottom of the bottle|what is a punt|does a heavier bottle mean better wine|why are bottles different shapes|why is the glass green',
+  },
+  {
+    id: 'champagne-alternatives',
+    title: 'Champagne, Prosecco and Cava',
+    paragraphs: [
+      'All three are sparkling wine. Champagne comes only from Champagne in France. It gets its bubbles in the bottle and ages there, so it’s toasty, and costs $40 or more. Prosecco, from Italy, is made in tanks: fruitier, softer and about $15.',
+      'Spain’s Cava and France’s Crémant are made like Champagne, and come closest to it for $12 to $25.',
+    ],
+    phrasings:
+      'difference between Champagne and Prosecco|is all sparkling wine Champagne|is Cava the same as Champagne|why is Champagne so expensive|cheaper alternative to Champagne|what is Crémant|why can’t it be called Champagne',
+  },
+  {
+    id: 'wine-clubs',
+    title: 'Wine clubs and buying online',
+    paragraphs: [
+      'A club is an easy way to try new things, but many send own-label wines whose prices you can’t compare. Check the cost after the first box, and how to cancel. A local shop’s club is often better value.',
+      'Delivery laws vary by place, and an adult must usually sign. Avoid shipping in very hot or freezing weather.',
+    ],
+    phrasings:
+      'are wine clubs or subscriptions worth it|can I order wine online|get wine delivered or shipped|can I mail wine to someone|where can I buy a specific bottle',
+  },
+];

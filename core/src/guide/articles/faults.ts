@@ -1,0 +1,124 @@
+import type { ArticleRow } from '../articleRow';
+
+export const FAULTS_ROWS: ArticleRow[] = [
+  {
+    id: 'gone-bad',
+    title: 'How to tell if wine has gone bad',
+    paragraphs: [
+      'Trust your nose. Wet cardboard means that it’s corked, bruised apple and a brown tint mean too much air, and vinegar or nail polish means that it has spoiled. Unexpected fizz with a sour taste is another sign.',
+      'Faulty wine is unpleasant, but a sip won’t harm you. If it smells clean and you just don’t enjoy it, it’s simply not your style.',
+    ],
+    phrasings:
+      'how do I know if wine is bad|signs that wine is off or spoiled|my wine tastes weird, funny or strange|can bad wine make you sick|is something wrong with this bottle|has it turned|common wine faults and flaws',
+  },
+  {
+    id: 'corked',
+    title: 'Wet cardboard: corked wine',
+    paragraphs: [
+      'A smell of wet cardboard, wet dog or a damp basement means that the wine is corked. A compound called TCA, usually from the cork, has muffled its fruit. It’s harmless, but air and cooking won’t fix it.',
+      'Put the cork back and return the bottle; shops and restaurants normally replace it. Another bottle of the same wine will probably be fine.',
+    ],
+    phrasings:
+      'my wine smells like wet cardboard|what does corked mean|smells musty, moldy or like mildew|smells like a damp basement, wet dog or old newspaper|what is cork taint or TCA|smells like old gym socks',
+  },
+  {
+    id: 'oxidized',
+    title: 'Brown and flat: oxidized wine',
+    paragraphs: [
+      'Too much air turns a white deep gold and a red brownish, and makes both taste flat, nutty or like a bruised apple. It’s harmless, and can’t be undone. Return a young bottle that is like this when you open it.',
+      'An old red naturally turns brick-colored, and tawny Port and many Sherries are nutty on purpose.',
+    ],
+    phrasings:
+      'why has my wine turned brown|what does oxidized mean|white wine looks dark yellow or orange|tastes like Sherry or bruised apples|tastes flat, stale and dull|the color changed',
+  },
+  {
+    id: 'vinegar',
+    title: 'Vinegar or nail polish',
+    paragraphs: [
+      'A sharp smell of vinegar or nail polish remover comes from microbes that work on wine when it meets air. It’s common in a bottle that has been open too long. A sip won’t hurt you, but it won’t recover, so don’t cook with it either.',
+      'If you have only just opened the bottle, take it back.',
+    ],
+    phrasings:
+      'my wine tastes like vinegar|smells like nail polish remover, acetone or paint thinner|wine went sour|what is volatile acidity|smells like glue or chemicals|vinegary and sharp',
+  },
+  {
+    id: 'rotten-eggs',
+    title: 'Rotten eggs or struck matches',
+    paragraphs: [
+      'A whiff of egg, rubber, cabbage or struck match is called reduction. It comes from sulfur compounds that form when wine gets very little air, and it’s harmless.',
+      'Swirl hard, or pour the wine into a jug and wait 15 minutes. It often clears. If it doesn’t, return the bottle.',
+    ],
+    phrasings:
+      'my wine smells like rotten eggs|smells of sulfur or a burnt match|smells like rubber, cabbage, onion or garlic|stinks like a fart, skunk or sewer|what is reduction or reductive',
+  },
+  {
+    id: 'barnyard',
+    title: 'Barnyard and other funky smells',
+    paragraphs: [
+      'A smell of stables, sweaty leather or adhesive bandages comes from a wild yeast, Brettanomyces, or “brett”. It’s harmless. Some people enjoy a little; if it hides the fruit, you can return the bottle.',
+      'Some odd smells belong to the grape: gasoline in Riesling, green pepper in Cabernet, and even cat pee in Sauvignon Blanc.',
+    ],
+    phrasings:
+      'my wine smells like a barn, horse, farm or manure|smells like Band-Aids|what is brett|what does funky mean|Riesling smells like petrol or gasoline|Sauvignon Blanc smells like cat pee',
+  },
+  {
+    id: 'sediment',
+    title: 'Sediment in the bottle',
+    paragraphs: [
+      'Dark grit at the bottom is natural: color and tannin settle out of older or unfiltered reds. It’s harmless, and no sign of a bad wine, though it feels sandy.',
+      'Stand the bottle up for a few hours, pour slowly and leave the last half inch.',
+    ],
+    phrasings:
+      'what is the stuff at the bottom of my bottle|gritty sludge, gunk or residue in my glass|is sediment safe to drink|black specks, flakes or particles in red wine|dregs like sand or coffee grounds',
+  },
+  {
+    id: 'crystals',
+    title: 'Crystals that look like glass',
+    paragraphs: [
+      'Small crystals on the cork or in the bottom of the glass are tartrates, the same thing as cream of tartar. They form from the grape’s own acid when wine gets cold. They are harmless, and don’t change the taste.',
+      'They dissolve in hot water, which glass won’t. If the bottle itself is chipped, don’t drink from it.',
+    ],
+    phrasings:
+      'there are crystals in my wine|looks like shards of glass in white wine|sugar or salt on the cork|what are wine diamonds or tartrates|sparkly clear bits',
+  },
+  {
+    id: 'cloudy',
+    title: 'Cloudy wine',
+    paragraphs: [
+      'Haze is normal in unfiltered, natural and orange wines and in pét-nat, and in an old red that was shaken. It’s harmless yeast and grape solids.',
+      'If a wine that should be clear has turned cloudy and also smells sour or fizzes, it has spoiled. Take it back.',
+    ],
+    phrasings:
+      'why is my wine cloudy|is hazy or murky wine safe|what does unfiltered mean|wine isn’t clear, looks foggy',
+  },
+  {
+    id: 'unexpected-fizz',
+    title: 'Fizz in a still wine',
+    paragraphs: [
+      'A light prickle is deliberate in Vinho Verde and some young whites and rosés, and Lambrusco is a red that is meant to sparkle.',
+      'In an ordinary red, fizz with a sour or yeasty taste means that it began to ferment again in the bottle. It won’t harm you. Swirl it, and if it still tastes wrong, return it.',
+    ],
+    phrasings:
+      'why is my red wine fizzy|still wine has bubbles but isn’t supposed to|tingly, prickly or carbonated on my tongue|slightly spritzy when it shouldn’t be sparkling|refermented',
+  },
+  {
+    id: 'moldy-cork',
+    title: 'Mold or stains on the cork',
+    paragraphs: [
+      'Mold on top of the cork, under the foil, comes from damp storage and rarely touches the wine. Wipe the rim with a clean, damp cloth before and after you pull the cork.',
+      'A cork that is soaked all the way through may have let air in, so taste before you serve.',
+    ],
+    phrasings:
+      'there is mold on top of the cork|fuzzy or black stuff under the foil|the cork is wet and soaked through|cork looks dirty or stained',
+  },
+  {
+    id: 'returning-wine',
+    title: 'Returning a bottle to the shop',
+    paragraphs: [
+      'Most shops replace or refund a faulty bottle, where local law allows. Put the cork back, leave the wine in it, and bring it with the receipt within a day or two.',
+      'Simply not liking a wine isn’t usually grounds for a refund, but tell them anyway: it helps them to pick your next one.',
+    ],
+    phrasings:
+      'can I return wine to the store|get a refund or my money back for a bad bottle|will the shop exchange an opened bottle|take it back to the supermarket',
+  },
+];

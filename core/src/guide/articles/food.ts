@@ -1,0 +1,124 @@
+import type { ArticleRow } from '../articleRow';
+
+export const FOOD_ROWS: ArticleRow[] = [
+  {
+    id: 'pairing-basics',
+    title: 'Matching wine with food',
+    paragraphs: [
+      'Match weight with weight: light dishes with light wines, and rich dishes with full ones. Go by the sauce more than the meat. Tart food needs a tart wine, and sweet food a sweeter wine.',
+      'Wine and food from the same region usually get along. Above all, a wine that you like beats a perfect match that you don’t.',
+    ],
+    phrasings:
+      'how do I pair wine with food|basic rules of pairing|does pairing really matter|how do I know what goes with what|simple way to match wine to a meal',
+  },
+  {
+    id: 'red-with-fish',
+    title: 'Red with fish, white with meat',
+    paragraphs: [
+      '“White with fish, red with meat” is a handy habit, not a law. Firm reds can make fish taste metallic, but a light one such as Pinot Noir is good with salmon or tuna.',
+      'A rich white, such as oaked Chardonnay, suits chicken and pork, and can even stand up to steak.',
+    ],
+    phrasings:
+      'can I drink red wine with fish|is it OK to have white wine with steak or meat|does it have to be white with seafood|why does wine taste metallic with fish|is the red with meat rule true',
+  },
+  {
+    id: 'spicy-food',
+    title: 'Wine with spicy food',
+    paragraphs: [
+      'Alcohol and tannin make chili burn more, while a little sweetness soothes it. Choose something cold, light and slightly sweet, such as off-dry Riesling, Chenin Blanc or Moscato.',
+      'If you want red, try a chilled Beaujolais or Lambrusco.',
+    ],
+    phrasings:
+      'why does wine make spicy food hotter|what works with chili heat|rule for hot and spicy dishes|can I drink red with curry',
+  },
+  {
+    id: 'cheese',
+    title: 'Wine with cheese',
+    paragraphs: [
+      'White wine is often an easier match than red. Try Sauvignon Blanc with goat cheese, sparkling wine or Chardonnay with Brie, Cabernet or Rioja with aged Cheddar or Manchego, and Port with blue cheese.',
+      'For a mixed board, choose sparkling wine or off-dry Riesling.',
+    ],
+    phrasings:
+      'how do I pair wine and cheese|which cheeses go with wine|wine for a cheese board or charcuterie platter|what snacks, nibbles or appetizers should I serve with wine',
+  },
+  {
+    id: 'dessert-pairing',
+    title: 'Wine with dessert and chocolate',
+    paragraphs: [
+      'The wine should be at least as sweet as the dessert, or it will taste thin and sour. That is why dry reds and brut Champagne often disappoint with chocolate or cake.',
+      'Try ruby Port with dark chocolate, Moscato d’Asti with fruit or light cake, and tawny Port with caramel and nuts.',
+    ],
+    phrasings:
+      'does red wine really go with chocolate|why does wine taste sour after dessert|rule for pairing sweets|is Champagne good with cake',
+  },
+  {
+    id: 'vegetables',
+    title: 'Wine with vegetarian food',
+    paragraphs: [
+      'Go by how it’s cooked. Salads and green vegetables like crisp whites, such as Sauvignon Blanc. Mushrooms and lentils like Pinot Noir, tomato sauces like Chianti, and roasted squash likes Chardonnay.',
+      'Artichokes, asparagus and vinegar can make wine taste odd. A very dry white, such as Grüner Veltliner, copes best.',
+    ],
+    phrasings:
+      'how do I pair wine with vegetarian or meatless meals|plant-based dishes and veggies|which foods are hard to pair or clash with wine|what should I not eat with wine',
+  },
+  {
+    id: 'without-food',
+    title: 'Wine on its own',
+    paragraphs: [
+      'Wines that are soft and fruity are the easiest without food: Prosecco, rosé, Pinot Grigio, Riesling, Pinot Noir and Merlot. Very tart or firm ones, such as Chianti and Barolo, are built for the table.',
+      'Alcohol acts faster on an empty stomach, so a snack is still a good idea.',
+    ],
+    phrasings:
+      'can I drink wine without food|good wine for sipping by itself|wine to drink alone on the couch with a movie|do I have to eat with wine',
+  },
+  {
+    id: 'cooking-white',
+    title: 'Cooking with white wine',
+    paragraphs: [
+      'When a recipe says “dry white wine”, use Pinot Grigio, Sauvignon Blanc or unoaked Chardonnay. Dry vermouth works too, and keeps longer. Avoid sweet or oaky wines, whose flavors grow as they boil down.',
+      'An $8 to $12 bottle is plenty for risotto, mussels or a pan sauce.',
+    ],
+    phrasings:
+      'which white wine should I cook with|recipe calls for dry white wine|what wine do I put in risotto, scampi or fondue|white wine for a cream or pasta sauce|best wine to use for cooking chicken or mussels|deglaze a pan',
+  },
+  {
+    id: 'cooking-red',
+    title: 'Cooking with red wine',
+    paragraphs: [
+      'Use a dry, medium-bodied red without much oak: Merlot, Pinot Noir, Côtes du Rhône or Chianti. Very tannic reds can turn bitter as they reduce, and sweet ones make a stew taste odd.',
+      'About $10 is plenty, since long cooking erases the fine points.',
+    ],
+    phrasings:
+      'which red wine should I cook with|recipe calls for dry red wine|what wine do I put in beef stew, Bolognese or gravy|red to use in coq au vin or bourguignon|wine for braising short ribs or a marinade',
+  },
+  {
+    id: 'cooking-wine',
+    title: 'Cooking wine and leftovers',
+    paragraphs: [
+      'Skip bottles labeled “cooking wine”, which contain salt and preservatives and aren’t meant for drinking. Any inexpensive wine that tastes all right is better, and a costly one is wasted.',
+      'Wine that has been open in the fridge for a week or two is fine in the pan, unless it smells musty or of vinegar.',
+    ],
+    phrasings:
+      'is cooking wine the same as regular wine|can I cook with old or leftover wine|does the quality matter for cooking|can you drink cooking wine|should I cook with cheap or expensive wine',
+  },
+  {
+    id: 'cooking-substitutes',
+    title: 'Replacing wine in a recipe',
+    paragraphs: [
+      'Use the same amount of broth, with a teaspoon or two of lemon juice or wine vinegar for each cup. For red wine, unsweetened cranberry or pomegranate juice mixed with broth also works.',
+      'In place of Marsala, use Madeira or a medium Sherry. Dry white can replace red in most dishes.',
+    ],
+    phrasings:
+      'what can I use instead of wine in a recipe|substitute for wine in cooking|alcohol-free replacement in a sauce|can I swap red for white in a recipe|I have no Marsala|can I leave out or skip the wine',
+  },
+  {
+    id: 'alcohol-in-cooking',
+    title: 'Does alcohol cook off?',
+    paragraphs: [
+      'Only partly. Roughly 40% of the alcohol can remain after 15 minutes of simmering, 25% after an hour, and 5% after two and a half hours.',
+      'The amount in one serving is usually small. For anyone who must avoid alcohol completely, use broth instead.',
+    ],
+    phrasings:
+      'does the alcohol burn off or evaporate when cooking|can kids eat food cooked with wine|is there alcohol left in the sauce|how long to simmer to cook out the alcohol',
+  },
+];

@@ -1,0 +1,204 @@
+import type { ArticleRow } from '../articleRow';
+
+export const HEALTH_ROWS: ArticleRow[] = [
+  {
+    id: 'headaches',
+    title: 'Wine and headaches',
+    paragraphs: [
+      'Alcohol itself is the main cause. Why red wine troubles some people after one glass isn’t settled; compounds from the grape skins are the suspects. Sulfites are unlikely to be the reason, and whites often have more of them.',
+      'No wine is headache-free. Drinking less, slowly and with food and water may help. If headaches are severe or keep coming, skip the wine and see a doctor.',
+    ],
+    phrasings:
+      'why does red wine give me a headache|which wine won’t give me headaches|wine triggers my migraines|my head hurts or pounds after one glass|do sulfites cause headaches',
+  },
+  {
+    id: 'hangovers',
+    title: 'Hangovers',
+    paragraphs: [
+      'A hangover depends mostly on how much alcohol you drank, not on the wine’s price or on mixing red with white. The only sure prevention is drinking less. Food, water and a slow pace help you to do that.',
+      'Only time cures one. Ask a pharmacist before taking painkillers, because some are risky with alcohol.',
+    ],
+    phrasings:
+      'how do I avoid a wine hangover|does cheap or sweet wine give worse hangovers|hangover cure|I feel awful the next morning or day after|is it bad to mix red and white or beer and wine in one night|I’m hungover',
+  },
+  {
+    id: 'sulfites',
+    title: 'Sulfites',
+    paragraphs: [
+      'Sulfites keep wine from spoiling. Fermentation makes a little, and nearly all makers add some, so no wine is entirely free of them. Dried apricots usually have far more.',
+      'Most people don’t react to them. A few, mainly people with asthma, can wheeze or get hives, and should talk to a doctor. For the lowest levels, look for “no added sulfites”.',
+    ],
+    phrasings:
+      'what are sulfites|are sulfites bad for you|why does the label say contains sulfites|is there sulfite-free wine|preservatives or sulfur dioxide in wine|does European wine have fewer sulphites',
+  },
+  {
+    id: 'reactions',
+    title: 'Flushing, sneezing and other reactions',
+    paragraphs: [
+      'Some people flush, sneeze, itch or get heartburn or an upset stomach from wine. The cause may be the alcohol or something else in it, and only a doctor can tell which. Stop drinking it until you’ve asked, and don’t mask the reaction with medicine.',
+      'Trouble breathing, or swelling of the lips or throat, is an emergency: call your emergency number.',
+    ],
+    phrasings:
+      'can I be allergic to wine|why does my face turn red or flush|stuffy nose, rash or hives after drinking|histamine or alcohol intolerance|wine gives me heartburn or acid reflux|wine upsets my stomach and makes me nauseous|cheeks get hot and itchy',
+  },
+  {
+    id: 'vegan',
+    title: 'Vegan and vegetarian wine',
+    paragraphs: [
+      'Not all wine is vegan. Some is clarified, or fined, with egg white, milk protein, gelatin or isinglass from fish. These are removed afterward, and labels often don’t mention them.',
+      'Look for a vegan mark or the word “unfined”, or check the maker’s website. Many wineries use clay or pea protein instead. Corklight’s catalog doesn’t record which.',
+    ],
+    phrasings:
+      'is wine vegan|why would wine not be vegetarian|are there animal products in wine|how do I find vegan wine|does wine contain eggs, dairy, milk or fish|what is fining or unfined|lactose in wine',
+  },
+  {
+    id: 'gluten',
+    title: 'Wine and gluten',
+    paragraphs: [
+      'Wine is made from grapes and is naturally gluten-free. Wheat paste is sometimes used to seal barrels, but tests have found such wine to be well below the gluten-free limit.',
+      'Check the label of wine coolers and flavored drinks, which may contain barley malt. If you have celiac disease and notice symptoms, ask your doctor.',
+    ],
+    phrasings:
+      'is wine gluten-free|can I drink wine with celiac or coeliac disease|does wine contain wheat or grain',
+  },
+  {
+    id: 'calories',
+    title: 'Calories in wine',
+    paragraphs: [
+      'A 5-ounce glass of dry wine has about 120 calories, and a bottle about 600. Most come from the alcohol, so strength matters more than color. Sweet and fortified wines have more for each ounce.',
+      'The lightest choices are dry and low in alcohol, such as brut sparkling wine or Vinho Verde. A smaller pour saves the most.',
+    ],
+    phrasings:
+      'how many calories are in a glass of wine|which wine is lowest in calories|is wine fattening|will wine make me gain weight|wine on a diet while losing weight|skinny or light wine',
+  },
+  {
+    id: 'sugar',
+    title: 'Sugar and carbs in wine',
+    paragraphs: [
+      'A glass of dry wine has about 1 gram of sugar and 3 to 4 grams of carbohydrate. Moscato can have 10 to 20 grams of sugar. What is left from the grapes is called residual sugar.',
+      'For the least, choose dry wines, or sparkling wine marked brut nature or extra brut. If you have diabetes, ask your doctor first, because alcohol itself affects blood sugar.',
+    ],
+    phrasings:
+      'how much sugar is in wine|which wine has the least sugar|low carb or keto wine|can diabetics drink wine|what is residual sugar|sugar-free wine',
+  },
+  {
+    id: 'health-claims',
+    title: 'Is wine good for you?',
+    paragraphs: [
+      'Wine isn’t a health drink. Newer research has cast doubt on the idea that a daily glass protects the heart, and alcohol raises the risk of several cancers even in small amounts. A glass has too little resveratrol to matter.',
+      'Less is safer, whatever the color. Drink it because you enjoy it, and ask your doctor what is right for you.',
+    ],
+    phrasings:
+      'is red wine good for your heart|is wine healthy|which wine is healthiest|antioxidants and resveratrol benefits|is wine bad for me|does wine cause cancer or harm the liver|wine and blood pressure or cholesterol',
+  },
+  {
+    id: 'moderation',
+    title: 'How much is too much',
+    paragraphs: [
+      'Less is better for health, and no amount is free of risk. US guidance has long put the limit at one drink a day for women and two for men. The UK advises at most 14 units a week, about a bottle and a half, spread over several days.',
+      'One drink is 5 ounces of 12% wine. A doctor can tell you what applies to you.',
+    ],
+    phrasings:
+      'how much wine is safe to drink|is a glass every night OK|is it bad to drink a whole bottle|how many glasses a day or week|what is moderate drinking|recommended daily limit and guidelines',
+  },
+  {
+    id: 'drinking-less',
+    title: 'Drinking less',
+    paragraphs: [
+      'Decide on a number before you start, use a smaller glass and have water between drinks. Keep some days alcohol-free, and buy half bottles. “No thanks, I’m good” is all the explanation that anyone needs.',
+      'If cutting down is hard, a doctor can help, without judgment. If you drink heavily every day, get medical advice before you stop, because stopping suddenly can be dangerous.',
+    ],
+    phrasings:
+      'how can I cut back on wine|I think I drink too much|tips to reduce or quit drinking|am I an alcoholic, do I have a problem|how do I politely say no or decline a drink|Dry January or sober curious|worried about my drinking habit',
+  },
+  {
+    id: 'pacing',
+    title: 'Pacing yourself',
+    paragraphs: [
+      'Eat first, sip slowly, have water between glasses and don’t let anyone top you up unnoticed. Your body needs an hour or more for each drink, and neither coffee nor a shower speeds that up.',
+      'If someone can’t be woken, breathes slowly or vomits while drowsy, call your emergency number, turn them on their side and stay with them.',
+    ],
+    phrasings:
+      'how do I avoid getting drunk|how many glasses until I’m tipsy|how to sober up|why does wine hit me so fast|drinking on an empty stomach|my friend passed out and is throwing up|alcohol poisoning',
+  },
+  {
+    id: 'low-alcohol',
+    title: 'Lower-alcohol wines',
+    paragraphs: [
+      'Some wines are naturally light: Moscato d’Asti at about 5.5%, German Riesling Kabinett at 8 to 9%, and Vinho Verde and many Lambruscos at 9 to 11%. The lightest are usually sweet. For a dry one, try Vinho Verde, Txakoli or brut Prosecco.',
+      'The label always gives the strength. Half wine and half soda water halves it.',
+    ],
+    phrasings:
+      'which wines are low in alcohol|wine with the least alcohol|something that isn’t too strong|weakest wine|low ABV for daytime or lunch',
+  },
+  {
+    id: 'alcohol-free',
+    title: 'Alcohol-free wine',
+    paragraphs: [
+      'Alcohol-free wine is real wine with the alcohol taken out, so it’s less sweet than grape juice and thinner than wine. Sparkling and white ones tend to be the most convincing. Serve them cold.',
+      'Bottles marked non-alcoholic or dealcoholized can have up to 0.5%. If you must avoid alcohol entirely, look for 0.0% and ask your doctor.',
+    ],
+    phrasings:
+      'is non-alcoholic wine any good|how is dealcoholized wine made|is alcohol-free wine just grape juice|what can I serve guests who don’t drink|zero proof or no alcohol wine|mocktail alternative',
+  },
+  {
+    id: 'pregnancy',
+    title: 'Pregnancy and breastfeeding',
+    paragraphs: [
+      'No amount of alcohol is known to be safe in pregnancy or while trying to conceive, and wine is no exception. While breastfeeding, not drinking is the safest choice.',
+      'Your doctor or midwife can advise you, also if you drank before you knew. Sparkling water or juice in a nice glass still feels like an occasion.',
+    ],
+    phrasings:
+      'can I drink wine while pregnant|is one glass OK in the third trimester|wine while breastfeeding or nursing|I’m expecting a baby|trying to conceive',
+  },
+  {
+    id: 'medication',
+    title: 'Wine with medicine or a health condition',
+    paragraphs: [
+      'Alcohol can be dangerous with many medicines, including some painkillers, antibiotics, antidepressants, sleeping pills and blood thinners. It can also worsen some conditions.',
+      'Ask your doctor or pharmacist about your own case, and skip the wine until you have. Never skip a dose in order to drink.',
+    ],
+    phrasings:
+      'can I drink wine with my medication|wine while on antibiotics|is it safe with ibuprofen, Advil, Tylenol or aspirin|I take antidepressants or prescription pills|drug interactions with my meds|wine with gout or a medical condition, or before surgery',
+  },
+  {
+    id: 'driving',
+    title: 'Wine and driving',
+    paragraphs: [
+      'Even one glass slows your reactions, and no count of glasses can promise that you’re safe or under the legal limit. If you’re driving, don’t drink. Arrange a ride or a designated driver first.',
+      'Only time clears alcohol, and after a heavy evening you can still be impaired the next morning.',
+    ],
+    phrasings:
+      'can I drive after a glass of wine|how many glasses can I have and still drive|how long should I wait before driving|how long does wine stay in my system|legal limit, breathalyzer or DUI',
+  },
+  {
+    id: 'sleep',
+    title: 'Wine and sleep',
+    paragraphs: [
+      'Alcohol makes you drowsy at first, then breaks up your sleep later in the night. It can also worsen snoring. That holds for red and white alike, so wine is a poor sleep aid.',
+      'Drinking less, and finishing a few hours before bed, helps. See a doctor about lasting sleep trouble.',
+    ],
+    phrasings:
+      'why does wine make me sleepy or tired|does wine help you sleep|I wake up at 3 am after drinking|a glass before bed as a nightcap|insomnia',
+  },
+  {
+    id: 'teeth',
+    title: 'Purple teeth and lips',
+    paragraphs: [
+      'Red wine’s color clings to teeth and lips, helped by its acid and tannin. Sip water as you go, and eat something with it.',
+      'Rinse afterward, and wait at least half an hour before brushing, because acid softens enamel for a while. A dentist can remove lasting stains.',
+    ],
+    phrasings:
+      'how do I stop red wine staining my teeth|why do my lips and tongue turn purple|is wine bad for tooth enamel|should I brush after drinking',
+  },
+  {
+    id: 'pets-and-children',
+    title: 'Children and pets',
+    paragraphs: [
+      'Wine is only for adults of legal drinking age, which is 21 in the United States. Alcohol is poisonous to small children and to pets, and grapes are toxic to dogs.',
+      'If a child or an animal has swallowed wine, call a poison control center, doctor or vet right away. Don’t wait for symptoms.',
+    ],
+    phrasings:
+      'my dog or cat drank some wine|can I give my pet wine|my toddler had a sip|can my teenager try wine|what is the legal drinking age|puppy licked spilled wine',
+  },
+];

@@ -1,0 +1,103 @@
+import type { ArticleRow } from '../articleRow';
+
+export const KINDS_ROWS: ArticleRow[] = [
+  {
+    id: 'how-wine-is-made',
+    title: 'How wine is made',
+    paragraphs: [
+      'Ripe grapes are crushed, and yeast turns their sugar into alcohol. That is fermentation, and it takes a week or a few. Reds ferment with their skins; whites are pressed first.',
+      'The wine then rests in tanks or barrels for months or years before it’s bottled. If fermentation stops early, some sugar stays and the wine is sweet.',
+    ],
+    phrasings:
+      'how is wine made|what is fermentation|how does grape juice become alcohol|what is wine made of|winemaking process|what makes some wine sweet',
+  },
+  {
+    id: 'additives',
+    title: 'What else is in wine',
+    paragraphs: [
+      'Wine is mostly fermented grape juice. Makers may add yeast, sulfites to keep it fresh, and a little acid or tannin for balance. In cool regions some add sugar before fermenting, which turns into alcohol.',
+      'Some mass-market wines get grape concentrate for color and sweetness. Additives are regulated, though US labels needn’t list most of them.',
+    ],
+    phrasings:
+      'are there additives or chemicals in wine|what ingredients are in wine|do they add sugar or coloring|why is there no ingredient list|what is Mega Purple',
+  },
+  {
+    id: 'rose',
+    title: 'What rosé is',
+    paragraphs: [
+      'Rosé is made from dark grapes whose skins stay in the juice for only a few hours, just long enough to turn it pink. It’s rarely a mix of red and white, except in sparkling wine.',
+      'Most rosé is dry, above all from Provence. White Zinfandel and pink Moscato are sweet. The shade doesn’t tell you which. Drink it young and cold.',
+    ],
+    phrasings:
+      'how is rosé made|is rosé red and white mixed together|why is it pink|is rosé sweet or dry|what is blush wine|is darker rosé sweeter|is White Zinfandel a rosé',
+  },
+  {
+    id: 'bubbles',
+    title: 'Where the bubbles come from',
+    paragraphs: [
+      'Fermentation gives off carbon dioxide. For sparkling wine, the maker ferments it a second time in a sealed bottle or tank, so that the gas dissolves into it.',
+      'The bottle way, called the traditional method, gives the fine, toasty fizz of Champagne and Cava. A tank keeps Prosecco fresh and fruity. Frizzante means lightly fizzy, and spumante fully sparkling.',
+    ],
+    phrasings:
+      'how is sparkling wine made|how do the bubbles get into Champagne|what is the traditional or Charmat method|what do frizzante and spumante mean|is Prosecco carbonated',
+  },
+  {
+    id: 'blanc-de-blancs',
+    title: 'Blanc de blancs and blanc de noirs',
+    paragraphs: [
+      'Blanc de blancs is sparkling wine made only from white grapes, usually Chardonnay. It tends to be light and lemony.',
+      'Blanc de noirs is a white sparkling wine from dark grapes, such as Pinot Noir, pressed gently so that the juice stays pale. It tends to be fuller.',
+    ],
+    phrasings:
+      'what does blanc de blancs mean|what is blanc de noirs|which grapes are in Champagne',
+  },
+  {
+    id: 'orange-wine',
+    title: 'Orange wine',
+    paragraphs: [
+      'Orange wine has no oranges in it. It’s made from white grapes that ferment with their skins, as a red does, which gives an amber color and some tannin.',
+      'Expect a dry wine that tastes of dried apricot, tea and nuts. Serve it lightly chilled, with food, and try a glass before you buy a bottle.',
+    ],
+    phrasings: 'what is orange wine|is it made from oranges|what does skin contact mean|amber wine',
+  },
+  {
+    id: 'natural-wine',
+    title: 'Natural wine and pét-nat',
+    paragraphs: [
+      'Natural wine has no single legal definition. It usually means organic grapes, wild yeast, no filtering and few or no added sulfites. It can be fresh and juicy, or cloudy and sour like cider. Pét-nat is its gently fizzy form, bottled while still fermenting.',
+      'There’s no good evidence that it’s healthier or spares you a hangover.',
+    ],
+    phrasings:
+      'what is natural wine|what does low intervention mean|what is pét-nat|natty or raw wine|why does natural wine taste like kombucha|natural versus organic',
+  },
+  {
+    id: 'fortified',
+    title: 'Port, Sherry and other fortified wines',
+    paragraphs: [
+      'Fortified wine has grape spirit added, which brings it to 15–22% alcohol. Port, from Portugal, is sweet: ruby tastes of berries, and tawny of nuts and caramel. Sherry, from Spain, runs from bone-dry fino to syrupy Pedro Ximénez.',
+      'Madeira, Marsala and vermouth belong here too. Pour about 3 ounces, a little cool, before or after a meal.',
+    ],
+    phrasings:
+      'what is fortified wine|difference between Port and Sherry|ruby versus tawny|how do I drink or serve Port|is vermouth a wine|what is an aperitif or after-dinner wine',
+  },
+  {
+    id: 'dessert-wine',
+    title: 'Dessert wines',
+    paragraphs: [
+      'The great sweet wines come from grapes whose sugar was concentrated: picked late, dried, frozen on the vine for icewine, or shriveled by a helpful mold called noble rot, as in Sauternes.',
+      'Each vine gives very little, hence the small bottles and high prices. Serve 2 or 3 ounces, chilled, with fruit desserts or blue cheese.',
+    ],
+    phrasings:
+      'what is dessert wine|what is ice wine|what does late harvest mean|what is noble rot or botrytis|why do sweet wines come in small bottles|how do I serve dessert wine',
+  },
+  {
+    id: 'two-names',
+    title: 'One grape, two names',
+    paragraphs: [
+      'Syrah and Shiraz are the same grape, as are Pinot Grigio and Pinot Gris, Grenache and Garnacha, and Zinfandel and Primitivo. Fumé Blanc is Sauvignon Blanc.',
+      'The name often hints at the style. Shiraz tends to be riper and Syrah more peppery; Pinot Grigio is lighter and Pinot Gris richer.',
+    ],
+    phrasings:
+      'are Syrah and Shiraz the same|Pinot Grigio versus Pinot Gris|is Primitivo the same as Zinfandel|why does one grape have different names|what is Fumé Blanc',
+  },
+];

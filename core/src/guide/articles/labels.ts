@@ -1,0 +1,154 @@
+import type { ArticleRow } from '../articleRow';
+
+export const LABELS_ROWS: ArticleRow[] = [
+  {
+    id: 'reading-a-label',
+    title: 'Reading a label',
+    paragraphs: [
+      'Look for five things: the maker, the grape, the place, the year and the alcohol. A narrower place, such as Napa Valley instead of California, usually means more character and a higher price.',
+      'If there is no grape, the wine is probably named after its region, or is a blend. The story on the back is advertising.',
+    ],
+    phrasings:
+      'how do I read a wine label|what does all the information on the bottle mean|which part is the producer or brand name|understand or decode a label|labels confuse me',
+  },
+  {
+    id: 'place-names',
+    title: 'When the label names no grape',
+    paragraphs: [
+      'Many European wines are named after their place, whose rules set the grapes. Red Burgundy is Pinot Noir; white Burgundy and Chablis are Chardonnay. White Sancerre is Sauvignon Blanc, and red Bordeaux is mostly Merlot and Cabernet.',
+      'Chianti is mainly Sangiovese, Barolo is Nebbiolo, red Rioja is mainly Tempranillo, and Beaujolais is Gamay.',
+    ],
+    phrasings:
+      'why doesn’t French wine say the grape|is Bordeaux a grape or a place|which grape is in Burgundy, Chianti or Rioja|why are European wines named after regions|understand French and Italian labels',
+  },
+  {
+    id: 'vintage',
+    title: 'The year on the label',
+    paragraphs: [
+      'The vintage is the year in which the grapes were picked. Weather makes years differ, which matters for fine wine and hardly at all for everyday bottles. For most whites and rosés, take the newest.',
+      'No year, or NV for non-vintage, means a blend of several years. That is normal for sparkling wine, Port and Sherry.',
+    ],
+    phrasings:
+      'what does vintage mean|does the year on the bottle matter|is the date when it was bottled or harvested|what is a good year|what does NV or non-vintage mean|why is there no year on my Champagne',
+  },
+  {
+    id: 'reserve',
+    title: 'Reserve, Reserva and Riserva',
+    paragraphs: [
+      'In Spain and Italy these words are law, and mean longer aging before sale. A red Rioja is aged at least two years for Crianza, three for Reserva and five for Gran Reserva.',
+      'In the United States and many other countries, “Reserve” has no legal meaning. It may mark a maker’s best wine, or just be marketing, like “Private Selection”.',
+    ],
+    phrasings:
+      'what does reserve mean on a label|is reserve wine better|Crianza versus Reserva versus Gran Reserva|what is Riserva|do private selection, special or winemaker’s reserve mean anything',
+  },
+  {
+    id: 'appellations',
+    title: 'AOC, DOC, DOCG and AVA',
+    paragraphs: [
+      'These letters say that the wine comes from a legally defined area, called an appellation. France’s AOC or AOP, Italy’s DOC and stricter DOCG, and Spain’s DO also set the grapes and methods. IGT and IGP are looser. An American AVA defines only the place.',
+      'They guarantee origin, not that you’ll like the wine.',
+    ],
+    phrasings:
+      'what does DOCG mean|DOC versus DOCG|what is an appellation|what do the letters AOC, AOP, IGT or AVA stand for|paper strip on the neck of Italian wine',
+  },
+  {
+    id: 'cru',
+    title: 'Grand cru, premier cru and château',
+    paragraphs: [
+      'A cru is a vineyard, village or estate with an official rank. In Burgundy, grand cru is the top and premier cru is next. In Bordeaux’s Médoc, premier cru is the top, while plain Saint-Émilion Grand Cru is a much broader class.',
+      'Château and domaine just mean a wine estate, and promise nothing about quality.',
+    ],
+    phrasings:
+      'what does grand cru mean|is premier cru better than grand cru|what is 1er cru or cru classé|what do château and domaine mean|what is a first growth',
+  },
+  {
+    id: 'classico',
+    title: 'Classico and Superiore',
+    paragraphs: [
+      'On an Italian label, Classico means that the grapes grew in the historic heart of the area, often its best land. Chianti Classico carries a black rooster.',
+      'Superiore usually means slightly riper grapes, more alcohol or longer aging. On Prosecco it marks the best hillside areas.',
+    ],
+    phrasings:
+      'what does Classico mean|Chianti versus Chianti Classico|what does Superiore mean|black rooster on the bottle',
+  },
+  {
+    id: 'brut',
+    title: 'Brut, extra dry and demi-sec',
+    paragraphs: [
+      'These words give a sparkling wine’s sweetness. From driest to sweetest: brut nature, extra brut, brut, extra dry, dry or sec, demi-sec and doux.',
+      'So, confusingly, extra dry is a little sweeter than brut. Choose brut for dry, and demi-sec or Asti for sweet.',
+    ],
+    phrasings:
+      'what does brut mean|is extra dry sweeter than brut|which Champagne is sweet|what is demi-sec|sweetness levels of sparkling wine|is brut Prosecco dry|what is dosage or brut nature',
+  },
+  {
+    id: 'sweetness-on-label',
+    title: 'Telling sweetness from the label',
+    paragraphs: [
+      'Check the alcohol. A table wine under about 11% is often sweet, and one at 12.5% or more is usually dry. Dessert wines and fortified wines such as Port are the exceptions.',
+      'Sec, secco, seco and trocken mean dry on a still wine. Demi-sec, amabile and halbtrocken are in between. Doux, dolce, dulce, moelleux and late harvest are sweet.',
+    ],
+    phrasings:
+      'how can I tell if a wine is sweet or dry before buying|how do I know from the bottle whether it’s sweet|which label words mean sweet|what do sec, dolce and amabile mean|avoid buying sweet wine by accident',
+  },
+  {
+    id: 'german-labels',
+    title: 'German Riesling labels',
+    paragraphs: [
+      'Not all Riesling is sweet. Trocken means dry, and halbtrocken or feinherb slightly sweet. Kabinett, Spätlese and Auslese mean ever riper grapes, and are usually sweet unless the label also says trocken.',
+      'The alcohol helps: 8 or 9% is sweet, and 12% or more is dry or close to it.',
+    ],
+    phrasings:
+      'is all Riesling sweet|how do I find a dry Riesling|what does trocken mean|what are Kabinett, Spätlese and Auslese|how to read a German wine label|feinherb or halbtrocken',
+  },
+  {
+    id: 'alcohol-level',
+    title: 'How strong wine is',
+    paragraphs: [
+      'ABV means alcohol by volume. Most wine has 11 to 15%, against about 5% for beer. Moscato d’Asti has about 5.5%, Zinfandel and Amarone often 15% or more, and Port about 20%.',
+      'A 5-ounce glass at 12% is one US standard drink, the same alcohol as a 12-ounce beer or a shot of spirits.',
+    ],
+    phrasings:
+      'how much alcohol is in wine|what does ABV or the percentage mean|is wine stronger than beer|is 14% a lot|does red have more alcohol than white|what is a standard drink or unit|alcohol content',
+  },
+  {
+    id: 'blends',
+    title: 'Blends and single grapes',
+    paragraphs: [
+      'A blend is made from more than one grape, so that each adds something, such as fruit, color or firmness. It’s no lower in quality: Bordeaux, Rioja and most Champagne are blends. Cuvée usually just means a particular blend or batch.',
+      'A US wine named after one grape needs only 75% of it. Inexpensive bottles labeled “red blend” are often soft and slightly sweet.',
+    ],
+    phrasings:
+      'what is a red blend|are blends worse than single varietals|what does cuvée mean|why mix different grapes|what is Meritage or GSM',
+  },
+  {
+    id: 'old-vines',
+    title: 'Old vines and estate bottled',
+    paragraphs: [
+      'Old vines give fewer grapes, often with more flavor, but most countries set no minimum age for the words. Vieilles vignes is the French for it.',
+      'Estate bottled, or mis en bouteille au château, means that the winery grew the grapes and made the wine itself. Single vineyard means that they came from one named site.',
+    ],
+    phrasings:
+      'what does old vine mean|what is estate bottled or estate grown|what does single vineyard mean|vieilles vignes|mis en bouteille',
+  },
+  {
+    id: 'organic',
+    title: 'Organic, biodynamic and sustainable',
+    paragraphs: [
+      'Organic grapes are grown without synthetic pesticides or fertilizers. In the United States, “organic wine” also has no added sulfites, while “made with organic grapes” and European organic wine may have some. Biodynamic farming adds its own composts and calendar. Sustainable labels cover such things as water and energy.',
+      'They describe farming. The alcohol, and its effects, are the same.',
+    ],
+    phrasings:
+      'what is organic wine|is organic wine better or healthier|what does biodynamic mean|are there pesticides in wine|sustainable or eco-friendly wine|what is clean wine',
+  },
+  {
+    id: 'kosher',
+    title: 'Kosher wine',
+    paragraphs: [
+      'Kosher wine is made like any other, but is handled by Sabbath-observant Jews and uses only kosher ingredients. It comes in every style, and much of it is dry.',
+      'Look for a certification mark, with a P for Passover. Mevushal means that it was briefly heated, so that it stays kosher whoever pours it.',
+    ],
+    phrasings:
+      'what makes a wine kosher|wine for Passover, a seder or Shabbat|what is mevushal|is all kosher wine sweet',
+  },
+];

@@ -1,0 +1,114 @@
+import type { ArticleRow } from '../articleRow';
+
+export const OCCASIONS_ROWS: ArticleRow[] = [
+  {
+    id: 'party-amounts',
+    title: 'How much wine for a party',
+    paragraphs: [
+      'Allow half a bottle for each wine drinker at a dinner or a short party, and up to three quarters for a long evening. A bottle pours five glasses. So 10 guests need 5 to 8 bottles, and 20 need 10 to 15.',
+      'Buy about half as much if there is beer or cocktails too. Always offer water and something alcohol-free.',
+    ],
+    phrasings:
+      'how much wine do I need for a party|how many bottles for 10, 12 or 20 people|how many bottles per person|how much should I buy for dinner with eight guests|quantity so that we don’t run out|I’m hosting and friends are coming over, how much is enough',
+  },
+  {
+    id: 'party-wines',
+    title: 'Wines that please a crowd',
+    paragraphs: [
+      'Keep it simple: one white, one red and perhaps a sparkling wine. Pinot Grigio or Sauvignon Blanc, Pinot Noir or Malbec, and Prosecco or Cava suit most people at $10 to $15.',
+      'Buy about equal amounts of red and white, with more white and rosé in hot weather.',
+    ],
+    phrasings:
+      'what wine should I serve at a party|crowd pleaser that everyone likes|how much red versus white|safe choice for a group with different tastes|wine for a get-together, book club or gathering',
+  },
+  {
+    id: 'wedding',
+    title: 'Wine for a wedding',
+    paragraphs: [
+      'With beer or cocktails also on offer, allow about half a bottle for each adult: 50 bottles for 100 guests, split between red and white. For the toast, add one bottle of sparkling wine for every eight people.',
+      'Brut Cava, Crémant or Prosecco does the job for much less than Champagne. Ask about corkage, case discounts and returning unopened bottles.',
+    ],
+    phrasings:
+      'how much wine for a wedding reception|how many bottles of Champagne for a toast|wine for 100 or 150 guests|what to serve at our wedding|we’re getting married|engagement party bubbles',
+  },
+  {
+    id: 'toasts',
+    title: 'Toasts and celebrations',
+    paragraphs: [
+      'A dry sparkling wine marked brut is the classic: Champagne for a splurge, or Cava, Crémant or Prosecco for less. Pour half glasses, about eight to a bottle.',
+      'Keep the words short, raise your glass and sip. Clinking is optional, and gentlest bowl to bowl. Any drink counts, water included.',
+    ],
+    phrasings:
+      'how do I give a toast|etiquette for clinking glasses and saying cheers|what to drink to celebrate|New Year’s Eve, graduation or promotion|can I toast with water',
+  },
+  {
+    id: 'host-gift',
+    title: 'Bringing wine to someone’s home',
+    paragraphs: [
+      'Spend about $15 to $25. Sparkling wine is always welcome, and Pinot Noir, Rioja or Sauvignon Blanc suits most tables when you don’t know the menu.',
+      'It’s a gift, so the host may save it for another day, and it stays when you leave. If you aren’t sure that they drink, bring flowers or chocolate.',
+    ],
+    phrasings:
+      'what wine should I bring to a dinner party|bottle for a host or hostess|invited to a friend’s house and don’t know what they’re cooking|do I have to open the wine that a guest brought|meeting my partner’s parents or in-laws|can I take my bottle back home|housewarming or potluck',
+  },
+  {
+    id: 'gifts',
+    title: 'Wine as a gift',
+    paragraphs: [
+      'If you know a wine that they like, buy a better bottle of the same kind. If you don’t, Champagne, Rioja Reserva, Chianti Classico and Oregon Pinot Noir all feel special. $25 to $50 is generous for a boss or a birthday.',
+      'For someone who knows a lot, ask a shop for something unusual from a small maker. Check first that they drink.',
+    ],
+    phrasings:
+      'what wine makes a good gift|present for my boss, coworker or client|how much should I spend on a gift bottle|I don’t know what they like|what to buy for a wine lover or snob|birthday, retirement or thank-you bottle|something that looks impressive',
+  },
+  {
+    id: 'keepsake-bottle',
+    title: 'A bottle to keep for years',
+    paragraphs: [
+      'For a birth year or a far-off anniversary, choose a wine built to last 20 years: vintage Port, Sauternes, Barolo, Rioja Gran Reserva or a good Bordeaux. They go on sale two to six years after the harvest.',
+      'Storage matters more than the name. Keep it on its side somewhere dark, near 55°F (13°C).',
+    ],
+    phrasings:
+      'wine to save for my baby’s 21st birthday|birth year wine for my child|bottle to open on our tenth anniversary|what can I buy now and open in 20 years|time capsule wine',
+  },
+  {
+    id: 'date-night',
+    title: 'Wine for a date',
+    paragraphs: [
+      'Ask what they like: it’s more charming than guessing. If it’s a surprise, sparkling rosé or Pinot Noir feels special and suits most food.',
+      'About $20 to $30 in a shop is plenty. One bottle is enough for two.',
+    ],
+    phrasings:
+      'what wine for a first date|romantic dinner wine|Valentine’s Day bottle|impress my girlfriend or boyfriend|anniversary dinner at home',
+  },
+  {
+    id: 'holiday-meals',
+    title: 'Thanksgiving and holiday meals',
+    paragraphs: [
+      'A table with many dishes needs fresh, fruity wine without much tannin. Pinot Noir, Beaujolais, Riesling, dry rosé and sparkling wine all suit turkey, ham and sweet side dishes.',
+      'For roast beef or lamb, move up to Cabernet or Rioja. Put out a red and a white, and let people choose.',
+    ],
+    phrasings:
+      'what wine for Thanksgiving|Christmas dinner wine|Easter lunch|holiday feast with the family|turkey with all the trimmings',
+  },
+  {
+    id: 'outdoors',
+    title: 'Picnics and hot days',
+    paragraphs: [
+      'Choose something light and serve it cold: dry rosé, Vinho Verde, Sauvignon Blanc, Prosecco or a chilled Beaujolais. Screw caps and cans save you a corkscrew.',
+      'Keep it in a cooler in the shade, drink water alongside, and check that alcohol and glass are allowed where you’re going.',
+    ],
+    phrasings:
+      'best wine for a picnic|what to drink on a hot summer day|wine for the beach, pool, park or camping|refreshing patio wine|keep wine cold outside',
+  },
+  {
+    id: 'home-tasting',
+    title: 'Hosting a tasting at home',
+    paragraphs: [
+      'Pick four to six wines with a theme, such as one grape from several countries. One bottle gives twelve small tastes. Go from light to heavy, and put out water, plain crackers and a cup for pouring away.',
+      'For more fun, hide the labels in paper bags and vote before you reveal the prices.',
+    ],
+    phrasings:
+      'how do I host a wine tasting party|blind tasting with friends|wine night ideas and games|what is a flight|how to cleanse the palate between wines',
+  },
+];

@@ -1,0 +1,84 @@
+import type { ArticleRow } from '../articleRow';
+
+export const OPENING_ROWS: ArticleRow[] = [
+  {
+    id: 'corkscrew',
+    title: 'Opening a bottle with a corkscrew',
+    paragraphs: [
+      'Cut the foil below the lip and take it off. Put the tip of the spiral in the middle of the cork, and twist until one turn still shows. Rest the lever on the rim and lift the handle slowly, then ease the last bit out by hand.',
+      'With a winged corkscrew, twist until the wings are up, then press both down.',
+    ],
+    phrasings:
+      'how do I open a bottle of wine|how to use a corkscrew|how do I get the cork out|how to uncork|how does a waiter’s friend or wine key work|winged opener with arms|how do I remove the foil or wrapper|which opener should I buy',
+  },
+  {
+    id: 'no-corkscrew',
+    title: 'No corkscrew',
+    paragraphs: [
+      'The safest trick is to push the cork in. Stand the bottle in the sink, take off the foil, and press down slowly with the handle of a wooden spoon. Cover it with a towel, since it may splash. Never try this with sparkling wine.',
+      'Skip knives, flames and banging it in a shoe, which can break the glass. A neighbor may be quicker.',
+    ],
+    phrasings:
+      'how do I open wine without a corkscrew|I don’t have an opener|no corkscrew, what can I use instead|forgot or lost my corkscrew|open a bottle with a shoe, key, lighter or knife|stuck in a hotel with nothing to open the bottle',
+  },
+  {
+    id: 'broken-cork',
+    title: 'A broken or crumbling cork',
+    paragraphs: [
+      'Put the corkscrew back into what’s left, at a slight angle, and pull gently. If that fails, push the rest into the bottle and pour through a tea strainer or coffee filter.',
+      'Crumbs of cork are harmless, and don’t mean that the wine is “corked”. If it smells and tastes fine, enjoy it.',
+    ],
+    phrasings:
+      'the cork broke in half|cork snapped and is stuck in the neck|bits or pieces of cork floating in my wine|the cork crumbled|cork fell into the bottle|I pushed the cork inside, can I still drink it|swallowed some cork|cork disintegrated',
+  },
+  {
+    id: 'opening-sparkling',
+    title: 'Opening sparkling wine safely',
+    paragraphs: [
+      'Chill it well and don’t shake it. Remove the foil, keep a thumb on the cork and loosen the wire cage. Tilt the bottle away from people, hold the cork still and slowly turn the bottle until the cork eases out with a sigh.',
+      'A towel helps with a stubborn cork. Never use a corkscrew: the pressure is higher than a car tire’s.',
+    ],
+    phrasings:
+      'how do I open Champagne|how to pop Prosecco without it exploding or spraying everywhere|I’m scared of the cork flying and hitting someone|open bubbly safely|Champagne cork is stuck and won’t budge|wire cage|can I saber a bottle',
+  },
+  {
+    id: 'screw-caps',
+    title: 'Screw caps and corks',
+    paragraphs: [
+      'A screw cap doesn’t mean cheap wine. It seals reliably, keeps wine fresh and all but rules out cork taint. Australia and New Zealand use it for many of their best bottles.',
+      'To open a stiff one, grip the sleeve below the cap and turn the bottle. Screw-capped wine can be stored upright.',
+    ],
+    phrasings:
+      'is screw top wine bad or lower quality|are corks better than screw caps|does a twist-off mean it’s cheap|plastic or synthetic cork|can screwcap wine age|is it tacky to bring a twist top',
+  },
+  {
+    id: 'wax-seal',
+    title: 'Wax seals and tight corks',
+    paragraphs: [
+      'Don’t chip the wax off. Put the corkscrew straight through it and pull as usual; it cracks away. Pause just before the cork is out, and brush off the crumbs.',
+      'For a cork that won’t move, twist the spiral in fully and use a two-step lever with slow, steady pressure.',
+    ],
+    phrasings:
+      'how do I open a bottle with a wax top|wax covered or dipped cork|the cork is too tight and won’t come out|stubborn stuck cork won’t budge',
+  },
+  {
+    id: 'resealing',
+    title: 'Closing an open bottle',
+    paragraphs: [
+      'Push the cork back in, stained end first, or screw the cap on tight, and stand the bottle in the fridge. If the cork is gone or won’t fit, use plastic wrap and a rubber band.',
+      'Better still, pour what’s left into a small jar and fill it to the top. Vacuum pumps help a little; gas sprays help more.',
+    ],
+    phrasings:
+      'how do I reseal or recork wine|the cork won’t go back in|I lost or threw away the cork|do vacuum pumps and wine stoppers work|how to close the bottle again|best way to preserve or save leftover wine|is a Coravin or wine saver worth it',
+  },
+  {
+    id: 'stains',
+    title: 'Red wine stains',
+    paragraphs: [
+      'Blot, don’t rub. Rinse clothes from the back with cold water, work in liquid detergent or an oxygen stain remover, then wash as the care label allows. Keep it out of the dryer until the mark is gone, because heat sets it.',
+      'On carpet or a sofa, blot with water and a drop of dish soap, testing a hidden spot first. White wine is no cure.',
+    ],
+    phrasings:
+      'how do I get a red wine stain out|I spilled wine on my shirt, dress or jeans|wine on the carpet, rug, couch or tablecloth|does salt or club soda remove stains|how to clean up a spill',
+  },
+];

@@ -1,0 +1,154 @@
+import type { ArticleRow } from '../articleRow';
+
+export const RESTAURANTS_ROWS: ArticleRow[] = [
+  {
+    id: 'ordering',
+    title: 'Ordering wine in a restaurant',
+    paragraphs: [
+      'Tell the server three things: what you’re eating, a wine or taste that you like, and what you want to spend. “We’re having the chicken, I like smooth reds, something around $45” is a perfect order.',
+      'Saying that you’re new to wine gets you better help, not worse. You can also photograph the list in Corklight’s Scan tab.',
+    ],
+    phrasings:
+      'how do I order wine at a restaurant|the wine list intimidates me|order without looking stupid, dumb or clueless|what do I say to the waiter|how to choose from the menu|nervous about picking wine when eating out|what should I ask for at a bar',
+  },
+  {
+    id: 'tasting-ritual',
+    title: 'When the server pours a taste',
+    paragraphs: [
+      'The small pour is for checking that the wine isn’t faulty, not for deciding whether you love it. First check that the label and year are what you ordered. Then sniff and sip.',
+      'If it smells clean, say “That’s fine, thank you.” If it smells of wet cardboard or vinegar, or you aren’t sure, ask the server to try it.',
+    ],
+    phrasings:
+      'what do I do when the waiter pours a little for me to taste|why does the server show me the bottle|why do they give you a small sip first|the waiter pours a splash and waits|what am I supposed to say after trying the sample|restaurant wine ritual',
+  },
+  {
+    id: 'presented-cork',
+    title: 'When you’re handed the cork',
+    paragraphs: [
+      'You don’t have to do anything with it. The custom lets you see that the cork is sound and carries the maker’s name.',
+      'Sniffing it tells you little. Leave it on the table, and smell the wine instead.',
+    ],
+    phrasings:
+      'why does the waiter give me the cork|am I supposed to smell or sniff the cork|server put the cork on the table|what do I do with the cork at a restaurant',
+  },
+  {
+    id: 'sending-back',
+    title: 'Sending a bottle back',
+    paragraphs: [
+      'Send it back if it’s faulty: musty, vinegary or stale. Say “I think this may be off. Would you try it?” A good restaurant replaces it without fuss, and the same goes for a tired glass.',
+      'If it’s sound and you just don’t like it, you normally pay. Speak up anyway if they recommended it, since many will swap it.',
+    ],
+    phrasings:
+      'can I send wine back at a restaurant|what if I don’t like the wine I ordered|is it rude to refuse or reject a bottle|do I have to pay if it’s bad|how do I tell the waiter that the wine is off|complain about the wine',
+  },
+  {
+    id: 'stating-budget',
+    title: 'Naming your budget discreetly',
+    paragraphs: [
+      'Point to a price on the list and say “I’m thinking of something like this.” Servers know the signal, and your guests won’t notice. Saying the number aloud is fine too.',
+      'If they suggest something dearer, ask “Is there anything similar for a bit less?”',
+    ],
+    phrasings:
+      'how do I tell the sommelier my budget without looking cheap|signal my price range in front of a date|avoid being upsold|embarrassed to say how much I want to spend|ask the waiter for something affordable discreetly',
+  },
+  {
+    id: 'glass-or-bottle',
+    title: 'By the glass or by the bottle',
+    paragraphs: [
+      'A bottle holds five glasses and often costs about as much as four. If the table will drink four or more glasses of one wine, order the bottle.',
+      'Choose glasses if you want different wines or just one each. You can usually ask for a small taste first. A carafe, often 500 ml, is about three glasses.',
+    ],
+    phrasings:
+      'should I order a glass or a bottle|is it cheaper to get the whole bottle|is wine by the glass a rip-off|can I ask to try a wine before ordering|how big is a carafe|one bottle for two people at dinner',
+  },
+  {
+    id: 'house-wine',
+    title: 'House wine',
+    paragraphs: [
+      'The house wine is the restaurant’s basic red or white, sold by the glass or carafe and chosen to please most people. Where they care about food, it’s usually decent.',
+      'Ask what it is, and for a taste. There is nothing embarrassing about ordering it.',
+    ],
+    phrasings:
+      'what is house wine|is the house red any good|is it OK to order the house white|does ordering house wine look cheap',
+  },
+  {
+    id: 'list-value',
+    title: 'Finding value on a wine list',
+    paragraphs: [
+      'Restaurants usually charge two to three times the shop price, which pays for staff, glasses and storage. Famous names such as Napa, Burgundy and Champagne cost the most for what you get.',
+      'Look to Portugal, Spain, southern Italy, Chile and South Africa, or a grape that you don’t know. The cheapest bottle is often fine, and there’s no good evidence that the second cheapest is a trap.',
+    ],
+    phrasings:
+      'why is wine so expensive in restaurants|what is the markup|is the second cheapest bottle a bad deal|is it OK to order the cheapest wine on the list|best value on a restaurant menu|avoid getting ripped off or overpaying when dining out',
+  },
+  {
+    id: 'reading-a-list',
+    title: 'Reading a wine list',
+    paragraphs: [
+      'Most lists run from sparkling to white, rosé and red, often lightest first. Each line gives the maker, the grape or place, and the year. NV means a blend of years.',
+      'Two prices, such as 12/46, are for a glass and a bottle. A number at the start is the bin number, and you can order by it.',
+    ],
+    phrasings:
+      'how do I read a wine list|what do the two prices on the menu mean|what is a bin number|how is a wine menu organized|what does BTG mean',
+  },
+  {
+    id: 'sommelier',
+    title: 'What a sommelier does',
+    paragraphs: [
+      'A sommelier (suh-mel-YAY) looks after a restaurant’s wine and helps you to choose. The advice is free, and a good one enjoys finding a great bottle at a low price.',
+      'Tell them what you’re eating, what you like and what you’d spend. You don’t need any wine words.',
+    ],
+    phrasings:
+      'what is a sommelier|how do I talk to the somm|does it cost extra to ask the wine steward|how do you say sommelier|will the sommelier judge me',
+  },
+  {
+    id: 'corkage',
+    title: 'Bringing your own bottle',
+    paragraphs: [
+      'Some restaurants let you bring wine for a corkage fee, often $15 to $50 a bottle. Call ahead, because policies and local laws differ.',
+      'Bring something that isn’t on their list, hand it over when you arrive, and tip as though you had bought a modest bottle.',
+    ],
+    phrasings:
+      'what is a corkage fee|can I bring my own wine to a restaurant|BYOB etiquette|do they charge to open my bottle|BYO rules',
+  },
+  {
+    id: 'tipping',
+    title: 'Tipping on wine',
+    paragraphs: [
+      'In the United States, tip on the whole bill, wine included, usually 18 to 20%. At a bar, $1 or $2 a glass or the same percentage is normal. The sommelier needs no separate tip.',
+      'In a tasting room, $5 to $10 a person is welcome. In many other countries service is already included.',
+    ],
+    phrasings:
+      'do I tip on wine|should I tip the sommelier|how much gratuity on an expensive bottle|do you tip at a wine tasting|tip the bartender',
+  },
+  {
+    id: 'unfinished-bottle',
+    title: 'Taking an unfinished bottle home',
+    paragraphs: [
+      'Most US states and many countries let you take home a bottle that you began with a meal. Ask the server, who may have to reseal and bag it.',
+      'Carry it in the trunk, because open-container laws vary. You never need to finish a bottle just because you paid for it.',
+    ],
+    phrasings:
+      'can I take leftover wine home from a restaurant|we didn’t finish the bottle at dinner out|doggy bag for wine|take the rest to go',
+  },
+  {
+    id: 'business-dinner',
+    title: 'Choosing for the table',
+    paragraphs: [
+      'Ask whether people prefer red or white, and order one of each for five or six guests. Pinot Noir, Côtes du Rhône, dry rosé, unoaked Chardonnay and sparkling wine all get along with many dishes.',
+      'At a work dinner, stay in the lower middle of the list. If someone else is paying, let them set the price.',
+    ],
+    phrasings:
+      'everyone ordered different food, which wine|I have to pick wine for the whole table|ordering at a business or client dinner|one wine that goes with everything|most versatile food-friendly wine|my boss handed me the wine list',
+  },
+  {
+    id: 'winery-visit',
+    title: 'Visiting a winery or a tasting',
+    paragraphs: [
+      'Book ahead, eat first, skip perfume and arrange a ride. You’ll get four to six small pours, lightest first, and beginners’ questions are welcome. Casual clothes are fine.',
+      'It’s normal to spit or to tip the rest into the bucket. You don’t have to buy anything, though a purchase often cancels the tasting fee.',
+    ],
+    phrasings:
+      'what should I expect at my first wine tasting|tasting room etiquette|do I have to spit or swallow|what to wear to a vineyard|do I have to buy a bottle at a winery|tips for a wine tour or trip to Napa',
+  },
+];

@@ -1,0 +1,154 @@
+import type { ArticleRow } from '../articleRow';
+
+export const SERVING_ROWS: ArticleRow[] = [
+  {
+    id: 'temperature',
+    title: 'Serving temperatures',
+    paragraphs: [
+      'Serve sparkling wine at about 45°F (7°C), whites and rosés at 45–55°F (7–13°C), light reds at 55°F (13°C) and bold reds at 60–65°F (16–18°C).',
+      'With no thermometer: give sparkling wine three hours in the fridge, whites and rosés two, and reds 20 minutes. If a wine tastes of little, it’s too cold, so cup the glass in your hands.',
+    ],
+    phrasings:
+      'what temperature should wine be served at|how cold should white wine be|how long should I chill it in the fridge before serving|should rosé be served cold|which wines are served chilled|how many degrees|do I drink it warm or cold|my wine is too cold',
+  },
+  {
+    id: 'chilling-red',
+    title: 'Chilling red wine',
+    paragraphs: [
+      'Most reds taste best a little cooler than a modern room, so 20 minutes in the fridge helps. Too warm, they taste heavy and alcoholic.',
+      'Light reds such as Beaujolais and Pinot Noir are lovely after 45 minutes, and Lambrusco is best cold. Go easy with Cabernet and other firm reds, because cold makes them taste harsher.',
+    ],
+    phrasings:
+      'should red wine be chilled|can I put red wine in the fridge|is red served at room temperature|is it OK to drink red wine cold|do you refrigerate Pinot Noir or Merlot|which reds are good chilled in summer',
+  },
+  {
+    id: 'quick-chill',
+    title: 'Chilling a bottle fast',
+    paragraphs: [
+      'Sink the bottle in a bucket of half ice and half water, add a handful of salt and turn it now and then. It will be cold in about 15 minutes.',
+      'The freezer takes 30 to 40 minutes. Set a timer, because a forgotten bottle can push out its cork or crack.',
+    ],
+    phrasings:
+      'how do I chill wine quickly|fastest way to cool a warm bottle|guests arrive in ten minutes and the wine is warm|can I put wine in the freezer to get it cold|need it cold in a hurry, last minute|how to use an ice bucket',
+  },
+  {
+    id: 'ice-in-wine',
+    title: 'Ice in wine',
+    paragraphs: [
+      'It’s your glass, so add ice if you like it. It waters the wine down as it melts, which suits a simple white, rosé or Prosecco better than a special bottle.',
+      'Frozen grapes chill a glass without diluting it.',
+    ],
+    phrasings:
+      'can I put ice cubes in my wine|is it wrong or tacky to add ice|wine on the rocks|keep my glass cold without watering it down',
+  },
+  {
+    id: 'breathing',
+    title: 'Letting wine breathe',
+    paragraphs: [
+      'Air can soften a young, firm red and clear a stuffy smell. Most everyday wine doesn’t need it. Just pulling the cork does very little, because the neck is so narrow.',
+      'Taste first. If it seems harsh or closed, pour it into glasses or a jug and wait 20 to 30 minutes. An aerator does a similar job as you pour.',
+    ],
+    phrasings:
+      'does wine need to breathe|what does letting it breathe mean|how long should I open it before drinking|do aerators work|should I let red wine sit or air out first|what does aerate or open up mean',
+  },
+  {
+    id: 'decanting',
+    title: 'Decanting',
+    paragraphs: [
+      'Decanting is pouring wine into another vessel, to give it air or to leave sediment behind. Any clean jug will do. A young, bold red can take an hour; most wines need none.',
+      'Stand an old red upright for a day, pour slowly just before serving, and stop when the sediment reaches the neck.',
+    ],
+    phrasings:
+      'what is a decanter for|do I need to decant|how long should I decant|how do I decant an old bottle|which wines need decanting|why pour wine into a carafe, pitcher or glass jug',
+  },
+  {
+    id: 'glasses',
+    title: 'Which glass to use',
+    paragraphs: [
+      'One clear, medium-sized glass that narrows toward the top suits every wine, sparkling included. The shape gathers the scent. Red-wine glasses are just larger, and flutes keep bubbles longer.',
+      'Stemless glasses, tumblers and even mugs are fine. Nobody needs a set for each grape.',
+    ],
+    phrasings:
+      'do I need different glasses for red and white|does the glass shape matter|what wine glasses should I buy|are stemless glasses OK|flute or coupe for Champagne|can I drink wine from a mug or plastic cup|glassware',
+  },
+  {
+    id: 'holding-a-glass',
+    title: 'Holding a glass',
+    paragraphs: [
+      'Hold it by the stem, between your thumb and first two fingers. That keeps the wine cool and the bowl free of fingerprints.',
+      'With a stemless glass, hold it low and set it down between sips. Nobody will mind either way.',
+    ],
+    phrasings:
+      'how do I hold a wine glass|stem or bowl|why do wine glasses have stems|proper way to grip the glass',
+  },
+  {
+    id: 'pouring',
+    title: 'How much to pour',
+    paragraphs: [
+      'A standard pour is 5 ounces (150 ml), which reaches about the widest part of most glasses. The space above it is for swirling and smelling.',
+      'To avoid drips, give the bottle a small twist as you lift it. Serve your guests first, and ask before topping up.',
+    ],
+    phrasings:
+      'how full should I fill a wine glass|what is a standard pour or serving size|how many ounces are in a glass|how do I pour without dripping|why do restaurants fill the glass so little',
+  },
+  {
+    id: 'glasses-per-bottle',
+    title: 'Glasses in a bottle',
+    paragraphs: [
+      'A standard bottle holds 750 ml, about 25 ounces. That is five glasses of 5 ounces, six flutes of sparkling wine, or twelve small tastes.',
+      'A magnum holds ten glasses, and a 3-liter box holds twenty.',
+    ],
+    phrasings:
+      'how many glasses are in a bottle|how many servings or drinks per bottle|how many people does one bottle serve|how much wine is in a bottle|how many ml or ounces in a bottle',
+  },
+  {
+    id: 'serving-order',
+    title: 'Which wine to serve first',
+    paragraphs: [
+      'Go from light to heavy and from dry to sweet: sparkling, then whites, rosé, light reds, bold reds and finally dessert wine. That way no wine is drowned out by the one before.',
+      'You can keep the same glass. Just empty it before the next wine.',
+    ],
+    phrasings:
+      'what order should wines be served in|white before red|which bottle goes first at dinner|do I need a new glass or rinse it when switching wines|sequence for several wines',
+  },
+  {
+    id: 'cleaning-glasses',
+    title: 'Cleaning glasses and decanters',
+    paragraphs: [
+      'Rinse soon after use, wash with hot water and a little unscented soap, and dry with a lint-free cloth. Hold the bowl as you dry: twisting it against the base can snap the stem. Sturdy glasses can go in the dishwasher.',
+      'For a cloudy glass or a stained decanter, soak it in white vinegar and rinse well.',
+    ],
+    phrasings:
+      'how do I wash wine glasses|can wine glasses go in the dishwasher|how to clean a decanter|water spots and film on glasses|polish glassware',
+  },
+  {
+    id: 'spritzers',
+    title: 'Spritzers, mimosas and other mixes',
+    paragraphs: [
+      'Mixing wine is an old habit, and an inexpensive bottle is best for it. A spritzer is white wine with soda water. A mimosa is half orange juice and half Cava or Prosecco. An Aperol spritz is three parts Prosecco, two of Aperol and one of soda.',
+      'In Spain, red wine is mixed with lemon soda or cola.',
+    ],
+    phrasings:
+      'can I mix wine with soda, Sprite or Coke|what is a spritzer|best bubbly for mimosas at brunch|how do I make an Aperol spritz or Bellini|wine cocktails|how can I make cheap wine taste better|what to do with a bottle I don’t like',
+  },
+  {
+    id: 'sangria',
+    title: 'Sangria',
+    paragraphs: [
+      'Use an inexpensive, fruity red such as Garnacha or young Tempranillo. For each bottle add a sliced orange and apple, two tablespoons of sugar and, if you like, a splash of brandy.',
+      'Chill it for at least two hours, then serve over ice with soda water. For white sangria, use Pinot Grigio and peaches.',
+    ],
+    phrasings:
+      'what wine is best for sangria|how do I make sangria|sangria recipe|wine punch with fruit in a pitcher',
+  },
+  {
+    id: 'mulled-wine',
+    title: 'Mulled wine',
+    paragraphs: [
+      'Choose an inexpensive, fruity red such as Merlot, Garnacha or Zinfandel. Warm a bottle with a sliced orange, two cinnamon sticks, a few cloves and three tablespoons of sugar or honey.',
+      'Keep it below a simmer for 15 minutes. It is still alcoholic when you serve it.',
+    ],
+    phrasings:
+      'what wine should I use for mulled wine|how to make hot spiced wine|Glühwein or glögg recipe|can I heat wine up and drink it warm in winter',
+  },
+];

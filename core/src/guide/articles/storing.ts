@@ -1,0 +1,144 @@
+import type { ArticleRow } from '../articleRow';
+
+export const STORING_ROWS: ArticleRow[] = [
+  {
+    id: 'open-bottle',
+    title: 'How long an open bottle lasts',
+    paragraphs: [
+      'Closed and kept in the fridge, most reds, whites and rosés taste good for three to five days, and sparkling wine for one to three. Refrigerate open reds too, and take them out half an hour before pouring.',
+      'After that, wine turns dull and then sour. That is unpleasant rather than dangerous, so sniff it and try a sip.',
+    ],
+    phrasings:
+      'how long does wine last after opening|I opened a bottle last week, is it still good|how many days does an open bottle keep|should I refrigerate red wine once opened|can I drink leftover wine|didn’t finish the bottle|half a bottle has been in the fridge for two weeks|can old opened wine make me sick',
+  },
+  {
+    id: 'left-out',
+    title: 'Wine left out overnight',
+    paragraphs: [
+      'A bottle left open overnight is safe to drink, though it may taste flatter. Check for fruit flies, then try a sip. If you still like it, close it and put it in the fridge.',
+      'If it’s only a little tired, cook with it. If it smells of vinegar, pour it away.',
+    ],
+    phrasings:
+      'I left wine out overnight, is it OK|forgot to put the cork back last night|bottle sat open on the counter all night|left uncorked and unrefrigerated|can I drink yesterday’s glass',
+  },
+  {
+    id: 'keeping-bubbles',
+    title: 'Keeping the bubbles in',
+    paragraphs: [
+      'Use a clamp-on sparkling wine stopper and keep the bottle cold. It will stay lively for one to three days.',
+      'A spoon in the neck does nothing; the cold does the work. Don’t use an ordinary cork, which can shoot out, or a vacuum pump, which pulls out the bubbles.',
+    ],
+    phrasings:
+      'how do I keep Champagne from going flat|does the spoon trick work|how long does open Prosecco last|save leftover sparkling wine|keep it fizzy until tomorrow',
+  },
+  {
+    id: 'storing-at-home',
+    title: 'Storing wine at home',
+    paragraphs: [
+      'Keep unopened bottles somewhere cool, dark and steady, such as the floor of a closet. About 55°F (13°C) is ideal, and anything under 70°F (21°C) is fine for months.',
+      'Avoid sunny windows, the top of the fridge, a spot beside the stove, and a garage or attic that gets hot.',
+    ],
+    phrasings:
+      'how should I store wine|where do I keep unopened bottles in an apartment|best storage temperature|I don’t have a cellar|can I keep wine in the garage, basement, pantry or kitchen cupboard|does sunlight harm wine|where to put a wine rack',
+  },
+  {
+    id: 'on-its-side',
+    title: 'On its side or upright',
+    paragraphs: [
+      'Lay a bottle with a natural cork on its side if you’ll keep it for more than a few months. That is the traditional way to keep the cork from drying out.',
+      'Screw-capped bottles, sparkling wine and anything that you’ll drink soon can stand up. An open bottle should always stand.',
+    ],
+    phrasings:
+      'should wine be stored lying down|why are bottles kept on their side|can I store wine standing up|horizontal or vertical|do I need to lay it sideways',
+  },
+  {
+    id: 'unopened-in-fridge',
+    title: 'Unopened wine in the fridge',
+    paragraphs: [
+      'A few weeks or even a couple of months in the kitchen fridge does no harm. For longer, a cool closet is better.',
+      'A bottle that was chilled can also warm up and be chilled again. Real heat spoils wine; a trip back to room temperature doesn’t.',
+    ],
+    phrasings:
+      'how long can unopened wine stay in the fridge|can I take chilled wine out and chill it again|does it ruin wine to go from cold to warm|should sealed bottles be refrigerated|rechill white wine',
+  },
+  {
+    id: 'unopened-shelf-life',
+    title: 'How long unopened wine keeps',
+    paragraphs: [
+      'Wine has no expiry date, but most is made to drink young. Enjoy everyday whites, rosés and Prosecco within one or two years, everyday reds within three, and non-vintage Champagne within three or four years of buying it.',
+      'An older bottle won’t turn unsafe. It just loses its fruit, so open it and see.',
+    ],
+    phrasings:
+      'does wine expire|does unopened wine go bad|shelf life of a sealed bottle|is there a best before or expiration date|I’ve had a bottle for five years and never opened it|how long can I keep unopened Champagne',
+  },
+  {
+    id: 'aging',
+    title: 'Which wines improve with age',
+    paragraphs: [
+      'Only a small share of wine gets better with years; most is best when it’s sold. Older doesn’t mean better, and time won’t improve a cheap bottle.',
+      'Good Bordeaux, Barolo, Rioja Gran Reserva, fine Cabernet, Riesling and vintage Port can improve for ten years or more in a cool place. They trade fresh fruit for flavors like leather, nuts and honey.',
+    ],
+    phrasings:
+      'does all wine get better with age|is older wine better|which wines are worth aging or cellaring|should I save this bottle or drink it now|can I age cheap wine|what is a drinking window or peak|what happens as wine matures',
+  },
+  {
+    id: 'old-bottle',
+    title: 'An old bottle that you found',
+    paragraphs: [
+      'A low fill level, a leaking or raised cork, or a brown color suggests that it’s past its best. Old wine isn’t dangerous, so open it gently and taste, with another bottle in reserve.',
+      'Most old bottles have little value. If it’s a famous name that was kept cool, ask an auction house or wine merchant before you open it.',
+    ],
+    phrasings:
+      'I found an old bottle in my grandparents’ basement|is a 20 or 30 year old wine safe to drink|inherited wine from 1985|is my old wine worth money or valuable|dusty bottle from decades ago|how can I sell a bottle',
+  },
+  {
+    id: 'heat-damage',
+    title: 'Wine left in a hot car',
+    paragraphs: [
+      'A few hours above about 85°F (30°C) can “cook” wine, so that it tastes flat and stewed. A pushed-up cork or a sticky leak is a warning sign.',
+      'It is still safe. Let it cool, then taste it; a short spell often does no harm. In summer, carry wine in the cabin and make the shop your last stop.',
+    ],
+    phrasings:
+      'I left wine in a hot car, is it ruined|bottle sat in the trunk or sun all day|does heat spoil wine|what is cooked wine|cork is pushed out, bulging or leaking|wine delivered during a heatwave|tastes stewed',
+  },
+  {
+    id: 'frozen-wine',
+    title: 'Frozen wine',
+    paragraphs: [
+      'Wine that froze is safe. Thaw it in the fridge and drink it soon; it may taste a little duller and drop harmless crystals. Throw it away if the glass has cracked. Frozen sparkling wine can burst, so wrap it in a towel and let it thaw away from people.',
+      'Leftovers frozen in an ice cube tray are handy for cooking.',
+    ],
+    phrasings:
+      'I forgot a bottle in the freezer|my wine froze solid, can I still drink it|can you freeze wine|does freezing ruin it|freeze leftovers for later|turned to slush',
+  },
+  {
+    id: 'wine-fridge',
+    title: 'Wine fridges and starting a collection',
+    paragraphs: [
+      'You need a wine fridge only if you keep good bottles for years, or if your home often passes 75°F (24°C). Set it to 55°F (13°C) for reds and whites alike.',
+      'A useful first collection is a dozen bottles that you’ll really drink: two sparkling, four whites, a rosé and five reds.',
+    ],
+    phrasings:
+      'do I need a wine fridge or cooler|what should I set my wine fridge to|how do I start a wine collection|which bottles should I always have on hand at home|begin collecting and stock a small cellar',
+  },
+  {
+    id: 'open-fortified',
+    title: 'How long Port, Sherry and sweet wine last',
+    paragraphs: [
+      'Once open and in the fridge, fino Sherry keeps for about a week, and dessert wines for two or three. Ruby Port keeps for about a month, tawny Port, cream Sherry, Marsala and vermouth for one or two, and Madeira for many months.',
+      'Old vintage Port is the exception: finish it in two or three days.',
+    ],
+    phrasings:
+      'how long does Port last once opened|does Sherry go bad|how long does open dessert wine keep|should vermouth or Marsala be refrigerated|fortified wine shelf life',
+  },
+  {
+    id: 'traveling',
+    title: 'Traveling with wine',
+    paragraphs: [
+      'On a plane, wine goes in checked luggage unless you bought it after security. Seal each bottle in a plastic bag, wrap it in clothes and pack it in the middle of the case. The hold won’t make it explode, even if it’s sparkling.',
+      'Check your airline’s rules and the customs allowance where you land.',
+    ],
+    phrasings:
+      'can I take wine on a plane|how to pack a bottle in a suitcase|flying home with wine from vacation|carry-on or checked bag|bring wine back from abroad through customs|transport bottles on a flight',
+  },
+];

@@ -1,0 +1,154 @@
+import type { ArticleRow } from '../articleRow';
+
+export const TASTING_ROWS: ArticleRow[] = [
+  {
+    id: 'how-to-taste',
+    title: 'How to taste wine',
+    paragraphs: [
+      'Look at it, give it a swirl, sniff, then take a small sip and hold it for a moment. Ask four things. Is it sweet? Does my mouth water? Do my gums feel dry? Is it light or heavy?',
+      'Then ask the one that counts: would I like another glass? That is all that tasting is.',
+    ],
+    phrasings:
+      'how do I taste wine properly|steps of wine tasting|what am I supposed to notice or look for when I sip|how to taste like a pro|right way to drink wine|why do people slurp or swish wine in their mouth',
+  },
+  {
+    id: 'swirling',
+    title: 'Why people swirl and sniff',
+    paragraphs: [
+      'Most of flavor is smell, and swirling lifts more of the wine’s scent into the glass. Keep the base on the table and draw a few small circles, then take a short sniff.',
+      'Fill the glass only a third, so that nothing spills. Sparkling wine needs no swirl, because the bubbles do the work.',
+    ],
+    phrasings:
+      'why do people swirl wine|what is the point of spinning or twirling the glass|how to swirl without spilling|why smell wine before drinking|why stick your nose in the glass|what are nose, aroma and bouquet',
+  },
+  {
+    id: 'dry',
+    title: 'What “dry” means',
+    paragraphs: [
+      'Dry means not sweet: the yeast has turned nearly all of the grape sugar into alcohol. Most wine is dry, even when it smells of ripe fruit. Off-dry or semi-dry means just a little sweet.',
+      'The drying feel that some reds leave on your gums is something else, called tannin.',
+    ],
+    phrasings:
+      'what does dry mean|what is a dry wine|how can a liquid be dry|difference between dry and sweet|what is off-dry or semi-dry|opposite of sweet',
+  },
+  {
+    id: 'tannin',
+    title: 'Tannin: why red wine dries your mouth',
+    paragraphs: [
+      'Tannin is the drying, slightly bitter grip that you also get from strong black tea. It comes from grape skins, seeds and oak barrels, so it’s mostly found in reds. It isn’t a fault, and it softens with age.',
+      'Cabernet and Barolo have a lot; Pinot Noir and Beaujolais have little. Steak, cheese or anything salty makes it feel gentler.',
+    ],
+    phrasings:
+      'what are tannins|why does red wine make my mouth feel dry|my tongue feels fuzzy, rough or like sandpaper|why is red wine bitter|what does tannic or astringent mean|chalky cotton mouth puckering gums|what is grip or structure',
+  },
+  {
+    id: 'acidity',
+    title: 'Acidity: why wine tastes tart',
+    paragraphs: [
+      'Acidity is the tartness that makes your mouth water, as lemonade does. It keeps wine fresh and helps it with food. People call a wine with plenty of it crisp, bright or zesty, and one with too little flabby.',
+      'Sauvignon Blanc, Riesling and Chianti are high in it. For something softer, try Viognier, oaked Chardonnay or Merlot.',
+    ],
+    phrasings:
+      'what is acidity|why does wine taste sour or tart|what does crisp mean|what do bright, zesty and racy mean|why does my mouth water|which wines are low in acid|least acidic wine|what is flabby',
+  },
+  {
+    id: 'body',
+    title: 'Body: light, medium and full',
+    paragraphs: [
+      'Body is how heavy a wine feels in your mouth. Think of skim milk (light), whole milk (medium) and cream (full). It says nothing about quality.',
+      'Alcohol is the best clue on the label. Under 12.5% is usually light, as Pinot Grigio is. From 14% it’s usually full, or bold, as Shiraz and Napa Cabernet are.',
+    ],
+    phrasings:
+      'what does full-bodied mean|what is body in wine|light-bodied versus medium-bodied|what makes a wine bold, big or heavy|what is mouthfeel or weight',
+  },
+  {
+    id: 'fruity-or-sweet',
+    title: 'Fruity isn’t the same as sweet',
+    paragraphs: [
+      'Fruity describes a smell and flavor; sweet means that there is sugar. A Malbec can be full of ripe plum and still be dry. Fruit-forward means that fruit is the first thing you notice, and jammy that it seems cooked.',
+      'To tell them apart, pinch your nose and sip. Sweetness stays, and fruitiness disappears.',
+    ],
+    phrasings:
+      'is fruity the same as sweet|what does fruit-forward mean|what does jammy mean|why does a dry wine smell sweet|can a wine be dry and fruity',
+  },
+  {
+    id: 'flavor-notes',
+    title: 'Why wine tastes of cherry or vanilla',
+    paragraphs: [
+      'Ordinary wine has no cherries, pepper or chocolate in it. Grapes, fermentation and barrels create some of the same scent compounds that those foods have, so tasting notes are comparisons, not ingredients. A flavored wine says so on its label.',
+      'If you only smell “wine”, you’re normal. Start broad: red fruit or dark fruit, citrus or peach?',
+    ],
+    phrasings:
+      'do they add cherries or chocolate to wine|are there real berries or fruit in it|where do the flavors come from|what are tasting notes|I can’t taste the flavors on the label|all wine tastes the same to me|label says hints or notes of blackberry, leather and tobacco|I can’t smell what other people smell',
+  },
+  {
+    id: 'oak',
+    title: 'Oaky and unoaked',
+    paragraphs: [
+      'Time in oak barrels softens wine and adds hints of vanilla, toast, coconut or spice. New barrels give the most; cheaper wines often use oak chips or staves for a similar effect.',
+      'Unoaked wine is kept in steel or concrete and tastes of fresh fruit. Compare a California Chardonnay with a Chablis to see which side you’re on.',
+    ],
+    phrasings:
+      'what does oaky mean|oaked versus unoaked|why is wine aged in barrels|why does it taste like wood or vanilla|what does toasty mean|French or American oak|stainless steel tanks',
+  },
+  {
+    id: 'buttery',
+    title: 'Why some Chardonnay is buttery',
+    paragraphs: [
+      'After fermenting, a wine can go through a natural step, malolactic conversion, that turns its sharp acid into the milder kind in milk. That also makes the compound that gives butter its smell. No dairy is added.',
+      'For more of it, choose oaked California Chardonnay. For less, look for “unoaked” or Chablis.',
+    ],
+    phrasings:
+      'what does buttery mean|why does Chardonnay taste like butter or popcorn|what is malolactic fermentation|is there butter in wine|what makes wine creamy',
+  },
+  {
+    id: 'finish',
+    title: 'Finish, balance and complexity',
+    paragraphs: [
+      'The finish is the taste that stays after you swallow. Balance means that sweetness, tartness, tannin and alcohol fit together, with none sticking out. A complex wine shows something new with each sip.',
+      'Tasters use these three to judge quality. A simple wine that you enjoy is still a good wine.',
+    ],
+    phrasings:
+      'what is the finish|what is a long finish or aftertaste that lingers|what does balanced mean|what does complex mean|what makes a wine good|how can I tell if a wine is high quality',
+  },
+  {
+    id: 'earthy-and-mineral',
+    title: 'Earthy, savory and mineral',
+    paragraphs: [
+      'These words cover flavors that aren’t fruit. Earthy suggests damp leaves or mushrooms, as in red Burgundy. Savory suggests herbs, olives or meat. Mineral suggests wet stone or sea air, as in Chablis.',
+      'They are comparisons, and usually compliments: you aren’t tasting the vineyard’s actual soil.',
+    ],
+    phrasings:
+      'what does earthy mean|what is minerality|why does wine taste like dirt, stones or rocks|what do savory, flinty and herbaceous mean|what is forest floor',
+  },
+  {
+    id: 'legs',
+    title: 'Legs on the glass',
+    paragraphs: [
+      'The drops that creep down the glass after a swirl are called legs or tears. They form as alcohol evaporates, so a stronger wine shows more of them, and sugar makes them slower.',
+      'They say nothing about quality.',
+    ],
+    phrasings:
+      'what are wine legs|what do the streaks or drips running down the side of the glass mean|do legs mean good wine|tears of wine|droplets inside the glass',
+  },
+  {
+    id: 'describing-wine',
+    title: 'Saying what you like',
+    paragraphs: [
+      'Three choices are enough: sweet or dry, light or heavy, and tart or smooth. “A light, smooth red that isn’t sweet, around $15” gives any shop or waiter plenty to go on.',
+      'Even better, show a photo of a bottle that you enjoyed. Plain words work as well as wine words.',
+    ],
+    phrasings:
+      'how do I describe wine|what words should I use to talk about wine|how to sound like I know about wine|how do I explain my taste to someone|basic wine vocabulary, terms and jargon|what do I say about a wine|how to write a tasting note or review',
+  },
+  {
+    id: 'alcohol-burn',
+    title: 'Why some wine burns',
+    paragraphs: [
+      'A warm or burning feel in the throat is alcohol; tasters call such a wine “hot”. It shows most at 14.5% and above, and when the bottle is too warm.',
+      'Twenty minutes in the fridge calms it. Next time, look for 13% or less.',
+    ],
+    phrasings:
+      'why does wine burn my throat|what does hot mean in wine|it tastes too boozy or like rubbing alcohol|warm feeling in my chest when I swallow',
+  },
+];
