@@ -1,8 +1,15 @@
-export function appendToGroup<Key, Value>(groups: Map<Key, Value[]>, key: Key, value: Value): void {
-  const group = groups.get(key);
+/** Returns the group. */
+export function appendToGroup<Key, Value>(
+  groups: Map<Key, Value[]>,
+  key: Key,
+  value: Value,
+): Value[] {
+  let group = groups.get(key);
   if (group) {
     group.push(value);
   } else {
-    groups.set(key, [value]);
+    group = [value];
+    groups.set(key, group);
   }
+  return group;
 }

@@ -51,27 +51,31 @@ export type UndescribedWine = Omit<Wine, 'tastingNotes' | 'pairings'> & {
 /** A range further than this from the estimate is an error in the source, such as a dry Sauternes. */
 const MAX_RANGE_CORRECTION = 2.5;
 
+/** Records are never changed in place, so hundreds of thousands of them can share these. */
+const EMPTY_LIST: never[] = [];
+const EMPTY_OBJECT = {};
+
 export function createWineRecord(
   fields: Pick<WineRecord, 'wineryName' | 'name' | 'type' | 'sources'> & Partial<WineRecord>,
 ): WineRecord {
   return {
     country: '',
     region: '',
-    grapes: [],
+    grapes: EMPTY_LIST,
     abv: null,
     vintage: null,
     isNonVintage: false,
-    barcodes: [],
+    barcodes: EMPTY_LIST,
     imageUrl: null,
     curatedTier: null,
-    rowKeys: [],
-    knownTaste: {},
+    rowKeys: EMPTY_LIST,
+    knownTaste: EMPTY_OBJECT,
     knownNotes: '',
     knownPriceUsd: null,
-    labeledTaste: {},
+    labeledTaste: EMPTY_OBJECT,
     labeledNotes: '',
     labeledPriceUsd: null,
-    tasteRanges: {},
+    tasteRanges: EMPTY_OBJECT,
     ...fields,
   };
 }

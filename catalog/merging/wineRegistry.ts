@@ -40,11 +40,10 @@ export class WineRegistry {
   /** Within a source, a later record wins. Returns the id of each record's wine. */
   addRecords(records: WineRecord[]): string[] {
     const recordsBySpelling = new Map<string, WineRecord[]>();
-    records.forEach(record => appendToGroup(recordsBySpelling, getSpellingKey(record), record));
-    return records.map(
-      record =>
-        this.addRecord(record, recordsBySpelling.get(getSpellingKey(record)) ?? []).record.id,
+    const siblingLists = records.map(record =>
+      appendToGroup(recordsBySpelling, getSpellingKey(record), record),
     );
+    return records.map((record, index) => this.addRecord(record, siblingLists[index]).record.id);
   }
 
   private addRecord(record: WineRecord, siblings: WineRecord[]): WineOfWinery {
@@ -53,7 +52,7 @@ export class WineRegistry {
       this.applyWineryEdit(linkedWine, record, siblings);
       return this.mergeRecord(linkedWine, record);
     }
-    const winery = this.wineries.resolveWinery(record, siblings);
+    const winery = this.wineries.resolveWinery(siblings);
     const nameKey = getNameKey(record);
     const sameWine = winery.wines.findSameWine(record, nameKey);
     const id = sameWine?.record.id ?? deriveWineId(record, winery.id);
@@ -73,7 +72,7 @@ export class WineRegistry {
     if (getWineryKey(record.wineryName) === getWineryKey(wine.winery.name)) {
       Object.assign(wine.winery, { name: record.wineryName, namePrecedence: precedence });
     } else {
-      wine.winery = this.wineries.resolveWinery(record, siblings);
+      wine.winery = this.wineries.resolveWinery(siblings);
       wine.winery.wines.addWine(wine);
     }
   }

@@ -14,6 +14,7 @@ import range from 'lodash/range';
 import uniq from 'lodash/uniq';
 import xor from 'lodash/xor';
 import { appendToGroup } from '../../server_core/appendToGroup';
+import { memoizeByKey } from '../../server_core/memoizeByKey';
 import { getPrecedence } from './mergeRecords';
 import { deriveWineryId } from './wineIds';
 import type { IdentifiedRecord, WineRecord } from './wineRecord';
@@ -46,7 +47,7 @@ const CURATED_SOURCES: CatalogSource[] = ['starter', 'xwines', 'lwin'];
 const MIN_SHARED_WINE_COUNT = 3;
 
 export function getSpellingKey({ wineryName, country, sources }: WineRecord): string {
-  return `${wineryName}|${country}|${sources}`;
+  return `${wineryName}|${country}|${sources.join()}`;
 }
 
 function createSpelling({ wineryName, country, sources }: WineRecord): Spelling {
@@ -128,25 +129,24 @@ function isConfirmedByWines(winery: RegisteredWinery, spelling: Spelling, record
 /** Decides which spellings mean one winery. Each spelling is examined once. */
 export class WineryRegistry {
   private readonly wineriesById = new Map<string, RegisteredWinery>();
-  private readonly wineriesBySpelling = new Map<string, RegisteredWinery>();
+  private readonly restoredSpellings = new Set<string>();
   private readonly wineriesByKey = new Map<string, RegisteredWinery[]>();
   private readonly wineriesByShortKey = new Map<string, RegisteredWinery[]>();
 
   /** Returns the winery whose id the published `record` has. */
   restoreWinery(record: IdentifiedRecord): RegisteredWinery {
     const winery = this.getOrCreateWinery(record.wineryId, record);
-    if (!this.wineriesBySpelling.has(getSpellingKey(record)) || winery.spellings.length === 0) {
+    const key = `${winery.id}|${getSpellingKey(record)}`;
+    if (!this.restoredSpellings.has(key)) {
+      this.restoredSpellings.add(key);
       this.addSpelling(winery, record, createSpelling(record));
     }
     return winery;
   }
 
-  /** Finds or creates the winery of `record`. `siblings` are all records with its spelling key. */
-  resolveWinery(record: WineRecord, siblings: WineRecord[]): RegisteredWinery {
-    const knownWinery = this.wineriesBySpelling.get(getSpellingKey(record));
-    if (knownWinery) {
-      return knownWinery;
-    }
+  /** Finds or creates the winery of `siblings`, which are all the records with one spelling key. */
+  readonly resolveWinery = memoizeByKey((siblings: WineRecord[]): RegisteredWinery => {
+    const [record] = siblings;
     const spelling = createSpelling(record);
     const namesakes = listAliasReadings(spelling.tokens).flatMap(
       tokens => this.wineriesByKey.get(getWineryKey(tokens.join(' ') || record.wineryName)) ?? [],
@@ -157,7 +157,7 @@ export class WineryRegistry {
       this.getOrCreateWinery(deriveWineryId(record), record);
     this.addSpelling(winery, record, spelling);
     return winery;
-  }
+  });
 
   /** Finds the only winery of the country whose name extends or shortens this one. */
   private findRelatedWinery(record: WineRecord, spelling: Spelling, siblings: WineRecord[]) {
@@ -189,7 +189,6 @@ export class WineryRegistry {
       listShortKeys(spelling).forEach(key => appendToGroup(this.wineriesByShortKey, key, winery));
     }
     winery.spellings.push(spelling);
-    this.wineriesBySpelling.set(getSpellingKey(record), winery);
     if (getPrecedence(record) < winery.namePrecedence) {
       winery.name = record.wineryName;
       winery.namePrecedence = getPrecedence(record);

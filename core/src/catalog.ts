@@ -20,6 +20,8 @@ const searchFiltersSchema = z.object({
   /** Includes the narrower styles. */
   styleId: z.string().max(100).nullish(),
   maxPriceUsd: z.number().positive().nullish(),
+  /** Hides nothing. For a description with no price, wines within it come first. */
+  budgetUsd: z.number().positive().nullish(),
 });
 export type SearchFilters = z.infer<typeof searchFiltersSchema>;
 
@@ -32,6 +34,9 @@ const queryReadingSchema = z.object({
   /** The text as the first result spells it, if that differs. */
   correctedText: z.string().nullable(),
   ignoredWords: z.array(z.string()),
+  isBudgetFirst: z.boolean(),
+  /** The styles of the first results, if the text has traits. */
+  styleIds: z.array(z.string()).nullable(),
 });
 export type QueryReading = z.infer<typeof queryReadingSchema>;
 

@@ -1,49 +1,35 @@
 import type { SearchFilters } from '@corklight/core/catalog';
 import { formatCount } from '@corklight/core/text';
+import { TIER_LABELS } from '@corklight/core/tiers';
 import { useState } from 'react';
 import { AppText } from '../components/common/AppText';
-import { EmptyState } from '../components/common/EmptyState';
 import { Column } from '../components/common/Layout';
 import { QueryList } from '../components/common/QueryList';
 import { Screen, Toolbar } from '../components/common/Screen';
 import { SearchField } from '../components/common/SearchField';
 import { FilterBar } from '../components/search/FilterBar';
+import { NoResults } from '../components/search/NoResults';
+import { QuerySummary } from '../components/search/QuerySummary';
 import { RecentSearches } from '../components/search/RecentSearches';
+import { SearchExamples } from '../components/search/SearchExamples';
 import { SEARCH_LABEL } from '../components/search/searchText';
 import { StyleSearchResults } from '../components/styles/StyleSearchResults';
 import { WineLinkRow } from '../components/wine/WineLinkRow';
 import { useCatalogSearch } from '../hooks/useCatalog';
 import { useDebouncedValue } from '../hooks/useDebouncedValue';
-import type { ScreenProps } from '../navigation/routes';
+import { useBudget } from '../hooks/usePalate';
 import { addRecentSearch } from '../stores/recentSearches';
+import { joinDetails } from '../utils/joinDetails';
 
-export function CatalogSearchScreen({ navigation }: ScreenProps<'Search'>) {
+export function CatalogSearchScreen() {
   const [text, setText] = useState('');
   const [filters, setFilters] = useState<SearchFilters>({});
   const searchText = useDebouncedValue(text.trim());
-  const results = useCatalogSearch(searchText, filters);
+  const results = useCatalogSearch(searchText, { ...filters, budgetUsd: useBudget() ?? undefined });
+  const reading = results.firstPage?.reading;
+  const tier = filters.tierRating?.tier;
+  const hasFilters = Object.values(filters).some(Boolean);
   const recordSearch = () => addRecentSearch(text);
-
-  const emptyState = Object.values(filters).some(Boolean) ? (
-    <EmptyState
-      scene="search"
-      title="No wines found"
-      hint="Nothing passes these filters."
-      actions={[{ label: 'Clear filters', onPress: () => setFilters({}) }]}
-    />
-  ) : (
-    <EmptyState
-      scene="search"
-      title="No wines found"
-      hint="Try fewer words, or add the wine yourself and we’ll estimate its taste."
-      actions={[
-        {
-          label: 'Add it myself',
-          onPress: () => navigation.navigate('PrivateWineForm', { name: searchText }),
-        },
-      ]}
-    />
-  );
 
   return (
     <Screen title="Search" isScrollable={false}>
@@ -64,14 +50,33 @@ export function CatalogSearchScreen({ navigation }: ScreenProps<'Search'>) {
         header={
           <Column gap="sm">
             {searchText === '' && <RecentSearches onSelect={setText} />}
-            <StyleSearchResults text={searchText} />
+            {searchText === '' && !hasFilters && <SearchExamples onSelect={setText} />}
+            {reading && <QuerySummary reading={reading} />}
+            <StyleSearchResults
+              text={reading?.correctedText ?? searchText}
+              styleIds={reading?.styleIds}
+            />
             {results.totalCount ? (
-              <AppText variant="small">{formatCount(results.totalCount, 'wine')}</AppText>
+              <AppText variant="small">
+                {joinDetails(
+                  formatCount(results.totalCount, 'wine'),
+                  tier && `${TIER_LABELS[tier]}s’ ratings, highest first`,
+                  reading?.isBudgetFirst && 'within your budget first',
+                )}
+              </AppText>
             ) : null}
           </Column>
         }
-        renderItem={wine => <WineLinkRow wine={wine} onOpen={recordSearch} />}
-        emptyState={emptyState}
+        renderItem={wine => (
+          <WineLinkRow wine={wine} rating={tier && wine.ratingByTier[tier]} onOpen={recordSearch} />
+        )}
+        emptyState={
+          <NoResults
+            text={searchText}
+            reading={reading}
+            onClearFilters={hasFilters ? () => setFilters({}) : null}
+          />
+        }
       />
     </Screen>
   );

@@ -1,10 +1,12 @@
 import { tokenizeText } from '../text';
 import { replaceAliases } from './aliases';
 
+const POSSESSIVE_PATTERN = /['’`´][sS](?![\p{L}\p{M}])/gu;
+
 /**
  * Splits a wine's name, a query or a sentence into canonical tokens. Case, accents and punctuation
  * are removed, "Stag's" becomes `stags`, and aliases such as "Ch." and "CdP" are expanded.
  */
 export function tokenizeName(text: string): string[] {
-  return replaceAliases(tokenizeText(text.replace(/(\S)['’`´]s(?![\p{L}\p{M}])/giu, '$1s')));
+  return replaceAliases(tokenizeText(text.replace(POSSESSIVE_PATTERN, 's')));
 }

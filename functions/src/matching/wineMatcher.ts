@@ -4,9 +4,9 @@ import { formatWineTitle } from '@corklight/core/wine';
 import { memoizeByKey } from '../../../server_core/memoizeByKey';
 import type { Frame } from '../ocr/recognition';
 import { decodeLine, type DecodedLine } from './decodeLine';
-import { createLexicon } from './lexicon';
 import { matchLabel, type LabelObservation } from './matchLabel';
 import { matchTokens, type StatedFacts } from './matchText';
+import { createLexiconSelector } from './selectLexicons';
 import { getWineIndex, type MatchableWine } from './wineIndex';
 import { createWineProfile } from './wineProfile';
 import { listTerms, tokenizeWineText } from './wineTokens';
@@ -41,7 +41,7 @@ const getCatalogIndexes = memoize((wines: readonly MatchableWine[]) => {
       winery: tokenizeWineText(wines[wineIndex].wineryName),
     })),
     getProfile: memoizeByKey((wineIndex: number) => createWineProfile(wines[wineIndex], index)),
-    getLexicon: once(() => createLexicon(index)),
+    getLexiconSelector: once(() => createLexiconSelector(wines, index)),
     getWineryPhrases: once(() => new Set(index.wineryTokenLists.map(tokens => tokens.join(' ')))),
   };
 });
@@ -53,7 +53,7 @@ export function getWineMatcher<Wine extends MatchableWine>(
   wines: readonly Wine[],
 ): WineMatcher<Wine> {
   const catalog = getCatalogIndexes(wines);
-  const { index, getProfile, getLexicon, getWineryPhrases } = catalog;
+  const { index, getProfile, getLexiconSelector, getWineryPhrases } = catalog;
 
   /** Removes the "(Gaja)" of "Ca' Marcanda (Gaja)", which names the winery's owner. */
   function removeOwnerNames(title: string): string {
@@ -78,7 +78,7 @@ export function getWineMatcher<Wine extends MatchableWine>(
       }
       return null;
     },
-    decodeLine: frames => decodeLine(frames, getLexicon()),
+    decodeLine: frames => decodeLine(frames, getLexiconSelector()),
     matchLabel(label) {
       const { wineIndexes, isConfident, sameWineryIndexes } = matchLabel(label, index, getProfile);
       return {

@@ -1,1 +1,1 @@
-export const SEARCH_LABEL = 'Search wines, grapes, places';
+export const SEARCH_LABEL = 'Search wines, tastes, dishes';

@@ -27,10 +27,20 @@ export interface RankedWine extends RankedItem<CatalogEntry> {
   match: WineMatch;
 }
 
+/** What orders the matches of a description. */
+export interface Preferences {
+  foods: Food[];
+  /** The style that the text names. "Red Burgundy" prefers it to a Californian "Burgundy". */
+  styleId?: string;
+  budgetUsd?: number | null;
+}
+
 /** What each property adds to a score, beside a text quality of about 1. */
 const WEIGHTS = {
   /** More than any other difference, so that a bulk import never displaces a well-known wine. */
-  wellKnown: 2,
+  wellKnown: 5,
+  withinBudget: 1.5,
+  namedStyle: 0.5,
   prominence: 0.3,
   verbatimTitle: 0.5,
   wholeWinery: 0.15,
@@ -139,15 +149,23 @@ function createFitCalculator(foods: Food[]): (wine: CatalogEntry) => number {
 }
 
 /** Orders the matches of a description: suited to `foods`, easy to find, affordable and varied. */
-export function rankByDescription(matches: WineMatch[], foods: Food[]): RankedWine[] {
+export function rankByDescription(
+  matches: WineMatch[],
+  { foods, styleId, budgetUsd }: Preferences,
+): RankedWine[] {
   const calculateFit = foods.length > 0 ? createFitCalculator(foods) : () => 0;
   const fits = matches.map(match => calculateFit(match.wine));
   const minFit = fits.reduce((best, fit) => Math.max(best, fit), 0) - MAX_FOOD_FIT_GAP;
   const results: RankedWine[] = [];
   matches.forEach((match, index) => {
     if (fits[index] >= minFit) {
+      const { wine } = match;
       const score =
-        scoreMatch(match) + scoreAppeal(match.wine) + WEIGHTS.foodFitPoint * fits[index];
+        scoreMatch(match) +
+        scoreAppeal(wine) +
+        WEIGHTS.foodFitPoint * fits[index] +
+        (styleId && getWineStyle(wine).path.includes(styleId) ? WEIGHTS.namedStyle : 0) +
+        (budgetUsd && getWinePrice(wine).usd <= budgetUsd ? WEIGHTS.withinBudget : 0);
       results.push(createRankedWine(match, score));
     }
   });
@@ -155,11 +173,14 @@ export function rankByDescription(matches: WineMatch[], foods: Food[]): RankedWi
   return results;
 }
 
-/** Orders by count-weighted rating, and equal wines by prominence. */
+/** Orders by count-weighted rating, and equally rated wines by prominence and appeal. */
 export function rankByRating(matches: WineMatch[]): RankedWine[] {
   return matches.map(match => {
     const result = createRankedWine(match, 0);
-    return Object.assign(result, { score: result.weight, weight: getProminence(match.wine) });
+    return Object.assign(result, {
+      score: result.weight,
+      weight: scoreMatch(match) + scoreAppeal(match.wine),
+    });
   });
 }
 

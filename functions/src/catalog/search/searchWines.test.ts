@@ -67,6 +67,8 @@ test('reports how it read a description', () => {
     meal: 'lasagne',
     correctedText: null,
     ignoredWords: ['lovely'],
+    isBudgetFirst: false,
+    styleIds: ['chianti'],
   });
 });
 
@@ -82,6 +84,11 @@ test('an unknown name beside a color finds nothing', () => {
 
 test('the style filter includes narrower styles', () => {
   expect(searchNames('', { styleId: 'sparkling-wine' }).sort()).toEqual(['Brut', 'Downland']);
+});
+
+test('a budget reorders a description’s results and hides none', () => {
+  const names = searchNames('new zealand', { budgetUsd: 20 });
+  expect(names).toEqual(['Sauvignon Blanc', 'Pinot Noir']);
 });
 
 test('the price filter is inclusive', () => {

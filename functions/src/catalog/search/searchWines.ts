@@ -1,6 +1,6 @@
 import { getWinePrice } from '@corklight/core/advice/price';
 import type { QueryReading, SearchFilters } from '@corklight/core/catalog';
-import { getWineStyle } from '@corklight/core/knowledge/resolveStyle';
+import { getWineStyle, resolveStyle } from '@corklight/core/knowledge/resolveStyle';
 import { tokenizeName } from '@corklight/core/names/tokenizeName';
 import compact from 'lodash/compact';
 import isEqual from 'lodash/isEqual';
@@ -34,6 +34,8 @@ export interface WinePage {
   reading: QueryReading;
 }
 
+const STYLE_SAMPLE_SIZE = 10;
+
 function passesFilters(wine: CatalogEntry, filters: SearchFilters): boolean {
   const { type, country, wineryId, styleId, maxPriceUsd, tierRating } = filters;
   return (
@@ -49,12 +51,23 @@ function passesFilters(wine: CatalogEntry, filters: SearchFilters): boolean {
 function rankMatches(
   text: string,
   matches: WineMatch[],
-  { isName, getSpelling, meal }: Interpretation,
+  interpretation: Interpretation,
+  budgetUsd: number | null,
 ): RankedWine[] {
-  if (!/[\p{L}\p{N}]/u.test(text)) {
+  const { isName, getSpelling, meal } = interpretation;
+  if (matches.length === 0 || !/[\p{L}\p{N}]/u.test(text)) {
     return text.trim() === '' ? rankByRating(matches) : [];
   }
-  return isName ? rankByName(matches, getSpelling) : rankByDescription(matches, meal?.foods ?? []);
+  if (isName) {
+    return rankByName(matches, getSpelling);
+  }
+  const style = meal ? null : resolveStyle({ name: getSpelling(matches[0].itemIndex).join(' ') });
+  const isSpecific = style && (style.region !== '' || style.grapes.length > 0);
+  return rankByDescription(matches, {
+    foods: meal?.foods ?? [],
+    styleId: isSpecific ? style.id : undefined,
+    budgetUsd,
+  });
 }
 
 export function createWineSearch(entries: CatalogEntry[], titles: Postings, contexts: Postings) {
@@ -74,15 +87,29 @@ export function createWineSearch(entries: CatalogEntry[], titles: Postings, cont
     const matches = interpretation.matches
       .filter(match => isEligible(entries[match.itemIndex]))
       .map(toWineMatch);
-    const results = rankMatches(text, matches, interpretation);
+    const usesBudget =
+      tokens.length > 0 &&
+      !interpretation.isName &&
+      !priceTrait &&
+      !filters.maxPriceUsd &&
+      !filters.tierRating;
+    const budgetUsd = (usesBudget && filters.budgetUsd) || null;
+    const results = rankMatches(text, matches, interpretation, budgetUsd);
 
-    const [bestResult] = selectTop(results, 1, compareSortKeys);
+    const bestResults = selectTop(results, STYLE_SAMPLE_SIZE, compareSortKeys);
+    const [bestResult] = bestResults;
+    const styles = bestResults
+      .map(({ item }) => getWineStyle(item))
+      .filter(style => style.parentId);
     const spelling = bestResult ? interpretation.getSpelling(bestResult.match.itemIndex) : tokens;
     const reading = {
       traits: uniq(traits.map(trait => trait.label)),
       meal: interpretation.meal?.text ?? null,
       correctedText: isEqual(spelling, tokens) ? null : spelling.join(' '),
       ignoredWords: interpretation.ignoredTokens,
+      styleIds: traits.length > 0 ? uniq(styles.map(style => style.id)) : null,
+      isBudgetFirst:
+        budgetUsd !== null && results.some(({ item }) => getWinePrice(item).usd <= budgetUsd),
     };
 
     const tier = filters.tierRating?.tier;

@@ -1,0 +1,68 @@
+import { ALPHABET, type Slot } from './characterLattice';
+
+const TRIGRAM_COUNT = ALPHABET.length ** 3;
+/** A slot may be any symbol that costs at most this much more than its best one. */
+const MAX_EXTRA_COST = 3;
+const MAX_SYMBOLS_PER_SLOT = 3;
+const MIN_SHARED_TRIGRAM_SHARE = 0.4;
+
+function listTrigrams(spelling: string): number[] {
+  const trigrams: number[] = [];
+  let code = 0;
+  for (let index = 0; index < spelling.length; index++) {
+    const symbolIndex = ALPHABET.indexOf(spelling[index]);
+    if (symbolIndex < 0) {
+      return [];
+    }
+    code = (code * ALPHABET.length + symbolIndex) % TRIGRAM_COUNT;
+    if (index >= 2) {
+      trigrams.push(code);
+    }
+  }
+  return trigrams;
+}
+
+function listPlausibleSymbols({ substitutionCosts }: Slot): number[] {
+  const maxCost = Math.min(...substitutionCosts) + MAX_EXTRA_COST;
+  return [...substitutionCosts.keys()]
+    .filter(symbol => substitutionCosts[symbol] <= maxCost)
+    .sort((first, second) => substitutionCosts[first] - substitutionCosts[second])
+    .slice(0, MAX_SYMBOLS_PER_SLOT);
+}
+
+function listPlausibleTrigrams(slots: Slot[]): Set<number> {
+  const symbolLists = slots.map(listPlausibleSymbols);
+  const appendSymbols = (codes: number[], symbols: number[]) =>
+    codes.flatMap(code => symbols.map(symbol => code * ALPHABET.length + symbol));
+  return new Set(
+    symbolLists
+      .slice(2)
+      .flatMap((_symbols, index) => symbolLists.slice(index, index + 3).reduce(appendSymbols)),
+  );
+}
+
+/** Returns a function that lists the indexes of those `spellings` that a recognized line may contain. */
+export function createTrigramIndex(spellings: string[]): (slots: Slot[]) => number[] {
+  const indexesByTrigram = Array.from({ length: TRIGRAM_COUNT }, (): number[] => []);
+  const requiredCounts = Uint8Array.from(spellings, (spelling, index) => {
+    const trigrams = listTrigrams(spelling);
+    trigrams.forEach(trigram => indexesByTrigram[trigram].push(index));
+    return Math.max(
+      Math.min(2, trigrams.length),
+      Math.round(trigrams.length * MIN_SHARED_TRIGRAM_SHARE),
+    );
+  });
+
+  return slots => {
+    const sharedCounts = new Uint8Array(spellings.length);
+    const indexes: number[] = [];
+    for (const trigram of listPlausibleTrigrams(slots)) {
+      for (const index of indexesByTrigram[trigram]) {
+        if (++sharedCounts[index] === requiredCounts[index]) {
+          indexes.push(index);
+        }
+      }
+    }
+    return indexes;
+  };
+}
