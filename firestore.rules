@@ -150,13 +150,19 @@ service cloud.firestore {
       return resource != null && resource.data.isDeleted;
     }
 
-    // Lists come from the catalog functions, which have quotas.
+    // The app lists the catalog through functions. An offset is billed for what it skips.
+    function isBoundedQuery() {
+      return request.query.limit <= 100 && request.query.get('offset', null) in [null, 0];
+    }
+
     match /wines/{wineId} {
       allow get: if true;
+      allow list: if isBoundedQuery();
     }
 
     match /wineries/{wineryId} {
       allow get: if true;
+      allow list: if isBoundedQuery();
     }
 
     match /users/{userId} {

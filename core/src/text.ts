@@ -34,8 +34,9 @@ export function normalizeText(text: string): string {
 }
 
 export function tokenizeText(text: string): string[] {
-  const normalizedText = normalizeText(text);
-  return normalizedText ? normalizedText.split(' ') : [];
+  return PRINTABLE_ASCII.test(text)
+    ? (text.toLowerCase().match(/[a-z0-9]+/g) ?? [])
+    : normalizeText(text).split(' ').filter(Boolean);
 }
 
 export function countCodePoints(text: string): number {

@@ -9,12 +9,12 @@ interface ResultPage<Item, Cursor> {
 }
 
 /** An infinite query whose `data` is the items of all loaded pages, as QueryList expects. */
-export function usePagedQuery<Item extends { id: string }, Cursor = string>(
+export function usePagedQuery<Item extends { id: string }, Cursor = string, Extra = unknown>(
   queryKey: unknown[],
-  fetchPage: (cursor: Cursor | null) => Promise<ResultPage<Item, Cursor>>,
+  fetchPage: (cursor: Cursor | null) => Promise<ResultPage<Item, Cursor> & Extra>,
   { enabled = true } = {},
 ) {
-  type Page = ResultPage<Item, Cursor>;
+  type Page = ResultPage<Item, Cursor> & Extra;
   const query = useInfiniteQuery<
     Page,
     Error,
@@ -38,5 +38,5 @@ export function usePagedQuery<Item extends { id: string }, Cursor = string>(
       ),
     [pages],
   );
-  return { ...query, data, totalCount: pages?.[0]?.totalCount };
+  return { ...query, data, firstPage: pages?.[0], totalCount: pages?.[0]?.totalCount };
 }

@@ -1,6 +1,5 @@
 import sumBy from 'lodash/sumBy';
-import { tokenizeText } from '../text';
-import { findTermsInTokens } from './findWineTerms';
+import { findFieldTerms } from './findWineTerms';
 import type { Grape } from './grapes';
 
 export interface BlendPart {
@@ -32,7 +31,7 @@ export function parseBlend(entries: string[]): BlendPart[] {
   const parts: BlendPart[] = [];
   for (const entry of entries) {
     const percentage = Number(PERCENTAGE_PATTERN.exec(entry)?.[1]);
-    for (const grape of findTermsInTokens(tokenizeText(entry), 'grape').grapes) {
+    for (const grape of findFieldTerms(entry, 'grape').grapes) {
       parts.push({ grape, share: percentage || getDefaultWeight(parts.length) });
     }
   }

@@ -100,6 +100,23 @@ export function startsWithWineTerm(tokens: string[]): boolean {
   return match?.startIndex === 0 && match.entries.some(({ term }) => term !== null);
 }
 
+const MAX_CACHED_FIELD_COUNT = 10_000;
+const termsByField = new Map<string, WineTerms>();
+
+/** Cached, because a catalog repeats its regions, countries and grapes. Do not change the result. */
+export function findFieldTerms(text: string, fieldKind?: FieldKind): WineTerms {
+  const key = `${fieldKind}:${text}`;
+  let terms = termsByField.get(key);
+  if (!terms) {
+    if (termsByField.size >= MAX_CACHED_FIELD_COUNT) {
+      termsByField.clear();
+    }
+    terms = findTermsInTokens(tokenizeText(text), fieldKind);
+    termsByField.set(key, terms);
+  }
+  return terms;
+}
+
 /** Finds the terms in free text. Each list has the longest match first, then follows the text. */
 export function findWineTerms(text: string): WineTerms {
   const terms = findTermsInTokens(tokenizeText(text));

@@ -1,8 +1,13 @@
 import maxBy from 'lodash/maxBy';
-import { normalizeText, tokenizeText } from '../text';
+import { normalizeText } from '../text';
 import type { WineType } from '../wine';
 import { type BlendPart, createBlend, parseBlend } from './blend';
-import { areRegionsCompatible, findTermsInTokens, type WineTerms } from './findWineTerms';
+import {
+  areRegionsCompatible,
+  findFieldTerms,
+  findTermsInTokens,
+  type WineTerms,
+} from './findWineTerms';
 import type { Grape } from './grapes';
 import { findNamedColor, inferWineType, isWineColor, type WineColor } from './inferWineType';
 import type { StyleTerm, SweetnessTerm } from './labelTerms';
@@ -86,8 +91,8 @@ function findOrigin(
   wine: WineDescription,
   nameTerms: WineTerms,
 ): Pick<WineIdentity, 'country' | 'region'> {
-  const regionTerms = findTermsInTokens(tokenizeText(wine.region ?? ''), 'region');
-  const countryTerms = findTermsInTokens(tokenizeText(wine.country ?? ''));
+  const regionTerms = findFieldTerms(wine.region ?? '', 'region');
+  const countryTerms = findFieldTerms(wine.country ?? '');
   const givenCountry = countryTerms.countries.at(0) ?? regionTerms.countries.at(0);
   const country = givenCountry ?? nameTerms.countries.at(-1);
   const region = chooseRegion(

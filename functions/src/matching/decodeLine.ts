@@ -1,6 +1,6 @@
 import { groupBy, maxBy } from 'lodash';
 import type { Frame } from '../ocr/recognition';
-import { createLattice } from './characterLattice';
+import { createLattice, type Slot } from './characterLattice';
 import { listWords, type DecodedWord } from './decodedWords';
 import type { Lexicon } from './lexicon';
 import { spotWords, type WordAlignment } from './spotWords';
@@ -23,10 +23,13 @@ function getNetGain({ gain, entry }: WordAlignment): number {
  * worse the best division that contains it is than the best overall: a clear "BORDEAUX" is little
  * evidence of a winery called Bordeau.
  */
-export function decodeLine(frames: Frame[], lexicon: Lexicon): DecodedLine {
+export function decodeLine(
+  frames: Frame[],
+  selectLexicons: (slots: Slot[]) => Lexicon[],
+): DecodedLine {
   const lattice = createLattice(frames);
   const slotCount = lattice.slots.length;
-  const alignments = spotWords(lattice, lexicon);
+  const alignments = selectLexicons(lattice.slots).flatMap(lexicon => spotWords(lattice, lexicon));
   const alignmentsByStart = groupBy(alignments, alignment => alignment.startIndex);
   const alignmentsByEnd = groupBy(alignments, alignment => alignment.endIndex);
 

@@ -41,6 +41,14 @@ function createPhraseEntries(tokenLists: string[][], cost: number): LexiconEntry
     .map(tokens => ({ spelling: tokens.join(''), tokens, cost }));
 }
 
+/** A name made of short words, such as La Tour de By, survives a misread letter only as a whole. */
+export function listWineryPhraseEntries(wineryTokenLists: string[][]): LexiconEntry[] {
+  const phrases = wineryTokenLists.map(tokens =>
+    dropWhile(tokens, token => WINERY_PREFIXES.has(token)),
+  );
+  return createPhraseEntries(phrases, WINERY_PHRASE_COST);
+}
+
 export function createLexicon({ postings, wineryTokenLists, getRarity }: WineIndex): Lexicon {
   const tokenCosts = new Map([...postings.keys()].map(token => [token, getRarity(token)]));
   for (const token of getKnownTermTokens()) {
@@ -58,21 +66,20 @@ export function createLexicon({ postings, wineryTokenLists, getRarity }: WineInd
     cost,
   }));
 
-  // A name made of short words, such as La Tour de By, survives a misread letter only as a whole.
-  const wineryPhrases = wineryTokenLists.map(tokens =>
-    dropWhile(tokens, token => WINERY_PREFIXES.has(token)),
-  );
   const termPhrases = getTermPhrases().flatMap(({ term }) => (term ? [term.tokens] : []));
   const phraseEntries = [
-    ...createPhraseEntries(wineryPhrases, WINERY_PHRASE_COST),
+    ...listWineryPhraseEntries(wineryTokenLists),
     ...createPhraseEntries(termPhrases, MAX_TERM_COST).map(entry => ({
       ...entry,
       tokens: tokenizeWineText(entry.tokens.join(' ')),
     })),
   ];
+  return compileLexicon([...wordEntries, ...phraseEntries]);
+}
 
+export function compileLexicon(allEntries: LexiconEntry[]): Lexicon {
   const entries = sortBy(
-    [...wordEntries, ...phraseEntries].filter(
+    allEntries.filter(
       ({ spelling }) => spelling.length <= MAX_SPELLING_LENGTH && /^[a-z0-9]+$/.test(spelling),
     ),
     'spelling',

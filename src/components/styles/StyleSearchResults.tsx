@@ -1,4 +1,5 @@
 import { searchStyles } from '@corklight/core/knowledge/searchStyles';
+import { getStyle } from '@corklight/core/knowledge/styles';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { AppText } from '../common/AppText';
@@ -9,12 +10,19 @@ import { StyleRow } from './StyleRow';
 
 const MAX_STYLE_COUNT = 10;
 
+interface StyleSearchResultsProps {
+  text: string;
+  /** Replaces the styles that `text` names. */
+  styleIds?: string[] | null;
+}
+
 /** The styles that match a catalog search, or a link to all styles before anything is typed. */
-export function StyleSearchResults({ text }: { text: string }) {
+export function StyleSearchResults({ text, styleIds }: StyleSearchResultsProps) {
   const navigation = useNavigation();
   const [bestStyle, ...otherStyles] = useMemo(
-    () => searchStyles(text).slice(0, MAX_STYLE_COUNT),
-    [text],
+    () =>
+      (styleIds?.flatMap(id => getStyle(id) ?? []) ?? searchStyles(text)).slice(0, MAX_STYLE_COUNT),
+    [text, styleIds],
   );
   if (text === '') {
     return (
