@@ -44,17 +44,20 @@ interface Candidate extends WineComparison {
 }
 
 const CANDIDATE_COUNT = 3;
-const SHORTLIST_SIZE = 300;
+const SHORTLIST_SIZE = 100;
 const FINALIST_COUNT = 20;
 /** Mild, because an emptied bottle of red wine looks pale too. */
 const WRONG_COLOR_PENALTY = 3.5;
+/** A label chooses its terms more carefully than a wine list does. */
+const CONTRADICTION_PENALTY = 1;
 const FOREIGN_NAME_PENALTY = 3;
 const WELL_KNOWN_BONUS = 0.5;
 const SMALL_PRINT_EMPHASIS = 0.6;
 const NEIGHBOR_EMPHASIS = 0.35;
 
 const MIN_CANDIDATE_SCORE = 4;
-const MIN_CANDIDATE_COVERAGE = 0.55;
+const MIN_CANDIDATE_COVERAGE = 0.5;
+const MIN_TWO_DOUBT_SCORE = 11;
 /** A wine this far behind the best one is its sibling, not an alternative. */
 const MAX_CANDIDATE_MARGIN = 4;
 
@@ -111,7 +114,8 @@ function assessCandidate(
 ): Candidate {
   const { profile } = comparison;
   const allLines = [...lines, ...otherLines];
-  const isColorWrong = contradictsGlass(profile, glassColors);
+  const isTypeStated = comparison.foundTerms.some(term => term.kind === 'type');
+  const isColorWrong = !isTypeStated && contradictsGlass(profile, glassColors);
   const foreignProminence = Math.max(
     0,
     ...listForeignHeadlines(lines, profile).map(line => line.prominence),
@@ -126,55 +130,73 @@ function assessCandidate(
       comparison.score +
       (profile.isWellKnown ? WELL_KNOWN_BONUS : 0) -
       (isColorWrong ? WRONG_COLOR_PENALTY : 0) -
+      (isContradicted(comparison.relations) ? CONTRADICTION_PENALTY : 0) -
       FOREIGN_NAME_PENALTY * foreignProminence,
   };
 }
 
+/** A resemblance, such as that of a misread Suduiraut to Guiraud, does not count. */
+function isFeatureRead({ tokens }: Feature, evidence: TextEvidence): boolean {
+  return tokens.some(
+    ({ token, isGeneric }) =>
+      !isGeneric && (evidence.tokens.get(token)?.certainty ?? 0) >= MIN_CONFIDENT_CERTAINTY,
+  );
+}
+
+/** A label that says Médoc and not Pauillac is rarely a Pauillac. */
+function lacksAppellation({ profile, foundTerms }: Candidate, evidence: TextEvidence): boolean {
+  const hasRegion = (terms: WineTerm[]) => terms.some(term => term.kind === 'region');
+  return (
+    hasRegion(profile.terms.map(({ term }) => term)) &&
+    hasRegion(evidence.terms) &&
+    !hasRegion(foundTerms)
+  );
+}
+
 /** A shared grape or appellation is not enough: the label must name the maker or the cuvée. */
-function couldBeBottle(candidate: Candidate): boolean {
-  const { score, profile, wineryCoverage, cuveeCoverage, relations, foreignProminence } = candidate;
-  const isWineryNamed = candidate.wineryProminence > 0 && wineryCoverage >= MIN_CANDIDATE_COVERAGE;
-  const isCuveeNamed =
-    candidate.cuveeProminence > 0 && (cuveeCoverage ?? 0) >= MIN_CANDIDATE_COVERAGE;
-  const hasOtherName = foreignProminence > 0;
-  if (score < MIN_CANDIDATE_SCORE || relations.includes('conflict')) {
+function couldBeBottle(candidate: Candidate, evidence: TextEvidence): boolean {
+  const { score, profile, wineryCoverage, cuveeCoverage, relations } = candidate;
+  const minScore = lacksAppellation(candidate, evidence)
+    ? MIN_CONFIDENT_SCORE
+    : MIN_CANDIDATE_SCORE;
+  if (score < minScore || relations.includes('conflict')) {
     return false;
   }
+  const isWineryNamed = candidate.wineryProminence > 0 && wineryCoverage > MIN_CANDIDATE_COVERAGE;
+  const isCuveeNamed =
+    candidate.cuveeProminence > 0 && (cuveeCoverage ?? 0) > MIN_CANDIDATE_COVERAGE;
+  const hasOtherName = candidate.foreignProminence > 0;
   if (!isWineryNamed) {
     return (
       isCuveeNamed && !hasOtherName && (profile.hasStandaloneCuvee || score >= MIN_CONFIDENT_SCORE)
     );
   }
   // One difference can be a misreading or text on the back label. Several make it another wine.
-  const lacksCuvee = cuveeCoverage !== null && !isCuveeNamed;
-  const doubtCount = [
-    lacksCuvee,
+  const doubts = [
+    !isFeatureRead(profile.winery, evidence) && !isCuveeNamed,
+    cuveeCoverage !== null && !isCuveeNamed,
     candidate.missingTerms.length > 0,
     hasOtherName,
     isContradicted(relations),
-  ].filter(Boolean).length;
-  return doubtCount <= (candidate.cuveeProminence > 0 ? 2 : 1);
+    candidate.isColorWrong,
+  ];
+  return doubts.filter(Boolean).length <= (score >= MIN_TWO_DOUBT_SCORE ? 2 : 1);
 }
 
 function isConfidentMatch(best: Candidate, rivalScore: number, evidence: TextEvidence): boolean {
   const { score, profile, wineryCoverage, cuveeCoverage, foreignProminence } = best;
-  // A resemblance, such as that of a misread Suduiraut to Guiraud, is not enough.
-  const isRead = ({ tokens }: Feature) =>
-    tokens.some(
-      ({ token, isGeneric }) =>
-        !isGeneric && (evidence.tokens.get(token)?.certainty ?? 0) >= MIN_CONFIDENT_CERTAINTY,
-    );
   const minWineryCoverage = profile.hasStandaloneCuvee
     ? MIN_WINERY_COVERAGE_WITH_CUVEE
     : MIN_CONFIDENT_COVERAGE;
   // A second wine or a brand may leave its maker to the back label.
   const isBrandRead =
     profile.hasStandaloneCuvee &&
-    isRead(profile.cuvee) &&
+    isFeatureRead(profile.cuvee, evidence) &&
     best.foundTerms.length > 0 &&
     foreignProminence === 0;
   return (
-    (isBrandRead || (isRead(profile.winery) && wineryCoverage >= minWineryCoverage)) &&
+    (isBrandRead ||
+      (isFeatureRead(profile.winery, evidence) && wineryCoverage >= minWineryCoverage)) &&
     score >= MIN_CONFIDENT_SCORE &&
     score - rivalScore >= MIN_CONFIDENT_MARGIN &&
     (cuveeCoverage ?? 1) >= MIN_CONFIDENT_COVERAGE &&
@@ -202,7 +224,11 @@ export function matchLabel(
     .slice(0, FINALIST_COUNT)
     .map(comparison => assessCandidate(comparison, lines, otherLines, label.glassColors));
   const candidates = uniqWith(
-    orderBy(finalists.filter(couldBeBottle), 'score', 'desc'),
+    orderBy(
+      finalists.filter(finalist => couldBeBottle(finalist, evidence)),
+      'score',
+      'desc',
+    ),
     (first, second) => isSameWine(first.profile, second.profile),
   );
   return {

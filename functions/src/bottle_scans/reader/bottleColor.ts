@@ -18,14 +18,14 @@ const COLUMN_OFFSETS = range(-0.3, 0.31, 0.05);
 const MIN_GLASS_ROW_COUNT = 3;
 const MAX_GLASS_ROW_COUNT = 14;
 
-/** Brightness is relative to the paper's, and hues are in degrees from red. */
+/** Levels and chroma run from 0 to 255, and hues are in degrees from red. */
+const MIN_PAPER_LEVEL = 80;
+/** Paper in shadow keeps this share of its brightness. */
 const MIN_PAPER_BRIGHTNESS = 0.6;
 const MAX_PAPER_TINT_DIFFERENCE = 0.12;
 const MAX_NEUTRAL_SATURATION = 0.3;
 const MAX_DARK_LEVEL = 55;
-const MAX_GRAY_SATURATION = 0.2;
-const MIN_WINE_LEVEL = 70;
-const MIN_WINE_SATURATION = 0.12;
+const MIN_WINE_CHROMA = 20;
 const MIN_ROSE_HUE = -15;
 /** From MIN_WHITE_HUE to MAX_ROSE_HUE, a white in warm light and a pale rosé look alike. */
 const MIN_WHITE_HUE = 31;
@@ -37,8 +37,8 @@ function getBrightness(color: Color): number {
   return Math.max(1, ...color);
 }
 
-function getSaturation(color: Color): number {
-  return 1 - Math.min(...color) / getBrightness(color);
+function getChroma(color: Color): number {
+  return Math.max(...color) - Math.min(...color);
 }
 
 function getHue([red, green, blue]: Color): number {
@@ -78,28 +78,17 @@ function findGlassRows(rows: Color[][], paper: Color): Color[][] {
 function classifyGlass(glass: Color, paper: Color): GlassColors {
   // Nearly neutral paper shows the tint of the light.
   const balanced =
-    getSaturation(paper) <= MAX_NEUTRAL_SATURATION
+    getChroma(paper) <= MAX_NEUTRAL_SATURATION * getBrightness(paper)
       ? glass.map((level, channel) => (level * getBrightness(paper)) / paper[channel])
       : glass;
-  const [brightness, saturation, hue] = [
-    getBrightness(balanced),
-    getSaturation(balanced),
-    getHue(balanced),
-  ];
-  // Opaque glass is black, or gray where it mirrors the room.
-  const isBluish = balanced[2] === brightness;
-  const isMirroring =
-    (saturation <= MAX_GRAY_SATURATION || isBluish) &&
-    brightness < MIN_PAPER_BRIGHTNESS * getBrightness(paper);
+  const [brightness, hue] = [getBrightness(balanced), getHue(balanced)];
+  const isColorless = getChroma(balanced) < MIN_WINE_CHROMA || balanced[2] === brightness;
+  // Opaque glass is black, or gray to blue where it mirrors the room.
+  const isMirroring = isColorless && brightness < MIN_PAPER_BRIGHTNESS * getBrightness(paper);
   if (brightness <= MAX_DARK_LEVEL || isMirroring) {
     return ['red'];
   }
-  if (
-    brightness < MIN_WINE_LEVEL ||
-    saturation < MIN_WINE_SATURATION ||
-    hue < MIN_ROSE_HUE ||
-    hue > MAX_WHITE_HUE
-  ) {
+  if (isColorless || hue < MIN_ROSE_HUE || hue > MAX_WHITE_HUE) {
     return [];
   }
   const paleColors: GlassColors =
@@ -128,8 +117,8 @@ export function findGlassColors(
     );
 
   const paper = getMedianColor(sampleRows(top, bottom).flat());
-  // A black label has no visible edge on a dark bottle.
-  if (!paper || getBrightness(paper) <= MAX_DARK_LEVEL) {
+  // A dark label has no visible edge on a dark bottle.
+  if (!paper || getBrightness(paper) < MIN_PAPER_LEVEL) {
     return [];
   }
   const sides = [

@@ -67,7 +67,8 @@ function chooseWinery(blocks: NameBlock[], knownWineryNames: string[]): NameBloc
   const knownKeys = knownWineryNames.map(name => getKey(tokenizeWineText(name)));
   const winery =
     blocks.find(block => knownKeys.includes(getKey(block.tokens))) ??
-    blocks.find(block => block.isWinery) ??
+    blocks.find(block => block.isWinery && !block.isSite) ??
+    blocks.find(block => !block.isSite) ??
     blocks.at(0);
   return (
     winery && {
@@ -96,7 +97,10 @@ export function createLabelReading(
   const blocks = findNameBlocks(lines);
   const winery = chooseWinery(blocks, knownWineryNames);
   const cuvee = blocks.find(block => isCuvee(block, winery?.tokens ?? []));
-  const nameTerms = selectNameTerms(content, cuvee?.tokens ?? []);
+  const nameTerms = selectNameTerms(content, cuvee?.tokens ?? []).filter(
+    // The "Réserve" of a winery called Réserve de Padulone is not an aging term.
+    term => term.kind !== 'style' || !winery?.tokens.includes(term.tokens[0]),
+  );
   const wineryName = winery?.text ?? '';
   const region = terms.find(term => term.kind === 'region');
   const lineTexts = lines.map(line => line.text);

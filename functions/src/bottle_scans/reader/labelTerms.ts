@@ -85,6 +85,15 @@ function widenAddressRegion(term: RegionTerm): RegionTerm {
   return widest && APPELLATION_COUNTRIES.includes(term.country) ? { ...term, ...widest } : term;
 }
 
+/** Beside "Cabernet Sauvignon", a stray "Sauvignon" is no Sauvignon Blanc. */
+function isPartOfOtherGrape(term: WineTerm, terms: WineTerm[]): boolean {
+  const otherGrapes = terms.filter(other => other.kind === 'grape' && other !== term);
+  return (
+    term.kind === 'grape' &&
+    otherGrapes.some(({ tokens }) => term.tokens.every(token => tokens.includes(token)))
+  );
+}
+
 /**
  * Returns what the label states about the wine, with at most one region and one country. An address
  * gives only the country, and sentences count only on a label that names no grape or region elsewhere.
@@ -109,5 +118,9 @@ export function readLabelTerms(allLines: DecodedLabelLine[]): WineTerm[] {
     ({ kind, name }) => kind === 'country' && (!region || name === region.country),
   );
   const otherTerms = findTerms(lines).filter(({ kind }) => kind !== 'region' && kind !== 'country');
-  return [region, country, ...otherTerms].filter(term => term !== undefined);
+  return [
+    region,
+    country,
+    ...otherTerms.filter(term => !isPartOfOtherGrape(term, otherTerms)),
+  ].filter(term => term !== undefined);
 }

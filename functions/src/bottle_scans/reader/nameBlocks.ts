@@ -23,6 +23,8 @@ export interface NameBlock {
   confidence: number;
   /** True if it starts with a word such as Château, or ends with one such as Vineyards. */
   isWinery: boolean;
+  /** True if it is in quotation marks or ends with Vineyard, as the name of a site does. */
+  isSite: boolean;
 }
 
 const MIN_NAME_CONFIDENCE = 0.7;
@@ -149,6 +151,9 @@ function createBlock(lines: DecodedLabelLine[]): NameBlock {
     tokens,
     prominence: max(lines.map(line => line.prominence)) ?? 0,
     confidence: meanBy(lines, 'confidence'),
+    isSite:
+      lines.some(line => /^["“«]/.test(line.text)) ||
+      /(?<!family) vineyard$/.test(tokens.join(' ')),
     isWinery: WINERY_PREFIXES.has(tokens[0]) || WINERY_SUFFIXES.has(tokens[tokens.length - 1]),
   };
 }
