@@ -30,6 +30,8 @@ export interface PrintedText {
   anchor?: 'start' | 'middle' | 'end';
   isBold?: boolean;
   isItalic?: boolean;
+  /** Printed in bold before `text`. */
+  boldPrefix?: string;
 }
 
 export const PAGE_WIDTH = 1600;
@@ -43,10 +45,10 @@ export function renderPage(
   const height = Math.ceil(Math.max(0, ...texts.map(({ y }) => y))) + MARGIN;
   const [textColor, pageColor] = isLightOnDark ? ['#f2e6c9', '#24141a'] : ['#1c1c1c', '#fffdf7'];
   const elements = texts.map(
-    ({ text, x, y, fontSize, anchor = 'start', isBold, isItalic }) =>
+    ({ text, x, y, fontSize, anchor = 'start', isBold, isItalic, boldPrefix }) =>
       `<text x="${x}" y="${y}" font-size="${fontSize}" text-anchor="${anchor}"
         font-weight="${isBold ? 'bold' : 'normal'}" font-style="${isItalic ? 'italic' : 'normal'}"
-        xml:space="preserve">${escape(text)}</text>`,
+        xml:space="preserve"><tspan font-weight="bold">${escape(boldPrefix)}</tspan>${escape(text)}</text>`,
   );
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${PAGE_WIDTH}" height="${height}">
     <rect width="100%" height="100%" fill="${pageColor}"/>

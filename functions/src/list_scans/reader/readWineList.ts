@@ -23,7 +23,7 @@ export const readWineList: ListParsingService['parseList'] = async (images, wine
   for (const photo of photos) {
     const boxes = await readPage(photo);
     const pageEntries = parsePage(boxes);
-    const status = getPageStatus(boxes, pageEntries.length);
+    const status = getPageStatus(boxes, pageEntries);
     pages.push(status === 'unreadable' ? [] : pageEntries);
     pageStatuses.push(status);
     onProgress?.(pages.length);

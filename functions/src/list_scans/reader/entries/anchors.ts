@@ -92,12 +92,20 @@ function findAnchorsWithoutPrice(lines: ListLine[], title: ListLine): ListLine[]
   });
 }
 
+/** True for a lone number far below the text, or at its end and under none of the other prices. */
+function isPageNumber(line: ListLine, lines: ListLine[]): boolean {
+  const otherPrices = lines.filter(other => other !== line).flatMap(({ prices }) => prices);
+  const isOutOfLine =
+    line.gapBelow === Infinity &&
+    /^\d+$/.test(line.rawText) &&
+    otherPrices.length > 0 &&
+    otherPrices.every(({ x }) => Math.abs(x - line.prices[0].x) > MAX_PRICE_GAP);
+  return line.text === '' && !hasVintage(line) && (line.gapAbove >= MAX_PRICE_GAP || isOutOfLine);
+}
+
 /** Returns one line of each entry of a section, in order: usually the line with its price. */
 export function findAnchors(lines: ListLine[], title: ListLine): ListLine[] {
-  const pricedLines = lines.filter(
-    line =>
-      hasPrice(line) && (line.text !== '' || hasVintage(line) || line.gapAbove < MAX_PRICE_GAP),
-  );
+  const pricedLines = lines.filter(line => hasPrice(line) && !isPageNumber(line, lines));
   const unpricedAnchors = findUnpricedAnchors(lines, title);
   const anchors =
     pricedLines.length > unpricedAnchors.length / 6

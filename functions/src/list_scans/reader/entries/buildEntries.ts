@@ -68,18 +68,15 @@ function joinTitleLines(lines: ListLine[]): string {
     .join(' ');
 }
 
-/** Adds to the first of `sources` the grapes, places and styles that only a later one has. */
-function collectStyleText(sources: string[]): string {
-  return sources.reduce((text, source) => {
-    const { region, regionStyle, statedGrapes } = identifyWine({ name: text });
-    const { grapes, regions, countries, styleTerms } = findWineTerms(source);
-    const missingTerms = [
-      ...(statedGrapes.length > 0 || regionStyle?.certainGrapes.length ? [] : grapes),
-      ...(region ? [] : [...regions, ...countries]),
-      ...styleTerms,
-    ];
-    return `${text}, ${joinTerms(missingTerms)}`;
-  });
+/** Adds to `text` the grapes and places of `source`, if it has none of its own. */
+function addMissingTerms(text: string, source: string): string {
+  const { region, regionStyle, statedGrapes } = identifyWine({ name: text });
+  const { grapes, regions, countries } = findWineTerms(source);
+  const missingTerms = [
+    ...(statedGrapes.length > 0 || regionStyle?.certainGrapes.length ? [] : grapes),
+    ...(region ? [] : [...regions, ...countries]),
+  ];
+  return compact([text, joinTerms(missingTerms)]).join(', ');
 }
 
 function describeItem(item: ListItem, producerLine: ListLine | undefined) {
@@ -116,7 +113,9 @@ function describeItem(item: ListItem, producerLine: ListLine | undefined) {
         (!line.isProse && (hasPrice(line) || line === datedLine)),
     )
     .map(({ rawText }) => rawText);
-  const ownStyleText = compact([joinTerms(titleLines), details, grape]).join(', ');
+  const ownStyleText = compact([joinTerms(titleLines), details, grape, context.styleName]).join(
+    ', ',
+  );
   return {
     rawText: [...sharedTexts, ...ownTexts].join(' '),
     name: compact([producer, title, grape]).join(' '),
@@ -125,12 +124,10 @@ function describeItem(item: ListItem, producerLine: ListLine | undefined) {
     details,
     description: description || null,
     tasteHeading: context.tasteHeading,
-    styleText: collectStyleText([
+    styleText: compact([context.origin, description, producerLine?.text]).reduce(
+      addMissingTerms,
       ownStyleText,
-      context.origin,
-      description,
-      producerLine?.text ?? '',
-    ]),
+    ),
     vintage: datedLine?.vintage ?? null,
     isNonVintage: datedLine?.isNonVintage ?? false,
   };

@@ -39,7 +39,8 @@ export function isNoteLine({ isProse, isGeneric, tokens }: ListLine): boolean {
 
 /** Returns the lines with text that come before the item's tasting note. */
 export function getFactLines(lines: ListLine[]): ListLine[] {
-  const textLines = lines.filter(({ text }) => text !== '');
+  const isBesideTitle = (line: ListLine) => line.isProse && line.left > lines[0].right;
+  const textLines = lines.filter(line => line.text !== '' && !isBesideTitle(line));
   return takeWhile(textLines, (line, index) => index === 0 || !isNoteLine(line));
 }
 

@@ -157,7 +157,10 @@ export function groupLines(lines: ListLine[]): LineGroup[] {
       pendingHeadings.push(...section.lines);
       continue;
     }
-    for (const group of assignLines(section.lines, findAnchors(section.lines, title), maxGap)) {
+    // Wines that share their heading's prices are often set more plainly than the others.
+    const sectionTitle = section.headings.some(hasPrice) && findTypicalTitle(section.lines);
+    const anchors = findAnchors(section.lines, sectionTitle || title);
+    for (const group of assignLines(section.lines, anchors, maxGap)) {
       groups.push({ ...group, headings: pendingHeadings });
       pendingHeadings = [];
     }

@@ -24,8 +24,10 @@ export interface HeadingContext {
   /** More than one for a heading such as "Rosé and sparkling". */
   types: WineType[];
   grape: string | null;
-  /** The places and styles of headings that name just one, such as "France" and "Champagne". */
+  /** The places of headings that name just one, such as "France" and "Champagne". */
   origin: string;
+  /** A style that a heading names, such as "Crianza" or "Orange wines". */
+  styleName: string | null;
   /** A heading that is a proper name, which may be a producer's. */
   nameHeading: ListLine | null;
   serving: Serving | null;
@@ -74,7 +76,7 @@ function classifyHeading(line: ListLine): HeadingKind {
 function endsSection(older: ListLine, newer: ListLine): boolean {
   const [olderKind, newerKind] = [older, newer].map(classifyHeading);
   if (olderKind === 'columns' || newerKind === 'columns') {
-    return olderKind === 'columns' && newer.servingLabels.length > 0;
+    return olderKind === 'columns' && (newer.servingLabels.length > 0 || hasPrice(older));
   }
   const isSmaller = newer.prominence < older.prominence - STYLE_TOLERANCE;
   if (olderKind === 'name' || olderKind === newerKind) {
@@ -111,13 +113,21 @@ function findServings({ rawText, text }: ListLine): Serving[] {
   return tokenizeRow(text || rawText).flatMap(({ serving }) => serving ?? []);
 }
 
-function readOrigin({ text, tokens, terms, isGeneric }: ListLine): string[] {
+function readOrigin({ text, terms, isGeneric }: ListLine): string[] {
   const namesSeveral = terms.types.length > 0 && CONJUNCTION_PATTERN.test(text);
   const areNested = terms.regions.every(region => areRegionsCompatible(region, terms.regions[0]));
   const hasOneOrigin = !namesSeveral && areNested && terms.countries.length <= 1;
-  const names = [...terms.regions, ...terms.countries, ...terms.styleTerms].map(({ name }) => name);
-  const isOrange = terms.types.length === 0 && hasWord(tokens, ORANGE_WINE_WORDS);
-  return isGeneric && hasOneOrigin ? [...names, ...(isOrange ? ['skin contact'] : [])] : [];
+  const names = [...terms.regions, ...terms.countries].map(({ name }) => name);
+  return isGeneric && hasOneOrigin ? names : [];
+}
+
+function readStyleName({ tokens, terms, isGeneric }: ListLine): string | undefined {
+  if (!isGeneric || terms.types.some(term => !hasWord(term.tokens, ORANGE_WINE_WORDS))) {
+    return undefined;
+  }
+  const [styleTerm, ...otherTerms] = terms.styleTerms;
+  const name = hasWord(tokens, ORANGE_WINE_WORDS) ? 'skin contact' : styleTerm?.name;
+  return otherTerms.length === 0 ? name : undefined;
 }
 
 function readSubject(heading: ListLine): HeadingContext['subject'] {
@@ -149,6 +159,7 @@ export function readHeadingContext(headings: ListLine[]): HeadingContext {
     types: typeHeading ? listTypes(typeHeading) : [],
     grape: grapes.length === 1 ? grapes[0].label : null,
     origin: headings.flatMap(readOrigin).join(' '),
+    styleName: headings.map(readStyleName).findLast(Boolean) ?? null,
     nameHeading:
       innermostHeading && classifyHeading(innermostHeading) === 'name' ? innermostHeading : null,
     serving: uniqBy(servings, 'serving').length === 1 ? servings[0] : null,

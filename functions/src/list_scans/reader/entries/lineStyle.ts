@@ -68,6 +68,7 @@ export function findTypicalTitle(lines: ListLine[]): ListLine | undefined {
   const entryCount = Math.max(
     lines.filter(hasPrice).length,
     nameLines.filter(hasVintage).length,
+    lines.filter((line, index) => !line.isProse && (line.note || lines[index + 1]?.isProse)).length,
     nameLines.length / 2.5,
   );
   const rank = Math.floor(0.5 * Math.min(entryCount, textLines.length));

@@ -50,6 +50,19 @@ function isHeading(
   return isMoreProminent(line, title) || (!isDetail && !isTitle);
 }
 
+/** Prices that stand between a heading and several unpriced wines belong to the heading. */
+function promoteSharedPrices(section: Section): Section {
+  const [first, ...rest] = section.lines;
+  const areShared =
+    rest.filter(line => !line.isProse).length > 1 &&
+    hasPrice(first) &&
+    first.isGeneric &&
+    !first.mentionsWine &&
+    first.terms.types.length === 0 &&
+    !rest.some(hasPrice);
+  return areShared ? { headings: [...section.headings, first], lines: rest } : section;
+}
+
 /** Splits a page at the lines that are headings by their size or their words. */
 export function splitSections(lines: ListLine[], title: ListLine): Section[] {
   const sections: Section[] = [{ headings: [], lines: [] }];
@@ -64,5 +77,5 @@ export function splitSections(lines: ListLine[], title: ListLine): Section[] {
       sections.push({ headings: [line], lines: [] });
     }
   }
-  return sections;
+  return sections.map(promoteSharedPrices);
 }

@@ -107,7 +107,11 @@ function findCommonType(neighbors: TypeEvidence[]): WineType | undefined {
   const types = neighbors.flatMap(({ certainType }) => certainType ?? []);
   const counts = countBy(types);
   const type = maxBy(types, candidate => counts[candidate]);
-  const minCount = Math.max(MIN_NEIGHBOR_COUNT, MIN_NEIGHBOR_AGREEMENT * types.length);
+  const minCount = Math.max(
+    MIN_NEIGHBOR_COUNT,
+    MIN_NEIGHBOR_AGREEMENT * types.length,
+    neighbors.length / 2,
+  );
   return type && counts[type] >= minCount ? type : undefined;
 }
 

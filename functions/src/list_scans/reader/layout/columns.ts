@@ -114,9 +114,16 @@ function findGutter(boxes: ClassifiedBox[], countEntries: CountEntries): number 
     const bands = findBands(boxes, box => isCrossing(box, x));
     return { x, score: sumBy(bands, band => scoreGutter(band, x, countEntries)) };
   });
+  const rows = groupRows(boxes);
+  // A gutter inside a group of price columns leaves prices in front of the next column's names.
+  const countCutRows = (x: number) =>
+    rows
+      .map(row => row.filter(box => box.left >= x))
+      .filter(([first, ...rest]) => first?.hasPrice && !first.hasName && countNames(rest) > 0)
+      .length;
   return maxBy(
     candidates.filter(({ score }) => score > 0),
-    ({ x, score }) => score - boxes.filter(box => isCrossing(box, x)).length,
+    ({ x, score }) => score - countCutRows(x) - boxes.filter(box => isCrossing(box, x)).length,
   )?.x;
 }
 

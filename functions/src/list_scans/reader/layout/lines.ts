@@ -9,7 +9,7 @@ import { findBlocks } from './blocks';
 import { findNumberConventions } from './numberConventions';
 import { parseRow, type ParsedRow } from './parseRow';
 import { areOnSameRow } from './rows';
-import { separateRunInNotes } from './runInNotes';
+import { markNoteCells, separateRunInNotes } from './runInNotes';
 
 /** One printed row of one column. Lengths are in heights of the page's usual text. */
 export interface ListLine extends ParsedRow, TextTraits {
@@ -115,7 +115,7 @@ export function findLines(pageBoxes: TextBox[]): ListLine[] {
 
   const lines = blocks.flatMap(rows =>
     rows.map((row, index) => {
-      const parsedRow = parseRow(omitIllegibleNotes(row), conventions);
+      const parsedRow = parseRow(markNoteCells(omitIllegibleNotes(row)), conventions);
       const traits = describeText(parsedRow.text);
       const nameBoxes = getNameBoxes(row);
       const { left, height, strokeWidth, confidence } = nameBoxes[0];

@@ -34,7 +34,7 @@ export interface ParsedRow extends Vintage {
 
 /** A number after one of these words is a strength or part of a name, not a price. */
 const NUMBER_LABEL_PATTERN =
-  /^(bin|no?|nr|lot|cuvee|block|cask|edition|alc\w*|alk\w*|abv|grad\w*)$/i;
+  /^(bin|no?|nr|lot|cuvee|block|cask|edition|alc\w*|alk\w*|abv|grad\w*|s.ure|rz|\w*zucker|ph)$/i;
 /** Codes for diets and sweetness: "(VG)", "(org, v)", "(2)". */
 const TAG_PATTERN = /[([](?:(?:v[eg]?|org|bio|bd|gf|\w)\b[,/ ]*)+[)\]]/gi;
 const PHONE_NUMBER_PATTERN = /\d{3}[-.]\d{4}|(?<![\d.,'’])0\d+ \d+ \d/;
@@ -46,7 +46,8 @@ function isStrayNumber(token: PositionedToken, tokens: PositionedToken[]): boole
   const isMisplaced = isBeforePrice
     ? token.value > next.value || token.value < 4
     : token.value < 10;
-  return !hasDecimals(token) && isMisplaced;
+  const isLabeled = tokens[tokens.indexOf(token) - 1]?.kind === 'serving';
+  return !hasDecimals(token) && !isLabeled && isMisplaced;
 }
 
 function findPrices(tokens: PositionedToken[], conventions: NumberConventions): PositionedToken[] {

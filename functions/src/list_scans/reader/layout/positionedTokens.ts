@@ -1,4 +1,7 @@
+import { partition } from 'lodash';
+import { describeText } from '../text/describeText';
 import { isNameWord, tokenizeRow, type RowToken } from '../text/rowTokens';
+import { parseVolume } from '../text/servings';
 import type { TextBox } from '../textBox';
 
 export interface PositionedToken extends RowToken {
@@ -8,8 +11,24 @@ export interface PositionedToken extends RowToken {
   isInOwnCell: boolean;
 }
 
+/** Column titles can omit the unit of these volumes in milliliters. */
+const USUAL_POURS = new Set(['125', '175', '250', '375', '500', '750']);
+
+function readPourTitles(tokens: PositionedToken[]): PositionedToken[] {
+  const [amounts, others] = partition(tokens, ({ kind }) => kind === 'amount');
+  const arePours =
+    amounts.length > 1 &&
+    amounts.every(({ text }) => USUAL_POURS.has(text)) &&
+    describeText(others.map(({ text }) => text).join(' ')).isGeneric;
+  return tokens.map(token =>
+    arePours && token.kind === 'amount'
+      ? { ...token, kind: 'serving', serving: parseVolume(`${token.text} ml`) }
+      : token,
+  );
+}
+
 export function tokenizeBoxes(row: TextBox[]): PositionedToken[] {
-  return row.flatMap(box => {
+  const rowTokens = row.flatMap(box => {
     const tokens = tokenizeRow(box.text);
     const isInOwnCell = !tokens.some(isNameWord);
     return tokens.map(token => {
@@ -17,6 +36,7 @@ export function tokenizeBoxes(row: TextBox[]): PositionedToken[] {
       return { ...token, box, isInOwnCell, x: box.left + fraction * (box.right - box.left) };
     });
   });
+  return readPourTitles(rowTokens);
 }
 
 /** Returns the tokens after the name. Short tags such as "V" or "DO" can stand among them. */

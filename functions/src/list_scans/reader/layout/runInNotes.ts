@@ -1,3 +1,4 @@
+import { tokenizeText } from '@corklight/core/text';
 import { compact, countBy, inRange, maxBy, mean, range } from 'lodash';
 import { FUNCTION_WORDS } from '@corklight/core/names/genericWords';
 import { getFraction } from '../statistics';
@@ -27,6 +28,14 @@ const NAME_PATTERNS = [
   /^\p{Lu}\S*(?: [^\p{Ll} ]\S*)+?(?= \p{Lu}\S* \p{Ll})/u,
 ];
 
+function isName(text: string): boolean {
+  const words = (text.match(/\p{L}{3,}/gu) ?? []).filter(word => !FUNCTION_WORDS.has(word));
+  const isNoteWord = (word: string) =>
+    /^\p{Ll}/u.test(word) ||
+    hasWord([word.toLowerCase()], TASTE_WORDS, FLAVOR_WORDS, SENTENCE_WORDS);
+  return words.length > 0 && /^\P{Ll}/u.test(text) && getFraction(words, isNoteWord) < 1 / 3;
+}
+
 /** Finds the leading words that are bolder than the rest, and their mean weight. */
 function findBoldStart({ text, wordWeights = [] }: TextBox) {
   const words = text
@@ -45,15 +54,7 @@ function findBoldStart({ text, wordWeights = [] }: TextBox) {
     };
   });
   const best = maxBy(candidates, 'score');
-  return best?.isBold ? best : undefined;
-}
-
-function isName(text: string): boolean {
-  const words = (text.match(/\p{L}{3,}/gu) ?? []).filter(word => !FUNCTION_WORDS.has(word));
-  const isNoteWord = (word: string) =>
-    /^\p{Ll}/u.test(word) ||
-    hasWord([word.toLowerCase()], TASTE_WORDS, FLAVOR_WORDS, SENTENCE_WORDS);
-  return words.length > 0 && /^\P{Ll}/u.test(text) && getFraction(words, isNoteWord) < 1 / 3;
+  return best?.isBold && isName(best.text) ? best : undefined;
 }
 
 function isProse({ text }: TextBox): boolean {
@@ -71,7 +72,7 @@ function divideBox(box: TextBox, name: string, nameWeight = 1): RunIn {
 }
 
 /** Divides `box` after its bold or capitalized name, or pairs it with the note that it adjoins. */
-function findRunIn(box: TextBox, proseBoxes: TextBox[]): RunIn | undefined {
+function findRunIn(box: TextBox, proseBoxes: TextBox[], areNamesBold: boolean): RunIn | undefined {
   const note = proseBoxes.find(
     other => areOnSameRow(box, other) && inRange(other.left - box.right, 2.5 * box.height),
   );
@@ -79,7 +80,7 @@ function findRunIn(box: TextBox, proseBoxes: TextBox[]): RunIn | undefined {
     return { boxes: [box, note], name: box, note };
   }
   const boldStart = findBoldStart(box);
-  if (boldStart && isName(boldStart.text)) {
+  if (boldStart && areNamesBold) {
     return divideBox(box, boldStart.text, boldStart.weight);
   }
   return compact(NAME_PATTERNS.map(pattern => pattern.exec(box.text)?.[0]))
@@ -91,20 +92,28 @@ function findRunIn(box: TextBox, proseBoxes: TextBox[]): RunIn | undefined {
 /** On a page whose names run into their tasting notes, gives each note a box of its own. */
 export function separateRunInNotes(boxes: TextBox[]): TextBox[] {
   const proseBoxes = boxes.filter(isProse);
-  const candidates = compact(boxes.map(box => findRunIn(box, proseBoxes)));
+  const minCount = Math.max(MIN_RUN_IN_COUNT, MIN_RUN_IN_FRACTION * proseBoxes.length);
+  const areNamesBold = proseBoxes.filter(findBoldStart).length >= minCount;
+  const candidates = compact(boxes.map(box => findRunIn(box, proseBoxes, areNamesBold)));
   // A label such as "Nose:" is repeated, and a name is not.
   const nameCounts = countBy(candidates, 'name.text');
   const runIns = candidates.filter(({ name }) => nameCounts[name.text] < MIN_RUN_IN_COUNT);
-  const minCount = Math.max(
-    MIN_RUN_IN_COUNT,
-    MIN_RUN_IN_FRACTION * proseBoxes.length,
-    runIns.length / 2,
-  );
-  if (runIns.filter(({ note }) => isProse(note)).length < minCount) {
+  const noteCount = runIns.filter(({ note }) => isProse(note)).length;
+  if (noteCount < Math.max(minCount, runIns.length / 2)) {
     return boxes;
   }
   return [
     ...boxes.filter(box => !runIns.some(runIn => runIn.boxes.includes(box))),
     ...runIns.flatMap(({ name, note }) => [name, { ...note, isNote: true }]),
   ];
+}
+
+/** Marks the cells of a table's row that hold a tasting note. */
+export function markNoteCells(row: TextBox[]): TextBox[] {
+  const nameIndex = row.findIndex(box => isName(box.text));
+  const isNote = (box: TextBox) =>
+    isProse(box) && hasWord(tokenizeText(box.text), TASTE_WORDS, FLAVOR_WORDS, SENTENCE_WORDS);
+  return row.map((box, index) =>
+    nameIndex >= 0 && index > nameIndex && isNote(box) ? { ...box, isNote: true } : box,
+  );
 }

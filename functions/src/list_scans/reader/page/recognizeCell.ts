@@ -16,7 +16,7 @@ const MIN_LAST_PHRASE_WIDTH = 5;
 const MIN_PHRASE_GAP = 0.38;
 
 /** The smallest input at which words are read as well as at the recognizer's full size. */
-const FAST_SETTINGS = { lineHeight: 36, widthScale: 1.04 };
+const FAST_SETTINGS = { lineHeight: 36, widthScale: 1.1 };
 /** A wrong digit costs more than a wrong letter, so a doubtful number is read again, larger. */
 const RETRY_SETTINGS = [{ widthScale: 1 }, { widthScale: 1.6 }];
 const MIN_CERTAIN_PROBABILITY = 0.85;

@@ -1,15 +1,13 @@
 import { normalizeText } from '@corklight/core/text';
 import { once, toUpper, upperFirst } from 'lodash';
 import { findTermsInTokens, type WineTerms } from '@corklight/core/knowledge/findWineTerms';
-import { isEverydayWord } from '@corklight/core/names/everydayWords';
 import { FUNCTION_WORDS } from '@corklight/core/names/genericWords';
-import { createSpeller } from '@corklight/core/names/speller';
+import { countEdits, createSpeller } from '@corklight/core/names/speller';
 import { tokenizeName } from '@corklight/core/names/tokenizeName';
 import { getFraction } from '../statistics';
 import {
   FOOD_WORDS,
   MIXED_SECTION_WORDS,
-  NOTICE_WORDS,
   OTHER_DRINK_WORDS,
   OTHER_SECTION_WORDS,
 } from './nonWineVocabulary';
@@ -48,16 +46,14 @@ const SECTION_WORD_SETS = [
   ...Object.values(SERVING_WORDS),
 ];
 const NEUTRAL_WORD_SETS = [HEADING_WORDS, TASTE_WORDS, FUNCTION_WORDS, VINTAGE_WORDS, LABEL_WORDS];
-const OTHER_WORD_SETS = [FLAVOR_WORDS, OTHER_DRINK_WORDS, FOOD_WORDS, NOTICE_WORDS];
 /** Shorter names are often one letter away from a wine term: "Gravel" and "Graves". */
 const MIN_CORRECTED_LENGTH = 8;
+const LETTERS_PER_MISREADING = 6;
 const MIN_SENTENCE_LENGTH = 8;
 
 const getSpeller = once(() =>
   createSpeller({
-    words: [...SECTION_WORD_SETS, ...NEUTRAL_WORD_SETS, ...OTHER_WORD_SETS].flatMap(set => [
-      ...set,
-    ]),
+    words: [...SECTION_WORD_SETS, ...NEUTRAL_WORD_SETS, FLAVOR_WORDS].flatMap(set => [...set]),
   }),
 );
 
@@ -69,17 +65,21 @@ function collectTokens(matches: { tokens: string[] }[]): Set<string> {
   return new Set(matches.flatMap(match => match.tokens));
 }
 
+/** Takes only the speller's close corrections, because the recognizer does not spell by ear. */
+function correctToken(token: string): string[] {
+  const tokens =
+    token.length < MIN_CORRECTED_LENGTH ? [token] : getSpeller().correctTokens([token]);
+  return countEdits(token, tokens.join('')) <= token.length / LETTERS_PER_MISREADING
+    ? tokens
+    : [token];
+}
+
 /** Corrects misread terms, and joins a letter-spaced heading that was read in pieces: "RE D". */
 function readTokens(text: string): string[] {
-  const speller = getSpeller();
   const joinedTokens = tokenizeName(text.replaceAll(' ', ''));
-  if (joinedTokens.every(speller.isKnown)) {
-    return joinedTokens;
-  }
-  return speller.correctTokens(
-    tokenizeName(text),
-    token => token.length < MIN_CORRECTED_LENGTH || isEverydayWord(token),
-  );
+  return joinedTokens.every(getSpeller().isKnown)
+    ? joinedTokens
+    : tokenizeName(text).flatMap(correctToken);
 }
 
 function isProse(text: string, tokens: string[], termTokens: Set<string>): boolean {
@@ -139,8 +139,8 @@ export function describeText(text: string): TextTraits {
 export function respellTerms(text: string, { grapes, regions }: WineTerms): string {
   const termTokens = collectTokens([...grapes, ...regions]);
   return text.replace(/\p{L}+/gu, word => {
-    const spelling = readTokens(word).join(' ');
-    const isMisread = word.length >= MIN_CORRECTED_LENGTH && spelling !== normalizeText(word);
+    const spelling = correctToken(normalizeText(word)).join(' ');
+    const isMisread = spelling !== normalizeText(word);
     const restoreCase = word === word.toUpperCase() ? toUpper : upperFirst;
     return isMisread && termTokens.has(spelling) ? restoreCase(spelling) : word;
   });

@@ -15,10 +15,12 @@ const CORRECTIONS: [pattern: RegExp, replacement: string][] = [
   // Dropped spaces: "PinotNoir", "Rioja,Spain", "Chablis2019", "125ml4.50".
   [/(?<=\p{Ll}{3})(?=\p{Lu})|(?<=\p{L}[,)])(?=[\p{L}\d])|(?<=\p{L}{3})(?=\d)/gu, ' '],
   [/(?<=\d ?[cm]l)(?=\d)|(?<=\p{L}{2})(?=\d+(?:\/|[.,]\d\d))/gu, ' '],
-  // Look-alikes: "ltaly", "lGT", "D0C", "vvhite", "CEil", "<Cuvee>".
+  // Look-alikes: "ltaly", "lGT", "D0C", "vvhite", "ler Cru", "CEil", "<Cuvee>".
   [/(?<![\p{L}\d])l(?=[bclmnrst]|G[TP])/gu, 'I'],
   [/(?<=\b\p{Lu})0(?=\p{Lu})/gu, 'O'],
   [/\bvv(?=\p{Ll})/giu, 'W'],
+  [/\b[lI]er(?= cru)/gi, '1er'],
+  [/(?<=\|.* )[Il](?= )|(?<= )[Il](?= .*\|)/g, '|'],
   [/\bCE(?=\p{Ll}{2})/gu, 'Œ'],
   [/[<>]+|["“”]{2,}/g, '"'],
   [/`/g, "'"],

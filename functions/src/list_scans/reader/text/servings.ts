@@ -36,7 +36,7 @@ export function parseVolume(text: string): Serving {
     .toLowerCase()
     .replace(',', '.')
     .replace(/0z|ounce/, 'z')
-    .replace(/(?<=\.\d+)1$/, 'l');
+    .replace(/(?<=[./]\d+)1$/, 'l');
   const [numerator, denominator] = spelling
     .split('/')
     .map(part => parseFloat(part.replace(/^\D+/, '')));
