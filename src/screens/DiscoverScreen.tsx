@@ -41,10 +41,7 @@ export function DiscoverScreen() {
       }
     >
       <Column gap="md">
-        <Column gap="sm">
-          <SearchButton label={SEARCH_LABEL} onPress={() => navigation.navigate('Search')} />
-          <ExploreLinks />
-        </Column>
+        <SearchButton label={SEARCH_LABEL} onPress={() => navigation.navigate('Search')} />
         <DiscoverHero />
         {member && <Reminder userId={member.id} />}
         {member && <ShortcutTiles />}
@@ -58,6 +55,7 @@ export function DiscoverScreen() {
         </>
       )}
       <RecentTastings />
+      <ExploreLinks />
     </Screen>
   );
 }

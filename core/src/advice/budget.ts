@@ -13,6 +13,7 @@ export const preferencesSchema = z.object({ budgetUsd: budgetUsdSchema });
 const EVERYDAY_PRICE_LIMIT_USD = 25;
 const MIN_PRICE_HABIT_COUNT = 3;
 const PRICE_HABIT_FACTOR = 1.5;
+const STYLE_PRICE_MARGIN = 1.5;
 
 /** The budget. Without one, an everyday price, or more for a member who likes dearer wines. */
 export function getPriceLimitUsd({ budgetUsd, opinions }: MemberTaste): number {
@@ -29,4 +30,9 @@ export function getPriceLimitUsd({ budgetUsd, opinions }: MemberTaste): number {
       ? likedPrices[Math.floor(likedPrices.length / 2)]
       : 0;
   return Math.max(EVERYDAY_PRICE_LIMIT_USD, PRICE_HABIT_FACTOR * medianPrice);
+}
+
+/** A style that usually costs somewhat more than the limit still has bottles within it. */
+export function getStylePriceLimitUsd(taste: MemberTaste): number {
+  return STYLE_PRICE_MARGIN * getPriceLimitUsd(taste);
 }

@@ -9,6 +9,7 @@ import type { WineSummary } from '../wine';
 import type { AdviceWine } from './adviceWine';
 import { getPriceLimitUsd } from './budget';
 import { gradeStars } from './evidence';
+import { judgeWine } from './judgeWine';
 import type { MemberModel } from './memberModel';
 import { MIN_LIKED_RATING } from './opinions';
 import { getWinePrice } from './price';
@@ -49,6 +50,10 @@ export function isDisliked(model: MemberModel, wine: AdviceWine): boolean {
     .map(group => model.listGroupOpinions(group.key))
     .find(groupOpinions => groupOpinions.length > 0);
   return opinions !== undefined && gradeStars(meanBy(opinions, 'rating')) === 'low';
+}
+
+export function isRecommendable(model: MemberModel, wine: AdviceWine): boolean {
+  return !isDisliked(model, wine) && judgeWine(model, wine).grade !== 'low';
 }
 
 /** The wines within the member's price limit. Alcohol-free ones count once they have liked one. */

@@ -1,36 +1,40 @@
+import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
 import type { CellarItem } from '../cellar/cellarItems';
 import { calculateFoodFit, calculateStyleFoodFit, type Food } from '../knowledge/foods';
 import type { WineStyle } from '../knowledge/styles';
 import { suggestStyles } from '../knowledge/stylesForFoods';
 import type { WineSummary } from '../wine';
-import { getPriceLimitUsd } from './budget';
+import { getPriceLimitUsd, getStylePriceLimitUsd } from './budget';
 import { isDisliked, listAffordableWines } from './candidates';
+import { GRADES } from './evidence';
+import { judgeWine } from './judgeWine';
 import type { MemberModel } from './memberModel';
 import { MIN_PAIRING_FITS, rankWines, scoreWine, type RankedWine } from './rankWines';
 import { getTypicalWine } from './styleJourney';
 import { sortByScore } from './wineLists';
 import { getWineTraits } from './wineTraits';
 
-/** A style that usually costs a little more than the budget still has bottles within it. */
-const STYLE_PRICE_MARGIN = 1.3;
-const CLASSIC_STYLE_COUNT = 10;
+const CANDIDATE_STYLE_COUNT = 10;
 const STYLE_COUNT = 3;
 const BOTTLE_COUNT = 5;
 const CELLAR_BOTTLE_COUNT = 3;
 
-/** The classic partners of `foods` that are within the member's budget, best for their taste first. */
+/** Styles that suit `foods` and the budget: the classic partners first, each group by its verdict. */
 function rankDinnerStyles(model: MemberModel, foods: Food[]): WineStyle[] {
   const priceLimit = getPriceLimitUsd(model);
+  const stylePriceLimit = getStylePriceLimitUsd(model);
   const isEligible = (style: WineStyle) =>
-    style.typicalPriceUsd <= STYLE_PRICE_MARGIN * priceLimit &&
+    style.typicalPriceUsd <= stylePriceLimit &&
     calculateStyleFoodFit(foods, style) >= MIN_PAIRING_FITS.medium &&
     !isDisliked(model, getTypicalWine(style));
-  const options = suggestStyles(foods, CLASSIC_STYLE_COUNT, isEligible).map(style => ({
-    style,
-    wine: getTypicalWine(style),
-  }));
-  return rankWines(model, options, { foods }).map(({ option }) => option.style);
+  const classicStyleIds = foods.flatMap(food => food.classicStyleIds);
+  return sortBy(
+    suggestStyles(foods, CANDIDATE_STYLE_COUNT, isEligible),
+    style => !classicStyleIds.includes(style.id),
+    style => style.typicalPriceUsd > priceLimit,
+    style => GRADES.indexOf(judgeWine(model, getTypicalWine(style)).grade),
+  );
 }
 
 export function selectDinnerStyles(model: MemberModel, foods: Food[]): WineStyle[] {

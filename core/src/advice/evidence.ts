@@ -11,7 +11,8 @@ import { calculateQuizOffset, matchesQuizType } from './priorRating';
 import { calculateLimitExcess } from './tasteLimits';
 import { getWineTraits, type WineGroup } from './wineTraits';
 
-export type Grade = 'high' | 'medium' | 'low';
+export const GRADES = ['high', 'medium', 'low'] as const;
+export type Grade = (typeof GRADES)[number];
 
 /** One fact that speaks for a grade. */
 export interface Evidence {

@@ -1,10 +1,14 @@
+import groupBy from 'lodash/groupBy';
+import map from 'lodash/map';
+import memoize from 'lodash/memoize';
+import minBy from 'lodash/minBy';
 import orderBy from 'lodash/orderBy';
-import type { WineStyle } from '../knowledge/styles';
 import type { Palate } from '../palate';
 import { compareByRating } from '../ratings';
-import { calculateMatchScore } from '../taste';
+import { calculateMatchScore, type Taste } from '../taste';
 import { describeLargestGap } from '../verdict';
 import { formatWineTitle, type WineSummary } from '../wine';
+import { calculateTasteDistance } from './adviceWine';
 import { listAffordableWines } from './candidates';
 import type { LoveRail, Recommendations } from './contracts';
 import { judgeWine, MIN_EXPECTED_RATINGS } from './judgeWine';
@@ -25,21 +29,32 @@ const MAX_RAIL_COUNT = 2;
 const MAX_LOVES_IN_PICKS = 4;
 /** A wine near a love is offered only if it is expected to please too. */
 const MIN_NEAR_LOVE_RATING = 3.6;
-/** More than a screen shows, because some are skipped for their winery. */
-const MAX_CANDIDATES_PER_STYLE = 5;
+/** More than a screen shows, because some are skipped for their winery, grape or country. */
+const CANDIDATE_STYLE_COUNTS = { love: 10, quiz: 30 };
+const MAX_CANDIDATES_PER_STYLE = 4;
 
-/** The best few wines of each style, best first. */
+/** The best few wines of the best styles, best first. Each style is screened by one of its wines. */
 function rankCandidates(
   wines: WineSummary[],
+  { targetTaste, styleCount }: { targetTaste: Taste; styleCount: number },
   getScore: (wine: WineSummary) => number,
 ): WineSummary[] {
-  const countsByStyle = new Map<WineStyle, number>();
-  return sortByScore(wines, getScore).filter(wine => {
-    const { style } = getWineTraits(wine);
-    const count = (countsByStyle.get(style) ?? 0) + 1;
-    countsByStyle.set(style, count);
-    return count <= MAX_CANDIDATES_PER_STYLE;
-  });
+  const groups = map(
+    groupBy(wines, wine => getWineTraits(wine).style.id),
+    (styleWines, id) => ({
+      id,
+      styleWines,
+      closestWine:
+        minBy(styleWines, wine => calculateTasteDistance(targetTaste, wine)) ?? styleWines[0],
+    }),
+  );
+  const getCachedScore = memoize(getScore);
+  const candidates = sortByScore(groups, group => getCachedScore(group.closestWine))
+    .slice(0, styleCount)
+    .flatMap(group =>
+      sortByScore(group.styleWines, getCachedScore).slice(0, MAX_CANDIDATES_PER_STYLE),
+    );
+  return sortByScore(candidates, getCachedScore);
 }
 
 function sortByMatch(palate: Palate, wines: WineSummary[]): WineSummary[] {
@@ -53,6 +68,7 @@ function sortByMatch(palate: Palate, wines: WineSummary[]): WineSummary[] {
 function rankNearLove(model: MemberModel, love: Opinion, wines: WineSummary[]): WineSummary[] {
   return rankCandidates(
     wines.filter(wine => areSimilar(love.wine, wine)),
+    { targetTaste: love.wine, styleCount: CANDIDATE_STYLE_COUNTS.love },
     wine => scoreWine(model, wine) + calculateSimilarity(love.wine, wine),
   ).filter(wine => model.predictRating(wine) >= MIN_NEAR_LOVE_RATING);
 }
@@ -63,6 +79,7 @@ function rankForQuiz(model: MemberModel, palate: Palate, wines: WineSummary[]): 
     getWineTraits(wine).style.warning === null || hasSignatureGrape(palate, wine);
   return rankCandidates(
     wines.filter(wine => matchesQuizType(palate, wine) && isSafeChoice(wine)),
+    { targetTaste: palate.quizTaste ?? palate, styleCount: CANDIDATE_STYLE_COUNTS.quiz },
     wine => scoreWine(model, wine),
   );
 }
@@ -93,11 +110,14 @@ function selectStretch(
   const knownWines = [...shownWines, ...model.opinions.map(({ wine }) => wine)];
   const knownGrapes = new Set(knownWines.map(wine => getWineTraits(wine).mainGrape));
   const knownStyles = new Set(knownWines.map(wine => getWineTraits(wine).style));
+  const originsByStyleId = new Map(
+    shownWines.flatMap(origin =>
+      getWineTraits(origin).style.nextStyleIds.map(id => [id, origin] as const),
+    ),
+  );
   const steps = rankedWines.flatMap(wine => {
     const { style, mainGrape } = getWineTraits(wine);
-    const origin = shownWines.find(shown =>
-      getWineTraits(shown).style.nextStyleIds.includes(style.id),
-    );
+    const origin = originsByStyleId.get(style.id);
     return origin && !knownStyles.has(style)
       ? [
           {
@@ -138,9 +158,9 @@ export function recommendWines(
 
   const shownWines: WineSummary[] = [];
   const loveRails: LoveRail[] = [];
-  for (const [index, love] of loves.entries()) {
+  for (const [index, love] of loves.slice(0, MAX_RAIL_COUNT).entries()) {
     const railWines = selectVariedWines(model, loveRankings[index], { ...RAIL_LIMITS, shownWines });
-    if (railWines.length > 0 && loveRails.length < MAX_RAIL_COUNT) {
+    if (railWines.length > 0) {
       loveRails.push({ title: createRailTitle(love), wines: railWines });
       shownWines.push(...railWines);
     }

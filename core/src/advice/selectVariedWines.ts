@@ -1,6 +1,5 @@
 import type { WineSummary } from '../wine';
-import { isDisliked } from './candidates';
-import { judgeWine } from './judgeWine';
+import { isRecommendable } from './candidates';
 import type { MemberModel } from './memberModel';
 import { getWineTraits } from './wineTraits';
 
@@ -45,7 +44,7 @@ export function selectVariedWines(
     if (selection.length === count) {
       break;
     }
-    if (addsVariety(wine) && !isDisliked(model, wine) && judgeWine(model, wine).grade !== 'low') {
+    if (addsVariety(wine) && isRecommendable(model, wine)) {
       selection.push(wine);
     }
   }

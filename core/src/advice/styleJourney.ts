@@ -3,17 +3,15 @@ import meanBy from 'lodash/meanBy';
 import memoize from 'lodash/memoize';
 import orderBy from 'lodash/orderBy';
 import uniqBy from 'lodash/uniqBy';
-import { listStyles, requireStyle, type WineStyle } from '../knowledge/styles';
+import { requireStyle, type WineStyle } from '../knowledge/styles';
 import { PALATE_STYLES } from '../quiz/palateStyles';
 import { createStyleWine } from './adviceWine';
-import { getPriceLimitUsd } from './budget';
-import { isDisliked } from './candidates';
+import { getPriceLimitUsd, getStylePriceLimitUsd } from './budget';
+import { isRecommendable } from './candidates';
 import { gradeStars } from './evidence';
-import { judgeWine } from './judgeWine';
 import { listSeparateLoves } from './loves';
 import type { MemberModel } from './memberModel';
-import { scoreWine } from './rankWines';
-import { interleaveLists, sortByScore } from './wineLists';
+import { interleaveLists } from './wineLists';
 import { getWineTraits } from './wineTraits';
 
 export interface TriedStyle {
@@ -42,12 +40,8 @@ export function listTriedStyles(model: MemberModel): TriedStyle[] {
   return orderBy(triedStyles, ['averageRating', 'wineCount'], ['desc', 'desc']);
 }
 
-/** Untried, affordable styles: first those that follow from each love, then those that suit the quiz. */
-export function suggestNextStyles(model: MemberModel, count: number): StyleSuggestion[] {
-  const priceLimit = getPriceLimitUsd(model);
-  const triedStyleIds = new Set(
-    model.opinions.flatMap(({ wine }) => getWineTraits(wine).style.path),
-  );
+/** In order of preference, and with repeats. */
+function listStyleCandidates(model: MemberModel): StyleSuggestion[] {
   const loveSuggestions = listSeparateLoves(model).map(({ wine }) => {
     const fromStyle = getWineTraits(wine).style;
     return fromStyle.nextStyleIds.map(styleId => ({ style: requireStyle(styleId), fromStyle }));
@@ -55,33 +49,30 @@ export function suggestNextStyles(model: MemberModel, count: number): StyleSugge
   const palateStyles = model.palate
     ? [PALATE_STYLES[model.palate.wineType]]
     : Object.values(PALATE_STYLES);
-  const otherStyles = [
-    ...interleaveLists(palateStyles.map(({ styleIds }) => styleIds)).map(requireStyle),
-    ...sortByScore(listStyles(), style => scoreWine(model, getTypicalWine(style))),
+  const toSuggestion = (styleId: string) => ({ style: requireStyle(styleId), fromStyle: null });
+  const nearest = [
+    ...interleaveLists(loveSuggestions),
+    ...interleaveLists(palateStyles.map(({ styleIds }) => styleIds)).map(toSuggestion),
   ];
-  const candidates = uniqBy<StyleSuggestion>(
-    [
-      ...interleaveLists(loveSuggestions),
-      ...otherStyles.map(style => ({ style, fromStyle: null })),
-    ],
-    'style',
-  ).filter(
-    ({ style }) =>
-      style.parentId !== null &&
-      style.typicalPriceUsd <= priceLimit &&
-      !triedStyleIds.has(style.id),
-  );
+  return [...nearest, ...nearest.flatMap(({ style }) => style.nextStyleIds).map(toSuggestion)];
+}
 
-  const suggestions: StyleSuggestion[] = [];
-  for (const candidate of candidates) {
-    const wine = getTypicalWine(candidate.style);
-    if (
-      suggestions.length < count &&
-      !isDisliked(model, wine) &&
-      judgeWine(model, wine).grade !== 'low'
-    ) {
-      suggestions.push(candidate);
-    }
-  }
-  return suggestions;
+/** Untried, affordable styles: first those that follow from each love, then those that suit the quiz. */
+export function suggestNextStyles(model: MemberModel, count: number): StyleSuggestion[] {
+  const priceLimit = getStylePriceLimitUsd(model);
+  const triedStyleIds = new Set(
+    model.opinions.flatMap(({ wine }) => getWineTraits(wine).style.path),
+  );
+  const isSuitable = (style: WineStyle) =>
+    style.typicalPriceUsd <= priceLimit &&
+    !triedStyleIds.has(style.id) &&
+    isRecommendable(model, getTypicalWine(style));
+  const suggestions = uniqBy(listStyleCandidates(model), 'style').filter(({ style }) =>
+    isSuitable(style),
+  );
+  const bottlePriceLimit = getPriceLimitUsd(model);
+  return orderBy(suggestions, ({ style }) => style.typicalPriceUsd > bottlePriceLimit).slice(
+    0,
+    count,
+  );
 }

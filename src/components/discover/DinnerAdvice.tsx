@@ -13,47 +13,41 @@ import { Section } from '../common/Section';
 import { SkeletonRows } from '../common/Skeleton';
 import { StyleRow } from '../styles/StyleRow';
 
-function CellarBottles({ foods }: Dish) {
-  const model = useMemberModel();
-  const items = useCellarItems().data;
-  const bottles = useMemo(
-    () => selectDinnerBottles(model, foods, items ?? []),
-    [model, foods, items],
-  );
-  return bottles.length === 0 ? null : (
-    <Section title="Already in your cellar">
-      {bottles.map(({ option, reason }) => (
-        <AdvisedWineCard key={option.id} wine={option.wine} reason={reason} />
-      ))}
-    </Section>
-  );
-}
-
-function ShopBottles({ name, foods }: Dish) {
+function ShopBottles({ name, foods, ownedWineIds }: Dish & { ownedWineIds: string[] }) {
   const model = useMemberModel();
   const { data, error, refetch } = useDinnerWines(name);
   if (!data) {
     return error ? <RetryNote error={error} onRetry={refetch} /> : <SkeletonRows rowCount={3} />;
   }
-  if (data.wines.length === 0) {
+  const options = data.wines.filter(({ id }) => !ownedWineIds.includes(id)).map(wine => ({ wine }));
+  if (options.length === 0) {
     return (
       <AppText>No bottle in the catalog fits. Ask a shop for one of the styles above.</AppText>
     );
   }
-  const options = data.wines.map(wine => ({ wine }));
   return rankWines(model, options, { foods }).map(({ option: { wine }, reason }) => (
     <AdvisedWineCard key={wine.id} wine={wine} reason={reason} />
   ));
 }
 
 /** Only the bottles to buy need a connection. */
-export function DinnerAdvice(dish: Dish) {
+export function DinnerAdvice({ name, foods }: Dish) {
   const model = useMemberModel();
-  const { foods } = dish;
+  const cellarItems = useCellarItems().data;
+  const bottles = useMemo(
+    () => selectDinnerBottles(model, foods, cellarItems ?? []),
+    [model, foods, cellarItems],
+  );
   const wineStyles = useMemo(() => selectDinnerStyles(model, foods), [model, foods]);
   return (
     <>
-      <CellarBottles {...dish} />
+      {bottles.length > 0 && (
+        <Section title="Already in your cellar">
+          {bottles.map(({ option, reason }) => (
+            <AdvisedWineCard key={option.id} wine={option.wine} reason={reason} />
+          ))}
+        </Section>
+      )}
       <Section title="Styles to look for" subtitle={foods[0].reason}>
         <Column>
           {wineStyles.map(style => (
@@ -67,7 +61,11 @@ export function DinnerAdvice(dish: Dish) {
           model.budgetUsd === null ? undefined : `Within your budget of $${model.budgetUsd}`
         }
       >
-        <ShopBottles {...dish} />
+        <ShopBottles
+          name={name}
+          foods={foods}
+          ownedWineIds={bottles.map(({ option }) => option.wine.id)}
+        />
       </Section>
     </>
   );

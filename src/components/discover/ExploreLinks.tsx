@@ -1,32 +1,31 @@
 import { useNavigation } from '@react-navigation/native';
 import { usePalate } from '../../hooks/usePalate';
 import { useRequireMember } from '../../hooks/useRequireMember';
-import { Carousel } from '../common/Carousel';
-import { Pill } from '../common/Pill';
+import { MenuGroup, MenuRow } from '../common/MenuRow';
 
 export function ExploreLinks() {
   const navigation = useNavigation();
   const requireMember = useRequireMember();
   const isDinnerInHero = usePalate() !== null;
   return (
-    <Carousel>
+    <MenuGroup>
       {!isDinnerInHero && (
-        <Pill
+        <MenuRow
           icon="restaurant-outline"
           label="Pair my meal"
           onPress={() => navigation.navigate('Dinner')}
         />
       )}
-      <Pill
+      <MenuRow
         icon="git-compare-outline"
         label="Wine Match"
         onPress={() => requireMember('use Wine Match', () => navigation.navigate('WineMatch'))}
       />
-      <Pill
+      <MenuRow
         icon="storefront-outline"
         label="Wineries"
         onPress={() => navigation.navigate('Wineries')}
       />
-    </Carousel>
+    </MenuGroup>
   );
 }

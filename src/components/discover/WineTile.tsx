@@ -20,7 +20,7 @@ import { getWineAccessibleLabel } from '../wine/WineRow';
 /** A `pick` also gives the verdict's reason and the match. A `wide` tile has its picture at the side. */
 export type TileVariant = 'plain' | 'pick' | 'wide';
 
-export const TILE_WIDTHS = { plain: 116, pick: 164, wide: 264 };
+export const TILE_WIDTHS = { plain: 132, pick: 164, wide: 264 };
 const PICTURE_SIZES = {
   plain: { height: 140 },
   pick: { height: 148 },
