@@ -52,7 +52,7 @@ export const PRIVACY: PolicyText = {
     [
       'server-outline',
       'What we keep',
-      'Your e-mail address and public name, and what you save: palate, favorites, matches, wine lists, cellar, journal, reviews, tokens and chat. It is stored with Google Firebase. A guest’s quiz result is saved only on the phone.',
+      'Your e-mail address and public name, and what you save: palate, budget, favorites, matches, wine lists, cellar, journal, reviews, tokens and chat. It is stored with Google Firebase. A guest’s quiz result is saved only on the phone.',
     ],
     [
       'eye-outline',

@@ -56,7 +56,9 @@ export function WineRow({ wine, onPress, matchScore = null, verdict = null }: Wi
           <Badge label={formatWinePrice(wine)} />
           {verdict && <VerdictBadge verdict={verdict} />}
           {matchScore !== null && <MatchBadge score={matchScore} />}
-          <RatingSummary average={wine.ratingAvg} count={wine.ratingCount} />
+          {wine.ratingCount > 0 && (
+            <RatingSummary average={wine.ratingAvg} count={wine.ratingCount} />
+          )}
         </Row>
       </Column>
     </Row>
