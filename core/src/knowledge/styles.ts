@@ -83,9 +83,9 @@ export function listChildStyles(styleId: string): WineStyle[] {
   );
 }
 
-/** Omits the root styles. A style is prominent if many others name it as one to try next. */
+/** Omits the root styles. A style is prominent if many others descend from it or lead to it. */
 export const listStylesByProminence = once((): WineStyle[] => {
   const styles = listStyles().filter(style => style.parentId !== null);
-  const referenceCounts = countBy(styles.flatMap(style => style.nextStyleIds));
+  const referenceCounts = countBy(styles.flatMap(style => [...style.path, ...style.nextStyleIds]));
   return sortBy(styles, style => -(referenceCounts[style.id] ?? 0));
 });

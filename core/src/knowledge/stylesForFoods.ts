@@ -1,5 +1,6 @@
 import sortBy from 'lodash/sortBy';
-import { calculateStyleFoodFit, type Food } from './foods';
+import union from 'lodash/union';
+import { calculateFoodFit, calculateStyleFoodFit, type Food } from './foods';
 import { listStyles, type WineStyle } from './styles';
 
 /** Added to the fit of the first classic style of the main food, and a point less to each later one. */
@@ -7,6 +8,7 @@ const FIRST_CLASSIC_BONUS = 12;
 /** A style above this price loses a point for each `USD_PER_PENALTY_POINT`. */
 const EVERYDAY_PRICE_USD = 30;
 const USD_PER_PENALTY_POINT = 8;
+const CANDIDATES_PER_SUGGESTION = 8;
 
 function scoreSuggestion(foods: Food[], style: WineStyle): number {
   const classicStyleIds = foods[0]?.classicStyleIds ?? [];
@@ -15,6 +17,16 @@ function scoreSuggestion(foods: Food[], style: WineStyle): number {
   const pricePenalty =
     Math.max(0, style.typicalPriceUsd - EVERYDAY_PRICE_USD) / USD_PER_PENALTY_POINT;
   return calculateStyleFoodFit(foods, style) + classicBonus - pricePenalty;
+}
+
+/** Keeps the classics and the nearest tastes, so that only their pairings have to be parsed. */
+function shortlistStyles(foods: Food[], styles: WineStyle[], count: number): WineStyle[] {
+  const classics = styles.filter(({ id }) => foods.some(food => food.classicStyleIds.includes(id)));
+  const byTasteFit = sortBy(
+    styles,
+    ({ type, taste }) => -calculateFoodFit(foods, { type, ...taste }),
+  );
+  return union(classics, byTasteFit.slice(0, count * CANDIDATES_PER_SUGGESTION));
 }
 
 function areStylesAlike(first: WineStyle, second: WineStyle): boolean {
@@ -35,7 +47,8 @@ export function suggestStyles(
   if (foods.length === 0) {
     return [];
   }
-  const candidates = listStyles().filter(style => style.parentId !== null && isEligible(style));
+  const eligibleStyles = listStyles().filter(style => style.parentId !== null && isEligible(style));
+  const candidates = shortlistStyles(foods, eligibleStyles, count);
   const suggestions: WineStyle[] = [];
   for (const style of sortBy(candidates, candidate => -scoreSuggestion(foods, candidate))) {
     if (suggestions.length < count && !suggestions.some(other => areStylesAlike(style, other))) {
