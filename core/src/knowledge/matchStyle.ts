@@ -36,6 +36,7 @@ const SPECIFICITY = {
   areaLevel: 1,
   blend: 12,
   country: 10,
+  fallback: 1,
 };
 
 const MIN_EVEN_BLEND_SIZE = 3;
@@ -161,6 +162,9 @@ function scoreOriginAndGrape(rule: StyleRule, evidence: StyleEvidence): number {
 }
 
 function scoreSpecificity(rule: StyleRule, evidence: StyleEvidence): number {
+  if (rule.isFallback) {
+    return SPECIFICITY.fallback;
+  }
   return (
     rule.priority * SPECIFICITY.priority +
     scoreOriginAndGrape(rule, evidence) +

@@ -31,6 +31,9 @@ test.each([
   ['Veuve Clicquot Yellow Label', 'champagne'],
   ['Château d’Yquem', 'sauternes'],
   ['Marqués de Riscal Verdejo', 'verdejo'],
+  ['Cuvée Brut', 'brut-sparkling'],
+  ['Cava Brut', 'cava'],
+  ['Cinsault Rosé', 'grenache-and-syrah-rose'],
   ['House red', 'red-wine'],
 ])('"%s" resolves to %s', (name, expected) => {
   expect(resolveStyle({ name }).id).toBe(expected);

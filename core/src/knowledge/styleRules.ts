@@ -7,7 +7,7 @@ import type { StyleRow, StyleRuleCell } from './tables/styleRow';
 import { STYLE_ROWS } from './tables/styleRows';
 
 /** A parsed `StyleRuleCell`. An empty list sets no condition. */
-export interface StyleRule extends Pick<StyleRuleCell, 'color' | 'sweetness'> {
+export interface StyleRule extends Pick<StyleRuleCell, 'color' | 'sweetness' | 'isFallback'> {
   styleId: string;
   regions: string[];
   areas: string[];
@@ -50,6 +50,7 @@ export function parseStyleRule(styleId: string, cell: StyleRuleCell): StyleRule 
     color: cell.color,
     sweetness: cell.sweetness,
     priority: cell.priority ?? 0,
+    isFallback: cell.isFallback,
   };
 }
 

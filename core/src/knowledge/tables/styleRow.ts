@@ -27,6 +27,8 @@ export interface StyleRuleCell {
   sweetness?: 'dry' | 'offDry' | 'mediumSweet';
   /** Outranks every rule of a lower priority, as winemaking outranks origin for an orange wine. */
   priority?: number;
+  /** Applies only if no other rule matches. */
+  isFallback?: true;
 }
 
 interface StyleRowFields {

@@ -146,4 +146,10 @@ export const ROSE_STYLE_ROWS: StyleRow[] = [
     pairings: ['Berries, cupcakes or spicy food.', 'Hot wings or fruit salad. Low alcohol and sugar cool the heat.', 'Pavlova, or strawberries and cream.'],
     warning: 'It is sweet, unlike most rosé on the shelf.',
   },
+  {
+    id: 'grenache-and-syrah-rose', name: 'Grenache and Syrah rosé', pronunciation: 'gruh-NAHSH and sih-RAH roh-ZAY', parent: 'rose', priceUsd: 15, years: [0, 2], next: 'provence-rose|languedoc-rose|spanish-rosado',
+    rules: [{ grapes: 'Grenache|Syrah|Cinsault|Mourvèdre', isFallback: true }],
+    description: 'Grenache, Syrah and Cinsault are the classic rosé grapes of the Mediterranean, alone or blended. They give a soft, dry pink with strawberry fruit and a pinch of pepper.',
+    pairings: ['Grilled chicken, salad or pizza.', 'Grilled shrimp or ratatouille. Ripe berry fruit suits garlic and herbs.', 'Pissaladière, or red mullet with tapenade.'],
+  },
 ];

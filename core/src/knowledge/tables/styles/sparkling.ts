@@ -271,4 +271,10 @@ export const SPARKLING_STYLE_ROWS: StyleRow[] = [
     pairings: ['Pizza, snacks or a picnic.', 'Fried chicken or charcuterie. Tart, yeasty fizz works as a beer would.', 'Pork rillettes, or fried anchovies.'],
     warning: 'It is usually cloudy, with sediment, and no two bottles are quite alike.',
   },
+  {
+    id: 'brut-sparkling', name: 'Brut sparkling', pronunciation: 'BROOT sparkling', parent: 'sparkling-wine', priceUsd: 15, years: [0, 3], next: 'cava|cremant|champagne',
+    rules: [{ words: 'brut|bruto', isFallback: true }],
+    description: 'Brut is the word for dry on a sparkling wine, wherever it comes from. A little sugar is allowed to soften the acidity, but too little to taste sweet.',
+    pairings: ['Salty snacks, shrimp or fried chicken.', 'Smoked salmon or Brie. Dry bubbles refresh after salt and fat.', 'Oysters, or cheese straws.'],
+  },
 ];
