@@ -8,7 +8,7 @@ type AliasTable = Record<string, string>;
 const ABBREVIATIONS: AliasTable = {
   'ch|cht|chat|chx': 'chateau', st: 'saint', ste: 'sainte', sta: 'santa', mt: 'mount', mtn: 'mountain',
   'vyd|vnyd': 'vineyard', 'vyds|vnyds': 'vineyards', vly: 'valley', cty: 'county', bros: 'brothers',
-  '1er|1ier': 'premier', gc: 'grand cru', gcc: 'grand cru classe', vv: 'vieilles vignes', rsv: 'reserve',
+  '1er|1ier': 'premier', gc: 'grand cru', gcc: 'grand cru classe', vv: 'vieilles vignes', 'res|rsv': 'reserve',
   'cab|cabs': 'cabernet', 'sauv|sav': 'sauvignon', chard: 'chardonnay', zin: 'zinfandel', bl: 'blanc',
   'cdp|cndp|c9dp': 'chateauneuf du pape', cdr: 'cotes du rhone', bdm: 'brunello di montalcino',
 };
@@ -16,8 +16,12 @@ const ABBREVIATIONS: AliasTable = {
 // prettier-ignore
 const OTHER_NAMES: AliasTable = {
   // Nicknames.
-  'savvy b': 'sauvignon blanc', gewurz: 'gewurztraminer', aussie: 'australian', 'usa|u s a': 'united states', kj: 'kendall jackson',
+  'savvy b|sb': 'sauvignon blanc', gewurz: 'gewurztraminer', aussie: 'australian', 'usa|u s a': 'united states', 'kj|k j': 'kendall jackson',
   drc: 'domaine de la romanee conti', 'lbv|l b v': 'late bottled vintage',
+  'opus 1': 'opus one', 'nineteen crimes': '19 crimes', 'clicquot ponsardin': 'clicquot',
+  'pichon lalande|pichon comtesse|pichon comtesse de lalande': 'pichon longueville comtesse de lalande',
+  // A longer phrase keeps an abbreviation inside it from being expanded.
+  'swiss chard': 'swiss chard',
   // Wording that varies between the labels, lists and exports of one wine.
   'years|yr|yrs|year old|years old|yr old|yrs old': 'year', doctor: 'dr', 'number|nr': 'no',
   'cru bourgeois exceptionnel|cru bourgeois superieur': 'cru bourgeois',
@@ -29,7 +33,13 @@ const OTHER_NAMES: AliasTable = {
 /** Words that are also names in their own right, with what else each can stand for. */
 const AMBIGUOUS_ALIASES = new Map([
   ['dom', ['domaine']],
+  ['saint', ['sainte']],
   ['cune', ['cvne']],
+  ['lafite', ['lafite rothschild']],
+  ['ten', ['10']],
+  ['twenty', ['20']],
+  ['thirty', ['30']],
+  ['forty', ['40']],
   // Taylor Fladgate is Taylor's in the UK, and Wakefield is Taylors in Australia.
   ['taylors', ['taylor fladgate', 'wakefield']],
 ]);

@@ -41,7 +41,7 @@ const MIN_CORRECTED_LENGTH = 3;
 const MAX_CORRECTED_LENGTH = 32;
 const MIN_LENGTH_FOR_TWO_EDITS = 7;
 /** The shortest token for which each kind of correction is reliable. */
-const MIN_RELIABLE_LENGTHS = { oneEdit: 6, sameSound: 9, twoEdits: 10, split: 6 };
+const MIN_RELIABLE_LENGTHS = { oneEdit: 6, otherInitial: 7, sameSound: 9, twoEdits: 10, split: 6 };
 /** With fewer, ordinary words sound like wine terms: "barely" and Barolo, "sorry" and Syrah. */
 const MIN_TERM_CONSONANT_COUNT = 4;
 const QUALITIES = {
@@ -85,7 +85,10 @@ function rateCorrection(token: string, word: string): Correction | null {
       word,
       quality: QUALITIES.oneEdit + (soundsAlike ? QUALITIES.sameSoundBonus : 0),
       soundsAlike,
-      isReliable: isUmlaut || token.length >= MIN_RELIABLE_LENGTHS.oneEdit,
+      isReliable:
+        isUmlaut ||
+        token.length >=
+          MIN_RELIABLE_LENGTHS[soundsAlike || token[0] === word[0] ? 'oneEdit' : 'otherInitial'],
     };
   }
   const isTwoEdits = editCount === 2 && token.length >= MIN_LENGTH_FOR_TWO_EDITS;

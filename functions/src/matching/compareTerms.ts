@@ -137,6 +137,9 @@ export function isDistinguishingTerm(
       )
     );
   }
+  if (term.name === 'Extra Dry' && identity.region?.path.includes('Prosecco')) {
+    return false;
+  }
   const isClassification =
     term.tokens.includes('classe') ||
     (term.name === 'Grand Cru' && identity.region?.path.includes('Bordeaux'));

@@ -9,6 +9,8 @@ const WINES = [
   ['Robert Mondavi', 'Merlot'],
   ['Veuve Clicquot', 'Yellow Label'],
   ['Antinori', 'Tignanello'],
+  ['Camel Valley', 'Bacchus'],
+  ['Ridge', 'Monte Bello'],
   ['Mud House', 'Pinot Noir'],
   ['Oyster Bay', 'Sauvignon Blanc'],
   ['Bread & Butter', 'Chardonnay'],
@@ -34,6 +36,9 @@ test.each([
   'I’m making bread and butter pudding',
   'My friend Robert Smith likes pinot noir',
   'I hate bitter wine',
+  'I like reds from Napa Valley',
+  'How long does it last in the fridge?',
+  'My brother Robert loves it',
   '',
 ])('"%s" names no wine', sentence => {
   expect(findNames(sentence)).toEqual([]);

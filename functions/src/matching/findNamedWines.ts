@@ -68,6 +68,8 @@ const CONTRACTION_APOSTROPHE = /['’](?=(t|d|m|ve|ll|re)\b)/gi;
 const CAPITALIZED_WORD = /\p{Lu}[\p{L}'’]+/gu;
 const CLAUSE_BOUNDARY = /[;?\n]/;
 const MAX_NAME_LENGTH = 16;
+/** No winery has more wines, so words that more wines share are no name. */
+const MAX_CANDIDATE_COUNT = 1000;
 const MAX_COMPARED_WINE_COUNT = 100;
 const MIN_SHORT_NAME_LENGTH = 4;
 
@@ -116,21 +118,26 @@ function selectNamedWine<Wine extends MatchableWine>(
   candidates: Wine[],
   wines: readonly Wine[],
 ): NamedWine<Wine> | undefined {
-  const { tokens, isCapitalized, precedingTokens } = span;
-  const properTokens = listDistinctiveTokens(tokens).filter(token => !isOrdinaryWord(token));
+  const { tokens, isCapitalized, precedingTokens, followingTokens } = span;
+  // The Valley of Napa Valley is not that of a winery.
+  const properTokens = listDistinctiveTokens([
+    ...precedingTokens,
+    ...tokens,
+    ...followingTokens,
+  ]).filter(token => tokens.includes(token) && !isOrdinaryWord(token));
   const previousToken = precedingTokens.at(-1);
   const isOneWord = tokens.filter(token => !FUNCTION_WORDS.has(token)).length === 1;
   const hasArticle = ARTICLES.has(previousToken ?? '') || ARTICLES.has(tokens[0]);
-  const isCued = !previousToken || NAME_CUES.has(previousToken) || hasArticle || isCapitalized;
-  if (isOneWord && (properTokens.length === 0 || !isCued)) {
+  const isCued = !previousToken || NAME_CUES.has(previousToken) || hasArticle;
+  if (isOneWord && (properTokens.length === 0 || !(isCued || isCapitalized))) {
     return undefined;
   }
   const wineCounts = countBy(candidates.filter(isWellKnown), wine => wine.wineryName);
-  // "A house party" names no Mud House.
-  const isCommonNoun = isOneWord && hasArticle && !isCapitalized;
+  // "A house party" names no Mud House, and "my sister Maria" no Villa Maria.
+  const isOtherNoun = isOneWord && (!isCued || (hasArticle && !isCapitalized));
   const canBeShortName =
     properTokens.join('').length >= MIN_SHORT_NAME_LENGTH &&
-    !isCommonNoun &&
+    !isOtherNoun &&
     !WINERY_PREFIXES.has(tokens[0]);
 
   const namedWines = sortByFame(candidates)
@@ -150,10 +157,12 @@ function selectNamedWine<Wine extends MatchableWine>(
         isWellKnown(wine) &&
         ([winery[0], winery.at(-1)].some(token => token && properTokens.includes(token)) ||
           (isWholeCuvee && size(wineCounts) === 1));
-      const isNamed = isWholeWinery
-        ? properTokens.length > 0 ||
-          (isWellKnown(wine) && (isExact || isCapitalized || WINERY_PREFIXES.has(winery[0])))
-        : isShortName;
+      // Among thousands of wineries, many are named with ordinary words: Old World, Oyster Bay.
+      const isMarkedAsName = isExact || isCapitalized || WINERY_PREFIXES.has(tokens[0]);
+      const evidenceCount = [properTokens.length > 0, isWellKnown(wine), isMarkedAsName].filter(
+        Boolean,
+      ).length;
+      const isNamed = isWholeWinery ? evidenceCount >= 2 : isShortName;
       if (
         !isNamed ||
         hasOtherEstatePrefix(tokens, titleTokens) ||
@@ -208,11 +217,17 @@ function findNameAt<Wine extends MatchableWine>(
   const span = {
     tokens,
     isCapitalized: omitGenericWords(tokens).every(token => capitalizedTokens.has(token)),
-    precedingTokens: clause.slice(0, startIndex),
+    precedingTokens: clause.slice(Math.max(0, startIndex - MAX_NAME_LENGTH), startIndex),
     followingTokens: clause.slice(startIndex + tokens.length, startIndex + MAX_NAME_LENGTH),
   };
-  const candidates = Array.from(wineIndexes ?? [], wineIndex => wines[wineIndex]);
-  return selectNamedWine(span, candidates, wines);
+  if (!wineIndexes || wineIndexes.length > MAX_CANDIDATE_COUNT) {
+    return undefined;
+  }
+  return selectNamedWine(
+    span,
+    Array.from(wineIndexes, wineIndex => wines[wineIndex]),
+    wines,
+  );
 }
 
 function findNamesInClause<Wine extends MatchableWine>(clause: Clause, wines: readonly Wine[]) {

@@ -33,6 +33,11 @@ const WINES = [
   ['Josh Cellars', 'Legacy Red Blend', 'red', 'United States', 'California', []],
   ['Penfolds', 'Koonunga Hill Shiraz', 'red', 'Australia', '', ['Shiraz']],
   ['Penfolds', 'Koonunga Hill Cabernet Sauvignon', 'red', 'Australia', '', []],
+  ['Concha y Toro', 'Frontera Merlot', 'red', 'Chile', '', []],
+  ['Casillero del Diablo', 'Merlot', 'red', 'Chile', '', []],
+  ['Dom Pérignon', 'Vintage Brut', 'sparkling', 'France', 'Champagne', []],
+  ['Pascal Jolivet', 'Sancerre', 'white', 'France', 'Sancerre', []],
+  ['Pascal Jolivet', 'Sancerre Rosé', 'rose', 'France', 'Sancerre', []],
 ].map(([wineryName, name, type, country, region, grapes]) => (
   { id: `${wineryName} / ${name}`, wineryName, name, type, country, region, grapes }
 ));
@@ -65,6 +70,10 @@ test.each([
   ['a winery named after another vineyard', 'Romanée-Conti La Tâche', 'Domaine de la Romanée-Conti / La Tâche'],
   ['a year that is part of the name', 'Berlucchi ’61 Franciacorta Satèn', 'Berlucchi / ’61 Franciacorta Satèn'],
   ['a spelling by ear', 'Veuve Clicko Yellow Label', 'Veuve Clicquot / Yellow Label Brut'],
+  ['the brand’s owner', 'Concha y Toro Casillero del Diablo Merlot', 'Casillero del Diablo / Merlot'],
+  ['a year for "Vintage"', 'Dom Perignon 2012', 'Dom Pérignon / Vintage Brut'],
+  ['an age in words', 'Taylor Fladgate Ten Year Old Tawny', 'Taylor Fladgate / 10 Year Tawny Port'],
+  ['all of one name and part of its sibling’s', 'Jolivet Sancerre, Loire', 'Pascal Jolivet / Sancerre'],
 ])('matches a title with %s', (_description, text, expectedId) => {
   expect(matchId({ text })).toBe(expectedId);
 });

@@ -1,26 +1,14 @@
 import { isTermToken } from '@corklight/core/names/speller';
 import { hasOtherEstatePrefix } from '@corklight/core/names/wineryKey';
 import { max, orderBy, sortBy } from 'lodash';
-import { areRegionsCompatible, findTermsInTokens } from '@corklight/core/knowledge/findWineTerms';
-import { identifyWine } from '@corklight/core/knowledge/identifyWine';
 import { isWineColor } from '@corklight/core/knowledge/inferWineType';
 import { FUNCTION_WORDS, isGenericWord, WINERY_PREFIXES } from '@corklight/core/names/genericWords';
-import { tokenizeName } from '@corklight/core/names/tokenizeName';
-import type { WineType } from '@corklight/core/wine';
-import { compareType } from './compareTerms';
 import { compareWine, isContradicted, type TextEvidence, type WineComparison } from './compareWine';
 import { includesIndex } from './postings';
+import { areFactsCompatible, type StatedFacts } from './statedFacts';
 import type { WineIndex } from './wineIndex';
 import { isSameWine, NUMBERING_WORDS, type WineProfile } from './wineProfile';
 import { listTerms, removeTerms } from './wineTokens';
-
-/** What a heading or another column states about a wine. A fact can refuse a wine, but names none. */
-export interface StatedFacts {
-  type?: WineType | null;
-  region?: string | null;
-  country?: string | null;
-  grapes?: string[] | null;
-}
 
 export interface MatchingCatalog {
   index: WineIndex;
@@ -37,10 +25,13 @@ interface ParsedText extends TextEvidence {
 interface Match extends WineComparison {
   wineIndex: number;
   profile: WineProfile;
+  /** True if the text has every word of the wine's name. */
+  isComplete: boolean;
 }
 
 /** Lists shorten "Robert Mondavi" to "Mondavi". */
 const MIN_WINERY_COVERAGE = 0.5;
+const MIN_WINERY_COVERAGE_WITH_CUVEE = 0.25;
 const MIN_MARGIN = 1;
 const LOOKUP_TOKEN_COUNT = 2;
 /** A token that more wines share, such as "cabernet", identifies none of them. */
@@ -75,12 +66,16 @@ function isNamedByCuveeAlone(text: ParsedText, { profile, foundTerms, relations 
   );
 }
 
-function isWineryNamed(text: ParsedText, { profile, wineryCoverage }: Match): boolean {
+function isWineryNamed(
+  text: ParsedText,
+  { profile, wineryCoverage, cuveeCoverage }: Match,
+): boolean {
   // A text that says "Château" or "Quinta" gives the winery's name in full.
   const tokens = [...text.tokens.keys()];
+  const minCoverage = cuveeCoverage === 1 ? MIN_WINERY_COVERAGE_WITH_CUVEE : MIN_WINERY_COVERAGE;
   const hasPrefix = tokens.some(token => WINERY_PREFIXES.has(token));
   return (
-    wineryCoverage >= (hasPrefix ? 1 : MIN_WINERY_COVERAGE) &&
+    wineryCoverage >= (hasPrefix ? 1 : minCoverage) &&
     !hasOtherEstatePrefix(tokens, [...profile.titleTokens])
   );
 }
@@ -105,54 +100,11 @@ function isTitleIdentified(text: ParsedText, match: Match, namesakeCount: number
   if (missingTerms.length > 0 || (lacksArticle && namesakeCount > 1)) {
     return false;
   }
-  // A château's main wine goes by the château's name alone.
-  return foundTerms.length > 0 || profile.terms.length === 0 || profile.titleTokens.has('chateau');
-}
-
-function isTypeCompatible(text: ParsedText, type: WineType, profile: WineProfile): boolean {
-  if (
-    profile.type === 'sparkling' &&
-    isWineColor(type) &&
-    identifyWine({ name: text.normalizedText }).styleType !== 'sparkling'
-  ) {
-    return false;
-  }
-  return !isContradicted([compareType(type, profile)]);
-}
-
-/** Sources file one wine under different regions, so the region decides only what the name leaves open. */
-function isRegionCompatible(
-  regionText: string,
-  { profile, cuveeCoverage, foundTerms }: Match,
-): boolean {
-  const { region } = profile.identity;
-  const { regions } = findTermsInTokens(tokenizeName(regionText), 'region');
-  return (
-    !region ||
-    regions.length === 0 ||
-    cuveeCoverage !== null ||
-    foundTerms.some(term => term.kind === 'region' && term.name === region.name) ||
-    regions.some(other => areRegionsCompatible(other, region))
-  );
-}
-
-function areDisjoint(first: { name: string }[], second: { name: string }[]): boolean {
-  const isShared = ({ name }: { name: string }) => second.some(other => other.name === name);
-  return first.length > 0 && second.length > 0 && !first.some(isShared);
-}
-
-function areFactsCompatible(text: ParsedText, facts: StatedFacts, match: Match): boolean {
-  const { country, statedGrapes } = match.profile.identity;
-  const { countries } = findTermsInTokens(tokenizeName(facts.country ?? ''));
-  const grapes = (facts.grapes ?? []).flatMap(
-    grape => findTermsInTokens(tokenizeName(grape), 'grape').grapes,
-  );
-  return (
-    (!facts.type || isTypeCompatible(text, facts.type, match.profile)) &&
-    isRegionCompatible(facts.region ?? '', match) &&
-    !areDisjoint(countries, country ? [country] : []) &&
-    !areDisjoint(grapes, statedGrapes)
-  );
+  // An estate's main wine goes by the estate's name alone: Château Talbot, Opus One.
+  const isEstateWine =
+    profile.titleTokens.has('chateau') ||
+    (namesakeCount === 1 && profile.terms.every(({ term }) => term.kind === 'region'));
+  return foundTerms.length > 0 || profile.terms.length === 0 || isEstateWine;
 }
 
 /** Returns the wines that have one of the rarest tokens, and as many proper tokens as any wine has. */
@@ -175,7 +127,17 @@ function listCandidateIndexes(
 }
 
 /** Returns the best of `matches`, unless another wine is nearly as good. */
-function selectClearMatch(matches: Match[]): Match | undefined {
+function selectClearMatch(allMatches: Match[]): Match | undefined {
+  // "Jolivet Sancerre" is the wine of that name, not its sibling "Sancerre Rosé".
+  const isSuperseded = (match: Match) =>
+    !match.isComplete &&
+    allMatches.some(
+      other =>
+        other.isComplete &&
+        other.score >= match.score &&
+        (other.profile.isWellKnown || !match.profile.isWellKnown),
+    );
+  const matches = allMatches.filter(match => !isSuperseded(match));
   const getScore = ({ score, profile }: Match) => score + (profile.isWellKnown ? MIN_MARGIN : 0);
   const [best, ...others] = orderBy(matches, getScore, 'desc');
   const isAmbiguous = others.some(
@@ -213,7 +175,10 @@ export function matchTokens(
     if (!text.properTokens.every(token => profile.knownTokens.has(token))) {
       continue;
     }
-    const match = { wineIndex, profile, ...compareWine(text, profile) };
+    const isComplete = title.every(
+      token => text.tokens.has(token) || winery.includes(token) || isGenericWord(token),
+    );
+    const match = { wineIndex, profile, isComplete, ...compareWine(text, profile) };
     const sharedTokens = tokens.filter(token => title.includes(token) && !isGenericWord(token));
     const namesakes = candidates.filter(other =>
       sharedTokens.every(token => other.title.includes(token)),

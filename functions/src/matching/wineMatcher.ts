@@ -1,12 +1,16 @@
 import { memoize, once, uniq } from 'lodash';
-import { listAliasReadings } from '@corklight/core/names/aliases';
+import { FUNCTION_WORDS } from '@corklight/core/names/genericWords';
+import { isDistinctiveToken } from '@corklight/core/names/wineryKey';
 import { formatWineTitle } from '@corklight/core/wine';
 import { memoizeByKey } from '../../../server_core/memoizeByKey';
 import type { Frame } from '../ocr/recognition';
 import { decodeLine, type DecodedLine } from './decodeLine';
 import { matchLabel, type LabelObservation } from './matchLabel';
-import { matchTokens, type StatedFacts } from './matchText';
+import { matchTokens } from './matchText';
+import { isWellKnown } from './prominence';
 import { createLexiconSelector } from './selectLexicons';
+import type { StatedFacts } from './statedFacts';
+import { listTitleReadings } from './titleReadings';
 import { getWineIndex, type MatchableWine } from './wineIndex';
 import { createWineProfile } from './wineProfile';
 import { listTerms, tokenizeWineText } from './wineTokens';
@@ -30,7 +34,9 @@ export interface WineMatcher<Wine> {
   };
 }
 
-const SHORT_VINTAGE_PATTERN = /['‘’]\d\d(\/\d\d)?\b/g;
+function toWineryPhrase(tokens: string[]): string {
+  return tokens.filter(isDistinctiveToken).join(' ');
+}
 
 const getCatalogIndexes = memoize((wines: readonly MatchableWine[]) => {
   const index = getWineIndex(wines);
@@ -42,7 +48,10 @@ const getCatalogIndexes = memoize((wines: readonly MatchableWine[]) => {
     })),
     getProfile: memoizeByKey((wineIndex: number) => createWineProfile(wines[wineIndex], index)),
     getLexiconSelector: once(() => createLexiconSelector(wines, index)),
-    getWineryPhrases: once(() => new Set(index.wineryTokenLists.map(tokens => tokens.join(' ')))),
+    getWineryPhrases: once(() => {
+      const names = uniq(wines.filter(isWellKnown).map(wine => wine.wineryName));
+      return new Set(names.map(name => toWineryPhrase(tokenizeWineText(name))));
+    }),
   };
 });
 // Lets the indexes of a replaced catalog be garbage collected.
@@ -54,23 +63,13 @@ export function getWineMatcher<Wine extends MatchableWine>(
 ): WineMatcher<Wine> {
   const catalog = getCatalogIndexes(wines);
   const { index, getProfile, getLexiconSelector, getWineryPhrases } = catalog;
-
-  /** Removes the "(Gaja)" of "Ca' Marcanda (Gaja)", which names the winery's owner. */
-  function removeOwnerNames(title: string): string {
-    return title.replace(/\(.*?\)/g, note => {
-      const tokens = tokenizeWineText(note);
-      return listTerms(tokens).length === 0 && getWineryPhrases().has(tokens.join(' '))
-        ? ' '
-        : note;
-    });
-  }
+  const isWellKnownWinery = (tokens: string[]) =>
+    !FUNCTION_WORDS.has(tokens.at(-1) ?? '') && getWineryPhrases().has(toWineryPhrase(tokens));
 
   return {
     matchText({ text, wineryName, ...facts }) {
       const title = formatWineTitle({ wineryName: wineryName ?? '', name: text });
-      const bareTitle = removeOwnerNames(title).replace(SHORT_VINTAGE_PATTERN, ' ');
-      const readings = uniq([title, bareTitle]).map(tokenizeWineText).flatMap(listAliasReadings);
-      for (const tokens of readings) {
+      for (const tokens of listTitleReadings(title, isWellKnownWinery)) {
         const wineIndex = matchTokens(index.getSpeller().correctTokens(tokens), facts, catalog);
         if (wineIndex !== null) {
           return wines[wineIndex];

@@ -24,6 +24,8 @@ export interface Interpretation extends TextResult {
 
 /** Whether a query is a name is decided from this many of its closest titles. */
 const NAME_CANDIDATE_COUNT = 10;
+/** In a large catalog, some title has any ordinary word. A name has more of the title than this. */
+const MIN_NAME_COVERAGE = 0.6;
 const FOOD_WORDS = FOOD_ROWS.flatMap(([names]) => parseListCell(names)).filter(name =>
   /^[a-z]+$/.test(name),
 );
@@ -50,7 +52,10 @@ export function createQueryInterpreter(
   contexts: Postings,
 ) {
   const textSearch = createTextSearch(entries, titles, contexts);
-  const isWellKnownMatch = (match: TextMatch) => isWellKnown(entries[match.itemIndex]);
+  const isWellKnownIndex = (index: number) => isWellKnown(entries[index]);
+  const isWellKnownMatch = (match: TextMatch) => isWellKnownIndex(match.itemIndex);
+  const isPlausibleName = (match: TextMatch) =>
+    isWellKnownMatch(match) || match.titleCoverage >= MIN_NAME_COVERAGE;
 
   function searchTokens(tokens: string[], typedPrefix?: string): TextResult {
     return tokens.length > 0 ? textSearch.search(tokens, typedPrefix) : textSearch.matchAll();
@@ -85,9 +90,13 @@ export function createQueryInterpreter(
       if (!description.properTokens.includes(token)) {
         return token;
       }
-      const isInCatalog = titles.getByPrefix(token).some(index => isWellKnown(entries[index]));
+      const isInCatalog = titles.getByPrefix(token).some(isWellKnownIndex);
       const corrections = isInCatalog ? [] : textSearch.getSpeller().listCorrections(token);
-      const soundAlike = corrections.find(correction => correction.soundsAlike)?.word ?? '';
+      const soundAlike =
+        corrections.find(
+          ({ word, soundsAlike }) =>
+            soundsAlike && (FOOD_WORDS.includes(word) || titles.get(word)?.some(isWellKnownIndex)),
+        )?.word ?? '';
       return FOOD_WORDS.includes(soundAlike)
         ? soundAlike
         : spelling[description.searchTokens.indexOf(token)];
@@ -125,7 +134,7 @@ export function createQueryInterpreter(
     const asName = { ...asTyped, isName: true, ignoredTokens: [], traits: [], meal: null };
     if (
       properTokens.length > 0
-        ? isSentence && asTyped.matches.length > 0
+        ? isSentence && asTyped.matches.some(isPlausibleName)
         : namesWinery(tokens, asTyped.matches)
     ) {
       return asName;
@@ -147,7 +156,7 @@ export function createQueryInterpreter(
     }
     // In "a lovely sweet wine" and "homemade lasagne", the unknown word is not a name.
     const isDescriptive = meal !== null || traits.length + wordTraits.length > 0;
-    if (isDescriptive && !result.matches.some(isWellKnownMatch)) {
+    if (isDescriptive && !result.matches.some(isPlausibleName)) {
       const knownTokens = difference(description.searchTokens, properTokens);
       return interpretDescription(tokens, description, searchTokens(knownTokens), properTokens);
     }

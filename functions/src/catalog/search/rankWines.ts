@@ -114,6 +114,9 @@ export function rankByName(
 }
 
 function scoreAppeal(wine: CatalogEntry): number {
+  if (wine.ratingCount === 0 && !isWellKnown(wine)) {
+    return 0;
+  }
   const luxuryShare =
     Math.log(getWinePrice(wine).usd / EVERYDAY_PRICE_USD) /
     Math.log(LUXURY_PRICE_USD / EVERYDAY_PRICE_USD);
