@@ -72,5 +72,5 @@ export function useRecordSave<Input, Result>(options: RecordSaveOptions<Input, R
       mutation.mutate(input);
     }
   }
-  return { submitInput, isSaving: mutation.isPending };
+  return { submitInput, isSaving: mutation.isPending, markSaved };
 }

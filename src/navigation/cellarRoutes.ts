@@ -1,5 +1,6 @@
 import { BottleFormScreen } from '../screens/BottleFormScreen';
 import { BottleScreen } from '../screens/BottleScreen';
+import { CellarSummaryScreen } from '../screens/CellarSummaryScreen';
 import { CollectionsScreen } from '../screens/CollectionsScreen';
 import { JournalScreen } from '../screens/JournalScreen';
 import { PrivateWineFormScreen } from '../screens/PrivateWineFormScreen';
@@ -13,6 +14,7 @@ export const CELLAR_ROUTES: RouteTable<CellarRouteParams> = {
   WinePicker: { component: WinePickerScreen, isForm: true },
   Bottle: { component: BottleScreen },
   BottleForm: { component: BottleFormScreen, isForm: true },
+  CellarSummary: { component: CellarSummaryScreen, path: 'cellar/summary' },
   Collections: { component: CollectionsScreen, path: 'collections' },
   Journal: { component: JournalScreen, path: 'journal' },
   Tasting: { component: TastingScreen },

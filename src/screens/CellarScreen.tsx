@@ -1,14 +1,9 @@
-import {
-  EMPTY_CELLAR_FILTER,
-  type CellarFilter,
-  type CellarSortOrder,
-} from '@corklight/core/cellar/cellarItems';
-import { useFocusEffect, useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { EMPTY_CELLAR_FILTER, type CellarFilter } from '@corklight/core/cellar/cellarItems';
+import { useFocusEffect, useNavigation, type RouteProp } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { MemberGate } from '../components/account/MemberGate';
 import { CellarGrid } from '../components/cellar/CellarGrid';
 import { CellarToolbar } from '../components/cellar/CellarToolbar';
-import { GridSkeleton } from '../components/cellar/RecordGrid';
 import { RefusalList } from '../components/cellar/RefusalList';
 import { EmptyState } from '../components/common/EmptyState';
 import { IconButton } from '../components/common/IconButton';
@@ -16,6 +11,8 @@ import { Row } from '../components/common/Layout';
 import { QueryView } from '../components/common/QueryView';
 import { Screen, ScrollContent } from '../components/common/Screen';
 import { useCellarItems, useCollections } from '../hooks/useCellar';
+import type { CellarTabParams } from '../navigation/params/cellarParams';
+import type { TabParams } from '../navigation/routes';
 import { requestCellarPull } from '../stores/cellar/cellarStore';
 
 function EmptyCellar({ onAddBottle }: { onAddBottle(): void }) {
@@ -34,12 +31,12 @@ function EmptyCellar({ onAddBottle }: { onAddBottle(): void }) {
   );
 }
 
-function MemberCellar({ userId }: { userId: string }) {
+function MemberCellar({ userId, params }: { userId: string; params: CellarTabParams }) {
   const navigation = useNavigation();
   const itemQuery = useCellarItems();
   const collections = useCollections(userId);
-  const [filter, setFilter] = useState(EMPTY_CELLAR_FILTER);
-  const [sortOrder, setSortOrder] = useState<CellarSortOrder>('recent');
+  const [filter, setFilter] = useState({ ...EMPTY_CELLAR_FILTER, ...params });
+  useEffect(() => params && setFilter({ ...EMPTY_CELLAR_FILTER, ...params }), [params]);
   useFocusEffect(requestCellarPull);
 
   const updateFilter = (change: Partial<CellarFilter>) => setFilter({ ...filter, ...change });
@@ -58,17 +55,17 @@ function MemberCellar({ userId }: { userId: string }) {
       action={
         <Row gap="xs">
           <IconButton
+            label="Cellar summary"
+            icon="stats-chart-outline"
+            size={20}
+            onPress={() => navigation.navigate('CellarSummary')}
+          />
+          <IconButton
             label="Collections"
             icon="albums-outline"
             onPress={() => navigation.navigate('Collections')}
           />
-          <IconButton
-            label="Add a bottle"
-            icon="add-circle"
-            size={32}
-            color="accentText"
-            onPress={addBottle}
-          />
+          <IconButton label="Add a bottle" icon="add" variant="primary" onPress={addBottle} />
         </Row>
       }
     >
@@ -78,14 +75,11 @@ function MemberCellar({ userId }: { userId: string }) {
             userId={userId}
             collections={collections}
             filter={filter}
-            sortOrder={sortOrder}
             onChangeFilter={updateFilter}
-            onChangeSortOrder={setSortOrder}
           />
           <CellarGrid
             items={itemQuery.data}
             filter={filter}
-            sortOrder={sortOrder}
             onChangeFilter={updateFilter}
             onAddBottle={addBottle}
           />
@@ -93,19 +87,17 @@ function MemberCellar({ userId }: { userId: string }) {
       ) : (
         <ScrollContent>
           <RefusalList screen="cellar" />
-          <QueryView query={itemQuery} skeleton={<GridSkeleton />}>
-            {() => <EmptyCellar onAddBottle={addBottle} />}
-          </QueryView>
+          <QueryView query={itemQuery}>{() => <EmptyCellar onAddBottle={addBottle} />}</QueryView>
         </ScrollContent>
       )}
     </Screen>
   );
 }
 
-export function CellarScreen() {
+export function CellarScreen({ route }: { route: RouteProp<TabParams, 'Cellar'> }) {
   return (
     <MemberGate kind="tab" title="Cellar" purpose="keep a cellar">
-      {member => <MemberCellar userId={member.id} />}
+      {member => <MemberCellar userId={member.id} params={route.params} />}
     </MemberGate>
   );
 }

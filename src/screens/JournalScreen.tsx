@@ -1,12 +1,12 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { MemberGate } from '../components/account/MemberGate';
-import { GridSkeleton } from '../components/cellar/RecordGrid';
 import { RefusalList } from '../components/cellar/RefusalList';
 import { EmptyState } from '../components/common/EmptyState';
 import { IconButton } from '../components/common/IconButton';
 import { QueryView } from '../components/common/QueryView';
 import { Screen, ScrollContent } from '../components/common/Screen';
 import { JournalGrid } from '../components/journal/JournalGrid';
+import { TastingDrafts } from '../components/journal/TastingDrafts';
 import { useJournalEntries } from '../hooks/useCellar';
 import type { ScreenProps } from '../navigation/routes';
 import { requestCellarPull } from '../stores/cellar/cellarStore';
@@ -17,26 +17,21 @@ export function JournalScreen({ navigation }: ScreenProps<'Journal'>) {
   const logTasting = () => navigation.navigate('WinePicker', { next: 'TastingForm' });
   return (
     <MemberGate title="Journal" purpose="keep a tasting journal">
-      {() => (
+      {member => (
         <Screen
           title="Journal"
           isScrollable={false}
           action={
-            <IconButton
-              label="Log a tasting"
-              icon="add-circle"
-              size={32}
-              color="accentText"
-              onPress={logTasting}
-            />
+            <IconButton label="Log a tasting" icon="add" variant="primary" onPress={logTasting} />
           }
         >
           {entryQuery.data?.length ? (
-            <JournalGrid entries={entryQuery.data} />
+            <JournalGrid userId={member.id} entries={entryQuery.data} />
           ) : (
             <ScrollContent>
               <RefusalList screen="journal" />
-              <QueryView query={entryQuery} skeleton={<GridSkeleton />}>
+              <TastingDrafts userId={member.id} />
+              <QueryView query={entryQuery}>
                 {() => (
                   <EmptyState
                     scene="journal"

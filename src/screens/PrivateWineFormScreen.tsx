@@ -3,19 +3,37 @@ import {
   toPrivateWineFormValues,
   type PrivateWineFormValues,
 } from '@corklight/core/cellar/privateWineForm';
-import { privateWineFieldsSchema, type PrivateWineFields } from '@corklight/core/privateWine';
+import {
+  privateWineFieldsSchema,
+  summarizePrivateWine,
+  type PrivateWineFields,
+} from '@corklight/core/privateWine';
+import { formatVintage } from '@corklight/core/vintage';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { StackActions } from '@react-navigation/native';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { RecordHeading } from '../components/cellar/RecordHeading';
 import { AppText } from '../components/common/AppText';
 import { Button } from '../components/common/Button';
 import { Screen } from '../components/common/Screen';
+import { DeleteWineRow } from '../components/private_wine/DeleteWineRow';
+import { NewWinePhoto } from '../components/private_wine/NewWinePhoto';
 import { PrivateWineEditor } from '../components/private_wine/PrivateWineEditor';
+import type { CompressedPhoto } from '../device/types';
 import { useEditedRecord, useRecordSave } from '../hooks/useRecordForm';
+import { useRelink } from '../hooks/useRelink';
 import { useRequireMember } from '../hooks/useRequireMember';
 import type { ScreenProps, StackParams } from '../navigation/routes';
 import { saveRecord } from '../stores/cellar/edits';
+import { savePrivateWine } from '../stores/cellar/privateWines';
+import { saveWinePhoto } from '../stores/cellar/winePhotos';
+import { showToast } from '../stores/toast';
+
+interface WineEdit {
+  userId: string;
+  fields: PrivateWineFields;
+}
 
 function createInitialValues(params: StackParams['PrivateWineForm']): PrivateWineFormValues {
   const { name = '', wineryName = '', vintage = '', type = null, abv } = params;
@@ -24,6 +42,9 @@ function createInitialValues(params: StackParams['PrivateWineForm']): PrivateWin
 
 export function PrivateWineFormScreen({ navigation, route }: ScreenProps<'PrivateWineForm'>) {
   const { wineId: recordId, refusedOperationId, labelText, next, collectionId } = route.params;
+  const { relinkTarget } = route.params;
+  const relinkRecord = useRelink(relinkTarget);
+  const [photo, setPhoto] = useState<CompressedPhoto | null>(null);
   const requireMember = useRequireMember();
   const { original, initialFields } = useEditedRecord('privateWines', privateWineFieldsSchema, {
     recordId,
@@ -40,28 +61,47 @@ export function PrivateWineFormScreen({ navigation, route }: ScreenProps<'Privat
       : createInitialValues(route.params),
   });
 
-  function openNextScreen(wineId: string): void {
+  async function saveWine({ userId, fields }: WineEdit): Promise<string> {
+    if (original) {
+      return saveRecord('privateWines', { userId, fields, original });
+    }
+    const wine = await savePrivateWine(userId, fields);
+    if (photo) {
+      await saveWinePhoto(userId, wine, photo);
+    }
+    await relinkRecord(wine);
+    return wine.id;
+  }
+
+  function openNextScreen(wineId: string, { fields }: WineEdit): void {
     if (next === 'WineMatch') {
       navigation.popTo('WineMatch', { scannedWineId: wineId }, { merge: true });
     } else if (next) {
-      navigation.dispatch(StackActions.replace(next, { wineId, collectionId }));
-    } else if (original) {
+      // The member's existing wine can have another vintage than the typed one.
+      const vintage = formatVintage(fields);
+      navigation.dispatch(StackActions.replace(next, { wineId, vintage, collectionId }));
+    } else if (original || relinkTarget) {
       navigation.goBack();
     } else {
       navigation.replace('Wine', { wineId });
     }
   }
 
-  const { submitInput, isSaving } = useRecordSave({
+  const { submitInput, isSaving, markSaved } = useRecordSave({
     hasUnsavedChanges: formState.isDirty,
     refusedOperationId,
-    saveInput: (edit: { userId: string; fields: PrivateWineFields }) =>
-      saveRecord('privateWines', { ...edit, original }),
+    saveInput: saveWine,
     onSaved: openNextScreen,
   });
   const submitForm = handleSubmit(fields =>
     requireMember('save this wine', member => submitInput({ userId: member.id, fields })),
   );
+
+  function leaveDeletedWine(): void {
+    markSaved();
+    showToast('Wine deleted');
+    navigation.popToTop();
+  }
 
   return (
     <Screen
@@ -75,8 +115,14 @@ export function PrivateWineFormScreen({ navigation, route }: ScreenProps<'Privat
         />
       }
     >
+      {original ? (
+        <RecordHeading userId={original.userId} wine={summarizePrivateWine(original)} />
+      ) : (
+        <NewWinePhoto photo={photo} onChange={setPhoto} />
+      )}
       <PrivateWineEditor control={control} evidence={evidence} />
       <AppText variant="caption">Only you see the wines that you add.</AppText>
+      {original && <DeleteWineRow wine={original} onDeleted={leaveDeletedWine} />}
     </Screen>
   );
 }

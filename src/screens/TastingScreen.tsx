@@ -1,13 +1,18 @@
+import { DISLIKE_REASON_LABELS } from '@corklight/core/advice/dislikeReasons';
 import { getRecordWine } from '@corklight/core/cellar/wineLookup';
+import upperFirst from 'lodash/upperFirst';
 import { RecordHeading } from '../components/cellar/RecordHeading';
 import { RemovedRecord } from '../components/cellar/RemovedRecord';
+import { WineMenuRows } from '../components/cellar/WineMenuRows';
 import { AppText } from '../components/common/AppText';
+import { Badge } from '../components/common/Badge';
 import { IconButton } from '../components/common/IconButton';
 import { Card, Row } from '../components/common/Layout';
 import { MenuGroup, MenuRow } from '../components/common/MenuRow';
 import { Screen } from '../components/common/Screen';
 import { Section } from '../components/common/Section';
 import { Stars } from '../components/common/Stars';
+import { LessonCard } from '../components/journal/LessonCard';
 import { TasteRadar } from '../components/taste/TasteRadar';
 import { useCellarContents } from '../hooks/useCellar';
 import type { ScreenProps } from '../navigation/routes';
@@ -24,6 +29,8 @@ export function TastingScreen({ navigation, route }: ScreenProps<'Tasting'>) {
     return <RemovedRecord title="Tasting" hint="This tasting is no longer in your journal." />;
   }
   const wine = getRecordWine(contents, tasting.wineId);
+  const { dislikeReason, flavors } = tasting;
+  const tags = dislikeReason ? [DISLIKE_REASON_LABELS[dislikeReason], ...flavors] : flavors;
 
   const confirmDeletion = async () => {
     const isConfirmed = await confirmAction({
@@ -49,23 +56,27 @@ export function TastingScreen({ navigation, route }: ScreenProps<'Tasting'>) {
         />
       }
     >
-      <RecordHeading wine={wine} record={tasting} />
+      <RecordHeading userId={tasting.userId} wine={wine} record={tasting} />
       <Card>
         <Row isSpread isWrapping>
           <Stars value={tasting.rating} size={22} />
           <AppText variant="small">{formatCalendarDate(tasting.tastedOn)}</AppText>
         </Row>
         {tasting.notes !== '' && <AppText selectable>{tasting.notes}</AppText>}
+        {tags.length > 0 && (
+          <Row isWrapping>
+            {tags.map(tag => (
+              <Badge key={tag} label={upperFirst(tag)} />
+            ))}
+          </Row>
+        )}
       </Card>
+      <LessonCard tasting={tasting} wine={wine} />
       <Section title="How it tasted to you">
         <TasteRadar taste={tasting} />
       </Section>
       <MenuGroup>
-        <MenuRow
-          icon="information-circle-outline"
-          label="About this wine"
-          onPress={() => navigation.navigate('Wine', { wineId: wine.id })}
-        />
+        <WineMenuRows table="tastings" recordId={tasting.id} wineId={wine.id} />
         <MenuRow
           icon="trash-outline"
           label="Delete tasting"

@@ -46,6 +46,7 @@ function clearDeletedStock(bottle: CellarBottle): CellarBottle {
 }
 
 export interface CountConflict {
+  change: ChangeOfKind<'update'>;
   seenQuantity: number;
   typedQuantity: number;
   storedQuantity: number;
@@ -62,7 +63,7 @@ export function findCountConflict(bottles: Bottles, change: Change): CountConfli
   const seenQuantity = typedQuantity - Number(change.quantityDelta);
   return [seenQuantity, typedQuantity].includes(bottle.quantity)
     ? null
-    : { seenQuantity, typedQuantity, storedQuantity: bottle.quantity };
+    : { change, seenQuantity, typedQuantity, storedQuantity: bottle.quantity };
 }
 
 function applyEdit(bottles: Bottles, change: ChangeOfKind<'update'>): CellarBottle {

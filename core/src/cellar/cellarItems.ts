@@ -137,12 +137,3 @@ export function listDueItems(items: CellarItem[]): CellarItem[] {
 export function countBottles(items: readonly CellarItem[]): number {
   return sumBy(items, ({ bottle }) => bottle.quantity);
 }
-
-export function calculateTotals(items: CellarItem[]) {
-  return {
-    bottleCount: sumBy(items, ({ bottle }) => bottle.quantity),
-    wineCount: new Set(items.map(({ bottle }) => bottle.wineId)).size,
-    /** Bottles without a price count as 0. */
-    totalPrice: sumBy(items, ({ bottle }) => bottle.quantity * (bottle.price ?? 0)),
-  };
-}

@@ -81,8 +81,7 @@ export function buildBottleDeletion({ id, quantity }: CellarBottle) {
 
 /** Repeats an edit whose count conflicted, with the count that the member then chose. */
 export function buildCountResolution(
-  change: ChangeOfKind<'update'>,
-  { storedQuantity }: CountConflict,
+  { change, storedQuantity }: CountConflict,
   quantity: number,
 ): Change {
   return {

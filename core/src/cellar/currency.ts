@@ -12,3 +12,21 @@ export function formatMoney(amount: number, currency: string | null): string {
       : { minimumFractionDigits: 2, maximumFractionDigits: 2 },
   );
 }
+
+/** The currencies that share each sign. The first is its default. */
+const CURRENCIES_BY_SIGN = {
+  $: ['USD', 'CAD', 'AUD', 'NZD', 'HKD', 'SGD', 'MXN', 'ARS', 'CLP'],
+  '€': ['EUR'],
+  '£': ['GBP'],
+  '¥': ['JPY', 'CNY'],
+};
+
+/** A sign in `amountText`, as in "12,50 €", overrides a chosen currency that does not use it. */
+export function resolveTypedCurrency(
+  amountText: string,
+  chosenCurrency: string | null,
+): string | null {
+  const [, currencies] =
+    Object.entries(CURRENCIES_BY_SIGN).find(([sign]) => amountText.includes(sign)) ?? [];
+  return !currencies || currencies.includes(chosenCurrency ?? '') ? chosenCurrency : currencies[0];
+}

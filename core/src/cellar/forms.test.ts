@@ -1,5 +1,5 @@
 import { buildWine } from '../../../test/support/catalog';
-import { buildBottle } from '../../../test/support/cellarRecords';
+import { buildBottle, buildTasting } from '../../../test/support/cellarRecords';
 import { pickTaste } from '../taste';
 import { formatVintage } from '../vintage';
 import {
@@ -7,13 +7,16 @@ import {
   createCollectionFormSchema,
   createTastingFormSchema,
   toBottleFormValues,
+  toTastingFormValues,
 } from './forms';
 import { bottleFieldsSchema } from './records';
 
 const redWine = buildWine({ id: 'wine' });
 
-function parseBottleForm(values, wine = redWine) {
-  return createBottleFormSchema(wine).safeParse({
+const today = '2026-03-01';
+
+function parseBottleForm(values, { wine = redWine, original } = {}) {
+  return createBottleFormSchema(wine, { today, original }).safeParse({
     ...toBottleFormValues({ collectionId: 'gifts' }),
     ...values,
   });
@@ -23,7 +26,7 @@ test.each([
   ['sparkling', 'NV'],
   ['red', ''],
 ])('a %s wine with no year saves and shows "%s"', (type, expected) => {
-  expect(formatVintage(parseBottleForm({}, buildWine({ type })).data)).toBe(expected);
+  expect(formatVintage(parseBottleForm({}, { wine: buildWine({ type }) }).data)).toBe(expected);
 });
 
 test.each([
@@ -43,6 +46,9 @@ test.each([
   ['price', '-3'],
   ['price', 'cheap'],
   ['vintage', '15'],
+  ['vintage', '2099'],
+  ['vintage', '2027'],
+  ['sizeMl', '1.5'],
   ['drinkBy', '30'],
   ['location', 'x'.repeat(101)],
 ])('an invalid %s gets an error beside its field (%#)', (name, value) => {
@@ -52,6 +58,30 @@ test.each([
 test('a drink window cannot end before it starts', () => {
   const { error } = parseBottleForm({ drinkFrom: '2030', drinkBy: '2028' });
   expect(error.issues).toMatchObject([{ path: ['drinkBy'] }]);
+});
+
+test('"drink by" cannot be before the vintage', () => {
+  const { error } = parseBottleForm({ vintage: '2020', drinkBy: '2018' });
+  expect(error.issues).toMatchObject([{ path: ['drinkBy'] }]);
+});
+
+test('a stored bottle with impossible years can still be edited', () => {
+  const original = buildBottle({ vintage: 2099, drinkFrom: 2030, drinkBy: 2018 });
+  const values = { ...toBottleFormValues(original), location: 'Rack B' };
+  expect(parseBottleForm(values, { original }).data).toMatchObject({ location: 'Rack B' });
+});
+
+test('any size can be typed', () => {
+  expect(parseBottleForm({ sizeMl: '620' }).data.sizeMl).toBe(620);
+});
+
+test.each([
+  ['12,50 €', 'USD', 'EUR'],
+  ['$20', 'CAD', 'CAD'],
+  ['20', 'CHF', 'CHF'],
+  ['', 'USD', null],
+])('the price "%s" with %s chosen is saved in %s', (price, currency, expected) => {
+  expect(parseBottleForm({ price, currency }).data.currency).toBe(expected);
 });
 
 test('saving an unchanged form changes no field', () => {
@@ -68,11 +98,35 @@ test('saving an unchanged form changes no field', () => {
 });
 
 describe('the tasting form', () => {
-  const values = { taste: pickTaste(redWine), vintage: '', notes: '', tastedOn: '2026-03-01' };
-  const schema = createTastingFormSchema(redWine);
+  const values = {
+    taste: pickTaste(redWine),
+    vintage: '',
+    notes: '',
+    tastedOn: today,
+    flavors: [],
+    dislikeReason: null,
+  };
+  const schema = createTastingFormSchema(redWine, { today });
 
   test('accepts stars and nothing else', () => {
     expect(schema.parse({ ...values, rating: 4 })).toMatchObject({ rating: 4, body: redWine.body });
+  });
+
+  test('refuses a date in the future', () => {
+    expect(() => schema.parse({ ...values, rating: 4, tastedOn: '2026-03-02' })).toThrow('future');
+  });
+
+  test('keeps a stored date in the future', () => {
+    const original = buildTasting({ tastedOn: '2099-01-01' });
+    const editSchema = createTastingFormSchema(redWine, { today, original });
+    expect(editSchema.parse(toTastingFormValues(original)).tastedOn).toBe('2099-01-01');
+  });
+
+  test.each([
+    [2, 'sour'],
+    [3, null],
+  ])('at %i stars stores the reason %s', (rating, expected) => {
+    expect(schema.parse({ ...values, rating, dislikeReason: 'sour' }).dislikeReason).toBe(expected);
   });
 
   test('requires stars', () => {

@@ -10,6 +10,7 @@ import {
 import { pickTaste, tasteSchema } from '../taste';
 import { formatVintage, vintageTextSchema } from '../vintage';
 import { wineTypeSchema } from '../wine';
+import { createVintageFieldSchema } from './forms';
 import { createOptionalNumberSchema } from './numberText';
 
 const abvTextSchema = createOptionalNumberSchema(
@@ -72,7 +73,8 @@ export function previewStyle(
 
 /** Converts the values of the private wine form to the wine's fields. */
 export function createPrivateWineFormSchema(evidence: StyleEvidence) {
-  return formValuesSchema.transform((values, context): PrivateWineFields => {
+  const vintage = createVintageFieldSchema(new Date().getFullYear(), evidence.savedWine);
+  return formValuesSchema.extend({ vintage }).transform((values, context): PrivateWineFields => {
     const { type, taste, grapes, region, country } = estimateStyle(values, evidence);
     if (!type) {
       context.addIssue({ code: 'custom', path: ['type'], message: 'Choose the type of wine.' });

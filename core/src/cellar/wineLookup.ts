@@ -77,3 +77,4 @@ export function listWineRecords({ cellarBottles, tastings }: Tables, wineId: str
     tastings: listLiveRecords(tastings).filter(tasting => tasting.wineId === wineId),
   };
 }
+export type WineRecords = ReturnType<typeof listWineRecords>;

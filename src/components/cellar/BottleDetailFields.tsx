@@ -1,16 +1,18 @@
 import { STANDARD_SIZE_ML, type BottleFormValues } from '@corklight/core/cellar/forms';
 import type { BottleFields } from '@corklight/core/cellar/records';
-import sortBy from 'lodash/sortBy';
-import uniq from 'lodash/uniq';
 import { useController, type Control } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { FormTextField } from '../common/FormTextField';
 import { Column, Row } from '../common/Layout';
 import { PillGroup } from '../common/PillGroup';
 import { formatSize } from './bottleText';
+import { CurrencyField } from './CurrencyField';
 import { DateField } from './DateField';
 
-const COMMON_SIZES_ML = [187, 375, 500, STANDARD_SIZE_ML, 1000, 1500, 3000];
+const SIZE_OPTIONS = [375, 500, STANDARD_SIZE_ML, 1500].map(sizeMl => ({
+  value: String(sizeMl),
+  label: formatSize(sizeMl),
+}));
 
 /** The optional fields of the bottle form. */
 export function BottleDetailFields({
@@ -18,11 +20,9 @@ export function BottleDetailFields({
 }: {
   control: Control<BottleFormValues, unknown, BottleFields>;
 }) {
-  const size = useController({ control, name: 'sizeMl' });
+  const size = useController({ control, name: 'sizeMl' }).field;
   const purchaseDate = useController({ control, name: 'purchaseDate' }).field;
-  // An imported bottle can have any size.
-  const initialSizeMl = size.formState.defaultValues?.sizeMl ?? STANDARD_SIZE_ML;
-  const sizes = sortBy(uniq([...COMMON_SIZES_ML, initialSizeMl]));
+  const currency = useController({ control, name: 'currency' }).field;
   return (
     <>
       <FormTextField
@@ -31,13 +31,26 @@ export function BottleDetailFields({
         label="Location"
         placeholder="Such as Rack B, or the fridge"
       />
-      <FormTextField
-        control={control}
-        name="price"
-        label="Price of one bottle"
-        inputMode="decimal"
-      />
-      <Row gap="md" style={styles.years}>
+      <Row gap="md" style={styles.pair}>
+        <Column isFlexible>
+          <FormTextField
+            control={control}
+            name="price"
+            label="Price of one bottle"
+            inputMode="decimal"
+          />
+        </Column>
+        <Column isFlexible>
+          <FormTextField
+            control={control}
+            name="valuation"
+            label="Its value today"
+            inputMode="decimal"
+          />
+        </Column>
+      </Row>
+      <CurrencyField value={currency.value} onChange={currency.onChange} />
+      <Row gap="md" style={styles.pair}>
         <Column isFlexible>
           <FormTextField
             control={control}
@@ -57,12 +70,8 @@ export function BottleDetailFields({
           />
         </Column>
       </Row>
-      <PillGroup<number | null>
-        label="Size"
-        options={sizes.map(sizeMl => ({ value: sizeMl, label: formatSize(sizeMl) }))}
-        value={size.field.value}
-        onChange={size.field.onChange}
-      />
+      <PillGroup label="Size" options={SIZE_OPTIONS} value={size.value} onChange={size.onChange} />
+      <FormTextField control={control} name="sizeMl" label="Size in ml" inputMode="numeric" />
       <DateField
         label="Bought on"
         value={purchaseDate.value}
@@ -74,4 +83,4 @@ export function BottleDetailFields({
   );
 }
 
-const styles = StyleSheet.create({ years: { alignItems: 'flex-start' } });
+const styles = StyleSheet.create({ pair: { alignItems: 'flex-start' } });

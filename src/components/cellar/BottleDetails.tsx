@@ -1,16 +1,20 @@
 import type { CellarItem } from '@corklight/core/cellar/cellarItems';
+import { getWineStyle } from '@corklight/core/knowledge/resolveStyle';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useBottleActions } from '../../hooks/useBottleActions';
 import { AppText } from '../common/AppText';
-import { Button } from '../common/Button';
 import { IconButton } from '../common/IconButton';
 import { MenuGroup, MenuRow } from '../common/MenuRow';
 import { Screen } from '../common/Screen';
 import { Section } from '../common/Section';
 import { BottleFacts } from './BottleFacts';
+import { DrinkWindowCard } from './DrinkStatus';
 import { MoveSheet } from './MoveSheet';
 import { RecordHeading } from './RecordHeading';
+import { SingleTapButton } from './SingleTapButton';
+import { WineHistory } from './WineHistory';
+import { WineMenuRows } from './WineMenuRows';
 
 export function BottleDetails({ item }: { item: CellarItem }) {
   const navigation = useNavigation();
@@ -30,21 +34,19 @@ export function BottleDetails({ item }: { item: CellarItem }) {
           }
         />
       }
-      footer={<Button label="Drink one" icon="wine" onPress={drinkOne} />}
+      footer={<SingleTapButton label="Drink one" icon="wine" onPress={drinkOne} />}
     >
-      <RecordHeading wine={wine} record={bottle} />
+      <RecordHeading userId={bottle.userId} wine={wine} record={bottle} />
+      <DrinkWindowCard window={item.window} styleName={getWineStyle(wine).name} />
       <BottleFacts item={item} />
       {bottle.note !== '' && (
         <Section title="Your note">
           <AppText selectable>{bottle.note}</AppText>
         </Section>
       )}
+      <WineHistory wine={wine} />
       <MenuGroup>
-        <MenuRow
-          icon="information-circle-outline"
-          label="About this wine"
-          onPress={() => navigation.navigate('Wine', { wineId: wine.id })}
-        />
+        <WineMenuRows table="cellarBottles" recordId={bottle.id} wineId={wine.id} />
         <MenuRow icon="create-outline" label="Log a tasting" onPress={logTasting} />
         <MenuRow
           icon="albums-outline"

@@ -1,3 +1,4 @@
+import { findUsualCurrency } from '@corklight/core/cellar/cellarSummary';
 import { createBottleFormSchema, toBottleFormValues } from '@corklight/core/cellar/forms';
 import {
   bottleFieldsSchema,
@@ -12,11 +13,12 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { useCollections } from '../../hooks/useCellar';
+import { useCollections, useReplica } from '../../hooks/useCellar';
 import { useEditedRecord, useRecordSave } from '../../hooks/useRecordForm';
 import type { StackParams } from '../../navigation/routes';
 import { saveBottle } from '../../stores/cellar/edits';
 import { showToast } from '../../stores/toast';
+import { getToday } from '../../utils/calendarDates';
 import { Button } from '../common/Button';
 import { FormTextField } from '../common/FormTextField';
 import { Column } from '../common/Layout';
@@ -38,6 +40,8 @@ interface BottleFormProps {
 export function BottleForm({ title, userId, wine, params }: BottleFormProps) {
   const navigation = useNavigation();
   const collections = useCollections(userId);
+  const bottles = useReplica(state => state.contents.tables.cellarBottles);
+  const [usualCurrency] = useState(() => findUsualCurrency(bottles));
   const { bottleId: recordId, refusedOperationId } = params;
   const { original, initialFields } = useEditedRecord('cellarBottles', bottleFieldsSchema, {
     recordId,
@@ -50,9 +54,9 @@ export function BottleForm({ title, userId, wine, params }: BottleFormProps) {
     collections.find(({ id }) => id === requestedCollectionId)?.id ??
     getDefaultCollectionId(userId);
   const { control, formState, handleSubmit } = useForm({
-    resolver: zodResolver(createBottleFormSchema(wine)),
+    resolver: zodResolver(createBottleFormSchema(wine, { today: getToday(), original })),
     defaultValues: {
-      ...toBottleFormValues({ ...initialFields, collectionId }),
+      ...toBottleFormValues({ ...initialFields, collectionId }, usualCurrency),
       vintage: params.vintage || formatVintage(initialFields ?? wine),
     },
   });
@@ -78,7 +82,7 @@ export function BottleForm({ title, userId, wine, params }: BottleFormProps) {
       title={title}
       footer={<Button label="Save" isLoading={isSaving} onPress={handleSubmit(submitInput)} />}
     >
-      <RecordHeading wine={wine} />
+      <RecordHeading userId={userId} wine={wine} />
       <Column gap="lg">
         <QuantityField
           label="Number of bottles"

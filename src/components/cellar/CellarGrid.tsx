@@ -1,5 +1,5 @@
 import {
-  calculateTotals,
+  countBottles,
   EMPTY_CELLAR_FILTER,
   filterCellarItems,
   sortCellarItems,
@@ -7,22 +7,41 @@ import {
   type CellarItem,
   type CellarSortOrder,
 } from '@corklight/core/cellar/cellarItems';
+import { DRINK_STATUS_LABELS, DRINK_STATUSES } from '@corklight/core/cellar/drinkWindow';
+import { createRatingLookup } from '@corklight/core/cellar/wineHistory';
 import { formatCount } from '@corklight/core/text';
-import { useDeferredValue, useMemo } from 'react';
-import { joinDetails } from '../../utils/joinDetails';
-import { AppText } from '../common/AppText';
+import { useDeferredValue, useMemo, useState } from 'react';
+import { useReplica } from '../../hooks/useCellar';
+import { useRecordLayoutStore } from '../../stores/cellar/recordLayouts';
+import { Carousel } from '../common/Carousel';
 import { EmptyState, type EmptyStateProps } from '../common/EmptyState';
-import { Column, Row } from '../common/Layout';
+import { OptionSheet } from '../common/OptionSheet';
 import { Pill } from '../common/Pill';
-import { formatPrice } from './bottleText';
 import { BottleTile } from './BottleTile';
-import { RecordGrid } from './RecordGrid';
+import { DrinkStatusHeading } from './DrinkStatus';
+import { SortBar, TypeChips } from './RecordControls';
+import { RecordGrid, type RecordSection } from './RecordGrid';
 import { RefusalList } from './RefusalList';
+
+const SORT_OPTIONS: { value: CellarSortOrder; label: string }[] = [
+  { value: 'window', label: 'What to open first' },
+  { value: 'recent', label: 'Recently added' },
+  { value: 'name', label: 'Name, A to Z' },
+  { value: 'vintage', label: 'Vintage, oldest first' },
+  { value: 'drinkBy', label: 'Drink by, soonest first' },
+  { value: 'price', label: 'Price, highest first' },
+  { value: 'quantity', label: 'Most bottles' },
+];
+
+const STATUS_OPTIONS: { value: CellarFilter['status']; label: string }[] = [
+  { value: null, label: 'Any time' },
+  { value: 'due', label: 'Due now' },
+  ...DRINK_STATUSES.map(value => ({ value, label: DRINK_STATUS_LABELS[value] })),
+];
 
 interface CellarGridProps {
   items: CellarItem[];
   filter: CellarFilter;
-  sortOrder: CellarSortOrder;
   onChangeFilter(change: Partial<CellarFilter>): void;
   onAddBottle(): void;
 }
@@ -32,71 +51,98 @@ function describeEmptyResult({
   onChangeFilter,
   onAddBottle,
 }: CellarGridProps): EmptyStateProps {
-  const actions = [
-    { label: 'Show all bottles', onPress: () => onChangeFilter(EMPTY_CELLAR_FILTER) },
-  ];
-  if (filter.text.trim() !== '') {
+  if (filter.text.trim() === '' && filter.type === null && filter.status === null) {
     return {
-      icon: 'search',
-      title: 'No bottles found',
-      hint: 'Try a wine, a year or where you keep it.',
-      actions,
+      scene: 'cellar',
+      title: 'This collection is empty',
+      hint: 'Add a bottle, or move one here from another collection.',
+      actions: [{ label: 'Find a wine', onPress: onAddBottle }],
     };
   }
-  if (filter.status === 'ready') {
-    const hint =
-      'Give a bottle its “Drink from” or “Drink by” year, and it shows here when it’s time.';
-    return { icon: 'time', title: 'Nothing is marked ready', hint, actions };
-  }
   return {
-    icon: 'albums',
-    title: 'This collection is empty',
-    hint: 'Add a bottle, or move one here from another collection.',
-    actions: [{ label: 'Find a wine', onPress: onAddBottle }],
+    scene: 'search',
+    title: 'No bottles found',
+    hint: 'Try fewer filters, or search for a wine, a year or where you keep it.',
+    actions: [{ label: 'Show all bottles', onPress: () => onChangeFilter(EMPTY_CELLAR_FILTER) }],
   };
 }
 
-function CellarTotals({ items }: { items: CellarItem[] }) {
-  const { bottleCount, wineCount, totalPrice } = useMemo(() => calculateTotals(items), [items]);
+function groupByStatus(sortedItems: CellarItem[]): RecordSection<CellarItem>[] {
+  return DRINK_STATUSES.map(status => {
+    const items = sortedItems.filter(({ window }) => window.status === status);
+    return {
+      heading: <DrinkStatusHeading status={status} bottleCount={countBottles(items)} />,
+      items,
+    };
+  });
+}
+
+function StatusChip({ filter: { status }, onChangeFilter }: CellarGridProps) {
+  const [isOpen, setIsOpen] = useState(false);
+  const selectedOption = STATUS_OPTIONS.find(({ value }) => status !== null && value === status);
   return (
-    <Column isFlexible>
-      <AppText variant="strong">{formatCount(bottleCount, 'bottle')}</AppText>
-      <AppText variant="caption">
-        {joinDetails(
-          formatCount(wineCount, 'wine'),
-          totalPrice > 0 && `${formatPrice(totalPrice)} paid`,
-        )}
-      </AppText>
-    </Column>
+    <>
+      <Pill
+        label={selectedOption?.label ?? 'When to drink'}
+        trailingIcon="chevron-down"
+        isSelected={status !== null}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <OptionSheet
+          title="When to drink"
+          options={STATUS_OPTIONS}
+          value={status}
+          onSelect={value => onChangeFilter({ status: value })}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
   );
 }
 
 export function CellarGrid(props: CellarGridProps) {
-  const { filter, sortOrder, onChangeFilter } = props;
+  const { filter, onChangeFilter } = props;
+  const [sortOrder, setSortOrder] = useState<CellarSortOrder>('window');
+  const layout = useRecordLayoutStore(state => state.cellar);
+  const tastings = useReplica(state => state.contents.tables.tastings);
+  const findRating = useMemo(() => createRatingLookup(tastings), [tastings]);
   // An edit paints on its own screen before the grid behind that screen is sorted again.
   const items = useDeferredValue(props.items);
-  const visibleItems = useMemo(
-    () => sortCellarItems(filterCellarItems(items, filter), sortOrder),
-    [items, filter, sortOrder],
-  );
+  const { sections, bottleCount } = useMemo(() => {
+    const sortedItems = sortCellarItems(filterCellarItems(items, filter), sortOrder);
+    return {
+      sections: sortOrder === 'window' ? groupByStatus(sortedItems) : [{ items: sortedItems }],
+      bottleCount: countBottles(sortedItems),
+    };
+  }, [items, filter, sortOrder]);
+
   return (
     <RecordGrid
-      items={visibleItems}
+      sections={sections}
+      columnCount={layout === 'grid' ? 2 : 1}
       scrollKey={JSON.stringify([filter, sortOrder])}
-      renderTile={({ bottle, wine }) => <BottleTile bottle={bottle} wine={wine} />}
+      renderItem={item => (
+        <BottleTile layout={layout} item={item} rating={findRating(item.bottle)} />
+      )}
       header={
         <>
-          <RefusalList screen="cellar" />
-          <Row>
-            <CellarTotals items={visibleItems} />
-            <Pill
-              label="Ready to drink"
-              role="checkbox"
-              icon={filter.status === 'ready' ? 'checkmark' : 'time-outline'}
-              isSelected={filter.status === 'ready'}
-              onPress={() => onChangeFilter({ status: filter.status ? null : 'ready' })}
+          <Carousel>
+            <StatusChip {...props} />
+            <TypeChips
+              records={items}
+              value={filter.type}
+              onChange={type => onChangeFilter({ type })}
             />
-          </Row>
+          </Carousel>
+          <RefusalList screen="cellar" />
+          <SortBar
+            screen="cellar"
+            countText={formatCount(bottleCount, 'bottle')}
+            options={SORT_OPTIONS}
+            order={sortOrder}
+            onChangeOrder={setSortOrder}
+          />
         </>
       }
       emptyState={<EmptyState {...describeEmptyResult(props)} />}

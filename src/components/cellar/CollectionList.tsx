@@ -1,5 +1,5 @@
 import {
-  calculateTotals,
+  countBottles,
   type CellarItem,
   type CollectionSummary,
 } from '@corklight/core/cellar/cellarItems';
@@ -9,6 +9,7 @@ import groupBy from 'lodash/groupBy';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useCollections, useReplica } from '../../hooks/useCellar';
+import { useOpenCellar } from '../../hooks/useOpenCellar';
 import { deleteRecord } from '../../stores/cellar/edits';
 import { confirmAction } from '../../stores/dialog';
 import { showErrorToast } from '../../stores/toast';
@@ -17,6 +18,7 @@ import { joinDetails } from '../../utils/joinDetails';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
 import { Card, Column, Row } from '../common/Layout';
+import { Touchable } from '../common/Touchable';
 import { CollectionSheet } from './CollectionSheet';
 import { PendingBadge } from './PendingBadge';
 
@@ -44,11 +46,16 @@ function CollectionRow({
 }) {
   const { id, name, isDefault } = summary;
   const collection = useReplica(state => state.contents.tables.cellarCollections.get(id));
+  const openCellar = useOpenCellar();
   const [isRenaming, setIsRenaming] = useState(false);
   return (
     <Card style={styles.card}>
       <Row gap="xs">
-        <Column isFlexible gap="xs">
+        <Touchable
+          label={`${name}, ${formatCount(bottleCount, 'bottle')}`}
+          onPress={() => openCellar({ collectionId: id })}
+          style={styles.link}
+        >
           <AppText variant="strong">{name}</AppText>
           <Row isWrapping>
             <AppText variant="small">
@@ -56,14 +63,13 @@ function CollectionRow({
             </AppText>
             <PendingBadge recordId={id} />
           </Row>
-        </Column>
+        </Touchable>
         {collection && !isDefault && (
           <>
             <IconButton
               label={`Rename ${name}`}
               icon="pencil"
               size={20}
-              color="accentText"
               onPress={() => setIsRenaming(true)}
             />
             <IconButton
@@ -96,11 +102,14 @@ export function CollectionList({ userId, items }: { userId: string; items: Cella
         <CollectionRow
           key={summary.id}
           summary={summary}
-          bottleCount={calculateTotals(itemsByCollection[summary.id] ?? []).bottleCount}
+          bottleCount={countBottles(itemsByCollection[summary.id] ?? [])}
         />
       ))}
     </Column>
   );
 }
 
-const styles = StyleSheet.create({ card: { paddingRight: spacing.xs } });
+const styles = StyleSheet.create({
+  card: { padding: 0, paddingRight: spacing.xs },
+  link: { flex: 1, gap: spacing.xs, padding: spacing.lg, paddingRight: 0 },
+});

@@ -7,9 +7,9 @@ import { useCollections } from '../../hooks/useCellar';
 import { saveRecord } from '../../stores/cellar/edits';
 import { confirmAction } from '../../stores/dialog';
 import { describeError } from '../../utils/describeError';
-import { Button } from '../common/Button';
 import { FormTextField } from '../common/FormTextField';
 import { Sheet } from '../common/Sheet';
+import { SingleTapButton } from './SingleTapButton';
 
 interface CollectionSheetProps {
   userId: string;
@@ -69,7 +69,7 @@ export function CollectionSheet({ userId, collection, onClose, onSaved }: Collec
         onSubmitEditing={submitForm}
         error={save.error && describeError(save.error)}
       />
-      <Button
+      <SingleTapButton
         label={collection ? 'Rename' : 'Create'}
         isLoading={save.isPending}
         onPress={submitForm}

@@ -9,7 +9,6 @@ import { z } from 'zod';
 import { useCollections } from '../../hooks/useCellar';
 import { moveBottles } from '../../stores/cellar/edits';
 import { showErrorToast, showToast } from '../../stores/toast';
-import { Button } from '../common/Button';
 import { InlineError } from '../common/InlineError';
 import { Column } from '../common/Layout';
 import { MenuRow } from '../common/MenuRow';
@@ -17,6 +16,7 @@ import { OptionList } from '../common/OptionSheet';
 import { Sheet } from '../common/Sheet';
 import { CollectionSheet } from './CollectionSheet';
 import { QuantityField } from './QuantityField';
+import { SingleTapButton } from './SingleTapButton';
 
 interface MoveSheetProps {
   item: CellarItem;
@@ -83,7 +83,7 @@ export function MoveSheet({ item, onClose, onMovedAll }: MoveSheetProps) {
         error={count.fieldState.error?.message}
         onChange={count.field.onChange}
       />
-      <Button
+      <SingleTapButton
         label="Move"
         isLoading={move.isPending}
         onPress={handleSubmit(values => move.mutate(values))}

@@ -1,83 +1,100 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useMutation } from '@tanstack/react-query';
+import chunk from 'lodash/chunk';
 import range from 'lodash/range';
-import { useEffect, useRef, type ReactElement } from 'react';
-import { FlatList, RefreshControl, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { RefreshControl, StyleSheet, useWindowDimensions } from 'react-native';
 import { pullCellarChanges } from '../../stores/cellar/cellarStore';
 import { showErrorToast } from '../../stores/toast';
 import { colors } from '../../theme/colors';
 import { spacing } from '../../theme/scales';
 import { Column, Row } from '../common/Layout';
-import { SkeletonBlock, SkeletonGroup } from '../common/Skeleton';
-import { TILE_PICTURE_HEIGHT } from './RecordTile';
 
 /** In points, at the default text size. */
 const MIN_WIDTH_FOR_THREE_COLUMNS = 340;
-const INITIAL_ROW_COUNT = 4;
-const RENDERED_SCREEN_COUNT = 5;
-const CELL_PADDING = spacing.md / 2;
 
+/** The number of tasting tiles that fit across the screen. */
 export function useColumnCount(): number {
   const { width, fontScale } = useWindowDimensions();
   return width / fontScale >= MIN_WIDTH_FOR_THREE_COLUMNS ? 3 : 2;
 }
 
-export function GridSkeleton() {
-  const columnCount = useColumnCount();
-  return (
-    <SkeletonGroup>
-      <SkeletonBlock height={48} />
-      {range(3).map(rowIndex => (
-        <Row key={rowIndex} gap="md">
-          {range(columnCount).map(columnIndex => (
-            <Column key={columnIndex} isFlexible gap="sm">
-              <SkeletonBlock height={TILE_PICTURE_HEIGHT} />
-              <SkeletonBlock width="80%" height={14} />
-            </Column>
-          ))}
-        </Row>
-      ))}
-    </SkeletonGroup>
-  );
+export interface RecordSection<Item> {
+  heading?: ReactElement;
+  items: Item[];
+}
+
+/** A section's heading, or up to a row of its items. */
+type GridRow<Item> = RecordSection<Item> & { key: string };
+
+function listGridRows<Item extends { id: string }>(
+  sections: RecordSection<Item>[],
+  columnCount: number,
+) {
+  return sections.flatMap(({ heading, items }, sectionIndex): GridRow<Item>[] => {
+    const rows = chunk(items, columnCount).map(rowItems => ({
+      key: rowItems[0].id,
+      items: rowItems,
+    }));
+    return heading && rows.length > 0
+      ? [{ key: `heading ${sectionIndex}`, heading, items: [] }, ...rows]
+      : rows;
+  });
 }
 
 interface RecordGridProps<Item> {
-  items: Item[];
+  sections: RecordSection<Item>[];
+  columnCount: number;
   /** The grid scrolls to the top when this changes. */
   scrollKey: string;
-  renderTile(item: Item): ReactElement;
+  renderItem(item: Item): ReactElement;
   header: ReactElement;
   emptyState: ReactElement;
 }
 
-/**
- * A virtualized grid of RecordTiles. Pulling it down reads the server's changes. It is a FlatList,
- * because FlashList renders every item when its screen is hidden and the cells measure 0.
- */
+/** A virtualized list or grid of records. Pulling it down reads the server's changes. */
 export function RecordGrid<Item extends { id: string }>({
-  items,
+  sections,
+  columnCount,
   scrollKey,
-  renderTile,
+  renderItem,
   header,
   emptyState,
 }: RecordGridProps<Item>) {
-  const columnCount = useColumnCount();
+  const rows = useMemo(() => listGridRows(sections, columnCount), [sections, columnCount]);
   const refresh = useMutation({ mutationFn: pullCellarChanges, onError: showErrorToast });
-  const list = useRef<FlatList<Item>>(null);
+  const list = useRef<FlashListRef<GridRow<Item>>>(null);
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [scrollKey]);
+
+  function renderRow({ heading, items }: GridRow<Item>) {
+    return (
+      heading ?? (
+        <Row gap="md" style={styles.row}>
+          {/* Index keys let FlashList reuse the views of a recycled row. */}
+          {range(columnCount).map(index => (
+            <Column key={index} isFlexible>
+              {index < items.length && renderItem(items[index])}
+            </Column>
+          ))}
+        </Row>
+      )
+    );
+  }
+
   return (
-    <FlatList
-      // FlatList cannot change numColumns while it is mounted.
-      key={columnCount}
+    <FlashList
       ref={list}
-      data={items}
-      numColumns={columnCount}
-      keyExtractor={item => item.id}
-      renderItem={({ item }) => (
-        <View style={[styles.cell, { width: `${100 / columnCount}%` }]}>{renderTile(item)}</View>
-      )}
-      ListHeaderComponent={<View style={styles.header}>{header}</View>}
+      data={rows}
+      keyExtractor={row => `${columnCount} ${row.key}`}
+      getItemType={row => (row.heading ? 'heading' : columnCount)}
+      renderItem={({ item }) => renderRow(item)}
+      ListHeaderComponent={
+        <Column gap="xs" style={styles.header}>
+          {header}
+        </Column>
+      }
       ListEmptyComponent={emptyState}
       refreshControl={
         <RefreshControl
@@ -86,8 +103,7 @@ export function RecordGrid<Item extends { id: string }>({
           tintColor={colors.accentText}
         />
       }
-      initialNumToRender={INITIAL_ROW_COUNT}
-      windowSize={RENDERED_SCREEN_COUNT}
+      maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     />
@@ -95,12 +111,7 @@ export function RecordGrid<Item extends { id: string }>({
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.gutter - CELL_PADDING, paddingBottom: spacing.xl },
-  header: {
-    paddingHorizontal: CELL_PADDING,
-    paddingTop: spacing.xs,
-    paddingBottom: spacing.md,
-    gap: spacing.md,
-  },
-  cell: { paddingHorizontal: CELL_PADDING, paddingBottom: spacing.lg },
+  content: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.xl },
+  header: { paddingBottom: spacing.sm },
+  row: { alignItems: 'flex-start', paddingBottom: spacing.md },
 });

@@ -1,28 +1,43 @@
 import { appendVintage, type Vintage } from '@corklight/core/vintage';
 import type { WineSummary } from '@corklight/core/wine';
+import { useWinePhoto, useWinePhotoUri } from '../../hooks/useWinePhoto';
+import { removeWinePhoto, saveWinePhoto } from '../../stores/cellar/winePhotos';
 import { AppText } from '../common/AppText';
 import { Column, Row } from '../common/Layout';
 import { WineTypeBadge } from '../wine/WineBadges';
 import { getWineHeading } from '../wine/wineHeading';
 import { WinePicture } from '../wine/WinePicture';
 import { PendingBadge } from './PendingBadge';
+import { PhotoPicker } from './PhotoPicker';
 
 interface RecordHeadingProps {
+  userId: string;
   wine: WineSummary;
   /** The saved bottle or tasting. A form passes none, and gets a compact heading. */
   record?: Vintage & { id: string };
 }
 
-export function RecordHeading({ wine, record }: RecordHeadingProps) {
+/** A wine's name, beside its picture, which changes the member's photo. */
+export function RecordHeading({ userId, wine, record }: RecordHeadingProps) {
   const { title, subtitle } = getWineHeading(wine);
+  const hasPhoto = useWinePhoto(wine.id) !== null;
+  const photoUri = useWinePhotoUri(wine.id);
   return (
     <Row gap="lg">
-      <WinePicture wine={wine} width={record ? 104 : 64} height={record ? 140 : 80} />
+      <PhotoPicker
+        hasPhoto={hasPhoto}
+        photoUri={photoUri}
+        onChange={photo =>
+          photo ? saveWinePhoto(userId, wine, photo) : removeWinePhoto(userId, wine)
+        }
+      >
+        <WinePicture wine={wine} width={record ? 104 : 66} height={record ? 140 : 88} />
+      </PhotoPicker>
       <Column isFlexible gap="xs">
         <AppText variant={record ? 'heading' : 'strong'}>
           {record ? appendVintage(title, record) : title}
         </AppText>
-        <AppText variant="small">{subtitle}</AppText>
+        {subtitle !== '' && <AppText variant="small">{subtitle}</AppText>}
         <Row isWrapping>
           <WineTypeBadge type={wine.type} />
           {record && <PendingBadge recordId={record.id} />}

@@ -1,83 +1,97 @@
+import { appendVintage, type Vintage } from '@corklight/core/vintage';
 import type { WineSummary } from '@corklight/core/wine';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsPending } from '../../hooks/useCellar';
 import { colors } from '../../theme/colors';
 import { radii, spacing } from '../../theme/scales';
+import { surfaceStyles } from '../../theme/surfaceStyles';
 import { joinDetails } from '../../utils/joinDetails';
 import { AppText } from '../common/AppText';
 import { Column, Row } from '../common/Layout';
 import { Touchable } from '../common/Touchable';
+import type { ItemLayout } from '../common/ViewSwitch';
 import { getWineHeading } from '../wine/wineHeading';
 import { WinePicture } from '../wine/WinePicture';
 import { PENDING_LABEL, PendingBadge } from './PendingBadge';
 
-export const TILE_PICTURE_HEIGHT = 116;
-
 interface RecordTileProps {
-  recordId: string;
+  layout: ItemLayout;
+  record: Vintage & { id: string };
   wine: WineSummary;
-  caption: string;
-  /** The content of the corner badge, and its text for screen readers. */
+  /** The count or stars: on the picture of a tile, and at the end of a row. */
   badge: ReactNode;
-  badgeLabel: string;
+  /** The lines below the title. */
+  children: ReactNode;
+  /** What `children` and `badge` say, for screen readers. */
+  description: string;
   onPress(): void;
 }
 
-/** A bottle or a tasting in a grid. */
+/** A bottle or a tasting, as a row or as a tile of a grid. Its name is never shortened. */
 export function RecordTile({
-  recordId,
+  layout,
+  record,
   wine,
-  caption,
   badge,
-  badgeLabel,
+  children,
+  description,
   onPress,
 }: RecordTileProps) {
-  const isPending = useIsPending(recordId);
-  const { title, subtitle } = getWineHeading(wine);
+  const isPending = useIsPending(record.id);
+  const title = appendVintage(getWineHeading(wine).title, record);
+  const label = joinDetails(title, description, isPending && PENDING_LABEL);
+  const pendingBadge = isPending && <PendingBadge recordId={record.id} />;
+
+  if (layout === 'list') {
+    return (
+      <Touchable label={label} onPress={onPress} style={[surfaceStyles.card, styles.row]}>
+        <WinePicture wine={wine} width={66} height={88} />
+        <Column isFlexible gap="xs">
+          <Row style={styles.titleRow}>
+            <Column isFlexible>
+              <AppText variant="strong">{title}</AppText>
+            </Column>
+            <Row gap="xs" style={styles.badge}>
+              {badge}
+            </Row>
+          </Row>
+          {children}
+          {pendingBadge}
+        </Column>
+      </Touchable>
+    );
+  }
   return (
-    <Touchable
-      label={joinDetails(title, caption, badgeLabel, isPending && PENDING_LABEL)}
-      onPress={onPress}
-      style={styles.tile}
-    >
-      <WinePicture wine={wine} height={TILE_PICTURE_HEIGHT}>
-        <Row gap="xs" style={styles.badge}>
+    <Touchable label={label} onPress={onPress} style={styles.tile}>
+      <WinePicture wine={wine} height={148}>
+        <Row gap="xs" style={[styles.badge, styles.corner]}>
           {badge}
         </Row>
-        <View style={styles.status}>
-          <PendingBadge recordId={recordId} />
-        </View>
+        <View style={styles.status}>{pendingBadge}</View>
       </WinePicture>
-      <Column>
-        <AppText variant="label" numberOfLines={3}>
-          {title}
-        </AppText>
-        {subtitle !== '' && (
-          <AppText variant="caption" numberOfLines={1}>
-            {subtitle}
-          </AppText>
-        )}
-        {caption !== '' && (
-          <AppText variant="caption" color="accentText">
-            {caption}
-          </AppText>
-        )}
-      </Column>
+      <AppText variant="label">{title}</AppText>
+      {children}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  tile: { gap: spacing.sm },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.sm,
+    paddingRight: spacing.md,
+  },
+  titleRow: { alignItems: 'flex-start' },
+  tile: { gap: spacing.xs, paddingBottom: spacing.xs },
   badge: {
-    position: 'absolute',
-    top: spacing.xs,
-    right: spacing.xs,
     paddingHorizontal: spacing.sm,
     paddingVertical: 2,
     borderRadius: radii.round,
     backgroundColor: colors.pageDeep,
   },
+  corner: { position: 'absolute', top: spacing.sm, right: spacing.sm },
   status: { position: 'absolute', bottom: spacing.sm },
 });

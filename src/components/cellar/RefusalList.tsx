@@ -1,18 +1,17 @@
+import { findCountConflict } from '@corklight/core/cellar/applyBottleChange';
 import { isPurchase, type Change } from '@corklight/core/cellar/operations';
 import type { TableName } from '@corklight/core/cellar/tables';
 import { formatWineTitle } from '@corklight/core/wine';
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
 import { z } from 'zod';
-import { useRefusedEntries } from '../../hooks/useCellar';
-import { dismissRefusal } from '../../stores/cellar/edits';
+import { useRefusedEntries, useReplica } from '../../hooks/useCellar';
+import { dismissRefusal, resubmitRefusal } from '../../stores/cellar/edits';
 import type { OutboxEntry } from '../../stores/cellar/outboxStorage';
 import { showErrorToast } from '../../stores/toast';
-import { colors } from '../../theme/colors';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
-import { Icon } from '../common/Icon';
-import { Card, Column, Row } from '../common/Layout';
+import { Row } from '../common/Layout';
+import { CountConflictCard, RateLimitCard, SyncCard } from './SyncCards';
 
 const TABLES_BY_SCREEN: Record<'cellar' | 'journal', TableName[]> = {
   cellar: ['cellarBottles', 'cellarCollections', 'privateWines', 'winePhotos'],
@@ -69,47 +68,52 @@ function RefusalCard({ entry }: { entry: OutboxEntry }) {
   const { change } = entry.operation;
   const { name, note, notes } = typedTextSchema.parse('fields' in change ? change.fields : {});
   const typedNote = note ?? notes;
+  const resendPhoto = () => resubmitRefusal(entry, change).catch(showErrorToast);
+  const isPhoto = change.kind === 'setPhoto';
   return (
-    <Card role="alert" style={styles.card}>
-      <Column gap="xs">
-        <Row>
-          <Icon name="alert-circle" color="errorText" />
-          <AppText variant="strong">
-            Couldn’t {CHANGE_VERBS[change.kind]} this {RECORD_NOUNS[change.table]}
-          </AppText>
-        </Row>
-        <AppText variant="label" color="body">
-          {entry.wine ? formatWineTitle(entry.wine) : name}
+    <SyncCard
+      tone="errorText"
+      title={`Couldn’t ${CHANGE_VERBS[change.kind]} this ${RECORD_NOUNS[change.table]}`}
+      subject={entry.wine ? formatWineTitle(entry.wine) : name}
+      message={entry.refusalReason}
+    >
+      {typedNote ? (
+        <AppText variant="small" numberOfLines={3}>
+          “{typedNote}”
         </AppText>
-        <AppText variant="small" color="errorText">
-          {entry.refusalReason}
-        </AppText>
-        {typedNote ? (
-          <AppText variant="small" numberOfLines={3}>
-            “{typedNote}”
-          </AppText>
-        ) : null}
-      </Column>
-      <Row>
+      ) : null}
+      <Row isWrapping>
         <Button
-          label={reopenForm ? 'Discard' : 'Got it'}
+          label={reopenForm || isPhoto ? 'Discard' : 'Got it'}
           variant="secondary"
           isFlexible
           onPress={() => dismissRefusal(entry.operation).catch(showErrorToast)}
         />
         {reopenForm && <Button label="Reopen" isFlexible onPress={reopenForm} />}
+        {isPhoto && <Button label="Try again" isFlexible onPress={resendPhoto} />}
       </Row>
-    </Card>
+    </SyncCard>
   );
 }
 
-/** The edits that the server refused, each with its reason and what was typed. */
+/** The edits that the server refused or postponed, each with its reason and what was typed. */
 export function RefusalList({ screen }: { screen: keyof typeof TABLES_BY_SCREEN }) {
-  return useRefusedEntries()
-    .filter(entry => TABLES_BY_SCREEN[screen].includes(entry.operation.change.table))
-    .map(entry => <RefusalCard key={entry.operation.id} entry={entry} />);
+  const bottles = useReplica(state => state.contents.tables.cellarBottles);
+  const entries = useRefusedEntries().filter(entry =>
+    TABLES_BY_SCREEN[screen].includes(entry.operation.change.table),
+  );
+  return (
+    <>
+      <RateLimitCard />
+      {entries.map(entry => {
+        const { id, change } = entry.operation;
+        const conflict = findCountConflict(bottles, change);
+        return conflict ? (
+          <CountConflictCard key={id} entry={entry} conflict={conflict} />
+        ) : (
+          <RefusalCard key={id} entry={entry} />
+        );
+      })}
+    </>
+  );
 }
-
-const styles = StyleSheet.create({
-  card: { borderWidth: 1, borderColor: colors.errorFill },
-});

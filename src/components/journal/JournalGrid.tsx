@@ -1,41 +1,74 @@
-import { filterJournalEntries, type JournalEntry } from '@corklight/core/cellar/journalEntries';
+import {
+  filterJournalEntries,
+  sortJournalEntries,
+  type JournalEntry,
+  type JournalSortOrder,
+} from '@corklight/core/cellar/journalEntries';
 import { formatCount } from '@corklight/core/text';
+import type { WineType } from '@corklight/core/wine';
 import { useMemo, useState } from 'react';
-import { RecordGrid } from '../cellar/RecordGrid';
+import { useRecordLayoutStore } from '../../stores/cellar/recordLayouts';
+import { SortBar, TypeChips } from '../cellar/RecordControls';
+import { RecordGrid, useColumnCount } from '../cellar/RecordGrid';
 import { RefusalList } from '../cellar/RefusalList';
-import { AppText } from '../common/AppText';
+import { Carousel } from '../common/Carousel';
 import { EmptyState } from '../common/EmptyState';
-import { Column, Row } from '../common/Layout';
+import { Column } from '../common/Layout';
 import { Toolbar } from '../common/Screen';
 import { SearchField } from '../common/SearchField';
+import { TastingDrafts } from './TastingDrafts';
 import { TastingTile } from './TastingTile';
 
-export function JournalGrid({ entries }: { entries: JournalEntry[] }) {
+const SORT_OPTIONS: { value: JournalSortOrder; label: string }[] = [
+  { value: 'newest', label: 'Newest first' },
+  { value: 'oldest', label: 'Oldest first' },
+  { value: 'mostStars', label: 'Most stars first' },
+  { value: 'fewestStars', label: 'Fewest stars first' },
+];
+
+export function JournalGrid({ userId, entries }: { userId: string; entries: JournalEntry[] }) {
   const [text, setText] = useState('');
-  const visibleEntries = useMemo(() => filterJournalEntries(entries, text), [entries, text]);
+  const [type, setType] = useState<WineType | null>(null);
+  const [sortOrder, setSortOrder] = useState<JournalSortOrder>('newest');
+  const layout = useRecordLayoutStore(state => state.journal);
+  const gridColumnCount = useColumnCount();
+  const sections = useMemo(
+    () => [{ items: sortJournalEntries(filterJournalEntries(entries, text, type), sortOrder) }],
+    [entries, text, type, sortOrder],
+  );
   return (
-    <Column isFlexible gap="md">
+    <Column isFlexible gap="xs">
       <Toolbar>
         <SearchField label="Search your journal" value={text} onChangeText={setText} />
       </Toolbar>
       <RecordGrid
-        items={visibleEntries}
-        scrollKey={text}
-        renderTile={({ tasting, wine }) => <TastingTile tasting={tasting} wine={wine} />}
+        sections={sections}
+        columnCount={layout === 'grid' ? gridColumnCount : 1}
+        scrollKey={JSON.stringify([text, type, sortOrder])}
+        renderItem={({ tasting, wine }) => (
+          <TastingTile layout={layout} tasting={tasting} wine={wine} />
+        )}
         header={
           <>
+            <Carousel>
+              <TypeChips records={entries} value={type} onChange={setType} />
+            </Carousel>
             <RefusalList screen="journal" />
-            <Row isSpread>
-              <AppText variant="strong">{formatCount(visibleEntries.length, 'tasting')}</AppText>
-              <AppText variant="caption">Newest first</AppText>
-            </Row>
+            <TastingDrafts userId={userId} />
+            <SortBar
+              screen="journal"
+              countText={formatCount(sections[0].items.length, 'tasting')}
+              options={SORT_OPTIONS}
+              order={sortOrder}
+              onChangeOrder={setSortOrder}
+            />
           </>
         }
         emptyState={
           <EmptyState
             scene="search"
             title="No tastings found"
-            hint="Try a wine, or a word from your notes."
+            hint="Try a wine, a flavor, or a word from your notes."
           />
         }
       />

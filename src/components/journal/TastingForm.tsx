@@ -1,4 +1,9 @@
-import { createTastingFormSchema, toTastingFormValues } from '@corklight/core/cellar/forms';
+import { MAX_DISLIKED_RATING } from '@corklight/core/advice/dislikeReasons';
+import {
+  createTastingFormSchema,
+  tastingFormValuesSchema,
+  toTastingFormValues,
+} from '@corklight/core/cellar/forms';
 import { tastingFieldsSchema, type TastingFields } from '@corklight/core/cellar/records';
 import { pickTaste } from '@corklight/core/taste';
 import { formatVintage } from '@corklight/core/vintage';
@@ -6,7 +11,9 @@ import type { WineSummary } from '@corklight/core/wine';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { useController, useForm } from 'react-hook-form';
+import { useFormDraft } from '../../hooks/useFormDraft';
 import { useEditedRecord, useRecordSave } from '../../hooks/useRecordForm';
+import { useTastingLesson } from '../../hooks/useTastingLesson';
 import type { StackParams } from '../../navigation/routes';
 import { saveRecord } from '../../stores/cellar/edits';
 import { showToast } from '../../stores/toast';
@@ -22,7 +29,9 @@ import { Card, Column } from '../common/Layout';
 import { Screen } from '../common/Screen';
 import { Section } from '../common/Section';
 import { StarInput } from '../common/Stars';
+import { DraftNotice } from './DraftNotice';
 import { TasteSliders } from './TasteSliders';
+import { DislikeReasonChips, FlavorChips } from './TastingChips';
 
 interface TastingFormProps {
   title: string;
@@ -38,28 +47,48 @@ export function TastingForm({ title, userId, wine, params }: TastingFormProps) {
     recordId,
     refusedOperationId,
   });
-  const { control, formState, handleSubmit } = useForm({
-    resolver: zodResolver(createTastingFormSchema(wine)),
+  const form = useForm({
+    resolver: zodResolver(createTastingFormSchema(wine, { today: getToday(), original })),
     defaultValues: initialFields
       ? toTastingFormValues(initialFields)
       : {
           rating: 0,
+          dislikeReason: null,
+          flavors: [],
           taste: pickTaste(wine),
           vintage: params.vintage ?? formatVintage(wine),
           notes: '',
           tastedOn: getToday(),
         },
   });
+  const { control, formState, handleSubmit } = form;
+  const draft = useFormDraft(form, {
+    userId,
+    kind: 'tasting',
+    wineId: wine.id,
+    recordId,
+    wine,
+    schema: tastingFormValuesSchema,
+  });
+  const lesson = useTastingLesson(wine);
+  const dislikeReason = useController({ control, name: 'dislikeReason' }).field;
+  const flavors = useController({ control, name: 'flavors' }).field;
   const rating = useController({ control, name: 'rating' });
   const taste = useController({ control, name: 'taste' }).field;
-  const tastedOn = useController({ control, name: 'tastedOn' }).field;
+  const tastedOn = useController({ control, name: 'tastedOn' });
   const { submitInput, isSaving } = useRecordSave({
     hasUnsavedChanges: formState.isDirty,
+    draft,
     refusedOperationId,
     saveInput: (fields: TastingFields) =>
       saveRecord('tastings', { userId, original, fields, wine }),
     onSaved: () => {
-      showToast('Saved to your journal');
+      const openStyle = () => navigation.navigate('Style', { styleId: lesson.styleId });
+      const lessonOptions = {
+        detail: `${lesson.title}: ${lesson.text}`,
+        actions: [{ label: 'Learn more', onPress: openStyle }],
+      };
+      showToast('Saved to your journal', original ? {} : lessonOptions);
       navigation.goBack();
     },
   });
@@ -76,13 +105,20 @@ export function TastingForm({ title, userId, wine, params }: TastingFormProps) {
         </>
       }
     >
-      <RecordHeading wine={wine} />
+      <RecordHeading userId={userId} wine={wine} />
+      <DraftNotice draft={draft} />
       <Card gap="sm">
         <AppText role="heading" variant="heading" isCentered>
           How was it?
         </AppText>
         <StarInput value={rating.field.value} onChange={rating.field.onChange} />
+        {rating.field.value > 0 && rating.field.value <= MAX_DISLIKED_RATING && (
+          <DislikeReasonChips value={dislikeReason.value} onChange={dislikeReason.onChange} />
+        )}
       </Card>
+      <Section title="Notice any of these?" subtitle="Optional. There are no wrong answers.">
+        <FlavorChips wine={wine} value={flavors.value} onChange={flavors.onChange} />
+      </Section>
       <Section
         title="How did it taste?"
         subtitle="Stars are enough. These start at the wine’s usual taste, so move one only if you found it different."
@@ -98,7 +134,12 @@ export function TastingForm({ title, userId, wine, params }: TastingFormProps) {
           hint="Only you see your journal."
           multiline
         />
-        <DateField label="Tasted on" value={tastedOn.value} onChange={tastedOn.onChange} />
+        <DateField
+          label="Tasted on"
+          value={tastedOn.field.value}
+          error={tastedOn.fieldState.error?.message}
+          onChange={tastedOn.field.onChange}
+        />
         <FormTextField control={control} {...VINTAGE_FIELD} />
       </Column>
     </Screen>

@@ -1,5 +1,7 @@
+import type { Wine } from '@corklight/core/wine';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import memoize from 'lodash/memoize';
+import noop from 'lodash/noop';
 import throttle from 'lodash/throttle';
 import { fetchCatalogWines } from '../../api/catalog';
 import { fetchChanges, sendOperation } from '../../api/cellar';
@@ -25,6 +27,9 @@ export function requestCellarPull(): void {
 }
 
 function handleSentEntry({ operation: { userId, change } }: OutboxEntry): void {
+  if (change.table === 'privateWines' && change.kind === 'delete') {
+    void invalidateQueries('favorites');
+  }
   if (change.table === 'tastings') {
     // Claims run in order, so that an older balance cannot overwrite a newer one.
     lastTokenClaim = lastTokenClaim.then(() =>
@@ -81,6 +86,16 @@ export async function pullCellarChanges(): Promise<void> {
   if (member) {
     await getReplica(member.id).pullChanges(MANUAL_REFRESH_WINE_AGE_MS);
   }
+}
+
+/** Updates the cellar's copy of a wine that was just downloaded, in the background. */
+export function refreshStoredWine(wine: Wine | null): Wine | null {
+  const member = getMember();
+  if (member && wine) {
+    // The replica publishes a failure as `syncError`.
+    getReplica(member.id).updateStoredWine(wine).catch(noop);
+  }
+  return wine;
 }
 
 /** The number of the signed-in member's edits that have not reached the server. */

@@ -2,7 +2,7 @@ import {
   findSamePrivateWine,
   mergePrivateWineFields,
 } from '@corklight/core/cellar/privateWineIdentity';
-import { listWineRecords } from '@corklight/core/cellar/wineLookup';
+import type { WineRecords } from '@corklight/core/cellar/wineLookup';
 import {
   privateWineFieldsSchema,
   summarizePrivateWine,
@@ -11,6 +11,7 @@ import {
 } from '@corklight/core/privateWine';
 import type { WineSummary } from '@corklight/core/wine';
 import isEqual from 'lodash/isEqual';
+import { removeDraft } from '../drafts';
 import { getReplica } from './cellarStore';
 import { deleteBottles, deleteRecord, saveRecord } from './edits';
 import { removeWinePhoto } from './winePhotos';
@@ -37,10 +38,11 @@ export function savePrivateWine(userId: string, fields: PrivateWineFields): Prom
   return result;
 }
 
-/** Deletes `wine` with its bottles, tastings and photo. The server also removes its favorite. */
-export async function deletePrivateWine(wine: PrivateWine): Promise<void> {
-  const { tables } = await getReplica(wine.userId).readContents();
-  const { bottles, tastings } = listWineRecords(tables, wine.id);
+/** Deletes `wine` with the records that the member saw, and with its photo, draft and favorite. */
+export async function deletePrivateWine(
+  wine: PrivateWine,
+  { bottles, tastings }: WineRecords,
+): Promise<void> {
   const summary = summarizePrivateWine(wine);
   for (const bottle of bottles) {
     await deleteBottles(bottle, summary);
@@ -50,4 +52,5 @@ export async function deletePrivateWine(wine: PrivateWine): Promise<void> {
   }
   await removeWinePhoto(wine.userId, summary);
   await deleteRecord('privateWines', wine, summary);
+  removeDraft(wine.userId, { kind: 'tasting', wineId: wine.id });
 }
