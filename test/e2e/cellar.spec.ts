@@ -1,5 +1,8 @@
 import type { CellarBottle } from '@corklight/core/cellar/records';
+import { RATE_LIMITS } from '@corklight/core/writeQuota';
 import type { Page } from '@playwright/test';
+import sharp from 'sharp';
+import { firestore } from '../support/admin';
 import { readLiveRecords, storeRecords, storeWines } from '../support/cellarDocuments';
 import { buildBottle, buildCollection } from '../support/cellarRecords';
 import { ports } from '../support/environment';
@@ -7,7 +10,7 @@ import { createMember } from '../support/members';
 import { expectAccessible } from './support/accessibility';
 import { setOffline } from './support/device';
 import { expect, test } from './support/fixtures';
-import { getButton, openTab } from './support/flows';
+import { getButton, openTab, pickPhotos } from './support/flows';
 import { signIn } from './support/session';
 
 test.use({ timezoneId: 'America/Los_Angeles' });
@@ -154,4 +157,83 @@ test('a private wine is created and cellared offline', async ({ page }) => {
   expect(await readLiveRecords('privateWines', member.uid)).toMatchObject([
     { type: 'red', country: 'Italy' },
   ]);
+});
+
+test('a double tap on Drink one or Move is one action', async ({ page }) => {
+  const { userId } = await openCellarWithBottle(page, { quantity: 6 });
+  await getTile(page).click();
+  await getButton(page, 'Drink one').dblclick();
+  await expect(page.getByRole('heading', { name: 'Opened before' })).toBeVisible();
+
+  await getButton(page, 'Move to a collection').click();
+  await getButton(page, 'New collection').click();
+  await page.getByRole('textbox', { name: 'Name' }).fill('Party');
+  await getButton(page, 'Create').click();
+  await getButton(page, 'One fewer').click();
+  await getButton(page, 'Move').dblclick();
+  await expect
+    .poll(async () =>
+      (await readLiveRecords('cellarBottles', userId)).map(({ quantity }) => quantity).sort(),
+    )
+    .toEqual([1, 4]);
+  await expect(page.getByRole('heading', { name: '1 bottle' })).toBeVisible();
+});
+
+test('a count above the write limit waits, then asks about another device’s count', async ({
+  page,
+}) => {
+  const bottle = await openCellarWithBottle(page, { quantity: 7 });
+  const quota = firestore.doc(`writeQuotas/${bottle.userId}`);
+  await quota.set({
+    userId: bottle.userId,
+    minuteCost: 0,
+    dayCost: RATE_LIMITS.day.maxCost,
+    dayStartedAt: new Date(),
+  });
+  await getTile(page).click();
+  await getButton(page, 'Edit bottle').click();
+  await page.getByLabel('Number of bottles').fill('4');
+  await page.getByRole('textbox', { name: 'Location' }).fill('Rack B');
+  await getButton(page, 'Save').click();
+  await getButton(page, 'Back').click();
+  await expect(page.getByRole('alert')).toContainText('3,000 changes a day');
+
+  await storeRecords('cellarBottles', [{ ...bottle, quantity: 3 }]);
+  await quota.update({ dayStartedAt: new Date(0) });
+  await expect(page.getByRole('alert')).toContainText('from 7 to 4, but it became 3');
+  await getButton(page, 'Make it 4').click();
+  await pollBottles(bottle.userId).toMatchObject([{ quantity: 4, location: 'Rack B' }]);
+});
+
+test('a photo added offline survives a restart, follows to a new phone and is removed', async ({
+  page,
+}) => {
+  const { userId, wineId } = await openCellarWithBottle(page);
+  const pollFile = () =>
+    expect.poll(
+      async () => (await firestore.doc(`winePhotoFiles/${userId}_${wineId}`).get()).exists,
+    );
+  const buffer = await sharp({
+    create: { width: 1200, height: 1600, channels: 3, background: 'teal' },
+  })
+    .jpeg()
+    .toBuffer();
+  await setOffline(page, true);
+  await getTile(page).click();
+  await getButton(page, 'Add a photo').click();
+  await pickPhotos(page, buffer);
+  await expect(getButton(page, 'Change photo')).toBeVisible();
+  await page.goto('/cellar');
+  await expect(getTile(page).locator('img')).toHaveJSProperty('naturalHeight', 640);
+  await setOffline(page, false);
+  await pollFile().toBe(true);
+
+  await page.evaluate(() => caches.delete('blobStore'));
+  await page.reload();
+  await expect(getTile(page).locator('img')).toBeAttached();
+
+  await getTile(page).click();
+  await getButton(page, 'Change photo').click();
+  await getButton(page, 'Remove photo').click();
+  await pollFile().toBe(false);
 });

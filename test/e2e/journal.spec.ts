@@ -69,3 +69,41 @@ test('a tasting is edited, then deleted', async ({ page }) => {
   await expect(page.getByText('No tastings yet')).toBeVisible();
   await expect.poll(() => readLiveRecords('tastings', member.uid)).toEqual([]);
 });
+
+test('a tasting in progress survives a restart, with its reason and flavor', async ({ page }) => {
+  const [member, [wine]] = await Promise.all([createMember(), storeWines()]);
+  await signIn(page, member, `/wines/${wine.id}`);
+  await getButton(page, 'Log tasting').click();
+  await page.getByRole('radio', { name: '2 stars' }).click();
+  await page.getByRole('checkbox', { name: 'Too drying' }).click();
+  await page.getByRole('checkbox', { name: 'Vanilla' }).click();
+
+  await page.goto('/journal');
+  await getButton(page, /Finish your draft/).click();
+  await getButton(page, 'Save').click();
+  await expect(getButton(page, 'Learn more')).toBeVisible();
+  await expect(getButton(page, /Finish your draft/)).toBeHidden();
+  await expect
+    .poll(() => readLiveRecords('tastings', member.uid))
+    .toMatchObject([{ rating: 2, dislikeReason: 'drying', flavors: ['vanilla'] }]);
+});
+
+test('a tasting is relinked to a new private wine, and deleted with it', async ({ page }) => {
+  const member = await createMemberWithTastings(1);
+  await signIn(page, member, '/journal');
+  await getButton(page, /Estate Red/).click();
+  await getButton(page, 'Change the wine').click();
+  await getButton(page, /Add a wine yourself/).click();
+  await page.getByLabel('Wine name').fill('Uncle Leo’s Barolo');
+  await getButton(page, 'Save wine').click();
+  await expect
+    .poll(async () => (await firestore.doc(`ratedWines/${member.uid}`).get()).get('tastedWineIds'))
+    .toEqual([expect.stringMatching(/^private-/)]);
+
+  await getButton(page, 'About this wine').click();
+  await getButton(page, /^Edit/).click();
+  await getButton(page, 'Delete this wine').click();
+  await getButton(page, 'Delete').click();
+  await expect.poll(() => readLiveRecords('privateWines', member.uid)).toEqual([]);
+  expect(await readLiveRecords('tastings', member.uid)).toEqual([]);
+});

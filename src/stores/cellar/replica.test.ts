@@ -138,6 +138,22 @@ describe('two typed counts', () => {
   });
 });
 
+test('a long queue shows the same records before and after a restart', async () => {
+  const fields = bottleFieldsSchema.parse(bottle);
+  for (let index = 0; index < 150; index++) {
+    await phone.submitChange({
+      kind: 'create',
+      table: 'cellarBottles',
+      recordId: `new-${index}`,
+      fields,
+    });
+  }
+  await phone.submitChange(DRINK);
+  const shownBottles = [...phone.getTables().cellarBottles.values()];
+  await phone.restartApp();
+  expect([...phone.getTables().cellarBottles.values()]).toEqual(shownBottles);
+});
+
 test('an edit above the rate limit stays pending', async () => {
   jest
     .spyOn(server, 'sendOperation')

@@ -30,6 +30,7 @@ import {
   type OutboxEntry,
   type OutboxStorage,
 } from './outboxStorage';
+import { overlayBatches } from './overlayBatches';
 import { listUsedFileIds, type PhotoStorage } from './photoStorage';
 
 /** Any other failure leaves the operation in the outbox. */
@@ -214,7 +215,7 @@ export class Replica {
 
     const outbox = [...this.state.outbox, entry];
     if (this.state.contents === contents) {
-      const tables = mergeBatches(contents.tables, batches);
+      const tables = overlayBatches(contents.tables, batches);
       this.setState({
         outbox,
         contents: { tables, wines: addEntryWines(contents.wines, [entry]) },
