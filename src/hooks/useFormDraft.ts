@@ -1,5 +1,5 @@
 import isEqual from 'lodash/isEqual';
-import { useLayoutEffect, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
 import { findDraft, removeDraft, saveDraft } from '../stores/drafts';
@@ -37,7 +37,8 @@ export function useFormDraft<Values extends FieldValues, Output>(
   const [isRestored, setIsRestored] = useState(storedValues !== undefined);
   const isClosed = useRef(false);
 
-  useLayoutEffect(() => {
+  // The fields subscribe to the form in layout effects, and would miss an earlier reset.
+  useEffect(() => {
     if (storedValues) {
       reset(storedValues, { keepDefaultValues: true });
     }

@@ -40,7 +40,8 @@ function MemberCellar({ userId, params }: { userId: string; params: CellarTabPar
   useFocusEffect(requestCellarPull);
 
   const updateFilter = (change: Partial<CellarFilter>) => setFilter({ ...filter, ...change });
-  const collectionId = collections.find(({ id }) => id === filter.collectionId)?.id;
+  const collection = collections.find(({ id }) => id === filter.collectionId);
+  const collectionId = collection?.id;
   if (filter.collectionId !== null && !collectionId) {
     // The selected collection was deleted.
     updateFilter({ collectionId: null });
@@ -79,6 +80,7 @@ function MemberCellar({ userId, params }: { userId: string; params: CellarTabPar
           />
           <CellarGrid
             items={itemQuery.data}
+            collectionName={collection?.name}
             filter={filter}
             onChangeFilter={updateFilter}
             onAddBottle={addBottle}

@@ -27,6 +27,7 @@ export const BottleTile = memo(({ layout, item, rating }: BottleTileProps) => {
   return (
     <RecordTile
       layout={layout}
+      tileHeight={184}
       record={bottle}
       wine={wine}
       badge={

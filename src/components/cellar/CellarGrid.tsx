@@ -13,6 +13,7 @@ import { formatCount } from '@corklight/core/text';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { useReplica } from '../../hooks/useCellar';
 import { useRecordLayoutStore } from '../../stores/cellar/recordLayouts';
+import { joinDetails } from '../../utils/joinDetails';
 import { Carousel } from '../common/Carousel';
 import { EmptyState, type EmptyStateProps } from '../common/EmptyState';
 import { OptionSheet } from '../common/OptionSheet';
@@ -42,6 +43,8 @@ const STATUS_OPTIONS: { value: CellarFilter['status']; label: string }[] = [
 interface CellarGridProps {
   items: CellarItem[];
   filter: CellarFilter;
+  /** Of the selected collection, whose chip can be scrolled out of view. */
+  collectionName?: string;
   onChangeFilter(change: Partial<CellarFilter>): void;
   onAddBottle(): void;
 }
@@ -138,7 +141,7 @@ export function CellarGrid(props: CellarGridProps) {
           <RefusalList screen="cellar" />
           <SortBar
             screen="cellar"
-            countText={formatCount(bottleCount, 'bottle')}
+            countText={joinDetails(formatCount(bottleCount, 'bottle'), props.collectionName)}
             options={SORT_OPTIONS}
             order={sortOrder}
             onChangeOrder={setSortOrder}

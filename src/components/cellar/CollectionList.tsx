@@ -16,6 +16,7 @@ import { showErrorToast } from '../../stores/toast';
 import { spacing } from '../../theme/scales';
 import { joinDetails } from '../../utils/joinDetails';
 import { AppText } from '../common/AppText';
+import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
 import { Card, Column, Row } from '../common/Layout';
 import { Touchable } from '../common/Touchable';
@@ -56,7 +57,10 @@ function CollectionRow({
           onPress={() => openCellar({ collectionId: id })}
           style={styles.link}
         >
-          <AppText variant="strong">{name}</AppText>
+          <Row gap="xs">
+            <AppText variant="strong">{name}</AppText>
+            <Icon name="chevron-forward" size={16} color="hint" />
+          </Row>
           <Row isWrapping>
             <AppText variant="small">
               {joinDetails(formatCount(bottleCount, 'bottle'), isDefault && 'Your main collection')}

@@ -84,7 +84,7 @@ export function PhotoPicker({ hasPhoto, photoUri, onChange, children }: PhotoPic
             />
           )}
           <AppText variant="small">
-            It is this wine’s picture everywhere in your app. Only you see it.
+            Your photo becomes this wine’s picture. Only you see it.
           </AppText>
           <MenuGroup>
             <MenuRow

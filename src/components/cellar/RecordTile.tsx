@@ -17,6 +17,8 @@ import { PENDING_LABEL, PendingBadge } from './PendingBadge';
 
 interface RecordTileProps {
   layout: ItemLayout;
+  /** The height of the picture in a grid. */
+  tileHeight: number;
   record: Vintage & { id: string };
   wine: WineSummary;
   /** The count or stars: on the picture of a tile, and at the end of a row. */
@@ -31,6 +33,7 @@ interface RecordTileProps {
 /** A bottle or a tasting, as a row or as a tile of a grid. Its name is never shortened. */
 export function RecordTile({
   layout,
+  tileHeight,
   record,
   wine,
   badge,
@@ -57,14 +60,14 @@ export function RecordTile({
             </Row>
           </Row>
           {children}
-          {pendingBadge}
+          {pendingBadge && <Row>{pendingBadge}</Row>}
         </Column>
       </Touchable>
     );
   }
   return (
     <Touchable label={label} onPress={onPress} style={styles.tile}>
-      <WinePicture wine={wine} height={148}>
+      <WinePicture wine={wine} height={tileHeight}>
         <Row gap="xs" style={[styles.badge, styles.corner]}>
           {badge}
         </Row>

@@ -70,7 +70,8 @@ export function TastingForm({ title, userId, wine, params }: TastingFormProps) {
     wine,
     schema: tastingFormValuesSchema,
   });
-  const lesson = useTastingLesson(wine);
+  // Saving adds a tasting of the style, which would advance the lesson.
+  const [lesson] = useState(useTastingLesson(wine));
   const dislikeReason = useController({ control, name: 'dislikeReason' }).field;
   const flavors = useController({ control, name: 'flavors' }).field;
   const rating = useController({ control, name: 'rating' });

@@ -19,6 +19,7 @@ export const TastingTile = memo(({ layout = 'grid', tasting, wine }: TastingTile
   return (
     <RecordTile
       layout={layout}
+      tileHeight={144}
       record={tasting}
       wine={wine}
       badge={
