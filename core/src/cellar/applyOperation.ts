@@ -2,7 +2,7 @@ import pick from 'lodash/pick';
 import uniq from 'lodash/uniq';
 import { AppError } from '../errors';
 import { applyBottleChange } from './applyBottleChange';
-import { listChangedIds, type Change, type Operation } from './operations';
+import { listChangedIds, type Operation } from './operations';
 import { DEFAULT_COLLECTION_NAME, getDefaultCollectionId, type CellarBottle } from './records';
 import {
   createMetadata,

@@ -10,6 +10,7 @@ import { formatVintage } from '@corklight/core/vintage';
 import type { WineSummary } from '@corklight/core/wine';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useFormDraft } from '../../hooks/useFormDraft';
 import { useEditedRecord, useRecordSave } from '../../hooks/useRecordForm';
