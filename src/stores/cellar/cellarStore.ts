@@ -7,6 +7,7 @@ import { fetchCatalogWines } from '../../api/catalog';
 import { fetchChanges, sendOperation } from '../../api/cellar';
 import { getDevice } from '../../device/deviceRegistry';
 import { getMember } from '../account';
+import { invalidateQueries } from '../queryCache';
 import { showToast } from '../toast';
 import { claimTokens } from '../tokens';
 import { createCacheStorage } from './cacheStorage';
@@ -28,7 +29,7 @@ export function requestCellarPull(): void {
 
 function handleSentEntry({ operation: { userId, change } }: OutboxEntry): void {
   if (change.table === 'privateWines' && change.kind === 'delete') {
-    void invalidateQueries('favorites');
+    void invalidateQueries('favorites', 'recentFavorites');
   }
   if (change.table === 'tastings') {
     // Claims run in order, so that an older balance cannot overwrite a newer one.
