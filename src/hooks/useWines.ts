@@ -7,7 +7,7 @@ import keyBy from 'lodash/keyBy';
 import { useEffect, useMemo } from 'react';
 import { fetchCatalogWine, fetchCatalogWines } from '../api/catalog';
 import { useMember } from '../stores/account';
-import { getReplica, requestCellarPull } from '../stores/cellar/cellarStore';
+import { getReplica, refreshStoredWine, requestCellarPull } from '../stores/cellar/cellarStore';
 import { queryClient } from '../stores/queryCache';
 import { createQueryKey } from '../stores/queryKeys';
 import type { QueryState } from './queryState';
@@ -21,7 +21,10 @@ function useArePrivateWinesKnown(): boolean {
 
 function usePrivateWine(wineId: string): QueryState<Wine | null> {
   const record = useReplica(state => state.contents.tables.privateWines.get(wineId));
-  const wine = useMemo(() => record && expandPrivateWine(record), [record]);
+  const wine = useMemo(
+    () => (record?.isDeleted ? null : record && expandPrivateWine(record)),
+    [record],
+  );
   const error = useReplica(state => (isPrivateWineId(wineId) && !record ? state.syncError : null));
   const data = useArePrivateWinesKnown() ? (wine ?? null) : wine;
   return { data, error, refetch: requestCellarPull };
@@ -44,7 +47,7 @@ export function useWineById(wineId: string): QueryState<Wine | null> {
   const privateQuery = usePrivateWine(wineId);
   const catalogQuery = useQuery({
     queryKey: createQueryKey('wine', wineId),
-    queryFn: isPrivate ? skipToken : () => fetchCatalogWine(wineId),
+    queryFn: isPrivate ? skipToken : () => fetchCatalogWine(wineId).then(refreshStoredWine),
   });
   useEffect(() => {
     if (userId && !isPrivate) {

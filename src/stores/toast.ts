@@ -14,6 +14,8 @@ interface ToastAction {
 export interface Toast {
   id: string;
   message: string;
+  /** A sentence below the message. */
+  detail?: string;
   kind: 'success' | 'error' | 'tokens';
   actions: ToastAction[];
 }
@@ -30,9 +32,13 @@ export function dismissAllToasts(): void {
 
 export function showToast(
   message: string,
-  { kind = 'success', actions = [] }: Partial<Pick<Toast, 'kind' | 'actions'>> = {},
+  {
+    kind = 'success',
+    detail,
+    actions = [],
+  }: Partial<Pick<Toast, 'kind' | 'detail' | 'actions'>> = {},
 ): void {
-  const toast = { id: uniqueId(), message, kind, actions };
+  const toast = { id: uniqueId(), message, detail, kind, actions };
   useToastStore.setState(state => ({
     toasts: [...state.toasts, toast].slice(-MAX_VISIBLE_TOASTS),
   }));

@@ -100,6 +100,7 @@ test('a collector’s cellar and journal are accessible and fit small phones', a
   await signIn(page, await createCollector(), '/cellar');
   await checkScreen(page, 'cellar');
   await visitScreen(page, 'Collections', 'collections');
+  await visitScreen(page, 'Cellar summary', 'cellar-summary');
   await visitScreen(page, 'Add a bottle', 'wine-picker');
   await openScreen(page, /\d bottles/, 'bottle');
   await visitScreen(page, 'Edit bottle', 'bottle-form');

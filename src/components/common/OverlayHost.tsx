@@ -1,5 +1,6 @@
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useToastStore } from '../../stores/toast';
+import { joinDetails } from '../../utils/joinDetails';
 import { DialogHost } from './DialogHost';
 
 function ToastAnnouncement({ message }: { message: string }) {
@@ -13,7 +14,7 @@ export function OverlayHost() {
   return (
     <>
       {toasts.map(toast => (
-        <ToastAnnouncement key={toast.id} message={toast.message} />
+        <ToastAnnouncement key={toast.id} message={joinDetails(toast.message, toast.detail)} />
       ))}
       <DialogHost />
     </>

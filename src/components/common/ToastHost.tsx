@@ -39,6 +39,11 @@ function ToastView({ toast }: { toast: Toast }) {
           </Touchable>
         ))}
       </Row>
+      {toast.detail ? (
+        <AppText variant="small" color="body" style={styles.detail}>
+          {toast.detail}
+        </AppText>
+      ) : null}
     </Row>
   );
 }
@@ -84,5 +89,6 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     paddingVertical: spacing.sm,
   },
+  detail: { width: '100%', paddingBottom: spacing.md },
   action: { justifyContent: 'center', alignItems: 'center', paddingHorizontal: spacing.xs },
 });

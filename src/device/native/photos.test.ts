@@ -12,7 +12,7 @@ const GPS_EXIF = { IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '44/1 50/1 16/1' } 
 async function resizeWithSharp(uri, width, height, format, quality, ...optionalArguments) {
   const [rotation, , keepMeta, { mode, onlyScaleDown }] = optionalArguments;
   const fit = { contain: 'inside', cover: 'outside', stretch: 'fill' }[mode];
-  const image = sharp(Buffer.from(FileSystem.filesystem.get(uri), 'base64'))
+  const image = sharp(Buffer.from(FileSystem.filesystem.get(uri) ?? uri.split(',')[1], 'base64'))
     .autoOrient()
     .rotate(rotation)
     .resize(width, height, { fit, withoutEnlargement: onlyScaleDown })
@@ -77,6 +77,20 @@ describe('compressPhoto', () => {
     await expect(photos.compressPhoto({ uri: SOURCE_URI })).rejects.toThrow(
       'Couldn’t open that photo',
     );
+  });
+});
+
+test('shrinkPhoto limits the longer side', async () => {
+  const source = await sharp({
+    create: { width: 1200, height: 1600, channels: 3, background: 'purple' },
+  })
+    .jpeg()
+    .toBuffer();
+  const { base64 } = await photos.shrinkPhoto({ base64: source.toString('base64') }, 640);
+
+  expect(await sharp(Buffer.from(base64, 'base64')).metadata()).toMatchObject({
+    width: 480,
+    height: 640,
   });
 });
 
