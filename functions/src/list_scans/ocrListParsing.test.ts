@@ -55,6 +55,17 @@ it('merges overlapping photos and reports each as it is read', async () => {
   expect(onProgress.mock.calls).toEqual([[1], [2]]);
 });
 
+it('reports a blurred second page and keeps the first', async () => {
+  const blurredPage = await sharp(await renderWineList([REDS]))
+    .blur(7)
+    .toBuffer();
+  expect(await parseList([await renderWineList([WHITES]), blurredPage], [])).toMatchObject({
+    entries: EXPECTED_ENTRIES.slice(0, 2),
+    pageStatuses: ['read', 'unreadable'],
+    currency: '€',
+  });
+});
+
 it('leaves a maker’s Auslese unmatched when the catalog has only their Spätlese', async () => {
   const spatlese = buildWine({
     wineryName: 'Dr. Loosen',

@@ -1,4 +1,5 @@
-import { parseTextPage } from '../../../../../test/support/textBoxes';
+import { createTextBoxes, parseTextPage } from '../../../../../test/support/textBoxes';
+import { parsePage } from '../parsePage';
 
 function readServings(page) {
   return parseTextPage(page).map(({ prices }) =>
@@ -91,5 +92,33 @@ it('gives the prices of a heading to the wines under it', () => {
   expect(readServings('#Red wines     8 / 30\nMuga Rioja\nBanfi Chianti')).toEqual([
     '8 glass, 30 bottle',
     '8 glass, 30 bottle',
+  ]);
+});
+
+it('gives a line of prices under a heading to the wines that follow it', () => {
+  expect(readServings('#House wines\nGlass $7   Carafe $24\nChardonnay\nMerlot')).toEqual([
+    '7 glass, 24 carafe',
+    '7 glass, 24 carafe',
+  ]);
+});
+
+it('reads column titles without a unit as pours', () => {
+  expect(readServings('#Reds         175     750\nMuga Rioja    8.50    32.00')).toEqual([
+    '8.5 glass 175 ml, 32 bottle 750 ml',
+  ]);
+});
+
+it('reads the bottle column under "Half bottles" as halves', () => {
+  expect(readServings('#Half bottles     Bottle\nMuga Rioja        24')).toEqual(['24 half']);
+});
+
+it('finds no price in a fragment of the small print beside a name', () => {
+  const [name, note, glass, bottle] = createTextBoxes(
+    'Guidalberto Toscana   ~Merlot         30   110',
+  );
+  const fragment = { ...note, text: '409', left: note.right, right: note.right + 40, height: 13 };
+  expect(parsePage([name, note, fragment, glass, bottle])[0].prices).toMatchObject([
+    { amount: 30 },
+    { amount: 110 },
   ]);
 });

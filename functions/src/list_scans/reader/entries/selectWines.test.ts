@@ -60,3 +60,28 @@ it('keeps a wine whose name has a word for food', () => {
 it('drops a fee under the last wine', () => {
   expect(readNames('#Reds\nMuga Rioja      30\nCorkage         15')).toEqual(['Muga Rioja']);
 });
+
+it.each([
+  ['Dessert Cocktails', 'Pink Squirrel', 'Grasshopper'],
+  ['Cognac & Armagnac', 'Frapin Grande Champagne', 'Sigognac 1985'],
+  ['Single Malt', 'Dalmore Sauternes Cask', 'Arran Port Wood'],
+  ['Something Cold', 'Allagash White', 'Topo Chico'],
+  ['Dessert', 'Poached Pear', 'Lemon Posset'],
+])('drops what stands under "%s"', (heading, ...names) => {
+  const rows = names.map(name => `${name.padEnd(30)}9`);
+  const wines = ['#Reds', `${'Muga Rioja'.padEnd(30)}30`, `${'Banfi Chianti'.padEnd(30)}32`];
+  expect(readNames([...wines, `#${heading}`, ...rows].join('\n'))).toEqual([
+    'Muga Rioja',
+    'Banfi Chianti',
+  ]);
+});
+
+it('keeps only the wines of a section that has spirits too', () => {
+  expect(readNames('#Port & Brandy\nGraham’s Tawny Port    8\nHine Antique           9')).toEqual([
+    'Graham’s Tawny Port',
+  ]);
+});
+
+it('keeps a wine whose producer is named like a cocktail', () => {
+  expect(readNames('#Reds\nLouis Martini Cabernet Sauvignon     48')).toHaveLength(1);
+});

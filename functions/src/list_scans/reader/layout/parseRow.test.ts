@@ -23,6 +23,8 @@ it.each([
   ['75 cl   42.00', [42]],
   ['0,75 1   26,00', [26]],
   ['13.5%   42', [42]],
+  ['cl. 75   42', [42]],
+  ['WS 92   42', [42]],
   ['2019 € 38,00', [38]],
 ])('reads the prices of "%s"', (text, expectedPrices) => {
   expect(parseLine(`Muga Rioja    ${text}`).prices.map(({ value }) => value)).toEqual(

@@ -19,3 +19,15 @@ it('gives a distant price the y of its wine on a tilted and curled page', () => 
 it('leaves y unchanged when no line is long enough to have a direction', () => {
   expect(fitRowCurves([[{ x: 10, y: 20 }]], PAGE_SIZE, 1)({ x: 900, y: 300 })).toBe(300);
 });
+
+it('levels the rows on both leaves of a folded menu', () => {
+  const createRow = (left, y) =>
+    [0, 150, 300, 450, 600].map(offset => ({
+      x: left + offset,
+      y: y + 0.15 * Math.min(0, left + offset - 800),
+    }));
+  const rows = [200, 400, 600, 800].flatMap(y => [createRow(150, y), createRow(850, y)]);
+  const getRowY = fitRowCurves(rows, { width: 1600, height: 1200 }, 0.3);
+  const yValues = createRow(150, 500).map(getRowY);
+  expect(Math.max(...yValues) - Math.min(...yValues)).toBeLessThan(1);
+});

@@ -12,6 +12,9 @@ it.each([
   ['Rioja 28E', 'Rioja 28€'],
   ['4, 50', '4,50'],
   ['16,006', '16,00€'],
+  ["23'50€", '23,50€'],
+  ['125ml4.50', '125ml 4.50'],
+  ['Barolo DoCG', 'Barolo DOCG'],
   ['S55', '$55'],
   ['f9.50', '£9.50'],
 ])('corrects "%s" to "%s"', (text, expectedText) => {
@@ -45,4 +48,12 @@ it('reads cents where most prices have a sign before them', () => {
 
 it('ignores a stray glyph inside one price', () => {
   expect(repairLines('1¤50', '130', '290')).toEqual(['150', '130', '290']);
+});
+
+it('restores a decimal point where the other prices have one', () => {
+  expect(repairLines('17.95', '1850', '23.95', '25.00')).toContain('18.50');
+});
+
+it('keeps a high whole price where prices can be whole', () => {
+  expect(repairLines('7.50', '8.50', '9.50', '28', '450')).toContain('450');
 });

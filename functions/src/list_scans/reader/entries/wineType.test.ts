@@ -1,0 +1,56 @@
+import { parseTextPage } from '../../../../../test/support/textBoxes';
+
+/** Each line that is no heading gets a price. */
+function readTypes(...lines) {
+  const page = lines.map(line => (/^(#|$)/.test(line) ? line : `${line.padEnd(40)}30`)).join('\n');
+  return parseTextPage(page).map(({ type }) => type);
+}
+
+it('gives a Cabernet in an untitled box below the whites its own color', () => {
+  expect(
+    readTypes('#Whites', 'Hugel Riesling', 'Altamira', '', '', 'Belmondo Cabernet Sauvignon'),
+  ).toEqual(['white', 'white', 'red']);
+});
+
+it('ends the rosés where an unread heading starts a block of reds', () => {
+  expect(
+    readTypes(
+      '#Rosés',
+      'Muga Rosado',
+      'Minuty Rosé',
+      '',
+      '',
+      'Catena Malbec',
+      'Simi Merlot',
+      'Vajra Barolo',
+    ),
+  ).toEqual(['rose', 'rose', 'red', 'red', 'red']);
+});
+
+it('trusts the heading over one grape in the middle of its section', () => {
+  expect(readTypes('#Whites', 'Hugel Riesling', 'Altamira Garnacha', 'Simi Chardonnay')).toEqual([
+    'white',
+    'white',
+    'white',
+  ]);
+});
+
+it.each([
+  ['Rosés', 'Altamira Pinot Noir', 'rose'],
+  ['Champagne', 'Altamira Pinot Noir', 'sparkling'],
+  ['White & Rosé', 'Altamira Grenache', 'rose'],
+  ['Orange / Skin Contact', 'Altamira', 'white'],
+  ['Whites', 'Altamira Prosecco', 'sparkling'],
+  ['RE D', 'Altamira', 'red'],
+  ['WeiBweine', 'Altamira', 'white'],
+])('under "%s", reads "%s" as %s', (heading, name, type) => {
+  expect(readTypes(`#${heading}`, name)).toEqual([type]);
+});
+
+it('takes an open color from the neighbors on a page without headings', () => {
+  expect(readTypes('Hugel Riesling', 'Muga Rioja', 'Simi Chardonnay')).toEqual([
+    'white',
+    'white',
+    'white',
+  ]);
+});
