@@ -180,7 +180,8 @@ function couldBeBottle(candidate: Candidate, evidence: TextEvidence): boolean {
     isContradicted(relations),
     candidate.isColorWrong,
   ];
-  return doubts.filter(Boolean).length <= (score >= MIN_TWO_DOUBT_SCORE ? 2 : 1);
+  const isWellSupported = score >= MIN_TWO_DOUBT_SCORE || candidate.cuveeProminence > 0;
+  return doubts.filter(Boolean).length <= (isWellSupported ? 2 : 1);
 }
 
 function isConfidentMatch(best: Candidate, rivalScore: number, evidence: TextEvidence): boolean {

@@ -24,7 +24,8 @@ const MIN_PAPER_LEVEL = 80;
 const MIN_PAPER_BRIGHTNESS = 0.6;
 const MAX_PAPER_TINT_DIFFERENCE = 0.12;
 const MAX_NEUTRAL_SATURATION = 0.3;
-const MAX_DARK_LEVEL = 55;
+/** As a share of the paper's brightness. */
+const MAX_BLACK_BRIGHTNESS = 0.25;
 const MIN_WINE_CHROMA = 20;
 const MIN_ROSE_HUE = -15;
 /** From MIN_WHITE_HUE to MAX_ROSE_HUE, a white in warm light and a pale rosé look alike. */
@@ -85,7 +86,7 @@ function classifyGlass(glass: Color, paper: Color): GlassColors {
   const isColorless = getChroma(balanced) < MIN_WINE_CHROMA || balanced[2] === brightness;
   // Opaque glass is black, or gray to blue where it mirrors the room.
   const isMirroring = isColorless && brightness < MIN_PAPER_BRIGHTNESS * getBrightness(paper);
-  if (brightness <= MAX_DARK_LEVEL || isMirroring) {
+  if (brightness <= MAX_BLACK_BRIGHTNESS * getBrightness(paper) || isMirroring) {
     return ['red'];
   }
   if (isColorless || hue < MIN_ROSE_HUE || hue > MAX_WHITE_HUE) {

@@ -23,6 +23,10 @@ const ABV_CONTEXT_PATTERN = /vo[l1i]|alc|abv|^[\d.,\s]+[%°]\W*$/i;
 const MIN_ABV = 4;
 const MAX_ABV = 23;
 
+export function isFoundingStatement(text: string): boolean {
+  return FOUNDING_PATTERN.test(normalizeText(text).replace(/ ?[\dil]\d{3}$/, ''));
+}
+
 /** A year at the start of a line continues the line above: "Established / 1972". */
 function listPossibleVintages(
   { text, prominence }: DetailLine,

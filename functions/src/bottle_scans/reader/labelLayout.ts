@@ -69,11 +69,18 @@ export function locateLine<Line extends TracedLine>(
   return { ...line, ...offset, width: coreLength + height / 2 };
 }
 
+function measureHorizontalOverlap(first: LineBox, second: LineBox): number {
+  return (
+    Math.min(first.x + first.width / 2, second.x + second.width / 2) -
+    Math.max(first.x - first.width / 2, second.x - second.width / 2)
+  );
+}
+
 export function isCoveredBy(line: LineBox, other: LineBox): boolean {
-  const overlap =
-    Math.min(line.x + line.width / 2, other.x + other.width / 2) -
-    Math.max(line.x - line.width / 2, other.x - other.width / 2);
-  return isSameRow(line, other) && overlap >= MIN_COVERED_SHARE * line.width;
+  return (
+    isSameRow(line, other) &&
+    measureHorizontalOverlap(line, other) >= MIN_COVERED_SHARE * line.width
+  );
 }
 
 /** Drops noise, and keeps the most legible of the readings that several passes have of one line. */
@@ -113,9 +120,13 @@ export function analyzeLayout(
       .map(line => getAxisDistance(line) + line.width / 2),
   );
   // An anchor beside the center may be one half of an asymmetric label.
-  const isOnBottle = (line: { x: number }) =>
+  const isNearAxis = (line: LineBox) =>
     getAxisDistance(line) <= LABEL_WIDTH_TOLERANCE * halfWidth ||
     Math.abs(line.x) <= Math.abs(anchorLine?.x ?? 0) + MIN_LABEL_HALF_WIDTH * sideLength;
+  // A neighbor's text is never directly above or below the bottle's own.
+  const axisLines = legibleLines.filter(isNearAxis);
+  const isOnBottle = (line: LineBox) =>
+    isNearAxis(line) || axisLines.some(other => measureHorizontalOverlap(line, other) > 0);
   const maxTypeSize = max(legibleLines.filter(isOnBottle).map(getTypeSize)) ?? Infinity;
 
   // The parts of one row share a sort key, and so run from left to right.

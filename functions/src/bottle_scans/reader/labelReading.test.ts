@@ -52,3 +52,15 @@ test('leaves out the text of a neighboring bottle', async () => {
   const reading = await readLines(['CITRAN', { text: 'CHABLIS 2020', isOnBottle: false }]);
   expect(reading).toMatchObject({ text: 'CITRAN', vintage: null });
 });
+
+test.each(['MAISON FONDEE EN 1814', 'CANALE - ITALIA'])(
+  'does not take %s for a cuvée',
+  async text => {
+    expect((await readLines(['BELORME', text, 'MERLOT'])).name).toBe('Merlot');
+  },
+);
+
+test('infers the country from legal wording', async () => {
+  const reading = await readLines(['BELORME', 'DENOMINAZIONE DI ORIGINE CONTROLLATA']);
+  expect(reading.country).toBe('Italy');
+});

@@ -1,3 +1,4 @@
+import { findKey } from 'lodash';
 import type { LabelReading } from '@corklight/core/bottle_scans/labelReading';
 import { isGenericWord } from '@corklight/core/names/genericWords';
 import { normalizeText } from '@corklight/core/text';
@@ -22,6 +23,13 @@ const MIN_NAME_CONFIDENCE = 0.85;
 /** The kinds of term in a wine's name, in their order. */
 const NAME_TERM_KINDS: WineTerm['kind'][] = ['region', 'grape', 'style', 'sweetness', 'type'];
 const MAX_TERMS_PER_KIND = 3;
+/** Legal wording that only one country's labels carry. */
+const COUNTRY_WORDING_PATTERNS = {
+  France: /\b(controlee|protegee|mise? en bouteilles?)\b/,
+  Italy: /\b(denominazione|controllata|indicazione|imbottigliato)\b/,
+  Portugal: /\b(origem controlada|vinho regional)\b/,
+  Germany: /\b(gutsabfullung|deutscher)\b/,
+};
 
 /** Returns the synonym that the label uses, with its accents. */
 function spellTerm(term: WineTerm): string {
@@ -89,6 +97,11 @@ function isCuvee({ tokens, prominence, confidence }: NameBlock, wineryTokens: st
   );
 }
 
+function inferCountry(lines: DecodedLabelLine[]): string {
+  const text = lines.flatMap(listLineTokens).join(' ');
+  return findKey(COUNTRY_WORDING_PATTERNS, pattern => pattern.test(text)) ?? '';
+}
+
 export function createLabelReading(
   content: LabelContent,
   knownWineryNames: string[],
@@ -109,7 +122,8 @@ export function createLabelReading(
     name: [cuvee?.text ?? '', ...nameTerms.map(spellTerm)].join(' ').trim() || wineryName,
     abv: findAbv(lineTexts),
     region: region?.name ?? '',
-    country: region?.country ?? terms.find(term => term.kind === 'country')?.name ?? '',
+    country:
+      region?.country ?? terms.find(term => term.kind === 'country')?.name ?? inferCountry(lines),
     grapes: terms.filter(term => term.kind === 'grape').map(grape => grape.label),
   };
   return {

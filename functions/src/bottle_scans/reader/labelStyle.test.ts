@@ -21,7 +21,7 @@ test.each([
 
 test.each([
   [['BORDEAUX'], [], ['red', 'white', 'rose']],
-  [['SANCERRE'], ['red'], ['white', 'red', 'rose']],
+  [['SANCERRE'], ['red'], ['red', 'white', 'rose']],
   [['LANGUEDOC'], ['rose', 'white'], ['rose', 'white']],
   [['GRENACHE'], ['rose'], ['rose', 'red']],
   [[], [], ['red', 'white', 'rose', 'sparkling']],

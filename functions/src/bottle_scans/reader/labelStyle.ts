@@ -1,4 +1,4 @@
-import { intersection, union, uniq } from 'lodash';
+import { intersection, sortBy, union, uniq } from 'lodash';
 import type { LabelReading } from '@corklight/core/bottle_scans/labelReading';
 import { identifyWine, type WineDescription } from '@corklight/core/knowledge/identifyWine';
 import { isWineColor } from '@corklight/core/knowledge/inferWineType';
@@ -7,12 +7,20 @@ import type { WineType } from '@corklight/core/wine';
 import type { WineTerm } from '../../matching/wineTokens';
 import type { GlassColors } from './bottleColor';
 
-const STILL_COLORS: WineType[] = ['red', 'white', 'rose'];
+const COMMON_TYPES: WineType[] = ['red', 'white', 'rose', 'sparkling'];
 
 function statesColor(term: WineTerm): boolean {
   return isWineColor(
     term.kind === 'type' ? term.type : 'impliedType' in term ? term.impliedType : null,
   );
+}
+
+/** Some whites come in dark glass too, so it settles only the red that the origin suggests. */
+function rankTypesInDarkGlass(labelColors: WineType[], hasRegion: boolean): WineType[] {
+  if (labelColors.length === 0) {
+    return hasRegion ? ['red'] : COMMON_TYPES;
+  }
+  return labelColors[0] === 'red' ? ['red'] : sortBy(labelColors, color => color !== 'red');
 }
 
 /** Returns the types that the bottle may be, most probable first, or none if nothing hints at one. */
@@ -30,12 +38,7 @@ function rankTypes(wine: WineDescription, terms: WineTerm[], glassColors: GlassC
     return labelColors;
   }
   if (glassColor === 'red') {
-    // Whites come in dark glass too, so it only confirms the red that the origin suggests.
-    const [usualColor = 'red'] = labelColors;
-    if (usualColor !== 'red') {
-      return labelColors;
-    }
-    return region || styleType ? ['red'] : [...STILL_COLORS, 'sparkling'];
+    return rankTypesInDarkGlass(labelColors, region !== undefined);
   }
   const sharedColors = intersection(glassColors, labelColors);
   if (sharedColors.length > 0 || labelColors.length === 0) {
@@ -53,7 +56,7 @@ export function readLabelStyle(
   glassColors: GlassColors,
 ): Pick<LabelReading, 'type' | 'typeOptions' | 'styleId'> {
   const rankedTypes = rankTypes(wine, terms, glassColors);
-  const types: WineType[] = rankedTypes.length > 0 ? rankedTypes : [...STILL_COLORS, 'sparkling'];
+  const types = rankedTypes.length > 0 ? rankedTypes : COMMON_TYPES;
   const options = types.flatMap(type => {
     const style = resolveStyle({ ...wine, type });
     return style ? [{ type, styleId: style.id }] : [];

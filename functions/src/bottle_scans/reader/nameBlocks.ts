@@ -13,6 +13,7 @@ import {
 import { ESTATE_NOUNS } from '../../matching/lexiconNouns';
 import { listTerms, tokenizeWineText } from '../../matching/wineTokens';
 import { isClearlyRead } from '../../ocr/orientation';
+import { isFoundingStatement } from './bottleDetails';
 import { isSentence, listLineTokens, listProperTokens, type DecodedLabelLine } from './lineRoles';
 
 /** One name, which a label may set on several lines: "Baron / de la / Varière". */
@@ -114,13 +115,23 @@ export function hasBoilerplate(line: DecodedLine): boolean {
   return listLineTokens(line).some(token => token.length > 2 && BOILERPLATE_WORDS.has(token));
 }
 
+function isTownAndCountry({ words }: DecodedLine): boolean {
+  return words.some(
+    ({ separator, tokens }) =>
+      /[-,·]/.test(separator) && listTerms(tokens).at(0)?.kind === 'country',
+  );
+}
+
 function isNameLine(line: DecodedLabelLine): boolean {
   return (
     line.confidence >= MIN_NAME_CONFIDENCE &&
     /\p{L}{2}/u.test(line.text) &&
     !/%|\d\s?[mc]l/i.test(line.text) &&
     line.text.length <= MAX_NAME_LENGTH &&
-    !hasBoilerplate(line)
+    !hasBoilerplate(line) &&
+    !isSentence(line) &&
+    !isFoundingStatement(line.text) &&
+    !isTownAndCountry(line)
   );
 }
 
@@ -161,7 +172,7 @@ function createBlock(lines: DecodedLabelLine[]): NameBlock {
 /** Returns the proper names among `lines`, which run from top to bottom, largest first. */
 export function findNameBlocks(lines: DecodedLabelLine[]): NameBlock[] {
   const groups: DecodedLabelLine[][] = [];
-  for (const line of lines.filter(candidate => isNameLine(candidate) && !isSentence(candidate))) {
+  for (const line of lines.filter(isNameLine)) {
     const group = groups.at(-1);
     if (group && continuesName(group[group.length - 1], line)) {
       group.push(line);

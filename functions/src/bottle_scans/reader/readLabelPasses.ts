@@ -158,7 +158,7 @@ export async function* readLabelPasses(photo: RasterImage): AsyncGenerator<Label
   yield { lines, glassColors, isHeadlinePending };
 
   const crop = bounds ? await cropLabel(image, angle, bounds) : { image, origin };
-  for (const settings of isHeadlinePending ? [HEADLINE_PASS, DETAIL_PASS] : [DETAIL_PASS]) {
+  for (const settings of [HEADLINE_PASS, DETAIL_PASS]) {
     lines = analyzeLayout(
       [...lines, ...(await readRemainingLines(crop, angle, lines, settings))],
       image,
