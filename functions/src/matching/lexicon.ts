@@ -25,6 +25,7 @@ export const MAX_SPELLING_LENGTH = 32;
 const GENERIC_WORD_COST = 3.5;
 const ESTATE_NOUN_COST = 5;
 const MAX_TERM_COST = 8;
+const TERM_PHRASE_COST = 6;
 const WINERY_PHRASE_COST = 11;
 
 function getSharedPrefixLength(first: string, second: string): number {
@@ -69,7 +70,7 @@ export function createLexicon({ postings, wineryTokenLists, getRarity }: WineInd
   const termPhrases = getTermPhrases().flatMap(({ term }) => (term ? [term.tokens] : []));
   const phraseEntries = [
     ...listWineryPhraseEntries(wineryTokenLists),
-    ...createPhraseEntries(termPhrases, MAX_TERM_COST).map(entry => ({
+    ...createPhraseEntries(termPhrases, TERM_PHRASE_COST).map(entry => ({
       ...entry,
       tokens: tokenizeWineText(entry.tokens.join(' ')),
     })),

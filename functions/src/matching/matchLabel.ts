@@ -49,17 +49,16 @@ const FINALIST_COUNT = 20;
 /** Mild, because an emptied bottle of red wine looks pale too. */
 const WRONG_COLOR_PENALTY = 3.5;
 /** A label chooses its terms more carefully than a wine list does. */
-const CONTRADICTION_PENALTY = 1;
+const OTHER_TERM_PENALTY = 1;
 const FOREIGN_NAME_PENALTY = 3;
 const WELL_KNOWN_BONUS = 0.5;
 const SMALL_PRINT_EMPHASIS = 0.6;
 const NEIGHBOR_EMPHASIS = 0.35;
 
-const MIN_CANDIDATE_SCORE = 4;
+const MIN_CANDIDATE_SCORE = 3;
 const MIN_CANDIDATE_COVERAGE = 0.5;
 const MIN_TWO_DOUBT_SCORE = 11;
-/** A wine this far behind the best one is its sibling, not an alternative. */
-const MAX_CANDIDATE_MARGIN = 4;
+const MAX_CANDIDATE_MARGIN = 7;
 
 const MIN_CONFIDENT_SCORE = 8;
 const MIN_CONFIDENT_MARGIN = 2;
@@ -114,6 +113,7 @@ function assessCandidate(
 ): Candidate {
   const { profile } = comparison;
   const allLines = [...lines, ...otherLines];
+  const hasOtherTerms = isContradicted(comparison.relations) || comparison.missingTerms.length > 0;
   const isTypeStated = comparison.foundTerms.some(term => term.kind === 'type');
   const isColorWrong = !isTypeStated && contradictsGlass(profile, glassColors);
   const foreignProminence = Math.max(
@@ -130,7 +130,7 @@ function assessCandidate(
       comparison.score +
       (profile.isWellKnown ? WELL_KNOWN_BONUS : 0) -
       (isColorWrong ? WRONG_COLOR_PENALTY : 0) -
-      (isContradicted(comparison.relations) ? CONTRADICTION_PENALTY : 0) -
+      (hasOtherTerms ? OTHER_TERM_PENALTY : 0) -
       FOREIGN_NAME_PENALTY * foreignProminence,
   };
 }
@@ -162,9 +162,10 @@ function couldBeBottle(candidate: Candidate, evidence: TextEvidence): boolean {
   if (score < minScore || relations.includes('conflict')) {
     return false;
   }
-  const isWineryNamed = candidate.wineryProminence > 0 && wineryCoverage > MIN_CANDIDATE_COVERAGE;
   const isCuveeNamed =
     candidate.cuveeProminence > 0 && (cuveeCoverage ?? 0) > MIN_CANDIDATE_COVERAGE;
+  const isWineryNamed =
+    (candidate.wineryProminence > 0 || isCuveeNamed) && wineryCoverage > MIN_CANDIDATE_COVERAGE;
   const hasOtherName = candidate.foreignProminence > 0;
   if (!isWineryNamed) {
     return (
@@ -182,6 +183,15 @@ function couldBeBottle(candidate: Candidate, evidence: TextEvidence): boolean {
   ];
   const isWellSupported = score >= MIN_TWO_DOUBT_SCORE || candidate.cuveeProminence > 0;
   return doubts.filter(Boolean).length <= (isWellSupported ? 2 : 1);
+}
+
+/** A wine that is far behind `best`, or that the bottle contradicts where `best` fits, is only its sibling. */
+function isAlternative(candidate: Candidate, best: Candidate): boolean {
+  const isConsistent = ({ relations, isColorWrong }: Candidate) =>
+    !isContradicted(relations) && !isColorWrong;
+  const maxMargin =
+    isConsistent(best) && !isConsistent(candidate) ? MIN_CONFIDENT_MARGIN : MAX_CANDIDATE_MARGIN;
+  return best.score - candidate.score <= maxMargin;
 }
 
 function isConfidentMatch(best: Candidate, rivalScore: number, evidence: TextEvidence): boolean {
@@ -234,7 +244,7 @@ export function matchLabel(
   );
   return {
     wineIndexes: candidates
-      .filter(({ score }) => candidates[0].score - score <= MAX_CANDIDATE_MARGIN)
+      .filter(candidate => isAlternative(candidate, candidates[0]))
       .slice(0, CANDIDATE_COUNT)
       .map(({ wineIndex }) => wineIndex),
     isConfident:

@@ -1,4 +1,4 @@
-import { findKey } from 'lodash';
+import { findKey, uniqBy } from 'lodash';
 import type { LabelReading } from '@corklight/core/bottle_scans/labelReading';
 import { isGenericWord } from '@corklight/core/names/genericWords';
 import { normalizeText } from '@corklight/core/text';
@@ -48,25 +48,39 @@ function isLegalWording(term: WineTerm, lines: DecodedLabelLine[]): boolean {
   return term.kind === 'style' && term.tokens.length === 1 && termLines.every(hasBoilerplate);
 }
 
-function selectNameTerms({ lines, terms }: LabelContent, namedTokens: string[]): WineTerm[] {
-  const isFortified = terms.some(term => term.kind === 'type' && term.type === 'fortified');
+/** The "Réserve" of a winery called Réserve de Padulone is not an aging term. */
+function isWineryWord(term: WineTerm, winery?: NameBlock): boolean {
+  return (
+    term.kind === 'style' && term.group === 'aging' && !!winery?.tokens.includes(term.tokens[0])
+  );
+}
+
+function composeName(
+  { lines, terms }: LabelContent,
+  winery?: NameBlock,
+  cuvee?: NameBlock,
+): string {
+  const isPort = terms.some(term => term.tokens.some(token => /^porto?$/.test(token)));
+  const omittedNames = isPort ? ['Oaked'] : ['Oaked', 'Vintage'];
   const nameTerms = terms.filter(
     term =>
+      !omittedNames.includes(term.name) &&
       !isLegalWording(term, lines) &&
-      term.name !== 'Oaked' &&
-      (term.name !== 'Vintage' || isFortified),
+      !isWineryWord(term, winery),
   );
-  const orderedTerms = NAME_TERM_KINDS.flatMap(kind =>
-    nameTerms.filter(term => term.kind === kind).slice(0, MAX_TERMS_PER_KIND),
+  const spellings = NAME_TERM_KINDS.flatMap(kind =>
+    nameTerms
+      .filter(term => term.kind === kind)
+      .slice(0, MAX_TERMS_PER_KIND)
+      .map(spellTerm),
   );
-  // Barbera d'Alba already names its grape.
-  return orderedTerms.filter(({ tokens }, index) => {
-    const earlierTokens = [
-      ...namedTokens,
-      ...orderedTerms.slice(0, index).flatMap(term => term.tokens),
-    ];
-    return !tokens.every(token => earlierTokens.includes(token));
-  });
+  const parts = uniqBy(cuvee ? [cuvee.text, ...spellings] : spellings, normalizeText);
+  // Barbera d'Alba and White Zinfandel already name their grapes.
+  const isInOtherPart = (part: string) =>
+    parts.some(
+      other => other !== part && ` ${normalizeText(other)} `.includes(` ${normalizeText(part)} `),
+    );
+  return parts.filter(part => !isInOtherPart(part)).join(' ');
 }
 
 /** Prefers a name that the catalog has as a winery. It takes the catalog's accents, never its letters. */
@@ -110,16 +124,12 @@ export function createLabelReading(
   const blocks = findNameBlocks(lines);
   const winery = chooseWinery(blocks, knownWineryNames);
   const cuvee = blocks.find(block => isCuvee(block, winery?.tokens ?? []));
-  const nameTerms = selectNameTerms(content, cuvee?.tokens ?? []).filter(
-    // The "Réserve" of a winery called Réserve de Padulone is not an aging term.
-    term => term.kind !== 'style' || !winery?.tokens.includes(term.tokens[0]),
-  );
   const wineryName = winery?.text ?? '';
   const region = terms.find(term => term.kind === 'region');
   const lineTexts = lines.map(line => line.text);
   const wine = {
     wineryName,
-    name: [cuvee?.text ?? '', ...nameTerms.map(spellTerm)].join(' ').trim() || wineryName,
+    name: composeName(content, winery, cuvee) || wineryName,
     abv: findAbv(lineTexts),
     region: region?.name ?? '',
     country:

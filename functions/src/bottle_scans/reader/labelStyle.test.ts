@@ -9,6 +9,8 @@ test.each([
   [['CHABLIS'], [], 'white'],
   [['BAROLO'], ['white'], 'red'],
   [['SYRAH ROSE'], [], 'rose'],
+  [['WHITE ZINFANDEL'], [], 'rose'],
+  [['WHITE OAK', 'MERLOT'], [], 'red'],
   [['CHARDONNAY'], ['red'], 'white'],
   [['BRUT ROSE'], [], 'sparkling'],
   [['MOELLEUX', 'COTES DE BERGERAC'], [], 'white'],

@@ -2,7 +2,13 @@ import { maxBy, partition } from 'lodash';
 import { getRegionsByName } from '@corklight/core/knowledge/regions';
 import { FUNCTION_WORDS, WINERY_PREFIXES } from '@corklight/core/names/genericWords';
 import { listLabelTerms, type WineTerm } from '../../matching/wineTokens';
-import { isAddress, isSentence, listLineTokens, type DecodedLabelLine } from './lineRoles';
+import {
+  isAddress,
+  isSentence,
+  listLineTokens,
+  listProperTokens,
+  type DecodedLabelLine,
+} from './lineRoles';
 
 type RegionTerm = Extract<WineTerm, { kind: 'region' }>;
 
@@ -11,13 +17,25 @@ const APPELLATION_FORMULA_PATTERN =
   /\b(appellation|controlee|protegee|denomina\w+|indica\w+|aoc|aop|docg?|dop|igp|igt)\b/;
 /** These print the origin on a line of its own, so a village beside the country is an address. */
 const APPELLATION_COUNTRIES = ['France', 'Italy', 'Spain', 'Portugal', 'Germany', 'Austria'];
+/** A table wine may come from anywhere in its country. */
+const TABLE_WINE_PATTERN = /\b(vin de (france|table)|vino (da tavola|de mesa|d italia))\b/;
+const COLOR_ADJECTIVES = ['red', 'white', 'pink'];
 /** Garbled text spells a short term by chance. */
 const MIN_SHORT_TERM_CONFIDENCE = 0.8;
 const MAX_SHORT_TERM_LENGTH = 5;
 
+/** Leaves out the color of a brand such as White Oak. */
+function listDescriptiveTokens(line: DecodedLabelLine): string[] {
+  const tokens = listLineTokens(line);
+  return tokens.filter(
+    (token, index) =>
+      !COLOR_ADJECTIVES.includes(token) || !listProperTokens(tokens).includes(tokens[index + 1]),
+  );
+}
+
 /** A term may run over two lines: "Cabernet / Sauvignon". */
 function findTerms(lines: DecodedLabelLine[]): WineTerm[] {
-  return listLabelTerms(lines.flatMap(listLineTokens)).filter(
+  return listLabelTerms(lines.flatMap(listDescriptiveTokens)).filter(
     term =>
       term.tokens.join('').length > MAX_SHORT_TERM_LENGTH ||
       lines.some(line => line.confidence >= MIN_SHORT_TERM_CONFIDENCE && hasTerm(line, term)),
@@ -110,10 +128,12 @@ export function readLabelTerms(allLines: DecodedLabelLine[]): WineTerm[] {
   const [wineryRegions, statedRegions] = partition(filterRegions(findTerms(otherLines)), term =>
     isInWineryName(term, otherLines),
   );
+  const isTableWine = TABLE_WINE_PATTERN.test(lines.flatMap(listLineTokens).join(' '));
+  const addressRegions = isTableWine ? [] : filterRegions(findTerms(placeLists));
   const region =
     chooseRegion(statedRegions, otherLines) ??
     chooseRegion(wineryRegions, otherLines) ??
-    chooseRegion(filterRegions(findTerms(placeLists)).map(widenAddressRegion), placeLists);
+    chooseRegion(addressRegions.map(widenAddressRegion), placeLists);
   const country = findTerms(allLines).find(
     ({ kind, name }) => kind === 'country' && (!region || name === region.country),
   );

@@ -5,8 +5,9 @@ import type { LabelLine } from './labelLayout';
 
 export type DecodedLabelLine = LabelLine & DecodedLine;
 
-const BOTTLED_BY_PATTERN =
-  /\b(bouteilles?|bottled|produced|vinted|cellared|imported|imbottigliato|embotellado|elaborado|engarrafado|abgefullt)\b.*\b(par|by|da|dall?|dalla|por|von)\b/;
+const BOTTLING_PATTERN =
+  /\b(bouteilles?|bottled|produced|vinted|cellared|imported|imbottigliato|embotellado|elaborado|engarrafado|abgefullt)\b/;
+const AGENT_PREPOSITIONS = ['par', 'by', 'da', 'dal', 'dall', 'dalla', 'por', 'von'];
 const BUSINESS_PATTERN =
   /\b(proprietaires?|viticulteurs?|recoltants?|negociants?|vignerons?|eleveurs?|scea|earl|sarl|srl|spa|lda|gmbh|ltd|abfuller)\b/;
 const POSTAL_CODE_PATTERN = /(?<!\d)\d{5}[\s-]*\p{L}{3}/u;
@@ -25,8 +26,22 @@ export function listProperTokens(tokens: string[]): string[] {
   return removeTerms(tokens, listTerms(tokens)).filter(token => !isGenericWord(token));
 }
 
-function introducesBottler(line: DecodedLine): boolean {
-  return BOTTLED_BY_PATTERN.test(listLineTokens(line).join(' '));
+/** Returns the tokens after "bottled by", or null if `line` is no such statement. */
+function findBottlerTokens(line: DecodedLine): string[] | null {
+  const tokens = listLineTokens(line);
+  const index = tokens.findIndex(token => AGENT_PREPOSITIONS.includes(token));
+  return index > 0 && BOTTLING_PATTERN.test(tokens.slice(0, index).join(' '))
+    ? tokens.slice(index + 1)
+    : null;
+}
+
+function continuesBottler(first: DecodedLabelLine, line: DecodedLabelLine): boolean {
+  const bottlerTokens = findBottlerTokens(first);
+  return (
+    bottlerTokens !== null &&
+    (line === first || bottlerTokens.length === 0 || line.text.includes(',')) &&
+    line.height <= MAX_ADDRESS_HEIGHT_RATIO * first.height
+  );
 }
 
 /** True if `line` says where a bottler or importer is. `lines` run from top to bottom. */
@@ -35,9 +50,7 @@ export function isAddress(line: DecodedLabelLine, lines: DecodedLabelLine[]): bo
   const tokens = listLineTokens(line);
   const isInBottlerStatement = lines
     .slice(Math.max(0, index - ADDRESS_LINE_COUNT), index + 1)
-    .some(
-      first => introducesBottler(first) && line.height <= MAX_ADDRESS_HEIGHT_RATIO * first.height,
-    );
+    .some(first => continuesBottler(first, line));
   const describesWine = listTerms(tokens).some(
     ({ kind }) => kind === 'grape' || kind === 'type' || kind === 'sweetness',
   );
