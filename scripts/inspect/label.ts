@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
-import { requireStyle } from '@corklight/core/knowledge/styles';
+import { getWineStyle } from '@corklight/core/knowledge/resolveStyle';
+import { getStyle } from '@corklight/core/knowledge/styles';
 import { getWineMatcher } from '../../functions/src/matching/wineMatcher';
 import { loadModels } from '../../functions/src/ocr/models';
 import { createOcrLabelRecognitionService } from '../../functions/src/bottle_scans/ocrLabelRecognition';
@@ -16,7 +17,7 @@ export const createInspector: CreateInspector = async loadWines => {
       await readFile(photoPath),
       wines,
     );
-    const style = reading.styleId ? requireStyle(reading.styleId) : null;
+    const style = isConfident ? getWineStyle(candidates[0]) : getStyle(reading.styleId);
     return [
       {
         confident: isConfident,

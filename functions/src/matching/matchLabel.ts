@@ -187,8 +187,8 @@ function couldBeBottle(candidate: Candidate, evidence: TextEvidence): boolean {
 
 /** A wine that is far behind `best`, or that the bottle contradicts where `best` fits, is only its sibling. */
 function isAlternative(candidate: Candidate, best: Candidate): boolean {
-  const isConsistent = ({ relations, isColorWrong }: Candidate) =>
-    !isContradicted(relations) && !isColorWrong;
+  const isConsistent = ({ relations, missingTerms, isColorWrong }: Candidate) =>
+    missingTerms.length === 0 && !isContradicted(relations) && !isColorWrong;
   const maxMargin =
     isConsistent(best) && !isConsistent(candidate) ? MIN_CONFIDENT_MARGIN : MAX_CANDIDATE_MARGIN;
   return best.score - candidate.score <= maxMargin;

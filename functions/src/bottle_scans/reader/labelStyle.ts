@@ -25,7 +25,9 @@ function rankTypesInDarkGlass(labelColors: WineType[], hasRegion: boolean): Wine
 
 /** Returns the types that the bottle may be, most probable first, or none if nothing hints at one. */
 function rankTypes(wine: WineDescription, terms: WineTerm[], glassColors: GlassColors): WineType[] {
-  const { styleType, region, statedGrapes } = identifyWine(wine);
+  // The cuvée is left out, because it can be a name such as White Oak.
+  const name = terms.flatMap(term => term.tokens).join(' ');
+  const { styleType, region, statedGrapes } = identifyWine({ ...wine, name, wineryName: null });
   if (styleType && (!isWineColor(styleType) || terms.some(statesColor))) {
     return [styleType];
   }
