@@ -73,7 +73,7 @@ export class WineRegistry {
       Object.assign(wine.winery, { name: record.wineryName, namePrecedence: precedence });
     } else {
       wine.winery = this.wineries.resolveWinery(siblings);
-      wine.winery.wines.addWine(wine);
+      wine.winery.wines.indexWine(wine);
     }
   }
 
@@ -84,14 +84,14 @@ export class WineRegistry {
     wine.record = mergeRecords(wine.record, { ...record, rowKeys });
     rowKeys.forEach(rowKey => this.winesByRowKey.set(rowKey, wine));
     if (wine.record.name !== previousName) {
-      wine.winery.wines.addWine(wine);
+      wine.winery.wines.indexWine(wine);
     }
     return wine;
   }
 
   private insertWine(record: IdentifiedRecord, winery: RegisteredWinery, nameKey?: string) {
     const wine: WineOfWinery = { record, winery, signature: null };
-    winery.wines.addWine(wine, nameKey);
+    winery.wines.indexWine(wine, nameKey);
     this.winesById.set(record.id, wine);
     record.rowKeys.forEach(rowKey => this.winesByRowKey.set(rowKey, wine));
     return wine;

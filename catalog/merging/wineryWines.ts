@@ -31,7 +31,7 @@ export class WineryWines {
   private readonly unanalyzedWines = new Map<CatalogSource, RegisteredWine[]>();
 
   /** Call it again after the name of `wine` changes. */
-  addWine(wine: RegisteredWine, nameKey = getNameKey(wine.record)): void {
+  indexWine(wine: RegisteredWine, nameKey = getNameKey(wine.record)): void {
     appendToGroup(this.winesByName, nameKey, wine);
     appendToGroup(this.unanalyzedWines, wine.record.sources[0], wine);
   }

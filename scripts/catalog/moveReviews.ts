@@ -2,7 +2,7 @@ import { COLLECTIONS } from '@corklight/core/collections';
 import { ratingsSchema } from '@corklight/core/ratings';
 import { FieldValue } from 'firebase-admin/firestore';
 import { getRatedWinesReference } from '../../functions/src/catalog/ratedWines';
-import { writeWineRatings } from '../../functions/src/catalog/snapshots';
+import { writeWineRatings } from '../../functions/src/catalog/writeWineRatings';
 import { firestore, readDocument } from '../../functions/src/platform/database';
 import { adjustRatings } from '../../functions/src/reviews/adjustRatings';
 import { getVoteReference, voteSchema } from '../../functions/src/reviews/reconcileRatings';

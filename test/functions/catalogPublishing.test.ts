@@ -10,7 +10,7 @@ import { getCatalogIndex, getTierCollections } from '../../functions/src/catalog
 import { RatingReplica } from '../../functions/src/catalog/storage/ratingReplica';
 import { readSnapshot, writeSnapshot } from '../../functions/src/catalog/storage/snapshotStore';
 import { publishCatalog } from '../../scripts/catalog/publishCatalog';
-import { writeWineRatings } from '../../functions/src/catalog/snapshots';
+import { writeWineRatings } from '../../functions/src/catalog/writeWineRatings';
 import { firestore } from '../support/admin';
 import { buildWine } from '../support/catalog';
 import { writeCatalogFile, writeTemporaryFile } from '../support/catalogFiles';

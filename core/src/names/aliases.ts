@@ -9,21 +9,23 @@ const ABBREVIATIONS: AliasTable = {
   'ch|cht|chat|chx': 'chateau', st: 'saint', ste: 'sainte', sta: 'santa', mt: 'mount', mtn: 'mountain',
   'vyd|vnyd': 'vineyard', 'vyds|vnyds': 'vineyards', vly: 'valley', cty: 'county', bros: 'brothers',
   '1er|1ier': 'premier', gc: 'grand cru', gcc: 'grand cru classe', vv: 'vieilles vignes', 'res|rsv': 'reserve',
+  'rva|rsva': 'reserva', ris: 'riserva', sup: 'superiore', sel: 'selection', kab: 'kabinett', spat: 'spatlese',
   'cab|cabs': 'cabernet', 'sauv|sav': 'sauvignon', chard: 'chardonnay', zin: 'zinfandel', bl: 'blanc',
   'cdp|cndp|c9dp': 'chateauneuf du pape', cdr: 'cotes du rhone', bdm: 'brunello di montalcino',
+  rrv: 'russian river valley', slh: 'santa lucia highlands', bdx: 'bordeaux', bdb: 'blanc de blancs',
 };
 
 // prettier-ignore
 const OTHER_NAMES: AliasTable = {
   // Nicknames.
-  'savvy b|sb': 'sauvignon blanc', gewurz: 'gewurztraminer', aussie: 'australian', 'usa|u s a': 'united states', 'kj|k j': 'kendall jackson',
+  'savvy b|sb': 'sauvignon blanc', pn: 'pinot noir', gewurz: 'gewurztraminer', aussie: 'australian', 'usa|u s a': 'united states', 'kj|k j': 'kendall jackson',
   drc: 'domaine de la romanee conti', 'lbv|l b v': 'late bottled vintage',
   'opus 1': 'opus one', 'nineteen crimes': '19 crimes', 'clicquot ponsardin': 'clicquot',
   'pichon lalande|pichon comtesse|pichon comtesse de lalande': 'pichon longueville comtesse de lalande',
   // A longer phrase keeps an abbreviation inside it from being expanded.
   'swiss chard': 'swiss chard',
   // Wording that varies between the labels, lists and exports of one wine.
-  'years|yr|yrs|year old|years old|yr old|yrs old': 'year', doctor: 'dr', 'number|nr': 'no',
+  'years|yr|yrs|year old|years old|yr old|yrs old|y o': 'year', doctor: 'dr', 'number|nr': 'no',
   'cru bourgeois exceptionnel|cru bourgeois superieur': 'cru bourgeois',
   // Spellings by ear that are too short to correct safely by rule.
   'peeno|peno|pino|pinno': 'pinot', kianti: 'chianti', bordo: 'bordeaux', 'rosay|rozay': 'rose', syra: 'syrah',

@@ -24,7 +24,7 @@ export const WINERY_SUFFIXES = createWordSet(`
 export const TRADE_WORDS = createWordSet(`
   agricola azienda bodega bodegas cantina cantine cellar cellars co company domaine domaines estate
   estates familia famille family fattoria fils inc ltd maison marchesi pere tenuta tenute vina
-  vineyard vineyards vinhos vinicola vintners weingut wine winery wines
+  vineyard vineyards vinhos vinicola vintners weingut wine winery wines wineworks
 `);
 
 /** Articles, prepositions and conjunctions, which a title keeps in lowercase. */

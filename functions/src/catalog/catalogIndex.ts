@@ -1,28 +1,20 @@
 import { normalizeBarcode } from '@corklight/core/barcode';
 import { compareByRating } from '@corklight/core/ratings';
-import { calculateMatchScore, type Taste } from '@corklight/core/taste';
 import once from 'lodash/once';
-import times from 'lodash/times';
 import uniq from 'lodash/uniq';
 import { appendToGroup } from '../../../server_core/appendToGroup';
 import { sortByFrequency } from '../../../server_core/wineries';
 import { Postings } from '../matching/postings';
 import { getWineIndex } from '../matching/wineIndex';
 import type { CatalogEntry, WithdrawnWine } from './catalogEntry';
-import { selectTop } from './paging';
-import { createWinerySearch, type WineryPage, type WineryQuery } from './search/searchWineries';
-import { createWineSearch, type WinePage, type WineQuery } from './search/searchWines';
+import { createWinerySearch, type WineryPage, type WineryQuery } from './search/winerySearch';
+import { createWineSearch, type WinePage, type WineQuery } from './search/wineSearch';
 import {
   buildContexts,
   buildWineryIndex,
   decodeWineries,
   type PrebuiltIndexes,
 } from './storage/storedCatalog';
-
-interface RankOptions {
-  limit: number;
-  filter?: (wine: CatalogEntry) => boolean;
-}
 
 interface IndexOptions {
   withdrawnWines?: WithdrawnWine<CatalogEntry>[];
@@ -40,8 +32,6 @@ export interface CatalogIndex {
   searchWineries(query: WineryQuery): WineryPage;
   /** Ordered by wine count, descending. */
   listCountries(): string[];
-  /** Ordered by match score, then count-weighted rating, then id. */
-  rankByTaste(taste: Taste, options: RankOptions): CatalogEntry[];
 }
 
 function indexById(entries: CatalogEntry[], withdrawnWines: WithdrawnWine<CatalogEntry>[]) {
@@ -107,19 +97,5 @@ export function createCatalogIndex(
     listCountries: once(() => sortByFrequency(entries.map(entry => entry.country))),
     searchCatalog: query => getWineSearch()(query),
     searchWineries: query => getWinerySearch()(query),
-
-    rankByTaste(taste, { limit, filter = () => true }) {
-      // Scores are integers from 0 to 100, so only the best buckets need filtering and sorting.
-      const winesByScore = times(101, (): CatalogEntry[] => []);
-      for (const wine of entries) {
-        winesByScore[calculateMatchScore(taste, wine)].push(wine);
-      }
-      const rankedWines: CatalogEntry[] = [];
-      for (let score = 100; score >= 0 && rankedWines.length < limit; score--) {
-        const wines = winesByScore[score].filter(filter);
-        rankedWines.push(...selectTop(wines, limit - rankedWines.length, compareByRating));
-      }
-      return rankedWines;
-    },
   };
 }

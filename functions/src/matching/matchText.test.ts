@@ -38,6 +38,8 @@ const WINES = [
   ['Dom Pérignon', 'Vintage Brut', 'sparkling', 'France', 'Champagne', []],
   ['Pascal Jolivet', 'Sancerre', 'white', 'France', 'Sancerre', []],
   ['Pascal Jolivet', 'Sancerre Rosé', 'rose', 'France', 'Sancerre', []],
+  ['Graham’s', 'Vintage Port', 'fortified', 'Portugal', 'Porto', []],
+  ['Graham Beck', 'Brut', 'sparkling', 'South Africa', '', []],
 ].map(([wineryName, name, type, country, region, grapes]) => (
   { id: `${wineryName} / ${name}`, wineryName, name, type, country, region, grapes }
 ));
@@ -74,6 +76,7 @@ test.each([
   ['a year for "Vintage"', 'Dom Perignon 2012', 'Dom Pérignon / Vintage Brut'],
   ['an age in words', 'Taylor Fladgate Ten Year Old Tawny', 'Taylor Fladgate / 10 Year Tawny Port'],
   ['all of one name and part of its sibling’s', 'Jolivet Sancerre, Loire', 'Pascal Jolivet / Sancerre'],
+  ['no possessive', 'Graham Port 1994', 'Graham’s / Vintage Port'],
 ])('matches a title with %s', (_description, text, expectedId) => {
   expect(matchId({ text })).toBe(expectedId);
 });

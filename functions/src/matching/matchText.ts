@@ -82,7 +82,11 @@ function isWineryNamed(
 
 /** `namesakeCount` counts the wines whose titles have every word that the text shares with this one. */
 function isTitleIdentified(text: ParsedText, match: Match, namesakeCount: number): boolean {
-  const { profile, cuveeCoverage, foundTerms, missingTerms } = match;
+  const { profile, cuveeCoverage, foundTerms } = match;
+  // Lists leave out the Classico of a maker's only Amarone or Soave.
+  const missingTerms = match.missingTerms.filter(
+    term => term.name !== 'Classico' || namesakeCount > 1,
+  );
   if (!isWineryNamed(text, match)) {
     return cuveeCoverage === 1 && missingTerms.length === 0 && isNamedByCuveeAlone(text, match);
   }

@@ -29,12 +29,22 @@ function removeBrandOwner(tokens: string[], isWinery: IsWinery): string[] {
   return findWineryEnd(firstEnd) ? tokens.slice(firstEnd) : tokens;
 }
 
+/** Lists write "Graham 1994" for Graham's. */
+function addPossessive([first, ...otherTokens]: string[], isWinery: IsWinery): string[][] {
+  return isWinery([`${first}s`]) ? [[`${first}s`, ...otherTokens]] : [];
+}
+
 /** Returns the token lists that `title` can stand for, the most literal first. */
 export function listTitleReadings(title: string, isWinery: IsWinery): string[][] {
   const bareTokens = tokenizeWineText(
     removeOwnerNote(title, isWinery).replace(SHORT_VINTAGE_PATTERN, ' '),
   );
-  const readings = [tokenizeWineText(title), bareTokens, removeBrandOwner(bareTokens, isWinery)];
+  const readings = [
+    tokenizeWineText(title),
+    bareTokens,
+    removeBrandOwner(bareTokens, isWinery),
+    ...addPossessive(bareTokens, isWinery),
+  ];
   // On a Champagne or a Port, the year takes the place of the word "Vintage".
   const vintageReadings = VINTAGE_PATTERN.test(title)
     ? readings.map(tokens => [...tokens, 'vintage'])

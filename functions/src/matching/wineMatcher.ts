@@ -13,7 +13,7 @@ import type { StatedFacts } from './statedFacts';
 import { listTitleReadings } from './titleReadings';
 import { getWineIndex, type MatchableWine } from './wineIndex';
 import { createWineProfile } from './wineProfile';
-import { listTerms, tokenizeWineText } from './wineTokens';
+import { tokenizeWineText } from './wineTokens';
 
 export interface TextQuery extends StatedFacts {
   /** The wine's title. It may include winery, vintage, size, grapes and origin, but no price or description. */
