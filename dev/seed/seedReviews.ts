@@ -8,7 +8,7 @@ import { Timestamp } from 'firebase-admin/firestore';
 import sortBy from 'lodash/sortBy';
 import { createUser } from '../../functions/src/platform/users';
 import { hashText } from '../../server_core/hashText';
-import { writeWineRatings } from '../../functions/src/catalog/snapshots';
+import { writeWineRatings } from '../../functions/src/catalog/writeWineRatings';
 import { reportContent } from '../../functions/src/reviews/reports';
 import { firestore } from '../../functions/src/platform/database';
 import { adjustRatings } from '../../functions/src/reviews/adjustRatings';

@@ -1,5 +1,7 @@
 import { PALATE_STYLES } from '@corklight/core/quiz/palateStyles';
 import { appendChunk, EMPTY_LINKED_TEXT, type LinkedText } from '@corklight/core/sommelier/chat';
+import { calculateMatchScore } from '@corklight/core/taste';
+import maxBy from 'lodash/maxBy';
 import type { CatalogIndex } from '../../functions/src/catalog/catalogIndex';
 import type { ChatService } from '../../functions/src/services/chat';
 import {
@@ -27,8 +29,12 @@ export async function collectReply(chunks: AsyncIterable<LinkedText>): Promise<L
 function createMember(catalog: CatalogIndex, facts: string[]): MemberContext {
   const stock = { quantity: 1, vintage: null, drinkFrom: null, drinkBy: null };
   const bottles = Object.values(PALATE_STYLES)
-    .flatMap(({ type, typicalTaste }) =>
-      catalog.rankByTaste(typicalTaste, { limit: 1, filter: wine => wine.type === type }),
+    .flatMap(
+      ({ type, typicalTaste }) =>
+        maxBy(
+          catalog.entries.filter(wine => wine.type === type),
+          wine => calculateMatchScore(typicalTaste, wine),
+        ) ?? [],
     )
     .map(wine => ({ wine, stock }));
   return {

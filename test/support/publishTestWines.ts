@@ -3,7 +3,7 @@ import { EMPTY_RATINGS } from '@corklight/core/ratings';
 import type { Wine } from '@corklight/core/wine';
 import isMatch from 'lodash/isMatch';
 import { publishCatalog } from '../../scripts/catalog/publishCatalog';
-import { writeWineRatings } from '../../functions/src/catalog/snapshots';
+import { writeWineRatings } from '../../functions/src/catalog/writeWineRatings';
 import { firestore } from '../../functions/src/platform/database';
 import { buildWine } from './catalog';
 

@@ -4,7 +4,7 @@ import { reviewSchema, type Review } from '@corklight/core/reviews';
 import type { Transaction } from 'firebase-admin/firestore';
 import isEqual from 'lodash/isEqual';
 import noop from 'lodash/noop';
-import { writeWineRatings } from '../catalog/snapshots';
+import { writeWineRatings } from '../catalog/writeWineRatings';
 import { firestore, readDocument } from '../platform/database';
 import { adjustRatings } from './adjustRatings';
 import { readReview } from './reviewDocuments';
