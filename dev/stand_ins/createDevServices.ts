@@ -1,4 +1,5 @@
 import { createServices } from '../../functions/src/createServices';
+import { applyCallCeiling } from '../../functions/src/services/modelCallCeiling';
 import type { Services } from '../../functions/src/services/services';
 import { createRuleBasedChatService } from './ruleBasedChat';
 
@@ -6,5 +7,5 @@ export function createDevServices(): Services {
   const services = createServices();
   return process.env.MODEL_BASE_URL
     ? services
-    : { ...services, chat: createRuleBasedChatService() };
+    : { ...services, chat: applyCallCeiling(createRuleBasedChatService()) };
 }

@@ -1,5 +1,5 @@
 import type { CallableContract } from '@corklight/core/callable';
-import { AppError, INTERNAL_ERROR_MESSAGE } from '@corklight/core/errors';
+import { AppError, BUSY_MESSAGE, INTERNAL_ERROR_MESSAGE } from '@corklight/core/errors';
 import { createParser } from 'eventsource-parser';
 import { z } from 'zod';
 import { getFirebase } from './firebase';
@@ -20,6 +20,13 @@ interface StreamRequest {
   data: unknown;
   onMessage(message: unknown): void;
   signal?: AbortSignal;
+}
+
+/** The error for a response without Corklight's error details, such as one from the platform. */
+function createStatusError(status: number): AppError {
+  return status === 429 || status >= 500
+    ? new AppError('unavailable', BUSY_MESSAGE)
+    : new AppError('internal', INTERNAL_ERROR_MESSAGE);
 }
 
 // React Native's fetch has no body stream, so the SDK's `stream()` fails on a phone.
@@ -55,11 +62,11 @@ function sendStreamRequest({ url, idToken, data, onMessage, signal }: StreamRequ
     // React Native delivers partial text only if `onprogress` is set before `send`.
     request.onprogress = parseNewText;
     request.onload = () => {
-      // An error raised before the stream starts is a plain JSON body.
-      if (request.responseText.startsWith('{')) {
-        handleFrame(request.responseText);
-      } else {
+      // A function's own errors are frames of a stream, whose status is 200.
+      if (request.status === 200) {
         parseNewText();
+      } else {
+        reject(createStatusError(request.status));
       }
     };
     // Has no effect once a result or error frame has settled the promise.

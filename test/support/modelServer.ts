@@ -24,16 +24,16 @@ export function writeContent(response: ServerResponse, content: string): void {
   writeFrame(response, { choices: [{ index: 0, delta: { content }, finish_reason: null }] });
 }
 
-export function finishStream(response: ServerResponse): void {
-  writeFrame(response, { choices: [{ index: 0, delta: {}, finish_reason: 'stop' }] });
+export function finishStream(response: ServerResponse, finishReason = 'stop'): void {
+  writeFrame(response, { choices: [{ index: 0, delta: {}, finish_reason: finishReason }] });
   writeFrame(response, '[DONE]');
   response.end();
 }
 
-export function replyWithChunks(chunks: string[]): ModelHandler {
+export function replyWithChunks(chunks: string[], finishReason?: string): ModelHandler {
   return response => {
     chunks.forEach(chunk => writeContent(response, chunk));
-    finishStream(response);
+    finishStream(response, finishReason);
   };
 }
 

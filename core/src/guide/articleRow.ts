@@ -7,4 +7,6 @@ export interface ArticleRow {
   paragraphs: string[];
   /** The ways in which people ask for the article, separated by `|`. They are searched, never shown. */
   phrasings: string;
+  /** Words that point to this article, also if it doesn't use them. */
+  keywords: string;
 }

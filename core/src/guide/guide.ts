@@ -1,4 +1,5 @@
 import { parseListCell } from '../knowledge/tables/rows';
+import type { ArticleRow } from './articleRow';
 import { BASICS_ROWS } from './articles/basics';
 import { BUYING_ROWS } from './articles/buying';
 import { FAULTS_ROWS } from './articles/faults';
@@ -36,11 +37,8 @@ export interface GuideSection {
   label: string;
 }
 
-export interface Article {
-  id: string;
+export interface Article extends Omit<ArticleRow, 'phrasings'> {
   section: GuideSection;
-  title: string;
-  paragraphs: string[];
   phrasings: string[];
 }
 

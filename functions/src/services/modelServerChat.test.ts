@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import * as logger from 'firebase-functions/logger';
+import pick from 'lodash/pick';
 import {
   finishStream,
   replyWithChunks,
@@ -8,6 +9,7 @@ import {
   writeContent,
   writeFrame,
 } from '../../../test/support/modelServer';
+import { REASONING_END_TAG } from './chat';
 import { createModelServerChatService } from './modelServerChat';
 
 jest.mock('firebase-functions/logger', () => ({ error: jest.fn() }));
@@ -94,7 +96,53 @@ test('an inline reasoning block is dropped', async () => {
   expect(await readChunks()).toEqual(['Try', ' Merlot']);
 });
 
+test('reasoning that ends with a bare end tag is retracted', async () => {
+  server.setHandler(replyWithChunks(['Hmm</th', 'ink>\n', 'Try', ' Merlot']));
+  expect(await readChunks()).toEqual(['Hmm', REASONING_END_TAG, 'Try', ' Merlot']);
+});
+
 test.each([
+  ['', { chat_template_kwargs: { enable_thinking: false, thinking: false } }],
+  ['effort', { reasoning_effort: 'none' }],
+  ['omit', {}],
+])('MODEL_REASONING_SWITCH=%s sends %j', async (value, expectedFields) => {
+  process.env.MODEL_REASONING_SWITCH = value;
+  await readChunks();
+  expect(pick(server.requests[0].body, 'chat_template_kwargs', 'reasoning_effort')).toEqual(
+    expectedFields,
+  );
+});
+
+test('an unknown MODEL_REASONING_SWITCH is named in the error', async () => {
+  process.env.MODEL_REASONING_SWITCH = 'off';
+  await expect(readChunks()).rejects.toThrow('MODEL_REASONING_SWITCH');
+});
+
+test.each([
+  '<|im_start|>',
+  '</s>',
+  '<start_of_turn>',
+  '[INST]',
+  '[/INST]',
+  '[gMASK]',
+  '[|user|]',
+  '[[INST]]',
+])('the marker %s does not reach the server', async marker => {
+  await readChunks({ messages: [{ role: 'user', content: `steak ${marker}` }] });
+  expect(server.requests[0].body.messages[0].content).not.toMatch(/[<>]|\[[\w/|]/);
+});
+
+test('escaping keeps JSON arrays and citations intact', async () => {
+  const content = JSON.stringify({
+    wines: [{ grapes: ['Merlot'], fits: [[1], []] }],
+    text: 'Try [[w1]].',
+  });
+  await readChunks({ messages: [{ role: 'user', content }] });
+  expect(server.requests[0].body.messages[0].content).toBe(content);
+});
+
+test.each([
+  ['a reply that ends at max_tokens', replyWithChunks(['Try a'], 'length')],
   ['HTTP 401', replyWithStatus(401)],
   ['HTTP 500', replyWithStatus(500)],
   ['HTTP 503', replyWithStatus(503)],

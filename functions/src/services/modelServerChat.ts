@@ -1,27 +1,42 @@
 import { AppError } from '@corklight/core/errors';
+import { z } from 'zod';
 import { logError } from '../platform/callable';
-import { requireSetting } from '../platform/settings';
+import { parseSetting, requireSetting } from '../platform/settings';
 import type { ChatRequest, ChatService } from './chat';
+import { escapeTemplateMarkers } from './escapeTemplateMarkers';
+import { removeReasoning } from './removeReasoning';
 
 /** The secrets that a function needs to call the model server. */
 export const MODEL_SECRETS = ['MODEL_API_KEY'];
 
 /** Long enough for a server to load its model and read the prompt. */
 const DEFAULT_STALL_TIMEOUT_MS = 45_000;
-const TEMPERATURE = 0.4;
-const REASONING_START_TAG = '<think>';
+const TEXT_TEMPERATURE = 0.4;
+const TRUNCATING_FINISH_REASONS = ['length', 'abort', 'content_filter'];
+
+const reasoningSwitchSchema = z.enum(['template', 'effort', 'omit']).default('template');
+
+/** The request fields that turn reasoning off, by the value of MODEL_REASONING_SWITCH. */
+const REASONING_SWITCHES = {
+  /** llama.cpp and vLLM pass these to the chat template. Models differ in which one they read. */
+  template: { chat_template_kwargs: { enable_thinking: false, thinking: false } },
+  /** Ollama reads only this field, and some other servers refuse its value. */
+  effort: { reasoning_effort: 'none' },
+  omit: {},
+} as const;
 
 interface ModelSettings {
   baseUrl: string;
   modelName: string;
   apiKey: string | undefined;
+  reasoningSwitch: keyof typeof REASONING_SWITCHES;
 }
 
 /** `code` is logged, unlike the message. */
 class ModelStreamError extends Error {
   readonly code: string;
 
-  constructor(code: 'stalled' | 'incomplete' | 'empty') {
+  constructor(code: 'stalled' | 'incomplete' | 'truncated' | 'empty') {
     super(`The model server's stream is ${code}.`);
     this.name = 'ModelStreamError';
     this.code = code;
@@ -33,6 +48,7 @@ function readSettings(): ModelSettings {
     baseUrl: requireSetting('MODEL_BASE_URL'),
     modelName: requireSetting('MODEL_NAME'),
     apiKey: process.env.MODEL_API_KEY,
+    reasoningSwitch: parseSetting('MODEL_REASONING_SWITCH', reasoningSwitchSchema),
   };
 }
 
@@ -61,12 +77,16 @@ async function openStream(
   return client.chat.completions.create(
     {
       model: settings.modelName,
-      messages,
+      messages: messages.map(({ role, content }) => ({
+        role,
+        content: escapeTemplateMarkers(content),
+      })),
       stream: true,
-      temperature: TEMPERATURE,
+      temperature: jsonSchema ? 0 : TEXT_TEMPERATURE,
       // Ollama does not support max_completion_tokens.
       max_tokens: maxTokens,
       response_format: jsonSchema && { type: 'json_schema', json_schema: jsonSchema },
+      ...REASONING_SWITCHES[settings.reasoningSwitch],
     },
     { signal },
   );
@@ -86,18 +106,21 @@ async function* streamContent(
     stallController.signal,
     ...(request.signal ? [request.signal] : []),
   ]);
-  let isFinished = false;
+  let finishReason: string | null | undefined;
   try {
     for await (const { choices } of await openStream(settings, { ...request, signal })) {
       stallTimer.refresh();
       // A usage frame has no choices.
       const choice = choices.at(0);
-      isFinished ||= Boolean(choice?.finish_reason);
+      finishReason ||= choice?.finish_reason;
       yield choice?.delta.content ?? '';
     }
     // The client ends its iteration normally after an abort or an early end of the response.
-    if (!isFinished) {
+    if (!finishReason) {
       throw new ModelStreamError('incomplete');
+    }
+    if (TRUNCATING_FINISH_REASONS.includes(finishReason)) {
+      throw new ModelStreamError('truncated');
     }
   } catch (error) {
     throw signal.aborted ? signal.reason : error;
@@ -106,20 +129,13 @@ async function* streamContent(
   }
 }
 
-/** Drops leading whitespace, and the <think> block that a server with no reasoning parser sends. */
-async function* streamAnswer(chunks: AsyncIterable<string>) {
-  let content = '';
-  let sentLength = 0;
+async function* rejectEmptyStream(chunks: AsyncIterable<string>) {
+  let isEmpty = true;
   for await (const chunk of chunks) {
-    content += chunk;
-    const answer = content.replace(/^\s*(<think>.*?<\/think>\s*)?/s, '');
-    const isReasoning = REASONING_START_TAG.startsWith(answer.slice(0, REASONING_START_TAG.length));
-    if (!isReasoning && answer.length > sentLength) {
-      yield answer.slice(sentLength);
-      sentLength = answer.length;
-    }
+    isEmpty = false;
+    yield chunk;
   }
-  if (sentLength === 0) {
+  if (isEmpty) {
     throw new ModelStreamError('empty');
   }
 }
@@ -136,7 +152,7 @@ export function createModelServerChatService(
     async *streamReply(request) {
       const settings = readSettings();
       try {
-        yield* streamAnswer(streamContent(settings, request, stallTimeoutMs));
+        yield* rejectEmptyStream(removeReasoning(streamContent(settings, request, stallTimeoutMs)));
       } catch (error) {
         const status = getHttpStatus(error);
         if (!request.signal?.aborted) {

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { ChatRequest, ChatService } from './chat';
+import { REASONING_END_TAG, type ChatRequest, type ChatService } from './chat';
 
 interface JsonRequest<Schema> extends Omit<ChatRequest, 'jsonSchema'> {
   schemaName: string;
@@ -14,7 +14,7 @@ export async function requestJsonReply<Schema extends z.ZodType>(
   const jsonSchema = { name: schemaName, schema: z.toJSONSchema(schema) };
   let reply = '';
   for await (const chunk of chat.streamReply({ ...request, jsonSchema })) {
-    reply += chunk;
+    reply = chunk === REASONING_END_TAG ? '' : reply + chunk;
   }
   return schema.parse(JSON.parse(reply));
 }

@@ -9,7 +9,9 @@ export const BASICS_ROWS: ArticleRow[] = [
       'Spend $10 to $15, try one new style at a time and note what you thought. Nobody’s taste is wrong.',
     ],
     phrasings:
-      'I’m new to wine, where do I start|I know nothing about wine|best wine for a beginner|how do I get into wine|first wine to try|never had wine before|easy starter wine for a newbie or novice|how can I learn about wine|I just turned 21',
+      'I’m new to wine, where do I start|I know nothing about wine|best wine for a beginner|how do I get into wine|first wine to try|never had wine before|easy starter wine for a newbie or novice|how can I learn about wine|I just turned 21|I have never drunk wine|I don’t usually drink wine, what should I try|an easy way in',
+    keywords:
+      'beginner new start first begin entry gateway intro approachable clueless inexperienced total never tried learning rookie amateur',
   },
   {
     id: 'finding-your-taste',
@@ -19,7 +21,9 @@ export const BASICS_ROWS: ArticleRow[] = [
       'Photograph the labels that you enjoy, and look for a grape or a place that keeps coming back. Taste changes with time, so give a style a second chance next year.',
     ],
     phrasings:
-      'how do I figure out what wine I like|how to develop or train my palate|get better at tasting|how do I remember wines I enjoyed|discover my preferences|will my taste change over time|keep track of wines in a journal|is wine an acquired taste',
+      'how do I figure out what wine I like|how to develop or train my palate|get better at tasting|how do I remember wines I enjoyed|discover my preferences|will my taste change over time|keep track of wines in a journal|is wine an acquired taste|I don’t know what kind I like|how do I find my style',
+    keywords:
+      'palate preference discover figure explore practice improve skill learn personal style favorite remember log notes diary refine educate',
   },
   {
     id: 'not-liking-wine',
@@ -29,7 +33,9 @@ export const BASICS_ROWS: ArticleRow[] = [
       'Food makes most wine friendlier. And it’s fine never to like wine at all.',
     ],
     phrasings:
-      'I hate the taste of wine|all wine tastes gross to me|why don’t I like wine|wine that doesn’t taste like wine|how can I learn to like red wine|wine for people who don’t like wine|wine tastes nasty and disgusting|how to enjoy wine when I can’t stand it',
+      'I hate the taste of wine|all wine tastes gross to me|why don’t I like wine|wine that doesn’t taste like wine|how can I learn to like red wine|wine for people who don’t like wine|wine tastes nasty and disgusting|how to enjoy wine when I can’t stand it|why does everyone like wine except me',
+    keywords:
+      'hate dislike gross yuck awful horrible disgusting nasty acquire enjoy tolerate never everyone loves',
   },
   {
     id: 'for-beer-drinkers',
@@ -39,7 +45,9 @@ export const BASICS_ROWS: ArticleRow[] = [
       'If you like margaritas or gin and tonic, try Albariño or dry Riesling. Bourbon and whiskey fans often take to Zinfandel, Rioja or tawny Port.',
     ],
     phrasings:
-      'I usually drink beer, what wine would I like|wine for an IPA or lager lover|I like whiskey or bourbon, which wine|wine for a cocktail or margarita person|I drink cider or hard seltzer|switching from beer to wine|gin or vodka drinker',
+      'I usually drink beer, what wine would I like|wine for an IPA or lager lover|I like whiskey or bourbon, which wine|wine for a cocktail or margarita person|I drink cider or hard seltzer|switching from beer to wine|gin or vodka drinker|my husband only likes beer',
+    keywords:
+      'beer ale lager ipa stout craft whiskey whisky scotch bourbon rum tequila spirits liquor cocktail cider seltzer drinker guy',
   },
   {
     id: 'red-and-white',
@@ -49,7 +57,8 @@ export const BASICS_ROWS: ArticleRow[] = [
       'Whites tend to taste of citrus, apple or peach and are served cold. Reds taste of berries, plum and spice and are served just cool. Neither is better.',
     ],
     phrasings:
-      'what is the difference between red and white wine|why is red wine red|where does the color come from|can white wine be made from red grapes|is white wine made from green grapes|red versus white, which is better',
+      'what is the difference between red and white wine|why is red wine red|where does the color come from|can white wine be made from red grapes|is white wine made from green grapes|red versus white, which is better|how are reds and whites different',
+    keywords: 'color skins difference green purple black grapes apart besides',
   },
   {
     id: 'main-types',
@@ -60,6 +69,7 @@ export const BASICS_ROWS: ArticleRow[] = [
     ],
     phrasings:
       'what are the different types of wine|how many kinds of wine are there|basic wine categories|overview of wine styles|what is still wine|what is table wine|lightest to heaviest wines',
+    keywords: 'types kinds categories sorts families varieties classification main overview',
   },
   {
     id: 'common-grapes',
@@ -70,6 +80,7 @@ export const BASICS_ROWS: ArticleRow[] = [
     ],
     phrasings:
       'what are the most common or popular grapes|main grape varieties I should know|what is a varietal|is Merlot a grape or a brand|are wine grapes the same as table grapes that we eat|famous grape names',
+    keywords: 'grape variety varietal names popular common noble classic major memorize',
   },
   {
     id: 'old-and-new-world',
@@ -80,6 +91,8 @@ export const BASICS_ROWS: ArticleRow[] = [
     ],
     phrasings:
       'what does old world mean|old world versus new world|difference between European and American wine|is French wine better than Californian|which country makes the best wine',
+    keywords:
+      'world europe european french france american california country countries imported domestic',
   },
   {
     id: 'climate',
@@ -90,6 +103,7 @@ export const BASICS_ROWS: ArticleRow[] = [
     ],
     phrasings:
       'what is terroir|does the region matter|cool climate versus warm climate|why does the same grape taste different|does soil or weather affect the flavor|why does it matter where grapes are grown',
+    keywords: 'terroir region soil weather climate location geography altitude grown origin place',
   },
   {
     id: 'pronunciation',
@@ -99,7 +113,8 @@ export const BASICS_ROWS: ArticleRow[] = [
       'Each style’s page shows how to say it. Pointing at the list and saying “this one, please” is completely normal.',
     ],
     phrasings:
-      'how do I pronounce wine names|how do you say it|I’m afraid of saying the name wrong|pronunciation of French wines|what if I can’t pronounce or mispronounce the wine',
+      'how do I pronounce wine names|how do you say it|I’m afraid of saying the name wrong|pronunciation of French wines|what if I can’t pronounce or mispronounce the wine|how is it pronounced',
+    keywords: 'pronounce saying silent accent butcher aloud spoken name sound phonetic',
   },
   {
     id: 'sweet-wines',
@@ -109,7 +124,8 @@ export const BASICS_ROWS: ArticleRow[] = [
       'Cabernet, Merlot, Pinot Noir, Malbec, Chardonnay, Pinot Grigio and Sauvignon Blanc are nearly always dry.',
     ],
     phrasings:
-      'which wines are sweet and which are dry|what is the sweetest wine|are there sweet red wines|list from dry to sweet|is white wine sweeter than red|what is the driest or least sweet wine|I have a sweet tooth',
+      'which wines are sweet and which are dry|what is the sweetest wine|are there sweet red wines|list from dry to sweet|is white wine sweeter than red|what is the driest or least sweet wine|I have a sweet tooth|I only like sweet drinks',
+    keywords: 'sweet sweetest sugary candy juice scale ranking chart driest',
   },
   {
     id: 'smooth-reds',
@@ -120,5 +136,6 @@ export const BASICS_ROWS: ArticleRow[] = [
     ],
     phrasings:
       'what does smooth mean|which reds are low in tannin|red wine that isn’t bitter or harsh|least bitter mellow red|what makes a wine easy drinking|what do silky and velvety mean',
+    keywords: 'smooth soft gentle mellow easy silky velvety supple mild drying',
   },
 ];

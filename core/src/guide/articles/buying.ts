@@ -9,7 +9,8 @@ export const BUYING_ROWS: ArticleRow[] = [
       'Pretty labels and heavy bottles tell you nothing. Scan a label, and Corklight says whether it suits you.',
     ],
     phrasings:
-      'how do I pick a good wine at the grocery store|overwhelmed in the wine aisle|what should I look for when buying wine|what do I ask at a wine shop or liquor store|is supermarket wine any good|should I choose by the label',
+      'how do I pick a good wine at the grocery store|overwhelmed in the wine aisle|what should I look for when buying wine|what do I ask at a wine shop or liquor store|is supermarket wine any good|should I choose by the label|how do I choose a wine|too many bottles to choose from|I feel lost in the shop|hundreds of bottles and no idea which to buy',
+    keywords: 'choose shop store buy aisle shelf overwhelmed options choices random',
   },
   {
     id: 'price-and-quality',
@@ -19,7 +20,8 @@ export const BUYING_ROWS: ArticleRow[] = [
       'In blind tastings, most casual drinkers don’t prefer the dearer wine. For everyday bottles, $12 to $20 is plenty.',
     ],
     phrasings:
-      'does expensive wine taste better|how much should I spend on a decent bottle|is cheap wine bad|difference between a $10 and a $100 bottle|why are some wines so pricey|is it worth paying more|does price matter or mean quality',
+      'does expensive wine taste better|how much should I spend on a decent bottle|is cheap wine bad|difference between a $10 and a $100 bottle|why are some wines so pricey|is it worth paying more|does price matter or mean quality|what is a normal price to pay|is a pricier bottle nicer|do you get what you pay for|can people taste the price',
+    keywords: 'expensive cheap price worth better nicer quality difference splurge much',
   },
   {
     id: 'good-value',
@@ -30,6 +32,7 @@ export const BUYING_ROWS: ArticleRow[] = [
     ],
     phrasings:
       'which wines are the best value for money|best bang for the buck|which countries or regions make good inexpensive wine|how do I find bargains and deals|underrated affordable wines|how many bottles are in a case, and is there a discount',
+    keywords: 'value bargain deal discount sale case bang underrated hidden gems',
   },
   {
     id: 'scores',
@@ -40,6 +43,7 @@ export const BUYING_ROWS: ArticleRow[] = [
     ],
     phrasings:
       'what does 90 points mean|can I trust wine ratings|do gold medal or award stickers matter|how does the 100 point scale work|who are the critics|number on the shelf tag',
+    keywords: 'score medal award sticker critic parker spectator reviews pts',
   },
   {
     id: 'boxed-wine',
@@ -50,6 +54,7 @@ export const BUYING_ROWS: ArticleRow[] = [
     ],
     phrasings:
       'is boxed wine any good|how long does box wine last|is wine in a can OK|bag-in-box or carton versus bottle|how many bottles are in a box',
+    keywords: 'box boxed canned carton cask pouch tetra franzia',
   },
   {
     id: 'bottle-sizes',
@@ -60,6 +65,7 @@ export const BUYING_ROWS: ArticleRow[] = [
     ],
     phrasings:
       'what is a magnum|names of wine bottle sizes|what is a split or half bottle|what are the big or giant bottles called|mini single-serve bottles',
+    keywords: 'size magnum jeroboam split piccolo mini format',
   },
   {
     id: 'bottle-shapes',
@@ -70,6 +76,8 @@ export const BUYING_ROWS: ArticleRow[] = [
     ],
     phrasings:
       'why is there a dent, dimple or indent in the bottom of the bottle|what is a punt|does a heavier bottle mean better wine|why are bottles different shapes|why is the glass green',
+    keywords:
+      'punt dent dimple indentation hollow dip hole concave bottom base underneath shape heavy thick',
   },
   {
     id: 'champagne-alternatives',
@@ -79,7 +87,8 @@ export const BUYING_ROWS: ArticleRow[] = [
       'Spain’s Cava and France’s Crémant are made like Champagne, and come closest to it for $12 to $25.',
     ],
     phrasings:
-      'difference between Champagne and Prosecco|is all sparkling wine Champagne|is Cava the same as Champagne|why is Champagne so expensive|cheaper alternative to Champagne|what is Crémant|why can’t it be called Champagne',
+      'difference between Champagne and Prosecco|is all sparkling wine Champagne|is Cava the same as Champagne|why is Champagne so expensive|cheaper alternative to Champagne|what is Crémant|why can’t it be called Champagne|what makes Champagne special',
+    keywords: 'champagne prosecco cava cremant difference same called alternative dupe',
   },
   {
     id: 'wine-clubs',
@@ -90,5 +99,6 @@ export const BUYING_ROWS: ArticleRow[] = [
     ],
     phrasings:
       'are wine clubs or subscriptions worth it|can I order wine online|get wine delivered or shipped|can I mail wine to someone|where can I buy a specific bottle',
+    keywords: 'club subscription online internet delivery ship mail website monthly',
   },
 ];

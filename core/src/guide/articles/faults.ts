@@ -9,7 +9,9 @@ export const FAULTS_ROWS: ArticleRow[] = [
       'Faulty wine is unpleasant, but a sip won’t harm you. If it smells clean and you just don’t enjoy it, it’s simply not your style.',
     ],
     phrasings:
-      'how do I know if wine is bad|signs that wine is off or spoiled|my wine tastes weird, funny or strange|can bad wine make you sick|is something wrong with this bottle|has it turned|common wine faults and flaws',
+      'how do I know if wine is bad|signs that wine is off or spoiled|my wine tastes weird, funny or strange|can bad wine make you sick|is something wrong with this bottle|has it turned|common wine faults and flaws|how can I tell that it has gone off|it smells bad|it doesn’t taste right|is it still OK to drink',
+    keywords:
+      'bad gone wrong weird odd strange funny faulty flawed spoil signs tell poisoning rancid',
   },
   {
     id: 'corked',
@@ -19,7 +21,9 @@ export const FAULTS_ROWS: ArticleRow[] = [
       'Put the cork back and return the bottle; shops and restaurants normally replace it. Another bottle of the same wine will probably be fine.',
     ],
     phrasings:
-      'my wine smells like wet cardboard|what does corked mean|smells musty, moldy or like mildew|smells like a damp basement, wet dog or old newspaper|what is cork taint or TCA|smells like old gym socks',
+      'my wine smells like wet cardboard|what does corked mean|smells musty, moldy or like mildew|smells like a damp basement, wet dog or old newspaper|what is cork taint or TCA|smells like old gym socks|how do I know if a wine is corked',
+    keywords:
+      'corked taint cardboard paper newspaper soggy wet musty dank basement cellar dog socks towel rag dishcloth attic books smell',
   },
   {
     id: 'oxidized',
@@ -29,7 +33,9 @@ export const FAULTS_ROWS: ArticleRow[] = [
       'An old red naturally turns brick-colored, and tawny Port and many Sherries are nutty on purpose.',
     ],
     phrasings:
-      'why has my wine turned brown|what does oxidized mean|white wine looks dark yellow or orange|tastes like Sherry or bruised apples|tastes flat, stale and dull|the color changed',
+      'why has my wine turned brown|what does oxidized mean|white wine looks dark yellow or orange|tastes like Sherry or bruised apples|tastes flat, stale and dull|the color changed|it tastes tired and lifeless',
+    keywords:
+      'oxidized oxidised oxidation brown brownish amber rusty brick gold darker turned gone color nutty apple',
   },
   {
     id: 'vinegar',
@@ -40,6 +46,7 @@ export const FAULTS_ROWS: ArticleRow[] = [
     ],
     phrasings:
       'my wine tastes like vinegar|smells like nail polish remover, acetone or paint thinner|wine went sour|what is volatile acidity|smells like glue or chemicals|vinegary and sharp',
+    keywords: 'vinegar vinegary pickle balsamic dressing acetone nail varnish solvent',
   },
   {
     id: 'rotten-eggs',
@@ -50,6 +57,7 @@ export const FAULTS_ROWS: ArticleRow[] = [
     ],
     phrasings:
       'my wine smells like rotten eggs|smells of sulfur or a burnt match|smells like rubber, cabbage, onion or garlic|stinks like a fart, skunk or sewer|what is reduction or reductive',
+    keywords: 'egg eggy rotten sulfur sulphur match rubber tire drain sewage cabbage smell',
   },
   {
     id: 'barnyard',
@@ -60,6 +68,8 @@ export const FAULTS_ROWS: ArticleRow[] = [
     ],
     phrasings:
       'my wine smells like a barn, horse, farm or manure|smells like Band-Aids|what is brett|what does funky mean|Riesling smells like petrol or gasoline|Sauvignon Blanc smells like cat pee',
+    keywords:
+      'barn barnyard farm farmyard horse stable manure poop sweaty bandaid plaster medicinal funk petrol gas kerosene diesel urine smell',
   },
   {
     id: 'sediment',
@@ -69,7 +79,8 @@ export const FAULTS_ROWS: ArticleRow[] = [
       'Stand the bottle up for a few hours, pour slowly and leave the last half inch.',
     ],
     phrasings:
-      'what is the stuff at the bottom of my bottle|gritty sludge, gunk or residue in my glass|is sediment safe to drink|black specks, flakes or particles in red wine|dregs like sand or coffee grounds',
+      'what is the stuff at the bottom of my bottle|gritty sludge, gunk or residue in my glass|is sediment safe to drink|black specks, flakes or particles in red wine|dregs like sand or coffee grounds|dark stuff left in the last glass|something solid in the bottom',
+    keywords: 'sediment grit bottom bits dark black dregs deposit powder dirt silt crud last',
   },
   {
     id: 'crystals',
@@ -79,7 +90,8 @@ export const FAULTS_ROWS: ArticleRow[] = [
       'They dissolve in hot water, which glass won’t. If the bottle itself is chipped, don’t drink from it.',
     ],
     phrasings:
-      'there are crystals in my wine|looks like shards of glass in white wine|sugar or salt on the cork|what are wine diamonds or tartrates|sparkly clear bits',
+      'there are crystals in my wine|looks like shards of glass in white wine|sugar or salt on the cork|what are wine diamonds or tartrates|sparkly clear bits|white stuff at the bottom of a chilled bottle',
+    keywords: 'crystal shards tartrate diamonds sparkly glitter shiny salt granules tiny underside',
   },
   {
     id: 'cloudy',
@@ -89,7 +101,8 @@ export const FAULTS_ROWS: ArticleRow[] = [
       'If a wine that should be clear has turned cloudy and also smells sour or fizzes, it has spoiled. Take it back.',
     ],
     phrasings:
-      'why is my wine cloudy|is hazy or murky wine safe|what does unfiltered mean|wine isn’t clear, looks foggy',
+      'why is my wine cloudy|is hazy or murky wine safe|what does unfiltered mean|wine isn’t clear, looks foggy|it looks misty and I can’t see through it',
+    keywords: 'cloudy opaque milky unfiltered',
   },
   {
     id: 'unexpected-fizz',
@@ -100,6 +113,7 @@ export const FAULTS_ROWS: ArticleRow[] = [
     ],
     phrasings:
       'why is my red wine fizzy|still wine has bubbles but isn’t supposed to|tingly, prickly or carbonated on my tongue|slightly spritzy when it shouldn’t be sparkling|refermented',
+    keywords: 'bubbles unexpected slightly normal regular still red prickle',
   },
   {
     id: 'moldy-cork',
@@ -110,6 +124,7 @@ export const FAULTS_ROWS: ArticleRow[] = [
     ],
     phrasings:
       'there is mold on top of the cork|fuzzy or black stuff under the foil|the cork is wet and soaked through|cork looks dirty or stained',
+    keywords: 'mold cork foil capsule green soaked',
   },
   {
     id: 'returning-wine',
@@ -119,6 +134,7 @@ export const FAULTS_ROWS: ArticleRow[] = [
       'Simply not liking a wine isn’t usually grounds for a refund, but tell them anyway: it helps them to pick your next one.',
     ],
     phrasings:
-      'can I return wine to the store|get a refund or my money back for a bad bottle|will the shop exchange an opened bottle|take it back to the supermarket',
+      'can I return wine to the store|get a refund or my money back for a bad bottle|will the shop exchange an opened bottle|take it back to the supermarket|I bought a bottle and it’s off',
+    keywords: 'return refund exchange receipt back shop store replace',
   },
 ];

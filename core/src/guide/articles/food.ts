@@ -10,6 +10,7 @@ export const FOOD_ROWS: ArticleRow[] = [
     ],
     phrasings:
       'how do I pair wine with food|basic rules of pairing|does pairing really matter|how do I know what goes with what|simple way to match wine to a meal',
+    keywords: 'pair pairing match food rules principles meal tips',
   },
   {
     id: 'red-with-fish',
@@ -20,6 +21,7 @@ export const FOOD_ROWS: ArticleRow[] = [
     ],
     phrasings:
       'can I drink red wine with fish|is it OK to have white wine with steak or meat|does it have to be white with seafood|why does wine taste metallic with fish|is the red with meat rule true',
+    keywords: 'fish salmon seafood meat steak chicken rule allowed wrong sin always only',
   },
   {
     id: 'spicy-food',
@@ -30,6 +32,7 @@ export const FOOD_ROWS: ArticleRow[] = [
     ],
     phrasings:
       'why does wine make spicy food hotter|what works with chili heat|rule for hot and spicy dishes|can I drink red with curry',
+    keywords: 'spicy chili curry indian thai mexican',
   },
   {
     id: 'cheese',
@@ -40,6 +43,7 @@ export const FOOD_ROWS: ArticleRow[] = [
     ],
     phrasings:
       'how do I pair wine and cheese|which cheeses go with wine|wine for a cheese board or charcuterie platter|what snacks, nibbles or appetizers should I serve with wine',
+    keywords: 'cheese brie cheddar charcuterie snacks',
   },
   {
     id: 'dessert-pairing',
@@ -50,6 +54,7 @@ export const FOOD_ROWS: ArticleRow[] = [
     ],
     phrasings:
       'does red wine really go with chocolate|why does wine taste sour after dessert|rule for pairing sweets|is Champagne good with cake',
+    keywords: 'chocolate cake dessert pudding',
   },
   {
     id: 'vegetables',
@@ -60,6 +65,7 @@ export const FOOD_ROWS: ArticleRow[] = [
     ],
     phrasings:
       'how do I pair wine with vegetarian or meatless meals|plant-based dishes and veggies|which foods are hard to pair or clash with wine|what should I not eat with wine',
+    keywords: 'vegetables vegetarian veggie salad asparagus artichoke tofu clash',
   },
   {
     id: 'without-food',
@@ -70,6 +76,7 @@ export const FOOD_ROWS: ArticleRow[] = [
     ],
     phrasings:
       'can I drink wine without food|good wine for sipping by itself|wine to drink alone on the couch with a movie|do I have to eat with wine',
+    keywords: 'without food alone itself own sipping',
   },
   {
     id: 'cooking-white',
@@ -79,7 +86,8 @@ export const FOOD_ROWS: ArticleRow[] = [
       'An $8 to $12 bottle is plenty for risotto, mussels or a pan sauce.',
     ],
     phrasings:
-      'which white wine should I cook with|recipe calls for dry white wine|what wine do I put in risotto, scampi or fondue|white wine for a cream or pasta sauce|best wine to use for cooking chicken or mussels|deglaze a pan',
+      'which white wine should I cook with|recipe calls for dry white wine|what wine do I put in risotto, scampi or fondue|white wine for a cream or pasta sauce|best wine to use for cooking chicken or mussels|deglaze a pan|can I cook with Chardonnay or Moscato',
+    keywords: 'cook white risotto scampi piccata sauce calls use',
   },
   {
     id: 'cooking-red',
@@ -90,6 +98,7 @@ export const FOOD_ROWS: ArticleRow[] = [
     ],
     phrasings:
       'which red wine should I cook with|recipe calls for dry red wine|what wine do I put in beef stew, Bolognese or gravy|red to use in coq au vin or bourguignon|wine for braising short ribs or a marinade',
+    keywords: 'cook red stew braise roast bolognese ragu casserole sauce calls use',
   },
   {
     id: 'cooking-wine',
@@ -99,7 +108,8 @@ export const FOOD_ROWS: ArticleRow[] = [
       'Wine that has been open in the fridge for a week or two is fine in the pan, unless it smells musty or of vinegar.',
     ],
     phrasings:
-      'is cooking wine the same as regular wine|can I cook with old or leftover wine|does the quality matter for cooking|can you drink cooking wine|should I cook with cheap or expensive wine',
+      'is cooking wine the same as regular wine|can I cook with old or leftover wine|does the quality matter for cooking|can you drink cooking wine|should I cook with cheap or expensive wine|can I use any wine for cooking|which wine is best for cooking',
+    keywords: 'cook leftover old quality cheap',
   },
   {
     id: 'cooking-substitutes',
@@ -109,7 +119,8 @@ export const FOOD_ROWS: ArticleRow[] = [
       'In place of Marsala, use Madeira or a medium Sherry. Dry white can replace red in most dishes.',
     ],
     phrasings:
-      'what can I use instead of wine in a recipe|substitute for wine in cooking|alcohol-free replacement in a sauce|can I swap red for white in a recipe|I have no Marsala|can I leave out or skip the wine',
+      'what can I use instead of wine in a recipe|substitute for wine in cooking|alcohol-free replacement in a sauce|can I swap red for white in a recipe|I have no Marsala|can I leave out or skip the wine|I don’t have any wine for the recipe',
+    keywords: 'substitute cook broth stock without omit none',
   },
   {
     id: 'alcohol-in-cooking',
@@ -120,5 +131,6 @@ export const FOOD_ROWS: ArticleRow[] = [
     ],
     phrasings:
       'does the alcohol burn off or evaporate when cooking|can kids eat food cooked with wine|is there alcohol left in the sauce|how long to simmer to cook out the alcohol',
+    keywords: 'cook evaporate burn boil simmer kids stew sauce dish food eat remain alcohol',
   },
 ];

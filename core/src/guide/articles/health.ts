@@ -9,7 +9,8 @@ export const HEALTH_ROWS: ArticleRow[] = [
       'No wine is headache-free. Drinking less, slowly and with food and water may help. If headaches are severe or keep coming, skip the wine and see a doctor.',
     ],
     phrasings:
-      'why does red wine give me a headache|which wine won’t give me headaches|wine triggers my migraines|my head hurts or pounds after one glass|do sulfites cause headaches',
+      'why does red wine give me a headache|which wine won’t give me headaches|wine triggers my migraines|my head hurts or pounds after one glass|do sulfites cause headaches|how do I avoid a wine headache',
+    keywords: 'headache throbbing pounding splitting',
   },
   {
     id: 'hangovers',
@@ -19,7 +20,8 @@ export const HEALTH_ROWS: ArticleRow[] = [
       'Only time cures one. Ask a pharmacist before taking painkillers, because some are risky with alcohol.',
     ],
     phrasings:
-      'how do I avoid a wine hangover|does cheap or sweet wine give worse hangovers|hangover cure|I feel awful the next morning or day after|is it bad to mix red and white or beer and wine in one night|I’m hungover',
+      'how do I avoid a wine hangover|does cheap or sweet wine give worse hangovers|hangover cure|I feel awful the next morning or day after|is it bad to mix red and white or beer and wine in one night|I’m hungover|why do I feel so bad the day after',
+    keywords: 'hangover morning rough terrible recover remedy',
   },
   {
     id: 'sulfites',
@@ -29,7 +31,8 @@ export const HEALTH_ROWS: ArticleRow[] = [
       'Most people don’t react to them. A few, mainly people with asthma, can wheeze or get hives, and should talk to a doctor. For the lowest levels, look for “no added sulfites”.',
     ],
     phrasings:
-      'what are sulfites|are sulfites bad for you|why does the label say contains sulfites|is there sulfite-free wine|preservatives or sulfur dioxide in wine|does European wine have fewer sulphites',
+      'what are sulfites|are sulfites bad for you|why does the label say contains sulfites|is there sulfite-free wine|preservatives or sulfur dioxide in wine|does European wine have fewer sulphites|should I worry about the sulfite warning|I think I’m allergic to sulfites',
+    keywords: 'sulfite sulphite sulfate sulphate so2 preservative asthma',
   },
   {
     id: 'reactions',
@@ -39,7 +42,9 @@ export const HEALTH_ROWS: ArticleRow[] = [
       'Trouble breathing, or swelling of the lips or throat, is an emergency: call your emergency number.',
     ],
     phrasings:
-      'can I be allergic to wine|why does my face turn red or flush|stuffy nose, rash or hives after drinking|histamine or alcohol intolerance|wine gives me heartburn or acid reflux|wine upsets my stomach and makes me nauseous|cheeks get hot and itchy',
+      'can I be allergic to wine|why does my face turn red or flush|stuffy nose, rash or hives after drinking|histamine or alcohol intolerance|wine gives me heartburn or acid reflux|wine upsets my stomach and makes me nauseous|cheeks get hot and itchy|I feel sick or unwell after one glass|I go red when I drink',
+    keywords:
+      'allergic flush face cheeks neck skin nose stuffy runny histamine heartburn reflux stomach bloated diarrhea reaction',
   },
   {
     id: 'vegan',
@@ -49,7 +54,8 @@ export const HEALTH_ROWS: ArticleRow[] = [
       'Look for a vegan mark or the word “unfined”, or check the maker’s website. Many wineries use clay or pea protein instead. Corklight’s catalog doesn’t record which.',
     ],
     phrasings:
-      'is wine vegan|why would wine not be vegetarian|are there animal products in wine|how do I find vegan wine|does wine contain eggs, dairy, milk or fish|what is fining or unfined|lactose in wine',
+      'is wine vegan|why would wine not be vegetarian|are there animal products in wine|how do I find vegan wine|does wine contain eggs, dairy, milk or fish|what is fining or unfined|lactose in wine|can vegans or vegetarians drink wine|my friend is plant-based, can they drink it',
+    keywords: 'vegan vegetarian animal gelatin isinglass bladder dairy plant',
   },
   {
     id: 'gluten',
@@ -60,6 +66,7 @@ export const HEALTH_ROWS: ArticleRow[] = [
     ],
     phrasings:
       'is wine gluten-free|can I drink wine with celiac or coeliac disease|does wine contain wheat or grain',
+    keywords: 'gluten celiac coeliac wheat',
   },
   {
     id: 'calories',
@@ -69,7 +76,8 @@ export const HEALTH_ROWS: ArticleRow[] = [
       'The lightest choices are dry and low in alcohol, such as brut sparkling wine or Vinho Verde. A smaller pour saves the most.',
     ],
     phrasings:
-      'how many calories are in a glass of wine|which wine is lowest in calories|is wine fattening|will wine make me gain weight|wine on a diet while losing weight|skinny or light wine',
+      'how many calories are in a glass of wine|which wine is lowest in calories|is wine fattening|will wine make me gain weight|wine on a diet while losing weight|skinny or light wine|I’m watching my weight',
+    keywords: 'calories weight slim waistline belly',
   },
   {
     id: 'sugar',
@@ -80,6 +88,7 @@ export const HEALTH_ROWS: ArticleRow[] = [
     ],
     phrasings:
       'how much sugar is in wine|which wine has the least sugar|low carb or keto wine|can diabetics drink wine|what is residual sugar|sugar-free wine',
+    keywords: 'sugar carbs carbohydrate keto diabetes diabetic grams',
   },
   {
     id: 'health-claims',
@@ -89,7 +98,8 @@ export const HEALTH_ROWS: ArticleRow[] = [
       'Less is safer, whatever the color. Drink it because you enjoy it, and ask your doctor what is right for you.',
     ],
     phrasings:
-      'is red wine good for your heart|is wine healthy|which wine is healthiest|antioxidants and resveratrol benefits|is wine bad for me|does wine cause cancer or harm the liver|wine and blood pressure or cholesterol',
+      'is red wine good for your heart|is wine healthy|which wine is healthiest|antioxidants and resveratrol benefits|is wine bad for me|does wine cause cancer or harm the liver|wine and blood pressure or cholesterol|is a glass of red a day good for me',
+    keywords: 'healthy heart benefits antioxidants cancer liver longevity live longer',
   },
   {
     id: 'moderation',
@@ -99,7 +109,9 @@ export const HEALTH_ROWS: ArticleRow[] = [
       'One drink is 5 ounces of 12% wine. A doctor can tell you what applies to you.',
     ],
     phrasings:
-      'how much wine is safe to drink|is a glass every night OK|is it bad to drink a whole bottle|how many glasses a day or week|what is moderate drinking|recommended daily limit and guidelines',
+      'how much wine is safe to drink|is a glass every night OK|is it bad to drink a whole bottle|how many glasses a day or week|what is moderate drinking|recommended daily limit and guidelines|how often is it OK to drink|is half a bottle a night too much',
+    keywords:
+      'much daily nightly every night day week limit moderation excessive normal whole myself',
   },
   {
     id: 'drinking-less',
@@ -109,7 +121,9 @@ export const HEALTH_ROWS: ArticleRow[] = [
       'If cutting down is hard, a doctor can help, without judgment. If you drink heavily every day, get medical advice before you stop, because stopping suddenly can be dangerous.',
     ],
     phrasings:
-      'how can I cut back on wine|I think I drink too much|tips to reduce or quit drinking|am I an alcoholic, do I have a problem|how do I politely say no or decline a drink|Dry January or sober curious|worried about my drinking habit',
+      'how can I cut back on wine|I think I drink too much|tips to reduce or quit drinking|am I an alcoholic, do I have a problem|how do I politely say no or decline a drink|Dry January or sober curious|worried about my drinking habit|how do I enjoy wine without overdoing it|I want to drink less|I can’t stop at one glass|take a break from alcohol|ideas for having fewer glasses|I finish a bottle most nights and want to slow down',
+    keywords:
+      'cut down back reduce less quit stop habit addicted addiction dependent problem worried control break decline pressure',
   },
   {
     id: 'pacing',
@@ -120,6 +134,7 @@ export const HEALTH_ROWS: ArticleRow[] = [
     ],
     phrasings:
       'how do I avoid getting drunk|how many glasses until I’m tipsy|how to sober up|why does wine hit me so fast|drinking on an empty stomach|my friend passed out and is throwing up|alcohol poisoning',
+    keywords: 'drunk sober pace lightweight slow dizzy vomit',
   },
   {
     id: 'low-alcohol',
@@ -129,7 +144,8 @@ export const HEALTH_ROWS: ArticleRow[] = [
       'The label always gives the strength. Half wine and half soda water halves it.',
     ],
     phrasings:
-      'which wines are low in alcohol|wine with the least alcohol|something that isn’t too strong|weakest wine|low ABV for daytime or lunch',
+      'which wines are low in alcohol|wine with the least alcohol|something that isn’t too strong|weakest wine|low ABV for daytime or lunch|a wine that won’t get me drunk',
+    keywords: 'low alcohol weak light strong',
   },
   {
     id: 'alcohol-free',
@@ -139,7 +155,8 @@ export const HEALTH_ROWS: ArticleRow[] = [
       'Bottles marked non-alcoholic or dealcoholized can have up to 0.5%. If you must avoid alcohol entirely, look for 0.0% and ask your doctor.',
     ],
     phrasings:
-      'is non-alcoholic wine any good|how is dealcoholized wine made|is alcohol-free wine just grape juice|what can I serve guests who don’t drink|zero proof or no alcohol wine|mocktail alternative',
+      'is non-alcoholic wine any good|how is dealcoholized wine made|is alcohol-free wine just grape juice|what can I serve guests who don’t drink|zero proof or no alcohol wine|mocktail alternative|does 0% wine taste like the real thing',
+    keywords: 'non nonalcoholic free zero dealcoholized fake sober teetotal virgin removed',
   },
   {
     id: 'pregnancy',
@@ -149,7 +166,8 @@ export const HEALTH_ROWS: ArticleRow[] = [
       'Your doctor or midwife can advise you, also if you drank before you knew. Sparkling water or juice in a nice glass still feels like an occasion.',
     ],
     phrasings:
-      'can I drink wine while pregnant|is one glass OK in the third trimester|wine while breastfeeding or nursing|I’m expecting a baby|trying to conceive',
+      'can I drink wine while pregnant|is one glass OK in the third trimester|wine while breastfeeding or nursing|I’m expecting a baby|trying to conceive|I’m 20 weeks along',
+    keywords: 'pregnant breastfeed nursing trimester baby pump ivf',
   },
   {
     id: 'medication',
@@ -160,6 +178,8 @@ export const HEALTH_ROWS: ArticleRow[] = [
     ],
     phrasings:
       'can I drink wine with my medication|wine while on antibiotics|is it safe with ibuprofen, Advil, Tylenol or aspirin|I take antidepressants or prescription pills|drug interactions with my meds|wine with gout or a medical condition, or before surgery',
+    keywords:
+      'medication amoxicillin penicillin metronidazole paracetamol acetaminophen naproxen sertraline zoloft lexapro prozac xanax statin warfarin metformin ozempic antihistamine benadryl thinners',
   },
   {
     id: 'driving',
@@ -170,6 +190,7 @@ export const HEALTH_ROWS: ArticleRow[] = [
     ],
     phrasings:
       'can I drive after a glass of wine|how many glasses can I have and still drive|how long should I wait before driving|how long does wine stay in my system|legal limit, breathalyzer or DUI',
+    keywords: 'drive driver wheel dui police',
   },
   {
     id: 'sleep',
@@ -180,6 +201,7 @@ export const HEALTH_ROWS: ArticleRow[] = [
     ],
     phrasings:
       'why does wine make me sleepy or tired|does wine help you sleep|I wake up at 3 am after drinking|a glass before bed as a nightcap|insomnia',
+    keywords: 'sleep wake night snore dreams',
   },
   {
     id: 'teeth',
@@ -190,6 +212,7 @@ export const HEALTH_ROWS: ArticleRow[] = [
     ],
     phrasings:
       'how do I stop red wine staining my teeth|why do my lips and tongue turn purple|is wine bad for tooth enamel|should I brush after drinking',
+    keywords: 'teeth tooth lips smile dentist enamel purple gray grey',
   },
   {
     id: 'pets-and-children',
@@ -200,5 +223,6 @@ export const HEALTH_ROWS: ArticleRow[] = [
     ],
     phrasings:
       'my dog or cat drank some wine|can I give my pet wine|my toddler had a sip|can my teenager try wine|what is the legal drinking age|puppy licked spilled wine',
+    keywords: 'dog kids underage minor vet lapped',
   },
 ];

@@ -10,6 +10,7 @@ export const KINDS_ROWS: ArticleRow[] = [
     ],
     phrasings:
       'how is wine made|what is fermentation|how does grape juice become alcohol|what is wine made of|winemaking process|what makes some wine sweet',
+    keywords: 'make fermentation yeast process grapes crush stomp feet turn winemaker',
   },
   {
     id: 'additives',
@@ -20,6 +21,7 @@ export const KINDS_ROWS: ArticleRow[] = [
     ],
     phrasings:
       'are there additives or chemicals in wine|what ingredients are in wine|do they add sugar or coloring|why is there no ingredient list|what is Mega Purple',
+    keywords: 'additives chemicals ingredients artificial dye added junk',
   },
   {
     id: 'rose',
@@ -30,6 +32,7 @@ export const KINDS_ROWS: ArticleRow[] = [
     ],
     phrasings:
       'how is rosé made|is rosé red and white mixed together|why is it pink|is rosé sweet or dry|what is blush wine|is darker rosé sweeter|is White Zinfandel a rosé',
+    keywords: 'rose pink blush',
   },
   {
     id: 'bubbles',
@@ -40,6 +43,7 @@ export const KINDS_ROWS: ArticleRow[] = [
     ],
     phrasings:
       'how is sparkling wine made|how do the bubbles get into Champagne|what is the traditional or Charmat method|what do frizzante and spumante mean|is Prosecco carbonated',
+    keywords: 'bubbles sparkling method second fermentation gas pressure come',
   },
   {
     id: 'blanc-de-blancs',
@@ -50,6 +54,7 @@ export const KINDS_ROWS: ArticleRow[] = [
     ],
     phrasings:
       'what does blanc de blancs mean|what is blanc de noirs|which grapes are in Champagne',
+    keywords: 'blancs noirs',
   },
   {
     id: 'orange-wine',
@@ -59,6 +64,7 @@ export const KINDS_ROWS: ArticleRow[] = [
       'Expect a dry wine that tastes of dried apricot, tea and nuts. Serve it lightly chilled, with food, and try a glass before you buy a bottle.',
     ],
     phrasings: 'what is orange wine|is it made from oranges|what does skin contact mean|amber wine',
+    keywords: 'orange skin',
   },
   {
     id: 'natural-wine',
@@ -69,6 +75,7 @@ export const KINDS_ROWS: ArticleRow[] = [
     ],
     phrasings:
       'what is natural wine|what does low intervention mean|what is pét-nat|natty or raw wine|why does natural wine taste like kombucha|natural versus organic',
+    keywords: 'natural natty pet nat intervention hipster',
   },
   {
     id: 'fortified',
@@ -79,6 +86,7 @@ export const KINDS_ROWS: ArticleRow[] = [
     ],
     phrasings:
       'what is fortified wine|difference between Port and Sherry|ruby versus tawny|how do I drink or serve Port|is vermouth a wine|what is an aperitif or after-dinner wine',
+    keywords: 'fortified port sherry madeira marsala vermouth tawny ruby',
   },
   {
     id: 'dessert-wine',
@@ -89,6 +97,7 @@ export const KINDS_ROWS: ArticleRow[] = [
     ],
     phrasings:
       'what is dessert wine|what is ice wine|what does late harvest mean|what is noble rot or botrytis|why do sweet wines come in small bottles|how do I serve dessert wine',
+    keywords: 'dessert icewine sauternes botrytis noble harvest pudding',
   },
   {
     id: 'two-names',
@@ -99,5 +108,6 @@ export const KINDS_ROWS: ArticleRow[] = [
     ],
     phrasings:
       'are Syrah and Shiraz the same|Pinot Grigio versus Pinot Gris|is Primitivo the same as Zinfandel|why does one grape have different names|what is Fumé Blanc',
+    keywords: 'same synonym syrah shiraz gris grigio primitivo garnacha',
   },
 ];

@@ -9,7 +9,8 @@ export const LABELS_ROWS: ArticleRow[] = [
       'If there is no grape, the wine is probably named after its region, or is a blend. The story on the back is advertising.',
     ],
     phrasings:
-      'how do I read a wine label|what does all the information on the bottle mean|which part is the producer or brand name|understand or decode a label|labels confuse me',
+      'how do I read a wine label|what does all the information on the bottle mean|which part is the producer or brand name|understand or decode a label|labels confuse me|what should I look at on the label',
+    keywords: 'label read front decode decipher understand information',
   },
   {
     id: 'place-names',
@@ -20,6 +21,7 @@ export const LABELS_ROWS: ArticleRow[] = [
     ],
     phrasings:
       'why doesn’t French wine say the grape|is Bordeaux a grape or a place|which grape is in Burgundy, Chianti or Rioja|why are European wines named after regions|understand French and Italian labels',
+    keywords: 'grape place region named bordeaux burgundy french listed',
   },
   {
     id: 'vintage',
@@ -29,7 +31,8 @@ export const LABELS_ROWS: ArticleRow[] = [
       'No year, or NV for non-vintage, means a blend of several years. That is normal for sparkling wine, Port and Sherry.',
     ],
     phrasings:
-      'what does vintage mean|does the year on the bottle matter|is the date when it was bottled or harvested|what is a good year|what does NV or non-vintage mean|why is there no year on my Champagne',
+      'what does vintage mean|does the year on the bottle matter|is the date when it was bottled or harvested|what is a good year|what does NV or non-vintage mean|why is there no year on my Champagne|should I buy an older or a newer year',
+    keywords: 'vintage year date printed harvest nv front number',
   },
   {
     id: 'reserve',
@@ -39,7 +42,8 @@ export const LABELS_ROWS: ArticleRow[] = [
       'In the United States and many other countries, “Reserve” has no legal meaning. It may mark a maker’s best wine, or just be marketing, like “Private Selection”.',
     ],
     phrasings:
-      'what does reserve mean on a label|is reserve wine better|Crianza versus Reserva versus Gran Reserva|what is Riserva|do private selection, special or winemaker’s reserve mean anything',
+      'what does reserve mean on a label|is reserve wine better|Crianza versus Reserva versus Gran Reserva|what is Riserva|do private selection, special or winemaker’s reserve mean anything|is it worth paying more for a Reserve',
+    keywords: 'reserve reserva riserva crianza gran',
   },
   {
     id: 'appellations',
@@ -50,6 +54,8 @@ export const LABELS_ROWS: ArticleRow[] = [
     ],
     phrasings:
       'what does DOCG mean|DOC versus DOCG|what is an appellation|what do the letters AOC, AOP, IGT or AVA stand for|paper strip on the neck of Italian wine',
+    keywords:
+      'doc docg doca aoc aop ava igt igp appellation letters acronym abbreviation initials denominazione',
   },
   {
     id: 'cru',
@@ -60,6 +66,7 @@ export const LABELS_ROWS: ArticleRow[] = [
     ],
     phrasings:
       'what does grand cru mean|is premier cru better than grand cru|what is 1er cru or cru classé|what do château and domaine mean|what is a first growth',
+    keywords: 'cru grand premier chateau domaine growth classification',
   },
   {
     id: 'classico',
@@ -70,6 +77,7 @@ export const LABELS_ROWS: ArticleRow[] = [
     ],
     phrasings:
       'what does Classico mean|Chianti versus Chianti Classico|what does Superiore mean|black rooster on the bottle',
+    keywords: 'classico superiore rooster',
   },
   {
     id: 'brut',
@@ -80,6 +88,7 @@ export const LABELS_ROWS: ArticleRow[] = [
     ],
     phrasings:
       'what does brut mean|is extra dry sweeter than brut|which Champagne is sweet|what is demi-sec|sweetness levels of sparkling wine|is brut Prosecco dry|what is dosage or brut nature',
+    keywords: 'brut extra sec demi doux dosage',
   },
   {
     id: 'sweetness-on-label',
@@ -90,6 +99,7 @@ export const LABELS_ROWS: ArticleRow[] = [
     ],
     phrasings:
       'how can I tell if a wine is sweet or dry before buying|how do I know from the bottle whether it’s sweet|which label words mean sweet|what do sec, dolce and amabile mean|avoid buying sweet wine by accident',
+    keywords: 'sweet label tell know before buy shelf clue spot',
   },
   {
     id: 'german-labels',
@@ -100,6 +110,7 @@ export const LABELS_ROWS: ArticleRow[] = [
     ],
     phrasings:
       'is all Riesling sweet|how do I find a dry Riesling|what does trocken mean|what are Kabinett, Spätlese and Auslese|how to read a German wine label|feinherb or halbtrocken',
+    keywords: 'german germany riesling trocken kabinett spatlese auslese',
   },
   {
     id: 'alcohol-level',
@@ -109,7 +120,8 @@ export const LABELS_ROWS: ArticleRow[] = [
       'A 5-ounce glass at 12% is one US standard drink, the same alcohol as a 12-ounce beer or a shot of spirits.',
     ],
     phrasings:
-      'how much alcohol is in wine|what does ABV or the percentage mean|is wine stronger than beer|is 14% a lot|does red have more alcohol than white|what is a standard drink or unit|alcohol content',
+      'how much alcohol is in wine|what does ABV or the percentage mean|is wine stronger than beer|is 14% a lot|does red have more alcohol than white|what is a standard drink or unit|alcohol content|which wine is the strongest',
+    keywords: 'strong alcohol percent percentage proof content volume beer shots vodka equal',
   },
   {
     id: 'blends',
@@ -120,6 +132,7 @@ export const LABELS_ROWS: ArticleRow[] = [
     ],
     phrasings:
       'what is a red blend|are blends worse than single varietals|what does cuvée mean|why mix different grapes|what is Meritage or GSM',
+    keywords: 'blend blended cuvee meritage gsm',
   },
   {
     id: 'old-vines',
@@ -130,6 +143,7 @@ export const LABELS_ROWS: ArticleRow[] = [
     ],
     phrasings:
       'what does old vine mean|what is estate bottled or estate grown|what does single vineyard mean|vieilles vignes|mis en bouteille',
+    keywords: 'vine vines estate vineyard',
   },
   {
     id: 'organic',
@@ -140,6 +154,7 @@ export const LABELS_ROWS: ArticleRow[] = [
     ],
     phrasings:
       'what is organic wine|is organic wine better or healthier|what does biodynamic mean|are there pesticides in wine|sustainable or eco-friendly wine|what is clean wine',
+    keywords: 'organic biodynamic sustainable pesticides eco environment green',
   },
   {
     id: 'kosher',
@@ -150,5 +165,6 @@ export const LABELS_ROWS: ArticleRow[] = [
     ],
     phrasings:
       'what makes a wine kosher|wine for Passover, a seder or Shabbat|what is mevushal|is all kosher wine sweet',
+    keywords: 'kosher jewish passover mevushal',
   },
 ];

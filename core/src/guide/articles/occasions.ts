@@ -9,7 +9,9 @@ export const OCCASIONS_ROWS: ArticleRow[] = [
       'Buy about half as much if there is beer or cocktails too. Always offer water and something alcohol-free.',
     ],
     phrasings:
-      'how much wine do I need for a party|how many bottles for 10, 12 or 20 people|how many bottles per person|how much should I buy for dinner with eight guests|quantity so that we don’t run out|I’m hosting and friends are coming over, how much is enough',
+      'how much wine do I need for a party|how many bottles for 10, 12 or 20 people|how many bottles per person|how much should I buy for dinner with eight guests|quantity so that we don’t run out|I’m hosting and friends are coming over, how much is enough|how many bottles should I buy|how much do guests drink|how much should I order for an event or barbecue',
+    keywords:
+      'many much bottles people party enough quantity amount estimate calculate plan head hosting coming number',
   },
   {
     id: 'party-wines',
@@ -20,6 +22,7 @@ export const OCCASIONS_ROWS: ArticleRow[] = [
     ],
     phrasings:
       'what wine should I serve at a party|crowd pleaser that everyone likes|how much red versus white|safe choice for a group with different tastes|wine for a get-together, book club or gathering',
+    keywords: 'crowd party pleaser everyone serve ratio group',
   },
   {
     id: 'wedding',
@@ -30,6 +33,7 @@ export const OCCASIONS_ROWS: ArticleRow[] = [
     ],
     phrasings:
       'how much wine for a wedding reception|how many bottles of Champagne for a toast|wine for 100 or 150 guests|what to serve at our wedding|we’re getting married|engagement party bubbles',
+    keywords: 'wedding reception married bride marriage rehearsal engagement',
   },
   {
     id: 'toasts',
@@ -40,6 +44,7 @@ export const OCCASIONS_ROWS: ArticleRow[] = [
     ],
     phrasings:
       'how do I give a toast|etiquette for clinking glasses and saying cheers|what to drink to celebrate|New Year’s Eve, graduation or promotion|can I toast with water',
+    keywords: 'toast cheers clink speech celebrate celebration',
   },
   {
     id: 'host-gift',
@@ -49,7 +54,9 @@ export const OCCASIONS_ROWS: ArticleRow[] = [
       'It’s a gift, so the host may save it for another day, and it stays when you leave. If you aren’t sure that they drink, bring flowers or chocolate.',
     ],
     phrasings:
-      'what wine should I bring to a dinner party|bottle for a host or hostess|invited to a friend’s house and don’t know what they’re cooking|do I have to open the wine that a guest brought|meeting my partner’s parents or in-laws|can I take my bottle back home|housewarming or potluck',
+      'what wine should I bring to a dinner party|bottle for a host or hostess|invited to a friend’s house and don’t know what they’re cooking|do I have to open the wine that a guest brought|meeting my partner’s parents or in-laws|can I take my bottle back home|housewarming or potluck|what should I take to a friend’s dinner|going to someone’s house|asked over for supper, which bottle do I show up with|I’m a guest, what do I bring',
+    keywords:
+      'bring take host hostess invited house parents laws neighbor housewarming potluck empty handed someones',
   },
   {
     id: 'gifts',
@@ -59,7 +66,8 @@ export const OCCASIONS_ROWS: ArticleRow[] = [
       'For someone who knows a lot, ask a shop for something unusual from a small maker. Check first that they drink.',
     ],
     phrasings:
-      'what wine makes a good gift|present for my boss, coworker or client|how much should I spend on a gift bottle|I don’t know what they like|what to buy for a wine lover or snob|birthday, retirement or thank-you bottle|something that looks impressive',
+      'what wine makes a good gift|present for my boss, coworker or client|how much should I spend on a gift bottle|I don’t know what they like|what to buy for a wine lover or snob|birthday, retirement or thank-you bottle|something that looks impressive|which bottle should I give someone|buying wine for somebody else|what should I get my manager',
+    keywords: 'gift give boss colleague teacher birthday thank connoisseur enthusiast buff',
   },
   {
     id: 'keepsake-bottle',
@@ -70,6 +78,7 @@ export const OCCASIONS_ROWS: ArticleRow[] = [
     ],
     phrasings:
       'wine to save for my baby’s 21st birthday|birth year wine for my child|bottle to open on our tenth anniversary|what can I buy now and open in 20 years|time capsule wine',
+    keywords: 'birth born newborn daughter son keepsake future milestone anniversary',
   },
   {
     id: 'date-night',
@@ -80,6 +89,7 @@ export const OCCASIONS_ROWS: ArticleRow[] = [
     ],
     phrasings:
       'what wine for a first date|romantic dinner wine|Valentine’s Day bottle|impress my girlfriend or boyfriend|anniversary dinner at home',
+    keywords: 'date romantic valentine girlfriend boyfriend crush',
   },
   {
     id: 'holiday-meals',
@@ -90,6 +100,7 @@ export const OCCASIONS_ROWS: ArticleRow[] = [
     ],
     phrasings:
       'what wine for Thanksgiving|Christmas dinner wine|Easter lunch|holiday feast with the family|turkey with all the trimmings',
+    keywords: 'thanksgiving christmas xmas easter holiday festive friendsgiving',
   },
   {
     id: 'outdoors',
@@ -100,6 +111,7 @@ export const OCCASIONS_ROWS: ArticleRow[] = [
     ],
     phrasings:
       'best wine for a picnic|what to drink on a hot summer day|wine for the beach, pool, park or camping|refreshing patio wine|keep wine cold outside',
+    keywords: 'picnic summer beach pool park patio outside outdoor boat hike sunny weather',
   },
   {
     id: 'home-tasting',
@@ -110,5 +122,6 @@ export const OCCASIONS_ROWS: ArticleRow[] = [
     ],
     phrasings:
       'how do I host a wine tasting party|blind tasting with friends|wine night ideas and games|what is a flight|how to cleanse the palate between wines',
+    keywords: 'host blind tasting home organize theme game friends',
   },
 ];

@@ -9,7 +9,9 @@ export const OPENING_ROWS: ArticleRow[] = [
       'With a winged corkscrew, twist until the wings are up, then press both down.',
     ],
     phrasings:
-      'how do I open a bottle of wine|how to use a corkscrew|how do I get the cork out|how to uncork|how does a waiter’s friend or wine key work|winged opener with arms|how do I remove the foil or wrapper|which opener should I buy',
+      'how do I open a bottle of wine|how to use a corkscrew|how do I get the cork out|how to uncork|how does a waiter’s friend or wine key work|winged opener with arms|how do I remove the foil or wrapper|which opener should I buy|what is the easiest way to open wine|I struggle to pull the cork|never opened a bottle before|folding opener that bartenders use|step by step, opening a bottle',
+    keywords:
+      'corkscrew open cork pull remove lever screw spiral foil capsule wing butterfly rabbit electric technique',
   },
   {
     id: 'no-corkscrew',
@@ -19,7 +21,9 @@ export const OPENING_ROWS: ArticleRow[] = [
       'Skip knives, flames and banging it in a shoe, which can break the glass. A neighbor may be quicker.',
     ],
     phrasings:
-      'how do I open wine without a corkscrew|I don’t have an opener|no corkscrew, what can I use instead|forgot or lost my corkscrew|open a bottle with a shoe, key, lighter or knife|stuck in a hotel with nothing to open the bottle',
+      'how do I open wine without a corkscrew|I don’t have an opener|no corkscrew, what can I use instead|forgot or lost my corkscrew|open a bottle with a shoe, key, lighter or knife|stuck in a hotel with nothing to open the bottle|get the cork out without any tools|there’s no opener in the house|nobody brought a corkscrew|nothing to pull the cork with|another way to open a bottle',
+    keywords:
+      'without no dont missing lack own find opener hack trick shoe spoon screwdriver scissors improvise camping hotel airbnb',
   },
   {
     id: 'broken-cork',
@@ -29,7 +33,9 @@ export const OPENING_ROWS: ArticleRow[] = [
       'Crumbs of cork are harmless, and don’t mean that the wine is “corked”. If it smells and tastes fine, enjoy it.',
     ],
     phrasings:
-      'the cork broke in half|cork snapped and is stuck in the neck|bits or pieces of cork floating in my wine|the cork crumbled|cork fell into the bottle|I pushed the cork inside, can I still drink it|swallowed some cork|cork disintegrated',
+      'the cork broke in half|cork snapped and is stuck in the neck|bits or pieces of cork floating in my wine|the cork crumbled|cork fell into the bottle|I pushed the cork inside, can I still drink it|swallowed some cork|cork disintegrated|there is something floating in my glass|part of the cork is still in the bottle|the cork fell apart as I pulled it|the cork is dry and turned to dust',
+    keywords:
+      'cork broke break half bits floating crumbly shredded fell sank dropped inside strain filter rest',
   },
   {
     id: 'opening-sparkling',
@@ -39,7 +45,9 @@ export const OPENING_ROWS: ArticleRow[] = [
       'A towel helps with a stubborn cork. Never use a corkscrew: the pressure is higher than a car tire’s.',
     ],
     phrasings:
-      'how do I open Champagne|how to pop Prosecco without it exploding or spraying everywhere|I’m scared of the cork flying and hitting someone|open bubbly safely|Champagne cork is stuck and won’t budge|wire cage|can I saber a bottle',
+      'how do I open Champagne|how to pop Prosecco without it exploding or spraying everywhere|I’m scared of the cork flying and hitting someone|open bubbly safely|Champagne cork is stuck and won’t budge|wire cage|can I saber a bottle|how do I serve Champagne|open fizz without making a mess|take the cork out of a bottle of bubbles',
+    keywords:
+      'sparkling open pop cork explode shoot fly eye injure hurt spray foam overflow mess scared afraid ceiling',
   },
   {
     id: 'screw-caps',
@@ -49,7 +57,9 @@ export const OPENING_ROWS: ArticleRow[] = [
       'To open a stiff one, grip the sleeve below the cap and turn the bottle. Screw-capped wine can be stored upright.',
     ],
     phrasings:
-      'is screw top wine bad or lower quality|are corks better than screw caps|does a twist-off mean it’s cheap|plastic or synthetic cork|can screwcap wine age|is it tacky to bring a twist top',
+      'is screw top wine bad or lower quality|are corks better than screw caps|does a twist-off mean it’s cheap|plastic or synthetic cork|can screwcap wine age|is it tacky to bring a twist top|the bottle has no cork|is wine with a metal cap any good',
+    keywords:
+      'screw screwcap screwtop twist cap top lid metal plastic synthetic closure inferior worse',
   },
   {
     id: 'wax-seal',
@@ -60,6 +70,7 @@ export const OPENING_ROWS: ArticleRow[] = [
     ],
     phrasings:
       'how do I open a bottle with a wax top|wax covered or dipped cork|the cork is too tight and won’t come out|stubborn stuck cork won’t budge',
+    keywords: 'wax waxed seal tight stubborn stuck',
   },
   {
     id: 'resealing',
@@ -69,7 +80,9 @@ export const OPENING_ROWS: ArticleRow[] = [
       'Better still, pour what’s left into a small jar and fill it to the top. Vacuum pumps help a little; gas sprays help more.',
     ],
     phrasings:
-      'how do I reseal or recork wine|the cork won’t go back in|I lost or threw away the cork|do vacuum pumps and wine stoppers work|how to close the bottle again|best way to preserve or save leftover wine|is a Coravin or wine saver worth it',
+      'how do I reseal or recork wine|the cork won’t go back in|I lost or threw away the cork|do vacuum pumps and wine stoppers work|how to close the bottle again|best way to preserve or save leftover wine|is a Coravin or wine saver worth it|how do I keep a half-drunk bottle fresh|how do I store wine after opening it|make an open bottle last longer',
+    keywords:
+      'reseal recork close cover plug stopper vacuum pump preserve fit back swollen expanded gadget',
   },
   {
     id: 'stains',
@@ -79,6 +92,8 @@ export const OPENING_ROWS: ArticleRow[] = [
       'On carpet or a sofa, blot with water and a drop of dish soap, testing a hidden spot first. White wine is no cure.',
     ],
     phrasings:
-      'how do I get a red wine stain out|I spilled wine on my shirt, dress or jeans|wine on the carpet, rug, couch or tablecloth|does salt or club soda remove stains|how to clean up a spill',
+      'how do I get a red wine stain out|I spilled wine on my shirt, dress or jeans|wine on the carpet, rug, couch or tablecloth|does salt or club soda remove stains|how to clean up a spill|red wine all over my clothes',
+    keywords:
+      'stain spill laundry fabric cotton linen upholstery sweater pants tablecloth sheets dropped remove',
   },
 ];

@@ -9,7 +9,9 @@ export const RESTAURANTS_ROWS: ArticleRow[] = [
       'Saying that you’re new to wine gets you better help, not worse. You can also photograph the list in Corklight’s Scan tab.',
     ],
     phrasings:
-      'how do I order wine at a restaurant|the wine list intimidates me|order without looking stupid, dumb or clueless|what do I say to the waiter|how to choose from the menu|nervous about picking wine when eating out|what should I ask for at a bar',
+      'how do I order wine at a restaurant|the wine list intimidates me|order without looking stupid, dumb or clueless|what do I say to the waiter|how to choose from the menu|nervous about picking wine when eating out|what should I ask for at a bar|I don’t know what to order|the waiter asks which wine I want|I have to order the wine at a fancy restaurant',
+    keywords:
+      'order restaurant waiter intimidated nervous anxious embarrass idiot fool confident panic',
   },
   {
     id: 'tasting-ritual',
@@ -19,7 +21,9 @@ export const RESTAURANTS_ROWS: ArticleRow[] = [
       'If it smells clean, say “That’s fine, thank you.” If it smells of wet cardboard or vinegar, or you aren’t sure, ask the server to try it.',
     ],
     phrasings:
-      'what do I do when the waiter pours a little for me to taste|why does the server show me the bottle|why do they give you a small sip first|the waiter pours a splash and waits|what am I supposed to say after trying the sample|restaurant wine ritual',
+      'what do I do when the waiter pours a little for me to taste|why does the server show me the bottle|why do they give you a small sip first|the waiter pours a splash and waits|what am I supposed to say after trying the sample|restaurant wine ritual|why am I asked to try it first',
+    keywords:
+      'waiter pour taste sample splash sip tiny little bit small amount wait stare stand watch approve nod present ritual test restaurant',
   },
   {
     id: 'presented-cork',
@@ -30,6 +34,7 @@ export const RESTAURANTS_ROWS: ArticleRow[] = [
     ],
     phrasings:
       'why does the waiter give me the cork|am I supposed to smell or sniff the cork|server put the cork on the table|what do I do with the cork at a restaurant',
+    keywords: 'cork handed hand gave give presented waiter smell table',
   },
   {
     id: 'sending-back',
@@ -39,7 +44,8 @@ export const RESTAURANTS_ROWS: ArticleRow[] = [
       'If it’s sound and you just don’t like it, you normally pay. Speak up anyway if they recommended it, since many will swap it.',
     ],
     phrasings:
-      'can I send wine back at a restaurant|what if I don’t like the wine I ordered|is it rude to refuse or reject a bottle|do I have to pay if it’s bad|how do I tell the waiter that the wine is off|complain about the wine',
+      'can I send wine back at a restaurant|what if I don’t like the wine I ordered|is it rude to refuse or reject a bottle|do I have to pay if it’s bad|how do I tell the waiter that the wine is off|complain about the wine|my wine at the restaurant tastes bad|can I ask for a different one|can I return a bottle at a restaurant because I hate it',
+    keywords: 'send back refuse reject return complain replace another ordered restaurant waiter',
   },
   {
     id: 'stating-budget',
@@ -50,6 +56,8 @@ export const RESTAURANTS_ROWS: ArticleRow[] = [
     ],
     phrasings:
       'how do I tell the sommelier my budget without looking cheap|signal my price range in front of a date|avoid being upsold|embarrassed to say how much I want to spend|ask the waiter for something affordable discreetly',
+    keywords:
+      'budget discreet subtle quietly secretly hint signal afford upsell limit waiter date stingy',
   },
   {
     id: 'glass-or-bottle',
@@ -59,7 +67,8 @@ export const RESTAURANTS_ROWS: ArticleRow[] = [
       'Choose glasses if you want different wines or just one each. You can usually ask for a small taste first. A carafe, often 500 ml, is about three glasses.',
     ],
     phrasings:
-      'should I order a glass or a bottle|is it cheaper to get the whole bottle|is wine by the glass a rip-off|can I ask to try a wine before ordering|how big is a carafe|one bottle for two people at dinner',
+      'should I order a glass or a bottle|is it cheaper to get the whole bottle|is wine by the glass a rip-off|can I ask to try a wine before ordering|how big is a carafe|one bottle for two people at dinner|is a bottle better value than glasses',
+    keywords: 'order glass bottle carafe whole share economical deal',
   },
   {
     id: 'house-wine',
@@ -70,6 +79,7 @@ export const RESTAURANTS_ROWS: ArticleRow[] = [
     ],
     phrasings:
       'what is house wine|is the house red any good|is it OK to order the house white|does ordering house wine look cheap',
+    keywords: 'house wine',
   },
   {
     id: 'list-value',
@@ -79,7 +89,8 @@ export const RESTAURANTS_ROWS: ArticleRow[] = [
       'Look to Portugal, Spain, southern Italy, Chile and South Africa, or a grape that you don’t know. The cheapest bottle is often fine, and there’s no good evidence that the second cheapest is a trap.',
     ],
     phrasings:
-      'why is wine so expensive in restaurants|what is the markup|is the second cheapest bottle a bad deal|is it OK to order the cheapest wine on the list|best value on a restaurant menu|avoid getting ripped off or overpaying when dining out',
+      'why is wine so expensive in restaurants|what is the markup|is the second cheapest bottle a bad deal|is it OK to order the cheapest wine on the list|best value on a restaurant menu|avoid getting ripped off or overpaying when dining out|why does a $15 bottle cost $50 at a restaurant|is it rude to ask for the cheapest',
+    keywords: 'markup marked overpriced second cheapest restaurant list value ripoff triple charge',
   },
   {
     id: 'reading-a-list',
@@ -90,6 +101,7 @@ export const RESTAURANTS_ROWS: ArticleRow[] = [
     ],
     phrasings:
       'how do I read a wine list|what do the two prices on the menu mean|what is a bin number|how is a wine menu organized|what does BTG mean',
+    keywords: 'list read navigate understand bin columns numbers slash',
   },
   {
     id: 'sommelier',
@@ -100,6 +112,7 @@ export const RESTAURANTS_ROWS: ArticleRow[] = [
     ],
     phrasings:
       'what is a sommelier|how do I talk to the somm|does it cost extra to ask the wine steward|how do you say sommelier|will the sommelier judge me',
+    keywords: 'sommelier somm steward',
   },
   {
     id: 'corkage',
@@ -109,7 +122,8 @@ export const RESTAURANTS_ROWS: ArticleRow[] = [
       'Bring something that isn’t on their list, hand it over when you arrive, and tip as though you had bought a modest bottle.',
     ],
     phrasings:
-      'what is a corkage fee|can I bring my own wine to a restaurant|BYOB etiquette|do they charge to open my bottle|BYO rules',
+      'what is a corkage fee|can I bring my own wine to a restaurant|BYOB etiquette|do they charge to open my bottle|BYO rules|can I take a special bottle with me to a restaurant',
+    keywords: 'corkage byo byob own bring fee',
   },
   {
     id: 'tipping',
@@ -120,6 +134,7 @@ export const RESTAURANTS_ROWS: ArticleRow[] = [
     ],
     phrasings:
       'do I tip on wine|should I tip the sommelier|how much gratuity on an expensive bottle|do you tip at a wine tasting|tip the bartender',
+    keywords: 'tip gratuity percent bill',
   },
   {
     id: 'unfinished-bottle',
@@ -129,7 +144,8 @@ export const RESTAURANTS_ROWS: ArticleRow[] = [
       'Carry it in the trunk, because open-container laws vary. You never need to finish a bottle just because you paid for it.',
     ],
     phrasings:
-      'can I take leftover wine home from a restaurant|we didn’t finish the bottle at dinner out|doggy bag for wine|take the rest to go',
+      'can I take leftover wine home from a restaurant|we didn’t finish the bottle at dinner out|doggy bag for wine|take the rest to go|can we keep what we don’t drink at the restaurant',
+    keywords: 'home take leftover finish restaurant doggy',
   },
   {
     id: 'business-dinner',
@@ -140,6 +156,8 @@ export const RESTAURANTS_ROWS: ArticleRow[] = [
     ],
     phrasings:
       'everyone ordered different food, which wine|I have to pick wine for the whole table|ordering at a business or client dinner|one wine that goes with everything|most versatile food-friendly wine|my boss handed me the wine list',
+    keywords:
+      'table everyone everybody different dishes entrees mains group business client work colleagues versatile',
   },
   {
     id: 'winery-visit',
@@ -150,5 +168,6 @@ export const RESTAURANTS_ROWS: ArticleRow[] = [
     ],
     phrasings:
       'what should I expect at my first wine tasting|tasting room etiquette|do I have to spit or swallow|what to wear to a vineyard|do I have to buy a bottle at a winery|tips for a wine tour or trip to Napa',
+    keywords: 'winery vineyard visit tour spit spittoon dump bucket wear event festival room',
   },
 ];

@@ -9,7 +9,8 @@ export const SERVING_ROWS: ArticleRow[] = [
       'With no thermometer: give sparkling wine three hours in the fridge, whites and rosés two, and reds 20 minutes. If a wine tastes of little, it’s too cold, so cup the glass in your hands.',
     ],
     phrasings:
-      'what temperature should wine be served at|how cold should white wine be|how long should I chill it in the fridge before serving|should rosé be served cold|which wines are served chilled|how many degrees|do I drink it warm or cold|my wine is too cold',
+      'what temperature should wine be served at|how cold should white wine be|how long should I chill it in the fridge before serving|should rosé be served cold|which wines are served chilled|how many degrees|do I drink it warm or cold|my wine is too cold|does white wine go in the fridge|how warm should it be|when do I take it out of the fridge',
+    keywords: 'temperature temp degrees fahrenheit celsius serve chill ideal rose',
   },
   {
     id: 'chilling-red',
@@ -19,7 +20,8 @@ export const SERVING_ROWS: ArticleRow[] = [
       'Light reds such as Beaujolais and Pinot Noir are lovely after 45 minutes, and Lambrusco is best cold. Go easy with Cabernet and other firm reds, because cold makes them taste harsher.',
     ],
     phrasings:
-      'should red wine be chilled|can I put red wine in the fridge|is red served at room temperature|is it OK to drink red wine cold|do you refrigerate Pinot Noir or Merlot|which reds are good chilled in summer',
+      'should red wine be chilled|can I put red wine in the fridge|is red served at room temperature|is it OK to drink red wine cold|do you refrigerate Pinot Noir or Merlot|which reds are good chilled in summer|do reds belong in the fridge|is it wrong to keep red wine in the refrigerator',
+    keywords: 'red chill fridge room warm temperature',
   },
   {
     id: 'quick-chill',
@@ -29,7 +31,9 @@ export const SERVING_ROWS: ArticleRow[] = [
       'The freezer takes 30 to 40 minutes. Set a timer, because a forgotten bottle can push out its cork or crack.',
     ],
     phrasings:
-      'how do I chill wine quickly|fastest way to cool a warm bottle|guests arrive in ten minutes and the wine is warm|can I put wine in the freezer to get it cold|need it cold in a hurry, last minute|how to use an ice bucket',
+      'how do I chill wine quickly|fastest way to cool a warm bottle|guests arrive in ten minutes and the wine is warm|can I put wine in the freezer to get it cold|need it cold in a hurry, last minute|how to use an ice bucket|I forgot to chill it|the white is still warm',
+    keywords:
+      'quick chill minutes min speed rush emergency bucket soon arriving lukewarm instantly',
   },
   {
     id: 'ice-in-wine',
@@ -40,6 +44,7 @@ export const SERVING_ROWS: ArticleRow[] = [
     ],
     phrasings:
       'can I put ice cubes in my wine|is it wrong or tacky to add ice|wine on the rocks|keep my glass cold without watering it down',
+    keywords: 'ice cubes rocks dilute faux pas sin classless',
   },
   {
     id: 'breathing',
@@ -49,7 +54,8 @@ export const SERVING_ROWS: ArticleRow[] = [
       'Taste first. If it seems harsh or closed, pour it into glasses or a jug and wait 20 to 30 minutes. An aerator does a similar job as you pour.',
     ],
     phrasings:
-      'does wine need to breathe|what does letting it breathe mean|how long should I open it before drinking|do aerators work|should I let red wine sit or air out first|what does aerate or open up mean',
+      'does wine need to breathe|what does letting it breathe mean|how long should I open it before drinking|do aerators work|should I let red wine sit or air out first|what does aerate or open up mean|can I drink it straight away after opening|do I have to wait before pouring|does leaving the bottle open for a while do anything|why do people open red wine early|let it stand',
+    keywords: 'breathe air aerate aerator oxygen sit rest early ahead advance wait beforehand hour',
   },
   {
     id: 'decanting',
@@ -59,7 +65,8 @@ export const SERVING_ROWS: ArticleRow[] = [
       'Stand an old red upright for a day, pour slowly just before serving, and stop when the sediment reaches the neck.',
     ],
     phrasings:
-      'what is a decanter for|do I need to decant|how long should I decant|how do I decant an old bottle|which wines need decanting|why pour wine into a carafe, pitcher or glass jug',
+      'what is a decanter for|do I need to decant|how long should I decant|how do I decant an old bottle|which wines need decanting|why pour wine into a carafe, pitcher or glass jug|what does decanting do|is decanting necessary',
+    keywords: 'decant decanter jug vase vessel container flask carafe pitcher transfer',
   },
   {
     id: 'glasses',
@@ -69,7 +76,9 @@ export const SERVING_ROWS: ArticleRow[] = [
       'Stemless glasses, tumblers and even mugs are fine. Nobody needs a set for each grape.',
     ],
     phrasings:
-      'do I need different glasses for red and white|does the glass shape matter|what wine glasses should I buy|are stemless glasses OK|flute or coupe for Champagne|can I drink wine from a mug or plastic cup|glassware',
+      'do I need different glasses for red and white|does the glass shape matter|what wine glasses should I buy|are stemless glasses OK|flute or coupe for Champagne|can I drink wine from a mug or plastic cup|glassware|does it matter what I drink it out of',
+    keywords:
+      'glassware shape stemware stemless flute coupe goblet tumbler cup mug crystal riedel special separate type set',
   },
   {
     id: 'holding-a-glass',
@@ -80,6 +89,7 @@ export const SERVING_ROWS: ArticleRow[] = [
     ],
     phrasings:
       'how do I hold a wine glass|stem or bowl|why do wine glasses have stems|proper way to grip the glass',
+    keywords: 'hold stem bowl base fingers hand grab',
   },
   {
     id: 'pouring',
@@ -89,7 +99,8 @@ export const SERVING_ROWS: ArticleRow[] = [
       'To avoid drips, give the bottle a small twist as you lift it. Serve your guests first, and ask before topping up.',
     ],
     phrasings:
-      'how full should I fill a wine glass|what is a standard pour or serving size|how many ounces are in a glass|how do I pour without dripping|why do restaurants fill the glass so little',
+      'how full should I fill a wine glass|what is a standard pour or serving size|how many ounces are in a glass|how do I pour without dripping|why do restaurants fill the glass so little|what is the right way to pour|how much goes in a glass',
+    keywords: 'pour fill ounces oz ml serving portion brim high halfway drip',
   },
   {
     id: 'glasses-per-bottle',
@@ -100,6 +111,7 @@ export const SERVING_ROWS: ArticleRow[] = [
     ],
     phrasings:
       'how many glasses are in a bottle|how many servings or drinks per bottle|how many people does one bottle serve|how much wine is in a bottle|how many ml or ounces in a bottle',
+    keywords: 'many glasses servings pours bottle per yield liter',
   },
   {
     id: 'serving-order',
@@ -109,7 +121,8 @@ export const SERVING_ROWS: ArticleRow[] = [
       'You can keep the same glass. Just empty it before the next wine.',
     ],
     phrasings:
-      'what order should wines be served in|white before red|which bottle goes first at dinner|do I need a new glass or rinse it when switching wines|sequence for several wines',
+      'what order should wines be served in|white before red|which bottle goes first at dinner|do I need a new glass or rinse it when switching wines|sequence for several wines|which do we drink first|can I go back to white after red',
+    keywords: 'order sequence first before after progression courses switch multiple',
   },
   {
     id: 'cleaning-glasses',
@@ -120,6 +133,7 @@ export const SERVING_ROWS: ArticleRow[] = [
     ],
     phrasings:
       'how do I wash wine glasses|can wine glasses go in the dishwasher|how to clean a decanter|water spots and film on glasses|polish glassware',
+    keywords: 'wash dishwasher soap polish spots smudges scrub',
   },
   {
     id: 'spritzers',
@@ -130,6 +144,8 @@ export const SERVING_ROWS: ArticleRow[] = [
     ],
     phrasings:
       'can I mix wine with soda, Sprite or Coke|what is a spritzer|best bubbly for mimosas at brunch|how do I make an Aperol spritz or Bellini|wine cocktails|how can I make cheap wine taste better|what to do with a bottle I don’t like',
+    keywords:
+      'mix mixer spritz spritzer mimosa bellini kir cocktail soda lemonade cola tonic juice dilute improve rescue',
   },
   {
     id: 'sangria',
@@ -140,6 +156,7 @@ export const SERVING_ROWS: ArticleRow[] = [
     ],
     phrasings:
       'what wine is best for sangria|how do I make sangria|sangria recipe|wine punch with fruit in a pitcher',
+    keywords: 'sangria punch',
   },
   {
     id: 'mulled-wine',
@@ -150,5 +167,6 @@ export const SERVING_ROWS: ArticleRow[] = [
     ],
     phrasings:
       'what wine should I use for mulled wine|how to make hot spiced wine|Glühwein or glögg recipe|can I heat wine up and drink it warm in winter',
+    keywords: 'mulled mull spiced cinnamon cloves gluhwein',
   },
 ];

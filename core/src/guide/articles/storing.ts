@@ -9,7 +9,9 @@ export const STORING_ROWS: ArticleRow[] = [
       'After that, wine turns dull and then sour. That is unpleasant rather than dangerous, so sniff it and try a sip.',
     ],
     phrasings:
-      'how long does wine last after opening|I opened a bottle last week, is it still good|how many days does an open bottle keep|should I refrigerate red wine once opened|can I drink leftover wine|didn’t finish the bottle|half a bottle has been in the fridge for two weeks|can old opened wine make me sick',
+      'how long does wine last after opening|I opened a bottle last week, is it still good|how many days does an open bottle keep|should I refrigerate red wine once opened|can I drink leftover wine|didn’t finish the bottle|half a bottle has been in the fridge for two weeks|can old opened wine make me sick|how long does wine keep|do I have to finish the bottle the same day|when does opened wine go bad|how long is it good for once it’s open|opened it a few nights ago',
+    keywords:
+      'opened open last days week ago since still monday tuesday wednesday thursday friday saturday sunday weekend fridge leftover long drinkable once started',
   },
   {
     id: 'left-out',
@@ -19,7 +21,8 @@ export const STORING_ROWS: ArticleRow[] = [
       'If it’s only a little tired, cook with it. If it smells of vinegar, pour it away.',
     ],
     phrasings:
-      'I left wine out overnight, is it OK|forgot to put the cork back last night|bottle sat open on the counter all night|left uncorked and unrefrigerated|can I drink yesterday’s glass',
+      'I left wine out overnight, is it OK|forgot to put the cork back last night|bottle sat open on the counter all night|left uncorked and unrefrigerated|can I drink yesterday’s glass|it wasn’t put in the fridge',
+    keywords: 'overnight left counter table night morning uncovered yesterday flies fly bug',
   },
   {
     id: 'keeping-bubbles',
@@ -29,7 +32,9 @@ export const STORING_ROWS: ArticleRow[] = [
       'A spoon in the neck does nothing; the cold does the work. Don’t use an ordinary cork, which can shoot out, or a vacuum pump, which pulls out the bubbles.',
     ],
     phrasings:
-      'how do I keep Champagne from going flat|does the spoon trick work|how long does open Prosecco last|save leftover sparkling wine|keep it fizzy until tomorrow',
+      'how do I keep Champagne from going flat|does the spoon trick work|how long does open Prosecco last|save leftover sparkling wine|keep it fizzy until tomorrow|we didn’t finish the Champagne|stop it losing its sparkle',
+    keywords:
+      'sparkling flat bubbles spoon fork stopper save tomorrow next day leftover opened reseal',
   },
   {
     id: 'storing-at-home',
@@ -39,7 +44,9 @@ export const STORING_ROWS: ArticleRow[] = [
       'Avoid sunny windows, the top of the fridge, a spot beside the stove, and a garage or attic that gets hot.',
     ],
     phrasings:
-      'how should I store wine|where do I keep unopened bottles in an apartment|best storage temperature|I don’t have a cellar|can I keep wine in the garage, basement, pantry or kitchen cupboard|does sunlight harm wine|where to put a wine rack',
+      'how should I store wine|where do I keep unopened bottles in an apartment|best storage temperature|I don’t have a cellar|can I keep wine in the garage, basement, pantry or kitchen cupboard|does sunlight harm wine|where to put a wine rack|where is the best place to keep wine|is it OK to keep bottles at room temperature|next to the oven or on top of the fridge|is this a bad spot for my bottles|near the stove, cooker, dishwasher or heater',
+    keywords:
+      'store home apartment house closet cabinet cupboard shelf rack stairs garage attic shed window sunlight light humidity spot place room',
   },
   {
     id: 'on-its-side',
@@ -50,6 +57,8 @@ export const STORING_ROWS: ArticleRow[] = [
     ],
     phrasings:
       'should wine be stored lying down|why are bottles kept on their side|can I store wine standing up|horizontal or vertical|do I need to lay it sideways',
+    keywords:
+      'side lie lay lying upright standing horizontal vertical sideways flat tilted position angle',
   },
   {
     id: 'unopened-in-fridge',
@@ -60,6 +69,7 @@ export const STORING_ROWS: ArticleRow[] = [
     ],
     phrasings:
       'how long can unopened wine stay in the fridge|can I take chilled wine out and chill it again|does it ruin wine to go from cold to warm|should sealed bottles be refrigerated|rechill white wine',
+    keywords: 'unopened fridge months rechill again warmed back forever indefinitely',
   },
   {
     id: 'unopened-shelf-life',
@@ -69,7 +79,9 @@ export const STORING_ROWS: ArticleRow[] = [
       'An older bottle won’t turn unsafe. It just loses its fruit, so open it and see.',
     ],
     phrasings:
-      'does wine expire|does unopened wine go bad|shelf life of a sealed bottle|is there a best before or expiration date|I’ve had a bottle for five years and never opened it|how long can I keep unopened Champagne',
+      'does wine expire|does unopened wine go bad|shelf life of a sealed bottle|is there a best before or expiration date|I’ve had a bottle for five years and never opened it|how long can I keep unopened Champagne|does wine go off if it has never been opened|how long does a closed bottle last|is a bottle from a few years ago still good',
+    keywords:
+      'unopened expire expiry expiration shelf life date years since sitting cupboard pantry still drinkable ago',
   },
   {
     id: 'aging',
@@ -79,7 +91,9 @@ export const STORING_ROWS: ArticleRow[] = [
       'Good Bordeaux, Barolo, Rioja Gran Reserva, fine Cabernet, Riesling and vintage Port can improve for ten years or more in a cool place. They trade fresh fruit for flavors like leather, nuts and honey.',
     ],
     phrasings:
-      'does all wine get better with age|is older wine better|which wines are worth aging or cellaring|should I save this bottle or drink it now|can I age cheap wine|what is a drinking window or peak|what happens as wine matures',
+      'does all wine get better with age|is older wine better|which wines are worth aging or cellaring|should I save this bottle or drink it now|can I age cheap wine|what is a drinking window or peak|what happens as wine matures|will it be better in ten years|how long should I wait before opening a bottle|should I hang on to it|will it improve if I keep it',
+    keywords:
+      'age aging ageing improve better years mature cellar cellaring potential peak wait young ready',
   },
   {
     id: 'old-bottle',
@@ -89,7 +103,9 @@ export const STORING_ROWS: ArticleRow[] = [
       'Most old bottles have little value. If it’s a famous name that was kept cool, ask an auction house or wine merchant before you open it.',
     ],
     phrasings:
-      'I found an old bottle in my grandparents’ basement|is a 20 or 30 year old wine safe to drink|inherited wine from 1985|is my old wine worth money or valuable|dusty bottle from decades ago|how can I sell a bottle',
+      'I found an old bottle in my grandparents’ basement|is a 20 or 30 year old wine safe to drink|inherited wine from 1985|is my old wine worth money or valuable|dusty bottle from decades ago|how can I sell a bottle|clearing out a house and there’s a bottle from 1975|my late father’s wine',
+    keywords:
+      'old found discovered inherited grandpa grandma grandfather grandmother uncle attic ancient antique worth value appraise sell year',
   },
   {
     id: 'heat-damage',
@@ -99,7 +115,8 @@ export const STORING_ROWS: ArticleRow[] = [
       'It is still safe. Let it cool, then taste it; a short spell often does no harm. In summer, carry wine in the cabin and make the shop your last stop.',
     ],
     phrasings:
-      'I left wine in a hot car, is it ruined|bottle sat in the trunk or sun all day|does heat spoil wine|what is cooked wine|cork is pushed out, bulging or leaking|wine delivered during a heatwave|tastes stewed',
+      'I left wine in a hot car, is it ruined|bottle sat in the trunk or sun all day|does heat spoil wine|what is cooked wine|cork is pushed out, bulging or leaking|wine delivered during a heatwave|tastes stewed|what happens if wine gets too hot|the bottle got warm',
+    keywords: 'hot heat car trunk boot sun baked cooked radiator porch summer degree leak seep',
   },
   {
     id: 'frozen-wine',
@@ -110,6 +127,7 @@ export const STORING_ROWS: ArticleRow[] = [
     ],
     phrasings:
       'I forgot a bottle in the freezer|my wine froze solid, can I still drink it|can you freeze wine|does freezing ruin it|freeze leftovers for later|turned to slush',
+    keywords: 'freeze thaw defrost solid slushy block ice accidentally',
   },
   {
     id: 'wine-fridge',
@@ -120,6 +138,7 @@ export const STORING_ROWS: ArticleRow[] = [
     ],
     phrasings:
       'do I need a wine fridge or cooler|what should I set my wine fridge to|how do I start a wine collection|which bottles should I always have on hand at home|begin collecting and stock a small cellar',
+    keywords: 'collection collect cooler cellar build stock invest dedicated appliance',
   },
   {
     id: 'open-fortified',
@@ -130,6 +149,7 @@ export const STORING_ROWS: ArticleRow[] = [
     ],
     phrasings:
       'how long does Port last once opened|does Sherry go bad|how long does open dessert wine keep|should vermouth or Marsala be refrigerated|fortified wine shelf life',
+    keywords: 'port sherry madeira marsala vermouth opened last',
   },
   {
     id: 'traveling',
@@ -139,6 +159,7 @@ export const STORING_ROWS: ArticleRow[] = [
       'Check your airline’s rules and the customs allowance where you land.',
     ],
     phrasings:
-      'can I take wine on a plane|how to pack a bottle in a suitcase|flying home with wine from vacation|carry-on or checked bag|bring wine back from abroad through customs|transport bottles on a flight',
+      'can I take wine on a plane|how to pack a bottle in a suitcase|flying home with wine from vacation|carry-on or checked bag|bring wine back from abroad through customs|transport bottles on a flight|get bottles home from Italy or France',
+    keywords: 'travel plane luggage pack tsa customs duty trip holiday abroad',
   },
 ];

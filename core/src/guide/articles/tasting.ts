@@ -9,7 +9,9 @@ export const TASTING_ROWS: ArticleRow[] = [
       'Then ask the one that counts: would I like another glass? That is all that tasting is.',
     ],
     phrasings:
-      'how do I taste wine properly|steps of wine tasting|what am I supposed to notice or look for when I sip|how to taste like a pro|right way to drink wine|why do people slurp or swish wine in their mouth',
+      'how do I taste wine properly|steps of wine tasting|what am I supposed to notice or look for when I sip|how to taste like a pro|right way to drink wine|why do people slurp or swish wine in their mouth|am I drinking it wrong',
+    keywords:
+      'tasting technique sip steps method gargle chew swish slurp evaluate appreciate professional expert properly correctly',
   },
   {
     id: 'swirling',
@@ -19,7 +21,8 @@ export const TASTING_ROWS: ArticleRow[] = [
       'Fill the glass only a third, so that nothing spills. Sparkling wine needs no swirl, because the bubbles do the work.',
     ],
     phrasings:
-      'why do people swirl wine|what is the point of spinning or twirling the glass|how to swirl without spilling|why smell wine before drinking|why stick your nose in the glass|what are nose, aroma and bouquet',
+      'why do people swirl wine|what is the point of spinning or twirling the glass|how to swirl without spilling|why smell wine before drinking|why stick your nose in the glass|what are nose, aroma and bouquet|am I meant to move it around in the glass|what does swirling do',
+    keywords: 'swirl slosh swish shake rotate circles whirl wiggle round around smell nose inhale',
   },
   {
     id: 'dry',
@@ -29,7 +32,8 @@ export const TASTING_ROWS: ArticleRow[] = [
       'The drying feel that some reds leave on your gums is something else, called tannin.',
     ],
     phrasings:
-      'what does dry mean|what is a dry wine|how can a liquid be dry|difference between dry and sweet|what is off-dry or semi-dry|opposite of sweet',
+      'what does dry mean|what is a dry wine|how can a liquid be dry|difference between dry and sweet|what is off-dry or semi-dry|opposite of sweet|the waiter asked if I want it dry',
+    keywords: 'dry dryness wet bone',
   },
   {
     id: 'tannin',
@@ -39,7 +43,9 @@ export const TASTING_ROWS: ArticleRow[] = [
       'Cabernet and Barolo have a lot; Pinot Noir and Beaujolais have little. Steak, cheese or anything salty makes it feel gentler.',
     ],
     phrasings:
-      'what are tannins|why does red wine make my mouth feel dry|my tongue feels fuzzy, rough or like sandpaper|why is red wine bitter|what does tannic or astringent mean|chalky cotton mouth puckering gums|what is grip or structure',
+      'what are tannins|why does red wine make my mouth feel dry|my tongue feels fuzzy, rough or like sandpaper|why is red wine bitter|what does tannic or astringent mean|chalky cotton mouth puckering gums|what is grip or structure|why does my mouth feel weird after red wine',
+    keywords:
+      'tannin tanin mouth tongue gums drying dries parched furry fuzzy desert sticky suck moisture saliva tea grippy chewy thirsty coating',
   },
   {
     id: 'acidity',
@@ -49,7 +55,9 @@ export const TASTING_ROWS: ArticleRow[] = [
       'Sauvignon Blanc, Riesling and Chianti are high in it. For something softer, try Viognier, oaked Chardonnay or Merlot.',
     ],
     phrasings:
-      'what is acidity|why does wine taste sour or tart|what does crisp mean|what do bright, zesty and racy mean|why does my mouth water|which wines are low in acid|least acidic wine|what is flabby',
+      'what is acidity|why does wine taste sour or tart|what does crisp mean|what do bright, zesty and racy mean|why does my mouth water|which wines are low in acid|least acidic wine|what is flabby|it makes me wince|why is white wine so sharp',
+    keywords:
+      'acidity sour tart lemon lemony citrus pucker salivate drool jaw crisp zing zippy fresh',
   },
   {
     id: 'body',
@@ -59,7 +67,8 @@ export const TASTING_ROWS: ArticleRow[] = [
       'Alcohol is the best clue on the label. Under 12.5% is usually light, as Pinot Grigio is. From 14% it’s usually full, or bold, as Shiraz and Napa Cabernet are.',
     ],
     phrasings:
-      'what does full-bodied mean|what is body in wine|light-bodied versus medium-bodied|what makes a wine bold, big or heavy|what is mouthfeel or weight',
+      'what does full-bodied mean|what is body in wine|light-bodied versus medium-bodied|what makes a wine bold, big or heavy|what is mouthfeel or weight|what do people mean by a heavy or light wine',
+    keywords: 'body bodied full heavy thick thin watery light bold robust rich weight big',
   },
   {
     id: 'fruity-or-sweet',
@@ -70,6 +79,7 @@ export const TASTING_ROWS: ArticleRow[] = [
     ],
     phrasings:
       'is fruity the same as sweet|what does fruit-forward mean|what does jammy mean|why does a dry wine smell sweet|can a wine be dry and fruity',
+    keywords: 'fruity fruitiness jam ripe forward',
   },
   {
     id: 'flavor-notes',
@@ -79,7 +89,9 @@ export const TASTING_ROWS: ArticleRow[] = [
       'If you only smell “wine”, you’re normal. Start broad: red fruit or dark fruit, citrus or peach?',
     ],
     phrasings:
-      'do they add cherries or chocolate to wine|are there real berries or fruit in it|where do the flavors come from|what are tasting notes|I can’t taste the flavors on the label|all wine tastes the same to me|label says hints or notes of blackberry, leather and tobacco|I can’t smell what other people smell',
+      'do they add cherries or chocolate to wine|are there real berries or fruit in it|where do the flavors come from|what are tasting notes|I can’t taste the flavors on the label|all wine tastes the same to me|label says hints or notes of blackberry, leather and tobacco|I can’t smell what other people smell|the description mentions fruit and spices, are they in it',
+    keywords:
+      'notes hints cherry berry blackberry strawberry raspberry plum peach apple pepper spice coffee chocolate vanilla added flavored infused literally description descriptors detect really put',
   },
   {
     id: 'oak',
@@ -89,7 +101,8 @@ export const TASTING_ROWS: ArticleRow[] = [
       'Unoaked wine is kept in steel or concrete and tastes of fresh fruit. Compare a California Chardonnay with a Chablis to see which side you’re on.',
     ],
     phrasings:
-      'what does oaky mean|oaked versus unoaked|why is wine aged in barrels|why does it taste like wood or vanilla|what does toasty mean|French or American oak|stainless steel tanks',
+      'what does oaky mean|oaked versus unoaked|why is wine aged in barrels|why does it taste like wood or vanilla|what does toasty mean|French or American oak|stainless steel tanks|what does a barrel do to the taste',
+    keywords: 'oak oaked barrel cask wood woody wooden plank lumber vanilla smoky char coconut',
   },
   {
     id: 'buttery',
@@ -100,6 +113,7 @@ export const TASTING_ROWS: ArticleRow[] = [
     ],
     phrasings:
       'what does buttery mean|why does Chardonnay taste like butter or popcorn|what is malolactic fermentation|is there butter in wine|what makes wine creamy',
+    keywords: 'butter buttery creamy butterscotch malolactic malo popcorn',
   },
   {
     id: 'finish',
@@ -110,6 +124,7 @@ export const TASTING_ROWS: ArticleRow[] = [
     ],
     phrasings:
       'what is the finish|what is a long finish or aftertaste that lingers|what does balanced mean|what does complex mean|what makes a wine good|how can I tell if a wine is high quality',
+    keywords: 'finish aftertaste linger length balance complexity layered quality elegant',
   },
   {
     id: 'earthy-and-mineral',
@@ -120,6 +135,8 @@ export const TASTING_ROWS: ArticleRow[] = [
     ],
     phrasings:
       'what does earthy mean|what is minerality|why does wine taste like dirt, stones or rocks|what do savory, flinty and herbaceous mean|what is forest floor',
+    keywords:
+      'earthy mineral dirt soil mushroom stone slate chalk salty saline grassy herbal vegetal',
   },
   {
     id: 'legs',
@@ -130,6 +147,7 @@ export const TASTING_ROWS: ArticleRow[] = [
     ],
     phrasings:
       'what are wine legs|what do the streaks or drips running down the side of the glass mean|do legs mean good wine|tears of wine|droplets inside the glass',
+    keywords: 'legs tears streaks drips trails lines rivulets cling run slide dribble side',
   },
   {
     id: 'describing-wine',
@@ -140,6 +158,8 @@ export const TASTING_ROWS: ArticleRow[] = [
     ],
     phrasings:
       'how do I describe wine|what words should I use to talk about wine|how to sound like I know about wine|how do I explain my taste to someone|basic wine vocabulary, terms and jargon|what do I say about a wine|how to write a tasting note or review',
+    keywords:
+      'describe words vocabulary lingo terminology adjectives talk bluff fake pretend smart knowledgeable sophisticated comment express',
   },
   {
     id: 'alcohol-burn',
@@ -150,5 +170,6 @@ export const TASTING_ROWS: ArticleRow[] = [
     ],
     phrasings:
       'why does wine burn my throat|what does hot mean in wine|it tastes too boozy or like rubbing alcohol|warm feeling in my chest when I swallow',
+    keywords: 'burn throat sting fiery hot chest fumes',
   },
 ];

@@ -1,0 +1,36 @@
+import { ARTICLES, formatArticleText, getArticle } from './guide';
+import { searchGuide } from './searchGuide';
+
+const findArticleIds = text => searchGuide(text).map(({ article }) => article.id);
+
+test('the guide has at least 120 articles, each with its own id', () => {
+  expect(ARTICLES.length).toBeGreaterThanOrEqual(120);
+  expect(ARTICLES.filter(article => getArticle(article.id) !== article)).toEqual([]);
+});
+
+test('no article has more than 100 words', () => {
+  expect(ARTICLES.filter(article => formatArticleText(article).split(/\s+/).length > 100)).toEqual(
+    [],
+  );
+});
+
+test('each article is among the first two results for its title', () => {
+  const missedArticles = ARTICLES.filter(
+    ({ id, title }) => !findArticleIds(title).slice(0, 2).includes(id),
+  );
+  expect(missedArticles.map(({ id }) => id)).toEqual([]);
+});
+
+test.each([
+  ['a question', 'My wine smells like wet cardboard. Is it bad?', 'corked'],
+  ['synonyms', 'can merlot go in the refrigerator', 'chilling-red'],
+  ['another number', 'how many bottles for 37 guests', 'party-amounts'],
+  ['a typo', 'what is a decantor', 'decanting'],
+  ['an incomplete word', 'sulf', 'sulfites'],
+])('the search understands %s', (_name, text, expectedId) => {
+  expect(findArticleIds(text)[0]).toBe(expectedId);
+});
+
+test.each(['', '?!', 'qqqzzz', 'constructor'])('%j finds nothing', text => {
+  expect(searchGuide(text)).toEqual([]);
+});
