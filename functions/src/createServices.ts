@@ -1,3 +1,4 @@
+import { applyCallCeiling } from './services/modelCallCeiling';
 import { createModelServerChatService } from './services/modelServerChat';
 import { createOcrLabelRecognitionService } from './bottle_scans/ocrLabelRecognition';
 import { createOcrListParsingService } from './list_scans/ocrListParsing';
@@ -10,6 +11,6 @@ export function createServices(): Services {
     mail: createSmtpMailService(),
     labelRecognition: createOcrLabelRecognitionService(),
     listParsing: createOcrListParsingService(),
-    chat: createModelServerChatService(),
+    chat: applyCallCeiling(createModelServerChatService()),
   };
 }

@@ -12,6 +12,7 @@ const INSPECTOR_LOADERS = new Map<string, () => Promise<{ createInspector: Creat
   ['taste', () => import('./taste')],
   ['export', () => import('./export')],
   ['advice', () => import('./advice')],
+  ['guide', () => import('./guide')],
 ]);
 
 runCommand(async () => {

@@ -42,7 +42,11 @@ async function readNewestRows<Schema extends z.ZodObject>(
 }
 
 /** The lookup finds catalog wines, and the member's own private wines among `rows`. */
-async function createWineLookup(userId: string, catalog: CatalogIndex, rows: { wineId: string }[]) {
+export async function createWineLookup(
+  userId: string,
+  catalog: CatalogIndex,
+  rows: { wineId: string }[],
+) {
   const privateWines = await readDocumentsById(
     firestore.collection(COLLECTIONS.privateWines),
     rows.map(row => row.wineId).filter(isPrivateWineId),

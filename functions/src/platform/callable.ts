@@ -86,6 +86,13 @@ export function createCallable<
   ) => Promise<z.input<Response>>,
 ) {
   return onCall({ ...runtime, secrets }, async (request, response) => {
+    if (request.acceptsStreaming) {
+      // The SDK sets no type, so a client would hold back the first frames to guess one.
+      request.rawRequest.res?.set({
+        'Content-Type': 'text/event-stream; charset=utf-8',
+        'Cache-Control': 'no-cache, no-transform',
+      });
+    }
     try {
       const caller = await AUTHORIZERS[access](request);
       const parsedRequest = contract.request.safeParse(request.data);

@@ -3,12 +3,11 @@ import { getGrapesBySpelling } from '@corklight/core/knowledge/grapes';
 import { getCountriesByName, getRegionsByName } from '@corklight/core/knowledge/regions';
 import { tokenizeName } from '@corklight/core/names/tokenizeName';
 import { formatVintage } from '@corklight/core/vintage';
-import type { WineType } from '@corklight/core/wine';
+import type { WineSummary, WineType } from '@corklight/core/wine';
 import groupBy from 'lodash/groupBy';
 import mapValues from 'lodash/mapValues';
 import once from 'lodash/once';
 import { memoizeByKey } from '../../../../server_core/memoizeByKey';
-import type { UnratedEntry } from '../catalogEntry';
 
 /** The English names of a region's wines of one type. */
 const REGIONAL_NAMES: Partial<Record<WineType, { regionToken: string; name: string }>> = {
@@ -49,7 +48,9 @@ function tokenizeGrape(grape: string): string[] {
 }
 
 /** Returns a function that lists the tokens which find a wine although its title may lack them. */
-export function createContextTokenizer(): (wine: UnratedEntry) => string[] {
+export function createContextTokenizer(): (
+  wine: Omit<WineSummary, 'ratingAvg' | 'ratingCount'>,
+) => string[] {
   const getOriginTokenizer = memoizeByKey((country: string) =>
     memoizeByKey((region: string) => tokenizeOrigin(country, region)),
   );

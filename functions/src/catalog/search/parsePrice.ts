@@ -49,7 +49,11 @@ function formatRange([minUsd, maxUsd]: PriceRange): string {
 }
 
 /** Separates a price such as "under $15" from the rest of `text`. Every amount counts as dollars. */
-export function parsePrice(text: string): { priceTrait: Trait | null; remainingText: string } {
+export function parsePrice(text: string): {
+  priceTrait: Trait | null;
+  range?: PriceRange;
+  remainingText: string;
+} {
   for (const { pattern, toRange } of PRICE_PATTERNS) {
     const match = pattern.exec(text);
     if (match) {
@@ -62,7 +66,7 @@ export function parsePrice(text: string): { priceTrait: Trait | null; remainingT
           return usd >= minUsd && usd <= maxUsd;
         },
       };
-      return { priceTrait, remainingText: text.replace(pattern, ' ') };
+      return { priceTrait, range: [minUsd, maxUsd], remainingText: text.replace(pattern, ' ') };
     }
   }
   return { priceTrait: null, remainingText: text };

@@ -1,12 +1,12 @@
 import { getWineStyle } from '@corklight/core/knowledge/resolveStyle';
 import { TASTE_THRESHOLDS } from '@corklight/core/knowledge/tasteThresholds';
-import type { CatalogEntry } from '../catalogEntry';
+import type { WineSummary } from '@corklight/core/wine';
 
 /** Something that a query says about the wine, as opposed to its name. */
 export interface Trait {
   /** As the search screen shows it. */
   label: string;
-  isTrueOf(wine: CatalogEntry): boolean;
+  isTrueOf(wine: WineSummary): boolean;
 }
 
 type TraitRow = [phrases: string, label: string, isTrueOf: Trait['isTrueOf']];
@@ -52,6 +52,7 @@ const TRAIT_ROWS: TraitRow[] = [
   ['buttery|creamy', 'Buttery', hasFlavor(/butter|cream/)],
   ['peppery', 'Peppery', hasFlavor(/(black|white) pepper/)],
   ['spicy red', 'Spicy red', wine => wine.type === 'red' && hasSpiceFlavor(wine)],
+  ['smoky', 'Smoky', hasFlavor(/smoke/)],
   ['earthy', 'Earthy', hasFlavor(/earth|mushroom|leather|forest|truffle/)],
   ['floral|aromatic', 'Floral', hasFlavor(/blossom|flower|rose|violet|jasmine|honeysuckle/)],
   ['citrusy', 'Citrusy', hasFlavor(/lemon|lime|grapefruit|citrus/)],
