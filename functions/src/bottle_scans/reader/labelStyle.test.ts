@@ -25,6 +25,7 @@ test.each([
   [['BORDEAUX'], [], ['red', 'white', 'rose']],
   [['SANCERRE'], ['red'], ['red', 'white', 'rose']],
   [['LANGUEDOC'], ['rose', 'white'], ['rose', 'white']],
+  [['COTES DU RHONE'], ['white'], ['white', 'red']],
   [['GRENACHE'], ['rose'], ['rose', 'red']],
   [[], [], ['red', 'white', 'rose', 'sparkling']],
 ])('%j in glass that fits %j asks about %j', async (lines, glassColors, types) => {
@@ -45,6 +46,10 @@ test('gives each option a style of its type', async () => {
 
 test('resolves the most specific style', async () => {
   expect((await readLabel(['RIOJA', 'RESERVA'], ['red'])).styleId).toBe('rioja-reserva');
+});
+
+test('takes a Fino made of Pedro Ximénez as dry', async () => {
+  expect((await readLabel(['FINO', 'PEDRO XIMENEZ'])).styleId).toBe('fino-sherry');
 });
 
 test('has no style when nothing hints at a type', async () => {

@@ -1,4 +1,4 @@
-import { intersection, sortBy, union, uniq } from 'lodash';
+import { intersection, sortBy, uniq } from 'lodash';
 import type { LabelReading } from '@corklight/core/bottle_scans/labelReading';
 import { identifyWine, type WineDescription } from '@corklight/core/knowledge/identifyWine';
 import { isWineColor } from '@corklight/core/knowledge/inferWineType';
@@ -46,10 +46,10 @@ function rankTypes(wine: WineDescription, terms: WineTerm[], glassColors: GlassC
   if (sharedColors.length > 0 || labelColors.length === 0) {
     return sharedColors.length > 0 ? sharedColors : glassColors;
   }
-  // Red grapes and red-wine regions make rosé without saying so; other conflicts are tinted glass.
-  return glassColor === 'rose' && labelColors.includes('red')
-    ? union(['rose'], labelColors)
-    : labelColors;
+  // A red grape can be a rosé without saying so, and a region of red blends can make a white too.
+  const isGrapeKnown = statedGrapes.length > 0 || region?.styles[0].certainGrapes.length === 1;
+  const isGlassPlausible = labelColors.includes('red') && (glassColor === 'rose' || !isGrapeKnown);
+  return isGlassPlausible ? [glassColor, ...labelColors] : labelColors;
 }
 
 export function readLabelStyle(
