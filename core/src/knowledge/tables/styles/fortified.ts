@@ -67,7 +67,7 @@ export const FORTIFIED_STYLE_ROWS: StyleRow[] = [
   },
   {
     id: 'fino-sherry', name: 'Fino Sherry', pronunciation: 'FEE-noh Sherry', parent: 'sherry', priceUsd: 17, years: [0, 1], serving: 'paleFortified', next: 'manzanilla|amontillado-sherry|vin-jaune',
-    rules: [{ regions: 'Jerez|Montilla-Moriles', terms: 'Fino', priority: 1 }, { terms: 'Fino', priority: 1 }],
+    rules: [{ regions: 'Jerez|Montilla-Moriles', terms: 'Fino', priority: 1 }, { terms: 'Fino', priority: 1 }, { terms: 'Fino', grapes: 'Pedro Ximénez', priority: 2 }],
     description: 'The palest Sherry ages under a layer of living yeast that keeps the air out. It tastes of almonds, bread dough and salt, and is wonderful with snacks.',
     pairings: ['Olives, almonds or ham.', 'Fried fish or sushi. It makes salty food taste sweeter.', 'Jamón ibérico, or gazpacho.'],
     warning: 'It is bone dry and not at all fruity, which is a shock at first.',

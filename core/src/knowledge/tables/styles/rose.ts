@@ -35,9 +35,15 @@ export const ROSE_STYLE_ROWS: StyleRow[] = [
   },
   {
     id: 'languedoc-rose', name: 'Languedoc rosé', pronunciation: 'lahng-DOK roh-ZAY', parent: 'french-rose', priceUsd: 13, years: [0, 2], next: 'provence-rose|rhone-rose|picpoul-de-pinet',
-    rules: [{ regions: 'Languedoc' }, { areas: 'Languedoc-Roussillon|Corsica' }],
+    rules: [{ regions: 'Languedoc' }, { areas: 'Languedoc-Roussillon' }],
     description: 'The rest of France’s Mediterranean coast uses the same grapes as Provence for the same pale, dry style. It usually costs a third less.',
     pairings: ['Salad, shrimp or sandwiches.', 'Grilled sardines or tapas. Light, dry fruit suits oily, salty food.', 'Tielle sétoise, or anchoïade.'],
+  },
+  {
+    id: 'corsican-rose', name: 'Corsican rosé', parent: 'french-rose', priceUsd: 15, years: [0, 2], next: 'provence-rose|languedoc-rose|vermentino',
+    rules: [{ regions: 'Corsica' }],
+    description: 'Most of Corsica’s wine is pink, often sold as Île de Beauté. It is pale and dry, with red berries and a hint of pepper from the local Sciaccarellu grape.',
+    pairings: ['Salad, grilled fish or cured ham.', 'Red mullet or stuffed peppers. Its fresh, peppery fruit suits olive oil and herbs.', 'Brocciu omelet with mint, or aziminu.'],
   },
   {
     id: 'rose-d-anjou', name: 'Rosé d’Anjou', pronunciation: 'roh-ZAY dahn-ZHOO', parent: 'french-rose', priceUsd: 12, years: [0, 2], next: 'white-zinfandel|loire-rose|vouvray',
