@@ -15,7 +15,10 @@ const missingWine = { winery: 'Zzyzx', name: 'Qwxz' };
 async function inspectMember(member) {
   const filePath = path.join(directory, 'member.json');
   writeFileSync(filePath, JSON.stringify(member));
-  const inspectFile = await createInspector(async () => [lovedWine, otherWine]);
+  const inspectFile = await createInspector(
+    async () => [lovedWine, otherWine],
+    () => [],
+  );
   return (await inspectFile(filePath))[0];
 }
 

@@ -107,15 +107,18 @@ export const createInspector: CreateInspector = async (loadWines, listRowNames) 
       const wine = findWine(tasting);
       return wine ? [{ ...tasting, wine }] : [];
     });
-    // Each timing includes building the model, as the server and the device each do.
-    const [, verdictsMs] = measureMs(() => {
+    const screenWines = catalogWines.slice(-SCREENFUL_WINE_COUNT);
+    // The device builds its model once after each change, and the first prediction fits it.
+    const [model, modelMs] = measureMs(() => {
       const deviceModel = buildModel(member, ratings);
-      return catalogWines.slice(0, SCREENFUL_WINE_COUNT).map(wine => judgeWine(deviceModel, wine));
+      deviceModel.predictRating(catalogWines[0]);
+      return deviceModel;
     });
-    const [{ model, picks, loveRails, stretch }, picksMs] = measureMs(() => {
-      const serverModel = buildModel(member, ratings);
-      return { model: serverModel, ...recommendWines(serverModel, listBuyableWines(catalogWines)) };
-    });
+    const [, verdictsMs] = measureMs(() => screenWines.map(wine => judgeWine(model, { ...wine })));
+    // The server builds a model for each request.
+    const [{ picks, loveRails, stretch }, picksMs] = measureMs(() =>
+      recommendWines(buildModel(member, ratings), listBuyableWines(catalogWines)),
+    );
     const sections = [
       { title: 'Picks for you', wines: picks },
       ...loveRails,
@@ -125,6 +128,7 @@ export const createInspector: CreateInspector = async (loadWines, listRowNames) 
       {
         picksMs,
         verdictsMs,
+        modelMs,
         palate: model.palate,
         skippedTastingCount: member.tastings.length - ratings.length,
         picks: sections.flatMap(({ title, wines }) =>

@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { ProgressBar } from '../components/common/ProgressBar';
 import { Screen } from '../components/common/Screen';
 import { SubmitButton } from '../components/common/SubmitButton';
-import { BUDGET_OPTIONS, BUDGET_PROMPT } from '../components/quiz/budgetOptions';
+import { BOTTLE_BUDGETS, BUDGET_PROMPT } from '../components/quiz/budgetOptions';
 import { QuizStep } from '../components/quiz/QuizStep';
 import { useBudget } from '../hooks/usePalate';
 import type { ScreenProps } from '../navigation/routes';
@@ -60,8 +60,8 @@ export function QuizScreen({ navigation }: ScreenProps<'Quiz'>) {
         <QuizStep
           prompt={BUDGET_PROMPT}
           hint="Optional. Your picks keep to it, and you can change it in Profile."
-          options={BUDGET_OPTIONS}
-          selectedOption={BUDGET_OPTIONS.find(({ value }) => value === budgetUsd)}
+          options={BOTTLE_BUDGETS}
+          selectedOption={BOTTLE_BUDGETS.find(({ value }) => value === budgetUsd)}
           onSelect={({ value }) => setBudgetUsd(value)}
         />
       )}

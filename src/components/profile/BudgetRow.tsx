@@ -5,7 +5,7 @@ import { storeBudget } from '../../stores/account';
 import { showErrorToast } from '../../stores/toast';
 import { MenuRow } from '../common/MenuRow';
 import { OptionSheet } from '../common/OptionSheet';
-import { BUDGET_OPTIONS, BUDGET_PROMPT } from '../quiz/budgetOptions';
+import { BOTTLE_BUDGETS, BUDGET_PROMPT } from '../quiz/budgetOptions';
 
 export function BudgetRow() {
   const budgetUsd = useBudget();
@@ -28,7 +28,7 @@ export function BudgetRow() {
       {isSheetOpen && (
         <OptionSheet
           title={BUDGET_PROMPT}
-          options={BUDGET_OPTIONS}
+          options={BOTTLE_BUDGETS}
           value={budgetUsd}
           onSelect={value => mutate(value)}
           onClose={() => setIsSheetOpen(false)}

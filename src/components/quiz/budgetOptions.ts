@@ -1,7 +1,7 @@
 export const BUDGET_PROMPT = 'What do you spend on a bottle?';
 
 /** Each limit is the upper end of a price band. */
-export const BUDGET_OPTIONS = [
+export const BOTTLE_BUDGETS = [
   { value: 10, label: 'Up to $10', detail: 'Simple and cheerful' },
   { value: 15, label: 'Up to $15', detail: 'A weeknight bottle' },
   { value: 25, label: 'Up to $25', detail: 'Something a little nicer' },
