@@ -42,6 +42,7 @@ test('acceptance 2: a guest’s quiz result carries over on sign-up', async ({ p
   await openTab(page, 'Profile');
 
   await expect(page.getByText('New member')).toBeVisible();
+  await getButton(page, 'Show chart').click();
   await expect(palateCard).toHaveText(guestResult);
   await expect(getButton(page, 'Budget, Up to $15 a bottle')).toBeVisible();
 });
