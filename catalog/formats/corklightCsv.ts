@@ -90,7 +90,10 @@ function parsePriceUsd(cell: string): number | null {
   if (!cell) {
     return null;
   }
-  const price = /[€£¥%]/.test(cell) ? NaN : parseNumberText(cell);
+  const amount = cell.replace(/USD?/i, '').trim();
+  // A spreadsheet can save a computed price with all of its decimals.
+  const roundedAmount = /^\d+\.\d{4,}$/.test(amount) ? Number(amount).toFixed(2) : amount;
+  const price = /[€£¥%]/.test(cell) ? NaN : parseNumberText(roundedAmount);
   if (!(price >= 1 && price <= MAX_PRICE_USD)) {
     throw new RowError(`The priceUsd "${cell}" is not a dollar amount from 1 to ${MAX_PRICE_USD}`);
   }

@@ -15,6 +15,8 @@ test.each([
   ['csv', { country: 'USA' }, { country: 'United States' }],
   ['csv', { abv: '12,5 %' }, { abv: 12.5 }],
   ['csv', { priceUsd: '$1,249.50' }, { typicalPriceUsd: 1249.5, isPriceEstimated: false }],
+  ['csv', { priceUsd: '14,99 USD' }, { typicalPriceUsd: 14.99 }],
+  ['csv', { priceUsd: '14.990000000000002' }, { typicalPriceUsd: 14.99 }],
   ['csv', { priceUsd: '' }, { typicalPriceUsd: null, isPriceEstimated: true }],
   ['csv', { tier: 'Expert' }, { curatedTier: 'expert' }],
   ['csv', { barcodes: '810910020858 | 0810910020858' }, { barcodes: ['00810910020858'] }],
