@@ -62,31 +62,30 @@ function readCatalogRecords(paths: string[]): {
   return { records, skippedRows };
 }
 
-function readMergedRecords(paths: string[]) {
-  const { records, skippedRows } = readCatalogRecords(paths);
-  const registry = new WineRegistry();
-  // Within a source a later record wins, so the latest vintage is added last.
-  const rows = sortBy(records, getPrecedence, ({ vintage }) => vintage ?? 0);
-  const rowNames = registry
-    .addRecords(rows)
-    .map((wineId, index): RowName => ({
-      wineId,
-      wineryName: rows[index].wineryName,
-      name: rows[index].name,
-    }));
-  return { records: registry.listRecords(), rowNames, skippedRows };
-}
-
 /**
  * Reads catalog files and merges each wine across sources, vintages and sizes. Each of `paths` is a
  * file, a directory or the word `starter`. Throws an AppError if any file is unusable.
  */
+export function readMergedRecords(paths: string[]) {
+  const { records, skippedRows } = readCatalogRecords(paths);
+  const registry = new WineRegistry();
+  // Within a source a later record wins, so the latest vintage is added last.
+  const rows = sortBy(records, getPrecedence, ({ vintage }) => vintage ?? 0);
+  const rowNames = registry.addRecords(rows).map((wineId, index): RowName => ({
+    wineId,
+    wineryName: rows[index].wineryName,
+    name: rows[index].name,
+  }));
+  return { records: registry.listRecords(), rowNames, skippedRows };
+}
+
+/** Like `readMergedRecords`, with estimates of what the sources lack. */
 export function readCatalog(paths: string[]) {
   const { records, ...rows } = readMergedRecords(paths);
   return { wines: records.map(estimateMissingFacts), ...rows };
 }
 
-/** Like `readCatalog`, with notes, pairings and wineries, which take as long again. */
+/** Like `readCatalog`, with notes, pairings and wineries. */
 export async function loadCatalog(paths: string[]) {
   const { wines, skippedRows } = readCatalog(paths);
   return { wines: wines.map(addDescriptions), wineries: buildWineries(wines), skippedRows };

@@ -3,7 +3,8 @@ import { parseArgs } from 'node:util';
 import { formatCount } from '@corklight/core/text';
 import groupBy from 'lodash/groupBy';
 import throttle from 'lodash/throttle';
-import { readCatalog, type SkippedRow } from '../catalog/loadCatalog';
+import { readMergedRecords, type SkippedRow } from '../catalog/loadCatalog';
+import { estimateMissingFacts } from '../catalog/merging/wineRecord';
 import type { PublishProgress } from './catalog/publishCatalog';
 import { runCommand } from './runCommand';
 import { assertEmulatorRunning, selectProject } from './selectProject';
@@ -44,16 +45,16 @@ runCommand(async () => {
   const target = selectProject(values.project);
 
   // Every file is read before the first write, so a bad file changes nothing.
-  const { wines, skippedRows } = readCatalog(positionals);
+  const { records, skippedRows } = readMergedRecords(positionals);
   printSkippedRows(skippedRows, values.verbose ? Infinity : DEFAULT_LISTED_ROW_COUNT);
   const wineryCount = formatCount(
-    new Set(wines.map(wine => wine.wineryId)).size,
+    new Set(records.map(record => record.wineryId)).size,
     'winery',
     'wineries',
   );
   const skippedCount = formatCount(skippedRows.length, 'row');
   console.log(
-    `Read ${formatCount(wines.length, 'wine')} from ${wineryCount}; skipped ${skippedCount}.`,
+    `Read ${formatCount(records.length, 'wine')} from ${wineryCount}; skipped ${skippedCount}.`,
   );
   if (values['dry-run']) {
     return;
@@ -63,7 +64,7 @@ runCommand(async () => {
   console.log(`Importing into ${target}…`);
   const { publishCatalog } = await import('./catalog/publishCatalog');
   const { addedCount, updatedCount, unchangedCount } = await publishCatalog(
-    { wines },
+    { wines: records.map(estimateMissingFacts) },
     printProgress,
   );
   printProgress.flush();

@@ -1,6 +1,7 @@
 import { estimateWine, type WineEstimateInput } from '@corklight/core/knowledge/estimateWine';
 import { normalizeText } from '@corklight/core/text';
 import type { WineType } from '@corklight/core/wine';
+import { memoizeByKey } from '../../server_core/memoizeByKey';
 import { createWineRecord, type WineRecord } from '../merging/wineRecord';
 import type { TableRow } from '../../server_core/tables/readTable';
 import { RowError, type CatalogFormat } from './catalogFormat';
@@ -14,6 +15,9 @@ import {
 import { refineType } from './refineType';
 
 const COLORS: WineType[] = ['red', 'white', 'rose'];
+
+const parseProducer = memoizeByKey((text: string) => parseOptionalName(text, 'producer'));
+const parseRegion = memoizeByKey((text: string) => parseOptionalName(text, 'region'));
 
 function getValue(row: TableRow, columnKey: string): string {
   return dropPlaceholder(row.getCell(columnKey));
@@ -66,21 +70,18 @@ function readRow(row: TableRow): WineRecord {
     throw new RowError(`Not a wine (${row.getCell('type')})`);
   }
   const producerName = parseRequiredText(getValue(row, 'producername'), 'producer');
-  const wineryName = parseOptionalName(
-    `${getValue(row, 'producertitle')} ${producerName}`,
-    'producer',
-  );
+  const wineryName = parseProducer(`${getValue(row, 'producertitle')} ${producerName}`);
   const facts = {
     wineryName,
     name: parseOptionalName(readName(row), 'name') || wineryName,
     country: parseCountry(row.getCell('country')),
-    region: parseOptionalName(getValue(row, 'subregion') || getValue(row, 'region'), 'region'),
+    region: parseRegion(getValue(row, 'subregion') || getValue(row, 'region')),
   };
   return createWineRecord({
-    ...facts,
     type: readType(row, facts),
     sources: ['lwin'],
     rowKeys: [`lwin:${parseRowId(row.getCell('lwin'), 'LWIN')}`],
+    ...facts,
   });
 }
 

@@ -2,6 +2,7 @@ import { normalizeText } from '@corklight/core/text';
 import type { Vintage } from '@corklight/core/vintage';
 import type { WineType } from '@corklight/core/wine';
 import max from 'lodash/max';
+import { memoizeByKey } from '../../server_core/memoizeByKey';
 import { createWineRecord, type WineRecord } from '../merging/wineRecord';
 import type { TableRow } from '../../server_core/tables/readTable';
 import { RowError, type CatalogFormat } from './catalogFormat';
@@ -27,11 +28,9 @@ const BODY_RANGES = new Map<string, [number, number]>([
 ]);
 
 /** Reads the strings of a Python list literal, such as `['Syrah', "Nero d'Avola"]`. */
-function parseStringList(cell: string): string[] {
-  return [...cell.matchAll(/(['"])(.+?)\1/g)].map(([, , text = '']) =>
-    parseOptionalName(text, 'grape'),
-  );
-}
+const parseStringList = memoizeByKey((cell: string): string[] =>
+  [...cell.matchAll(/(['"])(.+?)\1/g)].map(([, , text = '']) => parseOptionalName(text, 'grape')),
+);
 
 /** The list has every year that users reported, with 'N.V.' for bottles that showed none. */
 function parseVintages(cell: string, type: WineType): Vintage {
@@ -57,9 +56,9 @@ function readRow(row: TableRow): WineRecord {
   const type = listedType === 'dessert' ? refineType(listedType, ['fortified'], facts) : listedType;
   const bodyRange = BODY_RANGES.get(normalizeText(row.getCell('body')));
   return createWineRecord({
+    type,
     ...facts,
     ...parseVintages(row.getCell('vintages'), type),
-    type,
     tasteRanges: bodyRange ? { body: bodyRange } : {},
     sources: ['xwines'],
     rowKeys: [`xwines:${parseRowId(row.getCell('wineid'), 'WineID')}`],

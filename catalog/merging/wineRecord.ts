@@ -86,7 +86,9 @@ export function estimateMissingFacts(record: IdentifiedRecord): UndescribedWine 
   const estimate = estimateWine(record);
   const taste = createTaste(axis => {
     const value = record.labeledTaste[axis] ?? estimate.taste[axis];
-    const [minimum, maximum] = record.tasteRanges[axis] ?? [1, 5];
+    // A sweetness code is measured, whereas a body class only describes the style.
+    const isBounded = axis === 'sweetness' || record.labeledTaste[axis] === undefined;
+    const [minimum, maximum] = (isBounded && record.tasteRanges[axis]) || [1, 5];
     const bounded = clamp(value, minimum, maximum);
     return knownTaste[axis] ?? (value - bounded > MAX_RANGE_CORRECTION ? value : bounded);
   });

@@ -1,5 +1,11 @@
 import type { Slot } from './characterLattice';
-import { compileLexicon, createLexicon, listWineryPhraseEntries, type Lexicon } from './lexicon';
+import {
+  compileLexicon,
+  createLexicon,
+  listWineryPhraseEntries,
+  type Lexicon,
+  type LexiconEntry,
+} from './lexicon';
 import { isWellKnown } from './prominence';
 import { createTrigramIndex } from './trigramIndex';
 import { getWineIndex, type MatchableWine, type WineIndex } from './wineIndex';
@@ -24,14 +30,21 @@ export function createLexiconSelector(
   const coreWines = wines.filter(isWellKnown).slice(0, maxCoreWineCount);
   const coreLexicon = createLexicon({ ...getWineIndex(coreWines), getRarity });
   const corePhrases = new Set(coreLexicon.entries.map(({ tokens }) => tokens.join(' ')));
-  const otherEntries = index.postings
-    .keys()
-    .map(token => ({ spelling: token, tokens: [token], cost: getRarity(token) }))
-    .concat(listWineryPhraseEntries(index.wineryTokenLists))
-    .filter(({ tokens }) => !corePhrases.has(tokens.join(' ')));
-  const findEntryIndexes = createTrigramIndex(otherEntries.map(entry => entry.spelling));
-  return slots => [
-    coreLexicon,
-    compileLexicon(findEntryIndexes(slots).map(entryIndex => otherEntries[entryIndex])),
-  ];
+
+  // Entries are created only for the shortlist, which keeps a cold start short.
+  const words = index.postings.keys();
+  const findPositions = createTrigramIndex(words.concat(index.wineryPhrases));
+  function listEntries(position: number): LexiconEntry[] {
+    const word = words[position];
+    return word
+      ? [{ spelling: word, tokens: [word], cost: getRarity(word) }]
+      : listWineryPhraseEntries([index.wineryPhrases[position - words.length]]);
+  }
+  return slots => {
+    const entries = findPositions(slots).flatMap(listEntries);
+    return [
+      coreLexicon,
+      compileLexicon(entries.filter(({ tokens }) => !corePhrases.has(tokens.join(' ')))),
+    ];
+  };
 }

@@ -6,17 +6,22 @@ const MAX_EXTRA_COST = 3;
 const MAX_SYMBOLS_PER_SLOT = 3;
 const MIN_SHARED_TRIGRAM_SHARE = 0.4;
 
+const SYMBOLS_BY_CHARACTER_CODE = Array.from({ length: 128 }, (_symbol, code) =>
+  ALPHABET.indexOf(String.fromCharCode(code)),
+);
+
+/** Skips spaces and other characters outside the alphabet. */
 function listTrigrams(spelling: string): number[] {
   const trigrams: number[] = [];
-  let code = 0;
+  let trigram = 0;
+  let symbolCount = 0;
   for (let index = 0; index < spelling.length; index++) {
-    const symbolIndex = ALPHABET.indexOf(spelling[index]);
-    if (symbolIndex < 0) {
-      return [];
-    }
-    code = (code * ALPHABET.length + symbolIndex) % TRIGRAM_COUNT;
-    if (index >= 2) {
-      trigrams.push(code);
+    const symbol = SYMBOLS_BY_CHARACTER_CODE[spelling.charCodeAt(index)];
+    if (symbol >= 0) {
+      trigram = (trigram * ALPHABET.length + symbol) % TRIGRAM_COUNT;
+      if (++symbolCount >= 3) {
+        trigrams.push(trigram);
+      }
     }
   }
   return trigrams;

@@ -1,7 +1,8 @@
-import { isGenericWord } from '@corklight/core/names/genericWords';
+import { isGenericWord, WINERY_PREFIXES } from '@corklight/core/names/genericWords';
 import { createSpeller, type Speller } from '@corklight/core/names/speller';
 import { tokenizeName } from '@corklight/core/names/tokenizeName';
 import type { WineSummary } from '@corklight/core/wine';
+import dropWhile from 'lodash/dropWhile';
 import once from 'lodash/once';
 import { memoizeByKey } from '../../../server_core/memoizeByKey';
 import { buildPostings, intersectIndexes, Postings, type StoredPostings } from './postings';
@@ -13,15 +14,14 @@ export type MatchableWine = ProminenceFields &
 /** The JSON form of a `WineIndex`, which a catalog import builds. */
 export interface StoredWineIndex {
   postings: StoredPostings;
-  /** The tokens of each distinct winery name, joined by spaces. */
+  /** The tokens of each distinct winery name after its "Château" or "Domaine", joined by spaces. */
   wineryPhrases: string[];
 }
 
 /** An inverted index over the tokens of each wine's name and winery. Search and matching share it. */
 export interface WineIndex {
   postings: Postings;
-  /** The tokens of each distinct winery name. */
-  wineryTokenLists: string[][];
+  wineryPhrases: StoredWineIndex['wineryPhrases'];
   /** The information that `token` gives about the wine, in nats. */
   getRarity(token: string): number;
   getSpeller(): Speller;
@@ -36,7 +36,7 @@ export function buildWineIndex(wines: readonly MatchableWine[]): StoredWineIndex
   const wineryPhrases = new Set<string>();
   const tokenizeWinery = memoizeByKey((wineryName: string) => {
     const tokens = tokenizeName(wineryName);
-    wineryPhrases.add(tokens.join(' '));
+    wineryPhrases.add(dropWhile(tokens, token => WINERY_PREFIXES.has(token)).join(' '));
     return tokens;
   });
   const postings = buildPostings(wines, wine =>
@@ -66,7 +66,7 @@ function createWineIndex(stored: StoredWineIndex, wineCount: number): WineIndex 
   const populationSize = Math.max(wineCount, MIN_POPULATION_SIZE);
   return {
     postings,
-    wineryTokenLists: stored.wineryPhrases.map(phrase => phrase.split(' ')),
+    wineryPhrases: stored.wineryPhrases,
     getRarity: token => Math.log(1 + populationSize / Math.max(1, getFrequency(token))),
     getSpeller: once(() => createSpeller({ words: postings.keys(), getFrequency, isPredictedBy })),
   };

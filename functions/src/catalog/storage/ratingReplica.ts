@@ -1,7 +1,6 @@
 import { COLLECTIONS } from '@corklight/core/collections';
 import { ratingsSchema, type Ratings } from '@corklight/core/ratings';
 import { TIERS } from '@corklight/core/tiers';
-import chunk from 'lodash/chunk';
 import isEqual from 'lodash/isEqual';
 import { logError } from '../../platform/callable';
 import { firestore } from '../../platform/database';
@@ -29,9 +28,9 @@ function packRatings({ ratingAvg, ratingCount, ratingByTier }: Ratings): number[
 }
 
 function unpackRatings([ratingAvg, ratingCount, ...tierNumbers]: number[]): Ratings {
-  const [beginner, intermediate, expert] = chunk(tierNumbers, 2).map(([avg, count]) => ({
-    avg,
-    count,
+  const [beginner, intermediate, expert] = TIERS.map((_tier, index) => ({
+    avg: tierNumbers[2 * index],
+    count: tierNumbers[2 * index + 1],
   }));
   return { ratingAvg, ratingCount, ratingByTier: { beginner, intermediate, expert } };
 }
