@@ -1,7 +1,7 @@
-import { dropWhile, sortBy } from 'lodash';
+import { sortBy } from 'lodash';
 import { getKnownTermTokens } from '@corklight/core/knowledge/findWineTerms';
 import { getTermPhrases } from '@corklight/core/knowledge/termPhrases';
-import { listGenericWords, WINERY_PREFIXES } from '@corklight/core/names/genericWords';
+import { listGenericWords } from '@corklight/core/names/genericWords';
 import { ESTATE_NOUNS } from './lexiconNouns';
 import type { WineIndex } from './wineIndex';
 import { ABBREVIATIONS, tokenizeWineText } from './wineTokens';
@@ -43,14 +43,12 @@ function createPhraseEntries(tokenLists: string[][], cost: number): LexiconEntry
 }
 
 /** A name made of short words, such as La Tour de By, survives a misread letter only as a whole. */
-export function listWineryPhraseEntries(wineryTokenLists: string[][]): LexiconEntry[] {
-  const phrases = wineryTokenLists.map(tokens =>
-    dropWhile(tokens, token => WINERY_PREFIXES.has(token)),
-  );
+export function listWineryPhraseEntries(wineryPhrases: string[]): LexiconEntry[] {
+  const phrases = wineryPhrases.map(phrase => phrase.split(' '));
   return createPhraseEntries(phrases, WINERY_PHRASE_COST);
 }
 
-export function createLexicon({ postings, wineryTokenLists, getRarity }: WineIndex): Lexicon {
+export function createLexicon({ postings, wineryPhrases, getRarity }: WineIndex): Lexicon {
   const tokenCosts = new Map([...postings.keys()].map(token => [token, getRarity(token)]));
   for (const token of getKnownTermTokens()) {
     tokenCosts.set(token, Math.min(getRarity(token), MAX_TERM_COST));
@@ -69,7 +67,7 @@ export function createLexicon({ postings, wineryTokenLists, getRarity }: WineInd
 
   const termPhrases = getTermPhrases().flatMap(({ term }) => (term ? [term.tokens] : []));
   const phraseEntries = [
-    ...listWineryPhraseEntries(wineryTokenLists),
+    ...listWineryPhraseEntries(wineryPhrases),
     ...createPhraseEntries(termPhrases, TERM_PHRASE_COST).map(entry => ({
       ...entry,
       tokens: tokenizeWineText(entry.tokens.join(' ')),
