@@ -90,6 +90,7 @@ it('refuses a corrupt photo before it reads any page', async () => {
   const photos = [await renderWineList([WHITES]), Buffer.from('not a photo')];
   await expect(parseList(photos, [], onProgress)).rejects.toMatchObject({
     code: 'invalid-argument',
+    message: expect.stringMatching(/^Page 2: /),
   });
   expect(onProgress).not.toHaveBeenCalled();
 });

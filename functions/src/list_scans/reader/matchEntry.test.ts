@@ -26,3 +26,8 @@ it('gives a bare brand the style of its producer’s other wines, and no match',
     wine: null,
   });
 });
+
+it('keeps the heading’s color in a region that is known for sparkling wine', () => {
+  const [entry] = parseTextPage('#Whites\nAltamira, Emilia-Romagna    40');
+  expect(matchEntry(entry, []).type).toBe('white');
+});

@@ -1,3 +1,4 @@
+import { ROOT_STYLE_IDS } from '@corklight/core/knowledge/matchStyle';
 import { countBy, maxBy, omit, uniq } from 'lodash';
 import { getWineStyle, resolveStyle } from '@corklight/core/knowledge/resolveStyle';
 import { requireStyle, type WineStyle } from '@corklight/core/knowledge/styles';
@@ -45,8 +46,13 @@ function findProducerStyle({ name, type }: PageEntry, wines: readonly WineSummar
 }
 
 function resolveEntryStyle(entry: PageEntry, wines: readonly WineSummary[]): WineStyle | null {
-  const style = resolveStyle({ name: entry.styleText, type: entry.type });
-  return style?.parentId ? style : (findProducerStyle(entry, wines) ?? style);
+  const { styleText, type } = entry;
+  const style = resolveStyle({ name: styleText, type });
+  // A region's best-known wine can be of another type than the one that the list gives.
+  if (style?.parentId && style.type === type) {
+    return style;
+  }
+  return findProducerStyle(entry, wines) ?? (type && requireStyle(ROOT_STYLE_IDS[type]));
 }
 
 export function matchEntry<WineRecord extends WineSummary>(

@@ -12,12 +12,23 @@ import { findCurrency } from './text/currency';
 
 const MAX_SIDE_LENGTH = 2400;
 
+/** With several photos, a refusal says which one to retake. */
+async function decodePage(image: Buffer, index: number, images: Buffer[]) {
+  try {
+    return await decodePhoto(image, MAX_SIDE_LENGTH);
+  } catch (error) {
+    throw error instanceof AppError && images.length > 1
+      ? new AppError(error.code, `Page ${index + 1}: ${error.message}`)
+      : error;
+  }
+}
+
 export const readWineList: ListParsingService['parseList'] = async (images, wines, onProgress) => {
   if (images.length === 0 || images.length > MAX_LIST_PHOTOS) {
     throw new AppError('invalid-argument', `Use 1 to ${MAX_LIST_PHOTOS} photos of the wine list.`);
   }
   // Decoding comes first, so that a corrupt photo is refused before any page is read.
-  const photos = await Promise.all(images.map(image => decodePhoto(image, MAX_SIDE_LENGTH)));
+  const photos = await Promise.all(images.map(decodePage));
   const pages: PageEntry[][] = [];
   const pageStatuses: PageStatus[] = [];
   for (const photo of photos) {
@@ -29,5 +40,9 @@ export const readWineList: ListParsingService['parseList'] = async (images, wine
     onProgress?.(pages.length);
   }
   const entries = mergePages(pages).map(entry => matchEntry(entry, wines));
-  return { entries, pageStatuses, currency: findCurrency(entries.map(({ price }) => price ?? '')) };
+  return {
+    entries,
+    pageStatuses,
+    currency: findCurrency(entries.flatMap(({ price }) => price ?? [])),
+  };
 };

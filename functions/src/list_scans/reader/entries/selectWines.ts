@@ -1,3 +1,5 @@
+import { identifyWine } from '@corklight/core/knowledge/identifyWine';
+import { isWineColor } from '@corklight/core/knowledge/inferWineType';
 import { max } from 'lodash';
 import { getFraction, getMedian } from '../statistics';
 import { hasWord } from '../text/describeText';
@@ -110,11 +112,28 @@ function isWineInContext(
     return kind === 'wine' && rest.includes(item) && isWineList;
   }
   if (context.subject === 'mixed') {
-    const isPlainWine = kind === 'wine' && !hasIngredients(item);
+    const [{ isGeneric, text }] = titleLines;
+    const { styleType } = identifyWine({ name: text });
+    // A table wine's name is more often part of a dish or a spirit here: "Marc de Bourgogne".
+    const isUsualType = styleType !== null && !isWineColor(styleType);
+    const isPlainWine =
+      kind === 'wine' &&
+      !hasIngredients(item) &&
+      (isGeneric || isUsualType || item.wineSignCount >= 2);
     return (
       isPlainWine ||
-      (getWineFraction(section) > 0.5 && (kind === 'wine' || resemblesWines([item], section)))
+      (section.length > 1 &&
+        getWineFraction(section) > 0.5 &&
+        (kind === 'wine' || resemblesWines([item], section)))
     );
+  }
+  // One odd name, such as Canard-Duchêne, does not outweigh a heading.
+  if (
+    context.subject === 'wine' &&
+    section.filter(other => other.kind === 'doubtful').length === 1 &&
+    getOtherFraction(section) <= 0.5
+  ) {
+    return true;
   }
   if (kind === 'doubtful') {
     return (

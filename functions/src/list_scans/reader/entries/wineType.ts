@@ -26,9 +26,9 @@ interface TypeEvidence extends ListItem {
 const INCLUDED_TYPES: Record<WineType, WineType[]> = {
   white: ['sparkling', 'rose', 'dessert', 'fortified'],
   rose: ['sparkling'],
-  red: [],
+  red: ['sparkling', 'dessert', 'fortified'],
   sparkling: [],
-  dessert: ['fortified'],
+  dessert: ['fortified', 'sparkling'],
   fortified: ['dessert'],
 };
 /** Neighbors settle a type if there are this many, and this fraction of them agrees. */

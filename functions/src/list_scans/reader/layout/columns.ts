@@ -137,7 +137,10 @@ function findColumnBand(boxes: ClassifiedBox[], countEntries: CountEntries) {
   const gutterCenter = (getQuantile(leftEnds, 0.9) + x) / 2;
   const isCenteredHeading = ({ left, right, hasName, hasPrice }: ClassifiedBox) =>
     hasName && !hasPrice && Math.abs((left + right) / 2 - gutterCenter) < (right - left) / 4;
-  const bands = findBands(boxes, box => isCrossing(box, x) || isCenteredHeading(box));
+  const bands = findBands(
+    boxes,
+    box => (isCrossing(box, x) && box.left < gutterCenter) || isCenteredHeading(box),
+  );
   const band = bands.find(candidate => scoreGutter(candidate, x, countEntries) > 0);
   return band ? { x, band: trimBand(band, x) } : null;
 }

@@ -2,7 +2,6 @@ import { inRange, mapValues, pick } from 'lodash';
 import { getFraction, getMedian } from '../statistics';
 import { describeText, respellTerms, type TextTraits } from '../text/describeText';
 import { repairText } from '../text/repairText';
-import { tokenizeRow } from '../text/rowTokens';
 import type { TextBox } from '../textBox';
 import { alignColumns } from './alignColumns';
 import { findBlocks } from './blocks';
@@ -10,6 +9,7 @@ import { findNumberConventions } from './numberConventions';
 import { parseRow, type ParsedRow } from './parseRow';
 import { areOnSameRow } from './rows';
 import { markNoteCells, separateRunInNotes } from './runInNotes';
+import { dropStrayNumbers } from './strayNumbers';
 
 /** One printed row of one column. Lengths are in heights of the page's usual text. */
 export interface ListLine extends ParsedRow, TextTraits {
@@ -65,17 +65,11 @@ function getNameBoxes(row: TextBox[]): TextBox[] {
 /** Small print beside a name, such as its grapes, would add garbled words and numbers. */
 function omitIllegibleNotes(row: TextBox[]): TextBox[] {
   const [name] = getNameBoxes(row);
-  const isSmall = (box: TextBox) => box.height < SMALL_PRINT_RATIO * name.height;
-  const isNumber = ({ text }: TextBox) => tokenizeRow(text).every(({ kind }) => kind !== 'word');
-  const hasPriceCell = row.some(box => box.left > name.left && isNumber(box) && !isSmall(box));
-  const isNoteFragment = (box: TextBox, previous?: TextBox) =>
-    hasPriceCell && previous && box.left - previous.right < name.height;
   return row.filter(
-    (box, index) =>
-      !isSmall(box) ||
-      (isNumber(box)
-        ? !isNoteFragment(box, row[index - 1])
-        : box.confidence >= MIN_NOTE_CONFIDENCE),
+    box =>
+      box.confidence >= MIN_NOTE_CONFIDENCE ||
+      box.height >= SMALL_PRINT_RATIO * name.height ||
+      !/[\p{L}%]/u.test(box.text),
   );
 }
 
@@ -110,7 +104,8 @@ function markNoteEndings(lines: ListLine[]): ListLine[] {
 /** Arranges the boxes of a page into lines in reading order. */
 export function findLines(pageBoxes: TextBox[]): ListLine[] {
   const boxes = dropFragments(pageBoxes.filter(({ confidence }) => confidence >= MIN_CONFIDENCE));
-  const blocks = findBlocks(normalizeScale(alignColumns(repairText(separateRunInNotes(boxes)))));
+  const repairedBoxes = dropStrayNumbers(repairText(separateRunInNotes(boxes)));
+  const blocks = findBlocks(normalizeScale(alignColumns(repairedBoxes)));
   const conventions = findNumberConventions(blocks.flat());
 
   const lines = blocks.flatMap(rows =>

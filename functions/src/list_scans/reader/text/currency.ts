@@ -13,11 +13,15 @@ const CURRENCY_PATTERNS: [currency: string, pattern: RegExp][] = [
   ['Kč', /Kc/i],
 ];
 
-/** Returns the currency that most of the printed `priceTexts` name, or null if none names one. */
+/** A sign on fewer of the prices is a misreading, such as $ for £. */
+const MIN_SIGNED_FRACTION = 0.3;
+
+/** Returns the currency that most of the printed `priceTexts` name, or null if few name one. */
 export function findCurrency(priceTexts: string[]): string | null {
   const currencies = priceTexts.flatMap(
     text => CURRENCY_PATTERNS.find(([, pattern]) => pattern.test(text))?.[0] ?? [],
   );
   const counts = countBy(currencies);
-  return maxBy(currencies, currency => counts[currency]) ?? null;
+  const currency = maxBy(currencies, candidate => counts[candidate]);
+  return currency && counts[currency] >= MIN_SIGNED_FRACTION * priceTexts.length ? currency : null;
 }

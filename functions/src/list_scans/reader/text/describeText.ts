@@ -8,6 +8,7 @@ import { getFraction } from '../statistics';
 import {
   FOOD_WORDS,
   MIXED_SECTION_WORDS,
+  NOTICE_WORDS,
   OTHER_DRINK_WORDS,
   OTHER_SECTION_WORDS,
 } from './nonWineVocabulary';
@@ -67,8 +68,10 @@ function collectTokens(matches: { tokens: string[] }[]): Set<string> {
 
 /** Takes only the speller's close corrections, because the recognizer does not spell by ear. */
 function correctToken(token: string): string[] {
-  const tokens =
-    token.length < MIN_CORRECTED_LENGTH ? [token] : getSpeller().correctTokens([token]);
+  const isKept =
+    token.length < MIN_CORRECTED_LENGTH ||
+    hasWord([token], OTHER_DRINK_WORDS, FOOD_WORDS, NOTICE_WORDS);
+  const tokens = isKept ? [token] : getSpeller().correctTokens([token]);
   return countEdits(token, tokens.join('')) <= token.length / LETTERS_PER_MISREADING
     ? tokens
     : [token];

@@ -1,0 +1,24 @@
+import { createTextBoxes } from '../../../../../test/support/textBoxes';
+import { dropStrayNumbers } from './strayNumbers';
+
+const BOXES = createTextBoxes(`
+  Guidalberto               30    110
+  Banfi Chianti             13    50
+  Vajra Barolo              25    95
+  Muga Rioja                14    52
+`);
+const [, GLASS_PRICE] = BOXES;
+const OUTSIDE_COLUMNS = { ...GLASS_PRICE, text: '409', left: 250, right: 290 };
+
+it('drops a small number outside the price columns', () => {
+  expect(dropStrayNumbers([...BOXES, { ...OUTSIDE_COLUMNS, height: 13 }])).toEqual(BOXES);
+});
+
+it('drops a doubtful number outside the price columns', () => {
+  expect(dropStrayNumbers([...BOXES, { ...OUTSIDE_COLUMNS, confidence: 0.6 }])).toEqual(BOXES);
+});
+
+it('keeps a small and doubtful number in a price column', () => {
+  const boxes = BOXES.with(1, { ...GLASS_PRICE, height: 13, confidence: 0.6 });
+  expect(dropStrayNumbers(boxes)).toEqual(boxes);
+});
