@@ -153,7 +153,7 @@ export const NEW_WORLD_ROWS: RegionRow[] = [
   ['Riverina', 'South Eastern Australia', 'hot'],
   ['Murray Darling', 'South Eastern Australia', 'hot'],
   ['Victoria', 'South Eastern Australia', null, ['red', 'Syrah?|Cabernet Sauvignon?']],
-  ['New South Wales', 'South Eastern Australia', null, ['red', 'Syrah?|Cabernet Sauvignon?']],
+  ['New South Wales|NSW', 'South Eastern Australia', null, ['red', 'Syrah?|Cabernet Sauvignon?']],
   ['Port Phillip', 'Victoria', 'mild', ['red', 'Pinot Noir?|Syrah?|Cabernet Sauvignon?'], ['white', 'Chardonnay?']],
   ['Yarra Valley|Yarra', 'Port Phillip'],
   ['Mornington Peninsula|Mornington', 'Port Phillip'],
