@@ -49,9 +49,10 @@ function useRecordList<Item>(
     useShallow(state => pick(state.contents.tables, table, 'cellarCollections', 'privateWines')),
   );
   const wines = useReplica(state => state.contents.wines);
+  const privateStyles = useReplica(state => state.contents.privateStyles);
   const items = useMemo(
-    () => listItems({ tables: { ...EMPTY_TABLES, ...tables }, wines }),
-    [tables, wines, listItems],
+    () => listItems({ tables: { ...EMPTY_TABLES, ...tables }, wines, privateStyles }),
+    [tables, wines, privateStyles, listItems],
   );
   const hasData = useIsDownloaded(table) || items.length > 0;
   const error = useReplica(state => (hasData ? null : state.syncError));

@@ -6,7 +6,7 @@ import { Screen } from '../components/common/Screen';
 import { useCellarItems } from '../hooks/useCellar';
 import type { ScreenProps } from '../navigation/routes';
 
-const TITLE = 'Cellar summary';
+const TITLE = 'Summary';
 
 export function CellarSummaryScreen({ navigation }: ScreenProps<'CellarSummary'>) {
   const itemQuery = useCellarItems();

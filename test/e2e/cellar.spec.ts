@@ -76,6 +76,7 @@ test('a bottle and its wine open after a cold start on a network that hangs', as
   await expect(page.getByText('1 March 2026')).toBeVisible();
   await expectAccessible(page);
   await getButton(page, 'About this wine').click();
+  await openTab(page, 'Overview');
   await expect(page.getByText('Dry, with black cherry and plum.')).toBeVisible();
 });
 

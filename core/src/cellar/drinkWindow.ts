@@ -1,4 +1,5 @@
-import { getWineStyle, type StyledWine } from '../knowledge/resolveStyle';
+import { getWineStyleId, type StyledWine } from '../knowledge/resolveStyle';
+import { getStyleRow } from '../knowledge/styleRules';
 import type { CellarBottle } from './records';
 
 /** Most urgent first. */
@@ -28,7 +29,7 @@ export type DatedBottle = Pick<
 type WindowYears = Pick<DrinkWindow, 'fromYear' | 'byYear'>;
 
 function estimateYears(bottle: DatedBottle, wine: StyledWine): WindowYears {
-  const { readyFrom, bestBy } = getWineStyle(wine).keepingYears;
+  const [readyFrom, bestBy] = getStyleRow(getWineStyleId(wine)).years;
   if (bottle.vintage !== null) {
     return { fromYear: bottle.vintage + readyFrom, byYear: bottle.vintage + bestBy };
   }
@@ -66,7 +67,12 @@ export function calculateDrinkWindow(
   const years = completeYears(bottle, wine);
   const status = getDrinkStatus(years, currentYear);
   const statedYear = status === 'hold' ? bottle.drinkFrom : bottle.drinkBy;
-  return { ...years, status, isEstimated: statedYear === null };
+  return {
+    fromYear: years.fromYear,
+    byYear: years.byYear,
+    status,
+    isEstimated: statedYear === null,
+  };
 }
 
 export function isDue(status: DrinkStatus): boolean {

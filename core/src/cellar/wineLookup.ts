@@ -5,25 +5,38 @@ import { createTaste } from '../taste';
 import type { WineSummary } from '../wine';
 import { listLiveRecords, type Tables } from './tables';
 
+/** The style that one version of a private wine resolves to. */
+export interface ResolvedStyle {
+  wineId: string;
+  updatedAt: number;
+  styleId: string;
+}
+
 /** A member's records and the catalog wines that they refer to. */
 export interface CellarContents {
   tables: Tables;
   wines: ReadonlyMap<string, WineSummary>;
+  /** By wine id. Resolving thousands of imported wines at each launch would be slow. */
+  privateStyles?: ReadonlyMap<string, ResolvedStyle>;
 }
 
 /** Keeps one summary for each version of a record, so that its rows do not render again. */
 const summariesByPrivateWine = new WeakMap<PrivateWine, WineSummary>();
 
-function findStoredWine(
-  { tables, wines }: CellarContents,
-  wineId: string,
-): WineSummary | undefined {
-  const privateWine = tables.privateWines.get(wineId);
-  if (!privateWine) {
-    return wines.get(wineId);
+function summarizeWithStyle(wine: PrivateWine, style: ResolvedStyle | undefined): WineSummary {
+  const styleId = style?.updatedAt === wine.updatedAt ? style.styleId : null;
+  return { ...summarizePrivateWine(wine), styleId };
+}
+
+function findStoredWine(contents: CellarContents, wineId: string): WineSummary | undefined {
+  const wine = contents.tables.privateWines.get(wineId);
+  if (!wine) {
+    return contents.wines.get(wineId);
   }
-  const summary = summariesByPrivateWine.get(privateWine) ?? summarizePrivateWine(privateWine);
-  summariesByPrivateWine.set(privateWine, summary);
+  const summary =
+    summariesByPrivateWine.get(wine) ??
+    summarizeWithStyle(wine, contents.privateStyles?.get(wineId));
+  summariesByPrivateWine.set(wine, summary);
   return summary;
 }
 

@@ -112,6 +112,6 @@ export function RecordGrid<Item extends { id: string }>({
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.xl },
-  header: { paddingBottom: spacing.sm },
+  header: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
   row: { alignItems: 'flex-start', paddingBottom: spacing.md },
 });

@@ -51,16 +51,16 @@ export function RecordTile({
       <Touchable label={label} onPress={onPress} style={[surfaceStyles.card, styles.row]}>
         <WinePicture wine={wine} width={66} height={88} />
         <Column isFlexible gap="xs">
-          <Row style={styles.titleRow}>
-            <Column isFlexible>
-              <AppText variant="strong">{title}</AppText>
+          <AppText variant="strong">{title}</AppText>
+          <Row style={styles.details}>
+            <Column isFlexible gap="xs">
+              {children}
+              {pendingBadge && <Row>{pendingBadge}</Row>}
             </Column>
             <Row gap="xs" style={styles.badge}>
               {badge}
             </Row>
           </Row>
-          {children}
-          {pendingBadge && <Row>{pendingBadge}</Row>}
         </Column>
       </Touchable>
     );
@@ -87,7 +87,7 @@ const styles = StyleSheet.create({
     padding: spacing.sm,
     paddingRight: spacing.md,
   },
-  titleRow: { alignItems: 'flex-start' },
+  details: { alignItems: 'flex-end' },
   tile: { gap: spacing.xs, paddingBottom: spacing.xs },
   badge: {
     paddingHorizontal: spacing.sm,

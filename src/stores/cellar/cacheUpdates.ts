@@ -2,6 +2,7 @@ import { MAX_WINES_PER_REQUEST } from '@corklight/core/catalog';
 import { applyOperation } from '@corklight/core/cellar/applyOperation';
 import { createTablesDraft, listLiveRecords, type Tables } from '@corklight/core/cellar/tables';
 import { AppError } from '@corklight/core/errors';
+import { getWineStyleId } from '@corklight/core/knowledge/resolveStyle';
 import { DAY_MS } from '@corklight/core/primitives';
 import { isPrivateWineId, wineSummarySchema, type WineSummary } from '@corklight/core/wine';
 import sortBy from 'lodash/sortBy';
@@ -15,7 +16,12 @@ export const WINE_MAX_AGE_MS = DAY_MS;
 type CachedWines = CellarCache['wines'];
 
 /** The records and wines that the member sees. */
-export type VisibleContents = Pick<CellarCache, 'tables' | 'wines'>;
+export type VisibleContents = Omit<CellarCache, 'cursors'>;
+
+/** A wine from a catalog without style ids is resolved once, when it is stored. */
+export function toStoredSummary(wine: WineSummary): WineSummary {
+  return { ...wineSummarySchema.parse(wine), styleId: getWineStyleId(wine) };
+}
 
 export function addWines(
   wines: CachedWines,
@@ -26,7 +32,7 @@ export function addWines(
     return wines;
   }
   const winesById = new Map(wines);
-  newWines.forEach(wine => winesById.set(wine.id, { ...wineSummarySchema.parse(wine), ...status }));
+  newWines.forEach(wine => winesById.set(wine.id, { ...toStoredSummary(wine), ...status }));
   return winesById;
 }
 
@@ -36,6 +42,23 @@ export function addEntryWines(wines: CachedWines, entries: OutboxEntry[]): Cache
     .flatMap(entry => entry.wine ?? [])
     .filter(wine => !isPrivateWineId(wine.id) && !wines.has(wine.id));
   return addWines(wines, newWines, { hasDetails: false, fetchedAt: 0 });
+}
+
+/** Adds the style of each private wine that is new or has changed. */
+export function resolvePrivateStyles({
+  tables,
+  privateStyles,
+}: CellarCache): CellarCache['privateStyles'] {
+  const newEntries = listLiveRecords(tables.privateWines)
+    .filter(wine => privateStyles.get(wine.id)?.updatedAt !== wine.updatedAt)
+    .map(
+      wine =>
+        [
+          wine.id,
+          { wineId: wine.id, updatedAt: wine.updatedAt, styleId: getWineStyleId(wine) },
+        ] as const,
+    );
+  return newEntries.length > 0 ? new Map([...privateStyles, ...newEntries]) : privateStyles;
 }
 
 function listCatalogWineIds({ cellarBottles, tastings }: Tables): string[] {
@@ -71,5 +94,5 @@ export function applyOutbox(cache: CellarCache, outbox: OutboxEntry[]): VisibleC
       }
     }
   }
-  return { tables, wines: addEntryWines(cache.wines, outbox) };
+  return { tables, wines: addEntryWines(cache.wines, outbox), privateStyles: cache.privateStyles };
 }

@@ -4,9 +4,11 @@ import {
   buildBottleDeletion,
   buildBottleUpdate,
   buildCountResolution,
+  buildUpdate,
 } from '@corklight/core/cellar/changes';
 import { COMMIT_DELAY_MS } from '@corklight/core/cellar/pullCursor';
 import { bottleFieldsSchema, tastingFieldsSchema } from '@corklight/core/cellar/records';
+import { findWine } from '@corklight/core/cellar/wineLookup';
 import { AppError } from '@corklight/core/errors';
 import { DAY_MS } from '@corklight/core/primitives';
 import { createFakeServer, createTestDevice } from '../../../test/app/replicaHarness';
@@ -14,6 +16,7 @@ import { buildWine } from '../../../test/support/catalog';
 import {
   buildBottle,
   buildDefaultCollection,
+  buildPrivateWine,
   buildTasting,
 } from '../../../test/support/cellarRecords';
 import { WINE_MAX_AGE_MS } from './cacheUpdates';
@@ -187,6 +190,32 @@ describe('a corrected catalog wine', () => {
   test('replaces the copy as soon as its page downloads it', async () => {
     await phone.replica.updateStoredWine(buildWine({ id: bottle.wineId, body: 1.1 }));
     expect(getBody()).toBe(1.1);
+  });
+});
+
+describe('the stored style of a private wine', () => {
+  const wine = buildPrivateWine({ name: 'Barolo' });
+  const getSummary = () => findWine(phone.replica.state.contents, wine.id);
+
+  beforeEach(async () => {
+    await phone.submitChange({
+      kind: 'create',
+      table: 'privateWines',
+      recordId: wine.id,
+      fields: wine,
+    });
+    await phone.syncReplica();
+    await phone.restartApp();
+  });
+
+  test('is used after a restart', () => {
+    expect(getSummary().styleId).toBe('barolo');
+  });
+
+  test('is ignored once the wine is edited', async () => {
+    jest.advanceTimersByTime(1);
+    await phone.submitChange(buildUpdate('privateWines', wine, { name: 'Rioja' }));
+    expect(getSummary().styleId).toBeNull();
   });
 });
 

@@ -21,6 +21,8 @@ import {
   applyOutbox,
   listMissingWineIds,
   listStaleWines,
+  resolvePrivateStyles,
+  toStoredSummary,
   WINE_MAX_AGE_MS,
   type VisibleContents,
 } from './cacheUpdates';
@@ -156,10 +158,7 @@ export class Replica {
   /** Replaces the stored copy of a wine that was just downloaded, if there is one and it differs. */
   async updateStoredWine(wine: Wine): Promise<void> {
     const storedWine = this.state.cache.wines.get(wine.id);
-    if (
-      storedWine &&
-      !isEqual(wineSummarySchema.parse(storedWine), wineSummarySchema.parse(wine))
-    ) {
+    if (storedWine && !isEqual(toStoredSummary(storedWine), toStoredSummary(wine))) {
       await this.runSyncTask(() => this.commitCache(this.state.cache, [wine]));
     }
   }
@@ -335,7 +334,11 @@ export class Replica {
     ]);
     const status = { hasDetails: saveResult.status === 'fulfilled', fetchedAt: Date.now() };
     this.updateState({
-      cache: { ...cache, wines: addWines(cache.wines, downloadedWines, status) },
+      cache: {
+        ...cache,
+        wines: addWines(cache.wines, downloadedWines, status),
+        privateStyles: resolvePrivateStyles(cache),
+      },
     });
   }
 }
