@@ -20,6 +20,13 @@ test('bottles drunk from an emptied entry of the wine are listed too, newest fir
   ]);
 });
 
+test('the note of a finished, imported entry is listed without a date', () => {
+  const bottle = buildBottle({ quantity: 0, isDeleted: true, importId: 'import', note: 'Corked' });
+  expect(listDrinkEvents(toTable([bottle]), 'wine')).toMatchObject([
+    { date: '', notes: ['Corked'] },
+  ]);
+});
+
 describe('the stars of a bottle', () => {
   const findRating = createRatingLookup(
     toTable([

@@ -7,18 +7,37 @@ import { listLiveRecords, type Tables } from './tables';
 
 export interface DrinkEvent {
   id: string;
+  /** Empty when an imported file gave none. */
   date: string;
   vintage: string;
   bottleCount: number;
+  /** The notes of the entries that were finished then. */
+  notes: string[];
+}
+
+function listDrinks(bottle: CellarBottle) {
+  const finalNote = bottle.quantity === 0 ? bottle.note : '';
+  const dates =
+    bottle.drunkOn.length === 0 && bottle.importId !== null && finalNote ? [''] : bottle.drunkOn;
+  return dates.map((date, index) => ({
+    date,
+    vintage: formatVintage(bottle),
+    note: index === dates.length - 1 ? finalNote : '',
+  }));
 }
 
 /** When bottles of a wine were drunk, newest first. Emptied and deleted entries count too. */
 export function listDrinkEvents(bottles: Tables['cellarBottles'], wineId: string): DrinkEvent[] {
   const drinks = [...bottles.values()]
     .filter(bottle => bottle.wineId === wineId)
-    .flatMap(bottle => bottle.drunkOn.map(date => ({ date, vintage: formatVintage(bottle) })));
+    .flatMap(listDrinks);
   const events = Object.entries(groupBy(drinks, ({ date, vintage }) => `${date} ${vintage}`)).map(
-    ([id, group]) => ({ ...group[0], id, bottleCount: group.length }),
+    ([id, group]) => ({
+      ...group[0],
+      id,
+      bottleCount: group.length,
+      notes: group.flatMap(({ note }) => note || []),
+    }),
   );
   return orderBy(events, 'id', 'desc');
 }

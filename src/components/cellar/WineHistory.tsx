@@ -7,8 +7,9 @@ import { useState, type ReactNode } from 'react';
 import { useCellarContents } from '../../hooks/useCellar';
 import { formatCalendarDate } from '../../utils/calendarDates';
 import { joinDetails } from '../../utils/joinDetails';
+import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
-import { Card } from '../common/Layout';
+import { Card, Column } from '../common/Layout';
 import { Section } from '../common/Section';
 import { TastingSummary } from '../journal/TastingSummary';
 import { FactRow } from './BottleFacts';
@@ -59,12 +60,14 @@ export function WineHistory({ wine }: { wine: WineSummary }) {
       <HistorySection
         title="Opened before"
         items={listDrinkEvents(tables.cellarBottles, wine.id)}
-        renderItem={({ id, date, vintage, bottleCount }) => (
-          <FactRow
-            key={id}
-            label={formatCalendarDate(date)}
-            value={joinDetails(formatCount(bottleCount, 'bottle'), vintage)}
-          />
+        renderItem={({ id, date, vintage, bottleCount, notes }) => (
+          <Column key={id} gap="xs">
+            <FactRow
+              label={date ? formatCalendarDate(date) : 'Date unknown'}
+              value={joinDetails(formatCount(bottleCount, 'bottle'), vintage)}
+            />
+            {notes.length > 0 && <AppText selectable>{notes.join('\n')}</AppText>}
+          </Column>
         )}
       />
     </>

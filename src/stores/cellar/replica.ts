@@ -217,7 +217,7 @@ export class Replica {
       const tables = overlayBatches(contents.tables, batches);
       this.setState({
         outbox,
-        contents: { tables, wines: addEntryWines(contents.wines, [entry]) },
+        contents: { ...contents, tables, wines: addEntryWines(contents.wines, [entry]) },
       });
     } else {
       // A sync changed the records while the entry was being stored.

@@ -1,0 +1,112 @@
+import { buildUpdate } from '@corklight/core/cellar/changes';
+import { findWine } from '@corklight/core/cellar/wineLookup';
+import { createFakeServer, createTestDevice } from '../../../test/app/replicaHarness';
+import { buildWine } from '../../../test/support/catalog';
+import { buildBottle, buildPrivateWine } from '../../../test/support/cellarRecords';
+import { WINE_MAX_AGE_MS } from './cacheUpdates';
+
+let server;
+let phone;
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  server = createFakeServer([{ table: 'cellarBottles', records: [buildBottle()] }]);
+  phone = createTestDevice(server);
+  await phone.syncReplica();
+});
+
+describe('a corrected catalog wine', () => {
+  const getBody = () => phone.replica.state.contents.wines.get('wine').body;
+
+  beforeEach(() => {
+    server.wineOverrides = { body: 1.1 };
+  });
+
+  test('is not downloaded by every pull', async () => {
+    await phone.syncReplica();
+    expect(getBody()).not.toBe(1.1);
+  });
+
+  test('replaces a stale copy', async () => {
+    jest.advanceTimersByTime(WINE_MAX_AGE_MS);
+    await phone.syncReplica();
+    await phone.restartApp();
+    expect([getBody(), (await phone.replica.readWineDetails('wine')).body]).toEqual([1.1, 1.1]);
+  });
+
+  test('replaces the copy as soon as its page downloads it', async () => {
+    await phone.replica.updateStoredWine(buildWine({ id: 'wine', body: 1.1 }));
+    expect(getBody()).toBe(1.1);
+  });
+});
+
+describe('the stored style of a private wine', () => {
+  const wine = buildPrivateWine({ name: 'Barolo' });
+  const getSummary = () => findWine(phone.replica.state.contents, wine.id);
+
+  beforeEach(async () => {
+    await phone.submitChange({
+      kind: 'create',
+      table: 'privateWines',
+      recordId: wine.id,
+      fields: wine,
+    });
+    await phone.syncReplica();
+    await phone.restartApp();
+  });
+
+  test('is used after a restart', () => {
+    expect(getSummary().styleId).toBe('barolo');
+  });
+
+  test('is ignored once the wine is edited', async () => {
+    jest.advanceTimersByTime(1);
+    await phone.submitChange(buildUpdate('privateWines', wine, { name: 'Rioja' }));
+    expect(getSummary().styleId).toBeNull();
+  });
+});
+
+describe('a photo', () => {
+  const listStoredFiles = () =>
+    [...phone.blobStore.items.keys()].filter(key => key.startsWith('winePhoto-'));
+
+  async function setPhoto(fileId) {
+    await phone.blobStore.setItem(`winePhoto-owner-${fileId}`, '/9j/');
+    await phone.submitChange({
+      kind: 'setPhoto',
+      table: 'winePhotos',
+      recordId: 'owner_wine',
+      wineId: 'wine',
+      fileId,
+    });
+  }
+
+  test('keeps its file while it is unsent', async () => {
+    await setPhoto('first');
+    phone.network = 'offline';
+    await phone.restartApp();
+    await expect(phone.syncReplica()).rejects.toThrow();
+    expect(listStoredFiles()).toEqual(['winePhoto-owner-first']);
+  });
+
+  test('reaches another device', async () => {
+    await setPhoto('first');
+    await phone.syncReplica();
+    const tablet = createTestDevice(server);
+    await tablet.syncReplica();
+    expect(tablet.getTables().winePhotos.get('owner_wine').fileId).toBe('first');
+  });
+
+  test('removes the file that it replaces', async () => {
+    await setPhoto('first');
+    await setPhoto('second');
+    await phone.syncReplica();
+    expect(listStoredFiles()).toEqual(['winePhoto-owner-second']);
+  });
+
+  test('is removed from the device with its account', async () => {
+    await setPhoto('first');
+    await phone.replica.destroy();
+    expect(listStoredFiles()).toEqual([]);
+  });
+});
