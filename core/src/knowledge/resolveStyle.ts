@@ -1,6 +1,7 @@
 import type { WineSummary } from '../wine';
 import { estimateWine, type WineEstimateInput } from './estimateWine';
 import { ROOT_STYLE_IDS } from './matchStyle';
+import { getStyleRowsById } from './styleRules';
 import { getStyle, requireStyle, type WineStyle } from './styles';
 
 export type StyledWine = Pick<WineSummary, 'name' | 'type'> &
@@ -38,4 +39,11 @@ function resolveDescription(wine: StyledWine): WineStyle {
 /** The style of a catalog, cached or private wine. Memoized, so it is safe to call in a loop. */
 export function getWineStyle(wine: StyledWine): WineStyle {
   return getStyle(wine.styleId) ?? stylesByWine.get(wine) ?? resolveDescription(wine);
+}
+
+/** Like `getWineStyle(wine).id`, but builds no style for a wine that has a valid id. */
+export function getWineStyleId(wine: StyledWine): string {
+  return wine.styleId && getStyleRowsById().has(wine.styleId)
+    ? wine.styleId
+    : getWineStyle(wine).id;
 }

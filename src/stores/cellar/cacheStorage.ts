@@ -6,6 +6,7 @@ import {
   type TableName,
   type Tables,
 } from '@corklight/core/cellar/tables';
+import type { ResolvedStyle } from '@corklight/core/cellar/wineLookup';
 import type { Wine } from '@corklight/core/wine';
 import groupBy from 'lodash/groupBy';
 import range from 'lodash/range';
@@ -15,6 +16,7 @@ import type { KeyValueStore } from '../../device/types';
 import { reportError } from '../../utils/errorReporting';
 import {
   cachedWinesFormat,
+  privateStylesFormat,
   TABLE_FORMATS,
   wineDetailsFormat,
   type CachedWine,
@@ -30,9 +32,15 @@ export interface CellarCache {
   /** A table has a cursor once it has been downloaded in full. */
   cursors: Partial<Record<TableName, PullCursor>>;
   wines: ReadonlyMap<string, CachedWine>;
+  privateStyles: ReadonlyMap<string, ResolvedStyle>;
 }
 
-export const EMPTY_CACHE: CellarCache = { tables: EMPTY_TABLES, cursors: {}, wines: new Map() };
+export const EMPTY_CACHE: CellarCache = {
+  tables: EMPTY_TABLES,
+  cursors: {},
+  wines: new Map(),
+  privateStyles: new Map(),
+};
 
 function getShardName(index: number): string {
   return `wineDetails${index}`;
@@ -82,14 +90,16 @@ export function createCacheStorage(blobStore: KeyValueStore, userId: string) {
   return {
     /** Never rejects: an unreadable blob is reported, and its content is downloaded again. */
     async readCache(): Promise<CellarCache> {
-      const [batches, wines] = await Promise.all([
+      const [batches, wines, privateStyles] = await Promise.all([
         Promise.all(TABLE_NAMES.map(readTable)),
         readBlob('wines', cachedWinesFormat),
+        readBlob('privateStyles', privateStylesFormat),
       ]);
       savedCache = {
         tables: mergeBatches(EMPTY_TABLES, batches),
         cursors: Object.fromEntries(batches.map(({ table, cursor }) => [table, cursor])),
         wines: new Map(wines?.map(wine => [wine.id, wine])),
+        privateStyles: new Map(privateStyles?.map(style => [style.wineId, style])),
       };
       return savedCache;
     },
@@ -98,6 +108,9 @@ export function createCacheStorage(blobStore: KeyValueStore, userId: string) {
     async saveCache(cache: CellarCache): Promise<void> {
       if (cache.wines !== savedCache.wines) {
         await writeBlob('wines', cachedWinesFormat, [...cache.wines.values()]);
+      }
+      if (cache.privateStyles !== savedCache.privateStyles) {
+        await writeBlob('privateStyles', privateStylesFormat, [...cache.privateStyles.values()]);
       }
       for (const table of TABLE_NAMES) {
         if (
@@ -125,7 +138,12 @@ export function createCacheStorage(blobStore: KeyValueStore, userId: string) {
     /** Later writes are ignored. */
     async removeCache(): Promise<void> {
       isRemoved = true;
-      const names = [...TABLE_NAMES, 'wines', ...range(DETAIL_SHARD_COUNT).map(getShardName)];
+      const names = [
+        ...TABLE_NAMES,
+        'wines',
+        'privateStyles',
+        ...range(DETAIL_SHARD_COUNT).map(getShardName),
+      ];
       await Promise.all(names.map(name => blobStore.removeItem(getKey(name))));
     },
   };

@@ -115,3 +115,8 @@ export type CachedWine = z.infer<typeof cachedWineSchema>;
 export const cachedWinesFormat = { name: 'cellarWines', schema: z.array(cachedWineSchema) };
 
 export const wineDetailsFormat = { name: 'cellarWineDetails', schema: z.array(storedWineSchema) };
+
+export const privateStylesFormat = {
+  name: 'cellarPrivateStyles',
+  schema: z.array(z.object({ wineId: z.string(), updatedAt: z.number(), styleId: z.string() })),
+};
