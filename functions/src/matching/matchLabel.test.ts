@@ -72,6 +72,13 @@ test('prefers the white wine when the bottle is pale', async () => {
   );
 });
 
+test('does not offer Château Latour for a Médoc whose "La Tour" lost its space', async () => {
+  const wines = [{ ...WINES[0], wineryName: 'Château Latour', name: 'Pauillac' }];
+  expect(
+    (await matchLines(['CHATEAU', 'Latour de By', 'MEDOC'], { wines })).firstId,
+  ).toBeUndefined();
+});
+
 test('stays sure when the catalog lists the wine twice', async () => {
   const wines = [...WINES, { ...WINES[1], id: 'duplicate', name: 'Médoc Rouge' }];
   expect((await matchLines(['CHATEAU GREYSAC', 'MEDOC'], { wines })).isConfident).toBe(true);

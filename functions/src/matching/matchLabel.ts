@@ -50,13 +50,15 @@ const FINALIST_COUNT = 20;
 const WRONG_COLOR_PENALTY = 3.5;
 /** A label chooses its terms more carefully than a wine list does. */
 const OTHER_TERM_PENALTY = 1;
+const MISSING_APPELLATION_PENALTY = 4;
 const FOREIGN_NAME_PENALTY = 3;
 const WELL_KNOWN_BONUS = 0.5;
 const SMALL_PRINT_EMPHASIS = 0.6;
 const NEIGHBOR_EMPHASIS = 0.35;
 
 const MIN_CANDIDATE_SCORE = 3;
-const MIN_CANDIDATE_COVERAGE = 0.5;
+/** Glare can hide one word of two. */
+const MIN_CANDIDATE_COVERAGE = 0.4;
 const MIN_TWO_DOUBT_SCORE = 11;
 const MAX_CANDIDATE_MARGIN = 7;
 
@@ -105,6 +107,20 @@ function contradictsGlass({ type }: WineProfile, glassColors: WineColor[]): bool
   return glassColors.length > 0 && isWineColor(type) && !glassColors.includes(type);
 }
 
+/** A label that says Médoc and not Pauillac is rarely a Pauillac. */
+function lacksAppellation(
+  { foundTerms }: WineComparison,
+  profile: WineProfile,
+  evidence: TextEvidence,
+): boolean {
+  const hasRegion = (terms: WineTerm[]) => terms.some(term => term.kind === 'region');
+  return (
+    hasRegion(profile.terms.map(({ term }) => term)) &&
+    hasRegion(evidence.terms) &&
+    !hasRegion(foundTerms)
+  );
+}
+
 function assessCandidate(
   comparison: WineComparison & Pick<Candidate, 'wineIndex' | 'profile'>,
   lines: NameLine[],
@@ -143,23 +159,10 @@ function isFeatureRead({ tokens }: Feature, evidence: TextEvidence): boolean {
   );
 }
 
-/** A label that says Médoc and not Pauillac is rarely a Pauillac. */
-function lacksAppellation({ profile, foundTerms }: Candidate, evidence: TextEvidence): boolean {
-  const hasRegion = (terms: WineTerm[]) => terms.some(term => term.kind === 'region');
-  return (
-    hasRegion(profile.terms.map(({ term }) => term)) &&
-    hasRegion(evidence.terms) &&
-    !hasRegion(foundTerms)
-  );
-}
-
 /** A shared grape or appellation is not enough: the label must name the maker or the cuvée. */
 function couldBeBottle(candidate: Candidate, evidence: TextEvidence): boolean {
   const { score, profile, wineryCoverage, cuveeCoverage, relations } = candidate;
-  const minScore = lacksAppellation(candidate, evidence)
-    ? MIN_CONFIDENT_SCORE
-    : MIN_CANDIDATE_SCORE;
-  if (score < minScore || relations.includes('conflict')) {
+  if (score < MIN_CANDIDATE_SCORE || relations.includes('conflict')) {
     return false;
   }
   const isCuveeNamed =
@@ -172,9 +175,11 @@ function couldBeBottle(candidate: Candidate, evidence: TextEvidence): boolean {
       isCuveeNamed && !hasOtherName && (profile.hasStandaloneCuvee || score >= MIN_CONFIDENT_SCORE)
     );
   }
+  const isWineryClear =
+    wineryCoverage >= MIN_CONFIDENT_COVERAGE && isFeatureRead(profile.winery, evidence);
   // One difference can be a misreading or text on the back label. Several make it another wine.
   const doubts = [
-    !isFeatureRead(profile.winery, evidence) && !isCuveeNamed,
+    !isWineryClear && !isCuveeNamed,
     cuveeCoverage !== null && !isCuveeNamed,
     candidate.missingTerms.length > 0,
     hasOtherName,
@@ -227,7 +232,11 @@ export function matchLabel(
   const evidence = collectEvidence(label);
   const comparisons = shortlistWines(evidence, index).map(wineIndex => {
     const profile = getProfile(wineIndex);
-    return { ...compareWine(evidence, profile), wineIndex, profile };
+    const comparison = compareWine(evidence, profile);
+    const penalty = lacksAppellation(comparison, profile, evidence)
+      ? MISSING_APPELLATION_PENALTY
+      : 0;
+    return { ...comparison, score: comparison.score - penalty, wineIndex, profile };
   });
   const lines = listNameLines(label.lines);
   const otherLines = listNameLines(label.otherLines.filter(line => line.isOnBottle));
