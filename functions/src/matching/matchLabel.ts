@@ -3,6 +3,7 @@ import { orderBy, uniqWith } from 'lodash';
 import { isWineColor, type WineColor } from '@corklight/core/knowledge/inferWineType';
 import { compareWine, isContradicted, type TextEvidence, type WineComparison } from './compareWine';
 import {
+  joinLineTokens,
   listForeignHeadlines,
   listNameLines,
   measureNameProminence,
@@ -50,7 +51,7 @@ const FINALIST_COUNT = 20;
 const WRONG_COLOR_PENALTY = 3.5;
 /** A label chooses its terms more carefully than a wine list does. */
 const OTHER_TERM_PENALTY = 1;
-const MISSING_APPELLATION_PENALTY = 4;
+const MISSING_APPELLATION_PENALTY = 5;
 const FOREIGN_NAME_PENALTY = 3;
 const WELL_KNOWN_BONUS = 0.5;
 const SMALL_PRINT_EMPHASIS = 0.6;
@@ -81,8 +82,7 @@ function collectEvidence({ lines, otherLines, terms }: LabelObservation): TextEv
       }
     }
   }
-  const tokenSequence = lines.flatMap(line => line.words.flatMap(word => word.tokens));
-  return { tokens, normalizedText: tokenSequence.join(' '), terms };
+  return { tokens, normalizedText: joinLineTokens(lines), terms };
 }
 
 function shortlistWines(evidence: TextEvidence, { postings, getRarity }: WineIndex): number[] {

@@ -32,6 +32,12 @@ const MIN_NAMED_CERTAINTY = 0.5;
 const MIN_NAMED_LETTER_SHARE = 0.6;
 const PRAISE_WORDS = ['grand', 'limited', 'edition', 'selection'];
 
+/** Leaves out the château of "mis en bouteille au château", which starts no name. */
+export function joinLineTokens(lines: DecodedLine[]): string {
+  const tokens = lines.flatMap(line => line.words.flatMap(word => word.tokens));
+  return tokens.join(' ').replace(/\bau (chateau|domaine)\b/g, 'au');
+}
+
 /** `lines` run from top to bottom. */
 export function listNameLines(lines: WeightedLine[]): NameLine[] {
   const terms = listTerms(lines.flatMap(line => line.words.flatMap(word => word.tokens)));
@@ -88,7 +94,7 @@ export function measureNameProminence(
   profile: WineProfile,
 ): number {
   const countLetters = (words: DecodedWord[]) => sumBy(words, word => word.text.length);
-  const labelText = lines.flatMap(line => line.words.flatMap(word => word.tokens)).join(' ');
+  const labelText = joinLineTokens(lines);
   // "Margaux" is the appellation, and "Château Margaux" the winery.
   const isSpelledOut =
     feature.tokens.some(({ isGeneric }) => isGeneric) &&

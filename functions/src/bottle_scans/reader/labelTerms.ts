@@ -1,6 +1,7 @@
 import { maxBy, partition } from 'lodash';
 import { getRegionsByName } from '@corklight/core/knowledge/regions';
 import { FUNCTION_WORDS, WINERY_PREFIXES } from '@corklight/core/names/genericWords';
+import { joinLineTokens } from '../../matching/matchLabelWords';
 import { listLabelTerms, type WineTerm } from '../../matching/wineTokens';
 import {
   isAddress,
@@ -61,12 +62,9 @@ function isPlaceList(line: DecodedLabelLine): boolean {
 
 /** True if the region occurs only in a producer's name, such as Château de Meursault. */
 function isInWineryName({ tokens }: RegionTerm, lines: DecodedLabelLine[]): boolean {
-  // The château of "mis en bouteille au château" starts no name.
-  const words = lines
-    .flatMap(listLineTokens)
-    .filter(
-      (token, index, allTokens) => !FUNCTION_WORDS.has(token) && allTokens[index - 1] !== 'au',
-    );
+  const words = joinLineTokens(lines)
+    .split(' ')
+    .filter(token => !FUNCTION_WORDS.has(token));
   const firstWord = tokens.find(token => !FUNCTION_WORDS.has(token));
   return words.every((word, index) => word !== firstWord || WINERY_PREFIXES.has(words[index - 1]));
 }

@@ -52,6 +52,8 @@ const HEADLINE_PASS: PassSettings = {
   maxTextLength: 16,
 };
 
+/** Enlarging a line of fewer pixels to the recognizer's full height takes longer and reads no better. */
+const SMALL_PRINT_SETTINGS = { lineHeight: 36, widthScale: 1.04 };
 const MIN_HEADLINE_PROMINENCE = 0.6;
 /** Artwork can read as this many letters, which must not decide the rotation or the crop. */
 const MAX_NOISE_LEGIBILITY = 5;
@@ -83,7 +85,14 @@ async function findLines(
 
 function recognizeLines(image: RasterImage, lines: TracedLine[]): Promise<RecognizedLine[]> {
   return Promise.all(
-    lines.map(async line => ({ ...line, ...(await recognizeBand(image, line.band)) })),
+    lines.map(async line => ({
+      ...line,
+      ...(await recognizeBand(
+        image,
+        line.band,
+        line.height < SMALL_PRINT_SETTINGS.lineHeight ? SMALL_PRINT_SETTINGS : undefined,
+      )),
+    })),
   );
 }
 
