@@ -7,6 +7,7 @@ import type { Device } from './device/types';
 import type { AppSettings } from './settings';
 import { loadPersistedStores } from './stores/persistence';
 import { startQueryPersistence } from './stores/queryPersistence';
+import { watchScans } from './stores/scans/scanLifecycle';
 import { watchSession } from './stores/session';
 import { registerErrorReporter, type ErrorReporter } from './utils/errorReporting';
 
@@ -30,6 +31,7 @@ export const startApp = once(
     AppState.addEventListener('change', state => focusManager.setFocused(state === 'active'));
 
     await Promise.all([loadPersistedStores(), startQueryPersistence(device.blobStore)]);
+    watchScans();
     watchSession();
     void errorReporter.sendReports();
     onlineManager.subscribe(isOnline => {

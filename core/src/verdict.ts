@@ -9,6 +9,13 @@ const NOTICEABLE_GAP = 4;
 const CLEAR_GAP = 10;
 const LARGE_GAP = 20;
 
+const CLOSENESS_GRADES = {
+  'Very close': 'high',
+  Close: 'high',
+  'A bit of a stretch': 'medium',
+  'Quite different': 'low',
+} as const;
+
 interface TasteGap {
   axis: TasteAxis;
   size: number;
@@ -35,7 +42,7 @@ function describeGap({ axis, size, isHigher }: TasteGap): string {
 }
 
 // One large gap outweighs the score: a dry and a very sweet wine can score 75.
-function describeCloseness(score: number, largestGap: TasteGap): string {
+function describeCloseness(score: number, largestGap: TasteGap): keyof typeof CLOSENESS_GRADES {
   if (score < 70 || largestGap.size >= LARGE_GAP) {
     return 'Quite different';
   }
@@ -43,6 +50,12 @@ function describeCloseness(score: number, largestGap: TasteGap): string {
     return 'A bit of a stretch';
   }
   return score < 90 || largestGap.size >= CLEAR_GAP ? 'Close' : 'Very close';
+}
+
+/** The grade that agrees with the words of `writeVerdict`. */
+export function gradeCloseness(reference: Taste, wine: Taste) {
+  const gap = findLargestGap(measureGaps(reference, wine));
+  return CLOSENESS_GRADES[describeCloseness(calculateMatchScore(reference, wine), gap)];
 }
 
 /**

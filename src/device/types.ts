@@ -11,6 +11,14 @@ export interface CompressedPhoto {
   base64: string;
 }
 
+/** A rectangle whose edges are fractions, from 0 to 1, of a photo's width and height. */
+export interface CropRegion {
+  left: number;
+  top: number;
+  right: number;
+  bottom: number;
+}
+
 export interface PhotoService {
   /** Resolves to an empty array if the user cancels. */
   pickPhotos(maxCount: number): Promise<SourcePhoto[]>;
@@ -19,6 +27,9 @@ export interface PhotoService {
   compressPhoto(photo: SourcePhoto): Promise<CompressedPhoto>;
   /** A copy at thumbnail quality whose longer side is at most `maxSide` pixels. */
   shrinkPhoto(photo: CompressedPhoto, maxSide: number): Promise<CompressedPhoto>;
+  /** Resolves to the size in pixels. */
+  measurePhoto(photo: CompressedPhoto): Promise<{ width: number; height: number }>;
+  cropPhoto(photo: CompressedPhoto, region: CropRegion): Promise<CompressedPhoto>;
 }
 
 export function toPhotoUri({ base64 }: CompressedPhoto): string {

@@ -10,7 +10,7 @@ import type { ScreenProps } from '../navigation/routes';
 import { setDraftMeal, useKeptPhotoStore } from '../stores/keptPhotos';
 
 export function ListPhotosScreen({ navigation }: ScreenProps<'ListPhotos'>) {
-  const { list: photoIds, meal } = useKeptPhotoStore();
+  const { list: photoIds, meal } = useKeptPhotoStore(state => state);
   const { parseList, completedPageCount } = useListParsing();
 
   function submitList(): void {

@@ -74,9 +74,7 @@ export function PrivateWineFormScreen({ navigation, route }: ScreenProps<'Privat
   }
 
   function openNextScreen(wineId: string, { fields }: WineEdit): void {
-    if (next === 'WineMatch') {
-      navigation.popTo('WineMatch', { scannedWineId: wineId }, { merge: true });
-    } else if (next) {
+    if (next) {
       // The member's existing wine can have another vintage than the typed one.
       const vintage = formatVintage(fields);
       navigation.dispatch(StackActions.replace(next, { wineId, vintage, collectionId }));

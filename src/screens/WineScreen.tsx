@@ -3,6 +3,7 @@ import { Column, Row } from '../components/common/Layout';
 import { QueryView } from '../components/common/QueryView';
 import { Screen } from '../components/common/Screen';
 import { SkeletonBlock, SkeletonGroup } from '../components/common/Skeleton';
+import { ComparisonPills } from '../components/scan/comparison/ComparisonPills';
 import { FavoriteButton } from '../components/wine_detail/FavoriteButton';
 import { WineActions } from '../components/wine_detail/WineActions';
 import { WineTabs } from '../components/wine_detail/WineTabs';
@@ -24,7 +25,7 @@ const SKELETON = (
 );
 
 export function WineScreen({ route }: ScreenProps<'Wine'>) {
-  const { wineId, vintage } = route.params;
+  const { wineId, vintage, scanId } = route.params;
   const wineQuery = useWineById(wineId);
   const wine = wineQuery.data;
   if (!wine) {
@@ -47,7 +48,12 @@ export function WineScreen({ route }: ScreenProps<'Wine'>) {
       title="Wine"
       isScrollable={false}
       action={<FavoriteButton wineId={wine.id} />}
-      footer={<WineActions wineId={wine.id} vintage={vintage} />}
+      footer={
+        <>
+          {scanId && <ComparisonPills scanId={scanId} />}
+          <WineActions wineId={wine.id} vintage={vintage} />
+        </>
+      }
     >
       <WineTabs key={wine.id} wine={wine} />
     </Screen>

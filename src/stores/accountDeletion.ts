@@ -10,6 +10,7 @@ import { getMember } from './account';
 import { deleteLocalData } from './cellar/cellarStore';
 import { showMessage } from './dialog';
 import { removeMemberStores } from './persistence';
+import { deleteScanPhotos } from './scans/scanLifecycle';
 import { signOut } from './session';
 
 /** Holds the user id from the request until the device is cleared, in case the response is lost. */
@@ -45,6 +46,7 @@ async function unlinkApple(settings: AppSettings): Promise<'unlinked' | 'linked'
 
 async function clearDevice(userId: string, message: string): Promise<void> {
   await deleteLocalData(userId);
+  await deleteScanPhotos(userId);
   await removeMemberStores(userId);
   if (getMember()?.id === userId) {
     await signOut();

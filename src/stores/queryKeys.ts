@@ -27,6 +27,7 @@ interface QueryParameters {
   ownReviews: [userId: OptionalUserId];
   recentFavorites: [userId: OptionalUserId];
 
+  labelRequest: [scanId: string];
   listScan: [listScanId: string];
   listScans: [userId: string];
   matches: [userId: string];

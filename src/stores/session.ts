@@ -7,9 +7,7 @@ import { getAuthenticatedUid, signOutOfFirebase, subscribeToAuthState } from '..
 import { getDevice } from '../device/deviceRegistry';
 import { getMember, useAccountStore } from './account';
 import { confirmAction } from './dialog';
-import { clearKeptPhotos } from './keptPhotos';
 import { clearQueryCache } from './queryCache';
-import { clearRecentScans } from './recentScans';
 import { clearRecentSearches } from './recentSearches';
 import { dismissAllToasts, showErrorToast } from './toast';
 
@@ -63,8 +61,6 @@ function closeSession(): void {
     useAccountStore.setState({ user: null, memberPalate: null, memberBudgetUsd: null });
     clearQueryCache();
     clearRecentSearches();
-    clearRecentScans();
-    clearKeptPhotos();
     getDevice().files.deleteSharedFiles().catch(showErrorToast);
     dismissAllToasts();
   }

@@ -29,6 +29,10 @@ jest.mock('react-native-keychain', () => ({
   setGenericPassword: jest.fn(),
   resetGenericPassword: jest.fn(),
 }));
+jest.mock('react-native-nitro-image', () => ({ Images: {} }));
+jest.mock('react-native-quick-base64', () => ({
+  toByteArray: text => Buffer.from(text, 'base64'),
+}));
 jest.mock('react-native-share', () => ({ open: jest.fn() }));
 jest.mock('react-native-vision-camera', () => ({
   Camera: jest.fn(),

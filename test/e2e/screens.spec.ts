@@ -59,9 +59,11 @@ test('a guest’s screens are accessible and fit small phones', async ({ page })
   await checkScreen(page, 'scan');
   await visitScreen(page, 'Recent scans', 'recent-scans');
   await getButton(page, 'Take photo').click();
-  await expect(getButton(page, 'None of these')).toBeVisible();
+  await expect(getButton(page, 'Not this one')).toBeVisible();
   await checkScreen(page, 'candidates');
-  await openScreen(page, 'None of these', 'private-wine');
+  await openScreen(page, 'Not this one', 'other-candidates');
+  await openScreen(page, 'None of these', 'scan-estimate');
+  await openScreen(page, 'Edit', 'scan-edit');
   await page.goto('/wineries');
   await checkScreen(page, 'wineries');
   await openScreen(page, /\d+ wines$/, 'winery');

@@ -2,6 +2,7 @@ import { createBarcode } from '../support/barcodes';
 import { callFunction } from '../support/callFunction';
 import { ERROR_REPORT } from '../support/errorReport';
 import { createEmailAddress } from '../support/members';
+import { renderBarcode } from '../support/renderBarcode';
 import {
   buildImportRequest,
   buildPerkRequest,
@@ -84,6 +85,10 @@ export const CALLABLE_ACCESS: Record<string, CallableAccess> = {
   listRecentFavorites: { errors: MEMBERS_ONLY },
 
   recognizeLabel: { errors: PUBLIC, getFields: async () => ({ image: await renderLabelImage() }) },
+  recognizeBarcode: {
+    errors: PUBLIC,
+    getFields: async () => ({ image: (await renderBarcode(createBarcode())).toString('base64') }),
+  },
   lookUpBarcode: { errors: PUBLIC, getFields: () => ({ barcode: createBarcode() }) },
   rememberBarcode: {
     errors: MEMBERS_ONLY,

@@ -7,13 +7,14 @@ import { parseSettings } from '../../src/device/native/parseSettings';
 import { useAccountStore } from '../../src/stores/account';
 import { getReplica } from '../../src/stores/cellar/cellarStore';
 import { accountFormat } from '../../src/stores/formats/account';
-import { readKeptPhoto, useKeptPhotoStore } from '../../src/stores/keptPhotos';
+import { keptPhotoStores, readKeptPhoto } from '../../src/stores/keptPhotos';
 import { loadPersistedStores } from '../../src/stores/persistence';
 import { queryClient } from '../../src/stores/queryCache';
 import { createQueryKey } from '../../src/stores/queryKeys';
 import { restoreQueries } from '../../src/stores/queryPersistence';
-import { useRecentScanStore } from '../../src/stores/recentScans';
 import { useRecentSearchStore } from '../../src/stores/recentSearches';
+import { getRecentScans } from '../../src/stores/scans/recentScans';
+import { watchScans } from '../../src/stores/scans/scanLifecycle';
 import { parseStoredJson } from '../../src/stores/storedJson';
 import { registerErrorReporter } from '../../src/utils/errorReporting';
 import { listDocuments, MALBEC_ID, MEMBER_ID, OLD_BLOCK_ID, readFixture } from './fixtures';
@@ -33,6 +34,7 @@ function parseByPrefix(textsByKey, keyPrefix) {
 const readStoredState = key => JSON.parse(storedTexts[key]).state;
 const readCellarFile = name => JSON.parse(files[`cellar-${MEMBER_ID}-${name}`]).content;
 const getQueryData = (...key) => queryClient.getQueryData(createQueryKey(...key));
+const getKeptPhotos = () => keptPhotoStores.getMemberStore(MEMBER_ID).getState();
 
 let replica;
 
@@ -43,6 +45,7 @@ beforeAll(async () => {
   registerErrorReporter({ captureError: error => reportedErrors.push(error) });
   replica = getReplica(MEMBER_ID);
   await Promise.all([loadPersistedStores(), restoreQueries(blobStore), replica.load()]);
+  watchScans();
 });
 
 test('nothing is unreadable', () => {
@@ -70,17 +73,20 @@ describe('the stores keep', () => {
   });
 
   test('the recent scans', () => {
-    expect(JSON.stringify(useRecentScanStore.getState())).toContain(OLD_BLOCK_ID);
+    expect(getRecentScans()).toMatchObject([{ wineId: OLD_BLOCK_ID }]);
   });
 
-  test.each(['label', 'list'])('an unread %s photo', async kind => {
+  test.each([
+    ['label', 'bottles'],
+    ['list', 'list'],
+  ])('an unread %s photo', async (kind, field) => {
     const [photoId] = readStoredState('keptPhotos')[kind];
-    expect(JSON.stringify(useKeptPhotoStore.getState()[kind])).toContain(photoId);
+    expect(JSON.stringify(getKeptPhotos()[field])).toContain(photoId);
     expect(await readKeptPhoto(photoId)).toBe(files[`photo-${photoId}`]);
   });
 
   test('the meal of an unread list', () => {
-    expect(useKeptPhotoStore.getState().meal).toBe('roast chicken');
+    expect(getKeptPhotos().meal).toBe('roast chicken');
   });
 });
 

@@ -23,16 +23,25 @@ export function drawImage(source: CanvasImageSource, width: number, height: numb
   return context;
 }
 
-async function resizeImage(uri: string, maxWidth: number, maxHeight: number, quality: number) {
+async function decodeImage(uri: string) {
   // An image element applies the EXIF orientation to its size and pixels.
   const image = Object.assign(new Image(), { src: uri });
   await image.decode().catch(() => {
     throw new AppError('invalid-argument', UNREADABLE_PHOTO_MESSAGE);
   });
+  return image;
+}
+
+async function encodeJpeg(canvas: OffscreenCanvas, quality: number) {
+  return { base64: await readBase64(await canvas.convertToBlob({ type: 'image/jpeg', quality })) };
+}
+
+async function resizeImage(uri: string, maxWidth: number, maxHeight: number, quality: number) {
+  const image = await decodeImage(uri);
   const aspectRatio = image.naturalWidth / image.naturalHeight;
   const width = Math.min(image.naturalWidth, maxWidth, Math.ceil(maxHeight * aspectRatio));
   const { canvas } = drawImage(image, width, Math.min(maxHeight, Math.ceil(width / aspectRatio)));
-  return { base64: await readBase64(await canvas.convertToBlob({ type: 'image/jpeg', quality })) };
+  return encodeJpeg(canvas, quality);
 }
 
 async function pickPhotos(maxCount: number) {
@@ -47,4 +56,19 @@ export const photos: PhotoService = {
   compressPhoto: ({ uri }) => resizeImage(uri, MAX_PHOTO_WIDTH, Infinity, JPEG_QUALITY),
   shrinkPhoto: (photo, maxSide) =>
     resizeImage(toPhotoUri(photo), maxSide, maxSide, THUMBNAIL_JPEG_QUALITY),
+  async measurePhoto(photo) {
+    const { width, height } = await decodeImage(toPhotoUri(photo));
+    return { width, height };
+  },
+  async cropPhoto(photo, { left, top, right, bottom }) {
+    const image = await decodeImage(toPhotoUri(photo));
+    const bitmap = await createImageBitmap(
+      image,
+      left * image.width,
+      top * image.height,
+      (right - left) * image.width,
+      (bottom - top) * image.height,
+    );
+    return encodeJpeg(drawImage(bitmap, bitmap.width, bitmap.height).canvas, JPEG_QUALITY);
+  },
 };

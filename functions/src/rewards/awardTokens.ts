@@ -2,6 +2,7 @@ import { COLLECTIONS } from '@corklight/core/collections';
 import { AppError } from '@corklight/core/errors';
 import { timestampSchema } from '@corklight/core/primitives';
 import type { TokenAward, TokenReference } from '@corklight/core/rewards';
+import { isPrivateWineId } from '@corklight/core/wine';
 import { z } from 'zod';
 import { runMemberTransaction } from '../platform/runMemberTransaction';
 import { readPalateProfile } from '../platform/users';
@@ -13,23 +14,27 @@ import { awardSchema, getAwardReference, prepareTokenChange } from '../tokens/le
 const scanTicketSchema = z.object({
   userId: z.string(),
   wineIds: z.array(z.string()),
+  /** The name that the scan read. Null if it cannot be confirmed as a private wine. */
+  privateWineTitle: z.string().nullable().default(null),
   expiresAt: timestampSchema,
 });
 
 /** The award document of `scanId` makes the ticket single-use. */
 async function confirmScan(userId: string, scanId: string, wineId: string): Promise<void> {
-  const [ticket, title] = await Promise.all([
+  const [ticket, catalogTitle] = await Promise.all([
     readDocument(firestore.collection(COLLECTIONS.scanTickets).doc(scanId), scanTicketSchema),
     readWineTitle(wineId),
   ]);
   if (ticket?.userId !== userId || ticket.expiresAt <= Date.now()) {
     throw new AppError('not-found', 'That scan has expired. Scan the bottle again.');
   }
-  if (!ticket.wineIds.includes(wineId)) {
+  const privateTitle = isPrivateWineId(wineId) ? ticket.privateWineTitle : null;
+  if (!ticket.wineIds.includes(wineId) && privateTitle === null) {
     throw new AppError('invalid-argument', 'That wine wasn’t a result of this scan.');
   }
   await runMemberTransaction(userId, async (transaction, user) => {
-    const record = { kind: 'scan', refId: scanId, title: title ?? '', isEarning: true } as const;
+    const title = catalogTitle ?? privateTitle ?? '';
+    const record = { kind: 'scan', refId: scanId, title, isEarning: true } as const;
     const writeTokens = await prepareTokenChange(transaction, user, record);
     writeTokens();
   });

@@ -2,7 +2,8 @@ import { formatWinePrice } from '@corklight/core/advice/price';
 import { appendVintage } from '@corklight/core/vintage';
 import { isPrivateWineId, type Wine } from '@corklight/core/wine';
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { joinDetails } from '../../utils/joinDetails';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
@@ -13,9 +14,6 @@ import { RatingSummary } from '../wine/RatingSummary';
 import { WineTypeBadge } from '../wine/WineBadges';
 import { getWineHeading } from '../wine/wineHeading';
 import { WinePicture } from '../wine/WinePicture';
-
-/** In points, at the default text size. A narrower window puts the picture above the text. */
-const MIN_SIDE_BY_SIDE_WIDTH = 340;
 
 function WineryLink({ wine }: { wine: Wine }) {
   const navigation = useNavigation();
@@ -41,8 +39,7 @@ function WineryLink({ wine }: { wine: Wine }) {
 }
 
 export function WineHeadline({ wine }: { wine: Wine }) {
-  const { width, fontScale } = useWindowDimensions();
-  const isSideBySide = width / fontScale >= MIN_SIDE_BY_SIDE_WIDTH;
+  const isSideBySide = !useIsNarrowWindow();
   const Frame = isSideBySide ? Row : Column;
   const origin = joinDetails(wine.region, wine.country);
   return (

@@ -2,11 +2,14 @@ import ImageResizer from '@bam.tech/react-native-image-resizer';
 import { AppError } from '@corklight/core/errors';
 import { FileSystem } from 'react-native-file-access';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
+import { Images, type Image } from 'react-native-nitro-image';
+import { toByteArray } from 'react-native-quick-base64';
 import {
   MAX_PHOTO_WIDTH,
   toPhotoUri,
   UNREADABLE_PHOTO_MESSAGE,
   type CompressedPhoto,
+  type CropRegion,
   type PhotoService,
   type SourcePhoto,
 } from '../types';
@@ -99,4 +102,33 @@ async function shrinkPhoto(photo: CompressedPhoto, maxSide: number): Promise<Com
   );
 }
 
-export const photos: PhotoService = { pickPhotos, capturePhoto, compressPhoto, shrinkPhoto };
+function decodePhoto({ base64 }: CompressedPhoto): Promise<Image> {
+  const { buffer } = new Uint8Array(toByteArray(base64));
+  // Both platforms read the size from the bytes, and ignore `width` and `height`.
+  return Images.loadFromEncodedImageDataAsync({ buffer, width: 0, height: 0, imageFormat: 'jpg' });
+}
+
+async function measurePhoto(photo: CompressedPhoto) {
+  const { width, height } = await decodePhoto(photo);
+  return { width, height };
+}
+
+async function cropPhoto(photo: CompressedPhoto, region: CropRegion): Promise<CompressedPhoto> {
+  const image = await decodePhoto(photo);
+  const croppedImage = await image.cropAsync(
+    Math.round(region.left * image.width),
+    Math.round(region.top * image.height),
+    Math.round(region.right * image.width),
+    Math.round(region.bottom * image.height),
+  );
+  return consumeTemporaryFile(await croppedImage.saveToTemporaryFileAsync('jpg', JPEG_QUALITY));
+}
+
+export const photos: PhotoService = {
+  pickPhotos,
+  capturePhoto,
+  compressPhoto,
+  shrinkPhoto,
+  measurePhoto,
+  cropPhoto,
+};

@@ -1,7 +1,7 @@
 export type CatalogRouteParams = {
   Search: undefined;
   /** `vintage` is the year or "NV" that a scan read; it prefills the cellar and tasting forms. */
-  Wine: { wineId: string; vintage?: string };
+  Wine: { wineId: string; vintage?: string; scanId?: string };
   Winery: { wineryId: string };
   Wineries: undefined;
   Style: { styleId: string };

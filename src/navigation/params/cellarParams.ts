@@ -36,7 +36,7 @@ export type CellarRouteParams = {
     /** The text of a scanned label, as further evidence of the style. */
     labelText?: string;
     /** The screen that receives the saved wine. The default is Wine detail. */
-    next?: 'BottleForm' | 'TastingForm' | 'WineMatch';
+    next?: 'BottleForm' | 'TastingForm';
     collectionId?: string;
     relinkTarget?: RelinkTarget;
   };

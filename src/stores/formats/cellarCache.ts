@@ -6,11 +6,11 @@ import type { PrivateWine } from '@corklight/core/privateWine';
 import { z } from 'zod';
 import { defineStoredSchema, type StoredFormat } from './storedFormat';
 import {
+  storedPrivateWineFieldsSchema,
   storedTasteSchema,
   storedVintageSchema,
   storedWineSchema,
   storedWineSummarySchema,
-  storedWineTypeSchema,
 } from './wine';
 
 const cursorSchema = defineStoredSchema<PullCursor>()(
@@ -33,18 +33,7 @@ const collectionSchema = defineStoredSchema<CellarCollection>()(
 );
 
 const privateWineSchema = defineStoredSchema<PrivateWine>()(
-  syncedRecordSchema.extend({
-    name: z.string(),
-    wineryName: z.string(),
-    type: storedWineTypeSchema,
-    country: z.string(),
-    region: z.string(),
-    grapes: z.array(z.string()),
-    abv: z.number().nullable(),
-    ...storedVintageSchema.shape,
-    ...storedTasteSchema.shape,
-    isTasteEstimated: z.boolean(),
-  }),
+  syncedRecordSchema.extend(storedPrivateWineFieldsSchema.shape),
 );
 
 const bottleSchema = defineStoredSchema<CellarBottle>()(

@@ -60,3 +60,16 @@ export const storedWineSchema = defineStoredSchema<Wine>()(
     sources: z.array(z.enum(['starter', 'csv', 'xwines', 'bc', 'lwin'])),
   }),
 );
+
+export const storedPrivateWineFieldsSchema = z.object({
+  name: z.string(),
+  wineryName: z.string(),
+  type: storedWineTypeSchema,
+  country: z.string(),
+  region: z.string(),
+  grapes: z.array(z.string()),
+  abv: z.number().nullable(),
+  ...storedVintageSchema.shape,
+  ...storedTasteSchema.shape,
+  isTasteEstimated: z.boolean(),
+});

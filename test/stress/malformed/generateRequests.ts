@@ -87,6 +87,7 @@ export async function createBadFileRequests(labelImage: string): Promise<Callabl
   ].map(bytes => ({ ...buildImportRequest(''), content: bytes.toString('base64') }));
   return [
     ...images.map(image => ({ name: 'recognizeLabel', data: { image } })),
+    ...images.map(image => ({ name: 'recognizeBarcode', data: { image } })),
     ...images.map(image => ({ name: 'parseWineList', data: { images: [image] } })),
     ...importRequests.map(data => ({ name: 'previewImport', data })),
     ...importRequests.map(data => ({ name: 'commitImport', data })),

@@ -9,6 +9,7 @@ import { callFunction } from '../../support/callFunction';
 import { ERROR_REPORT } from '../../support/errorReport';
 import { createEmailAddress, type Member } from '../../support/members';
 import { BOLD_RED_PALATE } from '../../support/palates';
+import { renderBarcode } from '../../support/renderBarcode';
 import type { Scenario } from '../scenario';
 
 /** Returns a valid request of `sender` for each callable that has request fields. */
@@ -40,6 +41,7 @@ export async function createValidRequests(
     getSimilarWines: { wineId },
     getWines: { wineIds: [wineId] },
     recognizeLabel: { image: labelImage },
+    recognizeBarcode: { image: (await renderBarcode('2000000000015')).toString('base64') },
     lookUpBarcode: { barcode },
     rememberBarcode: { barcode, wineId },
     parseWineList: { images: [listImage] },
