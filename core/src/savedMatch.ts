@@ -12,3 +12,10 @@ export const savedMatchSchema = z.object({
   createdAt: timestampSchema,
 });
 export type SavedMatch = z.infer<typeof savedMatchSchema>;
+
+export type MatchPair = Pick<SavedMatch, 'userId' | 'favoriteWineId' | 'scannedWineId'>;
+
+/** A pair has one id, so that saving it again replaces its match. */
+export function getMatchId({ userId, favoriteWineId, scannedWineId }: MatchPair): string {
+  return [userId, favoriteWineId ?? 'palate', scannedWineId].join('_');
+}

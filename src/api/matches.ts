@@ -1,19 +1,33 @@
 import { COLLECTIONS } from '@corklight/core/collections';
-import type { SavedMatch } from '@corklight/core/savedMatch';
-import { deleteDoc, serverTimestamp } from 'firebase/firestore/lite';
-import { getDocumentReference } from './documents';
+import {
+  getMatchId,
+  savedMatchSchema,
+  type MatchPair,
+  type SavedMatch,
+} from '@corklight/core/savedMatch';
+import { deleteDoc, serverTimestamp, where } from 'firebase/firestore/lite';
+import { getDocumentReference, queryDocuments } from './documents';
 import { runRequestAs } from './request';
 import { setMeteredDocument } from './writeQuota';
-
-export function saveMatch(match: Omit<SavedMatch, 'createdAt'>): Promise<void> {
-  return setMeteredDocument(COLLECTIONS.matches, match.id, {
-    ...match,
-    createdAt: serverTimestamp(),
-  });
-}
 
 export function deleteMatch(match: SavedMatch): Promise<void> {
   return runRequestAs(match.userId, () =>
     deleteDoc(getDocumentReference(COLLECTIONS.matches, match.id)),
   );
+}
+
+/** Replaces every saved match of the same pair. Those of release 1.0.0 have random ids. */
+export async function saveMatch(match: MatchPair & { score: number }): Promise<void> {
+  const id = getMatchId(match);
+  const [earlierMatches] = await Promise.all([
+    queryDocuments(
+      COLLECTIONS.matches,
+      savedMatchSchema,
+      where('userId', '==', match.userId),
+      where('scannedWineId', '==', match.scannedWineId),
+    ),
+    setMeteredDocument(COLLECTIONS.matches, id, { ...match, id, createdAt: serverTimestamp() }),
+  ]);
+  const duplicates = earlierMatches.filter(other => other.id !== id && getMatchId(other) === id);
+  await Promise.all(duplicates.map(deleteMatch));
 }

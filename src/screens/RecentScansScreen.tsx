@@ -2,13 +2,18 @@ import { EmptyState } from '../components/common/EmptyState';
 import { MenuGroup, MenuRow } from '../components/common/MenuRow';
 import { QueryList } from '../components/common/QueryList';
 import { Screen, Toolbar } from '../components/common/Screen';
-import { WineLinkRow } from '../components/wine/WineLinkRow';
-import { useWineSummaries } from '../hooks/useWines';
+import { RecentScanCard } from '../components/scan/RecentScanCard';
+import { useConfirmedBottles } from '../hooks/useScannedBottles';
 import type { ScreenProps } from '../navigation/routes';
-import { useRecentScanStore } from '../stores/recentScans';
+import { useRecentScans } from '../stores/scans/recentScans';
 
 export function RecentScansScreen({ navigation }: ScreenProps<'RecentScans'>) {
-  const wines = useWineSummaries(useRecentScanStore(state => state.wineIds));
+  const scans = useRecentScans();
+  const bottles = useConfirmedBottles(scans);
+  const items = scans.flatMap(scan => {
+    const wine = bottles.data?.find(bottle => bottle.scan === scan)?.wine ?? null;
+    return scan.wineId && !wine ? [] : [{ id: scan.id, scan, wine }];
+  });
   return (
     <Screen title="Recent scans" isScrollable={false}>
       <Toolbar>
@@ -21,8 +26,8 @@ export function RecentScansScreen({ navigation }: ScreenProps<'RecentScans'>) {
         </MenuGroup>
       </Toolbar>
       <QueryList
-        query={wines}
-        renderItem={wine => <WineLinkRow wine={wine} />}
+        query={{ ...bottles, data: bottles.data || items.length > 0 ? items : undefined }}
+        renderItem={({ scan, wine }) => <RecentScanCard scan={scan} wine={wine} />}
         emptyState={
           <EmptyState
             scene="scans"

@@ -2,21 +2,23 @@ import { useNavigation } from '@react-navigation/native';
 import { IconButton } from '../components/common/IconButton';
 import { Row } from '../components/common/Layout';
 import { Pill } from '../components/common/Pill';
-import { Screen } from '../components/common/Screen';
 import { Scanner } from '../components/scan/Scanner';
+import { useIsNarrowWindow } from '../hooks/useIsNarrowWindow';
 import { useRequireMember } from '../hooks/useRequireMember';
 
 export function ScanScreen() {
   const navigation = useNavigation();
   const requireMember = useRequireMember();
+  // A header that wraps would take its second line from the viewfinder.
+  const MatchButton = useIsNarrowWindow() ? IconButton : Pill;
   return (
-    <Screen
+    <Scanner
+      destination="Wine"
       kind="tab"
       title="Scan"
-      isScrollable={false}
       action={
         <Row gap="xs">
-          <Pill
+          <MatchButton
             label="Wine Match"
             icon="git-compare-outline"
             onPress={() => requireMember('use Wine Match', () => navigation.navigate('WineMatch'))}
@@ -28,12 +30,6 @@ export function ScanScreen() {
           />
         </Row>
       }
-    >
-      <Scanner
-        modes={['label', 'barcode', 'list']}
-        onConfirmed={wine => navigation.navigate('Wine', wine)}
-        onUnknownWine={prefill => navigation.navigate('PrivateWineForm', prefill)}
-      />
-    </Screen>
+    />
   );
 }

@@ -1,20 +1,22 @@
 import { OFFLINE_MESSAGE } from '@corklight/core/errors';
-import { useState } from 'react';
 import { MemberGate } from '../components/account/MemberGate';
 import { EmptyState } from '../components/common/EmptyState';
+import { QueryView } from '../components/common/QueryView';
 import { Screen } from '../components/common/Screen';
 import { BottleStep } from '../components/wine_match/BottleStep';
-import type { MatchReference } from '../components/wine_match/matchReference';
+import { useMatchReference } from '../components/wine_match/matchReference';
 import { MatchResult } from '../components/wine_match/MatchResult';
 import { ReferenceStep } from '../components/wine_match/ReferenceStep';
 import type { ScreenProps } from '../navigation/routes';
 import { useIsOnline } from '../stores/connectivity';
 
 export function WineMatchScreen({ navigation, route }: ScreenProps<'WineMatch'>) {
-  const { scannedWineId, vintage } = route.params ?? {};
+  const { favoriteWineId, scannedWineId, vintage, savedMatch } = route.params ?? {};
   const isOnline = useIsOnline();
-  const [reference, setReference] = useState<MatchReference | null>(null);
-  const clearReference = () => setReference(null);
+  const referenceQuery = useMatchReference(favoriteWineId);
+  const reference = referenceQuery.data;
+  const selectReference = (wineId?: string | null) =>
+    navigation.setParams({ favoriteWineId: wineId });
   const selectBottle = (wineId?: string) =>
     navigation.setParams({ scannedWineId: wineId, vintage: undefined });
 
@@ -30,14 +32,21 @@ export function WineMatchScreen({ navigation, route }: ScreenProps<'WineMatch'>)
         </Screen>
       );
     }
-    if (!reference) {
-      return <ReferenceStep onSelect={setReference} />;
+    if (reference === undefined) {
+      return (
+        <Screen title="Wine Match">
+          <QueryView query={referenceQuery}>{() => null}</QueryView>
+        </Screen>
+      );
+    }
+    if (reference === null) {
+      return <ReferenceStep onSelect={selectReference} />;
     }
     if (!scannedWineId) {
       return (
         <BottleStep
           reference={reference}
-          onChangeReference={clearReference}
+          onChangeReference={selectReference}
           onSelect={selectBottle}
         />
       );
@@ -48,7 +57,8 @@ export function WineMatchScreen({ navigation, route }: ScreenProps<'WineMatch'>)
         reference={reference}
         wineId={scannedWineId}
         vintage={vintage}
-        onChangeReference={clearReference}
+        savedMatch={savedMatch}
+        onChangeReference={selectReference}
         onChangeBottle={selectBottle}
       />
     );

@@ -1,39 +1,40 @@
 import { AppError } from '@corklight/core/errors';
 import { MAX_LIST_PHOTOS } from '@corklight/core/list_scans/listScan';
+import difference from 'lodash/difference';
+import union from 'lodash/union';
+import unionBy from 'lodash/unionBy';
 import { getDevice } from '../device/deviceRegistry';
-import type { SourcePhoto } from '../device/types';
+import type { CompressedPhoto, SourcePhoto } from '../device/types';
+import { createUserStore } from './createUserStore';
 import { keptPhotosFormat } from './formats/keptPhotos';
-import { createPersistedStore } from './persistence';
 
-export type PhotoKind = 'label' | 'list';
-
-const MAX_PHOTO_COUNTS: Record<PhotoKind, number> = { label: 20, list: MAX_LIST_PHOTOS };
-
-/** The ids of photos that the server has not read yet. Their bytes are in the blob store. */
-export const useKeptPhotoStore = createPersistedStore(keptPhotosFormat, {
-  label: [],
-  list: [],
-  meal: '',
-});
+/** The bottle scans and list pages that the server has not read yet. Photos are in the blob store. */
+export const keptPhotoStores = createUserStore(
+  keptPhotosFormat,
+  { bottles: [], list: [], meal: '' },
+  (guest, member) => ({
+    bottles: unionBy(member.bottles, guest.bottles, 'id'),
+    list: union(member.list, guest.list),
+    meal: member.meal || guest.meal,
+  }),
+);
+export const useKeptPhotoStore = keptPhotoStores.useCurrentState;
 
 function getBlobKey(photoId: string): string {
   return `photo-${photoId}`;
 }
 
-/** Compresses and stores `photo`, and resolves to its id. */
-export async function keepPhoto(kind: PhotoKind, photo: SourcePhoto): Promise<string> {
-  if (useKeptPhotoStore.getState()[kind].length >= MAX_PHOTO_COUNTS[kind]) {
-    throw new AppError(
-      'resource-exhausted',
-      `You can keep ${MAX_PHOTO_COUNTS[kind]} ${kind} photos. Read or remove one first.`,
-    );
-  }
-  const device = getDevice();
-  const { base64 } = await device.photos.compressPhoto(photo);
-  const photoId = device.createUuid();
-  await device.blobStore.setItem(getBlobKey(photoId), base64);
-  useKeptPhotoStore.setState(state => ({ [kind]: [...state[kind], photoId] }));
+/** Resolves to the id of the stored photo. */
+export async function savePhotoFile({ base64 }: CompressedPhoto): Promise<string> {
+  const photoId = getDevice().createUuid();
+  await getDevice().blobStore.setItem(getBlobKey(photoId), base64);
   return photoId;
+}
+
+export async function removePhotoFiles(photoIds: readonly string[]): Promise<void> {
+  await Promise.allSettled(
+    photoIds.map(photoId => getDevice().blobStore.removeItem(getBlobKey(photoId))),
+  );
 }
 
 /** Resolves to the JPEG in base64. */
@@ -45,23 +46,32 @@ export async function readKeptPhoto(photoId: string): Promise<string> {
   return base64;
 }
 
-export async function discardPhotos(photoIds: readonly string[]): Promise<void> {
-  const isKept = (photoId: string) => !photoIds.includes(photoId);
-  useKeptPhotoStore.setState(({ label, list }) => ({
-    label: label.filter(isKept),
-    list: list.filter(isKept),
+/** Compresses `photo` and stores it as the next page of the wine list. */
+export async function keepListPhoto(photo: SourcePhoto): Promise<void> {
+  const store = keptPhotoStores.getCurrentStore();
+  const compressedPhoto = await getDevice().photos.compressPhoto(photo);
+  if (store.getState().list.length >= MAX_LIST_PHOTOS) {
+    throw new AppError(
+      'resource-exhausted',
+      `You can keep ${MAX_LIST_PHOTOS} list photos. Read or remove one first.`,
+    );
+  }
+  const photoId = await savePhotoFile(compressedPhoto);
+  store.setState(({ list }) => ({ list: [...list, photoId] }));
+}
+
+/** Removes list pages or waiting bottle scans, with their photos. */
+export function discardPhotos(
+  photoIds: readonly string[],
+  store = keptPhotoStores.getCurrentStore(),
+): Promise<void> {
+  store.setState(({ bottles, list }) => ({
+    bottles: bottles.filter(scan => !photoIds.includes(scan.id)),
+    list: difference(list, photoIds),
   }));
-  await Promise.allSettled(
-    photoIds.map(photoId => getDevice().blobStore.removeItem(getBlobKey(photoId))),
-  );
+  return removePhotoFiles(photoIds);
 }
 
 export function setDraftMeal(meal: string): void {
-  useKeptPhotoStore.setState({ meal });
-}
-
-export function clearKeptPhotos(): void {
-  const { label, list } = useKeptPhotoStore.getState();
-  setDraftMeal('');
-  void discardPhotos([...label, ...list]);
+  keptPhotoStores.getCurrentStore().setState({ meal });
 }

@@ -15,26 +15,27 @@ function describeAward(kind: EarningKind, { amount, isLimitReached }: TokenAward
   return isLimitReached ? `You’ve earned all of today’s ${kind} tokens` : null;
 }
 
-/**
- * Settles the tokens of a saved or deleted record, updates the account and shows the change.
- * Never rejects: resolves to null if the call fails.
- */
-export async function claimTokens(
-  userId: string,
-  reference: TokenReference,
-): Promise<TokenAward | null> {
-  const award = await awardTokens(userId, reference).catch(() => null);
-  void invalidateQueries('tokenEvents');
-  if (!award) {
+/** Settles the tokens of a saved or deleted record, updates the account and shows the change. */
+export async function settleTokens(userId: string, reference: TokenReference): Promise<TokenAward> {
+  try {
+    const award = await awardTokens(userId, reference);
+    const { tokenBalance, tier, triedCount, palate } = award;
+    updateAccount(userId, { user: { tokenBalance, tier, triedCount }, palate });
+    const message = describeAward(reference.kind, award);
+    if (message && getMember()?.id === userId) {
+      showToast(message, { kind: 'tokens' });
+    }
+    return award;
+  } catch (error) {
     // The server can have changed the balance although the response was lost.
     void invalidateQueries('account');
-    return null;
+    throw error;
+  } finally {
+    void invalidateQueries('tokenEvents');
   }
-  const { tokenBalance, tier, triedCount, palate } = award;
-  updateAccount(userId, { user: { tokenBalance, tier, triedCount }, palate });
-  const message = describeAward(reference.kind, award);
-  if (message && getMember()?.id === userId) {
-    showToast(message, { kind: 'tokens' });
-  }
-  return award;
+}
+
+/** Like settleTokens, for a record whose tokens the server also settles itself. Never rejects. */
+export function claimTokens(userId: string, reference: TokenReference): Promise<TokenAward | null> {
+  return settleTokens(userId, reference).catch(() => null);
 }

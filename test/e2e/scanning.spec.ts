@@ -1,29 +1,31 @@
-import { readFileSync } from 'node:fs';
 import sharp from 'sharp';
-import { prepareZXingModule, writeBarcode } from 'zxing-wasm/writer';
 import { firestore } from '../support/admin';
 import { createBarcode } from '../support/barcodes';
+import { readLiveRecords } from '../support/cellarDocuments';
 import { createMember } from '../support/members';
 import { BOLD_RED_PALATE } from '../support/palates';
 import { publishTestWines } from '../support/publishTestWines';
+import { renderBarcode } from '../support/renderBarcode';
 import { renderLabel } from '../support/renderLabel';
 import { expectAccessible } from './support/accessibility';
 import { denyCamera, setCameraImage, setOffline } from './support/device';
 import { expect, test } from './support/fixtures';
 import { getButton, getHeading, pickPhotos } from './support/flows';
+import { checkScreen } from './support/layout';
 import { signIn } from './support/session';
 
 const KNOWN_LABEL = ['MEIOMI', 'Pinot Noir', 'California', '2021'];
 const KNOWN_WINE = /^Meiomi Pinot Noir/;
+const UNKNOWN_LABEL = ['ZORVATH HOLLOW', 'Malbec', 'Mendoza', '2020'];
+const UNKNOWN_WINE = /^Zorvath Hollow .*Malbec/;
 
-async function renderBarcode(digits) {
-  const wasmBinary = readFileSync(require.resolve('zxing-wasm/writer/zxing_writer.wasm'));
-  prepareZXingModule({ overrides: { wasmBinary } });
-  const { svg } = await writeBarcode(digits, { format: 'EAN13' });
-  return sharp(Buffer.from(svg), { density: 432 })
-    .extend({ top: 200, bottom: 200, left: 80, right: 80, background: 'white' })
-    .png()
-    .toBuffer();
+function selectMode(page, name) {
+  return page.getByRole('radio', { name }).click();
+}
+
+async function submitBarcode(page, barcode) {
+  await page.getByRole('textbox', { name: 'Barcode number' }).fill(barcode);
+  await getButton(page, 'Find this wine').click();
 }
 
 async function readBalance(member) {
@@ -52,33 +54,37 @@ test('acceptance 3: a favorite of (2,4,3,3) and a scanned wine of (2,3,3,4) matc
   await getButton(page, /Old Favorite/).click();
   await expectAccessible(page);
   await getButton(page, 'Scan the bottle').click();
-  await page.getByRole('radio', { name: 'Barcode' }).click();
+  await selectMode(page, 'Barcode');
 
   await expect(page.getByRole('img', { name: '88% match' })).toBeVisible();
   await expect(getButton(page, 'Acidity: your favorite 4.0, this bottle 3.0')).toBeVisible();
   await expectAccessible(page);
 });
 
-test('a saved comparison with the palate is listed', async ({ page }) => {
+test('a pair that is saved twice is listed once, and opens its paired bars', async ({ page }) => {
   await signIn(page, await createMember({ palate: BOLD_RED_PALATE }), '/match');
   await getButton(page, /^Use my palate/).click();
-  await page.getByRole('textbox').fill('meiomi pinot');
-  await getButton(page, KNOWN_WINE).click();
-  await getButton(page, 'Save match').click();
-  await expect(getButton(page, 'Saved')).toBeVisible();
+  for (let saveCount = 0; saveCount < 2; saveCount += 1) {
+    await page.getByRole('textbox').fill('meiomi pinot');
+    await getButton(page, KNOWN_WINE).click();
+    await getButton(page, 'Save match').click();
+    await expect(getButton(page, 'Saved')).toBeVisible();
+    await getButton(page, /^This bottle/).click();
+  }
 
   await page.goto('/matches');
-  await expect(
-    getButton(page, /^Meiomi Pinot Noir, \d+% match. Compared with your palate/),
-  ).toBeVisible();
+  const savedRows = getButton(page, /^Meiomi Pinot Noir, \d+% match. Compared with your palate/);
+  await expect(savedRows).toHaveCount(1);
   await expectAccessible(page);
+  await savedRows.click();
+  await expect(getButton(page, /^Acidity: your palate/)).toBeVisible();
 });
 
 test('acceptance 4: an unknown barcode is not found and earns nothing', async ({ page }) => {
   const member = await createMember({ tokenBalance: 7 });
   await setCameraImage(page, await renderBarcode(createBarcode()));
   await signIn(page, member, '/scan');
-  await page.getByRole('radio', { name: 'Barcode' }).click();
+  await selectMode(page, 'Barcode');
 
   await expect(getHeading(page, 'Not found — try the label')).toBeVisible();
   await expectAccessible(page);
@@ -94,41 +100,97 @@ test('acceptance 11: a denied camera offers settings and photos', async ({ page 
   await expect(getButton(page, KNOWN_WINE)).toBeVisible();
 });
 
-test('a confirmed label shows the member’s match and earns 2 tokens', async ({ page }) => {
+test('Back from a barcode’s wine returns to the camera while the code is in view', async ({
+  page,
+}) => {
+  const [member, barcode] = [await createMember(), createBarcode()];
+  await publishTestWines([{ name: 'Shelf Bottle', barcodes: [`0${barcode}`] }]);
+  await setCameraImage(page, await renderBarcode(barcode));
+  await signIn(page, member, '/scan');
+  await selectMode(page, 'Barcode');
+  await expect.poll(() => readBalance(member)).toBe(2);
+  await getButton(page, 'Back').click();
+
+  await expect(page.getByText(/^Already scanned/)).toBeVisible();
+  expect(await readBalance(member)).toBe(2);
+});
+
+test('a label that is confirmed offline earns 2 tokens on reconnection', async ({ page }) => {
   const member = await createMember({ palate: BOLD_RED_PALATE });
   await setCameraImage(page, await renderLabel(KNOWN_LABEL));
   await signIn(page, member, '/scan');
   await expectAccessible(page);
   await getButton(page, 'Take photo').click();
-  await getButton(page, KNOWN_WINE).click();
-
   await expect(page.getByRole('img', { name: /^\d+% match$/ })).toBeVisible();
+  await setOffline(page, true);
+  await getButton(page, KNOWN_WINE).click();
+  await getButton(page, 'No thanks').click();
+
+  await setOffline(page, false);
   await expect.poll(() => readBalance(member)).toBe(2);
 });
 
-test('a missed barcode is found after its wine is confirmed by label', async ({ page }) => {
-  await setCameraImage(page, await renderBarcode(createBarcode()));
-  await signIn(page, await createMember(), '/scan');
-  await page.getByRole('radio', { name: 'Barcode' }).click();
+test('an accepted reading earns, and takes the barcode that was missed', async ({ page }) => {
+  const [member, barcodePhoto] = [await createMember(), await renderBarcode(createBarcode())];
+  await denyCamera(page);
+  await signIn(page, member, '/scan');
+  await selectMode(page, 'Barcode');
+  await pickPhotos(page, barcodePhoto);
   await getButton(page, 'Scan the label').click();
-  await pickPhotos(page, await renderLabel(KNOWN_LABEL));
+  await pickPhotos(page, await renderLabel(UNKNOWN_LABEL));
   await Promise.all([
     page.waitForResponse('**/rememberBarcode'),
-    getButton(page, KNOWN_WINE).click(),
+    getButton(page, 'Save wine').click(),
   ]);
+  await getButton(page, 'Keep my photos').click();
+  expect(await readBalance(member)).toBe(2);
+  await expect.poll(() => readLiveRecords('winePhotos', member.uid)).toHaveLength(1);
 
-  await page.goto('/scan');
-  await page.getByRole('radio', { name: 'Barcode' }).click();
-  await expect(getButton(page, 'Winery: Meiomi')).toBeVisible();
+  await getButton(page, 'Back').click();
+  await selectMode(page, 'Barcode');
+  await pickPhotos(page, barcodePhoto);
+  await expect(getHeading(page, UNKNOWN_WINE)).toBeVisible();
 });
 
-test('a guest gets an estimate for a label that the catalog lacks', async ({ page }) => {
-  await openScanWithoutCamera(page);
-  await pickPhotos(page, await renderLabel(['ZORVATH HOLLOW', 'Malbec', 'Mendoza', '2020']));
-  await getButton(page, /^(None of these|See how it might taste)$/).click();
+test('a missed barcode is not offered to the bottle after a closed result', async ({ page }) => {
+  const barcodeChoice = page.getByRole('checkbox', { name: /^Remember barcode/ });
+  await denyCamera(page);
+  await signIn(page, await createMember(), '/scan');
+  await selectMode(page, 'Barcode');
+  await getButton(page, 'Type the number').click();
+  await submitBarcode(page, createBarcode());
+  await getButton(page, 'Scan the label').click();
+  await pickPhotos(page, await renderLabel(UNKNOWN_LABEL));
+  await expect(barcodeChoice).toBeVisible();
+  await getButton(page, 'Back').click();
 
-  await expect(page.getByRole('textbox', { name: 'Winery' })).toHaveValue('Zorvath Hollow');
-  await expect(page.getByText('Typical for this style').first()).toBeVisible();
+  await pickPhotos(page, await renderLabel(KNOWN_LABEL));
+  await expect(getButton(page, KNOWN_WINE)).toBeVisible();
+  await expect(barcodeChoice).toBeHidden();
+});
+
+test('a mistyped digit is not found, with a hint to check the number', async ({ page }) => {
+  await openScanWithoutCamera(page);
+  await selectMode(page, 'Barcode');
+  await getButton(page, 'Type the number').click();
+  await submitBarcode(page, '2000000000016');
+
+  await expect(getHeading(page, 'Not found — try the label')).toBeVisible();
+  await expect(page.getByText(/^Check the number/)).toBeVisible();
+});
+
+test('a guest compares an unknown and a known bottle for a meal', async ({ page }) => {
+  await openScanWithoutCamera(page);
+  await pickPhotos(page, await renderLabel(UNKNOWN_LABEL));
+  await expect(page.getByText('Typical for this style')).toBeVisible();
+  await getButton(page, 'Scan another').click();
+  await pickPhotos(page, await renderLabel(KNOWN_LABEL));
+  await getButton(page, 'Compare 2').click();
+  await getButton(page, 'Steak').click();
+
+  await expect(getHeading(page, 'Buy this one')).toBeVisible();
+  await expect(page.getByText(/suits the meal better than Meiomi/)).toBeVisible();
+  await checkScreen(page, 'scan-comparison');
 });
 
 test('a photo taken offline survives a restart and can be retried', async ({ page }) => {
@@ -137,7 +199,7 @@ test('a photo taken offline survives a restart and can be retried', async ({ pag
   await pickPhotos(page, await renderLabel(KNOWN_LABEL));
   await expect(getHeading(page, 'Needs a connection')).toBeVisible();
 
-  await page.reload();
+  await page.goto('/scan');
   await setOffline(page, false);
   await getButton(page, 'Retry').click();
   await expect(getButton(page, KNOWN_WINE)).toBeVisible();

@@ -1,14 +1,24 @@
+import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
+import { createBottleScanFunctions } from '../../functions/src/bottle_scans/functions';
 import { toClientNetwork } from '../../functions/src/platform/caller';
 import { computeHmac } from '../../functions/src/platform/computeHmac';
 import { consumeQuota } from '../../functions/src/platform/quotas';
-import { GUEST_LABEL_QUOTA, MEMBER_LABEL_QUOTA } from '../../functions/src/bottle_scans/quotas';
+import {
+  BARCODE_LOOKUP_BATCH_SIZE,
+  BARCODE_LOOKUP_QUOTA,
+  GUEST_LABEL_QUOTA,
+  MEMBER_LABEL_QUOTA,
+} from '../../functions/src/bottle_scans/quotas';
 import { firestore } from '../support/admin';
 import { createBarcode } from '../support/barcodes';
 import { callFunction, resetClientAddress } from '../support/callFunction';
+import { storeRecords } from '../support/cellarDocuments';
+import { buildPrivateWine } from '../support/cellarRecords';
 import { createMember } from '../support/members';
 import { publishTestWines } from '../support/publishTestWines';
 import { renderLabel } from '../support/renderLabel';
+import { runCallable } from '../support/runCallable';
 
 const renderKnownLabel = () => renderLabel(['MEIOMI', 'Pinot Noir', 'California', '2021']);
 
@@ -57,6 +67,27 @@ describe('recognizeLabel', () => {
       (await firestore.doc(`wines/${scan.wineIds[0]}`).get()).updateTime.toMillis(),
     ).toBeLessThan(startTime);
     expect((await firestore.doc(`users/${member.uid}`).get()).get('tokenBalance')).toBe(0);
+  });
+
+  test('an accepted reading earns, under the name that was read', async () => {
+    const member = await createMember();
+    const { scanId } = await recognizeLabel(
+      await renderLabel(['ZORVATH HOLLOW', 'Malbec']),
+      member,
+    );
+    await callFunction(
+      'awardTokens',
+      { kind: 'scan', refId: scanId, wineId: 'private-new' },
+      member,
+    );
+
+    const { docs } = await firestore
+      .collection('tokenEvents')
+      .where('userId', '==', member.uid)
+      .get();
+    expect(docs.map(doc => doc.data())).toMatchObject([
+      { amount: 2, title: 'Zorvath Hollow Malbec' },
+    ]);
   });
 
   test('a member’s 301st scan of the day is refused', async () => {
@@ -113,5 +144,42 @@ describe('lookUpBarcode', () => {
 
     expect((await callFunction('lookUpBarcode', { barcode }, member)).wineIds).toEqual([wine.id]);
     expect((await callFunction('lookUpBarcode', { barcode }, otherMember)).wineIds).toEqual([]);
+  });
+
+  test('the hit of a catalog wine cannot be confirmed as a private wine', async () => {
+    const [member, barcode] = [await createMember(), createBarcode()];
+    await publishTestWines([{ barcodes: [`0${barcode}`] }]);
+    const { scanId } = await callFunction('lookUpBarcode', { barcode }, member);
+    await expect(
+      callFunction('awardTokens', { kind: 'scan', refId: scanId, wineId: 'private-new' }, member),
+    ).rejects.toThrow('wasn’t a result');
+  });
+
+  test.each([
+    ['finds the member’s private wine', {}, 1],
+    ['omits a deleted private wine', { isDeleted: true }, 0],
+    ['omits another member’s private wine', { userId: 'other-member' }, 0],
+  ])('a remembered barcode %s', async (_title, overrides, expectedCount) => {
+    const [member, barcode] = [await createMember(), createBarcode()];
+    const wineId = `private-${randomUUID()}`;
+    await callFunction('rememberBarcode', { barcode, wineId }, member);
+    await storeRecords('privateWines', [
+      buildPrivateWine({ id: wineId, userId: member.uid, ...overrides }),
+    ]);
+
+    const { candidates } = await callFunction('lookUpBarcode', { barcode }, member);
+    expect(candidates).toHaveLength(expectedCount);
+  });
+
+  test('look-ups past the hourly limit are refused within one batch', async () => {
+    const { uid } = await createMember();
+    const { lookUpBarcode } = createBottleScanFunctions({});
+    await consumeQuota(BARCODE_LOOKUP_QUOTA, { userId: uid }, BARCODE_LOOKUP_QUOTA.limit);
+    const outcomes = await Promise.allSettled(
+      Array.from({ length: BARCODE_LOOKUP_BATCH_SIZE }, () =>
+        runCallable(lookUpBarcode, { barcode: createBarcode() }, { uid }),
+      ),
+    );
+    expect(outcomes.map(outcome => outcome.reason?.code)).toContain('resource-exhausted');
   });
 });

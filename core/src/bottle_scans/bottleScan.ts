@@ -18,7 +18,7 @@ const barcodeTextSchema = z
   .regex(/^(\d[ -]?){8,14}$/, 'Enter the 8 to 14 digits under the bars.');
 
 const bottleScanSchema = z.object({
-  /** Single-use proof of the scan for `awardTokens`. Null for a guest or a miss. */
+  /** Single-use proof of the scan for `awardTokens`. Null for a guest, or if nothing was found. */
   scanId: idSchema.nullable(),
   wineIds: z.array(idSchema),
   /** The wines of `wineIds`, best first. */
@@ -39,7 +39,14 @@ export const lookUpBarcodeContract = defineContract(
   bottleScanSchema,
 );
 
-/** Links a barcode that the catalog lacks to a wine, for the calling member only. */
+/** Reads the digits of the barcode in a photo. A photo with none is an invalid argument. */
+export const recognizeBarcodeContract = defineContract(
+  'recognizeBarcode',
+  z.object({ image: base64PhotoSchema }),
+  z.object({ barcode: z.string() }),
+);
+
+/** Links a barcode that the catalog lacks to a catalog or private wine, for the calling member only. */
 export const rememberBarcodeContract = defineContract(
   'rememberBarcode',
   z.object({ barcode: barcodeTextSchema, wineId: idSchema }),

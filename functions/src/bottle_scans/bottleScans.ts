@@ -1,21 +1,22 @@
 import type { User } from '@corklight/core/account';
-import { normalizeBarcode } from '@corklight/core/barcode';
+import type { BottleScan } from '@corklight/core/bottle_scans/bottleScan';
+import type { LabelReading } from '@corklight/core/bottle_scans/labelReading';
 import { COLLECTIONS } from '@corklight/core/collections';
 import { AppError } from '@corklight/core/errors';
 import { DAY_MS } from '@corklight/core/primitives';
-import type { BottleScan } from '@corklight/core/bottle_scans/bottleScan';
-import { wineSummarySchema, type WineSummary } from '@corklight/core/wine';
+import {
+  formatWineTitle,
+  isPrivateWineId,
+  wineSummarySchema,
+  type WineSummary,
+} from '@corklight/core/wine';
 import { Timestamp } from 'firebase-admin/firestore';
-import { z } from 'zod';
-import { runMemberTransaction } from '../platform/runMemberTransaction';
 import { getCatalogIndex } from '../catalog/getCatalogIndex';
-import { firestore, readDocument } from '../platform/database';
+import { firestore } from '../platform/database';
+import { runMemberTransaction } from '../platform/runMemberTransaction';
 
-const memberBarcodeSchema = z.object({ wineId: z.string() });
-
-function getMemberBarcodeReference(userId: string, gtin: string) {
-  return firestore.collection(COLLECTIONS.memberBarcodes).doc(`${userId}_${gtin}`);
-}
+/** A confirmation that was made offline can arrive days after its scan. */
+const TICKET_LIFETIME_MS = 7 * DAY_MS;
 
 export async function requireCatalogWine(wineId: string): Promise<WineSummary> {
   const wine = (await getCatalogIndex()).getWine(wineId);
@@ -25,50 +26,28 @@ export async function requireCatalogWine(wineId: string): Promise<WineSummary> {
   return wineSummarySchema.parse(wine);
 }
 
-/** Builds a scan's response. A member's hit also stores the ticket that `awardTokens` checks. */
+/**
+ * Builds a scan's response. If a member has a candidate or a named reading to confirm, it also
+ * stores the ticket that `awardTokens` checks.
+ */
 export async function recordBottleScan(
   user: User | null,
   candidates: WineSummary[],
+  reading?: LabelReading,
 ): Promise<BottleScan> {
   const wineIds = candidates.map(wine => wine.id);
-  if (!user || wineIds.length === 0) {
+  const privateWine = reading?.name ? reading : candidates.find(wine => isPrivateWineId(wine.id));
+  if (!user || (wineIds.length === 0 && !privateWine)) {
     return { scanId: null, wineIds, candidates };
   }
   const reference = firestore.collection(COLLECTIONS.scanTickets).doc();
-  const expiresAt = Timestamp.fromMillis(Date.now() + DAY_MS);
   await runMemberTransaction(user.id, async transaction => {
-    transaction.set(reference, { userId: user.id, wineIds, expiresAt });
+    transaction.set(reference, {
+      userId: user.id,
+      wineIds,
+      privateWineTitle: privateWine ? formatWineTitle(privateWine) : null,
+      expiresAt: Timestamp.fromMillis(Date.now() + TICKET_LIFETIME_MS),
+    });
   });
   return { scanId: reference.id, wineIds, candidates };
-}
-
-/** Looks in the catalog first, then among the barcodes that `user` has linked. */
-export async function findWinesByBarcode(
-  user: User | null,
-  barcode: string,
-): Promise<WineSummary[]> {
-  const index = await getCatalogIndex();
-  const catalogWines = index.findByBarcode(barcode);
-  const gtin = normalizeBarcode(barcode);
-  if (catalogWines.length > 0 || !user || !gtin) {
-    return catalogWines;
-  }
-  const link = await readDocument(getMemberBarcodeReference(user.id, gtin), memberBarcodeSchema);
-  const linkedWine = link && index.getWine(link.wineId);
-  return linkedWine ? [linkedWine] : [];
-}
-
-export async function saveMemberBarcode(
-  userId: string,
-  barcode: string,
-  wineId: string,
-): Promise<void> {
-  const gtin = normalizeBarcode(barcode);
-  if (!gtin) {
-    throw new AppError('invalid-argument', 'That isn’t a valid barcode.');
-  }
-  await requireCatalogWine(wineId);
-  await runMemberTransaction(userId, async transaction => {
-    transaction.set(getMemberBarcodeReference(userId, gtin), { userId, barcode: gtin, wineId });
-  });
 }

@@ -1,48 +1,59 @@
 import {
   lookUpBarcodeContract,
+  recognizeBarcodeContract,
   recognizeLabelContract,
   rememberBarcodeContract,
 } from '@corklight/core/bottle_scans/bottleScan';
 import { getCatalogIndex } from '../catalog/getCatalogIndex';
 import { createCallable } from '../platform/callable';
-import { computeHmac } from '../platform/computeHmac';
 import { consumeQuota } from '../platform/quotas';
 import { RUNTIMES } from '../platform/runtime';
 import type { Services } from '../services/services';
-import { findWinesByBarcode, recordBottleScan, saveMemberBarcode } from './bottleScans';
-import { GUEST_LABEL_QUOTA, MEMBER_LABEL_QUOTA } from './quotas';
+import { recordBottleScan } from './bottleScans';
+import { findWinesByBarcode, saveMemberBarcode } from './memberBarcodes';
+import { BARCODE_LINK_QUOTA, consumeBarcodeLookup, consumePhotoScan } from './quotas';
 
 export function createBottleScanFunctions(services: Services) {
   return {
     recognizeLabel: createCallable(
       recognizeLabelContract,
       { access: 'public', runtime: RUNTIMES.ocr, secrets: ['HASH_SECRET'] },
-      async ({ image }, { user, clientAddress }) => {
-        const [index] = await Promise.all([
-          getCatalogIndex(),
-          user
-            ? consumeQuota(MEMBER_LABEL_QUOTA, { userId: user.id })
-            : consumeQuota(GUEST_LABEL_QUOTA, { key: computeHmac(clientAddress) }),
-        ]);
+      async ({ image }, caller) => {
+        const [index] = await Promise.all([getCatalogIndex(), consumePhotoScan(caller)]);
         const { candidates, isConfident, reading } = await services.labelRecognition.recognizeLabel(
           Buffer.from(image, 'base64'),
           index.entries,
         );
-        return { ...(await recordBottleScan(user, candidates)), isConfident, reading };
+        const scan = await recordBottleScan(caller.user, candidates, reading);
+        return { ...scan, isConfident, reading };
+      },
+    ),
+
+    recognizeBarcode: createCallable(
+      recognizeBarcodeContract,
+      { access: 'public', runtime: RUNTIMES.ocr, secrets: ['HASH_SECRET'] },
+      async ({ image }, caller) => {
+        await consumePhotoScan(caller);
+        // Imported on first use, so that the other functions load neither sharp nor ZXing.
+        const { decodeBarcode } = await import('./decodeBarcode');
+        return { barcode: await decodeBarcode(Buffer.from(image, 'base64')) };
       },
     ),
 
     lookUpBarcode: createCallable(
       lookUpBarcodeContract,
       { access: 'public', runtime: RUNTIMES.catalog },
-      async ({ barcode }, { user }) =>
-        recordBottleScan(user, await findWinesByBarcode(user, barcode)),
+      async ({ barcode }, caller) => {
+        await consumeBarcodeLookup(caller);
+        return recordBottleScan(caller.user, await findWinesByBarcode(caller.user, barcode));
+      },
     ),
 
     rememberBarcode: createCallable(
       rememberBarcodeContract,
       { access: 'member', runtime: RUNTIMES.catalog },
       async ({ barcode, wineId }, { user }) => {
+        await consumeQuota(BARCODE_LINK_QUOTA, { userId: user.id });
         await saveMemberBarcode(user.id, barcode, wineId);
         return {};
       },

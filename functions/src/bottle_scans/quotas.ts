@@ -1,5 +1,10 @@
 import { DAY_MS, HOUR_MS } from '@corklight/core/primitives';
-import type { Quota } from '../platform/quotas';
+import { createBatchedQuota } from '../platform/batchedQuota';
+import type { CallContext } from '../platform/callable';
+import { computeHmac } from '../platform/computeHmac';
+import { consumeQuota, type Quota } from '../platform/quotas';
+
+type Caller = Pick<CallContext<'public'>, 'user' | 'clientAddress'>;
 
 export const MEMBER_LABEL_QUOTA: Quota = {
   name: 'memberLabelScans',
@@ -14,3 +19,32 @@ export const GUEST_LABEL_QUOTA: Quota = {
   windowMs: HOUR_MS,
   message: 'Guests can scan 60 labels an hour. Members can scan more.',
 };
+
+/** One every six seconds for an hour, as when a whole cellar is scanned. */
+export const BARCODE_LOOKUP_QUOTA: Quota = {
+  name: 'barcodeLookups',
+  limit: 600,
+  windowMs: HOUR_MS,
+  message: 'That’s the limit of 600 barcodes an hour.',
+};
+export const BARCODE_LOOKUP_BATCH_SIZE = 20;
+
+export const BARCODE_LINK_QUOTA: Quota = {
+  name: 'barcodeLinks',
+  limit: 300,
+  windowMs: DAY_MS,
+  message: 'You’ve reached the limit of 300 remembered barcodes a day.',
+};
+
+const consumeLookups = createBatchedQuota(BARCODE_LOOKUP_QUOTA, BARCODE_LOOKUP_BATCH_SIZE);
+
+export function consumeBarcodeLookup({ user, clientAddress }: Caller): Promise<void> {
+  return consumeLookups(user ? { userId: user.id } : { key: clientAddress });
+}
+
+/** Counts one photo of a label or a barcode. */
+export function consumePhotoScan({ user, clientAddress }: Caller): Promise<unknown> {
+  return user
+    ? consumeQuota(MEMBER_LABEL_QUOTA, { userId: user.id })
+    : consumeQuota(GUEST_LABEL_QUOTA, { key: computeHmac(clientAddress) });
+}

@@ -6,15 +6,17 @@ import { FormTextField } from '../common/FormTextField';
 import { Sheet } from '../common/Sheet';
 
 export function BarcodeEntrySheet({
+  initialBarcode,
   onSubmit,
   onClose,
 }: {
+  initialBarcode: string;
   onSubmit(barcode: string): void;
   onClose(): void;
 }) {
   const form = useForm({
     resolver: zodResolver(lookUpBarcodeContract.request),
-    defaultValues: { barcode: '' },
+    defaultValues: { barcode: initialBarcode },
   });
   const submitForm = form.handleSubmit(({ barcode }) => onSubmit(barcode));
   return (

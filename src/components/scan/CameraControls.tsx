@@ -7,7 +7,7 @@ import { Row } from '../common/Layout';
 import { Touchable } from '../common/Touchable';
 import type { ScanMode } from './scanModes';
 
-const SHUTTER_SIZE = 76;
+const SHUTTER_SIZE = 72;
 
 interface CameraControlsProps {
   mode: ScanMode;
@@ -62,7 +62,14 @@ export function CameraControls(props: CameraControlsProps) {
 
 const styles = StyleSheet.create({
   row: { minHeight: SHUTTER_SIZE, justifyContent: 'space-around' },
-  sideButton: { width: 52, height: 52, borderRadius: radii.round, backgroundColor: colors.card },
+  sideButton: {
+    width: 52,
+    height: 52,
+    borderRadius: radii.round,
+    borderWidth: 1,
+    borderColor: colors.borderStrong,
+    backgroundColor: colors.scrim,
+  },
   typeButton: { flexShrink: 1 },
   shutter: {
     width: SHUTTER_SIZE,
@@ -72,6 +79,6 @@ const styles = StyleSheet.create({
     borderWidth: 3,
     borderColor: colors.heading,
   },
-  shutterCenter: { flex: 1, borderRadius: radii.round, backgroundColor: colors.accent },
+  shutterCenter: { flex: 1, borderRadius: radii.round, backgroundColor: colors.heading },
   disabledCenter: { backgroundColor: colors.track },
 });

@@ -1,49 +1,56 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getDevice } from '../../device/deviceRegistry';
 import type { CameraHandle, SourcePhoto } from '../../device/types';
 import { useCameraPermission } from '../../hooks/useCameraPermission';
 import { colors } from '../../theme/colors';
-import { spacing } from '../../theme/scales';
+import { Gradient } from '../common/Gradient';
+import type { HeaderProps } from '../common/Header';
 import { Column } from '../common/Layout';
+import { Screen } from '../common/Screen';
 import { CameraControls } from './CameraControls';
 import { CameraUnavailable } from './CameraUnavailable';
 import { FramingGuide } from './FramingGuide';
-import type { ScanMode } from './scanModes';
+import { SCAN_MODES, type ScanMode } from './scanModes';
+import { useBarcodeDetection } from './useBarcodeDetection';
 
-/** A barcode is reported again only after it was out of view for this long. */
-const BARCODE_REPEAT_DELAY_MS = 2000;
+const TOP_FADE_HEIGHT = 190;
+const REPEAT_HINT = 'Already scanned. Try another bottle';
 
 interface CameraStageProps {
+  header: Pick<HeaderProps, 'title' | 'kind' | 'action'>;
   mode: ScanMode;
   isBusy: boolean;
+  /** Replaces the mode's hint. */
+  progressText?: string;
+  /** Drawn over the top of the preview. */
+  chips: ReactNode;
+  modeSwitch: ReactNode;
   onCapture(photo: Promise<SourcePhoto>): void;
   onPickPhotos(): void;
   onBarcode(digits: string): void;
   onTypeBarcode(): void;
-  /** Drawn between the preview and the shutter. */
-  children: ReactNode;
 }
 
-export function CameraStage({
-  mode,
-  isBusy,
-  onCapture,
-  onPickPhotos,
-  onBarcode,
-  onTypeBarcode,
-  children,
-}: CameraStageProps) {
+/** A screen that the camera's preview fills, with the controls over it. */
+export function CameraStage(props: CameraStageProps) {
+  const { mode, isBusy, onPickPhotos, onTypeBarcode } = props;
   const { Preview } = getDevice().camera;
   const isFocused = useIsFocused();
   const permission = useCameraPermission();
+  const topFadeStyle = { height: useSafeAreaInsets().top + TOP_FADE_HEIGHT };
   const camera = useRef<CameraHandle>(null);
-  const lastBarcode = useRef({ digits: '', seenAt: 0 });
   const [capabilities, setCapabilities] = useState<{ hasTorch: boolean } | null>(null);
   const [hasFailed, setHasFailed] = useState(false);
   const [isTorchOn, setIsTorchOn] = useState(false);
-  const isUnavailable = permission === 'denied' || hasFailed;
+  const canScan = capabilities !== null && !isBusy;
+  const { onSighting, isRepeatInView } = useBarcodeDetection({
+    isEnabled: mode === 'barcode',
+    isPaused: !canScan,
+    onNewBarcode: props.onBarcode,
+  });
   useEffect(() => {
     if (!isFocused) {
       setCapabilities(null);
@@ -51,72 +58,82 @@ export function CameraStage({
     }
   }, [isFocused]);
 
-  function handleBarcode(digits: string): void {
-    const now = Date.now();
-    const isRepeat =
-      digits === lastBarcode.current.digits &&
-      now - lastBarcode.current.seenAt < BARCODE_REPEAT_DELAY_MS;
-    if (isRepeat) {
-      lastBarcode.current.seenAt = now;
-    } else if (!isBusy) {
-      lastBarcode.current = { digits, seenAt: now };
-      onBarcode(digits);
-    }
-  }
-
   function takePhoto(): void {
     if (camera.current) {
       getDevice().playHaptic('impact');
-      onCapture(camera.current.takePhoto());
+      props.onCapture(camera.current.takePhoto());
     }
   }
 
-  return (
-    <Column isFlexible>
-      {isUnavailable ? (
+  if (permission === 'denied' || hasFailed) {
+    return (
+      <Screen {...props.header} isScrollable={false} footer={props.modeSwitch}>
+        {props.chips}
         <CameraUnavailable
           isDenied={permission === 'denied'}
+          progressText={props.progressText}
           onRetry={() => setHasFailed(false)}
           onPickPhotos={onPickPhotos}
           onTypeBarcode={mode === 'barcode' ? onTypeBarcode : undefined}
         />
-      ) : (
-        <View style={styles.viewfinder}>
-          {/* Android has one camera session, so a screen that is not focused must release it. */}
-          {permission === 'granted' && isFocused && (
-            <View style={StyleSheet.absoluteFill}>
-              <Preview
-                ref={camera}
-                isTorchOn={isTorchOn}
-                onBarcode={mode === 'barcode' ? handleBarcode : undefined}
-                onReady={setCapabilities}
-                onError={() => setHasFailed(true)}
-              />
-            </View>
-          )}
-          <FramingGuide mode={mode} />
-        </View>
+      </Screen>
+    );
+  }
+
+  const background = (
+    <View style={styles.preview}>
+      {/* Android has one camera session, so a screen that is not focused must release it. */}
+      {permission === 'granted' && isFocused && (
+        <Preview
+          ref={camera}
+          isTorchOn={isTorchOn}
+          onBarcode={onSighting}
+          onReady={setCapabilities}
+          onError={() => setHasFailed(true)}
+        />
       )}
-      <Column gap="xs" style={styles.panel}>
-        {children}
-        {!isUnavailable && (
-          <CameraControls
-            mode={mode}
-            canCapture={capabilities !== null && !isBusy}
-            hasTorch={capabilities?.hasTorch ?? false}
-            isTorchOn={isTorchOn}
-            onCapture={takePhoto}
-            onPickPhotos={onPickPhotos}
-            onTypeBarcode={onTypeBarcode}
-            onToggleTorch={() => setIsTorchOn(!isTorchOn)}
-          />
-        )}
-      </Column>
+      <Gradient color="pageDeep" opacity={0.8} solidFraction={0.4} style={topFadeStyle} />
+      <Gradient
+        from="bottom"
+        color="pageDeep"
+        opacity={0.9}
+        solidFraction={0.4}
+        style={styles.bottomFade}
+      />
+    </View>
+  );
+  const controls = (
+    <Column gap="md">
+      {props.modeSwitch}
+      <CameraControls
+        mode={mode}
+        canCapture={canScan}
+        hasTorch={capabilities?.hasTorch ?? false}
+        isTorchOn={isTorchOn}
+        onCapture={takePhoto}
+        onPickPhotos={onPickPhotos}
+        onTypeBarcode={onTypeBarcode}
+        onToggleTorch={() => setIsTorchOn(!isTorchOn)}
+      />
     </Column>
+  );
+  return (
+    <Screen {...props.header} isScrollable={false} background={background} footer={controls}>
+      <View style={styles.viewfinder}>
+        <FramingGuide
+          mode={mode}
+          hint={props.progressText ?? (isRepeatInView ? REPEAT_HINT : SCAN_MODES[mode].guidance)}
+        />
+        <View style={styles.chips}>{props.chips}</View>
+      </View>
+    </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  viewfinder: { flex: 1, overflow: 'hidden', backgroundColor: colors.pageDeep },
-  panel: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
+  preview: { flex: 1, overflow: 'hidden', backgroundColor: colors.pageDeep },
+  bottomFade: { top: '55%' },
+  // Touches pass through to the preview, which focuses and zooms.
+  viewfinder: { flex: 1, pointerEvents: 'box-none' },
+  chips: { position: 'absolute', top: 0, left: 0, right: 0 },
 });

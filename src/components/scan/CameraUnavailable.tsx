@@ -5,6 +5,8 @@ import { ScrollContent } from '../common/Screen';
 
 interface CameraUnavailableProps {
   isDenied: boolean;
+  /** Shown in place of the explanation while a scan is in flight. */
+  progressText?: string;
   onRetry(): void;
   onPickPhotos(): void;
   onTypeBarcode?: () => void;
@@ -12,6 +14,7 @@ interface CameraUnavailableProps {
 
 export function CameraUnavailable({
   isDenied,
+  progressText,
   onRetry,
   onPickPhotos,
   onTypeBarcode,
@@ -21,6 +24,9 @@ export function CameraUnavailable({
     ...(onTypeBarcode ? [{ label: 'Type the number', onPress: onTypeBarcode }] : []),
   ];
   const openSettings = () => getDevice().openSettings().catch(showErrorToast);
+  if (progressText) {
+    return <EmptyState scene="search" title={progressText} hint="This takes a moment." />;
+  }
   return (
     <ScrollContent>
       {isDenied ? (

@@ -1,46 +1,44 @@
 import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { colors } from '../../theme/colors';
-import { radii, spacing } from '../../theme/scales';
+import { durations, radii, spacing } from '../../theme/scales';
 import { AppText } from '../common/AppText';
-import { SCAN_MODES, type ScanMode } from './scanModes';
+import { CornerBrackets } from './CornerBrackets';
+import type { ScanMode } from './scanModes';
 
-export function FramingGuide({ mode }: { mode: ScanMode }) {
+const FRAME_SIZES = {
+  label: { width: '76%', height: '74%' },
+  barcode: { width: '86%', height: '44%' },
+  list: { width: '92%', height: '94%' },
+} as const;
+
+export function FramingGuide({ mode, hint }: { mode: ScanMode; hint: string }) {
+  const { width, height } = FRAME_SIZES[mode];
+  const sizeStyle = useAnimatedStyle(() => ({
+    width: withTiming(width, { duration: durations.step }),
+    height: withTiming(height, { duration: durations.step }),
+  }));
   return (
     <View style={styles.overlay}>
-      <View style={[styles.frame, styles[mode]]} />
-      <View style={styles.guidance}>
-        <AppText variant="label" isCentered>
-          {SCAN_MODES[mode].guidance}
-        </AppText>
-      </View>
+      <Animated.View style={[styles.frame, sizeStyle]}>
+        <CornerBrackets />
+        <View aria-live="polite" style={styles.hint}>
+          <AppText variant="caption" color="heading" isCentered maxFontSizeMultiplier={1.4}>
+            {hint}
+          </AppText>
+        </View>
+      </Animated.View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  overlay: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.md,
-    padding: spacing.lg,
-    pointerEvents: 'none',
-  },
-  frame: {
-    flex: 1,
-    borderWidth: 3,
-    borderColor: colors.heading,
-    borderRadius: radii.sheet,
-    // The shadow's spread dims the preview outside the frame.
-    boxShadow: `0 0 0 600px ${colors.scrim}`,
-  },
-  label: { width: '76%', maxHeight: 380 },
-  barcode: { width: '88%', maxHeight: 160 },
-  list: { width: '100%' },
-  guidance: {
+  overlay: { flex: 1, alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
+  frame: { alignItems: 'center', justifyContent: 'flex-end', padding: spacing.lg },
+  hint: {
     paddingHorizontal: spacing.md,
     paddingVertical: 6,
     borderRadius: radii.card,
-    backgroundColor: colors.pageDeep,
+    backgroundColor: colors.scrim,
   },
 });

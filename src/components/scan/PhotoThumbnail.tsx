@@ -1,8 +1,34 @@
-import { useEffect, useState } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { Image, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { readKeptPhoto } from '../../stores/keptPhotos';
+import { toPhotoUri, type CompressedPhoto } from '../../device/types';
+import { useKeptPhoto } from '../../hooks/useKeptPhoto';
 import { colors } from '../../theme/colors';
 import { radii } from '../../theme/scales';
+
+interface PhotoFrameProps {
+  photo: CompressedPhoto | null;
+  blurRadius?: number;
+  style?: StyleProp<ViewStyle>;
+  /** Drawn over the photo. */
+  children?: ReactNode;
+}
+
+export function PhotoFrame({ photo, blurRadius, style, children }: PhotoFrameProps) {
+  const source = useMemo(() => photo && { uri: toPhotoUri(photo) }, [photo]);
+  return (
+    <View aria-hidden style={[styles.frame, style]}>
+      {source && (
+        <Image
+          source={source}
+          resizeMethod="resize"
+          blurRadius={blurRadius}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+      {children}
+    </View>
+  );
+}
 
 export function PhotoThumbnail({
   photoId,
@@ -11,29 +37,10 @@ export function PhotoThumbnail({
   photoId: string;
   style?: StyleProp<ViewStyle>;
 }) {
-  const [base64, setBase64] = useState<string | null>(null);
-  useEffect(() => {
-    readKeptPhoto(photoId).then(setBase64, () => setBase64(null));
-  }, [photoId]);
-  return (
-    <View aria-hidden style={[styles.thumbnail, style]}>
-      {base64 !== null && (
-        <Image
-          source={{ uri: `data:image/jpeg;base64,${base64}` }}
-          resizeMethod="resize"
-          style={StyleSheet.absoluteFill}
-        />
-      )}
-    </View>
-  );
+  return <PhotoFrame photo={useKeptPhoto(photoId)} style={[styles.thumbnail, style]} />;
 }
 
 const styles = StyleSheet.create({
-  thumbnail: {
-    width: 44,
-    height: 52,
-    borderRadius: radii.field,
-    overflow: 'hidden',
-    backgroundColor: colors.track,
-  },
+  frame: { overflow: 'hidden', backgroundColor: colors.track },
+  thumbnail: { width: 44, height: 52, borderRadius: radii.field },
 });

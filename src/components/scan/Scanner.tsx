@@ -1,115 +1,103 @@
-import { normalizeBarcode } from '@corklight/core/barcode';
-import { MAX_LIST_PHOTOS } from '@corklight/core/list_scans/listScan';
-import { useFocusEffect } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
-import { useCallback, useState } from 'react';
-import { StyleSheet } from 'react-native';
-import { getDevice } from '../../device/deviceRegistry';
-import type { SourcePhoto } from '../../device/types';
-import { useBottleScan, type ScannedWine } from '../../hooks/useBottleScan';
-import { useRequireMember } from '../../hooks/useRequireMember';
-import { keepPhoto, useKeptPhotoStore } from '../../stores/keptPhotos';
-import { showErrorToast } from '../../stores/toast';
-import { Row } from '../common/Layout';
-import { Pill } from '../common/Pill';
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
+import type { ScanDestination } from '../../navigation/params/bottleScanParams';
+import { discardPhotos, useKeptPhotoStore } from '../../stores/keptPhotos';
+import type { HeaderProps } from '../common/Header';
 import { BarcodeEntrySheet } from './BarcodeEntrySheet';
+import { BarcodeFailureSheet, BarcodeMissSheet } from './BarcodeSheets';
+import { CameraChips } from './CameraChips';
 import { CameraStage } from './CameraStage';
-import { KeptLabelCard } from './KeptLabelCard';
-import { ListPhotoTray } from './ListPhotoTray';
-import { SCAN_MODES, type ScanMode } from './scanModes';
-import { ScanResultSheet, type UnknownWineHandler } from './ScanResultSheet';
+import { ModeSwitch } from './ModeSwitch';
+import type { ScanMode } from './scanModes';
+import { useScanner } from './useScanner';
 
-interface ScannerProps {
-  modes: readonly ScanMode[];
-  onConfirmed(wine: ScannedWine): void;
-  onUnknownWine: UnknownWineHandler;
+const MODES_BY_DESTINATION: Record<ScanDestination, ScanMode[]> = {
+  Wine: ['label', 'barcode', 'list'],
+  WineMatch: ['label', 'barcode'],
+};
+
+interface ScannerProps extends Pick<HeaderProps, 'title' | 'kind' | 'action'> {
+  destination: ScanDestination;
 }
 
-export function Scanner({ modes, onConfirmed, onUnknownWine }: ScannerProps) {
-  const requireMember = useRequireMember();
-  const [mode, setMode] = useState<ScanMode>('label');
-  const [isTypingBarcode, setIsTypingBarcode] = useState(false);
-  const [missedBarcode, setMissedBarcode] = useState<string | null>(null);
-  const scan = useBottleScan({
-    onConfirmed,
-    onBarcodeMiss: barcode => setMissedBarcode(normalizeBarcode(barcode)),
-  });
-  // A missed barcode belongs to the bottle in hand, not to one scanned on a later visit.
-  useFocusEffect(useCallback(() => () => setMissedBarcode(null), []));
+/** A whole camera screen, with its barcode sheets. */
+export function Scanner({ destination, ...header }: ScannerProps) {
+  const scanner = useScanner(destination);
+  const { mode, barcodeLookup } = scanner;
+  // A sheet covers the whole app, so the outcome of a slow look-up waits for this screen.
+  const isFocused = useIsFocused();
+  const waitingScans = useKeptPhotoStore(state => state.bottles);
+  /** The initial text of the open entry sheet. */
+  const [barcodeDraft, setBarcodeDraft] = useState<string | null>(null);
+  const unknownBarcode = barcodeLookup.data?.scan === null ? barcodeLookup.data.barcode : null;
+  const isSheetOpen = barcodeDraft !== null || unknownBarcode !== null || barcodeLookup.isError;
 
-  const addPhotos = useMutation({
-    mutationFn: async (photos: Promise<SourcePhoto[]>) => {
-      for (const photo of await photos) {
-        if (mode === 'list') {
-          await keepPhoto('list', photo);
-        } else {
-          setMode('label');
-          scan.startScan({ kind: 'label', photoId: await keepPhoto('label', photo) });
-        }
-      }
-    },
-    onError: showErrorToast,
-  });
-
-  function pickPhotos(): void {
-    const freeSlotCount = MAX_LIST_PHOTOS - useKeptPhotoStore.getState().list.length;
-    addPhotos.mutate(
-      getDevice().photos.pickPhotos(mode === 'list' ? Math.max(1, freeSlotCount) : 1),
-    );
+  function openEntrySheet(): void {
+    barcodeLookup.reset();
+    setBarcodeDraft(unknownBarcode ?? '');
   }
 
-  function selectMode(newMode: ScanMode): void {
-    if (newMode === 'list') {
-      requireMember('scan wine lists', () => setMode(newMode));
-    } else {
-      setMode(newMode);
-    }
+  function submitBarcode(barcode: string): void {
+    setBarcodeDraft(null);
+    void scanner.scanBarcode(barcode);
   }
 
-  function scanBarcode(barcode: string): void {
-    setIsTypingBarcode(false);
-    scan.startScan({ kind: 'barcode', barcode });
+  function discardScan(scanId: string): void {
+    barcodeLookup.reset();
+    void discardPhotos([scanId]);
   }
 
   return (
     <>
       <CameraStage
+        header={header}
         mode={mode}
-        isBusy={addPhotos.isPending || isTypingBarcode || scan.input !== undefined}
-        onCapture={photo => addPhotos.mutate(Promise.all([photo]))}
-        onPickPhotos={pickPhotos}
-        onBarcode={scanBarcode}
-        onTypeBarcode={() => setIsTypingBarcode(true)}
-      >
-        {mode === 'label' && !scan.input && (
-          <KeptLabelCard onRetry={photoId => scan.startScan({ kind: 'label', photoId })} />
-        )}
-        {modes.includes('list') && <ListPhotoTray />}
-        <Row role="radiogroup" aria-label="Scan mode" isWrapping style={styles.modes}>
-          {modes.map(option => (
-            <Pill
-              key={option}
-              label={SCAN_MODES[option].label}
-              role="radio"
-              isSelected={option === mode}
-              onPress={() => selectMode(option)}
-            />
-          ))}
-        </Row>
-      </CameraStage>
-      {isTypingBarcode && (
-        <BarcodeEntrySheet onSubmit={scanBarcode} onClose={() => setIsTypingBarcode(false)} />
-      )}
-      <ScanResultSheet
-        scan={scan}
-        missedBarcode={missedBarcode}
-        onUseLabel={() => setMode('label')}
-        onUnknownWine={onUnknownWine}
+        isBusy={scanner.isBusy || isSheetOpen}
+        progressText={barcodeLookup.isPending ? 'Looking up the barcode…' : undefined}
+        chips={
+          <CameraChips
+            isListMode={mode === 'list'}
+            hasShortcuts={destination === 'Wine'}
+            waitingScans={scanner.isBusy ? [] : waitingScans}
+            onRetry={scanner.sendScan}
+          />
+        }
+        modeSwitch={
+          <ModeSwitch
+            modes={MODES_BY_DESTINATION[destination]}
+            value={mode}
+            onChange={scanner.selectMode}
+          />
+        }
+        onCapture={scanner.addCapture}
+        onPickPhotos={scanner.pickPhotos}
+        onBarcode={scanner.scanBarcode}
+        onTypeBarcode={openEntrySheet}
       />
+      {barcodeDraft !== null && (
+        <BarcodeEntrySheet
+          initialBarcode={barcodeDraft}
+          onSubmit={submitBarcode}
+          onClose={() => setBarcodeDraft(null)}
+        />
+      )}
+      {isFocused && unknownBarcode !== null && (
+        <BarcodeMissSheet
+          barcode={unknownBarcode}
+          onScanLabel={() => scanner.switchToLabel(unknownBarcode)}
+          onTypeBarcode={openEntrySheet}
+          onClose={barcodeLookup.reset}
+        />
+      )}
+      {isFocused && barcodeLookup.isError && (
+        <BarcodeFailureSheet
+          error={barcodeLookup.error}
+          onRetry={() => scanner.sendScan(barcodeLookup.variables)}
+          onDiscard={() => discardScan(barcodeLookup.variables.id)}
+          onTypeBarcode={openEntrySheet}
+          onClose={barcodeLookup.reset}
+        />
+      )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  modes: { justifyContent: 'center', rowGap: 0 },
-});

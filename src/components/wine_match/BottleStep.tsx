@@ -1,16 +1,45 @@
+import { filterByText, getWineSearchText } from '@corklight/core/cellar/textFilter';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
+import { useConfirmedBottles } from '../../hooks/useScannedBottles';
+import { useRecentScans } from '../../stores/scans/recentScans';
 import { spacing } from '../../theme/scales';
+import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
+import { Column } from '../common/Layout';
 import { Screen, Toolbar } from '../common/Screen';
 import { WineChooser } from '../search/WineChooser';
+import { WineRow } from '../wine/WineRow';
 import { getReferenceTitle, type MatchReference } from './matchReference';
 import { StepHeading } from './StepHeading';
+
+const MAX_RECENT_CHOICES = 5;
 
 interface BottleStepProps {
   reference: MatchReference;
   onChangeReference(): void;
   onSelect(wineId: string): void;
+}
+
+function RecentScanChoices({
+  searchText,
+  onSelect,
+}: Pick<BottleStepProps, 'onSelect'> & { searchText: string }) {
+  const bottles = useConfirmedBottles(useRecentScans()).data ?? [];
+  const matches = filterByText(bottles, searchText, ({ wine }) => getWineSearchText(wine));
+  return matches.length === 0 ? null : (
+    <Column>
+      <AppText role="heading" variant="label">
+        Recent scans
+      </AppText>
+      {matches.slice(0, MAX_RECENT_CHOICES).map(({ wine }) => (
+        <WineRow key={wine.id} wine={wine} onPress={() => onSelect(wine.id)} />
+      ))}
+      <AppText role="heading" variant="label" style={styles.catalogHeading}>
+        Catalog
+      </AppText>
+    </Column>
+  );
 }
 
 export function BottleStep({ reference, onChangeReference, onSelect }: BottleStepProps) {
@@ -31,11 +60,18 @@ export function BottleStep({ reference, onChangeReference, onSelect }: BottleSte
           style={styles.scanButton}
         />
       </Toolbar>
-      <WineChooser autoFocus={false} onSelect={wine => onSelect(wine.id)} />
+      <WineChooser
+        autoFocus={false}
+        onSelect={wine => onSelect(wine.id)}
+        renderHeader={searchText => (
+          <RecentScanChoices searchText={searchText} onSelect={onSelect} />
+        )}
+      />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  catalogHeading: { marginTop: spacing.md },
   scanButton: { marginBottom: spacing.md },
 });

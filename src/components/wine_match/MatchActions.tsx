@@ -1,30 +1,29 @@
 import type { SavedMatch } from '@corklight/core/savedMatch';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
-import { getDevice } from '../../device/deviceRegistry';
 import { useSaveMatch } from '../../hooks/useSavedMatches';
 import { ActionBar } from '../common/ActionBar';
 
 interface MatchActionsProps {
   match: Omit<SavedMatch, 'id' | 'createdAt'>;
+  /** True if this result was opened from the saved matches. */
+  wasSaved: boolean;
   vintage?: string;
 }
 
-export function MatchActions({ match, vintage }: MatchActionsProps) {
+export function MatchActions({ match, wasSaved, vintage }: MatchActionsProps) {
   const navigation = useNavigation();
-  // One id for the result, so that a retry after a lost reply saves one match.
-  const [matchId] = useState(() => getDevice().createUuid());
   const saveMatch = useSaveMatch();
+  const isSaved = wasSaved || saveMatch.isSuccess;
   const formParams = { wineId: match.scannedWineId, vintage };
   return (
     <ActionBar
       actions={[
         {
-          icon: saveMatch.isSuccess ? 'checkmark' : 'bookmark-outline',
-          label: saveMatch.isSuccess ? 'Saved' : 'Save match',
-          isPrimary: !saveMatch.isSuccess,
-          isDisabled: saveMatch.isSuccess || saveMatch.isPending,
-          onPress: () => saveMatch.mutate({ ...match, id: matchId }),
+          icon: isSaved ? 'checkmark' : 'bookmark-outline',
+          label: isSaved ? 'Saved' : 'Save match',
+          isPrimary: !isSaved,
+          isDisabled: isSaved || saveMatch.isPending,
+          onPress: () => saveMatch.mutate(match),
         },
         {
           icon: 'add-circle-outline',

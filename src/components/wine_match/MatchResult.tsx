@@ -1,5 +1,6 @@
+import { getMatchId } from '@corklight/core/savedMatch';
 import { calculateMatchScore } from '@corklight/core/taste';
-import { writeVerdict } from '@corklight/core/verdict';
+import { gradeCloseness, writeVerdict } from '@corklight/core/verdict';
 import { formatWineTitle } from '@corklight/core/wine';
 import { StyleSheet } from 'react-native';
 import { useWineById } from '../../hooks/useWines';
@@ -19,6 +20,7 @@ interface MatchResultProps {
   reference: MatchReference;
   wineId: string;
   vintage?: string;
+  savedMatch?: { pairId: string; score: number };
   onChangeReference(): void;
   onChangeBottle(): void;
 }
@@ -28,6 +30,7 @@ export function MatchResult({
   reference,
   wineId,
   vintage,
+  savedMatch,
   onChangeReference,
   onChangeBottle,
 }: MatchResultProps) {
@@ -56,13 +59,22 @@ export function MatchResult({
     scannedWineId: wineId,
     score,
   };
+  const pairId = getMatchId(match);
+  const savedScore = savedMatch?.pairId === pairId ? savedMatch.score : null;
   return (
     <Screen
       title="Wine Match"
-      footer={<MatchActions key={wineId} match={match} vintage={vintage} />}
+      footer={
+        <MatchActions
+          key={pairId}
+          match={match}
+          wasSaved={savedScore === score}
+          vintage={vintage}
+        />
+      }
     >
       <Row gap="lg">
-        <MatchRing score={score} size="large" />
+        <MatchRing score={score} size="large" grade={gradeCloseness(reference.taste, wine)} />
         <AppText variant="heading">
           {writeVerdict(
             reference.wine ?? reference.taste,
@@ -71,6 +83,9 @@ export function MatchResult({
           )}
         </AppText>
       </Row>
+      {savedScore !== null && savedScore !== score && (
+        <AppText variant="small">It was {savedScore}% when you saved it.</AppText>
+      )}
       <Column gap="md">
         <Row gap="md" style={styles.sides}>
           <MatchSide

@@ -5,10 +5,10 @@ import { MenuGroup, MenuRow } from '../common/MenuRow';
 import { Screen, Toolbar } from '../common/Screen';
 import { FavoriteList } from '../wine/FavoriteList';
 import { WineRow } from '../wine/WineRow';
-import type { MatchReference } from './matchReference';
 import { StepHeading } from './StepHeading';
 
-export function ReferenceStep({ onSelect }: { onSelect(reference: MatchReference): void }) {
+/** `onSelect` receives null for the palate. */
+export function ReferenceStep({ onSelect }: { onSelect(favoriteWineId: string | null): void }) {
   const navigation = useNavigation();
   const palate = usePalate();
   return (
@@ -21,9 +21,7 @@ export function ReferenceStep({ onSelect }: { onSelect(reference: MatchReference
             icon="sparkles-outline"
             label="Use my palate instead"
             detail={palate ? PALATE_STYLES[palate.wineType].label : 'Take the quiz first'}
-            onPress={() =>
-              palate ? onSelect({ wine: null, taste: palate }) : navigation.navigate('Quiz')
-            }
+            onPress={() => (palate ? onSelect(null) : navigation.navigate('Quiz'))}
           />
         </MenuGroup>
       }
@@ -32,7 +30,7 @@ export function ReferenceStep({ onSelect }: { onSelect(reference: MatchReference
         <StepHeading stepNumber={1} title="Pick a wine you love" isActive />
       </Toolbar>
       <FavoriteList
-        renderWine={wine => <WineRow wine={wine} onPress={() => onSelect({ wine, taste: wine })} />}
+        renderWine={wine => <WineRow wine={wine} onPress={() => onSelect(wine.id)} />}
       />
     </Screen>
   );

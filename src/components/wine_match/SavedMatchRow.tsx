@@ -1,5 +1,5 @@
-import type { SavedMatch } from '@corklight/core/savedMatch';
-import { formatWineTitle, type WineSummary } from '@corklight/core/wine';
+import { getMatchId, type SavedMatch } from '@corklight/core/savedMatch';
+import { formatWineTitle, isPrivateWineId, type WineSummary } from '@corklight/core/wine';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { useDeleteMatch } from '../../hooks/useSavedMatches';
@@ -22,7 +22,14 @@ export function SavedMatchRow({ match, winesById }: SavedMatchRowProps) {
 
   function getWineTitle(wineId: string): string {
     const wine = winesById[wineId];
-    return wine ? formatWineTitle(wine) : '…';
+    const placeholder = isPrivateWineId(wineId) ? 'A deleted wine' : '…';
+    return wine ? formatWineTitle(wine) : placeholder;
+  }
+
+  function openMatch(): void {
+    const { favoriteWineId, scannedWineId, score } = match;
+    const savedMatch = { pairId: getMatchId(match), score };
+    navigation.navigate('WineMatch', { favoriteWineId, scannedWineId, savedMatch });
   }
 
   const title = getWineTitle(match.scannedWineId);
@@ -45,7 +52,7 @@ export function SavedMatchRow({ match, winesById }: SavedMatchRowProps) {
     <Row>
       <Touchable
         label={`${title}, ${match.score}% match. ${comparison}`}
-        onPress={() => navigation.navigate('Wine', { wineId: match.scannedWineId })}
+        onPress={openMatch}
         style={styles.link}
       >
         <MatchRing score={match.score} size="small" />

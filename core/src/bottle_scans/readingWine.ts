@@ -1,0 +1,71 @@
+import { distance } from 'fastest-levenshtein';
+import { estimateWine } from '../knowledge/estimateWine';
+import { isGenericWord } from '../names/genericWords';
+import { tokenizeName } from '../names/tokenizeName';
+import { MAX_GRAPE_COUNT, MAX_WINE_NAME_LENGTH, type PrivateWineFields } from '../privateWine';
+import { WINE_TYPE_LABELS, type WineType } from '../wine';
+import type { LabelReading } from './labelReading';
+
+/** A token of this length may differ by one misread character, or have lost a space beside it. */
+const MIN_FUZZY_TOKEN_LENGTH = 6;
+
+/** The private wine that `reading` describes, with the taste that is typical for it as a `type`. */
+export function estimateReadingFields(reading: LabelReading, type: WineType): PrivateWineFields {
+  const { taste, grapes, region, country } = estimateWine({ ...reading, type });
+  return {
+    name: reading.name.slice(0, MAX_WINE_NAME_LENGTH),
+    wineryName: reading.wineryName.slice(0, MAX_WINE_NAME_LENGTH),
+    type,
+    country,
+    region,
+    grapes: grapes.slice(0, MAX_GRAPE_COUNT),
+    abv: reading.abv,
+    vintage: reading.vintage,
+    isNonVintage: reading.isNonVintage,
+    ...taste,
+    isTasteEstimated: true,
+  };
+}
+
+function listDistinctiveTokens(...texts: string[]): string[] {
+  return tokenizeName(texts.join(' ')).filter(token => !isGenericWord(token));
+}
+
+function isSameToken(first: string, second: string): boolean {
+  const isFuzzy = Math.min(first.length, second.length) >= MIN_FUZZY_TOKEN_LENGTH;
+  return isFuzzy ? distance(first, second) <= 1 : first === second;
+}
+
+function containsAllTokens(tokens: string[], expectedTokens: string[]): boolean {
+  const joinedTokens = tokens.join('');
+  return expectedTokens.every(
+    expected =>
+      tokens.some(token => isSameToken(token, expected)) ||
+      (expected.length >= MIN_FUZZY_TOKEN_LENGTH && joinedTokens.includes(expected)),
+  );
+}
+
+/**
+ * Finds the private wine that the label shows, although two photos rarely read alike. The label
+ * must carry the wine's whole name, and the reading must name nothing that the wine lacks.
+ */
+export function findReadingWine<Wine extends PrivateWineFields>(
+  privateWines: readonly Wine[],
+  reading: LabelReading,
+  type: WineType | null,
+): Wine | undefined {
+  const nameTokens = listDistinctiveTokens(reading.wineryName, reading.name);
+  const labelTokens = [...nameTokens, ...listDistinctiveTokens(reading.text)];
+  const matches = privateWines.filter(wine => {
+    const { wineryName, name, region, grapes } = wine;
+    return (
+      (type === null || wine.type === type) &&
+      containsAllTokens(labelTokens, listDistinctiveTokens(wineryName, name)) &&
+      containsAllTokens(
+        listDistinctiveTokens(wineryName, name, region, ...grapes, WINE_TYPE_LABELS[wine.type]),
+        nameTokens,
+      )
+    );
+  });
+  return nameTokens.length > 0 && matches.length === 1 ? matches[0] : undefined;
+}

@@ -1,0 +1,113 @@
+import type { WineSummary } from '@corklight/core/wine';
+import { useState } from 'react';
+import { applyScanVintage } from '../../../hooks/useScannedBottles';
+import { useWineById } from '../../../hooks/useWines';
+import { Carousel } from '../../common/Carousel';
+import { Column } from '../../common/Layout';
+import { Pill } from '../../common/Pill';
+import { Screen } from '../../common/Screen';
+import { Section } from '../../common/Section';
+import { Touchable } from '../../common/Touchable';
+import { getWineAccessibleLabel } from '../../wine/WineRow';
+import { BottleCard } from '../BottleCard';
+import { PhotoBackdrop } from './PhotoBackdrop';
+import { ResultActions } from './ResultActions';
+import { ResultHeadline, WineResultHeadline } from './ResultHeadline';
+import type { ResultProps } from './resultProps';
+import { WineDescription, WineVerdict } from './WineAnswer';
+
+const STATUSES = {
+  sure: { icon: 'checkmark-circle', text: 'In our catalog' },
+  guess: { icon: 'help-circle', text: 'Our best guess' },
+  several: { icon: 'help-circle', text: 'A few wines fit' },
+} as const;
+
+function getTitle({ reading, isConfident }: ResultProps['scan'], hasLeadingWine: boolean): string {
+  if (hasLeadingWine) {
+    return isConfident ? 'Found it' : 'Is it this one?';
+  }
+  return reading ? 'Is it one of these?' : 'Which one is it?';
+}
+
+/** Loading the whole wine also lets Wine detail open at once. */
+function CatalogDescription({ wine }: { wine: WineSummary }) {
+  const isTasteEstimated = useWineById(wine.id).data?.isTasteEstimated;
+  return <WineDescription wine={wine} isTasteEstimated={isTasteEstimated} />;
+}
+
+/** The catalog wines that the bottle could be. They are told apart by name, never by a drawing. */
+export function CandidateResult(props: ResultProps & { onReject(): void }) {
+  const { scan, photo, confirmWine, openWine } = props;
+  const candidates = scan.candidates.map(wine => applyScanVintage(wine, scan));
+  const [isLeadRejected, setIsLeadRejected] = useState(false);
+  const hasLead = (scan.isConfident || candidates.length === 1) && !isLeadRejected;
+  const leadingWine = hasLead ? candidates[0] : null;
+
+  function acceptWine(wine: WineSummary): void {
+    confirmWine(wine);
+    openWine(wine.id);
+  }
+
+  const otherCards = candidates
+    .filter(wine => wine !== leadingWine)
+    .map(wine => <BottleCard key={wine.id} wine={wine} onPress={() => acceptWine(wine)} />);
+  const footer = leadingWine && (
+    <ResultActions
+      scanId={scan.id}
+      isForMatch={props.isForMatch}
+      label="That’s it"
+      onAccept={() => acceptWine(leadingWine)}
+      onBeforeCompare={() => confirmWine(leadingWine)}
+    />
+  );
+  return (
+    <Screen
+      title={getTitle(scan, hasLead)}
+      background={<PhotoBackdrop photo={photo} />}
+      footer={footer}
+    >
+      <Column gap="lg">
+        {leadingWine ? (
+          <>
+            <Touchable
+              label={getWineAccessibleLabel(leadingWine, null)}
+              onPress={() => acceptWine(leadingWine)}
+            >
+              <WineResultHeadline
+                photo={photo}
+                status={scan.isConfident ? STATUSES.sure : STATUSES.guess}
+                wine={leadingWine}
+              />
+            </Touchable>
+            <WineVerdict wine={leadingWine} />
+          </>
+        ) : (
+          <>
+            <ResultHeadline
+              photo={photo}
+              status={STATUSES.several}
+              title="Check the name"
+              detail="Tap the one whose name is on your bottle."
+            />
+            <Column gap="sm">{otherCards}</Column>
+          </>
+        )}
+        {props.barcodeChoice}
+        <Carousel>
+          <Pill
+            label={hasLead ? 'Not this one' : 'None of these'}
+            icon="close"
+            onPress={
+              hasLead && candidates.length > 1 ? () => setIsLeadRejected(true) : props.onReject
+            }
+          />
+          {props.correctionPills}
+        </Carousel>
+        {leadingWine && <CatalogDescription wine={leadingWine} />}
+      </Column>
+      {leadingWine && otherCards.length > 0 && (
+        <Section title="Or is it one of these?">{otherCards}</Section>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,45 @@
+import { hasErrorCode } from '@corklight/core/errors';
+import { useNavigation } from '@react-navigation/native';
+import { confirmAction } from '../../../stores/dialog';
+import { discardPhotos } from '../../../stores/keptPhotos';
+import type { ButtonProps } from '../../common/Button';
+import { EmptyState } from '../../common/EmptyState';
+import { describeScanFailure } from '../describeScanFailure';
+
+interface LabelFailureProps {
+  scanId: string;
+  error: Error;
+  onRetry(): void;
+}
+
+export function LabelFailure({ scanId, error, onRetry }: LabelFailureProps) {
+  const navigation = useNavigation();
+
+  async function confirmDiscard(): Promise<void> {
+    const isConfirmed = await confirmAction({
+      title: 'Discard this photo?',
+      message: 'Corklight hasn’t read it yet.',
+      confirmLabel: 'Discard',
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      navigation.goBack();
+      await discardPhotos([scanId]);
+    }
+  }
+
+  const actions: ButtonProps[] = hasErrorCode(error, 'invalid-argument')
+    ? [{ label: 'Scan again', onPress: navigation.goBack }]
+    : [
+        { label: 'Try again', onPress: onRetry },
+        { label: 'Keep it for later', onPress: navigation.goBack },
+        { label: 'Discard it', variant: 'plainDanger', onPress: confirmDiscard },
+      ];
+  return (
+    <EmptyState
+      {...describeScanFailure(error, 'photo')}
+      scene={hasErrorCode(error, 'offline') ? 'offline' : 'error'}
+      actions={actions}
+    />
+  );
+}
