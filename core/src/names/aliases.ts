@@ -26,6 +26,7 @@ const OTHER_NAMES: AliasTable = {
   'swiss chard': 'swiss chard',
   // Wording that varies between the labels, lists and exports of one wine.
   'years|yr|yrs|year old|years old|yr old|yrs old|y o': 'year', doctor: 'dr', 'number|nr': 'no',
+  'rosso montalcino': 'rosso di montalcino', 'rosso montepulciano': 'rosso di montepulciano',
   'cru bourgeois exceptionnel|cru bourgeois superieur': 'cru bourgeois',
   // Spellings by ear that are too short to correct safely by rule.
   'peeno|peno|pino|pinno': 'pinot', kianti: 'chianti', bordo: 'bordeaux', 'rosay|rozay': 'rose', syra: 'syrah',

@@ -40,6 +40,7 @@ const WINES = [
   ['Pascal Jolivet', 'Sancerre Rosé', 'rose', 'France', 'Sancerre', []],
   ['Graham’s', 'Vintage Port', 'fortified', 'Portugal', 'Porto', []],
   ['Graham Beck', 'Brut', 'sparkling', 'South Africa', '', []],
+  ['Louis Jadot', 'Chassagne-Montrachet Blanc', 'white', 'France', 'Chassagne-Montrachet', []],
 ].map(([wineryName, name, type, country, region, grapes]) => (
   { id: `${wineryName} / ${name}`, wineryName, name, type, country, region, grapes }
 ));
@@ -102,6 +103,8 @@ test.each([
   ['the words that two of a maker’s wines share', 'Mionetto Prosecco Brut'],
   ['a range and no grape', 'Penfolds Koonunga Hill'],
   ['one word of a longer name and no winery', 'The Legacy 2019'],
+  ['the larger appellation and a color', 'Jadot Bourgogne Blanc'],
+  ['a blend for a varietal', 'Penfolds Bin 28 Red Blend'],
   ['a winery alone', 'Louis Jadot'],
   ['a grape alone', 'Cabernet Sauvignon'],
   ['no words', ' – '],

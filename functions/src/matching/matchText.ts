@@ -92,7 +92,10 @@ function isTitleIdentified(text: ParsedText, match: Match, namesakeCount: number
   }
   if (cuveeCoverage !== null) {
     // "Bin 389" needs no grape, whereas a range such as Koonunga Hill has a wine for each.
-    const isGrapeImplied = namesakeCount === 1 && !text.terms.some(term => term.kind === 'grape');
+    const isGrapeImplied =
+      namesakeCount === 1 &&
+      !text.tokens.has('blend') &&
+      !text.terms.some(term => term.kind === 'grape');
     return (
       cuveeCoverage === 1 && missingTerms.every(term => term.kind === 'grape' && isGrapeImplied)
     );
@@ -108,7 +111,15 @@ function isTitleIdentified(text: ParsedText, match: Match, namesakeCount: number
   const isEstateWine =
     profile.titleTokens.has('chateau') ||
     (namesakeCount === 1 && profile.terms.every(({ term }) => term.kind === 'region'));
-  return foundTerms.length > 0 || profile.terms.length === 0 || isEstateWine;
+  // "Bourgogne Blanc" is an appellation of its own, not the origin of a Meursault Blanc.
+  const isOtherAppellation =
+    foundTerms.every(term => term.kind === 'type') &&
+    [text.terms, profile.terms.map(({ term }) => term)].every(terms =>
+      terms.some(term => term.kind === 'region'),
+    );
+  return (
+    (foundTerms.length > 0 && !isOtherAppellation) || profile.terms.length === 0 || isEstateWine
+  );
 }
 
 /** Returns the wines that have one of the rarest tokens, and as many proper tokens as any wine has. */

@@ -60,8 +60,10 @@ const VARIED_RESULT_COUNT = 2000;
 /** Between these prices a wine loses its `everydayPrice` weight. */
 const EVERYDAY_PRICE_USD = 25;
 const LUXURY_PRICE_USD = 120;
-/** A wine that fits a meal this many points worse than the best one is left out. */
+/** A wine that fits a meal this many points worse than each of the best few is left out. */
 const MAX_FOOD_FIT_GAP = 15;
+const REFERENCE_FIT_SHARE = 0.05;
+const MAX_REFERENCE_FIT_COUNT = 10;
 
 function createRankedWine(match: WineMatch, score: number): RankedWine {
   const { wine } = match;
@@ -158,7 +160,12 @@ export function rankByDescription(
 ): RankedWine[] {
   const calculateFit = foods.length > 0 ? createFitCalculator(foods) : () => 0;
   const fits = matches.map(match => calculateFit(match.wine));
-  const minFit = fits.reduce((best, fit) => Math.max(best, fit), 0) - MAX_FOOD_FIT_GAP;
+  const referenceCount = Math.min(
+    MAX_REFERENCE_FIT_COUNT,
+    Math.ceil(fits.length * REFERENCE_FIT_SHARE),
+  );
+  const bestFits = selectTop(fits, referenceCount, (first, second) => second - first);
+  const minFit = Math.min(...bestFits) - MAX_FOOD_FIT_GAP;
   const results: RankedWine[] = [];
   matches.forEach((match, index) => {
     if (fits[index] >= minFit) {
