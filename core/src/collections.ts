@@ -29,13 +29,13 @@ const COVERAGE_BY_COLLECTION = {
   privateWines: IMPORTED_CONTENT,
   cellarBottles: IMPORTED_CONTENT,
   tastings: IMPORTED_CONTENT,
-  winePhotos: MEMBER_STATE,
+  winePhotos: ['deletion', 'importUndo'] as const,
   winePhotoFiles: MEMBER_CONTENT,
 
   imports: MEMBER_CONTENT,
   importBatches: MEMBER_STATE,
 
-  favorites: MEMBER_CONTENT,
+  favorites: IMPORTED_CONTENT,
   matches: MEMBER_CONTENT,
   listScans: MEMBER_CONTENT,
   memberBarcodes: MEMBER_CONTENT,

@@ -72,6 +72,8 @@ export interface PickedFile {
   name: string;
   byteCount: number;
   readBase64(): Promise<string>;
+  /** Decodes the file as UTF-8. */
+  readText(): Promise<string>;
 }
 
 export interface FileService {

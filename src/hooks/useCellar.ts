@@ -12,6 +12,7 @@ import { calculatePeakTriedCount, listTriedWineIds } from '@corklight/core/cella
 import type { CellarContents } from '@corklight/core/cellar/wineLookup';
 import type { User } from '@corklight/core/account';
 import { calculateTier } from '@corklight/core/tiers';
+import { listPastWines, type PastWine } from '@corklight/core/transfer/pastWines';
 import pick from 'lodash/pick';
 import { useMemo } from 'react';
 import { createStore, useStore } from 'zustand';
@@ -67,6 +68,10 @@ export function useCellarItems(): QueryState<CellarItem[]> {
 export function useDueBottles(): CellarItem[] {
   const items = useCellarItems().data;
   return useMemo(() => listDueItems(items ?? []), [items]);
+}
+
+export function usePastWines(): QueryState<PastWine[]> {
+  return useRecordList('cellarBottles', listPastWines);
 }
 
 /** The member's tastings, newest first. */

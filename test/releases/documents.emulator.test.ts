@@ -157,29 +157,31 @@ describe('a member can', () => {
   });
 });
 
+/** The fields of a record that differ between accounts. */
+const ACCOUNT_FIELDS = [
+  'id',
+  'userId',
+  'wineId',
+  'collectionId',
+  'importId',
+  'isEdited',
+  'operationIds',
+  'createdAt',
+  'updatedAt',
+];
+
 describe.each([
   ['cellar-export.csv', 'cellarBottles'],
   ['journal-export.csv', 'tastings'],
 ])('importing %s', (fileName, table) => {
   const request = buildImportRequest(readFileSync(getFixturePath(fileName), 'utf8'));
-  const accountFields = [
-    'id',
-    'userId',
-    'wineId',
-    'collectionId',
-    'importId',
-    'isEdited',
-    'operationIds',
-    'createdAt',
-    'updatedAt',
-  ];
 
   beforeEach(resetDatabase);
 
   test('into another account restores every record', async () => {
     const expectedRecords = listDocuments(table)
       .filter(record => !record.isDeleted)
-      .map(record => omit(record, accountFields));
+      .map(record => omit(record, ACCOUNT_FIELDS));
     await callAs(AUTHOR_ID, 'commitImport', request);
     expect(sortBy(await readLiveRecords(table, AUTHOR_ID), 'vintage')).toMatchObject(
       sortBy(expectedRecords, 'vintage'),
@@ -189,5 +191,34 @@ describe.each([
   test('into its own account changes nothing', async () => {
     const { recordCounts } = await callAs(MEMBER_ID, 'previewImport', request);
     expect(recordCounts).toMatchObject({ created: 0, updated: 0, removed: 0 });
+  });
+});
+
+describe('restoring account-export.json', () => {
+  const backupText = readFileSync(getFixturePath('account-export.json'), 'utf8');
+  const request = buildImportRequest(backupText);
+
+  beforeEach(resetDatabase);
+
+  test('into another account restores every record', async () => {
+    await callAs(MODERATOR_ID, 'commitImport', request);
+    for (const table of ['cellarCollections', 'privateWines', 'cellarBottles', 'tastings']) {
+      const records = JSON.parse(backupText).collections[table];
+      expect(sortBy(await readLiveRecords(table, MODERATOR_ID), 'name', 'vintage')).toMatchObject(
+        sortBy(records, 'name', 'vintage').map(record => omit(record, ACCOUNT_FIELDS)),
+      );
+    }
+  });
+
+  test('into another account restores the palate with its drift', async () => {
+    await callAs(MODERATOR_ID, 'commitImport', request);
+    const [palate] = JSON.parse(backupText).collections.palateProfiles;
+    expect((await firestore.doc(`palateProfiles/${MODERATOR_ID}`).get()).data()).toMatchObject(
+      omit(palate, 'userId', 'quizTakenAt', 'updatedAt'),
+    );
+  });
+
+  test('into its own account changes nothing', async () => {
+    expect(await callAs(MEMBER_ID, 'commitImport', request)).toMatchObject({ importId: null });
   });
 });

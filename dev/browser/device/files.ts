@@ -25,7 +25,12 @@ export const files: FileService = {
     if (!file) {
       return null;
     }
-    return { name: file.name, byteCount: file.size, readBase64: () => readBase64(file) };
+    return {
+      name: file.name,
+      byteCount: file.size,
+      readBase64: () => readBase64(file),
+      readText: () => file.text(),
+    };
   },
   async shareFile({ name, mimeType, text }) {
     const href = URL.createObjectURL(new Blob([text], { type: mimeType }));

@@ -22,4 +22,6 @@ export const RUNTIMES = {
   ocr: { ...SHARED_OPTIONS, memory: '2GiB', cpu: 2, concurrency: 1, timeoutSeconds: 180 },
   /** Reads or writes all records of one member. */
   bulk: { ...SHARED_OPTIONS, memory: '2GiB', cpu: 1, concurrency: 4, timeoutSeconds: 540 },
+  /** Holds a file and all records of one member in memory. */
+  import: { ...SHARED_OPTIONS, memory: '2GiB', cpu: 1, concurrency: 1, timeoutSeconds: 540 },
 } as const satisfies Record<string, RuntimeOptions>;

@@ -48,6 +48,11 @@ export function MemberProfile({ member }: { member: User }) {
           onPress={() => navigation.navigate('Rewards')}
         />
         <MenuRow
+          icon="time-outline"
+          label="Past wines"
+          onPress={() => navigation.navigate('PastWines')}
+        />
+        <MenuRow
           icon="git-compare-outline"
           label="Saved matches"
           onPress={() => navigation.navigate('SavedMatches')}

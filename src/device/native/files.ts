@@ -21,6 +21,7 @@ export const files: FileService = {
         name: name ?? 'Untitled',
         byteCount: size ?? (await FileSystem.stat(uri)).size,
         readBase64: () => FileSystem.readFile(uri, 'base64'),
+        readText: () => FileSystem.readFile(uri, 'utf8'),
       };
     } catch (error) {
       if (hasNativeErrorCode(error, errorCodes.OPERATION_CANCELED)) {

@@ -4,6 +4,7 @@ import { createTablesDraft, listLiveRecords, type Tables } from '@corklight/core
 import { AppError } from '@corklight/core/errors';
 import { getWineStyleId } from '@corklight/core/knowledge/resolveStyle';
 import { DAY_MS } from '@corklight/core/primitives';
+import { isPastWine } from '@corklight/core/transfer/pastWines';
 import { isPrivateWineId, wineSummarySchema, type WineSummary } from '@corklight/core/wine';
 import sortBy from 'lodash/sortBy';
 import uniq from 'lodash/uniq';
@@ -62,7 +63,8 @@ export function resolvePrivateStyles({
 }
 
 function listCatalogWineIds({ cellarBottles, tastings }: Tables): string[] {
-  const records = [...listLiveRecords(cellarBottles), ...listLiveRecords(tastings)];
+  const pastWines = [...cellarBottles.values()].filter(isPastWine);
+  const records = [...listLiveRecords(cellarBottles), ...listLiveRecords(tastings), ...pastWines];
   return uniq(records.map(record => record.wineId)).filter(id => !isPrivateWineId(id));
 }
 
