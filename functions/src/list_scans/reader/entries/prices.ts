@@ -2,7 +2,7 @@ import { FUNCTION_WORDS } from '@corklight/core/names/genericWords';
 import { compact, map, max, min, minBy } from 'lodash';
 import type { ListPrice, ServingKind } from '@corklight/core/list_scans/listPrice';
 import type { ListLine } from '../layout/lines';
-import type { PrintedPrice, ServingLabel } from '../layout/parseRow';
+import type { PrintedPrice } from '../layout/parseRow';
 import { getMedian } from '../statistics';
 import { findCurrency } from '../text/currency';
 import { tokenizeRow } from '../text/rowTokens';

@@ -98,61 +98,61 @@ function resemblesWines(section: ClassifiedItem[], page: ClassifiedItem[]): bool
   return getOtherFraction(section) === 0 && getTypicalPrice(section) >= winePrice / 2;
 }
 
-/** Decides by the item's heading, and by its neighbors in `section` and on the `page`. */
-function isWineInContext(
-  item: ClassifiedItem,
+/** The heading of the wines that follow a section of other drinks may be unread. */
+function isWineAfterOtherSection(item: ClassifiedItem, section: ClassifiedItem[]): boolean {
+  const rest = section.slice(section.findLastIndex(({ kind }) => kind === 'drink') + 1);
+  const isWineList = getFraction(rest, ({ wineSignCount }) => wineSignCount >= 2) >= 0.5;
+  return item.kind === 'wine' && rest.includes(item) && isWineList;
+}
+
+function isWineInMixedSection(item: ClassifiedItem, section: ClassifiedItem[]): boolean {
+  if (section.length > 1 && getWineFraction(section) > 0.5) {
+    return item.kind === 'wine' || resemblesWines([item], section);
+  }
+  const [{ isGeneric, text }] = item.titleLines;
+  const { styleType } = identifyWine({ name: text });
+  // A table wine's name is more often part of a dish or a spirit here: "Marc de Bourgogne".
+  const isUsualType = styleType !== null && !isWineColor(styleType);
+  return (
+    item.kind === 'wine' &&
+    !hasIngredients(item) &&
+    (isGeneric || isUsualType || item.wineSignCount >= 2)
+  );
+}
+
+function isWineInWineSection({ kind }: ClassifiedItem, section: ClassifiedItem[]): boolean {
+  const otherFraction = getOtherFraction(section);
+  // One odd name, such as Canard-Duchêne, does not outweigh the heading.
+  if (section.filter(item => item.kind === 'doubtful').length === 1 && otherFraction <= 0.5) {
+    return true;
+  }
+  return kind === 'doubtful'
+    ? otherFraction < 0.5
+    : kind === 'wine' || isMostlyWine(section) || otherFraction <= MIN_WINE_FRACTION;
+}
+
+function isWineInUntitledSection(
+  { kind, titleLines: [title] }: ClassifiedItem,
   section: ClassifiedItem[],
   page: ClassifiedItem[],
 ): boolean {
-  const { kind, context, titleLines } = item;
-  if (context.subject === 'other') {
-    // The next heading may be unread, so the rest of the section can be wines.
-    const rest = section.slice(section.findLastIndex(other => other.kind === 'drink') + 1);
-    const isWineList = getFraction(rest, other => other.wineSignCount >= 2) >= 0.5;
-    return kind === 'wine' && rest.includes(item) && isWineList;
-  }
-  if (context.subject === 'mixed') {
-    const [{ isGeneric, text }] = titleLines;
-    const { styleType } = identifyWine({ name: text });
-    // A table wine's name is more often part of a dish or a spirit here: "Marc de Bourgogne".
-    const isUsualType = styleType !== null && !isWineColor(styleType);
-    const isPlainWine =
-      kind === 'wine' &&
-      !hasIngredients(item) &&
-      (isGeneric || isUsualType || item.wineSignCount >= 2);
-    return (
-      isPlainWine ||
-      (section.length > 1 &&
-        getWineFraction(section) > 0.5 &&
-        (kind === 'wine' || resemblesWines([item], section)))
-    );
-  }
-  // One odd name, such as Canard-Duchêne, does not outweigh a heading.
-  if (
-    context.subject === 'wine' &&
-    section.filter(other => other.kind === 'doubtful').length === 1 &&
-    getOtherFraction(section) <= 0.5
-  ) {
-    return true;
-  }
   if (kind === 'doubtful') {
-    return (
-      (context.subject === 'wine' || titleLines[0].mentionsWine) && getOtherFraction(section) < 0.5
-    );
-  }
-  if (context.subject === 'wine') {
-    return (
-      kind === 'wine' || isMostlyWine(section) || getOtherFraction(section) <= MIN_WINE_FRACTION
-    );
+    return title.mentionsWine && getOtherFraction(section) < 0.5;
   }
   if (getWineFraction(section) > 0.5) {
     return section.length > 1 || isMostlyWine(page);
   }
   return (
-    isMostlyWine(page) &&
-    (resemblesWines(section, page) || (kind === 'wine' && titleLines[0].mentionsWine))
+    isMostlyWine(page) && (resemblesWines(section, page) || (kind === 'wine' && title.mentionsWine))
   );
 }
+
+const WINE_PREDICATES = {
+  wine: isWineInWineSection,
+  mixed: isWineInMixedSection,
+  other: isWineAfterOtherSection,
+  untitled: isWineInUntitledSection,
+};
 
 /** Drops the items that are food, other drinks or notices. */
 export function selectWines(items: ListItem[]): ListItem[] {
@@ -169,7 +169,7 @@ export function selectWines(items: ListItem[]): ListItem[] {
       item.kind !== 'drink' &&
       item.kind !== 'notice' &&
       !isRemark &&
-      isWineInContext(item, section, page)
+      WINE_PREDICATES[item.context.subject ?? 'untitled'](item, section, page)
     );
   });
 }

@@ -41,6 +41,7 @@ it.each([
   ['White & Rosé', 'Altamira Grenache', 'rose'],
   ['Orange / Skin Contact', 'Altamira', 'white'],
   ['Whites', 'Altamira Prosecco', 'sparkling'],
+  ['Whites', 'Altamira Moscato d’Asti', 'sparkling'],
   ['RE D', 'Altamira', 'red'],
   ['WeiBweine', 'Altamira', 'white'],
 ])('under "%s", reads "%s" as %s', (heading, name, type) => {

@@ -42,7 +42,7 @@ function readTypeEvidence(item: ListItem, text: string): TypeEvidence {
     types.some(({ type }) => type === styleType) ||
     [...sweetnessTerms, ...styleTerms].some(({ impliedType }) => impliedType === styleType);
   const otherTypes =
-    statedGrapes.length > 0
+    statedGrapes.length > 0 && isWineColor(styleType)
       ? statedGrapes.map(({ color }) => color)
       : (region?.styles.map(({ type }) => type) ?? []);
   const usualTypes = styleType ? [...new Set([styleType, ...(isNamed ? [] : otherTypes)])] : [];

@@ -1,4 +1,4 @@
-import { clamp, maxBy, meanBy, sumBy } from 'lodash';
+import { maxBy, meanBy, sumBy } from 'lodash';
 import type { RasterImage } from '../../../ocr/photo';
 import { recognizeBand, type RecognitionSettings } from '../../../ocr/recognition';
 import { measureStrokeWidth, type InkCell } from './inkProfile';
