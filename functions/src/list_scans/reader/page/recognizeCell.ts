@@ -20,6 +20,7 @@ const FAST_SETTINGS = { lineHeight: 36, widthScale: 1.1 };
 /** A wrong digit costs more than a wrong letter, so a doubtful number is read again, larger. */
 const RETRY_SETTINGS = [{ widthScale: 1 }, { widthScale: 1.6 }];
 const MIN_CERTAIN_PROBABILITY = 0.85;
+const MAX_PRICE_WIDTH = 5;
 
 /** Both levels are outside 0..255, so that clipping removes the noise of paper and text. */
 const PAPER_LEVEL = 275;
@@ -109,13 +110,12 @@ function omitSpaces(reading: Reading): Reading {
 }
 
 /** True if `reading` may have a wrong or a missing digit. */
-function hasDoubtfulNumber(reading: Reading, { glyphs }: InkCell): boolean {
+function hasDoubtfulNumber(reading: Reading, { start, end, height, glyphs }: InkCell): boolean {
   const letters = omitSpaces(reading);
   const isDigit = (index: number) => /\d/.test(letters[index]?.character ?? '');
-  const text = letters.map(({ character }) => character).join('');
-  // One glyph can be a currency sign that the recognizer skipped.
-  const minLetterCount = glyphs.length - (/[$SEef]\d|\d[€ECec]/.test(text) ? 0 : 1);
-  const hasSkippedGlyphs = /\d|^$/.test(text) && letters.length < minLetterCount;
+  const isShort = end - start < MAX_PRICE_WIDTH * height;
+  // One glyph can be a currency sign, which the recognizer skips.
+  const hasSkippedGlyphs = isShort && letters.length < glyphs.length - 1;
   return (
     hasSkippedGlyphs ||
     letters.some(

@@ -1,9 +1,10 @@
 import { mean, sortBy } from 'lodash';
 import { rotatePoint, type Point } from '../../../ocr/geometry';
+import { renderPipeline } from '../../../ocr/photo';
 import { detectTextMap } from '../../../ocr/textMap';
 import { traceLines, type TracedLine } from '../../../ocr/traceLines';
 import { getMedian } from '../statistics';
-import type { GrayImage } from './grayImage';
+import { createGrayPipeline, type GrayImage } from './grayImage';
 import { fitRowCurves } from './rowCurves';
 
 /** The center line of a run of text, in a frame rotated so that the page's text is level. */
@@ -43,8 +44,10 @@ function selectReliablePoints({ center, centerLine, coreLength, coreThickness }:
 
 /** Detects the text of `image`, scaled to `sideLength`, and traces the center line of each run. */
 export async function tracePage(image: GrayImage, sideLength: number): Promise<TracedPage> {
-  const map = await detectTextMap({ ...image, data: new Uint8Array(image.levels) }, sideLength);
-  const lines = traceLines(map, image, TRACE_SETTINGS);
+  const scaledImage = await renderPipeline(
+    createGrayPipeline(image).resize(sideLength, sideLength, { fit: 'inside' }),
+  );
+  const lines = traceLines(await detectTextMap(scaledImage, sideLength), image, TRACE_SETTINGS);
   const longLines = sortBy(lines, line => -line.coreLength).slice(0, Math.ceil(lines.length / 3));
   const angle = getMedian(longLines.map(line => line.angle));
   const traces = lines.map(line => {
