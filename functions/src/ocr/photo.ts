@@ -20,10 +20,8 @@ const PHOTO_SIGNATURE_PATTERN = /^(ffd8ff|89504e47|52494646.{8}57454250)/;
 // Each photo is decoded once, so cached operations would only retain its pixels.
 sharp.cache(false);
 
-/** The image can also be gray, with one channel. */
 export function createPipeline({ data, width, height }: RasterImage): Sharp {
-  const channels = data.length === width * height ? 1 : CHANNEL_COUNT;
-  return sharp(data, { raw: { width, height, channels } });
+  return sharp(data, { raw: { width, height, channels: CHANNEL_COUNT } });
 }
 
 export async function renderPipeline(pipeline: Sharp): Promise<RasterImage> {
