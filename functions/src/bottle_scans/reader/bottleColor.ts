@@ -1,4 +1,4 @@
-import { dropWhile, intersection, range, sortBy, takeWhile } from 'lodash';
+import { dropWhile, intersection, range, sortBy, takeWhile, unzip } from 'lodash';
 import type { WineColor } from '@corklight/core/knowledge/inferWineType';
 import { rotatePoint } from '../../ocr/geometry';
 import { CHANNEL_COUNT, type RasterImage } from '../../ocr/photo';
@@ -26,6 +26,8 @@ const MAX_PAPER_TINT_DIFFERENCE = 0.12;
 const MAX_NEUTRAL_SATURATION = 0.3;
 /** As a share of the paper's brightness. */
 const MAX_BLACK_BRIGHTNESS = 0.25;
+/** Between these two, a rosé in shadow and dark glass in warm light look alike. */
+const MAX_GRAY_CHROMA = 10;
 const MIN_WINE_CHROMA = 20;
 const MIN_ROSE_HUE = -15;
 /** From MIN_WHITE_HUE to MAX_ROSE_HUE, a white in warm light and a pale rosé look alike. */
@@ -48,7 +50,7 @@ function getHue([red, green, blue]: Color): number {
 
 /** The median ignores letters and reflections. */
 function getMedianColor(colors: Color[]): Color {
-  return sortBy(colors, getBrightness)[Math.floor(colors.length / 2)];
+  return unzip(colors).map(levels => sortBy(levels)[Math.floor(levels.length / 2)]);
 }
 
 function isPaperColor(color: Color, paper: Color): boolean {
@@ -83,13 +85,14 @@ function classifyGlass(glass: Color, paper: Color): GlassColors {
       ? glass.map((level, channel) => (level * getBrightness(paper)) / paper[channel])
       : glass;
   const [brightness, hue] = [getBrightness(balanced), getHue(balanced)];
-  const isColorless = getChroma(balanced) < MIN_WINE_CHROMA || balanced[2] === brightness;
+  const warmChroma = hue >= MIN_ROSE_HUE && hue <= MAX_WHITE_HUE ? getChroma(balanced) : 0;
+  const isGrayOrBlue = getChroma(balanced) <= MAX_GRAY_CHROMA || balanced[2] > balanced[0];
   // Opaque glass is black, or gray to blue where it mirrors the room.
-  const isMirroring = isColorless && brightness < MIN_PAPER_BRIGHTNESS * getBrightness(paper);
+  const isMirroring = isGrayOrBlue && brightness < MIN_PAPER_BRIGHTNESS * getBrightness(paper);
   if (brightness <= MAX_BLACK_BRIGHTNESS * getBrightness(paper) || isMirroring) {
     return ['red'];
   }
-  if (isColorless || hue < MIN_ROSE_HUE || hue > MAX_WHITE_HUE) {
+  if (warmChroma < MIN_WINE_CHROMA) {
     return [];
   }
   const paleColors: GlassColors =
@@ -119,7 +122,7 @@ export function findGlassColors(
 
   const paper = getMedianColor(sampleRows(top, bottom).flat());
   // A dark label has no visible edge on a dark bottle.
-  if (!paper || getBrightness(paper) < MIN_PAPER_LEVEL) {
+  if (getBrightness(paper) < MIN_PAPER_LEVEL) {
     return [];
   }
   const sides = [

@@ -26,6 +26,7 @@ test.each([
   [['SANCERRE'], ['red'], ['red', 'white', 'rose']],
   [['LANGUEDOC'], ['rose', 'white'], ['rose', 'white']],
   [['COTES DU RHONE'], ['white'], ['white', 'red']],
+  [['BAROLO'], ['rose'], ['red', 'rose']],
   [['GRENACHE'], ['rose'], ['rose', 'red']],
   [[], [], ['red', 'white', 'rose', 'sparkling']],
 ])('%j in glass that fits %j asks about %j', async (lines, glassColors, types) => {

@@ -49,7 +49,13 @@ function rankTypes(wine: WineDescription, terms: WineTerm[], glassColors: GlassC
   // A red grape can be a rosé without saying so, and a region of red blends can make a white too.
   const isGrapeKnown = statedGrapes.length > 0 || region?.styles[0].certainGrapes.length === 1;
   const isGlassPlausible = labelColors.includes('red') && (glassColor === 'rose' || !isGrapeKnown);
-  return isGlassPlausible ? [glassColor, ...labelColors] : labelColors;
+  if (!isGlassPlausible) {
+    return labelColors;
+  }
+  // An appellation such as Barolo outweighs the glass.
+  return isGrapeKnown && statedGrapes.length === 0
+    ? [...labelColors, glassColor]
+    : [glassColor, ...labelColors];
 }
 
 export function readLabelStyle(
