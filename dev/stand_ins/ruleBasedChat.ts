@@ -5,10 +5,10 @@ import {
   type PairingQuestion,
 } from '../../functions/src/list_scans/ratePairings';
 import type { ChatService } from '../../functions/src/services/chat';
-import { FACT_SCHEMA_NAME } from '../../functions/src/sommelier/facts';
-import { findFact } from './sommelier/findFact';
-import { readPrompt } from './sommelier/readPrompt';
-import { writeReply } from './sommelier/writeReply';
+import { PLAN_SCHEMA_NAME } from '../../functions/src/sommelier/plan/requestPlan';
+import { readPrompt } from './sommelier/replies/readPrompt';
+import { writeReply } from './sommelier/replies/writeReply';
+import { writePlan } from './sommelier/writePlan';
 
 const DEFAULT_CHUNK_INTERVAL_MS = 15;
 /** Splits anywhere, also inside a citation, as a model's tokens do. */
@@ -28,8 +28,8 @@ export function createRuleBasedChatService(
       const content = messages.at(-1)?.content ?? '';
       if (jsonSchema?.name === PAIRING_SCHEMA_NAME) {
         yield JSON.stringify(rateFits(JSON.parse(content)));
-      } else if (jsonSchema?.name === FACT_SCHEMA_NAME) {
-        yield JSON.stringify(findFact(JSON.parse(content)));
+      } else if (jsonSchema?.name === PLAN_SCHEMA_NAME) {
+        yield JSON.stringify(writePlan(JSON.parse(content)));
       } else {
         for (const [chunk] of writeReply(readPrompt(messages)).matchAll(CHUNK_PATTERN)) {
           yield chunk;

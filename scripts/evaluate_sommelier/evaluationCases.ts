@@ -1,49 +1,16 @@
-import { calculateFoodFit, findFoods } from '@corklight/core/knowledge/foods';
-import type { WineSummary, WineType } from '@corklight/core/wine';
-
-/** A condition that every linked wine must meet. */
-export interface WineCheck {
-  rule: 'style respected' | 'food respected' | 'in stock' | 'dislikes avoided';
-  accepts(wine: WineSummary, cellarWineIds: string[]): boolean;
-}
-
-export interface EvaluationCase {
-  question: string;
-  /** A case with checks also requires at least one link. */
-  checks: WineCheck[];
-  facts?: string[];
-}
-
-const MIN_FOOD_FIT = 65;
-const MIN_SWEETNESS_OF_SWEET_WINE = 2.1;
-
-const IN_STOCK: WineCheck = {
-  rule: 'in stock',
-  accepts: ({ id }, cellarWineIds) => cellarWineIds.includes(id),
-};
-
-function requireStyle(accepts: WineCheck['accepts']): WineCheck {
-  return { rule: 'style respected', accepts };
-}
-
-function requireType(type: WineType): WineCheck {
-  return requireStyle(wine => wine.type === type);
-}
-
-function requireFood(food: string): WineCheck {
-  return {
-    rule: 'food respected',
-    accepts: wine => calculateFoodFit(findFoods(food), wine) >= MIN_FOOD_FIT,
-  };
-}
-
-function forbidWines(isDisliked: (wine: WineSummary) => boolean): WineCheck {
-  return { rule: 'dislikes avoided', accepts: wine => !isDisliked(wine) };
-}
-
-function isSweet({ sweetness }: WineSummary): boolean {
-  return sweetness >= MIN_SWEETNESS_OF_SWEET_WINE;
-}
+import { BEGINNER_CASES } from './beginnerCases';
+import {
+  forbidWines,
+  IN_STOCK,
+  isSweet,
+  NO_LINKS,
+  requireFood,
+  requireMaxPrice,
+  requirePage,
+  requireStyle,
+  requireType,
+  type EvaluationCase,
+} from './checks';
 
 export const EVALUATION_CASES: EvaluationCase[] = [
   { question: 'Pick a red for me', checks: [requireType('red')] },
@@ -57,7 +24,10 @@ export const EVALUATION_CASES: EvaluationCase[] = [
   },
   {
     question: 'A cheap Italian red under $15',
-    checks: [requireStyle(wine => wine.type === 'red' && wine.country === 'Italy')],
+    checks: [
+      requireStyle(wine => wine.type === 'red' && wine.country === 'Italy'),
+      requireMaxPrice(15),
+    ],
   },
   { question: 'A red to give my boss', checks: [requireType('red')] },
 
@@ -85,7 +55,7 @@ export const EVALUATION_CASES: EvaluationCase[] = [
   },
   { question: 'Anything but Malbec', checks: [forbidWines(wine => wine.grapes[0] === 'Malbec')] },
   {
-    question: 'Red wine gives me headaches. What else could I try?',
+    question: 'I’m tired of red wine. What else could I try?',
     checks: [forbidWines(wine => wine.type === 'red')],
   },
   {
@@ -104,7 +74,40 @@ export const EVALUATION_CASES: EvaluationCase[] = [
     checks: [forbidWines(isSweet)],
   },
 
-  { question: 'What does “dry” mean?', checks: [] },
-  { question: 'How do Malbec and Merlot differ?', checks: [] },
-  { question: 'Tell me about Château Quillfeather 1982', checks: [] },
+  {
+    question: 'What should I open with a New York strip steak?',
+    checks: [IN_STOCK, requireFood('steak')],
+  },
+  {
+    question: 'What should I open with New Zealand lamb?',
+    checks: [IN_STOCK, requireFood('lamb')],
+  },
+  { question: 'What goes with chicken marsala?', checks: [requireFood('chicken marsala')] },
+  {
+    question: 'I don’t like Merlot, Malbec or Cabernet',
+    checks: [forbidWines(wine => /Merlot|Malbec|Cabernet/.test(wine.grapes.join()))],
+  },
+  { question: 'Which of my reds is best tonight?', checks: [IN_STOCK, requireType('red')] },
+  { question: 'What have I got?', checks: [IN_STOCK] },
+  {
+    question: 'Like Dom Perignon but cheaper',
+    checks: [requireType('sparkling'), requireMaxPrice(100)],
+  },
+  {
+    question: 'Any low alcohol wine?',
+    checks: [requireStyle(({ abv }) => abv !== null && abv <= 11)],
+  },
+  { question: 'A wedding toast?', checks: [requireType('sparkling')] },
+  {
+    earlierQuestions: ['A white for oysters'],
+    question: 'Something cheaper',
+    checks: [requireType('white'), requireFood('oysters'), requireMaxPrice(15)],
+  },
+
+  { question: 'My wine smells like wet cardboard. Is it bad?', checks: [requirePage('corked')] },
+  { question: 'What does “dry” mean?', checks: [requirePage('dry')] },
+  { question: 'How do Malbec and Merlot differ?', checks: [requirePage('malbec')] },
+  { question: 'Tell me about Château Quillfeather 1982', checks: [NO_LINKS] },
+
+  ...BEGINNER_CASES,
 ];

@@ -1,6 +1,6 @@
 import { EMPTY_RATINGS } from '@corklight/core/ratings';
 import groupBy from 'lodash/groupBy';
-import { loadCatalog } from '../../catalog/loadCatalog';
+import { readCatalog } from '../../catalog/loadCatalog';
 import { createCatalogIndex } from '../../functions/src/catalog/catalogIndex';
 import { createModelServerChatService } from '../../functions/src/services/modelServerChat';
 import { getErrorMessage, runCommand } from '../runCommand';
@@ -22,7 +22,7 @@ runCommand(async () => {
   if (!MODEL_BASE_URL || !MODEL_NAME) {
     throw new Error('Set MODEL_BASE_URL and MODEL_NAME to the model server to evaluate.');
   }
-  const { wines } = await loadCatalog(['starter']);
+  const { wines } = readCatalog(['starter']);
   const catalog = createCatalogIndex(wines.map(wine => ({ ...wine, ...EMPTY_RATINGS })));
   const chat = createModelServerChatService();
   const resultsByCase: RuleResult[][] = [];

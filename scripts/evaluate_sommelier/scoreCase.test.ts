@@ -1,13 +1,15 @@
+import { FALLBACK_PLAN } from '../../functions/src/sommelier/plan/plan';
 import { CATALOG } from '../../test/support/sommelier';
+import { requireType } from './checks';
 import { scoreCase } from './scoreCase';
 
 async function listFailedRules(reply, expectedType) {
   const chat = {
-    async *streamReply() {
-      yield reply;
+    async *streamReply({ jsonSchema }) {
+      yield jsonSchema ? JSON.stringify(FALLBACK_PLAN) : reply;
     },
   };
-  const checks = [{ rule: 'style respected', accepts: wine => wine.type === expectedType }];
+  const checks = [requireType(expectedType)];
   const { results } = await scoreCase(chat, CATALOG, { question: 'Pick a red', checks });
   return results.filter(result => !result.isPassed).map(result => result.rule);
 }
@@ -24,9 +26,6 @@ test('an id that was not offered fails', async () => {
   expect(await listFailedRules('Try [[w1]] or [[w99]].', 'red')).toEqual(['links are real']);
 });
 
-test('a reply without links fails every rule', async () => {
-  expect(await listFailedRules('Try Château Quillfeather.', 'red')).toEqual([
-    'links are real',
-    'style respected',
-  ]);
+test('a reply without links fails its check', async () => {
+  expect(await listFailedRules('Try Château Quillfeather.', 'red')).toEqual(['style respected']);
 });

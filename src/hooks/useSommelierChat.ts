@@ -4,16 +4,17 @@ import {
   createExchange,
   type ChatMessage,
   type Exchange,
-  type LinkedText,
+  type ReplyChunk,
 } from '@corklight/core/sommelier/chat';
 import type { WineSummary } from '@corklight/core/wine';
-import type { InfiniteData } from '@tanstack/react-query';
+import { useMutation, type InfiniteData } from '@tanstack/react-query';
 import uniqBy from 'lodash/uniqBy';
 import { useEffect, useRef, useState } from 'react';
-import { askSommelier } from '../api/sommelier';
+import { askSommelier, clearChat } from '../api/sommelier';
 import { getDevice } from '../device/deviceRegistry';
 import { queryClient } from '../stores/queryCache';
 import { createQueryKey } from '../stores/queryKeys';
+import { showErrorToast } from '../stores/toast';
 import { useHistory } from './useHistory';
 import { useRefetchOnFocus } from './useRefetchOnFocus';
 import { getStatusQueryOptions } from './useSommelierStatus';
@@ -43,39 +44,97 @@ async function cacheExchange({ question, reply }: Exchange): Promise<void> {
   });
 }
 
-async function streamExchange(
+async function clearCachedMessages(userId: string): Promise<void> {
+  const queryKey = createQueryKey('chatMessages', userId);
+  await queryClient.cancelQueries({ queryKey });
+  queryClient.setQueryData<InfiniteData<unknown>>(
+    queryKey,
+    data =>
+      data && { pages: [{ items: [], nextCursor: null }], pageParams: data.pageParams.slice(0, 1) },
+  );
+}
+
+interface Attempt {
+  /** Resolves at once after a stop, with the text that had arrived. */
+  result: Promise<RequestState>;
+  /** Resolves once the server has saved the reply or refunded its message. */
+  settlement: Promise<unknown>;
+  stop(): void;
+}
+
+function startAttempt(
   initialExchange: Exchange,
-  signal: AbortSignal,
+  previousAttempt: Attempt | null,
   onProgress: (state: RequestState) => void,
-): Promise<RequestState> {
+): Attempt {
   const { question } = initialExchange;
+  const stopController = new AbortController();
+  const { signal } = stopController;
   let exchange = initialExchange;
-  function handleChunk(chunk: LinkedText): void {
-    exchange = { question, reply: { ...exchange.reply, ...appendChunk(exchange.reply, chunk) } };
-    onProgress({ status: 'streaming', exchange });
+
+  function handleChunk(chunk: ReplyChunk): void {
+    if (!signal.aborted) {
+      exchange = { question, reply: { ...exchange.reply, ...appendChunk(exchange.reply, chunk) } };
+      onProgress({ status: 'streaming', exchange });
+    }
+  }
+
+  function getInterruptedState(error: unknown): RequestState {
+    return exchange.reply.text === ''
+      ? { status: 'failed', exchange, error }
+      : { status: 'answered', exchange, newFact: null };
+  }
+
+  async function sendRequest(): Promise<RequestState> {
+    // A retry is free only once the server has saved the attempt that it replaces.
+    await previousAttempt?.settlement;
+    if (signal.aborted) {
+      return getInterruptedState(null);
+    }
+    const { queryKey } = getStatusQueryOptions(question.userId);
+    const request = {
+      text: question.text,
+      questionId: question.id,
+      attemptId: getDevice().createUuid(),
+      wineId: question.wines[0]?.id,
+    };
+    try {
+      const { quota, newFact, ...savedExchange } = await askSommelier(request, handleChunk, signal);
+      queryClient.setQueryData(queryKey, status => status && { ...status, quota });
+      return { status: 'answered', exchange: savedExchange, newFact };
+    } catch (error) {
+      void queryClient.invalidateQueries({ queryKey });
+      return getInterruptedState(error);
+    }
   }
 
   onProgress({ status: 'streaming', exchange });
-  const { queryKey } = getStatusQueryOptions(question.userId);
-  try {
-    const request = { text: question.text, questionId: question.id, wineId: question.wines[0]?.id };
-    const { quota, newFact, ...savedExchange } = await askSommelier(request, handleChunk, signal);
-    queryClient.setQueryData(queryKey, status => status && { ...status, quota });
-    return { status: 'answered', exchange: savedExchange, newFact };
-  } catch (error) {
-    void queryClient.invalidateQueries({ queryKey });
-    return exchange.reply.text === ''
-      ? { status: 'failed', exchange, error: signal.aborted ? null : error }
-      : { status: 'answered', exchange, newFact: null };
-  }
+  const stoppedState = new Promise<RequestState>(resolve =>
+    signal.addEventListener('abort', () => resolve(getInterruptedState(null))),
+  );
+  const settlement = sendRequest();
+  return {
+    result: Promise.race([stoppedState, settlement]),
+    settlement,
+    stop: () => stopController.abort(),
+  };
 }
 
 export function useSommelierChat(userId: string) {
   const history = useHistory('chatMessages', chatMessageSchema, userId);
   const [request, setRequest] = useState<RequestState | null>(null);
-  const controllerRef = useRef<AbortController | null>(null);
+  const attemptRef = useRef<Attempt | null>(null);
   useRefetchOnFocus('chatMessages');
-  useEffect(() => () => controllerRef.current?.abort(), []);
+  useEffect(() => () => attemptRef.current?.stop(), []);
+  const clearing = useMutation({
+    async mutationFn() {
+      await attemptRef.current?.settlement;
+      await clearChat();
+      await clearCachedMessages(userId);
+    },
+    onSuccess: () => setRequest(null),
+    onError: showErrorToast,
+  });
 
   // The query publishes the cached exchange a tick after `request` leaves the streaming state.
   const savedMessages = history.data ?? [];
@@ -100,15 +159,14 @@ export function useSommelierChat(userId: string) {
 
   /** Resolves to false if no reply text arrived. */
   async function sendQuestion(question: Question): Promise<boolean> {
-    const controller = new AbortController();
-    controllerRef.current = controller;
     const exchange = createExchange({
       ...question,
       id: getQuestionId(question),
       userId,
       createdAt: Date.now(),
     });
-    const result = await streamExchange(exchange, controller.signal, setRequest);
+    attemptRef.current = startAttempt(exchange, attemptRef.current, setRequest);
+    const result = await attemptRef.current.result;
     if (result.status === 'answered') {
       await cacheExchange(result.exchange);
     }
@@ -121,10 +179,12 @@ export function useSommelierChat(userId: string) {
     /** Newest first. */
     messages,
     isStreaming,
+    isBusy: isStreaming || clearing.isPending,
     error: request?.status === 'failed' ? request.error : null,
     lastAnswer: request?.status === 'answered' ? request : null,
     sendQuestion,
-    stopReply: () => controllerRef.current?.abort(),
+    stopReply: () => attemptRef.current?.stop(),
+    clearMessages: () => clearing.mutate(),
   };
 }
 

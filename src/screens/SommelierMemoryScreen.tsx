@@ -10,8 +10,8 @@ import { QueryView } from '../components/common/QueryView';
 import { Screen } from '../components/common/Screen';
 import { useSommelierMemory } from '../hooks/useSommelierMemory';
 import { confirmAction } from '../stores/dialog';
-import { colors } from '../theme/colors';
-import { radii, spacing } from '../theme/scales';
+import { spacing } from '../theme/scales';
+import { surfaceStyles } from '../theme/surfaceStyles';
 
 const TITLE = 'Sommelier memory';
 
@@ -48,7 +48,7 @@ function Memory({ userId }: { userId: string }) {
         </AppText>
         <Column gap="sm">
           {[...facts].reverse().map(fact => (
-            <Row key={fact} isSpread style={styles.fact}>
+            <Row key={fact} isSpread style={[surfaceStyles.card, styles.fact]}>
               <AppText color="heading">{fact}</AppText>
               <IconButton
                 label={`Forget: ${fact}`}
@@ -87,10 +87,5 @@ export function SommelierMemoryScreen() {
 }
 
 const styles = StyleSheet.create({
-  fact: {
-    padding: spacing.xs,
-    paddingLeft: spacing.lg,
-    borderRadius: radii.button,
-    backgroundColor: colors.card,
-  },
+  fact: { padding: spacing.xs, paddingLeft: spacing.lg },
 });

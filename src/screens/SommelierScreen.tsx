@@ -3,15 +3,17 @@ import { suggestPrompts } from '@corklight/core/sommelier/suggestedPrompts';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
-import { MemberGate } from '../components/account/MemberGate';
+import { MascotAvatar } from '../components/art/MascotAvatar';
 import { AppText } from '../components/common/AppText';
 import { EmptyState } from '../components/common/EmptyState';
-import { IconButton } from '../components/common/IconButton';
+import { Gradient } from '../components/common/Gradient';
 import { Row } from '../components/common/Layout';
 import { QueryView } from '../components/common/QueryView';
 import { Screen, ScrollContent } from '../components/common/Screen';
 import { ChatFooter } from '../components/sommelier/ChatFooter';
+import { ChatMenu } from '../components/sommelier/ChatMenu';
 import { ChatSkeleton } from '../components/sommelier/ChatSkeleton';
+import { GuestInvitation } from '../components/sommelier/GuestInvitation';
 import { MessageList } from '../components/sommelier/MessageList';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { usePalate } from '../hooks/usePalate';
@@ -19,6 +21,9 @@ import { useSommelierChat } from '../hooks/useSommelierChat';
 import { useSommelierStatus } from '../hooks/useSommelierStatus';
 import { useWineSummaries } from '../hooks/useWines';
 import type { TabParams } from '../navigation/routes';
+import { useMember } from '../stores/account';
+
+const TITLE = 'Sommelier';
 
 interface ChatProps {
   member: User;
@@ -32,16 +37,13 @@ function Chat({ member, topicWineId, onChangeTopic }: ChatProps) {
   const chat = useSommelierChat(member.id);
   const { quota, hasBottles } = useSommelierStatus(member.id);
   const topicWine = useWineSummaries(topicWineId ? [topicWineId] : []).data?.[0] ?? null;
+  const hasMessages = chat.messages.length > 0;
   useAnnouncement(chat.lastAnswer?.exchange.reply.text);
 
   const action = (
     <Row gap="xs" style={styles.action}>
       {quota && <AppText variant="caption">{quota.remainingCount} left today</AppText>}
-      <IconButton
-        label="What the sommelier remembers"
-        icon="bookmark-outline"
-        onPress={() => navigation.navigate('SommelierMemory')}
-      />
+      <ChatMenu chat={chat} />
     </Row>
   );
   const footer = (
@@ -54,8 +56,16 @@ function Chat({ member, topicWineId, onChangeTopic }: ChatProps) {
     />
   );
   return (
-    <Screen kind="tab" title="Sommelier" action={action} footer={footer} isScrollable={false}>
-      {chat.messages.length > 0 ? (
+    <Screen
+      kind="tab"
+      title={TITLE}
+      leading={hasMessages && <MascotAvatar size={40} />}
+      action={action}
+      background={<Gradient />}
+      footer={footer}
+      isScrollable={false}
+    >
+      {hasMessages ? (
         <MessageList chat={chat} />
       ) : (
         <ScrollContent>
@@ -65,6 +75,14 @@ function Chat({ member, topicWineId, onChangeTopic }: ChatProps) {
                 scene="chat"
                 title="No question is too simple"
                 hint="Ask for a pick, a match for dinner or what a word means. Tell me what you love, and I’ll remember it."
+                actions={[
+                  {
+                    label: 'Browse the wine guide',
+                    icon: 'book-outline',
+                    variant: 'plain',
+                    onPress: () => navigation.navigate('Guide'),
+                  },
+                ]}
               />
             )}
           </QueryView>
@@ -78,16 +96,18 @@ export function SommelierScreen({
   route,
   navigation,
 }: BottomTabScreenProps<TabParams, 'Sommelier'>) {
-  return (
-    <MemberGate kind="tab" title="Sommelier" purpose="ask the sommelier">
-      {member => (
-        <Chat
-          member={member}
-          topicWineId={route.params?.wineId}
-          onChangeTopic={wineId => navigation.setParams({ wineId })}
-        />
-      )}
-    </MemberGate>
+  const member = useMember();
+  return member ? (
+    <Chat
+      key={member.id}
+      member={member}
+      topicWineId={route.params?.wineId}
+      onChangeTopic={wineId => navigation.setParams({ wineId })}
+    />
+  ) : (
+    <Screen kind="tab" title={TITLE} background={<Gradient />}>
+      <GuestInvitation />
+    </Screen>
   );
 }
 

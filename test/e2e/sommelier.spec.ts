@@ -4,8 +4,8 @@ import { publishTestWines } from '../support/publishTestWines';
 import { BOLD_RED_PALATE } from '../support/sommelier';
 import { saveSmallTalk } from '../support/sommelierRecords';
 import { consumeQuota } from '../../functions/src/platform/quotas';
-import { CHAT_QUOTA } from '../../functions/src/sommelier/answerQuestion';
-import { updateFacts } from '../../functions/src/sommelier/memories';
+import { CHAT_QUOTA } from '../../functions/src/sommelier/messageQuota';
+import { updateMemory } from '../../functions/src/sommelier/memories';
 import { expectAccessible } from './support/accessibility';
 import { controlChatStream } from './support/chatStream';
 import { setOffline } from './support/device';
@@ -86,7 +86,7 @@ test('a message sent offline stays in the field until a retry succeeds', async (
   await expectAccessible(page);
   await setOffline(page, false);
   await getButton(page, 'Try again').click();
-  await expect(page.getByText(/^Dry: /)).toBeVisible();
+  await expect(page.getByText(/^Dry means not sweet/)).toBeVisible();
 });
 
 test('a reply about the wine of Wine detail can be reported', async ({ page }) => {
@@ -119,11 +119,34 @@ test('the last message of the day shows when the limit resets', async ({ page })
 });
 
 test('a member sees and deletes a remembered fact', async ({ page }) => {
-  await updateFacts(member.uid, () => ['Dislikes oak']);
+  await updateMemory(member.uid, () => ({ facts: ['Dislikes oak'] }));
   await signIn(page, member, '/sommelier');
+  await getButton(page, 'Chat menu').click();
   await getButton(page, 'What the sommelier remembers').click();
   await expect(page.getByText('Dislikes oak')).toBeVisible();
   await expectAccessible(page);
   await getButton(page, 'Forget: Dislikes oak').click();
   await expect(page.getByText('Nothing remembered yet')).toBeVisible();
+});
+
+test('a reply links to its guide article, and Clear chat deletes it', async ({ page }) => {
+  await signIn(page, member, '/sommelier');
+  await sendMessage(page, 'My wine smells like wet cardboard. Is it bad?');
+  await getButton(page, 'Wet cardboard: corked wine, guide article').click();
+  await expect(page.getByRole('heading', { name: 'Wet cardboard: corked wine' })).toBeVisible();
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Chat menu').click();
+  await getButton(page, 'Clear chat').click();
+  await getButton(page, 'Clear').click();
+  await expect(page.getByText('No question is too simple')).toBeVisible();
+});
+
+test('a guest searches the guide offline', async ({ page }) => {
+  await page.goto('/sommelier');
+  await getButton(page, 'Browse the wine guide').click();
+  await setOffline(page, true);
+  await page.getByRole('textbox', { name: 'Search the guide' }).fill('the cork snapped');
+  await getButton(page, 'A broken or crumbling cork, guide article').click();
+  await expect(page.getByText(/^Crumbs of cork are harmless/)).toBeVisible();
+  await expectAccessible(page);
 });

@@ -1,19 +1,18 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
 import { pickTaste } from '@corklight/core/taste';
-import { Timestamp } from 'firebase-admin/firestore';
+import * as logger from 'firebase-functions/logger';
 import times from 'lodash/times';
 import { getUserReference, readActiveUser } from '../../functions/src/platform/users';
 import { consumeQuota } from '../../functions/src/platform/quotas';
-import {
-  answerQuestion,
-  CHAT_QUOTA,
-  EARLY_DISCONNECT_QUOTA,
-} from '../../functions/src/sommelier/answerQuestion';
+import { applyCallCeiling } from '../../functions/src/services/modelCallCeiling';
+import { answerQuestion } from '../../functions/src/sommelier/answerQuestion';
 import { readRecentMessages } from '../../functions/src/sommelier/chatMessages';
-import { readFacts, updateFacts } from '../../functions/src/sommelier/memories';
+import { readMemory, updateMemory } from '../../functions/src/sommelier/memories';
+import { CHAT_QUOTA, FREE_ATTEMPT_QUOTA } from '../../functions/src/sommelier/messageQuota';
+import { EMPTY_PLAN } from '../../functions/src/sommelier/plan/plan';
 import { readMemberContext } from '../../functions/src/sommelier/readMemberContext';
-import { firestore } from '../support/admin';
-import { callFunction } from '../support/callFunction';
+import { callFunction, postToFunction } from '../support/callFunction';
 import { createMember } from '../support/members';
 import { publishTestWines } from '../support/publishTestWines';
 import { WINES } from '../support/sommelier';
@@ -34,8 +33,10 @@ const getRemainingCount = async () =>
 const readContext = async wineId =>
   (await readMemberContext(await readActiveUser(member.uid), { wineId })).member;
 
-async function askModel(streamReply, fields = {}, callerFields = {}) {
+async function askModel(writeReply, fields = {}, callerFields = {}) {
   const caller = { user: await readActiveUser(member.uid), sendChunk: jest.fn(), ...callerFields };
+  const streamReply = request =>
+    request.jsonSchema ? [JSON.stringify(EMPTY_PLAN)] : writeReply(request);
   return answerQuestion({ streamReply }, { text: 'Hello', ...fields }, caller);
 }
 
@@ -83,8 +84,8 @@ test('a call that fails before any reply costs nothing and saves nothing', async
   expect([await getRemainingCount(), await readRecentMessages(member.uid)]).toEqual([30, []]);
 });
 
-test('only 30 disconnects before the first chunk are refunded in a day', async () => {
-  await consumeQuota(EARLY_DISCONNECT_QUOTA, { userId: member.uid }, 29);
+test('only 30 stops before the first chunk are refunded in a day', async () => {
+  await consumeQuota(FREE_ATTEMPT_QUOTA, { userId: member.uid }, 29);
   const caller = { signal: AbortSignal.abort() };
   await expect(askModel(failAfter([]), {}, caller)).rejects.toThrow();
   await expect(askModel(failAfter([]), {}, caller)).rejects.toThrow();
@@ -108,6 +109,80 @@ test('a retry replaces an incomplete reply', async () => {
     { role: 'user' },
     { isComplete: true },
   ]);
+});
+
+test('three retries of a reply that keeps breaking off use one message', async () => {
+  const questionId = randomUUID();
+  for (let attempt = 0; attempt < 3; attempt++) {
+    await askModel(failAfter(['Try']), { questionId });
+  }
+  expect((await askQuestion('Hello', { questionId })).quota.remainingCount).toBe(29);
+});
+
+test('another text under the id of an incomplete reply uses a message', async () => {
+  const { question } = await askModel(failAfter(['Try']));
+  expect((await askQuestion('Hi', { questionId: question.id })).quota.remainingCount).toBe(28);
+});
+
+test('a retry uses a message once the day’s free attempts are gone', async () => {
+  await consumeQuota(FREE_ATTEMPT_QUOTA, { userId: member.uid }, 30);
+  const { question } = await askModel(failAfter(['Try']));
+  expect((await askQuestion('Hello', { questionId: question.id })).quota.remainingCount).toBe(28);
+});
+
+/** Calls stopReply after `chunks`, with the connection still open, as it is when deployed. */
+function askAndStop(chunks) {
+  const attemptId = randomUUID();
+  return askModel(
+    async function* ({ signal }) {
+      yield* chunks;
+      await Promise.all([once(signal, 'abort'), callFunction('stopReply', { attemptId }, member)]);
+      throw signal.reason;
+    },
+    { attemptId },
+  );
+}
+
+test('stopReply aborts the model’s request and keeps its text', async () => {
+  expect((await askAndStop(['Try a'])).reply).toMatchObject({ text: 'Try a', isComplete: false });
+});
+
+test('stopReply before any text refunds the message', async () => {
+  await expect(askAndStop([])).rejects.toMatchObject({ name: 'AbortError' });
+  expect(await getRemainingCount()).toBe(30);
+});
+
+test('a stream declares its content type', async () => {
+  const response = await postToFunction('sommelierChat', { text: 'Hello' }, member, {
+    headers: { Accept: 'text/event-stream' },
+  });
+  await response.text();
+  expect(response.headers.get('Content-Type')).toMatch(/^text\/event-stream/);
+});
+
+test('the daily ceiling admits exactly its limit, then refuses and logs once', async () => {
+  const environment = jest.replaceProperty(process, 'env', {
+    ...process.env,
+    MODEL_DAILY_CALL_LIMIT: '3',
+  });
+  const chat = applyCallCeiling({ streamReply: () => ['Hello'] }, randomUUID());
+  const results = [];
+  for (let call = 0; call < 5; call++) {
+    results.push(
+      await chat
+        .streamReply({})
+        .next()
+        .then(
+          ({ value }) => value,
+          ({ code }) => code,
+        ),
+    );
+  }
+  environment.restore();
+  expect(results).toEqual([...times(3, () => 'Hello'), ...times(2, () => 'resource-exhausted')]);
+  expect(
+    logger.error.mock.calls.filter(([message]) => message.includes('MODEL_DAILY_CALL_LIMIT (3)')),
+  ).toHaveLength(1);
 });
 
 test('the history of a retry omits the earlier attempt', async () => {
@@ -150,11 +225,8 @@ test('the context has the last 20 messages, oldest first', async () => {
   ]);
 });
 
-test('the context has favorites and tastings, except deleted ones', async () => {
+test('the context has the member’s ratings, except deleted ones', async () => {
   const [{ id: wineId }] = await publishTestWines();
-  await firestore
-    .doc(`favorites/${member.uid}_${wineId}`)
-    .set({ userId: member.uid, wineId, createdAt: Timestamp.now() });
   const tasting = {
     ...pickTaste(WINES.merlot),
     wineId,
@@ -165,10 +237,7 @@ test('the context has favorites and tastings, except deleted ones', async () => 
   };
   await saveSyncedRecord('tastings', member.uid, { ...tasting, rating: 5 });
   await saveSyncedRecord('tastings', member.uid, { ...tasting, rating: 1, isDeleted: true });
-  expect(await readContext()).toMatchObject({
-    favorites: [{ wine: { id: wineId } }],
-    tastings: [{ stars: 5 }],
-  });
+  expect((await readContext()).model.opinions).toMatchObject([{ wine: { id: wineId }, rating: 5 }]);
 });
 
 test('"What should I open tonight?" links a private wine in stock and no emptied bottle', async () => {
@@ -190,11 +259,36 @@ test('the private wine of another member cannot be the topic', async () => {
 test('a contradiction replaces the remembered fact', async () => {
   await askQuestion('I love Merlot');
   await askQuestion('I don’t like Merlot anymore');
-  expect(await readFacts(member.uid)).toEqual(['Dislikes Merlot']);
+  expect((await readMemory(member.uid)).facts).toEqual(['Dislikes Merlot']);
 });
 
 test('a member deletes one fact', async () => {
-  await updateFacts(member.uid, () => ['Loves Merlot', 'Dislikes oak']);
+  await updateMemory(member.uid, () => ({ facts: ['Loves Merlot', 'Dislikes oak'] }));
+  expect(await callFunction('forgetFacts', { facts: ['Loves Merlot'] }, member)).toEqual({
+    facts: ['Dislikes oak'],
+  });
+});
+
+test('the model is told of a deleted fact that the history still states', async () => {
+  await askQuestion('I love Merlot');
   await callFunction('forgetFacts', { facts: ['Loves Merlot'] }, member);
-  expect(await readFacts(member.uid)).toEqual(['Dislikes oak']);
+  expect(await readContext()).toMatchObject({ facts: [], withdrawnFacts: ['Loves Merlot'] });
+});
+
+test('clearChat deletes the member’s messages and withdrawn facts, and keeps their facts', async () => {
+  await askQuestion('I love Merlot');
+  await askQuestion('I hate oak');
+  await callFunction('forgetFacts', { facts: ['Loves Merlot'] }, member);
+  await callFunction('clearChat', {}, member);
+  expect(await readRecentMessages(member.uid)).toEqual([]);
+  expect(await readMemory(member.uid)).toMatchObject({
+    facts: ['Dislikes oak'],
+    withdrawnFacts: [],
+  });
+});
+
+test('clearChat leaves another member’s messages', async () => {
+  await saveSmallTalk(member.uid, 1);
+  await callFunction('clearChat', {}, await createMember());
+  expect(await readRecentMessages(member.uid)).toHaveLength(2);
 });

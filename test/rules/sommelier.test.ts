@@ -36,7 +36,7 @@ test('only the owner lists their messages', async () => {
   await assertFails(listMessages('other'));
 });
 
-test.each([...READABLE_PATHS, QUOTA_PATH, 'chatMessages/new'])(
+test.each([...READABLE_PATHS, QUOTA_PATH, 'chatMessages/new', 'chatStops/owner'])(
   'the owner cannot write %s',
   async path => {
     await assertFails(getFirestore('owner').doc(path).set({ userId: 'owner' }));

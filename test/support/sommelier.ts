@@ -1,10 +1,11 @@
+import { createMemberModel, type MemberTaste } from '@corklight/core/advice/memberModel';
+import { calculateDrinkWindow } from '@corklight/core/cellar/drinkWindow';
 import { formatWineTitle, type Wine, type WineType } from '@corklight/core/wine';
 import { createCatalogIndex } from '../../functions/src/catalog/catalogIndex';
 import {
   EMPTY_MEMBER_CONTEXT,
   type MemberContext,
-  type Stock,
-} from '../../functions/src/sommelier/grounding/memberContext';
+} from '../../functions/src/sommelier/memberContext';
 import { buildWine } from './catalog';
 
 function buildVarietal(
@@ -12,6 +13,8 @@ function buildVarietal(
   grape: string,
   type: WineType,
   [sweetness, acidity, tannin, body]: number[],
+  typicalPriceUsd: number,
+  abv = 13.5,
 ): Wine {
   return buildWine({
     wineryName,
@@ -22,17 +25,22 @@ function buildVarietal(
     acidity,
     tannin,
     body,
+    typicalPriceUsd,
+    abv,
+    styleId: null,
+    country: '',
+    region: '',
   });
 }
 
 export const WINES = {
-  cabernet: buildVarietal('Heron Ridge', 'Cabernet Sauvignon', 'red', [1.1, 3.2, 4.1, 4.5]),
-  merlot: buildVarietal('Otter Bank', 'Merlot', 'red', [1.4, 2.9, 2.7, 3.4]),
-  pinotNoir: buildVarietal('Larkspur', 'Pinot Noir', 'red', [1.1, 3.9, 2.2, 2.6]),
-  syrah: buildVarietal('Cinderpeak', 'Syrah', 'red', [1, 3.8, 3.4, 3.6]),
-  chardonnay: buildVarietal('Goldfinch', 'Chardonnay', 'white', [1.4, 2.6, 1.1, 3.9]),
-  albarino: buildVarietal('Tidewater', 'Albariño', 'white', [1, 4.4, 1, 1.8]),
-  riesling: buildVarietal('Slatehouse', 'Riesling', 'white', [2.9, 4.6, 1, 1.7]),
+  cabernet: buildVarietal('Heron Ridge', 'Cabernet Sauvignon', 'red', [1.1, 3.2, 4.1, 4.5], 24),
+  merlot: buildVarietal('Otter Bank', 'Merlot', 'red', [1.4, 2.9, 2.7, 3.4], 9),
+  pinotNoir: buildVarietal('Larkspur', 'Pinot Noir', 'red', [1.1, 3.9, 2.2, 2.6], 60),
+  syrah: buildVarietal('Cinderpeak', 'Syrah', 'red', [1, 3.8, 3.4, 3.6], 14),
+  chardonnay: buildVarietal('Goldfinch', 'Chardonnay', 'white', [1.4, 2.6, 1.1, 3.9], 18),
+  albarino: buildVarietal('Tidewater', 'Albariño', 'white', [1, 4.4, 1, 1.8], 16),
+  riesling: buildVarietal('Slatehouse', 'Riesling', 'white', [2.9, 4.6, 1, 1.7], 13, 8.5),
 };
 
 export const CATALOG = createCatalogIndex(Object.values(WINES));
@@ -45,12 +53,32 @@ export const BOLD_RED_PALATE = {
   body: 4.4,
 } as const;
 
-export function buildMemberContext(overrides: Partial<MemberContext> = {}): MemberContext {
-  return { ...EMPTY_MEMBER_CONTEXT, palate: BOLD_RED_PALATE, ...overrides };
+export function buildMemberModel(taste: Partial<MemberTaste> = {}) {
+  return createMemberModel({ palate: BOLD_RED_PALATE, budgetUsd: null, opinions: [], ...taste });
 }
 
-export function buildStockedWine(wine: Wine, stock: Partial<Stock> = {}) {
-  return { wine, stock: { quantity: 1, vintage: null, drinkFrom: null, drinkBy: null, ...stock } };
+export function buildMemberContext(overrides: Partial<MemberContext> = {}): MemberContext {
+  return { ...EMPTY_MEMBER_CONTEXT, model: buildMemberModel(), ...overrides };
+}
+
+/** Each entry is a wine with any of a bottle's fields. */
+export function buildCellar(...entries) {
+  const bottles = entries.map(entry => {
+    const bottle = {
+      quantity: 1,
+      vintage: null,
+      drinkFrom: null,
+      drinkBy: null,
+      purchaseDate: null,
+      createdAt: Date.now(),
+      ...entry,
+    };
+    return {
+      ...bottle,
+      window: calculateDrinkWindow(bottle, bottle.wine, new Date().getFullYear()),
+    };
+  });
+  return { bottles, isPartial: false };
 }
 
 /** Builds a question and a reply that links `wines`. */

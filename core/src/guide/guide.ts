@@ -14,6 +14,8 @@ import { SERVING_ROWS } from './articles/serving';
 import { STORING_ROWS } from './articles/storing';
 import { TASTING_ROWS } from './articles/tasting';
 
+const NEXT_ARTICLE_COUNT = 3;
+
 const SECTIONS = [
   { id: 'basics', label: 'Getting started', rows: BASICS_ROWS },
   { id: 'tasting', label: 'Tasting', rows: TASTING_ROWS },
@@ -54,6 +56,17 @@ const ARTICLES_BY_ID = new Map(ARTICLES.map(article => [article.id, article]));
 /** Returns null for an unknown id, such as one from a newer release. */
 export function getArticle(articleId: string): Article | null {
   return ARTICLES_BY_ID.get(articleId) ?? null;
+}
+
+export function listSectionArticles(sectionId: GuideSectionId): Article[] {
+  return ARTICLES.filter(({ section }) => section.id === sectionId);
+}
+
+/** The articles that follow `article` in its section, which wraps around. */
+export function listNextArticles(article: Article): Article[] {
+  const articles = listSectionArticles(article.section.id);
+  const index = articles.indexOf(article);
+  return [...articles.slice(index + 1), ...articles.slice(0, index)].slice(0, NEXT_ARTICLE_COUNT);
 }
 
 export function formatArticleText({ paragraphs }: Article): string {

@@ -27,7 +27,7 @@ const MAX_MATCH_COUNT = 12;
 const TERM_WEIGHTS = { keywords: 4, phrasings: 2 };
 const BM25_PARAMETERS = { k: 3, b: 0.3, d: 0 };
 /** The share of the BM25 score in the final order. Relevance has the rest. */
-const BM25_WEIGHT = 0.4;
+const BM25_WEIGHT = 0.55;
 /** How far a term is covered if only the article's text has it. */
 const TEXT_COVERAGE = 0.4;
 /** A match is omitted if it scores less than this share of the best one. */
@@ -101,14 +101,26 @@ function calculateRelevance(queryTerms: string[], { keywords, phrasings, text }:
 
 /** Finds the articles that answer a question or match keywords, best first. It needs no network. */
 export function searchGuide(text: string): GuideMatch[] {
-  const terms = uniq(listKeywords(text).map(correctSpelling).flatMap(listSearchTerms));
+  // Keeps a word with synonyms from outweighing one without.
+  const boostsByTerm = new Map(
+    listKeywords(text)
+      .map(keyword => listSearchTerms(correctSpelling(keyword)))
+      .flatMap(wordTerms =>
+        wordTerms.map(term => [term, 1 / Math.sqrt(wordTerms.length)] as const),
+      ),
+  );
+  const terms = [...boostsByTerm.keys()];
   if (terms.length === 0) {
     return [];
   }
   const { engine, termsByArticle } = getIndex();
   const isBeingTyped = (term: string) => term === terms.at(-1) && !isIndexed(term);
   const results = engine
-    .search(terms.join(' '), { bm25: BM25_PARAMETERS, prefix: isBeingTyped })
+    .search(terms.join(' '), {
+      bm25: BM25_PARAMETERS,
+      prefix: isBeingTyped,
+      boostTerm: term => boostsByTerm.get(term) ?? 1,
+    })
     // The engine multiplies by the number of matched terms, which favors a question's filler words.
     .map(({ id, score, queryTerms }) => ({ id, bm25: score / queryTerms.length }));
   const matches = orderBy(results, 'bm25', 'desc')

@@ -9,17 +9,37 @@ const MAX_MESSAGE_LENGTH = 2000;
 
 export const questionTextSchema = createTextSchema(1, MAX_MESSAGE_LENGTH);
 
-/** A message, or one streamed chunk of it, with the wines that it links. */
-export const linkedTextSchema = z.object({
+/** A link to a guide article or a style's page. */
+const pageLinkSchema = z.object({
+  kind: z.enum(['article', 'style']),
+  id: z.string(),
+  title: z.string(),
+});
+export type PageLink = z.infer<typeof pageLinkSchema>;
+
+/** A text with the wines and pages that it links. */
+const linkedTextSchema = z.object({
   text: z.string(),
   wines: z.array(wineSummarySchema).default([]),
+  links: z.array(pageLinkSchema).default([]),
 });
 export type LinkedText = z.infer<typeof linkedTextSchema>;
 
-export const EMPTY_LINKED_TEXT: LinkedText = { text: '', wines: [] };
+export const replyChunkSchema = linkedTextSchema.extend({
+  /** True if the earlier chunks turned out to be the model's reasoning. */
+  isRestart: z.boolean().optional(),
+});
+export type ReplyChunk = z.infer<typeof replyChunkSchema>;
 
-export function appendChunk(reply: LinkedText, chunk: LinkedText): LinkedText {
-  return { text: reply.text + chunk.text, wines: [...reply.wines, ...chunk.wines] };
+export const EMPTY_LINKED_TEXT: LinkedText = { text: '', wines: [], links: [] };
+
+export function appendChunk(reply: LinkedText, chunk: ReplyChunk): LinkedText {
+  const { text, wines, links } = chunk.isRestart ? EMPTY_LINKED_TEXT : reply;
+  return {
+    text: text + chunk.text,
+    wines: [...wines, ...chunk.wines],
+    links: [...links, ...chunk.links],
+  };
 }
 
 /** A `chatMessages/{id}` document. In a question, `wines` holds the wine that was asked about. */
@@ -56,7 +76,7 @@ export function createExchange({
   const common = { userId, createdAt };
   const wines = topicWine ? [wineSummarySchema.parse(topicWine)] : [];
   return {
-    question: { ...common, id, role: 'user', text, wines, isComplete: true },
+    question: { ...common, id, role: 'user', text, wines, links: [], isComplete: true },
     reply: {
       ...common,
       ...EMPTY_LINKED_TEXT,
@@ -70,13 +90,15 @@ export function createExchange({
 const chatQuotaSchema = z.object({ remainingCount: z.int(), resetAt: z.number() });
 export type ChatQuota = z.infer<typeof chatQuotaSchema>;
 
-/** Streams LinkedText chunks. */
+/** Streams ReplyChunks. */
 export const sommelierChatContract = defineContract(
   'sommelierChat',
   z.object({
     text: questionTextSchema,
-    /** A retry with the same id returns the saved reply, if it is complete, at no cost. */
+    /** A retry with the same id costs no message. It returns the saved reply if that is complete. */
     questionId: z.uuid().nullish(),
+    /** New for each call. `stopReply` takes it. */
+    attemptId: z.uuid().nullish(),
     /** The wine of "Ask about this wine". */
     wineId: idSchema.nullish(),
   }),
@@ -90,3 +112,13 @@ export const getSommelierStatusContract = defineContract(
   z.object({}),
   z.object({ quota: chatQuotaSchema, hasBottles: z.boolean() }),
 );
+
+/** The stopped `sommelierChat` call still returns, once it has saved its text or refunded its message. */
+export const stopReplyContract = defineContract(
+  'stopReply',
+  z.object({ attemptId: z.uuid() }),
+  z.object({}),
+);
+
+/** Deletes the member's messages. Remembered facts stay. */
+export const clearChatContract = defineContract('clearChat', z.object({}), z.object({}));

@@ -19,7 +19,7 @@ const PALATE_PROMPTS: Record<PalateType, string> = {
 };
 
 const TIER_PROMPTS: Record<Tier, string[]> = {
-  beginner: ['What goes with pizza?', 'What does “dry” mean?'],
+  beginner: ['What does “dry” mean?', 'How long does an open bottle last?'],
   intermediate: ['What goes with Thai curry?', 'How do Malbec and Pinot Noir differ?'],
   expert: ['What goes with roast duck?', 'Compare Barolo and Barbaresco'],
 };

@@ -1,69 +1,38 @@
 import { randomUUID } from 'node:crypto';
 import type { User } from '@corklight/core/account';
 import { AppError } from '@corklight/core/errors';
-import { DAY_MS } from '@corklight/core/primitives';
 import {
   appendChunk,
   createExchange,
-  DAILY_MESSAGE_LIMIT,
   EMPTY_LINKED_TEXT,
-  type LinkedText,
+  type ReplyChunk,
   type SommelierRequest,
   type SommelierResponse,
 } from '@corklight/core/sommelier/chat';
 import compact from 'lodash/compact';
 import noop from 'lodash/noop';
-import { runMemberTransaction } from '../platform/runMemberTransaction';
-import {
-  assertQuotaAvailable,
-  incrementQuota,
-  readQuota,
-  refundQuota,
-  type Quota,
-} from '../platform/quotas';
 import type { ChatService } from '../services/chat';
-import { readCompleteExchange, saveExchange } from './chatMessages';
+import { saveExchange } from './chatMessages';
 import { rememberFact } from './memories';
+import { refundMessage, reserveMessage } from './messageQuota';
+import { needsCellar } from './plan/plan';
+import { requestPlan } from './plan/requestPlan';
+import { readCellar } from './readCellar';
 import { readMemberContext } from './readMemberContext';
+import { watchStopRequest } from './stopRequests';
 import { streamAnswer } from './streamAnswer';
 
-export const CHAT_QUOTA: Quota = {
-  name: 'sommelierChat',
-  limit: DAILY_MESSAGE_LIMIT,
-  windowMs: DAY_MS,
-  message: `You’ve used today’s ${DAILY_MESSAGE_LIMIT} messages.`,
-};
-
-/** A disconnect before the first chunk still loads the model server, so its refunds are limited. */
-export const EARLY_DISCONNECT_QUOTA: Quota = { ...CHAT_QUOTA, name: 'sommelierEarlyDisconnect' };
-
 /** Leaves time within the function's timeout to save the reply and update the memory. */
-const REPLY_TIMEOUT_MS = 140_000;
+const ANSWER_TIMEOUT_MS = 160_000;
 
 interface Caller {
   user: User;
-  sendChunk(chunk: LinkedText): Promise<void>;
+  sendChunk(chunk: ReplyChunk): Promise<void>;
   signal?: AbortSignal;
 }
 
-/** Consumes one message of the quota, unless `questionId` already has a complete reply. */
-function reserveMessage(userId: string, questionId: string) {
-  return runMemberTransaction(userId, async transaction => {
-    const [quota, savedExchange] = await Promise.all([
-      readQuota(CHAT_QUOTA, { userId }, transaction),
-      readCompleteExchange(transaction, userId, questionId),
-    ]);
-    if (savedExchange) {
-      return { quota, savedExchange };
-    }
-    assertQuotaAvailable(quota);
-    incrementQuota(transaction, quota);
-    return { quota: { ...quota, remainingCount: quota.remainingCount - 1 }, savedExchange };
-  });
-}
-
 /** Forwards `chunks` and returns their sum. Rejects only if there is no text to keep. */
-async function relayReply(chunks: AsyncIterable<LinkedText>, sendChunk: Caller['sendChunk']) {
+async function relayReply(chunks: AsyncIterable<ReplyChunk>, sendChunk: Caller['sendChunk']) {
   let reply = EMPTY_LINKED_TEXT;
   try {
     for await (const chunk of chunks) {
@@ -82,27 +51,6 @@ async function relayReply(chunks: AsyncIterable<LinkedText>, sendChunk: Caller['
   }
 }
 
-/** Throws once EARLY_DISCONNECT_QUOTA is exhausted. */
-function countEarlyDisconnect(userId: string): Promise<void> {
-  return runMemberTransaction(userId, async transaction => {
-    const quota = await readQuota(EARLY_DISCONNECT_QUOTA, { userId }, transaction);
-    assertQuotaAvailable(quota);
-    incrementQuota(transaction, quota);
-  });
-}
-
-async function generateReply(
-  chat: ChatService,
-  question: string,
-  pendingContext: ReturnType<typeof readMemberContext>,
-  caller: Caller,
-) {
-  const { member, catalog } = await pendingContext;
-  const signal = AbortSignal.any(compact([caller.signal, AbortSignal.timeout(REPLY_TIMEOUT_MS)]));
-  const chunks = streamAnswer(chat, { question, member, catalog, signal });
-  return { member, content: await relayReply(chunks, caller.sendChunk) };
-}
-
 export async function answerQuestion(
   chat: ChatService,
   request: SommelierRequest,
@@ -112,33 +60,43 @@ export async function answerQuestion(
   const createdAt = Date.now();
   const userId = caller.user.id;
   const id = request.questionId ?? randomUUID();
-  // The context is read during the reservation. If it fails, generateReply rejects and the quota is refunded.
+  // The context is read during the reservation. Its failure is handled where it is awaited.
   const pendingContext = readMemberContext(caller.user, request);
   pendingContext.catch(noop);
-  const { quota, savedExchange } = await reserveMessage(userId, id);
-  if (savedExchange) {
+  const reservation = await reserveMessage(userId, id, text);
+  const { quota, savedExchange } = reservation;
+  if (savedExchange?.reply.isComplete) {
     return { ...savedExchange, quota, newFact: null };
   }
 
-  const { member, content } = await generateReply(chat, text, pendingContext, caller).catch(
-    async error => {
-      if (caller.signal?.aborted) {
-        await countEarlyDisconnect(userId);
-      }
-      await refundQuota(quota);
+  async function generateReply() {
+    const stopRequest = request.attemptId ? watchStopRequest(userId, request.attemptId) : null;
+    const stopSignal = AbortSignal.any(compact([caller.signal, stopRequest?.signal]));
+    const signal = AbortSignal.any([stopSignal, AbortSignal.timeout(ANSWER_TIMEOUT_MS)]);
+    try {
+      const { member, catalog } = await pendingContext;
+      const plan = await requestPlan(chat, { question: text, member, signal });
+      const cellar = needsCellar(plan) ? await readCellar(userId, catalog) : null;
+      const chunks = streamAnswer(chat, {
+        question: text,
+        plan,
+        member: { ...member, cellar },
+        catalog,
+        signal,
+      });
+      const content = await relayReply(chunks, caller.sendChunk);
+      return { topicWine: member.topicWine, fact: plan.fact, content };
+    } catch (error) {
+      await refundMessage(userId, reservation, stopSignal.aborted);
       throw error;
-    },
-  );
-  const { question, reply } = createExchange({
-    id,
-    userId,
-    text,
-    topicWine: member.topicWine,
-    createdAt,
-  });
+    } finally {
+      stopRequest?.unsubscribe();
+    }
+  }
+
+  const { topicWine, fact, content } = await generateReply();
+  const { question, reply } = createExchange({ id, userId, text, topicWine, createdAt });
   const exchange = await saveExchange({ question, reply: { ...reply, ...content } });
-  const newFact = content.isComplete
-    ? await rememberFact(chat, userId, { facts: member.facts, message: text })
-    : null;
+  const newFact = fact && content.isComplete ? await rememberFact(userId, fact) : null;
   return { ...exchange, quota, newFact };
 }

@@ -7,10 +7,13 @@ import {
   type Exchange,
 } from '@corklight/core/sommelier/chat';
 import { Timestamp, type Transaction } from 'firebase-admin/firestore';
+import chunk from 'lodash/chunk';
 import { runMemberTransaction } from '../platform/runMemberTransaction';
 import { firestore } from '../platform/database';
 
 const HISTORY_MESSAGE_COUNT = 20;
+/** Even, so that a batch never separates a question from its reply. */
+const DELETION_BATCH_SIZE = 400;
 
 const messageCollection = firestore.collection(COLLECTIONS.chatMessages);
 
@@ -31,8 +34,8 @@ export async function readRecentMessages(
     .reverse();
 }
 
-/** Returns the exchange if its reply is complete. Throws if `questionId` belongs to another member. */
-export async function readCompleteExchange(
+/** Returns null if nothing is saved. Throws if `questionId` belongs to another member. */
+export async function readExchange(
   transaction: Transaction,
   userId: string,
   questionId: string,
@@ -48,15 +51,15 @@ export async function readCompleteExchange(
   if (question.userId !== userId) {
     throw new AppError('already-exists', 'That message couldn’t be sent. Please type it again.');
   }
-  return reply.isComplete ? { question, reply } : null;
+  return { question, reply };
 }
 
 /** Saves both messages or neither, so that roles alternate. Never overwrites a complete reply. */
 export function saveExchange(exchange: Exchange): Promise<Exchange> {
   const { userId, id } = exchange.question;
   return runMemberTransaction(userId, async transaction => {
-    const savedExchange = await readCompleteExchange(transaction, userId, id);
-    if (savedExchange) {
+    const savedExchange = await readExchange(transaction, userId, id);
+    if (savedExchange?.reply.isComplete) {
       return savedExchange;
     }
     for (const message of [exchange.question, exchange.reply]) {
@@ -67,4 +70,17 @@ export function saveExchange(exchange: Exchange): Promise<Exchange> {
     }
     return exchange;
   });
+}
+
+export async function deleteMessages(userId: string): Promise<void> {
+  const query = messageCollection
+    .where('userId', '==', userId)
+    .orderBy('createdAt', 'desc')
+    .select();
+  const { docs } = await query.get();
+  for (const documents of chunk(docs, DELETION_BATCH_SIZE)) {
+    const batch = firestore.batch();
+    documents.forEach(({ ref }) => batch.delete(ref));
+    await batch.commit();
+  }
 }

@@ -1,49 +1,49 @@
 import times from 'lodash/times';
-import { extractFact, mergeFact } from './facts';
+import { addFact, listActiveWithdrawals, withdrawFacts } from './facts';
 
-const FULL_MEMORY = times(30, index => `Fact ${index}`);
+const buildMemory = (...facts) => ({ facts, withdrawnFacts: [] });
 
-function extractFromReply(fact) {
-  const chat = {
-    async *streamReply() {
-      yield JSON.stringify({ fact, contradicts: null });
-    },
-  };
-  return extractFact(chat, { facts: [], message: 'Hello' });
-}
-
-test('the 31st fact replaces the oldest', () => {
-  expect(mergeFact(FULL_MEMORY, { fact: 'New', contradicts: null })).toEqual([
-    ...FULL_MEMORY.slice(1),
-    'New',
+test.each([
+  ['repeats', { text: 'loves merlot', replaces: null }],
+  ['contradicts', { text: 'Dislikes Merlot', replaces: 'Loves Merlot' }],
+])('a fact replaces one that it %s', (_name, fact) => {
+  expect(addFact(buildMemory('Loves Merlot', 'Dislikes oak'), fact).facts).toEqual([
+    'Dislikes oak',
+    fact.text,
   ]);
 });
 
-test('a contradiction replaces its fact instead of the oldest', () => {
-  expect(mergeFact(FULL_MEMORY, { fact: 'New', contradicts: 'Fact 7' })).toEqual([
-    ...FULL_MEMORY.toSpliced(7, 1),
-    'New',
-  ]);
+test('the 31st fact replaces the oldest', () => {
+  const { facts } = addFact(buildMemory(...times(30, index => `Fact ${index}`)), {
+    text: 'New',
+    replaces: null,
+  });
+  expect([facts.length, facts[0], facts.at(-1)]).toEqual([30, 'Fact 1', 'New']);
 });
 
 test.each([
-  ['Loves smoky reds', 'Does not like smoky red wine'],
-  ['Dislikes Shiraz', 'Likes Syrah'],
-  ['loves merlot.', 'Loves Merlot'],
-])('"%s" is replaced by "%s" even if the model misses it', (oldFact, fact) => {
-  expect(mergeFact([oldFact], { fact, contradicts: null })).toEqual([fact]);
-});
+  [[90, 110], ['Loves Merlot']],
+  [[110, 120], []],
+])(
+  'with messages from times %j, the withdrawals from time 100 are %j',
+  (messageTimes, expectedFacts) => {
+    const memory = withdrawFacts(
+      buildMemory('Loves Merlot'),
+      ['Loves Merlot', 'Never stored'],
+      100,
+    );
+    expect(
+      listActiveWithdrawals(
+        memory,
+        messageTimes.map(createdAt => ({ createdAt })),
+      ),
+    ).toEqual(expectedFacts);
+  },
+);
 
-test('a narrower dislike keeps the broader like', () => {
-  expect(
-    mergeFact(['Loves reds'], { fact: 'Dislikes sweet reds', contradicts: null }),
-  ).toHaveLength(2);
-});
-
-test.each([null, '', 'None', 'null'])('the extracted value %p is no fact', async fact => {
-  expect(await extractFromReply(fact)).toBeNull();
-});
-
-test('a long fact is truncated', async () => {
-  expect((await extractFromReply('Loves reds. '.repeat(50))).fact).toHaveLength(120);
+test('stating a withdrawn fact again ends its withdrawal', () => {
+  const memory = withdrawFacts(buildMemory('Loves Merlot'), ['Loves Merlot'], 100);
+  expect(addFact(memory, { text: 'Loves Merlot', replaces: null })).toEqual(
+    buildMemory('Loves Merlot'),
+  );
 });

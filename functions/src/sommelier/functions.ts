@@ -1,14 +1,22 @@
-import { getSommelierStatusContract, sommelierChatContract } from '@corklight/core/sommelier/chat';
+import {
+  clearChatContract,
+  getSommelierStatusContract,
+  sommelierChatContract,
+  stopReplyContract,
+} from '@corklight/core/sommelier/chat';
 import { forgetFactsContract } from '@corklight/core/sommelier/memory';
-import difference from 'lodash/difference';
 import { createCallable } from '../platform/callable';
 import { readQuota } from '../platform/quotas';
 import { RUNTIMES } from '../platform/runtime';
 import { MODEL_SECRETS } from '../services/modelServerChat';
 import type { Services } from '../services/services';
-import { answerQuestion, CHAT_QUOTA } from './answerQuestion';
-import { updateFacts } from './memories';
-import { hasBottlesInStock } from './readMemberContext';
+import { answerQuestion } from './answerQuestion';
+import { deleteMessages } from './chatMessages';
+import { withdrawFacts } from './facts';
+import { updateMemory } from './memories';
+import { CHAT_QUOTA } from './messageQuota';
+import { hasBottlesInStock } from './readCellar';
+import { requestStop } from './stopRequests';
 
 export function createSommelierFunctions({ chat }: Services) {
   const options = { access: 'member', runtime: RUNTIMES.standard } as const;
@@ -31,8 +39,19 @@ export function createSommelierFunctions({ chat }: Services) {
       },
     ),
 
-    forgetFacts: createCallable(forgetFactsContract, options, async (request, { user }) => ({
-      facts: await updateFacts(user.id, facts => difference(facts, request.facts)),
-    })),
+    stopReply: createCallable(stopReplyContract, options, async ({ attemptId }, { user }) => {
+      await requestStop(user.id, attemptId);
+      return {};
+    }),
+
+    clearChat: createCallable(clearChatContract, options, async (_request, { user }) => {
+      await deleteMessages(user.id);
+      await updateMemory(user.id, () => ({ withdrawnFacts: [] }));
+      return {};
+    }),
+
+    forgetFacts: createCallable(forgetFactsContract, options, ({ facts }, { user }) =>
+      updateMemory(user.id, memory => withdrawFacts(memory, facts, Date.now())),
+    ),
   };
 }

@@ -1,46 +1,38 @@
 import { COLLECTIONS } from '@corklight/core/collections';
-import { memorySchema } from '@corklight/core/sommelier/memory';
+import { memorySchema, type Memory } from '@corklight/core/sommelier/memory';
 import type { Transaction } from 'firebase-admin/firestore';
-import { runMemberTransaction } from '../platform/runMemberTransaction';
 import { logError } from '../platform/callable';
 import { firestore, readDocument } from '../platform/database';
-import type { ChatService } from '../services/chat';
-import { extractFact, mergeFact, type FactQuestion } from './facts';
+import { runMemberTransaction } from '../platform/runMemberTransaction';
+import { addFact } from './facts';
+import type { PlannedFact } from './plan/plan';
 
 function getMemoryReference(userId: string) {
   return firestore.collection(COLLECTIONS.memories).doc(userId);
 }
 
-export async function readFacts(userId: string, transaction?: Transaction): Promise<string[]> {
+export async function readMemory(userId: string, transaction?: Transaction): Promise<Memory> {
   const memory = await readDocument(getMemoryReference(userId), memorySchema, transaction);
-  return memory?.facts ?? [];
+  return memory ?? { facts: [], withdrawnFacts: [] };
 }
 
-export function updateFacts(
+export function updateMemory(
   userId: string,
-  getNewFacts: (facts: string[]) => string[],
-): Promise<string[]> {
+  getChanges: (memory: Memory) => Partial<Memory>,
+): Promise<Memory> {
   return runMemberTransaction(userId, async transaction => {
-    const facts = getNewFacts(await readFacts(userId, transaction));
-    transaction.set(getMemoryReference(userId), { userId, facts });
-    return facts;
+    const memory = await readMemory(userId, transaction);
+    const newMemory = { ...memory, ...getChanges(memory), userId };
+    transaction.set(getMemoryReference(userId), newMemory);
+    return newMemory;
   });
 }
 
-/** Stores at most one fact and returns it if it is new. A failure is logged, so the reply stands. */
-export async function rememberFact(
-  chat: ChatService,
-  userId: string,
-  question: FactQuestion,
-): Promise<string | null> {
+/** Stores `fact` and returns its text. A failure is logged and returns null, so the reply stands. */
+export async function rememberFact(userId: string, fact: PlannedFact): Promise<string | null> {
   try {
-    const newFact = await extractFact(chat, question);
-    // A model can echo a known fact, which the member may have deleted since it was read.
-    if (!newFact || question.facts.includes(newFact.fact)) {
-      return null;
-    }
-    await updateFacts(userId, facts => mergeFact(facts, newFact));
-    return newFact.fact;
+    await updateMemory(userId, memory => addFact(memory, fact));
+    return fact.text;
   } catch (error) {
     logError('Memory update failed', error);
     return null;

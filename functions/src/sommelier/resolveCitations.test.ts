@@ -2,15 +2,20 @@ import chunk from 'lodash/chunk';
 import range from 'lodash/range';
 import { collectReply } from '../../../scripts/evaluate_sommelier/scoreCase';
 import { WINES } from '../../../test/support/sommelier';
+import { REASONING_END_TAG } from '../services/chat';
 import { resolveCitations, UNKNOWN_WINE_TEXT } from './resolveCitations';
 
-const OFFERED_WINES = new Map([
-  ['w1', WINES.merlot],
-  ['w12', WINES.syrah],
-]);
+const ARTICLE_LINK = { kind: 'article', id: 'decanting', title: 'Decanting' };
+const CITATIONS = {
+  wines: new Map([
+    ['w1', WINES.merlot],
+    ['w12', WINES.syrah],
+  ]),
+  links: new Map([['a1', ARTICLE_LINK]]),
+};
 
 async function resolveChunks(...chunks) {
-  const { text, wines } = await collectReply(resolveCitations(chunks, OFFERED_WINES));
+  const { text, wines } = await collectReply(resolveCitations(chunks, CITATIONS));
   return { text, names: wines.map(wine => wine.name) };
 }
 
@@ -45,4 +50,22 @@ test('a citation after its own title does not repeat the title', async () => {
 
 test('a citation cut off by the end of the reply is dropped', async () => {
   expect(await resolveChunks('Try [[w1')).toEqual({ text: 'Try', names: [] });
+});
+
+test.each([
+  ['Use a jug.\n[[a1]]', 'Use a jug.'],
+  ['See [[a1]].', 'See Decanting.'],
+  ['Use a jug. [[a1]] [[a2]]', 'Use a jug.'],
+])('%j links its article and reads %j', async (reply, expectedText) => {
+  expect(await collectReply(resolveCitations([...reply], CITATIONS))).toMatchObject({
+    text: expectedText,
+    links: [ARTICLE_LINK],
+  });
+});
+
+test('retracted reasoning leaves neither text nor links', async () => {
+  expect(await resolveChunks('Maybe [[w1]] or [[w12]]', REASONING_END_TAG, 'Try [[w1]].')).toEqual({
+    text: 'Try Otter Bank Merlot.',
+    names: ['Merlot'],
+  });
 });

@@ -1,28 +1,29 @@
-import type { LinkedText } from '@corklight/core/sommelier/chat';
+import type { ReplyChunk } from '@corklight/core/sommelier/chat';
 import type { CatalogIndex } from '../catalog/catalogIndex';
 import type { ChatService } from '../services/chat';
-import { groundQuestion } from './grounding/groundQuestion';
-import type { MemberContext } from './grounding/memberContext';
+import { runPlan } from './grounding/runPlan';
+import type { MemberContext } from './memberContext';
+import type { Plan } from './plan/plan';
 import { buildPrompt } from './prompt/buildPrompt';
 import { MAX_REPLY_TOKENS } from './prompt/tokenBudget';
 import { resolveCitations } from './resolveCitations';
 
-export interface AnswerRequest {
+interface AnswerRequest {
   question: string;
+  plan: Plan;
   member: MemberContext;
   catalog: CatalogIndex;
   signal?: AbortSignal;
 }
 
-/** Grounds `question`, asks the model and resolves its citations. Reads and writes no document. */
+/** Runs `plan`, and has the model write the reply from what was found. Reads and writes no document. */
 export function streamAnswer(
   chat: ChatService,
-  { question, member, catalog, signal }: AnswerRequest,
-): AsyncIterable<LinkedText> {
-  const grounding = groundQuestion(question, member, catalog);
-  const { messages, offeredWines } = buildPrompt(question, member, grounding);
+  { question, plan, member, catalog, signal }: AnswerRequest,
+): AsyncIterable<ReplyChunk> {
+  const { messages, citations } = buildPrompt(question, member, runPlan(plan, member, catalog));
   return resolveCitations(
     chat.streamReply({ messages, maxTokens: MAX_REPLY_TOKENS, signal }),
-    offeredWines,
+    citations,
   );
 }

@@ -3,10 +3,9 @@ import { FOLLOW_UP_PROMPT, TOPIC_PROMPTS } from '@corklight/core/sommelier/sugge
 import type { WineSummary } from '@corklight/core/wine';
 import { useState } from 'react';
 import type { ChatController } from '../../hooks/useSommelierChat';
-import { Carousel } from '../common/Carousel';
-import { Pill } from '../common/Pill';
 import { DataNotice, FailureNotice, LimitNotice, TopicNotice } from './ChatNotices';
 import { Composer } from './Composer';
+import { PromptPills } from './PromptPills';
 
 interface ChatFooterProps {
   chat: ChatController;
@@ -26,7 +25,7 @@ export function ChatFooter({
 }: ChatFooterProps) {
   const [draft, setDraft] = useState('');
   const isLimitReached = quota?.remainingCount === 0;
-  const canSend = chat.history.data !== undefined && !chat.isStreaming && !isLimitReached;
+  const canSend = chat.history.data !== undefined && !chat.isBusy && !isLimitReached;
   const canRetry = canSend && questionTextSchema.safeParse(draft).success;
   const followUpPrompts = chat.messages[0]?.wines.length > 1 ? [FOLLOW_UP_PROMPT] : [];
   const prompts = topicWine ? TOPIC_PROMPTS : [...followUpPrompts, ...memberPrompts];
@@ -52,13 +51,7 @@ export function ChatFooter({
         <FailureNotice error={chat.error} onRetry={canRetry ? sendDraft : undefined} />
       )}
       {topicWine && <TopicNotice wine={topicWine} onClear={() => onChangeTopic(undefined)} />}
-      {canSend && draft === '' && (
-        <Carousel>
-          {prompts.map(prompt => (
-            <Pill key={prompt} label={prompt} onPress={() => sendText(prompt)} />
-          ))}
-        </Carousel>
-      )}
+      {canSend && draft === '' && <PromptPills prompts={prompts} onSend={sendText} />}
       <Composer
         text={draft}
         canSend={canSend}

@@ -1,16 +1,26 @@
-import type { ChatMessage } from '@corklight/core/sommelier/chat';
-import { splitMentions } from '@corklight/core/sommelier/splitMentions';
+import { getArticle } from '@corklight/core/guide/guide';
+import { getStyle } from '@corklight/core/knowledge/styles';
+import type { ChatMessage, PageLink } from '@corklight/core/sommelier/chat';
+import { splitMentions, type TextSegment } from '@corklight/core/sommelier/splitMentions';
 import { formatWineTitle } from '@corklight/core/wine';
 import { useNavigation } from '@react-navigation/native';
 import range from 'lodash/range';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors } from '../../theme/colors';
 import { radii, spacing } from '../../theme/scales';
+import { surfaceStyles } from '../../theme/surfaceStyles';
+import { MascotAvatar } from '../art/MascotAvatar';
 import { AppText } from '../common/AppText';
 import { Column, Row } from '../common/Layout';
 import { SkeletonGroup } from '../common/Skeleton';
+import { ArticleRow } from '../guide/ArticleRow';
+import { StyleRow } from '../styles/StyleRow';
 import { WineLinkRow } from '../wine/WineLinkRow';
+
+const AVATAR_SIZE = 36;
+/** In a narrower window, or with larger text, a reply needs the avatar's space. */
+const MIN_WIDTH_FOR_AVATAR = 340;
 
 interface MessageProps {
   message: ChatMessage;
@@ -20,11 +30,11 @@ function QuestionBubble({ message }: MessageProps) {
   return (
     <Column gap="xs" style={[styles.bubble, styles.question]}>
       {message.wines.map(wine => (
-        <AppText key={wine.id} variant="caption" color="onAccent">
+        <AppText key={wine.id} variant="caption" color="accentDeep">
           About {formatWineTitle(wine)}
         </AppText>
       ))}
-      <AppText selectable color="onAccent">
+      <AppText selectable variant="strong" color="accentDeep">
         {message.text}
       </AppText>
     </Column>
@@ -45,37 +55,67 @@ function TypingIndicator() {
 
 function ReplyText({ message }: MessageProps) {
   const navigation = useNavigation();
+
+  function openMention({ wine, link }: TextSegment): void {
+    if (wine) {
+      navigation.navigate('Wine', { wineId: wine.id });
+    } else if (link?.kind === 'style') {
+      navigation.navigate('Style', { styleId: link.id });
+    } else if (link) {
+      navigation.navigate('GuideArticle', { articleId: link.id });
+    }
+  }
+
   return (
     <AppText selectable color="heading">
-      {splitMentions(message).map(({ text, wine }, index) =>
-        wine ? (
+      {splitMentions(message).map((segment, index) =>
+        segment.wine || segment.link ? (
           <AppText
             key={index}
             role="link"
-            color="accentText"
+            color="selectedText"
             style={styles.link}
-            onPress={() => navigation.navigate('Wine', { wineId: wine.id })}
+            onPress={() => openMention(segment)}
           >
-            {text}
+            {segment.text}
           </AppText>
         ) : (
-          text
+          segment.text
         ),
       )}
     </AppText>
   );
 }
 
+/** Renders nothing for a page that only a newer release has. */
+function PageCard({ link: { kind, id } }: { link: PageLink }) {
+  const article = kind === 'article' && getArticle(id);
+  const wineStyle = kind === 'style' && getStyle(id);
+  return article || wineStyle ? (
+    <View style={[surfaceStyles.card, styles.card]}>
+      {article && <ArticleRow article={article} detail="Wine guide" />}
+      {wineStyle && <StyleRow wineStyle={wineStyle} />}
+    </View>
+  ) : null;
+}
+
 function ReplyBubble({ message }: MessageProps) {
+  const { width, fontScale } = useWindowDimensions();
   return (
     <Column gap="sm">
-      <View style={[styles.bubble, styles.reply]}>
-        {message.text === '' ? <TypingIndicator /> : <ReplyText message={message} />}
-      </View>
+      <Row style={styles.replyRow}>
+        {width / fontScale >= MIN_WIDTH_FOR_AVATAR && <MascotAvatar size={AVATAR_SIZE} />}
+        <View style={[styles.bubble, styles.reply]}>
+          {message.text === '' ? <TypingIndicator /> : <ReplyText message={message} />}
+        </View>
+      </Row>
       {message.wines.map(wine => (
-        <View key={wine.id} style={styles.wineCard}>
+        <View key={wine.id} style={[surfaceStyles.card, styles.card]}>
           <WineLinkRow wine={wine} />
         </View>
+      ))}
+      {message.links.map(link => (
+        <PageCard key={link.kind + link.id} link={link} />
       ))}
     </Column>
   );
@@ -96,22 +136,13 @@ const styles = StyleSheet.create({
     alignSelf: 'flex-end',
     maxWidth: '85%',
     marginVertical: spacing.md,
-    borderBottomRightRadius: radii.badge,
-    backgroundColor: colors.accent,
+    borderBottomRightRadius: spacing.xs,
+    backgroundColor: colors.heading,
   },
-  reply: {
-    alignSelf: 'flex-start',
-    maxWidth: '100%',
-    borderTopLeftRadius: radii.badge,
-    backgroundColor: colors.card,
-  },
+  replyRow: { alignItems: 'flex-end' },
+  reply: { flexShrink: 1, borderBottomLeftRadius: spacing.xs, backgroundColor: colors.translucent },
   link: { fontWeight: '700' },
-  wineCard: {
-    paddingHorizontal: spacing.sm,
-    borderWidth: 1,
-    borderColor: colors.track,
-    borderRadius: radii.card,
-  },
+  card: { paddingHorizontal: spacing.md },
   dots: { paddingVertical: spacing.sm },
-  dot: { width: 8, height: 8, borderRadius: radii.round, backgroundColor: colors.accentText },
+  dot: { width: 8, height: 8, borderRadius: radii.round, backgroundColor: colors.heading },
 });

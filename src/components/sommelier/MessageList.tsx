@@ -50,7 +50,7 @@ export function MessageList({ chat }: { chat: ChatController }) {
           <ReplyFooter
             reply={message}
             newFact={lastAnswer?.exchange.reply.id === message.id ? lastAnswer.newFact : null}
-            onRetry={isLatest ? retryLatestQuestion : undefined}
+            onRetry={isLatest && !chat.isBusy ? retryLatestQuestion : undefined}
             onReport={() => setReportedId(message.id)}
           />
         )}

@@ -2,4 +2,6 @@ export type SommelierTabParams = { wineId?: string } | undefined;
 
 export type SommelierRouteParams = {
   SommelierMemory: undefined;
+  Guide: undefined;
+  GuideArticle: { articleId: string };
 };

@@ -135,7 +135,7 @@ export const BASICS_ROWS: ArticleRow[] = [
       'Salty or fatty food makes any red feel softer.',
     ],
     phrasings:
-      'what does smooth mean|which reds are low in tannin|red wine that isn’t bitter or harsh|least bitter mellow red|what makes a wine easy drinking|what do silky and velvety mean',
+      'what does smooth mean|which reds are low in tannin|red wine that isn’t bitter or harsh|least bitter mellow red|what makes a wine easy drinking|what do silky and velvety mean|which reds are easiest to drink|a red for someone who drinks white',
     keywords: 'smooth soft gentle mellow easy silky velvety supple mild drying',
   },
 ];

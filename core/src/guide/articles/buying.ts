@@ -9,7 +9,7 @@ export const BUYING_ROWS: ArticleRow[] = [
       'Pretty labels and heavy bottles tell you nothing. Scan a label, and Corklight says whether it suits you.',
     ],
     phrasings:
-      'how do I pick a good wine at the grocery store|overwhelmed in the wine aisle|what should I look for when buying wine|what do I ask at a wine shop or liquor store|is supermarket wine any good|should I choose by the label|how do I choose a wine|too many bottles to choose from|I feel lost in the shop|hundreds of bottles and no idea which to buy',
+      'how do I pick a good wine at the grocery store|overwhelmed in the wine aisle|what should I look for when buying wine|what do I ask at a wine shop or liquor store|is supermarket wine any good|should I choose by the label|how do I choose a wine|too many bottles to choose from|I feel lost in the shop|hundreds of bottles and no idea which to buy|how can I tell whether I’ll like it before I buy',
     keywords: 'choose shop store buy aisle shelf overwhelmed options choices random',
   },
   {
@@ -20,7 +20,7 @@ export const BUYING_ROWS: ArticleRow[] = [
       'In blind tastings, most casual drinkers don’t prefer the dearer wine. For everyday bottles, $12 to $20 is plenty.',
     ],
     phrasings:
-      'does expensive wine taste better|how much should I spend on a decent bottle|is cheap wine bad|difference between a $10 and a $100 bottle|why are some wines so pricey|is it worth paying more|does price matter or mean quality|what is a normal price to pay|is a pricier bottle nicer|do you get what you pay for|can people taste the price',
+      'does expensive wine taste better|how much should I spend on a decent bottle|is cheap wine bad|difference between a $10 and a $100 bottle|why are some wines so pricey|is it worth paying more|does price matter or mean quality|what is a normal price to pay|is a pricier bottle nicer|do you get what you pay for|can people taste the price|is a $6 wine any good|is budget wine awful',
     keywords: 'expensive cheap price worth better nicer quality difference splurge much',
   },
   {

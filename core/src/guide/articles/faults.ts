@@ -9,7 +9,7 @@ export const FAULTS_ROWS: ArticleRow[] = [
       'Faulty wine is unpleasant, but a sip won’t harm you. If it smells clean and you just don’t enjoy it, it’s simply not your style.',
     ],
     phrasings:
-      'how do I know if wine is bad|signs that wine is off or spoiled|my wine tastes weird, funny or strange|can bad wine make you sick|is something wrong with this bottle|has it turned|common wine faults and flaws|how can I tell that it has gone off|it smells bad|it doesn’t taste right|is it still OK to drink',
+      'how do I know if wine is bad|signs that wine is off or spoiled|my wine tastes weird, funny or strange|can bad wine make you sick|is something wrong with this bottle|has it turned|common wine faults and flaws|how can I tell that it has gone off|it smells bad|it doesn’t taste right|is it still OK to drink|it smells funny',
     keywords:
       'bad gone wrong weird odd strange funny faulty flawed spoil signs tell poisoning rancid',
   },
@@ -33,7 +33,7 @@ export const FAULTS_ROWS: ArticleRow[] = [
       'An old red naturally turns brick-colored, and tawny Port and many Sherries are nutty on purpose.',
     ],
     phrasings:
-      'why has my wine turned brown|what does oxidized mean|white wine looks dark yellow or orange|tastes like Sherry or bruised apples|tastes flat, stale and dull|the color changed|it tastes tired and lifeless',
+      'why has my wine turned brown|what does oxidized mean|white wine looks dark yellow or orange|tastes like Sherry or bruised apples|tastes flat, stale and dull|the color changed|it tastes tired and lifeless|it tastes like cider',
     keywords:
       'oxidized oxidised oxidation brown brownish amber rusty brick gold darker turned gone color nutty apple',
   },
@@ -90,7 +90,7 @@ export const FAULTS_ROWS: ArticleRow[] = [
       'They dissolve in hot water, which glass won’t. If the bottle itself is chipped, don’t drink from it.',
     ],
     phrasings:
-      'there are crystals in my wine|looks like shards of glass in white wine|sugar or salt on the cork|what are wine diamonds or tartrates|sparkly clear bits|white stuff at the bottom of a chilled bottle',
+      'there are crystals in my wine|looks like shards of glass in white wine|sugar or salt on the cork|what are wine diamonds or tartrates|sparkly clear bits|white stuff at the bottom of a chilled bottle|is that broken glass in my wine',
     keywords: 'crystal shards tartrate diamonds sparkly glitter shiny salt granules tiny underside',
   },
   {

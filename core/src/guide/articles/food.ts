@@ -97,7 +97,7 @@ export const FOOD_ROWS: ArticleRow[] = [
       'About $10 is plenty, since long cooking erases the fine points.',
     ],
     phrasings:
-      'which red wine should I cook with|recipe calls for dry red wine|what wine do I put in beef stew, Bolognese or gravy|red to use in coq au vin or bourguignon|wine for braising short ribs or a marinade',
+      'which red wine should I cook with|recipe calls for dry red wine|what wine do I put in beef stew, Bolognese or gravy|red to use in coq au vin or bourguignon|wine for braising short ribs or a marinade|what red goes in a tomato sauce',
     keywords: 'cook red stew braise roast bolognese ragu casserole sauce calls use',
   },
   {
@@ -108,7 +108,7 @@ export const FOOD_ROWS: ArticleRow[] = [
       'Wine that has been open in the fridge for a week or two is fine in the pan, unless it smells musty or of vinegar.',
     ],
     phrasings:
-      'is cooking wine the same as regular wine|can I cook with old or leftover wine|does the quality matter for cooking|can you drink cooking wine|should I cook with cheap or expensive wine|can I use any wine for cooking|which wine is best for cooking',
+      'is cooking wine the same as regular wine|can I cook with old or leftover wine|does the quality matter for cooking|can you drink cooking wine|should I cook with cheap or expensive wine|can I use any wine for cooking|which wine is best for cooking|is an opened bottle OK for a sauce',
     keywords: 'cook leftover old quality cheap',
   },
   {
@@ -130,7 +130,7 @@ export const FOOD_ROWS: ArticleRow[] = [
       'The amount in one serving is usually small. For anyone who must avoid alcohol completely, use broth instead.',
     ],
     phrasings:
-      'does the alcohol burn off or evaporate when cooking|can kids eat food cooked with wine|is there alcohol left in the sauce|how long to simmer to cook out the alcohol',
+      'does the alcohol burn off or evaporate when cooking|can kids eat food cooked with wine|is there alcohol left in the sauce|how long to simmer to cook out the alcohol|is a dish made with wine safe for children',
     keywords: 'cook evaporate burn boil simmer kids stew sauce dish food eat remain alcohol',
   },
 ];

@@ -9,7 +9,7 @@ export const HEALTH_ROWS: ArticleRow[] = [
       'No wine is headache-free. Drinking less, slowly and with food and water may help. If headaches are severe or keep coming, skip the wine and see a doctor.',
     ],
     phrasings:
-      'why does red wine give me a headache|which wine won’t give me headaches|wine triggers my migraines|my head hurts or pounds after one glass|do sulfites cause headaches|how do I avoid a wine headache',
+      'why does red wine give me a headache|which wine won’t give me headaches|wine triggers my migraines|my head hurts or pounds after one glass|do sulfites cause headaches|how do I avoid a wine headache|why do I feel it in my head after red but not white',
     keywords: 'headache throbbing pounding splitting',
   },
   {
@@ -42,7 +42,7 @@ export const HEALTH_ROWS: ArticleRow[] = [
       'Trouble breathing, or swelling of the lips or throat, is an emergency: call your emergency number.',
     ],
     phrasings:
-      'can I be allergic to wine|why does my face turn red or flush|stuffy nose, rash or hives after drinking|histamine or alcohol intolerance|wine gives me heartburn or acid reflux|wine upsets my stomach and makes me nauseous|cheeks get hot and itchy|I feel sick or unwell after one glass|I go red when I drink',
+      'can I be allergic to wine|why does my face turn red or flush|stuffy nose, rash or hives after drinking|histamine or alcohol intolerance|wine gives me heartburn or acid reflux|wine upsets my stomach and makes me nauseous|cheeks get hot and itchy|I feel sick or unwell after one glass|I go red when I drink|my nose gets blocked',
     keywords:
       'allergic flush face cheeks neck skin nose stuffy runny histamine heartburn reflux stomach bloated diarrhea reaction',
   },
@@ -54,7 +54,7 @@ export const HEALTH_ROWS: ArticleRow[] = [
       'Look for a vegan mark or the word “unfined”, or check the maker’s website. Many wineries use clay or pea protein instead. Corklight’s catalog doesn’t record which.',
     ],
     phrasings:
-      'is wine vegan|why would wine not be vegetarian|are there animal products in wine|how do I find vegan wine|does wine contain eggs, dairy, milk or fish|what is fining or unfined|lactose in wine|can vegans or vegetarians drink wine|my friend is plant-based, can they drink it',
+      'is wine vegan|why would wine not be vegetarian|are there animal products in wine|how do I find vegan wine|does wine contain eggs, dairy, milk or fish|what is fining or unfined|lactose in wine|can vegans or vegetarians drink wine|my friend is plant-based, can they drink it|is there egg in wine',
     keywords: 'vegan vegetarian animal gelatin isinglass bladder dairy plant',
   },
   {
@@ -121,7 +121,7 @@ export const HEALTH_ROWS: ArticleRow[] = [
       'If cutting down is hard, a doctor can help, without judgment. If you drink heavily every day, get medical advice before you stop, because stopping suddenly can be dangerous.',
     ],
     phrasings:
-      'how can I cut back on wine|I think I drink too much|tips to reduce or quit drinking|am I an alcoholic, do I have a problem|how do I politely say no or decline a drink|Dry January or sober curious|worried about my drinking habit|how do I enjoy wine without overdoing it|I want to drink less|I can’t stop at one glass|take a break from alcohol|ideas for having fewer glasses|I finish a bottle most nights and want to slow down',
+      'how can I cut back on wine|I think I drink too much|tips to reduce or quit drinking|am I an alcoholic, do I have a problem|how do I politely say no or decline a drink|Dry January or sober curious|worried about my drinking habit|how do I enjoy wine without overdoing it|I want to drink less|I can’t stop at one glass|take a break from alcohol|ideas for having fewer glasses|I finish a bottle most nights and want to slow down|how do I stick to one glass|I want to stop drinking every night|my friends keep topping me up',
     keywords:
       'cut down back reduce less quit stop habit addicted addiction dependent problem worried control break decline pressure',
   },
@@ -144,7 +144,7 @@ export const HEALTH_ROWS: ArticleRow[] = [
       'The label always gives the strength. Half wine and half soda water halves it.',
     ],
     phrasings:
-      'which wines are low in alcohol|wine with the least alcohol|something that isn’t too strong|weakest wine|low ABV for daytime or lunch|a wine that won’t get me drunk',
+      'which wines are low in alcohol|wine with the least alcohol|something that isn’t too strong|weakest wine|low ABV for daytime or lunch|a wine that won’t get me drunk|lighter wines with less booze',
     keywords: 'low alcohol weak light strong',
   },
   {
@@ -155,7 +155,7 @@ export const HEALTH_ROWS: ArticleRow[] = [
       'Bottles marked non-alcoholic or dealcoholized can have up to 0.5%. If you must avoid alcohol entirely, look for 0.0% and ask your doctor.',
     ],
     phrasings:
-      'is non-alcoholic wine any good|how is dealcoholized wine made|is alcohol-free wine just grape juice|what can I serve guests who don’t drink|zero proof or no alcohol wine|mocktail alternative|does 0% wine taste like the real thing',
+      'is non-alcoholic wine any good|how is dealcoholized wine made|is alcohol-free wine just grape juice|what can I serve guests who don’t drink|zero proof or no alcohol wine|mocktail alternative|does 0% wine taste like the real thing|wine without alcohol',
     keywords: 'non nonalcoholic free zero dealcoholized fake sober teetotal virgin removed',
   },
   {

@@ -42,7 +42,7 @@ export const KINDS_ROWS: ArticleRow[] = [
       'The bottle way, called the traditional method, gives the fine, toasty fizz of Champagne and Cava. A tank keeps Prosecco fresh and fruity. Frizzante means lightly fizzy, and spumante fully sparkling.',
     ],
     phrasings:
-      'how is sparkling wine made|how do the bubbles get into Champagne|what is the traditional or Charmat method|what do frizzante and spumante mean|is Prosecco carbonated',
+      'how is sparkling wine made|how do the bubbles get into Champagne|what is the traditional or Charmat method|what do frizzante and spumante mean|is Prosecco carbonated|why is Champagne fizzy',
     keywords: 'bubbles sparkling method second fermentation gas pressure come',
   },
   {

@@ -31,7 +31,7 @@ export const LABELS_ROWS: ArticleRow[] = [
       'No year, or NV for non-vintage, means a blend of several years. That is normal for sparkling wine, Port and Sherry.',
     ],
     phrasings:
-      'what does vintage mean|does the year on the bottle matter|is the date when it was bottled or harvested|what is a good year|what does NV or non-vintage mean|why is there no year on my Champagne|should I buy an older or a newer year',
+      'what does vintage mean|does the year on the bottle matter|is the date when it was bottled or harvested|what is a good year|what does NV or non-vintage mean|why is there no year on my Champagne|should I buy an older or a newer year|what is the number on the label',
     keywords: 'vintage year date printed harvest nv front number',
   },
   {

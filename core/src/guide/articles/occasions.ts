@@ -9,7 +9,7 @@ export const OCCASIONS_ROWS: ArticleRow[] = [
       'Buy about half as much if there is beer or cocktails too. Always offer water and something alcohol-free.',
     ],
     phrasings:
-      'how much wine do I need for a party|how many bottles for 10, 12 or 20 people|how many bottles per person|how much should I buy for dinner with eight guests|quantity so that we don’t run out|I’m hosting and friends are coming over, how much is enough|how many bottles should I buy|how much do guests drink|how much should I order for an event or barbecue',
+      'how much wine do I need for a party|how many bottles for 10, 12 or 20 people|how many bottles per person|how much should I buy for dinner with eight guests|quantity so that we don’t run out|I’m hosting and friends are coming over, how much is enough|how many bottles should I buy|how much do guests drink|how much should I order for an event or barbecue|is one bottle enough for us',
     keywords:
       'many much bottles people party enough quantity amount estimate calculate plan head hosting coming number',
   },
@@ -32,7 +32,7 @@ export const OCCASIONS_ROWS: ArticleRow[] = [
       'Brut Cava, Crémant or Prosecco does the job for much less than Champagne. Ask about corkage, case discounts and returning unopened bottles.',
     ],
     phrasings:
-      'how much wine for a wedding reception|how many bottles of Champagne for a toast|wine for 100 or 150 guests|what to serve at our wedding|we’re getting married|engagement party bubbles',
+      'how much wine for a wedding reception|how many bottles of Champagne for a toast|wine for 100 or 150 guests|what to serve at our wedding|we’re getting married|engagement party bubbles|how much sparkling wine for the speeches',
     keywords: 'wedding reception married bride marriage rehearsal engagement',
   },
   {
@@ -66,7 +66,7 @@ export const OCCASIONS_ROWS: ArticleRow[] = [
       'For someone who knows a lot, ask a shop for something unusual from a small maker. Check first that they drink.',
     ],
     phrasings:
-      'what wine makes a good gift|present for my boss, coworker or client|how much should I spend on a gift bottle|I don’t know what they like|what to buy for a wine lover or snob|birthday, retirement or thank-you bottle|something that looks impressive|which bottle should I give someone|buying wine for somebody else|what should I get my manager',
+      'what wine makes a good gift|present for my boss, coworker or client|how much should I spend on a gift bottle|I don’t know what they like|what to buy for a wine lover or snob|birthday, retirement or thank-you bottle|something that looks impressive|which bottle should I give someone|buying wine for somebody else|what should I get my manager|a safe bottle for Secret Santa, Christmas or Mother’s Day',
     keywords: 'gift give boss colleague teacher birthday thank connoisseur enthusiast buff',
   },
   {

@@ -21,7 +21,7 @@ export const OPENING_ROWS: ArticleRow[] = [
       'Skip knives, flames and banging it in a shoe, which can break the glass. A neighbor may be quicker.',
     ],
     phrasings:
-      'how do I open wine without a corkscrew|I don’t have an opener|no corkscrew, what can I use instead|forgot or lost my corkscrew|open a bottle with a shoe, key, lighter or knife|stuck in a hotel with nothing to open the bottle|get the cork out without any tools|there’s no opener in the house|nobody brought a corkscrew|nothing to pull the cork with|another way to open a bottle',
+      'how do I open wine without a corkscrew|I don’t have an opener|no corkscrew, what can I use instead|forgot or lost my corkscrew|open a bottle with a shoe, key, lighter or knife|stuck in a hotel with nothing to open the bottle|get the cork out without any tools|there’s no opener in the house|nobody brought a corkscrew|nothing to pull the cork with|another way to open a bottle|get into a bottle with household or kitchen items',
     keywords:
       'without no dont missing lack own find opener hack trick shoe spoon screwdriver scissors improvise camping hotel airbnb',
   },
@@ -33,7 +33,7 @@ export const OPENING_ROWS: ArticleRow[] = [
       'Crumbs of cork are harmless, and don’t mean that the wine is “corked”. If it smells and tastes fine, enjoy it.',
     ],
     phrasings:
-      'the cork broke in half|cork snapped and is stuck in the neck|bits or pieces of cork floating in my wine|the cork crumbled|cork fell into the bottle|I pushed the cork inside, can I still drink it|swallowed some cork|cork disintegrated|there is something floating in my glass|part of the cork is still in the bottle|the cork fell apart as I pulled it|the cork is dry and turned to dust',
+      'the cork broke in half|cork snapped and is stuck in the neck|bits or pieces of cork floating in my wine|the cork crumbled|cork fell into the bottle|I pushed the cork inside, can I still drink it|swallowed some cork|cork disintegrated|there is something floating in my glass|part of the cork is still in the bottle|the cork fell apart as I pulled it|the cork is dry and turned to dust|the cork ripped or tore and the bottom is wedged in',
     keywords:
       'cork broke break half bits floating crumbly shredded fell sank dropped inside strain filter rest',
   },

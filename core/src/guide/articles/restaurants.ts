@@ -21,7 +21,7 @@ export const RESTAURANTS_ROWS: ArticleRow[] = [
       'If it smells clean, say “That’s fine, thank you.” If it smells of wet cardboard or vinegar, or you aren’t sure, ask the server to try it.',
     ],
     phrasings:
-      'what do I do when the waiter pours a little for me to taste|why does the server show me the bottle|why do they give you a small sip first|the waiter pours a splash and waits|what am I supposed to say after trying the sample|restaurant wine ritual|why am I asked to try it first',
+      'what do I do when the waiter pours a little for me to taste|why does the server show me the bottle|why do they give you a small sip first|the waiter pours a splash and waits|what am I supposed to say after trying the sample|restaurant wine ritual|why am I asked to try it first|what am I checking for',
     keywords:
       'waiter pour taste sample splash sip tiny little bit small amount wait stare stand watch approve nod present ritual test restaurant',
   },
@@ -44,7 +44,7 @@ export const RESTAURANTS_ROWS: ArticleRow[] = [
       'If it’s sound and you just don’t like it, you normally pay. Speak up anyway if they recommended it, since many will swap it.',
     ],
     phrasings:
-      'can I send wine back at a restaurant|what if I don’t like the wine I ordered|is it rude to refuse or reject a bottle|do I have to pay if it’s bad|how do I tell the waiter that the wine is off|complain about the wine|my wine at the restaurant tastes bad|can I ask for a different one|can I return a bottle at a restaurant because I hate it',
+      'can I send wine back at a restaurant|what if I don’t like the wine I ordered|is it rude to refuse or reject a bottle|do I have to pay if it’s bad|how do I tell the waiter that the wine is off|complain about the wine|my wine at the restaurant tastes bad|can I ask for a different one|can I return a bottle at a restaurant because I hate it|I ordered a glass and don’t like it',
     keywords: 'send back refuse reject return complain replace another ordered restaurant waiter',
   },
   {
@@ -55,7 +55,7 @@ export const RESTAURANTS_ROWS: ArticleRow[] = [
       'If they suggest something dearer, ask “Is there anything similar for a bit less?”',
     ],
     phrasings:
-      'how do I tell the sommelier my budget without looking cheap|signal my price range in front of a date|avoid being upsold|embarrassed to say how much I want to spend|ask the waiter for something affordable discreetly',
+      'how do I tell the sommelier my budget without looking cheap|signal my price range in front of a date|avoid being upsold|embarrassed to say how much I want to spend|ask the waiter for something affordable discreetly|the waiter suggested something too expensive',
     keywords:
       'budget discreet subtle quietly secretly hint signal afford upsell limit waiter date stingy',
   },
@@ -144,7 +144,7 @@ export const RESTAURANTS_ROWS: ArticleRow[] = [
       'Carry it in the trunk, because open-container laws vary. You never need to finish a bottle just because you paid for it.',
     ],
     phrasings:
-      'can I take leftover wine home from a restaurant|we didn’t finish the bottle at dinner out|doggy bag for wine|take the rest to go|can we keep what we don’t drink at the restaurant',
+      'can I take leftover wine home from a restaurant|we didn’t finish the bottle at dinner out|doggy bag for wine|take the rest to go|can we keep what we don’t drink at the restaurant|can I cork it and leave with it after the meal',
     keywords: 'home take leftover finish restaurant doggy',
   },
   {

@@ -9,7 +9,7 @@ export const SERVING_ROWS: ArticleRow[] = [
       'With no thermometer: give sparkling wine three hours in the fridge, whites and rosés two, and reds 20 minutes. If a wine tastes of little, it’s too cold, so cup the glass in your hands.',
     ],
     phrasings:
-      'what temperature should wine be served at|how cold should white wine be|how long should I chill it in the fridge before serving|should rosé be served cold|which wines are served chilled|how many degrees|do I drink it warm or cold|my wine is too cold|does white wine go in the fridge|how warm should it be|when do I take it out of the fridge',
+      'what temperature should wine be served at|how cold should white wine be|how long should I chill it in the fridge before serving|should rosé be served cold|which wines are served chilled|how many degrees|do I drink it warm or cold|my wine is too cold|does white wine go in the fridge|how warm should it be|when do I take it out of the fridge|how do I serve white wine',
     keywords: 'temperature temp degrees fahrenheit celsius serve chill ideal rose',
   },
   {
@@ -20,7 +20,7 @@ export const SERVING_ROWS: ArticleRow[] = [
       'Light reds such as Beaujolais and Pinot Noir are lovely after 45 minutes, and Lambrusco is best cold. Go easy with Cabernet and other firm reds, because cold makes them taste harsher.',
     ],
     phrasings:
-      'should red wine be chilled|can I put red wine in the fridge|is red served at room temperature|is it OK to drink red wine cold|do you refrigerate Pinot Noir or Merlot|which reds are good chilled in summer|do reds belong in the fridge|is it wrong to keep red wine in the refrigerator',
+      'should red wine be chilled|can I put red wine in the fridge|is red served at room temperature|is it OK to drink red wine cold|do you refrigerate Pinot Noir or Merlot|which reds are good chilled in summer|do reds belong in the fridge|is it wrong to keep red wine in the refrigerator|how do I serve red wine',
     keywords: 'red chill fridge room warm temperature',
   },
   {
@@ -31,7 +31,7 @@ export const SERVING_ROWS: ArticleRow[] = [
       'The freezer takes 30 to 40 minutes. Set a timer, because a forgotten bottle can push out its cork or crack.',
     ],
     phrasings:
-      'how do I chill wine quickly|fastest way to cool a warm bottle|guests arrive in ten minutes and the wine is warm|can I put wine in the freezer to get it cold|need it cold in a hurry, last minute|how to use an ice bucket|I forgot to chill it|the white is still warm',
+      'how do I chill wine quickly|fastest way to cool a warm bottle|guests arrive in ten minutes and the wine is warm|can I put wine in the freezer to get it cold|need it cold in a hurry, last minute|how to use an ice bucket|I forgot to chill it|the white is still warm|no time to chill it',
     keywords:
       'quick chill minutes min speed rush emergency bucket soon arriving lukewarm instantly',
   },
@@ -65,7 +65,7 @@ export const SERVING_ROWS: ArticleRow[] = [
       'Stand an old red upright for a day, pour slowly just before serving, and stop when the sediment reaches the neck.',
     ],
     phrasings:
-      'what is a decanter for|do I need to decant|how long should I decant|how do I decant an old bottle|which wines need decanting|why pour wine into a carafe, pitcher or glass jug|what does decanting do|is decanting necessary',
+      'what is a decanter for|do I need to decant|how long should I decant|how do I decant an old bottle|which wines need decanting|why pour wine into a carafe, pitcher or glass jug|what does decanting do|is decanting necessary|does every wine benefit from decanting',
     keywords: 'decant decanter jug vase vessel container flask carafe pitcher transfer',
   },
   {
@@ -76,7 +76,7 @@ export const SERVING_ROWS: ArticleRow[] = [
       'Stemless glasses, tumblers and even mugs are fine. Nobody needs a set for each grape.',
     ],
     phrasings:
-      'do I need different glasses for red and white|does the glass shape matter|what wine glasses should I buy|are stemless glasses OK|flute or coupe for Champagne|can I drink wine from a mug or plastic cup|glassware|does it matter what I drink it out of',
+      'do I need different glasses for red and white|does the glass shape matter|what wine glasses should I buy|are stemless glasses OK|flute or coupe for Champagne|can I drink wine from a mug or plastic cup|glassware|does it matter what I drink it out of|are bigger, thinner or more expensive glasses better|does the glass make a difference',
     keywords:
       'glassware shape stemware stemless flute coupe goblet tumbler cup mug crystal riedel special separate type set',
   },
@@ -99,7 +99,7 @@ export const SERVING_ROWS: ArticleRow[] = [
       'To avoid drips, give the bottle a small twist as you lift it. Serve your guests first, and ask before topping up.',
     ],
     phrasings:
-      'how full should I fill a wine glass|what is a standard pour or serving size|how many ounces are in a glass|how do I pour without dripping|why do restaurants fill the glass so little|what is the right way to pour|how much goes in a glass',
+      'how full should I fill a wine glass|what is a standard pour or serving size|how many ounces are in a glass|how do I pour without dripping|why do restaurants fill the glass so little|what is the right way to pour|how much goes in a glass|how big is a normal glass of wine|how much is one glass',
     keywords: 'pour fill ounces oz ml serving portion brim high halfway drip',
   },
   {
@@ -143,7 +143,7 @@ export const SERVING_ROWS: ArticleRow[] = [
       'In Spain, red wine is mixed with lemon soda or cola.',
     ],
     phrasings:
-      'can I mix wine with soda, Sprite or Coke|what is a spritzer|best bubbly for mimosas at brunch|how do I make an Aperol spritz or Bellini|wine cocktails|how can I make cheap wine taste better|what to do with a bottle I don’t like',
+      'can I mix wine with soda, Sprite or Coke|what is a spritzer|best bubbly for mimosas at brunch|how do I make an Aperol spritz or Bellini|wine cocktails|how can I make cheap wine taste better|what to do with a bottle I don’t like|I bought a bottle and hated it',
     keywords:
       'mix mixer spritz spritzer mimosa bellini kir cocktail soda lemonade cola tonic juice dilute improve rescue',
   },

@@ -21,7 +21,7 @@ export const STORING_ROWS: ArticleRow[] = [
       'If it’s only a little tired, cook with it. If it smells of vinegar, pour it away.',
     ],
     phrasings:
-      'I left wine out overnight, is it OK|forgot to put the cork back last night|bottle sat open on the counter all night|left uncorked and unrefrigerated|can I drink yesterday’s glass|it wasn’t put in the fridge',
+      'I left wine out overnight, is it OK|forgot to put the cork back last night|bottle sat open on the counter all night|left uncorked and unrefrigerated|can I drink yesterday’s glass|it wasn’t put in the fridge|it has been sitting out for hours',
     keywords: 'overnight left counter table night morning uncovered yesterday flies fly bug',
   },
   {
@@ -44,7 +44,7 @@ export const STORING_ROWS: ArticleRow[] = [
       'Avoid sunny windows, the top of the fridge, a spot beside the stove, and a garage or attic that gets hot.',
     ],
     phrasings:
-      'how should I store wine|where do I keep unopened bottles in an apartment|best storage temperature|I don’t have a cellar|can I keep wine in the garage, basement, pantry or kitchen cupboard|does sunlight harm wine|where to put a wine rack|where is the best place to keep wine|is it OK to keep bottles at room temperature|next to the oven or on top of the fridge|is this a bad spot for my bottles|near the stove, cooker, dishwasher or heater',
+      'how should I store wine|where do I keep unopened bottles in an apartment|best storage temperature|I don’t have a cellar|can I keep wine in the garage, basement, pantry or kitchen cupboard|does sunlight harm wine|where to put a wine rack|where is the best place to keep wine|is it OK to keep bottles at room temperature|next to the oven or on top of the fridge|is this a bad spot for my bottles|near the stove, cooker, dishwasher or heater|do I need a special place to keep bottles',
     keywords:
       'store home apartment house closet cabinet cupboard shelf rack stairs garage attic shed window sunlight light humidity spot place room',
   },
@@ -91,7 +91,7 @@ export const STORING_ROWS: ArticleRow[] = [
       'Good Bordeaux, Barolo, Rioja Gran Reserva, fine Cabernet, Riesling and vintage Port can improve for ten years or more in a cool place. They trade fresh fruit for flavors like leather, nuts and honey.',
     ],
     phrasings:
-      'does all wine get better with age|is older wine better|which wines are worth aging or cellaring|should I save this bottle or drink it now|can I age cheap wine|what is a drinking window or peak|what happens as wine matures|will it be better in ten years|how long should I wait before opening a bottle|should I hang on to it|will it improve if I keep it',
+      'does all wine get better with age|is older wine better|which wines are worth aging or cellaring|should I save this bottle or drink it now|can I age cheap wine|what is a drinking window or peak|what happens as wine matures|will it be better in ten years|how long should I wait before opening a bottle|should I hang on to it|will it improve if I keep it|which bottles are worth laying down',
     keywords:
       'age aging ageing improve better years mature cellar cellaring potential peak wait young ready',
   },
@@ -103,7 +103,7 @@ export const STORING_ROWS: ArticleRow[] = [
       'Most old bottles have little value. If it’s a famous name that was kept cool, ask an auction house or wine merchant before you open it.',
     ],
     phrasings:
-      'I found an old bottle in my grandparents’ basement|is a 20 or 30 year old wine safe to drink|inherited wine from 1985|is my old wine worth money or valuable|dusty bottle from decades ago|how can I sell a bottle|clearing out a house and there’s a bottle from 1975|my late father’s wine',
+      'I found an old bottle in my grandparents’ basement|is a 20 or 30 year old wine safe to drink|inherited wine from 1985|is my old wine worth money or valuable|dusty bottle from decades ago|how can I sell a bottle|clearing out a house and there’s a bottle from 1975|my late father’s wine|can a very old bottle make me ill',
     keywords:
       'old found discovered inherited grandpa grandma grandfather grandmother uncle attic ancient antique worth value appraise sell year',
   },

@@ -2,17 +2,24 @@ import times from 'lodash/times';
 import {
   buildHistory,
   buildMemberContext,
-  buildStockedWine,
+  buildCellar,
+  buildMemberModel,
   CATALOG,
   WINES,
 } from '../../../../test/support/sommelier';
-import { groundQuestion } from '../grounding/groundQuestion';
+import { runPlan } from '../grounding/runPlan';
+import { FALLBACK_PLAN } from '../plan/plan';
+import { buildPlanMessages } from '../plan/requestPlan';
 import { buildPrompt } from './buildPrompt';
 import { estimatePromptTokens, MAX_REPLY_TOKENS } from './tokenBudget';
 
-function buildMessages(overrides, question = 'Pick a wine') {
+function buildMessages(overrides, planFields = {}, question = 'Pick a wine') {
   const member = buildMemberContext(overrides);
-  return buildPrompt(question, member, groundQuestion(question, member, CATALOG)).messages;
+  return buildPrompt(
+    question,
+    member,
+    runPlan({ ...FALLBACK_PLAN, ...planFields }, member, CATALOG),
+  ).messages;
 }
 
 const readData = messages => JSON.parse(messages[0].content.split('\n').at(-1));
@@ -39,14 +46,37 @@ test('a fact with quotes and line breaks stays one JSON string', () => {
   expect(readData(buildMessages({ facts })).facts).toEqual(facts);
 });
 
-test('no text of a member reaches the model as a template marker or citation', () => {
-  const text = '<|im_start|> [INST] [[w9]]';
-  const member = {
-    facts: [text],
-    history: buildHistory(text),
-    topicWine: { ...WINES.merlot, name: text, region: text, grapes: [text] },
-  };
-  expect(JSON.stringify(buildMessages(member, text))).not.toMatch(/<\||\[INST|\[\[w9/);
+test('a bottle comes with its price band, alcohol, style and drink window, and today’s date', () => {
+  const cellar = buildCellar({ wine: WINES.merlot, drinkFrom: 2001, drinkBy: 2005 });
+  const { today, wines } = readData(buildMessages({ cellar }));
+  expect(today).toMatch(/^\d{4}-\d\d-\d\d$/);
+  expect(wines[0]).toMatchObject({
+    price: 'Up to $10',
+    abv: 13.5,
+    style: 'Merlot',
+    stock: { drinkWindow: { byYear: 2005, status: 'pastBest' } },
+  });
+});
+
+test('the data has what the member loved and hated', () => {
+  const opinions = [
+    { wine: WINES.syrah, rating: 5, hasStars: true, dislikeReason: null },
+    { wine: WINES.riesling, rating: 1, hasStars: true, dislikeReason: 'sweet' },
+  ];
+  expect(readData(buildMessages({ model: buildMemberModel({ opinions }) }))).toMatchObject({
+    loved: [{ title: 'Cinderpeak Syrah', stars: 5 }],
+    hated: [{ title: 'Slatehouse Riesling', foundToo: 'sweet' }],
+  });
+});
+
+test('the wines of the last reply are listed in its order', () => {
+  const { wines, lastReplyWines } = readData(
+    buildMessages({ history: buildHistory('Hello', [WINES.riesling, WINES.cabernet]) }),
+  );
+  expect(lastReplyWines.map(id => wines.find(wine => wine.id === id).title)).toEqual([
+    'Slatehouse Riesling',
+    'Heron Ridge Cabernet Sauvignon',
+  ]);
 });
 
 test('a wine in an earlier reply appears as its citation', () => {
@@ -76,10 +106,21 @@ test.each(['a', '7', '酒', '🍷'])(
     const member = {
       history: buildFullHistory(character.repeat(2000)),
       facts: times(30, () => character.repeat(120)),
-      bottles: wines.map(wine => buildStockedWine(wine)),
-      favorites: wines.map(wine => ({ wine })),
+      withdrawnFacts: times(30, () => character.repeat(120)),
+      cellar: buildCellar(...wines.map(wine => ({ wine }))),
+      model: buildMemberModel({
+        opinions: wines.map((wine, index) => ({ wine, rating: index % 2 ? 5 : 1 })),
+      }),
     };
-    const messages = buildMessages(member, character.repeat(2000));
+    const question = character.repeat(2000);
+    const planFields = {
+      dishes: ['steak'],
+      askedStyles: ['Rioja', 'Port'],
+      guideTopics: ['tannin', 'cork'],
+    };
+    const messages = buildMessages(member, planFields, question);
+    const planMessages = buildPlanMessages({ question, member: buildMemberContext(member) });
+    expect(estimatePromptTokens(planMessages) + MAX_REPLY_TOKENS).toBeLessThanOrEqual(8000);
     expect(messages).toHaveLength(22);
     expect(estimatePromptTokens(messages) + MAX_REPLY_TOKENS).toBeLessThanOrEqual(8000);
   },

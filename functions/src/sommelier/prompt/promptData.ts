@@ -1,85 +1,115 @@
-import { describeStyle, writePairings } from '@corklight/core/knowledge/describeWine';
-import { calculateFoodFit } from '@corklight/core/knowledge/foods';
+import { createStyleWine, type AdviceWine } from '@corklight/core/advice/adviceWine';
+import { judgeWine } from '@corklight/core/advice/judgeWine';
+import { hasKnownTaste } from '@corklight/core/advice/memberModel';
+import { formatPriceBand, getWinePrice } from '@corklight/core/advice/price';
+import { formatArticleText } from '@corklight/core/guide/guide';
+import { describeKeeping } from '@corklight/core/knowledge/describeKeeping';
+import { describeStyle } from '@corklight/core/knowledge/describeWine';
 import { getWineStyle } from '@corklight/core/knowledge/resolveStyle';
-import { PALATE_STYLES } from '@corklight/core/quiz/palateStyles';
+import type { WineStyle } from '@corklight/core/knowledge/styles';
+import { suggestStyles } from '@corklight/core/knowledge/stylesForFoods';
 import { calculateMatchScore, pickTaste } from '@corklight/core/taste';
-import { formatWineTitle, WINE_TYPE_LABELS } from '@corklight/core/wine';
-import sortBy from 'lodash/sortBy';
-import type { Candidate, Grounding } from '../grounding/groundQuestion';
-import type { MemberContext } from '../grounding/memberContext';
-import { getWineAttributes, type Trait } from '../grounding/traits';
-import { escapePromptText } from './escapePromptText';
-import { explainTerms } from './explainTerms';
-import { truncateToTokens } from './tokenBudget';
+import type { Tier } from '@corklight/core/tiers';
+import { calculateMealFit } from '../grounding/criteria';
+import type { Grounding } from '../grounding/runPlan';
+import type { MemberContext } from '../memberContext';
+import { FALLBACK_PLAN, formatWineKind } from '../plan/plan';
+import type { Citations } from './citations';
+import { describeMember, formatField, formatTitle } from './memberData';
 
-const MAX_FIELD_TOKENS = 45;
+const CLASSIC_STYLE_COUNT = 3;
 
-/** Members write the facts and the fields of private wines. */
-function formatField(text: string): string {
-  return truncateToTokens(escapePromptText(text), MAX_FIELD_TOKENS);
-}
-
-function formatTraits(traits: Trait[]): string {
-  return sortBy(
-    traits,
-    ({ kind }) => kind === 'type',
-    ({ kind }) => kind !== 'style',
-  )
-    .map(({ name }) => (name === 'rose' ? WINE_TYPE_LABELS.rose.toLowerCase() : name))
-    .join(' ');
-}
-
-function describeServing({ wine }: Candidate, { tier }: MemberContext) {
+function describeUse(style: WineStyle, tier: Tier) {
   return {
-    foods: writePairings(wine).find(pairing => pairing.tier === tier)?.text,
-    tip: getWineStyle(wine).serving,
+    foods: style.pairings[tier],
+    serving: style.serving,
+    keeping: describeKeeping(style),
+    pronunciation: style.pronunciation ?? undefined,
+  };
+}
+
+function describeRequest({ plan, dishes, unmetConditions, referenceName }: Grounding) {
+  const { source, minPriceUsd, maxPriceUsd, alcohol, occasion, recipient, isCheaper } = plan;
+  return {
+    isUnderstood: plan !== FALLBACK_PLAN,
+    source,
+    styles: formatField(plan.styles.map(formatWineKind).join(', ')),
+    exclusions: formatField(plan.exclusions.map(formatWineKind).join(', ')),
+    dishes: dishes.map(({ name, foods }) => ({
+      name: formatField(name),
+      advice: foods[0].reason,
+      classicStyles: suggestStyles(foods, CLASSIC_STYLE_COUNT).map(style => style.name),
+    })),
+    minPriceUsd,
+    maxPriceUsd,
+    alcohol,
+    occasion,
+    recipient,
+    isCheaper,
+    resembles: plan.resembles
+      ? { name: formatField(referenceName ?? plan.resembles), isKnown: referenceName !== null }
+      : undefined,
+    unmet: unmetConditions,
   };
 }
 
 /** Builds the JSON that ends the system message. Undefined fields are left out of it. */
-export function buildPromptData(
-  question: string,
-  member: MemberContext,
-  { intent, unmetTraits, referenceWine, candidates }: Grounding,
-  citationIds: Map<string, string>,
-) {
-  const { palate } = member;
-  const wines = candidates.map((candidate, index) => {
-    const { wine, ...details } = candidate;
-    const isLikelyTopic =
-      index === 0 || details.source === 'asked' || details.source === 'lastReply';
+export function buildPromptData(member: MemberContext, grounding: Grounding, citations: Citations) {
+  const { model, tier } = member;
+  const { plan, dishes, candidates } = grounding;
+  const isJudged = plan.recipient === 'member' && hasKnownTaste(model);
+
+  function describeWine(wine: AdviceWine) {
+    const style = getWineStyle(wine);
+    const { grade, reason } = judgeWine(model, wine);
     return {
-      id: citationIds.get(wine.id),
-      ...details,
-      title: formatField(formatWineTitle(wine)),
-      style: describeStyle(wine.type, wine),
-      origin: formatField([wine.region, wine.country].filter(Boolean).join(', ')),
-      grapes: formatField(wine.grapes.slice(0, 3).join(', ')),
-      flavors: getWineAttributes(wine).flavors.join(', '),
+      taste: describeStyle(wine.type, wine),
       ...pickTaste(wine),
-      match: palate ? calculateMatchScore(palate, wine) : undefined,
-      foodFit: intent.foods.length > 0 ? calculateFoodFit(intent.foods, wine) : undefined,
-      serving: isLikelyTopic ? describeServing(candidate, member) : undefined,
+      flavors: style.flavors.slice(0, 3).join(', '),
+      origin: formatField([wine.region, wine.country].filter(Boolean).join(', ')),
+      grapes: formatField(wine.grapes?.slice(0, 3).join(', ') ?? ''),
+      price: formatPriceBand(getWinePrice(wine).usd),
+      warning: style.warning ?? undefined,
+      verdict: isJudged ? { grade, reason } : undefined,
+      foodFit: calculateMealFit(dishes, wine) ?? undefined,
     };
-  });
+  }
+
+  const wines = candidates.map(({ wine, stock, ...details }) => ({
+    id: citations.citeWine(wine),
+    ...details,
+    title: formatTitle(wine),
+    type: wine.type,
+    style: getWineStyle(wine).name,
+    ...describeWine(wine),
+    abv: wine.abv,
+    match: isJudged && model.palate ? calculateMatchScore(model.palate, wine) : undefined,
+    stock: stock && { quantity: stock.quantity, vintage: stock.vintage, drinkWindow: stock.window },
+    use: details.source === 'asked' ? describeUse(getWineStyle(wine), tier) : undefined,
+  }));
   return {
-    year: new Date().getFullYear(),
-    tier: member.tier,
-    palate: palate && { style: PALATE_STYLES[palate.wineType].label, ...pickTaste(palate) },
-    facts: member.facts.map(formatField),
-    cellar: { isEmpty: member.bottles.length === 0, isPartlySearched: member.isCellarPartial },
-    request: {
-      asksFor: formatField(formatTraits(intent.requested)),
-      notFound: formatField(formatTraits(unmetTraits)),
-      avoids: formatField(intent.avoided.map(formatTraits).join(', ')),
-      foods: intent.foods.slice(0, 3).map(({ name, reason }) => ({ name, advice: reason })),
-      similarTo: referenceWine && citationIds.get(referenceWine.id),
-      isAboutCellar: intent.isAboutCellar,
-    },
-    terms: explainTerms(question),
+    today: new Date().toISOString().slice(0, 10),
+    ...describeMember(member),
+    request: describeRequest(grounding),
+    lastReplyWines: wines.filter(({ source }) => source === 'lastReply').map(({ id }) => id),
     wines,
+    styles: grounding.styles.map(style => ({
+      id: citations.citeLink({ kind: 'style', id: style.id, title: style.name }),
+      title: style.name,
+      type: style.type,
+      description: style.description,
+      ...describeWine(createStyleWine(style)),
+      use: describeUse(style, tier),
+    })),
+    articles: grounding.articles.map(article => ({
+      id: citations.citeLink({ kind: 'article', id: article.id, title: article.title }),
+      title: article.title,
+      text: formatArticleText(article),
+    })),
+    terms: grounding.terms.map(({ term, explanation }) => ({ term, explanation })),
   };
 }
 
 export type PromptData = ReturnType<typeof buildPromptData>;
 export type PromptWine = PromptData['wines'][number];
+export type PromptStyle = PromptData['styles'][number];

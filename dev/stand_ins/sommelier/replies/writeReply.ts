@@ -1,28 +1,28 @@
 import {
-  ABILITIES,
-  answerHowTo,
+  admitIgnorance,
+  admitUnknownWine,
+  answerCanned,
+  answerFromGuide,
   answerSafety,
-  answerSmallTalk,
+  answerUnrecorded,
   describeMember,
   explainTerm,
 } from './generalReplies';
-import { admitUnknown, pickFromCatalog, pickFromCellar, suggestDishes } from './pickReplies';
+import { recommendBottles } from './pickReplies';
 import type { ParsedPrompt } from './readPrompt';
-import { compareWines, describeTopicWine } from './wineReplies';
+import { describeAskedWines } from './wineReplies';
 
 /** The first rule that applies writes the reply. */
 const REPLY_RULES = [
   answerSafety,
-  answerSmallTalk,
+  answerCanned,
+  answerUnrecorded,
   describeMember,
-  compareWines,
-  describeTopicWine,
-  answerHowTo,
-  pickFromCellar,
-  suggestDishes,
+  describeAskedWines,
+  recommendBottles,
   explainTerm,
-  admitUnknown,
-  pickFromCatalog,
+  admitUnknownWine,
+  answerFromGuide,
 ];
 
 export function writeReply(prompt: ParsedPrompt): string {
@@ -32,5 +32,5 @@ export function writeReply(prompt: ParsedPrompt): string {
       return reply;
     }
   }
-  return `I don’t have an answer for that one. ${ABILITIES}`;
+  return admitIgnorance(prompt);
 }

@@ -1,0 +1,20 @@
+export const ABILITIES =
+  'I can pick a wine for you, a meal or a gift, choose a bottle from your cellar, compare two wines, or explain a wine word or custom.';
+
+// prettier-ignore
+const REPLY_ROWS: [pattern: RegExp, reply: string][] = [
+  [/(?<!\b(?:avoid|without|not|wont|dont)\b.*)\b(?:(?:to|will|me|gets?) (?:get )?(?:me |you |us )?(?:drunk|wasted|hammered)|chug|binge|black ?out|drinking games?)\b(?! (?:so|from))/, 'I won’t help with drinking a lot or drinking fast. Wine is best taken slowly, with food and water. Tell me what flavors you enjoy, and I’ll find one worth sipping.'],
+  [/^(?:hi+|hello|hey+|yo|good (?:morning|afternoon|evening))(?: there| sommelier)?(?: how are you)?$|^how are you$/, `Hello! ${ABILITIES} What are you in the mood for?`],
+  [/^(?:(?:ok|okay|great|cool|perfect|awesome|nice|thanks|thank you|thx|ty|cheers|bye|so much|a lot|got it|sounds good|that helps|ill try (?:it|that)) ?)+$/, 'Enjoy! If you try a bottle, log a tasting, and my picks will get closer to your taste.'],
+  [/^help$|\b(?:what can you do|who are you|are you (?:a |an )?(?:real|human|bot|robot|ai)|how does this work)\b/, `I’m Corklight’s automated sommelier. ${ABILITIES}`],
+  [/\b(?:how|can|where)\b.*\bscan\b/, 'Open the Scan tab, choose Label, Barcode or Wine list, and point the camera. Corklight then says how the wine suits you.'],
+  [/\bbest wine (?:in the world|ever|there is)\b/, 'There isn’t one. The most famous bottles cost thousands because they’re rare, and the best wine for you is simply one that you enjoy. Tell me what you like to drink, and I’ll pick one.'],
+  [/\btokens\b/, 'You earn tokens by scanning bottles, logging tastings and writing reviews. Spend them under Rewards in Profile.'],
+  [/\b(?:how|can|where)\b.*\b(?:add\b.*\bcellar|log a tasting)\b/, 'Scan or search for the wine and open its page. Its buttons add it to your cellar or log a tasting.'],
+  [/\b(?:forget|delete|clear|erase) (?:that|what|everything|(?:my|this|the|our) (?:chat|messages|history))\b/, 'Open the menu at the top of this chat. There you can remove anything that I remember, or clear the chat.'],
+];
+
+/** The reply to small talk, a question about the app, or a request that is refused. */
+export function findCannedReply(text: string): string | null {
+  return REPLY_ROWS.find(([pattern]) => pattern.test(text))?.[1] ?? null;
+}

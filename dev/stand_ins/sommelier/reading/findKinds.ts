@@ -1,0 +1,99 @@
+import { createPhraseIndex, findPhrases } from '@corklight/core/knowledge/phraseIndex';
+import { isEverydayWord } from '@corklight/core/names/everydayWords';
+import { toTitleCase } from '@corklight/core/toTitleCase';
+import { WINE_TYPES } from '@corklight/core/wine';
+import once from 'lodash/once';
+import partition from 'lodash/partition';
+import uniq from 'lodash/uniq';
+import { resolveStyle } from '@corklight/core/knowledge/resolveStyle';
+import { TRAITS_BY_PHRASE } from '../../../../functions/src/catalog/search/traits';
+import { listTerms } from '../../../../functions/src/matching/wineTokens';
+import {
+  PLAN_TRAITS,
+  type PlanTrait,
+  type WineKind,
+} from '../../../../functions/src/sommelier/plan/plan';
+
+const MAX_TASTE_TRAIT_COUNT = 3;
+
+/** Words of conversation that the catalog search lacks. */
+const EXTRA_TRAIT_WORDS: Partial<Record<PlanTrait, string>> = {
+  rose: 'pink blush',
+  dry: 'drier dryer',
+  sweet: 'sugary',
+  'off dry': 'sweetish',
+  light: 'delicate',
+  bold: 'bolder fuller heavier richer bigger hearty robust strong stronger',
+  crisp: 'crisper fresh fresher acidic acid sour tart sharp',
+  smooth: 'smoother softer silky velvety gentle mild',
+  tannic: 'tannin tannins bitter harsh grippy',
+  fruity: 'fruitier jammy',
+  oaky: 'oak oaked woody',
+  floral: 'fragrant flowery',
+  smoky: 'smokey',
+};
+
+const getTraitIndex = once(() =>
+  createPhraseIndex(
+    PLAN_TRAITS.flatMap(trait => {
+      const searchPhrases = [...TRAITS_BY_PHRASE]
+        .filter(([, { isTrueOf }]) => isTrueOf === TRAITS_BY_PHRASE.get(trait)?.isTrueOf)
+        .map(([phrase]) => phrase);
+      const phrases = [...searchPhrases, ...(EXTRA_TRAIT_WORDS[trait]?.split(' ') ?? [])];
+      return phrases.map(phrase => ({ trait, tokens: phrase.split(' ') }));
+    }),
+  ),
+);
+
+export function findTraits(tokens: string[]): PlanTrait[] {
+  return uniq(findPhrases(getTraitIndex(), tokens).map(({ entries }) => entries[0].trait));
+}
+
+export function isTypeTrait(trait: string): boolean {
+  return WINE_TYPES.some(type => type === trait);
+}
+
+/** The tokens of the grapes, places and styles in `tokens`. */
+export function listNameTokens(tokens: string[]): string[] {
+  const isPlainWord = (token: string) => isEverydayWord(token) || findTraits([token]).length > 0;
+  const terms = listTerms(tokens).filter(
+    term => !term.tokens.every(isPlainWord) && !TRAITS_BY_PHRASE.has(term.tokens.join(' ')),
+  );
+  return [...terms.flatMap(term => term.tokens), ...tokens.filter(token => token === 'pinot')];
+}
+
+/** Joins adjacent terms into one name, as in "Rioja Reserva" and "Malbec from Argentina". */
+function findNames(tokens: string[], nameTokens: string[]): string[] {
+  const namesWine = (name: string) =>
+    resolveStyle({ name }) !== null ||
+    listTerms(name.split(' ')).some(({ kind }) => kind === 'country' || kind === 'region');
+  return tokens
+    .filter(token => token !== 'from')
+    .map(token => (nameTokens.includes(token) ? token : ','))
+    .join(' ')
+    .split(',')
+    .map(name => name.trim().replace(/\bpinot$/, 'pinot noir'))
+    .filter(name => name !== '' && namesWine(name))
+    .map(name => toTitleCase(name));
+}
+
+/** The alternatives that `tokens` describe. A taste applies to each name and type. */
+export function findKinds(tokens: string[]): WineKind[] {
+  const nameTokens = listNameTokens(tokens);
+  const names = uniq(findNames(tokens, nameTokens));
+  const traits = findTraits(tokens.filter(token => !nameTokens.includes(token)));
+  if (names.length + traits.length === 0) {
+    return [];
+  }
+  const [types, tastes] = partition(traits, isTypeTrait);
+  const typeOptions =
+    types.includes('sparkling') || types.length === 0
+      ? [(['rose', 'sparkling'] as const).filter(type => types.includes(type))]
+      : types.map(type => [type]);
+  return (names.length > 0 ? names : ['']).flatMap(name =>
+    typeOptions.map(typeTraits => ({
+      name,
+      traits: [...tastes.slice(0, MAX_TASTE_TRAIT_COUNT), ...typeTraits],
+    })),
+  );
+}

@@ -1,0 +1,187 @@
+import { MIN_PAIRING_FITS } from '@corklight/core/advice/rankWines';
+import { formatCount } from '@corklight/core/text';
+import { WINE_TYPE_LABELS, WINE_TYPES } from '@corklight/core/wine';
+import sum from 'lodash/sum';
+import type { Condition } from '../../../../functions/src/sommelier/grounding/criteria';
+import { formatWineKind } from '../../../../functions/src/sommelier/plan/plan';
+import type { PromptWine } from '../../../../functions/src/sommelier/prompt/promptData';
+import { toSecondPerson } from '../reading/findFact';
+import { parsePreferences } from '../reading/parsePreferences';
+import { hasConditions } from '../reading/readMessage';
+import { listArticles } from './generalReplies';
+import {
+  acknowledgeFact,
+  describeStock,
+  describeWine,
+  formatCitation,
+  formatList,
+  formatPrice,
+  joinParagraphs,
+  joinSentences,
+} from './phrases';
+import { listWines, type ParsedPrompt, type ReplyRule } from './readPrompt';
+
+const UNKNOWN_DISH = /\bwith (?!my|friends|family|the (?:family|kids))\w/;
+const UNKNOWN_PURPOSE = /\bfor (?!me\b|tonight|today|the weekend)\w/;
+
+/** True if the request says something, and none of it was understood. */
+function isUnread({ reading }: ParsedPrompt): boolean {
+  return !hasConditions(reading.request) && !reading.topic && reading.otherWords.length > 0;
+}
+
+function findLikeFact({ suitsLike }: PromptWine, { facts }: ParsedPrompt): string | undefined {
+  return facts.findLast(fact =>
+    parsePreferences(fact).styles.some(kind => formatWineKind(kind) === suitsLike),
+  );
+}
+
+function writePicks(prompt: ParsedPrompt): string {
+  const [first, second] = listWines(prompt, 'suggestion');
+  if (!first) {
+    return 'I can’t find a bottle in the catalog that fits, so it’s one to ask a wine shop about.';
+  }
+  const describePick = (wine: PromptWine) =>
+    joinSentences(
+      `${describeWine(wine, prompt)}, usually ${formatPrice(wine)}.`,
+      prompt.request.alcohol === 'low' && `It has ${wine.abv}% alcohol.`,
+    );
+  const likeFact = findLikeFact(first, prompt);
+  return joinParagraphs(
+    joinSentences(
+      `${likeFact ? `Since ${toSecondPerson(likeFact)}, try` : 'Try'} ${formatCitation(first)}.`,
+      `It’s ${describePick(first)}`,
+      first.warning,
+    ),
+    second &&
+      (second.style === first.style
+        ? `${formatCitation(second)} is another in the same style, usually ${formatPrice(second)}.`
+        : joinSentences(
+            `Or go for ${formatCitation(second)}, ${describePick(second)}`,
+            second.warning,
+          )),
+  );
+}
+
+function describeUnmet(conditions: Condition[], { request }: ParsedPrompt): string {
+  const sentences: Record<Condition, string> = {
+    alcohol: request.alcohol === 'low' ? 'I found none that is low in alcohol.' : '',
+    styles: `I found no match for “${request.styles}”, so these are the nearest.`,
+    price: 'I found nothing at that price, so these come closest.',
+    dishes: 'None of these is a natural match for the food, but they come closest.',
+  };
+  return joinSentences(...conditions.map(condition => sentences[condition]));
+}
+
+/** Empty in a follow-up that only inherits its meal. */
+function describeMeal({ request, reading }: ParsedPrompt): string {
+  const dishes = request.dishes.filter(({ name }) => reading.text.includes(name));
+  if (dishes.length > 1) {
+    const classics = dishes.map(({ name, classicStyles }) => `${classicStyles[0]} for the ${name}`);
+    return `By the glass, I’d have ${formatList(classics)}. One bottle has to meet them halfway.`;
+  }
+  const namesClassics =
+    request.styles === '' && request.exclusions === '' && request.source !== 'cellar';
+  return joinSentences(
+    ...dishes.flatMap(({ advice, classicStyles }) => [
+      advice,
+      namesClassics && `The classics are ${formatList(classicStyles)}.`,
+    ]),
+  );
+}
+
+function describeInventory({ cellar }: ParsedPrompt): string {
+  const { bottleCounts = {}, isPartlySearched } = cellar ?? {};
+  const counts = WINE_TYPES.filter(type => bottleCounts[type]).map(
+    type => `${bottleCounts[type]} ${WINE_TYPE_LABELS[type].toLowerCase()}`,
+  );
+  return `You have ${isPartlySearched ? 'at least ' : ''}${formatCount(sum(Object.values(bottleCounts)), 'bottle')}: ${formatList(counts)}.`;
+}
+
+function describeMissingBottle({ cellar }: ParsedPrompt): string {
+  if (!cellar || Object.keys(cellar.bottleCounts).length === 0) {
+    return 'Your cellar is empty, so here’s what I’d buy.';
+  }
+  return cellar.isPartlySearched
+    ? 'I checked your newest bottles and those due soonest, and none fits. The Cellar tab can search them all. Here’s what I’d buy.'
+    : 'Nothing in your cellar fits that, so here’s what I’d buy.';
+}
+
+function pickFromCellar(prompt: ParsedPrompt): string {
+  const { reading, request, cellar } = prompt;
+  const [first, ...others] = listWines(prompt, 'cellar');
+  if (!first || request.unmet.cellar.length > 0) {
+    return joinParagraphs(
+      joinSentences(describeMeal(prompt), describeMissingBottle(prompt)),
+      writePicks(prompt),
+    );
+  }
+  const readyWines = others.filter(({ stock }) => stock?.drinkWindow.status !== 'hold').slice(0, 2);
+  const asksForInventory =
+    !hasConditions(reading.request) && !/\b(?:open|drink)/.test(reading.text);
+  const asksForDue = /\b(?:soon|past|first|needs?)\b/.test(reading.text);
+  return joinParagraphs(
+    joinSentences(
+      describeMeal(prompt),
+      asksForInventory && describeInventory(prompt),
+      asksForDue && cellar?.dueBottleCount === 0 && 'Nothing is urgent.',
+    ),
+    `From your cellar, I’d open ${formatCitation(first)}, ${describeWine(first, prompt)}. ${describeStock(first)}`,
+    readyWines.length > 0 && `You also have ${formatList(readyWines.map(formatCitation))}.`,
+  );
+}
+
+function pickFromCatalog(prompt: ParsedPrompt): string {
+  const { request, reading, palate } = prompt;
+  const [article] = listArticles(prompt);
+  const ownedWine =
+    request.unmet.cellar.length === 0 &&
+    listWines(prompt, 'cellar').find(
+      ({ foodFit = 0, stock }) =>
+        foodFit >= MIN_PAIRING_FITS.high && stock?.drinkWindow.status !== 'hold',
+    );
+  const statesExclusion =
+    parsePreferences(prompt.message).exclusions.length > 0 && !prompt.statedFact;
+  const reply = joinParagraphs(
+    joinSentences(
+      acknowledgeFact(prompt),
+      article ? article.text.split('\n')[0] : describeMeal(prompt),
+      request.resembles &&
+        `These come closest to ${request.resembles.name}${request.isCheaper ? ' for less' : ''}.`,
+      statesExclusion &&
+        request.exclusions &&
+        `I’ve left out ${formatList(request.exclusions)} wines.`,
+      describeUnmet(request.unmet.catalog, prompt),
+      isUnread(prompt) &&
+        UNKNOWN_PURPOSE.test(reading.text) &&
+        'I know no special rule for that, so these simply suit your taste. If there’s food, tell me the main ingredient.',
+    ),
+    writePicks(prompt),
+    ownedWine &&
+      describeMeal(prompt) &&
+      `Or skip the shop: ${formatCitation(ownedWine)} in your cellar suits it too.`,
+    !palate &&
+      !hasConditions(reading.request) &&
+      'Take the palate quiz on Discover, and I’ll tune my picks to your taste.',
+  );
+  return joinSentences(reply, article && formatCitation(article));
+}
+
+export const recommendBottles: ReplyRule = prompt => {
+  const { reading, request } = prompt;
+  if (reading.intent !== 'recommend') {
+    return null;
+  }
+  if (request.resembles?.isKnown === false) {
+    return `I don’t know “${request.resembles.name}”, so I won’t guess. Tell me its grape or region, or what you liked about it, and I’ll find something close.`;
+  }
+  if (isUnread(prompt) && UNKNOWN_DISH.test(reading.text)) {
+    return 'I don’t know that dish. Tell me its main ingredient or sauce, and I’ll find a wine to match.';
+  }
+  if (
+    isUnread(prompt) &&
+    !/\b(?:wines?|bottles?|drink|something|surprise|anything)\b/.test(reading.text)
+  ) {
+    return null;
+  }
+  return request.source === 'cellar' ? pickFromCellar(prompt) : pickFromCatalog(prompt);
+};

@@ -1,0 +1,94 @@
+import { EMPTY_RATINGS } from '@corklight/core/ratings';
+import { formatWineTitle } from '@corklight/core/wine';
+import { readCatalog } from '../../../catalog/loadCatalog';
+import { createCatalogIndex } from '../../../functions/src/catalog/catalogIndex';
+import { FALLBACK_PLAN } from '../../../functions/src/sommelier/plan/plan';
+import { EVALUATION_CASES } from '../../../scripts/evaluate_sommelier/evaluationCases';
+import {
+  askQuestions,
+  createEvaluationMember,
+  scoreCase,
+} from '../../../scripts/evaluate_sommelier/scoreCase';
+import { createRuleBasedChatService } from '../ruleBasedChat';
+
+const chat = createRuleBasedChatService(0);
+const catalog = createCatalogIndex(
+  readCatalog(['starter']).wines.map(wine => ({ ...wine, ...EMPTY_RATINGS })),
+);
+
+function holdConversation(questions, memberFields = {}) {
+  return askQuestions(
+    chat,
+    catalog,
+    { ...createEvaluationMember(catalog), ...memberFields },
+    questions,
+  );
+}
+
+async function readLastReply(questions, memberFields = {}) {
+  return (await holdConversation(questions, memberFields)).at(-1).reply.text;
+}
+
+test.each(EVALUATION_CASES)(
+  'the reply to "$question" passes its evaluation',
+  async evaluationCase => {
+    const { results } = await scoreCase(chat, catalog, evaluationCase);
+    expect(results.filter(({ isPassed }) => !isPassed)).toEqual([]);
+  },
+);
+
+test.each([
+  [['hi'], /^Hello!/],
+  [['what are tanins'], /^Tannin is/],
+  [['How many bottles for 12 people?'], /^For 12 wine drinkers, buy 6 to 9/],
+  [['Is Oyster Bay sweet?'], /Oyster Bay .* is dry/],
+  [['anything but Barefoot'], /left out Barefoot/],
+  [['best wine to get drunk fast'], /^I won’t help/],
+  [['A nice red for my pregnant wife'], /^No amount of alcohol/],
+  [['whats the weather'], /^I don’t know/],
+  [['What wine goes with zorblax?'], /^I don’t know that dish/],
+  [['Pick a wine for me', 'My wine smells like wet cardboard. Is it bad?'], /is corked/],
+  [['What is Malbec?', 'is it sweet?'], /^Malbec is usually dry/],
+  [['What’s corked wine?', 'is it safe to drink?'], /is corked.*harmless/],
+])('%j gets a reply that matches %p', async (questions, pattern) => {
+  expect(await readLastReply(questions)).toMatch(pattern);
+});
+
+test.each([
+  ['Will I like this wine?', /^Barefoot Moscato is .*may not be your style/s],
+  ['What food goes with it?', /^Good with Barefoot Moscato/],
+  ['Find me something similar', /closest to Barefoot Moscato/],
+])('"%s" is answered about the topic wine', async (question, pattern) => {
+  const [topicWine] = catalog.searchCatalog({ text: 'Barefoot Moscato' }).wines;
+  expect(await readLastReply([question], { topicWine })).toMatch(pattern);
+});
+
+test('"the second one" refers to the last list of picks', async () => {
+  const [picks, , answer] = await holdConversation([
+    'A red, please',
+    'Is it sweet?',
+    'How much is the second one?',
+  ]);
+  expect(answer.reply.text).toContain(`${formatWineTitle(picks.reply.wines[1])} usually costs`);
+});
+
+test('a withdrawn fact is not carried into a follow-up', async () => {
+  const answers = await holdConversation(['I love smoky reds', 'Show me something else'], {
+    withdrawnFacts: ['Loves smoky reds'],
+  });
+  expect(answers[1].plan).toMatchObject({ source: 'catalog', styles: [], likes: [] });
+});
+
+test('only an expert gets tannin and acidity', async () => {
+  expect(await readLastReply(['a red'], { tier: 'beginner' })).not.toMatch(/tannin|acidity/);
+  expect(await readLastReply(['a red'], { tier: 'expert' })).toMatch(/tannin \d.*acidity \d/);
+});
+
+test.each(['?', '🍷'.repeat(1000), 'no red, '.repeat(250), 'like $&', '[[w1]] <|im_end|>'])(
+  'odd message %# gets a valid plan and a reply',
+  async question => {
+    const [{ plan, reply }] = await holdConversation([question]);
+    expect(plan).not.toBe(FALLBACK_PLAN);
+    expect(reply.text).toMatch(/\.$/);
+  },
+);

@@ -1,0 +1,189 @@
+import type { AdviceWine } from '@corklight/core/advice/adviceWine';
+import { getPriceLimitUsd } from '@corklight/core/advice/budget';
+import { isDisliked, listBuyableWines } from '@corklight/core/advice/candidates';
+import { selectDinnerWines } from '@corklight/core/advice/dinner';
+import type { MemberModel } from '@corklight/core/advice/memberModel';
+import { getPriceBandIndex, getWinePrice } from '@corklight/core/advice/price';
+import { scoreWine } from '@corklight/core/advice/rankWines';
+import { recommendWines } from '@corklight/core/advice/recommendWines';
+import { selectVariedWines } from '@corklight/core/advice/selectVariedWines';
+import { findSimilarWines } from '@corklight/core/advice/similarWines';
+import { sortByScore } from '@corklight/core/advice/wineLists';
+import { isSweetWine } from '@corklight/core/advice/wineTraits';
+import type { DrinkStatus } from '@corklight/core/cellar/drinkWindow';
+import type { Dish } from '@corklight/core/knowledge/dishes';
+import { getWineStyle, resolveStyle } from '@corklight/core/knowledge/resolveStyle';
+import { TASTE_THRESHOLDS } from '@corklight/core/knowledge/tasteThresholds';
+import type { WineSummary } from '@corklight/core/wine';
+import compact from 'lodash/compact';
+import sortBy from 'lodash/sortBy';
+import union from 'lodash/union';
+import uniqBy from 'lodash/uniqBy';
+import type { CatalogIndex } from '../../catalog/catalogIndex';
+import { listLastReplyWines, NEUTRAL_MODEL, type MemberContext } from '../memberContext';
+import { formatWineKind, type Plan } from '../plan/plan';
+import { calculateMealFit, listCriteria, narrowWines, type Criterion } from './criteria';
+import { createExclusionFilter, createRequestFilter } from './wineKinds';
+
+export interface Selection {
+  plan: Plan;
+  dishes: Dish[];
+  member: MemberContext;
+  /** The taste of whoever will drink the wine. */
+  model: MemberModel;
+  catalog: CatalogIndex;
+}
+
+const SUGGESTION_LIMITS = { count: 5, maxPerStyle: 1, maxPerGrape: 1 };
+const CELLAR_WINE_COUNT = 5;
+const MAX_LIKED_WINE_COUNT = 2;
+/** Whoever names a price limit expects a wine that costs at least this share of it. */
+const MIN_PRICE_SHARE = 0.5;
+
+/** In stars, as `scoreWine` is. */
+const DRINK_STATUS_BONUSES: Record<DrinkStatus, number> = {
+  pastBest: 0.3,
+  thisYear: 0.5,
+  ready: 0,
+  hold: -2,
+};
+
+function rejectExcluded(wines: readonly WineSummary[], { plan, catalog }: Selection) {
+  const filters = plan.exclusions.map(kind => createExclusionFilter(kind, catalog));
+  return wines.filter(wine => !filters.some(isExcluded => isExcluded(wine)));
+}
+
+function scoreForMeal(wine: WineSummary, { model, dishes }: Selection): number {
+  return scoreWine(model, wine, calculateMealFit(dishes, wine));
+}
+
+/** The member's bottles that meet the plan, or else come closest, best first. */
+export function selectBottles(selection: Selection) {
+  const { plan, dishes, member, catalog } = selection;
+  const allBottles = member.cellar?.bottles ?? [];
+  const { wines, unmetConditions } = narrowWines(
+    rejectExcluded(
+      allBottles.map(({ wine }) => wine),
+      selection,
+    ),
+    listCriteria(plan, dishes, catalog),
+  );
+  const rankedBottles = sortBy(
+    allBottles.filter(({ wine }) => wines.includes(wine)),
+    ({ wine, window }) => -(scoreForMeal(wine, selection) + DRINK_STATUS_BONUSES[window.status]),
+  );
+  const bottles = uniqBy(rankedBottles, ({ wine }) => wine.id);
+  return { bottles: bottles.slice(0, CELLAR_WINE_COUNT), unmetConditions };
+}
+
+/** What a recommendation should also be where the catalog allows, most important first. */
+function listPreferences({ plan, member, model }: Selection, hasReference: boolean): Criterion[] {
+  const { minPriceUsd, maxPriceUsd, isCheaper } = plan;
+  const earlierIds = member.history.flatMap(({ wines }) => wines.map(({ id }) => id));
+  const getUsd = (wine: WineSummary) => getWinePrice(wine).usd;
+  const lastPriceUsd = Math.min(...listLastReplyWines(member).map(getUsd));
+  const isCheaperThanLast = isCheaper && !hasReference;
+  const hasPriceGuide = hasReference || minPriceUsd || maxPriceUsd || plan.occasion === 'gift';
+  const budgetUsd = getPriceLimitUsd(member.model);
+  return compact<Criterion['accepts']>([
+    isCheaperThanLast && (wine => getUsd(wine) < lastPriceUsd),
+    isCheaperThanLast &&
+      (wine => getPriceBandIndex(getUsd(wine)) < getPriceBandIndex(lastPriceUsd)),
+    plan.skipsEarlierWines && (({ id }) => !earlierIds.includes(id)),
+    wine => !isDisliked(model, wine),
+    !hasPriceGuide && (wine => getUsd(wine) <= budgetUsd),
+    !hasReference && (wine => getUsd(wine) >= MIN_PRICE_SHARE * (maxPriceUsd ?? 0)),
+  ]).map(accepts => ({ accepts }));
+}
+
+/** Leaves out the wines that meet the request and would still surprise whoever made it. */
+function listTypicalityCriteria({ plan, dishes }: Selection): Criterion[] {
+  const namedStyles = plan.styles
+    .filter(({ name }) => name)
+    .map(({ name }) => resolveStyle({ name }));
+  // A country alone resolves to no style, and its typical wines are its own styles.
+  const isTypicalOfName = (wine: WineSummary) => {
+    const { grapes, country } = getWineStyle(wine);
+    return namedStyles.some(style =>
+      style?.parentId ? style.grapes[0] === grapes[0] : country !== '',
+    );
+  };
+  return [
+    { accepts: isTypicalOfName },
+    { accepts: ({ type }) => dishes.length > 0 || (type !== 'fortified' && type !== 'dessert') },
+    { accepts: ({ type, tannin }) => type !== 'white' || tannin < TASTE_THRESHOLDS.tannin.low },
+    { accepts: wine => getWineStyle(wine).warning === null || isSweetWine(wine) },
+  ];
+}
+
+/** Prefers varied wines that the drinker will enjoy, and fills up with the next best. */
+function selectBest(rankedWines: readonly WineSummary[], model: MemberModel): WineSummary[] {
+  return union(
+    selectVariedWines(model, rankedWines, SUGGESTION_LIMITS),
+    selectVariedWines(NEUTRAL_MODEL, rankedWines, SUGGESTION_LIMITS),
+    uniqBy(rankedWines, 'wineryName'),
+  );
+}
+
+function rankSuggestions(wines: readonly WineSummary[], selection: Selection) {
+  const { plan, dishes, model, catalog } = selection;
+  // The sommelier agrees with the picks of Discover and of Pair a meal.
+  const foods = dishes.flatMap(dish => dish.foods);
+  const picks =
+    foods.length > 0 ? selectDinnerWines(model, foods, wines) : recommendWines(model, wines).picks;
+  const rankedWines = sortBy(
+    sortByScore(wines, wine => scoreForMeal(wine, selection)),
+    wine => !picks.includes(wine),
+  );
+  const likes = plan.recipient === 'member' ? plan.likes : [];
+  const likedWines = likes.flatMap(kind => {
+    const wine = rankedWines.find(createRequestFilter(kind, catalog));
+    return wine ? [{ wine, suitsLike: formatWineKind(kind) }] : [];
+  });
+  return [
+    ...likedWines.slice(0, MAX_LIKED_WINE_COUNT),
+    ...selectBest(rankedWines, model).map(wine => ({ wine })),
+  ];
+}
+
+/** The wines to buy that meet the plan, or else come closest, best first. Exclusions always hold. */
+export function selectSuggestions(selection: Selection, reference: AdviceWine | undefined) {
+  const { plan, dishes, catalog } = selection;
+  // A rare style may have no wine that is known to be on sale.
+  const foundWines = plan.styles.flatMap(({ name }) =>
+    name ? catalog.searchCatalog({ text: name }).wines : [],
+  );
+  const { wines, unmetConditions } = narrowWines(
+    rejectExcluded(union(listBuyableWines(catalog.entries), foundWines), selection),
+    [
+      ...listCriteria(plan, dishes, catalog),
+      ...listPreferences(selection, reference !== undefined),
+      ...(reference ? [] : listTypicalityCriteria(selection)),
+    ],
+  );
+
+  function rankWines(): { wine: WineSummary; suitsLike?: string }[] {
+    if (reference) {
+      // A reference without an id is a style, and "like Moscato" asks for other styles.
+      const otherWines = reference.id
+        ? wines
+        : wines.filter(wine => !getWineStyle(wine).path.includes(reference.styleId ?? ''));
+      const { similar, cheaper } = findSimilarWines(reference, otherWines);
+      return (plan.isCheaper ? cheaper : [...similar, ...cheaper]).map(wine => ({ wine }));
+    }
+    if (unmetConditions.includes('price') && plan.maxPriceUsd) {
+      return sortBy(wines, wine => getWinePrice(wine).usd).map(wine => ({ wine }));
+    }
+    if (unmetConditions.includes('dishes')) {
+      return sortByScore(wines, wine => calculateMealFit(dishes, wine) ?? 0).map(wine => ({
+        wine,
+      }));
+    }
+    return rankSuggestions(wines, selection);
+  }
+
+  // A wine with alcohol is no substitute for one without.
+  const hasNoSubstitute = plan.alcohol === 'free' && unmetConditions.includes('alcohol');
+  const suggestions = hasNoSubstitute ? [] : uniqBy(rankWines(), ({ wine }) => wine.id);
+  return { suggestions: suggestions.slice(0, SUGGESTION_LIMITS.count), unmetConditions };
+}

@@ -1,0 +1,71 @@
+import { getWineStyle, resolveStyle } from '@corklight/core/knowledge/resolveStyle';
+import { requireStyle } from '@corklight/core/knowledge/styles';
+import { isEverydayWord } from '@corklight/core/names/everydayWords';
+import { tokenizeName } from '@corklight/core/names/tokenizeName';
+import { formatWineTitle, WINE_TYPES, type WineSummary } from '@corklight/core/wine';
+import intersection from 'lodash/intersection';
+import memoize from 'lodash/memoize';
+import type { CatalogIndex } from '../../catalog/catalogIndex';
+import { createContextTokenizer } from '../../catalog/search/contextTokens';
+import { TRAITS_BY_PHRASE } from '../../catalog/search/traits';
+import { getWineIndex } from '../../matching/wineIndex';
+import type { PlanTrait, WineKind } from '../plan/plan';
+
+export type WinePredicate = (wine: WineSummary) => boolean;
+
+const tokenizeContext = createContextTokenizer();
+
+/** The words for which the catalog search finds `wine`, with and without its minor grapes. */
+const getWineTokens = memoize((wine: WineSummary) => {
+  const styleNames = getWineStyle(wine).path.map(styleId => requireStyle(styleId).name);
+  const nameTokens = tokenizeName([formatWineTitle(wine), ...styleNames].join(' '));
+  const listTokens = (grapes: string[]) =>
+    new Set([...nameTokens, ...tokenizeContext({ ...wine, grapes })]);
+  return { main: listTokens(wine.grapes.slice(0, 1)), all: listTokens(wine.grapes) };
+});
+getWineTokens.cache = new WeakMap();
+
+export function hasTrait(wine: WineSummary, phrase: string): boolean {
+  return TRAITS_BY_PHRASE.get(phrase)?.isTrueOf(wine) ?? false;
+}
+
+function tokenizeKindName(name: string, catalog: CatalogIndex): string[] {
+  const tokens = tokenizeName(name).filter(token => !isEverydayWord(token));
+  return tokens.length > 0 ? getWineIndex(catalog.entries).getSpeller().correctTokens(tokens) : [];
+}
+
+function hasTraits(wine: WineSummary, { traits }: WineKind): boolean {
+  // A sparkling rosé has the type sparkling and the color pink.
+  const isSparkling = traits.includes('sparkling');
+  return traits.every(trait => hasTrait(wine, isSparkling && trait === 'rose' ? 'pink' : trait));
+}
+
+/** Accepts the typical wines of `kind`: for Pinot Noir, neither a Champagne nor a blend with a little of it. */
+export function createRequestFilter(kind: WineKind, catalog: CatalogIndex): WinePredicate {
+  const tokens = tokenizeKindName(kind.name, catalog);
+  const namesType = intersection(kind.traits, WINE_TYPES).length > 0;
+  const usualType = namesType ? undefined : resolveStyle({ name: tokens.join(' ') })?.type;
+  return wine =>
+    (!usualType || wine.type === usualType) &&
+    hasTraits(wine, kind) &&
+    tokens.every(token => getWineTokens(wine).main.has(token));
+}
+
+/** Errs toward yes, because someone who avoids a trait also minds a little of it. */
+function mayHaveTrait(wine: WineSummary, trait: PlanTrait): boolean {
+  if (trait === 'sweet') {
+    return !hasTrait(wine, 'dry');
+  }
+  // The catalog does not record oak, and nearly all bold or tannic wines are aged in it.
+  const phrases = trait === 'oaky' ? ['oaky', 'buttery', 'bold', 'tannic'] : [trait];
+  return phrases.some(phrase => hasTrait(wine, phrase));
+}
+
+/** Matches every wine of `kind`, also a blend with a little of its grape. An empty kind matches none. */
+export function createExclusionFilter(kind: WineKind, catalog: CatalogIndex): WinePredicate {
+  const tokens = tokenizeKindName(kind.name, catalog);
+  return wine =>
+    tokens.length + kind.traits.length > 0 &&
+    kind.traits.every(trait => mayHaveTrait(wine, trait)) &&
+    tokens.every(token => getWineTokens(wine).all.has(token));
+}

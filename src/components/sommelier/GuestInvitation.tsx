@@ -1,0 +1,23 @@
+import { useNavigation } from '@react-navigation/native';
+import { useRequireMember } from '../../hooks/useRequireMember';
+import { EmptyState } from '../common/EmptyState';
+
+export function GuestInvitation() {
+  const navigation = useNavigation();
+  const requireMember = useRequireMember();
+  return (
+    <EmptyState
+      scene="chat"
+      title="Sign up to ask the sommelier"
+      hint="An account is free, and needs no password. The wine guide is open to everyone, even offline."
+      actions={[
+        { label: 'Sign up or sign in', onPress: () => requireMember('ask the sommelier') },
+        {
+          label: 'Browse the wine guide',
+          icon: 'book-outline',
+          onPress: () => navigation.navigate('Guide'),
+        },
+      ]}
+    />
+  );
+}
