@@ -10,7 +10,7 @@ const TOKEN_TYPES = { normal: 1, unknown: 2, control: 3, byte: 6 };
 /** ChatML, with a note that shows whether the reasoning switch arrived. */
 const CHAT_TEMPLATE =
   '{% for message in messages %}<|im_start|>{{ message.role }}\n{{ message.content }}<|im_end|>\n{% endfor %}' +
-  '{% if enable_thinking is false %}(reasoning off){% endif %}' +
+  '{% if enable_thinking is false and thinking is false %}(reasoning off){% endif %}' +
   '{% if add_generation_prompt %}<|im_start|>assistant\n{% endif %}';
 
 const TOKENS = [
@@ -82,13 +82,39 @@ function encodeMetadataEntry([key, type, value]): Buffer[] {
   return [ENCODERS.string(key), ...body];
 }
 
+function countWeights(shape: number[]): number {
+  return shape.reduce((product, size) => product * size);
+}
+
+/** Raw bytes would form invalid UTF-8, which the server rejects. Closers keep a JSON reply short. */
+function getTokenBias({ text, type }): number {
+  if (type !== TOKEN_TYPES.normal) {
+    return -5;
+  }
+  return ['"', ']'].includes(text) ? 0.2 : 0;
+}
+
+/** The first component of every embedding is constant, so the first output weight is a token's bias. */
+function generateWeights(tensorName: string, shape: number[]): Buffer {
+  const weights = Float32Array.from({ length: countWeights(shape) }, (_value, index) => {
+    const isFirstComponent = index % WIDTH === 0;
+    if (tensorName.endsWith('norm') || (tensorName === 'token_embd' && isFirstComponent)) {
+      return 1;
+    }
+    return tensorName === 'output' && isFirstComponent
+      ? getTokenBias(TOKENS[index / WIDTH])
+      : 0.02 * Math.sin(index ** 2);
+  });
+  return Buffer.from(weights.buffer);
+}
+
 /** Returns a GGUF file of a one-block model with fixed pseudo-random weights. Its words are noise. */
 export function generateModel(): Buffer {
   let weightCount = 0;
   const tensorDescriptions = Object.entries(TENSOR_SHAPES).flatMap(([name, shape]) => {
     // Each size is a multiple of WIDTH, so every offset is aligned.
     const byteOffset = weightCount * Float32Array.BYTES_PER_ELEMENT;
-    weightCount += shape.reduce((product, size) => product * size);
+    weightCount += countWeights(shape);
     return [
       ENCODERS.string(`${name}.weight`),
       ENCODERS.uint32(shape.length),
@@ -106,9 +132,8 @@ export function generateModel(): Buffer {
     ...tensorDescriptions,
   ]);
   const paddedLength = Math.ceil(header.length / ALIGNMENT_BYTES) * ALIGNMENT_BYTES;
-  const weights = Float32Array.from(
-    { length: weightCount },
-    (_value, index) => 0.1 * Math.sin(index ** 2),
+  const weights = Object.entries(TENSOR_SHAPES).map(([name, shape]) =>
+    generateWeights(name, shape),
   );
-  return Buffer.concat([Buffer.concat([header], paddedLength), Buffer.from(weights.buffer)]);
+  return Buffer.concat([Buffer.concat([header], paddedLength), ...weights]);
 }
