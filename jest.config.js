@@ -43,6 +43,7 @@ module.exports = {
         '<rootDir>/test/releases/commands.test.ts',
       ],
     },
+    { ...nodeProject, displayName: 'llama', testMatch: ['<rootDir>/test/llama/**/*.test.ts'] },
     { ...nodeProject, displayName: 'phone', testMatch: ['<rootDir>/test/phone/**/*.test.ts'] },
     {
       ...nodeProject,

@@ -43,6 +43,7 @@ const COVERAGE_BY_COLLECTION = {
 
   chatMessages: MEMBER_CONTENT,
   memories: MEMBER_CONTENT,
+  chatStops: MEMBER_STATE,
 
   reviews: MEMBER_CONTENT,
   reviewSlots: MEMBER_STATE,

@@ -7,6 +7,7 @@ import { Column } from '../components/common/Layout';
 import { QueryList } from '../components/common/QueryList';
 import { Screen, Toolbar } from '../components/common/Screen';
 import { SearchField } from '../components/common/SearchField';
+import { GuideSearchResult } from '../components/guide/GuideSearchResult';
 import { FilterBar } from '../components/search/FilterBar';
 import { NoResults } from '../components/search/NoResults';
 import { QuerySummary } from '../components/search/QuerySummary';
@@ -56,6 +57,7 @@ export function CatalogSearchScreen() {
               text={reading?.correctedText ?? searchText}
               styleIds={reading?.styleIds}
             />
+            {results.totalCount === 0 && <GuideSearchResult text={searchText} />}
             {results.totalCount ? (
               <AppText variant="small">
                 {joinDetails(

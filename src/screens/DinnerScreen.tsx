@@ -1,5 +1,6 @@
 import { MAX_DINNER_LENGTH } from '@corklight/core/advice/contracts';
 import { findFoods } from '@corklight/core/knowledge/foods';
+import { COMMON_DISHES } from '@corklight/core/knowledge/tables/commonDishes';
 import { useMemo, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { EmptyState } from '../components/common/EmptyState';
@@ -10,21 +11,6 @@ import { SearchField } from '../components/common/SearchField';
 import { Section } from '../components/common/Section';
 import { DinnerAdvice } from '../components/discover/DinnerAdvice';
 import { useDebouncedValue } from '../hooks/useDebouncedValue';
-
-const COMMON_DISHES = [
-  'Pasta',
-  'Pizza',
-  'Steak',
-  'Roast chicken',
-  'Salmon',
-  'Sushi',
-  'Burgers',
-  'Tacos',
-  'Curry',
-  'Salad',
-  'Cheese',
-  'Chocolate',
-];
 
 export function DinnerScreen() {
   const [text, setText] = useState('');

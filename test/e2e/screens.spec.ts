@@ -95,6 +95,7 @@ test('a diner’s screens are accessible and fit small phones', async ({ page })
   await getButton(page, 'Send').click();
   await expect(page.getByText(/^Remembered/)).toBeVisible();
   await checkScreen(page, 'sommelier');
+  await getButton(page, 'Chat menu').click();
   await openScreen(page, 'What the sommelier remembers', 'memory');
 });
 

@@ -127,6 +127,7 @@ export const COLLECTION_ACCESS: Record<string, CollectionAccess> = {
   blocks: SERVER_ONLY,
   catalogImportState: SERVER_ONLY,
   catalogSnapshots: SERVER_ONLY,
+  chatStops: SERVER_ONLY,
   countedVotes: SERVER_ONLY,
   emailCodes: SERVER_ONLY,
   importBatches: SERVER_ONLY,

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { createBarcode } from '../support/barcodes';
 import { callFunction } from '../support/callFunction';
 import { ERROR_REPORT } from '../support/errorReport';
@@ -116,6 +117,8 @@ export const CALLABLE_ACCESS: Record<string, CallableAccess> = {
     getFields: () => ({ text: 'Pick a red for me' }),
   },
   getSommelierStatus: { errors: MEMBERS_ONLY },
+  stopReply: { errors: MEMBERS_ONLY, getFields: () => ({ attemptId: randomUUID() }) },
+  clearChat: { errors: MEMBERS_ONLY, createRecords: createExchange },
   forgetFacts: { errors: MEMBERS_ONLY, createRecords: createMemory },
 
   listReviews: { errors: PUBLIC, createRecords: createOwnReview },

@@ -26,6 +26,11 @@ export function ExploreLinks() {
         label="Wineries"
         onPress={() => navigation.navigate('Wineries')}
       />
+      <MenuRow
+        icon="book-outline"
+        label="Wine guide"
+        onPress={() => navigation.navigate('Guide')}
+      />
     </MenuGroup>
   );
 }

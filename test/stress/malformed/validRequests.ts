@@ -49,6 +49,7 @@ export async function createValidRequests(
     correctListEntry: { listScanId, entryIndex: 0, wineId },
     deleteListScan: { listScanId: randomUUID() },
     sommelierChat: { text: 'Pick a red', questionId: null, wineId },
+    stopReply: { attemptId: randomUUID() },
     forgetFacts: { facts: ['Loves smoky reds'] },
     listReviews: { wineId, tier: 'expert', cursor: reviewCursor },
     getOwnReview: { wineId },
