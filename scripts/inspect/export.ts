@@ -1,5 +1,8 @@
 import { readFile } from 'node:fs/promises';
+import { isPrivateWineId } from '@corklight/core/wine';
 import { formatISO } from 'date-fns/formatISO';
+import partition from 'lodash/partition';
+import uniqBy from 'lodash/uniqBy';
 import { createCatalogIndex } from '../../functions/src/catalog/catalogIndex';
 import { NO_RECORDS } from '../../functions/src/transfer/planning/memberRecords';
 import { planImport } from '../../functions/src/transfer/planning/planImport';
@@ -11,7 +14,7 @@ export const createInspector: CreateInspector = async loadWines => {
   const catalog = createCatalogIndex(await loadWines());
   const today = formatISO(Date.now(), { representation: 'date' });
   return async filePath => {
-    const file = readImportFile(await readFile(filePath));
+    const file = await readImportFile(await readFile(filePath), {}, catalog);
     const { preview } = planImport(file, {
       userId: 'inspect',
       today,
@@ -19,6 +22,12 @@ export const createInspector: CreateInspector = async loadWines => {
       catalog,
     });
     const { bottleCount, tastingCount, skippedRows, ...details } = preview;
-    return [{ bottles: bottleCount, tastings: tastingCount, skipped: skippedRows, ...details }];
+    const wines = uniqBy(
+      preview.rows.map(row => row.wine),
+      'id',
+    );
+    const [privateWines, matchedWines] = partition(wines, wine => isPrivateWineId(wine.id));
+    const counts = { bottles: bottleCount, tastings: tastingCount };
+    return [{ ...counts, skipped: skippedRows, matchedWines, privateWines, ...details }];
   };
 };

@@ -32,6 +32,21 @@ test('a TSV may contain unescaped quotation marks', () => {
   ]);
 });
 
+test.each([
+  [
+    'stray quotation marks',
+    'Alpha,2020,"good\nBeta,2021,ok\nGamma,2022,fine"',
+    ['Alpha', 'Beta', 'Gamma'],
+  ],
+  ['two ditto marks', 'Alpha,2020,a\n",2021,b\n",2022,c', ['Alpha', '"', '"']],
+  ['one ditto mark', 'Alpha,2020,a\n",2021,"b, c"\nGamma,2022,c', ['Alpha', '"', 'Gamma']],
+  ['ditto marks side by side', 'Alpha,2020,a\n",",b', ['Alpha', '"']],
+  ['commas in a multi-line note', 'Alpha,2020,"Nose\nplum, oak, spice"', ['Alpha']],
+])('a file with %s keeps its rows', (_name, lines, expectedNames) => {
+  const { rows } = readTestTable(`name,year,notes\n${lines}\n`);
+  expect(rows.map(row => row.getCell('name'))).toEqual(expectedNames);
+});
+
 test('a repeated header is not a row', () => {
   expect(readTestTable('name,year\nAlpha,2020\nname,year\nBeta,2021\n').rows).toHaveLength(2);
 });

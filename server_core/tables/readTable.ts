@@ -5,9 +5,10 @@ import isEqual from 'lodash/isEqual';
 import maxBy from 'lodash/maxBy';
 import Papa from 'papaparse';
 import { decodeText } from './decodeText';
+import { QUOTED_CELL_SOURCE, splitJoinedRows } from './strayQuotes';
 
 const DELIMITERS = [',', '\t', ';', '|'];
-const HEADER_SEARCH_ROW_COUNT = 50;
+export const HEADER_SEARCH_ROW_COUNT = 50;
 const HEADER_SEARCH_LENGTH = 32_768;
 
 export interface TableRow {
@@ -30,18 +31,25 @@ export interface Table {
   rows: TableRow[];
 }
 
-export interface ReadTableOptions {
-  /** Recognizes the header row. Rows above it are skipped. */
-  isHeader(columnKeys: string[], cells: string[]): boolean;
-  /** The error message when no row satisfies `isHeader`. */
+export interface Layout {
+  header: string[];
+  /** The index of the first row below the header. */
+  firstRowIndex: number;
+  /** Decides between the layouts that different delimiters give. The highest wins. */
+  score: number;
+}
+
+interface LayoutOptions {
+  /** Receives the first rows of the file, with trimmed cells. */
+  findLayout(cellRows: string[][]): Layout | null;
+  /** The error message when there is no layout. */
   missingHeaderMessage: string;
   maxRowCount?: number;
 }
 
-interface Layout {
-  delimiter: string;
-  headerIndex: number;
-  header: string[];
+export interface ReadTableOptions extends Omit<LayoutOptions, 'findLayout'> {
+  /** Recognizes the header row. Rows above it are skipped. */
+  isHeader(columnKeys: string[], cells: string[]): boolean;
 }
 
 /** Lowercase letters and digits only: "Wine Name" and "WINE_NAME" both give "winename". */
@@ -49,18 +57,21 @@ export function toColumnKey(columnName: string): string {
   return normalizeText(columnName).replaceAll(' ', '');
 }
 
-function findLayout(text: string, { isHeader, missingHeaderMessage }: ReadTableOptions): Layout {
+function trimCells(cells: string[]): string[] {
+  return cells.map(cell => cell.trim());
+}
+
+function detectDelimiter(text: string, { findLayout, missingHeaderMessage }: LayoutOptions) {
   const declaredDelimiter = /^"?sep=(.)"?\n/i.exec(text)?.[1];
   const candidates = (declaredDelimiter ? [declaredDelimiter] : DELIMITERS).flatMap(delimiter => {
     const { data } = Papa.parse<string[]>(unpadQuotedCells(text, delimiter), {
       delimiter,
       preview: HEADER_SEARCH_ROW_COUNT,
     });
-    const headerIndex = data.findIndex(cells => isHeader(cells.map(toColumnKey), cells));
-    const header = data[headerIndex]?.map(cell => cell.trim());
-    return header ? [{ delimiter, headerIndex, header }] : [];
+    const layout = findLayout(data.map(trimCells));
+    return layout ? [{ delimiter, layout }] : [];
   });
-  const bestCandidate = maxBy(candidates, ({ header }) => header.length);
+  const bestCandidate = maxBy(candidates, ({ layout }) => layout.score);
   if (!bestCandidate) {
     throw new AppError('invalid-argument', missingHeaderMessage);
   }
@@ -69,10 +80,7 @@ function findLayout(text: string, { isHeader, missingHeaderMessage }: ReadTableO
 
 /** Papa Parse honors a quotation mark only as a cell's first character, so `a, "b, c"` needs this. */
 function unpadQuotedCells(text: string, delimiter: string): string {
-  const quotedCell = new RegExp(
-    `(^|${escapeRegExp(delimiter)}) *("[^"]*(?:""[^"]*){0,1000}")`,
-    'gm',
-  );
+  const quotedCell = new RegExp(`(^|${escapeRegExp(delimiter)}) *(${QUOTED_CELL_SOURCE})`, 'gm');
   return text.replace(quotedCell, '$1$2');
 }
 
@@ -87,44 +95,56 @@ function createRow(rowNumber: number, cells: string[], columnKeys: string[]): Ta
   };
 }
 
-/** Collects the non-empty rows below the header. Stops at a quote error, and one row past `maxRowCount`. */
-function parseRows(
-  text: string,
-  layout: Layout,
-  maxRowCount: number,
-  ignoreQuotes = false,
-): TableRow[] {
-  const { delimiter, header, headerIndex } = layout;
-  const columnKeys = header.map(toColumnKey);
-  const rows: TableRow[] = [];
+/** Builds a table from the non-empty rows below the header. Call `addRow` for every row of a file. */
+export function createTableBuilder({ header, firstRowIndex }: Layout, maxRowCount = Infinity) {
+  const table: Table = { header, columnKeys: header.map(toColumnKey), rows: [] };
   let rowNumber = 0;
-  let hasQuoteError = false;
-  Papa.parse<string[]>(unpadQuotedCells(text, delimiter).concat('\n'), {
+
+  function addRow(untrimmedCells: string[]): void {
+    rowNumber += 1;
+    const cells = trimCells(untrimmedCells);
+    if (rowNumber > firstRowIndex && cells.some(Boolean) && !isEqual(cells, header)) {
+      table.rows.push(createRow(rowNumber, cells, table.columnKeys));
+      assertRowCount(table.rows.length, maxRowCount);
+    }
+  }
+
+  return { table, addRow, getNextRowNumber: () => rowNumber + 1 };
+}
+
+export function assertRowCount(rowCount: number, maxRowCount: number): void {
+  if (rowCount > maxRowCount) {
+    throw new AppError(
+      'invalid-argument',
+      `This file has more than ${formatCount(maxRowCount, 'row')}. Split it into smaller files.`,
+    );
+  }
+}
+
+function parseTable(text: string, delimiter: string, layout: Layout, maxRowCount?: number): Table {
+  const { table, addRow, getNextRowNumber } = createTableBuilder(layout, maxRowCount);
+  const source = unpadQuotedCells(text, delimiter).concat('\n');
+  let offset = 0;
+  Papa.parse<string[]>(source, {
     delimiter,
-    fastMode: ignoreQuotes,
-    step({ data, errors }, parser) {
-      rowNumber += 1;
-      hasQuoteError = errors.length > 0;
-      const cells = data.map(cell => cell.trim());
-      if (rowNumber > headerIndex && cells.some(Boolean) && !isEqual(cells, header)) {
-        rows.push(createRow(rowNumber, cells, columnKeys));
+    step({ data, errors, meta }) {
+      const record = {
+        text: source.slice(offset, meta.cursor),
+        cellCount: data.length,
+        hasQuoteError: errors.length > 0,
+      };
+      offset = meta.cursor;
+      const joinedRows = splitJoinedRows(record, delimiter, layout.header.length);
+      if (record.hasQuoteError && !joinedRows) {
+        throw new AppError(
+          'invalid-argument',
+          `This file is damaged or cut short: row ${getNextRowNumber()} has an unmatched quotation mark.`,
+        );
       }
-      if (hasQuoteError || rows.length > maxRowCount) {
-        parser.abort();
-      }
+      (joinedRows ?? [data]).forEach(addRow);
     },
   });
-  if (!hasQuoteError) {
-    return rows;
-  }
-  // Most TSV writers do not escape quotation marks.
-  if (delimiter === '\t') {
-    return parseRows(text, layout, maxRowCount, true);
-  }
-  throw new AppError(
-    'invalid-argument',
-    `This file is damaged or cut short: row ${rowNumber} has an unmatched quotation mark.`,
-  );
+  return table;
 }
 
 /** A file is truncated if it ends without a line break, in the only row that lacks columns. */
@@ -139,17 +159,22 @@ function assertNotTruncated(text: string, rows: TableRow[], columnCount: number)
 }
 
 /** Reads a CSV or TSV file in any common encoding. Throws an AppError that names what is wrong. */
-export function readTable(bytes: Uint8Array, options: ReadTableOptions): Table {
+export function readTableWithLayout(bytes: Uint8Array, options: LayoutOptions): Table {
   const text = decodeText(bytes).replace(/\r\n?/g, '\n').normalize('NFC');
-  const layout = findLayout(text.slice(0, HEADER_SEARCH_LENGTH), options);
-  const { maxRowCount = Infinity } = options;
-  const rows = parseRows(text, layout, maxRowCount);
-  if (rows.length > maxRowCount) {
-    throw new AppError(
-      'invalid-argument',
-      `This file has more than ${formatCount(maxRowCount, 'row')}. Split it into smaller files.`,
-    );
-  }
-  assertNotTruncated(text, rows, layout.header.length);
-  return { header: layout.header, columnKeys: layout.header.map(toColumnKey), rows };
+  const { delimiter, layout } = detectDelimiter(text.slice(0, HEADER_SEARCH_LENGTH), options);
+  const table = parseTable(text, delimiter, layout, options.maxRowCount);
+  assertNotTruncated(text, table.rows, layout.header.length);
+  return table;
+}
+
+/** Reads a file whose header is the first row that satisfies `isHeader`. */
+export function readTable(bytes: Uint8Array, { isHeader, ...options }: ReadTableOptions): Table {
+  return readTableWithLayout(bytes, {
+    ...options,
+    findLayout(cellRows) {
+      const headerIndex = cellRows.findIndex(cells => isHeader(cells.map(toColumnKey), cells));
+      const header = cellRows[headerIndex];
+      return header ? { header, firstRowIndex: headerIndex + 1, score: header.length } : null;
+    },
+  });
 }

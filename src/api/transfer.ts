@@ -19,6 +19,7 @@ import {
   type ImportRecord,
   type ImportRequest,
 } from '@corklight/core/transfer/imports';
+import { mergePreviews } from '@corklight/core/transfer/mergePreviews';
 import noop from 'lodash/noop';
 import sumBy from 'lodash/sumBy';
 import { callFunction } from './callFunction';
@@ -55,8 +56,21 @@ async function collectResponses<Response>(
   return responses;
 }
 
-export function previewImport(request: ImportRequest): Promise<ImportPreview> {
-  return callFunction(previewImportContract, request, TRANSFER_TIMEOUT_MS);
+/** A file, as the contents of one request or, for a large backup, several. */
+export interface Upload {
+  options: Omit<ImportRequest, 'content'>;
+  parts: string[];
+  /** `parts` without what a preview does not need. */
+  previewParts: string[];
+}
+
+export async function previewUpload({ options, previewParts }: Upload): Promise<ImportPreview> {
+  const previews: ImportPreview[] = [];
+  for (const content of previewParts) {
+    const request = { ...options, content };
+    previews.push(await callFunction(previewImportContract, request, TRANSFER_TIMEOUT_MS));
+  }
+  return mergePreviews(previews);
 }
 
 /** Runs the import until it is complete or `isPauseRequested` returns true. */
@@ -82,6 +96,30 @@ export async function commitImport(
     importId: responses[0].importId,
     isComplete: responses.some(response => response.remainingCount === 0),
   };
+}
+
+/** Commits the parts in order. The server records those of one backup as one import. */
+export async function commitUpload(
+  userId: string,
+  { options, parts }: Upload,
+  onProgress: ProgressListener,
+  isPauseRequested: () => boolean,
+) {
+  let importId: string | null = null;
+  for (const [index, content] of parts.entries()) {
+    const onPartProgress = (fraction: number) => onProgress((index + fraction) / parts.length);
+    const result = await commitImport(
+      userId,
+      { ...options, content },
+      onPartProgress,
+      isPauseRequested,
+    );
+    importId = result.importId ?? importId;
+    if (!result.isComplete || (isPauseRequested() && index < parts.length - 1)) {
+      return { importId, isComplete: false };
+    }
+  }
+  return { importId, isComplete: true };
 }
 
 /** Resolves to the number of records that were kept because the member had edited them. */

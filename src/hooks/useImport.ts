@@ -1,21 +1,15 @@
 import { formatCount } from '@corklight/core/text';
-import {
-  assertImportSize,
-  type ImportAnswers,
-  type ImportRecord,
-  type ImportRequest,
-} from '@corklight/core/transfer/imports';
+import type { ImportRecord } from '@corklight/core/transfer/imports';
 import { useNavigation } from '@react-navigation/native';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
-import { commitImport, fetchImports, previewImport, undoImport } from '../api/transfer';
-import { getDevice } from '../device/deviceRegistry';
+import { commitUpload, fetchImports, undoImport, type Upload } from '../api/transfer';
 import { requestCellarPull } from '../stores/cellar/cellarStore';
 import { confirmAction } from '../stores/dialog';
 import { queryClient } from '../stores/queryCache';
 import { createQueryKey } from '../stores/queryKeys';
 import { showToast } from '../stores/toast';
-import { getToday } from '../utils/calendarDates';
+import { useImportPreview } from './useImportPreview';
 
 export function useImportHistory(userId: string) {
   return useQuery({
@@ -34,19 +28,17 @@ function refreshMemberData(): void {
 /** The state of one import, from choosing a file to undoing it. */
 export function useImport(userId: string) {
   const navigation = useNavigation();
-  const [request, setRequest] = useState<ImportRequest | null>(null);
   const [progress, setProgress] = useState(0);
   const [isPausing, setIsPausing] = useState(false);
   const isPauseRequested = useRef(false);
 
-  const preview = useMutation({ mutationFn: previewImport });
-
   const commit = useMutation({
-    mutationFn: (answeredRequest: ImportRequest) => {
+    gcTime: 0,
+    mutationFn: (upload: Upload) => {
       setProgress(0);
       setIsPausing(false);
       isPauseRequested.current = false;
-      return commitImport(userId, answeredRequest, setProgress, () => isPauseRequested.current);
+      return commitUpload(userId, upload, setProgress, () => isPauseRequested.current);
     },
     // The import continues after the member leaves the screen.
     onSuccess: ({ isComplete }) => {
@@ -62,23 +54,7 @@ export function useImport(userId: string) {
     onSettled: refreshMemberData,
   });
 
-  const pickFile = useMutation({
-    mutationFn: async () => {
-      const file = await getDevice().files.pickFile();
-      if (!file) {
-        return;
-      }
-      assertImportSize(file.byteCount);
-      const fileRequest = {
-        fileName: file.name,
-        content: await file.readBase64(),
-        today: getToday(),
-      };
-      commit.reset();
-      setRequest(fileRequest);
-      preview.mutate(fileRequest);
-    },
-  });
+  const preview = useImportPreview(commit.reset);
 
   const undo = useMutation({
     mutationFn: (importId: string) => {
@@ -98,15 +74,9 @@ export function useImport(userId: string) {
   });
 
   function resetImport(): void {
-    setRequest(null);
-    [pickFile, preview, commit, undo].forEach(mutation => mutation.reset());
-  }
-
-  function answerQuestion(answers: ImportAnswers): void {
-    if (request) {
-      setRequest({ ...request, ...answers });
-      preview.mutate({ ...request, ...answers });
-    }
+    preview.resetPreview();
+    commit.reset();
+    undo.reset();
   }
 
   function pauseImport(): void {
@@ -118,7 +88,7 @@ export function useImport(userId: string) {
     const isConfirmed = await confirmAction({
       title: 'Undo this import?',
       message:
-        'This removes what it added and restores what it changed. You keep your tier and anything you’ve edited since.',
+        'This removes what it added and restores what it changed. You keep your tier, your quiz result and anything you’ve edited since.',
       confirmLabel: 'Undo import',
       cancelLabel: 'Keep it',
       isDestructive: true,
@@ -128,17 +98,5 @@ export function useImport(userId: string) {
     }
   }
 
-  return {
-    request,
-    progress,
-    isPausing,
-    pickFile,
-    preview,
-    commit,
-    undo,
-    answerQuestion,
-    pauseImport,
-    confirmUndo,
-    resetImport,
-  };
+  return { progress, isPausing, preview, commit, undo, pauseImport, confirmUndo, resetImport };
 }

@@ -29,7 +29,7 @@ const EXPORTS: (IconHeadingProps & { kind: ExportKind; buttonLabel: string })[] 
     icon: 'archive-outline',
     title: 'All your data',
     detail:
-      'Both of those, plus your palate, favorites, reviews, tokens and chats, as a JSON file.',
+      'A backup, as a JSON file. Importing it restores your cellar, journal, favorites, photos and palate. It also lists your reviews, tokens and chats.',
     buttonLabel: 'Export everything',
   },
 ];

@@ -13,9 +13,9 @@ import { useImport } from '../hooks/useImport';
 import { describeError } from '../utils/describeError';
 
 function ImportSteps({ userId }: { userId: string }) {
-  const { request, progress, isPausing, pickFile, preview, commit, undo, ...actions } =
+  const { progress, isPausing, preview, commit, undo, pauseImport, confirmUndo, resetImport } =
     useImport(userId);
-  const { answerQuestion, pauseImport, confirmUndo, resetImport } = actions;
+  const { reviewed, request, pickFile } = preview;
   const openFilePicker = () => pickFile.mutate();
 
   if (undo.isPending) {
@@ -40,26 +40,29 @@ function ImportSteps({ userId }: { userId: string }) {
       </Screen>
     );
   }
-  if (pickFile.isError || hasErrorCode(preview.error, 'invalid-argument')) {
+  if (pickFile.isError || (!reviewed && hasErrorCode(request.error, 'invalid-argument'))) {
     return (
       <Screen title="Import" onBack={resetImport}>
         <EmptyState
           scene="error"
           title="We can’t read that file"
-          hint={describeError(pickFile.error ?? preview.error)}
+          hint={describeError(pickFile.error ?? request.error)}
           actions={[{ label: 'Choose another file', onPress: openFilePicker }]}
         />
       </Screen>
     );
   }
-  if (!request) {
+  if (request.isIdle) {
     return <ImportStart userId={userId} onPickFile={openFilePicker} onUndo={confirmUndo} />;
   }
-  if (!preview.isSuccess) {
+  if (!reviewed) {
     return (
       <Screen title="Import" onBack={resetImport}>
-        {preview.isError ? (
-          <ErrorState error={preview.error} onRetry={() => preview.mutate(request)} />
+        {request.isError ? (
+          <ErrorState
+            error={request.error}
+            onRetry={() => preview.loadPreview(request.variables)}
+          />
         ) : (
           <ImportProgress
             icon="document-text"
@@ -92,7 +95,7 @@ function ImportSteps({ userId }: { userId: string }) {
       <Screen title="Import" onBack={resetImport}>
         <ImportInterrupted
           error={commit.error}
-          onContinue={() => commit.mutate(request)}
+          onContinue={() => commit.mutate(reviewed.upload)}
           onClose={resetImport}
         />
       </Screen>
@@ -100,9 +103,9 @@ function ImportSteps({ userId }: { userId: string }) {
   }
   if (commit.isSuccess) {
     return (
-      <Screen title="Import">
+      <Screen title="Import" isScrollable={false}>
         <ImportDone
-          counts={preview.data}
+          preview={reviewed.preview}
           importId={commit.data.importId}
           onPickFile={openFilePicker}
           onUndo={confirmUndo}
@@ -112,10 +115,12 @@ function ImportSteps({ userId }: { userId: string }) {
   }
   return (
     <PreviewStep
-      request={request}
-      preview={preview.data}
-      onAnswer={answerQuestion}
-      onCommit={() => commit.mutate(request)}
+      fileName={reviewed.upload.options.fileName}
+      preview={reviewed.preview}
+      answers={preview.answers}
+      isRefreshing={request.isPending}
+      onAnswer={preview.changeAnswers}
+      onCommit={() => commit.mutate(reviewed.upload)}
       onPickFile={openFilePicker}
       onBack={resetImport}
     />

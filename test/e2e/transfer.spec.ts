@@ -1,7 +1,10 @@
 import { readFile } from 'node:fs/promises';
+import { joinAccountPages } from '@corklight/core/transfer/exports';
 import type { Page } from '@playwright/test';
+import times from 'lodash/times';
 import { callFunction } from '../support/callFunction';
 import { readLiveRecords } from '../support/cellarDocuments';
+import { buildPrivateWine } from '../support/cellarRecords';
 import { buildImportRequest } from '../support/importRequests';
 import { createMember } from '../support/members';
 import { expectAccessible } from './support/accessibility';
@@ -14,8 +17,8 @@ const CELLAR =
 
 const getButton = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
 
-function chooseFile(page: Page, text: string) {
-  const file = { name: 'wines.csv', mimeType: 'text/csv', buffer: Buffer.from(text) };
+function chooseFile(page: Page, text: string, name = 'wines.csv') {
+  const file = { name, mimeType: 'text/plain', buffer: Buffer.from(text) };
   return pickFiles(page, getButton(page, /Choose (a|another) file/), file);
 }
 
@@ -46,6 +49,43 @@ test('a member imports a spreadsheet from the empty cellar', async ({ page }) =>
   expect(await readLiveRecords('cellarBottles', member.uid)).toMatchObject([
     { purchaseDate: '2020-08-04' },
   ]);
+});
+
+test('a member corrects a column and a wine in the preview', async ({ page }) => {
+  const member = await createMember();
+  await signIn(page, member, '/import');
+  await chooseFile(page, 'Wine,Year,Garage\nAlmos red,2021,4\n');
+  await getButton(page, /Check your columns/).click();
+  await expectAccessible(page);
+  await getButton(page, /^Garage/).click();
+  await page.getByRole('radio', { name: 'Number of bottles' }).click();
+  await getButton(page, 'Done').click();
+  await getButton(page, /^Change .*4 bottles/).click();
+  await page.getByRole('dialog').locator('input').fill('Alamos Malbec');
+  await getButton(page, /^Alamos Malbec/).click();
+  await getButton(page, /^Change Alamos Malbec/).waitFor();
+  await getButton(page, 'Import 4 bottles').click();
+
+  await expect(page.getByText('Added 4 bottles.')).toBeVisible();
+  expect(await readLiveRecords('privateWines', member.uid)).toEqual([]);
+});
+
+test('a backup whose photos exceed the size of one request is restored', async ({ page }) => {
+  const privateWines = times(200, index => buildPrivateWine({ id: `private-${index}` }));
+  const base64 = `/9j/${'A'.repeat(54_000)}`;
+  const winePhotoFiles = privateWines.map(({ id }) => ({ wineId: id, fileId: id, base64 }));
+  const collections = { privateWines, winePhotoFiles };
+  const member = await createMember();
+  await signIn(page, member, '/import');
+  await chooseFile(
+    page,
+    joinAccountPages([{ collections, nextCursor: null }], new Date()),
+    'backup.json',
+  );
+  await getButton(page, 'Restore this backup').click();
+
+  await expect(page.getByText('Added 200 photos.')).toBeVisible({ timeout: 60_000 });
+  expect(await readLiveRecords('winePhotos', member.uid)).toHaveLength(200);
 });
 
 test('a web page is refused with the cause', async ({ page }) => {

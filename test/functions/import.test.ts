@@ -1,5 +1,6 @@
 import times from 'lodash/times';
 import { commitImport } from '../../functions/src/transfer/commitImport';
+import { readMemberRecords } from '../../functions/src/transfer/readMemberRecords';
 import { firestore } from '../support/admin';
 import { callFunction } from '../support/callFunction';
 import { readLiveRecords } from '../support/cellarDocuments';
@@ -154,6 +155,14 @@ describe('undo', () => {
     await undoImport((await importText(CELLAR)).importId);
     await importText(CELLAR);
     expect(await readQuantities()).toEqual([2, 6]);
+  });
+
+  test('leaves nothing for a later preview to read', async () => {
+    await undoImport((await importText(CELLAR)).importId);
+    expect(await readMemberRecords(member.uid)).toMatchObject({
+      cellarBottles: [],
+      privateWines: [],
+    });
   });
 
   test('is refused while a newer import exists', async () => {

@@ -1,11 +1,18 @@
 import sortBy from 'lodash/sortBy';
 import { z } from 'zod';
 import { defineContract } from '../callable';
+import { AppError } from '../errors';
 import { idSchema } from '../primitives';
 import { normalizeText } from '../text';
 
 /** Increment when a column or field is removed or changes its meaning. */
 export const EXPORT_FORMAT_VERSION = 1;
+
+export function assertFormatVersion(version: number): void {
+  if (version > EXPORT_FORMAT_VERSION) {
+    throw new AppError('invalid-argument', 'This file is from a newer version of Corklight.');
+  }
+}
 
 /** Without it, Excel reads UTF-8 as the system's code page. */
 const BYTE_ORDER_MARK = '\ufeff';

@@ -4,10 +4,15 @@ import Papa from 'papaparse';
 import { buildWine } from '../../../test/support/catalog';
 import { buildBottle } from '../../../test/support/cellarRecords';
 import { CELLAR_COLUMNS, formatCsvRows } from './csvColumns';
-import { readImportFile } from './reading/readImportFile';
+import { readCsvFile } from './reading/readImportFile';
 
 function exportNote(note: string) {
-  const row = { ...buildBottle({ note }), wine: buildWine(), collectionName: 'Gifts' };
+  const row = {
+    ...buildBottle({ note }),
+    wine: buildWine(),
+    collectionName: 'Gifts',
+    origin: { id: 'bottle', version: 1 },
+  };
   return joinCsvPages([{ ...formatCsvRows(CELLAR_COLUMNS, [row]), nextCursor: null }]);
 }
 
@@ -26,7 +31,7 @@ test('any note comes back unchanged', () => {
     fc.property(
       fc.string({ unit }).map(text => text.trim()),
       note => {
-        expect(readImportFile(Buffer.from(exportNote(note))).rows[0].bottle?.note).toBe(note);
+        expect(readCsvFile(Buffer.from(exportNote(note))).rows[0].bottle?.note).toBe(note);
       },
     ),
     { seed: 8, numRuns: 300 },

@@ -1,3 +1,4 @@
+import { DISLIKE_REASON_LABELS } from '@corklight/core/advice/dislikeReasons';
 import type { BottleFields, TastingFields } from '@corklight/core/cellar/records';
 import { TASTE_AXES } from '@corklight/core/taste';
 import { EXPORT_FORMAT_VERSION } from '@corklight/core/transfer/exports';
@@ -6,11 +7,13 @@ import { WINE_TYPE_LABELS, type WineSummary } from '@corklight/core/wine';
 import capitalize from 'lodash/capitalize';
 import Papa from 'papaparse';
 import { FORMULA_PATTERN } from './formulaEscape';
+import { formatOrigin, type RecordOrigin } from './recordOrigin';
 
 /** Only a private wine has `abv` and `isTasteEstimated`. */
 export type ExportedWine = WineSummary & { abv?: number | null; isTasteEstimated?: boolean };
 
 interface WineRow extends Vintage {
+  origin: RecordOrigin;
   wineId: string;
   /** Undefined if the catalog no longer has the wine. */
   wine: ExportedWine | undefined;
@@ -35,6 +38,7 @@ const WINE_DETAIL_COLUMNS: Column<WineRow>[] = [
     ({ wine }) => (wine?.isTasteEstimated === false ? wine[axis] : null),
   ]),
   ['Corklight wine ID', row => row.wineId],
+  ['Corklight entry ID', row => formatOrigin(row.origin)],
   ['Corklight format', () => EXPORT_FORMAT_VERSION],
 ];
 
@@ -49,6 +53,9 @@ export const CELLAR_COLUMNS: Column<WineRow & BottleFields & { collectionName: s
   ['Drink from', row => row.drinkFrom],
   ['Drink by', row => row.drinkBy],
   ['Note', row => row.note],
+  ['Currency', row => row.currency],
+  ['Valuation', row => row.valuation],
+  ['Drunk on', row => row.drunkOn.join('|')],
   ...WINE_DETAIL_COLUMNS,
 ];
 
@@ -58,6 +65,8 @@ export const JOURNAL_COLUMNS: Column<WineRow & TastingFields>[] = [
   ['Rating', row => row.rating],
   ['Notes', row => row.notes],
   ...TASTE_AXES.map((axis): Column<TastingFields> => [capitalize(axis), row => row[axis]]),
+  ['Flavors', row => row.flavors.join('|')],
+  ['Dislike reason', row => row.dislikeReason && DISLIKE_REASON_LABELS[row.dislikeReason]],
   ...WINE_DETAIL_COLUMNS,
 ];
 
@@ -67,6 +76,16 @@ function formatCsvRow(cells: Cell[]): string {
     // Some locales split unquoted text at these characters, which could start a formula cell.
     quotes: cell => /[;\t]/.test(cell),
   });
+}
+
+/** A cellar row without a wine, which keeps an empty collection. */
+export function formatCollectionRow(name: string, origin: RecordOrigin): string {
+  const cells: Record<string, Cell> = {
+    Collection: name,
+    'Corklight entry ID': formatOrigin(origin),
+    'Corklight format': EXPORT_FORMAT_VERSION,
+  };
+  return formatCsvRow(CELLAR_COLUMNS.map(([header]) => cells[header]));
 }
 
 export function formatCsvRows<Row>(columns: Column<Row>[], rows: NoInfer<Row>[]) {

@@ -6,7 +6,7 @@ import omit from 'lodash/omit';
 import { getUserReference } from '../platform/users';
 import { auth } from '../platform/database';
 import { consumeQuota } from '../platform/quotas';
-import { readDocumentPage } from './memberDocuments';
+import { isExported, readDocumentPage } from './memberDocuments';
 import { EXPORT_PAGE_QUOTA } from './transferQuotas';
 
 /** A page ends with the document that takes it past this size. */
@@ -15,7 +15,7 @@ const SYNC_FIELDS = ['isDeleted', 'isEdited', 'operationIds'];
 
 function toExportedDocument(data: DocumentData): unknown {
   return cloneDeepWith(omit(data, SYNC_FIELDS), value =>
-    value instanceof Timestamp ? value.toDate().toISOString() : undefined,
+    value instanceof Timestamp ? new Date(value.toMillis()).toISOString() : undefined,
   );
 }
 
@@ -27,7 +27,7 @@ async function readExportedUser(userId: string): Promise<unknown> {
   return toExportedDocument({ ...document.data(), email });
 }
 
-async function* iterateLiveDocuments(
+async function* iterateExportedDocuments(
   collectionName: CollectionName,
   userId: string,
   startCursor: string | null,
@@ -35,7 +35,7 @@ async function* iterateLiveDocuments(
   let cursor = startCursor;
   do {
     const { documents, nextCursor } = await readDocumentPage(collectionName, userId, cursor);
-    yield* documents.filter(document => !document.get('isDeleted'));
+    yield* documents.filter(document => isExported(document.data()));
     cursor = nextCursor;
   } while (cursor);
 }
@@ -55,7 +55,7 @@ export async function exportAccountPage(
     }
     const startCursor = cursor?.collectionIndex === collectionIndex ? cursor.documentId : null;
     collections[name] = [];
-    for await (const document of iterateLiveDocuments(name, userId, startCursor)) {
+    for await (const document of iterateExportedDocuments(name, userId, startCursor)) {
       const exportedDocument = toExportedDocument(document.data());
       collections[name].push(exportedDocument);
       pageBytes += Buffer.byteLength(JSON.stringify(exportedDocument));

@@ -16,16 +16,17 @@ import { prepareImport } from './prepareImport';
 import { undoImport } from './undoImport';
 
 const BULK_OPTIONS = { access: 'member', runtime: RUNTIMES.bulk } as const;
+const IMPORT_OPTIONS = { access: 'member', runtime: RUNTIMES.import } as const;
 const STANDARD_OPTIONS = { access: 'member', runtime: RUNTIMES.standard } as const;
 
 export function createTransferFunctions() {
   return {
     previewImport: createCallable(
       previewImportContract,
-      BULK_OPTIONS,
+      IMPORT_OPTIONS,
       async (request, { user }) => (await prepareImport(user.id, request)).preview,
     ),
-    commitImport: createCallable(commitImportContract, BULK_OPTIONS, (request, context) =>
+    commitImport: createCallable(commitImportContract, IMPORT_OPTIONS, (request, context) =>
       commitImport(context.user.id, request, context),
     ),
     pauseImport: createCallable(
@@ -36,7 +37,7 @@ export function createTransferFunctions() {
         return {};
       },
     ),
-    undoImport: createCallable(undoImportContract, BULK_OPTIONS, ({ importId }, context) =>
+    undoImport: createCallable(undoImportContract, IMPORT_OPTIONS, ({ importId }, context) =>
       undoImport(context.user.id, importId, context),
     ),
     listImports: createCallable(

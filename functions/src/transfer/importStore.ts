@@ -1,12 +1,5 @@
-import {
-  bottleFieldsSchema,
-  collectionFieldsSchema,
-  tastingFieldsSchema,
-} from '@corklight/core/cellar/records';
-import { syncedRecordSchema } from '@corklight/core/cellar/syncedRecord';
 import { COLLECTIONS, IMPORTED_COLLECTIONS } from '@corklight/core/collections';
 import { idSchema, MINUTE_MS, timestampSchema } from '@corklight/core/primitives';
-import { privateWineFieldsSchema } from '@corklight/core/privateWine';
 import {
   importRecordSchema,
   type ImportProgress,
@@ -16,19 +9,23 @@ import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 import orderBy from 'lodash/orderBy';
 import { z } from 'zod';
 import { firestore } from '../platform/database';
-import { queryMemberDocuments } from './memberDocuments';
+import { queryMemberDocuments, streamDocuments } from './memberDocuments';
 import {
-  recordChangeSchema,
+  loggedChangeSchema,
   type ImportTableName,
-  type MemberRecords,
   type RecordChange,
-} from './planning/memberRecords';
+} from './planning/recordChange';
 
 /** A call starts no batch after writing for this long, so that it ends before the client's timeout. */
 export const WRITE_TIME_LIMIT_MS = MINUTE_MS;
 
 export interface ProgressContext {
   sendChunk(progress: ImportProgress): Promise<void>;
+}
+
+export interface ImportOwner {
+  userId: string;
+  importId: string;
 }
 
 /** The changes of one transaction. */
@@ -44,13 +41,17 @@ const loggedBatchSchema = z.object({
   changes: z
     .string()
     .transform(json => JSON.parse(json))
-    .pipe(z.array(recordChangeSchema)),
+    .pipe(z.array(loggedChangeSchema)),
   createdAt: timestampSchema,
 });
 export type LoggedBatch = z.infer<typeof loggedBatchSchema>;
 
 export function getImportReference(importId: string) {
   return firestore.collection(COLLECTIONS.imports).doc(importId);
+}
+
+export function getPhotoFileReference(photoId: string) {
+  return firestore.collection(COLLECTIONS.winePhotoFiles).doc(photoId);
 }
 
 /** Newest first. */
@@ -60,13 +61,16 @@ export async function listImports(userId: string): Promise<ImportRecord[]> {
   return orderBy(imports, 'createdAt', 'desc');
 }
 
-export function readChangedDocuments(transaction: Transaction, { table, changes }: ChangeBatch) {
+export function readChangedDocuments(
+  transaction: Transaction,
+  { table, changes }: ChangeBatch | LoggedBatch,
+) {
   return transaction.getAll(...changes.map(({ id }) => firestore.collection(table).doc(id)));
 }
 
 export function logBatch(
   transaction: Transaction,
-  owner: { userId: string; importId: string },
+  owner: ImportOwner,
   { table, changes }: ChangeBatch,
 ): void {
   const reference = firestore.collection(COLLECTIONS.importBatches).doc();
@@ -74,7 +78,7 @@ export function logBatch(
     ...owner,
     id: reference.id,
     table,
-    changes: JSON.stringify(changes),
+    changes: JSON.stringify(z.array(loggedChangeSchema).parse(changes)),
     createdAt: FieldValue.serverTimestamp(),
   });
 }
@@ -83,42 +87,11 @@ export function deleteLoggedBatch(transaction: Transaction, batch: LoggedBatch):
   transaction.delete(firestore.collection(COLLECTIONS.importBatches).doc(batch.id));
 }
 
-/** Returns the batches of `importId`, or of all the member's imports, oldest first. */
-export async function listLoggedBatches(userId: string, importId?: string): Promise<LoggedBatch[]> {
-  const query = queryMemberDocuments(COLLECTIONS.importBatches, userId);
-  const { docs } = await (importId ? query.where('importId', '==', importId) : query).get();
-  const batches = docs.map(document => loggedBatchSchema.parse(document.data()));
-  return orderBy(batches, 'createdAt');
-}
-
-export async function readMemberRecords(userId: string): Promise<MemberRecords> {
-  const batches = await listLoggedBatches(userId);
-
-  async function readRecords<Shape extends z.ZodRawShape>(
-    table: ImportTableName,
-    fieldsSchema: z.ZodObject<Shape>,
-  ) {
-    const changes = batches.filter(batch => batch.table === table).flatMap(batch => batch.changes);
-    const latestChangesById = new Map(changes.map(change => [change.id, change]));
-    const importedFieldsSchema = fieldsSchema.partial().nullable();
-    const { docs } = await queryMemberDocuments(table, userId).get();
-    return docs.map(document => {
-      const data = document.data();
-      const change = latestChangesById.get(document.id);
-      return {
-        ...syncedRecordSchema.parse(data),
-        fields: fieldsSchema.parse(data),
-        importedFields: importedFieldsSchema.parse(change?.importedFields ?? null),
-        fileWineKey: change?.fileWineKey,
-      };
-    });
+/** Yields the batches of `importId`, or of all the member's imports, in no particular order. */
+export async function* iterateLoggedBatches(userId: string, importId?: string) {
+  const allBatches = queryMemberDocuments(COLLECTIONS.importBatches, userId);
+  const query = importId ? allBatches.where('importId', '==', importId) : allBatches;
+  for await (const document of streamDocuments(query)) {
+    yield loggedBatchSchema.parse(document.data());
   }
-
-  const [cellarCollections, privateWines, cellarBottles, tastings] = await Promise.all([
-    readRecords(COLLECTIONS.cellarCollections, collectionFieldsSchema),
-    readRecords(COLLECTIONS.privateWines, privateWineFieldsSchema),
-    readRecords(COLLECTIONS.cellarBottles, bottleFieldsSchema),
-    readRecords(COLLECTIONS.tastings, tastingFieldsSchema),
-  ]);
-  return { cellarCollections, privateWines, cellarBottles, tastings };
 }

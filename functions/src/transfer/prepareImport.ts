@@ -1,18 +1,22 @@
 import type { ImportRequest } from '@corklight/core/transfer/imports';
 import { getCatalogIndex } from '../catalog/getCatalogIndex';
+import { deriveId } from '../platform/deriveId';
 import { consumeQuota } from '../platform/quotas';
-import { readMemberRecords } from './importStore';
 import { assertAccountCapacity } from './planning/assertAccountCapacity';
 import { planImport } from './planning/planImport';
 import { readImportFile } from './reading/readImportFile';
+import { readMemberProfile, readMemberRecords } from './readMemberRecords';
 import { IMPORT_QUOTA } from './transferQuotas';
 
 /** Plans `request` against the member's current records. Writes no records. */
 export async function prepareImport(userId: string, request: ImportRequest) {
+  const { content, encoding, today } = request;
   await consumeQuota(IMPORT_QUOTA, { userId });
-  const file = readImportFile(Buffer.from(request.content, 'base64'), request);
-  const [records, catalog] = await Promise.all([readMemberRecords(userId), getCatalogIndex()]);
-  const plan = planImport(file, { userId, today: request.today, records, catalog });
-  assertAccountCapacity(records, plan.changes);
-  return { ...plan, records };
+  const catalog = await getCatalogIndex();
+  const file = await readImportFile(Buffer.from(content, encoding ?? 'base64'), request, catalog);
+  const records = await readMemberRecords(userId);
+  const profile = file.backup && (await readMemberProfile(userId));
+  const plan = planImport(file, { userId, today, records, profile, catalog, answers: request });
+  assertAccountCapacity(records, plan.changes, profile);
+  return { ...plan, fileHash: file.backup?.id ?? deriveId(content) };
 }

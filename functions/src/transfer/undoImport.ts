@@ -10,14 +10,15 @@ import { recountJourney } from '../journal/recountJourney';
 import {
   deleteLoggedBatch,
   getImportReference,
+  getPhotoFileReference,
+  iterateLoggedBatches,
   listImports,
-  listLoggedBatches,
   readChangedDocuments,
   WRITE_TIME_LIMIT_MS,
   type LoggedBatch,
   type ProgressContext,
 } from './importStore';
-import { queryMemberDocuments } from './memberDocuments';
+import { queryMemberDocuments, streamDocuments } from './memberDocuments';
 
 /** The fields that can hold the id of a private wine or of a cellar collection. */
 const REFERENCE_FIELDS = new Map([
@@ -31,10 +32,17 @@ const REFERENCE_FIELDS = new Map([
 async function readReferencedIds(userId: string): Promise<Set<string>> {
   const ids = new Set([getDefaultCollectionId(userId)]);
   for (const [collectionName, fields] of REFERENCE_FIELDS) {
-    const query = queryMemberDocuments(collectionName, userId).select('isDeleted', ...fields);
-    const { docs } = await query.get();
-    for (const document of docs.filter(candidate => !candidate.get('isDeleted'))) {
-      fields.forEach(field => ids.add(document.get(field)));
+    const query = queryMemberDocuments(collectionName, userId).select(
+      'isDeleted',
+      'quantity',
+      ...fields,
+    );
+    for await (const document of streamDocuments(query)) {
+      if (!document.get('isDeleted')) {
+        fields.forEach(field => ids.add(document.get(field)));
+      } else if (document.get('quantity') === 0) {
+        ids.add(document.get('wineId'));
+      }
     }
   }
   return ids;
@@ -46,12 +54,17 @@ function revertBatch(userId: string, batch: LoggedBatch, keptIds?: Set<string>):
     const documents = await readChangedDocuments(transaction, batch);
     let keptCount = 0;
     for (const [index, document] of documents.entries()) {
-      if (!document.get('isEdited') && !keptIds?.has(document.id)) {
+      if (batch.table === COLLECTIONS.favorites) {
+        transaction.delete(document.ref);
+      } else if (!document.get('isEdited') && !keptIds?.has(document.id)) {
         const { undoFields } = batch.changes[index];
         transaction.update(document.ref, {
           ...undoFields,
           updatedAt: FieldValue.serverTimestamp(),
         });
+        if (batch.table === COLLECTIONS.winePhotos) {
+          transaction.delete(getPhotoFileReference(document.id));
+        }
       } else if (!document.get('isDeleted')) {
         keptCount += 1;
       }
@@ -78,11 +91,13 @@ export async function undoImport(userId: string, importId: string, { sendChunk }
     transaction.update(importReference, { status: 'undoing' });
   });
 
-  const loggedBatches = await listLoggedBatches(userId, importId);
-  const batches = sortBy(loggedBatches, batch =>
-    IMPORTED_COLLECTIONS.indexOf(batch.table),
-  ).reverse();
-  // The first call comes after the last batch of bottles and tastings.
+  const loggedBatches: LoggedBatch[] = [];
+  for await (const batch of iterateLoggedBatches(userId, importId)) {
+    loggedBatches.push(batch);
+  }
+  const getTableIndex = (batch: LoggedBatch) => IMPORTED_COLLECTIONS.indexOf(batch.table);
+  const batches = sortBy(loggedBatches, getTableIndex, 'createdAt').reverse();
+  // The first call comes after the last batch of records that refer to others.
   const getReferencedIds = once(() => readReferencedIds(userId));
   const deadline = Date.now() + WRITE_TIME_LIMIT_MS;
   let remainingCount = sumBy(batches, batch => batch.changes.length);
@@ -93,10 +108,10 @@ export async function undoImport(userId: string, importId: string, { sendChunk }
       if (Date.now() > deadline) {
         break;
       }
-      if (batch.table === 'cellarBottles' || batch.table === 'tastings') {
-        keptCount += await revertBatch(userId, batch);
-      } else {
+      if (batch.table === 'privateWines' || batch.table === 'cellarCollections') {
         await revertBatch(userId, batch, await getReferencedIds());
+      } else {
+        keptCount += await revertBatch(userId, batch);
       }
       remainingCount -= batch.changes.length;
     }

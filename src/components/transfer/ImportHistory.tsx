@@ -1,3 +1,4 @@
+import type { ImportRecord } from '@corklight/core/transfer/imports';
 import { useImportHistory } from '../../hooks/useImport';
 import { formatDay } from '../../utils/calendarDates';
 import { joinDetails } from '../../utils/joinDetails';
@@ -5,12 +6,21 @@ import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Card } from '../common/Layout';
 import { Section } from '../common/Section';
-import { describeCounts } from './describeCounts';
+import { describeCounts, describeEntries } from './describeCounts';
 import { IconHeading } from './IconHeading';
 
 interface ImportHistoryProps {
   userId: string;
   onUndo(importId: string): void;
+}
+
+function describeImport(record: ImportRecord): string {
+  const addedText = describeCounts(record);
+  return joinDetails(
+    addedText && `${addedText} added`,
+    record.changedCount > 0 && `${describeEntries(record.changedCount)} changed`,
+    formatDay(record.createdAt),
+  );
 }
 
 export function ImportHistory({ userId, onUndo }: ImportHistoryProps) {
@@ -28,7 +38,7 @@ export function ImportHistory({ userId, onUndo }: ImportHistoryProps) {
           <IconHeading
             icon="document-text-outline"
             title={record.fileName}
-            detail={joinDetails(describeCounts(record), formatDay(record.createdAt))}
+            detail={describeImport(record)}
           />
           {record.status !== 'done' && (
             <AppText variant="small" color="warning">

@@ -23,7 +23,13 @@ const SOURCES: IconHeadingProps[] = [
   {
     icon: 'grid-outline',
     title: 'Your own spreadsheet',
-    detail: 'Save it as CSV or TSV, with headings such as Winery, Wine, Year and Qty.',
+    detail: 'An Excel (.xlsx) or CSV file, with your own headings in your own language.',
+  },
+  {
+    icon: 'archive-outline',
+    title: 'A Corklight backup',
+    detail:
+      'The file from “Export everything” restores your cellar, journal, favorites and photos.',
   },
 ];
 
@@ -55,8 +61,8 @@ export function ImportStart({ userId, onPickFile, onUndo }: ImportStartProps) {
           ))}
         </Card>
         <AppText variant="small">
-          Up to 10 MB and {formatCount(MAX_IMPORT_ROWS, 'row')}. Importing a file twice adds no
-          duplicates.
+          Spreadsheets can have up to 10 MB and {formatCount(MAX_IMPORT_ROWS, 'row')}. Importing a
+          file twice adds no duplicates.
         </AppText>
       </Section>
     </Screen>

@@ -1,98 +1,98 @@
-import type { ImportPreview } from '@corklight/core/transfer/imports';
-import { WINE_TYPE_LABELS } from '@corklight/core/wine';
+import type { ImportPreview, PreviewRow } from '@corklight/core/transfer/imports';
+import { isPrivateWineId, WINE_TYPE_LABELS } from '@corklight/core/wine';
 import { useMemo, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { colors, colorsByWineType } from '../../theme/colors';
-import { radii, spacing } from '../../theme/scales';
+import { colorsByWineType } from '../../theme/colors';
 import { joinDetails } from '../../utils/joinDetails';
 import { AppText } from '../common/AppText';
-import { Column, Row } from '../common/Layout';
+import { Column } from '../common/Layout';
 import { QueryList } from '../common/QueryList';
 import { toLoadedQuery } from '../common/QueryView';
 import { SegmentedControl } from '../common/SegmentedControl';
 import { describeCounts } from './describeCounts';
+import {
+  describePosition,
+  ImportListItem,
+  listChangeItems,
+  listSkippedItems,
+  type ImportListItemProps,
+} from './ImportListItem';
 
-const TAB_NAMES = ['matchedWines', 'privateWines', 'skippedRows'] as const;
-type TabName = (typeof TAB_NAMES)[number];
-
-const TABS: Record<TabName, { label: string; hint: string; emptyHint: string }> = {
-  matchedWines: {
-    label: 'matched',
-    hint: 'We found these wines in the catalog.',
-    emptyHint: 'No wine is a sure match for one in the catalog.',
-  },
-  privateWines: {
-    label: 'private',
-    hint: 'With no sure match in the catalog, these become wines that only you can see.',
-    emptyHint: 'No private wines are needed.',
-  },
-  skippedRows: {
-    label: 'skipped',
-    hint: 'What we’re leaving out, and why.',
-    emptyHint: 'No rows are skipped.',
-  },
-};
-
-interface PreviewItem {
-  id: string;
-  title: string;
-  detail: string;
-  color: string;
+interface PreviewListProps {
+  preview: ImportPreview;
+  header: ReactNode;
+  /** Without it, the list reports a finished import: only what changed and what was skipped. */
+  onChangeWine?: (row: PreviewRow) => void;
 }
 
-function listItems(preview: ImportPreview, tabName: TabName): PreviewItem[] {
-  if (tabName === 'skippedRows') {
-    return preview.skippedRows.map(({ row, title, reason }, index) => ({
-      id: String(index),
-      title: title || 'Unnamed row',
-      detail: joinDetails(`Row ${row}`, reason),
-      color: colors.fieldBorder,
-    }));
-  }
-  return preview[tabName].map(wine => ({
-    id: wine.id,
-    title: wine.title,
-    detail: joinDetails(WINE_TYPE_LABELS[wine.type], describeCounts(wine)),
-    color: colorsByWineType[wine.type],
-  }));
+function listRowItems({ rows, source }: ImportPreview, onChangeWine: (row: PreviewRow) => void) {
+  return rows.map((row, index): ImportListItemProps => {
+    const { id, title, type } = row.wine;
+    return {
+      id: `row-${index}`,
+      title: `${title} ${row.vintageText}`.trim(),
+      detail: joinDetails(
+        WINE_TYPE_LABELS[type],
+        describeCounts(row),
+        isPrivateWineId(id) ? 'Your own wine' : 'In our catalog',
+      ),
+      color: colorsByWineType[type],
+      // A backup identifies its wines exactly.
+      ...(source !== 'backup' && {
+        caption: describePosition(row) + (row.title === title ? '' : `: “${row.title}”`),
+        onPress: () => onChangeWine(row),
+      }),
+    };
+  });
 }
 
-export function PreviewList({ preview, header }: { preview: ImportPreview; header: ReactNode }) {
-  const [tabName, setTabName] = useState(
-    TAB_NAMES.find(name => preview[name].length > 0) ?? 'skippedRows',
-  );
-  const items = useMemo(() => listItems(preview, tabName), [preview, tabName]);
-  const tabs = TAB_NAMES.map(name => ({
-    value: name,
-    label: `${preview[name].length.toLocaleString('en-US')} ${TABS[name].label}`,
-  }));
+function listTabs(preview: ImportPreview, onChangeWine: PreviewListProps['onChangeWine']) {
+  const tabs = [
+    {
+      value: 'changed',
+      hint: 'Entries you already had, and what this file changes.',
+      items: listChangeItems(preview.entryChanges),
+    },
+    {
+      value: 'found',
+      hint:
+        preview.source === 'backup'
+          ? 'The bottles and tastings in this backup.'
+          : 'Each row of your file, and the wine it becomes. Tap one to choose another wine.',
+      items: onChangeWine ? listRowItems(preview, onChangeWine) : [],
+    },
+    { value: 'skipped', hint: 'What’s left out, and why.', items: listSkippedItems(preview) },
+  ];
+  return tabs
+    .filter(tab => tab.items.length > 0)
+    .map(tab => ({ ...tab, label: `${tab.items.length.toLocaleString('en-US')} ${tab.value}` }));
+}
+
+export function PreviewList({ preview, header, onChangeWine }: PreviewListProps) {
+  const [selectedValue, setSelectedValue] = useState('');
+  const tabs = useMemo(() => listTabs(preview, onChangeWine), [preview, onChangeWine]);
+  const tab = tabs.find(({ value }) => value === selectedValue) ?? tabs.at(0);
   return (
     <QueryList
-      query={toLoadedQuery(items)}
+      query={toLoadedQuery(tab?.items ?? [])}
       emptyState={null}
       header={
         <Column gap="md">
           {header}
-          <SegmentedControl options={tabs} value={tabName} onChange={setTabName} />
-          <AppText variant="small">
-            {TABS[tabName][items.length > 0 ? 'hint' : 'emptyHint']}
-          </AppText>
+          {tab && (
+            <Column gap="sm">
+              {tabs.length > 1 ? (
+                <SegmentedControl options={tabs} value={tab.value} onChange={setSelectedValue} />
+              ) : (
+                <AppText role="heading" variant="heading">
+                  {tab.label}
+                </AppText>
+              )}
+              <AppText variant="small">{tab.hint}</AppText>
+            </Column>
+          )}
         </Column>
       }
-      renderItem={({ title, detail, color }) => (
-        <Row accessible gap="md" style={styles.row}>
-          <View style={[styles.marker, { backgroundColor: color }]} />
-          <Column isFlexible>
-            <AppText color="heading">{title}</AppText>
-            <AppText variant="small">{detail}</AppText>
-          </Column>
-        </Row>
-      )}
+      renderItem={item => <ImportListItem {...item} />}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  row: { paddingTop: spacing.lg },
-  marker: { width: 4, alignSelf: 'stretch', borderRadius: radii.round },
-});

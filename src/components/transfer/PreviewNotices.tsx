@@ -3,7 +3,6 @@ import type { ImportPreview } from '@corklight/core/transfer/imports';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme/scales';
-import { joinDetails } from '../../utils/joinDetails';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { Card, Column, Row } from '../common/Layout';
@@ -18,33 +17,20 @@ function describeRows(rows: number[]): string {
   return `${rows.length === 1 ? 'Row' : 'Rows'} ${listedRows}${suffix}`;
 }
 
-function listNotices({ recordCounts, tastingCount, warnings, ignoredColumns }: ImportPreview) {
-  const { created, updated, removed, unchanged } = recordCounts;
+function listNotices({ source, additions, warnings }: ImportPreview) {
   const notices: { message: string; detail?: string }[] = [];
-  if (updated + removed + unchanged > 0) {
-    const counts = Object.entries({ new: created, updated, removed, unchanged }).map(
-      ([label, count]) => count > 0 && `${count.toLocaleString('en-US')} ${label}`,
-    );
-    notices.push({
-      message: 'Entries you already have aren’t added twice.',
-      detail: joinDetails(...counts),
-    });
+  if (source === 'backup') {
+    notices.push({ message: 'Tokens, unlocked features, reviews and chats aren’t restored.' });
   }
-  if (tastingCount > 0) {
+  if (additions.tastingCount > 0) {
     notices.push({ message: 'Tastings count toward your tier and palate, but earn no tokens.' });
   }
   notices.push(...warnings.map(({ message, rows }) => ({ message, detail: describeRows(rows) })));
-  if (ignoredColumns.length > 0) {
-    const message = `${formatCount(ignoredColumns.length, 'column is', 'columns are')} left out.`;
-    notices.push({ message, detail: ignoredColumns.join(', ') });
-  }
   return notices;
 }
 
 export function PreviewNotices({ preview }: { preview: ImportPreview }) {
-  const { updated, removed } = preview.recordCounts;
-  // Changes to existing records are visible without a tap.
-  const [isExpanded, setIsExpanded] = useState(updated + removed > 0);
+  const [isExpanded, setIsExpanded] = useState(false);
   const notices = listNotices(preview);
   if (notices.length === 0) {
     return null;

@@ -1,43 +1,73 @@
-import type { ImportAnswers, ImportPreview, ImportRequest } from '@corklight/core/transfer/imports';
-import { formatCount } from '@corklight/core/text';
+import type { PreviewRow } from '@corklight/core/transfer/imports';
+import { useState } from 'react';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Screen } from '../common/Screen';
+import { ColumnsStep } from './ColumnsStep';
 import { DateOrderQuestion } from './DateOrderQuestion';
-import { describeCounts } from './describeCounts';
+import { describeAdditions, describeCounts, describeEntries } from './describeCounts';
 import { PreviewList } from './PreviewList';
+import type { AnswerProps } from './PreviewQuestions';
 import { PreviewSummary } from './PreviewSummary';
+import { RowWineSheet } from './RowWineSheet';
 
-interface PreviewStepProps {
-  request: ImportRequest;
-  preview: ImportPreview;
-  onAnswer(answers: ImportAnswers): void;
+interface PreviewStepProps extends AnswerProps {
+  fileName: string;
+  /** True while the preview for a new answer loads. */
+  isRefreshing: boolean;
   onCommit(): void;
   onPickFile(): void;
   onBack(): void;
 }
 
-function PreviewFooter({ preview, onCommit, onPickFile }: PreviewStepProps) {
-  const { created, updated, removed, unchanged } = preview.recordCounts;
-  const changeCount = created + updated + removed;
-  if (changeCount === 0) {
+function PreviewFooter({ preview, isRefreshing, onCommit, onPickFile }: PreviewStepProps) {
+  const { source, additions, entryChanges, recordCounts } = preview;
+  const addedText = describeCounts(additions) || describeAdditions(additions);
+  const changedText = entryChanges.length > 0 ? describeEntries(entryChanges.length) : '';
+  if (!addedText && !changedText) {
     return (
       <>
         <AppText variant="small" isCentered>
-          {unchanged > 0 ? 'There’s nothing new in this file.' : 'This file has nothing to import.'}
+          {recordCounts.unchanged > 0
+            ? 'There’s nothing new in this file.'
+            : 'This file has nothing to import.'}
         </AppText>
-        <Button label="Choose another file" onPress={onPickFile} />
+        <Button label="Choose another file" isLoading={isRefreshing} onPress={onPickFile} />
       </>
     );
   }
-  const isAllNew = updated + removed + unchanged === 0;
-  const subject = isAllNew ? describeCounts(preview) : formatCount(changeCount, 'change');
-  return <Button label={`Import ${subject}`} onPress={onCommit} />;
+  const importLabel = addedText ? `Import ${addedText}` : `Update ${changedText}`;
+  return (
+    <>
+      {addedText !== '' && changedText !== '' && (
+        <AppText variant="small" isCentered>
+          This also changes {changedText} you already have.
+        </AppText>
+      )}
+      <Button
+        label={source === 'backup' ? 'Restore this backup' : importLabel}
+        isLoading={isRefreshing}
+        onPress={onCommit}
+      />
+    </>
+  );
 }
 
 export function PreviewStep(props: PreviewStepProps) {
-  const { request, preview, onAnswer, onBack } = props;
-  if (preview.ambiguousDate && !request.dateOrder) {
+  const { fileName, preview, answers, onAnswer, onBack } = props;
+  const answerProps = { preview, answers, onAnswer };
+  const [areColumnsOpen, setAreColumnsOpen] = useState(false);
+  const [editedRow, setEditedRow] = useState<PreviewRow | null>(null);
+
+  function chooseWine({ wineKey }: PreviewRow, wineId: string | null): void {
+    setEditedRow(null);
+    onAnswer({ wineChoices: { ...answers.wineChoices, [wineKey]: wineId } });
+  }
+
+  if (areColumnsOpen) {
+    return <ColumnsStep {...answerProps} onClose={() => setAreColumnsOpen(false)} />;
+  }
+  if (preview.ambiguousDate && !answers.dateOrder) {
     return (
       <Screen title="Import" onBack={onBack}>
         <DateOrderQuestion
@@ -56,14 +86,22 @@ export function PreviewStep(props: PreviewStepProps) {
     >
       <PreviewList
         preview={preview}
+        onChangeWine={setEditedRow}
         header={
           <PreviewSummary
-            fileName={request.fileName}
-            preview={preview}
-            onChangeFileKind={fileKind => onAnswer({ fileKind })}
+            {...answerProps}
+            fileName={fileName}
+            onOpenColumns={() => setAreColumnsOpen(true)}
           />
         }
       />
+      {editedRow && (
+        <RowWineSheet
+          row={editedRow}
+          onSelect={wineId => chooseWine(editedRow, wineId)}
+          onClose={() => setEditedRow(null)}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,22 +1,22 @@
 import { formatCount } from '@corklight/core/text';
-import type { FileKind, ImportPreview, ImportSource } from '@corklight/core/transfer/imports';
+import type { ImportSource, PreviewColumn } from '@corklight/core/transfer/imports';
+import { joinDetails } from '../../utils/joinDetails';
 import { AppText } from '../common/AppText';
+import { IconNote } from '../common/IconNote';
 import { Card, Column, Row } from '../common/Layout';
-import { PillGroup } from '../common/PillGroup';
+import { MenuGroup, MenuRow } from '../common/MenuRow';
+import { describeEntries, describeOtherAdditions } from './describeCounts';
 import { IconHeading } from './IconHeading';
 import { PreviewNotices } from './PreviewNotices';
+import { PreviewQuestions, type AnswerProps } from './PreviewQuestions';
 
 const SOURCE_LABELS: Record<ImportSource, string> = {
   cellartracker: 'From CellarTracker',
   vivino: 'From Vivino',
   corklight: 'From Corklight',
+  backup: 'Your Corklight backup',
   spreadsheet: 'Your spreadsheet',
 };
-
-const FILE_KIND_OPTIONS: { value: FileKind; label: string }[] = [
-  { value: 'cellar', label: 'I own them' },
-  { value: 'journal', label: 'I only tasted them' },
-];
 
 function CountTile({ count, noun }: { count: number; noun: string }) {
   return (
@@ -29,13 +29,25 @@ function CountTile({ count, noun }: { count: number; noun: string }) {
   );
 }
 
-interface PreviewSummaryProps {
-  fileName: string;
-  preview: ImportPreview;
-  onChangeFileKind(fileKind: FileKind): void;
+function describeColumns(columns: PreviewColumn[]): string {
+  const filledColumns = columns.filter(column => column.samples.length > 0);
+  const usedColumns = filledColumns.filter(column => column.meaning !== 'ignored');
+  const inferredCount = usedColumns.filter(column => column.isInferred).length;
+  return joinDetails(
+    `${usedColumns.length} of ${filledColumns.length} used`,
+    inferredCount > 0 && `${inferredCount} guessed`,
+  );
 }
 
-export function PreviewSummary({ fileName, preview, onChangeFileKind }: PreviewSummaryProps) {
+interface PreviewSummaryProps extends AnswerProps {
+  fileName: string;
+  onOpenColumns(): void;
+}
+
+export function PreviewSummary({ fileName, onOpenColumns, ...answerProps }: PreviewSummaryProps) {
+  const { preview } = answerProps;
+  const { additions, columns, recordCounts } = preview;
+  const otherAdditions = describeOtherAdditions(additions);
   return (
     <Column gap="md">
       <IconHeading
@@ -43,18 +55,30 @@ export function PreviewSummary({ fileName, preview, onChangeFileKind }: PreviewS
         title={fileName}
         detail={SOURCE_LABELS[preview.source]}
       />
-      {preview.isFileKindAmbiguous && (
-        <PillGroup
-          label="Do you have these wines at home?"
-          options={FILE_KIND_OPTIONS}
-          value={preview.fileKind}
-          onChange={onChangeFileKind}
+      <Row gap="md">
+        <CountTile count={additions.bottleCount} noun="new bottle" />
+        <CountTile count={additions.tastingCount} noun="new tasting" />
+      </Row>
+      {otherAdditions !== '' && (
+        <IconNote icon="add-circle-outline" text={`Also adds ${otherAdditions}.`} />
+      )}
+      {recordCounts.unchanged > 0 && (
+        <IconNote
+          icon="checkmark-circle-outline"
+          text={`${describeEntries(recordCounts.unchanged)} you already have won’t be added twice.`}
         />
       )}
-      <Row gap="md">
-        <CountTile count={preview.bottleCount} noun="bottle" />
-        <CountTile count={preview.tastingCount} noun="tasting" />
-      </Row>
+      <PreviewQuestions {...answerProps} />
+      {columns.length > 0 && (
+        <MenuGroup>
+          <MenuRow
+            icon="grid-outline"
+            label="Check your columns"
+            detail={describeColumns(columns)}
+            onPress={onOpenColumns}
+          />
+        </MenuGroup>
+      )}
       <PreviewNotices preview={preview} />
     </Column>
   );

@@ -1,4 +1,5 @@
 export type TransferRouteParams = {
   Import: undefined;
   Export: undefined;
+  PastWines: undefined;
 };

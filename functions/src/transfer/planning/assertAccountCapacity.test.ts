@@ -1,6 +1,7 @@
 import times from 'lodash/times';
 import { assertAccountCapacity, MAX_TASTED_WINES } from './assertAccountCapacity';
-import { buildCreation, NO_RECORDS } from './memberRecords';
+import { NO_RECORDS } from './memberRecords';
+import { buildCreation } from './recordChange';
 
 function addTastedWines(wineCount: number) {
   const tastings = times(wineCount, String).map(id => buildCreation(id, { wineId: id }));
@@ -9,6 +10,8 @@ function addTastedWines(wineCount: number) {
     privateWines: [],
     cellarBottles: [],
     tastings,
+    winePhotos: [],
+    favorites: [],
   });
 }
 

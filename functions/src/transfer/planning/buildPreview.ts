@@ -1,35 +1,66 @@
-import type { BottleFields, TastingFields } from '@corklight/core/cellar/records';
-import type { ImportPreview, PreviewWine } from '@corklight/core/transfer/imports';
-import { formatWineTitle, isPrivateWineId } from '@corklight/core/wine';
+import type { TastingFields } from '@corklight/core/cellar/records';
+import type {
+  ImportAdditions,
+  ImportChoices,
+  ImportPreview,
+  PreviewRow,
+  Relocation,
+  RowPosition,
+} from '@corklight/core/transfer/imports';
+import { appendVintage, formatVintage } from '@corklight/core/vintage';
+import { formatWineTitle } from '@corklight/core/wine';
 import countBy from 'lodash/countBy';
 import groupBy from 'lodash/groupBy';
-import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
+import sum from 'lodash/sum';
 import sumBy from 'lodash/sumBy';
 import uniq from 'lodash/uniq';
-import uniqBy from 'lodash/uniqBy';
-import type { ImportFile } from '../reading/readImportFile';
-import type { MergeResult } from './mergeDrafts';
+import type { FileRow, ImportFile } from '../reading/importFile';
+import { describeRevision } from './describeRevision';
+import type { MergeResult } from './mergePairs';
+import type { RestoredSettings } from './planProfile';
+import type { BottlePlan } from './planRecords';
+import { listCreations, type ChangesByTable } from './recordChange';
+import { getFileWineKey, type WineResolver } from './wineResolver';
 
-interface PreviewInput {
+interface PreviewInput extends Pick<WineResolver, 'getWine'> {
   file: ImportFile;
-  bottles: MergeResult<BottleFields>;
+  bottles: BottlePlan;
   tastings: MergeResult<TastingFields>;
+  changes: ChangesByTable;
+  settings: RestoredSettings;
+  choices: ImportChoices;
 }
 
 const ASSUMED_TYPE_WARNING = 'A wine of unknown type is saved as red. You can change that later.';
 
-function listWines({ bottles, tastings }: PreviewInput): PreviewWine[] {
-  const bottlesByWineId = groupBy(bottles.acceptedDrafts, draft => draft.wine.id);
-  const tastingCountsByWineId = countBy(tastings.acceptedDrafts, draft => draft.wine.id);
-  const wines = [...bottles.acceptedDrafts, ...tastings.acceptedDrafts].map(draft => draft.wine);
-  return uniqBy(wines, 'id').map(wine => ({
-    id: wine.id,
-    title: formatWineTitle(wine),
-    type: wine.type,
-    bottleCount: sumBy(bottlesByWineId[wine.id], draft => draft.fields.quantity),
-    tastingCount: tastingCountsByWineId[wine.id] ?? 0,
-  }));
+function getRowPosition({ rowNumber, sheetName, wine }: FileRow): RowPosition {
+  return { row: rowNumber, sheetName, title: formatWineTitle(wine) };
+}
+
+/** The rows that give bottles or a tasting, in file order. */
+function listRows({ file, bottles, tastings }: PreviewInput): PreviewRow[] {
+  const previewRows = new Map<FileRow, PreviewRow>();
+  const stockDrafts = bottles.acceptedDrafts.filter(draft => draft.fields.quantity > 0);
+  for (const { rows, wine, fields } of [...stockDrafts, ...tastings.acceptedDrafts]) {
+    for (const row of rows) {
+      const previewRow = previewRows.get(row) ?? {
+        ...getRowPosition(row),
+        vintageText: formatVintage(fields),
+        wineKey: getFileWineKey(row.wine),
+        wine: { id: wine.id, title: formatWineTitle(wine), type: wine.type },
+        bottleCount: 0,
+        tastingCount: 0,
+      };
+      if ('quantity' in fields) {
+        previewRow.bottleCount = row.bottle?.quantity ?? 0;
+      } else {
+        previewRow.tastingCount = 1;
+      }
+      previewRows.set(row, previewRow);
+    }
+  }
+  return file.rows.flatMap(row => previewRows.get(row) ?? []);
 }
 
 function listSkippedRows({ file, bottles, tastings }: PreviewInput): ImportPreview['skippedRows'] {
@@ -37,8 +68,8 @@ function listSkippedRows({ file, bottles, tastings }: PreviewInput): ImportPrevi
     ...file.rows.flatMap(row => (row.skipReason ? { row, reason: row.skipReason } : [])),
     ...bottles.rejectedRows,
     ...tastings.rejectedRows,
-  ].map(({ row, reason }) => ({ row: row.rowNumber, title: formatWineTitle(row.wine), reason }));
-  return sortBy(skippedRows, 'row');
+  ].map(({ row, reason }) => ({ ...getRowPosition(row), reason }));
+  return sortBy(skippedRows, 'sheetName', 'row');
 }
 
 function listWarnings({ file, bottles, tastings }: PreviewInput): ImportPreview['warnings'] {
@@ -54,25 +85,63 @@ function listWarnings({ file, bottles, tastings }: PreviewInput): ImportPreview[
   }));
 }
 
-export function buildPreview(input: PreviewInput): ImportPreview {
-  const { file, bottles, tastings } = input;
-  const wines = listWines(input);
-  const [privateWines, matchedWines] = partition(wines, wine => isPrivateWineId(wine.id));
-  const changes = [...bottles.changes, ...tastings.changes];
-  const { created = 0, updated = 0, removed = 0 } = countBy(changes, 'kind');
-  const acceptedCount = bottles.acceptedDrafts.length + tastings.acceptedDrafts.length;
+function countAdditions({ changes, settings }: PreviewInput): ImportAdditions {
+  const quantities = listCreations(changes.cellarBottles).map(({ fields }) => fields.quantity);
   return {
-    source: file.format.source,
-    fileKind: file.format.fileKind,
-    isFileKindAmbiguous: file.format.isFileKindAmbiguous,
+    bottleCount: sum(quantities),
+    tastingCount: listCreations(changes.tastings).length,
+    pastWineCount: quantities.filter(quantity => quantity === 0).length,
+    collectionCount: changes.cellarCollections.filter(({ fields }) => !fields.isDefault).length,
+    privateWineCount: changes.privateWines.length,
+    favoriteCount: changes.favorites.length,
+    photoCount: changes.winePhotos.length,
+    hasPalate: settings.quizResult !== null,
+    hasBudget: settings.budgetUsd !== null,
+  };
+}
+
+function countRecords({ bottles, tastings }: PreviewInput): ImportPreview['recordCounts'] {
+  const creations = listCreations([...bottles.changes, ...tastings.changes]);
+  const revisions = [...bottles.revisions, ...tastings.revisions];
+  const { updated = 0, removed = 0 } = countBy(revisions, ({ change }) => change.kind);
+  const countLive = (items: { fields: object }[]) =>
+    items.filter(({ fields }) => !('quantity' in fields && fields.quantity === 0)).length;
+  const acceptedCount = countLive([...bottles.acceptedDrafts, ...tastings.acceptedDrafts]);
+  const unchanged = acceptedCount - countLive(creations) - updated;
+  return { created: creations.length, updated, removed, unchanged };
+}
+
+function describeRelocation({ relocation }: BottlePlan): Relocation | null {
+  if (!relocation) {
+    return null;
+  }
+  const { draft, record } = relocation;
+  return {
+    title: appendVintage(formatWineTitle(draft.wine), draft.fields),
+    storedLocation: record.fields.location,
+    fileLocation: draft.rows[0].bottle?.location ?? '',
+  };
+}
+
+export function buildPreview(input: PreviewInput): ImportPreview {
+  const { file, bottles, tastings, choices, getWine } = input;
+  const rows = listRows(input);
+  return {
+    source: file.source,
+    sheets: file.sheets,
+    columns: file.columns,
+    choices,
     ambiguousDate: file.rows.find(row => row.ambiguousDate)?.ambiguousDate ?? null,
-    bottleCount: sumBy(wines, 'bottleCount'),
-    tastingCount: sumBy(wines, 'tastingCount'),
-    recordCounts: { created, updated, removed, unchanged: acceptedCount - created - updated },
-    matchedWines,
-    privateWines,
+    relocationExample: describeRelocation(bottles),
+    bottleCount: sumBy(rows, 'bottleCount'),
+    tastingCount: sumBy(rows, 'tastingCount'),
+    additions: countAdditions(input),
+    recordCounts: countRecords(input),
+    rows,
+    entryChanges: [...bottles.revisions, ...tastings.revisions].map(revision =>
+      describeRevision(revision, getWine),
+    ),
     skippedRows: listSkippedRows(input),
     warnings: listWarnings(input),
-    ignoredColumns: file.ignoredColumns,
   };
 }

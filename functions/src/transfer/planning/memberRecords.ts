@@ -1,10 +1,7 @@
 import type { BottleFields, CollectionFields, TastingFields } from '@corklight/core/cellar/records';
-import { IMPORTED_COLLECTIONS } from '@corklight/core/collections';
-import { idSchema } from '@corklight/core/primitives';
+import type { PalateProfile } from '@corklight/core/palate';
 import type { PrivateWineFields } from '@corklight/core/privateWine';
-import { z } from 'zod';
-
-export type ImportTableName = (typeof IMPORTED_COLLECTIONS)[number];
+import type { RecordOrigin } from '../recordOrigin';
 
 export interface StoredRecord<Fields> {
   id: string;
@@ -14,11 +11,12 @@ export interface StoredRecord<Fields> {
   updatedAt: number;
   /** What the latest imported file stated about the record. Null for a record of the member's own. */
   importedFields: Partial<Fields> | null;
-  /** `getFileWineKey` of the row that stated `importedFields`. */
+  /** `getFileWineKey` and the origin of the row that stated `importedFields`. */
   fileWineKey?: string;
+  origin?: RecordOrigin;
 }
 
-/** All records of a member, including tombstones. */
+/** The records of a member, without the tombstones that imports and undos leave. */
 export interface MemberRecords {
   cellarCollections: StoredRecord<CollectionFields>[];
   privateWines: StoredRecord<PrivateWineFields>[];
@@ -33,25 +31,17 @@ export const NO_RECORDS: MemberRecords = {
   tastings: [],
 };
 
-const fieldsSchema = z.record(z.string(), z.unknown());
-export type AnyFields = z.infer<typeof fieldsSchema>;
-
-/** One write of an import. It is logged, to support undo and the merge of a later file. */
-export const recordChangeSchema = z.object({
-  id: idSchema,
-  kind: z.enum(['created', 'updated', 'removed']),
-  fields: fieldsSchema,
-  /** The fields that an undo writes. */
-  undoFields: fieldsSchema,
-  importedFields: fieldsSchema,
-  fileWineKey: z.string().optional(),
-});
-export type RecordChange = z.infer<typeof recordChangeSchema>;
-
-export function buildCreation(
-  id: string,
-  fields: AnyFields,
-  importedFields = fields,
-): RecordChange {
-  return { id, kind: 'created', fields, undoFields: { isDeleted: true }, importedFields };
+/** What a backup is compared with, besides MemberRecords. */
+export interface MemberProfile {
+  favoriteWineIds: string[];
+  winePhotos: StoredRecord<{ wineId: string }>[];
+  palate: PalateProfile | null;
+  budgetUsd: number | null;
 }
+
+export const EMPTY_PROFILE: MemberProfile = {
+  favoriteWineIds: [],
+  winePhotos: [],
+  palate: null,
+  budgetUsd: null,
+};

@@ -1,7 +1,8 @@
 import mapValues from 'lodash/mapValues';
+import sumBy from 'lodash/sumBy';
 import { buildWine } from '../../../../test/support/catalog';
 import { createCatalogIndex } from '../../catalog/catalogIndex';
-import { readImportFile } from '../reading/readImportFile';
+import { readCsvFile } from '../reading/readImportFile';
 import { NO_RECORDS, type MemberRecords } from './memberRecords';
 import { planImport } from './planImport';
 
@@ -9,16 +10,23 @@ const CATALOG = createCatalogIndex([
   buildWine({ wineryName: 'Heron Ridge', name: 'Solstice', grapes: ['Syrah'] }),
 ]);
 const EMPTY_CATALOG = createCatalogIndex([]);
-const NO_CHANGES = { cellarCollections: [], privateWines: [], cellarBottles: [], tastings: [] };
+const NO_CHANGES = {
+  cellarCollections: [],
+  privateWines: [],
+  cellarBottles: [],
+  tastings: [],
+  winePhotos: [],
+  favorites: [],
+};
 const HEADER = 'Winery,Wine,Year,Qty,Price';
 const CELLAR = [HEADER, 'Heron Ridge,Solstice,2019,6,20'];
 
 function planLines(
   lines: string[],
-  { records = NO_RECORDS, catalog = CATALOG, today = '2026-03-01' } = {},
+  { records = NO_RECORDS, catalog = CATALOG, today = '2026-03-01', answers = {} } = {},
 ) {
-  const file = readImportFile(Buffer.from(`${lines.join('\n')}\n`));
-  return planImport(file, { userId: 'owner', today, records, catalog });
+  const file = readCsvFile(Buffer.from(`${lines.join('\n')}\n`));
+  return planImport(file, { userId: 'owner', today, records, catalog, answers });
 }
 
 /** Returns the records of an empty account after the import of `lines`. */
@@ -30,16 +38,57 @@ function importLines(lines: string[], catalog = CATALOG) {
 
 describe('wines', () => {
   test('only a sure match links to the catalog', () => {
-    expect(planLines([...CELLAR, 'Heron Ridge,Equinox,2019,1,20']).preview).toMatchObject({
-      matchedWines: [{ title: 'Heron Ridge Solstice' }],
-      privateWines: [{ title: 'Heron Ridge Equinox' }],
-    });
+    expect(
+      planLines([...CELLAR, 'Heron Ridge,Equinox,2019,1,20']).changes.privateWines,
+    ).toMatchObject([{ fields: { name: 'Equinox' } }]);
   });
 
   test('another grape prevents a match', () => {
     expect(
-      planLines(['Winery,Wine,Grape', 'Heron Ridge,Solstice,Merlot']).preview.matchedWines,
-    ).toEqual([]);
+      planLines(['Winery,Wine,Grape', 'Heron Ridge,Solstice,Merlot']).changes.privateWines,
+    ).toHaveLength(1);
+  });
+
+  test.each([
+    ['Appellation', 'Chablis', 'Chablis Grand Cru'],
+    ['Region', 'Napa Valley', 'Lodi'],
+    ['Grapes', 'Merlot/Syrah', 'Merlot/Malbec'],
+    ['Vineyard', 'North', 'South'],
+    ['Prädikat', 'Kabinett', 'Auslese'],
+    ['Couleur', 'Blanc sec', 'Blanc demi-sec'],
+    ['Country', 'Chile', 'Frankrijk'],
+    ['Batch', 'Oaked', 'Steel'],
+  ])('rows that differ under %s are two wines', (header, first, second) => {
+    const lines = [
+      `Winery,Wine,${header}`,
+      `Alder,Tradition,${first}`,
+      `Alder,Tradition,${second}`,
+    ];
+    expect(planLines(lines).changes.privateWines).toHaveLength(2);
+  });
+
+  test('the member can link a row to another wine', () => {
+    const lines = ['Wine,Qty', 'HR Sol,2'];
+    const [{ id }] = CATALOG.entries;
+    const wineChoices = { [planLines(lines).preview.rows[0].wineKey]: id };
+    const { changes } = planLines(lines, { answers: { wineChoices } });
+    expect(changes.cellarBottles).toMatchObject([{ fields: { wineId: id } }]);
+  });
+
+  test('refusing the match of an imported row relinks its bottle', () => {
+    const wineChoices = { [planLines(CELLAR).preview.rows[0].wineKey]: null };
+    const { changes } = planLines(CELLAR, {
+      records: importLines(CELLAR),
+      answers: { wineChoices },
+    });
+    expect(changes.cellarBottles).toMatchObject([
+      { kind: 'updated', fields: { wineId: changes.privateWines[0].id } },
+    ]);
+  });
+
+  test('a chosen wine that the member cannot see is ignored', () => {
+    const wineChoices = { [planLines(CELLAR).preview.rows[0].wineKey]: 'private-other' };
+    expect(planLines(CELLAR, { answers: { wineChoices } })).toEqual(planLines(CELLAR));
   });
 
   test('the vintages of a wine share one private wine', () => {
@@ -165,6 +214,57 @@ describe('a newer file', () => {
     expect(changes).toEqual(NO_CHANGES);
     expect(preview.skippedRows).toHaveLength(1);
   });
+});
+
+describe('bottles in another location', () => {
+  const buildLines = (...rows: string[]) => ['Wine,Qty,Bin', ...rows.map(row => `Alder,${row}`)];
+
+  function countBottlesAfter(storedLines: string[], lines: string[], answers = {}) {
+    const records = importLines(storedLines);
+    const bottles = new Map(records.cellarBottles.map(({ id, fields }) => [id, fields]));
+    for (const { id, fields } of planLines(lines, { records, answers }).changes.cellarBottles) {
+      bottles.set(id, { ...bottles.get(id), ...fields });
+    }
+    return sumBy([...bottles.values()], bottle => (bottle.isDeleted ? 0 : bottle.quantity));
+  }
+
+  test.each([
+    ['moved', ['5,A'], ['5,B']],
+    ['split', ['5,A'], ['3,B', '2,C']],
+    ['joined', ['3,A', '2,B'], ['5,A']],
+    ['joined elsewhere', ['3,A', '2,B'], ['5,C']],
+    ['given a location', ['5,'], ['5,A']],
+    ['listed without their locations', ['3,A', '2,B'], ['5,']],
+  ])('are counted once when %s', (_name, storedRows, rows) => {
+    expect(countBottlesAfter(buildLines(...storedRows), buildLines(...rows))).toBe(5);
+  });
+
+  test('keep their locations if the file has no such column', () => {
+    const records = importLines(buildLines('3,A', '2,B'));
+    expect(planLines(['Wine,Qty', 'Alder,5'], { records }).changes).toEqual(NO_CHANGES);
+  });
+
+  test('are added if the member says that they are new', () => {
+    const answers = { relocatedBottles: 'new' };
+    expect(countBottlesAfter(buildLines('5,A'), buildLines('5,B'), answers)).toBe(10);
+  });
+
+  test('stay if a file repeats only the other location', () => {
+    expect(countBottlesAfter(buildLines('3,A', '2,B'), buildLines('3,A'))).toBe(5);
+  });
+
+  test('raise one question, and the preview names the entry and the change', () => {
+    const { preview } = planLines(buildLines('5,B'), { records: importLines(buildLines('5,A')) });
+    expect(preview).toMatchObject({
+      choices: { relocatedBottles: 'moved' },
+      entryChanges: [{ title: 'Alder', details: ['Location: A → B'] }],
+    });
+  });
+});
+
+test('the additions leave out the bottles that the account has', () => {
+  const lines = [...CELLAR, 'Heron Ridge,Solstice,2020,2,20'];
+  expect(planLines(lines, { records: importLines(CELLAR) }).preview.additions.bottleCount).toBe(2);
 });
 
 describe('after edits in the app', () => {

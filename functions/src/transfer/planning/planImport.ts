@@ -1,9 +1,11 @@
-import type { ImportPreview } from '@corklight/core/transfer/imports';
-import type { ImportFile } from '../reading/readImportFile';
+import type { ImportAnswers, ImportPreview } from '@corklight/core/transfer/imports';
+import type { ImportFile } from '../reading/importFile';
 import { buildPreview } from './buildPreview';
 import { createCollectionResolver } from './collectionResolver';
-import type { ImportTableName, MemberRecords, RecordChange } from './memberRecords';
-import { planBottles, planTastings } from './planRecords';
+import { EMPTY_PROFILE, type MemberProfile, type MemberRecords } from './memberRecords';
+import { EMPTY_PROFILE_PLAN, planProfile, type RestoredSettings } from './planProfile';
+import { planBottles, planTastings, type PlanContext } from './planRecords';
+import type { ChangesByTable } from './recordChange';
 import { createWineResolver, type ImportCatalog } from './wineResolver';
 
 interface PlanOptions {
@@ -11,11 +13,28 @@ interface PlanOptions {
   today: string;
   records: MemberRecords;
   catalog: ImportCatalog;
+  /** Needed only for a backup. */
+  profile?: MemberProfile;
+  answers?: ImportAnswers;
 }
 
 export interface ImportPlan {
   preview: ImportPreview;
-  changes: Record<ImportTableName, RecordChange[]>;
+  changes: ChangesByTable;
+  settings: RestoredSettings;
+}
+
+function createVersionReader(records: MemberRecords): PlanContext['getVersion'] {
+  const updateTimes = new Map<unknown, number>(
+    [...records.cellarCollections, ...records.privateWines].map(({ id, updatedAt }) => [
+      id,
+      updatedAt,
+    ]),
+  );
+  return ({ updatedAt, fields }) => {
+    const relatedTimes = [fields.wineId, fields.collectionId].map(id => updateTimes.get(id) ?? 0);
+    return Math.floor(Math.max(updatedAt, ...relatedTimes));
+  };
 }
 
 /**
@@ -23,32 +42,57 @@ export interface ImportPlan {
  * import holds only the remaining writes, and that of a repeated import holds none.
  */
 export function planImport(file: ImportFile, options: PlanOptions): ImportPlan {
-  const { userId, today, records, catalog } = options;
-  const wines = createWineResolver(userId, records, catalog);
+  const { userId, today, records, catalog, profile = EMPTY_PROFILE, answers = {} } = options;
+  const { backup } = file;
+  const wines = createWineResolver({ userId, records, catalog, wineChoices: answers.wineChoices });
   const collections = createCollectionResolver(userId, records.cellarCollections);
-  const context = {
+  const relocatedBottles = answers.relocatedBottles ?? 'moved';
+  const deletedEntries = answers.deletedEntries ?? (backup ? 'restore' : 'skip');
+  const context: PlanContext = {
     userId,
     today,
     records,
     rows: file.rows,
+    isCorklightExport: file.source === 'corklight' || file.source === 'backup',
+    shouldRelocate: relocatedBottles === 'moved',
+    shouldRestoreDeleted: deletedEntries === 'restore',
+    getVersion: createVersionReader(records),
     resolveWine: wines.resolveWine,
     resolveCollectionId: collections.resolveCollectionId,
   };
+  const listedCollectionIds = collections.registerCollections(
+    file.collections,
+    context.shouldRestoreDeleted,
+  );
+  const listedWineIds = backup?.privateWines.map(wine => wines.resolveWine(wine).id) ?? [];
   const bottles = planBottles(context);
   const tastings = planTastings(context);
-  const referencedIds = new Set(
-    [...bottles.changes, ...tastings.changes].flatMap(({ fields }) => [
-      fields.wineId,
-      fields.collectionId,
-    ]),
-  );
-  return {
-    preview: buildPreview({ file, bottles, tastings }),
-    changes: {
-      cellarCollections: collections.creations.filter(({ id }) => referencedIds.has(id)),
-      privateWines: wines.creations.filter(({ id }) => referencedIds.has(id)),
-      cellarBottles: bottles.changes,
-      tastings: tastings.changes,
-    },
+  const { favorites, winePhotos, settings, palateSource } = backup
+    ? planProfile(backup, profile, context, answers)
+    : EMPTY_PROFILE_PLAN;
+
+  const neededIds = new Set([
+    ...listedCollectionIds,
+    ...listedWineIds,
+    ...bottles.changes.flatMap(({ fields }) => [fields.wineId, fields.collectionId]),
+    ...tastings.changes.map(({ fields }) => fields.wineId),
+  ]);
+  const changes = {
+    cellarCollections: collections.creations.filter(({ id }) => neededIds.has(id)),
+    privateWines: wines.creations.filter(({ id }) => neededIds.has(id)),
+    cellarBottles: bottles.changes,
+    tastings: tastings.changes,
+    winePhotos,
+    favorites,
   };
+  const choices = {
+    ...file.choices,
+    relocatedBottles: bottles.relocation ? relocatedBottles : null,
+    deletedEntries:
+      bottles.hasRestorableRecords || tastings.hasRestorableRecords ? deletedEntries : null,
+    palateSource,
+  };
+  const { getWine } = wines;
+  const preview = buildPreview({ file, bottles, tastings, changes, settings, choices, getWine });
+  return { preview, changes, settings };
 }

@@ -1,55 +1,81 @@
-import { STANDARD_SIZE_ML } from '@corklight/core/cellar/forms';
 import {
   getDefaultCollectionId,
+  MAX_DRUNK_DATES,
   MAX_QUANTITY,
   type BottleFields,
   type TastingFields,
 } from '@corklight/core/cellar/records';
 import { pickTaste } from '@corklight/core/taste';
 import { normalizeText } from '@corklight/core/text';
-import pickBy from 'lodash/pickBy';
+import countBy from 'lodash/countBy';
+import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
-import type { FileRow } from '../reading/readImportFile';
-import type { FileWine } from '../reading/readWine';
-import type { MemberRecords, RecordChange, StoredRecord } from './memberRecords';
-import { mergeDrafts, serializeFields, type Draft, type MergeResult } from './mergeDrafts';
-import type { ResolvedWine } from './wineResolver';
+import { deriveId } from '../../platform/deriveId';
+import type { FileRow } from '../reading/importFile';
+import type { MemberRecords, StoredRecord } from './memberRecords';
+import { mergePairs, type MergeOptions, type MergeResult, type Revision } from './mergePairs';
+import { pairDrafts, serializeFields, type Draft, type Pair } from './pairDrafts';
+import { buildCreation, type RecordChange } from './recordChange';
+import { getStockKey, relocateBottles, type RelocationPlan } from './relocateBottles';
+import { getFileWineKey, type WineResolver } from './wineResolver';
 
-interface PlanContext {
-  userId: string;
+export interface PlanContext extends MergeOptions, Pick<WineResolver, 'resolveWine'> {
   today: string;
   rows: FileRow[];
   records: MemberRecords;
-  resolveWine(wine: FileWine): ResolvedWine;
+  /** Whether bottles that differ from stored ones only in location have moved. */
+  shouldRelocate: boolean;
   resolveCollectionId(name: string): string;
 }
 
+export type BottlePlan = MergeResult<BottleFields> & { relocation: RelocationPlan['example'] };
+
+function isStated(value: unknown): boolean {
+  return Array.isArray(value) ? value.length > 0 : (value ?? '') !== '';
+}
+
 function omitEmptyValues<Fields extends object>(fields: Fields): Partial<Fields> {
-  return pickBy<Fields>(fields, value => value !== undefined && value !== null && value !== '');
+  const statedEntries = Object.entries(fields).filter(([, value]) => isStated(value));
+  return Object.fromEntries(statedEntries) as Partial<Fields>;
 }
 
-function getBottleIdentity({ wineId, vintage, sizeMl, location = '' }: Partial<BottleFields>) {
-  return JSON.stringify([wineId, vintage, sizeMl ?? STANDARD_SIZE_ML, normalizeText(location)]);
+function getBottleIdentity(fields: Partial<BottleFields>): string {
+  return getStockKey(fields) + normalizeText(fields.location ?? '');
 }
 
-function getTastingIdentity({ wineId, vintage, tastedOn }: Partial<TastingFields>) {
+function getTastingIdentity({ wineId, vintage, tastedOn }: Partial<TastingFields>): string {
   return JSON.stringify([wineId, vintage, tastedOn]);
 }
 
-/** Rows that differ only in quantity are summed into one draft, up to MAX_QUANTITY. */
-function buildBottleDrafts({ userId, rows, resolveWine, resolveCollectionId }: PlanContext) {
+/** Returns a function that gives the parts of a draft that bottles and tastings share. */
+function createDraftStarter({ rows, resolveWine }: PlanContext) {
+  const rowCountsByOriginId = countBy(rows, row => row.origin?.id);
+  return (row: FileRow) => ({
+    rows: [row],
+    wine: resolveWine(row.wine),
+    fileWineKey: getFileWineKey(row.wine),
+    // A row that was copied in a spreadsheet repeats the id of another record.
+    origin: row.origin && rowCountsByOriginId[row.origin.id] === 1 ? row.origin : undefined,
+  });
+}
+
+/** Rows that differ only in quantity are summed up to MAX_QUANTITY, except in our own exports. */
+function buildBottleDrafts(context: PlanContext): Draft<BottleFields>[] {
+  const startDraft = createDraftStarter(context);
+  const defaultCollectionId = getDefaultCollectionId(context.userId);
   const drafts: Draft<BottleFields>[] = [];
   const draftsByDetails = new Map<string, Draft<BottleFields>>();
-  for (const row of rows) {
+  for (const row of context.rows) {
     if (!row.bottle) {
       continue;
     }
     const { collectionName, quantity, ...bottle } = row.bottle;
-    const wine = resolveWine(row.wine);
-    const collectionId = collectionName ? resolveCollectionId(collectionName) : undefined;
-    const details = { ...bottle, wineId: wine.id, collectionId };
+    const draftStart = startDraft(row);
+    const collectionId = collectionName ? context.resolveCollectionId(collectionName) : undefined;
+    const details = { ...bottle, wineId: draftStart.wine.id, collectionId };
     const detailsKey = serializeFields(details);
-    const equalDraft = draftsByDetails.get(detailsKey);
+    const canSum = !context.isCorklightExport && quantity > 0;
+    const equalDraft = canSum ? draftsByDetails.get(detailsKey) : undefined;
     if (equalDraft && equalDraft.fields.quantity + quantity <= MAX_QUANTITY) {
       equalDraft.rows.push(row);
       equalDraft.fields.quantity += quantity;
@@ -57,24 +83,35 @@ function buildBottleDrafts({ userId, rows, resolveWine, resolveCollectionId }: P
       continue;
     }
     const draft = {
-      rows: [row],
-      wine,
+      ...draftStart,
       statedFields: omitEmptyValues({ ...details, quantity }),
-      fields: {
-        ...details,
-        quantity,
-        collectionId: collectionId ?? getDefaultCollectionId(userId),
-      },
+      fields: { ...details, quantity, collectionId: collectionId ?? defaultCollectionId },
     };
     drafts.push(draft);
-    draftsByDetails.set(detailsKey, draft);
+    if (canSum) {
+      draftsByDetails.set(detailsKey, draft);
+    }
   }
   return drafts;
 }
 
+/** Each distinct note on a wine with no bottle left is saved once, and never updated. */
+function planPastWines(drafts: Draft<BottleFields>[], { userId, records }: PlanContext) {
+  const creationsById = new Map<string, RecordChange & { fields: BottleFields }>();
+  for (const { fields, fileWineKey } of drafts) {
+    const id = deriveId(userId, fileWineKey, String(fields.vintage), fields.note);
+    const earlierDates = creationsById.get(id)?.fields.drunkOn ?? [];
+    const drunkOn = [...earlierDates, ...fields.drunkOn].sort().slice(-MAX_DRUNK_DATES);
+    const creation = buildCreation(id, fields, { wineId: fields.wineId });
+    creationsById.set(id, { ...creation, fields: { ...fields, drunkOn }, fileWineKey });
+  }
+  records.cellarBottles.forEach(record => creationsById.delete(record.id));
+  return [...creationsById.values()];
+}
+
 /** A file of consumed bottles alone is a log: it does not say how many bottles remain. */
 function listDepletedIdentities({ rows, resolveWine }: PlanContext): string[] {
-  const hasStock = rows.some(row => row.bottle);
+  const hasStock = rows.some(row => row.bottle?.quantity);
   return rows.flatMap(({ wine, depletedBottle }) =>
     depletedBottle && (hasStock || depletedBottle.depletion === 'counted')
       ? getBottleIdentity({ ...depletedBottle, wineId: resolveWine(wine).id })
@@ -82,64 +119,111 @@ function listDepletedIdentities({ rows, resolveWine }: PlanContext): string[] {
   );
 }
 
-function buildRemoval({ id, isEdited }: StoredRecord<BottleFields>): RecordChange {
-  const undoFields = { isDeleted: false, isEdited };
-  return { id, kind: 'removed', fields: { isDeleted: true }, undoFields, importedFields: {} };
-}
-
 /** The file replaces the imported stock of each identity that it lists, and leaves the others. */
-export function planBottles(context: PlanContext): MergeResult<BottleFields> {
-  const drafts = buildBottleDrafts(context);
-  const result = mergeDrafts({
-    userId: context.userId,
-    drafts,
-    records: context.records.cellarBottles,
-    getIdentity: getBottleIdentity,
-  });
+function listReplacedRecords(pairs: Pair<BottleFields>[], context: PlanContext) {
+  const pairedRecords = new Set(pairs.map(pair => pair.record));
   const listedIdentities = new Set([
-    ...drafts.map(draft => getBottleIdentity(draft.fields)),
+    ...pairs.map(({ draft }) => getBottleIdentity(draft.fields)),
     ...listDepletedIdentities(context),
   ]);
-  const removals = result.unpairedRecords
-    .filter(record => listedIdentities.has(getBottleIdentity(record.importedFields ?? {})))
-    .map(buildRemoval);
-  return { ...result, changes: [...result.changes, ...removals] };
+  return context.records.cellarBottles.filter(
+    record =>
+      record.importedFields &&
+      !record.isDeleted &&
+      !pairedRecords.has(record) &&
+      listedIdentities.has(getBottleIdentity(record.importedFields)),
+  );
+}
+
+function buildRemoval(record: StoredRecord<BottleFields>): Revision<BottleFields> {
+  const change: RecordChange = {
+    id: record.id,
+    kind: 'removed',
+    fields: { isDeleted: true },
+    undoFields: { isDeleted: false, isEdited: record.isEdited },
+    importedFields: {},
+    storedUpdatedAt: record.updatedAt,
+  };
+  return { record, change };
+}
+
+export function planBottles(context: PlanContext): BottlePlan {
+  const { isCorklightExport, shouldRelocate, records } = context;
+  const [drafts, pastDrafts] = partition(
+    buildBottleDrafts(context),
+    draft => draft.fields.quantity > 0 || draft.origin,
+  );
+  const exactPairing = pairDrafts(drafts, records.cellarBottles, {
+    ...context,
+    getIdentity: getBottleIdentity,
+  });
+  const relocation = relocateBottles(exactPairing);
+  const { pairs, unpairedRecords } = shouldRelocate ? relocation : exactPairing;
+  const ownIdentities = new Set(
+    unpairedRecords
+      .filter(record => !record.importedFields)
+      .map(record => getBottleIdentity(record.fields)),
+  );
+  const result = mergePairs(pairs, records.cellarBottles, {
+    ...context,
+    isSplit: record => ownIdentities.has(getBottleIdentity(record.fields)),
+  });
+  // Our own export lists entries one by one, so it says nothing about the ones that it omits.
+  const removedRecords = isCorklightExport
+    ? []
+    : [
+        ...listReplacedRecords(pairs, context),
+        ...(shouldRelocate ? relocation.vacatedRecords : []),
+      ];
+  const removals = [...new Set(removedRecords)].map(buildRemoval);
+  return {
+    ...result,
+    changes: [
+      ...result.changes,
+      ...removals.map(removal => removal.change),
+      ...planPastWines(pastDrafts, context),
+    ],
+    revisions: [...result.revisions, ...removals],
+    relocation: relocation.example,
+  };
 }
 
 /** The changes are in date order, which is the order of the palate drift. */
 export function planTastings(context: PlanContext): MergeResult<TastingFields> {
-  const draftsByContent = new Map<string, Draft<TastingFields>>();
+  const startDraft = createDraftStarter(context);
+  const drafts: Draft<TastingFields>[] = [];
+  const rowNumbersByContent = new Map<string, number>();
   const repeatedRows = [];
   for (const row of context.rows) {
     if (!row.tasting) {
       continue;
     }
-    const wine = context.resolveWine(row.wine);
-    const tasting = { ...row.tasting, wineId: wine.id };
+    const draftStart = startDraft(row);
+    const tasting = { ...row.tasting, wineId: draftStart.wine.id };
     const contentKey = serializeFields(tasting);
-    const equalDraft = draftsByContent.get(contentKey);
-    if (equalDraft) {
-      repeatedRows.push({ row, reason: `The same tasting as row ${equalDraft.rows[0].rowNumber}` });
+    const equalRowNumber = rowNumbersByContent.get(contentKey);
+    // A list with a row for each bottle repeats the wine's rating. Our own export repeats nothing.
+    if (equalRowNumber && !context.isCorklightExport) {
+      repeatedRows.push({ row, reason: `The same tasting as row ${equalRowNumber}` });
       continue;
     }
-    draftsByContent.set(contentKey, {
-      rows: [row],
-      wine,
+    rowNumbersByContent.set(contentKey, row.rowNumber);
+    const tastedOn = tasting.tastedOn ?? context.today;
+    drafts.push({
+      ...draftStart,
       statedFields: omitEmptyValues(tasting),
-      fields: {
-        ...pickTaste(wine),
-        flavors: [],
-        dislikeReason: null,
-        ...tasting,
-        tastedOn: tasting.tastedOn ?? context.today,
-      },
+      fields: { ...pickTaste(draftStart.wine), ...tasting, tastedOn },
     });
   }
-  const result = mergeDrafts({
-    userId: context.userId,
-    drafts: sortBy([...draftsByContent.values()], draft => draft.fields.tastedOn),
-    records: context.records.tastings,
-    getIdentity: getTastingIdentity,
-  });
+  const { tastings } = context.records;
+  const { pairs } = pairDrafts(
+    sortBy(drafts, draft => draft.fields.tastedOn),
+    tastings,
+    {
+      ...context,
+      getIdentity: getTastingIdentity,
+    },
+  );
+  const result = mergePairs(pairs, tastings, context);
   return { ...result, rejectedRows: [...result.rejectedRows, ...repeatedRows] };
 }

@@ -1,22 +1,19 @@
-import { findWineTerms } from '@corklight/core/knowledge/findWineTerms';
 import { estimateWine } from '@corklight/core/knowledge/estimateWine';
 import type { PrivateWineFields } from '@corklight/core/privateWine';
-import { normalizeText } from '@corklight/core/text';
+import type { ImportAnswers } from '@corklight/core/transfer/imports';
 import { UNKNOWN_VINTAGE } from '@corklight/core/vintage';
-import {
-  formatWineTitle,
-  isPrivateWineId,
-  PRIVATE_WINE_ID_PREFIX,
-  type WineSummary,
-} from '@corklight/core/wine';
-import intersection from 'lodash/intersection';
-import memoize from 'lodash/memoize';
-import type { CatalogIndex } from '../../catalog/catalogIndex';
+import { isPrivateWineId, PRIVATE_WINE_ID_PREFIX, type WineSummary } from '@corklight/core/wine';
+import uniq from 'lodash/uniq';
 import { hashText } from '../../../../server_core/hashText';
+import type { CatalogIndex } from '../../catalog/catalogIndex';
 import { getWineMatcher } from '../../matching/wineMatcher';
+import { parseCountry } from '../reading/parseWineFacts';
+import { isCategoryName } from '../reading/readNames';
 import type { FileWine } from '../reading/readWine';
-import { allocateId } from './allocateId';
-import { buildCreation, type MemberRecords, type RecordChange } from './memberRecords';
+import { createIdAllocator } from './idAllocator';
+import type { MemberRecords } from './memberRecords';
+import { createPrivateWineFinder, getTitleKey } from './privateWineFinder';
+import { buildCreation, type RecordChange } from './recordChange';
 
 export type ImportCatalog = Pick<CatalogIndex, 'entries' | 'getWine'>;
 export type ResolvedWine = Omit<
@@ -27,42 +24,57 @@ export type ResolvedWine = Omit<
   isTypeAssumed?: boolean;
 };
 
+export interface WineResolver {
+  resolveWine(fileWine: FileWine): ResolvedWine;
+  /** Finds a catalog wine, or a stored or planned private wine of the member. */
+  getWine(wineId: string): ResolvedWine | undefined;
+  /** The private wines that `resolveWine` has planned. */
+  creations: RecordChange[];
+}
+
+interface ResolverOptions extends Pick<ImportAnswers, 'wineChoices'> {
+  userId: string;
+  records: MemberRecords;
+  catalog: ImportCatalog;
+}
+
+/** The import log stores these keys, so the hashed fields and their order must not change. */
 export function getFileWineKey(wine: FileWine): string {
-  return hashText(JSON.stringify(wine));
+  const { shortName: name, wineryName, type, country, region, grapes, abv } = wine;
+  const { exportedId, knownTaste } = wine;
+  return hashText(
+    JSON.stringify({
+      name,
+      wineryName,
+      type,
+      country,
+      region,
+      grapes,
+      abv,
+      exportedId,
+      knownTaste,
+    }),
+  );
 }
 
-function getTitleKey(wine: Pick<FileWine, 'name' | 'wineryName'>): string {
-  const title = formatWineTitle(wine);
-  return normalizeText(title) || title;
-}
-
-function areDisjoint(kind: 'grapes' | 'countries', firstText: string, secondText: string): boolean {
-  if (firstText === secondText || !firstText || !secondText) {
-    return false;
+function buildPrivateWine(fileWine: FileWine) {
+  if (fileWine.privateFields) {
+    return { fields: fileWine.privateFields, isTypeAssumed: false };
   }
-  const [first, second] = [firstText, secondText].map(text =>
-    findWineTerms(text)[kind].map(term => term.name),
-  );
-  return first.length > 0 && second.length > 0 && intersection(first, second).length === 0;
-}
-
-/** Wines that share a title can still differ in grape or country. */
-function isCompatible(fileWine: FileWine, wine: ResolvedWine): boolean {
-  return (
-    !areDisjoint('grapes', fileWine.grapes.join(', '), wine.grapes.join(', ')) &&
-    !areDisjoint('countries', fileWine.country, wine.country)
-  );
-}
-
-function buildPrivateWine(wine: FileWine) {
-  const { type, taste, grapes, region, country } = estimateWine(wine);
+  const wine = { ...fileWine, country: parseCountry(fileWine.country) ?? fileWine.country };
+  const estimate = estimateWine(wine);
+  const { type, taste, grapes, region, country } =
+    !estimate.type && wine.headingType
+      ? estimateWine({ ...wine, type: wine.headingType })
+      : estimate;
   const fields: PrivateWineFields = {
     name: wine.name,
     wineryName: wine.wineryName,
     type: type ?? 'red',
-    country,
-    region,
-    grapes,
+    // An exported wine is complete: what it leaves empty, the member left empty.
+    ...(isPrivateWineId(wine.exportedId)
+      ? { country: fileWine.country, region: wine.region, grapes: wine.grapes }
+      : { country, region, grapes }),
     abv: wine.abv,
     ...UNKNOWN_VINTAGE,
     ...taste,
@@ -71,77 +83,111 @@ function buildPrivateWine(wine: FileWine) {
   return { fields, isTypeAssumed: type === null };
 }
 
-/** Maps a file's wines to the member's private wines, sure catalog matches or new private wines. */
-export function createWineResolver(userId: string, records: MemberRecords, catalog: ImportCatalog) {
+function matchCatalogWine(fileWine: FileWine, catalog: ImportCatalog): ResolvedWine | undefined {
+  const { name, shortName, wineryName, type, region, grapes } = fileWine;
+  const facts = { wineryName, type, region, grapes, country: parseCountry(fileWine.country) };
+  const texts = [
+    name,
+    // Without its appellation, a bare grape would match the producer's basic wine.
+    isCategoryName(shortName) ? name : shortName,
+    grapes.length === 1 ? `${name} ${grapes[0]}` : name,
+  ];
   const matcher = getWineMatcher(catalog.entries);
-  const liveWines = records.privateWines.filter(wine => !wine.isDeleted);
-  const usedIds = new Set(liveWines.map(wine => wine.id));
-  const privateWinesByTitle = new Map<string, ResolvedWine[]>();
+  for (const text of uniq(texts)) {
+    const wine = matcher.matchText({ ...facts, text });
+    if (wine) {
+      return wine;
+    }
+  }
+  return undefined;
+}
+
+/** Maps a file's wines to the member's private wines, sure catalog matches or new private wines. */
+export function createWineResolver(options: ResolverOptions): WineResolver {
+  const { userId, records, catalog } = options;
+  const wineChoices = new Map(Object.entries(options.wineChoices ?? {}));
+  const storedWines = records.privateWines.filter(wine => !wine.isDeleted);
+  const allocateId = createIdAllocator(
+    records.privateWines.map(wine => wine.id),
+    PRIVATE_WINE_ID_PREFIX,
+  );
+  const finder = createPrivateWineFinder<ResolvedWine>();
+  const privateWinesById = new Map<string, ResolvedWine>();
+  const wineIdsByExportedId = new Map(storedWines.map(({ id, origin }) => [origin?.id, id]));
+  const copiedWineIds = new Set(storedWines.filter(wine => wine.origin).map(wine => wine.id));
   const importedWineIds = new Map(
     [...records.cellarBottles, ...records.tastings].map(record => [
       record.fileWineKey,
       record.importedFields?.wineId,
     ]),
   );
+  const resolvedWinesByKey = new Map<string, ResolvedWine>();
   const creations: RecordChange[] = [];
 
-  function registerPrivateWine(titleKey: string, wine: ResolvedWine): void {
-    privateWinesByTitle.set(titleKey, [...(privateWinesByTitle.get(titleKey) ?? []), wine]);
+  for (const { id, fields, importedFields } of storedWines) {
+    const wine = { id, ...fields };
+    privateWinesById.set(id, wine);
+    finder.registerWine(wine);
+    // The member may have edited the wine since its import.
+    finder.registerWine({ ...wine, ...importedFields });
   }
 
-  for (const { id, fields, importedFields } of liveWines) {
-    registerPrivateWine(getTitleKey(fields), { id, ...fields });
-    // The member may have renamed the wine since its import.
-    const importedWine = { id, ...fields, ...importedFields };
-    registerPrivateWine(getTitleKey(importedWine), importedWine);
+  function getWine(wineId = ''): ResolvedWine | undefined {
+    return catalog.getWine(wineId) ?? privateWinesById.get(wineId);
   }
 
-  /** An exported id counts only while the row still has that wine's name. */
-  function findExportedWine({ exportedId }: FileWine, titleKey: string) {
-    const catalogWine = catalog.getWine(exportedId);
-    return catalogWine && getTitleKey(catalogWine) === titleKey
-      ? catalogWine
-      : privateWinesByTitle.get(titleKey)?.find(wine => wine.id === exportedId);
+  /** In a spreadsheet, an exported id counts only while the row still has that wine's name. */
+  function findExportedWine(fileWine: FileWine): ResolvedWine | undefined {
+    const { exportedId, privateFields } = fileWine;
+    const wine = getWine(exportedId) ?? getWine(wineIdsByExportedId.get(exportedId));
+    return wine && (privateFields || getTitleKey(wine) === getTitleKey(fileWine))
+      ? wine
+      : undefined;
   }
 
-  function findPrivateWine(fileWine: FileWine, titleKey: string) {
-    return privateWinesByTitle
-      .get(titleKey)
-      ?.find(wine => (fileWine.type ?? wine.type) === wine.type && isCompatible(fileWine, wine));
+  function findPrivateWine(fileWine: FileWine): ResolvedWine | undefined {
+    // Two exported wines with different ids are different, whatever their names.
+    const isExported = isPrivateWineId(fileWine.exportedId);
+    const wine = finder.findWine(fileWine, ({ id }) => !(isExported && copiedWineIds.has(id)));
+    return getWine(wine?.id);
   }
 
-  function matchCatalogWine(fileWine: FileWine) {
-    const { exportedId, type, grapes } = fileWine;
-    if (isPrivateWineId(exportedId)) {
-      return undefined;
-    }
-    const text = formatWineTitle(fileWine);
-    const wine =
-      matcher.matchText({ text, type }) ??
-      (grapes.length === 1 ? matcher.matchText({ text: `${text} ${grapes[0]}`, type }) : null);
-    return wine && isCompatible(fileWine, wine) ? wine : undefined;
-  }
-
-  function createPrivateWine(fileWine: FileWine, titleKey: string): ResolvedWine {
+  function createPrivateWine(fileWine: FileWine, key: string): ResolvedWine {
     const { fields, isTypeAssumed } = buildPrivateWine(fileWine);
-    const id = allocateId(usedIds, [userId, titleKey, fields.type], PRIVATE_WINE_ID_PREFIX);
-    const wine = { id, ...fields, isTypeAssumed };
-    creations.push(buildCreation(id, fields));
-    registerPrivateWine(titleKey, wine);
+    const wine = { id: allocateId(userId, key), ...fields, isTypeAssumed };
+    const { exportedId } = fileWine;
+    const origin = isPrivateWineId(exportedId) ? { id: exportedId, version: 0 } : undefined;
+    creations.push({ ...buildCreation(wine.id, fields), origin });
+    privateWinesById.set(wine.id, wine);
+    finder.registerWine(wine);
     return wine;
   }
 
   // Earlier results precede a new match, so that a catalog update cannot duplicate a repeated import.
-  function resolveWine(fileWine: FileWine): ResolvedWine {
-    const titleKey = getTitleKey(fileWine);
+  function findWine(fileWine: FileWine, key: string): ResolvedWine | undefined {
+    const chosenId = wineChoices.get(key);
+    if (chosenId === null) {
+      return findPrivateWine(fileWine);
+    }
     return (
-      findExportedWine(fileWine, titleKey) ??
-      catalog.getWine(importedWineIds.get(getFileWineKey(fileWine)) ?? '') ??
-      findPrivateWine(fileWine, titleKey) ??
-      matchCatalogWine(fileWine) ??
-      createPrivateWine(fileWine, titleKey)
+      getWine(chosenId) ??
+      findExportedWine(fileWine) ??
+      getWine(importedWineIds.get(key)) ??
+      findPrivateWine(fileWine) ??
+      (isPrivateWineId(fileWine.exportedId) ? undefined : matchCatalogWine(fileWine, catalog))
     );
   }
 
-  return { resolveWine: memoize(resolveWine, getFileWineKey), creations };
+  function resolveWine(fileWine: FileWine): ResolvedWine {
+    const key = getFileWineKey(fileWine);
+    let wine = resolvedWinesByKey.get(key);
+    if (!wine) {
+      wine = findWine(fileWine, key) ?? createPrivateWine(fileWine, key);
+      resolvedWinesByKey.set(key, wine);
+      finder.claimWine(wine.id, fileWine);
+    }
+    return wine;
+  }
+
+  return { resolveWine, getWine, creations };
 }

@@ -1,101 +1,119 @@
 import { tokenizeText } from '@corklight/core/text';
-import once from 'lodash/once';
 import { toColumnKey } from '../../../../server_core/tables/readTable';
-import { KEYS_BY_FIELD, KNOWN_KEYS, TITLE_KEYS } from './columnNames';
-import { parseRating } from './parseRating';
-import { parseBoolean, parseCount } from './parseValues';
+import { FIELDS_BY_KEY, type Field } from './columnNames';
 
+const MAX_HEADER_LENGTH = 80;
 /** A unit or scale after a column's name: "Price (EUR)", "Rating /10", "Score out of 20". */
-const HEADER_SUFFIX_PATTERN = /[([].*|(\/|out of) ?\d+$|\b1 ?- ?\d+$|\b(usd|eur|gbp|chf|cad|aud)$/i;
-const PER_BOTTLE_PATTERN = /(\/|\bper) ?(bottle|btl|bt)\.?$|\beach$/i;
+const HEADER_SUFFIX_PATTERN = /[([].*|(\/|out of|sur|von|su|sobre) ?\d+$|\b[01] ?- ?\d+$/i;
+
+function createWordSet(words: string): Set<string> {
+  return new Set(words.split(' '));
+}
+
+/** Words that leave the meaning of a header unchanged: "Wine Year", "Nom du domaine", "Format_cl". */
+const FILLER_WORDS = createWordSet(
+  'wine vin vins wein weins weines vino vinho wijn vinets viinin of the in per each unit de du des d la le l en par der pro je di del della a al por do da em van pa i bottle btl bt bouteille flasche fl bottiglia botella garrafa fles flaske flaska cl ml liter liters litre litres vol pct percent eur euro euros usd gbp chf cad aud nzd dkk sek nok kr ttc ht main primary principal 1 2 3',
+);
+const NAME_WORDS = createWordSet('name nom nome nombre naam navn namn');
+const COUNT_WORDS = createWordSet(
+  'qty quantity count number num no n nr bottles btls nb nbr nbre nombre qte quantite bouteilles btles anzahl anz flaschen numero bottiglie cantidad botellas quantidade garrafas aantal flessen antal antall flasker flaskor',
+);
+const OWNER_WORDS = createWordSet(
+  'my your our own user personal ma mon mes perso personnelle personnel mein meine eigene personliche mio mia personale mi minha meu pessoal mijn eigen min mitt mine egen oma',
+);
+
 const OTHER_RATER_PATTERN =
-  /\b(rp|wa|ws|we|js|jr|ct|parker|spectator|decanter|vivino|cellartracker|critics?|community|average|avg)\b/i;
-const COUNT_WORD_PATTERN =
-  /^(qty|quantity|number|num|no|nb|nbre|nombre|of|de|bottles|btls?|bouteilles)$/;
-/** Keys that can follow a count word, as in "Qty purchased" or "No. in stock". */
-const COUNTABLE_KEYS = [
-  ...KEYS_BY_FIELD.remainingQuantity,
-  ...KEYS_BY_FIELD.consumed,
-  ...KEYS_BY_FIELD.pending,
-  'bought',
-  'purchased',
+  /\b(rp|wa|ws|we|js|jr|ct|parker|spectator|decanter|suckling|halliday|vinous|falstaff|penin|hachette|rvf|gambero|vivino|cellartracker|critics?|community|average|avg)\b/;
+const TECHNICAL_PATTERN =
+  /\b(id|uuid|url|link|sku|code|ref|ean|upc|barcode|image|img|photo|foto|bild|created|updated|modified|timestamp)\b/;
+const TOTAL_PATTERN = /tota+l|gesamt|summ[ae]|\bi alt\b|samlet/;
+const DRINK_SOURCE =
+  'drink|ready|peak|matur|window|boire|apogee|garde|trink|genuss|reif|lagerfahig|haltbar|bere\\b|beber|consum[oi]|dronk|bewa+r|houdbaar|drik|drick|juo';
+
+function createDrinkPattern(boundarySource: string): RegExp {
+  return new RegExp(`^(?=.*(${DRINK_SOURCE})).*\\b(${boundarySource})\\b`);
+}
+
+/** Word stems, for a header that is not a known key. The first match counts. */
+// prettier-ignore
+const STEM_PATTERNS: [Field, RegExp][] = [
+  ['drinkFrom', createDrinkPattern('from|start|begin|open|after|earliest|min|debut|partir|des|ab|von|dal|da$|desde|vanaf|van|fra|fran|tidigast')],
+  ['drinkBy', createDrinkPattern('by|to|until|till|end|close|before|latest|max|fin|avant|jusqu|limite|bis|entro|fino|hasta|antes|ate|tot|t m|voor|til|inden|innen|senest|senast|fore')],
+  ['drinkWindow', new RegExp(DRINK_SOURCE)],
+  ['currency', /currency/],
+  ['valuation', /valu[ea]|valeur|wert\b|valor\b|waarde\b|vaerdi|(market|current|retail) price/],
+  ['casePrice', /(price|cost|prix|preis).*\b(case|caisse|carton|kiste|karton)\b|^case (price|cost)/],
+  ['price', /price|cost|paid|prix|preis|prezzo|precio|preco|prijs|pris\b|hinta/],
+  ['purchaseDate', /purchas|bought|acqui|achat|kauf|compra|aankoop|kobs|kjop|inkop|osto/],
+  ['tastingNote', /(tast|degust|verkost|cata|prova|proef|sma[gk]).*(not|comm)|^(not|comm).*(degust|cata|prova)/],
+  ['tastingDate', /tast(ed|ing)|degust|verkost|probiert|\bcata\b|prova|proef|smagt|smakt/],
+  ['rating', /rating|score|points|bewertung|punkte|punteggio|puntuacion|betyg/],
+  ['note', /\bnotes?\b|comment|remar[kq]|noti[zt]|merk(ung|ing)/],
+  ['abv', /al[ck]oh?ol/],
+  ['size', /size|format|volum|gro(e)?sse|storrelse|storlek|grootte/],
+  ['vintage', /vintage|millesime|jahrgang/],
+  ['country', /country|\bpays\b|\bpais\b|\bland\b/],
+  ['appellation', /appell?ation|denomina[czt]|\bao[cp]\b/],
+  ['region', /regi[oa]|gebie[td]/],
+  ['grapes', /grape|variet|cepage|rebsort|traube|vitign|\buvas?\b|drui[fv]|\bdru[ev]/],
+  ['type', /\b(type|colou?r|style|tipo)\b/],
+  ['bin', /\b(rack|shelf|bin|slot|row|column|box|casier|rangee|colonne|regal|reihe|fach)\b/],
+  ['location', /locat|storage|stored|fridge|emplacement|lager(ort|platz)/],
+  ['winery', /produc(er|teur|tor|ent)|winery|weingut|domaine|chateau|bodega/],
+  ['quantity', /\b(qty|bottles|stock|bouteilles|flaschen|botellas|bottiglie|garrafas|flessen|flask[eo]r)\b|(qu|c)anti[td]|anzahl|bestand|a+ntal|pullo/],
 ];
 
-/** The key that an ambiguous header has if its cells are bottle counts. */
-const COUNT_KEYS = new Map([
-  ['bought', 'purchasedquantity'],
-  ['purchased', 'purchasedquantity'],
-  ['nombre', 'quantity'],
-  ['bottle', 'quantity'],
-  ['balance', 'remaining'],
-]);
-/** Headers of a quantity, but also of a row number or a price. */
-const NUMBER_KEYS = ['number', 'num', 'no', 'nb', 'amount', 'total'];
-const MAX_TYPICAL_QUANTITY = 12;
-const MAX_ROW_COUNT_WITHOUT_REPEAT = 4;
+/** Also splits camel case. */
+function listHeaderWords(header: string): string[] {
+  return tokenizeText(header.slice(0, MAX_HEADER_LENGTH).replace(/(\p{Ll})(\p{Lu})/gu, '$1 $2'));
+}
 
 export function toBaseKey(header: string): string {
-  return toColumnKey(header.replace(HEADER_SUFFIX_PATTERN, ''));
+  return toColumnKey(header.slice(0, MAX_HEADER_LENGTH).replace(HEADER_SUFFIX_PATTERN, ''));
+}
+
+/** True for a header such as "My score" or "Meine Bewertung". */
+export function isPersonalHeader(header: string): boolean {
+  return listHeaderWords(header).some(word => OWNER_WORDS.has(word));
+}
+
+export function isOtherRaterHeader(header: string): boolean {
+  return OTHER_RATER_PATTERN.test(listHeaderWords(header).join(' '));
+}
+
+/** True for an id, a link or a row's total, which is not the price or value of one bottle. */
+export function isUnusedHeader(header: string): boolean {
+  const text = listHeaderWords(header).join(' ');
+  return TECHNICAL_PATTERN.test(text) || TOTAL_PATTERN.test(text);
 }
 
 /** Also reads the composed headers of spreadsheets: "Cost/Btl", "Wine/Description", "Qty drunk". */
 export function toSpreadsheetKey(header: string): string {
-  const name = header.replace(HEADER_SUFFIX_PATTERN, '').trim().replace(PER_BOTTLE_PATTERN, '');
-  const key = toColumnKey(name.replace(/^#$/, 'number').replace(/^\p{Sc}$/u, 'price'));
-  if (KEYS_BY_FIELD.rating.includes(key) && OTHER_RATER_PATTERN.test(header)) {
-    return '';
-  }
-  if (KNOWN_KEYS.includes(key) || NUMBER_KEYS.includes(key) || key === '') {
+  const name = header
+    .slice(0, MAX_HEADER_LENGTH)
+    .replace(HEADER_SUFFIX_PATTERN, '')
+    .trim()
+    .replace(/^(#|n[°º]|n\.?|nr\.?|no\.?|num\.?|nb\.?)$/i, 'number')
+    .replace(/^(\p{Sc}|eur|euro|chf|kr)(?= ?\/|$)/iu, 'price');
+  const key = toColumnKey(name);
+  if (FIELDS_BY_KEY.has(key) || key === 'number') {
     return key;
   }
-  const partKeys = name.split('/').map(toColumnKey);
-  if (partKeys.every(partKey => KNOWN_KEYS.includes(partKey))) {
-    return partKeys[0];
-  }
-  const countedKey = tokenizeText(name)
-    .filter(word => !COUNT_WORD_PATTERN.test(word))
-    .join('');
-  if (countedKey === '') {
-    return 'quantity';
-  }
-  return COUNTABLE_KEYS.includes(countedKey) ? countedKey : key;
+  const words = listHeaderWords(name).filter(
+    word => !FILLER_WORDS.has(word) && !OWNER_WORDS.has(word),
+  );
+  const joinWordsExcept = (omittedWords: Set<string>) =>
+    words.filter(word => !omittedWords.has(word)).join('');
+  const candidateKeys = [
+    words.join(''),
+    joinWordsExcept(NAME_WORDS),
+    words.length > 0 ? joinWordsExcept(COUNT_WORDS) || 'quantity' : '',
+    ...name.split(/[/&+]| - /).map(toColumnKey),
+  ];
+  return candidateKeys.find(candidate => FIELDS_BY_KEY.has(candidate)) ?? key;
 }
 
-/** Row numbers are consecutive or never repeat, and most prices exceed a typical quantity. */
-function areQuantities(cells: string[]): boolean {
-  const counts = cells.map(cell => parseCount(cell) ?? 0);
-  const isConsecutive = counts.every((count, index) => count === counts[0] + index);
-  const isUnique =
-    counts.length > MAX_ROW_COUNT_WITHOUT_REPEAT && new Set(counts).size === counts.length;
-  const typicalCounts = counts.filter(count => count <= MAX_TYPICAL_QUANTITY);
-  return !isConsecutive && !isUnique && typicalCounts.length >= 0.8 * counts.length;
-}
-
-/** Returns a spreadsheet column's key. Its non-empty cells are listed only if `header` is ambiguous. */
-export function resolveSpreadsheetKey(header: string, listCells: () => string[]): string {
-  const key = toSpreadsheetKey(header);
-  const getCells = once(listCells);
-  const canParseMost = (parseCell: (cell: string) => unknown) =>
-    getCells().filter(cell => parseCell(cell) !== null).length > getCells().length / 2;
-  const countKey = COUNT_KEYS.get(key);
-  // "Bought" can also hold years.
-  if (countKey && canParseMost(cell => (/\d{4}/.test(cell) ? null : parseCount(cell)))) {
-    return countKey;
-  }
-  if (NUMBER_KEYS.includes(key) && canParseMost(parseCount) && areQuantities(getCells())) {
-    return 'inferredquantity';
-  }
-  if (KEYS_BY_FIELD.remainingQuantity.includes(key) && canParseMost(parseBoolean)) {
-    return 'isinstock';
-  }
-  // "Note" is French and German for a score.
-  return key === 'note' && canParseMost(cell => parseRating(cell, 20)) ? 'rating' : key;
-}
-
-/** Merchants' lists call the wine "Description". Elsewhere that column is a note. */
-export function resolveDescriptionKey(keys: string[]): string[] {
-  const hasTitle = keys.some(key => TITLE_KEYS.includes(key));
-  return hasTitle || !keys.includes('vintage')
-    ? keys
-    : keys.map(key => (key === 'description' ? 'wine' : key));
+export function findFieldByStem(header: string): Field | undefined {
+  const text = listHeaderWords(header).join(' ');
+  return STEM_PATTERNS.find(([, pattern]) => pattern.test(text))?.[0];
 }

@@ -1,19 +1,26 @@
+import { normalizeText } from '@corklight/core/text';
 import type {
   DateOrder,
   FileKind,
   ImportAnswers,
+  ImportChoices,
   ImportSource,
 } from '@corklight/core/transfer/imports';
+import { isPersonalHeader } from './columnKeys';
 import { QUANTITY_FIELDS, STORAGE_FIELDS, type Field } from './columnNames';
 import { isTotalRow, type ImportTable } from './importTable';
 import { detectDateOrder } from './parseDate';
-import { detectRatingScale } from './parseRating';
+import { parseCurrency } from './parseMoney';
+import { detectRatingScale, parseRating } from './parseRating';
 
 /** The conventions that apply to every row of a file. */
 export interface FileFormat {
   source: ImportSource;
   fileKind: FileKind;
-  isFileKindAmbiguous: boolean;
+  /** Whether a rated row is a tasting of the member's. */
+  hasOwnScores: boolean;
+  /** The current answer to each question that the file raises. */
+  choices: ImportChoices;
   /** Set for a table that holds neither the member's bottles nor their tastings. */
   skipReason: string | null;
   hasField(field: Field): boolean;
@@ -21,6 +28,8 @@ export interface FileFormat {
   quantityField: Field | null;
   /** The unit that the size column's header names. */
   sizeUnit: string | undefined;
+  /** The currency that the header of the price or the valuation names. */
+  currency: string | null;
   ratingScale: number;
   dateOrder: DateOrder;
   isDateOrderProven: boolean;
@@ -35,6 +44,27 @@ const CELLARTRACKER_SKIP_REASONS = [
 
 function hasValues(table: ImportTable, field: Field): boolean {
   return table.rows.some(row => row.getCell(field) !== '');
+}
+
+/** Scores out of 100 are usually a critic's. */
+function hasCriticScores({ rows, getHeader }: ImportTable): boolean {
+  return (
+    !isPersonalHeader(getHeader('rating')) &&
+    rows.some(row => parseRating(row.getCell('rating'), 20)?.scale === 100)
+  );
+}
+
+/** Returns null unless the file is a stock list with scores. */
+function detectScoreAuthor(table: ImportTable, fileKind: FileKind, answers: ImportAnswers) {
+  if (fileKind === 'journal' || !hasValues(table, 'rating')) {
+    return null;
+  }
+  const isStated = isPersonalHeader(table.getHeader('rating')) || hasValues(table, 'tastingDate');
+  return answers.scoreAuthor ?? (isStated ? 'member' : 'other');
+}
+
+function detectSizeUnit(header: string): string | undefined {
+  return /\b(ml|cl|l)(it(er|re|ro)s?)?\b/.exec(normalizeText(header))?.[1];
 }
 
 /** `isAmbiguous` marks a spreadsheet of ratings without quantities, which can be of either kind. */
@@ -57,24 +87,31 @@ function detectFileKind(table: ImportTable): { fileKind: FileKind; isAmbiguous: 
   }
   const isMostlyUnrated = ratedRowCount < rows.length / 2;
   const isCellar =
-    !hasValues(table, 'tastingDate') && (isMostlyUnrated || STORAGE_FIELDS.some(hasField));
+    !hasValues(table, 'tastingDate') &&
+    (isMostlyUnrated ||
+      STORAGE_FIELDS.some(hasField) ||
+      (!hasField('date') && hasCriticScores(table)));
   return { fileKind: isCellar ? 'cellar' : 'journal', isAmbiguous: source !== 'corklight' };
 }
 
 export function detectFormat(table: ImportTable, answers: ImportAnswers): FileFormat {
   const { source, rows, columnKeys, hasField, getHeader } = table;
-  const { fileKind, isAmbiguous } = detectFileKind(table);
+  const { fileKind: detectedKind, isAmbiguous } = detectFileKind(table);
+  const fileKind = isAmbiguous ? (answers.fileKind ?? detectedKind) : detectedKind;
+  const scoreAuthor = detectScoreAuthor(table, fileKind, answers);
   const provenDateOrder = detectDateOrder(rows.flatMap(row => DATE_FIELDS.flatMap(row.getCells)));
   const skipReasons = source === 'cellartracker' ? CELLARTRACKER_SKIP_REASONS : [];
   const ratingCells = rows.filter(row => !isTotalRow(row)).map(row => row.getCell('rating'));
   return {
     source,
-    fileKind: isAmbiguous ? (answers.fileKind ?? fileKind) : fileKind,
-    isFileKindAmbiguous: isAmbiguous,
+    fileKind,
+    hasOwnScores: scoreAuthor !== 'other',
+    choices: { fileKind: isAmbiguous ? fileKind : null, scoreAuthor },
     skipReason: skipReasons.find(({ columnKey }) => columnKeys.includes(columnKey))?.reason ?? null,
     hasField,
     quantityField: QUANTITY_FIELDS.find(field => hasValues(table, field)) ?? null,
-    sizeUnit: /\b(ml|cl|l)\b/.exec(getHeader('size').toLowerCase())?.[1],
+    sizeUnit: detectSizeUnit(getHeader('size')),
+    currency: parseCurrency(getHeader('price')) ?? parseCurrency(getHeader('valuation')),
     ratingScale: detectRatingScale(getHeader('rating'), ratingCells),
     dateOrder: provenDateOrder ?? answers.dateOrder ?? 'monthFirst',
     isDateOrderProven: provenDateOrder !== null,

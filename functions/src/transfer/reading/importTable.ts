@@ -1,25 +1,24 @@
 import { AppError } from '@corklight/core/errors';
-import { MAX_IMPORT_ROWS, type ImportSource } from '@corklight/core/transfer/imports';
+import { normalizeText } from '@corklight/core/text';
+import type { ImportAnswers, ImportSource, PreviewColumn } from '@corklight/core/transfer/imports';
 import intersection from 'lodash/intersection';
 import mapValues from 'lodash/mapValues';
-import { readTable, type Table, type TableRow } from '../../../../server_core/tables/readTable';
+import truncate from 'lodash/truncate';
+import uniq from 'lodash/uniq';
+import { toColumnKey } from '../../../../server_core/tables/readTable';
 import { unescapeFormula } from '../formulaEscape';
-import {
-  resolveDescriptionKey,
-  resolveSpreadsheetKey,
-  toBaseKey,
-  toSpreadsheetKey,
-} from './columnKeys';
-import {
-  CELLARTRACKER_UNRELATED_KEYS,
-  KEYS_BY_FIELD,
-  KNOWN_KEYS,
-  TITLE_KEYS,
-  type Field,
-} from './columnNames';
+import { getColumnMeaning, KEYS_BY_FIELD, TITLE_FIELDS, type Field } from './columnNames';
+import { listHeaderFields, MISSING_HEADER_MESSAGE } from './findLayout';
+import type { Column } from './inferColumns';
+import { listFieldColumns, mapColumns } from './mapColumns';
+import type { SourceRow, SourceTable } from './sourceTable';
+import { TOTAL_PATTERN } from './stockWords';
 
 export interface ImportRow {
   rowNumber: number;
+  sheetName: string;
+  /** The nearest row of one cell at or above this one, or else the name of the sheet. */
+  heading: string;
   defect: string | null;
   /** True if the row has one non-empty cell, in a table of three columns or more. */
   hasSingleCell: boolean;
@@ -27,6 +26,8 @@ export interface ImportRow {
   getCells(field: Field): string[];
   /** The first of `getCells`, or an empty string. */
   getCell(field: Field): string;
+  /** "Header: cell" for each of `getCells`. */
+  getLabeledCells(field: Field): string[];
 }
 
 export interface ImportTable {
@@ -36,8 +37,7 @@ export interface ImportTable {
   hasField(field: Field): boolean;
   /** The header of the field's first column as written, or an empty string. */
   getHeader(field: Field): string;
-  /** The headers of the non-empty columns that no `getCell` or `getCells` call has read. */
-  listUnreadColumns(): string[];
+  columns: PreviewColumn[];
 }
 
 const SOURCE_SIGNATURES: [ImportSource, string[]][] = [
@@ -46,42 +46,21 @@ const SOURCE_SIGNATURES: [ImportSource, string[]][] = [
   ['cellartracker', ['iwine', 'mastervarietal', 'beginconsume', 'cscore', 'pscore', 'locale']],
 ];
 
-const MISSING_HEADER_MESSAGE =
-  'This file has no column of wine names. Add a header row with names such as Winery, Wine and Year.';
-
-const PLACEHOLDER_PATTERN = /^(unknown|\(?n\/a\)?|#n\/a|null|[-–—?])$/i;
-const TOTAL_PATTERN =
-  /^(grand |sub ?)?totals?( (bottles|wines|value|cost|spent|reds?|whites?))?:?$/i;
-const DITTO_PATTERN = /^(["”〃]|''|ditto)$/i;
+const PLACEHOLDER_PATTERN = /^(unknown|\(?n\/a\)?|#n\/a|null|nan|[-–—?/]+)$/i;
+const DITTO_PATTERN = /^(["”“„〃»]|''|,,|-"-|-\/\/-|ditto|dito|idem)$/i;
+const SAMPLE_COUNT = 100;
+const MAX_SAMPLE_LENGTH = 200;
+const PREVIEW_SAMPLE_COUNT = 3;
+const PREVIEW_TEXT_LENGTH = 60;
+const MIN_SECOND_HEADER_FIELD_COUNT = 2;
 
 export function isTotalRow({ getCell }: ImportRow): boolean {
-  return TOTAL_PATTERN.test(getCell('winery') || getCell('name')) && !getCell('wineId');
-}
-
-function readTableWithHeader(bytes: Uint8Array, minKnownColumnCount: number): Table {
-  return readTable(bytes, {
-    isHeader(_, cells) {
-      const keys = resolveDescriptionKey(cells.map(toSpreadsheetKey));
-      return (
-        intersection(keys, TITLE_KEYS).length > 0 &&
-        intersection(keys, KNOWN_KEYS).length >= minKnownColumnCount
-      );
-    },
-    missingHeaderMessage: MISSING_HEADER_MESSAGE,
-    maxRowCount: MAX_IMPORT_ROWS,
-  });
-}
-
-/** A row with one known name can be a title, so it is the header only if no row has two. */
-function readWineTable(bytes: Uint8Array): Table {
-  try {
-    return readTableWithHeader(bytes, 2);
-  } catch (error) {
-    if (error instanceof AppError && error.message === MISSING_HEADER_MESSAGE) {
-      return readTableWithHeader(bytes, 1);
-    }
-    throw error;
-  }
+  const titleCells = [getCell('winery'), getCell('name')].filter(cell => /\p{L}/u.test(cell));
+  return (
+    titleCells.length === 1 &&
+    TOTAL_PATTERN.test(normalizeText(titleCells[0])) &&
+    !getCell('wineId')
+  );
 }
 
 function detectSource(columnKeys: string[]): ImportSource {
@@ -89,7 +68,7 @@ function detectSource(columnKeys: string[]): ImportSource {
   return signature?.[0] ?? 'spreadsheet';
 }
 
-function replaceDittoMarks(rows: TableRow[]): void {
+function replaceDittoMarks(rows: SourceRow[]): void {
   rows.forEach((row, rowIndex) => {
     row.cells = row.cells.map((cell, columnIndex) =>
       DITTO_PATTERN.test(cell) ? (rows[rowIndex - 1]?.cells[columnIndex] ?? '') : cell,
@@ -97,68 +76,110 @@ function replaceDittoMarks(rows: TableRow[]): void {
   });
 }
 
-function resolveColumnKeys({ header, columnKeys, rows }: Table, source: ImportSource): string[] {
-  if (source === 'spreadsheet') {
-    const listCells = (index: number) =>
-      rows.map(row => row.cells[index]).filter(cell => cell && !PLACEHOLDER_PATTERN.test(cell));
-    return resolveDescriptionKey(
-      header.map((name, index) => resolveSpreadsheetKey(name, () => listCells(index))),
-    );
+/** True for a header row whose columns are not those of `header`. */
+function isOtherHeader(cells: string[], header: string[]): boolean {
+  if (cells.some(cell => /\d/.test(cell))) {
+    return false;
   }
-  const unrelatedKeys =
-    source === 'cellartracker' && columnKeys.includes('wine') ? CELLARTRACKER_UNRELATED_KEYS : [];
-  return header.map(toBaseKey).map(key => (unrelatedKeys.includes(key) ? '' : key));
-}
-
-function findColumnIndexes(columnKeys: string[]): Record<Field, number[]> {
-  const columns = columnKeys.map((key, index) => ({ key, index }));
-  return mapValues(KEYS_BY_FIELD, keys =>
-    keys.flatMap(key => columns.filter(column => column.key === key).map(column => column.index)),
+  const fields = cells.map(cell => listHeaderFields([cell]).at(0));
+  const movedFields = fields.filter(
+    (field, index) => field && field !== listHeaderFields([header[index]]).at(0),
   );
+  const isHeader = fields.filter(Boolean).length > cells.filter(Boolean).length / 2;
+  return isHeader && movedFields.length >= MIN_SECOND_HEADER_FIELD_COUNT;
 }
 
-/** Reads a member's CSV or TSV file and maps its columns to fields by name. */
-export function readImportTable(bytes: Uint8Array): ImportTable {
-  const table = readWineTable(bytes);
-  const { header, columnKeys, rows } = table;
+/** A second table below an empty row would be misread under the header of the first. */
+function markSecondTable({ header, rows }: SourceTable): void {
+  const startIndex = rows.findIndex(
+    ({ rowNumber, cells }, index) =>
+      index > 1 && rowNumber > rows[index - 2].rowNumber + 2 && isOtherHeader(cells, header),
+  );
+  for (const row of startIndex === -1 ? [] : rows.slice(startIndex)) {
+    if (row.sheetName === rows[startIndex].sheetName) {
+      row.defect = 'In a second table with other columns. Import it as its own file';
+    }
+  }
+}
+
+function getColumnName({ header, index }: Column): string {
+  return header || `Column ${index + 1}`;
+}
+
+function describeColumn(column: Column): PreviewColumn {
+  const { field = 'ignored', samples, isInferred } = column;
+  const shortenText = (text: string) =>
+    truncate(text, { length: PREVIEW_TEXT_LENGTH, omission: '…' });
+  return {
+    header: shortenText(getColumnName(column)),
+    samples: uniq(samples).slice(0, PREVIEW_SAMPLE_COUNT).map(shortenText),
+    meaning: field === 'ignored' ? field : getColumnMeaning(field),
+    isInferred,
+  };
+}
+
+/** Maps the columns of `table` to fields. Throws an AppError if none of them names a wine. */
+export function createImportTable(table: SourceTable, answers: ImportAnswers): ImportTable {
+  const { header, rows } = table;
+  const columnKeys = header.map(toColumnKey);
   const source = detectSource(columnKeys);
   if (source === 'spreadsheet') {
     replaceDittoMarks(rows);
+    markSecondTable(table);
   }
-  const indexesByField = findColumnIndexes(resolveColumnKeys(table, source));
-  const readFields = new Set<Field>();
 
   function hasValue(cell = ''): boolean {
     return cell !== '' && (source === 'corklight' || !PLACEHOLDER_PATTERN.test(cell));
   }
 
-  function readCells(cells: string[], field: Field): string[] {
-    readFields.add(field);
-    return indexesByField[field]
-      .map(index => cells[index])
+  const cellRows = rows.filter(row => !row.defect).map(row => row.cells);
+  const listSamples = (index: number) =>
+    cellRows
+      .map(cells => cells[index])
       .filter(hasValue)
-      .map(unescapeFormula);
+      .slice(0, SAMPLE_COUNT)
+      .map(cell => cell.slice(0, MAX_SAMPLE_LENGTH));
+  const columns = mapColumns({ source, header, cellRows, listSamples }, answers);
+  const columnsByField = mapValues(KEYS_BY_FIELD, (_keys, field) =>
+    listFieldColumns(columns, field as Field),
+  );
+  const hasField = (field: Field) => columnsByField[field].length > 0;
+  // A member who is reassigning columns can have no name column for a moment.
+  if (!TITLE_FIELDS.some(hasField) && !answers.columnMeanings) {
+    throw new AppError('invalid-argument', MISSING_HEADER_MESSAGE);
+  }
+
+  const headingsBySheet = new Map<string, string>();
+
+  function createRow({ rowNumber, sheetName = '', defect, cells }: SourceRow): ImportRow {
+    const hasSingleCell = header.length >= 3 && cells.filter(Boolean).length === 1;
+    if (hasSingleCell) {
+      headingsBySheet.set(sheetName, cells.join('').slice(0, MAX_SAMPLE_LENGTH));
+    }
+    const listFilledColumns = (field: Field) =>
+      columnsByField[field].filter(({ index }) => hasValue(cells[index]));
+    const readCell = ({ index }: Column) => unescapeFormula(cells[index]);
+    return {
+      rowNumber,
+      sheetName,
+      heading: headingsBySheet.get(sheetName) ?? sheetName,
+      defect,
+      hasSingleCell,
+      getCells: field => listFilledColumns(field).map(readCell),
+      getCell: field => listFilledColumns(field).map(readCell)[0] ?? '',
+      getLabeledCells: field =>
+        listFilledColumns(field).map(column =>
+          column.header ? `${column.header}: ${readCell(column)}` : readCell(column),
+        ),
+    };
   }
 
   return {
     source,
     columnKeys,
-    rows: rows.map(({ rowNumber, defect, cells }) => ({
-      rowNumber,
-      defect,
-      hasSingleCell: header.length >= 3 && cells.filter(Boolean).length === 1,
-      getCells: field => readCells(cells, field),
-      getCell: field => readCells(cells, field)[0] ?? '',
-    })),
-    hasField: field => indexesByField[field].length > 0,
-    getHeader: field => header[indexesByField[field][0]] ?? '',
-    listUnreadColumns() {
-      const readIndexes = new Set([...readFields].flatMap(field => indexesByField[field]));
-      return header
-        .map((name, index) => name || `Column ${index + 1}`)
-        .filter(
-          (_, index) => !readIndexes.has(index) && rows.some(row => hasValue(row.cells[index])),
-        );
-    },
+    rows: rows.map(createRow),
+    hasField,
+    getHeader: field => columnsByField[field].map(getColumnName)[0] ?? '',
+    columns: columns.map(describeColumn),
   };
 }

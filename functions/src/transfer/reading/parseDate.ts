@@ -1,18 +1,34 @@
 import { calendarDateSchema, DAY_MS } from '@corklight/core/primitives';
+import { normalizeText } from '@corklight/core/text';
 import type { AmbiguousDate, DateOrder } from '@corklight/core/transfer/imports';
 import { expandYear } from '@corklight/core/vintage';
+import once from 'lodash/once';
+import times from 'lodash/times';
+import { FILE_LOCALES } from './fileLocales';
 
-const MONTH_PREFIXES = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
 const YEAR_FIRST_PATTERN = /^(\d{4})[-/.](\d\d?)[-/.](\d\d?)(?!\d)/;
 const COMPACT_PATTERN = /^(\d{4})(\d\d)(\d\d)$/;
 const YEAR_LAST_PATTERN = /^(\d\d?)[-/.] ?(\d\d?)[-/.] ?(\d{4}|\d\d)(?!\d)/;
+/** These match normalized text. */
 const MONTH_NAME_PATTERNS = [
-  /\b(?<day>\d\d?)(st|nd|rd|th|\.)?[ -](?<month>[a-z]{3})[a-z]*[.,]?[ -](?<year>\d{4}|\d\d)\b/,
-  /\b(?<month>[a-z]{3})[a-z]*\.? (?<day>\d\d?)(st|nd|rd|th)?,? (?<year>\d{4})\b/,
+  /\b(?<day>\d\d?)(st|nd|rd|th|er)? (de )?(?<month>[a-z]{3,}) (de )?(?<year>\d{4}|\d\d)\b/,
+  /\b(?<month>[a-z]{3,}) (?<day>\d\d?)(st|nd|rd|th)? (?<year>\d{4})\b/,
 ];
 /** An unformatted spreadsheet date is a count of days. This pattern covers 1982 to 2064. */
 const SERIAL_DATE_PATTERN = /^[345]\d{4}([.,]\d+)?$/;
 const SERIAL_DATE_EPOCH_MS = Date.UTC(1899, 11, 30);
+
+const getMonthNames = once(() =>
+  FILE_LOCALES.flatMap(locale => {
+    const formatter = new Intl.DateTimeFormat(locale, { month: 'long', timeZone: 'UTC' });
+    return times(12, index => normalizeText(formatter.format(Date.UTC(2000, index))));
+  }),
+);
+
+/** Returns 1 to 12 for the name of a month or its abbreviation, and otherwise 0. */
+function parseMonthName(prefix: string): number {
+  return (getMonthNames().findIndex(name => name.startsWith(prefix)) % 12) + 1;
+}
 
 function toCalendarDate(year: string, month: string, day: string): string | null {
   const date = `${expandYear(Number(year))}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`;
@@ -36,11 +52,10 @@ export function parseDate(text: string, dateOrder: DateOrder): string | null {
   if (SERIAL_DATE_PATTERN.test(text)) {
     return new Date(SERIAL_DATE_EPOCH_MS + parseInt(text, 10) * DAY_MS).toISOString().slice(0, 10);
   }
-  const parts = MONTH_NAME_PATTERNS.map(pattern => pattern.exec(text.toLowerCase())?.groups).find(
-    Boolean,
-  );
+  const words = /\p{L}{3}/u.test(text) ? normalizeText(text) : '';
+  const parts = MONTH_NAME_PATTERNS.map(pattern => pattern.exec(words)?.groups).find(Boolean);
   if (parts) {
-    return toCalendarDate(parts.year, String(MONTH_PREFIXES.indexOf(parts.month) + 1), parts.day);
+    return toCalendarDate(parts.year, String(parseMonthName(parts.month)), parts.day);
   }
   const dates = parseInBothOrders(text);
   return dates[dateOrder] ?? dates.dayFirst ?? dates.monthFirst;

@@ -45,7 +45,8 @@ export function detectRatingScale(header: string, cells: string[]): number {
 
 function convertToStars(score: number, scale: number): number {
   if (scale < 20) {
-    return clamp(Math.floor((score * STAR_SCALE) / scale), 1, STAR_SCALE);
+    // Rounds to the nearest star, and an exact half down.
+    return clamp(Math.ceil((score * STAR_SCALE) / scale - 0.5), 1, STAR_SCALE);
   }
   // The 100-point scale starts at 50.
   const points = scale === 20 ? 50 + 2.5 * score : score;

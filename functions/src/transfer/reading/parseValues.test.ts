@@ -1,10 +1,5 @@
-import {
-  parseCount,
-  parseDrinkWindow,
-  parseDrinkYear,
-  parsePrice,
-  parseSizeMl,
-} from './parseValues';
+import { parseCurrency, parsePrice } from './parseMoney';
+import { parseCount, parseDrinkWindow, parseDrinkYear, parseSizeMl } from './parseValues';
 
 test.each([
   ['0,75', 750],
@@ -65,4 +60,16 @@ test.each([
   ['by 2035', null, 2035],
 ])('parseDrinkWindow reads %s', (text, from, by) => {
   expect(parseDrinkWindow(text)).toEqual({ from, by });
+});
+
+test.each([
+  ['21,50 €', 'EUR'],
+  ['USD 19', 'USD'],
+  ['A$30', 'AUD'],
+  ['Preis (CHF)', 'CHF'],
+  ['price_eur', 'EUR'],
+  ['149 kr', null],
+  ['12.5', null],
+])('the currency of "%s" is %s', (text, expected) => {
+  expect(parseCurrency(text)).toBe(expected);
 });

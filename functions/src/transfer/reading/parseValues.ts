@@ -5,42 +5,47 @@ import { removeNumberFormat } from '../../../../server_core/wineValues';
 
 // Each parser returns null for text that it cannot read.
 
+const SIZE_NAMES: [sizeMl: number, names: string][] = [
+  [187, 'split|piccolo|quart'],
+  [375, 'half|demi|demie|fillette|halbe|mezza|media|meia|halve|halv|halvflaska|halvflaske'],
+  [620, 'clavelin'],
+  [750, 'standard|regular|full|normal|normale|normalflasche|estandar|hel|helflaska|helflaske'],
+  [1000, 'liter|litre|litro|literflasche'],
+  [1500, 'magnum|mag'],
+  [3000, 'double magnum|doppelmagnum|doppio magnum|doble magnum|jeroboam'],
+  [4500, 'rehoboam'],
+  [6000, 'imperial|imperiale|methuselah|mathusalem'],
+  [9000, 'salmanazar'],
+  [12_000, 'balthazar'],
+  [15_000, 'nebuchadnezzar|nabuchodonosor'],
+];
 const SIZES_BY_NAME = new Map(
-  Object.entries({
-    split: 187,
-    piccolo: 187,
-    half: 375,
-    demi: 375,
-    bottle: 750,
-    standard: 750,
-    regular: 750,
-    full: 750,
-    liter: 1000,
-    litre: 1000,
-    magnum: 1500,
-    'double magnum': 3000,
-    jeroboam: 3000,
-    rehoboam: 4500,
-    imperial: 6000,
-    methuselah: 6000,
-    salmanazar: 9000,
-    balthazar: 12_000,
-    nebuchadnezzar: 15_000,
-  }),
+  SIZE_NAMES.flatMap(([sizeMl, names]) => names.split('|').map(name => [name, sizeMl] as const)),
 );
+/** "Bottle" or "piece", and their abbreviations. */
+const UNIT_SOURCE =
+  'bottles?|btle?s?|bts?|bot|pcs|bouteilles?|flaschen?|fl|stk|st|stück|bottigli[ae]|bott|pz|botellas?|uds?|garrafas?|un|fles|flessen|stuks?|flask(?:e|er|a|or)|kpl';
+const COUNT_PATTERN = new RegExp(`^[x×]? ?(\\d+)([.,]00?)? ?([x×]|(${UNIT_SOURCE})\\.?)?$`, 'i');
+const UNIT_SUFFIX_PATTERN = new RegExp(`(^| )(${UNIT_SOURCE})$`);
 const ML_PER_UNIT: Record<string, number> = { ml: 1, cl: 10, dl: 100, l: 1000, oz: 29.5735 };
 
 /** Parses "6", "6.0", "x6" or "6 bottles". */
 export function parseCount(text: string): number | null {
-  const digits = /^[x×]? ?(\d+)([.,]00?)? ?([x×]|bottles?|btls?\.?|bt|pcs)?$/i.exec(text)?.[1];
+  const digits = COUNT_PATTERN.exec(text)?.[1];
   return digits ? Number(digits) : null;
 }
 
 export function parseBoolean(text: string): boolean | null {
-  if (/^(true|yes|y|x|✓|✔|oui|ja|s[ií]|wahr|vrai)$/i.test(text)) {
+  if (
+    /^(true|yes|y|x|✓|✔|oui|ja|j|s[iíì]|sim|kyllä|wahr|vrai|vero|verdadero|waar|sand|sant)$/i.test(
+      text,
+    )
+  ) {
     return true;
   }
-  return /^(false|no|n|non|nein|falsch|faux)$/i.test(text) ? false : null;
+  return /^(false|no|n|non|nein|não|nee|nej|nei|ei|falsch|faux|falso|onwaar|falskt?)$/i.test(text)
+    ? false
+    : null;
 }
 
 /** Parses the number of bottles in a size such as "6x75cl". */
@@ -65,23 +70,13 @@ export function parseSizeMl(text: string, defaultUnit?: string): number | null {
     unit === 'ml' ? amountText.replace(/[.,](?=\d{3}$)/, '') : amountText,
   );
   if (amount === null) {
-    return SIZES_BY_NAME.get(normalizeText(text).replace(/ bottle$/, '')) ?? null;
+    const name = normalizeText(text);
+    return name
+      ? (SIZES_BY_NAME.get(name.replace(UNIT_SUFFIX_PATTERN, '') || 'standard') ?? null)
+      : null;
   }
   const sizeMl = Math.round(amount * ML_PER_UNIT[unit ?? defaultUnit ?? inferSizeUnit(amount)]);
   return bottleFieldsSchema.shape.sizeMl.safeParse(sizeMl).data ?? null;
-}
-
-/** Parses "USD 19", "21,50 €", "$1,200.00", "1.200,00" or "29.0099", and rounds to cents. */
-export function parsePrice(text: string): number | null {
-  const compactText = text.replace(/[\s'’]/g, '');
-  const amount = /^[a-z]{0,3}\p{Sc}?([\d.,]+)-?\p{Sc}?[a-z]{0,3}$/iu.exec(compactText)?.[1] ?? '';
-  const groupSeparator = /^[1-9]\d{0,2}([.,])\d{3}(\1\d{3})*([.,]\d*)?$/.exec(amount)?.[1];
-  // "33.333" is an average price, but "1.200" and "1,234" are thousands.
-  const isGrouped = groupSeparator !== undefined && !/^\d+\.\d\d[1-9]$/.test(amount);
-  const price = parseDecimal(isGrouped ? amount.replaceAll(groupSeparator, '') : amount);
-  return price === null
-    ? null
-    : (bottleFieldsSchema.shape.price.safeParse(Math.round(price * 100) / 100).data ?? null);
 }
 
 /** Parses one end of a drink window, as a year or a date. `year` is null for "unknown". */
@@ -104,7 +99,9 @@ export function parseDrinkWindow(text: string): { from: number | null; by: numbe
   if (years.length !== 1 || /\d{4} ?[-–] ?\d/.test(text)) {
     return null;
   }
-  return /from|after|\d ?[-–+]$/i.test(text)
+  return /\b(from|after|d[eè]s|apr[eè]s|partir|ab|dal|desde|vanaf|fra|från)\b|^>|\d ?[-–+]$/i.test(
+    text,
+  )
     ? { from: years[0], by: null }
     : { from: null, by: years[0] };
 }

@@ -1,9 +1,9 @@
 import { MAX_IMPORT_BYTES, MAX_IMPORT_ROWS } from '@corklight/core/transfer/imports';
 import iconv from 'iconv-lite';
-import { readImportFile } from './readImportFile';
+import { readCsvFile, readImportFile } from './readImportFile';
 
 const readLines = (lines: string[], answers = {}) =>
-  readImportFile(Buffer.from(`${lines.join('\n')}\n`), answers);
+  readCsvFile(Buffer.from(`${lines.join('\n')}\n`), answers);
 const readFirstRow = (...lines: string[]) => readLines(lines).rows[0];
 const readStock = (...lines: string[]) =>
   readLines(lines).rows.map(row => row.bottle?.quantity ?? row.skipReason);
@@ -44,6 +44,22 @@ describe('CellarTracker', () => {
     expect(
       readStock('BottleState,iWine,Wine,Quantity', '1,1,Alder,1', '0,1,Alder,1', '-1,1,Alder,1'),
     ).toEqual([1, 'Already drunk', 'On order']);
+  });
+
+  test('Bottles: the note on a drunk bottle is kept, with its date', () => {
+    const row = readFirstRow(
+      'BottleState,iWine,Wine,Quantity,ConsumptionDate,ConsumptionNote',
+      '0,1,Alder,1,5/21/2020,Superb',
+    );
+    expect(row.bottle).toMatchObject({ quantity: 0, note: 'Superb', drunkOn: ['2020-05-21'] });
+  });
+
+  test('List: the currency and the valuation are kept', () => {
+    const row = readFirstRow(
+      'iWine,Quantity,Wine,Price,Valuation,Currency',
+      '1,2,Alder,0,29.010,EUR',
+    );
+    expect(row.bottle).toMatchObject({ price: null, valuation: 29.01, currency: 'EUR' });
   });
 
   test('Bottles: an unknown state is not in stock', () => {
@@ -135,6 +151,14 @@ describe('Vivino', () => {
     ]);
   });
 
+  test('the note on an unrated scan is kept', () => {
+    const row = readFirstRow(
+      `${HISTORY_HEADER},Personal Note`,
+      'Alder,Syrah,4.1,2022-02-03,,,,For Anna',
+    );
+    expect(row.bottle).toMatchObject({ quantity: 0, note: 'For Anna' });
+  });
+
   test('a cellar file gives bottles', () => {
     expect(
       readStock('Winery,Wine name,Average rating,User cellar count', 'Alder,Syrah,4.1,3'),
@@ -176,8 +200,8 @@ describe('a spreadsheet', () => {
     expect(readFirstRow('Wine,Type', `Alder,${text}`).wine.type).toBe(type);
   });
 
-  test('gives a bottle and a tasting for a rated row with a quantity', () => {
-    expect(readFirstRow('Wine,Qty,Rating', 'Alder,2,5')).toMatchObject({
+  test('gives a bottle and a tasting for a row with the member’s own rating', () => {
+    expect(readFirstRow('Wine,Qty,My rating', 'Alder,2,5')).toMatchObject({
       bottle: { quantity: 2 },
       tasting: { rating: 5 },
     });
@@ -188,10 +212,7 @@ describe('a spreadsheet', () => {
   });
 
   test('is ambiguous with ratings and no quantities', () => {
-    expect(readLines(['Wine,Rating', 'Alder,5']).format).toMatchObject({
-      fileKind: 'journal',
-      isFileKindAmbiguous: true,
-    });
+    expect(readLines(['Wine,Rating', 'Alder,5']).choices.fileKind).toBe('journal');
   });
 
   test('follows the answer about its kind', () => {
@@ -213,8 +234,27 @@ describe('a spreadsheet', () => {
     expect(warnings).toEqual(['Text over 2,000 characters is shortened.']);
   });
 
-  test('lists the non-empty columns that it leaves out', () => {
-    expect(readLines(['Wine,Cork,Foil', 'Alder,natural,']).ignoredColumns).toEqual(['Cork']);
+  test('keeps the words of an unknown column in the note', () => {
+    expect(readFirstRow('Wine,Qty,Cork', 'Alder,1,natural').bottle?.note).toBe('Cork: natural');
+  });
+
+  test('keeps the scores of a stock list in the note', () => {
+    expect(readFirstRow('Wine,Qty,Points', 'Alder,2,95')).toMatchObject({
+      bottle: { note: 'Points: 95' },
+      tasting: undefined,
+    });
+  });
+
+  test('makes tastings of the scores that the member claims', () => {
+    const { rows } = readLines(['Wine,Qty,Points', 'Alder,2,95'], { scoreAuthor: 'member' });
+    expect(rows[0].tasting?.rating).toBe(5);
+  });
+
+  test('follows the member’s meaning of a column, instead of the known header', () => {
+    const { rows } = readLines(['Wine,Qty,Garage', 'Alder,12,4'], {
+      columnMeanings: { 2: 'quantity' },
+    });
+    expect(rows[0].bottle?.quantity).toBe(4);
   });
 });
 
@@ -257,8 +297,8 @@ describe('file variants', () => {
     ['empty rows', Buffer.from(CLEAN.replaceAll('\n', '\n\n,,,,\n'))],
     ['a title above the header', Buffer.from(`Wines\n${CLEAN}`)],
   ])('a file with %s gives the clean result', (_name, bytes) => {
-    const [{ wine, bottle }] = readImportFile(Buffer.from(CLEAN)).rows;
-    expect(readImportFile(bytes).rows).toMatchObject([{ wine, bottle }]);
+    const [{ wine, bottle }] = readCsvFile(Buffer.from(CLEAN)).rows;
+    expect(readCsvFile(bytes).rows).toMatchObject([{ wine, bottle }]);
   });
 
   test.each([
@@ -267,7 +307,7 @@ describe('file variants', () => {
     ['larger than 10 MB', Buffer.alloc(MAX_IMPORT_BYTES + 1)],
     ['more than 20,000 rows', Buffer.from(`Wine,Qty\n${'Alder,1\n'.repeat(MAX_IMPORT_ROWS + 1)}`)],
     ['a newer version', Buffer.from('Wine,Corklight format\nAlder,2\n')],
-  ])('is refused with the cause: %s', (cause, bytes) => {
-    expect(() => readImportFile(bytes)).toThrow(cause);
+  ])('is refused with the cause: %s', async (cause, bytes) => {
+    await expect(readImportFile(bytes, {}, { getWine: () => undefined })).rejects.toThrow(cause);
   });
 });

@@ -1,40 +1,71 @@
-import { AppError } from '@corklight/core/errors';
-import { EXPORT_FORMAT_VERSION } from '@corklight/core/transfer/exports';
-import {
-  assertImportSize,
-  type AmbiguousDate,
-  type ImportAnswers,
-} from '@corklight/core/transfer/imports';
-import { detectFormat, type FileFormat } from './detectFormat';
-import { readImportTable } from './importTable';
-import { readRow, type RowContent } from './readRow';
+import { MAX_COLLECTION_NAME_LENGTH } from '@corklight/core/cellar/records';
+import { isBackupText, parseBackup } from '@corklight/core/transfer/backup';
+import { assertFormatVersion } from '@corklight/core/transfer/exports';
+import { assertImportSize, type ImportAnswers } from '@corklight/core/transfer/imports';
+import partition from 'lodash/partition';
+import type { CatalogIndex } from '../../catalog/catalogIndex';
+import { parseOrigin } from '../recordOrigin';
+import { detectFormat } from './detectFormat';
+import type { FileRow, ImportFile } from './importFile';
+import { createImportTable } from './importTable';
+import { readBackup } from './readBackup';
+import { readRow } from './readRow';
+import { readWorkbook } from './readWorkbook';
 import { RowReader } from './rowReader';
+import { joinWorksheets, readTextTable, type SourceTable } from './sourceTable';
 
-export interface FileRow extends RowContent {
-  rowNumber: number;
-  warnings: string[];
-  ambiguousDate: AmbiguousDate | null;
+const ZIP_SIGNATURE = 'PK\x03\x04';
+
+/** A cellar export has a row without a wine for each empty collection. */
+function isCollectionRow({ row, format }: RowReader): boolean {
+  return format.source === 'corklight' && !row.getCell('name') && row.getCell('collection') !== '';
 }
 
-export interface ImportFile {
-  format: FileFormat;
-  rows: FileRow[];
-  ignoredColumns: string[];
+function readFileRow(reader: RowReader): FileRow {
+  const { rowNumber, sheetName, getCell } = reader.row;
+  assertFormatVersion(Number(getCell('formatVersion')));
+  return {
+    ...readRow(reader),
+    rowNumber,
+    sheetName,
+    warnings: [...reader.warnings],
+    ambiguousDate: reader.ambiguousDate,
+    origin: parseOrigin(getCell('entryId')),
+  };
 }
 
-/** Reads a member's file. Throws an AppError that names the cause if it is not a table of wines. */
-export function readImportFile(bytes: Uint8Array, answers: ImportAnswers = {}): ImportFile {
-  assertImportSize(bytes.byteLength);
-  const table = readImportTable(bytes);
-  if (table.rows.some(row => Number(row.getCell('formatVersion')) > EXPORT_FORMAT_VERSION)) {
-    throw new AppError('invalid-argument', 'This file is from a newer version of Corklight.');
-  }
+function readSourceTable(sourceTable: SourceTable, answers: ImportAnswers): ImportFile {
+  const table = createImportTable(sourceTable, answers);
   const format = detectFormat(table, answers);
-  const rows = table.rows.map(row => {
-    const reader = new RowReader(row, format, table);
-    const content = readRow(reader);
-    const { warnings, ambiguousDate } = reader;
-    return { ...content, rowNumber: row.rowNumber, warnings: [...warnings], ambiguousDate };
-  });
-  return { format, rows, ignoredColumns: table.listUnreadColumns() };
+  const readers = table.rows.map(row => new RowReader(row, format, table));
+  const [collectionReaders, wineReaders] = partition(readers, isCollectionRow);
+  return {
+    source: table.source,
+    choices: format.choices,
+    sheets: sourceTable.sheets,
+    columns: table.columns,
+    rows: wineReaders.map(readFileRow),
+    collections: collectionReaders.map(reader => ({
+      id: parseOrigin(reader.row.getCell('entryId'))?.id,
+      name: reader.truncateText(reader.row.getCell('collection'), MAX_COLLECTION_NAME_LENGTH),
+    })),
+  };
+}
+
+export function readCsvFile(bytes: Uint8Array, answers: ImportAnswers = {}): ImportFile {
+  return readSourceTable(readTextTable(bytes), answers);
+}
+
+/** Reads a table, a workbook or a backup. Throws an AppError that names why it is none of them. */
+export async function readImportFile(
+  bytes: Buffer,
+  answers: ImportAnswers,
+  catalog: Pick<CatalogIndex, 'getWine'>,
+): Promise<ImportFile> {
+  assertImportSize(bytes.byteLength);
+  if (bytes.toString('latin1', 0, ZIP_SIGNATURE.length) === ZIP_SIGNATURE) {
+    return readSourceTable(joinWorksheets(await readWorkbook(bytes), answers.sheetNames), answers);
+  }
+  const text = bytes.toString();
+  return isBackupText(text) ? readBackup(parseBackup(text), catalog) : readCsvFile(bytes, answers);
 }

@@ -1,11 +1,12 @@
 import { MAX_QUANTITY } from '@corklight/core/cellar/records';
-import { formatCount } from '@corklight/core/text';
+import { formatCount, normalizeText } from '@corklight/core/text';
 import { parseDecimal } from '../../../../server_core/tables/parseDecimal';
 import type { Field } from './columnNames';
 import type { FileFormat } from './detectFormat';
 import type { ImportRow } from './importTable';
 import { parseDate } from './parseDate';
 import { parseBoolean, parseCaseSize, parseCount } from './parseValues';
+import { CONSUMED_PATTERN, ORDERED_PATTERN, WISH_LIST_PATTERN } from './stockWords';
 
 export interface Stock {
   quantity: number;
@@ -20,8 +21,7 @@ const ALREADY_DRUNK = 'Already drunk';
 export const ON_WISH_LIST = 'On your wish list';
 
 const SMALLEST_USUAL_CASE_SIZE = 6;
-const ORDERED_STATUS_PATTERN = /^(pending|on order|ordered|pre-?order|in transit|en primeur)/i;
-const CONSUMED_STATUS_PATTERN = /^(consumed|dr[au]nk|finished|empty|gone|sold|gifted|given)/i;
+const MAX_STATUS_WORD_COUNT = 2;
 /** The values of CellarTracker's BottleState column. */
 const BOTTLE_STATES = { pending: -1, consumed: 0, inStock: 1 };
 /** For a quantity that includes bottles that are not in stock, the field that counts those. */
@@ -30,27 +30,42 @@ const DEDUCTED_FIELDS: Partial<Record<Field, Field>> = {
   purchasedQuantity: 'consumed',
 };
 
-function isOnOrder({ getCell, getCells }: ImportRow, { quantityField }: FileFormat): boolean {
+/** True for a heading such as "Drunk" or "Wish list", which is the status of the rows below it. */
+export function isStatusHeading(heading: string): boolean {
+  const words = normalizeText(heading);
+  return (
+    words.split(' ').length <= MAX_STATUS_WORD_COUNT &&
+    [CONSUMED_PATTERN, ORDERED_PATTERN, WISH_LIST_PATTERN].some(pattern => pattern.test(words))
+  );
+}
+
+function readStatus({ getCell, heading }: ImportRow): string {
+  return normalizeText(getCell('status') || (heading && isStatusHeading(heading) ? heading : ''));
+}
+
+function isOnOrder(row: ImportRow, { quantityField }: FileFormat): boolean {
+  const { getCell, getCells } = row;
   return (
     parseDecimal(getCell('bottleState')) === BOTTLE_STATES.pending ||
     [...getCells('location'), ...getCells('bin')].some(cell => /^\(pending\)$/i.test(cell)) ||
     parseBoolean(getCell('delivered')) === false ||
     getCell('delivered') === '0' ||
-    ORDERED_STATUS_PATTERN.test(getCell('status')) ||
+    ORDERED_PATTERN.test(readStatus(row)) ||
     parseBoolean(getCell('pending')) === true ||
     (quantityField === null && Boolean(parseCount(getCell('pending'))))
   );
 }
 
-function isMarkedConsumed({ getCell }: ImportRow, format: FileFormat): boolean {
+function isMarkedConsumed(row: ImportRow, format: FileFormat): boolean {
+  const { getCell } = row;
   // A count of remaining bottles outranks the date on which an earlier one was opened.
-  if (format.quantityField === 'remainingQuantity') {
+  if (format.quantityField === 'remainingQuantity' || format.source === 'corklight') {
     return false;
   }
   const consumed = getCell('consumed');
   return (
     parseDecimal(getCell('bottleState')) === BOTTLE_STATES.consumed ||
-    CONSUMED_STATUS_PATTERN.test(getCell('status')) ||
+    CONSUMED_PATTERN.test(readStatus(row)) ||
     parseBoolean(consumed) === true ||
     parseBoolean(getCell('isInStock')) === false ||
     parseDate(consumed, format.dateOrder) !== null ||
@@ -58,11 +73,14 @@ function isMarkedConsumed({ getCell }: ImportRow, format: FileFormat): boolean {
   );
 }
 
+export function readCaseSize({ getCell }: ImportRow): number | null {
+  return parseCount(getCell('caseSize')) ?? parseCaseSize(getCell('caseSize') || getCell('size'));
+}
+
 /** Returns null if the row counts cases of an unknown size. */
-function addCases({ getCell }: ImportRow, bottleCount: number): number | null {
-  const caseCount = parseDecimal(getCell('caseCount')) ?? 0;
-  const caseSize =
-    parseCount(getCell('caseSize')) ?? parseCaseSize(getCell('caseSize') || getCell('size'));
+function addCases(row: ImportRow, bottleCount: number): number | null {
+  const caseCount = parseDecimal(row.getCell('caseCount')) ?? 0;
+  const caseSize = readCaseSize(row);
   const includesCases = bottleCount >= caseCount * (caseSize ?? SMALLEST_USUAL_CASE_SIZE);
   if (includesCases) {
     return bottleCount;
@@ -118,7 +136,7 @@ export function readStock(row: ImportRow, format: FileFormat): Stock {
   if (isMarkedConsumed(row, format)) {
     return { quantity: 0, skipReason: ALREADY_DRUNK, depletion: 'marked' };
   }
-  if (/^wish/i.test(row.getCell('status'))) {
+  if (WISH_LIST_PATTERN.test(readStatus(row))) {
     return { quantity: 0, skipReason: ON_WISH_LIST };
   }
   if (

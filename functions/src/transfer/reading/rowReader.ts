@@ -1,4 +1,6 @@
+import { MAX_NOTE_LENGTH } from '@corklight/core/cellar/records';
 import type { AmbiguousDate } from '@corklight/core/transfer/imports';
+import uniq from 'lodash/uniq';
 import type { Field } from './columnNames';
 import type { FileFormat } from './detectFormat';
 import type { ImportRow, ImportTable } from './importTable';
@@ -33,6 +35,12 @@ export class RowReader {
       this.ambiguousDate ??= findAmbiguousDate(this.row.getCell(field));
     }
     return this.readValue(field, text => parseDate(text, this.format.dateOrder));
+  }
+
+  /** Call it after the record's other fields are read: it appends their unparsed cells. */
+  buildNote(paragraphs: string[]): string {
+    const lines = [...paragraphs, ...this.row.getLabeledCells('detail'), ...this.unparsedCells];
+    return this.truncateText(uniq(lines).join('\n'), MAX_NOTE_LENGTH);
   }
 
   /** Truncates `text` to `maxLength` code points. */

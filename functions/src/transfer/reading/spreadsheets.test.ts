@@ -1,6 +1,6 @@
-import { readImportFile } from './readImportFile';
+import { readCsvFile } from './readImportFile';
 
-const readRows = (...lines) => readImportFile(Buffer.from(`${lines.join('\n')}\n`)).rows;
+const readRows = (...lines) => readCsvFile(Buffer.from(`${lines.join('\n')}\n`)).rows;
 const readStock = lines => readRows(...lines).map(row => row.bottle?.quantity ?? row.skipReason);
 
 test.each([

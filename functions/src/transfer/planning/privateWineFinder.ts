@@ -1,0 +1,93 @@
+import { areRegionsCompatible, findFieldTerms } from '@corklight/core/knowledge/findWineTerms';
+import { normalizeText } from '@corklight/core/text';
+import { formatWineTitle } from '@corklight/core/wine';
+import intersection from 'lodash/intersection';
+import uniq from 'lodash/uniq';
+import { appendToGroup } from '../../../../server_core/appendToGroup';
+import { parseCountry } from '../reading/parseWineFacts';
+import type { FileWine } from '../reading/readWine';
+
+type WineFacts = Pick<FileWine, 'name' | 'wineryName' | 'type' | 'country' | 'region' | 'grapes'>;
+
+/** Keeps the search linear when thousands of different wines share a title. */
+const MAX_COMPARED_NAMESAKES = 50;
+
+export function getTitleKey(wine: Pick<FileWine, 'name' | 'wineryName'>): string {
+  const title = formatWineTitle(wine);
+  return normalizeText(title) || title;
+}
+
+function listGrapeKeys({ grapes }: WineFacts): string[] {
+  const keys = grapes.flatMap(grape => {
+    const names = findFieldTerms(grape, 'grape').grapes.map(term => term.name);
+    return names.length > 0 ? names : normalizeText(grape);
+  });
+  return uniq(keys).sort();
+}
+
+/** One key for each identifying fact. It is empty if the fact is unstated. */
+function listFactKeys(wine: WineFacts): string[] {
+  const country = parseCountry(wine.country) ?? normalizeText(wine.country);
+  return [wine.type ?? '', country, normalizeText(wine.region), listGrapeKeys(wine).join()];
+}
+
+function areEqualWhereStated(first: string[], second: string[]): boolean {
+  return first.every((key, index) => !key || !second[index] || key === second[index]);
+}
+
+function canBeSameRegion(first: string, second: string): boolean {
+  const [firstRegions, secondRegions] = [first, second].map(
+    text => findFieldTerms(text, 'region').regions,
+  );
+  return (
+    firstRegions.length === 0 ||
+    secondRegions.length === 0 ||
+    firstRegions.some(region => secondRegions.some(other => areRegionsCompatible(region, other)))
+  );
+}
+
+/** A stored wine's facts can be estimated or come from another file, so only contradictions count. */
+function canBeStoredWine(wine: WineFacts, storedWine: WineFacts): boolean {
+  const grapeLists = [wine, storedWine].map(listGrapeKeys);
+  const [typeKey, countryKey] = listFactKeys(wine);
+  return (
+    areEqualWhereStated([typeKey, countryKey], listFactKeys(storedWine)) &&
+    canBeSameRegion(wine.region, storedWine.region) &&
+    (grapeLists.some(list => list.length === 0) || intersection(...grapeLists).length > 0)
+  );
+}
+
+/** Finds private wines by title. Rows of one file that differ in any stated fact never share one. */
+export function createPrivateWineFinder<Wine extends WineFacts & { id: string }>() {
+  const winesByTitle = new Map<string, Wine[]>();
+  /** What the rows that use each wine have stated, with their `exportedId`. */
+  const claimsByWineId = new Map<string, string[]>();
+  const listClaimKeys = (fileWine: FileWine) => [...listFactKeys(fileWine), fileWine.exportedId];
+
+  function registerWine(wine: Wine): void {
+    appendToGroup(winesByTitle, getTitleKey(wine), wine);
+  }
+
+  function claimWine(wineId: string, fileWine: FileWine): void {
+    const claimedKeys = claimsByWineId.get(wineId) ?? [];
+    const keys = listClaimKeys(fileWine).map((key, index) => key || (claimedKeys[index] ?? ''));
+    claimsByWineId.set(wineId, keys);
+  }
+
+  function findWine(fileWine: FileWine, isEligible: (wine: Wine) => boolean): Wine | undefined {
+    const namesakes = uniq([fileWine.name, fileWine.shortName]).flatMap(
+      name =>
+        winesByTitle.get(getTitleKey({ ...fileWine, name }))?.slice(0, MAX_COMPARED_NAMESAKES) ??
+        [],
+    );
+    const keys = namesakes.length > 0 ? listClaimKeys(fileWine) : [];
+    return namesakes.find(
+      wine =>
+        areEqualWhereStated(keys, claimsByWineId.get(wine.id) ?? []) &&
+        isEligible(wine) &&
+        canBeStoredWine(fileWine, wine),
+    );
+  }
+
+  return { registerWine, claimWine, findWine };
+}

@@ -1,0 +1,111 @@
+import { findFieldTerms } from '@corklight/core/knowledge/findWineTerms';
+import { tokenizeText } from '@corklight/core/text';
+import sumBy from 'lodash/sumBy';
+import { parseAbv, parseVintage } from '../../../../server_core/wineValues';
+import type { Field } from './columnNames';
+import { parseCurrency, parsePrice } from './parseMoney';
+import { parseDate } from './parseDate';
+import { parseRating } from './parseRating';
+import {
+  parseBoolean,
+  parseCount,
+  parseDrinkWindow,
+  parseDrinkYear,
+  parseSizeMl,
+} from './parseValues';
+import { parseCountry, parseWineType } from './parseWineFacts';
+
+type CellTest = (cell: string) => boolean;
+
+const MAX_TYPICAL_QUANTITY = 12;
+const MAX_ROW_COUNT_WITHOUT_REPEAT = 4;
+const MAX_TYPE_WORD_COUNT = 2;
+
+function createParseTest(parseCell: (cell: string) => unknown): CellTest {
+  return cell => parseCell(cell) !== null;
+}
+
+/** True if the terms of `kind` make up most of the cell's words. */
+function createTermTest(kind: 'grape' | 'region'): CellTest {
+  return cell => {
+    const terms: { tokens: string[] }[] = findFieldTerms(cell, kind)[`${kind}s`];
+    const words = tokenizeText(cell).filter(token => !/^\d+$/.test(token));
+    return sumBy(terms, term => term.tokens.length) > words.length / 2;
+  };
+}
+
+const isDate = createParseTest(cell => parseDate(cell, 'dayFirst'));
+const isYearRange: CellTest = cell => /^20\d\d ?[-–] ?20\d\d$/.test(cell);
+const isDrinkYear: CellTest = cell => !isYearRange(cell) && parseDrinkYear(cell) !== null;
+/** "Bought" can also hold years. */
+export const isCount: CellTest = cell => !/\d{4}/.test(cell) && parseCount(cell) !== null;
+export const isBoolean = createParseTest(parseBoolean);
+export const isScore = createParseTest(cell => parseRating(cell, 20));
+export const isCountry = createParseTest(parseCountry);
+export const isWineType: CellTest = cell =>
+  tokenizeText(cell).length <= MAX_TYPE_WORD_COUNT && parseWineType(cell) !== null;
+export const isText: CellTest = cell =>
+  /\p{L}{3}/u.test(cell) && !/:\/\/|\.(jpe?g|png)$/i.test(cell) && !isBoolean(cell);
+
+export function areMostCells(cells: string[], test: CellTest): boolean {
+  return cells.filter(test).length > cells.length / 2;
+}
+
+/** Row numbers are consecutive or never repeat, and most prices exceed a typical quantity. */
+export function areQuantities(cells: string[]): boolean {
+  const counts = cells.map(cell => parseCount(cell) ?? 0);
+  const isConsecutive = counts.every((count, index) => count === counts[0] + index);
+  const isUnique =
+    counts.length > MAX_ROW_COUNT_WITHOUT_REPEAT && new Set(counts).size === counts.length;
+  const typicalCounts = counts.filter(count => count <= MAX_TYPICAL_QUANTITY);
+  return (
+    areMostCells(cells, isCount) &&
+    !isConsecutive &&
+    !isUnique &&
+    typicalCounts.length >= 0.8 * counts.length
+  );
+}
+
+/** What the cells must be for a header's word stem to count. */
+const REQUIRED_SHAPES: Partial<Record<Field, CellTest>> = {
+  drinkFrom: isDrinkYear,
+  drinkBy: isDrinkYear,
+  drinkWindow: cell => !isDate(cell) && parseDrinkWindow(cell) !== null,
+  valuation: createParseTest(parsePrice),
+  price: createParseTest(parsePrice),
+  casePrice: createParseTest(parsePrice),
+  purchaseDate: isDate,
+  tastingDate: isDate,
+  rating: isScore,
+  abv: createParseTest(parseAbv),
+  size: createParseTest(cell => parseSizeMl(cell)),
+  vintage: createParseTest(parseVintage),
+  type: createParseTest(parseWineType),
+  grapes: isText,
+  winery: isText,
+  note: isText,
+  quantity: isCount,
+};
+
+export function canHoldField(cells: string[], field: Field): boolean {
+  const test = REQUIRED_SHAPES[field];
+  return !test || areMostCells(cells, test);
+}
+
+/** Cells that reveal their field without a header. */
+const DISTINCTIVE_SHAPES: [Field, CellTest][] = [
+  ['vintage', cell => /^((19|20)\d\d|n\.?v\.?)$/i.test(cell)],
+  ['drinkWindow', isYearRange],
+  ['size', cell => /\p{L}|^0[.,]75$|^750$/u.test(cell) && parseSizeMl(cell) !== null],
+  ['price', cell => parseCurrency(cell) !== null && parsePrice(cell) !== null],
+  ['abv', cell => /^(1\d|[5-9])([.,]\d+)? ?%/.test(cell)],
+  ['country', isCountry],
+  ['grapes', createTermTest('grape')],
+  ['region', createTermTest('region')],
+  ['appellation', createTermTest('region')],
+  ['type', isWineType],
+];
+
+export function listFieldsByShape(cells: string[]): Field[] {
+  return DISTINCTIVE_SHAPES.filter(([, test]) => areMostCells(cells, test)).map(([field]) => field);
+}

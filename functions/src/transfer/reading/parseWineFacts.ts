@@ -1,0 +1,67 @@
+import { findFieldTerms } from '@corklight/core/knowledge/findWineTerms';
+import { normalizeText } from '@corklight/core/text';
+import type { WineType } from '@corklight/core/wine';
+import once from 'lodash/once';
+import { FILE_LOCALES } from './fileLocales';
+
+/** "White - Sparkling" is sparkling, and "Red - Fortified" is fortified. */
+const TYPE_PRECEDENCE: WineType[] = ['fortified', 'sparkling', 'dessert', 'rose', 'white', 'red'];
+/** Words that name a type in a type column, but not on a label. They match normalized text. */
+const TYPE_COLUMN_PATTERNS: Record<WineType, RegExp> = {
+  fortified:
+    /\b(spirits?|distilled|liqueur|vermouth|vdn|mute|versterkte?|portvin|portwein|hedvin|hetvin|sterkvin|starkvin)\b/,
+  sparkling:
+    /\b(mo?usser[ae]nde?|bobler|bubbels?|bubbel|schuimwijn|escumos|kuohuviini|freydivin)\b/,
+  dessert:
+    /\b(moelleux|liquoreux|dessertvin|jalkiruokaviini)\b|^(sweet|doux|dolce|dulce|doce|zoet|sott)$/,
+  rose: /\b(rosevin|rosewijn|roseeviini|roseviini)\b/,
+  white:
+    /\b(orange|amber|skin contact|witte|wit|hvid|hvidvin|hvit|hvitvin|vitt?|vittvin|valkoviini|valko)\b|^w$/,
+  red: /\b(rode|rod|rodt|rodvin|rott|punaviini|puna|raudvin)\b|^r$/,
+};
+
+export function parseWineType(text: string): WineType | null {
+  const namedTypes = findFieldTerms(text).types.map(term => term.type);
+  const normalizedText = normalizeText(text);
+  const isNamed = (type: WineType) =>
+    namedTypes.includes(type) || TYPE_COLUMN_PATTERNS[type].test(normalizedText);
+  return TYPE_PRECEDENCE.find(isNamed) ?? null;
+}
+
+/** "Grenache Blend" gives Grenache, and "Red Bordeaux Blend" gives no grape. */
+export function parseGrapes(text: string): string[] {
+  return text
+    .split(/[|;/&+\n]|,(?!\d)/)
+    .map(grape => grape.trim())
+    .flatMap(grape =>
+      /\bblend\b/i.test(grape) ? findFieldTerms(grape).grapes.map(({ label }) => label) : grape,
+    )
+    .filter(Boolean);
+}
+
+/** The English name of each wine country, by its ISO code and its names in FILE_LOCALES. */
+const getCountryNames = once(() => {
+  const letters = [...'ABCDEFGHIJKLMNOPQRSTUVWXYZ'];
+  const translators = FILE_LOCALES.map(locale => new Intl.DisplayNames(locale, { type: 'region' }));
+  const names = new Map<string, string>();
+  for (const code of letters.flatMap(first => letters.map(second => first + second))) {
+    const [country] = findFieldTerms(translators[0].of(code) ?? '').countries;
+    if (country) {
+      const aliases = [code, ...translators.map(translator => translator.of(code) ?? code)];
+      aliases.forEach(alias => names.set(normalizeText(alias), country.name));
+    }
+  }
+  return names;
+});
+
+/** "Frankrijk" and "FR" give France. */
+export function parseCountry(text: string): string | null {
+  const normalizedText = normalizeText(text);
+  if (normalizedText === '') {
+    return null;
+  }
+  const term = findFieldTerms(text).countries.find(
+    ({ tokens }) => tokens.join(' ') === normalizedText,
+  );
+  return term?.name ?? getCountryNames().get(normalizedText) ?? null;
+}

@@ -1,0 +1,153 @@
+import { findFieldTerms } from '@corklight/core/knowledge/findWineTerms';
+import { MAX_WINE_NAME_LENGTH } from '@corklight/core/privateWine';
+import { normalizeText, tokenizeText } from '@corklight/core/text';
+import type { WineType } from '@corklight/core/wine';
+import startCase from 'lodash/startCase';
+import type { RowReader } from './rowReader';
+
+export interface WineNames {
+  wineryName: string;
+  /** The name from all identifying columns, as a label would give it. */
+  name: string;
+  /** `name` without an appellation that came from its own column. */
+  shortName: string;
+}
+
+interface WineFacts {
+  type: WineType | null;
+  typeText: string;
+  region: string;
+  grapes: string[];
+}
+
+/** A year after one of these words is part of the name: "Solera 1927", "Bin 2000". */
+const NOT_AFTER_NAME_WORD =
+  '(?<!\\b(?:bin|solera|since|depuis|seit|desde|dal|est|anno|no|lot)\\.?)';
+/** At the end, at the start, then inside, where an early year is more likely part of a brand. */
+const VINTAGE_IN_NAME_PATTERNS = [
+  new RegExp(`${NOT_AFTER_NAME_WORD},? \\(?((?:19|20)\\d\\d|N\\.?V\\.?|['’]\\d\\d)\\)?$`, 'i'),
+  /^((?:19|20)\d\d|N\.?V\.?)(?= )/i,
+  new RegExp(`${NOT_AFTER_NAME_WORD},? \\(?(19[6-9]\\d|20[0-4]\\d)\\)?(?=,? )`, 'i'),
+];
+/** A legal category, which tells no two wines apart. */
+const CATEGORY_PATTERN = /^(ao[cp]|doc[ag]?|dop?|ig[pt]|ava|vdp|qba|qualitatswein)$/;
+const MIN_OFF_DRY_SWEETNESS = 2;
+
+/** True for a name such as "Reds" or "France" that is only a type, a place or a grape. */
+export function isCategoryName(name: string): boolean {
+  const { types, countries, regions, grapes } = findFieldTerms(name);
+  const tokenCount = tokenizeText(name).length;
+  return [...types, ...countries, ...regions, ...grapes].some(
+    term => term.tokens.length === tokenCount,
+  );
+}
+
+/** Leaves an overlong name long enough for the warning about its truncation. */
+function cleanName(cell: string): string {
+  return cell.slice(0, 4 * MAX_WINE_NAME_LENGTH).replace(/\s+/g, ' ');
+}
+
+/** Separates the vintage from the name cell, unless the vintage column states another one. */
+export function splitNameCell({ row, format }: RowReader): { name: string; vintageText: string } {
+  const name = cleanName(row.getCell(format.hasField('name') ? 'name' : 'designation'));
+  const statedVintage = row.getCell('vintage');
+  const canHoldVintage = format.source === 'spreadsheet' || !format.hasField('vintage');
+  const match = (canHoldVintage ? VINTAGE_IN_NAME_PATTERNS : [])
+    .map(pattern => pattern.exec(name))
+    .find(candidate => candidate && (!statedVintage || candidate[1] === statedVintage));
+  return match
+    ? { name: name.replace(match[0], '').trim(), vintageText: match[1] }
+    : { name, vintageText: '' };
+}
+
+function removeWineryPrefix(name: string, wineryName: string): string {
+  const hasPrefix = `${name} `.toLowerCase().startsWith(`${wineryName.toLowerCase()} `);
+  return hasPrefix ? name.slice(wineryName.length).replace(/^[\s\-–]+/, '') : name;
+}
+
+function containsWords(text: string, words: string): boolean {
+  return ` ${normalizeText(text)} `.includes(` ${normalizeText(words)} `);
+}
+
+/** Joins the parts of a name, without repeating one that another contains. */
+function joinNameParts(parts: string[]): string {
+  return parts.filter(Boolean).reduce((name, part) => {
+    if (name === '' || containsWords(part, name)) {
+      return part;
+    }
+    return containsWords(name, part) ? name : `${name} ${part}`;
+  }, '');
+}
+
+function isLegalCategory(cell: string): boolean {
+  return CATEGORY_PATTERN.test(normalizeText(cell).replaceAll(' ', ''));
+}
+
+/** The place that belongs in the name: an appellation, or a region such as Volnay that is one. */
+function readAppellation({ row }: RowReader, nameCell: string, { region }: WineFacts): string {
+  if (isLegalCategory(region)) {
+    return '';
+  }
+  if (row.getCell('appellation')) {
+    return region;
+  }
+  const namesItsWines = findFieldTerms(region, 'region').regions.some(({ styles }) =>
+    styles.some(style => style.certainGrapes.length > 0),
+  );
+  return namesItsWines && !nameCell ? region : '';
+}
+
+/** The "demi-sec" of "Blanc demi-sec", which tells a wine from its dry sibling. */
+function findSweetnessWords({ type, typeText }: WineFacts): string {
+  const term = findFieldTerms(typeText).sweetnessTerms.find(
+    ({ stillSweetness }) => stillSweetness >= MIN_OFF_DRY_SWEETNESS,
+  );
+  return term && type !== 'fortified' ? startCase(term.tokens.join(' ')) : '';
+}
+
+/** What names a wine that has no name cell: its grape, or else a style in the type column. */
+function readVarietyName({ row }: RowReader, facts: WineFacts, hasOtherName: boolean): string {
+  const isBlend = facts.grapes.length > 1;
+  const grapeText = isBlend && hasOtherName ? '' : cleanName(row.getCell('grapes'));
+  return grapeText || (facts.type ? '' : facts.typeText);
+}
+
+export function readNames(reader: RowReader, facts: WineFacts): WineNames {
+  const { row, format } = reader;
+  if (format.source === 'corklight') {
+    const name = row.getCell('name');
+    return { name, shortName: name, wineryName: row.getCell('winery') };
+  }
+  const wineryName = cleanName(row.getCell('winery'));
+  const firstPart = removeWineryPrefix(splitNameCell(reader).name, wineryName);
+  const nameCell = row.getCell('name');
+  // The name in another app's export is complete.
+  if (nameCell && format.source !== 'spreadsheet') {
+    const name = firstPart || wineryName;
+    return { name, shortName: name, wineryName };
+  }
+  const otherParts = [
+    ...row.getCells('designation').slice(format.hasField('name') ? 0 : 1),
+    ...row.getCells('vineyard'),
+    ...row.getCells('classification'),
+  ]
+    .map(cell => removeWineryPrefix(cleanName(cell), wineryName))
+    .filter(part => !isLegalCategory(part));
+  const appellation = readAppellation(reader, nameCell, facts);
+  const hasOtherName = Boolean(firstPart || appellation);
+  if (!hasOtherName && !wineryName && otherParts.length === 0) {
+    return { name: '', shortName: '', wineryName };
+  }
+  const shortName = joinNameParts([
+    nameCell ? '' : readVarietyName(reader, facts, hasOtherName),
+    firstPart,
+    ...otherParts,
+    findSweetnessWords(facts),
+  ]);
+  // Without a producer column, the name cell starts with the producer.
+  const name =
+    joinNameParts(wineryName ? [appellation, shortName] : [shortName, appellation]) ||
+    (nameCell ? '' : facts.region || facts.typeText) ||
+    wineryName;
+  return { name, shortName: shortName || (nameCell ? wineryName : name), wineryName };
+}

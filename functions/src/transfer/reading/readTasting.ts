@@ -1,0 +1,74 @@
+import { DISLIKE_REASON_LABELS, DISLIKE_REASONS } from '@corklight/core/advice/dislikeReasons';
+import { tastingFieldsSchema } from '@corklight/core/cellar/records';
+import { TASTE_AXES, tasteSchema, type Taste } from '@corklight/core/taste';
+import { parseDecimal } from '../../../../server_core/tables/parseDecimal';
+import type { FileTasting } from './importFile';
+import { parseDate } from './parseDate';
+import { parseRating, STAR_SCALE, type Rating } from './parseRating';
+import { readVintage } from './readWine';
+import type { RowReader } from './rowReader';
+
+function readRating(reader: RowReader): Rating | null {
+  const { fileKind, ratingScale, hasField } = reader.format;
+  const field = fileKind === 'journal' && !hasField('rating') ? 'averagePersonalScore' : 'rating';
+  const isUnrated = parseDecimal(reader.row.getCell(field)) === 0;
+  return isUnrated ? null : reader.readValue(field, text => parseRating(text, ratingScale));
+}
+
+function readTastingDate(reader: RowReader): string | undefined {
+  const hasConsumedDate = parseDate(reader.row.getCell('consumed'), reader.format.dateOrder);
+  const date =
+    reader.readDate('tastingDate') ?? reader.readDate(hasConsumedDate ? 'consumed' : 'date');
+  if (!date) {
+    reader.warnings.add('A tasting with no date gets the day of the import.');
+  }
+  return date ?? undefined;
+}
+
+/** Other sources use their own scales for these columns. */
+function readTaste({ row, format }: RowReader): Taste | undefined {
+  if (format.source !== 'corklight') {
+    return undefined;
+  }
+  const entries = TASTE_AXES.map(axis => [axis, parseDecimal(row.getCell(axis))]);
+  return tasteSchema.safeParse(Object.fromEntries(entries)).data;
+}
+
+function readFlavors(reader: RowReader): string[] {
+  const separator = reader.format.source === 'corklight' ? '|' : /[|,;]/;
+  const parseFlavors = (text: string) =>
+    tastingFieldsSchema.shape.flavors.safeParse(text.split(separator)).data ?? null;
+  return reader.readValue('flavors', parseFlavors) ?? [];
+}
+
+function parseDislikeReason(text: string) {
+  return DISLIKE_REASONS.find(reason => DISLIKE_REASON_LABELS[reason] === text) ?? null;
+}
+
+/** Returns undefined unless the member rated the row's wine. */
+export function readTasting(reader: RowReader): FileTasting | undefined {
+  const rating = reader.format.hasOwnScores ? readRating(reader) : null;
+  if (!rating) {
+    return undefined;
+  }
+  const { stars, score, scale } = rating;
+  const isConverted = scale !== STAR_SCALE || score !== stars;
+  if (isConverted) {
+    const conversion =
+      scale === STAR_SCALE ? 'Ratings round to whole stars' : `Scores out of ${scale} become stars`;
+    reader.warnings.add(`${conversion}. The original stays in the notes.`);
+  }
+  return {
+    ...readVintage(reader),
+    ...readTaste(reader),
+    rating: stars,
+    tastedOn: readTastingDate(reader),
+    flavors: readFlavors(reader),
+    dislikeReason: reader.readValue('dislikeReason', parseDislikeReason),
+    notes: reader.buildNote([
+      ...(isConverted ? [`Original rating: ${score}/${scale}`] : []),
+      ...reader.row.getCells('tastingNote'),
+      ...reader.row.getCells('note'),
+    ]),
+  };
+}

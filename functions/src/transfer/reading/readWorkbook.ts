@@ -1,0 +1,117 @@
+import { AppError } from '@corklight/core/errors';
+import { MAX_IMPORT_BYTES } from '@corklight/core/transfer/imports';
+import { Unzip, UnzipInflate, zipSync } from 'fflate';
+import sumBy from 'lodash/sumBy';
+import readExcelFile from 'read-excel-file/universal';
+
+export interface Worksheet {
+  name: string;
+  cellRows: string[][];
+}
+
+const MAX_UNPACKED_BYTES = 64 * 1024 * 1024;
+/** The library fills the rectangle between A1 and the last cell of each sheet. */
+const MAX_GRID_CELL_COUNT = 10_000_000;
+/** Deflate expands a chunk about a thousandfold at most. */
+const ARCHIVE_CHUNK_BYTES = 16_384;
+const POSITION_TAG_PATTERN = /<(?:\w+:)?(?:c|row)\s[^<>]*?\br=["']([A-Z]*)(\d+)["'][^<>]*>/g;
+
+function createSizeError(cause: string): AppError {
+  const message = `This workbook ${cause}. Copy your wines into a new one, or save them as CSV.`;
+  return new AppError('invalid-argument', message);
+}
+
+/** Counts the bytes as they are inflated, since an archive can understate its sizes. */
+function unpackXmlFiles(bytes: Uint8Array): Record<string, Buffer> {
+  const files = new Map<string, Buffer>();
+  let unpackedBytes = 0;
+  const archive = new Unzip(file => {
+    const chunks: Uint8Array[] = [];
+    file.ondata = (error, chunk, isFinal) => {
+      if (error) {
+        throw error;
+      }
+      unpackedBytes += chunk.length;
+      chunks.push(chunk);
+      if (isFinal) {
+        files.set(file.name, Buffer.concat(chunks));
+      }
+    };
+    if (/\.(xml|rels)$/.test(file.name)) {
+      file.start();
+    }
+  });
+  archive.register(UnzipInflate);
+  for (let start = 0; start < bytes.length; start += ARCHIVE_CHUNK_BYTES) {
+    const end = start + ARCHIVE_CHUNK_BYTES;
+    archive.push(bytes.subarray(start, end), end >= bytes.length);
+    if (unpackedBytes > MAX_UNPACKED_BYTES) {
+      throw createSizeError('is larger than 64 MB when unpacked');
+    }
+  }
+  return Object.fromEntries(files);
+}
+
+/** "A" is 1, and "AA" is 27. */
+function parseColumnNumber(letters: string): number {
+  return [...letters].reduce((number, letter) => 26 * number + parseInt(letter, 36) - 9, 0);
+}
+
+function countGridCells(xml: Buffer): number {
+  let rowCount = 0;
+  let filledRowCount = 0;
+  let filledColumnCount = 0;
+  for (const [tag, letters, digits] of xml.toString('latin1').matchAll(POSITION_TAG_PATTERN)) {
+    rowCount = Math.max(rowCount, Number(digits));
+    if (letters && !tag.endsWith('/>')) {
+      filledRowCount = rowCount;
+      filledColumnCount = Math.max(filledColumnCount, parseColumnNumber(letters));
+    }
+  }
+  return rowCount + filledRowCount * filledColumnCount;
+}
+
+function formatCell(value: unknown): string {
+  if (value instanceof Date) {
+    return value.toJSON()?.slice(0, 10) ?? '';
+  }
+  // Removes the binary rounding error of a formula's result.
+  const roundedValue = typeof value === 'number' ? Number(value.toPrecision(14)) : value;
+  return String(roundedValue ?? '')
+    .replace(/\r\n?/g, '\n')
+    .normalize('NFC');
+}
+
+async function readSheets(bytes: Uint8Array): Promise<Worksheet[]> {
+  const files = unpackXmlFiles(bytes);
+  if (sumBy(Object.values(files), countGridCells) > MAX_GRID_CELL_COUNT) {
+    throw createSizeError('spans more than 10 million cells');
+  }
+  // The library gets only the files that were measured.
+  const sheets = await readExcelFile(zipSync(files, { level: 0 }));
+  const textLength = sumBy(sheets, ({ data }) =>
+    sumBy(data, values => sumBy(values, value => (typeof value === 'string' ? value.length : 0))),
+  );
+  if (textLength > MAX_IMPORT_BYTES) {
+    throw createSizeError('holds more than 10 MB of text');
+  }
+  return sheets.map(({ sheet, data }) => ({
+    name: sheet,
+    cellRows: data.map(values => values.map(formatCell)),
+  }));
+}
+
+/** Reads the cells of an .xlsx file as text. Dates become `YYYY-MM-DD`. */
+export async function readWorkbook(bytes: Uint8Array): Promise<Worksheet[]> {
+  try {
+    return await readSheets(bytes);
+  } catch (error) {
+    if (error instanceof AppError) {
+      throw error;
+    }
+    throw new AppError(
+      'invalid-argument',
+      'This file is a ZIP archive or a damaged workbook. Unzip it, or save the table as .xlsx or CSV.',
+    );
+  }
+}

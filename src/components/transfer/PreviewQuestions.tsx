@@ -1,0 +1,149 @@
+import { formatCount } from '@corklight/core/text';
+import type { ImportAnswers, ImportChoices, ImportPreview } from '@corklight/core/transfer/imports';
+import xor from 'lodash/xor';
+import type { ReactNode } from 'react';
+import { AppText } from '../common/AppText';
+import { ChoiceRow } from '../common/ChoiceRow';
+import { Card } from '../common/Layout';
+import { OptionList } from '../common/OptionSheet';
+
+export interface AnswerProps {
+  preview: ImportPreview;
+  /** These include an answer that `preview` does not reflect yet. */
+  answers: ImportAnswers;
+  onAnswer(answers: ImportAnswers): void;
+}
+
+type ChoiceName = keyof ImportChoices;
+type Questions = {
+  [Name in ChoiceName]-?: {
+    title: string;
+    describe(preview: ImportPreview): string;
+    options: { value: ImportChoices[Name]; label: string }[];
+  };
+};
+
+function describeScores({ columns }: ImportPreview): string {
+  const header = columns.find(column => column.meaning === 'rating')?.header;
+  return `Your own scores under “${header}” go into your journal and shape your advice. Anyone else’s stay in the bottle’s note.`;
+}
+
+function describeRelocation({ relocationExample }: ImportPreview): string {
+  const { title, storedLocation, fileLocation } = relocationExample ?? {};
+  const describePlace = (location = '') => (location ? `in “${location}”` : 'with no location');
+  return `You have ${title} ${describePlace(storedLocation)}. This file lists it ${describePlace(fileLocation)}. Your answer applies to all bottles like it.`;
+}
+
+const QUESTIONS: Questions = {
+  fileKind: {
+    title: 'Do you have these wines at home?',
+    describe: () => 'This file has scores, but no bottle counts.',
+    options: [
+      { value: 'cellar', label: 'I own them' },
+      { value: 'journal', label: 'I only tasted them' },
+    ],
+  },
+  scoreAuthor: {
+    title: 'Whose scores are these?',
+    describe: describeScores,
+    options: [
+      { value: 'other', label: 'A critic’s or a shop’s' },
+      { value: 'member', label: 'Mine. I tasted these wines' },
+    ],
+  },
+  relocatedBottles: {
+    title: 'Are these the same bottles?',
+    describe: describeRelocation,
+    options: [
+      { value: 'moved', label: 'Yes, the same bottles' },
+      { value: 'new', label: 'No, add them as new bottles' },
+    ],
+  },
+  deletedEntries: {
+    title: 'Bring back what you deleted?',
+    describe: () =>
+      'This file has entries that you’ve deleted since. Bottles you drank stay drunk.',
+    options: [
+      { value: 'restore', label: 'Yes, bring them back' },
+      { value: 'skip', label: 'No, leave them deleted' },
+    ],
+  },
+  palateSource: {
+    title: 'Which quiz result should we keep?',
+    describe: () => 'Your account and this backup have different palates.',
+    options: [
+      { value: 'backup', label: 'The one in the backup' },
+      { value: 'account', label: 'The one I have now' },
+    ],
+  },
+};
+const CHOICE_NAMES = Object.keys(QUESTIONS) as ChoiceName[];
+
+function QuestionCard({
+  title,
+  hint,
+  children,
+}: {
+  title: string;
+  hint: string;
+  children: ReactNode;
+}) {
+  return (
+    <Card gap="xs">
+      <AppText role="heading" variant="strong">
+        {title}
+      </AppText>
+      <AppText variant="small">{hint}</AppText>
+      {children}
+    </Card>
+  );
+}
+
+function SheetQuestion({ preview, answers, onAnswer }: AnswerProps) {
+  const selectedNames =
+    answers.sheetNames ?? preview.sheets.filter(sheet => sheet.isSelected).map(sheet => sheet.name);
+
+  function toggleSheet(name: string): void {
+    const sheetNames = xor(selectedNames, [name]);
+    if (sheetNames.length > 0) {
+      // Other sheets give other column indexes.
+      onAnswer({ sheetNames, columnMeanings: null });
+    }
+  }
+
+  return (
+    <QuestionCard title="Which sheets should we import?" hint="Choose at least one.">
+      {preview.sheets.map(({ name, rowCount }) => (
+        <ChoiceRow
+          key={name}
+          label={`${name} (${formatCount(rowCount, 'row')})`}
+          role="checkbox"
+          isChecked={selectedNames.includes(name)}
+          onPress={() => toggleSheet(name)}
+        />
+      ))}
+    </QuestionCard>
+  );
+}
+
+export function PreviewQuestions(props: AnswerProps) {
+  const { preview, answers, onAnswer } = props;
+  return (
+    <>
+      {preview.sheets.length > 1 && <SheetQuestion {...props} />}
+      {CHOICE_NAMES.filter(name => preview.choices[name]).map(name => {
+        const { title, describe, options } = QUESTIONS[name];
+        return (
+          <QuestionCard key={name} title={title} hint={describe(preview)}>
+            <OptionList<ImportChoices[ChoiceName]>
+              title={title}
+              options={options}
+              value={answers[name] ?? preview.choices[name]}
+              onSelect={value => onAnswer({ [name]: value })}
+            />
+          </QuestionCard>
+        );
+      })}
+    </>
+  );
+}
