@@ -2,6 +2,7 @@ import { inRange, mapValues, pick } from 'lodash';
 import { getFraction, getMedian } from '../statistics';
 import { describeText, respellTerms, type TextTraits } from '../text/describeText';
 import { repairText } from '../text/repairText';
+import { tokenizeRow } from '../text/rowTokens';
 import type { TextBox } from '../textBox';
 import { alignColumns } from './alignColumns';
 import { findBlocks } from './blocks';
@@ -69,7 +70,7 @@ function omitIllegibleNotes(row: TextBox[]): TextBox[] {
     box =>
       box.confidence >= MIN_NOTE_CONFIDENCE ||
       box.height >= SMALL_PRINT_RATIO * name.height ||
-      !/[\p{L}%]/u.test(box.text),
+      (!box.text.includes('%') && tokenizeRow(box.text).every(({ kind }) => kind !== 'word')),
   );
 }
 

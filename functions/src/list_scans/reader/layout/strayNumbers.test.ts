@@ -10,8 +10,14 @@ const BOXES = createTextBoxes(`
 const [, GLASS_PRICE] = BOXES;
 const OUTSIDE_COLUMNS = { ...GLASS_PRICE, text: '409', left: 250, right: 290 };
 
-it('drops a small number outside the price columns', () => {
-  expect(dropStrayNumbers([...BOXES, { ...OUTSIDE_COLUMNS, height: 13 }])).toEqual(BOXES);
+it('drops a small number after small print', () => {
+  const boxes = [...BOXES, { ...GLASS_PRICE, text: 'Merlot', left: 200, right: 245, height: 13 }];
+  expect(dropStrayNumbers([...boxes, { ...OUTSIDE_COLUMNS, height: 13 }])).toEqual(boxes);
+});
+
+it('keeps old-style figures after a name', () => {
+  const boxes = [...BOXES, { ...OUTSIDE_COLUMNS, text: '12', height: 13 }];
+  expect(dropStrayNumbers(boxes)).toEqual(boxes);
 });
 
 it('drops a doubtful number outside the price columns', () => {
