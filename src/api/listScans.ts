@@ -5,9 +5,12 @@ import {
   listProgressSchema,
   listScanSchema,
   parseWineListContract,
+  renameListScanContract,
   setListMealContract,
+  type ListPage,
   type ListScan,
 } from '@corklight/core/list_scans/listScan';
+import noop from 'lodash/noop';
 import { callFunction } from './callFunction';
 import { fetchDocument } from './documents';
 import { streamFunction } from './streamFunction';
@@ -28,6 +31,15 @@ export async function parseWineList(
   return listScan;
 }
 
+export async function retakeListPage(retake: ListPage, image: string): Promise<ListScan> {
+  const { listScan } = await streamFunction(
+    parseWineListContract,
+    { images: [image], retake },
+    { chunkSchema: listProgressSchema, onChunk: noop },
+  );
+  return listScan;
+}
+
 export function fetchListScan(listScanId: string): Promise<ListScan | null> {
   return fetchDocument(COLLECTIONS.listScans, listScanId, listScanSchema);
 }
@@ -44,6 +56,10 @@ export async function correctListEntry(
 ): Promise<ListScan> {
   const request = { listScanId, entryIndex, wineId };
   return (await callFunction(correctListEntryContract, request, RERANKING_TIMEOUT_MS)).listScan;
+}
+
+export async function renameListScan(listScanId: string, name: string): Promise<ListScan> {
+  return (await callFunction(renameListScanContract, { listScanId, name })).listScan;
 }
 
 export async function deleteListScan(listScanId: string): Promise<void> {

@@ -1,16 +1,18 @@
-import type { ListScan } from '@corklight/core/list_scans/listScan';
+import type { ListPage, ListScan } from '@corklight/core/list_scans/listScan';
+import { clearPairingFit } from '@corklight/core/list_scans/mealFit';
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useMemo } from 'react';
 import {
   correctListEntry,
   deleteListScan,
   fetchListScan,
-  parseWineList,
+  renameListScan,
+  retakeListPage,
   setListMeal,
 } from '../api/listScans';
-import { getMember } from '../stores/account';
-import { discardPhotos, readKeptPhoto, setDraftMeal } from '../stores/keptPhotos';
-import { invalidateQueries, queryClient } from '../stores/queryCache';
+import type { CompressedPhoto } from '../device/types';
+import { handleListChange } from '../stores/listScanCache';
+import { invalidateQueries } from '../stores/queryCache';
 import { createQueryKey } from '../stores/queryKeys';
 import { showErrorToast } from '../stores/toast';
 
@@ -21,38 +23,39 @@ export function useListScan(listScanId: string) {
   });
 }
 
-export function cacheListScan(listScan: ListScan): void {
-  // A reply can arrive after its member signed out.
-  if (listScan.userId === getMember()?.id) {
-    queryClient.setQueryData(createQueryKey('listScan', listScan.id), listScan);
-  }
-}
-
-function handleListChange(listScan: ListScan): void {
-  cacheListScan(listScan);
-  void invalidateQueries('listScans');
-}
-
-export function useListParsing() {
-  const [completedPageCount, setCompletedPageCount] = useState<number | null>(null);
-  const parseList = useMutation({
-    mutationFn: async ({ photoIds, meal }: { photoIds: string[]; meal: string }) => {
-      setCompletedPageCount(null);
-      const images = await Promise.all(photoIds.map(readKeptPhoto));
-      return parseWineList(images, meal, setCompletedPageCount);
-    },
-    onSuccess: async (listScan, { photoIds }) => {
-      handleListChange(listScan);
-      setDraftMeal('');
-      await discardPhotos(photoIds);
-    },
+/** A new meal applies at once, from the wine knowledge, and stays on screen if it cannot be saved. */
+export function useListMeal(savedList: ListScan) {
+  const saveMeal = useMutation({
+    // One scope saves quick successive meals in order.
+    scope: { id: `listMeal-${savedList.id}` },
+    mutationFn: (meal: string) => setListMeal(savedList.id, meal),
+    onSuccess: handleListChange,
   });
-  return { parseList, completedPageCount };
+  const unsavedMeal = saveMeal.isSuccess ? undefined : saveMeal.variables;
+  const listScan = useMemo(
+    () =>
+      unsavedMeal === undefined
+        ? savedList
+        : {
+            ...savedList,
+            meal: unsavedMeal || null,
+            entries: savedList.entries.map(clearPairingFit),
+          },
+    [savedList, unsavedMeal],
+  );
+  return { listScan, saveMeal };
 }
 
-export function useSetListMeal(listScanId: string) {
+export function useRetakeListPage(page: ListPage) {
   return useMutation({
-    mutationFn: (meal: string) => setListMeal(listScanId, meal),
+    mutationFn: (photo: CompressedPhoto) => retakeListPage(page, photo.base64),
+    onSuccess: handleListChange,
+  });
+}
+
+export function useRenameListScan(listScanId: string) {
+  return useMutation({
+    mutationFn: (name: string) => renameListScan(listScanId, name),
     onSuccess: handleListChange,
   });
 }

@@ -1,45 +1,42 @@
 import { mealSchema } from '@corklight/core/list_scans/listScan';
+import { Button } from '../components/common/Button';
+import { InlineError } from '../components/common/InlineError';
 import { Screen } from '../components/common/Screen';
 import { Section } from '../components/common/Section';
-import { SubmitButton } from '../components/common/SubmitButton';
 import { ListProgress } from '../components/list_scans/ListProgress';
 import { MealField } from '../components/list_scans/MealField';
 import { PhotoSlots } from '../components/list_scans/PhotoSlots';
-import { useListParsing } from '../hooks/useListScans';
+import { useListRequest, useListSubmission } from '../hooks/useListRequest';
 import type { ScreenProps } from '../navigation/routes';
 import { setDraftMeal, useKeptPhotoStore } from '../stores/keptPhotos';
+import { describeError } from '../utils/describeError';
 
 export function ListPhotosScreen({ navigation }: ScreenProps<'ListPhotos'>) {
   const { list: photoIds, meal } = useKeptPhotoStore(state => state);
-  const { parseList, completedPageCount } = useListParsing();
+  const request = useListRequest();
+  const submitList = useListSubmission();
 
-  function submitList(): void {
-    parseList.mutate(
-      { photoIds, meal },
-      { onSuccess: listScan => navigation.replace('ListScan', { listScanId: listScan.id }) },
-    );
-  }
-
-  if (parseList.isPending || parseList.isSuccess) {
+  if (request?.status === 'pending') {
     return (
       <Screen title="Wine list">
-        <ListProgress
-          pageCount={parseList.variables.photoIds.length}
-          completedPageCount={completedPageCount}
-        />
+        <ListProgress {...request} />
       </Screen>
     );
   }
+  // An error no longer applies once a page is added or removed.
+  const hasFailed = request?.status === 'failed' && request.photoIds === photoIds;
   return (
     <Screen
       title="Wine list"
       footer={
-        <SubmitButton
-          mutation={parseList}
-          label={parseList.error ? 'Try again' : 'Rank this list'}
-          isDisabled={photoIds.length === 0 || !mealSchema.safeParse(meal).success}
-          onPress={submitList}
-        />
+        <>
+          <InlineError message={hasFailed ? describeError(request.error) : null} />
+          <Button
+            label={hasFailed ? 'Try again' : 'Rank this list'}
+            isDisabled={photoIds.length === 0 || !mealSchema.safeParse(meal).success}
+            onPress={submitList}
+          />
+        </>
       }
     >
       <Section title="Your photos" subtitle="They stay on this phone until the list is read.">

@@ -1,18 +1,24 @@
+import { useEffect, useState } from 'react';
 import { EmptyState } from '../components/common/EmptyState';
 import { IconButton } from '../components/common/IconButton';
 import { QueryView } from '../components/common/QueryView';
 import { Screen } from '../components/common/Screen';
+import { ListOptionsSheet } from '../components/list_scans/ListOptionsSheet';
 import { RankedList } from '../components/list_scans/RankedList';
 import { useDeleteListScan, useListScan } from '../hooks/useListScans';
 import type { ScreenProps } from '../navigation/routes';
 import { confirmAction } from '../stores/dialog';
+import { acknowledgeListResult } from '../stores/listRequest';
 
 export function ListScanScreen({ navigation, route }: ScreenProps<'ListScan'>) {
   const { listScanId } = route.params;
   const listQuery = useListScan(listScanId);
   const deleteList = useDeleteListScan(listScanId);
+  const [areOptionsOpen, setAreOptionsOpen] = useState(false);
+  useEffect(() => acknowledgeListResult(listScanId), [listScanId]);
 
   async function confirmDeletion(): Promise<void> {
+    setAreOptionsOpen(false);
     const isConfirmed = await confirmAction({
       title: 'Delete this list?',
       message: 'Wines that you saved from it stay.',
@@ -41,19 +47,26 @@ export function ListScanScreen({ navigation, route }: ScreenProps<'ListScan'>) {
   }
   return (
     <Screen
-      title="Wine list"
+      title={listQuery.data.name ?? 'Wine list'}
       isScrollable={false}
       action={
         <IconButton
-          label="Delete this list"
-          icon="trash-outline"
+          label="Name or delete this list"
+          icon="ellipsis-horizontal"
           size={22}
           disabled={deleteList.isPending}
-          onPress={confirmDeletion}
+          onPress={() => setAreOptionsOpen(true)}
         />
       }
     >
-      <RankedList listScan={listQuery.data} />
+      <RankedList key={listScanId} savedList={listQuery.data} />
+      {areOptionsOpen && (
+        <ListOptionsSheet
+          listScan={listQuery.data}
+          onDelete={confirmDeletion}
+          onClose={() => setAreOptionsOpen(false)}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,15 +1,13 @@
 import { listScanSchema } from '@corklight/core/list_scans/listScan';
-import { formatCount } from '@corklight/core/text';
 import { useNavigation } from '@react-navigation/native';
-import { format } from 'date-fns/format';
 import { MemberGate } from '../components/account/MemberGate';
 import { EmptyState } from '../components/common/EmptyState';
 import { MenuRow } from '../components/common/MenuRow';
 import { QueryList } from '../components/common/QueryList';
 import { Screen } from '../components/common/Screen';
+import { describeListContents, getListTitle } from '../components/list_scans/listTitle';
 import { useHistory } from '../hooks/useHistory';
-import { cacheListScan } from '../hooks/useListScans';
-import { joinDetails } from '../utils/joinDetails';
+import { cacheListScan } from '../stores/listScanCache';
 
 function PastLists({ userId }: { userId: string }) {
   const navigation = useNavigation();
@@ -21,8 +19,8 @@ function PastLists({ userId }: { userId: string }) {
       renderItem={listScan => (
         <MenuRow
           icon="reader-outline"
-          label={format(listScan.createdAt, 'd MMM yyyy, p')}
-          detail={joinDetails(formatCount(listScan.entries.length, 'wine'), listScan.meal)}
+          label={getListTitle(listScan)}
+          detail={describeListContents(listScan)}
           onPress={() => {
             cacheListScan(listScan);
             navigation.navigate('ListScan', { listScanId: listScan.id });

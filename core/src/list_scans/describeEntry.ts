@@ -1,53 +1,37 @@
-import { describeFlavors } from '../knowledge/describeFlavors';
+import upperFirst from 'lodash/upperFirst';
+import type { Grade } from '../advice/evidence';
 import { describeStyle } from '../knowledge/describeWine';
-import { calculateMatchScore, type Taste } from '../taste';
-import { writeVerdict } from '../verdict';
-import type { WineSummary } from '../wine';
+import type { EntryAdvice } from './assessEntries';
 import type { ListEntry } from './listScan';
+import type { DishFit } from './mealFit';
 
-function describePairingFit(pairingFit: number | null): string {
-  if (pairingFit === null) {
-    return '';
-  }
-  if (pairingFit >= 80) {
-    return 'Great with your meal.';
-  }
-  return pairingFit >= 55 ? 'Works with your meal.' : 'Less suited to your meal.';
+const MIN_CLASSIC_FIT = 90;
+
+const DISH_FIT_PHRASES: Record<Grade, string> = {
+  high: 'Great with',
+  medium: 'Fine with',
+  low: 'Not a match for',
+};
+
+export function describeDishFit({ dishName, fit, grade }: DishFit): string {
+  return `${fit >= MIN_CLASSIC_FIT ? 'A classic with' : DISH_FIT_PHRASES[grade]} ${dishName}`;
 }
 
-/** Why a matched entry ranks high: its flavors, its fit with the palate, and with the meal. */
-export function writeEntryReason(
-  wine: WineSummary,
-  palate: Taste,
-  pairingFit: number | null,
+/** The list's own words where they shaped the estimate, or else the style's two main flavors. */
+export function describeEntryTaste(
+  { wine, tasteWords }: ListEntry,
+  { style }: EntryAdvice,
 ): string {
-  return [
-    describeFlavors(wine),
-    describePairingFit(pairingFit),
-    writeVerdict(palate, wine, 'your usual taste'),
-  ]
-    .filter(Boolean)
-    .join(' ');
+  if (!wine && tasteWords.length > 0) {
+    return `The list calls it ${tasteWords.slice(0, 2).join(' and ')}.`;
+  }
+  return `${upperFirst(style.flavors.slice(0, 2).join(' and '))}.`;
 }
 
-function describeLikelihood(score: number): string {
-  if (score >= 85) {
-    return 'Likely your style';
-  }
-  return score >= 75 ? 'Could suit you' : 'Probably not your style';
-}
-
-/** The advice for an unmatched entry, in words and with no score. */
-export function writeEntryHint(
-  { estimatedStyle, pairingFit }: ListEntry,
-  palate: Taste | null,
-): string {
-  if (!estimatedStyle) {
-    return 'We can’t tell its style. Ask your server.';
-  }
-  const style = describeStyle(estimatedStyle.type, estimatedStyle);
-  const hint = palate
-    ? `${describeLikelihood(calculateMatchScore(palate, estimatedStyle))}: ${style}.`
-    : `Likely ${style}.`;
-  return `${hint} ${describePairingFit(pairingFit)}`.trim();
+/** How the entry tastes, and why the member will or will not enjoy it. */
+export function writeEntryReason(entry: ListEntry, advice: EntryAdvice): string {
+  const { wine, verdict } = advice;
+  const taste = describeEntryTaste(entry, advice);
+  const reason = verdict?.reason ?? `${upperFirst(describeStyle(wine.type, wine))}.`;
+  return reason.startsWith(taste) ? reason : `${taste} ${reason}`;
 }

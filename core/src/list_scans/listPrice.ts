@@ -14,3 +14,62 @@ export const listPriceSchema = z.object({
   volumeText: z.string().nullable(),
 });
 export type ListPrice = z.infer<typeof listPriceSchema>;
+
+const USUAL_VOLUMES_ML: Record<ServingKind, number> = {
+  glass: 150,
+  carafe: 500,
+  half: 375,
+  bottle: 750,
+  magnum: 1500,
+};
+
+const SERVING_NOUNS: Record<ServingKind, string> = {
+  glass: 'glass',
+  carafe: 'carafe',
+  half: 'half bottle',
+  bottle: 'bottle',
+  magnum: 'magnum',
+};
+
+export function getVolumeMl({ serving, volumeMl }: ListPrice): number {
+  return volumeMl ?? USUAL_VOLUMES_ML[serving];
+}
+
+/** How far the volume of `price` is from the usual one for its serving, in milliliters. */
+export function calculateVolumeDeviation(price: ListPrice): number {
+  return Math.abs(getVolumeMl(price) - USUAL_VOLUMES_ML[price.serving]);
+}
+
+/** What 750 ml cost at this price, so that servings can be compared. */
+export function calculateUnitPrice(price: ListPrice): number {
+  return (price.amount * USUAL_VOLUMES_ML.bottle) / getVolumeMl(price);
+}
+
+export function isPoured({ serving }: ListPrice): boolean {
+  return serving === 'glass' || serving === 'carafe';
+}
+
+/** "$12.50", "95 kr", or the bare number for a list that prints no currency. */
+export function formatListAmount(amount: number, currency: string | null): string {
+  const digits = amount.toFixed(2).replace(/\.00$/, '');
+  if (currency === null) {
+    return digits;
+  }
+  return /[$€£¥]/.test(currency) ? `${currency}${digits}` : `${digits} ${currency}`;
+}
+
+/** "glass", "5 oz glass", "half bottle" or "187 ml bottle". */
+export function describeServing(price: ListPrice): string {
+  const { serving, volumeText } = price;
+  if (volumeText && isPoured(price)) {
+    return `${volumeText} ${serving}`;
+  }
+  return volumeText && calculateVolumeDeviation(price) > 0
+    ? `${volumeText} bottle`
+    : SERVING_NOUNS[serving];
+}
+
+/** The amount and what it buys: "$80 per 5 oz glass". */
+export function formatListPrice(price: ListPrice, currency: string | null): string {
+  return `${formatListAmount(price.amount, currency)} per ${describeServing(price)}`;
+}

@@ -2,28 +2,33 @@ import {
   correctListEntryContract,
   deleteListScanContract,
   parseWineListContract,
+  renameListScanContract,
   setListMealContract,
 } from '@corklight/core/list_scans/listScan';
 import { createCallable } from '../platform/callable';
 import { RUNTIMES } from '../platform/runtime';
 import { MODEL_SECRETS } from '../services/modelServerChat';
 import type { Services } from '../services/services';
-import { correctListEntry, scanWineList, setListMeal } from './listScans';
-import { deleteListScan } from './listScanStore';
+import { correctListEntry, retakeListPage, scanWineList, setListMeal } from './listScans';
+import { deleteListScan, updateListScan } from './listScanStore';
 
 export function createListScanFunctions(services: Services) {
   return {
     parseWineList: createCallable(
       parseWineListContract,
       { access: 'member', runtime: RUNTIMES.ocr, secrets: MODEL_SECRETS },
-      async ({ images, meal }, { user, sendChunk }) => ({
-        listScan: await scanWineList(services, {
+      async ({ images, meal, retake }, { user, sendChunk }) => {
+        const upload = {
           userId: user.id,
           images: images.map(image => Buffer.from(image, 'base64')),
-          meal: meal || null,
-          onProgress: completedPageCount => sendChunk({ completedPageCount }),
-        }),
-      }),
+          onProgress: (completedPageCount: number) => sendChunk({ completedPageCount }),
+        };
+        return {
+          listScan: retake
+            ? await retakeListPage(services, upload, retake)
+            : await scanWineList(services, upload, meal || null),
+        };
+      },
     ),
 
     setListMeal: createCallable(
@@ -39,6 +44,14 @@ export function createListScanFunctions(services: Services) {
       { access: 'member', runtime: RUNTIMES.model, secrets: MODEL_SECRETS },
       async (correction, { user }) => ({
         listScan: await correctListEntry(services.chat, user.id, correction),
+      }),
+    ),
+
+    renameListScan: createCallable(
+      renameListScanContract,
+      { access: 'member', runtime: RUNTIMES.standard },
+      async ({ listScanId, name }, { user }) => ({
+        listScan: await updateListScan(user.id, listScanId, () => ({ name: name || null })),
       }),
     ),
 

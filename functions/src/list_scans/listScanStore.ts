@@ -1,7 +1,7 @@
 import { COLLECTIONS } from '@corklight/core/collections';
 import { AppError } from '@corklight/core/errors';
 import { listScanSchema, type ListScan } from '@corklight/core/list_scans/listScan';
-import { rankEntries } from '@corklight/core/list_scans/rankEntries';
+import { scoreEntries } from '@corklight/core/list_scans/scoreEntries';
 import { DAY_MS } from '@corklight/core/primitives';
 import { FieldValue, Timestamp, type Transaction } from 'firebase-admin/firestore';
 import { runMemberTransaction } from '../platform/runMemberTransaction';
@@ -56,24 +56,20 @@ export async function readOwnListScan(
 export function updateListScan(
   userId: string,
   listScanId: string,
-  getChanges: (current: ListScan) => Partial<Pick<ListScan, 'meal' | 'entries'>>,
+  getChanges: (current: ListScan) => Partial<Omit<ListScan, 'id' | 'userId' | 'createdAt'>>,
 ): Promise<ListScan> {
   return runMemberTransaction(userId, async transaction => {
     const [current, palate] = await Promise.all([
       readOwnListScan(userId, listScanId, transaction),
       readPalateProfile(userId, transaction),
     ]);
-    const changed = { ...current, ...getChanges(current) };
-    const scores = new Map(
-      rankEntries(changed, palate).map(entry => [entry.entryIndex, entry.score]),
-    );
+    const changes = getChanges(current);
+    const changed = { ...current, ...changes };
+    const scores = scoreEntries(changed, palate);
     const update = {
+      ...changes,
       status: 'done' as const,
-      meal: changed.meal,
-      entries: changed.entries.map((entry, index) => ({
-        ...entry,
-        score: scores.get(index) ?? null,
-      })),
+      entries: changed.entries.map((entry, index) => ({ ...entry, ...scores[index] })),
     };
     transaction.update(getListScanReference(listScanId), {
       ...update,

@@ -1,84 +1,93 @@
 import { AppError } from '@corklight/core/errors';
-import { estimateWine } from '@corklight/core/knowledge/estimateWine';
-import type { ServingKind } from '@corklight/core/list_scans/listPrice';
 import {
   NO_WINE_LIST_MESSAGE,
   type ListEntry,
+  type ListPage,
   type ListScan,
 } from '@corklight/core/list_scans/listScan';
-import { wineSummarySchema } from '@corklight/core/wine';
-import min from 'lodash/min';
-import truncate from 'lodash/truncate';
+import { clearPairingFit } from '@corklight/core/list_scans/mealFit';
+import { requireCatalogWine } from '../bottle_scans/bottleScans';
 import { getCatalogIndex } from '../catalog/getCatalogIndex';
 import { consumeQuota } from '../platform/quotas';
 import type { ChatService } from '../services/chat';
-import type { ParsedListEntry } from '../services/listParsing';
+import type { ListParsingService } from '../services/listParsing';
 import type { Services } from '../services/services';
-import { requireCatalogWine } from '../bottle_scans/bottleScans';
 import {
   createListScan,
   markListScanFailed,
   readOwnListScan,
   updateListScan,
 } from './listScanStore';
-import { ratePairings } from './ratePairings';
 import { LIST_PHOTO_QUOTA, RERANKING_QUOTA } from './quotas';
+import { ratePairings } from './ratePairings';
+import { replacePage } from './replacePage';
+import { toListEntry } from './toListEntry';
 
-/** Keeps 600 entries within Firestore's document size limit. */
-const MAX_ENTRY_TEXT_LENGTH = 200;
+const MISSING_ENTRY_MESSAGE = 'That entry isn’t on this list.';
 
-function toListEntry(parsed: ParsedListEntry): ListEntry {
-  const { type, taste, grapes } = estimateWine({
-    name: `${parsed.name} ${parsed.rawText}`,
-    type: parsed.type,
-  });
-  const listAmounts = (kind: ServingKind) =>
-    parsed.prices.filter(({ serving }) => serving === kind).map(({ amount }) => amount);
-  return {
-    rawText: truncate(parsed.rawText, { length: MAX_ENTRY_TEXT_LENGTH }),
-    name: truncate(parsed.name, { length: MAX_ENTRY_TEXT_LENGTH }),
-    vintage: parsed.vintage,
-    isNonVintage: parsed.isNonVintage,
-    price: parsed.price,
-    glassPrice: min(listAmounts('glass')) ?? null,
-    bottlePrice: min(listAmounts('bottle')) ?? null,
-    wineId: parsed.wine?.id ?? null,
-    wine: parsed.wine && wineSummarySchema.parse(parsed.wine),
-    estimatedStyle: type && { type, grapes, ...taste },
-    pairingFit: null,
-    score: null,
-  };
-}
-
-interface ListScanRequest {
+interface PhotoUpload {
   userId: string;
   images: Buffer[];
-  meal: string | null;
   onProgress(completedPageCount: number): void;
+}
+
+async function parsePhotos(listParsing: ListParsingService, { images, onProgress }: PhotoUpload) {
+  onProgress(0);
+  const catalog = await getCatalogIndex();
+  const parsedList = await listParsing.parseList(images, catalog.entries, onProgress);
+  if (parsedList.entries.length === 0) {
+    throw new AppError('failed-precondition', NO_WINE_LIST_MESSAGE);
+  }
+  return parsedList;
 }
 
 export async function scanWineList(
   { listParsing, chat }: Services,
-  { userId, images, meal, onProgress }: ListScanRequest,
+  upload: PhotoUpload,
+  meal: string | null,
 ): Promise<ListScan> {
+  const { userId, images } = upload;
   await consumeQuota(LIST_PHOTO_QUOTA, { userId }, images.length);
-  onProgress(0);
-  const [listScanId, index] = await Promise.all([createListScan(userId, meal), getCatalogIndex()]);
+  const listScanId = await createListScan(userId, meal);
   try {
-    const { entries: parsedEntries } = await listParsing.parseList(
-      images,
-      index.entries,
-      onProgress,
-    );
-    if (parsedEntries.length === 0) {
-      throw new AppError('failed-precondition', NO_WINE_LIST_MESSAGE);
-    }
-    const entries = await ratePairings(chat, meal, parsedEntries.map(toListEntry));
-    return await updateListScan(userId, listScanId, () => ({ entries }));
+    const parsedList = await parsePhotos(listParsing, upload);
+    const entries = parsedList.entries.map(entry => toListEntry(entry, entry.pageIndex));
+    const setPairingFit = await ratePairings(chat, meal, entries);
+    return await updateListScan(userId, listScanId, () => ({
+      entries: entries.map(setPairingFit),
+      pageStatuses: parsedList.pageStatuses,
+      currency: parsedList.currency,
+    }));
   } catch (error) {
     await markListScanFailed(userId, listScanId);
     throw error;
   }
+}
+
+/** A photo with no wines is refused, and leaves the list unchanged. */
+export async function retakeListPage(
+  { listParsing, chat }: Services,
+  upload: PhotoUpload,
+  { listScanId, pageIndex }: ListPage,
+): Promise<ListScan> {
+  const { userId } = upload;
+  const { meal, pageStatuses } = await readOwnListScan(userId, listScanId);
+  if (pageIndex >= pageStatuses.length) {
+    throw new AppError('not-found', 'That page isn’t in this list.');
+  }
+  await consumeQuota(LIST_PHOTO_QUOTA, { userId });
+  const parsedPage = await parsePhotos(listParsing, upload);
+  const pageEntries = parsedPage.entries.map(entry => toListEntry(entry, pageIndex));
+  const setPairingFit = await ratePairings(chat, meal, pageEntries);
+  return updateListScan(userId, listScanId, current => {
+    // The fits are void if the meal changed during the model call.
+    const newEntries = current.meal === meal ? pageEntries.map(setPairingFit) : pageEntries;
+    return {
+      entries: replacePage(current.entries, pageIndex, newEntries),
+      pageStatuses: current.pageStatuses.with(pageIndex, parsedPage.pageStatuses[0]),
+      currency: current.currency ?? parsedPage.currency,
+    };
+  });
 }
 
 async function rerateEntries(
@@ -100,15 +109,10 @@ export async function setListMeal(
   meal: string | null,
 ): Promise<ListScan> {
   const { entries } = await readOwnListScan(userId, listScanId);
-  const ratedEntries = await rerateEntries(chat, userId, meal, entries);
+  const setPairingFit = await rerateEntries(chat, userId, meal, entries);
   return updateListScan(userId, listScanId, current => ({
     meal,
-    // An entry that was corrected during the model call keeps its correction, with no fit.
-    entries: current.entries.map((entry, index) =>
-      entry.wineId === ratedEntries[index]?.wineId
-        ? ratedEntries[index]
-        : { ...entry, pairingFit: null },
-    ),
+    entries: current.entries.map(setPairingFit),
   }));
 }
 
@@ -125,17 +129,17 @@ export async function correctListEntry(
 ): Promise<ListScan> {
   const { meal, entries } = await readOwnListScan(userId, listScanId);
   if (entryIndex >= entries.length) {
-    throw new AppError('not-found', 'That entry isn’t on this list.');
+    throw new AppError('not-found', MISSING_ENTRY_MESSAGE);
   }
   const wine = wineId === null ? null : await requireCatalogWine(wineId);
-  const [entry] = await rerateEntries(chat, userId, meal, [
-    { ...entries[entryIndex], wineId, wine },
-  ]);
-  return updateListScan(userId, listScanId, current => ({
-    // The fit is void if the meal changed during the model call.
-    entries: current.entries.with(
-      entryIndex,
-      current.meal === meal ? entry : { ...entry, pairingFit: null },
-    ),
-  }));
+  const entry = { ...entries[entryIndex], wineId, wine };
+  const setPairingFit = await rerateEntries(chat, userId, meal, [entry]);
+  return updateListScan(userId, listScanId, current => {
+    // During the model call, a retaken page can move the entry, and a new meal voids its fit.
+    if (current.entries.at(entryIndex)?.rawText !== entry.rawText) {
+      throw new AppError('not-found', MISSING_ENTRY_MESSAGE);
+    }
+    const ratedEntry = current.meal === meal ? setPairingFit(entry) : clearPairingFit(entry);
+    return { entries: current.entries.with(entryIndex, ratedEntry) };
+  });
 }

@@ -1,95 +1,78 @@
-import { writeEntryHint, writeEntryReason } from '@corklight/core/list_scans/describeEntry';
-import { getEntryStyle, type ListEntry } from '@corklight/core/list_scans/listScan';
-import type { Taste } from '@corklight/core/taste';
-import { appendVintage } from '@corklight/core/vintage';
-import { formatWineTitle } from '@corklight/core/wine';
+import type { AssessedEntry } from '@corklight/core/list_scans/assessEntries';
+import { writeEntryReason } from '@corklight/core/list_scans/describeEntry';
 import { StyleSheet } from 'react-native';
 import { colors } from '../../theme/colors';
-import { radii, spacing } from '../../theme/scales';
+import { spacing } from '../../theme/scales';
+import { surfaceStyles } from '../../theme/surfaceStyles';
 import { joinDetails } from '../../utils/joinDetails';
+import { OwnRecordSummary } from '../advice/OwnRecordSummary';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
 import { Column, Row } from '../common/Layout';
 import { Touchable } from '../common/Touchable';
-import { MatchBadge, WineTypeBadge } from '../wine/WineBadges';
-import { WinePicture } from '../wine/WinePicture';
-
-const TOP_PICK_COUNT = 5;
+import { MatchRing } from '../taste/MatchRing';
+import { WineTypeBadge } from '../wine/WineBadges';
+import { AdviceBadges, EntryPicture, listAdviceLabels } from './EntryParts';
+import { getEntryTitle, listPriceTexts, UNKNOWN_STYLE_HINT } from './entryText';
 
 interface EntryCardProps {
-  entry: ListEntry;
-  /** 1 for the best entry that passes the filters. */
-  rank: number;
-  palate: Taste | null;
+  assessedEntry: AssessedEntry;
+  currency: string | null;
+  /** One of the five highest scores. */
+  isHighlighted: boolean;
   onPress(): void;
 }
 
-export function getEntryTitle(entry: ListEntry): string {
-  return entry.wine ? appendVintage(formatWineTitle(entry.wine), entry) : entry.name;
-}
-
-export function EntryCard({ entry, rank, palate, onPress }: EntryCardProps) {
-  const { wine, score } = entry;
+export function EntryCard({ assessedEntry, currency, isHighlighted, onPress }: EntryCardProps) {
+  const { entry, score, advice } = assessedEntry;
   const title = getEntryTitle(entry);
-  const type = getEntryStyle(entry)?.type;
-  const price = entry.price ?? 'No price read';
-  const isTopPick = score !== null && rank <= TOP_PICK_COUNT;
-  const rankLabel = isTopPick ? `Top pick ${rank}` : null;
-  const reason =
-    isTopPick && wine && palate ? writeEntryReason(wine, palate, entry.pairingFit) : null;
-  const advice = wine ? reason : writeEntryHint(entry, palate);
+  const prices = joinDetails(...listPriceTexts(entry, currency));
+  const hasReason = isHighlighted || !entry.wine;
+  const reason = hasReason && (advice ? writeEntryReason(entry, advice) : UNKNOWN_STYLE_HINT);
   return (
     <Touchable
       label={joinDetails(
-        rankLabel,
         title,
         score !== null && `${score}% match`,
-        !wine && 'unmatched',
-        price,
-        advice,
+        isHighlighted && 'top score',
+        !entry.wine && 'unmatched',
+        advice?.style.name,
+        prices,
+        ...(advice ? listAdviceLabels(advice) : []),
+        reason,
       )}
       onPress={onPress}
-      style={[styles.card, isTopPick && styles.topPick]}
+      style={[surfaceStyles.raised, styles.card, isHighlighted && styles.highlighted]}
     >
       <Row gap="md">
-        {wine && <WinePicture wine={wine} width={52} height={72} />}
-        <Column isFlexible gap="xs">
-          {rankLabel !== null && (
-            <AppText variant="caption" color="selectedText">
-              {rankLabel}
-            </AppText>
-          )}
-          <AppText variant="strong" numberOfLines={3}>
+        <EntryPicture {...assessedEntry} width={54} />
+        <Column isFlexible>
+          <AppText variant="strong" numberOfLines={4}>
             {title}
           </AppText>
-          <Row isWrapping>
-            {type && <WineTypeBadge type={type} />}
-            {score !== null && <MatchBadge score={score} />}
-            {!wine && <Badge label="unmatched" />}
-            <AppText variant="small" color="body">
-              {price}
-            </AppText>
-          </Row>
+          {advice && <AppText variant="small">{advice.style.name}</AppText>}
+          <AppText variant="small" color="heading">
+            {prices}
+          </AppText>
         </Column>
+        {score !== null && <MatchRing score={score} size="small" grade={advice?.verdict?.grade} />}
       </Row>
-      {advice !== null && (
+      <OwnRecordSummary wineId={advice?.wine.id} />
+      <Row isWrapping gap="xs">
+        {advice && <WineTypeBadge type={advice.wine.type} />}
+        {advice && <AdviceBadges advice={advice} />}
+        {!entry.wine && <Badge label="unmatched" color="secondary" />}
+      </Row>
+      {reason ? (
         <AppText variant="small" color="body">
-          {advice}
+          {reason}
         </AppText>
-      )}
+      ) : null}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
-    gap: spacing.sm,
-    marginTop: spacing.md,
-    padding: spacing.md,
-    borderRadius: radii.card,
-    borderWidth: 1,
-    borderColor: colors.card,
-    backgroundColor: colors.card,
-  },
-  topPick: { borderColor: colors.accentGraphic, backgroundColor: colors.selectedCard },
+  card: { gap: spacing.sm, marginTop: spacing.md, padding: spacing.md },
+  highlighted: { borderColor: colors.fieldBorder, backgroundColor: colors.card },
 });

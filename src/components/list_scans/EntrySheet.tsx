@@ -1,88 +1,57 @@
-import type { RankedEntry } from '@corklight/core/list_scans/rankEntries';
-import { formatVintage } from '@corklight/core/vintage';
-import { useNavigation } from '@react-navigation/native';
-import { useFavoriteToggle } from '../../hooks/useFavorites';
-import { cacheWineSummary } from '../../hooks/useWines';
+import type { AssessedEntry } from '@corklight/core/list_scans/assessEntries';
+import { writeEntryReason } from '@corklight/core/list_scans/describeEntry';
+import { usePalate } from '../../hooks/usePalate';
+import { OwnRecordSummary } from '../advice/OwnRecordSummary';
 import { AppText } from '../common/AppText';
-import { MenuGroup, MenuRow } from '../common/MenuRow';
+import { Row } from '../common/Layout';
 import { Sheet } from '../common/Sheet';
-import { getEntryTitle } from './EntryCard';
+import { StyleWarning } from '../styles/StyleWarning';
+import { FitBanner } from '../taste/FitBanner';
+import { TasteTracks } from '../taste/TasteTracks';
+import { EntryActions, type EntryActionsProps } from './EntryActions';
+import { DishBadges } from './EntryParts';
+import { UNKNOWN_STYLE_HINT } from './entryText';
+import { ServerCard } from './ServerCard';
 
-interface EntrySheetProps {
-  listScanId: string;
-  entry: RankedEntry;
-  onClose(): void;
-}
-
-function FavoriteRow({ wineId }: { wineId: string }) {
-  const { isFavorite, toggleFavorite } = useFavoriteToggle(wineId);
+function EntryVerdict({ entry, score, advice }: AssessedEntry) {
+  const palate = usePalate();
+  if (!advice) {
+    return <AppText>{UNKNOWN_STYLE_HINT}</AppText>;
+  }
+  const { wine, style, verdict, dishFits } = advice;
+  const reason = writeEntryReason(entry, advice);
   return (
-    <MenuRow
-      icon={isFavorite ? 'heart' : 'heart-outline'}
-      label={isFavorite ? 'Remove from favorites' : 'Add to favorites'}
-      onPress={toggleFavorite}
-    />
+    <>
+      <OwnRecordSummary wineId={wine.id} />
+      {verdict ? (
+        <FitBanner grade={verdict.grade} title={verdict.title} reason={reason} score={score}>
+          {palate && <TasteTracks wine={wine} reference={palate} />}
+        </FitBanner>
+      ) : (
+        <AppText>{reason}</AppText>
+      )}
+      {dishFits.length > 0 && (
+        <Row isWrapping gap="xs">
+          <DishBadges dishFits={dishFits} />
+        </Row>
+      )}
+      <StyleWarning wineStyle={style} />
+    </>
   );
 }
 
-export function EntrySheet({ listScanId, entry, onClose }: EntrySheetProps) {
-  const navigation = useNavigation();
-  const { wineId, entryIndex } = entry;
-  const vintage = formatVintage(entry) || undefined;
-
-  // An unmatched entry becomes a private wine on the way to its destination.
-  function openWine(destination: 'Wine' | 'BottleForm' | 'TastingForm'): void {
-    onClose();
-    if (entry.wine) {
-      cacheWineSummary(entry.wine);
-      navigation.navigate(destination, { wineId: entry.wine.id, vintage });
-      return;
-    }
-    navigation.navigate('PrivateWineForm', {
-      name: entry.name,
-      vintage,
-      type: entry.estimatedStyle?.type,
-      labelText: entry.rawText,
-      next: destination === 'Wine' ? undefined : destination,
-    });
-  }
-
-  function openCorrection(): void {
-    onClose();
-    navigation.navigate('CorrectEntry', {
-      listScanId,
-      entryIndex,
-      entryName: entry.name,
-      isMatched: wineId !== null,
-    });
-  }
-
+export function EntrySheet(props: EntryActionsProps) {
+  const { listScan, assessedEntry, onClose } = props;
+  const { rawText, description } = assessedEntry.entry;
   return (
-    <Sheet title={getEntryTitle(entry)} onClose={onClose}>
-      <AppText variant="small">On the list: {entry.rawText}</AppText>
-      <MenuGroup>
-        <MenuRow
-          icon="wine-outline"
-          label={wineId ? 'See this wine' : 'See how it might taste'}
-          onPress={() => openWine('Wine')}
-        />
-        {wineId !== null && <FavoriteRow wineId={wineId} />}
-        <MenuRow
-          icon="create-outline"
-          label="Log tasting"
-          onPress={() => openWine('TastingForm')}
-        />
-        <MenuRow
-          icon="add-circle-outline"
-          label="Add to cellar"
-          onPress={() => openWine('BottleForm')}
-        />
-        <MenuRow
-          icon="search-outline"
-          label={wineId ? 'Wrong wine? Correct it' : 'Find it in the catalog'}
-          onPress={openCorrection}
-        />
-      </MenuGroup>
+    <Sheet title="Show your server" onClose={onClose}>
+      <ServerCard assessedEntry={assessedEntry} currency={listScan.currency} />
+      <EntryVerdict {...assessedEntry} />
+      <AppText variant="small">
+        On the list: {rawText}
+        {description ? `\n“${description}”` : null}
+      </AppText>
+      <EntryActions {...props} />
     </Sheet>
   );
 }

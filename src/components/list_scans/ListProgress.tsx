@@ -38,6 +38,9 @@ export function ListProgress(props: ListProgressProps) {
         value={completedStepCount}
         max={props.pageCount + 2}
       />
+      <AppText variant="small" isCentered>
+        You can leave this screen. We’ll tell you when it’s ready.
+      </AppText>
     </Column>
   );
 }

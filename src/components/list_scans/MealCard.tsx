@@ -1,47 +1,64 @@
-import { mealSchema, type ListScan } from '@corklight/core/list_scans/listScan';
-import { isMealApplied } from '@corklight/core/list_scans/rankEntries';
+import { mealSchema } from '@corklight/core/list_scans/listScan';
 import { useState } from 'react';
-import { useSetListMeal } from '../../hooks/useListScans';
+import { describeError } from '../../utils/describeError';
+import { Button } from '../common/Button';
+import { InlineError } from '../common/InlineError';
 import { MenuGroup, MenuRow } from '../common/MenuRow';
 import { Sheet } from '../common/Sheet';
-import { SubmitButton } from '../common/SubmitButton';
 import { MealField } from './MealField';
 
-function describeMealStatus(listScan: ListScan): string {
-  if (listScan.meal === null) {
-    return 'We’ll rank the wines to suit it';
+interface MealCardProps {
+  meal: string | null;
+  /** Whether the wine knowledge or the model rated the meal. */
+  isRated: boolean;
+  saveMeal: { isPending: boolean; error: Error | null; mutate(meal: string): void };
+}
+
+function describeMealStatus({ meal, isRated, saveMeal }: MealCardProps): string {
+  if (meal === null) {
+    return 'We’ll choose a wine to suit it';
   }
-  return isMealApplied(listScan)
-    ? 'Ranked for this meal. Tap to change it.'
-    : 'The meal wasn’t applied: the sommelier is unavailable, so this is ranked by palate. Tap to retry.';
+  if (isRated) {
+    return 'Ranked for this meal. Tap to change it.';
+  }
+  return saveMeal.isPending
+    ? 'Asking the sommelier…'
+    : 'We don’t know this dish. Try its main ingredient.';
 }
 
 /** Shows the list's meal, and edits it in a sheet. */
-export function MealCard({ listScan }: { listScan: ListScan }) {
+export function MealCard(props: MealCardProps) {
+  const { meal, saveMeal } = props;
   const [isEditing, setIsEditing] = useState(false);
-  const [meal, setMeal] = useState(listScan.meal ?? '');
-  const saveMeal = useSetListMeal(listScan.id);
-  const closeSheet = () => setIsEditing(false);
-  const submitMeal = () => saveMeal.mutate(meal, { onSuccess: closeSheet });
+  const [draft, setDraft] = useState(meal ?? '');
+  const parsedDraft = mealSchema.safeParse(draft);
+
+  function submitMeal(): void {
+    if (parsedDraft.success) {
+      setIsEditing(false);
+      saveMeal.mutate(parsedDraft.data);
+    }
+  }
+
   return (
     <>
       <MenuGroup>
         <MenuRow
           icon="restaurant-outline"
-          label={listScan.meal ?? 'Add your meal'}
-          detail={describeMealStatus(listScan)}
+          label={meal ?? 'Add your meal'}
+          detail={describeMealStatus(props)}
           onPress={() => setIsEditing(true)}
         />
       </MenuGroup>
+      <InlineError
+        message={
+          saveMeal.error && `The meal wasn’t saved with this list. ${describeError(saveMeal.error)}`
+        }
+      />
       {isEditing && (
-        <Sheet title="Your meal" onClose={closeSheet}>
-          <MealField value={meal} onChangeText={setMeal} onSubmit={submitMeal} />
-          <SubmitButton
-            label="Re-rank the list"
-            isDisabled={!mealSchema.safeParse(meal).success}
-            mutation={saveMeal}
-            onPress={submitMeal}
-          />
+        <Sheet title="Your meal" onClose={() => setIsEditing(false)}>
+          <MealField value={draft} onChangeText={setDraft} onSubmit={submitMeal} />
+          <Button label="Re-rank the list" isDisabled={!parsedDraft.success} onPress={submitMeal} />
         </Sheet>
       )}
     </>

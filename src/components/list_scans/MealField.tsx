@@ -27,7 +27,8 @@ export function MealField({ value, onChangeText, onSubmit }: MealFieldProps) {
     <Column gap="xs">
       <TextField
         label="What are you eating? (optional)"
-        placeholder="Grilled salmon, mushroom risotto…"
+        placeholder="Steak and sea bass…"
+        hint="Name each dish at the table."
         enterKeyHint="done"
         value={value}
         onChangeText={onChangeText}

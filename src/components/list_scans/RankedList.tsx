@@ -1,11 +1,14 @@
+import { assessEntries, type AssessedEntry } from '@corklight/core/list_scans/assessEntries';
 import { NO_LIST_FILTERS, passesListFilters } from '@corklight/core/list_scans/filterEntries';
-import { getEntryStyle, type ListScan } from '@corklight/core/list_scans/listScan';
-import { rankEntries, type RankedEntry } from '@corklight/core/list_scans/rankEntries';
+import { groupEntries, type EntryGroup } from '@corklight/core/list_scans/groupEntries';
+import type { ListScan } from '@corklight/core/list_scans/listScan';
+import { recommendOrder } from '@corklight/core/list_scans/recommendOrder';
 import { formatCount } from '@corklight/core/text';
-import { WINE_TYPES } from '@corklight/core/wine';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
-import { usePalate } from '../../hooks/usePalate';
+import { useReplica } from '../../hooks/useCellar';
+import { useListMeal } from '../../hooks/useListScans';
+import { useMemberModel } from '../../hooks/useVerdict';
 import { AppText } from '../common/AppText';
 import { EmptyState } from '../common/EmptyState';
 import { Column } from '../common/Layout';
@@ -14,55 +17,103 @@ import { QueryList } from '../common/QueryList';
 import { toLoadedQuery } from '../common/QueryView';
 import { EntryCard } from './EntryCard';
 import { EntrySheet } from './EntrySheet';
+import { GroupHeading } from './GroupHeading';
 import { ListFilterBar } from './ListFilterBar';
 import { MealCard } from './MealCard';
+import { OrderSection } from './OrderSection';
+import { PageNotice } from './PageNotice';
 
-export function RankedList({ listScan }: { listScan: ListScan }) {
+interface EntryRow {
+  id: string;
+  assessedEntry: AssessedEntry;
+  group: EntryGroup;
+}
+
+function listRows(assessedEntries: AssessedEntry[]): EntryRow[] {
+  return groupEntries(assessedEntries).flatMap(group =>
+    group.entries.map(assessedEntry => ({
+      id: String(assessedEntry.entryIndex),
+      assessedEntry,
+      group,
+    })),
+  );
+}
+
+function describeCount(visibleCount: number, totalCount: number): string {
+  const total = formatCount(totalCount, 'wine');
+  return visibleCount === totalCount ? `${total} on this list` : `${visibleCount} of ${total}`;
+}
+
+function QuizRow() {
   const navigation = useNavigation();
-  const palate = usePalate();
+  return (
+    <MenuGroup>
+      <MenuRow
+        icon="sparkles-outline"
+        label="Take the quiz"
+        detail="We’ll then rank this list for your taste"
+        onPress={() => navigation.navigate('Quiz')}
+      />
+    </MenuGroup>
+  );
+}
+
+export function RankedList({ savedList }: { savedList: ListScan }) {
+  const model = useMemberModel();
+  const privateWines = useReplica(state => state.contents.tables.privateWines);
+  const { listScan, saveMeal } = useListMeal(savedList);
+  const { id: listScanId, currency } = listScan;
   const [filters, setFilters] = useState(NO_LIST_FILTERS);
-  const [openEntry, setOpenEntry] = useState<RankedEntry | null>(null);
-  const rankedEntries = useMemo(
-    () => rankEntries(listScan, palate).map(entry => ({ ...entry, id: String(entry.entryIndex) })),
-    [listScan, palate],
+  const [openEntryIndex, setOpenEntryIndex] = useState<number | null>(null);
+
+  const assessedEntries = useMemo(
+    () => assessEntries(listScan, model, privateWines),
+    [listScan, model, privateWines],
   );
-  const visibleEntries = rankedEntries.filter(entry => passesListFilters(entry, filters));
-  const matchedCount = visibleEntries.filter(entry => entry.wine).length;
-  const types = WINE_TYPES.filter(type =>
-    rankedEntries.some(entry => getEntryStyle(entry)?.type === type),
+  const order = useMemo(
+    () => recommendOrder(assessedEntries, { model, filters, currency }),
+    [assessedEntries, model, filters, currency],
   );
+  const rows = useMemo(
+    () => listRows(assessedEntries.filter(({ entry }) => passesListFilters(entry, filters))),
+    [assessedEntries, filters],
+  );
+  const openEntry = assessedEntries.find(({ entryIndex }) => entryIndex === openEntryIndex);
 
   const header = (
     <Column gap="sm">
-      {!palate && (
-        <MenuGroup>
-          <MenuRow
-            icon="sparkles-outline"
-            label="Take the quiz"
-            detail="We’ll then rank this list for your taste"
-            onPress={() => navigation.navigate('Quiz')}
-          />
-        </MenuGroup>
+      {listScan.pageStatuses.map(
+        (status, pageIndex) =>
+          status !== 'read' && (
+            <PageNotice key={pageIndex} page={{ listScanId, pageIndex }} status={status} />
+          ),
       )}
-      <MealCard listScan={listScan} />
-      <ListFilterBar filters={filters} onChange={setFilters} types={types} />
-      <AppText variant="small">
-        {formatCount(visibleEntries.length, 'wine')} · {matchedCount} in our catalog
-      </AppText>
+      {!model.palate && <QuizRow />}
+      <MealCard
+        meal={listScan.meal}
+        isRated={assessedEntries.some(({ advice }) => advice?.mealFit)}
+        saveMeal={saveMeal}
+      />
+      <ListFilterBar listScan={listScan} filters={filters} onChange={setFilters} />
+      <AppText variant="small">{describeCount(rows.length, assessedEntries.length)}</AppText>
+      {order && <OrderSection order={order} currency={currency} onOpenEntry={setOpenEntryIndex} />}
     </Column>
   );
   return (
     <>
       <QueryList
-        query={toLoadedQuery(visibleEntries)}
+        query={toLoadedQuery(rows)}
         header={header}
-        renderItem={(entry, index) => (
-          <EntryCard
-            entry={entry}
-            rank={index + 1}
-            palate={palate}
-            onPress={() => setOpenEntry(entry)}
-          />
+        renderItem={({ assessedEntry, group }) => (
+          <>
+            {assessedEntry === group.entries[0] && <GroupHeading group={group} />}
+            <EntryCard
+              assessedEntry={assessedEntry}
+              currency={currency}
+              isHighlighted={group.kind === 'topScores'}
+              onPress={() => setOpenEntryIndex(assessedEntry.entryIndex)}
+            />
+          </>
         )}
         emptyState={
           <EmptyState
@@ -74,7 +125,11 @@ export function RankedList({ listScan }: { listScan: ListScan }) {
         }
       />
       {openEntry && (
-        <EntrySheet listScanId={listScan.id} entry={openEntry} onClose={() => setOpenEntry(null)} />
+        <EntrySheet
+          listScan={listScan}
+          assessedEntry={openEntry}
+          onClose={() => setOpenEntryIndex(null)}
+        />
       )}
     </>
   );

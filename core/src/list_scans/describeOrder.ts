@@ -1,0 +1,138 @@
+import compact from 'lodash/compact';
+import sumBy from 'lodash/sumBy';
+import upperFirst from 'lodash/upperFirst';
+import { containsPhrase } from '../text';
+import { describeLargestGap } from '../verdict';
+import { WINE_TYPE_LABELS } from '../wine';
+import { isSuitable, suitsMeal } from './assessEntries';
+import { describeEntryTaste, writeEntryReason } from './describeEntry';
+import {
+  calculateUnitPrice,
+  formatListAmount,
+  getVolumeMl,
+  describeServing,
+  type ListPrice,
+} from './listPrice';
+import type { OrderCandidate } from './orderCandidates';
+
+const PRICE_RATIOS = { maxCheaper: 0.85, minDearer: 1.4 };
+const MIN_NOTICEABLE_FIT_GAP = 8;
+
+function findPriceLabel({ price }: OrderCandidate, winner: OrderCandidate): string | null {
+  if (!price || !winner.price) {
+    return null;
+  }
+  const priceRatio = calculateUnitPrice(price) / calculateUnitPrice(winner.price);
+  if (price.amount < winner.price.amount) {
+    return priceRatio <= PRICE_RATIOS.maxCheaper ? 'For less' : null;
+  }
+  return priceRatio >= PRICE_RATIOS.minDearer ? 'For a treat' : null;
+}
+
+/** What sets `runnerUp` apart from `winner`, most useful first. There are at least two labels. */
+export function listRunnerUpLabels(runnerUp: OrderCandidate, winner: OrderCandidate): string[] {
+  const { advice } = runnerUp;
+  const { wine, verdict, mealFit } = advice;
+  const winnerWine = winner.advice.wine;
+  const fitGap = (mealFit?.fit ?? 0) - (winner.advice.mealFit?.fit ?? 0);
+  const isNearerTaste = verdict?.grade === 'high' && winner.advice.verdict?.grade !== 'high';
+  const isNearerMeal = suitsMeal(advice) && fitGap >= MIN_NOTICEABLE_FIT_GAP;
+  const labels = isSuitable(advice)
+    ? [
+        findPriceLabel(runnerUp, winner),
+        wine.type !== winnerWine.type && `${WINE_TYPE_LABELS[wine.type]} wine instead`,
+        isNearerTaste && 'More your taste',
+        isNearerMeal && 'Better with the food',
+        advice.style !== winner.advice.style && 'Another style',
+        'Also good',
+        'One more option',
+      ]
+    : [
+        isNearerMeal && 'If the food comes first',
+        isNearerTaste && 'If your taste comes first',
+        'Next nearest',
+        'Also near',
+      ];
+  return compact(labels);
+}
+
+/** Omits a difference in taste that `reason` already names. */
+function compareTaste(runnerUp: OrderCandidate, winner: OrderCandidate, reason: string) {
+  const gap = describeLargestGap(winner.advice.wine, runnerUp.advice.wine);
+  const comparative = gap?.replace(/^(a little|much) /, '');
+  return gap && comparative && !containsPhrase(reason, comparative)
+    ? `${upperFirst(gap)} than the first choice.`
+    : null;
+}
+
+/** Null unless both prices buy the same volume. */
+function comparePrice({ price }: OrderCandidate, winner: OrderCandidate, currency: string | null) {
+  if (!price || !winner.price || getVolumeMl(price) !== getVolumeMl(winner.price)) {
+    return null;
+  }
+  const difference = price.amount - winner.price.amount;
+  const amount = formatListAmount(Math.abs(difference), currency);
+  return difference === 0 ? null : `Costs ${amount} ${difference > 0 ? 'more' : 'less'}.`;
+}
+
+/** `earlierChoices` starts with the winner. A verdict's reason that one of them gave is omitted. */
+export function writeRunnerUpReason(
+  runnerUp: OrderCandidate,
+  earlierChoices: OrderCandidate[],
+  currency: string | null,
+): string {
+  const { entry, advice } = runnerUp;
+  const [winner] = earlierChoices;
+  const isRepeated = earlierChoices.some(
+    choice => advice.verdict && choice.advice.verdict?.reason === advice.verdict.reason,
+  );
+  const reason = isRepeated ? describeEntryTaste(entry, advice) : writeEntryReason(entry, advice);
+  return compact([
+    reason,
+    compareTaste(runnerUp, winner, reason),
+    comparePrice(runnerUp, winner, currency),
+  ]).join(' ');
+}
+
+/** Says why the first of `candidates` is only the nearest wine. Null if it is suitable. */
+export function writeOrderCaveat(candidates: OrderCandidate[], isFiltered: boolean): string | null {
+  const [{ advice }] = candidates;
+  if (isSuitable(advice)) {
+    return null;
+  }
+  const hasSuitableOutlier = candidates.some(
+    candidate => candidate.isPriceOutlier && isSuitable(candidate.advice),
+  );
+  const scope = isFiltered ? 'within your filters' : 'here';
+  const subject = `${advice.dishFits.length > 1 ? 'No one wine' : 'Nothing'} ${hasSuitableOutlier ? 'at an everyday price' : scope}`;
+  const { dishFits } = advice;
+  if (dishFits.length === 0) {
+    return `${subject} is quite your style.`;
+  }
+  const meal = dishFits.length === 1 ? dishFits[0].dishName : 'every dish';
+  return suitsMeal(advice)
+    ? `${subject} suits both your taste and ${meal}.`
+    : `${subject} suits ${meal}.`;
+}
+
+/** "2 glasses: $35 in total". */
+export function describeTotal(prices: ListPrice[], currency: string | null): string {
+  const noun = prices.every(({ serving }) => serving === 'glass') ? 'glasses' : 'wines';
+  return `${prices.length} ${noun}: ${formatListAmount(sumBy(prices, 'amount'), currency)} in total`;
+}
+
+/** What one wine costs for every dish of the meal. Null for a single dish. */
+export function describeSharedTotal(
+  { advice, price }: OrderCandidate,
+  currency: string | null,
+): string | null {
+  if (!price || advice.dishFits.length < 2) {
+    return null;
+  }
+  return price.serving === 'glass'
+    ? describeTotal(
+        advice.dishFits.map(() => price),
+        currency,
+      )
+    : `One ${describeServing(price)} to share: ${formatListAmount(price.amount, currency)} in total`;
+}

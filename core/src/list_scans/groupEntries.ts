@@ -1,0 +1,58 @@
+import groupBy from 'lodash/groupBy';
+import partition from 'lodash/partition';
+import sortBy from 'lodash/sortBy';
+import { GRADES } from '../advice/evidence';
+import { compareByRating } from '../ratings';
+import { isSuitable, type AssessedEntry } from './assessEntries';
+
+const HIGHLIGHTED_ENTRY_COUNT = 5;
+
+/** `ungraded` has a style but no verdict or meal to judge it by. `unknown` has no style. */
+const UNMATCHED_GROUP_KINDS = [...GRADES, 'ungraded', 'unknown'] as const;
+export type EntryGroupKind = 'topScores' | 'matched' | (typeof UNMATCHED_GROUP_KINDS)[number];
+
+export interface EntryGroup {
+  kind: EntryGroupKind;
+  entries: AssessedEntry[];
+}
+
+function compareMatchedEntries(first: AssessedEntry, second: AssessedEntry): number {
+  const getSortValue = ({ score, advice }: AssessedEntry) => score ?? advice?.mealFit?.fit ?? 0;
+  const [firstWine, secondWine] = [first.entry.wine, second.entry.wine];
+  return (
+    getSortValue(second) - getSortValue(first) ||
+    (firstWine && secondWine ? compareByRating(firstWine, secondWine) : 0)
+  );
+}
+
+/** The lower of the verdict's grade and the meal's. */
+function getUnmatchedGroupKind({ advice }: AssessedEntry): EntryGroupKind {
+  if (!advice) {
+    return 'unknown';
+  }
+  if (!isSuitable(advice)) {
+    return 'low';
+  }
+  const grades = [advice.verdict, advice.mealFit].flatMap(judgment => judgment?.grade ?? []);
+  if (grades.length === 0) {
+    return 'ungraded';
+  }
+  return grades.includes('medium') ? 'medium' : 'high';
+}
+
+/** Catalog matches by score, the top five apart, and then the unmatched entries, best first. */
+export function groupEntries(assessedEntries: readonly AssessedEntry[]): EntryGroup[] {
+  const [matched, unmatched] = partition(assessedEntries, ({ entry }) => entry.wine);
+  matched.sort(compareMatchedEntries);
+  const topScores = matched.slice(0, HIGHLIGHTED_ENTRY_COUNT).filter(({ score }) => score !== null);
+  const unmatchedByKind = groupBy(
+    sortBy(unmatched, ({ advice }) => -(advice?.rankScore ?? 0)),
+    getUnmatchedGroupKind,
+  );
+  const groups: EntryGroup[] = [
+    { kind: 'topScores', entries: topScores },
+    { kind: 'matched', entries: matched.slice(topScores.length) },
+    ...UNMATCHED_GROUP_KINDS.map(kind => ({ kind, entries: unmatchedByKind[kind] ?? [] })),
+  ];
+  return groups.filter(({ entries }) => entries.length > 0);
+}

@@ -1,0 +1,52 @@
+import meanBy from 'lodash/meanBy';
+import uniqBy from 'lodash/uniqBy';
+import type { AdviceWine } from '../advice/adviceWine';
+import type { Grade } from '../advice/evidence';
+import { MIN_PAIRING_FITS } from '../advice/rankWines';
+import { splitMeal, type Dish } from '../knowledge/dishes';
+import { calculateFoodFit } from '../knowledge/foods';
+import { getEntryWine } from './entryWine';
+import type { ListEntry, ListScan } from './listScan';
+
+export type ListContent = Pick<ListScan, 'meal' | 'entries'>;
+
+export interface DishFit {
+  dishName: string;
+  /** From 0 to 100. */
+  fit: number;
+  grade: Grade;
+}
+
+/** The distinct dishes of `meal` that the wine knowledge recognizes. */
+export function listDishes(meal: string | null): Dish[] {
+  return uniqBy(splitMeal(meal ?? ''), dish => dish.name.toLowerCase());
+}
+
+export function createDishFit(dishName: string, fit: number): DishFit {
+  if (fit < MIN_PAIRING_FITS.medium) {
+    return { dishName, fit, grade: 'low' };
+  }
+  return { dishName, fit, grade: fit >= MIN_PAIRING_FITS.high ? 'high' : 'medium' };
+}
+
+function estimatePairingFit(dishes: Dish[], wine: AdviceWine | null): number | null {
+  return wine && dishes.length > 0
+    ? Math.round(meanBy(dishes, dish => calculateFoodFit(dish.foods, wine)))
+    : null;
+}
+
+/**
+ * One fit with the whole meal for each entry. Scores must be comparable, so if any stored fit is
+ * missing, all come from the wine knowledge. They are null if it does not recognize the meal.
+ */
+export function listPairingFits({ meal, entries }: ListContent): (number | null)[] {
+  if (meal !== null && entries.every(entry => entry.pairingFit !== null || !getEntryWine(entry))) {
+    return entries.map(entry => entry.pairingFit);
+  }
+  const dishes = listDishes(meal);
+  return entries.map(entry => estimatePairingFit(dishes, getEntryWine(entry)));
+}
+
+export function clearPairingFit(entry: ListEntry): ListEntry {
+  return { ...entry, pairingFit: null };
+}

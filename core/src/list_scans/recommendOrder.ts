@@ -1,0 +1,62 @@
+import isEqual from 'lodash/isEqual';
+import type { MemberModel } from '../advice/memberModel';
+import { suitsMeal, type AssessedEntry } from './assessEntries';
+import { writeEntryReason } from './describeEntry';
+import { listRunnerUpLabels, writeOrderCaveat, writeRunnerUpReason } from './describeOrder';
+import { selectDishOrder, type DishOrder } from './dishOrder';
+import { NO_LIST_FILTERS, type ListFilters } from './filterEntries';
+import { listOrderCandidates, type OrderCandidate } from './orderCandidates';
+import { selectRunnersUp } from './runnersUp';
+
+export interface OrderChoice extends OrderCandidate {
+  /** Its role, such as "Order this" or "For less". */
+  label: string;
+  reason: string;
+}
+
+export interface Order {
+  winner: OrderChoice;
+  runnersUp: OrderChoice[];
+  /** Set if nothing suits, and `winner` is only the nearest wine. */
+  caveat: string | null;
+  /** A glass for each dish. A list without such glasses gets bottles, if no one wine suits. */
+  dishOrder: DishOrder | null;
+}
+
+interface OrderContext {
+  model: MemberModel;
+  filters: ListFilters;
+  currency: string | null;
+}
+
+/** Chooses from all entries, matched or not. Null if none with a known style passes the filters. */
+export function recommendOrder(
+  assessedEntries: readonly AssessedEntry[],
+  { model, filters, currency }: OrderContext,
+): Order | null {
+  const candidates = listOrderCandidates(assessedEntries, model, filters);
+  const best = candidates.at(0);
+  if (!best) {
+    return null;
+  }
+  const caveat = writeOrderCaveat(candidates, !isEqual(filters, NO_LIST_FILTERS));
+  const winner = {
+    ...best,
+    label: caveat ? 'The nearest' : 'Order this',
+    reason: writeEntryReason(best.entry, best.advice),
+  };
+
+  const runnersUp: OrderChoice[] = [];
+  for (const candidate of selectRunnersUp(best, candidates)) {
+    const [label] = listRunnerUpLabels(candidate, best).filter(text =>
+      runnersUp.every(runnerUp => runnerUp.label !== text),
+    );
+    const reason = writeRunnerUpReason(candidate, [winner, ...runnersUp], currency);
+    runnersUp.push({ ...candidate, label, reason });
+  }
+
+  const dishOrder =
+    selectDishOrder(candidates, model, { ...filters, isByTheGlass: true }) ??
+    (suitsMeal(best.advice) ? null : selectDishOrder(candidates, model, filters));
+  return { winner, runnersUp, caveat, dishOrder };
+}

@@ -1,0 +1,110 @@
+import type { AdviceWine } from '@corklight/core/advice/adviceWine';
+import type { AssessedEntry } from '@corklight/core/list_scans/assessEntries';
+import { toPrivateWineFields } from '@corklight/core/list_scans/entryWine';
+import type { ListScan } from '@corklight/core/list_scans/listScan';
+import { formatVintage } from '@corklight/core/vintage';
+import { useNavigation } from '@react-navigation/native';
+import { useFavoriteToggle } from '../../hooks/useFavorites';
+import { cacheWineSummary } from '../../hooks/useWines';
+import { savePrivateWine } from '../../stores/cellar/privateWines';
+import { showErrorToast } from '../../stores/toast';
+import { MenuGroup, MenuRow } from '../common/MenuRow';
+import { useOpenStyle } from '../styles/useOpenStyle';
+
+export interface EntryActionsProps {
+  listScan: ListScan;
+  assessedEntry: AssessedEntry;
+  /** Called before another screen opens. */
+  onClose(): void;
+}
+
+function FavoriteRow({ wineId }: { wineId: string }) {
+  const { isFavorite, toggleFavorite } = useFavoriteToggle(wineId);
+  return (
+    <MenuRow
+      icon={isFavorite ? 'heart' : 'heart-outline'}
+      label={isFavorite ? 'Remove from favorites' : 'Add to favorites'}
+      onPress={toggleFavorite}
+    />
+  );
+}
+
+export function EntryActions({ listScan, assessedEntry, onClose }: EntryActionsProps) {
+  const navigation = useNavigation();
+  const openStyle = useOpenStyle();
+  const { entry, entryIndex, advice } = assessedEntry;
+
+  /** An unmatched entry becomes a private wine on the way to `destination`. */
+  async function openWine(
+    destination: 'Wine' | 'BottleForm' | 'TastingForm',
+    adviceWine: AdviceWine,
+  ) {
+    onClose();
+    try {
+      const wine =
+        entry.wine ??
+        (await savePrivateWine(listScan.userId, toPrivateWineFields(entry, adviceWine)));
+      cacheWineSummary(wine);
+      navigation.navigate(destination, {
+        wineId: wine.id,
+        vintage: formatVintage(entry) || undefined,
+      });
+    } catch (error) {
+      showErrorToast(error);
+    }
+  }
+
+  function openStylePage(styleId: string): void {
+    onClose();
+    openStyle(styleId);
+  }
+
+  function openCorrection(): void {
+    onClose();
+    navigation.navigate('CorrectEntry', {
+      listScanId: listScan.id,
+      entryIndex,
+      entryName: entry.name,
+      isMatched: entry.wine !== null,
+    });
+  }
+
+  return (
+    <MenuGroup>
+      {advice?.wine.id ? (
+        <>
+          <MenuRow
+            icon="wine-outline"
+            label="See this wine"
+            onPress={() => openWine('Wine', advice.wine)}
+          />
+          <FavoriteRow wineId={advice.wine.id} />
+        </>
+      ) : null}
+      {advice && (
+        <>
+          <MenuRow
+            icon="book-outline"
+            label={`About ${advice.style.name}`}
+            onPress={() => openStylePage(advice.style.id)}
+          />
+          <MenuRow
+            icon="create-outline"
+            label="Log tasting"
+            onPress={() => openWine('TastingForm', advice.wine)}
+          />
+          <MenuRow
+            icon="add-circle-outline"
+            label="Add to cellar"
+            onPress={() => openWine('BottleForm', advice.wine)}
+          />
+        </>
+      )}
+      <MenuRow
+        icon="search-outline"
+        label={entry.wine ? 'Wrong wine? Correct it' : 'Find it in the catalog'}
+        onPress={openCorrection}
+      />
+    </MenuGroup>
+  );
+}

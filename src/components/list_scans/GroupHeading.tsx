@@ -1,0 +1,48 @@
+import type { EntryGroup, EntryGroupKind } from '@corklight/core/list_scans/groupEntries';
+import { StyleSheet, View } from 'react-native';
+import { colors, fitColors, type ColorRole } from '../../theme/colors';
+import { radii, spacing } from '../../theme/scales';
+import { AppText } from '../common/AppText';
+import { Column, Row } from '../common/Layout';
+
+const UNMATCHED_SUBTITLE = 'Not in our catalog, so judged by style';
+
+const GROUP_HEADINGS: Record<
+  EntryGroupKind,
+  { title: string; subtitle?: string; dotColor?: ColorRole }
+> = {
+  topScores: { title: 'Top scores', subtitle: 'Among the wines in our catalog' },
+  matched: { title: 'In our catalog' },
+  high: { title: 'Good fits', subtitle: UNMATCHED_SUBTITLE, dotColor: fitColors.high.foreground },
+  medium: {
+    title: 'Could work',
+    subtitle: UNMATCHED_SUBTITLE,
+    dotColor: fitColors.medium.foreground,
+  },
+  low: { title: 'Less suited', subtitle: UNMATCHED_SUBTITLE, dotColor: fitColors.low.foreground },
+  ungraded: { title: 'Not in our catalog' },
+  unknown: { title: 'Style unknown' },
+};
+
+export function GroupHeading({ group }: { group: EntryGroup }) {
+  const { title, subtitle, dotColor } = GROUP_HEADINGS[group.kind];
+  return (
+    <Column style={styles.heading}>
+      <Row>
+        {dotColor && <View style={[styles.dot, { backgroundColor: colors[dotColor] }]} />}
+        <AppText role="heading" variant="heading">
+          {title}
+        </AppText>
+        <AppText variant="label" color="secondary">
+          {group.entries.length}
+        </AppText>
+      </Row>
+      {subtitle ? <AppText variant="small">{subtitle}</AppText> : null}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingTop: spacing.xl },
+  dot: { width: 8, height: 8, borderRadius: radii.round },
+});

@@ -1,0 +1,72 @@
+import type { ListPage, PageStatus } from '@corklight/core/list_scans/listScan';
+import { hasErrorCode } from '@corklight/core/errors';
+import { acquirePhoto, type PhotoSource } from '../../device/acquirePhoto';
+import { getDevice } from '../../device/deviceRegistry';
+import { useRetakeListPage } from '../../hooks/useListScans';
+import { showErrorToast } from '../../stores/toast';
+import { describeError } from '../../utils/describeError';
+import { AppText } from '../common/AppText';
+import { Button } from '../common/Button';
+import { Icon } from '../common/Icon';
+import { InlineError } from '../common/InlineError';
+import { Card, Row } from '../common/Layout';
+
+type FailedPageStatus = Exclude<PageStatus, 'read'>;
+
+const STATUS_PHRASES: Record<FailedPageStatus, string> = {
+  unreadable: "couldn't be read",
+  partlyRead: 'was only partly read',
+  noWines: 'has no wines on it',
+};
+
+/** Says that a page is missing from the list, and reads a new photo of it. */
+export function PageNotice({ page, status }: { page: ListPage; status: FailedPageStatus }) {
+  const retake = useRetakeListPage(page);
+  const pageNumber = page.pageIndex + 1;
+
+  async function retakePage(source: PhotoSource): Promise<void> {
+    try {
+      const photo = await acquirePhoto(source);
+      if (photo) {
+        retake.mutate(await getDevice().photos.compressPhoto(photo));
+      }
+    } catch (error) {
+      showErrorToast(error);
+    }
+  }
+
+  return (
+    <Card surface="raised" gap="sm">
+      <Row>
+        <Icon name="alert-circle-outline" color="warning" />
+        <AppText variant="strong">{`Page ${pageNumber} ${STATUS_PHRASES[status]}`}</AppText>
+      </Row>
+      <InlineError message={retake.error && describeError(retake.error)} />
+      {retake.isError && hasErrorCode(retake.error, 'offline') && (
+        <Button
+          label="Send it again"
+          variant="secondary"
+          onPress={() => retake.mutate(retake.variables)}
+        />
+      )}
+      <Row isWrapping>
+        <Button
+          label={retake.isPending ? 'Reading…' : 'Retake'}
+          accessibleLabel={`Retake page ${pageNumber}`}
+          variant="secondary"
+          icon="camera-outline"
+          isFlexible
+          isLoading={retake.isPending}
+          onPress={() => retakePage('camera')}
+        />
+        <Button
+          label="Pick from photos"
+          variant="plain"
+          isFlexible
+          isDisabled={retake.isPending}
+          onPress={() => retakePage('library')}
+        />
+      </Row>
+    </Card>
+  );
+}
