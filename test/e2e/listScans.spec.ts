@@ -1,3 +1,4 @@
+import sharp from 'sharp';
 import { createMember } from '../support/members';
 import { CRISP_WHITE_PALATE } from '../support/palates';
 import { renderWineList } from '../support/renderWineList';
@@ -8,15 +9,16 @@ import { expect, test } from './support/fixtures';
 import { getButton, getHeading, pickPhotos } from './support/flows';
 import { signIn } from './support/session';
 
-// The list is virtualized; this height renders all 12 entries at once.
-test.use({ viewport: { width: 390, height: 2400 } });
+// The list is virtualized; this height renders the order and all 12 entries at once.
+test.use({ viewport: { width: 390, height: 3800 } });
 
-async function submitList(page, photo, palate = CRISP_WHITE_PALATE) {
+async function submitList(page, photos, palate = CRISP_WHITE_PALATE) {
   await denyCamera(page);
   await signIn(page, await createMember({ palate }), '/scan');
   await expect(getHeading(page, 'Camera access is off')).toBeVisible();
   await page.getByRole('radio', { name: 'Wine list' }).click();
-  await pickPhotos(page, photo);
+  await pickPhotos(page, ...photos);
+  await expect(page.getByText(`${photos.length} list page`)).toBeVisible();
   await getButton(page, 'Next').click();
   await getButton(page, 'Rank this list').click();
 }
@@ -38,20 +40,20 @@ function readEntryLabels(page) {
 
 const getScores = labels =>
   labels.flatMap(label => label.match(/(\d+)% match/)?.[1] ?? []).map(Number);
-const getTitles = labels =>
-  labels.map(label => label.replace(/^Top pick \d · /, '').split(' · ')[0]);
+const getTitles = labels => labels.map(label => label.split(' · ')[0]);
 
 test('acceptance 5: a 12-item list is ranked, unmatched last, and “steak” changes the order', async ({
   page,
 }) => {
-  await submitList(page, await renderRestaurantList());
+  await submitList(page, [await renderRestaurantList()]);
   await expect(getEntries(page)).toHaveCount(12);
   const labels = await readEntryLabels(page);
   const scores = getScores(labels);
   expect(scores).toHaveLength(12 - UNKNOWN_WINE_COUNT);
   expect(scores).toEqual(scores.toSorted((first, second) => second - first));
   expect(labels.findIndex(label => label.includes('unmatched'))).toBe(scores.length);
-  await expect(getButton(page, /^Top pick/)).toHaveCount(5);
+  await expect(getButton(page, / · top score · /)).toHaveCount(5);
+  await expect(getButton(page, /^Order this · .* · White · /)).toBeVisible();
   await expectAccessible(page);
 
   await getButton(page, /^Add your meal/).click();
@@ -65,10 +67,10 @@ test('acceptance 5: a 12-item list is ranked, unmatched last, and “steak” ch
 });
 
 test('a budget by the glass leaves only the glasses within it', async ({ page }) => {
-  await submitList(page, await renderRestaurantList());
+  await submitList(page, [await renderRestaurantList()]);
   await page.getByRole('checkbox', { name: 'By the glass' }).click();
   await getButton(page, 'Budget').click();
-  await page.getByLabel('Most you’d pay for a glass').fill('9');
+  await page.getByLabel('Or your own amount').fill('9');
   await getButton(page, 'Set budget').click();
   await expect
     .poll(async () => getTitles(await readEntryLabels(page)))
@@ -76,7 +78,7 @@ test('a budget by the glass leaves only the glasses within it', async ({ page })
 });
 
 test('a corrected entry is still corrected when the list is reopened', async ({ page }) => {
-  await submitList(page, await renderRestaurantList());
+  await submitList(page, [await renderRestaurantList()]);
   await getButton(page, /^Zorvath/).click();
   await expectAccessible(page);
   await getButton(page, 'Find it in the catalog').click();
@@ -86,11 +88,11 @@ test('a corrected entry is still corrected when the list is reopened', async ({ 
 
   await page.goto('/lists');
   await getButton(page, /12 wines/).click();
-  await expect(getButton(page, /Mouton Cadet Bordeaux Blanc/)).toBeVisible();
+  await expect(getButton(page, /^Mouton Cadet Bordeaux Blanc/)).toBeVisible();
 });
 
 test('a member with no palate is offered the quiz', async ({ page }) => {
-  await submitList(page, await renderRestaurantList(), null);
+  await submitList(page, [await renderRestaurantList()], null);
   await expect(getButton(page, /^Take the quiz, We’ll then rank/)).toBeVisible();
 });
 
@@ -99,10 +101,42 @@ test('a page with no wines asks for a retake and keeps the photo', async ({ page
     name,
     prices: ['12'],
   }));
-  await submitList(page, await renderWineList([{ heading: 'Lunch', items }]));
+  await submitList(page, [await renderWineList([{ heading: 'Lunch', items }])]);
   await expect(page.getByRole('alert')).toHaveText(
     "Couldn't read a wine list — retake in better light.",
   );
   await expect(getButton(page, 'Remove page 1')).toBeVisible();
   await expectAccessible(page);
+});
+
+test('a blurred second page is reported, and a retake adds its wines', async ({ page }) => {
+  const items = ['Chianti Classico', 'Rioja Reserva', 'Barossa Shiraz'].map(name => ({
+    name,
+    prices: ['45'],
+  }));
+  const secondPage = await renderWineList([{ heading: 'Red wines', items }]);
+  await submitList(page, [
+    await renderRestaurantList(),
+    await sharp(secondPage).blur(12).toBuffer(),
+  ]);
+  await expect(page.getByText("Page 2 couldn't be read")).toBeVisible();
+
+  await pickPhotos(page, secondPage);
+  await expect(page.getByText('15 wines on this list')).toBeVisible();
+  await expect(getButton(page, 'Retake page 2')).toBeHidden();
+});
+
+test('a list that finishes after Back opens from a toast', async ({ page }) => {
+  const backNavigation = Promise.withResolvers();
+  await page.route('**/parseWineList', async route => {
+    await backNavigation.promise;
+    await route.continue();
+  });
+  await submitList(page, [await renderRestaurantList()]);
+  await getButton(page, 'Back').click();
+  await expect(page.getByText('Reading your list…')).toBeVisible();
+  backNavigation.resolve();
+
+  await getButton(page, 'Open').click();
+  await expect(getButton(page, /^Order this/)).toBeVisible();
 });

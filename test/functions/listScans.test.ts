@@ -1,6 +1,10 @@
 import { calculateMatchScore, calculateMealScore } from '@corklight/core/taste';
 import { consumeQuota } from '../../functions/src/platform/quotas';
-import { correctListEntry, setListMeal } from '../../functions/src/list_scans/listScans';
+import {
+  correctListEntry,
+  retakeListPage,
+  setListMeal,
+} from '../../functions/src/list_scans/listScans';
 import { LIST_PHOTO_QUOTA, RERANKING_QUOTA } from '../../functions/src/list_scans/quotas';
 import { firestore } from '../support/admin';
 import { callFunction, postToFunction } from '../support/callFunction';
@@ -99,6 +103,38 @@ test('a correction made while the model rates a new meal is kept', async () => {
   expect(listScan.entries[0].wineId).toBe(wine.id);
 });
 
+test('with no model, the stored fits come from the wine knowledge', async () => {
+  const { member, listScanId } = await createListCopy();
+  const failingChat = {
+    streamReply() {
+      throw new Error('The model server is unreachable');
+    },
+  };
+  const { entries } = await setListMeal(failingChat, member.uid, listScanId, 'oysters');
+  const getFit = name => entries.find(entry => entry.name.includes(name)).pairingFit;
+  expect(getFit('Albar')).toBeGreaterThan(getFit('Malbec') + 40);
+});
+
+test('a retake with no wines leaves the list unchanged', async () => {
+  const { member, listScanId } = await createListCopy();
+  const listParsing = { parseList: async () => ({ entries: [], pageStatuses: ['unreadable'] }) };
+  const upload = { userId: member.uid, images: [Buffer.alloc(0)], onProgress: jest.fn() };
+  await expect(
+    retakeListPage({ listParsing }, upload, { listScanId, pageIndex: 0 }),
+  ).rejects.toMatchObject({ code: 'failed-precondition' });
+  expect((await firestore.doc(`listScans/${listScanId}`).get()).data()).toMatchObject({
+    status: 'done',
+    entries: parsedList.entries,
+  });
+});
+
+test('a page of another member’s list cannot be retaken', async () => {
+  const retake = { listScanId: parsedList.id, pageIndex: 0 };
+  await expect(
+    callFunction('parseWineList', { images: [image], retake }, await createMember()),
+  ).rejects.toMatchObject({ code: 'not-found' });
+});
+
 test('clearing the meal restores the palate scores', async () => {
   const { member, listScanId } = await createListCopy();
   const [entry] = (await callFunction('setListMeal', { listScanId, meal: ' ' }, member)).listScan
@@ -109,6 +145,7 @@ test('clearing the meal restores the palate scores', async () => {
 test.each([
   ['setListMeal', { meal: 'fish' }],
   ['correctListEntry', { entryIndex: 0, wineId: null }],
+  ['renameListScan', { name: 'Trattoria' }],
   ['deleteListScan', {}],
 ])('%s does not find another member’s list', async (functionName, fields) => {
   await expect(

@@ -33,7 +33,8 @@ export function selectDishOrder(
 ): DishOrder | null {
   const servings = candidates.flatMap(candidate => {
     const price = selectPrice(candidate.entry, filters);
-    return price && !candidate.isPriceOutlier ? [{ candidate, price }] : [];
+    const isEligible = !candidate.isPriceOutlier && !candidate.isDisliked;
+    return price && isEligible ? [{ candidate, price }] : [];
   });
   const items = (candidates.at(0)?.advice.dishFits ?? []).map((_dishFit, dishIndex) =>
     selectItem(

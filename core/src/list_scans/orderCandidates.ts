@@ -19,6 +19,8 @@ export interface OrderCandidate extends AssessedEntry {
   price: ListPrice | null;
   /** It costs several times the reference price. */
   isPriceOutlier: boolean;
+  /** The member gave this very wine a low rating. */
+  isDisliked: boolean;
   /** In stars: what its price and style take off its rank. */
   penalty: number;
 }
@@ -117,12 +119,13 @@ export function listOrderCandidates(
     const price = selectPrice(assessedEntry.entry, filters);
     const { isPriceOutlier, pricePenalty } = assessPrice(price, advice);
     const penalty = pricePenalty + calculateStylePenalty(advice);
-    return [{ ...assessedEntry, advice, price, isPriceOutlier, penalty }];
+    const isDisliked = !suitsTaste(advice) && model.findOpinion(advice.wine) !== undefined;
+    return [{ ...assessedEntry, advice, price, isPriceOutlier, isDisliked, penalty }];
   });
   return orderBy(candidates, [
     ({ advice }) => isAfterDinnerWine(advice) && advice.mealFit !== null,
     ({ isPriceOutlier }) => isPriceOutlier,
-    ({ advice }) => !suitsTaste(advice) && model.findOpinion(advice.wine) !== undefined,
+    ({ isDisliked }) => isDisliked,
     ({ advice }) => !suitsMeal(advice),
     ({ advice }) => !suitsTaste(advice),
     candidate => -calculateOrderScore(candidate),

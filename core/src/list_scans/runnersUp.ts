@@ -47,6 +47,7 @@ export function selectRunnersUp(
   while (choices.length <= RUNNER_UP_COUNT) {
     const remainingCandidates = candidates.filter(
       candidate =>
+        !candidate.isDisliked &&
         (winner.isPriceOutlier || !candidate.isPriceOutlier) &&
         !choices.some(choice => isSameWine(candidate, choice)),
     );

@@ -6,7 +6,15 @@ jest.mock('firebase-functions/logger');
 function buildEntry(body, acidity = 3) {
   return {
     wine: null,
-    estimatedStyle: { type: 'red', grapes: [], sweetness: 1, acidity, tannin: 3, body },
+    estimatedStyle: {
+      type: 'red',
+      styleId: 'merlot',
+      grapes: [],
+      sweetness: 1,
+      acidity,
+      tannin: 3,
+      body,
+    },
   };
 }
 
@@ -22,14 +30,18 @@ function createChat(writeReply) {
 }
 
 const rateByBody = ({ wines }) => JSON.stringify({ fits: wines.map(wine => wine.body * 20) });
-const getFits = entries => entries.map(entry => entry.pairingFit);
+
+async function rateWithSteak(chat, entries) {
+  return entries.map(await ratePairings(chat, 'steak', entries)).map(entry => entry.pairingFit);
+}
 
 test('each entry of a list that needs several requests gets its own fit', async () => {
   const entries = range(100).map(index =>
     buildEntry(1 + (index % 5), 1 + Math.floor(index / 5) / 10),
   );
-  const ratedEntries = await ratePairings(createChat(rateByBody), 'steak', entries);
-  expect(getFits(ratedEntries)).toEqual(entries.map(entry => entry.estimatedStyle.body * 20));
+  expect(await rateWithSteak(createChat(rateByBody), entries)).toEqual(
+    entries.map(entry => entry.estimatedStyle.body * 20),
+  );
 });
 
 test('entries of one style are sent once', async () => {
@@ -48,11 +60,7 @@ test('a meal with JSON syntax stays one string', async () => {
 test.each(['not JSON', '{"fits": [50]}', '{"fits": [50, 150]}'])(
   'the reply %s gives no fits',
   async reply => {
-    const ratedEntries = await ratePairings(
-      createChat(() => reply),
-      'steak',
-      [buildEntry(2), buildEntry(4)],
-    );
-    expect(getFits(ratedEntries)).toEqual([null, null]);
+    const chat = createChat(() => reply);
+    expect(await rateWithSteak(chat, [buildEntry(2), buildEntry(4)])).toEqual([null, null]);
   },
 );

@@ -1,4 +1,5 @@
 import type { AdviceWine } from '@corklight/core/advice/adviceWine';
+import { getStyleNoun } from '@corklight/core/advice/wineTraits';
 import type { AssessedEntry } from '@corklight/core/list_scans/assessEntries';
 import { toPrivateWineFields } from '@corklight/core/list_scans/entryWine';
 import type { ListScan } from '@corklight/core/list_scans/listScan';
@@ -10,6 +11,8 @@ import { savePrivateWine } from '../../stores/cellar/privateWines';
 import { showErrorToast } from '../../stores/toast';
 import { MenuGroup, MenuRow } from '../common/MenuRow';
 import { useOpenStyle } from '../styles/useOpenStyle';
+
+type RecordForm = 'BottleForm' | 'TastingForm';
 
 export interface EntryActionsProps {
   listScan: ListScan;
@@ -33,25 +36,35 @@ export function EntryActions({ listScan, assessedEntry, onClose }: EntryActionsP
   const navigation = useNavigation();
   const openStyle = useOpenStyle();
   const { entry, entryIndex, advice } = assessedEntry;
+  const vintage = formatVintage(entry) || undefined;
 
   /** An unmatched entry becomes a private wine on the way to `destination`. */
-  async function openWine(
-    destination: 'Wine' | 'BottleForm' | 'TastingForm',
-    adviceWine: AdviceWine,
-  ) {
+  async function openWine(destination: 'Wine' | RecordForm, adviceWine: AdviceWine) {
     onClose();
     try {
       const wine =
         entry.wine ??
         (await savePrivateWine(listScan.userId, toPrivateWineFields(entry, adviceWine)));
       cacheWineSummary(wine);
-      navigation.navigate(destination, {
-        wineId: wine.id,
-        vintage: formatVintage(entry) || undefined,
-      });
+      navigation.navigate(destination, { wineId: wine.id, vintage });
     } catch (error) {
       showErrorToast(error);
     }
+  }
+
+  /** An entry with no style goes through the private wine form, which asks for its type. */
+  function openRecordForm(form: RecordForm): void {
+    if (advice) {
+      void openWine(form, advice.wine);
+      return;
+    }
+    onClose();
+    navigation.navigate('PrivateWineForm', {
+      name: entry.name,
+      vintage,
+      labelText: entry.rawText,
+      next: form,
+    });
   }
 
   function openStylePage(styleId: string): void {
@@ -82,24 +95,22 @@ export function EntryActions({ listScan, assessedEntry, onClose }: EntryActionsP
         </>
       ) : null}
       {advice && (
-        <>
-          <MenuRow
-            icon="book-outline"
-            label={`About ${advice.style.name}`}
-            onPress={() => openStylePage(advice.style.id)}
-          />
-          <MenuRow
-            icon="create-outline"
-            label="Log tasting"
-            onPress={() => openWine('TastingForm', advice.wine)}
-          />
-          <MenuRow
-            icon="add-circle-outline"
-            label="Add to cellar"
-            onPress={() => openWine('BottleForm', advice.wine)}
-          />
-        </>
+        <MenuRow
+          icon="book-outline"
+          label={`About ${getStyleNoun(advice.style)}`}
+          onPress={() => openStylePage(advice.style.id)}
+        />
       )}
+      <MenuRow
+        icon="create-outline"
+        label="Log tasting"
+        onPress={() => openRecordForm('TastingForm')}
+      />
+      <MenuRow
+        icon="add-circle-outline"
+        label="Add to cellar"
+        onPress={() => openRecordForm('BottleForm')}
+      />
       <MenuRow
         icon="search-outline"
         label={entry.wine ? 'Wrong wine? Correct it' : 'Find it in the catalog'}

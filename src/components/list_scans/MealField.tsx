@@ -27,8 +27,7 @@ export function MealField({ value, onChangeText, onSubmit }: MealFieldProps) {
     <Column gap="xs">
       <TextField
         label="What are you eating? (optional)"
-        placeholder="Steak and sea bass…"
-        hint="Name each dish at the table."
+        placeholder="Risotto, or steak and sea bass"
         enterKeyHint="done"
         value={value}
         onChangeText={onChangeText}

@@ -1,0 +1,181 @@
+import { buildWine } from '../../../test/support/catalog';
+import { buildListEntry, buildMemberModel, buildPrice } from '../../../test/support/listEntries';
+import { BOLD_RED_PALATE, CRISP_WHITE_PALATE } from '../../../test/support/palates';
+import { listOpinions } from '../advice/opinions';
+import { requireStyle } from '../knowledge/styles';
+import { assessEntries } from './assessEntries';
+import { describeSharedTotal, describeTotal } from './describeOrder';
+import { NO_LIST_FILTERS } from './filterEntries';
+import { recommendOrder } from './recommendOrder';
+
+const SWEET_PALATE = { wineType: 'sweet', sweetness: 4.2, acidity: 3, tannin: 1.5, body: 3.5 };
+
+function createOrder(entries, { meal = null, filters = {}, ...taste } = {}) {
+  const model = buildMemberModel({ palate: BOLD_RED_PALATE, ...taste });
+  return recommendOrder(assessEntries({ meal, entries }, model), {
+    model,
+    filters: { ...NO_LIST_FILTERS, ...filters },
+    currency: '$',
+  });
+}
+
+function buildMatchedEntry(styleId, prices) {
+  const { name, type, taste } = requireStyle(styleId);
+  const wine = buildWine({ name, type, styleId, ...taste });
+  return buildListEntry(styleId, prices, { wine, wineId: wine.id });
+}
+
+const listChoices = ({ winner, runnersUp }) => [winner, ...runnersUp];
+const listStyleIds = order => listChoices(order).map(({ advice }) => advice.style.id);
+
+describe('the winner', () => {
+  test('an unmatched Brunello beats a matched Pinot Grigio for steak', () => {
+    const entries = [
+      buildMatchedEntry('pinot-grigio', [50]),
+      buildListEntry('brunello-di-montalcino', [120]),
+    ];
+    expect(createOrder(entries, { meal: 'steak' }).winner).toMatchObject({
+      label: 'Order this',
+      entry: { name: 'Brunello di Montalcino' },
+    });
+  });
+
+  test('the cheaper of two equal wines wins', () => {
+    const entries = [90, 45].map(price =>
+      buildListEntry('malbec', [price], { name: `Malbec ${price}` }),
+    );
+    expect(createOrder(entries).winner.price.amount).toBe(45);
+  });
+
+  test('a wine that the member disliked loses to another style', () => {
+    const entries = [buildMatchedEntry('malbec', [40]), buildListEntry('cabernet-sauvignon', [60])];
+    const opinions = listOpinions([{ wine: entries[0].wine, rating: 1 }]);
+    expect(listStyleIds(createOrder(entries, { opinions, meal: 'steak' }))).toEqual([
+      'cabernet-sauvignon',
+    ]);
+  });
+
+  test('a member with no palate gets the best pairing and no verdict', () => {
+    const entries = [buildListEntry('malbec'), buildListEntry('chablis')];
+    expect(createOrder(entries, { palate: null, meal: 'oysters' }).winner).toMatchObject({
+      entry: { name: 'Chablis' },
+      advice: { verdict: null },
+    });
+  });
+
+  test('by the glass, the price is that of a glass', () => {
+    const entries = [buildListEntry('malbec', [buildPrice(11, 'glass'), 40])];
+    expect(createOrder(entries, { filters: { isByTheGlass: true } }).winner.price.amount).toBe(11);
+  });
+
+  test('the reason quotes the list’s description', () => {
+    const entries = [buildListEntry('chardonnay', [40], { tasteWords: ['oaky'] })];
+    expect(createOrder(entries).winner.reason).toMatch(/^The list calls it oaky\./);
+  });
+
+  test('there is no order when no entry passes the filters', () => {
+    expect(createOrder([buildListEntry('malbec')], { filters: { budget: 10 } })).toBeNull();
+  });
+});
+
+describe('a $900 bottle', () => {
+  const entries = [
+    buildListEntry('chablis', [60]),
+    buildListEntry('chardonnay', [45]),
+    buildListEntry('napa-cabernet-sauvignon', [900]),
+  ];
+
+  test('is no choice without a budget', () => {
+    expect(listStyleIds(createOrder(entries, { meal: 'steak' }))).not.toContain(
+      'napa-cabernet-sauvignon',
+    );
+  });
+
+  test('is the reason that nothing suits', () => {
+    expect(createOrder(entries, { meal: 'steak' }).caveat).toBe(
+      'Nothing at an everyday price suits steak.',
+    );
+  });
+
+  test('wins within a budget of 1,000', () => {
+    const order = createOrder(entries, { meal: 'steak', filters: { budget: 1000 } });
+    expect(order.winner.price.amount).toBe(900);
+  });
+});
+
+describe('when nothing suits', () => {
+  test('the winner is called the nearest', () => {
+    const order = createOrder([buildListEntry('chablis'), buildListEntry('muscadet')]);
+    expect(order).toMatchObject({
+      caveat: 'Nothing here is quite your style.',
+      winner: { label: 'The nearest' },
+    });
+  });
+
+  test('a sweet palate is not offered Port with fish', () => {
+    const entries = ['tawny-port', 'sauternes', 'chablis'].map(styleId => buildListEntry(styleId));
+    const order = createOrder(entries, { palate: SWEET_PALATE, meal: 'sea bass' });
+    expect(listStyleIds(order)).toEqual(['chablis']);
+  });
+
+  test('the winner suits the meal, and a runner-up the taste', () => {
+    const entries = ['chablis', 'malbec'].map(styleId => buildListEntry(styleId));
+    const order = createOrder(entries, { palate: CRISP_WHITE_PALATE, meal: 'steak' });
+    expect(listChoices(order)).toMatchObject([
+      { entry: { name: 'Malbec' } },
+      { entry: { name: 'Chablis' }, label: 'If your taste comes first' },
+    ]);
+  });
+});
+
+describe('the runners-up', () => {
+  const cabernets = [50, 52, 54].map(price =>
+    buildListEntry('cabernet-sauvignon', [price], { name: `Cabernet ${price}` }),
+  );
+
+  test('differ in style from the winner and each other', () => {
+    const entries = [...cabernets, buildListEntry('malbec', [55]), buildListEntry('syrah', [55])];
+    expect(new Set(listStyleIds(createOrder(entries, { meal: 'steak' }))).size).toBe(3);
+  });
+
+  test.each(['label', 'reason'])('have their own %s, even within one style', field => {
+    expect(new Set(listChoices(createOrder(cabernets)).map(choice => choice[field])).size).toBe(3);
+  });
+
+  test('exclude another vintage of the winner', () => {
+    const entries = [2018, 2019].map(vintage => buildListEntry('malbec', [40], { vintage }));
+    expect(createOrder(entries).runnersUp).toEqual([]);
+  });
+
+  test('exclude a wine that suits neither the taste nor the meal', () => {
+    const entries = ['malbec', 'pinot-grigio'].map(styleId => buildListEntry(styleId));
+    expect(createOrder(entries, { meal: 'steak' }).runnersUp).toEqual([]);
+  });
+});
+
+describe('two dishes', () => {
+  const entries = [
+    buildListEntry('malbec', [buildPrice(12, 'glass'), 44]),
+    buildListEntry('chablis', [buildPrice(14.5, 'glass'), 56]),
+    buildListEntry('pinot-noir', [48]),
+  ];
+
+  test('get a glass each', () => {
+    expect(createOrder(entries, { meal: 'steak and sea bass' }).dishOrder).toMatchObject([
+      { dishFit: { dishName: 'steak' }, candidate: { entry: { name: 'Malbec' } } },
+      { dishFit: { dishName: 'sea bass' }, candidate: { entry: { name: 'Chablis' } } },
+    ]);
+  });
+
+  test('the glasses have a total', () => {
+    const prices = createOrder(entries, { meal: 'steak and sea bass' }).dishOrder.map(
+      ({ price }) => price,
+    );
+    expect(describeTotal(prices, '$')).toBe('2 glasses: $26.50 in total');
+  });
+
+  test('share the bottle that suits both', () => {
+    const { winner } = createOrder(entries, { palate: null, meal: 'salmon and duck' });
+    expect(describeSharedTotal(winner, '$')).toBe('One bottle to share: $48 in total');
+  });
+});
