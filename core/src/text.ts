@@ -39,6 +39,10 @@ export function tokenizeText(text: string): string[] {
     : normalizeText(text).split(' ').filter(Boolean);
 }
 
+export function containsPhrase(text: string, phrase: string): boolean {
+  return ` ${normalizeText(text)} `.includes(` ${normalizeText(phrase)} `);
+}
+
 export function countCodePoints(text: string): number {
   return [...text.trim()].length;
 }

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { idSchema } from './primitives';
 import { ratingsSchema } from './ratings';
 import { tasteSchema } from './taste';
-import { normalizeText } from './text';
+import { containsPhrase } from './text';
 import { tierSchema } from './tiers';
 import { vintageSchema } from './vintage';
 
@@ -80,7 +80,7 @@ export type Winery = z.infer<typeof winerySchema>;
 
 /** Joins winery and name, unless the name already contains the winery. */
 export function formatWineTitle(wine: Pick<WineSummary, 'name' | 'wineryName'>): string {
-  const hasWinery = ` ${normalizeText(wine.name)} `.includes(` ${normalizeText(wine.wineryName)} `);
+  const hasWinery = containsPhrase(wine.name, wine.wineryName);
   return hasWinery ? wine.name : `${wine.wineryName} ${wine.name}`.trim();
 }
 

@@ -6,6 +6,6 @@ const chat = createRuleBasedChatService(0);
 
 test('steak fits a bold red better than a sweet white', async () => {
   const entries = [WINES.cabernet, WINES.riesling].map(wine => ({ wine }));
-  const [red, white] = await ratePairings(chat, 'steak', entries);
+  const [red, white] = entries.map(await ratePairings(chat, 'steak', entries));
   expect(red.pairingFit).toBeGreaterThan(white.pairingFit);
 });

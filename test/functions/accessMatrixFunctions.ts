@@ -109,6 +109,11 @@ export const CALLABLE_ACCESS: Record<string, CallableAccess> = {
     createRecords: createListScan,
     getFields: () => ({ entryIndex: 0, wineId: null }),
   },
+  renameListScan: {
+    errors: refuseNonOwners('not-found'),
+    createRecords: createListScan,
+    getFields: () => ({ name: 'Trattoria' }),
+  },
   deleteListScan: { errors: refuseNonOwners('not-found'), createRecords: createListScan },
 
   sommelierChat: {

@@ -22,6 +22,8 @@ export interface RankedWine<Option> {
   isSuitable: boolean;
   /** The fit with the meal and the budget, and the verdict's reason. Empty if nothing is known. */
   reason: string;
+  /** The sort key, in stars. */
+  score: number;
 }
 
 interface RankingContext {

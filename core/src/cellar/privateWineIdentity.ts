@@ -1,3 +1,5 @@
+import groupBy from 'lodash/groupBy';
+import memoize from 'lodash/memoize';
 import uniq from 'lodash/uniq';
 import { tokenizeName } from '../names/tokenizeName';
 import type { PrivateWine, PrivateWineFields } from '../privateWine';
@@ -12,15 +14,22 @@ function getNameKey({ wineryName, name }: PrivateWineFields): string {
   );
 }
 
+function getIdentityKey(fields: PrivateWineFields): string {
+  return `${fields.type} ${getNameKey(fields)}`;
+}
+
+const indexByIdentity = memoize(
+  (privateWines: Tables['privateWines']) =>
+    new Map(Object.entries(groupBy(listLiveRecords(privateWines), getIdentityKey))),
+);
+indexByIdentity.cache = new WeakMap();
+
 /** A vintage is not part of a wine's identity: bottles and tastings carry their own. */
 export function findSamePrivateWine(
   privateWines: Tables['privateWines'],
   fields: PrivateWineFields,
 ): PrivateWine | undefined {
-  const nameKey = getNameKey(fields);
-  return listLiveRecords(privateWines).find(
-    wine => wine.type === fields.type && getNameKey(wine) === nameKey,
-  );
+  return indexByIdentity(privateWines).get(getIdentityKey(fields))?.[0];
 }
 
 /** Completes `savedFields` with the facts that they lack, and takes a taste that the member set. */

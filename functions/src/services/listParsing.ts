@@ -1,4 +1,5 @@
 import type { ListPrice } from '@corklight/core/list_scans/listPrice';
+import type { PageStatus } from '@corklight/core/list_scans/listScan';
 import type { Vintage } from '@corklight/core/vintage';
 import type { WineSummary, WineType } from '@corklight/core/wine';
 
@@ -22,15 +23,9 @@ export interface ParsedListEntry<WineRecord extends WineSummary = WineSummary> e
   wine: WineRecord | null;
 }
 
-/**
- * `partlyRead` has entries, but much of its text is illegible. `noWines` is legible and lists
- * something else, such as food.
- */
-export type PageStatus = 'read' | 'partlyRead' | 'unreadable' | 'noWines';
-
 export interface ParsedList<WineRecord extends WineSummary = WineSummary> {
   /** In reading order. An entry that appears in two photos is returned once. */
-  entries: ParsedListEntry<WineRecord>[];
+  entries: (ParsedListEntry<WineRecord> & { pageIndex: number })[];
   /** One for each photo, in order. */
   pageStatuses: PageStatus[];
   /** The sign or code that the list prints, such as `$`, `€` or `CHF`. */

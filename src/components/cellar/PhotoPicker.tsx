@@ -1,9 +1,9 @@
-import { AppError } from '@corklight/core/errors';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { ActivityIndicator, Image, StyleSheet, View } from 'react-native';
+import { acquirePhoto, type PhotoSource } from '../../device/acquirePhoto';
 import { getDevice } from '../../device/deviceRegistry';
-import type { CompressedPhoto, SourcePhoto } from '../../device/types';
+import type { CompressedPhoto } from '../../device/types';
 import { showErrorToast } from '../../stores/toast';
 import { colors } from '../../theme/colors';
 import { radii, spacing } from '../../theme/scales';
@@ -12,20 +12,6 @@ import { Icon } from '../common/Icon';
 import { MenuGroup, MenuRow } from '../common/MenuRow';
 import { Sheet } from '../common/Sheet';
 import { Touchable } from '../common/Touchable';
-
-async function acquirePhoto(source: 'camera' | 'library'): Promise<SourcePhoto | null> {
-  const { camera, photos } = getDevice();
-  if (source === 'library') {
-    return (await photos.pickPhotos(1))[0] ?? null;
-  }
-  if ((await camera.requestPermission()) !== 'granted') {
-    throw new AppError(
-      'permission-denied',
-      'Allow the camera in your phone’s settings, or pick from your photos.',
-    );
-  }
-  return photos.capturePhoto();
-}
 
 interface PhotoPickerProps {
   hasPhoto: boolean;
@@ -43,7 +29,7 @@ export function PhotoPicker({ hasPhoto, photoUri, onChange, children }: PhotoPic
   const { mutate: changePhoto, isPending } = useMutation({
     // On iOS the sheet would cover the system's picker.
     onMutate: () => setIsSheetOpen(false),
-    mutationFn: async (source: 'camera' | 'library' | null) => {
+    mutationFn: async (source: PhotoSource | null) => {
       if (source === null) {
         return onChange(null);
       }

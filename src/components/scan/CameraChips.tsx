@@ -2,13 +2,14 @@ import { MAX_COMPARED_BOTTLES } from '@corklight/core/bottle_scans/compareBottle
 import { formatCount } from '@corklight/core/text';
 import { useNavigation } from '@react-navigation/native';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useListRequest } from '../../hooks/useListRequest';
 import type { WaitingScan } from '../../stores/formats/keptPhotos';
 import { useKeptPhotoStore } from '../../stores/keptPhotos';
 import { isCompared, listPhotoIds, useRecentScans } from '../../stores/scans/recentScans';
 import { colors } from '../../theme/colors';
 import { radii, spacing } from '../../theme/scales';
 import { AppText } from '../common/AppText';
-import { Icon } from '../common/Icon';
+import { Icon, type IconName } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
 import { PhotoThumbnail } from './PhotoThumbnail';
 
@@ -16,19 +17,23 @@ const MAX_TEXT_SCALE = 1.3;
 
 interface CameraChipProps {
   photoId?: string;
+  /** Stands in for a photo. */
+  icon?: IconName;
   status: string;
   actionLabel: string;
   onPress(): void;
 }
 
-function CameraChip({ photoId, status, actionLabel, onPress }: CameraChipProps) {
+function CameraChip({
+  photoId,
+  icon = 'barcode-outline',
+  status,
+  actionLabel,
+  onPress,
+}: CameraChipProps) {
   return (
     <Touchable label={actionLabel} accessibilityHint={status} onPress={onPress} style={styles.chip}>
-      {photoId ? (
-        <PhotoThumbnail photoId={photoId} style={styles.photo} />
-      ) : (
-        <Icon name="barcode-outline" />
-      )}
+      {photoId ? <PhotoThumbnail photoId={photoId} style={styles.photo} /> : <Icon name={icon} />}
       <AppText variant="label" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
         {status}
       </AppText>
@@ -42,11 +47,23 @@ function CameraChip({ photoId, status, actionLabel, onPress }: CameraChipProps) 
 function ListPagesChip() {
   const navigation = useNavigation();
   const photoIds = useKeptPhotoStore(state => state.list);
+  const request = useListRequest();
+  if (request?.status === 'done' && photoIds.length === 0) {
+    return (
+      <CameraChip
+        icon="reader-outline"
+        status="Wine list ready"
+        actionLabel="Open list"
+        onPress={() => navigation.navigate('ListScan', { listScanId: request.listScanId })}
+      />
+    );
+  }
+  const isReading = request?.status === 'pending';
   return photoIds.length === 0 ? null : (
     <CameraChip
       photoId={photoIds.at(-1)}
-      status={formatCount(photoIds.length, 'list page')}
-      actionLabel="Next"
+      status={isReading ? 'Reading your list…' : formatCount(photoIds.length, 'list page')}
+      actionLabel={isReading ? 'View' : 'Next'}
       onPress={() => navigation.navigate('ListPhotos')}
     />
   );

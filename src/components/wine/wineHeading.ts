@@ -1,12 +1,8 @@
-import { normalizeText } from '@corklight/core/text';
+import { containsPhrase } from '@corklight/core/text';
 import { formatWineTitle, type WineSummary } from '@corklight/core/wine';
 import { joinDetails } from '../../utils/joinDetails';
 
 type NamedWine = Pick<WineSummary, 'name' | 'wineryName' | 'grapes' | 'region' | 'country'>;
-
-function containsPhrase(text: string, phrase: string): boolean {
-  return ` ${normalizeText(text)} `.includes(` ${normalizeText(phrase)} `);
-}
 
 function describeGrapes([mainGrape, ...otherGrapes]: string[]): string | undefined {
   return otherGrapes.length > 0 ? `${mainGrape} blend` : mainGrape;

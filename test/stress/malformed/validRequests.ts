@@ -47,6 +47,7 @@ export async function createValidRequests(
     parseWineList: { images: [listImage] },
     setListMeal: { listScanId, meal: 'steak' },
     correctListEntry: { listScanId, entryIndex: 0, wineId },
+    renameListScan: { listScanId, name: 'Trattoria' },
     deleteListScan: { listScanId: randomUUID() },
     sommelierChat: { text: 'Pick a red', questionId: null, wineId },
     stopReply: { attemptId: randomUUID() },

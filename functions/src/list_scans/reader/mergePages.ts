@@ -48,6 +48,15 @@ function countKnownFields({ prices, statedType, headingName }: PageEntry): numbe
   return [...prices, statedType, headingName].filter(Boolean).length;
 }
 
+export function validateEntryCount(entryCount: number): void {
+  if (entryCount > MAX_LIST_ENTRIES) {
+    throw new AppError(
+      'invalid-argument',
+      `That list has more than ${MAX_LIST_ENTRIES} wines. Scan fewer pages at a time.`,
+    );
+  }
+}
+
 /**
  * Joins the entries of several photos. An entry that two photos show is kept once, in its more
  * complete reading. Entries of one photo never merge with each other.
@@ -71,11 +80,6 @@ export function mergePages(pages: PageEntry[][]): PageEntry[] {
       }
     }
   }
-  if (mergedEntries.length > MAX_LIST_ENTRIES) {
-    throw new AppError(
-      'invalid-argument',
-      `That list has more than ${MAX_LIST_ENTRIES} wines. Scan fewer pages at a time.`,
-    );
-  }
+  validateEntryCount(mergedEntries.length);
   return mergedEntries;
 }

@@ -1,5 +1,5 @@
 import { sumBy } from 'lodash';
-import type { PageStatus } from '../../services/listParsing';
+import type { PageStatus } from '@corklight/core/list_scans/listScan';
 import type { PageEntry } from './entries/buildEntries';
 import type { TextBox } from './textBox';
 

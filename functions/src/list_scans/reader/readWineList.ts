@@ -1,7 +1,7 @@
 import { AppError } from '@corklight/core/errors';
-import { MAX_LIST_PHOTOS } from '@corklight/core/list_scans/listScan';
+import { MAX_LIST_PHOTOS, type PageStatus } from '@corklight/core/list_scans/listScan';
 import { decodePhoto } from '../../ocr/photo';
-import type { ListParsingService, PageStatus } from '../../services/listParsing';
+import type { ListParsingService } from '../../services/listParsing';
 import type { PageEntry } from './entries/buildEntries';
 import { matchEntry } from './matchEntry';
 import { mergePages } from './mergePages';
@@ -39,7 +39,10 @@ export const readWineList: ListParsingService['parseList'] = async (images, wine
     pageStatuses.push(status);
     onProgress?.(pages.length);
   }
-  const entries = mergePages(pages).map(entry => matchEntry(entry, wines));
+  const entries = mergePages(pages).map(entry => ({
+    ...matchEntry(entry, wines),
+    pageIndex: pages.findIndex(page => page.includes(entry)),
+  }));
   return {
     entries,
     pageStatuses,
