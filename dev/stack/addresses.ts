@@ -5,6 +5,7 @@ import type { AppSettings } from '../../src/settings';
 export const HOST = '127.0.0.1';
 /** The Firebase tools never contact a real project whose id starts with `demo-`. */
 export const PROJECT_ID = 'demo-corklight';
+const SUPPORT_EMAIL = 'support@corklight.example';
 
 // All ports lie within one hundred, so two different offsets never share a port.
 const BASE_PORTS = {
@@ -45,7 +46,7 @@ export function getAppSettings(ports: Ports): DevSettings {
       firestoreHost: HOST,
       firestorePort: ports.firestore,
     },
-    supportEmail: 'support@corklight.example',
+    supportEmail: SUPPORT_EMAIL,
   };
 }
 
@@ -65,6 +66,8 @@ export function getServerEnvironment(ports: Ports) {
     FIREBASE_EMULATOR_HUB: `${HOST}:${ports.hub}`,
     SMTP_URL: `smtp://${HOST}:${ports.smtp}`,
     MAIL_FROM: 'Corklight <hello@corklight.example>',
+    OPERATOR_NAME: 'Corklight (local development)',
+    SUPPORT_EMAIL,
     HASH_SECRET: 'local-development-secret',
   };
 }

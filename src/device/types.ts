@@ -95,9 +95,16 @@ export interface SocialCredential {
   authorizationCode?: string;
 }
 
+export interface SocialButtonProps {
+  provider: SocialProvider;
+  onPress(): void;
+}
+
 export interface SocialSignInService {
   /** The providers that this device supports. */
   providers: SocialProvider[];
+  /** The provider's own button, which its branding rules require. */
+  Button: ComponentType<SocialButtonProps>;
   /** Resolves to null if the user cancels. */
   requestCredential(provider: SocialProvider): Promise<SocialCredential | null>;
 }

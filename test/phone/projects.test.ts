@@ -19,9 +19,11 @@ describe('iOS', () => {
   const project = readProjectFile('ios/Corklight.xcodeproj/project.pbxproj');
   const icons = JSON.parse(readProjectFile(`${ICON_DIRECTORY}/Contents.json`)).images;
 
-  test('has permission texts for the camera and the photo library only', () => {
+  // vision-camera links the microphone request, and App Store Connect checks linked APIs.
+  test('has a usage description for each protected API that a library links', () => {
     expect(Object.keys(info).filter(key => key.endsWith('UsageDescription'))).toEqual([
       'NSCameraUsageDescription',
+      'NSMicrophoneUsageDescription',
       'NSPhotoLibraryUsageDescription',
     ]);
   });

@@ -1,9 +1,22 @@
 import capitalize from 'lodash/capitalize';
-import type { SocialSignInService } from '../../../src/device/types';
+import { Button } from '../../../src/components/common/Button';
+import type { SocialButtonProps, SocialSignInService } from '../../../src/device/types';
 import { showDialog } from './DeviceDialog';
+
+function SocialButton({ provider, onPress }: SocialButtonProps) {
+  return (
+    <Button
+      label={`Continue with ${capitalize(provider)}`}
+      icon={`logo-${provider}`}
+      variant="secondary"
+      onPress={onPress}
+    />
+  );
+}
 
 export const socialSignIn: SocialSignInService = {
   providers: ['apple', 'google'],
+  Button: SocialButton,
   async requestCredential(provider) {
     const providerName = capitalize(provider);
     const values = await showDialog({

@@ -2,6 +2,8 @@ import type { User } from '@corklight/core/account';
 import { AppError } from '@corklight/core/errors';
 import type { CallableRequest } from 'firebase-functions/v2/https';
 import ipaddr from 'ipaddr.js';
+import { z } from 'zod';
+import { parseSetting } from './settings';
 import { readActiveUser } from './users';
 
 /** What a handler knows about its caller at each access level. */
@@ -65,11 +67,17 @@ export function toClientNetwork(address: string): string {
     : parsedAddress.toString();
 }
 
+const proxyCountSchema = z.coerce.number().int().min(0).default(0);
+
 /**
- * Google's front end appends the peer address to X-Forwarded-For, so only the last entry is
- * trustworthy. Earlier entries are set by the caller.
+ * Google's front end appends the peer address to X-Forwarded-For, and each trusted proxy, such as
+ * a load balancer, adds one more entry. Earlier entries are set by the caller.
  */
-export function getClientAddress({ rawRequest }: CallableRequest): string {
-  const forwardedAddress = rawRequest.header('x-forwarded-for')?.split(',').at(-1)?.trim();
-  return toClientNetwork(forwardedAddress ?? rawRequest.socket.remoteAddress ?? 'unknown');
+export function getClientAddress({ rawRequest }: Pick<CallableRequest, 'rawRequest'>): string {
+  const proxyCount = parseSetting('TRUSTED_PROXY_COUNT', proxyCountSchema);
+  const entries = rawRequest.header('x-forwarded-for')?.split(',') ?? [];
+  const trustedEntries = entries.slice(-(proxyCount + 1));
+  return toClientNetwork(
+    trustedEntries.at(0)?.trim() ?? rawRequest.socket.remoteAddress ?? 'unknown',
+  );
 }

@@ -1,12 +1,22 @@
 import { useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Camera, usePhotoOutput, type CameraRef } from 'react-native-vision-camera';
+import {
+  Camera,
+  useCameraDevices,
+  usePhotoOutput,
+  type CameraRef,
+} from 'react-native-vision-camera';
 import type { CameraPreviewProps } from '../types';
 import { useBarcodeOutput } from './useBarcodeOutput';
 
 export function CameraPreview({ ref, isTorchOn, onBarcode, onReady, onError }: CameraPreviewProps) {
   const cameraRef = useRef<CameraRef>(null);
   const [isRunning, setIsRunning] = useState(false);
+  // A Pro iPhone's wide lens cannot focus within 20 cm. This virtual device then switches to the
+  // ultra-wide lens. Android lists none, because its default camera switches lenses itself.
+  const multiLensDevice = useCameraDevices().find(
+    ({ position, type }) => position === 'back' && type === 'dual-wide',
+  );
   const photoOutput = usePhotoOutput({ containerFormat: 'jpeg' });
   // Attached even without `onBarcode`, because a change of outputs interrupts the preview.
   const barcodeOutput = useBarcodeOutput(onBarcode);
@@ -32,15 +42,21 @@ export function CameraPreview({ ref, isTorchOn, onBarcode, onReady, onError }: C
   }, [isRunning, isTorchOn]);
 
   function handleStarted() {
+    const controller = cameraRef.current?.controller;
+    // A virtual device starts on its ultra-wide lens. The `zoom` prop excludes the zoom gesture.
+    const wideLensZoom = controller?.device.zoomLensSwitchFactors.at(0);
+    if (controller && wideLensZoom) {
+      controller.setZoom(wideLensZoom).catch(console.warn);
+    }
     setIsRunning(true);
-    onReady({ hasTorch: cameraRef.current?.controller?.device.hasTorch ?? false });
+    onReady({ hasTorch: controller?.device.hasTorch ?? false });
   }
 
   return (
     <Camera
       ref={cameraRef}
       style={StyleSheet.absoluteFill}
-      device="back"
+      device={multiLensDevice ?? 'back'}
       isActive
       outputs={[photoOutput, barcodeOutput]}
       // The motion sensor cannot tell the orientation of a phone held flat above a wine list.

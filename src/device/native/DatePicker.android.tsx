@@ -1,5 +1,6 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { formatISO, parseISO } from 'date-fns';
+import { formatISO } from 'date-fns/formatISO';
+import { parseISO } from 'date-fns/parseISO';
 import { useEffect, useEffectEvent } from 'react';
 import type { DatePickerProps } from '../types';
 
@@ -17,6 +18,8 @@ export function DatePicker({ value, maximumDate, onConfirm, onCancel }: DatePick
       maximumDate: parseISO(maximumDate),
       onValueChange: (_event, date) => confirmDate(date),
       onDismiss: () => cancelSelection(),
+      // Without it, the library ignores a failure to open, and the picker would stay mounted.
+      onError: () => cancelSelection(),
     });
     return () => {
       void DateTimePickerAndroid.dismiss('date');
