@@ -13,6 +13,7 @@ const APP_LAYERS = [
 ].map(directory => `src/${directory}`);
 
 const SERVER_LAYERS = [
+  'public_pages',
   'diagnostics',
   'deletion',
   'transfer',

@@ -8,7 +8,11 @@ import { connectEmulators } from '../connectEmulators';
 import { getAppSettings, getPorts } from '../stack/addresses';
 
 // Apple and Google sign-in need registered client ids, so this entry offers only the e-mailed code.
-const device = createNativeDevice({ providers: [], requestCredential: async () => null });
+const device = createNativeDevice({
+  providers: [],
+  Button: () => null,
+  requestCredential: async () => null,
+});
 const settings = getAppSettings(getPorts(0));
 connectEmulators(settings, device.authPersistence);
 

@@ -7,6 +7,7 @@ import { createDiagnosticFunctions } from './diagnostics/functions';
 import { createJournalFunctions } from './journal/functions';
 import { createListScanFunctions } from './list_scans/functions';
 import { createModerationFunctions } from './moderation/functions';
+import { createPublicPageFunctions } from './public_pages/functions';
 import { createReviewFunctions } from './reviews/functions';
 import { createRewardFunctions } from './rewards/functions';
 import { createSommelierFunctions } from './sommelier/functions';
@@ -24,6 +25,7 @@ export function createFunctions(services: Services) {
     ...createJournalFunctions(),
     ...createListScanFunctions(services),
     ...createModerationFunctions(),
+    ...createPublicPageFunctions(),
     ...createReviewFunctions(),
     ...createRewardFunctions(),
     ...createSommelierFunctions(services),

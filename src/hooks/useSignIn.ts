@@ -1,4 +1,5 @@
 import type { User } from '@corklight/core/account';
+import { suggestNickname } from '@corklight/core/suggestNickname';
 import { useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
 import { completeSignUp, fetchUser } from '../api/account';
@@ -7,7 +8,7 @@ import { getDevice } from '../device/deviceRegistry';
 import type { SocialProvider } from '../device/types';
 
 /** Receives the user document of the authenticated account, or null if it has none yet. */
-export type AuthenticationHandler = (user: User | null) => Promise<void>;
+export type AuthenticationHandler = (user: User | null, suggestedName?: string) => Promise<void>;
 
 export function useEmailCodeRequest() {
   return useMutation({ mutationFn: requestEmailCode });
@@ -29,7 +30,9 @@ export function useSocialSignIn(onAuthenticated: AuthenticationHandler) {
     mutationFn: async (provider: SocialProvider) => {
       const credential = await getDevice().socialSignIn.requestCredential(provider);
       if (credential) {
-        await onAuthenticated(await fetchUser(await signInWithSocialCredential(credential)));
+        const user = await fetchUser(await signInWithSocialCredential(credential));
+        // App Review rejects a sign-up that requires typing a name after Sign in with Apple.
+        await onAuthenticated(user, provider === 'apple' ? suggestNickname() : undefined);
       }
     },
   });

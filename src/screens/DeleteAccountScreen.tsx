@@ -1,4 +1,5 @@
 import type { User } from '@corklight/core/account';
+import { listDeletionConsequences } from '@corklight/core/privacyTexts';
 import { formatCount } from '@corklight/core/text';
 import { useNavigation } from '@react-navigation/native';
 import { MemberGate } from '../components/account/MemberGate';
@@ -6,29 +7,9 @@ import { AppText } from '../components/common/AppText';
 import { MenuGroup, MenuRow } from '../components/common/MenuRow';
 import { Screen } from '../components/common/Screen';
 import { SubmitButton } from '../components/common/SubmitButton';
-import { TopicList, type Topic } from '../components/settings/TopicList';
+import { TopicList } from '../components/settings/TopicList';
 import { useDeleteAccount } from '../hooks/useAccountDeletion';
 import { confirmAction } from '../stores/dialog';
-
-function listConsequences(member: User): Topic[] {
-  return [
-    [
-      'trash-outline',
-      'Your records are erased',
-      'Your palate, cellar, journal, favorites, matches, scans and sommelier chat are removed from our servers and this phone.',
-    ],
-    [
-      'gift-outline',
-      'Your rewards are lost',
-      `That means your ${formatCount(member.tokenBalance, 'token')}, unlocked features and saved partner codes.`,
-    ],
-    [
-      'chatbubble-outline',
-      'Your reviews lose your name',
-      'They stay, signed “Former member”. If you want one gone, delete it first.',
-    ],
-  ];
-}
 
 function DeletionSummary({ member }: { member: User }) {
   const navigation = useNavigation();
@@ -62,7 +43,7 @@ function DeletionSummary({ member }: { member: User }) {
       <AppText role="heading" variant="title">
         This can’t be undone
       </AppText>
-      <TopicList topics={listConsequences(member)} />
+      <TopicList topics={listDeletionConsequences(formatCount(member.tokenBalance, 'token'))} />
       <MenuGroup>
         <MenuRow
           label="Export a copy first"

@@ -1,5 +1,5 @@
+import { PRIVACY } from '@corklight/core/privacyTexts';
 import { PolicyPage } from '../components/settings/PolicyPage';
-import { PRIVACY } from '../components/settings/policyTexts';
 
 export function PrivacyScreen() {
   return <PolicyPage {...PRIVACY} />;

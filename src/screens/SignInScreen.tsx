@@ -10,7 +10,9 @@ import { takePendingAction } from '../stores/pendingAction';
 import { abandonSignIn, openSession } from '../stores/session';
 
 type SignInStep =
-  { name: 'email'; email: string } | { name: 'code'; email: string } | { name: 'newMember' };
+  | { name: 'email'; email: string }
+  | { name: 'code'; email: string }
+  | { name: 'newMember'; suggestedName: string };
 
 export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>) {
   const [step, setStep] = useState<SignInStep>({ name: 'email', email: '' });
@@ -25,14 +27,14 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>) {
     }
   }
 
-  async function handleAuthenticated(user: User | null): Promise<void> {
+  async function handleAuthenticated(user: User | null, suggestedName = ''): Promise<void> {
     if (!navigation.isFocused()) {
       // The screen was closed while the sign-in was in flight.
       abandonSignIn();
     } else if (user) {
       await finishSignIn(user);
     } else {
-      setStep({ name: 'newMember' });
+      setStep({ name: 'newMember', suggestedName });
     }
   }
 
@@ -55,7 +57,9 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>) {
           onChangeAddress={() => setStep({ ...step, name: 'email' })}
         />
       )}
-      {step.name === 'newMember' && <NewMemberForm onCreated={finishSignIn} />}
+      {step.name === 'newMember' && (
+        <NewMemberForm suggestedName={step.suggestedName} onCreated={finishSignIn} />
+      )}
     </Screen>
   );
 }

@@ -20,7 +20,11 @@ import { callFunction } from '../support/callFunction';
 import { buildDefaultCollection, OWNER_ID } from '../support/cellarRecords';
 import { createRulesEnvironment, writeAsMember } from '../support/rules';
 import { COLLECTION_ACCESS, OPERATIONS } from './accessMatrixCollections';
-import { CALLABLE_ACCESS, EVENT_FUNCTION_NAMES } from './accessMatrixFunctions';
+import {
+  CALLABLE_ACCESS,
+  EVENT_FUNCTION_NAMES,
+  HTTP_FUNCTION_NAMES,
+} from './accessMatrixFunctions';
 import { createCallers, PRIVATE_TEXT } from './accessMatrixRecords';
 import { ROLES } from './accessMatrixRoles';
 
@@ -162,9 +166,9 @@ describe('functions', () => {
   }
 
   test('every exported function has a row', () => {
-    expect([...Object.keys(CALLABLE_ACCESS), ...EVENT_FUNCTION_NAMES].sort()).toEqual(
-      Object.keys(functions).sort(),
-    );
+    expect(
+      [...Object.keys(CALLABLE_ACCESS), ...EVENT_FUNCTION_NAMES, ...HTTP_FUNCTION_NAMES].sort(),
+    ).toEqual(Object.keys(functions).sort());
   });
 
   test.each(Object.entries(CALLABLE_ACCESS))('%s', async (name, row) => {

@@ -62,6 +62,9 @@ export const EVENT_FUNCTION_NAMES = [
   'resumeDeletions',
 ];
 
+/** Open to anyone. They read no database. */
+export const HTTP_FUNCTION_NAMES = ['pages'];
+
 export const CALLABLE_ACCESS: Record<string, CallableAccess> = {
   requestEmailCode: { errors: PUBLIC, getFields: () => ({ email: createEmailAddress() }) },
   verifyEmailCode: { errors: PUBLIC, getFields: createEmailCode },

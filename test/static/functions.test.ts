@@ -43,7 +43,7 @@ describe('settings', () => {
 
   test('every setting is in .env.example or is a declared secret', () => {
     const settingNames = SOURCE_PATHS.flatMap(filePath =>
-      findInFile(filePath, /(?:requireSetting\('|process\.env\.)(\w+)\b(?! = )/g),
+      findInFile(filePath, /(?:(?:require|parse)Setting\('|process\.env\.)(\w+)\b(?! = )/g),
     );
     expect(new Set(settingNames)).toEqual(new Set([...exampleNames, ...secretNames]));
   });

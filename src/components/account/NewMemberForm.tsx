@@ -12,11 +12,16 @@ import { Column, Row } from '../common/Layout';
 import { SubmitButton } from '../common/SubmitButton';
 import { SignInHeading } from './SignInHeading';
 
-export function NewMemberForm({ onCreated }: { onCreated(user: User): Promise<void> }) {
+interface NewMemberFormProps {
+  suggestedName: string;
+  onCreated(user: User): Promise<void>;
+}
+
+export function NewMemberForm({ suggestedName, onCreated }: NewMemberFormProps) {
   const navigation = useNavigation();
   const form = useForm({
     resolver: zodResolver(completeSignUpContract.request),
-    defaultValues: { displayName: '' },
+    defaultValues: { displayName: suggestedName },
   });
   const legalAge = useController({ control: form.control, name: 'isOfLegalAge' });
   const signUp = useSignUp(onCreated);

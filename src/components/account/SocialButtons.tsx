@@ -1,15 +1,11 @@
+import { ActivityIndicator } from 'react-native';
 import { getDevice } from '../../device/deviceRegistry';
 import { useSocialSignIn, type AuthenticationHandler } from '../../hooks/useSignIn';
+import { colors } from '../../theme/colors';
 import { describeError } from '../../utils/describeError';
 import { AppText } from '../common/AppText';
-import { Button } from '../common/Button';
 import { InlineError } from '../common/InlineError';
 import { Column } from '../common/Layout';
-
-const PROVIDER_BUTTONS = {
-  apple: { label: 'Continue with Apple', icon: 'logo-apple' },
-  google: { label: 'Continue with Google', icon: 'logo-google' },
-} as const;
 
 export function SocialButtons({ onAuthenticated }: { onAuthenticated: AuthenticationHandler }) {
   const { socialSignIn } = getDevice();
@@ -19,16 +15,17 @@ export function SocialButtons({ onAuthenticated }: { onAuthenticated: Authentica
       <AppText variant="small" isCentered>
         or
       </AppText>
-      {socialSignIn.providers.map(provider => (
-        <Button
-          key={provider}
-          {...PROVIDER_BUTTONS[provider]}
-          variant="secondary"
-          isDisabled={signIn.isPending}
-          isLoading={signIn.isPending && signIn.variables === provider}
-          onPress={() => signIn.mutate(provider)}
-        />
-      ))}
+      {signIn.isPending ? (
+        <ActivityIndicator aria-label="Signing in" size="large" color={colors.accentText} />
+      ) : (
+        socialSignIn.providers.map(provider => (
+          <socialSignIn.Button
+            key={provider}
+            provider={provider}
+            onPress={() => signIn.mutate(provider)}
+          />
+        ))
+      )}
       <InlineError message={signIn.error && describeError(signIn.error)} />
     </Column>
   );
