@@ -80,6 +80,15 @@ function isWineryNamed(
   );
 }
 
+/** Chambolle-Musigny is named after its grand cru, Musigny, which is another wine. */
+function isNamesakeCru(text: ParsedText, profile: WineProfile): boolean {
+  return profile.terms.some(
+    ({ term }) =>
+      !term.tokens.every(token => text.tokens.has(token)) &&
+      text.terms.some(({ kind, name }) => kind === 'region' && term.name.endsWith(`-${name}`)),
+  );
+}
+
 /** `namesakeCount` counts the wines whose titles have every word that the text shares with this one. */
 function isTitleIdentified(text: ParsedText, match: Match, namesakeCount: number): boolean {
   const { profile, cuveeCoverage, foundTerms } = match;
@@ -202,6 +211,7 @@ export function matchTokens(
       verbatimMatches.push(match);
     } else if (
       !isContradicted(match.relations) &&
+      !isNamesakeCru(text, profile) &&
       isTitleIdentified(text, match, namesakes.length)
     ) {
       matches.push(match);
