@@ -20,8 +20,12 @@ function useTasteRequest() {
   return useMemo(() => createTasteRequest(model), [model]);
 }
 
-function findLatestFeed(): DiscoverFeed | undefined {
-  const queries = queryClient.getQueryCache().findAll({ queryKey: ['discoverFeed'] });
+/** A member can continue from the guest's feed, but never from another member's. */
+function findLatestFeed(userId: string | undefined): DiscoverFeed | undefined {
+  const queries = queryClient.getQueryCache().findAll({
+    queryKey: ['discoverFeed'],
+    predicate: ({ queryKey: [, ownerId] }) => !ownerId || ownerId === userId,
+  });
   const latestQuery = maxBy(queries, query => query.state.dataUpdatedAt);
   return latestQuery && queryClient.getQueryData(latestQuery.queryKey);
 }
@@ -33,10 +37,11 @@ function findLatestFeed(): DiscoverFeed | undefined {
 export function useDiscoverFeed(): QueryState<DiscoverFeed> & { isOutdated: boolean } {
   const model = useMemberModel();
   const taste = useTasteRequest();
+  const userId = useMember()?.id;
   const isJournalLoaded = useReplica(state => state.isLoaded);
   useRefetchOnFocus('discoverFeed');
   const { data, error, refetch } = useQuery({
-    queryKey: createQueryKey('discoverFeed', useMember()?.id, taste),
+    queryKey: createQueryKey('discoverFeed', userId, taste),
     queryFn: async () => {
       const feed = await fetchDiscoverFeed(taste);
       queryClient.removeQueries({
@@ -48,7 +53,7 @@ export function useDiscoverFeed(): QueryState<DiscoverFeed> & { isOutdated: bool
     },
     enabled: isJournalLoaded,
   });
-  const previousFeed = data ? undefined : findLatestFeed();
+  const previousFeed = data ? undefined : findLatestFeed(userId);
   return {
     data: previousFeed ? { ...previousFeed, ...pruneRecommendations(model, previousFeed) } : data,
     error,

@@ -1,15 +1,14 @@
 import { QUIZ_QUESTIONS, type QuizOption } from '@corklight/core/quiz/questions';
 import { scoreQuiz } from '@corklight/core/quiz/scoreQuiz';
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
+import { Button } from '../components/common/Button';
 import { ProgressBar } from '../components/common/ProgressBar';
 import { Screen } from '../components/common/Screen';
-import { SubmitButton } from '../components/common/SubmitButton';
 import { BOTTLE_BUDGETS, BUDGET_PROMPT } from '../components/quiz/budgetOptions';
 import { QuizStep } from '../components/quiz/QuizStep';
 import { useBudget } from '../hooks/usePalate';
 import type { ScreenProps } from '../navigation/routes';
-import { storeBudget, storeQuizResult } from '../stores/account';
+import { storePreferences } from '../stores/preferences';
 
 const QUESTION_COUNT = QUIZ_QUESTIONS.length;
 
@@ -19,28 +18,23 @@ export function QuizScreen({ navigation }: ScreenProps<'Quiz'>) {
   const [stepIndex, setStepIndex] = useState(0);
   const [answers, setAnswers] = useState<Record<number, QuizOption>>({});
   const [budgetUsd, setBudgetUsd] = useState(savedBudgetUsd);
-  const saveResult = useMutation({
-    mutationFn: async () => {
-      // The budget is saved first, so that the first picks already keep to it.
-      if (budgetUsd !== savedBudgetUsd) {
-        await storeBudget(budgetUsd);
-      }
-      await storeQuizResult(scoreQuiz(Object.values(answers)));
-    },
-    onSuccess: () => navigation.replace('QuizResult'),
-  });
   const question = QUIZ_QUESTIONS.at(stepIndex);
+
+  function saveResult(): void {
+    const palate = scoreQuiz(Object.values(answers));
+    storePreferences(budgetUsd === savedBudgetUsd ? { palate } : { palate, budgetUsd });
+    navigation.replace('QuizResult');
+  }
 
   return (
     <Screen
       title={question ? `Question ${stepIndex + 1} of ${QUESTION_COUNT}` : 'Your budget'}
       onBack={stepIndex > 0 ? () => setStepIndex(stepIndex - 1) : undefined}
       footer={
-        <SubmitButton
+        <Button
           label={question ? 'Next' : 'See my result'}
           isDisabled={question && !answers[stepIndex]}
-          mutation={saveResult}
-          onPress={question ? () => setStepIndex(stepIndex + 1) : saveResult.mutate}
+          onPress={question ? () => setStepIndex(stepIndex + 1) : saveResult}
         />
       }
     >

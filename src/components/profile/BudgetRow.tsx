@@ -1,8 +1,6 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useBudget } from '../../hooks/usePalate';
-import { storeBudget } from '../../stores/account';
-import { showErrorToast } from '../../stores/toast';
+import { storePreferences } from '../../stores/preferences';
 import { MenuRow } from '../common/MenuRow';
 import { OptionSheet } from '../common/OptionSheet';
 import { BOTTLE_BUDGETS, BUDGET_PROMPT } from '../quiz/budgetOptions';
@@ -10,19 +8,13 @@ import { BOTTLE_BUDGETS, BUDGET_PROMPT } from '../quiz/budgetOptions';
 export function BudgetRow() {
   const budgetUsd = useBudget();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const { mutate, isPending } = useMutation({
-    // One scope sends quick successive choices in order.
-    scope: { id: 'budget' },
-    mutationFn: storeBudget,
-    onError: error => showErrorToast(error),
-  });
   const budgetLabel = budgetUsd === null ? 'Not set' : `Up to $${budgetUsd} a bottle`;
   return (
     <>
       <MenuRow
         icon="pricetag-outline"
         label="Budget"
-        detail={isPending ? 'Saving…' : budgetLabel}
+        detail={budgetLabel}
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (
@@ -30,7 +22,7 @@ export function BudgetRow() {
           title={BUDGET_PROMPT}
           options={BOTTLE_BUDGETS}
           value={budgetUsd}
-          onSelect={value => mutate(value)}
+          onSelect={value => storePreferences({ budgetUsd: value })}
           onClose={() => setIsSheetOpen(false)}
         />
       )}
