@@ -6,8 +6,9 @@ import { formatCount } from '../text';
 import { describeLargestGap, describeSharedTastes } from '../verdict';
 import type { AdviceWine } from './adviceWine';
 import type { MemberModel } from './memberModel';
-import type { Opinion } from './opinions';
+import { MIN_LIKED_RATING, type Opinion } from './opinions';
 import { calculateQuizOffset, matchesQuizType } from './priorRating';
+import { areSimilar } from './similarWines';
 import { calculateLimitExcess } from './tasteLimits';
 import { getWineTraits, type WineGroup } from './wineTraits';
 
@@ -115,14 +116,25 @@ function findCommunityEvidence({ ratingAvg = 0, ratingCount = 0 }: AdviceWine): 
     : { grade: gradeStars(ratingAvg), clause: `members rate it ${ratingAvg.toFixed(1)} of 5` };
 }
 
+function listResemblanceEvidence(model: MemberModel, wine: AdviceWine): Evidence[] {
+  const resemblesLikedWine = model.opinions.some(
+    opinion => opinion.rating >= MIN_LIKED_RATING && areSimilar(opinion.wine, wine),
+  );
+  return resemblesLikedWine
+    ? [{ grade: 'medium', clause: 'it’s close in taste to a wine you liked' }]
+    : [];
+}
+
 /** What speaks for or against `wine`, most personal first. */
 export function listEvidence(model: MemberModel, wine: AdviceWine): Evidence[] {
-  return [
+  const limitEvidence = findLimitEvidence(model, wine);
+  // A dislike reason comes from a tasted wine, so it overrides the quiz.
+  const usesQuiz = !limitEvidence && model.getQuizWeight(wine) >= MIN_QUIZ_WEIGHT;
+  const evidence = [
     findExperienceEvidence(model, wine),
-    findLimitEvidence(model, wine),
-    model.palate && model.getQuizWeight(wine) >= MIN_QUIZ_WEIGHT
-      ? describeQuizFit(model.palate, wine)
-      : null,
+    limitEvidence,
+    model.palate && usesQuiz ? describeQuizFit(model.palate, wine) : null,
     findCommunityEvidence(wine),
-  ].filter(evidence => evidence !== null);
+  ].filter(item => item !== null);
+  return evidence.length > 0 ? evidence : listResemblanceEvidence(model, wine);
 }

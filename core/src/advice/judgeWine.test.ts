@@ -47,6 +47,25 @@ test.each([
   },
 );
 
+test('a dislike reason overrides the quiz', () => {
+  const ratings = [{ wine: buildStyleWine('moscato'), rating: 1, dislikeReason: 'sweet' }];
+  expect(judgeStyle({ palate: buildPalate('sweet'), ratings }, 'brachetto-d-acqui')).toMatchObject({
+    grade: 'low',
+    reason: 'You found a wine too sweet, and this one may be as well.',
+  });
+});
+
+test('without other evidence, the reason is the resemblance to a liked wine', () => {
+  expect(
+    judgeStyle({ ratings: rateStyles(5, 'california-red-blend') }, 'australian-shiraz').reason,
+  ).toBe('Close in taste to a wine you liked.');
+});
+
+test('a rating of light Valpolicella is not the reason for an Amarone', () => {
+  const { reason } = judgeStyle({ ratings: rateStyles(5, 'valpolicella') }, 'amarone');
+  expect(reason).not.toContain('Valpolicella');
+});
+
 test('a favorite counts as a love without being quoted as stars', () => {
   expect(judgeStyle({ favorites: [buildStyleWine('sancerre')] }, 'sancerre')).toMatchObject({
     grade: 'high',

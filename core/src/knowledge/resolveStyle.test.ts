@@ -35,6 +35,19 @@ test.each([
   ['Cava Brut', 'cava'],
   ['Cinsault Rosé', 'grenache-and-syrah-rose'],
   ['House red', 'red-wine'],
+  ['Montlouis-sur-Loire', 'montlouis'],
+  ['Vouvray Moelleux', 'sweet-loire-chenin-blanc'],
+  ['Vouvray Pétillant Brut', 'loire-sparkling'],
+  ['Pouilly-Vinzelles', 'macon'],
+  ['Saumur Rouge', 'loire-red'],
+  ['Maury Sec', 'roussillon-red'],
+  ['Rasteau Vin Doux Naturel', 'french-fortified-red'],
+  ['Barolo Chinato', 'sweet-vermouth'],
+  ['Red Blend, Napa Valley', 'napa-red-blend'],
+  ['Gallo Hearty Burgundy', 'red-wine'],
+  ['Moët Nectar Impérial', 'demi-sec-champagne'],
+  ['Taylor Fladgate 20 Year', 'aged-tawny-port'],
+  ['Cloudy Bay', 'marlborough-sauvignon-blanc'],
 ])('"%s" resolves to %s', (name, expected) => {
   expect(resolveStyle({ name }).id).toBe(expected);
 });

@@ -105,6 +105,17 @@ test('every sweet style that is listed among dry wines has a warning', () => {
   expect(unwarnedIds).toEqual([]);
 });
 
+test('every fortified style has a warning', () => {
+  expect(listIdsWhere(({ type, warning }) => type === 'fortified' && !warning)).toEqual([]);
+});
+
+test('an alcohol-free style leads only to alcohol-free styles', () => {
+  const isAlcoholFree = styleId => styleId.startsWith('alcohol-free');
+  expect(
+    listIdsWhere(({ id, nextStyleIds }) => isAlcoholFree(id) && !nextStyleIds.every(isAlcoholFree)),
+  ).toEqual([]);
+});
+
 test('every classic style of a food is known', () => {
   const styleIds = FOOD_ROWS.flatMap(row => parseListCell(row[5]));
   expect(styleIds.filter(styleId => !getStyle(styleId))).toEqual([]);

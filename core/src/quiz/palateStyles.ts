@@ -72,7 +72,7 @@ export const PALATE_STYLES: Record<PalateType, PalateStyle> = {
   },
   sparkling: {
     label: 'Sparkling',
-    pluralNoun: 'sparkling wines',
+    pluralNoun: 'dry sparkling wines',
     description: 'You like lively bubbles in a wine that feels light and refreshing.',
     shopSentence: 'I like fresh, bubbly wines, something like a Prosecco or a Cava.',
     type: 'sparkling',

@@ -41,7 +41,7 @@ export const BASICS_ROWS: ArticleRow[] = [
     id: 'for-beer-drinkers',
     title: 'Wine for beer, cider and cocktail drinkers',
     paragraphs: [
-      'Lager drinkers tend to enjoy Cava or Pinot Grigio. For IPA, try Sauvignon Blanc; for stout, Shiraz; for sour beer, Lambrusco or a pét-nat. Cider leads to Chenin Blanc or Prosecco.',
+      'Lager drinkers tend to enjoy Cava or Pinot Grigio. For IPA, try Sauvignon Blanc; for stout, Shiraz; for sour beer, dry Lambrusco or a cloudy fizz called pét-nat. Cider leads to Chenin Blanc or Prosecco.',
       'If you like margaritas or gin and tonic, try Albariño or dry Riesling. Bourbon and whiskey fans often take to Zinfandel, Rioja or tawny Port.',
     ],
     phrasings:
@@ -64,7 +64,7 @@ export const BASICS_ROWS: ArticleRow[] = [
     id: 'main-types',
     title: 'The main kinds of wine',
     paragraphs: [
-      'There are six: red, white, rosé, sparkling, dessert and fortified. Sparkling wine has bubbles, dessert wine is very sweet, and fortified wine, such as Port, has spirit added.',
+      'There are six: red, white, rosé, sparkling, dessert and fortified. Sparkling wine has bubbles, dessert wine is very sweet, and fortified wine, such as Port, has brandy added to make it stronger.',
       'Reds run from light (Pinot Noir) through medium (Merlot) to bold (Cabernet). Whites run from crisp (Pinot Grigio, Sauvignon Blanc) through fragrant (Riesling) to rich (oaked Chardonnay).',
     ],
     phrasings:
@@ -109,7 +109,7 @@ export const BASICS_ROWS: ArticleRow[] = [
     id: 'pronunciation',
     title: 'Saying wine names',
     paragraphs: [
-      'Cabernet Sauvignon is ka-behr-NAY so-vee-NYOHN, Merlot mer-LOH, Pinot Noir PEE-noh NWAHR, Pinot Grigio PEE-noh GREE-joh and Riesling REES-ling. Rioja is ree-OH-hah, Chianti kee-AHN-tee, Viognier vee-oh-NYAY and Gewürztraminer guh-VURTS-trah-mee-ner.',
+      'Cabernet Sauvignon is kab-er-NAY soh-vin-YOHN, Merlot mur-LOH, Pinot Noir PEE-noh NWAHR, Pinot Grigio PEE-noh GREE-joh and Riesling REES-ling. Rioja is ree-OH-hah, Chianti kee-AHN-tee, Viognier vee-oh-NYAY and Gewürztraminer guh-VURTS-trah-mee-ner.',
       'Each style’s page shows how to say it. Pointing at the list and saying “this one, please” is completely normal.',
     ],
     phrasings:
@@ -120,7 +120,7 @@ export const BASICS_ROWS: ArticleRow[] = [
     id: 'sweet-wines',
     title: 'Which wines are sweet',
     paragraphs: [
-      'For gentle sweetness, try Moscato, White Zinfandel, a German Riesling marked Kabinett, or Lambrusco marked amabile or dolce. Brachetto is a sweet, fizzy red. Port, Sauternes and icewine are dessert-sweet.',
+      'For gentle sweetness, try Moscato, White Zinfandel, a German Riesling marked Kabinett but not trocken, or Lambrusco marked amabile or dolce. Brachetto is a sweet, fizzy red. Port, Sauternes and icewine are dessert-sweet.',
       'Cabernet, Merlot, Pinot Noir, Malbec, Chardonnay, Pinot Grigio and Sauvignon Blanc are nearly always dry.',
     ],
     phrasings:

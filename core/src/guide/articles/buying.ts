@@ -17,7 +17,7 @@ export const BUYING_ROWS: ArticleRow[] = [
     title: 'Is expensive wine better?',
     paragraphs: [
       'Up to a point. From about $8 to $25, more money usually buys better grapes and more character. Above $50 or so, you pay increasingly for fame, costly land and scarcity.',
-      'In blind tastings, most casual drinkers don’t prefer the dearer wine. For everyday bottles, $12 to $20 is plenty.',
+      'With the labels hidden, most casual drinkers don’t prefer the costlier wine. For everyday bottles, $12 to $20 is plenty.',
     ],
     phrasings:
       'does expensive wine taste better|how much should I spend on a decent bottle|is cheap wine bad|difference between a $10 and a $100 bottle|why are some wines so pricey|is it worth paying more|does price matter or mean quality|what is a normal price to pay|is a pricier bottle nicer|do you get what you pay for|can people taste the price|is a $6 wine any good|is budget wine awful',
@@ -28,7 +28,7 @@ export const BUYING_ROWS: ArticleRow[] = [
     title: 'Where the good value is',
     paragraphs: [
       'Look beside the famous places. For reds, try Portugal, Spanish Garnacha, Argentine Malbec, Chilean Cabernet and Montepulciano d’Abruzzo. For whites, try Vinho Verde, Muscadet, Rueda and South African Chenin Blanc.',
-      'For bubbles, Cava and Crémant are made like Champagne at half the price or less. Many shops take 10% off a mixed dozen.',
+      'For bubbles, Cava and Crémant are made like Champagne at half the price or less. Many shops take 10% off any twelve bottles.',
     ],
     phrasings:
       'which wines are the best value for money|best bang for the buck|which countries or regions make good inexpensive wine|how do I find bargains and deals|underrated affordable wines|how many bottles are in a case, and is there a discount',
@@ -50,7 +50,7 @@ export const BUYING_ROWS: ArticleRow[] = [
     title: 'Boxed and canned wine',
     paragraphs: [
       'The package doesn’t decide the quality, and plenty of good everyday wine comes in boxes and cans. A 3-liter box equals four bottles, and stays fresh in the fridge for about a month after opening, because its bag keeps air out.',
-      'Neither is for aging, so mind the date. A 375 ml can is half a bottle.',
+      'Neither is for aging, so check the date. A 375 ml can is half a bottle.',
     ],
     phrasings:
       'is boxed wine any good|how long does box wine last|is wine in a can OK|bag-in-box or carton versus bottle|how many bottles are in a box',
@@ -94,7 +94,7 @@ export const BUYING_ROWS: ArticleRow[] = [
     id: 'wine-clubs',
     title: 'Wine clubs and buying online',
     paragraphs: [
-      'A club is an easy way to try new things, but many send own-label wines whose prices you can’t compare. Check the cost after the first box, and how to cancel. A local shop’s club is often better value.',
+      'A club is an easy way to try new things, but many send their own brands, whose prices you can’t compare. Check the cost after the first box, and how to cancel. A local shop’s club is often better value.',
       'Delivery laws vary by place, and an adult must usually sign. Avoid shipping in very hot or freezing weather.',
     ],
     phrasings:

@@ -5,7 +5,7 @@ export const FAULTS_ROWS: ArticleRow[] = [
     id: 'gone-bad',
     title: 'How to tell if wine has gone bad',
     paragraphs: [
-      'Trust your nose. Wet cardboard means that it’s corked, bruised apple and a brown tint mean too much air, and vinegar or nail polish means that it has spoiled. Unexpected fizz with a sour taste is another sign.',
+      'Trust your nose. Wet cardboard means a fault called cork taint, bruised apple and a brown tint mean too much air, and vinegar or nail polish means that it has spoiled. Unexpected fizz with a sour taste is another sign.',
       'Faulty wine is unpleasant, but a sip won’t harm you. If it smells clean and you just don’t enjoy it, it’s simply not your style.',
     ],
     phrasings:
@@ -97,7 +97,7 @@ export const FAULTS_ROWS: ArticleRow[] = [
     id: 'cloudy',
     title: 'Cloudy wine',
     paragraphs: [
-      'Haze is normal in unfiltered, natural and orange wines and in pét-nat, and in an old red that was shaken. It’s harmless yeast and grape solids.',
+      'Haze is normal in unfiltered, natural and orange wines, in the fizz called pét-nat, and in an old red that was shaken. It’s harmless yeast and grape solids.',
       'If a wine that should be clear has turned cloudy and also smells sour or fizzes, it has spoiled. Take it back.',
     ],
     phrasings:
@@ -106,7 +106,7 @@ export const FAULTS_ROWS: ArticleRow[] = [
   },
   {
     id: 'unexpected-fizz',
-    title: 'Fizz in a still wine',
+    title: 'Fizz in a wine that shouldn’t sparkle',
     paragraphs: [
       'A light prickle is deliberate in Vinho Verde and some young whites and rosés, and Lambrusco is a red that is meant to sparkle.',
       'In an ordinary red, fizz with a sour or yeasty taste means that it began to ferment again in the bottle. It won’t harm you. Swirl it, and if it still tastes wrong, return it.',

@@ -16,7 +16,7 @@ export const FOOD_ROWS: ArticleRow[] = [
     id: 'red-with-fish',
     title: 'Red with fish, white with meat',
     paragraphs: [
-      '“White with fish, red with meat” is a handy habit, not a law. Firm reds can make fish taste metallic, but a light one such as Pinot Noir is good with salmon or tuna.',
+      '“White with fish, red with meat” is a handy habit, not a law. Mouth-drying reds can make fish taste metallic, but a light one such as Pinot Noir is good with salmon or tuna.',
       'A rich white, such as oaked Chardonnay, suits chicken and pork, and can even stand up to steak.',
     ],
     phrasings:
@@ -27,7 +27,7 @@ export const FOOD_ROWS: ArticleRow[] = [
     id: 'spicy-food',
     title: 'Wine with spicy food',
     paragraphs: [
-      'Alcohol and tannin make chili burn more, while a little sweetness soothes it. Choose something cold, light and slightly sweet, such as off-dry Riesling, Chenin Blanc or Moscato.',
+      'Strong wines and mouth-drying reds make chili burn more, while a little sweetness soothes it. Choose something cold, light and slightly sweet, such as Riesling, Vouvray or Moscato.',
       'If you want red, try a chilled Beaujolais or Lambrusco.',
     ],
     phrasings:
@@ -39,7 +39,7 @@ export const FOOD_ROWS: ArticleRow[] = [
     title: 'Wine with cheese',
     paragraphs: [
       'White wine is often an easier match than red. Try Sauvignon Blanc with goat cheese, sparkling wine or Chardonnay with Brie, Cabernet or Rioja with aged Cheddar or Manchego, and Port with blue cheese.',
-      'For a mixed board, choose sparkling wine or off-dry Riesling.',
+      'For a mixed board, choose sparkling wine or a slightly sweet Riesling.',
     ],
     phrasings:
       'how do I pair wine and cheese|which cheeses go with wine|wine for a cheese board or charcuterie platter|what snacks, nibbles or appetizers should I serve with wine',
@@ -71,7 +71,7 @@ export const FOOD_ROWS: ArticleRow[] = [
     id: 'without-food',
     title: 'Wine on its own',
     paragraphs: [
-      'Wines that are soft and fruity are the easiest without food: Prosecco, rosé, Pinot Grigio, Riesling, Pinot Noir and Merlot. Very tart or firm ones, such as Chianti and Barolo, are built for the table.',
+      'Wines that are soft and fruity are the easiest without food: Prosecco, rosé, Pinot Grigio, Riesling, Pinot Noir and Merlot. Very tart or mouth-drying ones, such as Chianti and Barolo, are built for the table.',
       'Alcohol acts faster on an empty stomach, so a snack is still a good idea.',
     ],
     phrasings:
@@ -93,7 +93,7 @@ export const FOOD_ROWS: ArticleRow[] = [
     id: 'cooking-red',
     title: 'Cooking with red wine',
     paragraphs: [
-      'Use a dry, medium-bodied red without much oak: Merlot, Pinot Noir, Côtes du Rhône or Chianti. Very tannic reds can turn bitter as they reduce, and sweet ones make a stew taste odd.',
+      'Use a dry, medium-bodied red without much oak: Merlot, Pinot Noir, Côtes du Rhône or Chianti. Very mouth-drying reds can turn bitter as they boil down, and sweet ones make a stew taste odd.',
       'About $10 is plenty, since long cooking erases the fine points.',
     ],
     phrasings:

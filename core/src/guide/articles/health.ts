@@ -94,7 +94,7 @@ export const HEALTH_ROWS: ArticleRow[] = [
     id: 'health-claims',
     title: 'Is wine good for you?',
     paragraphs: [
-      'Wine isn’t a health drink. Newer research has cast doubt on the idea that a daily glass protects the heart, and alcohol raises the risk of several cancers even in small amounts. A glass has too little resveratrol to matter.',
+      'Wine isn’t a health drink. Newer research has cast doubt on the idea that a daily glass protects the heart, and alcohol raises the risk of several cancers even in small amounts. A glass has too little of the grape antioxidant resveratrol to matter.',
       'Less is safer, whatever the color. Drink it because you enjoy it, and ask your doctor what is right for you.',
     ],
     phrasings:
@@ -105,7 +105,7 @@ export const HEALTH_ROWS: ArticleRow[] = [
     id: 'moderation',
     title: 'How much is too much',
     paragraphs: [
-      'Less is better for health, and no amount is free of risk. US guidance has long put the limit at one drink a day for women and two for men. The UK advises at most 14 units a week, about a bottle and a half, spread over several days.',
+      'Less is better for health, and no amount is free of risk. A common US limit is one drink a day for women and two for men. The UK advises at most 14 units a week, about a bottle and a half, spread over several days.',
       'One drink is 5 ounces of 12% wine. A doctor can tell you what applies to you.',
     ],
     phrasings:
@@ -129,8 +129,8 @@ export const HEALTH_ROWS: ArticleRow[] = [
     id: 'pacing',
     title: 'Pacing yourself',
     paragraphs: [
-      'Eat first, sip slowly, have water between glasses and don’t let anyone top you up unnoticed. Your body needs an hour or more for each drink, and neither coffee nor a shower speeds that up.',
-      'If someone can’t be woken, breathes slowly or vomits while drowsy, call your emergency number, turn them on their side and stay with them.',
+      'Eat first, sip slowly, have water between glasses and don’t let anyone refill your glass unnoticed. Your body needs an hour or more for each drink, and neither coffee nor a shower speeds that up.',
+      'If someone can’t be woken, breathes slowly, has a seizure or vomits while drowsy, call your emergency number, turn them on their side and stay with them.',
     ],
     phrasings:
       'how do I avoid getting drunk|how many glasses until I’m tipsy|how to sober up|why does wine hit me so fast|drinking on an empty stomach|my friend passed out and is throwing up|alcohol poisoning',
@@ -140,8 +140,8 @@ export const HEALTH_ROWS: ArticleRow[] = [
     id: 'low-alcohol',
     title: 'Lower-alcohol wines',
     paragraphs: [
-      'Some wines are naturally light: Moscato d’Asti at about 5.5%, German Riesling Kabinett at 8 to 9%, and Vinho Verde and many Lambruscos at 9 to 11%. The lightest are usually sweet. For a dry one, try Vinho Verde, Txakoli or brut Prosecco.',
-      'The label always gives the strength. Half wine and half soda water halves it.',
+      'Some wines are naturally light: Moscato d’Asti at about 5.5%, German Riesling Kabinett at 8 to 9%, and Vinho Verde and many Lambruscos at 9 to 11%. The lightest are usually sweet. For a dry one, try Spain’s Txakoli (chah-koh-LEE) or a Prosecco marked brut, at about 11%.',
+      'The label nearly always gives the strength. Half wine and half soda water halves it.',
     ],
     phrasings:
       'which wines are low in alcohol|wine with the least alcohol|something that isn’t too strong|weakest wine|low ABV for daytime or lunch|a wine that won’t get me drunk|lighter wines with less booze',

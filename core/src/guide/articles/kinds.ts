@@ -81,7 +81,7 @@ export const KINDS_ROWS: ArticleRow[] = [
     id: 'fortified',
     title: 'Port, Sherry and other fortified wines',
     paragraphs: [
-      'Fortified wine has grape spirit added, which brings it to 15–22% alcohol. Port, from Portugal, is sweet: ruby tastes of berries, and tawny of nuts and caramel. Sherry, from Spain, runs from bone-dry fino to syrupy Pedro Ximénez.',
+      'Fortified wine has grape brandy added, which brings it to 15–22% alcohol. Port, from Portugal, is sweet: ruby tastes of berries, and tawny of nuts and caramel. Sherry, from Spain, runs from bone-dry fino to syrupy Pedro Ximénez.',
       'Madeira, Marsala and vermouth belong here too. Pour about 3 ounces, a little cool, before or after a meal.',
     ],
     phrasings:

@@ -94,8 +94,8 @@ export const LABELS_ROWS: ArticleRow[] = [
     id: 'sweetness-on-label',
     title: 'Telling sweetness from the label',
     paragraphs: [
-      'Check the alcohol. A table wine under about 11% is often sweet, and one at 12.5% or more is usually dry. Dessert wines and fortified wines such as Port are the exceptions.',
-      'Sec, secco, seco and trocken mean dry on a still wine. Demi-sec, amabile and halbtrocken are in between. Doux, dolce, dulce, moelleux and late harvest are sweet.',
+      'Check the alcohol. A wine under about 11% is often sweet, and one at 12.5% or more is usually dry. Dessert wines and fortified wines such as Port are the exceptions.',
+      'Sec, secco, seco and trocken mean dry on a wine without bubbles. Demi-sec, amabile and halbtrocken are in between. Doux, dolce, dulce, moelleux and late harvest are sweet.',
     ],
     phrasings:
       'how can I tell if a wine is sweet or dry before buying|how do I know from the bottle whether it’s sweet|which label words mean sweet|what do sec, dolce and amabile mean|avoid buying sweet wine by accident',

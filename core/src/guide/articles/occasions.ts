@@ -29,7 +29,7 @@ export const OCCASIONS_ROWS: ArticleRow[] = [
     title: 'Wine for a wedding',
     paragraphs: [
       'With beer or cocktails also on offer, allow about half a bottle for each adult: 50 bottles for 100 guests, split between red and white. For the toast, add one bottle of sparkling wine for every eight people.',
-      'Brut Cava, Crémant or Prosecco does the job for much less than Champagne. Ask about corkage, case discounts and returning unopened bottles.',
+      'Brut Cava, Crémant or Prosecco does the job for much less than Champagne. Ask about the venue’s fee for serving your own wine, case discounts and returning unopened bottles.',
     ],
     phrasings:
       'how much wine for a wedding reception|how many bottles of Champagne for a toast|wine for 100 or 150 guests|what to serve at our wedding|we’re getting married|engagement party bubbles|how much sparkling wine for the speeches',
@@ -95,7 +95,7 @@ export const OCCASIONS_ROWS: ArticleRow[] = [
     id: 'holiday-meals',
     title: 'Thanksgiving and holiday meals',
     paragraphs: [
-      'A table with many dishes needs fresh, fruity wine without much tannin. Pinot Noir, Beaujolais, Riesling, dry rosé and sparkling wine all suit turkey, ham and sweet side dishes.',
+      'A table with many dishes needs fresh, fruity wine that doesn’t dry the mouth. Pinot Noir, Beaujolais, Riesling, dry rosé and sparkling wine all suit turkey, ham and sweet side dishes.',
       'For roast beef or lamb, move up to Cabernet or Rioja. Put out a red and a white, and let people choose.',
     ],
     phrasings:

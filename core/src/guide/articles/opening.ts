@@ -6,7 +6,7 @@ export const OPENING_ROWS: ArticleRow[] = [
     title: 'Opening a bottle with a corkscrew',
     paragraphs: [
       'Cut the foil below the lip and take it off. Put the tip of the spiral in the middle of the cork, and twist until one turn still shows. Rest the lever on the rim and lift the handle slowly, then ease the last bit out by hand.',
-      'With a winged corkscrew, twist until the wings are up, then press both down.',
+      'With a winged corkscrew, twist until the wings are up, then press both down. Never use a corkscrew on sparkling wine.',
     ],
     phrasings:
       'how do I open a bottle of wine|how to use a corkscrew|how do I get the cork out|how to uncork|how does a waiter’s friend or wine key work|winged opener with arms|how do I remove the foil or wrapper|which opener should I buy|what is the easiest way to open wine|I struggle to pull the cork|never opened a bottle before|folding opener that bartenders use|step by step, opening a bottle',
@@ -18,7 +18,7 @@ export const OPENING_ROWS: ArticleRow[] = [
     title: 'No corkscrew',
     paragraphs: [
       'The safest trick is to push the cork in. Stand the bottle in the sink, take off the foil, and press down slowly with the handle of a wooden spoon. Cover it with a towel, since it may splash. Never try this with sparkling wine.',
-      'Skip knives, flames and banging it in a shoe, which can break the glass. A neighbor may be quicker.',
+      'Skip knives, flames and banging it in a shoe, which can break the glass. Borrowing an opener may be quicker.',
     ],
     phrasings:
       'how do I open wine without a corkscrew|I don’t have an opener|no corkscrew, what can I use instead|forgot or lost my corkscrew|open a bottle with a shoe, key, lighter or knife|stuck in a hotel with nothing to open the bottle|get the cork out without any tools|there’s no opener in the house|nobody brought a corkscrew|nothing to pull the cork with|another way to open a bottle|get into a bottle with household or kitchen items',
@@ -53,7 +53,7 @@ export const OPENING_ROWS: ArticleRow[] = [
     id: 'screw-caps',
     title: 'Screw caps and corks',
     paragraphs: [
-      'A screw cap doesn’t mean cheap wine. It seals reliably, keeps wine fresh and all but rules out cork taint. Australia and New Zealand use it for many of their best bottles.',
+      'A screw cap doesn’t mean cheap wine. It seals reliably, keeps wine fresh and all but rules out the musty fault that corks can cause. Australia and New Zealand use it for many of their best bottles.',
       'To open a stiff one, grip the sleeve below the cap and turn the bottle. Screw-capped wine can be stored upright.',
     ],
     phrasings:
@@ -66,7 +66,7 @@ export const OPENING_ROWS: ArticleRow[] = [
     title: 'Wax seals and tight corks',
     paragraphs: [
       'Don’t chip the wax off. Put the corkscrew straight through it and pull as usual; it cracks away. Pause just before the cork is out, and brush off the crumbs.',
-      'For a cork that won’t move, twist the spiral in fully and use a two-step lever with slow, steady pressure.',
+      'For a cork that won’t move, twist the spiral in fully and lift it with a hinged waiter’s corkscrew, using slow, steady pressure.',
     ],
     phrasings:
       'how do I open a bottle with a wax top|wax covered or dipped cork|the cork is too tight and won’t come out|stubborn stuck cork won’t budge',
@@ -76,7 +76,7 @@ export const OPENING_ROWS: ArticleRow[] = [
     id: 'resealing',
     title: 'Closing an open bottle',
     paragraphs: [
-      'Push the cork back in, stained end first, or screw the cap on tight, and stand the bottle in the fridge. If the cork is gone or won’t fit, use plastic wrap and a rubber band.',
+      'Push the cork back in, stained end first, or screw the cap on tight, and stand the bottle in the fridge. If the cork is gone or won’t fit, use plastic wrap and a rubber band. Sparkling wine needs a clamp-on stopper, because a cork can shoot out.',
       'Better still, pour what’s left into a small jar and fill it to the top. Vacuum pumps help a little; gas sprays help more.',
     ],
     phrasings:

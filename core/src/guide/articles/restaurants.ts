@@ -29,7 +29,7 @@ export const RESTAURANTS_ROWS: ArticleRow[] = [
     id: 'presented-cork',
     title: 'When you’re handed the cork',
     paragraphs: [
-      'You don’t have to do anything with it. The custom lets you see that the cork is sound and carries the maker’s name.',
+      'You don’t have to do anything with it. The custom lets you see that the cork is in good shape and carries the maker’s name.',
       'Sniffing it tells you little. Leave it on the table, and smell the wine instead.',
     ],
     phrasings:
@@ -40,8 +40,8 @@ export const RESTAURANTS_ROWS: ArticleRow[] = [
     id: 'sending-back',
     title: 'Sending a bottle back',
     paragraphs: [
-      'Send it back if it’s faulty: musty, vinegary or stale. Say “I think this may be off. Would you try it?” A good restaurant replaces it without fuss, and the same goes for a tired glass.',
-      'If it’s sound and you just don’t like it, you normally pay. Speak up anyway if they recommended it, since many will swap it.',
+      'Send it back if it’s faulty: musty, vinegary or stale. Say “I think this may be off. Would you try it?” A good restaurant replaces it without fuss, and the same goes for a stale glass.',
+      'If nothing is wrong and you just don’t like it, you normally pay. Speak up anyway if they recommended it, since many will swap it.',
     ],
     phrasings:
       'can I send wine back at a restaurant|what if I don’t like the wine I ordered|is it rude to refuse or reject a bottle|do I have to pay if it’s bad|how do I tell the waiter that the wine is off|complain about the wine|my wine at the restaurant tastes bad|can I ask for a different one|can I return a bottle at a restaurant because I hate it|I ordered a glass and don’t like it',
@@ -52,7 +52,7 @@ export const RESTAURANTS_ROWS: ArticleRow[] = [
     title: 'Naming your budget discreetly',
     paragraphs: [
       'Point to a price on the list and say “I’m thinking of something like this.” Servers know the signal, and your guests won’t notice. Saying the number aloud is fine too.',
-      'If they suggest something dearer, ask “Is there anything similar for a bit less?”',
+      'If they suggest something pricier, ask “Is there anything similar for a bit less?”',
     ],
     phrasings:
       'how do I tell the sommelier my budget without looking cheap|signal my price range in front of a date|avoid being upsold|embarrassed to say how much I want to spend|ask the waiter for something affordable discreetly|the waiter suggested something too expensive',
@@ -164,7 +164,7 @@ export const RESTAURANTS_ROWS: ArticleRow[] = [
     title: 'Visiting a winery or a tasting',
     paragraphs: [
       'Book ahead, eat first, skip perfume and arrange a ride. You’ll get four to six small pours, lightest first, and beginners’ questions are welcome. Casual clothes are fine.',
-      'It’s normal to spit or to tip the rest into the bucket. You don’t have to buy anything, though a purchase often cancels the tasting fee.',
+      'It’s normal to spit or to pour the rest into the bucket. You don’t have to buy anything, though a purchase often cancels the tasting fee.',
     ],
     phrasings:
       'what should I expect at my first wine tasting|tasting room etiquette|do I have to spit or swallow|what to wear to a vineyard|do I have to buy a bottle at a winery|tips for a wine tour or trip to Napa',

@@ -28,7 +28,7 @@ export const SERVING_ROWS: ArticleRow[] = [
     title: 'Chilling a bottle fast',
     paragraphs: [
       'Sink the bottle in a bucket of half ice and half water, add a handful of salt and turn it now and then. It will be cold in about 15 minutes.',
-      'The freezer takes 30 to 40 minutes. Set a timer, because a forgotten bottle can push out its cork or crack.',
+      'The freezer takes 30 to 40 minutes. Set a timer, because a forgotten bottle can push out its cork or crack. Keep sparkling wine out of the freezer, where it can burst.',
     ],
     phrasings:
       'how do I chill wine quickly|fastest way to cool a warm bottle|guests arrive in ten minutes and the wine is warm|can I put wine in the freezer to get it cold|need it cold in a hurry, last minute|how to use an ice bucket|I forgot to chill it|the white is still warm|no time to chill it',
@@ -50,8 +50,8 @@ export const SERVING_ROWS: ArticleRow[] = [
     id: 'breathing',
     title: 'Letting wine breathe',
     paragraphs: [
-      'Air can soften a young, firm red and clear a stuffy smell. Most everyday wine doesn’t need it. Just pulling the cork does very little, because the neck is so narrow.',
-      'Taste first. If it seems harsh or closed, pour it into glasses or a jug and wait 20 to 30 minutes. An aerator does a similar job as you pour.',
+      'Air can soften a young, mouth-drying red and clear a stuffy smell. Most everyday wine doesn’t need it. Just pulling the cork does very little, because the neck is so narrow.',
+      'Taste first. If it seems harsh or has little scent, pour it into glasses or a jug and wait 20 to 30 minutes. An aerator does a similar job as you pour.',
     ],
     phrasings:
       'does wine need to breathe|what does letting it breathe mean|how long should I open it before drinking|do aerators work|should I let red wine sit or air out first|what does aerate or open up mean|can I drink it straight away after opening|do I have to wait before pouring|does leaving the bottle open for a while do anything|why do people open red wine early|let it stand',
@@ -62,7 +62,7 @@ export const SERVING_ROWS: ArticleRow[] = [
     title: 'Decanting',
     paragraphs: [
       'Decanting is pouring wine into another vessel, to give it air or to leave sediment behind. Any clean jug will do. A young, bold red can take an hour; most wines need none.',
-      'Stand an old red upright for a day, pour slowly just before serving, and stop when the sediment reaches the neck.',
+      'Stand an old red upright for a day, pour slowly just before serving, and stop when the sediment reaches the neck. Don’t store wine in lead crystal, because lead seeps into it.',
     ],
     phrasings:
       'what is a decanter for|do I need to decant|how long should I decant|how do I decant an old bottle|which wines need decanting|why pour wine into a carafe, pitcher or glass jug|what does decanting do|is decanting necessary|does every wine benefit from decanting',
@@ -72,7 +72,7 @@ export const SERVING_ROWS: ArticleRow[] = [
     id: 'glasses',
     title: 'Which glass to use',
     paragraphs: [
-      'One clear, medium-sized glass that narrows toward the top suits every wine, sparkling included. The shape gathers the scent. Red-wine glasses are just larger, and flutes keep bubbles longer.',
+      'One clear, medium-sized glass that narrows toward the top suits every wine, sparkling included. The shape gathers the scent. Red-wine glasses are just larger, and tall, narrow flutes keep bubbles longer.',
       'Stemless glasses, tumblers and even mugs are fine. Nobody needs a set for each grape.',
     ],
     phrasings:

@@ -99,7 +99,7 @@ export const STORING_ROWS: ArticleRow[] = [
     id: 'old-bottle',
     title: 'An old bottle that you found',
     paragraphs: [
-      'A low fill level, a leaking or raised cork, or a brown color suggests that it’s past its best. Old wine isn’t dangerous, so open it gently and taste, with another bottle in reserve.',
+      'A low fill level, a leaking or raised cork, or a brown color suggests that it’s past its best. Age doesn’t make wine dangerous, but old foils can contain lead, so wipe the rim well before you taste.',
       'Most old bottles have little value. If it’s a famous name that was kept cool, ask an auction house or wine merchant before you open it.',
     ],
     phrasings:
@@ -144,7 +144,7 @@ export const STORING_ROWS: ArticleRow[] = [
     id: 'open-fortified',
     title: 'How long Port, Sherry and sweet wine last',
     paragraphs: [
-      'Once open and in the fridge, fino Sherry keeps for about a week, and dessert wines for two or three. Ruby Port keeps for about a month, tawny Port, cream Sherry, Marsala and vermouth for one or two, and Madeira for many months.',
+      'Once open and in the fridge, pale, dry fino Sherry keeps for about a week, and dessert wines for two or three. Ruby Port keeps for two to four weeks, tawny Port, cream Sherry, Marsala and vermouth for a month or two, and Madeira for many months.',
       'Old vintage Port is the exception: finish it in two or three days.',
     ],
     phrasings:
@@ -155,7 +155,7 @@ export const STORING_ROWS: ArticleRow[] = [
     id: 'traveling',
     title: 'Traveling with wine',
     paragraphs: [
-      'On a plane, wine goes in checked luggage unless you bought it after security. Seal each bottle in a plastic bag, wrap it in clothes and pack it in the middle of the case. The hold won’t make it explode, even if it’s sparkling.',
+      'On a plane, wine goes in checked luggage unless you bought it after security. Seal each bottle in a plastic bag, wrap it in clothes and pack it in the middle of the case. The flight won’t make it explode, even if it’s sparkling.',
       'Check your airline’s rules and the customs allowance where you land.',
     ],
     phrasings:

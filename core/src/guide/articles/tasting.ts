@@ -97,7 +97,7 @@ export const TASTING_ROWS: ArticleRow[] = [
     id: 'oak',
     title: 'Oaky and unoaked',
     paragraphs: [
-      'Time in oak barrels softens wine and adds hints of vanilla, toast, coconut or spice. New barrels give the most; cheaper wines often use oak chips or staves for a similar effect.',
+      'Time in oak barrels softens wine and adds hints of vanilla, toast, coconut or spice. New barrels give the most; cheaper wines often use oak chips or planks for a similar effect.',
       'Unoaked wine is kept in steel or concrete and tastes of fresh fruit. Compare a California Chardonnay with a Chablis to see which side you’re on.',
     ],
     phrasings:
@@ -108,7 +108,7 @@ export const TASTING_ROWS: ArticleRow[] = [
     id: 'buttery',
     title: 'Why some Chardonnay is buttery',
     paragraphs: [
-      'After fermenting, a wine can go through a natural step, malolactic conversion, that turns its sharp acid into the milder kind in milk. That also makes the compound that gives butter its smell. No dairy is added.',
+      'After fermenting, a wine can go through a natural step, malolactic conversion, that turns its sharp acid into the milder kind in milk. That also makes the compound that gives butter its smell. The flavor doesn’t come from dairy.',
       'For more of it, choose oaked California Chardonnay. For less, look for “unoaked” or Chablis.',
     ],
     phrasings:

@@ -1,6 +1,6 @@
 // prettier-ignore
 export const SERVING_ADVICE = {
-  chilledRed: 'Serve it chilled, at about 50°F (10°C): an hour or so in the fridge.',
+  chilledRed: 'Serve it chilled, at about 50°F (10°C): an hour and a half in the fridge.',
   lightRed: 'Serve it slightly cool, at about 57°F (14°C): half an hour in the fridge.',
   fragrantRed: 'Serve it at about 60°F (16°C), after 20 minutes in the fridge, in your widest glass so that the scent opens up.',
   red: 'Serve it just below room temperature, at about 61°F (16°C): 15 minutes in the fridge.',
@@ -10,7 +10,8 @@ export const SERVING_ADVICE = {
   richWhite: 'Serve it cool, at about 52°F (11°C). Take it out of the fridge 20 minutes early, because cold hides its flavor.',
   amber: 'Serve it barely chilled, at about 57°F (14°C), and give it some air. Fridge-cold, it tastes hard.',
   sparkling: 'Serve it very cold, at about 43°F (6°C). Keep a thumb on the cork, point it away from people and twist the bottle.',
-  fineSparkling: 'Serve it at about 48°F (9°C) in a white wine glass, which shows more than a flute. Hold the cork and twist the bottle.',
+  fineSparkling: 'Serve it at about 48°F (9°C) in a white wine glass, which shows more than a flute. Hold the cork, point it away from people and twist the bottle.',
+  sparklingRed: 'Serve it cold, at about 50°F (10°C). Keep a thumb on the cork, point it away from people and twist the bottle.',
   cloudySparkling: 'Chill it well, standing up so that the sediment settles, and open it over the sink: it can foam.',
   dessert: 'Serve it cold, at about 48°F (9°C), in small glasses. Once open it keeps for a week or more in the fridge.',
   sweetRed: 'Serve it slightly cool, at about 60°F (16°C), in small glasses. Once open it keeps for a week or two in the fridge.',

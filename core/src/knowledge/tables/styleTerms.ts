@@ -46,7 +46,7 @@ export const STYLE_TERM_ROWS: [names: string, group: StyleGroup, effect: StyleEf
   ['Cream|pale cream', 'fortified', { requiredType: 'fortified', taste: [4.5, 2.3, 1, 4.3], flavors: ['raisin', 'caramel', 'walnut'] }],
   ['Pedro Ximénez|PX', 'fortified', { impliedType: 'fortified', taste: [5, 1.5, 1, 5], flavors: ['raisin', 'fig', 'toffee'] }],
   ['Bristol Cream', 'fortified', { impliedType: 'fortified', taste: [4.5, 2.3, 1, 4.3], flavors: ['raisin', 'caramel', 'walnut'] }],
-  ['Vermouth|vermut', 'fortified', { impliedType: 'fortified', taste: [4.2, 3, 1.3, 3.2], flavors: ['bitter herbs', 'orange peel', 'sweet spice'] }],
+  ['Vermouth|vermut|chinato', 'fortified', { impliedType: 'fortified', taste: [4.2, 3, 1.3, 3.2], flavors: ['bitter herbs', 'orange peel', 'sweet spice'] }],
   ['Dry Vermouth|extra dry vermouth|vermouth dry|vermouth extra dry', 'fortified', { impliedType: 'fortified', taste: [1.8, 3.3, 1, 2.5], flavors: ['bitter herbs', 'lemon', 'chamomile'] }],
   ['Medium Sherry|medium amontillado|amontillado medium', 'other', { impliedType: 'fortified', taste: [3.2, 2.8, 1.1, 3.5], flavors: ['hazelnut', 'raisin', 'caramel'] }],
   ['Sercial', 'fortified', { requiredType: 'fortified', taste: [2.6, 4.9, 1, 3.4] }],

@@ -9,7 +9,7 @@ import { negateTrait, TRAITS_BY_PHRASE, type Trait } from './traits';
 
 /** A query, read as a description of a wine rather than as its name. */
 export interface Description {
-  /** The traits that are negated or take several words. */
+  /** The traits that are negated, take several words or state a purpose. */
   traits: Trait[];
   /** The one-word traits, except in a term such as White Zinfandel. They stay in `searchTokens`. */
   wordTraits: Trait[];
@@ -34,7 +34,7 @@ function extractTraits(tokens: string[]): { traits: Trait[]; otherTokens: string
   const otherTokens = [...tokens];
   for (const { startIndex, endIndex, entries } of findPhrases(getTraitIndex(), tokens)) {
     const negation = NEGATION_PATTERN.exec(tokens.slice(0, startIndex).join(' '))?.[0];
-    if (negation || endIndex - startIndex > 1) {
+    if (negation || endIndex - startIndex > 1 || entries[0].trait.isPurpose) {
       traits.push(negation ? negateTrait(entries[0].trait) : entries[0].trait);
       otherTokens.fill('', startIndex - (negation?.split(' ').length ?? 0), endIndex);
     }

@@ -1,9 +1,12 @@
 import { getWinePrice } from '@corklight/core/advice/price';
+import type { WineSummary } from '@corklight/core/wine';
 import type { Trait } from './traits';
 
 type PriceRange = [minUsd: number, maxUsd: number];
 
 const CHEAP_MAX_USD = 15;
+/** Among wines that all cost more, such as Champagnes, this share counts as cheap. */
+const CHEAPEST_SHARE = 0.2;
 const APPROXIMATE_SHARE = 0.25;
 const CURRENCY = String.raw`(?:[$£€]|(?:dollars?|bucks|usd|pounds|quid|euros?)\b)`;
 /** Not a strength, an age, a size or a vintage. */
@@ -48,25 +51,43 @@ function formatRange([minUsd, maxUsd]: PriceRange): string {
   return minUsd > 0 ? `${formatUsd(minUsd)} to ${formatUsd(maxUsd)}` : `Up to ${formatUsd(maxUsd)}`;
 }
 
+function createPriceTrait([minUsd, maxUsd]: PriceRange): Trait {
+  return {
+    label: formatRange([minUsd, maxUsd]),
+    isTrueOf(wine) {
+      const { usd } = getWinePrice(wine);
+      return usd >= minUsd && usd <= maxUsd;
+    },
+  };
+}
+
+/** Returns the price limit that "cheap" means among `wines`. */
+export function createCheapTrait(wines: WineSummary[]): Trait {
+  const prices = Float64Array.from(wines, wine => getWinePrice(wine).usd).sort();
+  const maxUsd =
+    prices[0] > CHEAP_MAX_USD ? prices[Math.floor(prices.length * CHEAPEST_SHARE)] : CHEAP_MAX_USD;
+  return createPriceTrait([0, maxUsd]);
+}
+
 /** Separates a price such as "under $15" from the rest of `text`. Every amount counts as dollars. */
 export function parsePrice(text: string): {
   priceTrait: Trait | null;
   range?: PriceRange;
+  /** True for a word such as "cheap", which states no amount. */
+  isRelative?: boolean;
   remainingText: string;
 } {
   for (const { pattern, toRange } of PRICE_PATTERNS) {
     const match = pattern.exec(text);
     if (match) {
       const [first, second] = match.slice(1).map(amount => Number(amount.replace(',', '.')));
-      const [minUsd, maxUsd] = toRange(first, second);
-      const priceTrait: Trait = {
-        label: formatRange([minUsd, maxUsd]),
-        isTrueOf(wine) {
-          const { usd } = getWinePrice(wine);
-          return usd >= minUsd && usd <= maxUsd;
-        },
+      const range = toRange(first, second);
+      return {
+        priceTrait: createPriceTrait(range),
+        range,
+        isRelative: !/\d/.test(match[0]),
+        remainingText: text.replace(pattern, ' '),
       };
-      return { priceTrait, range: [minUsd, maxUsd], remainingText: text.replace(pattern, ' ') };
     }
   }
   return { priceTrait: null, remainingText: text };

@@ -1,12 +1,16 @@
+import { getWinePrice } from '@corklight/core/advice/price';
 import { getWineStyle } from '@corklight/core/knowledge/resolveStyle';
 import { TASTE_THRESHOLDS } from '@corklight/core/knowledge/tasteThresholds';
 import type { WineSummary } from '@corklight/core/wine';
+import inRange from 'lodash/inRange';
 
 /** Something that a query says about the wine, as opposed to its name. */
 export interface Trait {
   /** As the search screen shows it. */
   label: string;
   isTrueOf(wine: WineSummary): boolean;
+  /** A purpose is ignored if the rest of the query contradicts it, as in "gift under $20". */
+  isPurpose?: boolean;
 }
 
 type TraitRow = [phrases: string, label: string, isTrueOf: Trait['isTrueOf']];
@@ -15,6 +19,8 @@ const { sweetness: SWEETNESS, acidity: ACIDITY, tannin: TANNIN, body: BODY } = T
 const MAX_SMOOTH_TANNIN = 3;
 const MAX_LOW_ABV = 10;
 export const MAX_ALCOHOL_FREE_ABV = 0.5;
+const MAX_INGREDIENT_PRICE_USD = 16;
+const GIFT_PRICE_USD = { min: 25, max: 70 };
 
 function hasFlavor(pattern: RegExp): Trait['isTrueOf'] {
   return wine => getWineStyle(wine).flavors.some(flavor => pattern.test(flavor));
@@ -24,6 +30,26 @@ const hasFruitFlavor = hasFlavor(
   /berr|cherry|plum|peach|melon|mango|pineapple|passion|lychee|apricot|grape/,
 );
 const hasSpiceFlavor = hasFlavor(/black pepper|spice/);
+const hasOakFlavor = hasFlavor(/vanilla|cedar|toast|oak|coconut/);
+
+function suitsCooking(wine: WineSummary): boolean {
+  return (
+    ['red', 'white'].includes(wine.type) &&
+    wine.sweetness < SWEETNESS.offDry &&
+    wine.tannin < TANNIN.firm &&
+    getWinePrice(wine).usd <= MAX_INGREDIENT_PRICE_USD &&
+    !hasOakFlavor(wine)
+  );
+}
+
+function suitsMixing(wine: WineSummary): boolean {
+  return (
+    wine.type === 'sparkling' &&
+    wine.sweetness < SWEETNESS.mediumSweet &&
+    getWineStyle(wine).color === 'white' &&
+    getWinePrice(wine).usd <= MAX_INGREDIENT_PRICE_USD
+  );
+}
 
 // prettier-ignore
 const TRAIT_ROWS: TraitRow[] = [
@@ -48,7 +74,7 @@ const TRAIT_ROWS: TraitRow[] = [
   ['bold|full|big|heavy|rich', 'Full-bodied', wine => wine.body >= BODY.full],
 
   ['fruity|juicy|fruit forward', 'Fruity', wine => wine.tannin < MAX_SMOOTH_TANNIN && hasFruitFlavor(wine)],
-  ['oaky', 'Oaky', hasFlavor(/vanilla|cedar|toast|oak|coconut/)],
+  ['oaky', 'Oaky', hasOakFlavor],
   ['buttery|creamy', 'Buttery', hasFlavor(/butter|cream/)],
   ['peppery', 'Peppery', hasFlavor(/(black|white) pepper/)],
   ['spicy red', 'Spicy red', wine => wine.type === 'red' && hasSpiceFlavor(wine)],
@@ -63,12 +89,25 @@ const TRAIT_ROWS: TraitRow[] = [
     wine => wine.abv !== null && wine.abv <= MAX_ALCOHOL_FREE_ABV],
 ];
 
+// prettier-ignore
+const PURPOSE_ROWS: TraitRow[] = [
+  ['gift|gifts', 'For a gift', wine => inRange(getWinePrice(wine).usd, GIFT_PRICE_USD.min, GIFT_PRICE_USD.max)],
+  ['cooking wine|for cooking|to cook with', 'For cooking', suitsCooking],
+  ['mimosa|mimosas|champagne for mimosas', 'For mimosas', suitsMixing],
+  ['summer wine|for summer|hot day', 'For a hot day', wine => wine.body < BODY.medium],
+];
+
+function listTraitEntries(rows: TraitRow[], { isPurpose }: { isPurpose: boolean }) {
+  return rows.flatMap(([phrases, label, isTrueOf]) =>
+    phrases.split('|').map(phrase => [phrase, { label, isTrueOf, isPurpose }] as const),
+  );
+}
+
 /** Keyed by canonical tokens, joined by spaces. */
-export const TRAITS_BY_PHRASE = new Map<string, Trait>(
-  TRAIT_ROWS.flatMap(([phrases, label, isTrueOf]) =>
-    phrases.split('|').map(phrase => [phrase, { label, isTrueOf }] as const),
-  ),
-);
+export const TRAITS_BY_PHRASE = new Map<string, Trait>([
+  ...listTraitEntries(TRAIT_ROWS, { isPurpose: false }),
+  ...listTraitEntries(PURPOSE_ROWS, { isPurpose: true }),
+]);
 
 export function negateTrait({ label, isTrueOf }: Trait): Trait {
   return { label: `Not ${label.toLowerCase()}`, isTrueOf: wine => !isTrueOf(wine) };

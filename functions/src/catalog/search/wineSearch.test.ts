@@ -57,6 +57,11 @@ test.each([
   ['around 60', ['Old Block']],
   ['over $50', ['Old Block']],
   ['cheap white', ['Sauvignon Blanc']],
+  ['cheap champagne', ['Brut']],
+  ['red gift', ['Old Block', 'Pinot Noir']],
+  ['gift under $10', ['Velvet']],
+  ['cooking wine', ['Sauvignon Blanc']],
+  ['sherry for cooking', ['Fino']],
 ])('"%s" finds only %j', (text, expected) => {
   expect(searchNames(text).sort()).toEqual(expected);
 });

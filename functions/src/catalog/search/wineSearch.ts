@@ -9,7 +9,7 @@ import type { Postings } from '../../matching/postings';
 import type { CatalogEntry } from '../catalogEntry';
 import { compareSortKeys, selectPage, selectTop } from '../paging';
 import { createQueryInterpreter, type Interpretation } from './interpretQuery';
-import { parsePrice } from './parsePrice';
+import { createCheapTrait, parsePrice } from './parsePrice';
 import {
   rankByDescription,
   rankByName,
@@ -19,6 +19,7 @@ import {
   type WineMatch,
 } from './rankWines';
 import { findTypedPrefix, type TextMatch } from './textSearch';
+import type { Trait } from './traits';
 
 export interface WineQuery {
   /** An empty text matches everything. */
@@ -77,16 +78,31 @@ export function createWineSearch(entries: CatalogEntry[], titles: Postings, cont
     return { wine: entries[itemIndex], itemIndex, quality, titleCoverage, isClosest };
   }
 
+  /** Returns the matches that have `traits`, and the traits that were applied. */
+  function filterByTraits(
+    candidates: TextMatch[],
+    traits: Trait[],
+  ): { matches: WineMatch[]; traits: Trait[] } {
+    const matches = candidates
+      .filter(match => traits.every(trait => trait.isTrueOf(entries[match.itemIndex])))
+      .map(toWineMatch);
+    const requiredTraits = traits.filter(trait => !trait.isPurpose);
+    return matches.length === 0 && requiredTraits.length < traits.length
+      ? filterByTraits(candidates, requiredTraits)
+      : { matches, traits };
+  }
+
   return ({ text, filters = {}, cursor }: WineQuery): WinePage => {
-    const { priceTrait, remainingText } = parsePrice(text);
+    const { priceTrait: statedPriceTrait, isRelative, remainingText } = parsePrice(text);
     const tokens = tokenizeName(remainingText);
     const interpretation = interpretQuery(tokens, findTypedPrefix(remainingText));
-    const traits = compact([...interpretation.traits, priceTrait]);
-    const isEligible = (wine: CatalogEntry) =>
-      passesFilters(wine, filters) && traits.every(trait => trait.isTrueOf(wine));
-    const matches = interpretation.matches
-      .filter(match => isEligible(entries[match.itemIndex]))
-      .map(toWineMatch);
+    const priceTrait = isRelative
+      ? createCheapTrait(interpretation.matches.map(match => entries[match.itemIndex]))
+      : statedPriceTrait;
+    const { traits, matches } = filterByTraits(
+      interpretation.matches.filter(match => passesFilters(entries[match.itemIndex], filters)),
+      compact([...interpretation.traits, priceTrait]),
+    );
     const usesBudget =
       tokens.length > 0 &&
       !interpretation.isName &&

@@ -141,6 +141,7 @@ export const FRANCE_ROWS: RegionRow[] = [
   ['Savoie|Vin de Savoie', 'France', 'cool', ['white', 'Jacquère?|Altesse?'], ['red', 'Mondeuse?|Gamay?']],
   ['Apremont', 'Savoie', null, ['white', 'Jacquère']],
   ['Bugey', 'France', 'cool'],
+  ['Bugey-Cerdon|Cerdon', 'Bugey', null, ['sparkling', 'Gamay', [3.4, 3.7, 1, 1.7], 'strawberry|raspberry|red cherry']],
   ['Côte Roannaise', 'France', 'cool', ['red', 'Gamay']],
   // Loire
   ['Loire|Loire Valley|Val de Loire|Vallée de la Loire|Loira|Loiretal|Loiredalen', 'France', 'cool', ['white', 'Sauvignon Blanc?|Chenin Blanc?'], ['red', 'Cabernet Franc?|Gamay?']],
@@ -240,6 +241,7 @@ export const FRANCE_ROWS: RegionRow[] = [
   ['Côtes Catalanes', 'Roussillon'],
   ['Collioure', 'Roussillon'],
   ['Banyuls', 'Roussillon', null, ['fortified', 'Grenache', [4.2, 2.7, 3, 4.5], 'fig|black cherry|cocoa']],
+  ['Maury Sec', 'Roussillon', null, ['red', 'Grenache|Carignan?|Syrah?', [1.1, 3, 3.6, 4.3]]],
   ['Maury', 'Roussillon', null, ['fortified', 'Grenache', [4.2, 2.7, 3, 4.5], 'fig|black cherry|cocoa']],
   ['Rivesaltes', 'Roussillon', null, ['fortified', 'Grenache?|Grenache Blanc?', [4.3, 2.8, 1.5, 4.2], 'fig|walnut|caramel']],
   ['Muscat de Rivesaltes', 'Roussillon', null, ['fortified', 'Muscat', [4.5, 2.7, 1, 3.7], 'fresh grape|peach|honey']],

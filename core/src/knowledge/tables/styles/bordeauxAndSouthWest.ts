@@ -5,7 +5,7 @@ export const BORDEAUX_AND_SOUTH_WEST_STYLE_ROWS: StyleRow[] = [
   {
     id: 'french-red', name: 'French red', parent: 'red-wine', priceUsd: 12, years: [1, 4], next: 'cotes-du-rhone|red-bordeaux|beaujolais',
     rules: [{ countries: 'France' }, { countries: 'France', isBlend: true }],
-    description: 'A red labelled Vin de France can mix grapes from anywhere in the country, though most come from the sunny south. It tends to be drier and less jammy than an American or Australian red at the same price.',
+    description: 'A red labeled Vin de France can mix grapes from anywhere in the country, though most come from the sunny south. It tends to be drier and less jammy than an American or Australian red at the same price.',
     pairings: ['Roast chicken, sausages or cheese.', 'Steak frites or pâté. Moderate weight and a dry finish suit bistro food.', 'Hachis parmentier, or pot-au-feu.'],
   },
   {
@@ -49,7 +49,7 @@ export const BORDEAUX_AND_SOUTH_WEST_STYLE_ROWS: StyleRow[] = [
     rules: [{ regions: 'Pauillac' }],
     description: 'The village of Lafite, Latour and Mouton makes the most commanding Cabernet in Bordeaux. It tastes of blackcurrant and pencil shavings, and needs years to soften.',
     pairings: ['Roast lamb, steak or roast beef.', 'Rack of lamb or venison. Its dense tannin needs rich, rare meat.', 'Milk-fed Pauillac lamb, or tournedos Rossini.'],
-    warning: 'Young bottles are very firm and can seem closed.',
+    warning: 'Young bottles are very mouth-drying and can have little scent.',
   },
   {
     id: 'margaux', name: 'Margaux', pronunciation: 'mar-GOH', parent: 'haut-medoc', priceUsd: 90, years: [6, 25], next: 'saint-julien|pessac-leognan|pomerol',
@@ -124,9 +124,9 @@ export const BORDEAUX_AND_SOUTH_WEST_STYLE_ROWS: StyleRow[] = [
     pairings: ['Oysters, shrimp or salad.', 'Mussels or fried fish. It is light and sharp enough to stand in for lemon.', 'Plateau de fruits de mer, or éclade de moules.'],
   },
   {
-    id: 'white-pessac-leognan', name: 'White Pessac-Léognan', pronunciation: 'White peh-SAK lay-oh-NYAHN', parent: 'white-bordeaux', priceUsd: 42, years: [2, 12], serving: 'richWhite', next: 'fume-blanc|meursault|hunter-valley-semillon',
+    id: 'white-pessac-leognan', name: 'White Graves and Pessac-Léognan', pronunciation: 'White GRAHV and peh-SAK lay-oh-NYAHN', parent: 'white-bordeaux', priceUsd: 42, years: [2, 12], serving: 'richWhite', next: 'fume-blanc|meursault|hunter-valley-semillon',
     rules: [{ regions: 'Pessac-Léognan|Graves' }],
-    description: 'The grandest dry whites of Bordeaux come from here and the surrounding Graves. Sauvignon Blanc and Sémillon are aged in barrels, giving grapefruit and peach with a creamy, smoky depth.',
+    description: 'The grandest dry whites of Bordeaux come from Pessac-Léognan and the surrounding Graves. Sauvignon Blanc and Sémillon are aged in barrels, giving grapefruit and peach with a creamy, smoky depth.',
     pairings: ['Roast chicken, scallops or salmon.', 'Lobster or sea bass in butter. It has both oak for the sauce and acidity for the fish.', 'Turbot with hollandaise, or white asparagus with morels.'],
   },
   {
@@ -168,7 +168,7 @@ export const BORDEAUX_AND_SOUTH_WEST_STYLE_ROWS: StyleRow[] = [
   },
   {
     id: 'jurancon-sec', name: 'Jurançon Sec', pronunciation: 'zhoo-rahn-SOHN SEK', parent: 'southwest-french-white', priceUsd: 20, years: [1, 6], next: 'jurancon|savennieres|dry-furmint',
-    rules: [{ regions: 'Jurançon|Pacherenc du Vic-Bilh', grapes: 'Gros Manseng|Petit Manseng|Petit Courbu?', sweetness: 'dry' }],
+    rules: [{ regions: 'Jurançon', grapes: 'Gros Manseng|Petit Manseng|Petit Courbu?', sweetness: 'dry' }],
     description: 'A dry white from the Manseng grapes of the Pyrenean foothills. It combines ripe pineapple and grapefruit with startling acidity.',
     pairings: ['Salmon, roast chicken or shrimp.', 'Scallops or mild curry. Tropical fruit and sharp acidity cut through rich sauces.', 'Pyrenean trout with ham, or Ossau-Iraty.'],
   },

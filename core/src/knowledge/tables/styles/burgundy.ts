@@ -5,7 +5,7 @@ export const BURGUNDY_STYLE_ROWS: StyleRow[] = [
   {
     id: 'red-burgundy', name: 'Red Burgundy', pronunciation: 'Red BUR-gun-dee', parent: 'pinot-noir', priceUsd: 28, years: [2, 7], serving: 'fragrantRed', next: 'cote-chalonnaise-red|cote-de-beaune-red|oregon-pinot-noir',
     rules: [{ regions: 'Burgundy', grapes: 'Pinot Noir?' }],
-    description: 'Pinot Noir from its homeland, labelled Bourgogne. It is paler, tarter and earthier than Pinot from California, and it comes alive with food.',
+    description: 'Pinot Noir from its homeland, labeled Bourgogne. It is paler, tarter and earthier than Pinot from California, and it comes alive with food.',
     pairings: ['Roast chicken, duck or mushroom dishes.', 'Coq au vin or roast pork. Fresh acidity and light tannin suit poultry and earthy sauces.', 'Oeufs en meurette, or boeuf bourguignon.'],
   },
   {
@@ -71,7 +71,7 @@ export const BURGUNDY_STYLE_ROWS: StyleRow[] = [
   {
     id: 'white-burgundy', name: 'White Burgundy', pronunciation: 'White BUR-gun-dee', parent: 'chardonnay', priceUsd: 26, years: [1, 5], next: 'macon|chablis|meursault',
     rules: [{ regions: 'Burgundy', grapes: 'Chardonnay?' }],
-    description: 'Chardonnay from the place it comes from, labelled Bourgogne Blanc. It is drier and fresher than most from California, with apple, lemon and a light nuttiness.',
+    description: 'Chardonnay from the place it comes from, labeled Bourgogne Blanc. It is drier and fresher than most from California, with apple, lemon and a light nuttiness.',
     pairings: ['Roast chicken, fish or creamy pasta.', 'Salmon or mushroom risotto. It has body for butter and acidity to lighten it.', 'Escargots in garlic butter, or gougères.'],
   },
   {
@@ -148,7 +148,7 @@ export const BURGUNDY_STYLE_ROWS: StyleRow[] = [
   },
   {
     id: 'pouilly-fuisse', name: 'Pouilly-Fuissé', pronunciation: 'poo-YEE fwee-SAY', parent: 'macon', priceUsd: 36, years: [2, 8], next: 'meursault|saint-veran|sonoma-chardonnay',
-    rules: [{ regions: 'Pouilly-Fuissé|Pouilly-Vinzelles|Pouilly-Loché' }],
+    rules: [{ regions: 'Pouilly-Fuissé' }],
     description: 'The richest Chardonnay of southern Burgundy, ripe with peach and often touched by oak. Don’t confuse it with Pouilly-Fumé, which is a Sauvignon Blanc.',
     pairings: ['Roast chicken, lobster or salmon.', 'Crab or veal in cream sauce. Ripe fruit flatters sweet shellfish.', 'Bresse chicken in cream, or crayfish gratin.'],
   },

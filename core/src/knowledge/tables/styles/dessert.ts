@@ -33,7 +33,7 @@ export const DESSERT_STYLE_ROWS: StyleRow[] = [
     pairings: ['Blue cheese, apple tart or pâté.', 'Melon or walnut cake. Its honeyed weight suits nuts and salt.', 'Périgord foie gras, or Roquefort.'],
   },
   {
-    id: 'jurancon', name: 'Jurançon', pronunciation: 'zhoo-rahn-SOHN', parent: 'dessert-wine', priceUsd: 26, years: [2, 15], next: 'jurancon-sec|coteaux-du-layon|tokaji-aszu',
+    id: 'jurancon', name: 'Jurançon and Pacherenc', pronunciation: 'zhoo-rahn-SOHN and pash-RAHNK', parent: 'dessert-wine', priceUsd: 26, years: [2, 15], next: 'jurancon-sec|coteaux-du-layon|tokaji-aszu',
     rules: [{ regions: 'Jurançon|Pacherenc du Vic-Bilh' }],
     description: 'Petit Manseng grapes dry on the vine in warm autumn winds from the Pyrenees. The wine is sweet but tangy, like pineapple and mango with a squeeze of lime.',
     pairings: ['Fruit tart, sheep’s cheese or pâté.', 'Pineapple desserts or blue cheese. Its acidity keeps rich food lively.', 'Foie gras, or Ossau-Iraty.'],
@@ -41,9 +41,15 @@ export const DESSERT_STYLE_ROWS: StyleRow[] = [
   },
   {
     id: 'coteaux-du-layon', name: 'Coteaux du Layon', pronunciation: 'koh-TOH doo lay-OHN', parent: 'dessert-wine', priceUsd: 27, years: [2, 25], next: 'vouvray|sauternes|riesling-auslese',
-    rules: [{ regions: 'Coteaux du Layon|Loire' }],
-    description: 'Sweet Chenin Blanc from the Loire, like Quarts de Chaume, Bonnezeaux and Vouvray moelleux. It tastes of baked apple, quince and honey, with acidity that keeps it fresh for decades.',
+    rules: [{ regions: 'Coteaux du Layon' }],
+    description: 'Sweet Chenin Blanc from a misty side valley of the Loire. It tastes of baked apple, quince and honey, with acidity that keeps it fresh for decades.',
     pairings: ['Apple pie, blue cheese or pâté.', 'Pear tart or pork with prunes. Its tang suits orchard fruit.', 'Tarte Tatin, or Fourme d’Ambert.'],
+  },
+  {
+    id: 'sweet-loire-chenin-blanc', name: 'Sweet Loire Chenin Blanc', pronunciation: 'Sweet LWAHR SHEN-in BLAHN', parent: 'dessert-wine', priceUsd: 48, years: [3, 30], next: 'coteaux-du-layon|vouvray|sauternes',
+    rules: [{ regions: 'Quarts de Chaume|Loire' }],
+    description: 'Quarts de Chaume, Bonnezeaux and Vouvray marked moelleux come from Chenin Blanc that is picked very late. They are honeyed and tangy at once, and are among the longest-lived of all wines.',
+    pairings: ['Pear tart, blue cheese or pâté.', 'Apple pie or pork with apricots. Sharp acidity keeps the sweetness fresh.', 'Tarte Tatin, or foie gras.'],
   },
   {
     id: 'vendange-tardive', name: 'Vendange Tardive', pronunciation: 'vahn-DAHNZH tar-DEEV', parent: 'late-harvest', priceUsd: 55, years: [3, 20], next: 'alsace-gewurztraminer|riesling-auslese|sauternes',
@@ -60,7 +66,7 @@ export const DESSERT_STYLE_ROWS: StyleRow[] = [
   {
     id: 'icewine', name: 'Icewine', parent: 'dessert-wine', priceUsd: 90, years: [1, 15], next: 'beerenauslese|late-harvest|tokaji-aszu',
     rules: [{ terms: 'Icewine', grapes: 'Riesling|Vidal?', priority: 1 }, { terms: 'Icewine', priority: 1 }],
-    description: 'Grapes are picked and pressed while frozen solid, so only a syrupy trickle comes out. Made mainly in Canada and Germany, it is intensely sweet and sharp, with pure peach and tropical fruit.',
+    description: 'Grapes are picked and pressed while frozen solid, so only a syrupy trickle comes out. Made mainly in Canada and Germany, it is intensely sweet and sharp, with pure peach and tropical fruit. It is nearly always sold in half bottles.',
     pairings: ['Fruit tart, cheesecake or fresh peaches.', 'Panna cotta or blue cheese. Its acidity cuts through cream.', 'Poached pears, or lemon soufflé.'],
   },
   {
@@ -72,7 +78,7 @@ export const DESSERT_STYLE_ROWS: StyleRow[] = [
   {
     id: 'late-harvest-tokaji', name: 'Late-harvest Tokaji', pronunciation: 'Late-harvest TOH-kye', parent: 'late-harvest', priceUsd: 30, years: [1, 12], next: 'tokaji-aszu|dry-furmint|jurancon',
     rules: [{ regions: 'Tokaj' }, { terms: 'Szamorodni' }],
-    description: 'Tokaji made from whole late-picked bunches, sometimes labelled Szamorodni. It is lighter, fruitier and much cheaper than Aszú.',
+    description: 'Tokaji made from whole late-picked bunches, sometimes labeled Szamorodni. It is lighter, fruitier and much cheaper than Aszú.',
     pairings: ['Fruit tart, cheesecake or blue cheese.', 'Apple cake or spicy duck. It is fresh enough for savory dishes.', 'Túrós pancakes, or duck liver.'],
   },
   {

@@ -69,7 +69,7 @@ export const IBERIA_STYLE_ROWS: StyleRow[] = [
     pairings: ['Roast chicken, pork or mushrooms.', 'Duck or grilled octopus. Fine tannin and freshness suit lighter meat.', 'Roast kid, or partridge in escabeche.'],
   },
   {
-    id: 'navarra-red', name: 'Navarra red', pronunciation: 'nah-VAH-rah red', parent: 'spanish-red', priceUsd: 13, years: [1, 6], next: 'rioja-crianza|spanish-garnacha|spanish-rosado',
+    id: 'navarra-red', name: 'Navarra and Somontano red', pronunciation: 'nah-VAH-rah and soh-mon-TAH-noh red', parent: 'spanish-red', priceUsd: 13, years: [1, 6], next: 'rioja-crianza|spanish-garnacha|spanish-rosado',
     rules: [{ areas: 'Navarra|Somontano' }, { regions: 'Navarra', isBlend: true }],
     description: 'Navarra and Somontano lie between Rioja and the Pyrenees. They mix Tempranillo and Garnacha with Cabernet and Merlot for fruity, well-priced reds.',
     pairings: ['Sausages, roast chicken or burgers.', 'Lamb stew or roast peppers. Rounded fruit suits sweet vegetables.', 'Chistorra, or cordero al chilindrón.'],
@@ -148,9 +148,9 @@ export const IBERIA_STYLE_ROWS: StyleRow[] = [
     pairings: ['Roast chicken, white fish or scallops.', 'Hake or creamy rice. It has more body than Albariño for sauces.', 'Merluza a la gallega, or scallop empanada.'],
   },
   {
-    id: 'ribeiro', name: 'Ribeiro', pronunciation: 'ree-BAY-roh', parent: 'spanish-white', priceUsd: 20, years: [0, 4], next: 'godello|rias-baixas-albarino|alvarinho',
+    id: 'ribeiro', name: 'Galician white', pronunciation: 'guh-LISH-un white', parent: 'spanish-white', priceUsd: 20, years: [0, 4], next: 'godello|rias-baixas-albarino|alvarinho',
     rules: [{ regions: 'Ribeiro' }, { areas: 'Galicia' }, { grapes: 'Treixadura' }],
-    description: 'Inland Galicia blends Treixadura with other local grapes. The wine is softer and more floral than Albariño, with apple and bay leaf.',
+    description: 'Ribeiro and its neighbors in northwest Spain blend Treixadura with other local grapes. The wine is softer and more floral than Albariño, with apple and bay leaf.',
     pairings: ['White fish, shrimp or chicken.', 'Octopus or clams. Gentle freshness suits simply boiled seafood.', 'Pulpo a feira, or empanada gallega.'],
   },
   {

@@ -11,7 +11,7 @@ export const ITALIAN_REDS_STYLE_ROWS: StyleRow[] = [
   {
     id: 'piedmont-red', name: 'Piedmont red', pronunciation: 'PEED-mont red', parent: 'italian-red', priceUsd: 20, years: [1, 6], next: 'barbera-d-asti|langhe-nebbiolo|dolcetto',
     rules: [{ areas: 'Piedmont|Aosta Valley' }, { regions: 'Langhe|Monferrato', isBlend: true }],
-    description: 'Reds labelled Piemonte, Langhe or Monferrato Rosso usually mix Barbera, Nebbiolo and Dolcetto. They give a first taste of the region’s tangy, savory style.',
+    description: 'Reds labeled Piemonte, Langhe or Monferrato Rosso usually mix Barbera, Nebbiolo and Dolcetto. They give a first taste of the region’s tangy, savory style.',
     pairings: ['Pasta with meat sauce, salami or pizza.', 'Mushroom risotto or veal. Fresh acidity balances butter and cheese.', 'Agnolotti del plin, or bollito misto.'],
   },
   {
@@ -35,9 +35,9 @@ export const ITALIAN_REDS_STYLE_ROWS: StyleRow[] = [
     pairings: ['Pasta with meat sauce, mushroom pizza or salami.', 'Roast pork or risotto. Butter and cheese round off its tannin.', 'Tajarin al ragù, or vitello tonnato.'],
   },
   {
-    id: 'gattinara-and-ghemme', name: 'Gattinara and Ghemme', pronunciation: 'gah-tee-NAH-rah and GEM-meh', parent: 'nebbiolo', priceUsd: 42, years: [5, 20], next: 'valtellina|barbaresco|etna-rosso',
+    id: 'gattinara-and-ghemme', name: 'Northern Piedmont Nebbiolo', pronunciation: 'Northern PEED-mont neb-BYOH-loh', parent: 'nebbiolo', priceUsd: 42, years: [5, 20], next: 'valtellina|barbaresco|etna-rosso',
     rules: [{ regions: 'Gattinara|Ghemme|Carema|Lessona|Bramaterra' }],
-    description: 'In Piedmont’s Alpine foothills, Nebbiolo is called Spanna. The wines are leaner and lower in alcohol than Barolo, with a taste of iron and dried flowers.',
+    description: 'Gattinara, Ghemme and Carema grow Nebbiolo in Piedmont’s Alpine foothills, where it is often called Spanna. The wines are leaner and lower in alcohol than Barolo, with a taste of iron and dried flowers.',
     pairings: ['Beef stew, risotto or hard cheese.', 'Venison or braised veal. High acidity lifts a long-cooked dish.', 'Paniscia, or tapulone with polenta.'],
   },
   {
@@ -65,9 +65,9 @@ export const ITALIAN_REDS_STYLE_ROWS: StyleRow[] = [
     pairings: ['Pizza, salami or pasta.', 'Sausages or roast chicken. Soft acidity and light grip suit simple, savory food.', 'Tajarin with sausage ragù, or vitello tonnato.'],
   },
   {
-    id: 'grignolino-and-ruche', name: 'Grignolino and Ruchè', pronunciation: 'green-yoh-LEE-noh and roo-KAY', parent: 'piedmont-red', priceUsd: 22, years: [1, 4], serving: 'lightRed', next: 'langhe-nebbiolo|schiava|frappato',
+    id: 'grignolino-and-ruche', name: 'Fragrant Piedmont red', pronunciation: 'Fragrant PEED-mont red', parent: 'piedmont-red', priceUsd: 22, years: [1, 4], serving: 'lightRed', next: 'langhe-nebbiolo|schiava|frappato',
     rules: [{ grapes: 'Grignolino|Ruchè|Pelaverga|Freisa|Vespolina' }],
-    description: 'With Freisa and Pelaverga, these are Piedmont’s rare, scented reds. They are mostly pale, smell of roses and white pepper, and have more grip than you expect.',
+    description: 'Grignolino, Ruchè, Freisa and Pelaverga are Piedmont’s rare, scented reds. They are mostly pale, smell of roses and white pepper, and have more grip than you expect.',
     pairings: ['Salami, roast chicken or antipasti.', 'Tuna or stuffed pasta. Light body and a dry finish suit fatty starters.', 'Carne cruda, or fritto misto piemontese.'],
   },
   {
@@ -83,7 +83,7 @@ export const ITALIAN_REDS_STYLE_ROWS: StyleRow[] = [
     pairings: ['Lasagna, steak or beef stew.', 'Braised pork or mushroom risotto. Its hint of raisin suits slow-cooked, savory food.', 'Pastissada, or aged Monte Veronese.'],
   },
   {
-    id: 'amarone', name: 'Amarone', pronunciation: 'ah-mah-ROH-neh', parent: 'valpolicella', priceUsd: 65, years: [5, 20], serving: 'decantedRed', next: 'valpolicella-ripasso|primitivo-di-manduria|recioto-della-valpolicella',
+    id: 'amarone', name: 'Amarone', pronunciation: 'ah-mah-ROH-neh', parent: 'italian-red', priceUsd: 65, years: [5, 20], serving: 'decantedRed', next: 'valpolicella-ripasso|primitivo-di-manduria|recioto-della-valpolicella',
     rules: [{ regions: 'Amarone della Valpolicella' }],
     description: 'Grapes are dried for about three months before fermenting, which concentrates everything. The wine is huge and velvety, tasting of dried cherries, figs and chocolate, yet nearly dry.',
     pairings: ['Beef stew, short ribs or Parmesan.', 'Venison or aged cheese. Only the richest food matches its weight.', 'Risotto all’Amarone, or braised beef cheek.'],
@@ -105,7 +105,7 @@ export const ITALIAN_REDS_STYLE_ROWS: StyleRow[] = [
   {
     id: 'veneto-red', name: 'Veneto red', pronunciation: 'VEH-neh-toh red', parent: 'italian-red', priceUsd: 14, years: [1, 5], next: 'valpolicella-ripasso|appassimento|merlot',
     rules: [{ areas: 'Verona|Veneto' }, { regions: 'Verona', isBlend: true }, { grapes: 'Corvina|Corvinone' }],
-    description: 'Reds labelled Veneto or Verona mix local Corvina with grapes such as Merlot. Many use a share of dried grapes, which makes them soft and ripe.',
+    description: 'Reds labeled Veneto or Verona mix local Corvina with grapes such as Merlot. Many use a share of dried grapes, which makes them soft and ripe.',
     pairings: ['Pizza, pasta with meat sauce or burgers.', 'Sausages with polenta or roast pork. Soft, ripe fruit suits comfort food.', 'Fegato alla veneziana, or pasta e fagioli.'],
   },
   {
@@ -121,7 +121,7 @@ export const ITALIAN_REDS_STYLE_ROWS: StyleRow[] = [
     pairings: ['Roast pork, pizza or sausages.', 'Mushroom polenta or duck. Bright acidity lightens earthy dishes.', 'Carne salada, or rabbit with polenta.'],
   },
   {
-    id: 'schiava', name: 'Schiava', pronunciation: 'SKYAH-vah', parent: 'italian-red', priceUsd: 18, years: [0, 3], serving: 'chilledRed', next: 'bardolino|frappato|jura-red',
+    id: 'schiava', name: 'Schiava', pronunciation: 'SKYAH-vah', parent: 'italian-red', priceUsd: 18, years: [0, 3], serving: 'lightRed', next: 'bardolino|frappato|jura-red',
     rules: [{ grapes: 'Schiava' }],
     description: 'A very pale Alpine red that tastes of strawberries and almonds, called Vernatsch or Trollinger in German. It drinks almost like a rosé.',
     pairings: ['Ham, roast chicken or pizza.', 'Salmon or cold cuts. With hardly any tannin, it suits smoke and salt.', 'Speck with rye bread, or Maultaschen.'],
@@ -182,7 +182,7 @@ export const ITALIAN_REDS_STYLE_ROWS: StyleRow[] = [
   },
   {
     id: 'morellino-di-scansano', name: 'Morellino di Scansano', pronunciation: 'moh-rel-LEE-noh dee skahn-SAH-noh', parent: 'sangiovese', priceUsd: 18, years: [1, 6], next: 'chianti-classico|tuscan-red|montepulciano-d-abruzzo',
-    rules: [{ regions: 'Morellino di Scansano|Montecucco' }],
+    rules: [{ regions: 'Morellino di Scansano' }],
     description: 'Sangiovese from Tuscany’s warm southern coast. It is riper and softer than Chianti, with juicy black cherry.',
     pairings: ['Pizza, pasta with tomato sauce or sausages.', 'Roast pork or grilled vegetables. Riper fruit makes it easy with or without meat.', 'Wild boar alla maremmana, or acquacotta.'],
   },
@@ -295,7 +295,7 @@ export const ITALIAN_REDS_STYLE_ROWS: StyleRow[] = [
   {
     id: 'sicilian-red', name: 'Sicilian red', parent: 'italian-red', priceUsd: 13, years: [1, 4], next: 'nero-d-avola|etna-rosso|frappato',
     rules: [{ areas: 'Sicily' }, { grapes: 'Perricone' }],
-    description: 'Reds labelled Sicilia or Terre Siciliane are usually based on Nero d’Avola, often with Syrah or Merlot. They are sunny, soft and full of ripe cherry.',
+    description: 'Reds labeled Sicilia or Terre Siciliane are usually based on Nero d’Avola, often with Syrah or Merlot. They are sunny, soft and full of ripe cherry.',
     pairings: ['Pizza, pasta with tomato sauce or sausages.', 'Eggplant or meatballs. Ripe fruit suits sweet-and-sour Sicilian flavors.', 'Caponata, or anelletti al forno.'],
   },
   {
@@ -311,7 +311,7 @@ export const ITALIAN_REDS_STYLE_ROWS: StyleRow[] = [
     pairings: ['Roast chicken, mushroom pasta or tuna.', 'Pork or swordfish with tomato. Fresh acidity and fine tannin span meat and fish.', 'Pasta alla Norma, or Nebrodi black pork.'],
   },
   {
-    id: 'frappato', name: 'Frappato', pronunciation: 'frahp-PAH-toh', parent: 'sicilian-red', priceUsd: 20, years: [0, 3], serving: 'chilledRed', next: 'cerasuolo-di-vittoria|beaujolais|schiava',
+    id: 'frappato', name: 'Frappato', pronunciation: 'frahp-PAH-toh', parent: 'sicilian-red', priceUsd: 20, years: [0, 3], serving: 'lightRed', next: 'cerasuolo-di-vittoria|beaujolais|schiava',
     rules: [{ grapes: 'Frappato' }],
     description: 'A pale, cheerful red from southeast Sicily that smells of wild strawberries. It has almost no tannin and is best lightly chilled.',
     pairings: ['Pizza, salami or grilled tuna.', 'Fish with tomato or roast peppers. It is one of the few reds that suit seafood.', 'Tuna with sweet-and-sour onions, or caponata.'],

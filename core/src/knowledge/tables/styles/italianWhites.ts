@@ -11,11 +11,11 @@ export const ITALIAN_WHITES_STYLE_ROWS: StyleRow[] = [
   {
     id: 'italian-pinot-grigio', name: 'Italian Pinot Grigio', pronunciation: 'Italian PEE-noh GREE-joh', parent: 'pinot-grigio', priceUsd: 12, years: [0, 2], next: 'alto-adige-pinot-grigio|soave|gavi',
     rules: [{ regions: 'Delle Venezie|Veneto|Valdadige', grapes: 'Pinot Grigio|Pinot Gris' }, { countries: 'Italy', grapes: 'Pinot Gris' }, { regions: 'Delle Venezie', grapes: 'Pinot Gris?' }],
-    description: 'Most of the world’s Pinot Grigio comes from the plains of northeast Italy, labelled delle Venezie. It is picked early to be very light, clean and lemony.',
+    description: 'Most of the world’s Pinot Grigio comes from the plains of northeast Italy, labeled delle Venezie. It is picked early to be very light, clean and lemony.',
     pairings: ['Salad, light pasta or grilled fish.', 'Calamari or prosciutto with melon. It refreshes without adding a flavor of its own.', 'Cicchetti, or sarde in saor.'],
   },
   {
-    id: 'alto-adige-pinot-grigio', name: 'Alto Adige Pinot Grigio', pronunciation: 'AHL-toh AH-dee-jeh PEE-noh GREE-joh', parent: 'italian-pinot-grigio', priceUsd: 18, years: [0, 3], next: 'friuli-pinot-grigio|kerner|pinot-blanc',
+    id: 'alto-adige-pinot-grigio', name: 'Trentino-Alto Adige Pinot Grigio', pronunciation: 'tren-TEE-noh AHL-toh AH-dee-jeh PEE-noh GREE-joh', parent: 'italian-pinot-grigio', priceUsd: 18, years: [0, 3], next: 'friuli-pinot-grigio|kerner|pinot-blanc',
     rules: [{ regions: 'Alto Adige|Trentino-Alto Adige', grapes: 'Pinot Grigio|Pinot Gris' }],
     description: 'Mountain sun and cold nights in Alto Adige and Trentino give Pinot Grigio real flavor. Expect ripe pear, flowers and a stony freshness.',
     pairings: ['Grilled fish, chicken or risotto.', 'Trout or asparagus. It has enough fruit for a main course.', 'Speck with horseradish, or schlutzkrapfen.'],
@@ -83,7 +83,7 @@ export const ITALIAN_WHITES_STYLE_ROWS: StyleRow[] = [
   {
     id: 'timorasso', name: 'Timorasso', pronunciation: 'tee-moh-RAHSS-soh', parent: 'piedmont-white', priceUsd: 32, years: [2, 12], serving: 'richWhite', next: 'fiano|alsace-riesling|savennieres',
     rules: [{ grapes: 'Timorasso' }, { regions: 'Colli Tortonesi', grapes: 'Timorasso?' }],
-    description: 'A nearly extinct Piedmont grape revived in the 1980s, often labelled Derthona. It is full and firm, and gains honey and stony flavors with age, much as Riesling does.',
+    description: 'A nearly extinct Piedmont grape revived in the 1980s, often labeled Derthona. It is full and firm, and gains honey and stony flavors with age, much as Riesling does.',
     pairings: ['Roast chicken, pork or risotto.', 'Rabbit or mushroom pasta. It has the structure for white meat.', 'Tajarin with white truffle, or Montébore cheese.'],
   },
   {

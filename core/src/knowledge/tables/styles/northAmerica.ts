@@ -34,6 +34,12 @@ export const NORTH_AMERICA_STYLE_ROWS: StyleRow[] = [
     pairings: ['Steak, prime rib or aged cheddar.', 'Ribeye or short ribs. Marbled beef matches its weight and tannin.', 'Dry-aged porterhouse, or rack of lamb.'],
   },
   {
+    id: 'napa-red-blend', name: 'Napa red blend', pronunciation: 'NAP-uh red blend', parent: 'red-blend', priceUsd: 50, years: [2, 12], serving: 'boldRed', next: 'napa-cabernet-sauvignon|napa-merlot|super-tuscan',
+    rules: [{ regions: 'Napa Valley', words: 'red blend|proprietary red' }],
+    description: 'A ripe, full, oaky Napa red that is sold under a name of its own instead of a grape’s. Most are built on Cabernet and Merlot, and some on Zinfandel.',
+    pairings: ['Steak, short ribs or burgers.', 'Roast lamb or brisket. Ripe fruit and oak match charred, fatty meat.', 'Prime rib, or venison with blackberries.'],
+  },
+  {
     id: 'sonoma-cabernet-sauvignon', name: 'Sonoma Cabernet Sauvignon', pronunciation: 'suh-NOH-muh kab-er-NAY soh-vin-YOHN', parent: 'california-cabernet-sauvignon', priceUsd: 35, years: [3, 14], next: 'napa-cabernet-sauvignon|washington-cabernet-sauvignon|margaret-river-cabernet-sauvignon',
     rules: [{ regions: 'Sonoma County', grapes: 'Cabernet Sauvignon' }],
     description: 'From Napa’s neighbor, above all the warm Alexander Valley. It is a little more relaxed and herbal than Napa’s, and usually much cheaper.',
@@ -83,8 +89,8 @@ export const NORTH_AMERICA_STYLE_ROWS: StyleRow[] = [
   },
   {
     id: 'lodi-zinfandel', name: 'Lodi Zinfandel', pronunciation: 'LOH-dye ZIN-fan-del', parent: 'zinfandel', priceUsd: 15, years: [1, 5], next: 'sonoma-zinfandel|primitivo-di-manduria|petite-sirah',
-    rules: [{ regions: 'Lodi|Sierra Foothills', grapes: 'Zinfandel' }],
-    description: 'Lodi and the nearby Sierra foothills have gnarled vines, some over a century old. Their Zinfandel is the ripest and softest, like blackberry pie with a little smoke.',
+    rules: [{ regions: 'Lodi', grapes: 'Zinfandel' }],
+    description: 'Lodi, inland from San Francisco, has gnarled vines, some over a century old. Its Zinfandel is the ripest and softest, like blackberry pie with a little smoke.',
     pairings: ['Barbecue ribs, burgers or chili con carne.', 'Pulled pork or sausages. Jammy fruit meets sweet sauce.', 'Burnt ends, or lamb with mole.'],
   },
   {

@@ -29,7 +29,7 @@ export const NORTHERN_FRANCE_STYLE_ROWS: StyleRow[] = [
   {
     id: 'menetou-salon', name: 'Menetou-Salon', pronunciation: 'men-uh-TOO sah-LOHN', parent: 'sauvignon-blanc', priceUsd: 23, years: [0, 4], next: 'sancerre|pouilly-fume|touraine-sauvignon',
     rules: [{ regions: 'Menetou-Salon' }],
-    description: 'Sancerre’s less famous neighbor grows Sauvignon Blanc on the same chalky clay. It tastes much the same, and is the smart order when Sancerre looks dear.',
+    description: 'Sancerre’s less famous neighbor grows Sauvignon Blanc on the same chalky clay. It tastes much the same, and is the smart order when Sancerre looks expensive.',
     pairings: ['Goat cheese, shrimp or salad.', 'Sea bass or asparagus. Citrus and herbs season the dish like a dressing.', 'Valençay cheese, or trout with sorrel.'],
   },
   {
@@ -40,10 +40,17 @@ export const NORTHERN_FRANCE_STYLE_ROWS: StyleRow[] = [
   },
   {
     id: 'vouvray', name: 'Vouvray', pronunciation: 'voo-VRAY', parent: 'chenin-blanc', priceUsd: 20, years: [1, 12], next: 'savennieres|off-dry-riesling|coteaux-du-layon',
-    rules: [{ regions: 'Vouvray|Montlouis' }],
+    rules: [{ regions: 'Vouvray' }],
     description: 'Chenin Blanc from near Tours, tasting of apple, quince and honey with a bright tang. Sec on the label means dry, and demi-sec or tendre gently sweet.',
     pairings: ['Pork chops, roast chicken or mild curry.', 'Scallops or pork with apples. A trace of sweetness flatters sweet meat and cream.', 'Rillons de Touraine, or boudin blanc.'],
     warning: 'If the label doesn’t say sec, it is often a little sweet.',
+  },
+  {
+    id: 'montlouis', name: 'Montlouis', pronunciation: 'mohn-LWEE', parent: 'chenin-blanc', priceUsd: 28, years: [1, 12], next: 'vouvray|savennieres|south-african-chenin-blanc',
+    rules: [{ regions: 'Montlouis' }],
+    description: 'Chenin Blanc from just across the Loire from Vouvray, with the same apple, quince and bright tang. It is more often dry, and is mostly made by small growers.',
+    pairings: ['Roast chicken, white fish or goat cheese.', 'Scallops or pork loin. Its acidity lightens butter and cream.', 'Sainte-Maure goat cheese, or pike with beurre blanc.'],
+    warning: 'Bottles marked demi-sec or tendre are a little sweet.',
   },
   {
     id: 'savennieres', name: 'Savennières', pronunciation: 'sah-ven-YAIR', parent: 'chenin-blanc', priceUsd: 38, years: [3, 15], serving: 'richWhite', next: 'anjou-and-saumur-blanc|jura-white|dry-furmint',
@@ -53,14 +60,14 @@ export const NORTHERN_FRANCE_STYLE_ROWS: StyleRow[] = [
     warning: 'It is savory rather than fruity, and can taste of bruised apple.',
   },
   {
-    id: 'anjou-and-saumur-blanc', name: 'Anjou and Saumur Blanc', pronunciation: 'ahn-ZHOO and soh-MOOR BLAHN', parent: 'chenin-blanc', priceUsd: 22, years: [1, 8], next: 'savennieres|vouvray|south-african-chenin-blanc',
+    id: 'anjou-and-saumur-blanc', name: 'Loire Chenin Blanc', pronunciation: 'LWAHR SHEN-in BLAHN', parent: 'chenin-blanc', priceUsd: 22, years: [1, 8], next: 'savennieres|vouvray|south-african-chenin-blanc',
     rules: [{ regions: 'Anjou|Saumur|Jasnières|Loire', grapes: 'Chenin Blanc' }],
     description: 'Dry Chenin Blanc from the middle of the Loire. Saumur’s chalk makes it taut and lemony, and Anjou’s darker rock makes it broader and more honeyed.',
     pairings: ['Roast chicken, fish or goat cheese.', 'Scallops or pork belly. Firm acidity cuts butter and fat.', 'Pike-perch with beurre blanc, or stuffed Saumur mushrooms.'],
   },
   {
     id: 'loire-red', name: 'Loire red', pronunciation: 'LWAHR red', parent: 'french-red', priceUsd: 18, years: [1, 5], serving: 'lightRed', next: 'chinon|saumur-champigny|beaujolais',
-    rules: [{ areas: 'Loire' }, { regions: 'Anjou|Touraine', grapes: 'Cabernet Franc?' }, { grapes: 'Pineau d’Aunis|Grolleau' }],
+    rules: [{ areas: 'Loire' }, { regions: 'Anjou|Touraine|Saumur', grapes: 'Cabernet Franc?' }, { grapes: 'Pineau d’Aunis|Grolleau' }],
     description: 'Light, crunchy reds from a cool river valley, mostly Cabernet Franc or Gamay. They taste of just-ripe berries with a leafy or peppery edge.',
     pairings: ['Roast chicken, charcuterie or grilled vegetables.', 'Pork chops or goat cheese. They are fresh enough for food that usually takes a white.', 'Rillettes de Tours, or rabbit with mustard.'],
   },
@@ -78,13 +85,13 @@ export const NORTHERN_FRANCE_STYLE_ROWS: StyleRow[] = [
   },
   {
     id: 'saumur-champigny', name: 'Saumur-Champigny', pronunciation: 'soh-MOOR shahm-pee-NYEE', parent: 'cabernet-franc', priceUsd: 22, years: [1, 8], serving: 'lightRed', next: 'chinon|brouilly|red-sancerre',
-    rules: [{ regions: 'Saumur-Champigny|Saumur' }],
+    rules: [{ regions: 'Saumur-Champigny' }],
     description: 'The silkiest of the Loire’s Cabernet Francs, grown on soft chalk. Its bright raspberry and violet flavors have made it a Paris wine-bar favorite.',
     pairings: ['Charcuterie, roast chicken or salmon.', 'Veal or grilled tuna. Fine, light tannin suits pale meat and meaty fish.', 'Stuffed mushrooms, or guinea fowl with cabbage.'],
   },
   {
     id: 'red-sancerre', name: 'Red Sancerre', pronunciation: 'Red sahn-SAIR', parent: 'pinot-noir', priceUsd: 32, years: [1, 7], next: 'red-burgundy|alsace-pinot-noir|spatburgunder',
-    rules: [{ regions: 'Sancerre|Menetou-Salon|Reuilly' }],
+    rules: [{ regions: 'Sancerre' }],
     description: 'About a fifth of Sancerre’s vines are Pinot Noir. They give a pale, tangy red with sour cherry flavors, lighter than most Burgundy.',
     pairings: ['Salmon, roast chicken or ham.', 'Seared tuna or goat cheese. It is light and sharp enough for fish.', 'Poulet en barbouille, or Berry lentils with bacon.'],
   },

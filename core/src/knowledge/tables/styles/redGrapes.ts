@@ -176,14 +176,14 @@ export const RED_GRAPES_STYLE_ROWS: StyleRow[] = [
   {
     id: 'concord', name: 'Concord', pronunciation: 'KON-kerd', parent: 'sweet-red', priceUsd: 8, years: [0, 2], next: 'sweet-lambrusco|red-moscato|brachetto-d-acqui',
     rules: [{ grapes: 'Concord|Muscadine|Isabella|Bordô|Catawba', priority: 2 }],
-    description: 'Native American grapes such as Concord, Isabella and Muscadine taste just like grape juice and jelly. The wines are simple and usually sweet, and include the best-known kosher brands.',
+    description: 'Grapes from North America, such as Concord, Isabella and Muscadine, taste just like grape juice and jelly. The wines are simple and usually sweet, and include the best-known kosher brands.',
     pairings: ['Barbecue, peanut butter sandwiches or berry pie.', 'Glazed ham or sweet brisket. A sugary glaze meets the wine on equal terms.', 'Charoset, or peach cobbler.'],
     warning: 'Most bottles are sweet and taste of grape juice.',
   },
   {
-    id: 'baco-noir', name: 'Baco Noir', pronunciation: 'BAH-koh NWAHR', parent: 'red-wine', priceUsd: 16, years: [1, 5], next: 'barbera|zweigelt|cabernet-franc',
+    id: 'baco-noir', name: 'North American hybrid red', parent: 'red-wine', priceUsd: 16, years: [1, 5], next: 'barbera|zweigelt|cabernet-franc',
     rules: [{ grapes: 'Baco Noir|Maréchal Foch|Chambourcin|Norton' }],
-    description: 'Baco Noir and cousins such as Maréchal Foch and Chambourcin are bred to survive hard winters in Canada and the eastern US. They are dark, smoky and tangy, with little tannin.',
+    description: 'Baco Noir, Maréchal Foch and Chambourcin cross European and American vines, to survive the weather in Canada and the eastern US. They are dark, smoky and tangy, with little tannin.',
     pairings: ['Barbecue ribs, burgers or pasta with tomato sauce.', 'Pulled pork or smoked sausages. High acidity stands up to a vinegary sauce.', 'Tourtière, or smoked duck.'],
   },
 ];

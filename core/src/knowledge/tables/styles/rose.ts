@@ -55,17 +55,17 @@ export const ROSE_STYLE_ROWS: StyleRow[] = [
   {
     id: 'loire-rose', name: 'Loire rosé', pronunciation: 'LWAHR roh-ZAY', parent: 'french-rose', priceUsd: 16, years: [0, 2], next: 'sancerre-rose|chinon|provence-rose',
     rules: [{ regions: 'Chinon|Loire' }],
-    description: 'Dry rosé from Cabernet Franc, Gamay or Grolleau, labelled Rosé de Loire, Chinon or Touraine. It is tangier than southern rosé, with redcurrant and a leafy note.',
+    description: 'Dry rosé from Cabernet Franc, Gamay or Grolleau, labeled Rosé de Loire, Chinon or Touraine. It is tangier than southern rosé, with redcurrant and a leafy note.',
     pairings: ['Salad, goat cheese or ham.', 'Salmon or quiche. Brisk acidity cuts through eggs and oily fish.', 'Rillettes, or asparagus tart.'],
   },
   {
     id: 'sancerre-rose', name: 'Sancerre rosé', pronunciation: 'sahn-SAIR roh-ZAY', parent: 'loire-rose', priceUsd: 28, years: [0, 3], next: 'pinot-noir-rose|sancerre|rose-champagne',
-    rules: [{ regions: 'Sancerre|Menetou-Salon|Reuilly' }],
+    rules: [{ regions: 'Sancerre' }],
     description: 'Pinot Noir from Sancerre’s chalky hills, pressed pale. It is bone dry and delicate, with wild strawberry and a stony finish.',
     pairings: ['Salmon, goat cheese or shrimp.', 'Sushi or trout. Its finesse suits delicate fish.', 'Crottin de Chavignol, or crayfish.'],
   },
   {
-    id: 'bordeaux-rose', name: 'Bordeaux rosé', pronunciation: 'bor-DOH roh-ZAY', parent: 'french-rose', priceUsd: 13, years: [0, 2], next: 'loire-rose|provence-rose|red-bordeaux',
+    id: 'bordeaux-rose', name: 'Bordeaux and Southwest rosé', pronunciation: 'bor-DOH and Southwest roh-ZAY', parent: 'french-rose', priceUsd: 13, years: [0, 2], next: 'loire-rose|provence-rose|red-bordeaux',
     rules: [{ regions: 'Bordeaux' }, { areas: 'South West France' }],
     description: 'Bordeaux, Bergerac and their neighbors make dry rosé from Merlot and Cabernet, tasting of redcurrants. A darker, fuller version is called clairet.',
     pairings: ['Grilled chicken, salad or cold cuts.', 'Shrimp or pork skewers. Fresh berry fruit suits a light barbecue.', 'Bayonne ham, or grilled sardines.'],
@@ -98,7 +98,7 @@ export const ROSE_STYLE_ROWS: StyleRow[] = [
   {
     id: 'pinot-grigio-rose', name: 'Pinot Grigio rosé', pronunciation: 'PEE-noh GREE-joh roh-ZAY', parent: 'italian-rosato', priceUsd: 11, years: [0, 1], next: 'ramato|provence-rose|italian-pinot-grigio',
     rules: [{ grapes: 'Pinot Grigio|Pinot Gris' }],
-    description: 'Pinot Grigio’s pinkish skins give this wine, often labelled blush, its faint color. It is very light and mild, and much drier than White Zinfandel.',
+    description: 'Pinot Grigio’s pinkish skins give this wine, often labeled blush, its faint color. It is very light and mild, and much drier than White Zinfandel.',
     pairings: ['Salad, light pasta or snacks.', 'Shrimp or prosciutto. Its gentle fruit suits simple starters.', 'Cicchetti, or melon with ham.'],
   },
   {
@@ -109,7 +109,7 @@ export const ROSE_STYLE_ROWS: StyleRow[] = [
   },
   {
     id: 'vinho-verde-rose', name: 'Vinho Verde rosé', pronunciation: 'VEEN-yoo VAIRD roh-ZAY', parent: 'portuguese-rose', priceUsd: 10, years: [0, 1], next: 'vinho-verde|txakoli|rose-d-anjou',
-    rules: [{ regions: 'Vinho Verde|Txakoli' }],
+    rules: [{ regions: 'Vinho Verde' }],
     description: 'A bright pink, low-alcohol rosé from the Atlantic coast, with a slight fizz. It tastes like tart strawberries and watermelon.',
     pairings: ['Salad, shrimp or a picnic.', 'Fish tacos or sushi. Spritz and acidity refresh after salt.', 'Grilled sardines, or octopus salad.'],
   },

@@ -42,7 +42,7 @@ export const SOUTHERN_FRANCE_STYLE_ROWS: StyleRow[] = [
     id: 'rasteau-and-cairanne', name: 'Rasteau and Cairanne', pronunciation: 'rass-TOH and keh-RAHN', parent: 'rhone-red', priceUsd: 24, years: [2, 10], serving: 'boldRed', next: 'vacqueyras|gigondas|cotes-du-rhone-villages',
     rules: [{ regions: 'Rasteau|Cairanne' }],
     description: 'These two neighboring villages are good enough to drop Côtes du Rhône from their labels. They make generous, spicy Grenache blends that are still fairly priced.',
-    pairings: ['Beef stew, barbecue or lamb.', 'Lamb shoulder or cassoulet. Ripe fruit and warmth match long-cooked dishes.', 'Daube with orange peel, or thrush pâté.'],
+    pairings: ['Beef stew, barbecue or lamb.', 'Lamb shoulder or cassoulet. Ripe fruit and warmth match long-cooked dishes.', 'Daube with orange peel, or game terrine.'],
   },
   {
     id: 'ventoux', name: 'Ventoux', pronunciation: 'vahn-TOO', parent: 'rhone-red', priceUsd: 13, years: [1, 4], next: 'cotes-du-rhone|languedoc-red|minervois',

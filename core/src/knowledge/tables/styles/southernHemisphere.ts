@@ -69,7 +69,7 @@ export const SOUTHERN_HEMISPHERE_STYLE_ROWS: StyleRow[] = [
     pairings: ['Salmon, chicken or mushrooms.', 'Tuna or pork loin. Light tannin suits meaty fish.', 'Grilled conger eel, or quail.'],
   },
   {
-    id: 'pais', name: 'País', pronunciation: 'pah-EESS', parent: 'chilean-red', priceUsd: 18, years: [0, 3], serving: 'chilledRed', next: 'cinsault|beaujolais|canary-islands-red',
+    id: 'pais', name: 'País', pronunciation: 'pah-EESS', parent: 'chilean-red', priceUsd: 18, years: [0, 3], serving: 'lightRed', next: 'cinsault|beaujolais|canary-islands-red',
     rules: [{ grapes: 'País' }],
     description: 'The grape that Spanish missionaries brought to the Americas, still growing on ancient vines in southern Chile. It is pale, rustic and refreshing, with wild red berries.',
     pairings: ['Sausages, chicken or tacos.', 'Charcuterie or tomato salad. A light chill suits casual food.', 'Longaniza with pebre, or humitas.'],
@@ -125,7 +125,7 @@ export const SOUTHERN_HEMISPHERE_STYLE_ROWS: StyleRow[] = [
   {
     id: 'cool-climate-shiraz', name: 'Cool-climate Shiraz', pronunciation: 'Cool-climate shih-RAZ', parent: 'australian-shiraz', priceUsd: 28, years: [2, 12], serving: 'red', next: 'saint-joseph|hawke-s-bay-red|barossa-shiraz',
     rules: [{ regions: 'Yarra Valley|Port Phillip|Grampians|Canberra District|Adelaide Hills|Great Southern|Orange|Tasmania', grapes: 'Shiraz|Syrah' }],
-    description: 'From Australia’s cooler corners, such as the Yarra Valley, the Grampians and Canberra. It is fragrant and peppery rather than jammy, and is often labelled Syrah.',
+    description: 'From Australia’s cooler corners, such as the Yarra Valley, the Grampians and Canberra. It is fragrant and peppery rather than jammy, and is often labeled Syrah.',
     pairings: ['Lamb, duck or sausages.', 'Pepper steak or roast pork. Spice and freshness suit simply cooked meat.', 'Peking duck, or kangaroo fillet.'],
   },
   {

@@ -47,7 +47,7 @@ export const SPARKLING_STYLE_ROWS: StyleRow[] = [
   },
   {
     id: 'demi-sec-champagne', name: 'Demi-Sec Champagne', pronunciation: 'duh-MEE SEK sham-PAYN', parent: 'champagne', priceUsd: 58, years: [0, 4], serving: 'sparkling', next: 'asti|sweet-sparkling|riesling-spatlese',
-    rules: [{ regions: 'Champagne', sweetness: 'mediumSweet', priority: 1 }],
+    rules: [{ regions: 'Champagne', sweetness: 'mediumSweet', priority: 1 }, { regions: 'Champagne', words: 'nectar|ice imperial', priority: 1 }],
     description: 'The words mean half dry, but it is distinctly sweet. It is the right Champagne for cake, which makes Brut taste sour.',
     pairings: ['Cake, fruit tart or strawberries.', 'Pâté or spicy food. Sugar and bubbles balance richness and heat.', 'Biscuits roses de Reims, or peach sabayon.'],
     warning: 'It is sweet.',
@@ -72,9 +72,15 @@ export const SPARKLING_STYLE_ROWS: StyleRow[] = [
   },
   {
     id: 'cremant-de-loire', name: 'Crémant de Loire', pronunciation: 'kray-MAHN duh LWAHR', parent: 'cremant', priceUsd: 19, years: [0, 4], next: 'vouvray|cremant-d-alsace|cap-classique',
-    rules: [{ regions: 'Crémant de Loire|Loire' }],
-    description: 'With sparkling Vouvray and Saumur, this is Chenin Blanc with bubbles, aged in chalk caves. It tastes of apple, quince and a little honey.',
+    rules: [{ regions: 'Crémant de Loire' }],
+    description: 'Mostly Chenin Blanc, made sparkling the way Champagne is and often aged in chalk caves. It tastes of apple, quince and a little honey.',
     pairings: ['Goat cheese, fish or snacks.', 'Pork rillettes or scallops. Chenin’s acidity cuts fat.', 'Fouées with goat cheese, or pike terrine.'],
+  },
+  {
+    id: 'loire-sparkling', name: 'Loire sparkling', pronunciation: 'LWAHR sparkling', parent: 'sparkling-wine', priceUsd: 20, years: [0, 4], next: 'cremant-de-loire|vouvray|cava',
+    rules: [{ regions: 'Vouvray|Loire' }],
+    description: 'Vouvray, Montlouis and Saumur turn much of their Chenin Blanc into fizz that tastes of apple and honey. Pétillant on the label means gentler bubbles.',
+    pairings: ['Goat cheese, smoked salmon or snacks.', 'Fried fish or quiche. Tangy bubbles lighten rich starters.', 'Rillettes de Tours, or pike quenelles.'],
   },
   {
     id: 'french-sparkling', name: 'French sparkling', parent: 'sparkling-wine', priceUsd: 13, years: [0, 2], next: 'cremant|cava|prosecco',
@@ -108,9 +114,15 @@ export const SPARKLING_STYLE_ROWS: StyleRow[] = [
   },
   {
     id: 'trentodoc', name: 'Trentodoc', pronunciation: 'TREN-toh-dok', parent: 'sparkling-wine', priceUsd: 30, years: [0, 6], serving: 'fineSparkling', next: 'franciacorta|blanc-de-blancs-champagne|english-sparkling',
-    rules: [{ regions: 'Trentodoc' }, { areas: 'Trentino-Alto Adige' }, { regions: 'Alta Langa' }],
-    description: 'Bottle-fermented Chardonnay and Pinot Noir from mountain vineyards around Trento, with a close cousin in Piedmont’s Alta Langa. Altitude makes it brisk, with apple and toast.',
+    rules: [{ regions: 'Trentodoc' }, { areas: 'Trentino-Alto Adige' }],
+    description: 'Bottle-fermented Chardonnay and Pinot Noir from mountain vineyards around Trento. Altitude makes it brisk, with apple and toast.',
     pairings: ['Prosciutto, fish or hard cheese.', 'Trout or tempura. Mountain acidity cuts through frying.', 'Char tartare, or Trentingrana.'],
+  },
+  {
+    id: 'alta-langa', name: 'Alta Langa', pronunciation: 'AHL-tah LAHN-gah', parent: 'sparkling-wine', priceUsd: 40, years: [3, 10], serving: 'fineSparkling', next: 'trentodoc|franciacorta|vintage-champagne',
+    rules: [{ regions: 'Alta Langa' }],
+    description: 'Pinot Noir and Chardonnay from high hills in southern Piedmont, made the way Champagne is. It always comes from one year and ages for at least 30 months, so it is dry and toasty.',
+    pairings: ['Prosciutto, shrimp or Parmesan.', 'Risotto or fried seafood. Fine, dry bubbles cut butter and oil.', 'Vitello tonnato, or carne cruda.'],
   },
   {
     id: 'italian-spumante', name: 'Italian spumante', pronunciation: 'Italian spoo-MAHN-teh', parent: 'sparkling-wine', priceUsd: 12, years: [0, 2], next: 'prosecco|franciacorta|lambrusco',
@@ -119,11 +131,11 @@ export const SPARKLING_STYLE_ROWS: StyleRow[] = [
     pairings: ['Snacks, antipasti or brunch.', 'Fried vegetables or mortadella. Light bubbles clear salt and oil.', 'Gnocco fritto, or arancini.'],
   },
   {
-    id: 'lambrusco', name: 'Lambrusco', pronunciation: 'lahm-BROOS-koh', parent: 'sparkling-wine', priceUsd: 16, years: [0, 2], serving: 'chilledRed', next: 'sweet-lambrusco|sparkling-red|barbera',
+    id: 'lambrusco', name: 'Lambrusco', pronunciation: 'lahm-BROOS-koh', parent: 'sparkling-wine', priceUsd: 16, years: [0, 2], serving: 'sparklingRed', next: 'sweet-lambrusco|sparkling-red|barbera',
     rules: [{ grapes: 'Lambrusco' }, { words: 'lambrusco' }, { areas: 'Emilia-Romagna', color: 'red' }],
     description: 'A frothy red from the home of Parma ham and Parmesan. Good ones, marked secco, are dry or nearly so, with tart cherry and violets.',
     pairings: ['Pizza, salami or lasagna.', 'Prosciutto or Parmesan. Bubbles and acidity scrub away fat.', 'Tortellini in brodo, or cotechino.'],
-    warning: 'It is red, fizzy and served cold.',
+    warning: 'It is usually red, fizzy and served cold.',
   },
   {
     id: 'sweet-lambrusco', name: 'Sweet Lambrusco', pronunciation: 'Sweet lahm-BROOS-koh', parent: 'lambrusco', priceUsd: 9, years: [0, 1], next: 'brachetto-d-acqui|lambrusco|sweet-red',
@@ -133,7 +145,7 @@ export const SPARKLING_STYLE_ROWS: StyleRow[] = [
     warning: 'It is a sweet, fizzy red.',
   },
   {
-    id: 'sparkling-red', name: 'Sparkling red', parent: 'sparkling-wine', priceUsd: 20, years: [0, 5], serving: 'chilledRed', next: 'lambrusco|australian-shiraz|brachetto-d-acqui',
+    id: 'sparkling-red', name: 'Sparkling red', parent: 'sparkling-wine', priceUsd: 20, years: [0, 5], serving: 'sparklingRed', next: 'lambrusco|australian-shiraz|brachetto-d-acqui',
     rules: [{ color: 'red', grapes: 'Shiraz|Syrah?' }, { color: 'red' }],
     description: 'Full red wine with bubbles, best known as Australia’s sparkling Shiraz, a Christmas tradition there. It tastes of blackberries, usually with some sweetness to soften the tannin.',
     pairings: ['Barbecue, roast turkey or bacon.', 'Duck or glazed ham. Rich fruit and fizz suit sweet, fatty meat.', 'Peking duck, or roast suckling pig.'],
@@ -169,10 +181,17 @@ export const SPARKLING_STYLE_ROWS: StyleRow[] = [
   },
   {
     id: 'brachetto-d-acqui', name: 'Brachetto d’Acqui', pronunciation: 'brah-KET-toh DAH-kwee', parent: 'sweet-sparkling', priceUsd: 20, years: [0, 2], next: 'moscato-d-asti|sweet-lambrusco|banyuls-and-maury',
-    rules: [{ regions: 'Brachetto d’Acqui' }, { grapes: 'Brachetto', priority: 1 }, { color: 'red', sweetness: 'mediumSweet' }],
+    rules: [{ regions: 'Brachetto d’Acqui' }, { grapes: 'Brachetto', priority: 1 }],
     description: 'A sweet, light red fizz from Piedmont that smells of strawberries and roses, and the model for many imitators. It is one of the few wines that really suit chocolate.',
     pairings: ['Strawberries, chocolate or berry tart.', 'Chocolate mousse or cheesecake. It acts like a raspberry sauce.', 'Bonet, or amaretti.'],
     warning: 'It is red, sweet and fizzy.',
+  },
+  {
+    id: 'sweet-sparkling-red', name: 'Sweet sparkling red', parent: 'sweet-sparkling', priceUsd: 13, years: [0, 1], serving: 'sparklingRed', next: 'brachetto-d-acqui|sweet-lambrusco|sweet-red',
+    rules: [{ color: 'red', sweetness: 'mediumSweet' }],
+    description: 'A light, fizzy red with plenty of sugar left in, tasting of ripe berries. It is usually low in alcohol, with almost none of a red’s drying feel.',
+    pairings: ['Berries, milk chocolate or barbecue.', 'Hot wings or cheesecake. Sugar and bubbles cool chili and match dessert.', 'Cherry clafoutis, or char siu pork.'],
+    warning: 'It is a sweet red with bubbles.',
   },
   {
     id: 'cava', name: 'Cava', pronunciation: 'KAH-vah', parent: 'sparkling-wine', priceUsd: 13, years: [0, 3], next: 'gran-reserva-cava|cremant|champagne',
@@ -181,7 +200,7 @@ export const SPARKLING_STYLE_ROWS: StyleRow[] = [
     pairings: ['Tapas, fried fish or ham.', 'Croquettes or paella. Dry bubbles cut through oil.', 'Pa amb tomàquet with jamón, or fideuà.'],
   },
   {
-    id: 'gran-reserva-cava', name: 'Gran Reserva Cava', pronunciation: 'grahn reh-SAIR-vah KAH-vah', parent: 'cava', priceUsd: 30, years: [3, 10], serving: 'fineSparkling', next: 'vintage-champagne|franciacorta|cava',
+    id: 'gran-reserva-cava', name: 'Gran Reserva Cava and Corpinnat', pronunciation: 'grahn reh-SAIR-vah KAH-vah and kor-pee-NAHT', parent: 'cava', priceUsd: 30, years: [3, 10], serving: 'fineSparkling', next: 'vintage-champagne|franciacorta|cava',
     rules: [{ regions: 'Cava', terms: 'Gran Reserva' }, { regions: 'Corpinnat' }],
     description: 'Aged in the bottle for at least 30 months, which brings toast and nuts. Some top makers have left Cava and sell similar wine as Corpinnat.',
     pairings: ['Ham, roast chicken or shrimp.', 'Seafood rice or aged cheese. Its depth suits a main course.', 'Jamón ibérico, or suquet.'],

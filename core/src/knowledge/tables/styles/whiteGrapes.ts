@@ -65,7 +65,7 @@ export const WHITE_GRAPES_STYLE_ROWS: StyleRow[] = [
   {
     id: 'chenin-blanc', name: 'Chenin Blanc', pronunciation: 'SHEN-in BLAHN', parent: 'white-wine', priceUsd: 14, years: [0, 5], next: 'south-african-chenin-blanc|vouvray|riesling',
     rules: [{ grapes: 'Chenin Blanc' }],
-    description: 'A tangy white that tastes of yellow apple, quince and a touch of honey. It can be made dry, sweet or sparkling, but a bottle labelled with the grape is usually dry or nearly so.',
+    description: 'A tangy white that tastes of yellow apple, quince and a touch of honey. It can be made dry, sweet or sparkling, but a bottle labeled with the grape is usually dry or nearly so.',
     pairings: ['Pork chops, roast chicken or mild curry.', 'Sweet and sour dishes or squash. Its apple fruit and acidity suit food with a sweet edge.', 'Pork belly with quince, or pike with beurre blanc.'],
   },
   {
