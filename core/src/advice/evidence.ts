@@ -39,7 +39,7 @@ export function gradeStars(stars: number): Grade {
 
 /** "Riojas" and "Burgundies", but "Chablis wines" and "Côtes du Rhône wines". */
 function pluralizeNoun(noun: string): string {
-  if (/([sxz)]$| (d['’]|d[eiou] |del|dei |of |from |and ))/.test(noun) && !/ wine$/.test(noun)) {
+  if (/([sxz)]$| (d['’]|d[eiou] |del|dei |of |from |or ))/.test(noun) && !/ wine$/.test(noun)) {
     return `${noun} wines`;
   }
   return /(und|err)y$/.test(noun) ? `${noun.slice(0, -1)}ies` : `${noun}s`;
@@ -50,7 +50,7 @@ function describeOtherWines({ noun, origin }: WineGroup, count: number): string 
     count === 1
       ? `another ${noun}`
       : `${COUNT_WORDS[count - 2] ?? count} other ${pluralizeNoun(noun)}`;
-  return origin ? `${wines} from ${origin}` : wines;
+  return origin ? `${wines} from ${origin.replace(/^United /, 'the $&')}` : wines;
 }
 
 function describeGroupOpinions(group: WineGroup, opinions: Opinion[]): Evidence {
@@ -83,7 +83,7 @@ function findExperienceEvidence(model: MemberModel, wine: AdviceWine): Evidence 
 function findLimitEvidence(model: MemberModel, wine: AdviceWine): Evidence | null {
   const limit = model.tasteLimits.find(candidate => calculateLimitExcess(candidate, wine) > 0.5);
   return limit
-    ? { grade: 'low', clause: `you found a wine too ${limit.reason}, and this one may be as well` }
+    ? { grade: 'low', clause: `it may be too ${limit.reason} for you, like a wine you disliked` }
     : null;
 }
 
@@ -106,8 +106,8 @@ function describeQuizFit(palate: Palate, wine: AdviceWine): Evidence {
     return { grade, clause: 'it’s drier than you usually like' };
   }
   return grade === 'medium'
-    ? { grade, clause: `it’s a ${tasteGroup.noun}, not far from the ${pluralNoun} you like` }
-    : { grade, clause: `it’s a ${tasteGroup.noun}, and you lean toward ${pluralNoun}` };
+    ? { grade, clause: `it’s a ${tasteGroup.noun}, for a change from ${pluralNoun}` }
+    : { grade, clause: `it’s a ${tasteGroup.noun}, unlike the ${pluralNoun} you prefer` };
 }
 
 function findCommunityEvidence({ ratingAvg = 0, ratingCount = 0 }: AdviceWine): Evidence | null {

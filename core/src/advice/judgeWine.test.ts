@@ -2,6 +2,7 @@ import { buildModel, buildPalate, buildStyleWine, rateStyles } from '../../../te
 import { requireStyle } from '../knowledge/styles';
 import { createStyleWine } from './adviceWine';
 import { judgeWine } from './judgeWine';
+import { getStyleNoun } from './wineTraits';
 
 const lightRed = buildPalate('light_red');
 const boldRed = buildPalate('bold_red');
@@ -136,4 +137,42 @@ test('many reviews move the expected rating more than one does', () => {
     buildModel().predictRating(buildStyleWine('merlot', { ratingAvg: 2, ratingCount }));
   expect(predict(1)).toBeGreaterThan(3);
   expect(predict(100)).toBeCloseTo(2, 0);
+});
+
+describe('the reason agrees with the grade', () => {
+  function judgeMerlot(ratings, expectedRating) {
+    const model = { ...buildModel({ ratings }), predictRating: () => expectedRating };
+    return judgeWine(model, buildStyleWine('merlot'));
+  }
+
+  test('if a low expected rating has only neutral evidence', () => {
+    expect(judgeMerlot(rateStyles(3, 'merlot'), 2.9)).toMatchObject({
+      title: 'Worth a try',
+      reason: 'You gave another Merlot 3 stars.',
+    });
+  });
+
+  test('if a high expected rating has only negative evidence', () => {
+    expect(judgeMerlot(rateStyles(2, 'merlot'), 4)).toMatchObject({
+      title: 'Worth a try',
+      reason: 'You gave another Merlot 2 stars, but this one could surprise you.',
+    });
+  });
+});
+
+test('a reason gives the United States its article', () => {
+  const origin = { country: 'United States', region: '', body: 5 };
+  const model = buildModel({ ratings: [{ wine: buildStyleWine('zinfandel', origin), rating: 5 }] });
+  expect(judgeWine(model, buildStyleWine('merlot', origin)).reason).toBe(
+    'You gave another full-bodied red from the United States 5 stars.',
+  );
+});
+
+test.each([
+  ['Late Bottled Vintage Port', 'Late Bottled Vintage Port'],
+  ['White Zinfandel', 'White Zinfandel'],
+  ['Late harvest', 'late harvest wine'],
+  ['Banyuls and Maury', 'Banyuls or Maury'],
+])('a sentence names the style %s as "%s"', (name, expectedNoun) => {
+  expect(getStyleNoun({ name })).toBe(expectedNoun);
 });

@@ -51,27 +51,33 @@ function selectGrade(expectedRating: number, evidence: Evidence[]): Grade {
   if (grades.length > 0 && grades.every(grade => grade === 'low')) {
     return 'low';
   }
-  const hasDoubt = grades.some(grade => grade !== 'high');
-  return hasDoubt && expectedRating < MIN_EXPECTED_RATINGS.medium ? 'low' : 'medium';
+  return grades.includes('low') && expectedRating < MIN_EXPECTED_RATINGS.medium ? 'low' : 'medium';
 }
 
 function formatSentence(clause: string): string {
   return `${upperFirst(clause.replace(/^it’s /, ''))}.`;
 }
 
+function formatEvidence({ flavors = [], clause }: Evidence): string {
+  return [flavors.join(' and '), clause].filter(Boolean).map(formatSentence).join(' ');
+}
+
+/** Uses the most personal evidence that agrees with `grade`. */
 function writeReason(grade: Grade, evidence: Evidence[]): string {
-  const findEvidence = (evidenceGrade: Grade) =>
-    evidence.find(item => item.grade === evidenceGrade);
-  const [positive, negative] = [findEvidence('high'), findEvidence('low')];
+  const positive = evidence.find(item => item.grade === 'high');
+  const negative = evidence.find(item => item.grade === 'low');
   if (grade === 'medium' && positive && negative) {
     return formatSentence(`${positive.clause}, but ${negative.clause}`);
   }
-  const main = findEvidence(grade) ?? findEvidence('medium') ?? positive ?? negative;
-  if (!main) {
-    return 'You haven’t rated anything like it yet.';
+  const mainEvidence = evidence.find(item =>
+    grade === 'medium' ? item.grade !== 'low' : item.grade === grade,
+  );
+  if (mainEvidence) {
+    return formatEvidence(mainEvidence);
   }
-  const flavors = main.flavors?.join(' and ') ?? '';
-  return [flavors, main.clause].filter(Boolean).map(formatSentence).join(' ');
+  return negative
+    ? formatSentence(`${negative.clause}, but this one could surprise you`)
+    : 'You haven’t rated anything like it yet.';
 }
 
 /** The one verdict that every screen shows. Check `hasKnownTaste` first. */

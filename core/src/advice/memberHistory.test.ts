@@ -35,3 +35,11 @@ test('a tasting of an unknown wine is omitted', () => {
     summarize({ tastings: [{ ...buildTasting(3, '2026-03-01'), wineId: 'missing' }] }),
   ).toEqual([]);
 });
+
+test('yesterday’s tasting does not replace today’s when it is logged later', () => {
+  const tastings = [
+    buildTasting(5, '2026-03-02', '2026-03-02T18:00Z'),
+    buildTasting(2, '2026-03-01', '2026-03-02T19:00Z'),
+  ];
+  expect(summarize({ tastings })).toMatchObject([{ rating: 5 }]);
+});

@@ -1,4 +1,6 @@
 import orderBy from 'lodash/orderBy';
+import uniqBy from 'lodash/uniqBy';
+import { sortTastings } from '../cellar/journalEntries';
 import type { Tasting } from '../cellar/records';
 import { DAY_MS } from '../primitives';
 import type { OwnReview } from './contracts';
@@ -19,7 +21,8 @@ export function summarizeHistory(
   { tastings, reviews, favorites }: MemberHistory,
   findWine: (wineId: string) => IdentifiedWine | undefined,
 ): Opinion[] {
-  const tastingRatings = tastings.flatMap(
+  const latestTastings = uniqBy(sortTastings(tastings), 'wineId');
+  const tastingRatings = latestTastings.flatMap(
     ({ wineId, rating, dislikeReason, tastedOn, createdAt }) => {
       const wine = findWine(wineId);
       // An imported or backdated tasting counts from its own day.

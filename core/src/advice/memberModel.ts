@@ -37,6 +37,8 @@ export interface MemberTaste {
 
 /** What is known of one member's taste. Build it once, and pass it to every advice function. */
 export interface MemberModel extends MemberTaste {
+  /** `opinions` holds only the latest MAX_LEARNED_OPINIONS of these. */
+  allOpinions: readonly Opinion[];
   tasteLimits: TasteLimit[];
   /** How much a style's reputation counts, from 0 to 1. */
   styleWeight: number;
@@ -127,6 +129,7 @@ export function createMemberModel(taste: MemberTaste): MemberModel {
     palate,
     budgetUsd,
     opinions,
+    allOpinions: taste.opinions,
     tasteLimits,
     styleWeight,
     findOpinion,

@@ -1,7 +1,7 @@
 import groupBy from 'lodash/groupBy';
 import memoize from 'lodash/memoize';
-import orderBy from 'lodash/orderBy';
 import sumBy from 'lodash/sumBy';
+import { sortTastings } from '../cellar/journalEntries';
 import type { CellarBottle, Tasting } from '../cellar/records';
 import { listLiveRecords, type Tables } from '../cellar/tables';
 import type { OwnReview } from './contracts';
@@ -34,7 +34,7 @@ export function findOwnRecord(
     return null;
   }
   return {
-    tastings: orderBy(tastings, ['tastedOn', 'createdAt'], ['desc', 'desc']),
+    tastings: sortTastings(tastings),
     review,
     bottles,
     bottleCount: sumBy(bottles, 'quantity'),

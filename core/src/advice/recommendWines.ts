@@ -19,6 +19,7 @@ import { hasSignatureGrape, matchesQuizType } from './priorRating';
 import { scoreWine } from './rankWines';
 import { selectVariedWines } from './selectVariedWines';
 import { areSimilar, calculateSimilarity } from './similarWines';
+import { collectTriedStyleIds } from './styleJourney';
 import { interleaveLists, sortByScore } from './wineLists';
 import { getStyleNoun, getWineTraits } from './wineTraits';
 
@@ -109,7 +110,8 @@ function selectStretch(
 ): Recommendations['stretch'] {
   const knownWines = [...shownWines, ...model.opinions.map(({ wine }) => wine)];
   const knownGrapes = new Set(knownWines.map(wine => getWineTraits(wine).mainGrape));
-  const knownStyles = new Set(knownWines.map(wine => getWineTraits(wine).style));
+  const shownStyles = new Set(shownWines.map(wine => getWineTraits(wine).style));
+  const triedStyleIds = collectTriedStyleIds(model);
   const originsByStyleId = new Map(
     shownWines.flatMap(origin =>
       getWineTraits(origin).style.nextStyleIds.map(id => [id, origin] as const),
@@ -118,7 +120,7 @@ function selectStretch(
   const steps = rankedWines.flatMap(wine => {
     const { style, mainGrape } = getWineTraits(wine);
     const origin = originsByStyleId.get(style.id);
-    return origin && !knownStyles.has(style)
+    return origin && !shownStyles.has(style) && !triedStyleIds.has(style.id)
       ? [
           {
             wine,
@@ -191,4 +193,13 @@ export function pruneRecommendations(
       .filter(rail => rail.wines.length > 0),
     stretch: null,
   };
+}
+
+/** The server receives only the latest opinions, so its stretch can be a style tried long ago. */
+export function omitTriedStretch(
+  model: MemberModel,
+  stretch: Recommendations['stretch'],
+): Recommendations['stretch'] {
+  const isTried = stretch && collectTriedStyleIds(model).has(getWineTraits(stretch.wine).style.id);
+  return isTried ? null : stretch;
 }

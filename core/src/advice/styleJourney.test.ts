@@ -1,8 +1,11 @@
-import { buildModel, buildPalate, rateStyles } from '../../../test/support/advice';
+import { buildModel, buildPalate, buildStyleWine, rateStyles } from '../../../test/support/advice';
 import { getGrapesBySpelling } from '../knowledge/grapes';
 import { getStyle } from '../knowledge/styles';
 import { PALATE_STYLES } from '../quiz/palateStyles';
+import { judgeWine } from './judgeWine';
 import { writeLesson } from './lesson';
+import { MAX_LEARNED_OPINIONS } from './memberModel';
+import { omitTriedStretch } from './recommendWines';
 import { listTriedStyles, suggestNextStyles } from './styleJourney';
 import { STYLE_RATING_OFFSETS } from './styleRatings';
 
@@ -47,4 +50,25 @@ test('every style that the advice tables name exists', () => {
 test('every signature grape has its canonical name', () => {
   const names = Object.values(PALATE_STYLES).flatMap(style => style.signatureGrapes);
   expect(names.map(name => getGrapesBySpelling().get(name)?.name)).toEqual(names);
+});
+
+describe('a rating that is older than those that the model learns from', () => {
+  const [oldRating] = rateStyles(2, 'mendoza-malbec');
+  const newRatings = rateStyles(3, ...Array(MAX_LEARNED_OPINIONS).fill('sancerre'));
+  const model = buildModel({
+    palate: buildPalate('bold_red'),
+    ratings: [...newRatings, oldRating],
+  });
+
+  test('is the verdict on its wine', () => {
+    expect(judgeWine(model, oldRating.wine).reason).toBe('You gave it 2 stars.');
+  });
+
+  test('counts its style as tried', () => {
+    expect(listTriedStyles(model).map(({ style }) => style.id)).toContain('mendoza-malbec');
+  });
+
+  test('keeps its parent style from being a stretch', () => {
+    expect(omitTriedStretch(model, { wine: buildStyleWine('malbec'), reason: '' })).toBeNull();
+  });
 });

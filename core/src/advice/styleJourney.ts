@@ -3,6 +3,7 @@ import meanBy from 'lodash/meanBy';
 import memoize from 'lodash/memoize';
 import orderBy from 'lodash/orderBy';
 import uniqBy from 'lodash/uniqBy';
+import { getWineStyle } from '../knowledge/resolveStyle';
 import { requireStyle, type WineStyle } from '../knowledge/styles';
 import { PALATE_STYLES } from '../quiz/palateStyles';
 import { createStyleWine } from './adviceWine';
@@ -12,7 +13,6 @@ import { gradeStars } from './evidence';
 import { listSeparateLoves } from './loves';
 import type { MemberModel } from './memberModel';
 import { interleaveLists } from './wineLists';
-import { getWineTraits } from './wineTraits';
 
 export interface TriedStyle {
   style: WineStyle;
@@ -30,8 +30,8 @@ export const getTypicalWine = memoize((style: WineStyle) => createStyleWine(styl
 
 /** The styles of the wines that the member rated, best liked first. */
 export function listTriedStyles(model: MemberModel): TriedStyle[] {
-  const ratedOpinions = model.opinions.filter(opinion => opinion.hasStars);
-  const opinionsByStyleId = groupBy(ratedOpinions, ({ wine }) => getWineTraits(wine).style.id);
+  const ratedOpinions = model.allOpinions.filter(opinion => opinion.hasStars);
+  const opinionsByStyleId = groupBy(ratedOpinions, ({ wine }) => getWineStyle(wine).id);
   const triedStyles = Object.entries(opinionsByStyleId).map(([styleId, opinions]) => {
     const averageRating = meanBy(opinions, 'rating');
     const isLiked = gradeStars(averageRating) === 'high';
@@ -40,10 +40,15 @@ export function listTriedStyles(model: MemberModel): TriedStyle[] {
   return orderBy(triedStyles, ['averageRating', 'wineCount'], ['desc', 'desc']);
 }
 
+/** Includes the parent styles: whoever has tried a Mendoza Malbec has tried Malbec. */
+export function collectTriedStyleIds(model: MemberModel): Set<string> {
+  return new Set(model.allOpinions.flatMap(({ wine }) => getWineStyle(wine).path));
+}
+
 /** In order of preference, and with repeats. */
 function listStyleCandidates(model: MemberModel): StyleSuggestion[] {
   const loveSuggestions = listSeparateLoves(model).map(({ wine }) => {
-    const fromStyle = getWineTraits(wine).style;
+    const fromStyle = getWineStyle(wine);
     return fromStyle.nextStyleIds.map(styleId => ({ style: requireStyle(styleId), fromStyle }));
   });
   const palateStyles = model.palate
@@ -60,9 +65,7 @@ function listStyleCandidates(model: MemberModel): StyleSuggestion[] {
 /** Untried, affordable styles: first those that follow from each love, then those that suit the quiz. */
 export function suggestNextStyles(model: MemberModel, count: number): StyleSuggestion[] {
   const priceLimit = getStylePriceLimitUsd(model);
-  const triedStyleIds = new Set(
-    model.opinions.flatMap(({ wine }) => getWineTraits(wine).style.path),
-  );
+  const triedStyleIds = collectTriedStyleIds(model);
   const isSuitable = (style: WineStyle) =>
     style.typicalPriceUsd <= priceLimit &&
     !triedStyleIds.has(style.id) &&

@@ -62,13 +62,14 @@ export function isSweetWine(wine: AdviceWine): boolean {
 }
 
 const COMMON_FIRST_WORD =
-  /^(Red|White|Rosé|Orange|Sweet|Dry|Off|Late|Noble|Aged|Oaked|Unoaked|Sparkling|Alcohol|Low|Cool|Traditional|Mulled|Dessert|Fortified)(?=[ -]|$)/;
+  /^(Red|White(?! Zinfandel)|Rosé|Orange|Sweet|Dry|Off|Late(?! Bottled)|Noble|Aged|Oaked|Unoaked|Sparkling|Alcohol|Low|Cool|Traditional|Mulled|Dessert|Fortified)(?=[ -]|$)/;
 
 /** The style's name as it is written inside a sentence: "red Burgundy", but "Rioja". */
 export function getStyleNoun(style: WineStyle): string {
   return style.name
     .replace(COMMON_FIRST_WORD, word => word.toLowerCase())
-    .replace(/sparkling$/, '$& wine');
+    .replace(' and ', ' or ')
+    .replace(/(sparkling|harvest)$/, '$& wine');
 }
 
 /** "light red", "sweet white" or "sparkling wine". */

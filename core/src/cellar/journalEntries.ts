@@ -13,7 +13,9 @@ export interface JournalEntry {
 }
 
 /** Newest first: by the day of the tasting, then by the time at which it was logged. */
-export function sortTastings(tastings: Tasting[]): Tasting[] {
+export function sortTastings<Item extends Pick<Tasting, 'tastedOn' | 'createdAt'>>(
+  tastings: readonly Item[],
+): Item[] {
   return orderBy(tastings, ['tastedOn', 'createdAt', 'id'], ['desc', 'desc', 'asc']);
 }
 

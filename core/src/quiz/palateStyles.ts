@@ -4,7 +4,7 @@ import type { WineType } from '../wine';
 
 interface PalateStyle {
   label: string;
-  /** Completes "you lean toward …". */
+  /** Completes "for a change from …". */
   pluralNoun: string;
   description: string;
   /** What to say to a shop assistant or a waiter. */

@@ -1,3 +1,4 @@
+import { isDisliked } from '@corklight/core/advice/candidates';
 import { selectDinnerBottles, selectDinnerStyles } from '@corklight/core/advice/dinner';
 import { rankWines } from '@corklight/core/advice/rankWines';
 import type { Dish } from '@corklight/core/knowledge/dishes';
@@ -19,7 +20,10 @@ function ShopBottles({ name, foods, ownedWineIds }: Dish & { ownedWineIds: strin
   if (!data) {
     return error ? <RetryNote error={error} onRetry={refetch} /> : <SkeletonRows rowCount={3} />;
   }
-  const options = data.wines.filter(({ id }) => !ownedWineIds.includes(id)).map(wine => ({ wine }));
+  // The server receives only the latest opinions.
+  const options = data.wines
+    .filter(wine => !ownedWineIds.includes(wine.id) && !isDisliked(model, wine))
+    .map(wine => ({ wine }));
   if (options.length === 0) {
     return (
       <AppText>No bottle in the catalog fits. Ask a shop for one of the styles above.</AppText>

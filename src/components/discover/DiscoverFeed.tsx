@@ -1,4 +1,5 @@
 import type { DiscoverFeed as Feed } from '@corklight/core/advice/contracts';
+import { omitTriedStretch } from '@corklight/core/advice/recommendWines';
 import { suggestNextStyles } from '@corklight/core/advice/styleJourney';
 import { useNavigation } from '@react-navigation/native';
 import partition from 'lodash/partition';
@@ -42,7 +43,8 @@ export function StylesToTry({ stretch = null }: { stretch?: Feed['stretch'] }) {
   const navigation = useNavigation();
   const model = useMemberModel();
   const suggestions = useMemo(() => suggestNextStyles(model, SUGGESTED_STYLE_COUNT), [model]);
-  if (suggestions.length === 0 && !stretch) {
+  const newStretch = useMemo(() => omitTriedStretch(model, stretch), [model, stretch]);
+  if (suggestions.length === 0 && !newStretch) {
     return null;
   }
   return (
@@ -51,7 +53,7 @@ export function StylesToTry({ stretch = null }: { stretch?: Feed['stretch'] }) {
       action={<SeeAllButton subject="styles" onPress={() => navigation.navigate('Styles')} />}
     >
       <StyleSuggestionList suggestions={suggestions} />
-      {stretch && <AdvisedWineCard wine={stretch.wine} reason={stretch.reason} />}
+      {newStretch && <AdvisedWineCard wine={newStretch.wine} reason={newStretch.reason} />}
     </Section>
   );
 }
