@@ -52,7 +52,7 @@ test('a dislike reason overrides the quiz', () => {
   const ratings = [{ wine: buildStyleWine('moscato'), rating: 1, dislikeReason: 'sweet' }];
   expect(judgeStyle({ palate: buildPalate('sweet'), ratings }, 'brachetto-d-acqui')).toMatchObject({
     grade: 'low',
-    reason: 'You found a wine too sweet, and this one may be as well.',
+    reason: 'It may be too sweet for you, like a wine you disliked.',
   });
 });
 
