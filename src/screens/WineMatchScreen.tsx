@@ -17,8 +17,8 @@ export function WineMatchScreen({ navigation, route }: ScreenProps<'WineMatch'>)
   const reference = referenceQuery.data;
   const selectReference = (wineId?: string | null) =>
     navigation.setParams({ favoriteWineId: wineId });
-  const selectBottle = (wineId?: string) =>
-    navigation.setParams({ scannedWineId: wineId, vintage: undefined });
+  const selectBottle = (wineId?: string, bottleVintage?: string) =>
+    navigation.setParams({ scannedWineId: wineId, vintage: bottleVintage });
 
   function renderStep(userId: string) {
     if (!isOnline && !(reference && scannedWineId)) {

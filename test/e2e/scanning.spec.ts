@@ -62,18 +62,21 @@ test('acceptance 3: a favorite of (2,4,3,3) and a scanned wine of (2,3,3,4) matc
 });
 
 test('a pair that is saved twice is listed once, and opens its paired bars', async ({ page }) => {
-  await signIn(page, await createMember({ palate: BOLD_RED_PALATE }), '/match');
-  await getButton(page, /^Use my palate/).click();
+  const member = await createMember({ palate: BOLD_RED_PALATE });
+  const [wine] = await publishTestWines([{ name: 'Twice Saved' }]);
+  const pair = { userId: member.uid, favoriteWineId: null, scannedWineId: wine.id };
+  const randomIdMatch = firestore.collection('matches').doc();
+  await randomIdMatch.set({ ...pair, id: randomIdMatch.id, score: 50, createdAt: new Date() });
+  await signIn(page, member, `/match?scannedWineId=${wine.id}`);
   for (let saveCount = 0; saveCount < 2; saveCount += 1) {
-    await page.getByRole('textbox').fill('meiomi pinot');
-    await getButton(page, KNOWN_WINE).click();
+    await getButton(page, /^Use my palate/).click();
     await getButton(page, 'Save match').click();
     await expect(getButton(page, 'Saved')).toBeVisible();
-    await getButton(page, /^This bottle/).click();
+    await getButton(page, /^Compared with/).click();
   }
 
   await page.goto('/matches');
-  const savedRows = getButton(page, /^Meiomi Pinot Noir, \d+% match. Compared with your palate/);
+  const savedRows = getButton(page, /Twice Saved, \d+% match. Compared with your palate/);
   await expect(savedRows).toHaveCount(1);
   await expectAccessible(page);
   await savedRows.click();

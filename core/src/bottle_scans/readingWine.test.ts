@@ -1,6 +1,6 @@
 import { buildReading } from '../../../test/support/labelReadings';
 import { privateWineFieldsSchema } from '../privateWine';
-import { estimateReadingFields, findReadingWine } from './readingWine';
+import { estimateReadingFields, findReadingWine, findSimilarlyNamedWine } from './readingWine';
 
 const savedWine = estimateReadingFields(buildReading(), 'red');
 
@@ -45,4 +45,21 @@ test.each([
 
 test('an unsettled type does not choose between two saved colors', () => {
   expect(findWine({ type: null }, [savedWine, { ...savedWine, type: 'rose' }])).toBeUndefined();
+});
+
+test('a badly misread winery is similarly named', () => {
+  const fields = { ...savedWine, wineryName: 'Relingaro', name: 'Dtan Bergerac' };
+  expect(findSimilarlyNamedWine([savedWine], fields)).toBe(savedWine);
+});
+
+test.each([{ wineryName: 'Château Monplaisir' }, { wineryName: '' }, { type: 'rose' }])(
+  'a wine with %j is not similarly named',
+  overrides => {
+    expect(findSimilarlyNamedWine([savedWine], { ...savedWine, ...overrides })).toBeUndefined();
+  },
+);
+
+test('a winery’s wine of another grape is not offered', () => {
+  const merlot = { ...savedWine, grapes: ['Merlot'] };
+  expect(findSimilarlyNamedWine([merlot], { ...savedWine, grapes: ['Malbec'] })).toBeUndefined();
 });

@@ -1,4 +1,5 @@
 import { distance } from 'fastest-levenshtein';
+import maxBy from 'lodash/maxBy';
 import { estimateWine } from '../knowledge/estimateWine';
 import { isGenericWord } from '../names/genericWords';
 import { tokenizeName } from '../names/tokenizeName';
@@ -8,6 +9,8 @@ import type { LabelReading } from './labelReading';
 
 /** A token of this length may differ by one misread character, or have lost a space beside it. */
 const MIN_FUZZY_TOKEN_LENGTH = 6;
+/** The share of characters that two similar names have in common. */
+const MIN_NAME_SIMILARITY = 0.6;
 
 /** The private wine that `reading` describes, with the taste that is typical for it as a `type`. */
 export function estimateReadingFields(reading: LabelReading, type: WineType): PrivateWineFields {
@@ -68,4 +71,28 @@ export function findReadingWine<Wine extends PrivateWineFields>(
     );
   });
   return nameTokens.length > 0 && matches.length === 1 ? matches[0] : undefined;
+}
+
+/** From 0 to 1. A name with no distinctive word is similar to none. */
+function calculateSimilarity(firstName: string, secondName: string): number {
+  const [first, second] = [firstName, secondName].map(name => listDistinctiveTokens(name).join(''));
+  return first && second ? 1 - distance(first, second) / Math.max(first.length, second.length) : 0;
+}
+
+function canShareGrapes(first: string[], second: string[]): boolean {
+  return first.length === 0 || second.length === 0 || first.some(grape => second.includes(grape));
+}
+
+/** Finds the private wine that a badly read label may show. Only the member can confirm it. */
+export function findSimilarlyNamedWine<Wine extends PrivateWineFields>(
+  privateWines: readonly Wine[],
+  { wineryName, name, type, grapes }: PrivateWineFields,
+): Wine | undefined {
+  const wineryWines = privateWines.filter(
+    wine =>
+      wine.type === type &&
+      canShareGrapes(wine.grapes, grapes) &&
+      calculateSimilarity(wine.wineryName, wineryName) >= MIN_NAME_SIMILARITY,
+  );
+  return maxBy(wineryWines, wine => calculateSimilarity(wine.name, name));
 }

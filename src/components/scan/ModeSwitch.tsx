@@ -44,7 +44,7 @@ export function ModeSwitch({ modes, value, onChange }: ModeSwitchProps) {
           <AppText
             variant="label"
             color={mode === value ? 'onAccent' : 'body'}
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={1.2}
           >
             {SCAN_MODES[mode].label}
           </AppText>

@@ -3,6 +3,7 @@ import { formatWineTitle, type WineSummary } from '@corklight/core/wine';
 import { formatDistanceToNowStrict } from 'date-fns/formatDistanceToNowStrict';
 import { StyleSheet, View } from 'react-native';
 import { useScanNavigation } from '../../hooks/useScanNavigation';
+import { useScanEstimate } from '../../hooks/useScannedBottles';
 import type { RecentScan } from '../../stores/formats/recentScans';
 import { removeRecentScan } from '../../stores/scans/recentScans';
 import { radii, spacing } from '../../theme/scales';
@@ -27,9 +28,10 @@ function formatScanAge({ scannedAt }: RecentScan): string | undefined {
 }
 
 function UnconfirmedScanCard({ scan, onPress }: { scan: RecentScan; onPress(): void }) {
-  const wine = scan.editedFields ?? (scan.isConfident ? null : scan.reading) ?? scan.candidates[0];
+  const readWine = useScanEstimate(scan)?.wine ?? scan.reading;
+  const wine = scan.isConfident || !readWine ? scan.candidates[0] : readWine;
   const title = wine.name === '' ? 'A label we couldn’t read' : formatWineTitle(wine);
-  const status = joinDetails('Not saved yet', formatScanAge(scan));
+  const status = joinDetails('Not confirmed', formatScanAge(scan));
   return (
     <Card surface="raised" style={styles.card}>
       <Row gap="xs">

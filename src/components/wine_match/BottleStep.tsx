@@ -2,6 +2,7 @@ import { filterByText, getWineSearchText } from '@corklight/core/cellar/textFilt
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { useConfirmedBottles } from '../../hooks/useScannedBottles';
+import { getScanVintage } from '../../stores/scans/confirmScan';
 import { useRecentScans } from '../../stores/scans/recentScans';
 import { spacing } from '../../theme/scales';
 import { AppText } from '../common/AppText';
@@ -18,7 +19,7 @@ const MAX_RECENT_CHOICES = 5;
 interface BottleStepProps {
   reference: MatchReference;
   onChangeReference(): void;
-  onSelect(wineId: string): void;
+  onSelect(wineId: string, vintage?: string): void;
 }
 
 function RecentScanChoices({
@@ -32,8 +33,12 @@ function RecentScanChoices({
       <AppText role="heading" variant="label">
         Recent scans
       </AppText>
-      {matches.slice(0, MAX_RECENT_CHOICES).map(({ wine }) => (
-        <WineRow key={wine.id} wine={wine} onPress={() => onSelect(wine.id)} />
+      {matches.slice(0, MAX_RECENT_CHOICES).map(({ scan, wine }) => (
+        <WineRow
+          key={wine.id}
+          wine={wine}
+          onPress={() => onSelect(wine.id, getScanVintage(scan))}
+        />
       ))}
       <AppText role="heading" variant="label" style={styles.catalogHeading}>
         Catalog

@@ -1,5 +1,9 @@
 import type { LabelReading } from '@corklight/core/bottle_scans/labelReading';
-import { estimateReadingFields, findReadingWine } from '@corklight/core/bottle_scans/readingWine';
+import {
+  estimateReadingFields,
+  findReadingWine,
+  findSimilarlyNamedWine,
+} from '@corklight/core/bottle_scans/readingWine';
 import { findSamePrivateWine } from '@corklight/core/cellar/privateWineIdentity';
 import { listLiveRecords, type Tables } from '@corklight/core/cellar/tables';
 import {
@@ -16,6 +20,8 @@ export interface ScanEstimate {
   /** It has the id of the member's wine if `isSaved`, so that their own record applies. */
   wine: WineSummary;
   isSaved: boolean;
+  /** A saved wine that an unsaved reading may be a misreading of. */
+  similarWine: WineSummary | null;
 }
 
 interface EstimateContext {
@@ -62,5 +68,9 @@ export function estimateScan(scan: RecentScan, context: EstimateContext): ScanEs
   }
   const savedId = findSamePrivateWine(context.privateWines, fields)?.id;
   const wine = summarizePrivateWine({ ...fields, id: savedId ?? PRIVATE_WINE_ID_PREFIX + scan.id });
-  return { fields, wine, isSaved: savedId !== undefined };
+  const similarRecord = savedId
+    ? undefined
+    : findSimilarlyNamedWine(listLiveRecords(context.privateWines), fields);
+  const similarWine = similarRecord ? summarizePrivateWine(similarRecord) : null;
+  return { fields, wine, isSaved: savedId !== undefined, similarWine };
 }

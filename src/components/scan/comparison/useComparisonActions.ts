@@ -6,7 +6,7 @@ import { addToComparison, isCompared, useRecentScans } from '../../../stores/sca
 import { showErrorToast, showToast } from '../../../stores/toast';
 import type { BarAction } from '../../common/ActionBar';
 
-const FULL_TRAY_MESSAGE = `You can compare ${MAX_COMPARED_BOTTLES} bottles. Remove one to add this one.`;
+const FULL_TRAY_MESSAGE = `You can compare ${MAX_COMPARED_BOTTLES} bottles. Remove one, then go back to add this one.`;
 
 /** "Scan another" and "Compare". Each first puts the scan in the tray, after `confirmScan`. */
 export function useComparisonActions(

@@ -1,8 +1,9 @@
-import type { WineSummary } from '@corklight/core/wine';
+import { formatWineTitle, type WineSummary } from '@corklight/core/wine';
 import { useState } from 'react';
 import { applyScanVintage } from '../../../hooks/useScannedBottles';
 import { useWineById } from '../../../hooks/useWines';
 import { Carousel } from '../../common/Carousel';
+import { IconNote } from '../../common/IconNote';
 import { Column } from '../../common/Layout';
 import { Pill } from '../../common/Pill';
 import { Screen } from '../../common/Screen';
@@ -37,17 +38,15 @@ function CatalogDescription({ wine }: { wine: WineSummary }) {
 
 /** The catalog wines that the bottle could be. They are told apart by name, never by a drawing. */
 export function CandidateResult(props: ResultProps & { onReject(): void }) {
-  const { scan, photo, confirmWine, openWine } = props;
+  const { scan, photo, confirmWine, acceptWine } = props;
   const candidates = scan.candidates.map(wine => applyScanVintage(wine, scan));
   const [isLeadRejected, setIsLeadRejected] = useState(false);
   const hasLead = (scan.isConfident || candidates.length === 1) && !isLeadRejected;
   const leadingWine = hasLead ? candidates[0] : null;
 
-  function acceptWine(wine: WineSummary): void {
-    confirmWine(wine);
-    openWine(wine.id);
-  }
-
+  const readingNote = scan.reading?.name ? (
+    <IconNote icon="text-outline" text={`We read “${formatWineTitle(scan.reading)}”.`} />
+  ) : null;
   const otherCards = candidates
     .filter(wine => wine !== leadingWine)
     .map(wine => <BottleCard key={wine.id} wine={wine} onPress={() => acceptWine(wine)} />);
@@ -79,6 +78,7 @@ export function CandidateResult(props: ResultProps & { onReject(): void }) {
                 wine={leadingWine}
               />
             </Touchable>
+            {!scan.isConfident && readingNote}
             <WineVerdict wine={leadingWine} />
           </>
         ) : (
@@ -89,6 +89,7 @@ export function CandidateResult(props: ResultProps & { onReject(): void }) {
               title="Check the name"
               detail="Tap the one whose name is on your bottle."
             />
+            {readingNote}
             <Column gap="sm">{otherCards}</Column>
           </>
         )}

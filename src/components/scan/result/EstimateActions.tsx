@@ -12,20 +12,14 @@ export function EstimateActions({
   isForMatch,
   estimate,
   confirmWine,
-  openWine,
+  acceptWine,
 }: ResultProps & { estimate: ScanEstimate }) {
   const requireMember = useRequireMember();
-
-  async function acceptReading(userId: string): Promise<string> {
-    const wine = await savePrivateWine(userId, estimate.fields);
-    confirmWine(wine);
-    return wine.id;
-  }
 
   async function acceptForComparison(): Promise<void> {
     const member = getMember();
     if (member) {
-      await acceptReading(member.id);
+      confirmWine(await savePrivateWine(member.id, estimate.fields));
     }
   }
 
@@ -36,7 +30,7 @@ export function EstimateActions({
       label={estimate.isSaved ? 'Open wine' : 'Save wine'}
       onAccept={() =>
         requireMember('save this wine', member =>
-          acceptReading(member.id).then(openWine, showErrorToast),
+          savePrivateWine(member.id, estimate.fields).then(acceptWine, showErrorToast),
         )
       }
       onBeforeCompare={acceptForComparison}

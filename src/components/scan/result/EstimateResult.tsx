@@ -13,6 +13,8 @@ import { Carousel } from '../../common/Carousel';
 import { Column } from '../../common/Layout';
 import { Pill } from '../../common/Pill';
 import { Screen } from '../../common/Screen';
+import { Section } from '../../common/Section';
+import { BottleCard } from '../BottleCard';
 import { EstimateActions } from './EstimateActions';
 import { PhotoBackdrop } from './PhotoBackdrop';
 import { ResultHeadline, WineResultHeadline } from './ResultHeadline';
@@ -63,6 +65,7 @@ function EstimateHeadline({ photo, reading, estimate }: EstimateResultProps) {
 export function EstimateResult(props: EstimateResultProps) {
   const { scan, photo, reading, estimate } = props;
   const navigation = useNavigation();
+  const similarWine = estimate?.similarWine;
   const isUnread = !estimate && reading.name === '';
   const asksType = !isUnread && reading.type === null && scan.editedFields === null;
   const footer = isUnread ? (
@@ -86,6 +89,11 @@ export function EstimateResult(props: EstimateResultProps) {
             value={estimate?.wine.type ?? null}
             onChange={chosenType => updateRecentScan(scan.id, { chosenType })}
           />
+        )}
+        {similarWine && (
+          <Section title="Is it this wine of yours?">
+            <BottleCard wine={similarWine} onPress={() => props.acceptWine(similarWine)} />
+          </Section>
         )}
         {props.barcodeChoice}
         <Carousel>

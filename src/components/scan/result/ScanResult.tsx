@@ -38,13 +38,21 @@ export function ScanResult({ scan, photo, destination, onCrop }: ScanResultProps
   const [isSearching, setIsSearching] = useState(false);
   const [shouldLinkBarcode, setShouldLinkBarcode] = useState(true);
 
+  function confirmWine(wine: WineSummary): void {
+    confirmScan(scan, wine, { photo, barcodeToLink: shouldLinkBarcode ? missedBarcode : null });
+  }
+
+  function acceptWine(wine: WineSummary): void {
+    confirmWine(wine);
+    scanNavigation.openWine(scan, wine.id, 'replace');
+  }
+
   const resultProps: ResultProps = {
     scan,
     photo,
     isForMatch: destination === 'WineMatch',
-    confirmWine: wine =>
-      confirmScan(scan, wine, { photo, barcodeToLink: shouldLinkBarcode ? missedBarcode : null }),
-    openWine: wineId => scanNavigation.openWine(scan, wineId, 'replace'),
+    confirmWine,
+    acceptWine,
     barcodeChoice: isMember && missedBarcode !== null && (
       <ChoiceRow
         label={`Remember barcode ${missedBarcode} for this wine`}
@@ -61,17 +69,12 @@ export function ScanResult({ scan, photo, destination, onCrop }: ScanResultProps
     ),
   };
 
-  function acceptSearchResult(wine: WineSummary): void {
-    resultProps.confirmWine(wine);
-    resultProps.openWine(wine.id);
-  }
-
   if (isSearching) {
     return (
       <Screen title="Search the catalog" isScrollable={false} onBack={() => setIsSearching(false)}>
         <WineChooser
           initialText={reading ? formatWineTitle(scan.editedFields ?? reading) : ''}
-          onSelect={acceptSearchResult}
+          onSelect={acceptWine}
         />
       </Screen>
     );

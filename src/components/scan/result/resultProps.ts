@@ -13,5 +13,6 @@ export interface ResultProps {
   /** The pills that search the catalog and crop the photo. */
   correctionPills: ReactNode;
   confirmWine(wine: WineSummary): void;
-  openWine(wineId: string): void;
+  /** Confirms `wine` and opens it. */
+  acceptWine(wine: WineSummary): void;
 }
