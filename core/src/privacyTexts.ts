@@ -23,7 +23,7 @@ export const PRIVACY = {
     [
       'camera-outline',
       'Your photos',
-      'Our server reads a label or list photo and then discards it. We store a small copy, without its location, of a photo that you add to a wine, and of a confirmed scan if you choose to keep scan photos. Only you see them, and you can remove each one.',
+      'Our server reads a label or list photo and then discards it. We store a small copy, without its location, of a photo that you add to a wine, and of a confirmed scan if you choose to keep scan photos. Only you see them, and you can remove each one. The photos of your recent scans also stay on your phone for a while.',
     ],
     [
       'chatbubbles-outline',

@@ -1,4 +1,4 @@
-import { describeLargestGap, describeSharedTastes, writeVerdict } from './verdict';
+import { describeLargestGap, describeSharedTastes, gradeCloseness, writeVerdict } from './verdict';
 
 const dryRed = { type: 'red', sweetness: 1, acidity: 3, tannin: 3, body: 4.2 };
 
@@ -31,4 +31,13 @@ test('the gap of a white wine is never its tannin', () => {
   expect(describeLargestGap(dryRed, { ...dryRed, type: 'white', tannin: 1, body: 3 })).toBe(
     'lighter',
   );
+});
+
+test.each([
+  [{ body: 3.5 }, 'high'],
+  [{ acidity: 4.3, tannin: 4.3, body: 4.3 }, 'medium'],
+  [{ sweetness: 3 }, 'low'],
+])('a difference of %j has the %s closeness grade', (difference, expectedGrade) => {
+  const taste = { sweetness: 1, acidity: 3, tannin: 3, body: 3 };
+  expect(gradeCloseness(taste, { ...taste, ...difference })).toBe(expectedGrade);
 });

@@ -1,6 +1,7 @@
 import ImageResizer from '@bam.tech/react-native-image-resizer';
 import { FileSystem } from 'react-native-file-access';
 import { launchImageLibrary } from 'react-native-image-picker';
+import { Images } from 'react-native-nitro-image';
 import sharp from 'sharp';
 import { photos } from './photos';
 
@@ -112,4 +113,14 @@ describe('pickPhotos', () => {
 
     await expect(photos.pickPhotos(1)).rejects.toThrow('Couldn’t open your photos');
   });
+});
+
+test('crops by the pixel coordinates of two corners', async () => {
+  const cropAsync = jest.fn(async () => ({ saveToTemporaryFileAsync: async () => RESIZED_URI }));
+  Images.loadFromEncodedImageDataAsync = async () => ({ width: 1200, height: 1600, cropAsync });
+  FileSystem.filesystem.set(RESIZED_URI, 'cropped');
+  const region = { left: 0.25, top: 0.5, right: 0.75, bottom: 1 };
+
+  expect(await photos.cropPhoto({ base64: 'AAAA' }, region)).toEqual({ base64: 'cropped' });
+  expect(cropAsync).toHaveBeenCalledWith(300, 800, 900, 1600);
 });
