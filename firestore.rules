@@ -166,9 +166,17 @@ service cloud.firestore {
     }
 
     match /users/{userId} {
+      // The functions apply the complete filter before they show a name to anyone else.
+      function isPublicName(name) {
+        return isText(name, 2, 40)
+          && !name.matches('(?s).*[\\p{Cc}\\p{Cf}\\p{Zl}\\p{Zp}].*')
+          && !name.matches('.*[\\x{34f}\\x{115f}\\x{1160}\\x{2800}\\x{3164}\\x{ffa0}].*')
+          && !name.lower().replace('[^a-z]', '').matches('.*(corklight|moderator|formermember).*');
+      }
+
       allow get: if isUser(userId);
       allow update: if isActiveUser(userId) && changesOnly(['displayName'])
-        && isText(request.resource.data.displayName, 2, 40);
+        && isPublicName(request.resource.data.displayName);
     }
 
     match /palateProfiles/{userId} {

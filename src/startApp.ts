@@ -5,6 +5,7 @@ import { initializeFirebase } from './api/firebase';
 import { registerDevice } from './device/deviceRegistry';
 import type { Device } from './device/types';
 import type { AppSettings } from './settings';
+import { checkLostSession, handleLostSession } from './stores/accountDeletion';
 import { loadPersistedStores } from './stores/persistence';
 import { startQueryPersistence } from './stores/queryPersistence';
 import { watchScans } from './stores/scans/scanLifecycle';
@@ -32,10 +33,12 @@ export const startApp = once(
 
     await Promise.all([loadPersistedStores(), startQueryPersistence(device.blobStore)]);
     watchScans();
-    watchSession();
+    watchSession(handleLostSession);
+    void checkLostSession();
     void errorReporter.sendReports();
     onlineManager.subscribe(isOnline => {
       if (isOnline) {
+        void checkLostSession();
         void errorReporter.sendReports();
       }
     });

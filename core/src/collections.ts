@@ -50,12 +50,14 @@ const COVERAGE_BY_COLLECTION = {
   countedVotes: UNOWNED,
   reports: MEMBER_CONTENT,
   blocks: MEMBER_STATE,
+  moderationLog: UNOWNED,
 
   tokenEvents: MEMBER_CONTENT,
   tokenAwards: MEMBER_STATE,
   perks: UNOWNED,
   partnerCodes: UNOWNED,
   redemptions: MEMBER_CONTENT,
+  tastingFlights: MEMBER_STATE,
 } satisfies Record<string, Coverage>;
 
 type CoverageByCollection = typeof COVERAGE_BY_COLLECTION;

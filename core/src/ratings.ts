@@ -1,6 +1,27 @@
 import { z } from 'zod';
 
-const tierRatingSchema = z.object({ avg: z.number(), count: z.int() });
+const averageSchema = z.object({ avg: z.number(), count: z.int() });
+export type Average = z.infer<typeof averageSchema>;
+
+const tierRatingSchema = averageSchema.extend({
+  /** The part of the average that comes from deleted accounts. Absent if there is none. */
+  former: averageSchema.optional(),
+});
+export type TierRating = z.infer<typeof tierRatingSchema>;
+
+/** Stars are integers, so rounding recovers the exact sum and no error accumulates. */
+export function sumStars({ avg, count }: Average): number {
+  return Math.round(avg * count);
+}
+
+export function createAverage(starSum: number, count: number): Average {
+  return { avg: count > 0 ? starSum / count : 0, count };
+}
+
+export function excludeFormerMembers(rating: TierRating): Average {
+  const { former, count } = rating;
+  return former ? createAverage(sumStars(rating) - sumStars(former), count - former.count) : rating;
+}
 
 /** Averages are stored unrounded, and are 0 when the count is 0. */
 export const ratingsSchema = z.object({

@@ -8,6 +8,7 @@ import {
 import { onlineManager } from '@tanstack/react-query';
 import { z } from 'zod';
 import { getFirebase } from './firebase';
+import { RequestTimeoutError } from './requestTimeoutError';
 
 export const DEFAULT_TIMEOUT_MS = 20_000;
 
@@ -67,6 +68,14 @@ export function toAppError(error: unknown): AppError {
   }
 }
 
+const accessErrorListeners = new Set<() => void>();
+
+/** Calls `listener` whenever a request fails as `unauthenticated` or `permission-denied`. */
+export function subscribeToAccessErrors(listener: () => void): () => void {
+  accessErrorListeners.add(listener);
+  return () => accessErrorListeners.delete(listener);
+}
+
 /** Runs a Firebase request with a timeout. Every failure rejects with an AppError. */
 export async function runRequest<Result>(
   sendRequest: () => Promise<Result>,
@@ -76,16 +85,29 @@ export async function runRequest<Result>(
     throw createOfflineError();
   }
   let timer: ReturnType<typeof setTimeout> | undefined;
-  const timeout = new Promise<never>((_resolve, reject) => {
-    timer = setTimeout(() => reject(createOfflineError()), timeoutMs);
-  });
   try {
-    return await Promise.race([sendRequest(), timeout]);
+    const request = sendRequest();
+    const timeout = new Promise<never>((_resolve, reject) => {
+      timer = setTimeout(() => reject(new RequestTimeoutError(request)), timeoutMs);
+    });
+    return await Promise.race([request, timeout]);
   } catch (error) {
-    throw toAppError(error);
+    const appError = toAppError(error);
+    if (appError.code === 'unauthenticated' || appError.code === 'permission-denied') {
+      accessErrorListeners.forEach(listener => listener());
+    }
+    throw appError;
   } finally {
     clearTimeout(timer);
   }
+}
+
+/** A rejection handler that gives a timed-out request a second, longer timeout. */
+export async function extendTimeout(error: unknown): Promise<void> {
+  if (!(error instanceof RequestTimeoutError)) {
+    throw error;
+  }
+  await runRequest(() => error.pendingRequest, 2 * DEFAULT_TIMEOUT_MS);
 }
 
 /** Returns a valid ID token once the stored sign-in has loaded, or null for a guest. */

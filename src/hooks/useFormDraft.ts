@@ -57,7 +57,7 @@ export function useFormDraft<Values extends FieldValues, Output>(
   return {
     isRestored,
     startOver() {
-      reset(defaultValues);
+      reset(defaultValues, { keepDirtyValues: false });
       removeDraft(userId, subject);
       setIsRestored(false);
     },

@@ -1,5 +1,7 @@
 import { AppError } from '@corklight/core/errors';
 import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
+import noop from 'lodash/noop';
+import { RequestTimeoutError } from '../api/requestTimeoutError';
 import { reportError } from '../utils/errorReporting';
 import type { QueryName } from './queryKeys';
 
@@ -11,11 +13,19 @@ function reportUnexpectedError(error: unknown, source: string): void {
   }
 }
 
-export const queryClient = new QueryClient({
+function handleMutationError(error: Error): void {
+  reportUnexpectedError(error, 'mutation');
+  if (error instanceof RequestTimeoutError) {
+    // A write that is committed after its timeout contradicts the rollback on screen.
+    error.pendingRequest.then(() => queryClient.invalidateQueries(), noop);
+  }
+}
+
+export const queryClient: QueryClient = new QueryClient({
   queryCache: new QueryCache({
     onError: (error, { queryKey }) => reportUnexpectedError(error, String(queryKey[0])),
   }),
-  mutationCache: new MutationCache({ onError: error => reportUnexpectedError(error, 'mutation') }),
+  mutationCache: new MutationCache({ onError: handleMutationError }),
   defaultOptions: {
     // `always` makes an offline request fail visibly instead of pausing.
     queries: {

@@ -1,5 +1,6 @@
 import type { TasteRequest, WineReference } from '@corklight/core/advice/contracts';
 import type { SearchFilters } from '@corklight/core/catalog';
+import type { ReviewOrder } from '@corklight/core/reviews';
 import type { TasteAxis } from '@corklight/core/taste';
 import type { Tier } from '@corklight/core/tiers';
 
@@ -38,11 +39,20 @@ interface QueryParameters {
 
   imports: [userId: string];
 
-  reviews: [userId: OptionalUserId, wineId: string, filter: Tier | 'own' | null];
+  reviews: [
+    userId: OptionalUserId,
+    wineId: string,
+    filter: Tier | 'own' | null,
+    order?: ReviewOrder,
+  ];
   blockedAuthors: [userId: string];
-  moderation: [userId: string, section: 'reports' | 'hidden' | 'perks'];
+  moderation: [
+    userId: string,
+    section: 'reports' | 'hidden' | 'perks' | 'codes' | 'suspended' | 'log',
+    perkId?: string,
+  ];
 
-  rewards: [userId: string];
+  rewards: [userId: OptionalUserId];
   tokenEvents: [userId: string];
   palateReport: [userId: string];
   tastingFlight: [userId: string, axis: TasteAxis];

@@ -133,10 +133,12 @@ export const COLLECTION_ACCESS: Record<string, CollectionAccess> = {
   importBatches: SERVER_ONLY,
   imports: SERVER_ONLY,
   memberBarcodes: SERVER_ONLY,
+  moderationLog: SERVER_ONLY,
   partnerCodes: SERVER_ONLY,
   quotas: SERVER_ONLY,
   ratedWines: SERVER_ONLY,
   reviewSlots: SERVER_ONLY,
   scanTickets: SERVER_ONLY,
+  tastingFlights: SERVER_ONLY,
   tokenAwards: SERVER_ONLY,
 };

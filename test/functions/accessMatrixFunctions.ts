@@ -8,6 +8,7 @@ import {
   buildImportRequest,
   buildPerkRequest,
   createBlock,
+  createCodeSelection,
   createEmailCode,
   createExchange,
   createHiddenReview,
@@ -20,6 +21,7 @@ import {
   createReview,
   createRunningImport,
   createScanTicket,
+  createSuspension,
   createWine,
   getCatalogWineId,
   renderLabelImage,
@@ -71,6 +73,11 @@ export const CALLABLE_ACCESS: Record<string, CallableAccess> = {
   completeSignUp: {
     errors: MEMBERS_ONLY,
     getFields: () => ({ displayName: 'Sam', isOfLegalAge: true }),
+  },
+  setDisplayName: { errors: MEMBERS_ONLY, getFields: () => ({ displayName: 'Sam' }) },
+  getDeletionStatus: {
+    errors: PUBLIC,
+    createRecords: async ({ owner }) => ({ userId: owner.uid }),
   },
   deleteAccount: { errors: MEMBERS_ONLY, createRecords: createMemory },
   logClientError: { errors: PUBLIC, getFields: () => ERROR_REPORT },
@@ -159,6 +166,17 @@ export const CALLABLE_ACCESS: Record<string, CallableAccess> = {
     createRecords: createOwnReview,
     getFields: () => ({ hidden: true }),
   },
+  suspendAuthor: { errors: MODERATORS_ONLY, writers: MODERATOR, createRecords: createOwnReview },
+  reinstateMember: { errors: MODERATORS_ONLY, writers: MODERATOR, createRecords: createSuspension },
+  listSuspendedMembers: {
+    errors: MODERATORS_ONLY,
+    readers: MODERATOR,
+    createRecords: createSuspension,
+  },
+  listModerationLog: { errors: MODERATORS_ONLY, createRecords: createSuspension },
+  listPartnerCodes: { errors: MODERATORS_ONLY, createRecords: createCodeSelection },
+  removePartnerCodes: { errors: MODERATORS_ONLY, createRecords: createCodeSelection },
+  movePartnerCodes: { errors: MODERATORS_ONLY, createRecords: createCodeSelection },
   listAllPerks: { errors: MODERATORS_ONLY },
   savePerk: { errors: MODERATORS_ONLY, getFields: buildPerkRequest },
   setModeratorRole: {
@@ -176,6 +194,7 @@ export const CALLABLE_ACCESS: Record<string, CallableAccess> = {
   },
   redeemPerk: { errors: MEMBERS_ONLY, createRecords: createPerk },
   getPalateReport: { errors: MEMBERS_ONLY },
+  replaceTastingFlight: { errors: MEMBERS_ONLY, getFields: () => ({ axis: 'tannin' }) },
   getTastingFlight: { errors: MEMBERS_ONLY, getFields: () => ({ axis: 'tannin' }) },
 
   previewImport: { errors: MEMBERS_ONLY, getFields: buildImportRequest },

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { Timestamp } from 'firebase-admin/firestore';
 import { once } from 'lodash';
+import { savePerk } from '../../functions/src/moderation/savePerk';
 import { firestore } from '../support/admin';
 import { callFunction } from '../support/callFunction';
 import { storeWines } from '../support/cellarDocuments';
@@ -90,6 +91,17 @@ export async function createBlock({ owner, other }: Callers) {
 export async function createPerk({ moderator }: Callers) {
   const { perk } = await callFunction('savePerk', buildPerkRequest(), moderator);
   return { perkId: perk.id, requestId: randomUUID() };
+}
+
+export async function createCodeSelection({ moderator }: Pick<Callers, 'moderator'>) {
+  const [source, target] = [buildPerkRequest(), buildPerkRequest()];
+  await Promise.all([source, target].map(request => savePerk(request, moderator.uid)));
+  return { perkId: source.perkId, codes: source.codes, targetPerkId: target.perkId };
+}
+
+export async function createSuspension({ owner, moderator }: Callers) {
+  await callFunction('suspendAuthor', await createReview(owner), moderator);
+  return { memberId: owner.uid };
 }
 
 export async function createImport({ owner }: Callers) {

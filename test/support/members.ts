@@ -29,6 +29,7 @@ export interface MemberOptions extends Partial<
   Pick<User, 'displayName' | 'role' | 'tier' | 'tokenBalance' | 'unlockedFeatures'>
 > {
   palate?: Palate;
+  email?: string;
 }
 
 export function createEmailAddress(): string {
@@ -48,8 +49,11 @@ export async function createSession(customToken: string): Promise<Session> {
 }
 
 /** Creates a signed-in Auth user that has no user document yet. */
-export async function createAuthUser({ emailVerified = true, claims = {} } = {}): Promise<Member> {
-  const email = createEmailAddress();
+export async function createAuthUser({
+  email = createEmailAddress(),
+  emailVerified = true,
+  claims = {},
+} = {}): Promise<Member> {
   const { uid } = await auth.createUser({ email, emailVerified });
   await auth.setCustomUserClaims(uid, claims);
   return { email, ...(await createSession(await auth.createCustomToken(uid))) };
@@ -57,8 +61,11 @@ export async function createAuthUser({ emailVerified = true, claims = {} } = {})
 
 /** Creates a signed-in member. `tokenBalance` is set directly, without a token event. */
 export async function createMember(options: MemberOptions = {}): Promise<Member> {
-  const { displayName = 'Test Member', role = 'member', palate, ...userFields } = options;
-  const member = await createAuthUser({ claims: role === 'moderator' ? { moderator: true } : {} });
+  const { displayName = 'Test Member', role = 'member', palate, email, ...userFields } = options;
+  const member = await createAuthUser({
+    email,
+    claims: role === 'moderator' ? { moderator: true } : {},
+  });
   await createUser(member.uid, displayName);
   await getUserReference(member.uid).update({ role, ...userFields });
   if (palate) {

@@ -14,16 +14,30 @@ function buildRatedWine(id, avg, count, curatedTier = null) {
 
 const listIds = (wines, tier = 'expert') => buildTierCollection(wines, tier).map(wine => wine.id);
 
-test('many good ratings outrank one perfect rating', () => {
-  expect(listIds([buildRatedWine('one', 5, 1), buildRatedWine('several', 4.4, 20)])).toEqual([
+test('many good ratings outrank a few perfect ratings', () => {
+  expect(listIds([buildRatedWine('few', 5, 3), buildRatedWine('several', 4.4, 20)])).toEqual([
     'several',
-    'one',
+    'few',
   ]);
+});
+
+test('a wine with two ratings is not ranked', () => {
+  expect(listIds([buildRatedWine('two', 5, 2)])).toEqual([]);
+});
+
+test('one poor rating does not remove a curated wine', () => {
+  expect(listIds([buildRatedWine('curated', 1, 1, 'expert')])).toEqual(['curated']);
+});
+
+test('the ratings of former members do not count', () => {
+  const wine = buildRatedWine('farmed', 5, 5);
+  wine.ratingByTier.expert.former = { avg: 5, count: 4 };
+  expect(listIds([wine])).toEqual([]);
 });
 
 test('curated wines follow the rated ones', () => {
   expect(
-    listIds([buildRatedWine('curated', 0, 0, 'expert'), buildRatedWine('rated', 4, 1)]),
+    listIds([buildRatedWine('curated', 0, 0, 'expert'), buildRatedWine('rated', 4, 3)]),
   ).toEqual(['rated', 'curated']);
 });
 

@@ -1,4 +1,8 @@
-import { calculateWeightedRating, compareByRating } from '@corklight/core/ratings';
+import {
+  calculateWeightedRating,
+  compareByRating,
+  excludeFormerMembers,
+} from '@corklight/core/ratings';
 import type { Tier } from '@corklight/core/tiers';
 import type { WineType } from '@corklight/core/wine';
 import countBy from 'lodash/countBy';
@@ -8,6 +12,7 @@ import { selectTop } from './paging';
 
 const COLLECTION_SIZE = 20;
 const MIN_ENJOYED_AVERAGE = 3.5;
+const MIN_REVIEW_COUNT = 3;
 
 /** The relative share of each type in a collection that is filled from curated wines. */
 const TYPE_SHARES: Record<WineType, number> = {
@@ -32,18 +37,20 @@ function findMostDifferent(candidates: CatalogEntry[], collection: CatalogEntry[
   )[0];
 }
 
-/** The wines that `tier` rates well, best first, filled up with a varied set of its curated wines. */
+/** The wines that current members of `tier` rate well, best first, then varied curated wines. */
 export function buildTierCollection(entries: readonly CatalogEntry[], tier: Tier): CatalogEntry[] {
-  const getWeightedRating = ({ ratingByTier }: CatalogEntry) =>
-    calculateWeightedRating(ratingByTier[tier].avg, ratingByTier[tier].count);
+  const getRating = (wine: CatalogEntry) => excludeFormerMembers(wine.ratingByTier[tier]);
+  const isRanked = (wine: CatalogEntry) => getRating(wine).count >= MIN_REVIEW_COUNT;
+  const getWeightedRating = (wine: CatalogEntry) =>
+    calculateWeightedRating(getRating(wine).avg, getRating(wine).count);
   const collection = selectTop(
-    entries.filter(wine => wine.ratingByTier[tier].avg >= MIN_ENJOYED_AVERAGE),
+    entries.filter(wine => isRanked(wine) && getRating(wine).avg >= MIN_ENJOYED_AVERAGE),
     COLLECTION_SIZE,
     (first, second) =>
       getWeightedRating(second) - getWeightedRating(first) || compareByRating(first, second),
   );
   const curatedWines = entries
-    .filter(wine => wine.curatedTier === tier && wine.ratingByTier[tier].count === 0)
+    .filter(wine => wine.curatedTier === tier && !isRanked(wine))
     .sort(compareByRating);
   while (collection.length < COLLECTION_SIZE) {
     const nextWine = findMostDifferent(curatedWines, collection);

@@ -45,7 +45,11 @@ export function readPalateProfile(
 }
 
 /** Creates the user document for the Auth user `uid`, or returns the existing one. */
-export function createUser(uid: string, displayName: string): Promise<User> {
+export function createUser(
+  uid: string,
+  displayName: string,
+  { isSuspended = false } = {},
+): Promise<User> {
   return firestore.runTransaction(async transaction => {
     const existingUser = await readDocument(getUserReference(uid), userSchema, transaction);
     if (existingUser) {
@@ -61,6 +65,7 @@ export function createUser(uid: string, displayName: string): Promise<User> {
       role: 'member',
       unlockedFeatures: [],
       status: 'active',
+      isSuspended,
       createdAt: Timestamp.now(),
     };
     transaction.create(getUserReference(uid), document);

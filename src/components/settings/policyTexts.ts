@@ -20,7 +20,7 @@ export const COMMUNITY_RULES: PolicyText = {
     [
       'heart-outline',
       'Be kind',
-      'Criticize the wine, never a person. Hate, threats, harassment and sexual content are not tolerated.',
+      'Criticize the wine, never a person. Swearing, hate, threats, harassment and sexual content are not tolerated.',
     ],
     [
       'megaphone-outline',
@@ -40,7 +40,7 @@ export const COMMUNITY_RULES: PolicyText = {
     [
       'flag-outline',
       'Report or block',
-      'Open a review’s options to report it or block its author. Moderators hide reviews that break these rules.',
+      'Open a review’s options to report it or block its author. Moderators hide reviews that break these rules, and suspend authors who keep breaking them.',
     ],
   ],
 };

@@ -1,10 +1,9 @@
 import type { PublicReview } from '@corklight/core/reviews';
-import type { Tier } from '@corklight/core/tiers';
 import { isPrivateWineId, type Wine } from '@corklight/core/wine';
 import { useState } from 'react';
 import { useOwnRecord } from '../../hooks/useMemberHistory';
 import { useRequireMember } from '../../hooks/useRequireMember';
-import { useWineReviews } from '../../hooks/useReviews';
+import { useWineReviews, type ReviewSelection } from '../../hooks/useReviews';
 import { VerdictBanner } from '../advice/VerdictBanner';
 import { Column } from '../common/Layout';
 import { QueryList } from '../common/QueryList';
@@ -12,8 +11,8 @@ import { SegmentedControl } from '../common/SegmentedControl';
 import { HiddenNotice } from '../reviews/HiddenNotice';
 import { NoReviews } from '../reviews/NoReviews';
 import { ReviewItem } from '../reviews/ReviewItem';
+import { ReviewListHeader } from '../reviews/ReviewListHeader';
 import { ReviewMenu } from '../reviews/ReviewMenu';
-import { TierFilter } from '../reviews/TierFilter';
 import { OwnRecordTab } from './OwnRecordTab';
 import { WineHeadline } from './WineHeadline';
 import { WineOverview } from './WineOverview';
@@ -30,7 +29,7 @@ export function WineTabs({ wine }: { wine: Wine }) {
   const requireMember = useRequireMember();
   const record = useOwnRecord(wine.id);
   const [chosenTab, setChosenTab] = useState<Tab | null>(null);
-  const [tier, setTier] = useState<Tier | null>(null);
+  const [selection, setSelection] = useState<ReviewSelection>({ tier: null, order: 'newest' });
   const [menuReview, setMenuReview] = useState<PublicReview | null>(null);
   const isAvailable = {
     record: record !== null,
@@ -40,7 +39,7 @@ export function WineTabs({ wine }: { wine: Wine }) {
   const tabs = TABS.filter(({ value }) => isAvailable[value]);
   const tab = chosenTab && isAvailable[chosenTab] ? chosenTab : tabs[0].value;
   const isReviewTab = tab === 'reviews';
-  const reviewQuery = useWineReviews(wine.id, tier, { enabled: isReviewTab });
+  const reviewQuery = useWineReviews(wine.id, selection, { enabled: isReviewTab });
   return (
     <>
       <QueryList
@@ -54,7 +53,14 @@ export function WineTabs({ wine }: { wine: Wine }) {
             )}
             {tab === 'record' && record && <OwnRecordTab record={record} />}
             {tab === 'overview' && <WineOverview wine={wine} />}
-            {isReviewTab && <TierFilter ratings={wine} tier={tier} onChange={setTier} />}
+            {isReviewTab && (
+              <ReviewListHeader
+                ratings={reviewQuery.firstPage?.ratings ?? wine}
+                blockedCount={reviewQuery.firstPage?.blockedCount ?? 0}
+                selection={selection}
+                onChange={setSelection}
+              />
+            )}
           </Column>
         }
         renderItem={review => (
@@ -62,12 +68,18 @@ export function WineTabs({ wine }: { wine: Wine }) {
             review={review}
             onOpenMenu={() => requireMember('report a review', () => setMenuReview(review))}
           >
-            {review.hidden && <HiddenNotice />}
+            {review.hidden && <HiddenNotice review={review} />}
           </ReviewItem>
         )}
-        emptyState={isReviewTab ? <NoReviews wineId={wine.id} tier={tier} /> : null}
+        emptyState={isReviewTab ? <NoReviews wineId={wine.id} tier={selection.tier} /> : null}
       />
-      {menuReview && <ReviewMenu review={menuReview} onClose={() => setMenuReview(null)} />}
+      {/* A sign-in reloads the list, which then tells whether the review is the member's own. */}
+      {menuReview && reviewQuery.data && (
+        <ReviewMenu
+          review={reviewQuery.data.find(({ id }) => id === menuReview.id) ?? menuReview}
+          onClose={() => setMenuReview(null)}
+        />
+      )}
     </>
   );
 }

@@ -15,6 +15,7 @@ const userSchema = defineStoredSchema<User>()(
     role: z.enum(['member', 'moderator']),
     unlockedFeatures: z.array(z.enum(['palate_report', 'tasting_flights'])),
     status: z.enum(['active', 'deleting']),
+    isSuspended: z.boolean().default(false),
     createdAt: z.number(),
   }),
 );

@@ -4,6 +4,8 @@ import { defineStoredSchema } from './storedFormat';
 
 export const storedTierSchema = z.enum(['beginner', 'intermediate', 'expert']);
 
+const averageSchema = z.object({ avg: z.number(), count: z.number() });
+
 export const storedWineTypeSchema = z.enum([
   'red',
   'white',
@@ -55,7 +57,10 @@ export const storedWineSchema = defineStoredSchema<Wine>()(
     tastingNotes: z.string(),
     areNotesEstimated: z.boolean(),
     pairings: z.array(z.object({ tier: storedTierSchema, text: z.string() })),
-    ratingByTier: z.record(storedTierSchema, z.object({ avg: z.number(), count: z.number() })),
+    ratingByTier: z.record(
+      storedTierSchema,
+      averageSchema.extend({ former: averageSchema.optional() }),
+    ),
     curatedTier: storedTierSchema.nullable(),
     sources: z.array(z.enum(['starter', 'csv', 'xwines', 'bc', 'lwin'])),
   }),

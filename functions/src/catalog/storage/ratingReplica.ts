@@ -1,6 +1,7 @@
 import { COLLECTIONS } from '@corklight/core/collections';
 import { ratingsSchema, type Ratings } from '@corklight/core/ratings';
 import { TIERS } from '@corklight/core/tiers';
+import chunk from 'lodash/chunk';
 import isEqual from 'lodash/isEqual';
 import { logError } from '../../platform/callable';
 import { firestore } from '../../platform/database';
@@ -10,7 +11,7 @@ import { readGeneration, readSnapshot, writeSnapshot } from './snapshotStore';
 /** The averages of every rated wine as of `readTimeMs`. */
 interface Checkpoint {
   readTimeMs: number;
-  /** The average and the count: overall, then for each tier. */
+  /** The average and the count: overall, for each tier, then for each tier's former members. */
   rows: [wineId: string, numbers: number[]][];
 }
 
@@ -24,14 +25,19 @@ function packRatings({ ratingAvg, ratingCount, ratingByTier }: Ratings): number[
     ratingAvg,
     ratingCount,
     ...TIERS.flatMap(tier => [ratingByTier[tier].avg, ratingByTier[tier].count]),
+    ...TIERS.map(tier => ratingByTier[tier].former).flatMap(former => [
+      former?.avg ?? 0,
+      former?.count ?? 0,
+    ]),
   ];
 }
 
 function unpackRatings([ratingAvg, ratingCount, ...tierNumbers]: number[]): Ratings {
-  const [beginner, intermediate, expert] = TIERS.map((_tier, index) => ({
-    avg: tierNumbers[2 * index],
-    count: tierNumbers[2 * index + 1],
-  }));
+  const averages = chunk(tierNumbers, 2).map(([avg, count]) => ({ avg, count }));
+  const [beginner, intermediate, expert] = TIERS.map((_tier, index) => {
+    const former = averages.at(TIERS.length + index);
+    return former?.count ? { ...averages[index], former } : averages[index];
+  });
   return { ratingAvg, ratingCount, ratingByTier: { beginner, intermediate, expert } };
 }
 
