@@ -3,6 +3,7 @@ import { defineContract } from './callable';
 import { idSchema, MINUTE_MS, timestampSchema } from './primitives';
 import { createTextSchema } from './text';
 import { tierSchema } from './tiers';
+import { countVisibleCharacters, removeInvisibleCharacters } from './visibleText';
 
 export const EMAIL_CODE_RESEND_DELAY_MS = MINUTE_MS;
 
@@ -18,7 +19,20 @@ export const emailCodeSchema = z
   .trim()
   .regex(/^\d{6}$/, 'Enter the 6 digits from the e-mail.');
 
-export const displayNameSchema = createTextSchema(2, 40);
+const MIN_NAME_LENGTH = 2;
+
+function isVisibleLine(name: string): boolean {
+  return (
+    removeInvisibleCharacters(name) === name &&
+    !/[\n\t\u2028\u2029]/.test(name) &&
+    countVisibleCharacters(name) >= MIN_NAME_LENGTH
+  );
+}
+
+export const displayNameSchema = createTextSchema(MIN_NAME_LENGTH, 40).refine(
+  isVisibleLine,
+  'Type your name on one line, with no hidden characters.',
+);
 
 export const premiumFeatureSchema = z.enum(['palate_report', 'tasting_flights']);
 export type PremiumFeature = z.infer<typeof premiumFeatureSchema>;
@@ -35,10 +49,13 @@ export const userSchema = z.object({
   unlockedFeatures: z.array(premiumFeatureSchema),
   /** Rules, functions and triggers write only for an `active` user. */
   status: z.enum(['active', 'deleting']),
+  /** A suspended member keeps their own records, but cannot review, report or take partner codes. */
+  isSuspended: z.boolean().default(false),
   createdAt: timestampSchema,
 });
 export type User = z.infer<typeof userSchema>;
 
+/** Fails with `already-exists` if a limit prevents a new code while the previous one is valid. */
 export const requestEmailCodeContract = defineContract(
   'requestEmailCode',
   z.object({ email: emailSchema }),
@@ -59,4 +76,10 @@ export const completeSignUpContract = defineContract(
     isOfLegalAge: z.literal(true, 'Confirm that you are of legal drinking age.'),
   }),
   z.object({ user: userSchema }),
+);
+
+export const setDisplayNameContract = defineContract(
+  'setDisplayName',
+  z.object({ displayName: displayNameSchema }),
+  z.object({}),
 );

@@ -1,21 +1,33 @@
 import { z } from 'zod';
-import { emailSchema } from './account';
+import { emailSchema, userSchema } from './account';
 import { defineContract } from './callable';
-import { idSchema } from './primitives';
-import { publicReviewSchema, reviewCursorSchema } from './reviews';
+import { partnerCodesSchema } from './partnerCodes';
+import { idSchema, timestampSchema } from './primitives';
+import { publicReviewSchema, timeCursorSchema } from './reviews';
 import { perkSchema } from './rewards';
 import { createTextSchema } from './text';
 
 export const REPORT_REASONS = ['offensive', 'spam', 'unsafe', 'misleading', 'other'] as const;
 export type ReportReason = (typeof REPORT_REASONS)[number];
 
-export const REPORT_REASON_LABELS: Record<ReportReason, string> = {
+/** The server files a `rewritten` report when an author changes a hidden review. */
+export const queueReasonSchema = z.enum([...REPORT_REASONS, 'rewritten']);
+export type QueueReason = z.infer<typeof queueReasonSchema>;
+
+export const REPORT_REASON_LABELS: Record<QueueReason, string> = {
   offensive: 'Offensive or hateful',
   spam: 'Spam or advertising',
   unsafe: 'Encourages unsafe drinking',
   misleading: 'False or misleading',
   other: 'Something else',
+  rewritten: 'Rewritten after it was hidden',
 };
+
+const pageRequestSchema = z.object({ cursor: timeCursorSchema.nullish() });
+
+function createPageSchema<Item extends z.ZodType>(itemSchema: Item) {
+  return z.object({ items: z.array(itemSchema), nextCursor: timeCursorSchema.nullable() });
+}
 
 /** `targetId` is the id of a review, or of a sommelier reply in `chatMessages`. */
 export const reportTargetSchema = z.object({
@@ -38,17 +50,17 @@ export type ModeratedReview = z.infer<typeof moderatedReviewSchema>;
 const reportedItemSchema = reportTargetSchema.extend({
   id: z.string(),
   reportCount: z.int(),
-  reasons: z.array(z.enum(REPORT_REASONS)),
+  reasons: z.array(queueReasonSchema),
   review: moderatedReviewSchema.nullable(),
   replyText: z.string().nullable(),
 });
 export type ReportedItem = z.infer<typeof reportedItemSchema>;
 
-/** The targets of the latest open reports, newest first. */
+/** The reported targets, in the order of their first open report. */
 export const listReportsContract = defineContract(
   'listReports',
-  z.object({}),
-  z.object({ items: z.array(reportedItemSchema) }),
+  pageRequestSchema,
+  createPageSchema(reportedItemSchema),
 );
 
 export const dismissReportsContract = defineContract(
@@ -59,8 +71,8 @@ export const dismissReportsContract = defineContract(
 
 export const listHiddenReviewsContract = defineContract(
   'listHiddenReviews',
-  z.object({ cursor: reviewCursorSchema.nullish() }),
-  z.object({ items: z.array(moderatedReviewSchema), nextCursor: reviewCursorSchema.nullable() }),
+  pageRequestSchema,
+  createPageSchema(moderatedReviewSchema),
 );
 
 /** Also closes the review's reports. */
@@ -68,6 +80,64 @@ export const setReviewHiddenContract = defineContract(
   'setReviewHidden',
   z.object({ reviewId: idSchema, hidden: z.boolean() }),
   z.object({}),
+);
+
+/** Suspends the author of the review, and hides all of their reviews. */
+export const suspendAuthorContract = defineContract(
+  'suspendAuthor',
+  z.object({ reviewId: idSchema }),
+  z.object({}),
+);
+
+/** Ends a suspension, and restores the reviews that were hidden only because of it. */
+export const reinstateMemberContract = defineContract(
+  'reinstateMember',
+  z.object({ memberId: idSchema }),
+  z.object({}),
+);
+
+export const suspendedMemberSchema = userSchema.pick({
+  id: true,
+  displayName: true,
+  createdAt: true,
+});
+export type SuspendedMember = z.infer<typeof suspendedMemberSchema>;
+
+export const listSuspendedMembersContract = defineContract(
+  'listSuspendedMembers',
+  pageRequestSchema,
+  createPageSchema(suspendedMemberSchema),
+);
+
+export const logEntrySchema = z.object({
+  id: idSchema,
+  action: z.enum([
+    'hideReview',
+    'unhideReview',
+    'dismissReports',
+    'suspendMember',
+    'reinstateMember',
+    'savePerk',
+    'removeCodes',
+    'moveCodes',
+    'grantRole',
+    'revokeRole',
+  ]),
+  /** Null for the operator's command, and once the account is deleted. */
+  moderatorName: z.string().nullable(),
+  /** The member that the action concerns, while they have an account. */
+  memberName: z.string().nullable(),
+  /** The wine or perk that the action concerns. */
+  subject: z.string(),
+  createdAt: timestampSchema,
+});
+export type LogEntry = z.infer<typeof logEntrySchema>;
+
+/** Every moderator's actions, newest first. */
+export const listModerationLogContract = defineContract(
+  'listModerationLog',
+  pageRequestSchema,
+  createPageSchema(logEntrySchema),
 );
 
 function createCountSchema(max: number) {
@@ -82,25 +152,7 @@ export const perkInputSchema = z.object({
   limitPerMember: createCountSchema(100),
   active: z.boolean(),
 });
-
-const MAX_CODES_PER_REQUEST = 400;
-const MAX_CODE_LENGTH = 64;
-
-export const partnerCodesSchema = z
-  .array(z.string().trim().min(1, 'A code can’t be empty.'))
-  .max(MAX_CODES_PER_REQUEST, `Add at most ${MAX_CODES_PER_REQUEST} codes at a time.`)
-  .refine(
-    codes => codes.every(code => code.length <= MAX_CODE_LENGTH),
-    `A code can have at most ${MAX_CODE_LENGTH} characters. Put each on its own line.`,
-  );
-
-/** Splits pasted `text` at line breaks, tabs, commas and semicolons. Spaces can be part of a code. */
-export function splitPartnerCodes(text: string): string[] {
-  return text
-    .split(/[\r\n\t,;]/)
-    .map(code => code.trim().replace(/^"(.*)"$/, '$1'))
-    .filter(Boolean);
-}
+export type PerkInput = z.infer<typeof perkInputSchema>;
 
 export const listAllPerksContract = defineContract(
   'listAllPerks',
@@ -111,10 +163,45 @@ export const listAllPerksContract = defineContract(
 /** Edits the perk `perkId`, or creates it as a partner perk. Codes added before are skipped. */
 export const savePerkContract = defineContract(
   'savePerk',
-  perkInputSchema.extend({ perkId: idSchema, codes: partnerCodesSchema }),
+  perkInputSchema.extend({
+    perkId: idSchema,
+    codes: partnerCodesSchema,
+    /** The values that the editor loaded. Only the fields that differ from them are saved. */
+    original: perkInputSchema.nullish(),
+    /** Without it, changing a field that another moderator also changed is a `failed-precondition`. */
+    overwritesConflicts: z.boolean().nullish(),
+  }),
   z.object({ perk: perkSchema, addedCodeCount: z.int(), duplicateCodeCount: z.int() }),
 );
 export type SavePerkRequest = z.infer<typeof savePerkContract.request>;
+
+/** The unused codes of a perk, in alphabetical order. The cursor is the last code of a page. */
+export const listPartnerCodesContract = defineContract(
+  'listPartnerCodes',
+  z.object({ perkId: idSchema, cursor: z.string().max(200).nullish() }),
+  z.object({
+    items: z.array(z.object({ id: idSchema, code: z.string() })),
+    nextCursor: z.string().nullable(),
+  }),
+);
+
+const codeSelectionSchema = z.object({ perkId: idSchema, codes: partnerCodesSchema.min(1) });
+export type CodeSelection = z.infer<typeof codeSelectionSchema>;
+
+/** `codeCount` omits the codes that were redeemed or withdrawn in the meantime. */
+const codeCountSchema = z.object({ codeCount: z.int() });
+
+export const removePartnerCodesContract = defineContract(
+  'removePartnerCodes',
+  codeSelectionSchema,
+  codeCountSchema,
+);
+
+export const movePartnerCodesContract = defineContract(
+  'movePartnerCodes',
+  codeSelectionSchema.extend({ targetPerkId: idSchema }),
+  codeCountSchema,
+);
 
 export const setModeratorRoleContract = defineContract(
   'setModeratorRole',

@@ -25,13 +25,31 @@ export const getPalateReportContract = defineContract(
 );
 export type PalateReport = z.infer<typeof getPalateReportContract.response>;
 
+const flightRequestSchema = z.object({ axis: z.enum(TASTE_AXES) });
+
+export const tastingFlightSchema = z.object({
+  direction: z.enum(['higher', 'lower']),
+  /** Three wines in tasting order, or none if the catalog has no such series for the member. */
+  steps: z.array(
+    z.object({
+      wine: wineSummarySchema,
+      guidance: z.string(),
+      isTasted: z.boolean().default(false),
+    }),
+  ),
+});
+export type TastingFlight = z.infer<typeof tastingFlightSchema>;
+
+/** Returns the saved flight of `axis`, or saves a new one. A member's first flight is free. */
 export const getTastingFlightContract = defineContract(
   'getTastingFlight',
-  z.object({ axis: z.enum(TASTE_AXES) }),
-  z.object({
-    direction: z.enum(['higher', 'lower']),
-    /** Three wines in tasting order, or none if the catalog has no such series. */
-    steps: z.array(z.object({ wine: wineSummarySchema, guidance: z.string() })),
-  }),
+  flightRequestSchema,
+  tastingFlightSchema,
 );
-export type TastingFlight = z.infer<typeof getTastingFlightContract.response>;
+
+/** Replaces the saved flight of `axis` with one of other wines. */
+export const replaceTastingFlightContract = defineContract(
+  'replaceTastingFlight',
+  flightRequestSchema,
+  tastingFlightSchema,
+);

@@ -1,15 +1,16 @@
 import { z } from 'zod';
-import { premiumFeatureSchema, userSchema, type User } from './account';
+import { premiumFeatureSchema, userSchema, type PremiumFeature, type User } from './account';
 import { defineContract } from './callable';
 import { palateSchema } from './palate';
 import { idSchema, timestampSchema } from './primitives';
+import { TASTE_AXES } from './taste';
 
 export const EARNING_KINDS = ['scan', 'tasting', 'review'] as const;
 export type EarningKind = (typeof EARNING_KINDS)[number];
 
 export const TOKEN_AMOUNTS: Record<EarningKind, number> = { scan: 2, tasting: 5, review: 10 };
 
-/** Rewarded records per UTC day. A review has no daily limit: it earns once per wine. */
+/** Rewarded records per UTC day. Reviews are limited where they are posted. */
 export const DAILY_REWARD_LIMITS = { scan: 10, tasting: 40 } as const;
 
 /** A `tokenEvents/{id}` document. A member's amounts sum to their `tokenBalance`. */
@@ -74,11 +75,23 @@ export const redemptionSchema = z.object({
 });
 export type Redemption = z.infer<typeof redemptionSchema>;
 
+export const DEFAULT_FEATURE_TITLES: Record<PremiumFeature, string> = {
+  palate_report: 'Palate report',
+  tasting_flights: 'Tasting flights',
+};
+
 /** The active perks, and the caller's redemptions, newest first. */
 export const getRewardsContract = defineContract(
   'getRewards',
   z.object({}),
-  z.object({ perks: z.array(perkSchema), redemptions: z.array(redemptionSchema) }),
+  z.object({
+    perks: z.array(perkSchema),
+    redemptions: z.array(redemptionSchema),
+    /** The current titles, including those of features that are switched off. */
+    featureTitles: z.record(premiumFeatureSchema, z.string()).default(DEFAULT_FEATURE_TITLES),
+    /** The axes of the caller's saved tasting flights. Those in progress come first. */
+    flightAxes: z.array(z.enum(TASTE_AXES)).default([]),
+  }),
 );
 export type Rewards = z.infer<typeof getRewardsContract.response>;
 

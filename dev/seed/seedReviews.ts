@@ -60,6 +60,8 @@ function buildReviews(wine: Wine, tier: Tier): Review[] {
       stars,
       text: texts[(textOffset + index) % texts.length] ?? '',
       hidden: false,
+      isHiddenBySuspension: false,
+      isAwaitingApproval: false,
       isRepost: false,
       createdAt: Date.now() - (1 + drawInteger(180, wine.id, name, 'age')) * DAY_MS,
       editedAt: null,

@@ -1,8 +1,13 @@
-import { completeSignUpContract, userSchema, type User } from '@corklight/core/account';
+import {
+  completeSignUpContract,
+  setDisplayNameContract,
+  userSchema,
+  type User,
+} from '@corklight/core/account';
 import { COLLECTIONS } from '@corklight/core/collections';
 import { palateProfileSchema, type Palate, type PalateProfile } from '@corklight/core/palate';
 import { pickTaste } from '@corklight/core/taste';
-import { serverTimestamp, setDoc, updateDoc } from 'firebase/firestore/lite';
+import { serverTimestamp, setDoc } from 'firebase/firestore/lite';
 import { callFunction } from './callFunction';
 import { fetchDocument, getDocumentReference } from './documents';
 import { runRequestAs } from './request';
@@ -15,10 +20,8 @@ export async function completeSignUp(displayName: string): Promise<User> {
   return (await callFunction(completeSignUpContract, { displayName, isOfLegalAge: true })).user;
 }
 
-export function saveDisplayName(userId: string, displayName: string): Promise<void> {
-  return runRequestAs(userId, () =>
-    updateDoc(getDocumentReference(COLLECTIONS.users, userId), { displayName }),
-  );
+export function saveDisplayName(userId: string, displayName: string) {
+  return runRequestAs(userId, () => callFunction(setDisplayNameContract, { displayName }));
 }
 
 export function fetchPalateProfile(userId: string): Promise<PalateProfile | null> {

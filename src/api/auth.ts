@@ -41,6 +41,10 @@ export function getAuthenticatedUid(): string | null {
   return getFirebase().auth.currentUser?.uid ?? null;
 }
 
+export function getAuthenticatedEmail(): string | null {
+  return getFirebase().auth.currentUser?.email ?? null;
+}
+
 export function signOutOfFirebase(): Promise<void> {
   return signOut(getFirebase().auth);
 }

@@ -1,4 +1,8 @@
-import { deleteAccountContract } from '@corklight/core/deletion';
+import {
+  deleteAccountContract,
+  getDeletionStatusContract,
+  type DeletionOptions,
+} from '@corklight/core/deletion';
 import { MINUTE_MS } from '@corklight/core/primitives';
 import type { AppSettings } from '../settings';
 import { callFunction } from './callFunction';
@@ -9,12 +13,16 @@ const DELETION_TIMEOUT_MS = 2 * MINUTE_MS;
 /** The client id for which Apple issues the authorization code. */
 const IOS_BUNDLE_ID = 'com.corklight.app';
 
-export function requestAccountDeletion(userId: string) {
+export function requestAccountDeletion(userId: string, options: DeletionOptions = {}) {
   return runRequestAs(
     userId,
-    () => callFunction(deleteAccountContract, {}, DELETION_TIMEOUT_MS),
+    () => callFunction(deleteAccountContract, options, DELETION_TIMEOUT_MS),
     DELETION_TIMEOUT_MS,
   );
+}
+
+export async function fetchIsAccountDeleted(userId: string): Promise<boolean> {
+  return (await callFunction(getDeletionStatusContract, { userId })).isDeleted;
 }
 
 export function hasAppleSignIn(): boolean {

@@ -2,7 +2,7 @@ import { COLLECTIONS } from '@corklight/core/collections';
 import { deleteDoc, orderBy, serverTimestamp, where } from 'firebase/firestore/lite';
 import { z } from 'zod';
 import { getDocumentReference, queryDocuments } from './documents';
-import { runRequestAs } from './request';
+import { extendTimeout, runRequestAs } from './request';
 import { setMeteredDocument } from './writeQuota';
 
 const favoriteSchema = z.object({ wineId: z.string() });
@@ -35,11 +35,12 @@ export function getFavoriteId(userId: string, wineId: string): string {
 
 export function saveFavorite(userId: string, wineId: string, isFavorite: boolean): Promise<void> {
   const id = getFavoriteId(userId, wineId);
-  return isFavorite
+  const write = isFavorite
     ? setMeteredDocument(COLLECTIONS.favorites, id, {
         userId,
         wineId,
         createdAt: serverTimestamp(),
       })
     : runRequestAs(userId, () => deleteDoc(getDocumentReference(COLLECTIONS.favorites, id)));
+  return write.catch(extendTimeout);
 }

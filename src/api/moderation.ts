@@ -3,16 +3,24 @@ import {
   dismissReportsContract,
   listAllPerksContract,
   listHiddenReviewsContract,
+  listModerationLogContract,
+  listPartnerCodesContract,
   listReportsContract,
+  listSuspendedMembersContract,
+  movePartnerCodesContract,
+  reinstateMemberContract,
+  removePartnerCodesContract,
   reportContentContract,
   savePerkContract,
   setModeratorRoleContract,
   setReviewHiddenContract,
+  suspendAuthorContract,
+  type CodeSelection,
   type ReportReason,
   type ReportTarget,
   type SavePerkRequest,
 } from '@corklight/core/moderation';
-import type { ReviewCursor } from '@corklight/core/reviews';
+import type { TimeCursor } from '@corklight/core/reviews';
 import type { z } from 'zod';
 import { callFunction } from './callFunction';
 import { getFirebase } from './firebase';
@@ -40,20 +48,36 @@ export function reportContent(target: ReportTarget, reason: ReportReason) {
   return callFunction(reportContentContract, { ...target, reason });
 }
 
-export async function fetchReportedItems() {
-  return (await callAsModerator(listReportsContract, {})).items;
+export function fetchReportedItems(cursor: TimeCursor | null) {
+  return callAsModerator(listReportsContract, { cursor });
 }
 
 export function dismissReports({ kind, targetId }: ReportTarget) {
   return callAsModerator(dismissReportsContract, { kind, targetId });
 }
 
-export function fetchHiddenReviews(cursor: ReviewCursor | null) {
+export function fetchHiddenReviews(cursor: TimeCursor | null) {
   return callAsModerator(listHiddenReviewsContract, { cursor });
 }
 
 export function setReviewHidden(reviewId: string, hidden: boolean) {
   return callAsModerator(setReviewHiddenContract, { reviewId, hidden });
+}
+
+export function suspendAuthor(reviewId: string) {
+  return callAsModerator(suspendAuthorContract, { reviewId });
+}
+
+export function reinstateMember(memberId: string) {
+  return callAsModerator(reinstateMemberContract, { memberId });
+}
+
+export function fetchSuspendedMembers(cursor: TimeCursor | null) {
+  return callAsModerator(listSuspendedMembersContract, { cursor });
+}
+
+export function fetchModerationLog(cursor: TimeCursor | null) {
+  return callAsModerator(listModerationLogContract, { cursor });
 }
 
 export async function fetchAllPerks() {
@@ -62,6 +86,18 @@ export async function fetchAllPerks() {
 
 export function savePerk(request: SavePerkRequest) {
   return callAsModerator(savePerkContract, request);
+}
+
+export function fetchPartnerCodes(perkId: string, cursor: string | null) {
+  return callAsModerator(listPartnerCodesContract, { perkId, cursor });
+}
+
+export function removePartnerCodes(selection: CodeSelection) {
+  return callAsModerator(removePartnerCodesContract, selection);
+}
+
+export function movePartnerCodes(selection: CodeSelection, targetPerkId: string) {
+  return callAsModerator(movePartnerCodesContract, { ...selection, targetPerkId });
 }
 
 export function setModeratorRole(request: { email: string; isModerator: boolean }) {

@@ -7,14 +7,13 @@ import {
   listReviewsContract,
   postReviewContract,
   unblockAuthorContract,
-  type ReviewCursor,
   type ReviewInput,
+  type ReviewPageRequest,
 } from '@corklight/core/reviews';
-import type { Tier } from '@corklight/core/tiers';
 import { callFunction } from './callFunction';
 
-export function fetchReviewPage(wineId: string, tier: Tier | null, cursor: ReviewCursor | null) {
-  return callFunction(listReviewsContract, { wineId, tier, cursor });
+export function fetchReviewPage(request: ReviewPageRequest) {
+  return callFunction(listReviewsContract, request);
 }
 
 export function fetchOwnReview(wineId: string) {

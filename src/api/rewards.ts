@@ -1,4 +1,8 @@
-import { getPalateReportContract, getTastingFlightContract } from '@corklight/core/premiumFeatures';
+import {
+  getPalateReportContract,
+  getTastingFlightContract,
+  replaceTastingFlightContract,
+} from '@corklight/core/premiumFeatures';
 import {
   awardTokensContract,
   getRewardsContract,
@@ -28,4 +32,8 @@ export function fetchPalateReport() {
 
 export function fetchTastingFlight(axis: TasteAxis) {
   return callFunction(getTastingFlightContract, { axis });
+}
+
+export function replaceTastingFlight(axis: TasteAxis) {
+  return callFunction(replaceTastingFlightContract, { axis });
 }

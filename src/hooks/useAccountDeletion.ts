@@ -1,17 +1,26 @@
 import type { User } from '@corklight/core/account';
+import type { DeletionOptions } from '@corklight/core/deletion';
 import { useIsMutating, useMutation, useQuery } from '@tanstack/react-query';
-import { deleteAccount, resumeAccountDeletion } from '../stores/accountDeletion';
+import throttle from 'lodash/throttle';
+import { useEffect } from 'react';
+import { subscribeToAccessErrors } from '../api/request';
+import {
+  checkRemoteDeletion,
+  deleteAccount,
+  resumeAccountDeletion,
+} from '../stores/accountDeletion';
 import { createQueryKey } from '../stores/queryKeys';
 import { useAppSettings } from './useAppSettings';
 
 const MUTATION_KEY = ['deleteAccount'];
 const RESUME_RETRY_COUNT = 3;
+const DELETION_CHECK_INTERVAL_MS = 10_000;
 
 export function useDeleteAccount(userId: string) {
   const settings = useAppSettings();
   return useMutation({
     mutationKey: MUTATION_KEY,
-    mutationFn: () => deleteAccount(userId, settings),
+    mutationFn: (options: DeletionOptions) => deleteAccount(userId, settings, options),
   });
 }
 
@@ -25,4 +34,14 @@ export function useDeletionResume({ id, status }: User): void {
     staleTime: 0,
     retry: RESUME_RETRY_COUNT,
   });
+}
+
+/** A refused request can mean that another device has deleted the account. */
+export function useRemoteDeletionCheck(userId: string): void {
+  useEffect(() => {
+    const checkAccount = () => checkRemoteDeletion(userId);
+    return subscribeToAccessErrors(
+      throttle(checkAccount, DELETION_CHECK_INTERVAL_MS, { trailing: false }),
+    );
+  }, [userId]);
 }

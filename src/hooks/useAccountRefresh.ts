@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { refreshAccount } from '../stores/account';
+import { checkRemoteDeletion } from '../stores/accountDeletion';
 import { createQueryKey } from '../stores/queryKeys';
 
 /** Refreshes the account store on mount, on reconnection and when the app returns to the foreground. */
@@ -7,7 +8,9 @@ export function useAccountRefresh(userId: string) {
   return useQuery({
     queryKey: createQueryKey('account', userId),
     queryFn: async () => {
-      await refreshAccount(userId);
+      if ((await refreshAccount(userId)) === null) {
+        await checkRemoteDeletion(userId);
+      }
       return null;
     },
     staleTime: 0,

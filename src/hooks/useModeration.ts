@@ -1,34 +1,62 @@
-import type { ReportReason, ReportTarget } from '@corklight/core/moderation';
+import { hasErrorCode } from '@corklight/core/errors';
+import type {
+  CodeSelection,
+  ModeratedReview,
+  ReportReason,
+  ReportTarget,
+  SavePerkRequest,
+  SuspendedMember,
+} from '@corklight/core/moderation';
 import { formatCount } from '@corklight/core/text';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import {
   dismissReports,
   fetchAllPerks,
   fetchHiddenReviews,
+  fetchModerationLog,
+  fetchPartnerCodes,
   fetchReportedItems,
+  fetchSuspendedMembers,
+  movePartnerCodes,
+  reinstateMember,
+  removePartnerCodes,
   reportContent,
   savePerk,
   setModeratorRole,
   setReviewHidden,
+  suspendAuthor,
 } from '../api/moderation';
+import { confirmAction } from '../stores/dialog';
 import { invalidateQueries } from '../stores/queryCache';
 import { createQueryKey } from '../stores/queryKeys';
 import { showErrorToast, showToast } from '../stores/toast';
+import { describeError } from '../utils/describeError';
 import { joinDetails } from '../utils/joinDetails';
 import { usePagedQuery } from './usePagedQuery';
 import { invalidateReviews } from './useReviews';
 
 async function applyModeration(message: string): Promise<void> {
-  await invalidateQueries('moderation');
+  await invalidateQueries('moderation', 'rewards');
   showToast(message);
 }
 
 export function useReportedItems(userId: string) {
-  return useQuery({
-    queryKey: createQueryKey('moderation', userId, 'reports'),
-    queryFn: fetchReportedItems,
-    staleTime: 0,
-  });
+  return usePagedQuery(createQueryKey('moderation', userId, 'reports'), fetchReportedItems);
+}
+
+export function useSuspendedMembers(userId: string) {
+  return usePagedQuery(createQueryKey('moderation', userId, 'suspended'), fetchSuspendedMembers);
+}
+
+export function useModerationLog(userId: string) {
+  return usePagedQuery(createQueryKey('moderation', userId, 'log'), fetchModerationLog);
+}
+
+export function usePartnerCodes(userId: string, perkId: string) {
+  return usePagedQuery(
+    createQueryKey('moderation', userId, 'codes', perkId),
+    (cursor: string | null) => fetchPartnerCodes(perkId, cursor),
+  );
 }
 
 export function useHiddenReviews(userId: string) {
@@ -59,9 +87,63 @@ export function useDismissReports(target: ReportTarget) {
   });
 }
 
+export function useSuspendAuthor({ id, authorName }: ModeratedReview) {
+  return useMutation({
+    mutationFn: () => suspendAuthor(id),
+    onSuccess: () => applyModeration(`${authorName} is suspended`),
+    onError: showErrorToast,
+    onSettled: invalidateReviews,
+  });
+}
+
+export function useReinstateMember({ id, displayName }: SuspendedMember) {
+  return useMutation({
+    mutationFn: () => reinstateMember(id),
+    onSuccess: () => applyModeration(`${displayName} is reinstated`),
+    onError: showErrorToast,
+    onSettled: invalidateReviews,
+  });
+}
+
+export function useRemoveCodes(selection: CodeSelection) {
+  return useMutation({
+    mutationFn: () => removePartnerCodes(selection),
+    onSuccess: ({ codeCount }) => applyModeration(`${formatCount(codeCount, 'code')} removed`),
+    onError: showErrorToast,
+  });
+}
+
+export function useMoveCodes(selection: CodeSelection) {
+  return useMutation({
+    mutationFn: (targetPerkId: string) => movePartnerCodes(selection, targetPerkId),
+    onSuccess: ({ codeCount }) => applyModeration(`${formatCount(codeCount, 'code')} moved`),
+    onError: showErrorToast,
+  });
+}
+
+/** Asks before it overwrites a field that another moderator changed in the meantime. */
+async function savePerkWithConflictCheck(request: SavePerkRequest) {
+  try {
+    return await savePerk(request);
+  } catch (error) {
+    const overwritesConflicts =
+      hasErrorCode(error, 'failed-precondition') &&
+      (await confirmAction({
+        title: 'Replace their change?',
+        message: describeError(error),
+        confirmLabel: 'Use my version',
+        cancelLabel: 'Keep editing',
+      }));
+    if (!overwritesConflicts) {
+      throw error;
+    }
+    return savePerk({ ...request, overwritesConflicts });
+  }
+}
+
 export function useSavePerk() {
   return useMutation({
-    mutationFn: savePerk,
+    mutationFn: savePerkWithConflictCheck,
     onSuccess: ({ addedCodeCount, duplicateCodeCount }) =>
       applyModeration(
         joinDetails(

@@ -4,10 +4,12 @@ import type {
   Review,
   ReviewCursor,
   ReviewInput,
+  ReviewOrder,
+  ReviewPage,
 } from '@corklight/core/reviews';
 import type { Tier } from '@corklight/core/tiers';
-import { queryOptions, skipToken, useMutation, useQuery } from '@tanstack/react-query';
-import uniqBy from 'lodash/uniqBy';
+import type { Wine } from '@corklight/core/wine';
+import { queryOptions, useMutation, useQuery } from '@tanstack/react-query';
 import {
   deleteReview,
   editReview,
@@ -30,10 +32,10 @@ export function invalidateReviews(): void {
   invalidateRatings();
 }
 
-function getOwnReviewOptions(userId: string | undefined, wineId: string) {
+function getOwnReviewOptions(userId: string, wineId: string) {
   return queryOptions({
     queryKey: createQueryKey('reviews', userId, wineId, 'own'),
-    queryFn: userId ? () => fetchOwnReview(wineId) : skipToken,
+    queryFn: () => fetchOwnReview(wineId),
   });
 }
 
@@ -41,26 +43,30 @@ export function useOwnReview(userId: string, wineId: string) {
   return useQuery(getOwnReviewOptions(userId, wineId));
 }
 
-/** A wine's reviews by authors of `tier`, or of all tiers. The member's own comes first, even if hidden. */
+export interface ReviewSelection {
+  /** Null selects every tier. */
+  tier: Tier | null;
+  order: ReviewOrder;
+}
+
+/** The first page also refreshes the cached wine's averages, so that they agree with the list. */
 export function useWineReviews(
   wineId: string,
-  tier: Tier | null,
+  { tier, order }: ReviewSelection,
   { enabled }: { enabled: boolean },
 ) {
-  const member = useMember();
-  const ownQuery = useQuery({ ...getOwnReviewOptions(member?.id, wineId), enabled });
-  const query = usePagedQuery<PublicReview, ReviewCursor>(
-    createQueryKey('reviews', member?.id, wineId, tier),
-    cursor => fetchReviewPage(wineId, tier, cursor),
-    { enabled },
-  );
-  const ownReview = ownQuery.data?.review;
-  const pinnedReviews: PublicReview[] =
-    member && ownReview && (tier === null || tier === ownReview.authorTier)
-      ? [{ ...ownReview, authorName: member.displayName, isOwn: true }]
-      : [];
-  const listedReviews = query.data?.filter(review => !review.isOwn || ownReview !== null);
-  return { ...query, data: listedReviews && uniqBy([...pinnedReviews, ...listedReviews], 'id') };
+  async function fetchPage(cursor: ReviewCursor | null): Promise<ReviewPage> {
+    const page = await fetchReviewPage({ wineId, tier, order, cursor });
+    if (page.ratings) {
+      queryClient.setQueryData<Wine | null>(
+        createQueryKey('wine', wineId),
+        wine => wine && { ...wine, ...page.ratings },
+      );
+    }
+    return page;
+  }
+  const queryKey = createQueryKey('reviews', useMember()?.id, wineId, tier, order);
+  return usePagedQuery<PublicReview, ReviewCursor, ReviewPage>(queryKey, fetchPage, { enabled });
 }
 
 function applyReviewChange(
@@ -82,11 +88,16 @@ export function useSaveReview(userId: string, wineId: string, reviewId: string |
       reviewId ? editReview(reviewId, input) : postReview(wineId, input),
     onSuccess: ({ review }) => {
       getDevice().playHaptic('success');
-      showToast(reviewId ? 'Review updated' : 'Review posted');
+      if (review.isAwaitingApproval) {
+        showToast('Sent for review', { detail: 'It appears once a moderator approves it.' });
+      } else {
+        showToast(reviewId ? 'Review updated' : 'Review posted');
+      }
       applyReviewChange(userId, review, review);
     },
-    // Another device can have posted or deleted the review.
+    // Another device can have posted or deleted the review, or the member can be suspended.
     onError: () => {
+      void invalidateQueries('account');
       void queryClient.invalidateQueries(getOwnReviewOptions(userId, wineId));
     },
   });

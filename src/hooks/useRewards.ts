@@ -1,19 +1,32 @@
-import type { Perk } from '@corklight/core/rewards';
+import type { PremiumFeature } from '@corklight/core/account';
+import { DEFAULT_FEATURE_TITLES, type Perk } from '@corklight/core/rewards';
 import type { TasteAxis } from '@corklight/core/taste';
-import { useMutation, useQuery } from '@tanstack/react-query';
-import { fetchPalateReport, fetchRewards, fetchTastingFlight, redeemPerk } from '../api/rewards';
+import { skipToken, useMutation, useQuery } from '@tanstack/react-query';
+import {
+  fetchPalateReport,
+  fetchRewards,
+  fetchTastingFlight,
+  redeemPerk,
+  replaceTastingFlight,
+} from '../api/rewards';
 import { getDevice } from '../device/deviceRegistry';
-import { updateAccount } from '../stores/account';
-import { invalidateQueries } from '../stores/queryCache';
+import { updateAccount, useMember } from '../stores/account';
+import { invalidateQueries, queryClient } from '../stores/queryCache';
 import { createQueryKey } from '../stores/queryKeys';
 import { showErrorToast } from '../stores/toast';
 
-export function useRewards(userId: string) {
+export function useRewards(userId: string | undefined) {
   return useQuery({
     queryKey: createQueryKey('rewards', userId),
-    queryFn: fetchRewards,
+    queryFn: userId ? fetchRewards : skipToken,
     staleTime: 0,
   });
+}
+
+/** The title that moderators have given `feature`. */
+export function useFeatureTitle(feature: PremiumFeature): string {
+  const rewards = useRewards(useMember()?.id).data;
+  return (rewards?.featureTitles ?? DEFAULT_FEATURE_TITLES)[feature];
 }
 
 export function useRedeemPerk(userId: string) {
@@ -47,6 +60,21 @@ export function usePalateReport(userId: string) {
 export function useTastingFlight(userId: string, axis: TasteAxis) {
   return useQuery({
     queryKey: createQueryKey('tastingFlight', userId, axis),
-    queryFn: () => fetchTastingFlight(axis),
+    queryFn: async () => {
+      const flight = await fetchTastingFlight(axis);
+      // The first request for an axis saves its flight, which changes `flightAxes`.
+      void invalidateQueries('rewards');
+      return flight;
+    },
+    staleTime: 0,
+  });
+}
+
+export function useReplaceFlight(userId: string, axis: TasteAxis) {
+  return useMutation({
+    mutationFn: () => replaceTastingFlight(axis),
+    onSuccess: flight =>
+      queryClient.setQueryData(createQueryKey('tastingFlight', userId, axis), flight),
+    onError: showErrorToast,
   });
 }

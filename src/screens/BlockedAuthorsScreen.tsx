@@ -1,32 +1,14 @@
 import type { BlockedAuthor } from '@corklight/core/reviews';
-import { StyleSheet } from 'react-native';
 import { MemberGate } from '../components/account/MemberGate';
-import { AppText } from '../components/common/AppText';
-import { Button } from '../components/common/Button';
 import { EmptyState } from '../components/common/EmptyState';
-import { IconTile } from '../components/common/IconTile';
-import { Column, Row } from '../components/common/Layout';
 import { QueryList } from '../components/common/QueryList';
 import { Screen } from '../components/common/Screen';
+import { MemberRow } from '../components/moderation/MemberRow';
 import { useBlockedAuthors, useUnblockAuthor } from '../hooks/useBlocks';
-import { spacing } from '../theme/scales';
 
 function BlockedAuthorRow({ author }: { author: BlockedAuthor }) {
-  const unblock = useUnblockAuthor(author);
   return (
-    <Row gap="md" style={styles.row}>
-      <IconTile icon="person-outline" />
-      <Column isFlexible>
-        <AppText variant="strong">{author.authorName}</AppText>
-      </Column>
-      <Button
-        label="Unblock"
-        accessibleLabel={`Unblock ${author.authorName}`}
-        variant="secondary"
-        isLoading={unblock.isPending}
-        onPress={unblock.mutate}
-      />
-    </Row>
+    <MemberRow name={author.authorName} actionLabel="Unblock" mutation={useUnblockAuthor(author)} />
   );
 }
 
@@ -55,7 +37,3 @@ export function BlockedAuthorsScreen() {
     </MemberGate>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { paddingVertical: spacing.sm },
-});

@@ -2,8 +2,10 @@ import type { User } from '@corklight/core/account';
 import { listDeletionConsequences } from '@corklight/core/privacyTexts';
 import { formatCount } from '@corklight/core/text';
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { MemberGate } from '../components/account/MemberGate';
 import { AppText } from '../components/common/AppText';
+import { ChoiceRow } from '../components/common/ChoiceRow';
 import { MenuGroup, MenuRow } from '../components/common/MenuRow';
 import { Screen } from '../components/common/Screen';
 import { SubmitButton } from '../components/common/SubmitButton';
@@ -14,17 +16,18 @@ import { confirmAction } from '../stores/dialog';
 function DeletionSummary({ member }: { member: User }) {
   const navigation = useNavigation();
   const deletion = useDeleteAccount(member.id);
+  const [deletesReviews, setDeletesReviews] = useState(false);
 
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await confirmAction({
       title: 'Delete your account?',
-      message: 'We can’t bring it back afterwards.',
+      message: `We can’t bring it ${deletesReviews ? 'or your reviews ' : ''}back afterwards.`,
       confirmLabel: 'Delete for good',
       cancelLabel: 'Keep my account',
       isDestructive: true,
     });
     if (isConfirmed) {
-      deletion.mutate();
+      deletion.mutate({ deletesReviews });
     }
   }
 
@@ -44,6 +47,12 @@ function DeletionSummary({ member }: { member: User }) {
         This can’t be undone
       </AppText>
       <TopicList topics={listDeletionConsequences(formatCount(member.tokenBalance, 'token'))} />
+      <ChoiceRow
+        label="Delete my reviews too"
+        role="checkbox"
+        isChecked={deletesReviews}
+        onPress={() => setDeletesReviews(!deletesReviews)}
+      />
       <MenuGroup>
         <MenuRow
           label="Export a copy first"

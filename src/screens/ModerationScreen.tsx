@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { Button } from '../components/common/Button';
-import { IconButton } from '../components/common/IconButton';
+import { MenuGroup, MenuRow } from '../components/common/MenuRow';
 import { Screen, Toolbar } from '../components/common/Screen';
 import { SegmentedControl } from '../components/common/SegmentedControl';
 import { HiddenReviewList, ReportList } from '../components/moderation/ModerationLists';
@@ -13,6 +13,7 @@ const TABS = [
   { value: 'reports', label: 'Reports' },
   { value: 'hidden', label: 'Hidden' },
   { value: 'perks', label: 'Perks' },
+  { value: 'more', label: 'More' },
 ] as const;
 
 export function ModerationScreen({ navigation }: ScreenProps<'Moderation'>) {
@@ -24,13 +25,6 @@ export function ModerationScreen({ navigation }: ScreenProps<'Moderation'>) {
         <Screen
           title="Moderation"
           isScrollable={false}
-          action={
-            <IconButton
-              label="Change a role"
-              icon="person-add-outline"
-              onPress={() => setIsRoleSheetOpen(true)}
-            />
-          }
           footer={
             tab === 'perks' && (
               <Button
@@ -47,6 +41,27 @@ export function ModerationScreen({ navigation }: ScreenProps<'Moderation'>) {
           {tab === 'reports' && <ReportList userId={moderator.id} />}
           {tab === 'hidden' && <HiddenReviewList userId={moderator.id} />}
           {tab === 'perks' && <PerkList userId={moderator.id} />}
+          {tab === 'more' && (
+            <Toolbar>
+              <MenuGroup>
+                <MenuRow
+                  label="Suspended members"
+                  icon="ban-outline"
+                  onPress={() => navigation.navigate('SuspendedMembers')}
+                />
+                <MenuRow
+                  label="Action log"
+                  icon="time-outline"
+                  onPress={() => navigation.navigate('ModerationLog')}
+                />
+                <MenuRow
+                  label="Change a role"
+                  icon="person-add-outline"
+                  onPress={() => setIsRoleSheetOpen(true)}
+                />
+              </MenuGroup>
+            </Toolbar>
+          )}
           {isRoleSheetOpen && <ModeratorRoleSheet onClose={() => setIsRoleSheetOpen(false)} />}
         </Screen>
       )}

@@ -1,5 +1,6 @@
 import type { User } from '@corklight/core/account';
 import { MemberGate } from '../components/account/MemberGate';
+import { SuspensionNotice } from '../components/account/SuspensionNotice';
 import { QueryView } from '../components/common/QueryView';
 import { Screen } from '../components/common/Screen';
 import { SkeletonRows } from '../components/common/Skeleton';
@@ -9,6 +10,13 @@ import type { ScreenProps } from '../navigation/routes';
 
 function ReviewLoader({ member, wineId }: { member: User; wineId: string }) {
   const query = useOwnReview(member.id, wineId);
+  if (member.isSuspended) {
+    return (
+      <Screen kind="form" title="Review">
+        <SuspensionNotice />
+      </Screen>
+    );
+  }
   if (query.data) {
     return <ReviewEditor member={member} wineId={wineId} {...query.data} />;
   }

@@ -1,3 +1,4 @@
+import { ScanPhotoSetting } from '../components/cellar/ScanPhotoSetting';
 import { AppText } from '../components/common/AppText';
 import type { IconName } from '../components/common/Icon';
 import { MenuGroup, MenuRow } from '../components/common/MenuRow';
@@ -7,6 +8,7 @@ import { ContactRow } from '../components/settings/ContactRow';
 import { getDevice } from '../device/deviceRegistry';
 import { usePalate } from '../hooks/usePalate';
 import { useRequireMember } from '../hooks/useRequireMember';
+import { useSignedInEmail } from '../hooks/useSignIn';
 import { useSignOut } from '../hooks/useSignOut';
 import type { ScreenProps } from '../navigation/routes';
 import { useMember } from '../stores/account';
@@ -16,6 +18,7 @@ type LinkedRoute =
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
   const member = useMember();
+  const email = useSignedInEmail();
   const palate = usePalate();
   const requireMember = useRequireMember();
   const signOut = useSignOut();
@@ -26,7 +29,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
 
   return (
     <Screen title="Settings">
-      <Section title="Account">
+      <Section title="Account" subtitle={member && email ? `Signed in as ${email}` : undefined}>
         <MenuGroup>
           {member ? (
             <MenuRow
@@ -48,6 +51,11 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
           {member && renderLink('Export your data', 'download-outline', 'Export')}
         </MenuGroup>
       </Section>
+      {member && (
+        <Section title="Photos">
+          <ScanPhotoSetting userId={member.id} />
+        </Section>
+      )}
       <Section title="About">
         <MenuGroup>
           {renderLink('Community rules', 'people-outline', 'CommunityRules')}

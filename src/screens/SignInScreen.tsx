@@ -5,18 +5,23 @@ import { EmailForm } from '../components/account/EmailForm';
 import { NewMemberForm } from '../components/account/NewMemberForm';
 import { SocialButtons } from '../components/account/SocialButtons';
 import { Screen } from '../components/common/Screen';
+import type { CodeDelivery } from '../hooks/useSignIn';
 import type { ScreenProps } from '../navigation/routes';
 import { takePendingAction } from '../stores/pendingAction';
 import { abandonSignIn, openSession } from '../stores/session';
 
 type SignInStep =
   | { name: 'email'; email: string }
-  | { name: 'code'; email: string }
+  | { name: 'code'; delivery: CodeDelivery }
   | { name: 'newMember'; suggestedName: string };
 
 export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>) {
   const [step, setStep] = useState<SignInStep>({ name: 'email', email: '' });
   useEffect(() => abandonSignIn, []);
+
+  function showCodeStep(delivery: CodeDelivery): void {
+    setStep({ name: 'code', delivery });
+  }
 
   async function finishSignIn(user: User): Promise<void> {
     await openSession(user);
@@ -45,16 +50,17 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>) {
           <EmailForm
             purpose={route.params.purpose}
             initialEmail={step.email}
-            onCodeSent={email => setStep({ name: 'code', email })}
+            onCodeSent={showCodeStep}
           />
           <SocialButtons onAuthenticated={handleAuthenticated} />
         </>
       )}
       {step.name === 'code' && (
         <CodeForm
-          email={step.email}
+          delivery={step.delivery}
+          onCodeSent={showCodeStep}
           onAuthenticated={handleAuthenticated}
-          onChangeAddress={() => setStep({ ...step, name: 'email' })}
+          onChangeAddress={() => setStep({ name: 'email', email: step.delivery.email })}
         />
       )}
       {step.name === 'newMember' && (

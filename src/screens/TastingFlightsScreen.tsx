@@ -3,8 +3,8 @@ import { TastingFlightView } from '../components/rewards/TastingFlightView';
 
 export function TastingFlightsScreen() {
   return (
-    <PremiumScreen feature="tasting_flights">
-      {member => <TastingFlightView userId={member.id} />}
+    <PremiumScreen feature="tasting_flights" hasFreeTrial>
+      {member => <TastingFlightView member={member} />}
     </PremiumScreen>
   );
 }

@@ -1,5 +1,5 @@
 import type { User } from '@corklight/core/account';
-import { tokenEventSchema } from '@corklight/core/rewards';
+import { tokenEventSchema, type TokenEvent } from '@corklight/core/rewards';
 import { useNavigation } from '@react-navigation/native';
 import { MemberGate } from '../components/account/MemberGate';
 import { EmptyState } from '../components/common/EmptyState';
@@ -9,17 +9,25 @@ import { BalanceHero } from '../components/rewards/BalanceHero';
 import { TokenEventRow } from '../components/rewards/TokenEventRow';
 import { useAccountRefresh } from '../hooks/useAccountRefresh';
 import { useHistory } from '../hooks/useHistory';
+import { useRewards } from '../hooks/useRewards';
 
 function TokenHistory({ member }: { member: User }) {
   const navigation = useNavigation();
   const historyQuery = useHistory('tokenEvents', tokenEventSchema, member.id);
+  const redemptions = useRewards(member.id).data?.redemptions;
   useAccountRefresh(member.id);
+
+  /** An event stores the title of its time, and a redemption has a renamed feature's current one. */
+  function getTitle({ refId, title }: TokenEvent): string {
+    return redemptions?.find(({ id }) => id === refId)?.title ?? title;
+  }
+
   return (
     <Screen title="Token history" isScrollable={false}>
       <QueryList
         query={historyQuery}
         header={historyQuery.data && <BalanceHero tokenBalance={member.tokenBalance} />}
-        renderItem={event => <TokenEventRow event={event} />}
+        renderItem={event => <TokenEventRow event={{ ...event, title: getTitle(event) }} />}
         emptyState={
           <EmptyState
             scene="rewards"

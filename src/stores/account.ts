@@ -44,8 +44,8 @@ export function updateAccount(userId: string, update: AccountUpdate): void {
   }
 }
 
-/** Reads the member's user document and palate again. */
-export async function refreshAccount(userId: string): Promise<void> {
+/** Reads the member's user document and palate again. Resolves to null if the user is missing. */
+export async function refreshAccount(userId: string): Promise<User | null> {
   const initialUpdateCount = updateCount;
   const [user, palate, budgetUsd] = await Promise.all([
     fetchUser(userId),
@@ -56,6 +56,7 @@ export async function refreshAccount(userId: string): Promise<void> {
   if (user && updateCount === initialUpdateCount) {
     updateAccount(userId, { user, palate, budgetUsd });
   }
+  return user;
 }
 
 /** Saves a quiz result to the member's account, or on the device for a guest. */

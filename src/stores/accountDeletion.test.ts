@@ -1,13 +1,24 @@
 import { AppError } from '@corklight/core/errors';
 import { fetchUser } from '../api/account';
-import { hasAppleSignIn, requestAccountDeletion, revokeAppleSignIn } from '../api/deletion';
+import {
+  fetchIsAccountDeleted,
+  hasAppleSignIn,
+  requestAccountDeletion,
+  revokeAppleSignIn,
+} from '../api/deletion';
 import { getDevice } from '../device/deviceRegistry';
-import { deleteAccount, resumeAccountDeletion } from './accountDeletion';
+import {
+  checkLostSession,
+  deleteAccount,
+  handleLostSession,
+  resumeAccountDeletion,
+} from './accountDeletion';
 import { deleteLocalData } from './cellar/cellarStore';
 import { useDialogStore } from './dialog';
 
 jest.mock('../api/account', () => ({ fetchUser: jest.fn() }));
 jest.mock('../api/deletion', () => ({
+  fetchIsAccountDeleted: jest.fn(),
   hasAppleSignIn: jest.fn(),
   requestAccountDeletion: jest.fn(),
   revokeAppleSignIn: jest.fn(),
@@ -55,4 +66,22 @@ test('does not resume a deletion that never reached the server', async () => {
   await resumeAccountDeletion('user', 'active');
   expect(requestAccountDeletion).toHaveBeenCalledTimes(1);
   expect(deleteLocalData).not.toHaveBeenCalled();
+});
+
+describe('a lost session', () => {
+  test('keeps the local data of an account that still exists', async () => {
+    fetchIsAccountDeleted.mockResolvedValue(false);
+    await handleLostSession('user');
+    expect(deleteLocalData).not.toHaveBeenCalled();
+  });
+
+  test('clears the local data of a deleted account once the server is reachable', async () => {
+    fetchIsAccountDeleted
+      .mockResolvedValue(true)
+      .mockRejectedValueOnce(new AppError('offline', 'Offline.'));
+    await handleLostSession('user');
+    expect(deleteLocalData).not.toHaveBeenCalled();
+    await checkLostSession();
+    expect(deleteLocalData).toHaveBeenCalledWith('user');
+  });
 });

@@ -1,8 +1,14 @@
 import type { User } from '@corklight/core/account';
+import type { DeletionOptions } from '@corklight/core/deletion';
 import { hasErrorCode } from '@corklight/core/errors';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fetchUser } from '../api/account';
-import { hasAppleSignIn, requestAccountDeletion, revokeAppleSignIn } from '../api/deletion';
+import {
+  fetchIsAccountDeleted,
+  hasAppleSignIn,
+  requestAccountDeletion,
+  revokeAppleSignIn,
+} from '../api/deletion';
 import { runRequestAs } from '../api/request';
 import { getDevice } from '../device/deviceRegistry';
 import type { AppSettings } from '../settings';
@@ -13,10 +19,12 @@ import { removeMemberStores } from './persistence';
 import { deleteScanPhotos } from './scans/scanLifecycle';
 import { signOut } from './session';
 
-/** Holds the user id from the request until the device is cleared, in case the response is lost. */
+/** Holds the id of an account that may be deleted: its deletion got no response, or its session ended. */
 const PENDING_DELETION_KEY = 'pendingDeletion';
 
 const DELETED_MESSAGE = 'Your account and its records are gone. You’re welcome back any time.';
+const REMOTE_DELETION_MESSAGE =
+  'This account has been deleted, so we signed you out and removed its records from this phone.';
 const APPLE_LINK_MESSAGE =
   'To unlink Apple too, open your Apple Account settings and remove Corklight under Sign in with Apple.';
 
@@ -55,13 +63,17 @@ async function clearDevice(userId: string, message: string): Promise<void> {
   showMessage('Account deleted', message);
 }
 
-export async function deleteAccount(userId: string, settings: AppSettings): Promise<void> {
+export async function deleteAccount(
+  userId: string,
+  settings: AppSettings,
+  options: DeletionOptions,
+): Promise<void> {
   const appleStatus = await unlinkApple(settings);
   if (appleStatus === 'cancelled') {
     return;
   }
   await AsyncStorage.setItem(PENDING_DELETION_KEY, userId);
-  await requestAccountDeletion(userId);
+  await requestAccountDeletion(userId, options);
   await clearDevice(userId, appleStatus === 'linked' ? APPLE_LINK_MESSAGE : DELETED_MESSAGE);
 }
 
@@ -92,4 +104,33 @@ export async function resumeAccountDeletion(userId: string, status: User['status
     await requestAccountDeletion(userId);
   }
   await clearDevice(userId, DELETED_MESSAGE);
+}
+
+/** Resolves to null if the server cannot be reached. */
+async function clearDeviceIfDeleted(userId: string): Promise<boolean | null> {
+  const isDeleted = await fetchIsAccountDeleted(userId).catch(() => null);
+  if (isDeleted) {
+    await clearDevice(userId, REMOTE_DELETION_MESSAGE);
+  }
+  return isDeleted;
+}
+
+/** Signs out and clears this device if another device has deleted the signed-in account. */
+export async function checkRemoteDeletion(userId: string): Promise<void> {
+  if ((await AsyncStorage.getItem(PENDING_DELETION_KEY)) !== userId) {
+    await clearDeviceIfDeleted(userId);
+  }
+}
+
+/** Clears the data of a lost session only if its account is deleted: it can hold unsent edits. */
+export async function checkLostSession(): Promise<void> {
+  const userId = await AsyncStorage.getItem(PENDING_DELETION_KEY);
+  if (userId && userId !== getMember()?.id && (await clearDeviceIfDeleted(userId)) === false) {
+    await AsyncStorage.removeItem(PENDING_DELETION_KEY);
+  }
+}
+
+export async function handleLostSession(userId: string): Promise<void> {
+  await AsyncStorage.setItem(PENDING_DELETION_KEY, userId);
+  await checkLostSession();
 }

@@ -66,9 +66,16 @@ function closeSession(): void {
   }
 }
 
+let isSigningOut = false;
+
 export async function signOut(): Promise<void> {
-  await signOutOfFirebase();
-  closeSession();
+  isSigningOut = true;
+  try {
+    await signOutOfFirebase();
+    closeSession();
+  } finally {
+    isSigningOut = false;
+  }
 }
 
 /** Signs out of Firebase if the sign-in screen closed before a session was opened. */
@@ -88,12 +95,19 @@ async function restoreSession(uid: string): Promise<void> {
   }
 }
 
-/** Keeps the stored member and Firebase Auth consistent. Call once the account store has loaded. */
-export function watchSession(): () => void {
+/**
+ * Keeps the stored member and Firebase Auth consistent. Call once the account store has loaded.
+ * `onSessionLost` is called when a session ends without a call of `signOut`.
+ */
+export function watchSession(onSessionLost: (userId: string) => void): () => void {
   let isInitialState = true;
   return subscribeToAuthState(uid => {
-    if (uid !== getMember()?.id) {
+    const member = getMember();
+    if (uid !== member?.id) {
       closeSession();
+      if (member && !isSigningOut) {
+        onSessionLost(member.id);
+      }
       if (uid && isInitialState) {
         restoreSession(uid).catch(abandonSignIn);
       }

@@ -102,6 +102,18 @@ test('a wrong code shows an inline error', async ({ page }) => {
   await expectAccessible(page);
 });
 
+test('submitting the address twice sends one request', async ({ page }) => {
+  const routes = [];
+  await openSignUp(page);
+  await page.route('**/requestEmailCode', route => routes.push(route));
+  await requestCode(page, createEmailAddress());
+  await page.getByLabel('E-mail address').press('Enter');
+  await expect.poll(() => routes.length).toBeGreaterThan(0);
+  await routes[0].fallback();
+  await expect(page.getByLabel('6-digit code')).toBeVisible();
+  expect(routes).toHaveLength(1);
+});
+
 test('an unreachable function shows “Needs a connection” and keeps the address', async ({
   page,
 }) => {

@@ -1,9 +1,11 @@
+import { firestore } from '../support/admin';
+import { callFunction } from '../support/callFunction';
 import { createReview, createWine, readTokenBalance, REVIEW_INPUT } from '../support/community';
 import { createMember } from '../support/members';
 import { expectAccessible } from './support/accessibility';
 import { setOffline } from './support/device';
 import { expect, test } from './support/fixtures';
-import { getButton } from './support/flows';
+import { getButton, signInByEmail } from './support/flows';
 import { signIn } from './support/session';
 
 async function fillReview(page) {
@@ -80,6 +82,9 @@ test('a blocked author disappears, and can be unblocked in Settings', async ({ p
   await page.getByRole('tab', { name: 'Reviews' }).click();
   await getButton(page, 'Options for the review by Robin').click();
   await getButton(page, 'Block Robin').click();
+  await expect(
+    page.getByText('The average includes 1 review by an author you blocked'),
+  ).toBeVisible();
   await expect(page.getByText('No reviews to show yet')).toBeVisible();
 
   await page.goto('/settings');
@@ -92,7 +97,10 @@ test('a blocked author disappears, and can be unblocked in Settings', async ({ p
 
 test('a moderator hides a reported review, then unhides it', async ({ page }) => {
   const wineId = await createWine();
-  await createReview(wineId, { displayName: 'Robin', text: `Advert ${wineId}` });
+  const { reviewId } = await createReview(wineId, {
+    displayName: 'Robin',
+    text: `Advert ${wineId}`,
+  });
   const reviewCard = page.getByRole('article').filter({ hasText: wineId });
   await signIn(page, await createMember({ role: 'moderator' }), `/wines/${wineId}`);
   await page.getByRole('tab', { name: 'Reviews' }).click();
@@ -102,6 +110,9 @@ test('a moderator hides a reported review, then unhides it', async ({ page }) =>
   await getButton(page, 'Send report').click();
   await expect(page.getByText('Report sent')).toBeVisible();
 
+  // The queue is oldest first, and other tests leave reports in it.
+  const { docs } = await firestore.collection('reports').where('targetId', '==', reviewId).get();
+  await docs[0].ref.update({ createdAt: new Date(0) });
   await page.goto('/moderation');
   await expect(reviewCard).toContainText('1 report: Spam or advertising');
   await expectAccessible(page);
@@ -110,4 +121,34 @@ test('a moderator hides a reported review, then unhides it', async ({ page }) =>
   await page.getByRole('tab', { name: 'Hidden' }).click();
   await reviewCard.getByRole('button', { name: 'Unhide' }).click();
   await expect(reviewCard).toBeHidden();
+});
+
+test('a rewrite of a hidden review survives a restart and is sent for review', async ({ page }) => {
+  const [wineId, moderator] = await Promise.all([
+    createWine(),
+    createMember({ role: 'moderator' }),
+  ]);
+  const { author, reviewId } = await createReview(wineId);
+  await callFunction('setReviewHidden', { reviewId, hidden: true }, moderator);
+  const textField = page.getByRole('textbox', { name: 'Your review' });
+  await signIn(page, author, `/wines/${wineId}`);
+  await getButton(page, 'Review').click();
+  await textField.fill('A kinder second attempt.');
+  await expect.poll(() => page.evaluate('JSON.stringify(localStorage)')).toContain('A kinder');
+
+  await page.goto(`/wines/${wineId}`);
+  await getButton(page, 'Review').click();
+  await expect(textField).toHaveValue('A kinder second attempt.');
+  await getButton(page, 'Save changes').click();
+  await expect(page.getByRole('status')).toContainText('Sent for review');
+});
+
+test('signing in from the options of one’s own review offers Edit', async ({ page }) => {
+  const wineId = await createWine();
+  const { author } = await createReview(wineId, { displayName: 'Robin' });
+  await page.goto(`/wines/${wineId}`);
+  await page.getByRole('tab', { name: 'Reviews' }).click();
+  await getButton(page, 'Options for the review by Robin').click();
+  await signInByEmail(page, author.email);
+  await expect(getButton(page, 'Edit review')).toBeVisible();
 });

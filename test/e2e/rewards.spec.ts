@@ -46,10 +46,11 @@ test('redeeming the palate report opens its chart', async ({ page }) => {
   await expectAccessible(page);
 });
 
-test('a tasting flight follows the selected taste', async ({ page }) => {
-  const member = await createMember({ palate: PALATE, unlockedFeatures: ['tasting_flights'] });
+test('the free tasting flight follows the selected taste', async ({ page }) => {
+  const member = await createMember({ palate: PALATE });
   await signIn(page, member, '/tasting-flights');
   await page.getByRole('radio', { name: 'Body' }).click();
+  await getButton(page, 'Start with body').click();
   await expect(page.getByText('Toward fuller wines')).toBeVisible();
   await expectAccessible(page);
 });
@@ -63,7 +64,10 @@ test('a moderator creates a perk from pasted codes, then switches it off', async
   await getButton(page, 'New partner perk').click();
   await page.getByLabel('Title').fill(title);
   await page.getByLabel('Cost in tokens').fill('1');
-  await page.getByLabel('Add codes').fill(`${title}-1\n${title}-2\n\n${title}-2\n`);
+  await page
+    .getByLabel('Add codes')
+    .fill(`Code\tExpires\n${title}-1\t2030-01-31\n${title}-2\t2030-02-28\n`);
+  await expect(page.getByText('Check the 2 codes to add')).toBeVisible();
   await expectAccessible(page);
   await getButton(page, 'Save perk').click();
   await expect(perkRow).toContainText('2 codes left');

@@ -1,4 +1,5 @@
 import { firestore } from '../support/admin';
+import { callFunction } from '../support/callFunction';
 import { readData } from '../support/community';
 import { createMember } from '../support/members';
 import { expectAccessible } from './support/accessibility';
@@ -66,5 +67,16 @@ test('an interrupted deletion resumes when the app starts', async ({ page }) => 
   await page.goto('/favicon.svg');
   await firestore.doc(`users/${member.uid}`).update({ status: 'deleting' });
   await page.goto('/');
+  await expectAccountDeleted(page, member);
+});
+
+test('a deletion on another device clears this one at its next refused request', async ({
+  page,
+}) => {
+  const member = await createMember();
+  await signIn(page, member, '/settings');
+  await expect(page.getByText(`Signed in as ${member.email}`)).toBeVisible();
+  await callFunction('deleteAccount', {}, member);
+  await getButton(page, 'Blocked authors').click();
   await expectAccountDeleted(page, member);
 });

@@ -127,6 +127,7 @@ describe('e-mail code limits', () => {
   // A future time would exceed the deadline of every Firestore request.
   const dayStart = Date.UTC(2020, 0, 1);
   let email;
+  let clientAddress;
 
   function setElapsedTime(elapsedMs) {
     jest.spyOn(Date, 'now').mockReturnValue(dayStart + elapsedMs);
@@ -134,42 +135,47 @@ describe('e-mail code limits', () => {
 
   async function sendCodeAt(elapsedMs) {
     setElapsedTime(elapsedMs);
-    await sendEmailCode(mail, email, createClientAddress());
+    await sendEmailCode(mail, email, clientAddress);
     return readLatestCode(email);
+  }
+
+  function submitCode(code) {
+    return consumeEmailCode(email, code, clientAddress);
   }
 
   async function submitWrongCodes(code, count) {
     for (let attempt = 0; attempt < count; attempt++) {
-      await expect(consumeEmailCode(email, getWrongCode(code))).rejects.toThrow('isn’t right');
+      await expect(submitCode(getWrongCode(code))).rejects.toThrow('isn’t right');
     }
   }
 
   beforeEach(() => {
     email = createEmailAddress();
+    clientAddress = createClientAddress();
   });
 
   test('a code is valid just under 10 minutes later', async () => {
     const code = await sendCodeAt(0);
     setElapsedTime(10 * MINUTE_MS - 1);
-    await expect(consumeEmailCode(email, code)).resolves.toBeUndefined();
+    await expect(submitCode(code)).resolves.toBeUndefined();
   });
 
   test('a code expires after 10 minutes', async () => {
     const code = await sendCodeAt(0);
     setElapsedTime(10 * MINUTE_MS);
-    await expect(consumeEmailCode(email, code)).rejects.toThrow('expired');
+    await expect(submitCode(code)).rejects.toThrow('expired');
   });
 
   test('the right code is accepted on the 5th try', async () => {
     const code = await sendCodeAt(0);
     await submitWrongCodes(code, 4);
-    await expect(consumeEmailCode(email, code)).resolves.toBeUndefined();
+    await expect(submitCode(code)).resolves.toBeUndefined();
   });
 
   test('the right code is rejected on the 6th try', async () => {
     const code = await sendCodeAt(0);
     await submitWrongCodes(code, 5);
-    await expect(consumeEmailCode(email, code)).rejects.toThrow('5 tries');
+    await expect(submitCode(code)).rejects.toThrow('5 tries');
   });
 
   test('a resend within 60 seconds is rejected', async () => {
@@ -183,10 +189,10 @@ describe('e-mail code limits', () => {
   test('a resend invalidates the previous code', async () => {
     const previousCode = await sendCodeAt(0);
     await sendCodeAt(MINUTE_MS);
-    await expect(consumeEmailCode(email, previousCode)).rejects.toThrow('isn’t right');
+    await expect(submitCode(previousCode)).rejects.toThrow('isn’t right');
   });
 
-  test('an address gets 5 codes an hour', async () => {
+  test('an address gets 5 codes an hour from one client', async () => {
     for (let minute = 0; minute < 5; minute++) {
       await sendCodeAt(minute * MINUTE_MS);
     }
@@ -194,19 +200,67 @@ describe('e-mail code limits', () => {
     await expect(sendCodeAt(HOUR_MS)).resolves.toMatch(/^\d{6}$/);
   });
 
-  test('an address gets 15 wrong tries a day', async () => {
+  test('an address gets 15 wrong tries a day from one client', async () => {
     for (let hour = 0; hour < 3; hour++) {
       await submitWrongCodes(await sendCodeAt(hour * HOUR_MS), 5);
     }
     const code = await sendCodeAt(DAY_MS - 1);
-    await expect(consumeEmailCode(email, code)).rejects.toThrow('15 wrong codes');
+    await expect(submitCode(code)).rejects.toThrow('15 wrong codes');
     setElapsedTime(DAY_MS);
-    await expect(consumeEmailCode(email, code)).resolves.toBeUndefined();
+    await expect(submitCode(code)).resolves.toBeUndefined();
+  });
+
+  test('15 wrong tries from another client do not lock the member out', async () => {
+    for (let minute = 0; minute < 3; minute++) {
+      await submitWrongCodes(await sendCodeAt(minute * MINUTE_MS), 5);
+    }
+    clientAddress = createClientAddress();
+    await expect(submitCode(await sendCodeAt(3 * MINUTE_MS))).resolves.toBeUndefined();
+  });
+
+  test('an address gets 60 wrong tries a day from all clients', async () => {
+    for (let minute = 0; minute < 12; minute++) {
+      await submitWrongCodes(await sendCodeAt(minute * MINUTE_MS), 5);
+      clientAddress = createClientAddress();
+    }
+    await expect(submitCode(await sendCodeAt(HOUR_MS))).rejects.toThrow('60 wrong codes');
+  });
+
+  test('an address gets 20 codes an hour from all clients', async () => {
+    for (let minute = 0; minute < 20; minute++) {
+      await sendCodeAt(minute * MINUTE_MS);
+      clientAddress = createClientAddress();
+    }
+    await expect(sendCodeAt(HOUR_MS - 1)).rejects.toThrow('20 codes');
+  });
+
+  test('a resend within 60 seconds of an exhausted code states the remaining delay', async () => {
+    await submitWrongCodes(await sendCodeAt(0), 5);
+    await expect(sendCodeAt(20_000)).rejects.toMatchObject({
+      code: 'resource-exhausted',
+      message: expect.stringContaining('40 seconds'),
+    });
+  });
+
+  test('a sixth request in an hour reports that the fifth code is still valid', async () => {
+    for (let minute = 0; minute < 5; minute++) {
+      await sendCodeAt(minute * MINUTE_MS);
+    }
+    await expect(sendCodeAt(6 * MINUTE_MS)).rejects.toMatchObject({
+      code: 'already-exists',
+      retryAt: dayStart + HOUR_MS,
+    });
+  });
+
+  test('a failed resend leaves the delivered code valid', async () => {
+    const code = await sendCodeAt(0);
+    jest.spyOn(mail, 'sendMail').mockRejectedValueOnce(new Error('SMTP is down.'));
+    await expect(sendCodeAt(MINUTE_MS)).rejects.toThrow('SMTP is down.');
+    await expect(submitCode(code)).resolves.toBeUndefined();
   });
 
   test('a client gets 60 codes an hour', async () => {
     const silentMail = { sendMail: jest.fn() };
-    const clientAddress = createClientAddress();
     setElapsedTime(0);
     for (let index = 0; index < 60; index++) {
       await sendEmailCode(silentMail, createEmailAddress(), clientAddress);
@@ -270,17 +324,15 @@ describe('completeSignUp', () => {
     expect(user).toMatchObject({ role: 'member', tokenBalance: 0 });
   });
 
-  test.each([{ isOfLegalAge: false }, { displayName: '  ' }, { displayName: 'n'.repeat(41) }])(
-    'rejects %j',
-    async fields => {
-      const call = callFunction(
-        'completeSignUp',
-        { ...request, ...fields },
-        await createAuthUser(),
-      );
-      await expect(call).rejects.toMatchObject({ code: 'invalid-argument' });
-    },
-  );
+  test.each([
+    { isOfLegalAge: false },
+    { displayName: '  ' },
+    { displayName: 'n'.repeat(41) },
+    { displayName: 'Former member' },
+  ])('rejects %j', async fields => {
+    const call = callFunction('completeSignUp', { ...request, ...fields }, await createAuthUser());
+    await expect(call).rejects.toMatchObject({ code: 'invalid-argument' });
+  });
 
   test('rejects a guest', async () => {
     const call = callFunction('completeSignUp', request);
@@ -305,4 +357,13 @@ test('a lone surrogate in a request is stored as a replacement character', async
   const request = { displayName: 'Sam 🍷 \ud83c', isOfLegalAge: true };
   const { user } = await callFunction('completeSignUp', request, await createAuthUser());
   expect(user.displayName).toBe('Sam 🍷 \ufffd');
+});
+
+test('setDisplayName rejects a reserved name', async () => {
+  const call = callFunction(
+    'setDisplayName',
+    { displayName: 'Corklight Moderator' },
+    await createMember(),
+  );
+  await expect(call).rejects.toThrow('reserved');
 });

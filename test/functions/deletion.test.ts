@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import times from 'lodash/times';
+import { setReviewHidden } from '../../functions/src/moderation/moderateReviews';
 import { auth, firestore } from '../support/admin';
 import { getOrigin, PROJECT_ID } from '../../dev/stack/addresses';
 import { deleteAccount, resumeDeletions } from '../../functions/src/deletion/deleteAccount';
@@ -46,15 +47,15 @@ async function findDocumentPaths(searchTerms) {
     .map(doc => doc.ref.path);
 }
 
-/** Saves a favorite through the security rules, and returns the HTTP status. */
-async function writeFavorite({ uid, idToken }, wineId) {
+/** Saves a budget through the security rules, and returns the HTTP status. */
+async function writeBudget({ uid, idToken }) {
   const documentsPath = `projects/${PROJECT_ID}/databases/(default)/documents`;
   const write = {
     update: {
-      name: `${documentsPath}/favorites/${uid}_${wineId}`,
-      fields: { userId: { stringValue: uid }, wineId: { stringValue: wineId } },
+      name: `${documentsPath}/preferences/${uid}`,
+      fields: { userId: { stringValue: uid }, budgetUsd: { integerValue: 15 } },
     },
-    updateTransforms: [{ fieldPath: 'createdAt', setToServerValue: 'REQUEST_TIME' }],
+    updateTransforms: [{ fieldPath: 'updatedAt', setToServerValue: 'REQUEST_TIME' }],
   };
   const response = await fetch(`${getOrigin(ports.firestore)}/v1/${documentsPath}:commit`, {
     method: 'POST',
@@ -82,6 +83,7 @@ describe('after deleteAccount', () => {
     await callFunction('awardTokens', await createScan(member.uid, wineId), member);
     await callFunction('redeemPerk', { perkId, requestId: 'first' }, member);
     await callFunction('requestEmailCode', { email: member.email });
+    await setReviewHidden(reviewId, false, member.uid);
     await callFunction('blockAuthor', { reviewId: other.reviewId }, member);
     await callFunction('blockAuthor', { reviewId }, other.author);
     await callFunction('reportContent', { ...report, targetId: other.reviewId }, member);
@@ -89,7 +91,7 @@ describe('after deleteAccount', () => {
     await Promise.all(
       OTHER_FEATURE_COLLECTIONS.map(name => firestore.collection(name).add({ userId: member.uid })),
     );
-    statusBeforeDeletion = await writeFavorite(member, wineId);
+    statusBeforeDeletion = await writeBudget(member);
     tasting = await createTasting(member.uid, wineId);
 
     await callFunction('deleteAccount', {}, member);
@@ -120,7 +122,13 @@ describe('after deleteAccount', () => {
   });
 
   test('the old token cannot write through the rules', async () => {
-    expect([statusBeforeDeletion, await writeFavorite(member, wineId)]).toEqual([200, 403]);
+    expect([statusBeforeDeletion, await writeBudget(member)]).toEqual([200, 403]);
+  });
+
+  test('a signed-out device learns of the deletion', async () => {
+    expect(await callFunction('getDeletionStatus', { userId: member.uid })).toEqual({
+      isDeleted: true,
+    });
   });
 
   test('a repeated call succeeds', async () => {
@@ -148,4 +156,21 @@ test.each([
 
   await resumeDeletion(member);
   expect(await readData(`users/${member.uid}`)).toBeUndefined();
+});
+
+test('deletesReviews removes the reviews from the list and the average', async () => {
+  const wineId = await createWine();
+  const { author } = await createReview(wineId);
+  await callFunction('deleteAccount', { deletesReviews: true }, author);
+  expect(await callFunction('listReviews', { wineId })).toMatchObject({
+    items: [],
+    ratings: { ratingCount: 0 },
+  });
+});
+
+test('a resumed deletion keeps the choice to delete the reviews', async () => {
+  const { author, reviewId } = await createReview(await createWine());
+  await firestore.doc(`users/${author.uid}`).update({ status: 'deleting', deletesReviews: true });
+  await resumeDeletions();
+  expect(await readData(`reviews/${reviewId}`)).toBeUndefined();
 });

@@ -1,5 +1,7 @@
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
+import map from 'lodash/map';
+import times from 'lodash/times';
 import { auth, firestore } from '../support/admin';
 import { callFunction } from '../support/callFunction';
 import { createPerk, createReview, createWine, readData, REVIEW_INPUT } from '../support/community';
@@ -10,6 +12,13 @@ const MODERATOR_FUNCTIONS = [
   'dismissReports',
   'listHiddenReviews',
   'setReviewHidden',
+  'suspendAuthor',
+  'reinstateMember',
+  'listSuspendedMembers',
+  'listModerationLog',
+  'listPartnerCodes',
+  'removePartnerCodes',
+  'movePartnerCodes',
   'listAllPerks',
   'savePerk',
   'setModeratorRole',
@@ -22,9 +31,13 @@ beforeAll(async () => {
   [moderator, member] = await Promise.all([createMember({ role: 'moderator' }), createMember()]);
 });
 
+async function listReportedItems(cursor = null) {
+  const { items, nextCursor } = await callFunction('listReports', { cursor }, moderator);
+  return nextCursor ? [...items, ...(await listReportedItems(nextCursor))] : items;
+}
+
 async function findReportedItem(targetId) {
-  const { items } = await callFunction('listReports', {}, moderator);
-  return items.find(item => item.targetId === targetId);
+  return (await listReportedItems()).find(item => item.targetId === targetId);
 }
 
 function reportContent(reporter, kind, targetId) {
@@ -105,6 +118,52 @@ describe('a review', () => {
     expect(await findReportedItem(reviewId)).toBeUndefined();
   });
 
+  test('is still reported after a deletion and a repost', async () => {
+    await reportContent(member, 'review', reviewId);
+    await callFunction('deleteReview', { reviewId }, author);
+    const { review } = await callFunction('postReview', { ...REVIEW_INPUT, wineId }, author);
+    expect(await findReportedItem(review.id)).toMatchObject({ reportCount: 1, reasons: ['spam'] });
+  });
+
+  test('is reachable behind 200 open reports of another target', async () => {
+    const flood = { kind: 'reply', targetId: wineId };
+    const report = {
+      ...flood,
+      userId: null,
+      reason: 'spam',
+      replyText: '',
+      createdAt: new Date(0),
+    };
+    const batch = firestore.batch();
+    times(200, () => batch.create(firestore.collection('reports').doc(), report));
+    await batch.commit();
+    await reportContent(member, 'review', reviewId);
+
+    const items = await listReportedItems();
+    await callFunction('dismissReports', flood, moderator);
+    const ownItems = items.filter(({ targetId }) => [flood.targetId, reviewId].includes(targetId));
+    expect(map(ownItems, 'reportCount')).toEqual([200, 1]);
+  });
+
+  test('joins the queue once when it is rewritten twice while hidden', async () => {
+    await setHidden(true);
+    for (const text of ['The first rewrite.', 'The second rewrite.']) {
+      await callFunction('editReview', { ...REVIEW_INPUT, reviewId, text }, author);
+    }
+    expect(await findReportedItem(reviewId)).toMatchObject({
+      reportCount: 1,
+      reasons: ['rewritten'],
+      review: { text: 'The second rewrite.', isAwaitingApproval: true },
+    });
+  });
+
+  test('joins the queue when it is reposted while hidden', async () => {
+    await setHidden(true);
+    await callFunction('deleteReview', { reviewId }, author);
+    const { review } = await callFunction('postReview', { ...REVIEW_INPUT, wineId }, author);
+    expect(await findReportedItem(review.id)).toMatchObject({ reasons: ['rewritten'] });
+  });
+
   test('is listed only while it is not hidden', async () => {
     await setHidden(true);
     expect((await callFunction('listReviews', { wineId })).items).toHaveLength(0);
@@ -169,5 +228,44 @@ describe('savePerk', () => {
     await expect(callFunction('savePerk', { ...perk, cost }, moderator)).rejects.toThrow(
       'whole number',
     );
+  });
+});
+
+describe('the unused codes of a perk', () => {
+  let selection;
+  let unusedCodes;
+
+  async function listCodes(perkId) {
+    return map((await callFunction('listPartnerCodes', { perkId }, moderator)).items, 'code');
+  }
+
+  async function readStock(perkId) {
+    return (await readData(`perks/${perkId}`)).stock;
+  }
+
+  beforeEach(async () => {
+    const { perkId, codes } = await createPerk({ codeCount: 3 });
+    const buyer = await createMember({ tokenBalance: 50 });
+    const { redemption } = await callFunction('redeemPerk', { perkId, requestId: 'first' }, buyer);
+    selection = { perkId, codes };
+    unusedCodes = codes.filter(code => code !== redemption.code).sort();
+  });
+
+  test('are listed without the redeemed one', async () => {
+    expect(await listCodes(selection.perkId)).toEqual(unusedCodes);
+  });
+
+  test('are removed from the stock once, however often the request is sent', async () => {
+    await callFunction('removePartnerCodes', selection, moderator);
+    await callFunction('removePartnerCodes', selection, moderator);
+    expect(await listCodes(selection.perkId)).toEqual([]);
+    expect(await readStock(selection.perkId)).toBe(0);
+  });
+
+  test('move to another perk with their stock', async () => {
+    const { perkId: targetPerkId } = await createPerk({ codeCount: 0 });
+    await callFunction('movePartnerCodes', { ...selection, targetPerkId }, moderator);
+    expect(await listCodes(targetPerkId)).toEqual(unusedCodes);
+    expect([await readStock(selection.perkId), await readStock(targetPerkId)]).toEqual([0, 2]);
   });
 });

@@ -1,11 +1,11 @@
 import '../support/emptyProject';
-import { REVIEW_PAGE_SIZE } from '@corklight/core/reviews';
 import { TIERS } from '@corklight/core/tiers';
 import fc from 'fast-check';
 import map from 'lodash/map';
 import meanBy from 'lodash/meanBy';
 import times from 'lodash/times';
 import { setReviewHidden } from '../../functions/src/moderation/moderateReviews';
+import { PAGE_SIZE } from '../../functions/src/platform/readPage';
 import { blockAuthor } from '../../functions/src/reviews/blocks';
 import { listReviews, readOwnReview } from '../../functions/src/reviews/readReviews';
 import { reconcileRatings } from '../../functions/src/reviews/reconcileRatings';
@@ -73,9 +73,9 @@ test('concurrent reviews by one member leave one review', async () => {
 });
 
 describe('paging', () => {
-  async function writeReviews(wineId, userId, reviewCount, createdAt) {
+  async function writeReviews(wineId, userId, reviewCount, createdAt, stars = 4) {
     const references = times(reviewCount, () => reviewCollection.doc());
-    const fields = { ...REVIEW_INPUT, wineId, userId, authorTier: 'expert', hidden: false };
+    const fields = { ...REVIEW_INPUT, stars, wineId, userId, authorTier: 'expert', hidden: false };
     await Promise.all(
       references.map(reference => reference.set({ ...fields, id: reference.id, createdAt })),
     );
@@ -84,11 +84,24 @@ describe('paging', () => {
 
   test('returns each review once, although their timestamps are equal', async () => {
     const wineId = await createWine();
-    const reviewIds = await writeReviews(wineId, null, REVIEW_PAGE_SIZE + 5, new Date());
+    const reviewIds = await writeReviews(wineId, null, PAGE_SIZE + 5, new Date());
     const firstPage = await listReviews({ wineId }, null);
     const lastPage = await listReviews({ wineId, cursor: firstPage.nextCursor }, null);
     expect(map([...firstPage.items, ...lastPage.items], 'id').sort()).toEqual(reviewIds.sort());
     expect(lastPage.nextCursor).toBeNull();
+  });
+
+  test.each([
+    ['highest', [5, 3, 1]],
+    ['lowest', [1, 3, 5]],
+  ])('continues the order %s on the second page', async (order, expectedStars) => {
+    const wineId = await createWine();
+    await Promise.all([3, 5, 1].map(stars => writeReviews(wineId, null, 7, new Date(), stars)));
+    const firstPage = await listReviews({ wineId, order }, null);
+    const lastPage = await listReviews({ wineId, order, cursor: firstPage.nextCursor }, null);
+    expect(map([...firstPage.items, ...lastPage.items], 'stars')).toEqual(
+      expectedStars.flatMap(stars => Array(7).fill(stars)),
+    );
   });
 
   test('skips a page that holds only blocked authors', async () => {
@@ -98,7 +111,7 @@ describe('paging', () => {
       createMember(),
     ]);
     const olderIds = await writeReviews(wineId, null, 1, new Date(1000));
-    const [blockedId] = await writeReviews(wineId, author.uid, REVIEW_PAGE_SIZE, new Date(2000));
+    const [blockedId] = await writeReviews(wineId, author.uid, PAGE_SIZE, new Date(2000));
     await blockAuthor(viewer.uid, blockedId);
     expect(map((await listReviews({ wineId }, viewer.uid)).items, 'id')).toEqual(olderIds);
   });

@@ -1,5 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import map from 'lodash/map';
+import times from 'lodash/times';
+import { consumeQuota } from '../../functions/src/platform/quotas';
+import { reconcileRatings } from '../../functions/src/reviews/reconcileRatings';
+import { REVIEW_QUOTA } from '../../functions/src/reviews/writeReviews';
 import { firestore } from '../support/admin';
 import { callFunction } from '../support/callFunction';
 import {
@@ -32,6 +36,8 @@ describe('writing', () => {
     ['0 stars', { stars: 0 }],
     ['half a star', { stars: 3.5 }],
     ['9 characters after trimming', { text: '  123456789  ' }],
+    ['ten zero-width spaces', { text: '\u200b'.repeat(10) }],
+    ['profanity', { text: 'This is fucking awful.' }],
     ['1,001 characters', { text: 'a'.repeat(1001) }],
   ])('rejects %s', async (_name, overrides) => {
     await expect(postReview(await createMember(), overrides)).rejects.toMatchObject({
@@ -42,6 +48,21 @@ describe('writing', () => {
   test('counts the length in code points', async () => {
     const text = '🍷'.repeat(1000);
     expect((await postReview(await createMember(), { text })).review.text).toBe(text);
+  });
+
+  test('rejects profanity in an edit', async () => {
+    const { author, reviewId } = await createReview(wineId);
+    const request = { reviewId, stars: 1, text: 'This is fucking awful.' };
+    await expect(callFunction('editReview', request, author)).rejects.toThrow('community rules');
+  });
+
+  test('rejects the 31st review of a day', async () => {
+    const member = await createMember();
+    await consumeQuota(REVIEW_QUOTA, { userId: member.uid }, 29);
+    await postReview(member);
+    await expect(postReview(member, { wineId: await createWine() })).rejects.toThrow(
+      '30 reviews a day',
+    );
   });
 
   test('rejects a private wine', async () => {
@@ -112,6 +133,26 @@ describe('listing', () => {
     expect(await listReviews()).toHaveLength(1);
   });
 
+  test('replaces a stored name that the filter rejects', async () => {
+    await createReview(wineId, { displayName: 'Corklight Moderator' });
+    expect(await listReviews()).toMatchObject([{ authorName: 'Member' }]);
+  });
+
+  test('counts the blocked reviews that remain in the average', async () => {
+    const [{ reviewId }, viewer] = await Promise.all([createReview(wineId), createMember()]);
+    await callFunction('blockAuthor', { reviewId }, viewer);
+    expect(await callFunction('listReviews', { wineId }, viewer)).toMatchObject({
+      ratings: { ratingCount: 1 },
+      blockedCount: 1,
+    });
+  });
+
+  test('puts the review of the caller first', async () => {
+    const { author } = await createReview(wineId);
+    await createReview(wineId);
+    expect(map(await listReviews(author), 'isOwn')).toEqual([true, false]);
+  });
+
   test('does not let the blocked author remove the block', async () => {
     const [{ author, reviewId }, viewer] = await Promise.all([
       createReview(wineId),
@@ -131,22 +172,32 @@ test('the trigger updates the averages after a direct write', async () => {
   expect(await readData(`wines/${wineId}`)).toMatchObject({ ratingAvg: 2, ratingCount: 1 });
 });
 
-describe('a new review', () => {
+describe('three new reviews', () => {
   let wine;
+  let reviews;
+
+  async function listExpertCollection() {
+    const { collections } = await callFunction('getDiscoverFeed', { palate: null });
+    return map(collections.find(({ tier }) => tier === 'expert').wines, 'id');
+  }
 
   beforeAll(async () => {
     [wine] = await publishTestWines([{ country: randomUUID() }]);
-    await createReview(wine.id, { tier: 'expert', stars: 5 });
+    reviews = await Promise.all(
+      times(3, () => createReview(wine.id, { tier: 'expert', stars: 5 })),
+    );
   });
 
-  test('puts the wine into a search filtered by tier rating', async () => {
+  test('put the wine into a search filtered by tier rating', async () => {
     const filters = { country: wine.country, tierRating: { tier: 'expert', minAverage: 5 } };
     const { wines } = await callFunction('searchCatalog', { text: '', filters });
     expect(wines).toMatchObject([{ id: wine.id, ratingAvg: 5 }]);
   });
 
-  test('puts the wine into the collection of its tier', async () => {
-    const { collections } = await callFunction('getDiscoverFeed', { palate: null });
-    expect(map(collections.find(({ tier }) => tier === 'expert').wines, 'id')).toContain(wine.id);
+  test('keep the wine in the collection of their tier only while their authors are members', async () => {
+    expect(await listExpertCollection()).toContain(wine.id);
+    await callFunction('deleteAccount', {}, reviews[0].author);
+    await reconcileRatings(reviews[0].reviewId);
+    expect(await listExpertCollection()).not.toContain(wine.id);
   });
 });

@@ -20,6 +20,8 @@ const DOCUMENTS = {
   'reviewSlots/slot': { userId: 'owner' },
   'countedVotes/review': { stars: 4 },
   'blocks/block': { userId: 'owner' },
+  'moderationLog/entry': { moderatorId: 'moderator', memberId: 'owner' },
+  'tastingFlights/flight': { userId: 'owner' },
 };
 
 const CLAIMS_BY_USER = {
@@ -60,6 +62,8 @@ test.each([
   ['reviewSlots/slot', []],
   ['countedVotes/review', []],
   ['blocks/block', []],
+  ['moderationLog/entry', []],
+  ['tastingFlights/flight', []],
 ])('%s is readable only by %j', async (path, expectedReaders) => {
   const callers = Object.keys(databases);
   const results = await Promise.allSettled(
@@ -78,6 +82,7 @@ describe.each(['owner', 'moderator'])('the %s', caller => {
     ['users/owner', { tokenBalance: 100 }],
     ['users/owner', { unlockedFeatures: ['palate_report'] }],
     ['users/owner', { role: 'moderator' }],
+    ['users/owner', { isSuspended: true }],
     ['users/owner', { tier: 'expert' }],
     ['reviews/review', { authorTier: 'expert' }],
     ['reviews/review', { hidden: false }],

@@ -9,6 +9,7 @@ import { createRuleBasedChatService } from '../../dev/stand_ins/ruleBasedChat';
 import { getErrorMessage } from '../../scripts/runCommand';
 import { replyWithService, startModelServer } from '../support/modelServer';
 import { startTestStack } from '../support/stack';
+import { runFarmingLoops } from './farming';
 import { sendMalformedRequests } from './malformed/sendRequests';
 import { runMember } from './members';
 import { runOutages, type Services } from './outages';
@@ -66,6 +67,8 @@ function assertNoFailures(failures: string[]): void {
 async function runStressTest(services: Services, options: Options): Promise<void> {
   const scenario = await createScenario();
   const { log, writes } = scenario;
+  console.log('Running the reward farming loops.');
+  await runFarmingLoops(scenario, options.seed);
   console.log(
     `Seed ${options.seed}: ${options.members} members, ${options.concurrency} at a time.`,
   );

@@ -7,7 +7,7 @@ import { completeSignUp, deleteAccount, signInByEmail } from './actions/accountA
 import * as cellar from './actions/cellarActions';
 import * as discovery from './actions/discoveryActions';
 import * as reviews from './actions/reviewActions';
-import { redeemPerks } from './actions/rewardActions';
+import { openTastingFlights, redeemPerks } from './actions/rewardActions';
 import type { Action, Session } from './actions/session';
 import { createAppClient } from './appClient';
 import { createRandom, type Random } from './random';
@@ -19,6 +19,7 @@ const DELETION_INTERVAL = 8;
 
 const ACTION_WEIGHTS: [Action, number][] = [
   [discovery.browseCatalog, 12],
+  [discovery.requestAdvice, 4],
   [discovery.saveFavorite, 4],
   [discovery.scanBarcode, 8],
   [discovery.scanLabel, 2],
@@ -36,6 +37,7 @@ const ACTION_WEIGHTS: [Action, number][] = [
   [reviews.deleteReview, 4],
   [reviews.reportAndBlockAuthor, 4],
   [redeemPerks, 6],
+  [openTastingFlights, 2],
 ];
 const WEIGHTED_ACTIONS = ACTION_WEIGHTS.flatMap(([action, weight]) => times(weight, () => action));
 
@@ -54,12 +56,15 @@ function createDeviceFetch({ network }: Scenario, random: Random): typeof fetch 
   };
 }
 
-async function runSession(scenario: Scenario, memberNumber: number, seed: number): Promise<void> {
+/** Signs up with `email` on a new device. */
+export async function createSession(
+  scenario: Scenario,
+  email: string,
+  seed: number,
+): Promise<Session> {
   // The network has its own generator, so that timing does not change a member's actions.
   const client = createAppClient(createDeviceFetch(scenario, createRandom(-seed)));
   const random = createRandom(seed);
-  const actions = times(ACTIONS_PER_MEMBER, () => random.drawElement(WEIGHTED_ACTIONS));
-  const email = createEmailAddress();
   const session: Session = {
     ...scenario,
     client,
@@ -71,6 +76,13 @@ async function runSession(scenario: Scenario, memberNumber: number, seed: number
     backgroundRequests: [],
   };
   await completeSignUp(session);
+  return session;
+}
+
+async function runSession(scenario: Scenario, memberNumber: number, seed: number): Promise<void> {
+  const email = createEmailAddress();
+  const session = await createSession(scenario, email, seed);
+  const actions = times(ACTIONS_PER_MEMBER, () => session.random.drawElement(WEIGHTED_ACTIONS));
   if (memberNumber % MODERATOR_INTERVAL === 0) {
     await setModeratorRole(email, true, null);
     actions.push(reviews.moderateReports);

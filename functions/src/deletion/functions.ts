@@ -1,7 +1,8 @@
-import { deleteAccountContract } from '@corklight/core/deletion';
+import { deleteAccountContract, getDeletionStatusContract } from '@corklight/core/deletion';
 import { onSchedule } from 'firebase-functions/v2/scheduler';
 import { createCallable } from '../platform/callable';
 import { RUNTIMES } from '../platform/runtime';
+import { readActiveUser } from '../platform/users';
 import { deleteAccount, resumeDeletions } from './deleteAccount';
 
 export function createDeletionFunctions() {
@@ -10,10 +11,16 @@ export function createDeletionFunctions() {
     deleteAccount: createCallable(
       deleteAccountContract,
       { access: 'authenticated', runtime: RUNTIMES.bulk },
-      async (_request, { uid }) => {
-        await deleteAccount(uid);
+      async (options, { uid }) => {
+        await deleteAccount(uid, options);
         return {};
       },
+    ),
+
+    getDeletionStatus: createCallable(
+      getDeletionStatusContract,
+      { access: 'public', runtime: RUNTIMES.standard },
+      async ({ userId }) => ({ isDeleted: (await readActiveUser(userId)) === null }),
     ),
 
     resumeDeletions: onSchedule({ ...RUNTIMES.bulk, schedule: 'every 1 hours' }, resumeDeletions),

@@ -1,77 +1,73 @@
-import {
-  REPORT_REASONS,
-  reportTargetSchema,
-  type ModeratedReview,
-  type ReportedItem,
-} from '@corklight/core/moderation';
-import { reviewSchema, type Review, type ReviewCursor } from '@corklight/core/reviews';
-import uniq from 'lodash/uniq';
-import uniqBy from 'lodash/uniqBy';
-import { z } from 'zod';
-import { firestore, readDocumentsById } from '../platform/database';
-import { readReviewPage, toPublicReviews } from '../reviews/readReviews';
-import { readWineTitles } from '../catalog/readWineTitle';
+import { AppError } from '@corklight/core/errors';
+import type { ReportTarget } from '@corklight/core/moderation';
+import type { Review } from '@corklight/core/reviews';
+import type { Transaction } from 'firebase-admin/firestore';
+import { readWineTitle } from '../catalog/readWineTitle';
+import { firestore } from '../platform/database';
+import { readActiveUser } from '../platform/users';
 import { prepareRatingChange } from '../reviews/reconcileRatings';
-import { requireReview, reviewCollection } from '../reviews/reviewDocuments';
-import { prepareReportRemoval, reportCollection } from '../reviews/reports';
+import { readOpenReports } from '../reviews/reports';
+import { readReview, requireReview, reviewCollection } from '../reviews/reviewDocuments';
+import { logAction } from './moderationLog';
 
-const MAX_LISTED_REPORTS = 200;
-
-const reportSchema = reportTargetSchema.extend({
-  reason: z.enum(REPORT_REASONS),
-  replyText: z.string().nullable(),
-});
-type Report = z.infer<typeof reportSchema>;
-
-function getTargetKey({ kind, targetId }: Report): string {
-  return `${kind}:${targetId}`;
+async function readLogFields({ userId, wineId }: Review) {
+  return { memberId: userId, subject: (await readWineTitle(wineId)) ?? '' };
 }
 
-async function toModeratedReviews(reviews: Review[]): Promise<ModeratedReview[]> {
-  const [publicReviews, wineTitles] = await Promise.all([
-    toPublicReviews(reviews, null),
-    readWineTitles(reviews.map(review => review.wineId)),
-  ]);
-  return publicReviews.map(review => ({
-    ...review,
-    wineTitle: wineTitles.get(review.wineId) ?? '',
-  }));
+/** The read phase of changing a review's visibility. Call the returned function in the write phase. */
+export async function prepareVisibilityChange(
+  transaction: Transaction,
+  review: Review,
+  changes: Partial<Pick<Review, 'hidden' | 'isHiddenBySuspension' | 'isAwaitingApproval'>>,
+): Promise<() => void> {
+  const writeRatings = await prepareRatingChange(transaction, review.id, { ...review, ...changes });
+  return () => {
+    transaction.update(reviewCollection.doc(review.id), changes);
+    writeRatings();
+  };
 }
 
-export async function listReportedItems(): Promise<ReportedItem[]> {
-  const { docs } = await reportCollection.orderBy('createdAt').limit(MAX_LISTED_REPORTS).get();
-  const reports = docs.map(doc => reportSchema.parse(doc.data()));
-  const reviewIds = reports.filter(({ kind }) => kind === 'review').map(report => report.targetId);
-  const storedReviews = await readDocumentsById(reviewCollection, reviewIds, reviewSchema);
-  const reviews = await toModeratedReviews([...storedReviews.values()]);
-  return uniqBy(reports, getTargetKey).map(report => {
-    const id = getTargetKey(report);
-    const reasons = reports.filter(other => getTargetKey(other) === id).map(other => other.reason);
-    const review = reviews.find(other => report.kind === 'review' && other.id === report.targetId);
-    return {
-      ...report,
-      id,
-      reportCount: reasons.length,
-      reasons: uniq(reasons),
-      review: review ?? null,
-    };
+/** Also closes the review's reports. `moderatorId` is null for the operator. */
+export function setReviewHidden(
+  reviewId: string,
+  hidden: boolean,
+  moderatorId: string | null = null,
+): Promise<void> {
+  return firestore.runTransaction(async transaction => {
+    const review = await requireReview(reviewId, transaction);
+    const author = review.userId ? await readActiveUser(review.userId, transaction) : null;
+    if (!hidden && author?.isSuspended) {
+      throw new AppError('failed-precondition', 'Its author is suspended. Reinstate them first.');
+    }
+    const logFields = await readLogFields(review);
+    const reports = await readOpenReports(transaction, { kind: 'review', targetId: reviewId });
+    const writeVisibility = await prepareVisibilityChange(transaction, review, {
+      hidden,
+      isHiddenBySuspension: false,
+      isAwaitingApproval: false,
+    });
+
+    writeVisibility();
+    reports.closeReports();
+    const action = hidden ? 'hideReview' : 'unhideReview';
+    logAction(transaction, { action, moderatorId, ...logFields });
   });
 }
 
-export async function listHiddenReviews(cursor?: ReviewCursor | null) {
-  const page = await readReviewPage(reviewCollection.where('hidden', '==', true), cursor);
-  return { items: await toModeratedReviews(page.reviews), nextCursor: page.nextCursor };
-}
-
-export function setReviewHidden(reviewId: string, hidden: boolean): Promise<void> {
+/** Closes the reports of `target`. A review stays visible or hidden, as it is. */
+export function dismissReports(target: ReportTarget, moderatorId: string): Promise<void> {
   return firestore.runTransaction(async transaction => {
-    const review = await requireReview(reviewId, transaction);
-    const target = { kind: 'review', targetId: reviewId } as const;
-    const removeReports = await prepareReportRemoval(transaction, target);
-    const writeRatings = await prepareRatingChange(transaction, reviewId, { ...review, hidden });
+    const reports = await readOpenReports(transaction, target);
+    if (reports.reasons.length === 0) {
+      return;
+    }
+    const review = target.kind === 'review' ? await readReview(target.targetId, transaction) : null;
+    const logFields = review ? await readLogFields(review) : { subject: 'Sommelier reply' };
 
-    transaction.update(reviewCollection.doc(reviewId), { hidden });
-    removeReports();
-    writeRatings();
+    reports.closeReports();
+    if (review?.isAwaitingApproval) {
+      transaction.update(reviewCollection.doc(review.id), { isAwaitingApproval: false });
+    }
+    logAction(transaction, { action: 'dismissReports', moderatorId, ...logFields });
   });
 }

@@ -4,13 +4,10 @@ import type { Perk } from '@corklight/core/rewards';
 import type { Transaction } from 'firebase-admin/firestore';
 import uniq from 'lodash/uniq';
 import { firestore } from '../platform/database';
-import { deriveId } from '../platform/deriveId';
-import { partnerCodeCollection, perkCollection, readPerk } from '../rewards/perks';
-
-/** The id depends on the code alone, and used codes are kept, so no code can be stocked twice. */
-function getCodeReference(code: string) {
-  return partnerCodeCollection.doc(deriveId(code));
-}
+import { perkCollection, readPerk } from '../rewards/perks';
+import { mergePerkChanges } from './mergePerkChanges';
+import { logAction } from './moderationLog';
+import { getCodeReference } from './partnerCodes';
 
 async function filterNewCodes(transaction: Transaction, codes: string[]): Promise<string[]> {
   if (codes.length === 0) {
@@ -20,13 +17,16 @@ async function filterNewCodes(transaction: Transaction, codes: string[]): Promis
   return codes.filter((_code, index) => !snapshots[index]?.exists);
 }
 
-export function savePerk({ perkId, codes, ...fields }: SavePerkRequest) {
+/** `moderatorId` is null for the operator. */
+export function savePerk(request: SavePerkRequest, moderatorId: string | null = null) {
+  const { perkId, codes } = request;
   return firestore.runTransaction(async transaction => {
     const storedPerk = await readPerk(perkId, transaction);
     const isFeature = storedPerk?.kind === 'feature';
     if (isFeature && codes.length > 0) {
       throw new AppError('invalid-argument', 'A premium feature doesn’t use codes.');
     }
+    const fields = mergePerkChanges(storedPerk, request);
     const newCodes = await filterNewCodes(transaction, uniq(codes));
     const stock = (storedPerk?.stock ?? 0) + newCodes.length;
     const perk: Perk = isFeature
@@ -37,6 +37,7 @@ export function savePerk({ perkId, codes, ...fields }: SavePerkRequest) {
     for (const code of newCodes) {
       transaction.create(getCodeReference(code), { perkId, code, isUsed: false });
     }
+    logAction(transaction, { action: 'savePerk', moderatorId, subject: perk.title });
     return {
       perk,
       addedCodeCount: newCodes.length,

@@ -2,7 +2,8 @@ import type { User } from '@corklight/core/account';
 import { AppError } from '@corklight/core/errors';
 import { findAuthUser } from '../accounts/authUsers';
 import { getUserReference, readActiveUser } from '../platform/users';
-import { auth } from '../platform/database';
+import { auth, firestore } from '../platform/database';
+import { logAction } from './moderationLog';
 
 /** Sets the custom claim and the `role` field. `callerId` is null for the operator's command. */
 export async function setModeratorRole(
@@ -20,6 +21,10 @@ export async function setModeratorRole(
   }
   // Moderating needs both values, so a failure between the two writes grants nothing.
   await auth.setCustomUserClaims(user.id, { ...authUser.customClaims, moderator: isModerator });
-  await getUserReference(user.id).update({ role: isModerator ? 'moderator' : 'member' });
+  await firestore.runTransaction(async transaction => {
+    transaction.update(getUserReference(user.id), { role: isModerator ? 'moderator' : 'member' });
+    const action = isModerator ? 'grantRole' : 'revokeRole';
+    logAction(transaction, { action, moderatorId: callerId, memberId: user.id });
+  });
   return { displayName: user.displayName };
 }

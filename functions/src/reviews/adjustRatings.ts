@@ -1,25 +1,23 @@
-import type { Ratings } from '@corklight/core/ratings';
+import { createAverage, sumStars, type Average, type Ratings } from '@corklight/core/ratings';
 import type { Review } from '@corklight/core/reviews';
 
-export type Vote = Pick<Review, 'authorTier' | 'stars'>;
-
-function adjustAverage(avg: number, count: number, stars: number, countDelta: number) {
-  // Stars are integers, so rounding recovers the exact sum and no error accumulates.
-  const starSum = Math.round(avg * count) + stars * countDelta;
-  const newCount = count + countDelta;
-  return { avg: newCount > 0 ? starSum / newCount : 0, count: newCount };
-}
+export type Vote = Pick<Review, 'authorTier' | 'stars'> & { isFormerMember?: boolean };
 
 /** Adds `vote` to `ratings` if `countDelta` is 1, and removes it if `countDelta` is -1. */
 export function adjustRatings(ratings: Ratings, vote: Vote, countDelta: 1 | -1): Ratings {
-  const { avg, count } = ratings.ratingByTier[vote.authorTier];
-  const overall = adjustAverage(ratings.ratingAvg, ratings.ratingCount, vote.stars, countDelta);
+  function adjustAverage(average: Average = createAverage(0, 0)): Average {
+    return createAverage(sumStars(average) + vote.stars * countDelta, average.count + countDelta);
+  }
+
+  const overall = adjustAverage({ avg: ratings.ratingAvg, count: ratings.ratingCount });
+  const tierRating = ratings.ratingByTier[vote.authorTier];
+  const former = vote.isFormerMember ? adjustAverage(tierRating.former) : tierRating.former;
   return {
     ratingAvg: overall.avg,
     ratingCount: overall.count,
     ratingByTier: {
       ...ratings.ratingByTier,
-      [vote.authorTier]: adjustAverage(avg, count, vote.stars, countDelta),
+      [vote.authorTier]: { ...adjustAverage(tierRating), ...(former?.count ? { former } : {}) },
     },
   };
 }

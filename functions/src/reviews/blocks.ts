@@ -4,8 +4,9 @@ import type { BlockedAuthor } from '@corklight/core/reviews';
 import compact from 'lodash/compact';
 import sortBy from 'lodash/sortBy';
 import { z } from 'zod';
+import { readPublicNames } from '../accounts/publicNames';
 import { runMemberTransaction } from '../platform/runMemberTransaction';
-import { readActiveUser, readDisplayNames } from '../platform/users';
+import { readActiveUser } from '../platform/users';
 import { firestore, readDocument } from '../platform/database';
 import { deriveId } from '../platform/deriveId';
 import { requireReview } from './reviewDocuments';
@@ -43,7 +44,7 @@ export async function unblockAuthor(userId: string, blockId: string): Promise<vo
 
 export async function listBlockedAuthors(userId: string): Promise<BlockedAuthor[]> {
   const blocks = await readBlocks(userId);
-  const names = await readDisplayNames(blocks.map(block => block.blockedUserId));
+  const names = await readPublicNames(blocks.map(block => block.blockedUserId));
   const authors = blocks.map(({ id, blockedUserId }) => {
     const authorName = names.get(blockedUserId);
     return authorName && { id, authorName };

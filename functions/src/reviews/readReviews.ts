@@ -1,14 +1,19 @@
+import { COLLECTIONS } from '@corklight/core/collections';
+import { ratingsSchema } from '@corklight/core/ratings';
 import {
-  REVIEW_PAGE_SIZE,
   reviewSchema,
   type OwnReviewState,
   type PublicReview,
   type Review,
-  type ReviewCursor,
+  type ReviewPageRequest,
 } from '@corklight/core/reviews';
-import type { Tier } from '@corklight/core/tiers';
-import { FieldPath, Timestamp, type Query } from 'firebase-admin/firestore';
-import { readDisplayNames } from '../platform/users';
+import { FieldPath, Timestamp } from 'firebase-admin/firestore';
+import chunk from 'lodash/chunk';
+import sumBy from 'lodash/sumBy';
+import unionBy from 'lodash/unionBy';
+import { readPublicNames } from '../accounts/publicNames';
+import { firestore, readDocument } from '../platform/database';
+import { readNewestPage, readPage } from '../platform/readPage';
 import { readBlocks } from './blocks';
 import { readReview, readReviewSlot, reviewCollection } from './reviewDocuments';
 
@@ -17,48 +22,11 @@ export async function toPublicReviews(
   reviews: Review[],
   viewerId: string | null,
 ): Promise<PublicReview[]> {
-  const names = await readDisplayNames(reviews.flatMap(review => review.userId ?? []));
+  const names = await readPublicNames(reviews.flatMap(review => review.userId ?? []));
   return reviews.map(({ userId, ...review }) => {
     const authorName = (userId && names.get(userId)) ?? null;
     return { ...review, authorName, isOwn: authorName !== null && userId === viewerId };
   });
-}
-
-/** Reads the page of `query` that follows `cursor`, newest first. */
-export async function readReviewPage(query: Query, cursor?: ReviewCursor | null) {
-  const sortedQuery = query.orderBy('createdAt', 'desc').orderBy(FieldPath.documentId(), 'desc');
-  const pageQuery = cursor
-    ? sortedQuery.startAfter(Timestamp.fromMillis(cursor.createdAt), cursor.id)
-    : sortedQuery;
-  const { docs } = await pageQuery.limit(REVIEW_PAGE_SIZE + 1).get();
-  const reviews = docs.slice(0, REVIEW_PAGE_SIZE).map(doc => reviewSchema.parse(doc.data()));
-  const lastReview = docs.length > REVIEW_PAGE_SIZE ? reviews.at(-1) : undefined;
-  const nextCursor = lastReview ? { createdAt: lastReview.createdAt, id: lastReview.id } : null;
-  return { reviews, nextCursor };
-}
-
-interface ReviewFilter {
-  wineId: string;
-  tier?: Tier | null;
-  cursor?: ReviewCursor | null;
-}
-
-export async function listReviews({ wineId, tier, cursor }: ReviewFilter, viewerId: string | null) {
-  const wineQuery = reviewCollection.where('wineId', '==', wineId).where('hidden', '==', false);
-  const query = tier ? wineQuery.where('authorTier', '==', tier) : wineQuery;
-  const blocks = viewerId ? await readBlocks(viewerId) : [];
-  const blockedIds = new Set<string | null>(blocks.map(block => block.blockedUserId));
-
-  let reviews: Review[];
-  let nextCursor = cursor;
-  // A page that holds only blocked authors is skipped, so that an empty result means the end.
-  do {
-    const page = await readReviewPage(query, nextCursor);
-    reviews = page.reviews.filter(review => !blockedIds.has(review.userId));
-    nextCursor = page.nextCursor;
-  } while (reviews.length === 0 && nextCursor);
-
-  return { items: await toPublicReviews(reviews, viewerId), nextCursor };
 }
 
 export async function readOwnReview(userId: string, wineId: string): Promise<OwnReviewState> {
@@ -67,4 +35,69 @@ export async function readOwnReview(userId: string, wineId: string): Promise<Own
     review: slot?.reviewId ? await readReview(slot.reviewId) : null,
     canEarnTokens: slot === null,
   };
+}
+
+function queryVisibleReviews({ wineId, tier }: ReviewPageRequest) {
+  const wineQuery = reviewCollection.where('wineId', '==', wineId).where('hidden', '==', false);
+  return tier ? wineQuery.where('authorTier', '==', tier) : wineQuery;
+}
+
+function readSortedPage(request: ReviewPageRequest) {
+  const { order, cursor } = request;
+  const query = queryVisibleReviews(request);
+  if (order === 'newest') {
+    return readNewestPage(query, reviewSchema, cursor);
+  }
+  const starQuery =
+    order === 'highest'
+      ? query.orderBy('stars', 'desc').orderBy('createdAt', 'desc')
+      : query.orderBy('stars').orderBy('createdAt', 'desc');
+  const sortedQuery = starQuery.orderBy(FieldPath.documentId(), 'desc');
+  const pageQuery = cursor
+    ? sortedQuery.startAfter(cursor.stars, Timestamp.fromMillis(cursor.createdAt), cursor.id)
+    : sortedQuery;
+  return readPage(pageQuery, reviewSchema);
+}
+
+/** Skips each page that holds only blocked authors, so that an empty result means the end. */
+async function readUnblockedPage(request: ReviewPageRequest, blockedIds: string[]) {
+  let reviews: Review[];
+  let nextCursor = request.cursor ?? null;
+  do {
+    const page = await readSortedPage({ ...request, cursor: nextCursor });
+    reviews = page.items.filter(({ userId }) => userId === null || !blockedIds.includes(userId));
+    nextCursor = page.nextCursor;
+  } while (reviews.length === 0 && nextCursor);
+  return { reviews, nextCursor };
+}
+
+/** Firestore's limit on the values of an `in` filter. */
+const MAX_FILTER_VALUES = 30;
+
+async function countReviewsByAuthors(request: ReviewPageRequest, authorIds: string[]) {
+  const snapshots = await Promise.all(
+    chunk(authorIds, MAX_FILTER_VALUES).map(ids =>
+      queryVisibleReviews(request).where('userId', 'in', ids).count().get(),
+    ),
+  );
+  return sumBy(snapshots, snapshot => snapshot.data().count);
+}
+
+export async function listReviews(request: ReviewPageRequest, viewerId: string | null) {
+  const { wineId, tier, cursor } = request;
+  const blockedIds = viewerId ? (await readBlocks(viewerId)).map(block => block.blockedUserId) : [];
+  if (cursor) {
+    const { reviews, nextCursor } = await readUnblockedPage(request, blockedIds);
+    return { items: await toPublicReviews(reviews, viewerId), nextCursor };
+  }
+  const [{ reviews, nextCursor }, ownState, ratings, blockedCount] = await Promise.all([
+    readUnblockedPage(request, blockedIds),
+    viewerId ? readOwnReview(viewerId, wineId) : null,
+    readDocument(firestore.collection(COLLECTIONS.wines).doc(wineId), ratingsSchema),
+    countReviewsByAuthors(request, blockedIds),
+  ]);
+  const ownReview = ownState?.review;
+  const pinnedReviews = ownReview && (!tier || tier === ownReview.authorTier) ? [ownReview] : [];
+  const items = await toPublicReviews(unionBy(pinnedReviews, reviews, 'id'), viewerId);
+  return { items, nextCursor, ratings, blockedCount };
 }

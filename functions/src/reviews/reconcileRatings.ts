@@ -4,13 +4,16 @@ import { reviewSchema, type Review } from '@corklight/core/reviews';
 import type { Transaction } from 'firebase-admin/firestore';
 import isEqual from 'lodash/isEqual';
 import noop from 'lodash/noop';
+import { z } from 'zod';
 import { writeWineRatings } from '../catalog/writeWineRatings';
 import { firestore, readDocument } from '../platform/database';
 import { adjustRatings } from './adjustRatings';
 import { readReview } from './reviewDocuments';
 
 /** A server-only `countedVotes/{reviewId}` document: what the averages currently include. */
-export const voteSchema = reviewSchema.pick({ wineId: true, authorTier: true, stars: true });
+export const voteSchema = reviewSchema
+  .pick({ wineId: true, authorTier: true, stars: true })
+  .extend({ isFormerMember: z.boolean().default(false) });
 
 export function getVoteReference(reviewId: string) {
   return firestore.collection(COLLECTIONS.countedVotes).doc(reviewId);
@@ -27,7 +30,10 @@ export async function prepareRatingChange(
 ): Promise<() => void> {
   const reference = getVoteReference(reviewId);
   const oldVote = await readDocument(reference, voteSchema, transaction);
-  const newVote = review && !review.hidden ? voteSchema.parse(review) : null;
+  const newVote =
+    review && !review.hidden
+      ? voteSchema.parse({ ...review, isFormerMember: review.userId === null })
+      : null;
   const wineId = (newVote ?? oldVote)?.wineId;
   if (!wineId || isEqual(oldVote, newVote)) {
     return noop;

@@ -1,9 +1,16 @@
 import { COLLECTIONS } from '@corklight/core/collections';
 import { AppError } from '@corklight/core/errors';
-import type { ReportReason, ReportTarget } from '@corklight/core/moderation';
-import { DAY_MS } from '@corklight/core/primitives';
+import {
+  queueReasonSchema,
+  reportTargetSchema,
+  type QueueReason,
+  type ReportReason,
+  type ReportTarget,
+} from '@corklight/core/moderation';
+import { DAY_MS, timestampSchema } from '@corklight/core/primitives';
 import { Timestamp, type Transaction } from 'firebase-admin/firestore';
 import { z } from 'zod';
+import { assertNotSuspended } from '../accounts/suspendedAccounts';
 import { runMemberTransaction } from '../platform/runMemberTransaction';
 import { firestore, readDocument } from '../platform/database';
 import { assertQuotaAvailable, incrementQuota, readQuota, type Quota } from '../platform/quotas';
@@ -12,6 +19,16 @@ import { deriveId } from '../platform/deriveId';
 
 /** Holds open reports only: a moderator's decision deletes them. */
 export const reportCollection = firestore.collection(COLLECTIONS.reports);
+
+export const reportSchema = reportTargetSchema.extend({
+  id: z.string(),
+  /** Null for a report that the server filed. */
+  userId: z.string().nullable(),
+  reason: queueReasonSchema,
+  replyText: z.string().nullable(),
+  createdAt: timestampSchema,
+});
+export type Report = z.infer<typeof reportSchema>;
 
 const REPORT_QUOTA: Quota = {
   name: 'reports',
@@ -31,12 +48,29 @@ async function readOwnReplyText(transaction: Transaction, userId: string, messag
   return message.text;
 }
 
+function writeReport(transaction: Transaction, report: Omit<Report, 'createdAt'>): void {
+  transaction.set(reportCollection.doc(report.id), { ...report, createdAt: Timestamp.now() });
+}
+
+/** Files one report without a reporter for each of `reasons`. Performs no read. */
+export function enqueueReview(
+  transaction: Transaction,
+  reviewId: string,
+  reasons: QueueReason[],
+): void {
+  const fields = { userId: null, kind: 'review', targetId: reviewId, replyText: null } as const;
+  for (const reason of reasons) {
+    writeReport(transaction, { ...fields, id: reportCollection.doc().id, reason });
+  }
+}
+
 export function reportContent(
   userId: string,
   { kind, targetId }: ReportTarget,
   reason: ReportReason,
 ): Promise<void> {
-  return runMemberTransaction(userId, async transaction => {
+  return runMemberTransaction(userId, async (transaction, user) => {
+    assertNotSuspended(user);
     const reference = reportCollection.doc(deriveId(userId, kind, targetId));
     if ((await transaction.get(reference)).exists) {
       return;
@@ -51,32 +85,19 @@ export function reportContent(
     assertQuotaAvailable(quota);
 
     incrementQuota(transaction, quota);
-    transaction.create(reference, {
-      id: reference.id,
-      userId,
-      kind,
-      targetId,
-      reason,
-      replyText,
-      createdAt: Timestamp.now(),
-    });
+    writeReport(transaction, { id: reference.id, userId, kind, targetId, reason, replyText });
   });
 }
 
-/** Reads the reports of `target`. Call the returned function in the write phase to delete them. */
-export async function prepareReportRemoval(
-  transaction: Transaction,
-  target: ReportTarget,
-): Promise<() => void> {
-  const { docs } = await transaction.get(
-    reportCollection.where('kind', '==', target.kind).where('targetId', '==', target.targetId),
-  );
-  return () => docs.forEach(doc => transaction.delete(doc.ref));
+export function queryReports({ kind, targetId }: ReportTarget) {
+  return reportCollection.where('kind', '==', kind).where('targetId', '==', targetId);
 }
 
-export function dismissReports(target: ReportTarget): Promise<void> {
-  return firestore.runTransaction(async transaction => {
-    const removeReports = await prepareReportRemoval(transaction, target);
-    removeReports();
-  });
+/** Reads the reports of `target`. Call `closeReports` in the write phase to delete them. */
+export async function readOpenReports(transaction: Transaction, target: ReportTarget) {
+  const { docs } = await transaction.get(queryReports(target));
+  return {
+    reasons: docs.map(doc => queueReasonSchema.parse(doc.get('reason'))),
+    closeReports: () => docs.forEach(doc => transaction.delete(doc.ref)),
+  };
 }

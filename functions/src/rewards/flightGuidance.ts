@@ -7,7 +7,7 @@ type GuidanceByDirection = Record<TastingFlight['direction'], [string, string, s
 export const FLIGHT_GUIDANCE: Record<TasteAxis, GuidanceByDirection> = {
   sweetness: {
     higher: [
-      'Touch the wine to the tip of your tongue. A fruity smell isn’t sugar, so judge by the taste alone.',
+      'Pinch your nose for the first sip. A fruity smell can seem sweet, so this leaves only the sugar.',
       'Look for a rounder, riper taste, like going from a green apple to a red one.',
       'The sweetness now stays after you swallow. Go back to the first wine: it will seem much drier.',
     ],
@@ -21,10 +21,10 @@ export const FLIGHT_GUIDANCE: Record<TasteAxis, GuidanceByDirection> = {
     higher: [
       'Swallow, then tilt your head forward and notice how much your mouth waters.',
       'Your mouth should water sooner, as it does with a crunchy green apple.',
-      'Feel the tingle along the sides of your tongue, like lemon. A salty snack will soften it.',
+      'Your whole mouth tingles and waters, as it does with lemon. A salty snack will soften it.',
     ],
     lower: [
-      'Notice the tingle at the sides of your tongue, and how much your mouth waters afterwards.',
+      'Notice the sharp, fresh tingle, and how much your mouth waters afterwards.',
       'The edge is gentler here: think of orange rather than lemon.',
       'Your mouth waters least with this one, so it feels soft and round, like ripe melon.',
     ],

@@ -1,4 +1,8 @@
-import { getPalateReportContract, getTastingFlightContract } from '@corklight/core/premiumFeatures';
+import {
+  getPalateReportContract,
+  getTastingFlightContract,
+  replaceTastingFlightContract,
+} from '@corklight/core/premiumFeatures';
 import {
   awardTokensContract,
   getRewardsContract,
@@ -7,9 +11,10 @@ import {
 import { createCallable } from '../platform/callable';
 import { RUNTIMES } from '../platform/runtime';
 import { awardTokens } from './awardTokens';
-import { listPerks } from './perks';
-import { getPalateReport, getTastingFlight } from './premiumFeatures';
-import { listRedemptions, redeemPerk } from './redemptions';
+import { getPalateReport } from './premiumFeatures';
+import { readRewards } from './readRewards';
+import { redeemPerk } from './redemptions';
+import { getTastingFlight, replaceTastingFlight } from './tastingFlights';
 
 export function createRewardFunctions() {
   const options = { access: 'member', runtime: RUNTIMES.standard } as const;
@@ -19,13 +24,14 @@ export function createRewardFunctions() {
       awardTokens(user.id, reference),
     ),
 
-    getRewards: createCallable(getRewardsContract, options, async (_request, { user }) => {
-      const [perks, redemptions] = await Promise.all([listPerks(), listRedemptions(user.id)]);
-      return { perks: perks.filter(perk => perk.active), redemptions };
-    }),
+    getRewards: createCallable(getRewardsContract, options, (_request, { user }) =>
+      readRewards(user.id),
+    ),
 
-    redeemPerk: createCallable(redeemPerkContract, options, (request, { user }) =>
-      redeemPerk(user.id, request),
+    redeemPerk: createCallable(
+      redeemPerkContract,
+      { ...options, secrets: ['HASH_SECRET'] },
+      (request, { user }) => redeemPerk(user.id, request),
     ),
 
     getPalateReport: createCallable(getPalateReportContract, catalogOptions, (_request, { user }) =>
@@ -36,6 +42,12 @@ export function createRewardFunctions() {
       getTastingFlightContract,
       catalogOptions,
       ({ axis }, { user }) => getTastingFlight(user, axis),
+    ),
+
+    replaceTastingFlight: createCallable(
+      replaceTastingFlightContract,
+      catalogOptions,
+      ({ axis }, { user }) => replaceTastingFlight(user, axis),
     ),
   };
 }

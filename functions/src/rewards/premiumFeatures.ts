@@ -3,15 +3,12 @@ import { tastingSchema } from '@corklight/core/cellar/records';
 import { COLLECTIONS } from '@corklight/core/collections';
 import { AppError } from '@corklight/core/errors';
 import type { PalateProfile } from '@corklight/core/palate';
-import type { PalateReport, TastingFlight } from '@corklight/core/premiumFeatures';
+import type { PalateReport } from '@corklight/core/premiumFeatures';
 import { privateWineSchema, summarizePrivateWine } from '@corklight/core/privateWine';
-import type { TasteAxis } from '@corklight/core/taste';
 import { readPalateProfile } from '../platform/users';
 import { getCatalogIndex } from '../catalog/getCatalogIndex';
-import { readRatedWineIds } from '../catalog/ratedWines';
 import { firestore } from '../platform/database';
 import { buildPalateReport } from './buildPalateReport';
-import { buildTastingFlight } from './buildTastingFlight';
 
 const ratingFieldsSchema = tastingSchema.pick({
   wineId: true,
@@ -20,12 +17,14 @@ const ratingFieldsSchema = tastingSchema.pick({
   isDeleted: true,
 });
 
-/** Checks that `user` has unlocked `feature`, and returns the palate that it is computed from. */
-async function authorizeFeature(user: User, feature: PremiumFeature): Promise<PalateProfile> {
+export function assertUnlocked(user: User, feature: PremiumFeature): void {
   if (!user.unlockedFeatures.includes(feature)) {
     throw new AppError('permission-denied', 'Unlock this feature in Rewards first.');
   }
-  const palate = await readPalateProfile(user.id);
+}
+
+export async function requirePalate(userId: string): Promise<PalateProfile> {
+  const palate = await readPalateProfile(userId);
   if (!palate) {
     throw new AppError('failed-precondition', 'Take the palate quiz first.');
   }
@@ -33,7 +32,8 @@ async function authorizeFeature(user: User, feature: PremiumFeature): Promise<Pa
 }
 
 export async function getPalateReport(user: User): Promise<PalateReport> {
-  const palate = await authorizeFeature(user, 'palate_report');
+  assertUnlocked(user, 'palate_report');
+  const palate = await requirePalate(user.id);
   const [index, tastings, privateWines] = await Promise.all([
     getCatalogIndex(),
     firestore
@@ -55,10 +55,4 @@ export async function getPalateReport(user: User): Promise<PalateReport> {
     return wine && !isDeleted ? [{ wine, rating, createdAt }] : [];
   });
   return buildPalateReport(palate, ratedTastings);
-}
-
-export async function getTastingFlight(user: User, axis: TasteAxis): Promise<TastingFlight> {
-  const palate = await authorizeFeature(user, 'tasting_flights');
-  const [index, ratedWineIds] = await Promise.all([getCatalogIndex(), readRatedWineIds(user.id)]);
-  return buildTastingFlight(index.entries, palate, axis, ratedWineIds);
 }

@@ -11,12 +11,14 @@ import {
 import { formatCount } from '@corklight/core/text';
 import { Timestamp, type Transaction } from 'firebase-admin/firestore';
 import sortBy from 'lodash/sortBy';
+import { readAddressCounter, readAddressHash } from '../accounts/addressCounters';
+import { assertNotSuspended } from '../accounts/suspendedAccounts';
 import { runMemberTransaction } from '../platform/runMemberTransaction';
 import { getUserReference } from '../platform/users';
 import { firestore } from '../platform/database';
 import { deriveId } from '../platform/deriveId';
 import { appendTokenEvent } from '../tokens/ledger';
-import { partnerCodeCollection, perkCollection, readPerk } from './perks';
+import { perkCollection, queryUnusedCodes, readPerk } from './perks';
 
 const redemptionCollection = firestore.collection(COLLECTIONS.redemptions);
 
@@ -47,20 +49,42 @@ function assertAvailable(perk: Perk, user: User, redemptions: Redemption[]): voi
   }
 }
 
-async function readUnusedCode(transaction: Transaction, perkId: string) {
-  const { docs } = await transaction.get(
-    partnerCodeCollection.where('perkId', '==', perkId).where('isUsed', '==', false).limit(1),
-  );
+/** The read phase of assigning a partner code. Call `consumeCode` in the write phase. */
+async function prepareCodeAssignment(
+  transaction: Transaction,
+  perk: Perk,
+  user: User,
+  addressHash: string,
+) {
+  assertNotSuspended(user);
+  const addressCounter = await readAddressCounter(transaction, addressHash, `perk:${perk.id}`);
+  if (addressCounter.count >= perk.limitPerMember) {
+    throw new AppError(
+      'already-exists',
+      'This perk has already been redeemed with your e-mail address. No tokens were spent.',
+    );
+  }
+  const { docs } = await transaction.get(queryUnusedCodes(perk.id).limit(1));
   const [snapshot] = docs;
   if (!snapshot) {
     throw new AppError('failed-precondition', OUT_OF_STOCK_MESSAGE);
   }
-  return snapshot;
+  return {
+    code: String(snapshot.get('code')),
+    consumeCode(): void {
+      transaction.update(snapshot.ref, { isUsed: true });
+      addressCounter.writeCount(addressCounter.count + 1);
+    },
+  };
 }
 
 /** Debits the cost and assigns a code or unlocks a feature, in one transaction. */
-export function redeemPerk(userId: string, { perkId, requestId, expectedCost }: RedemptionRequest) {
+export async function redeemPerk(
+  userId: string,
+  { perkId, requestId, expectedCost }: RedemptionRequest,
+) {
   const id = deriveId(userId, perkId, requestId);
+  const addressHash = await readAddressHash(userId);
   return runMemberTransaction(userId, async (transaction, user) => {
     const redemptions = await listRedemptions(userId, transaction);
     const previousRedemption = redemptions.find(redemption => redemption.id === id);
@@ -80,18 +104,18 @@ export function redeemPerk(userId: string, { perkId, requestId, expectedCost }: 
     }
     assertAvailable(perk, user, redemptions);
     const feature = perk.kind === 'feature' ? premiumFeatureSchema.parse(perkId) : null;
-    const codeSnapshot = feature ? null : await readUnusedCode(transaction, perkId);
+    const assignment = feature
+      ? null
+      : await prepareCodeAssignment(transaction, perk, user, addressHash);
 
-    const code: string | null = codeSnapshot?.get('code') ?? null;
+    const code = assignment?.code ?? null;
     const createdAt = Timestamp.now();
     const document = { id, userId, perkId, title, description, cost, code, feature, createdAt };
     const unlockedFeatures = feature ? [...user.unlockedFeatures, feature] : user.unlockedFeatures;
     transaction.create(redemptionCollection.doc(id), document);
     transaction.update(getUserReference(userId), { unlockedFeatures });
     appendTokenEvent(transaction, user, { kind: 'redeem', amount: -cost, refId: id, title });
-    if (codeSnapshot) {
-      transaction.update(codeSnapshot.ref, { isUsed: true });
-    }
+    assignment?.consumeCode();
     if (stock !== null) {
       transaction.update(perkCollection.doc(perkId), { stock: stock - 1 });
     }

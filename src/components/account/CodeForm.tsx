@@ -1,7 +1,11 @@
 import { emailCodeSchema } from '@corklight/core/account';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { useEmailCodeSignIn, type AuthenticationHandler } from '../../hooks/useSignIn';
+import {
+  useEmailCodeSignIn,
+  type AuthenticationHandler,
+  type CodeDelivery,
+} from '../../hooks/useSignIn';
 import { typography } from '../../theme/scales';
 import { describeError } from '../../utils/describeError';
 import { Button } from '../common/Button';
@@ -11,7 +15,8 @@ import { ResendButton } from './ResendButton';
 import { SignInHeading } from './SignInHeading';
 
 interface CodeFormProps {
-  email: string;
+  delivery: CodeDelivery;
+  onCodeSent(delivery: CodeDelivery): void;
   onAuthenticated: AuthenticationHandler;
   onChangeAddress(): void;
 }
@@ -20,7 +25,13 @@ function isCompleteCode(code: string): boolean {
   return emailCodeSchema.safeParse(code).success;
 }
 
-export function CodeForm({ email, onAuthenticated, onChangeAddress }: CodeFormProps) {
+export function CodeForm({
+  delivery,
+  onCodeSent,
+  onAuthenticated,
+  onChangeAddress,
+}: CodeFormProps) {
+  const { email, isNew } = delivery;
   const [code, setCode] = useState('');
   const verifyCode = useEmailCodeSignIn(email, onAuthenticated);
 
@@ -34,7 +45,14 @@ export function CodeForm({ email, onAuthenticated, onChangeAddress }: CodeFormPr
 
   return (
     <Column gap="lg">
-      <SignInHeading title="Check your e-mail" subtitle={`We sent a 6-digit code to ${email}.`} />
+      <SignInHeading
+        title="Check your e-mail"
+        subtitle={
+          isNew
+            ? `We sent a 6-digit code to ${email}.`
+            : `Use the last code we sent to ${email}. It still works.`
+        }
+      />
       <TextField
         label="6-digit code"
         autoFocus
@@ -52,7 +70,7 @@ export function CodeForm({ email, onAuthenticated, onChangeAddress }: CodeFormPr
         onPress={() => verifyCode.mutate(code)}
       />
       <Column>
-        <ResendButton email={email} />
+        <ResendButton delivery={delivery} onCodeSent={onCodeSent} />
         <Button label="Use another address" variant="plain" onPress={onChangeAddress} />
       </Column>
     </Column>

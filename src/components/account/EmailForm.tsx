@@ -1,8 +1,7 @@
 import { requestEmailCodeContract } from '@corklight/core/account';
-import { hasErrorCode } from '@corklight/core/errors';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
-import { useEmailCodeRequest } from '../../hooks/useSignIn';
+import { useEmailCodeRequest, type CodeDelivery } from '../../hooks/useSignIn';
 import { describeError } from '../../utils/describeError';
 import { Button } from '../common/Button';
 import { FormTextField } from '../common/FormTextField';
@@ -12,7 +11,7 @@ import { SignInHeading } from './SignInHeading';
 interface EmailFormProps {
   purpose: string;
   initialEmail: string;
-  onCodeSent(email: string): void;
+  onCodeSent(delivery: CodeDelivery): void;
 }
 
 export function EmailForm({ purpose, initialEmail, onCodeSent }: EmailFormProps) {
@@ -20,20 +19,8 @@ export function EmailForm({ purpose, initialEmail, onCodeSent }: EmailFormProps)
     resolver: zodResolver(requestEmailCodeContract.request),
     defaultValues: { email: initialEmail },
   });
-  const sendCode = useEmailCodeRequest();
-
-  function requestCode(email: string): void {
-    sendCode.mutate(email, {
-      onSettled: (_result, error) => {
-        // `already-exists` means that a code sent in the last minute is still valid.
-        if (!error || hasErrorCode(error, 'already-exists')) {
-          onCodeSent(email);
-        }
-      },
-    });
-  }
-
-  const submitForm = form.handleSubmit(({ email }) => requestCode(email));
+  const sendCode = useEmailCodeRequest(onCodeSent);
+  const submitForm = form.handleSubmit(({ email }) => sendCode.requestCode(email));
   return (
     <Column gap="lg">
       <SignInHeading

@@ -1,36 +1,43 @@
-import { EMAIL_CODE_RESEND_DELAY_MS } from '@corklight/core/account';
 import { useEffect, useState } from 'react';
-import { useEmailCodeRequest } from '../../hooks/useSignIn';
-import { showErrorToast, showToast } from '../../stores/toast';
+import { useEmailCodeRequest, type CodeDelivery } from '../../hooks/useSignIn';
+import { showToast } from '../../stores/toast';
+import { describeError, formatResetTime } from '../../utils/describeError';
 import { Button } from '../common/Button';
+import { InlineError } from '../common/InlineError';
 
-export function ResendButton({ email }: { email: string }) {
+const MAX_COUNTDOWN_SECONDS = 90;
+
+interface ResendButtonProps {
+  delivery: CodeDelivery;
+  onCodeSent(delivery: CodeDelivery): void;
+}
+
+export function ResendButton({ delivery: { email, resendAt }, onCodeSent }: ResendButtonProps) {
   const [now, setNow] = useState(Date.now);
-  const [sentAt, setSentAt] = useState(now);
   useEffect(() => {
     const timer = setInterval(() => setNow(Date.now()), 1000);
     return () => clearInterval(timer);
   }, []);
-  const resendCode = useEmailCodeRequest();
+  const { requestCode, isPending, error } = useEmailCodeRequest(delivery => {
+    showToast(delivery.isNew ? 'We sent a new code' : 'No new code yet. The last one still works.');
+    onCodeSent(delivery);
+  });
 
-  function requestNewCode(): void {
-    resendCode.mutate(email, {
-      onSuccess: () => {
-        setSentAt(Date.now());
-        showToast('We sent a new code');
-      },
-      onError: showErrorToast,
-    });
-  }
-
-  const remainingSeconds = Math.ceil((sentAt + EMAIL_CODE_RESEND_DELAY_MS - now) / 1000);
+  const remainingSeconds = Math.ceil((resendAt - now) / 1000);
+  const delayText =
+    remainingSeconds > MAX_COUNTDOWN_SECONDS
+      ? formatResetTime(resendAt)
+      : `in ${remainingSeconds} s`;
   return (
-    <Button
-      label={remainingSeconds > 0 ? `Send a new code in ${remainingSeconds} s` : 'Send a new code'}
-      variant="plain"
-      isDisabled={remainingSeconds > 0}
-      isLoading={resendCode.isPending}
-      onPress={requestNewCode}
-    />
+    <>
+      <InlineError message={error && describeError(error)} />
+      <Button
+        label={remainingSeconds > 0 ? `Send a new code ${delayText}` : 'Send a new code'}
+        variant="plain"
+        isDisabled={remainingSeconds > 0}
+        isLoading={isPending}
+        onPress={() => requestCode(email)}
+      />
+    </>
   );
 }

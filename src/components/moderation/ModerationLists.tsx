@@ -10,7 +10,9 @@ import {
   useHiddenReviews,
   useReportedItems,
   useSetReviewHidden,
+  useSuspendAuthor,
 } from '../../hooks/useModeration';
+import { confirmAction } from '../../stores/dialog';
 import { spacing } from '../../theme/scales';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
@@ -33,6 +35,35 @@ function VisibilityButton({ review }: { review: ModeratedReview }) {
   );
 }
 
+function SuspendButton({ review }: { review: ModeratedReview }) {
+  const { mutate, isPending } = useSuspendAuthor(review);
+
+  async function confirmSuspension(): Promise<void> {
+    const isConfirmed = await confirmAction({
+      title: `Suspend ${review.authorName}?`,
+      message:
+        'All their reviews are hidden. They can’t review, report or take partner perks until a moderator reinstates them.',
+      confirmLabel: 'Suspend',
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      mutate();
+    }
+  }
+
+  if (review.authorName === null || review.isHiddenBySuspension) {
+    return null;
+  }
+  return (
+    <Button
+      label="Suspend author"
+      variant="plainDanger"
+      isLoading={isPending}
+      onPress={confirmSuspension}
+    />
+  );
+}
+
 function ReportCard({ item }: { item: ReportedItem }) {
   const { review, replyText, reasons, reportCount } = item;
   const dismissal = useDismissReports(item);
@@ -42,7 +73,7 @@ function ReportCard({ item }: { item: ReportedItem }) {
       <IconNote icon="flag-outline" text={`${formatCount(reportCount, 'report')}: ${reasonText}`} />
       <Row>
         <Button
-          label="Dismiss"
+          label={review?.hidden ? 'Keep hidden' : 'Dismiss'}
           variant="secondary"
           isFlexible
           isLoading={dismissal.isPending}
@@ -50,6 +81,7 @@ function ReportCard({ item }: { item: ReportedItem }) {
         />
         {review && <VisibilityButton review={review} />}
       </Row>
+      {review && <SuspendButton review={review} />}
     </>
   );
   return review ? (
@@ -97,9 +129,14 @@ export function HiddenReviewList({ userId }: { userId: string }) {
       renderItem={review => (
         <ReviewItem review={review}>
           <IconNote icon="wine-outline" text={review.wineTitle} />
-          <Row>
-            <VisibilityButton key={review.id} review={review} />
-          </Row>
+          {review.isHiddenBySuspension ? (
+            <IconNote icon="ban-outline" text="Hidden while its author is suspended" />
+          ) : (
+            <Row key={review.id} isWrapping>
+              <VisibilityButton review={review} />
+              <SuspendButton review={review} />
+            </Row>
+          )}
         </ReviewItem>
       )}
     />

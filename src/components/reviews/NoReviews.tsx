@@ -10,7 +10,7 @@ export function NoReviews({ wineId, tier }: { wineId: string; tier: Tier | null 
     return (
       <EmptyState
         scene="reviews"
-        title={`No ${tier} reviews yet`}
+        title={`No ${tier} reviews to show`}
         hint="Choose All to see what the other tiers think."
       />
     );

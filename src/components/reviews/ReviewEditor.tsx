@@ -6,7 +6,9 @@ import { TIER_LABELS } from '@corklight/core/tiers';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { useController, useForm, useWatch } from 'react-hook-form';
+import { z } from 'zod';
 import { useFormClose } from '../../hooks/useFormClose';
+import { useFormDraft } from '../../hooks/useFormDraft';
 import { useDeleteReview, useSaveReview } from '../../hooks/useReviews';
 import { useWineById } from '../../hooks/useWines';
 import { AppText } from '../common/AppText';
@@ -19,8 +21,11 @@ import { Card, Column } from '../common/Layout';
 import { Screen } from '../common/Screen';
 import { StarInput } from '../common/Stars';
 import { SubmitButton } from '../common/SubmitButton';
+import { DraftNotice } from '../journal/DraftNotice';
 import { WineRow } from '../wine/WineRow';
 import { HiddenNotice } from './HiddenNotice';
+
+const draftSchema = z.object({ stars: z.number(), text: z.string() });
 
 interface ReviewEditorProps extends OwnReviewState {
   member: User;
@@ -31,15 +36,23 @@ interface ReviewEditorProps extends OwnReviewState {
 export function ReviewEditor({ member, wineId, review, canEarnTokens }: ReviewEditorProps) {
   const navigation = useNavigation();
   const wine = useWineById(wineId).data;
-  const { control, formState, handleSubmit } = useForm({
+  const form = useForm({
     resolver: zodResolver(reviewInputSchema),
     values: { stars: review?.stars ?? 0, text: review?.text ?? '' },
     resetOptions: { keepDirtyValues: true },
   });
+  const { control, formState, handleSubmit } = form;
+  const draft = useFormDraft(form, {
+    userId: member.id,
+    kind: 'review',
+    wineId,
+    recordId: review?.id,
+    schema: draftSchema,
+  });
   const stars = useController({ control, name: 'stars' });
   const textLength = countCodePoints(useWatch({ control, name: 'text' }));
   // keepDirtyValues needs a subscription to dirtyFields.
-  const closeForm = useFormClose(Object.values(formState.dirtyFields).some(Boolean));
+  const closeForm = useFormClose(Object.values(formState.dirtyFields).some(Boolean), draft);
   const save = useSaveReview(member.id, wineId, review?.id);
   const deletion = useDeleteReview(closeForm);
   const tierLabel = TIER_LABELS[review?.authorTier ?? member.tier];
@@ -75,7 +88,8 @@ export function ReviewEditor({ member, wineId, review, canEarnTokens }: ReviewEd
             You’ve already reviewed this wine. You can edit it here.
           </AppText>
         )}
-        {review?.hidden && <HiddenNotice />}
+        {review?.hidden && <HiddenNotice review={review} />}
+        <DraftNotice draft={draft} />
         <Card>
           <StarInput value={stars.field.value} onChange={stars.field.onChange} />
         </Card>

@@ -1,36 +1,29 @@
 import type { PremiumFeature, User } from '@corklight/core/account';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { usePalate } from '../../hooks/usePalate';
+import { useFeatureTitle } from '../../hooks/useRewards';
 import { MemberGate } from '../account/MemberGate';
-import { EmptyState } from '../common/EmptyState';
 import { Screen } from '../common/Screen';
 import { QuizInvitation } from '../quiz/QuizInvitation';
-import { FEATURE_SCREENS } from './featureScreens';
+import { UnlockInvitation } from './UnlockInvitation';
 
 interface PremiumScreenProps {
   feature: PremiumFeature;
+  /** Whether a member can use part of the feature before unlocking it. */
+  hasFreeTrial?: boolean;
   children(member: User): ReactNode;
 }
 
-/** Renders `children` for a member who has unlocked `feature` and has a palate. */
-export function PremiumScreen({ feature, children }: PremiumScreenProps) {
-  const navigation = useNavigation();
+/** Renders `children` for a member who can use `feature` and has a palate. */
+export function PremiumScreen({ feature, hasFreeTrial, children }: PremiumScreenProps) {
   const palate = usePalate();
-  const { title } = FEATURE_SCREENS[feature];
+  const title = useFeatureTitle(feature);
 
   function renderFeature(member: User): ReactNode {
-    if (member.unlockedFeatures.includes(feature)) {
+    if (hasFreeTrial || member.unlockedFeatures.includes(feature)) {
       return palate ? children(member) : <QuizInvitation />;
     }
-    return (
-      <EmptyState
-        scene="rewards"
-        title="Not unlocked yet"
-        hint="Scans, tastings and reviews earn the tokens that unlock it."
-        actions={[{ label: 'Open Rewards', onPress: () => navigation.navigate('Rewards') }]}
-      />
-    );
+    return <UnlockInvitation title="Not unlocked yet" />;
   }
 
   return (

@@ -1,9 +1,11 @@
-import type { User } from '@corklight/core/account';
+import type { PremiumFeature, User } from '@corklight/core/account';
 import { getPerkAvailability, type Perk, type Rewards } from '@corklight/core/rewards';
 import { formatCount } from '@corklight/core/text';
 import { useNavigation } from '@react-navigation/native';
+import union from 'lodash/union';
 import { useRedeemPerk } from '../../hooks/useRewards';
 import { confirmAction } from '../../stores/dialog';
+import { SuspensionNotice } from '../account/SuspensionNotice';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Layout';
 import { MenuGroup, MenuRow } from '../common/MenuRow';
@@ -13,24 +15,32 @@ import { FEATURE_SCREENS } from './featureScreens';
 import { PerkCard } from './PerkCard';
 import { RedemptionDetails } from './RedemptionDetails';
 
-function OwnedRewards({ member, redemptions }: Pick<Rewards, 'redemptions'> & { member: User }) {
+type RewardProps = Rewards & { member: User };
+
+function OwnedRewards({ member, perks, redemptions, featureTitles, flightAxes }: RewardProps) {
   const navigation = useNavigation();
-  const featureScreens = member.unlockedFeatures.map(feature => FEATURE_SCREENS[feature]);
+  const hasFreeFlight = flightAxes.length > 0 || perks.some(perk => perk.id === 'tasting_flights');
+  const features = union<PremiumFeature>(
+    member.unlockedFeatures,
+    hasFreeFlight ? ['tasting_flights'] : [],
+  );
   const codeRedemptions = redemptions.filter(redemption => redemption.code !== null);
-  if (featureScreens.length + codeRedemptions.length === 0) {
+  if (features.length + codeRedemptions.length === 0) {
     return null;
   }
   return (
     <Section title="Your rewards">
-      {featureScreens.length > 0 && (
+      {features.length > 0 && (
         <MenuGroup>
-          {featureScreens.map(({ route, title, icon }) => (
+          {features.map(feature => (
             <MenuRow
-              key={route}
-              label={title}
-              detail="Unlocked"
-              icon={icon}
-              onPress={() => navigation.navigate(route)}
+              key={feature}
+              label={featureTitles[feature]}
+              detail={
+                member.unlockedFeatures.includes(feature) ? 'Unlocked' : 'Your first flight is free'
+              }
+              icon={FEATURE_SCREENS[feature].icon}
+              onPress={() => navigation.navigate(FEATURE_SCREENS[feature].route)}
             />
           ))}
         </MenuGroup>
@@ -44,7 +54,8 @@ function OwnedRewards({ member, redemptions }: Pick<Rewards, 'redemptions'> & { 
   );
 }
 
-export function RewardSections({ member, perks, redemptions }: Rewards & { member: User }) {
+export function RewardSections(props: RewardProps) {
+  const { member, perks, redemptions } = props;
   const redeem = useRedeemPerk(member.id);
 
   async function confirmRedemption(perk: Perk): Promise<void> {
@@ -79,14 +90,14 @@ export function RewardSections({ member, perks, redemptions }: Rewards & { membe
   const partnerCards = renderPerks('partner_code');
   return (
     <>
-      <OwnedRewards member={member} redemptions={redemptions} />
+      <OwnedRewards {...props} />
       {featureCards.length > 0 && (
         <Section title="Premium features" subtitle="Unlock once, keep for good">
           {featureCards}
         </Section>
       )}
       <Section title="Partner perks" subtitle="Codes to use with our partners">
-        {partnerCards}
+        {member.isSuspended ? <SuspensionNotice /> : partnerCards}
         {partnerCards.length === 0 && (
           <Card>
             <AppText variant="small">No new perks right now. Your tokens never expire.</AppText>

@@ -1,73 +1,106 @@
-import type { TastingFlight } from '@corklight/core/premiumFeatures';
+import type { User } from '@corklight/core/account';
 import { TASTE_AXES, type TasteAxis } from '@corklight/core/taste';
-import { describeTasteLevel, TASTE_VOCABULARY } from '@corklight/core/tasteVocabulary';
+import { TASTE_VOCABULARY } from '@corklight/core/tasteVocabulary';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTastingFlight } from '../../hooks/useRewards';
-import { AppText } from '../common/AppText';
+import { useReplaceFlight, useRewards, useTastingFlight } from '../../hooks/useRewards';
+import { confirmAction } from '../../stores/dialog';
+import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
-import { IconButton } from '../common/IconButton';
-import { IconNote } from '../common/IconNote';
-import { Card, Row } from '../common/Layout';
 import { PillGroup } from '../common/PillGroup';
 import { QueryView } from '../common/QueryView';
-import { Section } from '../common/Section';
-import { SegmentedBar } from '../taste/SegmentedBar';
-import { showTasteExplanation } from '../taste/TasteBars';
-import { WineLinkRow } from '../wine/WineLinkRow';
+import { FlightSteps } from './FlightSteps';
+import { UnlockInvitation } from './UnlockInvitation';
 
 const AXIS_OPTIONS = TASTE_AXES.map(value => ({ value, label: TASTE_VOCABULARY[value].label }));
-const STEP_TITLES = ['1 · Close to home', '2 · A step further', '3 · The stretch'];
 
-function FlightSteps({ axis, direction, steps }: TastingFlight & { axis: TasteAxis }) {
-  const vocabulary = TASTE_VOCABULARY[axis];
-  if (steps.length === 0) {
+interface SavedFlightProps {
+  userId: string;
+  axis: TasteAxis;
+  isUnlocked: boolean;
+}
+
+function SavedFlight({ userId, axis, isUnlocked }: SavedFlightProps) {
+  const navigation = useNavigation();
+  const flightQuery = useTastingFlight(userId, axis);
+  const replacement = useReplaceFlight(userId, axis);
+
+  async function confirmReplacement(): Promise<void> {
+    const isConfirmed = await confirmAction({
+      title: 'Start a new flight?',
+      message: 'Three other wines replace these. Your tastings stay in your journal.',
+      confirmLabel: 'Choose new wines',
+    });
+    if (isConfirmed) {
+      replacement.mutate();
+    }
+  }
+
+  if (flightQuery.data?.steps.length === 0) {
     return (
       <EmptyState
         icon="wine"
         title="No flight for this taste"
-        hint="The catalog has no three wines far enough apart. Try another taste."
+        hint="We found no three wines far enough apart that suit you and your budget. Try another taste."
       />
     );
   }
   return (
-    <Section
-      title={`Toward ${vocabulary[direction]} wines`}
-      subtitle="Taste them in order, at your own pace"
-      action={
-        <IconButton
-          label={`What is ${vocabulary.label.toLowerCase()}?`}
-          icon="help-circle-outline"
-          color="secondary"
-          onPress={() => showTasteExplanation(axis)}
-        />
-      }
-    >
-      {steps.map(({ wine, guidance }, index) => (
-        <Card key={wine.id} gap="sm">
-          <Row isSpread isWrapping>
-            <AppText variant="label" color="accentText">
-              {STEP_TITLES[index]}
-            </AppText>
-            <AppText variant="small">
-              {describeTasteLevel(axis, wine[axis])} · {wine[axis].toFixed(1)}
-            </AppText>
-          </Row>
-          <SegmentedBar value={wine[axis]} />
-          <WineLinkRow wine={wine} />
-          <IconNote icon="bulb-outline" text={guidance} />
-        </Card>
-      ))}
-    </Section>
+    <QueryView query={flightQuery}>
+      {flight => (
+        <>
+          <FlightSteps axis={axis} {...flight} />
+          <Button
+            label={isUnlocked ? 'New flight' : 'Unlock more flights'}
+            variant="secondary"
+            isLoading={replacement.isPending}
+            onPress={isUnlocked ? confirmReplacement : () => navigation.navigate('Rewards')}
+          />
+        </>
+      )}
+    </QueryView>
   );
 }
 
-export function TastingFlightView({ userId }: { userId: string }) {
-  const [axis, setAxis] = useState<TasteAxis>('sweetness');
-  const flightQuery = useTastingFlight(userId, axis);
+function FlightPicker({ member, savedAxes }: { member: User; savedAxes: TasteAxis[] }) {
+  const [axis, setAxis] = useState(savedAxes.at(0) ?? TASTE_AXES[0]);
+  const [requestedAxis, setRequestedAxis] = useState<TasteAxis | null>(null);
+  const isUnlocked = member.unlockedFeatures.includes('tasting_flights');
+
+  function renderFlight() {
+    if (isUnlocked || axis === (savedAxes.at(0) ?? requestedAxis)) {
+      return <SavedFlight key={axis} userId={member.id} axis={axis} isUnlocked={isUnlocked} />;
+    }
+    if (savedAxes.length > 0) {
+      return <UnlockInvitation title="Unlock a flight for every taste" />;
+    }
+    return (
+      <EmptyState
+        scene="rewards"
+        title="Your first flight is free"
+        hint="Choose a taste above. We pick three wines within your budget that stretch it step by step."
+        actions={[
+          {
+            label: `Start with ${TASTE_VOCABULARY[axis].label.toLowerCase()}`,
+            onPress: () => setRequestedAxis(axis),
+          },
+        ]}
+      />
+    );
+  }
+
   return (
     <>
       <PillGroup label="Taste to stretch" options={AXIS_OPTIONS} value={axis} onChange={setAxis} />
-      <QueryView query={flightQuery}>{flight => <FlightSteps axis={axis} {...flight} />}</QueryView>
+      {renderFlight()}
     </>
+  );
+}
+
+export function TastingFlightView({ member }: { member: User }) {
+  return (
+    <QueryView query={useRewards(member.id)}>
+      {({ flightAxes }) => <FlightPicker member={member} savedAxes={flightAxes} />}
+    </QueryView>
   );
 }

@@ -4,13 +4,12 @@ import type { IconName } from '../common/Icon';
 
 interface FeatureScreen {
   route: 'PalateReport' | 'TastingFlights';
-  title: string;
   icon: IconName;
 }
 
 export const FEATURE_SCREENS: Record<PremiumFeature, FeatureScreen> = {
-  palate_report: { route: 'PalateReport', title: 'Palate report', icon: 'analytics-outline' },
-  tasting_flights: { route: 'TastingFlights', title: 'Tasting flights', icon: 'wine-outline' },
+  palate_report: { route: 'PalateReport', icon: 'analytics-outline' },
+  tasting_flights: { route: 'TastingFlights', icon: 'wine-outline' },
 };
 
 export function getPerkIcon(perk: Perk): IconName {

@@ -5,6 +5,9 @@ export type CommunityRouteParams = {
   PalateReport: undefined;
   TastingFlights: undefined;
   Moderation: undefined;
+  SuspendedMembers: undefined;
+  ModerationLog: undefined;
+  PerkCodes: { perkId: string };
   /** Without `perkId`, the form creates a partner perk. */
   PerkForm: { perkId?: string };
   Settings: undefined;

@@ -15,6 +15,17 @@ export async function browseCatalog({ client, log, random, wines }: Session) {
   await log.sendWithRetry('searchCatalog', () => client.searchCatalog(text, {}, null));
 }
 
+export async function requestAdvice({ client, log, writes, random, wines, userId }: Session) {
+  const budgetUsd = random.drawElement([15, 25]);
+  const taste = { palate: null, budgetUsd, opinions: [] };
+  const wineId = random.drawElement(wines).id;
+  await log.sendWithRetry('write preferences', () => client.saveBudget(userId, budgetUsd));
+  writes.recordWrite(`preferences/${userId}`, { userId, budgetUsd });
+  await log.sendWithRetry('getDinnerWines', () => client.fetchDinnerWines(taste, 'steak'));
+  await log.sendWithRetry('getSimilarWines', () => client.fetchSimilarWines({ wineId }));
+  await log.sendWithRetry('listOwnReviews', client.fetchOwnReviews);
+}
+
 export async function saveFavorite({ client, log, writes, random, wines, userId }: Session) {
   const wineId = random.drawElement(wines).id;
   await log.sendWithRetry('write favorites', () => client.saveFavorite(userId, wineId, true));
@@ -43,7 +54,11 @@ export async function scanWineList({ client, log, writes, listImage, userId }: S
 }
 
 export async function askSommelier({ client, log, writes, random, userId }: Session) {
-  const request = { text: random.drawElement(QUESTIONS), questionId: randomUUID() };
+  const request = {
+    text: random.drawElement(QUESTIONS),
+    questionId: randomUUID(),
+    attemptId: randomUUID(),
+  };
   const sendQuestion = () => client.askSommelier(request, noop, new AbortController().signal);
   const { question, reply } = await log.sendWithRetry('sommelierChat', sendQuestion);
   writes.recordWrite(`chatMessages/${question.id}`, { userId, text: request.text });

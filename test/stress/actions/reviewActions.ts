@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { REVIEW_ORDERS } from '@corklight/core/reviews';
 import type { Random } from '../random';
 import { claimTokens } from './rewardActions';
 import type { Session } from './session';
@@ -45,7 +46,8 @@ export async function deleteReview(session: Session) {
 /** `not-found` is expected: the author can delete the review or their account at any time. */
 export async function reportAndBlockAuthor({ client, log, random, wines }: Session) {
   const wineId = random.drawElement(wines).id;
-  const listReviews = () => client.fetchReviewPage(wineId, null, null);
+  const order = random.drawElement([...REVIEW_ORDERS]);
+  const listReviews = () => client.fetchReviewPage({ wineId, tier: null, order, cursor: null });
   const { items } = await log.sendWithRetry('listReviews', listReviews);
   const review = items.find(({ isOwn }) => !isOwn);
   if (review) {
@@ -68,8 +70,8 @@ async function setReviewHidden(
 
 export async function moderateReports(session: Session) {
   const { client, log, random, moderatedReviewIds } = session;
-  const reportedItems = await log.sendWithRetry('listReports', client.fetchReportedItems);
-  const items = reportedItems
+  const page = await log.sendWithRetry('listReports', () => client.fetchReportedItems(null));
+  const items = page.items
     .filter(({ targetId }) => !moderatedReviewIds.has(targetId))
     .slice(0, MAX_DECISIONS_PER_VISIT);
   items.forEach(({ targetId }) => moderatedReviewIds.add(targetId));

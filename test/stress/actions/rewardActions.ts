@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { AppError } from '@corklight/core/errors';
 import type { TokenReference } from '@corklight/core/rewards';
+import { TASTE_AXES } from '@corklight/core/taste';
 import { getAwardReference } from '../../../functions/src/tokens/ledger';
+import { compareValues } from '../recount/database';
 import { PERK_COST } from '../scenario';
 import type { Session } from './session';
 
@@ -34,4 +36,17 @@ async function redeemPerk({ client, log, writes, userId }: Session, perkId: stri
 /** Redeems every perk at once, so that the requests race for one balance. */
 export async function redeemPerks(session: Session) {
   await Promise.all(session.perkIds.map(perkId => redeemPerk(session, perkId)));
+}
+
+/** Requests a flight for every axis at once. Only one of them is free. */
+export async function openTastingFlights({ client, log, userId }: Session) {
+  const flights = await Promise.all(
+    TASTE_AXES.map(axis =>
+      log.sendWithRetry('getTastingFlight', () => client.fetchTastingFlight(axis), [
+        'permission-denied',
+      ]),
+    ),
+  );
+  const flightCount = flights.filter(flight => flight?.steps.length).length;
+  log.violations.push(...compareValues(`users/${userId} free flight count`, flightCount, 1));
 }

@@ -1,4 +1,5 @@
 import * as account from '@corklight/core/account';
+import * as advice from '@corklight/core/advice/contracts';
 import type { CallableContract } from '@corklight/core/callable';
 import * as catalog from '@corklight/core/catalog';
 import * as deletion from '@corklight/core/deletion';
@@ -18,6 +19,7 @@ import { createServices } from '../../../functions/src/createServices';
 
 const CORE_EXPORTS = {
   ...account,
+  ...advice,
   ...catalog,
   ...chat,
   ...deletion,

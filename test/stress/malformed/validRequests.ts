@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import {
   buildImportRequest,
   buildPerkRequest,
+  createCodeSelection,
   createListScan,
   REVIEW_INPUT,
 } from '../../functions/accessMatrixRecords';
@@ -20,6 +21,7 @@ export async function createValidRequests(
   const [{ id: wineId, barcode }] = wines;
   const { review } = await callFunction('postReview', { ...REVIEW_INPUT, wineId }, sender);
   const { listScanId } = await createListScan({ owner: sender });
+  const codeSelection = await createCodeSelection({ moderator: sender });
   const reviewId = review.id;
   const email = createEmailAddress();
   const reviewCursor = { createdAt: review.createdAt, id: reviewId };
@@ -29,6 +31,9 @@ export async function createValidRequests(
     requestEmailCode: { email },
     verifyEmailCode: { email, code: '123456' },
     completeSignUp: { displayName: 'Sam', isOfLegalAge: true },
+    setDisplayName: { displayName: 'Sam' },
+    deleteAccount: { deletesReviews: true },
+    getDeletionStatus: { userId: sender.uid },
     logClientError: ERROR_REPORT,
     searchCatalog: { text: 'malbec', filters, cursor: null },
     searchWineries: { text: 'heron', cursor: null },
@@ -52,7 +57,12 @@ export async function createValidRequests(
     sommelierChat: { text: 'Pick a red', questionId: null, wineId },
     stopReply: { attemptId: randomUUID() },
     forgetFacts: { facts: ['Loves smoky reds'] },
-    listReviews: { wineId, tier: 'expert', cursor: reviewCursor },
+    listReviews: {
+      wineId,
+      tier: 'expert',
+      order: 'highest',
+      cursor: { ...reviewCursor, stars: 4 },
+    },
     getOwnReview: { wineId },
     postReview: { ...REVIEW_INPUT, wineId: wines[1].id },
     editReview: { ...REVIEW_INPUT, reviewId },
@@ -63,10 +73,19 @@ export async function createValidRequests(
     dismissReports: reportTarget,
     listHiddenReviews: { cursor: reviewCursor },
     setReviewHidden: { reviewId, hidden: false },
+    listReports: { cursor: reviewCursor },
+    listSuspendedMembers: { cursor: reviewCursor },
+    listModerationLog: { cursor: reviewCursor },
+    suspendAuthor: { reviewId },
+    reinstateMember: { memberId: sender.uid },
+    listPartnerCodes: { perkId: codeSelection.perkId, cursor: 'A' },
+    removePartnerCodes: codeSelection,
+    movePartnerCodes: codeSelection,
     savePerk: buildPerkRequest(),
     setModeratorRole: { email, isModerator: false },
     awardTokens: { kind: 'scan', refId: randomUUID(), wineId },
     redeemPerk: { perkId: 'palate_report', requestId: randomUUID(), expectedCost: 30 },
+    replaceTastingFlight: { axis: 'tannin' },
     getTastingFlight: { axis: 'tannin' },
     previewImport: buildImportRequest(),
     commitImport: buildImportRequest(),

@@ -75,12 +75,17 @@ function summarizeStars(reviews: DocumentData[]) {
   return { avg: count > 0 ? sumBy(reviews, 'stars') / count : 0, count };
 }
 
+function summarizeTier(reviews: DocumentData[]) {
+  const former = summarizeStars(filter(reviews, { userId: null }));
+  return { ...summarizeStars(reviews), ...(former.count > 0 && { former }) };
+}
+
 export const checkRatings: Check = ({ findDocuments, catalogIndex }) =>
   findDocuments('wines').flatMap(wine => {
     const reviews = findDocuments('reviews', { wineId: wine.id, hidden: false });
     const { avg: ratingAvg, count: ratingCount } = summarizeStars(reviews);
     const ratingByTier = Object.fromEntries(
-      TIERS.map(authorTier => [authorTier, summarizeStars(filter(reviews, { authorTier }))]),
+      TIERS.map(authorTier => [authorTier, summarizeTier(filter(reviews, { authorTier }))]),
     );
     const expected = { ratingAvg, ratingCount, ratingByTier };
     const indexedRatings = ratingsSchema.parse(catalogIndex.getWine(wine.id));
@@ -115,6 +120,15 @@ export const checkImports: Check = ({ findDocuments }) =>
     const tastings = findDocuments('tastings', { userId }).filter(({ importId }) => importId);
     const expectedCount = largestImport?.tastingCount ?? 0;
     return compareValues(`${path} imported tasting count`, tastings.length, expectedCount);
+  });
+
+/** Each tasting that a device created was charged to its member's write quota exactly once. */
+export const checkWriteQuotas: Check = ({ findDocuments, getDocument }) =>
+  findDocuments('users').flatMap(({ id: userId }) => {
+    const path = `writeQuotas/${userId}`;
+    const chargedCount = getDocument(path)?.created?.tastings?.count ?? 0;
+    const tastings = findDocuments('tastings', { userId, importId: null });
+    return compareValues(`${path} created tastings`, chargedCount, tastings.length);
   });
 
 export const checkAcknowledgedWrites: Check = ({ getDocument }, { fieldsByPath, deletedPaths }) =>

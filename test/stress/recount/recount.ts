@@ -77,6 +77,10 @@ function listCorruptions(
       fields: { userId: user.id, tastingCount: 1000 },
       reportedPath: user.path,
     },
+    checkWriteQuotas: {
+      path: `writeQuotas/${user.id}`,
+      fields: { created: { tastings: { count: increment } } },
+    },
     checkAcknowledgedWrites: { path: bottle.path, fields: { quantity: increment } },
     checkDeletedAccounts: { path: 'favorites/corrupt', fields: { userId: deletedUserIds[0] } },
   };

@@ -1,0 +1,41 @@
+import type { SuspendedMember } from '@corklight/core/moderation';
+import { EmptyState } from '../components/common/EmptyState';
+import { QueryList } from '../components/common/QueryList';
+import { Screen } from '../components/common/Screen';
+import { MemberRow } from '../components/moderation/MemberRow';
+import { ModeratorGate } from '../components/moderation/ModeratorGate';
+import { useReinstateMember, useSuspendedMembers } from '../hooks/useModeration';
+
+function SuspendedMemberRow({ member }: { member: SuspendedMember }) {
+  return (
+    <MemberRow
+      name={member.displayName}
+      actionLabel="Reinstate"
+      mutation={useReinstateMember(member)}
+    />
+  );
+}
+
+function SuspendedMemberList({ userId }: { userId: string }) {
+  return (
+    <Screen title="Suspensions" isScrollable={false}>
+      <QueryList
+        query={useSuspendedMembers(userId)}
+        renderItem={member => <SuspendedMemberRow key={member.id} member={member} />}
+        emptyState={
+          <EmptyState
+            icon="happy"
+            title="Nobody is suspended"
+            hint="You can suspend the author of a reported or hidden review."
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+export function SuspendedMembersScreen() {
+  return (
+    <ModeratorGate>{moderator => <SuspendedMemberList userId={moderator.id} />}</ModeratorGate>
+  );
+}

@@ -1,0 +1,5 @@
+import { loadCatalog } from '../../catalog/loadCatalog';
+
+export async function loadStarterWines() {
+  return (await loadCatalog(['starter'])).wines;
+}
