@@ -8,7 +8,7 @@ import {
 import { listJournalEntries, type JournalEntry } from '@corklight/core/cellar/journalEntries';
 import { listChangedIds } from '@corklight/core/cellar/operations';
 import { EMPTY_TABLES, type TableName } from '@corklight/core/cellar/tables';
-import { calculatePeakTriedCount, listTriedWineIds } from '@corklight/core/cellar/triedCount';
+import { listTriedWineIds } from '@corklight/core/cellar/triedCount';
 import type { CellarContents } from '@corklight/core/cellar/wineLookup';
 import type { User } from '@corklight/core/account';
 import { calculateTier } from '@corklight/core/tiers';
@@ -18,6 +18,7 @@ import { useMemo } from 'react';
 import { createStore, useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { useAccountStore } from '../stores/account';
+import { predictPeakTriedCount } from '../stores/cellar/cacheUpdates';
 import { getReplica, requestCellarPull } from '../stores/cellar/cellarStore';
 import { isPendingEntry, type OutboxEntry } from '../stores/cellar/outboxStorage';
 import { INITIAL_REPLICA_STATE, type ReplicaState } from '../stores/cellar/replica';
@@ -100,13 +101,15 @@ export function useRefusedEntries(): OutboxEntry[] {
 /** The member's progress including unsent tastings, so that a promotion shows at once. */
 export function useJourney(member: User): Pick<User, 'tier' | 'triedCount'> {
   const tastings = useReplica(state => state.contents.tables.tastings);
-  const { triedCount, peakCount } = useMemo(() => {
-    const records = [...tastings.values()];
-    return {
-      triedCount: listTriedWineIds(records).length,
-      peakCount: calculatePeakTriedCount(records),
-    };
-  }, [tastings]);
+  const syncedTastings = useReplica(state => state.cache.tables.tastings);
+  const tastingEntries = useReplica(
+    useShallow(({ outbox }) => outbox.filter(entry => entry.operation.change.table === 'tastings')),
+  );
+  const triedCount = useMemo(() => listTriedWineIds([...tastings.values()]).length, [tastings]);
+  const peakCount = useMemo(
+    () => predictPeakTriedCount(syncedTastings, tastingEntries),
+    [syncedTastings, tastingEntries],
+  );
   return useIsDownloaded('tastings')
     ? { triedCount, tier: calculateTier(peakCount, member.tier) }
     : pick(member, 'triedCount', 'tier');

@@ -45,14 +45,15 @@ export function useOpinions(): Opinion[] {
   const tastings = useReplica(state => state.contents.tables.tastings);
   const privateWines = useReplica(state => state.contents.tables.privateWines);
   const wines = useReplica(state => state.contents.wines);
+  const privateStyles = useReplica(state => state.contents.privateStyles);
   const reviews = useOwnReviews();
   const favorites = useRecentFavorites();
   return useMemo(() => {
-    const contents = { tables: { ...EMPTY_TABLES, privateWines }, wines };
+    const contents = { tables: { ...EMPTY_TABLES, privateWines }, wines, privateStyles };
     return summarizeHistory({ tastings: listLiveRecords(tastings), reviews, favorites }, wineId =>
       findWine(contents, wineId),
     );
-  }, [tastings, privateWines, wines, reviews, favorites]);
+  }, [tastings, privateWines, wines, privateStyles, reviews, favorites]);
 }
 
 /** The member's tastings, review and bottles of a wine. Null if there are none. */

@@ -78,10 +78,10 @@ export function createTestDevice(server: ReturnType<typeof createFakeServer>) {
     }
   }
 
-  function createReplica(userId: string): Replica {
+  function createReplica(userId: string, appVersion = '1.0.0'): Replica {
     return new Replica({
       outboxStorage: createOutboxStorage(asyncStorage, userId),
-      cacheStorage: createCacheStorage(blobStore, userId),
+      cacheStorage: createCacheStorage(blobStore, userId, appVersion),
       photoStorage: createPhotoStorage(blobStore, userId),
       server: {
         async sendOperation(operation) {
@@ -119,8 +119,8 @@ export function createTestDevice(server: ReturnType<typeof createFakeServer>) {
       await device.replica.pushOperations();
       await device.replica.pullChanges();
     },
-    async restartApp(userId = OWNER_ID) {
-      device.replica = createReplica(userId);
+    async restartApp(userId = OWNER_ID, appVersion?: string) {
+      device.replica = createReplica(userId, appVersion);
       await device.replica.load();
     },
   };

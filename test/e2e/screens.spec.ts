@@ -12,6 +12,7 @@ import { expect, test } from './support/fixtures';
 import { answerQuiz, getButton, openTab, pickPhotos } from './support/flows';
 import { checkScreen } from './support/layout';
 import { signIn } from './support/session';
+import { pauseLongTimers } from './support/timers';
 
 test.describe.configure({ mode: 'parallel', timeout: 240_000 });
 
@@ -125,6 +126,7 @@ test('a collector’s cellar and journal are accessible and fit small phones', a
 
 test('a toast stays above an open sheet', async ({ page }) => {
   await signIn(page, await createCollector(), '/cellar');
+  await pauseLongTimers(page);
   await getButton(page, /\d bottles/)
     .first()
     .click();

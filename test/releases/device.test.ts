@@ -41,7 +41,7 @@ let replica;
 beforeAll(async () => {
   const blobStore = createAsyncStorage('files');
   await Promise.all([AsyncStorage.setMany(storedTexts), blobStore.setMany(files)]);
-  registerDevice({ blobStore });
+  registerDevice({ appVersion: '2.0.0', blobStore });
   registerErrorReporter({ captureError: error => reportedErrors.push(error) });
   replica = getReplica(MEMBER_ID);
   await Promise.all([loadPersistedStores(), restoreQueries(blobStore), replica.load()]);

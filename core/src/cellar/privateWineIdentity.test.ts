@@ -13,6 +13,7 @@ test.each([
   { wineryName: 'CH. BEL-AIR' },
   { wineryName: '', name: 'Chateau Bel Air Bergerac' },
   { vintage: 2022 },
+  { region: 'Bergerac', grapes: ['Merlot'] },
 ])('%j is the same wine', fields => {
   expect(findWine(fields)).toBe(savedWine);
 });
@@ -23,6 +24,20 @@ test.each([{ type: 'white' }, { name: 'Bergerac Réserve' }, { wineryName: 'Châ
     expect(findWine(fields)).toBeUndefined();
   },
 );
+
+test.each([
+  [{ region: 'Volnay' }, { region: 'Pommard' }],
+  [{ country: 'Spain' }, { country: 'Chile' }],
+  [{ grapes: ['Merlot'] }, { grapes: ['Malbec'] }],
+])('wines of one name and no producer, with %j and %j, stay apart', (savedFields, fields) => {
+  const wine = { ...savedWine, wineryName: '', ...savedFields };
+  expect(findWine({ wineryName: '', ...fields }, wine)).toBeUndefined();
+});
+
+test('the region decides between a producer’s two wines of one name', () => {
+  const wines = new Map(['Volnay', 'Pommard'].map(region => [region, { ...savedWine, region }]));
+  expect(findSamePrivateWine(wines, { ...savedWine, region: 'Pommard' }).region).toBe('Pommard');
+});
 
 test('a deleted wine is not reused', () => {
   expect(findWine({}, { ...savedWine, isDeleted: true })).toBeUndefined();

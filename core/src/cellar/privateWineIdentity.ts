@@ -1,9 +1,12 @@
+import compact from 'lodash/compact';
 import groupBy from 'lodash/groupBy';
+import intersectionBy from 'lodash/intersectionBy';
 import memoize from 'lodash/memoize';
 import uniq from 'lodash/uniq';
 import { tokenizeName } from '../names/tokenizeName';
 import type { PrivateWine, PrivateWineFields } from '../privateWine';
 import { pickTaste } from '../taste';
+import { normalizeText } from '../text';
 import { listLiveRecords, type Tables } from './tables';
 
 function getNameKey({ wineryName, name }: PrivateWineFields): string {
@@ -24,12 +27,29 @@ const indexByIdentity = memoize(
 );
 indexByIdentity.cache = new WeakMap();
 
+/** A fact that either wine lacks is no conflict. */
+function hasConflictingFacts(first: PrivateWineFields, second: PrivateWineFields): boolean {
+  return (['country', 'region', 'grapes'] as const).some(field => {
+    const [firstValues, secondValues] = [first, second].map(wine => compact([wine[field]].flat()));
+    return (
+      firstValues.length > 0 &&
+      secondValues.length > 0 &&
+      intersectionBy(firstValues, secondValues, normalizeText).length === 0
+    );
+  });
+}
+
 /** A vintage is not part of a wine's identity: bottles and tastings carry their own. */
 export function findSamePrivateWine(
   privateWines: Tables['privateWines'],
   fields: PrivateWineFields,
 ): PrivateWine | undefined {
-  return indexByIdentity(privateWines).get(getIdentityKey(fields))?.[0];
+  const candidates = indexByIdentity(privateWines).get(getIdentityKey(fields)) ?? [];
+  // A label and a list can give one producer's wine different regions, such as Napa and California.
+  return (
+    candidates.find(wine => !hasConflictingFacts(wine, fields)) ??
+    candidates.find(wine => wine.wineryName !== '' || fields.wineryName !== '')
+  );
 }
 
 /** Completes `savedFields` with the facts that they lack, and takes a taste that the member set. */

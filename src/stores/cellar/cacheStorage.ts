@@ -53,7 +53,7 @@ function findShardName(wineId: string): string {
 }
 
 /** Stores one blob a table. Complete wines are sharded, and are read only when one is opened. */
-export function createCacheStorage(blobStore: KeyValueStore, userId: string) {
+export function createCacheStorage(blobStore: KeyValueStore, userId: string, appVersion: string) {
   let savedCache = EMPTY_CACHE;
   let isRemoved = false;
   const getKey = (name: string) => `cellar-${userId}-${name}`;
@@ -83,6 +83,11 @@ export function createCacheStorage(blobStore: KeyValueStore, userId: string) {
     return writeBlob(table, TABLE_FORMATS[table], content);
   }
 
+  async function readPrivateStyles(): Promise<ResolvedStyle[]> {
+    const content = await readBlob('privateStyles', privateStylesFormat);
+    return content?.appVersion === appVersion ? content.styles : [];
+  }
+
   async function readShard(name: string): Promise<Wine[]> {
     return (await readBlob(name, wineDetailsFormat)) ?? [];
   }
@@ -93,13 +98,13 @@ export function createCacheStorage(blobStore: KeyValueStore, userId: string) {
       const [batches, wines, privateStyles] = await Promise.all([
         Promise.all(TABLE_NAMES.map(readTable)),
         readBlob('wines', cachedWinesFormat),
-        readBlob('privateStyles', privateStylesFormat),
+        readPrivateStyles(),
       ]);
       savedCache = {
         tables: mergeBatches(EMPTY_TABLES, batches),
         cursors: Object.fromEntries(batches.map(({ table, cursor }) => [table, cursor])),
         wines: new Map(wines?.map(wine => [wine.id, wine])),
-        privateStyles: new Map(privateStyles?.map(style => [style.wineId, style])),
+        privateStyles: new Map(privateStyles.map(style => [style.wineId, style])),
       };
       return savedCache;
     },
@@ -110,7 +115,8 @@ export function createCacheStorage(blobStore: KeyValueStore, userId: string) {
         await writeBlob('wines', cachedWinesFormat, [...cache.wines.values()]);
       }
       if (cache.privateStyles !== savedCache.privateStyles) {
-        await writeBlob('privateStyles', privateStylesFormat, [...cache.privateStyles.values()]);
+        const styles = [...cache.privateStyles.values()];
+        await writeBlob('privateStyles', privateStylesFormat, { appVersion, styles });
       }
       for (const table of TABLE_NAMES) {
         if (

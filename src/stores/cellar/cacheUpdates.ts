@@ -1,6 +1,7 @@
 import { MAX_WINES_PER_REQUEST } from '@corklight/core/catalog';
 import { applyOperation } from '@corklight/core/cellar/applyOperation';
 import { createTablesDraft, listLiveRecords, type Tables } from '@corklight/core/cellar/tables';
+import { calculatePeakTriedCount } from '@corklight/core/cellar/triedCount';
 import { AppError } from '@corklight/core/errors';
 import { getWineStyleId } from '@corklight/core/knowledge/resolveStyle';
 import { DAY_MS } from '@corklight/core/primitives';
@@ -9,7 +10,7 @@ import { isPrivateWineId, wineSummarySchema, type WineSummary } from '@corklight
 import sortBy from 'lodash/sortBy';
 import uniq from 'lodash/uniq';
 import type { CachedWine } from '../formats/cellarCache';
-import type { CellarCache } from './cacheStorage';
+import { EMPTY_CACHE, type CellarCache } from './cacheStorage';
 import { isPendingEntry, type OutboxEntry } from './outboxStorage';
 
 export const WINE_MAX_AGE_MS = DAY_MS;
@@ -97,4 +98,22 @@ export function applyOutbox(cache: CellarCache, outbox: OutboxEntry[]): VisibleC
     }
   }
   return { tables, wines: addEntryWines(cache.wines, outbox), privateStyles: cache.privateStyles };
+}
+
+/**
+ * The highest number of tried wines from now until the server has applied `outbox`. Sequence numbers
+ * replace the timestamps, because the device's clock can differ from the server's.
+ */
+export function predictPeakTriedCount(
+  syncedTastings: Tables['tastings'],
+  outbox: OutboxEntry[],
+): number {
+  const tastings = new Map(
+    listLiveRecords(syncedTastings).map(tasting => [tasting.id, { ...tasting, createdAt: 0 }]),
+  );
+  const { tables } = applyOutbox(
+    { ...EMPTY_CACHE, tables: { ...EMPTY_CACHE.tables, tastings } },
+    outbox.map(entry => ({ ...entry, createdAt: entry.sequence })),
+  );
+  return calculatePeakTriedCount([...tables.tastings.values()]);
 }

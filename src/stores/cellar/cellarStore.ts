@@ -68,7 +68,7 @@ export const getReplica = memoize(
         fetchWines: fetchCatalogWines,
       },
       outboxStorage: createOutboxStorage(AsyncStorage, userId),
-      cacheStorage: createCacheStorage(getDevice().blobStore, userId),
+      cacheStorage: createCacheStorage(getDevice().blobStore, userId, getDevice().appVersion),
       photoStorage: getPhotoStorage(userId),
       onSent: handleSentEntry,
       onRefused: handleRefusedEntry,

@@ -1,9 +1,15 @@
 import { buildUpdate } from '@corklight/core/cellar/changes';
 import { findWine } from '@corklight/core/cellar/wineLookup';
+import { HOUR_MS } from '@corklight/core/primitives';
 import { createFakeServer, createTestDevice } from '../../../test/app/replicaHarness';
 import { buildWine } from '../../../test/support/catalog';
-import { buildBottle, buildPrivateWine } from '../../../test/support/cellarRecords';
-import { WINE_MAX_AGE_MS } from './cacheUpdates';
+import {
+  buildBottle,
+  buildPrivateWine,
+  buildTasting,
+  OWNER_ID,
+} from '../../../test/support/cellarRecords';
+import { predictPeakTriedCount, WINE_MAX_AGE_MS } from './cacheUpdates';
 
 let server;
 let phone;
@@ -59,6 +65,11 @@ describe('the stored style of a private wine', () => {
     expect(getSummary().styleId).toBe('barolo');
   });
 
+  test('is ignored by the next app version', async () => {
+    await phone.restartApp(OWNER_ID, '2.0.0');
+    expect(getSummary().styleId).toBeNull();
+  });
+
   test('is ignored once the wine is edited', async () => {
     jest.advanceTimersByTime(1);
     await phone.submitChange(buildUpdate('privateWines', wine, { name: 'Rioja' }));
@@ -108,5 +119,38 @@ describe('a photo', () => {
     await setPhoto('first');
     await phone.replica.destroy();
     expect(listStoredFiles()).toEqual([]);
+  });
+});
+
+describe('the predicted peak of tried wines', () => {
+  const predictPeak = () => {
+    const { cache, outbox } = phone.replica.state;
+    return predictPeakTriedCount(cache.tables.tastings, outbox);
+  };
+  const logTasting = wineId =>
+    phone.submitChange({
+      kind: 'create',
+      table: 'tastings',
+      recordId: wineId,
+      fields: buildTasting({ wineId }),
+    });
+  const deleteTasting = recordId =>
+    phone.submitChange({ kind: 'delete', table: 'tastings', recordId });
+
+  beforeEach(() => logTasting('first'));
+
+  test('counts an unsent tasting that is deleted again', async () => {
+    await phone.syncReplica();
+    await logTasting('second');
+    await deleteTasting('second');
+    expect(predictPeak()).toBe(2);
+  });
+
+  test('omits a deleted tasting although the device clock is behind its deletion', async () => {
+    await deleteTasting('first');
+    await phone.syncReplica();
+    jest.setSystemTime(Date.now() - HOUR_MS);
+    await logTasting('second');
+    expect(predictPeak()).toBe(1);
   });
 });

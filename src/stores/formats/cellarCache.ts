@@ -107,5 +107,9 @@ export const wineDetailsFormat = { name: 'cellarWineDetails', schema: z.array(st
 
 export const privateStylesFormat = {
   name: 'cellarPrivateStyles',
-  schema: z.array(z.object({ wineId: z.string(), updatedAt: z.number(), styleId: z.string() })),
+  schema: z.object({
+    /** Another version can have other style rules. */
+    appVersion: z.string(),
+    styles: z.array(z.object({ wineId: z.string(), updatedAt: z.number(), styleId: z.string() })),
+  }),
 };

@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import type { BrowserContext } from '@playwright/test';
+import type { BrowserContext, Page } from '@playwright/test';
 
 /** The range holds the lifetimes of toasts, but no debounce and no request timeout. */
 const TIMER_OPTIONS = { minDelayMs: 2000, maxDelayMs: 10_000, tickMs: 200 };
@@ -40,4 +40,11 @@ function replaceTimers({ minDelayMs, maxDelayMs, tickMs }: typeof TIMER_OPTIONS)
 export async function synchronizeTimers(context: BrowserContext): Promise<void> {
   await context.exposeFunction('waitForTestTick', () => sleep(TIMER_OPTIONS.tickMs));
   await context.addInitScript(replaceTimers, TIMER_OPTIONS);
+}
+
+/** Stops the page's long timers until it is loaded again, so that its toasts stay open. */
+export async function pauseLongTimers(page: Page): Promise<void> {
+  await page.evaluate(() => {
+    window.waitForTestTick = () => new Promise(() => {});
+  });
 }
