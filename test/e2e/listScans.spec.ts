@@ -127,15 +127,13 @@ test('a blurred second page is reported, and a retake adds its wines', async ({ 
 });
 
 test('a list that finishes after Back opens from a toast', async ({ page }) => {
-  const backNavigation = Promise.withResolvers();
-  await page.route('**/parseWineList', async route => {
-    await backNavigation.promise;
-    await route.continue();
-  });
+  const heldRoutes = [];
+  await page.route('**/parseWineList', route => heldRoutes.push(route));
   await submitList(page, [await renderRestaurantList()]);
   await getButton(page, 'Back').click();
   await expect(page.getByText('Reading your list…')).toBeVisible();
-  backNavigation.resolve();
+  await expect.poll(() => heldRoutes.length).toBe(1);
+  await heldRoutes[0].continue();
 
   await getButton(page, 'Open').click();
   await expect(getButton(page, /^Order this/)).toBeVisible();

@@ -13,6 +13,8 @@ import { BOLD_RED_PALATE } from '../support/palates';
 import { publishTestWines } from '../support/publishTestWines';
 import { renderRestaurantList } from '../support/restaurantList';
 
+jest.mock('firebase-functions/logger');
+
 let image;
 let parsedList;
 

@@ -1,6 +1,7 @@
 import compact from 'lodash/compact';
 import sumBy from 'lodash/sumBy';
 import upperFirst from 'lodash/upperFirst';
+import { getStyleNoun } from '../advice/wineTraits';
 import { containsPhrase } from '../text';
 import { describeLargestGap } from '../verdict';
 import { WINE_TYPE_LABELS } from '../wine';
@@ -75,18 +76,34 @@ function comparePrice({ price }: OrderCandidate, winner: OrderCandidate, currenc
   return difference === 0 ? null : `Costs ${amount} ${difference > 0 ? 'more' : 'less'}.`;
 }
 
-/** `earlierChoices` starts with the winner. A verdict's reason that one of them gave is omitted. */
+type ExplainedChoice = OrderCandidate & { reason: string };
+
+/** The most personal statement about an entry that none of `earlierChoices` has made. */
+function writeDistinctReason(
+  { entry, advice }: OrderCandidate,
+  earlierChoices: ExplainedChoice[],
+): string {
+  const { style, verdict } = advice;
+  const isUnused = (text: string) => earlierChoices.every(({ reason }) => !reason.includes(text));
+  const fullReason = writeEntryReason(entry, advice);
+  if (isUnused(verdict?.reason ?? fullReason)) {
+    return fullReason;
+  }
+  const firstSentence = style.description.replace(/\. .*/, '.');
+  return (
+    [describeEntryTaste(entry, advice), firstSentence].find(isUnused) ??
+    `Another ${getStyleNoun(style)}.`
+  );
+}
+
+/** `earlierChoices` starts with the winner. */
 export function writeRunnerUpReason(
   runnerUp: OrderCandidate,
-  earlierChoices: OrderCandidate[],
+  earlierChoices: ExplainedChoice[],
   currency: string | null,
 ): string {
-  const { entry, advice } = runnerUp;
   const [winner] = earlierChoices;
-  const isRepeated = earlierChoices.some(
-    choice => advice.verdict && choice.advice.verdict?.reason === advice.verdict.reason,
-  );
-  const reason = isRepeated ? describeEntryTaste(entry, advice) : writeEntryReason(entry, advice);
+  const reason = writeDistinctReason(runnerUp, earlierChoices);
   return compact([
     reason,
     compareTaste(runnerUp, winner, reason),

@@ -9,7 +9,8 @@ const HIGHLIGHTED_ENTRY_COUNT = 5;
 
 /** `ungraded` has a style but no verdict or meal to judge it by. `unknown` has no style. */
 const UNMATCHED_GROUP_KINDS = [...GRADES, 'ungraded', 'unknown'] as const;
-export type EntryGroupKind = 'topScores' | 'matched' | (typeof UNMATCHED_GROUP_KINDS)[number];
+export type EntryGroupKind =
+  'topScores' | 'lowerScores' | 'unscored' | (typeof UNMATCHED_GROUP_KINDS)[number];
 
 export interface EntryGroup {
   kind: EntryGroupKind;
@@ -44,14 +45,15 @@ function getUnmatchedGroupKind({ advice }: AssessedEntry): EntryGroupKind {
 export function groupEntries(assessedEntries: readonly AssessedEntry[]): EntryGroup[] {
   const [matched, unmatched] = partition(assessedEntries, ({ entry }) => entry.wine);
   matched.sort(compareMatchedEntries);
-  const topScores = matched.slice(0, HIGHLIGHTED_ENTRY_COUNT).filter(({ score }) => score !== null);
+  const [scored, unscored] = partition(matched, ({ score }) => score !== null);
   const unmatchedByKind = groupBy(
     sortBy(unmatched, ({ advice }) => -(advice?.rankScore ?? 0)),
     getUnmatchedGroupKind,
   );
   const groups: EntryGroup[] = [
-    { kind: 'topScores', entries: topScores },
-    { kind: 'matched', entries: matched.slice(topScores.length) },
+    { kind: 'topScores', entries: scored.slice(0, HIGHLIGHTED_ENTRY_COUNT) },
+    { kind: 'lowerScores', entries: scored.slice(HIGHLIGHTED_ENTRY_COUNT) },
+    { kind: 'unscored', entries: unscored },
     ...UNMATCHED_GROUP_KINDS.map(kind => ({ kind, entries: unmatchedByKind[kind] ?? [] })),
   ];
   return groups.filter(({ entries }) => entries.length > 0);

@@ -17,9 +17,11 @@ export interface DishFit {
   grade: Grade;
 }
 
-/** The distinct dishes of `meal` that the wine knowledge recognizes. */
+/** The distinct dishes of `meal` that the wine knowledge recognizes, named as inside a sentence. */
 export function listDishes(meal: string | null): Dish[] {
-  return uniqBy(splitMeal(meal ?? ''), dish => dish.name.toLowerCase());
+  // A phone's keyboard capitalizes the first word. An initialism such as "BBQ" is kept.
+  const text = (meal ?? '').replace(/^[A-Z](?=[a-z])/, letter => letter.toLowerCase());
+  return uniqBy(splitMeal(text), dish => dish.name.toLowerCase());
 }
 
 export function createDishFit(dishName: string, fit: number): DishFit {

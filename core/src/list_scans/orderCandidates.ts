@@ -39,6 +39,7 @@ const PENALTIES = {
   pourForSeveralDishes: 0.2,
   /** Among wines that clash with the meal, the least clash is the nearest. */
   perClashingFitPoint: 0.06,
+  belowHighMealFit: 0.25,
   rootStyle: 0.3,
   styleWarning: 0.3,
   afterDinnerWine: 0.7,
@@ -79,8 +80,12 @@ function calculateReferencePrice(
 }
 
 export function calculateOrderScore({ advice, penalty }: OrderCandidate): number {
-  const clash = advice.mealFit ? Math.max(0, MIN_PAIRING_FITS.medium - advice.mealFit.fit) : 0;
-  return advice.rankScore - penalty - PENALTIES.perClashingFitPoint * clash;
+  const { rankScore, mealFit } = advice;
+  const clash = mealFit ? Math.max(0, MIN_PAIRING_FITS.medium - mealFit.fit) : 0;
+  const mealPenalty =
+    (mealFit && mealFit.grade !== 'high' ? PENALTIES.belowHighMealFit : 0) +
+    PENALTIES.perClashingFitPoint * clash;
+  return rankScore - penalty - mealPenalty;
 }
 
 /** Best first. Where no wine suits both, the meal outranks the taste, as it does for a sommelier. */

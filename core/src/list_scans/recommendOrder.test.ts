@@ -129,8 +129,8 @@ describe('when nothing suits', () => {
 });
 
 describe('the runners-up', () => {
-  const cabernets = [50, 52, 54].map(price =>
-    buildListEntry('cabernet-sauvignon', [price], { name: `Cabernet ${price}` }),
+  const cabernets = ['Heron', 'Zorvath', 'Tidewater'].map(winery =>
+    buildListEntry('cabernet-sauvignon', [50], { name: `${winery} Cabernet` }),
   );
 
   test('differ in style from the winner and each other', () => {

@@ -7,7 +7,7 @@ import { calculateOrderScore, isAfterDinnerWine, type OrderCandidate } from './o
 const RUNNER_UP_COUNT = 2;
 
 /** In stars, for each earlier choice that a candidate repeats. */
-const REPETITION_PENALTIES = { style: 0.5, grape: 0.3 };
+const REPETITION_PENALTIES = { style: 0.9, grape: 0.4 };
 
 /** Two vintages or sizes of one wine are one choice. */
 function isSameWine({ entry: first }: OrderCandidate, { entry: second }: OrderCandidate): boolean {

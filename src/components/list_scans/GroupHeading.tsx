@@ -11,8 +11,9 @@ const GROUP_HEADINGS: Record<
   EntryGroupKind,
   { title: string; subtitle?: string; dotColor?: ColorRole }
 > = {
-  topScores: { title: 'Top scores', subtitle: 'Among the wines in our catalog' },
-  matched: { title: 'In our catalog' },
+  topScores: { title: 'In our catalog', subtitle: 'Highest score first' },
+  lowerScores: { title: 'Also in our catalog' },
+  unscored: { title: 'In our catalog' },
   high: { title: 'Good fits', subtitle: UNMATCHED_SUBTITLE, dotColor: fitColors.high.foreground },
   medium: {
     title: 'Could work',

@@ -50,11 +50,7 @@ export function MealCard(props: MealCardProps) {
           onPress={() => setIsEditing(true)}
         />
       </MenuGroup>
-      <InlineError
-        message={
-          saveMeal.error && `The meal wasn’t saved with this list. ${describeError(saveMeal.error)}`
-        }
-      />
+      <InlineError message={saveMeal.error && `Meal not saved: ${describeError(saveMeal.error)}`} />
       {isEditing && (
         <Sheet title="Your meal" onClose={() => setIsEditing(false)}>
           <MealField value={draft} onChangeText={setDraft} onSubmit={submitMeal} />
