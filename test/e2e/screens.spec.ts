@@ -80,9 +80,9 @@ test('a diner’s screens are accessible and fit small phones', async ({ page })
   await openScreen(page, 'Next', 'list-photos');
   await getButton(page, 'Steak').click();
   await getButton(page, 'Rank this list').click();
-  await expect(getButton(page, /^Top pick 1/)).toBeVisible();
+  await expect(getButton(page, /^Order this/)).toBeVisible();
   await checkScreen(page, 'wine-list');
-  await openScreen(page, /^Top pick 1/, 'list-entry');
+  await openScreen(page, / · top score · /, 'list-entry');
   await visitScreen(page, /^Wrong wine/, 'correct-entry');
   await goBack(page);
   await openScreen(page, 'Wine Match', 'match-favorite');
