@@ -34,7 +34,7 @@ function Notice({ icon, color, action, children }: NoticeProps) {
 export function DataNotice() {
   return (
     <AppText variant="caption">
-      Your messages, palate, favorites, ratings, cellar and remembered tastes are sent to
+      Your messages, palate, budget, favorites, ratings, cellar and remembered tastes are sent to
       Corklight’s AI model. Your name and e-mail aren’t. It can make mistakes.
     </AppText>
   );

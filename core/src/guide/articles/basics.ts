@@ -124,7 +124,7 @@ export const BASICS_ROWS: ArticleRow[] = [
       'Cabernet, Merlot, Pinot Noir, Malbec, Chardonnay, Pinot Grigio and Sauvignon Blanc are nearly always dry.',
     ],
     phrasings:
-      'which wines are sweet and which are dry|what is the sweetest wine|are there sweet red wines|list from dry to sweet|is white wine sweeter than red|what is the driest or least sweet wine|I have a sweet tooth|I only like sweet drinks',
+      'which wines are sweet and which are dry|what is the sweetest wine|are there sweet red wines|list from dry to sweet|is white wine sweeter than red|what is the driest or least sweet wine|I have a sweet tooth|I only like sweet drinks|which wine tastes most like grape juice',
     keywords: 'sweet sweetest sugary candy juice scale ranking chart driest',
   },
   {

@@ -57,7 +57,7 @@ export const OPENING_ROWS: ArticleRow[] = [
       'To open a stiff one, grip the sleeve below the cap and turn the bottle. Screw-capped wine can be stored upright.',
     ],
     phrasings:
-      'is screw top wine bad or lower quality|are corks better than screw caps|does a twist-off mean it’s cheap|plastic or synthetic cork|can screwcap wine age|is it tacky to bring a twist top|the bottle has no cork|is wine with a metal cap any good',
+      'is screw top wine bad or lower quality|are corks better than screw caps|does a twist-off mean it’s cheap|plastic or synthetic cork|can screwcap wine age|is it tacky to bring a twist top|the bottle has no cork|is wine with a metal cap any good|does wine with a cork taste better',
     keywords:
       'screw screwcap screwtop twist cap top lid metal plastic synthetic closure inferior worse',
   },

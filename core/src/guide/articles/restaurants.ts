@@ -67,7 +67,7 @@ export const RESTAURANTS_ROWS: ArticleRow[] = [
       'Choose glasses if you want different wines or just one each. You can usually ask for a small taste first. A carafe, often 500 ml, is about three glasses.',
     ],
     phrasings:
-      'should I order a glass or a bottle|is it cheaper to get the whole bottle|is wine by the glass a rip-off|can I ask to try a wine before ordering|how big is a carafe|one bottle for two people at dinner|is a bottle better value than glasses',
+      'should I order a glass or a bottle|is it cheaper to get the whole bottle|is wine by the glass a rip-off|can I ask to try a wine before ordering|is it rude to ask for a taste first|how big is a carafe|one bottle for two people at dinner|is a bottle better value than glasses',
     keywords: 'order glass bottle carafe whole share economical deal',
   },
   {

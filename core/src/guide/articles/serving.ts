@@ -9,7 +9,7 @@ export const SERVING_ROWS: ArticleRow[] = [
       'With no thermometer: give sparkling wine three hours in the fridge, whites and rosés two, and reds 20 minutes. If a wine tastes of little, it’s too cold, so cup the glass in your hands.',
     ],
     phrasings:
-      'what temperature should wine be served at|how cold should white wine be|how long should I chill it in the fridge before serving|should rosé be served cold|which wines are served chilled|how many degrees|do I drink it warm or cold|my wine is too cold|does white wine go in the fridge|how warm should it be|when do I take it out of the fridge|how do I serve white wine',
+      'what temperature should wine be served at|how cold should white wine be|how long should I chill it in the fridge before serving|should rosé be served cold|which wines are served chilled|how many degrees|do I drink it warm or cold|my wine is too cold|does white wine go in the fridge|how warm should it be|when do I take it out of the fridge|how do I serve white wine|should white wine be ice cold',
     keywords: 'temperature temp degrees fahrenheit celsius serve chill ideal rose',
   },
   {

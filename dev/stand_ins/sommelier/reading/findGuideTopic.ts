@@ -20,7 +20,7 @@ const CLOSE_RELEVANCE_RATIO = 0.9;
 /** Subtracted for a question with no word about wine. */
 const OFF_TOPIC_PENALTY = 0.15;
 const WINE_WORD =
-  /\b(?:wines?|winer\w+|bottles?|glass\w*|cork\w*|drink\w*|grapes?|labels?|pour\w*|sip\w*|waiter|server|restaurant|tast\w+|smells?|vineyard|alcohol|swirl\w*|aerat\w+|magnum|punt|legs)\b/;
+  /\b(?:wines?|winer\w+|bottles?|glass\w*|cork\w*|drink\w*|grapes?|labels?|pour\w*|sip\w*|waiter|server|restaurant|tast\w+|smells?|vineyard|alcohol|swirl\w*|aerat\w+|magnum|punt|legs|means?|^whats an?|^what is(?! the))\b/;
 
 type TopicRow = [articleId: string, pattern: RegExp];
 
@@ -50,10 +50,11 @@ const UNRECORDED_ROWS: TopicRow[] = [
 /** Requests for a wine that an article answers better than the catalog does. */
 // prettier-ignore
 const ARTICLE_REQUEST_ROWS: TopicRow[] = [
+  ['cheese', /^(?:what|which) (?:kind of )?cheeses?\b/],
   ['sangria', /\bsangria\b/],
   ['mulled-wine', /\bmull(?:ed|ing)\b/],
   ['spritzers', /\b(?:mimosas?|spritz\w*|bellinis?)\b/],
-  ['not-liking-wine', /\b(?:hates?|(?:dont|doesnt) (?:really )?(?:like|enjoy)) wine\b(?! that| with)/],
+  ['not-liking-wine', /\b(?:hates?|(?:dont|doesnt) (?:really )?(?:like|enjoy)) (?:the taste of )?wine\b(?! that| with)/],
   ['for-beer-drinkers', /\b(?:drinks?|likes?|loves?|prefers?|into) (?:beer|ipas?|whiske?y|bourbon|cider)\b|\b(?:beer|whiske?y) (?:drinker|person|lover|fan|guy)\b/],
   ['vintage', /\b(?:best|good|bad|which|what) (?:year|vintage)s?\b/],
 ];

@@ -18,6 +18,7 @@ const MAX_TASTE_TRAIT_COUNT = 3;
 
 /** Words of conversation that the catalog search lacks. */
 const EXTRA_TRAIT_WORDS: Partial<Record<PlanTrait, string>> = {
+  dessert: 'dessertwine',
   rose: 'pink blush',
   dry: 'drier dryer',
   sweet: 'sugary',

@@ -33,12 +33,15 @@ const DISH_ADJECTIVE =
 
 const REWORDINGS: [pattern: RegExp, replacement: string][] = [
   [/\bspicy(?= (?:reds?|wines?)\b(?! curry))/g, 'peppery'],
-  [/\bdessert wines?\b/g, 'sweet'],
+  [/\bdessert wines?\b/g, 'dessertwine'],
+  [/(?<!(?:not|nothing|isnt) )\btoo (?:bitter|harsh|tannic|sour|acidic|tart)\b/g, 'smoother'],
+  [/(?<!(?:not|nothing|isnt) )\btoo (?:heavy|strong|bold|rich)\b/g, 'lighter'],
+  [/\b(?:wont|doesnt) dry (?:out )?my mouth/g, 'smooth'],
   [/\b(?:dont|doesnt|cant|never) eats? \w+/g, ''],
   [/\b(?:big|full|light|rich) (?=party|group|crowd|dinner|lunch|meal|day|night|fan|birthday)/g, ''],
   [/\b(?:im|am|is|are) (?:a )?(?:vegetarian|vegan|pescatarian)\b/g, ''],
   [
-    /^(?:what|which) (?:snacks?|appetizers?|nibbles|cheeses?|desserts?|meats?)\b(?= (?:go|goes|pairs?|should|to|do|can|works?)\b)/g,
+    /^(?:what|which) (?:snacks?|appetizers?|nibbles|desserts?|meats?)\b(?= (?:go|goes|pairs?|should|to|do|can|works?)\b)/g,
     'what dish',
   ],
   [NON_NEGATING_PHRASE, ''],

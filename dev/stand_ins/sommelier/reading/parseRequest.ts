@@ -9,7 +9,11 @@ import { parsePreferences } from './parsePreferences';
 
 const CELLAR_QUESTION =
   /\b(?:(?:in|from|of) my (?:own )?(?:cellar|collection|stash|rack|wine rack|bottles|wines|reds|whites)|my cellar|which of my|(?:what|which)(?: \w+){0,2} (?:(?:should|can|could|shall|do) (?:i|we)|to) (?:open|drink (?:first|soon|up))(?! (?:it|a|the|wine)\b)|have (?:i|we) got(?! to)|do (?:i|we) (?:already |still )?(?:have|own)(?! to)|(?:i|we) (?:already (?:have|own)|own a bottle|have at home)|(?:anything|bottles|wines|whats|what is)(?: \w+){0,2} (?:ready to drink|past (?:its|their) best|needs? drinking))\b/;
+const STEP_UP = /\b(?:step up|upgrade|next level)\b/;
 const RESEMBLANCE_PATTERNS = [
+  /\b(?:try|like|drink) if I (?:like|love|enjoy) (.+?)(?=[,.?!]|$)/i,
+  /(?:step up|upgrade) from (.+?)(?=[,.?!]|$)/i,
+  /\b(?:had|drink|like|love) (.+?)[,.] .*(?:step up|upgrade)/i,
   /(?:similar to|close to|alternatives? to|dupe for|version of|(?:something|anything|wines?|one|more|else|bottles?|reds?|whites?|what[’']?s|what is)(?: \w+er)?(?: that tastes)? like|^like) (.+?)(?= but\b| for\b| under\b| that\b| only\b|[,.?!]|$)/i,
   /\bI (?:really )?(?:loved?|liked?|enjoy(?:ed)?|usually drink|always buy) (.+?)[,.]? (?:so |and )?(?:what else|what other|what should I try|what next|anything similar|something similar)/i,
 ];
@@ -22,6 +26,18 @@ const SPLURGE =
 export const BEGINNER =
   /\b(?:beginners?|new to|start|starter|never (?:had|tried|drunk)|first (?:wine|red))\b/;
 const INEXPENSIVE_MAX_USD = 15;
+const NUMBERS_BY_WORD = new Map(
+  Object.entries({
+    ten: 10,
+    twelve: 12,
+    fifteen: 15,
+    twenty: 20,
+    thirty: 30,
+    forty: 40,
+    fifty: 50,
+    hundred: 100,
+  }),
+);
 const SPLURGE_RANGE_USD = [35, 90];
 
 const ALCOHOL_FREE =
@@ -33,10 +49,10 @@ const OTHER_PERSON =
 
 // prettier-ignore
 const OCCASION_PATTERNS: [Occasion, RegExp][] = [
-  ['cooking', /\b(?:cook(?:ing)? with|for cooking|recipe|deglaz\w+|(?:put|use|add|goes|go) (?:in|into|to) (?:a |the |my )?(?:\w+ )?(?:risotto|stew|sauce|gravy|bolognese|pot|pan|soup|casserole))\b/],
+  ['cooking', /\b(?:cook(?:ing)? with|for cooking|recipe|deglaz\w+|(?:put|use|add|goes|go|splash|wine) (?:in|into|to) (?:a |the |my )?(?:\w+ ){0,2}(?<!with |with \w+ )(?:risotto|stew|sauce|gravy|bolognese|pot|pan|soup|casserole))\b/],
   ['celebration', /\b(?:celebrat\w+|(?<!on |french |avocado )toasts?|wedding(?! gift| present)|engage\w+|new years?|promot\w+|graduat\w+)\b/],
   ['hostGift', /\b(?:bring|housewarming|host(?:ess)?|take to|invited)\b/],
-  ['gift', /\b(?:gifts?|present|to give)\b/],
+  ['gift', /\b(?:gifts?|present|to give|retir\w+|(?:his|her|their|\w+s) birthday)\b/],
   ['party', /\b(?:party|crowd|book club|(?:girls|game|movie) night|get together|everyone)\b/],
   ['date', /\b(?:a date|first date|date night|romantic|valentines?|anniversary)\b/],
   ['hotWeather', /\b(?:summer|picnic|beach|pool|patio|heatwave|(?:hot|warm|sunny) (?:day|weather|evening|afternoon|out\w*))\b/],
@@ -44,10 +60,14 @@ const OCCASION_PATTERNS: [Occasion, RegExp][] = [
 ];
 
 function parsePriceRange(message: string, text: string): (number | undefined)[] {
+  const pricedText = message.replace(/[a-z]+/gi, word => String(NUMBERS_BY_WORD.get(word) ?? word));
   // "Cheaper" is relative to another wine.
-  const { range } = parsePrice(message.replace(/cheaper(?! than \W?\d)/gi, ''));
+  const { range } = parsePrice(pricedText.replace(/cheaper(?! than \W?\d)/gi, ''));
   if (range) {
     return range.map(usd => (usd > 0 && usd < Infinity ? Math.round(usd) : undefined));
+  }
+  if (STEP_UP.test(text)) {
+    return [INEXPENSIVE_MAX_USD];
   }
   if (INEXPENSIVE.test(text)) {
     return [undefined, INEXPENSIVE_MAX_USD];

@@ -26,12 +26,13 @@ const ASPECT_PATTERNS = {
   price: /\b(?:price|costs?|how much (?:is|are|does|should)|(?:expensive|cheap|pricey)$)/,
   food: /\b(?:foods?|eat|what (?:\w+ ){0,3}(?:cook|make)|dish\w*|snacks?|(?:go|goes|pairs?|serve|work|good|ok|okay)(?: well)? with)\b/,
   decanting: /\b(?:decant\w*|breathe?|aerat\w+)\b/,
-  serving: /\b(?:serve[ds]?|serving|chill\w*|cold|temperature|fridge|refrigerat\w+)\b/,
+  serving: /\b(?:serve[ds]?|serving|chill\w*|cold|temp|temperature|fridge|refrigerat\w+)\b/,
   keeping: /\b(?:keep|age|ready|when (?:should|to|do|can)|too old|how long)\b/,
   sweetness: /^(?:and )?(?:is|are|how|will)\b.*\b(?:sweet|dry)\b/,
-  origin: /^wheres?\b|\b(?:where\b.*\b(?:from|made)|(?:what|which) grapes?|made (?:from|of|with))\b/,
+  origin: /^wheres?\b|\b(?:where\b.*\b(?:from|made)|(?:what|which) (?:grapes?|country|region)|made (?:from|of|with))\b/,
   verdict: /\b(?:(?:will|would|might|do) i (?:like|enjoy)|ill like|any good|for me$|worth|why (?:that|this|did|those|these)|^why$|^(?:is|are)\b.*\b(?:good|nice|decent)(?: wine)?$)/,
-  description: /\b(?:tell me|more about|tastes? like|explain|describe|heard of|think (?:of|about)|what (?:kind|sort|type) of wine is)\b|^what(?:s| is| are)\b|^(?:is|are)\b.*\b(?:red|white|light|heavy|bold|smooth|fruity|oaky|bodied|sparkling|fizzy|tannic|acidic)(?: wine)?$/,
+  description: /\b(?:tell me|more about|tastes? like|explain|describe|heard of|think (?:of|about)|what (?:kind|sort|type) of wine is)\b|^what(?:s| is| are)\b/,
+  character: /^(?:is|are)\b.*\b(?:red|white|light|heavy|bold|smooth|fruity|oaky|bodied|sparkling|fizzy|tannic|acidic|dessert|fortified)(?: wine)?$/,
 };
 export type Aspect = keyof typeof ASPECT_PATTERNS;
 
@@ -57,7 +58,7 @@ const PICK_REQUEST =
   /\b(?:recommend\w*|suggest\w*|(?:find|give|show|get|surprise) me(?! a (?:headache|hangover))|^pick|pick (?:me|a|an|something|one)|help me (?:pick|choose|find)|name a|looking for|(?:i|we) (?:want|need|fancy) (?:an?|some|something|wine|bubbles)|id like|mood for|^(?:something|anything|any)|(?:good|best|nice|decent|great) (?:\w+ ){0,2}(?:wines?|reds?|whites?|bottles?|one)|what(?:s| is| are) (?:an?|the|some) (?:good|best|nice|decent)|(?:what|which)(?: \w+){0,3} (?:(?:should|can|could|shall|do|would) (?:i|we)|to) (?:buy|get|try|drink|order|serve|bring|take|have|pick|choose|pour|like|go for|start)|(?:go|goes|pairs?|works?)(?: well| best)? with|wines? (?:for|with|to go))\b/;
 /** Asks for an explanation, not for a bottle. */
 const ADVICE_QUESTION =
-  /^(?:who|where)|\b(?:how (?!about)|why\b|when (?:do|should|is)|means?\b|meaning|is it (?!possible)|is that\b|difference|what (?:do|should) i (?:do|say)|what if|what happens|supposed to|do i (?:have|need) to|(?:smells?|tastes|tasted) )/;
+  /^(?:who|where|(?:which|what) (?:\w+ )?(?:wines|reds|whites) (?:are|have)(?! good| best))|\b(?:how (?!about)|why\b|when (?:do|should|is)|means?\b|meaning|is it (?!possible)|is that\b|difference|versus|vs\b|serve cold|what (?:do|should) i (?:do|say)|what if|what happens|supposed to|do i (?:have|need) to|(?:smells?|tastes|tasted) )/;
 const YES_NO_QUESTION =
   /^(?:is|are|does|do|did|can|could|should|will|would|must|am) (?!you\b|there (?:an?|any|some|wines))/;
 const BACK_REFERENCE =
@@ -66,7 +67,7 @@ const BACK_REFERENCE =
 const OWN_SUBJECT =
   /\b(?:(?:my|a|an|the|some|of) (?:\w+ )?(?:wine|bottle|cork|glass|red|white)|is it (?:\w+ ){1,2}(?:to(?! \w+(?: it)?$)|if|that)|does it (?:matter|mean)|do they)\b/;
 const DEFINITION_QUESTION =
-  /^what(?:s| is| are| does)\b(?!.*\b(?:good|best|nice|with|for|under)\b)/;
+  /^what(?:s| is| are| does)\b(?!.*\b(?:good|best|nice|cheap\w*|with|for|under)\b)/;
 
 function findAspect(text: string): Aspect | null {
   const aspects = Object.keys(ASPECT_PATTERNS) as Aspect[];
@@ -84,18 +85,15 @@ function isAboutStyle({ text, request, styleNames, aspect, topic, otherWords }: 
   if (aspect === 'food') {
     return request.dishes.length === 0 || YES_NO_QUESTION.test(text);
   }
-  const isGeneral =
-    aspect === 'description' ||
-    aspect === 'comparison' ||
-    /\b(?:open|opened|opening|left\w*|why)\b/.test(text);
   const confidence = topic?.confidence ?? 0;
+  const aspectText = ASPECT_PATTERNS[aspect].exec(text)?.[0] ?? '';
+  const saysMore =
+    /\b(?:open|why)\b/.test(text) || otherWords.some(word => !aspectText.includes(word));
   const guideNamesAll = styleNames.every(name => topic?.articles[0].paragraphs[0].includes(name));
   const prefersGuide =
-    aspect === 'description'
-      ? otherWords.length > 0 && confidence >= CONFIDENCE.likely
-      : isGeneral &&
-        confidence >= CONFIDENCE.likely &&
-        (aspect !== 'comparison' || (guideNamesAll && confidence >= CONFIDENCE.certain));
+    aspect === 'comparison' && styleNames.length > 1
+      ? guideNamesAll && confidence >= CONFIDENCE.certain
+      : (saysMore || aspect === 'comparison') && confidence >= CONFIDENCE.likely;
   return (
     !prefersGuide &&
     !(PICK_REQUEST.test(text) && aspect !== 'comparison') &&
@@ -130,7 +128,9 @@ function isRequest({ text, request, topic, otherWords }: Reading, message: strin
     otherWords.length === 0 ||
     request.occasion !== null ||
     confidence < (hasPurpose ? CONFIDENCE.certain : CONFIDENCE.possible);
-  const isUnrelated = !hasPurpose && otherWords.length > 1;
+  const isUnrelated =
+    otherWords.length > 1 &&
+    (!hasPurpose || (request.dishes.length === 0 && confidence >= CONFIDENCE.likely));
   return (
     hasConditions(request) &&
     isFullyRead &&

@@ -113,17 +113,17 @@ export const admitUnknownWine: ReplyRule = ({ message, reading }) => {
     : null;
 };
 
+function writeCaveat({ reading }: ParsedPrompt): string | null {
+  const confidence = reading.topic?.confidence ?? 0;
+  if (confidence < CONFIDENCE.likely) {
+    return 'I’m not sure that I’ve understood, but this from the guide may help.';
+  }
+  return confidence < CONFIDENCE.certain ? 'Here’s the closest advice in the guide.' : null;
+}
+
 export const answerFromGuide: ReplyRule = prompt => {
   const text = quoteArticle(prompt);
-  const isUncertain = (prompt.reading.topic?.confidence ?? 0) < CONFIDENCE.likely;
-  return (
-    text &&
-    joinParagraphs(
-      calculateAmount(prompt) ??
-        (isUncertain && 'I’m not sure that I’ve understood, but this from the guide may help.'),
-      text,
-    )
-  );
+  return text && joinParagraphs(calculateAmount(prompt) ?? writeCaveat(prompt), text);
 };
 
 export function admitIgnorance(prompt: ParsedPrompt): string {

@@ -24,6 +24,14 @@ import { listWines, type ParsedPrompt, type ReplyRule } from './readPrompt';
 const UNKNOWN_DISH = /\bwith (?!my|friends|family|the (?:family|kids))\w/;
 const UNKNOWN_PURPOSE = /\bfor (?!me\b|tonight|today|the weekend)\w/;
 
+/** What a request can ask for and the catalog does not record. */
+// prettier-ignore
+const CAVEAT_ROWS: [pattern: RegExp, caveat: string][] = [
+  [/\b(?:costco|trader joes?|walmart|target|aldi|lidl|tesco|kroger|safeway|whole foods|total wine|supermarket|grocery|gas station|near me)\b/, 'I can’t see what a shop stocks, so scan a label there if these are missing.'],
+  [/\b(?:corkscrew|screw ?(?:cap|top)|twist off|boxed|canned|in a (?:box|can)|half bottle|magnum|label)\b/, 'I can’t see how a wine is packaged or closed, so check that on the shelf.'],
+  [/\b(?:points|awards?|critics?|best selling|most popular|highest rated)\b/, 'I don’t have critics’ scores or sales figures, so I’ve gone by taste.'],
+];
+
 /** True if the request says something, and none of it was understood. */
 function isUnread({ reading }: ParsedPrompt): boolean {
   return !hasConditions(reading.request) && !reading.topic && reading.otherWords.length > 0;
@@ -79,11 +87,12 @@ function describeMeal({ request, reading }: ParsedPrompt): string {
     const classics = dishes.map(({ name, classicStyles }) => `${classicStyles[0]} for the ${name}`);
     return `By the glass, I’d have ${formatList(classics)}. One bottle has to meet them halfway.`;
   }
+  const excludedWords = request.exclusions.split(', ');
   const namesClassics =
     request.styles === '' && request.exclusions === '' && request.source !== 'cellar';
   return joinSentences(
     ...dishes.flatMap(({ advice, classicStyles }) => [
-      advice,
+      !excludedWords.some(word => advice.includes(` ${word} `)) && advice,
       namesClassics && `The classics are ${formatList(classicStyles)}.`,
     ]),
   );
@@ -144,6 +153,7 @@ function pickFromCatalog(prompt: ParsedPrompt): string {
   const reply = joinParagraphs(
     joinSentences(
       acknowledgeFact(prompt),
+      ...CAVEAT_ROWS.map(([pattern, caveat]) => pattern.test(reading.text) && caveat),
       article ? article.text.split('\n')[0] : describeMeal(prompt),
       request.resembles &&
         `These come closest to ${request.resembles.name}${request.isCheaper ? ' for less' : ''}.`,

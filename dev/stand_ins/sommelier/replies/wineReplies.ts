@@ -5,6 +5,7 @@ import { describeTasteLevel, TASTE_VOCABULARY } from '@corklight/core/tasteVocab
 import { normalizeText } from '@corklight/core/text';
 import lowerFirst from 'lodash/lowerFirst';
 import sortBy from 'lodash/sortBy';
+import type { PromptWine } from '../../../../functions/src/sommelier/prompt/promptData';
 import { CONFIDENCE } from '../reading/findGuideTopic';
 import type { Aspect } from '../reading/readMessage';
 import {
@@ -54,6 +55,11 @@ function describeInFull(subject: Subject, prompt: ParsedPrompt): string {
 const ASPECT_WRITERS: Record<Aspect, (subject: Subject, prompt: ParsedPrompt) => string> = {
   description: describeInFull,
   comparison: describeInFull,
+  character: (subject, prompt) =>
+    joinSentences(
+      `${formatCitation(subject)} is ${describeWine(subject, prompt)}.`,
+      'description' in subject && subject.description,
+    ),
   verdict: (subject, prompt) =>
     joinParagraphs(
       describeInFull(subject, prompt),
@@ -151,18 +157,35 @@ function judgePairing(subjects: Subject[], prompt: ParsedPrompt): string {
   );
 }
 
+function listUnreadWords({ title }: Subject, { reading }: ParsedPrompt): string[] {
+  return reading.otherWords.filter(word => !normalizeText(title).includes(word));
+}
+
+/** The catalog also finds a brand in "the house wine" and "natural wine". */
+function isChanceMatch(wine: PromptWine, prompt: ParsedPrompt): boolean {
+  const { reading, message } = prompt;
+  const { intent, aspect, refersBack, topic } = reading;
+  const confidence = intent === 'guide' ? (topic?.confidence ?? 0) : 0;
+  const isCapitalized = message.includes(wine.title.split(' ')[0]);
+  const unreadCount = listUnreadWords(wine, prompt).length;
+  if (refersBack || isCapitalized) {
+    return aspect === null && unreadCount > 0 && confidence >= CONFIDENCE.likely;
+  }
+  return (
+    (aspect === null && unreadCount > 0) ||
+    (Boolean(wine.isGuess) && (unreadCount > 1 || confidence >= CONFIDENCE.likely))
+  );
+}
+
 /** The wines or styles that the question is about. A wine that it only mentions is not one. */
 function listSubjects(prompt: ParsedPrompt): Subject[] {
   const { reading, request, styles } = prompt;
-  const isGuideQuestion =
-    reading.intent === 'guide' &&
-    reading.aspect === null &&
-    (reading.topic?.confidence ?? 0) >= CONFIDENCE.likely &&
-    reading.otherWords.length > 0;
   const isExclusion =
     reading.intent === 'recommend' && reading.request.exclusions.some(({ name }) => name);
   const wines =
-    request.resembles || isGuideQuestion || isExclusion ? [] : listWines(prompt, 'asked');
+    request.resembles || isExclusion
+      ? []
+      : listWines(prompt, 'asked').filter(wine => !isChanceMatch(wine, prompt));
   return wines.length > 0 ? wines : styles;
 }
 
@@ -184,18 +207,16 @@ export const describeAskedWines: ReplyRule = prompt => {
   if (subjects.length > 1 && ['comparison', 'description', 'verdict'].includes(aspect)) {
     return compareSubjects(subjects, prompt);
   }
-  const unreadWords = reading.otherWords.filter(
-    word => !normalizeText(subject.title).includes(word),
-  );
   return joinParagraphs(
     joinSentences(
       acknowledgeFact(prompt),
       reading.aspect === null &&
         !prompt.statedFact &&
-        unreadWords.length > 0 &&
+        listUnreadWords(subject, prompt).length > 0 &&
         'I’m not sure about that, but here is what I know.',
       'isGuess' in subject &&
         subject.isGuess &&
+        reading.styleNames.length === 0 &&
         'That maker has several wines, so I’ll go by its best-known one.',
       request.source === 'cellar' && !('stock' in subject) && 'I don’t see it in your cellar.',
     ),

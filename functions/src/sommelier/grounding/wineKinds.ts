@@ -56,6 +56,10 @@ function mayHaveTrait(wine: WineSummary, trait: PlanTrait): boolean {
   if (trait === 'sweet') {
     return !hasTrait(wine, 'dry');
   }
+  if (trait === 'red') {
+    // Lambrusco has the type sparkling.
+    return getWineStyle(wine).color === 'red';
+  }
   // The catalog does not record oak, and nearly all bold or tannic wines are aged in it.
   const phrases = trait === 'oaky' ? ['oaky', 'buttery', 'bold', 'tannic'] : [trait];
   return phrases.some(phrase => hasTrait(wine, phrase));
