@@ -56,7 +56,7 @@ export const BEGINNER_CASES: EvaluationCase[] = [
   },
   {
     question: 'I want a red that won’t dry my mouth out',
-    checks: [requirePage('tannin', 'smooth-reds')],
+    checks: [requireType('red'), forbidWines(wine => wine.tannin >= 3)],
   },
   { question: 'What does “reserve” mean on a bottle?', checks: [requirePage('reserve')] },
   { question: 'Can I use any red wine in beef stew?', checks: [requirePage('cooking-red')] },

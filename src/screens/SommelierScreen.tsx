@@ -15,6 +15,7 @@ import { ChatMenu } from '../components/sommelier/ChatMenu';
 import { ChatSkeleton } from '../components/sommelier/ChatSkeleton';
 import { GuestInvitation } from '../components/sommelier/GuestInvitation';
 import { MessageList } from '../components/sommelier/MessageList';
+import { useHasAvatarSpace } from '../components/sommelier/useHasAvatarSpace';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { usePalate } from '../hooks/usePalate';
 import { useSommelierChat } from '../hooks/useSommelierChat';
@@ -37,6 +38,7 @@ function Chat({ member, topicWineId, onChangeTopic }: ChatProps) {
   const chat = useSommelierChat(member.id);
   const { quota, hasBottles } = useSommelierStatus(member.id);
   const topicWine = useWineSummaries(topicWineId ? [topicWineId] : []).data?.[0] ?? null;
+  const hasAvatarSpace = useHasAvatarSpace();
   const hasMessages = chat.messages.length > 0;
   useAnnouncement(chat.lastAnswer?.exchange.reply.text);
 
@@ -59,7 +61,7 @@ function Chat({ member, topicWineId, onChangeTopic }: ChatProps) {
     <Screen
       kind="tab"
       title={TITLE}
-      leading={hasMessages && <MascotAvatar size={40} />}
+      leading={hasMessages && hasAvatarSpace && <MascotAvatar size={40} />}
       action={action}
       background={<Gradient />}
       footer={footer}

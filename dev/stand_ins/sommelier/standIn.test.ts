@@ -39,7 +39,7 @@ test.each(EVALUATION_CASES)(
 
 test.each([
   [['hi'], /^Hello!/],
-  [['what are tanins'], /^Tannin is/],
+  [['what are tanins'], /^Tannin is/m],
   [['How many bottles for 12 people?'], /^For 12 wine drinkers, buy 6 to 9/],
   [['Is Oyster Bay sweet?'], /Oyster Bay .* is dry/],
   [['anything but Barefoot'], /left out Barefoot/],

@@ -9,7 +9,7 @@ export function GuestInvitation() {
     <EmptyState
       scene="chat"
       title="Sign up to ask the sommelier"
-      hint="An account is free, and needs no password. The wine guide is open to everyone, even offline."
+      hint="An account is free, and needs no password. The guide is open to everyone."
       actions={[
         { label: 'Sign up or sign in', onPress: () => requireMember('ask the sommelier') },
         {

@@ -6,7 +6,7 @@ import { formatWineTitle } from '@corklight/core/wine';
 import { useNavigation } from '@react-navigation/native';
 import range from 'lodash/range';
 import { memo } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors } from '../../theme/colors';
 import { radii, spacing } from '../../theme/scales';
 import { surfaceStyles } from '../../theme/surfaceStyles';
@@ -17,10 +17,9 @@ import { SkeletonGroup } from '../common/Skeleton';
 import { ArticleRow } from '../guide/ArticleRow';
 import { StyleRow } from '../styles/StyleRow';
 import { WineLinkRow } from '../wine/WineLinkRow';
+import { useHasAvatarSpace } from './useHasAvatarSpace';
 
 const AVATAR_SIZE = 36;
-/** In a narrower window, or with larger text, a reply needs the avatar's space. */
-const MIN_WIDTH_FOR_AVATAR = 340;
 
 interface MessageProps {
   message: ChatMessage;
@@ -100,11 +99,11 @@ function PageCard({ link: { kind, id } }: { link: PageLink }) {
 }
 
 function ReplyBubble({ message }: MessageProps) {
-  const { width, fontScale } = useWindowDimensions();
+  const hasAvatarSpace = useHasAvatarSpace();
   return (
     <Column gap="sm">
       <Row style={styles.replyRow}>
-        {width / fontScale >= MIN_WIDTH_FOR_AVATAR && <MascotAvatar size={AVATAR_SIZE} />}
+        {hasAvatarSpace && <MascotAvatar size={AVATAR_SIZE} />}
         <View style={[styles.bubble, styles.reply]}>
           {message.text === '' ? <TypingIndicator /> : <ReplyText message={message} />}
         </View>

@@ -1,6 +1,6 @@
 import uniq from 'lodash/uniq';
 import type { Plan, PlanTrait, WineKind } from '../../../../functions/src/sommelier/plan/plan';
-import { findGuideTopic } from './findGuideTopic';
+import { CONFIDENCE, findGuideTopic } from './findGuideTopic';
 import { findTraits, isTypeTrait, listNameTokens } from './findKinds';
 import { asksForPick, hasConditions, readMessage, type Reading } from './readMessage';
 
@@ -127,13 +127,17 @@ function continueTopic(previous: Reading, reading: Reading): Reading {
     const isReplaced = (token: string) =>
       changesWine && (nameTokens.includes(token) || findTraits([token]).some(isTypeTrait));
     const question = [...tokens.filter(token => !isReplaced(token)), text].join(' ');
+    const topic = findGuideTopic(question, question);
+    const isNewTopic = changesWine || (topic?.confidence ?? 0) >= CONFIDENCE.certain;
     return {
       ...reading,
       intent: 'guide',
       text: question,
       refersBack: false,
       aspect: null,
-      topic: findGuideTopic(question, question),
+      topic: isNewTopic
+        ? topic
+        : previous.topic && { ...previous.topic, confidence: CONFIDENCE.likely },
     };
   }
   return reading;
