@@ -1,9 +1,9 @@
 import { AppError, hasErrorCode } from '@corklight/core/errors';
 import { DAY_MS } from '@corklight/core/primitives';
-import * as logger from 'firebase-functions/logger';
 import range from 'lodash/range';
 import shuffle from 'lodash/shuffle';
 import { z } from 'zod';
+import { logError } from '../platform/callable';
 import { consumeQuota } from '../platform/quotas';
 import { parseSetting } from '../platform/settings';
 import type { ChatService } from './chat';
@@ -50,10 +50,11 @@ export function applyCallCeiling(chat: ChatService, counterName = 'modelCalls'):
       }
       resetTimesByFullShard.set(shardIndex, resetAt);
     }
+    const error = new AppError('resource-exhausted', LIMIT_MESSAGE, resetAt);
     if (openShards.length > 0) {
-      logger.error(`Model calls reached MODEL_DAILY_CALL_LIMIT (${dailyLimit}).`);
+      logError(`Model calls reached MODEL_DAILY_CALL_LIMIT (${dailyLimit}).`, error);
     }
-    throw new AppError('resource-exhausted', LIMIT_MESSAGE, resetAt);
+    throw error;
   }
 
   return {
