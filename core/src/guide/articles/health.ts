@@ -156,7 +156,7 @@ export const HEALTH_ROWS: ArticleRow[] = [
     ],
     phrasings:
       'is non-alcoholic wine any good|how is dealcoholized wine made|is alcohol-free wine just grape juice|what can I serve guests who don’t drink|zero proof or no alcohol wine|mocktail alternative|does 0% wine taste like the real thing|wine without alcohol',
-    keywords: 'non nonalcoholic free zero dealcoholized fake sober teetotal virgin removed',
+    keywords: 'non nonalcoholic free zero dealcoholized imitation sober teetotal virgin removed',
   },
   {
     id: 'pregnancy',

@@ -159,7 +159,7 @@ export const TASTING_ROWS: ArticleRow[] = [
     phrasings:
       'how do I describe wine|what words should I use to talk about wine|how to sound like I know about wine|how do I explain my taste to someone|basic wine vocabulary, terms and jargon|what do I say about a wine|how to write a tasting note or review',
     keywords:
-      'describe words vocabulary lingo terminology adjectives talk bluff fake pretend smart knowledgeable sophisticated comment express',
+      'describe words vocabulary lingo terminology adjectives talk bluff pretend smart knowledgeable sophisticated comment express',
   },
   {
     id: 'alcohol-burn',
