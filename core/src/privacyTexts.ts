@@ -28,7 +28,7 @@ export const PRIVACY = {
     [
       'chatbubbles-outline',
       'The sommelier',
-      'To answer you, an AI model is given your recent messages, tier, palate, favorites, ratings, the wines in your cellar and the facts that it remembers, which you can see and delete. To rank a wine list, it is given your meal and the wines’ styles. A moderator sees a reply only if you report it.',
+      'To answer you, an AI model is given your recent messages, tier, palate, budget, favorites, ratings, the wines in your cellar and the facts that it remembers, which you can see and delete. A deleted fact is kept as one to ignore until you clear the chat. To rank a wine list, it is given your meal and the wines’ styles. A moderator sees a reply only if you report it.',
     ],
     [
       'bug-outline',
