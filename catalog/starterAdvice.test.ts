@@ -1,6 +1,6 @@
 import { selectDinnerWines } from '@corklight/core/advice/dinner';
 import { recommendWines } from '@corklight/core/advice/recommendWines';
-import { findSimilarWines } from '@corklight/core/advice/similarWines';
+import { findSimilarWines, isAlcoholFree } from '@corklight/core/advice/similarWines';
 import { findFoods } from '@corklight/core/knowledge/foods';
 import { getWineStyle } from '@corklight/core/knowledge/resolveStyle';
 import { PALATE_STYLES } from '@corklight/core/quiz/palateStyles';
@@ -141,4 +141,14 @@ test('steak on a budget gets five reds within it', () => {
   expect(
     dinnerWines.filter(wine => wine.type === 'red' && wine.typicalPriceUsd <= 15),
   ).toHaveLength(5);
+});
+
+test('a member who rates only alcohol-free wines is recommended only those', () => {
+  const ratings = ['alcohol-free-red', 'alcohol-free-white'].map(styleId => ({
+    wine: wines.find(wine => wine.styleId === styleId),
+    rating: 5,
+  }));
+  const result = recommend({ palate: buildPalate('light_red'), ratings });
+  expect(result.picks).not.toEqual([]);
+  expect(listShownWines(result).filter(wine => !isAlcoholFree(wine))).toEqual([]);
 });

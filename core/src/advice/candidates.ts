@@ -1,5 +1,4 @@
 import groupBy from 'lodash/groupBy';
-import meanBy from 'lodash/meanBy';
 import memoize from 'lodash/memoize';
 import sortBy from 'lodash/sortBy';
 import union from 'lodash/union';
@@ -8,13 +7,12 @@ import { getWineStyle } from '../knowledge/resolveStyle';
 import type { WineSummary } from '../wine';
 import type { AdviceWine } from './adviceWine';
 import { getPriceLimitUsd } from './budget';
-import { gradeStars } from './evidence';
+import { gradeStars, gradeStyleOpinions } from './evidence';
 import { judgeWine } from './judgeWine';
 import type { MemberModel } from './memberModel';
 import { MIN_LIKED_RATING } from './opinions';
 import { getWinePrice } from './price';
 import { isAlcoholFree } from './similarWines';
-import { getWineTraits } from './wineTraits';
 
 /** A catalog with fewer priced or reviewed wines than this also recommends its other wines. */
 const MIN_BUYABLE_WINE_COUNT = 500;
@@ -45,11 +43,7 @@ export function isDisliked(model: MemberModel, wine: AdviceWine): boolean {
   if (ownOpinion && gradeStars(ownOpinion.rating) === 'low') {
     return true;
   }
-  const opinions = getWineTraits(wine)
-    .groups.filter(({ kind }) => kind === 'style' || kind === 'parentStyle')
-    .map(group => model.listGroupOpinions(group.key))
-    .find(groupOpinions => groupOpinions.length > 0);
-  return opinions !== undefined && gradeStars(meanBy(opinions, 'rating')) === 'low';
+  return gradeStyleOpinions(model, wine) === 'low';
 }
 
 export function isRecommendable(model: MemberModel, wine: AdviceWine): boolean {

@@ -2,6 +2,7 @@ import meanBy from 'lodash/meanBy';
 import round from 'lodash/round';
 import type { Palate } from '../palate';
 import { PALATE_STYLES } from '../quiz/palateStyles';
+import { pickTaste } from '../taste';
 import { formatCount } from '../text';
 import { describeLargestGap, describeSharedTastes } from '../verdict';
 import type { AdviceWine } from './adviceWine';
@@ -28,6 +29,7 @@ const COUNT_WORDS = ['two', 'three', 'four', 'five', 'six', 'seven', 'eight', 'n
 const MIN_COMMUNITY_REVIEW_COUNT = 3;
 /** Below this weight, ratings have overruled the quiz. */
 const MIN_QUIZ_WEIGHT = 0.5;
+const MIN_LIMIT_EXCESS = 0.5;
 const QUIZ_OFFSET_GRADES = { minHigh: 0.2, minMedium: -0.35 };
 
 export function gradeStars(stars: number): Grade {
@@ -35,6 +37,15 @@ export function gradeStars(stars: number): Grade {
     return 'low';
   }
   return stars >= 3.75 ? 'high' : 'medium';
+}
+
+/** Grades the narrowest of the wine's styles that the member knows. Null if they know none. */
+export function gradeStyleOpinions(model: MemberModel, wine: AdviceWine): Grade | null {
+  const opinions = getWineTraits(wine)
+    .groups.filter(({ kind }) => kind === 'style' || kind === 'parentStyle')
+    .map(group => model.listGroupOpinions(group.key))
+    .find(groupOpinions => groupOpinions.length > 0);
+  return opinions ? gradeStars(meanBy(opinions, 'rating')) : null;
 }
 
 /** "Riojas" and "Burgundies", but "Chablis wines" and "Côtes du Rhône wines". */
@@ -81,7 +92,9 @@ function findExperienceEvidence(model: MemberModel, wine: AdviceWine): Evidence 
 }
 
 function findLimitEvidence(model: MemberModel, wine: AdviceWine): Evidence | null {
-  const limit = model.tasteLimits.find(candidate => calculateLimitExcess(candidate, wine) > 0.5);
+  const limit = model.tasteLimits.find(
+    candidate => calculateLimitExcess(candidate, wine) > MIN_LIMIT_EXCESS,
+  );
   return limit
     ? { grade: 'low', clause: `it may be too ${limit.reason} for you, like a wine you disliked` }
     : null;
@@ -110,6 +123,30 @@ function describeQuizFit(palate: Palate, wine: AdviceWine): Evidence {
     : { grade, clause: `it’s a ${tasteGroup.noun}, unlike the ${pluralNoun} you prefer` };
 }
 
+/** Whether a dislike reason, such as "too sweet", rules out the taste that the quiz gave. */
+function isQuizTasteRejected(model: MemberModel, palate: Palate, wine: AdviceWine): boolean {
+  const quizWine = { ...wine, ...pickTaste(palate.quizTaste ?? palate) };
+  return model.tasteLimits.some(
+    limit =>
+      (palate.wineType === 'sweet' ? limit.reason === 'sweet' : matchesQuizType(palate, wine)) &&
+      calculateLimitExcess(limit, quizWine) > MIN_LIMIT_EXCESS,
+  );
+}
+
+/** The quiz never speaks against a style that the member likes, or for a taste that they rejected. */
+function findQuizEvidence(model: MemberModel, wine: AdviceWine): Evidence | null {
+  const { palate } = model;
+  if (
+    !palate ||
+    model.getQuizWeight(wine) < MIN_QUIZ_WEIGHT ||
+    isQuizTasteRejected(model, palate, wine)
+  ) {
+    return null;
+  }
+  const evidence = describeQuizFit(palate, wine);
+  return evidence.grade !== 'high' && gradeStyleOpinions(model, wine) === 'high' ? null : evidence;
+}
+
 function findCommunityEvidence({ ratingAvg = 0, ratingCount = 0 }: AdviceWine): Evidence | null {
   return ratingCount < MIN_COMMUNITY_REVIEW_COUNT
     ? null
@@ -128,12 +165,11 @@ function listResemblanceEvidence(model: MemberModel, wine: AdviceWine): Evidence
 /** What speaks for or against `wine`, most personal first. */
 export function listEvidence(model: MemberModel, wine: AdviceWine): Evidence[] {
   const limitEvidence = findLimitEvidence(model, wine);
-  // A dislike reason comes from a tasted wine, so it overrides the quiz.
-  const usesQuiz = !limitEvidence && model.getQuizWeight(wine) >= MIN_QUIZ_WEIGHT;
   const evidence = [
     findExperienceEvidence(model, wine),
     limitEvidence,
-    model.palate && usesQuiz ? describeQuizFit(model.palate, wine) : null,
+    // A dislike reason comes from a tasted wine, so it overrides the quiz.
+    limitEvidence ? null : findQuizEvidence(model, wine),
     findCommunityEvidence(wine),
   ].filter(item => item !== null);
   return evidence.length > 0 ? evidence : listResemblanceEvidence(model, wine);

@@ -176,3 +176,15 @@ test.each([
 ])('a sentence names the style %s as "%s"', (name, expectedNoun) => {
   expect(getStyleNoun({ name })).toBe(expectedNoun);
 });
+
+test.each([
+  [
+    'a "too sweet" reason',
+    [{ wine: buildStyleWine('moscato', { sweetness: 3 }), rating: 1, dislikeReason: 'sweet' }],
+  ],
+  ['five stars for the style', rateStyles(5, 'malbec')],
+])('after %s, a sweet quiz result no longer calls a dry wine too dry', (_cause, ratings) => {
+  expect(judgeStyle({ palate: buildPalate('sweet'), ratings }, 'malbec').reason).not.toMatch(
+    /drier/i,
+  );
+});

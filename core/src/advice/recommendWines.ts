@@ -18,7 +18,7 @@ import { MIN_LIKED_RATING, type Opinion } from './opinions';
 import { hasSignatureGrape, matchesQuizType } from './priorRating';
 import { scoreWine } from './rankWines';
 import { selectVariedWines } from './selectVariedWines';
-import { areSimilar, calculateSimilarity } from './similarWines';
+import { areSimilar, calculateSimilarity, isAlcoholFree } from './similarWines';
 import { collectTriedStyleIds } from './styleJourney';
 import { interleaveLists, sortByScore } from './wineLists';
 import { getStyleNoun, getWineTraits } from './wineTraits';
@@ -33,6 +33,17 @@ const MIN_NEAR_LOVE_RATING = 3.6;
 /** More than a screen shows, because some are skipped for their winery, grape or country. */
 const CANDIDATE_STYLE_COUNTS = { love: 10, quiz: 30 };
 const MAX_CANDIDATES_PER_STYLE = 4;
+const MIN_ALCOHOL_FREE_OPINION_COUNT = 2;
+
+/** Affordable, unrated wines. A member who rates only alcohol-free wines gets only those. */
+function listEligibleWines(model: MemberModel, wines: readonly WineSummary[]): WineSummary[] {
+  const avoidsAlcohol =
+    model.opinions.length >= MIN_ALCOHOL_FREE_OPINION_COUNT &&
+    model.opinions.every(({ wine }) => isAlcoholFree(wine));
+  return listAffordableWines(model, wines).filter(
+    wine => !model.findOpinion(wine) && (!avoidsAlcohol || isAlcoholFree(wine)),
+  );
+}
 
 /** The best few wines of the best styles, best first. Each style is screened by one of its wines. */
 function rankCandidates(
@@ -77,7 +88,9 @@ function rankNearLove(model: MemberModel, love: Opinion, wines: WineSummary[]): 
 /** Leaves out the styles that surprise people, unless their grape is what the quiz asked for. */
 function rankForQuiz(model: MemberModel, palate: Palate, wines: WineSummary[]): WineSummary[] {
   const isSafeChoice = (wine: WineSummary) =>
-    getWineTraits(wine).style.warning === null || hasSignatureGrape(palate, wine);
+    getWineTraits(wine).style.warning === null ||
+    isAlcoholFree(wine) ||
+    hasSignatureGrape(palate, wine);
   return rankCandidates(
     wines.filter(wine => matchesQuizType(palate, wine) && isSafeChoice(wine)),
     { targetTaste: palate.quizTaste ?? palate, styleCount: CANDIDATE_STYLE_COUNTS.quiz },
@@ -154,7 +167,7 @@ export function recommendWines(
   buyableWines: readonly WineSummary[],
 ): Recommendations {
   const { palate } = model;
-  const wines = listAffordableWines(model, buyableWines).filter(wine => !model.findOpinion(wine));
+  const wines = listEligibleWines(model, buyableWines);
   const loves = listSeparateLoves(model).slice(0, MAX_LOVES_IN_PICKS);
   const loveRankings = loves.map(love => rankNearLove(model, love, wines));
 
@@ -183,9 +196,7 @@ export function pruneRecommendations(
   { picks, loveRails }: Recommendations,
 ): Recommendations {
   const filterSuitable = (wines: WineSummary[]) =>
-    listAffordableWines(model, wines).filter(
-      wine => !model.findOpinion(wine) && judgeWine(model, wine).grade === 'high',
-    );
+    listEligibleWines(model, wines).filter(wine => judgeWine(model, wine).grade === 'high');
   return {
     picks: model.palate ? sortByMatch(model.palate, filterSuitable(picks)) : [],
     loveRails: loveRails
