@@ -1,3 +1,4 @@
+import { AppError } from '@corklight/core/errors';
 import escapeRegExp from 'lodash/escapeRegExp';
 
 export const QUOTED_CELL_SOURCE = '"[^"]*(?:""[^"]*){0,1000}"';
@@ -6,6 +7,7 @@ const NUMBER_PATTERN = /^\s*\d[\d.,]*\s*$/;
 /** Fewer lines of a note can have the shape of rows by chance. */
 const MIN_CONCLUSIVE_LINE_COUNT = 3;
 const MIN_SHORT_ROW_LENGTH = 3;
+const MAX_LINE_COUNT = 500_000;
 
 interface ParsedRecord {
   /** The source text of what the CSV parser took for one row. */
@@ -24,6 +26,9 @@ function hasOpenQuote(cell: string): boolean {
 
 /** Splits one line. A quotation mark is text unless it and another enclose a whole cell. */
 function splitLine(line: string, delimiter: string): string[] {
+  if (!line.includes('"')) {
+    return line.split(delimiter);
+  }
   const separator = escapeRegExp(delimiter);
   const cellPattern = new RegExp(`("|${QUOTED_CELL_SOURCE}|[^${separator}]*)${separator}`, 'gy');
   return [...(line + delimiter).matchAll(cellPattern)].map(([, cell]) =>
@@ -62,7 +67,13 @@ export function splitJoinedRows(
   delimiter: string,
   columnCount: number,
 ): string[][] | null {
-  const lines = text.replace(/\n+$/, '').split('\n');
+  const lines = text.replace(/\n$/, '').split('\n', MAX_LINE_COUNT + 1);
+  if (lines.length > MAX_LINE_COUNT) {
+    throw new AppError(
+      'invalid-argument',
+      'This file is damaged: a quotation mark joins too many of its lines.',
+    );
+  }
   const isWellFormed = lines.length === 1 && cellCount >= columnCount && !hasQuoteError;
   if (isWellFormed || !text.includes('"')) {
     return null;

@@ -7,7 +7,7 @@ import { WINE_TYPE_LABELS, type WineSummary } from '@corklight/core/wine';
 import capitalize from 'lodash/capitalize';
 import Papa from 'papaparse';
 import { FORMULA_PATTERN } from './formulaEscape';
-import { formatOrigin, type RecordOrigin } from './recordOrigin';
+import { serializeOrigin, type RecordOrigin } from './recordOrigin';
 
 /** Only a private wine has `abv` and `isTasteEstimated`. */
 export type ExportedWine = WineSummary & { abv?: number | null; isTasteEstimated?: boolean };
@@ -38,7 +38,7 @@ const WINE_DETAIL_COLUMNS: Column<WineRow>[] = [
     ({ wine }) => (wine?.isTasteEstimated === false ? wine[axis] : null),
   ]),
   ['Corklight wine ID', row => row.wineId],
-  ['Corklight entry ID', row => formatOrigin(row.origin)],
+  ['Corklight entry ID', row => serializeOrigin(row.origin)],
   ['Corklight format', () => EXPORT_FORMAT_VERSION],
 ];
 
@@ -53,10 +53,10 @@ export const CELLAR_COLUMNS: Column<WineRow & BottleFields & { collectionName: s
   ['Drink from', row => row.drinkFrom],
   ['Drink by', row => row.drinkBy],
   ['Note', row => row.note],
+  ...WINE_DETAIL_COLUMNS,
   ['Currency', row => row.currency],
   ['Valuation', row => row.valuation],
   ['Drunk on', row => row.drunkOn.join('|')],
-  ...WINE_DETAIL_COLUMNS,
 ];
 
 export const JOURNAL_COLUMNS: Column<WineRow & TastingFields>[] = [
@@ -65,9 +65,9 @@ export const JOURNAL_COLUMNS: Column<WineRow & TastingFields>[] = [
   ['Rating', row => row.rating],
   ['Notes', row => row.notes],
   ...TASTE_AXES.map((axis): Column<TastingFields> => [capitalize(axis), row => row[axis]]),
+  ...WINE_DETAIL_COLUMNS,
   ['Flavors', row => row.flavors.join('|')],
   ['Dislike reason', row => row.dislikeReason && DISLIKE_REASON_LABELS[row.dislikeReason]],
-  ...WINE_DETAIL_COLUMNS,
 ];
 
 function formatCsvRow(cells: Cell[]): string {
@@ -82,7 +82,7 @@ function formatCsvRow(cells: Cell[]): string {
 export function formatCollectionRow(name: string, origin: RecordOrigin): string {
   const cells: Record<string, Cell> = {
     Collection: name,
-    'Corklight entry ID': formatOrigin(origin),
+    'Corklight entry ID': serializeOrigin(origin),
     'Corklight format': EXPORT_FORMAT_VERSION,
   };
   return formatCsvRow(CELLAR_COLUMNS.map(([header]) => cells[header]));

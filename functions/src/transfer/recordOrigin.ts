@@ -10,7 +10,7 @@ export const recordOriginSchema = z.object({
 export type RecordOrigin = z.infer<typeof recordOriginSchema>;
 
 /** One cell, because a spreadsheet would round the version if it were a number. */
-export function formatOrigin({ id, version }: RecordOrigin): string {
+export function serializeOrigin({ id, version }: RecordOrigin): string {
   return `${id}.${Math.floor(version)}`;
 }
 

@@ -64,7 +64,7 @@ export function createPrivateWineFinder<Wine extends WineFacts & { id: string }>
   const claimsByWineId = new Map<string, string[]>();
   const listClaimKeys = (fileWine: FileWine) => [...listFactKeys(fileWine), fileWine.exportedId];
 
-  function registerWine(wine: Wine): void {
+  function indexWine(wine: Wine): void {
     appendToGroup(winesByTitle, getTitleKey(wine), wine);
   }
 
@@ -89,5 +89,5 @@ export function createPrivateWineFinder<Wine extends WineFacts & { id: string }>
     );
   }
 
-  return { registerWine, claimWine, findWine };
+  return { indexWine, claimWine, findWine };
 }

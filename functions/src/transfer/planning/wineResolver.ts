@@ -127,9 +127,9 @@ export function createWineResolver(options: ResolverOptions): WineResolver {
   for (const { id, fields, importedFields } of storedWines) {
     const wine = { id, ...fields };
     privateWinesById.set(id, wine);
-    finder.registerWine(wine);
+    finder.indexWine(wine);
     // The member may have edited the wine since its import.
-    finder.registerWine({ ...wine, ...importedFields });
+    finder.indexWine({ ...wine, ...importedFields });
   }
 
   function getWine(wineId = ''): ResolvedWine | undefined {
@@ -159,7 +159,7 @@ export function createWineResolver(options: ResolverOptions): WineResolver {
     const origin = isPrivateWineId(exportedId) ? { id: exportedId, version: 0 } : undefined;
     creations.push({ ...buildCreation(wine.id, fields), origin });
     privateWinesById.set(wine.id, wine);
-    finder.registerWine(wine);
+    finder.indexWine(wine);
     return wine;
   }
 

@@ -28,7 +28,14 @@ const TECHNICAL_PATTERN =
   /\b(id|uuid|url|link|sku|code|ref|ean|upc|barcode|image|img|photo|foto|bild|created|updated|modified|timestamp)\b/;
 const TOTAL_PATTERN = /tota+l|gesamt|summ[ae]|\bi alt\b|samlet/;
 const DRINK_SOURCE =
-  'drink|ready|peak|matur|window|boire|apogee|garde|trink|genuss|reif|lagerfahig|haltbar|bere\\b|beber|consum[oi]|dronk|bewa+r|houdbaar|drik|drick|juo';
+  'drink|cellar (to|until)|keep until|ready|peak|matur|window|boire|apogee|garde|trink|genuss|reif|lagerfahig|haltbar|bere\\b|beber|consum[oi]|dronk|bewa+r|houdbaar|drik|drick|juo';
+
+const COUNT_SOURCE =
+  '\\b(qty|qte|bottles|stock|bouteilles|flaschen|botellas|bottiglie|garrafas|flessen|flask[eo]r)\\b|(qu|c)anti[td]|anzahl|bestand|a+ntal|voorraad|pullo';
+
+function createCountPattern(qualifierSource: string): RegExp {
+  return new RegExp(`^(?=.*(${COUNT_SOURCE})).*(${qualifierSource})`);
+}
 
 function createDrinkPattern(boundarySource: string): RegExp {
   return new RegExp(`^(?=.*(${DRINK_SOURCE})).*\\b(${boundarySource})\\b`);
@@ -60,7 +67,9 @@ const STEM_PATTERNS: [Field, RegExp][] = [
   ['bin', /\b(rack|shelf|bin|slot|row|column|box|casier|rangee|colonne|regal|reihe|fach)\b/],
   ['location', /locat|storage|stored|fridge|emplacement|lager(ort|platz)/],
   ['winery', /produc(er|teur|tor|ent)|winery|weingut|domaine|chateau|bodega/],
-  ['quantity', /\b(qty|bottles|stock|bouteilles|flaschen|botellas|bottiglie|garrafas|flessen|flask[eo]r)\b|(qu|c)anti[td]|anzahl|bestand|a+ntal|pullo/],
+  ['remainingQuantity', createCountPattern('current|remain|left|actu[ae]l|aktuell|attuale|huidig')],
+  ['purchasedQuantity', createCountPattern('ini[tcz]ial|original|anfang|depart')],
+  ['quantity', new RegExp(COUNT_SOURCE)],
 ];
 
 /** Also splits camel case. */

@@ -1,3 +1,4 @@
+import { AppError } from '@corklight/core/errors';
 import maxBy from 'lodash/maxBy';
 import times from 'lodash/times';
 import uniq from 'lodash/uniq';
@@ -25,6 +26,18 @@ export function listHeaderFields(cells: string[]): Field[] {
     cells.filter(Boolean).flatMap(cell => FIELDS_BY_KEY.get(toSpreadsheetKey(cell)) ?? []),
   );
   return fields.length > countNumbers(cells) ? fields : [];
+}
+
+/** Years in a header make it look like a row of data. */
+export function assertNoVintageColumns(cells: string[]): void {
+  const yearCount = cells.filter(cell => /^(19|20)\d\d$/.test(cell)).length;
+  const firstField = FIELDS_BY_KEY.get(toSpreadsheetKey(cells[0] ?? ''));
+  if (yearCount > 1 && firstField && TITLE_FIELDS.includes(firstField)) {
+    throw new AppError(
+      'invalid-argument',
+      'This file has a column for each vintage. Give each vintage its own row, under Year and Qty.',
+    );
+  }
 }
 
 /** The header is the row with the most known names, or else the first row that spans the table. */

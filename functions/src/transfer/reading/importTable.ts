@@ -8,7 +8,7 @@ import uniq from 'lodash/uniq';
 import { toColumnKey } from '../../../../server_core/tables/readTable';
 import { unescapeFormula } from '../formulaEscape';
 import { getColumnMeaning, KEYS_BY_FIELD, TITLE_FIELDS, type Field } from './columnNames';
-import { listHeaderFields, MISSING_HEADER_MESSAGE } from './findLayout';
+import { assertNoVintageColumns, listHeaderFields, MISSING_HEADER_MESSAGE } from './findLayout';
 import type { Column } from './inferColumns';
 import { listFieldColumns, mapColumns } from './mapColumns';
 import type { SourceRow, SourceTable } from './sourceTable';
@@ -123,6 +123,9 @@ export function createImportTable(table: SourceTable, answers: ImportAnswers): I
   const { header, rows } = table;
   const columnKeys = header.map(toColumnKey);
   const source = detectSource(columnKeys);
+  if (!header.some(Boolean)) {
+    assertNoVintageColumns(rows.at(0)?.cells ?? []);
+  }
   if (source === 'spreadsheet') {
     replaceDittoMarks(rows);
     markSecondTable(table);

@@ -48,6 +48,7 @@ const COUNT_KEYS = new Map([
 const NUMBER_KEYS = ['number', 'amount', 'total'];
 /** French, German, Spanish and Portuguese for a score. */
 const SCORE_KEYS = ['note', 'nota'];
+const STOCK_FLAG_PATTERN = /^in_?(cellar|stock)$/i;
 const MEASURE_FIELDS: Field[] = ['size', 'abv', 'drinkWindow'];
 const REPEATABLE_MEANINGS: ColumnMeaning[] = ['designation', 'type', 'location', 'note', 'detail'];
 
@@ -124,6 +125,17 @@ function resolveRepeatedTitles(columns: Column[]): void {
   }
 }
 
+/** Beside a quantity, an "in_cellar" column of ones and zeros is a database's boolean. */
+function resolveStockFlag(columns: Column[]): void {
+  const flagColumn = columns.find(
+    ({ header, samples }) =>
+      STOCK_FLAG_PATTERN.test(header) && samples.every(cell => /^[01]$/.test(cell)),
+  );
+  if (flagColumn && listFieldColumns(columns, 'quantity').length > 0) {
+    flagColumn.field = 'isInStock';
+  }
+}
+
 /** A column that the member chose for a meaning replaces the ones that were found for it. */
 function applyMeanings(columns: Column[], meanings: Record<string, ColumnMeaning>): void {
   const exclusiveMeanings = new Set<ColumnMeaning | null>(
@@ -156,6 +168,7 @@ function mapSpreadsheetColumns({ header, cellRows, listSamples }: ColumnInput): 
     return { index, header: name, key, samples, field, isInferred: false };
   });
   resolveRepeatedTitles(columns);
+  resolveStockFlag(columns);
   inferUnknownColumns(columns, cellRows);
   return columns;
 }

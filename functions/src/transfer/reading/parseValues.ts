@@ -25,7 +25,10 @@ const SIZES_BY_NAME = new Map(
 /** "Bottle" or "piece", and their abbreviations. */
 const UNIT_SOURCE =
   'bottles?|btle?s?|bts?|bot|pcs|bouteilles?|flaschen?|fl|stk|st|stück|bottigli[ae]|bott|pz|botellas?|uds?|garrafas?|un|fles|flessen|stuks?|flask(?:e|er|a|or)|kpl';
-const COUNT_PATTERN = new RegExp(`^[x×]? ?(\\d+)([.,]00?)? ?([x×]|(${UNIT_SOURCE})\\.?)?$`, 'i');
+const COUNT_PATTERN = new RegExp(
+  `^(?:[x×]|n[.°º])? ?(\\d+)([.,]00?)? ?([x×]|(${UNIT_SOURCE})\\.?)?$`,
+  'i',
+);
 const UNIT_SUFFIX_PATTERN = new RegExp(`(^| )(${UNIT_SOURCE})$`);
 const ML_PER_UNIT: Record<string, number> = { ml: 1, cl: 10, dl: 100, l: 1000, oz: 29.5735 };
 

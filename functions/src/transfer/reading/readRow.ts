@@ -1,3 +1,4 @@
+import { normalizeText } from '@corklight/core/text';
 import { isWineType } from './cellShapes';
 import type { Field } from './columnNames';
 import type { RowContent } from './importFile';
@@ -80,7 +81,7 @@ export function readRow(reader: RowReader): RowContent {
   if (row.hasSingleCell && isSectionHeading(row.heading)) {
     return { wine, skipReason: 'A heading, not a wine' };
   }
-  if (!wine.name) {
+  if (!wine.name || (row.hasSingleCell && !normalizeText(wine.name))) {
     return { wine, skipReason: 'No wine name' };
   }
   if (isTotalRow(row)) {

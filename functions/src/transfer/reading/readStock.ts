@@ -68,6 +68,7 @@ function isMarkedConsumed(row: ImportRow, format: FileFormat): boolean {
     CONSUMED_PATTERN.test(readStatus(row)) ||
     parseBoolean(consumed) === true ||
     parseBoolean(getCell('isInStock')) === false ||
+    getCell('isInStock') === '0' ||
     parseDate(consumed, format.dateOrder) !== null ||
     (format.quantityField === null && Boolean(parseCount(consumed)))
   );

@@ -24,6 +24,18 @@ test.each([
   ['cases of unknown size', ['Wine,Cases', 'Alder,2'], ['Counted in cases, with no case size']],
   ['a section heading', ['Wine,Year,Price', 'REDS,,', 'Alder,,'], ['A heading, not a wine', 1]],
   ['a description as the name', ['Description,Vintage,Qty', 'Alder,2019,2'], [2]],
+  ['an initial and a current count', ['Wein;Anfangsbestand;Bestand aktuell', 'Alder;12;8'], [8]],
+  [
+    'a numeric in-cellar flag',
+    ['wine,in_cellar,qty', 'Alder,1,6', 'Birch,0,2'],
+    [6, 'Already drunk'],
+  ],
+  ['Italian counts', ['Vino;Q.tà', 'Alder;n. 2', 'Birch;3 bt'], [2, 3]],
+  [
+    'a second table',
+    ['Wine,Qty', 'Alder,1', 'Birch,2', '', 'Shop,Price', 'Cedar,30'],
+    [1, 2, expect.stringContaining('second table'), expect.stringContaining('second table')],
+  ],
   ['headers with slashes', ['Wine/Description,Qty', 'Alder,2'], [2]],
 ])('the stock of a spreadsheet with %s', (_name, lines, expected) => {
   expect(readStock(lines)).toEqual(expected);
