@@ -7,6 +7,7 @@ import { startInbox } from './inbox';
 import { getStackDirectory } from './paths';
 import { assertPortsAvailable, assertProgramsInstalled } from './prerequisites';
 import { runNode } from './processes';
+import { restoreSignIns } from './restoreSignIns';
 import { startWebServer, type WebMode } from './webServer';
 
 export interface StackOptions {
@@ -64,6 +65,7 @@ export async function startStack(options: StackOptions) {
     services.push(functionsPackage);
     const emulators = await startEmulators({ stackDirectory, ports, dataDirectory });
     services.push(emulators);
+    await restoreSignIns(ports);
     signal.throwIfAborted();
 
     const [isSeeded] = await Promise.all([

@@ -5,6 +5,7 @@ import { getAppSettings, getOrigin, getPorts, HOST } from './addresses';
 import type { BrowserSettings } from './browserSettings';
 import { INBOX_PATH } from './inboxMessage';
 import { getStackDirectory, ROOT_DIRECTORY } from './paths';
+import { scanSamplePlugin } from './scanSamplePlugin';
 
 async function serveApp(mode: string | undefined, portOffset: number): Promise<void> {
   const { build, createServer, preview } = await import('vite');
@@ -23,6 +24,7 @@ async function serveApp(mode: string | undefined, portOffset: number): Promise<v
   const config: InlineConfig = {
     root: path.join(ROOT_DIRECTORY, 'dev/browser'),
     mode,
+    plugins: [scanSamplePlugin],
     logLevel: 'warn',
     clearScreen: false,
     cacheDir: path.join(stackDirectory, 'node_modules/.vite'),

@@ -38,6 +38,7 @@ jest.mock('react-native-vision-camera', () => ({
   Camera: jest.fn(),
   VisionCamera: { cameraPermissionStatus: 'not-determined', requestCameraPermission: jest.fn() },
   isScannedCode: object => 'cornerPoints' in object,
+  useCameraDevices: () => [],
   useObjectOutput: jest.fn(),
   usePhotoOutput: jest.fn(),
 }));

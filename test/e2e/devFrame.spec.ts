@@ -18,3 +18,11 @@ test('the inbox shows new mail as plain text', async ({ page }) => {
   await createSmtpMailService().sendMail({ to, subject: 'Markup', text });
   await expect(page.getByRole('region', { name: 'Inbox' })).toContainText(text);
 });
+
+test('the sample label is scanned in two taps', async ({ page }) => {
+  await page.goto('/');
+  const app = page.getByTitle('Corklight app').contentFrame();
+  await page.getByRole('button', { name: 'Label' }).click();
+  await app.getByRole('button', { name: 'Take photo' }).click();
+  await expect(app.getByRole('button', { name: /^Meiomi Pinot Noir/ })).toBeVisible();
+});

@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, type CSSProperties } from 'react';
 import type { CameraPreviewProps } from '../../../src/device/types';
+import { getSelectedSampleUrl } from '../selectedSample';
 import { captureFrame, detectBarcodes, openCameraStream, stopStream } from './cameraStream';
 
 const BARCODE_SCAN_INTERVAL_MS = 300;
@@ -11,6 +12,9 @@ const videoStyle: CSSProperties = {
   height: '100%',
   objectFit: 'cover',
 };
+
+/** Shows the whole picture, behind the framing guide. */
+const sampleStyle: CSSProperties = { ...videoStyle, height: '80%', objectFit: 'contain' };
 
 export function CameraPreview({ ref, onBarcode, onReady, onError }: CameraPreviewProps) {
   const videoRef = useRef<HTMLVideoElement>(null);
@@ -62,7 +66,7 @@ export function CameraPreview({ ref, onBarcode, onReady, onError }: CameraPrevie
   return (
     <video
       ref={videoRef}
-      style={videoStyle}
+      style={getSelectedSampleUrl() ? sampleStyle : videoStyle}
       aria-hidden
       autoPlay
       muted

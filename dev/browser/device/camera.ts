@@ -1,9 +1,13 @@
 import type { CameraService } from '../../../src/device/types';
+import { getSelectedSampleUrl } from '../selectedSample';
 import { CameraPreview } from './CameraPreview';
 import { openCameraStream, stopStream } from './cameraStream';
 
 export const camera: CameraService = {
   async getPermission() {
+    if (getSelectedSampleUrl()) {
+      return 'granted';
+    }
     const { state } = await navigator.permissions.query({ name: 'camera' });
     return state === 'prompt' ? 'undetermined' : state;
   },

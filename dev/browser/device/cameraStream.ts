@@ -1,12 +1,35 @@
 import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
 import wasmUrl from 'zxing-wasm/reader/zxing_reader.wasm?url';
-import { drawImage } from './photos';
+import { getSelectedSampleUrl } from '../selectedSample';
+import { decodeImage, drawImage } from './photos';
+
+const IMAGE_FRAME_INTERVAL_MS = 200;
 
 // By default the library downloads its WebAssembly module from a CDN.
 prepareZXingModule({ overrides: { locateFile: () => wasmUrl } });
 
+async function openImageStream(url: string): Promise<MediaStream> {
+  const image = await decodeImage(url);
+  const { width, height } = image;
+  const canvas = Object.assign(document.createElement('canvas'), { width, height });
+  const context = canvas.getContext('2d');
+  const stream = canvas.captureStream();
+  // The stream receives a frame only when the canvas is painted.
+  function paintFrame(): void {
+    if (stream.active) {
+      context?.drawImage(image, 0, 0);
+      setTimeout(paintFrame, IMAGE_FRAME_INTERVAL_MS);
+    }
+  }
+  paintFrame();
+  return stream;
+}
+
 export function openCameraStream(): Promise<MediaStream> {
-  return navigator.mediaDevices.getUserMedia({ video: { facingMode: 'environment', width: 1920 } });
+  const sampleUrl = getSelectedSampleUrl();
+  return sampleUrl
+    ? openImageStream(sampleUrl)
+    : navigator.mediaDevices.getUserMedia({ video: { facingMode: 'environment', width: 1920 } });
 }
 
 export function stopStream(stream: MediaStream): void {

@@ -23,7 +23,7 @@ export function drawImage(source: CanvasImageSource, width: number, height: numb
   return context;
 }
 
-async function decodeImage(uri: string) {
+export async function decodeImage(uri: string) {
   // An image element applies the EXIF orientation to its size and pixels.
   const image = Object.assign(new Image(), { src: uri });
   await image.decode().catch(() => {

@@ -1,6 +1,12 @@
 import { useEffect, useRef } from 'react';
 
 const URL_SYNC_INTERVAL_MS = 500;
+const IFRAME_NAME = 'phone';
+
+/** Reloads the app in the phone at `path`. */
+export function openAppPath(path: string): void {
+  window.open(path, IFRAME_NAME);
+}
 
 /** Shows the app in an iframe, which confines its modals and window dimensions to 390×844. */
 export function Phone({ initialUrl }: { initialUrl: string }) {
@@ -17,5 +23,13 @@ export function Phone({ initialUrl }: { initialUrl: string }) {
     return () => clearInterval(timer);
   }, []);
 
-  return <iframe ref={iframeRef} className="phone" title="Corklight app" src={initialUrl} />;
+  return (
+    <iframe
+      ref={iframeRef}
+      name={IFRAME_NAME}
+      className="phone"
+      title="Corklight app"
+      src={initialUrl}
+    />
+  );
 }

@@ -109,6 +109,34 @@
   }
 }
 
+.sidebar .samples {
+  display: flex;
+  gap: 10px;
+  margin-bottom: 8px;
+
+  button {
+    display: flex;
+    flex: 1;
+    align-items: center;
+    gap: 10px;
+    padding: 8px;
+    border-radius: 16px;
+    background: var(--surface);
+  }
+
+  button:hover,
+  button[aria-pressed='true'] {
+    border-color: var(--accent-text);
+  }
+
+  img {
+    width: 44px;
+    height: 44px;
+    border-radius: 8px;
+    object-fit: cover;
+  }
+}
+
 .inbox {
   display: flex;
   flex-direction: column;

@@ -1,8 +1,9 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import type { Root } from 'react-dom/client';
 import { Inbox } from './Inbox';
-import { Phone } from './Phone';
+import { openAppPath, Phone } from './Phone';
 import { SampleAccounts } from './SampleAccounts';
+import { ScanSamples } from './ScanSamples';
 import './frame.css';
 
 export function renderFrame(root: Root): void {
@@ -23,6 +24,7 @@ export function renderFrame(root: Root): void {
               </p>
             )}
           </header>
+          <ScanSamples onChange={() => openAppPath('/scan')} />
           <SampleAccounts />
           <Inbox />
         </div>

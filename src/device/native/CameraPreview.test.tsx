@@ -7,7 +7,7 @@ const setTorchMode = jest.fn(async () => {});
 
 function startSession({ hasTorch }) {
   const [{ ref, onStarted }] = Camera.mock.lastCall;
-  ref.current = { controller: { device: { hasTorch }, setTorchMode } };
+  ref.current = { controller: { device: { hasTorch, zoomLensSwitchFactors: [] }, setTorchMode } };
   act(onStarted);
 }
 

@@ -51,6 +51,12 @@ describe('Android', () => {
     expect(props.onConfirm).toHaveBeenCalledWith('2026-03-02');
   });
 
+  test('cancels when the dialog cannot open', () => {
+    getDialogOptions().onError(new Error('No activity'));
+
+    expect(props.onCancel).toHaveBeenCalled();
+  });
+
   test('does not reopen the dialog when the parent renders', () => {
     screen.rerender(<AndroidDatePicker {...props} onConfirm={jest.fn()} />);
 
