@@ -329,7 +329,7 @@ describe('social sign-in', () => {
     await pressControl('Delete my account');
     await pressControl('Delete for good');
     await app.screen.findByText('Account deleted');
-    await pressControl('OK');
+    await pressControl('Got it');
   }
 
   test('Apple’s button is offered on iOS only', async () => {
