@@ -66,7 +66,7 @@ export function getServerEnvironment(ports: Ports) {
     FIREBASE_EMULATOR_HUB: `${HOST}:${ports.hub}`,
     SMTP_URL: `smtp://${HOST}:${ports.smtp}`,
     MAIL_FROM: 'Corklight <hello@corklight.example>',
-    OPERATOR_NAME: 'Corklight (local development)',
+    OPERATOR_NAME: 'Example Wines Ltd',
     SUPPORT_EMAIL,
     HASH_SECRET: 'local-development-secret',
   };

@@ -33,5 +33,8 @@ module.exports = {
     selectTransformer(source, filePath).process(source, filePath, options),
   // The default key includes the Jest project, so each platform would transform every file again.
   getCacheKey: (source, filePath, { instrument }) =>
-    configurationHash.copy().update(`${filePath}\0${instrument}\0${source}`).digest('hex'),
+    configurationHash
+      .copy()
+      .update(JSON.stringify([filePath, instrument, source]))
+      .digest('hex'),
 };
