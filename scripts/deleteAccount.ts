@@ -3,12 +3,12 @@ import { emailSchema } from '@corklight/core/account';
 import { runCommand } from './runCommand';
 import { assertEmulatorRunning, selectProject } from './selectProject';
 
-const USAGE = 'Usage: npm run account:delete -- [--project ID] EMAIL';
+const USAGE = 'Usage: npm run account:delete -- [--project ID] [--delete-reviews] EMAIL';
 
 runCommand(async () => {
   const { values, positionals } = parseArgs({
     allowPositionals: true,
-    options: { project: { type: 'string' } },
+    options: { project: { type: 'string' }, 'delete-reviews': { type: 'boolean' } },
   });
   const { data: email } = emailSchema.safeParse(positionals[0]);
   if (!email || positionals.length > 1) {
@@ -23,6 +23,6 @@ runCommand(async () => {
   if (!authUser) {
     throw new Error(`No account has the address ${email} in ${target}.`);
   }
-  await deleteAccount(authUser.uid);
+  await deleteAccount(authUser.uid, { deletesReviews: values['delete-reviews'] });
   console.log(`Deleted the account of ${email} in ${target}.`);
 });

@@ -7,6 +7,7 @@ const BUILD_TIMEOUT_MS = 600_000;
 const HERMESC = `hermes-compiler/hermesc/${process.platform === 'darwin' ? 'osx' : 'linux64'}-bin/hermesc`;
 
 const outputDirectory = mkdtempSync(path.join(tmpdir(), 'corklight-bundles-'));
+process.env.TRANSFORM_CACHE_DIRECTORY = outputDirectory;
 
 afterAll(() => rmSync(outputDirectory, { recursive: true }));
 
@@ -20,6 +21,7 @@ describe.each(['ios', 'android'])('the %s release bundle', platform => {
     await runProgram('.bin/react-native', [
       'bundle',
       `--platform=${platform}`,
+      `--config=${path.join(__dirname, 'metro.config.js')}`,
       '--entry-file=index.js',
       '--dev=false',
       // Xcode and Gradle also leave minification to Hermes.
