@@ -11,24 +11,39 @@ const nodeProject = {
   transformIgnorePatterns: ['/node_modules/(?!(uuid|jose|iconv-lite)/)'],
 };
 
+const reactNativeProject = {
+  // Projects with one id share their transform cache.
+  id: 'corklight-react-native',
+  preset: '@react-native/jest-preset',
+  resolver: 'react-native-reanimated/jest/resolver.js',
+  clearMocks: true,
+  transform: { '\\.(m?js|tsx?)$': '<rootDir>/test/app/transformer.js' },
+  transformIgnorePatterns: [
+    '/node_modules/(?!(.*react-native|@react-navigation|@shopify|@?firebase|uuid))',
+  ],
+};
+
+function createPlatformProject(platform) {
+  return {
+    ...reactNativeProject,
+    displayName: platform,
+    haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
+    setupFiles: ['@shopify/flash-list/jestSetup.js'],
+    testMatch: ['<rootDir>/test/phone/app/*.test.ts'],
+  };
+}
+
 module.exports = {
   testTimeout: 60_000,
   projects: [
     {
+      ...reactNativeProject,
       displayName: 'app',
-      preset: '@react-native/jest-preset',
-      resolver: 'react-native-reanimated/jest/resolver.js',
       setupFiles: [
         '<rootDir>/node_modules/@react-native-documents/picker/jest/build/jest/setup.js',
         '<rootDir>/node_modules/@react-native-google-signin/google-signin/jest/build/jest/setup.js',
         '@shopify/flash-list/jestSetup.js',
         '<rootDir>/test/app/setup.js',
-      ],
-      clearMocks: true,
-      // These packages need only their module syntax converted. The preset's Babel takes the rest.
-      transform: { '/node_modules/(@?firebase|@react-navigation|uuid)/.+\\.m?js$': swcTransform },
-      transformIgnorePatterns: [
-        '/node_modules/(?!(.*react-native|@react-navigation|@shopify|@?firebase|uuid))',
       ],
       testMatch: [
         '<rootDir>/{src,test/app}/**/*.test.{ts,tsx}',
@@ -44,7 +59,9 @@ module.exports = {
       ],
     },
     { ...nodeProject, displayName: 'llama', testMatch: ['<rootDir>/test/llama/**/*.test.ts'] },
-    { ...nodeProject, displayName: 'phone', testMatch: ['<rootDir>/test/phone/**/*.test.ts'] },
+    { ...nodeProject, displayName: 'phone', testMatch: ['<rootDir>/test/phone/*.test.ts'] },
+    createPlatformProject('ios'),
+    createPlatformProject('android'),
     {
       ...nodeProject,
       displayName: 'emulator',

@@ -4,7 +4,7 @@ import { prepareZXingModule, writeBarcode } from 'zxing-wasm/writer';
 
 // By default the library downloads its WebAssembly module from a CDN.
 const wasmBinary = readFileSync(require.resolve('zxing-wasm/writer/zxing_writer.wasm'));
-prepareZXingModule({ overrides: { wasmBinary } });
+prepareZXingModule({ overrides: { wasmBinary: new Uint8Array(wasmBinary).buffer } });
 
 /** Resolves to a PNG of the EAN-13 code. */
 export async function renderBarcode(digits: string): Promise<Buffer> {
