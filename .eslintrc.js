@@ -12,6 +12,8 @@ module.exports = {
       excludedFiles: ['*.test.*'],
       extends: ['./test/phone/hermes.eslintrc.js'],
     },
+    // React Native's parser fails on a file that mentions the Flow pragma.
+    { files: ['test/app/transformer.js'], parser: 'espree' },
     // tsc does not check tests, so ESLint must find their undefined names.
     {
       files: ['test/**', '*.test.*'],

@@ -15,7 +15,7 @@ export const test = baseTest.extend({
   async context({ context }, runTest) {
     const pageErrors: unknown[] = [];
     const externalUrls: string[] = [];
-    context.on('weberror', webError => pageErrors.push(webError.error().stack));
+    context.on('weberror', webError => pageErrors.push(webError.error()));
     // Chromium's resolver rules block these. A route would slow every request and disable the cache.
     context.on('request', request => {
       if (isExternalUrl(new URL(request.url()))) {
