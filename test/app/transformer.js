@@ -19,7 +19,8 @@ for (const fileName of [__filename, '../../babel.config.js', '../../package-lock
 
 /** SWC is many times faster, but Flow types and the app's worklets need Babel. */
 function selectTransformer(source, filePath) {
-  const hasFlowTypes = source.includes('@flow') || /node_modules\/@?react-native\//.test(filePath);
+  const hasFlowTypes =
+    /@(no)?flow\b/.test(source) || /node_modules\/@?react-native\//.test(filePath);
   const hasWorklets =
     !filePath.includes('node_modules') && source.includes('react-native-reanimated');
   if (hasFlowTypes || hasWorklets) {
