@@ -8,22 +8,25 @@ import type { ScanSampleUrl } from './scanSamples';
 /** The first code that addSampleBarcodes assigns. */
 const SAMPLE_BARCODE = '2000000000015';
 
-const IMAGES: Record<ScanSampleUrl, { contentType: string; renderImage(): Promise<Buffer> }> = {
+const IMAGES: Record<ScanSampleUrl, { contentType: string; renderSample(): Promise<Buffer> }> = {
   '/samples/label': {
     contentType: 'image/jpeg',
-    renderImage: once(() => renderLabel(['MEIOMI', 'Pinot Noir', 'California', '2021'])),
+    renderSample: once(() => renderLabel(['MEIOMI', 'Pinot Noir', 'California', '2021'])),
   },
   '/samples/barcode': {
     contentType: 'image/png',
-    renderImage: once(() => renderBarcode(SAMPLE_BARCODE)),
+    renderSample: once(() => renderBarcode(SAMPLE_BARCODE)),
   },
-  '/samples/wine-list': { contentType: 'image/jpeg', renderImage: once(renderRestaurantList) },
+  '/samples/wine-list': { contentType: 'image/jpeg', renderSample: once(renderRestaurantList) },
 };
 
 function addSampleRoutes({ middlewares }: { middlewares: Connect.Server }): void {
-  for (const [url, { contentType, renderImage }] of Object.entries(IMAGES)) {
+  for (const [url, { contentType, renderSample }] of Object.entries(IMAGES)) {
     middlewares.use(url, (_request, response, next) => {
-      renderImage().then(image => response.setHeader('Content-Type', contentType).end(image), next);
+      renderSample().then(
+        image => response.setHeader('Content-Type', contentType).end(image),
+        next,
+      );
     });
   }
 }
