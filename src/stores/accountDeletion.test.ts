@@ -68,6 +68,26 @@ test('does not resume a deletion that never reached the server', async () => {
   expect(deleteLocalData).not.toHaveBeenCalled();
 });
 
+describe('an expired sign-in after a deletion request that got no response', () => {
+  beforeEach(async () => {
+    requestAccountDeletion.mockRejectedValueOnce(new AppError('offline', 'Offline.'));
+    await expect(deleteAccount('user', SETTINGS)).rejects.toThrow('Offline.');
+    fetchUser.mockRejectedValueOnce(new AppError('unauthenticated', 'Expired.'));
+  });
+
+  test('keeps the local data of an account that still exists', async () => {
+    fetchIsAccountDeleted.mockResolvedValue(false);
+    await expect(resumeAccountDeletion('user', 'active')).rejects.toThrow('Expired.');
+    expect(deleteLocalData).not.toHaveBeenCalled();
+  });
+
+  test('clears the local data of a deleted account', async () => {
+    fetchIsAccountDeleted.mockResolvedValue(true);
+    await resumeAccountDeletion('user', 'active');
+    expect(deleteLocalData).toHaveBeenCalledWith('user');
+  });
+});
+
 describe('a lost session', () => {
   test('keeps the local data of an account that still exists', async () => {
     fetchIsAccountDeleted.mockResolvedValue(false);

@@ -81,8 +81,8 @@ async function fetchAccountStatus(userId: string): Promise<User['status'] | 'del
   try {
     return (await runRequestAs(userId, () => fetchUser(userId)))?.status ?? 'deleted';
   } catch (error) {
-    // The ID token of a deleted Auth user cannot be refreshed.
-    if (hasErrorCode(error, 'unauthenticated')) {
+    // The ID token of a deleted Auth user cannot be refreshed, but neither can a revoked one.
+    if (hasErrorCode(error, 'unauthenticated') && (await fetchIsAccountDeleted(userId))) {
       return 'deleted';
     }
     throw error;
