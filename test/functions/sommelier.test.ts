@@ -92,6 +92,13 @@ test('only 30 stops before the first chunk are refunded in a day', async () => {
   expect(await getRemainingCount()).toBe(29);
 });
 
+test('only 30 empty replies are refunded in a day', async () => {
+  await consumeQuota(FREE_ATTEMPT_QUOTA, { userId: member.uid }, 29);
+  await expect(askModel(() => ['***'])).rejects.toThrow('had no answer');
+  await expect(askModel(() => ['***'])).rejects.toThrow('had no answer');
+  expect(await getRemainingCount()).toBe(29);
+});
+
 test('a reply that is cut off is saved as incomplete and counts', async () => {
   await askModel(failAfter(['Try a']));
   expect(await readRecentMessages(member.uid)).toMatchObject([

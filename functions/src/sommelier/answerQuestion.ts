@@ -71,8 +71,9 @@ export async function answerQuestion(
 
   async function generateReply() {
     const stopRequest = request.attemptId ? watchStopRequest(userId, request.attemptId) : null;
-    const stopSignal = AbortSignal.any(compact([caller.signal, stopRequest?.signal]));
-    const signal = AbortSignal.any([stopSignal, AbortSignal.timeout(ANSWER_TIMEOUT_MS)]);
+    const signal = AbortSignal.any(
+      compact([caller.signal, stopRequest?.signal, AbortSignal.timeout(ANSWER_TIMEOUT_MS)]),
+    );
     try {
       const { member, catalog } = await pendingContext;
       const plan = await requestPlan(chat, { question: text, member, signal });
@@ -87,7 +88,7 @@ export async function answerQuestion(
       const content = await relayReply(chunks, caller.sendChunk);
       return { topicWine: member.topicWine, fact: plan.fact, content };
     } catch (error) {
-      await refundMessage(userId, reservation, stopSignal.aborted);
+      await refundMessage(userId, reservation);
       throw error;
     } finally {
       stopRequest?.unsubscribe();

@@ -19,7 +19,10 @@ export const CHAT_QUOTA: Quota = {
   message: `You’ve used today’s ${DAILY_MESSAGE_LIMIT} messages.`,
 };
 
-/** A retry or an early stop costs no message but still loads the model server, so they are limited. */
+/**
+ * A retry or a refunded attempt costs no message but counts toward the project's daily ceiling.
+ * A member can cause either at will, by a stop or by asking for an empty reply, so they are limited.
+ */
 export const FREE_ATTEMPT_QUOTA: Quota = { ...CHAT_QUOTA, name: 'sommelierFreeAttempt' };
 
 export interface Reservation {
@@ -66,16 +69,14 @@ export function reserveMessage(
   });
 }
 
-/** Returns the message of an attempt that produced no text. */
+/** Refunds the message of an attempt that produced no text, within FREE_ATTEMPT_QUOTA. */
 export async function refundMessage(
   userId: string,
   { quota, isCharged }: Reservation,
-  wasStopped: boolean,
 ): Promise<void> {
   const isRefunded =
     isCharged &&
-    (!wasStopped ||
-      (await runMemberTransaction(userId, transaction => consumeFreeAttempt(transaction, userId))));
+    (await runMemberTransaction(userId, transaction => consumeFreeAttempt(transaction, userId)));
   if (isRefunded) {
     await refundQuota(quota);
   }
