@@ -9,6 +9,7 @@ describe('parseCodeColumns', () => {
     ['one column under a header', 'Promo code\nA-1\nB-2'],
     ['a table with a header', 'Code\tExpires\nA-1\t2027-01-31\nB-2\t2027-02-28'],
     ['a table whose last column has the codes', 'Shop;Voucher\nNorth;A-1\nSouth;B-2'],
+    ['a table with an unknown header', 'Gutschein;Gültig bis\nA-1;31.01.2027\nB-2;28.02.2027'],
     ['a table without a header', '1\t31/01/2027\tA-1\t10%\n2\t28/02/2027\tB-2\t15%'],
     ['rows of unequal length', 'A-1\t2027-01-31\nB-2'],
     ['quoted dates with commas', 'Expires,Code\n"Jan 31, 2027",A-1\n"Feb 28, 2027",B-2'],

@@ -44,11 +44,20 @@ function countLikelyCodes({ codes }: CodeColumn): number {
   return uniq(codes).filter(code => !METADATA_CELL.test(code)).length;
 }
 
+/** The row that names a code column, or else a first row of words above a column of metadata. */
+function findHeader(rows: string[][]): string[] | undefined {
+  const [firstRow, ...otherRows] = rows;
+  const hasMetadataColumn = unzip(otherRows).some(cells =>
+    cells.every(cell => METADATA_CELL.test(cell)),
+  );
+  const unnamedHeader = hasMetadataColumn && !/\d/.test(firstRow.join('')) ? firstRow : undefined;
+  return rows.find(cells => cells.some(cell => CODE_HEADER.test(cell))) ?? unnamedHeader;
+}
+
 /** Parses a pasted list or table. Returns the ways to read it as codes, the most likely first. */
 export function parseCodeColumns(text: string): CodeColumn[] {
   const rows = splitRows(text);
-  const headerIndex = rows.findIndex(cells => cells.some(cell => CODE_HEADER.test(cell)));
-  const header = headerIndex === -1 ? null : rows[headerIndex];
+  const header = findHeader(rows);
   const dataRows = rows.filter(cells => cells !== header);
   const columns = unzip(dataRows)
     .map((cells, index) => ({

@@ -88,6 +88,18 @@ describe('after a reinstatement', () => {
   });
 });
 
+test('a reported review that a moderator kept hidden stays hidden after a reinstatement', async () => {
+  const { author, reviewId } = await createReview(await createWine());
+  const wineId = await createWine();
+  const { review } = await callFunction('postReview', { ...REVIEW_INPUT, wineId }, author);
+  const target = { kind: 'review', targetId: review.id };
+  await callFunction('reportContent', { ...target, reason: 'offensive' }, moderator);
+  await callFunction('suspendAuthor', { reviewId }, moderator);
+  await callFunction('dismissReports', target, moderator);
+  await callFunction('reinstateMember', { memberId: author.uid }, moderator);
+  expect(await readData(`reviews/${review.id}`)).toMatchObject({ hidden: true });
+});
+
 test('a moderator cannot be suspended', async () => {
   const { reviewId } = await createReview(await createWine(), { role: 'moderator' });
   await expect(callFunction('suspendAuthor', { reviewId }, moderator)).rejects.toThrow(

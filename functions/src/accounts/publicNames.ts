@@ -39,13 +39,21 @@ const getReservedNameMatcher = once(
     }),
 );
 
+/** Normalizing drops the symbols of "@dmin", and joining the word boundaries of "Admin Team". */
+function isReservedName(name: string): boolean {
+  const normalizedName = normalizeText(name);
+  return [name, normalizedName, normalizedName.replaceAll(' ', '')].some(variant =>
+    getReservedNameMatcher().hasMatch(variant),
+  );
+}
+
 /** Returns the message for a name that cannot be shown publicly, or null. */
 export function findNameError(name: string): string | null {
   const { error } = displayNameSchema.safeParse(name);
   if (error) {
     return error.issues[0].message;
   }
-  if (getReservedNameMatcher().hasMatch(normalizeText(name).replaceAll(' ', ''))) {
+  if (isReservedName(name)) {
     return 'That name is reserved. Please choose another.';
   }
   return (

@@ -54,7 +54,7 @@ export function setReviewHidden(
   });
 }
 
-/** Closes the reports of `target`. A review stays visible or hidden, as it is. */
+/** Closes the reports of `target`. A hidden review stays hidden, also after a reinstatement. */
 export function dismissReports(target: ReportTarget, moderatorId: string): Promise<void> {
   return firestore.runTransaction(async transaction => {
     const reports = await readOpenReports(transaction, target);
@@ -65,8 +65,11 @@ export function dismissReports(target: ReportTarget, moderatorId: string): Promi
     const logFields = review ? await readLogFields(review) : { subject: 'Sommelier reply' };
 
     reports.closeReports();
-    if (review?.isAwaitingApproval) {
-      transaction.update(reviewCollection.doc(review.id), { isAwaitingApproval: false });
+    if (review?.hidden) {
+      transaction.update(reviewCollection.doc(review.id), {
+        isAwaitingApproval: false,
+        isHiddenBySuspension: false,
+      });
     }
     logAction(transaction, { action: 'dismissReports', moderatorId, ...logFields });
   });

@@ -26,6 +26,7 @@ test.each([
   'Gato Negro, Negroamaro, Tinta Negra and Bastardo',
   'Assyrtiko, Assmannshausen and an assemblage with cassis',
   'Classic cat’s piss on the nose',
+  'A Brouilly from Pisse-Vieille, with no pisse de chat',
   'Good with shitake, cumin, rapeseed oil or pasta e fagioli',
   'A Fat Bastard Chardonnay with kick-ass oak',
   'Le P’tit Paysan, Titus, Analemma and Arsène',

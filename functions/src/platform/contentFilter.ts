@@ -20,6 +20,9 @@ const ALLOWED_PHRASES = [
   'kick-ass',
   "p'tit",
   "p'tits",
+  'pisse de chat',
+  'pisse vieille',
+  'pisse-vieille',
   'van dyke',
 ];
 
