@@ -36,3 +36,10 @@ export function toPrivateWineFields(entry: ListEntry, wine: AdviceWine): Private
     isTasteEstimated: true,
   };
 }
+
+/** Omits a broad style's typical grapes, which would turn an "Italian red" into a Sangiovese. */
+export function toSavedWineFields(entry: ListEntry, wine: AdviceWine): PrivateWineFields {
+  const fields = toPrivateWineFields(entry, wine);
+  const keepsStyle = getWineStyle(wine).path.includes(getWineStyle(fields).id);
+  return keepsStyle ? fields : { ...fields, grapes: [] };
+}

@@ -167,6 +167,16 @@ describe('two dishes', () => {
     ]);
   });
 
+  test('the glasses are recommended when no one wine suits', () => {
+    const order = createOrder(entries.slice(0, 2), { meal: 'steak and sea bass' });
+    expect(order.isDishOrderRecommended).toBe(true);
+  });
+
+  test('the glasses are not recommended when none suits the member’s taste', () => {
+    const order = createOrder(entries, { palate: SWEET_PALATE, meal: 'steak and sea bass' });
+    expect(order).toMatchObject({ dishOrder: expect.any(Array), isDishOrderRecommended: false });
+  });
+
   test('the glasses have a total', () => {
     const prices = createOrder(entries, { meal: 'steak and sea bass' }).dishOrder.map(
       ({ price }) => price,

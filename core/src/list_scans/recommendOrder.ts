@@ -1,6 +1,6 @@
 import isEqual from 'lodash/isEqual';
 import type { MemberModel } from '../advice/memberModel';
-import { suitsMeal, type AssessedEntry } from './assessEntries';
+import { suitsMeal, suitsTaste, type AssessedEntry } from './assessEntries';
 import { writeEntryReason } from './describeEntry';
 import { listRunnerUpLabels, writeOrderCaveat, writeRunnerUpReason } from './describeOrder';
 import { selectDishOrder, type DishOrder } from './dishOrder';
@@ -21,6 +21,8 @@ export interface Order {
   caveat: string | null;
   /** A glass for each dish. A list without such glasses gets bottles, if no one wine suits. */
   dishOrder: DishOrder | null;
+  /** No one wine suits, and `dishOrder` has a wine that suits the member's taste. */
+  isDishOrderRecommended: boolean;
 }
 
 interface OrderContext {
@@ -58,5 +60,7 @@ export function recommendOrder(
   const dishOrder =
     selectDishOrder(candidates, model, { ...filters, isByTheGlass: true }) ??
     (suitsMeal(best.advice) ? null : selectDishOrder(candidates, model, filters));
-  return { winner, runnersUp, caveat, dishOrder };
+  const isDishOrderRecommended =
+    caveat !== null && (dishOrder ?? []).some(({ candidate }) => suitsTaste(candidate.advice));
+  return { winner, runnersUp, caveat, dishOrder, isDishOrderRecommended };
 }

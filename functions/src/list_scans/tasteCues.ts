@@ -110,6 +110,9 @@ const MODIFIER_TOKENS = createTokenSet(
 );
 const FLAVOR_NOUN_PATTERN =
   /^(fruit|plum|peach|spice|pepper|flower|tannin|oak|vanilla|aroma|note|nose)e?s?$|(berr|cherr)(y|ies)$/;
+/** The rest of such a clause describes food: "great with sweet and spicy dishes". */
+const PAIRING_ADVICE_PATTERN =
+  /\b(pair(s|ed)?|match(es)?|served?|goes|try|enjoy|good|great|best|perfect|ideal|excellent) (it |well |\w+ly )?(with|for)\b.*/i;
 const CLAUSE_SEPARATOR_PATTERN = /[.;:/()!–—]| - /;
 
 const getCueIndex = once(() =>
@@ -121,7 +124,7 @@ const getCueIndex = once(() =>
 );
 
 function findClauseCues(clause: string): TasteCue[] {
-  const tokens = tokenizeText(clause.replace(/[,&]/g, ' and '));
+  const tokens = tokenizeText(clause.replace(PAIRING_ADVICE_PATTERN, '').replace(/[,&]/g, ' and '));
   const matches = findPhrases(getCueIndex(), tokens);
 
   function describesWine({ startIndex, endIndex }: PhraseMatch<unknown>): boolean {

@@ -19,6 +19,8 @@ test.each([
   ['Sweet, ripe red fruit', []],
   ['A light citrus aroma', []],
   ['Dry to sweet', []],
+  ['Great with sweet and spicy dishes', []],
+  ['Bold, pairs well with light and fresh food', ['full-bodied']],
 ])('"%s" says %j', (text, expectedWords) => {
   expect(findTasteCues([text]).map(({ word }) => word)).toEqual(expectedWords);
 });

@@ -11,30 +11,29 @@ interface OrderSectionProps {
   onOpenEntry(entryIndex: number): void;
 }
 
-/** The winner and its runners-up. If no one wine suits, a wine for each dish leads instead. */
+/** The winner and its runners-up. If no one wine suits, a wine for each dish can lead instead. */
 export function OrderSection({ order, currency, onOpenEntry }: OrderSectionProps) {
-  const { winner, runnersUp, caveat, dishOrder } = order;
-  const isWinnerSuitable = caveat === null;
+  const { winner, runnersUp, caveat, dishOrder, isDishOrderRecommended } = order;
   const dishOrderCard = dishOrder && (
     <DishOrderCard
       dishOrder={dishOrder}
       currency={currency}
-      isRecommended={!isWinnerSuitable}
+      isRecommended={isDishOrderRecommended}
       onOpenEntry={onOpenEntry}
     />
   );
   return (
     <Column gap="md" role="group" aria-label="What to order">
       {caveat !== null && <IconNote icon="information-circle-outline" text={caveat} />}
-      {!isWinnerSuitable && dishOrderCard}
+      {isDishOrderRecommended && dishOrderCard}
       <ChoiceCard
         choice={winner}
         currency={currency}
-        isRecommended={isWinnerSuitable}
+        isRecommended={caveat === null}
         totalText={describeSharedTotal(winner, currency)}
         onPress={() => onOpenEntry(winner.entryIndex)}
       />
-      {isWinnerSuitable && dishOrderCard}
+      {!isDishOrderRecommended && dishOrderCard}
       {runnersUp.map(runnerUp => (
         <ChoiceCard
           key={runnerUp.entryIndex}

@@ -9,7 +9,7 @@ export function StyleWarning({ wineStyle }: { wineStyle: WineStyle }) {
     <Card surface="raised" gap="xs">
       <Row>
         <Icon name="alert-circle-outline" size={18} color="heading" />
-        <AppText variant="label">Before you order</AppText>
+        <AppText variant="label">Worth knowing</AppText>
       </Row>
       <AppText variant="small" color="body">
         {wineStyle.warning}
