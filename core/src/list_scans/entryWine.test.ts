@@ -1,0 +1,11 @@
+import { buildListEntry } from '../../../test/support/listEntries';
+import { getWineStyle } from '../knowledge/resolveStyle';
+import { getEntryWine, toSavedWineFields } from './entryWine';
+
+test.each(['italian-red', 'chilean-red', 'piedmont-white', 'malbec', 'chablis'])(
+  'a saved entry keeps the style %s that its heading gave it',
+  styleId => {
+    const entry = buildListEntry(styleId, [40], { name: 'Zorvath Estate' });
+    expect(getWineStyle(toSavedWineFields(entry, getEntryWine(entry))).id).toBe(styleId);
+  },
+);
