@@ -14,7 +14,7 @@ const STARTER_TITLES = ['Alamos Malbec', 'Meiomi Pinot Noir'];
 
 const functions = createFunctions(createDevServices());
 
-async function fetchSearchResults(text) {
+async function searchRestoredCatalog(text) {
   return (await runCallable(functions.searchCatalog, { text, filters: {} })).wines;
 }
 
@@ -22,7 +22,7 @@ beforeAll(() => restoreDocuments(readFixture('firestore.json')));
 
 describe('before any new import, the old shards serve', () => {
   test('a search, with ratings', async () => {
-    expect(await fetchSearchResults('heron old blok')).toMatchObject([
+    expect(await searchRestoredCatalog('heron old blok')).toMatchObject([
       { id: OLD_BLOCK_ID, ratingAvg: 3.5, ratingCount: 2 },
     ]);
   });
@@ -69,7 +69,7 @@ describe('importing the same wines again', () => {
   });
 
   test('gives the index the new fields and keeps its ratings', async () => {
-    expect(await fetchSearchResults('old block')).toMatchObject([
+    expect(await searchRestoredCatalog('old block')).toMatchObject([
       { styleId: expect.any(String), ratingCount: 2 },
     ]);
   });

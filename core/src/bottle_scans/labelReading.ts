@@ -16,7 +16,7 @@ export const labelReadingSchema = vintageSchema.extend({
   /** Null if neither the label nor the glass settles it. */
   type: wineTypeSchema.nullable(),
   /** The types to ask about, most probable first. Empty unless `type` is null. */
-  typeOptions: z.array(z.object({ type: wineTypeSchema, styleId: z.string() })),
+  typeOptions: z.array(wineTypeSchema),
   /** The style for `type`, or else the probable one. Null if no type is more probable than another. */
   styleId: z.string().nullable(),
 });

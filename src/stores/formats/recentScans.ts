@@ -18,7 +18,7 @@ const readingSchema = defineStoredSchema<LabelReading>()(
     country: z.string(),
     grapes: z.array(z.string()),
     type: storedWineTypeSchema.nullable(),
-    typeOptions: z.array(z.object({ type: storedWineTypeSchema, styleId: z.string() })),
+    typeOptions: z.array(storedWineTypeSchema),
     styleId: z.string().nullable(),
   }),
 );

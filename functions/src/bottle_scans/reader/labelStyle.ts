@@ -65,13 +65,10 @@ export function readLabelStyle(
 ): Pick<LabelReading, 'type' | 'typeOptions' | 'styleId'> {
   const rankedTypes = rankTypes(wine, terms, glassColors);
   const types = rankedTypes.length > 0 ? rankedTypes : COMMON_TYPES;
-  const options = types.flatMap(type => {
-    const style = resolveStyle({ ...wine, type });
-    return style ? [{ type, styleId: style.id }] : [];
-  });
+  const style = rankedTypes.length > 0 ? resolveStyle({ ...wine, type: types[0] }) : null;
   return {
     type: types.length === 1 ? types[0] : null,
-    typeOptions: types.length === 1 ? [] : options,
-    styleId: rankedTypes.length > 0 ? options[0].styleId : null,
+    typeOptions: types.length === 1 ? [] : types,
+    styleId: style?.id ?? null,
   };
 }

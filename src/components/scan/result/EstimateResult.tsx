@@ -85,7 +85,7 @@ export function EstimateResult(props: EstimateResultProps) {
         {estimate && <WineVerdict wine={estimate.wine} />}
         {asksType && (
           <TypeQuestion
-            types={uniq(compact([...reading.typeOptions, estimate?.wine]).map(({ type }) => type))}
+            types={uniq(compact([...reading.typeOptions, estimate?.wine.type]))}
             value={estimate?.wine.type ?? null}
             onChange={chosenType => updateRecentScan(scan.id, { chosenType })}
           />
