@@ -40,6 +40,10 @@ describe('the starter catalog', () => {
     expect(catalog.wineries.length).toBeGreaterThanOrEqual(900);
   });
 
+  test('does not link The Mascot, which it lacks, to La Mascota', () => {
+    expect(getWineMatcher(catalog.wines).matchText({ text: 'Mascot Cabernet' })).toBeNull();
+  });
+
   test('has only valid wines', () => {
     expect(catalog.wines.filter(wine => !wineSchema.safeParse(wine).success)).toEqual([]);
   });

@@ -1,6 +1,12 @@
-import memoize from 'lodash/memoize';
-
-/** Memoizes in a Map. lodash's default cache is much slower with tens of thousands of strings. */
+/** Memoizes in a Map. lodash's memoize is much slower with tens of thousands of strings. */
 export function memoizeByKey<Key, Value>(computeValue: (key: Key) => Value): (key: Key) => Value {
-  return Object.assign(memoize(computeValue), { cache: new Map() });
+  const values = new Map<Key, Value>();
+  return key => {
+    let value = values.get(key);
+    if (value === undefined) {
+      value = computeValue(key);
+      values.set(key, value);
+    }
+    return value;
+  };
 }

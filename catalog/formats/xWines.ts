@@ -27,6 +27,8 @@ const BODY_RANGES = new Map<string, [number, number]>([
   ['very full bodied', [3.5, 5]],
 ]);
 
+const normalizeClassName = memoizeByKey(normalizeText);
+
 /** Reads the strings of a Python list literal, such as `['Syrah', "Nero d'Avola"]`. */
 const parseStringList = memoizeByKey((cell: string): string[] =>
   [...cell.matchAll(/(['"])(.+?)\1/g)].map(([, , text = '']) => parseOptionalName(text, 'grape')),
@@ -41,7 +43,7 @@ function parseVintages(cell: string, type: WineType): Vintage {
 }
 
 function readRow(row: TableRow): WineRecord {
-  const listedType = TYPES.get(normalizeText(row.getCell('type')));
+  const listedType = TYPES.get(normalizeClassName(row.getCell('type')));
   if (!listedType) {
     throw new RowError(`The type "${row.getCell('type')}" is not an X-Wines type`);
   }
@@ -54,7 +56,7 @@ function readRow(row: TableRow): WineRecord {
     abv: readAbvCell(row.getCell('abv')),
   };
   const type = listedType === 'dessert' ? refineType(listedType, ['fortified'], facts) : listedType;
-  const bodyRange = BODY_RANGES.get(normalizeText(row.getCell('body')));
+  const bodyRange = BODY_RANGES.get(normalizeClassName(row.getCell('body')));
   return createWineRecord({
     type,
     ...facts,

@@ -10,6 +10,12 @@ export function getPrecedence({ sources }: WineRecord): number {
   return SOURCE_PRECEDENCE.findIndex(source => sources.includes(source));
 }
 
+/** A starter wine leaves out a region or grapes that vary, and a bulk source's guess would restyle it. */
+function canSupplyStyleFacts(secondary: WineRecord, primary: WineRecord): boolean {
+  const isBulkSource = getPrecedence(secondary) > SOURCE_PRECEDENCE.indexOf('starter');
+  return !(isBulkSource && primary.sources.includes('starter'));
+}
+
 /** Combines two records of one wine under the ids of `existing`. `incoming` wins a tie. */
 export function mergeRecords(existing: IdentifiedRecord, incoming: WineRecord): IdentifiedRecord {
   const [primary, secondary] =
@@ -18,6 +24,7 @@ export function mergeRecords(existing: IdentifiedRecord, incoming: WineRecord): 
       : [existing, incoming];
   const latestVintage = Math.max(existing.vintage ?? 0, incoming.vintage ?? 0) || null;
   const isNonVintage = primary.isNonVintage || (secondary.isNonVintage && !primary.vintage);
+  const fallback = canSupplyStyleFacts(secondary, primary) ? secondary : primary;
   return {
     id: existing.id,
     wineryId: existing.wineryId,
@@ -25,8 +32,8 @@ export function mergeRecords(existing: IdentifiedRecord, incoming: WineRecord): 
     name: primary.name,
     type: primary.type,
     country: primary.country || secondary.country,
-    region: primary.region || secondary.region,
-    grapes: primary.grapes.length > 0 ? primary.grapes : secondary.grapes,
+    region: primary.region || fallback.region,
+    grapes: primary.grapes.length > 0 ? primary.grapes : fallback.grapes,
     abv: primary.abv ?? secondary.abv,
     vintage: isNonVintage ? null : latestVintage,
     isNonVintage,

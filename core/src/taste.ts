@@ -17,14 +17,17 @@ export function toTenths(value: number): number {
   return Math.round(value * 10);
 }
 
+function roundTasteValue(value: number): number {
+  return Math.min(50, Math.max(10, toTenths(value))) / 10;
+}
+
 /** Builds a taste from `getValue`, with each value clamped to 1–5 and rounded to one decimal. */
 export function createTaste(getValue: (axis: TasteAxis) => number): Taste {
-  const getRounded = (axis: TasteAxis) => Math.min(50, Math.max(10, toTenths(getValue(axis)))) / 10;
   return {
-    sweetness: getRounded('sweetness'),
-    acidity: getRounded('acidity'),
-    tannin: getRounded('tannin'),
-    body: getRounded('body'),
+    sweetness: roundTasteValue(getValue('sweetness')),
+    acidity: roundTasteValue(getValue('acidity')),
+    tannin: roundTasteValue(getValue('tannin')),
+    body: roundTasteValue(getValue('body')),
   };
 }
 

@@ -14,15 +14,14 @@ const LETTER_REPLACEMENTS: Record<string, string> = {
 };
 
 const PRINTABLE_ASCII = /^[ -~]*$/;
+/** Skips a lone space, whose replacement would only copy the string. */
+const ASCII_SEPARATORS = /[^a-z0-9]{2,}|[^a-z0-9 ]/g;
 
 /** Lowercases `text`, removes diacritics and replaces each run of punctuation with one space. */
 export function normalizeText(text: string): string {
   // Several times faster, and most names take this path.
   if (PRINTABLE_ASCII.test(text)) {
-    return text
-      .toLowerCase()
-      .replace(/[^a-z0-9]+/g, ' ')
-      .trim();
+    return text.toLowerCase().replace(ASCII_SEPARATORS, ' ').trim();
   }
   return text
     .normalize('NFKD')

@@ -1,11 +1,10 @@
-import { gzipSync } from 'node:zlib';
 import { COLLECTIONS } from '@corklight/core/collections';
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import chunk from 'lodash/chunk';
 import groupBy from 'lodash/groupBy';
 import unionBy from 'lodash/unionBy';
 import { identifiedRecordSchema, type IdentifiedRecord } from '../../catalog/merging/wineRecord';
-import { parseGzippedJson } from '../../functions/src/catalog/storage/snapshotStore';
+import { gzipJson, parseGzippedJson } from '../../functions/src/catalog/storage/gzippedJson';
 import { firestore } from '../../functions/src/platform/database';
 import { hashText } from '../../server_core/hashText';
 
@@ -26,13 +25,13 @@ function getShardId({ id }: ImportState): string {
   return `items-${parseInt(hashText(id).slice(0, 8), 16) % SHARD_COUNT}`;
 }
 
-function decodeStates(shard: DocumentSnapshot): ImportState[] {
+async function decodeStates(shard: DocumentSnapshot): Promise<ImportState[]> {
   return shard.exists ? parseGzippedJson(shard.get('gzippedJson')) : [];
 }
 
 export async function readImportStates(): Promise<ImportState[]> {
   const { docs } = await stateCollection.select('gzippedJson').get();
-  return docs.flatMap(decodeStates);
+  return (await Promise.all(docs.map(decodeStates))).flat();
 }
 
 /** Parsing supplies the fields that an earlier release did not store. */
@@ -46,8 +45,8 @@ export async function writeImportStates(states: ImportState[]): Promise<void> {
     const transactions = shards.map(([shardId, newStates]) =>
       firestore.runTransaction(async transaction => {
         const shard = await transaction.get(stateCollection.doc(shardId));
-        const shardStates = unionBy(newStates, decodeStates(shard), state => state.id);
-        transaction.set(shard.ref, { gzippedJson: gzipSync(JSON.stringify(shardStates)) });
+        const shardStates = unionBy(newStates, await decodeStates(shard), state => state.id);
+        transaction.set(shard.ref, { gzippedJson: gzipJson(shardStates) });
       }),
     );
     await Promise.all(transactions);

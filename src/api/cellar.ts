@@ -1,5 +1,9 @@
 import { applyOperation, readOperationInputs } from '@corklight/core/cellar/applyOperation';
-import { getAssignedWineId, type Operation } from '@corklight/core/cellar/operations';
+import {
+  getAssignedWineId,
+  replaceAssignedWine,
+  type Operation,
+} from '@corklight/core/cellar/operations';
 import {
   RECORD_SCHEMAS,
   TABLE_NAMES,
@@ -29,6 +33,7 @@ import {
   startAfter,
   Timestamp,
   where,
+  type DocumentSnapshot,
   type QueryDocumentSnapshot,
   type Transaction,
 } from 'firebase/firestore/lite';
@@ -60,16 +65,14 @@ async function readRecords<Name extends TableName>(
   return { table, records };
 }
 
-/** The rules check this too, but a denial by the rules has no reason to show. */
-async function assertWineExists(wineId: string): Promise<void> {
-  const reference = getDocumentReference(
-    isPrivateWineId(wineId) ? COLLECTIONS.privateWines : COLLECTIONS.wines,
-    wineId,
-  );
-  // Read outside the transaction, which any member's review of the wine would otherwise abort.
-  if (!(await getDoc(reference)).exists()) {
-    throw new AppError('not-found', 'This wine is no longer available.');
+/** Reads outside the transaction, which any member's review of the wine would otherwise abort. */
+async function fetchAssignedWine({ change }: Operation): Promise<DocumentSnapshot | null> {
+  const wineId = getAssignedWineId(change);
+  if (wineId === null) {
+    return null;
   }
+  const collectionName = isPrivateWineId(wineId) ? COLLECTIONS.privateWines : COLLECTIONS.wines;
+  return getDoc(getDocumentReference(collectionName, wineId));
 }
 
 function writeRecords(
@@ -117,9 +120,15 @@ function writeDependents(
 async function writeOperation(
   transaction: Transaction,
   chargeQuota: ChargeQuota,
-  operation: Operation,
+  queuedOperation: Operation,
   photoBase64: string | null,
 ): Promise<RecordBatch[]> {
+  const wine = await fetchAssignedWine(queuedOperation);
+  // The operator may have merged the wine into another since the edit was made.
+  const mergedIntoId: string | undefined = wine?.get('mergedIntoId');
+  const operation = mergedIntoId
+    ? replaceAssignedWine(queuedOperation, mergedIntoId)
+    : queuedOperation;
   const inputs = await readOperationInputs(operation, (table, ids) =>
     readRecords(transaction, table, ids),
   );
@@ -127,9 +136,9 @@ async function writeOperation(
   const writes = batches.flatMap(batch => writeRecords(transaction, inputs, batch));
   // A repeated operation writes nothing.
   if (writes.length > 0) {
-    const wineId = getAssignedWineId(operation.change);
-    if (wineId !== null) {
-      await assertWineExists(wineId);
+    // The rules check this too, but a denial by the rules has no reason to show.
+    if (wine && !wine.exists()) {
+      throw new AppError('not-found', 'This wine is no longer available.');
     }
     chargeQuota(transaction, [...writes, ...writeDependents(transaction, operation, photoBase64)]);
   }

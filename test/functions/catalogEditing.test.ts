@@ -122,6 +122,11 @@ describe('mergeWines', () => {
     expect(await isListed(duplicate.id)).toBe(false);
   });
 
+  test('saves a review that is posted afterwards under the target', async () => {
+    const review = await postReview(await createUserId(), duplicate.id, REVIEW_INPUT);
+    expect(review.wineId).toBe(target.id);
+  });
+
   test('moves a late edit on a rerun', async () => {
     const bottle = buildBottle({ userId, wineId: duplicate.id });
     await storeRecords('cellarBottles', [bottle]);

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { calendarDateSchema, idSchema } from '../primitives';
 import { tableNameSchema } from './tables';
+import { getWinePhotoId } from './winePhotos';
 
 const recordChangeSchema = z.object({ table: tableNameSchema, recordId: idSchema });
 const bottleChangeSchema = recordChangeSchema.extend({ table: z.literal('cellarBottles') });
@@ -75,12 +76,27 @@ export function listChangedIds({ id, change }: Operation): string[] {
   return change.kind === 'update' && isPurchase(change) ? [change.recordId, id] : [change.recordId];
 }
 
-/** The wine that `change` makes a record refer to. Null if the record keeps its wine. */
+/** The wine that `change` can make a record refer to. Null if the record keeps its wine. */
 export function getAssignedWineId(change: Change): string | null {
   if (change.kind === 'setPhoto') {
     return change.wineId;
   }
   const isAssignment =
-    change.kind === 'create' || (change.kind === 'update' && change.changedKeys.includes('wineId'));
+    change.kind === 'create' ||
+    (change.kind === 'update' && (change.changedKeys.includes('wineId') || isPurchase(change)));
   return isAssignment && typeof change.fields.wineId === 'string' ? change.fields.wineId : null;
+}
+
+/** Returns `operation` with `wineId` in place of the wine that it assigns. */
+export function replaceAssignedWine(operation: Operation, wineId: string): Operation {
+  const { userId, change } = operation;
+  if (change.kind === 'setPhoto') {
+    return {
+      ...operation,
+      change: { ...change, wineId, recordId: getWinePhotoId(userId, wineId) },
+    };
+  }
+  return 'fields' in change
+    ? { ...operation, change: { ...change, fields: { ...change.fields, wineId } } }
+    : operation;
 }

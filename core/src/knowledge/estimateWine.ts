@@ -75,21 +75,30 @@ function identifyWithFamousRegion(wine: WineDescription): WineIdentity {
 
 /** Estimates what `wine` leaves out. A given type, region, grape, sugar level or taste is kept. */
 export function estimateWine(wine: WineEstimateInput): WineEstimate {
+  const { name, wineryName, type, country, region, grapes } = wine;
   const { sugarGramsPerLiter, knownTaste = {} } = wine;
   const abv = wine.abv && wine.abv >= MIN_ABV && wine.abv <= MAX_ABV ? wine.abv : undefined;
-  const identity = identifyWithFamousRegion({ ...wine, abv });
+  const identity = identifyWithFamousRegion({
+    name,
+    wineryName,
+    type,
+    country,
+    region,
+    grapes,
+    abv,
+  });
   const taste = estimateTaste(identity, abv);
   if (typeof sugarGramsPerLiter === 'number' && sugarGramsPerLiter >= 0) {
     taste.sweetness = convertSugarToSweetness(sugarGramsPerLiter);
   }
   return {
-    type: wine.type ?? identity.styleType,
+    type: type ?? identity.styleType,
     styleId: matchStyleId(identity, knownTaste.sweetness ?? taste.sweetness),
     taste: createTaste(axis => knownTaste[axis] ?? taste[axis]),
     flavors: listFlavors(identity),
     confidence: calculateConfidence(identity, knownTaste),
     grapes: listGrapeNames(wine, identity),
-    region: wine.region || (identity.region?.name ?? ''),
-    country: identity.country?.name ?? wine.country ?? '',
+    region: region || (identity.region?.name ?? ''),
+    country: identity.country?.name ?? country ?? '',
   };
 }

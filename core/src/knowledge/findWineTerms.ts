@@ -101,18 +101,22 @@ export function startsWithWineTerm(tokens: string[]): boolean {
 }
 
 const MAX_CACHED_FIELD_COUNT = 10_000;
-const termsByField = new Map<string, WineTerms>();
+const fieldCaches: Record<FieldKind | 'other', Map<string, WineTerms>> = {
+  grape: new Map(),
+  region: new Map(),
+  other: new Map(),
+};
 
 /** Cached, because a catalog repeats its regions, countries and grapes. Do not change the result. */
 export function findFieldTerms(text: string, fieldKind?: FieldKind): WineTerms {
-  const key = `${fieldKind}:${text}`;
-  let terms = termsByField.get(key);
+  const termsByText = fieldCaches[fieldKind ?? 'other'];
+  let terms = termsByText.get(text);
   if (!terms) {
-    if (termsByField.size >= MAX_CACHED_FIELD_COUNT) {
-      termsByField.clear();
+    if (termsByText.size >= MAX_CACHED_FIELD_COUNT) {
+      termsByText.clear();
     }
     terms = findTermsInTokens(tokenizeText(text), fieldKind);
-    termsByField.set(key, terms);
+    termsByText.set(text, terms);
   }
   return terms;
 }

@@ -119,13 +119,17 @@ function matchesOrigin(rule: StyleRule, { identity, regionPath }: StyleEvidence)
   );
 }
 
+/** The first test is redundant, but rejects most names without building a string. */
+function containsWord(normalizedName: string, word: string): boolean {
+  return normalizedName.includes(word) && ` ${normalizedName} `.includes(` ${word} `);
+}
+
 function matchesLabel(rule: StyleRule, { identity }: StyleEvidence): boolean {
   const { color, styleTerms, normalizedName } = identity;
   return (
     (!rule.color || rule.color === color) &&
     (rule.terms.length === 0 || styleTerms.some(term => rule.terms.includes(term.name))) &&
-    (rule.words.length === 0 ||
-      rule.words.some(word => ` ${normalizedName} `.includes(` ${word} `)))
+    (rule.words.length === 0 || rule.words.some(word => containsWord(normalizedName, word)))
   );
 }
 

@@ -22,7 +22,9 @@ test('a winery key keeps the estate prefix', () => {
 });
 
 describe('createSpeller', () => {
-  const speller = createSpeller({ words: ['caymus', 'clicquot', 'sassicaia', 'prum', '389'] });
+  const speller = createSpeller({
+    words: ['caymus', 'clicquot', 'sassicaia', 'prum', '389', 'rolando'],
+  });
 
   test.each([
     ['caymas', 'caymus'],
@@ -42,11 +44,15 @@ describe('createSpeller', () => {
     ['shardonay', 'chardonnay'],
     ['sassikaya', 'sassicaia'],
     ['pruem', 'prum'],
+    ['prosecc', 'prosecco'],
   ])('corrects %s to %s without context', (token, expected) => {
     expect(speller.correctTokens([token])).toEqual([expected]);
   });
 
-  test.each(['barely', 'sorry', 'camus', '398', 'constructor'])('leaves %s as it is', token => {
-    expect(speller.correctTokens([token])).toEqual([token]);
-  });
+  test.each(['barely', 'sorry', 'camus', 'roland', '398', 'constructor'])(
+    'leaves %s as it is',
+    token => {
+      expect(speller.correctTokens([token])).toEqual([token]);
+    },
+  );
 });

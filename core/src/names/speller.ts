@@ -41,7 +41,14 @@ const MIN_CORRECTED_LENGTH = 3;
 const MAX_CORRECTED_LENGTH = 32;
 const MIN_LENGTH_FOR_TWO_EDITS = 7;
 /** The shortest token for which each kind of correction is reliable. */
-const MIN_RELIABLE_LENGTHS = { oneEdit: 6, otherInitial: 7, sameSound: 9, twoEdits: 10, split: 6 };
+const MIN_RELIABLE_LENGTHS = {
+  oneEdit: 6,
+  otherInitial: 7,
+  finalVowel: 9,
+  sameSound: 9,
+  twoEdits: 10,
+  split: 6,
+};
 /** With fewer, ordinary words sound like wine terms: "barely" and Barolo, "sorry" and Syrah. */
 const MIN_TERM_CONSONANT_COUNT = 4;
 const QUALITIES = {
@@ -54,6 +61,8 @@ const QUALITIES = {
 /** One edit leaves the first or the last `AFFIX_LENGTH` letters intact. */
 const AFFIX_LENGTH = 2;
 const MIN_PART_LENGTH = 2;
+/** A final "e" is usually silent, so its loss is a misspelling. */
+const FINAL_VOWEL_PATTERN = /[aio]$/;
 
 const getTermTokens = once(() => new Set(getKnownTermTokens()));
 
@@ -68,6 +77,17 @@ export function countEdits(first: string, second: string): number {
   const index = [...first].findIndex((letter, position) => letter !== second[position]);
   const swapped = first.slice(0, index) + first[index + 1] + first[index] + first.slice(index + 2);
   return editCount === 2 && swapped === second ? 1 : editCount;
+}
+
+/** Many pairs of names differ only by a final vowel: Martin and Martini, Mascot and Mascota. */
+function classifyEdit(token: string, word: string, soundsAlike: boolean) {
+  const differsByFinalVowel =
+    word.replace(FINAL_VOWEL_PATTERN, '') === token ||
+    token.replace(FINAL_VOWEL_PATTERN, '') === word;
+  if (differsByFinalVowel && !isTermToken(word)) {
+    return 'finalVowel';
+  }
+  return soundsAlike || token[0] === word[0] ? 'oneEdit' : 'otherInitial';
 }
 
 function rateCorrection(token: string, word: string): Correction | null {
@@ -86,9 +106,7 @@ function rateCorrection(token: string, word: string): Correction | null {
       quality: QUALITIES.oneEdit + (soundsAlike ? QUALITIES.sameSoundBonus : 0),
       soundsAlike,
       isReliable:
-        isUmlaut ||
-        token.length >=
-          MIN_RELIABLE_LENGTHS[soundsAlike || token[0] === word[0] ? 'oneEdit' : 'otherInitial'],
+        isUmlaut || token.length >= MIN_RELIABLE_LENGTHS[classifyEdit(token, word, soundsAlike)],
     };
   }
   const isTwoEdits = editCount === 2 && token.length >= MIN_LENGTH_FOR_TWO_EDITS;

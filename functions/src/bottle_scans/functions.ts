@@ -19,10 +19,10 @@ export function createBottleScanFunctions(services: Services) {
       recognizeLabelContract,
       { access: 'public', runtime: RUNTIMES.ocr, secrets: ['HASH_SECRET'] },
       async ({ image }, caller) => {
-        const [index] = await Promise.all([getCatalogIndex(), consumePhotoScan(caller)]);
+        await consumePhotoScan(caller);
         const { candidates, isConfident, reading } = await services.labelRecognition.recognizeLabel(
           Buffer.from(image, 'base64'),
-          index.entries,
+          getCatalogIndex().then(index => index.entries),
         );
         const scan = await recordBottleScan(caller.user, candidates, reading);
         return { ...scan, isConfident, reading };

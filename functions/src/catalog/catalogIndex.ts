@@ -65,22 +65,22 @@ export function createCatalogIndex(
   options: IndexOptions = {},
 ): CatalogIndex {
   const { withdrawnWines = [], indexes } = options;
-  // Decoded at once, so that no closure keeps the larger stored form alive.
-  const titleIndex = indexes && getWineIndex(entries, indexes.titles);
-  const contexts = indexes && new Postings(indexes.contexts);
-  const storedWineries = indexes?.wineries;
+  if (indexes) {
+    // Registers the stored index, which the matchers then find by `entries`.
+    getWineIndex(entries, indexes.titles);
+  }
 
   const getEntriesById = once(() => indexById(entries, withdrawnWines));
   const getEntriesByBarcode = once(() => groupByBarcode(entries, withdrawnWines));
   const getWineSearch = once(() =>
     createWineSearch(
       entries,
-      (titleIndex ?? getWineIndex(entries)).postings,
-      contexts ?? new Postings(buildContexts(entries)),
+      getWineIndex(entries).postings,
+      new Postings(indexes?.contexts ?? buildContexts(entries)),
     ),
   );
   const getWinerySearch = once(() => {
-    const stored = storedWineries ?? buildWineryIndex(entries);
+    const stored = indexes?.wineries ?? buildWineryIndex(entries);
     return createWinerySearch(
       decodeWineries(stored),
       entries,

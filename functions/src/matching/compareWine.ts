@@ -1,6 +1,7 @@
 import { sumBy } from 'lodash';
 import { compareTerms, isDistinguishingTerm, type TermRelation } from './compareTerms';
-import type { Feature, WineProfile } from './wineProfile';
+import type { WineIndex } from './wineIndex';
+import { calculateTermWeight, type Feature, type WineProfile } from './wineProfile';
 import { isSameTerm, removeTerms, type WineTerm } from './wineTokens';
 
 export interface TokenEvidence {
@@ -58,6 +59,10 @@ function measureCoverage(tokens: Feature['tokens'], evidence: TextEvidence) {
     : { coverage: 0, emphasis: 0 };
 }
 
+function toWeightedTokens({ tokens }: WineTerm): Feature['tokens'] {
+  return tokens.map(token => ({ token, weight: 1, isGeneric: false }));
+}
+
 function measureDistinctiveCoverage(feature: Feature, evidence: TextEvidence): number | null {
   const tokens = feature.tokens.filter(token => !token.isGeneric);
   return tokens.length > 0 ? measureCoverage(tokens, evidence).coverage : null;
@@ -80,6 +85,32 @@ export function isContradicted(relations: TermRelation[]): boolean {
   return relations.includes('conflict') || relations.includes('extra');
 }
 
+/** True for the Chambertin of "Gevrey-Chambertin": a village is named after its grand cru. */
+function isPartOfVillageName(term: WineTerm, evidence: TextEvidence): boolean {
+  return evidence.terms.some(
+    ({ kind, name }) => kind === 'region' && name.endsWith(`-${term.name}`),
+  );
+}
+
+/** What the score would gain if the title had the wine's places that the text names, as LWIN's do. */
+export function scoreUntitledOrigin(
+  evidence: TextEvidence,
+  profile: WineProfile,
+  { getRarity }: WineIndex,
+): number {
+  const originTerms = evidence.terms.filter(
+    term =>
+      term.kind === 'region' &&
+      profile.identity.region?.path.includes(term.name) &&
+      !profile.terms.some(feature => isSameTerm(feature.term, term)),
+  );
+  return sumBy(originTerms, term => {
+    const { coverage, emphasis } = measureCoverage(toWeightedTokens(term), evidence);
+    const score = calculateTermWeight(term, getRarity) * coverage * emphasis;
+    return Math.max(0, score - RELATION_SCORES.agrees);
+  });
+}
+
 export function compareWine(evidence: TextEvidence, profile: WineProfile): WineComparison {
   // "Margaux" alone is the appellation; only "Château Margaux" is the winery.
   const isWineryAmbiguous =
@@ -95,8 +126,11 @@ export function compareWine(evidence: TextEvidence, profile: WineProfile): WineC
   for (const { term, tokens, weight } of profile.terms) {
     // The text may use a synonym: Shiraz for Syrah.
     const textTerm = evidence.terms.find(other => isSameTerm(other, term));
-    const textTokens = textTerm?.tokens.map(token => ({ token, weight: 1, isGeneric: false }));
-    const { coverage, emphasis } = measureCoverage(textTokens ?? tokens, evidence);
+    const titleTokens = isPartOfVillageName(term, evidence) ? [] : tokens;
+    const { coverage, emphasis } = measureCoverage(
+      textTerm ? toWeightedTokens(textTerm) : titleTokens,
+      evidence,
+    );
     // Half of a term is little evidence: Cabernet Franc is not Cabernet Sauvignon.
     score += scoreCoverage(weight, coverage ** 2, emphasis);
     if (textTerm || coverage ** 2 >= MIN_TERM_COVERAGE) {

@@ -1,3 +1,4 @@
+import { buildWine } from '../../../test/support/catalog';
 import { recognizeLines } from '../../../test/support/labelPasses';
 
 const WINES = [
@@ -86,4 +87,52 @@ test('stays sure when the catalog lists the wine twice', async () => {
 
 test('offers no candidate for text that is not a wine label', async () => {
   expect((await matchLines(['KETCHUP', 'Shake well'])).firstId).toBeUndefined();
+});
+
+describe('among the wines of bulk sources', () => {
+  const buildSourceWine = ([source, wineryName, name, region]) =>
+    buildWine({
+      sources: [source],
+      wineryName,
+      name,
+      region,
+      country: '',
+      grapes: [],
+      type: 'red',
+    });
+
+  test.each([
+    {
+      rule: 'a region counts whether or not the title has it',
+      lines: ['LANCASTER', 'CABERNET SAUVIGNON', 'ALEXANDER VALLEY'],
+      expected: ['xwines', 'Lancaster', 'Cabernet Sauvignon', 'Alexander Valley'],
+      other: [
+        'lwin',
+        'Lancaster',
+        'Reserve Cabernet Sauvignon Alexander Valley',
+        'Alexander Valley',
+      ],
+    },
+    {
+      rule: 'a village is not the grand cru that it is named after',
+      lines: ['ALBERT BICHOT', 'GEVREY CHAMBERTIN'],
+      expected: ['lwin', 'Albert Bichot', 'Gevrey-Chambertin', 'Gevrey-Chambertin'],
+      other: ['lwin', 'Albert Bichot', 'Chambertin', 'Chambertin'],
+    },
+    {
+      rule: 'a name without its space is found although another wine has that word',
+      lines: ['SANSILVESTRO', 'BAROLO'],
+      expected: ['lwin', 'San Silvestro', 'Barolo', 'Barolo'],
+      other: ['lwin', 'Marchetti', 'Sansilvestro', 'Marche'],
+    },
+    {
+      rule: 'a well-known brand precedes its listing under the owner',
+      lines: ['MOUTON CADET', 'BARON PHILIPPE DE ROTHSCHILD', 'BORDEAUX'],
+      expected: ['starter', 'Mouton Cadet', 'Bordeaux', 'Bordeaux'],
+      other: ['lwin', 'Château Mouton Rothschild', 'Mouton Cadet', 'Bordeaux'],
+    },
+  ])('$rule', async ({ lines, expected, other }) => {
+    const wines = [other, expected].map(buildSourceWine);
+    expect((await matchLines(lines, { wines })).firstId).toBe(wines[1].id);
+  });
 });

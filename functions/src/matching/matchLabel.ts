@@ -1,7 +1,13 @@
 import { isGenericWord } from '@corklight/core/names/genericWords';
 import { orderBy, uniqWith } from 'lodash';
 import { isWineColor, type WineColor } from '@corklight/core/knowledge/inferWineType';
-import { compareWine, isContradicted, type TextEvidence, type WineComparison } from './compareWine';
+import {
+  compareWine,
+  isContradicted,
+  scoreUntitledOrigin,
+  type TextEvidence,
+  type WineComparison,
+} from './compareWine';
 import {
   joinLineTokens,
   listForeignHeadlines,
@@ -36,6 +42,8 @@ interface LabelMatch {
 interface Candidate extends WineComparison {
   wineIndex: number;
   profile: WineProfile;
+  /** Ranks a wine among its siblings, but is no evidence that the label names any of them. */
+  originScore: number;
   isColorWrong: boolean;
   /** The prominence of the largest line with the winery or the cuvée; 0 if there is none. */
   wineryProminence: number;
@@ -122,7 +130,7 @@ function lacksAppellation(
 }
 
 function assessCandidate(
-  comparison: WineComparison & Pick<Candidate, 'wineIndex' | 'profile'>,
+  comparison: WineComparison & Pick<Candidate, 'wineIndex' | 'profile' | 'originScore'>,
   lines: NameLine[],
   otherLines: NameLine[],
   glassColors: WineColor[],
@@ -190,16 +198,54 @@ function couldBeBottle(candidate: Candidate, evidence: TextEvidence): boolean {
   return doubts.filter(Boolean).length <= (isWellSupported ? 2 : 1);
 }
 
-/** A wine that is far behind `best`, or that the bottle contradicts where `best` fits, is only its sibling. */
-function isAlternative(candidate: Candidate, best: Candidate): boolean {
-  const isConsistent = ({ relations, missingTerms, isColorWrong }: Candidate) =>
-    missingTerms.length === 0 && !isContradicted(relations) && !isColorWrong;
-  const maxMargin =
-    isConsistent(best) && !isConsistent(candidate) ? MIN_CONFIDENT_MARGIN : MAX_CANDIDATE_MARGIN;
-  return best.score - candidate.score <= maxMargin;
+function getRankingScore({ score, originScore }: Pick<Candidate, 'score' | 'originScore'>): number {
+  return score + originScore;
 }
 
-function isConfidentMatch(best: Candidate, rivalScore: number, evidence: TextEvidence): boolean {
+function isConsistent({ relations, missingTerms, isColorWrong }: Candidate): boolean {
+  return missingTerms.length === 0 && !isContradicted(relations) && !isColorWrong;
+}
+
+/** True if a bulk source lists `brand` as a cuvée of its owner: Mouton Rothschild's Mouton Cadet. */
+function isListedUnderOwner(brand: Candidate, { profile }: Candidate): boolean {
+  const cuveeTokens = profile.cuvee.tokens.filter(({ isGeneric }) => !isGeneric);
+  const brandTokens = brand.profile.winery.tokens.map(({ token }) => token);
+  const isBrandNamed =
+    isConsistent(brand) &&
+    brand.foreignProminence === 0 &&
+    Math.min(brand.wineryCoverage, brand.cuveeCoverage ?? 1) >= MIN_CONFIDENT_COVERAGE;
+  return (
+    isBrandNamed &&
+    brand.profile.isWellKnown &&
+    !profile.isWellKnown &&
+    profile.type === brand.profile.type &&
+    cuveeTokens.length > 0 &&
+    cuveeTokens.every(({ token }) => brandTokens.includes(token))
+  );
+}
+
+/** A well-known brand takes the place and the score of its listing under the owner. */
+function replaceOwnerListings(candidates: Candidate[]): Candidate[] {
+  return candidates.map(candidate => {
+    const brand = candidates.find(other => isListedUnderOwner(other, candidate));
+    return brand
+      ? { ...brand, score: candidate.score, originScore: candidate.originScore }
+      : candidate;
+  });
+}
+
+/** A wine that is far behind `best`, or that the bottle contradicts where `best` fits, is only its sibling. */
+function isAlternative(candidate: Candidate, best: Candidate): boolean {
+  const maxMargin =
+    isConsistent(best) && !isConsistent(candidate) ? MIN_CONFIDENT_MARGIN : MAX_CANDIDATE_MARGIN;
+  return getRankingScore(best) - getRankingScore(candidate) <= maxMargin;
+}
+
+function isConfidentMatch(
+  best: Candidate,
+  rival: Candidate | undefined,
+  evidence: TextEvidence,
+): boolean {
   const { score, profile, wineryCoverage, cuveeCoverage, foreignProminence } = best;
   const minWineryCoverage = profile.hasStandaloneCuvee
     ? MIN_WINERY_COVERAGE_WITH_CUVEE
@@ -214,7 +260,7 @@ function isConfidentMatch(best: Candidate, rivalScore: number, evidence: TextEvi
     (isBrandRead ||
       (isFeatureRead(profile.winery, evidence) && wineryCoverage >= minWineryCoverage)) &&
     score >= MIN_CONFIDENT_SCORE &&
-    score - rivalScore >= MIN_CONFIDENT_MARGIN &&
+    (!rival || getRankingScore(best) - getRankingScore(rival) >= MIN_CONFIDENT_MARGIN) &&
     (cuveeCoverage ?? 1) >= MIN_CONFIDENT_COVERAGE &&
     best.missingTerms.length === 0 &&
     !isContradicted(best.relations) &&
@@ -236,19 +282,20 @@ export function matchLabel(
     const penalty = lacksAppellation(comparison, profile, evidence)
       ? MISSING_APPELLATION_PENALTY
       : 0;
-    return { ...comparison, score: comparison.score - penalty, wineIndex, profile };
+    const isNamed =
+      comparison.missingTerms.length === 0 &&
+      (comparison.cuveeCoverage ?? 1) > MIN_CANDIDATE_COVERAGE;
+    const originScore = isNamed ? scoreUntitledOrigin(evidence, profile, index) : 0;
+    return { ...comparison, score: comparison.score - penalty, originScore, wineIndex, profile };
   });
   const lines = listNameLines(label.lines);
   const otherLines = listNameLines(label.otherLines.filter(line => line.isOnBottle));
-  const finalists = orderBy(comparisons, 'score', 'desc')
+  const finalists = orderBy(comparisons, getRankingScore, 'desc')
     .slice(0, FINALIST_COUNT)
     .map(comparison => assessCandidate(comparison, lines, otherLines, label.glassColors));
+  const plausibleWines = finalists.filter(finalist => couldBeBottle(finalist, evidence));
   const candidates = uniqWith(
-    orderBy(
-      finalists.filter(finalist => couldBeBottle(finalist, evidence)),
-      'score',
-      'desc',
-    ),
+    replaceOwnerListings(orderBy(plausibleWines, getRankingScore, 'desc')),
     (first, second) => isSameWine(first.profile, second.profile),
   );
   return {
@@ -257,8 +304,7 @@ export function matchLabel(
       .slice(0, CANDIDATE_COUNT)
       .map(({ wineIndex }) => wineIndex),
     isConfident:
-      candidates.length > 0 &&
-      isConfidentMatch(candidates[0], candidates.at(1)?.score ?? 0, evidence),
+      candidates.length > 0 && isConfidentMatch(candidates[0], candidates.at(1), evidence),
     sameWineryIndexes: comparisons
       .filter(({ wineryCoverage }) => wineryCoverage >= MIN_CONFIDENT_CERTAINTY)
       .map(({ wineIndex }) => wineIndex),

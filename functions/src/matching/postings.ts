@@ -1,14 +1,15 @@
 import sortedIndex from 'lodash/sortedIndex';
 import sortedIndexOf from 'lodash/sortedIndexOf';
+import { packIntegers, unpackIntegers, type PackedIntegers } from './packedIntegers';
 
 /** The JSON form of `Postings`. */
 export interface StoredPostings {
   /** Ascending. */
   tokens: string[];
   /** For each token, the number of items that have it. */
-  counts: number[];
+  counts: PackedIntegers;
   /** Each token's item indexes in turn, as differences from the previous one, which compress well. */
-  gaps: number[];
+  gaps: PackedIntegers;
 }
 
 export function buildPostings<Item>(
@@ -26,19 +27,17 @@ export function buildPostings<Item>(
       }
     }
   });
-  const stored: StoredPostings = {
-    tokens: [...indexesByToken.keys()].sort(),
-    counts: [],
-    gaps: [],
-  };
-  for (const token of stored.tokens) {
+  const tokens = [...indexesByToken.keys()].sort();
+  const counts: number[] = [];
+  const gaps: number[] = [];
+  for (const token of tokens) {
     const indexes = indexesByToken.get(token) ?? [];
-    stored.counts.push(indexes.length);
+    counts.push(indexes.length);
     indexes.forEach((index, position) =>
-      stored.gaps.push(position === 0 ? index : index - indexes[position - 1]),
+      gaps.push(position === 0 ? index : index - indexes[position - 1]),
     );
   }
-  return stored;
+  return { tokens, counts: packIntegers(counts), gaps: packIntegers(gaps) };
 }
 
 /** An inverted index: for each token, the ascending indexes of the items that have it. */
@@ -50,8 +49,8 @@ export class Postings {
   constructor({ tokens, counts, gaps }: StoredPostings) {
     this.tokens = tokens;
     this.offsets = new Uint32Array(tokens.length + 1);
-    this.itemIndexes = new Uint32Array(gaps);
-    counts.forEach((count, position) => {
+    this.itemIndexes = unpackIntegers(gaps);
+    unpackIntegers(counts).forEach((count, position) => {
       const start = this.offsets[position];
       this.offsets[position + 1] = start + count;
       for (let index = start + 1; index < start + count; index++) {

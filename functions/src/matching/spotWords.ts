@@ -88,7 +88,8 @@ export function spotWords(lattice: CharacterLattice, lexicon: Lexicon): WordAlig
       continue;
     }
     const entry = lexicon.entries[entryIndex];
-    let bestGain = 0;
+    // An entry that is spelled like the previous one extends no row, and must still be aligned.
+    let bestGain = Infinity;
     for (; length < entry.spelling.length && bestGain >= MIN_PREFIX_GAIN; length++) {
       const symbolIndex = ALPHABET.indexOf(entry.spelling[length]);
       bestGain = extendAlignments(lattice, rows[length], rows[length + 1], symbolIndex);

@@ -74,6 +74,13 @@ function isOriginOf(wine: MatchableWine, { region }: WineIdentity, term: WineTer
   return !region || term.tokens.every(token => originTokens.includes(token));
 }
 
+export function calculateTermWeight(term: WineTerm, getRarity: WineIndex['getRarity']): number {
+  const rarity = Math.max(...term.tokens.map(getRarity));
+  const maxWeight =
+    term.kind === 'type' || term.name === 'Dry' ? MAX_TYPE_TERM_WEIGHT : MAX_TERM_WEIGHT;
+  return Math.min(TERM_RARITY_FACTOR * rarity, maxWeight);
+}
+
 export function createWineProfile(wine: MatchableWine, { getRarity }: WineIndex): WineProfile {
   const wineryTokens = tokenizeWineText(wine.wineryName);
   const nameTokens = tokenizeWineText(wine.name);
@@ -97,10 +104,7 @@ export function createWineProfile(wine: MatchableWine, { getRarity }: WineIndex)
   const createTermFeature = (term: WineTerm): TermFeature => {
     // One phrase can be several terms: Champagne is a region and a type.
     const meaningCount = terms.filter(({ tokens }) => tokens.join() === term.tokens.join()).length;
-    const rarity = Math.max(...term.tokens.map(getRarity));
-    const maxWeight =
-      term.kind === 'type' || term.name === 'Dry' ? MAX_TYPE_TERM_WEIGHT : MAX_TERM_WEIGHT;
-    const weight = Math.min(TERM_RARITY_FACTOR * rarity, maxWeight) / meaningCount;
+    const weight = calculateTermWeight(term, getRarity) / meaningCount;
     return { ...createFeature(term.tokens), weight, term };
   };
 

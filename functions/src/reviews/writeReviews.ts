@@ -16,6 +16,7 @@ import { getRatedWinesReference } from '../catalog/ratedWines';
 import { enqueueReview, readOpenReports } from './reports';
 import { prepareTokenChange } from '../tokens/ledger';
 import { readWineTitle } from '../catalog/readWineTitle';
+import { resolveWineId } from '../catalog/resolveWineId';
 import { prepareRatingChange } from './reconcileRatings';
 import {
   readReview,
@@ -51,9 +52,10 @@ function assertAuthor(review: Review, userId: string): void {
 /** Creates the review and awards its tokens in one transaction. */
 export async function postReview(
   userId: string,
-  wineId: string,
+  requestedWineId: string,
   input: ReviewInput,
 ): Promise<Review> {
+  const wineId = await resolveWineId(requestedWineId);
   const title = await readWineTitle(wineId);
   if (title === null) {
     throw new AppError('not-found', 'Only wines in the catalog can be reviewed.');

@@ -12,10 +12,11 @@ export interface LabelRecognition<Wine> {
 export interface LabelRecognitionService {
   /**
    * Finds the photographed bottle among `wines`. Pass the same array while the catalog is unchanged.
+   * Given a promise, it reads the photo while the wines load.
    * Rejects with an `invalid-argument` AppError if `image` is too large, corrupt, blank or no photo.
    */
   recognizeLabel<Wine extends MatchableWine>(
     image: Buffer,
-    wines: readonly Wine[],
+    wines: readonly Wine[] | Promise<readonly Wine[]>,
   ): Promise<LabelRecognition<Wine>>;
 }

@@ -46,9 +46,21 @@ export async function matchPasses<Wine extends MatchableWine>(
   return recognition;
 }
 
+/** Computes the first pass at once, and each later one on demand. */
+async function startLabelPasses(image: Buffer): Promise<AsyncIterable<LabelPass>> {
+  const passes = readLabelPasses(await decodePhoto(image, MAX_SIDE_LENGTH));
+  const { value: firstPass } = await passes.next();
+  async function* resumePasses() {
+    yield firstPass;
+    yield* passes;
+  }
+  return resumePasses();
+}
+
 export async function recognizeLabel<Wine extends MatchableWine>(
   image: Buffer,
-  wines: readonly Wine[],
+  wines: readonly Wine[] | Promise<readonly Wine[]>,
 ): Promise<LabelRecognition<Wine>> {
-  return matchPasses(readLabelPasses(await decodePhoto(image, MAX_SIDE_LENGTH)), wines);
+  const [passes, loadedWines] = await Promise.all([startLabelPasses(image), wines]);
+  return matchPasses(passes, loadedWines);
 }

@@ -1,7 +1,10 @@
-/** One field of many rows: its distinct values, and for each row the position of its value. */
+import mapValues from 'lodash/mapValues';
+import { packIntegers, unpackIntegers, type PackedIntegers } from '../../matching/packedIntegers';
+
+/** One field of many rows: its distinct values, and for each row the 1-based position of its value. */
 interface Column {
   values: unknown[];
-  positions: number[];
+  positions: PackedIntegers;
 }
 
 /** As JSON, columns are a fifth of the size of rows, and the decoded rows share equal values. */
@@ -11,7 +14,7 @@ export interface Table {
 }
 
 /** Stands for the first value that no earlier row has. It compresses better than a rising number. */
-const NEXT_VALUE = -1;
+const NEXT_VALUE = 0;
 
 function encodeColumn(cells: unknown[]): Column {
   const values: unknown[] = [];
@@ -22,10 +25,10 @@ function encodeColumn(cells: unknown[]): Column {
     if (position !== undefined) {
       return position;
     }
-    positionsByKey.set(key, values.push(cell) - 1);
+    positionsByKey.set(key, values.push(cell));
     return NEXT_VALUE;
   });
-  return { values, positions };
+  return { values, positions: packIntegers(positions) };
 }
 
 export function encodeTable<Row>(rows: readonly Row[], fields: (keyof Row & string)[]): Table {
@@ -33,20 +36,28 @@ export function encodeTable<Row>(rows: readonly Row[], fields: (keyof Row & stri
   return { rowCount: rows.length, columns: Object.fromEntries(columns) };
 }
 
-/** `template` has every field of a row, and supplies the values of those that `table` lacks. */
-export function decodeTable<Row>(
-  { rowCount, columns }: Table,
-  template: Record<keyof Row, unknown>,
-): Row[] {
-  // JSON.parse gives a compact object layout, which the copies inherit.
-  const compactTemplate = JSON.parse(JSON.stringify(template));
-  const rows = Array.from({ length: rowCount }, () => ({ ...compactTemplate }));
-  for (const [field, { values, positions }] of Object.entries(columns)) {
-    let nextPosition = 0;
-    for (let index = 0; index < rowCount; index++) {
-      rows[index][field] =
-        values[positions[index] === NEXT_VALUE ? nextPosition++ : positions[index]];
+function decodeColumn(column: Column): (rowIndex: number) => unknown {
+  const { values } = column;
+  const positions = unpackIntegers(column.positions);
+  let valueCount = 0;
+  for (let rowIndex = 0; rowIndex < positions.length; rowIndex++) {
+    if (positions[rowIndex] === NEXT_VALUE) {
+      positions[rowIndex] = ++valueCount;
     }
   }
-  return rows;
+  return rowIndex => values[positions[rowIndex] - 1];
+}
+
+/** For each field, a function that returns its value in one row. */
+type CellReaders<Row> = { [Field in keyof Row]: (rowIndex: number) => Row[Field] };
+
+/** `defaults` supplies the fields that `table` lacks. */
+export function decodeColumns<Row>(
+  { columns }: Table,
+  defaults: Record<string, unknown> = {},
+): CellReaders<Row> {
+  return {
+    ...mapValues(defaults, value => () => value),
+    ...mapValues(columns, decodeColumn),
+  } as CellReaders<Row>;
 }

@@ -1,7 +1,8 @@
 import times from 'lodash/times';
 import { firestore } from '../../platform/database';
 import type { CatalogEntry } from '../catalogEntry';
-import { parseGzippedJson, snapshotCollection } from './snapshotStore';
+import { parseGzippedJson } from './gzippedJson';
+import { snapshotCollection } from './snapshotStore';
 import { ENTRY_DEFAULTS } from './storedCatalog';
 
 // Release 1.0 stored the catalog in fixed shards. They are read until a snapshot replaces them.
@@ -16,12 +17,10 @@ async function readShards(prefix: string, shardCount: number) {
 
 export async function readLegacyEntries(): Promise<CatalogEntry[]> {
   const shards = await readShards('items', WINE_SHARD_COUNT);
-  return shards.flatMap(shard =>
-    parseGzippedJson<CatalogEntry[]>(shard.get('gzippedJson')).map(entry => ({
-      ...ENTRY_DEFAULTS,
-      ...entry,
-    })),
+  const entryLists = await Promise.all(
+    shards.map(shard => parseGzippedJson<CatalogEntry[]>(shard.get('gzippedJson'))),
   );
+  return entryLists.flat().map(entry => ({ ...ENTRY_DEFAULTS, ...entry }));
 }
 
 /** Each wine's numbers are the average and the count: overall, then for each tier. */

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { gunzipSync, gzipSync } from 'node:zlib';
 import { COLLECTIONS } from '@corklight/core/collections';
 import times from 'lodash/times';
 import { z } from 'zod';
 import { firestore, readDocument } from '../../platform/database';
+import { gzipJson, parseGzippedJson } from './gzippedJson';
 
 // A snapshot is a JSON value of any size. It is stored gzipped in immutable chunk documents, and
 // replaced at once by changing the manifest document that names them.
@@ -17,10 +17,6 @@ const manifestSchema = z.object({ generation: z.string(), chunkCount: z.int() })
 type Manifest = z.infer<typeof manifestSchema>;
 
 export const snapshotCollection = firestore.collection(COLLECTIONS.catalogSnapshots);
-
-export function parseGzippedJson<Value>(bytes: Buffer): Value {
-  return JSON.parse(gunzipSync(bytes).toString());
-}
 
 function listChunkReferences(name: SnapshotName, { generation, chunkCount }: Manifest) {
   return times(chunkCount, index => snapshotCollection.doc(`${name}-${generation}-${index}`));
@@ -43,7 +39,7 @@ export async function readSnapshot<Value>(
   if (chunks.every(chunk => chunk.exists)) {
     return {
       generation,
-      value: parseGzippedJson(Buffer.concat(chunks.map(chunk => chunk.get('bytes')))),
+      value: await parseGzippedJson<Value>(Buffer.concat(chunks.map(chunk => chunk.get('bytes')))),
     };
   }
   if ((await readGeneration(name)) === generation) {
@@ -58,7 +54,7 @@ export async function writeSnapshot(
   value: unknown,
   expectedGeneration: string | null,
 ): Promise<boolean> {
-  const bytes = gzipSync(JSON.stringify(value));
+  const bytes = gzipJson(value);
   const manifest = { generation: randomUUID(), chunkCount: Math.ceil(bytes.length / CHUNK_SIZE) };
   await Promise.all(
     listChunkReferences(name, manifest).map((reference, index) =>

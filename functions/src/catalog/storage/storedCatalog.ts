@@ -3,6 +3,7 @@ import { listAliasRules } from '@corklight/core/names/aliases';
 import { tokenizeName } from '@corklight/core/names/tokenizeName';
 import { EMPTY_RATINGS } from '@corklight/core/ratings';
 import mapValues from 'lodash/mapValues';
+import times from 'lodash/times';
 import { hashText } from '../../../../server_core/hashText';
 import { summarizeWineries } from '../../../../server_core/wineries';
 import { buildPostings, type StoredPostings } from '../../matching/postings';
@@ -14,7 +15,7 @@ import {
   type UnratedEntry,
 } from '../catalogEntry';
 import { createContextTokenizer } from '../search/contextTokens';
-import { decodeTable, encodeTable, type Table } from './columns';
+import { decodeColumns, encodeTable, type Table } from './columns';
 
 export interface StoredWineries {
   table: Table;
@@ -48,7 +49,6 @@ export const ENTRY_DEFAULTS = {
   ...mapValues(unratedEntrySchema.shape, field => field.safeParse(undefined).data ?? null),
   ...EMPTY_RATINGS,
 };
-const WINERY_TEMPLATE = { id: '', name: '', country: '', region: '', wineCount: 0 };
 
 export function buildContexts(entries: UnratedEntry[]): StoredPostings {
   return buildPostings(entries, createContextTokenizer());
@@ -66,7 +66,46 @@ export function buildWineryIndex(entries: UnratedEntry[]): StoredWineries {
 }
 
 export function decodeWineries({ table }: StoredWineries): WinerySummary[] {
-  return decodeTable<WinerySummary>(table, WINERY_TEMPLATE);
+  const columns = decodeColumns<WinerySummary>(table);
+  return times(table.rowCount, index => ({
+    id: columns.id(index),
+    name: columns.name(index),
+    country: columns.country(index),
+    region: columns.region(index),
+    wineCount: columns.wineCount(index),
+  }));
+}
+
+/** One object literal is several times faster than a loop over the fields. */
+function decodeEntries(table: Table): CatalogEntry[] {
+  const columns = decodeColumns<CatalogEntry>(table, ENTRY_DEFAULTS);
+  return times(table.rowCount, index => ({
+    id: columns.id(index),
+    name: columns.name(index),
+    wineryId: columns.wineryId(index),
+    wineryName: columns.wineryName(index),
+    type: columns.type(index),
+    country: columns.country(index),
+    region: columns.region(index),
+    grapes: columns.grapes(index),
+    styleId: columns.styleId(index),
+    abv: columns.abv(index),
+    typicalPriceUsd: columns.typicalPriceUsd(index),
+    isPriceEstimated: columns.isPriceEstimated(index),
+    imageUrl: columns.imageUrl(index),
+    vintage: columns.vintage(index),
+    isNonVintage: columns.isNonVintage(index),
+    sweetness: columns.sweetness(index),
+    acidity: columns.acidity(index),
+    tannin: columns.tannin(index),
+    body: columns.body(index),
+    barcodes: columns.barcodes(index),
+    curatedTier: columns.curatedTier(index),
+    sources: columns.sources(index),
+    ratingAvg: columns.ratingAvg(index),
+    ratingCount: columns.ratingCount(index),
+    ratingByTier: columns.ratingByTier(index),
+  }));
 }
 
 export function encodeCatalog({ entries, withdrawnWines }: CatalogContents): StoredCatalog {
@@ -91,10 +130,11 @@ export function decodeCatalog(
   stored: StoredCatalog,
 ): CatalogContents<CatalogEntry> & { indexes: PrebuiltIndexes | null } {
   return {
-    entries: decodeTable<CatalogEntry>(stored.entries, ENTRY_DEFAULTS),
-    withdrawnWines: decodeTable<CatalogEntry>(stored.withdrawnEntries, ENTRY_DEFAULTS).map(
-      (entry, index) => ({ entry, mergedIntoId: stored.mergedIntoIds[index] }),
-    ),
+    entries: decodeEntries(stored.entries),
+    withdrawnWines: decodeEntries(stored.withdrawnEntries).map((entry, index) => ({
+      entry,
+      mergedIntoId: stored.mergedIntoIds[index],
+    })),
     indexes: stored.indexFormat === INDEX_FORMAT ? stored.indexes : null,
   };
 }
