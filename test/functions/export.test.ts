@@ -95,12 +95,17 @@ describe('a small account', () => {
 
   test('the JSON export has every content collection', async () => {
     const { collections } = await readBackup(member);
-    expect(Object.keys(collections)).toEqual(['users', ...EXPORTED_COLLECTIONS]);
+    expect(Object.keys(collections)).toEqual(['users', ...EXPORTED_COLLECTIONS, 'wines']);
   });
 
   test('the JSON export has only the live records of its member', async () => {
     const { collections } = await readBackup(member);
     expect(collections.cellarBottles).toMatchObject(times(3, () => ({ userId: member.uid })));
+  });
+
+  test('the JSON export describes the catalog wine that its records use', async () => {
+    const { collections } = await readBackup(member);
+    expect(collections.wines).toMatchObject([{ id: expect.any(String), name: expect.any(String) }]);
   });
 
   test('the JSON export has the e-mail address and ISO times', async () => {

@@ -1,3 +1,4 @@
+import mapValues from 'lodash/mapValues';
 import omit from 'lodash/omit';
 import pick from 'lodash/pick';
 import { z } from 'zod';
@@ -23,6 +24,8 @@ const backupSchema = z.object({
     preferences: documentsSchema,
     cellarCollections: documentsSchema,
     privateWines: documentsSchema,
+    /** The catalog wines that the records use, for a restore into a catalog that lacks them. */
+    wines: documentsSchema,
     cellarBottles: documentsSchema,
     tastings: documentsSchema,
     favorites: documentsSchema,
@@ -38,7 +41,7 @@ const SPLIT_COLLECTIONS = [
   'privateWines',
   'winePhotoFiles',
 ] as const;
-type Part = Record<(typeof SPLIT_COLLECTIONS)[number], Set<BackupDocument>>;
+type Part = Record<(typeof SPLIT_COLLECTIONS)[number] | 'wines', Set<BackupDocument>>;
 
 export function isBackupText(text: string): boolean {
   return /^\s*\{/.test(text) && /"format"\s*:\s*"corklight"/.test(text);
@@ -63,20 +66,22 @@ function createPart(): Part {
     favorites: new Set(),
     privateWines: new Set(),
     winePhotoFiles: new Set(),
+    wines: new Set(),
   };
 }
 
 function serializePart(backup: Backup, part: Part): string {
   const collections = {
     ...pick(backup.collections, 'users', 'palateProfiles', 'preferences', 'cellarCollections'),
-    ...Object.fromEntries(SPLIT_COLLECTIONS.map(name => [name, [...part[name]]])),
+    ...mapValues(part, documents => [...documents]),
   };
   return JSON.stringify({ ...backup, collections });
 }
 
-/** Splits `backup` into backups that each fit one request, and hold the private wines they use. */
+/** Splits `backup` into backups that each fit one request, and hold the wines they use. */
 export function splitBackup(backup: Backup, maxPartLength = MAX_PART_LENGTH): string[] {
   const privateWinesById = new Map(backup.collections.privateWines.map(wine => [wine.id, wine]));
+  const catalogWinesById = new Map(backup.collections.wines.map(wine => [wine.id, wine]));
   const parts = [createPart()];
   let partLength = 0;
 
@@ -96,6 +101,7 @@ export function splitBackup(backup: Backup, maxPartLength = MAX_PART_LENGTH): st
       }
       addDocument(name, document);
       addDocument('privateWines', privateWinesById.get(document.wineId));
+      addDocument('wines', catalogWinesById.get(document.wineId));
     }
   }
   return parts.map(part => serializePart(backup, part));

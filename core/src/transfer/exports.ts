@@ -1,4 +1,5 @@
 import sortBy from 'lodash/sortBy';
+import uniqBy from 'lodash/uniqBy';
 import { z } from 'zod';
 import { defineContract } from '../callable';
 import { AppError } from '../errors';
@@ -56,6 +57,8 @@ export function joinAccountPages(pages: AccountPage[], exportedAt: Date): string
   for (const [name, documents] of pages.flatMap(page => Object.entries(page.collections))) {
     collections[name] = (collections[name] ?? []).concat(documents);
   }
+  // Each page lists the catalog wines of its own records.
+  collections.wines &&= uniqBy(collections.wines, 'id');
   const file = { format: 'corklight', version: EXPORT_FORMAT_VERSION, exportedAt, collections };
   return JSON.stringify(file, null, 2);
 }

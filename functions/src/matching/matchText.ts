@@ -80,22 +80,36 @@ function isWineryNamed(
   );
 }
 
-/** Chambolle-Musigny is named after its grand cru, Musigny, which is another wine. */
+/** There each grand cru is an appellation of its own. */
+function isFromCoteDOr({ identity }: WineProfile): boolean {
+  return identity.region?.path.includes('Côte d’Or') ?? false;
+}
+
+/** Chambolle-Musigny and Corton-Charlemagne are named after a grand cru, which is another wine. */
 function isNamesakeCru(text: ParsedText, profile: WineProfile): boolean {
+  const isNamedAfter = (regionName: string, cruName: string) =>
+    regionName.endsWith(`-${cruName}`) ||
+    (isFromCoteDOr(profile) && regionName.startsWith(`${cruName}-`));
   return profile.terms.some(
     ({ term }) =>
       !term.tokens.every(token => text.tokens.has(token)) &&
-      text.terms.some(({ kind, name }) => kind === 'region' && term.name.endsWith(`-${name}`)),
+      text.terms.some(({ kind, name }) => kind === 'region' && isNamedAfter(term.name, name)),
   );
+}
+
+function hasOwnRegion(text: ParsedText, { identity }: WineProfile): boolean {
+  return text.terms.some(({ kind, name }) => kind === 'region' && name === identity.region?.name);
 }
 
 /** `namesakeCount` counts the wines whose titles have every word that the text shares with this one. */
 function isTitleIdentified(text: ParsedText, match: Match, namesakeCount: number): boolean {
   const { profile, cuveeCoverage, foundTerms } = match;
-  // Lists leave out the Classico of a maker's only Amarone or Soave.
-  const missingTerms = match.missingTerms.filter(
-    term => term.name !== 'Classico' || namesakeCount > 1,
-  );
+  // Lists leave out the Classico of a maker's only Amarone or Soave, and the Grand Cru of a Corton.
+  const missingTerms = match.missingTerms
+    .filter(term => term.name !== 'Classico' || namesakeCount > 1)
+    .filter(
+      term => term.name !== 'Grand Cru' || !isFromCoteDOr(profile) || !hasOwnRegion(text, profile),
+    );
   if (!isWineryNamed(text, match)) {
     return cuveeCoverage === 1 && missingTerms.length === 0 && isNamedByCuveeAlone(text, match);
   }

@@ -1,8 +1,11 @@
 import { EXPORTED_COLLECTIONS, type CollectionName } from '@corklight/core/collections';
+import { privateWineFieldsSchema } from '@corklight/core/privateWine';
 import type { AccountCursor, AccountPage } from '@corklight/core/transfer/exports';
 import { Timestamp, type DocumentData } from 'firebase-admin/firestore';
 import cloneDeepWith from 'lodash/cloneDeepWith';
 import omit from 'lodash/omit';
+import pick from 'lodash/pick';
+import { getCatalogIndex } from '../catalog/getCatalogIndex';
 import { getUserReference } from '../platform/users';
 import { auth } from '../platform/database';
 import { consumeQuota } from '../platform/quotas';
@@ -40,6 +43,16 @@ async function* iterateExportedDocuments(
   } while (cursor);
 }
 
+/** Describes each catalog wine in `wineIds` with the fields of a private wine. */
+async function describeCatalogWines(wineIds: Set<string>): Promise<unknown[]> {
+  const catalog = await getCatalogIndex();
+  const fieldNames = Object.keys(privateWineFieldsSchema.shape);
+  return [...wineIds].flatMap(id => {
+    const wine = catalog.getWine(id);
+    return wine ? { ...pick(wine, fieldNames), id, isTasteEstimated: true } : [];
+  });
+}
+
 export async function exportAccountPage(
   userId: string,
   cursor: AccountCursor | null,
@@ -48,6 +61,11 @@ export async function exportAccountPage(
   const collections: AccountPage['collections'] = cursor
     ? {}
     : { users: [await readExportedUser(userId)] };
+  const wineIds = new Set<string>();
+  const buildPage = async (nextCursor: AccountCursor | null) => ({
+    collections: { ...collections, wines: await describeCatalogWines(wineIds) },
+    nextCursor,
+  });
   let pageBytes = 0;
   for (const [collectionIndex, name] of EXPORTED_COLLECTIONS.entries()) {
     if (cursor && collectionIndex < cursor.collectionIndex) {
@@ -58,11 +76,12 @@ export async function exportAccountPage(
     for await (const document of iterateExportedDocuments(name, userId, startCursor)) {
       const exportedDocument = toExportedDocument(document.data());
       collections[name].push(exportedDocument);
+      wineIds.add(document.get('wineId') ?? '');
       pageBytes += Buffer.byteLength(JSON.stringify(exportedDocument));
       if (pageBytes > MAX_PAGE_BYTES) {
-        return { collections, nextCursor: { collectionIndex, documentId: document.id } };
+        return buildPage({ collectionIndex, documentId: document.id });
       }
     }
   }
-  return { collections, nextCursor: null };
+  return buildPage(null);
 }

@@ -57,6 +57,8 @@ describe('wines', () => {
     ['Prädikat', 'Kabinett', 'Auslese'],
     ['Couleur', 'Blanc sec', 'Blanc demi-sec'],
     ['Country', 'Chile', 'Frankrijk'],
+    ['Crianza', 'Reserva', 'Gran Reserva'],
+    ['Tipo', 'Tinto Crianza', 'Tinto Reserva'],
     ['Batch', 'Oaked', 'Steel'],
   ])('rows that differ under %s are two wines', (header, first, second) => {
     const lines = [
@@ -101,6 +103,11 @@ describe('wines', () => {
     expect(planLines(['Wine,Type', 'Alder,Red', 'Alder,White']).changes.privateWines).toHaveLength(
       2,
     );
+  });
+
+  test('one name under a red and a white heading is two wines', () => {
+    const lines = ['Wine,Year,Qty', 'Reds,,', 'Alder,2019,1', 'Whites,,', 'Alder,2019,1'];
+    expect(planLines(lines).changes.privateWines).toHaveLength(2);
   });
 
   test('a skipped row creates nothing', () => {

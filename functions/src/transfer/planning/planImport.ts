@@ -75,7 +75,7 @@ export function planImport(file: ImportFile, options: PlanOptions): ImportPlan {
     ...listedCollectionIds,
     ...listedWineIds,
     ...bottles.changes.flatMap(({ fields }) => [fields.wineId, fields.collectionId]),
-    ...tastings.changes.map(({ fields }) => fields.wineId),
+    ...[...tastings.changes, ...favorites, ...winePhotos].map(({ fields }) => fields.wineId),
   ]);
   const changes = {
     cellarCollections: collections.creations.filter(({ id }) => neededIds.has(id)),

@@ -5,9 +5,7 @@ import intersection from 'lodash/intersection';
 import uniq from 'lodash/uniq';
 import { appendToGroup } from '../../../../server_core/appendToGroup';
 import { parseCountry } from '../reading/parseWineFacts';
-import type { FileWine } from '../reading/readWine';
-
-type WineFacts = Pick<FileWine, 'name' | 'wineryName' | 'type' | 'country' | 'region' | 'grapes'>;
+import type { FileWine, WineDescription } from '../reading/readWine';
 
 /** Keeps the search linear when thousands of different wines share a title. */
 const MAX_COMPARED_NAMESAKES = 50;
@@ -17,7 +15,7 @@ export function getTitleKey(wine: Pick<FileWine, 'name' | 'wineryName'>): string
   return normalizeText(title) || title;
 }
 
-function listGrapeKeys({ grapes }: WineFacts): string[] {
+function listGrapeKeys({ grapes }: WineDescription): string[] {
   const keys = grapes.flatMap(grape => {
     const names = findFieldTerms(grape, 'grape').grapes.map(term => term.name);
     return names.length > 0 ? names : normalizeText(grape);
@@ -26,7 +24,7 @@ function listGrapeKeys({ grapes }: WineFacts): string[] {
 }
 
 /** One key for each identifying fact. It is empty if the fact is unstated. */
-function listFactKeys(wine: WineFacts): string[] {
+function listFactKeys(wine: WineDescription): string[] {
   const country = parseCountry(wine.country) ?? normalizeText(wine.country);
   return [wine.type ?? '', country, normalizeText(wine.region), listGrapeKeys(wine).join()];
 }
@@ -47,7 +45,7 @@ function canBeSameRegion(first: string, second: string): boolean {
 }
 
 /** A stored wine's facts can be estimated or come from another file, so only contradictions count. */
-function canBeStoredWine(wine: WineFacts, storedWine: WineFacts): boolean {
+function canBeStoredWine(wine: WineDescription, storedWine: WineDescription): boolean {
   const grapeLists = [wine, storedWine].map(listGrapeKeys);
   const [typeKey, countryKey] = listFactKeys(wine);
   return (
@@ -58,7 +56,7 @@ function canBeStoredWine(wine: WineFacts, storedWine: WineFacts): boolean {
 }
 
 /** Finds private wines by title. Rows of one file that differ in any stated fact never share one. */
-export function createPrivateWineFinder<Wine extends WineFacts & { id: string }>() {
+export function createPrivateWineFinder<Wine extends WineDescription & { id: string }>() {
   const winesByTitle = new Map<string, Wine[]>();
   /** What the rows that use each wine have stated, with their `exportedId`. */
   const claimsByWineId = new Map<string, string[]>();

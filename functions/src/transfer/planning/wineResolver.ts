@@ -62,11 +62,7 @@ function buildPrivateWine(fileWine: FileWine) {
     return { fields: fileWine.privateFields, isTypeAssumed: false };
   }
   const wine = { ...fileWine, country: parseCountry(fileWine.country) ?? fileWine.country };
-  const estimate = estimateWine(wine);
-  const { type, taste, grapes, region, country } =
-    !estimate.type && wine.headingType
-      ? estimateWine({ ...wine, type: wine.headingType })
-      : estimate;
+  const { type, taste, grapes, region, country } = estimateWine(wine);
   const fields: PrivateWineFields = {
     name: wine.name,
     wineryName: wine.wineryName,

@@ -1,5 +1,6 @@
 import { findFieldTerms } from '@corklight/core/knowledge/findWineTerms';
-import { tokenizeText } from '@corklight/core/text';
+import { WINERY_PREFIXES } from '@corklight/core/names/genericWords';
+import { normalizeText, tokenizeText } from '@corklight/core/text';
 import sumBy from 'lodash/sumBy';
 import { parseAbv, parseVintage } from '../../../../server_core/wineValues';
 import type { Field } from './columnNames';
@@ -13,7 +14,8 @@ import {
   parseDrinkYear,
   parseSizeMl,
 } from './parseValues';
-import { parseCountry, parseWineType } from './parseWineFacts';
+import { findClassification, parseCountry, parseWineType } from './parseWineFacts';
+import { CONSUMED_PATTERN, IN_STOCK_PATTERN, PURCHASED_PATTERN } from './stockWords';
 
 type CellTest = (cell: string) => boolean;
 
@@ -36,7 +38,7 @@ function createTermTest(kind: 'grape' | 'region'): CellTest {
 
 const isDate = createParseTest(cell => parseDate(cell, 'dayFirst'));
 const isYearRange: CellTest = cell => /^20\d\d ?[-–] ?20\d\d$/.test(cell);
-const isDrinkYear: CellTest = cell => !isYearRange(cell) && parseDrinkYear(cell) !== null;
+export const isDrinkYear: CellTest = cell => !isYearRange(cell) && parseDrinkYear(cell) !== null;
 /** "Bought" can also hold years. */
 export const isCount: CellTest = cell => !/\d{4}/.test(cell) && parseCount(cell) !== null;
 export const isBoolean = createParseTest(parseBoolean);
@@ -47,23 +49,40 @@ export const isWineType: CellTest = cell =>
 export const isText: CellTest = cell =>
   /\p{L}{3}/u.test(cell) && !/:\/\/|\.(jpe?g|png)$/i.test(cell) && !isBoolean(cell);
 
+export const hasWineryPrefix: CellTest = cell => WINERY_PREFIXES.has(tokenizeText(cell)[0]);
+const isClassification: CellTest = cell =>
+  normalizeText(findClassification(cell)) === normalizeText(cell) && isText(cell);
+
+const isStatus: CellTest = cell =>
+  [CONSUMED_PATTERN, IN_STOCK_PATTERN, PURCHASED_PATTERN].some(
+    pattern => pattern.exec(normalizeText(cell))?.[0] === normalizeText(cell),
+  );
+
 export function areMostCells(cells: string[], test: CellTest): boolean {
   return cells.filter(test).length > cells.length / 2;
 }
 
-/** Row numbers are consecutive or never repeat, and most prices exceed a typical quantity. */
-export function areQuantities(cells: string[]): boolean {
+/** Most prices exceed a typical quantity, and none is 1. */
+export function areBottleCounts(cells: string[]): boolean {
   const counts = cells.map(cell => parseCount(cell) ?? 0);
-  const isConsecutive = counts.every((count, index) => count === counts[0] + index);
-  const isUnique =
-    counts.length > MAX_ROW_COUNT_WITHOUT_REPEAT && new Set(counts).size === counts.length;
   const typicalCounts = counts.filter(count => count <= MAX_TYPICAL_QUANTITY);
   return (
     areMostCells(cells, isCount) &&
-    !isConsecutive &&
-    !isUnique &&
-    typicalCounts.length >= 0.8 * counts.length
+    typicalCounts.length >= (counts.includes(1) ? 0.5 : 0.8) * counts.length
   );
+}
+
+/** Row numbers are consecutive or never repeat. */
+function areRowNumbers(cells: string[]): boolean {
+  const numbers = cells.map(cell => parseCount(cell) ?? 0);
+  const isConsecutive = numbers.every((number, index) => number === numbers[0] + index);
+  const isUnique =
+    numbers.length > MAX_ROW_COUNT_WITHOUT_REPEAT && new Set(numbers).size === numbers.length;
+  return isConsecutive || isUnique;
+}
+
+export function areQuantities(cells: string[]): boolean {
+  return areBottleCounts(cells) && !areRowNumbers(cells);
 }
 
 /** What the cells must be for a header's word stem to count. */
@@ -104,6 +123,8 @@ const DISTINCTIVE_SHAPES: [Field, CellTest][] = [
   ['region', createTermTest('region')],
   ['appellation', createTermTest('region')],
   ['type', isWineType],
+  ['classification', isClassification],
+  ['status', isStatus],
 ];
 
 export function listFieldsByShape(cells: string[]): Field[] {

@@ -22,16 +22,28 @@ const OWNER_WORDS = createWordSet(
   'my your our own user personal ma mon mes perso personnelle personnel mein meine eigene personliche mio mia personale mi minha meu pessoal mijn eigen min mitt mine egen oma',
 );
 
+const COUNT_QUALIFIER_FIELDS = new Set<Field | undefined>([
+  'caseCount',
+  'remainingQuantity',
+  'consumed',
+  'pending',
+  'purchaseDate',
+]);
+
 const OTHER_RATER_PATTERN =
   /\b(rp|wa|ws|we|js|jr|ct|parker|spectator|decanter|suckling|halliday|vinous|falstaff|penin|hachette|rvf|gambero|vivino|cellartracker|critics?|community|average|avg)\b/;
 const TECHNICAL_PATTERN =
   /\b(id|uuid|url|link|sku|code|ref|ean|upc|barcode|image|img|photo|foto|bild|created|updated|modified|timestamp)\b/;
 const TOTAL_PATTERN = /tota+l|gesamt|summ[ae]|\bi alt\b|samlet/;
 const DRINK_SOURCE =
-  'drink|cellar (to|until)|keep until|ready|peak|matur|window|boire|apogee|garde|trink|genuss|reif|lagerfahig|haltbar|bere\\b|beber|consum[oi]|dronk|bewa+r|houdbaar|drik|drick|juo';
+  'drink|cellar (to|until)|keep until|ready|peak|matur|window|boire|apogee|garde|trink|genuss|reif|lagerfahig|haltbar|bere\\b|beber|consum[oi]|consommer|dronk|bewa+r|houdbaar|drik|drick|juo';
 
 const COUNT_SOURCE =
   '\\b(qty|qte|bottles|stock|bouteilles|flaschen|botellas|bottiglie|garrafas|flessen|flask[eo]r)\\b|(qu|c)anti[td]|anzahl|bestand|a+ntal|voorraad|pullo';
+
+const CASE_SOURCE = '\\b(case|caisse|[ck]arton|kiste|cassa|caja|caixa|doos|kasse)\\b';
+const PRICE_SOURCE =
+  'price|cost|paid|prix|preis|prezzo|precio|preu\\b|preco|prijs|pris\\b|hinta|\\b(kr|euros?|chf)\\b';
 
 function createCountPattern(qualifierSource: string): RegExp {
   return new RegExp(`^(?=.*(${COUNT_SOURCE})).*(${qualifierSource})`);
@@ -44,13 +56,14 @@ function createDrinkPattern(boundarySource: string): RegExp {
 /** Word stems, for a header that is not a known key. The first match counts. */
 // prettier-ignore
 const STEM_PATTERNS: [Field, RegExp][] = [
-  ['drinkFrom', createDrinkPattern('from|start|begin|open|after|earliest|min|debut|partir|des|ab|von|dal|da$|desde|vanaf|van|fra|fran|tidigast')],
-  ['drinkBy', createDrinkPattern('by|to|until|till|end|close|before|latest|max|fin|avant|jusqu|limite|bis|entro|fino|hasta|antes|ate|tot|t m|voor|til|inden|innen|senest|senast|fore')],
+  ['drinkFrom', createDrinkPattern('from|start|begin|open|after|earliest|mini?|debut|partir|des|ab|von|dal|da$|desde|vanaf|van|fra|fran|tidigast')],
+  ['drinkBy', createDrinkPattern('by|to|until|till|end|close|before|latest|maxi?|fin|avant|jusqu|limite|bis|entro|fino|hasta|antes|ate|tot|t m|voor|til|inden|innen|senest|senast|fore')],
   ['drinkWindow', new RegExp(DRINK_SOURCE)],
   ['currency', /currency/],
   ['valuation', /valu[ea]|valeur|wert\b|valor\b|waarde\b|vaerdi|(market|current|retail) price/],
-  ['casePrice', /(price|cost|prix|preis).*\b(case|caisse|carton|kiste|karton)\b|^case (price|cost)/],
-  ['price', /price|cost|paid|prix|preis|prezzo|precio|preco|prijs|pris\b|hinta/],
+  ['casePrice', new RegExp(`^(?=.*(${PRICE_SOURCE})).*${CASE_SOURCE}`)],
+  ['caseSize', new RegExp(`(${COUNT_SOURCE}|btls|\\bfl\\b).*${CASE_SOURCE}`)],
+  ['price', new RegExp(PRICE_SOURCE)],
   ['purchaseDate', /purchas|bought|acqui|achat|kauf|compra|aankoop|kobs|kjop|inkop|osto/],
   ['tastingNote', /(tast|degust|verkost|cata|prova|proef|sma[gk]).*(not|comm)|^(not|comm).*(degust|cata|prova)/],
   ['tastingDate', /tast(ed|ing)|degust|verkost|probiert|\bcata\b|prova|proef|smagt|smakt/],
@@ -64,9 +77,9 @@ const STEM_PATTERNS: [Field, RegExp][] = [
   ['region', /regi[oa]|gebie[td]/],
   ['grapes', /grape|variet|cepage|rebsort|traube|vitign|\buvas?\b|drui[fv]|\bdru[ev]/],
   ['type', /\b(type|colou?r|style|tipo)\b/],
-  ['bin', /\b(rack|shelf|bin|slot|row|column|box|casier|rangee|colonne|regal|reihe|fach)\b/],
+  ['bin', /\b(rack|shelf|bin|slot|row|col|column|box|casier|rangee|colonne|regal|reihe|fach)\b/],
   ['location', /locat|storage|stored|fridge|emplacement|lager(ort|platz)/],
-  ['winery', /produc(er|teur|tor|ent)|winery|weingut|domaine|chateau|bodega/],
+  ['winery', /produc(er|teur|tor|ent)|winery|\bmake[rs]\b|weingut|domaine|chateau|bodega|vinicola|azienda/],
   ['remainingQuantity', createCountPattern('current|remain|left|actu[ae]l|aktuell|attuale|huidig')],
   ['purchasedQuantity', createCountPattern('ini[tcz]ial|original|anfang|depart')],
   ['quantity', new RegExp(COUNT_SOURCE)],
@@ -79,6 +92,12 @@ function listHeaderWords(header: string): string[] {
 
 export function toBaseKey(header: string): string {
   return toColumnKey(header.slice(0, MAX_HEADER_LENGTH).replace(HEADER_SUFFIX_PATTERN, ''));
+}
+
+/** "Qty Magnum" and "Bottles (home)" give "Magnum" and "home". */
+export function removeCountWords(header: string): string {
+  const words = header.slice(0, MAX_HEADER_LENGTH).split(/[\s_()#]+/);
+  return words.filter(word => word && !COUNT_WORDS.has(toColumnKey(word))).join(' ');
 }
 
 /** True for a header such as "My score" or "Meine Bewertung". */
@@ -98,11 +117,19 @@ export function isUnusedHeader(header: string): boolean {
 
 /** Also reads the composed headers of spreadsheets: "Cost/Btl", "Wine/Description", "Qty drunk". */
 export function toSpreadsheetKey(header: string): string {
+  // The parentheses of "Qty (cases)" hold the meaning, not a unit.
+  const qualifierKey = toColumnKey(removeCountWords(header));
+  if (COUNT_QUALIFIER_FIELDS.has(FIELDS_BY_KEY.get(qualifierKey))) {
+    return qualifierKey;
+  }
   const name = header
     .slice(0, MAX_HEADER_LENGTH)
     .replace(HEADER_SUFFIX_PATTERN, '')
     .trim()
-    .replace(/^(#|n[°º]|n\.?|nr\.?|no\.?|num\.?|nb\.?)$/i, 'number')
+    .replace(
+      /^((bottle|btl|flasche)[ _]?)?(#|n[°º]|n\.?|nr\.?|no\.?|num\.?|nb\.?|number)$/i,
+      'number',
+    )
     .replace(/^(\p{Sc}|eur|euro|chf|kr)(?= ?\/|$)/iu, 'price');
   const key = toColumnKey(name);
   if (FIELDS_BY_KEY.has(key) || key === 'number') {

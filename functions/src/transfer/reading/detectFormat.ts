@@ -1,3 +1,5 @@
+import { isWineColor } from '@corklight/core/knowledge/inferWineType';
+import { MAX_WINE_NAME_LENGTH } from '@corklight/core/privateWine';
 import { normalizeText } from '@corklight/core/text';
 import type {
   DateOrder,
@@ -6,12 +8,16 @@ import type {
   ImportChoices,
   ImportSource,
 } from '@corklight/core/transfer/imports';
+import uniq from 'lodash/uniq';
+import without from 'lodash/without';
 import { isPersonalHeader } from './columnKeys';
 import { QUANTITY_FIELDS, STORAGE_FIELDS, type Field } from './columnNames';
-import { isTotalRow, type ImportTable } from './importTable';
+import { isTotalRow, type ImportRow, type ImportTable } from './importTable';
 import { detectDateOrder } from './parseDate';
 import { parseCurrency } from './parseMoney';
 import { detectRatingScale, parseRating } from './parseRating';
+import { parseBoolean } from './parseValues';
+import { parseWineType } from './parseWineFacts';
 
 /** The conventions that apply to every row of a file. */
 export interface FileFormat {
@@ -26,6 +32,14 @@ export interface FileFormat {
   hasField(field: Field): boolean;
   /** Null means one bottle a row. */
   quantityField: Field | null;
+  /** True if a row's quantity is 0, which shows that the member lowers the counts. */
+  hasZeroQuantity: boolean;
+  /** True if every row with a quantity is marked as drunk. */
+  isConsumptionLog: boolean;
+  /** True if the column of drunk marks says "Opened", which is about one of a row's bottles. */
+  hasOpenedColumn: boolean;
+  /** True if the type column never says sparkling, dessert or fortified. */
+  hasColorColumn: boolean;
   /** The unit that the size column's header names. */
   sizeUnit: string | undefined;
   /** The currency that the header of the price or the valuation names. */
@@ -44,6 +58,17 @@ const CELLARTRACKER_SKIP_REASONS = [
 
 function hasValues(table: ImportTable, field: Field): boolean {
   return table.rows.some(row => row.getCell(field) !== '');
+}
+
+function hasConsumedValue({ getCell }: ImportRow): boolean {
+  return parseBoolean(getCell('consumed')) ?? getCell('consumed') !== '';
+}
+
+function hasOnlyColors({ rows }: ImportTable): boolean {
+  const cells = uniq(rows.flatMap(row => row.getCells('type')));
+  return cells
+    .flatMap(cell => parseWineType(cell.slice(0, MAX_WINE_NAME_LENGTH)) ?? [])
+    .every(isWineColor);
 }
 
 /** Scores out of 100 are usually a critic's. */
@@ -86,10 +111,12 @@ function detectFileKind(table: ImportTable): { fileKind: FileKind; isAmbiguous: 
     return { fileKind: 'cellar', isAmbiguous: false };
   }
   const isMostlyUnrated = ratedRowCount < rows.length / 2;
+  // Beside a date and a rating, a location is where the wine was tasted.
+  const storageFields = hasField('date') ? without(STORAGE_FIELDS, 'location') : STORAGE_FIELDS;
   const isCellar =
     !hasValues(table, 'tastingDate') &&
     (isMostlyUnrated ||
-      STORAGE_FIELDS.some(hasField) ||
+      storageFields.some(hasField) ||
       (!hasField('date') && hasCriticScores(table)));
   return { fileKind: isCellar ? 'cellar' : 'journal', isAmbiguous: source !== 'corklight' };
 }
@@ -101,7 +128,10 @@ export function detectFormat(table: ImportTable, answers: ImportAnswers): FileFo
   const scoreAuthor = detectScoreAuthor(table, fileKind, answers);
   const provenDateOrder = detectDateOrder(rows.flatMap(row => DATE_FIELDS.flatMap(row.getCells)));
   const skipReasons = source === 'cellartracker' ? CELLARTRACKER_SKIP_REASONS : [];
-  const ratingCells = rows.filter(row => !isTotalRow(row)).map(row => row.getCell('rating'));
+  const wineRows = rows.filter(row => !isTotalRow(row));
+  const ratingCells = wineRows.map(row => row.getCell('rating'));
+  const quantityField = QUANTITY_FIELDS.find(field => hasValues(table, field)) ?? null;
+  const getQuantityCell = (row: ImportRow) => (quantityField ? row.getCell(quantityField) : '');
   return {
     source,
     fileKind,
@@ -109,7 +139,11 @@ export function detectFormat(table: ImportTable, answers: ImportAnswers): FileFo
     choices: { fileKind: isAmbiguous ? fileKind : null, scoreAuthor },
     skipReason: skipReasons.find(({ columnKey }) => columnKeys.includes(columnKey))?.reason ?? null,
     hasField,
-    quantityField: QUANTITY_FIELDS.find(field => hasValues(table, field)) ?? null,
+    quantityField,
+    hasZeroQuantity: wineRows.some(row => getQuantityCell(row) === '0'),
+    isConsumptionLog: wineRows.filter(getQuantityCell).every(hasConsumedValue),
+    hasOpenedColumn: /opened/i.test(getHeader('consumed')),
+    hasColorColumn: source === 'spreadsheet' && hasOnlyColors(table),
     sizeUnit: detectSizeUnit(getHeader('size')),
     currency: parseCurrency(getHeader('price')) ?? parseCurrency(getHeader('valuation')),
     ratingScale: detectRatingScale(getHeader('rating'), ratingCells),

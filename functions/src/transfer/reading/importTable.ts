@@ -1,6 +1,7 @@
 import { AppError } from '@corklight/core/errors';
 import { normalizeText } from '@corklight/core/text';
 import type { ImportAnswers, ImportSource, PreviewColumn } from '@corklight/core/transfer/imports';
+import groupBy from 'lodash/groupBy';
 import intersection from 'lodash/intersection';
 import mapValues from 'lodash/mapValues';
 import truncate from 'lodash/truncate';
@@ -8,6 +9,7 @@ import uniq from 'lodash/uniq';
 import { toColumnKey } from '../../../../server_core/tables/readTable';
 import { unescapeFormula } from '../formulaEscape';
 import { getColumnMeaning, KEYS_BY_FIELD, TITLE_FIELDS, type Field } from './columnNames';
+import { fillGroupedCells } from './fillGroupedCells';
 import { assertNoVintageColumns, listHeaderFields, MISSING_HEADER_MESSAGE } from './findLayout';
 import type { Column } from './inferColumns';
 import { listFieldColumns, mapColumns } from './mapColumns';
@@ -20,6 +22,7 @@ export interface ImportRow {
   /** The nearest row of one cell at or above this one, or else the name of the sheet. */
   heading: string;
   defect: string | null;
+  isFilledDown: boolean;
   /** True if the row has one non-empty cell, in a table of three columns or more. */
   hasSingleCell: boolean;
   /** The non-empty cells of `field`, in order of precedence. */
@@ -152,9 +155,16 @@ export function createImportTable(table: SourceTable, answers: ImportAnswers): I
     throw new AppError('invalid-argument', MISSING_HEADER_MESSAGE);
   }
 
+  if (source === 'spreadsheet') {
+    Object.values(groupBy(rows, 'sheetName')).forEach(sheetRows =>
+      fillGroupedCells(sheetRows, columns),
+    );
+  }
+
   const headingsBySheet = new Map<string, string>();
 
-  function createRow({ rowNumber, sheetName = '', defect, cells }: SourceRow): ImportRow {
+  function createRow(row: SourceRow): ImportRow {
+    const { rowNumber, sheetName = '', defect, isFilledDown = false, cells } = row;
     const hasSingleCell = header.length >= 3 && cells.filter(Boolean).length === 1;
     if (hasSingleCell) {
       headingsBySheet.set(sheetName, cells.join('').slice(0, MAX_SAMPLE_LENGTH));
@@ -167,6 +177,7 @@ export function createImportTable(table: SourceTable, answers: ImportAnswers): I
       sheetName,
       heading: headingsBySheet.get(sheetName) ?? sheetName,
       defect,
+      isFilledDown,
       hasSingleCell,
       getCells: field => listFilledColumns(field).map(readCell),
       getCell: field => listFilledColumns(field).map(readCell)[0] ?? '',

@@ -1,10 +1,15 @@
 import { findFieldTerms } from '@corklight/core/knowledge/findWineTerms';
-import { WINERY_PREFIXES } from '@corklight/core/names/genericWords';
-import { tokenizeText } from '@corklight/core/text';
 import meanBy from 'lodash/meanBy';
 import sortBy from 'lodash/sortBy';
-import { areMostCells, areQuantities, isText, listFieldsByShape } from './cellShapes';
+import {
+  areMostCells,
+  areQuantities,
+  hasWineryPrefix,
+  isText,
+  listFieldsByShape,
+} from './cellShapes';
 import { QUANTITY_FIELDS, TITLE_FIELDS, type Field } from './columnNames';
+import { parseSizeMl } from './parseValues';
 
 export interface Column {
   index: number;
@@ -21,6 +26,9 @@ const MAX_MEAN_NAME_LENGTH = 70;
 const MAX_ABBREVIATION_LENGTH = 3;
 const MIN_WINE_NAME_SHARE = 0.25;
 const MAX_SCALE_VALUE = 5;
+const MAX_RELEASE_DELAY_YEARS = 5;
+const STANDARD_SIZE_ML = 750;
+const USUAL_SIZES_ML = [375, 500, STANDARD_SIZE_ML, 1000, 1500, 3000];
 const DESCRIPTION_PATTERN = /^(descri|beschreib|omschrijv|beskriv)/;
 const WINE_FIELDS: Field[] = ['grapes', 'appellation', 'abv', 'drinkWindow'];
 
@@ -33,10 +41,6 @@ function assignField(column: Column | undefined, field: Field): void {
     column.field = field;
     column.isInferred = true;
   }
-}
-
-function hasWineryPrefix(cell: string): boolean {
-  return WINERY_PREFIXES.has(tokenizeText(cell)[0]);
 }
 
 function hasWineWord(cell: string): boolean {
@@ -80,7 +84,7 @@ function inferTitle(columns: Column[]): void {
     const neighbor = [...candidates, hasOtherName ? undefined : description].find(
       column => column && Math.abs(column.index - wineryColumn.index) === 1,
     );
-    assignField(neighbor, 'name');
+    assignField(neighbor ?? (hasOtherName ? undefined : candidates.at(0)), 'name');
   } else if (isAboutWine(columns)) {
     const [nameColumn, otherColumn] = sortBy(
       candidates.slice(0, 2).reverse(),
@@ -128,6 +132,48 @@ function inferQuantity(columns: Column[], areHeadersKnown: boolean): void {
   assignField(quantityColumn, 'quantity');
 }
 
+function findLatestYear(column: Column | undefined): number | undefined {
+  const samples = column?.samples ?? [];
+  const years = samples.filter(cell => /^(19|20)\d\d$/.test(cell)).map(Number);
+  return years.length > samples.length / 2 ? Math.max(...years) : undefined;
+}
+
+/** Years long after the latest vintage are no purchases. Of two such columns, the first starts the window. */
+function inferDrinkWindow(columns: Column[]): void {
+  const latestVintage = findLatestYear(findColumn(columns, 'vintage'));
+  if (!latestVintage || findColumn(columns, 'drinkBy', 'drinkWindow')) {
+    return;
+  }
+  const yearColumns = columns.filter(column => !column.field && findLatestYear(column));
+  const endColumn = yearColumns.findLast(
+    column => (findLatestYear(column) ?? 0) > latestVintage + MAX_RELEASE_DELAY_YEARS,
+  );
+  if (endColumn) {
+    assignField(endColumn, 'drinkBy');
+    assignField(
+      yearColumns.find(({ index }) => index === endColumn.index - 1),
+      'drinkFrom',
+    );
+  }
+}
+
+function hasBottleSizes({ samples }: Column): boolean {
+  const sizesMl = samples.map(cell => parseSizeMl(cell));
+  return (
+    sizesMl.includes(STANDARD_SIZE_ML) &&
+    sizesMl.every(sizeMl => sizeMl !== null && USUAL_SIZES_ML.includes(sizeMl))
+  );
+}
+
+function inferSize(columns: Column[]): void {
+  if (!findColumn(columns, 'size')) {
+    assignField(
+      columns.find(column => !column.field && hasBottleSizes(column)),
+      'size',
+    );
+  }
+}
+
 /** Gives each column that has no field yet the one that its cells suggest. */
 export function inferUnknownColumns(columns: Column[], cellRows: string[][]): void {
   const unknownColumns = columns.filter(column => !column.field);
@@ -137,6 +183,8 @@ export function inferUnknownColumns(columns: Column[], cellRows: string[][]): vo
       assignField(column, field);
     }
   }
+  inferSize(columns);
+  inferDrinkWindow(columns);
   inferTitle(columns);
   inferDesignation(columns, cellRows);
   inferQuantity(columns, unknownColumns.length < columns.length / 2);

@@ -2,12 +2,14 @@ import type { ColumnMeaning } from '@corklight/core/transfer/columnMeanings';
 import type { ImportAnswers, ImportSource } from '@corklight/core/transfer/imports';
 import sortBy from 'lodash/sortBy';
 import {
+  areBottleCounts,
   areMostCells,
   areQuantities,
   canHoldField,
   isBoolean,
   isCount,
   isCountry,
+  isDrinkYear,
   isScore,
   isText,
   isWineType,
@@ -43,13 +45,30 @@ const COUNT_KEYS = new Map([
   ['saldo', 'remaining'],
   ['lager', 'remaining'],
   ['over', 'remaining'],
+  ['have', 'remaining'],
+  ['had', 'consumed'],
 ]);
 /** Headers of a quantity, but also of a row number or a price. */
-const NUMBER_KEYS = ['number', 'amount', 'total'];
+const QUANTITY_TESTS = new Map([
+  ['number', areQuantities],
+  ['amount', areBottleCounts],
+  ['amt', areBottleCounts],
+  ['total', areBottleCounts],
+]);
+/** The headers below a merged cell such as "Drinking window". */
+const WINDOW_START_KEYS = 'from start de debut min von ab dal desde van vanaf fra fran'.split(' ');
+const WINDOW_END_KEYS = 'to until by a fin max jusqua bis al hasta ate tot til till'.split(' ');
 /** French, German, Spanish and Portuguese for a score. */
-const SCORE_KEYS = ['note', 'nota'];
+const SCORE_KEYS = ['note', 'nota', 'classificacao'];
 const STOCK_FLAG_PATTERN = /^in_?(cellar|stock)$/i;
 const MEASURE_FIELDS: Field[] = ['size', 'abv', 'drinkWindow'];
+/** The keys of "Drinking window (from)" and "Price/case" lack a word, and give these fields. */
+const GENERAL_FIELDS: Partial<Record<Field, Field>> = {
+  drinkFrom: 'drinkWindow',
+  drinkBy: 'drinkWindow',
+  casePrice: 'price',
+  caseSize: 'quantity',
+};
 const REPEATABLE_MEANINGS: ColumnMeaning[] = ['designation', 'type', 'location', 'note', 'detail'];
 
 /** Returns the key of a header that has several meanings, by its cells. */
@@ -59,8 +78,14 @@ function resolveAmbiguousKey(key: string, samples: string[]): string {
   if (countKey && areMostCells(samples, isCount)) {
     return countKey;
   }
-  if (NUMBER_KEYS.includes(key) && areQuantities(samples)) {
+  if (QUANTITY_TESTS.get(key)?.(samples)) {
     return 'inferredquantity';
+  }
+  if (WINDOW_START_KEYS.includes(key) && areMostCells(samples, isDrinkYear)) {
+    return 'drinkfrom';
+  }
+  if (WINDOW_END_KEYS.includes(key) && areMostCells(samples, isDrinkYear)) {
+    return 'drinkby';
   }
   if ((field === 'remainingQuantity' || key === 'stock') && areMostCells(samples, isBoolean)) {
     return 'isinstock';
@@ -77,15 +102,11 @@ function findSpreadsheetField(header: string, key: string, samples: string[]): C
   if ((!knownField || knownField === 'rating') && isOtherRaterHeader(header)) {
     return stemField === 'price' ? 'price' : 'ignored';
   }
-  if (
-    !knownField &&
-    (samples.length === 0 || NUMBER_KEYS.includes(key) || isUnusedHeader(header))
-  ) {
+  if (!knownField && (samples.length === 0 || QUANTITY_TESTS.has(key) || isUnusedHeader(header))) {
     return 'ignored';
   }
-  // The key of "Drinking window (from)" lacks the word that makes it one end of the window.
-  const isWindowEnd = stemField === 'drinkFrom' || stemField === 'drinkBy';
-  const field = knownField === 'drinkWindow' && isWindowEnd ? stemField : (knownField ?? stemField);
+  const isStemMoreSpecific = stemField && GENERAL_FIELDS[stemField] === knownField;
+  const field = isStemMoreSpecific ? stemField : (knownField ?? stemField);
   if (!field || canHoldField(samples, field)) {
     return field;
   }

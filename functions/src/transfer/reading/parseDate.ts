@@ -9,6 +9,8 @@ import { FILE_LOCALES } from './fileLocales';
 const YEAR_FIRST_PATTERN = /^(\d{4})[-/.](\d\d?)[-/.](\d\d?)(?!\d)/;
 const COMPACT_PATTERN = /^(\d{4})(\d\d)(\d\d)$/;
 const YEAR_LAST_PATTERN = /^(\d\d?)[-/.] ?(\d\d?)[-/.] ?(\d{4}|\d\d)(?!\d)/;
+/** No locale writes this form with the month first. */
+const DOTTED_DATE_PATTERN = /^\d\d\.\d\d\.\d{4}/;
 /** These match normalized text. */
 const MONTH_NAME_PATTERNS = [
   /\b(?<day>\d\d?)(st|nd|rd|th|er)? (de )?(?<month>[a-z]{3,}) (de )?(?<year>\d{4}|\d\d)\b/,
@@ -72,8 +74,8 @@ export function detectDateOrder(texts: string[]): DateOrder | null {
   const dates = [...new Set(texts)].map(parseInBothOrders);
   const hasDayFirst = dates.some(date => date.dayFirst && !date.monthFirst);
   const hasMonthFirst = dates.some(date => date.monthFirst && !date.dayFirst);
-  if (hasDayFirst === hasMonthFirst) {
-    return null;
+  if (hasMonthFirst) {
+    return hasDayFirst ? null : 'monthFirst';
   }
-  return hasDayFirst ? 'dayFirst' : 'monthFirst';
+  return hasDayFirst || texts.some(text => DOTTED_DATE_PATTERN.test(text)) ? 'dayFirst' : null;
 }

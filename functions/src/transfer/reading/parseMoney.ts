@@ -31,7 +31,10 @@ export function parseCurrency(text: string): string | null {
 
 /** Parses "USD 19", "21,50 €", "$1,200.00", "kr. 149,-" or "29.0099", and rounds to cents. */
 export function parsePrice(text: string): number | null {
-  const compactText = text.normalize('NFKC').replace(/[\s'’]|(?<=[a-z])\./gi, '');
+  const compactText = text
+    .normalize('NFKC')
+    .replace(/^(\d+) ?€ ?(\d\d)$/, '$1.$2')
+    .replace(/[\s'’]|(?<=[a-z])\./gi, '');
   const amount =
     /^[a-z]{0,3}\p{Sc}?([\d.,]+(?:e\+\d\d?)?):?[-–]{0,2}\p{Sc}?(?:[a-z]{0,3}|euros?)$/iu.exec(
       compactText,

@@ -3,6 +3,8 @@ import { parseDecimal } from '../../../../server_core/tables/parseDecimal';
 
 export const STAR_SCALE = 5;
 const SCALES = [STAR_SCALE, 10, 20, 100];
+/** Norwegians rate with the faces of a die, under the header "Terningkast". */
+const DIE_SCALE = 6;
 /** Below 1, so that a mistyped score does not rescale the others. */
 const MIN_SHARE_IN_SCALE = 0.9;
 /** The lowest 100-point score of 2, 3, 4 and 5 stars. */
@@ -31,6 +33,9 @@ function parseScore(text: string): { score: number; scale: number | null } | nul
 
 /** Returns the scale that `header` names, or else the smallest that fits most scores up to 20. */
 export function detectRatingScale(header: string, cells: string[]): number {
+  if (/terning/i.test(header)) {
+    return DIE_SCALE;
+  }
   const statedScale = Number(header.match(/\d+/g)?.at(-1));
   if (SCALES.includes(statedScale)) {
     return statedScale;
@@ -60,7 +65,7 @@ export function parseRating(text: string, columnScale: number): Rating | null {
     return null;
   }
   const scale = statedScale ?? (score > 20 ? 100 : columnScale);
-  return SCALES.includes(scale) && score <= scale
+  return [...SCALES, DIE_SCALE].includes(scale) && score <= scale
     ? { stars: convertToStars(score, scale), score, scale }
     : null;
 }

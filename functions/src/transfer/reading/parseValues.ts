@@ -1,17 +1,23 @@
 import { bottleFieldsSchema } from '@corklight/core/cellar/records';
 import { normalizeText } from '@corklight/core/text';
+import sum from 'lodash/sum';
 import { parseDecimal } from '../../../../server_core/tables/parseDecimal';
 import { removeNumberFormat } from '../../../../server_core/wineValues';
 
 // Each parser returns null for text that it cannot read.
 
+/** The names are normalized text, in which "1/2" is "1 2". */
 const SIZE_NAMES: [sizeMl: number, names: string][] = [
-  [187, 'split|piccolo|quart'],
-  [375, 'half|demi|demie|fillette|halbe|mezza|media|meia|halve|halv|halvflaska|halvflaske'],
+  [187, 'split|piccolo|quart|1 4'],
+  [
+    375,
+    'half|demi|demie|fillette|halbe|mezza|media|meia|halve|halv|halvflaska|halvflaske|halves|demies|demis|1 2|3 8',
+  ],
   [620, 'clavelin'],
-  [750, 'standard|regular|full|normal|normale|normalflasche|estandar|hel|helflaska|helflaske'],
+  [700, '7 10'],
+  [750, 'standard|regular|full|normal|normale|normalflasche|estandar|hel|helflaska|helflaske|1 1'],
   [1000, 'liter|litre|litro|literflasche'],
-  [1500, 'magnum|mag'],
+  [1500, 'magnum|magnums|mag|mags|mgm|magnumflasche'],
   [3000, 'double magnum|doppelmagnum|doppio magnum|doble magnum|jeroboam'],
   [4500, 'rehoboam'],
   [6000, 'imperial|imperiale|methuselah|mathusalem'],
@@ -29,6 +35,8 @@ const COUNT_PATTERN = new RegExp(
   `^(?:[x×]|n[.°º])? ?(\\d+)([.,]00?)? ?([x×]|(${UNIT_SOURCE})\\.?)?$`,
   'i',
 );
+const CASES_PATTERN =
+  /^(\d+) ?(?:[x×]|cases?|caisses?|[ck]artons?|kisten?|cass[ae]|cajas?|caixas?|doos|dozen|kasser?) ?(?:of|de|d[ai]|van|[aàx])? ?\(?(3|6|12|24)\)?$/i;
 const UNIT_SUFFIX_PATTERN = new RegExp(`(^| )(${UNIT_SOURCE})$`);
 const ML_PER_UNIT: Record<string, number> = { ml: 1, cl: 10, dl: 100, l: 1000, oz: 29.5735 };
 
@@ -36,6 +44,15 @@ const ML_PER_UNIT: Record<string, number> = { ml: 1, cl: 10, dl: 100, l: 1000, o
 export function parseCount(text: string): number | null {
   const digits = COUNT_PATTERN.exec(text)?.[1];
   return digits ? Number(digits) : null;
+}
+
+/** Also parses "6+3", "2x6", "2 cartons de 6" and "1 case (12)". */
+export function parseQuantity(text: string): number | null {
+  const counts = text.split('+').map(part => {
+    const [, caseCount, caseSize] = CASES_PATTERN.exec(part.trim()) ?? [];
+    return caseCount ? Number(caseCount) * Number(caseSize) : parseCount(part.trim());
+  });
+  return counts.includes(null) ? null : sum(counts);
 }
 
 export function parseBoolean(text: string): boolean | null {
@@ -63,20 +80,29 @@ function inferSizeUnit(amount: number): string {
   return amount <= 150 ? 'cl' : 'ml';
 }
 
+function parseSizeName(text: string): number | null {
+  const name = normalizeText(text);
+  const sizeMl = SIZES_BY_NAME.get(name.replace(UNIT_SUFFIX_PATTERN, '') || 'standard');
+  return name && sizeMl ? sizeMl : null;
+}
+
+/** "Magnum 1.5" and "0,75 Fl." give the number alone. Other text is unchanged. */
+function removeSizeName(text: string): string {
+  const amountText = /\d+[.,]\d+|\d{2,}/.exec(text)?.[0];
+  return amountText && parseSizeName(text.replace(amountText, '')) ? amountText : text;
+}
+
 /** A number without a unit is in `defaultUnit`, or else in the unit that gives a plausible bottle. */
 export function parseSizeMl(text: string, defaultUnit?: string): number | null {
   const [, amountText = '', unit] =
     /(?<![\d.,])([\d.,]+) ?(ml|cl|dl|l|oz)/.exec(text.toLowerCase()) ??
-    /^([\d.,]+)$/.exec(text) ??
+    /^([\d.,]+)$/.exec(removeSizeName(text)) ??
     [];
   const amount = parseDecimal(
     unit === 'ml' ? amountText.replace(/[.,](?=\d{3}$)/, '') : amountText,
   );
   if (amount === null) {
-    const name = normalizeText(text);
-    return name
-      ? (SIZES_BY_NAME.get(name.replace(UNIT_SUFFIX_PATTERN, '') || 'standard') ?? null)
-      : null;
+    return parseSizeName(text);
   }
   const sizeMl = Math.round(amount * ML_PER_UNIT[unit ?? defaultUnit ?? inferSizeUnit(amount)]);
   return bottleFieldsSchema.shape.sizeMl.safeParse(sizeMl).data ?? null;

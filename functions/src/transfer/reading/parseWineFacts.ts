@@ -13,12 +13,14 @@ const TYPE_COLUMN_PATTERNS: Record<WineType, RegExp> = {
   sparkling:
     /\b(mo?usser[ae]nde?|bobler|bubbels?|bubbel|schuimwijn|escumos|kuohuviini|freydivin)\b/,
   dessert:
-    /\b(moelleux|liquoreux|dessertvin|jalkiruokaviini)\b|^(sweet|doux|dolce|dulce|doce|zoet|sott)$/,
-  rose: /\b(rosevin|rosewijn|roseeviini|roseviini)\b/,
+    /\b(moelleux|liquoreux|passito|dessertvin|jalkiruokaviini)\b|^(sweet|doux|dolce|dulce|doce|zoet|sott)$/,
+  rose: /\b(rosevin|rosewijn|roseeviini|roseviini)\b|^(rs|rse)$/,
   white:
-    /\b(orange|amber|skin contact|witte|wit|hvid|hvidvin|hvit|hvitvin|vitt?|vittvin|valkoviini|valko)\b|^w$/,
-  red: /\b(rode|rod|rodt|rodvin|rott|punaviini|puna|raudvin)\b|^r$/,
+    /\b(orange|amber|skin contact|witte|wit|hvid|hvidvin|hvit|hvitvin|vitt?|vittvin|valkoviini|valko)\b|^(w|ww|b|bl|blc|bco)$/,
+  red: /\b(rode|rod|rodt|rodvin|rott|punaviini|puna|raudvin)\b|^(r|rw|rg|rge|t|tto)$/,
 };
+
+const CLASSIFICATION_GROUPS = ['aging', 'ripeness', 'rank'];
 
 export function parseWineType(text: string): WineType | null {
   const namedTypes = findFieldTerms(text).types.map(term => term.type);
@@ -26,6 +28,18 @@ export function parseWineType(text: string): WineType | null {
   const isNamed = (type: WineType) =>
     namedTypes.includes(type) || TYPE_COLUMN_PATTERNS[type].test(normalizedText);
   return TYPE_PRECEDENCE.find(isNamed) ?? null;
+}
+
+/** Returns the words, such as Gran Reserva or Spätlese, that rank a wine among its siblings. */
+export function findClassification(text: string): string {
+  const terms = findFieldTerms(text).styleTerms.filter(({ group }) =>
+    CLASSIFICATION_GROUPS.includes(group),
+  );
+  const tokens = terms.flatMap(term => term.tokens);
+  return text
+    .split(/[^\p{L}\d]+/u)
+    .filter(word => tokens.includes(normalizeText(word)))
+    .join(' ');
 }
 
 /** "Grenache Blend" gives Grenache, and "Red Bordeaux Blend" gives no grape. */

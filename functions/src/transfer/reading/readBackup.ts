@@ -11,23 +11,24 @@ import { idSchema } from '@corklight/core/primitives';
 import { privateWineFieldsSchema, type PrivateWineFields } from '@corklight/core/privateWine';
 import type { Backup, BackupDocument } from '@corklight/core/transfer/backup';
 import { MAX_IMPORT_ROWS } from '@corklight/core/transfer/imports';
-import { PRIVATE_WINE_ID_PREFIX } from '@corklight/core/wine';
+import { isPrivateWineId, PRIVATE_WINE_ID_PREFIX } from '@corklight/core/wine';
 import { z } from 'zod';
 import { assertRowCount } from '../../../../server_core/tables/readTable';
 import type { CatalogIndex } from '../../catalog/catalogIndex';
 import { deriveId } from '../../platform/deriveId';
 import type { FileRow, ImportFile, RowContent } from './importFile';
-import type { FileWine } from './readWine';
+import type { FileWine, WineDescription } from './readWine';
 
 /** A time in the future would keep a tasting at the end of the palate drift. */
 const timeSchema = z.iso.datetime().transform(text => Math.min(Date.parse(text), Date.now()));
 const recordShape = { id: idSchema, createdAt: timeSchema, updatedAt: timeSchema };
 
 const collectionSchema = collectionFieldsSchema.extend({ id: idSchema });
-const privateWineSchema = privateWineFieldsSchema.extend({
-  id: idSchema.startsWith(PRIVATE_WINE_ID_PREFIX),
+const wineSchema = privateWineFieldsSchema.extend({
+  id: idSchema,
   grapes: privateWineFieldsSchema.shape.grapes.pipe(privateWineFieldsSchema.shape.region.array()),
 });
+const privateWineSchema = wineSchema.extend({ id: idSchema.startsWith(PRIVATE_WINE_ID_PREFIX) });
 const bottleSchema = bottleFieldsSchema.extend(recordShape);
 const tastingSchema = tastingFieldsSchema.extend(recordShape);
 const favoriteSchema = z.object({ wineId: idSchema, createdAt: timeSchema });
@@ -36,17 +37,22 @@ const quizResultSchema = palateProfileSchema
   .pick({ wineType: true, quizTaste: true })
   .extend({ quizTakenAt: timeSchema });
 
-type WineFacts = Pick<FileWine, 'name' | 'wineryName' | 'type' | 'country' | 'region' | 'grapes'>;
-
-function toFileWine(id: string, wine: WineFacts, privateFields?: PrivateWineFields): FileWine {
+function toFileWine(
+  id: string,
+  wine: WineDescription,
+  privateFields?: PrivateWineFields,
+): FileWine {
   const { name, wineryName, type, country, region, grapes } = wine;
   const facts = { name, wineryName, type, country, region, grapes };
   return { ...facts, shortName: name, abv: null, exportedId: id, privateFields };
 }
 
+function createNamedWine(id: string, name: string): FileWine {
+  return toFileWine(id, { name, wineryName: '', type: null, country: '', region: '', grapes: [] });
+}
+
 function createSkippedRow(name: string, skipReason: string): RowContent {
-  const facts = { name, wineryName: '', type: null, country: '', region: '', grapes: [] };
-  return { wine: toFileWine('', facts), skipReason };
+  return { wine: createNamedWine('', name), skipReason };
 }
 
 /** Validates each document of `backup`. An invalid one becomes a skipped row. */
@@ -69,11 +75,28 @@ export function readBackup(backup: Backup, catalog: Pick<CatalogIndex, 'getWine'
     });
   }
 
-  const privateWines = new Map(
-    parseDocuments(documents.privateWines, privateWineSchema, 'A wine of your own').map(
-      ({ id, ...fields }) => [id, toFileWine(id, fields, fields)],
-    ),
+  function parseWines(list: BackupDocument[], schema: typeof wineSchema, label: string) {
+    const wines = parseDocuments(list, schema, label);
+    return new Map(wines.map(({ id, ...fields }) => [id, toFileWine(id, fields, fields)]));
+  }
+
+  const privateWines = parseWines(documents.privateWines, privateWineSchema, 'A wine of your own');
+  const missingCatalogWines = parseWines(
+    documents.wines.filter(({ id }) => typeof id === 'string' && !catalog.getWine(id)),
+    wineSchema,
+    'A wine',
   );
+
+  function findWine(wineId: string): FileWine | undefined {
+    if (isPrivateWineId(wineId)) {
+      return privateWines.get(wineId);
+    }
+    const catalogWine = catalog.getWine(wineId);
+    // A backup without `wines` has only the id. The member can relink the restored records.
+    return catalogWine
+      ? toFileWine(wineId, catalogWine)
+      : (missingCatalogWines.get(wineId) ?? createNamedWine(wineId, `Unknown wine ${wineId}`));
+  }
 
   function parseWineDocuments<Output extends { wineId: string }>(
     list: BackupDocument[],
@@ -81,10 +104,9 @@ export function readBackup(backup: Backup, catalog: Pick<CatalogIndex, 'getWine'
     label: string,
   ) {
     return parseDocuments(list, schema, label).flatMap(({ wineId, ...fields }) => {
-      const catalogWine = catalog.getWine(wineId);
-      const wine = catalogWine ? toFileWine(wineId, catalogWine) : privateWines.get(wineId);
+      const wine = findWine(wineId);
       if (!wine) {
-        skippedRows.push(createSkippedRow(label, 'Its wine isn’t in the backup or the catalog'));
+        skippedRows.push(createSkippedRow(label, 'Its wine isn’t in the backup'));
       }
       return wine ? [{ ...fields, wine }] : [];
     });

@@ -12,13 +12,16 @@ import { parseDrinkWindow, parseDrinkYear, parseSizeMl } from './parseValues';
 import { readCaseSize } from './readStock';
 import { readVintage } from './readWine';
 import type { RowReader } from './rowReader';
+import { splitNameCell } from './splitNameCell';
 
 export function readBottleIdentity(reader: RowReader): BottleIdentity {
   const { getCell, getCells } = reader.row;
   const location = [getCell('location'), ...getCells('bin')].filter(Boolean).join(', ');
   return {
     ...readVintage(reader),
-    sizeMl: reader.readValue('size', text => parseSizeMl(text, reader.format.sizeUnit)),
+    sizeMl:
+      reader.readValue('size', text => parseSizeMl(text, reader.format.sizeUnit)) ??
+      splitNameCell(reader).sizeMl,
     location: reader.truncateText(location, MAX_LOCATION_LENGTH),
   };
 }
@@ -77,14 +80,14 @@ function readMoney(reader: RowReader, quantity: number) {
   return { price, valuation: isRowTotal ? price : value, currency: hasCurrency ? currency : null };
 }
 
-function readDrunkDates(reader: RowReader, quantity: number): string[] {
+function readDrunkDates(reader: RowReader): string[] {
   const { row, format } = reader;
   const cell = row.getCell('consumed');
   if (format.source === 'corklight') {
     const dates = cell.split('|').flatMap(text => parseDate(text, format.dateOrder) ?? []);
     return dates.sort().slice(-MAX_DRUNK_DATES);
   }
-  const date = quantity === 0 && parseDate(cell, format.dateOrder) && reader.readDate('consumed');
+  const date = parseDate(cell, format.dateOrder) && reader.readDate('consumed');
   return date ? [date] : [];
 }
 
@@ -98,7 +101,7 @@ export function readBottle(reader: RowReader, quantity: number, hasTasting: bool
       reader.row.getCell('collection'),
       MAX_COLLECTION_NAME_LENGTH,
     ),
-    drunkOn: readDrunkDates(reader, quantity),
+    drunkOn: readDrunkDates(reader),
     purchaseDate: reader.readDate('purchaseDate') ?? reader.readDate('date'),
     drinkFrom: reader.readValue('drinkFrom', parseDrinkYear)?.year ?? drinkWindow?.from ?? null,
     drinkBy: reader.readValue('drinkBy', parseDrinkYear)?.year ?? drinkWindow?.by ?? null,

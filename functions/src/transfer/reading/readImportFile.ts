@@ -13,6 +13,7 @@ import { readRow } from './readRow';
 import { readWorkbook } from './readWorkbook';
 import { RowReader } from './rowReader';
 import { joinWorksheets, readTextTable, type SourceTable } from './sourceTable';
+import { unpivotCounts } from './unpivotCounts';
 
 const ZIP_SIGNATURE = 'PK\x03\x04';
 
@@ -35,7 +36,7 @@ function readFileRow(reader: RowReader): FileRow {
 }
 
 function readSourceTable(sourceTable: SourceTable, answers: ImportAnswers): ImportFile {
-  const table = createImportTable(sourceTable, answers);
+  const table = createImportTable(unpivotCounts(sourceTable), answers);
   const format = detectFormat(table, answers);
   const readers = table.rows.map(row => new RowReader(row, format, table));
   const [collectionReaders, wineReaders] = partition(readers, isCollectionRow);

@@ -1,9 +1,10 @@
 import { findFieldTerms } from '@corklight/core/knowledge/findWineTerms';
-import { MAX_WINE_NAME_LENGTH } from '@corklight/core/privateWine';
 import { normalizeText, tokenizeText } from '@corklight/core/text';
 import type { WineType } from '@corklight/core/wine';
 import startCase from 'lodash/startCase';
+import { findClassification } from './parseWineFacts';
 import type { RowReader } from './rowReader';
+import { cleanName, splitNameCell } from './splitNameCell';
 
 export interface WineNames {
   wineryName: string;
@@ -20,15 +21,6 @@ interface WineFacts {
   grapes: string[];
 }
 
-/** A year after one of these words is part of the name: "Solera 1927", "Bin 2000". */
-const NOT_AFTER_NAME_WORD =
-  '(?<!\\b(?:bin|solera|since|depuis|seit|desde|dal|est|anno|no|lot)\\.?)';
-/** At the end, at the start, then inside, where an early year is more likely part of a brand. */
-const VINTAGE_IN_NAME_PATTERNS = [
-  new RegExp(`${NOT_AFTER_NAME_WORD},? \\(?((?:19|20)\\d\\d|N\\.?V\\.?|['’]\\d\\d)\\)?$`, 'i'),
-  /^((?:19|20)\d\d|N\.?V\.?)(?= )/i,
-  new RegExp(`${NOT_AFTER_NAME_WORD},? \\(?(19[6-9]\\d|20[0-4]\\d)\\)?(?=,? )`, 'i'),
-];
 /** A legal category, which tells no two wines apart. */
 const CATEGORY_PATTERN = /^(ao[cp]|doc[ag]?|dop?|ig[pt]|ava|vdp|qba|qualitatswein)$/;
 const MIN_OFF_DRY_SWEETNESS = 2;
@@ -40,24 +32,6 @@ export function isCategoryName(name: string): boolean {
   return [...types, ...countries, ...regions, ...grapes].some(
     term => term.tokens.length === tokenCount,
   );
-}
-
-/** Leaves an overlong name long enough for the warning about its truncation. */
-function cleanName(cell: string): string {
-  return cell.slice(0, 4 * MAX_WINE_NAME_LENGTH).replace(/\s+/g, ' ');
-}
-
-/** Separates the vintage from the name cell, unless the vintage column states another one. */
-export function splitNameCell({ row, format }: RowReader): { name: string; vintageText: string } {
-  const name = cleanName(row.getCell(format.hasField('name') ? 'name' : 'designation'));
-  const statedVintage = row.getCell('vintage');
-  const canHoldVintage = format.source === 'spreadsheet' || !format.hasField('vintage');
-  const match = (canHoldVintage ? VINTAGE_IN_NAME_PATTERNS : [])
-    .map(pattern => pattern.exec(name))
-    .find(candidate => candidate && (!statedVintage || candidate[1] === statedVintage));
-  return match
-    ? { name: name.replace(match[0], '').trim(), vintageText: match[1] }
-    : { name, vintageText: '' };
 }
 
 function removeWineryPrefix(name: string, wineryName: string): string {
@@ -142,6 +116,7 @@ export function readNames(reader: RowReader, facts: WineFacts): WineNames {
     nameCell ? '' : readVarietyName(reader, facts, hasOtherName),
     firstPart,
     ...otherParts,
+    findClassification(facts.typeText),
     findSweetnessWords(facts),
   ]);
   // Without a producer column, the name cell starts with the producer.

@@ -1,22 +1,25 @@
 import { normalizeText } from '@corklight/core/text';
-import { isWineType } from './cellShapes';
 import type { Field } from './columnNames';
 import type { RowContent } from './importFile';
 import { isTotalRow } from './importTable';
+import { parseRating } from './parseRating';
 import { parseCount } from './parseValues';
-import { parseCountry } from './parseWineFacts';
 import { readBottle, readBottleIdentity } from './readBottle';
-import { isCategoryName } from './readNames';
-import { findQuantityWarning, isStatusHeading, ON_WISH_LIST, readStock } from './readStock';
+import { findQuantityWarning, ON_WISH_LIST, readStock } from './readStock';
 import { readTasting } from './readTasting';
 import { readWine, type FileWine } from './readWine';
 import type { RowReader } from './rowReader';
+import { HEADING_SKIP_REASON, isSectionHeading } from './sectionHeadings';
+import { EMPTY_SLOT_PATTERN } from './stockWords';
 
 const NOTE_FIELDS: Field[] = ['tastingNote', 'bottleNote', 'note'];
 
 /** A row with neither a bottle nor a rating is skipped, but the member's words on it are kept. */
 function keepNote(reader: RowReader, wine: FileWine, skipReason: string | null): RowContent {
-  if (!NOTE_FIELDS.some(reader.row.getCell)) {
+  const { row, format } = reader;
+  const hasScoreNote =
+    !format.hasOwnScores && parseRating(row.getCell('rating'), format.ratingScale);
+  if (!hasScoreNote && !NOTE_FIELDS.some(row.getCell)) {
     return { wine, skipReason };
   }
   const bottle = readBottle(reader, 0, false);
@@ -66,11 +69,6 @@ function readCellarRow(reader: RowReader, wine: FileWine): RowContent {
   return { ...content, depletedBottle: { ...readBottleIdentity(reader), depletion } };
 }
 
-function isSectionHeading(text: string): boolean {
-  const isTypeWord = !text.includes(' ') && isWineType(text);
-  return isCategoryName(text) || isTypeWord || isStatusHeading(text) || parseCountry(text) !== null;
-}
-
 export function readRow(reader: RowReader): RowContent {
   const { row, format } = reader;
   const wine = readWine(reader);
@@ -79,13 +77,21 @@ export function readRow(reader: RowReader): RowContent {
     return { wine, skipReason };
   }
   if (row.hasSingleCell && isSectionHeading(row.heading)) {
-    return { wine, skipReason: 'A heading, not a wine' };
+    return { wine, skipReason: HEADING_SKIP_REASON };
   }
-  if (!wine.name || (row.hasSingleCell && !normalizeText(wine.name))) {
+  const nameWords = normalizeText(wine.name);
+  if (
+    !wine.name ||
+    (row.hasSingleCell && !nameWords) ||
+    (EMPTY_SLOT_PATTERN.test(nameWords) && !row.getCell('vintage'))
+  ) {
     return { wine, skipReason: 'No wine name' };
   }
   if (isTotalRow(row)) {
     return { wine, skipReason: 'A total, not a wine' };
+  }
+  if (row.isFilledDown) {
+    reader.warnings.add('An empty producer, wine or group is read as the one in the row above.');
   }
   return format.fileKind === 'journal' ? readJournalRow(reader, wine) : readCellarRow(reader, wine);
 }

@@ -1,12 +1,19 @@
 import { MAX_QUANTITY } from '@corklight/core/cellar/records';
 import { formatCount, normalizeText } from '@corklight/core/text';
 import { parseDecimal } from '../../../../server_core/tables/parseDecimal';
-import type { Field } from './columnNames';
+import { isCount } from './cellShapes';
 import type { FileFormat } from './detectFormat';
 import type { ImportRow } from './importTable';
 import { parseDate } from './parseDate';
-import { parseBoolean, parseCaseSize, parseCount } from './parseValues';
-import { CONSUMED_PATTERN, ORDERED_PATTERN, WISH_LIST_PATTERN } from './stockWords';
+import { parseBoolean, parseCaseSize, parseCount, parseQuantity } from './parseValues';
+import { isStatusHeading } from './sectionHeadings';
+import { splitNameCell } from './splitNameCell';
+import {
+  CONSUMED_PATTERN,
+  ORDERED_PATTERN,
+  PURCHASED_PATTERN,
+  WISH_LIST_PATTERN,
+} from './stockWords';
 
 export interface Stock {
   quantity: number;
@@ -21,23 +28,8 @@ const ALREADY_DRUNK = 'Already drunk';
 export const ON_WISH_LIST = 'On your wish list';
 
 const SMALLEST_USUAL_CASE_SIZE = 6;
-const MAX_STATUS_WORD_COUNT = 2;
 /** The values of CellarTracker's BottleState column. */
 const BOTTLE_STATES = { pending: -1, consumed: 0, inStock: 1 };
-/** For a quantity that includes bottles that are not in stock, the field that counts those. */
-const DEDUCTED_FIELDS: Partial<Record<Field, Field>> = {
-  totalQuantity: 'pending',
-  purchasedQuantity: 'consumed',
-};
-
-/** True for a heading such as "Drunk" or "Wish list", which is the status of the rows below it. */
-export function isStatusHeading(heading: string): boolean {
-  const words = normalizeText(heading);
-  return (
-    words.split(' ').length <= MAX_STATUS_WORD_COUNT &&
-    [CONSUMED_PATTERN, ORDERED_PATTERN, WISH_LIST_PATTERN].some(pattern => pattern.test(words))
-  );
-}
 
 function readStatus({ getCell, heading }: ImportRow): string {
   return normalizeText(getCell('status') || (heading && isStatusHeading(heading) ? heading : ''));
@@ -56,21 +48,42 @@ function isOnOrder(row: ImportRow, { quantityField }: FileFormat): boolean {
   );
 }
 
+function hasDrunkDate(row: ImportRow, format: FileFormat): boolean {
+  return parseDate(row.getCell('consumed'), format.dateOrder) !== null;
+}
+
+function hasDrunkFlag(row: ImportRow): boolean {
+  return row.getCells('consumed').some(parseBoolean);
+}
+
+function hasDrunkMark(row: ImportRow, format: FileFormat): boolean {
+  return hasDrunkFlag(row) || hasDrunkDate(row, format);
+}
+
+/** True if the row's drunk mark is about one bottle, and others can remain. */
+function isPartlyDrunk(row: ImportRow, format: FileFormat): boolean {
+  const { source, quantityField, isConsumptionLog, hasZeroQuantity, hasOpenedColumn } = format;
+  const isAboutOneBottle = hasDrunkFlag(row) ? hasOpenedColumn : hasDrunkDate(row, format);
+  if (source !== 'spreadsheet' || !quantityField || !isAboutOneBottle) {
+    return false;
+  }
+  const quantity = parseQuantity(row.getCell(quantityField)) ?? 0;
+  return hasZeroQuantity ? quantity > 0 : quantity > 1 && !isConsumptionLog;
+}
+
 function isMarkedConsumed(row: ImportRow, format: FileFormat): boolean {
   const { getCell } = row;
   // A count of remaining bottles outranks the date on which an earlier one was opened.
   if (format.quantityField === 'remainingQuantity' || format.source === 'corklight') {
     return false;
   }
-  const consumed = getCell('consumed');
   return (
     parseDecimal(getCell('bottleState')) === BOTTLE_STATES.consumed ||
     CONSUMED_PATTERN.test(readStatus(row)) ||
-    parseBoolean(consumed) === true ||
     parseBoolean(getCell('isInStock')) === false ||
     getCell('isInStock') === '0' ||
-    parseDate(consumed, format.dateOrder) !== null ||
-    (format.quantityField === null && Boolean(parseCount(consumed)))
+    (hasDrunkMark(row, format) && !isPartlyDrunk(row, format)) ||
+    (format.quantityField === null && Boolean(parseCount(getCell('consumed'))))
   );
 }
 
@@ -89,12 +102,24 @@ function addCases(row: ImportRow, bottleCount: number): number | null {
   return caseSize === null ? null : Math.round(caseCount * caseSize) + bottleCount;
 }
 
-function countStock(row: ImportRow, { quantityField }: FileFormat): Stock {
+/** Counts the bottles that the row's quantity includes although they are not in stock. */
+function countDeductedBottles(row: ImportRow, format: FileFormat): number {
+  if (format.quantityField === 'purchasedQuantity') {
+    const countCell = row.getCells('consumed').find(isCount) ?? '';
+    return parseCount(countCell) ?? (hasDrunkMark(row, format) ? 1 : 0);
+  }
+  return format.quantityField === 'totalQuantity' ? (parseCount(row.getCell('pending')) ?? 0) : 0;
+}
+
+function countStock(row: ImportRow, format: FileFormat): Stock {
   const { getCell } = row;
+  const { quantityField } = format;
   const hasCases = Boolean(parseDecimal(getCell('caseCount')));
   const statedText = quantityField && getCell(quantityField);
-  const text = hasCases ? statedText || '0' : (statedText ?? '1');
-  const bottleCount = parseCount(text);
+  const text = hasCases
+    ? statedText || '0'
+    : (statedText ?? String(splitNameCell({ row, format }).quantity ?? 1));
+  const bottleCount = parseQuantity(text);
   const count = bottleCount === null ? null : addCases(row, bottleCount);
   if (count === null && bottleCount !== null) {
     return { quantity: 0, skipReason: 'Counted in cases, with no case size' };
@@ -104,9 +129,7 @@ function countStock(row: ImportRow, { quantityField }: FileFormat): Stock {
     return { quantity: 0, skipReason: text ? invalidReason : 'No quantity' };
   }
   const pendingCount = parseCount(getCell('pending')) ?? 0;
-  const deductedField = quantityField && DEDUCTED_FIELDS[quantityField];
-  const deductedCount = deductedField ? (parseCount(getCell(deductedField)) ?? 0) : 0;
-  const quantity = Math.max(0, count - deductedCount);
+  const quantity = Math.max(0, count - countDeductedBottles(row, format));
   if (pendingCount > 0) {
     const partialReason = `${formatCount(pendingCount, 'more bottle')} on order`;
     return { quantity, skipReason: quantity > 0 ? partialReason : ON_ORDER };
@@ -117,11 +140,16 @@ function countStock(row: ImportRow, { quantityField }: FileFormat): Stock {
 }
 
 /** Returns a warning if a spreadsheet's quantity has a second plausible meaning. */
-export function findQuantityWarning({ getCell }: ImportRow, format: FileFormat): string | null {
+export function findQuantityWarning(row: ImportRow, format: FileFormat): string | null {
+  const { getCell } = row;
   if (format.source !== 'spreadsheet' || format.quantityField !== 'quantity') {
     return null;
   }
-  if (parseCount(getCell('consumed')) && !format.hasField('purchasedQuantity')) {
+  const canIncludeDrunkBottles =
+    parseCount(getCell('consumed')) ||
+    isPartlyDrunk(row, format) ||
+    PURCHASED_PATTERN.test(readStatus(row));
+  if (canIncludeDrunkBottles && !format.hasField('purchasedQuantity')) {
     return 'The quantity is read as the bottles you have now, so drunk ones aren’t subtracted.';
   }
   return parseCaseSize(getCell('size')) && !format.hasField('caseCount')
@@ -137,7 +165,7 @@ export function readStock(row: ImportRow, format: FileFormat): Stock {
   if (isMarkedConsumed(row, format)) {
     return { quantity: 0, skipReason: ALREADY_DRUNK, depletion: 'marked' };
   }
-  if (WISH_LIST_PATTERN.test(readStatus(row))) {
+  if (WISH_LIST_PATTERN.test(readStatus(row)) || parseBoolean(row.getCell('isOnWishList'))) {
     return { quantity: 0, skipReason: ON_WISH_LIST };
   }
   if (

@@ -2,11 +2,14 @@ import { DISLIKE_REASON_LABELS, DISLIKE_REASONS } from '@corklight/core/advice/d
 import { tastingFieldsSchema } from '@corklight/core/cellar/records';
 import { TASTE_AXES, tasteSchema, type Taste } from '@corklight/core/taste';
 import { parseDecimal } from '../../../../server_core/tables/parseDecimal';
+import type { Field } from './columnNames';
 import type { FileTasting } from './importFile';
 import { parseDate } from './parseDate';
 import { parseRating, STAR_SCALE, type Rating } from './parseRating';
 import { readVintage } from './readWine';
 import type { RowReader } from './rowReader';
+
+const OCCASION_FIELDS: Field[] = ['bottleNote', 'location', 'store', 'price'];
 
 function readRating(reader: RowReader): Rating | null {
   const { fileKind, ratingScale, hasField } = reader.format;
@@ -45,6 +48,12 @@ function parseDislikeReason(text: string) {
   return DISLIKE_REASONS.find(reason => DISLIKE_REASON_LABELS[reason] === text) ?? null;
 }
 
+/** A journal's row gives no bottle that could hold these cells. */
+function listOccasionCells({ row, format }: RowReader): string[] {
+  const isOwnJournal = format.source === 'spreadsheet' && format.fileKind === 'journal';
+  return isOwnJournal ? OCCASION_FIELDS.flatMap(row.getLabeledCells) : [];
+}
+
 /** Returns undefined unless the member rated the row's wine. */
 export function readTasting(reader: RowReader): FileTasting | undefined {
   const rating = reader.format.hasOwnScores ? readRating(reader) : null;
@@ -69,6 +78,7 @@ export function readTasting(reader: RowReader): FileTasting | undefined {
       ...(isConverted ? [`Original rating: ${score}/${scale}`] : []),
       ...reader.row.getCells('tastingNote'),
       ...reader.row.getCells('note'),
+      ...listOccasionCells(reader),
     ]),
   };
 }

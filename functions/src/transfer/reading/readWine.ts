@@ -1,3 +1,4 @@
+import { estimateWine } from '@corklight/core/knowledge/estimateWine';
 import { findFieldTerms } from '@corklight/core/knowledge/findWineTerms';
 import {
   MAX_GRAPE_COUNT,
@@ -12,9 +13,12 @@ import uniq from 'lodash/uniq';
 import { parseDecimal } from '../../../../server_core/tables/parseDecimal';
 import { parseAbv, parseVintage } from '../../../../server_core/wineValues';
 import type { Field } from './columnNames';
+import type { ImportRow } from './importTable';
 import { parseGrapes, parseWineType } from './parseWineFacts';
-import { readNames, splitNameCell, type WineNames } from './readNames';
+import { readNames, type WineNames } from './readNames';
 import type { RowReader } from './rowReader';
+import { isSectionHeading } from './sectionHeadings';
+import { splitNameCell } from './splitNameCell';
 
 /** A wine as the file states it. Unstated text is empty. */
 export interface FileWine extends WineNames {
@@ -23,14 +27,17 @@ export interface FileWine extends WineNames {
   region: string;
   grapes: string[];
   abv: number | null;
-  /** The type in the row's section heading. It applies only if nothing else gives one. */
-  headingType?: WineType | null;
   /** Only Corklight's own exports state the fields below. */
   exportedId: string;
   knownTaste?: Taste;
   /** The complete private wine, in a backup. */
   privateFields?: PrivateWineFields;
 }
+
+export type WineDescription = Pick<
+  FileWine,
+  'name' | 'wineryName' | 'type' | 'country' | 'region' | 'grapes'
+>;
 
 const WINE_TASTE_FIELDS: Record<TasteAxis, Field> = {
   sweetness: 'wineSweetness',
@@ -52,9 +59,35 @@ function readGrapes({ row, format }: RowReader, typeText: string): string[] {
     : findFieldTerms(typeText).grapes.map(({ label }) => label);
 }
 
+/** The type in a section heading or sheet name applies unless the row suggests another. */
+function readHeadingType(
+  { heading, sheetName }: ImportRow,
+  wine: Omit<WineDescription, 'type' | 'country'>,
+): WineType | null {
+  const headingType = parseWineType(heading);
+  // A row of one cell can also be a wine.
+  if (!headingType || (heading !== sheetName && !isSectionHeading(heading))) {
+    return null;
+  }
+  const estimatedType = estimateWine(wine).type ?? headingType;
+  return estimatedType === headingType ? headingType : null;
+}
+
+/** A spreadsheet's color column calls Champagne and Sauternes white. */
+function refineWhiteType({ format }: RowReader, wine: Pick<FileWine, 'name' | 'region'>): WineType {
+  const estimatedType = format.hasColorColumn ? estimateWine(wine).type : null;
+  if (estimatedType !== 'sparkling' && estimatedType !== 'dessert') {
+    return 'white';
+  }
+  // A style term alone is weak evidence: a German Blanc de Noir is still.
+  const { regions, types } = findFieldTerms(wine.name);
+  const name = [...regions, ...types].flatMap(term => term.tokens).join(' ');
+  return estimateWine({ ...wine, name }).type === estimatedType ? estimatedType : 'white';
+}
+
 /** `name` is empty if the row names no wine. */
 export function readWine(reader: RowReader): FileWine {
-  const { getCell, getCells, heading } = reader.row;
+  const { getCell, getCells } = reader.row;
   const truncateName = (text: string) => reader.truncateText(text, MAX_WINE_NAME_LENGTH);
   // CellarTracker's Locale is "Country, Region, SubRegion, Appellation".
   const [localeCountry, ...localeRegions] = getCell('locale').split(', ');
@@ -65,14 +98,16 @@ export function readWine(reader: RowReader): FileWine {
   const typeText = truncateName(uniq(getCells('type')).join(' '));
   const type = parseWineType(typeText);
   const grapes = readGrapes(reader, typeText).slice(0, MAX_GRAPE_COUNT).map(truncateName);
+  const names = mapValues(readNames(reader, { type, typeText, region, grapes }), truncateName);
+  const statedType =
+    type === 'white' ? refineWhiteType(reader, { name: names.name, region }) : type;
   return {
-    ...mapValues(readNames(reader, { type, typeText, region, grapes }), truncateName),
-    type,
+    ...names,
+    type: statedType ?? readHeadingType(reader.row, { ...names, region, grapes }),
     country: truncateName(getCell('country') || localeCountry),
     region,
     grapes,
     abv: reader.readValue('abv', parseAbv),
-    headingType: parseWineType(heading),
     exportedId: getCell('wineId'),
     knownTaste: taste.body === null ? undefined : tasteSchema.safeParse(taste).data,
   };

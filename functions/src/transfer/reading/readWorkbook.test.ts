@@ -39,7 +39,7 @@ describe('several sheets', () => {
   test('those like the main one are joined by column', async () => {
     expect((await readFile(WORKBOOK)).rows).toMatchObject([
       { sheetName: 'Reds', bottle: { quantity: 2 } },
-      { wine: { name: 'Birch', headingType: 'white' }, bottle: { quantity: 3, vintage: 2021 } },
+      { wine: { name: 'Birch', type: 'white' }, bottle: { quantity: 3, vintage: 2021 } },
     ]);
   });
 

@@ -19,6 +19,8 @@ import { CONSUMED_PATTERN, WISH_LIST_PATTERN } from './stockWords';
 
 export interface SourceRow extends Omit<TableRow, 'getCell'> {
   sheetName?: string;
+  /** True if an empty cell took the value of a row above. */
+  isFilledDown?: boolean;
 }
 
 /** The cells of a text file, or of the selected sheets of a workbook. */

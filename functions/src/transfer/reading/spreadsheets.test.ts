@@ -36,6 +36,56 @@ test.each([
     ['Wine,Qty', 'Alder,1', 'Birch,2', '', 'Shop,Price', 'Cedar,30'],
     [1, 2, expect.stringContaining('second table'), expect.stringContaining('second table')],
   ],
+  ['consecutive counts under Amount', ['Wine,Amount', 'Alder,1', 'Birch,2', 'Cedar,3'], [1, 2, 3]],
+  ['cases in parentheses', ['Wine,Qty (cases),Qty (btls),Size', 'Alder,2,3,6x75cl'], [15]],
+  ['sums and cases in a count', ['Vin;Qté', 'Alder;6+3', 'Birch;2 cartons de 6'], [9, 12]],
+  [
+    'counts in the names',
+    ['Wine', '2 x Alder', 'Birch x3', 'Cedar (6 bottles)', 'Tawny 10 Years'],
+    [2, 3, 6, 1],
+  ],
+  [
+    'a drunk date',
+    ['Wine,Qty,Drunk on', 'Alder,6,2023-12-24', 'Birch,1,2023-12-24', 'Cedar,2,'],
+    [6, 'Already drunk', 2],
+  ],
+  [
+    'a drunk date and lowered counts',
+    ['Wine,Qty,Drunk on', 'Alder,1,2023-12-24', 'Birch,0,2023-12-24'],
+    [1, 'Already drunk'],
+  ],
+  [
+    'a drunk date on a purchase',
+    ['Wine,Bought,Drunk on', 'Alder,6,2023-12-24', 'Birch,2,'],
+    [5, 2],
+  ],
+  ['a drunk date in every row', ['Wine,Qty,Drunk on', 'Alder,2,2023-12-24'], ['Already drunk']],
+  ['a drunk flag', ['Wine,Qty,Drunk', 'Alder,3,Yes', 'Birch,2,No'], ['Already drunk', 2]],
+  ['an opened flag', ['Wine,Qty,Opened', 'Alder,3,Yes', 'Birch,2,No'], [3, 2]],
+  [
+    'a heading of two categories',
+    ['Wijn,Jaar,Prijs', 'Frankrijk - rood,,', 'Alder,,'],
+    ['A heading, not a wine', 1],
+  ],
+  [
+    'a total in words',
+    ['Wine,Year', 'Alder,2019', 'Total bottles: 1,'],
+    [1, 'A total, not a wine'],
+  ],
+  ['bottles in and out', ['Vino;Entradas;Salidas', 'Alder;6;2'], [4]],
+  ['a bottle’s number', ['Wine,Btls,Bottle #', 'Alder,3,101'], [3]],
+  [
+    'a wish list flag',
+    ['Wine,Qty,Wishlist', 'Alder,3,false', 'Birch,1,true'],
+    [3, 'On your wish list'],
+  ],
+  ['an empty slot', ['Slot,Wine', 'A1,Alder', 'A2,(empty)'], [1, 'No wine name']],
+  [
+    'statuses under an unknown header',
+    ['Wine,Fate', 'Alder,In cellar', 'Birch,Drunk'],
+    [1, 'Already drunk'],
+  ],
+  ['bottles per case', ['Vin;Kasser;Flasker pr. kasse', 'Alder;2;6'], [12]],
   ['headers with slashes', ['Wine/Description,Qty', 'Alder,2'], [2]],
 ])('the stock of a spreadsheet with %s', (_name, lines, expected) => {
   expect(readStock(lines)).toEqual(expected);
@@ -97,4 +147,86 @@ test('a drink window can end in a two-digit year', () => {
     drinkFrom: 2022,
     drinkBy: 2030,
   });
+});
+
+test.each([
+  ['Alder,Magnum 1.5', 1500],
+  ['Alder,Bottle 0.75', 750],
+  ['Alder,1/2 bottle', 375],
+  ['Alder (Magnum),', 1500],
+  ['Alder 375ml 2009,', 375],
+])('the row "%s" has a size of %d ml', (line, sizeMl) => {
+  expect(readRows('Wine,Size', line)).toMatchObject([
+    { wine: { name: 'Alder' }, bottle: { sizeMl, note: '' } },
+  ]);
+});
+
+test.each([
+  ['Wine,75cl,Magnum', { sizeMl: 750 }, { sizeMl: 1500 }],
+  ['Wine,Qty Cellar,Qty Fridge', { location: 'Cellar' }, { location: 'Fridge' }],
+])('each count under "%s" becomes an entry', (header, first, second) => {
+  expect(readRows(header, 'Alder,6,1').map(row => row.bottle)).toMatchObject([
+    { ...first, quantity: 6 },
+    { ...second, quantity: 1 },
+  ]);
+});
+
+test('years under From and To are the drink window', () => {
+  expect(readRows('Wine,Year,From,To', 'Alder,2015,2022,2035')[0].bottle).toMatchObject({
+    drinkFrom: 2022,
+    drinkBy: 2035,
+  });
+});
+
+test('a date with dots has the day first', () => {
+  expect(readRows('Wein;Kaufdatum', 'Alder;12.03.2022')).toMatchObject([
+    { ambiguousDate: null, bottle: { purchaseDate: '2022-03-12' } },
+  ]);
+});
+
+test('the score of a drunk wine is kept as a past wine’s note', () => {
+  expect(readRows('Wine,Qty,Score', 'Alder,0,93')[0].bottle).toMatchObject({
+    quantity: 0,
+    note: 'Score: 93',
+  });
+});
+
+test('a journal keeps the place and price in the notes', () => {
+  const [row] = readRows('Date,Wine,Rating,Where,Price', '2023-12-24,Alder,4,Bistro,$9');
+  expect(row.tasting?.notes).toBe('Where: Bistro\nPrice: $9');
+});
+
+test('the price under "Price (case)" is divided by the case size', () => {
+  expect(readRows('Wine,Case size,Price (case)', 'Alder,12,744')[0].bottle?.price).toBe(62);
+});
+
+test.each([
+  ['Champagne', 'sparkling'],
+  ['Sauternes', 'dessert'],
+  ['Vouvray', 'white'],
+  ['Alsace Muscat', 'white'],
+])('a white %s has the type %s', (appellation, expected) => {
+  expect(readRows('Domaine;Appellation;Couleur', `Alder;${appellation};Blanc`)[0].wine.type).toBe(
+    expected,
+  );
+});
+
+test('a score under Terningkast is out of 6', () => {
+  expect(readRows('Vin;Terningkast', 'Alder;6')[0].tasting?.rating).toBe(5);
+});
+
+test.each([
+  ['sizes', ['Wine,Year,Inh', 'Alder,2019,150', 'Birch,2019,75'], { sizeMl: 1500 }],
+  [
+    'late years',
+    ['Wine,Year,Tidigast,Senast', 'Alder,2016,2023,2035'],
+    { drinkFrom: 2023, drinkBy: 2035 },
+  ],
+  ['years soon after the vintage', ['Wine,Year,Got', 'Alder,2016,2018'], { drinkBy: null }],
+])('an unknown column of %s', (_name, lines, expected) => {
+  expect(readRows(...lines)[0].bottle).toMatchObject(expected);
+});
+
+test('an unknown text column names a wine that has only a producer', () => {
+  expect(readRows('Wijnhuis;Type;Benaming', 'Alder;Rood;Solstice')[0].wine.name).toBe('Solstice');
 });
