@@ -77,9 +77,13 @@ test.each([
   await expect(result).rejects.toThrow(messagePattern);
 });
 
-test('a stream that ends without a result rejects as offline', async () => {
+test.each([
+  ['ends without a result', 'data: {"message":"Try"}\n\n'],
+  ['ends inside a frame', 'data: {"resu'],
+  ['is not an event stream', '<html>Sign in to this network</html>\n\n'],
+])('a response that %s rejects as offline', async (_name, body) => {
   const { request, result } = await startCall();
-  request.finishResponse('data: {"message":"Try"}\n\n');
+  request.finishResponse(body);
   await expect(result).rejects.toMatchObject({ code: 'offline' });
 });
 

@@ -3,6 +3,7 @@ import noop from 'lodash/noop';
 /** Implements the part of XMLHttpRequest that src/api/streamFunction.ts uses. Node has none. */
 export function createXmlHttpRequestClass(sendRequest: typeof fetch) {
   return class {
+    status = 0;
     responseText = '';
     timeout = 0;
     onprogress = noop;
@@ -39,6 +40,7 @@ export function createXmlHttpRequestClass(sendRequest: typeof fetch) {
     private async readResponse(body: string): Promise<void> {
       const { url, method, headers, controller } = this;
       const response = await sendRequest(url, { method, headers, body, signal: controller.signal });
+      this.status = response.status;
       for await (const text of response.body?.pipeThrough(new TextDecoderStream()) ?? []) {
         this.responseText += text;
         this.onprogress();
