@@ -76,7 +76,7 @@ test.each([
   ['a bottle’s number', ['Wine,Btls,Bottle #', 'Alder,3,101'], [3]],
   [
     'a wish list flag',
-    ['Wine,Qty,Wishlist', 'Alder,3,false', 'Birch,1,true'],
+    ['Wine,Qty,Wish list', 'Alder,3,false', 'Birch,1,true'],
     [3, 'On your wish list'],
   ],
   ['an empty slot', ['Slot,Wine', 'A1,Alder', 'A2,(empty)'], [1, 'No wine name']],
