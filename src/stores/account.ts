@@ -1,7 +1,7 @@
 import type { User } from '@corklight/core/account';
 import type { Palate } from '@corklight/core/palate';
-import { fetchPalateProfile, fetchUser, saveQuizResult } from '../api/account';
-import { fetchBudget, saveBudget } from '../api/advice';
+import { fetchPalateProfile, fetchUser } from '../api/account';
+import { fetchBudget } from '../api/advice';
 import { accountFormat } from './formats/account';
 import { createPersistedStore } from './persistence';
 
@@ -57,26 +57,4 @@ export async function refreshAccount(userId: string): Promise<User | null> {
     updateAccount(userId, { user, palate, budgetUsd });
   }
   return user;
-}
-
-/** Saves a quiz result to the member's account, or on the device for a guest. */
-export async function storeQuizResult(palate: Palate): Promise<void> {
-  const member = getMember();
-  if (!member) {
-    useAccountStore.setState({ guestPalate: palate });
-    return;
-  }
-  await saveQuizResult(member.id, palate);
-  updateAccount(member.id, { palate });
-}
-
-/** Saves a budget to the member's account, or on the device for a guest. */
-export async function storeBudget(budgetUsd: number | null): Promise<void> {
-  const member = getMember();
-  if (!member) {
-    useAccountStore.setState({ guestBudgetUsd: budgetUsd });
-    return;
-  }
-  await saveBudget(member.id, budgetUsd);
-  updateAccount(member.id, { budgetUsd });
 }

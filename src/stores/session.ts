@@ -7,6 +7,7 @@ import { getAuthenticatedUid, signOutOfFirebase, subscribeToAuthState } from '..
 import { getDevice } from '../device/deviceRegistry';
 import { getMember, useAccountStore } from './account';
 import { confirmAction } from './dialog';
+import { sendPreferences } from './preferences';
 import { clearQueryCache } from './queryCache';
 import { clearRecentSearches } from './recentSearches';
 import { dismissAllToasts, showErrorToast } from './toast';
@@ -36,6 +37,8 @@ async function mergeGuestBudget(user: User, isGuestPalateKept: boolean): Promise
 
 /** Makes `user`, who is signed in to Firebase, the app's member, and merges a guest's quiz result. */
 export async function openSession(user: User): Promise<void> {
+  // Unsent preferences of an earlier session would later overwrite the guest's newer ones.
+  await sendPreferences(user.id);
   const { guestPalate } = useAccountStore.getState();
   let memberPalate: Palate | null = await fetchPalateProfile(user.id);
   const canMerge = guestPalate !== null && user.status === 'active';
