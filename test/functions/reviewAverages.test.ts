@@ -8,7 +8,10 @@ import { setReviewHidden } from '../../functions/src/moderation/moderateReviews'
 import { PAGE_SIZE } from '../../functions/src/platform/readPage';
 import { blockAuthor } from '../../functions/src/reviews/blocks';
 import { listReviews, readOwnReview } from '../../functions/src/reviews/readReviews';
-import { reconcileRatings } from '../../functions/src/reviews/reconcileRatings';
+import {
+  reconcileAnonymisedReviews,
+  reconcileRatings,
+} from '../../functions/src/reviews/reconcileRatings';
 import { reviewCollection } from '../../functions/src/reviews/reviewDocuments';
 import { deleteReview, editReview, postReview } from '../../functions/src/reviews/writeReviews';
 import { createWine, readData, REVIEW_INPUT } from '../support/community';
@@ -55,6 +58,18 @@ test.each([1, 2])('averages equal a recount after every step of sequence %i', as
     await reconcileRatings(review.id);
     expect(await readData(`wines/${wineId}`)).toMatchObject(await recountRatings(wineId));
   }
+});
+
+test('a recount marks the vote of an anonymised review as a former member’s', async () => {
+  const wineId = await createWine();
+  const member = await createMember({ tier: 'expert' });
+  const review = await postReview(member.uid, wineId, REVIEW_INPUT);
+  await reviewCollection.doc(review.id).update({ userId: null });
+  await reconcileAnonymisedReviews();
+  expect((await readData(`wines/${wineId}`)).ratingByTier.expert).toMatchObject({
+    count: 1,
+    former: { count: 1 },
+  });
 });
 
 test('concurrent reviews by different members are all counted', async () => {

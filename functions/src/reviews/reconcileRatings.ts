@@ -8,7 +8,7 @@ import { z } from 'zod';
 import { writeWineRatings } from '../catalog/writeWineRatings';
 import { firestore, readDocument } from '../platform/database';
 import { adjustRatings } from './adjustRatings';
-import { readReview } from './reviewDocuments';
+import { readReview, reviewCollection } from './reviewDocuments';
 
 /** A server-only `countedVotes/{reviewId}` document: what the averages currently include. */
 export const voteSchema = reviewSchema
@@ -62,4 +62,13 @@ export function reconcileRatings(reviewId: string): Promise<void> {
     const writeRatings = await prepareRatingChange(transaction, reviewId, review);
     writeRatings();
   });
+}
+
+/** Release 1.0.0 did not mark the votes of deleted accounts. Resolves to the number of reviews read. */
+export async function reconcileAnonymisedReviews(): Promise<number> {
+  const { docs } = await reviewCollection.where('userId', '==', null).select().get();
+  for (const { id } of docs) {
+    await reconcileRatings(id);
+  }
+  return docs.length;
 }
