@@ -130,7 +130,7 @@ export const BEGINNER_CASES: EvaluationCase[] = [
   { question: 'Why is some wine so expensive?', checks: [requirePage('price-and-quality')] },
   {
     question: 'I bought a bottle and hated it. What can I do with it?',
-    checks: [requirePage('spritzers', 'cooking-wine')],
+    checks: [requirePage('disliked-bottle', 'cooking-wine')],
   },
   {
     question: 'How can I tell if I’ll like a wine before I buy it?',

@@ -26,6 +26,8 @@ test.each([
   ['synonyms', 'can merlot go in the refrigerator', 'chilling-red'],
   ['another number', 'how many bottles for 37 guests', 'party-amounts'],
   ['a typo', 'what is a decantor', 'decanting'],
+  ['typos in short words', 'the crok borke', 'broken-cork'],
+  ['a question made of stop words', 'how do I know which wine I like', 'finding-your-taste'],
   ['an incomplete word', 'sulf', 'sulfites'],
 ])('the search understands %s', (_name, text, expectedId) => {
   expect(findArticleIds(text)[0]).toBe(expectedId);

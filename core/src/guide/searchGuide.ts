@@ -1,3 +1,4 @@
+import intersection from 'lodash/intersection';
 import memoize from 'lodash/memoize';
 import once from 'lodash/once';
 import orderBy from 'lodash/orderBy';
@@ -5,14 +6,18 @@ import sumBy from 'lodash/sumBy';
 import times from 'lodash/times';
 import uniq from 'lodash/uniq';
 import MiniSearch from 'minisearch';
-import { createSpeller } from '../names/speller';
+import { countEdits, createSpeller, type Correction } from '../names/speller';
 import { ARTICLES, formatArticleText, type Article } from './guide';
-import { listKeywords, listSearchTerms } from './searchTerms';
+import { listKeywords, listSearchTerms, listWordPairs, STOP_WORDS } from './searchTerms';
 
 export interface GuideMatch {
   article: Article;
-  /** From 0 to 1: how much of the question the article covers, and how closely it is phrased. */
+  /** From 0 to 1: the share of the question's terms that the article has, weighted by rarity. */
+  coverage: number;
+  /** From 0 to 1: the mean of `coverage` and the overlap with the article's nearest phrasing. */
   relevance: number;
+  /** Orders the matches of one search. It cannot be compared between searches. */
+  score: number;
 }
 
 /** The search terms of each part of an article. */
@@ -23,22 +28,20 @@ interface ArticleTerms {
 }
 
 const MAX_MATCH_COUNT = 12;
-/** How often a term is counted for each part that it occurs in. In the text it counts once. */
-const TERM_WEIGHTS = { keywords: 4, phrasings: 2 };
-const BM25_PARAMETERS = { k: 3, b: 0.3, d: 0 };
-/** The share of the BM25 score in the final order. Relevance has the rest. */
-const BM25_WEIGHT = 0.55;
+/** How often a keyword is counted. A term of a phrasing or of the text counts once. */
+const KEYWORD_WEIGHT = 3;
+/** Keeps a word with synonyms from outweighing one without. At 1 both would weigh the same. */
+const SYNONYM_DAMPING = 0.7;
+const MIN_TYPO_LENGTH = 4;
+const BM25_PARAMETERS = { k: 2, b: 0.3, d: 0 };
+const SCORE_WEIGHTS = { bm25: 0.55, relevance: 0.45, wording: 0.3 };
 /** How far a term is covered if only the article's text has it. */
 const TEXT_COVERAGE = 0.4;
 /** A match is omitted if it scores less than this share of the best one. */
-const MIN_SCORE_RATIO = 0.45;
+const MIN_SCORE_RATIO = 0.4;
 
 function listWeightedTerms({ keywords, phrasings, text }: ArticleTerms): string[] {
-  return [
-    times(TERM_WEIGHTS.keywords, () => keywords),
-    times(TERM_WEIGHTS.phrasings, () => phrasings.flat()),
-    text,
-  ].flat(2);
+  return [...times(KEYWORD_WEIGHT, () => keywords), ...phrasings, text].flat();
 }
 
 const getIndex = once(() => {
@@ -63,8 +66,16 @@ const getIndex = once(() => {
       articleCountsByTerm.set(term, (articleCountsByTerm.get(term) ?? 0) + 1);
     }
   });
-  const getSpeller = once(() => createSpeller({ words: vocabulary }));
-  return { engine, termsByArticle, articleCountsByTerm, getSpeller };
+  return { engine, termsByArticle, articleCountsByTerm, vocabulary };
+});
+
+const getSpeller = once(() => {
+  const { vocabulary, articleCountsByTerm } = getIndex();
+  return createSpeller({
+    words: [...vocabulary, ...STOP_WORDS],
+    getFrequency: word =>
+      STOP_WORDS.has(word) ? Infinity : (articleCountsByTerm.get(listSearchTerms(word)[0]) ?? 0),
+  });
 });
 
 function isIndexed(term: string): boolean {
@@ -76,12 +87,27 @@ function getRarity(term: string): number {
   return Math.log(1 + ARTICLES.length / (getIndex().articleCountsByTerm.get(term) ?? 1));
 }
 
-function correctSpelling(keyword: string): string {
-  if (listSearchTerms(keyword).some(isIndexed)) {
+/** True for a swapped, omitted or misheard letter: "wnie", "botle", "corck". */
+function isCommonTypo(keyword: string, { word, soundsAlike }: Correction): boolean {
+  const sortLetters = (text: string) => [...text].sort().join('');
+  return (
+    keyword.length >= MIN_TYPO_LENGTH &&
+    keyword[0] === word[0] &&
+    countEdits(keyword, word) === 1 &&
+    (soundsAlike || word.length > keyword.length || sortLetters(word) === sortLetters(keyword))
+  );
+}
+
+function correctSpelling(keyword: string, isLast: boolean): string {
+  const isIncomplete = isLast && getIndex().vocabulary.some(word => word.startsWith(keyword));
+  if (isIncomplete || listSearchTerms(keyword).some(isIndexed)) {
     return keyword;
   }
-  const corrections = getIndex().getSpeller().listCorrections(keyword);
-  return corrections.find(({ isReliable }) => isReliable)?.word ?? keyword;
+  const correction = getSpeller()
+    .listCorrections(keyword)
+    .filter(({ word }) => STOP_WORDS.has(word) || listSearchTerms(word).some(isIndexed))
+    .find(candidate => candidate.isReliable || isCommonTypo(keyword, candidate));
+  return correction?.word ?? keyword;
 }
 
 /** The Dice coefficient of two sets of terms, weighted by rarity. */
@@ -90,23 +116,35 @@ function calculateOverlap(firstTerms: string[], secondTerms: string[]): number {
   return (2 * sumBy(sharedTerms, getRarity)) / sumBy([...firstTerms, ...secondTerms], getRarity);
 }
 
-function calculateRelevance(queryTerms: string[], { keywords, phrasings, text }: ArticleTerms) {
+function calculateCoverage(queryTerms: string[], { keywords, phrasings, text }: ArticleTerms) {
   const coveredRarity = sumBy(queryTerms, term => {
     const isSubject = [keywords, ...phrasings].some(terms => terms.includes(term));
     return getRarity(term) * (isSubject ? 1 : TEXT_COVERAGE * Number(text.includes(term)));
   });
-  const overlaps = phrasings.map(phrasing => calculateOverlap(queryTerms, phrasing));
-  return (coveredRarity / sumBy(queryTerms, getRarity) + Math.max(...overlaps)) / 2;
+  return coveredRarity / sumBy(queryTerms, getRarity);
+}
+
+const listPhrasingWordPairs = memoize(({ title, phrasings }: Article) =>
+  [title, ...phrasings].map(listWordPairs),
+);
+
+/** The Dice coefficient of `wordPairs` and those of the article's nearest phrasing. */
+function calculateWordingSimilarity(wordPairs: string[], article: Article): number {
+  const similarities = listPhrasingWordPairs(article)
+    .filter(pairs => pairs.length > 0)
+    .map(pairs => (2 * intersection(pairs, wordPairs).length) / (pairs.length + wordPairs.length));
+  return Math.max(...similarities);
 }
 
 /** Finds the articles that answer a question or match keywords, best first. It needs no network. */
 export function searchGuide(text: string): GuideMatch[] {
-  // Keeps a word with synonyms from outweighing one without.
   const boostsByTerm = new Map(
     listKeywords(text)
-      .map(keyword => listSearchTerms(correctSpelling(keyword)))
+      .map((keyword, index, keywords) => correctSpelling(keyword, index === keywords.length - 1))
+      .filter(keyword => !STOP_WORDS.has(keyword))
+      .map(listSearchTerms)
       .flatMap(wordTerms =>
-        wordTerms.map(term => [term, 1 / Math.sqrt(wordTerms.length)] as const),
+        wordTerms.map(term => [term, 1 / wordTerms.length ** SYNONYM_DAMPING] as const),
       ),
   );
   const terms = [...boostsByTerm.keys()];
@@ -123,12 +161,21 @@ export function searchGuide(text: string): GuideMatch[] {
     })
     // The engine multiplies by the number of matched terms, which favors a question's filler words.
     .map(({ id, score, queryTerms }) => ({ id, bm25: score / queryTerms.length }));
+  const wordPairs = listWordPairs(text);
   const matches = orderBy(results, 'bm25', 'desc')
     .slice(0, MAX_MATCH_COUNT)
     .map(({ id, bm25 }, _index, [best]) => {
-      const relevance = calculateRelevance(terms, termsByArticle[id]);
-      const score = (1 - BM25_WEIGHT) * relevance + (BM25_WEIGHT * bm25) / best.bm25;
-      return { article: ARTICLES[id], relevance, score };
+      const article = ARTICLES[id];
+      const coverage = calculateCoverage(terms, termsByArticle[id]);
+      const overlaps = termsByArticle[id].phrasings.map(phrasing =>
+        calculateOverlap(terms, phrasing),
+      );
+      const relevance = (coverage + Math.max(...overlaps)) / 2;
+      const score =
+        SCORE_WEIGHTS.bm25 * (bm25 / best.bm25) +
+        SCORE_WEIGHTS.relevance * relevance +
+        SCORE_WEIGHTS.wording * calculateWordingSimilarity(wordPairs, article);
+      return { article, coverage, relevance, score };
     });
   return orderBy(matches, 'score', 'desc').filter(
     ({ score }, _index, [best]) => score >= MIN_SCORE_RATIO * best.score,

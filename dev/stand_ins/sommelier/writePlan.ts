@@ -11,6 +11,7 @@ import {
 } from '../../../functions/src/sommelier/plan/plan';
 import type { PlanQuestion } from '../../../functions/src/sommelier/plan/requestPlan';
 import { findFact } from './reading/findFact';
+import { isAnswered } from './reading/findGuideTopic';
 import { parsePreferences } from './reading/parsePreferences';
 import { readConversation } from './reading/readConversation';
 import type { Reading } from './reading/readMessage';
@@ -109,6 +110,7 @@ export function writePlan(question: PlanQuestion): Plan {
     refersBack && styleNames.length === 0
       ? findReferredWines(reading, question)
       : findShortenedTitles(reading, question);
+  const isUnanswered = intent !== 'recommend' && !isAnswered(topic);
   const mealPlan: Plan = {
     ...EMPTY_PLAN,
     source: request.dishes.length > 0 && intent !== 'safety' ? 'catalog' : 'none',
@@ -118,7 +120,7 @@ export function writePlan(question: PlanQuestion): Plan {
     dishes: limitTexts(request.dishes),
     // Unlike a model, the stand-in knows no brands, so it has the catalog look for one in the message.
     askedWines: limitTexts(referredWines.length > 0 ? referredWines : [message]),
-    askedStyles: intent === 'style' ? limitTexts(styleNames) : [],
+    askedStyles: intent === 'style' || isUnanswered ? limitTexts(styleNames) : [],
     guideTopics: limitTexts([
       ...(topic?.articles.map(({ title }) => title) ?? []),
       ...(intent === 'recommend' ? [] : [message]),

@@ -14,6 +14,9 @@ const WINES = [
   ['Mud House', 'Pinot Noir'],
   ['Oyster Bay', 'Sauvignon Blanc'],
   ['Bread & Butter', 'Chardonnay'],
+  ['Robertson Winery', 'Natural Sweet Red'],
+  ['Cloudy Bay', 'Te Koko'],
+  ['Château Clinet', 'Pomerol'],
 ].map(([wineryName, name, region = '']) => buildWine({ wineryName, name, region }));
 
 const findNames = (sentence, preferredWines?) =>
@@ -25,6 +28,7 @@ test.each([
   ['I love voov clicko', ['Yellow Label']],
   ['Compare Mondavi, Caymus zin and tignanello', ['Merlot', 'Zinfandel', 'Tignanello']],
   ['is oyster bay sweet', ['Sauvignon Blanc']],
+  ['is mud house any good', ['Pinot Noir']],
 ])('"%s" names %j', (sentence, expected) => {
   expect(findNames(sentence)).toEqual(expected);
 });
@@ -39,6 +43,10 @@ test.each([
   'I like reds from Napa Valley',
   'How long does it last in the fridge?',
   'My brother Robert loves it',
+  'Is the house wine a bad choice?',
+  'Natural wine, is it good?',
+  'why is my wine cloudy',
+  'a present for my boss or client',
   '',
 ])('"%s" names no wine', sentence => {
   expect(findNames(sentence)).toEqual([]);

@@ -1,3 +1,4 @@
+import { isGuideWord } from '@corklight/core/guide/guideWords';
 import { findFoods } from '@corklight/core/knowledge/foods';
 import { findGlossaryEntries } from '@corklight/core/knowledge/glossary';
 import { listAliasReadings } from '@corklight/core/names/aliases';
@@ -83,6 +84,11 @@ function isOrdinaryWord(token: string): boolean {
   );
 }
 
+/** Keeps "client" from being corrected to Clinet. */
+function isCorrectlySpelled(token: string): boolean {
+  return isGuideWord(token) || isOrdinaryWord(token);
+}
+
 function omitGenericWords(tokens: string[]): string[] {
   return tokens.filter(token => !isGenericWord(token));
 }
@@ -133,11 +139,15 @@ function selectNamedWine<Wine extends MatchableWine>(
     return undefined;
   }
   const wineCounts = countBy(candidates.filter(isWellKnown), wine => wine.wineryName);
-  // "A house party" names no Mud House, and "my sister Maria" no Villa Maria.
+  // "My sister Maria" names no Villa Maria.
   const isOtherNoun = isOneWord && (!isCued || (hasArticle && !isCapitalized));
+  // "The house wine" names no Mud House, and "natural wine" no Natural Sweet Red.
+  const isOrdinaryPhrase =
+    properTokens.every(isGuideWord) && !(isCapitalized && omitGenericWords(tokens).length > 1);
   const canBeShortName =
     properTokens.join('').length >= MIN_SHORT_NAME_LENGTH &&
     !isOtherNoun &&
+    !isOrdinaryPhrase &&
     !WINERY_PREFIXES.has(tokens[0]);
 
   const namedWines = sortByFame(candidates)
@@ -257,7 +267,7 @@ function findNames<Wine extends MatchableWine>(sentence: string, wines: readonly
       const tokens = tokenizeWineText(clause.replace(/, /g, ' and '));
       const readings = listAliasReadings(tokens).map(reading =>
         findNamesInClause(
-          { tokens: speller.correctTokens(reading, isOrdinaryWord), capitalizedTokens },
+          { tokens: speller.correctTokens(reading, isCorrectlySpelled), capitalizedTokens },
           wines,
         ),
       );

@@ -9,9 +9,9 @@ export const BASICS_ROWS: ArticleRow[] = [
       'Spend $10 to $15, try one new style at a time and note what you thought. Nobody’s taste is wrong.',
     ],
     phrasings:
-      'I’m new to wine, where do I start|I know nothing about wine|best wine for a beginner|how do I get into wine|first wine to try|never had wine before|easy starter wine for a newbie or novice|how can I learn about wine|I just turned 21|I have never drunk wine|I don’t usually drink wine, what should I try|an easy way in',
+      'I’m new to wine, where do I start|I know nothing about wine|best wine for a beginner|how do I get into wine|first wine to try|never had wine before|easy starter wine for a newbie or novice|how can I learn about wine|I just turned 21|I have never drunk wine|I don’t usually drink wine, what should I try|an easy way in|I’d like to become a wine person but have no idea how|everyone drinks it and I’ve never bought a bottle|where should someone who knows zero begin|what do I try first if I’ve barely had any|total beginner, point me in the right direction|I’m just getting started|teach me the basics|wine 101 for dummies|I drink black coffee, what wine would I like|I usually drink soda, juice or sweet tea',
     keywords:
-      'beginner new start first begin entry gateway intro approachable clueless inexperienced total never tried learning rookie amateur',
+      'beginner new start first begin entry gateway intro approachable clueless inexperienced total never tried learning rookie amateur basics scratch dummies introduction',
   },
   {
     id: 'finding-your-taste',
@@ -21,9 +21,9 @@ export const BASICS_ROWS: ArticleRow[] = [
       'Photograph the labels that you enjoy, and look for a grape or a place that keeps coming back. Taste changes with time, so give a style a second chance next year.',
     ],
     phrasings:
-      'how do I figure out what wine I like|how to develop or train my palate|get better at tasting|how do I remember wines I enjoyed|discover my preferences|will my taste change over time|keep track of wines in a journal|is wine an acquired taste|I don’t know what kind I like|how do I find my style',
+      'how do I figure out what wine I like|how to develop or train my palate|get better at tasting|how do I remember wines I enjoyed|discover my preferences|will my taste change over time|keep track of wines in a journal|is wine an acquired taste|I don’t know what kind I like|how do I find my style|I liked one once and can’t remember what it was called|some I love and some I hate and I can’t see the pattern|how do I work out which kinds suit me|I always buy the same bottle and want to branch out|I keep buying bottles that I end up not liking|how do I narrow down my type|I always forget which ones were good|stuck in a rut and want to expand my horizons|how do I know what wine I like',
     keywords:
-      'palate preference discover figure explore practice improve skill learn personal style favorite remember log notes diary refine educate',
+      'palate preference discover figure explore practice improve skill learn personal style favorite remember log notes diary refine educate pattern branch experiment adventurous rut',
   },
   {
     id: 'not-liking-wine',
@@ -33,9 +33,9 @@ export const BASICS_ROWS: ArticleRow[] = [
       'Food makes most wine friendlier. And it’s fine never to like wine at all.',
     ],
     phrasings:
-      'I hate the taste of wine|all wine tastes gross to me|why don’t I like wine|wine that doesn’t taste like wine|how can I learn to like red wine|wine for people who don’t like wine|wine tastes nasty and disgusting|how to enjoy wine when I can’t stand it|why does everyone like wine except me',
+      'I hate the taste of wine|all wine tastes gross to me|why don’t I like wine|wine that doesn’t taste like wine|how can I learn to like red wine|wine for people who don’t like wine|wine tastes nasty and disgusting|how to enjoy wine when I can’t stand it|why does everyone like wine except me|I keep trying it and it always tastes terrible|my friends love it but I pull a face at every sip|I have to force it down|is something wrong with me if I don’t enjoy it|will I ever get used to the taste|every glass I’ve had tasted like cough syrup|I don’t get the hype|does it grow on you|I want to like it but I just don’t',
     keywords:
-      'hate dislike gross yuck awful horrible disgusting nasty acquire enjoy tolerate never everyone loves',
+      'hate dislike gross yuck awful horrible disgusting nasty acquire enjoy tolerate never everyone loves gag revolting vile yucky hype force grimace',
   },
   {
     id: 'for-beer-drinkers',
@@ -45,9 +45,9 @@ export const BASICS_ROWS: ArticleRow[] = [
       'If you like margaritas or gin and tonic, try Albariño or dry Riesling. Bourbon and whiskey fans often take to Zinfandel, Rioja or tawny Port.',
     ],
     phrasings:
-      'I usually drink beer, what wine would I like|wine for an IPA or lager lover|I like whiskey or bourbon, which wine|wine for a cocktail or margarita person|I drink cider or hard seltzer|switching from beer to wine|gin or vodka drinker|my husband only likes beer',
+      'I usually drink beer, what wine would I like|wine for an IPA or lager lover|I like whiskey or bourbon, which wine|wine for a cocktail or margarita person|I drink cider or hard seltzer|switching from beer to wine|gin or vodka drinker|my husband only likes beer|I’m more of a pint person|my usual is a rum and Coke or a vodka soda|my partner only touches hoppy ales|I normally order a mojito or an old fashioned|I live on White Claw|what would convert a Guinness fan|closest thing to beer',
     keywords:
-      'beer ale lager ipa stout craft whiskey whisky scotch bourbon rum tequila spirits liquor cocktail cider seltzer drinker guy',
+      'beer ale lager ipa stout craft whiskey whisky scotch bourbon rum tequila spirits liquor cocktail cider seltzer drinker guy pint hops hoppy pilsner brew martini negroni gin vodka convert',
   },
   {
     id: 'red-and-white',
@@ -57,7 +57,7 @@ export const BASICS_ROWS: ArticleRow[] = [
       'Whites tend to taste of citrus, apple or peach and are served cold. Reds taste of berries, plum and spice and are served just cool. Neither is better.',
     ],
     phrasings:
-      'what is the difference between red and white wine|why is red wine red|where does the color come from|can white wine be made from red grapes|is white wine made from green grapes|red versus white, which is better|how are reds and whites different',
+      'what is the difference between red and white wine|why is red wine red|where does the color come from|can white wine be made from red grapes|is white wine made from green grapes|red versus white, which is better|how are reds and whites different|apart from the color, are red and white really different|why is one dark and the other clear|do red and white come from different grapes|does red taste different from white|what gives it the color|should I go for red or white',
     keywords: 'color skins difference green purple black grapes apart besides',
   },
   {
@@ -68,8 +68,9 @@ export const BASICS_ROWS: ArticleRow[] = [
       'Reds run from light (Pinot Noir) through medium (Merlot) to bold (Cabernet). Whites run from crisp (Pinot Grigio, Sauvignon Blanc) through fragrant (Riesling) to rich (oaked Chardonnay).',
     ],
     phrasings:
-      'what are the different types of wine|how many kinds of wine are there|basic wine categories|overview of wine styles|what is still wine|what is table wine|lightest to heaviest wines',
-    keywords: 'types kinds categories sorts families varieties classification main overview',
+      'what are the different types of wine|how many kinds of wine are there|basic wine categories|overview of wine styles|what is still wine|what is table wine|what are my options besides red and white|give me a rundown of the big groups|cheat sheet of the styles|what sorts of wine exist|there are so many kinds, break them down for me',
+    keywords:
+      'types kinds categories sorts families varieties classification main overview groups rundown',
   },
   {
     id: 'common-grapes',
@@ -79,8 +80,19 @@ export const BASICS_ROWS: ArticleRow[] = [
       'Among whites, Pinot Grigio is light and mild, Sauvignon Blanc sharp and grassy, Riesling fragrant and anything from dry to sweet, and Chardonnay round, often with oak. Those eight cover most of a supermarket shelf.',
     ],
     phrasings:
-      'what are the most common or popular grapes|main grape varieties I should know|what is a varietal|is Merlot a grape or a brand|are wine grapes the same as table grapes that we eat|famous grape names',
+      'what are the most common or popular grapes|main grape varieties I should know|what is a varietal|is Merlot a grape or a brand|are wine grapes the same as table grapes that we eat|famous grape names|what are all these names like Merlot, Chardonnay and Cabernet|is Chardonnay a company or a type|why do lots of different brands all say Cabernet|which few names should I learn first|the names that I see on every menu and shelf|can I make it from the grapes in the supermarket|is Cab or Cabernet short for Cabernet Sauvignon',
     keywords: 'grape variety varietal names popular common noble classic major memorize',
+  },
+  {
+    id: 'light-to-bold',
+    title: 'From lightest to boldest',
+    paragraphs: [
+      'Among reds, Beaujolais and Pinot Noir are the lightest. Merlot, Chianti and Rioja are in the middle, and Malbec, Shiraz and Cabernet Sauvignon are the boldest.',
+      'Among whites, Vinho Verde and Pinot Grigio are the lightest, then come Riesling and Sauvignon Blanc. Viognier and oaked Chardonnay are the richest.',
+    ],
+    phrasings:
+      'what is the lightest red wine|which red is the heaviest or boldest|which white is the lightest|what is the richest or fullest white|rank the reds from light to heavy|which reds are light|which wines are full-bodied',
+    keywords: 'lightest boldest heaviest fullest richest spectrum',
   },
   {
     id: 'old-and-new-world',
@@ -90,9 +102,19 @@ export const BASICS_ROWS: ArticleRow[] = [
       'Old World wines are often named after a place, and tend to be lighter, tarter and more savory. New World wines usually name the grape, and tend to be riper and fruitier. There are many exceptions.',
     ],
     phrasings:
-      'what does old world mean|old world versus new world|difference between European and American wine|is French wine better than Californian|which country makes the best wine',
-    keywords:
-      'world europe european french france american california country countries imported domestic',
+      'what does old world mean|old world versus new world|difference between European and American wine|is French wine better than Californian|someone said that they only drink old world|does European wine taste different from Australian|is imported better than local|is French wine really the best|which countries count as new world',
+    keywords: 'world europe european french france american california imported domestic',
+  },
+  {
+    id: 'countries',
+    title: 'What each country is known for',
+    paragraphs: [
+      'France is known for Champagne, Bordeaux and Burgundy, Italy for Chianti, Barolo and Prosecco, Spain for Rioja and Cava, Portugal for Port, and Germany for Riesling.',
+      'California is known for Cabernet and Chardonnay, Oregon for Pinot Noir, Argentina for Malbec, Chile for Cabernet, Australia for Shiraz, New Zealand for Sauvignon Blanc and South Africa for Chenin Blanc. No country is best: each makes both plain and great wine.',
+    ],
+    phrasings:
+      'which country makes the best wine|which country makes the best Riesling, Malbec or Pinot Noir|what is Spain, Italy or Australia famous for|what are the main wine regions|where does good wine come from|the shop is sorted by country and I don’t know what each is good at|which countries make wine|is Australian, Chilean or Spanish wine good|is Italian, German or Argentinian wine any good|is South African or Portuguese wine good',
+    keywords: 'country countries known famous specialty signature regions',
   },
   {
     id: 'climate',
@@ -102,8 +124,9 @@ export const BASICS_ROWS: ArticleRow[] = [
       'The French word terroir (tehr-WAHR) means this mark of a place. To taste it, put a Chablis beside a California Chardonnay: they are the same grape.',
     ],
     phrasings:
-      'what is terroir|does the region matter|cool climate versus warm climate|why does the same grape taste different|does soil or weather affect the flavor|why does it matter where grapes are grown',
-    keywords: 'terroir region soil weather climate location geography altitude grown origin place',
+      'what is terroir|does the region matter|cool climate versus warm climate|why does the same grape taste different|does soil or weather affect the flavor|why does it matter where grapes are grown|two bottles of the same grape from different countries taste nothing alike|why do people care where it’s from|does the dirt that the vines grow in change anything|I loved a New Zealand one but the French one was totally different|do hot countries make stronger wine',
+    keywords:
+      'terroir region soil weather climate location geography altitude grown origin place land ground sunshine hillside',
   },
   {
     id: 'pronunciation',
@@ -113,8 +136,8 @@ export const BASICS_ROWS: ArticleRow[] = [
       'Each style’s page shows how to say it. Pointing at the list and saying “this one, please” is completely normal.',
     ],
     phrasings:
-      'how do I pronounce wine names|how do you say it|I’m afraid of saying the name wrong|pronunciation of French wines|what if I can’t pronounce or mispronounce the wine|how is it pronounced',
-    keywords: 'pronounce saying silent accent butcher aloud spoken name sound phonetic',
+      'how do I pronounce wine names|how do you say it|I’m afraid of saying the name wrong|pronunciation of French wines|what if I can’t pronounce or mispronounce the wine|how is it pronounced|I don’t want to say it wrong in front of the waiter|is the t in Merlot silent|I avoid ordering the ones that I can’t say|someone corrected how I said it|how do I say these French words out loud|I always mangle the names',
+    keywords: 'pronounce saying silent accent butcher aloud spoken name sound phonetic mangle loud',
   },
   {
     id: 'sweet-wines',
@@ -124,7 +147,7 @@ export const BASICS_ROWS: ArticleRow[] = [
       'Cabernet, Merlot, Pinot Noir, Malbec, Chardonnay, Pinot Grigio and Sauvignon Blanc are nearly always dry.',
     ],
     phrasings:
-      'which wines are sweet and which are dry|what is the sweetest wine|are there sweet red wines|list from dry to sweet|is white wine sweeter than red|what is the driest or least sweet wine|I have a sweet tooth|I only like sweet drinks|which wine tastes most like grape juice',
+      'which wines are sweet and which are dry|what is the sweetest wine|are there sweet red wines|list from dry to sweet|is white wine sweeter than red|what is the driest or least sweet wine|I have a sweet tooth|I only like sweet drinks|which wine tastes most like grape juice|I want one that tastes like juice or candy|everything I buy is too dry, what is sweeter|which ones aren’t sweet at all|which wines are dry|I love soda and sugary things|what is closest to grape juice|which red is the sweetest|which white is the driest',
     keywords: 'sweet sweetest sugary candy juice scale ranking chart driest',
   },
   {
@@ -135,7 +158,7 @@ export const BASICS_ROWS: ArticleRow[] = [
       'Salty or fatty food makes any red feel softer.',
     ],
     phrasings:
-      'what does smooth mean|which reds are low in tannin|red wine that isn’t bitter or harsh|least bitter mellow red|what makes a wine easy drinking|what do silky and velvety mean|which reds are easiest to drink|a red for someone who drinks white',
+      'what does smooth mean|which reds are low in tannin|red wine that isn’t bitter or harsh|least bitter mellow red|what makes a wine easy drinking|what do silky and velvety mean|which reds are easiest to drink|a red for someone who drinks white|reds are too harsh for me, is there a softer one|a red that goes down easily|I only drink white and want to move to red|a red that won’t dry my mouth out|a red with no bite|gentlest first red for a beginner|a red that doesn’t make me pucker|I want to get into reds',
     keywords: 'smooth soft gentle mellow easy silky velvety supple mild drying',
   },
 ];

@@ -9,8 +9,9 @@ export const BUYING_ROWS: ArticleRow[] = [
       'Pretty labels and heavy bottles tell you nothing. Scan a label, and Corklight says whether it suits you.',
     ],
     phrasings:
-      'how do I pick a good wine at the grocery store|overwhelmed in the wine aisle|what should I look for when buying wine|what do I ask at a wine shop or liquor store|is supermarket wine any good|should I choose by the label|how do I choose a wine|too many bottles to choose from|I feel lost in the shop|hundreds of bottles and no idea which to buy|how can I tell whether I’ll like it before I buy',
-    keywords: 'choose shop store buy aisle shelf overwhelmed options choices random',
+      'how do I pick a good wine at the grocery store|overwhelmed in the wine aisle|what should I look for when buying wine|what do I ask at a wine shop or liquor store|is supermarket wine any good|should I choose by the label|how do I choose a wine|too many bottles to choose from|I feel lost in the shop|hundreds of bottles and no idea which to buy|how can I tell whether I’ll like it before I buy|I stand in front of the shelves and stare|I just grab whichever has the prettiest label|there’s a wall of bottles and I have five minutes|how do I avoid picking a dud|any trick for spotting a decent one at the store|is the top shelf better',
+    keywords:
+      'choose shop store buy aisle shelf overwhelmed options choices random wall pretty cute dud',
   },
   {
     id: 'price-and-quality',
@@ -20,7 +21,7 @@ export const BUYING_ROWS: ArticleRow[] = [
       'With the labels hidden, most casual drinkers don’t prefer the costlier wine. For everyday bottles, $12 to $20 is plenty.',
     ],
     phrasings:
-      'does expensive wine taste better|how much should I spend on a decent bottle|is cheap wine bad|difference between a $10 and a $100 bottle|why are some wines so pricey|is it worth paying more|does price matter or mean quality|what is a normal price to pay|is a pricier bottle nicer|do you get what you pay for|can people taste the price|is a $6 wine any good|is budget wine awful',
+      'does expensive wine taste better|how much should I spend on a decent bottle|is cheap wine bad|difference between a $10 and a $100 bottle|why are some wines so pricey|is it worth paying more|does price matter or mean quality|what is a normal price to pay|is a pricier bottle nicer|do you get what you pay for|can people taste the price|is a $6 wine any good|is budget wine awful|would I even notice if I spent $50 instead of $15|am I wasting money on the nicer bottle|I like the $7 one more than the fancy one|what is the least I can pay for something decent|why does one cost ten times as much as another|what is the sweet spot for price|will a $5 bottle be gross|why is some wine so expensive',
     keywords: 'expensive cheap price worth better nicer quality difference splurge much',
   },
   {
@@ -31,8 +32,9 @@ export const BUYING_ROWS: ArticleRow[] = [
       'For bubbles, Cava and Crémant are made like Champagne at half the price or less. Many shops take 10% off any twelve bottles.',
     ],
     phrasings:
-      'which wines are the best value for money|best bang for the buck|which countries or regions make good inexpensive wine|how do I find bargains and deals|underrated affordable wines|how many bottles are in a case, and is there a discount',
-    keywords: 'value bargain deal discount sale case bang underrated hidden gems',
+      'which wines are the best value for money|best bang for the buck|which countries or regions make good inexpensive wine|how do I find bargains and deals|underrated affordable wines|how many bottles are in a case, and is there a discount|I’m a student on a tight budget, what should I look for|what tastes expensive but isn’t|where do I get the most for my money|cheap but good kinds to look out for|how can I spend less and still drink well|is it cheaper to buy in bulk',
+    keywords:
+      'value bargain deal discount sale case bang underrated hidden gems student bulk dozen',
   },
   {
     id: 'scores',
@@ -42,8 +44,8 @@ export const BUYING_ROWS: ArticleRow[] = [
       'Many competitions give a medal to most entries. Check that a shelf tag is for the year on the bottle, and trust your own ratings first.',
     ],
     phrasings:
-      'what does 90 points mean|can I trust wine ratings|do gold medal or award stickers matter|how does the 100 point scale work|who are the critics|number on the shelf tag',
-    keywords: 'score medal award sticker critic parker spectator reviews pts',
+      'what does 90 points mean|can I trust wine ratings|do gold medal or award stickers matter|how does the 100 point scale work|who are the critics|number on the shelf tag|the tag says 93, out of what|this one has a shiny gold sticker, does that make it good|who hands out these numbers|it was highly rated and I hated it|it says award winning',
+    keywords: 'score medal award sticker critic parker spectator reviews pts badge prize winner',
   },
   {
     id: 'boxed-wine',
@@ -53,8 +55,8 @@ export const BUYING_ROWS: ArticleRow[] = [
       'Neither is for aging, so check the date. A 375 ml can is half a bottle.',
     ],
     phrasings:
-      'is boxed wine any good|how long does box wine last|is wine in a can OK|bag-in-box or carton versus bottle|how many bottles are in a box',
-    keywords: 'box boxed canned carton cask pouch tetra franzia',
+      'is boxed wine any good|how long does box wine last|is wine in a can OK|bag-in-box or carton versus bottle|how many bottles are in a box|is the stuff with a tap terrible|will people judge me for bringing a box|the big cardboard ones with a bag inside|how many weeks does the box keep once it’s started|are the little cans real wine|is boxed wine worse than bottled',
+    keywords: 'box boxed canned carton cask pouch tetra Franzia spigot tap cans',
   },
   {
     id: 'bottle-sizes',
@@ -64,8 +66,8 @@ export const BUYING_ROWS: ArticleRow[] = [
       'Half bottles suit one or two people. A magnum looks festive, and ages more slowly.',
     ],
     phrasings:
-      'what is a magnum|names of wine bottle sizes|what is a split or half bottle|what are the big or giant bottles called|mini single-serve bottles',
-    keywords: 'size magnum jeroboam split piccolo mini format',
+      'what is a magnum|names of wine bottle sizes|what is a split or half bottle|what are the big or giant bottles called|mini single-serve bottles|what do you call the double-size bottle|do they sell little ones for one person|the enormous bottles that racing drivers spray|how big is a normal bottle|the tiny ones that you get on a plane',
+    keywords: 'size magnum jeroboam split piccolo mini format oversized jumbo enormous double',
   },
   {
     id: 'bottle-shapes',
@@ -75,9 +77,9 @@ export const BUYING_ROWS: ArticleRow[] = [
       'Shapes follow tradition: high shoulders for Cabernet, sloping ones for Pinot Noir and Chardonnay, tall and slim for Riesling. Dark glass protects wine from light.',
     ],
     phrasings:
-      'why is there a dent, dimple or indent in the bottom of the bottle|what is a punt|does a heavier bottle mean better wine|why are bottles different shapes|why is the glass green',
+      'why is there a dent, dimple or indent in the bottom of the bottle|what is a punt|does a heavier bottle mean better wine|why are bottles different shapes|why is the glass green|why is the bottom pushed in|I heard that a deeper hole underneath means better quality|why are some bottles tall and skinny and others round|what is the thumb hole for|this bottle weighs a ton, is it good|why are some bottles clear and others dark',
     keywords:
-      'punt dent dimple indentation hollow dip hole concave bottom base underneath shape heavy thick',
+      'punt dent dimple indentation hollow dip hole concave bottom base underneath shape heavy thick thumb divot shoulders',
   },
   {
     id: 'champagne-alternatives',
@@ -87,7 +89,7 @@ export const BUYING_ROWS: ArticleRow[] = [
       'Spain’s Cava and France’s Crémant are made like Champagne, and come closest to it for $12 to $25.',
     ],
     phrasings:
-      'difference between Champagne and Prosecco|is all sparkling wine Champagne|is Cava the same as Champagne|why is Champagne so expensive|cheaper alternative to Champagne|what is Crémant|why can’t it be called Champagne|what makes Champagne special',
+      'difference between Champagne and Prosecco|is all sparkling wine Champagne|is Cava the same as Champagne|why is Champagne so expensive|cheaper alternative to Champagne|what is Crémant|why can’t it be called Champagne|what makes Champagne special|someone corrected me for calling Prosecco Champagne|why is one bubbly $12 and another $60|are all the fizzy ones the same thing|will anyone notice if I serve Cava instead|what tastes like Champagne for less|is Prosecco just cheap Champagne',
     keywords: 'champagne prosecco cava cremant difference same called alternative dupe',
   },
   {
@@ -98,7 +100,8 @@ export const BUYING_ROWS: ArticleRow[] = [
       'Delivery laws vary by place, and an adult must usually sign. Avoid shipping in very hot or freezing weather.',
     ],
     phrasings:
-      'are wine clubs or subscriptions worth it|can I order wine online|get wine delivered or shipped|can I mail wine to someone|where can I buy a specific bottle',
-    keywords: 'club subscription online internet delivery ship mail website monthly',
+      'are wine clubs or subscriptions worth it|can I order wine online|get wine delivered or shipped|can I mail wine to someone|where can I buy a specific bottle|I keep seeing ads for a box of bottles every month|I got a voucher for twelve bottles, is there a catch|can I have it sent to my door|do I have to be home to sign for it|is it safe to buy from a website',
+    keywords:
+      'club subscription online internet delivery ship mail website monthly voucher membership subscribe scam cancel',
   },
 ];

@@ -9,9 +9,9 @@ export const FAULTS_ROWS: ArticleRow[] = [
       'Faulty wine is unpleasant, but a sip won’t harm you. If it smells clean and you just don’t enjoy it, it’s simply not your style.',
     ],
     phrasings:
-      'how do I know if wine is bad|signs that wine is off or spoiled|my wine tastes weird, funny or strange|can bad wine make you sick|is something wrong with this bottle|has it turned|common wine faults and flaws|how can I tell that it has gone off|it smells bad|it doesn’t taste right|is it still OK to drink|it smells funny',
+      'how do I know if wine is bad|signs that wine is off or spoiled|my wine tastes weird, funny or strange|can bad wine make you sick|is something wrong with this bottle|has it turned|common wine faults and flaws|how can I tell that it has gone off|it smells bad|it doesn’t taste right|is it still OK to drink|it smells funny|I can’t tell whether it’s off or I just don’t like it|what does spoiled wine taste like|I drank some that tasted wrong, will I be ill|how do I check a bottle before serving it|something seems off about this one|should I pour it down the sink|it tastes like metal or has a film on top',
     keywords:
-      'bad gone wrong weird odd strange funny faulty flawed spoil signs tell poisoning rancid',
+      'bad gone wrong weird odd strange funny faulty flawed spoil signs tell poisoning rancid dodgy iffy suspicious',
   },
   {
     id: 'corked',
@@ -21,9 +21,9 @@ export const FAULTS_ROWS: ArticleRow[] = [
       'Put the cork back and return the bottle; shops and restaurants normally replace it. Another bottle of the same wine will probably be fine.',
     ],
     phrasings:
-      'my wine smells like wet cardboard|what does corked mean|smells musty, moldy or like mildew|smells like a damp basement, wet dog or old newspaper|what is cork taint or TCA|smells like old gym socks|how do I know if a wine is corked',
+      'my wine smells like wet cardboard|what does corked mean|smells musty, moldy or like mildew|smells like a damp basement, wet dog or old newspaper|what is cork taint or TCA|smells like old gym socks|how do I know if a wine is corked|it smells like laundry left in the machine|it smells like my grandma’s basement|it reeks of a soggy box|it smells like an old, damp towel|someone sniffed it and said that it was corked|it tastes moldy and dull',
     keywords:
-      'corked taint cardboard paper newspaper soggy wet musty dank basement cellar dog socks towel rag dishcloth attic books smell',
+      'corked taint cardboard paper newspaper soggy wet musty dank basement cellar dog socks towel rag dishcloth attic books smell laundry mop sponge cave stale mildewy fusty carpet sneakers shoes feet locker library closet',
   },
   {
     id: 'oxidized',
@@ -33,9 +33,9 @@ export const FAULTS_ROWS: ArticleRow[] = [
       'An old red naturally turns brick-colored, and tawny Port and many Sherries are nutty on purpose.',
     ],
     phrasings:
-      'why has my wine turned brown|what does oxidized mean|white wine looks dark yellow or orange|tastes like Sherry or bruised apples|tastes flat, stale and dull|the color changed|it tastes tired and lifeless|it tastes like cider',
+      'why has my wine turned brown|what does oxidized mean|white wine looks dark yellow or orange|tastes like Sherry or bruised apples|tastes flat, stale and dull|the color changed|it tastes tired and lifeless|it tastes like cider|my white is the color of apple juice|the red looks like rust or tea|it tastes like an apple that was cut and left out|it has gone a deep golden shade and tastes of nuts|the fruit has gone and it looks muddy brown|my rosé has turned orange',
     keywords:
-      'oxidized oxidised oxidation brown brownish amber rusty brick gold darker turned gone color nutty apple',
+      'oxidized oxidised oxidation brown brownish amber rusty brick gold darker turned gone color nutty apple golden yellow copper',
   },
   {
     id: 'vinegar',
@@ -45,8 +45,9 @@ export const FAULTS_ROWS: ArticleRow[] = [
       'If you have only just opened the bottle, take it back.',
     ],
     phrasings:
-      'my wine tastes like vinegar|smells like nail polish remover, acetone or paint thinner|wine went sour|what is volatile acidity|smells like glue or chemicals|vinegary and sharp',
-    keywords: 'vinegar vinegary pickle balsamic dressing acetone nail varnish solvent',
+      'my wine tastes like vinegar|smells like nail polish remover, acetone or paint thinner|wine went sour|what is volatile acidity|smells like glue or chemicals|vinegary and sharp|it smells like salad dressing|it smells like a nail salon|it tastes like pickle juice|the smell is so sharp that it stings my nose|it smells like paint or a marker pen',
+    keywords:
+      'vinegar vinegary pickle balsamic dressing acetone nail varnish solvent salon paint glue marker remover thinner nailpolish sauerkraut turpentine',
   },
   {
     id: 'rotten-eggs',
@@ -56,8 +57,9 @@ export const FAULTS_ROWS: ArticleRow[] = [
       'Swirl hard, or pour the wine into a jug and wait 15 minutes. It often clears. If it doesn’t, return the bottle.',
     ],
     phrasings:
-      'my wine smells like rotten eggs|smells of sulfur or a burnt match|smells like rubber, cabbage, onion or garlic|stinks like a fart, skunk or sewer|what is reduction or reductive',
-    keywords: 'egg eggy rotten sulfur sulphur match rubber tire drain sewage cabbage smell',
+      'my wine smells like rotten eggs|smells of sulfur or a burnt match|smells like rubber, cabbage, onion or garlic|stinks like a fart, skunk or sewer|what is reduction or reductive|it smells like someone passed gas|it smells like drains when I unscrew it|it smells like fireworks or a match that was just lit|it stinks of burnt tires|it smells like boiled vegetables',
+    keywords:
+      'egg eggy rotten sulfur sulphur match rubber tire drain sewage cabbage smell fart fireworks gunpowder skunk farts farty sewer toilet onion garlic matches',
   },
   {
     id: 'barnyard',
@@ -67,9 +69,9 @@ export const FAULTS_ROWS: ArticleRow[] = [
       'Some odd smells belong to the grape: gasoline in Riesling, green pepper in Cabernet, and even cat pee in Sauvignon Blanc.',
     ],
     phrasings:
-      'my wine smells like a barn, horse, farm or manure|smells like Band-Aids|what is brett|what does funky mean|Riesling smells like petrol or gasoline|Sauvignon Blanc smells like cat pee',
+      'my wine smells like a barn, horse, farm or manure|smells like Band-Aids|what is brett|what does funky mean|Riesling smells like petrol or gasoline|Sauvignon Blanc smells like cat pee|it smells like a petting zoo|it smells like a cow shed or hay|it smells like a sweaty saddle|it smells like a first aid kit|my white smells like a litter box|it smells like a gas station',
     keywords:
-      'barn barnyard farm farmyard horse stable manure poop sweaty bandaid plaster medicinal funk petrol gas kerosene diesel urine smell',
+      'barn barnyard farm farmyard horse stable manure poop sweaty bandaid plaster medicinal funk petrol gas kerosene diesel urine smell zoo cow goat sheep hay saddle litter dung animal pig fertilizer compost poo cattle ranch wool',
   },
   {
     id: 'sediment',
@@ -79,8 +81,9 @@ export const FAULTS_ROWS: ArticleRow[] = [
       'Stand the bottle up for a few hours, pour slowly and leave the last half inch.',
     ],
     phrasings:
-      'what is the stuff at the bottom of my bottle|gritty sludge, gunk or residue in my glass|is sediment safe to drink|black specks, flakes or particles in red wine|dregs like sand or coffee grounds|dark stuff left in the last glass|something solid in the bottom',
-    keywords: 'sediment grit bottom bits dark black dregs deposit powder dirt silt crud last',
+      'what is the stuff at the bottom of my bottle|gritty sludge, gunk or residue in my glass|is sediment safe to drink|black specks, flakes or particles in red wine|dregs like sand or coffee grounds|dark stuff left in the last glass|something solid in the bottom|there’s mud at the bottom of my glass|the last mouthful was full of grit|dark flakes are stuck to the inside of the bottle|purple gunk came out with the last pour|there’s a crust along one side of the bottle|it looks like dirt has settled in it',
+    keywords:
+      'sediment grit bottom bits dark black dregs deposit powder dirt silt crud last mud crust settled grounds goo sludgy crunchy slime pulp',
   },
   {
     id: 'crystals',
@@ -90,8 +93,9 @@ export const FAULTS_ROWS: ArticleRow[] = [
       'They dissolve in hot water, which glass won’t. If the bottle itself is chipped, don’t drink from it.',
     ],
     phrasings:
-      'there are crystals in my wine|looks like shards of glass in white wine|sugar or salt on the cork|what are wine diamonds or tartrates|sparkly clear bits|white stuff at the bottom of a chilled bottle|is that broken glass in my wine',
-    keywords: 'crystal shards tartrate diamonds sparkly glitter shiny salt granules tiny underside',
+      'there are crystals in my wine|looks like shards of glass in white wine|sugar or salt on the cork|what are wine diamonds or tartrates|sparkly clear bits|white stuff at the bottom of a chilled bottle|is that broken glass in my wine|it looks like tiny bits of glass in my white|the underside of the cork is glittery|crunchy, clear grains like salt at the bottom|something like rock sugar formed after it was in the fridge|it looks like ice but doesn’t melt',
+    keywords:
+      'crystal shards tartrate diamonds sparkly glitter shiny salt granules tiny underside crunchy gems splinters',
   },
   {
     id: 'cloudy',
@@ -101,8 +105,8 @@ export const FAULTS_ROWS: ArticleRow[] = [
       'If a wine that should be clear has turned cloudy and also smells sour or fizzes, it has spoiled. Take it back.',
     ],
     phrasings:
-      'why is my wine cloudy|is hazy or murky wine safe|what does unfiltered mean|wine isn’t clear, looks foggy|it looks misty and I can’t see through it',
-    keywords: 'cloudy opaque milky unfiltered',
+      'why is my wine cloudy|is hazy or murky wine safe|what does unfiltered mean|wine isn’t clear, looks foggy|it looks misty and I can’t see through it|it looks like dishwater|it isn’t see-through, is that normal|it looks like unfiltered apple juice|it was clear when I bought it and now it’s milky',
+    keywords: 'cloudy opaque milky unfiltered transparent misty',
   },
   {
     id: 'unexpected-fizz',
@@ -112,8 +116,8 @@ export const FAULTS_ROWS: ArticleRow[] = [
       'In an ordinary red, fizz with a sour or yeasty taste means that it began to ferment again in the bottle. It won’t harm you. Swirl it, and if it still tastes wrong, return it.',
     ],
     phrasings:
-      'why is my red wine fizzy|still wine has bubbles but isn’t supposed to|tingly, prickly or carbonated on my tongue|slightly spritzy when it shouldn’t be sparkling|refermented',
-    keywords: 'bubbles unexpected slightly normal regular still red prickle',
+      'why is my red wine fizzy|still wine has bubbles but isn’t supposed to|tingly, prickly or carbonated on my tongue|slightly spritzy when it shouldn’t be sparkling|refermented|my red tingles like soda|it prickles on my tongue but it isn’t Champagne|there are tiny bubbles in an ordinary white|a regular bottle hissed and popped when I opened it|it feels like popping candy',
+    keywords: 'bubbles unexpected slightly normal regular still red prickle hiss foamy',
   },
   {
     id: 'moldy-cork',
@@ -123,8 +127,8 @@ export const FAULTS_ROWS: ArticleRow[] = [
       'A cork that is soaked all the way through may have let air in, so taste before you serve.',
     ],
     phrasings:
-      'there is mold on top of the cork|fuzzy or black stuff under the foil|the cork is wet and soaked through|cork looks dirty or stained',
-    keywords: 'mold cork foil capsule green soaked',
+      'there is mold on top of the cork|fuzzy or black stuff under the foil|the cork is wet and soaked through|cork looks dirty or stained|I peeled off the foil and found green fuzz|something furry is growing on top of the cork|there’s white or black crud under the wrapper|the wine has crept all the way up the cork',
+    keywords: 'mold cork foil capsule green soaked fuzz growing',
   },
   {
     id: 'returning-wine',
@@ -134,7 +138,7 @@ export const FAULTS_ROWS: ArticleRow[] = [
       'Simply not liking a wine isn’t usually grounds for a refund, but tell them anyway: it helps them to pick your next one.',
     ],
     phrasings:
-      'can I return wine to the store|get a refund or my money back for a bad bottle|will the shop exchange an opened bottle|take it back to the supermarket|I bought a bottle and it’s off',
-    keywords: 'return refund exchange receipt back shop store replace',
+      'can I return wine to the store|get a refund or my money back for a bad bottle|will the shop exchange an opened bottle|take it back to the supermarket|I bought a bottle and it’s off|the bottle I bought yesterday is undrinkable, will they swap it|will the store take it back after I’ve opened it|I paid $30 and it’s faulty, am I stuck with it|do I need the receipt|can I get a refund if I just didn’t like it',
+    keywords: 'return refund exchange receipt back shop store replace credit reimburse',
   },
 ];

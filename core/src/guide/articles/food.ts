@@ -9,7 +9,7 @@ export const FOOD_ROWS: ArticleRow[] = [
       'Wine and food from the same region usually get along. Above all, a wine that you like beats a perfect match that you don’t.',
     ],
     phrasings:
-      'how do I pair wine with food|basic rules of pairing|does pairing really matter|how do I know what goes with what|simple way to match wine to a meal',
+      'how do I pair wine with food|basic rules of pairing|does pairing really matter|how do I know what goes with what|simple way to match wine to a meal|how do I match wine to what I’m cooking|I never know what to open with dinner|is there a rule of thumb for food|can the wrong bottle ruin a meal|how do people know which one suits a dish',
     keywords: 'pair pairing match food rules principles meal tips',
   },
   {
@@ -20,8 +20,42 @@ export const FOOD_ROWS: ArticleRow[] = [
       'A rich white, such as oaked Chardonnay, suits chicken and pork, and can even stand up to steak.',
     ],
     phrasings:
-      'can I drink red wine with fish|is it OK to have white wine with steak or meat|does it have to be white with seafood|why does wine taste metallic with fish|is the red with meat rule true',
-    keywords: 'fish salmon seafood meat steak chicken rule allowed wrong sin always only',
+      'can I drink red wine with fish|is it OK to have white wine with steak or meat|does it have to be white with seafood|why does wine taste metallic with fish|is the red with meat rule true|I only like red but we’re having cod|will the waiter judge me for white with my steak|do I have to switch to white for seafood|I don’t drink red, what about beef|it tasted like tin next to the fish',
+    keywords:
+      'fish salmon seafood meat steak chicken rule allowed wrong sin always only metallic tinny',
+  },
+  {
+    id: 'meat-pairing',
+    title: 'Wine with meat',
+    paragraphs: [
+      'Steak and lamb suit bold reds, such as Cabernet, Malbec or Rioja. Burgers and barbecue like a ripe, fruity one, such as Zinfandel or Shiraz.',
+      'Chicken and pork go either way: Chardonnay with a creamy sauce, Sauvignon Blanc with lemon and herbs, and Pinot Noir with a roast. Pinot Noir is also the classic with duck.',
+    ],
+    phrasings:
+      'what goes with steak|which wine goes with roast chicken or pork chops|we’re grilling burgers and ribs|what do I drink with lamb or beef|a bottle for a barbecue',
+    keywords: 'steak beef lamb pork chicken duck burger barbecue bbq grill ribeye brisket',
+  },
+  {
+    id: 'seafood-pairing',
+    title: 'Wine with fish and seafood',
+    paragraphs: [
+      'White fish, shrimp and oysters like a crisp white, such as Sauvignon Blanc, Albariño or Muscadet, which works like a squeeze of lemon. Lobster and buttery sauces suit Chardonnay.',
+      'Salmon and tuna can take rosé or Pinot Noir. For sushi or anything fried, choose dry sparkling wine or dry Riesling.',
+    ],
+    phrasings:
+      'what goes with fish|which wine goes with salmon or tuna|what do I drink with sushi|we’re having shrimp, crab or lobster|a bottle for oysters or fish and chips',
+    keywords: 'fish seafood shellfish salmon sushi shrimp prawns scallops',
+  },
+  {
+    id: 'pizza-and-pasta',
+    title: 'Wine with pizza and pasta',
+    paragraphs: [
+      'Go by the sauce. Tomato is tangy, so pizza, lasagna and spaghetti need a tangy red, such as Chianti, Barbera or Montepulciano d’Abruzzo.',
+      'Cream and cheese sauces suit Chardonnay or Soave. Pesto and seafood pasta like a crisp white, such as Vermentino or Pinot Grigio.',
+    ],
+    phrasings:
+      'what goes with pizza|which wine goes with pasta|what do I drink with spaghetti or lasagna|we’re having Italian food|a bottle for carbonara or Alfredo',
+    keywords: 'pizza pasta lasagna pepperoni pesto',
   },
   {
     id: 'spicy-food',
@@ -31,8 +65,9 @@ export const FOOD_ROWS: ArticleRow[] = [
       'If you want red, try a chilled Beaujolais or Lambrusco.',
     ],
     phrasings:
-      'why does wine make spicy food hotter|what works with chili heat|rule for hot and spicy dishes|can I drink red with curry',
-    keywords: 'spicy chili curry indian thai mexican',
+      'why does wine make spicy food hotter|what works with chili heat|rule for hot and spicy dishes|can I drink red with curry|my mouth was on fire after a sip with the curry|what cools down hot wings|it tasted horrible with my vindaloo|what can stand up to jalapeños or Sichuan pepper',
+    keywords:
+      'spicy chili curry indian thai mexican vindaloo jalapeno sriracha sichuan korean wings',
   },
   {
     id: 'cheese',
@@ -42,8 +77,8 @@ export const FOOD_ROWS: ArticleRow[] = [
       'For a mixed board, choose sparkling wine or a slightly sweet Riesling.',
     ],
     phrasings:
-      'how do I pair wine and cheese|which cheeses go with wine|wine for a cheese board or charcuterie platter|what snacks, nibbles or appetizers should I serve with wine',
-    keywords: 'cheese brie cheddar charcuterie snacks',
+      'how do I pair wine and cheese|which cheeses go with wine|wine for a cheese board or charcuterie platter|what snacks, nibbles or appetizers should I serve with wine|I’m putting out crackers and a few cheeses|is red really best with cheese|what goes with a stinky blue|a bottle for a grazing board',
+    keywords: 'cheese brie cheddar charcuterie snacks gouda camembert stilton parmesan platter',
   },
   {
     id: 'dessert-pairing',
@@ -53,8 +88,8 @@ export const FOOD_ROWS: ArticleRow[] = [
       'Try ruby Port with dark chocolate, Moscato d’Asti with fruit or light cake, and tawny Port with caramel and nuts.',
     ],
     phrasings:
-      'does red wine really go with chocolate|why does wine taste sour after dessert|rule for pairing sweets|is Champagne good with cake',
-    keywords: 'chocolate cake dessert pudding',
+      'does red wine really go with chocolate|why does wine taste sour after dessert|rule for pairing sweets|is Champagne good with cake|it turned bitter after a bite of cake|what do I pour with brownies, pie or ice cream|what goes with the sweet course|what to serve with birthday cake',
+    keywords: 'chocolate cake dessert pudding brownies cookies pie cheesecake tiramisu',
   },
   {
     id: 'vegetables',
@@ -64,8 +99,9 @@ export const FOOD_ROWS: ArticleRow[] = [
       'Artichokes, asparagus and vinegar can make wine taste odd. A very dry white, such as Grüner Veltliner, copes best.',
     ],
     phrasings:
-      'how do I pair wine with vegetarian or meatless meals|plant-based dishes and veggies|which foods are hard to pair or clash with wine|what should I not eat with wine',
-    keywords: 'vegetables vegetarian veggie salad asparagus artichoke tofu clash',
+      'how do I pair wine with vegetarian or meatless meals|plant-based dishes and veggies|which foods are hard to pair or clash with wine|what should I not eat with wine|I don’t eat meat, so what do the pairing rules mean for me|what goes with lentils, beans or mushrooms|it tasted strange with asparagus|what suits a big salad',
+    keywords:
+      'vegetables vegetarian veggie salad asparagus artichoke tofu clash lentils beans meatless eggplant',
   },
   {
     id: 'without-food',
@@ -75,8 +111,8 @@ export const FOOD_ROWS: ArticleRow[] = [
       'Alcohol acts faster on an empty stomach, so a snack is still a good idea.',
     ],
     phrasings:
-      'can I drink wine without food|good wine for sipping by itself|wine to drink alone on the couch with a movie|do I have to eat with wine',
-    keywords: 'without food alone itself own sipping',
+      'can I drink wine without food|good wine for sipping by itself|wine to drink alone on the couch with a movie|do I have to eat with wine|I just want a glass in front of the TV|something to sip in the bath or with a book|we’re only having drinks, no dinner|a glass to unwind after work',
+    keywords: 'without food alone itself own sipping unwind relax netflix bath',
   },
   {
     id: 'cooking-white',
@@ -86,7 +122,7 @@ export const FOOD_ROWS: ArticleRow[] = [
       'An $8 to $12 bottle is plenty for risotto, mussels or a pan sauce.',
     ],
     phrasings:
-      'which white wine should I cook with|recipe calls for dry white wine|what wine do I put in risotto, scampi or fondue|white wine for a cream or pasta sauce|best wine to use for cooking chicken or mussels|deglaze a pan|can I cook with Chardonnay or Moscato',
+      'which white wine should I cook with|recipe calls for dry white wine|what wine do I put in risotto, scampi or fondue|white wine for a cream or pasta sauce|best wine to use for cooking chicken or mussels|deglaze a pan|can I cook with Chardonnay or Moscato|the recipe just says a cup of white, which do I buy|what do I splash into a creamy mushroom sauce|which white for steaming clams|is Sauvignon Blanc dry enough for a recipe',
     keywords: 'cook white risotto scampi piccata sauce calls use',
   },
   {
@@ -97,7 +133,7 @@ export const FOOD_ROWS: ArticleRow[] = [
       'About $10 is plenty, since long cooking erases the fine points.',
     ],
     phrasings:
-      'which red wine should I cook with|recipe calls for dry red wine|what wine do I put in beef stew, Bolognese or gravy|red to use in coq au vin or bourguignon|wine for braising short ribs or a marinade|what red goes in a tomato sauce',
+      'which red wine should I cook with|recipe calls for dry red wine|what wine do I put in beef stew, Bolognese or gravy|red to use in coq au vin or bourguignon|wine for braising short ribs or a marinade|what red goes in a tomato sauce|the pot roast needs two cups of red|which bottle goes into spaghetti sauce|what do I pour in the slow cooker with beef|can I use any red in a stew',
     keywords: 'cook red stew braise roast bolognese ragu casserole sauce calls use',
   },
   {
@@ -108,7 +144,7 @@ export const FOOD_ROWS: ArticleRow[] = [
       'Wine that has been open in the fridge for a week or two is fine in the pan, unless it smells musty or of vinegar.',
     ],
     phrasings:
-      'is cooking wine the same as regular wine|can I cook with old or leftover wine|does the quality matter for cooking|can you drink cooking wine|should I cook with cheap or expensive wine|can I use any wine for cooking|which wine is best for cooking|is an opened bottle OK for a sauce',
+      'is cooking wine the same as regular wine|can I cook with old or leftover wine|does the quality matter for cooking|can you drink cooking wine|should I cook with cheap or expensive wine|can I use any wine for cooking|which wine is best for cooking|is an opened bottle OK for a sauce|is the stuff next to the vinegar in the supermarket OK|do I need a good bottle if it’s just going in the pan|can last week’s open bottle go in a sauce|is it true that you should only cook with what you’d drink',
     keywords: 'cook leftover old quality cheap',
   },
   {
@@ -119,7 +155,7 @@ export const FOOD_ROWS: ArticleRow[] = [
       'In place of Marsala, use Madeira or a medium Sherry. Dry white can replace red in most dishes.',
     ],
     phrasings:
-      'what can I use instead of wine in a recipe|substitute for wine in cooking|alcohol-free replacement in a sauce|can I swap red for white in a recipe|I have no Marsala|can I leave out or skip the wine|I don’t have any wine for the recipe',
+      'what can I use instead of wine in a recipe|substitute for wine in cooking|alcohol-free replacement in a sauce|can I swap red for white in a recipe|I have no Marsala|can I leave out or skip the wine|I don’t have any wine for the recipe|the recipe wants wine and we don’t keep any in the house|will stock or grape juice do|can I make risotto without it|I don’t want to buy a bottle for half a cup|can I use vinegar instead',
     keywords: 'substitute cook broth stock without omit none',
   },
   {
@@ -130,7 +166,7 @@ export const FOOD_ROWS: ArticleRow[] = [
       'The amount in one serving is usually small. For anyone who must avoid alcohol completely, use broth instead.',
     ],
     phrasings:
-      'does the alcohol burn off or evaporate when cooking|can kids eat food cooked with wine|is there alcohol left in the sauce|how long to simmer to cook out the alcohol|is a dish made with wine safe for children',
+      'does the alcohol burn off or evaporate when cooking|can kids eat food cooked with wine|is there alcohol left in the sauce|how long to simmer to cook out the alcohol|is a dish made with wine safe for children|can my toddler have the stew if I put wine in it|is coq au vin safe for children|my guest is sober, can I serve a wine sauce|can you get drunk from food|does it all boil away',
     keywords: 'cook evaporate burn boil simmer kids stew sauce dish food eat remain alcohol',
   },
 ];

@@ -9,8 +9,8 @@ export const HEALTH_ROWS: ArticleRow[] = [
       'No wine is headache-free. Drinking less, slowly and with food and water may help. If headaches are severe or keep coming, skip the wine and see a doctor.',
     ],
     phrasings:
-      'why does red wine give me a headache|which wine won’t give me headaches|wine triggers my migraines|my head hurts or pounds after one glass|do sulfites cause headaches|how do I avoid a wine headache|why do I feel it in my head after red but not white',
-    keywords: 'headache throbbing pounding splitting',
+      'why does red wine give me a headache|which wine won’t give me headaches|wine triggers my migraines|my head hurts or pounds after one glass|do sulfites cause headaches|how do I avoid a wine headache|why do I feel it in my head after red but not white|my temples throb after half a glass of red|one glass and my skull is splitting|white is fine but red makes my head hurt|I get a pain behind my eyes when I drink it',
+    keywords: 'headache throbbing pounding splitting temples skull forehead',
   },
   {
     id: 'hangovers',
@@ -20,8 +20,8 @@ export const HEALTH_ROWS: ArticleRow[] = [
       'Only time cures one. Ask a pharmacist before taking painkillers, because some are risky with alcohol.',
     ],
     phrasings:
-      'how do I avoid a wine hangover|does cheap or sweet wine give worse hangovers|hangover cure|I feel awful the next morning or day after|is it bad to mix red and white or beer and wine in one night|I’m hungover|why do I feel so bad the day after',
-    keywords: 'hangover morning rough terrible recover remedy',
+      'how do I avoid a wine hangover|does cheap or sweet wine give worse hangovers|hangover cure|I feel awful the next morning or day after|is it bad to mix red and white or beer and wine in one night|I’m hungover|why do I feel so bad the day after|I woke up feeling like death|how do I not feel wrecked tomorrow|I overdid it last night, what helps|why is the morning after worse than with beer|I have work early and don’t want to feel rough|does wine dehydrate you',
+    keywords: 'hangover morning rough terrible recover remedy groggy',
   },
   {
     id: 'sulfites',
@@ -31,8 +31,8 @@ export const HEALTH_ROWS: ArticleRow[] = [
       'Most people don’t react to them. A few, mainly people with asthma, can wheeze or get hives, and should talk to a doctor. For the lowest levels, look for “no added sulfites”.',
     ],
     phrasings:
-      'what are sulfites|are sulfites bad for you|why does the label say contains sulfites|is there sulfite-free wine|preservatives or sulfur dioxide in wine|does European wine have fewer sulphites|should I worry about the sulfite warning|I think I’m allergic to sulfites',
-    keywords: 'sulfite sulphite sulfate sulphate so2 preservative asthma',
+      'what are sulfites|are sulfites bad for you|why does the label say contains sulfites|is there sulfite-free wine|preservatives or sulfur dioxide in wine|does European wine have fewer sulphites|should I worry about the sulfite warning|I think I’m allergic to sulfites|there’s a warning on the back that it contains something|my aunt says that the preservatives are toxic|why do they add sulfur|I have asthma and it makes me wheeze',
+    keywords: 'sulfite sulphite sulfate sulphate so2 preservative asthma wheeze',
   },
   {
     id: 'reactions',
@@ -42,9 +42,9 @@ export const HEALTH_ROWS: ArticleRow[] = [
       'Trouble breathing, or swelling of the lips or throat, is an emergency: call your emergency number.',
     ],
     phrasings:
-      'can I be allergic to wine|why does my face turn red or flush|stuffy nose, rash or hives after drinking|histamine or alcohol intolerance|wine gives me heartburn or acid reflux|wine upsets my stomach and makes me nauseous|cheeks get hot and itchy|I feel sick or unwell after one glass|I go red when I drink|my nose gets blocked',
+      'can I be allergic to wine|why does my face turn red or flush|stuffy nose, rash or hives after drinking|histamine or alcohol intolerance|wine gives me heartburn or acid reflux|wine upsets my stomach and makes me nauseous|cheeks get hot and itchy|I feel sick or unwell after one glass|I go red when I drink|my nose gets blocked|I look like a tomato after one glass|my chest and neck come up in blotches|I can’t stop sneezing when I drink it|it gives me a stomach ache|my ears and cheeks burn|I get all stuffed up|I get indigestion afterward',
     keywords:
-      'allergic flush face cheeks neck skin nose stuffy runny histamine heartburn reflux stomach bloated diarrhea reaction',
+      'allergic flush face cheeks neck skin nose stuffy runny histamine heartburn reflux stomach bloated diarrhea reaction indigestion cramps tummy sinuses swelling blotches gassy nausea blush rosy eczema watery sniffles ears',
   },
   {
     id: 'vegan',
@@ -54,8 +54,8 @@ export const HEALTH_ROWS: ArticleRow[] = [
       'Look for a vegan mark or the word “unfined”, or check the maker’s website. Many wineries use clay or pea protein instead. Corklight’s catalog doesn’t record which.',
     ],
     phrasings:
-      'is wine vegan|why would wine not be vegetarian|are there animal products in wine|how do I find vegan wine|does wine contain eggs, dairy, milk or fish|what is fining or unfined|lactose in wine|can vegans or vegetarians drink wine|my friend is plant-based, can they drink it|is there egg in wine',
-    keywords: 'vegan vegetarian animal gelatin isinglass bladder dairy plant',
+      'is wine vegan|why would wine not be vegetarian|are there animal products in wine|how do I find vegan wine|does wine contain eggs, dairy, milk or fish|what is fining or unfined|lactose in wine|can vegans or vegetarians drink wine|my friend is plant-based, can they drink it|is there egg in wine|it’s only grapes, so why would it have animal stuff|I heard that they use fish guts|my guest eats no animal products|why does the label mention milk and eggs',
+    keywords: 'vegan vegetarian animal gelatin isinglass bladder dairy plant casein honey cruelty',
   },
   {
     id: 'gluten',
@@ -65,8 +65,8 @@ export const HEALTH_ROWS: ArticleRow[] = [
       'Check the label of wine coolers and flavored drinks, which may contain barley malt. If you have celiac disease and notice symptoms, ask your doctor.',
     ],
     phrasings:
-      'is wine gluten-free|can I drink wine with celiac or coeliac disease|does wine contain wheat or grain',
-    keywords: 'gluten celiac coeliac wheat',
+      'is wine gluten-free|can I drink wine with celiac or coeliac disease|does wine contain wheat or grain|my friend can’t have wheat, is it safe for her|I had to give up beer and bread, is wine OK|is there barley or flour in it',
+    keywords: 'gluten celiac coeliac wheat barley flour',
   },
   {
     id: 'calories',
@@ -76,8 +76,9 @@ export const HEALTH_ROWS: ArticleRow[] = [
       'The lightest choices are dry and low in alcohol, such as brut sparkling wine or Vinho Verde. A smaller pour saves the most.',
     ],
     phrasings:
-      'how many calories are in a glass of wine|which wine is lowest in calories|is wine fattening|will wine make me gain weight|wine on a diet while losing weight|skinny or light wine|I’m watching my weight',
-    keywords: 'calories weight slim waistline belly',
+      'how many calories are in a glass of wine|which wine is lowest in calories|is wine fattening|will wine make me gain weight|wine on a diet while losing weight|skinny or light wine|I’m watching my weight|I’m trying to lose a few pounds|will a glass a night ruin my diet|what do I log in my fitness app for a glass|is white lighter on the waistline than red|is it more fattening than beer',
+    keywords:
+      'calories weight slim waistline belly pounds slimming fitness chubby cutting macros gym',
   },
   {
     id: 'sugar',
@@ -87,8 +88,8 @@ export const HEALTH_ROWS: ArticleRow[] = [
       'For the least, choose dry wines, or sparkling wine marked brut nature or extra brut. If you have diabetes, ask your doctor first, because alcohol itself affects blood sugar.',
     ],
     phrasings:
-      'how much sugar is in wine|which wine has the least sugar|low carb or keto wine|can diabetics drink wine|what is residual sugar|sugar-free wine',
-    keywords: 'sugar carbs carbohydrate keto diabetes diabetic grams',
+      'how much sugar is in wine|which wine has the least sugar|low carb or keto wine|can diabetics drink wine|what is residual sugar|sugar-free wine|I’m cutting carbs, what can I still drink|will it spike my blood glucose|how many teaspoons of sugar are in a glass|I’m prediabetic|does wine have a lot of sugar',
+    keywords: 'sugar carbs carbohydrate keto diabetes diabetic grams glucose insulin',
   },
   {
     id: 'health-claims',
@@ -98,7 +99,7 @@ export const HEALTH_ROWS: ArticleRow[] = [
       'Less is safer, whatever the color. Drink it because you enjoy it, and ask your doctor what is right for you.',
     ],
     phrasings:
-      'is red wine good for your heart|is wine healthy|which wine is healthiest|antioxidants and resveratrol benefits|is wine bad for me|does wine cause cancer or harm the liver|wine and blood pressure or cholesterol|is a glass of red a day good for me',
+      'is red wine good for your heart|is wine healthy|which wine is healthiest|antioxidants and resveratrol benefits|is wine bad for me|does wine cause cancer or harm the liver|wine and blood pressure or cholesterol|is a glass of red a day good for me|my grandpa swears that a daily glass keeps him alive|is red really better for you than white|do doctors recommend it|is it healthier than beer or spirits|I read that it’s good for you',
     keywords: 'healthy heart benefits antioxidants cancer liver longevity live longer',
   },
   {
@@ -109,9 +110,9 @@ export const HEALTH_ROWS: ArticleRow[] = [
       'One drink is 5 ounces of 12% wine. A doctor can tell you what applies to you.',
     ],
     phrasings:
-      'how much wine is safe to drink|is a glass every night OK|is it bad to drink a whole bottle|how many glasses a day or week|what is moderate drinking|recommended daily limit and guidelines|how often is it OK to drink|is half a bottle a night too much',
+      'how much wine is safe to drink|is a glass every night OK|is it bad to drink a whole bottle|how many glasses a day or week|what is moderate drinking|recommended daily limit and guidelines|how often is it OK to drink|is half a bottle a night too much|we share a bottle every evening, is that a lot|are two glasses a night too many|what is a sensible amount per week|how many glasses is too many|what counts as heavy drinking|how many units am I allowed',
     keywords:
-      'much daily nightly every night day week limit moderation excessive normal whole myself',
+      'much daily nightly every night day week limit moderation excessive normal whole myself sensible units',
   },
   {
     id: 'drinking-less',
@@ -121,9 +122,9 @@ export const HEALTH_ROWS: ArticleRow[] = [
       'If cutting down is hard, a doctor can help, without judgment. If you drink heavily every day, get medical advice before you stop, because stopping suddenly can be dangerous.',
     ],
     phrasings:
-      'how can I cut back on wine|I think I drink too much|tips to reduce or quit drinking|am I an alcoholic, do I have a problem|how do I politely say no or decline a drink|Dry January or sober curious|worried about my drinking habit|how do I enjoy wine without overdoing it|I want to drink less|I can’t stop at one glass|take a break from alcohol|ideas for having fewer glasses|I finish a bottle most nights and want to slow down|how do I stick to one glass|I want to stop drinking every night|my friends keep topping me up',
+      'how can I cut back on wine|I think I drink too much|tips to reduce or quit drinking|am I an alcoholic, do I have a problem|how do I politely say no or decline a drink|Dry January or sober curious|worried about my drinking habit|how do I enjoy wine without overdoing it|I want to drink less|I can’t stop at one glass|take a break from alcohol|ideas for having fewer glasses|I finish a bottle most nights and want to slow down|how do I stick to one glass|I want to stop drinking every night|my friends keep topping me up|one glass always turns into the whole bottle|it has become a nightly habit and I want to ease off|how do I turn down a refill without it being awkward|my partner thinks that I should rein it in|I’d like a month off|I crave it every evening',
     keywords:
-      'cut down back reduce less quit stop habit addicted addiction dependent problem worried control break decline pressure',
+      'cut down back reduce less quit stop habit addicted addiction dependent problem worried control break decline pressure crave scale willpower',
   },
   {
     id: 'pacing',
@@ -133,8 +134,8 @@ export const HEALTH_ROWS: ArticleRow[] = [
       'If someone can’t be woken, breathes slowly, has a seizure or vomits while drowsy, call your emergency number, turn them on their side and stay with them.',
     ],
     phrasings:
-      'how do I avoid getting drunk|how many glasses until I’m tipsy|how to sober up|why does wine hit me so fast|drinking on an empty stomach|my friend passed out and is throwing up|alcohol poisoning',
-    keywords: 'drunk sober pace lightweight slow dizzy vomit',
+      'how do I avoid getting drunk|how many glasses until I’m tipsy|how to sober up|why does wine hit me so fast|drinking on an empty stomach|my friend passed out and is throwing up|alcohol poisoning|it goes straight to my head|I don’t want to get sloppy at the office party|how do I last through a long wedding without embarrassing myself|two glasses and the room is spinning|does coffee or water help me sober up',
+    keywords: 'drunk sober pace lightweight slow dizzy vomit sloppy woozy',
   },
   {
     id: 'low-alcohol',
@@ -144,7 +145,7 @@ export const HEALTH_ROWS: ArticleRow[] = [
       'The label nearly always gives the strength. Half wine and half soda water halves it.',
     ],
     phrasings:
-      'which wines are low in alcohol|wine with the least alcohol|something that isn’t too strong|weakest wine|low ABV for daytime or lunch|a wine that won’t get me drunk|lighter wines with less booze',
+      'which wines are low in alcohol|wine with the least alcohol|something that isn’t too strong|weakest wine|low ABV for daytime or lunch|a wine that won’t get me drunk|lighter wines with less booze|I’d like two glasses without feeling it|something gentle for a weekday lunch|is there anything under 10%|which has the lowest percentage|I’m a lightweight, what is weaker',
     keywords: 'low alcohol weak light strong',
   },
   {
@@ -155,7 +156,7 @@ export const HEALTH_ROWS: ArticleRow[] = [
       'Bottles marked non-alcoholic or dealcoholized can have up to 0.5%. If you must avoid alcohol entirely, look for 0.0% and ask your doctor.',
     ],
     phrasings:
-      'is non-alcoholic wine any good|how is dealcoholized wine made|is alcohol-free wine just grape juice|what can I serve guests who don’t drink|zero proof or no alcohol wine|mocktail alternative|does 0% wine taste like the real thing|wine without alcohol',
+      'is non-alcoholic wine any good|how is dealcoholized wine made|is alcohol-free wine just grape juice|what can I serve guests who don’t drink|zero proof or no alcohol wine|mocktail alternative|does 0% wine taste like the real thing|wine without alcohol|I’ve quit but miss the taste|what do I pour for the designated driver|are the imitation ones worth buying|is there really nothing in the zero ones|something that feels like wine with no booze',
     keywords: 'non nonalcoholic free zero dealcoholized imitation sober teetotal virgin removed',
   },
   {
@@ -166,8 +167,8 @@ export const HEALTH_ROWS: ArticleRow[] = [
       'Your doctor or midwife can advise you, also if you drank before you knew. Sparkling water or juice in a nice glass still feels like an occasion.',
     ],
     phrasings:
-      'can I drink wine while pregnant|is one glass OK in the third trimester|wine while breastfeeding or nursing|I’m expecting a baby|trying to conceive|I’m 20 weeks along',
-    keywords: 'pregnant breastfeed nursing trimester baby pump ivf',
+      'can I drink wine while pregnant|is one glass OK in the third trimester|wine while breastfeeding or nursing|I’m expecting a baby|trying to conceive|I’m 20 weeks along|I just got a positive test and drank last weekend|can I have a sip at the toast when I’m six months along|does it get into breast milk|we’re trying for a baby|how long after a glass can I feed my newborn',
+    keywords: 'pregnant breastfeed nursing trimester baby pump ivf fetus maternity ultrasound',
   },
   {
     id: 'medication',
@@ -177,9 +178,9 @@ export const HEALTH_ROWS: ArticleRow[] = [
       'Ask your doctor or pharmacist about your own case, and skip the wine until you have. Never skip a dose in order to drink.',
     ],
     phrasings:
-      'can I drink wine with my medication|wine while on antibiotics|is it safe with ibuprofen, Advil, Tylenol or aspirin|I take antidepressants or prescription pills|drug interactions with my meds|wine with gout or a medical condition, or before surgery',
+      'can I drink wine with my medication|wine while on antibiotics|is it safe with ibuprofen, Advil, Tylenol or aspirin|I take antidepressants or prescription pills|drug interactions with my meds|wine with gout or a medical condition, or before surgery|the doctor put me on something new, can I still have a glass|is it OK with my blood pressure tablets|can I drink on sleeping pills|I took something for a cold an hour ago|the packet says to avoid alcohol|I’m on something for anxiety',
     keywords:
-      'medication amoxicillin penicillin metronidazole paracetamol acetaminophen naproxen sertraline zoloft lexapro prozac xanax statin warfarin metformin ozempic antihistamine benadryl thinners',
+      'medication amoxicillin penicillin metronidazole paracetamol acetaminophen naproxen sertraline zoloft lexapro prozac xanax statin warfarin metformin ozempic antihistamine benadryl thinners adderall wellbutrin ssri accutane nyquil aleve prednisone chemo insulin thyroid',
   },
   {
     id: 'driving',
@@ -189,8 +190,8 @@ export const HEALTH_ROWS: ArticleRow[] = [
       'Only time clears alcohol, and after a heavy evening you can still be impaired the next morning.',
     ],
     phrasings:
-      'can I drive after a glass of wine|how many glasses can I have and still drive|how long should I wait before driving|how long does wine stay in my system|legal limit, breathalyzer or DUI',
-    keywords: 'drive driver wheel dui police',
+      'can I drive after a glass of wine|how many glasses can I have and still drive|how long should I wait before driving|how long does wine stay in my system|legal limit, breathalyzer or DUI|I had two glasses with dinner and my car is outside|am I OK to get behind the wheel|would I blow over the limit|how long until it wears off and I can pick up the kids|what if I get pulled over',
+    keywords: 'drive driver wheel dui police uber taxi bac cops breathalyzer',
   },
   {
     id: 'sleep',
@@ -200,8 +201,9 @@ export const HEALTH_ROWS: ArticleRow[] = [
       'Drinking less, and finishing a few hours before bed, helps. See a doctor about lasting sleep trouble.',
     ],
     phrasings:
-      'why does wine make me sleepy or tired|does wine help you sleep|I wake up at 3 am after drinking|a glass before bed as a nightcap|insomnia',
-    keywords: 'sleep wake night snore dreams',
+      'why does wine make me sleepy or tired|does wine help you sleep|I wake up at 3 am after drinking|a glass before bed as a nightcap|insomnia|I nod off on the sofa after one glass|I’m wide awake in the middle of the night after drinking|I toss and turn after red|it knocks me out|does a glass help me wind down at bedtime',
+    keywords:
+      'sleep wake night snore dreams awake asleep yawn restless bedtime doze exhausted nap nightmares',
   },
   {
     id: 'teeth',
@@ -211,8 +213,9 @@ export const HEALTH_ROWS: ArticleRow[] = [
       'Rinse afterward, and wait at least half an hour before brushing, because acid softens enamel for a while. A dentist can remove lasting stains.',
     ],
     phrasings:
-      'how do I stop red wine staining my teeth|why do my lips and tongue turn purple|is wine bad for tooth enamel|should I brush after drinking',
-    keywords: 'teeth tooth lips smile dentist enamel purple gray grey',
+      'how do I stop red wine staining my teeth|why do my lips and tongue turn purple|is wine bad for tooth enamel|should I brush after drinking|my mouth looks like a vampire’s in photos|my smile goes gray at parties|how do I avoid the dark ring on my lips|I just had my teeth whitened|my tongue turns black',
+    keywords:
+      'teeth tooth lips smile dentist enamel purple gray grey whitened veneers stained blue',
   },
   {
     id: 'pets-and-children',
@@ -222,7 +225,7 @@ export const HEALTH_ROWS: ArticleRow[] = [
       'If a child or an animal has swallowed wine, call a poison control center, doctor or vet right away. Don’t wait for symptoms.',
     ],
     phrasings:
-      'my dog or cat drank some wine|can I give my pet wine|my toddler had a sip|can my teenager try wine|what is the legal drinking age|puppy licked spilled wine',
-    keywords: 'dog kids underage minor vet lapped',
+      'my dog or cat drank some wine|can I give my pet wine|my toddler had a sip|can my teenager try wine|what is the legal drinking age|puppy licked spilled wine|my cat stuck her face in my glass|the dog lapped up what I spilled|my three-year-old grabbed my glass and took a gulp|can my 15-year-old have a taste at dinner|how old do you have to be to drink',
+    keywords: 'dog kids underage minor vet lapped labrador',
   },
 ];

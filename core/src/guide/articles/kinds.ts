@@ -9,8 +9,8 @@ export const KINDS_ROWS: ArticleRow[] = [
       'The wine then rests in tanks or barrels for months or years before it’s bottled. If fermentation stops early, some sugar stays and the wine is sweet.',
     ],
     phrasings:
-      'how is wine made|what is fermentation|how does grape juice become alcohol|what is wine made of|winemaking process|what makes some wine sweet',
-    keywords: 'make fermentation yeast process grapes crush stomp feet turn winemaker',
+      'how is wine made|what is fermentation|how does grape juice become alcohol|what is wine made of|winemaking process|what makes some wine sweet|where does the alcohol come from|is it just old grape juice|do people still squash grapes with their feet|how do grapes end up as wine|how long does it take to make|could I make my own at home',
+    keywords: 'make fermentation yeast process grapes crush stomp feet turn winemaker homemade',
   },
   {
     id: 'additives',
@@ -20,7 +20,7 @@ export const KINDS_ROWS: ArticleRow[] = [
       'Some mass-market wines get grape concentrate for color and sweetness. Additives are regulated, though US labels needn’t list most of them.',
     ],
     phrasings:
-      'are there additives or chemicals in wine|what ingredients are in wine|do they add sugar or coloring|why is there no ingredient list|what is Mega Purple',
+      'are there additives or chemicals in wine|what ingredients are in wine|do they add sugar or coloring|why is there no ingredient list|what is Mega Purple|is it really only grapes|what else do they put in it|I heard that cheap wine is full of junk|is there dye or artificial flavoring in it|why doesn’t the bottle list what’s inside',
     keywords: 'additives chemicals ingredients artificial dye added junk',
   },
   {
@@ -31,7 +31,7 @@ export const KINDS_ROWS: ArticleRow[] = [
       'Most rosé is dry, above all from Provence. White Zinfandel and pink Moscato are sweet. The shade doesn’t tell you which. Drink it young and cold.',
     ],
     phrasings:
-      'how is rosé made|is rosé red and white mixed together|why is it pink|is rosé sweet or dry|what is blush wine|is darker rosé sweeter|is White Zinfandel a rosé',
+      'how is rosé made|is rosé red and white mixed together|why is it pink|is rosé sweet or dry|what is blush wine|is darker rosé sweeter|is White Zinfandel a rosé|is the pink stuff just two wines poured together|are there pink grapes|does paler pink mean better|is pink wine always sweet|how does rosé get its color',
     keywords: 'rose pink blush',
   },
   {
@@ -42,7 +42,7 @@ export const KINDS_ROWS: ArticleRow[] = [
       'The bottle way, called the traditional method, gives the fine, toasty fizz of Champagne and Cava. A tank keeps Prosecco fresh and fruity. Frizzante means lightly fizzy, and spumante fully sparkling.',
     ],
     phrasings:
-      'how is sparkling wine made|how do the bubbles get into Champagne|what is the traditional or Charmat method|what do frizzante and spumante mean|is Prosecco carbonated|why is Champagne fizzy',
+      'how is sparkling wine made|how do the bubbles get into Champagne|what is the traditional or Charmat method|what do frizzante and spumante mean|is Prosecco carbonated|why is Champagne fizzy|do they pump gas into it like soda|what makes it fizz|why are some only a little fizzy|what is méthode champenoise|are smaller bubbles better',
     keywords: 'bubbles sparkling method second fermentation gas pressure come',
   },
   {
@@ -53,7 +53,7 @@ export const KINDS_ROWS: ArticleRow[] = [
       'Blanc de noirs is a white sparkling wine from dark grapes, such as Pinot Noir, pressed gently so that the juice stays pale. It tends to be fuller.',
     ],
     phrasings:
-      'what does blanc de blancs mean|what is blanc de noirs|which grapes are in Champagne',
+      'what does blanc de blancs mean|what is blanc de noirs|which grapes are in Champagne|my Champagne says blanc de something|how can white bubbly come from black grapes|Champagne made only from Chardonnay',
     keywords: 'blancs noirs',
   },
   {
@@ -63,7 +63,8 @@ export const KINDS_ROWS: ArticleRow[] = [
       'Orange wine has no oranges in it. It’s made from white grapes that ferment with their skins, as a red does, which gives an amber color and some tannin.',
       'Expect a dry wine that tastes of dried apricot, tea and nuts. Serve it lightly chilled, with food, and try a glass before you buy a bottle.',
     ],
-    phrasings: 'what is orange wine|is it made from oranges|what does skin contact mean|amber wine',
+    phrasings:
+      'what is orange wine|is it made from oranges|what does skin contact mean|amber wine|the menu had a fourth color next to red, white and rosé|the trendy amber stuff at wine bars|is there citrus in it|a white that is made like a red',
     keywords: 'orange skin',
   },
   {
@@ -74,8 +75,8 @@ export const KINDS_ROWS: ArticleRow[] = [
       'There’s no good evidence that it’s healthier or spares you a hangover.',
     ],
     phrasings:
-      'what is natural wine|what does low intervention mean|what is pét-nat|natty or raw wine|why does natural wine taste like kombucha|natural versus organic',
-    keywords: 'natural natty pet nat intervention hipster',
+      'what is natural wine|what does low intervention mean|what is pét-nat|natty or raw wine|why does natural wine taste like kombucha|natural versus organic|the hip bar only serves cloudy, funky stuff|what does minimal intervention mean|fizzy wine with a beer cap|isn’t all wine natural|is natural wine better for you',
+    keywords: 'natural natty pet nat intervention hipster trendy kombucha',
   },
   {
     id: 'fortified',
@@ -85,8 +86,8 @@ export const KINDS_ROWS: ArticleRow[] = [
       'Madeira, Marsala and vermouth belong here too. Pour about 3 ounces, a little cool, before or after a meal.',
     ],
     phrasings:
-      'what is fortified wine|difference between Port and Sherry|ruby versus tawny|how do I drink or serve Port|is vermouth a wine|what is an aperitif or after-dinner wine',
-    keywords: 'fortified port sherry madeira marsala vermouth tawny ruby',
+      'what is fortified wine|difference between Port and Sherry|ruby versus tawny|how do I drink or serve Port|is vermouth a wine|what is an aperitif or after-dinner wine|the strong, sweet stuff in tiny glasses after dinner|what is the Sherry that my grandma drinks|why is Port so strong|wine with brandy added',
+    keywords: 'fortified port sherry madeira marsala vermouth tawny ruby brandy',
   },
   {
     id: 'dessert-wine',
@@ -96,8 +97,8 @@ export const KINDS_ROWS: ArticleRow[] = [
       'Each vine gives very little, hence the small bottles and high prices. Serve 2 or 3 ounces, chilled, with fruit desserts or blue cheese.',
     ],
     phrasings:
-      'what is dessert wine|what is ice wine|what does late harvest mean|what is noble rot or botrytis|why do sweet wines come in small bottles|how do I serve dessert wine',
-    keywords: 'dessert icewine sauternes botrytis noble harvest pudding',
+      'what is dessert wine|what is ice wine|what does late harvest mean|what is noble rot or botrytis|why do sweet wines come in small bottles|how do I serve dessert wine|the skinny little bottles that cost so much|the golden one that tastes like honey|is it really made from frozen or moldy grapes|the thick, syrupy wine at the end of a meal',
+    keywords: 'dessert icewine sauternes botrytis noble harvest pudding honey syrup tokaji sticky',
   },
   {
     id: 'two-names',
@@ -107,7 +108,29 @@ export const KINDS_ROWS: ArticleRow[] = [
       'The name often hints at the style. Shiraz tends to be riper and Syrah more peppery; Pinot Grigio is lighter and Pinot Gris richer.',
     ],
     phrasings:
-      'are Syrah and Shiraz the same|Pinot Grigio versus Pinot Gris|is Primitivo the same as Zinfandel|why does one grape have different names|what is Fumé Blanc',
+      'are Syrah and Shiraz the same|Pinot Grigio versus Pinot Gris|is Primitivo the same as Zinfandel|why does one grape have different names|what is Fumé Blanc|is Shiraz just another word for Syrah|I asked for Grigio and got Gris|are Grenache and Garnacha related|same grape with a different spelling',
     keywords: 'same synonym syrah shiraz gris grigio primitivo garnacha',
+  },
+  {
+    id: 'similar-names',
+    title: 'Names that sound alike',
+    paragraphs: [
+      'Pinot Noir is a light red, and Pinot Grigio a light white. Cabernet Sauvignon is a bold red, and Sauvignon Blanc a tart white. The grapes in each pair are related, but the wines taste nothing alike.',
+      'Zinfandel is a strong red, while White Zinfandel is sweet and pink. Muscadet is very dry, while Moscato, or Muscat, is usually sweet.',
+    ],
+    phrasings:
+      'are Pinot Noir and Pinot Grigio related|I asked for a Pinot and they said which one|is Sauvignon red or white|why are there two Sauvignons|I ordered Zinfandel expecting pink and it was red|is Muscadet the same as Moscato|I keep mixing up the names',
+    keywords: 'pinot sauvignon confuse alike',
+  },
+  {
+    id: 'other-fruit',
+    title: 'Sake, mead and fruit wine',
+    paragraphs: [
+      'On its own, “wine” means fermented grapes. Fruit wine is made from other fruit, such as plums, cherries or berries, and is often sweet. Mead is made from honey, and cider from apples.',
+      'Sake is called rice wine, but it’s brewed from grain, more as beer is. It has about 15% alcohol, and is served chilled or warm.',
+    ],
+    phrasings:
+      'is sake a wine|what is mead|is all wine made from grapes|can wine be made from other fruit|is plum or strawberry wine real wine|is cider a kind of wine|what is rice wine',
+    keywords: 'sake mead rice elderberry blueberry',
   },
 ];

@@ -9,8 +9,8 @@ export const LABELS_ROWS: ArticleRow[] = [
       'If there is no grape, the wine is probably named after its region, or is a blend. The story on the back is advertising.',
     ],
     phrasings:
-      'how do I read a wine label|what does all the information on the bottle mean|which part is the producer or brand name|understand or decode a label|labels confuse me|what should I look at on the label',
-    keywords: 'label read front decode decipher understand information',
+      'how do I read a wine label|what does all the information on the bottle mean|which part is the producer or brand name|understand or decode a label|labels confuse me|what should I look at on the label|I can’t make sense of anything written on the front|which of these words is the actual name|there’s so much text on the bottle, what matters|how do I tell the maker from the grape|can I believe the blurb on the back',
+    keywords: 'label read front decode decipher understand information written blurb gibberish',
   },
   {
     id: 'place-names',
@@ -20,8 +20,8 @@ export const LABELS_ROWS: ArticleRow[] = [
       'Chianti is mainly Sangiovese, Barolo is Nebbiolo, red Rioja is mainly Tempranillo, and Beaujolais is Gamay.',
     ],
     phrasings:
-      'why doesn’t French wine say the grape|is Bordeaux a grape or a place|which grape is in Burgundy, Chianti or Rioja|why are European wines named after regions|understand French and Italian labels',
-    keywords: 'grape place region named bordeaux burgundy french listed',
+      'why doesn’t French wine say the grape|is Bordeaux a grape or a place|which grape is in Burgundy, Chianti or Rioja|why are European wines named after regions|understand French and Italian labels|I can’t find the type of grape anywhere on this French bottle|I asked for Chardonnay and got Chablis|is Chianti a grape or a town|why is French wine so confusing|the Italian ones only show a village|how do I find Pinot Noir in the French section',
+    keywords: 'grape place region named bordeaux burgundy french listed village town',
   },
   {
     id: 'vintage',
@@ -31,7 +31,7 @@ export const LABELS_ROWS: ArticleRow[] = [
       'No year, or NV for non-vintage, means a blend of several years. That is normal for sparkling wine, Port and Sherry.',
     ],
     phrasings:
-      'what does vintage mean|does the year on the bottle matter|is the date when it was bottled or harvested|what is a good year|what does NV or non-vintage mean|why is there no year on my Champagne|should I buy an older or a newer year|what is the number on the label',
+      'what does vintage mean|does the year on the bottle matter|is the date when it was bottled or harvested|what is a good year|what does NV or non-vintage mean|why is there no year on my Champagne|should I buy an older or a newer year|what is the number on the label|it says 2021 on the front, is that when it expires|what does the date on a wine tell you|the shop has the same bottle in 2019 and 2022, does it matter|this bottle has no date at all|why do people say that it was a good year',
     keywords: 'vintage year date printed harvest nv front number',
   },
   {
@@ -42,7 +42,7 @@ export const LABELS_ROWS: ArticleRow[] = [
       'In the United States and many other countries, “Reserve” has no legal meaning. It may mark a maker’s best wine, or just be marketing, like “Private Selection”.',
     ],
     phrasings:
-      'what does reserve mean on a label|is reserve wine better|Crianza versus Reserva versus Gran Reserva|what is Riserva|do private selection, special or winemaker’s reserve mean anything|is it worth paying more for a Reserve',
+      'what does reserve mean on a label|is reserve wine better|Crianza versus Reserva versus Gran Reserva|what is Riserva|do private selection, special or winemaker’s reserve mean anything|is it worth paying more for a Reserve|the same brand has a regular one and a Reserve for $5 more|is Gran Reserva just marketing|does special selection mean that it’s better',
     keywords: 'reserve reserva riserva crianza gran',
   },
   {
@@ -53,7 +53,7 @@ export const LABELS_ROWS: ArticleRow[] = [
       'They guarantee origin, not that you’ll like the wine.',
     ],
     phrasings:
-      'what does DOCG mean|DOC versus DOCG|what is an appellation|what do the letters AOC, AOP, IGT or AVA stand for|paper strip on the neck of Italian wine',
+      'what does DOCG mean|DOC versus DOCG|what is an appellation|what do the letters AOC, AOP, IGT or AVA stand for|paper strip on the neck of Italian wine|there’s a numbered band around the neck of my Chianti|what are the capital letters under the name|what is denominación de origen|it says appellation contrôlée|is the official seal a sign of quality',
     keywords:
       'doc docg doca aoc aop ava igt igp appellation letters acronym abbreviation initials denominazione',
   },
@@ -65,8 +65,8 @@ export const LABELS_ROWS: ArticleRow[] = [
       'Château and domaine just mean a wine estate, and promise nothing about quality.',
     ],
     phrasings:
-      'what does grand cru mean|is premier cru better than grand cru|what is 1er cru or cru classé|what do château and domaine mean|what is a first growth',
-    keywords: 'cru grand premier chateau domaine growth classification',
+      'what does grand cru mean|is premier cru better than grand cru|what is 1er cru or cru classé|what do château and domaine mean|what is a first growth|does château on the label mean that it’s fancy|what is the ranking on French bottles|it says 1er on the label|what does grand vin mean',
+    keywords: 'cru grand premier chateau domaine growth classification castle',
   },
   {
     id: 'classico',
@@ -76,8 +76,8 @@ export const LABELS_ROWS: ArticleRow[] = [
       'Superiore usually means slightly riper grapes, more alcohol or longer aging. On Prosecco it marks the best hillside areas.',
     ],
     phrasings:
-      'what does Classico mean|Chianti versus Chianti Classico|what does Superiore mean|black rooster on the bottle',
-    keywords: 'classico superiore rooster',
+      'what does Classico mean|Chianti versus Chianti Classico|what does Superiore mean|black rooster on the bottle|why is there a chicken on my Chianti|is Classico better than the plain one|the Prosecco says Superiore, is it superior',
+    keywords: 'classico superiore rooster cockerel',
   },
   {
     id: 'brut',
@@ -87,7 +87,7 @@ export const LABELS_ROWS: ArticleRow[] = [
       'So, confusingly, extra dry is a little sweeter than brut. Choose brut for dry, and demi-sec or Asti for sweet.',
     ],
     phrasings:
-      'what does brut mean|is extra dry sweeter than brut|which Champagne is sweet|what is demi-sec|sweetness levels of sparkling wine|is brut Prosecco dry|what is dosage or brut nature',
+      'what does brut mean|is extra dry sweeter than brut|which Champagne is sweet|what is demi-sec|sweetness levels of sparkling wine|is brut Prosecco dry|what is dosage or brut nature|I bought extra dry Prosecco and it was sweet|what is the difference between dry and brut|which word means the least sweet bubbly|every Champagne says brut, is that the brand',
     keywords: 'brut extra sec demi doux dosage',
   },
   {
@@ -98,7 +98,7 @@ export const LABELS_ROWS: ArticleRow[] = [
       'Sec, secco, seco and trocken mean dry on a wine without bubbles. Demi-sec, amabile and halbtrocken are in between. Doux, dolce, dulce, moelleux and late harvest are sweet.',
     ],
     phrasings:
-      'how can I tell if a wine is sweet or dry before buying|how do I know from the bottle whether it’s sweet|which label words mean sweet|what do sec, dolce and amabile mean|avoid buying sweet wine by accident',
+      'how can I tell if a wine is sweet or dry before buying|how do I know from the bottle whether it’s sweet|which label words mean sweet|what do sec, dolce and amabile mean|avoid buying sweet wine by accident|I keep bringing home sweet ones by mistake|nothing on the bottle says whether it’s sweet|is there a trick to spot a dry one in the shop|can I tell how sugary it is without opening it',
     keywords: 'sweet label tell know before buy shelf clue spot',
   },
   {
@@ -109,7 +109,7 @@ export const LABELS_ROWS: ArticleRow[] = [
       'The alcohol helps: 8 or 9% is sweet, and 12% or more is dry or close to it.',
     ],
     phrasings:
-      'is all Riesling sweet|how do I find a dry Riesling|what does trocken mean|what are Kabinett, Spätlese and Auslese|how to read a German wine label|feinherb or halbtrocken',
+      'is all Riesling sweet|how do I find a dry Riesling|what does trocken mean|what are Kabinett, Spätlese and Auslese|how to read a German wine label|feinherb or halbtrocken|one Riesling was like syrup and the next was bone dry|what are the long German words|how do I know whether this Riesling is sweet',
     keywords: 'german germany riesling trocken kabinett spatlese auslese',
   },
   {
@@ -120,7 +120,7 @@ export const LABELS_ROWS: ArticleRow[] = [
       'A 5-ounce glass at 12% is one US standard drink, the same alcohol as a 12-ounce beer or a shot of spirits.',
     ],
     phrasings:
-      'how much alcohol is in wine|what does ABV or the percentage mean|is wine stronger than beer|is 14% a lot|does red have more alcohol than white|what is a standard drink or unit|alcohol content|which wine is the strongest',
+      'how much alcohol is in wine|what does ABV or the percentage mean|is wine stronger than beer|is 14% a lot|does red have more alcohol than white|what is a standard drink or unit|alcohol content|which wine is the strongest|how many beers equal one glass|what is the 13.5% on the bottle|is a glass the same as a shot|which kind has the most kick|is there much difference between 12% and 15%|what does alc by vol mean',
     keywords: 'strong alcohol percent percentage proof content volume beer shots vodka equal',
   },
   {
@@ -131,7 +131,7 @@ export const LABELS_ROWS: ArticleRow[] = [
       'A US wine named after one grape needs only 75% of it. Inexpensive bottles labeled “red blend” are often soft and slightly sweet.',
     ],
     phrasings:
-      'what is a red blend|are blends worse than single varietals|what does cuvée mean|why mix different grapes|what is Meritage or GSM',
+      'what is a red blend|are blends worse than single varietals|what does cuvée mean|why mix different grapes|what is Meritage or GSM|the label lists three different grapes|is a blend just the leftovers mixed together|it says Cabernet-Merlot, which is it|is one grape better than several',
     keywords: 'blend blended cuvee meritage gsm',
   },
   {
@@ -142,7 +142,7 @@ export const LABELS_ROWS: ArticleRow[] = [
       'Estate bottled, or mis en bouteille au château, means that the winery grew the grapes and made the wine itself. Single vineyard means that they came from one named site.',
     ],
     phrasings:
-      'what does old vine mean|what is estate bottled or estate grown|what does single vineyard mean|vieilles vignes|mis en bouteille',
+      'what does old vine mean|what is estate bottled or estate grown|what does single vineyard mean|vieilles vignes|mis en bouteille|does the age of the plant matter|my Zinfandel says old vine, is the wine old|what does bottled at the property mean|grown, produced and bottled by',
     keywords: 'vine vines estate vineyard',
   },
   {
@@ -153,8 +153,9 @@ export const LABELS_ROWS: ArticleRow[] = [
       'They describe farming. The alcohol, and its effects, are the same.',
     ],
     phrasings:
-      'what is organic wine|is organic wine better or healthier|what does biodynamic mean|are there pesticides in wine|sustainable or eco-friendly wine|what is clean wine',
-    keywords: 'organic biodynamic sustainable pesticides eco environment green',
+      'what is organic wine|is organic wine better or healthier|what does biodynamic mean|are there pesticides in wine|sustainable or eco-friendly wine|what is clean wine|is the one with the green leaf logo worth it|are the grapes sprayed with chemicals|the kind that is farmed by the moon|which wine is better for the planet',
+    keywords:
+      'organic biodynamic sustainable pesticides eco environment green moon planet sprayed glyphosate',
   },
   {
     id: 'kosher',
@@ -164,7 +165,7 @@ export const LABELS_ROWS: ArticleRow[] = [
       'Look for a certification mark, with a P for Passover. Mevushal means that it was briefly heated, so that it stays kosher whoever pours it.',
     ],
     phrasings:
-      'what makes a wine kosher|wine for Passover, a seder or Shabbat|what is mevushal|is all kosher wine sweet',
-    keywords: 'kosher jewish passover mevushal',
+      'what makes a wine kosher|wine for Passover, a seder or Shabbat|what is mevushal|is all kosher wine sweet|what can I bring to a Jewish friend’s dinner|my hosts are observant, which bottle can they drink|what is the U in a circle on the label|is it blessed by a rabbi',
+    keywords: 'kosher jewish passover mevushal rabbi hanukkah orthodox shabbat seder',
   },
 ];

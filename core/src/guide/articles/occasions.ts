@@ -9,7 +9,7 @@ export const OCCASIONS_ROWS: ArticleRow[] = [
       'Buy about half as much if there is beer or cocktails too. Always offer water and something alcohol-free.',
     ],
     phrasings:
-      'how much wine do I need for a party|how many bottles for 10, 12 or 20 people|how many bottles per person|how much should I buy for dinner with eight guests|quantity so that we don’t run out|I’m hosting and friends are coming over, how much is enough|how many bottles should I buy|how much do guests drink|how much should I order for an event or barbecue|is one bottle enough for us',
+      'how much wine do I need for a party|how many bottles for 10, 12 or 20 people|how many bottles per person|how much should I buy for dinner with eight guests|quantity so that we don’t run out|I’m hosting and friends are coming over, how much is enough|how many bottles should I buy|how much do guests drink|how much should I order for an event or barbecue|is one bottle enough for us|thirty people are coming and I don’t want to run dry|how many cases for a backyard party|I’m having six friends to dinner, is three bottles enough|how much per head should I plan|I don’t want to overbuy for my birthday|how much do I get for 15 of us',
     keywords:
       'many much bottles people party enough quantity amount estimate calculate plan head hosting coming number',
   },
@@ -21,7 +21,7 @@ export const OCCASIONS_ROWS: ArticleRow[] = [
       'Buy about equal amounts of red and white, with more white and rosé in hot weather.',
     ],
     phrasings:
-      'what wine should I serve at a party|crowd pleaser that everyone likes|how much red versus white|safe choice for a group with different tastes|wine for a get-together, book club or gathering',
+      'what wine should I serve at a party|crowd pleaser that everyone likes|how much red versus white|safe choice for a group with different tastes|wine for a get-together, book club or gathering|I don’t know what my guests like, what do I put out|should I get more red or more white|what will nobody complain about|inexpensive bottles that suit a mixed group|which kinds do I buy for a big get-together',
     keywords: 'crowd party pleaser everyone serve ratio group',
   },
   {
@@ -32,8 +32,9 @@ export const OCCASIONS_ROWS: ArticleRow[] = [
       'Brut Cava, Crémant or Prosecco does the job for much less than Champagne. Ask about the venue’s fee for serving your own wine, case discounts and returning unopened bottles.',
     ],
     phrasings:
-      'how much wine for a wedding reception|how many bottles of Champagne for a toast|wine for 100 or 150 guests|what to serve at our wedding|we’re getting married|engagement party bubbles|how much sparkling wine for the speeches',
-    keywords: 'wedding reception married bride marriage rehearsal engagement',
+      'how much wine for a wedding reception|how many bottles of Champagne for a toast|wine for 100 or 150 guests|what to serve at our wedding|we’re getting married|engagement party bubbles|how much sparkling wine for the speeches|we’re tying the knot and supplying our own drinks|planning drinks for our reception with 120 guests|my daughter’s big day, how much do we order|the venue lets us bring our own|my fiancé and I need to stock the bar',
+    keywords:
+      'wedding reception married bride marriage rehearsal engagement fiance fiancee groom venue',
   },
   {
     id: 'toasts',
@@ -43,7 +44,7 @@ export const OCCASIONS_ROWS: ArticleRow[] = [
       'Keep the words short, raise your glass and sip. Clinking is optional, and gentlest bowl to bowl. Any drink counts, water included.',
     ],
     phrasings:
-      'how do I give a toast|etiquette for clinking glasses and saying cheers|what to drink to celebrate|New Year’s Eve, graduation or promotion|can I toast with water',
+      'how do I give a toast|etiquette for clinking glasses and saying cheers|what to drink to celebrate|New Year’s Eve, graduation or promotion|can I toast with water|I have to say a few words and raise a glass|do I have to clink with everyone|we got good news, what do we pop|what do we drink at midnight|is it bad luck to say cheers without alcohol',
     keywords: 'toast cheers clink speech celebrate celebration',
   },
   {
@@ -54,7 +55,7 @@ export const OCCASIONS_ROWS: ArticleRow[] = [
       'It’s a gift, so the host may save it for another day, and it stays when you leave. If you aren’t sure that they drink, bring flowers or chocolate.',
     ],
     phrasings:
-      'what wine should I bring to a dinner party|bottle for a host or hostess|invited to a friend’s house and don’t know what they’re cooking|do I have to open the wine that a guest brought|meeting my partner’s parents or in-laws|can I take my bottle back home|housewarming or potluck|what should I take to a friend’s dinner|going to someone’s house|asked over for supper, which bottle do I show up with|I’m a guest, what do I bring',
+      'what wine should I bring to a dinner party|bottle for a host or hostess|invited to a friend’s house and don’t know what they’re cooking|do I have to open the wine that a guest brought|meeting my partner’s parents or in-laws|can I take my bottle back home|housewarming or potluck|what should I take to a friend’s dinner|going to someone’s house|asked over for supper, which bottle do I show up with|I’m a guest, what do I bring|I don’t want to turn up empty-handed|they never opened the bottle that I brought|my neighbors are having us over|first dinner at my girlfriend’s parents’ place|how much should I spend on a bottle to take along|a guest handed me a bottle, do I serve it tonight',
     keywords:
       'bring take host hostess invited house parents laws neighbor housewarming potluck empty handed someones',
   },
@@ -66,7 +67,7 @@ export const OCCASIONS_ROWS: ArticleRow[] = [
       'For someone who knows a lot, ask a shop for something unusual from a small maker. Check first that they drink.',
     ],
     phrasings:
-      'what wine makes a good gift|present for my boss, coworker or client|how much should I spend on a gift bottle|I don’t know what they like|what to buy for a wine lover or snob|birthday, retirement or thank-you bottle|something that looks impressive|which bottle should I give someone|buying wine for somebody else|what should I get my manager|a safe bottle for Secret Santa, Christmas or Mother’s Day',
+      'what wine makes a good gift|present for my boss, coworker or client|how much should I spend on a gift bottle|I don’t know what they like|what to buy for a wine lover or snob|birthday, retirement or thank-you bottle|something that looks impressive|which bottle should I give someone|buying wine for somebody else|what should I get my manager|a safe bottle for Secret Santa, Christmas or Mother’s Day|my father-in-law knows a lot and I need to get him a bottle|a colleague is leaving and I want to get her something|I want to thank my neighbor with a bottle|what can I wrap up that won’t look cheap|a bottle for my sister’s 40th',
     keywords: 'gift give boss colleague teacher birthday thank connoisseur enthusiast buff',
   },
   {
@@ -77,8 +78,9 @@ export const OCCASIONS_ROWS: ArticleRow[] = [
       'Storage matters more than the name. Keep it on its side somewhere dark, near 55°F (13°C).',
     ],
     phrasings:
-      'wine to save for my baby’s 21st birthday|birth year wine for my child|bottle to open on our tenth anniversary|what can I buy now and open in 20 years|time capsule wine',
-    keywords: 'birth born newborn daughter son keepsake future milestone anniversary',
+      'wine to save for my baby’s 21st birthday|birth year wine for my child|bottle to open on our tenth anniversary|what can I buy now and open in 20 years|time capsule wine|we just had a baby and want something to open when she’s 18|a bottle from our wedding year to drink in 25 years|something to put away for my godson|what will still be good when my kid graduates',
+    keywords:
+      'birth born newborn daughter son keepsake future milestone anniversary godson goddaughter niece nephew grandchild',
   },
   {
     id: 'date-night',
@@ -88,8 +90,19 @@ export const OCCASIONS_ROWS: ArticleRow[] = [
       'About $20 to $30 in a shop is plenty. One bottle is enough for two.',
     ],
     phrasings:
-      'what wine for a first date|romantic dinner wine|Valentine’s Day bottle|impress my girlfriend or boyfriend|anniversary dinner at home',
-    keywords: 'date romantic valentine girlfriend boyfriend crush',
+      'what wine for a first date|romantic dinner wine|Valentine’s Day bottle|impress my girlfriend or boyfriend|anniversary dinner at home|I’m cooking for someone I like and want to impress them|she’s coming over for the first time|a bottle for a candlelit night in for two|what do I pour for someone I just started seeing|how much should I spend on wine for a date',
+    keywords: 'date romantic valentine girlfriend boyfriend crush candlelit romance',
+  },
+  {
+    id: 'different-tastes',
+    title: 'When two people like different wines',
+    paragraphs: [
+      'Between sweet and dry, meet at a slightly sweet Riesling, a Vouvray or a Prosecco marked extra dry. Between red and white, try a dry rosé or a lightly chilled Pinot Noir or Beaujolais.',
+      'Or open one of each: closed and in the fridge, both keep for three to five days. In a restaurant, order by the glass.',
+    ],
+    phrasings:
+      'my partner likes sweet and I like dry|I like red and my wife only drinks white|one bottle that we can both enjoy|we never agree on wine|what is halfway between red and white',
+    keywords: 'compromise both agree middle halfway opposite',
   },
   {
     id: 'holiday-meals',
@@ -99,7 +112,7 @@ export const OCCASIONS_ROWS: ArticleRow[] = [
       'For roast beef or lamb, move up to Cabernet or Rioja. Put out a red and a white, and let people choose.',
     ],
     phrasings:
-      'what wine for Thanksgiving|Christmas dinner wine|Easter lunch|holiday feast with the family|turkey with all the trimmings',
+      'what wine for Thanksgiving|Christmas dinner wine|Easter lunch|holiday feast with the family|turkey with all the trimmings|the whole family is coming for turkey|I’m in charge of the wine for Christmas lunch|what goes with stuffing and cranberry sauce|one wine for a big festive spread',
     keywords: 'thanksgiving christmas xmas easter holiday festive friendsgiving',
   },
   {
@@ -110,8 +123,9 @@ export const OCCASIONS_ROWS: ArticleRow[] = [
       'Keep it in a cooler in the shade, drink water alongside, and check that alcohol and glass are allowed where you’re going.',
     ],
     phrasings:
-      'best wine for a picnic|what to drink on a hot summer day|wine for the beach, pool, park or camping|refreshing patio wine|keep wine cold outside',
-    keywords: 'picnic summer beach pool park patio outside outdoor boat hike sunny weather',
+      'best wine for a picnic|what to drink on a hot summer day|wine for the beach, pool, park or camping|refreshing patio wine|keep wine cold outside|it’s boiling out and red feels too heavy|what do I pack for a day at the lake|something refreshing for the garden|what to take to an outdoor concert|what is good for sitting in the sun',
+    keywords:
+      'picnic summer beach pool park patio outside outdoor boat hike sunny weather lake garden deck rooftop blanket refreshing',
   },
   {
     id: 'home-tasting',
@@ -121,7 +135,7 @@ export const OCCASIONS_ROWS: ArticleRow[] = [
       'For more fun, hide the labels in paper bags and vote before you reveal the prices.',
     ],
     phrasings:
-      'how do I host a wine tasting party|blind tasting with friends|wine night ideas and games|what is a flight|how to cleanse the palate between wines',
-    keywords: 'host blind tasting home organize theme game friends',
+      'how do I host a wine tasting party|blind tasting with friends|wine night ideas and games|what is a flight|how to cleanse the palate between wines|I want friends to come over and compare a few bottles|a game where we cover the labels and guess|how do I set up a taste test in my living room|everyone brings a bottle and we rate them',
+    keywords: 'host blind tasting home organize theme game friends guess',
   },
 ];

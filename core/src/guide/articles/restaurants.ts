@@ -9,7 +9,7 @@ export const RESTAURANTS_ROWS: ArticleRow[] = [
       'Saying that you’re new to wine gets you better help, not worse. You can also photograph the list in Corklight’s Scan tab.',
     ],
     phrasings:
-      'how do I order wine at a restaurant|the wine list intimidates me|order without looking stupid, dumb or clueless|what do I say to the waiter|how to choose from the menu|nervous about picking wine when eating out|what should I ask for at a bar|I don’t know what to order|the waiter asks which wine I want|I have to order the wine at a fancy restaurant',
+      'how do I order wine at a restaurant|the wine list intimidates me|order without looking stupid, dumb or clueless|what do I say to the waiter|how to choose from the menu|nervous about picking wine when eating out|what should I ask for at a bar|I don’t know what to order|the waiter asks which wine I want|I have to order the wine at a fancy restaurant|I freeze up when they hand me the wine menu|the list is twenty pages and I recognize nothing|I have a date at a nice place and don’t want to look like an idiot|can I admit to the server that I know nothing|I panic and point at something random|how do I ask for a recommendation',
     keywords:
       'order restaurant waiter intimidated nervous anxious embarrass idiot fool confident panic',
   },
@@ -21,9 +21,9 @@ export const RESTAURANTS_ROWS: ArticleRow[] = [
       'If it smells clean, say “That’s fine, thank you.” If it smells of wet cardboard or vinegar, or you aren’t sure, ask the server to try it.',
     ],
     phrasings:
-      'what do I do when the waiter pours a little for me to taste|why does the server show me the bottle|why do they give you a small sip first|the waiter pours a splash and waits|what am I supposed to say after trying the sample|restaurant wine ritual|why am I asked to try it first|what am I checking for',
+      'what do I do when the waiter pours a little for me to taste|why does the server show me the bottle|why do they give you a small sip first|the waiter pours a splash and waits|what am I supposed to say after trying the sample|restaurant wine ritual|why am I asked to try it first|what am I checking for|the server gave me a thimbleful and is hovering|he poured a tiny bit and just stood there looking at me|why do they hold out the label before opening it|everyone watches while I take the first sip|can I say no after the little taste|what do I say when the waiter asks me to taste it',
     keywords:
-      'waiter pour taste sample splash sip tiny little bit small amount wait stare stand watch approve nod present ritual test restaurant',
+      'waiter pour taste sample splash sip tiny little bit small amount wait stare stand watch approve nod present ritual test restaurant hover drop dribble mouthful expectantly',
   },
   {
     id: 'presented-cork',
@@ -33,7 +33,7 @@ export const RESTAURANTS_ROWS: ArticleRow[] = [
       'Sniffing it tells you little. Leave it on the table, and smell the wine instead.',
     ],
     phrasings:
-      'why does the waiter give me the cork|am I supposed to smell or sniff the cork|server put the cork on the table|what do I do with the cork at a restaurant',
+      'why does the waiter give me the cork|am I supposed to smell or sniff the cork|server put the cork on the table|what do I do with the cork at a restaurant|he set the cork down next to my plate|do people really sniff the cork|they left the cork in front of me on a little dish|am I meant to inspect the cork or keep it',
     keywords: 'cork handed hand gave give presented waiter smell table',
   },
   {
@@ -44,8 +44,9 @@ export const RESTAURANTS_ROWS: ArticleRow[] = [
       'If nothing is wrong and you just don’t like it, you normally pay. Speak up anyway if they recommended it, since many will swap it.',
     ],
     phrasings:
-      'can I send wine back at a restaurant|what if I don’t like the wine I ordered|is it rude to refuse or reject a bottle|do I have to pay if it’s bad|how do I tell the waiter that the wine is off|complain about the wine|my wine at the restaurant tastes bad|can I ask for a different one|can I return a bottle at a restaurant because I hate it|I ordered a glass and don’t like it',
-    keywords: 'send back refuse reject return complain replace another ordered restaurant waiter',
+      'can I send wine back at a restaurant|what if I don’t like the wine I ordered|is it rude to refuse or reject a bottle|do I have to pay if it’s bad|how do I tell the waiter that the wine is off|complain about the wine|my wine at the restaurant tastes bad|can I ask for a different one|can I return a bottle at a restaurant because I hate it|I ordered a glass and don’t like it|the glass they brought tastes like it has been open for days|I said that it was fine but now I think it’s off|I don’t want to make a scene but it tastes wrong|the waiter recommended it and I hate it|am I stuck paying for a bottle that we can’t drink',
+    keywords:
+      'send back refuse reject return complain replace another ordered restaurant waiter scene fuss',
   },
   {
     id: 'stating-budget',
@@ -55,7 +56,7 @@ export const RESTAURANTS_ROWS: ArticleRow[] = [
       'If they suggest something pricier, ask “Is there anything similar for a bit less?”',
     ],
     phrasings:
-      'how do I tell the sommelier my budget without looking cheap|signal my price range in front of a date|avoid being upsold|embarrassed to say how much I want to spend|ask the waiter for something affordable discreetly|the waiter suggested something too expensive',
+      'how do I tell the sommelier my budget without looking cheap|signal my price range in front of a date|avoid being upsold|embarrassed to say how much I want to spend|ask the waiter for something affordable discreetly|the waiter suggested something too expensive|how do I let the server know I can’t spend much without my date hearing|I don’t want to say a number out loud at the table|they keep steering me to bottles that I can’t afford|I’m scared that they’ll bring a $200 bottle|is there a code for keeping it under $50',
     keywords:
       'budget discreet subtle quietly secretly hint signal afford upsell limit waiter date stingy',
   },
@@ -67,7 +68,7 @@ export const RESTAURANTS_ROWS: ArticleRow[] = [
       'Choose glasses if you want different wines or just one each. You can usually ask for a small taste first. A carafe, often 500 ml, is about three glasses.',
     ],
     phrasings:
-      'should I order a glass or a bottle|is it cheaper to get the whole bottle|is wine by the glass a rip-off|can I ask to try a wine before ordering|is it rude to ask for a taste first|how big is a carafe|one bottle for two people at dinner|is a bottle better value than glasses',
+      'should I order a glass or a bottle|is it cheaper to get the whole bottle|is wine by the glass a rip-off|can I ask to try a wine before ordering|is it rude to ask for a taste first|how big is a carafe|one bottle for two people at dinner|is a bottle better value than glasses|we’ll each have two glasses, should we just get the bottle|when does a whole bottle make more sense|can I sample one before I commit to a glass|I want red and my partner wants white|will the bartender let me try it first',
     keywords: 'order glass bottle carafe whole share economical deal',
   },
   {
@@ -78,7 +79,7 @@ export const RESTAURANTS_ROWS: ArticleRow[] = [
       'Ask what it is, and for a taste. There is nothing embarrassing about ordering it.',
     ],
     phrasings:
-      'what is house wine|is the house red any good|is it OK to order the house white|does ordering house wine look cheap',
+      'what is house wine|is the house red any good|is it OK to order the house white|does ordering house wine look cheap|the menu just says red or white with no name|is the restaurant’s own basic wine a bad choice|what do I get if I ask for the house|is the default one that they pour decent',
     keywords: 'house wine',
   },
   {
@@ -89,7 +90,7 @@ export const RESTAURANTS_ROWS: ArticleRow[] = [
       'Look to Portugal, Spain, southern Italy, Chile and South Africa, or a grape that you don’t know. The cheapest bottle is often fine, and there’s no good evidence that the second cheapest is a trap.',
     ],
     phrasings:
-      'why is wine so expensive in restaurants|what is the markup|is the second cheapest bottle a bad deal|is it OK to order the cheapest wine on the list|best value on a restaurant menu|avoid getting ripped off or overpaying when dining out|why does a $15 bottle cost $50 at a restaurant|is it rude to ask for the cheapest',
+      'why is wine so expensive in restaurants|what is the markup|is the second cheapest bottle a bad deal|is it OK to order the cheapest wine on the list|best value on a restaurant menu|avoid getting ripped off or overpaying when dining out|why does a $15 bottle cost $50 at a restaurant|is it rude to ask for the cheapest|the same bottle is a third of the price at the supermarket|will the waiter judge me for picking the least expensive one|where are the bargains on the menu|why do restaurants charge so much|everyone says to pick the one above the cheapest',
     keywords: 'markup marked overpriced second cheapest restaurant list value ripoff triple charge',
   },
   {
@@ -100,7 +101,7 @@ export const RESTAURANTS_ROWS: ArticleRow[] = [
       'Two prices, such as 12/46, are for a glass and a bottle. A number at the start is the bin number, and you can order by it.',
     ],
     phrasings:
-      'how do I read a wine list|what do the two prices on the menu mean|what is a bin number|how is a wine menu organized|what does BTG mean',
+      'how do I read a wine list|what do the two prices on the menu mean|what is a bin number|how is a wine menu organized|what does BTG mean|there are two numbers next to each wine|what does 14/52 mean on the menu|I can’t tell which part of the line is the grape and which the maker|what are the abbreviations on the list|is the menu in any particular order',
     keywords: 'list read navigate understand bin columns numbers slash',
   },
   {
@@ -111,8 +112,8 @@ export const RESTAURANTS_ROWS: ArticleRow[] = [
       'Tell them what you’re eating, what you like and what you’d spend. You don’t need any wine words.',
     ],
     phrasings:
-      'what is a sommelier|how do I talk to the somm|does it cost extra to ask the wine steward|how do you say sommelier|will the sommelier judge me',
-    keywords: 'sommelier somm steward',
+      'what is a sommelier|how do I talk to the somm|does it cost extra to ask the wine steward|how do you say sommelier|will the sommelier judge me|who is the person who comes to the table just for the wine|what do you call a restaurant’s wine expert|they offered to send over the wine guy, do I pay for that|is the wine person just there to upsell me',
+    keywords: 'sommelier somm steward expert specialist job',
   },
   {
     id: 'corkage',
@@ -122,7 +123,7 @@ export const RESTAURANTS_ROWS: ArticleRow[] = [
       'Bring something that isn’t on their list, hand it over when you arrive, and tip as though you had bought a modest bottle.',
     ],
     phrasings:
-      'what is a corkage fee|can I bring my own wine to a restaurant|BYOB etiquette|do they charge to open my bottle|BYO rules|can I take a special bottle with me to a restaurant',
+      'what is a corkage fee|can I bring my own wine to a restaurant|BYOB etiquette|do they charge to open my bottle|BYO rules|can I take a special bottle with me to a restaurant|I have a nice bottle at home and want to drink it at our anniversary dinner out|they charged us $25 to open a bottle that we brought|is it OK to bring wine to a restaurant|can I walk in with a bottle from home|what is this cork charge on the bill',
     keywords: 'corkage byo byob own bring fee',
   },
   {
@@ -133,8 +134,8 @@ export const RESTAURANTS_ROWS: ArticleRow[] = [
       'In a tasting room, $5 to $10 a person is welcome. In many other countries service is already included.',
     ],
     phrasings:
-      'do I tip on wine|should I tip the sommelier|how much gratuity on an expensive bottle|do you tip at a wine tasting|tip the bartender',
-    keywords: 'tip gratuity percent bill',
+      'do I tip on wine|should I tip the sommelier|how much gratuity on an expensive bottle|do you tip at a wine tasting|tip the bartender|do I leave 20% on the bottle too|should I slip the wine person some cash|how much extra do I leave when the wine was half of the check|do I leave something for the person pouring at a winery',
+    keywords: 'tip gratuity percent bill cash service',
   },
   {
     id: 'unfinished-bottle',
@@ -144,7 +145,7 @@ export const RESTAURANTS_ROWS: ArticleRow[] = [
       'Carry it in the trunk, because open-container laws vary. You never need to finish a bottle just because you paid for it.',
     ],
     phrasings:
-      'can I take leftover wine home from a restaurant|we didn’t finish the bottle at dinner out|doggy bag for wine|take the rest to go|can we keep what we don’t drink at the restaurant|can I cork it and leave with it after the meal',
+      'can I take leftover wine home from a restaurant|we didn’t finish the bottle at dinner out|doggy bag for wine|take the rest to go|can we keep what we don’t drink at the restaurant|can I cork it and leave with it after the meal|we’re ready for the check and half of the bottle is left|can I walk out of the restaurant with the rest|is it tacky to ask to take the bottle with us|we paid for it, do we have to leave it on the table',
     keywords: 'home take leftover finish restaurant doggy',
   },
   {
@@ -155,9 +156,9 @@ export const RESTAURANTS_ROWS: ArticleRow[] = [
       'At a work dinner, stay in the lower middle of the list. If someone else is paying, let them set the price.',
     ],
     phrasings:
-      'everyone ordered different food, which wine|I have to pick wine for the whole table|ordering at a business or client dinner|one wine that goes with everything|most versatile food-friendly wine|my boss handed me the wine list',
+      'everyone ordered different food, which wine|I have to pick wine for the whole table|ordering at a business or client dinner|one wine that goes with everything|most versatile food-friendly wine|my boss handed me the wine list|one is having fish, another steak and another pasta|I’ve been put in charge of the wine for a team dinner|what do I order for six people eating different things|how much should I spend when the company is paying|I’m taking customers out to dinner',
     keywords:
-      'table everyone everybody different dishes entrees mains group business client work colleagues versatile',
+      'table everyone everybody different dishes entrees mains group business client work colleagues versatile team company customers expense',
   },
   {
     id: 'winery-visit',
@@ -167,7 +168,8 @@ export const RESTAURANTS_ROWS: ArticleRow[] = [
       'It’s normal to spit or to pour the rest into the bucket. You don’t have to buy anything, though a purchase often cancels the tasting fee.',
     ],
     phrasings:
-      'what should I expect at my first wine tasting|tasting room etiquette|do I have to spit or swallow|what to wear to a vineyard|do I have to buy a bottle at a winery|tips for a wine tour or trip to Napa',
-    keywords: 'winery vineyard visit tour spit spittoon dump bucket wear event festival room',
+      'what should I expect at my first wine tasting|tasting room etiquette|do I have to spit or swallow|what to wear to a vineyard|do I have to buy a bottle at a winery|tips for a wine tour or trip to Napa|friends are taking me to a vineyard and I’ve never been|what is the bucket on the counter for|do I have to finish every sample|is it awkward to leave without buying anything|we’re going to wine country this weekend|how do I behave at a cellar door',
+    keywords:
+      'winery vineyard visit tour spit spittoon dump bucket wear event festival room sonoma bachelorette',
   },
 ];

@@ -9,7 +9,7 @@ export const SERVING_ROWS: ArticleRow[] = [
       'With no thermometer: give sparkling wine three hours in the fridge, whites and rosés two, and reds 20 minutes. If a wine tastes of little, it’s too cold, so cup the glass in your hands.',
     ],
     phrasings:
-      'what temperature should wine be served at|how cold should white wine be|how long should I chill it in the fridge before serving|should rosé be served cold|which wines are served chilled|how many degrees|do I drink it warm or cold|my wine is too cold|does white wine go in the fridge|how warm should it be|when do I take it out of the fridge|how do I serve white wine|should white wine be ice cold',
+      'what temperature should wine be served at|how cold should white wine be|how long should I chill it in the fridge before serving|should rosé be served cold|which wines are served chilled|how many degrees|do I drink it warm or cold|my wine is too cold|does white wine go in the fridge|how warm should it be|when do I take it out of the fridge|how do I serve white wine|should white wine be ice cold|do I put this white in the fridge before we drink it|guests come at seven, when does it go in the fridge|is the pink one meant to be drunk cold|which ones go in the fridge and which stay out|how cold should bubbly be|does it need chilling first|can I drink white wine warm|does white need to be in the fridge before it’s opened',
     keywords: 'temperature temp degrees fahrenheit celsius serve chill ideal rose',
   },
   {
@@ -20,7 +20,7 @@ export const SERVING_ROWS: ArticleRow[] = [
       'Light reds such as Beaujolais and Pinot Noir are lovely after 45 minutes, and Lambrusco is best cold. Go easy with Cabernet and other firm reds, because cold makes them taste harsher.',
     ],
     phrasings:
-      'should red wine be chilled|can I put red wine in the fridge|is red served at room temperature|is it OK to drink red wine cold|do you refrigerate Pinot Noir or Merlot|which reds are good chilled in summer|do reds belong in the fridge|is it wrong to keep red wine in the refrigerator|how do I serve red wine',
+      'should red wine be chilled|can I put red wine in the fridge|is red served at room temperature|is it OK to drink red wine cold|do you refrigerate Pinot Noir or Merlot|which reds are good chilled in summer|do reds belong in the fridge|is it wrong to keep red wine in the refrigerator|how do I serve red wine|I like my red cold and people tell me off|someone laughed at me for keeping Merlot in the fridge|my apartment is hot and the red tastes like soup|the restaurant brought a red in an ice bucket|does room temperature mean my warm living room|the bar served my red cold, was that a mistake',
     keywords: 'red chill fridge room warm temperature',
   },
   {
@@ -31,7 +31,7 @@ export const SERVING_ROWS: ArticleRow[] = [
       'The freezer takes 30 to 40 minutes. Set a timer, because a forgotten bottle can push out its cork or crack. Keep sparkling wine out of the freezer, where it can burst.',
     ],
     phrasings:
-      'how do I chill wine quickly|fastest way to cool a warm bottle|guests arrive in ten minutes and the wine is warm|can I put wine in the freezer to get it cold|need it cold in a hurry, last minute|how to use an ice bucket|I forgot to chill it|the white is still warm|no time to chill it',
+      'how do I chill wine quickly|fastest way to cool a warm bottle|guests arrive in ten minutes and the wine is warm|can I put wine in the freezer to get it cold|need it cold in a hurry, last minute|how to use an ice bucket|I forgot to chill it|the white is still warm|no time to chill it|people are almost here and the bottle has been on the counter|I just bought it off the shelf and want it cold now|does wrapping it in a wet paper towel work|how long can it go in the freezer|do I put Prosecco in the freezer or the fridge|I need it cold in 15 minutes',
     keywords:
       'quick chill minutes min speed rush emergency bucket soon arriving lukewarm instantly',
   },
@@ -43,7 +43,7 @@ export const SERVING_ROWS: ArticleRow[] = [
       'Frozen grapes chill a glass without diluting it.',
     ],
     phrasings:
-      'can I put ice cubes in my wine|is it wrong or tacky to add ice|wine on the rocks|keep my glass cold without watering it down',
+      'can I put ice cubes in my wine|is it wrong or tacky to add ice|wine on the rocks|keep my glass cold without watering it down|my mom drops cubes in her glass, is that allowed|will people judge me if I ask for ice|does ice ruin it|my glass gets warm in the sun|can I use frozen grapes to keep it cool',
     keywords: 'ice cubes rocks dilute faux pas sin classless',
   },
   {
@@ -54,8 +54,9 @@ export const SERVING_ROWS: ArticleRow[] = [
       'Taste first. If it seems harsh or has little scent, pour it into glasses or a jug and wait 20 to 30 minutes. An aerator does a similar job as you pour.',
     ],
     phrasings:
-      'does wine need to breathe|what does letting it breathe mean|how long should I open it before drinking|do aerators work|should I let red wine sit or air out first|what does aerate or open up mean|can I drink it straight away after opening|do I have to wait before pouring|does leaving the bottle open for a while do anything|why do people open red wine early|let it stand',
-    keywords: 'breathe air aerate aerator oxygen sit rest early ahead advance wait beforehand hour',
+      'does wine need to breathe|what does letting it breathe mean|how long should I open it before drinking|do aerators work|should I let red wine sit or air out first|what does aerate or open up mean|can I drink it straight away after opening|do I have to wait before pouring|does leaving the bottle open for a while do anything|why do people open red wine early|let it stand|someone opened it and said that we had to wait half an hour|why leave it sitting uncorked before dinner|what is the gadget that gurgles when you pour through it|it tasted better after an hour in the glass|does air really change the taste|does white need airing too',
+    keywords:
+      'breathe air aerate aerator oxygen sit rest early ahead advance wait beforehand hour spout funnel gurgle',
   },
   {
     id: 'decanting',
@@ -65,7 +66,7 @@ export const SERVING_ROWS: ArticleRow[] = [
       'Stand an old red upright for a day, pour slowly just before serving, and stop when the sediment reaches the neck. Don’t store wine in lead crystal, because lead seeps into it.',
     ],
     phrasings:
-      'what is a decanter for|do I need to decant|how long should I decant|how do I decant an old bottle|which wines need decanting|why pour wine into a carafe, pitcher or glass jug|what does decanting do|is decanting necessary|does every wine benefit from decanting',
+      'what is a decanter for|do I need to decant|how long should I decant|how do I decant an old bottle|which wines need decanting|why pour wine into a carafe, pitcher or glass jug|what does decanting do|is decanting necessary|does every wine benefit from decanting|why do people tip the whole bottle into a glass vase|I was given a big glass thing with a wide bottom and a long neck|the waiter poured it into another container first|should I decant a cheap red|can I use an ordinary water jug|is it OK to serve straight from the bottle',
     keywords: 'decant decanter jug vase vessel container flask carafe pitcher transfer',
   },
   {
@@ -76,9 +77,9 @@ export const SERVING_ROWS: ArticleRow[] = [
       'Stemless glasses, tumblers and even mugs are fine. Nobody needs a set for each grape.',
     ],
     phrasings:
-      'do I need different glasses for red and white|does the glass shape matter|what wine glasses should I buy|are stemless glasses OK|flute or coupe for Champagne|can I drink wine from a mug or plastic cup|glassware|does it matter what I drink it out of|are bigger, thinner or more expensive glasses better|does the glass make a difference',
+      'do I need different glasses for red and white|does the glass shape matter|what wine glasses should I buy|are stemless glasses OK|flute or coupe for Champagne|can I drink wine from a mug or plastic cup|glassware|does it matter what I drink it out of|are bigger, thinner or more expensive glasses better|does the glass make a difference|I only own mugs and water glasses|are those huge balloon glasses any better|why are some glasses fat and others tall and skinny|can I serve it in jam jars or paper cups|I have no flutes for the Prosecco|I’m buying my first set of glasses|do I need special wine glasses',
     keywords:
-      'glassware shape stemware stemless flute coupe goblet tumbler cup mug crystal riedel special separate type set',
+      'glassware shape stemware stemless flute coupe goblet tumbler cup mug crystal riedel special separate type set balloon jar solo fishbowl',
   },
   {
     id: 'holding-a-glass',
@@ -88,8 +89,8 @@ export const SERVING_ROWS: ArticleRow[] = [
       'With a stemless glass, hold it low and set it down between sips. Nobody will mind either way.',
     ],
     phrasings:
-      'how do I hold a wine glass|stem or bowl|why do wine glasses have stems|proper way to grip the glass',
-    keywords: 'hold stem bowl base fingers hand grab',
+      'how do I hold a wine glass|stem or bowl|why do wine glasses have stems|proper way to grip the glass|where do my fingers go|someone told me off for cupping the round part|do I pick it up by the long, thin part|am I holding it wrong|why do people hold it by the stick|does my hand warm it up',
+    keywords: 'hold stem bowl base fingers hand grab palm cradle pinky',
   },
   {
     id: 'pouring',
@@ -99,7 +100,7 @@ export const SERVING_ROWS: ArticleRow[] = [
       'To avoid drips, give the bottle a small twist as you lift it. Serve your guests first, and ask before topping up.',
     ],
     phrasings:
-      'how full should I fill a wine glass|what is a standard pour or serving size|how many ounces are in a glass|how do I pour without dripping|why do restaurants fill the glass so little|what is the right way to pour|how much goes in a glass|how big is a normal glass of wine|how much is one glass',
+      'how full should I fill a wine glass|what is a standard pour or serving size|how many ounces are in a glass|how do I pour without dripping|why do restaurants fill the glass so little|what is the right way to pour|how much goes in a glass|how big is a normal glass of wine|how much is one glass|I fill it to the top and people stare|why is the glass mostly empty when they serve it|how high up the glass should it come|it dribbles down the bottle whenever I serve|when do I stop pouring|who gets served first|the restaurant’s pour looked stingy',
     keywords: 'pour fill ounces oz ml serving portion brim high halfway drip',
   },
   {
@@ -110,7 +111,7 @@ export const SERVING_ROWS: ArticleRow[] = [
       'A magnum holds ten glasses, and a 3-liter box holds twenty.',
     ],
     phrasings:
-      'how many glasses are in a bottle|how many servings or drinks per bottle|how many people does one bottle serve|how much wine is in a bottle|how many ml or ounces in a bottle',
+      'how many glasses are in a bottle|how many servings or drinks per bottle|how many people does one bottle serve|how much wine is in a bottle|how many ml or ounces in a bottle|will one bottle stretch to four of us|if two of us split a bottle, how many drinks is that each|how many pours do I get out of one|how many cups are in 750 ml|how far does a bottle go',
     keywords: 'many glasses servings pours bottle per yield liter',
   },
   {
@@ -121,7 +122,7 @@ export const SERVING_ROWS: ArticleRow[] = [
       'You can keep the same glass. Just empty it before the next wine.',
     ],
     phrasings:
-      'what order should wines be served in|white before red|which bottle goes first at dinner|do I need a new glass or rinse it when switching wines|sequence for several wines|which do we drink first|can I go back to white after red',
+      'what order should wines be served in|white before red|which bottle goes first at dinner|do I need a new glass or rinse it when switching wines|sequence for several wines|which do we drink first|can I go back to white after red|we have a white, a red and a fizz, which comes first|I’m opening three different bottles tonight, where do I begin|do I start with the light one or the heavy one|does the sweet one go last|do guests need a clean glass for the next bottle',
     keywords: 'order sequence first before after progression courses switch multiple',
   },
   {
@@ -132,8 +133,8 @@ export const SERVING_ROWS: ArticleRow[] = [
       'For a cloudy glass or a stained decanter, soak it in white vinegar and rinse well.',
     ],
     phrasings:
-      'how do I wash wine glasses|can wine glasses go in the dishwasher|how to clean a decanter|water spots and film on glasses|polish glassware',
-    keywords: 'wash dishwasher soap polish spots smudges scrub',
+      'how do I wash wine glasses|can wine glasses go in the dishwasher|how to clean a decanter|water spots and film on glasses|polish glassware|my glasses come out streaky and foggy|I can’t get my hand inside the decanter to scrub it|I keep snapping stems while washing up|there’s a purple ring in my carafe|my glasses smell of the cupboard',
+    keywords: 'wash dishwasher soap polish spots smudges scrub streaky limescale sponge',
   },
   {
     id: 'spritzers',
@@ -143,9 +144,20 @@ export const SERVING_ROWS: ArticleRow[] = [
       'In Spain, red wine is mixed with lemon soda or cola.',
     ],
     phrasings:
-      'can I mix wine with soda, Sprite or Coke|what is a spritzer|best bubbly for mimosas at brunch|how do I make an Aperol spritz or Bellini|wine cocktails|how can I make cheap wine taste better|what to do with a bottle I don’t like|I bought a bottle and hated it',
+      'can I mix wine with soda, Sprite or Coke|what is a spritzer|best bubbly for mimosas at brunch|how do I make an Aperol spritz or Bellini|wine cocktails|is it a crime to add lemonade|can I top it up with sparkling water|what can I mix it with to make it weaker|the orange drink that everyone has in Italy|Champagne with orange juice|is red wine with cola a real thing|can I water it down',
     keywords:
-      'mix mixer spritz spritzer mimosa bellini kir cocktail soda lemonade cola tonic juice dilute improve rescue',
+      'mix mixer spritz spritzer mimosa bellini kir cocktail soda lemonade cola tonic juice dilute',
+  },
+  {
+    id: 'disliked-bottle',
+    title: 'A bottle that you don’t like',
+    paragraphs: [
+      'Chill it if it’s too sweet or too strong. Give it half an hour in a jug if it’s harsh, and try it with cheese or something salty if it’s bitter or sour.',
+      'If that fails, mix it with lemon soda, make sangria, or cook with it if it’s dry. A bottle that smells musty or of vinegar is faulty, so take it back instead.',
+    ],
+    phrasings:
+      'what to do with a bottle I don’t like|I bought a bottle and hated it|how can I make cheap wine taste better|can I fix a wine that is too sweet or too dry|I opened one that I can’t stand and don’t want to waste it|can I add sugar to it|how do I use up wine that nobody wants to drink',
+    keywords: 'rescue fix salvage waste improve',
   },
   {
     id: 'sangria',
@@ -155,7 +167,7 @@ export const SERVING_ROWS: ArticleRow[] = [
       'Chill it for at least two hours, then serve over ice with soda water. For white sangria, use Pinot Grigio and peaches.',
     ],
     phrasings:
-      'what wine is best for sangria|how do I make sangria|sangria recipe|wine punch with fruit in a pitcher',
+      'what wine is best for sangria|how do I make sangria|sangria recipe|wine punch with fruit in a pitcher|that Spanish drink with chopped fruit floating in it|a big jug of wine with oranges and apples for a party|the fruity pitcher that we had in Spain|which cheap red for a fruit punch',
     keywords: 'sangria punch',
   },
   {
@@ -166,7 +178,7 @@ export const SERVING_ROWS: ArticleRow[] = [
       'Keep it below a simmer for 15 minutes. It is still alcoholic when you serve it.',
     ],
     phrasings:
-      'what wine should I use for mulled wine|how to make hot spiced wine|Glühwein or glögg recipe|can I heat wine up and drink it warm in winter',
+      'what wine should I use for mulled wine|how to make hot spiced wine|Glühwein or glögg recipe|can I heat wine up and drink it warm in winter|the hot drink from Christmas markets|warm red with spices and orange on the stove|something steaming in a mug for a cold night|can I make it in a slow cooker',
     keywords: 'mulled mull spiced cinnamon cloves gluhwein',
   },
 ];

@@ -1,22 +1,46 @@
 import { getArticle, type Article } from '@corklight/core/guide/guide';
-import { searchGuide } from '@corklight/core/guide/searchGuide';
+import { searchGuide, type GuideMatch } from '@corklight/core/guide/searchGuide';
 import { listKeywords } from '@corklight/core/guide/searchTerms';
 import { findGlossaryEntries } from '@corklight/core/knowledge/glossary';
+import { createWordSet } from '@corklight/core/names/genericWords';
 import type { Plan } from '../../../../functions/src/sommelier/plan/plan';
 import { findKinds } from './findKinds';
 import { BEGINNER } from './parseRequest';
 
 export interface GuideTopic {
-  /** The best article, then a close runner-up if there is one. */
+  /** The best article, then the runners-up unless the evidence is strong. */
   articles: Article[];
   /** From 0 to 1. */
   confidence: number;
+  /** Whether the best article is given as the answer, quoted as a guess, or only named. */
+  evidence: 'strong' | 'partial' | 'weak';
 }
 
-/** The confidence from which an article is offered with a caveat, given as the answer, or preferred to a pick. */
-export const CONFIDENCE = { possible: 0.28, likely: 0.5, certain: 0.68 };
+/** The confidence from which an article is considered at all, preferred to a style, or preferred to a pick. */
+export const CONFIDENCE = { possible: 0.25, likely: 0.5, certain: 0.68 };
 
-const CLOSE_RELEVANCE_RATIO = 0.9;
+const MAX_ARTICLE_COUNTS = { strong: 1, partial: 2, weak: 3 };
+const MIN_RUNNER_UP_RATIO = 0.7;
+/** The best match is the answer if it reaches every minimum of one row. `lead` is in score. */
+const STRONG_EVIDENCE_ROWS = [
+  // It is worded like one of the article's phrasings.
+  { relevance: 0.85, coverage: 0.95, lead: 0.03, keywordCount: 0 },
+  // The article has nearly all of its words, and no other comes close.
+  { relevance: 0.6, coverage: 0.85, lead: 0.15, keywordCount: 0 },
+  // It describes a situation, so some of its words are incidental.
+  { relevance: 0.5, coverage: 0.6, lead: 0.25, keywordCount: 5 },
+];
+const MIN_PARTIAL_EVIDENCE = { relevance: 0.3, lead: 0.1 };
+/** The articles that name wines to choose. No other one answers a request for a wine. */
+const RECOMMENDING_ARTICLE_IDS = createWordSet(`
+  acidity aging alcohol-free alcohol-level boxed-wine brut business-dinner champagne-alternatives
+  cheese choosing-in-a-shop cooking-red cooking-substitutes cooking-white cooking-wine countries
+  date-night dessert-pairing different-tastes equipment finding-your-taste for-beer-drinkers gifts
+  glasses good-value holiday-meals host-gift keepsake-bottle light-to-bold list-value low-alcohol
+  meat-pairing mulled-wine not-liking-wine ordering outdoors party-wines pizza-and-pasta
+  red-with-fish sangria seafood-pairing serving-order smooth-reds spicy-food spritzers sweet-wines
+  toasts vegetables wedding where-to-start wine-fridge without-food
+`);
 /** Subtracted for a question with no word about wine. */
 const OFF_TOPIC_PENALTY = 0.15;
 const WINE_WORD =
@@ -55,13 +79,14 @@ const ARTICLE_REQUEST_ROWS: TopicRow[] = [
   ['mulled-wine', /\bmull(?:ed|ing)\b/],
   ['spritzers', /\b(?:mimosas?|spritz\w*|bellinis?)\b/],
   ['not-liking-wine', /\b(?:hates?|(?:dont|doesnt) (?:really )?(?:like|enjoy)) (?:the taste of )?wine\b(?! that| with)/],
-  ['for-beer-drinkers', /\b(?:drinks?|likes?|loves?|prefers?|into) (?:beer|ipas?|whiske?y|bourbon|cider)\b|\b(?:beer|whiske?y) (?:drinker|person|lover|fan|guy)\b/],
+  ['for-beer-drinkers', /\b(?:drinks?|likes?|loves?|prefers?|into) (?:an? |craft |hard )?(?<!(?:tastes?|smells?) like (?:an? )?)(?:beers?|ipas?|lagers?|stouts?|whiske?y|scotch|bourbon|ciders?|seltzers?|vodka|gin|margaritas?|cocktails)\b(?! (?:and|before|after|then) wine)|\b(?:beer|whiske?y|cocktail) (?:drinker|person|lover|fan|guy|girl)\b/],
+  ['different-tastes', /\b(?:likes|loves|prefers|drinks) \w+(?: \w+)? (?:and|but) i (?:only )?(?:like|love|prefer|drink)\b|\bi (?:like|love|prefer) \w+(?: \w+)? (?:and|but) (?:my \w+|s?he) (?:only )?(?:likes|loves|prefers|drinks)\b/],
   ['vintage', /\b(?:best|good|bad|which|what) (?:year|vintage)s?\b/],
 ];
 
 function toTopic(articleId: string | undefined): GuideTopic | null {
   const article = getArticle(articleId ?? '');
-  return article && { articles: [article], confidence: 1 };
+  return article && { articles: [article], confidence: 1, evidence: 'strong' };
 }
 
 function matchRows(rows: TopicRow[], text: string): GuideTopic | null {
@@ -72,20 +97,53 @@ export const findSafetyTopic = (text: string) => matchRows(SAFETY_ROWS, text);
 export const findRequestedArticle = (text: string) => matchRows(ARTICLE_REQUEST_ROWS, text);
 export const findUnrecordedTopic = (text: string) => matchRows(UNRECORDED_ROWS, text);
 
+function rateEvidence(
+  [best, runnerUp]: GuideMatch[],
+  keywordCount: number,
+): GuideTopic['evidence'] {
+  const { relevance, coverage, score } = best;
+  const lead = score - (runnerUp?.score ?? 0);
+  const isStrong = STRONG_EVIDENCE_ROWS.some(
+    minimum =>
+      relevance >= minimum.relevance &&
+      coverage >= minimum.coverage &&
+      lead >= minimum.lead &&
+      keywordCount >= minimum.keywordCount,
+  );
+  if (isStrong) {
+    return 'strong';
+  }
+  const standsOut =
+    relevance >= MIN_PARTIAL_EVIDENCE.relevance && lead >= MIN_PARTIAL_EVIDENCE.lead;
+  return standsOut || relevance >= CONFIDENCE.certain ? 'partial' : 'weak';
+}
+
 /** `text` is the canonical tokens of `question`. */
 export function findGuideTopic(question: string, text: string): GuideTopic | null {
-  const [best, runnerUp] = searchGuide(question);
+  const matches = searchGuide(question);
+  const [best] = matches;
+  const keywordCount = listKeywords(question).length;
   const isAboutWine =
     WINE_WORD.test(text) ||
     findKinds(text.split(' ')).length + findGlossaryEntries(text).length > 0;
-  if (!best || (!isAboutWine && listKeywords(question).length === 1 && best.relevance < 0.9)) {
+  if (!best || (!isAboutWine && keywordCount === 1 && best.relevance < 0.9)) {
     return null;
   }
   const confidence = best.relevance - (isAboutWine ? 0 : OFF_TOPIC_PENALTY);
-  const isClose = runnerUp?.relevance >= CLOSE_RELEVANCE_RATIO * best.relevance;
-  return confidence < CONFIDENCE.possible
-    ? null
-    : { articles: isClose ? [best.article, runnerUp.article] : [best.article], confidence };
+  const evidence = rateEvidence(matches, keywordCount);
+  const articles = matches
+    .filter(({ score }) => score >= MIN_RUNNER_UP_RATIO * best.score)
+    .slice(0, MAX_ARTICLE_COUNTS[evidence])
+    .map(({ article }) => article);
+  return confidence < CONFIDENCE.possible ? null : { articles, confidence, evidence };
+}
+
+export function isAnswered(topic: GuideTopic | null): boolean {
+  return topic !== null && topic.evidence !== 'weak';
+}
+
+export function recommendsWines(topic: GuideTopic | null): boolean {
+  return isAnswered(topic) && RECOMMENDING_ARTICLE_IDS.has(topic?.articles[0].id ?? '');
 }
 
 /** The article that introduces the picks for `request`, if one does. */

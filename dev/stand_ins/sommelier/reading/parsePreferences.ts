@@ -33,6 +33,14 @@ const DISH_ADJECTIVE =
 
 const REWORDINGS: [pattern: RegExp, replacement: string][] = [
   [/\bspicy(?= (?:reds?|wines?)\b(?! curry))/g, 'peppery'],
+  [
+    /\b(?:fizzy|sparkling|bubbly) reds?\b|\bred (?:and|thats|with) (?:fizzy|sparkling|bubbly|bubbles)\b/g,
+    'lambrusco',
+  ],
+  [/\b(?:dominos|papa johns)\b/g, 'pizza'],
+  [/\b(?:mcdonalds|wendys|five guys)\b/g, 'burger'],
+  [/\b(?:kfc|popeyes|chick fil a)\b/g, 'fried chicken'],
+  [/\bolive garden\b/g, 'pasta'],
   [/\bdessert wines?\b/g, 'dessertwine'],
   [/(?<!(?:not|nothing|isnt) )\btoo (?:bitter|harsh|tannic|sour|acidic|tart)\b/g, 'smoother'],
   [/(?<!(?:not|nothing|isnt) )\btoo (?:heavy|strong|bold|rich)\b/g, 'lighter'],

@@ -5,10 +5,11 @@ import {
   type Plan,
   type WineKind,
 } from '../../../../functions/src/sommelier/plan/plan';
+import { applyComplaint } from './parseComplaint';
 import { parsePreferences } from './parsePreferences';
 
 const CELLAR_QUESTION =
-  /\b(?:(?:in|from|of) my (?:own )?(?:cellar|collection|stash|rack|wine rack|bottles|wines|reds|whites)|my cellar|which of my|(?:what|which)(?: \w+){0,2} (?:(?:should|can|could|shall|do) (?:i|we)|to) (?:open|drink (?:first|soon|up))(?! (?:it|a|the|wine)\b)|have (?:i|we) got(?! to)|do (?:i|we) (?:already |still )?(?:have|own)(?! to)|(?:i|we) (?:already (?:have|own)|own a bottle|have at home)|(?:anything|bottles|wines|whats|what is)(?: \w+){0,2} (?:ready to drink|past (?:its|their) best|needs? drinking))\b/;
+  /\b(?:(?:in|from|of) my (?:own )?(?:cellar|collection|stash|rack|wine rack|bottles|wines|reds|whites)|any of my|my cellar|(?:bottles?|wines?|reds?|whites?|something|anything|what) (?:that )?(?:i|we) (?:have|own)(?! (?:to|had|been|tried|ever|never))|of mine|which of my|(?:what|which)(?: \w+){0,2} (?:(?:should|can|could|shall|do) (?:i|we)|to) (?:open|drink (?:first|soon|up))(?! (?:it|a|the|wine)\b)|have (?:i|we) got(?! to)|do (?:i|we) (?:already |still )?(?:have|own)(?! to)|(?:i|we) (?:already (?:have|own)|own a bottle|have at home)|(?:anything|bottles|wines|whats|what is)(?: \w+){0,2} (?:ready to drink|past (?:its|their) best|needs? drinking))\b/;
 const STEP_UP = /\b(?:step up|upgrade|next level)\b/;
 const RESEMBLANCE_PATTERNS = [
   /\b(?:try|like|drink) if I (?:like|love|enjoy) (.+?)(?=[,.?!]|$)/i,
@@ -20,7 +21,8 @@ const RESEMBLANCE_PATTERNS = [
 const SIMILAR_QUESTION = /\b(?:similar|alternatives?)\b/;
 const CHEAPER =
   /\b(?:cheaper|less (?:expensive|pricey)|too (?:expensive|pricey)|more affordable|for less|dupe)\b/;
-const INEXPENSIVE = /\b(?:break the bank|broke|not (?:too )?expensive|bargain)\b/;
+const INEXPENSIVE =
+  /\b(?:break the bank|broke|(?:not|isnt|nothing) (?:too )?(?:expensive|pricey)|bargain)\b/;
 const SPLURGE =
   /\b(?:splurge|fancy|fancier|special|impressive|high end|nicer|more expensive|treat myself)\b/;
 export const BEGINNER =
@@ -50,9 +52,9 @@ const OTHER_PERSON =
 // prettier-ignore
 const OCCASION_PATTERNS: [Occasion, RegExp][] = [
   ['cooking', /\b(?:cook(?:ing)? with|for cooking|recipe|deglaz\w+|(?:put|use|add|goes|go|splash|wine) (?:in|into|to) (?:a |the |my )?(?:\w+ ){0,2}(?<!with |with \w+ )(?:risotto|stew|sauce|gravy|bolognese|pot|pan|soup|casserole))\b/],
-  ['celebration', /\b(?:celebrat\w+|(?<!on |french |avocado )toasts?|wedding(?! gift| present)|engage\w+|new years?|promot\w+|graduat\w+)\b/],
+  ['celebration', /\b(?:celebrat\w+|(?<!on |french |avocado )toasts?|wedding(?! gift| present)|engage\w+|(?:bridal|baby) shower|bachelorette|new years?|promot\w+|graduat\w+)\b/],
   ['hostGift', /\b(?:bring|housewarming|host(?:ess)?|take to|invited)\b/],
-  ['gift', /\b(?:gifts?|present|to give|retir\w+|(?:his|her|their|\w+s) birthday)\b/],
+  ['gift', /\b(?:gifts?|present|to give|retir\w+|(?:his|her|their|\w+s) (?:birthday|\d\d ?(?:th|st)))\b/],
   ['party', /\b(?:party|crowd|book club|(?:girls|game|movie) night|get together|everyone)\b/],
   ['date', /\b(?:a date|first date|date night|romantic|valentines?|anniversary)\b/],
   ['hotWeather', /\b(?:summer|picnic|beach|pool|patio|heatwave|(?:hot|warm|sunny) (?:day|weather|evening|afternoon|out\w*))\b/],
@@ -99,7 +101,8 @@ function findResembledName(message: string, text: string): string | null {
   const { styles } = parsePreferences(name);
   const isDescription =
     styles.length > 0 && !/\p{Lu}/u.test(name) && styles.every(kind => kind.name === '');
-  return isDescription ? null : name;
+  // A step up from a cheap Moscato is a better Moscato.
+  return isDescription || (STEP_UP.test(text) && styles.length > 0) ? null : name;
 }
 
 /** Reads `message` as a request for a bottle. `text` is its canonical tokens. */
@@ -110,12 +113,13 @@ export function parseRequest(
   const resembles = findResembledName(message, text);
   const alcohol = parseAlcohol(text);
   const description = message.replace(resembles === 'it' ? '' : (resembles ?? ''), '');
-  const { otherWords, ...preferences } = parsePreferences(
+  const statedPreferences = parsePreferences(
     parsePrice(description).remainingText.replace(
       new RegExp(`${LOW_ALCOHOL.source}|non-?alcoholic|no alcohol`, 'i'),
       '',
     ),
   );
+  const { otherWords, ...preferences } = applyComplaint(statedPreferences, text);
   const [minPriceUsd = null, maxPriceUsd = null] = parsePriceRange(message, text);
   const occasion = OCCASION_PATTERNS.find(([, pattern]) => pattern.test(text))?.[0] ?? null;
   const isForOthers =

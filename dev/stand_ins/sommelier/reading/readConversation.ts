@@ -1,15 +1,17 @@
 import uniq from 'lodash/uniq';
 import type { Plan, PlanTrait, WineKind } from '../../../../functions/src/sommelier/plan/plan';
-import { CONFIDENCE, findGuideTopic } from './findGuideTopic';
+import { CONFIDENCE, findGuideTopic, type GuideTopic } from './findGuideTopic';
 import { findTraits, isTypeTrait, listNameTokens } from './findKinds';
 import { asksForPick, hasConditions, readMessage, type Reading } from './readMessage';
 
 /** The planning request holds this many of the member's messages. */
 const MESSAGE_COUNT = 6;
 const MAX_TRAIT_COUNT = 4;
+/** From this confidence, a follow-up such as "can I freeze it?" has a topic of its own. */
+const MIN_STANDALONE_CONFIDENCE = 0.8;
 
 const CONTINUATION =
-  /^(?:and|or|but|no|ok|okay|maybe|actually|hmm)\b|\b(?:(?:what|how) about|instead|make it|rather)\b/;
+  /^(?:and|or|but|no|ok|okay|maybe|actually|hmm)\b|\b(?:(?:what|how) about|instead|make it|rather)\b|\b(?:have|got|own) (?:one|any|(?:one|any|anything|something) (?:like|for|of) (?:that|it|those))$/;
 const OTHER_WINES =
   /\b(?:another|else|others?|different|more (?:options|ideas|please)|any more|^more)\b/;
 const ADJUSTMENT =
@@ -93,6 +95,25 @@ function continuesRequest(reading: Reading): boolean {
         !/^(?:how(?! about)|why|is|does|should|can i)\b/.test(text);
 }
 
+/** What "it" means is a guess, so the evidence is never strong. */
+function guessReferredTopic(
+  previousTopic: GuideTopic | null,
+  ownTopic: GuideTopic | null,
+  combinedTopic: GuideTopic | null,
+): GuideTopic | null {
+  const isNewTopic = (candidate: GuideTopic | null, minConfidence: number) =>
+    candidate !== null &&
+    candidate.confidence >= minConfidence &&
+    candidate.articles[0] !== previousTopic?.articles[0];
+  let topic = previousTopic;
+  if (isNewTopic(combinedTopic, CONFIDENCE.certain)) {
+    topic = combinedTopic;
+  } else if (isNewTopic(ownTopic, MIN_STANDALONE_CONFIDENCE)) {
+    topic = ownTopic;
+  }
+  return topic?.evidence === 'strong' ? { ...topic, evidence: 'partial' } : topic;
+}
+
 /** Applies "what about Champagne?" or "is it sweet?" to the preceding guide or style question. */
 function continueTopic(previous: Reading, reading: Reading): Reading {
   const { text, styleNames, request } = reading;
@@ -128,16 +149,15 @@ function continueTopic(previous: Reading, reading: Reading): Reading {
       changesWine && (nameTokens.includes(token) || findTraits([token]).some(isTypeTrait));
     const question = [...tokens.filter(token => !isReplaced(token)), text].join(' ');
     const topic = findGuideTopic(question, question);
-    const isNewTopic = changesWine || (topic?.confidence ?? 0) >= CONFIDENCE.certain;
+    // "Is it safe?" only asks more about the previous topic.
+    const ownTopic = /^(?:is|are|will)\b/.test(text) ? null : reading.topic;
     return {
       ...reading,
       intent: 'guide',
       text: question,
       refersBack: false,
       aspect: null,
-      topic: isNewTopic
-        ? topic
-        : previous.topic && { ...previous.topic, confidence: CONFIDENCE.likely },
+      topic: changesWine ? topic : guessReferredTopic(previous.topic, ownTopic, topic),
     };
   }
   return reading;

@@ -10,9 +10,12 @@ import {
   findRequestedArticle,
   findSafetyTopic,
   findUnrecordedTopic,
+  isAnswered,
+  recommendsWines,
   type GuideTopic,
 } from './findGuideTopic';
 import { parseRequest } from './parseRequest';
+import { TASTE_COMPLAINT } from './parseComplaint';
 import { tokenizeMessage } from './tokenizeMessage';
 import { resolveStyle } from '@corklight/core/knowledge/resolveStyle';
 
@@ -22,7 +25,7 @@ const ASPECT_PATTERNS = {
   pronunciation: /\b(?:pronounc\w+|how (?:do (?:i|you)|to) say)\b/,
   comparison: /\b(?:compare\w*|differ|differences?|different from|vs|versus|the same|which (?:one |of \w+ (?:two )?)?(?:is|would|should|do)|better|\w+er than)\b/,
   shops: /\bwhere (?:can|do|could) i (?:buy|get|find)\b/,
-  alcohol: /\b(?:alcohol\w*|abv|how strong|strong$)/,
+  alcohol: /\b(?:alcohol\w*|abv|how strong|(?<!too )strong$)/,
   price: /\b(?:price|costs?|how much (?:is|are|does|should)|(?:expensive|cheap|pricey)$)/,
   food: /\b(?:foods?|eat|what (?:\w+ ){0,3}(?:cook|make)|dish\w*|snacks?|(?:go|goes|pairs?|serve|work|good|ok|okay)(?: well)? with)\b/,
   decanting: /\b(?:decant\w*|breathe?|aerat\w+)\b/,
@@ -30,8 +33,8 @@ const ASPECT_PATTERNS = {
   keeping: /\b(?:keep|age|ready|when (?:should|to|do|can)|too old|how long)\b/,
   sweetness: /^(?:and )?(?:is|are|how|will)\b.*\b(?:sweet|dry)\b/,
   origin: /^wheres?\b|\b(?:where\b.*\b(?:from|made)|(?:what|which) (?:grapes?|country|region)|made (?:from|of|with))\b/,
-  verdict: /\b(?:(?:will|would|might|do) i (?:like|enjoy)|ill like|any good|for me$|worth|why (?:that|this|did|those|these)|^why$|^(?:is|are)\b.*\b(?:good|nice|decent)(?: wine)?$)/,
-  description: /\b(?:tell me|more about|tastes? like|explain|describe|heard of|think (?:of|about)|what (?:kind|sort|type) of wine is)\b|^what(?:s| is| are)\b/,
+  verdict: /\b(?:(?:will|would|might|do) i (?:like|enjoy)|ill like|any good|for me$|worth|why (?:that|this|did|those|these)|^why$|^(?:is|are)\b.*\b(?:good|nice|decent|ok|okay|bad|terrible)(?: wine)?$(?<!\b(?:still|gone) \w+))/,
+  description: /\b(?:tell me|more about|tastes? like|explain|describe|heard of|think (?:of|about)|what (?:kind|sort|type) of wine is)\b|^what(?:s| is| are)\b|^what does(?: \w+){1,3} mean$/,
   character: /^(?:is|are)\b.*\b(?:red|white|light|heavy|bold|smooth|fruity|oaky|bodied|sparkling|fizzy|tannic|acidic|dessert|fortified)(?: wine)?$/,
 };
 export type Aspect = keyof typeof ASPECT_PATTERNS;
@@ -55,14 +58,15 @@ export interface Reading {
 const MEMBER_QUESTION =
   /\b(?:(?:know|remember) about me|what do you remember|what (?:wines? )?(?:do|did|have) i (?:like|love|hate|dislike|rate|enjoy)\w*|what(?:s| is| are) my (?:palate|taste|favou?rites?|budget|wine type))\b/;
 const PICK_REQUEST =
-  /\b(?:recommend\w*|suggest\w*|(?:find|give|show|get|surprise) me(?! a (?:headache|hangover))|^pick|pick (?:me|a|an|something|one)|help me (?:pick|choose|find)|name a|looking for|(?:i|we) (?:want|need|fancy) (?:an?|some|something|wine|bubbles)|id like|mood for|^(?:something|anything|any)|(?:good|best|nice|decent|great) (?:\w+ ){0,2}(?:wines?|reds?|whites?|bottles?|one)|what(?:s| is| are) (?:an?|the|some) (?:good|best|nice|decent)|(?:what|which)(?: \w+){0,3} (?:(?:should|can|could|shall|do|would) (?:i|we)|to) (?:buy|get|try|drink|order|serve|bring|take|have|pick|choose|pour|like|go for|start)|(?:go|goes|pairs?|works?)(?: well| best)? with|wines? (?:for|with|to go))\b/;
+  /\b(?:recommend\w*|suggest\w*|(?:find|give|show|get|surprise) me(?! a (?:headache|hangover))|^pick|pick (?:me|a|an|something|one)|help me (?:pick|choose|find)|name a|looking for|(?:^|i |we )(?:want|need|fancy) (?:an?|some|something|wine|bubbles)|id like|mood for|^(?:something|anything|any)|what(?:s| is) (?:something|an? (?:\w+ ){0,2}(?:wine|red|white) (?:that|for|under|to))|get into (?:reds?|whites?)|wines? (?:is|would be) (?:right |good )?for|(?:good|best|nice|decent|great) (?:\w+ ){0,2}(?:wines?|reds?|whites?|bottles?|one)|what(?:s| is| are) (?:an?|the|some) (?:good|best|nice|decent)|(?:what|which)(?: \w+){0,3} (?:(?:should|can|could|shall|do|would) (?:i|we)|to) (?:buy|get|try|drink|order|serve|bring|take|have|pick|choose|pour|like|go for|start)|(?:go|goes|pairs?|works?)(?: well| best)? with|wines? (?:for|with|to go))\b/;
+const EXPLICIT_REQUEST = /\b(?:good|best|nice|recommend|suggest|something)\b/;
 /** Asks for an explanation, not for a bottle. */
 const ADVICE_QUESTION =
-  /^(?:who|where|(?:which|what) (?:\w+ )?(?:wines|reds|whites) (?:are|have)(?! good| best))|\b(?:how (?!about)|why\b|when (?:do|should|is)|means?\b|meaning|is it (?!possible)|is that\b|difference|versus|vs\b|serve cold|what (?:do|should) i (?:do|say)|what if|what happens|supposed to|do i (?:have|need) to|(?:smells?|tastes|tasted) )/;
+  /^(?:who|where|which (?:one )?(?:is|has) (?:less|more)|(?:what|which) (?:kind of |type of )?(?:temp\w*|glass\w*|size|order|time)\b|(?:which|what) (?:\w+ )?(?:wines|reds|whites) (?:are|have)(?! good| best))|\b(?:how (?!about)|why\b|when (?:do|should|is)|means?\b|meaning|is it (?!possible)|is that\b|difference|versus|vs\b|serve cold|what (?:do|should) i (?:do|say)|what if|what happens|supposed to|do i (?:have|need) to|(?:smells?|tastes|tasted) )/;
 const YES_NO_QUESTION =
   /^(?:is|are|does|do|did|can|could|should|will|would|must|am) (?!you\b|there (?:an?|any|some|wines))/;
 const BACK_REFERENCE =
-  /\b(?:it|they|them|those|these|(?:that|this|which) (?:one|wine|bottle)|(?:the )(?:first|second|third|last|other)(?: one| wine|$)|(?:is|does|about) (?:that|this)|(?:with|like) (?:that|this)$|^why$|^tell me more$|^which is \w+$)/;
+  /\b(?:it|(?:whats|is|about) its|they|them|those|these|(?:that|this|which) (?:one|wine|bottle)|(?:the )(?:first|second|third|last|other)(?: one| wine|$)|(?:is|does|about) (?:that|this)|(?:with|like) (?:that|this)$|^why$|^tell me more$|^which is \w+$)\b/;
 /** The message brings its own subject, to which its "it" refers. */
 const OWN_SUBJECT =
   /\b(?:(?:my|a|an|the|some|of) (?:\w+ )?(?:wine|bottle|cork|glass|red|white)|is it (?:\w+ ){1,2}(?:to(?! \w+(?: it)?$)|if|that)|does it (?:matter|mean)|do they)\b/;
@@ -93,7 +97,9 @@ function isAboutStyle({ text, request, styleNames, aspect, topic, otherWords }: 
   const prefersGuide =
     aspect === 'comparison' && styleNames.length > 1
       ? guideNamesAll && confidence >= CONFIDENCE.certain
-      : (saysMore || aspect === 'comparison') && confidence >= CONFIDENCE.likely;
+      : (saysMore || aspect === 'comparison') &&
+        confidence >= CONFIDENCE.likely &&
+        isAnswered(topic);
   return (
     !prefersGuide &&
     !(PICK_REQUEST.test(text) && aspect !== 'comparison') &&
@@ -108,7 +114,11 @@ function isRequest({ text, request, topic, otherWords }: Reading, message: strin
     request.occasion !== null ||
     request.alcohol !== 'any' ||
     request.maxPriceUsd !== null;
-  const prefersGuide = !hasPurpose && otherWords.length > 0 && confidence >= CONFIDENCE.certain;
+  const prefersGuide =
+    !hasPurpose &&
+    otherWords.length > 0 &&
+    confidence >= CONFIDENCE.certain &&
+    (topic?.evidence === 'strong' || !EXPLICIT_REQUEST.test(text));
   if (request.occasion === 'cooking' || ADVICE_QUESTION.test(text) || prefersGuide) {
     return false;
   }
@@ -119,14 +129,17 @@ function isRequest({ text, request, topic, otherWords }: Reading, message: strin
     );
   }
   if (PICK_REQUEST.test(text) || findFact(message, [])) {
-    return hasConditions(request) || otherWords.length === 0 || confidence < CONFIDENCE.likely;
+    return hasConditions(request) || otherWords.length === 0 || !recommendsWines(topic);
   }
   const isComplaint =
     /\b(?:my|this|the) (?:\w+ ){1,3}(?:is|has|was|looks|went)\b|\btheres\b/.test(text) &&
     !hasPurpose;
+  const ignoresDish =
+    request.dishes.length > 0 && recommendsWines(topic) && topic?.articles[0].section.id !== 'food';
   const isFullyRead =
     otherWords.length === 0 ||
     request.occasion !== null ||
+    ignoresDish ||
     confidence < (hasPurpose ? CONFIDENCE.certain : CONFIDENCE.possible);
   const isUnrelated =
     otherWords.length > 1 &&
@@ -148,6 +161,14 @@ function findIntent(reading: Reading, message: string): Reading['intent'] {
   if (
     request.source === 'cellar' ||
     (request.resembles && !ADVICE_QUESTION.test(text) && request.occasion !== 'cooking')
+  ) {
+    return 'recommend';
+  }
+  if (
+    TASTE_COMPLAINT.test(text) &&
+    request.styles.length > 0 &&
+    !ADVICE_QUESTION.test(text) &&
+    topic?.evidence !== 'strong'
   ) {
     return 'recommend';
   }

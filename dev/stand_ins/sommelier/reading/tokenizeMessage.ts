@@ -8,6 +8,30 @@ import { tokenizeName } from '@corklight/core/names/tokenizeName';
 import { tokenizeText } from '@corklight/core/text';
 import once from 'lodash/once';
 
+const WORDS_BY_SHORTHAND = new Map(
+  Object.entries({
+    u: 'you',
+    ur: 'your',
+    r: 'are',
+    w: 'with',
+    wat: 'what',
+    wut: 'what',
+    wats: 'whats',
+    waht: 'what',
+    wich: 'which',
+    shud: 'should',
+    shoud: 'should',
+    tonite: 'tonight',
+    rec: 'recommend',
+    recs: 'recommend',
+    smth: 'something',
+    somthing: 'something',
+    bf: 'boyfriend',
+    gf: 'girlfriend',
+    bday: 'birthday',
+  }),
+);
+
 const getVocabulary = once(() => {
   const names = [
     ...listStyles().map(({ name }) => name),
@@ -35,6 +59,6 @@ function correctToken(token: string): string {
 /** Canonical tokens, with contractions joined and misspelled styles, dishes and terms corrected. */
 export function tokenizeMessage(text: string): string[] {
   return tokenizeName(text.replace(/\b(\w+)['’](?=(s|t|d|m|ve|ll|re)\b)/gi, '$1')).map(
-    correctToken,
+    token => WORDS_BY_SHORTHAND.get(token) ?? correctToken(token),
   );
 }

@@ -1,7 +1,7 @@
 import { normalizeText } from '@corklight/core/text';
 import { ABILITIES, findCannedReply } from '../reading/cannedReplies';
 import { toSecondPerson } from '../reading/findFact';
-import { CONFIDENCE } from '../reading/findGuideTopic';
+import { CONFIDENCE, isAnswered } from '../reading/findGuideTopic';
 import { asksForPick } from '../reading/readMessage';
 import {
   acknowledgeFact,
@@ -96,7 +96,7 @@ export const admitUnknownWine: ReplyRule = ({ message, reading }) => {
   const { aspect, topic, otherWords, refersBack, request } = reading;
   if (
     aspect === null ||
-    (topic?.confidence ?? 0) >= CONFIDENCE.likely ||
+    (isAnswered(topic) && (topic?.confidence ?? 0) >= CONFIDENCE.likely) ||
     request.dishes.length > 0 ||
     request.resembles
   ) {
@@ -113,17 +113,28 @@ export const admitUnknownWine: ReplyRule = ({ message, reading }) => {
     : null;
 };
 
-function writeCaveat({ reading }: ParsedPrompt): string | null {
-  const confidence = reading.topic?.confidence ?? 0;
-  if (confidence < CONFIDENCE.likely) {
-    return 'I’m not sure that I’ve understood, but this from the guide may help.';
-  }
-  return confidence < CONFIDENCE.certain ? 'Here’s the closest advice in the guide.' : null;
-}
-
+/** Answers only on strong evidence. Otherwise it says that it isn't sure, and names what is nearest. */
 export const answerFromGuide: ReplyRule = prompt => {
-  const text = quoteArticle(prompt);
-  return text && joinParagraphs(calculateAmount(prompt) ?? writeCaveat(prompt), text);
+  const articles = listArticles(prompt);
+  if (!prompt.reading.topic || articles.length === 0) {
+    return null;
+  }
+  const { evidence } = prompt.reading.topic;
+  const titles = articles.map(({ title }) => `“${title}”`);
+  if (evidence === 'weak') {
+    return joinSentences(
+      acknowledgeFact(prompt),
+      `I’m not sure about that one. The nearest I have in the guide ${titles.length > 1 ? 'are' : 'is'} ${formatList(titles)}.`,
+      'If that isn’t it, try asking in other words.',
+      ...articles.map(formatCitation),
+    );
+  }
+  return joinParagraphs(
+    calculateAmount(prompt) ??
+      (evidence === 'partial' &&
+        `I’m not sure that this answers it, but the nearest article is ${titles[0]}.`),
+    quoteArticle(prompt),
+  );
 };
 
 export function admitIgnorance(prompt: ParsedPrompt): string {

@@ -22,12 +22,17 @@ import {
 import { listWines, type ParsedPrompt, type ReplyRule } from './readPrompt';
 
 const UNKNOWN_DISH = /\bwith (?!my|friends|family|the (?:family|kids))\w/;
-const UNKNOWN_PURPOSE = /\bfor (?!me\b|tonight|today|the weekend)\w/;
+const UNKNOWN_PURPOSE =
+  /\b(?:for (?!me\b|tonight|today|the weekend)|(?:that|while|when|if|who|at) )\w/;
+/** The plan cannot order the cellar by age or price. */
+const CELLAR_RANKING =
+  /\b(?:oldest|newest|youngest|cheapest|priciest|fanciest|most (?:expensive|valuable)|worth(?! open| drink))\b/;
 
 /** What a request can ask for and the catalog does not record. */
 // prettier-ignore
 const CAVEAT_ROWS: [pattern: RegExp, caveat: string][] = [
   [/\b(?:costco|trader joes?|walmart|target|aldi|lidl|tesco|kroger|safeway|whole foods|total wine|supermarket|grocery|gas station|near me)\b/, 'I can’t see what a shop stocks, so scan a label there if these are missing.'],
+  [/\border at\b/, 'I can’t see their wine list, so photograph it in the Scan tab if these are missing.'],
   [/\b(?:corkscrew|screw ?(?:cap|top)|twist off|boxed|canned|in a (?:box|can)|half bottle|magnum|label)\b/, 'I can’t see how a wine is packaged or closed, so check that on the shelf.'],
   [/\b(?:points|awards?|critics?|best selling|most popular|highest rated)\b/, 'I don’t have critics’ scores or sales figures, so I’ve gone by taste.'],
 ];
@@ -124,10 +129,13 @@ function pickFromCellar(prompt: ParsedPrompt): string {
       writePicks(prompt),
     );
   }
+  if (CELLAR_RANKING.test(reading.text)) {
+    return `${describeInventory(prompt)} I can’t rank or value them by age or price, but you can sort them in the Cellar tab.`;
+  }
   const readyWines = others.filter(({ stock }) => stock?.drinkWindow.status !== 'hold').slice(0, 2);
   const asksForInventory =
     !hasConditions(reading.request) && !/\b(?:open|drink)/.test(reading.text);
-  const asksForDue = /\b(?:soon|past|first|needs?)\b/.test(reading.text);
+  const asksForDue = /\b(?:soon|past|first(?! date)|needs? (?:drinking|to))\b/.test(reading.text);
   return joinParagraphs(
     joinSentences(
       describeMeal(prompt),

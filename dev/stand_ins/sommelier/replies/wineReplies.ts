@@ -5,9 +5,9 @@ import { describeTasteLevel, TASTE_VOCABULARY } from '@corklight/core/tasteVocab
 import { normalizeText } from '@corklight/core/text';
 import lowerFirst from 'lodash/lowerFirst';
 import sortBy from 'lodash/sortBy';
-import type { PromptWine } from '../../../../functions/src/sommelier/prompt/promptData';
-import { CONFIDENCE } from '../reading/findGuideTopic';
+import { isAnswered } from '../reading/findGuideTopic';
 import type { Aspect } from '../reading/readMessage';
+import { listArticles } from './generalReplies';
 import {
   acknowledgeFact,
   describeStock,
@@ -161,19 +161,14 @@ function listUnreadWords({ title }: Subject, { reading }: ParsedPrompt): string[
   return reading.otherWords.filter(word => !normalizeText(title).includes(word));
 }
 
-/** The catalog also finds a brand in "the house wine" and "natural wine". */
-function isChanceMatch(wine: PromptWine, prompt: ParsedPrompt): boolean {
-  const { reading, message } = prompt;
-  const { intent, aspect, refersBack, topic } = reading;
-  const confidence = intent === 'guide' ? (topic?.confidence ?? 0) : 0;
-  const isCapitalized = message.includes(wine.title.split(' ')[0]);
-  const unreadCount = listUnreadWords(wine, prompt).length;
-  if (refersBack || isCapitalized) {
-    return aspect === null && unreadCount > 0 && confidence >= CONFIDENCE.likely;
-  }
+/** True for "the cork of my Meiomi broke", which the guide answers for any wine. */
+function isOnlyMentioned(wine: Subject, prompt: ParsedPrompt): boolean {
+  const { intent, aspect, topic } = prompt.reading;
   return (
-    (aspect === null && unreadCount > 0) ||
-    (Boolean(wine.isGuess) && (unreadCount > 1 || confidence >= CONFIDENCE.likely))
+    intent === 'guide' &&
+    aspect === null &&
+    isAnswered(topic) &&
+    listUnreadWords(wine, prompt).length > 0
   );
 }
 
@@ -185,7 +180,7 @@ function listSubjects(prompt: ParsedPrompt): Subject[] {
   const wines =
     request.resembles || isExclusion
       ? []
-      : listWines(prompt, 'asked').filter(wine => !isChanceMatch(wine, prompt));
+      : listWines(prompt, 'asked').filter(wine => !isOnlyMentioned(wine, prompt));
   return wines.length > 0 ? wines : styles;
 }
 
@@ -207,13 +202,12 @@ export const describeAskedWines: ReplyRule = prompt => {
   if (subjects.length > 1 && ['comparison', 'description', 'verdict'].includes(aspect)) {
     return compareSubjects(subjects, prompt);
   }
-  return joinParagraphs(
+  const isUnsure =
+    reading.aspect === null && !prompt.statedFact && listUnreadWords(subject, prompt).length > 0;
+  const reply = joinParagraphs(
     joinSentences(
       acknowledgeFact(prompt),
-      reading.aspect === null &&
-        !prompt.statedFact &&
-        listUnreadWords(subject, prompt).length > 0 &&
-        'I’m not sure about that, but here is what I know.',
+      isUnsure && 'I’m not sure about that, but here is what I know.',
       'isGuess' in subject &&
         subject.isGuess &&
         reading.styleNames.length === 0 &&
@@ -222,4 +216,5 @@ export const describeAskedWines: ReplyRule = prompt => {
     ),
     ...subjects.map(item => ASPECT_WRITERS[aspect](item, prompt)),
   );
+  return joinSentences(reply, ...(isUnsure ? listArticles(prompt).map(formatCitation) : []));
 };
