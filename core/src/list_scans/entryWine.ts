@@ -1,7 +1,7 @@
 import memoize from 'lodash/memoize';
 import { createStyleWine, type AdviceWine } from '../advice/adviceWine';
 import { getWineStyle } from '../knowledge/resolveStyle';
-import type { PrivateWineFields } from '../privateWine';
+import { MAX_WINE_NAME_LENGTH, type PrivateWineFields } from '../privateWine';
 import { pickTaste } from '../taste';
 import type { ListEntry } from './listScan';
 
@@ -18,8 +18,7 @@ export const getEntryWine = memoize(
 );
 getEntryWine.cache = new WeakMap();
 
-/** Describes an unmatched `entry` as a private wine with the style and taste of `wine`. */
-export function toPrivateWineFields(entry: ListEntry, wine: AdviceWine): PrivateWineFields {
+function copyWineFields(entry: ListEntry, wine: AdviceWine): PrivateWineFields {
   const { name, vintage, isNonVintage } = entry;
   const { type, country = '', region = '', grapes = [] } = wine;
   return {
@@ -37,9 +36,17 @@ export function toPrivateWineFields(entry: ListEntry, wine: AdviceWine): Private
   };
 }
 
-/** Omits a broad style's typical grapes, which would turn an "Italian red" into a Sangiovese. */
-export function toSavedWineFields(entry: ListEntry, wine: AdviceWine): PrivateWineFields {
-  const fields = toPrivateWineFields(entry, wine);
-  const keepsStyle = getWineStyle(wine).path.includes(getWineStyle(fields).id);
-  return keepsStyle ? fields : { ...fields, grapes: [] };
+/** Describes an unmatched `entry` as a private wine that resolves to the style of `wine`. */
+export function toPrivateWineFields(entry: ListEntry, wine: AdviceWine): PrivateWineFields {
+  const style = getWineStyle(wine);
+  const fields = copyWineFields(entry, wine);
+  // A broad style's typical grapes would turn an "Italian red" into a Sangiovese.
+  const fieldsWithoutGrapes = { ...fields, grapes: [] };
+  // Only the list's heading may say "Tawny port".
+  const fieldsWithStyleName = { ...fieldsWithoutGrapes, name: `${entry.name} (${style.name})` };
+  return (
+    [fields, fieldsWithoutGrapes, fieldsWithStyleName]
+      .filter(({ name }) => name.length <= MAX_WINE_NAME_LENGTH)
+      .find(candidate => getWineStyle(candidate).id === style.id) ?? fieldsWithoutGrapes
+  );
 }

@@ -17,10 +17,13 @@ export interface DishFit {
   grade: Grade;
 }
 
+/** A phone's keyboard capitalizes the first word. Cuisines and initialisms ("BBQ") keep their capital. */
+const AUTOMATIC_CAPITAL =
+  /^(?!(Thai|French|Greek|Spanish|Irish|Turkish|Cajun|Korean|\w+(ian|ican|ccan|nese|mese))\b)[A-Z](?=[a-z])/;
+
 /** The distinct dishes of `meal` that the wine knowledge recognizes, named as inside a sentence. */
 export function listDishes(meal: string | null): Dish[] {
-  // A phone's keyboard capitalizes the first word. An initialism such as "BBQ" is kept.
-  const text = (meal ?? '').replace(/^[A-Z](?=[a-z])/, letter => letter.toLowerCase());
+  const text = (meal ?? '').replace(AUTOMATIC_CAPITAL, letter => letter.toLowerCase());
   return uniqBy(splitMeal(text), dish => dish.name.toLowerCase());
 }
 
