@@ -22,14 +22,15 @@ export async function readRecentMessages(
   userId: string,
   retriedQuestionId?: string | null,
 ): Promise<ChatMessage[]> {
+  const retriedIds = retriedQuestionId ? [retriedQuestionId, getReplyId(retriedQuestionId)] : [];
   const { docs } = await messageCollection
     .where('userId', '==', userId)
     .orderBy('createdAt', 'desc')
-    .limit(HISTORY_MESSAGE_COUNT)
+    .limit(HISTORY_MESSAGE_COUNT + retriedIds.length)
     .get();
-  const retriedIds = retriedQuestionId ? [retriedQuestionId, getReplyId(retriedQuestionId)] : [];
   return docs
     .filter(({ id }) => !retriedIds.includes(id))
+    .slice(0, HISTORY_MESSAGE_COUNT)
     .map(document => chatMessageSchema.parse(document.data()))
     .reverse();
 }
