@@ -124,13 +124,16 @@ test('an unreachable function shows “Needs a connection” and keeps the addre
   await expect(page.getByLabel('E-mail address')).toHaveValue('someone@example.test');
 });
 
-for (const provider of ['Apple', 'Google']) {
+for (const { provider, suggestedName } of [
+  { provider: 'Apple', suggestedName: /^\p{L}+ \p{L}+$/u },
+  { provider: 'Google', suggestedName: '' },
+]) {
   test(`a guest signs up with ${provider}`, async ({ page }) => {
     await openSignUp(page);
     await getButton(page, `Continue with ${provider}`).click();
     await page.getByLabel(`${provider} account`).fill(createEmailAddress());
     await getButton(page, 'Use this account').click();
-    await expect(page.getByLabel('Public name')).toHaveValue('');
+    await expect(page.getByLabel('Public name')).toHaveValue(suggestedName);
     await expectAccessible(page);
     await completeNewMemberForm(page);
     await expect(getHeading(page, 'No favorites yet')).toBeVisible();

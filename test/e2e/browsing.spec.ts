@@ -130,6 +130,7 @@ test('a member with a palate sees picks with reasons instead of the quiz card', 
   await expect(getHeading(page, 'Picks for you')).toBeVisible();
   await expect(getButton(page, 'Take the quiz')).toHaveCount(0);
   await getButton(page, 'See all picks').click();
-  await expect(page.getByText('as you like.').filter({ visible: true })).toHaveCount(12);
+  const picks = getButton(page, /% match/).locator('..');
+  await expect(picks.filter({ hasText: /(Great for you|Worth a try).+\.$/ })).toHaveCount(12);
   await expectAccessible(page);
 });

@@ -1,7 +1,7 @@
 import type { AdviceWine } from '@corklight/core/advice/adviceWine';
 import { getStyleNoun } from '@corklight/core/advice/wineTraits';
 import type { AssessedEntry } from '@corklight/core/list_scans/assessEntries';
-import { toSavedWineFields } from '@corklight/core/list_scans/entryWine';
+import { toPrivateWineFields } from '@corklight/core/list_scans/entryWine';
 import type { ListScan } from '@corklight/core/list_scans/listScan';
 import { formatVintage } from '@corklight/core/vintage';
 import { useNavigation } from '@react-navigation/native';
@@ -44,7 +44,7 @@ export function EntryActions({ listScan, assessedEntry, onClose }: EntryActionsP
     try {
       const wine =
         entry.wine ??
-        (await savePrivateWine(listScan.userId, toSavedWineFields(entry, adviceWine)));
+        (await savePrivateWine(listScan.userId, toPrivateWineFields(entry, adviceWine)));
       cacheWineSummary(wine);
       navigation.navigate(destination, { wineId: wine.id, vintage });
     } catch (error) {
