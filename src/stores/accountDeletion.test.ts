@@ -9,6 +9,7 @@ import {
 import { getDevice } from '../device/deviceRegistry';
 import {
   checkLostSession,
+  checkRemoteDeletion,
   deleteAccount,
   handleLostSession,
   resumeAccountDeletion,
@@ -104,4 +105,16 @@ describe('a lost session', () => {
     await checkLostSession();
     expect(deleteLocalData).toHaveBeenCalledWith('user');
   });
+});
+
+test('a deletion that another device started is finished before signing out', async () => {
+  fetchIsAccountDeleted.mockResolvedValue(true);
+  await checkRemoteDeletion('deleted-user');
+  expect(requestAccountDeletion).toHaveBeenCalledWith('deleted-user');
+});
+
+test('a refused request never starts a deletion', async () => {
+  fetchIsAccountDeleted.mockResolvedValue(false);
+  await checkRemoteDeletion('active-user');
+  expect(requestAccountDeletion).not.toHaveBeenCalled();
 });

@@ -107,25 +107,30 @@ export async function resumeAccountDeletion(userId: string, status: User['status
 }
 
 /** Resolves to null if the server cannot be reached. */
-async function clearDeviceIfDeleted(userId: string): Promise<boolean | null> {
-  const isDeleted = await fetchIsAccountDeleted(userId).catch(() => null);
-  if (isDeleted) {
-    await clearDevice(userId, REMOTE_DELETION_MESSAGE);
-  }
-  return isDeleted;
+function checkIsDeleted(userId: string): Promise<boolean | null> {
+  return fetchIsAccountDeleted(userId).catch(() => null);
 }
 
 /** Signs out and clears this device if another device has deleted the signed-in account. */
 export async function checkRemoteDeletion(userId: string): Promise<void> {
-  if ((await AsyncStorage.getItem(PENDING_DELETION_KEY)) !== userId) {
-    await clearDeviceIfDeleted(userId);
+  const isPending = (await AsyncStorage.getItem(PENDING_DELETION_KEY)) === userId;
+  if (!isPending && (await checkIsDeleted(userId))) {
+    // The deletion can be unfinished. If this call fails, the server resumes it within an hour.
+    await Promise.allSettled([requestAccountDeletion(userId)]);
+    await clearDevice(userId, REMOTE_DELETION_MESSAGE);
   }
 }
 
 /** Clears the data of a lost session only if its account is deleted: it can hold unsent edits. */
 export async function checkLostSession(): Promise<void> {
   const userId = await AsyncStorage.getItem(PENDING_DELETION_KEY);
-  if (userId && userId !== getMember()?.id && (await clearDeviceIfDeleted(userId)) === false) {
+  if (!userId || userId === getMember()?.id) {
+    return;
+  }
+  const isDeleted = await checkIsDeleted(userId);
+  if (isDeleted) {
+    await clearDevice(userId, REMOTE_DELETION_MESSAGE);
+  } else if (isDeleted === false) {
     await AsyncStorage.removeItem(PENDING_DELETION_KEY);
   }
 }

@@ -14,7 +14,7 @@ async function confirmDeletion(page) {
 
 async function expectAccountDeleted(page, { uid }) {
   await expect(page.getByText('Account deleted')).toBeVisible();
-  expect(await readData(`users/${uid}`)).toBeUndefined();
+  await expect.poll(() => readData(`users/${uid}`)).toBeUndefined();
   await expect.poll(() => page.evaluate('JSON.stringify(localStorage)')).not.toContain(uid);
 }
 
