@@ -3,7 +3,7 @@ import { TOKEN_AMOUNTS } from '@corklight/core/rewards';
 import times from 'lodash/times';
 import { getErrorMessage } from '../../scripts/runCommand';
 import { callFunction } from '../support/callFunction';
-import { createPerk, createWine, readData, readTokenBalance } from '../support/community';
+import { createPerk, readData, readTokenBalance } from '../support/community';
 import { createEmailAddress } from '../support/members';
 import { publishTestWines } from '../support/publishTestWines';
 import { waitUntil } from '../support/waitUntil';
@@ -53,11 +53,16 @@ async function farmWithNewAccounts(scenario: Scenario, seed: number): Promise<st
 /** Posts more than the daily limit of reviews: first invisible ones, then valid ones. */
 async function farmWithReviews(scenario: Scenario, seed: number): Promise<string[]> {
   const session = await createSession(scenario, createEmailAddress(), seed);
-  const wineIds = await Promise.all(times(DAILY_REVIEW_LIMIT + 5, createWine));
+  const wines = await publishTestWines(
+    times(DAILY_REVIEW_LIMIT + 5, index => ({
+      wineryName: 'Corbath Hollow',
+      name: `Lot ${index}`,
+    })),
+  );
 
   async function measureBalance(text?: string): Promise<number> {
-    await runConcurrently(wineIds, CONCURRENT_REVIEW_COUNT, async wineId => {
-      await postReview(session, wineId, text);
+    await runConcurrently(wines, CONCURRENT_REVIEW_COUNT, async wine => {
+      await postReview(session, wine.id, text);
     });
     return readTokenBalance(session.userId);
   }
