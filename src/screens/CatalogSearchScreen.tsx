@@ -52,12 +52,12 @@ export function CatalogSearchScreen() {
           <Column gap="sm">
             {searchText === '' && <RecentSearches onSelect={setText} />}
             {searchText === '' && !hasFilters && <SearchExamples onSelect={setText} />}
+            <GuideSearchResult text={searchText} hasNoWineResults={results.totalCount === 0} />
             {reading && <QuerySummary reading={reading} />}
             <StyleSearchResults
               text={reading?.correctedText ?? searchText}
               styleIds={reading?.styleIds}
             />
-            {results.totalCount === 0 && <GuideSearchResult text={searchText} />}
             {results.totalCount ? (
               <AppText variant="small">
                 {joinDetails(

@@ -2,6 +2,7 @@ import { MAX_DINNER_LENGTH } from '@corklight/core/advice/contracts';
 import { findFoods } from '@corklight/core/knowledge/foods';
 import { COMMON_DISHES } from '@corklight/core/knowledge/tables/commonDishes';
 import { useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { Keyboard } from 'react-native';
 import { EmptyState } from '../components/common/EmptyState';
 import { Row } from '../components/common/Layout';
@@ -30,7 +31,7 @@ export function DinnerScreen() {
       ) : (
         <>
           <Section title="Common dishes">
-            <Row isWrapping>
+            <Row isWrapping style={styles.dishes}>
               {COMMON_DISHES.map(dish => (
                 <Pill key={dish} label={dish} onPress={() => selectDish(dish)} />
               ))}
@@ -54,3 +55,7 @@ export function DinnerScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  dishes: { rowGap: 0 },
+});

@@ -12,6 +12,7 @@ import { QueryView } from '../components/common/QueryView';
 import { Screen, ScrollContent } from '../components/common/Screen';
 import { ChatFooter } from '../components/sommelier/ChatFooter';
 import { ChatMenu } from '../components/sommelier/ChatMenu';
+import { DataNotice } from '../components/sommelier/ChatNotices';
 import { ChatSkeleton } from '../components/sommelier/ChatSkeleton';
 import { GuestInvitation } from '../components/sommelier/GuestInvitation';
 import { MessageList } from '../components/sommelier/MessageList';
@@ -43,8 +44,16 @@ function Chat({ member, topicWineId, onChangeTopic }: ChatProps) {
   useAnnouncement(chat.lastAnswer?.exchange.reply.text);
 
   const action = (
-    <Row gap="xs" style={styles.action}>
-      {quota && <AppText variant="caption">{quota.remainingCount} left today</AppText>}
+    <Row gap="xs">
+      {quota && (
+        <AppText
+          variant="caption"
+          maxFontSizeMultiplier={1.3}
+          style={!hasAvatarSpace && styles.narrowQuota}
+        >
+          {quota.remainingCount} left today
+        </AppText>
+      )}
       <ChatMenu chat={chat} />
     </Row>
   );
@@ -71,6 +80,7 @@ function Chat({ member, topicWineId, onChangeTopic }: ChatProps) {
         <MessageList chat={chat} />
       ) : (
         <ScrollContent>
+          {chat.history.data && <DataNotice />}
           <QueryView query={chat.history} skeleton={<ChatSkeleton />}>
             {() => (
               <EmptyState
@@ -114,5 +124,5 @@ export function SommelierScreen({
 }
 
 const styles = StyleSheet.create({
-  action: { flexShrink: 1 },
+  narrowQuota: { maxWidth: 52, textAlign: 'right' },
 });

@@ -1,4 +1,5 @@
 import { tierSchema } from '@corklight/core/tiers';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../components/common/AppText';
 import { EmptyState } from '../components/common/EmptyState';
 import { QueryList } from '../components/common/QueryList';
@@ -7,6 +8,7 @@ import { COLLECTION_TEXTS } from '../components/discover/collectionTexts';
 import { WineLinkRow } from '../components/wine/WineLinkRow';
 import { useDiscoverFeed } from '../hooks/useAdvice';
 import type { ScreenProps } from '../navigation/routes';
+import { spacing } from '../theme/scales';
 
 export function TierCollectionScreen({ route }: ScreenProps<'TierCollection'>) {
   const tier = tierSchema.catch('beginner').parse(route.params.tier);
@@ -20,7 +22,7 @@ export function TierCollectionScreen({ route }: ScreenProps<'TierCollection'>) {
       <QueryList
         query={{ data: wines, error, refetch }}
         header={
-          <AppText variant="small">
+          <AppText variant="small" style={styles.introduction}>
             {subtitle}. The wines that members at this level rate best come first.
           </AppText>
         }
@@ -36,3 +38,7 @@ export function TierCollectionScreen({ route }: ScreenProps<'TierCollection'>) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  introduction: { paddingBottom: spacing.sm },
+});

@@ -21,5 +21,10 @@ export function OfflineBanner() {
 }
 
 const styles = StyleSheet.create({
-  banner: { justifyContent: 'center', padding: spacing.sm, backgroundColor: colors.card },
+  banner: {
+    justifyContent: 'center',
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.sm,
+    backgroundColor: colors.card,
+  },
 });

@@ -49,7 +49,7 @@ export function Pill({
 }
 
 const styles = StyleSheet.create({
-  target: { justifyContent: 'center', maxWidth: '100%' },
+  target: { justifyContent: 'center', maxWidth: '100%', paddingVertical: spacing.xs },
   pill: {
     justifyContent: 'center',
     paddingHorizontal: 14,

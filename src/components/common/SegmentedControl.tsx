@@ -51,7 +51,7 @@ export function SegmentedControl<Value extends string>({
               {option.icon ? (
                 <Icon name={option.icon} size={18} color={color} />
               ) : (
-                <AppText variant="label" color={color} isCentered maxFontSizeMultiplier={1.4}>
+                <AppText variant="label" color={color} isCentered maxFontSizeMultiplier={1.2}>
                   {option.label}
                 </AppText>
               )}

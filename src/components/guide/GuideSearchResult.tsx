@@ -5,10 +5,17 @@ import { Column } from '../common/Layout';
 import { ArticleRow } from './ArticleRow';
 
 const MIN_RELEVANCE = 0.5;
+const QUESTION_PATTERN = /^(whats?|why|how|when|which|is|are|does|do|should)\b|\?$/i;
 
-/** The article that answers a catalog search which found no wine, if the search was a question. */
-export function GuideSearchResult({ text }: { text: string }) {
-  const [match] = useMemo(() => searchGuide(text), [text]);
+interface GuideSearchResultProps {
+  text: string;
+  hasNoWineResults: boolean;
+}
+
+/** The article that answers a catalog search, if the search is a question or found no wine. */
+export function GuideSearchResult({ text, hasNoWineResults }: GuideSearchResultProps) {
+  const isEnabled = hasNoWineResults || QUESTION_PATTERN.test(text);
+  const [match] = useMemo(() => (isEnabled ? searchGuide(text) : []), [isEnabled, text]);
   return match && match.relevance >= MIN_RELEVANCE ? (
     <Column>
       <AppText role="heading" variant="small">

@@ -41,7 +41,7 @@ function TasteSlider({ axis, value, onChange }: TasteSliderProps) {
             <Icon name="help-circle-outline" size={18} color="hint" />
           </Row>
         </Touchable>
-        <AppText variant="label" color="accentText">
+        <AppText variant="label">
           {level} · {value.toFixed(1)}
         </AppText>
       </Row>

@@ -15,7 +15,7 @@ export function JourneyCard({ tier, triedCount }: Pick<User, 'tier' | 'triedCoun
         <AppText role="heading" variant="strong">
           Your palate journey
         </AppText>
-        <AppText variant="strong" color="accentText">
+        <AppText variant="strong">
           {nextTier ? `${triedCount}/${threshold}` : formatCount(triedCount, 'wine')}
         </AppText>
       </Row>

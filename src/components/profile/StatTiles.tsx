@@ -15,7 +15,7 @@ export function StatTiles({ member }: { member: User }) {
   const tastingCount = useJournalEntries().data?.length;
   const favoriteCount = useFavoriteIds().data?.length;
   const tiles = [
-    { label: 'Journal', count: tastingCount, icon: 'book', color: 'accentText', route: 'Journal' },
+    { label: 'Journal', count: tastingCount, icon: 'book', color: 'body', route: 'Journal' },
     {
       label: 'Favorites',
       count: favoriteCount,
@@ -54,6 +54,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     minWidth: '30%',
     alignItems: 'center',
-    padding: spacing.md,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.md,
   },
 });

@@ -4,6 +4,7 @@ import { TASTE_AXES } from '@corklight/core/taste';
 import { TASTE_VOCABULARY } from '@corklight/core/tasteVocabulary';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { spacing } from '../../theme/scales';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
@@ -11,10 +12,11 @@ import { Card, Column, Row } from '../common/Layout';
 import { TasteRadar } from '../taste/TasteRadar';
 
 function TasteValues({ palate }: { palate: Palate }) {
+  const isNarrow = useIsNarrowWindow();
   return (
-    <Row isWrapping style={styles.values}>
+    <Row isWrapping>
       {TASTE_AXES.map(axis => (
-        <Column key={axis} accessible style={styles.value}>
+        <Column key={axis} accessible style={[styles.value, isNarrow && styles.halfWidth]}>
           <AppText variant="caption">{TASTE_VOCABULARY[axis].label}</AppText>
           <AppText variant="heading">{palate[axis].toFixed(1)}</AppText>
         </Column>
@@ -42,7 +44,7 @@ export function PalateCard({
         <AppText role="heading" variant="display" isCentered>
           {label}
         </AppText>
-        <AppText variant="small" isCentered>
+        <AppText variant="small" isCentered style={styles.description}>
           {description}
         </AppText>
         {isExpanded ? <TasteRadar taste={palate} /> : <TasteValues palate={palate} />}
@@ -60,6 +62,7 @@ export function PalateCard({
 
 const styles = StyleSheet.create({
   collapsible: { paddingBottom: 0 },
-  values: { paddingTop: spacing.md },
+  description: { paddingBottom: spacing.md },
   value: { flexGrow: 1, minWidth: '22%', alignItems: 'center' },
+  halfWidth: { minWidth: '45%' },
 });

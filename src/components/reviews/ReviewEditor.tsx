@@ -81,7 +81,7 @@ export function ReviewEditor({ member, wineId, review, canEarnTokens }: ReviewEd
         />
       }
     >
-      <Column gap="sm">
+      <Column gap="lg">
         {wine && <WineRow wine={wine} />}
         {review && (
           <AppText variant="small">

@@ -35,7 +35,7 @@ export function PerkCard({
         <IconTile icon={getPerkIcon(perk)} />
         <Column isFlexible>
           <AppText variant="strong">{perk.title}</AppText>
-          <AppText variant="label" color="accentText">
+          <AppText variant="label" color="body">
             {joinDetails(
               formatCount(perk.cost, 'token'),
               Boolean(perk.stock) && `${perk.stock} left`,
@@ -50,6 +50,7 @@ export function PerkCard({
       <Button
         label={buttonLabels[availability]}
         accessibleLabel={`${buttonLabels[availability]}: ${perk.title}`}
+        variant="secondary"
         isDisabled={availability !== 'available'}
         isLoading={isRedeeming}
         onPress={onRedeem}

@@ -57,10 +57,10 @@ export function BottleSummary({
             <AppText variant="strong">{appendVintage(title, wine)}</AppText>
             {secondLine !== '' && <AppText variant="small">{secondLine}</AppText>}
             <Row gap="xs" isWrapping>
-              {verdict && <VerdictBadge verdict={verdict} />}
-              {matchScore !== null && <MatchBadge score={matchScore} />}
               <WineTypeBadge type={wine.type} />
               <Badge label={formatWinePrice(wine)} />
+              {verdict && <VerdictBadge verdict={verdict} />}
+              {matchScore !== null && <MatchBadge score={matchScore} />}
             </Row>
           </Column>
           {!action && !isNarrow && <Icon name="chevron-forward" size={18} color="hint" />}

@@ -39,6 +39,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingVertical: 6,
     borderRadius: radii.card,
-    backgroundColor: colors.scrim,
+    backgroundColor: colors.pageDeep,
   },
 });

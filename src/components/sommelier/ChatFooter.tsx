@@ -3,7 +3,7 @@ import { FOLLOW_UP_PROMPT, TOPIC_PROMPTS } from '@corklight/core/sommelier/sugge
 import type { WineSummary } from '@corklight/core/wine';
 import { useState } from 'react';
 import type { ChatController } from '../../hooks/useSommelierChat';
-import { DataNotice, FailureNotice, LimitNotice, TopicNotice } from './ChatNotices';
+import { FailureNotice, LimitNotice, TopicNotice } from './ChatNotices';
 import { Composer } from './Composer';
 import { PromptPills } from './PromptPills';
 
@@ -45,7 +45,6 @@ export function ChatFooter({
 
   return (
     <>
-      {chat.messages.length === 0 && chat.history.data && <DataNotice />}
       {isLimitReached && <LimitNotice resetAt={quota.resetAt} />}
       {!isLimitReached && chat.error !== null && (
         <FailureNotice error={chat.error} onRetry={canRetry ? sendDraft : undefined} />

@@ -21,7 +21,7 @@ interface NoticeProps {
 
 function Notice({ icon, color, action, children }: NoticeProps) {
   return (
-    <Row style={styles.notice}>
+    <Row isWrapping style={styles.notice}>
       <Icon name={icon} color={color} />
       <Column isFlexible style={styles.content}>
         {children}
@@ -33,7 +33,7 @@ function Notice({ icon, color, action, children }: NoticeProps) {
 
 export function DataNotice() {
   return (
-    <AppText variant="caption">
+    <AppText variant="caption" isCentered>
       Your messages, palate, budget, favorites, ratings, cellar and remembered tastes are sent to
       Corklight’s AI model. Your name and e-mail aren’t. It can make mistakes.
     </AppText>
@@ -74,7 +74,7 @@ export function TopicNotice({ wine, onClear }: { wine: WineSummary; onClear(): v
     />
   );
   return (
-    <Notice icon="wine" color="accentText" action={clearButton}>
+    <Notice icon="wine" color="body" action={clearButton}>
       <AppText variant="label" numberOfLines={2}>
         About {formatWineTitle(wine)}
       </AppText>
@@ -84,11 +84,14 @@ export function TopicNotice({ wine, onClear }: { wine: WineSummary; onClear(): v
 
 const styles = StyleSheet.create({
   notice: {
+    justifyContent: 'flex-end',
+    rowGap: 0,
     minHeight: MIN_TOUCH_SIZE,
     paddingHorizontal: spacing.md,
     borderRadius: radii.button,
     backgroundColor: colors.surface,
   },
-  content: { paddingVertical: spacing.sm },
+  // The action wraps to its own line before it squeezes the message.
+  content: { minWidth: '55%', paddingVertical: spacing.sm },
   clearButton: { marginRight: -spacing.md },
 });

@@ -17,7 +17,7 @@ export function DateOrderQuestion({ date, onAnswer }: DateOrderQuestionProps) {
       hint="The dates in your file can be read two ways. We’ll use your answer for all of them."
       actions={DATE_ORDERS.map(dateOrder => ({
         label: formatCalendarDate(date[dateOrder]),
-        variant: 'primary',
+        variant: 'secondary',
         onPress: () => onAnswer(dateOrder),
       }))}
     />

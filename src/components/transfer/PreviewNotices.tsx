@@ -44,7 +44,7 @@ export function PreviewNotices({ preview }: { preview: ImportPreview }) {
         onPress={() => setIsExpanded(!isExpanded)}
       >
         <Row style={styles.toggle}>
-          <Icon name="information-circle-outline" color="accentText" />
+          <Icon name="information-circle-outline" color="secondary" />
           <Column isFlexible>
             <AppText variant="label">{title}</AppText>
           </Column>

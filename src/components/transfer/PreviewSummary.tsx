@@ -1,5 +1,6 @@
 import { formatCount } from '@corklight/core/text';
 import type { ImportSource, PreviewColumn } from '@corklight/core/transfer/imports';
+import { StyleSheet } from 'react-native';
 import { joinDetails } from '../../utils/joinDetails';
 import { AppText } from '../common/AppText';
 import { IconNote } from '../common/IconNote';
@@ -55,7 +56,7 @@ export function PreviewSummary({ fileName, onOpenColumns, ...answerProps }: Prev
         title={fileName}
         detail={SOURCE_LABELS[preview.source]}
       />
-      <Row gap="md">
+      <Row gap="md" style={styles.tiles}>
         <CountTile count={additions.bottleCount} noun="new bottle" />
         <CountTile count={additions.tastingCount} noun="new tasting" />
       </Row>
@@ -83,3 +84,7 @@ export function PreviewSummary({ fileName, onOpenColumns, ...answerProps }: Prev
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  tiles: { alignItems: 'stretch' },
+});

@@ -3,6 +3,7 @@ import { formatWinePrice } from '@corklight/core/advice/price';
 import { appendVintage, formatVintage } from '@corklight/core/vintage';
 import { formatWineTitle, WINE_TYPE_LABELS, type WineSummary } from '@corklight/core/wine';
 import { StyleSheet } from 'react-native';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { spacing } from '../../theme/scales';
 import { joinDetails } from '../../utils/joinDetails';
 import { VerdictBadge } from '../advice/VerdictBadge';
@@ -41,27 +42,41 @@ export function getWineAccessibleLabel(
 
 export function WineRow({ wine, onPress, matchScore = null, verdict = null }: WineRowProps) {
   const { title, subtitle } = getWineHeading(wine);
-  const content = (
-    <Row gap="md">
-      <WinePicture wine={wine} width={68} height={92} />
-      <Column isFlexible gap="xs">
-        <AppText variant="strong" numberOfLines={3}>
-          {appendVintage(title, wine)}
-        </AppText>
-        <AppText variant="small" numberOfLines={1}>
-          {subtitle}
-        </AppText>
-        <Row isWrapping>
-          <WineTypeBadge type={wine.type} />
-          <Badge label={formatWinePrice(wine)} />
+  // Beside the picture in a narrow window, each badge would take a line of its own.
+  const isNarrow = useIsNarrowWindow();
+  const badges = (
+    <Column gap="xs">
+      <Row gap="xs" isWrapping>
+        <WineTypeBadge type={wine.type} />
+        <Badge label={formatWinePrice(wine)} />
+        {wine.ratingCount > 0 && (
+          <RatingSummary average={wine.ratingAvg} count={wine.ratingCount} />
+        )}
+      </Row>
+      {(verdict !== null || matchScore !== null) && (
+        <Row gap="xs" isWrapping>
           {verdict && <VerdictBadge verdict={verdict} />}
           {matchScore !== null && <MatchBadge score={matchScore} />}
-          {wine.ratingCount > 0 && (
-            <RatingSummary average={wine.ratingAvg} count={wine.ratingCount} />
-          )}
         </Row>
-      </Column>
-    </Row>
+      )}
+    </Column>
+  );
+  const content = (
+    <Column gap="sm">
+      <Row gap="md">
+        <WinePicture wine={wine} width={68} height={92} />
+        <Column isFlexible gap="xs">
+          <AppText variant="strong" numberOfLines={4}>
+            {appendVintage(title, wine)}
+          </AppText>
+          <AppText variant="small" numberOfLines={2}>
+            {subtitle}
+          </AppText>
+          {!isNarrow && badges}
+        </Column>
+      </Row>
+      {isNarrow && badges}
+    </Column>
   );
   return onPress ? (
     <Touchable

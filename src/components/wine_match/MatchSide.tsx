@@ -1,7 +1,7 @@
 import type { WineSummary } from '@corklight/core/wine';
 import { StyleSheet } from 'react-native';
-import { colors } from '../../theme/colors';
-import { radii, spacing } from '../../theme/scales';
+import { spacing } from '../../theme/scales';
+import { surfaceStyles } from '../../theme/surfaceStyles';
 import { GlassArt } from '../art/GlassArt';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
@@ -20,7 +20,11 @@ interface MatchSideProps {
 
 export function MatchSide({ caption, title, wine, onChange }: MatchSideProps) {
   return (
-    <Touchable label={`${caption}: ${title}. Change`} onPress={onChange} style={styles.card}>
+    <Touchable
+      label={`${caption}: ${title}. Change`}
+      onPress={onChange}
+      style={[surfaceStyles.card, styles.card]}
+    >
       <Row isSpread>
         <AppText variant="caption">{caption}</AppText>
         <Icon name="swap-horizontal" size={16} color="accentText" />
@@ -40,12 +44,6 @@ export function MatchSide({ caption, title, wine, onChange }: MatchSideProps) {
 }
 
 const styles = StyleSheet.create({
-  card: {
-    flex: 1,
-    gap: spacing.sm,
-    padding: spacing.md,
-    borderRadius: radii.card,
-    backgroundColor: colors.card,
-  },
+  card: { flex: 1, gap: spacing.sm, padding: spacing.md },
   glass: { alignSelf: 'center' },
 });

@@ -57,7 +57,7 @@ export function SavedMatchRow({ match, winesById }: SavedMatchRowProps) {
       >
         <MatchRing score={match.score} size="small" />
         <Column isFlexible>
-          <AppText variant="strong" numberOfLines={2}>
+          <AppText variant="strong" numberOfLines={4}>
             {title}
           </AppText>
           <AppText variant="small" numberOfLines={2}>
