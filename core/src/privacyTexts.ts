@@ -1,3 +1,5 @@
+import { formatCount } from './text';
+
 // The app and the public web pages both show these texts. A topic is [app icon, title, text].
 
 const ABUSE_RECORDS_TOPIC = [
@@ -44,8 +46,8 @@ export const PRIVACY = {
   ],
 } as const;
 
-/** `tokensText` names the tokens that are lost, such as "40 tokens". */
-export function listDeletionConsequences(tokensText = 'tokens') {
+export function listDeletionConsequences(tokenBalance = 0) {
+  const tokensText = tokenBalance > 0 ? formatCount(tokenBalance, 'token') : 'tokens';
   return [
     [
       'trash-outline',

@@ -1,6 +1,5 @@
 import type { User } from '@corklight/core/account';
 import { listDeletionConsequences } from '@corklight/core/privacyTexts';
-import { formatCount } from '@corklight/core/text';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { MemberGate } from '../components/account/MemberGate';
@@ -46,7 +45,7 @@ function DeletionSummary({ member }: { member: User }) {
       <AppText role="heading" variant="title">
         This can’t be undone
       </AppText>
-      <TopicList topics={listDeletionConsequences(formatCount(member.tokenBalance, 'token'))} />
+      <TopicList topics={listDeletionConsequences(member.tokenBalance)} />
       <ChoiceRow
         label="Delete my reviews too"
         role="checkbox"

@@ -29,3 +29,9 @@ test('with a tier rating filter, a row shows that tier’s average', async ({ pa
 
   await expect(getButton(page, /^Tiered.*Rated 4\.5 of 5 in 2 reviews/)).toBeVisible();
 });
+
+test('a question leads with the guide article that answers it', async ({ page }) => {
+  await page.goto('/search');
+  await page.getByRole('textbox').fill('what is tannin');
+  await expect(page.getByRole('heading', { name: 'Wine guide' })).toBeVisible();
+});
