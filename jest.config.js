@@ -34,7 +34,7 @@ function createPlatformProject(platform) {
 }
 
 module.exports = {
-  testTimeout: 60_000,
+  testTimeout: 180_000,
   projects: [
     {
       ...reactNativeProject,

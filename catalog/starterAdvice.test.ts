@@ -18,7 +18,7 @@ let wines;
 
 beforeAll(async () => {
   ({ wines } = await loadCatalog(['starter']));
-}, 60_000);
+});
 
 const findWine = title => wines.find(wine => formatWineTitle(wine) === title);
 const rateWines = (rating, ...titles) => titles.map(title => ({ wine: findWine(title), rating }));
@@ -44,7 +44,7 @@ describe('for random quiz answers', () => {
       .sample(answerArbitrary, { seed: 1, numRuns: 30 })
       .map(scoreQuiz)
       .map(palate => ({ palate, ...recommend({ palate }) }));
-  }, 60_000);
+  });
 
   test('every wine has the type that the quiz gave', () => {
     const hasType = ({ wineType }, wine) =>

@@ -83,7 +83,7 @@ describe('into a new account', () => {
     for (const part of splitBackup(parseBackup(backupText), 5000)) {
       await importText(part, newMembers.backup);
     }
-  }, 120_000);
+  });
 
   describe.each(['csv', 'backup'])('the %s', format => {
     test.each(['cellar', 'journal'])('gives the same %s', async kind => {

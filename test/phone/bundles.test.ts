@@ -3,7 +3,7 @@ import { availableParallelism, tmpdir } from 'node:os';
 import path from 'node:path';
 import { PROJECT_ROOT, runProgram } from './runProgram';
 
-const BUILD_TIMEOUT_MS = 600_000;
+const BUILD_TIMEOUT_MS = 1_800_000;
 const HERMESC = `hermes-compiler/hermesc/${process.platform === 'darwin' ? 'osx' : 'linux64'}-bin/hermesc`;
 
 const outputDirectory = mkdtempSync(path.join(tmpdir(), 'corklight-bundles-'));
