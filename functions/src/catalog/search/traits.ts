@@ -17,6 +17,7 @@ type TraitRow = [phrases: string, label: string, isTrueOf: Trait['isTrueOf']];
 
 const { sweetness: SWEETNESS, acidity: ACIDITY, tannin: TANNIN, body: BODY } = TASTE_THRESHOLDS;
 const MAX_SMOOTH_TANNIN = 3;
+const MIN_OAKED_CHARDONNAY_BODY = 3.3;
 const MAX_LOW_ABV = 10;
 export const MAX_ALCOHOL_FREE_ABV = 0.5;
 const MAX_INGREDIENT_PRICE_USD = 16;
@@ -32,13 +33,19 @@ const hasFruitFlavor = hasFlavor(
 const hasSpiceFlavor = hasFlavor(/black pepper|spice/);
 const hasOakFlavor = hasFlavor(/vanilla|cedar|toast|oak|coconut/);
 
+/** A broad Chardonnay style names no oak flavor, but its fuller wines are usually barrel-aged. */
+function isOaked(wine: WineSummary): boolean {
+  const isChardonnay = wine.type === 'white' && wine.grapes[0] === 'Chardonnay';
+  return hasOakFlavor(wine) || (isChardonnay && wine.body >= MIN_OAKED_CHARDONNAY_BODY);
+}
+
 function suitsCooking(wine: WineSummary): boolean {
   return (
     ['red', 'white'].includes(wine.type) &&
     wine.sweetness < SWEETNESS.offDry &&
     wine.tannin < TANNIN.firm &&
     getWinePrice(wine).usd <= MAX_INGREDIENT_PRICE_USD &&
-    !hasOakFlavor(wine)
+    !isOaked(wine)
   );
 }
 
@@ -74,7 +81,7 @@ const TRAIT_ROWS: TraitRow[] = [
   ['bold|full|big|heavy|rich', 'Full-bodied', wine => wine.body >= BODY.full],
 
   ['fruity|juicy|fruit forward', 'Fruity', wine => wine.tannin < MAX_SMOOTH_TANNIN && hasFruitFlavor(wine)],
-  ['oaky', 'Oaky', hasOakFlavor],
+  ['oaky', 'Oaky', isOaked],
   ['buttery|creamy', 'Buttery', hasFlavor(/butter|cream/)],
   ['peppery', 'Peppery', hasFlavor(/(black|white) pepper/)],
   ['spicy red', 'Spicy red', wine => wine.type === 'red' && hasSpiceFlavor(wine)],
