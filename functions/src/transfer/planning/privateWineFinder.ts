@@ -4,8 +4,8 @@ import { formatWineTitle } from '@corklight/core/wine';
 import intersection from 'lodash/intersection';
 import uniq from 'lodash/uniq';
 import { appendToGroup } from '../../../../server_core/appendToGroup';
-import { parseCountry } from '../reading/parseWineFacts';
-import type { FileWine, WineDescription } from '../reading/readWine';
+import { parseCountry } from '../reading/values/parseWineFacts';
+import type { FileWine, WineDescription } from '../reading/rows/readWine';
 
 /** Keeps the search linear when thousands of different wines share a title. */
 const MAX_COMPARED_NAMESAKES = 50;

@@ -4,8 +4,8 @@ import type { Taste } from '@corklight/core/taste';
 import type { AmbiguousDate, ImportPreview } from '@corklight/core/transfer/imports';
 import type { Vintage } from '@corklight/core/vintage';
 import type { RecordOrigin } from '../recordOrigin';
-import type { Stock } from './readStock';
-import type { FileWine } from './readWine';
+import type { Stock } from './rows/readStock';
+import type { FileWine } from './rows/readWine';
 
 export type BottleIdentity = Vintage & Pick<BottleFields, 'sizeMl' | 'location'>;
 

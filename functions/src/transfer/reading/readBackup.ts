@@ -17,7 +17,7 @@ import { assertRowCount } from '../../../../server_core/tables/readTable';
 import type { CatalogIndex } from '../../catalog/catalogIndex';
 import { deriveId } from '../../platform/deriveId';
 import type { FileRow, ImportFile, RowContent } from './importFile';
-import type { FileWine, WineDescription } from './readWine';
+import type { FileWine, WineDescription } from './rows/readWine';
 
 /** A time in the future would keep a tasting at the end of the palate drift. */
 const timeSchema = z.iso.datetime().transform(text => Math.min(Date.parse(text), Date.now()));

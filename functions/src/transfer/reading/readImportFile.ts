@@ -5,15 +5,15 @@ import { assertImportSize, type ImportAnswers } from '@corklight/core/transfer/i
 import partition from 'lodash/partition';
 import type { CatalogIndex } from '../../catalog/catalogIndex';
 import { parseOrigin } from '../recordOrigin';
-import { detectFormat } from './detectFormat';
+import { detectFormat } from './rows/detectFormat';
 import type { FileRow, ImportFile } from './importFile';
-import { createImportTable } from './importTable';
+import { createImportTable } from './rows/importTable';
 import { readBackup } from './readBackup';
-import { readRow } from './readRow';
-import { readWorkbook } from './readWorkbook';
-import { RowReader } from './rowReader';
-import { joinWorksheets, readTextTable, type SourceTable } from './sourceTable';
-import { unpivotCounts } from './unpivotCounts';
+import { readRow } from './rows/readRow';
+import { readWorkbook } from './tables/readWorkbook';
+import { RowReader } from './rows/rowReader';
+import { joinWorksheets, readTextTable, type SourceTable } from './tables/sourceTable';
+import { unpivotCounts } from './tables/unpivotCounts';
 
 const ZIP_SIGNATURE = 'PK\x03\x04';
 

@@ -1,11 +1,11 @@
 import { MAX_QUANTITY } from '@corklight/core/cellar/records';
 import { formatCount, normalizeText } from '@corklight/core/text';
-import { parseDecimal } from '../../../../server_core/tables/parseDecimal';
-import { isCount } from './cellShapes';
+import { parseDecimal } from '../../../../../server_core/tables/parseDecimal';
+import { isCount } from '../columns/cellShapes';
 import type { FileFormat } from './detectFormat';
 import type { ImportRow } from './importTable';
-import { parseDate } from './parseDate';
-import { parseBoolean, parseCaseSize, parseCount, parseQuantity } from './parseValues';
+import { parseDate } from '../values/parseDate';
+import { parseBoolean, parseCaseSize, parseCount, parseQuantity } from '../values/parseValues';
 import { isStatusHeading } from './sectionHeadings';
 import { splitNameCell } from './splitNameCell';
 import {
@@ -13,7 +13,7 @@ import {
   ORDERED_PATTERN,
   PURCHASED_PATTERN,
   WISH_LIST_PATTERN,
-} from './stockWords';
+} from '../values/stockWords';
 
 export interface Stock {
   quantity: number;

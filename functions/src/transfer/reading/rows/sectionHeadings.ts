@@ -1,9 +1,9 @@
 import { findFieldTerms } from '@corklight/core/knowledge/findWineTerms';
 import { normalizeText, tokenizeText } from '@corklight/core/text';
 import difference from 'lodash/difference';
-import { isWineType } from './cellShapes';
-import { parseCountry } from './parseWineFacts';
-import { CONSUMED_PATTERN, ORDERED_PATTERN, WISH_LIST_PATTERN } from './stockWords';
+import { isWineType } from '../columns/cellShapes';
+import { parseCountry } from '../values/parseWineFacts';
+import { CONSUMED_PATTERN, ORDERED_PATTERN, WISH_LIST_PATTERN } from '../values/stockWords';
 
 export const HEADING_SKIP_REASON = 'A heading, not a wine';
 const MAX_STATUS_WORD_COUNT = 2;

@@ -1,11 +1,11 @@
 import { DISLIKE_REASON_LABELS, DISLIKE_REASONS } from '@corklight/core/advice/dislikeReasons';
 import { tastingFieldsSchema } from '@corklight/core/cellar/records';
 import { TASTE_AXES, tasteSchema, type Taste } from '@corklight/core/taste';
-import { parseDecimal } from '../../../../server_core/tables/parseDecimal';
-import type { Field } from './columnNames';
-import type { FileTasting } from './importFile';
-import { parseDate } from './parseDate';
-import { parseRating, STAR_SCALE, type Rating } from './parseRating';
+import { parseDecimal } from '../../../../../server_core/tables/parseDecimal';
+import type { Field } from '../columns/columnNames';
+import type { FileTasting } from '../importFile';
+import { parseDate } from '../values/parseDate';
+import { parseRating, STAR_SCALE, type Rating } from '../values/parseRating';
 import { readVintage } from './readWine';
 import type { RowReader } from './rowReader';
 

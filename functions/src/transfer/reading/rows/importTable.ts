@@ -6,15 +6,19 @@ import intersection from 'lodash/intersection';
 import mapValues from 'lodash/mapValues';
 import truncate from 'lodash/truncate';
 import uniq from 'lodash/uniq';
-import { toColumnKey } from '../../../../server_core/tables/readTable';
-import { unescapeFormula } from '../formulaEscape';
-import { getColumnMeaning, KEYS_BY_FIELD, TITLE_FIELDS, type Field } from './columnNames';
+import { toColumnKey } from '../../../../../server_core/tables/readTable';
+import { unescapeFormula } from '../../formulaEscape';
+import { getColumnMeaning, KEYS_BY_FIELD, TITLE_FIELDS, type Field } from '../columns/columnNames';
 import { fillGroupedCells } from './fillGroupedCells';
-import { assertNoVintageColumns, listHeaderFields, MISSING_HEADER_MESSAGE } from './findLayout';
-import type { Column } from './inferColumns';
-import { listFieldColumns, mapColumns } from './mapColumns';
-import type { SourceRow, SourceTable } from './sourceTable';
-import { TOTAL_PATTERN } from './stockWords';
+import {
+  assertNoVintageColumns,
+  listHeaderFields,
+  MISSING_HEADER_MESSAGE,
+} from '../tables/findLayout';
+import type { Column } from '../columns/inferColumns';
+import { listFieldColumns, mapColumns } from '../columns/mapColumns';
+import type { SourceRow, SourceTable } from '../tables/sourceTable';
+import { TOTAL_PATTERN } from '../values/stockWords';
 
 export interface ImportRow {
   rowNumber: number;

@@ -1,5 +1,5 @@
 import { bottleFieldsSchema } from '@corklight/core/cellar/records';
-import { parseDecimal } from '../../../../server_core/tables/parseDecimal';
+import { parseDecimal } from '../../../../../server_core/tables/parseDecimal';
 
 const CURRENCY_CODES = new Set(Intl.supportedValuesOf('currency'));
 /** The first match counts. "kr" is absent: four currencies share it. */

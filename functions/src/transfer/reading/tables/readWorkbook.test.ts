@@ -1,5 +1,5 @@
-import { buildWorkbook } from '../../../../test/support/buildWorkbook';
-import { readImportFile } from './readImportFile';
+import { buildWorkbook } from '../../../../../test/support/buildWorkbook';
+import { readImportFile } from '../readImportFile';
 
 const HEADER = ['Wine', 'Year', 'Qty'];
 const readFile = (bytes: Buffer, answers = {}) =>

@@ -1,10 +1,10 @@
 import { normalizeText } from '@corklight/core/text';
 import { MAX_IMPORT_ROWS } from '@corklight/core/transfer/imports';
 import sumBy from 'lodash/sumBy';
-import { assertRowCount } from '../../../../server_core/tables/readTable';
-import { isCount } from './cellShapes';
-import { removeCountWords } from './columnKeys';
-import { parseCount, parseSizeMl } from './parseValues';
+import { assertRowCount } from '../../../../../server_core/tables/readTable';
+import { isCount } from '../columns/cellShapes';
+import { removeCountWords } from '../columns/columnKeys';
+import { parseCount, parseSizeMl } from '../values/parseValues';
 import type { SourceRow, SourceTable } from './sourceTable';
 
 const STORAGE_PLACE_PATTERN =

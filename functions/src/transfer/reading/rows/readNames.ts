@@ -2,7 +2,7 @@ import { findFieldTerms } from '@corklight/core/knowledge/findWineTerms';
 import { normalizeText, tokenizeText } from '@corklight/core/text';
 import type { WineType } from '@corklight/core/wine';
 import startCase from 'lodash/startCase';
-import { findClassification } from './parseWineFacts';
+import { findClassification } from '../values/parseWineFacts';
 import type { RowReader } from './rowReader';
 import { cleanName, splitNameCell } from './splitNameCell';
 

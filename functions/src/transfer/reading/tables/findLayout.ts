@@ -2,9 +2,9 @@ import { AppError } from '@corklight/core/errors';
 import maxBy from 'lodash/maxBy';
 import times from 'lodash/times';
 import uniq from 'lodash/uniq';
-import type { Layout } from '../../../../server_core/tables/readTable';
-import { toSpreadsheetKey } from './columnKeys';
-import { FIELDS_BY_KEY, TITLE_FIELDS, type Field } from './columnNames';
+import type { Layout } from '../../../../../server_core/tables/readTable';
+import { toSpreadsheetKey } from '../columns/columnKeys';
+import { FIELDS_BY_KEY, TITLE_FIELDS, type Field } from '../columns/columnNames';
 
 export const MISSING_HEADER_MESSAGE =
   'This file has no column of wine names. Add a header row with names such as Winery, Wine and Year.';

@@ -1,5 +1,5 @@
 import { MAX_WINE_NAME_LENGTH } from '@corklight/core/privateWine';
-import { parseCount, parseSizeMl } from './parseValues';
+import { parseCount, parseSizeMl } from '../values/parseValues';
 import type { RowReader } from './rowReader';
 
 interface NameCell {

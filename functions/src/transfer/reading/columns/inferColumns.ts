@@ -9,7 +9,7 @@ import {
   listFieldsByShape,
 } from './cellShapes';
 import { QUANTITY_FIELDS, TITLE_FIELDS, type Field } from './columnNames';
-import { parseSizeMl } from './parseValues';
+import { parseSizeMl } from '../values/parseValues';
 
 export interface Column {
   index: number;

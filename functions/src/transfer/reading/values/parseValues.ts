@@ -1,8 +1,8 @@
 import { bottleFieldsSchema } from '@corklight/core/cellar/records';
 import { normalizeText } from '@corklight/core/text';
 import sum from 'lodash/sum';
-import { parseDecimal } from '../../../../server_core/tables/parseDecimal';
-import { removeNumberFormat } from '../../../../server_core/wineValues';
+import { parseDecimal } from '../../../../../server_core/tables/parseDecimal';
+import { removeNumberFormat } from '../../../../../server_core/wineValues';
 
 // Each parser returns null for text that it cannot read.
 

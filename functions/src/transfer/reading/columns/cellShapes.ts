@@ -2,20 +2,20 @@ import { findFieldTerms } from '@corklight/core/knowledge/findWineTerms';
 import { WINERY_PREFIXES } from '@corklight/core/names/genericWords';
 import { normalizeText, tokenizeText } from '@corklight/core/text';
 import sumBy from 'lodash/sumBy';
-import { parseAbv, parseVintage } from '../../../../server_core/wineValues';
+import { parseAbv, parseVintage } from '../../../../../server_core/wineValues';
 import type { Field } from './columnNames';
-import { parseCurrency, parsePrice } from './parseMoney';
-import { parseDate } from './parseDate';
-import { parseRating } from './parseRating';
+import { parseCurrency, parsePrice } from '../values/parseMoney';
+import { parseDate } from '../values/parseDate';
+import { parseRating } from '../values/parseRating';
 import {
   parseBoolean,
   parseCount,
   parseDrinkWindow,
   parseDrinkYear,
   parseSizeMl,
-} from './parseValues';
-import { findClassification, parseCountry, parseWineType } from './parseWineFacts';
-import { CONSUMED_PATTERN, IN_STOCK_PATTERN, PURCHASED_PATTERN } from './stockWords';
+} from '../values/parseValues';
+import { findClassification, parseCountry, parseWineType } from '../values/parseWineFacts';
+import { CONSUMED_PATTERN, IN_STOCK_PATTERN, PURCHASED_PATTERN } from '../values/stockWords';
 
 type CellTest = (cell: string) => boolean;
 

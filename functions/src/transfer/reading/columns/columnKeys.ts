@@ -1,5 +1,5 @@
 import { tokenizeText } from '@corklight/core/text';
-import { toColumnKey } from '../../../../server_core/tables/readTable';
+import { toColumnKey } from '../../../../../server_core/tables/readTable';
 import { FIELDS_BY_KEY, type Field } from './columnNames';
 
 const MAX_HEADER_LENGTH = 80;

@@ -4,11 +4,11 @@ import {
   MAX_LOCATION_LENGTH,
 } from '@corklight/core/cellar/records';
 import round from 'lodash/round';
-import type { Field } from './columnNames';
-import type { BottleIdentity, FileBottle } from './importFile';
-import { parseDate } from './parseDate';
-import { parseCurrency, parsePrice } from './parseMoney';
-import { parseDrinkWindow, parseDrinkYear, parseSizeMl } from './parseValues';
+import type { Field } from '../columns/columnNames';
+import type { BottleIdentity, FileBottle } from '../importFile';
+import { parseDate } from '../values/parseDate';
+import { parseCurrency, parsePrice } from '../values/parseMoney';
+import { parseDrinkWindow, parseDrinkYear, parseSizeMl } from '../values/parseValues';
 import { readCaseSize } from './readStock';
 import { readVintage } from './readWine';
 import type { RowReader } from './rowReader';

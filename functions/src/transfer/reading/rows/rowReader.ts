@@ -1,10 +1,10 @@
 import { MAX_NOTE_LENGTH } from '@corklight/core/cellar/records';
 import type { AmbiguousDate } from '@corklight/core/transfer/imports';
 import uniq from 'lodash/uniq';
-import type { Field } from './columnNames';
+import type { Field } from '../columns/columnNames';
 import type { FileFormat } from './detectFormat';
 import type { ImportRow, ImportTable } from './importTable';
-import { findAmbiguousDate, parseDate } from './parseDate';
+import { findAmbiguousDate, parseDate } from '../values/parseDate';
 
 /** Parses the cells of one row, and records each value that cannot be stored as written. */
 export class RowReader {

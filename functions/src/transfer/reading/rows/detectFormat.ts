@@ -10,14 +10,14 @@ import type {
 } from '@corklight/core/transfer/imports';
 import uniq from 'lodash/uniq';
 import without from 'lodash/without';
-import { isPersonalHeader } from './columnKeys';
-import { QUANTITY_FIELDS, STORAGE_FIELDS, type Field } from './columnNames';
+import { isPersonalHeader } from '../columns/columnKeys';
+import { QUANTITY_FIELDS, STORAGE_FIELDS, type Field } from '../columns/columnNames';
 import { isTotalRow, type ImportRow, type ImportTable } from './importTable';
-import { detectDateOrder } from './parseDate';
-import { parseCurrency } from './parseMoney';
-import { detectRatingScale, parseRating } from './parseRating';
-import { parseBoolean } from './parseValues';
-import { parseWineType } from './parseWineFacts';
+import { detectDateOrder } from '../values/parseDate';
+import { parseCurrency } from '../values/parseMoney';
+import { detectRatingScale, parseRating } from '../values/parseRating';
+import { parseBoolean } from '../values/parseValues';
+import { parseWineType } from '../values/parseWineFacts';
 
 /** The conventions that apply to every row of a file. */
 export interface FileFormat {

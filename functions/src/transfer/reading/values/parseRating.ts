@@ -1,5 +1,5 @@
 import clamp from 'lodash/clamp';
-import { parseDecimal } from '../../../../server_core/tables/parseDecimal';
+import { parseDecimal } from '../../../../../server_core/tables/parseDecimal';
 
 export const STAR_SCALE = 5;
 const SCALES = [STAR_SCALE, 10, 20, 100];

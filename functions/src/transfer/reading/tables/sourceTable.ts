@@ -10,12 +10,12 @@ import {
   readTableWithLayout,
   type Table,
   type TableRow,
-} from '../../../../server_core/tables/readTable';
-import { toSpreadsheetKey } from './columnKeys';
-import { FIELDS_BY_KEY } from './columnNames';
+} from '../../../../../server_core/tables/readTable';
+import { toSpreadsheetKey } from '../columns/columnKeys';
+import { FIELDS_BY_KEY } from '../columns/columnNames';
 import { findLayout, listHeaderFields, MISSING_HEADER_MESSAGE } from './findLayout';
 import type { Worksheet } from './readWorkbook';
-import { CONSUMED_PATTERN, WISH_LIST_PATTERN } from './stockWords';
+import { CONSUMED_PATTERN, WISH_LIST_PATTERN } from '../values/stockWords';
 
 export interface SourceRow extends Omit<TableRow, 'getCell'> {
   sheetName?: string;

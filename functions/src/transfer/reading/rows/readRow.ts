@@ -1,16 +1,16 @@
 import { normalizeText } from '@corklight/core/text';
-import type { Field } from './columnNames';
-import type { RowContent } from './importFile';
+import type { Field } from '../columns/columnNames';
+import type { RowContent } from '../importFile';
 import { isTotalRow } from './importTable';
-import { parseRating } from './parseRating';
-import { parseCount } from './parseValues';
+import { parseRating } from '../values/parseRating';
+import { parseCount } from '../values/parseValues';
 import { readBottle, readBottleIdentity } from './readBottle';
 import { findQuantityWarning, ON_WISH_LIST, readStock } from './readStock';
 import { readTasting } from './readTasting';
 import { readWine, type FileWine } from './readWine';
 import type { RowReader } from './rowReader';
 import { HEADING_SKIP_REASON, isSectionHeading } from './sectionHeadings';
-import { EMPTY_SLOT_PATTERN } from './stockWords';
+import { EMPTY_SLOT_PATTERN } from '../values/stockWords';
 
 const NOTE_FIELDS: Field[] = ['tastingNote', 'bottleNote', 'note'];
 

@@ -1,11 +1,11 @@
 import { findFieldTerms } from '@corklight/core/knowledge/findWineTerms';
 import { normalizeText } from '@corklight/core/text';
-import { hasWineryPrefix } from './cellShapes';
-import { TITLE_FIELDS, type Field } from './columnNames';
-import type { Column } from './inferColumns';
+import { hasWineryPrefix } from '../columns/cellShapes';
+import { TITLE_FIELDS, type Field } from '../columns/columnNames';
+import type { Column } from '../columns/inferColumns';
 import { HEADING_SKIP_REASON, isSectionHeading } from './sectionHeadings';
-import type { SourceRow } from './sourceTable';
-import { TOTAL_PATTERN } from './stockWords';
+import type { SourceRow } from '../tables/sourceTable';
+import { TOTAL_PATTERN } from '../values/stockWords';
 
 /** A row that states a value, and the rows below it that leave the column empty. */
 interface RowGroup {

@@ -1,4 +1,4 @@
-import { readCsvFile } from './readImportFile';
+import { readCsvFile } from '../readImportFile';
 
 const readRows = (...lines) => readCsvFile(Buffer.from(`${lines.join('\n')}\n`)).rows;
 const HEADER = 'Producer,Wine,Year';
