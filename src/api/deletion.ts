@@ -8,6 +8,7 @@ import type { AppSettings } from '../settings';
 import { callFunction } from './callFunction';
 import { getFirebase } from './firebase';
 import { getIdToken, runRequest, runRequestAs } from './request';
+import { createOfflineError } from './toAppError';
 
 const DELETION_TIMEOUT_MS = 2 * MINUTE_MS;
 /** The client id for which Apple issues the authorization code. */
@@ -34,15 +35,18 @@ export function hasAppleSignIn(): boolean {
 export function revokeAppleSignIn(settings: AppSettings, authorizationCode: string): Promise<void> {
   const url = `${settings.authApiUrl}/v2/accounts:revokeToken?key=${settings.firebase.apiKey}`;
   return runRequest(async () => {
+    const body = JSON.stringify({
+      providerId: 'apple.com',
+      tokenType: 'CODE',
+      token: authorizationCode,
+      idToken: await getIdToken(),
+    });
     const response = await fetch(url, {
       method: 'POST',
       headers: { 'Content-Type': 'application/json', 'X-Ios-Bundle-Identifier': IOS_BUNDLE_ID },
-      body: JSON.stringify({
-        providerId: 'apple.com',
-        tokenType: 'CODE',
-        token: authorizationCode,
-        idToken: await getIdToken(),
-      }),
+      body,
+    }).catch(() => {
+      throw createOfflineError();
     });
     if (!response.ok) {
       throw new Error(`accounts:revokeToken returned HTTP ${response.status}.`);

@@ -2,6 +2,7 @@ import { COLLECTIONS } from '@corklight/core/collections';
 import { deleteDoc, orderBy, serverTimestamp, where } from 'firebase/firestore/lite';
 import { z } from 'zod';
 import { getDocumentReference, queryDocuments } from './documents';
+import { detectMissingWine } from './referencedWines';
 import { extendTimeout, runRequestAs } from './request';
 import { setMeteredDocument } from './writeQuota';
 
@@ -42,5 +43,5 @@ export function saveFavorite(userId: string, wineId: string, isFavorite: boolean
         createdAt: serverTimestamp(),
       })
     : runRequestAs(userId, () => deleteDoc(getDocumentReference(COLLECTIONS.favorites, id)));
-  return write.catch(extendTimeout);
+  return detectMissingWine(write.catch(extendTimeout), [wineId]);
 }

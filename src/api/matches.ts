@@ -6,7 +6,9 @@ import {
   type SavedMatch,
 } from '@corklight/core/savedMatch';
 import { deleteDoc, serverTimestamp, where } from 'firebase/firestore/lite';
+import compact from 'lodash/compact';
 import { getDocumentReference, queryDocuments } from './documents';
+import { detectMissingWine } from './referencedWines';
 import { runRequestAs } from './request';
 import { setMeteredDocument } from './writeQuota';
 
@@ -26,7 +28,10 @@ export async function saveMatch(match: MatchPair & { score: number }): Promise<v
       where('userId', '==', match.userId),
       where('scannedWineId', '==', match.scannedWineId),
     ),
-    setMeteredDocument(COLLECTIONS.matches, id, { ...match, id, createdAt: serverTimestamp() }),
+    detectMissingWine(
+      setMeteredDocument(COLLECTIONS.matches, id, { ...match, id, createdAt: serverTimestamp() }),
+      compact([match.favoriteWineId, match.scannedWineId]),
+    ),
   ]);
   const duplicates = earlierMatches.filter(other => other.id !== id && getMatchId(other) === id);
   await Promise.all(duplicates.map(deleteMatch));

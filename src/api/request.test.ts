@@ -1,8 +1,4 @@
-import { extendTimeout, runRequest, toAppError } from './request';
-
-test('a write that lost a lock conflict is unavailable, not internal', () => {
-  expect(toAppError({ code: 'aborted' }).code).toBe('unavailable');
-});
+import { extendTimeout, runRequest } from './request';
 
 describe('extendTimeout', () => {
   beforeEach(() => jest.useFakeTimers());

@@ -1,10 +1,11 @@
 import type { CallableContract } from '@corklight/core/callable';
-import { AppError, BUSY_MESSAGE, INTERNAL_ERROR_MESSAGE } from '@corklight/core/errors';
+import { AppError, INTERNAL_ERROR_MESSAGE } from '@corklight/core/errors';
 import { createParser } from 'eventsource-parser';
 import { z } from 'zod';
 import { getFirebase } from './firebase';
 import { parseResponse } from './parseResponse';
-import { createOfflineError, getIdToken, parseErrorDetails, runRequest } from './request';
+import { getIdToken, runRequest } from './request';
+import { createOfflineError, createStatusError, parseErrorDetails } from './toAppError';
 
 const STREAM_TIMEOUT_MS = 180_000;
 
@@ -20,13 +21,6 @@ interface StreamRequest {
   data: unknown;
   onMessage(message: unknown): void;
   signal?: AbortSignal;
-}
-
-/** The error for a response without Corklight's error details, such as one from the platform. */
-function createStatusError(status: number): AppError {
-  return status === 429 || status >= 500
-    ? new AppError('unavailable', BUSY_MESSAGE)
-    : new AppError('internal', INTERNAL_ERROR_MESSAGE);
 }
 
 // React Native's fetch has no body stream, so the SDK's `stream()` fails on a phone.
