@@ -96,7 +96,7 @@ service cloud.firestore {
       return 'default-' + request.auth.uid;
     }
 
-    // The outbox reads a record in a transaction before it creates it.
+    // A missing document is readable: the app reads a record before creating it, or after its deletion.
     function canGetOwnDocument() {
       return request.auth != null && (resource == null || isUser(resource.data.userId));
     }
@@ -406,7 +406,8 @@ service cloud.firestore {
     }
 
     match /listScans/{listScanId} {
-      allow read: if isUser(resource.data.userId);
+      allow get: if canGetOwnDocument();
+      allow list: if isUser(resource.data.userId);
     }
 
     match /tokenEvents/{eventId} {

@@ -18,12 +18,10 @@ import {
 } from '@corklight/core/cellar/winePhotos';
 import { COLLECTIONS } from '@corklight/core/collections';
 import { AppError, BUSY_MESSAGE } from '@corklight/core/errors';
-import { isPrivateWineId } from '@corklight/core/wine';
 import type { MeteredWrite } from '@corklight/core/writeQuota';
 import { FirebaseError } from 'firebase/app';
 import {
   collection,
-  getDoc,
   getDocs,
   limit,
   orderBy,
@@ -44,6 +42,7 @@ import { fetchDocument, getDocumentReference } from './documents';
 import { getFavoriteId } from './favorites';
 import { getFirebase } from './firebase';
 import { parseResponse, safeParseResponse } from './parseResponse';
+import { createMissingWineError, fetchWineSnapshot } from './referencedWines';
 import { runRequestAs } from './request';
 import { runMeteredRequest, type ChargeQuota } from './writeQuota';
 
@@ -68,11 +67,7 @@ async function readRecords<Name extends TableName>(
 /** Reads outside the transaction, which any member's review of the wine would otherwise abort. */
 async function fetchAssignedWine({ change }: Operation): Promise<DocumentSnapshot | null> {
   const wineId = getAssignedWineId(change);
-  if (wineId === null) {
-    return null;
-  }
-  const collectionName = isPrivateWineId(wineId) ? COLLECTIONS.privateWines : COLLECTIONS.wines;
-  return getDoc(getDocumentReference(collectionName, wineId));
+  return wineId === null ? null : fetchWineSnapshot(wineId);
 }
 
 function writeRecords(
@@ -138,7 +133,7 @@ async function writeOperation(
   if (writes.length > 0) {
     // The rules check this too, but a denial by the rules has no reason to show.
     if (wine && !wine.exists()) {
-      throw new AppError('not-found', 'This wine is no longer available.');
+      throw createMissingWineError();
     }
     chargeQuota(transaction, [...writes, ...writeDependents(transaction, operation, photoBase64)]);
   }

@@ -44,6 +44,7 @@ test('one launch sends at most 10 reports', async () => {
 
 test.each([
   ['offline', 1],
+  ['unavailable', 1],
   ['resource-exhausted', 0],
 ])(
   'a report that failed as %s is sent %d times at the next launch',

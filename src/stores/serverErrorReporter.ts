@@ -16,11 +16,11 @@ const unsentReportStore = createPersistedStore(errorReportsFormat, { reports: []
 const capturedReports = new Set<string>();
 let isSending = false;
 
-/** Resolves to false if the server did not answer. A report that it refuses is not sent again. */
+/** Resolves to false if the server is unreachable or down. A refused report is not sent again. */
 function deliverReport(report: ErrorReport): Promise<boolean> {
   return logClientError(report).then(
     () => true,
-    error => !hasErrorCode(error, 'offline'),
+    error => !hasErrorCode(error, 'offline') && !hasErrorCode(error, 'unavailable'),
   );
 }
 

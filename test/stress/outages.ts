@@ -13,6 +13,8 @@ interface Outage {
   /** The share of finished members at which it begins. */
   startProgress: number;
   expectedCode: 'offline' | 'unavailable';
+  /** Whether requests may get no response while it lasts. */
+  closesConnections?: boolean;
   begin(): unknown;
   end(): unknown;
 }
@@ -41,7 +43,8 @@ function listOutages({ network }: Scenario, { stack, modelServer }: Services): O
     {
       name: 'Functions stopped',
       startProgress: 0.4,
-      expectedCode: 'offline',
+      expectedCode: 'unavailable',
+      closesConnections: true,
       begin: stack.stopFunctions,
       end: stack.startFunctions,
     },
@@ -49,6 +52,7 @@ function listOutages({ network }: Scenario, { stack, modelServer }: Services): O
       name: 'Responses dropped',
       startProgress: 0.65,
       expectedCode: 'offline',
+      closesConnections: true,
       begin: () => (network.isDroppingResponses = true),
       end: () => (network.isDroppingResponses = false),
     },
@@ -68,7 +72,7 @@ export async function runOutages(
     const initialFailureCount = log.countOutcomes(expectedCode);
     const countFailures = () => log.countOutcomes(expectedCode) - initialFailureCount;
 
-    if (expectedCode === 'offline') {
+    if (outage.closesConnections) {
       log.offlineAllowedUntil = Infinity;
     }
     await outage.begin();
