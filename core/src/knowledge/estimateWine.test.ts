@@ -94,6 +94,13 @@ test('a region of another country than the given one is ignored', () => {
   expect(estimateWine({ name: 'Hearty Burgundy', country: 'USA' }).region).toBe('');
 });
 
+test.each([
+  ['Neudorf, Nelson, New Zealand', 'Nelson'],
+  ['Cuvée Nelson', ''],
+])('the ordinary word in "%s" gives the region "%s"', (name, expected) => {
+  expect(estimateWine({ name }).region).toBe(expected);
+});
+
 test('a sugar level outranks a label term', () => {
   expect(readTaste('Dry Riesling', { sugarGramsPerLiter: 35 }).sweetness).toBe(3);
 });

@@ -59,18 +59,24 @@ function listGrapeNames(wine: WineEstimateInput, { statedGrapes, regionStyle }: 
   return grapes.map(grape => grape.label);
 }
 
-/** A famous name stands for its region, unless the wine's origin, type or grape contradicts it. */
+/**
+ * A famous name stands for its region, unless the wine's origin, type or grape contradicts it. It
+ * also narrows a region in the name: "Château Talbot, Bordeaux" is a Saint-Julien.
+ */
 function identifyWithFamousRegion(wine: WineDescription): WineIdentity {
   const identity = identifyWine(wine);
-  if (identity.region || wine.region) {
-    return identity;
-  }
-  const region = findFamousRegion(`${wine.wineryName ?? ''} ${wine.name}`);
+  const region = wine.region
+    ? undefined
+    : findFamousRegion(`${wine.wineryName ?? ''} ${wine.name}`);
   if (!region || (identity.country && identity.country.name !== region.country)) {
     return identity;
   }
   const regionalIdentity = identifyWine({ ...wine, region: region.name });
-  return regionalIdentity.regionStyle ? regionalIdentity : identity;
+  const agreesWithNamedRegion =
+    !identity.region ||
+    (region.path.includes(identity.region.name) &&
+      regionalIdentity.styleType === identity.styleType);
+  return regionalIdentity.regionStyle && agreesWithNamedRegion ? regionalIdentity : identity;
 }
 
 /** Estimates what `wine` leaves out. A given type, region, grape, sugar level or taste is kept. */

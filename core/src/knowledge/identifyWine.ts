@@ -2,22 +2,19 @@ import maxBy from 'lodash/maxBy';
 import { normalizeText } from '../text';
 import type { WineType } from '../wine';
 import { type BlendPart, createBlend, parseBlend } from './blend';
-import {
-  areRegionsCompatible,
-  findFieldTerms,
-  findTermsInTokens,
-  type WineTerms,
-} from './findWineTerms';
+import { findOrigin } from './findOrigin';
+import { findTermsInTokens, type WineTerms } from './findWineTerms';
 import type { Grape } from './grapes';
 import { findNamedColor, inferWineType, isWineColor, type WineColor } from './inferWineType';
 import type { StyleTerm, SweetnessTerm } from './labelTerms';
 import {
   type Country,
   findRegionStyle,
-  getCountriesByName,
+  isStyleCompatible,
   type Region,
   type RegionStyle,
 } from './regions';
+import { AMBIGUOUS_TOKENS } from './tables/properNames';
 
 export interface WineDescription {
   /** The wine's name, or any free text about it. */
@@ -72,34 +69,18 @@ function normalizeName({ name, wineryName }: WineDescription): string {
   return /[a-z]/.test(remainder) ? remainder : fullName;
 }
 
-function findSmallestRegion(regions: Region[], country?: Country): Region | undefined {
-  const candidates = regions.filter(region => !country || region.country === country.name);
-  return maxBy(candidates, region => region.path.length);
-}
-
-/** In a conflict within one country the name wins, because some sources give the winery's region. */
-function chooseRegion(namedRegion?: Region, givenRegion?: Region): Region | undefined {
-  if (!namedRegion || !givenRegion || namedRegion.country !== givenRegion.country) {
-    return givenRegion ?? namedRegion;
+/** A grape whose name is also an ordinary word counts where it is usual: "Touraine Côt". */
+function addRegionalGrapes(terms: WineTerms, tokens: string[], region?: Region): WineTerms {
+  if (!region || !tokens.some(token => AMBIGUOUS_TOKENS.grape.has(token))) {
+    return terms;
   }
-  return areRegionsCompatible(namedRegion, givenRegion)
-    ? findSmallestRegion([namedRegion, givenRegion])
-    : namedRegion;
-}
-
-function findOrigin(
-  wine: WineDescription,
-  nameTerms: WineTerms,
-): Pick<WineIdentity, 'country' | 'region'> {
-  const regionTerms = findFieldTerms(wine.region ?? '', 'region');
-  const countryTerms = findFieldTerms(wine.country ?? '');
-  const givenCountry = countryTerms.countries.at(0) ?? regionTerms.countries.at(0);
-  const country = givenCountry ?? nameTerms.countries.at(-1);
-  const region = chooseRegion(
-    findSmallestRegion(nameTerms.regions, country),
-    findSmallestRegion([...regionTerms.regions, ...countryTerms.regions], givenCountry),
+  const grapes = findTermsInTokens(tokens, 'grape').grapes.filter(
+    grape =>
+      terms.grapes.some(({ name }) => name === grape.name) ||
+      (!region.path.includes(grape.label) &&
+        region.styles.some(style => isStyleCompatible(style, grape))),
   );
-  return { region, country: region ? getCountriesByName().get(region.country) : country };
+  return { ...terms, grapes };
 }
 
 function readStatedBlend(wine: WineDescription, terms: WineTerms): BlendPart[] {
@@ -151,8 +132,10 @@ export function completeIdentity(stated: StatedIdentity): WineIdentity {
 
 export function identifyWine(wine: WineDescription): WineIdentity {
   const normalizedName = normalizeName(wine);
-  const terms = findTermsInTokens(normalizedName.split(' '));
-  const { country, region } = findOrigin(wine, terms);
+  const tokens = normalizedName.split(' ');
+  const nameTerms = findTermsInTokens(tokens);
+  const { country, region } = findOrigin(wine, tokens, nameTerms);
+  const terms = addRegionalGrapes(nameTerms, tokens, region);
   const statedBlend = readStatedBlend(wine, terms);
   const mainGrape = statedBlend.at(0)?.grape;
   return completeIdentity({

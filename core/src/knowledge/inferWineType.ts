@@ -20,6 +20,7 @@ const SPECIAL_TYPES: WineType[] = ['fortified', 'sparkling', 'dessert'];
 const MIN_FORTIFIED_ABV = 15;
 const MAX_UNFORTIFIED_ABV = 17.5;
 const MAX_DRY_SWEETNESS = 2;
+const STILL_SWEETNESS_TERMS = ['Dry', 'Off-Dry'];
 
 export function isWineColor(type?: WineType | null): type is WineColor {
   return type === 'red' || type === 'white' || type === 'rose';
@@ -37,6 +38,19 @@ export function findNamedColor(terms: WineTerms, mainGrape?: Grape): WineColor |
   return color === 'red' && mainGrape?.color === 'white' ? undefined : color;
 }
 
+/**
+ * French labels state the sweetness only of whites: "Bergerac Sec". Where sparkling wine is usual,
+ * only still wine is named after one grape: "English Chardonnay".
+ */
+function findImpliedColor({ grapes, sweetnessTerms }: WineTerms, region?: Region) {
+  if (region?.country === 'France' && sweetnessTerms.length > 0) {
+    return 'white';
+  }
+  return region?.styles[0]?.type === 'sparkling' && grapes.length === 1
+    ? grapes[0]?.color
+    : undefined;
+}
+
 function inferRegionType({ terms, mainGrape, region, givenType }: TypeEvidence) {
   const isDry = terms.sweetnessTerms.some(term => term.stillSweetness < MAX_DRY_SWEETNESS);
   const types = (region?.styles ?? [])
@@ -48,8 +62,22 @@ function inferRegionType({ terms, mainGrape, region, givenType }: TypeEvidence) 
   if (isSweet && types.includes('dessert')) {
     return 'dessert';
   }
-  const statedType = givenType ?? findNamedColor(terms, mainGrape);
+  const statedType =
+    givenType ?? findNamedColor(terms, mainGrape) ?? findImpliedColor(terms, region);
   return types.find(type => type === statedType) ?? types[0];
+}
+
+/** In Germany, and beside a still wine's sweetness term, a "Blanc de Noirs" is not sparkling. */
+function listImpliedTypes({ terms, region }: TypeEvidence): (WineType | undefined)[] {
+  const isStill =
+    region?.country === 'Germany' ||
+    terms.sweetnessTerms.some(({ name }) => STILL_SWEETNESS_TERMS.includes(name));
+  return [
+    ...terms.styleTerms.map(term =>
+      isStill && term.group === 'sparkling' ? term.color : term.impliedType,
+    ),
+    ...terms.sweetnessTerms.map(term => term.impliedType),
+  ];
 }
 
 /**
@@ -68,8 +96,7 @@ export function inferWineType(evidence: TypeEvidence): WineType | null {
   const namedSpecialTypes = terms.types.map(term => term.type).filter(type => !isWineColor(type));
   const candidates = [
     ...(givenType ? [givenType] : [findNamedColor(terms, mainGrape), ...namedSpecialTypes]),
-    ...terms.styleTerms.map(term => term.impliedType),
-    ...terms.sweetnessTerms.map(term => term.impliedType),
+    ...listImpliedTypes(evidence),
     inferRegionType(evidence),
     mainGrape?.color,
   ].filter(type => type && (type !== 'fortified' || canBeFortified));

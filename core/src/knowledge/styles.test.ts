@@ -12,6 +12,7 @@ import { FAMOUS_NAME_ROWS } from './tables/famousNames';
 import { FOOD_ROWS } from './tables/foodGroups';
 import { parseListCell } from './tables/rows';
 import { STYLE_ROWS } from './tables/styleRows';
+import { VILLAGE_ROWS } from './tables/villages';
 import { TASTE_THRESHOLDS } from './tasteThresholds';
 
 const rules = STYLE_ROWS.flatMap(row => row.rules.map(cell => parseStyleRule(row.id, cell)));
@@ -121,8 +122,9 @@ test('every classic style of a food is known', () => {
   expect(styleIds.filter(styleId => !getStyle(styleId))).toEqual([]);
 });
 
-test('every famous name belongs to a known region', () => {
-  expect(FAMOUS_NAME_ROWS.filter(([region]) => !getRegionsByName().has(region))).toEqual([]);
+test('every famous name and village belongs to a known region', () => {
+  const rows = [...FAMOUS_NAME_ROWS, ...VILLAGE_ROWS];
+  expect(rows.filter(([region]) => !getRegionsByName().has(region))).toEqual([]);
 });
 
 test('a style takes its taste and flavors from its region row', () => {

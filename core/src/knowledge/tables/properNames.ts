@@ -21,7 +21,9 @@ export const PROPER_NAME_SUFFIXES = createTokenSet(
 export const PROPER_NAMES = [
   'Concha y Toro', 'Sangre de Toro', 'Toro Albalá', 'Toro Bravo', 'Toro Loco', 'Toro de Piedra',
   'Porto Carras', 'Porto Palo', 'Martini & Rossi', 'Carlo Rossi', 'Valentin Bianchi', 'Elsa Bianchi', 'Giovanni Rosso',
-  'Vidal-Fleury', 'Cuvée Bacchus', 'Giuseppe Cortese', 'Château La Rose', 'Dolce Vita', 'Vinho Fino', 'Vino Fino',
+  'Vidal-Fleury', 'Cuvée Bacchus', 'Giuseppe Cortese', 'Dolce Vita', 'Vinho Fino', 'Vino Fino',
+  'La Rose', 'di Rose', 'delle Rose', 'Peyre Rose', 'Coupe-Roses', 'Raventós i Blanc',
+  'Vega Sicilia', 'Enrique Mendoza', 'Abel Mendoza', 'Ribeiro Real', 'Ribeiro Santo', 'Cascina Francia', 'Lingua Franca', 'New England',
 ];
 
 /** Single tokens that are also ordinary words or names. They count only in a field of their kind. */

@@ -89,7 +89,7 @@ export const BORDEAUX_AND_SOUTH_WEST_STYLE_ROWS: StyleRow[] = [
   },
   {
     id: 'saint-emilion-satellites', name: 'Saint-Émilion satellites', pronunciation: 'san tay-mee-LYOHN satellites', parent: 'red-bordeaux', priceUsd: 20, years: [2, 9], next: 'saint-emilion|lalande-de-pomerol|cotes-de-bordeaux',
-    rules: [{ regions: 'Montagne-Saint-Émilion|Lussac-Saint-Émilion|Puisseguin-Saint-Émilion' }],
+    rules: [{ regions: 'Montagne-Saint-Émilion|Lussac-Saint-Émilion|Puisseguin-Saint-Émilion|Saint-Georges-Saint-Émilion' }],
     description: 'Montagne, Lussac and Puisseguin are neighboring villages allowed to add Saint-Émilion to their names. They make a slightly more rustic version of its Merlot for about half the price.',
     pairings: ['Roast chicken, steak or sausages.', 'Duck confit or pot roast. A little rusticity suits slow-cooked meat.', 'Rabbit with prunes, or entrecôte with shallots.'],
   },
@@ -131,7 +131,7 @@ export const BORDEAUX_AND_SOUTH_WEST_STYLE_ROWS: StyleRow[] = [
   },
   {
     id: 'southwest-french-red', name: 'Southwest French red', parent: 'french-red', priceUsd: 15, years: [1, 6], next: 'cahors|madiran|bergerac-red',
-    rules: [{ areas: 'South West France' }, { regions: 'Gaillac|Fronton|Marcillac|Irouléguy|Saint-Mont|Côtes de Duras|Côtes du Marmandais' }],
+    rules: [{ areas: 'South West France' }, { regions: 'Gaillac|Fronton|Marcillac|Irouléguy|Saint-Mont|Côtes de Duras|Côtes du Marmandais' }, { grapes: 'Négrette|Fer Servadou|Duras|Abouriou', isFallback: true }],
     description: 'The country between Bordeaux and the Pyrenees keeps local grapes found nowhere else, in places such as Gaillac, Fronton and Marcillac. The reds are peppery, a bit rustic and well priced.',
     pairings: ['Sausages, duck or beef stew.', 'Duck confit or lentils with bacon. Fresh, rustic tannin cuts through fat.', 'Toulouse sausage with aligot, or cassoulet.'],
   },
@@ -162,7 +162,7 @@ export const BORDEAUX_AND_SOUTH_WEST_STYLE_ROWS: StyleRow[] = [
   },
   {
     id: 'southwest-french-white', name: 'Southwest French white', parent: 'french-white', priceUsd: 13, years: [0, 3], next: 'white-bordeaux|jurancon-sec|cotes-de-gascogne',
-    rules: [{ regions: 'Côtes de Duras|Buzet|Gaillac|Saint-Mont|Irouléguy' }, { areas: 'South West France' }, { grapes: 'Gros Manseng|Petit Manseng|Mauzac', countries: 'France' }],
+    rules: [{ regions: 'Côtes de Duras|Buzet|Gaillac|Saint-Mont|Irouléguy' }, { areas: 'South West France' }, { grapes: 'Gros Manseng|Petit Manseng|Mauzac', countries: 'France' }, { grapes: 'Gros Manseng|Petit Courbu|Mauzac|Muscadelle|Loin de l’Œil', isFallback: true }],
     description: 'Near Bordeaux, as in Duras, the dry whites follow its lead, with Sauvignon Blanc and Sémillon. Farther south, local grapes add flavors of apple and quince.',
     pairings: ['Grilled fish, chicken or salad.', 'Trout or goat cheese. Fresh acidity suits simple river fish and tangy cheese.', 'Cabécou with walnuts, or salade landaise.'],
   },

@@ -4,7 +4,7 @@ import type { StyleRow } from '../styleRow';
 export const CENTRAL_EUROPE_STYLE_ROWS: StyleRow[] = [
   {
     id: 'german-white', name: 'German white', parent: 'white-wine', priceUsd: 13, years: [0, 3], next: 'german-riesling|silvaner|grauburgunder',
-    rules: [{ countries: 'Germany' }, { countries: 'Germany', isBlend: true }],
+    rules: [{ countries: 'Germany' }, { countries: 'Germany', isBlend: true }, { grapes: 'Souvignier Gris|Johanniter|Cabernet Blanc|Rieslaner', isFallback: true }],
     description: 'Germany’s cool climate gives light, fruity whites with fresh acidity. Trocken on the label means dry, feinherb or halbtrocken a little sweet, and lieblich sweet.',
     pairings: ['Pork chops, salad or fish.', 'Asparagus or sausages. Light body and fresh fruit offset salt.', 'Zwiebelkuchen, or trout au bleu.'],
   },
@@ -160,7 +160,7 @@ export const CENTRAL_EUROPE_STYLE_ROWS: StyleRow[] = [
   },
   {
     id: 'austrian-red', name: 'Austrian red', parent: 'red-wine', priceUsd: 19, years: [1, 7], next: 'zweigelt|blaufrankisch|sankt-laurent',
-    rules: [{ areas: 'Burgenland|Carnuntum' }, { countries: 'Austria' }, { countries: 'Austria', isBlend: true }],
+    rules: [{ areas: 'Burgenland|Carnuntum' }, { countries: 'Austria' }, { countries: 'Austria', isBlend: true }, { grapes: 'Blauburger', isFallback: true }],
     description: 'Most comes from the warm east, near Hungary, and blends Zweigelt with Blaufränkisch. Expect fresh cherry fruit, pepper and moderate weight.',
     pairings: ['Roast pork, sausages or duck.', 'Goulash or beef with onions. Fresh acidity suits paprika.', 'Zwiebelrostbraten, or Martini goose.'],
   },
@@ -196,7 +196,7 @@ export const CENTRAL_EUROPE_STYLE_ROWS: StyleRow[] = [
   },
   {
     id: 'swiss-red', name: 'Swiss red', parent: 'red-wine', priceUsd: 30, years: [1, 6], serving: 'lightRed', next: 'spatburgunder|gamay|mondeuse',
-    rules: [{ areas: 'Valais|Vaud|Geneva' }, { countries: 'Switzerland' }, { countries: 'Switzerland', grapes: 'Pinot Noir|Gamay', isBlend: true }, { grapes: 'Cornalin|Gamaret|Humagne Rouge' }],
+    rules: [{ areas: 'Valais|Vaud|Geneva' }, { countries: 'Switzerland' }, { countries: 'Switzerland', grapes: 'Pinot Noir|Gamay', isBlend: true }, { grapes: 'Cornalin|Gamaret|Humagne Rouge' }, { grapes: 'Garanoir|Diolinoir', isFallback: true }],
     description: 'The Swiss drink nearly all of their own wine. Most reds are light blends of Pinot Noir and Gamay, such as Dôle, while local grapes such as Cornalin are darker and spicier.',
     pairings: ['Cold cuts, roast chicken or sausages.', 'Veal in cream or mushrooms. Light tannin suits mild meat.', 'Viande séchée, or Zürcher Geschnetzeltes.'],
   },
@@ -220,8 +220,14 @@ export const CENTRAL_EUROPE_STYLE_ROWS: StyleRow[] = [
   },
   {
     id: 'german-red', name: 'German red', parent: 'red-wine', priceUsd: 16, years: [1, 5], serving: 'lightRed', next: 'spatburgunder|dornfelder|blaufrankisch',
-    rules: [{ areas: 'Pfalz|Württemberg' }, { countries: 'Germany' }, { countries: 'Germany', isBlend: true }, { grapes: 'Portugieser|Regent' }],
+    rules: [{ areas: 'Pfalz|Württemberg' }, { countries: 'Germany' }, { countries: 'Germany', isBlend: true }, { grapes: 'Portugieser|Regent' }, { grapes: 'Domina|Acolon|Cabernet Dorsa', isFallback: true }],
     description: 'About a third of Germany’s vines are red, mostly in the warmer south and west. The wines are generally light and fruity, and trocken on the label means dry.',
     pairings: ['Sausages, roast pork or cold cuts.', 'Duck or meatballs. Soft tannin and fresh fruit offset salt.', 'Zwiebelrostbraten, or Maultaschen.'],
+  },
+  {
+    id: 'luxembourg-white', name: 'Luxembourg white', parent: 'white-wine', priceUsd: 20, years: [0, 5], next: 'alsace-white|dry-german-riesling|pinot-blanc',
+    rules: [{ areas: 'Moselle Luxembourgeoise' }, { countries: 'Luxembourg' }],
+    description: 'Light, fresh whites from the Luxembourg bank of the Moselle. The grapes are those of Alsace, and most bottles are dry, with apple, pear and blossom.',
+    pairings: ['Trout, quiche or salad.', 'Fried fish or smoked ham. Light, clean fruit refreshes without covering mild flavors.', 'Friture de la Moselle, or pike in Riesling sauce.'],
   },
 ];

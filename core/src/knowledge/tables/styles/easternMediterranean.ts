@@ -41,7 +41,7 @@ export const EASTERN_MEDITERRANEAN_STYLE_ROWS: StyleRow[] = [
   },
   {
     id: 'greek-red', name: 'Greek red', parent: 'red-wine', priceUsd: 17, years: [1, 6], next: 'agiorgitiko|xinomavro|sicilian-red',
-    rules: [{ areas: 'Peloponnese|Crete' }, { countries: 'Greece|Cyprus' }, { countries: 'Greece', isBlend: true }, { grapes: 'Kotsifali|Mavrodaphne' }],
+    rules: [{ areas: 'Peloponnese|Crete' }, { countries: 'Greece|Cyprus' }, { countries: 'Greece', isBlend: true }, { grapes: 'Kotsifali|Mavrodaphne' }, { grapes: 'Mavrotragano|Limnio|Liatiko|Mandilaria', isFallback: true }],
     description: 'Greek reds often mix native grapes with Syrah or Merlot. They are warm and savory, with red fruit and dried herbs.',
     pairings: ['Lamb kebabs, moussaka or meatballs.', 'Roast lamb or baked eggplant. Herbal fruit suits oregano and cinnamon.', 'Stifado, or kleftiko.'],
   },
@@ -66,7 +66,7 @@ export const EASTERN_MEDITERRANEAN_STYLE_ROWS: StyleRow[] = [
   },
   {
     id: 'eastern-mediterranean-red', name: 'Eastern Mediterranean red', parent: 'red-wine', priceUsd: 21, years: [1, 7], next: 'lebanese-red|saperavi|agiorgitiko',
-    rules: [{ countries: 'Israel|Türkiye|Armenia|Morocco|Tunisia' }, { countries: 'Israel|Türkiye|Armenia|Morocco|Tunisia', isBlend: true }, { grapes: 'Öküzgözü|Boğazkere|Areni' }],
+    rules: [{ countries: 'Israel|Türkiye|Armenia|Morocco|Tunisia' }, { countries: 'Israel|Türkiye|Armenia|Morocco|Tunisia', isBlend: true }, { grapes: 'Öküzgözü|Boğazkere|Areni' }, { grapes: 'Kalecik Karası', isFallback: true }],
     description: 'Some of the oldest wine country on earth, from Armenia and Türkiye to Israel and across to North Africa. High vineyards temper the sun, giving ripe reds with dried herbs and spice.',
     pairings: ['Kebabs, lamb chops or grilled vegetables.', 'Kofta or tagine. Ripe fruit suits cumin and char.', 'Adana kebab, or lamb with pomegranate.'],
   },
@@ -78,7 +78,7 @@ export const EASTERN_MEDITERRANEAN_STYLE_ROWS: StyleRow[] = [
   },
   {
     id: 'eastern-european-red', name: 'Eastern European red', parent: 'red-wine', priceUsd: 13, years: [1, 6], next: 'saperavi|blaufrankisch|plavac-mali',
-    rules: [{ countries: 'Romania|Hungary|Bulgaria|Moldova|North Macedonia|Serbia|Montenegro|Croatia|Slovenia|Ukraine|Czech Republic|Slovakia|Russia' }, { grapes: 'Fetească Neagră|Rară Neagră|Mavrud|Vranac|Kadarka' }],
+    rules: [{ countries: 'Romania|Hungary|Bulgaria|Moldova|North Macedonia|Serbia|Montenegro|Croatia|Slovenia|Ukraine|Czech Republic|Slovakia|Russia' }, { grapes: 'Fetească Neagră|Rară Neagră|Mavrud|Vranac|Kadarka' }, { grapes: 'Melnik|Prokupac', isFallback: true }],
     description: 'Romania, Moldova and the Balkans have long wine histories and low prices. Native grapes such as Fetească Neagră, Mavrud and Vranac give dark, plummy, spicy reds.',
     pairings: ['Sausages, stew or grilled pork.', 'Stuffed cabbage or kebabs. Plummy fruit suits smoky, peppery meat.', 'Sarmale, or ćevapi with ajvar.'],
   },
@@ -87,5 +87,11 @@ export const EASTERN_MEDITERRANEAN_STYLE_ROWS: StyleRow[] = [
     rules: [{ countries: 'Romania|Hungary|Bulgaria|Moldova|Slovenia|Croatia|Georgia|Serbia|Czech Republic|Slovakia|Ukraine|Russia' }, { grapes: 'Fetească Albă|Fetească Regală|Pošip|Rkatsiteli|Mtsvane|Kisi' }],
     description: 'From Slovenia to the Black Sea, local grapes such as Fetească, Pošip and Rkatsiteli make fresh, gently floral whites. They are little known abroad, which keeps them cheap.',
     pairings: ['Chicken, grilled fish or salad.', 'Trout or salty white cheese. Fresh, simple fruit offsets brine.', 'Grilled carp with polenta, or shopska salad.'],
+  },
+  {
+    id: 'eastern-mediterranean-white', name: 'Eastern Mediterranean white', parent: 'white-wine', priceUsd: 19, years: [0, 4], next: 'greek-white|southern-french-white|assyrtiko',
+    rules: [{ countries: 'Lebanon|Israel|Türkiye|Armenia' }, { countries: 'Lebanon|Israel|Türkiye|Armenia', isBlend: true }, { grapes: 'Narince' }],
+    description: 'Whites from Lebanon, Israel, Türkiye and Armenia, mostly grown high in the hills where nights are cool. They are dry and rounded, with peach, citrus and a touch of herbs.',
+    pairings: ['Hummus, grilled fish or chicken kebabs.', 'Mezze or grilled halloumi. Soft, ripe fruit balances lemon, garlic and tahini.', 'Sea bream with tahini, or stuffed vine leaves.'],
   },
 ];

@@ -4,7 +4,7 @@ import type { StyleRow } from '../styleRow';
 export const IBERIA_STYLE_ROWS: StyleRow[] = [
   {
     id: 'spanish-red', name: 'Spanish red', parent: 'red-wine', priceUsd: 12, years: [1, 5], next: 'rioja-crianza|spanish-garnacha|monastrell',
-    rules: [{ countries: 'Spain' }, { countries: 'Spain', isBlend: true }, { terms: 'Crianza|Roble' }],
+    rules: [{ countries: 'Spain' }, { countries: 'Spain', isBlend: true }, { terms: 'Crianza|Roble' }, { grapes: 'Prieto Picudo|Trepat|Sumoll|Caíño Tinto|Manto Negro|Callet|Moristel|Maturana Tinta', isFallback: true }],
     description: 'Spain has more vineyard than any other country, and its reds are ripe, smooth and well priced. Joven, Roble, Crianza and Reserva on a label mean increasing time in oak.',
     pairings: ['Chorizo, roast chicken or tapas.', 'Lamb chops or meatballs. Ripe fruit and gentle oak suit paprika and garlic.', 'Cocido, or lentils with chorizo.'],
   },
@@ -119,7 +119,7 @@ export const IBERIA_STYLE_ROWS: StyleRow[] = [
   },
   {
     id: 'spanish-white', name: 'Spanish white', parent: 'white-wine', priceUsd: 11, years: [0, 2], next: 'verdejo|rias-baixas-albarino|white-rioja',
-    rules: [{ countries: 'Spain' }, { countries: 'Spain', isBlend: true }, { grapes: 'Airén|Merseguera' }],
+    rules: [{ countries: 'Spain' }, { countries: 'Spain', isBlend: true }, { grapes: 'Airén|Merseguera' }, { grapes: 'Palomino|Albillo|Malvar|Maturana Blanca|Caíño Blanco', isFallback: true }],
     description: 'Everyday Spanish whites are dry, clean and gently fruity, often from Airén, Macabeo or Verdejo. They are made to be drunk young and very cold.',
     pairings: ['Tapas, grilled fish or salad.', 'Garlic shrimp or tortilla. A simple, fresh white clears olive oil.', 'Boquerones, or ensaladilla rusa.'],
   },
@@ -187,7 +187,7 @@ export const IBERIA_STYLE_ROWS: StyleRow[] = [
   },
   {
     id: 'portuguese-red', name: 'Portuguese red', parent: 'red-wine', priceUsd: 11, years: [1, 5], next: 'douro-red|alentejo-red|dao-red',
-    rules: [{ countries: 'Portugal' }, { countries: 'Portugal', isBlend: true }, { countries: 'Portugal', grapes: 'Tempranillo|Touriga Nacional|Syrah|Alicante Bouschet', isBlend: true }, { grapes: 'Touriga Franca|Trincadeira|Alfrocheiro' }],
+    rules: [{ countries: 'Portugal' }, { countries: 'Portugal', isBlend: true }, { countries: 'Portugal', grapes: 'Tempranillo|Touriga Nacional|Syrah|Alicante Bouschet', isBlend: true }, { grapes: 'Touriga Franca|Trincadeira|Alfrocheiro' }, { grapes: 'Tinta Barroca|Tinto Cão|Rufete|Espadeiro|Sousão|Tinta Negra|Tinta Francisca|Tinta Caiada|Moreto|Camarate|Ramisco|Alvarelhão|Padeiro', isFallback: true }],
     description: 'Portugal blends its own grapes, most of them grown nowhere else. The reds are dark and full of berry fruit, and are some of the best value in Europe.',
     pairings: ['Grilled chicken, sausages or stew.', 'Pork or bean stew. Ripe fruit and some grip suit hearty food.', 'Cozido à portuguesa, or bitoque.'],
   },
@@ -229,7 +229,7 @@ export const IBERIA_STYLE_ROWS: StyleRow[] = [
   },
   {
     id: 'portuguese-white', name: 'Portuguese white', parent: 'white-wine', priceUsd: 11, years: [0, 3], next: 'vinho-verde|douro-white|arinto',
-    rules: [{ countries: 'Portugal' }, { countries: 'Portugal', isBlend: true }, { grapes: 'Fernão Pires|Bical|Síria' }],
+    rules: [{ countries: 'Portugal' }, { countries: 'Portugal', isBlend: true }, { grapes: 'Fernão Pires|Bical|Síria' }, { grapes: 'Viosinho|Rabigato|Terrantez|Rabo de Ovelha|Perrum|Códega do Larinho', isFallback: true }],
     description: 'Usually a blend of native grapes, such as floral Fernão Pires and lemony Arinto. It is dry, fresh and made for a country that eats a great deal of fish.',
     pairings: ['Grilled fish, shrimp or salad.', 'Sardines or cod. Fresh citrus cuts olive oil.', 'Bacalhau à Brás, or caldeirada.'],
   },

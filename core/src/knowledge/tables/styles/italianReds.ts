@@ -4,7 +4,7 @@ import type { StyleRow } from '../styleRow';
 export const ITALIAN_REDS_STYLE_ROWS: StyleRow[] = [
   {
     id: 'italian-red', name: 'Italian red', parent: 'red-wine', priceUsd: 13, years: [1, 5], next: 'chianti|montepulciano-d-abruzzo|primitivo',
-    rules: [{ areas: 'Romagna|Umbria|Lazio|Marche' }, { countries: 'Italy' }, { countries: 'Italy', isBlend: true }],
+    rules: [{ areas: 'Romagna|Umbria|Lazio|Marche' }, { countries: 'Italy' }, { countries: 'Italy', isBlend: true }, { grapes: 'Tibouren|Magliocco|Marzemino|Schioppettino|Groppello|Monica|Bovale|Pignolo|Tintilia|Albarossa|Rebo|Fumin|Petit Rouge|Nocera|Casavecchia', isFallback: true }],
     description: 'Italy grows hundreds of its own grapes, and nearly all its reds are made for the table. They tend to taste of cherries and herbs, with a tang that suits tomato and olive oil.',
     pairings: ['Pizza, pasta with tomato sauce or salami.', 'Lasagna or sausages. Its acidity keeps up with tomato and cheese.', 'Pollo alla cacciatora, or eggplant parmigiana.'],
   },
@@ -104,7 +104,7 @@ export const ITALIAN_REDS_STYLE_ROWS: StyleRow[] = [
   },
   {
     id: 'veneto-red', name: 'Veneto red', pronunciation: 'VEH-neh-toh red', parent: 'italian-red', priceUsd: 14, years: [1, 5], next: 'valpolicella-ripasso|appassimento|merlot',
-    rules: [{ areas: 'Verona|Veneto' }, { regions: 'Verona', isBlend: true }, { grapes: 'Corvina|Corvinone' }],
+    rules: [{ areas: 'Verona|Veneto' }, { regions: 'Verona', isBlend: true }, { grapes: 'Corvina|Corvinone' }, { grapes: 'Rondinella|Molinara|Oseleta|Raboso', isFallback: true }],
     description: 'Reds labeled Veneto or Verona mix local Corvina with grapes such as Merlot. Many use a share of dried grapes, which makes them soft and ripe.',
     pairings: ['Pizza, pasta with meat sauce or burgers.', 'Sausages with polenta or roast pork. Soft, ripe fruit suits comfort food.', 'Fegato alla veneziana, or pasta e fagioli.'],
   },
@@ -140,7 +140,7 @@ export const ITALIAN_REDS_STYLE_ROWS: StyleRow[] = [
   },
   {
     id: 'tuscan-red', name: 'Tuscan red', parent: 'italian-red', priceUsd: 18, years: [1, 7], next: 'chianti-classico|super-tuscan|morellino-di-scansano',
-    rules: [{ areas: 'Tuscany' }, { areas: 'Tuscany', grapes: 'Sangiovese', isBlend: true }],
+    rules: [{ areas: 'Tuscany' }, { areas: 'Tuscany', grapes: 'Sangiovese', isBlend: true }, { grapes: 'Canaiolo|Colorino|Ciliegiolo|Pugnitello', isFallback: true }],
     description: 'Toscana on the label lets the maker blend freely. Most affordable bottles are Sangiovese rounded out with Merlot or Cabernet, like a softer, fruitier Chianti.',
     pairings: ['Pizza, pasta with tomato sauce or steak.', 'Sausages or roast pork. Cherry tang and moderate grip suit meat with herbs.', 'Pappardelle with wild boar, or ribollita.'],
   },

@@ -4,7 +4,7 @@ import type { StyleRow } from '../styleRow';
 export const ITALIAN_WHITES_STYLE_ROWS: StyleRow[] = [
   {
     id: 'italian-white', name: 'Italian white', parent: 'white-wine', priceUsd: 13, years: [0, 3], next: 'soave|verdicchio|vermentino',
-    rules: [{ countries: 'Italy' }, { countries: 'Italy', isBlend: true }],
+    rules: [{ countries: 'Italy' }, { countries: 'Italy', isBlend: true }, { grapes: 'Garganega|Glera|Verduzzo|Manzoni Bianco|Durella|Vespaiola|Verdiso|Ortrugo', isFallback: true }],
     description: 'Italian whites are mostly dry, light and unoaked, with gentle lemon and pear flavors. Many finish with a slight almond bitterness that makes them good with food.',
     pairings: ['Seafood pasta, grilled fish or salad.', 'Antipasti or risotto. Quiet flavors leave the dish in charge.', 'Spaghetti alle vongole, or fritto misto.'],
   },
@@ -76,7 +76,7 @@ export const ITALIAN_WHITES_STYLE_ROWS: StyleRow[] = [
   },
   {
     id: 'piedmont-white', name: 'Piedmont white', pronunciation: 'PEED-mont white', parent: 'italian-white', priceUsd: 21, years: [0, 4], next: 'gavi|arneis|timorasso',
-    rules: [{ areas: 'Piedmont' }, { grapes: 'Erbaluce' }],
+    rules: [{ areas: 'Piedmont' }, { grapes: 'Erbaluce' }, { grapes: 'Nascetta', isFallback: true }],
     description: 'In red wine country, Langhe Bianco and its neighbors may blend local grapes with Chardonnay or Sauvignon. They are dry and fresh, made for the region’s long run of starters.',
     pairings: ['Antipasti, chicken or fish.', 'Veal or stuffed peppers. Fresh acidity suits rich cold starters.', 'Vitello tonnato, or anchovies in green sauce.'],
   },
@@ -178,13 +178,13 @@ export const ITALIAN_WHITES_STYLE_ROWS: StyleRow[] = [
   },
   {
     id: 'central-italian-white', name: 'Central Italian white', parent: 'italian-white', priceUsd: 15, years: [0, 3], next: 'verdicchio|pecorino|orvieto',
-    rules: [{ areas: 'Marche|Umbria|Lazio|Abruzzo|Molise|Emilia-Romagna' }, { grapes: 'Grechetto|Passerina|Pignoletto|Albana' }],
+    rules: [{ areas: 'Marche|Umbria|Lazio|Abruzzo|Molise|Emilia-Romagna' }, { grapes: 'Grechetto|Passerina|Pignoletto|Albana' }, { grapes: 'Bellone|Cococciola', isFallback: true }],
     description: 'The hills from Bologna to Rome grow Trebbiano alongside local grapes such as Grechetto and Passerina. The wines are dry and gently nutty, with pear and herbs.',
     pairings: ['Light pasta, chicken or grilled fish.', 'Carbonara or fried vegetables. A savory finish suits cheese and oil.', 'Olive all’ascolana, or porchetta.'],
   },
   {
     id: 'southern-italian-white', name: 'Southern Italian white', parent: 'italian-white', priceUsd: 16, years: [0, 3], next: 'falanghina|fiano|greco-di-tufo',
-    rules: [{ areas: 'Campania|Puglia|Calabria|Basilicata|Sardinia' }, { grapes: 'Coda di Volpe|Greco' }],
+    rules: [{ areas: 'Campania|Puglia|Calabria|Basilicata|Sardinia' }, { grapes: 'Coda di Volpe|Greco' }, { grapes: 'Bombino Bianco|Verdeca|Minutolo|Biancolella|Asprinio|Nuragus|Torbato', isFallback: true }],
     description: 'Ancient grapes, high ground and sea air keep the whites of Italy’s south fresher than you might expect. They taste of ripe lemon and peach, often with a salty edge.',
     pairings: ['Seafood pasta, mozzarella or grilled fish.', 'Mussels or calamari. Sunny fruit suits garlic and parsley.', 'Spaghetti alle vongole, or tiella barese.'],
   },

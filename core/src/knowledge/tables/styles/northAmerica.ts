@@ -4,13 +4,13 @@ import type { StyleRow } from '../styleRow';
 export const NORTH_AMERICA_STYLE_ROWS: StyleRow[] = [
   {
     id: 'american-red', name: 'American red', parent: 'red-wine', priceUsd: 14, years: [1, 5], next: 'california-red-blend|washington-red-blend|zinfandel',
-    rules: [{ countries: 'United States' }, { countries: 'United States', isBlend: true }],
+    rules: [{ countries: 'United States' }, { countries: 'United States', isBlend: true }, { grapes: 'Marquette|Valdiguié', isFallback: true }],
     description: 'American reds tend to be riper, softer and fruitier than European ones. Most have some vanilla from oak and are easy to drink without food.',
     pairings: ['Burgers, barbecue or pizza.', 'Meatloaf or ribs. Ripe fruit matches ketchup and sweet sauces.', 'Smoked brisket, or bison burgers.'],
   },
   {
     id: 'american-white', name: 'American white', parent: 'white-wine', priceUsd: 14, years: [0, 3], next: 'california-chardonnay|california-sauvignon-blanc|oregon-pinot-gris',
-    rules: [{ countries: 'United States' }, { countries: 'United States', isBlend: true }, { countries: 'United States', words: 'white blend' }],
+    rules: [{ countries: 'United States' }, { countries: 'United States', isBlend: true }, { countries: 'United States', words: 'white blend' }, { grapes: 'Traminette|Vignoles|Cayuga White|Chardonel', isFallback: true }],
     description: 'American whites that name no grape are usually ripe, soft blends with peach and melon flavors. Many keep a trace of sweetness.',
     pairings: ['Chicken, salad or fish tacos.', 'Crab cakes or mild curry. Ripe fruit suits sweet and lightly spiced food.', 'Cobb salad, or shrimp and grits.'],
   },
@@ -200,5 +200,11 @@ export const NORTH_AMERICA_STYLE_ROWS: StyleRow[] = [
     rules: [{ regions: 'Anderson Valley', grapes: 'Pinot Noir?' }],
     description: 'A remote, foggy valley among the redwoods of Mendocino. Its Pinot is bright and earthy, about halfway between California and Oregon in taste.',
     pairings: ['Salmon, duck or mushrooms.', 'Pork loin or roast turkey. Fresh acidity suits autumn dishes.', 'Wild mushroom tart, or squab with huckleberries.'],
+  },
+  {
+    id: 'mexican-red', name: 'Mexican red', parent: 'red-wine', priceUsd: 24, years: [1, 7], next: 'california-red-blend|paso-robles-cabernet-sauvignon|monastrell',
+    rules: [{ countries: 'Mexico' }, { countries: 'Mexico', isBlend: true }],
+    description: 'Most comes from Baja California, where makers freely blend French, Spanish and Italian grapes. The wines are ripe and full, with dark fruit and often a slightly salty finish.',
+    pairings: ['Beef tacos, steak or barbecue.', 'Carne asada or lamb barbacoa. Ripe fruit stands up to smoke and mild chile.', 'Mole negro, or birria.'],
   },
 ];

@@ -4,7 +4,7 @@ import type { StyleRow } from '../styleRow';
 export const NORTHERN_FRANCE_STYLE_ROWS: StyleRow[] = [
   {
     id: 'loire-white', name: 'Loire white', pronunciation: 'LWAHR white', parent: 'french-white', priceUsd: 17, years: [0, 4], next: 'touraine-sauvignon|muscadet|vouvray',
-    rules: [{ areas: 'Loire' }],
+    rules: [{ areas: 'Loire' }, { grapes: 'Romorantin', isFallback: true }],
     description: 'France’s longest river runs through cool country that specializes in fresh, unoaked whites. Most are Sauvignon Blanc in the east, Chenin Blanc in the middle and Muscadet by the sea.',
     pairings: ['Fish, salad or goat cheese.', 'Trout or asparagus. High acidity suits spring vegetables and river fish.', 'Pike with beurre blanc, or rillettes.'],
   },

@@ -186,4 +186,16 @@ export const RED_GRAPES_STYLE_ROWS: StyleRow[] = [
     description: 'Baco Noir, Maréchal Foch and Chambourcin cross European and American vines, to survive the weather in Canada and the eastern US. They are dark, smoky and tangy, with little tannin.',
     pairings: ['Barbecue ribs, burgers or pasta with tomato sauce.', 'Pulled pork or smoked sausages. High acidity stands up to a vinegary sauce.', 'Tourtière, or smoked duck.'],
   },
+  {
+    id: 'graciano', name: 'Graciano', pronunciation: 'grah-THYAH-noh', parent: 'red-wine', priceUsd: 22, years: [2, 10], next: 'rioja-reserva|mencia|carignan',
+    rules: [{ grapes: 'Graciano' }],
+    description: 'A Spanish grape that usually adds perfume and freshness to Rioja. On its own it is dark and tangy, with black cherry, violet and pepper.',
+    pairings: ['Lamb chops, chorizo or roast pork.', 'Venison or duck. Its acidity cuts through rich, gamey meat.', 'Braised partridge, or morcilla with peppers.'],
+  },
+  {
+    id: 'ancellotta', name: 'Ancellotta', pronunciation: 'ahn-chel-LOT-tah', parent: 'red-wine', priceUsd: 18, years: [1, 6], next: 'malbec|bonarda|teroldego',
+    rules: [{ grapes: 'Ancellotta' }],
+    description: 'An inky Italian grape that Brazil and Argentina bottle on its own. It looks fiercer than it tastes, with soft, ripe plum and blackberry.',
+    pairings: ['Steak, lasagna or sausages.', 'Beef ribs or pasta with meat sauce. Plush fruit suits char and slow-cooked tomato.', 'Picanha, or polenta with ragù.'],
+  },
 ];

@@ -84,7 +84,7 @@ export const ROSE_STYLE_ROWS: StyleRow[] = [
   },
   {
     id: 'chiaretto', name: 'Chiaretto', pronunciation: 'kyah-RET-toh', parent: 'italian-rosato', priceUsd: 16, years: [0, 2], next: 'provence-rose|bardolino|lugana',
-    rules: [{ regions: 'Bardolino' }, { areas: 'Garda' }, { words: 'chiaretto' }],
+    rules: [{ regions: 'Bardolino' }, { areas: 'Garda' }, { words: 'chiaretto' }, { regions: 'Valtènesi' }],
     description: 'The pale pink of Lake Garda, mostly from the grapes of Valpolicella. It is light and zesty, with citrus and red berries.',
     pairings: ['Salad, prosciutto or grilled fish.', 'Risotto or trout. Delicate fruit suits lake fish.', 'Sardines from the lake, or tortellini in butter.'],
   },
@@ -157,5 +157,11 @@ export const ROSE_STYLE_ROWS: StyleRow[] = [
     rules: [{ grapes: 'Grenache|Syrah|Cinsault|Mourvèdre', isFallback: true }],
     description: 'Grenache, Syrah and Cinsault are the classic rosé grapes of the Mediterranean, alone or blended. They give a soft, dry pink with strawberry fruit and a pinch of pepper.',
     pairings: ['Grilled chicken, salad or pizza.', 'Grilled shrimp or ratatouille. Ripe berry fruit suits garlic and herbs.', 'Pissaladière, or red mullet with tapenade.'],
+  },
+  {
+    id: 'eastern-mediterranean-rose', name: 'Eastern Mediterranean rosé', parent: 'rose', priceUsd: 18, years: [0, 2], next: 'provence-rose|spanish-rosado|agiorgitiko',
+    rules: [{ countries: 'Greece|Cyprus|Lebanon|Israel|Türkiye' }],
+    description: 'Rosé from Greece and its sunny neighbors, made for the table. It is usually dry, with a little more color and cherry fruit than a Provence rosé.',
+    pairings: ['Greek salad, grilled shrimp or chicken kebabs.', 'Mezze or stuffed peppers. It has the fruit for tomato and the freshness for feta.', 'Grilled octopus, or shrimp saganaki.'],
   },
 ];

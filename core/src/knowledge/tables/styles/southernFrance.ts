@@ -172,7 +172,7 @@ export const SOUTHERN_FRANCE_STYLE_ROWS: StyleRow[] = [
   },
   {
     id: 'southern-french-white', name: 'Southern French white', parent: 'french-white', priceUsd: 14, years: [0, 3], next: 'picpoul-de-pinet|vermentino|white-rhone',
-    rules: [{ areas: 'Languedoc|Languedoc-Roussillon|Provence|Corsica' }, { regions: 'Cassis' }, { regions: 'Languedoc|Roussillon|Provence', isBlend: true }],
+    rules: [{ areas: 'Languedoc|Languedoc-Roussillon|Provence|Corsica' }, { regions: 'Cassis' }, { regions: 'Languedoc|Roussillon|Provence', isBlend: true }, { grapes: 'Clairette|Bourboulenc|Terret', isFallback: true }],
     description: 'Whites from the Mediterranean coast mix grapes such as Grenache Blanc, Vermentino and Roussanne. They are dry and softly fruity, with peach and a hint of fennel.',
     pairings: ['Grilled fish, chicken or salad.', 'Fish soup or calamari. They are round enough for garlic and saffron.', 'Bouillabaisse, or bourride sétoise.'],
   },

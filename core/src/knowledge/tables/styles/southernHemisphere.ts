@@ -88,7 +88,7 @@ export const SOUTHERN_HEMISPHERE_STYLE_ROWS: StyleRow[] = [
   },
   {
     id: 'south-american-white', name: 'South American white', parent: 'white-wine', priceUsd: 11, years: [0, 2], next: 'chilean-sauvignon-blanc|torrontes|south-american-chardonnay',
-    rules: [{ countries: 'Chile|Argentina|Brazil|Uruguay|Peru|Bolivia' }, { countries: 'Chile|Argentina|Brazil|Uruguay', isBlend: true }],
+    rules: [{ countries: 'Chile|Argentina|Brazil|Uruguay|Peru|Bolivia' }, { countries: 'Chile|Argentina|Brazil|Uruguay', isBlend: true }, { grapes: 'BRS Lorena', isFallback: true }],
     description: 'Simple whites from Chile, Argentina and Brazil are clean, fruity and soft. Buy the youngest bottle that you can find.',
     pairings: ['Salad, chicken or grilled fish.', 'Cheese empanadas or shrimp. Fresh fruit lightens fried food.', 'Ceviche, or moqueca.'],
   },

@@ -296,4 +296,16 @@ export const SPARKLING_STYLE_ROWS: StyleRow[] = [
     description: 'Brut is the word for dry on a sparkling wine, wherever it comes from. A little sugar is allowed to soften the acidity, but too little to taste sweet.',
     pairings: ['Salty snacks, shrimp or fried chicken.', 'Smoked salmon or Brie. Dry bubbles refresh after salt and fat.', 'Oysters, or cheese straws.'],
   },
+  {
+    id: 'south-american-sparkling', name: 'South American sparkling', parent: 'sparkling-wine', priceUsd: 15, years: [0, 3], next: 'cava|brazilian-sparkling|cremant',
+    rules: [{ countries: 'Argentina|Chile|Uruguay' }],
+    description: 'Fruity, good-value bubbles from Argentina, Chile and Uruguay, mostly made from Chardonnay and Pinot Noir. Extra Brut and Brut are dry, while Demi-Sec and Dulce are sweet.',
+    pairings: ['Empanadas, fried fish or salty snacks.', 'Ceviche or fried calamari. Bubbles and citrus freshen lime and batter alike.', 'Razor clams baked with parmesan, or humitas.'],
+  },
+  {
+    id: 'canadian-sparkling', name: 'Canadian sparkling', parent: 'sparkling-wine', priceUsd: 26, years: [0, 5], next: 'english-sparkling|cremant|champagne',
+    rules: [{ countries: 'Canada' }],
+    description: 'Cool summers in Nova Scotia, Ontario and British Columbia keep grapes tangy, which is just what bubbles need. Most are dry, with green apple and lemon, and the best are made like Champagne.',
+    pairings: ['Oysters, smoked salmon or fried chicken.', 'Scallops or lobster. Keen acidity lifts sweet shellfish and butter.', 'Lobster rolls, or Arctic char with brown butter.'],
+  },
 ];

@@ -169,4 +169,10 @@ export const WHITE_GRAPES_STYLE_ROWS: StyleRow[] = [
     description: 'Hardy grapes bred for places too cold for most vines, such as Canada, the northeastern US and northern Europe. They give brisk, fruity whites, often with a little sugar to balance the acidity.',
     pairings: ['Fish, chicken salad or mild curry.', 'Crab cakes or pork with apples. Sharp fruit lifts sweet, mild meat.', 'Lobster roll, or seared scallops.'],
   },
+  {
+    id: 'koshu', name: 'Koshu', pronunciation: 'KOH-shoo', parent: 'white-wine', priceUsd: 28, years: [0, 3], next: 'muscadet|soave|txakoli',
+    rules: [{ grapes: 'Koshu' }, { areas: 'Yamanashi' }],
+    description: 'Japan’s own grape, grown near Mount Fuji. The wine is very pale, dry and delicate, with gentle citrus and little alcohol.',
+    pairings: ['Sushi, sashimi or tempura.', 'Steamed fish or tofu. It is quiet enough for raw fish and light broths.', 'Sea bream sashimi, or chawanmushi.'],
+  },
 ];
