@@ -37,7 +37,9 @@ const getSymbolIndex = memoize((character: string) => {
 });
 
 function getCost(probability: number): number {
-  return Math.min(MAX_EDIT_COST, -PROBABILITY_EXPONENT * Math.log(probability));
+  return probability === 0
+    ? MAX_EDIT_COST
+    : Math.min(MAX_EDIT_COST, -PROBABILITY_EXPONENT * Math.log(probability));
 }
 
 /** Returns the cost of each symbol, whatever its case or accent, and that of no symbol. */

@@ -94,11 +94,10 @@ export function measureNameProminence(
   profile: WineProfile,
 ): number {
   const countLetters = (words: DecodedWord[]) => sumBy(words, word => word.text.length);
-  const labelText = joinLineTokens(lines);
   // "Margaux" is the appellation, and "Château Margaux" the winery.
   const isSpelledOut =
     feature.tokens.some(({ isGeneric }) => isGeneric) &&
-    labelText.includes(feature.tokens.map(({ token }) => token).join(' '));
+    joinLineTokens(lines).includes(feature.tokens.map(({ token }) => token).join(' '));
   const namingLines = lines.filter(
     ({ tokenCertainties, nameWords, termTokens }) =>
       feature.tokens.some(

@@ -14,8 +14,11 @@ export interface WordAlignment {
 
 /** For each slot index, the best alignment of a spelling's prefix that ends there. */
 interface AlignmentRow {
-  gains: Float32Array;
-  startIndexes: Uint16Array;
+  gains: number[];
+  startIndexes: number[];
+  /** The beam: outside these slot indexes every gain is below MIN_PREFIX_GAIN, and is not stored. */
+  firstIndex: number;
+  lastIndex: number;
 }
 
 /** The cost of one letter of a word that the lexicon lacks. */
@@ -25,7 +28,7 @@ const WORD_BOUNDARY_GAIN = 1.2;
 const MISSING_BOUNDARY_GAIN = -1.8;
 /** Widely spaced letters are sometimes read with a space between them. */
 const SPLIT_WORD_COST = 2.5;
-/** A prefix whose every alignment is below this gain is not extended. */
+/** An alignment of a prefix that falls below this gain is not extended. */
 const MIN_PREFIX_GAIN = -5;
 const MIN_WORD_GAIN = 2;
 
@@ -36,15 +39,19 @@ function extendAlignments(
   row: AlignmentRow,
   symbolIndex: number,
 ): number {
+  const { firstIndex, lastIndex } = previousRow;
   let bestGain = -Infinity;
-  for (let index = 0; index <= slots.length; index++) {
-    let gain = previousRow.gains[index] - insertionCosts[index][symbolIndex];
+  for (let index = firstIndex; index <= slots.length; index++) {
+    let gain =
+      index <= lastIndex
+        ? previousRow.gains[index] - insertionCosts[index][symbolIndex]
+        : -Infinity;
     let startIndex = previousRow.startIndexes[index];
-    if (index > 0) {
+    if (index > firstIndex) {
       const { substitutionCosts, deletionCost } = slots[index - 1];
       const substitutionGain =
         previousRow.gains[index - 1] + UNKNOWN_LETTER_COST - substitutionCosts[symbolIndex];
-      if (substitutionGain > gain) {
+      if (index - 1 <= lastIndex && substitutionGain > gain) {
         gain = substitutionGain;
         startIndex = previousRow.startIndexes[index - 1];
       }
@@ -53,6 +60,12 @@ function extendAlignments(
         gain = deletionGain;
         startIndex = row.startIndexes[index - 1];
       }
+    }
+    if (gain >= MIN_PREFIX_GAIN) {
+      row.firstIndex = bestGain < MIN_PREFIX_GAIN ? index : row.firstIndex;
+      row.lastIndex = index;
+    } else if (index > lastIndex) {
+      break;
     }
     row.gains[index] = gain;
     row.startIndexes[index] = startIndex;
@@ -75,9 +88,12 @@ export function spotWords(lattice: CharacterLattice, lexicon: Lexicon): WordAlig
       : WORD_BOUNDARY_GAIN,
   );
   // Row n belongs to the current spelling's prefix of length n; the next spelling reuses shared rows.
+  const boundaryIndexes = times(boundaryCount);
   const rows = times(MAX_SPELLING_LENGTH + 1, () => ({
-    gains: Float32Array.from(boundaryGains),
-    startIndexes: Uint16Array.from(boundaryGains.keys()),
+    gains: [...boundaryGains],
+    startIndexes: [...boundaryIndexes],
+    firstIndex: 0,
+    lastIndex: boundaryCount - 1,
   }));
 
   const alignments: WordAlignment[] = [];
@@ -96,8 +112,8 @@ export function spotWords(lattice: CharacterLattice, lexicon: Lexicon): WordAlig
     }
     prunedLength = bestGain < MIN_PREFIX_GAIN ? length : Infinity;
 
-    const { gains, startIndexes } = rows[length];
-    for (let endIndex = 1; bestGain > 0 && endIndex < boundaryCount; endIndex++) {
+    const { gains, startIndexes, firstIndex, lastIndex } = rows[length];
+    for (let endIndex = firstIndex; bestGain > 0 && endIndex <= lastIndex; endIndex++) {
       const startIndex = startIndexes[endIndex];
       const gain = gains[endIndex] + boundaryGains[endIndex];
       if (gain >= MIN_WORD_GAIN && startIndex < endIndex) {

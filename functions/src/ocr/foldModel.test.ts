@@ -21,7 +21,7 @@ async function runUnfoldedModel(modelPath, input, dimensions) {
     { intraOpNumThreads: 1 },
     1,
   );
-  return runModel(input, dimensions);
+  return runModel(input.slice(), dimensions);
 }
 
 function expectSameProbabilities(actual, expected) {

@@ -1,4 +1,4 @@
-import { partition } from 'lodash';
+import { partition, sum } from 'lodash';
 import {
   ATTRIBUTE_TYPES,
   createConstant,
@@ -7,12 +7,19 @@ import {
   type OnnxNode,
 } from './onnxModel';
 
+/** y = scale × x + shift, for every element of a tensor. */
+interface AffineTransform {
+  scale: number;
+  shift: number;
+}
+
 /**
  * A backbone layer as exported: y = a × conv(x) + b, then c × hardSwish(y) + d, with scalars a to d.
  * Each operator is a pass over the whole tensor, and ONNX Runtime fuses none of them.
  */
 const LINEAR_LAYER = ['Conv', 'Mul', 'Add'];
 const ACTIVATED_LAYER = [...LINEAR_LAYER, 'Add', 'Clip', 'Mul', 'Div', 'Mul', 'Add'];
+const IDENTITY: AffineTransform = { scale: 1, shift: 0 };
 
 function createConvolution(
   node: Pick<OnnxNode, 'input' | 'attribute'>,
@@ -28,58 +35,103 @@ function createConvolution(
   ];
 }
 
-/** A depthwise convolution, unlike Add, keeps ONNX Runtime's blocked memory layout. */
-function createShift(input: string, output: string, channelCount: number, shift: number) {
+/** A depthwise convolution, unlike Mul and Add, keeps ONNX Runtime's blocked memory layout. */
+function createTransform(
+  input: string,
+  output: string,
+  channelCount: number,
+  { scale, shift }: AffineTransform,
+): OnnxNode[] {
   const attribute = [{ name: 'group', type: ATTRIBUTE_TYPES.integer, i: channelCount }];
-  const ones = new Float32Array(channelCount).fill(1);
-  const weights = { dimensions: [channelCount, 1, 1, 1], values: ones };
+  const scales = new Float32Array(channelCount).fill(scale);
+  const weights = { dimensions: [channelCount, 1, 1, 1], values: scales };
   const biases = new Float32Array(channelCount).fill(shift);
   return createConvolution({ input: [input], attribute }, output, weights, biases);
 }
 
-/** With z = c × y from the convolution itself, the output is z × hardSigmoid(z / c) + d. */
-function foldLayer(layer: OnnxNode[], constants: OnnxNode[]): OnnxNode[] {
-  const readScalar = (index: number) => {
-    const [name] = layer[index].input.filter(input => input !== layer[index - 1].output[0]);
-    return readConstant(constants, name).values[0];
-  };
-  const isActivated = layer.length === ACTIVATED_LAYER.length;
-  const [innerScale, innerShift] = [readScalar(1), readScalar(2)];
-  const [outerScale, outerShift] = isActivated ? [readScalar(7), readScalar(8)] : [1, 0];
-  const [weights, biases] = layer[0].input.slice(1).map(name => readConstant(constants, name));
-  const [linearOutput] = layer[2].output;
-  const convolution = createConvolution(
-    layer[0],
-    linearOutput,
-    { ...weights, values: weights.values.map(weight => weight * innerScale * outerScale) },
-    biases.values.map(bias => (bias * innerScale + innerShift) * outerScale),
-  );
-  if (!isActivated) {
-    return convolution;
-  }
-
-  const [output] = layer[layer.length - 1].output;
-  const [gate, product] = [`${output}/gate`, `${output}/product`];
-  const slope = { name: 'alpha', type: ATTRIBUTE_TYPES.float, f: 1 / (6 * outerScale) };
+/** ONNX Runtime fuses this form of hardSwish into the convolution before it. */
+function createHardSwish(input: string, output: string): OnnxNode[] {
+  const gate = `${output}/gate`;
+  const slope = { name: 'alpha', type: ATTRIBUTE_TYPES.float, f: 1 / 6 };
   return [
-    ...convolution,
-    { opType: 'HardSigmoid', input: [linearOutput], output: [gate], attribute: [slope] },
-    { opType: 'Mul', input: [linearOutput, gate], output: [product], attribute: [] },
-    ...createShift(product, output, biases.values.length, outerShift),
+    { opType: 'HardSigmoid', input: [input], output: [gate], attribute: [slope] },
+    { opType: 'Mul', input: [input, gate], output: [output], attribute: [] },
   ];
+}
+
+function readTransform([multiply, add]: OnnxNode[], constants: OnnxNode[]): AffineTransform {
+  return {
+    scale: readConstant(constants, multiply.input[0]).values[0],
+    shift: readConstant(constants, add.input[1]).values[0],
+  };
+}
+
+/** Returns one convolution for `inputTransform` and the linear part of `layer`. */
+function foldConvolution(
+  [convolution, multiply, add]: OnnxNode[],
+  inputTransform: AffineTransform,
+  constants: OnnxNode[],
+): OnnxNode[] {
+  const { scale, shift } = readTransform([multiply, add], constants);
+  const [weights, biases] = convolution.input.slice(1).map(name => readConstant(constants, name));
+  const filterSize = weights.values.length / biases.values.length;
+  return createConvolution(
+    convolution,
+    add.output[0],
+    { ...weights, values: weights.values.map(weight => weight * inputTransform.scale * scale) },
+    biases.values.map((bias, index) => {
+      const filter = weights.values.subarray(index * filterSize, (index + 1) * filterSize);
+      return (bias + inputTransform.shift * sum(filter)) * scale + shift;
+    }),
+  );
+}
+
+/** Groups the operators of each backbone layer. Any other operator is a group of one. */
+function groupLayers(operators: OnnxNode[]): OnnxNode[][] {
+  const layers: OnnxNode[][] = [];
+  for (let start = 0; start < operators.length; start += layers[layers.length - 1].length) {
+    const pattern = [ACTIVATED_LAYER, LINEAR_LAYER].find(opTypes =>
+      opTypes.every((opType, index) => operators[start + index]?.opType === opType),
+    );
+    layers.push(operators.slice(start, start + (pattern?.length ?? 1)));
+  }
+  return layers;
 }
 
 /** Returns equivalent nodes with the scalars of each backbone layer folded into its weights. */
 export function foldLayers(nodes: OnnxNode[]): OnnxNode[] {
   const [constants, operators] = partition(nodes, node => node.opType === 'Constant');
-  const foldedNodes: OnnxNode[] = [];
-  while (operators.length > 0) {
-    const pattern = [ACTIVATED_LAYER, LINEAR_LAYER].find(opTypes =>
-      opTypes.every((opType, index) => operators[index]?.opType === opType),
-    );
-    const layer = operators.splice(0, pattern?.length ?? 1);
-    foldedNodes.push(...(pattern ? foldLayer(layer, constants) : layer));
-  }
+  const layers = groupLayers(operators);
+  const isActivated = (index: number) => layers[index]?.length === ACTIVATED_LAYER.length;
+  const readOutputTransform = (index: number) => readTransform(layers[index].slice(-2), constants);
+  const readWeightShape = (index: number) =>
+    readConstant(constants, layers[index][0].input[1]).dimensions;
+  // A pointwise convolution has no zero padding, so a shift of its input is a change of its bias.
+  const absorbsInputTransform = (index: number) =>
+    isActivated(index - 1) && isActivated(index) && readWeightShape(index).at(-1) === 1;
+
+  const foldedNodes = layers.flatMap((layer, index) => {
+    if (layer.length === 1) {
+      return layer;
+    }
+    const inputTransform = absorbsInputTransform(index) ? readOutputTransform(index - 1) : IDENTITY;
+    const convolution = foldConvolution(layer, inputTransform, constants);
+    if (!isActivated(index)) {
+      return convolution;
+    }
+    const [linearOutput] = layer[LINEAR_LAYER.length - 1].output;
+    const [output] = layer[layer.length - 1].output;
+    if (absorbsInputTransform(index + 1)) {
+      return [...convolution, ...createHardSwish(linearOutput, output)];
+    }
+    const activation = `${output}/activation`;
+    const [channelCount] = readWeightShape(index);
+    return [
+      ...convolution,
+      ...createHardSwish(linearOutput, activation),
+      ...createTransform(activation, output, channelCount, readOutputTransform(index)),
+    ];
+  });
   const usedNames = new Set(foldedNodes.flatMap(node => node.input));
   return [...constants.filter(node => usedNames.has(node.output[0])), ...foldedNodes];
 }

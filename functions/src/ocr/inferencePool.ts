@@ -3,7 +3,11 @@ import { Worker } from 'node:worker_threads';
 import { times } from 'lodash';
 import type { InferenceSession } from 'onnxruntime-node';
 
-export type RunInference = (input: Float32Array, dimensions: number[]) => Promise<Float32Array>;
+/** Takes ownership of `input`, whose buffer is transferred to a worker. */
+export type RunInference = (
+  input: Float32Array<ArrayBuffer>,
+  dimensions: number[],
+) => Promise<Float32Array>;
 
 /** Inline source, so that the bundled functions need no second entry file. */
 const WORKER_SOURCE = `
@@ -43,7 +47,7 @@ export async function createInferencePool(
   return async (input, dimensions) => {
     const worker =
       idleWorkers.pop() ?? (await new Promise<Worker>(resolve => pendingRequests.push(resolve)));
-    worker.postMessage({ input, dimensions });
+    worker.postMessage({ input, dimensions }, [input.buffer]);
     // A message listener keeps the process alive until the reply arrives.
     const [reply] = await once(worker, 'message');
     const startNextRequest = pendingRequests.shift();

@@ -1,4 +1,4 @@
-import { meanBy, sumBy, times } from 'lodash';
+import { sumBy, times } from 'lodash';
 import { rotatePoint, type Point, type TextBand } from './geometry';
 import type { TextMap } from './textMap';
 
@@ -40,45 +40,66 @@ const MIN_DIRECTED_ELONGATION = 2;
 /** A core that is less elongated is too short to fit a curve to. */
 const MIN_CURVED_ELONGATION = 5;
 
+/** Removes the component that contains `seedIndex` from `map`, and returns its pixels. */
+function extractComponent(
+  { data, width }: TextMap,
+  seedIndex: number,
+  pixelSize: Point,
+  pixelThreshold: number,
+): MapPixel[] {
+  const pixels: MapPixel[] = [];
+  const stack = [seedIndex];
+  for (let index = stack.pop(); index !== undefined; index = stack.pop()) {
+    const probability = data[index];
+    if (probability > pixelThreshold) {
+      data[index] = 0;
+      const column = index % width;
+      const row = (index - column) / width;
+      pixels.push({ x: (column + 0.5) * pixelSize.x, y: (row + 0.5) * pixelSize.y, probability });
+      stack.push(
+        row > 0 ? index - width : index,
+        index + width < data.length ? index + width : index,
+        column > 0 ? index - 1 : index,
+        column < width - 1 ? index + 1 : index,
+      );
+    }
+  }
+  return pixels;
+}
+
 function findComponents(map: TextMap, pixelSize: Point, pixelThreshold: number): MapPixel[][] {
   const unvisited = map.data.slice();
   const components: MapPixel[][] = [];
-  for (let seedIndex = 0; seedIndex < unvisited.length; seedIndex++) {
-    if (unvisited[seedIndex] <= pixelThreshold) {
-      continue;
+  for (let index = 0; index < unvisited.length; index++) {
+    if (unvisited[index] > pixelThreshold) {
+      components.push(
+        extractComponent({ ...map, data: unvisited }, index, pixelSize, pixelThreshold),
+      );
     }
-    const pixels: MapPixel[] = [];
-    const stack = [seedIndex];
-    for (let index = stack.pop(); index !== undefined; index = stack.pop()) {
-      const probability = unvisited[index];
-      if (probability > pixelThreshold) {
-        unvisited[index] = 0;
-        const column = index % map.width;
-        const row = (index - column) / map.width;
-        pixels.push({ x: (column + 0.5) * pixelSize.x, y: (row + 0.5) * pixelSize.y, probability });
-        stack.push(
-          row > 0 ? index - map.width : index,
-          row < map.height - 1 ? index + map.width : index,
-          column > 0 ? index - 1 : index,
-          column < map.width - 1 ? index + 1 : index,
-        );
-      }
-    }
-    components.push(pixels);
   }
   return components;
 }
 
 function findPrincipalAxis(pixels: MapPixel[]) {
-  const center = { x: meanBy(pixels, pixel => pixel.x), y: meanBy(pixels, pixel => pixel.y) };
-  const varianceX = meanBy(pixels, ({ x }) => (x - center.x) ** 2);
-  const varianceY = meanBy(pixels, ({ y }) => (y - center.y) ** 2);
-  const covariance = meanBy(pixels, ({ x, y }) => (x - center.x) * (y - center.y));
+  const sums = { x: 0, y: 0, xx: 0, yy: 0, xy: 0, probability: 0 };
+  for (const { x, y, probability } of pixels) {
+    sums.x += x;
+    sums.y += y;
+    sums.xx += x * x;
+    sums.yy += y * y;
+    sums.xy += x * y;
+    sums.probability += probability;
+  }
+  const center = { x: sums.x / pixels.length, y: sums.y / pixels.length };
+  const varianceX = sums.xx / pixels.length - center.x ** 2;
+  const varianceY = sums.yy / pixels.length - center.y ** 2;
+  const covariance = sums.xy / pixels.length - center.x * center.y;
   const totalVariance = varianceX + varianceY + 1;
   const varianceGap = Math.hypot(varianceX - varianceY, 2 * covariance);
   return {
     pixels,
     center,
+    score: sums.probability / pixels.length,
     angle: Math.atan2(2 * covariance, varianceX - varianceY) / 2,
     elongation: Math.sqrt((totalVariance + varianceGap) / (totalVariance - varianceGap)),
   };
@@ -96,32 +117,40 @@ function findDominantAngle(components: Component[]): number {
 
 /** Fits y = curvature × (x² − mean x²) to points that are centered on their principal axis. */
 function fitParabola(points: Point[], isCurved: boolean) {
-  const meanSquare = meanBy(points, ({ x }) => x * x);
-  const curvature = isCurved
-    ? sumBy(points, ({ x, y }) => (x * x - meanSquare) * y) /
-      sumBy(points, ({ x }) => (x * x - meanSquare) ** 2)
-    : 0;
+  const sums = { x2: 0, x4: 0, x2y: 0, y2: 0 };
+  for (const { x, y } of points) {
+    const xSquared = x * x;
+    sums.x2 += xSquared;
+    sums.x4 += xSquared * xSquared;
+    sums.x2y += xSquared * y;
+    sums.y2 += y * y;
+  }
+  const meanSquare = sums.x2 / points.length;
+  const curvature = isCurved ? sums.x2y / (sums.x4 - meanSquare * sums.x2) : 0;
   return {
+    residualVariance: (sums.y2 - curvature * sums.x2y) / points.length,
     getY: (x: number) => curvature * (x * x - meanSquare),
     getSlopeAngle: (x: number) => Math.atan(2 * curvature * x),
   };
 }
 
 function traceComponent(
-  { pixels, center, elongation }: Component,
+  { pixels, center, elongation, score }: Component,
   angle: number,
   pixelLength: number,
   { unclipRatio, endPadding = 0 }: TraceSettings,
 ): TracedLine {
-  const points = pixels.map(({ x, y }) =>
-    rotatePoint({ x: x - center.x, y: y - center.y }, -angle),
-  );
-  const { getY, getSlopeAngle } = fitParabola(points, elongation >= MIN_CURVED_ELONGATION);
+  const [cosine, sine] = [Math.cos(angle), Math.sin(angle)];
+  const points = pixels.map(({ x, y }) => ({
+    x: (x - center.x) * cosine + (y - center.y) * sine,
+    y: (y - center.y) * cosine - (x - center.x) * sine,
+  }));
+  const isCurved = elongation >= MIN_CURVED_ELONGATION;
+  const { getY, getSlopeAngle, residualVariance } = fitParabola(points, isCurved);
   const startX = points.reduce((minimum, { x }) => Math.min(minimum, x), 0) - pixelLength / 2;
   const endX = points.reduce((maximum, { x }) => Math.max(maximum, x), 0) + pixelLength / 2;
   const coreLength = endX - startX;
   // A uniform strip of thickness t has a variance of t² / 12 across it.
-  const residualVariance = meanBy(points, ({ x, y }) => (y - getY(x)) ** 2);
   const coreThickness = Math.sqrt(12 * residualVariance + pixelLength ** 2);
   const margin = (unclipRatio * coreLength * coreThickness) / (2 * (coreLength + coreThickness));
   const height = coreThickness + 2 * margin;
@@ -139,7 +168,6 @@ function traceComponent(
     const x = startX - endMargin + ((coreLength + 2 * endMargin) * index) / SEGMENT_COUNT;
     return { top: getImagePoint(x, -height / 2), bottom: getImagePoint(x, height / 2) };
   });
-  const score = meanBy(pixels, pixel => pixel.probability);
   return { center, angle, centerLine, coreLength, coreThickness, band, height, score };
 }
 

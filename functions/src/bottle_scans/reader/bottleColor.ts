@@ -1,4 +1,4 @@
-import { dropWhile, intersection, range, sortBy, takeWhile, unzip } from 'lodash';
+import { dropWhile, intersection, range, takeWhile, times } from 'lodash';
 import type { WineColor } from '@corklight/core/knowledge/inferWineType';
 import { rotatePoint } from '../../ocr/geometry';
 import { CHANNEL_COUNT, type RasterImage } from '../../ocr/photo';
@@ -50,7 +50,10 @@ function getHue([red, green, blue]: Color): number {
 
 /** The median ignores letters and reflections. */
 function getMedianColor(colors: Color[]): Color {
-  return unzip(colors).map(levels => sortBy(levels)[Math.floor(levels.length / 2)]);
+  return times(CHANNEL_COUNT, channel => {
+    const levels = new Uint8Array(colors.map(color => color[channel])).sort();
+    return levels[Math.floor(levels.length / 2)];
+  });
 }
 
 function isPaperColor(color: Color, paper: Color): boolean {
@@ -113,7 +116,7 @@ export function findGlassColors(
     const row = Math.floor(image.height / 2 + offset.y);
     const index = (row * image.width + column) * CHANNEL_COUNT;
     const isInside = column >= 0 && column < image.width && row >= 0 && row < image.height;
-    return isInside ? [[...image.data.subarray(index, index + CHANNEL_COUNT)]] : [];
+    return isInside ? [[image.data[index], image.data[index + 1], image.data[index + 2]]] : [];
   };
   const sampleRows = (startY: number, endY: number) =>
     range(startY, endY, Math.sign(endY - startY) * ROW_SPACING * textWidth).map(y =>
