@@ -1,6 +1,7 @@
 import { getWineStyle } from '@corklight/core/knowledge/resolveStyle';
 import { describeTasteLevel } from '@corklight/core/tasteVocabulary';
 import { formatWineTitle } from '@corklight/core/wine';
+import countBy from 'lodash/countBy';
 import { loadCatalog } from './loadCatalog';
 
 let wines;
@@ -11,6 +12,14 @@ beforeAll(async () => {
 function listTitlesWhere(predicate) {
   return wines.filter(predicate).map(formatWineTitle);
 }
+
+test('a winery has at most one flagship', () => {
+  const flagshipCounts = countBy(
+    wines.filter(wine => wine.isFlagship),
+    'wineryName',
+  );
+  expect(Object.entries(flagshipCounts).filter(([, count]) => count > 1)).toEqual([]);
+});
 
 test.each([
   [/(?<!off-)\bdry\b/i, 'sweetness', /^Dry$/],

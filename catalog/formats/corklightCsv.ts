@@ -33,6 +33,7 @@ const MAX_PRICE_USD = 100_000;
 /** Older years at the end of a name, as in "Solera 1927", are part of the name. */
 const TRAILING_VINTAGE = /^(.+?),? \(?(19[89]\d|20[0-4]\d)\)?$/;
 const imageUrlSchema = z.url({ protocol: /^https?$/ }).max(1000);
+const flagshipSchema = z.stringbool().optional();
 
 function splitList(cell: string): string[] {
   return uniq(
@@ -108,6 +109,15 @@ function parseTier(cell: string): Tier | null {
   return tier;
 }
 
+/** An empty cell is unknown. A spreadsheet's checkbox is saved as TRUE or FALSE. */
+function parseFlagship(cell: string): boolean | undefined {
+  const { data: isFlagship } = flagshipSchema.safeParse(cell || undefined);
+  if (cell && isFlagship === undefined) {
+    throw new RowError(`The flagship "${cell}" is not yes or no`);
+  }
+  return isFlagship;
+}
+
 /** Reads the cells that determine a wine's style. None is required. Throws a RowError for a bad value. */
 export function readStyleCells(row: TableRow) {
   return {
@@ -161,6 +171,7 @@ function readRow(row: TableRow, source: 'csv' | 'starter'): WineRecord {
     knownNotes: parseText(getOptionalCell('tastingnotes'), 'tasting note', MAX_NOTES_LENGTH),
     knownPriceUsd: parsePriceUsd(getOptionalCell('priceusd', 'typicalpriceusd')),
     curatedTier: parseTier(getOptionalCell('tier')),
+    isFlagship: parseFlagship(getOptionalCell('flagship')),
     sources: [source],
     // The operator's key comes first, so that it decides which wine an edited row updates.
     rowKeys: [

@@ -38,6 +38,7 @@ export function mergeRecords(existing: IdentifiedRecord, incoming: WineRecord): 
     vintage: isNonVintage ? null : latestVintage,
     isNonVintage,
     imageUrl: primary.imageUrl ?? secondary.imageUrl,
+    isFlagship: primary.isFlagship ?? secondary.isFlagship,
     barcodes: union(existing.barcodes, incoming.barcodes),
     sources: SOURCE_PRECEDENCE.filter(
       source => existing.sources.includes(source) || incoming.sources.includes(source),

@@ -26,6 +26,7 @@ const wineRecordSchema = wineSchema
   .extend({
     /** Stable identifiers of the source rows, such as `bc:111302`. They keep a wine's id on a rerun. */
     rowKeys: z.array(z.string()),
+    isFlagship: z.boolean().optional(),
     knownTaste: tasteSchema.partial(),
     knownNotes: z.string(),
     knownPriceUsd: z.number().nullable().default(null),
@@ -45,6 +46,7 @@ export type IdentifiedRecord = z.infer<typeof identifiedRecordSchema>;
 
 /** A wine without the texts that only its own page shows, with the `record` that it was built from. */
 export type UndescribedWine = Omit<Wine, 'tastingNotes' | 'pairings'> & {
+  isFlagship: boolean;
   record: IdentifiedRecord;
 };
 
@@ -69,6 +71,7 @@ export function createWineRecord(
     imageUrl: null,
     curatedTier: null,
     rowKeys: EMPTY_LIST,
+    isFlagship: undefined,
     knownTaste: EMPTY_OBJECT,
     knownNotes: '',
     knownPriceUsd: null,
@@ -118,6 +121,7 @@ export function estimateMissingFacts(record: IdentifiedRecord): UndescribedWine 
     isTasteEstimated: TASTE_AXES.some(axis => knownTaste[axis] === undefined),
     areNotesEstimated: !record.knownNotes,
     curatedTier: record.curatedTier,
+    isFlagship: record.isFlagship ?? false,
     sources: record.sources,
     record,
     ...taste,

@@ -26,6 +26,7 @@ const DEFAULT_ROWS = {
     imageUrl: '',
     tier: '',
     priceUsd: '',
+    flagship: '',
   }),
   xwines: (index: number) => ({
     WineID: 900_000 + index,

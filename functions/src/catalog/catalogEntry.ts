@@ -1,11 +1,13 @@
 import { wineSchema, wineSummarySchema } from '@corklight/core/wine';
-import type { z } from 'zod';
+import { z } from 'zod';
 
 /** The part of a wine that the in-memory index holds. A new field needs a default for stored entries. */
 export const catalogEntrySchema = wineSummarySchema.extend({
   ...wineSchema.pick({ wineryId: true, barcodes: true, ratingByTier: true, curatedTier: true })
     .shape,
   sources: wineSchema.shape.sources.default([]),
+  /** True for the wine that its winery's name alone means. */
+  isFlagship: z.boolean().nullish(),
 });
 export type CatalogEntry = z.infer<typeof catalogEntrySchema>;
 

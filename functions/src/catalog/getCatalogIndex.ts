@@ -16,11 +16,13 @@ let previousRefresh: Promise<unknown> = Promise.resolve();
 let queuedRefresh: Promise<CatalogIndex> | null = null;
 
 /** Updates the entry in place, so that a rating invalidates nothing that is derived from its text. */
-function applyRatings(wineId: string, ratings: Ratings): void {
+function applyRatings(ratings: Ratings, wineId: string): void {
   const entry = index.getWine(wineId);
   // The id of a merged wine resolves to another wine, which has its own averages.
   if (entry?.id === wineId) {
-    Object.assign(entry, ratings);
+    entry.ratingAvg = ratings.ratingAvg;
+    entry.ratingCount = ratings.ratingCount;
+    entry.ratingByTier = ratings.ratingByTier;
     tierCollections = null;
   }
 }
@@ -33,7 +35,7 @@ async function refreshWines(): Promise<void> {
   index = createCatalogIndex(entries, options);
   indexGeneration = generation;
   tierCollections = null;
-  ratingReplica.ratingsByWineId.forEach((ratings, wineId) => applyRatings(wineId, ratings));
+  ratingReplica.replayRatings(applyRatings);
 }
 
 async function refreshIndex(): Promise<CatalogIndex> {

@@ -1,3 +1,4 @@
+import { normalizeText } from '@corklight/core/text';
 import type { Wine } from '@corklight/core/wine';
 import countBy from 'lodash/countBy';
 import sortBy from 'lodash/sortBy';
@@ -26,17 +27,36 @@ export function isWellKnown(wine: ProminenceFields): boolean {
 }
 
 type RangeWine = ProminenceFields &
-  Pick<Wine, 'type' | 'grapes'> &
-  Partial<Pick<Wine, 'typicalPriceUsd'>>;
+  Pick<Wine, 'name' | 'wineryName' | 'region' | 'type' | 'grapes'> &
+  Partial<Pick<Wine, 'typicalPriceUsd'>> & { isFlagship?: boolean | null };
 
-/** Orders one winery's wines by fame: its best-known one is usually the cheapest of its main kind. */
+const CHATEAU_PATTERN = /^ch[aâ]teau\b/i;
+const CLASSIFICATION_PATTERN = /( premier)? (grand )?cru\b.*/;
+
+function removeClassification(text: string): string {
+  return normalizeText(text).replace(CLASSIFICATION_PATTERN, '');
+}
+
+/** A château's main wine has no name but its appellation, unlike its second wine. */
+function isGrandVin({ wineryName, name, region }: RangeWine): boolean {
+  return (
+    CHATEAU_PATTERN.test(wineryName) && removeClassification(name) === removeClassification(region)
+  );
+}
+
+/**
+ * Orders one winery's wines by fame. Unless the catalog names a flagship, the best-known one is
+ * usually the grand vin, or else the cheapest, of its main kind.
+ */
 export function sortByFame<Item extends RangeWine>(wines: Item[]): Item[] {
   const getKind = ({ type, grapes }: RangeWine) => `${type} ${grapes[0]}`;
   const kindCounts = countBy(wines.filter(isWellKnown), getKind);
   return sortBy(
     wines,
+    wine => !wine.isFlagship,
     wine => -getProminence(wine),
     wine => -(kindCounts[getKind(wine)] ?? 0),
+    wine => !isGrandVin(wine),
     wine => wine.typicalPriceUsd ?? Infinity,
   );
 }

@@ -1,3 +1,4 @@
+import { findGlossaryEntries } from '@corklight/core/knowledge/glossary';
 import { FOOD_ROWS } from '@corklight/core/knowledge/tables/foodGroups';
 import { parseListCell } from '@corklight/core/knowledge/tables/rows';
 import { WINERY_PREFIXES } from '@corklight/core/names/genericWords';
@@ -6,13 +7,12 @@ import isEqual from 'lodash/isEqual';
 import maxBy from 'lodash/maxBy';
 import once from 'lodash/once';
 import type { Postings } from '../../matching/postings';
-import { isWellKnown } from '../../matching/prominence';
-import type { CatalogEntry } from '../catalogEntry';
 import { selectTop } from '../paging';
 import { parseDescription, type Description } from './parseDescription';
-import { includesWinery } from './rankWines';
 import { TextSearch, type TextMatch, type TextResult } from './textSearch';
 import { TRAITS_BY_PHRASE, type Trait } from './traits';
+import type { WineFeatures } from './wineFeatures';
+import { includesWinery } from './wineryNames';
 
 /** How a text was understood, with the wines that its words match. */
 export interface Interpretation extends TextResult {
@@ -30,7 +30,11 @@ const FOOD_WORDS = FOOD_ROWS.flatMap(([names]) => parseListCell(names)).filter(n
   /^[a-z]+$/.test(name),
 );
 
-function createTextSearch(entries: CatalogEntry[], titles: Postings, contexts: Postings) {
+function createTextSearch(
+  { entries, areWellKnown }: WineFeatures,
+  titles: Postings,
+  contexts: Postings,
+) {
   function listIndexes({ isTrueOf }: Trait): Uint32Array {
     return Uint32Array.from(entries.keys()).filter(index => isTrueOf(entries[index]));
   }
@@ -41,24 +45,32 @@ function createTextSearch(entries: CatalogEntry[], titles: Postings, contexts: P
     contexts,
     traits: new Map(traitWords.map(([word, trait]) => [word, once(() => listIndexes(trait))])),
     otherWords: FOOD_WORDS,
-    isPreferred: index => isWellKnown(entries[index]),
+    isPreferred: index => areWellKnown[index],
   });
 }
 
 /** Returns a function that decides whether a query's tokens are a name or a description. */
 export function createQueryInterpreter(
-  entries: CatalogEntry[],
+  features: WineFeatures,
   titles: Postings,
   contexts: Postings,
 ) {
-  const textSearch = createTextSearch(entries, titles, contexts);
-  const isWellKnownIndex = (index: number) => isWellKnown(entries[index]);
+  const { entries, areWellKnown } = features;
+  const textSearch = createTextSearch(features, titles, contexts);
+  const isWellKnownIndex = (index: number) => areWellKnown[index];
   const isWellKnownMatch = (match: TextMatch) => isWellKnownIndex(match.itemIndex);
   const isPlausibleName = (match: TextMatch) =>
     isWellKnownMatch(match) || match.titleCoverage >= MIN_NAME_COVERAGE;
 
   function searchTokens(tokens: string[], typedPrefix?: string): TextResult {
-    return tokens.length > 0 ? textSearch.search(tokens, typedPrefix) : textSearch.matchAll();
+    if (tokens.length === 0) {
+      return textSearch.matchAll();
+    }
+    // "Tannin" is not a misspelling of "tannic".
+    const isGlossaryTerm = tokens.length === 1 && findGlossaryEntries(tokens[0]).length > 0;
+    return isGlossaryTerm
+      ? textSearch.searchLiterally(tokens, typedPrefix)
+      : textSearch.search(tokens, typedPrefix);
   }
 
   /** True for "Château Margaux" and "Oyster Bay", whose words could also describe a wine or a meal. */
@@ -70,7 +82,7 @@ export function createQueryInterpreter(
       hasPrefix ? matches : matches.filter(isWellKnownMatch),
       NAME_CANDIDATE_COUNT,
       compareCoverage,
-    ).some(match => includesWinery(tokens, entries[match.itemIndex]));
+    ).some(match => includesWinery(tokens, entries[match.itemIndex].wineryName));
   }
 
   /** Respells "piza" as a food, and otherwise each token as the best of `result` spells it. */

@@ -1,5 +1,4 @@
 import { getWinePrice } from '@corklight/core/advice/price';
-import type { WineSummary } from '@corklight/core/wine';
 import type { Trait } from './traits';
 
 type PriceRange = [minUsd: number, maxUsd: number];
@@ -61,12 +60,12 @@ function createPriceTrait([minUsd, maxUsd]: PriceRange): Trait {
   };
 }
 
-/** Returns the price limit that "cheap" means among `wines`. */
-export function createCheapTrait(wines: WineSummary[]): Trait {
-  const prices = Float64Array.from(wines, wine => getWinePrice(wine).usd).sort();
-  const maxUsd =
-    prices[0] > CHEAP_MAX_USD ? prices[Math.floor(prices.length * CHEAPEST_SHARE)] : CHEAP_MAX_USD;
-  return createPriceTrait([0, maxUsd]);
+/** Returns the price limit that "cheap" means among wines with `pricesUsd`. */
+export function createCheapTrait(pricesUsd: number[]): Trait {
+  const maxUsd = pricesUsd.some(price => price <= CHEAP_MAX_USD)
+    ? CHEAP_MAX_USD
+    : new Float64Array(pricesUsd).sort().at(pricesUsd.length * CHEAPEST_SHARE);
+  return createPriceTrait([0, maxUsd ?? CHEAP_MAX_USD]);
 }
 
 /** Separates a price such as "under $15" from the rest of `text`. Every amount counts as dollars. */

@@ -58,8 +58,12 @@ const PREFERRED_READING_BONUS = 0.3;
 /** An entry stands for every vintage and size of a wine. */
 const BOTTLE_DETAIL_PATTERN = /^((19|20)\d\d|\d+[mc]l)$/;
 
+export function isBottleDetail(token: string): boolean {
+  return BOTTLE_DETAIL_PATTERN.test(token);
+}
+
 function isOptionalToken(token: string): boolean {
-  return isGenericWord(token) || BOTTLE_DETAIL_PATTERN.test(token);
+  return isGenericWord(token) || isBottleDetail(token);
 }
 
 function listPrefixes(token: string, isLast: boolean, typedPrefix?: string): string[] {
@@ -103,7 +107,8 @@ export class TextSearch {
     this.corpus = corpus;
   }
 
-  matchAll(): TextResult {
+  /** Every call returns the same result. Do not change it. */
+  readonly matchAll = once((): TextResult => {
     const matches = times(this.corpus.itemCount, itemIndex => ({
       itemIndex,
       quality: 1,
@@ -111,7 +116,7 @@ export class TextSearch {
       isClosest: true,
     }));
     return { matches, getSpelling: () => [] };
-  }
+  });
 
   /** Matches whole words and prefixes only. */
   searchLiterally(tokens: string[], typedPrefix?: string): TextResult {

@@ -83,6 +83,10 @@ test('reports a corrected spelling', () => {
   );
 });
 
+test('a glossary term is not corrected', () => {
+  expect(index.searchCatalog({ text: 'tannin' }).reading.correctedText).toBeNull();
+});
+
 test('an unknown name beside a color finds nothing', () => {
   expect(searchNames('smithsonian red')).toEqual([]);
 });

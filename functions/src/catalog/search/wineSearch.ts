@@ -7,19 +7,15 @@ import isEqual from 'lodash/isEqual';
 import uniq from 'lodash/uniq';
 import type { Postings } from '../../matching/postings';
 import type { CatalogEntry } from '../catalogEntry';
-import { compareSortKeys, selectPage, selectTop } from '../paging';
+import { selectPage, selectTopPositions } from '../paging';
 import { createQueryInterpreter, type Interpretation } from './interpretQuery';
 import { createCheapTrait, parsePrice } from './parsePrice';
-import {
-  rankByDescription,
-  rankByName,
-  rankByRating,
-  rankByTierAverage,
-  type RankedWine,
-  type WineMatch,
-} from './rankWines';
+import { rankByDescription } from './rankByDescription';
+import { rankByName } from './rankByName';
+import { rankByRating, rankByTierAverage, type WineRanking } from './rankWines';
 import { findTypedPrefix, type TextMatch } from './textSearch';
 import type { Trait } from './traits';
+import { WineFeatures } from './wineFeatures';
 
 export interface WineQuery {
   /** An empty text matches everything. */
@@ -50,21 +46,22 @@ function passesFilters(wine: CatalogEntry, filters: SearchFilters): boolean {
 }
 
 function rankMatches(
+  features: WineFeatures,
   text: string,
-  matches: WineMatch[],
+  matches: TextMatch[],
   interpretation: Interpretation,
   budgetUsd: number | null,
-): RankedWine[] {
+): WineRanking {
   const { isName, getSpelling, meal } = interpretation;
   if (matches.length === 0 || !/[\p{L}\p{N}]/u.test(text)) {
-    return text.trim() === '' ? rankByRating(matches) : [];
+    return rankByRating(features, text.trim() === '' ? matches : []);
   }
   if (isName) {
-    return rankByName(matches, getSpelling);
+    return rankByName(features, matches, getSpelling);
   }
   const style = meal ? null : resolveStyle({ name: getSpelling(matches[0].itemIndex).join(' ') });
   const isSpecific = style && (style.region !== '' || style.grapes.length > 0);
-  return rankByDescription(matches, {
+  return rankByDescription(features, matches, {
     foods: meal?.foods ?? [],
     styleId: isSpecific ? style.id : undefined,
     budgetUsd,
@@ -72,20 +69,18 @@ function rankMatches(
 }
 
 export function createWineSearch(entries: CatalogEntry[], titles: Postings, contexts: Postings) {
-  const interpretQuery = createQueryInterpreter(entries, titles, contexts);
-
-  function toWineMatch({ itemIndex, quality, titleCoverage, isClosest }: TextMatch): WineMatch {
-    return { wine: entries[itemIndex], itemIndex, quality, titleCoverage, isClosest };
-  }
+  const features = new WineFeatures(entries);
+  const interpretQuery = createQueryInterpreter(features, titles, contexts);
 
   /** Returns the matches that have `traits`, and the traits that were applied. */
   function filterByTraits(
     candidates: TextMatch[],
     traits: Trait[],
-  ): { matches: WineMatch[]; traits: Trait[] } {
-    const matches = candidates
-      .filter(match => traits.every(trait => trait.isTrueOf(entries[match.itemIndex])))
-      .map(toWineMatch);
+  ): { matches: TextMatch[]; traits: Trait[] } {
+    const matches = traits.reduce(
+      (remaining, trait) => remaining.filter(match => trait.isTrueOf(entries[match.itemIndex])),
+      candidates,
+    );
     const requiredTraits = traits.filter(trait => !trait.isPurpose);
     return matches.length === 0 && requiredTraits.length < traits.length
       ? filterByTraits(candidates, requiredTraits)
@@ -97,7 +92,7 @@ export function createWineSearch(entries: CatalogEntry[], titles: Postings, cont
     const tokens = tokenizeName(remainingText);
     const interpretation = interpretQuery(tokens, findTypedPrefix(remainingText));
     const priceTrait = isRelative
-      ? createCheapTrait(interpretation.matches.map(match => entries[match.itemIndex]))
+      ? createCheapTrait(interpretation.matches.map(match => features.getPriceUsd(match.itemIndex)))
       : statedPriceTrait;
     const { traits, matches } = filterByTraits(
       interpretation.matches.filter(match => passesFilters(entries[match.itemIndex], filters)),
@@ -110,14 +105,15 @@ export function createWineSearch(entries: CatalogEntry[], titles: Postings, cont
       !filters.maxPriceUsd &&
       !filters.tierRating;
     const budgetUsd = (usesBudget && filters.budgetUsd) || null;
-    const results = rankMatches(text, matches, interpretation, budgetUsd);
+    const ranking = rankMatches(features, text, matches, interpretation, budgetUsd);
 
-    const bestResults = selectTop(results, STYLE_SAMPLE_SIZE, compareSortKeys);
-    const [bestResult] = bestResults;
-    const styles = bestResults
-      .map(({ item }) => getWineStyle(item))
+    const bestIndexes = selectTopPositions(ranking, STYLE_SAMPLE_SIZE).map(
+      position => ranking.matches[position].itemIndex,
+    );
+    const styles = bestIndexes
+      .map(index => features.getStyle(index))
       .filter(style => style.parentId);
-    const spelling = bestResult ? interpretation.getSpelling(bestResult.match.itemIndex) : tokens;
+    const spelling = bestIndexes.length > 0 ? interpretation.getSpelling(bestIndexes[0]) : tokens;
     const reading = {
       traits: uniq(traits.map(trait => trait.label)),
       meal: interpretation.meal?.text ?? null,
@@ -125,17 +121,13 @@ export function createWineSearch(entries: CatalogEntry[], titles: Postings, cont
       ignoredWords: interpretation.ignoredTokens,
       styleIds: traits.length > 0 ? uniq(styles.map(style => style.id)) : null,
       isBudgetFirst:
-        budgetUsd !== null && results.some(({ item }) => getWinePrice(item).usd <= budgetUsd),
+        budgetUsd !== null &&
+        ranking.matches.some(match => features.getPriceUsd(match.itemIndex) <= budgetUsd),
     };
 
     const tier = filters.tierRating?.tier;
     const { items, ...page } = selectPage(
-      tier
-        ? rankByTierAverage(
-            results.map(result => result.match),
-            tier,
-          )
-        : results,
+      tier ? rankByTierAverage(ranking.items, tier) : ranking,
       cursor,
     );
     return { wines: items, ...page, reading };

@@ -3,8 +3,9 @@ import { tokenizeName } from '@corklight/core/names/tokenizeName';
 import type { Postings } from '../../matching/postings';
 import { isWellKnown } from '../../matching/prominence';
 import type { CatalogEntry } from '../catalogEntry';
-import { selectPage } from '../paging';
-import { findTypedPrefix, TextSearch } from './textSearch';
+import { selectPage, selectTopPositions } from '../paging';
+import { findTypedPrefix, TextSearch, type TextMatch } from './textSearch';
+import { scoreWineryName } from './wineryNames';
 
 export interface WineryQuery {
   /** An empty text matches everything. */
@@ -18,8 +19,10 @@ export interface WineryPage {
   nextCursor: string | null;
 }
 
-const TITLE_COVERAGE_WEIGHT = 0.2;
-const WELL_KNOWN_WEIGHT = 0.3;
+/** What each property adds to a score, beside a text quality of about 1. */
+const WEIGHTS = { titleCoverage: 0.2, wellKnown: 0.3 };
+/** Only this many of the best results have their name compared with the query. */
+const REFINED_RESULT_COUNT = 60;
 
 export function createWinerySearch(
   wineries: WinerySummary[],
@@ -31,20 +34,27 @@ export function createWinerySearch(
   const isPreferred = (index: number) => wellKnownIds.has(wineries[index].id);
   const textSearch = new TextSearch({ itemCount: wineries.length, titles, contexts, isPreferred });
 
+  function scoreMatch({ itemIndex, quality, titleCoverage, isClosest }: TextMatch): number {
+    const wellKnownScore = isClosest && isPreferred(itemIndex) ? WEIGHTS.wellKnown : 0;
+    return quality + WEIGHTS.titleCoverage * titleCoverage + wellKnownScore;
+  }
+
   return ({ text, cursor }: WineryQuery): WineryPage => {
-    const { matches } =
+    const { matches, getSpelling } =
       text.trim() === ''
         ? textSearch.matchAll()
         : textSearch.search(tokenizeName(text), findTypedPrefix(text));
-    const results = matches.map(({ itemIndex, quality, titleCoverage }) => {
-      const item = wineries[itemIndex];
-      const score =
-        quality +
-        TITLE_COVERAGE_WEIGHT * titleCoverage +
-        (isPreferred(itemIndex) ? WELL_KNOWN_WEIGHT : 0);
-      return { item, score, weight: item.wineCount, id: item.id };
-    });
-    const { items, ...page } = selectPage(results, cursor);
+    const matchedWineries = matches.map(match => wineries[match.itemIndex]);
+    const ranking = {
+      items: matchedWineries,
+      scores: new Float64Array(matches.map(scoreMatch)),
+      weights: new Float64Array(matchedWineries.map(winery => winery.wineCount)),
+    };
+    for (const position of selectTopPositions(ranking, REFINED_RESULT_COUNT)) {
+      const tokens = getSpelling(matches[position].itemIndex);
+      ranking.scores[position] += scoreWineryName(tokens, matchedWineries[position].name);
+    }
+    const { items, ...page } = selectPage(ranking, cursor);
     return { wineries: items, ...page };
   };
 }

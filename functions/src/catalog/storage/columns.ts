@@ -1,3 +1,4 @@
+import isObject from 'lodash/isObject';
 import mapValues from 'lodash/mapValues';
 import { packIntegers, unpackIntegers, type PackedIntegers } from '../../matching/packedIntegers';
 
@@ -20,7 +21,7 @@ function encodeColumn(cells: unknown[]): Column {
   const values: unknown[] = [];
   const positionsByKey = new Map<unknown, number>();
   const positions = cells.map(cell => {
-    const key = Array.isArray(cell) ? JSON.stringify(cell) : cell;
+    const key = isObject(cell) ? JSON.stringify(cell) : cell;
     const position = positionsByKey.get(key);
     if (position !== undefined) {
       return position;
@@ -49,7 +50,7 @@ function decodeColumn(column: Column): (rowIndex: number) => unknown {
 }
 
 /** For each field, a function that returns its value in one row. */
-type CellReaders<Row> = { [Field in keyof Row]: (rowIndex: number) => Row[Field] };
+type CellReaders<Row> = { [Field in keyof Row]-?: (rowIndex: number) => Row[Field] };
 
 /** `defaults` supplies the fields that `table` lacks. */
 export function decodeColumns<Row>(

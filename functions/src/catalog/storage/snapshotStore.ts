@@ -8,7 +8,8 @@ import { gzipJson, parseGzippedJson } from './gzippedJson';
 // A snapshot is a JSON value of any size. It is stored gzipped in immutable chunk documents, and
 // replaced at once by changing the manifest document that names them.
 
-export type SnapshotName = 'index' | 'averages';
+/** Only release 2.0 writes `averages`. */
+export type SnapshotName = 'index' | 'ratingCheckpoint' | 'averages';
 
 /** Firestore's limit for a document is 1 MiB. */
 const CHUNK_SIZE = 1_000_000;

@@ -5,11 +5,11 @@ import { decodeCatalog, encodeCatalog } from './storedCatalog';
 
 const BARCODE = '02000000000015';
 const [merlot, syrah, duplicate, retired] = [
-  { name: 'Merlot', grapes: ['Merlot'], vintage: 2020 },
+  { name: 'Merlot', grapes: ['Merlot'], vintage: 2020, isFlagship: true },
   { name: 'Syrah', region: 'Cornas', body: 4.4 },
   { name: 'Merlott', barcodes: [BARCODE] },
   { name: 'Gamay' },
-].map(fields => catalogEntrySchema.parse(buildWine(fields)));
+].map(fields => catalogEntrySchema.parse(buildWine({ isFlagship: false, ...fields })));
 const CONTENTS = {
   entries: [merlot, syrah],
   withdrawnWines: [

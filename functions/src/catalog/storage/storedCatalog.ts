@@ -101,6 +101,7 @@ function decodeEntries(table: Table): CatalogEntry[] {
     body: columns.body(index),
     barcodes: columns.barcodes(index),
     curatedTier: columns.curatedTier(index),
+    isFlagship: columns.isFlagship(index),
     sources: columns.sources(index),
     ratingAvg: columns.ratingAvg(index),
     ratingCount: columns.ratingCount(index),

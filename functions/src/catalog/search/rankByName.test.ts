@@ -1,0 +1,75 @@
+import { formatWineTitle } from '@corklight/core/wine';
+import { buildWine } from '../../../../test/support/catalog';
+import { createCatalogIndex } from '../catalogIndex';
+
+const createIndex = wines => createCatalogIndex(wines.map(buildWine));
+const searchTitles = (text, wines) =>
+  createIndex(wines).searchCatalog({ text }).wines.map(formatWineTitle);
+const searchWineryNames = (text, wines) =>
+  createIndex(wines)
+    .searchWineries({ text })
+    .wineries.map(winery => winery.name);
+
+describe('the flagship', () => {
+  const wines = [
+    { name: 'Rosé', typicalPriceUsd: 10, curatedTier: 'beginner' },
+    { name: 'Old Block Rosé', typicalPriceUsd: 40, isFlagship: true },
+  ];
+
+  test.each(['heron ridge', 'heron', 'hero', 'herron ridge', 'heron ridge 2019'])(
+    'is first for "%s"',
+    text => {
+      expect(searchTitles(text, wines)[0]).toBe('Heron Ridge Old Block Rosé');
+    },
+  );
+
+  test('follows a sibling that the query names', () => {
+    expect(searchTitles('heron ridge rose', wines)[0]).toBe('Heron Ridge Rosé');
+  });
+});
+
+test('without a flagship, a château’s grand vin precedes its second wine', () => {
+  const estate = { wineryName: 'Château Héron', region: 'Pauillac' };
+  const wines = [
+    { ...estate, name: 'Plume', typicalPriceUsd: 40 },
+    { ...estate, name: 'Pauillac (Grand Cru Classé)', typicalPriceUsd: 200 },
+  ];
+  expect(searchTitles('heron', wines)[0]).toBe('Château Héron Pauillac (Grand Cru Classé)');
+});
+
+test('a whole cuvée precedes a part of a winery’s name', () => {
+  const wines = [{ wineryName: 'Plume Valley' }, { name: 'Plume' }];
+  expect(searchTitles('plume', wines)[0]).toBe('Heron Ridge Plume');
+});
+
+test('a word in two wineries’ names means the one with more well-known wines', () => {
+  const wines = [
+    { wineryName: 'Veuve Aigrette', name: 'Brut' },
+    { wineryName: 'Veuve Héron', name: 'Brut' },
+    { wineryName: 'Veuve Héron', name: 'Rosé' },
+  ];
+  expect(searchTitles('veuve', wines)[0]).toBe('Veuve Héron Brut');
+});
+
+test('a customary short name means its winery', () => {
+  const wines = [
+    { wineryName: 'Mouton Cadet', name: 'Rouge', curatedTier: 'beginner' },
+    { wineryName: 'Château Mouton Rothschild', name: 'Pauillac' },
+  ];
+  expect(searchTitles('mouton', wines)[0]).toBe('Château Mouton Rothschild Pauillac');
+});
+
+describe('winery search', () => {
+  test('a name as typed precedes a well-known name that sounds like it', () => {
+    const wines = [
+      { wineryName: 'Château Héron' },
+      { wineryName: 'Château Herron', sources: ['lwin'] },
+    ];
+    expect(searchWineryNames('chateau herron', wines)).toEqual(['Château Herron', 'Château Héron']);
+  });
+
+  test('a whole name precedes a longer one with more wines', () => {
+    const wines = [{}, { name: 'Rosé' }, { wineryName: 'Château Héron' }];
+    expect(searchWineryNames('heron', wines)).toEqual(['Château Héron', 'Heron Ridge']);
+  });
+});

@@ -1,0 +1,90 @@
+import { isGenericWord } from '@corklight/core/names/genericWords';
+import { tokenizeName } from '@corklight/core/names/tokenizeName';
+import { formatWineTitle } from '@corklight/core/wine';
+import groupBy from 'lodash/groupBy';
+import isEqual from 'lodash/isEqual';
+import mapValues from 'lodash/mapValues';
+import { isWellKnown, sortByFame } from '../../matching/prominence';
+import type { CatalogEntry } from '../catalogEntry';
+import { selectTopPositions } from '../paging';
+import { createRanking, scoreMatch, type WineRanking } from './rankWines';
+import { isBottleDetail, type TextMatch } from './textSearch';
+import type { WineFeatures } from './wineFeatures';
+import { includesWinery, listNameTokens, scoreWineryName } from './wineryNames';
+
+/** What each property adds to a score, beside a text quality of about 1. */
+const WEIGHTS = {
+  verbatimTitle: 0.5,
+  wholeCuvee: 0.2,
+  coverage: 0.2,
+  /** Half of it exceeds the lead of a curated wine, so that the flagship precedes that wine. */
+  fame: 0.16,
+  /** Breaks ties between wineries: "veuve" is more often Clicquot than Monsigny. */
+  wellKnownSibling: 0.001,
+};
+/** Only this many of the best results have their title compared with the query. */
+const REFINED_RESULT_COUNT = 60;
+
+function scoreTitle(tokens: string[], wine: CatalogEntry): number {
+  if (!includesWinery(tokens, wine.wineryName)) {
+    const isWholeCuvee = isEqual(listNameTokens(tokens), listNameTokens(tokenizeName(wine.name)));
+    return isWholeCuvee ? WEIGHTS.wholeCuvee : 0;
+  }
+  const titleTokens = tokenizeName(formatWineTitle(wine));
+  if (isEqual(titleTokens, tokens)) {
+    return WEIGHTS.verbatimTitle;
+  }
+  const isWholeTitle = titleTokens.every(token => tokens.includes(token) || isGenericWord(token));
+  return isWholeTitle ? WEIGHTS.verbatimTitle / 2 : 0;
+}
+
+/** The share of the winery's name that `tokens` spell or start, or 0 if they also have another word. */
+function calculateWineryCoverage(tokens: string[], { wineryName }: CatalogEntry): number {
+  const queryTokens = listNameTokens(tokens);
+  const wineryTokens = listNameTokens(tokenizeName(wineryName));
+  const isWineryAlone = queryTokens.every(token =>
+    wineryTokens.some(wineryToken => wineryToken.startsWith(token)),
+  );
+  return isWineryAlone && queryTokens.length <= wineryTokens.length
+    ? queryTokens.length / wineryTokens.length
+    : 0;
+}
+
+function scoreFame(wine: CatalogEntry, siblingsByFame: CatalogEntry[]): number {
+  return (
+    WEIGHTS.fame / (1 + siblingsByFame.indexOf(wine)) +
+    WEIGHTS.wellKnownSibling * siblingsByFame.filter(isWellKnown).length
+  );
+}
+
+/** Orders the matches of a name. `getSpelling` gives the query's tokens as a match spells them. */
+export function rankByName(
+  features: WineFeatures,
+  matches: TextMatch[],
+  getSpelling: (itemIndex: number) => string[],
+): WineRanking {
+  const ranking = createRanking(
+    features,
+    matches,
+    match => scoreMatch(features, match) + WEIGHTS.coverage * match.titleCoverage,
+  );
+  const positions = selectTopPositions(ranking, REFINED_RESULT_COUNT);
+  const wines = positions.map(position => ranking.items[position]);
+  const winesByWineryId = mapValues(groupBy(wines, 'wineryId'), sortByFame);
+  for (const position of positions) {
+    const wine = ranking.items[position];
+    const { itemIndex, titleCoverage } = matches[position];
+    const tokens = getSpelling(itemIndex).filter(
+      token => !isBottleDetail(token) || formatWineTitle(wine).includes(token),
+    );
+    ranking.scores[position] += scoreWineryName(tokens, wine.wineryName) + scoreTitle(tokens, wine);
+    const wineryCoverage = calculateWineryCoverage(tokens, wine);
+    if (wineryCoverage > 0) {
+      // For a winery alone, its best-known wine is a better guess than its shortest title.
+      ranking.scores[position] +=
+        WEIGHTS.coverage * (wineryCoverage - titleCoverage) +
+        scoreFame(wine, winesByWineryId[wine.wineryId]);
+    }
+  }
+  return ranking;
+}

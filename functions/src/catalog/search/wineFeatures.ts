@@ -1,0 +1,84 @@
+import { getWinePrice } from '@corklight/core/advice/price';
+import type { PairedWine } from '@corklight/core/knowledge/foods';
+import { getWineStyle } from '@corklight/core/knowledge/resolveStyle';
+import type { WineStyle } from '@corklight/core/knowledge/styles';
+import clamp from 'lodash/clamp';
+import { getProminence, isWellKnown } from '../../matching/prominence';
+import type { CatalogEntry } from '../catalogEntry';
+import { MAX_ALCOHOL_FREE_ABV } from './traits';
+
+/** What each property adds to a score, beside a text quality of about 1. */
+const APPEAL_WEIGHTS = { tableWine: 0.1, beginnerPick: 0.04, everydayPrice: 0.2 };
+/** Between these prices a wine loses its `everydayPrice` weight. */
+const EVERYDAY_PRICE_USD = 25;
+const LUXURY_PRICE_USD = 120;
+
+function calculateAppeal(wine: CatalogEntry): number {
+  const luxuryShare =
+    Math.log(getWinePrice(wine).usd / EVERYDAY_PRICE_USD) /
+    Math.log(LUXURY_PRICE_USD / EVERYDAY_PRICE_USD);
+  const isTableWine = wine.type !== 'fortified' && (wine.abv ?? Infinity) > MAX_ALCOHOL_FREE_ABV;
+  return (
+    (isTableWine ? APPEAL_WEIGHTS.tableWine : 0) +
+    (wine.curatedTier === 'beginner' ? APPEAL_WEIGHTS.beginnerPick : 0) +
+    APPEAL_WEIGHTS.everydayPrice * (1 - clamp(luxuryShare, 0, 1))
+  );
+}
+
+/**
+ * Caches, by entry index, the ranking inputs that no query or rating changes. A broad query reads
+ * them for most of the catalog.
+ */
+export class WineFeatures {
+  readonly entries: CatalogEntry[];
+  readonly prominences: number[];
+  readonly areWellKnown: boolean[];
+  private readonly appeals: Float64Array;
+  private readonly pricesUsd: Float64Array;
+  private readonly styles: (WineStyle | undefined)[];
+  private readonly pairedWines: (PairedWine | undefined)[];
+  private readonly pairedWinesByKey = new Map<string, PairedWine>();
+
+  constructor(entries: CatalogEntry[]) {
+    this.entries = entries;
+    this.prominences = entries.map(getProminence);
+    this.areWellKnown = entries.map(isWellKnown);
+    this.appeals = new Float64Array(entries.length);
+    this.pricesUsd = new Float64Array(entries.length);
+    this.styles = new Array(entries.length);
+    this.pairedWines = new Array(entries.length);
+  }
+
+  /** How well the wine suits an everyday purchase. */
+  getAppeal(index: number): number {
+    return (this.appeals[index] ||= calculateAppeal(this.entries[index]));
+  }
+
+  getPriceUsd(index: number): number {
+    return (this.pricesUsd[index] ||= getWinePrice(this.entries[index]).usd);
+  }
+
+  getStyle(index: number): WineStyle {
+    return (this.styles[index] ??= getWineStyle(this.entries[index]));
+  }
+
+  /** Wines that suit every meal equally share one object, so that a query computes their fit once. */
+  getPairedWine(index: number): PairedWine {
+    return (this.pairedWines[index] ??= this.internPairedWine(index));
+  }
+
+  private internPairedWine(index: number): PairedWine {
+    const wine = this.entries[index];
+    const style = this.getStyle(index);
+    // The taste of a wine from a bulk source is estimated from its style.
+    const { type, taste } = this.areWellKnown[index] ? { type: wine.type, taste: wine } : style;
+    const { sweetness, acidity, tannin, body } = taste;
+    const key = `${style.id} ${type} ${sweetness} ${acidity} ${tannin} ${body}`;
+    let pairedWine = this.pairedWinesByKey.get(key);
+    if (!pairedWine) {
+      pairedWine = { styleId: style.id, type, sweetness, acidity, tannin, body };
+      this.pairedWinesByKey.set(key, pairedWine);
+    }
+    return pairedWine;
+  }
+}

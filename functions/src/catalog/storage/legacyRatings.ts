@@ -1,0 +1,50 @@
+import type { Ratings, TierRating } from '@corklight/core/ratings';
+import { readShards } from './legacyShards';
+import type { RatingCollection } from './ratingCheckpoint';
+import { readSnapshot } from './snapshotStore';
+
+// Earlier releases stored the averages as rows. They are read until a checkpoint replaces them.
+
+/** The average and the count: overall, for each tier, then since 2.0 for each tier's former members. */
+type LegacyRow = [wineId: string, numbers: number[]];
+
+const RATING_SHARD_COUNT = 16;
+const FORMER_MEMBER_OFFSET = 6;
+
+function unpackTierRating(numbers: number[], offset: number): TierRating {
+  const rating = { avg: numbers[offset], count: numbers[offset + 1] };
+  const formerOffset = offset + FORMER_MEMBER_OFFSET;
+  return numbers[formerOffset + 1]
+    ? { ...rating, former: { avg: numbers[formerOffset], count: numbers[formerOffset + 1] } }
+    : rating;
+}
+
+function unpackRatings(numbers: number[]): Ratings {
+  return {
+    ratingAvg: numbers[0],
+    ratingCount: numbers[1],
+    ratingByTier: {
+      beginner: unpackTierRating(numbers, 2),
+      intermediate: unpackTierRating(numbers, 4),
+      expert: unpackTierRating(numbers, 6),
+    },
+  };
+}
+
+async function readShardRows(): Promise<LegacyRow[]> {
+  const shards = await readShards('ratings', RATING_SHARD_COUNT);
+  return shards
+    .flatMap(shard => Object.entries<string>(shard.get('ratings')))
+    .map(([wineId, json]) => [wineId, JSON.parse(json).flat()]);
+}
+
+/** Reads the `averages` snapshot of release 2.0, or else the shards of release 1.0. */
+export async function readLegacyRatings() {
+  const snapshot = await readSnapshot<{ readTimeMs: number; rows: LegacyRow[] }>('averages');
+  const { readTimeMs, rows } = snapshot?.value ?? { readTimeMs: 0, rows: await readShardRows() };
+  const ratings: RatingCollection = {
+    forEach: callback =>
+      rows.forEach(([wineId, numbers]) => callback(unpackRatings(numbers), wineId)),
+  };
+  return { readTimeMs, ratings, wineCount: rows.length };
+}

@@ -1,0 +1,75 @@
+import '../support/emptyProject';
+import { EMPTY_RATINGS } from '@corklight/core/ratings';
+import noop from 'lodash/noop';
+import { RatingReplica } from '../../functions/src/catalog/storage/ratingReplica';
+import {
+  readGeneration,
+  snapshotCollection,
+  writeSnapshot,
+} from '../../functions/src/catalog/storage/snapshotStore';
+import { firestore } from '../support/admin';
+
+const RATINGS = {
+  ratingAvg: 4.5,
+  ratingCount: 2,
+  ratingByTier: {
+    ...EMPTY_RATINGS.ratingByTier,
+    expert: { avg: 4.5, count: 2, former: { avg: 5, count: 1 } },
+  },
+};
+const RELEASE_2_0_SNAPSHOT = {
+  readTimeMs: 1_000_000,
+  rows: [['merlot', [4.5, 2, 0, 0, 0, 0, 4.5, 2, 0, 0, 0, 0, 5, 1]]],
+};
+
+const wineReference = firestore.doc('wines/merlot');
+
+async function readWithNewReplica() {
+  const ratingsByWineId = {};
+  await new RatingReplica(1).refreshRatings((ratings, wineId) => {
+    ratingsByWineId[wineId] = ratings;
+  });
+  return ratingsByWineId;
+}
+
+async function saveCheckpoint() {
+  const replica = new RatingReplica(1);
+  await replica.refreshRatings(noop);
+  await replica.refreshRatings(noop);
+}
+
+afterEach(() =>
+  Promise.all([firestore.recursiveDelete(snapshotCollection), wineReference.delete()]),
+);
+
+test('a new instance gets old ratings from the checkpoint that another one saved', async () => {
+  await wineReference.set({ ...RATINGS, ratedAt: new Date() });
+  await saveCheckpoint();
+  await wineReference.update({ ratedAt: new Date(0) });
+  expect(await readWithNewReplica()).toEqual({ merlot: RATINGS });
+});
+
+test('a cold start saves no checkpoint', async () => {
+  await wineReference.set({ ...RATINGS, ratedAt: new Date() });
+  await readWithNewReplica();
+  expect(await readGeneration('ratingCheckpoint')).toBeNull();
+});
+
+describe('the averages of release 2.0', () => {
+  beforeEach(() => writeSnapshot('averages', RELEASE_2_0_SNAPSHOT, null));
+
+  test('are served', async () => {
+    expect(await readWithNewReplica()).toEqual({ merlot: RATINGS });
+  });
+
+  test('are replaced by a later rating', async () => {
+    await wineReference.set({ ...EMPTY_RATINGS, ratedAt: new Date() });
+    expect(await readWithNewReplica()).toEqual({ merlot: EMPTY_RATINGS });
+  });
+
+  test('are converted to a checkpoint', async () => {
+    await saveCheckpoint();
+    await snapshotCollection.doc('averages').delete();
+    expect(await readWithNewReplica()).toEqual({ merlot: RATINGS });
+  });
+});
