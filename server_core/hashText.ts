@@ -2,5 +2,6 @@ import { hash } from 'node:crypto';
 
 /** The first 64 bits of the SHA-256 digest of `text`, in hexadecimal. */
 export function hashText(text: string): string {
-  return hash('sha256', text).slice(0, 16);
+  // A slice of the hexadecimal digest would retain all of it, and V8 compares slices slowly.
+  return hash('sha256', text, 'buffer').toString('hex', 0, 8);
 }
