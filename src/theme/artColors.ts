@@ -27,6 +27,18 @@ export const artColors = {
   redWine: '#b8265a',
 } as const;
 
+export const foodColors = {
+  lemon: '#f7d842',
+  lime: '#94c947',
+  peach: '#ffb28a',
+  tomato: '#e8483f',
+  plum: '#9a45a8',
+  blueberry: '#6577d6',
+  caramel: '#c06a24',
+  chocolate: '#7d4429',
+  water: '#69b9e8',
+} as const;
+
 export const liquidColors: Record<WineType, string> = {
   red: '#c2275a',
   white: '#f1e7a0',

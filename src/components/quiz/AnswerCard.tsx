@@ -1,6 +1,8 @@
+import type { QuizPicture } from '@corklight/core/quiz/pictures';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../theme/scales';
 import { surfaceStyles } from '../../theme/surfaceStyles';
+import { AnswerArt } from '../art/answers/AnswerArt';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { Column } from '../common/Layout';
@@ -9,7 +11,7 @@ import { Touchable } from '../common/Touchable';
 export interface Answer {
   label: string;
   detail: string;
-  emoji?: string;
+  picture?: QuizPicture;
 }
 
 interface AnswerCardProps {
@@ -19,7 +21,7 @@ interface AnswerCardProps {
 }
 
 export function AnswerCard({
-  answer: { label, detail, emoji },
+  answer: { label, detail, picture },
   isSelected,
   onPress,
 }: AnswerCardProps) {
@@ -29,27 +31,28 @@ export function AnswerCard({
       role="radio"
       aria-checked={isSelected}
       onPress={onPress}
-      style={[
-        surfaceStyles[isSelected ? 'selected' : 'card'],
-        styles.card,
-        !emoji && styles.compact,
-      ]}
+      style={[surfaceStyles[isSelected ? 'selected' : 'card'], styles.card]}
     >
-      {emoji ? (
-        <AppText variant="display" allowFontScaling={false}>
-          {emoji}
-        </AppText>
-      ) : null}
+      {picture && <AnswerArt picture={picture} />}
       <Column isFlexible>
         <AppText variant="strong">{label}</AppText>
         <AppText variant="small">{detail}</AppText>
       </Column>
-      {isSelected && <Icon name="checkmark-circle" size={24} color="accentText" />}
+      <Icon
+        name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+        size={24}
+        color={isSelected ? 'accentText' : 'fieldBorder'}
+      />
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg, padding: spacing.lg },
-  compact: { paddingVertical: spacing.md },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
 });
