@@ -13,10 +13,11 @@ const WIDTH_PER_WINDOW_HEIGHT = 0.25;
 export type IllustrationProps =
   { scene: SceneName; icon?: never } | { icon: IconName; scene?: never };
 
-/** A picture of the mascot. It shrinks to its parent's width. */
+/** A picture of the mascot. It shrinks to its parent's width, and to make room for large text. */
 export function Illustration({ scene, icon }: IllustrationProps) {
   const Scene = scene ? SCENES[scene] : SignScene;
-  const canvasWidth = useWindowDimensions().height * WIDTH_PER_WINDOW_HEIGHT;
+  const window = useWindowDimensions();
+  const canvasWidth = (window.height * WIDTH_PER_WINDOW_HEIGHT) / Math.max(1, window.fontScale);
   return (
     <View aria-hidden style={[styles.canvas, { width: canvasWidth }]}>
       <Svg width="100%" height="100%" viewBox={`${x} ${y} ${width} ${height}`}>

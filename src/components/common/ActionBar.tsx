@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { colors } from '../../theme/colors';
 import { radii, spacing } from '../../theme/scales';
 import { AppText } from './AppText';
@@ -16,6 +17,8 @@ export interface BarAction {
 
 /** Two or three labelled actions of equal width, for a screen's footer. */
 export function ActionBar({ actions }: { actions: BarAction[] }) {
+  // In a narrow window, a label's second line takes the place of its icon.
+  const isNarrow = useIsNarrowWindow();
   return (
     <Row style={styles.row}>
       {actions.map(({ icon, label, onPress, isPrimary, isDisabled }) => (
@@ -26,8 +29,8 @@ export function ActionBar({ actions }: { actions: BarAction[] }) {
           onPress={onPress}
           style={[styles.action, isPrimary && styles.primary]}
         >
-          <Icon name={icon} />
-          <AppText variant="label" isCentered maxFontSizeMultiplier={1.4}>
+          {!isNarrow && <Icon name={icon} />}
+          <AppText variant="label" isCentered maxFontSizeMultiplier={1.2}>
             {label}
           </AppText>
         </Touchable>
@@ -42,6 +45,7 @@ const styles = StyleSheet.create({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
     paddingVertical: spacing.sm,
     borderRadius: radii.card,
     backgroundColor: colors.track,

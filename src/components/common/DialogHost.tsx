@@ -34,8 +34,20 @@ export function DialogHost() {
 }
 
 const styles = StyleSheet.create({
-  scrim: { flex: 1, alignItems: 'center', justifyContent: 'center', backgroundColor: colors.scrim },
-  dialog: { width: 300, maxHeight: '85%', padding: spacing.gutter, borderRadius: radii.sheet },
+  scrim: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: spacing.lg,
+    backgroundColor: colors.scrim,
+  },
+  dialog: {
+    width: '100%',
+    maxWidth: 320,
+    maxHeight: '85%',
+    padding: spacing.gutter,
+    borderRadius: radii.sheet,
+  },
   title: { flexShrink: 0 },
   buttons: { marginTop: spacing.sm },
 });

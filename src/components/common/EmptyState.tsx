@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { spacing } from '../../theme/scales';
 import { Illustration, type IllustrationProps } from '../art/Illustration';
 import { AppText } from './AppText';
@@ -12,14 +13,21 @@ export type EmptyStateProps = IllustrationProps & {
   actions?: ButtonProps[];
 };
 
+/** Centered in the space that its parent has left. It is compact in a narrow window. */
 export function EmptyState({ title, hint, actions = [], ...illustrationProps }: EmptyStateProps) {
+  const isNarrow = useIsNarrowWindow();
   return (
-    <Column gap="sm" style={styles.container}>
+    <Column gap="sm" style={[styles.container, !isNarrow && styles.padded]}>
       <Illustration {...illustrationProps} />
       <AppText role="heading" variant="heading" isCentered>
         {title}
       </AppText>
-      <AppText color="secondary" isCentered style={styles.hint}>
+      <AppText
+        variant={isNarrow ? 'small' : 'body'}
+        color="secondary"
+        isCentered
+        style={styles.hint}
+      >
         {hint}
       </AppText>
       <Column gap="sm" style={styles.actions}>
@@ -36,8 +44,8 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingVertical: spacing.xl,
   },
+  padded: { paddingVertical: spacing.xl },
   hint: { maxWidth: 320 },
   actions: { width: '100%', maxWidth: 280, marginTop: spacing.md },
 });

@@ -2,13 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useBackStep } from '../../hooks/useBackStep';
-import { colors } from '../../theme/colors';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme/scales';
 import { AppText } from './AppText';
 import { IconButton, IconButtonVariantContext } from './IconButton';
 import { Row } from './Layout';
 
-const MAX_TITLE_SCALE = 1.3;
+const MAX_TITLE_SCALE = 1.15;
 
 export interface HeaderProps {
   title: string;
@@ -19,7 +18,7 @@ export interface HeaderProps {
   action?: ReactNode;
   /** Makes the back button and gesture go to a previous step instead of leaving the screen. */
   onBack?: () => void;
-  /** Omits the rule and darkens the buttons, for use over a gradient or a camera preview. */
+  /** Darkens the buttons, for use over a gradient or a camera preview. */
   isTransparent?: boolean;
 }
 
@@ -41,7 +40,7 @@ function StackHeader({ title, kind, action, onBack }: HeaderProps) {
   const navigation = useNavigation();
   useBackStep(onBack);
   return (
-    <Row style={styles.header}>
+    <Row gap="xs" style={styles.header}>
       <IconButton
         label={kind === 'form' ? 'Close' : 'Back'}
         icon={kind === 'form' ? 'close' : 'chevron-back'}
@@ -65,15 +64,12 @@ function StackHeader({ title, kind, action, onBack }: HeaderProps) {
 export function Header(props: HeaderProps) {
   return (
     <IconButtonVariantContext value={props.isTransparent ? 'overlay' : 'round'}>
-      <View style={!props.isTransparent && styles.rule}>
-        {props.kind === 'tab' ? <TabHeader {...props} /> : <StackHeader {...props} />}
-      </View>
+      {props.kind === 'tab' ? <TabHeader {...props} /> : <StackHeader {...props} />}
     </IconButtonVariantContext>
   );
 }
 
 const styles = StyleSheet.create({
-  rule: { borderBottomWidth: 1, borderBottomColor: colors.border },
   header: { minHeight: 56, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
   tabHeader: { alignContent: 'center', rowGap: 0, paddingLeft: spacing.gutter },
   tabAction: { marginLeft: 'auto' },

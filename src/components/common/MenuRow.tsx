@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { colors } from '../../theme/colors';
 import { spacing } from '../../theme/scales';
 import { surfaceStyles } from '../../theme/surfaceStyles';
 import { AppText } from './AppText';
@@ -32,10 +33,21 @@ export function MenuRow({ label, onPress, icon, detail, isDestructive }: MenuRow
 
 /** A card around a group of MenuRows. */
 export function MenuGroup({ children }: { children: ReactNode }) {
-  return <View style={[surfaceStyles.card, styles.group]}>{children}</View>;
+  return (
+    <View style={[surfaceStyles.card, styles.group]}>
+      <View style={styles.rows}>{children}</View>
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 54, paddingVertical: spacing.sm },
-  group: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+  row: {
+    minHeight: 56,
+    paddingVertical: spacing.md,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+  },
+  group: { paddingHorizontal: spacing.lg, overflow: 'hidden' },
+  // Clips the border of the last row.
+  rows: { marginBottom: -1 },
 });

@@ -4,14 +4,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBottomInset, useHasTabBar } from '../../hooks/useBottomInset';
 import { colors } from '../../theme/colors';
 import { spacing } from '../../theme/scales';
+import { Divider } from './Divider';
 import { Gradient } from './Gradient';
 import { Header, type HeaderProps } from './Header';
 import { Column } from './Layout';
 import { OfflineBanner } from './OfflineBanner';
+import { ScrollInsetContext, useScrollEndPadding } from './scrollInset';
 import { ScreenToastHost } from './ToastHost';
-
-/** Less than a list's bottom padding, so that its last row clears the tab bar. */
-const LIST_TAB_BAR_OVERLAP = spacing.sm;
 
 interface ScreenProps extends Omit<HeaderProps, 'isTransparent'> {
   children: ReactNode;
@@ -19,8 +18,10 @@ interface ScreenProps extends Omit<HeaderProps, 'isTransparent'> {
   footer?: ReactNode;
   /** Fills the window behind the header, content and tab bar: a Gradient or a camera preview. */
   background?: ReactNode;
-  /** Pass false when the content is a list, which scrolls and pads itself. */
+  /** Pass false when the content is a list, which pads its end by `useScrollEndPadding`. */
   isScrollable?: boolean;
+  /** Pass false to omit the lines under the header and above the footer. */
+  hasDividers?: boolean;
 }
 
 /** The frame of every screen: insets, header, offline banner, toasts and keyboard avoidance. */
@@ -29,39 +30,41 @@ export function Screen({
   footer,
   background,
   isScrollable = true,
+  hasDividers = true,
   ...headerProps
 }: ScreenProps) {
   const topInset = useSafeAreaInsets().top;
   const bottomInset = useBottomInset();
   const hasTabBar = useHasTabBar();
-  const isBehindTabBar = hasTabBar && !footer && !background;
-  const maxOverlap = isScrollable ? bottomInset : LIST_TAB_BAR_OVERLAP;
-  const overlap = isBehindTabBar ? maxOverlap : 0;
+  // Without a footer, the content scrolls to the edge of the window.
+  const scrollInset = footer ? 0 : bottomInset;
   return (
-    <View style={[styles.page, { paddingTop: topInset, paddingBottom: bottomInset }]}>
+    <View style={[styles.page, { paddingTop: topInset, paddingBottom: footer ? bottomInset : 0 }]}>
       {background ? <View style={StyleSheet.absoluteFill}>{background}</View> : null}
       <KeyboardAvoidingView behavior="padding" style={styles.foreground}>
-        <OfflineBanner />
         <Header {...headerProps} isTransparent={Boolean(background)} />
-        <View style={[styles.foreground, { marginBottom: -overlap }]}>
-          {isScrollable ? (
-            <ScrollContent bottomInset={overlap}>{children}</ScrollContent>
-          ) : (
-            children
-          )}
-          {isBehindTabBar && (
-            <View style={[styles.fade, { height: overlap }]}>
-              <Gradient from="bottom" color="page" solidFraction={0.4} />
-            </View>
-          )}
+        {hasDividers && <Divider />}
+        <OfflineBanner />
+        <View style={styles.foreground}>
+          <ScrollInsetContext value={scrollInset}>
+            {isScrollable ? <ScrollContent>{children}</ScrollContent> : children}
+          </ScrollInsetContext>
         </View>
-        <ScreenToastHost />
+        <ScreenToastHost bottomInset={scrollInset} />
         {footer ? (
-          <Column gap="sm" style={[styles.footer, !background && styles.footerRule]}>
-            {footer}
-          </Column>
+          <>
+            {hasDividers && <Divider />}
+            <Column gap="sm" style={styles.footer}>
+              {footer}
+            </Column>
+          </>
         ) : null}
       </KeyboardAvoidingView>
+      {hasTabBar && !footer && (
+        <View style={[styles.fade, { height: bottomInset }]}>
+          <Gradient from="bottom" color="page" solidFraction={0.4} />
+        </View>
+      )}
     </View>
   );
 }
@@ -75,17 +78,12 @@ export function Toolbar({ children }: { children: ReactNode }) {
   );
 }
 
-interface ScrollContentProps {
-  children: ReactNode;
-  /** Extra padding after the content. */
-  bottomInset?: number;
-}
-
-export function ScrollContent({ children, bottomInset = 0 }: ScrollContentProps) {
+export function ScrollContent({ children }: { children: ReactNode }) {
+  const paddingBottom = useScrollEndPadding();
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.content, { paddingBottom: spacing.xl + bottomInset }]}
+      contentContainerStyle={[styles.content, { paddingBottom }]}
     >
       {children}
     </ScrollView>
@@ -102,7 +100,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
     paddingTop: spacing.lg,
   },
-  toolbar: { paddingHorizontal: spacing.gutter, paddingTop: spacing.md },
+  toolbar: { paddingHorizontal: spacing.gutter, paddingTop: spacing.md, paddingBottom: spacing.xs },
   footer: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.md },
-  footerRule: { borderTopWidth: 1, borderTopColor: colors.border },
 });

@@ -1,5 +1,6 @@
 import { MAX_SEARCH_LENGTH } from '@corklight/core/catalog';
 import { StyleSheet, TextInput } from 'react-native';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { colors } from '../../theme/colors';
 import { MIN_TOUCH_SIZE, radii, spacing, typography } from '../../theme/scales';
 import { AppText } from './AppText';
@@ -7,6 +8,14 @@ import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
 import { Touchable } from './Touchable';
+
+const MAX_NARROW_PLACEHOLDER_LENGTH = 20;
+
+/** Shortens a label that a narrow window would clip. */
+function usePlaceholder(label: string): string {
+  const isNarrow = useIsNarrowWindow();
+  return isNarrow && label.length > MAX_NARROW_PLACEHOLDER_LENGTH ? 'Search' : label;
+}
 
 interface SearchFieldProps {
   label: string;
@@ -17,12 +26,13 @@ interface SearchFieldProps {
 }
 
 export function SearchField({ label, value, onChangeText, onSubmit, autoFocus }: SearchFieldProps) {
+  const placeholder = usePlaceholder(label);
   return (
     <Row style={styles.field}>
       <Icon name="search" color="hint" />
       <TextInput
         aria-label={label}
-        placeholder={label}
+        placeholder={placeholder}
         placeholderTextColor={colors.hint}
         selectionColor={colors.accentGraphic}
         keyboardAppearance="dark"
@@ -50,12 +60,13 @@ export function SearchField({ label, value, onChangeText, onSubmit, autoFocus }:
 
 /** Looks like a SearchField, and opens a search screen. */
 export function SearchButton({ label, onPress }: { label: string; onPress(): void }) {
+  const placeholder = usePlaceholder(label);
   return (
     <Touchable label={label} onPress={onPress}>
       <Row style={styles.field}>
         <Icon name="search" color="hint" />
         <AppText color="hint" numberOfLines={1}>
-          {label}
+          {placeholder}
         </AppText>
       </Row>
     </Touchable>

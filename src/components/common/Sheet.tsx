@@ -26,17 +26,20 @@ export function Sheet({ title, onClose, children }: SheetProps) {
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: insets.top }]}>
         <Pressable accessible={false} onPress={onClose} style={StyleSheet.absoluteFill} />
         <ToastHost />
-        <FadeIn
-          durationMs={durations.sheet}
-          style={[styles.sheet, { paddingBottom: insets.bottom }]}
-        >
+        <FadeIn durationMs={durations.sheet} style={styles.sheet}>
           <Row style={styles.header}>
             <AppText role="heading" variant="heading" numberOfLines={3} style={styles.title}>
               {title}
             </AppText>
             <IconButton label="Close" icon="close" variant="round" onPress={onClose} />
           </Row>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[
+              styles.content,
+              { paddingBottom: spacing.gutter + insets.bottom },
+            ]}
+          >
             {children}
           </ScrollView>
         </FadeIn>
@@ -57,5 +60,5 @@ const styles = StyleSheet.create({
   },
   header: { padding: spacing.md, paddingLeft: spacing.gutter },
   title: { flex: 1 },
-  content: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingBottom: spacing.gutter },
+  content: { gap: spacing.md, paddingHorizontal: spacing.gutter },
 });

@@ -49,13 +49,13 @@ function ToastView({ toast }: { toast: Toast }) {
 }
 
 /** The current toasts. They take their own space in the layout, so they cover no field. */
-export function ToastHost() {
+export function ToastHost({ bottomInset = 0 }: { bottomInset?: number }) {
   const toasts = useToastStore(state => state.toasts);
   if (toasts.length === 0) {
     return null;
   }
   return (
-    <View style={styles.host}>
+    <View style={[styles.host, { marginBottom: bottomInset }]}>
       {toasts.map(toast => (
         <ToastView key={toast.id} toast={toast} />
       ))}
@@ -64,10 +64,10 @@ export function ToastHost() {
 }
 
 /** Shows the toasts on the focused screen, unless an open sheet shows them. */
-export function ScreenToastHost() {
+export function ScreenToastHost({ bottomInset }: { bottomInset: number }) {
   const isFocused = useIsFocused();
   const hasOpenSheet = useDialogStore(state => state.openSheetCount > 0);
-  return isFocused && !hasOpenSheet ? <ToastHost /> : null;
+  return isFocused && !hasOpenSheet ? <ToastHost bottomInset={bottomInset} /> : null;
 }
 
 const styles = StyleSheet.create({
