@@ -8,7 +8,7 @@ import { WineLinkRow } from '../wine/WineLinkRow';
 /** A wine row above the reason that it is advised. */
 export function AdvisedWineCard({ wine, reason }: { wine: WineSummary; reason: string }) {
   return (
-    <Card gap="xs" style={styles.card}>
+    <Card style={styles.card}>
       <WineLinkRow wine={wine} />
       <AppText variant="small" color="body">
         {reason}
@@ -18,5 +18,5 @@ export function AdvisedWineCard({ wine, reason }: { wine: WineSummary; reason: s
 }
 
 const styles = StyleSheet.create({
-  card: { paddingTop: spacing.sm },
+  card: { gap: 0, paddingTop: spacing.xs },
 });

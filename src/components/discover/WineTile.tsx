@@ -11,8 +11,8 @@ import { joinDetails } from '../../utils/joinDetails';
 import { AppText } from '../common/AppText';
 import { Column, Row } from '../common/Layout';
 import { Touchable } from '../common/Touchable';
+import { MatchCaption } from '../taste/MatchCaption';
 import { RatingSummary } from '../wine/RatingSummary';
-import { MatchBadge } from '../wine/WineBadges';
 import { getWineHeading } from '../wine/wineHeading';
 import { WinePicture } from '../wine/WinePicture';
 import { getWineAccessibleLabel } from '../wine/WineRow';
@@ -61,7 +61,11 @@ export function WineTile({
         </AppText>
         <AppText variant="caption">{formatWinePrice(wine)}</AppText>
         {verdict && (
-          <AppText variant="caption" color={fitColors[verdict.grade].foreground}>
+          <AppText
+            variant="caption"
+            color={fitColors[verdict.grade].foreground}
+            style={styles.verdict}
+          >
             {verdict.title}
           </AppText>
         )}
@@ -71,7 +75,7 @@ export function WineTile({
           </AppText>
         )}
         <Row isWrapping gap="xs">
-          {isPick && matchScore !== null && <MatchBadge score={matchScore} />}
+          {isPick && matchScore !== null && <MatchCaption score={matchScore} />}
           {wine.ratingCount > 0 && (
             <RatingSummary average={wine.ratingAvg} count={wine.ratingCount} />
           )}
@@ -100,4 +104,4 @@ const textStyles = StyleSheet.create({
   wide: { flex: 1, paddingHorizontal: spacing.md },
 });
 
-const styles = StyleSheet.create({ reason: { flexGrow: 1 } });
+const styles = StyleSheet.create({ verdict: { fontWeight: '700' }, reason: { flexGrow: 1 } });

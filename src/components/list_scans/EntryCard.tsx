@@ -55,7 +55,7 @@ export function EntryCard({ assessedEntry, currency, isHighlighted, onPress }: E
             {prices}
           </AppText>
         </Column>
-        {score !== null && <MatchRing score={score} size="small" grade={advice?.verdict?.grade} />}
+        {score !== null && <MatchRing score={score} size="small" />}
       </Row>
       <OwnRecordSummary wineId={advice?.wine.id} />
       <Row isWrapping gap="xs">

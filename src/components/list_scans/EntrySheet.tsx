@@ -1,5 +1,6 @@
 import type { AssessedEntry } from '@corklight/core/list_scans/assessEntries';
 import { writeEntryReason } from '@corklight/core/list_scans/describeEntry';
+import { calculateMatchScore } from '@corklight/core/taste';
 import { usePalate } from '../../hooks/usePalate';
 import { OwnRecordSummary } from '../advice/OwnRecordSummary';
 import { AppText } from '../common/AppText';
@@ -7,13 +8,12 @@ import { Row } from '../common/Layout';
 import { Sheet } from '../common/Sheet';
 import { StyleWarning } from '../styles/StyleWarning';
 import { FitBanner } from '../taste/FitBanner';
-import { TasteTracks } from '../taste/TasteTracks';
 import { EntryActions, type EntryActionsProps } from './EntryActions';
 import { DishBadges } from './EntryParts';
 import { UNKNOWN_STYLE_HINT } from './entryText';
 import { ServerCard } from './ServerCard';
 
-function EntryVerdict({ entry, score, advice }: AssessedEntry) {
+function EntryVerdict({ entry, advice }: AssessedEntry) {
   const palate = usePalate();
   if (!advice) {
     return <AppText>{UNKNOWN_STYLE_HINT}</AppText>;
@@ -24,9 +24,11 @@ function EntryVerdict({ entry, score, advice }: AssessedEntry) {
     <>
       <OwnRecordSummary wineId={wine.id} />
       {verdict ? (
-        <FitBanner grade={verdict.grade} title={verdict.title} reason={reason} score={score}>
-          {palate && <TasteTracks wine={wine} reference={palate} />}
-        </FitBanner>
+        <FitBanner
+          verdict={{ ...verdict, reason }}
+          wine={wine}
+          score={entry.wine && palate && calculateMatchScore(palate, wine)}
+        />
       ) : (
         <AppText>{reason}</AppText>
       )}

@@ -1,4 +1,3 @@
-import { formatWinePrice } from '@corklight/core/advice/price';
 import { appendVintage } from '@corklight/core/vintage';
 import type { WineSummary } from '@corklight/core/wine';
 import type { ReactNode } from 'react';
@@ -9,13 +8,11 @@ import { useVerdict } from '../../hooks/useVerdict';
 import { spacing } from '../../theme/scales';
 import { joinDetails } from '../../utils/joinDetails';
 import { OwnRecordSummary } from '../advice/OwnRecordSummary';
-import { VerdictBadge } from '../advice/VerdictBadge';
+import { WineBadgeRows } from '../advice/WineBadgeRows';
 import { AppText } from '../common/AppText';
-import { Badge } from '../common/Badge';
 import { Icon } from '../common/Icon';
 import { Card, Column, Row } from '../common/Layout';
 import { Touchable } from '../common/Touchable';
-import { MatchBadge, WineTypeBadge } from '../wine/WineBadges';
 import { getWineHeading } from '../wine/wineHeading';
 import { getWineAccessibleLabel } from '../wine/WineRow';
 
@@ -44,29 +41,26 @@ export function BottleSummary({
   const { title, subtitle } = getWineHeading(wine);
   const isNarrow = useIsNarrowWindow();
   const secondLine = detail ?? subtitle;
+  const badges = <WineBadgeRows wine={wine} verdict={verdict} matchScore={matchScore} />;
   return (
     <Column gap="sm">
       <Row gap="xs">
         <Touchable
           label={joinDetails(getWineAccessibleLabel(wine, matchScore, verdict), detail)}
           onPress={onPress}
-          style={[styles.link, isNarrow && styles.narrowLink]}
+          style={styles.link}
         >
           {picture}
           <Column isFlexible gap="xs">
             <AppText variant="strong">{appendVintage(title, wine)}</AppText>
             {secondLine !== '' && <AppText variant="small">{secondLine}</AppText>}
-            <Row gap="xs" isWrapping>
-              <WineTypeBadge type={wine.type} />
-              <Badge label={formatWinePrice(wine)} />
-              {verdict && <VerdictBadge verdict={verdict} />}
-              {matchScore !== null && <MatchBadge score={matchScore} />}
-            </Row>
+            {!isNarrow && badges}
           </Column>
-          {!action && !isNarrow && <Icon name="chevron-forward" size={18} color="hint" />}
+          {!action && !picture && <Icon name="chevron-forward" size={18} color="hint" />}
         </Touchable>
         {action}
       </Row>
+      {isNarrow && badges}
       <OwnRecordSummary wineId={wine.id} />
       {children}
     </Column>
@@ -84,5 +78,4 @@ export function BottleCard(props: BottleCardProps) {
 const styles = StyleSheet.create({
   card: { padding: spacing.md },
   link: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  narrowLink: { alignItems: 'flex-start' },
 });

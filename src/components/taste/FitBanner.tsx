@@ -1,69 +1,95 @@
-import type { Grade } from '@corklight/core/advice/evidence';
-import { useState, type ReactNode } from 'react';
+import type { Verdict } from '@corklight/core/advice/judgeWine';
+import type { Taste } from '@corklight/core/taste';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { fitColors } from '../../theme/colors';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
+import { usePalate } from '../../hooks/usePalate';
+import { colors, fitColors } from '../../theme/colors';
 import { radii, spacing } from '../../theme/scales';
-import { joinDetails } from '../../utils/joinDetails';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { Column, Row } from '../common/Layout';
 import { Touchable } from '../common/Touchable';
+import { describeMatchScore } from './MatchCaption';
 import { MatchRing } from './MatchRing';
+import { TasteTracks } from './TasteTracks';
 
-interface FitBannerProps {
-  grade: Grade;
-  title: string;
-  reason: string;
+const GRADE_ICONS = { high: 'thumbs-up', medium: 'compass', low: 'thumbs-down' } as const;
+
+interface TasteComparisonProps {
+  wine: Taste;
   /** The match percentage. Without it, there is no ring. */
-  score?: number | null;
-  /** Details that a tap on the banner expands, such as TasteTracks. */
-  children?: ReactNode;
+  score: number | null;
 }
 
-/** A verdict on a wine, tinted by its grade. */
-export function FitBanner({ grade, title, reason, score = null, children }: FitBannerProps) {
+/** A row that expands to the wine's four tastes beside the palate. */
+function TasteComparison({ wine, score, palate }: TasteComparisonProps & { palate: Taste }) {
   const [isExpanded, setIsExpanded] = useState(false);
-  const { foreground, tint, border } = fitColors[grade];
-  const summary = (
-    <Row gap="md" style={styles.summary}>
-      {score !== null && <MatchRing score={score} size="small" grade={grade} />}
-      <Column isFlexible>
-        <AppText variant="strong" color={foreground}>
-          {title}
-        </AppText>
-        <AppText variant="small" color="body">
-          {reason}
-        </AppText>
-      </Column>
-      {children ? (
-        <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} color="secondary" />
-      ) : null}
-    </Row>
-  );
+  const isNarrow = useIsNarrowWindow();
+  const title = score === null ? 'Compare the basics' : 'Match on basics';
   return (
-    <View style={[styles.banner, { backgroundColor: tint, borderColor: border }]}>
-      {children ? (
-        <Touchable
-          label={joinDetails(title, score !== null && `${score}% match`, reason)}
-          aria-expanded={isExpanded}
-          onPress={() => setIsExpanded(!isExpanded)}
-        >
-          {summary}
-        </Touchable>
-      ) : (
-        summary
-      )}
+    <View style={styles.comparison}>
+      <Touchable
+        label={score === null ? title : describeMatchScore(score)}
+        aria-expanded={isExpanded}
+        onPress={() => setIsExpanded(!isExpanded)}
+        style={styles.toggle}
+      >
+        {score !== null && <MatchRing score={score} size="small" />}
+        <Column isFlexible>
+          <AppText variant="label">{title}</AppText>
+          {!isNarrow && <AppText variant="caption">Sweetness, acidity, tannin and body</AppText>}
+        </Column>
+        <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} color="secondary" />
+      </Touchable>
       {isExpanded && (
         <Column gap="md" style={styles.details}>
-          {children}
+          <TasteTracks wine={wine} reference={palate} />
+          <AppText variant="caption">
+            The advice above also weighs the wine’s style and what you’ve rated.
+          </AppText>
         </Column>
       )}
     </View>
   );
 }
 
+/** A verdict on a wine. Only the verdict is colored, because the percentage does not set its grade. */
+export function FitBanner({ verdict, ...comparison }: TasteComparisonProps & { verdict: Verdict }) {
+  const palate = usePalate();
+  const { foreground, tint, border } = fitColors[verdict.grade];
+  return (
+    <View style={[styles.banner, { borderColor: border }]}>
+      <Column gap="xs" style={[styles.verdict, { backgroundColor: tint }]}>
+        <Row>
+          <Icon name={GRADE_ICONS[verdict.grade]} color={foreground} />
+          <AppText variant="heading" color={foreground}>
+            {verdict.title}
+          </AppText>
+        </Row>
+        <AppText variant="small" color="body">
+          {verdict.reason}
+        </AppText>
+      </Column>
+      {palate && <TasteComparison {...comparison} palate={palate} />}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
-  banner: { borderWidth: 1, borderRadius: radii.card },
-  summary: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  details: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  banner: {
+    borderWidth: 1,
+    borderRadius: radii.card,
+    overflow: 'hidden',
+    backgroundColor: colors.surface,
+  },
+  verdict: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  comparison: { paddingHorizontal: spacing.lg },
+  toggle: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+  details: { paddingBottom: spacing.md },
 });

@@ -30,7 +30,7 @@ export function MatchRing({ score, size, grade }: MatchRingProps) {
           transform="rotate(-90)"
         />
       </Svg>
-      <AppText variant={TEXT_VARIANTS[size]} maxFontSizeMultiplier={1.2}>
+      <AppText variant={TEXT_VARIANTS[size]} allowFontScaling={false}>
         {score}%
       </AppText>
     </View>
@@ -39,6 +39,6 @@ export function MatchRing({ score, size, grade }: MatchRingProps) {
 
 const styles = StyleSheet.create({
   ring: { alignItems: 'center', justifyContent: 'center' },
-  small: { width: 56, height: 56 },
+  small: { width: 48, height: 48 },
   large: { width: 120, height: 120 },
 });

@@ -1,4 +1,3 @@
-import { formatWinePrice } from '@corklight/core/advice/price';
 import { appendVintage } from '@corklight/core/vintage';
 import type { WineSummary } from '@corklight/core/wine';
 import type { ReactNode } from 'react';
@@ -9,12 +8,10 @@ import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import { colors } from '../../../theme/colors';
 import { radii } from '../../../theme/scales';
 import { joinDetails } from '../../../utils/joinDetails';
+import { WineBadgeRows } from '../../advice/WineBadgeRows';
 import { AppText } from '../../common/AppText';
-import { Badge } from '../../common/Badge';
 import { Icon, type IconName } from '../../common/Icon';
 import { Column, Row } from '../../common/Layout';
-import { RatingSummary } from '../../wine/RatingSummary';
-import { WineTypeBadge } from '../../wine/WineBadges';
 import { getWineHeading } from '../../wine/wineHeading';
 import { PhotoFrame } from '../PhotoThumbnail';
 
@@ -60,13 +57,7 @@ export function WineResultHeadline({
   const { title, subtitle } = getWineHeading(wine);
   return (
     <ResultHeadline {...props} title={appendVintage(title, wine)} detail={subtitle}>
-      <Row isWrapping>
-        <WineTypeBadge type={wine.type} />
-        <Badge label={formatWinePrice(wine)} />
-        {wine.ratingCount > 0 && (
-          <RatingSummary average={wine.ratingAvg} count={wine.ratingCount} />
-        )}
-      </Row>
+      <WineBadgeRows wine={wine} />
     </ResultHeadline>
   );
 }
