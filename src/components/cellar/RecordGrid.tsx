@@ -9,6 +9,7 @@ import { showErrorToast } from '../../stores/toast';
 import { colors } from '../../theme/colors';
 import { spacing } from '../../theme/scales';
 import { Column, Row } from '../common/Layout';
+import { useScrollEndPadding } from '../common/scrollInset';
 
 /** In points, at the default text size. */
 const MIN_WIDTH_FOR_THREE_COLUMNS = 340;
@@ -63,6 +64,7 @@ export function RecordGrid<Item extends { id: string }>({
 }: RecordGridProps<Item>) {
   const rows = useMemo(() => listGridRows(sections, columnCount), [sections, columnCount]);
   const refresh = useMutation({ mutationFn: pullCellarChanges, onError: showErrorToast });
+  const paddingBottom = useScrollEndPadding();
   const list = useRef<FlashListRef<GridRow<Item>>>(null);
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
@@ -105,13 +107,13 @@ export function RecordGrid<Item extends { id: string }>({
       }
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, { paddingBottom }]}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.xl },
+  content: { paddingHorizontal: spacing.gutter },
   header: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
   row: { alignItems: 'flex-start', paddingBottom: spacing.md },
 });

@@ -6,8 +6,10 @@ import { spacing } from '../../theme/scales';
 import { describeError } from '../../utils/describeError';
 import { AppText } from './AppText';
 import { Button } from './Button';
+import { Divider } from './Divider';
 import { Column } from './Layout';
 import { QueryView } from './QueryView';
+import { useScrollEndPadding } from './scrollInset';
 import { SkeletonRows } from './Skeleton';
 
 /** A query whose data is an array. An infinite query gets there with `select`. */
@@ -23,6 +25,8 @@ interface QueryListProps<Item> {
   renderItem(item: Item, index: number): ReactElement;
   emptyState: ReactElement | null;
   header?: ReactElement | null;
+  /** For rows that have no border of their own. */
+  hasDividers?: boolean;
 }
 
 function NextPageStatus<Item>({ query }: { query: ListQueryState<Item> }) {
@@ -45,12 +49,15 @@ export function QueryList<Item extends { id: string }>({
   renderItem,
   emptyState,
   header,
+  hasDividers,
 }: QueryListProps<Item>) {
+  const paddingBottom = useScrollEndPadding();
   return (
     <FlashList
       data={query.data ?? []}
       keyExtractor={item => item.id}
       renderItem={({ item, index }) => renderItem(item, index)}
+      ItemSeparatorComponent={hasDividers ? Divider : null}
       ListHeaderComponent={header}
       ListEmptyComponent={<QueryView query={query}>{() => emptyState}</QueryView>}
       ListFooterComponent={query.hasNextPage ? <NextPageStatus query={query} /> : null}
@@ -62,12 +69,12 @@ export function QueryList<Item extends { id: string }>({
       onEndReachedThreshold={0.5}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, { paddingBottom }]}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.gutter, paddingTop: spacing.md, paddingBottom: spacing.xl },
+  content: { paddingHorizontal: spacing.gutter, paddingTop: spacing.md },
   footer: { paddingTop: spacing.lg },
 });

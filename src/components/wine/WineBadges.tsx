@@ -1,7 +1,6 @@
-import type { Grade } from '@corklight/core/advice/evidence';
 import { TIER_LABELS, type Tier } from '@corklight/core/tiers';
 import { WINE_TYPE_LABELS, type WineType } from '@corklight/core/wine';
-import { colorsByWineType, fitColors, tierColors } from '../../theme/colors';
+import { colorsByWineType, tierColors } from '../../theme/colors';
 import { Badge } from '../common/Badge';
 
 export function WineTypeBadge({ type }: { type: WineType }) {
@@ -10,8 +9,4 @@ export function WineTypeBadge({ type }: { type: WineType }) {
 
 export function TierBadge({ tier }: { tier: Tier }) {
   return <Badge label={TIER_LABELS[tier]} dotColor={tierColors[tier]} />;
-}
-
-export function MatchBadge({ score, grade }: { score: number; grade?: Grade }) {
-  return <Badge label={`${score}% match`} color={grade && fitColors[grade].foreground} />;
 }

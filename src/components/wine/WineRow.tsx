@@ -6,13 +6,11 @@ import { StyleSheet } from 'react-native';
 import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { spacing } from '../../theme/scales';
 import { joinDetails } from '../../utils/joinDetails';
-import { VerdictBadge } from '../advice/VerdictBadge';
+import { WineBadgeRows } from '../advice/WineBadgeRows';
 import { AppText } from '../common/AppText';
-import { Badge } from '../common/Badge';
 import { Column, Row } from '../common/Layout';
 import { Touchable } from '../common/Touchable';
-import { describeRating, RatingSummary } from './RatingSummary';
-import { MatchBadge, WineTypeBadge } from './WineBadges';
+import { describeRating } from './RatingSummary';
 import { getWineHeading } from './wineHeading';
 import { WinePicture } from './WinePicture';
 
@@ -22,6 +20,8 @@ interface WineRowProps {
   onPress?: () => void;
   matchScore?: number | null;
   verdict?: Verdict | null;
+  /** Pass false where the member compares the row with a real label. */
+  hasPicture?: boolean;
 }
 
 export function getWineAccessibleLabel(
@@ -40,38 +40,26 @@ export function getWineAccessibleLabel(
   );
 }
 
-export function WineRow({ wine, onPress, matchScore = null, verdict = null }: WineRowProps) {
+export function WineRow({
+  wine,
+  onPress,
+  matchScore = null,
+  verdict = null,
+  hasPicture = true,
+}: WineRowProps) {
   const { title, subtitle } = getWineHeading(wine);
   // Beside the picture in a narrow window, each badge would take a line of its own.
   const isNarrow = useIsNarrowWindow();
-  const badges = (
-    <Column gap="xs">
-      <Row gap="xs" isWrapping>
-        <WineTypeBadge type={wine.type} />
-        <Badge label={formatWinePrice(wine)} />
-        {wine.ratingCount > 0 && (
-          <RatingSummary average={wine.ratingAvg} count={wine.ratingCount} />
-        )}
-      </Row>
-      {(verdict !== null || matchScore !== null) && (
-        <Row gap="xs" isWrapping>
-          {verdict && <VerdictBadge verdict={verdict} />}
-          {matchScore !== null && <MatchBadge score={matchScore} />}
-        </Row>
-      )}
-    </Column>
-  );
+  const badges = <WineBadgeRows wine={wine} verdict={verdict} matchScore={matchScore} />;
   const content = (
     <Column gap="sm">
       <Row gap="md">
-        <WinePicture wine={wine} width={68} height={92} />
+        {hasPicture && <WinePicture wine={wine} width={68} height={92} />}
         <Column isFlexible gap="xs">
           <AppText variant="strong" numberOfLines={4}>
             {appendVintage(title, wine)}
           </AppText>
-          <AppText variant="small" numberOfLines={2}>
-            {subtitle}
-          </AppText>
+          <AppText variant="small">{subtitle}</AppText>
           {!isNarrow && badges}
         </Column>
       </Row>
@@ -80,7 +68,7 @@ export function WineRow({ wine, onPress, matchScore = null, verdict = null }: Wi
   );
   return onPress ? (
     <Touchable
-      label={getWineAccessibleLabel(wine, matchScore)}
+      label={getWineAccessibleLabel(wine, matchScore, verdict)}
       onPress={onPress}
       style={styles.target}
     >
@@ -92,5 +80,5 @@ export function WineRow({ wine, onPress, matchScore = null, verdict = null }: Wi
 }
 
 const styles = StyleSheet.create({
-  target: { paddingVertical: spacing.sm },
+  target: { paddingVertical: spacing.md },
 });
