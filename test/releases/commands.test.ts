@@ -8,9 +8,14 @@ import { findInFile, listSourcePaths } from '../static/sourceFiles';
 import { writeTemporaryFile } from '../support/catalogFiles';
 import { renderLabel } from '../support/renderLabel';
 import { renderWineList } from '../support/renderWineList';
-import { FIXTURE_DIRECTORY, getFixturePath, OLD_BLOCK_ID } from './fixtures';
+import { OLD_BLOCK_ID, RELEASES } from './fixtures';
 
-const CATALOG_PATH = getFixturePath('catalog.csv');
+const FIXTURE_HASHES = {
+  '1.0.0': 'eb397d8365bb627189c76b08d2f0a7653b4937702f246f012d6487c3809eeddc',
+  '2.0.0': '184eda36fcb906d66ba5738b8e8c9485dfa459677318aa3d2fe61e7e3e34137e',
+};
+/** Every release imported the same file. */
+const CATALOG_PATH = RELEASES[0].getPath('catalog.csv');
 const OLD_BLOCK = { winery: 'Heron Ridge', name: 'Old Block' };
 
 function runScript(name, ...scriptArguments) {
@@ -23,20 +28,20 @@ function runScript(name, ...scriptArguments) {
 
 afterEach(() => jest.restoreAllMocks());
 
-test('the fixtures are unedited', () => {
-  const contents = readdirSync(FIXTURE_DIRECTORY)
+test.each(RELEASES)('the fixtures of $version are unedited', ({ version, directory, getPath }) => {
+  const contents = readdirSync(directory)
     .filter(name => !name.startsWith('.'))
     .sort()
-    .map(name => readFileSync(getFixturePath(name)));
+    .map(name => readFileSync(getPath(name)));
   expect(createHash('sha256').update(Buffer.concat(contents)).digest('hex')).toBe(
-    'eb397d8365bb627189c76b08d2f0a7653b4937702f246f012d6487c3809eeddc',
+    FIXTURE_HASHES[version],
   );
 });
 
 test('every documented npm script exists', () => {
   const documentedNames = `dev test lint typecheck test:unit test:phone test:integration
     test:deployment inspect catalog:import moderator eval:sommelier bench stress start android ios
-    pods icons`.split(/\s+/);
+    pods icons catalog:edit account:delete reviews:recount test:llama`.split(/\s+/);
   expect(Object.keys(scripts)).toEqual(expect.arrayContaining(documentedNames));
 });
 
@@ -123,8 +128,8 @@ describe('inspect', () => {
     expect(await inspectInput('taste', CATALOG_PATH)).toMatchObject(Array(4).fill(expectedTaste));
   });
 
-  test('export gives the counts', async () => {
-    expect(await inspectInput('export', getFixturePath('cellar-export.csv'))).toMatchObject([
+  test.each(RELEASES)('export gives the counts of a file from $version', async ({ getPath }) => {
+    expect(await inspectInput('export', getPath('cellar-export.csv'))).toMatchObject([
       { bottles: 17, tastings: 0, skipped: [] },
     ]);
   });

@@ -1,11 +1,10 @@
 /**
- * Reads what release 1.0.0 stored for one member, who had 19 unsent edits and a refused one. That
- * release wrote every file except its input, catalog.csv. The files are never edited.
+ * Each directory holds what one release stored after the same scenario, with the same user ids: a
+ * member with unsent and refused edits, another author and a moderator. The release wrote every
+ * file except its input, catalog.csv. The files are never edited.
  */
-import { readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-
-export const FIXTURE_DIRECTORY = path.join(__dirname, '1.0.0');
 
 export const MEMBER_ID = '6YcS25olPGUtmT9bZKuFOD12qbsB';
 export const AUTHOR_ID = 'J9FO3B8ukiztrdFs6mlJSrtJPNCN';
@@ -15,9 +14,7 @@ export const OLD_BLOCK_ID = '56401a3697808414';
 /** From the starter catalog. */
 export const MALBEC_ID = '240ad8b395fcd378';
 
-export function getFixturePath(fileName: string): string {
-  return path.join(FIXTURE_DIRECTORY, fileName);
-}
+const VERSION_PATTERN = /^\d+\.\d+\.\d+$/;
 
 function reviveValue(_key: string, value) {
   if (value?.$timestamp) {
@@ -27,13 +24,23 @@ function reviveValue(_key: string, value) {
   return value?.$bytes ? Buffer.from(value.$bytes, 'base64') : value;
 }
 
-/** Returns stored texts by key, or Firestore documents by path. */
-export function readFixture(fileName: string, transformText = (text: string) => text) {
-  return JSON.parse(transformText(readFileSync(getFixturePath(fileName), 'utf8')), reviveValue);
+/** `transformText` is applied to the text of each file that is read. */
+export function openRelease(version: string, transformText = (text: string) => text) {
+  const directory = path.join(__dirname, version);
+  const getPath = (fileName: string) => path.join(directory, fileName);
+  const readText = (fileName: string) => transformText(readFileSync(getPath(fileName), 'utf8'));
+  /** Returns stored texts by key, or Firestore documents by path. */
+  const readJson = (fileName: string) => JSON.parse(readText(fileName), reviveValue);
+
+  function listDocuments(collectionName: string, fileName = 'firestore.json') {
+    const documents = readJson(fileName);
+    return Object.keys(documents)
+      .filter(documentPath => documentPath.startsWith(`${collectionName}/`))
+      .map(documentPath => documents[documentPath]);
+  }
+  return { version, directory, getPath, readText, readJson, listDocuments };
 }
 
-export function listDocuments(collectionName: string, documents = readFixture('firestore.json')) {
-  return Object.keys(documents)
-    .filter(documentPath => documentPath.startsWith(`${collectionName}/`))
-    .map(documentPath => documents[documentPath]);
-}
+export const RELEASES = readdirSync(__dirname)
+  .filter(name => VERSION_PATTERN.test(name))
+  .map(version => openRelease(version));
