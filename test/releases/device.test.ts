@@ -12,9 +12,9 @@ import { MALBEC_ID, MEMBER_ID, OLD_BLOCK_ID, RELEASES } from './fixtures';
 
 const PALATE_FIELDS = ['wineType', 'sweetness', 'acidity', 'tannin', 'body'];
 const MEMBER_KEY_PREFIX = `member:${MEMBER_ID}:`;
+const DRAFTS_KEY = `${MEMBER_KEY_PREFIX}drafts`;
 const MEMBER_STORE_NAMES = [
   'dismissedScans',
-  'drafts',
   'keptPhotos',
   'recentScans',
   'scanPhotoChoice',
@@ -68,7 +68,7 @@ describe.each(RELEASES)('release $version', ({ readJson, listDocuments }) => {
     });
 
     test('a guest’s quiz result', () => {
-      const { account } = readFixture('guest-async-storage.json');
+      const { account } = readJson('guest-async-storage.json');
       expect(parseStoredJson(account, accountFormat, 'state')).toMatchObject(
         JSON.parse(account).state,
       );
@@ -83,6 +83,13 @@ describe.each(RELEASES)('release $version', ({ readJson, listDocuments }) => {
         expect(parseStoredJson(storedTexts[key], format, 'state')).toMatchObject(
           readStoredState(key),
         );
+      });
+    }
+
+    if (DRAFTS_KEY in storedTexts) {
+      test('what was typed in a draft', () => {
+        const expectedDrafts = readStoredState(DRAFTS_KEY).drafts.map(draft => omit(draft, 'wine'));
+        expect(device.stores.drafts.getState().drafts).toMatchObject(expectedDrafts);
       });
     }
 

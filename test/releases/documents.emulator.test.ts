@@ -40,6 +40,9 @@ const DOCUMENT_SCHEMAS = {
   redemptions: redemptionSchema,
 };
 
+/** The server filters by these, and no schema reads them. */
+const QUERY_ONLY_FIELDS = ['ratedAt'];
+
 /** The fields of a record that differ between accounts. */
 const ACCOUNT_FIELDS = [
   'id',
@@ -90,7 +93,9 @@ describe.each(RELEASES)('release $version', ({ readText, readJson, listDocuments
 
     test.each(collectionNames)('every field of %s', async name => {
       const expectedDocuments = listDocuments(name).map(document =>
-        mapValues(document, value => (value instanceof Date ? value.getTime() : value)),
+        mapValues(omit(document, QUERY_ONLY_FIELDS), value =>
+          value instanceof Date ? value.getTime() : value,
+        ),
       );
       expect(await parseCollection(name, DOCUMENT_SCHEMAS[name])).toMatchObject(expectedDocuments);
     });
