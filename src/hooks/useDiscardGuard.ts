@@ -4,10 +4,10 @@ import { confirmAction, showDialog, type DialogButton } from '../stores/dialog';
 import type { FormDraft } from './useFormDraft';
 
 const KEEP_DRAFT_BUTTON: DialogButton = { label: 'Keep as a draft', variant: 'primary' };
-const DISCARD_BUTTON: DialogButton = { label: 'Discard', variant: 'danger' };
+const DISCARD_BUTTON: DialogButton = { label: 'Discard', variant: 'plainDanger' };
 const STAY_BUTTON: DialogButton = { label: 'Keep editing', variant: 'secondary' };
 
-function confirmDiscard(): Promise<boolean> {
+export function confirmDiscard(): Promise<boolean> {
   return confirmAction({
     title: 'Discard your changes?',
     message: 'What you entered hasn’t been saved.',
@@ -18,7 +18,7 @@ function confirmDiscard(): Promise<boolean> {
 }
 
 async function confirmLeavingDraft(draft: FormDraft): Promise<boolean> {
-  const buttons = [KEEP_DRAFT_BUTTON, DISCARD_BUTTON, STAY_BUTTON];
+  const buttons = [KEEP_DRAFT_BUTTON, STAY_BUTTON, DISCARD_BUTTON];
   const buttonIndex = await showDialog({
     title: 'Finish this later?',
     message: 'What you entered hasn’t been saved. A draft stays on this phone.',

@@ -60,9 +60,8 @@ export function useRecordSave<Input, Result>(options: RecordSaveOptions<Input, R
       markSaved();
       options.onSaved(result, input);
     },
-    onError: error => {
+    onError: () => {
       isSubmitted.current = false;
-      showErrorToast(error);
     },
   });
 
@@ -72,5 +71,5 @@ export function useRecordSave<Input, Result>(options: RecordSaveOptions<Input, R
       mutation.mutate(input);
     }
   }
-  return { submitInput, isSaving: mutation.isPending, markSaved };
+  return { submitInput, mutation, markSaved };
 }

@@ -1,5 +1,6 @@
 import type { BlockedAuthor } from '@corklight/core/reviews';
 import { MemberGate } from '../components/account/MemberGate';
+import { AppText } from '../components/common/AppText';
 import { EmptyState } from '../components/common/EmptyState';
 import { QueryList } from '../components/common/QueryList';
 import { Screen } from '../components/common/Screen';
@@ -13,10 +14,17 @@ function BlockedAuthorRow({ author }: { author: BlockedAuthor }) {
 }
 
 function BlockedAuthorList({ userId }: { userId: string }) {
+  const query = useBlockedAuthors(userId);
   return (
     <Screen title="Blocked authors" isScrollable={false}>
       <QueryList
-        query={useBlockedAuthors(userId)}
+        query={query}
+        header={
+          query.data?.length ? (
+            <AppText variant="small">You don’t see their reviews. They aren’t told.</AppText>
+          ) : null
+        }
+        hasDividers
         renderItem={author => <BlockedAuthorRow key={author.id} author={author} />}
         emptyState={
           <EmptyState

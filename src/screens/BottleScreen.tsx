@@ -1,6 +1,7 @@
 import { createCellarItem } from '@corklight/core/cellar/cellarItems';
 import { BottleDetails } from '../components/cellar/BottleDetails';
-import { RemovedRecord } from '../components/cellar/RemovedRecord';
+import { MissingState } from '../components/common/MissingState';
+import { Screen } from '../components/common/Screen';
 import { useCellarContents } from '../hooks/useCellar';
 import type { ScreenProps } from '../navigation/routes';
 
@@ -8,7 +9,11 @@ export function BottleScreen({ route }: ScreenProps<'Bottle'>) {
   const contents = useCellarContents();
   const bottle = contents.tables.cellarBottles.get(route.params.bottleId);
   if (!bottle || bottle.isDeleted) {
-    return <RemovedRecord title="Bottle" hint="This bottle is no longer in your cellar." />;
+    return (
+      <Screen title="Bottle">
+        <MissingState hint="This bottle is no longer in your cellar." />
+      </Screen>
+    );
   }
   return <BottleDetails item={createCellarItem(contents, bottle)} />;
 }

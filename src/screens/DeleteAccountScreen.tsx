@@ -3,10 +3,9 @@ import { listDeletionConsequences } from '@corklight/core/privacyTexts';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { MemberGate } from '../components/account/MemberGate';
-import { AppText } from '../components/common/AppText';
-import { ChoiceRow } from '../components/common/ChoiceRow';
 import { MenuGroup, MenuRow } from '../components/common/MenuRow';
 import { Screen } from '../components/common/Screen';
+import { Section } from '../components/common/Section';
 import { SubmitButton } from '../components/common/SubmitButton';
 import { TopicList } from '../components/settings/TopicList';
 import { useDeleteAccount } from '../hooks/useAccountDeletion';
@@ -42,23 +41,24 @@ function DeletionSummary({ member }: { member: User }) {
         />
       }
     >
-      <AppText role="heading" variant="title">
-        This can’t be undone
-      </AppText>
-      <TopicList topics={listDeletionConsequences(member.tokenBalance)} />
-      <ChoiceRow
-        label="Delete my reviews too"
-        role="checkbox"
-        isChecked={deletesReviews}
-        onPress={() => setDeletesReviews(!deletesReviews)}
-      />
-      <MenuGroup>
-        <MenuRow
-          label="Export a copy first"
-          icon="download-outline"
-          onPress={() => navigation.navigate('Export')}
-        />
-      </MenuGroup>
+      <Section title="Before you go" subtitle="Deleting your account can’t be undone.">
+        <MenuGroup>
+          <MenuRow
+            label="Export a copy first"
+            icon="download-outline"
+            onPress={() => navigation.navigate('Export')}
+          />
+          <MenuRow
+            label="Delete my reviews too"
+            icon="chatbubble-outline"
+            isChecked={deletesReviews}
+            onPress={() => setDeletesReviews(!deletesReviews)}
+          />
+        </MenuGroup>
+      </Section>
+      <Section title="What happens">
+        <TopicList topics={listDeletionConsequences(member.tokenBalance)} />
+      </Section>
     </Screen>
   );
 }

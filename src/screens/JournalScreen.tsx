@@ -22,7 +22,12 @@ export function JournalScreen({ navigation }: ScreenProps<'Journal'>) {
           title="Journal"
           isScrollable={false}
           action={
-            <IconButton label="Log a tasting" icon="add" variant="primary" onPress={logTasting} />
+            <IconButton
+              label="Log a tasting"
+              icon="add"
+              variant={entryQuery.data?.length ? 'primary' : 'round'}
+              onPress={logTasting}
+            />
           }
         >
           {entryQuery.data?.length ? (

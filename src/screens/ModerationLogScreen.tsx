@@ -9,6 +9,7 @@ import { Column, Row } from '../components/common/Layout';
 import { QueryList } from '../components/common/QueryList';
 import { Screen } from '../components/common/Screen';
 import { ModeratorGate } from '../components/moderation/ModeratorGate';
+import { useIsNarrowWindow } from '../hooks/useIsNarrowWindow';
 import { useModerationLog } from '../hooks/useModeration';
 import { spacing } from '../theme/scales';
 import { formatDay } from '../utils/calendarDates';
@@ -29,11 +30,12 @@ const ACTION_STYLES: Record<LogEntry['action'], { label: string; icon: IconName 
 
 function LogRow({ entry }: { entry: LogEntry }) {
   const { label, icon } = ACTION_STYLES[entry.action];
+  const isNarrow = useIsNarrowWindow();
   const subject = joinDetails(entry.memberName, entry.subject);
   return (
     <Row accessible gap="md" style={styles.row}>
-      <IconTile icon={icon} />
-      <Column isFlexible>
+      {!isNarrow && <IconTile icon={icon} />}
+      <Column isFlexible gap="xs">
         <AppText variant="strong">{label}</AppText>
         {subject ? (
           <AppText variant="small" color="body">
@@ -57,6 +59,7 @@ function LogList({ userId }: { userId: string }) {
     <Screen title="Action log" isScrollable={false}>
       <QueryList
         query={useModerationLog(userId)}
+        hasDividers
         renderItem={entry => <LogRow entry={entry} />}
         emptyState={
           <EmptyState
@@ -75,5 +78,5 @@ export function ModerationLogScreen() {
 }
 
 const styles = StyleSheet.create({
-  row: { paddingVertical: spacing.sm },
+  row: { alignItems: 'flex-start', paddingVertical: spacing.md },
 });

@@ -1,38 +1,34 @@
 import { useState } from 'react';
-import { Button } from '../components/common/Button';
-import { MenuGroup, MenuRow } from '../components/common/MenuRow';
+import { IconButton } from '../components/common/IconButton';
 import { Screen, Toolbar } from '../components/common/Screen';
 import { SegmentedControl } from '../components/common/SegmentedControl';
 import { HiddenReviewList, ReportList } from '../components/moderation/ModerationLists';
+import { ModerationMenu } from '../components/moderation/ModerationMenu';
 import { ModeratorGate } from '../components/moderation/ModeratorGate';
-import { ModeratorRoleSheet } from '../components/moderation/ModeratorRoleSheet';
 import { PerkList } from '../components/moderation/PerkList';
-import type { ScreenProps } from '../navigation/routes';
 
 const TABS = [
   { value: 'reports', label: 'Reports' },
   { value: 'hidden', label: 'Hidden' },
   { value: 'perks', label: 'Perks' },
-  { value: 'more', label: 'More' },
 ] as const;
 
-export function ModerationScreen({ navigation }: ScreenProps<'Moderation'>) {
+export function ModerationScreen() {
   const [tab, setTab] = useState<(typeof TABS)[number]['value']>('reports');
-  const [isRoleSheetOpen, setIsRoleSheetOpen] = useState(false);
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
   return (
     <ModeratorGate>
       {moderator => (
         <Screen
           title="Moderation"
           isScrollable={false}
-          footer={
-            tab === 'perks' && (
-              <Button
-                label="New partner perk"
-                icon="add"
-                onPress={() => navigation.navigate('PerkForm', {})}
-              />
-            )
+          action={
+            <IconButton
+              label="More tools"
+              icon="ellipsis-horizontal"
+              size={22}
+              onPress={() => setIsMenuOpen(true)}
+            />
           }
         >
           <Toolbar>
@@ -41,28 +37,7 @@ export function ModerationScreen({ navigation }: ScreenProps<'Moderation'>) {
           {tab === 'reports' && <ReportList userId={moderator.id} />}
           {tab === 'hidden' && <HiddenReviewList userId={moderator.id} />}
           {tab === 'perks' && <PerkList userId={moderator.id} />}
-          {tab === 'more' && (
-            <Toolbar>
-              <MenuGroup>
-                <MenuRow
-                  label="Suspended members"
-                  icon="ban-outline"
-                  onPress={() => navigation.navigate('SuspendedMembers')}
-                />
-                <MenuRow
-                  label="Action log"
-                  icon="time-outline"
-                  onPress={() => navigation.navigate('ModerationLog')}
-                />
-                <MenuRow
-                  label="Change a role"
-                  icon="person-add-outline"
-                  onPress={() => setIsRoleSheetOpen(true)}
-                />
-              </MenuGroup>
-            </Toolbar>
-          )}
-          {isRoleSheetOpen && <ModeratorRoleSheet onClose={() => setIsRoleSheetOpen(false)} />}
+          {isMenuOpen && <ModerationMenu onClose={() => setIsMenuOpen(false)} />}
         </Screen>
       )}
     </ModeratorGate>

@@ -1,5 +1,6 @@
 import { MAX_CODES_PER_REQUEST } from '@corklight/core/partnerCodes';
 import { formatCount } from '@corklight/core/text';
+import { useNavigation } from '@react-navigation/native';
 import xor from 'lodash/xor';
 import { useState } from 'react';
 import { AppText } from '../components/common/AppText';
@@ -77,6 +78,7 @@ function CodeActions({ userId, perkId, codes, onDone }: CodeActionsProps) {
 }
 
 function CodeList({ userId, perkId }: CodeListProps) {
+  const navigation = useNavigation();
   const query = usePartnerCodes(userId, perkId);
   const [selectedCodes, setSelectedCodes] = useState<string[]>([]);
   const loadedCodes = query.data?.slice(0, MAX_CODES_PER_REQUEST).map(({ code }) => code) ?? [];
@@ -101,8 +103,10 @@ function CodeList({ userId, perkId }: CodeListProps) {
         query={query}
         header={
           loadedCodes.length > 0 ? (
-            <Row isSpread>
-              <AppText variant="small">{selectedCodes.length} selected</AppText>
+            <Row isSpread isWrapping>
+              <AppText variant="small">
+                {hasSelection ? `${selectedCodes.length} selected` : 'Tap to move or remove'}
+              </AppText>
               <Button
                 label={hasSelection ? 'Clear' : `Select ${loadedCodes.length}`}
                 variant="plain"
@@ -111,6 +115,7 @@ function CodeList({ userId, perkId }: CodeListProps) {
             </Row>
           ) : null
         }
+        hasDividers
         renderItem={({ code }) => (
           <ChoiceRow
             label={code}
@@ -123,7 +128,8 @@ function CodeList({ userId, perkId }: CodeListProps) {
           <EmptyState
             icon="ticket"
             title="No unused codes"
-            hint="Go back to the perk to paste more."
+            hint="Members can’t redeem this perk until it has codes."
+            actions={[{ label: 'Add codes', onPress: navigation.goBack }]}
           />
         }
       />

@@ -14,9 +14,9 @@ import { StackActions } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { RecordHeading } from '../components/cellar/RecordHeading';
-import { AppText } from '../components/common/AppText';
-import { Button } from '../components/common/Button';
+import { IconNote } from '../components/common/IconNote';
 import { Screen } from '../components/common/Screen';
+import { SubmitButton } from '../components/common/SubmitButton';
 import { DeleteWineRow } from '../components/private_wine/DeleteWineRow';
 import { NewWinePhoto } from '../components/private_wine/NewWinePhoto';
 import { PrivateWineEditor } from '../components/private_wine/PrivateWineEditor';
@@ -85,8 +85,8 @@ export function PrivateWineFormScreen({ navigation, route }: ScreenProps<'Privat
     }
   }
 
-  const { submitInput, isSaving, markSaved } = useRecordSave({
-    hasUnsavedChanges: formState.isDirty,
+  const { submitInput, mutation, markSaved } = useRecordSave({
+    hasUnsavedChanges: formState.isDirty || photo !== null,
     refusedOperationId,
     saveInput: saveWine,
     onSaved: openNextScreen,
@@ -104,11 +104,11 @@ export function PrivateWineFormScreen({ navigation, route }: ScreenProps<'Privat
   return (
     <Screen
       kind="form"
-      title={original ? 'Edit your wine' : 'Add your own wine'}
+      title={original ? 'Edit your wine' : 'Add a wine'}
       footer={
-        <Button
+        <SubmitButton
           label={next ? 'Save and continue' : 'Save wine'}
-          isLoading={isSaving}
+          mutation={mutation}
           onPress={submitForm}
         />
       }
@@ -119,7 +119,7 @@ export function PrivateWineFormScreen({ navigation, route }: ScreenProps<'Privat
         <NewWinePhoto photo={photo} onChange={setPhoto} />
       )}
       <PrivateWineEditor control={control} evidence={evidence} />
-      <AppText variant="caption">Only you see the wines that you add.</AppText>
+      <IconNote icon="lock-closed-outline" text="Only you see the wines that you add." />
       {original && <DeleteWineRow wine={original} onDeleted={leaveDeletedWine} />}
     </Screen>
   );

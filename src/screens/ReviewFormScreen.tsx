@@ -1,7 +1,6 @@
 import type { User } from '@corklight/core/account';
 import { MemberGate } from '../components/account/MemberGate';
 import { SuspensionNotice } from '../components/account/SuspensionNotice';
-import { QueryView } from '../components/common/QueryView';
 import { Screen } from '../components/common/Screen';
 import { SkeletonRows } from '../components/common/Skeleton';
 import { ReviewEditor } from '../components/reviews/ReviewEditor';
@@ -17,14 +16,16 @@ function ReviewLoader({ member, wineId }: { member: User; wineId: string }) {
       </Screen>
     );
   }
-  if (query.data) {
-    return <ReviewEditor member={member} wineId={wineId} {...query.data} />;
+  // If the request fails, the member can still write. The server refuses a second review.
+  if (query.data || query.isFetchedAfterMount) {
+    const { review = null, canEarnTokens = false } = query.data ?? {};
+    return (
+      <ReviewEditor member={member} wineId={wineId} review={review} canEarnTokens={canEarnTokens} />
+    );
   }
   return (
     <Screen kind="form" title="Review">
-      <QueryView query={query} skeleton={<SkeletonRows rowCount={3} />}>
-        {() => null}
-      </QueryView>
+      <SkeletonRows rowCount={3} />
     </Screen>
   );
 }

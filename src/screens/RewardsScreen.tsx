@@ -20,11 +20,14 @@ function MemberRewards({ member }: { member: User }) {
         <IconButton
           label="Token history"
           icon="time-outline"
-          onPress={() => navigation.navigate('TokenHistory')}
+          onPress={() => navigation.navigate('TokenHistory', undefined, { pop: true })}
         />
       }
     >
-      <BalanceHero tokenBalance={member.tokenBalance} />
+      <BalanceHero
+        tokenBalance={member.tokenBalance}
+        hasMascot={!rewardsQuery.isLoadingError && !member.isSuspended}
+      />
       <QueryView query={rewardsQuery}>
         {rewards => <RewardSections member={member} {...rewards} />}
       </QueryView>

@@ -1,3 +1,4 @@
+import { formatEmailAddress } from '../components/account/formatEmailAddress';
 import { ScanPhotoSetting } from '../components/cellar/ScanPhotoSetting';
 import { AppText } from '../components/common/AppText';
 import type { IconName } from '../components/common/Icon';
@@ -29,7 +30,10 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
 
   return (
     <Screen title="Settings">
-      <Section title="Account" subtitle={member && email ? `Signed in as ${email}` : undefined}>
+      <Section
+        title="Account"
+        subtitle={member && email ? `Signed in as ${formatEmailAddress(email)}` : undefined}
+      >
         <MenuGroup>
           {member ? (
             <MenuRow
@@ -47,13 +51,15 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
           )}
           {renderLink(palate ? 'Retake the quiz' : 'Take the quiz', 'sparkles-outline', 'Quiz')}
           {member && renderLink('Blocked authors', 'ban-outline', 'BlockedAuthors')}
-          {member && renderLink('Import your wines', 'cloud-upload-outline', 'Import')}
-          {member && renderLink('Export your data', 'download-outline', 'Export')}
         </MenuGroup>
       </Section>
       {member && (
-        <Section title="Photos">
-          <ScanPhotoSetting userId={member.id} />
+        <Section title="Your wines">
+          <MenuGroup>
+            <ScanPhotoSetting userId={member.id} />
+            {renderLink('Import your wines', 'cloud-upload-outline', 'Import')}
+            {renderLink('Export your data', 'download-outline', 'Export')}
+          </MenuGroup>
         </Section>
       )}
       <Section title="About">

@@ -4,6 +4,7 @@ import { CodeForm } from '../components/account/CodeForm';
 import { EmailForm } from '../components/account/EmailForm';
 import { NewMemberForm } from '../components/account/NewMemberForm';
 import { SocialButtons } from '../components/account/SocialButtons';
+import { Gradient } from '../components/common/Gradient';
 import { Screen } from '../components/common/Screen';
 import type { CodeDelivery } from '../hooks/useSignIn';
 import type { ScreenProps } from '../navigation/routes';
@@ -44,7 +45,12 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>) {
   }
 
   return (
-    <Screen title="Sign up or sign in" kind="form">
+    <Screen
+      title="Your account"
+      kind="form"
+      hasDividers={false}
+      background={<Gradient opacity={0.6} />}
+    >
       {step.name === 'email' && (
         <>
           <EmailForm

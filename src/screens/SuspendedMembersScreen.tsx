@@ -1,4 +1,5 @@
 import type { SuspendedMember } from '@corklight/core/moderation';
+import { AppText } from '../components/common/AppText';
 import { EmptyState } from '../components/common/EmptyState';
 import { QueryList } from '../components/common/QueryList';
 import { Screen } from '../components/common/Screen';
@@ -17,10 +18,19 @@ function SuspendedMemberRow({ member }: { member: SuspendedMember }) {
 }
 
 function SuspendedMemberList({ userId }: { userId: string }) {
+  const query = useSuspendedMembers(userId);
   return (
     <Screen title="Suspensions" isScrollable={false}>
       <QueryList
-        query={useSuspendedMembers(userId)}
+        query={query}
+        header={
+          query.data?.length ? (
+            <AppText variant="small">
+              These members can’t review, report or take partner perks.
+            </AppText>
+          ) : null
+        }
+        hasDividers
         renderItem={member => <SuspendedMemberRow key={member.id} member={member} />}
         emptyState={
           <EmptyState

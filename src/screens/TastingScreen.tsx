@@ -2,18 +2,18 @@ import { DISLIKE_REASON_LABELS } from '@corklight/core/advice/dislikeReasons';
 import { getRecordWine } from '@corklight/core/cellar/wineLookup';
 import upperFirst from 'lodash/upperFirst';
 import { RecordHeading } from '../components/cellar/RecordHeading';
-import { RemovedRecord } from '../components/cellar/RemovedRecord';
 import { WineMenuRows } from '../components/cellar/WineMenuRows';
 import { AppText } from '../components/common/AppText';
 import { Badge } from '../components/common/Badge';
 import { IconButton } from '../components/common/IconButton';
 import { Card, Row } from '../components/common/Layout';
 import { MenuGroup, MenuRow } from '../components/common/MenuRow';
+import { MissingState } from '../components/common/MissingState';
 import { Screen } from '../components/common/Screen';
 import { Section } from '../components/common/Section';
 import { Stars } from '../components/common/Stars';
 import { LessonCard } from '../components/journal/LessonCard';
-import { TasteRadar } from '../components/taste/TasteRadar';
+import { TasteBars } from '../components/taste/TasteBars';
 import { useCellarContents } from '../hooks/useCellar';
 import type { ScreenProps } from '../navigation/routes';
 import { deleteRecord } from '../stores/cellar/edits';
@@ -26,7 +26,11 @@ export function TastingScreen({ navigation, route }: ScreenProps<'Tasting'>) {
   const contents = useCellarContents();
   const tasting = contents.tables.tastings.get(tastingId);
   if (!tasting || tasting.isDeleted) {
-    return <RemovedRecord title="Tasting" hint="This tasting is no longer in your journal." />;
+    return (
+      <Screen title="Tasting">
+        <MissingState hint="This tasting is no longer in your journal." />
+      </Screen>
+    );
   }
   const wine = getRecordWine(contents, tasting.wineId);
   const { dislikeReason, flavors } = tasting;
@@ -71,10 +75,10 @@ export function TastingScreen({ navigation, route }: ScreenProps<'Tasting'>) {
           </Row>
         )}
       </Card>
-      <LessonCard tasting={tasting} wine={wine} />
       <Section title="How it tasted to you">
-        <TasteRadar taste={tasting} />
+        <TasteBars taste={tasting} />
       </Section>
+      <LessonCard tasting={tasting} wine={wine} />
       <MenuGroup>
         <WineMenuRows table="tastings" recordId={tasting.id} wineId={wine.id} />
         <MenuRow

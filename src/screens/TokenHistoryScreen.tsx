@@ -2,6 +2,7 @@ import type { User } from '@corklight/core/account';
 import { tokenEventSchema, type TokenEvent } from '@corklight/core/rewards';
 import { useNavigation } from '@react-navigation/native';
 import { MemberGate } from '../components/account/MemberGate';
+import { Button } from '../components/common/Button';
 import { EmptyState } from '../components/common/EmptyState';
 import { QueryList } from '../components/common/QueryList';
 import { Screen } from '../components/common/Screen';
@@ -15,6 +16,8 @@ function TokenHistory({ member }: { member: User }) {
   const navigation = useNavigation();
   const historyQuery = useHistory('tokenEvents', tokenEventSchema, member.id);
   const redemptions = useRewards(member.id).data?.redemptions;
+  const hasEvents = Boolean(historyQuery.data?.length);
+  const openRewards = () => navigation.navigate('Rewards', undefined, { pop: true });
   useAccountRefresh(member.id);
 
   /** An event stores the title of its time, and a redemption has a renamed feature's current one. */
@@ -23,10 +26,15 @@ function TokenHistory({ member }: { member: User }) {
   }
 
   return (
-    <Screen title="Token history" isScrollable={false}>
+    <Screen
+      title="Token history"
+      isScrollable={false}
+      footer={hasEvents && <Button label="See rewards" onPress={openRewards} />}
+    >
       <QueryList
         query={historyQuery}
-        header={historyQuery.data && <BalanceHero tokenBalance={member.tokenBalance} />}
+        header={hasEvents ? <BalanceHero tokenBalance={member.tokenBalance} hasMascot /> : null}
+        hasDividers
         renderItem={event => <TokenEventRow event={{ ...event, title: getTitle(event) }} />}
         emptyState={
           <EmptyState

@@ -1,4 +1,5 @@
 import { emailCodeSchema } from '@corklight/core/account';
+import { hasErrorCode } from '@corklight/core/errors';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import {
@@ -8,9 +9,12 @@ import {
 } from '../../hooks/useSignIn';
 import { typography } from '../../theme/scales';
 import { describeError } from '../../utils/describeError';
+import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
+import { ErrorNotice } from '../common/ErrorNotice';
 import { Column } from '../common/Layout';
 import { TextField } from '../common/TextField';
+import { formatEmailAddress } from './formatEmailAddress';
 import { ResendButton } from './ResendButton';
 import { SignInHeading } from './SignInHeading';
 
@@ -34,6 +38,8 @@ export function CodeForm({
   const { email, isNew } = delivery;
   const [code, setCode] = useState('');
   const verifyCode = useEmailCodeSignIn(email, onAuthenticated);
+  const errorMessage = verifyCode.error && describeError(verifyCode.error);
+  const isCodeWrong = hasErrorCode(verifyCode.error, 'invalid-argument');
 
   function handleChangeText(text: string): void {
     const digits = text.replace(/\D/g, '');
@@ -45,14 +51,11 @@ export function CodeForm({
 
   return (
     <Column gap="lg">
-      <SignInHeading
-        title="Check your e-mail"
-        subtitle={
-          isNew
-            ? `We sent a 6-digit code to ${email}.`
-            : `Use the last code we sent to ${email}. It still works.`
-        }
-      />
+      <SignInHeading title="Check your inbox">
+        {isNew ? 'We sent a 6-digit code to' : 'Your last code still works. We sent it to'}
+        {'\n'}
+        <AppText variant="label">{formatEmailAddress(email)}</AppText>
+      </SignInHeading>
       <TextField
         label="6-digit code"
         autoFocus
@@ -60,9 +63,10 @@ export function CodeForm({
         autoComplete="one-time-code"
         value={code}
         onChangeText={handleChangeText}
-        error={verifyCode.error && describeError(verifyCode.error)}
+        error={isCodeWrong ? errorMessage : null}
         style={styles.code}
       />
+      <ErrorNotice message={isCodeWrong ? null : errorMessage} />
       <Button
         label="Continue"
         isDisabled={!isCompleteCode(code)}

@@ -2,10 +2,9 @@ import { requestEmailCodeContract } from '@corklight/core/account';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useEmailCodeRequest, type CodeDelivery } from '../../hooks/useSignIn';
-import { describeError } from '../../utils/describeError';
-import { Button } from '../common/Button';
 import { FormTextField } from '../common/FormTextField';
 import { Column } from '../common/Layout';
+import { SubmitButton } from '../common/SubmitButton';
 import { SignInHeading } from './SignInHeading';
 
 interface EmailFormProps {
@@ -23,10 +22,9 @@ export function EmailForm({ purpose, initialEmail, onCodeSent }: EmailFormProps)
   const submitForm = form.handleSubmit(({ email }) => sendCode.requestCode(email));
   return (
     <Column gap="lg">
-      <SignInHeading
-        title={`Sign up to ${purpose}`}
-        subtitle="It’s free, with no password. Already a member? Sign in the same way."
-      />
+      <SignInHeading title={`Sign up to ${purpose}`}>
+        It’s free, with no password. Already a member? Sign in the same way.
+      </SignInHeading>
       <FormTextField
         control={form.control}
         name="email"
@@ -37,9 +35,8 @@ export function EmailForm({ purpose, initialEmail, onCodeSent }: EmailFormProps)
         autoCorrect={false}
         enterKeyHint="send"
         onSubmitEditing={submitForm}
-        error={sendCode.error && describeError(sendCode.error)}
       />
-      <Button label="Send me a code" isLoading={sendCode.isPending} onPress={submitForm} />
+      <SubmitButton label="Send me a code" mutation={sendCode} onPress={submitForm} />
     </Column>
   );
 }

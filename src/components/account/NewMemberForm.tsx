@@ -27,7 +27,7 @@ export function NewMemberForm({ suggestedName, onCreated }: NewMemberFormProps) 
   const signUp = useSignUp(onCreated);
   return (
     <Column gap="lg">
-      <SignInHeading title="Welcome to Corklight" subtitle="One last step." />
+      <SignInHeading title="Welcome to Corklight">One last step.</SignInHeading>
       <FormTextField
         control={form.control}
         name="displayName"

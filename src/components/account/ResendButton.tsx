@@ -3,7 +3,7 @@ import { useEmailCodeRequest, type CodeDelivery } from '../../hooks/useSignIn';
 import { showToast } from '../../stores/toast';
 import { describeError, formatResetTime } from '../../utils/describeError';
 import { Button } from '../common/Button';
-import { InlineError } from '../common/InlineError';
+import { ErrorNotice } from '../common/ErrorNotice';
 
 const MAX_COUNTDOWN_SECONDS = 90;
 
@@ -30,7 +30,7 @@ export function ResendButton({ delivery: { email, resendAt }, onCodeSent }: Rese
       : `in ${remainingSeconds} s`;
   return (
     <>
-      <InlineError message={error && describeError(error)} />
+      <ErrorNotice message={error && describeError(error)} />
       <Button
         label={remainingSeconds > 0 ? `Send a new code ${delayText}` : 'Send a new code'}
         variant="plain"

@@ -4,17 +4,25 @@ import { useSocialSignIn, type AuthenticationHandler } from '../../hooks/useSign
 import { colors } from '../../theme/colors';
 import { describeError } from '../../utils/describeError';
 import { AppText } from '../common/AppText';
-import { InlineError } from '../common/InlineError';
-import { Column } from '../common/Layout';
+import { Divider } from '../common/Divider';
+import { ErrorNotice } from '../common/ErrorNotice';
+import { Column, Row } from '../common/Layout';
 
 export function SocialButtons({ onAuthenticated }: { onAuthenticated: AuthenticationHandler }) {
   const { socialSignIn } = getDevice();
   const signIn = useSocialSignIn(onAuthenticated);
   return (
     <Column gap="md">
-      <AppText variant="small" isCentered>
-        or
-      </AppText>
+      <Row gap="md">
+        <Column isFlexible>
+          <Divider />
+        </Column>
+        <AppText variant="small">or</AppText>
+        <Column isFlexible>
+          <Divider />
+        </Column>
+      </Row>
+      <ErrorNotice message={signIn.error && describeError(signIn.error)} />
       {signIn.isPending ? (
         <ActivityIndicator aria-label="Signing in" size="large" color={colors.accentText} />
       ) : (
@@ -26,7 +34,6 @@ export function SocialButtons({ onAuthenticated }: { onAuthenticated: Authentica
           />
         ))
       )}
-      <InlineError message={signIn.error && describeError(signIn.error)} />
     </Column>
   );
 }

@@ -1,15 +1,14 @@
-import { IconNote } from '../common/IconNote';
-import { Card } from '../common/Layout';
-import { ContactRow } from '../settings/ContactRow';
+import { useContactSupport } from '../../hooks/useContactSupport';
+import { EmptyState } from '../common/EmptyState';
 
 export function SuspensionNotice() {
+  const contactSupport = useContactSupport();
   return (
-    <Card>
-      <IconNote
-        icon="ban-outline"
-        text="A moderator has suspended your account from reviews, reports and partner perks. Your cellar and journal work as before. If this is a mistake, tell us."
-      />
-      <ContactRow />
-    </Card>
+    <EmptyState
+      icon="pause"
+      title="Suspended by a moderator"
+      hint="You can’t review, report or take partner perks for now. Your cellar and journal work as before. If this is a mistake, tell us."
+      actions={[{ label: 'Contact us', variant: 'secondary', onPress: contactSupport }]}
+    />
   );
 }

@@ -46,13 +46,13 @@ export function BottleDetails({ item }: { item: CellarItem }) {
       )}
       <WineHistory wine={wine} />
       <MenuGroup>
-        <WineMenuRows table="cellarBottles" recordId={bottle.id} wineId={wine.id} />
         <MenuRow icon="create-outline" label="Log a tasting" onPress={logTasting} />
         <MenuRow
           icon="albums-outline"
           label="Move to a collection"
           onPress={() => setIsMoveOpen(true)}
         />
+        <WineMenuRows table="cellarBottles" recordId={bottle.id} wineId={wine.id} />
         <MenuRow
           icon="trash-outline"
           label="Delete from cellar"

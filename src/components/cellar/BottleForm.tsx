@@ -19,12 +19,12 @@ import type { StackParams } from '../../navigation/routes';
 import { saveBottle } from '../../stores/cellar/edits';
 import { showToast } from '../../stores/toast';
 import { getToday } from '../../utils/calendarDates';
-import { Button } from '../common/Button';
 import { FormTextField } from '../common/FormTextField';
 import { Column } from '../common/Layout';
 import { MenuGroup, MenuRow } from '../common/MenuRow';
 import { PillGroup } from '../common/PillGroup';
 import { Screen } from '../common/Screen';
+import { SubmitButton } from '../common/SubmitButton';
 import { BottleDetailFields } from './BottleDetailFields';
 import { QuantityField } from './QuantityField';
 import { RecordHeading } from './RecordHeading';
@@ -62,7 +62,7 @@ export function BottleForm({ title, userId, wine, params }: BottleFormProps) {
   });
   const quantity = useController({ control, name: 'quantity' });
   const collection = useController({ control, name: 'collectionId' }).field;
-  const { submitInput, isSaving } = useRecordSave({
+  const { submitInput, mutation } = useRecordSave({
     hasUnsavedChanges: formState.isDirty,
     refusedOperationId,
     saveInput: (fields: BottleFields) => saveBottle(userId, wine, fields, original),
@@ -80,11 +80,12 @@ export function BottleForm({ title, userId, wine, params }: BottleFormProps) {
     <Screen
       kind="form"
       title={title}
-      footer={<Button label="Save" isLoading={isSaving} onPress={handleSubmit(submitInput)} />}
+      footer={<SubmitButton label="Save" mutation={mutation} onPress={handleSubmit(submitInput)} />}
     >
       <RecordHeading userId={userId} wine={wine} />
       <Column gap="lg">
         <QuantityField
+          ref={quantity.field.ref}
           label="Number of bottles"
           value={quantity.field.value}
           maxQuantity={MAX_QUANTITY}

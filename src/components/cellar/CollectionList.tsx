@@ -5,21 +5,26 @@ import {
 } from '@corklight/core/cellar/cellarItems';
 import { DEFAULT_COLLECTION_NAME, type CellarCollection } from '@corklight/core/cellar/records';
 import { formatCount } from '@corklight/core/text';
+import type { WineSummary } from '@corklight/core/wine';
 import groupBy from 'lodash/groupBy';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useCollections, useReplica } from '../../hooks/useCellar';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useOpenCellar } from '../../hooks/useOpenCellar';
 import { deleteRecord } from '../../stores/cellar/edits';
 import { confirmAction } from '../../stores/dialog';
 import { showErrorToast } from '../../stores/toast';
-import { spacing } from '../../theme/scales';
-import { joinDetails } from '../../utils/joinDetails';
+import { colors } from '../../theme/colors';
+import { radii, spacing } from '../../theme/scales';
 import { AppText } from '../common/AppText';
+import { Badge } from '../common/Badge';
+import { EmptyState } from '../common/EmptyState';
 import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
 import { Card, Column, Row } from '../common/Layout';
 import { Touchable } from '../common/Touchable';
+import { WinePicture } from '../wine/WinePicture';
 import { CollectionSheet } from './CollectionSheet';
 import { PendingBadge } from './PendingBadge';
 
@@ -38,59 +43,61 @@ async function confirmDeletion(collection: CellarCollection, bottleCount: number
   }
 }
 
-function CollectionRow({
-  summary,
-  bottleCount,
-}: {
-  summary: CollectionSummary;
-  bottleCount: number;
-}) {
+const COVER_SIZE = { width: 52, height: 68 };
+
+function CollectionCover({ wine }: { wine: WineSummary | undefined }) {
+  return wine ? (
+    <WinePicture wine={wine} {...COVER_SIZE} />
+  ) : (
+    <Column style={styles.emptyCover}>
+      <Icon name="albums-outline" size={22} color="secondary" />
+    </Column>
+  );
+}
+
+function CollectionRow({ summary, items }: { summary: CollectionSummary; items: CellarItem[] }) {
   const { id, name, isDefault } = summary;
   const collection = useReplica(state => state.contents.tables.cellarCollections.get(id));
   const openCellar = useOpenCellar();
-  const [isRenaming, setIsRenaming] = useState(false);
+  const isNarrow = useIsNarrowWindow();
+  const [isEditing, setIsEditing] = useState(false);
+  const bottleCount = countBottles(items);
+  const countText = formatCount(bottleCount, 'bottle');
   return (
     <Card style={styles.card}>
       <Row gap="xs">
         <Touchable
-          label={`${name}, ${formatCount(bottleCount, 'bottle')}`}
+          label={`${name}, ${countText}`}
           onPress={() => openCellar({ collectionId: id })}
           style={styles.link}
         >
-          <Row gap="xs">
-            <AppText variant="strong">{name}</AppText>
-            <Icon name="chevron-forward" size={16} color="hint" />
-          </Row>
-          <Row isWrapping>
-            <AppText variant="small">
-              {joinDetails(formatCount(bottleCount, 'bottle'), isDefault && 'Your main collection')}
-            </AppText>
-            <PendingBadge recordId={id} />
+          <Row gap="md">
+            {!isNarrow && <CollectionCover wine={items.at(0)?.wine} />}
+            <Column isFlexible gap="xs">
+              <AppText variant="strong">{name}</AppText>
+              <Row isWrapping>
+                <AppText variant="small">{countText}</AppText>
+                {isDefault && <Badge label="Main" />}
+                <PendingBadge recordId={id} />
+              </Row>
+            </Column>
           </Row>
         </Touchable>
-        {collection && !isDefault && (
-          <>
-            <IconButton
-              label={`Rename ${name}`}
-              icon="pencil"
-              size={20}
-              onPress={() => setIsRenaming(true)}
-            />
-            <IconButton
-              label={`Delete ${name}`}
-              icon="trash-outline"
-              size={20}
-              color="errorText"
-              onPress={() => confirmDeletion(collection, bottleCount)}
-            />
-          </>
+        {!isDefault && (
+          <IconButton
+            label={`Edit ${name}`}
+            icon="ellipsis-horizontal"
+            size={20}
+            onPress={() => setIsEditing(true)}
+          />
         )}
       </Row>
-      {collection && isRenaming && (
+      {collection && isEditing && (
         <CollectionSheet
           userId={collection.userId}
           collection={collection}
-          onClose={() => setIsRenaming(false)}
+          onClose={() => setIsEditing(false)}
+          onDelete={() => confirmDeletion(collection, bottleCount)}
         />
       )}
     </Card>
@@ -101,19 +108,35 @@ export function CollectionList({ userId, items }: { userId: string; items: Cella
   const collections = useCollections(userId);
   const itemsByCollection = groupBy(items, 'collectionId');
   return (
-    <Column gap="md">
-      {collections.map(summary => (
-        <CollectionRow
-          key={summary.id}
-          summary={summary}
-          bottleCount={countBottles(itemsByCollection[summary.id] ?? [])}
+    <>
+      <Column gap="md">
+        {collections.map(summary => (
+          <CollectionRow
+            key={summary.id}
+            summary={summary}
+            items={itemsByCollection[summary.id] ?? []}
+          />
+        ))}
+      </Column>
+      {collections.length === 1 && (
+        <EmptyState
+          icon="albums"
+          title="Sort your bottles"
+          hint="Group them by occasion, by room, or by who they’re for."
         />
-      ))}
-    </Column>
+      )}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   card: { padding: 0, paddingRight: spacing.xs },
-  link: { flex: 1, gap: spacing.xs, padding: spacing.lg, paddingRight: 0 },
+  link: { flex: 1, padding: spacing.md, paddingRight: 0 },
+  emptyCover: {
+    ...COVER_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.tile,
+    backgroundColor: colors.track,
+  },
 });

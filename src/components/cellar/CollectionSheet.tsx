@@ -4,9 +4,11 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
 import { useCollections } from '../../hooks/useCellar';
+import { confirmDiscard } from '../../hooks/useDiscardGuard';
 import { saveRecord } from '../../stores/cellar/edits';
-import { confirmAction } from '../../stores/dialog';
 import { describeError } from '../../utils/describeError';
+import { Button } from '../common/Button';
+import { ErrorNotice } from '../common/ErrorNotice';
 import { FormTextField } from '../common/FormTextField';
 import { Sheet } from '../common/Sheet';
 import { SingleTapButton } from './SingleTapButton';
@@ -17,9 +19,16 @@ interface CollectionSheetProps {
   collection?: CellarCollection;
   onClose(): void;
   onSaved?: (collectionId: string) => void;
+  onDelete?: () => void;
 }
 
-export function CollectionSheet({ userId, collection, onClose, onSaved }: CollectionSheetProps) {
+export function CollectionSheet({
+  userId,
+  collection,
+  onClose,
+  onSaved,
+  onDelete,
+}: CollectionSheetProps) {
   const otherNames = useCollections(userId)
     .filter(({ id }) => id !== collection?.id)
     .map(({ name }) => name);
@@ -43,37 +52,29 @@ export function CollectionSheet({ userId, collection, onClose, onSaved }: Collec
   const submitForm = handleSubmit(({ name }) => save.mutate(name));
 
   async function confirmClose(): Promise<void> {
-    const canClose =
-      !isDirty ||
-      (await confirmAction({
-        title: 'Discard this name?',
-        message: 'It hasn’t been saved.',
-        confirmLabel: 'Discard',
-        cancelLabel: 'Keep editing',
-        isDestructive: true,
-      }));
-    if (canClose) {
+    if (!isDirty || (await confirmDiscard())) {
       onClose();
     }
   }
 
   return (
-    <Sheet title={collection ? 'Rename collection' : 'New collection'} onClose={confirmClose}>
+    <Sheet title={collection ? 'Edit collection' : 'New collection'} onClose={confirmClose}>
       <FormTextField
         control={control}
         name="name"
         label="Name"
-        placeholder="Such as Weeknights or Gifts"
+        placeholder="Such as Weeknights"
         autoFocus={!collection}
         enterKeyHint="done"
         onSubmitEditing={submitForm}
-        error={save.error && describeError(save.error)}
       />
+      <ErrorNotice message={save.error && describeError(save.error)} />
       <SingleTapButton
         label={collection ? 'Rename' : 'Create'}
         isLoading={save.isPending}
         onPress={submitForm}
       />
+      {onDelete && <Button label="Delete collection" variant="plainDanger" onPress={onDelete} />}
     </Sheet>
   );
 }

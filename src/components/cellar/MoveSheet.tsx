@@ -8,7 +8,9 @@ import { useController, useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { useCollections } from '../../hooks/useCellar';
 import { moveBottles } from '../../stores/cellar/edits';
-import { showErrorToast, showToast } from '../../stores/toast';
+import { showToast } from '../../stores/toast';
+import { describeError } from '../../utils/describeError';
+import { ErrorNotice } from '../common/ErrorNotice';
 import { InlineError } from '../common/InlineError';
 import { Column } from '../common/Layout';
 import { MenuRow } from '../common/MenuRow';
@@ -48,7 +50,6 @@ export function MoveSheet({ item, onClose, onMovedAll }: MoveSheetProps) {
         onMovedAll();
       }
     },
-    onError: showErrorToast,
   });
 
   if (isCreatingCollection) {
@@ -76,13 +77,16 @@ export function MoveSheet({ item, onClose, onMovedAll }: MoveSheetProps) {
         />
         <InlineError message={target.fieldState.error?.message} />
       </Column>
-      <QuantityField
-        label="Bottles to move"
-        value={count.field.value}
-        maxQuantity={bottle.quantity}
-        error={count.fieldState.error?.message}
-        onChange={count.field.onChange}
-      />
+      {bottle.quantity > 1 && (
+        <QuantityField
+          label="Bottles to move"
+          value={count.field.value}
+          maxQuantity={bottle.quantity}
+          error={count.fieldState.error?.message}
+          onChange={count.field.onChange}
+        />
+      )}
+      <ErrorNotice message={move.error && describeError(move.error)} />
       <SingleTapButton
         label="Move"
         isLoading={move.isPending}

@@ -4,6 +4,7 @@ import { ActivityIndicator, Image, StyleSheet, View } from 'react-native';
 import { acquirePhoto, type PhotoSource } from '../../device/acquirePhoto';
 import { getDevice } from '../../device/deviceRegistry';
 import type { CompressedPhoto } from '../../device/types';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { showErrorToast } from '../../stores/toast';
 import { colors } from '../../theme/colors';
 import { radii, spacing } from '../../theme/scales';
@@ -26,6 +27,7 @@ interface PhotoPickerProps {
 /** Makes a wine's picture a button that adds, shows, replaces or removes the member's photo. */
 export function PhotoPicker({ hasPhoto, photoUri, onChange, children }: PhotoPickerProps) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const previewHeight = useIsNarrowWindow() ? 160 : 280;
   const { mutate: changePhoto, isPending } = useMutation({
     // On iOS the sheet would cover the system's picker.
     onMutate: () => setIsSheetOpen(false),
@@ -66,7 +68,7 @@ export function PhotoPicker({ hasPhoto, photoUri, onChange, children }: PhotoPic
               aria-hidden
               source={{ uri: photoUri }}
               resizeMode="contain"
-              style={styles.preview}
+              style={[styles.preview, { height: previewHeight }]}
             />
           )}
           <AppText variant="small">
@@ -112,5 +114,5 @@ const styles = StyleSheet.create({
     borderColor: colors.page,
     backgroundColor: colors.track,
   },
-  preview: { height: 280, borderRadius: radii.tile, backgroundColor: colors.pageDeep },
+  preview: { borderRadius: radii.tile, backgroundColor: colors.pageDeep },
 });

@@ -1,4 +1,5 @@
 import clamp from 'lodash/clamp';
+import type { Ref } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 import { colors } from '../../theme/colors';
 import { MIN_TOUCH_SIZE, typography } from '../../theme/scales';
@@ -14,10 +15,18 @@ interface QuantityFieldProps {
   maxQuantity: number;
   error?: string;
   onChange(value: string): void;
+  ref?: Ref<TextInput>;
 }
 
 /** A number of bottles, typed or stepped. */
-export function QuantityField({ label, value, maxQuantity, error, onChange }: QuantityFieldProps) {
+export function QuantityField({
+  label,
+  value,
+  maxQuantity,
+  error,
+  onChange,
+  ref,
+}: QuantityFieldProps) {
   const quantity = parseInt(value, 10) || 0;
   const stepQuantity = (delta: number) => onChange(String(clamp(quantity + delta, 1, maxQuantity)));
   return (
@@ -32,6 +41,7 @@ export function QuantityField({ label, value, maxQuantity, error, onChange }: Qu
           onPress={() => stepQuantity(-1)}
         />
         <TextInput
+          ref={ref}
           aria-label={label}
           value={value}
           onChangeText={onChange}

@@ -1,5 +1,6 @@
 import { appendVintage, type Vintage } from '@corklight/core/vintage';
 import type { WineSummary } from '@corklight/core/wine';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useWinePhoto, useWinePhotoUri } from '../../hooks/useWinePhoto';
 import { removeWinePhoto, saveWinePhoto } from '../../stores/cellar/winePhotos';
 import { AppText } from '../common/AppText';
@@ -22,6 +23,7 @@ export function RecordHeading({ userId, wine, record }: RecordHeadingProps) {
   const { title, subtitle } = getWineHeading(wine);
   const hasPhoto = useWinePhoto(wine.id) !== null;
   const photoUri = useWinePhotoUri(wine.id);
+  const isCompact = useIsNarrowWindow() || !record;
   return (
     <Row gap="lg">
       <PhotoPicker
@@ -31,10 +33,10 @@ export function RecordHeading({ userId, wine, record }: RecordHeadingProps) {
           photo ? saveWinePhoto(userId, wine, photo) : removeWinePhoto(userId, wine)
         }
       >
-        <WinePicture wine={wine} width={record ? 104 : 66} height={record ? 140 : 88} />
+        <WinePicture wine={wine} width={isCompact ? 66 : 104} height={isCompact ? 88 : 140} />
       </PhotoPicker>
       <Column isFlexible gap="xs">
-        <AppText variant={record ? 'heading' : 'strong'}>
+        <AppText variant={isCompact ? 'strong' : 'heading'}>
           {record ? appendVintage(title, record) : title}
         </AppText>
         {subtitle !== '' && <AppText variant="small">{subtitle}</AppText>}

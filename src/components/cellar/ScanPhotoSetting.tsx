@@ -1,14 +1,15 @@
 import { useStore } from 'zustand';
 import { getScanPhotoChoiceStore } from '../../stores/cellar/winePhotos';
-import { ChoiceRow } from '../common/ChoiceRow';
+import { MenuRow } from '../common/MenuRow';
 
 export function ScanPhotoSetting({ userId }: { userId: string }) {
   const store = getScanPhotoChoiceStore(userId);
   const isChecked = useStore(store, state => state.keepsScanPhotos === true);
   return (
-    <ChoiceRow
-      label="Keep photos of the bottles I scan"
-      role="checkbox"
+    <MenuRow
+      icon="camera-outline"
+      label="Keep scan photos"
+      detail="As each wine’s picture, only for you"
       isChecked={isChecked}
       onPress={() => store.setState({ keepsScanPhotos: !isChecked })}
     />

@@ -3,7 +3,7 @@ import type { WineSummary } from '@corklight/core/wine';
 import type { ReactNode } from 'react';
 import { useWineSummary } from '../../hooks/useWines';
 import { MemberGate } from '../account/MemberGate';
-import { EmptyState } from '../common/EmptyState';
+import { MissingState } from '../common/MissingState';
 import { QueryView } from '../common/QueryView';
 import { Screen } from '../common/Screen';
 import { SkeletonRows } from '../common/Skeleton';
@@ -27,13 +27,7 @@ export function WineFormGate({ title, purpose, wineId, children }: WineFormGateP
         ) : (
           <Screen kind="form" title={title}>
             <QueryView query={wineQuery} skeleton={<SkeletonRows rowCount={1} />}>
-              {() => (
-                <EmptyState
-                  scene="search"
-                  title="Wine not found"
-                  hint="Go back and choose another wine."
-                />
-              )}
+              {() => <MissingState hint="This wine is no longer available. Choose another." />}
             </QueryView>
           </Screen>
         )

@@ -1,11 +1,10 @@
 import { hasErrorCode, OFFLINE_MESSAGE } from '@corklight/core/errors';
-import { useNavigation } from '@react-navigation/native';
 import { useIsOnline } from '../../stores/connectivity';
 import { describeError } from '../../utils/describeError';
 import { EmptyState } from './EmptyState';
+import { MissingState } from './MissingState';
 
 export function ErrorState({ error, onRetry }: { error: unknown; onRetry(): void }) {
-  const navigation = useNavigation();
   const isOnline = useIsOnline();
   const retryAction = { label: 'Try again', onPress: onRetry };
 
@@ -24,18 +23,7 @@ export function ErrorState({ error, onRetry }: { error: unknown; onRetry(): void
     );
   }
   if (hasErrorCode(error, 'not-found')) {
-    return (
-      <EmptyState
-        scene="search"
-        title="Not here anymore"
-        hint={describeError(error)}
-        actions={
-          navigation.canGoBack()
-            ? [{ label: 'Go back', onPress: navigation.goBack }]
-            : [retryAction]
-        }
-      />
-    );
+    return <MissingState hint={describeError(error)} />;
   }
   return (
     <EmptyState

@@ -14,7 +14,7 @@ export function OfflineBanner() {
     <Row aria-live="polite" style={styles.banner}>
       <Icon name="cloud-offline-outline" size={16} color="warning" />
       <AppText variant="caption" color="body">
-        You’re offline. Showing what’s on this phone.
+        You’re offline
       </AppText>
     </Row>
   );
@@ -24,7 +24,7 @@ const styles = StyleSheet.create({
   banner: {
     justifyContent: 'center',
     paddingHorizontal: spacing.gutter,
-    paddingVertical: spacing.sm,
+    paddingVertical: spacing.xs,
     backgroundColor: colors.card,
   },
 });

@@ -75,6 +75,6 @@ export function QueryList<Item extends { id: string }>({
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.gutter, paddingTop: spacing.md },
+  content: { flexGrow: 1, paddingHorizontal: spacing.gutter, paddingTop: spacing.md },
   footer: { paddingTop: spacing.lg },
 });

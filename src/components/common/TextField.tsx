@@ -4,20 +4,33 @@ import { colors } from '../../theme/colors';
 import { radii, spacing, typography } from '../../theme/scales';
 import { AppText } from './AppText';
 import { InlineError } from './InlineError';
-import { Column } from './Layout';
+import { Column, Row } from './Layout';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
   label: string;
+  /** Shown below the field while it has no error. */
   hint?: string;
+  /** Shown beside the label, such as "12 / 1,000". */
+  counterText?: string;
   error?: string | null;
   ref?: Ref<TextInput>;
 }
 
-export function TextField({ label, hint, error, style, ...inputProps }: TextFieldProps) {
+export function TextField({
+  label,
+  hint,
+  counterText,
+  error,
+  style,
+  ...inputProps
+}: TextFieldProps) {
   const [isFocused, setIsFocused] = useState(false);
   return (
     <Column gap="sm">
-      <AppText variant="label">{label}</AppText>
+      <Row isSpread isWrapping>
+        <AppText variant="label">{label}</AppText>
+        {counterText ? <AppText variant="caption">{counterText}</AppText> : null}
+      </Row>
       <TextInput
         {...inputProps}
         aria-label={label}
@@ -37,7 +50,7 @@ export function TextField({ label, hint, error, style, ...inputProps }: TextFiel
         ]}
       />
       <InlineError message={error} />
-      {hint ? <AppText variant="caption">{hint}</AppText> : null}
+      {hint && !error ? <AppText variant="caption">{hint}</AppText> : null}
     </Column>
   );
 }

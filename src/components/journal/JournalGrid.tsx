@@ -36,6 +36,11 @@ export function JournalGrid({ userId, entries }: { userId: string; entries: Jour
     () => [{ items: sortJournalEntries(filterJournalEntries(entries, text, type), sortOrder) }],
     [entries, text, type, sortOrder],
   );
+  function clearFilters(): void {
+    setText('');
+    setType(null);
+  }
+
   return (
     <Column isFlexible gap="xs">
       <Toolbar>
@@ -69,6 +74,7 @@ export function JournalGrid({ userId, entries }: { userId: string; entries: Jour
             scene="search"
             title="No tastings found"
             hint="Try a wine, a flavor, or a word from your notes."
+            actions={[{ label: 'Show all tastings', variant: 'secondary', onPress: clearFilters }]}
           />
         }
       />

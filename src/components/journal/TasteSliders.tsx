@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { colors } from '../../theme/colors';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme/scales';
 import { AppText } from '../common/AppText';
+import { DividedList } from '../common/Divider';
 import { Icon } from '../common/Icon';
 import { Card, Column, Row } from '../common/Layout';
 import { Touchable } from '../common/Touchable';
@@ -29,8 +30,8 @@ function TasteSlider({ axis, value, onChange }: TasteSliderProps) {
   const level = describeTasteLevel(axis, value);
   const valueText = `${level}, ${value.toFixed(1)} of 5`;
   return (
-    <Card style={styles.card}>
-      <Row isSpread isWrapping>
+    <Column style={styles.axis}>
+      <Row isSpread isWrapping style={styles.titleRow}>
         <Touchable
           label={`What is ${label.toLowerCase()}?`}
           onPress={() => showTasteExplanation(axis)}
@@ -66,27 +67,31 @@ function TasteSlider({ axis, value, onChange }: TasteSliderProps) {
           </AppText>
         ))}
       </Row>
-    </Card>
+    </Column>
   );
 }
 
 export function TasteSliders({ taste, onChange }: { taste: Taste; onChange(taste: Taste): void }) {
   return (
-    <Column gap="sm">
-      {TASTE_AXES.map(axis => (
-        <TasteSlider
-          key={axis}
-          axis={axis}
-          value={taste[axis]}
-          onChange={value => onChange(pickTaste({ ...taste, [axis]: value }))}
-        />
-      ))}
-    </Column>
+    <Card style={styles.card}>
+      <DividedList>
+        {TASTE_AXES.map(axis => (
+          <TasteSlider
+            key={axis}
+            axis={axis}
+            value={taste[axis]}
+            onChange={value => onChange(pickTaste({ ...taste, [axis]: value }))}
+          />
+        ))}
+      </DividedList>
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, paddingTop: 0, paddingBottom: spacing.md },
+  card: { paddingVertical: 0 },
+  axis: { paddingBottom: spacing.lg },
+  titleRow: { rowGap: 0 },
   help: { justifyContent: 'center' },
   slider: { height: MIN_TOUCH_SIZE, marginVertical: -spacing.sm },
 });

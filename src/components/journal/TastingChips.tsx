@@ -11,6 +11,8 @@ import upperFirst from 'lodash/upperFirst';
 import xor from 'lodash/xor';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { colors } from '../../theme/colors';
+import { spacing } from '../../theme/scales';
 import { AppText } from '../common/AppText';
 import { Column, Row } from '../common/Layout';
 import { Pill } from '../common/Pill';
@@ -22,7 +24,7 @@ interface DislikeReasonChipsProps {
 
 export function DislikeReasonChips({ value, onChange }: DislikeReasonChipsProps) {
   return (
-    <Column>
+    <Column gap="xs" style={styles.question}>
       <AppText variant="label" isCentered>
         What put you off?
       </AppText>
@@ -68,4 +70,13 @@ export function FlavorChips({ wine, value, onChange }: FlavorChipsProps) {
   );
 }
 
-const styles = StyleSheet.create({ chips: { rowGap: 0 }, centered: { justifyContent: 'center' } });
+const styles = StyleSheet.create({
+  question: {
+    marginTop: spacing.sm,
+    paddingTop: spacing.lg,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+  chips: { rowGap: 0 },
+  centered: { justifyContent: 'center' },
+});

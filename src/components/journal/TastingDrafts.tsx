@@ -1,8 +1,11 @@
 import { formatWineTitle } from '@corklight/core/wine';
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { cacheWineSummary } from '../../hooks/useWines';
 import { getDraftStore } from '../../stores/drafts';
+import { spacing } from '../../theme/scales';
+import { Column } from '../common/Layout';
 import { MenuGroup, MenuRow } from '../common/MenuRow';
 
 const MAX_LISTED_DRAFTS = 3;
@@ -18,19 +21,23 @@ export function TastingDrafts({ userId }: { userId: string }) {
     return null;
   }
   return (
-    <MenuGroup>
-      {wines.map(wine => (
-        <MenuRow
-          key={wine.id}
-          icon="create-outline"
-          label="Finish your draft"
-          detail={formatWineTitle(wine)}
-          onPress={() => {
-            cacheWineSummary(wine);
-            navigation.navigate('TastingForm', { wineId: wine.id });
-          }}
-        />
-      ))}
-    </MenuGroup>
+    <Column style={styles.drafts}>
+      <MenuGroup>
+        {wines.map(wine => (
+          <MenuRow
+            key={wine.id}
+            icon="create-outline"
+            label="Finish your draft"
+            detail={formatWineTitle(wine)}
+            onPress={() => {
+              cacheWineSummary(wine);
+              navigation.navigate('TastingForm', { wineId: wine.id });
+            }}
+          />
+        ))}
+      </MenuGroup>
+    </Column>
   );
 }
+
+const styles = StyleSheet.create({ drafts: { paddingVertical: spacing.sm } });

@@ -22,15 +22,13 @@ import { getToday } from '../../utils/calendarDates';
 import { DateField } from '../cellar/DateField';
 import { RecordHeading } from '../cellar/RecordHeading';
 import { VINTAGE_FIELD } from '../cellar/vintageField';
-import { AppText } from '../common/AppText';
-import { Button } from '../common/Button';
 import { FormTextField } from '../common/FormTextField';
-import { InlineError } from '../common/InlineError';
-import { Card, Column } from '../common/Layout';
+import { Column } from '../common/Layout';
 import { Screen } from '../common/Screen';
 import { Section } from '../common/Section';
-import { StarInput } from '../common/Stars';
+import { SubmitButton } from '../common/SubmitButton';
 import { DraftNotice } from './DraftNotice';
+import { RatingCard } from './RatingCard';
 import { TasteSliders } from './TasteSliders';
 import { DislikeReasonChips, FlavorChips } from './TastingChips';
 
@@ -78,7 +76,7 @@ export function TastingForm({ title, userId, wine, params }: TastingFormProps) {
   const rating = useController({ control, name: 'rating' });
   const taste = useController({ control, name: 'taste' }).field;
   const tastedOn = useController({ control, name: 'tastedOn' });
-  const { submitInput, isSaving } = useRecordSave({
+  const { submitInput, mutation } = useRecordSave({
     hasUnsavedChanges: formState.isDirty,
     draft,
     refusedOperationId,
@@ -100,42 +98,39 @@ export function TastingForm({ title, userId, wine, params }: TastingFormProps) {
       kind="form"
       title={title}
       footer={
-        <>
-          {/* The stars cannot take focus, so they can be off screen when they are missing. */}
-          <InlineError message={rating.fieldState.error?.message} />
-          <Button label="Save" isLoading={isSaving} onPress={handleSubmit(submitInput)} />
-        </>
+        <SubmitButton
+          label="Save"
+          mutation={mutation}
+          validationMessage={rating.fieldState.error?.message}
+          onPress={handleSubmit(submitInput)}
+        />
       }
     >
       <RecordHeading userId={userId} wine={wine} />
       <DraftNotice draft={draft} />
-      <Card gap="sm">
-        <AppText role="heading" variant="heading" isCentered>
-          How was it?
-        </AppText>
-        <StarInput value={rating.field.value} onChange={rating.field.onChange} />
+      <RatingCard value={rating.field.value} onChange={rating.field.onChange}>
         {rating.field.value > 0 && rating.field.value <= MAX_DISLIKED_RATING && (
           <DislikeReasonChips value={dislikeReason.value} onChange={dislikeReason.onChange} />
         )}
-      </Card>
+      </RatingCard>
       <Section title="Notice any of these?" subtitle="Optional. There are no wrong answers.">
         <FlavorChips wine={wine} value={flavors.value} onChange={flavors.onChange} />
       </Section>
+      <FormTextField
+        control={control}
+        name="notes"
+        label="Notes"
+        placeholder="What you ate, who you were with, what it reminded you of"
+        hint="Only you see your journal."
+        multiline
+      />
       <Section
         title="How did it taste?"
-        subtitle="Stars are enough. These start at the wine’s usual taste, so move one only if you found it different."
+        subtitle="Set to this wine’s usual taste. Move any that felt different."
       >
         <TasteSliders taste={taste.value} onChange={taste.onChange} />
       </Section>
       <Column gap="lg">
-        <FormTextField
-          control={control}
-          name="notes"
-          label="Notes"
-          placeholder="What you ate, who you were with, what it reminded you of"
-          hint="Only you see your journal."
-          multiline
-        />
         <DateField
           label="Tasted on"
           value={tastedOn.field.value}

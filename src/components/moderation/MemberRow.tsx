@@ -2,8 +2,7 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '../../theme/scales';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
-import { IconTile } from '../common/IconTile';
-import { Column, Row } from '../common/Layout';
+import { Row } from '../common/Layout';
 
 interface MemberRowProps {
   name: string;
@@ -14,11 +13,8 @@ interface MemberRowProps {
 /** A member's name, with a button that lifts their block or suspension. */
 export function MemberRow({ name, actionLabel, mutation }: MemberRowProps) {
   return (
-    <Row gap="md" style={styles.row}>
-      <IconTile icon="person-outline" />
-      <Column isFlexible>
-        <AppText variant="strong">{name}</AppText>
-      </Column>
+    <Row isSpread isWrapping style={styles.row}>
+      <AppText variant="strong">{name}</AppText>
       <Button
         label={actionLabel}
         accessibleLabel={`${actionLabel} ${name}`}
@@ -31,5 +27,5 @@ export function MemberRow({ name, actionLabel, mutation }: MemberRowProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { paddingVertical: spacing.sm },
+  row: { paddingVertical: spacing.md },
 });

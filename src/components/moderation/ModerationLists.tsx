@@ -16,18 +16,20 @@ import { confirmAction } from '../../stores/dialog';
 import { spacing } from '../../theme/scales';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
+import { Divider } from '../common/Divider';
 import { EmptyState } from '../common/EmptyState';
+import { Icon } from '../common/Icon';
+import { IconNote } from '../common/IconNote';
 import { Card, Row } from '../common/Layout';
 import { QueryList } from '../common/QueryList';
 import { ReviewItem } from '../reviews/ReviewItem';
-import { IconNote } from '../common/IconNote';
 
 function VisibilityButton({ review }: { review: ModeratedReview }) {
   const { mutate, isPending } = useSetReviewHidden(review.id, !review.hidden);
   return (
     <Button
       label={review.hidden ? 'Unhide' : 'Hide'}
-      variant={review.hidden ? 'secondary' : 'danger'}
+      variant="secondary"
       isFlexible
       isLoading={isPending}
       onPress={mutate}
@@ -58,6 +60,7 @@ function SuspendButton({ review }: { review: ModeratedReview }) {
     <Button
       label="Suspend author"
       variant="plainDanger"
+      isFlexible
       isLoading={isPending}
       onPress={confirmSuspension}
     />
@@ -70,8 +73,14 @@ function ReportCard({ item }: { item: ReportedItem }) {
   const reasonText = reasons.map(reason => REPORT_REASON_LABELS[reason]).join(', ');
   const decision = (
     <>
-      <IconNote icon="flag-outline" text={`${formatCount(reportCount, 'report')}: ${reasonText}`} />
-      <Row>
+      <Divider />
+      <Row gap="md">
+        <Icon name="flag" color="warning" />
+        <AppText variant="label">
+          {formatCount(reportCount, 'report')}: {reasonText}
+        </AppText>
+      </Row>
+      <Row isWrapping>
         <Button
           label={review?.hidden ? 'Keep hidden' : 'Dismiss'}
           variant="secondary"

@@ -1,6 +1,7 @@
 import { setModeratorRoleContract } from '@corklight/core/moderation';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useController, useForm } from 'react-hook-form';
+import { confirmDiscard } from '../../hooks/useDiscardGuard';
 import { useSetModeratorRole } from '../../hooks/useModeration';
 import { FormTextField } from '../common/FormTextField';
 import { PillGroup } from '../common/PillGroup';
@@ -13,14 +14,21 @@ const ROLE_OPTIONS = [
 ];
 
 export function ModeratorRoleSheet({ onClose }: { onClose(): void }) {
-  const { control, handleSubmit } = useForm({
+  const { control, getValues, handleSubmit } = useForm({
     resolver: zodResolver(setModeratorRoleContract.request),
     defaultValues: { email: '', isModerator: true },
   });
   const role = useController({ control, name: 'isModerator' }).field;
   const roleChange = useSetModeratorRole(onClose);
+
+  async function confirmClose(): Promise<void> {
+    if (getValues('email') === '' || (await confirmDiscard())) {
+      onClose();
+    }
+  }
+
   return (
-    <Sheet title="Change a role" onClose={onClose}>
+    <Sheet title="Change a role" onClose={confirmClose}>
       <FormTextField
         control={control}
         name="email"

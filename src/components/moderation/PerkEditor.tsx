@@ -10,7 +10,6 @@ import { z } from 'zod';
 import { getDevice } from '../../device/deviceRegistry';
 import { useFormClose } from '../../hooks/useFormClose';
 import { useSavePerk } from '../../hooks/useModeration';
-import { ChoiceRow } from '../common/ChoiceRow';
 import { FormTextField } from '../common/FormTextField';
 import { MenuGroup, MenuRow } from '../common/MenuRow';
 import { Screen } from '../common/Screen';
@@ -61,9 +60,16 @@ export function PerkEditor({ perk }: { perk: Perk | undefined }) {
   return (
     <Screen
       kind="form"
-      title={perk ? 'Edit perk' : 'New partner perk'}
+      title={perk ? 'Edit perk' : 'New perk'}
       footer={<SubmitButton label="Save perk" mutation={save} onPress={submit} />}
     >
+      <MenuGroup>
+        <MenuRow
+          label="Offer this perk"
+          isChecked={active.value}
+          onPress={() => active.onChange(!active.value)}
+        />
+      </MenuGroup>
       <FormTextField control={control} name="title" label="Title" />
       <FormTextField
         control={control}
@@ -73,12 +79,6 @@ export function PerkEditor({ perk }: { perk: Perk | undefined }) {
         multiline
       />
       <FormTextField control={control} name="cost" label="Cost in tokens" inputMode="numeric" />
-      <ChoiceRow
-        label="Offer this perk to members"
-        role="checkbox"
-        isChecked={active.value}
-        onPress={() => active.onChange(!active.value)}
-      />
       {perk?.kind !== 'feature' && (
         <>
           <FormTextField

@@ -3,8 +3,10 @@ import { formatCount } from '@corklight/core/text';
 import { useNavigation } from '@react-navigation/native';
 import { useAllPerks } from '../../hooks/useModeration';
 import { joinDetails } from '../../utils/joinDetails';
-import { MenuRow } from '../common/MenuRow';
-import { QueryList } from '../common/QueryList';
+import { Button } from '../common/Button';
+import { MenuGroup, MenuRow } from '../common/MenuRow';
+import { QueryView } from '../common/QueryView';
+import { ScrollContent } from '../common/Screen';
 import { getPerkIcon } from '../rewards/featureScreens';
 
 function describePerk({ active, cost, stock }: Perk): string {
@@ -18,17 +20,29 @@ function describePerk({ active, cost, stock }: Perk): string {
 export function PerkList({ userId }: { userId: string }) {
   const navigation = useNavigation();
   return (
-    <QueryList
-      query={useAllPerks(userId)}
-      renderItem={perk => (
-        <MenuRow
-          label={perk.title}
-          detail={describePerk(perk)}
-          icon={perk.active ? getPerkIcon(perk) : 'pause-circle-outline'}
-          onPress={() => navigation.navigate('PerkForm', { perkId: perk.id })}
-        />
-      )}
-      emptyState={null}
-    />
+    <ScrollContent>
+      <QueryView query={useAllPerks(userId)}>
+        {perks => (
+          <>
+            <Button
+              label="New partner perk"
+              icon="add"
+              onPress={() => navigation.navigate('PerkForm', {})}
+            />
+            <MenuGroup>
+              {perks.map(perk => (
+                <MenuRow
+                  key={perk.id}
+                  label={perk.title}
+                  detail={describePerk(perk)}
+                  icon={perk.active ? getPerkIcon(perk) : 'pause-circle-outline'}
+                  onPress={() => navigation.navigate('PerkForm', { perkId: perk.id })}
+                />
+              ))}
+            </MenuGroup>
+          </>
+        )}
+      </QueryView>
+    </ScrollContent>
   );
 }

@@ -18,13 +18,12 @@ const EXPLANATIONS: Record<ReportTarget['kind'], string> = {
   reply: 'A moderator will see this one reply, and nothing else from your chat.',
 };
 
-type ReportProps = ReportTarget & { onClose(): void };
-
-export function ReportForm({ onClose, ...target }: ReportProps) {
+/** Lets a member report a review or a sommelier reply. Open while mounted. */
+export function ReportSheet({ onClose, ...target }: ReportTarget & { onClose(): void }) {
   const [reason, setReason] = useState<ReportReason | null>(null);
   const report = useReportContent(target, onClose);
   return (
-    <>
+    <Sheet title={`Report this ${target.kind}`} onClose={onClose}>
       <AppText variant="small">{EXPLANATIONS[target.kind]}</AppText>
       <OptionList title="Reason" options={REASON_OPTIONS} value={reason} onSelect={setReason} />
       <SubmitButton
@@ -33,15 +32,6 @@ export function ReportForm({ onClose, ...target }: ReportProps) {
         mutation={report}
         onPress={() => reason && report.mutate(reason)}
       />
-    </>
-  );
-}
-
-/** Lets a member report a review or a sommelier reply. Open while mounted. */
-export function ReportSheet(props: ReportProps) {
-  return (
-    <Sheet title={`Report this ${props.kind}`} onClose={props.onClose}>
-      <ReportForm {...props} />
     </Sheet>
   );
 }

@@ -4,6 +4,7 @@ import type { WineSummary } from '@corklight/core/wine';
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useCellarContents } from '../../hooks/useCellar';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { spacing } from '../../theme/scales';
 import { AppText } from '../common/AppText';
 import { Column } from '../common/Layout';
@@ -22,6 +23,7 @@ interface OwnWineChoicesProps {
 /** The choices that need no connection: a new private wine, and the member's own wines. */
 export function OwnWineChoices({ searchText, onSelect, onCreate }: OwnWineChoicesProps) {
   const contents = useCellarContents();
+  const isNarrow = useIsNarrowWindow();
   const wines = useMemo(
     () =>
       filterByText(listOwnWines(contents), searchText, getWineSearchText).slice(
@@ -36,7 +38,7 @@ export function OwnWineChoices({ searchText, onSelect, onCreate }: OwnWineChoice
         <MenuRow
           icon="add-circle-outline"
           label="Add a wine yourself"
-          detail="For one that isn’t in the catalog"
+          detail={isNarrow ? undefined : 'For one that isn’t in the catalog'}
           onPress={onCreate}
         />
       </MenuGroup>

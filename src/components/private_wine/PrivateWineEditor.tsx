@@ -7,12 +7,12 @@ import type { PrivateWineFields } from '@corklight/core/privateWine';
 import { WINE_TYPE_LABELS, WINE_TYPES, type WineType } from '@corklight/core/wine';
 import { useMemo } from 'react';
 import { useController, useWatch, type Control } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 import { VINTAGE_FIELD } from '../cellar/vintageField';
-import { AppText } from '../common/AppText';
+import { FormFieldPair } from '../common/FormFieldPair';
 import { FormTextField } from '../common/FormTextField';
+import { IconNote } from '../common/IconNote';
 import { InlineError } from '../common/InlineError';
-import { Column, Row } from '../common/Layout';
+import { Column } from '../common/Layout';
 import { PillGroup } from '../common/PillGroup';
 import { StylePreview } from './StylePreview';
 
@@ -61,25 +61,21 @@ export function PrivateWineEditor({ control, evidence }: PrivateWineEditorProps)
           />
           <InlineError message={style.type ? null : type.fieldState.error?.message} />
         </Column>
-        <Row gap="md" style={styles.row}>
-          <Column isFlexible>
-            <FormTextField
-              control={control}
-              {...VINTAGE_FIELD}
-              hint={undefined}
-              placeholder="Year or NV"
-            />
-          </Column>
-          <Column isFlexible>
-            <FormTextField
-              control={control}
-              name="abv"
-              label="Alcohol %"
-              placeholder="Optional"
-              inputMode="decimal"
-            />
-          </Column>
-        </Row>
+        <FormFieldPair>
+          <FormTextField
+            control={control}
+            {...VINTAGE_FIELD}
+            hint={undefined}
+            placeholder="Year or NV"
+          />
+          <FormTextField
+            control={control}
+            name="abv"
+            label="Alcohol %"
+            placeholder="Optional"
+            inputMode="decimal"
+          />
+        </FormFieldPair>
       </Column>
       {style.type ? (
         <StylePreview
@@ -88,12 +84,11 @@ export function PrivateWineEditor({ control, evidence }: PrivateWineEditorProps)
           onChangeTaste={taste.onChange}
         />
       ) : (
-        <AppText variant="small">
-          Give a name or a type, and we’ll show how it’s likely to taste.
-        </AppText>
+        <IconNote
+          icon="bulb-outline"
+          text="Give a name or a type, and we’ll show how it’s likely to taste."
+        />
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({ row: { alignItems: 'flex-start' } });

@@ -4,11 +4,14 @@ import {
   type DescribedWine,
 } from '@corklight/core/knowledge/describeWine';
 import { pickTaste, type Taste } from '@corklight/core/taste';
+import compact from 'lodash/compact';
+import uniq from 'lodash/uniq';
 import { useMember } from '../../stores/account';
-import { joinDetails } from '../../utils/joinDetails';
 import { VerdictBanner } from '../advice/VerdictBanner';
 import { AppText } from '../common/AppText';
+import { Badge } from '../common/Badge';
 import { Button } from '../common/Button';
+import { Row } from '../common/Layout';
 import { Section } from '../common/Section';
 import { TasteSliders } from '../journal/TasteSliders';
 import { TasteBars } from '../taste/TasteBars';
@@ -24,7 +27,7 @@ interface StylePreviewProps {
 /** What a wine of this style is like, before it is saved. */
 export function StylePreview({ wine, isTasteEstimated, onChangeTaste }: StylePreviewProps) {
   const tier = useMember()?.tier ?? 'beginner';
-  const facts = joinDetails(wine.grapes.join(', '), wine.region, wine.country);
+  const facts = uniq(compact([...wine.grapes, wine.region, wine.country]));
   return (
     <>
       <VerdictBanner wine={wine} />
@@ -61,7 +64,13 @@ export function StylePreview({ wine, isTasteEstimated, onChangeTaste }: StylePre
       )}
       <Section title="What to expect" subtitle={ESTIMATE_LABEL}>
         <AppText>{writeTastingNotes(wine)}</AppText>
-        {facts !== '' && <AppText variant="label">{facts}</AppText>}
+        {facts.length > 0 && (
+          <Row isWrapping>
+            {facts.map(fact => (
+              <Badge key={fact} label={fact} />
+            ))}
+          </Row>
+        )}
       </Section>
       <Section title="Food pairings">
         <AppText>{writePairings(wine).find(pairing => pairing.tier === tier)?.text}</AppText>

@@ -1,5 +1,8 @@
+import { StyleSheet } from 'react-native';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { usePalate } from '../../hooks/usePalate';
 import { useRequireMember } from '../../hooks/useRequireMember';
+import { Illustration } from '../art/Illustration';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { HeroCard } from '../common/HeroCard';
@@ -16,10 +19,16 @@ const BENEFITS: { icon: IconName; text: string }[] = [
 export function GuestProfile() {
   const requireMember = useRequireMember();
   const hasPalate = usePalate() !== null;
+  const isNarrow = useIsNarrowWindow();
   return (
     <>
       <HeroCard>
         <Column gap="lg">
+          {!isNarrow && (
+            <Column style={styles.art}>
+              <Illustration scene="signUp" />
+            </Column>
+          )}
           <AppText role="heading" variant="title">
             {hasPalate ? 'Save your palate' : 'Start your wine journey'}
           </AppText>
@@ -43,3 +52,5 @@ export function GuestProfile() {
     </>
   );
 }
+
+const styles = StyleSheet.create({ art: { alignItems: 'center' } });

@@ -2,7 +2,7 @@ import type { User } from '@corklight/core/account';
 import { formatCount } from '@corklight/core/text';
 import { getNextTier, TIER_LABELS, TIER_THRESHOLDS } from '@corklight/core/tiers';
 import { AppText } from '../common/AppText';
-import { Card, Row } from '../common/Layout';
+import { Card, Column, Row } from '../common/Layout';
 import { ProgressBar } from '../common/ProgressBar';
 
 /** The progress track: wines tried against the next tier's threshold. It is full for an expert. */
@@ -11,10 +11,12 @@ export function JourneyCard({ tier, triedCount }: Pick<User, 'tier' | 'triedCoun
   const threshold = TIER_THRESHOLDS[nextTier ?? tier];
   return (
     <Card>
-      <Row isSpread isWrapping>
-        <AppText role="heading" variant="strong">
-          Your palate journey
-        </AppText>
+      <Row>
+        <Column isFlexible>
+          <AppText role="heading" variant="strong">
+            Your palate journey
+          </AppText>
+        </Column>
         <AppText variant="strong">
           {nextTier ? `${triedCount}/${threshold}` : formatCount(triedCount, 'wine')}
         </AppText>

@@ -1,19 +1,16 @@
 import type { User } from '@corklight/core/account';
 import { useNavigation } from '@react-navigation/native';
-import { format } from 'date-fns/format';
 import { useJourney } from '../../hooks/useCellar';
 import { useSignOut } from '../../hooks/useSignOut';
-import { AppText } from '../common/AppText';
-import { Column, Row } from '../common/Layout';
+import { Column } from '../common/Layout';
 import { MenuGroup, MenuRow } from '../common/MenuRow';
-import { TierBadge } from '../wine/WineBadges';
 import { JourneyCard } from './JourneyCard';
 import { PalateSection } from './PalateSection';
+import { ProfileHeading } from './ProfileHeading';
 import { RecentFavorites } from './RecentFavorites';
 import { RecentTastings } from './RecentTastings';
 import { StatTiles } from './StatTiles';
 import { StyleJourney } from './StyleJourney';
-import { TierMedal } from './TierMedal';
 
 export function MemberProfile({ member }: { member: User }) {
   const navigation = useNavigation();
@@ -21,26 +18,13 @@ export function MemberProfile({ member }: { member: User }) {
   const signOut = useSignOut();
   return (
     <>
-      <Row gap="lg">
-        <TierMedal tier={journey.tier} size={72} />
-        <Column isFlexible gap="xs">
-          <AppText variant="title" numberOfLines={2}>
-            {member.displayName}
-          </AppText>
-          <Row isWrapping>
-            <TierBadge tier={journey.tier} />
-            <AppText variant="small">Joined {format(member.createdAt, 'MMM yyyy')}</AppText>
-          </Row>
-        </Column>
-      </Row>
+      <ProfileHeading member={member} tier={journey.tier} />
       <Column gap="sm">
         <JourneyCard {...journey} />
         <StatTiles member={member} />
       </Column>
       <PalateSection />
-      <StyleJourney />
       <RecentTastings />
-      <RecentFavorites />
       <MenuGroup>
         <MenuRow
           icon="gift-outline"
@@ -70,6 +54,8 @@ export function MemberProfile({ member }: { member: User }) {
           />
         )}
       </MenuGroup>
+      <RecentFavorites />
+      <StyleJourney />
       <MenuGroup>
         <MenuRow icon="log-out-outline" label="Sign out" onPress={signOut} />
       </MenuGroup>

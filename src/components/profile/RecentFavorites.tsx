@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRecentFavorites } from '../../hooks/useMemberHistory';
 import { SeeAllButton } from '../advice/SeeAllButton';
-import { Column } from '../common/Layout';
+import { DividedList } from '../common/Divider';
 import { Section } from '../common/Section';
 import { WineLinkRow } from '../wine/WineLinkRow';
 
@@ -18,11 +18,11 @@ export function RecentFavorites() {
       title="Your favorites"
       action={<SeeAllButton subject="favorites" onPress={() => navigation.navigate('Favorites')} />}
     >
-      <Column>
+      <DividedList>
         {wines.map(wine => (
           <WineLinkRow key={wine.id} wine={wine} />
         ))}
-      </Column>
+      </DividedList>
     </Section>
   );
 }

@@ -1,19 +1,27 @@
 import type { User } from '@corklight/core/account';
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useJournalEntries } from '../../hooks/useCellar';
 import { useFavoriteIds } from '../../hooks/useFavorites';
 import { spacing } from '../../theme/scales';
 import { surfaceStyles } from '../../theme/surfaceStyles';
+import { RetryNote } from '../advice/RetryNote';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { Row } from '../common/Layout';
 import { Touchable } from '../common/Touchable';
 
+/** Fits the longest label at the default text size. */
+const MIN_TILE_WIDTH = 62;
+
 export function StatTiles({ member }: { member: User }) {
   const navigation = useNavigation();
-  const tastingCount = useJournalEntries().data?.length;
-  const favoriteCount = useFavoriteIds().data?.length;
+  const { fontScale } = useWindowDimensions();
+  const journalQuery = useJournalEntries();
+  const favoriteQuery = useFavoriteIds();
+  const failedQuery = [journalQuery, favoriteQuery].find(query => query.error && !query.data);
+  const tastingCount = journalQuery.data?.length;
+  const favoriteCount = favoriteQuery.data?.length;
   const tiles = [
     { label: 'Journal', count: tastingCount, icon: 'book', color: 'body', route: 'Journal' },
     {
@@ -31,30 +39,37 @@ export function StatTiles({ member }: { member: User }) {
       route: 'TokenHistory',
     },
   ] as const;
+
+  function refetchCounts(): void {
+    journalQuery.refetch();
+    void favoriteQuery.refetch();
+  }
+
   return (
-    <Row isWrapping>
-      {tiles.map(({ label, count, icon, color, route }) => (
-        <Touchable
-          key={label}
-          label={count === undefined ? label : `${label}: ${count}`}
-          onPress={() => navigation.navigate(route)}
-          style={[surfaceStyles.card, styles.tile]}
-        >
-          <Icon name={icon} color={color} />
-          <AppText variant="title">{count?.toLocaleString('en-US') ?? '–'}</AppText>
-          <AppText variant="small">{label}</AppText>
-        </Touchable>
-      ))}
-    </Row>
+    <>
+      <Row isWrapping>
+        {tiles.map(({ label, count, icon, color, route }) => (
+          <Touchable
+            key={label}
+            label={count === undefined ? label : `${label}: ${count}`}
+            onPress={() => navigation.navigate(route)}
+            style={[surfaceStyles.card, styles.tile, { flexBasis: MIN_TILE_WIDTH * fontScale }]}
+          >
+            <Icon name={icon} color={color} />
+            <AppText variant="title">{count?.toLocaleString('en-US') ?? '–'}</AppText>
+            <AppText variant="small">{label}</AppText>
+          </Touchable>
+        ))}
+      </Row>
+      {failedQuery && <RetryNote error={failedQuery.error} onRetry={refetchCounts} />}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
-    minWidth: '30%',
     alignItems: 'center',
-    paddingHorizontal: spacing.xs,
     paddingVertical: spacing.md,
   },
 });

@@ -21,7 +21,13 @@ export function NoReviews({ wineId, tier }: { wineId: string; tier: Tier | null 
       scene="reviews"
       title="No reviews to show yet"
       hint="Tried it? A sentence in your own words helps the next person choose."
-      actions={[{ label: 'Write one', onPress: () => requireMember('write reviews', openForm) }]}
+      actions={[
+        {
+          label: 'Write one',
+          variant: 'secondary',
+          onPress: () => requireMember('write reviews', openForm),
+        },
+      ]}
     />
   );
 }

@@ -11,18 +11,19 @@ import { useFormClose } from '../../hooks/useFormClose';
 import { useFormDraft } from '../../hooks/useFormDraft';
 import { useDeleteReview, useSaveReview } from '../../hooks/useReviews';
 import { useWineById } from '../../hooks/useWines';
+import { findDraft } from '../../stores/drafts';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { FormTextField } from '../common/FormTextField';
 import { IconButton } from '../common/IconButton';
 import { IconNote } from '../common/IconNote';
-import { InlineError } from '../common/InlineError';
-import { Card, Column } from '../common/Layout';
+import { Column, Row } from '../common/Layout';
 import { Screen } from '../common/Screen';
-import { StarInput } from '../common/Stars';
 import { SubmitButton } from '../common/SubmitButton';
 import { DraftNotice } from '../journal/DraftNotice';
-import { WineRow } from '../wine/WineRow';
+import { RatingCard } from '../journal/RatingCard';
+import { getWineHeading } from '../wine/wineHeading';
+import { WinePicture } from '../wine/WinePicture';
 import { HiddenNotice } from './HiddenNotice';
 
 const draftSchema = z.object({ stars: z.number(), text: z.string() });
@@ -42,11 +43,13 @@ export function ReviewEditor({ member, wineId, review, canEarnTokens }: ReviewEd
     resetOptions: { keepDirtyValues: true },
   });
   const { control, formState, handleSubmit } = form;
+  // A draft that was started offline has no recordId, even if the member has a review.
+  const hasDraftWithoutRecord = findDraft(member.id, { kind: 'review', wineId }) !== undefined;
   const draft = useFormDraft(form, {
     userId: member.id,
     kind: 'review',
     wineId,
-    recordId: review?.id,
+    recordId: hasDraftWithoutRecord ? undefined : review?.id,
     schema: draftSchema,
   });
   const stars = useController({ control, name: 'stars' });
@@ -60,7 +63,7 @@ export function ReviewEditor({ member, wineId, review, canEarnTokens }: ReviewEd
   return (
     <Screen
       kind="form"
-      title={review ? 'Edit your review' : 'Write a review'}
+      title={review ? 'Edit review' : 'Write a review'}
       action={
         review && (
           <IconButton
@@ -76,31 +79,34 @@ export function ReviewEditor({ member, wineId, review, canEarnTokens }: ReviewEd
         <SubmitButton
           label={review ? 'Save changes' : 'Post review'}
           mutation={save}
+          validationMessage={stars.fieldState.error?.message}
           isDisabled={deletion.isPending}
           onPress={handleSubmit(input => save.mutate(input, { onSuccess: closeForm }))}
         />
       }
     >
       <Column gap="lg">
-        {wine && <WineRow wine={wine} />}
-        {review && (
+        {wine && (
+          <Row gap="md">
+            <WinePicture wine={wine} width={52} height={68} />
+            <AppText variant="strong">{getWineHeading(wine).title}</AppText>
+          </Row>
+        )}
+        {review && !review.hidden && (
           <AppText variant="small">
             You’ve already reviewed this wine. You can edit it here.
           </AppText>
         )}
         {review?.hidden && <HiddenNotice review={review} />}
         <DraftNotice draft={draft} />
-        <Card>
-          <StarInput value={stars.field.value} onChange={stars.field.onChange} />
-        </Card>
-        <InlineError message={stars.fieldState.error?.message} />
+        <RatingCard value={stars.field.value} onChange={stars.field.onChange} />
       </Column>
       <FormTextField
         control={control}
         name="text"
         label="Your review"
         placeholder="What did it taste like? What did you eat with it? Everyday words are best."
-        hint={`${textLength.toLocaleString('en-US')} / ${MAX_REVIEW_LENGTH.toLocaleString('en-US')}`}
+        counterText={`${textLength.toLocaleString('en-US')} / ${MAX_REVIEW_LENGTH.toLocaleString('en-US')}`}
         multiline
       />
       <Column gap="sm">

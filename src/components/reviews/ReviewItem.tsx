@@ -5,7 +5,6 @@ import { spacing } from '../../theme/scales';
 import { formatDay } from '../../utils/calendarDates';
 import { joinDetails } from '../../utils/joinDetails';
 import { AppText } from '../common/AppText';
-import { Badge } from '../common/Badge';
 import { IconButton } from '../common/IconButton';
 import { Card, Column, Row } from '../common/Layout';
 import { Stars } from '../common/Stars';
@@ -24,9 +23,8 @@ export function ReviewItem({ review, onOpenMenu, children }: ReviewItemProps) {
       <Row style={styles.header}>
         <Column isFlexible gap="xs">
           <Row isWrapping style={styles.line}>
-            <AppText variant="strong">{authorName}</AppText>
+            <AppText variant="strong">{review.isOwn ? 'Your review' : authorName}</AppText>
             <TierBadge tier={review.authorTier} />
-            {review.isOwn && <Badge label="You" />}
           </Row>
           <Row isWrapping style={styles.line}>
             <Stars value={review.stars} />

@@ -70,12 +70,14 @@ export function ReviewListHeader({
   const countText = formatCount(count, 'review');
   return (
     <Column gap="sm">
-      <PillGroup
-        label="Reviewer tier"
-        options={TIER_OPTIONS}
-        value={tier}
-        onChange={value => onChange({ tier: value, order })}
-      />
+      {(ratings.ratingCount > 0 || tier !== null) && (
+        <PillGroup
+          label="Reviewer tier"
+          options={TIER_OPTIONS}
+          value={tier}
+          onChange={value => onChange({ tier: value, order })}
+        />
+      )}
       {count > 0 && (
         <Row isSpread isWrapping>
           <Row accessible role="img" aria-label={`${title}: ${avg.toFixed(1)} of 5, ${countText}`}>

@@ -7,7 +7,7 @@ import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Column } from '../common/Layout';
 import { Sheet } from '../common/Sheet';
-import { ReportForm } from '../moderation/ReportSheet';
+import { ReportSheet } from '../moderation/ReportSheet';
 
 interface ReviewMenuProps {
   review: PublicReview;
@@ -35,19 +35,15 @@ function AuthorActions({ review, onClose }: ReviewMenuProps) {
   );
 }
 
-function ReaderActions({ review, onClose }: ReviewMenuProps) {
-  const [isReporting, setIsReporting] = useState(false);
+function ReaderActions({ review, onClose, onReport }: ReviewMenuProps & { onReport(): void }) {
   const block = useBlockAuthor(review);
-  if (isReporting) {
-    return <ReportForm kind="review" targetId={review.id} onClose={onClose} />;
-  }
   return (
     <Column gap="sm">
       <Button
         label="Report this review"
         icon="flag-outline"
         variant="secondary"
-        onPress={() => setIsReporting(true)}
+        onPress={onReport}
       />
       {review.authorName !== null && (
         <>
@@ -69,10 +65,18 @@ function ReaderActions({ review, onClose }: ReviewMenuProps) {
 
 /** The actions that a member has on one review. Open while mounted. */
 export function ReviewMenu(props: ReviewMenuProps) {
-  const { isOwn } = props.review;
+  const { id, isOwn } = props.review;
+  const [isReporting, setIsReporting] = useState(false);
+  if (isReporting) {
+    return <ReportSheet kind="review" targetId={id} onClose={props.onClose} />;
+  }
   return (
     <Sheet title={isOwn ? 'Your review' : 'Something wrong?'} onClose={props.onClose}>
-      {isOwn ? <AuthorActions {...props} /> : <ReaderActions {...props} />}
+      {isOwn ? (
+        <AuthorActions {...props} />
+      ) : (
+        <ReaderActions {...props} onReport={() => setIsReporting(true)} />
+      )}
     </Sheet>
   );
 }

@@ -1,5 +1,6 @@
 import { EARNING_KINDS, TOKEN_AMOUNTS } from '@corklight/core/rewards';
 import { formatCount } from '@corklight/core/text';
+import { Illustration } from '../art/Illustration';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
 import { HeroCard } from '../common/HeroCard';
@@ -7,15 +8,24 @@ import { Icon } from '../common/Icon';
 import { Column, Row } from '../common/Layout';
 import { TOKEN_EVENT_STYLES } from './tokenEventStyles';
 
-export function BalanceHero({ tokenBalance }: { tokenBalance: number }) {
-  const balanceText = formatCount(tokenBalance, 'token');
+interface BalanceHeroProps {
+  tokenBalance: number;
+  /** Pass false while the screen shows the mascot elsewhere. */
+  hasMascot: boolean;
+}
+
+export function BalanceHero({ tokenBalance, hasMascot }: BalanceHeroProps) {
   return (
-    <HeroCard>
-      <Column accessible role="group" aria-label={`Your balance: ${balanceText}`}>
-        <AppText variant="label">Your balance</AppText>
+    <HeroCard art={hasMascot && <Illustration scene="rewards" />}>
+      <Column
+        accessible
+        role="group"
+        aria-label={`Your balance: ${formatCount(tokenBalance, 'token')}`}
+      >
+        <AppText variant="label">Your tokens</AppText>
         <Row>
           <Icon name="sparkles" size={26} color="star" />
-          <AppText variant="display">{balanceText}</AppText>
+          <AppText variant="display">{tokenBalance.toLocaleString('en-US')}</AppText>
         </Row>
       </Column>
       <Row isWrapping>

@@ -27,14 +27,13 @@ export function FlightSteps({ axis, direction, steps }: TastingFlight & { axis: 
       isTasted || opinions.some(opinion => opinion.hasStars && opinion.wine.id === wine.id),
   );
   const tastedCount = tastedFlags.filter(Boolean).length;
-  const remainingCount = steps.length - tastedCount;
   return (
     <Section
       title={`Toward ${vocabulary[direction]} wines`}
       subtitle={
-        remainingCount === 0
+        tastedCount === steps.length
           ? 'Flight complete'
-          : `${tastedCount} of ${steps.length} tasted, ${remainingCount} to go`
+          : `${tastedCount} of ${steps.length} tasted`
       }
       action={
         <IconButton
@@ -47,7 +46,7 @@ export function FlightSteps({ axis, direction, steps }: TastingFlight & { axis: 
     >
       <ProgressBar label="Wines tasted" value={tastedCount} max={steps.length} />
       {steps.map(({ wine, guidance }, index) => (
-        <Card key={wine.id} gap="sm">
+        <Card key={wine.id}>
           <Row isSpread isWrapping>
             <Row>
               <AppText variant="label">{STEP_TITLES[index]}</AppText>

@@ -1,12 +1,19 @@
 import type { Perk, PerkAvailability } from '@corklight/core/rewards';
 import { formatCount } from '@corklight/core/text';
-import { joinDetails } from '../../utils/joinDetails';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { IconTile } from '../common/IconTile';
 import { Card, Column, Row } from '../common/Layout';
 import { ProgressBar } from '../common/ProgressBar';
 import { getPerkIcon } from './featureScreens';
+
+const BUTTON_LABELS: Record<PerkAvailability, string> = {
+  available: 'Redeem',
+  unaffordable: 'Redeem',
+  out_of_stock: 'Out of stock',
+  limit_reached: 'Redeemed',
+};
 
 interface PerkCardProps {
   perk: Perk;
@@ -23,38 +30,41 @@ export function PerkCard({
   isRedeeming,
   onRedeem,
 }: PerkCardProps) {
-  const buttonLabels: Record<PerkAvailability, string> = {
-    available: 'Redeem',
-    unaffordable: `Redeem · ${formatCount(perk.cost - tokenBalance, 'token')} short`,
-    out_of_stock: 'Out of stock',
-    limit_reached: 'Redeemed',
-  };
+  const isNarrow = useIsNarrowWindow();
+  const buttonLabel = BUTTON_LABELS[availability];
+  const isUnaffordable = availability === 'unaffordable';
   return (
     <Card>
       <Row gap="md">
         <IconTile icon={getPerkIcon(perk)} />
         <Column isFlexible>
           <AppText variant="strong">{perk.title}</AppText>
-          <AppText variant="label" color="body">
-            {joinDetails(
-              formatCount(perk.cost, 'token'),
-              Boolean(perk.stock) && `${perk.stock} left`,
-            )}
-          </AppText>
+          {perk.stock ? <AppText variant="caption">{perk.stock} left</AppText> : null}
         </Column>
       </Row>
       {perk.description ? <AppText variant="small">{perk.description}</AppText> : null}
-      {availability === 'unaffordable' && (
+      {isUnaffordable && (
         <ProgressBar label={`Tokens toward ${perk.title}`} value={tokenBalance} max={perk.cost} />
       )}
-      <Button
-        label={buttonLabels[availability]}
-        accessibleLabel={`${buttonLabels[availability]}: ${perk.title}`}
-        variant="secondary"
-        isDisabled={availability !== 'available'}
-        isLoading={isRedeeming}
-        onPress={onRedeem}
-      />
+      <Row isSpread isWrapping>
+        <Column>
+          <AppText variant="strong">{formatCount(perk.cost, 'token')}</AppText>
+          {isUnaffordable && (
+            <AppText variant="caption">
+              {(perk.cost - tokenBalance).toLocaleString('en-US')} more to go
+            </AppText>
+          )}
+        </Column>
+        <Button
+          label={buttonLabel}
+          accessibleLabel={`${buttonLabel}: ${perk.title}`}
+          variant="secondary"
+          isDisabled={availability !== 'available'}
+          isLoading={isRedeeming}
+          isFlexible={isNarrow}
+          onPress={onRedeem}
+        />
+      </Row>
     </Card>
   );
 }

@@ -23,7 +23,7 @@ export function PremiumScreen({ feature, hasFreeTrial, children }: PremiumScreen
     if (hasFreeTrial || member.unlockedFeatures.includes(feature)) {
       return palate ? children(member) : <QuizInvitation />;
     }
-    return <UnlockInvitation title="Not unlocked yet" />;
+    return <UnlockInvitation feature={feature} title="Not unlocked yet" />;
   }
 
   return (

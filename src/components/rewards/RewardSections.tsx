@@ -98,7 +98,7 @@ export function RewardSections(props: RewardProps) {
       )}
       <Section title="Partner perks" subtitle="Codes to use with our partners">
         {member.isSuspended ? <SuspensionNotice /> : partnerCards}
-        {partnerCards.length === 0 && (
+        {!member.isSuspended && partnerCards.length === 0 && (
           <Card>
             <AppText variant="small">No new perks right now. Your tokens never expire.</AppText>
           </Card>

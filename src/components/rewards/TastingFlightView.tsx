@@ -72,13 +72,13 @@ function FlightPicker({ member, savedAxes }: { member: User; savedAxes: TasteAxi
       return <SavedFlight key={axis} userId={member.id} axis={axis} isUnlocked={isUnlocked} />;
     }
     if (savedAxes.length > 0) {
-      return <UnlockInvitation title="Unlock a flight for every taste" />;
+      return <UnlockInvitation feature="tasting_flights" title="Unlock a flight for every taste" />;
     }
     return (
       <EmptyState
-        scene="rewards"
+        scene="quiz"
         title="Your first flight is free"
-        hint="Choose a taste above. We pick three wines within your budget that stretch it step by step."
+        hint="A flight is three wines in your budget, each a step further in one taste."
         actions={[
           {
             label: `Start with ${TASTE_VOCABULARY[axis].label.toLowerCase()}`,
@@ -91,7 +91,7 @@ function FlightPicker({ member, savedAxes }: { member: User; savedAxes: TasteAxi
 
   return (
     <>
-      <PillGroup label="Taste to stretch" options={AXIS_OPTIONS} value={axis} onChange={setAxis} />
+      <PillGroup label="Taste to explore" options={AXIS_OPTIONS} value={axis} onChange={setAxis} />
       {renderFlight()}
     </>
   );

@@ -1,5 +1,6 @@
 import type { TokenEvent } from '@corklight/core/rewards';
 import { StyleSheet } from 'react-native';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { spacing } from '../../theme/scales';
 import { formatDay } from '../../utils/calendarDates';
 import { joinDetails } from '../../utils/joinDetails';
@@ -10,6 +11,7 @@ import { TOKEN_EVENT_STYLES } from './tokenEventStyles';
 
 export function TokenEventRow({ event }: { event: TokenEvent }) {
   const { label, icon } = TOKEN_EVENT_STYLES[event.kind];
+  const isNarrow = useIsNarrowWindow();
   const isCredit = event.amount > 0;
   const amountText = isCredit ? `+${event.amount}` : String(event.amount).replace('-', '−');
   const details = joinDetails(label, formatDay(event.createdAt));
@@ -21,11 +23,9 @@ export function TokenEventRow({ event }: { event: TokenEvent }) {
       gap="md"
       style={styles.row}
     >
-      <IconTile icon={icon} />
+      {!isNarrow && <IconTile icon={icon} />}
       <Column isFlexible>
-        <AppText variant="strong" numberOfLines={2}>
-          {event.title || label}
-        </AppText>
+        <AppText variant="strong">{event.title || label}</AppText>
         <AppText variant="small">{details}</AppText>
       </Column>
       <AppText variant="heading" color={isCredit ? 'success' : 'body'}>
@@ -36,5 +36,5 @@ export function TokenEventRow({ event }: { event: TokenEvent }) {
 }
 
 const styles = StyleSheet.create({
-  row: { paddingTop: spacing.gutter },
+  row: { paddingVertical: spacing.md },
 });

@@ -1,23 +1,17 @@
-import { Linking } from 'react-native';
-import { getDevice } from '../../device/deviceRegistry';
 import { useAppSettings } from '../../hooks/useAppSettings';
-import { showToast } from '../../stores/toast';
+import { useContactSupport } from '../../hooks/useContactSupport';
+import { formatEmailAddress } from '../account/formatEmailAddress';
 import { MenuRow } from '../common/MenuRow';
 
 export function ContactRow() {
   const { supportEmail } = useAppSettings();
-
-  async function openMailApp(): Promise<void> {
-    const subject = encodeURIComponent(`Corklight ${getDevice().appVersion}`);
-    try {
-      await Linking.openURL(`mailto:${supportEmail}?subject=${subject}`);
-    } catch {
-      getDevice().copyText(supportEmail);
-      showToast('No mail app found, so we copied the address.');
-    }
-  }
-
+  const contactSupport = useContactSupport();
   return (
-    <MenuRow label="Contact us" detail={supportEmail} icon="mail-outline" onPress={openMailApp} />
+    <MenuRow
+      label="Contact us"
+      detail={formatEmailAddress(supportEmail)}
+      icon="mail-outline"
+      onPress={contactSupport}
+    />
   );
 }
