@@ -2,7 +2,7 @@ import { create } from 'zustand';
 
 export interface DialogButton {
   label: string;
-  variant: 'primary' | 'secondary' | 'danger';
+  variant: 'primary' | 'secondary' | 'danger' | 'plainDanger';
 }
 
 interface DialogContent {

@@ -37,6 +37,7 @@ export const colors = {
   success: '#2ecc71',
   warning: '#f5a623',
   errorText: '#ff7b6e',
+  errorTint: '#3d2424',
   errorFill: '#c0392b',
 } as const;
 export type ColorRole = keyof typeof colors;

@@ -16,6 +16,16 @@ interface ChoiceRowProps {
   onPress(): void;
 }
 
+export function ChoiceIcon({ role, isChecked }: Pick<ChoiceRowProps, 'role' | 'isChecked'>) {
+  return (
+    <Icon
+      name={ICONS[role][isChecked ? 'checked' : 'unchecked']}
+      size={24}
+      color={isChecked ? 'accentText' : 'hint'}
+    />
+  );
+}
+
 export function ChoiceRow({ label, role, isChecked, onPress }: ChoiceRowProps) {
   return (
     <Touchable
@@ -25,11 +35,7 @@ export function ChoiceRow({ label, role, isChecked, onPress }: ChoiceRowProps) {
       onPress={onPress}
       style={styles.row}
     >
-      <Icon
-        name={ICONS[role][isChecked ? 'checked' : 'unchecked']}
-        size={24}
-        color={isChecked ? 'accentText' : 'hint'}
-      />
+      <ChoiceIcon role={role} isChecked={isChecked} />
       <AppText color={isChecked ? 'heading' : 'body'}>{label}</AppText>
     </Touchable>
   );

@@ -4,6 +4,7 @@ import { colors } from '../../theme/colors';
 import { spacing } from '../../theme/scales';
 import { surfaceStyles } from '../../theme/surfaceStyles';
 import { AppText } from './AppText';
+import { ChoiceIcon } from './ChoiceRow';
 import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Layout';
 import { Touchable } from './Touchable';
@@ -14,18 +15,30 @@ interface MenuRowProps {
   icon?: IconName;
   detail?: string;
   isDestructive?: boolean;
+  /** Makes the row a checkbox. */
+  isChecked?: boolean;
 }
 
-export function MenuRow({ label, onPress, icon, detail, isDestructive }: MenuRowProps) {
+export function MenuRow({ label, onPress, icon, detail, isDestructive, isChecked }: MenuRowProps) {
+  const isCheckbox = isChecked !== undefined;
   return (
-    <Touchable label={detail ? `${label}, ${detail}` : label} onPress={onPress}>
+    <Touchable
+      label={detail ? `${label}, ${detail}` : label}
+      role={isCheckbox ? 'checkbox' : 'button'}
+      aria-checked={isChecked}
+      onPress={onPress}
+    >
       <Row gap="md" style={styles.row}>
         {icon && <Icon name={icon} size={22} color={isDestructive ? 'errorText' : 'body'} />}
         <Column isFlexible>
           <AppText color={isDestructive ? 'errorText' : 'heading'}>{label}</AppText>
           {detail ? <AppText variant="small">{detail}</AppText> : null}
         </Column>
-        <Icon name="chevron-forward" size={18} color="hint" />
+        {isCheckbox ? (
+          <ChoiceIcon role="checkbox" isChecked={isChecked} />
+        ) : (
+          <Icon name="chevron-forward" size={18} color="hint" />
+        )}
       </Row>
     </Touchable>
   );

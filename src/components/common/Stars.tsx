@@ -9,10 +9,10 @@ import { Column } from './Layout';
 const STAR_VALUES = [1, 2, 3, 4, 5];
 const STAR_CAPTIONS = [
   'Tap a star',
-  'Not for me',
+  'Never again',
+  'Didn’t like it',
   'It was okay',
-  'Good',
-  'Really liked it',
+  'Liked it',
   'Loved it',
 ];
 

@@ -31,6 +31,7 @@ function FavoriteWines({ wineIds, renderWine, header }: FavoriteListProps & { wi
       query={useWineSummaries(wineIds)}
       header={header}
       renderItem={renderWine}
+      hasDividers
       emptyState={<NoFavorites />}
     />
   );
