@@ -1,11 +1,13 @@
+import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../components/common/EmptyState';
 import { MenuGroup, MenuRow } from '../components/common/MenuRow';
 import { QueryList } from '../components/common/QueryList';
-import { Screen, Toolbar } from '../components/common/Screen';
+import { Screen } from '../components/common/Screen';
 import { RecentScanCard } from '../components/scan/RecentScanCard';
 import { useConfirmedBottles } from '../hooks/useScannedBottles';
 import type { ScreenProps } from '../navigation/routes';
 import { useRecentScans } from '../stores/scans/recentScans';
+import { spacing } from '../theme/scales';
 
 export function RecentScansScreen({ navigation }: ScreenProps<'RecentScans'>) {
   const scans = useRecentScans();
@@ -16,17 +18,19 @@ export function RecentScansScreen({ navigation }: ScreenProps<'RecentScans'>) {
   });
   return (
     <Screen title="Recent scans" isScrollable={false}>
-      <Toolbar>
-        <MenuGroup>
-          <MenuRow
-            icon="reader-outline"
-            label="Past wine lists"
-            onPress={() => navigation.navigate('PastLists')}
-          />
-        </MenuGroup>
-      </Toolbar>
       <QueryList
         query={{ ...bottles, data: bottles.data || items.length > 0 ? items : undefined }}
+        header={
+          <View style={styles.header}>
+            <MenuGroup>
+              <MenuRow
+                icon="reader-outline"
+                label="Past wine lists"
+                onPress={() => navigation.navigate('PastLists')}
+              />
+            </MenuGroup>
+          </View>
+        }
         renderItem={({ scan, wine }) => <RecentScanCard scan={scan} wine={wine} />}
         emptyState={
           <EmptyState
@@ -40,3 +44,7 @@ export function RecentScansScreen({ navigation }: ScreenProps<'RecentScans'>) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { paddingBottom: spacing.lg },
+});

@@ -22,6 +22,7 @@ function SavedMatches({ userId }: { userId: string }) {
   return (
     <QueryList
       query={isWaitingForWines ? { ...wines, data: undefined } : matches}
+      hasDividers
       renderItem={match => <SavedMatchRow match={match} winesById={winesById} />}
       emptyState={
         <EmptyState

@@ -2,8 +2,10 @@ import { compareBottles, MAX_COMPARED_BOTTLES } from '@corklight/core/bottle_sca
 import { findFoods } from '@corklight/core/knowledge/foods';
 import { mealSchema } from '@corklight/core/list_scans/listScan';
 import { useMemo, useState } from 'react';
+import { UnknownDishNote } from '../components/advice/UnknownDishNote';
 import { Button } from '../components/common/Button';
 import { EmptyState } from '../components/common/EmptyState';
+import { IconButton } from '../components/common/IconButton';
 import { IconNote } from '../components/common/IconNote';
 import { Card, Column } from '../components/common/Layout';
 import { Screen } from '../components/common/Screen';
@@ -49,17 +51,12 @@ export function ScanComparisonScreen({ navigation }: ScreenProps<'ScanComparison
   return (
     <Screen
       title={TITLE}
-      action={<Button label="Clear" variant="plain" onPress={clearComparison} />}
+      action={<IconButton label="Clear" icon="trash-outline" onPress={clearComparison} />}
       footer={footer}
     >
       <Column gap="md">
         <MealField value={mealText} onChangeText={setMealText} />
-        {meal !== '' && foods.length === 0 && (
-          <IconNote
-            icon="help-circle-outline"
-            text="We don’t know that dish. Try its main ingredient or its sauce."
-          />
-        )}
+        {meal !== '' && foods.length === 0 && <UnknownDishNote />}
         {comparison ? (
           <>
             <WinnerCard {...comparison} />

@@ -3,7 +3,6 @@ import { Column, Row } from '../components/common/Layout';
 import { QueryView } from '../components/common/QueryView';
 import { Screen } from '../components/common/Screen';
 import { SkeletonBlock, SkeletonGroup } from '../components/common/Skeleton';
-import { ComparisonPills } from '../components/scan/comparison/ComparisonPills';
 import { FavoriteButton } from '../components/wine_detail/FavoriteButton';
 import { WineActions } from '../components/wine_detail/WineActions';
 import { WineTabs } from '../components/wine_detail/WineTabs';
@@ -24,7 +23,7 @@ const SKELETON = (
   </SkeletonGroup>
 );
 
-export function WineScreen({ route }: ScreenProps<'Wine'>) {
+export function WineScreen({ navigation, route }: ScreenProps<'Wine'>) {
   const { wineId, vintage, scanId } = route.params;
   const wineQuery = useWineById(wineId);
   const wine = wineQuery.data;
@@ -36,7 +35,8 @@ export function WineScreen({ route }: ScreenProps<'Wine'>) {
             <EmptyState
               scene="search"
               title="Wine not found"
-              hint="It isn’t in the catalog. Try a search instead."
+              hint="It may have been removed, or the link is mistyped."
+              actions={[{ label: 'Search wines', onPress: () => navigation.replace('Search') }]}
             />
           )}
         </QueryView>
@@ -48,14 +48,9 @@ export function WineScreen({ route }: ScreenProps<'Wine'>) {
       title="Wine"
       isScrollable={false}
       action={<FavoriteButton wineId={wine.id} />}
-      footer={
-        <>
-          {scanId && <ComparisonPills scanId={scanId} />}
-          <WineActions wineId={wine.id} vintage={vintage} />
-        </>
-      }
+      footer={<WineActions wineId={wine.id} vintage={vintage} />}
     >
-      <WineTabs key={wine.id} wine={wine} />
+      <WineTabs key={wine.id} wine={wine} scanId={scanId} />
     </Screen>
   );
 }

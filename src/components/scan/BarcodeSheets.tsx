@@ -3,7 +3,7 @@ import { hasErrorCode } from '@corklight/core/errors';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Sheet } from '../common/Sheet';
-import { describeScanFailure } from './describeScanFailure';
+import { describeScanFailure, listWaitingScanActions } from './scanFailure';
 
 interface BarcodeSheetProps {
   onTypeBarcode(): void;
@@ -48,11 +48,9 @@ export function BarcodeFailureSheet({
       {hasErrorCode(error, 'invalid-argument') ? (
         <Button label="Type the number" onPress={onTypeBarcode} />
       ) : (
-        <>
-          <Button label="Try again" onPress={onRetry} />
-          <Button label="Keep it for later" variant="secondary" onPress={onClose} />
-          <Button label="Discard it" variant="plainDanger" onPress={onDiscard} />
-        </>
+        listWaitingScanActions(error, { onRetry, onKeep: onClose, onDiscard }).map(action => (
+          <Button key={action.label} {...action} />
+        ))
       )}
     </Sheet>
   );

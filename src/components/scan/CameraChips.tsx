@@ -75,7 +75,7 @@ function ComparisonChip() {
   return scans.length === 0 ? null : (
     <CameraChip
       photoId={listPhotoIds(scans).at(0)}
-      status={`${scans.length} of ${MAX_COMPARED_BOTTLES} bottles`}
+      status={`${scans.length} of ${MAX_COMPARED_BOTTLES}`}
       actionLabel="Compare"
       onPress={() => navigation.navigate('ScanComparison')}
     />

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { colors } from '../../theme/colors';
 import { radii, spacing } from '../../theme/scales';
 import { Button } from '../common/Button';
@@ -21,6 +22,7 @@ interface CameraControlsProps {
 }
 
 export function CameraControls(props: CameraControlsProps) {
+  const isNarrow = useIsNarrowWindow();
   return (
     <Row style={styles.row}>
       <IconButton
@@ -31,7 +33,9 @@ export function CameraControls(props: CameraControlsProps) {
       />
       {props.mode === 'barcode' ? (
         <Button
-          label="Type the number"
+          label={isNarrow ? 'Type' : 'Type the number'}
+          accessibleLabel="Type the number"
+          icon={isNarrow ? 'keypad-outline' : undefined}
           variant="secondary"
           onPress={props.onTypeBarcode}
           style={styles.typeButton}

@@ -118,7 +118,13 @@ export function CameraStage(props: CameraStageProps) {
     </Column>
   );
   return (
-    <Screen {...props.header} isScrollable={false} background={background} footer={controls}>
+    <Screen
+      {...props.header}
+      isScrollable={false}
+      hasDividers={false}
+      background={background}
+      footer={controls}
+    >
       <View style={styles.viewfinder}>
         <FramingGuide
           mode={mode}

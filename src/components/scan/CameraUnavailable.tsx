@@ -33,7 +33,7 @@ export function CameraUnavailable({
         <EmptyState
           icon="camera"
           title="Camera access is off"
-          hint="Corklight uses the camera only to read labels, barcodes and wine lists. Allow it in Settings, or use a photo you already have."
+          hint="We use it only to read labels, barcodes and wine lists."
           actions={[{ label: 'Open settings', onPress: openSettings }, ...alternatives]}
         />
       ) : (

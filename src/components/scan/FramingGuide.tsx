@@ -7,7 +7,7 @@ import { CornerBrackets } from './CornerBrackets';
 import type { ScanMode } from './scanModes';
 
 const FRAME_SIZES = {
-  label: { width: '76%', height: '74%' },
+  label: { width: '76%', height: '78%' },
   barcode: { width: '86%', height: '44%' },
   list: { width: '92%', height: '94%' },
 } as const;
@@ -20,22 +20,26 @@ export function FramingGuide({ mode, hint }: { mode: ScanMode; hint: string }) {
   }));
   return (
     <View style={styles.overlay}>
-      <Animated.View style={[styles.frame, sizeStyle]}>
-        <CornerBrackets />
-        <View aria-live="polite" style={styles.hint}>
-          <AppText variant="caption" color="heading" isCentered maxFontSizeMultiplier={1.4}>
-            {hint}
-          </AppText>
-        </View>
-      </Animated.View>
+      <View style={styles.frameArea}>
+        <Animated.View style={sizeStyle}>
+          <CornerBrackets />
+        </Animated.View>
+      </View>
+      <View aria-live="polite" style={styles.hint}>
+        <AppText variant="caption" color="heading" isCentered maxFontSizeMultiplier={1.4}>
+          {hint}
+        </AppText>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  overlay: { flex: 1, alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
-  frame: { alignItems: 'center', justifyContent: 'flex-end', padding: spacing.lg },
+  // The padding keeps a label's brackets below the chips.
+  overlay: { flex: 1, paddingTop: spacing.xl, alignItems: 'center', pointerEvents: 'none' },
+  frameArea: { flex: 1, alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center' },
   hint: {
+    marginHorizontal: spacing.gutter,
     paddingHorizontal: spacing.md,
     paddingVertical: 6,
     borderRadius: radii.card,

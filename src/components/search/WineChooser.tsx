@@ -13,6 +13,10 @@ interface WineChooserProps {
   onSelect(wine: WineSummary): void;
   initialText?: string;
   autoFocus?: boolean;
+  /** Pass false where the member compares the results with a real label. */
+  hasPictures?: boolean;
+  /** Shown above the field until a search needs the space for its results. */
+  introduction?: ReactElement;
   /** Extra choices above the catalog results, also shown offline. */
   renderHeader?: (searchText: string) => ReactElement | null;
 }
@@ -22,6 +26,8 @@ export function WineChooser({
   onSelect,
   initialText = '',
   autoFocus = true,
+  hasPictures,
+  introduction,
   renderHeader,
 }: WineChooserProps) {
   const [text, setText] = useState(initialText);
@@ -30,6 +36,7 @@ export function WineChooser({
   return (
     <>
       <Toolbar>
+        {text === '' && introduction}
         <SearchField
           label={SEARCH_LABEL}
           autoFocus={autoFocus}
@@ -41,7 +48,10 @@ export function WineChooser({
         key={searchText}
         query={results}
         header={renderHeader?.(searchText)}
-        renderItem={wine => <WineRow wine={wine} onPress={() => onSelect(wine)} />}
+        hasDividers
+        renderItem={wine => (
+          <WineRow wine={wine} hasPicture={hasPictures} onPress={() => onSelect(wine)} />
+        )}
         emptyState={
           <EmptyState
             scene="search"

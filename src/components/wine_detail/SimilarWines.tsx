@@ -1,7 +1,7 @@
 import type { WineSummary } from '@corklight/core/wine';
 import { useSimilarWines } from '../../hooks/useAdvice';
 import { RetryNote } from '../advice/RetryNote';
-import { Column } from '../common/Layout';
+import { DividedList } from '../common/Divider';
 import { Section } from '../common/Section';
 import { SkeletonRows } from '../common/Skeleton';
 import { WineRail } from '../discover/WineRail';
@@ -20,11 +20,11 @@ export function SimilarWines({ wine }: { wine: WineSummary }) {
     <>
       {data.cheaper.length > 0 && (
         <Section title="Like this, for less">
-          <Column>
+          <DividedList>
             {data.cheaper.map(cheaperWine => (
               <WineLinkRow key={cheaperWine.id} wine={cheaperWine} />
             ))}
-          </Column>
+          </DividedList>
         </Section>
       )}
       {data.similar.length > 0 && (

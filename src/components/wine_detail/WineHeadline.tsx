@@ -15,11 +15,14 @@ import { WineTypeBadge } from '../wine/WineBadges';
 import { getWineHeading } from '../wine/wineHeading';
 import { WinePicture } from '../wine/WinePicture';
 
+const PICTURE_SIZE = { width: 120, height: 160 };
+const NARROW_PICTURE_SIZE = { width: 68, height: 92 };
+
 function WineryLink({ wine }: { wine: Wine }) {
   const navigation = useNavigation();
   const link = isPrivateWineId(wine.id)
     ? {
-        text: joinDetails(wine.wineryName, 'Edit'),
+        text: 'Edit this wine',
         label: 'Edit this wine',
         onPress: () => navigation.navigate('PrivateWineForm', { wineId: wine.id }),
       }
@@ -39,34 +42,39 @@ function WineryLink({ wine }: { wine: Wine }) {
 }
 
 export function WineHeadline({ wine }: { wine: Wine }) {
-  const isSideBySide = !useIsNarrowWindow();
-  const Frame = isSideBySide ? Row : Column;
+  const isNarrow = useIsNarrowWindow();
   const origin = joinDetails(wine.region, wine.country);
+  const details = (
+    <>
+      <WineryLink wine={wine} />
+      <Row isWrapping>
+        <WineTypeBadge type={wine.type} />
+        <Badge label={formatWinePrice(wine)} />
+        {isPrivateWineId(wine.id) ? (
+          <Badge label="Only you see this wine" />
+        ) : (
+          <RatingSummary average={wine.ratingAvg} count={wine.ratingCount} />
+        )}
+      </Row>
+    </>
+  );
   return (
-    <Frame gap="lg" style={styles.frame}>
-      <WinePicture wine={wine} width={120} height={160} />
-      <Column isFlexible={isSideBySide} style={styles.text}>
-        <AppText role="heading" variant="heading">
-          {appendVintage(getWineHeading(wine).title, wine)}
-        </AppText>
-        {origin !== '' && <AppText variant="small">{origin}</AppText>}
-        <WineryLink wine={wine} />
-        <Row isWrapping>
-          <WineTypeBadge type={wine.type} />
-          <Badge label={formatWinePrice(wine)} />
-          {isPrivateWineId(wine.id) ? (
-            <Badge label="Only you see this wine" />
-          ) : (
-            <RatingSummary average={wine.ratingAvg} count={wine.ratingCount} />
-          )}
-        </Row>
-      </Column>
-    </Frame>
+    <Column>
+      <Row gap="lg">
+        <WinePicture wine={wine} {...(isNarrow ? NARROW_PICTURE_SIZE : PICTURE_SIZE)} />
+        <Column isFlexible>
+          <AppText role="heading" variant="heading">
+            {appendVintage(getWineHeading(wine).title, wine)}
+          </AppText>
+          {origin !== '' && <AppText variant="small">{origin}</AppText>}
+          {!isNarrow && details}
+        </Column>
+      </Row>
+      {isNarrow && details}
+    </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { alignItems: 'flex-start' },
-  text: { maxWidth: '100%' },
   link: { flexDirection: 'row', alignItems: 'center', alignSelf: 'flex-start', maxWidth: '100%' },
 });

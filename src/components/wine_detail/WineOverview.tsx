@@ -8,8 +8,7 @@ import { useMember } from '../../stores/account';
 import { showMessage } from '../../stores/dialog';
 import { AppText } from '../common/AppText';
 import { Carousel } from '../common/Carousel';
-import { Icon } from '../common/Icon';
-import { Column, Row } from '../common/Layout';
+import { Column } from '../common/Layout';
 import { MenuGroup, MenuRow } from '../common/MenuRow';
 import { Pill } from '../common/Pill';
 import { Section } from '../common/Section';
@@ -78,10 +77,7 @@ export function WineOverview({ wine }: { wine: Wine }) {
         <TasteBars taste={wine} />
       </Section>
       <Section title="Food pairings">
-        <Row gap="md">
-          <Icon name="restaurant-outline" color="secondary" />
-          <AppText>{pairing}</AppText>
-        </Row>
+        <AppText>{pairing}</AppText>
       </Section>
       <PriceCard wine={wine} />
       <Section title="Its style">

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useOwnRecord } from '../../hooks/useMemberHistory';
 import { useRequireMember } from '../../hooks/useRequireMember';
 import { useWineReviews, type ReviewSelection } from '../../hooks/useReviews';
+import { RetryNote } from '../advice/RetryNote';
 import { VerdictBanner } from '../advice/VerdictBanner';
 import { Column } from '../common/Layout';
 import { QueryList } from '../common/QueryList';
@@ -13,6 +14,7 @@ import { NoReviews } from '../reviews/NoReviews';
 import { ReviewItem } from '../reviews/ReviewItem';
 import { ReviewListHeader } from '../reviews/ReviewListHeader';
 import { ReviewMenu } from '../reviews/ReviewMenu';
+import { ComparisonPills } from '../scan/comparison/ComparisonPills';
 import { OwnRecordTab } from './OwnRecordTab';
 import { WineHeadline } from './WineHeadline';
 import { WineOverview } from './WineOverview';
@@ -25,7 +27,7 @@ const TABS = [
 type Tab = (typeof TABS)[number]['value'];
 
 /** The tabs share one list, so that switching between them keeps the scroll position. */
-export function WineTabs({ wine }: { wine: Wine }) {
+export function WineTabs({ wine, scanId }: { wine: Wine; scanId?: string }) {
   const requireMember = useRequireMember();
   const record = useOwnRecord(wine.id);
   const [chosenTab, setChosenTab] = useState<Tab | null>(null);
@@ -48,6 +50,7 @@ export function WineTabs({ wine }: { wine: Wine }) {
           <Column gap="lg">
             <WineHeadline wine={wine} />
             <VerdictBanner wine={wine} />
+            {scanId ? <ComparisonPills scanId={scanId} /> : null}
             {tabs.length > 1 && (
               <SegmentedControl options={tabs} value={tab} onChange={setChosenTab} />
             )}
@@ -71,6 +74,7 @@ export function WineTabs({ wine }: { wine: Wine }) {
             {review.hidden && <HiddenNotice review={review} />}
           </ReviewItem>
         )}
+        ErrorComponent={RetryNote}
         emptyState={isReviewTab ? <NoReviews wineId={wine.id} tier={selection.tier} /> : null}
       />
       {/* A sign-in reloads the list, which then tells whether the review is the member's own. */}

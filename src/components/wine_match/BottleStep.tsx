@@ -7,8 +7,9 @@ import { useRecentScans } from '../../stores/scans/recentScans';
 import { spacing } from '../../theme/scales';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
+import { DividedList } from '../common/Divider';
 import { Column } from '../common/Layout';
-import { Screen, Toolbar } from '../common/Screen';
+import { Screen } from '../common/Screen';
 import { WineChooser } from '../search/WineChooser';
 import { WineRow } from '../wine/WineRow';
 import { getReferenceTitle, type MatchReference } from './matchReference';
@@ -33,13 +34,15 @@ function RecentScanChoices({
       <AppText role="heading" variant="label">
         Recent scans
       </AppText>
-      {matches.slice(0, MAX_RECENT_CHOICES).map(({ scan, wine }) => (
-        <WineRow
-          key={wine.id}
-          wine={wine}
-          onPress={() => onSelect(wine.id, getScanVintage(scan))}
-        />
-      ))}
+      <DividedList>
+        {matches.slice(0, MAX_RECENT_CHOICES).map(({ scan, wine }) => (
+          <WineRow
+            key={wine.id}
+            wine={wine}
+            onPress={() => onSelect(wine.id, getScanVintage(scan))}
+          />
+        ))}
+      </DividedList>
       <AppText role="heading" variant="label" style={styles.catalogHeading}>
         Catalog
       </AppText>
@@ -49,24 +52,27 @@ function RecentScanChoices({
 
 export function BottleStep({ reference, onChangeReference, onSelect }: BottleStepProps) {
   const navigation = useNavigation();
+  const steps = (
+    <Column gap="xs">
+      <StepHeading
+        stepNumber={1}
+        title={getReferenceTitle(reference)}
+        action={<Button label="Change" variant="plain" onPress={onChangeReference} />}
+      />
+      <StepHeading stepNumber={2} title="Scan or search the bottle" isActive />
+      <Button
+        label="Scan the bottle"
+        icon="scan"
+        onPress={() => navigation.navigate('MatchScan')}
+        style={styles.scanButton}
+      />
+    </Column>
+  );
   return (
     <Screen title="Wine Match" isScrollable={false}>
-      <Toolbar>
-        <StepHeading
-          stepNumber={1}
-          title={getReferenceTitle(reference)}
-          action={<Button label="Change" variant="plain" onPress={onChangeReference} />}
-        />
-        <StepHeading stepNumber={2} title="Scan or search the bottle" isActive />
-        <Button
-          label="Scan the bottle"
-          icon="scan"
-          onPress={() => navigation.navigate('MatchScan')}
-          style={styles.scanButton}
-        />
-      </Toolbar>
       <WineChooser
         autoFocus={false}
+        introduction={steps}
         onSelect={wine => onSelect(wine.id)}
         renderHeader={searchText => (
           <RecentScanChoices searchText={searchText} onSelect={onSelect} />
@@ -78,5 +84,5 @@ export function BottleStep({ reference, onChangeReference, onSelect }: BottleSte
 
 const styles = StyleSheet.create({
   catalogHeading: { marginTop: spacing.md },
-  scanButton: { marginBottom: spacing.md },
+  scanButton: { marginBottom: spacing.sm },
 });

@@ -3,6 +3,7 @@ import { calculateMatchScore } from '@corklight/core/taste';
 import { gradeCloseness, writeVerdict } from '@corklight/core/verdict';
 import { formatWineTitle } from '@corklight/core/wine';
 import { StyleSheet } from 'react-native';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useWineById } from '../../hooks/useWines';
 import { AppText } from '../common/AppText';
 import { EmptyState } from '../common/EmptyState';
@@ -34,6 +35,7 @@ export function MatchResult({
   onChangeReference,
   onChangeBottle,
 }: MatchResultProps) {
+  const isNarrow = useIsNarrowWindow();
   const wineQuery = useWineById(wineId);
   const wine = wineQuery.data;
   if (!wine) {
@@ -73,9 +75,9 @@ export function MatchResult({
         />
       }
     >
-      <Row gap="lg">
+      <Row gap="lg" style={isNarrow && styles.stacked}>
         <MatchRing score={score} size="large" grade={gradeCloseness(reference.taste, wine)} />
-        <AppText variant="heading">
+        <AppText variant="heading" isCentered={isNarrow}>
           {writeVerdict(
             reference.wine ?? reference.taste,
             wine,
@@ -112,5 +114,6 @@ export function MatchResult({
 }
 
 const styles = StyleSheet.create({
+  stacked: { flexDirection: 'column' },
   sides: { alignItems: 'stretch' },
 });

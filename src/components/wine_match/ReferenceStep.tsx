@@ -1,7 +1,6 @@
-import { PALATE_STYLES } from '@corklight/core/quiz/palateStyles';
 import { useNavigation } from '@react-navigation/native';
 import { usePalate } from '../../hooks/usePalate';
-import { MenuGroup, MenuRow } from '../common/MenuRow';
+import { Button } from '../common/Button';
 import { Screen, Toolbar } from '../common/Screen';
 import { FavoriteList } from '../wine/FavoriteList';
 import { WineRow } from '../wine/WineRow';
@@ -16,14 +15,19 @@ export function ReferenceStep({ onSelect }: { onSelect(favoriteWineId: string | 
       title="Wine Match"
       isScrollable={false}
       footer={
-        <MenuGroup>
-          <MenuRow
-            icon="sparkles-outline"
+        palate ? (
+          <Button
             label="Use my palate instead"
-            detail={palate ? PALATE_STYLES[palate.wineType].label : 'Take the quiz first'}
-            onPress={() => (palate ? onSelect(null) : navigation.navigate('Quiz'))}
+            variant="secondary"
+            onPress={() => onSelect(null)}
           />
-        </MenuGroup>
+        ) : (
+          <Button
+            label="Take the quiz instead"
+            variant="secondary"
+            onPress={() => navigation.navigate('Quiz')}
+          />
+        )
       }
     >
       <Toolbar>

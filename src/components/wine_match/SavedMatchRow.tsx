@@ -60,9 +60,7 @@ export function SavedMatchRow({ match, winesById }: SavedMatchRowProps) {
           <AppText variant="strong" numberOfLines={4}>
             {title}
           </AppText>
-          <AppText variant="small" numberOfLines={2}>
-            {comparison}
-          </AppText>
+          <AppText variant="small">{comparison}</AppText>
         </Column>
       </Touchable>
       <IconButton

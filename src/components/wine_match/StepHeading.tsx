@@ -21,7 +21,7 @@ export function StepHeading({ stepNumber, title, isActive, action }: StepHeading
         </AppText>
       </View>
       <Column isFlexible>
-        <AppText role="heading" variant={isActive ? 'heading' : 'body'} numberOfLines={2}>
+        <AppText role="heading" variant={isActive ? 'strong' : 'small'} numberOfLines={2}>
           {title}
         </AppText>
       </Column>

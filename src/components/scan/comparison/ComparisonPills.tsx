@@ -1,20 +1,14 @@
-import { StyleSheet } from 'react-native';
-import { spacing } from '../../../theme/scales';
-import { Row } from '../../common/Layout';
+import { Carousel } from '../../common/Carousel';
 import { Pill } from '../../common/Pill';
 import { useComparisonActions } from './useComparisonActions';
 
 /** Leads from the page of a scanned wine to the comparison tray. */
 export function ComparisonPills({ scanId }: { scanId: string }) {
   return (
-    <Row isWrapping style={styles.row}>
+    <Carousel>
       {useComparisonActions(scanId).map(({ label, icon, onPress }) => (
         <Pill key={label} label={label} icon={icon} onPress={onPress} />
       ))}
-    </Row>
+    </Carousel>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { justifyContent: 'center', rowGap: 0, marginTop: -spacing.sm },
-});

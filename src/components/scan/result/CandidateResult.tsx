@@ -20,7 +20,7 @@ import { WineDescription, WineVerdict } from './WineAnswer';
 const STATUSES = {
   sure: { icon: 'checkmark-circle', text: 'In our catalog' },
   guess: { icon: 'help-circle', text: 'Our best guess' },
-  several: { icon: 'help-circle', text: 'A few wines fit' },
+  several: { icon: 'help-circle', text: 'Similar names' },
 } as const;
 
 function getTitle({ reading, isConfident }: ResultProps['scan'], hasLeadingWine: boolean): string {
@@ -47,9 +47,10 @@ export function CandidateResult(props: ResultProps & { onReject(): void }) {
   const readingNote = scan.reading?.name ? (
     <IconNote icon="text-outline" text={`We read “${formatWineTitle(scan.reading)}”.`} />
   ) : null;
-  const otherCards = candidates
-    .filter(wine => wine !== leadingWine)
-    .map(wine => <BottleCard key={wine.id} wine={wine} onPress={() => acceptWine(wine)} />);
+  const otherWines = hasLead || isLeadRejected ? candidates.slice(1) : candidates;
+  const otherCards = otherWines.map(wine => (
+    <BottleCard key={wine.id} wine={wine} onPress={() => acceptWine(wine)} />
+  ));
   const footer = leadingWine && (
     <ResultActions
       scanId={scan.id}
@@ -63,6 +64,7 @@ export function CandidateResult(props: ResultProps & { onReject(): void }) {
     <Screen
       title={getTitle(scan, hasLead)}
       background={<PhotoBackdrop photo={photo} />}
+      onBack={isLeadRejected ? () => setIsLeadRejected(false) : undefined}
       footer={footer}
     >
       <Column gap="lg">

@@ -4,7 +4,7 @@ import { confirmAction } from '../../../stores/dialog';
 import { discardPhotos } from '../../../stores/keptPhotos';
 import type { ButtonProps } from '../../common/Button';
 import { EmptyState } from '../../common/EmptyState';
-import { describeScanFailure } from '../describeScanFailure';
+import { describeScanFailure, listWaitingScanActions } from '../scanFailure';
 
 interface LabelFailureProps {
   scanId: string;
@@ -30,11 +30,11 @@ export function LabelFailure({ scanId, error, onRetry }: LabelFailureProps) {
 
   const actions: ButtonProps[] = hasErrorCode(error, 'invalid-argument')
     ? [{ label: 'Scan again', onPress: navigation.goBack }]
-    : [
-        { label: 'Try again', onPress: onRetry },
-        { label: 'Keep it for later', onPress: navigation.goBack },
-        { label: 'Discard it', variant: 'plainDanger', onPress: confirmDiscard },
-      ];
+    : listWaitingScanActions(error, {
+        onRetry,
+        onKeep: navigation.goBack,
+        onDiscard: confirmDiscard,
+      });
   return (
     <EmptyState
       {...describeScanFailure(error, 'photo')}

@@ -7,7 +7,7 @@ export function MissingScan() {
   return (
     <Screen title="Your bottle">
       <EmptyState
-        scene="scans"
+        scene="search"
         title="That scan is gone"
         hint="It was removed from this phone."
         actions={[{ label: 'Go back', onPress: navigation.goBack }]}

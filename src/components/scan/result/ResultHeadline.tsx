@@ -28,25 +28,34 @@ interface ResultHeadlineProps {
 export function ResultHeadline({ photo, status, title, detail, children }: ResultHeadlineProps) {
   const isNarrow = useIsNarrowWindow();
   useAnnouncement(joinDetails(status.text, title));
-  return (
-    <Row gap="lg">
-      {photo && <PhotoFrame photo={photo} style={[styles.photo, isNarrow && styles.smallPhoto]} />}
-      <Column isFlexible gap="sm">
-        <Row gap="xs">
-          <Icon name={status.icon} size={16} color="body" />
-          <AppText variant="caption" color="body">
-            {status.text}
-          </AppText>
-        </Row>
-        <Column gap="xs">
-          <AppText role="heading" variant={isNarrow ? 'heading' : 'title'} numberOfLines={5}>
-            {title}
-          </AppText>
-          {detail !== '' && <AppText variant="small">{detail}</AppText>}
-        </Column>
-        {children}
-      </Column>
+  const statusLine = (
+    <Row gap="xs">
+      <Icon name={status.icon} size={16} color="body" />
+      <AppText variant="caption" color="body">
+        {status.text}
+      </AppText>
     </Row>
+  );
+  return (
+    <Column gap="sm">
+      {isNarrow && statusLine}
+      <Row gap="lg">
+        {photo && (
+          <PhotoFrame photo={photo} style={[styles.photo, isNarrow && styles.smallPhoto]} />
+        )}
+        <Column isFlexible gap="sm">
+          {!isNarrow && statusLine}
+          <Column gap="xs">
+            <AppText role="heading" variant={isNarrow ? 'heading' : 'title'} numberOfLines={5}>
+              {title}
+            </AppText>
+            {detail !== '' && <AppText variant="small">{detail}</AppText>}
+          </Column>
+          {!isNarrow && children}
+        </Column>
+      </Row>
+      {isNarrow && children}
+    </Column>
   );
 }
 
@@ -70,5 +79,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.borderStrong,
   },
-  smallPhoto: { width: 84, height: 120 },
+  smallPhoto: { width: 76, height: 108 },
 });

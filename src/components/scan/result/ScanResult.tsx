@@ -55,7 +55,7 @@ export function ScanResult({ scan, photo, destination, onCrop }: ScanResultProps
     acceptWine,
     barcodeChoice: isMember && missedBarcode !== null && (
       <ChoiceRow
-        label={`Remember barcode ${missedBarcode} for this wine`}
+        label="Remember barcode for this wine"
         role="checkbox"
         isChecked={shouldLinkBarcode}
         onPress={() => setShouldLinkBarcode(!shouldLinkBarcode)}
@@ -74,6 +74,7 @@ export function ScanResult({ scan, photo, destination, onCrop }: ScanResultProps
       <Screen title="Search the catalog" isScrollable={false} onBack={() => setIsSearching(false)}>
         <WineChooser
           initialText={reading ? formatWineTitle(scan.editedFields ?? reading) : ''}
+          hasPictures={false}
           onSelect={acceptWine}
         />
       </Screen>
