@@ -39,7 +39,14 @@ export function ListPhotosScreen({ navigation }: ScreenProps<'ListPhotos'>) {
         </>
       }
     >
-      <Section title="Your photos" subtitle="They stay on this phone until the list is read.">
+      <Section
+        title="Your photos"
+        subtitle={
+          photoIds.length === 0
+            ? 'Add a photo of each page, up to four.'
+            : 'They stay on this phone until the list is read.'
+        }
+      >
         <PhotoSlots photoIds={photoIds} onAdd={navigation.goBack} />
       </Section>
       <MealField value={meal} onChangeText={setDraftMeal} />

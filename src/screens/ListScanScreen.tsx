@@ -6,12 +6,14 @@ import { Screen } from '../components/common/Screen';
 import { ListOptionsSheet } from '../components/list_scans/ListOptionsSheet';
 import { RankedList } from '../components/list_scans/RankedList';
 import { useDeleteListScan, useListScan } from '../hooks/useListScans';
+import { useScanNavigation } from '../hooks/useScanNavigation';
 import type { ScreenProps } from '../navigation/routes';
 import { confirmAction } from '../stores/dialog';
 import { acknowledgeListResult } from '../stores/listRequest';
 
 export function ListScanScreen({ navigation, route }: ScreenProps<'ListScan'>) {
   const { listScanId } = route.params;
+  const { openCamera } = useScanNavigation();
   const listQuery = useListScan(listScanId);
   const deleteList = useDeleteListScan(listScanId);
   const [areOptionsOpen, setAreOptionsOpen] = useState(false);
@@ -39,6 +41,7 @@ export function ListScanScreen({ navigation, route }: ScreenProps<'ListScan'>) {
               scene="lists"
               title="This list was deleted"
               hint="Scan it again to rank it."
+              actions={[{ label: 'Open the camera', onPress: openCamera }]}
             />
           )}
         </QueryView>

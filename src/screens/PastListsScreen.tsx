@@ -7,18 +7,18 @@ import { QueryList } from '../components/common/QueryList';
 import { Screen } from '../components/common/Screen';
 import { describeListContents, getListTitle } from '../components/list_scans/listTitle';
 import { useHistory } from '../hooks/useHistory';
+import { useScanNavigation } from '../hooks/useScanNavigation';
 import { cacheListScan } from '../stores/listScanCache';
 
 function PastLists({ userId }: { userId: string }) {
   const navigation = useNavigation();
   const query = useHistory('listScans', listScanSchema, userId);
-  const openScanTab = () => navigation.navigate('Tabs', { screen: 'Scan' }, { pop: true });
+  const { openCamera } = useScanNavigation();
   return (
     <QueryList
       query={{ ...query, data: query.data?.filter(listScan => listScan.status === 'done') }}
       renderItem={listScan => (
         <MenuRow
-          icon="reader-outline"
           label={getListTitle(listScan)}
           detail={describeListContents(listScan)}
           onPress={() => {
@@ -32,7 +32,7 @@ function PastLists({ userId }: { userId: string }) {
           scene="lists"
           title="No wine lists yet"
           hint="Photograph a restaurant’s list and we’ll rank it for you."
-          actions={[{ label: 'Open the camera', onPress: openScanTab }]}
+          actions={[{ label: 'Open the camera', onPress: openCamera }]}
         />
       }
     />

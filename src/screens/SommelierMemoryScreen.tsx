@@ -1,4 +1,5 @@
 import { MAX_FACT_COUNT } from '@corklight/core/sommelier/memory';
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { MemberGate } from '../components/account/MemberGate';
 import { AppText } from '../components/common/AppText';
@@ -13,9 +14,10 @@ import { confirmAction } from '../stores/dialog';
 import { spacing } from '../theme/scales';
 import { surfaceStyles } from '../theme/surfaceStyles';
 
-const TITLE = 'Sommelier memory';
+const TITLE = 'Memory';
 
 function Memory({ userId }: { userId: string }) {
+  const navigation = useNavigation();
   const { factsQuery, deleteFacts, isDeleting } = useSommelierMemory(userId);
 
   async function confirmDeleteAll(facts: string[]): Promise<void> {
@@ -37,6 +39,7 @@ function Memory({ userId }: { userId: string }) {
           icon="bookmark"
           title="Nothing remembered yet"
           hint="Tell the sommelier something like “I love fruity reds”, and it will show up here."
+          actions={[{ label: 'Back to the chat', onPress: navigation.goBack }]}
         />
       );
     }

@@ -1,23 +1,21 @@
 import type { User } from '@corklight/core/account';
 import { suggestPrompts } from '@corklight/core/sommelier/suggestedPrompts';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { MascotAvatar } from '../components/art/MascotAvatar';
 import { AppText } from '../components/common/AppText';
-import { EmptyState } from '../components/common/EmptyState';
 import { Gradient } from '../components/common/Gradient';
 import { Row } from '../components/common/Layout';
 import { QueryView } from '../components/common/QueryView';
 import { Screen, ScrollContent } from '../components/common/Screen';
 import { ChatFooter } from '../components/sommelier/ChatFooter';
 import { ChatMenu } from '../components/sommelier/ChatMenu';
-import { DataNotice } from '../components/sommelier/ChatNotices';
 import { ChatSkeleton } from '../components/sommelier/ChatSkeleton';
+import { ChatWelcome } from '../components/sommelier/ChatWelcome';
 import { GuestInvitation } from '../components/sommelier/GuestInvitation';
 import { MessageList } from '../components/sommelier/MessageList';
-import { useHasAvatarSpace } from '../components/sommelier/useHasAvatarSpace';
 import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useIsNarrowWindow } from '../hooks/useIsNarrowWindow';
 import { usePalate } from '../hooks/usePalate';
 import { useSommelierChat } from '../hooks/useSommelierChat';
 import { useSommelierStatus } from '../hooks/useSommelierStatus';
@@ -34,12 +32,11 @@ interface ChatProps {
 }
 
 function Chat({ member, topicWineId, onChangeTopic }: ChatProps) {
-  const navigation = useNavigation();
   const palate = usePalate();
   const chat = useSommelierChat(member.id);
   const { quota, hasBottles } = useSommelierStatus(member.id);
   const topicWine = useWineSummaries(topicWineId ? [topicWineId] : []).data?.[0] ?? null;
-  const hasAvatarSpace = useHasAvatarSpace();
+  const isNarrow = useIsNarrowWindow();
   const hasMessages = chat.messages.length > 0;
   useAnnouncement(chat.lastAnswer?.exchange.reply.text);
 
@@ -49,7 +46,7 @@ function Chat({ member, topicWineId, onChangeTopic }: ChatProps) {
         <AppText
           variant="caption"
           maxFontSizeMultiplier={1.3}
-          style={!hasAvatarSpace && styles.narrowQuota}
+          style={isNarrow && styles.narrowQuota}
         >
           {quota.remainingCount} left today
         </AppText>
@@ -70,7 +67,7 @@ function Chat({ member, topicWineId, onChangeTopic }: ChatProps) {
     <Screen
       kind="tab"
       title={TITLE}
-      leading={hasMessages && hasAvatarSpace && <MascotAvatar size={40} />}
+      leading={hasMessages && !isNarrow && <MascotAvatar size={40} />}
       action={action}
       background={<Gradient />}
       footer={footer}
@@ -80,23 +77,8 @@ function Chat({ member, topicWineId, onChangeTopic }: ChatProps) {
         <MessageList chat={chat} />
       ) : (
         <ScrollContent>
-          {chat.history.data && <DataNotice />}
           <QueryView query={chat.history} skeleton={<ChatSkeleton />}>
-            {() => (
-              <EmptyState
-                scene="chat"
-                title="No question is too simple"
-                hint="Ask for a pick, a match for dinner or what a word means. Tell me what you love, and I’ll remember it."
-                actions={[
-                  {
-                    label: 'Browse the wine guide',
-                    icon: 'book-outline',
-                    variant: 'plain',
-                    onPress: () => navigation.navigate('Guide'),
-                  },
-                ]}
-              />
-            )}
+            {() => <ChatWelcome />}
           </QueryView>
         </ScrollContent>
       )}

@@ -1,6 +1,5 @@
 import { formatListPrice } from '@corklight/core/list_scans/listPrice';
 import type { OrderChoice } from '@corklight/core/list_scans/recommendOrder';
-import { WINE_TYPE_LABELS } from '@corklight/core/wine';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../theme/scales';
 import { surfaceStyles } from '../../theme/surfaceStyles';
@@ -13,7 +12,7 @@ import { Column, Row } from '../common/Layout';
 import { Touchable } from '../common/Touchable';
 import { ChoiceLabel } from './ChoiceLabel';
 import { AdviceBadges, EntryPicture, listAdviceLabels } from './EntryParts';
-import { getEntryTitle, UNKNOWN_PRICE_TEXT } from './entryText';
+import { describeEntryStyle, getEntryTitle, UNKNOWN_PRICE_TEXT } from './entryText';
 
 interface ChoiceCardProps {
   choice: OrderChoice;
@@ -35,7 +34,7 @@ export function ChoiceCard({
   const { entry, advice, label, reason } = choice;
   const { wine, style } = advice;
   const title = getEntryTitle(entry);
-  const subtitle = joinDetails(WINE_TYPE_LABELS[wine.type], style.parentId && style.name);
+  const subtitle = describeEntryStyle(advice);
   const price = choice.price ? formatListPrice(choice.price, currency) : UNKNOWN_PRICE_TEXT;
   return (
     <Touchable

@@ -1,6 +1,7 @@
 import type { AssessedEntry } from '@corklight/core/list_scans/assessEntries';
 import { writeEntryReason } from '@corklight/core/list_scans/describeEntry';
 import { StyleSheet } from 'react-native';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { colors } from '../../theme/colors';
 import { spacing } from '../../theme/scales';
 import { surfaceStyles } from '../../theme/surfaceStyles';
@@ -11,9 +12,8 @@ import { Badge } from '../common/Badge';
 import { Column, Row } from '../common/Layout';
 import { Touchable } from '../common/Touchable';
 import { MatchRing } from '../taste/MatchRing';
-import { WineTypeBadge } from '../wine/WineBadges';
 import { AdviceBadges, EntryPicture, listAdviceLabels } from './EntryParts';
-import { getEntryTitle, listPriceTexts, UNKNOWN_STYLE_HINT } from './entryText';
+import { describeEntryStyle, getEntryTitle, listPriceTexts, UNKNOWN_STYLE_HINT } from './entryText';
 
 interface EntryCardProps {
   assessedEntry: AssessedEntry;
@@ -26,7 +26,8 @@ interface EntryCardProps {
 export function EntryCard({ assessedEntry, currency, isHighlighted, onPress }: EntryCardProps) {
   const { entry, score, advice } = assessedEntry;
   const title = getEntryTitle(entry);
-  const prices = joinDetails(...listPriceTexts(entry, currency));
+  const isNarrow = useIsNarrowWindow();
+  const prices = listPriceTexts(entry, currency);
   const hasReason = isHighlighted || !entry.wine;
   const reason = hasReason && (advice ? writeEntryReason(entry, advice) : UNKNOWN_STYLE_HINT);
   return (
@@ -37,7 +38,7 @@ export function EntryCard({ assessedEntry, currency, isHighlighted, onPress }: E
         isHighlighted && 'top score',
         !entry.wine && 'unmatched',
         advice?.style.name,
-        prices,
+        ...prices,
         ...(advice ? listAdviceLabels(advice) : []),
         reason,
       )}
@@ -50,16 +51,15 @@ export function EntryCard({ assessedEntry, currency, isHighlighted, onPress }: E
           <AppText variant="strong" numberOfLines={4}>
             {title}
           </AppText>
-          {advice && <AppText variant="small">{advice.style.name}</AppText>}
+          {advice && <AppText variant="small">{describeEntryStyle(advice)}</AppText>}
           <AppText variant="small" color="heading">
-            {prices}
+            {isNarrow ? prices.join('\n') : joinDetails(...prices)}
           </AppText>
         </Column>
         {score !== null && <MatchRing score={score} size="small" />}
       </Row>
       <OwnRecordSummary wineId={advice?.wine.id} />
       <Row isWrapping gap="xs">
-        {advice && <WineTypeBadge type={advice.wine.type} />}
         {advice && <AdviceBadges advice={advice} />}
         {!entry.wine && <Badge label="unmatched" color="secondary" />}
       </Row>

@@ -1,18 +1,16 @@
 import type { AssessedEntry, EntryAdvice } from '@corklight/core/list_scans/assessEntries';
 import { describeDishFit } from '@corklight/core/list_scans/describeEntry';
-import { useWindowDimensions } from 'react-native';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { fitColors } from '../../theme/colors';
 import { VerdictBadge } from '../advice/VerdictBadge';
 import { Badge } from '../common/Badge';
 import { StylePicture } from '../styles/StylePicture';
 import { WinePicture } from '../wine/WinePicture';
 
-/** In points, at the default text size. Below it, a name needs the card's whole width. */
-const MIN_WIDTH_FOR_PICTURE = 350;
-
+/** Renders nothing in a narrow window, where a name needs the card's whole width. */
 export function EntryPicture({ entry, advice, width }: AssessedEntry & { width: number }) {
-  const window = useWindowDimensions();
-  if (!advice || window.width / window.fontScale < MIN_WIDTH_FOR_PICTURE) {
+  const isNarrow = useIsNarrowWindow();
+  if (!advice || isNarrow) {
     return null;
   }
   return entry.wine ? (

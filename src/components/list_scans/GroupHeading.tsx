@@ -11,7 +11,7 @@ const GROUP_HEADINGS: Record<
   EntryGroupKind,
   { title: string; subtitle?: string; dotColor?: ColorRole }
 > = {
-  topScores: { title: 'In our catalog', subtitle: 'Highest score first' },
+  topScores: { title: 'In our catalog', subtitle: 'Scored for your palate' },
   lowerScores: { title: 'Also in our catalog' },
   unscored: { title: 'In our catalog' },
   high: { title: 'Good fits', subtitle: UNMATCHED_SUBTITLE, dotColor: fitColors.high.foreground },
@@ -25,8 +25,9 @@ const GROUP_HEADINGS: Record<
   unknown: { title: 'Style unknown' },
 };
 
-export function GroupHeading({ group }: { group: EntryGroup }) {
+export function GroupHeading({ group, hasMeal }: { group: EntryGroup; hasMeal: boolean }) {
   const { title, subtitle, dotColor } = GROUP_HEADINGS[group.kind];
+  const mealSuffix = group.kind === 'topScores' && hasMeal ? ' and meal' : '';
   return (
     <Column style={styles.heading}>
       <Row>
@@ -38,7 +39,7 @@ export function GroupHeading({ group }: { group: EntryGroup }) {
           {group.entries.length}
         </AppText>
       </Row>
-      {subtitle ? <AppText variant="small">{subtitle}</AppText> : null}
+      {subtitle ? <AppText variant="small">{subtitle + mealSuffix}</AppText> : null}
     </Column>
   );
 }

@@ -19,7 +19,7 @@ function describeMealStatus({ meal, isRated, saveMeal }: MealCardProps): string 
     return 'We’ll choose a wine to suit it';
   }
   if (isRated) {
-    return 'Ranked for this meal. Tap to change it.';
+    return 'Ranked for this meal';
   }
   return saveMeal.isPending
     ? 'Asking the sommelier…'

@@ -27,7 +27,7 @@ export function MealField({ value, onChangeText, onSubmit }: MealFieldProps) {
     <Column gap="xs">
       <TextField
         label="What are you eating? (optional)"
-        placeholder="Risotto, or steak and sea bass"
+        placeholder="One dish, or two"
         enterKeyHint="done"
         value={value}
         onChangeText={onChangeText}

@@ -3,7 +3,8 @@ import range from 'lodash/range';
 import { StyleSheet, View } from 'react-native';
 import { discardPhotos } from '../../stores/keptPhotos';
 import { colors } from '../../theme/colors';
-import { radii } from '../../theme/scales';
+import { radii, spacing } from '../../theme/scales';
+import { Badge } from '../common/Badge';
 import { IconButton } from '../common/IconButton';
 import { Row } from '../common/Layout';
 import { PhotoThumbnail } from '../scan/PhotoThumbnail';
@@ -16,6 +17,9 @@ export function PhotoSlots({ photoIds, onAdd }: { photoIds: string[]; onAdd(): v
       {photoIds.map((photoId, index) => (
         <View key={photoId} style={styles.slot}>
           <PhotoThumbnail photoId={photoId} style={styles.photo} />
+          <View style={styles.pageNumber}>
+            <Badge label={String(index + 1)} />
+          </View>
           <IconButton
             label={`Remove page ${index + 1}`}
             icon="trash-outline"
@@ -43,6 +47,7 @@ const styles = StyleSheet.create({
   row: { alignItems: 'flex-start' },
   slot: { flex: 1 },
   photo: { width: '100%', height: SLOT_HEIGHT },
+  pageNumber: { position: 'absolute', top: spacing.xs, left: spacing.xs },
   emptySlot: {
     height: SLOT_HEIGHT,
     borderRadius: radii.field,

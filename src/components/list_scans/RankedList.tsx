@@ -79,6 +79,7 @@ export function RankedList({ savedList }: { savedList: ListScan }) {
     [assessedEntries, filters],
   );
   const openEntry = assessedEntries.find(({ entryIndex }) => entryIndex === openEntryIndex);
+  const isMealRated = assessedEntries.some(({ advice }) => advice?.mealFit);
 
   const header = (
     <Column gap="sm">
@@ -89,11 +90,7 @@ export function RankedList({ savedList }: { savedList: ListScan }) {
           ),
       )}
       {!model.palate && <QuizRow />}
-      <MealCard
-        meal={listScan.meal}
-        isRated={assessedEntries.some(({ advice }) => advice?.mealFit)}
-        saveMeal={saveMeal}
-      />
+      <MealCard meal={listScan.meal} isRated={isMealRated} saveMeal={saveMeal} />
       <ListFilterBar listScan={listScan} filters={filters} onChange={setFilters} />
       <AppText variant="small">{describeCount(rows.length, assessedEntries.length)}</AppText>
       {order && <OrderSection order={order} currency={currency} onOpenEntry={setOpenEntryIndex} />}
@@ -106,7 +103,9 @@ export function RankedList({ savedList }: { savedList: ListScan }) {
         header={header}
         renderItem={({ assessedEntry, group }) => (
           <>
-            {assessedEntry === group.entries[0] && <GroupHeading group={group} />}
+            {assessedEntry === group.entries[0] && (
+              <GroupHeading group={group} hasMeal={isMealRated} />
+            )}
             <EntryCard
               assessedEntry={assessedEntry}
               currency={currency}

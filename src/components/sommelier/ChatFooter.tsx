@@ -24,6 +24,8 @@ export function ChatFooter({
   onChangeTopic,
 }: ChatFooterProps) {
   const [draft, setDraft] = useState('');
+  const [dismissedError, setDismissedError] = useState<unknown>(null);
+  const hasError = chat.error !== null && chat.error !== dismissedError;
   const isLimitReached = quota?.remainingCount === 0;
   const canSend = chat.history.data !== undefined && !chat.isBusy && !isLimitReached;
   const canRetry = canSend && questionTextSchema.safeParse(draft).success;
@@ -41,12 +43,20 @@ export function ChatFooter({
     }
   }
 
+  /** Deleting a question that failed also dismisses its error. */
+  function changeDraft(text: string): void {
+    setDraft(text);
+    if (text === '') {
+      setDismissedError(chat.error);
+    }
+  }
+
   const sendDraft = () => sendText(draft.trim());
 
   return (
     <>
       {isLimitReached && <LimitNotice resetAt={quota.resetAt} />}
-      {!isLimitReached && chat.error !== null && (
+      {!isLimitReached && hasError && (
         <FailureNotice error={chat.error} onRetry={canRetry ? sendDraft : undefined} />
       )}
       {topicWine && <TopicNotice wine={topicWine} onClear={() => onChangeTopic(undefined)} />}
@@ -55,7 +65,7 @@ export function ChatFooter({
         text={draft}
         canSend={canSend}
         isStreaming={chat.isStreaming}
-        onChangeText={setDraft}
+        onChangeText={changeDraft}
         onSend={sendDraft}
         onStop={chat.stopReply}
       />

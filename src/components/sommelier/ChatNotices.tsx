@@ -2,6 +2,7 @@ import { DAILY_MESSAGE_LIMIT } from '@corklight/core/sommelier/chat';
 import { formatWineTitle, type WineSummary } from '@corklight/core/wine';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { colors, type ColorRole } from '../../theme/colors';
 import { MIN_TOUCH_SIZE, radii, spacing } from '../../theme/scales';
 import { describeError, formatResetTime } from '../../utils/describeError';
@@ -21,7 +22,7 @@ interface NoticeProps {
 
 function Notice({ icon, color, action, children }: NoticeProps) {
   return (
-    <Row isWrapping style={styles.notice}>
+    <Row style={styles.notice}>
       <Icon name={icon} color={color} />
       <Column isFlexible style={styles.content}>
         {children}
@@ -52,11 +53,12 @@ export function LimitNotice({ resetAt }: { resetAt: number }) {
 }
 
 export function FailureNotice({ error, onRetry }: { error: unknown; onRetry?: () => void }) {
+  const RetryButton = useIsNarrowWindow() ? IconButton : Pill;
   return (
     <Notice
       icon="alert-circle-outline"
       color="errorText"
-      action={onRetry && <Pill label="Try again" onPress={onRetry} />}
+      action={onRetry && <RetryButton label="Try again" icon="refresh" onPress={onRetry} />}
     >
       <InlineError message={describeError(error)} />
     </Notice>
@@ -84,14 +86,13 @@ export function TopicNotice({ wine, onClear }: { wine: WineSummary; onClear(): v
 
 const styles = StyleSheet.create({
   notice: {
-    justifyContent: 'flex-end',
-    rowGap: 0,
     minHeight: MIN_TOUCH_SIZE,
     paddingHorizontal: spacing.md,
     borderRadius: radii.button,
+    borderWidth: 1,
+    borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  // The action wraps to its own line before it squeezes the message.
-  content: { minWidth: '55%', paddingVertical: spacing.sm },
+  content: { paddingVertical: spacing.sm },
   clearButton: { marginRight: -spacing.md },
 });

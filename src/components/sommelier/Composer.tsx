@@ -32,7 +32,7 @@ export function Composer({
         <TextInput
           multiline
           aria-label="Message"
-          placeholder="Ask about wine or food"
+          placeholder="Ask a question"
           value={text}
           onChangeText={onChangeText}
           keyboardAppearance="dark"

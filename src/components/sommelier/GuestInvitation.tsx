@@ -12,11 +12,7 @@ export function GuestInvitation() {
       hint="An account is free, and needs no password. The guide is open to everyone."
       actions={[
         { label: 'Sign up or sign in', onPress: () => requireMember('ask the sommelier') },
-        {
-          label: 'Browse the wine guide',
-          icon: 'book-outline',
-          onPress: () => navigation.navigate('Guide'),
-        },
+        { label: 'Browse the wine guide', onPress: () => navigation.navigate('Guide') },
       ]}
     />
   );

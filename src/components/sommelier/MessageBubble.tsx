@@ -7,6 +7,7 @@ import { useNavigation } from '@react-navigation/native';
 import range from 'lodash/range';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { colors } from '../../theme/colors';
 import { radii, spacing } from '../../theme/scales';
 import { surfaceStyles } from '../../theme/surfaceStyles';
@@ -17,7 +18,6 @@ import { SkeletonGroup } from '../common/Skeleton';
 import { ArticleRow } from '../guide/ArticleRow';
 import { StyleRow } from '../styles/StyleRow';
 import { WineLinkRow } from '../wine/WineLinkRow';
-import { useHasAvatarSpace } from './useHasAvatarSpace';
 
 const AVATAR_SIZE = 36;
 
@@ -99,11 +99,11 @@ function PageCard({ link: { kind, id } }: { link: PageLink }) {
 }
 
 function ReplyBubble({ message }: MessageProps) {
-  const hasAvatarSpace = useHasAvatarSpace();
+  const isNarrow = useIsNarrowWindow();
   return (
     <Column gap="sm">
       <Row style={styles.replyRow}>
-        {hasAvatarSpace && <MascotAvatar size={AVATAR_SIZE} />}
+        {!isNarrow && <MascotAvatar size={AVATAR_SIZE} />}
         <View style={[styles.bubble, styles.reply]}>
           {message.text === '' ? <TypingIndicator /> : <ReplyText message={message} />}
         </View>
@@ -134,12 +134,12 @@ const styles = StyleSheet.create({
   question: {
     alignSelf: 'flex-end',
     maxWidth: '85%',
-    marginVertical: spacing.md,
+    marginTop: spacing.md,
     borderBottomRightRadius: spacing.xs,
     backgroundColor: colors.heading,
   },
-  replyRow: { alignItems: 'flex-end' },
-  reply: { flexShrink: 1, borderBottomLeftRadius: spacing.xs, backgroundColor: colors.translucent },
+  replyRow: { alignItems: 'flex-start', paddingTop: spacing.md },
+  reply: { flexShrink: 1, borderTopLeftRadius: spacing.xs, backgroundColor: colors.translucent },
   link: { fontWeight: '700' },
   card: { paddingHorizontal: spacing.md },
   dots: { paddingVertical: spacing.sm },
