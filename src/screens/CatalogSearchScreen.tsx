@@ -49,7 +49,7 @@ export function CatalogSearchScreen() {
         key={JSON.stringify([searchText, filters])}
         query={results}
         header={
-          <Column gap="sm">
+          <Column gap="md">
             {searchText === '' && <RecentSearches onSelect={setText} />}
             {searchText === '' && !hasFilters && <SearchExamples onSelect={setText} />}
             <GuideSearchResult text={searchText} hasNoWineResults={results.totalCount === 0} />
@@ -59,7 +59,7 @@ export function CatalogSearchScreen() {
               styleIds={reading?.styleIds}
             />
             {results.totalCount ? (
-              <AppText variant="small">
+              <AppText variant="label">
                 {joinDetails(
                   formatCount(results.totalCount, 'wine'),
                   tier && `${TIER_LABELS[tier]}s’ ratings, highest first`,
@@ -69,6 +69,7 @@ export function CatalogSearchScreen() {
             ) : null}
           </Column>
         }
+        hasDividers
         renderItem={wine => (
           <WineLinkRow wine={wine} rating={tier && wine.ratingByTier[tier]} onOpen={recordSearch} />
         )}

@@ -4,10 +4,11 @@ import { COMMON_DISHES } from '@corklight/core/knowledge/tables/commonDishes';
 import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Keyboard } from 'react-native';
+import { UnknownDishNote } from '../components/advice/UnknownDishNote';
 import { EmptyState } from '../components/common/EmptyState';
 import { Row } from '../components/common/Layout';
 import { Pill } from '../components/common/Pill';
-import { Screen } from '../components/common/Screen';
+import { Screen, ScrollContent, Toolbar } from '../components/common/Screen';
 import { SearchField } from '../components/common/SearchField';
 import { Section } from '../components/common/Section';
 import { DinnerAdvice } from '../components/discover/DinnerAdvice';
@@ -24,34 +25,33 @@ export function DinnerScreen() {
   }
 
   return (
-    <Screen title="Pair a meal">
-      <SearchField label="What are you eating?" value={text} onChangeText={setText} />
-      {foods.length > 0 ? (
-        <DinnerAdvice name={meal} foods={foods} />
-      ) : (
-        <>
-          <Section title="Common dishes">
-            <Row isWrapping style={styles.dishes}>
-              {COMMON_DISHES.map(dish => (
-                <Pill key={dish} label={dish} onPress={() => selectDish(dish)} />
-              ))}
-            </Row>
-          </Section>
-          {meal === '' ? (
-            <EmptyState
-              scene="dinner"
-              title="Start with the food"
-              hint="Type a dish or tap one. Mention the sauce: it often decides the wine."
-            />
-          ) : (
-            <EmptyState
-              scene="search"
-              title="We don’t know that dish"
-              hint="Try its main ingredient or its sauce, such as lamb or tomato."
-            />
-          )}
-        </>
-      )}
+    <Screen title="Pair a meal" isScrollable={false}>
+      <Toolbar>
+        <SearchField label="What are you eating?" value={text} onChangeText={setText} />
+      </Toolbar>
+      <ScrollContent key={meal}>
+        {foods.length > 0 ? (
+          <DinnerAdvice name={meal} foods={foods} />
+        ) : (
+          <>
+            {meal !== '' && <UnknownDishNote />}
+            <Section title="Common dishes">
+              <Row isWrapping style={styles.dishes}>
+                {COMMON_DISHES.map(dish => (
+                  <Pill key={dish} label={dish} onPress={() => selectDish(dish)} />
+                ))}
+              </Row>
+            </Section>
+            {meal === '' && (
+              <EmptyState
+                scene="dinner"
+                title="Start with the food"
+                hint="Type a dish or tap one. Mention the sauce: it often decides the wine."
+              />
+            )}
+          </>
+        )}
+      </ScrollContent>
     </Screen>
   );
 }

@@ -41,7 +41,8 @@ export function GuideScreen() {
           // A new search starts at the top of the list.
           key={searchText}
           query={toLoadedQuery(articles)}
-          renderItem={article => <ArticleRow article={article} />}
+          hasDividers
+          renderItem={article => <ArticleRow article={article} hasIcon={!section} />}
           emptyState={
             <EmptyState
               scene="search"

@@ -4,10 +4,12 @@ import { QueryList } from '../components/common/QueryList';
 import { Screen } from '../components/common/Screen';
 import { PastWineCard } from '../components/transfer/PastWineCard';
 import { usePastWines } from '../hooks/useCellar';
+import { useOpenCellar } from '../hooks/useOpenCellar';
 
 const TITLE = 'Past wines';
 
 export function PastWinesScreen() {
+  const openCellar = useOpenCellar();
   const pastWines = usePastWines();
   return (
     <MemberGate title={TITLE} purpose="see the wines you’ve finished">
@@ -21,6 +23,7 @@ export function PastWinesScreen() {
                 icon="time-outline"
                 title="No past wines yet"
                 hint="When you drink your last bottle of a wine, you’ll find it here with your note."
+                actions={[{ label: 'Open my cellar', onPress: () => openCellar({}) }]}
               />
             }
           />

@@ -9,6 +9,7 @@ import { Section } from '../components/common/Section';
 import { PickList } from '../components/discover/PickList';
 import { PalateCard } from '../components/quiz/PalateCard';
 import { QuizInvitation } from '../components/quiz/QuizInvitation';
+import { useIsNarrowWindow } from '../hooks/useIsNarrowWindow';
 import { usePalate } from '../hooks/usePalate';
 import { useRequireMember } from '../hooks/useRequireMember';
 import type { ScreenProps } from '../navigation/routes';
@@ -19,6 +20,7 @@ const FIRST_PICK_COUNT = 3;
 
 export function QuizResultScreen({ navigation }: ScreenProps<'QuizResult'>) {
   const palate = usePalate();
+  const isNarrow = useIsNarrowWindow();
   const member = useMember();
   const requireMember = useRequireMember();
   if (!palate) {
@@ -42,7 +44,8 @@ export function QuizResultScreen({ navigation }: ScreenProps<'QuizResult'>) {
           />
           {!member && (
             <Button
-              label="Save my result"
+              label={isNarrow ? 'Save' : 'Save my result'}
+              accessibleLabel="Save my result"
               isFlexible
               onPress={() => requireMember('save your result')}
             />
@@ -59,7 +62,7 @@ export function QuizResultScreen({ navigation }: ScreenProps<'QuizResult'>) {
           <AppText variant="heading">“{PALATE_STYLES[palate.wineType].shopSentence}”</AppText>
         </HeroCard>
       </FadeIn>
-      <Section title="Your first picks">
+      <Section title="Start with these">
         <PickList maxCount={FIRST_PICK_COUNT} />
       </Section>
     </Screen>

@@ -3,7 +3,7 @@ import { scoreQuiz } from '@corklight/core/quiz/scoreQuiz';
 import { useState } from 'react';
 import { Button } from '../components/common/Button';
 import { ProgressBar } from '../components/common/ProgressBar';
-import { Screen } from '../components/common/Screen';
+import { Screen, ScrollContent, Toolbar } from '../components/common/Screen';
 import { BOTTLE_BUDGETS, BUDGET_PROMPT } from '../components/quiz/budgetOptions';
 import { QuizStep } from '../components/quiz/QuizStep';
 import { useBudget } from '../hooks/usePalate';
@@ -30,6 +30,7 @@ export function QuizScreen({ navigation }: ScreenProps<'Quiz'>) {
     <Screen
       title={question ? `Question ${stepIndex + 1} of ${QUESTION_COUNT}` : 'Your budget'}
       onBack={stepIndex > 0 ? () => setStepIndex(stepIndex - 1) : undefined}
+      isScrollable={false}
       footer={
         <Button
           label={question ? 'Next' : 'See my result'}
@@ -38,27 +39,32 @@ export function QuizScreen({ navigation }: ScreenProps<'Quiz'>) {
         />
       }
     >
-      <ProgressBar
-        label="Quiz progress"
-        value={Math.min(stepIndex + 1, QUESTION_COUNT)}
-        max={QUESTION_COUNT}
-      />
-      {question ? (
-        <QuizStep
-          prompt={question.prompt}
-          options={question.options}
-          selectedOption={answers[stepIndex]}
-          onSelect={option => setAnswers({ ...answers, [stepIndex]: option })}
+      <Toolbar>
+        <ProgressBar
+          label="Quiz progress"
+          value={Math.min(stepIndex + 1, QUESTION_COUNT)}
+          max={QUESTION_COUNT}
         />
-      ) : (
-        <QuizStep
-          prompt={BUDGET_PROMPT}
-          hint="Optional. Your picks keep to it, and you can change it in Profile."
-          options={BOTTLE_BUDGETS}
-          selectedOption={BOTTLE_BUDGETS.find(({ value }) => value === budgetUsd)}
-          onSelect={({ value }) => setBudgetUsd(value)}
-        />
-      )}
+      </Toolbar>
+      {/* Each step starts at the top. */}
+      <ScrollContent key={stepIndex}>
+        {question ? (
+          <QuizStep
+            prompt={question.prompt}
+            options={question.options}
+            selectedOption={answers[stepIndex]}
+            onSelect={option => setAnswers({ ...answers, [stepIndex]: option })}
+          />
+        ) : (
+          <QuizStep
+            prompt={BUDGET_PROMPT}
+            hint="Optional. Your picks keep to it, and you can change it in Profile."
+            options={BOTTLE_BUDGETS}
+            selectedOption={BOTTLE_BUDGETS.find(({ value }) => value === budgetUsd)}
+            onSelect={({ value }) => setBudgetUsd(value)}
+          />
+        )}
+      </ScrollContent>
     </Screen>
   );
 }

@@ -3,6 +3,8 @@ import { getStyle, type WineStyle } from '@corklight/core/knowledge/styles';
 import { formatCount } from '@corklight/core/text';
 import type { WineSummary } from '@corklight/core/wine';
 import { useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { RetryNote } from '../components/advice/RetryNote';
 import { VerdictBanner } from '../components/advice/VerdictBanner';
 import { EmptyState } from '../components/common/EmptyState';
 import { Column } from '../components/common/Layout';
@@ -15,6 +17,7 @@ import { StyleOverview } from '../components/styles/StyleOverview';
 import { WineLinkRow } from '../components/wine/WineLinkRow';
 import { useCatalogSearch } from '../hooks/useCatalog';
 import type { ScreenProps } from '../navigation/routes';
+import { spacing } from '../theme/scales';
 
 const NO_WINES_QUERY = toLoadedQuery<WineSummary[]>([]);
 
@@ -34,7 +37,7 @@ function StylePage({ wineStyle }: { wineStyle: WineStyle }) {
     <QueryList
       query={tab === 'wines' ? winesQuery : NO_WINES_QUERY}
       header={
-        <Column gap="lg">
+        <Column gap="lg" style={styles.header}>
           <StyleHeadline wineStyle={wineStyle} />
           <VerdictBanner wine={typicalWine} />
           <SegmentedControl
@@ -48,7 +51,9 @@ function StylePage({ wineStyle }: { wineStyle: WineStyle }) {
           {tab === 'about' && <StyleOverview wineStyle={wineStyle} />}
         </Column>
       }
+      hasDividers
       renderItem={wine => <WineLinkRow wine={wine} />}
+      ErrorComponent={RetryNote}
       emptyState={tab === 'wines' ? emptyState : null}
     />
   );
@@ -71,3 +76,7 @@ export function StyleScreen({ route, navigation }: ScreenProps<'Style'>) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { paddingBottom: spacing.sm },
+});

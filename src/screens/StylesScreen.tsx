@@ -52,6 +52,7 @@ export function StylesScreen() {
             <AppText variant="small">{formatCount(wineStyles.length, 'style')}</AppText>
           ) : null
         }
+        hasDividers
         renderItem={wineStyle => <StyleRow wineStyle={wineStyle} />}
         emptyState={
           <EmptyState

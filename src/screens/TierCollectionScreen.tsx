@@ -10,7 +10,7 @@ import { useDiscoverFeed } from '../hooks/useAdvice';
 import type { ScreenProps } from '../navigation/routes';
 import { spacing } from '../theme/scales';
 
-export function TierCollectionScreen({ route }: ScreenProps<'TierCollection'>) {
+export function TierCollectionScreen({ navigation, route }: ScreenProps<'TierCollection'>) {
   const tier = tierSchema.catch('beginner').parse(route.params.tier);
   const { title, subtitle } = COLLECTION_TEXTS[tier];
   const { data: feed, error, refetch } = useDiscoverFeed();
@@ -22,16 +22,20 @@ export function TierCollectionScreen({ route }: ScreenProps<'TierCollection'>) {
       <QueryList
         query={{ data: wines, error, refetch }}
         header={
-          <AppText variant="small" style={styles.introduction}>
-            {subtitle}. The wines that members at this level rate best come first.
-          </AppText>
+          wines?.length ? (
+            <AppText variant="small" style={styles.introduction}>
+              {subtitle}. The wines that members at this level rate best come first.
+            </AppText>
+          ) : null
         }
+        hasDividers
         renderItem={wine => <WineLinkRow wine={wine} />}
         emptyState={
           <EmptyState
             scene="reviews"
             title="Nothing here yet"
             hint="This collection fills up as members review wines."
+            actions={[{ label: 'Browse all wines', onPress: () => navigation.navigate('Search') }]}
           />
         }
       />

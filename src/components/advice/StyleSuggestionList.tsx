@@ -1,11 +1,11 @@
 import type { StyleSuggestion } from '@corklight/core/advice/styleJourney';
 import { getStyleNoun } from '@corklight/core/advice/wineTraits';
-import { Column } from '../common/Layout';
+import { DividedList } from '../common/Divider';
 import { StyleRow } from '../styles/StyleRow';
 
 export function StyleSuggestionList({ suggestions }: { suggestions: StyleSuggestion[] }) {
   return (
-    <Column>
+    <DividedList>
       {suggestions.map(({ style, fromStyle }) => (
         <StyleRow
           key={style.id}
@@ -13,6 +13,6 @@ export function StyleSuggestionList({ suggestions }: { suggestions: StyleSuggest
           detail={fromStyle ? `Because you like ${getStyleNoun(fromStyle)}` : undefined}
         />
       ))}
-    </Column>
+    </DividedList>
   );
 }

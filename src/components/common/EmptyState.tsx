@@ -17,7 +17,7 @@ export type EmptyStateProps = IllustrationProps & {
 export function EmptyState({ title, hint, actions = [], ...illustrationProps }: EmptyStateProps) {
   const isNarrow = useIsNarrowWindow();
   return (
-    <Column gap="sm" style={[styles.container, !isNarrow && styles.padded]}>
+    <Column gap="sm" style={[styles.container, isNarrow ? styles.compact : styles.padded]}>
       <Illustration {...illustrationProps} />
       <AppText role="heading" variant="heading" isCentered>
         {title}
@@ -45,6 +45,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  compact: { paddingTop: spacing.md },
   padded: { paddingVertical: spacing.xl },
   hint: { maxWidth: 320 },
   actions: { width: '100%', maxWidth: 280, marginTop: spacing.md },

@@ -1,12 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { radii, spacing } from '../../theme/scales';
 import { surfaceStyles } from '../../theme/surfaceStyles';
 import { Gradient } from './Gradient';
 import { Column, Row } from './Layout';
-
-/** In points, at the default text size. */
-const MIN_WIDTH_FOR_ART = 340;
 
 interface HeroCardProps {
   children: ReactNode;
@@ -18,8 +16,7 @@ interface HeroCardProps {
 
 /** The dark card with a violet wash that leads a screen. */
 export function HeroCard({ children, art, action }: HeroCardProps) {
-  const { width, fontScale } = useWindowDimensions();
-  const hasRoomForArt = width / fontScale >= MIN_WIDTH_FOR_ART;
+  const isNarrow = useIsNarrowWindow();
   return (
     <View style={[surfaceStyles.card, styles.card]}>
       <Gradient from="topRight" color="accent" opacity={0.3} />
@@ -28,7 +25,7 @@ export function HeroCard({ children, art, action }: HeroCardProps) {
           {children}
           {action ? <View style={styles.action}>{action}</View> : null}
         </Column>
-        {art && hasRoomForArt ? <View style={styles.art}>{art}</View> : null}
+        {art && !isNarrow ? <View style={styles.art}>{art}</View> : null}
       </Row>
     </View>
   );

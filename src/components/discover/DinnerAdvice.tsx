@@ -9,7 +9,7 @@ import { useMemberModel } from '../../hooks/useVerdict';
 import { AdvisedWineCard } from '../advice/AdvisedWineCard';
 import { RetryNote } from '../advice/RetryNote';
 import { AppText } from '../common/AppText';
-import { Column } from '../common/Layout';
+import { DividedList } from '../common/Divider';
 import { Section } from '../common/Section';
 import { SkeletonRows } from '../common/Skeleton';
 import { StyleRow } from '../styles/StyleRow';
@@ -53,11 +53,11 @@ export function DinnerAdvice({ name, foods }: Dish) {
         </Section>
       )}
       <Section title="Styles to look for" subtitle={foods[0].reason}>
-        <Column>
+        <DividedList>
           {wineStyles.map(style => (
             <StyleRow key={style.id} wineStyle={style} />
           ))}
-        </Column>
+        </DividedList>
       </Section>
       <Section
         title="Bottles to buy"

@@ -2,35 +2,35 @@ import { countBottles, type CellarItem } from '@corklight/core/cellar/cellarItem
 import { formatCount } from '@corklight/core/text';
 import { formatWineTitle, type WineSummary } from '@corklight/core/wine';
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 import { useDueBottles } from '../../hooks/useCellar';
 import { useUnratedScan } from '../../hooks/useUnratedScan';
 import { dismissScan } from '../../stores/dismissedScans';
+import { spacing } from '../../theme/scales';
 import { AppText } from '../common/AppText';
-import { Button } from '../common/Button';
 import { Card, Column, Row } from '../common/Layout';
 import { MenuGroup, MenuRow } from '../common/MenuRow';
+import { Pill } from '../common/Pill';
+import { WinePicture } from '../wine/WinePicture';
 
 function UnratedScanCard({ userId, wine }: { userId: string; wine: WineSummary }) {
   const navigation = useNavigation();
   return (
-    <Card>
-      <Column>
-        <AppText variant="strong">Did you try {formatWineTitle(wine)}?</AppText>
-        <AppText variant="small">You scanned it. A rating sharpens your picks.</AppText>
-      </Column>
-      <Row isWrapping gap="lg">
-        <Button
+    <Card gap="sm" style={styles.card}>
+      <Row gap="md">
+        <WinePicture wine={wine} width={48} height={64} />
+        <Column isFlexible>
+          <AppText variant="strong">Did you try {formatWineTitle(wine)}?</AppText>
+          <AppText variant="small">A rating sharpens your picks.</AppText>
+        </Column>
+      </Row>
+      <Row isWrapping style={styles.answers}>
+        <Pill
           label="Rate it"
           icon="star-outline"
-          variant="secondary"
           onPress={() => navigation.navigate('TastingForm', { wineId: wine.id })}
         />
-        <Button
-          label="I didn’t"
-          accessibleLabel="I didn’t try it"
-          variant="plain"
-          onPress={() => dismissScan(userId, wine.id)}
-        />
+        <Pill label="I didn’t" onPress={() => dismissScan(userId, wine.id)} />
       </Row>
     </Card>
   );
@@ -60,3 +60,8 @@ export function Reminder({ userId }: { userId: string }) {
   }
   return dueItems.length > 0 ? <DueBottlesRow items={dueItems} /> : null;
 }
+
+const styles = StyleSheet.create({
+  card: { paddingBottom: spacing.md },
+  answers: { rowGap: 0 },
+});

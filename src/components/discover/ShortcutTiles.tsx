@@ -35,7 +35,7 @@ function ShortcutTile({ icon, title, detail, onPress }: ShortcutTileProps) {
   );
 }
 
-/** A member's journal and cellar, with their counts once they are known. */
+/** A member's journal and cellar, with their counts unless they are unknown or zero. */
 export function ShortcutTiles() {
   const navigation = useNavigation();
   const entries = useJournalEntries().data;
@@ -45,13 +45,15 @@ export function ShortcutTiles() {
       <ShortcutTile
         icon="create-outline"
         title="Rate a wine"
-        detail={entries ? formatCount(entries.length, 'tasting') : 'Your journal'}
+        detail={entries?.length ? formatCount(entries.length, 'tasting') : 'Your journal'}
         onPress={() => navigation.navigate('WinePicker', { next: 'TastingForm' })}
       />
       <ShortcutTile
         icon="file-tray-stacked-outline"
         title="At home"
-        detail={cellarItems ? formatCount(countBottles(cellarItems), 'bottle') : 'Your bottles'}
+        detail={
+          cellarItems?.length ? formatCount(countBottles(cellarItems), 'bottle') : 'Your bottles'
+        }
         onPress={() => navigation.navigate('Tabs', { screen: 'Cellar' })}
       />
     </Row>

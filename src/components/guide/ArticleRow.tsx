@@ -28,16 +28,22 @@ interface ArticleRowProps {
   article: Article;
   /** Replaces the start of the article's text. */
   detail?: string;
+  /** Pass false among the articles of one section, which all have the same icon. */
+  hasIcon?: boolean;
 }
 
-export function ArticleRow({ article, detail = article.paragraphs[0] }: ArticleRowProps) {
+export function ArticleRow({
+  article,
+  detail = article.paragraphs[0],
+  hasIcon = true,
+}: ArticleRowProps) {
   const navigation = useNavigation();
   const openArticle = () =>
     navigation.dispatch(StackActions.push('GuideArticle', { articleId: article.id }));
   return (
     <Touchable label={`${article.title}, guide article`} onPress={openArticle}>
       <Row gap="md" style={styles.row}>
-        <IconTile icon={SECTION_ICONS[article.section.id]} />
+        {hasIcon && <IconTile icon={SECTION_ICONS[article.section.id]} />}
         <Column isFlexible>
           <AppText variant="strong">{article.title}</AppText>
           <AppText variant="small" numberOfLines={2}>

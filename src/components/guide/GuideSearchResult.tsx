@@ -1,27 +1,24 @@
-import { searchGuide } from '@corklight/core/guide/searchGuide';
 import { useMemo } from 'react';
 import { AppText } from '../common/AppText';
 import { Column } from '../common/Layout';
 import { ArticleRow } from './ArticleRow';
-
-const MIN_RELEVANCE = 0.5;
-const QUESTION_PATTERN = /^(whats?|why|how|when|which|is|are|does|do|should)\b|\?$/i;
+import { findRelevantArticle, isGuideQuery } from './guideQuery';
 
 interface GuideSearchResultProps {
   text: string;
   hasNoWineResults: boolean;
 }
 
-/** The article that answers a catalog search, if the search is a question or found no wine. */
+/** The article that answers a catalog search that is a question or a wine term, or found no wine. */
 export function GuideSearchResult({ text, hasNoWineResults }: GuideSearchResultProps) {
-  const isEnabled = hasNoWineResults || QUESTION_PATTERN.test(text);
-  const [match] = useMemo(() => (isEnabled ? searchGuide(text) : []), [isEnabled, text]);
-  return match && match.relevance >= MIN_RELEVANCE ? (
+  const isEnabled = hasNoWineResults || isGuideQuery(text);
+  const article = useMemo(() => (isEnabled ? findRelevantArticle(text) : null), [isEnabled, text]);
+  return article ? (
     <Column>
-      <AppText role="heading" variant="small">
+      <AppText role="heading" variant="label">
         Wine guide
       </AppText>
-      <ArticleRow article={match.article} />
+      <ArticleRow article={article} />
     </Column>
   ) : null;
 }

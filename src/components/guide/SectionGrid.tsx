@@ -4,7 +4,8 @@ import {
   type GuideSection,
 } from '@corklight/core/guide/guide';
 import { formatCount } from '@corklight/core/text';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { spacing } from '../../theme/scales';
 import { surfaceStyles } from '../../theme/surfaceStyles';
 import { AppText } from '../common/AppText';
@@ -13,10 +14,8 @@ import { Column, Row } from '../common/Layout';
 import { Touchable } from '../common/Touchable';
 import { SECTION_ICONS } from './ArticleRow';
 
-const MIN_TILE_WIDTH = 130;
-
 export function SectionGrid({ onSelect }: { onSelect(section: GuideSection): void }) {
-  const { fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrowWindow();
   return (
     <Row isWrapping gap="md" style={styles.grid}>
       {GUIDE_SECTIONS.map(section => {
@@ -26,10 +25,10 @@ export function SectionGrid({ onSelect }: { onSelect(section: GuideSection): voi
             key={section.id}
             label={`${section.label}, ${countText}`}
             onPress={() => onSelect(section)}
-            style={[surfaceStyles.card, styles.tile, { flexBasis: MIN_TILE_WIDTH * fontScale }]}
+            style={[surfaceStyles.card, styles.tile, isNarrow && styles.row]}
           >
             <Icon name={SECTION_ICONS[section.id]} size={24} />
-            <Column>
+            <Column isFlexible={isNarrow}>
               <AppText variant="strong">{section.label}</AppText>
               <AppText variant="small">{countText}</AppText>
             </Column>
@@ -42,5 +41,6 @@ export function SectionGrid({ onSelect }: { onSelect(section: GuideSection): voi
 
 const styles = StyleSheet.create({
   grid: { alignItems: 'stretch' },
-  tile: { flexGrow: 1, gap: spacing.sm, padding: spacing.lg },
+  tile: { flexGrow: 1, flexBasis: '40%', gap: spacing.sm, padding: spacing.lg },
+  row: { flexBasis: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
 });

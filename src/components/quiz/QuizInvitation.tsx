@@ -7,8 +7,8 @@ export function QuizInvitation() {
   return (
     <EmptyState
       scene="quiz"
-      title="Tell us what you like first"
-      hint="Eight quick questions about coffee, fruit and dinner."
+      title="Tell us what you like"
+      hint="Eight quick questions about coffee, fruit and dinner, with no wine words."
       actions={[{ label: 'Take the quiz', onPress: () => navigation.navigate('Quiz') }]}
     />
   );

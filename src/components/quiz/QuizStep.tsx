@@ -1,5 +1,6 @@
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { getDevice } from '../../device/deviceRegistry';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { AppText } from '../common/AppText';
 import { FadeIn } from '../common/FadeIn';
 import { Column } from '../common/Layout';
@@ -21,16 +22,17 @@ export function QuizStep<Option extends Answer>({
   selectedOption,
   onSelect,
 }: QuizStepProps<Option>) {
+  const isNarrow = useIsNarrowWindow();
   useAnnouncement(prompt);
   return (
     <>
       <Column gap="sm">
-        <AppText role="heading" variant="title">
+        <AppText role="heading" variant={isNarrow ? 'heading' : 'title'}>
           {prompt}
         </AppText>
         {hint ? <AppText variant="small">{hint}</AppText> : null}
       </Column>
-      <FadeIn key={prompt}>
+      <FadeIn>
         <Column role="radiogroup" aria-label={prompt} gap="md">
           {options.map(option => (
             <AnswerCard

@@ -1,6 +1,7 @@
 import type { QueryReading } from '@corklight/core/catalog';
 import { useNavigation } from '@react-navigation/native';
 import { EmptyState } from '../common/EmptyState';
+import { findRelevantArticle, isGuideQuery } from '../guide/guideQuery';
 
 interface NoResultsProps {
   text: string;
@@ -22,6 +23,10 @@ export function NoResults({ text, reading, onClearFilters }: NoResultsProps) {
         actions={[{ label: 'Clear filters', onPress: onClearFilters }]}
       />
     );
+  }
+  // GuideSearchResult has answered it.
+  if (isGuideQuery(text) && findRelevantArticle(text)) {
+    return null;
   }
   if (reading?.meal || reading?.traits.length) {
     return (

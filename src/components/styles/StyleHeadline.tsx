@@ -1,22 +1,17 @@
 import type { WineStyle } from '@corklight/core/knowledge/styles';
-import { useWindowDimensions } from 'react-native';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
 import { Column, Row } from '../common/Layout';
 import { WineTypeBadge } from '../wine/WineBadges';
 import { StylePicture } from './StylePicture';
 
-/** In points, at the default text size. Below it, a long word of the name needs the whole width. */
-const MIN_WIDTH_FOR_PICTURE = 350;
-
 export function StyleHeadline({ wineStyle }: { wineStyle: WineStyle }) {
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrowWindow();
   const { name, pronunciation, type, country } = wineStyle;
   return (
     <Row gap="lg">
-      {width / fontScale >= MIN_WIDTH_FOR_PICTURE && (
-        <StylePicture wineStyle={wineStyle} width={102} />
-      )}
+      {!isNarrow && <StylePicture wineStyle={wineStyle} width={102} />}
       <Column isFlexible gap="sm">
         <AppText role="heading" variant="title">
           {name}

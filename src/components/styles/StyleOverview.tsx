@@ -12,6 +12,7 @@ import { useMember } from '../../stores/account';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
 import { Carousel } from '../common/Carousel';
+import { DividedList } from '../common/Divider';
 import { Column, Row } from '../common/Layout';
 import { Pill } from '../common/Pill';
 import { Section } from '../common/Section';
@@ -67,11 +68,11 @@ export function StyleOverview({ wineStyle }: { wineStyle: WineStyle }) {
       <StylePairings wineStyle={wineStyle} />
       <StyleFacts wineStyle={wineStyle} />
       <Section title="Try next">
-        <Column>
+        <DividedList>
           {wineStyle.nextStyleIds.map(styleId => (
             <StyleRow key={styleId} wineStyle={requireStyle(styleId)} />
           ))}
-        </Column>
+        </DividedList>
       </Section>
       <Section title="In the same family">
         <StylePills wineStyles={relatedStyles} />

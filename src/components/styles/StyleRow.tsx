@@ -2,8 +2,8 @@ import { formatPriceBand } from '@corklight/core/advice/price';
 import type { WineStyle } from '@corklight/core/knowledge/styles';
 import { WINE_TYPE_LABELS } from '@corklight/core/wine';
 import upperFirst from 'lodash/upperFirst';
-import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { spacing } from '../../theme/scales';
 import { joinDetails } from '../../utils/joinDetails';
 import { AppText } from '../common/AppText';
@@ -19,16 +19,21 @@ interface StyleRowProps {
   wineStyle: WineStyle;
   /** Replaces the flavors on the second line. */
   detail?: string;
-  /** More badges. */
-  children?: ReactNode;
 }
 
 /** A row that opens the style's page. */
-export function StyleRow({ wineStyle, detail, children }: StyleRowProps) {
+export function StyleRow({ wineStyle, detail }: StyleRowProps) {
   const openStyle = useOpenStyle();
+  const isNarrow = useIsNarrowWindow();
   const { id, name, type, flavors, typicalPriceUsd } = wineStyle;
   const subtitle = detail ?? upperFirst(flavors.join(', '));
   const price = `Usually ${formatPriceBand(typicalPriceUsd).toLowerCase()}`;
+  const badges = (
+    <Row isWrapping>
+      <WineTypeBadge type={type} />
+      <Badge label={price} />
+    </Row>
+  );
   return (
     <Touchable
       label={joinDetails(name, `${WINE_TYPE_LABELS[type]} style`, subtitle, price)}
@@ -40,18 +45,15 @@ export function StyleRow({ wineStyle, detail, children }: StyleRowProps) {
         <Column isFlexible gap="xs">
           <AppText variant="strong">{name}</AppText>
           <AppText variant="small">{subtitle}</AppText>
-          <Row isWrapping>
-            <WineTypeBadge type={type} />
-            <Badge label={price} />
-            {children}
-          </Row>
+          {!isNarrow && badges}
         </Column>
-        <Icon name="chevron-forward" size={18} color="hint" />
+        {!isNarrow && <Icon name="chevron-forward" size={18} color="hint" />}
       </Row>
+      {isNarrow && badges}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  target: { paddingVertical: spacing.sm },
+  target: { gap: spacing.sm, paddingVertical: spacing.md },
 });

@@ -37,7 +37,7 @@ export function StyleSearchResults({ text, styleIds }: StyleSearchResultsProps) 
   }
   return bestStyle ? (
     <Column>
-      <AppText role="heading" variant="small">
+      <AppText role="heading" variant="label">
         Styles
       </AppText>
       <StyleRow wineStyle={bestStyle} />

@@ -42,7 +42,7 @@ export function TasteBars({ taste }: { taste: Taste }) {
             onPress={() => showTasteExplanation(axis)}
             style={styles.row}
           >
-            <Row isSpread isWrapping>
+            <Row isSpread isWrapping style={styles.labels}>
               <TasteLabel axis={axis} />
               <AppText variant="small">
                 {level} · <AppText variant="label">{value}</AppText>
@@ -57,5 +57,6 @@ export function TasteBars({ taste }: { taste: Taste }) {
 }
 
 const styles = StyleSheet.create({
+  labels: { rowGap: 0 },
   row: { gap: 6, justifyContent: 'center', paddingVertical: spacing.xs },
 });
