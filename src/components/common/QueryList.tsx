@@ -8,7 +8,7 @@ import { AppText } from './AppText';
 import { Button } from './Button';
 import { Divider } from './Divider';
 import { Column } from './Layout';
-import { QueryView } from './QueryView';
+import { QueryView, type QueryViewProps } from './QueryView';
 import { useScrollEndPadding } from './scrollInset';
 import { SkeletonRows } from './Skeleton';
 
@@ -20,7 +20,7 @@ interface ListQueryState<Item> extends QueryState<Item[]> {
   fetchNextPage?(): unknown;
 }
 
-interface QueryListProps<Item> {
+interface QueryListProps<Item> extends Pick<QueryViewProps<Item[]>, 'ErrorComponent'> {
   query: ListQueryState<Item>;
   renderItem(item: Item, index: number): ReactElement;
   emptyState: ReactElement | null;
@@ -50,6 +50,7 @@ export function QueryList<Item extends { id: string }>({
   emptyState,
   header,
   hasDividers,
+  ErrorComponent,
 }: QueryListProps<Item>) {
   const paddingBottom = useScrollEndPadding();
   return (
@@ -59,7 +60,11 @@ export function QueryList<Item extends { id: string }>({
       renderItem={({ item, index }) => renderItem(item, index)}
       ItemSeparatorComponent={hasDividers ? Divider : null}
       ListHeaderComponent={header}
-      ListEmptyComponent={<QueryView query={query}>{() => emptyState}</QueryView>}
+      ListEmptyComponent={
+        <QueryView query={query} ErrorComponent={ErrorComponent}>
+          {() => emptyState}
+        </QueryView>
+      }
       ListFooterComponent={query.hasNextPage ? <NextPageStatus query={query} /> : null}
       onEndReached={() => {
         if (query.hasNextPage && !query.isFetchingNextPage) {

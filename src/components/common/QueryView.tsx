@@ -9,9 +9,11 @@ export function toLoadedQuery<Data>(data: Data): QueryState<Data> {
   return { data, error: null, refetch: noop };
 }
 
-interface QueryViewProps<Data> {
+export interface QueryViewProps<Data> {
   query: QueryState<Data>;
   skeleton?: ReactNode;
+  /** Replaces ErrorState where the query fills only a part of the screen. */
+  ErrorComponent?: typeof ErrorState;
   children(data: Data): ReactNode;
 }
 
@@ -19,10 +21,11 @@ interface QueryViewProps<Data> {
 export function QueryView<Data>({
   query,
   skeleton = <SkeletonRows />,
+  ErrorComponent = ErrorState,
   children,
 }: QueryViewProps<Data>) {
   if (query.data !== undefined) {
     return children(query.data);
   }
-  return query.error ? <ErrorState error={query.error} onRetry={query.refetch} /> : skeleton;
+  return query.error ? <ErrorComponent error={query.error} onRetry={query.refetch} /> : skeleton;
 }
