@@ -9,6 +9,7 @@ import { Icon } from './Icon';
 import { Row } from './Layout';
 import { Touchable } from './Touchable';
 
+const ICON_SIZE = 20;
 const ICONS = {
   success: { name: 'checkmark-circle', color: 'success' },
   error: { name: 'alert-circle', color: 'errorText' },
@@ -19,7 +20,7 @@ function ToastView({ toast }: { toast: Toast }) {
   return (
     <Row role="status" isWrapping style={styles.toast}>
       <Row style={styles.message}>
-        <Icon {...ICONS[toast.kind]} />
+        <Icon {...ICONS[toast.kind]} size={ICON_SIZE} />
         <AppText variant="label">{toast.message}</AppText>
       </Row>
       <Row>
@@ -89,6 +90,6 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     paddingVertical: spacing.sm,
   },
-  detail: { width: '100%', paddingBottom: spacing.md },
+  detail: { width: '100%', paddingLeft: ICON_SIZE + spacing.sm, paddingBottom: spacing.md },
   action: { justifyContent: 'center', alignItems: 'center', paddingHorizontal: spacing.xs },
 });
