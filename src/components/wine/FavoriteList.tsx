@@ -30,7 +30,6 @@ function FavoriteWines({ wineIds, renderWine, header }: FavoriteListProps & { wi
     <QueryList
       query={useWineSummaries(wineIds)}
       header={header}
-      hasDividers
       renderItem={renderWine}
       hasDividers
       emptyState={<NoFavorites />}
