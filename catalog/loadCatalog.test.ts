@@ -229,6 +229,24 @@ describe('merging', () => {
     ]);
   });
 
+  test.each([
+    ['Cantine Airone', 'Airone', 'Barolo', 1],
+    ['Castello di Airone', 'Airone', 'Barolo', 1],
+    ['Luca Airone', 'Airone Luca', 'Barolo', 1],
+    ['Cantine Airone', 'Airone', 'Soave', 2],
+    ['Tenuta Airone', 'Cantine Airone', 'Barolo', 2],
+  ])(
+    '%s in Barolo and %s in %s give %d wineries',
+    async (name, otherName, region, expectedCount) => {
+      const rows = [
+        { WineryName: name, WineName: 'Piuma', Country: 'Italy', RegionName: 'Barolo' },
+        { WineryName: otherName, WineName: 'Nido', Country: 'Italy', RegionName: region },
+      ];
+      const { wineries } = await loadCatalog([writeCatalogFile('xwines', rows)]);
+      expect(wineries).toHaveLength(expectedCount);
+    },
+  );
+
   test('similar winery names in one curated source are two wineries', async () => {
     const rows = [{ WineryName: "Finch's Leap Cellars" }, { WineryName: "Finchs' Leap Winery" }];
     expect((await loadCatalog([writeCatalogFile('xwines', rows)])).wineries).toHaveLength(2);

@@ -1,7 +1,7 @@
 import { findWineTerms } from '@corklight/core/knowledge/findWineTerms';
 import { tokenizeText } from '@corklight/core/text';
 import { toTitleCase } from '@corklight/core/toTitleCase';
-import memoize from 'lodash/memoize';
+import { memoizeByKey } from '../../server_core/memoizeByKey';
 import { MAX_ABV, parseAbv } from '../../server_core/wineValues';
 import { RowError } from './catalogFormat';
 
@@ -11,7 +11,9 @@ export function parseText(text: string, columnName: string, maxLength = MAX_NAME
   if (text.length > maxLength) {
     throw new RowError(`The ${columnName} is longer than ${maxLength} characters`);
   }
-  return text.replace(/[\s\p{Cc}]{2,}|[^\S ]|\p{Cc}/gu, ' ').trim();
+  // A cell is a slice of the file's two-byte text. V8 processes a one-byte copy several times faster.
+  const copy = Buffer.from(text).toString();
+  return copy.replace(/[\s\p{Cc}]{2,}|[^\S ]|\p{Cc}/gu, ' ').trim();
 }
 
 export function parseRequiredText(text: string, columnName: string): string {
@@ -35,6 +37,8 @@ export function parseOptionalName(text: string, columnName: string): string {
   return restoreCase(parseText(dropPlaceholder(text), columnName));
 }
 
+export const parseRegion = memoizeByKey((text: string) => parseOptionalName(text, 'region'));
+
 /** Undoes the number format "2019.0". Throws a RowError for "8.1091E+11", whose digits are lost. */
 export function parseDigits(text: string, columnName: string): string {
   if (/^[\d.,]+e\+\d+$/i.test(text)) {
@@ -54,7 +58,7 @@ export function dropPlaceholder(text: string): string {
 }
 
 /** Returns the English name, so that "USA" and "UNITED STATES OF AMERICA" are one filter value. */
-export const parseCountry = memoize((cell: string): string => {
+export const parseCountry = memoizeByKey((cell: string): string => {
   const text = parseText(dropPlaceholder(cell), 'country');
   const tokenCount = tokenizeText(text).length;
   const country = findWineTerms(text).countries.find(({ tokens }) => tokens.length === tokenCount);

@@ -9,6 +9,7 @@ import {
   dropPlaceholder,
   parseCountry,
   parseOptionalName,
+  parseRegion,
   parseRequiredText,
   parseRowId,
 } from './cells';
@@ -17,7 +18,6 @@ import { refineType } from './refineType';
 const COLORS: WineType[] = ['red', 'white', 'rose'];
 
 const parseProducer = memoizeByKey((text: string) => parseOptionalName(text, 'producer'));
-const parseRegion = memoizeByKey((text: string) => parseOptionalName(text, 'region'));
 
 function getValue(row: TableRow, columnKey: string): string {
   return dropPlaceholder(row.getCell(columnKey));

@@ -6,7 +6,14 @@ import { memoizeByKey } from '../../server_core/memoizeByKey';
 import { createWineRecord, type WineRecord } from '../merging/wineRecord';
 import type { TableRow } from '../../server_core/tables/readTable';
 import { RowError, type CatalogFormat } from './catalogFormat';
-import { readAbvCell, parseCountry, parseName, parseOptionalName, parseRowId } from './cells';
+import {
+  readAbvCell,
+  parseCountry,
+  parseName,
+  parseOptionalName,
+  parseRegion,
+  parseRowId,
+} from './cells';
 import { refineType } from './refineType';
 
 const TYPES = new Map<string, WineType>([
@@ -28,6 +35,7 @@ const BODY_RANGES = new Map<string, [number, number]>([
 ]);
 
 const normalizeClassName = memoizeByKey(normalizeText);
+const parseWinery = memoizeByKey((text: string) => parseName(text, 'winery'));
 
 /** Reads the strings of a Python list literal, such as `['Syrah', "Nero d'Avola"]`. */
 const parseStringList = memoizeByKey((cell: string): string[] =>
@@ -48,10 +56,10 @@ function readRow(row: TableRow): WineRecord {
     throw new RowError(`The type "${row.getCell('type')}" is not an X-Wines type`);
   }
   const facts = {
-    wineryName: parseName(row.getCell('wineryname'), 'winery'),
+    wineryName: parseWinery(row.getCell('wineryname')),
     name: parseName(row.getCell('winename'), 'name'),
     country: parseCountry(row.getCell('country')),
-    region: parseOptionalName(row.getCell('regionname'), 'region'),
+    region: parseRegion(row.getCell('regionname')),
     grapes: parseStringList(row.getCell('grapes')),
     abv: readAbvCell(row.getCell('abv')),
   };

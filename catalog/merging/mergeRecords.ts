@@ -10,10 +10,13 @@ export function getPrecedence({ sources }: WineRecord): number {
   return SOURCE_PRECEDENCE.findIndex(source => sources.includes(source));
 }
 
+export function isFromBulkSource(record: WineRecord): boolean {
+  return getPrecedence(record) > SOURCE_PRECEDENCE.indexOf('starter');
+}
+
 /** A starter wine leaves out a region or grapes that vary, and a bulk source's guess would restyle it. */
 function canSupplyStyleFacts(secondary: WineRecord, primary: WineRecord): boolean {
-  const isBulkSource = getPrecedence(secondary) > SOURCE_PRECEDENCE.indexOf('starter');
-  return !(isBulkSource && primary.sources.includes('starter'));
+  return !(isFromBulkSource(secondary) && primary.sources.includes('starter'));
 }
 
 /** Combines two records of one wine under the ids of `existing`. `incoming` wins a tie. */

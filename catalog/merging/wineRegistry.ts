@@ -3,9 +3,10 @@ import { appendToGroup } from '../../server_core/appendToGroup';
 import { getPrecedence, mergeRecords } from './mergeRecords';
 import { deriveWineId } from './wineIds';
 import { createWineRecord, type IdentifiedRecord, type WineRecord } from './wineRecord';
-import { getSpellingKey, WineryRegistry, type RegisteredWinery } from './wineryRegistry';
+import { WineryRegistry, type RegisteredWinery } from './wineryRegistry';
+import { getSpellingKey } from './winerySpelling';
 import type { RegisteredWine } from './wineryWines';
-import { getNameKey } from './wineSignature';
+import { parseWineName } from './wineSignature';
 
 interface WineOfWinery extends RegisteredWine {
   winery: RegisteredWinery;
@@ -53,14 +54,14 @@ export class WineRegistry {
       return this.mergeRecord(linkedWine, record);
     }
     const winery = this.wineries.resolveWinery(siblings);
-    const nameKey = getNameKey(record);
-    const sameWine = winery.wines.findSameWine(record, nameKey);
+    const name = parseWineName(record);
+    const sameWine = winery.wines.findSameWine(record, name);
     const id = sameWine?.record.id ?? deriveWineId(record, winery.id);
     const existingWine = this.winesById.get(id);
     if (existingWine) {
       return this.mergeRecord(existingWine, record);
     }
-    return this.insertWine(identifyRecord(record, id, winery.id), winery, nameKey);
+    return this.insertWine(identifyRecord(record, id, winery.id), winery, name.key);
   }
 
   /** A row that now names another winery moves its wine there. A respelling renames the winery. */
@@ -69,10 +70,11 @@ export class WineRegistry {
     if (record.wineryName === wine.winery.name || precedence > wine.winery.namePrecedence) {
       return;
     }
-    if (getWineryKey(record.wineryName) === getWineryKey(wine.winery.name)) {
+    const namedWinery = this.wineries.findWineryByName(record);
+    if (!namedWinery && getWineryKey(record.wineryName) === getWineryKey(wine.winery.name)) {
       Object.assign(wine.winery, { name: record.wineryName, namePrecedence: precedence });
     } else {
-      wine.winery = this.wineries.resolveWinery(siblings);
+      wine.winery = namedWinery ?? this.wineries.resolveWinery(siblings);
       wine.winery.wines.indexWine(wine);
     }
   }

@@ -51,48 +51,53 @@ function tokenizeIdentity(name: string): string[] {
 const tokenizeWinery = memoizeByKey(tokenizeIdentity);
 const findFieldTerms = memoizeByKey(findWineTerms);
 
-function tokenizeWineName(name: string, wineryTokens: string[]): string[] {
-  const tokens = tokenizeIdentity(name);
-  const startsWithWinery = wineryTokens.every((token, index) => token === tokens[index]);
-  return startsWithWinery ? tokens.slice(wineryTokens.length) : tokens;
+/** The name of `record` without a leading winery, with its `nameKey`. It costs less than a signature. */
+export function parseWineName({ name, wineryName }: WineRecord) {
+  const wineryTokens = tokenizeWinery(wineryName);
+  const allTokens = tokenizeIdentity(name);
+  const startsWithWinery = wineryTokens.every((token, index) => token === allTokens[index]);
+  const tokens = startsWithWinery ? allTokens.slice(wineryTokens.length) : allTokens;
+  return { tokens, wineryTokens, key: joinKey(tokens) };
 }
 
-/** The `nameKey` of the signature of `record`, at a fraction of its cost. */
-export function getNameKey({ name, wineryName }: WineRecord): string {
-  return joinKey(tokenizeWineName(name, tokenizeWinery(wineryName)));
+function removeOptionalWording(tokens: string[]): string[] {
+  const text = tokens.join(' ');
+  const remainder = text.replace(OPTIONAL_WORDING, '');
+  return remainder === text ? tokens : remainder.split(' ').filter(Boolean);
 }
 
-export function createSignature(record: WineRecord): WineSignature {
-  const wineryTokens = tokenizeWinery(record.wineryName);
-  const nameTokens = tokenizeWineName(record.name, wineryTokens);
-  const tokens = nameTokens.join(' ').replace(OPTIONAL_WORDING, '').split(' ').filter(Boolean);
+function filterByCountry<Place extends Region>(regions: Place[], country: string): Place[] {
+  return regions.filter(region => !country || region.country === country);
+}
+
+export function createSignature(record: WineRecord, name = parseWineName(record)): WineSignature {
+  const tokens = removeOptionalWording(name.tokens);
   const terms = findTermsInTokens(tokens);
-  const isDomestic = (region: Region) => !record.country || region.country === record.country;
-  const namedRegions = terms.regions.filter(isDomestic);
+  const namedRegions = filterByCountry(terms.regions, record.country);
   const regions =
     namedRegions.length > 0
       ? namedRegions
-      : findFieldTerms(record.region).regions.filter(isDomestic);
+      : filterByCountry(findFieldTerms(record.region).regions, record.country);
   const namedGrapes = terms.grapes.map(grape => grape.name);
   const ownTypes = terms.types.filter(term => term.type === record.type);
-  const descriptiveTokens = [...terms.grapes, ...namedRegions, ...ownTypes].flatMap(
-    term => term.tokens,
-  );
-  const cuveeTokens = difference(tokens, descriptiveTokens).filter(
-    token => token.length === 1 || !FUNCTION_WORDS.has(token),
+  const descriptiveTerms = [...terms.grapes, ...namedRegions, ...ownTypes];
+  const cuveeTokens = tokens.filter(
+    token =>
+      (token.length === 1 || !FUNCTION_WORDS.has(token)) &&
+      !descriptiveTerms.some(term => term.tokens.includes(token)),
   );
   const region = maxBy(regions, ({ path }) => path.length);
-  const hasBurgundyRank = region?.path.includes('Burgundy') && tokens.includes('cru');
+  const hasBurgundyRank = tokens.includes('cru') && region?.path.includes('Burgundy');
   // "Pavillon Rouge du Château Margaux" is "Pavillon Rouge", but "Pauillac de Latour" is not "Pauillac".
-  const ownTokens = difference(
-    cuveeTokens,
-    wineryTokens,
-    IMPLIED_TOKENS,
-    hasBurgundyRank ? BURGUNDY_RANK_TOKENS : [],
+  const ownTokens = cuveeTokens.filter(
+    token =>
+      !name.wineryTokens.includes(token) &&
+      !IMPLIED_TOKENS.includes(token) &&
+      !(hasBurgundyRank && BURGUNDY_RANK_TOKENS.includes(token)),
   );
   return {
     record,
-    nameKey: joinKey(nameTokens),
+    nameKey: name.key,
     cuveeKey: joinKey(ownTokens.length > 0 ? ownTokens : cuveeTokens),
     namedGrapes,
     namedRegions,

@@ -1,23 +1,23 @@
 import { listAliasReadings } from '@corklight/core/names/aliases';
-import { isGenericWord, TRADE_WORDS } from '@corklight/core/names/genericWords';
+import { isGenericWord } from '@corklight/core/names/genericWords';
 import { isTermToken } from '@corklight/core/names/speller';
-import { tokenizeName } from '@corklight/core/names/tokenizeName';
-import {
-  getWineryKey,
-  hasOtherEstatePrefix,
-  isDistinctiveToken,
-} from '@corklight/core/names/wineryKey';
+import { createWineryKey, hasOtherEstatePrefix } from '@corklight/core/names/wineryKey';
 import type { CatalogSource } from '@corklight/core/wine';
-import dropWhile from 'lodash/dropWhile';
 import minBy from 'lodash/minBy';
-import range from 'lodash/range';
 import uniq from 'lodash/uniq';
 import xor from 'lodash/xor';
 import { appendToGroup } from '../../server_core/appendToGroup';
 import { memoizeByKey } from '../../server_core/memoizeByKey';
-import { getPrecedence } from './mergeRecords';
+import { getPrecedence, isFromBulkSource } from './mergeRecords';
 import { deriveWineryId } from './wineIds';
 import type { IdentifiedRecord, WineRecord } from './wineRecord';
+import {
+  createSpelling,
+  differOnlyByOmission,
+  getSpellingKey,
+  haveSameCountry,
+  type Spelling,
+} from './winerySpelling';
 import { WineryWines } from './wineryWines';
 import { createSignature } from './wineSignature';
 
@@ -30,42 +30,12 @@ export interface RegisteredWinery {
   wines: WineryWines;
 }
 
-/** One way in which `sources` name a winery. */
-interface Spelling {
-  tokens: string[];
-  /** Equal for spellings that certainly mean one name. */
-  fullName: string;
-  country: string;
-  sources: CatalogSource[];
-}
-
 /** In these sources one name is one brand in every country. Elsewhere namesakes are unrelated. */
 const BRAND_SOURCES: CatalogSource[] = ['starter', 'bc'];
-/** These sources spell each winery in one way, so two spellings are two wineries. */
+/** These sources usually spell a winery in one way, so two spellings are two wineries. */
 const CURATED_SOURCES: CatalogSource[] = ['starter', 'xwines', 'lwin'];
 /** Without a shared cuvée, it takes this many shared wines to show that two names mean one winery. */
 const MIN_SHARED_WINE_COUNT = 3;
-
-export function getSpellingKey({ wineryName, country, sources }: WineRecord): string {
-  return `${wineryName}|${country}|${sources.join()}`;
-}
-
-function createSpelling({ wineryName, country, sources }: WineRecord): Spelling {
-  const tokens = tokenizeName(wineryName).filter(token => token !== 'and' && token !== 'et');
-  // Domaine Louis Jadot is Maison Louis Jadot, whereas Domaine Leroy is not Maison Leroy.
-  const untitledTokens = dropWhile(tokens, token => TRADE_WORDS.has(token));
-  const isPersonalName = untitledTokens.filter(isDistinctiveToken).length > 1;
-  return {
-    tokens,
-    fullName: (isPersonalName ? untitledTokens : tokens).join(' '),
-    country,
-    sources,
-  };
-}
-
-function haveSameCountry(first: Spelling, second: Spelling): boolean {
-  return !first.country || !second.country || first.country === second.country;
-}
 
 function isBrand({ sources }: Spelling): boolean {
   return BRAND_SOURCES.some(source => sources.includes(source));
@@ -97,15 +67,6 @@ function selectNamesake(namesakes: RegisteredWinery[], spelling: Spelling) {
   );
 }
 
-/** The winery keys of a name's beginnings and endings: "Sandrone" for "Luciano Sandrone". */
-function listShortKeys({ tokens }: Spelling): string[] {
-  const nameTokens = tokens.filter(isDistinctiveToken);
-  return range(1, nameTokens.length, 1)
-    .flatMap(length => [nameTokens.slice(0, length), nameTokens.slice(length)])
-    .filter(part => !part.every(isGenericWord))
-    .map(part => part.join(''));
-}
-
 /** True for a wine named by its maker. Many makers share a Burgundy vineyard or a "Reserva". */
 function hasOwnCuvee(record: WineRecord): boolean {
   const { cuveeKey, region } = createSignature(record);
@@ -126,12 +87,27 @@ function isConfirmedByWines(winery: RegisteredWinery, spelling: Spelling, record
   return sharedRecords.length >= minSharedCount || sharedRecords.some(hasOwnCuvee);
 }
 
+/** A region as large as Bordeaux is no evidence, because it has many estates of one name. */
+function sharesAppellationOrCuvee({ wines }: RegisteredWinery, records: WineRecord[]): boolean {
+  const signatures = wines.listSignatures();
+  const regionNames = new Set(signatures.map(({ region }) => region?.name));
+  const cuveeKeys = new Set(signatures.map(({ cuveeKey }) => cuveeKey));
+  return records.some(record => {
+    const { region, cuveeKey } = createSignature(record);
+    return (
+      (region && region.path.length > 1 && regionNames.has(region.name)) ||
+      (cuveeKeys.has(cuveeKey) && hasOwnCuvee(record))
+    );
+  });
+}
+
 /** Decides which spellings mean one winery. Each spelling is examined once. */
 export class WineryRegistry {
   private readonly wineriesById = new Map<string, RegisteredWinery>();
   private readonly restoredSpellings = new Set<string>();
   private readonly wineriesByKey = new Map<string, RegisteredWinery[]>();
   private readonly wineriesByShortKey = new Map<string, RegisteredWinery[]>();
+  private readonly wineriesByLooseKey = new Map<string, RegisteredWinery[]>();
 
   /** Returns the winery whose id the published `record` has. */
   restoreWinery(record: IdentifiedRecord): RegisteredWinery {
@@ -144,31 +120,53 @@ export class WineryRegistry {
     return winery;
   }
 
+  /** Finds the winery that shows exactly the winery name of `record`, in its country. */
+  findWineryByName(record: WineRecord): RegisteredWinery | undefined {
+    return this.wineriesByLooseKey
+      .get(createSpelling(record).looseKey)
+      ?.find(winery => winery.name === record.wineryName);
+  }
+
   /** Finds or creates the winery of `siblings`, which are all the records with one spelling key. */
   readonly resolveWinery = memoizeByKey((siblings: WineRecord[]): RegisteredWinery => {
     const [record] = siblings;
     const spelling = createSpelling(record);
     const namesakes = listAliasReadings(spelling.tokens).flatMap(
-      tokens => this.wineriesByKey.get(getWineryKey(tokens.join(' ') || record.wineryName)) ?? [],
+      tokens => this.wineriesByKey.get(createWineryKey(tokens) || spelling.key) ?? [],
     );
     const winery =
       selectNamesake(namesakes, spelling) ??
-      this.findRelatedWinery(record, spelling, siblings) ??
+      this.findRelatedWinery(spelling, siblings) ??
+      this.findLooseNamesake(spelling, siblings) ??
       this.getOrCreateWinery(deriveWineryId(record), record);
     this.addSpelling(winery, record, spelling);
     return winery;
   });
 
   /** Finds the only winery of the country whose name extends or shortens this one. */
-  private findRelatedWinery(record: WineRecord, spelling: Spelling, siblings: WineRecord[]) {
+  private findRelatedWinery(spelling: Spelling, siblings: WineRecord[]) {
     const relatedWineries = uniq([
-      ...(this.wineriesByShortKey.get(getWineryKey(record.wineryName)) ?? []),
-      ...listShortKeys(spelling).flatMap(key => this.wineriesByKey.get(key) ?? []),
+      ...(this.wineriesByShortKey.get(spelling.key) ?? []),
+      ...spelling.shortKeys.flatMap(key => this.wineriesByKey.get(key) ?? []),
     ]).filter(winery => winery.spellings.some(other => haveSameCountry(other, spelling)));
     const [winery] = relatedWineries;
     return relatedWineries.length === 1 && isConfirmedByWines(winery, spelling, siblings)
       ? winery
       : undefined;
+  }
+
+  /** A bulk source also lists a few wines of a winery under a shorter or longer form of its name. */
+  private findLooseNamesake(spelling: Spelling, siblings: WineRecord[]) {
+    const namesakes = this.wineriesByLooseKey.get(spelling.looseKey);
+    if (!namesakes || !isFromBulkSource(siblings[0])) {
+      return undefined;
+    }
+    const wineries = uniq(namesakes).filter(
+      winery =>
+        winery.spellings.every(other => differOnlyByOmission(other, spelling)) &&
+        sharesAppellationOrCuvee(winery, siblings),
+    );
+    return wineries.length === 1 ? wineries[0] : undefined;
   }
 
   private getOrCreateWinery(id: string, record: WineRecord): RegisteredWinery {
@@ -185,8 +183,9 @@ export class WineryRegistry {
 
   private addSpelling(winery: RegisteredWinery, record: WineRecord, spelling: Spelling): void {
     if (!winery.spellings.some(({ fullName }) => fullName === spelling.fullName)) {
-      appendToGroup(this.wineriesByKey, getWineryKey(record.wineryName), winery);
-      listShortKeys(spelling).forEach(key => appendToGroup(this.wineriesByShortKey, key, winery));
+      appendToGroup(this.wineriesByKey, spelling.key, winery);
+      appendToGroup(this.wineriesByLooseKey, spelling.looseKey, winery);
+      spelling.shortKeys.forEach(key => appendToGroup(this.wineriesByShortKey, key, winery));
     }
     winery.spellings.push(spelling);
     if (getPrecedence(record) < winery.namePrecedence) {

@@ -4,9 +4,9 @@ import { appendToGroup } from '../../server_core/appendToGroup';
 import type { IdentifiedRecord, WineRecord } from './wineRecord';
 import {
   createSignature,
-  getNameKey,
   hasConsistentSource,
   isSameWine,
+  parseWineName,
   type WineSignature,
 } from './wineSignature';
 
@@ -31,27 +31,31 @@ export class WineryWines {
   private readonly unanalyzedWines = new Map<CatalogSource, RegisteredWine[]>();
 
   /** Call it again after the name of `wine` changes. */
-  indexWine(wine: RegisteredWine, nameKey = getNameKey(wine.record)): void {
+  indexWine(wine: RegisteredWine, nameKey = parseWineName(wine.record).key): void {
     appendToGroup(this.winesByName, nameKey, wine);
     appendToGroup(this.unanalyzedWines, wine.record.sources[0], wine);
   }
 
   /** Returns the one wine that `record` describes. An ambiguous record matches none. */
-  findSameWine(record: WineRecord, nameKey = getNameKey(record)): RegisteredWine | undefined {
+  findSameWine(record: WineRecord, name = parseWineName(record)): RegisteredWine | undefined {
     this.analyzeOtherSources(record);
-    const namesakes = this.winesByName.get(nameKey);
+    const namesakes = this.winesByName.get(name.key);
     if (!namesakes && this.winesByCuvee.size === 0) {
       return undefined;
     }
-    const signature = createSignature(record);
+    const signature = createSignature(record, name);
     const matches = union(namesakes, this.winesByCuvee.get(signature.cuveeKey)).filter(
       wine => wine.record.type === record.type && isSameWine(getSignature(wine), signature),
     );
-    const nameMatches = matches.filter(wine => getSignature(wine).nameKey === nameKey);
+    const nameMatches = matches.filter(wine => getSignature(wine).nameKey === name.key);
     return (
       nameMatches.find(wine => wine.record.region === record.region) ??
       [nameMatches, matches].find(candidates => candidates.length === 1)?.[0]
     );
+  }
+
+  listSignatures(): WineSignature[] {
+    return [...this.winesByName.values()].flat().map(getSignature);
   }
 
   private analyzeOtherSources(record: WineRecord): void {

@@ -46,7 +46,7 @@ export async function writeImportStates(states: ImportState[]): Promise<void> {
       firestore.runTransaction(async transaction => {
         const shard = await transaction.get(stateCollection.doc(shardId));
         const shardStates = unionBy(newStates, await decodeStates(shard), state => state.id);
-        transaction.set(shard.ref, { gzippedJson: gzipJson(shardStates) });
+        transaction.set(shard.ref, { gzippedJson: await gzipJson(shardStates) });
       }),
     );
     await Promise.all(transactions);

@@ -1,6 +1,7 @@
 import '../support/emptyProject';
 import { EMPTY_RATINGS } from '@corklight/core/ratings';
 import noop from 'lodash/noop';
+import { getCatalogIndex } from '../../functions/src/catalog/getCatalogIndex';
 import { RatingReplica } from '../../functions/src/catalog/storage/ratingReplica';
 import {
   readGeneration,
@@ -8,6 +9,7 @@ import {
   writeSnapshot,
 } from '../../functions/src/catalog/storage/snapshotStore';
 import { firestore } from '../support/admin';
+import { publishTestWines } from '../support/publishTestWines';
 
 const RATINGS = {
   ratingAvg: 4.5,
@@ -26,16 +28,18 @@ const wineReference = firestore.doc('wines/merlot');
 
 async function readWithNewReplica() {
   const ratingsByWineId = {};
-  await new RatingReplica(1).refreshRatings((ratings, wineId) => {
+  const replica = new RatingReplica();
+  await replica.refreshRatings(noop);
+  replica.visitRatings((wineId, ratings) => {
     ratingsByWineId[wineId] = ratings;
   });
   return ratingsByWineId;
 }
 
-async function saveCheckpoint() {
+async function saveCheckpoint(entries = []) {
   const replica = new RatingReplica(1);
   await replica.refreshRatings(noop);
-  await replica.refreshRatings(noop);
+  await replica.renewCheckpoint(entries);
 }
 
 afterEach(() =>
@@ -49,10 +53,12 @@ test('a new instance gets old ratings from the checkpoint that another one saved
   expect(await readWithNewReplica()).toEqual({ merlot: RATINGS });
 });
 
-test('a cold start saves no checkpoint', async () => {
-  await wineReference.set({ ...RATINGS, ratedAt: new Date() });
-  await readWithNewReplica();
-  expect(await readGeneration('ratingCheckpoint')).toBeNull();
+test('a rating reaches its wine when the position in the checkpoint is outdated', async () => {
+  await publishTestWines([{ id: 'syrah' }, { id: 'merlot' }]);
+  await wineReference.update({ ...RATINGS, ratedAt: new Date() });
+  await saveCheckpoint([{ id: 'merlot' }]);
+  await wineReference.update({ ratedAt: new Date(0) });
+  expect((await getCatalogIndex()).entries).toMatchObject([EMPTY_RATINGS, RATINGS]);
 });
 
 describe('the averages of release 2.0', () => {

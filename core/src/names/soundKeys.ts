@@ -45,8 +45,21 @@ export function countConsonantSounds(soundKey: string): number {
 /** The first letters that can spell one sound. A silent h precedes a vowel. */
 const INITIAL_GROUPS = ['ckqstxz', 'fp', 'gjz', 'vw', 'aehiouy'];
 
-/** Returns the first letters of all words that can sound like `token`. */
-export function listSoundAlikeInitials(token: string): string[] {
+/** No rule adds one of these to a word or removes it. */
+const INVARIANT_LETTERS = ['b', 'm', 'n'];
+
+function getInvariantLetters(word: string): string {
+  return INVARIANT_LETTERS.filter(letter => word.includes(letter)).join('');
+}
+
+/** A cheap key that partitions a vocabulary, so that a lookup computes few words' sound keys. */
+export function getSoundPartition(word: string): string {
+  return word.charAt(0) + getInvariantLetters(word);
+}
+
+/** Returns the partitions of all words that can sound like `token`. */
+export function listSoundAlikePartitions(token: string): string[] {
   const initial = token.charAt(0);
-  return uniq([initial, ...INITIAL_GROUPS.filter(group => group.includes(initial)).join('')]);
+  const initials = INITIAL_GROUPS.filter(group => group.includes(initial)).join('');
+  return uniq([initial, ...initials]).map(letter => letter + getInvariantLetters(token));
 }

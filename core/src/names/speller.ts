@@ -7,7 +7,12 @@ import range from 'lodash/range';
 import { getKnownTermTokens } from '../knowledge/findWineTerms';
 import { isEverydayWord } from './everydayWords';
 import { listGenericWords } from './genericWords';
-import { countConsonantSounds, listSoundAlikeInitials, listSoundKeys } from './soundKeys';
+import {
+  countConsonantSounds,
+  getSoundPartition,
+  listSoundAlikePartitions,
+  listSoundKeys,
+} from './soundKeys';
 
 export interface Vocabulary {
   /** Canonical tokens. Wine terms and generic words are always included. */
@@ -90,10 +95,9 @@ function classifyEdit(token: string, word: string, soundsAlike: boolean) {
   return soundsAlike || token[0] === word[0] ? 'oneEdit' : 'otherInitial';
 }
 
-function rateCorrection(token: string, word: string): Correction | null {
+/** `sharedKey` is a sound key of both `token` and `word`. */
+function rateCorrection(token: string, word: string, sharedKey?: string): Correction | null {
   const editCount = countEdits(token, word);
-  const wordKeys = listSoundKeys(word);
-  const sharedKey = listSoundKeys(token).find(key => wordKeys.includes(key));
   const soundsAlike = sharedKey !== undefined;
   const isSoundReliable =
     soundsAlike &&
@@ -119,15 +123,17 @@ function rateCorrection(token: string, word: string): Correction | null {
 }
 
 /** Returns a function that lists the few of `words` that are near a token in spelling or sound. */
-function createCandidateFinder(words: string[]): (token: string) => Set<string> {
+function createCandidateFinder(
+  words: string[],
+): (token: string, soundKeys: string[]) => Set<string> {
   const getPrefixKey = (word: string, length: number) => word.slice(0, AFFIX_LENGTH) + length;
   const getSuffixKey = (word: string, length: number) => word.slice(-AFFIX_LENGTH) + length;
   const wordsByPrefix = groupBy(words, word => getPrefixKey(word, word.length));
   const wordsBySuffix = groupBy(words, word => getSuffixKey(word, word.length));
-  const wordsByInitial = groupBy(words, word => word[0]);
-  const getWordsBySound = memoize((initial: string) => {
+  const wordsByPartition = groupBy(words, getSoundPartition);
+  const getWordsBySound = memoize((partition: string) => {
     const wordsBySound = new Map<string, string[]>();
-    for (const word of wordsByInitial[initial] ?? []) {
+    for (const word of wordsByPartition[partition] ?? []) {
       for (const key of listSoundKeys(word)) {
         wordsBySound.set(key, [...(wordsBySound.get(key) ?? []), word]);
       }
@@ -135,16 +141,15 @@ function createCandidateFinder(words: string[]): (token: string) => Set<string> 
     return wordsBySound;
   });
 
-  return token => {
+  return (token, soundKeys) => {
     const nearWords = range(token.length - 2, token.length + 3)
       .flatMap(length => [
         wordsByPrefix[getPrefixKey(token, length)] ?? [],
         wordsBySuffix[getSuffixKey(token, length)] ?? [],
       ])
       .flatMap(group => group.filter(word => distance(token, word) <= 2));
-    const soundKeys = listSoundKeys(token);
-    const soundAlikes = listSoundAlikeInitials(token).flatMap(initial =>
-      soundKeys.flatMap(key => getWordsBySound(initial).get(key) ?? []),
+    const soundAlikes = listSoundAlikePartitions(token).flatMap(partition =>
+      soundKeys.flatMap(key => getWordsBySound(partition).get(key) ?? []),
     );
     return new Set([...nearWords, ...soundAlikes].filter(word => word !== token));
   };
@@ -159,6 +164,7 @@ export function createSpeller({
   const knownWords = new Set([...words, ...getTermTokens(), ...listGenericWords()]);
   const isKnown = (token: string) => knownWords.has(token);
   const getCandidateFinder = once(() => createCandidateFinder([...knownWords]));
+  const getKnownSoundKeys = memoize(listSoundKeys);
 
   function listCorrections(token: string): Correction[] {
     // Bin 128 is not a typo of Bin 28.
@@ -169,9 +175,11 @@ export function createSpeller({
     ) {
       return [];
     }
-    const corrections = [...getCandidateFinder()(token)].flatMap(
-      word => rateCorrection(token, word) ?? [],
-    );
+    const soundKeys = listSoundKeys(token);
+    const corrections = [...getCandidateFinder()(token, soundKeys)].flatMap(word => {
+      const sharedKey = soundKeys.find(key => getKnownSoundKeys(word).includes(key));
+      return rateCorrection(token, word, sharedKey) ?? [];
+    });
     return orderBy(corrections, ['quality', ({ word }) => getFrequency(word)], ['desc', 'desc']);
   }
 

@@ -7,10 +7,14 @@ export function isDistinctiveToken(token: string): boolean {
   return !FUNCTION_WORDS.has(token) && !TRADE_WORDS.has(token) && token !== 'champagne';
 }
 
+/** Like `getWineryKey`, for a tokenized name. */
+export function createWineryKey(tokens: string[]): string {
+  return tokens.filter(isDistinctiveToken).join('') || tokens.join('');
+}
+
 /** Equal for spellings of one winery, such as "Bodegas Muga" and "MUGA". */
 export function getWineryKey(wineryName: string): string {
-  const tokens = tokenizeName(wineryName);
-  return tokens.filter(isDistinctiveToken).join('') || tokens.join('') || wineryName;
+  return createWineryKey(tokenizeName(wineryName)) || wineryName;
 }
 
 /** True for "Clos Canon" against Château Canon, but not for "Maison Jadot" against Domaine Jadot. */

@@ -16,8 +16,10 @@ let previousRefresh: Promise<unknown> = Promise.resolve();
 let queuedRefresh: Promise<CatalogIndex> | null = null;
 
 /** Updates the entry in place, so that a rating invalidates nothing that is derived from its text. */
-function applyRatings(ratings: Ratings, wineId: string): void {
-  const entry = index.getWine(wineId);
+function applyRatings(wineId: string, ratings: Ratings, entryIndex = 0): void {
+  // A current `entryIndex` saves a cold start from indexing every wine by id.
+  const entry =
+    index.entries[entryIndex]?.id === wineId ? index.entries[entryIndex] : index.getWine(wineId);
   // The id of a merged wine resolves to another wine, which has its own averages.
   if (entry?.id === wineId) {
     entry.ratingAvg = ratings.ratingAvg;
@@ -27,22 +29,28 @@ function applyRatings(ratings: Ratings, wineId: string): void {
   }
 }
 
-async function refreshWines(): Promise<void> {
-  if (indexGeneration !== undefined && indexGeneration === (await readGeneration('index'))) {
-    return;
-  }
-  const { generation, entries, ...options } = await readPublishedCatalog();
-  index = createCatalogIndex(entries, options);
-  indexGeneration = generation;
-  tierCollections = null;
-  ratingReplica.replayRatings(applyRatings);
+/** Returns null if `index` has the published catalog. */
+async function readChangedCatalog() {
+  const isCurrent =
+    indexGeneration !== undefined && indexGeneration === (await readGeneration('index'));
+  return isCurrent ? null : readPublishedCatalog();
 }
 
 async function refreshIndex(): Promise<CatalogIndex> {
-  const refreshes = [refreshWines(), ratingReplica.refreshRatings(applyRatings)];
+  const reads = [readChangedCatalog(), ratingReplica.refreshRatings(applyRatings)] as const;
   // Even after a failure, both must end before the next refresh starts.
-  await Promise.allSettled(refreshes);
-  await Promise.all(refreshes);
+  await Promise.allSettled(reads);
+  const [catalog] = await Promise.all(reads);
+  if (catalog) {
+    const { generation, entries, ...options } = catalog;
+    index = createCatalogIndex(entries, options);
+    indexGeneration = generation;
+    tierCollections = null;
+    ratingReplica.visitRatings(applyRatings);
+  } else {
+    // A call that loads the catalog is slow already, so the next call does this.
+    await ratingReplica.renewCheckpoint(index.entries);
+  }
   return index;
 }
 

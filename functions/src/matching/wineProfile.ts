@@ -105,7 +105,7 @@ export function createWineProfile(wine: MatchableWine, { getRarity }: WineIndex)
     // One phrase can be several terms: Champagne is a region and a type.
     const meaningCount = terms.filter(({ tokens }) => tokens.join() === term.tokens.join()).length;
     const weight = calculateTermWeight(term, getRarity) / meaningCount;
-    return { ...createFeature(term.tokens), weight, term };
+    return { tokens: createFeature(term.tokens).tokens, weight, term };
   };
 
   const identity = identifyWine(wine);

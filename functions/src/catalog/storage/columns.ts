@@ -1,5 +1,6 @@
 import isObject from 'lodash/isObject';
 import mapValues from 'lodash/mapValues';
+import { memoizeByKey } from '../../../../server_core/memoizeByKey';
 import { packIntegers, unpackIntegers, type PackedIntegers } from '../../matching/packedIntegers';
 
 /** One field of many rows: its distinct values, and for each row the 1-based position of its value. */
@@ -20,8 +21,9 @@ const NEXT_VALUE = 0;
 function encodeColumn(cells: unknown[]): Column {
   const values: unknown[] = [];
   const positionsByKey = new Map<unknown, number>();
+  const serializeObject = memoizeByKey((cell: object) => JSON.stringify(cell));
   const positions = cells.map(cell => {
-    const key = isObject(cell) ? JSON.stringify(cell) : cell;
+    const key = isObject(cell) ? serializeObject(cell) : cell;
     const position = positionsByKey.get(key);
     if (position !== undefined) {
       return position;
@@ -39,6 +41,9 @@ export function encodeTable<Row>(rows: readonly Row[], fields: (keyof Row & stri
 
 function decodeColumn(column: Column): (rowIndex: number) => unknown {
   const { values } = column;
+  if (values.length === column.positions.count) {
+    return rowIndex => values[rowIndex];
+  }
   const positions = unpackIntegers(column.positions);
   let valueCount = 0;
   for (let rowIndex = 0; rowIndex < positions.length; rowIndex++) {

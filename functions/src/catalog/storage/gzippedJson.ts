@@ -1,5 +1,5 @@
 import { promisify } from 'node:util';
-import { constants, gunzip, gzipSync } from 'node:zlib';
+import { constants, gunzip, gzip } from 'node:zlib';
 
 /** zlib waits for the main thread after each output chunk, so one chunk should hold all output. */
 const EXPECTED_COMPRESSION_RATIO = 4;
@@ -9,8 +9,8 @@ function escapeCharacter(character: string): string {
 }
 
 /** Writes ASCII only, which V8 decodes faster and holds in one byte a character. */
-export function gzipJson(value: unknown): Buffer {
-  return gzipSync(JSON.stringify(value).replace(/[\u0080-\uffff]/g, escapeCharacter));
+export function gzipJson(value: unknown): Promise<Buffer> {
+  return promisify(gzip)(JSON.stringify(value).replace(/[\u0080-\uffff]/g, escapeCharacter));
 }
 
 /** Decompresses off the main thread. */

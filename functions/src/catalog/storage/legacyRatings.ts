@@ -1,6 +1,6 @@
 import type { Ratings, TierRating } from '@corklight/core/ratings';
 import { readShards } from './legacyShards';
-import type { RatingCollection } from './ratingCheckpoint';
+import type { RatingsVisitor } from './ratingCheckpoint';
 import { readSnapshot } from './snapshotStore';
 
 // Earlier releases stored the averages as rows. They are read until a checkpoint replaces them.
@@ -42,9 +42,7 @@ async function readShardRows(): Promise<LegacyRow[]> {
 export async function readLegacyRatings() {
   const snapshot = await readSnapshot<{ readTimeMs: number; rows: LegacyRow[] }>('averages');
   const { readTimeMs, rows } = snapshot?.value ?? { readTimeMs: 0, rows: await readShardRows() };
-  const ratings: RatingCollection = {
-    forEach: callback =>
-      rows.forEach(([wineId, numbers]) => callback(unpackRatings(numbers), wineId)),
-  };
-  return { readTimeMs, ratings, wineCount: rows.length };
+  const visitRatings: RatingsVisitor = callback =>
+    rows.forEach(([wineId, numbers]) => callback(wineId, unpackRatings(numbers)));
+  return { readTimeMs, visitRatings, wineCount: rows.length };
 }

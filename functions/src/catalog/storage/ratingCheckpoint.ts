@@ -1,4 +1,5 @@
 import type { Average, Ratings } from '@corklight/core/ratings';
+import { TIERS } from '@corklight/core/tiers';
 import { decodeColumns, encodeTable, type Table } from './columns';
 
 /** The averages of every rated wine as of `readTimeMs`. */
@@ -8,48 +9,51 @@ export interface RatingCheckpoint {
 }
 
 /** A column has few distinct averages however many wines are rated, and decoded wines share them. */
-type RatingRow = { wineId: string; overall: Average } & Ratings['ratingByTier'];
+type RatingRow = { wineId: string; entryIndex: number; overall: Average } & Ratings['ratingByTier'];
 
-export type RatingsCallback = (ratings: Ratings, wineId: string) => void;
+/** `entryIndex` is where the catalog had the wine when the checkpoint was saved. It may be outdated. */
+export type RatingsCallback = (wineId: string, ratings: Ratings, entryIndex?: number) => void;
 
-/** A `Map` from wine ids to ratings is one. */
-export interface RatingCollection {
-  forEach(callback: RatingsCallback): void;
+/** Calls `callback` for each rated wine. */
+export type RatingsVisitor = (callback: RatingsCallback) => void;
+
+function createRow(wineId: string, ratings: Ratings, entryIndex: number): RatingRow {
+  const { beginner, intermediate, expert } = ratings.ratingByTier;
+  const overall = { avg: ratings.ratingAvg, count: ratings.ratingCount };
+  return { wineId, entryIndex, overall, beginner, intermediate, expert };
 }
 
+/** Stores the rated wines in the order of `entries`, followed by those that `entries` lacks. */
 export function encodeCheckpoint(
   ratingsByWineId: Map<string, Ratings>,
+  entries: readonly { id: string }[],
   readTimeMs: number,
 ): RatingCheckpoint {
-  const rows = Array.from(
-    ratingsByWineId,
-    ([wineId, { ratingAvg, ratingCount, ratingByTier }]): RatingRow => ({
-      wineId,
-      overall: { avg: ratingAvg, count: ratingCount },
-      beginner: ratingByTier.beginner,
-      intermediate: ratingByTier.intermediate,
-      expert: ratingByTier.expert,
-    }),
-  );
-  return {
-    readTimeMs,
-    table: encodeTable(rows, ['wineId', 'overall', 'beginner', 'intermediate', 'expert']),
-  };
+  const unplacedRatings = new Map(ratingsByWineId);
+  const rows: RatingRow[] = [];
+  entries.forEach(({ id }, entryIndex) => {
+    const ratings = unplacedRatings.get(id);
+    if (ratings) {
+      rows.push(createRow(id, ratings, entryIndex));
+      unplacedRatings.delete(id);
+    }
+  });
+  unplacedRatings.forEach((ratings, id) => rows.push(createRow(id, ratings, entries.length)));
+  return { readTimeMs, table: encodeTable(rows, ['wineId', 'entryIndex', 'overall', ...TIERS]) };
 }
 
-export function decodeCheckpoint({ table }: RatingCheckpoint): RatingCollection {
+export function decodeCheckpoint({ table }: RatingCheckpoint): RatingsVisitor {
   const columns = decodeColumns<RatingRow>(table);
-  return {
-    forEach(callback) {
-      for (let index = 0; index < table.rowCount; index++) {
-        const { avg, count } = columns.overall(index);
-        const ratingByTier = {
-          beginner: columns.beginner(index),
-          intermediate: columns.intermediate(index),
-          expert: columns.expert(index),
-        };
-        callback({ ratingAvg: avg, ratingCount: count, ratingByTier }, columns.wineId(index));
-      }
-    },
+  return callback => {
+    for (let index = 0; index < table.rowCount; index++) {
+      const { avg, count } = columns.overall(index);
+      const ratingByTier = {
+        beginner: columns.beginner(index),
+        intermediate: columns.intermediate(index),
+        expert: columns.expert(index),
+      };
+      const ratings = { ratingAvg: avg, ratingCount: count, ratingByTier };
+      callback(columns.wineId(index), ratings, columns.entryIndex(index));
+    }
   };
 }

@@ -1,6 +1,7 @@
 import { COLLECTIONS } from '@corklight/core/collections';
 import { ratingsSchema, type Ratings } from '@corklight/core/ratings';
 import isEqual from 'lodash/isEqual';
+import noop from 'lodash/noop';
 import { logError } from '../../platform/callable';
 import { firestore } from '../../platform/database';
 import { readLegacyRatings } from './legacyRatings';
@@ -8,8 +9,8 @@ import {
   decodeCheckpoint,
   encodeCheckpoint,
   type RatingCheckpoint,
-  type RatingCollection,
   type RatingsCallback,
+  type RatingsVisitor,
 } from './ratingCheckpoint';
 import { readGeneration, readSnapshot, writeSnapshot } from './snapshotStore';
 
@@ -24,7 +25,7 @@ const CHANGES_PER_CHECKPOINT = 500;
  */
 export class RatingReplica {
   private readonly changesPerCheckpoint: number;
-  private initialRatings: RatingCollection = new Map();
+  private visitInitialRatings: RatingsVisitor = noop;
   private readonly changedRatings = new Map<string, Ratings>();
   private readTimeMs: number | null = null;
   private checkpointGeneration: string | null = null;
@@ -35,18 +36,14 @@ export class RatingReplica {
   }
 
   /** Calls `callback` for each rated wine. If it is called twice for a wine, the second call is current. */
-  replayRatings(callback: RatingsCallback): void {
-    this.initialRatings.forEach(callback);
-    this.changedRatings.forEach(callback);
+  visitRatings(callback: RatingsCallback): void {
+    this.visitInitialRatings(callback);
+    this.changedRatings.forEach((ratings, wineId) => callback(wineId, ratings));
   }
 
-  /** Calls `onChange` for each wine that was rated since the previous call. Calls must not overlap. */
+  /** Calls `onChange` for each wine rated since the checkpoint or the previous call. Calls must not overlap. */
   async refreshRatings(onChange: RatingsCallback): Promise<void> {
-    const isColdStart = this.readTimeMs === null;
     const previousReadTimeMs = this.readTimeMs ?? (await this.loadCheckpoint());
-    if (isColdStart) {
-      this.replayRatings(onChange);
-    }
     const { docs, readTime } = await firestore
       .collection(COLLECTIONS.wines)
       .where('ratedAt', '>', new Date(previousReadTimeMs - QUERY_OVERLAP_MS))
@@ -57,40 +54,47 @@ export class RatingReplica {
       if (!isEqual(ratings, this.changedRatings.get(document.id))) {
         this.changedRatings.set(document.id, ratings);
         this.unsavedChangeCount++;
-        onChange(ratings, document.id);
+        onChange(document.id, ratings);
       }
     }
     this.readTimeMs = readTime.toMillis();
-    if (this.unsavedChangeCount >= this.changesPerCheckpoint && !isColdStart) {
+  }
+
+  /** Does nothing until enough changes have accumulated. A failure is logged, not thrown. */
+  async renewCheckpoint(entries: readonly { id: string }[]): Promise<void> {
+    if (this.readTimeMs !== null && this.unsavedChangeCount >= this.changesPerCheckpoint) {
       this.unsavedChangeCount = 0;
-      await this.saveCheckpoint(this.readTimeMs).catch(error =>
+      await this.saveCheckpoint(entries, this.readTimeMs).catch(error =>
         logError('Saving the rating checkpoint failed', error),
       );
     }
   }
 
-  /** Returns the time as of which `initialRatings` is complete. */
+  /** Returns the time as of which the checkpoint is complete. */
   private async loadCheckpoint(): Promise<number> {
     const snapshot = await readSnapshot<RatingCheckpoint>('ratingCheckpoint');
     if (snapshot) {
-      this.initialRatings = decodeCheckpoint(snapshot.value);
+      this.visitInitialRatings = decodeCheckpoint(snapshot.value);
       this.checkpointGeneration = snapshot.generation;
       return snapshot.value.readTimeMs;
     }
-    const { readTimeMs, ratings, wineCount } = await readLegacyRatings();
-    this.initialRatings = ratings;
+    const { readTimeMs, visitRatings, wineCount } = await readLegacyRatings();
+    this.visitInitialRatings = visitRatings;
     this.unsavedChangeCount = wineCount;
     return readTimeMs;
   }
 
   /** Every instance sees the same changes, so only the first to get here writes. */
-  private async saveCheckpoint(readTimeMs: number): Promise<void> {
+  private async saveCheckpoint(
+    entries: readonly { id: string }[],
+    readTimeMs: number,
+  ): Promise<void> {
     if ((await readGeneration('ratingCheckpoint')) === this.checkpointGeneration) {
       const ratingsByWineId = new Map<string, Ratings>();
-      this.replayRatings((ratings, wineId) => ratingsByWineId.set(wineId, ratings));
+      this.visitRatings((wineId, ratings) => ratingsByWineId.set(wineId, ratings));
       await writeSnapshot(
         'ratingCheckpoint',
-        encodeCheckpoint(ratingsByWineId, readTimeMs),
+        encodeCheckpoint(ratingsByWineId, entries, readTimeMs),
         this.checkpointGeneration,
       );
     }

@@ -55,7 +55,7 @@ export async function writeSnapshot(
   value: unknown,
   expectedGeneration: string | null,
 ): Promise<boolean> {
-  const bytes = gzipJson(value);
+  const bytes = await gzipJson(value);
   const manifest = { generation: randomUUID(), chunkCount: Math.ceil(bytes.length / CHUNK_SIZE) };
   await Promise.all(
     listChunkReferences(name, manifest).map((reference, index) =>

@@ -79,7 +79,7 @@ export function decodeWineries({ table }: StoredWineries): WinerySummary[] {
 /** One object literal is several times faster than a loop over the fields. */
 function decodeEntries(table: Table): CatalogEntry[] {
   const columns = decodeColumns<CatalogEntry>(table, ENTRY_DEFAULTS);
-  return times(table.rowCount, index => ({
+  const decodeEntry = (index: number): CatalogEntry => ({
     id: columns.id(index),
     name: columns.name(index),
     wineryId: columns.wineryId(index),
@@ -106,7 +106,10 @@ function decodeEntries(table: Table): CatalogEntry[] {
     ratingAvg: columns.ratingAvg(index),
     ratingCount: columns.ratingCount(index),
     ratingByTier: columns.ratingByTier(index),
-  }));
+  });
+  // Unless V8 has seen a fraction in this field, the first average makes it reallocate every entry.
+  decodeEntry(0).ratingAvg = 0.5;
+  return times(table.rowCount, decodeEntry);
 }
 
 export function encodeCatalog({ entries, withdrawnWines }: CatalogContents): StoredCatalog {
