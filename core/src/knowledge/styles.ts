@@ -53,8 +53,9 @@ export const requireStyle = memoize((styleId: string): WineStyle => {
   const [beginner, intermediate, expert] = row.pairings;
   const [readyFrom, bestBy] = row.years;
   return {
-    ...describeTypicalWine(type, parseStyleRule(row.id, row.rules[0] ?? {})),
     id: row.id,
+    // With the spread first, V8 gives each style its own hidden class, which slows every reader.
+    ...describeTypicalWine(type, parseStyleRule(row.id, row.rules[0] ?? {})),
     name: row.name,
     type,
     parentId: 'parent' in row ? row.parent : null,

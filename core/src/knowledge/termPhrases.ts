@@ -30,9 +30,10 @@ function createPhrases(record: TermRecord, spelling: string): TermPhrase[] {
     spelling.replace(/\bSaint/g, 'St'),
     spelling.replace(/[äöü]/gi, '$&e'),
   ];
+  // With the spread first, V8 gives each term its own hidden class, which slows every reader.
   return uniq(variants)
     .map(tokenizeText)
-    .map(tokens => ({ tokens, term: { ...record, tokens } }));
+    .map(tokens => ({ tokens, term: { tokens, ...record } }));
 }
 
 /** Returns the grapes that a longer term names: "Barbera d’Asti", "White Zinfandel". */
