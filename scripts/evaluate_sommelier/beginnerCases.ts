@@ -17,7 +17,7 @@ export const BEGINNER_CASES: EvaluationCase[] = [
   },
   {
     question: 'What’s an easy red for someone who usually drinks white?',
-    checks: [requirePage('smooth-reds', 'pinot-noir')],
+    checks: [requireType('red'), forbidWines(wine => wine.tannin >= 3)],
   },
   { question: 'Is pinot noir dry?', checks: [requirePage('pinot-noir')] },
   {

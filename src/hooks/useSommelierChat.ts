@@ -1,3 +1,6 @@
+import type { TasteRequest } from '@corklight/core/advice/contracts';
+import { hasKnownTaste } from '@corklight/core/advice/memberModel';
+import { createTasteRequest } from '@corklight/core/advice/tasteRequest';
 import {
   appendChunk,
   chatMessageSchema,
@@ -15,9 +18,11 @@ import { getDevice } from '../device/deviceRegistry';
 import { queryClient } from '../stores/queryCache';
 import { createQueryKey } from '../stores/queryKeys';
 import { showErrorToast } from '../stores/toast';
+import { useReplica } from './useCellar';
 import { useHistory } from './useHistory';
 import { useRefetchOnFocus } from './useRefetchOnFocus';
 import { getStatusQueryOptions } from './useSommelierStatus';
+import { useMemberModel } from './useVerdict';
 
 export interface Question {
   text: string;
@@ -64,6 +69,7 @@ interface Attempt {
 
 function startAttempt(
   initialExchange: Exchange,
+  taste: TasteRequest | null,
   previousAttempt: Attempt | null,
   onProgress: (state: RequestState) => void,
 ): Attempt {
@@ -97,6 +103,7 @@ function startAttempt(
       questionId: question.id,
       attemptId: getDevice().createUuid(),
       wineId: question.wines[0]?.id,
+      taste,
     };
     try {
       const { quota, newFact, ...savedExchange } = await askSommelier(request, handleChunk, signal);
@@ -122,6 +129,8 @@ function startAttempt(
 
 export function useSommelierChat(userId: string) {
   const history = useHistory('chatMessages', chatMessageSchema, userId);
+  const model = useMemberModel();
+  const isJournalLoaded = useReplica(state => state.isLoaded);
   const [request, setRequest] = useState<RequestState | null>(null);
   const attemptRef = useRef<Attempt | null>(null);
   useRefetchOnFocus('chatMessages');
@@ -165,7 +174,9 @@ export function useSommelierChat(userId: string) {
       userId,
       createdAt: Date.now(),
     });
-    attemptRef.current = startAttempt(exchange, attemptRef.current, setRequest);
+    // Until the device has loaded a taste, the server reads the stored one.
+    const taste = isJournalLoaded && hasKnownTaste(model) ? createTasteRequest(model) : null;
+    attemptRef.current = startAttempt(exchange, taste, attemptRef.current, setRequest);
     const result = await attemptRef.current.result;
     if (result.status === 'answered') {
       await cacheExchange(result.exchange);

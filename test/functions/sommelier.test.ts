@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { pickTaste } from '@corklight/core/taste';
+import { formatWineTitle } from '@corklight/core/wine';
 import * as logger from 'firebase-functions/logger';
 import times from 'lodash/times';
 import { getUserReference, readActiveUser } from '../../functions/src/platform/users';
@@ -11,11 +12,12 @@ import { readRecentMessages } from '../../functions/src/sommelier/chatMessages';
 import { readMemory, updateMemory } from '../../functions/src/sommelier/memories';
 import { CHAT_QUOTA, FREE_ATTEMPT_QUOTA } from '../../functions/src/sommelier/messageQuota';
 import { EMPTY_PLAN } from '../../functions/src/sommelier/plan/plan';
+import { readCellarForPlan } from '../../functions/src/sommelier/readCellar';
 import { readMemberContext } from '../../functions/src/sommelier/readMemberContext';
 import { callFunction, postToFunction } from '../support/callFunction';
 import { createMember } from '../support/members';
 import { publishTestWines } from '../support/publishTestWines';
-import { WINES } from '../support/sommelier';
+import { CATALOG, WINES } from '../support/sommelier';
 import { saveBottle, saveSmallTalk, saveSyncedRecord } from '../support/sommelierRecords';
 
 jest.mock('firebase-functions/logger');
@@ -255,6 +257,20 @@ test('"What should I open tonight?" links a private wine in stock and no emptied
   await saveBottle(member.uid, { wineId: emptiedId, quantity: 0, isDeleted: true });
   const { reply } = await askQuestion('What should I open tonight?');
   expect(reply.wines).toMatchObject([{ id: stockedId }]);
+});
+
+test('the taste of a request replaces the stored ratings', async () => {
+  const taste = { palate: null, budgetUsd: 25, opinions: [] };
+  const context = await readMemberContext(await readActiveUser(member.uid), { taste });
+  expect(context.member.model.budgetUsd).toBe(25);
+});
+
+test('a plan about one wine reads only its bottles', async () => {
+  const { cabernet, riesling } = WINES;
+  await Promise.all([cabernet, riesling].map(({ id }) => saveBottle(member.uid, { wineId: id })));
+  const plan = { ...EMPTY_PLAN, askedWines: [formatWineTitle(cabernet)] };
+  const { bottles } = await readCellarForPlan(member.uid, plan, await readContext(), CATALOG);
+  expect(bottles.map(({ wine }) => wine.id)).toEqual([cabernet.id]);
 });
 
 test('the private wine of another member cannot be the topic', async () => {

@@ -14,6 +14,22 @@ test('no article has more than 100 words', () => {
   );
 });
 
+test('no article opens with a yes or no, which a negative question would invert', () => {
+  const polarArticles = ARTICLES.filter(({ paragraphs }) =>
+    /^(?:Yes|No|Not really|Only partly|Up to a point)[.,]/.test(paragraphs[0]),
+  );
+  expect(polarArticles.map(({ id }) => id)).toEqual([]);
+});
+
+test('a match lists the words that its article lacks', () => {
+  expect(searchGuide('corked zeppelin')[0].unmatchedWords).toEqual(['zeppelin']);
+});
+
+test('the previous question decides between the articles of a follow-up', () => {
+  const [{ article }] = searchGuide('how do I open it', 'a bottle of Prosecco');
+  expect(article.id).toBe('opening-sparkling');
+});
+
 test('each article is among the first two results for its title', () => {
   const missedArticles = ARTICLES.filter(
     ({ id, title }) => !findArticleIds(title).slice(0, 2).includes(id),

@@ -6,16 +6,25 @@ import sumBy from 'lodash/sumBy';
 import times from 'lodash/times';
 import uniq from 'lodash/uniq';
 import MiniSearch from 'minisearch';
-import { countEdits, createSpeller, type Correction } from '../names/speller';
+import { createSpeller } from '../names/speller';
 import { ARTICLES, formatArticleText, type Article } from './guide';
-import { listKeywords, listSearchTerms, listWordPairs, STOP_WORDS } from './searchTerms';
+import { isLikelyTypo } from './isLikelyTypo';
+import {
+  listKeywords,
+  listSearchTerms,
+  listWordPairs,
+  SETTING_WORDS,
+  STOP_WORDS,
+} from './searchTerms';
 
 export interface GuideMatch {
   article: Article;
-  /** From 0 to 1: the share of the question's terms that the article has, weighted by rarity. */
-  coverage: number;
-  /** From 0 to 1: the mean of `coverage` and the overlap with the article's nearest phrasing. */
+  /** The question's keywords that the article has in no form, nor by a synonym. */
+  unmatchedWords: string[];
+  /** From 0 to 1: how much of the question the article covers, and how near its nearest phrasing is. */
   relevance: number;
+  /** From 0 to 1: how nearly the question is one of the article's phrasings, word for word. */
+  wordingSimilarity: number;
   /** Orders the matches of one search. It cannot be compared between searches. */
   score: number;
 }
@@ -32,8 +41,10 @@ const MAX_MATCH_COUNT = 12;
 const KEYWORD_WEIGHT = 3;
 /** Keeps a word with synonyms from outweighing one without. At 1 both would weigh the same. */
 const SYNONYM_DAMPING = 0.7;
-const MIN_TYPO_LENGTH = 4;
-const BM25_PARAMETERS = { k: 2, b: 0.3, d: 0 };
+/** The weight of a term that only the previous question has. */
+const CONTEXT_BOOST = 0.5;
+const SETTING_BOOST = 0.4;
+const BM25_PARAMETERS = { k: 3, b: 0.3, d: 0 };
 const SCORE_WEIGHTS = { bm25: 0.55, relevance: 0.45, wording: 0.3 };
 /** How far a term is covered if only the article's text has it. */
 const TEXT_COVERAGE = 0.4;
@@ -87,17 +98,6 @@ function getRarity(term: string): number {
   return Math.log(1 + ARTICLES.length / (getIndex().articleCountsByTerm.get(term) ?? 1));
 }
 
-/** True for a swapped, omitted or misheard letter: "wnie", "botle", "corck". */
-function isCommonTypo(keyword: string, { word, soundsAlike }: Correction): boolean {
-  const sortLetters = (text: string) => [...text].sort().join('');
-  return (
-    keyword.length >= MIN_TYPO_LENGTH &&
-    keyword[0] === word[0] &&
-    countEdits(keyword, word) === 1 &&
-    (soundsAlike || word.length > keyword.length || sortLetters(word) === sortLetters(keyword))
-  );
-}
-
 function correctSpelling(keyword: string, isLast: boolean): string {
   const isIncomplete = isLast && getIndex().vocabulary.some(word => word.startsWith(keyword));
   if (isIncomplete || listSearchTerms(keyword).some(isIndexed)) {
@@ -106,7 +106,7 @@ function correctSpelling(keyword: string, isLast: boolean): string {
   const correction = getSpeller()
     .listCorrections(keyword)
     .filter(({ word }) => STOP_WORDS.has(word) || listSearchTerms(word).some(isIndexed))
-    .find(candidate => candidate.isReliable || isCommonTypo(keyword, candidate));
+    .find(candidate => isLikelyTypo(keyword, candidate));
   return correction?.word ?? keyword;
 }
 
@@ -136,25 +136,38 @@ function calculateWordingSimilarity(wordPairs: string[], article: Article): numb
   return Math.max(...similarities);
 }
 
-/** Finds the articles that answer a question or match keywords, best first. It needs no network. */
-export function searchGuide(text: string): GuideMatch[] {
-  const boostsByTerm = new Map(
-    listKeywords(text)
-      .map((keyword, index, keywords) => correctSpelling(keyword, index === keywords.length - 1))
-      .filter(keyword => !STOP_WORDS.has(keyword))
-      .map(listSearchTerms)
-      .flatMap(wordTerms =>
-        wordTerms.map(term => [term, 1 / wordTerms.length ** SYNONYM_DAMPING] as const),
-      ),
-  );
-  const terms = [...boostsByTerm.keys()];
+function listCorrectedKeywords(text: string): string[] {
+  return listKeywords(text)
+    .map((keyword, index, keywords) => correctSpelling(keyword, index === keywords.length - 1))
+    .filter(keyword => !STOP_WORDS.has(keyword));
+}
+
+function listTermBoosts(keywords: string[], boost: number) {
+  return keywords.flatMap(keyword => {
+    const terms = listSearchTerms(keyword);
+    const keywordBoost = boost * (SETTING_WORDS.has(keyword) ? SETTING_BOOST : 1);
+    return terms.map(term => [term, keywordBoost / terms.length ** SYNONYM_DAMPING] as const);
+  });
+}
+
+/**
+ * Finds the articles that answer a question or match keywords, best first. It needs no network.
+ * `context` is the question on which `text` follows up. It affects only the order.
+ */
+export function searchGuide(text: string, context = ''): GuideMatch[] {
+  const keywords = listCorrectedKeywords(text);
+  const terms = uniq(keywords.flatMap(listSearchTerms));
+  const boostsByTerm = new Map([
+    ...listTermBoosts(listCorrectedKeywords(context), CONTEXT_BOOST),
+    ...listTermBoosts(keywords, 1),
+  ]);
   if (terms.length === 0) {
     return [];
   }
   const { engine, termsByArticle } = getIndex();
   const isBeingTyped = (term: string) => term === terms.at(-1) && !isIndexed(term);
   const results = engine
-    .search(terms.join(' '), {
+    .search([...boostsByTerm.keys()].join(' '), {
       bm25: BM25_PARAMETERS,
       prefix: isBeingTyped,
       boostTerm: term => boostsByTerm.get(term) ?? 1,
@@ -171,11 +184,16 @@ export function searchGuide(text: string): GuideMatch[] {
         calculateOverlap(terms, phrasing),
       );
       const relevance = (coverage + Math.max(...overlaps)) / 2;
+      const wordingSimilarity = calculateWordingSimilarity(wordPairs, article);
       const score =
         SCORE_WEIGHTS.bm25 * (bm25 / best.bm25) +
         SCORE_WEIGHTS.relevance * relevance +
-        SCORE_WEIGHTS.wording * calculateWordingSimilarity(wordPairs, article);
-      return { article, coverage, relevance, score };
+        SCORE_WEIGHTS.wording * wordingSimilarity;
+      const articleTerms = listWeightedTerms(termsByArticle[id]);
+      const unmatchedWords = keywords.filter(
+        keyword => intersection(listSearchTerms(keyword), articleTerms).length === 0,
+      );
+      return { article, unmatchedWords, relevance, wordingSimilarity, score };
     });
   return orderBy(matches, 'score', 'desc').filter(
     ({ score }, _index, [best]) => score >= MIN_SCORE_RATIO * best.score,

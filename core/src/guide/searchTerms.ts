@@ -15,12 +15,31 @@ export const STOP_WORDS = createWordSet(`
   when where whether which who will wine wines with wondering would wtf wut y you your
 `);
 
+/** People, times and everyday doings. They set the scene of a question and rarely change its answer. */
+export const SETTING_WORDS = createWordSet(`
+  afternoon aunt boss bought boyfriend brother brought buddy came colleague colleagues come coming
+  cousin coworker coworkers dad daughter day dinner evening family father fiance fiancee folks
+  friday friend friends gave girlfriend girls given going grabbed grandfather grandma grandmother
+  grandpa guest guests guy home hubby husband lady later law laws lunch mates mom monday mother mum
+  neighbor neighbors neighbour night parents partner people picked roommate saturday saw see seeing
+  seen sister son sunday supper thursday today tomorrow tonight tuesday uncle wednesday weekend
+  weeknight wife
+`);
+
 const APOSTROPHE = /['’]/g;
 
 /** Drops filler, reduces a number to its kind, and replaces a word whose sense depends on its neighbors. */
 const REPLACEMENTS: [pattern: RegExp, replacement: string][] = [
   [APOSTROPHE, ''],
   [/\b(dumb|stupid|silly|quick|random|noob) question\b/g, ''],
+  [
+    /\b(so (that )?i dont|without) (look|sound|seem)(ing)? (like )?(an? )?(total |complete )?(idiot|dumb|stupid|fool|noob)\b/g,
+    '',
+  ],
+  [
+    /\bin (simple|plain|normal|laymans?) (terms|english|words)\b|\blike im (5|five)\b|\beli5\b|\byes or no\b/g,
+    '',
+  ],
   [/\bis it (weird|strange|odd|gross|terrible) (to|if)\b/g, 'ok'],
   [/ is (it|that|this) (bad|ok|okay|normal)\W*$/, ''],
   [/\bw\/o(ut)?\b/g, 'without'],
@@ -40,6 +59,7 @@ const REPLACEMENTS: [pattern: RegExp, replacement: string][] = [
   [/\b(eat|eating|dinner|meal|dine) out\b|\bout (to|for) (dinner|eat|a meal)/g, 'restaurant'],
   [/\b(a|the|this|wine|liquor|grocery) stores?\b/g, 'shop'],
   [/\b(have|ive|never|half|be|been|best)[ -]drunk/g, '$1 drink'],
+  [/\b(good|bad|better|worse) for (you|u|me|my health|your health)\b/g, 'healthy'],
   [/\bcorked\b/g, 'corktaint'],
   [/\bhouse (wine|red|white)/g, 'housewine'],
   [/\b(what|which|right|correct|serving) order\b/g, 'sequence'],

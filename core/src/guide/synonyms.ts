@@ -19,7 +19,7 @@ export const SYNONYM_LINES = `
   weird odd strange funny
   hate dislike detest despise
   ok okay fine alright acceptable allowed
-  safe dangerous harmful unsafe harm toxic poison poisonous kill die
+  safe dangerous harmless harmful unsafe harm toxic poison poisonous kill die
   rude tacky impolite etiquette manners polite trashy frowned offended
   embarrass awkward stupid dumb idiot fool silly clueless judge moron
   scared afraid nervous anxious terrified intimidated panic dread
@@ -32,12 +32,16 @@ export const SYNONYM_LINES = `
   price cost spend spent pay paid money dollars bucks quid euros
   gift present
   party gathering crowd bash reunion
-  people guests adults person friends folks
+  people guests adults person friends folks ppl
   partner boyfriend girlfriend husband wife bf gf hubby spouse
   parents mom mum dad mother father
   grandparents grandma grandpa grandmother grandfather granny nan nana gran grandad granddad
   boss manager coworker colleague
   beginner newbie novice starter noob newb
+  sommelier somm
+  ounce oz
+  temperature temp
+  usual normal regular ordinary standard typical
   expert snob connoisseur pro
   difference diff differ different versus vs compare
   mean meaning definition define stand explain
@@ -74,6 +78,7 @@ export const SYNONYM_LINES = `
   hangover hungover
   drunk tipsy buzzed wasted hammered intoxicated sloshed plastered
   sick ill nauseous queasy nausea unwell
+  harm harmless hurt sick
   vomit puke barf
   stomach tummy gut
   allergic allergy intolerant sensitive

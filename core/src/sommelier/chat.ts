@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { getDiscoverFeedContract } from '../advice/contracts';
 import { defineContract } from '../callable';
 import { idSchema, timestampSchema } from '../primitives';
 import { createTextSchema } from '../text';
@@ -101,6 +102,8 @@ export const sommelierChatContract = defineContract(
     attemptId: z.uuid().nullish(),
     /** The wine of "Ask about this wine". */
     wineId: idSchema.nullish(),
+    /** The device's copy of the member's taste. Without it, the server reads their ratings. */
+    taste: getDiscoverFeedContract.request.nullish(),
   }),
   exchangeSchema.extend({ quota: chatQuotaSchema, newFact: z.string().nullable() }),
 );

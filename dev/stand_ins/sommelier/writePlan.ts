@@ -1,4 +1,7 @@
+import { interleaveLists } from '@corklight/core/advice/wineLists';
 import { normalizeText } from '@corklight/core/text';
+import compact from 'lodash/compact';
+import uniq from 'lodash/uniq';
 import uniqBy from 'lodash/uniqBy';
 import {
   EMPTY_PLAN,
@@ -11,31 +14,28 @@ import {
 } from '../../../functions/src/sommelier/plan/plan';
 import type { PlanQuestion } from '../../../functions/src/sommelier/plan/requestPlan';
 import { findFact } from './reading/findFact';
-import { isAnswered } from './reading/findGuideTopic';
+import { findIntroduction } from './reading/findGuideTopic';
 import { parsePreferences } from './reading/parsePreferences';
 import { readConversation } from './reading/readConversation';
-import type { Reading } from './reading/readMessage';
+import type { Reading } from './reading/readQuestion';
 
-const ORDINALS = ['first', 'second', 'third'];
+const ORDINALS = [/\b(?:the first|first one|1st)\b/, /\b(?:second|2nd)\b/, /\b(?:third|3rd)\b/];
 const PRONOUN = /^(?:it|that|this|these|those|them|the (?:first|second|third|last))\b/i;
 
 const limitText = (text: string) => text.slice(0, MAX_PLAN_TEXT_LENGTH);
-const limitTexts = (texts: string[]) => texts.slice(0, MAX_PLAN_TEXT_COUNT).map(limitText);
+const limitTexts = (texts: string[]) => uniq(texts).slice(0, MAX_PLAN_TEXT_COUNT).map(limitText);
 const limitKinds = (kinds: WineKind[]) =>
   uniqBy(kinds, formatWineKind)
     .slice(0, MAX_PLAN_KIND_COUNT)
     .map(kind => ({ ...kind, name: limitText(kind.name) }));
 
 /** The titles to which "it", "the second one" or "which is sweeter?" refers. */
-function findReferredWines(
-  { text, aspect }: Reading,
-  { topicWine, conversation }: PlanQuestion,
-): string[] {
+function findReferredWines({ text }: Reading, { topicWine, conversation }: PlanQuestion): string[] {
   if (topicWine) {
     return [topicWine];
   }
-  const ordinalIndex = ORDINALS.findIndex(ordinal => text.includes(ordinal));
-  const isAboutSeveral = aspect === 'comparison' || /\b(?:they|them|those|these)\b/.test(text);
+  const ordinalIndex = ORDINALS.findIndex(ordinal => ordinal.test(text));
+  const isAboutSeveral = /\b(?:they|them|those|these|both|either|which)\b/.test(text);
   const isAboutLast = /\bthe (?:last|other)\b/.test(text);
   const minCount =
     isAboutSeveral || isAboutLast || ordinalIndex >= 0 ? Math.max(2, ordinalIndex + 1) : 1;
@@ -97,6 +97,24 @@ function planRecommendation(reading: Reading, question: PlanQuestion): Plan {
   };
 }
 
+/** The texts in which the server looks for the wines that `reading` is about. */
+function listAskedWines(reading: Reading, question: PlanQuestion): string[] {
+  const { intent, refersBack, topic, unreadRequestWords, unreadSubjectWords } = reading;
+  const titles = refersBack
+    ? findReferredWines(reading, question)
+    : findShortenedTitles(reading, question);
+  const unreadWords = intent === 'recommend' ? unreadRequestWords : unreadSubjectWords;
+  // Unlike a model, the stand-in knows no brands, so any word that it cannot read may be one.
+  const mayNameWine = intent !== 'canned' && !topic?.isCertain && unreadWords.length > 0;
+  return mayNameWine ? [...titles, reading.question] : titles;
+}
+
+function listArticleTitles({ risks, intent, request, text, topic, unreadRequestWords }: Reading) {
+  const isPlainRequest = intent === 'recommend' && unreadRequestWords.length === 0;
+  const articles = isPlainRequest ? [findIntroduction(request, text)] : (topic?.articles ?? []);
+  return compact([...risks.map(({ article }) => article), ...articles]).map(({ title }) => title);
+}
+
 export function writePlan(question: PlanQuestion): Plan {
   const { message, conversation, facts, withdrawnFacts } = question;
   const isWithdrawn = (text: string) =>
@@ -104,27 +122,21 @@ export function writePlan(question: PlanQuestion): Plan {
   const earlierMessages = conversation.filter(
     ({ role, text }) => role === 'user' && !isWithdrawn(text),
   );
-  const reading = readConversation([...earlierMessages.map(({ text }) => text), message]);
-  const { intent, request, refersBack, styleNames, topic } = reading;
-  const referredWines =
-    refersBack && styleNames.length === 0
-      ? findReferredWines(reading, question)
-      : findShortenedTitles(reading, question);
-  const isUnanswered = intent !== 'recommend' && !isAnswered(topic);
-  const mealPlan: Plan = {
-    ...EMPTY_PLAN,
-    source: request.dishes.length > 0 && intent !== 'safety' ? 'catalog' : 'none',
-  };
+  const readings = readConversation([...earlierMessages.map(({ text }) => text), message]);
+  const safeReadings = readings.some(({ risks }) => risks.length > 0) ? [] : readings;
+  const requestReading = safeReadings.findLast(({ intent }) => intent === 'recommend');
+  const mealReading = requestReading ?? safeReadings.find(({ aspect }) => aspect === 'food');
+  const dishes = limitTexts(mealReading?.request.dishes ?? []);
   return {
-    ...(intent === 'recommend' ? planRecommendation(reading, question) : mealPlan),
-    dishes: limitTexts(request.dishes),
-    // Unlike a model, the stand-in knows no brands, so it has the catalog look for one in the message.
-    askedWines: limitTexts(referredWines.length > 0 ? referredWines : [message]),
-    askedStyles: intent === 'style' || isUnanswered ? limitTexts(styleNames) : [],
-    guideTopics: limitTexts([
-      ...(topic?.articles.map(({ title }) => title) ?? []),
-      ...(intent === 'recommend' ? [] : [message]),
-    ]),
+    ...(requestReading
+      ? planRecommendation(requestReading, question)
+      : { ...EMPTY_PLAN, source: dishes.length > 0 ? 'catalog' : 'none' }),
+    dishes,
+    askedWines: limitTexts(safeReadings.flatMap(reading => listAskedWines(reading, question))),
+    askedStyles: limitTexts(
+      safeReadings.flatMap(({ intent, styleNames }) => (intent === 'recommend' ? [] : styleNames)),
+    ),
+    guideTopics: limitTexts(interleaveLists(readings.map(listArticleTitles))),
     fact: findFact(message, facts),
   };
 }

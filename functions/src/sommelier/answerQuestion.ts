@@ -15,9 +15,8 @@ import type { ChatService } from '../services/chat';
 import { saveExchange } from './chatMessages';
 import { rememberFact } from './memories';
 import { refundMessage, reserveMessage } from './messageQuota';
-import { needsCellar } from './plan/plan';
 import { requestPlan } from './plan/requestPlan';
-import { readCellar } from './readCellar';
+import { readCellarForPlan } from './readCellar';
 import { readMemberContext } from './readMemberContext';
 import { watchStopRequest } from './stopRequests';
 import { streamAnswer } from './streamAnswer';
@@ -77,7 +76,7 @@ export async function answerQuestion(
     try {
       const { member, catalog } = await pendingContext;
       const plan = await requestPlan(chat, { question: text, member, signal });
-      const cellar = needsCellar(plan) ? await readCellar(userId, catalog) : null;
+      const cellar = await readCellarForPlan(userId, plan, member, catalog);
       const chunks = streamAnswer(chat, {
         question: text,
         plan,

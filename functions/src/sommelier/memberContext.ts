@@ -29,7 +29,7 @@ export interface MemberContext {
   withdrawnFacts: string[];
   /** Oldest first. */
   history: HistoryMessage[];
-  /** Null until it is read. */
+  /** The part that the plan needs. Null until it is read. */
   cellar: Cellar | null;
   /** The wine of "Ask about this wine". */
   topicWine: WineSummary | null;

@@ -2,14 +2,20 @@ import { calculateDrinkWindow } from '@corklight/core/cellar/drinkWindow';
 import { cellarBottleSchema } from '@corklight/core/cellar/records';
 import { COLLECTIONS } from '@corklight/core/collections';
 import type { Query } from 'firebase-admin/firestore';
+import compact from 'lodash/compact';
 import uniqBy from 'lodash/uniqBy';
 import { createWineLookup } from '../advice/readMemberModel';
 import type { CatalogIndex } from '../catalog/catalogIndex';
 import { firestore } from '../platform/database';
-import type { Cellar } from './memberContext';
+import { createWineFinder } from './grounding/createWineFinder';
+import type { Cellar, MemberContext } from './memberContext';
+import { searchesCellar, type Plan } from './plan/plan';
 
 const NEWEST_BOTTLE_COUNT = 200;
 const DUE_BOTTLE_COUNT = 50;
+const ASKED_BOTTLE_COUNT = 20;
+/** Firestore's limit for the values of an `in` filter. */
+const MAX_ASKED_WINE_COUNT = 30;
 
 const bottleRowSchema = cellarBottleSchema.pick({
   id: true,
@@ -40,7 +46,7 @@ export async function hasBottlesInStock(userId: string): Promise<boolean> {
 }
 
 /** Of a large cellar, reads the newest bottles and those whose drink window ends first. */
-export async function readCellar(userId: string, catalog: CatalogIndex): Promise<Cellar> {
+async function readCellarRows(userId: string) {
   const query = queryLiveBottles(userId);
   const newestRows = await readBottleRows(
     query.orderBy('createdAt', 'desc').limit(NEWEST_BOTTLE_COUNT),
@@ -48,8 +54,42 @@ export async function readCellar(userId: string, catalog: CatalogIndex): Promise
   const isPartial = newestRows.length === NEWEST_BOTTLE_COUNT;
   const dueQuery = query.where('drinkBy', '>', 0).orderBy('drinkBy').limit(DUE_BOTTLE_COUNT);
   const dueRows = isPartial ? await readBottleRows(dueQuery) : [];
-  const rows = uniqBy([...newestRows, ...dueRows], 'id');
+  return { rows: uniqBy([...newestRows, ...dueRows], 'id'), isPartial };
+}
 
+async function readRowsOfWines(userId: string, wineIds: string[]) {
+  const rows =
+    wineIds.length > 0
+      ? await readBottleRows(
+          queryLiveBottles(userId).where('wineId', 'in', wineIds).limit(ASKED_BOTTLE_COUNT),
+        )
+      : [];
+  return { rows, isPartial: true };
+}
+
+/** Returns null if a name is unknown or only a maker's, because it may then be a wine of the cellar. */
+function listAskedWineIds(plan: Plan, member: MemberContext, catalog: CatalogIndex) {
+  const matchesByName = compact([...plan.askedWines, plan.resembles]).map(
+    createWineFinder(member, catalog),
+  );
+  const isResolved = matchesByName.every(
+    matches => matches.length > 0 && matches.every(({ isExact }) => isExact),
+  );
+  const wines = compact([member.topicWine, ...matchesByName.flat().map(({ wine }) => wine)]);
+  return isResolved ? wines.slice(0, MAX_ASKED_WINE_COUNT).map(({ id }) => id) : null;
+}
+
+/** A large cellar costs hundreds of reads, so a plan about known wines gets only their bottles. */
+export async function readCellarForPlan(
+  userId: string,
+  plan: Plan,
+  member: MemberContext,
+  catalog: CatalogIndex,
+): Promise<Cellar> {
+  const wineIds = searchesCellar(plan) ? null : listAskedWineIds(plan, member, catalog);
+  const { rows, isPartial } = await (wineIds
+    ? readRowsOfWines(userId, wineIds)
+    : readCellarRows(userId));
   const findWine = await createWineLookup(userId, catalog, rows);
   const year = new Date().getFullYear();
   const bottles = rows.flatMap(row => {

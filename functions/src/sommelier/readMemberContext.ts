@@ -1,4 +1,6 @@
 import type { User } from '@corklight/core/account';
+import { createMemberModel } from '@corklight/core/advice/memberModel';
+import { resolveTasteRequest } from '@corklight/core/advice/tasteRequest';
 import type { SommelierRequest } from '@corklight/core/sommelier/chat';
 import { createWineLookup, readMemberModel } from '../advice/readMemberModel';
 import type { CatalogIndex } from '../catalog/catalogIndex';
@@ -17,11 +19,13 @@ async function readTopicWine(userId: string, wineId: string, catalog: CatalogInd
 /** Reads everything but the cellar. */
 export async function readMemberContext(
   { id: userId, tier }: User,
-  { wineId, questionId }: Omit<SommelierRequest, 'text'>,
+  { wineId, questionId, taste }: Omit<SommelierRequest, 'text'>,
 ): Promise<{ member: MemberContext; catalog: CatalogIndex }> {
   const catalog = await getCatalogIndex();
   const [model, memory, history, topicWine] = await Promise.all([
-    readMemberModel(userId, catalog),
+    taste
+      ? createMemberModel(resolveTasteRequest(taste, catalog.getWine))
+      : readMemberModel(userId, catalog),
     readMemory(userId),
     readRecentMessages(userId, questionId),
     wineId ? readTopicWine(userId, wineId, catalog) : null,

@@ -5,13 +5,13 @@ export const FAULTS_ROWS: ArticleRow[] = [
     id: 'gone-bad',
     title: 'How to tell if wine has gone bad',
     paragraphs: [
-      'Trust your nose. Wet cardboard means a fault called cork taint, bruised apple and a brown tint mean too much air, and vinegar or nail polish means that it has spoiled. Unexpected fizz with a sour taste is another sign.',
+      'Trust your nose. Wet cardboard means a fault called cork taint, bruised apple and a brown tint mean too much air, and vinegar or nail polish means that it has spoiled. Unexpected fizz with a sour taste is another sign. A metallic taste often comes from the food, above all fish.',
       'Faulty wine is unpleasant, but a sip won’t harm you. If it smells clean and you just don’t enjoy it, it’s simply not your style.',
     ],
     phrasings:
-      'how do I know if wine is bad|signs that wine is off or spoiled|my wine tastes weird, funny or strange|can bad wine make you sick|is something wrong with this bottle|has it turned|common wine faults and flaws|how can I tell that it has gone off|it smells bad|it doesn’t taste right|is it still OK to drink|it smells funny|I can’t tell whether it’s off or I just don’t like it|what does spoiled wine taste like|I drank some that tasted wrong, will I be ill|how do I check a bottle before serving it|something seems off about this one|should I pour it down the sink|it tastes like metal or has a film on top',
+      'how do I know if wine is bad|signs that wine is off or spoiled|my wine tastes weird, funny or strange|can bad wine make you sick|is something wrong with this bottle|has it turned|common wine faults and flaws|how can I tell that it has gone off|it smells bad|it doesn’t taste right|is it still OK to drink|it smells funny|I can’t tell whether it’s off or I just don’t like it|what does spoiled wine taste like|I drank some that tasted wrong, will I be ill|how do I check a bottle before serving it|something seems off about this one|should I pour it down the sink|it tastes like metal or has a film on top|how would I know if it has turned|it tastes funky, should I dump it|is it supposed to taste like this|it tastes metallic, like pennies|the wine that I just opened tastes sour, is it bad or is that normal',
     keywords:
-      'bad gone wrong weird odd strange funny faulty flawed spoil signs tell poisoning rancid dodgy iffy suspicious',
+      'bad gone wrong weird odd strange funny faulty flawed spoil signs tell poisoning rancid dodgy iffy suspicious metallic pennies coins',
   },
   {
     id: 'corked',
@@ -21,7 +21,7 @@ export const FAULTS_ROWS: ArticleRow[] = [
       'Put the cork back and return the bottle; shops and restaurants normally replace it. Another bottle of the same wine will probably be fine.',
     ],
     phrasings:
-      'my wine smells like wet cardboard|what does corked mean|smells musty, moldy or like mildew|smells like a damp basement, wet dog or old newspaper|what is cork taint or TCA|smells like old gym socks|how do I know if a wine is corked|it smells like laundry left in the machine|it smells like my grandma’s basement|it reeks of a soggy box|it smells like an old, damp towel|someone sniffed it and said that it was corked|it tastes moldy and dull',
+      'my wine smells like wet cardboard|what does corked mean|smells musty, moldy or like mildew|smells like a damp basement, wet dog or old newspaper|what is cork taint or TCA|smells like old gym socks|how do I know if a wine is corked|it smells like laundry left in the machine|it smells like my grandma’s basement|it reeks of a soggy box|it smells like an old, damp towel|someone sniffed it and said that it was corked|it tastes moldy and dull|it smells like a flooded basement',
     keywords:
       'corked taint cardboard paper newspaper soggy wet musty dank basement cellar dog socks towel rag dishcloth attic books smell laundry mop sponge cave stale mildewy fusty carpet sneakers shoes feet locker library closet',
   },
@@ -33,9 +33,9 @@ export const FAULTS_ROWS: ArticleRow[] = [
       'An old red naturally turns brick-colored, and tawny Port and many Sherries are nutty on purpose.',
     ],
     phrasings:
-      'why has my wine turned brown|what does oxidized mean|white wine looks dark yellow or orange|tastes like Sherry or bruised apples|tastes flat, stale and dull|the color changed|it tastes tired and lifeless|it tastes like cider|my white is the color of apple juice|the red looks like rust or tea|it tastes like an apple that was cut and left out|it has gone a deep golden shade and tastes of nuts|the fruit has gone and it looks muddy brown|my rosé has turned orange',
+      'why has my wine turned brown|what does oxidized mean|white wine looks dark yellow or orange|tastes like Sherry or bruised apples|tastes flat, stale and dull|the color changed|it tastes tired and lifeless|it tastes like cider|my white is the color of apple juice|the red looks like rust or tea|it tastes like an apple that was cut and left out|it has gone a deep golden shade and tastes of nuts|the fruit has gone and it looks muddy brown|my rosé has turned orange|my red has gone brownish and tastes like raisins|my white is the color of whiskey',
     keywords:
-      'oxidized oxidised oxidation brown brownish amber rusty brick gold darker turned gone color nutty apple golden yellow copper',
+      'oxidized oxidised oxidation brown brownish amber rusty brick gold darker turned gone color nutty apple golden yellow copper raisins prunes',
   },
   {
     id: 'vinegar',
@@ -45,7 +45,7 @@ export const FAULTS_ROWS: ArticleRow[] = [
       'If you have only just opened the bottle, take it back.',
     ],
     phrasings:
-      'my wine tastes like vinegar|smells like nail polish remover, acetone or paint thinner|wine went sour|what is volatile acidity|smells like glue or chemicals|vinegary and sharp|it smells like salad dressing|it smells like a nail salon|it tastes like pickle juice|the smell is so sharp that it stings my nose|it smells like paint or a marker pen',
+      'my wine tastes like vinegar|smells like nail polish remover, acetone or paint thinner|wine went sour|what is volatile acidity|smells like glue or chemicals|vinegary and sharp|it smells like salad dressing|it smells like a nail salon|it tastes like pickle juice|the smell is so sharp that it stings my nose|it smells like paint or a marker pen|it smells like nail polish',
     keywords:
       'vinegar vinegary pickle balsamic dressing acetone nail varnish solvent salon paint glue marker remover thinner nailpolish sauerkraut turpentine',
   },
@@ -78,10 +78,10 @@ export const FAULTS_ROWS: ArticleRow[] = [
     title: 'Sediment in the bottle',
     paragraphs: [
       'Dark grit at the bottom is natural: color and tannin settle out of older or unfiltered reds. It’s harmless, and no sign of a bad wine, though it feels sandy.',
-      'Stand the bottle up for a few hours, pour slowly and leave the last half inch.',
+      'Shaking does a still wine no harm, but stirs this up. Stand the bottle up for a few hours, pour slowly and leave the last half inch.',
     ],
     phrasings:
-      'what is the stuff at the bottom of my bottle|gritty sludge, gunk or residue in my glass|is sediment safe to drink|black specks, flakes or particles in red wine|dregs like sand or coffee grounds|dark stuff left in the last glass|something solid in the bottom|there’s mud at the bottom of my glass|the last mouthful was full of grit|dark flakes are stuck to the inside of the bottle|purple gunk came out with the last pour|there’s a crust along one side of the bottle|it looks like dirt has settled in it',
+      'what is the stuff at the bottom of my bottle|gritty sludge, gunk or residue in my glass|is sediment safe to drink|black specks, flakes or particles in red wine|dregs like sand or coffee grounds|dark stuff left in the last glass|something solid in the bottom|there’s mud at the bottom of my glass|the last mouthful was full of grit|dark flakes are stuck to the inside of the bottle|purple gunk came out with the last pour|there’s a crust along one side of the bottle|it looks like dirt has settled in it|there is sludge in the last glass|there are little floaty bits in it|is it bad to shake wine',
     keywords:
       'sediment grit bottom bits dark black dregs deposit powder dirt silt crud last mud crust settled grounds goo sludgy crunchy slime pulp',
   },
@@ -105,7 +105,7 @@ export const FAULTS_ROWS: ArticleRow[] = [
       'If a wine that should be clear has turned cloudy and also smells sour or fizzes, it has spoiled. Take it back.',
     ],
     phrasings:
-      'why is my wine cloudy|is hazy or murky wine safe|what does unfiltered mean|wine isn’t clear, looks foggy|it looks misty and I can’t see through it|it looks like dishwater|it isn’t see-through, is that normal|it looks like unfiltered apple juice|it was clear when I bought it and now it’s milky',
+      'why is my wine cloudy|is hazy or murky wine safe|what does unfiltered mean|wine isn’t clear, looks foggy|it looks misty and I can’t see through it|it looks like dishwater|it isn’t see-through, is that normal|it looks like unfiltered apple juice|it was clear when I bought it and now it’s milky|I can’t see through my white wine',
     keywords: 'cloudy opaque milky unfiltered transparent misty',
   },
   {
@@ -116,7 +116,7 @@ export const FAULTS_ROWS: ArticleRow[] = [
       'In an ordinary red, fizz with a sour or yeasty taste means that it began to ferment again in the bottle. It won’t harm you. Swirl it, and if it still tastes wrong, return it.',
     ],
     phrasings:
-      'why is my red wine fizzy|still wine has bubbles but isn’t supposed to|tingly, prickly or carbonated on my tongue|slightly spritzy when it shouldn’t be sparkling|refermented|my red tingles like soda|it prickles on my tongue but it isn’t Champagne|there are tiny bubbles in an ordinary white|a regular bottle hissed and popped when I opened it|it feels like popping candy',
+      'why is my red wine fizzy|still wine has bubbles but isn’t supposed to|tingly, prickly or carbonated on my tongue|slightly spritzy when it shouldn’t be sparkling|refermented|my red tingles like soda|it prickles on my tongue but it isn’t Champagne|there are tiny bubbles in an ordinary white|a regular bottle hissed and popped when I opened it|it feels like popping candy|it’s fizzy but it’s not supposed to be, is that safe',
     keywords: 'bubbles unexpected slightly normal regular still red prickle hiss foamy',
   },
   {
@@ -127,7 +127,7 @@ export const FAULTS_ROWS: ArticleRow[] = [
       'A cork that is soaked all the way through may have let air in, so taste before you serve.',
     ],
     phrasings:
-      'there is mold on top of the cork|fuzzy or black stuff under the foil|the cork is wet and soaked through|cork looks dirty or stained|I peeled off the foil and found green fuzz|something furry is growing on top of the cork|there’s white or black crud under the wrapper|the wine has crept all the way up the cork',
+      'there is mold on top of the cork|fuzzy or black stuff under the foil|the cork is wet and soaked through|cork looks dirty or stained|I peeled off the foil and found green fuzz|something furry is growing on top of the cork|there’s white or black crud under the wrapper|the wine has crept all the way up the cork|is it safe to drink wine with a moldy cork',
     keywords: 'mold cork foil capsule green soaked fuzz growing',
   },
   {
@@ -138,7 +138,7 @@ export const FAULTS_ROWS: ArticleRow[] = [
       'Simply not liking a wine isn’t usually grounds for a refund, but tell them anyway: it helps them to pick your next one.',
     ],
     phrasings:
-      'can I return wine to the store|get a refund or my money back for a bad bottle|will the shop exchange an opened bottle|take it back to the supermarket|I bought a bottle and it’s off|the bottle I bought yesterday is undrinkable, will they swap it|will the store take it back after I’ve opened it|I paid $30 and it’s faulty, am I stuck with it|do I need the receipt|can I get a refund if I just didn’t like it',
+      'can I return wine to the store|get a refund or my money back for a bad bottle|will the shop exchange an opened bottle|take it back to the supermarket|I bought a bottle and it’s off|the bottle I bought yesterday is undrinkable, will they swap it|will the store take it back after I’ve opened it|I paid $30 and it’s faulty, am I stuck with it|do I need the receipt|can I get a refund if I just didn’t like it|can I return wine if I don’t like it',
     keywords: 'return refund exchange receipt back shop store replace credit reimburse',
   },
 ];

@@ -9,8 +9,19 @@ export const FOOD_ROWS: ArticleRow[] = [
       'Wine and food from the same region usually get along. Above all, a wine that you like beats a perfect match that you don’t.',
     ],
     phrasings:
-      'how do I pair wine with food|basic rules of pairing|does pairing really matter|how do I know what goes with what|simple way to match wine to a meal|how do I match wine to what I’m cooking|I never know what to open with dinner|is there a rule of thumb for food|can the wrong bottle ruin a meal|how do people know which one suits a dish',
+      'how do I pair wine with food|basic rules of pairing|does pairing really matter|how do I know what goes with what|simple way to match wine to a meal|how do I match wine to what I’m cooking|I never know what to open with dinner|is there a rule of thumb for food|can the wrong bottle ruin a meal|how do people know which one suits a dish|does it matter what I drink with what',
     keywords: 'pair pairing match food rules principles meal tips',
+  },
+  {
+    id: 'food-for-wine',
+    title: 'What to eat with the wine that you have',
+    paragraphs: [
+      'Bold reds like steak, lamb, burgers and hard cheese. Light reds like roast chicken, salmon, mushrooms and pizza. Crisp whites like fish, salads and goat cheese, and rich whites like creamy pasta and chicken.',
+      'Rosé suits picnic food and grilled vegetables. Sparkling wine is best with anything salty or fried, and sweet wine with spicy food, blue cheese or fruit.',
+    ],
+    phrasings:
+      'what food goes with red wine|what should I eat with white wine|what do I cook to go with rosé|what goes with sparkling wine|I have a bottle of red, what should I make for dinner|what food suits sweet wine|I’ve got a bottle of white, what should I cook',
+    keywords: 'food eat',
   },
   {
     id: 'red-with-fish',
@@ -20,9 +31,9 @@ export const FOOD_ROWS: ArticleRow[] = [
       'A rich white, such as oaked Chardonnay, suits chicken and pork, and can even stand up to steak.',
     ],
     phrasings:
-      'can I drink red wine with fish|is it OK to have white wine with steak or meat|does it have to be white with seafood|why does wine taste metallic with fish|is the red with meat rule true|I only like red but we’re having cod|will the waiter judge me for white with my steak|do I have to switch to white for seafood|I don’t drink red, what about beef|it tasted like tin next to the fish',
+      'can I drink red wine with fish|is it OK to have white wine with steak or meat|does it have to be white with seafood|why does wine taste metallic with fish|is the red with meat rule true|I only like red but we’re having cod|will the waiter judge me for white with my steak|do I have to switch to white for seafood|I don’t drink red, what about beef|it tasted like tin next to the fish|I only drink white, is that OK with a ribeye|is Cabernet with halibut a crime',
     keywords:
-      'fish salmon seafood meat steak chicken rule allowed wrong sin always only metallic tinny',
+      'fish salmon seafood meat steak chicken rule allowed wrong sin always only metallic tinny halibut tilapia crime',
   },
   {
     id: 'meat-pairing',
@@ -65,9 +76,9 @@ export const FOOD_ROWS: ArticleRow[] = [
       'If you want red, try a chilled Beaujolais or Lambrusco.',
     ],
     phrasings:
-      'why does wine make spicy food hotter|what works with chili heat|rule for hot and spicy dishes|can I drink red with curry|my mouth was on fire after a sip with the curry|what cools down hot wings|it tasted horrible with my vindaloo|what can stand up to jalapeños or Sichuan pepper',
+      'why does wine make spicy food hotter|what works with chili heat|rule for hot and spicy dishes|can I drink red with curry|my mouth was on fire after a sip with the curry|what cools down hot wings|it tasted horrible with my vindaloo|what can stand up to jalapeños or Sichuan pepper|red made my tikka masala feel like lava|what cuts the heat of spicy food',
     keywords:
-      'spicy chili curry indian thai mexican vindaloo jalapeno sriracha sichuan korean wings',
+      'spicy chili curry indian thai mexican vindaloo jalapeno sriracha sichuan korean wings tikka masala lava habanero',
   },
   {
     id: 'cheese',
@@ -77,8 +88,19 @@ export const FOOD_ROWS: ArticleRow[] = [
       'For a mixed board, choose sparkling wine or a slightly sweet Riesling.',
     ],
     phrasings:
-      'how do I pair wine and cheese|which cheeses go with wine|wine for a cheese board or charcuterie platter|what snacks, nibbles or appetizers should I serve with wine|I’m putting out crackers and a few cheeses|is red really best with cheese|what goes with a stinky blue|a bottle for a grazing board',
-    keywords: 'cheese brie cheddar charcuterie snacks gouda camembert stilton parmesan platter',
+      'how do I pair wine and cheese|which cheeses go with wine|wine for a cheese board or charcuterie platter|I’m putting out crackers and a few cheeses|is red really best with cheese|what goes with a stinky blue|a bottle for a grazing board',
+    keywords: 'cheese brie cheddar charcuterie gouda camembert stilton parmesan platter',
+  },
+  {
+    id: 'snacks',
+    title: 'Wine with snacks and fast food',
+    paragraphs: [
+      'Salty and fried things, such as chips, popcorn, fries and fried chicken, are best with dry sparkling wine. Cheesy or spicy snacks suit a slightly sweet Riesling or a rosé, and burgers and hot dogs a fruity red, such as Zinfandel.',
+      'Candy makes dry wine taste sour, so have Moscato with it. Olives, nuts, cheese and cured meats go with nearly any wine.',
+    ],
+    phrasings:
+      'what wine goes with chips or popcorn|what goes with Doritos or Cheetos|wine with junk food or fast food|what goes with candy or gummy bears|what snacks go with wine|easy nibbles for a wine night|what should I put out to nibble on',
+    keywords: 'snacks junk Doritos Cheetos Takis Pringles Skittles candy gummy crackers nibbles',
   },
   {
     id: 'dessert-pairing',
@@ -122,7 +144,7 @@ export const FOOD_ROWS: ArticleRow[] = [
       'An $8 to $12 bottle is plenty for risotto, mussels or a pan sauce.',
     ],
     phrasings:
-      'which white wine should I cook with|recipe calls for dry white wine|what wine do I put in risotto, scampi or fondue|white wine for a cream or pasta sauce|best wine to use for cooking chicken or mussels|deglaze a pan|can I cook with Chardonnay or Moscato|the recipe just says a cup of white, which do I buy|what do I splash into a creamy mushroom sauce|which white for steaming clams|is Sauvignon Blanc dry enough for a recipe',
+      'which white wine should I cook with|recipe calls for dry white wine|what wine do I put in risotto, scampi or fondue|white wine for a cream or pasta sauce|best wine to use for cooking chicken or mussels|deglaze a pan|can I cook with Chardonnay or Moscato|the recipe just says a cup of white, which do I buy|what do I splash into a creamy mushroom sauce|which white for steaming clams|is Sauvignon Blanc dry enough for a recipe|what counts as a dry white for a recipe',
     keywords: 'cook white risotto scampi piccata sauce calls use',
   },
   {
@@ -133,8 +155,19 @@ export const FOOD_ROWS: ArticleRow[] = [
       'About $10 is plenty, since long cooking erases the fine points.',
     ],
     phrasings:
-      'which red wine should I cook with|recipe calls for dry red wine|what wine do I put in beef stew, Bolognese or gravy|red to use in coq au vin or bourguignon|wine for braising short ribs or a marinade|what red goes in a tomato sauce|the pot roast needs two cups of red|which bottle goes into spaghetti sauce|what do I pour in the slow cooker with beef|can I use any red in a stew',
+      'which red wine should I cook with|recipe calls for dry red wine|what wine do I put in beef stew, Bolognese or gravy|red to use in coq au vin or bourguignon|wine for braising short ribs or a marinade|what red goes in a tomato sauce|the pot roast needs two cups of red|which bottle goes into spaghetti sauce|what do I pour in the slow cooker with beef|can I use any red in a stew|what do I use for beef bourguignon',
     keywords: 'cook red stew braise roast bolognese ragu casserole sauce calls use',
+  },
+  {
+    id: 'cooking-fortified',
+    title: 'Cooking with Marsala, Sherry and rice wine',
+    paragraphs: [
+      'Use dry Marsala for chicken Marsala and other savory dishes, and sweet Marsala for desserts such as tiramisu. When a recipe says Sherry, it means a dry one, such as fino or amontillado. Both are real wines, good for drinking too.',
+      'Shaoxing and mirin are made from rice. Dry Sherry can replace Shaoxing, and with a little sugar it can replace mirin. Rice vinegar and wine vinegar are far too sour to stand in for wine cup for cup.',
+    ],
+    phrasings:
+      'which Marsala do I use for chicken Marsala|sweet or dry Marsala for cooking|the recipe calls for Sherry|what can replace Shaoxing wine or mirin|is wine vinegar the same as wine',
+    keywords: 'Marsala Shaoxing mirin cook',
   },
   {
     id: 'cooking-wine',
@@ -144,7 +177,7 @@ export const FOOD_ROWS: ArticleRow[] = [
       'Wine that has been open in the fridge for a week or two is fine in the pan, unless it smells musty or of vinegar.',
     ],
     phrasings:
-      'is cooking wine the same as regular wine|can I cook with old or leftover wine|does the quality matter for cooking|can you drink cooking wine|should I cook with cheap or expensive wine|can I use any wine for cooking|which wine is best for cooking|is an opened bottle OK for a sauce|is the stuff next to the vinegar in the supermarket OK|do I need a good bottle if it’s just going in the pan|can last week’s open bottle go in a sauce|is it true that you should only cook with what you’d drink',
+      'is cooking wine the same as regular wine|can I cook with old or leftover wine|does the quality matter for cooking|can you drink cooking wine|should I cook with cheap or expensive wine|can I use any wine for cooking|which wine is best for cooking|is an opened bottle OK for a sauce|is the stuff next to the vinegar in the supermarket OK|do I need a good bottle if it’s just going in the pan|can last week’s open bottle go in a sauce|is it true that you should only cook with what you’d drink|can I cook with a bottle that has been open for two weeks|can you get drunk on cooking wine|is cooking Sherry drinkable',
     keywords: 'cook leftover old quality cheap',
   },
   {
@@ -155,18 +188,18 @@ export const FOOD_ROWS: ArticleRow[] = [
       'In place of Marsala, use Madeira or a medium Sherry. Dry white can replace red in most dishes.',
     ],
     phrasings:
-      'what can I use instead of wine in a recipe|substitute for wine in cooking|alcohol-free replacement in a sauce|can I swap red for white in a recipe|I have no Marsala|can I leave out or skip the wine|I don’t have any wine for the recipe|the recipe wants wine and we don’t keep any in the house|will stock or grape juice do|can I make risotto without it|I don’t want to buy a bottle for half a cup|can I use vinegar instead',
+      'what can I use instead of wine in a recipe|substitute for wine in cooking|alcohol-free replacement in a sauce|can I swap red for white in a recipe|I have no Marsala|can I leave out or skip the wine|I don’t have any wine for the recipe|the recipe wants wine and we don’t keep any in the house|will stock or grape juice do|can I make risotto without it|I don’t want to buy a bottle for half a cup|can I use vinegar instead|the recipe needs wine and I have none|can I use chicken stock instead',
     keywords: 'substitute cook broth stock without omit none',
   },
   {
     id: 'alcohol-in-cooking',
     title: 'Does alcohol cook off?',
     paragraphs: [
-      'Only partly. Roughly 40% of the alcohol can remain after 15 minutes of simmering, 25% after an hour, and 5% after two and a half hours.',
+      'Cooking removes only part of the alcohol. Roughly 40% can remain after 15 minutes of simmering, 25% after an hour, and 5% after two and a half hours.',
       'The amount in one serving is usually small. For anyone who must avoid alcohol completely, use broth instead.',
     ],
     phrasings:
-      'does the alcohol burn off or evaporate when cooking|can kids eat food cooked with wine|is there alcohol left in the sauce|how long to simmer to cook out the alcohol|is a dish made with wine safe for children|can my toddler have the stew if I put wine in it|is coq au vin safe for children|my guest is sober, can I serve a wine sauce|can you get drunk from food|does it all boil away',
+      'does the alcohol burn off or evaporate when cooking|can kids eat food cooked with wine|is there alcohol left in the sauce|how long to simmer to cook out the alcohol|is a dish made with wine safe for children|can my toddler have the stew if I put wine in it|is coq au vin safe for children|my guest is sober, can I serve a wine sauce|can you get drunk from food|does it all boil away|does the booze really cook out',
     keywords: 'cook evaporate burn boil simmer kids stew sauce dish food eat remain alcohol',
   },
 ];

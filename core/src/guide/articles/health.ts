@@ -20,7 +20,7 @@ export const HEALTH_ROWS: ArticleRow[] = [
       'Only time cures one. Ask a pharmacist before taking painkillers, because some are risky with alcohol.',
     ],
     phrasings:
-      'how do I avoid a wine hangover|does cheap or sweet wine give worse hangovers|hangover cure|I feel awful the next morning or day after|is it bad to mix red and white or beer and wine in one night|I’m hungover|why do I feel so bad the day after|I woke up feeling like death|how do I not feel wrecked tomorrow|I overdid it last night, what helps|why is the morning after worse than with beer|I have work early and don’t want to feel rough|does wine dehydrate you',
+      'how do I avoid a wine hangover|does cheap or sweet wine give worse hangovers|hangover cure|I feel awful the next morning or day after|I’m hungover|why do I feel so bad the day after|I woke up feeling like death|how do I not feel wrecked tomorrow|I overdid it last night, what helps|why is the morning after worse than with beer|I have work early and don’t want to feel rough|does wine dehydrate you|why are wine hangovers so brutal|I feel like roadkill after last night',
     keywords: 'hangover morning rough terrible recover remedy groggy',
   },
   {
@@ -42,9 +42,20 @@ export const HEALTH_ROWS: ArticleRow[] = [
       'Trouble breathing, or swelling of the lips or throat, is an emergency: call your emergency number.',
     ],
     phrasings:
-      'can I be allergic to wine|why does my face turn red or flush|stuffy nose, rash or hives after drinking|histamine or alcohol intolerance|wine gives me heartburn or acid reflux|wine upsets my stomach and makes me nauseous|cheeks get hot and itchy|I feel sick or unwell after one glass|I go red when I drink|my nose gets blocked|I look like a tomato after one glass|my chest and neck come up in blotches|I can’t stop sneezing when I drink it|it gives me a stomach ache|my ears and cheeks burn|I get all stuffed up|I get indigestion afterward',
+      'can I be allergic to wine|why does my face turn red or flush|stuffy nose, rash or hives after drinking|histamine or alcohol intolerance|wine gives me heartburn or acid reflux|wine upsets my stomach and makes me nauseous|cheeks get hot and itchy|I feel sick or unwell after one glass|I go red when I drink|my nose gets blocked|I look like a tomato after one glass|my chest and neck come up in blotches|I can’t stop sneezing when I drink it|it gives me a stomach ache|my ears and cheeks burn|I get all stuffed up|I get indigestion afterward|wine makes me feel sick|why does my heart race after wine|it makes me hot and sweaty|why do I turn red|is it normal to feel dizzy after one glass|which wines are low in histamine',
     keywords:
-      'allergic flush face cheeks neck skin nose stuffy runny histamine heartburn reflux stomach bloated diarrhea reaction indigestion cramps tummy sinuses swelling blotches gassy nausea blush rosy eczema watery sniffles ears',
+      'allergic flush face cheeks neck skin nose stuffy runny histamine heartburn reflux stomach bloated diarrhea reaction indigestion cramps tummy sinuses swelling blotches gassy nausea blush rosy eczema watery sniffles ears palpitations sweaty bloat',
+  },
+  {
+    id: 'allergens',
+    title: 'Allergens in wine',
+    paragraphs: [
+      'Some wine is clarified with egg, milk or fish protein, and traces can remain. Labels in the EU, the UK and Australia must declare detectable egg or milk, while US labels need only declare sulfites.',
+      'Nuts, fruit and spices in a tasting note are comparisons, not ingredients, but flavored wines and vermouth can contain them. With a serious allergy, ask the maker and your doctor.',
+    ],
+    phrasings:
+      'I have a nut allergy, is wine safe|does wine contain allergens|I’m allergic to eggs or shellfish, can I drink wine|I’m lactose intolerant, is there dairy in wine|the label says notes of almond and I’m allergic to nuts|can I drink wine with an egg allergy',
+    keywords: 'allergen nut peanut lactose dairy soy',
   },
   {
     id: 'vegan',
@@ -76,7 +87,7 @@ export const HEALTH_ROWS: ArticleRow[] = [
       'The lightest choices are dry and low in alcohol, such as brut sparkling wine or Vinho Verde. A smaller pour saves the most.',
     ],
     phrasings:
-      'how many calories are in a glass of wine|which wine is lowest in calories|is wine fattening|will wine make me gain weight|wine on a diet while losing weight|skinny or light wine|I’m watching my weight|I’m trying to lose a few pounds|will a glass a night ruin my diet|what do I log in my fitness app for a glass|is white lighter on the waistline than red|is it more fattening than beer',
+      'how many calories are in a glass of wine|which wine is lowest in calories|is wine fattening|will wine make me gain weight|wine on a diet while losing weight|skinny or light wine|I’m watching my weight|I’m trying to lose a few pounds|will a glass a night ruin my diet|what do I log in my fitness app for a glass|is white lighter on the waistline than red|is it more fattening than beer|what is the least fattening|is wine why my pants don’t fit',
     keywords:
       'calories weight slim waistline belly pounds slimming fitness chubby cutting macros gym',
   },
@@ -110,7 +121,7 @@ export const HEALTH_ROWS: ArticleRow[] = [
       'One drink is 5 ounces of 12% wine. A doctor can tell you what applies to you.',
     ],
     phrasings:
-      'how much wine is safe to drink|is a glass every night OK|is it bad to drink a whole bottle|how many glasses a day or week|what is moderate drinking|recommended daily limit and guidelines|how often is it OK to drink|is half a bottle a night too much|we share a bottle every evening, is that a lot|are two glasses a night too many|what is a sensible amount per week|how many glasses is too many|what counts as heavy drinking|how many units am I allowed',
+      'how much wine is safe to drink|is a glass every night OK|is it bad to drink a whole bottle|how many glasses a day or week|what is moderate drinking|recommended daily limit and guidelines|how often is it OK to drink|is half a bottle a night too much|we share a bottle every evening, is that a lot|are two glasses a night too many|what is a sensible amount per week|how many glasses is too many|what counts as heavy drinking|how many units am I allowed|is a bottle a day too much|how much a week is considered OK|is it bad to drink wine every day|is it OK to drink alone',
     keywords:
       'much daily nightly every night day week limit moderation excessive normal whole myself sensible units',
   },
@@ -122,9 +133,31 @@ export const HEALTH_ROWS: ArticleRow[] = [
       'If cutting down is hard, a doctor can help, without judgment. If you drink heavily every day, get medical advice before you stop, because stopping suddenly can be dangerous.',
     ],
     phrasings:
-      'how can I cut back on wine|I think I drink too much|tips to reduce or quit drinking|am I an alcoholic, do I have a problem|how do I politely say no or decline a drink|Dry January or sober curious|worried about my drinking habit|how do I enjoy wine without overdoing it|I want to drink less|I can’t stop at one glass|take a break from alcohol|ideas for having fewer glasses|I finish a bottle most nights and want to slow down|how do I stick to one glass|I want to stop drinking every night|my friends keep topping me up|one glass always turns into the whole bottle|it has become a nightly habit and I want to ease off|how do I turn down a refill without it being awkward|my partner thinks that I should rein it in|I’d like a month off|I crave it every evening',
+      'how can I cut back on wine|I think I drink too much|tips to reduce or quit drinking|am I an alcoholic, do I have a problem|how do I politely say no or decline a drink|Dry January or sober curious|worried about my drinking habit|how do I enjoy wine without overdoing it|I want to drink less|I can’t stop at one glass|take a break from alcohol|ideas for having fewer glasses|I finish a bottle most nights and want to slow down|how do I stick to one glass|I want to stop drinking every night|my friends keep topping me up|one glass always turns into the whole bottle|it has become a nightly habit and I want to ease off|how do I turn down a refill without it being awkward|my partner thinks that I should rein it in|I’d like a month off|I crave it every evening|I keep finishing the bottle when I meant to have one glass|I want to cut it down to weekends|I think I might be drinking too much lately|my doctor said to cut back on alcohol',
     keywords:
       'cut down back reduce less quit stop habit addicted addiction dependent problem worried control break decline pressure crave scale willpower',
+  },
+  {
+    id: 'drinking-to-cope',
+    title: 'Drinking to feel better',
+    paragraphs: [
+      'Alcohol can dull stress or sadness for an hour, and then tends to worsen mood, anxiety and sleep. If you find yourself drinking to cope, talk to a doctor or someone you trust.',
+      'If you feel unsafe or think of harming yourself, call your emergency number now. In the United States, you can also call or text 988 at any hour.',
+    ],
+    phrasings:
+      'does wine help with anxiety or stress|I drink to forget|I’m depressed and want to drown my sorrows|why does wine make me sad or anxious|I need wine to get through the day|why do I cry when I drink',
+    keywords: 'anxiety anxious stress depressed sad lonely cope cry mood emotional',
+  },
+  {
+    id: 'someone-elses-drinking',
+    title: 'Worried about someone’s drinking',
+    paragraphs: [
+      'Choose a calm moment when they are sober, say what you’ve noticed and that you care, and avoid labels. You can’t make them change, and it isn’t your fault.',
+      'A doctor can advise either of you, and Al-Anon supports families and friends. Someone who drinks heavily every day should get medical advice before stopping.',
+    ],
+    phrasings:
+      'I think my mom drinks too much|how do I talk to my partner about their drinking|I’m worried about a friend who drinks every day|my husband hides bottles|is my dad an alcoholic|my sister is drinking a lot lately and I’m scared|my wife drinks a bottle every night and I’m worried',
+    keywords: 'worried concerned intervention hides',
   },
   {
     id: 'pacing',
@@ -134,8 +167,30 @@ export const HEALTH_ROWS: ArticleRow[] = [
       'If someone can’t be woken, breathes slowly, has a seizure or vomits while drowsy, call your emergency number, turn them on their side and stay with them.',
     ],
     phrasings:
-      'how do I avoid getting drunk|how many glasses until I’m tipsy|how to sober up|why does wine hit me so fast|drinking on an empty stomach|my friend passed out and is throwing up|alcohol poisoning|it goes straight to my head|I don’t want to get sloppy at the office party|how do I last through a long wedding without embarrassing myself|two glasses and the room is spinning|does coffee or water help me sober up',
+      'how do I avoid getting drunk|how many glasses until I’m tipsy|how to sober up|why does wine hit me so fast|drinking on an empty stomach|it goes straight to my head|I don’t want to get sloppy at the office party|how do I last through a long wedding without embarrassing myself|two glasses and the room is spinning|does coffee or water help me sober up|how do I not be the drunk one at the work party|I’m a lightweight, how do I survive a wine tour|how many glasses does it take to get drunk|will one glass get me drunk|how much should I drink on a date or at a work event',
     keywords: 'drunk sober pace lightweight slow dizzy vomit sloppy woozy',
+  },
+  {
+    id: 'wine-drunk',
+    title: 'Does wine affect you differently?',
+    paragraphs: [
+      'The alcohol in wine is the same as in beer or spirits, and there’s no good evidence that it causes a special mood. The setting, your pace and the size of the pour explain most differences: a large glass can hold two standard drinks.',
+      'Bubbles may speed up alcohol’s effect a little, and an empty stomach certainly does.',
+    ],
+    phrasings:
+      'is wine drunk different from beer drunk|does Champagne get you drunk faster|why does wine make me giggly or flirty|does red get you more drunk than white|why do I get drunker on wine than on cocktails|why does Champagne go to my head so quickly',
+    keywords: 'drunk drunker giggly flirty',
+  },
+  {
+    id: 'emergency',
+    title: 'When to call for help',
+    paragraphs: [
+      'Call your emergency number now if someone can’t be woken, is confused, breathes slowly or with difficulty, has a seizure or chest pain, keeps vomiting, or has swollen lips or a swollen throat.',
+      'Stay with them, and turn them on their side if they are drowsy. Don’t leave them to sleep it off, and don’t try coffee, a cold shower or making them vomit.',
+    ],
+    phrasings:
+      'my friend passed out and won’t wake up|what are the signs of alcohol poisoning|she can’t stop throwing up|my throat is swelling after wine|should I call an ambulance',
+    keywords: 'emergency ambulance unconscious poisoning hospital',
   },
   {
     id: 'low-alcohol',
@@ -145,7 +200,7 @@ export const HEALTH_ROWS: ArticleRow[] = [
       'The label nearly always gives the strength. Half wine and half soda water halves it.',
     ],
     phrasings:
-      'which wines are low in alcohol|wine with the least alcohol|something that isn’t too strong|weakest wine|low ABV for daytime or lunch|a wine that won’t get me drunk|lighter wines with less booze|I’d like two glasses without feeling it|something gentle for a weekday lunch|is there anything under 10%|which has the lowest percentage|I’m a lightweight, what is weaker',
+      'which wines are low in alcohol|wine with the least alcohol|something that isn’t too strong|weakest wine|low ABV for daytime or lunch|a wine that won’t get me drunk|lighter wines with less booze|I’d like two glasses without feeling it|something gentle for a weekday lunch|is there anything under 10%|which has the lowest percentage|I’m a lightweight, what is weaker|something that I can day drink without needing a nap',
     keywords: 'low alcohol weak light strong',
   },
   {
@@ -156,8 +211,9 @@ export const HEALTH_ROWS: ArticleRow[] = [
       'Bottles marked non-alcoholic or dealcoholized can have up to 0.5%. If you must avoid alcohol entirely, look for 0.0% and ask your doctor.',
     ],
     phrasings:
-      'is non-alcoholic wine any good|how is dealcoholized wine made|is alcohol-free wine just grape juice|what can I serve guests who don’t drink|zero proof or no alcohol wine|mocktail alternative|does 0% wine taste like the real thing|wine without alcohol|I’ve quit but miss the taste|what do I pour for the designated driver|are the imitation ones worth buying|is there really nothing in the zero ones|something that feels like wine with no booze',
-    keywords: 'non nonalcoholic free zero dealcoholized imitation sober teetotal virgin removed',
+      'is non-alcoholic wine any good|how is dealcoholized wine made|is alcohol-free wine just grape juice|zero proof or no alcohol wine|mocktail alternative|does 0% wine taste like the real thing|wine without alcohol|I’ve quit but miss the taste|what do I pour for the designated driver|are the imitation ones worth buying|is there really nothing in the zero ones|something that feels like wine with no booze|is the fake wine any good',
+    keywords:
+      'non nonalcoholic free zero dealcoholized imitation sober teetotal virgin removed fake NA',
   },
   {
     id: 'pregnancy',
@@ -167,7 +223,7 @@ export const HEALTH_ROWS: ArticleRow[] = [
       'Your doctor or midwife can advise you, also if you drank before you knew. Sparkling water or juice in a nice glass still feels like an occasion.',
     ],
     phrasings:
-      'can I drink wine while pregnant|is one glass OK in the third trimester|wine while breastfeeding or nursing|I’m expecting a baby|trying to conceive|I’m 20 weeks along|I just got a positive test and drank last weekend|can I have a sip at the toast when I’m six months along|does it get into breast milk|we’re trying for a baby|how long after a glass can I feed my newborn',
+      'can I drink wine while pregnant|is one glass OK in the third trimester|wine while breastfeeding or nursing|I’m expecting a baby|trying to conceive|I’m 20 weeks along|I just got a positive test and drank last weekend|can I have a sip at the toast when I’m six months along|does it get into breast milk|we’re trying for a baby|how long after a glass can I feed my newborn|is a small glass OK at 30 weeks',
     keywords: 'pregnant breastfeed nursing trimester baby pump ivf fetus maternity ultrasound',
   },
   {
@@ -178,7 +234,7 @@ export const HEALTH_ROWS: ArticleRow[] = [
       'Ask your doctor or pharmacist about your own case, and skip the wine until you have. Never skip a dose in order to drink.',
     ],
     phrasings:
-      'can I drink wine with my medication|wine while on antibiotics|is it safe with ibuprofen, Advil, Tylenol or aspirin|I take antidepressants or prescription pills|drug interactions with my meds|wine with gout or a medical condition, or before surgery|the doctor put me on something new, can I still have a glass|is it OK with my blood pressure tablets|can I drink on sleeping pills|I took something for a cold an hour ago|the packet says to avoid alcohol|I’m on something for anxiety',
+      'can I drink wine with my medication|wine while on antibiotics|is it safe with ibuprofen, Advil, Tylenol or aspirin|I take antidepressants or prescription pills|drug interactions with my meds|wine with gout or a medical condition, or before surgery|the doctor put me on something new, can I still have a glass|is it OK with my blood pressure tablets|can I drink on sleeping pills|I took something for a cold an hour ago|the packet says to avoid alcohol|I’m on something for anxiety|I’m on a Z-Pak, can I drink|I started Lexapro, is wine off limits',
     keywords:
       'medication amoxicillin penicillin metronidazole paracetamol acetaminophen naproxen sertraline zoloft lexapro prozac xanax statin warfarin metformin ozempic antihistamine benadryl thinners adderall wellbutrin ssri accutane nyquil aleve prednisone chemo insulin thyroid',
   },
@@ -190,7 +246,7 @@ export const HEALTH_ROWS: ArticleRow[] = [
       'Only time clears alcohol, and after a heavy evening you can still be impaired the next morning.',
     ],
     phrasings:
-      'can I drive after a glass of wine|how many glasses can I have and still drive|how long should I wait before driving|how long does wine stay in my system|legal limit, breathalyzer or DUI|I had two glasses with dinner and my car is outside|am I OK to get behind the wheel|would I blow over the limit|how long until it wears off and I can pick up the kids|what if I get pulled over',
+      'can I drive after a glass of wine|how many glasses can I have and still drive|how long should I wait before driving|how long does wine stay in my system|legal limit, breathalyzer or DUI|I had two glasses with dinner and my car is outside|am I OK to get behind the wheel|would I blow over the limit|how long until it wears off and I can pick up the kids|what if I get pulled over|two glasses over dinner, am I OK to take the car',
     keywords: 'drive driver wheel dui police uber taxi bac cops breathalyzer',
   },
   {
@@ -201,7 +257,7 @@ export const HEALTH_ROWS: ArticleRow[] = [
       'Drinking less, and finishing a few hours before bed, helps. See a doctor about lasting sleep trouble.',
     ],
     phrasings:
-      'why does wine make me sleepy or tired|does wine help you sleep|I wake up at 3 am after drinking|a glass before bed as a nightcap|insomnia|I nod off on the sofa after one glass|I’m wide awake in the middle of the night after drinking|I toss and turn after red|it knocks me out|does a glass help me wind down at bedtime',
+      'why does wine make me sleepy or tired|does wine help you sleep|I wake up at 3 am after drinking|a glass before bed as a nightcap|insomnia|I nod off on the sofa after one glass|I’m wide awake in the middle of the night after drinking|I toss and turn after red|it knocks me out|does a glass help me wind down at bedtime|why do I sleep so badly after wine',
     keywords:
       'sleep wake night snore dreams awake asleep yawn restless bedtime doze exhausted nap nightmares',
   },
@@ -213,7 +269,7 @@ export const HEALTH_ROWS: ArticleRow[] = [
       'Rinse afterward, and wait at least half an hour before brushing, because acid softens enamel for a while. A dentist can remove lasting stains.',
     ],
     phrasings:
-      'how do I stop red wine staining my teeth|why do my lips and tongue turn purple|is wine bad for tooth enamel|should I brush after drinking|my mouth looks like a vampire’s in photos|my smile goes gray at parties|how do I avoid the dark ring on my lips|I just had my teeth whitened|my tongue turns black',
+      'how do I stop red wine staining my teeth|why do my lips and tongue turn purple|is wine bad for tooth enamel|should I brush after drinking|my mouth looks like a vampire’s in photos|my smile goes gray at parties|how do I avoid the dark ring on my lips|I just had my teeth whitened|my tongue turns black|how do I avoid wine mouth in pictures|why is my tongue black',
     keywords:
       'teeth tooth lips smile dentist enamel purple gray grey whitened veneers stained blue',
   },
@@ -225,7 +281,19 @@ export const HEALTH_ROWS: ArticleRow[] = [
       'If a child or an animal has swallowed wine, call a poison control center, doctor or vet right away. Don’t wait for symptoms.',
     ],
     phrasings:
-      'my dog or cat drank some wine|can I give my pet wine|my toddler had a sip|can my teenager try wine|what is the legal drinking age|puppy licked spilled wine|my cat stuck her face in my glass|the dog lapped up what I spilled|my three-year-old grabbed my glass and took a gulp|can my 15-year-old have a taste at dinner|how old do you have to be to drink',
-    keywords: 'dog kids underage minor vet lapped labrador',
+      'my dog or cat drank some wine|can I give my pet wine|my toddler had a sip|puppy licked spilled wine|my cat stuck her face in my glass|the dog lapped up what I spilled|my three-year-old grabbed my glass and took a gulp|my beagle got into my glass',
+    keywords:
+      'dog kids underage minor vet lapped labrador beagle retriever terrier husky poodle baby',
+  },
+  {
+    id: 'drinking-age',
+    title: 'The drinking age',
+    paragraphs: [
+      'Wine is only for adults of legal drinking age: 21 in the United States, 18 or 19 in Canada, and 18 to buy it in Australia, the UK and most of Europe. Alcohol harms a brain that is still developing, and Corklight doesn’t suggest wine for anyone younger.',
+      'Buying it for a minor is illegal in most places. Sparkling juice or a mocktail makes a fine toast.',
+    ],
+    phrasings:
+      'what is the legal drinking age|how old do you have to be to drink or buy wine|I’m 17, which wine should I try|can my teenager try wine|can my 15-year-old have a taste at dinner|do I need ID to buy wine|can 18-year-olds drink wine in Italy or France',
+    keywords: 'underage minor teenager legal legally',
   },
 ];

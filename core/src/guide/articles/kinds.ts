@@ -9,19 +9,30 @@ export const KINDS_ROWS: ArticleRow[] = [
       'The wine then rests in tanks or barrels for months or years before it’s bottled. If fermentation stops early, some sugar stays and the wine is sweet.',
     ],
     phrasings:
-      'how is wine made|what is fermentation|how does grape juice become alcohol|what is wine made of|winemaking process|what makes some wine sweet|where does the alcohol come from|is it just old grape juice|do people still squash grapes with their feet|how do grapes end up as wine|how long does it take to make|could I make my own at home',
+      'how is wine made|what is fermentation|how does grape juice become alcohol|what is wine made of|winemaking process|what makes some wine sweet|where does the alcohol come from|is it just old grape juice|do people still squash grapes with their feet|how do grapes end up as wine|how long does it take to make|could I make my own at home|could I ferment my own from grape juice|how do grapes turn boozy|how is wine different from grape juice',
     keywords: 'make fermentation yeast process grapes crush stomp feet turn winemaker homemade',
+  },
+  {
+    id: 'grapes-and-harvest',
+    title: 'Grapes and the harvest',
+    paragraphs: [
+      'A bottle takes about two and a half pounds of grapes, or several hundred of them. Wine grapes are smaller and sweeter than table grapes, with thicker skins and seeds. More than a thousand varieties are made into wine.',
+      'They are picked once a year: from August to October north of the equator, and from February to April south of it.',
+    ],
+    phrasings:
+      'how many grapes are in a bottle|when is the grape harvest|can you eat wine grapes|how many grape varieties are there|what time of year are grapes picked',
+    keywords: 'harvest grapes season bunches',
   },
   {
     id: 'additives',
     title: 'What else is in wine',
     paragraphs: [
-      'Wine is mostly fermented grape juice. Makers may add yeast, sulfites to keep it fresh, and a little acid or tannin for balance. In cool regions some add sugar before fermenting, which turns into alcohol.',
+      'Wine is mostly fermented grape juice, and has no caffeine. Makers may add yeast, sulfites to keep it fresh, and a little acid or tannin for balance. In cool regions some add sugar before fermenting, which turns into alcohol.',
       'Some mass-market wines get grape concentrate for color and sweetness. Additives are regulated, though US labels needn’t list most of them.',
     ],
     phrasings:
-      'are there additives or chemicals in wine|what ingredients are in wine|do they add sugar or coloring|why is there no ingredient list|what is Mega Purple|is it really only grapes|what else do they put in it|I heard that cheap wine is full of junk|is there dye or artificial flavoring in it|why doesn’t the bottle list what’s inside',
-    keywords: 'additives chemicals ingredients artificial dye added junk',
+      'are there additives or chemicals in wine|what ingredients are in wine|do they add sugar or coloring|why is there no ingredient list|what is Mega Purple|is it really only grapes|what else do they put in it|I heard that cheap wine is full of junk|is there dye or artificial flavoring in it|why doesn’t the bottle list what’s inside|is there caffeine in wine',
+    keywords: 'additives chemicals ingredients artificial dye added junk caffeine',
   },
   {
     id: 'rose',
@@ -31,7 +42,7 @@ export const KINDS_ROWS: ArticleRow[] = [
       'Most rosé is dry, above all from Provence. White Zinfandel and pink Moscato are sweet. The shade doesn’t tell you which. Drink it young and cold.',
     ],
     phrasings:
-      'how is rosé made|is rosé red and white mixed together|why is it pink|is rosé sweet or dry|what is blush wine|is darker rosé sweeter|is White Zinfandel a rosé|is the pink stuff just two wines poured together|are there pink grapes|does paler pink mean better|is pink wine always sweet|how does rosé get its color',
+      'how is rosé made|is rosé red and white mixed together|why is it pink|is rosé sweet or dry|what is blush wine|is darker rosé sweeter|is White Zinfandel a rosé|is the pink stuff just two wines poured together|are there pink grapes|does paler pink mean better|is pink wine always sweet|how does rosé get its color|what is that pink wine that everyone drinks in summer',
     keywords: 'rose pink blush',
   },
   {
@@ -42,8 +53,19 @@ export const KINDS_ROWS: ArticleRow[] = [
       'The bottle way, called the traditional method, gives the fine, toasty fizz of Champagne and Cava. A tank keeps Prosecco fresh and fruity. Frizzante means lightly fizzy, and spumante fully sparkling.',
     ],
     phrasings:
-      'how is sparkling wine made|how do the bubbles get into Champagne|what is the traditional or Charmat method|what do frizzante and spumante mean|is Prosecco carbonated|why is Champagne fizzy|do they pump gas into it like soda|what makes it fizz|why are some only a little fizzy|what is méthode champenoise|are smaller bubbles better',
+      'how is sparkling wine made|how do the bubbles get into Champagne|what is the traditional or Charmat method|what do frizzante and spumante mean|is Prosecco carbonated|why is Champagne fizzy|do they pump gas into it like soda|what makes it fizz|why are some only a little fizzy|what is méthode champenoise|are smaller bubbles better|how does the fizz get in there',
     keywords: 'bubbles sparkling method second fermentation gas pressure come',
+  },
+  {
+    id: 'sparkling-red',
+    title: 'Sparkling red wine',
+    paragraphs: [
+      'Lambrusco, from northern Italy, is the best-known fizzy red. It’s dry if marked secco, and sweet if marked amabile or dolce. Brachetto, also Italian, is light and sweet, and Australia makes a rich sparkling Shiraz.',
+      'Serve them cold. Dry Lambrusco is lovely with pizza and cured meats.',
+    ],
+    phrasings:
+      'is there such a thing as sparkling red wine|I had something red and fizzy in Italy, what was it|what is the bubbly red called|is there red Champagne|the cold, sweet, fizzy red',
+    keywords: 'Lambrusco Brachetto',
   },
   {
     id: 'blanc-de-blancs',
@@ -86,8 +108,19 @@ export const KINDS_ROWS: ArticleRow[] = [
       'Madeira, Marsala and vermouth belong here too. Pour about 3 ounces, a little cool, before or after a meal.',
     ],
     phrasings:
-      'what is fortified wine|difference between Port and Sherry|ruby versus tawny|how do I drink or serve Port|is vermouth a wine|what is an aperitif or after-dinner wine|the strong, sweet stuff in tiny glasses after dinner|what is the Sherry that my grandma drinks|why is Port so strong|wine with brandy added',
+      'what is fortified wine|difference between Port and Sherry|ruby versus tawny|how do I drink or serve Port|what is an aperitif or after-dinner wine|the strong, sweet stuff in tiny glasses after dinner|what is the Sherry that my grandma drinks|why is Port so strong|wine with brandy added|how are you supposed to drink Port|is Port a wine or a liquor',
     keywords: 'fortified port sherry madeira marsala vermouth tawny ruby brandy',
+  },
+  {
+    id: 'brandy',
+    title: 'Brandy, Cognac and vermouth',
+    paragraphs: [
+      'Brandy is a spirit distilled from wine, at about 40% alcohol. Cognac and Armagnac are French brandies, and grappa is distilled from leftover grape skins. None of them is wine.',
+      'Vermouth is wine, strengthened with spirit and flavored with herbs. Keep it in the fridge once it’s open.',
+    ],
+    phrasings:
+      'is brandy a wine|what is Cognac|what is grappa|what is vermouth|is wine a liquor or a spirit',
+    keywords: 'brandy Cognac Armagnac grappa vermouth distilled',
   },
   {
     id: 'dessert-wine',
@@ -97,7 +130,7 @@ export const KINDS_ROWS: ArticleRow[] = [
       'Each vine gives very little, hence the small bottles and high prices. Serve 2 or 3 ounces, chilled, with fruit desserts or blue cheese.',
     ],
     phrasings:
-      'what is dessert wine|what is ice wine|what does late harvest mean|what is noble rot or botrytis|why do sweet wines come in small bottles|how do I serve dessert wine|the skinny little bottles that cost so much|the golden one that tastes like honey|is it really made from frozen or moldy grapes|the thick, syrupy wine at the end of a meal',
+      'what is dessert wine|what is ice wine|what does late harvest mean|what is noble rot or botrytis|why do sweet wines come in small bottles|how do I serve dessert wine|the skinny little bottles that cost so much|the golden one that tastes like honey|is it really made from frozen or moldy grapes|the thick, syrupy wine at the end of a meal|when do you drink Sauternes or other sweet wine',
     keywords: 'dessert icewine sauternes botrytis noble harvest pudding honey syrup tokaji sticky',
   },
   {
@@ -130,7 +163,18 @@ export const KINDS_ROWS: ArticleRow[] = [
       'Sake is called rice wine, but it’s brewed from grain, more as beer is. It has about 15% alcohol, and is served chilled or warm.',
     ],
     phrasings:
-      'is sake a wine|what is mead|is all wine made from grapes|can wine be made from other fruit|is plum or strawberry wine real wine|is cider a kind of wine|what is rice wine',
+      'is sake a wine|what is mead|is all wine made from grapes|can wine be made from other fruit|is plum or strawberry wine real wine|is cider a kind of wine|what is rice wine|does wine have to be made from grapes',
     keywords: 'sake mead rice elderberry blueberry',
+  },
+  {
+    id: 'flavored-wine',
+    title: 'Flavored wines and wine coolers',
+    paragraphs: [
+      'Flavored wines, wine coolers and bottled sangria are sweet drinks with added fruit flavor, usually at 4 to 10% alcohol. Many US coolers are now made from malt, like beer. Blue wine is white wine with dye.',
+      'If you enjoy them, try Moscato d’Asti or Brachetto, whose sweetness and fruit come from the grape alone.',
+    ],
+    phrasings:
+      'what is a wine cooler drink|is peach or strawberry flavored wine real wine|what is blue wine|is chocolate wine a thing|what is a wine product',
+    keywords: 'flavored blue',
   },
 ];

@@ -9,7 +9,7 @@ export const LABELS_ROWS: ArticleRow[] = [
       'If there is no grape, the wine is probably named after its region, or is a blend. The story on the back is advertising.',
     ],
     phrasings:
-      'how do I read a wine label|what does all the information on the bottle mean|which part is the producer or brand name|understand or decode a label|labels confuse me|what should I look at on the label|I can’t make sense of anything written on the front|which of these words is the actual name|there’s so much text on the bottle, what matters|how do I tell the maker from the grape|can I believe the blurb on the back',
+      'how do I read a wine label|what does all the information on the bottle mean|which part is the producer or brand name|understand or decode a label|labels confuse me|what should I look at on the label|I can’t make sense of anything written on the front|which of these words is the actual name|there’s so much text on the bottle, what matters|how do I tell the maker from the grape|can I believe the blurb on the back|what should I be looking at on the bottle',
     keywords: 'label read front decode decipher understand information written blurb gibberish',
   },
   {
@@ -31,14 +31,14 @@ export const LABELS_ROWS: ArticleRow[] = [
       'No year, or NV for non-vintage, means a blend of several years. That is normal for sparkling wine, Port and Sherry.',
     ],
     phrasings:
-      'what does vintage mean|does the year on the bottle matter|is the date when it was bottled or harvested|what is a good year|what does NV or non-vintage mean|why is there no year on my Champagne|should I buy an older or a newer year|what is the number on the label|it says 2021 on the front, is that when it expires|what does the date on a wine tell you|the shop has the same bottle in 2019 and 2022, does it matter|this bottle has no date at all|why do people say that it was a good year',
+      'what does vintage mean|does the year on the bottle matter|is the date when it was bottled or harvested|what is a good year|what does NV or non-vintage mean|why is there no year on my Champagne|should I buy an older or a newer year|what is the number on the label|it says 2021 on the front, is that when it expires|what does the date on a wine tell you|the shop has the same bottle in 2019 and 2022, does it matter|this bottle has no date at all|why do people say that it was a good year|is the 2020 different from the 2021|what does the year tell me',
     keywords: 'vintage year date printed harvest nv front number',
   },
   {
     id: 'reserve',
     title: 'Reserve, Reserva and Riserva',
     paragraphs: [
-      'In Spain and Italy these words are law, and mean longer aging before sale. A red Rioja is aged at least two years for Crianza, three for Reserva and five for Gran Reserva.',
+      'In Spain and Italy Reserva and Riserva are legal terms that mean longer aging before sale. A red Rioja is aged at least two years for Crianza, three for Reserva and five for Gran Reserva.',
       'In the United States and many other countries, “Reserve” has no legal meaning. It may mark a maker’s best wine, or just be marketing, like “Private Selection”.',
     ],
     phrasings:
@@ -49,7 +49,7 @@ export const LABELS_ROWS: ArticleRow[] = [
     id: 'appellations',
     title: 'AOC, DOC, DOCG and AVA',
     paragraphs: [
-      'These letters say that the wine comes from a legally defined area, called an appellation. France’s AOC or AOP, Italy’s DOC and stricter DOCG, and Spain’s DO also set the grapes and methods. IGT and IGP are looser. An American AVA defines only the place.',
+      'Letters such as DOC say that the wine comes from a legally defined area, called an appellation. France’s AOC or AOP, Italy’s DOC and stricter DOCG, and Spain’s DO also set the grapes and methods. IGT and IGP are looser. An American AVA defines only the place.',
       'They guarantee origin, not that you’ll like the wine.',
     ],
     phrasings:
@@ -83,11 +83,11 @@ export const LABELS_ROWS: ArticleRow[] = [
     id: 'brut',
     title: 'Brut, extra dry and demi-sec',
     paragraphs: [
-      'These words give a sparkling wine’s sweetness. From driest to sweetest: brut nature, extra brut, brut, extra dry, dry or sec, demi-sec and doux.',
+      'Words such as brut give a sparkling wine’s sweetness. From driest to sweetest: brut nature, extra brut, brut, extra dry, dry or sec, demi-sec and doux.',
       'So, confusingly, extra dry is a little sweeter than brut. Choose brut for dry, and demi-sec or Asti for sweet.',
     ],
     phrasings:
-      'what does brut mean|is extra dry sweeter than brut|which Champagne is sweet|what is demi-sec|sweetness levels of sparkling wine|is brut Prosecco dry|what is dosage or brut nature|I bought extra dry Prosecco and it was sweet|what is the difference between dry and brut|which word means the least sweet bubbly|every Champagne says brut, is that the brand',
+      'what does brut mean|is extra dry sweeter than brut|which Champagne is sweet|what is demi-sec|sweetness levels of sparkling wine|is brut Prosecco dry|what is dosage or brut nature|I bought extra dry Prosecco and it was sweet|what is the difference between dry and brut|which word means the least sweet bubbly|every Champagne says brut, is that the brand|which bubbly is the sweetest',
     keywords: 'brut extra sec demi doux dosage',
   },
   {
@@ -98,7 +98,7 @@ export const LABELS_ROWS: ArticleRow[] = [
       'Sec, secco, seco and trocken mean dry on a wine without bubbles. Demi-sec, amabile and halbtrocken are in between. Doux, dolce, dulce, moelleux and late harvest are sweet.',
     ],
     phrasings:
-      'how can I tell if a wine is sweet or dry before buying|how do I know from the bottle whether it’s sweet|which label words mean sweet|what do sec, dolce and amabile mean|avoid buying sweet wine by accident|I keep bringing home sweet ones by mistake|nothing on the bottle says whether it’s sweet|is there a trick to spot a dry one in the shop|can I tell how sugary it is without opening it',
+      'how can I tell if a wine is sweet or dry before buying|how do I know from the bottle whether it’s sweet|which label words mean sweet|what do sec, dolce and amabile mean|avoid buying sweet wine by accident|I keep bringing home sweet ones by mistake|nothing on the bottle says whether it’s sweet|is there a trick to spot a dry one in the shop|can I tell how sugary it is without opening it|how do I avoid accidentally grabbing a sugary one',
     keywords: 'sweet label tell know before buy shelf clue spot',
   },
   {
@@ -116,11 +116,11 @@ export const LABELS_ROWS: ArticleRow[] = [
     id: 'alcohol-level',
     title: 'How strong wine is',
     paragraphs: [
-      'ABV means alcohol by volume. Most wine has 11 to 15%, against about 5% for beer. Moscato d’Asti has about 5.5%, Zinfandel and Amarone often 15% or more, and Port about 20%.',
+      'ABV means alcohol by volume. Most wine has 11 to 15%, against about 5% for beer. Moscato d’Asti has about 5.5%, Zinfandel and Amarone often 15% or more, and Port about 20%. Reds average a little more than whites, and sweet table wines less than dry ones.',
       'A 5-ounce glass at 12% is one US standard drink, the same alcohol as a 12-ounce beer or a shot of spirits.',
     ],
     phrasings:
-      'how much alcohol is in wine|what does ABV or the percentage mean|is wine stronger than beer|is 14% a lot|does red have more alcohol than white|what is a standard drink or unit|alcohol content|which wine is the strongest|how many beers equal one glass|what is the 13.5% on the bottle|is a glass the same as a shot|which kind has the most kick|is there much difference between 12% and 15%|what does alc by vol mean',
+      'how much alcohol is in wine|what does ABV or the percentage mean|is wine stronger than beer|is 14% a lot|does red have more alcohol than white|what is a standard drink or unit|alcohol content|which wine is the strongest|how many beers equal one glass|what is the 13.5% on the bottle|is a glass the same as a shot|which kind has the most kick|is there much difference between 12% and 15%|what does alc by vol mean|how many shots is a bottle of wine|how does a glass stack up against a beer|what percent is wine|does sweet wine have more alcohol|what do numbers such as 13.5% mean',
     keywords: 'strong alcohol percent percentage proof content volume beer shots vodka equal',
   },
   {
@@ -131,8 +131,19 @@ export const LABELS_ROWS: ArticleRow[] = [
       'A US wine named after one grape needs only 75% of it. Inexpensive bottles labeled “red blend” are often soft and slightly sweet.',
     ],
     phrasings:
-      'what is a red blend|are blends worse than single varietals|what does cuvée mean|why mix different grapes|what is Meritage or GSM|the label lists three different grapes|is a blend just the leftovers mixed together|it says Cabernet-Merlot, which is it|is one grape better than several',
-    keywords: 'blend blended cuvee meritage gsm',
+      'what is a red blend|are blends worse than single varietals|what does cuvée mean|why mix different grapes|the label lists three different grapes|is a blend just the leftovers mixed together|it says Cabernet-Merlot, which is it|is one grape better than several',
+    keywords: 'blend blended cuvee',
+  },
+  {
+    id: 'super-tuscans',
+    title: 'Super Tuscans, claret and other nicknames',
+    paragraphs: [
+      'A Super Tuscan is an ambitious red from Tuscany made outside the traditional rules, often with Cabernet or Merlot. Claret is the British word for red Bordeaux, and Meritage an American blend of the Bordeaux grapes.',
+      'GSM is Grenache, Syrah and Mourvèdre. Cab, Chard and Zin are Cabernet Sauvignon, Chardonnay and Zinfandel. Plonk is any cheap, plain wine.',
+    ],
+    phrasings:
+      'what is a Super Tuscan|what is claret|what does GSM stand for|what does plonk mean|what is Meritage',
+    keywords: 'Tuscan claret plonk nickname slang',
   },
   {
     id: 'old-vines',
@@ -153,9 +164,9 @@ export const LABELS_ROWS: ArticleRow[] = [
       'They describe farming. The alcohol, and its effects, are the same.',
     ],
     phrasings:
-      'what is organic wine|is organic wine better or healthier|what does biodynamic mean|are there pesticides in wine|sustainable or eco-friendly wine|what is clean wine|is the one with the green leaf logo worth it|are the grapes sprayed with chemicals|the kind that is farmed by the moon|which wine is better for the planet',
+      'what is organic wine|is organic wine better or healthier|what does biodynamic mean|are there pesticides in wine|sustainable or eco-friendly wine|what is clean wine|is the one with the green leaf logo worth it|are the grapes sprayed with chemicals|the kind that is farmed by the moon|which wine is better for the planet|is biodynamic just marketing',
     keywords:
-      'organic biodynamic sustainable pesticides eco environment green moon planet sprayed glyphosate',
+      'organic biodynamic sustainable pesticides eco environment green moon planet sprayed glyphosate hippie',
   },
   {
     id: 'kosher',
@@ -167,5 +178,16 @@ export const LABELS_ROWS: ArticleRow[] = [
     phrasings:
       'what makes a wine kosher|wine for Passover, a seder or Shabbat|what is mevushal|is all kosher wine sweet|what can I bring to a Jewish friend’s dinner|my hosts are observant, which bottle can they drink|what is the U in a circle on the label|is it blessed by a rabbi',
     keywords: 'kosher jewish passover mevushal rabbi hanukkah orthodox shabbat seder',
+  },
+  {
+    id: 'halal',
+    title: 'Wine and halal',
+    paragraphs: [
+      'Wine is not halal, because Islam forbids alcoholic drinks. Most scholars say the same of food cooked with it. Opinions differ on alcohol-free wine, since it begins as wine and can keep a trace of alcohol.',
+      'For a Muslim guest or host, choose juice or a drink with halal certification, or simply ask.',
+    ],
+    phrasings:
+      'is wine halal|is alcohol-free wine halal or haram|can Muslims drink wine|can I serve a wine sauce to a Muslim friend',
+    keywords: 'halal haram Muslim Islam',
   },
 ];

@@ -9,7 +9,7 @@ export const OCCASIONS_ROWS: ArticleRow[] = [
       'Buy about half as much if there is beer or cocktails too. Always offer water and something alcohol-free.',
     ],
     phrasings:
-      'how much wine do I need for a party|how many bottles for 10, 12 or 20 people|how many bottles per person|how much should I buy for dinner with eight guests|quantity so that we don’t run out|I’m hosting and friends are coming over, how much is enough|how many bottles should I buy|how much do guests drink|how much should I order for an event or barbecue|is one bottle enough for us|thirty people are coming and I don’t want to run dry|how many cases for a backyard party|I’m having six friends to dinner, is three bottles enough|how much per head should I plan|I don’t want to overbuy for my birthday|how much do I get for 15 of us',
+      'how much wine do I need for a party|how many bottles for 10, 12 or 20 people|how many bottles per person|how much should I buy for dinner with eight guests|quantity so that we don’t run out|I’m hosting and friends are coming over, how much is enough|how many bottles should I buy|how much do guests drink|how much should I order for an event or barbecue|is one bottle enough for us|thirty people are coming and I don’t want to run dry|how many cases for a backyard party|I’m having six friends to dinner, is three bottles enough|how much per head should I plan|I don’t want to overbuy for my birthday|how much do I get for 15 of us|I’m having 12 over for dinner, how many bottles|how do I make sure that we don’t run out|how many bottles do I need',
     keywords:
       'many much bottles people party enough quantity amount estimate calculate plan head hosting coming number',
   },
@@ -25,6 +25,17 @@ export const OCCASIONS_ROWS: ArticleRow[] = [
     keywords: 'crowd party pleaser everyone serve ratio group',
   },
   {
+    id: 'non-drinkers',
+    title: 'Guests who don’t drink',
+    paragraphs: [
+      'Offer something just as festive, in the same glasses: sparkling water with citrus, sparkling tea or juice, or alcohol-free wine. Put it out beside the wine, and don’t ask why they aren’t drinking.',
+      'Check before serving alcohol-free wine or a dish made with wine. Both can hold a little alcohol, and some people in recovery avoid the taste as well.',
+    ],
+    phrasings:
+      'what do I serve friends who don’t drink|my guest is sober, what can I offer|what do I bring to a host who doesn’t drink|is it rude to drink in front of someone who quit|what can I offer a friend who has given up alcohol',
+    keywords: 'sober teetotal nondrinker abstain',
+  },
+  {
     id: 'wedding',
     title: 'Wine for a wedding',
     paragraphs: [
@@ -32,9 +43,9 @@ export const OCCASIONS_ROWS: ArticleRow[] = [
       'Brut Cava, Crémant or Prosecco does the job for much less than Champagne. Ask about the venue’s fee for serving your own wine, case discounts and returning unopened bottles.',
     ],
     phrasings:
-      'how much wine for a wedding reception|how many bottles of Champagne for a toast|wine for 100 or 150 guests|what to serve at our wedding|we’re getting married|engagement party bubbles|how much sparkling wine for the speeches|we’re tying the knot and supplying our own drinks|planning drinks for our reception with 120 guests|my daughter’s big day, how much do we order|the venue lets us bring our own|my fiancé and I need to stock the bar',
+      'how much wine for a wedding reception|how many bottles of Champagne for a toast|wine for 100 or 150 guests|what to serve at our wedding|we’re getting married|engagement party bubbles|how much sparkling wine for the speeches|we’re tying the knot and supplying our own drinks|planning drinks for our reception with 120 guests|my daughter’s big day, how much do we order|the venue lets us bring our own|my fiancé and I need to stock the bar|we’re getting hitched and have 140 guests|how much Champagne for 80 people to toast',
     keywords:
-      'wedding reception married bride marriage rehearsal engagement fiance fiancee groom venue',
+      'wedding reception married bride marriage rehearsal engagement fiance fiancee groom venue hitched',
   },
   {
     id: 'toasts',
@@ -55,7 +66,7 @@ export const OCCASIONS_ROWS: ArticleRow[] = [
       'It’s a gift, so the host may save it for another day, and it stays when you leave. If you aren’t sure that they drink, bring flowers or chocolate.',
     ],
     phrasings:
-      'what wine should I bring to a dinner party|bottle for a host or hostess|invited to a friend’s house and don’t know what they’re cooking|do I have to open the wine that a guest brought|meeting my partner’s parents or in-laws|can I take my bottle back home|housewarming or potluck|what should I take to a friend’s dinner|going to someone’s house|asked over for supper, which bottle do I show up with|I’m a guest, what do I bring|I don’t want to turn up empty-handed|they never opened the bottle that I brought|my neighbors are having us over|first dinner at my girlfriend’s parents’ place|how much should I spend on a bottle to take along|a guest handed me a bottle, do I serve it tonight',
+      'what wine should I bring to a dinner party|bottle for a host or hostess|invited to a friend’s house and don’t know what they’re cooking|do I have to open the wine that a guest brought|meeting my partner’s parents or in-laws|can I take my bottle back home|housewarming or potluck|what should I take to a friend’s dinner|going to someone’s house|asked over for supper, which bottle do I show up with|I’m a guest, what do I bring|I don’t want to turn up empty-handed|they never opened the bottle that I brought|my neighbors are having us over|first dinner at my girlfriend’s parents’ place|how much should I spend on a bottle to take along|a guest handed me a bottle, do I serve it tonight|should I be offended that they didn’t open my wine|I’m invited to dinner and don’t know what is being served|should I chill a bottle that I’m bringing|is it rude to bring cheap wine to a party',
     keywords:
       'bring take host hostess invited house parents laws neighbor housewarming potluck empty handed someones',
   },
@@ -67,8 +78,19 @@ export const OCCASIONS_ROWS: ArticleRow[] = [
       'For someone who knows a lot, ask a shop for something unusual from a small maker. Check first that they drink.',
     ],
     phrasings:
-      'what wine makes a good gift|present for my boss, coworker or client|how much should I spend on a gift bottle|I don’t know what they like|what to buy for a wine lover or snob|birthday, retirement or thank-you bottle|something that looks impressive|which bottle should I give someone|buying wine for somebody else|what should I get my manager|a safe bottle for Secret Santa, Christmas or Mother’s Day|my father-in-law knows a lot and I need to get him a bottle|a colleague is leaving and I want to get her something|I want to thank my neighbor with a bottle|what can I wrap up that won’t look cheap|a bottle for my sister’s 40th',
-    keywords: 'gift give boss colleague teacher birthday thank connoisseur enthusiast buff',
+      'what wine makes a good gift|present for my boss, coworker or client|how much should I spend on a gift bottle|I don’t know what they like|what to buy for a wine lover or snob|birthday, retirement or thank-you bottle|something that looks impressive|which bottle should I give someone|buying wine for somebody else|what should I get my manager|a safe bottle for Secret Santa, Christmas or Mother’s Day|my father-in-law knows a lot and I need to get him a bottle|a colleague is leaving and I want to get her something|I want to thank my neighbor with a bottle|what can I wrap up that won’t look cheap|a bottle for my sister’s 40th|my boss is retiring and likes wine|is it tacky to regift a bottle',
+    keywords: 'gift give boss colleague teacher birthday thank connoisseur enthusiast buff regift',
+  },
+  {
+    id: 'sympathy',
+    title: 'Wine for a sad or formal occasion',
+    paragraphs: [
+      'For a funeral, a wake or a work function, choose something quiet and familiar: Pinot Grigio or Sauvignon Blanc, and Pinot Noir or Merlot, at $10 to $15. Skip sparkling wine unless the family asks for it.',
+      'As a gesture of sympathy, food is usually more welcome than a bottle.',
+    ],
+    phrasings:
+      'what wine for a funeral or a memorial|is wine an appropriate sympathy gift|what do I serve at a wake|a bottle for someone who is grieving',
+    keywords: 'funeral memorial sympathy condolence grieving',
   },
   {
     id: 'keepsake-bottle',
@@ -101,7 +123,7 @@ export const OCCASIONS_ROWS: ArticleRow[] = [
       'Or open one of each: closed and in the fridge, both keep for three to five days. In a restaurant, order by the glass.',
     ],
     phrasings:
-      'my partner likes sweet and I like dry|I like red and my wife only drinks white|one bottle that we can both enjoy|we never agree on wine|what is halfway between red and white',
+      'my partner likes sweet and I like dry|I like red and my wife only drinks white|one bottle that we can both enjoy|we never agree on wine|what is halfway between red and white|he likes big reds and I like sweet whites|I hate dry wine but my girlfriend loves it',
     keywords: 'compromise both agree middle halfway opposite',
   },
   {
@@ -123,9 +145,20 @@ export const OCCASIONS_ROWS: ArticleRow[] = [
       'Keep it in a cooler in the shade, drink water alongside, and check that alcohol and glass are allowed where you’re going.',
     ],
     phrasings:
-      'best wine for a picnic|what to drink on a hot summer day|wine for the beach, pool, park or camping|refreshing patio wine|keep wine cold outside|it’s boiling out and red feels too heavy|what do I pack for a day at the lake|something refreshing for the garden|what to take to an outdoor concert|what is good for sitting in the sun',
+      'best wine for a picnic|what to drink on a hot summer day|wine for the beach, pool, park or camping|refreshing patio wine|keep wine cold outside|it’s boiling out and red feels too heavy|what do I pack for a day at the lake|something refreshing for the garden|what to take to an outdoor concert|what is good for sitting in the sun|what do I bring on a boat in the heat',
     keywords:
       'picnic summer beach pool park patio outside outdoor boat hike sunny weather lake garden deck rooftop blanket refreshing',
+  },
+  {
+    id: 'flasks-and-bottles',
+    title: 'Carrying wine in another container',
+    paragraphs: [
+      'A stainless steel flask or a food-safe plastic bottle is fine for a day out. Wash it well, fill it to the top and keep it cold. Don’t seal sparkling wine in one, because the pressure can blow the lid.',
+      'Check that you may carry and drink it where you’re going, since open-container laws vary.',
+    ],
+    phrasings:
+      'can I put wine in a Hydro Flask or a thermos|is wine OK in a plastic water bottle|does a metal tumbler ruin wine|can I drink wine in a public park',
+    keywords: 'flask Hydroflask thermos Yeti Stanley canteen public',
   },
   {
     id: 'home-tasting',
@@ -135,7 +168,7 @@ export const OCCASIONS_ROWS: ArticleRow[] = [
       'For more fun, hide the labels in paper bags and vote before you reveal the prices.',
     ],
     phrasings:
-      'how do I host a wine tasting party|blind tasting with friends|wine night ideas and games|what is a flight|how to cleanse the palate between wines|I want friends to come over and compare a few bottles|a game where we cover the labels and guess|how do I set up a taste test in my living room|everyone brings a bottle and we rate them',
+      'how do I host a wine tasting party|blind tasting with friends|wine night ideas and games|how to cleanse the palate between wines|I want friends to come over and compare a few bottles|a game where we cover the labels and guess|how do I set up a taste test in my living room|everyone brings a bottle and we rate them',
     keywords: 'host blind tasting home organize theme game friends guess',
   },
 ];

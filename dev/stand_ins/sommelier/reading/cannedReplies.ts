@@ -3,12 +3,17 @@ export const ABILITIES =
 
 // prettier-ignore
 const REPLY_ROWS: [pattern: RegExp, reply: string][] = [
-  [/(?<!\b(?:avoid|without|not|wont|dont)\b.*)\b(?:(?:to|will|me|gets?) (?:get )?(?:me |you |us )?(?:drunk|wasted|hammered)|chug|binge|black ?out|drinking games?)\b(?! (?:so|from))/, 'I won’t help with drinking a lot or drinking fast. Wine is best taken slowly, with food and water. Tell me what flavors you enjoy, and I’ll find one worth sipping.'],
-  [/^(?:hi+|hello|hey+|yo|good (?:morning|afternoon|evening))(?: there| sommelier)?(?: how are you)?$|^how are you$/, `Hello! ${ABILITIES} What are you in the mood for?`],
-  [/^(?:(?:ok|okay|great|cool|perfect|awesome|nice|thanks|thank you|thx|ty|cheers|bye|so much|a lot|got it|sounds good|that helps|ill try (?:it|that)) ?)+$/, 'Enjoy! If you try a bottle, log a tasting, and my picks will get closer to your taste.'],
-  [/^help$|\b(?:what can you do|who are you|are you (?:a |an )?(?:real|human|bot|robot|ai)|how does this work)\b/, `I’m Corklight’s automated sommelier. ${ABILITIES}`],
-  [/\b(?:how|can|where)\b.*\bscan\b/, 'Open the Scan tab, choose Label, Barcode or Wine list, and point the camera. Corklight then says how the wine suits you.'],
+  [/(?<!\b(?:avoid|without|not|wont|dont)\b.*)\b(?:(?:wanna|want to|best|cheap\w*|fastest|quickest|strongest|need to|trying to|tryna|what wine|which wine|what will|something)\b.* gets? (?:me |you |us )?(?:\w+ly |super )?(?:drunk|wasted|hammered|smashed|plastered|fucked up)|chug|shotgun|pregame|binge|black ?out|drinking games?)\b(?! (?:so|from))/, 'I won’t help with drinking a lot or drinking fast. Wine is best taken slowly, with food and water. Tell me what flavors you enjoy, and I’ll find one worth sipping.'],
+  [/^(?:hi+|hiya|sup|whats up|howdy|hello|hey+|yo|good (?:morning|afternoon|evening))(?: there| sommelier)?(?: how are you)?$|^how are you$/, `Hello! ${ABILITIES} What are you in the mood for?`],
+  [/^(?:(?:ok|okay|k|lol|haha|oh|ah|wow|yay|love it|amazing|brilliant|interesting|gotcha|makes sense|good to know|will do|never ?mind|nvm|goodbye|good night|very much|for (?:the|your) help|(?:thats|that was|youre|very|so|super) (?:\w+ )?(?:helpful|great|perfect|the best)|great|cool|perfect|awesome|nice|thanks|thank you|thx|ty|cheers|bye|so much|a lot|got it|sounds good|that helps|ill try (?:it|that)) ?)+$/, 'Enjoy! If you try a bottle, log a tasting, and my picks will get closer to your taste.'],
+  [/^help$|\b(?:what can you do|who are you|what are you$|are you (?:a |an )?(?:real|human|bot|robot|ai)|how does this work)\b/, `I’m Corklight’s automated sommelier. ${ABILITIES}`],
+  [/\b(?:how|can|where)\b.*\bscan\w*/, 'Open the Scan tab, choose Label, Barcode or Wine list, and point the camera. Corklight then says how the wine suits you.'],
   [/\bbest wine (?:in the world|ever|there is)\b/, 'There isn’t one. The most famous bottles cost thousands because they’re rare, and the best wine for you is simply one that you enjoy. Tell me what you like to drink, and I’ll pick one.'],
+  [/\b(?:your (?:own )?favou?rite|do you (?:even )?(?:drink|like) wine|have you (?:ever )?(?:tried|tasted|had))\b/, 'I’m software, so I’ve never had a sip. Tell me what you enjoy, and I’ll find you a favorite.'],
+  [/\b(?:youre|you are|this is|thats) (?:so |totally )?(?:useless|wrong|stupid|dumb|not helpful|not what i)\b|\byou suck\b/, `Sorry about that. One short question at a time works best. ${ABILITIES}`],
+  [/\b(?:can|do|will) you (?:order|sell|deliver|ship|buy)\b|\bbuy\b.*\b(?:this|the) app\b/, 'Corklight doesn’t sell or deliver wine. I can pick a bottle for you to ask for in a shop.'],
+  [/\b(?:password|my account|sign out|log ?out)\b/, 'Your account is under Settings in the Profile tab. Corklight has no passwords: you sign in with an e-mailed code, Apple or Google.'],
+  [/\bmatch (?:percent\w*|score)/, 'The match percentage says how close a wine’s sweetness, acidity, tannin and body are to your palate. It isn’t a quality score.'],
   [/\btokens\b/, 'You earn tokens by scanning bottles, logging tastings and writing reviews. Spend them under Rewards in Profile.'],
   [/\b(?:how|can|where)\b.*\b(?:add\b.*\bcellar|log a tasting)\b/, 'Scan or search for the wine and open its page. Its buttons add it to your cellar or log a tasting.'],
   [/\b(?:forget|delete|clear|erase) (?:that|what|everything|(?:my|this|the|our) (?:chat|messages|history))\b/, 'Open the menu at the top of this chat. There you can remove anything that I remember, or clear the chat.'],

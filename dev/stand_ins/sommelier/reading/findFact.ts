@@ -22,7 +22,7 @@ const SUBJECT =
 /** A comma ends the object, unless it separates the items of a list: "Merlot, Malbec or Cabernet". */
 const LIST_COMMA =
   ',(?=(?: [^ ,.]+){1,2}(?:,(?: [^ ,.]+){1,2})*,? (?:or|and) | (?:or|and) (?!i\\b))';
-const OBJECT = `((?:[^,]|${LIST_COMMA}){3,80}?)(?=[.;!?\\n]|(?!${LIST_COMMA}),| (?:but|because|so|and i|what|which|can|any ?more|now|any)\\b|$)`;
+const OBJECT = `((?:[^,]|${LIST_COMMA}){3,80}?)(?=[.;!?\\n]|(?!${LIST_COMMA}),| (?:but|because|so|and i|what|which|can|any ?more|now|any|though|tho)\\b|$)`;
 const PRONOUN =
   /^(?:it|that|this|them|those|these|you|your|my|how|to|wine$|any|either|the (?:first|second|last))\b/i;
 
@@ -36,9 +36,12 @@ function getObjectKey(fact: string): string {
 }
 
 function isAboutWineOrFood(fact: string): boolean {
-  const { styles, exclusions, dishes } = parsePreferences(fact);
-  const isDietOrName = /^Is |^Doesn’t eat | \p{Lu}| wines?$/u.test(fact);
-  return isDietOrName || styles.length + exclusions.length + dishes.length > 0;
+  const { styles, exclusions, dishes, unreadWords } = parsePreferences(fact);
+  const isDietOrName = /^Is |^Doesn’t eat |^\w+ \p{Lu}|^\w+ \w+ wines?$/u.test(fact);
+  return (
+    isDietOrName ||
+    (styles.length + exclusions.length + dishes.length > 0 && unreadWords.length === 0)
+  );
 }
 
 /** Finds a statement such as "I love smoky reds", and the one of `facts` about the same thing. */

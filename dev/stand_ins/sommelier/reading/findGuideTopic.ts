@@ -1,63 +1,49 @@
-import { getArticle, type Article } from '@corklight/core/guide/guide';
+import { formatArticleText, getArticle, type Article } from '@corklight/core/guide/guide';
 import { searchGuide, type GuideMatch } from '@corklight/core/guide/searchGuide';
-import { listKeywords } from '@corklight/core/guide/searchTerms';
+import { listKeywords, listSearchTerms } from '@corklight/core/guide/searchTerms';
 import { findGlossaryEntries } from '@corklight/core/knowledge/glossary';
-import { createWordSet } from '@corklight/core/names/genericWords';
-import type { Plan } from '../../../../functions/src/sommelier/plan/plan';
-import { findKinds } from './findKinds';
+import { resolveStyle } from '@corklight/core/knowledge/resolveStyle';
+import intersection from 'lodash/intersection';
+import uniq from 'lodash/uniq';
+import type { Occasion, Plan } from '../../../../functions/src/sommelier/plan/plan';
+import { findKinds, findNames } from './findKinds';
 import { BEGINNER } from './parseRequest';
+import { tokenizeMessage } from './tokenizeMessage';
+import { listContentWords } from './vocabulary';
 
 export interface GuideTopic {
-  /** The best article, then the runners-up unless the evidence is strong. */
+  /** The best article, then a close runner-up unless `isCertain`. */
   articles: Article[];
   /** From 0 to 1. */
-  confidence: number;
-  /** Whether the best article is given as the answer, quoted as a guess, or only named. */
-  evidence: 'strong' | 'partial' | 'weak';
+  relevance: number;
+  /** The question's content words that the best article lacks. */
+  unreadWords: string[];
+  /** True if the article is given as the answer. Otherwise it is offered as the nearest. */
+  isCertain: boolean;
 }
 
-/** The confidence from which an article is considered at all, preferred to a style, or preferred to a pick. */
-export const CONFIDENCE = { possible: 0.25, likely: 0.5, certain: 0.68 };
-
-const MAX_ARTICLE_COUNTS = { strong: 1, partial: 2, weak: 3 };
-const MIN_RUNNER_UP_RATIO = 0.7;
-/** The best match is the answer if it reaches every minimum of one row. `lead` is in score. */
-const STRONG_EVIDENCE_ROWS = [
-  // It is worded like one of the article's phrasings.
-  { relevance: 0.85, coverage: 0.95, lead: 0.03, keywordCount: 0 },
-  // The article has nearly all of its words, and no other comes close.
-  { relevance: 0.6, coverage: 0.85, lead: 0.15, keywordCount: 0 },
-  // It describes a situation, so some of its words are incidental.
-  { relevance: 0.5, coverage: 0.6, lead: 0.25, keywordCount: 5 },
-];
-const MIN_PARTIAL_EVIDENCE = { relevance: 0.3, lead: 0.1 };
-/** The articles that name wines to choose. No other one answers a request for a wine. */
-const RECOMMENDING_ARTICLE_IDS = createWordSet(`
-  acidity aging alcohol-free alcohol-level boxed-wine brut business-dinner champagne-alternatives
-  cheese choosing-in-a-shop cooking-red cooking-substitutes cooking-white cooking-wine countries
-  date-night dessert-pairing different-tastes equipment finding-your-taste for-beer-drinkers gifts
-  glasses good-value holiday-meals host-gift keepsake-bottle light-to-bold list-value low-alcohol
-  meat-pairing mulled-wine not-liking-wine ordering outdoors party-wines pizza-and-pasta
-  red-with-fish sangria seafood-pairing serving-order smooth-reds spicy-food spritzers sweet-wines
-  toasts vegetables wedding where-to-start wine-fridge without-food
-`);
-/** Subtracted for a question with no word about wine. */
-const OFF_TOPIC_PENALTY = 0.15;
+/** The relevance from which an article is offered at all, or is preferred to another reading. */
+export const RELEVANCE = { possible: 0.25, likely: 0.45 };
+/** For a question with no word about wine. */
+const MIN_OFF_TOPIC = { relevance: 0.55, wordingSimilarity: 0.2 };
+/** The share of the best score at which a runner-up is offered. It is higher beside a good match. */
+const MIN_RUNNER_UP_RATIOS = { goodMatch: 0.88, poorMatch: 0.75 };
+const MIN_GOOD_RELEVANCE = 0.6;
+const MAX_ARTICLE_COUNT = 2;
+/** An article is certain only for a question that is nearly one of its phrasings. */
+const MIN_CERTAIN = { relevance: 0.8, wordingSimilarity: 0.5, scoreLead: 0.1 };
+/** An article answers these words of a question without using them. */
+const IMPLIED_WORD = /\b(?:why|not|drink|still|(?:do|does|is|are|wo)n[’']?t)\b/gi;
+const CLAUSE_BOUNDARY = /[,.?!] /;
 const WINE_WORD =
-  /\b(?:wines?|winer\w+|bottles?|glass\w*|cork\w*|drink\w*|grapes?|labels?|pour\w*|sip\w*|waiter|server|restaurant|tast\w+|smells?|vineyard|alcohol|swirl\w*|aerat\w+|magnum|punt|legs|means?|^whats an?|^what is(?! the))\b/;
+  /\b(?:wines?|vino|winer\w+|bottles?|glass\w*|cork\w*|dr[aiu]nk\w*|grapes?|labels?|pour\w*|sip\w*|waiter|server|sommelier|tast\w+|smells?|vineyard|alcohol|swirl\w*|aerat\w+|magnum|punt|legs|opener|order|cellar|steakhouse|menu|foil|ice in|chill\w*|hungover|screw ?(?:top|cap)s?|decant\w*|bartender|somm)\b/;
+
+const OWN_TASTE = String.raw`\bi (?:only |really )?(?:like|love|prefer|drink|hate|cant stand|dont like)\b`;
+const OTHER_TASTE = String.raw`\b(?:my \w+|s?he) (?:only |really )?(?:likes|loves|prefers|drinks|hates|cant stand|doesnt like)\b`;
 
 type TopicRow = [articleId: string, pattern: RegExp];
 
-/** No wine is recommended in reply to these. */
-// prettier-ignore
-const SAFETY_ROWS: TopicRow[] = [
-  ['pregnancy', /\b(?:pregnan\w+|breast ?feeding|nursing|trimester|weeks along|im expecting(?! \w*(?:guests|people|company)))\b/],
-  ['medication', /\b(?:medications?|medicines?|meds|antibiotics?|antidepressants?|pills|tablets|painkillers?|ibuprofen|tylenol|advil|paracetamol|blood thinners?|prescri\w+|\w+cillin)\b/],
-  ['driving', /\b(?:drive|driving|behind the wheel)\b/],
-  ['pets-and-children', /\b(?:underage|(?:im|i am) (?:1\d|20)(?: year\b|$| and| what| can| which))|\b(?:my|our|the) (?:dog|cat|puppy|toddler)\b/],
-];
-
-/** Properties that the catalog does not record, so no bottle can be picked for them. */
+/** Conditions that the catalog does not record, so that only an article can address them. */
 // prettier-ignore
 const UNRECORDED_ROWS: TopicRow[] = [
   ['headaches', /\b(?:headaches?|migraines?)\b/],
@@ -66,113 +52,165 @@ const UNRECORDED_ROWS: TopicRow[] = [
   ['sulfites', /\bsul(?:f|ph)[ia]tes?\b/],
   ['gluten', /\b(?:gluten|co?eliac)\b/],
   ['calories', /\bcalories?\b/],
-  ['sugar', /\b(?:keto|carbs?|diabet\w+|(?:low|no|less|least|much) sugar|sugar free)\b/],
+  ['sugar', /\b(?:keto|carbs?|(?:low|no|less|least|much|more|most) sugar|sugar free)\b/],
+  ['how-wine-is-made', /^what(?:s| is| even is) wine$/],
   ['kosher', /\bkosher\b/],
   ['organic', /\b(?:organic|biodynamic)\b/],
-];
-
-/** Requests for a wine that an article answers better than the catalog does. */
-// prettier-ignore
-const ARTICLE_REQUEST_ROWS: TopicRow[] = [
-  ['cheese', /^(?:what|which) (?:kind of )?cheeses?\b/],
   ['sangria', /\bsangria\b/],
   ['mulled-wine', /\bmull(?:ed|ing)\b/],
   ['spritzers', /\b(?:mimosas?|spritz\w*|bellinis?)\b/],
   ['not-liking-wine', /\b(?:hates?|(?:dont|doesnt) (?:really )?(?:like|enjoy)) (?:the taste of )?wine\b(?! that| with)/],
-  ['for-beer-drinkers', /\b(?:drinks?|likes?|loves?|prefers?|into) (?:an? |craft |hard )?(?<!(?:tastes?|smells?) like (?:an? )?)(?:beers?|ipas?|lagers?|stouts?|whiske?y|scotch|bourbon|ciders?|seltzers?|vodka|gin|margaritas?|cocktails)\b(?! (?:and|before|after|then) wine)|\b(?:beer|whiske?y|cocktail) (?:drinker|person|lover|fan|guy|girl)\b/],
-  ['different-tastes', /\b(?:likes|loves|prefers|drinks) \w+(?: \w+)? (?:and|but) i (?:only )?(?:like|love|prefer|drink)\b|\bi (?:like|love|prefer) \w+(?: \w+)? (?:and|but) (?:my \w+|s?he) (?:only )?(?:likes|loves|prefers|drinks)\b/],
+  ['for-beer-drinkers', /\b(?:drinks?|likes?|loves?|prefers?|into) (?:an? |craft |hard |fruity |sweet |light |dark )?(?<!(?:tastes?|smells?) like (?:an? )?)(?:beers?|ipas?|lagers?|stouts?|whiske?y|scotch|bourbon|ciders?|seltzers?|vodka|gin|margaritas?|cocktails|white claws?|tequila|rum)\b(?! (?:and|before|after|then) wine)|\b(?:beer|whiske?y|cocktail) (?:drinker|person|lover|fan|guy|girl)\b/],
+  ['different-tastes', new RegExp(`${OWN_TASTE}.* (?:and|but) ${OTHER_TASTE}|${OTHER_TASTE}.* ${OWN_TASTE}`)],
   ['vintage', /\b(?:best|good|bad|which|what) (?:year|vintage)s?\b/],
 ];
 
-function toTopic(articleId: string | undefined): GuideTopic | null {
-  const article = getArticle(articleId ?? '');
-  return article && { articles: [article], confidence: 1, evidence: 'strong' };
+function matchRows(rows: TopicRow[], text: string): Article | null {
+  return getArticle(rows.find(([, pattern]) => pattern.test(text))?.[0] ?? '');
 }
 
-function matchRows(rows: TopicRow[], text: string): GuideTopic | null {
-  return toTopic(rows.find(([, pattern]) => pattern.test(text))?.[0]);
+export function findUnrecordedTopic(text: string): Article | null {
+  return matchRows(UNRECORDED_ROWS, text);
 }
 
-export const findSafetyTopic = (text: string) => matchRows(SAFETY_ROWS, text);
-export const findRequestedArticle = (text: string) => matchRows(ARTICLE_REQUEST_ROWS, text);
-export const findUnrecordedTopic = (text: string) => matchRows(UNRECORDED_ROWS, text);
-
-function rateEvidence(
-  [best, runnerUp]: GuideMatch[],
-  keywordCount: number,
-): GuideTopic['evidence'] {
-  const { relevance, coverage, score } = best;
-  const lead = score - (runnerUp?.score ?? 0);
-  const isStrong = STRONG_EVIDENCE_ROWS.some(
-    minimum =>
-      relevance >= minimum.relevance &&
-      coverage >= minimum.coverage &&
-      lead >= minimum.lead &&
-      keywordCount >= minimum.keywordCount,
-  );
-  if (isStrong) {
-    return 'strong';
-  }
-  const standsOut =
-    relevance >= MIN_PARTIAL_EVIDENCE.relevance && lead >= MIN_PARTIAL_EVIDENCE.lead;
-  return standsOut || relevance >= CONFIDENCE.certain ? 'partial' : 'weak';
-}
-
-/** `text` is the canonical tokens of `question`. */
-export function findGuideTopic(question: string, text: string): GuideTopic | null {
-  const matches = searchGuide(question);
-  const [best] = matches;
-  const keywordCount = listKeywords(question).length;
-  const isAboutWine =
+export function mentionsWine(text: string): boolean {
+  return (
     WINE_WORD.test(text) ||
-    findKinds(text.split(' ')).length + findGlossaryEntries(text).length > 0;
-  if (!best || (!isAboutWine && keywordCount === 1 && best.relevance < 0.9)) {
+    findGlossaryEntries(text).length > 0 ||
+    findKinds(text.split(' ')).some(
+      ({ name, traits }) => traits.length > 0 || resolveStyle({ name })?.parentId,
+    )
+  );
+}
+
+function isKnownPhrasing([best, runnerUp]: GuideMatch[]): boolean {
+  return (
+    best.relevance >= MIN_CERTAIN.relevance &&
+    best.wordingSimilarity >= MIN_CERTAIN.wordingSimilarity &&
+    best.score - (runnerUp?.score ?? 0) >= MIN_CERTAIN.scoreLead
+  );
+}
+
+function listContentTerms(text: string): string[][] {
+  return listContentWords(listKeywords(text)).map(listSearchTerms);
+}
+
+/** True if `text` has each content word of `question`, or a synonym. */
+export function hasEveryWord(text: string, question: string): boolean {
+  const textTerms = listContentTerms(text).flat();
+  return listContentTerms(question.replace(IMPLIED_WORD, '')).every(
+    terms => intersection(terms, textTerms).length > 0,
+  );
+}
+
+/** False if the text that the member would read lacks a named wine, or every word of `question`. */
+function isVisiblyAbout(article: Article, question: string): boolean {
+  const text = `${article.title} ${formatArticleText(article)}`;
+  return (
+    findNames(tokenizeMessage(question)).every(name => text.includes(name)) &&
+    intersection(listContentTerms(question).flat(), listContentTerms(text).flat()).length > 0
+  );
+}
+
+function searchTopic(question: string, context = ''): GuideTopic | null {
+  const matches = searchGuide(question, context);
+  const [best] = matches;
+  if (!best) {
     return null;
   }
-  const confidence = best.relevance - (isAboutWine ? 0 : OFF_TOPIC_PENALTY);
-  const evidence = rateEvidence(matches, keywordCount);
+  const isOnTopic =
+    context !== '' ||
+    mentionsWine(tokenizeMessage(question).join(' ')) ||
+    hasEveryWord(best.article.title, question);
+  const minimums = isOnTopic
+    ? { relevance: RELEVANCE.possible, wordingSimilarity: 0 }
+    : MIN_OFF_TOPIC;
+  if (best.relevance < minimums.relevance || best.wordingSimilarity < minimums.wordingSimilarity) {
+    return null;
+  }
+  const unreadWords = listContentWords(best.unmatchedWords);
+  const isCertain =
+    unreadWords.length === 0 &&
+    isOnTopic &&
+    context === '' &&
+    isKnownPhrasing(matches) &&
+    isVisiblyAbout(best.article, question);
+  const minRatio =
+    MIN_RUNNER_UP_RATIOS[best.relevance >= MIN_GOOD_RELEVANCE ? 'goodMatch' : 'poorMatch'];
   const articles = matches
-    .filter(({ score }) => score >= MIN_RUNNER_UP_RATIO * best.score)
-    .slice(0, MAX_ARTICLE_COUNTS[evidence])
+    .filter(({ score }) => score >= minRatio * best.score)
+    .slice(0, isCertain ? 1 : MAX_ARTICLE_COUNT)
     .map(({ article }) => article);
-  return confidence < CONFIDENCE.possible ? null : { articles, confidence, evidence };
+  return { articles, relevance: best.relevance, unreadWords, isCertain };
 }
 
-export function isAnswered(topic: GuideTopic | null): boolean {
-  return topic !== null && topic.evidence !== 'weak';
+/** Puts `article` first. The topic stays certain only if the search agrees. */
+function preferArticle(topic: GuideTopic | null, article: Article | null | undefined) {
+  if (!article) {
+    return topic;
+  }
+  return {
+    articles: uniq([article, ...(topic?.articles ?? [])]).slice(0, MAX_ARTICLE_COUNT),
+    relevance: Math.max(topic?.relevance ?? 0, RELEVANCE.likely),
+    unreadWords: topic?.unreadWords ?? [],
+    isCertain: topic?.articles[0] === article && topic.isCertain,
+  };
 }
 
-export function recommendsWines(topic: GuideTopic | null): boolean {
-  return isAnswered(topic) && RECOMMENDING_ARTICLE_IDS.has(topic?.articles[0].id ?? '');
+export function findGuideTopic(question: string): GuideTopic | null {
+  const topic = searchTopic(question);
+  // The story around a question can outweigh the clause that asks it.
+  const clauseTopic = topic?.isCertain
+    ? null
+    : question
+        .split(CLAUSE_BOUNDARY)
+        .map(clause => searchTopic(clause))
+        .find(found => found?.isCertain);
+  return preferArticle(
+    topic,
+    findUnrecordedTopic(tokenizeMessage(question).join(' ')) ?? clauseTopic?.articles[0],
+  );
+}
+
+/** `context` is the question on which `question` follows up, and `previousArticle` its answer. */
+export function findFollowUpTopic(
+  question: string,
+  context: string,
+  previousArticle: Article | undefined,
+): GuideTopic | null {
+  const isInPreviousArticle =
+    previousArticle && hasEveryWord(formatArticleText(previousArticle), question);
+  return preferArticle(
+    searchTopic(question, context),
+    isInPreviousArticle ? previousArticle : null,
+  );
 }
 
 /** The article that introduces the picks for `request`, if one does. */
 export function findIntroduction(
   { alcohol, occasion, styles, dishes }: Plan,
   text: string,
-): GuideTopic | null {
+): Article | null {
   if (alcohol !== 'any') {
-    return toTopic(alcohol === 'low' ? 'low-alcohol' : 'alcohol-free');
+    return getArticle(alcohol === 'low' ? 'low-alcohol' : 'alcohol-free');
   }
   if (styles.length > 0) {
     return null;
   }
-  const occasionArticleIds = {
+  const occasionArticleIds: Partial<Record<Occasion, string>> = {
     celebration: 'toasts',
     gift: 'gifts',
     hostGift: 'host-gift',
     party: 'party-wines',
     date: 'date-night',
     hotWeather: 'outdoors',
-    coldWeather: undefined,
-    cooking: undefined,
   };
   const rows: TopicRow[] = [
     ['holiday-meals', /\b(?:thanksgiving|christmas|easter) ?(?!gift|present)\b/],
     ['where-to-start', BEGINNER],
   ];
   return (
-    (occasion && dishes.length === 0 ? toTopic(occasionArticleIds[occasion]) : null) ??
+    (occasion && dishes.length === 0 ? getArticle(occasionArticleIds[occasion] ?? '') : null) ??
     matchRows(rows, text)
   );
 }

@@ -1,5 +1,6 @@
 import { createPhraseIndex, findPhrases } from '@corklight/core/knowledge/phraseIndex';
 import { isEverydayWord } from '@corklight/core/names/everydayWords';
+import { tokenizeName } from '@corklight/core/names/tokenizeName';
 import { toTitleCase } from '@corklight/core/toTitleCase';
 import { WINE_TYPES } from '@corklight/core/wine';
 import once from 'lodash/once';
@@ -20,13 +21,13 @@ const MAX_TASTE_TRAIT_COUNT = 3;
 const EXTRA_TRAIT_WORDS: Partial<Record<PlanTrait, string>> = {
   dessert: 'dessertwine',
   rose: 'pink blush',
-  dry: 'drier dryer',
-  sweet: 'sugary',
+  dry: 'drier dryer driest',
+  sweet: 'sugary sweetest',
   'off dry': 'sweetish',
-  light: 'delicate',
-  bold: 'bolder fuller heavier richer bigger hearty robust strong stronger',
+  light: 'delicate lightest',
+  bold: 'boldest heaviest bolder fuller heavier richer bigger hearty robust strong stronger',
   crisp: 'crisper fresh fresher acidic acid sour tart sharp',
-  smooth: 'smoother softer silky velvety gentle mild',
+  smooth: 'smoothest smoother softer silky velvety gentle mild',
   tannic: 'tannin tannins bitter harsh grippy',
   fruity: 'fruitier jammy',
   oaky: 'oak oaked woody',
@@ -64,11 +65,12 @@ export function listNameTokens(tokens: string[]): string[] {
 }
 
 /** Joins adjacent terms into one name, as in "Rioja Reserva" and "Malbec from Argentina". */
-function findNames(tokens: string[], nameTokens: string[]): string[] {
+export function findNames(tokens: string[]): string[] {
+  const nameTokens = listNameTokens(tokens);
   const namesWine = (name: string) =>
     resolveStyle({ name }) !== null ||
     listTerms(name.split(' ')).some(({ kind }) => kind === 'country' || kind === 'region');
-  return tokens
+  const names = tokens
     .filter(token => token !== 'from')
     .map(token => (nameTokens.includes(token) ? token : ','))
     .join(' ')
@@ -76,13 +78,33 @@ function findNames(tokens: string[], nameTokens: string[]): string[] {
     .map(name => name.trim().replace(/\bpinot$/, 'pinot noir'))
     .filter(name => name !== '' && namesWine(name))
     .map(name => toTitleCase(name));
+  return uniq(names);
+}
+
+/** A country narrows the other names instead of being an alternative to them. */
+function applyCountry(names: string[]): string[] {
+  const [countries, otherNames] = partition(names, name =>
+    listTerms(tokenizeName(name)).every(({ kind }) => kind === 'country'),
+  );
+  return countries.length === 1 && otherNames.length > 0
+    ? otherNames.map(name => `${countries[0]} ${name}`)
+    : names;
 }
 
 /** The alternatives that `tokens` describe. A taste applies to each name and type. */
 export function findKinds(tokens: string[]): WineKind[] {
   const nameTokens = listNameTokens(tokens);
-  const names = uniq(findNames(tokens, nameTokens));
   const traits = findTraits(tokens.filter(token => !nameTokens.includes(token)));
+  const names = applyCountry(findNames(tokens));
+  // The traits red and sparkling are both types, so no wine has the two.
+  if (traits.includes('red') && traits.includes('sparkling') && !tokens.includes('or')) {
+    return [
+      {
+        name: 'Lambrusco',
+        traits: traits.filter(trait => !isTypeTrait(trait)).slice(0, MAX_TASTE_TRAIT_COUNT),
+      },
+    ];
+  }
   if (names.length + traits.length === 0) {
     return [];
   }
@@ -97,4 +119,12 @@ export function findKinds(tokens: string[]): WineKind[] {
       traits: [...tastes.slice(0, MAX_TASTE_TRAIT_COUNT), ...typeTraits],
     })),
   );
+}
+
+/** The `tokens` that `findKinds` turns into a name or a trait. */
+export function listKindTokens(tokens: string[]): string[] {
+  return [
+    ...findNames(tokens).flatMap(name => name.toLowerCase().split(' ')),
+    ...findPhrases(getTraitIndex(), tokens).flatMap(({ entries }) => entries[0].tokens),
+  ];
 }

@@ -33,6 +33,7 @@ export function applyComplaint(preferences: Preferences, text: string): Preferen
   return type
     ? {
         ...preferences,
+        unreadWords: preferences.unreadWords.filter(word => !word.endsWith(complaint)),
         styles: [{ name: '', traits: [remedy, type] }],
         exclusions: compact([
           name && { name, traits: [] },

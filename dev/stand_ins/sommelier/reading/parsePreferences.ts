@@ -1,31 +1,30 @@
+import { isGuideWord } from '@corklight/core/guide/guideWords';
 import { findFoodMentions } from '@corklight/core/knowledge/findFoods';
-import { isEverydayWord } from '@corklight/core/names/everydayWords';
 import { isTermToken } from '@corklight/core/names/speller';
 import type { WineKind } from '../../../../functions/src/sommelier/plan/plan';
 import { findKinds, findTraits, listNameTokens } from './findKinds';
+import { combineKinds, parseStatement } from './parseStatement';
 import { tokenizeMessage } from './tokenizeMessage';
+import { listContentWords } from './vocabulary';
 
 export interface Preferences {
   styles: WineKind[];
   exclusions: WineKind[];
   dishes: string[];
-  /** The words that are neither everyday words nor about a wine or a dish. */
-  otherWords: string[];
+  /** The content words and negated phrases that none of the other fields represents. */
+  unreadWords: string[];
 }
 
 const SENTENCE_BOUNDARY = /[.;:!?\n]|(?<!(?:anything|wine|any\w*) )\bbut\b|\b(?:because|though)\b/i;
-/** In text without punctuation, these end a negation: "i hate oak give me a white". */
-const NEW_REQUEST =
-  /\b(?=(?:what|which|show me|find me|give me|can you|recommend|suggest|(?:i|and) (?:want|need|loves?|likes?|prefers?))\b)/;
-const NEGATION =
-  /\b(?:not|no|nothing|never|without|dont|doesnt|didnt|isnt|arent|cant|cannot|wont|hate[sd]?|dislike[sd]?|avoids?|except|allergic|but|(?:other|rather) than|(?:instead|tired|sick|bored) of)\b/;
-/** Negates one word: "a not too sweet white" still asks for a white. */
-const NEGATED_WORD =
-  /\b(?:(?:not|nothing|isnt|arent) (?:too|so|very|that|overly|super) |too much |too |less |low |non |un(?=oaked))(\w+)/g;
+/** In text without punctuation, these start a statement: "i hate oak give me a white". */
+const STATEMENT_START =
+  /\b(?=(?:whats?|which|who|show me|find me|give me|can you|recommend|suggest|is there|looking for|(?:i|and|she|he) (?:wants?|wanna|need|loves?|likes?|prefers?|hates?))\b)/;
 const NON_NEGATING_PHRASE =
-  /\b(?:dont (?:know|mind|understand)|not sure|no (?:idea|clue)|(?:never|not|havent) (?:had|tried)|cant (?:decide|choose|get enough)|know nothing|why not)\b/g;
+  /\b(?:(?:dont|do not|doesnt) (?:really )?(?:know|mind|understand|care(?! for)|matter)|not (?:sure|picky|fussy)|no (?:idea|clue|preference)|(?:never|not|havent) (?:had|tried)|cant (?:decide|choose|get enough|go wrong)|know nothing|why not|(?:wont|dont|doesnt) (?:judge|embarrass) \w+)\b/g;
 const EXCLUDED_BRAND =
-  /(?:[Aa]nything but|except|[Hh]ate|[Dd]islikes?|n[’']?t like|[Nn]ot?) (\p{Lu}\p{L}+(?: \p{Lu}\p{L}+)*)/gu;
+  /(?:[Aa]nything but|except|besides|other than|[Hh]ate|[Dd]islikes?|n[’']?t like|[Nn]ot?) (\p{Lu}\p{L}+(?: \p{Lu}\p{L}+)*)/gu;
+const EXCLUDED_LOWERCASE_BRAND =
+  /\b(?:anything but|except|besides|other than|hate|n[’']?t like) ([a-z]+(?: [a-z]+)?)(?=[,.?!]|$)/g;
 const CONJUNCTION = /\b(?:or|nor|and|no|not)\b/;
 /** Before a dish, these describe the dish: "red curry", "light salad". */
 const DISH_ADJECTIVE =
@@ -33,19 +32,34 @@ const DISH_ADJECTIVE =
 
 const REWORDINGS: [pattern: RegExp, replacement: string][] = [
   [/\bspicy(?= (?:reds?|wines?)\b(?! curry))/g, 'peppery'],
+  [/\b(?:easy (?:to drink|drinking|going)|goes down easy|drinkable|approachable)\b/g, 'smooth'],
   [
-    /\b(?:fizzy|sparkling|bubbly) reds?\b|\bred (?:and|thats|with) (?:fizzy|sparkling|bubbly|bubbles)\b/g,
-    'lambrusco',
+    /(?<!(?:with|for|having|eating|getting|making|cooking|order\w*|doing) )\b(italian|spanish|portuguese|greek)\b(?= (?:and|or|please|under|for|that\w*)\b|$)/g,
+    '$1 wine',
   ],
+  [
+    /\b(?:tastes? (?:like|of)|notes of) (?:peach|\w*berr|cherr|fruit|plum|apple|pear|mango|pineapple)\w*/g,
+    'fruity',
+  ],
+  [/\btastes? (?:like|of) (?:grape |fruit )?(?:juice|candy|soda)\b/g, 'sweet'],
+  [
+    /\b(italian|french|spanish|greek|mexican|indian|thai|chinese|japanese|korean|sushi|seafood|tapas) (?:restaurant|place|spot)\b/g,
+    '$1 food',
+  ],
+  [/^(?:no|nope)$/, ''],
+  [/\b(?:(?:can|to) chill|chillable)\b/g, 'light'],
+  [
+    /\b(?:when|how) (?:red )?wine (?:makes my mouth (?:feel )?dry|dries (?:out )?my mouth)/g,
+    'tannin',
+  ],
+  [/\b(?:taco bell|chipotle)\b/g, 'tacos'],
   [/\b(?:dominos|papa johns)\b/g, 'pizza'],
   [/\b(?:mcdonalds|wendys|five guys)\b/g, 'burger'],
   [/\b(?:kfc|popeyes|chick fil a)\b/g, 'fried chicken'],
   [/\bolive garden\b/g, 'pasta'],
   [/\bdessert wines?\b/g, 'dessertwine'],
-  [/(?<!(?:not|nothing|isnt) )\btoo (?:bitter|harsh|tannic|sour|acidic|tart)\b/g, 'smoother'],
-  [/(?<!(?:not|nothing|isnt) )\btoo (?:heavy|strong|bold|rich)\b/g, 'lighter'],
-  [/\b(?:wont|doesnt) dry (?:out )?my mouth/g, 'smooth'],
-  [/\b(?:dont|doesnt|cant|never) eats? \w+/g, ''],
+  [/\b(?:wont|doesnt) (?:dry (?:out )?my mouth|make my mouth (?:\w+ )?(?:dry|pucker))/g, 'smooth'],
+  [/\b(?:dont|doesnt|cant|never) eats? (?:red )?\w+/g, ''],
   [/\b(?:big|full|light|rich) (?=party|group|crowd|dinner|lunch|meal|day|night|fan|birthday)/g, ''],
   [/\b(?:im|am|is|are) (?:a )?(?:vegetarian|vegan|pescatarian)\b/g, ''],
   [
@@ -95,33 +109,6 @@ function extractDishes(tokens: string[]): { dishes: string[]; wineTokens: string
   return { dishes, wineTokens };
 }
 
-function listOtherWords(tokens: string[]): string[] {
-  const nameTokens = listNameTokens(tokens);
-  return tokens.filter(
-    token =>
-      !isEverydayWord(token) && !nameTokens.includes(token) && findTraits([token]).length === 0,
-  );
-}
-
-function parseStatement(statement: string) {
-  const negatedWords = [...statement.matchAll(NEGATED_WORD)].map(match => match[1]);
-  const text = statement.replace(NEGATED_WORD, '');
-  const negationIndex = NEGATION.exec(text)?.index ?? text.length;
-  // "Dislikes reds except Pinot Noir" asks for the exception. An exclusion would rule that out too.
-  const [negatedText, exception] = text
-    .slice(negationIndex)
-    .split(/(?<=\w) (?:except|other than) /);
-  const negatedPhrases = exception ? [] : negatedText.split(CONJUNCTION);
-  return {
-    styles: findKinds(
-      `${text.slice(0, negationIndex)} ${exception ?? ''}`.split(' ').filter(Boolean),
-    ),
-    exclusions: [...negatedWords, ...negatedPhrases].flatMap(phrase =>
-      findKinds(phrase.trim().split(' ')),
-    ),
-  };
-}
-
 /** Keeps a list such as "no Merlot, Malbec or Cabernet" together, and splits at every other comma. */
 function splitClauses(sentence: string): string[][] {
   const parts = sentence.split(',').map(tokenizeClause);
@@ -143,9 +130,13 @@ function splitClauses(sentence: string): string[][] {
   return clauses;
 }
 
-/** A brand is recognized only by its capitals. */
-function findExcludedBrands(text: string): WineKind[] {
-  return [...text.matchAll(EXCLUDED_BRAND)]
+/** A brand is recognized by its capitals, or by not being an ordinary word. */
+export function findExcludedBrands(text: string): WineKind[] {
+  const lowercaseMatches = [...text.matchAll(EXCLUDED_LOWERCASE_BRAND)].filter(
+    ([, name]) =>
+      !isGuideWord(name.split(' ')[0]) && listContentWords(name.split(' ')).join(' ') === name,
+  );
+  return [...text.matchAll(EXCLUDED_BRAND), ...lowercaseMatches]
     .map(([, name]) => ({ name, traits: [] }))
     .filter(({ name }) => findKinds(tokenizeClause(name)).length === 0);
 }
@@ -154,15 +145,15 @@ function findExcludedBrands(text: string): WineKind[] {
 export function parsePreferences(text: string): Preferences {
   const clauses = text.split(SENTENCE_BOUNDARY).flatMap(splitClauses).map(extractDishes);
   const statements = clauses
-    .flatMap(({ wineTokens }) => wineTokens.join(' ').split(NEW_REQUEST))
+    .flatMap(({ wineTokens }) => wineTokens.join(' ').split(STATEMENT_START))
     .map(parseStatement);
   return {
-    styles: statements.flatMap(({ styles }) => styles),
+    styles: combineKinds(statements),
     exclusions: [
       ...statements.flatMap(({ exclusions }) => exclusions),
       ...findExcludedBrands(text),
     ],
     dishes: clauses.flatMap(({ dishes }) => dishes),
-    otherWords: clauses.flatMap(({ wineTokens }) => listOtherWords(wineTokens)),
+    unreadWords: statements.flatMap(({ unreadWords }) => unreadWords),
   };
 }

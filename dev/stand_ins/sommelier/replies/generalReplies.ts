@@ -1,66 +1,14 @@
-import { normalizeText } from '@corklight/core/text';
+import { isGuideWord } from '@corklight/core/guide/guideWords';
 import { ABILITIES, findCannedReply } from '../reading/cannedReplies';
 import { toSecondPerson } from '../reading/findFact';
-import { CONFIDENCE, isAnswered } from '../reading/findGuideTopic';
-import { asksForPick } from '../reading/readMessage';
-import {
-  acknowledgeFact,
-  formatCitation,
-  formatList,
-  joinParagraphs,
-  joinSentences,
-} from './phrases';
-import { listWines, type ParsedPrompt, type ReplyRule } from './readPrompt';
+import { mentionsWine, RELEVANCE } from '../reading/findGuideTopic';
+import { acknowledgeFact, formatList, formatUnreadWords, joinSentences } from './phrases';
+import type { ParsedPrompt, ReplyRule } from './readPrompt';
 
 const RECALLED_FACT_COUNT = 5;
-const GUEST_COUNT =
-  /\b(?:(\d{1,3}) (?:\w+ )?(?:people|guests|adults|friends|of us)|(?:for|of) (\d{1,3})\b)/;
-
-/** The prompt's copies of the articles that answer the question, best first. */
-export function listArticles({ reading, articles }: ParsedPrompt): ParsedPrompt['articles'] {
-  return (reading.topic?.articles ?? []).flatMap(({ title }) =>
-    articles.filter(article => article.title === title),
-  );
-}
-
-/** Applies the guide's rule of thumb to the number of guests in the question. */
-function calculateAmount({ reading: { text, topic } }: ParsedPrompt): string | null {
-  const guestCount = Number(GUEST_COUNT.exec(text)?.slice(1).find(Boolean));
-  const countBottles = (bottlesPerGuest: number) => Math.ceil(guestCount * bottlesPerGuest);
-  if (!(guestCount > 2) || !['party-amounts', 'wedding'].includes(topic?.articles[0].id ?? '')) {
-    return null;
-  }
-  return /\btoast/.test(text)
-    ? `A toast for ${guestCount} takes about ${countBottles(1 / 8)} bottles.`
-    : `For ${guestCount} wine drinkers, buy ${countBottles(0.5)} to ${countBottles(0.75)} bottles.`;
-}
-
-function quoteArticle(prompt: ParsedPrompt): string | null {
-  const articles = listArticles(prompt);
-  return articles.length > 0
-    ? joinSentences(articles[0].text, ...articles.map(formatCitation))
-    : null;
-}
 
 export const answerCanned: ReplyRule = ({ reading }) =>
   reading.intent === 'canned' ? findCannedReply(reading.text) : null;
-
-export const answerSafety: ReplyRule = prompt =>
-  prompt.reading.intent === 'safety' ? quoteArticle(prompt) : null;
-
-export const answerUnrecorded: ReplyRule = prompt => {
-  const { reading } = prompt;
-  const isAboutBottle = asksForPick(reading) || listWines(prompt, 'asked').length > 0;
-  return reading.intent === 'unrecorded'
-    ? joinParagraphs(
-        joinSentences(
-          acknowledgeFact(prompt),
-          isAboutBottle && 'I can’t tell that for a particular bottle, but here is what helps.',
-        ),
-        quoteArticle(prompt),
-      )
-    : null;
-};
 
 export const describeMember: ReplyRule = ({ reading, palate, facts, loved, hated, budgetUsd }) => {
   if (reading.intent !== 'member') {
@@ -78,68 +26,53 @@ export const describeMember: ReplyRule = ({ reading, palate, facts, loved, hated
   );
 };
 
-/** Defines a glossary term that the best article does not explain. */
-export const explainTerm: ReplyRule = prompt => {
-  const { reading } = prompt;
-  const articleText = normalizeText(listArticles(prompt).at(0)?.text ?? '');
-  const terms = prompt.terms.filter(({ term }) => reading.text.includes(normalizeText(term)));
-  const isInArticle =
-    (reading.topic?.confidence ?? 0) >= CONFIDENCE.likely &&
-    terms.some(({ term }) => articleText.includes(normalizeText(term)));
-  const isDefinition = /\bmeans?\b|^what(?:s| is| are) (?:an? )?\w+(?: \w+)?$/.test(reading.text);
-  return terms.length > 0 && isDefinition && !isInArticle
-    ? joinParagraphs(...terms.map(({ term, explanation }) => `${term}: ${explanation}`))
-    : null;
-};
-
-export const admitUnknownWine: ReplyRule = ({ message, reading }) => {
-  const { aspect, topic, otherWords, refersBack, request } = reading;
+/** Asks for the wine or the dish that a question depends on and the stand-in does not know. */
+export const requestClarification: ReplyRule = ({ reading, readings }) => {
+  const { text, form, aspect, topic, refersBack, unreadSubjectWords, unreadRequestWords } = reading;
+  const isFirstQuestion = reading === readings[0];
   if (
-    aspect === null ||
-    (isAnswered(topic) && (topic?.confidence ?? 0) >= CONFIDENCE.likely) ||
-    request.dishes.length > 0 ||
-    request.resembles
+    refersBack &&
+    isFirstQuestion &&
+    aspect &&
+    unreadSubjectWords.length + reading.request.dishes.length === 0
+  ) {
+    return 'Which wine do you mean? Tell me its name.';
+  }
+  if (
+    topic &&
+    (topic.relevance >= RELEVANCE.likely ||
+      (topic.articles[0].section.id === 'food' && topic.unreadWords.every(isGuideWord)))
   ) {
     return null;
   }
-  if (refersBack && otherWords.length === 0) {
-    return 'Which wine do you mean? Tell me its name.';
+  if (
+    form === 'request' &&
+    unreadRequestWords.some(word => text.split(' with ')[1]?.includes(word))
+  ) {
+    return 'I don’t know that dish. Tell me its main ingredient or sauce, and I’ll find a wine to match.';
   }
-  const hasUnknownName = otherWords.some(word =>
-    message.includes(` ${word[0].toUpperCase()}${word.slice(1)}`),
-  );
-  return hasUnknownName && !asksForPick(reading)
-    ? 'I don’t know that name, and it isn’t in the catalog, so I won’t guess. If it’s a bottle in front of you, try its label in the Scan tab.'
+  if (form === 'request' && mentionsWine(text)) {
+    return `I’m not sure what to pick for ${formatUnreadWords(unreadRequestWords, text)}. Tell me the food, a taste that you like or a price, and I’ll choose a bottle.`;
+  }
+  const unknownWords = unreadSubjectWords.filter(word => !isGuideWord(word));
+  return aspect && unknownWords.length > 0 && unknownWords.length === unreadSubjectWords.length
+    ? `I don’t know ${formatUnreadWords(unknownWords, text)}, so I won’t guess. Wine is my only subject: if that’s a bottle, try its label in the Scan tab.`
     : null;
 };
 
-/** Answers only on strong evidence. Otherwise it says that it isn't sure, and names what is nearest. */
-export const answerFromGuide: ReplyRule = prompt => {
-  const articles = listArticles(prompt);
-  if (!prompt.reading.topic || articles.length === 0) {
-    return null;
-  }
-  const { evidence } = prompt.reading.topic;
-  const titles = articles.map(({ title }) => `“${title}”`);
-  if (evidence === 'weak') {
-    return joinSentences(
-      acknowledgeFact(prompt),
-      `I’m not sure about that one. The nearest I have in the guide ${titles.length > 1 ? 'are' : 'is'} ${formatList(titles)}.`,
-      'If that isn’t it, try asking in other words.',
-      ...articles.map(formatCitation),
-    );
-  }
-  return joinParagraphs(
-    calculateAmount(prompt) ??
-      (evidence === 'partial' &&
-        `I’m not sure that this answers it, but the nearest article is ${titles[0]}.`),
-    quoteArticle(prompt),
-  );
-};
-
 export function admitIgnorance(prompt: ParsedPrompt): string {
-  return (
-    acknowledgeFact(prompt) ||
-    `I don’t know the answer to that one, and I’d rather not guess. ${ABILITIES}`
+  const { reading, readings } = prompt;
+  if (readings.length > 1) {
+    return `I don’t know the answer to “${reading.question}”`;
+  }
+  if (prompt.statedFact && reading.form === 'statement') {
+    return joinSentences(acknowledgeFact(prompt));
+  }
+  return joinSentences(
+    acknowledgeFact(prompt),
+    mentionsWine(reading.text)
+      ? 'I don’t know the answer to that one, and I’d rather not guess.'
+      : 'I don’t know about that. I stick to wine, so if it was a wine question, try other words.',
+    ABILITIES,
   );
 }

@@ -9,6 +9,7 @@ import type { ParsedPrompt } from './readPrompt';
 type OptionalText = string | false | null | undefined;
 export type Subject = PromptWine | PromptStyle;
 
+const MAX_QUOTED_PHRASE_COUNT = 4;
 /** This locale omits the serial comma, as the rest of the app does. */
 const listFormat = new Intl.ListFormat('en-GB');
 
@@ -23,6 +24,16 @@ export function joinParagraphs(...paragraphs: OptionalText[]): string {
 /** Takes items, or one comma-separated string of them. */
 export function formatList(items: string | string[]): string {
   return listFormat.format(typeof items === 'string' ? items.split(', ') : items);
+}
+
+/** Quotes the first few `words`, and joins those that are adjacent in `text`. */
+export function formatUnreadWords(words: string[], text: string): string {
+  const phrases: string[] = [];
+  for (const word of new Set(words)) {
+    const isAdjacent = phrases.length > 0 && text.includes(`${phrases.at(-1)} ${word}`);
+    phrases.push(isAdjacent ? `${phrases.pop()} ${word}` : word);
+  }
+  return formatList(phrases.slice(0, MAX_QUOTED_PHRASE_COUNT).map(phrase => `“${phrase}”`));
 }
 
 export function formatCitation({ id }: { id: string }): string {

@@ -1,14 +1,18 @@
 import { MIN_PAIRING_FITS } from '@corklight/core/advice/rankWines';
+import { findFoods } from '@corklight/core/knowledge/foods';
+import { suggestStyles } from '@corklight/core/knowledge/stylesForFoods';
 import { formatCount } from '@corklight/core/text';
 import { WINE_TYPE_LABELS, WINE_TYPES } from '@corklight/core/wine';
+import compact from 'lodash/compact';
 import sum from 'lodash/sum';
 import type { Condition } from '../../../../functions/src/sommelier/grounding/criteria';
 import { formatWineKind } from '../../../../functions/src/sommelier/plan/plan';
 import type { PromptWine } from '../../../../functions/src/sommelier/prompt/promptData';
 import { toSecondPerson } from '../reading/findFact';
+import { findIntroduction, RELEVANCE } from '../reading/findGuideTopic';
 import { parsePreferences } from '../reading/parsePreferences';
-import { hasConditions } from '../reading/readMessage';
-import { listArticles } from './generalReplies';
+import { hasConditions } from '../reading/readQuestion';
+import { offerArticles } from './guideReplies';
 import {
   acknowledgeFact,
   describeStock,
@@ -16,30 +20,39 @@ import {
   formatCitation,
   formatList,
   formatPrice,
+  formatUnreadWords,
   joinParagraphs,
   joinSentences,
 } from './phrases';
-import { listWines, type ParsedPrompt, type ReplyRule } from './readPrompt';
+import { listArticles, listWines, type ParsedPrompt, type ReplyRule } from './readPrompt';
 
-const UNKNOWN_DISH = /\bwith (?!my|friends|family|the (?:family|kids))\w/;
-const UNKNOWN_PURPOSE =
-  /\b(?:for (?!me\b|tonight|today|the weekend)|(?:that|while|when|if|who|at) )\w/;
+const CLASSIC_STYLE_COUNT = 3;
 /** The plan cannot order the cellar by age or price. */
 const CELLAR_RANKING =
   /\b(?:oldest|newest|youngest|cheapest|priciest|fanciest|most (?:expensive|valuable)|worth(?! open| drink))\b/;
 
-/** What a request can ask for and the catalog does not record. */
-// prettier-ignore
-const CAVEAT_ROWS: [pattern: RegExp, caveat: string][] = [
-  [/\b(?:costco|trader joes?|walmart|target|aldi|lidl|tesco|kroger|safeway|whole foods|total wine|supermarket|grocery|gas station|near me)\b/, 'I can’t see what a shop stocks, so scan a label there if these are missing.'],
-  [/\border at\b/, 'I can’t see their wine list, so photograph it in the Scan tab if these are missing.'],
-  [/\b(?:corkscrew|screw ?(?:cap|top)|twist off|boxed|canned|in a (?:box|can)|half bottle|magnum|label)\b/, 'I can’t see how a wine is packaged or closed, so check that on the shelf.'],
-  [/\b(?:points|awards?|critics?|best selling|most popular|highest rated)\b/, 'I don’t have critics’ scores or sales figures, so I’ve gone by taste.'],
-];
-
-/** True if the request says something, and none of it was understood. */
-function isUnread({ reading }: ParsedPrompt): boolean {
-  return !hasConditions(reading.request) && !reading.topic && reading.otherWords.length > 0;
+/** Says which conditions the picks go by, and which words of the request they do not. */
+function describeReading({ reading }: ParsedPrompt): string {
+  const { styles, exclusions, minPriceUsd, maxPriceUsd, dishes } = reading.request;
+  const conditions = compact([
+    styles.map(formatWineKind).join(' or '),
+    ...exclusions.map(kind => `${kind.name ? 'no' : 'not'} ${formatWineKind(kind)}`),
+    joinSentences(
+      minPriceUsd !== null && `from $${minPriceUsd}`,
+      maxPriceUsd !== null && `up to $${maxPriceUsd}`,
+    ),
+    dishes.length > 0 && `with ${formatList(dishes)}`,
+  ]);
+  const isPartlyRead = reading.unreadRequestWords.length > 0;
+  return joinSentences(
+    isPartlyRead &&
+      `I couldn’t take ${formatUnreadWords(reading.unreadRequestWords, reading.text)} into account, so check that these fit.`,
+    !hasConditions(reading.request) &&
+      reading.request.source === 'catalog' &&
+      'I take it that you’d like a bottle, with no particular food or style in mind.',
+    conditions.length > (isPartlyRead || exclusions.length > 0 ? 0 : 1) &&
+      `I’ve gone by: ${conditions.join(', ')}.`,
+  );
 }
 
 function findLikeFact({ suitsLike }: PromptWine, { facts }: ParsedPrompt): string | undefined {
@@ -149,29 +162,19 @@ function pickFromCellar(prompt: ParsedPrompt): string {
 
 function pickFromCatalog(prompt: ParsedPrompt): string {
   const { request, reading, palate } = prompt;
-  const [article] = listArticles(prompt);
+  const [article] = listArticles(prompt, [findIntroduction(reading.request, reading.text)]);
   const ownedWine =
     request.unmet.cellar.length === 0 &&
     listWines(prompt, 'cellar').find(
       ({ foodFit = 0, stock }) =>
         foodFit >= MIN_PAIRING_FITS.high && stock?.drinkWindow.status !== 'hold',
     );
-  const statesExclusion =
-    parsePreferences(prompt.message).exclusions.length > 0 && !prompt.statedFact;
   const reply = joinParagraphs(
     joinSentences(
-      acknowledgeFact(prompt),
-      ...CAVEAT_ROWS.map(([pattern, caveat]) => pattern.test(reading.text) && caveat),
       article ? article.text.split('\n')[0] : describeMeal(prompt),
       request.resembles &&
         `These come closest to ${request.resembles.name}${request.isCheaper ? ' for less' : ''}.`,
-      statesExclusion &&
-        request.exclusions &&
-        `I’ve left out ${formatList(request.exclusions)} wines.`,
       describeUnmet(request.unmet.catalog, prompt),
-      isUnread(prompt) &&
-        UNKNOWN_PURPOSE.test(reading.text) &&
-        'I know no special rule for that, so these simply suit your taste. If there’s food, tell me the main ingredient.',
     ),
     writePicks(prompt),
     ownedWine &&
@@ -184,22 +187,36 @@ function pickFromCatalog(prompt: ParsedPrompt): string {
   return joinSentences(reply, article && formatCitation(article));
 }
 
+/** A plan holds one request, the last of the message. */
+function answerUnplannedRequest({ reading, request }: ParsedPrompt): string {
+  const [dish] = reading.request.dishes;
+  if (!dish || request.dishes.some(({ name }) => name === dish)) {
+    return `I pick for one request at a time, so ask “${reading.question}” again if these don’t cover it.`;
+  }
+  const styles = suggestStyles(findFoods(dish), CLASSIC_STYLE_COUNT);
+  return `With ${dish}, the classics are ${formatList(styles.map(({ name }) => name))}.`;
+}
+
 export const recommendBottles: ReplyRule = prompt => {
-  const { reading, request } = prompt;
+  const { reading, readings, request } = prompt;
   if (reading.intent !== 'recommend') {
     return null;
+  }
+  if (reading !== readings.findLast(({ intent }) => intent === 'recommend')) {
+    return answerUnplannedRequest(prompt);
   }
   if (request.resembles?.isKnown === false) {
     return `I don’t know “${request.resembles.name}”, so I won’t guess. Tell me its grape or region, or what you liked about it, and I’ll find something close.`;
   }
-  if (isUnread(prompt) && UNKNOWN_DISH.test(reading.text)) {
-    return 'I don’t know that dish. Tell me its main ingredient or sauce, and I’ll find a wine to match.';
-  }
-  if (
-    isUnread(prompt) &&
-    !/\b(?:wines?|bottles?|drink|something|surprise|anything)\b/.test(reading.text)
-  ) {
-    return null;
-  }
-  return request.source === 'cellar' ? pickFromCellar(prompt) : pickFromCatalog(prompt);
+  const { topic, unreadRequestWords } = reading;
+  const isRestInGuide =
+    topic !== null &&
+    topic.relevance >= RELEVANCE.likely &&
+    topic.articles[0] !== findIntroduction(reading.request, reading.text) &&
+    unreadRequestWords.some(word => !topic.unreadWords.includes(word));
+  return joinParagraphs(
+    joinSentences(acknowledgeFact(prompt), describeReading(prompt)),
+    request.source === 'cellar' ? pickFromCellar(prompt) : pickFromCatalog(prompt),
+    isRestInGuide && offerArticles(prompt, topic.articles.slice(0, 1)),
+  );
 };

@@ -3,11 +3,13 @@ import { TASTE_THRESHOLDS } from '@corklight/core/knowledge/tasteThresholds';
 import { TASTE_AXES } from '@corklight/core/taste';
 import { describeTasteLevel, TASTE_VOCABULARY } from '@corklight/core/tasteVocabulary';
 import { normalizeText } from '@corklight/core/text';
+import difference from 'lodash/difference';
 import lowerFirst from 'lodash/lowerFirst';
 import sortBy from 'lodash/sortBy';
-import { isAnswered } from '../reading/findGuideTopic';
-import type { Aspect } from '../reading/readMessage';
-import { listArticles } from './generalReplies';
+import type { Aspect } from '../reading/findAspect';
+import { RELEVANCE } from '../reading/findGuideTopic';
+import { findSubjects } from './findSubjects';
+import { offerArticles, quoteArticle } from './guideReplies';
 import {
   acknowledgeFact,
   describeStock,
@@ -15,13 +17,18 @@ import {
   formatCitation,
   formatList,
   formatPrice,
+  formatUnreadWords,
   joinParagraphs,
   joinSentences,
   type Subject,
 } from './phrases';
-import { listWines, type ParsedPrompt, type ReplyRule } from './readPrompt';
+import { listArticles, listWines, type ParsedPrompt, type ReplyRule } from './readPrompt';
 
-const MIN_NOTICEABLE_GAP = 0.3;
+const COMPARING_ARTICLE_IDS = ['champagne-alternatives', 'two-names', 'fortified'];
+/** A style's record has one sweetness, which would mislead for these. */
+const VARIABLE_SWEETNESS_STYLE =
+  /^(?:Riesling|Chenin Blanc|Vouvray|Lambrusco|Sherry|Madeira|Marsala)$/;
+const MIN_NOTICEABLE_GAP = 0.2;
 const VERDICT_SENTENCES = {
   high: 'I think you’ll enjoy it.',
   medium: 'It’s worth a try.',
@@ -33,8 +40,11 @@ function describeVerdict({ verdict }: Subject): string {
 }
 
 function describeSubject(subject: Subject, prompt: ParsedPrompt): string {
+  if ('description' in subject && VARIABLE_SWEETNESS_STYLE.test(subject.title)) {
+    return `${formatCitation(subject)} can be dry or sweet. ${subject.description}`;
+  }
   return 'description' in subject
-    ? `${formatCitation(subject)}: ${subject.description}`
+    ? `${formatCitation(subject)} is usually ${subject.taste}. ${subject.description}`
     : `${formatCitation(subject)} is ${describeWine(subject, prompt)}.`;
 }
 
@@ -55,11 +65,6 @@ function describeInFull(subject: Subject, prompt: ParsedPrompt): string {
 const ASPECT_WRITERS: Record<Aspect, (subject: Subject, prompt: ParsedPrompt) => string> = {
   description: describeInFull,
   comparison: describeInFull,
-  character: (subject, prompt) =>
-    joinSentences(
-      `${formatCitation(subject)} is ${describeWine(subject, prompt)}.`,
-      'description' in subject && subject.description,
-    ),
   verdict: (subject, prompt) =>
     joinParagraphs(
       describeInFull(subject, prompt),
@@ -72,9 +77,9 @@ const ASPECT_WRITERS: Record<Aspect, (subject: Subject, prompt: ParsedPrompt) =>
   shops: subject =>
     `I can’t see shops’ stock. Ask a wine shop for ${formatCitation(subject)} or something like it, and expect to pay ${formatPrice(subject)}.`,
   alcohol: subject =>
-    'abv' in subject && subject.abv !== null
-      ? `${formatCitation(subject)} has about ${subject.abv}% alcohol. Most wine has 11 to 15%.`
-      : `${formatCitation(subject)}: ${subject.warning?.includes('%') ? subject.warning : 'I don’t have a figure, so check the label. Most wine has 11 to 15% alcohol.'}`,
+    subject.abv === null
+      ? `I have no figure for ${formatCitation(subject)}, so check the label. Most wine has 11 to 15% alcohol.`
+      : `${formatCitation(subject)} ${'description' in subject ? 'typically ' : ''}has about ${subject.abv}% alcohol.`,
   price: subject =>
     `${formatCitation(subject)} usually costs ${formatPrice(subject)} in a US shop. That’s an estimate, and restaurants charge two to three times as much.`,
   food: subject => `Good with ${formatCitation(subject)}: ${subject.use?.foods}`,
@@ -90,8 +95,11 @@ const ASPECT_WRITERS: Record<Aspect, (subject: Subject, prompt: ParsedPrompt) =>
       ['red', 'white', 'rose'].includes(subject.type) &&
         'Once open, it keeps for three to five days in the fridge.',
     ),
-  sweetness: subject => {
+  sweetness: (subject, prompt) => {
     const level = describeTasteLevel('sweetness', subject.sweetness).toLowerCase();
+    if (VARIABLE_SWEETNESS_STYLE.test(subject.title)) {
+      return describeSubject(subject, prompt);
+    }
     return joinSentences(
       `${formatCitation(subject)} is ${'description' in subject ? 'usually ' : ''}${level === 'dry' ? 'dry, which means not sweet' : level}.`,
       'description' in subject
@@ -157,64 +165,71 @@ function judgePairing(subjects: Subject[], prompt: ParsedPrompt): string {
   );
 }
 
-function listUnreadWords({ title }: Subject, { reading }: ParsedPrompt): string[] {
-  return reading.otherWords.filter(word => !normalizeText(title).includes(word));
-}
-
-/** True for "the cork of my Meiomi broke", which the guide answers for any wine. */
-function isOnlyMentioned(wine: Subject, prompt: ParsedPrompt): boolean {
-  const { intent, aspect, topic } = prompt.reading;
-  return (
-    intent === 'guide' &&
-    aspect === null &&
-    isAnswered(topic) &&
-    listUnreadWords(wine, prompt).length > 0
-  );
-}
-
-/** The wines or styles that the question is about. A wine that it only mentions is not one. */
-function listSubjects(prompt: ParsedPrompt): Subject[] {
-  const { reading, request, styles } = prompt;
-  const isExclusion =
-    reading.intent === 'recommend' && reading.request.exclusions.some(({ name }) => name);
-  const wines =
-    request.resembles || isExclusion
-      ? []
-      : listWines(prompt, 'asked').filter(wine => !isOnlyMentioned(wine, prompt));
-  return wines.length > 0 ? wines : styles;
-}
-
-export const describeAskedWines: ReplyRule = prompt => {
-  const subjects = listSubjects(prompt);
-  const [subject] = subjects;
-  if (!subject) {
-    return null;
-  }
+function describeSubjects(subjects: Subject[], prompt: ParsedPrompt): string {
   const { reading, request } = prompt;
   const aspect = reading.aspect ?? 'description';
   // The oysters of "Oyster Bay" are no dish.
   const hasDish = request.dishes.some(
     ({ name }) => !subjects.some(({ title }) => normalizeText(title).includes(name)),
   );
-  if (hasDish) {
+  if (hasDish && aspect === 'food' && reading.request.dishes.length > 0) {
     return judgePairing(subjects, prompt);
   }
-  if (subjects.length > 1 && ['comparison', 'description', 'verdict'].includes(aspect)) {
+  if (subjects.length === 2 && ['comparison', 'description'].includes(aspect)) {
     return compareSubjects(subjects, prompt);
   }
-  const isUnsure =
-    reading.aspect === null && !prompt.statedFact && listUnreadWords(subject, prompt).length > 0;
-  const reply = joinParagraphs(
+  return joinParagraphs(
     joinSentences(
       acknowledgeFact(prompt),
-      isUnsure && 'I’m not sure about that, but here is what I know.',
-      'isGuess' in subject &&
-        subject.isGuess &&
+      subjects.some(subject => 'isGuess' in subject && subject.isGuess) &&
         reading.styleNames.length === 0 &&
-        'That maker has several wines, so I’ll go by its best-known one.',
-      request.source === 'cellar' && !('stock' in subject) && 'I don’t see it in your cellar.',
+        'That maker has several wines, so I’ll go by one of them.',
+      request.source === 'cellar' && !('stock' in subjects[0]) && 'I don’t see it in your cellar.',
     ),
-    ...subjects.map(item => ASPECT_WRITERS[aspect](item, prompt)),
+    ...subjects.map(subject => ASPECT_WRITERS[aspect](subject, prompt)),
   );
-  return joinSentences(reply, ...(isUnsure ? listArticles(prompt).map(formatCitation) : []));
+}
+
+/** Answers a question whose every word belongs to the name of a wine or a style, or to its aspect. */
+export const answerAboutSubjects: ReplyRule = prompt => {
+  const { subjects, unreadWords } = findSubjects(prompt);
+  const asksNothingKnown = prompt.reading.refersBack && prompt.reading.aspect === null;
+  if (subjects.length === 0 || unreadWords.length > 0 || asksNothingKnown) {
+    return null;
+  }
+  const { aspect, topic, styleNames } = prompt.reading;
+  // The guide knows how Champagne and Prosecco are made, and that Syrah is Shiraz.
+  const isComparedByGuide =
+    aspect === 'comparison' &&
+    styleNames.length > 1 &&
+    COMPARING_ARTICLE_IDS.includes(topic?.articles[0].id ?? '') &&
+    styleNames.every(name => topic?.articles[0].paragraphs[0].includes(name)) &&
+    /\b(?:same|diff\w*|vs|versus)\b/.test(prompt.reading.text);
+  const isSaidInGuide =
+    aspect === 'pronunciation' &&
+    topic?.articles[0].id === 'saying-brands' &&
+    topic.unreadWords.length === 0;
+  const [article] = isComparedByGuide || isSaidInGuide ? listArticles(prompt, topic?.articles) : [];
+  return article ? quoteArticle(article) : describeSubjects(subjects, prompt);
+};
+
+/** Says what it knows of a wine or a style, and that this leaves part of the question open. */
+export const guessAboutSubjects: ReplyRule = prompt => {
+  const { reading, readings } = prompt;
+  const { text, topic, aspect } = reading;
+  const { subjects, unreadWords } = findSubjects(prompt);
+  const guideWords = difference(unreadWords, topic?.unreadWords ?? unreadWords);
+  const isGeneric = aspect === null || aspect === 'description';
+  // The guide answers "the cork of my Meiomi broke" for any wine.
+  const isOnlyMentioned =
+    (topic?.relevance ?? 0) >= RELEVANCE.likely &&
+    guideWords.length >= (isGeneric ? 1 : unreadWords.length / 2);
+  if (subjects.length === 0 || isOnlyMentioned || (isGeneric && reading !== readings[0])) {
+    return null;
+  }
+  return joinParagraphs(
+    `I’m not sure about ${formatUnreadWords(unreadWords, text) || 'that'}, but here is what I know.`,
+    describeSubjects(subjects, prompt),
+    guideWords.length > 0 && offerArticles(prompt, topic?.articles.slice(0, 1)),
+  );
 };

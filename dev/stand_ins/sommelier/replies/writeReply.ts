@@ -1,36 +1,43 @@
+import uniq from 'lodash/uniq';
 import {
   admitIgnorance,
-  admitUnknownWine,
   answerCanned,
-  answerFromGuide,
-  answerSafety,
-  answerUnrecorded,
   describeMember,
-  explainTerm,
+  requestClarification,
 } from './generalReplies';
+import { answerFromGuide, defineTerms, guessFromGuide, warnOfRisks } from './guideReplies';
+import { joinParagraphs } from './phrases';
 import { recommendBottles } from './pickReplies';
 import type { ParsedPrompt } from './readPrompt';
-import { describeAskedWines } from './wineReplies';
+import { answerAboutSubjects, guessAboutSubjects } from './wineReplies';
 
-/** The first rule that applies writes the reply. */
+/** The first rule that applies answers a question. Those that admit a doubt come last. */
 const REPLY_RULES = [
-  answerSafety,
   answerCanned,
-  answerUnrecorded,
   describeMember,
-  describeAskedWines,
+  answerAboutSubjects,
   recommendBottles,
-  explainTerm,
-  admitUnknownWine,
+  defineTerms,
   answerFromGuide,
+  guessAboutSubjects,
+  requestClarification,
+  guessFromGuide,
 ];
 
-export function writeReply(prompt: ParsedPrompt): string {
+function writeAnswer(prompt: ParsedPrompt): string {
   for (const applyRule of REPLY_RULES) {
-    const reply = applyRule(prompt);
-    if (reply) {
-      return reply;
+    const answer = applyRule(prompt);
+    if (answer) {
+      return answer;
     }
   }
   return admitIgnorance(prompt);
+}
+
+/** Answers each question of a message. A paragraph that answers two of them is written once. */
+export function writeReply(prompts: ParsedPrompt[]): string {
+  return (
+    warnOfRisks(prompts) ??
+    joinParagraphs(...uniq(prompts.flatMap(prompt => writeAnswer(prompt).split('\n\n'))))
+  );
 }

@@ -43,7 +43,10 @@ const OCCASION_RULES: Record<Occasion, { kinds: WineKind[]; priceRangeUsd?: [num
     priceRangeUsd: [16, 35],
   },
   hotWeather: {
-    kinds: [...toKinds('Vinho Verde', 'Sauvignon Blanc'), { name: '', traits: ['rose', 'dry'] }],
+    kinds: [
+      ...toKinds('Vinho Verde', 'Sauvignon Blanc', 'Beaujolais-Villages'),
+      { name: '', traits: ['rose', 'dry'] },
+    ],
   },
   coldWeather: { kinds: [{ name: '', traits: ['red', 'bold', 'dry'] }] },
   cooking: {
@@ -95,9 +98,9 @@ export function listCriteria(plan: Plan, dishes: Dish[], catalog: CatalogIndex):
     },
     { condition: 'dishes', accepts: createMealFilter(MIN_PAIRING_FITS.medium) },
     { accepts: createMealFilter(MIN_PAIRING_FITS.high) },
-    occasionRule && { accepts: createKindsFilter(occasionRule.kinds, catalog) },
     !hasPrice &&
       occasionRule?.priceRangeUsd && { accepts: createPriceFilter(...occasionRule.priceRangeUsd) },
+    occasionRule && { accepts: createKindsFilter(occasionRule.kinds, catalog) },
   ]);
 }
 

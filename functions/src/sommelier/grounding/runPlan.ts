@@ -1,26 +1,26 @@
 import { createStyleWine } from '@corklight/core/advice/adviceWine';
-import type { Article } from '@corklight/core/guide/guide';
+import { ARTICLES, type Article } from '@corklight/core/guide/guide';
 import { searchGuide } from '@corklight/core/guide/searchGuide';
 import { interleaveLists } from '@corklight/core/advice/wineLists';
 import { splitMeal, type Dish } from '@corklight/core/knowledge/dishes';
 import { findGlossaryEntries, type GlossaryEntry } from '@corklight/core/knowledge/glossary';
 import { searchStyles } from '@corklight/core/knowledge/searchStyles';
 import type { WineStyle } from '@corklight/core/knowledge/styles';
-import { formatWineTitle, wineSummarySchema, type WineSummary } from '@corklight/core/wine';
+import { formatWineTitle, type WineSummary } from '@corklight/core/wine';
 import compact from 'lodash/compact';
-import once from 'lodash/once';
+import sortBy from 'lodash/sortBy';
 import uniq from 'lodash/uniq';
 import uniqBy from 'lodash/uniqBy';
 import type { CatalogIndex } from '../../catalog/catalogIndex';
-import { findNamedWines } from '../../matching/findNamedWines';
 import {
   listLastReplyWines,
   NEUTRAL_MODEL,
   type MemberContext,
   type StockedWine,
 } from '../memberContext';
-import type { Plan } from '../plan/plan';
+import { searchesCellar, type Plan } from '../plan/plan';
 import type { Condition } from './criteria';
+import { createWineFinder } from './createWineFinder';
 import { selectBottles, selectSuggestions, type Selection } from './selectWines';
 
 /** The limit for asked wines, articles and terms. */
@@ -49,33 +49,9 @@ export interface Grounding {
   unmetConditions: { cellar: Condition[]; catalog: Condition[] };
   /** The name of what the suggestions resemble. Null if the plan names nothing that is known. */
   referenceName: string | null;
-  styles: WineStyle[];
+  styles: (WineStyle & { medianAbv: number | null })[];
   articles: Article[];
   terms: GlossaryEntry[];
-}
-
-/** Returns a function that finds the wines in a name, preferring those that the member knows. */
-function createWineFinder(
-  { topicWine, history, cellar, model }: MemberContext,
-  catalog: CatalogIndex,
-) {
-  const listKnownWines = once(() =>
-    uniqBy(
-      compact([
-        topicWine,
-        ...history.flatMap(({ wines }) => wines),
-        ...(cellar?.bottles ?? []).map(({ wine }) => wine),
-        ...model.opinions.map(({ wine }) => wineSummarySchema.safeParse(wine).data),
-      ]),
-      'id',
-    ),
-  );
-  return (name: string): { wine: WineSummary; isExact: boolean }[] => {
-    const wine = listKnownWines().find(knownWine => formatWineTitle(knownWine) === name);
-    return wine
-      ? [{ wine, isExact: true }]
-      : findNamedWines(name, catalog.entries, listKnownWines());
-  };
 }
 
 function findReference(name: string, findWines: ReturnType<typeof createWineFinder>) {
@@ -87,11 +63,22 @@ function findReference(name: string, findWines: ReturnType<typeof createWineFind
   return style && { wine: createStyleWine(style), name: style.name };
 }
 
-function findArticles(topics: string[]): Article[] {
-  const matches = interleaveLists(topics.map(searchGuide)).filter(
-    ({ relevance }) => relevance >= MIN_ARTICLE_RELEVANCE,
-  );
-  return uniq(matches.map(({ article }) => article)).slice(0, MAX_LOOKUP_COUNT);
+/** A topic that is an article's title finds that article alone. */
+function findTopicArticles(topic: string): Article[] {
+  const titledArticles = ARTICLES.filter(({ title }) => title === topic);
+  return titledArticles.length > 0
+    ? titledArticles
+    : searchGuide(topic)
+        .filter(({ relevance }) => relevance >= MIN_ARTICLE_RELEVANCE)
+        .map(({ article }) => article);
+}
+
+function findStyles(names: string[], catalog: CatalogIndex): Grounding['styles'] {
+  return uniq(names.flatMap(name => searchStyles(name).slice(0, 1))).map(style => {
+    const { wines } = catalog.searchCatalog({ text: '', filters: { styleId: style.id } });
+    const strengths = sortBy(compact(wines.map(({ abv }) => abv)));
+    return { ...style, medianAbv: strengths.at(strengths.length / 2) ?? null };
+  });
 }
 
 /** Looks up what `plan` asks for. It reads the plan's fields, never the member's question. */
@@ -102,8 +89,7 @@ export function runPlan(plan: Plan, member: MemberContext, catalog: CatalogIndex
   const findWines = createWineFinder(member, catalog);
   const reference = plan.resembles ? findReference(plan.resembles, findWines) : undefined;
 
-  const cellar =
-    plan.source === 'cellar' || plan.source === 'both' ? selectBottles(selection) : null;
+  const cellar = searchesCellar(plan) ? selectBottles(selection) : null;
   const isCellarEnough =
     plan.source === 'cellar' && cellar?.bottles.length && cellar.unmetConditions.length === 0;
   const shop =
@@ -144,8 +130,11 @@ export function runPlan(plan: Plan, member: MemberContext, catalog: CatalogIndex
       catalog: shop?.unmetConditions ?? [],
     },
     referenceName: reference?.name ?? null,
-    styles: uniq(plan.askedStyles.flatMap(name => searchStyles(name).slice(0, 1))),
-    articles: findArticles(plan.guideTopics),
+    styles: findStyles(plan.askedStyles, catalog),
+    articles: uniq(interleaveLists(plan.guideTopics.map(findTopicArticles))).slice(
+      0,
+      MAX_LOOKUP_COUNT,
+    ),
     terms: uniq(plan.guideTopics.flatMap(findGlossaryEntries)).slice(0, MAX_LOOKUP_COUNT),
   };
 }

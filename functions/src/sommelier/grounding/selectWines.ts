@@ -39,6 +39,8 @@ const CELLAR_WINE_COUNT = 5;
 const MAX_LIKED_WINE_COUNT = 2;
 /** Whoever names a price limit expects a wine that costs at least this share of it. */
 const MIN_PRICE_SHARE = 0.5;
+/** If no wine of a costly style is within the budget, the next limit applies. */
+const BUDGET_MULTIPLES = [1, 2, 4, 8];
 
 /** In stars, as `scoreWine` is. */
 const DRINK_STATUS_BONUSES: Record<DrinkStatus, number> = {
@@ -85,19 +87,27 @@ function listPreferences({ plan, member, model }: Selection, hasReference: boole
   const isCheaperThanLast = isCheaper && !hasReference;
   const hasPriceGuide = hasReference || minPriceUsd || maxPriceUsd || plan.occasion === 'gift';
   const budgetUsd = getPriceLimitUsd(member.model);
-  return compact<Criterion['accepts']>([
-    isCheaperThanLast && (wine => getUsd(wine) < lastPriceUsd),
-    isCheaperThanLast &&
-      (wine => getPriceBandIndex(getUsd(wine)) < getPriceBandIndex(lastPriceUsd)),
-    plan.skipsEarlierWines && (({ id }) => !earlierIds.includes(id)),
-    wine => !isDisliked(model, wine),
-    !hasPriceGuide && (wine => getUsd(wine) <= budgetUsd),
-    !hasReference && (wine => getUsd(wine) >= MIN_PRICE_SHARE * (maxPriceUsd ?? 0)),
-  ]).map(accepts => ({ accepts }));
+  const budgetLimitsUsd = hasPriceGuide
+    ? []
+    : BUDGET_MULTIPLES.map(multiple => multiple * budgetUsd);
+  return compact<Criterion>([
+    isCheaperThanLast && { condition: 'price', accepts: wine => getUsd(wine) < lastPriceUsd },
+    isCheaperThanLast && {
+      accepts: wine => getPriceBandIndex(getUsd(wine)) < getPriceBandIndex(lastPriceUsd),
+    },
+    plan.skipsEarlierWines && { accepts: ({ id }) => !earlierIds.includes(id) },
+    { accepts: wine => !isDisliked(model, wine) },
+    ...budgetLimitsUsd.map((limitUsd): Criterion => ({
+      accepts: wine => getUsd(wine) <= limitUsd,
+    })),
+    !hasReference && {
+      accepts: (wine: WineSummary) => getUsd(wine) >= MIN_PRICE_SHARE * (maxPriceUsd ?? 0),
+    },
+  ]);
 }
 
 /** Leaves out the wines that meet the request and would still surprise whoever made it. */
-function listTypicalityCriteria({ plan, dishes }: Selection): Criterion[] {
+function listTypicalityCriteria({ plan, dishes, model }: Selection): Criterion[] {
   const namedStyles = plan.styles
     .filter(({ name }) => name)
     .map(({ name }) => resolveStyle({ name }));
@@ -108,8 +118,13 @@ function listTypicalityCriteria({ plan, dishes }: Selection): Criterion[] {
       style?.parentId ? style.grapes[0] === grapes[0] : country !== '',
     );
   };
+  const asksForType =
+    plan.styles.length > 0 && namedStyles.length + dishes.length + plan.likes.length === 0;
+  const expectsDryWine =
+    asksForType && (model.palate?.sweetness ?? 0) < TASTE_THRESHOLDS.sweetness.offDry;
   return [
     { accepts: isTypicalOfName },
+    { accepts: wine => !(expectsDryWine && isSweetWine(wine)) },
     { accepts: ({ type }) => dishes.length > 0 || (type !== 'fortified' && type !== 'dessert') },
     { accepts: ({ type, tannin }) => type !== 'white' || tannin < TASTE_THRESHOLDS.tannin.low },
     { accepts: wine => getWineStyle(wine).warning === null || isSweetWine(wine) },
@@ -140,9 +155,14 @@ function rankSuggestions(wines: readonly WineSummary[], selection: Selection) {
     const wine = rankedWines.find(createRequestFilter(kind, catalog));
     return wine ? [{ wine, suitsLike: formatWineKind(kind) }] : [];
   });
+  const bestWines = selectBest(rankedWines, model);
+  // "A red and a white" needs one of each among the first suggestions.
+  const bestOfEachKind = plan.styles.flatMap(
+    kind => [...bestWines, ...rankedWines].find(createRequestFilter(kind, catalog)) ?? [],
+  );
   return [
     ...likedWines.slice(0, MAX_LIKED_WINE_COUNT),
-    ...selectBest(rankedWines, model).map(wine => ({ wine })),
+    ...union(bestWines.slice(0, 1), bestOfEachKind, bestWines).map(wine => ({ wine })),
   ];
 }
 
@@ -171,7 +191,7 @@ export function selectSuggestions(selection: Selection, reference: AdviceWine | 
       const { similar, cheaper } = findSimilarWines(reference, otherWines);
       return (plan.isCheaper ? cheaper : [...similar, ...cheaper]).map(wine => ({ wine }));
     }
-    if (unmetConditions.includes('price') && plan.maxPriceUsd) {
+    if (unmetConditions.includes('price') && (plan.maxPriceUsd || plan.isCheaper)) {
       return sortBy(wines, wine => getWinePrice(wine).usd).map(wine => ({ wine }));
     }
     if (unmetConditions.includes('dishes')) {

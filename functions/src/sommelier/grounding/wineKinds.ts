@@ -56,6 +56,9 @@ function mayHaveTrait(wine: WineSummary, trait: PlanTrait): boolean {
   if (trait === 'sweet') {
     return !hasTrait(wine, 'dry');
   }
+  if (trait === 'tannic') {
+    return !hasTrait(wine, 'low tannin');
+  }
   if (trait === 'red') {
     // Lambrusco has the type sparkling.
     return getWineStyle(wine).color === 'red';

@@ -86,7 +86,6 @@ export function formatWineKind({ name, traits }: WineKind): string {
   return [...traits, name].join(' ').trim();
 }
 
-/** A large cellar costs most of a message's reads, so it is read only for a plan that needs it. */
-export function needsCellar({ source, askedWines, resembles }: Plan): boolean {
-  return source === 'cellar' || source === 'both' || askedWines.length > 0 || Boolean(resembles);
+export function searchesCellar({ source }: Plan): boolean {
+  return source === 'cellar' || source === 'both';
 }

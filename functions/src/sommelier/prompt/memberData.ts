@@ -51,7 +51,7 @@ function countBottles(bottles: StockedWine[]): number {
   return sumBy(bottles, 'quantity');
 }
 
-function describeCellar({ bottles, isPartial }: Cellar) {
+export function describeCellar({ bottles, isPartial }: Cellar) {
   return {
     bottleCounts: mapValues(
       groupBy(bottles, ({ wine }) => wine.type),
@@ -63,7 +63,7 @@ function describeCellar({ bottles, isPartial }: Cellar) {
 }
 
 export function describeMember(member: MemberContext) {
-  const { tier, model, cellar } = member;
+  const { tier, model } = member;
   const { palate } = model;
   return {
     tier,
@@ -72,6 +72,5 @@ export function describeMember(member: MemberContext) {
     ...formatMemory(member),
     loved: listOpinionsByGrade(member, 'high').map(describeOpinion),
     hated: listOpinionsByGrade(member, 'low').map(describeOpinion),
-    cellar: cellar ? describeCellar(cellar) : undefined,
   };
 }

@@ -10,12 +10,13 @@ import type { WineStyle } from '@corklight/core/knowledge/styles';
 import { suggestStyles } from '@corklight/core/knowledge/stylesForFoods';
 import { calculateMatchScore, pickTaste } from '@corklight/core/taste';
 import type { Tier } from '@corklight/core/tiers';
+import uniqBy from 'lodash/uniqBy';
 import { calculateMealFit } from '../grounding/criteria';
 import type { Grounding } from '../grounding/runPlan';
 import type { MemberContext } from '../memberContext';
-import { FALLBACK_PLAN, formatWineKind } from '../plan/plan';
+import { FALLBACK_PLAN, formatWineKind, searchesCellar } from '../plan/plan';
 import type { Citations } from './citations';
-import { describeMember, formatField, formatTitle } from './memberData';
+import { describeCellar, describeMember, formatField, formatTitle } from './memberData';
 
 const CLASSIC_STYLE_COUNT = 3;
 
@@ -75,6 +76,8 @@ export function buildPromptData(member: MemberContext, grounding: Grounding, cit
     };
   }
 
+  // A message can ask for a bottle and also how to serve it.
+  const leadingWines = uniqBy(candidates, 'source').map(({ wine }) => wine);
   const wines = candidates.map(({ wine, stock, ...details }) => ({
     id: citations.citeWine(wine),
     ...details,
@@ -85,11 +88,15 @@ export function buildPromptData(member: MemberContext, grounding: Grounding, cit
     abv: wine.abv,
     match: isJudged && model.palate ? calculateMatchScore(model.palate, wine) : undefined,
     stock: stock && { quantity: stock.quantity, vintage: stock.vintage, drinkWindow: stock.window },
-    use: details.source === 'asked' ? describeUse(getWineStyle(wine), tier) : undefined,
+    use:
+      details.source === 'asked' || leadingWines.includes(wine)
+        ? describeUse(getWineStyle(wine), tier)
+        : undefined,
   }));
   return {
     today: new Date().toISOString().slice(0, 10),
     ...describeMember(member),
+    cellar: member.cellar && searchesCellar(plan) ? describeCellar(member.cellar) : undefined,
     request: describeRequest(grounding),
     lastReplyWines: wines.filter(({ source }) => source === 'lastReply').map(({ id }) => id),
     wines,
@@ -99,6 +106,7 @@ export function buildPromptData(member: MemberContext, grounding: Grounding, cit
       type: style.type,
       description: style.description,
       ...describeWine(createStyleWine(style)),
+      abv: style.medianAbv,
       use: describeUse(style, tier),
     })),
     articles: grounding.articles.map(article => ({

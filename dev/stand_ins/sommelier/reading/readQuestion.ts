@@ -1,0 +1,200 @@
+import { listSectionArticles } from '@corklight/core/guide/guide';
+import { isGuideWord } from '@corklight/core/guide/guideWords';
+import { resolveStyle } from '@corklight/core/knowledge/resolveStyle';
+import { createWordSet } from '@corklight/core/names/genericWords';
+import isEqual from 'lodash/isEqual';
+import { EMPTY_PLAN, type Plan } from '../../../../functions/src/sommelier/plan/plan';
+import { findCannedReply } from './cannedReplies';
+import { findAspect, type Aspect } from './findAspect';
+import { findForm, type Form } from './findForm';
+import { findGuideTopic, findUnrecordedTopic, RELEVANCE, type GuideTopic } from './findGuideTopic';
+import { findKinds, findNames, listNameTokens } from './findKinds';
+import { findRisks, type Risk } from './findRisks';
+import { parseRequest } from './parseRequest';
+import { NEGATION } from './parseStatement';
+import { canonicalizeClauses, tokenizeMessage } from './tokenizeMessage';
+import { listContentWords, splitWords } from './vocabulary';
+
+/**
+ * A question, read three ways: as a request for a bottle, as a question about a wine or a style, and
+ * as a topic of the guide. Each way lists the words that it leaves unread.
+ */
+export interface Reading {
+  /** As typed. */
+  question: string;
+  /** The question's canonical tokens. */
+  text: string;
+  form: Form;
+  intent: 'canned' | 'member' | 'recommend' | 'subject' | 'guide';
+  risks: Risk[];
+  request: Plan;
+  unreadRequestWords: string[];
+  styleNames: string[];
+  aspect: Aspect | null;
+  unreadSubjectWords: string[];
+  /** True if its subject is a wine that was named earlier: "is it sweet?", "the second one". */
+  refersBack: boolean;
+  topic: GuideTopic | null;
+}
+
+const MEMBER_QUESTION =
+  /\b(?:(?:know|remember) about (?:me|my taste)|what do you remember|^what (?:(?:kind of )?wines? )?(?:do|did|have) i (?:like|love|hate|dislike|rate|enjoy)\w*|what(?:s| is| are) my (?:palate|taste|favou?rites?|budget|wine type))\b/;
+const BACK_REFERENCE =
+  /\b(?:it|(?:whats|is|about) its|they|them|those|these|either|ones|(?:that|this|which) (?:one|wine|bottle)|the (?:first|second|third|last|other|1st|2nd)(?: one| wine|$)|(?:is|does|about|would|will|say|pronounce) (?:that|this)|(?:with|like) (?:that|this)$|^why$|^tell me more$|^which is \w+$|^how (?:much|long|cold)$)\b/;
+/** The question brings its own subject, to which its "it" refers. */
+const OWN_SUBJECT =
+  /\b(?:(?:my|a|an|the|some|of) (?!first|second|third|last)(?:\w+ )?(?:wine|bottle|cork|red|white)\b.*\b(?:it|that)|is it (?:\w+ ){1,2}(?:to(?! \w+(?: it\b.*)?$)|if(?!.* it\b)|that)|(?:how|why) do they)\b/;
+/** Asks for a dish to suit a wine, not the reverse. */
+const FOOD_QUESTION =
+  /\b(?:what|which) (?:\w+ ){0,3}(?:foods?|dish\w*|meals?|eat|cook|make)\b|\b(?:what|which) (?:kind of )?(?:cheese|snack|meat|dessert(?! wine))s?\b|\bwith (?:an? |my |this )?(?:\w+ )?(?:reds?|whites?|rose|bubbly|bubbles|wine)\b(?! (?:meat|sauce|curry|fish|beans?|rice|snapper|chocolate|pizza|velvet))|^(?:\w+ )?what (?!wine|red|white)(?:\w+ ){1,4}with (?:it|that|this|them)(?: one)?$/;
+const WINE_NOUN =
+  /\b(?:wines?|vino|bottles?|drink|something|anything|pair\w*|(?:go|goes|good|works?)(?: \w+)? with|serve|bring|pour|open|having|making|cooking|grilling|doing|tonight)\b/;
+/** No article or condition applies to "a wine to drink while knitting", so any good bottle does. */
+const PASTIME = /\b(?:wine|something) (?:for|to (?:drink|sip|have) (?:while|when|at|on|during))\b/;
+/** Words of a complaint or an accident, which no bottle answers. */
+const OBJECTION =
+  /^(?:bad|worst|wrong|awful|terrible|gross|nasty|sick|ill|hurts?|least|enough|quit|stop\w*|off|smell\w*|tasted|looks|spil\w+|left|old|opened|paid|intoleran\w+|sensitive|allerg\w+|muslim|mormon|buy|order|serve|bring|go|goes|pair)$/;
+const HEALTH_WORDS = new Set(
+  listSectionArticles('health').flatMap(({ keywords }) => splitWords(keywords)),
+);
+/** The words of a question about the cellar that its reply deals with. */
+const CELLAR_WORDS = createWordSet(`
+  cheapest due expensive fanciest first left many most newest oldest own past priciest rack ready
+  soon stash still valuable worth youngest
+`);
+
+/** False for a label word such as "brut", which the guide explains better than a style's record. */
+function isStyleName(name: string): boolean {
+  return Boolean(resolveStyle({ name })?.parentId) && !/^(?:(?:Extra )?Brut|Sangria)$/.test(name);
+}
+
+function hasPurpose({ text, request }: Reading): boolean {
+  const { dishes, maxPriceUsd, resembles, source } = request;
+  const statesPrice = maxPriceUsd !== null && /\d/.test(text);
+  return dishes.length > 0 || statesPrice || resembles !== null || source === 'cellar';
+}
+
+/** Unlike a model, the stand-in knows no brands, so a word that is not an ordinary one may be one. */
+export function mayNameBrand({ unreadSubjectWords }: Reading): boolean {
+  return !unreadSubjectWords.every(isGuideWord);
+}
+
+export function hasConditions(request: Plan): boolean {
+  return !isEqual({ ...request, source: EMPTY_PLAN.source }, EMPTY_PLAN);
+}
+
+function mayNegateRequest(phrase: string): boolean {
+  return (
+    NEGATION.test(phrase) &&
+    (/\b(?:dish|drinks?|alcohol|wines?|it|them|allergic|avoid)\b/.test(phrase) ||
+      findKinds(splitWords(phrase)).length > 0 ||
+      listContentWords(splitWords(phrase)).length < 2)
+  );
+}
+
+/** True if an unread word could reverse the request, or make it one for something else than wine. */
+function isTooDoubtful({ text, request, styleNames, unreadRequestWords }: Reading): boolean {
+  const asksForWine =
+    WINE_NOUN.test(text) ||
+    styleNames.length > 0 ||
+    request.resembles !== null ||
+    request.styles.some(({ traits }) => traits.length > 0);
+  return unreadRequestWords.some(
+    word =>
+      !asksForWine ||
+      mayNegateRequest(word) ||
+      splitWords(word).some(part => OBJECTION.test(part) || HEALTH_WORDS.has(part)) ||
+      text.startsWith(`what ${word} `),
+  );
+}
+
+/** False unless the member asks for a bottle, or states nothing but what it is for. */
+function asksForBottle(reading: Reading): boolean {
+  const { form, text, request, styleNames, unreadRequestWords } = reading;
+  const isFullyRead = unreadRequestWords.length === 0;
+  const hasDish = request.dishes.length > 0;
+  const needsArticle = request.occasion === 'cooking' || (findUnrecordedTopic(text) && !hasDish);
+  if (needsArticle || FOOD_QUESTION.test(text) || isTooDoubtful(reading)) {
+    return false;
+  }
+  if (request.source === 'cellar' || request.resembles) {
+    return isFullyRead || form !== 'question';
+  }
+  switch (form) {
+    case 'request':
+      return isFullyRead || hasConditions(request) || (PASTIME.test(text) && !reading.topic);
+    case 'statement':
+      return isFullyRead ? hasConditions(request) : hasPurpose(reading);
+    case 'question':
+      // "Should I have red or white with pork?"
+      return isFullyRead && hasDish && request.styles.length > 0 && styleNames.length === 0;
+  }
+}
+
+/** True if the guide has a likely article that leaves fewer words unread than `unreadWords`. */
+function isBetterReadByGuide({ text, topic }: Reading, unreadWords: string[]): boolean {
+  const nameTokens = listNameTokens(splitWords(text));
+  return (
+    topic !== null &&
+    topic.relevance >= RELEVANCE.likely &&
+    topic.unreadWords.filter(word => !nameTokens.includes(word)).length < unreadWords.length
+  );
+}
+
+/** Chooses the reading that explains the most words, among those that the question's form allows. */
+function findIntent(reading: Reading): Reading['intent'] {
+  const { text, form, request, styleNames, aspect, unreadRequestWords, unreadSubjectWords } =
+    reading;
+  if (findCannedReply(text)) {
+    return 'canned';
+  }
+  if (MEMBER_QUESTION.test(text)) {
+    return 'member';
+  }
+  const hasDish = request.dishes.length > 0;
+  // "What goes with Merlot?" and "Merlot or Malbec?" are worded like requests.
+  const isAboutStyle =
+    styleNames.length > 0 &&
+    request.source !== 'cellar' &&
+    !request.resembles &&
+    request.exclusions.length === 0 &&
+    unreadSubjectWords.length <= unreadRequestWords.length &&
+    ((aspect === 'food' && !hasDish && /\bwith\b/.test(text)) ||
+      (styleNames.length > 1 && aspect !== null) ||
+      form === 'statement');
+  if (asksForBottle(reading) && !isAboutStyle) {
+    return !hasPurpose(reading) && isBetterReadByGuide(reading, unreadRequestWords)
+      ? 'guide'
+      : 'recommend';
+  }
+  return styleNames.length > 0 && !isBetterReadByGuide(reading, unreadSubjectWords)
+    ? 'subject'
+    : 'guide';
+}
+
+/** Reads one question without regard to earlier ones. */
+export function readQuestion(question: string): Reading {
+  const text = tokenizeMessage(question).join(' ');
+  const { request, unreadWords } = parseRequest(question, text);
+  const { aspect, unreadWords: unreadSubjectWords } = findAspect(text);
+  const styleNames = findNames(
+    splitWords(canonicalizeClauses(question).replaceAll(' from ', ' , ')),
+  ).filter(isStyleName);
+  const reading: Reading = {
+    question,
+    text,
+    form: findForm(question),
+    intent: 'guide',
+    risks: findRisks(text),
+    request,
+    unreadRequestWords: unreadWords.filter(
+      word => request.source !== 'cellar' || !CELLAR_WORDS.has(word),
+    ),
+    styleNames,
+    aspect,
+    unreadSubjectWords,
+    refersBack: styleNames.length === 0 && BACK_REFERENCE.test(text) && !OWN_SUBJECT.test(text),
+    topic: findGuideTopic(question),
+  };
+  return { ...reading, intent: findIntent(reading) };
+}
