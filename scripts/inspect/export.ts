@@ -15,7 +15,7 @@ export const createInspector: CreateInspector = async loadWines => {
   const today = formatISO(Date.now(), { representation: 'date' });
   return async filePath => {
     const file = await readImportFile(await readFile(filePath), {}, catalog);
-    const { preview } = planImport(file, {
+    const { preview, changes } = planImport(file, {
       userId: 'inspect',
       today,
       records: NO_RECORDS,
@@ -28,6 +28,7 @@ export const createInspector: CreateInspector = async loadWines => {
     );
     const [privateWines, matchedWines] = partition(wines, wine => isPrivateWineId(wine.id));
     const counts = { bottles: bottleCount, tastings: tastingCount };
-    return [{ ...counts, skipped: skippedRows, matchedWines, privateWines, ...details }];
+    const records = [...changes.cellarBottles, ...changes.tastings].map(change => change.fields);
+    return [{ ...counts, skipped: skippedRows, matchedWines, privateWines, ...details, records }];
   };
 };

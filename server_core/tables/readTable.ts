@@ -11,11 +11,14 @@ const DELIMITERS = [',', '\t', ';', '|'];
 export const HEADER_SEARCH_ROW_COUNT = 50;
 const HEADER_SEARCH_LENGTH = 32_768;
 
-export interface TableRow {
+export interface CellRow {
   /** 1-based position in the file, counting title, header and empty rows. */
   rowNumber: number;
   /** Trimmed cells, in column order. */
   cells: string[];
+}
+
+export interface TableRow extends CellRow {
   /** Why the cells cannot be trusted, in words for the user. Null for a well-formed row. */
   defect: string | null;
   /** Returns the first non-empty cell under any of `columnKeys`, or an empty string. */
@@ -84,32 +87,24 @@ function unpadQuotedCells(text: string, delimiter: string): string {
   return text.replace(quotedCell, '$1$2');
 }
 
-function createRow(rowNumber: number, cells: string[], columnKeys: string[]): TableRow {
+/** Returns why `cells` cannot be trusted, in words for the user, or null. */
+export function findRowDefect(cells: string[], columnCount: number): string | null {
+  return cells.slice(columnCount).some(Boolean)
+    ? `It has ${cells.length} cells, but the header has ${columnCount}`
+    : null;
+}
+
+function createRow({ rowNumber, cells }: CellRow, columnKeys: string[]): TableRow {
   return {
     rowNumber,
     cells,
-    defect: cells.slice(columnKeys.length).some(Boolean)
-      ? `It has ${cells.length} cells, but the header has ${columnKeys.length}`
-      : null,
+    defect: findRowDefect(cells, columnKeys.length),
     getCell: (...keys) => keys.map(key => cells[columnKeys.indexOf(key)]).find(Boolean) ?? '',
   };
 }
 
-/** Builds a table from the non-empty rows below the header. Call `addRow` for every row of a file. */
-export function createTableBuilder({ header, firstRowIndex }: Layout, maxRowCount = Infinity) {
-  const table: Table = { header, columnKeys: header.map(toColumnKey), rows: [] };
-  let rowNumber = 0;
-
-  function addRow(untrimmedCells: string[]): void {
-    rowNumber += 1;
-    const cells = trimCells(untrimmedCells);
-    if (rowNumber > firstRowIndex && cells.some(Boolean) && !isEqual(cells, header)) {
-      table.rows.push(createRow(rowNumber, cells, table.columnKeys));
-      assertRowCount(table.rows.length, maxRowCount);
-    }
-  }
-
-  return { table, addRow, getNextRowNumber: () => rowNumber + 1 };
+function isDataRow({ rowNumber, cells }: CellRow, { header, firstRowIndex }: Layout): boolean {
+  return rowNumber > firstRowIndex && !isEqual(cells, header);
 }
 
 export function assertRowCount(rowCount: number, maxRowCount: number): void {
@@ -121,8 +116,25 @@ export function assertRowCount(rowCount: number, maxRowCount: number): void {
   }
 }
 
-function parseTable(text: string, delimiter: string, layout: Layout, maxRowCount?: number): Table {
-  const { table, addRow, getNextRowNumber } = createTableBuilder(layout, maxRowCount);
+function parseRows(text: string, delimiter: string, layout: Layout, maxRowCount = Infinity) {
+  const rows: CellRow[] = [];
+  const dataRows: CellRow[] = [];
+  let rowNumber = 0;
+
+  function addRow(untrimmedCells: string[]): void {
+    rowNumber += 1;
+    const row = { rowNumber, cells: trimCells(untrimmedCells) };
+    if (!row.cells.some(Boolean)) {
+      return;
+    }
+    rows.push(row);
+    if (isDataRow(row, layout)) {
+      dataRows.push(row);
+    }
+    // Repeated headers are not data, but their number is bounded too.
+    assertRowCount(Math.max(dataRows.length, rows.length - dataRows.length), maxRowCount);
+  }
+
   const source = unpadQuotedCells(text, delimiter).concat('\n');
   let offset = 0;
   Papa.parse<string[]>(source, {
@@ -138,17 +150,17 @@ function parseTable(text: string, delimiter: string, layout: Layout, maxRowCount
       if (record.hasQuoteError && !joinedRows) {
         throw new AppError(
           'invalid-argument',
-          `This file is damaged or cut short: row ${getNextRowNumber()} has an unmatched quotation mark.`,
+          `This file is damaged or cut short: row ${rowNumber + 1} has an unmatched quotation mark.`,
         );
       }
       (joinedRows ?? [data]).forEach(addRow);
     },
   });
-  return table;
+  return { rows, dataRows };
 }
 
 /** A file is truncated if it ends without a line break, in the only row that lacks columns. */
-function assertNotTruncated(text: string, rows: TableRow[], columnCount: number): void {
+function assertNotTruncated(text: string, rows: CellRow[], columnCount: number): void {
   const shortRow = rows.find(row => row.cells.length < columnCount);
   if (shortRow && shortRow === rows.at(-1) && rows.length > 1 && !text.endsWith('\n')) {
     throw new AppError(
@@ -158,18 +170,21 @@ function assertNotTruncated(text: string, rows: TableRow[], columnCount: number)
   }
 }
 
-/** Reads a CSV or TSV file in any common encoding. Throws an AppError that names what is wrong. */
-export function readTableWithLayout(bytes: Uint8Array, options: LayoutOptions): Table {
+/**
+ * Reads the non-empty `rows` of a CSV or TSV file in any common encoding. `dataRows` omits titles
+ * and headers. Throws an AppError that names what is wrong.
+ */
+export function readCellRows(bytes: Uint8Array, options: LayoutOptions) {
   const text = decodeText(bytes).replace(/\r\n?/g, '\n').normalize('NFC');
   const { delimiter, layout } = detectDelimiter(text.slice(0, HEADER_SEARCH_LENGTH), options);
-  const table = parseTable(text, delimiter, layout, options.maxRowCount);
-  assertNotTruncated(text, table.rows, layout.header.length);
-  return table;
+  const { rows, dataRows } = parseRows(text, delimiter, layout, options.maxRowCount);
+  assertNotTruncated(text, dataRows, layout.header.length);
+  return { layout, rows, dataRows };
 }
 
 /** Reads a file whose header is the first row that satisfies `isHeader`. */
 export function readTable(bytes: Uint8Array, { isHeader, ...options }: ReadTableOptions): Table {
-  return readTableWithLayout(bytes, {
+  const { layout, dataRows } = readCellRows(bytes, {
     ...options,
     findLayout(cellRows) {
       const headerIndex = cellRows.findIndex(cells => isHeader(cells.map(toColumnKey), cells));
@@ -177,4 +192,7 @@ export function readTable(bytes: Uint8Array, { isHeader, ...options }: ReadTable
       return header ? { header, firstRowIndex: headerIndex + 1, score: header.length } : null;
     },
   });
+  const { header } = layout;
+  const columnKeys = header.map(toColumnKey);
+  return { header, columnKeys, rows: dataRows.map(row => createRow(row, columnKeys)) };
 }

@@ -1,5 +1,6 @@
 import { getWinePhotoId } from '@corklight/core/cellar/winePhotos';
 import { parseBackup, splitBackup } from '@corklight/core/transfer/backup';
+import { joinAccountPages } from '@corklight/core/transfer/exports';
 import { randomUUID } from 'node:crypto';
 import times from 'lodash/times';
 import { firestore } from '../support/admin';
@@ -167,6 +168,18 @@ describe('into a new account', () => {
       photoCount: 0,
     });
   });
+});
+
+test.each([
+  ['beginner', 'expert', 'expert'],
+  ['expert', 'intermediate', 'expert'],
+  ['beginner', 'moderator', 'beginner'],
+])('the tier %s and a backup’s tier %s give %s', async (accountTier, tier, expected) => {
+  const member = await createMember({ tier: accountTier });
+  const collections = { users: [{ id: 'other', tier, triedCount: 40 }] };
+  await importText(joinAccountPages([{ collections, nextCursor: null }], new Date()), member);
+  const user = await firestore.doc(`users/${member.uid}`).get();
+  expect(user.data()).toMatchObject({ tier: expected, triedCount: 0 });
 });
 
 describe('into its own account', () => {

@@ -3,6 +3,7 @@ import omit from 'lodash/omit';
 import pick from 'lodash/pick';
 import { z } from 'zod';
 import { AppError } from '../errors';
+import { tierSchema } from '../tiers';
 import { assertFormatVersion } from './exports';
 
 export const MAX_BACKUP_BYTES = 200 * 1024 * 1024;
@@ -18,8 +19,10 @@ const backupSchema = z.object({
   version: z.number(),
   exportedAt: z.string(),
   collections: z.object({
-    /** Only identifies the backup. No field of a user document is restored. */
-    users: z.array(z.object({ id: z.string() })).default([]),
+    /** The id identifies the backup. Of a user document, only the tier is restored. */
+    users: z
+      .array(z.object({ id: z.string(), tier: tierSchema.optional().catch(undefined) }))
+      .default([]),
     palateProfiles: documentsSchema,
     preferences: documentsSchema,
     cellarCollections: documentsSchema,

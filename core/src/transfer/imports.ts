@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { defineContract } from '../callable';
 import { AppError } from '../errors';
 import { calendarDateSchema, idSchema, timestampSchema } from '../primitives';
+import { tierSchema } from '../tiers';
 import { wineTypeSchema } from '../wine';
 import { columnMeaningSchema } from './columnMeanings';
 
@@ -36,6 +37,13 @@ const importChoicesSchema = z.object({
   fileKind: fileKindSchema.nullish(),
   /** Who gave the scores of a stock list. Only the member's own become tastings. */
   scoreAuthor: z.enum(['member', 'other']).nullish(),
+  /** Whether a quantity beside a count of drunk bottles includes them. */
+  quantityMeaning: z.enum(['purchased', 'remaining']).nullish(),
+  /** What a quantity beside a case size counts. */
+  quantityUnit: z.enum(['bottles', 'cases']).nullish(),
+  /** How many bottles a row with an empty quantity has. */
+  emptyQuantity: z.enum(['one', 'none']).nullish(),
+  hiddenRows: z.enum(['include', 'skip']).nullish(),
   /** What bottles are that differ from stored ones only in their location. */
   relocatedBottles: z.enum(['moved', 'new']).nullish(),
   /** What happens to the entries of a Corklight export that the member has deleted since. */
@@ -86,6 +94,8 @@ const additionsSchema = importCountsSchema.extend({
   photoCount: z.int(),
   hasPalate: z.boolean(),
   hasBudget: z.boolean(),
+  /** A backup's tier, if it is above the account's. */
+  tier: tierSchema.nullish(),
 });
 export type ImportAdditions = z.infer<typeof additionsSchema>;
 
@@ -96,6 +106,10 @@ const previewColumnSchema = z.object({
   meaning: columnMeaningSchema.nullable(),
   /** True if the header is unknown, so that the meaning comes from the cells. */
   isInferred: z.boolean(),
+  /** True for the column from which the bottles are counted. */
+  isCounted: z.boolean(),
+  /** True if no header settles which column counts the bottles, and this one could. */
+  isCountCandidate: z.boolean(),
 });
 export type PreviewColumn = z.infer<typeof previewColumnSchema>;
 

@@ -1,3 +1,4 @@
+import type { User } from '@corklight/core/account';
 import { COLLECTIONS, IMPORTED_COLLECTIONS } from '@corklight/core/collections';
 import { AppError } from '@corklight/core/errors';
 import type { ImportRecord, ImportRequest } from '@corklight/core/transfer/imports';
@@ -6,7 +7,7 @@ import sumBy from 'lodash/sumBy';
 import { recountJourney } from '../journal/recountJourney';
 import { deriveId } from '../platform/deriveId';
 import { runMemberTransaction } from '../platform/runMemberTransaction';
-import { getPalateReference } from '../platform/users';
+import { getPalateReference, getUserReference } from '../platform/users';
 import {
   getImportReference,
   listImports,
@@ -15,14 +16,15 @@ import {
   type ProgressContext,
 } from './importStore';
 import { queryMemberDocuments } from './memberDocuments';
-import type { RestoredSettings } from './planning/planProfile';
+import { isHigherTier, type RestoredSettings } from './planning/planProfile';
 import { prepareImport } from './prepareImport';
 import { getPreferencesReference } from './readMemberRecords';
 import { splitIntoBatches, writeBatch } from './writeBatch';
 
 /** `recountJourney` adds the drift to a restored quiz result. */
-function writeSettings(transaction: Transaction, userId: string, settings: RestoredSettings): void {
-  const { quizResult, budgetUsd } = settings;
+function writeSettings(transaction: Transaction, user: User, settings: RestoredSettings): void {
+  const { quizResult, budgetUsd, tier } = settings;
+  const userId = user.id;
   const metadata = { userId, updatedAt: FieldValue.serverTimestamp() };
   if (quizResult) {
     transaction.set(getPalateReference(userId), {
@@ -35,13 +37,17 @@ function writeSettings(transaction: Transaction, userId: string, settings: Resto
   if (budgetUsd !== null) {
     transaction.set(getPreferencesReference(userId), { ...metadata, budgetUsd }, { merge: true });
   }
+  // A tier grants nothing, and any file of 30 tastings reaches the highest, so a backup is trusted.
+  if (isHigherTier(tier, user.tier)) {
+    transaction.update(getUserReference(userId), { tier });
+  }
 }
 
 function startImport(
   record: Pick<ImportRecord, 'id' | 'userId' | 'fileName' | 'fileHash'>,
   settings: RestoredSettings,
 ): Promise<void> {
-  return runMemberTransaction(record.userId, async transaction => {
+  return runMemberTransaction(record.userId, async (transaction, user) => {
     const document = await transaction.get(getImportReference(record.id));
     transaction.set(document.ref, {
       ...(document.data() ?? { bottleCount: 0, tastingCount: 0, changedCount: 0 }),
@@ -49,7 +55,7 @@ function startImport(
       status: 'running',
       createdAt: FieldValue.serverTimestamp(),
     });
-    writeSettings(transaction, record.userId, settings);
+    writeSettings(transaction, user, settings);
   });
 }
 
@@ -93,8 +99,8 @@ export async function commitImport(
   const batches = IMPORTED_COLLECTIONS.flatMap(table =>
     splitIntoBatches({ table, changes: writableChanges[table] }),
   );
-  const { hasPalate, hasBudget } = preview.additions;
-  if (batches.length === 0 && !hasPalate && !hasBudget && !isContinued) {
+  const { hasPalate, hasBudget, tier } = preview.additions;
+  if (batches.length === 0 && !hasPalate && !hasBudget && !tier && !isContinued) {
     return { importId: null, remainingCount: 0 };
   }
 

@@ -8,9 +8,10 @@ import { syncedRecordSchema } from '@corklight/core/cellar/syncedRecord';
 import { winePhotoSchema } from '@corklight/core/cellar/winePhotos';
 import { COLLECTIONS } from '@corklight/core/collections';
 import { privateWineFieldsSchema } from '@corklight/core/privateWine';
+import { tierSchema } from '@corklight/core/tiers';
 import type { z } from 'zod';
 import { firestore } from '../platform/database';
-import { readPalateProfile } from '../platform/users';
+import { getUserReference, readPalateProfile } from '../platform/users';
 import { iterateLoggedBatches } from './importStore';
 import { queryMemberDocuments, streamDocuments } from './memberDocuments';
 import type { MemberProfile, MemberRecords, StoredRecord } from './planning/memberRecords';
@@ -97,16 +98,18 @@ export function getPreferencesReference(userId: string) {
 }
 
 export async function readMemberProfile(userId: string): Promise<MemberProfile> {
-  const [favorites, winePhotos, palate, preferences] = await Promise.all([
+  const [favorites, winePhotos, palate, preferences, user] = await Promise.all([
     queryMemberDocuments(COLLECTIONS.favorites, userId).select('wineId').get(),
     readRecords(COLLECTIONS.winePhotos, userId, winePhotoSchema.pick({ wineId: true })),
     readPalateProfile(userId),
     getPreferencesReference(userId).get(),
+    getUserReference(userId).get(),
   ]);
   return {
     favoriteWineIds: favorites.docs.map(favorite => favorite.get('wineId')),
     winePhotos,
     palate,
     budgetUsd: preferencesSchema.optional().parse(preferences.data())?.budgetUsd ?? null,
+    tier: tierSchema.parse(user.get('tier')),
   };
 }

@@ -28,6 +28,10 @@ function describeScores({ columns }: ImportPreview): string {
   return `Your own scores under “${header}” go into your journal and shape your advice. Anyone else’s stay in the bottle’s note.`;
 }
 
+export function getQuantityHeader({ columns }: ImportPreview): string | undefined {
+  return columns.find(column => column.isCounted)?.header;
+}
+
 function describeRelocation({ relocationExample }: ImportPreview): string {
   const { title, storedLocation, fileLocation } = relocationExample ?? {};
   const describePlace = (location = '') => (location ? `in “${location}”` : 'with no location');
@@ -37,7 +41,7 @@ function describeRelocation({ relocationExample }: ImportPreview): string {
 const QUESTIONS: Questions = {
   fileKind: {
     title: 'Do you have these wines at home?',
-    describe: () => 'This file has scores, but no bottle counts.',
+    describe: () => 'This file has no bottle counts.',
     options: [
       { value: 'cellar', label: 'I own them' },
       { value: 'journal', label: 'I only tasted them' },
@@ -49,6 +53,40 @@ const QUESTIONS: Questions = {
     options: [
       { value: 'other', label: 'A critic’s or a shop’s' },
       { value: 'member', label: 'Mine. I tasted these wines' },
+    ],
+  },
+  quantityMeaning: {
+    title: 'Should we subtract the bottles you drank?',
+    describe: preview =>
+      `“${getQuantityHeader(preview)}” could be what you bought, or what you have left.`,
+    options: [
+      { value: 'purchased', label: 'Yes, it’s what I bought' },
+      { value: 'remaining', label: 'No, it’s what I have left' },
+    ],
+  },
+  quantityUnit: {
+    title: 'Bottles or cases?',
+    describe: preview =>
+      `Some wines come by the case, so “${getQuantityHeader(preview)}” could count either.`,
+    options: [
+      { value: 'bottles', label: 'It counts bottles' },
+      { value: 'cases', label: 'It counts cases' },
+    ],
+  },
+  emptyQuantity: {
+    title: 'What does an empty count mean?',
+    describe: preview => `Some wines have nothing under “${getQuantityHeader(preview)}”.`,
+    options: [
+      { value: 'one', label: 'I have one bottle' },
+      { value: 'none', label: 'I have none' },
+    ],
+  },
+  hiddenRows: {
+    title: 'Import the hidden rows too?',
+    describe: () => 'Some rows of your spreadsheet are hidden or filtered out.',
+    options: [
+      { value: 'include', label: 'Yes, import them' },
+      { value: 'skip', label: 'No, leave them out' },
     ],
   },
   relocatedBottles: {
@@ -126,11 +164,47 @@ function SheetQuestion({ preview, answers, onAnswer }: AnswerProps) {
   );
 }
 
+/** Renders nothing if a header settles which column counts the bottles. */
+function CountQuestion({ preview, answers, onAnswer }: AnswerProps) {
+  const { columns, choices } = preview;
+  const indexes = [...columns.keys()].filter(index => columns[index].isCountCandidate);
+  if (indexes.length === 0 || choices.fileKind === 'journal') {
+    return null;
+  }
+  const title = 'Which column counts your bottles?';
+  const columnOptions = indexes.map(index => ({
+    value: index,
+    label: `${columns[index].header} (${columns[index].samples.join(', ')}…)`,
+  }));
+
+  function isChosen(index: number): boolean {
+    const meaning = answers.columnMeanings?.[index];
+    return meaning ? meaning === 'quantity' : columns[index].isCounted;
+  }
+
+  function chooseColumn(chosenIndex: number | null): void {
+    const meanings = indexes.map(index => [index, index === chosenIndex ? 'quantity' : 'ignored']);
+    onAnswer({ columnMeanings: { ...answers.columnMeanings, ...Object.fromEntries(meanings) } });
+  }
+
+  return (
+    <QuestionCard title={title} hint="The headers don’t say, so check our guess.">
+      <OptionList<number | null>
+        title={title}
+        options={[...columnOptions, { value: null, label: 'None. Each row is one bottle' }]}
+        value={indexes.find(isChosen) ?? null}
+        onSelect={chooseColumn}
+      />
+    </QuestionCard>
+  );
+}
+
 export function PreviewQuestions(props: AnswerProps) {
   const { preview, answers, onAnswer } = props;
   return (
     <>
       {preview.sheets.length > 1 && <SheetQuestion {...props} />}
+      <CountQuestion {...props} />
       {CHOICE_NAMES.filter(name => preview.choices[name]).map(name => {
         const { title, describe, options } = QUESTIONS[name];
         return (

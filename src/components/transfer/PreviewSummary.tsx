@@ -1,5 +1,5 @@
 import { formatCount } from '@corklight/core/text';
-import type { ImportSource, PreviewColumn } from '@corklight/core/transfer/imports';
+import type { ImportPreview, ImportSource, PreviewColumn } from '@corklight/core/transfer/imports';
 import { StyleSheet } from 'react-native';
 import { joinDetails } from '../../utils/joinDetails';
 import { AppText } from '../common/AppText';
@@ -9,7 +9,7 @@ import { MenuGroup, MenuRow } from '../common/MenuRow';
 import { describeEntries, describeOtherAdditions } from './describeCounts';
 import { IconHeading } from './IconHeading';
 import { PreviewNotices } from './PreviewNotices';
-import { PreviewQuestions, type AnswerProps } from './PreviewQuestions';
+import { getQuantityHeader, PreviewQuestions, type AnswerProps } from './PreviewQuestions';
 
 const SOURCE_LABELS: Record<ImportSource, string> = {
   cellartracker: 'From CellarTracker',
@@ -28,6 +28,13 @@ function CountTile({ count, noun }: { count: number; noun: string }) {
       <AppText variant="small">{count === 1 ? noun : `${noun}s`}</AppText>
     </Card>
   );
+}
+
+function describeCounting(preview: ImportPreview): string {
+  const header = getQuantityHeader(preview);
+  return header
+    ? `Bottles are counted from “${header}”.`
+    : 'We found no column of counts, so each wine is one bottle unless its name says more.';
 }
 
 function describeColumns(columns: PreviewColumn[]): string {
@@ -60,6 +67,9 @@ export function PreviewSummary({ fileName, onOpenColumns, ...answerProps }: Prev
         <CountTile count={additions.bottleCount} noun="new bottle" />
         <CountTile count={additions.tastingCount} noun="new tasting" />
       </Row>
+      {preview.source === 'spreadsheet' && preview.bottleCount > 0 && (
+        <IconNote icon="calculator-outline" text={describeCounting(preview)} />
+      )}
       {otherAdditions !== '' && (
         <IconNote icon="add-circle-outline" text={`Also adds ${otherAdditions}.`} />
       )}

@@ -1,4 +1,5 @@
 import { formatCount } from '@corklight/core/text';
+import { TIER_LABELS } from '@corklight/core/tiers';
 import type { ImportAdditions, ImportCounts } from '@corklight/core/transfer/imports';
 
 function listCount(count: number, singular: string, plural?: string): string[] {
@@ -22,6 +23,7 @@ function listOtherAdditions(additions: ImportAdditions): string[] {
     ...listCount(additions.photoCount, 'photo'),
     ...(additions.hasPalate ? ['your palate'] : []),
     ...(additions.hasBudget ? ['your budget'] : []),
+    ...(additions.tier ? [`your ${TIER_LABELS[additions.tier]} tier`] : []),
   ];
 }
 

@@ -45,12 +45,12 @@ function listRows({ file, bottles, tastings }: PreviewInput): PreviewRow[] {
   for (const { rows, wine, fields } of [...stockDrafts, ...tastings.acceptedDrafts]) {
     for (const row of rows) {
       const previewRow = previewRows.get(row) ?? {
-        ...getRowPosition(row),
         vintageText: formatVintage(fields),
         wineKey: getFileWineKey(row.wine),
         wine: { id: wine.id, title: formatWineTitle(wine), type: wine.type },
         bottleCount: 0,
         tastingCount: 0,
+        ...getRowPosition(row),
       };
       if ('quantity' in fields) {
         previewRow.bottleCount = row.bottle?.quantity ?? 0;
@@ -97,6 +97,7 @@ function countAdditions({ changes, settings }: PreviewInput): ImportAdditions {
     photoCount: changes.winePhotos.length,
     hasPalate: settings.quizResult !== null,
     hasBudget: settings.budgetUsd !== null,
+    tier: settings.tier,
   };
 }
 

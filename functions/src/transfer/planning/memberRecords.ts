@@ -1,6 +1,7 @@
 import type { BottleFields, CollectionFields, TastingFields } from '@corklight/core/cellar/records';
 import type { PalateProfile } from '@corklight/core/palate';
 import type { PrivateWineFields } from '@corklight/core/privateWine';
+import type { Tier } from '@corklight/core/tiers';
 import type { RecordOrigin } from '../recordOrigin';
 
 export interface StoredRecord<Fields> {
@@ -37,6 +38,7 @@ export interface MemberProfile {
   winePhotos: StoredRecord<{ wineId: string }>[];
   palate: PalateProfile | null;
   budgetUsd: number | null;
+  tier: Tier;
 }
 
 export const EMPTY_PROFILE: MemberProfile = {
@@ -44,4 +46,5 @@ export const EMPTY_PROFILE: MemberProfile = {
   winePhotos: [],
   palate: null,
   budgetUsd: null,
+  tier: 'beginner',
 };

@@ -188,13 +188,12 @@ export function mergePairs<Fields extends AnyFields>(
     if (!outcome.change) {
       continue;
     }
-    const change = {
-      ...outcome.change,
+    const change = Object.assign(outcome.change, {
       fileWineKey: draft.fileWineKey,
       origin: draft.origin,
       createdAt: draft.rows[0].createdAt,
       storedUpdatedAt: record?.id === outcome.change.id ? record.updatedAt : undefined,
-    };
+    });
     result.changes.push(change);
     if (record && change.kind !== 'created' && !isEmpty(change.fields)) {
       result.revisions.push({ record, change });

@@ -36,7 +36,12 @@ export interface Pairing<Fields> {
 const VOLATILE_KEYS = ['quantity', 'valuation', 'currency', 'drunkOn'];
 
 export function serializeFields(fields: AnyFields): string {
-  return JSON.stringify(fields, Object.keys(fields).sort());
+  // A replacer array gives the same text, several times slower.
+  const sortedFields: AnyFields = {};
+  for (const key of Object.keys(fields).sort()) {
+    sortedFields[key] = fields[key];
+  }
+  return JSON.stringify(sortedFields);
 }
 
 /** The id that an exported record gets in another account. */

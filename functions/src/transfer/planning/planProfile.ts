@@ -1,4 +1,5 @@
 import { getWinePhotoId } from '@corklight/core/cellar/winePhotos';
+import { TIERS, type Tier } from '@corklight/core/tiers';
 import type { ImportChoices } from '@corklight/core/transfer/imports';
 import isEqual from 'lodash/isEqual';
 import uniqBy from 'lodash/uniqBy';
@@ -8,7 +9,7 @@ import type { PlanContext } from './planRecords';
 import { buildCreation, type RecordChange } from './recordChange';
 
 /** Null leaves the account's own value. */
-export type RestoredSettings = Pick<BackupContent, 'quizResult' | 'budgetUsd'>;
+export type RestoredSettings = Pick<BackupContent, 'quizResult' | 'budgetUsd' | 'tier'>;
 
 export interface ProfilePlan {
   favorites: RecordChange[];
@@ -21,9 +22,13 @@ export interface ProfilePlan {
 export const EMPTY_PROFILE_PLAN: ProfilePlan = {
   favorites: [],
   winePhotos: [],
-  settings: { quizResult: null, budgetUsd: null },
+  settings: { quizResult: null, budgetUsd: null, tier: null },
   palateSource: null,
 };
+
+export function isHigherTier(tier: Tier | null, accountTier: Tier): boolean {
+  return tier !== null && TIERS.indexOf(tier) > TIERS.indexOf(accountTier);
+}
 
 function planFavorites(backup: BackupContent, profile: MemberProfile, context: PlanContext) {
   const storedWineIds = new Set(profile.favoriteWineIds);
@@ -48,7 +53,7 @@ function planPhotos(backup: BackupContent, profile: MemberProfile, context: Plan
   });
 }
 
-/** Plans the favorites, photos, palate and budget of a backup. Every id is built from `userId`. */
+/** Plans the favorites, photos, palate, budget and tier of a backup. Ids derive from `userId`. */
 export function planProfile(
   backup: BackupContent,
   profile: MemberProfile,
@@ -67,6 +72,7 @@ export function planProfile(
     settings: {
       quizResult: !palate || palateSource === 'backup' ? backup.quizResult : null,
       budgetUsd: profile.budgetUsd === null ? backup.budgetUsd : null,
+      tier: isHigherTier(backup.tier, profile.tier) ? backup.tier : null,
     },
     palateSource,
   };

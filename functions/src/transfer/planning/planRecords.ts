@@ -35,8 +35,13 @@ function isStated(value: unknown): boolean {
 }
 
 function omitEmptyValues<Fields extends object>(fields: Fields): Partial<Fields> {
-  const statedEntries = Object.entries(fields).filter(([, value]) => isStated(value));
-  return Object.fromEntries(statedEntries) as Partial<Fields>;
+  const statedFields: Partial<Fields> = {};
+  for (const key in fields) {
+    if (isStated(fields[key])) {
+      statedFields[key] = fields[key];
+    }
+  }
+  return statedFields;
 }
 
 function getBottleIdentity(fields: Partial<BottleFields>): string {
@@ -47,21 +52,22 @@ function getTastingIdentity({ wineId, vintage, tastedOn }: Partial<TastingFields
   return JSON.stringify([wineId, vintage, tastedOn]);
 }
 
-/** Returns a function that gives the parts of a draft that bottles and tastings share. */
-function createDraftStarter({ rows, resolveWine }: PlanContext) {
+function createDraftBuilder({ rows, resolveWine }: PlanContext) {
   const rowCountsByOriginId = countBy(rows, row => row.origin?.id);
-  return (row: FileRow) => ({
+  return <Fields>(row: FileRow, statedFields: Partial<Fields>, fields: Fields): Draft<Fields> => ({
     rows: [row],
     wine: resolveWine(row.wine),
     fileWineKey: getFileWineKey(row.wine),
     // A row that was copied in a spreadsheet repeats the id of another record.
     origin: row.origin && rowCountsByOriginId[row.origin.id] === 1 ? row.origin : undefined,
+    statedFields,
+    fields,
   });
 }
 
 /** Rows that differ only in quantity are summed up to MAX_QUANTITY, except in our own exports. */
 function buildBottleDrafts(context: PlanContext): Draft<BottleFields>[] {
-  const startDraft = createDraftStarter(context);
+  const buildDraft = createDraftBuilder(context);
   const defaultCollectionId = getDefaultCollectionId(context.userId);
   const drafts: Draft<BottleFields>[] = [];
   const draftsByDetails = new Map<string, Draft<BottleFields>>();
@@ -69,11 +75,11 @@ function buildBottleDrafts(context: PlanContext): Draft<BottleFields>[] {
     if (!row.bottle) {
       continue;
     }
-    const { collectionName, quantity, ...bottle } = row.bottle;
-    const draftStart = startDraft(row);
+    const { collectionName, quantity, ...details } = row.bottle;
+    const wineId = context.resolveWine(row.wine).id;
     const collectionId = collectionName ? context.resolveCollectionId(collectionName) : undefined;
-    const details = { ...bottle, wineId: draftStart.wine.id, collectionId };
-    const detailsKey = serializeFields(details);
+    // The bottles of one file have their keys in one order.
+    const detailsKey = JSON.stringify([wineId, collectionId, Object.values(details)]);
     const canSum = !context.isCorklightExport && quantity > 0;
     const equalDraft = canSum ? draftsByDetails.get(detailsKey) : undefined;
     if (equalDraft && equalDraft.fields.quantity + quantity <= MAX_QUANTITY) {
@@ -82,11 +88,11 @@ function buildBottleDrafts(context: PlanContext): Draft<BottleFields>[] {
       equalDraft.statedFields.quantity = equalDraft.fields.quantity;
       continue;
     }
-    const draft = {
-      ...draftStart,
-      statedFields: omitEmptyValues({ ...details, quantity }),
-      fields: { ...details, quantity, collectionId: collectionId ?? defaultCollectionId },
-    };
+    const draft = buildDraft<BottleFields>(
+      row,
+      omitEmptyValues({ wineId, collectionId, quantity, ...details }),
+      { wineId, collectionId: collectionId ?? defaultCollectionId, quantity, ...details },
+    );
     drafts.push(draft);
     if (canSum) {
       draftsByDetails.set(detailsKey, draft);
@@ -190,7 +196,7 @@ export function planBottles(context: PlanContext): BottlePlan {
 
 /** The changes are in date order, which is the order of the palate drift. */
 export function planTastings(context: PlanContext): MergeResult<TastingFields> {
-  const startDraft = createDraftStarter(context);
+  const buildDraft = createDraftBuilder(context);
   const drafts: Draft<TastingFields>[] = [];
   const rowNumbersByContent = new Map<string, number>();
   const repeatedRows = [];
@@ -198,8 +204,8 @@ export function planTastings(context: PlanContext): MergeResult<TastingFields> {
     if (!row.tasting) {
       continue;
     }
-    const draftStart = startDraft(row);
-    const tasting = { ...row.tasting, wineId: draftStart.wine.id };
+    const wine = context.resolveWine(row.wine);
+    const tasting = { wineId: wine.id, ...row.tasting };
     const contentKey = serializeFields(tasting);
     const equalRowNumber = rowNumbersByContent.get(contentKey);
     // A list with a row for each bottle repeats the wine's rating. Our own export repeats nothing.
@@ -209,11 +215,8 @@ export function planTastings(context: PlanContext): MergeResult<TastingFields> {
     }
     rowNumbersByContent.set(contentKey, row.rowNumber);
     const tastedOn = tasting.tastedOn ?? context.today;
-    drafts.push({
-      ...draftStart,
-      statedFields: omitEmptyValues(tasting),
-      fields: { ...pickTaste(draftStart.wine), ...tasting, tastedOn },
-    });
+    const fields = Object.assign(pickTaste(wine), tasting, { tastedOn });
+    drafts.push(buildDraft<TastingFields>(row, omitEmptyValues(tasting), fields));
   }
   const { tastings } = context.records;
   const { pairs } = pairDrafts(

@@ -2,6 +2,7 @@ import { areRegionsCompatible, findFieldTerms } from '@corklight/core/knowledge/
 import { normalizeText } from '@corklight/core/text';
 import { formatWineTitle } from '@corklight/core/wine';
 import intersection from 'lodash/intersection';
+import once from 'lodash/once';
 import uniq from 'lodash/uniq';
 import { appendToGroup } from '../../../../server_core/appendToGroup';
 import { parseCountry } from '../reading/values/parseWineFacts';
@@ -58,8 +59,8 @@ function canBeStoredWine(wine: WineDescription, storedWine: WineDescription): bo
 /** Finds private wines by title. Rows of one file that differ in any stated fact never share one. */
 export function createPrivateWineFinder<Wine extends WineDescription & { id: string }>() {
   const winesByTitle = new Map<string, Wine[]>();
-  /** What the rows that use each wine have stated, with their `exportedId`. */
-  const claimsByWineId = new Map<string, string[]>();
+  /** What the rows that use each wine have stated. Lazy, since most wines have no namesake. */
+  const claimsByWineId = new Map<string, () => string[]>();
   const listClaimKeys = (fileWine: FileWine) => [...listFactKeys(fileWine), fileWine.exportedId];
 
   function indexWine(wine: Wine): void {
@@ -67,21 +68,24 @@ export function createPrivateWineFinder<Wine extends WineDescription & { id: str
   }
 
   function claimWine(wineId: string, fileWine: FileWine): void {
-    const claimedKeys = claimsByWineId.get(wineId) ?? [];
-    const keys = listClaimKeys(fileWine).map((key, index) => key || (claimedKeys[index] ?? ''));
-    claimsByWineId.set(wineId, keys);
+    const claimedKeys = claimsByWineId.get(wineId)?.() ?? [];
+    const getKeys = once(() =>
+      listClaimKeys(fileWine).map((key, index) => key || (claimedKeys[index] ?? '')),
+    );
+    claimsByWineId.set(wineId, getKeys);
   }
 
   function findWine(fileWine: FileWine, isEligible: (wine: Wine) => boolean): Wine | undefined {
     const namesakes = uniq([fileWine.name, fileWine.shortName]).flatMap(
       name =>
-        winesByTitle.get(getTitleKey({ ...fileWine, name }))?.slice(0, MAX_COMPARED_NAMESAKES) ??
-        [],
+        winesByTitle
+          .get(getTitleKey({ name, wineryName: fileWine.wineryName }))
+          ?.slice(0, MAX_COMPARED_NAMESAKES) ?? [],
     );
     const keys = namesakes.length > 0 ? listClaimKeys(fileWine) : [];
     return namesakes.find(
       wine =>
-        areEqualWhereStated(keys, claimsByWineId.get(wine.id) ?? []) &&
+        areEqualWhereStated(keys, claimsByWineId.get(wine.id)?.() ?? []) &&
         isEligible(wine) &&
         canBeStoredWine(fileWine, wine),
     );

@@ -1,8 +1,10 @@
 import { estimateWine } from '@corklight/core/knowledge/estimateWine';
 import type { PrivateWineFields } from '@corklight/core/privateWine';
+import { containsPhrase } from '@corklight/core/text';
 import type { ImportAnswers } from '@corklight/core/transfer/imports';
 import { UNKNOWN_VINTAGE } from '@corklight/core/vintage';
 import { isPrivateWineId, PRIVATE_WINE_ID_PREFIX, type WineSummary } from '@corklight/core/wine';
+import memoize from 'lodash/memoize';
 import uniq from 'lodash/uniq';
 import { hashText } from '../../../../server_core/hashText';
 import type { CatalogIndex } from '../../catalog/catalogIndex';
@@ -39,23 +41,13 @@ interface ResolverOptions extends Pick<ImportAnswers, 'wineChoices'> {
 }
 
 /** The import log stores these keys, so the hashed fields and their order must not change. */
-export function getFileWineKey(wine: FileWine): string {
+export const getFileWineKey = memoize((wine: FileWine): string => {
   const { shortName: name, wineryName, type, country, region, grapes, abv } = wine;
   const { exportedId, knownTaste } = wine;
-  return hashText(
-    JSON.stringify({
-      name,
-      wineryName,
-      type,
-      country,
-      region,
-      grapes,
-      abv,
-      exportedId,
-      knownTaste,
-    }),
-  );
-}
+  const fields = { name, wineryName, type, country, region, grapes, abv, exportedId, knownTaste };
+  return hashText(JSON.stringify(fields));
+});
+getFileWineKey.cache = new WeakMap();
 
 function buildPrivateWine(fileWine: FileWine) {
   if (fileWine.privateFields) {
@@ -80,17 +72,17 @@ function buildPrivateWine(fileWine: FileWine) {
 }
 
 function matchCatalogWine(fileWine: FileWine, catalog: ImportCatalog): ResolvedWine | undefined {
-  const { name, shortName, wineryName, type, region, grapes } = fileWine;
+  const { name, shortName, wineryName, type, region, grapes, hasNamesake } = fileWine;
   const facts = { wineryName, type, region, grapes, country: parseCountry(fileWine.country) };
   const texts = [
     name,
     // Without its appellation, a bare grape would match the producer's basic wine.
-    isCategoryName(shortName) ? name : shortName,
-    grapes.length === 1 ? `${name} ${grapes[0]}` : name,
+    shortName === name || hasNamesake || isCategoryName(shortName) ? name : shortName,
+    grapes.length === 1 && !containsPhrase(name, grapes[0]) ? `${name} ${grapes[0]}` : name,
   ];
   const matcher = getWineMatcher(catalog.entries);
   for (const text of uniq(texts)) {
-    const wine = matcher.matchText({ ...facts, text });
+    const wine = matcher.matchText({ text, ...facts });
     if (wine) {
       return wine;
     }
@@ -150,10 +142,10 @@ export function createWineResolver(options: ResolverOptions): WineResolver {
 
   function createPrivateWine(fileWine: FileWine, key: string): ResolvedWine {
     const { fields, isTypeAssumed } = buildPrivateWine(fileWine);
-    const wine = { id: allocateId(userId, key), ...fields, isTypeAssumed };
+    const wine = { id: allocateId(userId, key), isTypeAssumed, ...fields };
     const { exportedId } = fileWine;
     const origin = isPrivateWineId(exportedId) ? { id: exportedId, version: 0 } : undefined;
-    creations.push({ ...buildCreation(wine.id, fields), origin });
+    creations.push({ origin, ...buildCreation(wine.id, fields) });
     privateWinesById.set(wine.id, wine);
     finder.indexWine(wine);
     return wine;

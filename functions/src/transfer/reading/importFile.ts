@@ -1,6 +1,7 @@
 import type { BottleFields, TastingFields } from '@corklight/core/cellar/records';
 import type { PalateProfile } from '@corklight/core/palate';
 import type { Taste } from '@corklight/core/taste';
+import type { Tier } from '@corklight/core/tiers';
 import type { AmbiguousDate, ImportPreview } from '@corklight/core/transfer/imports';
 import type { Vintage } from '@corklight/core/vintage';
 import type { RecordOrigin } from '../recordOrigin';
@@ -46,6 +47,7 @@ export interface BackupContent {
   photos: { wine: FileWine; fileId: string; base64?: string }[];
   quizResult: Pick<PalateProfile, 'wineType' | 'quizTaste' | 'quizTakenAt'> | null;
   budgetUsd: number | null;
+  tier: Tier | null;
 }
 
 export interface ImportFile extends Pick<

@@ -138,6 +138,7 @@ export function readBackup(backup: Backup, catalog: Pick<CatalogIndex, 'getWine'
     photos: parseWineDocuments(documents.winePhotoFiles, photoSchema, 'A photo'),
     quizResult: quizResult ?? null,
     budgetUsd: preferences?.budgetUsd ?? null,
+    tier: documents.users.at(0)?.tier ?? null,
   };
   const rows = [...bottleRows, ...tastingRows, ...skippedRows].map((row, index): FileRow => ({
     ...row,

@@ -7,12 +7,16 @@ import type { CatalogIndex } from '../../catalog/catalogIndex';
 import { parseOrigin } from '../recordOrigin';
 import { detectFormat } from './rows/detectFormat';
 import type { FileRow, ImportFile } from './importFile';
-import { createImportTable } from './rows/importTable';
+import { allocateWithdrawals } from './rows/allocateWithdrawals';
+import { distinguishNamesakes } from './rows/distinguishNamesakes';
+import { resolveRows } from './rows/resolveRows';
+import type { Worksheet } from './tables/worksheet';
+import { createImportTable, describeColumn } from './rows/importTable';
 import { readBackup } from './readBackup';
 import { readRow } from './rows/readRow';
 import { readWorkbook } from './tables/readWorkbook';
 import { RowReader } from './rows/rowReader';
-import { joinWorksheets, readTextTable, type SourceTable } from './tables/sourceTable';
+import { joinWorksheets, readTextSheet } from './tables/sourceTable';
 import { unpivotCounts } from './tables/unpivotCounts';
 
 const ZIP_SIGNATURE = 'PK\x03\x04';
@@ -23,29 +27,43 @@ function isCollectionRow({ row, format }: RowReader): boolean {
 }
 
 function readFileRow(reader: RowReader): FileRow {
-  const { rowNumber, sheetName, getCell } = reader.row;
+  const { source, getCell } = reader.row;
   assertFormatVersion(Number(getCell('formatVersion')));
+  const { wine, bottle, tasting, depletedBottle, skipReason } = readRow(reader);
   return {
-    ...readRow(reader),
-    rowNumber,
-    sheetName,
+    wine,
+    bottle,
+    tasting,
+    depletedBottle,
+    skipReason,
+    rowNumber: source.rowNumber,
+    sheetName: source.sheetName,
     warnings: [...reader.warnings],
     ambiguousDate: reader.ambiguousDate,
     origin: parseOrigin(getCell('entryId')),
   };
 }
 
-function readSourceTable(sourceTable: SourceTable, answers: ImportAnswers): ImportFile {
-  const table = createImportTable(unpivotCounts(sourceTable), answers);
+function readWorksheets(worksheets: Worksheet[], answers: ImportAnswers): ImportFile {
+  const sourceTable = joinWorksheets(worksheets, answers.sheetNames);
+  const table = resolveRows(createImportTable(unpivotCounts(sourceTable), answers));
   const format = detectFormat(table, answers);
   const readers = table.rows.map(row => new RowReader(row, format, table));
   const [collectionReaders, wineReaders] = partition(readers, isCollectionRow);
+  if (format.isLedger) {
+    allocateWithdrawals(wineReaders);
+  }
+  const rows = wineReaders.map(readFileRow);
+  if (table.source === 'spreadsheet') {
+    distinguishNamesakes(rows.map(({ wine }, index) => ({ wine, row: wineReaders[index].row })));
+  }
+  const countColumn = format.quantityField && table.columnsByField[format.quantityField].at(0);
   return {
     source: table.source,
     choices: format.choices,
     sheets: sourceTable.sheets,
-    columns: table.columns,
-    rows: wineReaders.map(readFileRow),
+    columns: table.columns.map(column => describeColumn(column, column === countColumn)),
+    rows,
     collections: collectionReaders.map(reader => ({
       id: parseOrigin(reader.row.getCell('entryId'))?.id,
       name: reader.truncateText(reader.row.getCell('collection'), MAX_COLLECTION_NAME_LENGTH),
@@ -54,7 +72,7 @@ function readSourceTable(sourceTable: SourceTable, answers: ImportAnswers): Impo
 }
 
 export function readCsvFile(bytes: Uint8Array, answers: ImportAnswers = {}): ImportFile {
-  return readSourceTable(readTextTable(bytes), answers);
+  return readWorksheets([readTextSheet(bytes)], answers);
 }
 
 /** Reads a table, a workbook or a backup. Throws an AppError that names why it is none of them. */
@@ -65,7 +83,7 @@ export async function readImportFile(
 ): Promise<ImportFile> {
   assertImportSize(bytes.byteLength);
   if (bytes.toString('latin1', 0, ZIP_SIGNATURE.length) === ZIP_SIGNATURE) {
-    return readSourceTable(joinWorksheets(await readWorkbook(bytes), answers.sheetNames), answers);
+    return readWorksheets(await readWorkbook(bytes), answers);
   }
   const text = bytes.toString();
   return isBackupText(text) ? readBackup(parseBackup(text), catalog) : readCsvFile(bytes, answers);

@@ -6,21 +6,25 @@ import { parseAbv, parseVintage } from '../../../../../server_core/wineValues';
 import type { Field } from './columnNames';
 import { parseCurrency, parsePrice } from '../values/parseMoney';
 import { parseDate } from '../values/parseDate';
+import { parseQuantity } from '../values/parseQuantity';
 import { parseRating } from '../values/parseRating';
 import {
-  parseBoolean,
   parseCount,
   parseDrinkWindow,
   parseDrinkYear,
+  parseFlag,
   parseSizeMl,
 } from '../values/parseValues';
 import { findClassification, parseCountry, parseWineType } from '../values/parseWineFacts';
-import { CONSUMED_PATTERN, IN_STOCK_PATTERN, PURCHASED_PATTERN } from '../values/stockWords';
+import { isStoragePlace, parseExactStatus } from '../values/stockWords';
 
 type CellTest = (cell: string) => boolean;
 
 const MAX_TYPICAL_QUANTITY = 12;
-const MAX_ROW_COUNT_WITHOUT_REPEAT = 4;
+const MAX_ROW_COUNT_WITHOUT_REPEAT = 7;
+const MAX_ASCENDING_COUNT = 3;
+const MIN_CONSECUTIVE_SHARE = 0.7;
+const MAX_DATE_LENGTH = 20;
 const MAX_TYPE_WORD_COUNT = 2;
 
 function createParseTest(parseCell: (cell: string) => unknown): CellTest {
@@ -36,12 +40,15 @@ function createTermTest(kind: 'grape' | 'region'): CellTest {
   };
 }
 
-const isDate = createParseTest(cell => parseDate(cell, 'dayFirst'));
+export const isDate = createParseTest(cell => parseDate(cell, 'dayFirst'));
+/** Excludes a serial number, and a sentence that mentions a date. */
+export const isWrittenDate: CellTest = cell =>
+  /\D/.test(cell) && cell.length <= MAX_DATE_LENGTH && isDate(cell);
 const isYearRange: CellTest = cell => /^20\d\d ?[-–] ?20\d\d$/.test(cell);
 export const isDrinkYear: CellTest = cell => !isYearRange(cell) && parseDrinkYear(cell) !== null;
 /** "Bought" can also hold years. */
 export const isCount: CellTest = cell => !/\d{4}/.test(cell) && parseCount(cell) !== null;
-export const isBoolean = createParseTest(parseBoolean);
+export const isBoolean: CellTest = cell => /\D/.test(cell) && parseFlag(cell) !== null;
 export const isScore = createParseTest(cell => parseRating(cell, 20));
 export const isCountry = createParseTest(parseCountry);
 export const isWineType: CellTest = cell =>
@@ -53,10 +60,10 @@ export const hasWineryPrefix: CellTest = cell => WINERY_PREFIXES.has(tokenizeTex
 const isClassification: CellTest = cell =>
   normalizeText(findClassification(cell)) === normalizeText(cell) && isText(cell);
 
-const isStatus: CellTest = cell =>
-  [CONSUMED_PATTERN, IN_STOCK_PATTERN, PURCHASED_PATTERN].some(
-    pattern => pattern.exec(normalizeText(cell))?.[0] === normalizeText(cell),
-  );
+/** A name can end in a size, so the cell must be short. */
+export const isSizeText: CellTest = cell =>
+  /^(?=.*\p{L}).{1,20}$|^0[.,]75$|^750$/u.test(cell) && parseSizeMl(cell) !== null;
+const isStatus = createParseTest(parseExactStatus);
 
 export function areMostCells(cells: string[], test: CellTest): boolean {
   return cells.filter(test).length > cells.length / 2;
@@ -72,13 +79,26 @@ export function areBottleCounts(cells: string[]): boolean {
   );
 }
 
-/** Row numbers are consecutive or never repeat. */
+/** Row and bin numbers ascend, restart in each section, or never repeat. */
 function areRowNumbers(cells: string[]): boolean {
   const numbers = cells.map(cell => parseCount(cell) ?? 0);
-  const isConsecutive = numbers.every((number, index) => number === numbers[0] + index);
-  const isUnique =
-    numbers.length > MAX_ROW_COUNT_WITHOUT_REPEAT && new Set(numbers).size === numbers.length;
-  return isConsecutive || isUnique;
+  const steps = numbers.slice(1).map((number, index) => number - numbers[index]);
+  const distinctCount = new Set(numbers).size;
+  return (
+    steps.filter(step => step === 1).length >= MIN_CONSECUTIVE_SHARE * steps.length ||
+    (distinctCount > MAX_ASCENDING_COUNT && steps.every(step => step >= 0)) ||
+    (distinctCount > MAX_ROW_COUNT_WITHOUT_REPEAT && distinctCount === numbers.length)
+  );
+}
+
+/** True for a ledger's changes, such as 6, -1 and -2. */
+export function areSignedCounts(cells: string[]): boolean {
+  const negativeCells = cells.filter(cell => /^[-−]/.test(cell));
+  return (
+    cells.every(cell => /^[-−+]?\d\d?$/.test(cell)) &&
+    negativeCells.length > 0 &&
+    negativeCells.length < cells.length
+  );
 }
 
 export function areQuantities(cells: string[]): boolean {
@@ -103,7 +123,10 @@ const REQUIRED_SHAPES: Partial<Record<Field, CellTest>> = {
   grapes: isText,
   winery: isText,
   note: isText,
-  quantity: isCount,
+  quantity: createParseTest(parseQuantity),
+  remainingQuantity: createParseTest(parseQuantity),
+  consumed: cell => !isText(cell) || /\d/.test(cell),
+  totalPrice: createParseTest(parsePrice),
 };
 
 export function canHoldField(cells: string[], field: Field): boolean {
@@ -115,16 +138,19 @@ export function canHoldField(cells: string[], field: Field): boolean {
 const DISTINCTIVE_SHAPES: [Field, CellTest][] = [
   ['vintage', cell => /^((19|20)\d\d|n\.?v\.?)$/i.test(cell)],
   ['drinkWindow', isYearRange],
-  ['size', cell => /\p{L}|^0[.,]75$|^750$/u.test(cell) && parseSizeMl(cell) !== null],
+  ['date', isWrittenDate],
+  ['quantity', cell => /^\d+ ?\D/.test(cell) && parseQuantity(cell) !== null],
+  ['size', isSizeText],
   ['price', cell => parseCurrency(cell) !== null && parsePrice(cell) !== null],
   ['abv', cell => /^(1\d|[5-9])([.,]\d+)? ?%/.test(cell)],
+  ['status', isStatus],
+  ['location', isStoragePlace],
   ['country', isCountry],
   ['grapes', createTermTest('grape')],
   ['region', createTermTest('region')],
   ['appellation', createTermTest('region')],
   ['type', isWineType],
   ['classification', isClassification],
-  ['status', isStatus],
 ];
 
 export function listFieldsByShape(cells: string[]): Field[] {

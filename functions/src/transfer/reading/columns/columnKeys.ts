@@ -1,10 +1,25 @@
 import { tokenizeText } from '@corklight/core/text';
+import { distance } from 'fastest-levenshtein';
 import { toColumnKey } from '../../../../../server_core/tables/readTable';
-import { FIELDS_BY_KEY, type Field } from './columnNames';
+import { FIELDS_BY_KEY, KEYS_BY_FIELD, type Field } from './columnNames';
 
 const MAX_HEADER_LENGTH = 80;
-/** A unit or scale after a column's name: "Price (EUR)", "Rating /10", "Score out of 20". */
-const HEADER_SUFFIX_PATTERN = /[([].*|(\/|out of|sur|von|su|sobre) ?\d+$|\b[01] ?- ?\d+$/i;
+const MIN_ABBREVIATION_LENGTH = 3;
+const MIN_MISSPELLED_LENGTH = 6;
+/** The fields that most sheets have. Rarer ones would match more words by chance. */
+const SPELLING_FIELDS: Field[] = [
+  'winery',
+  'vineyard',
+  'vintage',
+  'grapes',
+  'appellation',
+  'quantity',
+  'remainingQuantity',
+  'location',
+];
+/** A unit, scale or year after a name: "Price (EUR)", "Rating /10", "Score out of 20", "Drunk 2024". */
+const HEADER_SUFFIX_PATTERN =
+  /[([].*|(\/|out of|sur|von|su|sobre) ?\d+$|\b[01] ?- ?\d+$|(?<=\D) 20\d\d$/i;
 
 function createWordSet(words: string): Set<string> {
   return new Set(words.split(' '));
@@ -19,7 +34,7 @@ const COUNT_WORDS = createWordSet(
   'qty quantity count number num no n nr bottles btls nb nbr nbre nombre qte quantite bouteilles btles anzahl anz flaschen numero bottiglie cantidad botellas quantidade garrafas aantal flessen antal antall flasker flaskor',
 );
 const OWNER_WORDS = createWordSet(
-  'my your our own user personal ma mon mes perso personnelle personnel mein meine eigene personliche mio mia personale mi minha meu pessoal mijn eigen min mitt mine egen oma',
+  'my me your our own user personal moi ich io yo ik ma mon mes perso personnelle personnel mein meine eigene personliche mio mia personale mi minha meu pessoal mijn eigen min mitt mine egen oma',
 );
 
 const COUNT_QUALIFIER_FIELDS = new Set<Field | undefined>([
@@ -33,17 +48,25 @@ const COUNT_QUALIFIER_FIELDS = new Set<Field | undefined>([
 const OTHER_RATER_PATTERN =
   /\b(rp|wa|ws|we|js|jr|ct|parker|spectator|decanter|suckling|halliday|vinous|falstaff|penin|hachette|rvf|gambero|vivino|cellartracker|critics?|community|average|avg)\b/;
 const TECHNICAL_PATTERN =
-  /\b(id|uuid|url|link|sku|code|ref|ean|upc|barcode|image|img|photo|foto|bild|created|updated|modified|timestamp)\b/;
+  /\b(id|uuid|url|link|sku|(?<!currency |country )code|ref|ean|upc|barcode|image|img|photo|foto|bild|created|updated|modified|timestamp|premium|tax|vat|fees?|shipping)\b/;
 const TOTAL_PATTERN = /tota+l|gesamt|summ[ae]|\bi alt\b|samlet/;
 const DRINK_SOURCE =
   'drink|cellar (to|until)|keep until|ready|peak|matur|window|boire|apogee|garde|trink|genuss|reif|lagerfahig|haltbar|bere\\b|beber|consum[oi]|consommer|dronk|bewa+r|houdbaar|drik|drick|juo';
 
-const COUNT_SOURCE =
-  '\\b(qty|qte|bottles|stock|bouteilles|flaschen|botellas|bottiglie|garrafas|flessen|flask[eo]r)\\b|(qu|c)anti[td]|anzahl|bestand|a+ntal|voorraad|pullo';
+/** Shorter keys, such as "qt" and "anz", are words of other meanings too. */
+const COUNT_KEYS = [
+  ...KEYS_BY_FIELD.quantity,
+  'giacenza',
+  'existencias',
+  'estoque',
+  'beholdning',
+].filter(key => key.length > 5);
+const COUNT_SOURCE = `\\b(qty|qte|btls|stock|${COUNT_KEYS.join('|')})\\b|how many|(qu|c)anti[td]|anzahl|bestand|a+ntal|voorraad|pullo`;
 
 const CASE_SOURCE = '\\b(case|caisse|[ck]arton|kiste|cassa|caja|caixa|doos|kasse)\\b';
+const CASE_HEADER_PATTERN = new RegExp(CASE_SOURCE, 'i');
 const PRICE_SOURCE =
-  'price|cost|paid|prix|preis|prezzo|precio|preu\\b|preco|prijs|pris\\b|hinta|\\b(kr|euros?|chf)\\b';
+  'price|how much|cost|paid|prix|preis|prezzo|precio|preu\\b|preco|prijs|pris\\b|hinta|\\b(kr|euros?|chf)\\b';
 
 function createCountPattern(qualifierSource: string): RegExp {
   return new RegExp(`^(?=.*(${COUNT_SOURCE})).*(${qualifierSource})`);
@@ -58,8 +81,11 @@ function createDrinkPattern(boundarySource: string): RegExp {
 const STEM_PATTERNS: [Field, RegExp][] = [
   ['drinkFrom', createDrinkPattern('from|start|begin|open|after|earliest|mini?|debut|partir|des|ab|von|dal|da$|desde|vanaf|van|fra|fran|tidigast')],
   ['drinkBy', createDrinkPattern('by|to|until|till|end|close|before|latest|maxi?|fin|avant|jusqu|limite|bis|entro|fino|hasta|antes|ate|tot|t m|voor|til|inden|innen|senest|senast|fore')],
+  ['consumed', /dr[au]nk|consumed|consommee?s?\b|\bbues?\b|getrunken|bevut|bebid|consumid|gedronken|drukket|druck(en|na)\b|juotu/],
   ['drinkWindow', new RegExp(DRINK_SOURCE)],
   ['currency', /currency/],
+  ['status', /\bstatus\b/],
+  ['totalPrice', new RegExp(`^(?=.*(${PRICE_SOURCE})).*(${TOTAL_PATTERN.source}|\\blot\\b)|hammer|adjudication|zuschlag`)],
   ['valuation', /valu[ea]|valeur|wert\b|valor\b|waarde\b|vaerdi|(market|current|retail) price/],
   ['casePrice', new RegExp(`^(?=.*(${PRICE_SOURCE})).*${CASE_SOURCE}`)],
   ['caseSize', new RegExp(`(${COUNT_SOURCE}|btls|\\bfl\\b).*${CASE_SOURCE}`)],
@@ -67,7 +93,7 @@ const STEM_PATTERNS: [Field, RegExp][] = [
   ['purchaseDate', /purchas|bought|acqui|achat|kauf|compra|aankoop|kobs|kjop|inkop|osto/],
   ['tastingNote', /(tast|degust|verkost|cata|prova|proef|sma[gk]).*(not|comm)|^(not|comm).*(degust|cata|prova)/],
   ['tastingDate', /tast(ed|ing)|degust|verkost|probiert|\bcata\b|prova|proef|smagt|smakt/],
-  ['rating', /rating|score|points|bewertung|punkte|punteggio|puntuacion|betyg/],
+  ['rating', /^out of \d+$|rating|score|points|bewertung|punkte|punteggio|puntuacion|betyg/],
   ['note', /\bnotes?\b|comment|remar[kq]|noti[zt]|merk(ung|ing)/],
   ['abv', /al[ck]oh?ol/],
   ['size', /size|format|volum|gro(e)?sse|storrelse|storlek|grootte/],
@@ -78,10 +104,11 @@ const STEM_PATTERNS: [Field, RegExp][] = [
   ['grapes', /grape|variet|cepage|rebsort|traube|vitign|\buvas?\b|drui[fv]|\bdru[ev]/],
   ['type', /\b(type|colou?r|style|tipo)\b/],
   ['bin', /\b(rack|shelf|bin|slot|row|col|column|box|casier|rangee|colonne|regal|reihe|fach)\b/],
-  ['location', /locat|storage|stored|fridge|emplacement|lager(ort|platz)/],
-  ['winery', /produc(er|teur|tor|ent)|winery|\bmake[rs]\b|weingut|domaine|chateau|bodega|vinicola|azienda/],
-  ['remainingQuantity', createCountPattern('current|remain|left|actu[ae]l|aktuell|attuale|huidig')],
-  ['purchasedQuantity', createCountPattern('ini[tcz]ial|original|anfang|depart')],
+  ['location', /locat|\bwhere\b.*\b(put|kept|is)\b|storage|stored|fridge|emplacement|lager(ort|platz)/],
+  ['winery', /produc(er|teur|tor|ent)|winery|\bmake[rs]\b|\bmade\b|weingut|domaine|chateau|bodega|vinicola|azienda/],
+  ['name', /\bname of\b.*\bwine\b|^(lot|item|product|artikel) ?(title|name|descr|bezeichnung)/],
+  ['remainingQuantity', createCountPattern('current|remain|left|closing|final|\\bend|actu[ae]l|aktuell|attuale|huidig')],
+  ['purchasedQuantity', createCountPattern('ini[tcz]ial|original|opening|start|anfang|depart')],
   ['quantity', new RegExp(COUNT_SOURCE)],
 ];
 
@@ -103,6 +130,17 @@ export function removeCountWords(header: string): string {
 /** True for a header such as "My score" or "Meine Bewertung". */
 export function isPersonalHeader(header: string): boolean {
   return listHeaderWords(header).some(word => OWNER_WORDS.has(word));
+}
+
+/** True for a header such as "Btls" or "Price per bottle", whose cells are not about cases. */
+export function isBottleHeader(header: string): boolean {
+  return /bottle|\bbtl?e?s?\b|bouteille|flas[ck]|\bfl\b|fles|bottigli|botella|garrafa/i.test(
+    header,
+  );
+}
+
+export function isCaseHeader(header: string): boolean {
+  return CASE_HEADER_PATTERN.test(header);
 }
 
 export function isOtherRaterHeader(header: string): boolean {
@@ -127,7 +165,7 @@ export function toSpreadsheetKey(header: string): string {
     .replace(HEADER_SUFFIX_PATTERN, '')
     .trim()
     .replace(
-      /^((bottle|btl|flasche)[ _]?)?(#|n[°º]|n\.?|nr\.?|no\.?|num\.?|nb\.?|number)$/i,
+      /^n\.?$|^((bottle|btl|flaschen?)[ _-]?)?(#|n[°º]|nr\.?|no\.?|num\.?|nb\.?|number)$/i,
       'number',
     )
     .replace(/^(\p{Sc}|eur|euro|chf|kr)(?= ?\/|$)/iu, 'price');
@@ -147,6 +185,28 @@ export function toSpreadsheetKey(header: string): string {
     ...name.split(/[/&+]| - /).map(toColumnKey),
   ];
   return candidateKeys.find(candidate => FIELDS_BY_KEY.has(candidate)) ?? key;
+}
+
+export function findKnownField(header: string): Field | undefined {
+  return FIELDS_BY_KEY.get(toSpreadsheetKey(header));
+}
+
+/** Reads a header with one wrong letter, such as "Quanity", an abbreviation or one unknown word. */
+export function findFieldBySpelling(header: string): Field | undefined {
+  const key = toBaseKey(header);
+  const isSimilar = (knownKey: string) =>
+    header.endsWith('.')
+      ? key.length >= MIN_ABBREVIATION_LENGTH && knownKey.startsWith(key)
+      : key.length >= MIN_MISSPELLED_LENGTH &&
+        key[0] === knownKey[0] &&
+        distance(key, knownKey) === 1;
+  const words = listHeaderWords(header);
+  return (
+    SPELLING_FIELDS.find(field => KEYS_BY_FIELD[field].some(isSimilar)) ??
+    SPELLING_FIELDS.find(
+      field => words.length === 2 && words.some(word => FIELDS_BY_KEY.get(word) === field),
+    )
+  );
 }
 
 export function findFieldByStem(header: string): Field | undefined {

@@ -7,18 +7,19 @@ import mapValues from 'lodash/mapValues';
  */
 // prettier-ignore
 const COLUMN_KEYS = {
-  name: 'wine winename nameofwine winetitle winedescription producerwine winerywine fullname displayname name wines title productname product itemname item vin vins nomduvin nom libelle produit wein weine weinname weinbezeichnung bezeichnung artikel produkt vino vini nome etichetta prodotto nombre producto vi vinho vinhos rotulo produto wijn wijnen wijnnaam naam navn vinnavn varenavn produktnavn namn vinnamn varunamn produktnamn viini nimi nafn heiti label bottle bottlename',
+  name: 'wine winename nameofwine winetitle winedescription producerwine winerywine fullname displayname name wines title productname product itemname item vin vins nomduvin nom libelle produit wein weine weinname weinbezeichnung bezeichnung artikel produkt vino vini nome etichetta prodotto nombre producto vi vinho vinhos rotulo produto wijn wijnen wijnnaam naam navn vinnavn varenavn produktnavn namn vinnamn varunamn produktnamn viini nimi nafn heiti label bottle bottlename rowlabels etiquettesdelignes zeilenbeschriftungen',
   winery: 'producer winery producername wineryname producerwinery wineryproducer maker vintner estate domaine domain chateau brand house manufacturer grower producteur maison vigneron viticulteur propriete proprietaire recoltant weingut winzer erzeuger produzent hersteller kellerei produttore cantina azienda aziendaagricola aziendavinicola tenuta bodega bodegas productor elaborador celler marca produtor vinicola quinta producent wijnhuis wijngoed wijnmaker wijnboer domein huis vinhus vingard vingaard produsent tillverkare tuottaja valmistaja viinitila framleidandi winemaker',
   designation: 'designation cuvee cuveename bottling linie cru climat lieudit parcelle lage einzellage ried riede vigna vigneto pago vinedo vinha wijngaard vinmark',
   vineyard: 'vineyard',
   classification: 'classification classement pradikat pradikatsstufe qualitat qualitatsstufe geschmack geschmacksrichtung classificazione clasificacion classificacao classificatie klassifikation klassificering',
-  vintage: 'vintage year vintageyear vint vtg yr millesime mill mil annee jahrgang jg jahrg jahr annata vendemmia millesimo anno anada cosecha anyada collita ano safra colheita jaargang oogstjaar oogst wijnjaar jaar argang aargang ar aar vuosikerta vuosi argangur',
+  vintage: 'vintage vintages year years millesimes jahrgange annate anadas vintageyear vint vtg yr millesime mill mil annee jahrgang jg jahrg jahr annata vendemmia millesimo anno anada cosecha anyada collita ano safra colheita jaargang oogstjaar oogst wijnjaar jaar argang aargang ar aar vuosikerta vuosi argangur',
   type: 'type winetype typeofwine color colour winecolor winecolour category style kind couleur categorie farbe typ art weinart weintyp kategorie tipo tipologia colore categoria tipus cor soort wijnsoort kleur vintype farve farge kategori vintyp farg tyyppi vari tegund',
   grapes: 'grapes grape varietal varietals variety varieties grapevariety grapevarieties mastervarietal blend cepage cepages encepagement assemblage rebsorte rebsorten traube trauben traubensorte traubensorten rebe sorte vitigno vitigni uvaggio uve uva uvas variedad variedades cepa cepas raim varietat casta castas druif druiven druivenras druivenrassen druivensoort drue druer druesort druetype rastoff druva druvor druvsort rypale rypaleet thruga',
   country: 'country countryoforigin pays land herkunftsland paese nazione pais ursprungsland maa',
   appellation: 'appellation appelation ava aoc aop doc docg do dop denomination denominazione denominacion denominaciondeorigen denominacio denominacao appellatie appellasjon',
   region: 'subregion region wineregion countryregion regioncountry area district origin sousregion vignoble anbaugebiet gebiet weinregion weinbaugebiet herkunft regione zona origine origen regiao origem streek wijnstreek regio gebied herkomst distrikt omrade omraade ursprung alue herad',
   locale: 'locale',
+  wineCode: 'producerid wineryid vineyardid domaineid colorid colourid couleurid typeid winetypeid grapeid varietalid varietyid appellationid regionid',
   abv: 'abv alcohol alc alcoholcontent alcool degre alkohol alkoholgehalt gradazione gradi graduacion grados teoralcoolico alcoholpercentage alkoholhalt alkoholi',
   wineId: 'corklightwineid',
   entryId: 'corklightentryid',
@@ -30,27 +31,29 @@ const COLUMN_KEYS = {
 
   remainingQuantity: 'remaining qtyremaining quantityremaining bottlesremaining bottlesleft qtyleft left instock onhand qtyonhand quantityonhand incellar currentquantity currentqty localquantityactual localquantity usercellarcount cellarcount currentstock owned reste restant restants restante restantes enstock encave stockactuel rest restbestand aktuellerbestand lagerbestand vorrat vorhanden ubrig giacenza rimanenza rimaste rimanenti disponibili existencias quedan estoque emstock voorraad opvoorraad resterend tilbage beholdning palager igjen kvar ilager jaljella varastossa',
   isInStock: 'isinstock',
+  isRemoved: 'isdeleted deleted deletedat isarchived archived archivedat isconsumed isdrunk isfinished isempty',
   isOnWishList: 'wishlist iswishlist onwishlist wunschliste',
-  quantity: 'quantity qty qnty quant bottles btls bottlecount numberofbottles noofbottles ofbottles numbottles count stock inventory units quantite qte qt bouteilles btles anzahl anz menge bestand flaschen flaschenanzahl stuck stueck stuckzahl stk quantita qta bottiglie pezzi cantidad cant botellas unidades uds quantitat ampolles unitats quantidade qtd qtde garrafas aantal flessen stuks antal antall flasker flaskor maara lukumaara kpl pullot fjoldi magn howmany inferredquantity',
+  quantity: 'quantity qty qnty quant bottles btls bottlecount numberofbottles noofbottles ofbottles numbottles count stock inventory units quantite qte qt bouteilles btles anzahl anz menge bestand flaschen flaschenanzahl stuck stueck stuckzahl stk quantita qta bottiglie pezzi cantidad cant botellas unidades uds quantitat ampolles unitats quantidade qtd qtde garrafas aantal flessen stuks antal antall flasker flaskor maara lukumaara kpl pullot fjoldi magn howmany loose singles sueltas sfuse einzelflaschen losse inferredquantity',
   totalQuantity: 'totalquantity totalqty totalbottles actualinventory',
   purchasedQuantity: 'purchasedquantity',
-  caseCount: 'cases noofcases numberofcases ofcases caisses cartons kisten kartons casse cajas caixas dozen kasser',
-  caseSize: 'casesize packsize bottlespercase',
+  caseCount: 'cases noofcases numberofcases ofcases caisses cartons kisten kartons casse cajas caixas dozen dozens doz kasser',
+  caseSize: 'casesize packsize pack bottlespercase',
   pending: 'actualpending pending pendingquantity onorder encommande bestellt besteld',
   delivered: 'delivered',
   deliveryDate: 'deliverydate',
   bottleState: 'bottlestate',
   status: 'status bottlestatus statut etat stato estado',
-  consumed: 'consumptiondate consumedate consumeddate dateconsumed consumedon consumedat datedrunk drunkon drunkdate dateopened consumed isconsumed drunk drank opened finished deleted isdeleted bu bue bus bues bule consomme consommee consommees sortie sorties datesortie getrunken getrunkenam verbraucht abgang entnahme entnommen bevuto bevuta bevute consumate bebido bebida bebidas consumido consumida consumidas gedronken opgedronken drukket drucken druckna urdrucken juotu out ausgang scarico uscite salida salidas saida saidas uit',
+  consumed: 'consumptiondate consumedate consumeddate dateconsumed consumedon consumedat datedrunk drunkon drunkdate dateopened datedrank drankon drankat drunkat openedon openedat openeddate consumed drunk drank opened finished sold gifted givenaway removed used withdrawn vendues offertes verkauft verschenkt bu bue bus bues bule consomme consommee consommees sortie sorties datesortie getrunken getrunkenam verbraucht abgang entnahme entnommen bevuto bevuta bevute consumate bebido bebida bebidas consumido consumida consumidas gedronken opgedronken drukket drucken druckna urdrucken juotu out ausgang scarico uscite salida salidas saida saidas uit',
   size: 'size bottlesize sizeml volume volumeml format bottleformat capacity ml cl contenance taille flaconnage grosse groesse flaschengrosse inhalt gebinde fullmenge formato capacita tamano capacidad volumen tamanho capacidade inhoud formaat storrelse volum storlek volym koko tilavuus',
   price: 'price pricepaid purchaseprice bottlecost bottleprice priceperbottle costperbottle unitprice unitcost cost paid prixunitaire prixdachat prix pu tarif kaufpreis einkaufspreis ek preis prezzo costo precio pvp coste preu preco custo valorunitario valorpago aankoopprijs prijs indkobspris inkopspris pris hinta verd',
   casePrice: 'caseprice',
+  totalPrice: 'totalprice',
   valuation: 'valuation currentvalue marketvalue estimatedvalue value worth currentprice marketprice valeur estimation cote prixactuel wert marktwert valore valor waarde vaerdi verdi varde arvo',
   currency: 'bottlecostcurrency currency devise monnaie wahrung valuta moneda divisa moeda valuutta',
-  location: 'location storagelocation cellarlocation storage cellar where emplacement rangement cave lagerort lagerplatz standort keller lager ubicazione posizione ubicacion lugar ubicacio localizacao local adega locatie plaats kelder placering plassering plats sijainti',
+  location: 'location storagelocation cellarlocation storage warehouse cellar where emplacement rangement cave lagerort lagerplatz standort keller lager ubicazione posizione ubicacion lugar ubicacio localizacao local adega locatie plaats kelder placering plassering plats sijainti',
   bin: 'rack shelf bin slot position casier etagere clayette regal fach scaffale estante prateleira rek plank vak reol hylde hylle hylla fack hylly',
   collection: 'collection',
-  purchaseDate: 'purchasedate datepurchased dateofpurchase purchasedon purchased datebought boughton bought dateacquired acquired datedachat dateachat achetele achete achetees achat kaufdatum gekauftam gekauft acquistato acquistate fechadecompra comprado compradas gekocht ingekocht gekochtop kobt kjopt kopt kopta inkopt ostettu in entree entrees dateentree datedentree zugang eingang carico entrate entrada entradas',
+  purchaseDate: 'purchasedate datepurchased dateofpurchase purchasedon purchased datebought boughton bought dateacquired acquired orderdate invoicedate saledate datedachat dateachat achetele achete achetees achat kaufdatum gekauftam gekauft acquistato acquistate fechadecompra comprado compradas gekocht ingekocht gekochtop kobt kjopt kopt kopta inkopt ostettu in entree entrees dateentree datedentree zugang eingang carico entrate entrada entradas',
   drinkFrom: 'drinkfrom beginconsume begindrinking drinkafter drinkstart readyfrom holduntil begin',
   drinkBy: 'drinkby endconsume enddrinking drinkuntil drinkto drinkbefore drinkend bestbefore bestby end',
   drinkWindow: 'drinkingwindow drinkwindow drinkingdates drinkdates whentodrink window maturity drink apogee trinkreife trinkfenster drinkvenster',
@@ -91,6 +94,8 @@ export const QUANTITY_FIELDS: Field[] = [
   'purchasedQuantity',
 ];
 
+export const MONEY_FIELDS: Field[] = ['price', 'casePrice', 'totalPrice', 'valuation'];
+
 /** Fields that only a file of stored bottles has. */
 export const STORAGE_FIELDS: Field[] = [
   'location',
@@ -101,6 +106,7 @@ export const STORAGE_FIELDS: Field[] = [
   'drinkWindow',
   'bottleState',
   'status',
+  'isInStock',
   'purchaseDate',
 ];
 

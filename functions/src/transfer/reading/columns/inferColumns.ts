@@ -3,49 +3,38 @@ import meanBy from 'lodash/meanBy';
 import sortBy from 'lodash/sortBy';
 import {
   areMostCells,
-  areQuantities,
   hasWineryPrefix,
+  isWrittenDate,
   isText,
   listFieldsByShape,
 } from './cellShapes';
+import { assignField, findColumn, listColumns, type Column } from './column';
+import { resolveCountColumns } from './countColumns';
 import { QUANTITY_FIELDS, TITLE_FIELDS, type Field } from './columnNames';
 import { parseSizeMl } from '../values/parseValues';
 
-export interface Column {
-  index: number;
-  header: string;
-  key: string;
-  /** The first non-empty cells. */
-  samples: string[];
-  /** Undefined while unknown. */
-  field: Field | 'ignored' | undefined;
-  isInferred: boolean;
-}
-
 const MAX_MEAN_NAME_LENGTH = 70;
-const MAX_ABBREVIATION_LENGTH = 3;
 const MIN_WINE_NAME_SHARE = 0.25;
-const MAX_SCALE_VALUE = 5;
 const MAX_RELEASE_DELAY_YEARS = 5;
 const STANDARD_SIZE_ML = 750;
 const USUAL_SIZES_ML = [375, 500, STANDARD_SIZE_ML, 1000, 1500, 3000];
 const DESCRIPTION_PATTERN = /^(descri|beschreib|omschrijv|beskriv)/;
+/** A few words, of which the first and the last are capitalized. */
+const TITLE_CASE_PATTERN = /^(\p{Lu}\S* (\S+ ){0,3})?[\p{Lu}\d]\S*$/u;
+/** A table that has one of these fields needs no column inferred for their key. */
+const EQUIVALENT_FIELDS: Partial<Record<Field, Field[]>> = {
+  date: ['purchaseDate', 'tastingDate', ...QUANTITY_FIELDS],
+  quantity: QUANTITY_FIELDS,
+  price: ['casePrice', 'totalPrice'],
+};
 const WINE_FIELDS: Field[] = ['grapes', 'appellation', 'abv', 'drinkWindow'];
 
-function findColumn(columns: Column[], ...fields: Field[]): Column | undefined {
-  return columns.find(column => fields.some(field => field === column.field));
-}
-
-function assignField(column: Column | undefined, field: Field): void {
-  if (column) {
-    column.field = field;
-    column.isInferred = true;
-  }
-}
-
 function hasWineWord(cell: string): boolean {
-  const { grapes, regions, types, styleTerms } = findFieldTerms(cell);
-  return hasWineryPrefix(cell) || [grapes, regions, types, styleTerms].some(terms => terms.length);
+  const { grapes, regions, types, styleTerms, sweetnessTerms } = findFieldTerms(cell);
+  return (
+    hasWineryPrefix(cell) ||
+    [grapes, regions, types, styleTerms, sweetnessTerms].some(terms => terms.length)
+  );
 }
 
 function isAboutWine(columns: Column[]): boolean {
@@ -57,7 +46,10 @@ function isAboutWine(columns: Column[]): boolean {
 }
 
 function canHoldNames({ samples }: Column): boolean {
-  return areMostCells(samples, isText) && meanBy(samples, 'length') <= MAX_MEAN_NAME_LENGTH;
+  return (
+    areMostCells(samples, cell => isText(cell) && !isWrittenDate(cell)) &&
+    meanBy(samples, 'length') <= MAX_MEAN_NAME_LENGTH
+  );
 }
 
 function listUnknownNameColumns(columns: Column[]): Column[] {
@@ -98,38 +90,36 @@ function inferTitle(columns: Column[]): void {
 
 /** A column beside the name, or of wine words, is part of the name if it alone tells rows apart. */
 function inferDesignation(columns: Column[], cellRows: string[][]): void {
-  const titleColumns = columns.filter(column => findColumn([column], ...TITLE_FIELDS));
-  const identifyingColumns = columns.filter(column =>
-    findColumn([column], ...TITLE_FIELDS, 'vintage', 'type', 'grapes', 'size'),
+  const titleColumns = listColumns(columns, ...TITLE_FIELDS);
+  const identifyingColumns = listColumns(
+    columns,
+    ...TITLE_FIELDS,
+    'vintage',
+    'type',
+    'grapes',
+    'size',
+    'tastingDate',
   );
   const countDistinctRows = (keyColumns: Column[]) =>
     new Set(cellRows.map(cells => keyColumns.map(({ index }) => cells[index]).join('\n'))).size;
-  const designationColumn = listUnknownNameColumns(columns).find(
-    column =>
-      (titleColumns.some(({ index }) => Math.abs(index - column.index) === 1) ||
-        areMostCells(column.samples, hasWineWord)) &&
-      countDistinctRows([...identifyingColumns, column]) > countDistinctRows(identifyingColumns),
-  );
-  assignField(designationColumn, 'designation');
-}
-
-/** Counts range from single bottles to cases. Temperatures and scores of a cellar's wines do not. */
-function hasRangeOfCounts(samples: string[]): boolean {
-  return samples.includes('1') && samples.some(cell => Number(cell) > MAX_SCALE_VALUE);
-}
-
-/** Among known headers, an unknown word above 1 to 5 is more likely a scale than a count. */
-function inferQuantity(columns: Column[], areHeadersKnown: boolean): void {
-  if (findColumn(columns, ...QUANTITY_FIELDS, 'caseCount', 'tastingDate')) {
-    return;
-  }
-  const quantityColumn = columns.find(
+  const shortDescriptions = columns.filter(
     ({ field, key, samples }) =>
-      !field &&
-      (!areHeadersKnown || key.length <= MAX_ABBREVIATION_LENGTH || hasRangeOfCounts(samples)) &&
-      areQuantities(samples),
+      field === 'note' &&
+      DESCRIPTION_PATTERN.test(key) &&
+      areMostCells(samples, cell => TITLE_CASE_PATTERN.test(cell)),
   );
-  assignField(quantityColumn, 'quantity');
+  for (const column of [...listUnknownNameColumns(columns), ...shortDescriptions]) {
+    const isNearName =
+      titleColumns.some(({ index }) => Math.abs(index - column.index) === 1) ||
+      areMostCells(column.samples, hasWineWord);
+    if (
+      isNearName &&
+      countDistinctRows([...identifyingColumns, column]) > countDistinctRows(identifyingColumns)
+    ) {
+      assignField(column, 'designation');
+      identifyingColumns.push(column);
+    }
+  }
 }
 
 function findLatestYear(column: Column | undefined): number | undefined {
@@ -178,7 +168,9 @@ function inferSize(columns: Column[]): void {
 export function inferUnknownColumns(columns: Column[], cellRows: string[][]): void {
   const unknownColumns = columns.filter(column => !column.field);
   for (const column of unknownColumns) {
-    const field = listFieldsByShape(column.samples).find(shape => !findColumn(columns, shape));
+    const field = listFieldsByShape(column.samples).find(
+      shape => !findColumn(columns, shape, ...(EQUIVALENT_FIELDS[shape] ?? [])),
+    );
     if (field) {
       assignField(column, field);
     }
@@ -187,9 +179,11 @@ export function inferUnknownColumns(columns: Column[], cellRows: string[][]): vo
   inferDrinkWindow(columns);
   inferTitle(columns);
   inferDesignation(columns, cellRows);
-  inferQuantity(columns, unknownColumns.length < columns.length / 2);
+  resolveCountColumns(columns, cellRows, unknownColumns.length < columns.length / 2);
   for (const column of unknownColumns.filter(({ field }) => !field)) {
-    column.field = areMostCells(column.samples, isText) ? 'detail' : 'ignored';
+    column.field = areMostCells(column.samples, cell => isText(cell) || isWrittenDate(cell))
+      ? 'detail'
+      : 'ignored';
     column.isInferred = true;
   }
 }

@@ -1,6 +1,9 @@
+import { TASTE_AXES } from '@corklight/core/taste';
 import type { ColumnMeaning } from '@corklight/core/transfer/columnMeanings';
 import type { ImportAnswers, ImportSource } from '@corklight/core/transfer/imports';
 import sortBy from 'lodash/sortBy';
+import { isCaseName } from '../values/parseQuantity';
+import { parseExactStatus, type StockStatus } from '../values/stockWords';
 import {
   areBottleCounts,
   areMostCells,
@@ -11,14 +14,18 @@ import {
   isCountry,
   isDrinkYear,
   isScore,
+  isSizeText,
   isText,
   isWineType,
   listFieldsByShape,
 } from './cellShapes';
 import {
+  findFieldBySpelling,
   findFieldByStem,
   isOtherRaterHeader,
+  isPersonalHeader,
   isUnusedHeader,
+  removeCountWords,
   toBaseKey,
   toSpreadsheetKey,
 } from './columnKeys';
@@ -29,14 +36,13 @@ import {
   KEYS_BY_FIELD,
   type Field,
 } from './columnNames';
-import { inferUnknownColumns, type Column } from './inferColumns';
+import { findColumn, listColumns, type Column } from './column';
+import { listCountCandidates } from './countColumns';
+import { inferUnknownColumns } from './inferColumns';
 
 /** Keys that mean a number of bottles if their cells are counts. */
 const COUNT_KEYS = new Map([
   ['nombre', 'quantity'],
-  ['bottle', 'quantity'],
-  ['bouteille', 'quantity'],
-  ['flasche', 'quantity'],
   ['btl', 'quantity'],
   ['fl', 'quantity'],
   ['balance', 'remaining'],
@@ -51,6 +57,9 @@ const COUNT_KEYS = new Map([
 /** Headers of a quantity, but also of a row number or a price. */
 const QUANTITY_TESTS = new Map([
   ['number', areQuantities],
+  ['bottle', areQuantities],
+  ['bouteille', areQuantities],
+  ['flasche', areQuantities],
   ['amount', areBottleCounts],
   ['amt', areBottleCounts],
   ['total', areBottleCounts],
@@ -60,8 +69,15 @@ const WINDOW_START_KEYS = 'from start de debut min von ab dal desde van vanaf fr
 const WINDOW_END_KEYS = 'to until by a fin max jusqua bis al hasta ate tot til till'.split(' ');
 /** French, German, Spanish and Portuguese for a score. */
 const SCORE_KEYS = ['note', 'nota', 'classificacao'];
-const STOCK_FLAG_PATTERN = /^in_?(cellar|stock)$/i;
-const MEASURE_FIELDS: Field[] = ['size', 'abv', 'drinkWindow'];
+const TEXT_FIELDS: Field[] = ['winery', 'type', 'grapes', 'country', 'region', 'appellation'];
+const KEYS_BY_STATUS: Partial<Record<StockStatus, string>> = {
+  consumed: 'consumed',
+  purchased: 'purchased',
+  wishList: 'wishlist',
+};
+const MAX_PACKAGING_LENGTH = 20;
+/** Fields whose cells are distinctive enough to overrule a header. */
+const SELF_EVIDENT_FIELDS: Field[] = ['size', 'abv', 'drinkWindow', 'status'];
 /** The keys of "Drinking window (from)" and "Price/case" lack a word, and give these fields. */
 const GENERAL_FIELDS: Partial<Record<Field, Field>> = {
   drinkFrom: 'drinkWindow',
@@ -71,12 +87,27 @@ const GENERAL_FIELDS: Partial<Record<Field, Field>> = {
 };
 const REPEATABLE_MEANINGS: ColumnMeaning[] = ['designation', 'type', 'location', 'note', 'detail'];
 
+/** True for "Case of 6", "6x75cl" and "Bottle". */
+function isPackaging(cell: string): boolean {
+  return isSizeText(cell) || (isCaseName(cell) && cell.length <= MAX_PACKAGING_LENGTH);
+}
+
+/** The words of a status also head columns of counts or dates: "Sold", "Bottles received". */
+function findHeaderKey(header: string): string {
+  const key = toSpreadsheetKey(header);
+  const status = FIELDS_BY_KEY.has(key) ? null : parseExactStatus(removeCountWords(header));
+  return (status && KEYS_BY_STATUS[status]) ?? key;
+}
+
 /** Returns the key of a header that has several meanings, by its cells. */
 function resolveAmbiguousKey(key: string, samples: string[]): string {
   const field = FIELDS_BY_KEY.get(key);
   const countKey = field === 'purchaseDate' ? 'purchasedquantity' : COUNT_KEYS.get(key);
   if (countKey && areMostCells(samples, isCount)) {
     return countKey;
+  }
+  if (samples.some(isCaseName) && samples.every(isPackaging) && (!field || field === 'size')) {
+    return 'casesize';
   }
   if (QUANTITY_TESTS.get(key)?.(samples)) {
     return 'inferredquantity';
@@ -87,13 +118,20 @@ function resolveAmbiguousKey(key: string, samples: string[]): string {
   if (WINDOW_END_KEYS.includes(key) && areMostCells(samples, isDrinkYear)) {
     return 'drinkby';
   }
-  if ((field === 'remainingQuantity' || key === 'stock') && areMostCells(samples, isBoolean)) {
+  const isStockKey =
+    field === 'remainingQuantity' ||
+    countKey === 'remaining' ||
+    /^(stock|active|present|still\w+)$/.test(key);
+  if (isStockKey && areMostCells(samples, isBoolean)) {
     return 'isinstock';
   }
   if ((field === 'region' || field === 'status') && areMostCells(samples, isCountry)) {
     return 'country';
   }
-  return SCORE_KEYS.includes(key) && areMostCells(samples, isScore) ? 'rating' : key;
+  return SCORE_KEYS.includes(key) &&
+    areMostCells(samples, cell => isScore(cell) || Number(cell) === 0)
+    ? 'rating'
+    : key;
 }
 
 function findSpreadsheetField(header: string, key: string, samples: string[]): Column['field'] {
@@ -102,17 +140,32 @@ function findSpreadsheetField(header: string, key: string, samples: string[]): C
   if ((!knownField || knownField === 'rating') && isOtherRaterHeader(header)) {
     return stemField === 'price' ? 'price' : 'ignored';
   }
-  if (!knownField && (samples.length === 0 || QUANTITY_TESTS.has(key) || isUnusedHeader(header))) {
+  const isUnused = isUnusedHeader(header) && stemField !== 'totalPrice';
+  if (
+    !knownField &&
+    (samples.length === 0 ||
+      (QUANTITY_TESTS.has(key) && areMostCells(samples, cell => !/\p{L}/u.test(cell))) ||
+      isUnused)
+  ) {
     return 'ignored';
   }
+  if (!knownField && !stemField && isPersonalHeader(header) && areMostCells(samples, isScore)) {
+    return 'rating';
+  }
   const isStemMoreSpecific = stemField && GENERAL_FIELDS[stemField] === knownField;
-  const field = isStemMoreSpecific ? stemField : (knownField ?? stemField);
+  const field = isStemMoreSpecific
+    ? stemField
+    : (knownField ?? stemField ?? findFieldBySpelling(header));
+  // A database dump can hold foreign keys under "producer" or "region".
+  if (field && TEXT_FIELDS.includes(field) && areMostCells(samples, cell => /^\d+$/.test(cell))) {
+    return toBaseKey(header).endsWith(key) ? 'wineCode' : 'ignored';
+  }
   if (!field || canHoldField(samples, field)) {
     return field;
   }
   // The cells can contradict the header, as sizes do under "Quantité".
-  const shapeField = listFieldsByShape(samples).find(shape => MEASURE_FIELDS.includes(shape));
-  return shapeField ?? knownField ?? 'detail';
+  const shapeField = listFieldsByShape(samples).find(shape => SELF_EVIDENT_FIELDS.includes(shape));
+  return shapeField ?? knownField ?? (stemField && 'detail');
 }
 
 /** The columns of `field`, in order of precedence. */
@@ -130,10 +183,12 @@ function resolveRepeatedTitles(columns: Column[]): void {
   const textColumns = nameColumns.filter(
     ({ samples }) => areMostCells(samples, isText) && !samples.every(isWineType),
   );
-  if (textColumns.length > 0) {
-    for (const column of nameColumns.filter(candidate => candidate !== textColumns[0])) {
-      column.field = textColumns.includes(column) ? 'designation' : undefined;
-    }
+  const [nameColumn] = [
+    ...textColumns,
+    ...nameColumns.filter(({ samples }) => !areMostCells(samples, isCount)),
+  ];
+  for (const column of nameColumns.filter(candidate => candidate !== nameColumn)) {
+    column.field = textColumns.includes(column) ? 'designation' : undefined;
   }
   const [wineryColumn, ...otherWineryColumns] = listFieldColumns(columns, 'winery');
   for (const column of otherWineryColumns) {
@@ -146,14 +201,14 @@ function resolveRepeatedTitles(columns: Column[]): void {
   }
 }
 
-/** Beside a quantity, an "in_cellar" column of ones and zeros is a database's boolean. */
-function resolveStockFlag(columns: Column[]): void {
-  const flagColumn = columns.find(
-    ({ header, samples }) =>
-      STOCK_FLAG_PATTERN.test(header) && samples.every(cell => /^[01]$/.test(cell)),
-  );
-  if (flagColumn && listFieldColumns(columns, 'quantity').length > 0) {
-    flagColumn.field = 'isInStock';
+/** Beside other taste scales, sweetness is the member's impression. Alone, it is on the label. */
+function resolveTasteColumns(columns: Column[]): void {
+  const tasteColumns = listColumns(columns, ...TASTE_AXES);
+  const isLabelTerm = tasteColumns.length === 1 && !findColumn(columns, 'tastingDate');
+  for (const column of tasteColumns) {
+    const isStyle =
+      isLabelTerm && column.field === 'sweetness' && areMostCells(column.samples, isText);
+    column.field = isStyle ? 'classification' : 'detail';
   }
 }
 
@@ -184,13 +239,16 @@ interface ColumnInput {
 function mapSpreadsheetColumns({ header, cellRows, listSamples }: ColumnInput): Column[] {
   const columns = header.map((name, index) => {
     const samples = listSamples(index);
-    const key = resolveAmbiguousKey(toSpreadsheetKey(name), samples);
+    const key = resolveAmbiguousKey(findHeaderKey(name), samples);
     const field = findSpreadsheetField(name, key, samples);
     return { index, header: name, key, samples, field, isInferred: false };
   });
   resolveRepeatedTitles(columns);
-  resolveStockFlag(columns);
+  resolveTasteColumns(columns);
   inferUnknownColumns(columns, cellRows);
+  for (const column of listCountCandidates(columns)) {
+    column.isCountCandidate = true;
+  }
   return columns;
 }
 

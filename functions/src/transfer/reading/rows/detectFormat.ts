@@ -1,4 +1,3 @@
-import { isWineColor } from '@corklight/core/knowledge/inferWineType';
 import { MAX_WINE_NAME_LENGTH } from '@corklight/core/privateWine';
 import { normalizeText } from '@corklight/core/text';
 import type {
@@ -8,19 +7,20 @@ import type {
   ImportChoices,
   ImportSource,
 } from '@corklight/core/transfer/imports';
+import type { WineType } from '@corklight/core/wine';
 import uniq from 'lodash/uniq';
 import without from 'lodash/without';
 import { isPersonalHeader } from '../columns/columnKeys';
-import { QUANTITY_FIELDS, STORAGE_FIELDS, type Field } from '../columns/columnNames';
-import { isTotalRow, type ImportRow, type ImportTable } from './importTable';
+import { MONEY_FIELDS, QUANTITY_FIELDS, STORAGE_FIELDS, type Field } from '../columns/columnNames';
+import { detectStockFormat, type StockFormat } from './detectStockFormat';
+import type { ImportTable } from './importTable';
 import { detectDateOrder } from '../values/parseDate';
 import { parseCurrency } from '../values/parseMoney';
 import { detectRatingScale, parseRating } from '../values/parseRating';
-import { parseBoolean } from '../values/parseValues';
 import { parseWineType } from '../values/parseWineFacts';
 
 /** The conventions that apply to every row of a file. */
-export interface FileFormat {
+export interface FileFormat extends StockFormat {
   source: ImportSource;
   fileKind: FileKind;
   /** Whether a rated row is a tasting of the member's. */
@@ -30,16 +30,8 @@ export interface FileFormat {
   /** Set for a table that holds neither the member's bottles nor their tastings. */
   skipReason: string | null;
   hasField(field: Field): boolean;
-  /** Null means one bottle a row. */
-  quantityField: Field | null;
-  /** True if a row's quantity is 0, which shows that the member lowers the counts. */
-  hasZeroQuantity: boolean;
-  /** True if every row with a quantity is marked as drunk. */
-  isConsumptionLog: boolean;
-  /** True if the column of drunk marks says "Opened", which is about one of a row's bottles. */
-  hasOpenedColumn: boolean;
-  /** True if the type column never says sparkling, dessert or fortified. */
-  hasColorColumn: boolean;
+  /** The types that the type column uses. */
+  statedTypes: WineType[];
   /** The unit that the size column's header names. */
   sizeUnit: string | undefined;
   /** The currency that the header of the price or the valuation names. */
@@ -60,15 +52,9 @@ function hasValues(table: ImportTable, field: Field): boolean {
   return table.rows.some(row => row.getCell(field) !== '');
 }
 
-function hasConsumedValue({ getCell }: ImportRow): boolean {
-  return parseBoolean(getCell('consumed')) ?? getCell('consumed') !== '';
-}
-
-function hasOnlyColors({ rows }: ImportTable): boolean {
+function listStatedTypes({ rows }: ImportTable): WineType[] {
   const cells = uniq(rows.flatMap(row => row.getCells('type')));
-  return cells
-    .flatMap(cell => parseWineType(cell.slice(0, MAX_WINE_NAME_LENGTH)) ?? [])
-    .every(isWineColor);
+  return uniq(cells.flatMap(cell => parseWineType(cell.slice(0, MAX_WINE_NAME_LENGTH)) ?? []));
 }
 
 /** Scores out of 100 are usually a critic's. */
@@ -92,7 +78,7 @@ function detectSizeUnit(header: string): string | undefined {
   return /\b(ml|cl|l)(it(er|re|ro)s?)?\b/.exec(normalizeText(header))?.[1];
 }
 
-/** `isAmbiguous` marks a spreadsheet of ratings without quantities, which can be of either kind. */
+/** `isAmbiguous` marks ratings or dated notes without quantities, which can be of either kind. */
 function detectFileKind(table: ImportTable): { fileKind: FileKind; isAmbiguous: boolean } {
   const { source, rows, hasField, columnKeys } = table;
   const isHistory = hasField('tastingDate') || hasField('wishlistDate');
@@ -107,8 +93,17 @@ function detectFileKind(table: ImportTable): { fileKind: FileKind; isAmbiguous: 
   }
   const ratedRowCount = rows.filter(row => row.getCell('rating')).length;
   const hasTastings = ratedRowCount > 0 || hasValues(table, 'tastingDate');
-  if (!hasTastings || QUANTITY_FIELDS.some(hasField)) {
+  if (QUANTITY_FIELDS.some(hasField) || hasField('caseCount')) {
     return { fileKind: 'cellar', isAmbiguous: false };
+  }
+  if (!hasTastings) {
+    const isDiary =
+      source === 'spreadsheet' &&
+      hasField('date') &&
+      (hasField('note') || hasField('tastingNote')) &&
+      !without(STORAGE_FIELDS, 'location').some(hasField);
+    const isPurchaseLog = hasField('price') && !hasField('tastingNote');
+    return { fileKind: isDiary && !isPurchaseLog ? 'journal' : 'cellar', isAmbiguous: isDiary };
   }
   const isMostlyUnrated = ratedRowCount < rows.length / 2;
   // Beside a date and a rating, a location is where the wine was tasted.
@@ -126,26 +121,25 @@ export function detectFormat(table: ImportTable, answers: ImportAnswers): FileFo
   const { fileKind: detectedKind, isAmbiguous } = detectFileKind(table);
   const fileKind = isAmbiguous ? (answers.fileKind ?? detectedKind) : detectedKind;
   const scoreAuthor = detectScoreAuthor(table, fileKind, answers);
-  const provenDateOrder = detectDateOrder(rows.flatMap(row => DATE_FIELDS.flatMap(row.getCells)));
+  const provenDateOrder = detectDateOrder(
+    DATE_FIELDS.filter(hasField).flatMap(field => rows.flatMap(row => row.getCells(field))),
+  );
   const skipReasons = source === 'cellartracker' ? CELLARTRACKER_SKIP_REASONS : [];
-  const wineRows = rows.filter(row => !isTotalRow(row));
-  const ratingCells = wineRows.map(row => row.getCell('rating'));
-  const quantityField = QUANTITY_FIELDS.find(field => hasValues(table, field)) ?? null;
-  const getQuantityCell = (row: ImportRow) => (quantityField ? row.getCell(quantityField) : '');
+  const ratingCells = rows
+    .filter(row => !row.skipReason)
+    .flatMap(row => row.getCell('rating') || []);
+  const stockFormat = detectStockFormat(table, answers);
   return {
+    ...stockFormat,
     source,
     fileKind,
     hasOwnScores: scoreAuthor !== 'other',
-    choices: { fileKind: isAmbiguous ? fileKind : null, scoreAuthor },
+    choices: { fileKind: isAmbiguous ? fileKind : null, scoreAuthor, ...stockFormat.stockChoices },
     skipReason: skipReasons.find(({ columnKey }) => columnKeys.includes(columnKey))?.reason ?? null,
     hasField,
-    quantityField,
-    hasZeroQuantity: wineRows.some(row => getQuantityCell(row) === '0'),
-    isConsumptionLog: wineRows.filter(getQuantityCell).every(hasConsumedValue),
-    hasOpenedColumn: /opened/i.test(getHeader('consumed')),
-    hasColorColumn: source === 'spreadsheet' && hasOnlyColors(table),
+    statedTypes: listStatedTypes(table),
     sizeUnit: detectSizeUnit(getHeader('size')),
-    currency: parseCurrency(getHeader('price')) ?? parseCurrency(getHeader('valuation')),
+    currency: MONEY_FIELDS.map(getHeader).map(parseCurrency).find(Boolean) ?? null,
     ratingScale: detectRatingScale(getHeader('rating'), ratingCells),
     dateOrder: provenDateOrder ?? answers.dateOrder ?? 'monthFirst',
     isDateOrderProven: provenDateOrder !== null,

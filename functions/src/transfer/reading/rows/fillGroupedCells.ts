@@ -1,61 +1,58 @@
 import { findFieldTerms } from '@corklight/core/knowledge/findWineTerms';
-import { normalizeText } from '@corklight/core/text';
 import { hasWineryPrefix } from '../columns/cellShapes';
-import { TITLE_FIELDS, type Field } from '../columns/columnNames';
-import type { Column } from '../columns/inferColumns';
-import { HEADING_SKIP_REASON, isSectionHeading } from './sectionHeadings';
-import type { SourceRow } from '../tables/sourceTable';
-import { TOTAL_PATTERN } from '../values/stockWords';
+import { QUANTITY_FIELDS, TITLE_FIELDS, type Field } from '../columns/columnNames';
+import { isCategoryText } from '../values/parseWineFacts';
+import type { ImportRow } from './importRow';
+import type { ImportTable } from './importTable';
+import { cleanName } from './splitNameCell';
 
 /** A row that states a value, and the rows below it that leave the column empty. */
 interface RowGroup {
-  firstRow: SourceRow;
-  otherRows: SourceRow[];
+  firstRow: ImportRow;
+  otherRows: ImportRow[];
 }
 
-const GROUP_FIELDS: Field[] = ['type', 'country', 'region', 'winery'];
-const WINE_FIELDS: Field[] = [...TITLE_FIELDS, ...GROUP_FIELDS, 'classification', 'grapes'];
+/** Outer groups come first. */
+const GROUP_FIELDS: Field[] = [
+  'location',
+  'bin',
+  'type',
+  'country',
+  'region',
+  'appellation',
+  'winery',
+  'vintage',
+  'date',
+  'tastingDate',
+];
+const NAME_FIELDS: Field[] = ['name', 'designation', 'grapes', 'appellation', 'winery'];
+const WINE_FIELDS: Field[] = [
+  ...TITLE_FIELDS,
+  'type',
+  'country',
+  'region',
+  'classification',
+  'grapes',
+];
 /** Isolated empty cells are weaker evidence of groups than consecutive ones. */
-const MIN_EMPTY_CELL_SHARES = { isolated: 0.5, consecutive: 0.25 };
-const MAX_EXAMINED_LENGTH = 200;
+const MIN_EMPTY_CELL_SHARES = { isolated: 0.4, consecutive: 0.25 };
 
-function listIndexes(columns: Column[], fields: Field[]): number[] {
-  return columns
-    .filter(column => fields.some(field => field === column.field))
-    .map(column => column.index);
+function hasTitle(row: ImportRow): boolean {
+  return row.getTitleCells().length > 0 || row.getCell('grapes') !== '';
 }
 
-function joinCells({ cells }: SourceRow, indexes: number[]): string {
-  return indexes
-    .map(index => cells[index])
-    .join(' ')
-    .trim()
-    .slice(0, MAX_EXAMINED_LENGTH);
-}
-
-function isWineRow({ cells, defect }: SourceRow): boolean {
-  const [firstCell = '', ...otherCells] = cells.filter(Boolean);
-  const text = firstCell.slice(0, MAX_EXAMINED_LENGTH);
-  const isHeading = otherCells.length === 0 && isSectionHeading(text);
-  return !defect && !isHeading && !TOTAL_PATTERN.test(normalizeText(text));
-}
-
-function hasTitle(row: SourceRow, columns: Column[]): boolean {
-  return joinCells(row, listIndexes(columns, [...TITLE_FIELDS, 'grapes'])) !== '';
-}
-
-function fillEmptyCells(row: SourceRow, sourceRow: SourceRow, indexes: number[]): void {
-  for (const index of indexes) {
-    row.cells[index] ||= sourceRow.cells[index];
+function fillEmptyCells(row: ImportRow, sourceRow: ImportRow, fields: Field[]): void {
+  for (const field of fields.filter(name => !row.getCell(name) && sourceRow.getCell(name))) {
+    row.setCells(field, sourceRow.getCells(field));
+    row.isFilledDown = true;
   }
-  row.isFilledDown = true;
 }
 
 /** Returns no groups if the first row leaves the column empty. */
-function groupRows(rows: SourceRow[], columnIndex: number): RowGroup[] {
+function groupRows(rows: ImportRow[], field: Field): RowGroup[] {
   const groups: RowGroup[] = [];
-  for (const row of rows.at(0)?.cells[columnIndex] ? rows : []) {
-    if (row.cells[columnIndex]) {
+  for (const row of rows.at(0)?.getCell(field) ? rows : []) {
+    if (row.getCell(field)) {
       groups.push({ firstRow: row, otherRows: [] });
     } else {
       groups.at(-1)?.otherRows.push(row);
@@ -64,80 +61,77 @@ function groupRows(rows: SourceRow[], columnIndex: number): RowGroup[] {
   return groups;
 }
 
-/** True if the rows name at most one country and one top-level region. */
-function haveCommonOrigin(rows: SourceRow[], columns: Column[]): boolean {
-  const countryIndexes = listIndexes(columns, ['country']);
-  const placeIndexes = listIndexes(columns, ['region', 'appellation', 'name']);
-  const countries = rows.map(row => joinCells(row, countryIndexes));
-  const regions = rows.map(row =>
-    findFieldTerms(joinCells(row, placeIndexes)).regions.at(0)?.path.at(-1),
-  );
-  return [countries, regions].every(names => new Set(names.filter(Boolean)).size <= 1);
+/** A region's wines share the top-level region, and those of a producer or country the country. */
+function hasCommonOrigin({ firstRow, otherRows }: RowGroup, field: Field): boolean {
+  const rows = [firstRow, ...otherRows];
+  const origins = rows.map(({ getCell }) => {
+    const text = [getCell('region'), getCell('appellation'), getCell('name')].join(', ');
+    const region = findFieldTerms(cleanName(text)).regions.at(0);
+    return field === 'region' || field === 'appellation' ? region?.path.at(-1) : region?.country;
+  });
+  const countries = rows.map(row => row.getCell('country'));
+  return [countries, origins].every(names => new Set(names.filter(Boolean)).size <= 1);
 }
 
 /** Tells a column that states each value once, for its group, from one with unknown values. */
-function isGroupedColumn({ index, field }: Column, groups: RowGroup[], columns: Column[]): boolean {
+function isGroupedColumn(field: Field, groups: RowGroup[], columnIndex: number): boolean {
   const emptyRows = groups.flatMap(group => group.otherRows);
-  const values = groups.map(group => group.firstRow.cells[index]);
-  const nameIndexes = listIndexes(columns, ['name']);
-  const hasConsecutiveRows = groups.some(group => group.otherRows.length > 1);
-  const minShare = MIN_EMPTY_CELL_SHARES[hasConsecutiveRows ? 'consecutive' : 'isolated'];
-  return (
-    emptyRows.length >= minShare * (emptyRows.length + groups.length) &&
-    values.every((value, groupIndex) => value !== values[groupIndex - 1]) &&
-    (field !== 'winery' || !emptyRows.some(row => hasWineryPrefix(joinCells(row, nameIndexes)))) &&
-    (field === 'type' ||
-      field === 'country' ||
-      groups.every(({ firstRow, otherRows }) =>
-        haveCommonOrigin([firstRow, ...otherRows], columns),
-      ))
-  );
-}
-
-function fillGroup({ firstRow, otherRows }: RowGroup, columnIndex: number): void {
-  otherRows.forEach(row => fillEmptyCells(row, firstRow, [columnIndex]));
-  if (otherRows.length > 0 && !firstRow.cells.slice(columnIndex + 1).some(Boolean)) {
-    firstRow.defect = HEADING_SKIP_REASON;
+  const values = groups.map(group => group.firstRow.getCell(field));
+  if (emptyRows.length === 0 || values.some((value, index) => value === values[index - 1])) {
+    return false;
   }
-}
-
-/** A row with a vintage and no title is another vintage of the wine directly above it. */
-function mapVintageRowsToRowsAbove(
-  rows: SourceRow[],
-  columns: Column[],
-): Map<SourceRow, SourceRow> {
-  const vintageIndexes = listIndexes(columns, ['vintage']);
-  const pairs = rows.slice(1).map((row, index) => [row, rows[index]] as const);
-  return new Map(
-    pairs.filter(
-      ([row, rowAbove]) =>
-        row.rowNumber === rowAbove.rowNumber + 1 &&
-        !hasTitle(row, columns) &&
-        joinCells(row, vintageIndexes),
-    ),
+  const hasConsecutiveRows = groups.some(group => group.otherRows.length > 1);
+  const minShare =
+    MIN_EMPTY_CELL_SHARES[
+      hasConsecutiveRows || !WINE_FIELDS.includes(field) ? 'consecutive' : 'isolated'
+    ];
+  const isIndented = ({ source }: ImportRow) => !source.cells.slice(0, columnIndex).some(Boolean);
+  const isSparse =
+    emptyRows.length >= minShare * (emptyRows.length + groups.length) ||
+    (columnIndex > 0 && emptyRows.every(isIndented));
+  const areOriginsCommon = () => groups.every(group => hasCommonOrigin(group, field));
+  if (field !== 'winery') {
+    return isSparse && (field === 'type' || !WINE_FIELDS.includes(field) || areOriginsCommon());
+  }
+  // A name such as "Barolo" needs a producer, and one such as "Château Musar" has its own.
+  const names = emptyRows.map(row => cleanName(NAME_FIELDS.map(row.getCell).find(Boolean) ?? ''));
+  return (
+    (isSparse || names.some(isCategoryText)) &&
+    !names.some(name => hasWineryPrefix(name) && !/^(clos|vi[nñ]a) /i.test(name)) &&
+    areOriginsCommon()
   );
 }
 
-/** Fills the cells that merged or grouped rows leave empty. `rows` are those of one sheet. */
-export function fillGroupedCells(rows: SourceRow[], columns: Column[]): void {
-  const wineRows = rows.filter(isWineRow);
-  const rowsAboveByVintageRow = mapVintageRowsToRowsAbove(wineRows, columns);
-  const namedRows = wineRows.filter(
-    row => hasTitle(row, columns) || rowsAboveByVintageRow.has(row),
+/** A row with no title, but another vintage, size or place, continues the wine directly above it. */
+function isContinuation(row: ImportRow, rowAbove: ImportRow): boolean {
+  const { source, getCell } = row;
+  const hasOwnBottles = () =>
+    QUANTITY_FIELDS.some(getCell) && (['size', 'location', 'purchaseDate'] as const).some(getCell);
+  return (
+    source.rowNumber === rowAbove.source.rowNumber + 1 &&
+    !hasTitle(row) &&
+    (getCell('vintage') !== '' || hasOwnBottles())
   );
-  const [firstNameIndex = 0] = listIndexes(columns, [
-    'name',
-    'designation',
-    'appellation',
-    'grapes',
-  ]);
-  const leadingColumns = columns.slice(0, firstNameIndex);
-  for (const index of listIndexes(leadingColumns, GROUP_FIELDS)) {
-    const groups = groupRows(namedRows, index);
-    if (isGroupedColumn(columns[index], groups, columns)) {
-      groups.forEach(group => fillGroup(group, index));
+}
+
+/** Fills the cells that grouped rows leave empty. `rows` are the wines of one list. */
+export function fillGroupedCells(rows: ImportRow[], { columnsByField }: ImportTable): void {
+  const getIndex = (field: Field) => columnsByField[field].at(0)?.index;
+  const nameIndex = getIndex('name') ?? Math.max(...NAME_FIELDS.map(field => getIndex(field) ?? 0));
+  const rowsAbove = new Map(
+    rows
+      .slice(1)
+      .map((row, index) => [row, rows[index]] as const)
+      .filter(pair => isContinuation(...pair)),
+  );
+  const namedRows = rows.filter(row => hasTitle(row) || rowsAbove.has(row));
+  for (const field of GROUP_FIELDS.filter(name => Number(getIndex(name)) < nameIndex)) {
+    const groups = groupRows(namedRows, field);
+    if (isGroupedColumn(field, groups, Number(getIndex(field)))) {
+      for (const { firstRow, otherRows } of groups) {
+        otherRows.forEach(row => fillEmptyCells(row, firstRow, [field]));
+      }
     }
   }
-  const wineIndexes = listIndexes(columns, WINE_FIELDS);
-  rowsAboveByVintageRow.forEach((rowAbove, row) => fillEmptyCells(row, rowAbove, wineIndexes));
+  rowsAbove.forEach((rowAbove, row) => fillEmptyCells(row, rowAbove, [...WINE_FIELDS, 'vintage']));
 }

@@ -1,50 +1,26 @@
 import { AppError } from '@corklight/core/errors';
-import { normalizeText } from '@corklight/core/text';
 import type { ImportAnswers, ImportSource, PreviewColumn } from '@corklight/core/transfer/imports';
-import groupBy from 'lodash/groupBy';
 import intersection from 'lodash/intersection';
 import mapValues from 'lodash/mapValues';
 import truncate from 'lodash/truncate';
 import uniq from 'lodash/uniq';
 import { toColumnKey } from '../../../../../server_core/tables/readTable';
-import { unescapeFormula } from '../../formulaEscape';
 import { getColumnMeaning, KEYS_BY_FIELD, TITLE_FIELDS, type Field } from '../columns/columnNames';
-import { fillGroupedCells } from './fillGroupedCells';
-import {
-  assertNoVintageColumns,
-  listHeaderFields,
-  MISSING_HEADER_MESSAGE,
-} from '../tables/findLayout';
-import type { Column } from '../columns/inferColumns';
+import type { Column } from '../columns/column';
 import { listFieldColumns, mapColumns } from '../columns/mapColumns';
+import { countFilledCells, MISSING_HEADER_MESSAGE } from '../tables/findLayout';
 import type { SourceRow, SourceTable } from '../tables/sourceTable';
-import { TOTAL_PATTERN } from '../values/stockWords';
-
-export interface ImportRow {
-  rowNumber: number;
-  sheetName: string;
-  /** The nearest row of one cell at or above this one, or else the name of the sheet. */
-  heading: string;
-  defect: string | null;
-  isFilledDown: boolean;
-  /** True if the row has one non-empty cell, in a table of three columns or more. */
-  hasSingleCell: boolean;
-  /** The non-empty cells of `field`, in order of precedence. */
-  getCells(field: Field): string[];
-  /** The first of `getCells`, or an empty string. */
-  getCell(field: Field): string;
-  /** "Header: cell" for each of `getCells`. */
-  getLabeledCells(field: Field): string[];
-}
+import { ImportRow, type ColumnsByField } from './importRow';
 
 export interface ImportTable {
   source: ImportSource;
   columnKeys: string[];
   rows: ImportRow[];
+  columns: Column[];
+  columnsByField: ColumnsByField;
   hasField(field: Field): boolean;
   /** The header of the field's first column as written, or an empty string. */
   getHeader(field: Field): string;
-  columns: PreviewColumn[];
 }
 
 const SOURCE_SIGNATURES: [ImportSource, string[]][] = [
@@ -53,68 +29,54 @@ const SOURCE_SIGNATURES: [ImportSource, string[]][] = [
   ['cellartracker', ['iwine', 'mastervarietal', 'beginconsume', 'cscore', 'pscore', 'locale']],
 ];
 
-const PLACEHOLDER_PATTERN = /^(unknown|\(?n\/a\)?|#n\/a|null|nan|[-–—?/]+)$/i;
-const DITTO_PATTERN = /^(["”“„〃»]|''|,,|-"-|-\/\/-|ditto|dito|idem)$/i;
+const PLACEHOLDER_PATTERN = /^(unknown|\(?n\/a\)?|#n\/a|null|nan|\\N|undefined|\[\]|[-–—?/]+)$/i;
+const DITTO_PATTERN =
+  /^(["”“„〃»^↑]|""|''|,,|-"-|-\/\/-|ditto|dito|idem|id\.|do\.|same|(same )?as above)$/i;
+/** Full-width digits, or the exponent form that a narrow spreadsheet column gives a number. */
+const UNUSUAL_NUMBER_PATTERN = /^([０-９][０-９.,]*|\d([.,]\d+)?e\+0?[0-5])$/i;
+/** Notion appends the address of each linked page to its title. */
+const PAGE_LINK_PATTERN = / \((https:\/\/www\.notion\.so\/[^\s()]*|[^\s()]+\.md)\)/g;
 const SAMPLE_COUNT = 100;
 const MAX_SAMPLE_LENGTH = 200;
 const PREVIEW_SAMPLE_COUNT = 3;
 const PREVIEW_TEXT_LENGTH = 60;
-const MIN_SECOND_HEADER_FIELD_COUNT = 2;
 
-export function isTotalRow({ getCell }: ImportRow): boolean {
-  const titleCells = [getCell('winery'), getCell('name')].filter(cell => /\p{L}/u.test(cell));
-  return (
-    titleCells.length === 1 &&
-    TOTAL_PATTERN.test(normalizeText(titleCells[0])) &&
-    !getCell('wineId')
-  );
+/** Removes page links, and the brackets and quotation marks of a serialized array. */
+function removeMarkup(cell: string): string {
+  return /^\[["'].*["']\]$/.test(cell)
+    ? cell.slice(2, -2).replace(/["'], ?["']/g, ', ')
+    : cell.replace(PAGE_LINK_PATTERN, '');
 }
 
-function detectSource(columnKeys: string[]): ImportSource {
-  const signature = SOURCE_SIGNATURES.find(([, keys]) => intersection(columnKeys, keys).length > 0);
-  return signature?.[0] ?? 'spreadsheet';
-}
-
-function replaceDittoMarks(rows: SourceRow[]): void {
+/** Empties placeholders such as "n/a", and spells out numbers and a spreadsheet's ditto marks. */
+function cleanCells(rows: SourceRow[], source: ImportSource): void {
   rows.forEach((row, rowIndex) => {
-    row.cells = row.cells.map((cell, columnIndex) =>
-      DITTO_PATTERN.test(cell) ? (rows[rowIndex - 1]?.cells[columnIndex] ?? '') : cell,
-    );
+    row.cells = row.cells.map((cell, columnIndex) => {
+      if (cell === '' || PLACEHOLDER_PATTERN.test(cell)) {
+        return '';
+      }
+      if (UNUSUAL_NUMBER_PATTERN.test(cell)) {
+        return /e/i.test(cell) ? String(Number(cell.replace(',', '.'))) : cell.normalize('NFKC');
+      }
+      const isDitto = source === 'spreadsheet' && DITTO_PATTERN.test(cell);
+      return isDitto ? (rows[rowIndex - 1]?.cells[columnIndex] ?? '') : removeMarkup(cell);
+    });
   });
 }
 
-/** True for a header row whose columns are not those of `header`. */
-function isOtherHeader(cells: string[], header: string[]): boolean {
-  if (cells.some(cell => /\d/.test(cell))) {
-    return false;
-  }
-  const fields = cells.map(cell => listHeaderFields([cell]).at(0));
-  const movedFields = fields.filter(
-    (field, index) => field && field !== listHeaderFields([header[index]]).at(0),
-  );
-  const isHeader = fields.filter(Boolean).length > cells.filter(Boolean).length / 2;
-  return isHeader && movedFields.length >= MIN_SECOND_HEADER_FIELD_COUNT;
-}
-
-/** A second table below an empty row would be misread under the header of the first. */
-function markSecondTable({ header, rows }: SourceTable): void {
-  const startIndex = rows.findIndex(
-    ({ rowNumber, cells }, index) =>
-      index > 1 && rowNumber > rows[index - 2].rowNumber + 2 && isOtherHeader(cells, header),
-  );
-  for (const row of startIndex === -1 ? [] : rows.slice(startIndex)) {
-    if (row.sheetName === rows[startIndex].sheetName) {
-      row.defect = 'In a second table with other columns. Import it as its own file';
-    }
-  }
+/** Headings would distort what the cells of their column suggest. */
+function listSampleRows(rows: SourceRow[]): string[][] {
+  const cellRows = rows.filter(row => !row.defect).map(row => row.cells);
+  const wideRows = cellRows.filter(cells => countFilledCells(cells) > 1);
+  return wideRows.length >= cellRows.length / 3 ? wideRows : cellRows;
 }
 
 function getColumnName({ header, index }: Column): string {
   return header || `Column ${index + 1}`;
 }
 
-function describeColumn(column: Column): PreviewColumn {
-  const { field = 'ignored', samples, isInferred } = column;
+export function describeColumn(column: Column, isCounted: boolean): PreviewColumn {
+  const { field = 'ignored', samples, isInferred, isCountCandidate = false } = column;
   const shortenText = (text: string) =>
     truncate(text, { length: PREVIEW_TEXT_LENGTH, omission: '…' });
   return {
@@ -122,31 +84,28 @@ function describeColumn(column: Column): PreviewColumn {
     samples: uniq(samples).slice(0, PREVIEW_SAMPLE_COUNT).map(shortenText),
     meaning: field === 'ignored' ? field : getColumnMeaning(field),
     isInferred,
+    isCounted,
+    isCountCandidate,
   };
 }
 
-/** Maps the columns of `table` to fields. Throws an AppError if none of them names a wine. */
-export function createImportTable(table: SourceTable, answers: ImportAnswers): ImportTable {
-  const { header, rows } = table;
+/** Maps the columns of a table to fields. Throws an AppError if none of them names a wine. */
+export function createImportTable(
+  { header, rows }: SourceTable,
+  answers: ImportAnswers,
+): ImportTable {
   const columnKeys = header.map(toColumnKey);
-  const source = detectSource(columnKeys);
-  if (!header.some(Boolean)) {
-    assertNoVintageColumns(rows.at(0)?.cells ?? []);
+  const source =
+    SOURCE_SIGNATURES.find(([, keys]) => intersection(columnKeys, keys).length > 0)?.[0] ??
+    'spreadsheet';
+  if (source !== 'corklight') {
+    cleanCells(rows, source);
   }
-  if (source === 'spreadsheet') {
-    replaceDittoMarks(rows);
-    markSecondTable(table);
-  }
-
-  function hasValue(cell = ''): boolean {
-    return cell !== '' && (source === 'corklight' || !PLACEHOLDER_PATTERN.test(cell));
-  }
-
-  const cellRows = rows.filter(row => !row.defect).map(row => row.cells);
+  const cellRows = listSampleRows(rows);
   const listSamples = (index: number) =>
     cellRows
       .map(cells => cells[index])
-      .filter(hasValue)
+      .filter(Boolean)
       .slice(0, SAMPLE_COUNT)
       .map(cell => cell.slice(0, MAX_SAMPLE_LENGTH));
   const columns = mapColumns({ source, header, cellRows, listSamples }, answers);
@@ -158,46 +117,13 @@ export function createImportTable(table: SourceTable, answers: ImportAnswers): I
   if (!TITLE_FIELDS.some(hasField) && !answers.columnMeanings) {
     throw new AppError('invalid-argument', MISSING_HEADER_MESSAGE);
   }
-
-  if (source === 'spreadsheet') {
-    Object.values(groupBy(rows, 'sheetName')).forEach(sheetRows =>
-      fillGroupedCells(sheetRows, columns),
-    );
-  }
-
-  const headingsBySheet = new Map<string, string>();
-
-  function createRow(row: SourceRow): ImportRow {
-    const { rowNumber, sheetName = '', defect, isFilledDown = false, cells } = row;
-    const hasSingleCell = header.length >= 3 && cells.filter(Boolean).length === 1;
-    if (hasSingleCell) {
-      headingsBySheet.set(sheetName, cells.join('').slice(0, MAX_SAMPLE_LENGTH));
-    }
-    const listFilledColumns = (field: Field) =>
-      columnsByField[field].filter(({ index }) => hasValue(cells[index]));
-    const readCell = ({ index }: Column) => unescapeFormula(cells[index]);
-    return {
-      rowNumber,
-      sheetName,
-      heading: headingsBySheet.get(sheetName) ?? sheetName,
-      defect,
-      isFilledDown,
-      hasSingleCell,
-      getCells: field => listFilledColumns(field).map(readCell),
-      getCell: field => listFilledColumns(field).map(readCell)[0] ?? '',
-      getLabeledCells: field =>
-        listFilledColumns(field).map(column =>
-          column.header ? `${column.header}: ${readCell(column)}` : readCell(column),
-        ),
-    };
-  }
-
   return {
     source,
     columnKeys,
-    rows: rows.map(createRow),
+    rows: rows.map(row => new ImportRow(row, columnsByField)),
+    columns,
+    columnsByField,
     hasField,
     getHeader: field => columnsByField[field].map(getColumnName)[0] ?? '',
-    columns: columns.map(describeColumn),
   };
 }

@@ -4,24 +4,29 @@ import {
   MAX_LOCATION_LENGTH,
 } from '@corklight/core/cellar/records';
 import round from 'lodash/round';
-import type { Field } from '../columns/columnNames';
+import { isSizeText } from '../columns/cellShapes';
+import { isBottleHeader, isCaseHeader } from '../columns/columnKeys';
+import { MONEY_FIELDS, type Field } from '../columns/columnNames';
 import type { BottleIdentity, FileBottle } from '../importFile';
 import { parseDate } from '../values/parseDate';
 import { parseCurrency, parsePrice } from '../values/parseMoney';
 import { parseDrinkWindow, parseDrinkYear, parseSizeMl } from '../values/parseValues';
-import { readCaseSize } from './readStock';
+import { countBottles, findCaseSize, isCountedInCases } from './countBottles';
 import { readVintage } from './readWine';
 import type { RowReader } from './rowReader';
-import { splitNameCell } from './splitNameCell';
 
 export function readBottleIdentity(reader: RowReader): BottleIdentity {
   const { getCell, getCells } = reader.row;
   const location = [getCell('location'), ...getCells('bin')].filter(Boolean).join(', ');
+  const { vintage, isNonVintage } = readVintage(reader);
+  const packaging = getCells('caseSize').find(isSizeText);
   return {
-    ...readVintage(reader),
+    vintage,
+    isNonVintage,
     sizeMl:
       reader.readValue('size', text => parseSizeMl(text, reader.format.sizeUnit)) ??
-      splitNameCell(reader).sizeMl,
+      reader.nameCell.sizeMl ??
+      (packaging ? parseSizeMl(packaging) : null),
     location: reader.truncateText(location, MAX_LOCATION_LENGTH),
   };
 }
@@ -45,6 +50,10 @@ function readBottleNote(reader: RowReader, hasTasting: boolean): string {
   ]);
 }
 
+function divideAmount(amount: number | null, divisor: number | null): number | null {
+  return amount !== null && divisor ? round(amount / divisor, 2) : null;
+}
+
 function readAmount(reader: RowReader, field: Field): number | null {
   const { source } = reader.format;
   // These exports never group thousands, so "29.010" is not 29,010.
@@ -53,28 +62,42 @@ function readAmount(reader: RowReader, field: Field): number | null {
     parsePrice(isUngrouped ? text.replace(/^\d+\.\d{3}$/, '$&0') : text),
   );
   // CellarTracker writes 0 for an unknown amount.
-  return amount === 0 && source === 'cellartracker' ? null : amount;
+  if (amount === null || (amount === 0 && source === 'cellartracker')) {
+    return null;
+  }
+  const header = reader.table.getHeader(field);
+  if (/cents\)?$/i.test(header)) {
+    return divideAmount(amount, 100);
+  }
+  const isOfCase = isCaseHeader(header) || (isCountedInCases(reader) && !isBottleHeader(header));
+  return isOfCase ? divideAmount(amount, findCaseSize(reader)) : amount;
 }
 
 /** Without a case size, the price of a case stays in the note. */
 function readPriceFromCase(reader: RowReader): number | null {
-  return reader.readValue('casePrice', text => {
-    const [casePrice, caseSize] = [parsePrice(text), readCaseSize(reader.row)];
-    return casePrice !== null && caseSize ? round(casePrice / caseSize, 2) : null;
+  return reader.readValue('casePrice', text =>
+    divideAmount(parsePrice(text), findCaseSize(reader)),
+  );
+}
+
+function readPriceFromTotal(reader: RowReader): number | null {
+  return reader.readValue('totalPrice', text => {
+    const bottles = countBottles(reader);
+    return divideAmount(parsePrice(text), 'count' in bottles ? Math.abs(bottles.count) : null);
   });
 }
 
 function readMoney(reader: RowReader, quantity: number) {
   const { row, format } = reader;
-  const price = readAmount(reader, 'price') ?? readPriceFromCase(reader);
+  const price =
+    readAmount(reader, 'price') ?? readPriceFromCase(reader) ?? readPriceFromTotal(reader);
   const value = readAmount(reader, 'valuation');
   // A spreadsheet's "Value" is often the price times the quantity.
   const isRowTotal =
     format.source === 'spreadsheet' && price && value && Math.abs(price * quantity - value) < 0.01;
   const currency =
     reader.readValue('currency', parseCurrency) ??
-    parseCurrency(row.getCell('price')) ??
-    parseCurrency(row.getCell('valuation')) ??
+    MONEY_FIELDS.map(row.getCell).filter(Boolean).map(parseCurrency).find(Boolean) ??
     format.currency;
   const hasCurrency = price !== null || value !== null || format.source === 'corklight';
   return { price, valuation: isRowTotal ? price : value, currency: hasCurrency ? currency : null };
@@ -87,15 +110,22 @@ function readDrunkDates(reader: RowReader): string[] {
     const dates = cell.split('|').flatMap(text => parseDate(text, format.dateOrder) ?? []);
     return dates.sort().slice(-MAX_DRUNK_DATES);
   }
-  const date = parseDate(cell, format.dateOrder) && reader.readDate('consumed');
+  const date = cell && parseDate(cell, format.dateOrder) && reader.readDate('consumed');
   return date ? [date] : [];
 }
 
 export function readBottle(reader: RowReader, quantity: number, hasTasting: boolean): FileBottle {
   const drinkWindow = reader.readValue('drinkWindow', parseDrinkWindow);
+  const { vintage, isNonVintage, sizeMl, location } = readBottleIdentity(reader);
+  const { price, valuation, currency } = readMoney(reader, quantity);
   return {
-    ...readBottleIdentity(reader),
-    ...readMoney(reader, quantity),
+    vintage,
+    isNonVintage,
+    sizeMl,
+    location,
+    price,
+    valuation,
+    currency,
     quantity,
     collectionName: reader.truncateText(
       reader.row.getCell('collection'),

@@ -1,10 +1,10 @@
 import { findFieldTerms } from '@corklight/core/knowledge/findWineTerms';
-import { normalizeText, tokenizeText } from '@corklight/core/text';
+import { containsPhrase, normalizeText, tokenizeText } from '@corklight/core/text';
 import type { WineType } from '@corklight/core/wine';
 import startCase from 'lodash/startCase';
 import { findClassification } from '../values/parseWineFacts';
 import type { RowReader } from './rowReader';
-import { cleanName, splitNameCell } from './splitNameCell';
+import { cleanName } from './splitNameCell';
 
 export interface WineNames {
   wineryName: string;
@@ -39,36 +39,32 @@ function removeWineryPrefix(name: string, wineryName: string): string {
   return hasPrefix ? name.slice(wineryName.length).replace(/^[\s\-–]+/, '') : name;
 }
 
-function containsWords(text: string, words: string): boolean {
-  return ` ${normalizeText(text)} `.includes(` ${normalizeText(words)} `);
-}
-
 /** Joins the parts of a name, without repeating one that another contains. */
 function joinNameParts(parts: string[]): string {
   return parts.filter(Boolean).reduce((name, part) => {
-    if (name === '' || containsWords(part, name)) {
+    if (name === '' || containsPhrase(part, name)) {
       return part;
     }
-    return containsWords(name, part) ? name : `${name} ${part}`;
+    return containsPhrase(name, part) ? name : `${name} ${part}`;
   }, '');
 }
 
-function isLegalCategory(cell: string): boolean {
+export function isLegalCategory(cell: string): boolean {
   return CATEGORY_PATTERN.test(normalizeText(cell).replaceAll(' ', ''));
 }
 
 /** The place that belongs in the name: an appellation, or a region such as Volnay that is one. */
 function readAppellation({ row }: RowReader, nameCell: string, { region }: WineFacts): string {
-  if (isLegalCategory(region)) {
-    return '';
-  }
-  if (row.getCell('appellation')) {
+  if (row.getCells('appellation').includes(region)) {
     return region;
+  }
+  if (nameCell) {
+    return '';
   }
   const namesItsWines = findFieldTerms(region, 'region').regions.some(({ styles }) =>
     styles.some(style => style.certainGrapes.length > 0),
   );
-  return namesItsWines && !nameCell ? region : '';
+  return namesItsWines ? region : '';
 }
 
 /** The "demi-sec" of "Blanc demi-sec", which tells a wine from its dry sibling. */
@@ -93,7 +89,7 @@ export function readNames(reader: RowReader, facts: WineFacts): WineNames {
     return { name, shortName: name, wineryName: row.getCell('winery') };
   }
   const wineryName = cleanName(row.getCell('winery'));
-  const firstPart = removeWineryPrefix(splitNameCell(reader).name, wineryName);
+  const firstPart = removeWineryPrefix(reader.nameCell.name, wineryName);
   const nameCell = row.getCell('name');
   // The name in another app's export is complete.
   if (nameCell && format.source !== 'spreadsheet') {

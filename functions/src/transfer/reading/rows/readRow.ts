@@ -1,17 +1,15 @@
-import { normalizeText } from '@corklight/core/text';
 import type { Field } from '../columns/columnNames';
 import type { RowContent } from '../importFile';
-import { isTotalRow } from './importTable';
 import { parseRating } from '../values/parseRating';
 import { parseCount } from '../values/parseValues';
 import { readBottle, readBottleIdentity } from './readBottle';
-import { findQuantityWarning, ON_WISH_LIST, readStock } from './readStock';
+import { ON_WISH_LIST, readStock } from './readStock';
 import { readTasting } from './readTasting';
 import { readWine, type FileWine } from './readWine';
 import type { RowReader } from './rowReader';
-import { HEADING_SKIP_REASON, isSectionHeading } from './sectionHeadings';
-import { EMPTY_SLOT_PATTERN } from '../values/stockWords';
+import { isAccessory, isEmptySlot } from '../values/stockWords';
 
+const UNMATCHED_WITHDRAWAL = 'More bottles out than this file shows you bought';
 const NOTE_FIELDS: Field[] = ['tastingNote', 'bottleNote', 'note'];
 
 /** A row with neither a bottle nor a rating is skipped, but the member's words on it are kept. */
@@ -49,11 +47,8 @@ function readJournalRow(reader: RowReader, wine: FileWine): RowContent {
 }
 
 function readCellarRow(reader: RowReader, wine: FileWine): RowContent {
-  const { quantity, skipReason, depletion } = readStock(reader.row, reader.format);
-  const quantityWarning = findQuantityWarning(reader.row, reader.format);
-  if (quantityWarning) {
-    reader.warnings.add(quantityWarning);
-  }
+  const { quantity, skipReason: stockReason, depletion } = readStock(reader);
+  const skipReason = reader.hasUnmatchedWithdrawal ? UNMATCHED_WITHDRAWAL : stockReason;
   const tasting = readTasting(reader);
   if (!depletion) {
     const bottle = quantity > 0 ? readBottle(reader, quantity, tasting !== undefined) : undefined;
@@ -72,23 +67,23 @@ function readCellarRow(reader: RowReader, wine: FileWine): RowContent {
 export function readRow(reader: RowReader): RowContent {
   const { row, format } = reader;
   const wine = readWine(reader);
-  const skipReason = row.defect ?? format.skipReason;
+  const skipReason = row.skipReason ?? format.skipReason;
   if (skipReason) {
     return { wine, skipReason };
   }
-  if (row.hasSingleCell && isSectionHeading(row.heading)) {
-    return { wine, skipReason: HEADING_SKIP_REASON };
+  if (row.source.isHidden && format.stockChoices.hiddenRows === 'skip') {
+    return { wine, skipReason: 'Hidden in your spreadsheet' };
   }
-  const nameWords = normalizeText(wine.name);
-  if (
-    !wine.name ||
-    (row.hasSingleCell && !nameWords) ||
-    (EMPTY_SLOT_PATTERN.test(nameWords) && !row.getCell('vintage'))
-  ) {
+  const hasOnlyName =
+    format.source === 'spreadsheet' &&
+    !wine.wineryName &&
+    !row.getCell('vintage') &&
+    !reader.nameCell.vintageText;
+  if (!wine.name || (hasOnlyName && isEmptySlot(wine.name))) {
     return { wine, skipReason: 'No wine name' };
   }
-  if (isTotalRow(row)) {
-    return { wine, skipReason: 'A total, not a wine' };
+  if (hasOnlyName && isAccessory(wine.name)) {
+    return { wine, skipReason: 'Not a wine' };
   }
   if (row.isFilledDown) {
     reader.warnings.add('An empty producer, wine or group is read as the one in the row above.');

@@ -1,19 +1,17 @@
-import { MAX_QUANTITY } from '@corklight/core/cellar/records';
-import { formatCount, normalizeText } from '@corklight/core/text';
+import { formatCount } from '@corklight/core/text';
 import { parseDecimal } from '../../../../../server_core/tables/parseDecimal';
-import { isCount } from '../columns/cellShapes';
-import type { FileFormat } from './detectFormat';
-import type { ImportRow } from './importTable';
-import { parseDate } from '../values/parseDate';
-import { parseBoolean, parseCaseSize, parseCount, parseQuantity } from '../values/parseValues';
-import { isStatusHeading } from './sectionHeadings';
-import { splitNameCell } from './splitNameCell';
+import { parseBoolean, parseCount, parseFlag } from '../values/parseValues';
+import { isOutflow, type StockStatus } from '../values/stockWords';
+import { countBottles, findQuantityField } from './countBottles';
+import type { RowReader } from './rowReader';
 import {
-  CONSUMED_PATTERN,
-  ORDERED_PATTERN,
-  PURCHASED_PATTERN,
-  WISH_LIST_PATTERN,
-} from '../values/stockWords';
+  hasDrunkDate,
+  hasDrunkFlag,
+  hasDrunkNote,
+  readBottleCount,
+  readDrunkCount,
+  readStatus,
+} from './stockCells';
 
 export interface Stock {
   quantity: number;
@@ -21,115 +19,109 @@ export interface Stock {
   skipReason: string | null;
   /** `marked`: the row describes a consumed bottle. `counted`: it states that none remain. */
   depletion?: 'marked' | 'counted';
+  /** The bottles that a ledger's row takes from the purchases in other rows. */
+  withdrawalCount?: number;
 }
 
 const ON_ORDER = 'On order';
 const ALREADY_DRUNK = 'Already drunk';
 export const ON_WISH_LIST = 'On your wish list';
 
-const SMALLEST_USUAL_CASE_SIZE = 6;
 /** The values of CellarTracker's BottleState column. */
 const BOTTLE_STATES = { pending: -1, consumed: 0, inStock: 1 };
 
-function readStatus({ getCell, heading }: ImportRow): string {
-  return normalizeText(getCell('status') || (heading && isStatusHeading(heading) ? heading : ''));
+function readBottleState({ row, format }: RowReader): number | null {
+  return format.hasField('bottleState')
+    ? parseDecimal(row.getCell('bottleState'))
+    : BOTTLE_STATES.inStock;
 }
 
-function isOnOrder(row: ImportRow, { quantityField }: FileFormat): boolean {
-  const { getCell, getCells } = row;
+function isOnOrder(reader: RowReader): boolean {
+  const { getCell, getCells } = reader.row;
   return (
-    parseDecimal(getCell('bottleState')) === BOTTLE_STATES.pending ||
+    readBottleState(reader) === BOTTLE_STATES.pending ||
     [...getCells('location'), ...getCells('bin')].some(cell => /^\(pending\)$/i.test(cell)) ||
-    parseBoolean(getCell('delivered')) === false ||
-    getCell('delivered') === '0' ||
-    ORDERED_PATTERN.test(readStatus(row)) ||
+    parseFlag(getCell('delivered')) === false ||
     parseBoolean(getCell('pending')) === true ||
-    (quantityField === null && Boolean(parseCount(getCell('pending'))))
+    (reader.format.quantityField === null && Boolean(parseCount(getCell('pending'))))
   );
-}
-
-function hasDrunkDate(row: ImportRow, format: FileFormat): boolean {
-  return parseDate(row.getCell('consumed'), format.dateOrder) !== null;
-}
-
-function hasDrunkFlag(row: ImportRow): boolean {
-  return row.getCells('consumed').some(parseBoolean);
-}
-
-function hasDrunkMark(row: ImportRow, format: FileFormat): boolean {
-  return hasDrunkFlag(row) || hasDrunkDate(row, format);
 }
 
 /** True if the row's drunk mark is about one bottle, and others can remain. */
-function isPartlyDrunk(row: ImportRow, format: FileFormat): boolean {
+function isPartlyDrunk({ row, format }: RowReader): boolean {
   const { source, quantityField, isConsumptionLog, hasZeroQuantity, hasOpenedColumn } = format;
-  const isAboutOneBottle = hasDrunkFlag(row) ? hasOpenedColumn : hasDrunkDate(row, format);
-  if (source !== 'spreadsheet' || !quantityField || !isAboutOneBottle) {
+  const isAboutOneBottle = hasDrunkFlag(row)
+    ? hasOpenedColumn ||
+      Boolean(format.stockChoices.quantityMeaning && /^x$/i.test(row.getCell('consumed')))
+    : hasDrunkDate(row);
+  if (source !== 'spreadsheet' || !isAboutOneBottle) {
     return false;
   }
-  const quantity = parseQuantity(row.getCell(quantityField)) ?? 0;
-  return hasZeroQuantity ? quantity > 0 : quantity > 1 && !isConsumptionLog;
+  const quantity = readBottleCount(row, quantityField);
+  const isLog = isConsumptionLog && quantityField !== 'purchasedQuantity';
+  return hasZeroQuantity ? quantity > 0 : quantity > 1 && !isLog;
 }
 
-function isMarkedConsumed(row: ImportRow, format: FileFormat): boolean {
-  const { getCell } = row;
+function isMarkedConsumed(reader: RowReader, status: StockStatus | null): boolean {
+  const { row, format } = reader;
+  if (parseFlag(row.getCell('isRemoved')) ?? row.getCell('isRemoved') !== '') {
+    return true;
+  }
   // A count of remaining bottles outranks the date on which an earlier one was opened.
-  if (format.quantityField === 'remainingQuantity' || format.source === 'corklight') {
+  if (findQuantityField(reader) === 'remainingQuantity' || format.source === 'corklight') {
     return false;
   }
+  const isOpened = status === 'opened' || (format.source === 'spreadsheet' && hasDrunkNote(row));
   return (
-    parseDecimal(getCell('bottleState')) === BOTTLE_STATES.consumed ||
-    CONSUMED_PATTERN.test(readStatus(row)) ||
-    parseBoolean(getCell('isInStock')) === false ||
-    getCell('isInStock') === '0' ||
-    (hasDrunkMark(row, format) && !isPartlyDrunk(row, format)) ||
-    (format.quantityField === null && Boolean(parseCount(getCell('consumed'))))
+    readBottleState(reader) === BOTTLE_STATES.consumed ||
+    status === 'consumed' ||
+    (isOpened && !format.hasZeroQuantity && readBottleCount(row, format.quantityField) <= 1) ||
+    !(parseFlag(row.getCell('isInStock')) ?? !format.hasStockCheckmarks) ||
+    ((hasDrunkFlag(row) || hasDrunkDate(row)) && !isPartlyDrunk(reader)) ||
+    (format.quantityField === null && readDrunkCount(row) > 0)
   );
 }
 
-export function readCaseSize({ getCell }: ImportRow): number | null {
-  return parseCount(getCell('caseSize')) ?? parseCaseSize(getCell('caseSize') || getCell('size'));
-}
-
-/** Returns null if the row counts cases of an unknown size. */
-function addCases(row: ImportRow, bottleCount: number): number | null {
-  const caseCount = parseDecimal(row.getCell('caseCount')) ?? 0;
-  const caseSize = readCaseSize(row);
-  const includesCases = bottleCount >= caseCount * (caseSize ?? SMALLEST_USUAL_CASE_SIZE);
-  if (includesCases) {
-    return bottleCount;
-  }
-  return caseSize === null ? null : Math.round(caseCount * caseSize) + bottleCount;
-}
-
 /** Counts the bottles that the row's quantity includes although they are not in stock. */
-function countDeductedBottles(row: ImportRow, format: FileFormat): number {
-  if (format.quantityField === 'purchasedQuantity') {
-    const countCell = row.getCells('consumed').find(isCount) ?? '';
-    return parseCount(countCell) ?? (hasDrunkMark(row, format) ? 1 : 0);
+function countDeductedBottles(reader: RowReader): number {
+  const { row, format } = reader;
+  const field = findQuantityField(reader);
+  const isPurchased =
+    field === 'purchasedQuantity' ||
+    field !== format.quantityField ||
+    format.stockChoices.quantityMeaning === 'purchased';
+  if (isPurchased) {
+    return readDrunkCount(row) || Number(isPartlyDrunk(reader));
   }
-  return format.quantityField === 'totalQuantity' ? (parseCount(row.getCell('pending')) ?? 0) : 0;
+  if (field === 'quantity' && isPartlyDrunk(reader)) {
+    reader.warnings.add(
+      'The quantity is read as the bottles you have now, so drunk ones aren’t subtracted.',
+    );
+  }
+  return field === 'totalQuantity' ? (parseCount(row.getCell('pending')) ?? 0) : 0;
 }
 
-function countStock(row: ImportRow, format: FileFormat): Stock {
-  const { getCell } = row;
-  const { quantityField } = format;
-  const hasCases = Boolean(parseDecimal(getCell('caseCount')));
-  const statedText = quantityField && getCell(quantityField);
-  const text = hasCases
-    ? statedText || '0'
-    : (statedText ?? String(splitNameCell({ row, format }).quantity ?? 1));
-  const bottleCount = parseQuantity(text);
-  const count = bottleCount === null ? null : addCases(row, bottleCount);
-  if (count === null && bottleCount !== null) {
-    return { quantity: 0, skipReason: 'Counted in cases, with no case size' };
+function createWithdrawal(withdrawalCount: number): Stock {
+  const skipReason = `${formatCount(withdrawalCount, 'bottle')} out, subtracted from what you bought`;
+  return { quantity: 0, skipReason, depletion: 'marked', withdrawalCount };
+}
+
+function countStock(reader: RowReader, isWithdrawal: boolean): Stock {
+  const bottles = countBottles(reader);
+  if ('skipReason' in bottles) {
+    // A log of opened bottles often has no quantity.
+    const isOneBottle =
+      isWithdrawal && !reader.row.getCell(findQuantityField(reader) ?? 'quantity');
+    return isOneBottle ? createWithdrawal(1) : { quantity: 0, skipReason: bottles.skipReason };
   }
-  if (count === null || count > MAX_QUANTITY) {
-    const invalidReason = `The quantity isn’t a whole number from 0 to ${MAX_QUANTITY}`;
-    return { quantity: 0, skipReason: text ? invalidReason : 'No quantity' };
+  const balance = isWithdrawal
+    ? -Math.abs(bottles.count) || -readDrunkCount(reader.row)
+    : bottles.count - countDeductedBottles(reader) - reader.withdrawnCount;
+  if (balance < 0 && reader.format.isLedger) {
+    return createWithdrawal(-balance);
   }
-  const pendingCount = parseCount(getCell('pending')) ?? 0;
-  const quantity = Math.max(0, count - countDeductedBottles(row, format));
+  const quantity = Math.max(0, balance);
+  const pendingCount = parseCount(reader.row.getCell('pending')) ?? 0;
   if (pendingCount > 0) {
     const partialReason = `${formatCount(pendingCount, 'more bottle')} on order`;
     return { quantity, skipReason: quantity > 0 ? partialReason : ON_ORDER };
@@ -139,40 +131,42 @@ function countStock(row: ImportRow, format: FileFormat): Stock {
     : { quantity, skipReason: ALREADY_DRUNK, depletion: 'counted' };
 }
 
-/** Returns a warning if a spreadsheet's quantity has a second plausible meaning. */
-export function findQuantityWarning(row: ImportRow, format: FileFormat): string | null {
-  const { getCell } = row;
-  if (format.source !== 'spreadsheet' || format.quantityField !== 'quantity') {
-    return null;
+/** Returns why the row's bottles were never the member's, or cannot be counted. */
+function findExclusion(reader: RowReader, status: StockStatus | null): string | null {
+  const { row, format } = reader;
+  if (status === 'ordered' || isOnOrder(reader)) {
+    return ON_ORDER;
   }
-  const canIncludeDrunkBottles =
-    parseCount(getCell('consumed')) ||
-    isPartlyDrunk(row, format) ||
-    PURCHASED_PATTERN.test(readStatus(row));
-  if (canIncludeDrunkBottles && !format.hasField('purchasedQuantity')) {
-    return 'The quantity is read as the bottles you have now, so drunk ones aren’t subtracted.';
+  if (status === 'cancelled') {
+    return 'Cancelled or returned';
   }
-  return parseCaseSize(getCell('size')) && !format.hasField('caseCount')
-    ? 'The quantity is read as bottles, not cases.'
-    : null;
+  if (status === 'wishList' || parseFlag(row.getCell('isOnWishList'))) {
+    return ON_WISH_LIST;
+  }
+  if (format.hasMovementWords && !format.hasSignedQuantity && !status && row.getCell('status')) {
+    return `We can’t tell if “${row.getCell('status').slice(0, 40)}” adds or removes bottles`;
+  }
+  return Object.values(BOTTLE_STATES).includes(readBottleState(reader) ?? NaN)
+    ? null
+    : 'Its BottleState isn’t 1, which means in stock';
 }
 
 /** Returns how many of the row's bottles the member has now. */
-export function readStock(row: ImportRow, format: FileFormat): Stock {
-  if (isOnOrder(row, format)) {
-    return { quantity: 0, skipReason: ON_ORDER };
+export function readStock(reader: RowReader): Stock {
+  const { row, format } = reader;
+  const status = format.source === 'spreadsheet' || row.getCell('status') ? readStatus(row) : null;
+  const skipReason = findExclusion(reader, status);
+  if (skipReason) {
+    return { quantity: 0, skipReason };
   }
-  if (isMarkedConsumed(row, format)) {
-    return { quantity: 0, skipReason: ALREADY_DRUNK, depletion: 'marked' };
+  if (row.source.struckCells?.includes(row.getTitleCells()[0])) {
+    return { quantity: 0, skipReason: 'Crossed out', depletion: 'marked' };
   }
-  if (WISH_LIST_PATTERN.test(readStatus(row)) || parseBoolean(row.getCell('isOnWishList'))) {
-    return { quantity: 0, skipReason: ON_WISH_LIST };
+  if (!status && row.getCell('status') && !format.isLedger) {
+    reader.warnings.add('A wine whose status we don’t know is counted as in your cellar.');
   }
-  if (
-    format.hasField('bottleState') &&
-    parseDecimal(row.getCell('bottleState')) !== BOTTLE_STATES.inStock
-  ) {
-    return { quantity: 0, skipReason: 'Its BottleState isn’t 1, which means in stock' };
-  }
-  return countStock(row, format);
+  const isWithdrawal = format.hasMovementWords && isOutflow(status);
+  return !isWithdrawal && isMarkedConsumed(reader, status) && !format.hasSignedQuantity
+    ? { quantity: 0, skipReason: ALREADY_DRUNK, depletion: 'marked' }
+    : countStock(reader, isWithdrawal);
 }

@@ -1,4 +1,5 @@
 import { estimateWine } from '@corklight/core/knowledge/estimateWine';
+import { isWineColor } from '@corklight/core/knowledge/inferWineType';
 import { findFieldTerms } from '@corklight/core/knowledge/findWineTerms';
 import {
   MAX_GRAPE_COUNT,
@@ -13,12 +14,10 @@ import uniq from 'lodash/uniq';
 import { parseDecimal } from '../../../../../server_core/tables/parseDecimal';
 import { parseAbv, parseVintage } from '../../../../../server_core/wineValues';
 import type { Field } from '../columns/columnNames';
-import type { ImportRow } from './importTable';
 import { parseGrapes, parseWineType } from '../values/parseWineFacts';
-import { readNames, type WineNames } from './readNames';
+import type { ImportRow } from './importRow';
+import { isLegalCategory, readNames, type WineNames } from './readNames';
 import type { RowReader } from './rowReader';
-import { isSectionHeading } from './sectionHeadings';
-import { splitNameCell } from './splitNameCell';
 
 /** A wine as the file states it. Unstated text is empty. */
 export interface FileWine extends WineNames {
@@ -27,6 +26,8 @@ export interface FileWine extends WineNames {
   region: string;
   grapes: string[];
   abv: number | null;
+  /** True if `shortName` also fits another wine of the file. */
+  hasNamesake?: boolean;
   /** Only Corklight's own exports state the fields below. */
   exportedId: string;
   knownTaste?: Taste;
@@ -59,30 +60,30 @@ function readGrapes({ row, format }: RowReader, typeText: string): string[] {
     : findFieldTerms(typeText).grapes.map(({ label }) => label);
 }
 
-/** The type in a section heading or sheet name applies unless the row suggests another. */
-function readHeadingType(
-  { heading, sheetName }: ImportRow,
-  wine: Omit<WineDescription, 'type' | 'country'>,
-): WineType | null {
-  const headingType = parseWineType(heading);
-  // A row of one cell can also be a wine.
-  if (!headingType || (heading !== sheetName && !isSectionHeading(heading))) {
-    return null;
-  }
-  const estimatedType = estimateWine(wine).type ?? headingType;
-  return estimatedType === headingType ? headingType : null;
-}
-
-/** A spreadsheet's color column calls Champagne and Sauternes white. */
-function refineWhiteType({ format }: RowReader, wine: Pick<FileWine, 'name' | 'region'>): WineType {
-  const estimatedType = format.hasColorColumn ? estimateWine(wine).type : null;
-  if (estimatedType !== 'sparkling' && estimatedType !== 'dessert') {
-    return 'white';
+/** A spreadsheet's color column calls Champagne and Sauternes white, and Port red. */
+function refineColor(
+  { format }: RowReader,
+  color: WineType,
+  wine: Pick<FileWine, 'name' | 'region'>,
+): WineType {
+  if (format.source !== 'spreadsheet') {
+    return color;
   }
   // A style term alone is weak evidence: a German Blanc de Noir is still.
   const { regions, types } = findFieldTerms(wine.name);
-  const name = [...regions, ...types].flatMap(term => term.tokens).join(' ');
-  return estimateWine({ ...wine, name }).type === estimatedType ? estimatedType : 'white';
+  const places = [...regions, ...findFieldTerms(wine.region, 'region').regions];
+  const candidateTypes = [...types, ...places.flatMap(place => place.styles.slice(0, 1))]
+    .map(term => term.type)
+    .filter(type => !isWineColor(type) && !format.statedTypes.includes(type));
+  const type = candidateTypes.find(candidate => color !== 'red' || candidate === 'fortified');
+  return type && estimateWine(wine).type === type ? type : color;
+}
+
+function readKnownTaste({ getCell }: ImportRow): Taste | undefined {
+  return getCell('wineBody')
+    ? tasteSchema.safeParse(mapValues(WINE_TASTE_FIELDS, field => parseDecimal(getCell(field))))
+        .data
+    : undefined;
 }
 
 /** `name` is empty if the row names no wine. */
@@ -91,31 +92,41 @@ export function readWine(reader: RowReader): FileWine {
   const truncateName = (text: string) => reader.truncateText(text, MAX_WINE_NAME_LENGTH);
   // CellarTracker's Locale is "Country, Region, SubRegion, Appellation".
   const [localeCountry, ...localeRegions] = getCell('locale').split(', ');
+  const places = [...getCells('appellation'), ...getCells('region')];
   const region = truncateName(
-    localeRegions.at(-1) ?? (getCell('appellation') || getCell('region')),
+    localeRegions.at(-1) ?? places.find(place => !isLegalCategory(place)) ?? getCell('region'),
   );
-  const taste = mapValues(WINE_TASTE_FIELDS, field => parseDecimal(getCell(field)));
   const typeText = truncateName(uniq(getCells('type')).join(' '));
-  const type = parseWineType(typeText);
+  const blendText =
+    /\bblend\b/i.test(getCell('grapes')) && reader.format.source === 'spreadsheet'
+      ? truncateName(getCell('grapes'))
+      : '';
+  const type = parseWineType(typeText || blendText);
   const grapes = readGrapes(reader, typeText).slice(0, MAX_GRAPE_COUNT).map(truncateName);
-  const names = mapValues(readNames(reader, { type, typeText, region, grapes }), truncateName);
-  const statedType =
-    type === 'white' ? refineWhiteType(reader, { name: names.name, region }) : type;
+  const names = readNames(reader, { type, typeText, region, grapes });
+  const name = truncateName(names.name);
   return {
-    ...names,
-    type: statedType ?? readHeadingType(reader.row, { ...names, region, grapes }),
+    name,
+    shortName: truncateName(names.shortName),
+    wineryName: truncateName(names.wineryName),
+    type: type && isWineColor(type) ? refineColor(reader, type, { name, region }) : type,
     country: truncateName(getCell('country') || localeCountry),
     region,
     grapes,
     abv: reader.readValue('abv', parseAbv),
     exportedId: getCell('wineId'),
-    knownTaste: taste.body === null ? undefined : tasteSchema.safeParse(taste).data,
+    knownTaste: readKnownTaste(reader.row),
   };
 }
 
+/** A year in a date format is the first of January. */
+function parseVintageCell(text: string): Vintage | null {
+  return parseVintage(text.replace(NON_VINTAGE_PATTERN, 'NV').replace(/-01-01$/, ''));
+}
+
 export function readVintage(reader: RowReader): Vintage {
-  const vintage = reader.row.getCell('vintage')
-    ? reader.readValue('vintage', text => parseVintage(text.replace(NON_VINTAGE_PATTERN, 'NV')))
-    : parseVintage(splitNameCell(reader).vintageText);
-  return vintage ?? UNKNOWN_VINTAGE;
+  const { vintageText } = reader.nameCell;
+  const vintage =
+    reader.readValue('vintage', parseVintageCell) ?? (vintageText && parseVintage(vintageText));
+  return vintage || UNKNOWN_VINTAGE;
 }

@@ -3,7 +3,9 @@ import type { AmbiguousDate } from '@corklight/core/transfer/imports';
 import uniq from 'lodash/uniq';
 import type { Field } from '../columns/columnNames';
 import type { FileFormat } from './detectFormat';
-import type { ImportRow, ImportTable } from './importTable';
+import type { ImportRow } from './importRow';
+import type { ImportTable } from './importTable';
+import { splitNameCell, type NameCell } from './splitNameCell';
 import { findAmbiguousDate, parseDate } from '../values/parseDate';
 
 /** Parses the cells of one row, and records each value that cannot be stored as written. */
@@ -11,13 +13,20 @@ export class RowReader {
   readonly warnings = new Set<string>();
   /** "Header: text" for each unreadable cell, to be kept in the record's note. */
   readonly unparsedCells: string[] = [];
+  readonly nameCell: NameCell;
   ambiguousDate: AmbiguousDate | null = null;
+  /** The bottles that other rows of a ledger take from this one. */
+  withdrawnCount = 0;
+  /** True if this row of a ledger takes more bottles than the file's purchases hold. */
+  hasUnmatchedWithdrawal = false;
 
   constructor(
     readonly row: ImportRow,
     readonly format: FileFormat,
-    private readonly table: ImportTable,
-  ) {}
+    readonly table: ImportTable,
+  ) {
+    this.nameCell = splitNameCell(row, format);
+  }
 
   readValue<Value>(field: Field, parseText: (text: string) => Value | null): Value | null {
     const text = this.row.getCell(field);
@@ -31,7 +40,7 @@ export class RowReader {
   }
 
   readDate(field: Field): string | null {
-    if (!this.format.isDateOrderProven) {
+    if (!this.format.isDateOrderProven && this.row.getCell(field)) {
       this.ambiguousDate ??= findAmbiguousDate(this.row.getCell(field));
     }
     return this.readValue(field, text => parseDate(text, this.format.dateOrder));

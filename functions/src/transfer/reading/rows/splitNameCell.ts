@@ -1,8 +1,10 @@
 import { MAX_WINE_NAME_LENGTH } from '@corklight/core/privateWine';
-import { parseCount, parseSizeMl } from '../values/parseValues';
-import type { RowReader } from './rowReader';
+import { parseQuantity } from '../values/parseQuantity';
+import { parseSizeMl } from '../values/parseValues';
+import type { FileFormat } from './detectFormat';
+import type { ImportRow } from './importRow';
 
-interface NameCell {
+export interface NameCell {
   name: string;
   vintageText: string;
   sizeMl: number | null;
@@ -18,13 +20,17 @@ const VINTAGE_IN_NAME_PATTERNS = [
   /^((?:19|20)\d\d|N\.?V\.?)(?= )/i,
   new RegExp(`${NOT_AFTER_NAME_WORD},? \\(?(19[6-9]\\d|20[0-4]\\d)\\)?(?=,? )`, 'i'),
 ];
-/** "2 x Musar", "Musar x3" and "Musar (6 bottles)". */
+/** "2 x Musar", "6 bottles of Musar", "Musar (6 magnums, OWC)", "Musar - 3" and "Musar x3". */
 const QUANTITY_IN_NAME_PATTERNS = [
-  /^(\d\d? ?[x×]) /i,
-  /(?:,| -)? \(?([x×] ?\d\d?|\d\d? ?\p{L}+\.?)\)?$/iu,
+  /^(\d\d? ?[x×](?: ?[\d.,]+ ?[mc]?l)?) /i,
+  /^(\d\d? (?:half[ -]|double )?\p{L}{3,}\.?) (?:of |de |di )?/iu,
+  / \((\d\d?(?!\d)[^(),]*)(?:,[^()]*)?\)/,
+  /(?:[,:]| [-–]) (\d\d?(?!\d)[^,:–-]*)$/,
+  /(?:,| [-–])? \(?([x×] ?\d\d?|\d\d? ?[x×] ?[\d.,]+ ?[mc]?l|\d\d? ?\p{L}+\.?)\)?$/iu,
 ];
+const LIST_MARKER_PATTERN = /^([-–•*]|\d{1,3}\)) /;
 const SIZE_IN_NAME_PATTERNS = [
-  /(?:,| -)? \(?((?:magnum )?[\d.,]+ ?[mc]?l|(?:double )?magnum|half bottle|demi-bouteille)\)?(?=$| (?:19|20)\d\d$)/i,
+  /(?:,| -)? \(?((?:magnum |\d\d? ?[x×] ?)?[\d.,]+ ?[mc]?l|(?:double )?magnum|half bottle|demi-bouteille)\)?(?=$| (?:19|20)\d\d$)/i,
   / \(([\p{L} ]+)\)/u,
 ];
 
@@ -43,8 +49,14 @@ function extractPart(name: string, patterns: RegExp[], isValid: (text: string) =
     : { text: '', remainder: name };
 }
 
+/** Returns undefined unless `text` counts bottles of one size. */
+function parseNameQuantity(text: string) {
+  const parts = parseQuantity(text);
+  return parts?.length === 1 && parts[0].bottleCount > 0 ? parts[0] : undefined;
+}
+
 /** Separates a quantity, size and vintage from the name cell, unless their own columns state others. */
-export function splitNameCell({ row, format }: Pick<RowReader, 'row' | 'format'>): NameCell {
+export function splitNameCell(row: ImportRow, format: FileFormat): NameCell {
   const cell = cleanName(row.getCell(format.hasField('name') ? 'name' : 'designation'));
   const isSpreadsheet = format.source === 'spreadsheet';
   const statedVintage = row.getCell('vintage');
@@ -52,7 +64,12 @@ export function splitNameCell({ row, format }: Pick<RowReader, 'row' | 'format'>
   const sizePatterns = isSpreadsheet && !row.getCell('size') ? SIZE_IN_NAME_PATTERNS : [];
   const vintagePatterns =
     isSpreadsheet || !format.hasField('vintage') ? VINTAGE_IN_NAME_PATTERNS : [];
-  const quantity = extractPart(cell, quantityPatterns, parseCount);
+  const quantity = extractPart(
+    isSpreadsheet ? cell.replace(LIST_MARKER_PATTERN, '') : cell,
+    quantityPatterns,
+    parseNameQuantity,
+  );
+  const bottles = parseNameQuantity(quantity.text);
   const size = extractPart(quantity.remainder, sizePatterns, parseSizeMl);
   const vintage = extractPart(
     size.remainder,
@@ -62,7 +79,7 @@ export function splitNameCell({ row, format }: Pick<RowReader, 'row' | 'format'>
   return {
     name: vintage.remainder,
     vintageText: vintage.text,
-    sizeMl: parseSizeMl(size.text),
-    quantity: parseCount(quantity.text),
+    sizeMl: size.text ? parseSizeMl(size.text) : (bottles?.sizeMl ?? null),
+    quantity: bottles?.bottleCount ?? null,
   };
 }

@@ -3,11 +3,8 @@ import { MAX_IMPORT_BYTES } from '@corklight/core/transfer/imports';
 import { Unzip, UnzipInflate, zipSync } from 'fflate';
 import sumBy from 'lodash/sumBy';
 import readExcelFile from 'read-excel-file/universal';
-
-export interface Worksheet {
-  name: string;
-  cellRows: string[][];
-}
+import { parseCellAddress, readSheetFormats } from './readSheetFormats';
+import { buildWorksheet, type Worksheet } from './worksheet';
 
 const MAX_UNPACKED_BYTES = 64 * 1024 * 1024;
 /** The library fills the rectangle between A1 and the last cell of each sheet. */
@@ -52,11 +49,6 @@ function unpackXmlFiles(bytes: Uint8Array): Record<string, Buffer> {
   return Object.fromEntries(files);
 }
 
-/** "A" is 1, and "AA" is 27. */
-function parseColumnNumber(letters: string): number {
-  return [...letters].reduce((number, letter) => 26 * number + parseInt(letter, 36) - 9, 0);
-}
-
 function countGridCells(xml: Buffer): number {
   let rowCount = 0;
   let filledRowCount = 0;
@@ -65,28 +57,30 @@ function countGridCells(xml: Buffer): number {
     rowCount = Math.max(rowCount, Number(digits));
     if (letters && !tag.endsWith('/>')) {
       filledRowCount = rowCount;
-      filledColumnCount = Math.max(filledColumnCount, parseColumnNumber(letters));
+      filledColumnCount = Math.max(
+        filledColumnCount,
+        parseCellAddress(letters + digits).columnIndex + 1,
+      );
     }
   }
   return rowCount + filledRowCount * filledColumnCount;
 }
 
-function formatCell(value: unknown): string {
-  if (value instanceof Date) {
-    return value.toJSON()?.slice(0, 10) ?? '';
-  }
-  // Removes the binary rounding error of a formula's result.
-  const roundedValue = typeof value === 'number' ? Number(value.toPrecision(14)) : value;
-  return String(roundedValue ?? '')
-    .replace(/\r\n?/g, '\n')
-    .normalize('NFC');
+/** LibreOffice writes `date1904="true"`, and the library recognizes only "1". */
+function normalizeDateSystem(workbookXml: Buffer): Buffer {
+  return Buffer.from(workbookXml.toString().replace('date1904="true"', 'date1904="1"'));
 }
 
 async function readSheets(bytes: Uint8Array): Promise<Worksheet[]> {
   const files = unpackXmlFiles(bytes);
+  if (files['content.xml']) {
+    const message = 'This file is an OpenDocument spreadsheet (.ods). Save it as .xlsx or CSV.';
+    throw new AppError('invalid-argument', message);
+  }
   if (sumBy(Object.values(files), countGridCells) > MAX_GRID_CELL_COUNT) {
     throw createSizeError('spans more than 10 million cells');
   }
+  files['xl/workbook.xml'] = normalizeDateSystem(files['xl/workbook.xml']);
   // The library gets only the files that were measured.
   const sheets = await readExcelFile(zipSync(files, { level: 0 }));
   const textLength = sumBy(sheets, ({ data }) =>
@@ -95,13 +89,11 @@ async function readSheets(bytes: Uint8Array): Promise<Worksheet[]> {
   if (textLength > MAX_IMPORT_BYTES) {
     throw createSizeError('holds more than 10 MB of text');
   }
-  return sheets.map(({ sheet, data }) => ({
-    name: sheet,
-    cellRows: data.map(values => values.map(formatCell)),
-  }));
+  const formats = readSheetFormats(files);
+  return sheets.map(({ sheet, data }) => buildWorksheet(sheet, data, formats.get(sheet)));
 }
 
-/** Reads the cells of an .xlsx file as text. Dates become `YYYY-MM-DD`. */
+/** Reads the cells of an .xlsx file as text. */
 export async function readWorkbook(bytes: Uint8Array): Promise<Worksheet[]> {
   try {
     return await readSheets(bytes);

@@ -1,41 +1,29 @@
 import { AppError } from '@corklight/core/errors';
-import { normalizeText } from '@corklight/core/text';
 import { MAX_IMPORT_ROWS, type ImportPreview } from '@corklight/core/transfer/imports';
-import intersection from 'lodash/intersection';
-import maxBy from 'lodash/maxBy';
-import {
-  assertRowCount,
-  createTableBuilder,
-  HEADER_SEARCH_ROW_COUNT,
-  readTableWithLayout,
-  type Table,
-  type TableRow,
-} from '../../../../../server_core/tables/readTable';
-import { toSpreadsheetKey } from '../columns/columnKeys';
-import { FIELDS_BY_KEY } from '../columns/columnNames';
-import { findLayout, listHeaderFields, MISSING_HEADER_MESSAGE } from './findLayout';
-import type { Worksheet } from './readWorkbook';
-import { CONSUMED_PATTERN, WISH_LIST_PATTERN } from '../values/stockWords';
+import sumBy from 'lodash/sumBy';
+import { memoizeByKey } from '../../../../../server_core/memoizeByKey';
+import { assertRowCount, readCellRows } from '../../../../../server_core/tables/readTable';
+import { findKnownField, toSpreadsheetKey } from '../columns/columnKeys';
+import { findLayout, MISSING_HEADER_MESSAGE } from './findLayout';
+import { findTables, type TableRow } from './findTables';
+import { selectDefaultSheets, type Sheet } from './selectSheets';
+import type { Worksheet } from './worksheet';
 
-export interface SourceRow extends Omit<TableRow, 'getCell'> {
-  sheetName?: string;
-  /** True if an empty cell took the value of a row above. */
-  isFilledDown?: boolean;
+export interface SourceRow extends TableRow {
+  /** Empty unless the file has several sheets. */
+  sheetName: string;
+  /** The titles above the row's table. Rows that continue one list share the array. */
+  titles: string[];
 }
 
-/** The cells of a text file, or of the selected sheets of a workbook. */
+/** The tables of a text file, or of the selected sheets of a workbook, under one header. */
 export interface SourceTable {
   header: string[];
   rows: SourceRow[];
   sheets: ImportPreview['sheets'];
 }
 
-interface SheetTable extends Table {
-  name: string;
-}
-
 const MAX_COLUMN_COUNT = 500;
-const MIN_SHARED_FIELD_SHARE = 0.7;
 
 function assertColumnCount(columnCount: number): void {
   if (columnCount > MAX_COLUMN_COUNT) {
@@ -43,81 +31,68 @@ function assertColumnCount(columnCount: number): void {
   }
 }
 
-export function readTextTable(bytes: Uint8Array): SourceTable {
-  const { header, rows } = readTableWithLayout(bytes, {
+export function readTextSheet(bytes: Uint8Array): Worksheet {
+  const { layout, rows } = readCellRows(bytes, {
     findLayout,
     missingHeaderMessage: MISSING_HEADER_MESSAGE,
     maxRowCount: MAX_IMPORT_ROWS,
   });
-  assertColumnCount(header.length);
-  return { header, rows, sheets: [] };
+  assertColumnCount(layout.header.length);
+  return { name: '', isHidden: false, rows };
 }
 
-function buildSheetTables({ name, cellRows }: Worksheet): SheetTable[] {
-  const layout = findLayout(cellRows.slice(0, HEADER_SEARCH_ROW_COUNT));
-  if (!layout) {
-    return [];
-  }
-  const { table, addRow } = createTableBuilder(layout, MAX_IMPORT_ROWS);
-  cellRows.forEach(addRow);
-  return table.rows.length > 0 ? [{ ...table, name }] : [];
-}
-
-/** The main sheet and those like it, such as Reds and Whites, but no summary or wish list. */
-function selectDefaultSheets(tables: SheetTable[]): SheetTable[] {
-  const stockTables = tables.filter(({ name }) =>
-    [CONSUMED_PATTERN, WISH_LIST_PATTERN].every(pattern => !pattern.test(normalizeText(name))),
-  );
-  const candidates = (stockTables.length > 0 ? stockTables : tables).map(table => ({
-    table,
-    fields: listHeaderFields(table.header),
-  }));
-  const mainFields = maxBy(candidates, ({ fields }) => fields.length)?.fields ?? [];
-  return candidates
-    .filter(
-      ({ fields }) =>
-        intersection(fields, mainFields).length >= MIN_SHARED_FIELD_SHARE * mainFields.length,
-    )
-    .map(({ table }) => table);
-}
-
-/** Identifies each column across sheets, by its field or key and its position among equals. */
+/** Identifies each column across tables, by its field or key and its position among equals. */
 function listColumnIds(header: string[]): string[] {
   const occurrenceCounts = new Map<string, number>();
-  return header.map(toSpreadsheetKey).map(key => {
-    const name = FIELDS_BY_KEY.get(key) ?? key;
+  return header.map(cell => {
+    const name = findKnownField(cell) ?? toSpreadsheetKey(cell);
     occurrenceCounts.set(name, (occurrenceCounts.get(name) ?? 0) + 1);
     return `${name} ${occurrenceCounts.get(name)}`;
   });
 }
 
-/** Joins the sheets in `sheetNames`, or the default ones, into one table. */
+function countRows({ tables }: Sheet): number {
+  return sumBy(tables, table => table.rows.length);
+}
+
+/** Joins the tables of the sheets in `sheetNames`, or of the default sheets. */
 export function joinWorksheets(worksheets: Worksheet[], sheetNames?: string[] | null): SourceTable {
-  const tables = worksheets.flatMap(buildSheetTables);
-  const selectedTables = sheetNames
-    ? tables.filter(({ name }) => sheetNames.includes(name))
-    : selectDefaultSheets(tables);
-  assertRowCount(selectedTables.flatMap(table => table.rows).length, MAX_IMPORT_ROWS);
-  const headersById = new Map(
-    selectedTables.flatMap(({ header }) =>
-      listColumnIds(header).map((id, index) => [id, header[index]] as const),
-    ),
+  const sheets = worksheets
+    .map(({ name, isHidden, rows }): Sheet => ({ name, isHidden, tables: findTables(rows) }))
+    .filter(sheet => countRows(sheet) > 0);
+  const hasSeveralSheets = sheets.length > 1;
+  const defaultSheets = hasSeveralSheets ? selectDefaultSheets(sheets) : sheets;
+  const selectedSheets = sheetNames
+    ? sheets.filter(({ name }) => sheetNames.includes(name))
+    : defaultSheets;
+  assertRowCount(sumBy(selectedSheets, countRows), MAX_IMPORT_ROWS);
+
+  const getColumnIds = memoizeByKey(listColumnIds);
+  const tables = selectedSheets.flatMap(sheet =>
+    sheet.tables.map(table => ({ ...table, sheetName: hasSeveralSheets ? sheet.name : '' })),
   );
-  assertColumnCount(headersById.size);
-  const rows = selectedTables.flatMap(table => {
-    const columnIds = listColumnIds(table.header);
-    const indexes = [...headersById.keys()].map(id => columnIds.indexOf(id));
-    return table.rows.map(({ rowNumber, defect, cells }) => ({
-      rowNumber,
-      defect,
-      cells: indexes.map(index => cells[index] ?? ''),
-      sheetName: tables.length > 1 ? table.name : undefined,
-    }));
-  });
-  const sheets = tables.map(table => ({
-    name: table.name,
-    rowCount: table.rows.length,
-    isSelected: selectedTables.includes(table),
-  }));
-  return { header: [...headersById.values()], rows, sheets };
+  const headersById = new Map<string, string>();
+  for (const { header } of tables) {
+    getColumnIds(header).forEach((id, index) => headersById.set(id, header[index]));
+    assertColumnCount(headersById.size);
+  }
+  const getIndexes = memoizeByKey((header: string[]) =>
+    [...headersById.keys()].map(id => getColumnIds(header).indexOf(id)),
+  );
+  return {
+    header: [...headersById.values()],
+    rows: tables.flatMap(({ header, rows, titles, sheetName }) =>
+      rows.map(row => {
+        const cells = getIndexes(header).map(index => row.cells[index] ?? '');
+        return Object.assign(row, { cells, titles, sheetName });
+      }),
+    ),
+    sheets: sheets
+      .filter(sheet => sheet.name)
+      .map(sheet => ({
+        name: sheet.name,
+        rowCount: countRows(sheet),
+        isSelected: selectedSheets.includes(sheet),
+      })),
+  };
 }

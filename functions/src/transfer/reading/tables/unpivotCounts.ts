@@ -1,30 +1,84 @@
 import { normalizeText } from '@corklight/core/text';
 import { MAX_IMPORT_ROWS } from '@corklight/core/transfer/imports';
 import sumBy from 'lodash/sumBy';
+import uniqBy from 'lodash/uniqBy';
 import { assertRowCount } from '../../../../../server_core/tables/readTable';
-import { isCount } from '../columns/cellShapes';
-import { removeCountWords } from '../columns/columnKeys';
+import {
+  findFieldByStem,
+  findKnownField,
+  isOtherRaterHeader,
+  isUnusedHeader,
+  removeCountWords,
+} from '../columns/columnKeys';
+import { QUANTITY_FIELDS } from '../columns/columnNames';
+import { parseQuantity } from '../values/parseQuantity';
 import { parseCount, parseSizeMl } from '../values/parseValues';
+import { isStoragePlace } from '../values/stockWords';
 import type { SourceRow, SourceTable } from './sourceTable';
 
-const STORAGE_PLACE_PATTERN =
-  /^(at |in |en |im )?(home|house|off ?site|storage|bond|cellar|fridge|garage|basement|kitchen|locker|maison|cave|frigo|armoire|keller|kuhlschrank|casa|kelder|koelkast|hjemme|hemma)$/;
+interface CountColumn {
+  index: number;
+  header: string;
+  /** `header` without words such as "Qty". */
+  label: string;
+}
 
-/** What the columns of counts can stand for, and the header of the column that replaces them. */
-const DIMENSIONS = [
-  {
-    header: 'Size',
-    parseLabel: (label: string) => /\D|^\d{3}$|00$/.test(label) && parseSizeMl(label),
-  },
-  {
-    header: 'Location',
-    parseLabel: (label: string) => STORAGE_PLACE_PATTERN.exec(normalizeText(label))?.[2],
-  },
-];
+const STOCK_LEVEL_PATTERN = /\d|min|max|order|want|need|target|alert|seuil|reserv|soll/i;
+
+function listSizeColumns(columns: CountColumn[]): CountColumn[] {
+  const sizeColumns = columns.filter(
+    ({ label }) => /\D|^\d{3}$|00$/.test(label) && parseSizeMl(label),
+  );
+  return uniqBy(sizeColumns, ({ label }) => parseSizeMl(label));
+}
+
+/** An unknown place counts after a word such as "Qty", or beside a known place. */
+function listPlaceColumns(columns: CountColumn[], header: string[]): CountColumn[] {
+  const knownColumns = columns.filter(({ label }) => isStoragePlace(label));
+  const hasQuantity = QUANTITY_FIELDS.some(field => header.map(findKnownField).includes(field));
+  const isOtherPlace = ({ index, header: name }: CountColumn) => {
+    if (
+      findKnownField(name) ||
+      isUnusedHeader(name) ||
+      isOtherRaterHeader(name) ||
+      STOCK_LEVEL_PATTERN.test(name)
+    ) {
+      return false;
+    }
+    const isBesidePlace = knownColumns.some(column => Math.abs(column.index - index) === 1);
+    const stemField = findFieldByStem(name);
+    return stemField
+      ? stemField === 'quantity'
+      : /\p{L}{3}/u.test(name) && isBesidePlace && !hasQuantity;
+  };
+  return uniqBy(
+    columns.filter(column => knownColumns.includes(column) || isOtherPlace(column)),
+    ({ label }) => normalizeText(label).replace(/^(at|in|en|im) /, ''),
+  );
+}
+
+/** Beside a vintage column, years are those of purchases or stocktakes. */
+function listVintageColumns(columns: CountColumn[], header: string[]): CountColumn[] {
+  return header.map(findKnownField).includes('vintage')
+    ? []
+    : columns.filter(({ header: name }) => /^((19|20|['’])\d\d|NV)$/.test(name));
+}
+
+/** What columns of counts can stand for, by the header of the column that replaces them. */
+const DIMENSIONS = {
+  Size: listSizeColumns,
+  Location: listPlaceColumns,
+  Vintage: listVintageColumns,
+};
+
+function isQuantity(cell: string): boolean {
+  return !/\d{4}/.test(cell) && parseQuantity(cell) !== null;
+}
 
 function hasOnlyCounts(rows: SourceRow[], columnIndex: number): boolean {
   return rows.every(
-    ({ cells }) => /^[-–]?$/.test(cells[columnIndex] ?? '') || isCount(cells[columnIndex]),
+    ({ cells, defect }) =>
+      defect || /^[-–]?$/.test(cells[columnIndex]) || isQuantity(cells[columnIndex]),
   );
 }
 
@@ -38,8 +92,8 @@ function unpivotColumns(
 
   function listLabeledCounts({ cells }: SourceRow): string[][] {
     const counts = [...labelsByIndex].map(([index, label]) => [label, cells[index] ?? '']);
-    const statedCounts = counts.filter(([, count]) => isCount(count));
-    const positiveCounts = statedCounts.filter(([, count]) => parseCount(count));
+    const statedCounts = counts.filter(([, count]) => isQuantity(count));
+    const positiveCounts = statedCounts.filter(([, count]) => parseCount(count) !== 0);
     return positiveCounts.length > 0 ? positiveCounts : [statedCounts.at(0) ?? ['', '']];
   }
 
@@ -50,7 +104,11 @@ function unpivotColumns(
   return {
     ...table,
     // "Remaining" takes precedence over a column that totals the counts.
-    header: [...pickKeptCells(table.header), labelHeader, 'Remaining'],
+    header: [
+      ...pickKeptCells(table.header),
+      labelHeader,
+      `Remaining (${[...labelsByIndex.values()].join(', ')})`,
+    ],
     rows: table.rows.flatMap(row =>
       listLabeledCounts(row).map(cells => ({
         ...row,
@@ -60,15 +118,20 @@ function unpivotColumns(
   };
 }
 
-/** Turns a column of counts for each bottle size or storage place into a row for each count. */
+/** Turns a column of counts for each size, storage place or vintage into a row for each count. */
 export function unpivotCounts(table: SourceTable): SourceTable {
-  const labels = table.header.map(header => removeCountWords(header) || header);
-  for (const { header, parseLabel } of DIMENSIONS) {
-    const countColumns = [...labels.entries()].filter(
-      ([index, label]) => parseLabel(label) && hasOnlyCounts(table.rows, index),
-    );
-    if (new Set(countColumns.map(([, label]) => parseLabel(label))).size > 1) {
-      return unpivotColumns(table, new Map(countColumns), header);
+  const countColumns = table.header.flatMap((header, index) => {
+    const label = removeCountWords(header.replace(/^(stock|bestand) /i, '')) || header;
+    return hasOnlyCounts(table.rows, index) ? { index, header, label } : [];
+  });
+  for (const [labelHeader, listColumns] of Object.entries(DIMENSIONS)) {
+    const columns = listColumns(countColumns, table.header);
+    if (
+      columns.length > 1 &&
+      table.rows.some(row => columns.some(({ index }) => row.cells[index]))
+    ) {
+      const labelsByIndex = new Map(columns.map(({ index, label }) => [index, label]));
+      return unpivotColumns(table, labelsByIndex, labelHeader);
     }
   }
   return table;

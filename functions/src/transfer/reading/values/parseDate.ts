@@ -19,6 +19,8 @@ const MONTH_NAME_PATTERNS = [
 /** An unformatted spreadsheet date is a count of days. This pattern covers 1982 to 2064. */
 const SERIAL_DATE_PATTERN = /^[345]\d{4}([.,]\d+)?$/;
 const SERIAL_DATE_EPOCH_MS = Date.UTC(1899, 11, 30);
+/** Seconds or milliseconds, from 2001 to 2033. */
+const UNIX_TIME_PATTERN = /^1\d{9}(\d{3})?$/;
 
 const getMonthNames = once(() =>
   FILE_LOCALES.flatMap(locale => {
@@ -53,6 +55,9 @@ export function parseDate(text: string, dateOrder: DateOrder): string | null {
   }
   if (SERIAL_DATE_PATTERN.test(text)) {
     return new Date(SERIAL_DATE_EPOCH_MS + parseInt(text, 10) * DAY_MS).toISOString().slice(0, 10);
+  }
+  if (UNIX_TIME_PATTERN.test(text)) {
+    return new Date(Number(text.padEnd(13, '0'))).toISOString().slice(0, 10);
   }
   const words = /\p{L}{3}/u.test(text) ? normalizeText(text) : '';
   const parts = MONTH_NAME_PATTERNS.map(pattern => pattern.exec(words)?.groups).find(Boolean);

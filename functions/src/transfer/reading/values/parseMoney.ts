@@ -18,6 +18,7 @@ const CURRENCY_PATTERNS: [string, RegExp][] = [
   ['BRL', /\bR\$/],
   ['USD', /\$|(?<![a-z])usd(?![a-z])/i],
 ];
+const PER_UNIT_PATTERN = /(?:\/| per )(?:(3|6|12)|bottle|btl?|fl)\.?$| ea(?:ch)?$/i;
 
 /** Finds an ISO 4217 code or a currency sign in a price, a header or a currency cell. */
 export function parseCurrency(text: string): string | null {
@@ -29,9 +30,11 @@ export function parseCurrency(text: string): string | null {
   );
 }
 
-/** Parses "USD 19", "21,50 €", "$1,200.00", "kr. 149,-" or "29.0099", and rounds to cents. */
+/** Parses "USD 19", "21,50 €", "$1,200.00", "kr. 149,-", "£240/12" or "29.0099", and rounds to cents. */
 export function parsePrice(text: string): number | null {
+  const [suffix = '', bottleCount = 1] = PER_UNIT_PATTERN.exec(text) ?? [];
   const compactText = text
+    .slice(0, text.length - suffix.length)
     .normalize('NFKC')
     .replace(/^(\d+) ?€ ?(\d\d)$/, '$1.$2')
     .replace(/[\s'’]|(?<=[a-z])\./gi, '');
@@ -45,5 +48,7 @@ export function parsePrice(text: string): number | null {
   const price = parseDecimal(isGrouped ? amount.replaceAll(groupSeparator, '') : amount);
   return price === null
     ? null
-    : (bottleFieldsSchema.shape.price.safeParse(Math.round(price * 100) / 100).data ?? null);
+    : (bottleFieldsSchema.shape.price.safeParse(
+        Math.round((price * 100) / Number(bottleCount)) / 100,
+      ).data ?? null);
 }

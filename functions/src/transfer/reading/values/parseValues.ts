@@ -1,6 +1,5 @@
 import { bottleFieldsSchema } from '@corklight/core/cellar/records';
 import { normalizeText } from '@corklight/core/text';
-import sum from 'lodash/sum';
 import { parseDecimal } from '../../../../../server_core/tables/parseDecimal';
 import { removeNumberFormat } from '../../../../../server_core/wineValues';
 
@@ -11,14 +10,17 @@ const SIZE_NAMES: [sizeMl: number, names: string][] = [
   [187, 'split|piccolo|quart|1 4'],
   [
     375,
-    'half|demi|demie|fillette|halbe|mezza|media|meia|halve|halv|halvflaska|halvflaske|halves|demies|demis|1 2|3 8',
+    'half|demi|demie|fillette|halbe|mezza|media|meia|halve|halv|halvflaska|halvflaske|halves|hlf|1 2|3 8',
   ],
   [620, 'clavelin'],
   [700, '7 10'],
   [750, 'standard|regular|full|normal|normale|normalflasche|estandar|hel|helflaska|helflaske|1 1'],
   [1000, 'liter|litre|litro|literflasche'],
-  [1500, 'magnum|magnums|mag|mags|mgm|magnumflasche'],
-  [3000, 'double magnum|doppelmagnum|doppio magnum|doble magnum|jeroboam'],
+  [1500, 'magnum|mag|mgm|magnumflasche'],
+  [
+    3000,
+    'double magnum|double mag|dbl magnum|dbl mag|d mag|dmag|doppelmagnum|doppio magnum|doble magnum|jeroboam',
+  ],
   [4500, 'rehoboam'],
   [6000, 'imperial|imperiale|methuselah|mathusalem'],
   [9000, 'salmanazar'],
@@ -29,14 +31,12 @@ const SIZES_BY_NAME = new Map(
   SIZE_NAMES.flatMap(([sizeMl, names]) => names.split('|').map(name => [name, sizeMl] as const)),
 );
 /** "Bottle" or "piece", and their abbreviations. */
-const UNIT_SOURCE =
+export const UNIT_SOURCE =
   'bottles?|btle?s?|bts?|bot|pcs|bouteilles?|flaschen?|fl|stk|st|stück|bottigli[ae]|bott|pz|botellas?|uds?|garrafas?|un|fles|flessen|stuks?|flask(?:e|er|a|or)|kpl';
 const COUNT_PATTERN = new RegExp(
   `^(?:[x×]|n[.°º])? ?(\\d+)([.,]00?)? ?([x×]|(${UNIT_SOURCE})\\.?)?$`,
   'i',
 );
-const CASES_PATTERN =
-  /^(\d+) ?(?:[x×]|cases?|caisses?|[ck]artons?|kisten?|cass[ae]|cajas?|caixas?|doos|dozen|kasser?) ?(?:of|de|d[ai]|van|[aàx])? ?\(?(3|6|12|24)\)?$/i;
 const UNIT_SUFFIX_PATTERN = new RegExp(`(^| )(${UNIT_SOURCE})$`);
 const ML_PER_UNIT: Record<string, number> = { ml: 1, cl: 10, dl: 100, l: 1000, oz: 29.5735 };
 
@@ -46,31 +46,27 @@ export function parseCount(text: string): number | null {
   return digits ? Number(digits) : null;
 }
 
-/** Also parses "6+3", "2x6", "2 cartons de 6" and "1 case (12)". */
-export function parseQuantity(text: string): number | null {
-  const counts = text.split('+').map(part => {
-    const [, caseCount, caseSize] = CASES_PATTERN.exec(part.trim()) ?? [];
-    return caseCount ? Number(caseCount) * Number(caseSize) : parseCount(part.trim());
-  });
-  return counts.includes(null) ? null : sum(counts);
-}
-
 export function parseBoolean(text: string): boolean | null {
   if (
-    /^(true|yes|y|x|✓|✔|oui|ja|j|s[iíì]|sim|kyllä|wahr|vrai|vero|verdadero|waar|sand|sant)$/i.test(
+    /^(true|yes|y|x|✓|✔\ufe0f?|✅|☑|checked|oui|ja|j|s[iíì]|sim|kyllä|wahr|vrai|vero|verdadero|waar|sand|sant)$/i.test(
       text,
     )
   ) {
     return true;
   }
-  return /^(false|no|n|non|nein|não|nee|nej|nei|ei|falsch|faux|falso|onwaar|falskt?)$/i.test(text)
+  return /^(false|no|n|unchecked|☐|non|nein|não|nee|nej|nei|ei|falsch|faux|falso|onwaar|falskt?)$/i.test(
+    text,
+  )
     ? false
     : null;
 }
 
-/** Parses the number of bottles in a size such as "6x75cl". */
-export function parseCaseSize(text: string): number | null {
-  return parseCount(/^(\d+) ?[x×] ?\d/i.exec(text)?.[1] ?? '');
+/** Also parses a database's "1", "0", "t" and "f". */
+export function parseFlag(text: string): boolean | null {
+  if (text === '') {
+    return null;
+  }
+  return /^[01tf]$/.test(text) ? /[1t]/.test(text) : parseBoolean(text);
 }
 
 function inferSizeUnit(amount: number): string {
@@ -82,7 +78,8 @@ function inferSizeUnit(amount: number): string {
 
 function parseSizeName(text: string): number | null {
   const name = normalizeText(text);
-  const sizeMl = SIZES_BY_NAME.get(name.replace(UNIT_SUFFIX_PATTERN, '') || 'standard');
+  const sizeName = name.replace(UNIT_SUFFIX_PATTERN, '') || 'standard';
+  const sizeMl = SIZES_BY_NAME.get(sizeName) ?? SIZES_BY_NAME.get(sizeName.replace(/s$/, ''));
   return name && sizeMl ? sizeMl : null;
 }
 

@@ -1,5 +1,6 @@
 import { findFieldTerms } from '@corklight/core/knowledge/findWineTerms';
-import { normalizeText } from '@corklight/core/text';
+import { FUNCTION_WORDS } from '@corklight/core/names/genericWords';
+import { normalizeText, tokenizeText } from '@corklight/core/text';
 import type { WineType } from '@corklight/core/wine';
 import once from 'lodash/once';
 import { FILE_LOCALES } from './fileLocales';
@@ -20,9 +21,16 @@ const TYPE_COLUMN_PATTERNS: Record<WineType, RegExp> = {
   red: /\b(rode|rod|rodt|rodvin|rott|punaviini|puna|raudvin)\b|^(r|rw|rg|rge|t|tto)$/,
 };
 
+/** Words of a heading such as "Other Italian reds" that name no category. */
+const HEADING_FILLER_PATTERN =
+  /^(wines?|vins?|weine?|vin[io]s?|vinhos?|wijn(en)?|vine|viner|others?|misc|autres?|divers|sonstige|altri|otros|overige|my|mes|og|och|(north|south)(ern)?|nord|sud)$/;
+const MAX_CATEGORY_LENGTH = 60;
 const CLASSIFICATION_GROUPS = ['aging', 'ripeness', 'rank'];
 
 export function parseWineType(text: string): WineType | null {
+  if (text === '') {
+    return null;
+  }
   const namedTypes = findFieldTerms(text).types.map(term => term.type);
   const normalizedText = normalizeText(text);
   const isNamed = (type: WineType) =>
@@ -78,4 +86,20 @@ export function parseCountry(text: string): string | null {
     ({ tokens }) => tokens.join(' ') === normalizedText,
   );
   return term?.name ?? getCountryNames().get(normalizedText) ?? null;
+}
+
+/** True for text of only types, places and grapes, such as "France - Reds". */
+export function isCategoryText(text: string): boolean {
+  if (text.length > MAX_CATEGORY_LENGTH) {
+    return false;
+  }
+  const { types, countries, regions, grapes } = findFieldTerms(text);
+  const termTokens = [...types, ...countries, ...regions, ...grapes].flatMap(term => term.tokens);
+  const isCategoryToken = (token: string) =>
+    termTokens.includes(token) ||
+    (token.length > 2 && (parseWineType(token) ?? parseCountry(token)) !== null);
+  const tokens = tokenizeText(text).filter(
+    token => !FUNCTION_WORDS.has(token) && !HEADING_FILLER_PATTERN.test(token),
+  );
+  return tokens.length > 0 && (tokens.every(isCategoryToken) || parseCountry(text) !== null);
 }

@@ -1,0 +1,12 @@
+import { readCsvFile } from '../readImportFile';
+
+test.each([
+  ['Grape', 'Merlot', 'Malbec', ['Reserve Merlot', 'Reserve Malbec']],
+  ['Type', 'Chianti', 'Brunello', ['Reserve Chianti', 'Reserve Brunello']],
+  ['color_id', '1', '2', ['Reserve (color_id: 1)', 'Reserve (color_id: 2)']],
+  ['Type', 'Red', 'Red wine', ['Reserve', 'Reserve']],
+  ['Grapes', 'Merlot/Malbec', 'Merlot/Syrah', ['Reserve', 'Reserve']],
+])('wines whose %s is %s and %s are named %j', (header, first, second, expected) => {
+  const text = `Winery,Wine,${header}\nAlder,Reserve,${first}\nAlder,Reserve,${second}\n`;
+  expect(readCsvFile(Buffer.from(text)).rows.map(row => row.wine.name)).toEqual(expected);
+});
