@@ -1,18 +1,15 @@
 import { estimateWine } from '@corklight/core/knowledge/estimateWine';
 import type { PrivateWineFields } from '@corklight/core/privateWine';
-import { containsPhrase } from '@corklight/core/text';
 import type { ImportAnswers } from '@corklight/core/transfer/imports';
 import { UNKNOWN_VINTAGE } from '@corklight/core/vintage';
 import { isPrivateWineId, PRIVATE_WINE_ID_PREFIX, type WineSummary } from '@corklight/core/wine';
 import memoize from 'lodash/memoize';
-import uniq from 'lodash/uniq';
 import { hashText } from '../../../../server_core/hashText';
 import type { CatalogIndex } from '../../catalog/catalogIndex';
-import { getWineMatcher } from '../../matching/wineMatcher';
 import { parseCountry } from '../reading/values/parseWineFacts';
-import { isCategoryName } from '../reading/rows/readNames';
 import type { FileWine } from '../reading/rows/readWine';
 import { createIdAllocator } from './idAllocator';
+import { matchCatalogWine } from './matchCatalogWine';
 import type { MemberRecords } from './memberRecords';
 import { createPrivateWineFinder, getTitleKey } from './privateWineFinder';
 import { buildCreation, type RecordChange } from './recordChange';
@@ -69,25 +66,6 @@ function buildPrivateWine(fileWine: FileWine) {
     isTasteEstimated: !wine.knownTaste,
   };
   return { fields, isTypeAssumed: type === null };
-}
-
-function matchCatalogWine(fileWine: FileWine, catalog: ImportCatalog): ResolvedWine | undefined {
-  const { name, shortName, wineryName, type, region, grapes, hasNamesake } = fileWine;
-  const facts = { wineryName, type, region, grapes, country: parseCountry(fileWine.country) };
-  const texts = [
-    name,
-    // Without its appellation, a bare grape would match the producer's basic wine.
-    shortName === name || hasNamesake || isCategoryName(shortName) ? name : shortName,
-    grapes.length === 1 && !containsPhrase(name, grapes[0]) ? `${name} ${grapes[0]}` : name,
-  ];
-  const matcher = getWineMatcher(catalog.entries);
-  for (const text of uniq(texts)) {
-    const wine = matcher.matchText({ text, ...facts });
-    if (wine) {
-      return wine;
-    }
-  }
-  return undefined;
 }
 
 /** Maps a file's wines to the member's private wines, sure catalog matches or new private wines. */
@@ -162,7 +140,9 @@ export function createWineResolver(options: ResolverOptions): WineResolver {
       findExportedWine(fileWine) ??
       getWine(importedWineIds.get(key)) ??
       findPrivateWine(fileWine) ??
-      (isPrivateWineId(fileWine.exportedId) ? undefined : matchCatalogWine(fileWine, catalog))
+      (isPrivateWineId(fileWine.exportedId)
+        ? undefined
+        : matchCatalogWine(fileWine, catalog.entries))
     );
   }
 

@@ -184,7 +184,7 @@ describe('a spreadsheet', () => {
     ['Alder,0', 'Already drunk'],
     ['Alder,2019', 'The quantity isn’t a whole number from 0 to 999'],
     ['Total,12', 'A total, not a wine'],
-    ['Alder,Syrah,2', 'It has 3 cells, but the header has 2'],
+    ['Alder,2019,2', 'It has 3 cells, but the header has 2'],
   ])('skips the row "%s" with a reason', (line, reason) => {
     expect(readStock('Wine,Qty', 'Birch,1', line)).toEqual([1, reason]);
   });
