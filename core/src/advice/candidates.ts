@@ -6,13 +6,12 @@ import uniqBy from 'lodash/uniqBy';
 import { getWineStyle } from '../knowledge/resolveStyle';
 import type { WineSummary } from '../wine';
 import type { AdviceWine } from './adviceWine';
+import { matchesAlcoholPreference } from './alcoholPreference';
 import { getPriceLimitUsd } from './budget';
 import { gradeStars, gradeStyleOpinions } from './evidence';
 import { judgeWine } from './judgeWine';
 import type { MemberModel } from './memberModel';
-import { MIN_LIKED_RATING } from './opinions';
 import { getWinePrice } from './price';
-import { isAlcoholFree } from './similarWines';
 
 /** A catalog with fewer priced or reviewed wines than this also recommends its other wines. */
 const MIN_BUYABLE_WINE_COUNT = 500;
@@ -50,16 +49,15 @@ export function isRecommendable(model: MemberModel, wine: AdviceWine): boolean {
   return !isDisliked(model, wine) && judgeWine(model, wine).grade !== 'low';
 }
 
-/** The wines within the member's price limit. Alcohol-free ones count once they have liked one. */
+/** The wines within the member's price limit that match their alcohol preference. */
 export function listAffordableWines(
   model: MemberModel,
   buyableWines: readonly WineSummary[],
 ): WineSummary[] {
   const priceLimit = getPriceLimitUsd(model);
-  const likesAlcoholFree = model.opinions.some(
-    ({ wine, rating }) => rating >= MIN_LIKED_RATING && isAlcoholFree(wine),
-  );
   return buyableWines.filter(
-    wine => getWinePrice(wine).usd <= priceLimit && (likesAlcoholFree || !isAlcoholFree(wine)),
+    wine =>
+      getWinePrice(wine).usd <= priceLimit &&
+      matchesAlcoholPreference(model.alcoholPreference, wine),
   );
 }

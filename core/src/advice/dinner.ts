@@ -5,6 +5,7 @@ import { calculateFoodFit, calculateStyleFoodFit, type Food } from '../knowledge
 import type { WineStyle } from '../knowledge/styles';
 import { suggestStyles } from '../knowledge/stylesForFoods';
 import type { WineSummary } from '../wine';
+import { matchesAlcoholPreference } from './alcoholPreference';
 import { getPriceLimitUsd, getStylePriceLimitUsd } from './budget';
 import { isDisliked, listAffordableWines } from './candidates';
 import { GRADES } from './evidence';
@@ -24,9 +25,15 @@ const CELLAR_BOTTLE_COUNT = 3;
 function rankDinnerStyles(model: MemberModel, foods: Food[]): WineStyle[] {
   const priceLimit = getPriceLimitUsd(model);
   const stylePriceLimit = getStylePriceLimitUsd(model);
+  // There is one alcohol-free style for each type, so the type alone decides.
+  const suitsFoods = (style: WineStyle) =>
+    model.alcoholPreference === 'alcoholFree'
+      ? foods.some(food => food.types.includes(style.type))
+      : calculateStyleFoodFit(foods, style) >= MIN_PAIRING_FITS.medium;
   const isEligible = (style: WineStyle) =>
     style.typicalPriceUsd <= stylePriceLimit &&
-    calculateStyleFoodFit(foods, style) >= MIN_PAIRING_FITS.medium &&
+    matchesAlcoholPreference(model.alcoholPreference, getTypicalWine(style)) &&
+    suitsFoods(style) &&
     !isDisliked(model, getTypicalWine(style));
   const classicStyleIds = foods.flatMap(food => food.classicStyleIds);
   return sortBy(

@@ -21,6 +21,10 @@ export interface Evidence {
   grade: Grade;
   /** Starts in lower case and has no final period, so that two can be joined. */
   clause: string;
+  /** Replaces `clause` after "but". */
+  contrastClause?: string;
+  /** The number of the member's own wines behind it. */
+  opinionCount?: number;
   /** Open the reason when the clause stands alone. */
   flavors?: string[];
 }
@@ -85,7 +89,7 @@ function findExperienceEvidence(model: MemberModel, wine: AdviceWine): Evidence 
     const opinions = model.listGroupOpinions(group.key);
     // One wine says too little about every wine of its weight.
     if (opinions.length >= (group.kind === 'taste' ? 2 : 1)) {
-      return describeGroupOpinions(group, opinions);
+      return { ...describeGroupOpinions(group, opinions), opinionCount: opinions.length };
     }
   }
   return null;
@@ -103,14 +107,15 @@ function findLimitEvidence(model: MemberModel, wine: AdviceWine): Evidence | nul
 function describeQuizFit(palate: Palate, wine: AdviceWine): Evidence {
   const quizTaste = palate.quizTaste ?? palate;
   const { style, tasteGroup } = getWineTraits(wine);
+  const { pluralNoun } = PALATE_STYLES[palate.wineType];
   const offset = calculateQuizOffset(palate, wine);
   if (offset >= QUIZ_OFFSET_GRADES.minHigh) {
     const sharedTastes = describeSharedTastes(quizTaste, wine);
     const clause = sharedTastes ? `it’s ${sharedTastes}, as you like` : 'it’s close to your taste';
-    return { grade: 'high', clause, flavors: style.flavors.slice(0, 2) };
+    const contrastClause = matchesQuizType(palate, wine) ? `you like ${pluralNoun}` : clause;
+    return { grade: 'high', clause, contrastClause, flavors: style.flavors.slice(0, 2) };
   }
   const grade = offset >= QUIZ_OFFSET_GRADES.minMedium ? 'medium' : 'low';
-  const { pluralNoun } = PALATE_STYLES[palate.wineType];
   if (matchesQuizType(palate, wine)) {
     const gap = describeLargestGap(quizTaste, wine);
     return { grade, clause: gap ? `it’s ${gap} than you usually like` : 'it’s near your taste' };
@@ -118,9 +123,9 @@ function describeQuizFit(palate: Palate, wine: AdviceWine): Evidence {
   if (palate.wineType === 'sweet') {
     return { grade, clause: 'it’s drier than you usually like' };
   }
-  return grade === 'medium'
-    ? { grade, clause: `it’s a ${tasteGroup.noun}, for a change from ${pluralNoun}` }
-    : { grade, clause: `it’s a ${tasteGroup.noun}, unlike the ${pluralNoun} you prefer` };
+  const contrastClause = `it’s a ${tasteGroup.noun}, unlike the ${pluralNoun} you prefer`;
+  const changeClause = `it’s a ${tasteGroup.noun}, for a change from ${pluralNoun}`;
+  return { grade, clause: grade === 'medium' ? changeClause : contrastClause, contrastClause };
 }
 
 /** Whether a dislike reason, such as "too sweet", rules out the taste that the quiz gave. */
@@ -133,7 +138,10 @@ function isQuizTasteRejected(model: MemberModel, palate: Palate, wine: AdviceWin
   );
 }
 
-/** The quiz never speaks against a style that the member likes, or for a taste that they rejected. */
+/**
+ * The quiz never speaks for a taste that the member rejected, against a style that they like, or
+ * against the few styles that are left to someone who drinks no alcohol.
+ */
 function findQuizEvidence(model: MemberModel, wine: AdviceWine): Evidence | null {
   const { palate } = model;
   if (
@@ -144,7 +152,10 @@ function findQuizEvidence(model: MemberModel, wine: AdviceWine): Evidence | null
     return null;
   }
   const evidence = describeQuizFit(palate, wine);
-  return evidence.grade !== 'high' && gradeStyleOpinions(model, wine) === 'high' ? null : evidence;
+  const isOverruled =
+    (evidence.grade === 'low' && model.alcoholPreference === 'alcoholFree') ||
+    (evidence.grade !== 'high' && gradeStyleOpinions(model, wine) === 'high');
+  return isOverruled ? null : evidence;
 }
 
 function findCommunityEvidence({ ratingAvg = 0, ratingCount = 0 }: AdviceWine): Evidence | null {

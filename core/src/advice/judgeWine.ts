@@ -1,9 +1,10 @@
-import upperFirst from 'lodash/upperFirst';
 import { formatCount } from '../text';
 import type { AdviceWine } from './adviceWine';
+import { hasUnwantedAlcohol } from './alcoholPreference';
 import { gradeStars, listEvidence, type Evidence, type Grade } from './evidence';
 import type { MemberModel } from './memberModel';
 import { MIN_LIKED_RATING, type Opinion } from './opinions';
+import { writeVerdictReason } from './verdictReason';
 
 /** Whether this member will enjoy a wine. */
 export interface Verdict {
@@ -54,32 +55,6 @@ function selectGrade(expectedRating: number, evidence: Evidence[]): Grade {
   return grades.includes('low') && expectedRating < MIN_EXPECTED_RATINGS.medium ? 'low' : 'medium';
 }
 
-function formatSentence(clause: string): string {
-  return `${upperFirst(clause.replace(/^it’s /, ''))}.`;
-}
-
-function formatEvidence({ flavors = [], clause }: Evidence): string {
-  return [flavors.join(' and '), clause].filter(Boolean).map(formatSentence).join(' ');
-}
-
-/** Uses the most personal evidence that agrees with `grade`. */
-function writeReason(grade: Grade, evidence: Evidence[]): string {
-  const positive = evidence.find(item => item.grade === 'high');
-  const negative = evidence.find(item => item.grade === 'low');
-  if (grade === 'medium' && positive && negative) {
-    return formatSentence(`${positive.clause}, but ${negative.clause}`);
-  }
-  const mainEvidence = evidence.find(item =>
-    grade === 'medium' ? item.grade !== 'low' : item.grade === grade,
-  );
-  if (mainEvidence) {
-    return formatEvidence(mainEvidence);
-  }
-  return negative
-    ? formatSentence(`${negative.clause}, but this one could surprise you`)
-    : 'You haven’t rated anything like it yet.';
-}
-
 /** The one verdict that every screen shows. Check `hasKnownTaste` first. */
 export function judgeWine(model: MemberModel, wine: AdviceWine): Verdict {
   const expectedRating = model.predictRating(wine);
@@ -87,8 +62,12 @@ export function judgeWine(model: MemberModel, wine: AdviceWine): Verdict {
   if (ownOpinion) {
     return { ...describeOwnOpinion(ownOpinion), expectedRating };
   }
+  if (hasUnwantedAlcohol(model.alcoholPreference, wine)) {
+    const reason = 'It has alcohol, unlike the wines you’ve rated.';
+    return { grade: 'low', title: GRADE_TITLES.low, reason, expectedRating };
+  }
   const evidence = listEvidence(model, wine);
   const grade = selectGrade(expectedRating, evidence);
-  const reason = writeReason(grade, evidence);
+  const reason = writeVerdictReason(model, wine, grade, evidence);
   return { grade, title: GRADE_TITLES[grade], reason, expectedRating };
 }

@@ -2,6 +2,7 @@ import clamp from 'lodash/clamp';
 import once from 'lodash/once';
 import type { Palate } from '../palate';
 import type { AdviceWine } from './adviceWine';
+import { inferAlcoholPreference, type AlcoholPreference } from './alcoholPreference';
 import { NEUTRAL_RATING, type Opinion } from './opinions';
 import {
   BASE_RATING,
@@ -40,6 +41,7 @@ export interface MemberModel extends MemberTaste {
   /** `opinions` holds only the latest MAX_LEARNED_OPINIONS of these. */
   allOpinions: readonly Opinion[];
   tasteLimits: TasteLimit[];
+  alcoholPreference: AlcoholPreference;
   /** How much a style's reputation counts, from 0 to 1. */
   styleWeight: number;
   findOpinion(wine: AdviceWine): Opinion | undefined;
@@ -131,6 +133,7 @@ export function createMemberModel(taste: MemberTaste): MemberModel {
     opinions,
     allOpinions: taste.opinions,
     tasteLimits,
+    alcoholPreference: inferAlcoholPreference(opinions),
     styleWeight,
     findOpinion,
     listGroupOpinions: groupKey => getExperienceByGroup().get(groupKey)?.opinions ?? [],

@@ -9,6 +9,7 @@ import { calculateMatchScore, type Taste } from '../taste';
 import { describeLargestGap } from '../verdict';
 import { formatWineTitle, type WineSummary } from '../wine';
 import { calculateTasteDistance } from './adviceWine';
+import { isAlcoholFree } from './alcoholPreference';
 import { listAffordableWines } from './candidates';
 import type { LoveRail, Recommendations } from './contracts';
 import { judgeWine, MIN_EXPECTED_RATINGS } from './judgeWine';
@@ -18,7 +19,7 @@ import { MIN_LIKED_RATING, type Opinion } from './opinions';
 import { hasSignatureGrape, matchesQuizType } from './priorRating';
 import { scoreWine } from './rankWines';
 import { selectVariedWines } from './selectVariedWines';
-import { areSimilar, calculateSimilarity, isAlcoholFree } from './similarWines';
+import { areSimilar, calculateSimilarity } from './similarWines';
 import { collectTriedStyleIds } from './styleJourney';
 import { interleaveLists, sortByScore } from './wineLists';
 import { getStyleNoun, getWineTraits } from './wineTraits';
@@ -33,16 +34,9 @@ const MIN_NEAR_LOVE_RATING = 3.6;
 /** More than a screen shows, because some are skipped for their winery, grape or country. */
 const CANDIDATE_STYLE_COUNTS = { love: 10, quiz: 30 };
 const MAX_CANDIDATES_PER_STYLE = 4;
-const MIN_ALCOHOL_FREE_OPINION_COUNT = 2;
 
-/** Affordable, unrated wines. A member who rates only alcohol-free wines gets only those. */
 function listEligibleWines(model: MemberModel, wines: readonly WineSummary[]): WineSummary[] {
-  const avoidsAlcohol =
-    model.opinions.length >= MIN_ALCOHOL_FREE_OPINION_COUNT &&
-    model.opinions.every(({ wine }) => isAlcoholFree(wine));
-  return listAffordableWines(model, wines).filter(
-    wine => !model.findOpinion(wine) && (!avoidsAlcohol || isAlcoholFree(wine)),
-  );
+  return listAffordableWines(model, wines).filter(wine => !model.findOpinion(wine));
 }
 
 /** The best few wines of the best styles, best first. Each style is screened by one of its wines. */

@@ -1,6 +1,7 @@
 import uniqBy from 'lodash/uniqBy';
 import type { WineSummary } from '../wine';
 import { calculateTasteDistance, type AdviceWine } from './adviceWine';
+import { isAlcoholFree } from './alcoholPreference';
 import { getPriceBandIndex, getWinePrice } from './price';
 import { sortByScore } from './wineLists';
 import { getWineTraits } from './wineTraits';
@@ -14,12 +15,7 @@ const MAX_IDEAL_CHEAPER_PRICE_USD = 50;
 const PENALTY_PER_LOG_PRICE = 0.7;
 
 const MAX_SIMILAR_TASTE_DISTANCE = 2;
-const MAX_ALCOHOL_FREE_ABV = 1.2;
 const SIMILARITY_WEIGHTS = { style: 0.4, relatedStyle: 0.3, grape: 0.3, country: 0.05 };
-
-export function isAlcoholFree({ abv }: AdviceWine): boolean {
-  return (abv ?? Infinity) <= MAX_ALCOHOL_FREE_ABV;
-}
 
 /** Whether a drinker would accept one wine in place of the other. */
 export function areSimilar(first: AdviceWine, second: AdviceWine): boolean {

@@ -7,6 +7,7 @@ import { getWineStyle } from '../knowledge/resolveStyle';
 import { requireStyle, type WineStyle } from '../knowledge/styles';
 import { PALATE_STYLES } from '../quiz/palateStyles';
 import { createStyleWine } from './adviceWine';
+import { ALCOHOL_FREE_STYLE_IDS, matchesAlcoholPreference } from './alcoholPreference';
 import { getPriceLimitUsd, getStylePriceLimitUsd } from './budget';
 import { isRecommendable } from './candidates';
 import { gradeStars } from './evidence';
@@ -59,7 +60,8 @@ function listStyleCandidates(model: MemberModel): StyleSuggestion[] {
     ...interleaveLists(loveSuggestions),
     ...interleaveLists(palateStyles.map(({ styleIds }) => styleIds)).map(toSuggestion),
   ];
-  return [...nearest, ...nearest.flatMap(({ style }) => style.nextStyleIds).map(toSuggestion)];
+  const furtherStyleIds = nearest.flatMap(({ style }) => style.nextStyleIds);
+  return [...nearest, ...[...furtherStyleIds, ...ALCOHOL_FREE_STYLE_IDS].map(toSuggestion)];
 }
 
 /** Untried, affordable styles: first those that follow from each love, then those that suit the quiz. */
@@ -69,6 +71,7 @@ export function suggestNextStyles(model: MemberModel, count: number): StyleSugge
   const isSuitable = (style: WineStyle) =>
     style.typicalPriceUsd <= priceLimit &&
     !triedStyleIds.has(style.id) &&
+    matchesAlcoholPreference(model.alcoholPreference, getTypicalWine(style)) &&
     isRecommendable(model, getTypicalWine(style));
   const suggestions = uniqBy(listStyleCandidates(model), 'style').filter(({ style }) =>
     isSuitable(style),

@@ -69,3 +69,10 @@ test('suggested styles have different main grapes', () => {
   const mainGrapes = suggestStyles(findFoods('steak'), 5).map(style => style.grapes[0]);
   expect(new Set(mainGrapes).size).toBe(5);
 });
+
+test.each([
+  ['apple tart', { type: 'white', sweetness: 3.7, acidity: 3, tannin: 1, body: 2 }, 50],
+  ['steak', { type: 'red', sweetness: 1.9, acidity: 2.8, tannin: 3, body: 4 }, 60],
+])('%s has a fit with %j of at least %d', (dish, wine, minFit) => {
+  expect(calculateFoodFit(findFoods(dish), wine)).toBeGreaterThanOrEqual(minFit);
+});

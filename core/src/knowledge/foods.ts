@@ -1,6 +1,6 @@
 import memoize from 'lodash/memoize';
 import sumBy from 'lodash/sumBy';
-import { type Taste, TASTE_AXES } from '../taste';
+import { type Taste, TASTE_AXES, type TasteAxis } from '../taste';
 import type { WineType } from '../wine';
 import { splitMeal } from './dishes';
 import type { Food } from './findFoods';
@@ -22,6 +22,7 @@ const SWEET_TYPES: WineType[] = ['dessert', 'fortified'];
 /** The points lost for each unit by which a wine is above or below the ideal taste. */
 const EXCESS_PENALTIES: Taste = { sweetness: 20, acidity: 4, tannin: 12, body: 14 };
 const SHORTFALL_PENALTIES: Taste = { sweetness: 20, acidity: 10, tannin: 9, body: 14 };
+const AXIS_WEIGHTS = { sweetFoodBody: 0.3, ripeRedSweetness: 0.5 };
 const PENALTY_PER_TYPE_RANK = 4;
 const UNSUITABLE_TYPE_PENALTY = 25;
 
@@ -37,6 +38,11 @@ const getPairedFoods = memoize((style: WineStyle): Food[] =>
 
 function isSweet({ sweetness }: Taste): boolean {
   return sweetness >= TASTE_THRESHOLDS.sweetness.mediumSweet;
+}
+
+/** True for a dessert, and for a dish such as blue cheese. */
+export function needsSweetWine(foods: Food[]): boolean {
+  return foods.every(food => isSweet(food.taste));
 }
 
 function calculateAffinity(food: Food, style: WineStyle): number {
@@ -57,6 +63,17 @@ function calculateAffinity(food: Food, style: WineStyle): number {
   return pairedFoods.some(({ reason }) => reason === food.reason) ? AFFINITIES.relatedDish : 0;
 }
 
+/** With a sweet dish a wine's sugar counts and its weight hardly does. A red's trace of sugar tastes ripe. */
+function getAxisWeight(axis: TasteAxis, food: Food, wine: PairedWine): number {
+  if (isSweet(food.taste)) {
+    return axis === 'body' && isSweet(wine) ? AXIS_WEIGHTS.sweetFoodBody : 1;
+  }
+  const isDryRed = wine.type === 'red' && wine.sweetness < TASTE_THRESHOLDS.sweetness.offDry;
+  return axis === 'sweetness' && isDryRed && wine.sweetness > food.taste.sweetness
+    ? AXIS_WEIGHTS.ripeRedSweetness
+    : 1;
+}
+
 function calculateTasteFit(food: Food, wine: PairedWine): number {
   const typeRank = food.types.indexOf(wine.type);
   const typePenalty = typeRank === -1 ? UNSUITABLE_TYPE_PENALTY : typeRank * PENALTY_PER_TYPE_RANK;
@@ -66,7 +83,7 @@ function calculateTasteFit(food: Food, wine: PairedWine): number {
     ? { ...EXCESS_PENALTIES, sweetness: 0 }
     : EXCESS_PENALTIES;
   const tastePenalty = sumBy(TASTE_AXES, axis => {
-    const difference = wine[axis] - food.taste[axis];
+    const difference = getAxisWeight(axis, food, wine) * (wine[axis] - food.taste[axis]);
     return Math.abs(difference) * (difference > 0 ? excessPenalties : SHORTFALL_PENALTIES)[axis];
   });
   return (MAX_TASTE_FIT * Math.max(0, 100 - typePenalty - tastePenalty)) / 100;

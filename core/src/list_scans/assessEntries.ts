@@ -5,7 +5,7 @@ import { hasKnownTaste, type MemberModel } from '../advice/memberModel';
 import { rankWines } from '../advice/rankWines';
 import { findSamePrivateWine } from '../cellar/privateWineIdentity';
 import { EMPTY_TABLES, type Tables } from '../cellar/tables';
-import { calculateFoodFit } from '../knowledge/foods';
+import { calculateFoodFit, needsSweetWine } from '../knowledge/foods';
 import { getWineStyle } from '../knowledge/resolveStyle';
 import type { WineStyle } from '../knowledge/styles';
 import { pickTaste } from '../taste';
@@ -25,6 +25,8 @@ export interface EntryAdvice {
   dishFits: DishFit[];
   /** The lowest of `dishFits`. */
   mealFit: DishFit | null;
+  /** Every dish needs a sweet wine. */
+  isSweetMeal: boolean;
   /** The score of `rankWines`, in stars. */
   rankScore: number;
 }
@@ -56,6 +58,7 @@ export function assessEntries(
   privateWines = EMPTY_TABLES.privateWines,
 ): AssessedEntry[] {
   const dishes = listDishes(list.meal);
+  const isSweetMeal = dishes.length > 0 && dishes.every(dish => needsSweetWine(dish.foods));
 
   function listDishFits(wine: AdviceWine, pairingFit: number | null): DishFit[] {
     return dishes.length === 0 && pairingFit !== null
@@ -73,6 +76,7 @@ export function assessEntries(
       verdict: hasKnownTaste(model) ? verdict : null,
       dishFits,
       mealFit,
+      isSweetMeal,
       rankScore: score,
     };
   }

@@ -1,11 +1,12 @@
 import compact from 'lodash/compact';
 import sumBy from 'lodash/sumBy';
 import upperFirst from 'lodash/upperFirst';
-import { getStyleNoun } from '../advice/wineTraits';
+import { isAlcoholFree } from '../advice/alcoholPreference';
+import { getStyleNoun, isSweetWine } from '../advice/wineTraits';
 import { containsPhrase } from '../text';
 import { describeLargestGap } from '../verdict';
 import { WINE_TYPE_LABELS } from '../wine';
-import { isSuitable, suitsMeal } from './assessEntries';
+import { isSuitable, suitsMeal, suitsTaste, type EntryAdvice } from './assessEntries';
 import { describeEntryTaste, writeEntryReason } from './describeEntry';
 import {
   calculateUnitPrice,
@@ -14,7 +15,7 @@ import {
   describeServing,
   type ListPrice,
 } from './listPrice';
-import type { OrderCandidate } from './orderCandidates';
+import { isAfterDinnerWine, type OrderCandidate } from './orderCandidates';
 
 const PRICE_RATIOS = { maxCheaper: 0.85, minDearer: 1.4 };
 const MIN_NOTICEABLE_FIT_GAP = 8;
@@ -28,6 +29,27 @@ function findPriceLabel({ price }: OrderCandidate, winner: OrderCandidate): stri
     return priceRatio <= PRICE_RATIOS.maxCheaper ? 'For less' : null;
   }
   return priceRatio >= PRICE_RATIOS.minDearer ? 'For a treat' : null;
+}
+
+/** Names a dish of several that `advice` suits and `winnerAdvice` does not. */
+function findDishLabel({ dishFits }: EntryAdvice, winnerAdvice: EntryAdvice): string | null {
+  const dishFit = dishFits.find(
+    ({ grade }, dishIndex) => grade !== 'low' && winnerAdvice.dishFits[dishIndex].grade === 'low',
+  );
+  return dishFit && dishFits.length > 1 ? `Better with ${dishFit.dishName}` : null;
+}
+
+/** For an unsuitable runner-up that is in no way better than the winner. */
+function listFallbackLabels(advice: EntryAdvice, winnerAdvice: EntryAdvice): string[] {
+  if (!isSuitable(winnerAdvice)) {
+    return ['Next nearest', 'Also near'];
+  }
+  return compact([
+    advice.mealFit && suitsMeal(advice) && 'Also suits the food',
+    advice.verdict && suitsTaste(advice) && 'Better without the food',
+    'A long shot',
+    'Another long shot',
+  ]);
 }
 
 /** What sets `runnerUp` apart from `winner`, most useful first. There are at least two labels. */
@@ -50,11 +72,15 @@ export function listRunnerUpLabels(runnerUp: OrderCandidate, winner: OrderCandid
       ]
     : [
         isNearerMeal && 'If the food comes first',
+        findDishLabel(advice, winner.advice),
         isNearerTaste && 'If your taste comes first',
-        'Next nearest',
-        'Also near',
+        ...listFallbackLabels(advice, winner.advice),
       ];
-  return compact(labels);
+  return compact([
+    runnerUp.isPriceOutlier && !winner.isPriceOutlier && 'A big splurge',
+    mealFit && isAfterDinnerWine(advice) && isSweetWine(wine) && 'For after the meal',
+    ...labels,
+  ]);
 }
 
 /** Omits a difference in taste that `reason` already names. */
@@ -120,16 +146,20 @@ export function writeOrderCaveat(candidates: OrderCandidate[], isFiltered: boole
   const hasSuitableOutlier = candidates.some(
     candidate => candidate.isPriceOutlier && isSuitable(candidate.advice),
   );
-  const scope = isFiltered ? 'within your filters' : 'here';
+  const scope = compact([
+    isAlcoholFree(advice.wine) && 'without alcohol',
+    isFiltered ? 'within your filters' : 'here',
+  ]).join(' ');
   const subject = `${advice.dishFits.length > 1 ? 'No one wine' : 'Nothing'} ${hasSuitableOutlier ? 'at an everyday price' : scope}`;
-  const { dishFits } = advice;
+  const { dishFits, isSweetMeal } = advice;
   if (dishFits.length === 0) {
     return `${subject} is quite your style.`;
   }
   const meal = dishFits.length === 1 ? dishFits[0].dishName : 'every dish';
-  return suitsMeal(advice)
-    ? `${subject} suits both your taste and ${meal}.`
-    : `${subject} suits ${meal}.`;
+  if (suitsMeal(advice)) {
+    return `${subject} suits both your taste and ${meal}.`;
+  }
+  return `${subject} suits ${meal}.${isSweetMeal ? ' Ask if they have a dessert wine.' : ''}`;
 }
 
 /** "2 glasses: $35 in total". */

@@ -1,10 +1,11 @@
 import orderBy from 'lodash/orderBy';
+import { hasUnwantedAlcohol, matchesAlcoholPreference } from '../advice/alcoholPreference';
 import { getPriceLimitUsd } from '../advice/budget';
 import type { MemberModel } from '../advice/memberModel';
 import { getWinePrice } from '../advice/price';
 import { MIN_PAIRING_FITS } from '../advice/rankWines';
-import { isAlcoholFree } from '../advice/similarWines';
-import { suitsMeal, suitsTaste, type AssessedEntry, type EntryAdvice } from './assessEntries';
+import { TASTE_THRESHOLDS } from '../knowledge/tasteThresholds';
+import { suitsTaste, type AssessedEntry, type EntryAdvice } from './assessEntries';
 import {
   calculatePriceQuantile,
   passesListFilters,
@@ -39,25 +40,28 @@ const PENALTIES = {
   pourForSeveralDishes: 0.2,
   /** Among wines that clash with the meal, the least clash is the nearest. */
   perClashingFitPoint: 0.06,
+  /** Nearly every dry wine has a fit of 0 with a dessert, and the sweetest of them is the nearest. */
+  perMissingSweetness: 4,
   belowHighMealFit: 0.25,
   rootStyle: 0.3,
   styleWarning: 0.3,
   afterDinnerWine: 0.7,
-  alcoholFree: 1,
+  otherAlcoholPreference: 1,
 };
 
 /** Dessert and fortified wines are no table wines, unless the meal calls for one. */
-export function isAfterDinnerWine({ wine, mealFit }: EntryAdvice): boolean {
-  return (wine.type === 'dessert' || wine.type === 'fortified') && mealFit?.grade !== 'high';
+export function isAfterDinnerWine({ wine, mealFit, isSweetMeal }: EntryAdvice): boolean {
+  const isCalledFor = isSweetMeal || mealFit?.grade === 'high';
+  return (wine.type === 'dessert' || wine.type === 'fortified') && !isCalledFor;
 }
 
-function calculateStylePenalty(advice: EntryAdvice): number {
+function calculateStylePenalty(advice: EntryAdvice, { alcoholPreference }: MemberModel): number {
   const { wine, style, verdict } = advice;
   return (
     (style.parentId === null ? PENALTIES.rootStyle : 0) +
     (style.warning && verdict?.grade !== 'high' ? PENALTIES.styleWarning : 0) +
     (isAfterDinnerWine(advice) ? PENALTIES.afterDinnerWine : 0) +
-    (isAlcoholFree(wine) ? PENALTIES.alcoholFree : 0)
+    (matchesAlcoholPreference(alcoholPreference, wine) ? 0 : PENALTIES.otherAlcoholPreference)
   );
 }
 
@@ -80,11 +84,15 @@ function calculateReferencePrice(
 }
 
 export function calculateOrderScore({ advice, penalty }: OrderCandidate): number {
-  const { rankScore, mealFit } = advice;
+  const { wine, rankScore, mealFit, isSweetMeal } = advice;
+  const missingSweetness = isSweetMeal
+    ? Math.max(0, TASTE_THRESHOLDS.sweetness.mediumSweet - wine.sweetness)
+    : 0;
   const clash = mealFit ? Math.max(0, MIN_PAIRING_FITS.medium - mealFit.fit) : 0;
   const mealPenalty =
     (mealFit && mealFit.grade !== 'high' ? PENALTIES.belowHighMealFit : 0) +
-    PENALTIES.perClashingFitPoint * clash;
+    PENALTIES.perClashingFitPoint * clash +
+    PENALTIES.perMissingSweetness * missingSweetness;
   return rankScore - penalty - mealPenalty;
 }
 
@@ -123,16 +131,17 @@ export function listOrderCandidates(
     }
     const price = selectPrice(assessedEntry.entry, filters);
     const { isPriceOutlier, pricePenalty } = assessPrice(price, advice);
-    const penalty = pricePenalty + calculateStylePenalty(advice);
+    const penalty = pricePenalty + calculateStylePenalty(advice, model);
     const isDisliked = !suitsTaste(advice) && model.findOpinion(advice.wine) !== undefined;
     return [{ ...assessedEntry, advice, price, isPriceOutlier, isDisliked, penalty }];
   });
   return orderBy(candidates, [
+    ({ advice }) => hasUnwantedAlcohol(model.alcoholPreference, advice.wine),
     ({ advice }) => isAfterDinnerWine(advice) && advice.mealFit !== null,
     ({ isPriceOutlier }) => isPriceOutlier,
     ({ isDisliked }) => isDisliked,
-    ({ advice }) => !suitsMeal(advice),
-    ({ advice }) => !suitsTaste(advice),
+    ({ advice }) => advice.dishFits.filter(({ grade }) => grade === 'low').length,
+    ({ advice }) => !suitsTaste(advice) && !advice.isSweetMeal,
     candidate => -calculateOrderScore(candidate),
   ]);
 }

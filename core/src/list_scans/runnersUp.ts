@@ -10,8 +10,12 @@ const RUNNER_UP_COUNT = 2;
 const REPETITION_PENALTIES = { style: 0.9, grape: 0.4 };
 
 /** Two vintages or sizes of one wine are one choice. */
-function isSameWine({ entry: first }: OrderCandidate, { entry: second }: OrderCandidate): boolean {
-  return first.name === second.name || (first.wineId !== null && first.wineId === second.wineId);
+function isSameWine(first: OrderCandidate, second: OrderCandidate): boolean {
+  const { name, wineId } = first.entry;
+  return (
+    (name === second.entry.name && first.advice.wine.type === second.advice.wine.type) ||
+    (wineId !== null && wineId === second.entry.wineId)
+  );
 }
 
 function calculateRepetitionPenalty(candidate: OrderCandidate, choice: OrderCandidate): number {
@@ -23,22 +27,38 @@ function calculateRepetitionPenalty(candidate: OrderCandidate, choice: OrderCand
   );
 }
 
+/** True if `candidate` suits a dish that none of `choices` suits. */
+function coversFurtherDish({ advice }: OrderCandidate, choices: OrderCandidate[]): boolean {
+  return advice.dishFits.some(
+    ({ grade }, dishIndex) =>
+      grade !== 'low' && choices.every(choice => choice.advice.dishFits[dishIndex].grade === 'low'),
+  );
+}
+
 /** The subsets of `candidates` from which the next runner-up is taken, in order of preference. */
 function listCandidatePools(candidates: OrderCandidate[], choices: OrderCandidate[]) {
   const [winner] = choices;
-  const tableWines = candidates.filter(({ advice }) => !isAfterDinnerWine(advice));
-  const tasteMatches = tableWines.filter(({ advice }) => advice.verdict?.grade === 'high');
-  const mealMatches = tableWines.filter(({ advice }) => advice.mealFit && suitsMeal(advice));
+  const { mealFit, isSweetMeal } = winner.advice;
+  const affordableWines = candidates.filter(
+    ({ isPriceOutlier }) => winner.isPriceOutlier || !isPriceOutlier,
+  );
+  const tableWines = affordableWines.filter(({ advice }) => !isAfterDinnerWine(advice));
+  const tasteMatches = tableWines.filter(
+    ({ advice }) => advice.verdict?.grade === 'high' && !isSweetMeal,
+  );
   return [
-    (winner.advice.mealFit ? tableWines : candidates).filter(({ advice }) => isSuitable(advice)),
+    (mealFit ? tableWines : affordableWines).filter(({ advice }) => isSuitable(advice)),
     choices.some(({ advice }) => suitsTaste(advice)) ? [] : tasteMatches,
-    mealMatches,
+    tableWines.filter(({ advice }) => mealFit && suitsMeal(advice)),
+    tableWines.filter(candidate => coversFurtherDish(candidate, choices)),
     tasteMatches,
-    isSuitable(winner.advice) ? [] : tableWines,
+    tableWines,
+    affordableWines,
+    candidates,
   ];
 }
 
-/** Up to two alternatives that differ from `winner` and from each other. */
+/** Two alternatives that differ from `winner` and each other, unless the list has too few wines. */
 export function selectRunnersUp(
   winner: OrderCandidate,
   candidates: readonly OrderCandidate[],
@@ -46,10 +66,7 @@ export function selectRunnersUp(
   const choices = [winner];
   while (choices.length <= RUNNER_UP_COUNT) {
     const remainingCandidates = candidates.filter(
-      candidate =>
-        !candidate.isDisliked &&
-        (winner.isPriceOutlier || !candidate.isPriceOutlier) &&
-        !choices.some(choice => isSameWine(candidate, choice)),
+      candidate => !candidate.isDisliked && !choices.some(choice => isSameWine(candidate, choice)),
     );
     const runnerUp = maxBy(
       listCandidatePools(remainingCandidates, choices).find(pool => pool.length > 0),
