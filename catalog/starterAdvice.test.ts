@@ -1,6 +1,7 @@
 import { selectDinnerWines } from '@corklight/core/advice/dinner';
 import { recommendWines } from '@corklight/core/advice/recommendWines';
-import { findSimilarWines, isAlcoholFree } from '@corklight/core/advice/similarWines';
+import { isAlcoholFree } from '@corklight/core/advice/alcoholPreference';
+import { findSimilarWines } from '@corklight/core/advice/similarWines';
 import { findFoods } from '@corklight/core/knowledge/foods';
 import { getWineStyle } from '@corklight/core/knowledge/resolveStyle';
 import { PALATE_STYLES } from '@corklight/core/quiz/palateStyles';

@@ -1,6 +1,6 @@
 import { getWinePrice } from '@corklight/core/advice/price';
 import { MIN_PAIRING_FITS } from '@corklight/core/advice/rankWines';
-import { isAlcoholFree } from '@corklight/core/advice/similarWines';
+import { isAlcoholFree } from '@corklight/core/advice/alcoholPreference';
 import type { Dish } from '@corklight/core/knowledge/dishes';
 import { calculateFoodFit, type PairedWine } from '@corklight/core/knowledge/foods';
 import type { WineSummary } from '@corklight/core/wine';
