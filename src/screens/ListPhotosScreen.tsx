@@ -1,6 +1,6 @@
 import { mealSchema } from '@corklight/core/list_scans/listScan';
 import { Button } from '../components/common/Button';
-import { InlineError } from '../components/common/InlineError';
+import { ErrorNotice } from '../components/common/ErrorNotice';
 import { Screen } from '../components/common/Screen';
 import { Section } from '../components/common/Section';
 import { ListProgress } from '../components/list_scans/ListProgress';
@@ -30,7 +30,7 @@ export function ListPhotosScreen({ navigation }: ScreenProps<'ListPhotos'>) {
       title="Wine list"
       footer={
         <>
-          <InlineError message={hasFailed ? describeError(request.error) : null} />
+          <ErrorNotice message={hasFailed ? describeError(request.error) : null} />
           <Button
             label={hasFailed ? 'Try again' : 'Rank this list'}
             isDisabled={photoIds.length === 0 || !mealSchema.safeParse(meal).success}

@@ -6,6 +6,7 @@ import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { RetryNote } from '../components/advice/RetryNote';
 import { VerdictBanner } from '../components/advice/VerdictBanner';
+import { EmptyCard } from '../components/common/EmptyCard';
 import { EmptyState } from '../components/common/EmptyState';
 import { Column } from '../components/common/Layout';
 import { QueryList } from '../components/common/QueryList';
@@ -27,7 +28,7 @@ function StylePage({ wineStyle }: { wineStyle: WineStyle }) {
   const winesQuery = useCatalogSearch('', { styleId: wineStyle.id });
   const winesLabel = winesQuery.totalCount ? formatCount(winesQuery.totalCount, 'wine') : 'Wines';
   const emptyState = (
-    <EmptyState
+    <EmptyCard
       scene="search"
       title="None in the catalog yet"
       hint={`Ask for ${wineStyle.name} in a shop, and scan any bottle that you find.`}

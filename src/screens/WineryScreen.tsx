@@ -2,6 +2,7 @@ import { formatCount } from '@corklight/core/text';
 import { StyleSheet } from 'react-native';
 import { RetryNote } from '../components/advice/RetryNote';
 import { AppText } from '../components/common/AppText';
+import { EmptyCard } from '../components/common/EmptyCard';
 import { EmptyState } from '../components/common/EmptyState';
 import { Column, Row } from '../components/common/Layout';
 import { QueryList } from '../components/common/QueryList';
@@ -64,7 +65,7 @@ export function WineryScreen({ navigation, route }: ScreenProps<'Winery'>) {
         renderItem={wine => <WineLinkRow wine={wine} />}
         ErrorComponent={RetryNote}
         emptyState={
-          <EmptyState
+          <EmptyCard
             icon="wine"
             title="No wines yet"
             hint="The catalog has none from this winery."

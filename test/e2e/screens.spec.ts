@@ -63,6 +63,7 @@ test('a guest’s screens are accessible and fit small phones', async ({ page })
   await expect(getButton(page, 'Not this one')).toBeVisible();
   await checkScreen(page, 'candidates');
   await openScreen(page, 'Not this one', 'other-candidates');
+  await expect(getButton(page, /^Meiomi Pinot Noir/)).toBeHidden();
   await openScreen(page, 'None of these', 'scan-estimate');
   await openScreen(page, 'Edit', 'scan-edit');
   await page.goto('/wineries');

@@ -8,6 +8,8 @@ import { SIGN_BOUNDS, SignScene } from './mascot/statusScenes';
 const { x, y, width, height } = SCENE_BOUNDS;
 /** Keeps the text and button below the picture in view on a short phone. */
 const WIDTH_PER_WINDOW_HEIGHT = 0.25;
+/** In scene units. */
+const SIGN_ICON_SIZE = 30;
 
 /** A subject with no scene of its own gives an icon, which the mascot shows on a sign. */
 export type IllustrationProps =
@@ -27,7 +29,7 @@ export function Illustration({ scene, icon }: IllustrationProps) {
       </Svg>
       {icon && (
         <View style={styles.sign}>
-          <Icon name={icon} size={28} color="accent" />
+          <Icon name={icon} size={(SIGN_ICON_SIZE * canvasWidth) / width} color="accent" />
         </View>
       )}
     </View>

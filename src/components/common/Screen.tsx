@@ -39,7 +39,7 @@ export function Screen({
   // Without a footer, the content scrolls to the edge of the window.
   const scrollInset = footer ? 0 : bottomInset;
   return (
-    <View style={[styles.page, { paddingTop: topInset, paddingBottom: footer ? bottomInset : 0 }]}>
+    <View style={[styles.page, { paddingTop: topInset, paddingBottom: bottomInset - scrollInset }]}>
       {background ? <View style={StyleSheet.absoluteFill}>{background}</View> : null}
       <KeyboardAvoidingView behavior="padding" style={styles.foreground}>
         <Header {...headerProps} isTransparent={Boolean(background)} />

@@ -40,7 +40,7 @@ export function SkeletonRows({ rowCount = 6 }: { rowCount?: number }) {
   return (
     <SkeletonGroup>
       {range(rowCount).map(index => (
-        <Row key={index} gap="md">
+        <Row key={index} gap="md" style={styles.row}>
           <SkeletonBlock width={64} height={72} />
           <Column isFlexible gap="sm">
             <SkeletonBlock width="80%" height={16} />
@@ -54,5 +54,6 @@ export function SkeletonRows({ rowCount = 6 }: { rowCount?: number }) {
 
 const styles = StyleSheet.create({
   group: { gap: spacing.lg, overflow: 'hidden' },
-  block: { borderRadius: radii.tile, backgroundColor: colors.card },
+  row: { paddingTop: spacing.md },
+  block: { borderRadius: radii.tile, backgroundColor: colors.border },
 });

@@ -2,7 +2,7 @@ import { mealSchema } from '@corklight/core/list_scans/listScan';
 import { useState } from 'react';
 import { describeError } from '../../utils/describeError';
 import { Button } from '../common/Button';
-import { InlineError } from '../common/InlineError';
+import { ErrorNotice } from '../common/ErrorNotice';
 import { MenuGroup, MenuRow } from '../common/MenuRow';
 import { Sheet } from '../common/Sheet';
 import { MealField } from './MealField';
@@ -50,7 +50,7 @@ export function MealCard(props: MealCardProps) {
           onPress={() => setIsEditing(true)}
         />
       </MenuGroup>
-      <InlineError message={saveMeal.error && `Meal not saved: ${describeError(saveMeal.error)}`} />
+      <ErrorNotice message={saveMeal.error && `Meal not saved: ${describeError(saveMeal.error)}`} />
       {isEditing && (
         <Sheet title="Your meal" onClose={() => setIsEditing(false)}>
           <MealField value={draft} onChangeText={setDraft} onSubmit={submitMeal} />

@@ -39,7 +39,7 @@ export function BottleSummary({
   const verdict = useVerdict(wine);
   const matchScore = useMatchScore(wine);
   const { title, subtitle } = getWineHeading(wine);
-  const isNarrow = useIsNarrowWindow();
+  const areBadgesBelow = useIsNarrowWindow() || Boolean(action);
   const secondLine = detail ?? subtitle;
   const badges = <WineBadgeRows wine={wine} verdict={verdict} matchScore={matchScore} />;
   return (
@@ -54,13 +54,13 @@ export function BottleSummary({
           <Column isFlexible gap="xs">
             <AppText variant="strong">{appendVintage(title, wine)}</AppText>
             {secondLine !== '' && <AppText variant="small">{secondLine}</AppText>}
-            {!isNarrow && badges}
+            {!areBadgesBelow && badges}
           </Column>
           {!action && !picture && <Icon name="chevron-forward" size={18} color="hint" />}
         </Touchable>
         {action}
       </Row>
-      {isNarrow && badges}
+      {areBadgesBelow && badges}
       <OwnRecordSummary wineId={wine.id} />
       {children}
     </Column>

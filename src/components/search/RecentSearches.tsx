@@ -1,9 +1,8 @@
 import { clearRecentSearches, useRecentSearchStore } from '../../stores/recentSearches';
-import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Carousel } from '../common/Carousel';
-import { Column, Row } from '../common/Layout';
 import { Pill } from '../common/Pill';
+import { Section } from '../common/Section';
 
 export function RecentSearches({ onSelect }: { onSelect(text: string): void }) {
   const searches = useRecentSearchStore(state => state.searches);
@@ -11,23 +10,22 @@ export function RecentSearches({ onSelect }: { onSelect(text: string): void }) {
     return null;
   }
   return (
-    <Column>
-      <Row isSpread>
-        <AppText role="heading" variant="strong">
-          Recent searches
-        </AppText>
+    <Section
+      title="Recent searches"
+      action={
         <Button
           label="Clear"
           accessibleLabel="Clear recent searches"
           variant="plain"
           onPress={clearRecentSearches}
         />
-      </Row>
+      }
+    >
       <Carousel>
         {searches.map(search => (
           <Pill key={search} label={search} icon="time-outline" onPress={() => onSelect(search)} />
         ))}
       </Carousel>
-    </Column>
+    </Section>
   );
 }

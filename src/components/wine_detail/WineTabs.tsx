@@ -1,9 +1,11 @@
 import type { PublicReview } from '@corklight/core/reviews';
 import { isPrivateWineId, type Wine } from '@corklight/core/wine';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useOwnRecord } from '../../hooks/useMemberHistory';
 import { useRequireMember } from '../../hooks/useRequireMember';
 import { useWineReviews, type ReviewSelection } from '../../hooks/useReviews';
+import { spacing } from '../../theme/scales';
 import { RetryNote } from '../advice/RetryNote';
 import { VerdictBanner } from '../advice/VerdictBanner';
 import { Column } from '../common/Layout';
@@ -47,7 +49,7 @@ export function WineTabs({ wine, scanId }: { wine: Wine; scanId?: string }) {
       <QueryList
         query={isReviewTab ? reviewQuery : { ...reviewQuery, data: [], hasNextPage: false }}
         header={
-          <Column gap="lg">
+          <Column gap="lg" style={styles.header}>
             <WineHeadline wine={wine} />
             <VerdictBanner wine={wine} />
             {scanId ? <ComparisonPills scanId={scanId} /> : null}
@@ -87,3 +89,7 @@ export function WineTabs({ wine, scanId }: { wine: Wine; scanId?: string }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { paddingBottom: spacing.sm },
+});
