@@ -1,14 +1,14 @@
 import type { Tier } from '@corklight/core/tiers';
 import { useNavigation } from '@react-navigation/native';
 import { useRequireMember } from '../../hooks/useRequireMember';
-import { EmptyState } from '../common/EmptyState';
+import { EmptyCard } from '../common/EmptyCard';
 
 export function NoReviews({ wineId, tier }: { wineId: string; tier: Tier | null }) {
   const navigation = useNavigation();
   const requireMember = useRequireMember();
   if (tier) {
     return (
-      <EmptyState
+      <EmptyCard
         scene="reviews"
         title={`No ${tier} reviews to show`}
         hint="Choose All to see what the other tiers think."
@@ -17,14 +17,13 @@ export function NoReviews({ wineId, tier }: { wineId: string; tier: Tier | null 
   }
   const openForm = () => navigation.navigate('ReviewForm', { wineId });
   return (
-    <EmptyState
+    <EmptyCard
       scene="reviews"
       title="No reviews to show yet"
       hint="Tried it? A sentence in your own words helps the next person choose."
       actions={[
         {
           label: 'Write one',
-          variant: 'secondary',
           onPress: () => requireMember('write reviews', openForm),
         },
       ]}
