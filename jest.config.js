@@ -3,7 +3,21 @@ process.env.TZ = 'America/Los_Angeles';
 
 const swcTransform = ['@swc/jest', { jsc: { target: 'es2022', parser: { syntax: 'typescript' } } }];
 
+// Each read of a global goes through the sandbox's interceptor, which dominates numeric loops.
+const sandboxInjectedGlobals = [
+  'Array',
+  'Infinity',
+  'Map',
+  'Math',
+  'Number',
+  'Object',
+  'Set',
+  'String',
+  'Symbol',
+];
+
 const nodeProject = {
+  sandboxInjectedGlobals,
   testEnvironment: '<rootDir>/test/support/nodeEnvironment.js',
   transform: {
     '\\.m?[jt]s$': swcTransform,

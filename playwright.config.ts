@@ -3,6 +3,9 @@ import { getOrigin } from './dev/stack/addresses';
 import { getLaunchOptions } from './test/e2e/support/chromium';
 import { ports } from './test/support/environment';
 
+/** A test's page closes before V8's optimizing compilers and minor collections save any time. */
+const V8_FLAGS = '--no-opt --no-maglev --min-semi-space-size=32';
+
 export default defineConfig({
   testDir: 'test/e2e',
   reporter: 'list',
@@ -17,6 +20,6 @@ export default defineConfig({
     contextOptions: { reducedMotion: 'reduce' },
     actionTimeout: 45_000,
     screenshot: 'only-on-failure',
-    launchOptions: getLaunchOptions(),
+    launchOptions: getLaunchOptions([`--js-flags=${V8_FLAGS}`]),
   },
 });

@@ -1,5 +1,5 @@
 import { mkdtempSync, readFileSync, rmSync, statSync } from 'node:fs';
-import { availableParallelism, tmpdir } from 'node:os';
+import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { PROJECT_ROOT, runProgram } from './runProgram';
 
@@ -26,7 +26,8 @@ describe.each(['ios', 'android'])('the %s release bundle', platform => {
       '--dev=false',
       // Xcode and Gradle also leave minification to Hermes.
       '--minify=false',
-      `--max-workers=${availableParallelism()}`,
+      // Each worker would load and warm up Babel again, on a core that other tests need.
+      '--max-workers=1',
       `--bundle-output=${bundlePath}`,
       `--sourcemap-output=${bundlePath}.map`,
     ]);

@@ -34,7 +34,7 @@ export function findChromium(): string {
   return executablePath;
 }
 
-export function getLaunchOptions(): LaunchOptions {
+export function getLaunchOptions(extraArguments: string[] = []): LaunchOptions {
   return {
     executablePath: findChromium(),
     args: [
@@ -47,6 +47,7 @@ export function getLaunchOptions(): LaunchOptions {
       `--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE ${HOST}`,
       '--no-proxy-server',
       '--use-fake-device-for-media-stream',
+      ...extraArguments,
     ],
   };
 }
