@@ -11,9 +11,7 @@ export function parseText(text: string, columnName: string, maxLength = MAX_NAME
   if (text.length > maxLength) {
     throw new RowError(`The ${columnName} is longer than ${maxLength} characters`);
   }
-  // A cell is a slice of the file's two-byte text. V8 processes a one-byte copy several times faster.
-  const copy = Buffer.from(text).toString();
-  return copy.replace(/[\s\p{Cc}]{2,}|[^\S ]|\p{Cc}/gu, ' ').trim();
+  return text.replace(/[\s\p{Cc}]{2,}|[^\S ]|\p{Cc}/gu, ' ').trim();
 }
 
 export function parseRequiredText(text: string, columnName: string): string {
