@@ -124,13 +124,8 @@ export function estimateMissingFacts(record: IdentifiedRecord): UndescribedWine 
     isFlagship: record.isFlagship ?? false,
     sources: record.sources,
     record,
-    sweetness: taste.sweetness,
-    acidity: taste.acidity,
-    tannin: taste.tannin,
-    body: taste.body,
-    ratingAvg: EMPTY_RATINGS.ratingAvg,
-    ratingCount: EMPTY_RATINGS.ratingCount,
-    ratingByTier: EMPTY_RATINGS.ratingByTier,
+    ...taste,
+    ...EMPTY_RATINGS,
   };
 }
 

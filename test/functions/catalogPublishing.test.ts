@@ -36,14 +36,8 @@ function rateWine(wineId) {
 }
 
 function runImportCommand(...paths) {
-  const command = [
-    '--import',
-    'tsx',
-    'scripts/importCatalog.ts',
-    '--project',
-    process.env.GCLOUD_PROJECT,
-  ];
-  return spawnSync(process.execPath, [...command, ...paths], {
+  const command = ['run', '-s', 'catalog:import', '--', '--project', process.env.GCLOUD_PROJECT];
+  return spawnSync('npm', [...command, ...paths], {
     encoding: 'utf8',
     env: process.env,
   });

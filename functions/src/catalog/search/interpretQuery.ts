@@ -123,9 +123,11 @@ export function createQueryInterpreter(
   ): Interpretation {
     const { traits, wordTraits, meal } = description;
     // No wine is of the types white and fortified at once, so "white port" matches by its title.
-    const areWordTraitsMet = matches.some(({ itemIndex }) =>
-      wordTraits.every(trait => trait.isTrueOf(entries[itemIndex])),
-    );
+    const areWordTraitsMet =
+      wordTraits.length > 0 &&
+      features
+        .selectDecisiveMatches(matches)
+        .some(({ itemIndex }) => wordTraits.every(trait => trait.isTrueOf(entries[itemIndex])));
     return {
       matches,
       getSpelling: () => tokens,

@@ -44,15 +44,19 @@ function varyResults(features: WineFeatures, ranking: WineRanking): void {
   }
 }
 
-function filterByFit(matches: TextMatch[], getFit: (match: TextMatch) => number): TextMatch[] {
-  const fits = matches.map(getFit);
+function filterByFit(
+  features: WineFeatures,
+  matches: TextMatch[],
+  getFit: (match: TextMatch) => number,
+): TextMatch[] {
+  const fits = features.selectDecisiveMatches(matches).map(getFit);
   const referenceCount = Math.min(
     MAX_REFERENCE_FIT_COUNT,
     Math.ceil(fits.length * REFERENCE_FIT_SHARE),
   );
   const bestFits = selectTop(fits, referenceCount, (first, second) => second - first);
   const minFit = Math.min(...bestFits) - MAX_FOOD_FIT_GAP;
-  return matches.filter((_match, position) => fits[position] >= minFit);
+  return matches.filter(match => getFit(match) >= minFit);
 }
 
 /** Orders the matches of a description: suited to `foods`, easy to find, affordable and varied. */
@@ -64,7 +68,7 @@ export function rankByDescription(
   const hasMeal = foods.length > 0;
   const calculateFit = memoizeByKey((wine: PairedWine) => calculateFoodFit(foods, wine));
   const getFit = (match: TextMatch) => calculateFit(features.getPairedWine(match.itemIndex));
-  const suitableMatches = hasMeal ? filterByFit(matches, getFit) : matches;
+  const suitableMatches = hasMeal ? filterByFit(features, matches, getFit) : matches;
   const ranking = createRanking(features, suitableMatches, match => {
     const { itemIndex } = match;
     return (

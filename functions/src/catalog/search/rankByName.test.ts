@@ -59,6 +59,15 @@ test('a customary short name means its winery', () => {
   expect(searchTitles('mouton', wines)[0]).toBe('Château Mouton Rothschild Pauillac');
 });
 
+test.each([
+  ['Château de Héron', 'Château Ormes de Héron', 'Château de Héron'],
+  ['Château Héron', 'Château Héron Rothschild', 'Château Héron Rothschild'],
+  ['Domaine Héron', 'Héron', 'Héron'],
+])('the bulk winery name "%s", beside the well-known %s, gives %s', (text, otherName, expected) => {
+  const index = createIndex([{ wineryName: text, sources: ['lwin'] }, { wineryName: otherName }]);
+  expect(index.searchCatalog({ text }).wines[0].wineryName).toBe(expected);
+});
+
 describe('winery search', () => {
   test('a name as typed precedes a well-known name that sounds like it', () => {
     const wines = [

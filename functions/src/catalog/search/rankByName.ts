@@ -1,4 +1,4 @@
-import { isGenericWord } from '@corklight/core/names/genericWords';
+import { isGenericWord, WINERY_PREFIXES } from '@corklight/core/names/genericWords';
 import { tokenizeName } from '@corklight/core/names/tokenizeName';
 import { formatWineTitle } from '@corklight/core/wine';
 import groupBy from 'lodash/groupBy';
@@ -14,7 +14,11 @@ import { includesWinery, listNameTokens, scoreWineryName } from './wineryNames';
 
 /** What each property adds to a score, beside a text quality of about 1. */
 const WEIGHTS = {
+  /** Outweighs being well known. */
+  exactEstate: 5.5,
   verbatimTitle: 0.5,
+  /** Outweighs prominence: "Château Pouget" is no misspelling of the better-known Poujeaux. */
+  uncorrectedWinery: 0.25,
   wholeCuvee: 0.2,
   coverage: 0.2,
   /** Half of it exceeds the lead of a curated wine, so that the flagship precedes that wine. */
@@ -50,6 +54,30 @@ function calculateWineryCoverage(tokens: string[], { wineryName }: CatalogEntry)
     : 0;
 }
 
+/** True if `tokens` are a phrase in the title of `wine`, or another form of its winery's name. */
+function canNameWine(tokens: string[], wine: CatalogEntry): boolean {
+  return (
+    tokenizeName(formatWineTitle(wine)).join(' ').includes(tokens.join(' ')) ||
+    isEqual(listNameTokens(tokens), listNameTokens(tokenizeName(wine.wineryName)))
+  );
+}
+
+/** "Château de Pez" is not the well-known Ormes de Pez, whereas "Château Mouton" is Mouton Rothschild. */
+function scoreUncorrectedWinery(
+  tokens: string[],
+  wine: CatalogEntry,
+  results: CatalogEntry[],
+): number {
+  if (tokens.length < 2 || !includesWinery(tokens, wine.wineryName)) {
+    return 0;
+  }
+  const isExactEstate =
+    WINERY_PREFIXES.has(tokens[0]) &&
+    isEqual(tokens, tokenizeName(wine.wineryName)) &&
+    !results.some(other => isWellKnown(other) && canNameWine(tokens, other));
+  return isExactEstate ? WEIGHTS.exactEstate : WEIGHTS.uncorrectedWinery;
+}
+
 function scoreFame(wine: CatalogEntry, siblingsByFame: CatalogEntry[]): number {
   return (
     WEIGHTS.fame / (1 + siblingsByFame.indexOf(wine)) +
@@ -73,11 +101,14 @@ export function rankByName(
   const winesByWineryId = mapValues(groupBy(wines, 'wineryId'), sortByFame);
   for (const position of positions) {
     const wine = ranking.items[position];
-    const { itemIndex, titleCoverage } = matches[position];
+    const { itemIndex, titleCoverage, isClosest } = matches[position];
     const tokens = getSpelling(itemIndex).filter(
       token => !isBottleDetail(token) || formatWineTitle(wine).includes(token),
     );
     ranking.scores[position] += scoreWineryName(tokens, wine.wineryName) + scoreTitle(tokens, wine);
+    if (isClosest) {
+      ranking.scores[position] += scoreUncorrectedWinery(tokens, wine, wines);
+    }
     const wineryCoverage = calculateWineryCoverage(tokens, wine);
     if (wineryCoverage > 0) {
       // For a winery alone, its best-known wine is a better guess than its shortest title.

@@ -5,6 +5,7 @@ import type { WineStyle } from '@corklight/core/knowledge/styles';
 import clamp from 'lodash/clamp';
 import { getProminence, isWellKnown } from '../../matching/prominence';
 import type { CatalogEntry } from '../catalogEntry';
+import type { TextMatch } from './textSearch';
 import { MAX_ALCOHOL_FREE_ABV } from './traits';
 
 /** What each property adds to a score, beside a text quality of about 1. */
@@ -47,6 +48,15 @@ export class WineFeatures {
     this.pricesUsd = new Float64Array(entries.length);
     this.styles = new Array(entries.length);
     this.pairedWines = new Array(entries.length);
+  }
+
+  /**
+   * Returns the well-known `matches`, or all if there is none. These decide what a query means, so
+   * that a bulk import does not change it.
+   */
+  selectDecisiveMatches(matches: TextMatch[]): TextMatch[] {
+    const wellKnownMatches = matches.filter(match => this.areWellKnown[match.itemIndex]);
+    return wellKnownMatches.length > 0 ? wellKnownMatches : matches;
   }
 
   /** How well the wine suits an everyday purchase. */

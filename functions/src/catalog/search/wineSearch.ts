@@ -72,19 +72,18 @@ export function createWineSearch(entries: CatalogEntry[], titles: Postings, cont
   const features = new WineFeatures(entries);
   const interpretQuery = createQueryInterpreter(features, titles, contexts);
 
-  /** Returns the matches that have `traits`, and the traits that were applied. */
-  function filterByTraits(
-    candidates: TextMatch[],
-    traits: Trait[],
-  ): { matches: TextMatch[]; traits: Trait[] } {
-    const matches = traits.reduce(
+  function filterByTraits(candidates: TextMatch[], traits: Trait[]): TextMatch[] {
+    return traits.reduce(
       (remaining, trait) => remaining.filter(match => trait.isTrueOf(entries[match.itemIndex])),
       candidates,
     );
-    const requiredTraits = traits.filter(trait => !trait.isPurpose);
-    return matches.length === 0 && requiredTraits.length < traits.length
-      ? filterByTraits(candidates, requiredTraits)
-      : { matches, traits };
+  }
+
+  function omitUnmetPurposes(traits: Trait[], candidates: TextMatch[]): Trait[] {
+    const isUnmet =
+      traits.some(trait => trait.isPurpose) &&
+      filterByTraits(features.selectDecisiveMatches(candidates), traits).length === 0;
+    return isUnmet ? traits.filter(trait => !trait.isPurpose) : traits;
   }
 
   return ({ text, filters = {}, cursor }: WineQuery): WinePage => {
@@ -92,12 +91,17 @@ export function createWineSearch(entries: CatalogEntry[], titles: Postings, cont
     const tokens = tokenizeName(remainingText);
     const interpretation = interpretQuery(tokens, findTypedPrefix(remainingText));
     const priceTrait = isRelative
-      ? createCheapTrait(interpretation.matches.map(match => features.getPriceUsd(match.itemIndex)))
+      ? createCheapTrait(
+          features
+            .selectDecisiveMatches(interpretation.matches)
+            .map(match => features.getPriceUsd(match.itemIndex)),
+        )
       : statedPriceTrait;
-    const { traits, matches } = filterByTraits(
-      interpretation.matches.filter(match => passesFilters(entries[match.itemIndex], filters)),
-      compact([...interpretation.traits, priceTrait]),
+    const candidates = interpretation.matches.filter(match =>
+      passesFilters(entries[match.itemIndex], filters),
     );
+    const traits = omitUnmetPurposes(compact([...interpretation.traits, priceTrait]), candidates);
+    const matches = filterByTraits(candidates, traits);
     const usesBudget =
       tokens.length > 0 &&
       !interpretation.isName &&
