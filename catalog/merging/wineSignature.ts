@@ -8,7 +8,6 @@ import { FUNCTION_WORDS } from '@corklight/core/names/genericWords';
 import { tokenizeName } from '@corklight/core/names/tokenizeName';
 import { normalizeText } from '@corklight/core/text';
 import type { CatalogSource } from '@corklight/core/wine';
-import difference from 'lodash/difference';
 import intersection from 'lodash/intersection';
 import maxBy from 'lodash/maxBy';
 import uniq from 'lodash/uniq';

@@ -4,7 +4,6 @@ import noop from 'lodash/noop';
 import { getCatalogIndex } from '../../functions/src/catalog/getCatalogIndex';
 import { RatingReplica } from '../../functions/src/catalog/storage/ratingReplica';
 import {
-  readGeneration,
   snapshotCollection,
   writeSnapshot,
 } from '../../functions/src/catalog/storage/snapshotStore';
