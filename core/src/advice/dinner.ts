@@ -1,7 +1,9 @@
+import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
 import type { CellarItem } from '../cellar/cellarItems';
 import { calculateFoodFit, calculateStyleFoodFit, type Food } from '../knowledge/foods';
+import { getWineStyle, getWineStyleId } from '../knowledge/resolveStyle';
 import type { WineStyle } from '../knowledge/styles';
 import { suggestStyles } from '../knowledge/stylesForFoods';
 import type { WineSummary } from '../wine';
@@ -14,7 +16,6 @@ import type { MemberModel } from './memberModel';
 import { MIN_PAIRING_FITS, rankWines, scoreWine, type RankedWine } from './rankWines';
 import { getTypicalWine } from './styleJourney';
 import { sortByScore } from './wineLists';
-import { getWineTraits } from './wineTraits';
 
 const CANDIDATE_STYLE_COUNT = 10;
 const STYLE_COUNT = 3;
@@ -54,16 +55,23 @@ export function selectDinnerWines(
   foods: Food[],
   buyableWines: readonly WineSummary[],
 ): WineSummary[] {
-  const wines = listAffordableWines(model, buyableWines);
-  const bestWines = rankDinnerStyles(model, foods).flatMap(style => {
-    const styleWines = wines.filter(
-      wine => getWineTraits(wine).style.path.includes(style.id) && !isDisliked(model, wine),
-    );
-    return sortByScore(styleWines, wine =>
+  const styleGroups = Object.values(
+    groupBy(listAffordableWines(model, buyableWines), getWineStyleId),
+  );
+  const bestWines: WineSummary[] = [];
+  for (const style of rankDinnerStyles(model, foods)) {
+    const wines = styleGroups.filter(([wine]) => getWineStyle(wine).path.includes(style.id)).flat();
+    const bestWine = sortByScore(wines, wine =>
       scoreWine(model, wine, calculateFoodFit(foods, wine)),
-    ).slice(0, 1);
-  });
-  return bestWines.slice(0, BOTTLE_COUNT);
+    ).find(wine => !isDisliked(model, wine));
+    if (bestWine) {
+      bestWines.push(bestWine);
+    }
+    if (bestWines.length === BOTTLE_COUNT) {
+      break;
+    }
+  }
+  return bestWines;
 }
 
 /** The cellar's bottles that suit `foods` and the member, and are not being held for later. */
