@@ -180,6 +180,16 @@ export function fetchPhotoFile({ id, userId }: WinePhoto): Promise<WinePhotoFile
   );
 }
 
+/** A past time on the server's clock: that at which the member's ID token was issued, or else 0. */
+export function fetchServerTime(userId: string): Promise<number> {
+  return runRequestAs(userId, async () => {
+    const token = await getFirebase()
+      .auth.currentUser?.getIdTokenResult()
+      .catch(() => null);
+    return token ? Date.parse(token.issuedAtTime) : 0;
+  });
+}
+
 /** Reads the member's records whose `updatedAt` is at least `minUpdatedAt`, tombstones included. */
 export async function fetchChanges<Name extends TableName>(
   userId: string,

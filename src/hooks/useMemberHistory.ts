@@ -9,35 +9,46 @@ import type { WineSummary } from '@corklight/core/wine';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { fetchOwnReviews, fetchRecentFavorites } from '../api/advice';
+import { fetchFavoritesVersion, fetchReviewsVersion } from '../api/listVersions';
 import { useMember } from '../stores/account';
 import { createQueryKey } from '../stores/queryKeys';
+import { fetchIfChanged } from '../stores/versionedQueries';
 import { useReplica } from './useCellar';
-
-/** A write on this device invalidates its query, so only other devices' writes wait this long. */
-const QUERY_OPTIONS = { staleTime: HOUR_MS };
 
 const NO_REVIEWS: OwnReview[] = [];
 const NO_WINES: WineSummary[] = [];
 
-export function useOwnReviews(): OwnReview[] {
+function useVersionedList<Data extends object>(
+  name: 'ownReviews' | 'recentFavorites',
+  fetchVersion: (userId: string) => Promise<string>,
+  fetchList: () => Promise<Data>,
+): Data | undefined {
   const userId = useMember()?.id;
-  const { data } = useQuery({
-    queryKey: createQueryKey('ownReviews', userId),
-    queryFn: userId ? fetchOwnReviews : skipToken,
-    ...QUERY_OPTIONS,
-  });
-  return data?.reviews ?? NO_REVIEWS;
+  const isReplicaLoaded = useReplica(state => state.isLoaded);
+  return useQuery<Data>({
+    queryKey: createQueryKey(name, userId),
+    queryFn: userId
+      ? async ({ queryKey }) => fetchIfChanged(queryKey, await fetchVersion(userId), fetchList)
+      : skipToken,
+    // At launch, the stored records are shown before these requests start.
+    enabled: isReplicaLoaded,
+    // A write on this device invalidates its query, so only other devices' writes wait this long.
+    staleTime: HOUR_MS,
+  }).data;
+}
+
+export function useOwnReviews(): OwnReview[] {
+  return (
+    useVersionedList('ownReviews', fetchReviewsVersion, fetchOwnReviews)?.reviews ?? NO_REVIEWS
+  );
 }
 
 /** Newest first. */
 export function useRecentFavorites(): WineSummary[] {
-  const userId = useMember()?.id;
-  const { data } = useQuery({
-    queryKey: createQueryKey('recentFavorites', userId),
-    queryFn: userId ? fetchRecentFavorites : skipToken,
-    ...QUERY_OPTIONS,
-  });
-  return data?.wines ?? NO_WINES;
+  return (
+    useVersionedList('recentFavorites', fetchFavoritesVersion, fetchRecentFavorites)?.wines ??
+    NO_WINES
+  );
 }
 
 /** From the journal on the device, unsent tastings included, and the latest reviews and favorites. */

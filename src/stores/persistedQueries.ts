@@ -15,6 +15,7 @@ import { winerySchema, wineSchema } from '@corklight/core/wine';
 import { z } from 'zod';
 import { historyCursorSchema } from '../api/history';
 import type { QueryName } from './queryKeys';
+import { versionFieldsSchema } from './versionedQueries';
 
 /** The data of usePagedQuery. */
 function createPagesSchema(pageSchema: z.ZodType) {
@@ -49,8 +50,8 @@ export const PERSISTED_QUERY_SCHEMAS: Partial<Record<QueryName, z.ZodType>> = {
 
   discoverFeed: getDiscoverFeedContract.response,
   similarWines: getSimilarWinesContract.response,
-  ownReviews: listOwnReviewsContract.response,
-  recentFavorites: listRecentFavoritesContract.response,
+  ownReviews: listOwnReviewsContract.response.extend(versionFieldsSchema.shape),
+  recentFavorites: listRecentFavoritesContract.response.extend(versionFieldsSchema.shape),
   isFavorite: z.boolean(),
   favorites: z.array(z.string()),
 

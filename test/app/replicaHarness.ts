@@ -40,6 +40,7 @@ export function createFakeServer(initialBatches: RecordBatch[] = []) {
   const server = {
     tables: mergeBatches(EMPTY_TABLES, initialBatches),
     readCount: 0,
+    tokenIssuedAt: 0,
     /** The fields in which every catalog wine differs from the default. */
     wineOverrides: {},
     async sendOperation(operation: Operation) {
@@ -59,6 +60,10 @@ export function createFakeServer(initialBatches: RecordBatch[] = []) {
       );
       server.readCount += records.length;
       return { table, records };
+    },
+    async fetchWines(wineIds: string[]) {
+      server.readCount += wineIds.length;
+      return wineIds.map(id => buildWine({ id, ...server.wineOverrides }));
     },
   };
   return server;
@@ -91,13 +96,14 @@ export function createTestDevice(server: ReturnType<typeof createFakeServer>) {
           }
           return server.sendOperation(operation).finally(() => failIfNetworkIs('losingReplies'));
         },
+        fetchServerTime: async () => server.tokenIssuedAt,
         async fetchChanges(table, minUpdatedAt) {
           failIfNetworkIs('offline');
           return server.fetchChanges(table, minUpdatedAt);
         },
         async fetchWines(wineIds) {
           failIfNetworkIs('offline');
-          return wineIds.map(id => buildWine({ id, ...server.wineOverrides }));
+          return server.fetchWines(wineIds);
         },
       },
     });

@@ -16,6 +16,8 @@ export const INITIAL_CURSOR: PullCursor = { minUpdatedAt: 0, latestUpdatedAt: 0,
 
 interface CompletedPull {
   records: readonly { updatedAt: number }[];
+  /** A server time from before the pull started. */
+  serverTime: number;
   /** Device times. They are never compared with server timestamps. */
   startedAt: number;
   finishedAt: number;
@@ -23,7 +25,8 @@ interface CompletedPull {
 
 /**
  * Commits can become visible out of timestamp order, so the cursor first stays behind the latest
- * record. It passes that record once a pull that started COMMIT_DELAY_MS later finds nothing newer.
+ * record. It passes that record once a pull that started COMMIT_DELAY_MS later finds nothing newer,
+ * or at once if the record is that much older than `serverTime`.
  */
 export function advanceCursor(cursor: PullCursor, pull: CompletedPull): PullCursor {
   const latestUpdatedAt = pull.records.reduce(
@@ -32,8 +35,9 @@ export function advanceCursor(cursor: PullCursor, pull: CompletedPull): PullCurs
   );
   if (latestUpdatedAt > cursor.latestUpdatedAt) {
     const overlapMs = COMMIT_DELAY_MS + Math.abs(pull.finishedAt - pull.startedAt);
+    const completeUntil = Math.min(pull.serverTime - COMMIT_DELAY_MS, latestUpdatedAt + 1);
     return {
-      minUpdatedAt: Math.max(cursor.minUpdatedAt, latestUpdatedAt - overlapMs),
+      minUpdatedAt: Math.max(cursor.minUpdatedAt, latestUpdatedAt - overlapMs, completeUntil),
       latestUpdatedAt,
       observedAt: pull.finishedAt,
     };

@@ -6,11 +6,16 @@ import { AppError } from '@corklight/core/errors';
 import { getWineStyleId } from '@corklight/core/knowledge/resolveStyle';
 import { DAY_MS } from '@corklight/core/primitives';
 import { isPastWine } from '@corklight/core/transfer/pastWines';
-import { isPrivateWineId, wineSummarySchema, type WineSummary } from '@corklight/core/wine';
+import {
+  isPrivateWineId,
+  wineSummarySchema,
+  type Wine,
+  type WineSummary,
+} from '@corklight/core/wine';
 import sortBy from 'lodash/sortBy';
 import uniq from 'lodash/uniq';
 import type { CachedWine } from '../formats/cellarCache';
-import { EMPTY_CACHE, type CellarCache } from './cacheStorage';
+import { EMPTY_CACHE, type CacheStorage, type CellarCache } from './cacheStorage';
 import { isPendingEntry, type OutboxEntry } from './outboxStorage';
 
 export const WINE_MAX_AGE_MS = DAY_MS;
@@ -47,7 +52,7 @@ export function addEntryWines(wines: CachedWines, entries: OutboxEntry[]): Cache
 }
 
 /** Adds the style of each private wine that is new or has changed. */
-export function resolvePrivateStyles({
+function resolvePrivateStyles({
   tables,
   privateStyles,
 }: CellarCache): CellarCache['privateStyles'] {
@@ -61,6 +66,26 @@ export function resolvePrivateStyles({
         ] as const,
     );
   return newEntries.length > 0 ? new Map([...privateStyles, ...newEntries]) : privateStyles;
+}
+
+/**
+ * Resolves to `cache` with `downloadedWines` and current private styles, once that is saved. It
+ * also resolves if the save fails, which the sync's final checkpoint then repeats and reports.
+ */
+export async function saveWithWines(
+  storage: CacheStorage,
+  cache: CellarCache,
+  downloadedWines: Wine[],
+): Promise<CellarCache> {
+  const [detailsResult] = await Promise.allSettled([storage.saveWineDetails(downloadedWines)]);
+  const status = { hasDetails: detailsResult.status === 'fulfilled', fetchedAt: Date.now() };
+  const newCache = {
+    ...cache,
+    wines: addWines(cache.wines, downloadedWines, status),
+    privateStyles: resolvePrivateStyles(cache),
+  };
+  await Promise.allSettled([storage.saveCache(newCache)]);
+  return newCache;
 }
 
 function listCatalogWineIds({ cellarBottles, tastings }: Tables): string[] {

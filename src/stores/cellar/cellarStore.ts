@@ -4,12 +4,13 @@ import memoize from 'lodash/memoize';
 import noop from 'lodash/noop';
 import throttle from 'lodash/throttle';
 import { fetchCatalogWines } from '../../api/catalog';
-import { fetchChanges, sendOperation } from '../../api/cellar';
+import { fetchChanges, fetchServerTime, sendOperation } from '../../api/cellar';
 import { getDevice } from '../../device/deviceRegistry';
 import { getMember } from '../account';
 import { invalidateQueries } from '../queryCache';
 import { showToast } from '../toast';
 import { claimTokens } from '../tokens';
+import { clearQueryVersion } from '../versionedQueries';
 import { createCacheStorage } from './cacheStorage';
 import { createOutboxStorage, isPendingEntry, type OutboxEntry } from './outboxStorage';
 import { createPhotoStorage } from './photoStorage';
@@ -22,13 +23,14 @@ const MANUAL_REFRESH_WINE_AGE_MS = 10_000;
 let scheduler: SyncScheduler | null = null;
 let lastTokenClaim: Promise<unknown> = Promise.resolve();
 
-/** Reads the server's changes in the background. Does nothing for a guest. */
+/** Reads the server's changes and the stale wines in the background. Does nothing for a guest. */
 export function requestCellarPull(): void {
-  scheduler?.requestPull();
+  scheduler?.requestPullWithWines();
 }
 
 function handleSentEntry({ operation: { userId, change } }: OutboxEntry): void {
-  if (change.table === 'privateWines' && change.kind === 'delete') {
+  if (change.table === 'privateWines' && change.kind !== 'create') {
+    clearQueryVersion('recentFavorites');
     void invalidateQueries('favorites', 'recentFavorites');
   }
   if (change.table === 'tastings') {
@@ -64,6 +66,7 @@ export const getReplica = memoize(
     new Replica({
       server: {
         sendOperation,
+        fetchServerTime: () => fetchServerTime(userId),
         fetchChanges: (table, minUpdatedAt) => fetchChanges(userId, table, minUpdatedAt),
         fetchWines: fetchCatalogWines,
       },

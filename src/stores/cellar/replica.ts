@@ -11,7 +11,6 @@ import {
 } from '@corklight/core/cellar/tables';
 import { AppError, type ErrorCode } from '@corklight/core/errors';
 import { wineSummarySchema, type Wine, type WineSummary } from '@corklight/core/wine';
-import chunk from 'lodash/chunk';
 import isEqual from 'lodash/isEqual';
 import { createStore } from 'zustand';
 import { EMPTY_CACHE, type CacheStorage, type CellarCache } from './cacheStorage';
@@ -21,7 +20,7 @@ import {
   applyOutbox,
   listMissingWineIds,
   listStaleWines,
-  resolvePrivateStyles,
+  saveWithWines,
   toStoredSummary,
   WINE_MAX_AGE_MS,
   type VisibleContents,
@@ -45,10 +44,14 @@ const REFUSAL_CODES: ErrorCode[] = [
 
 /** Below MAX_OPERATION_IDS, so that every operation that a restart repeats is recognized. */
 const CHECKPOINT_INTERVAL = 50;
+/** A restart during a download of wines repeats at most this much of it. */
+export const DOWNLOAD_CHECKPOINT_INTERVAL_MS = 10_000;
 
 export interface ReplicaOptions {
   server: {
     sendOperation(operation: Operation, photoBase64: string | null): Promise<RecordBatch[]>;
+    /** Resolves to any past time on the server's clock. */
+    fetchServerTime(): Promise<number>;
     fetchChanges(table: TableName, minUpdatedAt: number): Promise<RecordBatch>;
     fetchWines(wineIds: string[]): Promise<Wine[]>;
   };
@@ -65,6 +68,8 @@ export interface ReplicaState {
   outbox: OutboxEntry[];
   /** Derived from `cache` and `outbox`. */
   contents: VisibleContents;
+  /** The number of wines that the running sync has yet to download. */
+  remainingWineCount: number;
   /** The last failure of a push or pull. A successful pull clears it. */
   syncError: unknown;
 }
@@ -74,6 +79,7 @@ export const INITIAL_REPLICA_STATE: ReplicaState = {
   cache: EMPTY_CACHE,
   outbox: [],
   contents: EMPTY_CACHE,
+  remainingWineCount: 0,
   syncError: null,
 };
 
@@ -135,7 +141,14 @@ export class Replica {
   /** Sends the pending operations in order. Rejects at the first one that gets no answer. */
   pushOperations(): Promise<void> {
     return this.runSyncTask(async () => {
-      await this.sendPendingEntries().finally(() => this.updateState({}));
+      const { cache } = this.state;
+      try {
+        await this.sendPendingEntries();
+      } finally {
+        if (this.state.cache !== cache) {
+          this.updateState({});
+        }
+      }
       await this.commitWithWines(this.state.cache);
     });
   }
@@ -143,7 +156,10 @@ export class Replica {
   /** Reads the records that changed since the last pull, and their new or stale wines. */
   pullChanges(wineMaxAgeMs = WINE_MAX_AGE_MS): Promise<void> {
     return this.runSyncTask(async () => {
-      const results = await Promise.all(TABLE_NAMES.map(table => this.pullTable(table)));
+      const serverTime = await this.options.server.fetchServerTime();
+      const results = await Promise.all(
+        TABLE_NAMES.map(table => this.pullTable(table, serverTime)),
+      );
       const { cache } = this.state;
       await this.commitWithWines({
         ...cache,
@@ -294,26 +310,41 @@ export class Replica {
     this.options.onRefused?.(refusedEntry);
   }
 
-  private async pullTable(table: TableName) {
+  private async pullTable(table: TableName, serverTime: number) {
     const cursor = this.state.cache.cursors[table] ?? INITIAL_CURSOR;
     const startedAt = Date.now();
     const { records } = await this.options.server.fetchChanges(table, cursor.minUpdatedAt);
     return {
       table,
       records,
-      cursor: advanceCursor(cursor, { records, startedAt, finishedAt: Date.now() }),
+      cursor: advanceCursor(cursor, { records, serverTime, startedAt, finishedAt: Date.now() }),
     };
   }
 
-  /** Downloads the wines that `cache` lacks, then makes it current. A failure keeps the progress. */
-  private async commitWithWines(cache: CellarCache): Promise<void> {
-    const wines: Wine[] = [];
+  /**
+   * Downloads the wines that `initialCache` lacks, then makes it current. The records are saved
+   * first and the wines at intervals, so that a failure or a restart keeps the progress.
+   */
+  private async commitWithWines(initialCache: CellarCache): Promise<void> {
+    const { server, cacheStorage } = this.options;
+    const missingIds = listMissingWineIds(initialCache);
+    const unsavedWines: Wine[] = [];
+    let cache = initialCache;
+    let savedAt = -Infinity;
     try {
-      for (const wineIds of chunk(listMissingWineIds(cache), MAX_WINES_PER_REQUEST)) {
-        wines.push(...(await this.options.server.fetchWines(wineIds)));
+      while (missingIds.length > 0) {
+        this.setState({ remainingWineCount: missingIds.length });
+        if (Date.now() - savedAt >= DOWNLOAD_CHECKPOINT_INTERVAL_MS) {
+          cache = await saveWithWines(cacheStorage, cache, unsavedWines.splice(0));
+          savedAt = Date.now();
+        }
+        unsavedWines.push(
+          ...(await server.fetchWines(missingIds.splice(0, MAX_WINES_PER_REQUEST))),
+        );
       }
     } finally {
-      await this.commitCache(cache, wines);
+      await this.commitCache(cache, unsavedWines);
+      this.setState({ remainingWineCount: 0 });
     }
   }
 
@@ -329,16 +360,8 @@ export class Replica {
   }
 
   private async commitCache(cache: CellarCache, downloadedWines: Wine[]): Promise<void> {
-    const [saveResult] = await Promise.allSettled([
-      this.options.cacheStorage.saveWineDetails(downloadedWines),
-    ]);
-    const status = { hasDetails: saveResult.status === 'fulfilled', fetchedAt: Date.now() };
     this.updateState({
-      cache: {
-        ...cache,
-        wines: addWines(cache.wines, downloadedWines, status),
-        privateStyles: resolvePrivateStyles(cache),
-      },
+      cache: await saveWithWines(this.options.cacheStorage, cache, downloadedWines),
     });
   }
 }

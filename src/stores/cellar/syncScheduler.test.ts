@@ -1,5 +1,7 @@
 import { onlineManager } from '@tanstack/react-query';
 import { createFakeServer, createTestDevice } from '../../../test/app/replicaHarness';
+import { buildBottle } from '../../../test/support/cellarRecords';
+import { WINE_MAX_AGE_MS } from './cacheUpdates';
 import { startSyncScheduler } from './syncScheduler';
 
 const CHANGE = {
@@ -15,7 +17,7 @@ let scheduler;
 
 beforeEach(async () => {
   jest.useFakeTimers();
-  server = createFakeServer();
+  server = createFakeServer([{ table: 'cellarBottles', records: [buildBottle()] }]);
   device = createTestDevice(server);
   scheduler = startSyncScheduler(device.replica);
   await jest.advanceTimersByTimeAsync(0);
@@ -56,4 +58,27 @@ test('sends nothing once it is stopped', async () => {
   await failFirstAttempt();
   scheduler.stopScheduler();
   expect(await countSentAfter(120_000)).toBe(0);
+});
+
+describe('a stale wine', () => {
+  async function readWineName() {
+    await jest.advanceTimersByTimeAsync(0);
+    return device.replica.state.contents.wines.get('wine').name;
+  }
+
+  beforeEach(() => {
+    server.wineOverrides = { name: 'Corrected' };
+    jest.advanceTimersByTime(WINE_MAX_AGE_MS);
+  });
+
+  test('is not downloaded at launch', async () => {
+    scheduler.stopScheduler();
+    scheduler = startSyncScheduler(device.replica);
+    expect(await readWineName()).toBe('Estate Red');
+  });
+
+  test('is downloaded when a screen asks', async () => {
+    scheduler.requestPullWithWines();
+    expect(await readWineName()).toBe('Corrected');
+  });
 });

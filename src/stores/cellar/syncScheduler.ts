@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '@corklight/core/primitives';
 import { focusManager } from '@tanstack/react-query';
 import { subscribeToOnline } from '../connectivity';
+import { WINE_MAX_AGE_MS } from './cacheUpdates';
 import { isPendingEntry } from './outboxStorage';
 import type { Replica } from './replica';
 
@@ -15,10 +16,20 @@ export function startSyncScheduler(replica: Replica) {
   let isStopped = false;
   let isRunning = false;
   let isPullNeeded = false;
+  let isWineRefreshNeeded = false;
   let retryDelayMs = INITIAL_RETRY_DELAY_MS;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   const hasPendingEntries = () => replica.state.outbox.some(isPendingEntry);
+
+  async function pullChanges(): Promise<void> {
+    if (isWineRefreshNeeded) {
+      await replica.pullChanges(WINE_MAX_AGE_MS);
+      isWineRefreshNeeded = false;
+    } else {
+      await replica.pullChanges(Infinity);
+    }
+  }
 
   async function runSync(): Promise<void> {
     if (isRunning) {
@@ -32,7 +43,7 @@ export function startSyncScheduler(replica: Replica) {
           await replica.pushOperations();
         } else {
           isPullNeeded = false;
-          await replica.pullChanges();
+          await pullChanges();
         }
       }
       retryDelayMs = INITIAL_RETRY_DELAY_MS;
@@ -52,6 +63,12 @@ export function startSyncScheduler(replica: Replica) {
     void runSync();
   }
 
+  /** Stale wines cost one read each, so the scheduler's own pulls do not download them. */
+  function requestPullWithWines(): void {
+    isWineRefreshNeeded = true;
+    requestPull();
+  }
+
   const subscriptions = [
     replica.store.subscribe((state, previousState) => {
       if (state.outbox.length > previousState.outbox.length) {
@@ -69,6 +86,6 @@ export function startSyncScheduler(replica: Replica) {
   }
 
   requestPull();
-  return { requestPull, stopScheduler };
+  return { requestPullWithWines, stopScheduler };
 }
 export type SyncScheduler = ReturnType<typeof startSyncScheduler>;
