@@ -3,14 +3,15 @@ import { useFocusEffect, useNavigation, type RouteProp } from '@react-navigation
 import { useEffect, useState } from 'react';
 import { MemberGate } from '../components/account/MemberGate';
 import { CellarGrid } from '../components/cellar/CellarGrid';
-import { CellarToolbar } from '../components/cellar/CellarToolbar';
 import { RefusalList } from '../components/cellar/RefusalList';
 import { EmptyState } from '../components/common/EmptyState';
 import { IconButton } from '../components/common/IconButton';
-import { Row } from '../components/common/Layout';
+import { Column, Row } from '../components/common/Layout';
 import { QueryView } from '../components/common/QueryView';
-import { Screen, ScrollContent } from '../components/common/Screen';
-import { useCellarItems, useCollections } from '../hooks/useCellar';
+import { Screen, ScrollContent, Toolbar } from '../components/common/Screen';
+import { SearchField } from '../components/common/SearchField';
+import { SkeletonRows } from '../components/common/Skeleton';
+import { useCellarItems, useCollections, useReplica } from '../hooks/useCellar';
 import type { CellarTabParams } from '../navigation/params/cellarParams';
 import type { TabParams } from '../navigation/routes';
 import { requestCellarPull } from '../stores/cellar/cellarStore';
@@ -34,14 +35,14 @@ function EmptyCellar({ onAddBottle }: { onAddBottle(): void }) {
 function MemberCellar({ userId, params }: { userId: string; params: CellarTabParams }) {
   const navigation = useNavigation();
   const itemQuery = useCellarItems();
+  const isStorageRead = useReplica(state => state.isLoaded);
   const collections = useCollections(userId);
   const [filter, setFilter] = useState({ ...EMPTY_CELLAR_FILTER, ...params });
   useEffect(() => params && setFilter({ ...EMPTY_CELLAR_FILTER, ...params }), [params]);
   useFocusEffect(requestCellarPull);
 
   const updateFilter = (change: Partial<CellarFilter>) => setFilter({ ...filter, ...change });
-  const collection = collections.find(({ id }) => id === filter.collectionId);
-  const collectionId = collection?.id;
+  const collectionId = collections.find(({ id }) => id === filter.collectionId)?.id;
   if (filter.collectionId !== null && !collectionId) {
     // The selected collection was deleted.
     updateFilter({ collectionId: null });
@@ -71,25 +72,29 @@ function MemberCellar({ userId, params }: { userId: string; params: CellarTabPar
       }
     >
       {itemQuery.data?.length ? (
-        <>
-          <CellarToolbar
-            userId={userId}
-            collections={collections}
-            filter={filter}
-            onChangeFilter={updateFilter}
-          />
+        <Column isFlexible gap="sm">
+          <Toolbar>
+            <SearchField
+              label="Search your cellar"
+              value={filter.text}
+              onChangeText={text => updateFilter({ text })}
+            />
+          </Toolbar>
           <CellarGrid
+            userId={userId}
             items={itemQuery.data}
-            collectionName={collection?.name}
             filter={filter}
             onChangeFilter={updateFilter}
             onAddBottle={addBottle}
           />
-        </>
+        </Column>
       ) : (
         <ScrollContent>
           <RefusalList screen="cellar" />
-          <QueryView query={itemQuery}>{() => <EmptyCellar onAddBottle={addBottle} />}</QueryView>
+          {/* Only a download is slow enough for a skeleton. */}
+          <QueryView query={itemQuery} skeleton={isStorageRead && <SkeletonRows />}>
+            {() => <EmptyCellar onAddBottle={addBottle} />}
+          </QueryView>
         </ScrollContent>
       )}
     </Screen>

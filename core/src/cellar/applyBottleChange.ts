@@ -47,6 +47,7 @@ function clearDeletedStock(bottle: CellarBottle): CellarBottle {
 
 export interface CountConflict {
   change: ChangeOfKind<'update'>;
+  bottle: CellarBottle;
   seenQuantity: number;
   typedQuantity: number;
   storedQuantity: number;
@@ -63,7 +64,7 @@ export function findCountConflict(bottles: Bottles, change: Change): CountConfli
   const seenQuantity = typedQuantity - Number(change.quantityDelta);
   return [seenQuantity, typedQuantity].includes(bottle.quantity)
     ? null
-    : { change, seenQuantity, typedQuantity, storedQuantity: bottle.quantity };
+    : { change, bottle, seenQuantity, typedQuantity, storedQuantity: bottle.quantity };
 }
 
 function applyEdit(bottles: Bottles, change: ChangeOfKind<'update'>): CellarBottle {

@@ -17,6 +17,7 @@ function buildItems(...bottleOverrides) {
     tables: EMPTY_TABLES,
     wines: new Map([
       ['wine', wine],
+      ['italian', buildWine({ wineryName: 'Francesco Rinaldi', country: 'Italy' })],
       ['rose', buildWine({ type: 'rose' })],
     ]),
   };
@@ -49,6 +50,12 @@ test('a type chip keeps the wines of its type', () => {
   expect(filterBottles(buildItems({}, { wineId: 'rose' }), { type: 'rose' })).toMatchObject([
     { wineId: 'rose' },
   ]);
+});
+
+test('France does not keep an Italian wine by Francesco', () => {
+  expect(filterBottles(buildItems({}, { wineId: 'italian' }), { country: 'France' })).toMatchObject(
+    [{ wineId: 'wine' }],
+  );
 });
 
 describe('in 2026', () => {

@@ -1,4 +1,4 @@
-import orderBy from 'lodash/orderBy';
+import range from 'lodash/range';
 import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
 import { formatVintage } from '../vintage';
@@ -72,6 +72,7 @@ export interface CellarFilter {
   text: string;
   collectionId: string | null;
   type: WineType | null;
+  country: string | null;
   /** `due` is both "Past its best" and "Drink this year". */
   status: DrinkStatus | 'due' | null;
 }
@@ -80,6 +81,7 @@ export const EMPTY_CELLAR_FILTER: CellarFilter = {
   text: '',
   collectionId: null,
   type: null,
+  country: null,
   status: null,
 };
 
@@ -92,6 +94,7 @@ export function filterCellarItems(items: CellarItem[], filter: CellarFilter): Ce
     item =>
       (filter.collectionId === null || item.collectionId === filter.collectionId) &&
       (filter.type === null || item.wine.type === filter.type) &&
+      (filter.country === null || item.wine.country === filter.country) &&
       (filter.status === null || hasStatus(item, filter.status)),
   );
   return filterByText(
@@ -104,6 +107,7 @@ export function filterCellarItems(items: CellarItem[], filter: CellarFilter): Ce
 
 type SortKey = (item: CellarItem) => number | string;
 
+const getIdKey: SortKey = ({ id }) => id;
 const getRecencyKey: SortKey = ({ bottle }) => -bottle.createdAt;
 
 /** Ascending sort keys. An unknown value sorts last, and NV after every year. */
@@ -122,15 +126,32 @@ const SORT_KEYS = {
 } satisfies Record<string, SortKey[]>;
 export type CellarSortOrder = keyof typeof SORT_KEYS;
 
+/** Ties are ordered by id. Several times faster than lodash's orderBy, which allocates for each item. */
+function sortByKeys(items: CellarItem[], sortKeys: SortKey[]): CellarItem[] {
+  const keyColumns = [...sortKeys, getIdKey].map(getKey => items.map(getKey));
+  function compareIndexes(first: number, second: number): number {
+    for (let column = 0; column < keyColumns.length; column++) {
+      const keys = keyColumns[column];
+      if (keys[first] !== keys[second]) {
+        return keys[first] < keys[second] ? -1 : 1;
+      }
+    }
+    return 0;
+  }
+  return range(items.length)
+    .sort(compareIndexes)
+    .map(index => items[index]);
+}
+
 export function sortCellarItems(items: CellarItem[], order: CellarSortOrder): CellarItem[] {
-  return orderBy(items, [...SORT_KEYS[order], item => item.id]);
+  return sortByKeys(items, SORT_KEYS[order]);
 }
 
 /** The bottles to open first: this year's, then those most recently past their best. */
 export function listDueItems(items: CellarItem[]): CellarItem[] {
-  return orderBy(
+  return sortByKeys(
     items.filter(item => hasStatus(item, 'due')),
-    [({ window }) => -window.byYear, 'id'],
+    [({ window }) => -window.byYear],
   );
 }
 

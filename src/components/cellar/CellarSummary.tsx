@@ -51,7 +51,7 @@ export function CellarSummary({ items }: { items: CellarItem[] }) {
       label: key,
       bottleCount,
       color: colors.accentGraphic,
-      onPress: () => openCellar({ text: key }),
+      onPress: () => openCellar({ country: key }),
     }));
   const otherCount = summary.bottleCount - sumBy(countryBars, 'bottleCount');
   const otherBar = { label: 'Other or unknown', bottleCount: otherCount, color: colors.secondary };

@@ -10,8 +10,8 @@ import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
 import { Column, Row } from '../common/Layout';
 import { OptionSheet } from '../common/OptionSheet';
-import { Pill } from '../common/Pill';
 import { ViewSwitch } from '../common/ViewSwitch';
+import { FilterChip } from './FilterChips';
 
 interface TypeChipsProps {
   records: { wine: WineSummary }[];
@@ -23,7 +23,7 @@ interface TypeChipsProps {
 export function TypeChips({ records, value, onChange }: TypeChipsProps) {
   const presentTypes = useMemo(() => new Set(records.map(({ wine }) => wine.type)), [records]);
   return WINE_TYPES.filter(type => presentTypes.has(type) || type === value).map(type => (
-    <Pill
+    <FilterChip
       key={type}
       label={WINE_TYPE_LABELS[type]}
       role="checkbox"

@@ -2,17 +2,21 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useMutation } from '@tanstack/react-query';
 import chunk from 'lodash/chunk';
 import range from 'lodash/range';
-import { useEffect, useMemo, useRef, type ReactElement } from 'react';
-import { RefreshControl, StyleSheet, useWindowDimensions } from 'react-native';
+import { useCallback, useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { RefreshControl, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useRefusedEntries } from '../../hooks/useCellar';
 import { pullCellarChanges } from '../../stores/cellar/cellarStore';
 import { showErrorToast } from '../../stores/toast';
 import { colors } from '../../theme/colors';
 import { spacing } from '../../theme/scales';
-import { Column, Row } from '../common/Layout';
+import { Column } from '../common/Layout';
 import { useScrollEndPadding } from '../common/scrollInset';
 
 /** In points, at the default text size. */
 const MIN_WIDTH_FOR_THREE_COLUMNS = 340;
+
+/** In points. More than a row of tiles, so that its photos are read before it scrolls into view. */
+const DRAW_DISTANCE = 300;
 
 /** The number of tasting tiles that fit across the screen. */
 export function useColumnCount(): number {
@@ -66,34 +70,37 @@ export function RecordGrid<Item extends { id: string }>({
   const refresh = useMutation({ mutationFn: pullCellarChanges, onError: showErrorToast });
   const paddingBottom = useScrollEndPadding();
   const list = useRef<FlashListRef<GridRow<Item>>>(null);
+  // A refused edit's card is in the header.
+  const refusalCount = useRefusedEntries().length;
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [scrollKey]);
+  }, [scrollKey, refusalCount]);
 
-  function renderRow({ heading, items }: GridRow<Item>) {
-    return (
+  const renderRow = useCallback(
+    ({ item: { heading, items } }: { item: GridRow<Item> }) =>
       heading ?? (
-        <Row gap="md" style={styles.row}>
+        <View style={styles.row}>
           {/* Index keys let FlashList reuse the views of a recycled row. */}
           {range(columnCount).map(index => (
-            <Column key={index} isFlexible>
+            <View key={index} style={styles.cell}>
               {index < items.length && renderItem(items[index])}
-            </Column>
+            </View>
           ))}
-        </Row>
-      )
-    );
-  }
+        </View>
+      ),
+    [columnCount, renderItem],
+  );
 
   return (
     <FlashList
       ref={list}
       data={rows}
+      drawDistance={DRAW_DISTANCE}
       keyExtractor={row => `${columnCount} ${row.key}`}
       getItemType={row => (row.heading ? 'heading' : columnCount)}
-      renderItem={({ item }) => renderRow(item)}
+      renderItem={renderRow}
       ListHeaderComponent={
-        <Column gap="xs" style={styles.header}>
+        <Column gap="sm" style={styles.header}>
           {header}
         </Column>
       }
@@ -113,7 +120,8 @@ export function RecordGrid<Item extends { id: string }>({
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.gutter },
-  header: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
-  row: { alignItems: 'flex-start', paddingBottom: spacing.md },
+  content: { flexGrow: 1, paddingHorizontal: spacing.gutter },
+  header: { paddingBottom: spacing.sm },
+  row: { flexDirection: 'row', gap: spacing.md, paddingBottom: spacing.md },
+  cell: { flex: 1 },
 });

@@ -1,5 +1,5 @@
 import { appendVintage, type Vintage } from '@corklight/core/vintage';
-import type { WineSummary } from '@corklight/core/wine';
+import { formatWineTitle, type WineSummary } from '@corklight/core/wine';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsPending } from '../../hooks/useCellar';
@@ -8,10 +8,8 @@ import { radii, spacing } from '../../theme/scales';
 import { surfaceStyles } from '../../theme/surfaceStyles';
 import { joinDetails } from '../../utils/joinDetails';
 import { AppText } from '../common/AppText';
-import { Column, Row } from '../common/Layout';
 import { Touchable } from '../common/Touchable';
 import type { ItemLayout } from '../common/ViewSwitch';
-import { getWineHeading } from '../wine/wineHeading';
 import { WinePicture } from '../wine/WinePicture';
 import { PENDING_LABEL, PendingBadge } from './PendingBadge';
 
@@ -42,7 +40,7 @@ export function RecordTile({
   onPress,
 }: RecordTileProps) {
   const isPending = useIsPending(record.id);
-  const title = appendVintage(getWineHeading(wine).title, record);
+  const title = appendVintage(formatWineTitle(wine), record);
   const label = joinDetails(title, description, isPending && PENDING_LABEL);
   const pendingBadge = isPending && <PendingBadge recordId={record.id} />;
 
@@ -50,28 +48,24 @@ export function RecordTile({
     return (
       <Touchable label={label} onPress={onPress} style={[surfaceStyles.card, styles.row]}>
         <WinePicture wine={wine} width={66} height={88} />
-        <Column isFlexible gap="xs">
+        <View style={styles.lines}>
           <AppText variant="strong">{title}</AppText>
-          <Row style={styles.details}>
-            <Column isFlexible gap="xs">
+          <View style={styles.details}>
+            <View style={styles.lines}>
               {children}
-              {pendingBadge && <Row>{pendingBadge}</Row>}
-            </Column>
-            <Row gap="xs" style={styles.badge}>
-              {badge}
-            </Row>
-          </Row>
-        </Column>
+              {pendingBadge && <View style={styles.details}>{pendingBadge}</View>}
+            </View>
+            <View style={styles.badge}>{badge}</View>
+          </View>
+        </View>
       </Touchable>
     );
   }
   return (
     <Touchable label={label} onPress={onPress} style={styles.tile}>
       <WinePicture wine={wine} height={tileHeight}>
-        <Row gap="xs" style={[styles.badge, styles.corner]}>
-          {badge}
-        </Row>
-        <View style={styles.status}>{pendingBadge}</View>
+        <View style={[styles.badge, styles.corner]}>{badge}</View>
+        {pendingBadge && <View style={styles.status}>{pendingBadge}</View>}
       </WinePicture>
       <AppText variant="label">{title}</AppText>
       {children}
@@ -87,9 +81,13 @@ const styles = StyleSheet.create({
     padding: spacing.sm,
     paddingRight: spacing.md,
   },
-  details: { alignItems: 'flex-end' },
+  lines: { flex: 1, gap: spacing.xs },
+  details: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
   tile: { gap: spacing.xs, paddingBottom: spacing.xs },
   badge: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
     paddingHorizontal: spacing.sm,
     paddingVertical: 2,
     borderRadius: radii.round,

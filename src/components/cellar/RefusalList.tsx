@@ -11,7 +11,7 @@ import { showErrorToast } from '../../stores/toast';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Row } from '../common/Layout';
-import { CountConflictCard, RateLimitCard, SyncCard } from './SyncCards';
+import { CountConflictCard, DownloadCard, RateLimitCard, SyncCard } from './SyncCards';
 
 const TABLES_BY_SCREEN: Record<'cellar' | 'journal', TableName[]> = {
   cellar: ['cellarBottles', 'cellarCollections', 'privateWines', 'winePhotos'],
@@ -96,24 +96,28 @@ function RefusalCard({ entry }: { entry: OutboxEntry }) {
   );
 }
 
-/** The edits that the server refused or postponed, each with its reason and what was typed. */
-export function RefusalList({ screen }: { screen: keyof typeof TABLES_BY_SCREEN }) {
+function RefusedEdit({ entry }: { entry: OutboxEntry }) {
   const bottles = useReplica(state => state.contents.tables.cellarBottles);
+  const conflict = findCountConflict(bottles, entry.operation.change);
+  return conflict ? (
+    <CountConflictCard entry={entry} conflict={conflict} />
+  ) : (
+    <RefusalCard entry={entry} />
+  );
+}
+
+/** A running download, and each edit that the server refused or postponed, with its reason. */
+export function RefusalList({ screen }: { screen: keyof typeof TABLES_BY_SCREEN }) {
   const entries = useRefusedEntries().filter(entry =>
     TABLES_BY_SCREEN[screen].includes(entry.operation.change.table),
   );
   return (
     <>
+      <DownloadCard />
       <RateLimitCard />
-      {entries.map(entry => {
-        const { id, change } = entry.operation;
-        const conflict = findCountConflict(bottles, change);
-        return conflict ? (
-          <CountConflictCard key={id} entry={entry} conflict={conflict} />
-        ) : (
-          <RefusalCard key={id} entry={entry} />
-        );
-      })}
+      {entries.map(entry => (
+        <RefusedEdit key={entry.operation.id} entry={entry} />
+      ))}
     </>
   );
 }

@@ -1,6 +1,9 @@
+import { MAX_WINES_PER_REQUEST } from '@corklight/core/catalog';
 import type { CountConflict } from '@corklight/core/cellar/applyBottleChange';
 import { buildCountResolution } from '@corklight/core/cellar/changes';
 import { AppError } from '@corklight/core/errors';
+import { formatCount } from '@corklight/core/text';
+import { appendVintage } from '@corklight/core/vintage';
 import { formatWineTitle } from '@corklight/core/wine';
 import type { ReactNode } from 'react';
 import { useReplica } from '../../hooks/useCellar';
@@ -9,6 +12,7 @@ import { isPendingEntry, type OutboxEntry } from '../../stores/cellar/outboxStor
 import { showErrorToast } from '../../stores/toast';
 import { colors } from '../../theme/colors';
 import { formatResetTime } from '../../utils/describeError';
+import { joinDetails } from '../../utils/joinDetails';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Icon } from '../common/Icon';
@@ -46,14 +50,17 @@ export function CountConflictCard({
   entry: OutboxEntry;
   conflict: CountConflict;
 }) {
-  const { seenQuantity, typedQuantity, storedQuantity } = conflict;
+  const { bottle, seenQuantity, typedQuantity, storedQuantity } = conflict;
   const chooseQuantity = (quantity: number) =>
     resubmitRefusal(entry, buildCountResolution(conflict, quantity)).catch(showErrorToast);
   return (
     <SyncCard
       tone="warning"
       title="How many bottles are there?"
-      subject={entry.wine && formatWineTitle(entry.wine)}
+      subject={
+        entry.wine &&
+        joinDetails(appendVintage(formatWineTitle(entry.wine), bottle), bottle.location)
+      }
       message={`You changed the count from ${seenQuantity} to ${typedQuantity}, but it became ${storedQuantity} on another device.`}
     >
       <Row isWrapping>
@@ -71,6 +78,22 @@ export function CountConflictCard({
         />
       </Row>
     </SyncCard>
+  );
+}
+
+/** Explains the wait, and any missing wine names, while a large cellar reaches a new device. */
+export function DownloadCard() {
+  const wineCount = useReplica(state => state.remainingWineCount);
+  if (wineCount < MAX_WINES_PER_REQUEST) {
+    return null;
+  }
+  return (
+    <Card role="status" gap="xs">
+      <AppText variant="strong">Downloading your wines</AppText>
+      <AppText variant="small">
+        {formatCount(wineCount, 'wine')} to go. After that, they open with no signal.
+      </AppText>
+    </Card>
   );
 }
 

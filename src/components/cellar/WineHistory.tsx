@@ -64,7 +64,10 @@ export function WineHistory({ wine }: { wine: WineSummary }) {
           <Column key={id} gap="xs">
             <FactRow
               label={date ? formatCalendarDate(date) : 'Date unknown'}
-              value={joinDetails(formatCount(bottleCount, 'bottle'), vintage)}
+              value={joinDetails(
+                formatCount(bottleCount, 'bottle'),
+                Number(vintage) ? `${vintage} vintage` : vintage,
+              )}
             />
             {notes.length > 0 && <AppText selectable>{notes.join('\n')}</AppText>}
           </Column>
