@@ -1,7 +1,6 @@
 import type { CellarItem } from '@corklight/core/cellar/cellarItems';
 import { formatVintage } from '@corklight/core/vintage';
 import { useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import { getDevice } from '../device/deviceRegistry';
 import { deleteBottles, drinkBottle } from '../stores/cellar/edits';
 import { showErrorToast, showToast } from '../stores/toast';
@@ -19,29 +18,27 @@ export function useBottleActions(item: CellarItem) {
     navigation.navigate('TastingForm', { wineId: bottle.wineId, vintage: formatVintage(bottle) });
   }
 
-  const drink = useMutation({
-    mutationFn: async () => {
-      const remainingCount = bottle.quantity - 1;
-      const undoDrink = await drinkBottle(item);
-      getDevice().playHaptic('success');
-      showToast(remainingCount > 0 ? `Cheers! ${remainingCount} left.` : 'That was the last one.', {
-        actions: [createUndoAction(undoDrink), { label: 'Log tasting', onPress: logTasting }],
-      });
-      if (remainingCount === 0) {
-        navigation.goBack();
-      }
-    },
-    onError: showErrorToast,
-  });
-
-  const deletion = useMutation({
-    mutationFn: async () => {
-      const undoDelete = await deleteBottles(bottle, item.wine);
-      showToast('Deleted from your cellar', { actions: [createUndoAction(undoDelete)] });
+  async function drinkOne(): Promise<void> {
+    const remainingCount = bottle.quantity - 1;
+    const undoDrink = await drinkBottle(item);
+    getDevice().playHaptic('success');
+    showToast(remainingCount > 0 ? `Cheers! ${remainingCount} left.` : 'That was the last one.', {
+      actions: [createUndoAction(undoDrink), { label: 'Log tasting', onPress: logTasting }],
+    });
+    if (remainingCount === 0) {
       navigation.goBack();
-    },
-    onError: showErrorToast,
-  });
+    }
+  }
 
-  return { drinkOne: drink.mutate, deleteBottle: deletion.mutate, logTasting };
+  async function deleteBottle(): Promise<void> {
+    const undoDelete = await deleteBottles(bottle, item.wine);
+    showToast('Deleted from your cellar', { actions: [createUndoAction(undoDelete)] });
+    navigation.goBack();
+  }
+
+  return {
+    drinkOne: () => drinkOne().catch(showErrorToast),
+    deleteBottle: () => deleteBottle().catch(showErrorToast),
+    logTasting,
+  };
 }

@@ -1,18 +1,16 @@
 import {
-  listCellarItems,
   listCollections,
   listDueItems,
   type CellarItem,
   type CollectionSummary,
 } from '@corklight/core/cellar/cellarItems';
-import { listJournalEntries, type JournalEntry } from '@corklight/core/cellar/journalEntries';
-import { listChangedIds } from '@corklight/core/cellar/operations';
-import { EMPTY_TABLES, type TableName } from '@corklight/core/cellar/tables';
+import type { JournalEntry } from '@corklight/core/cellar/journalEntries';
+import type { TableName } from '@corklight/core/cellar/tables';
 import { listTriedWineIds } from '@corklight/core/cellar/triedCount';
 import type { CellarContents } from '@corklight/core/cellar/wineLookup';
 import type { User } from '@corklight/core/account';
 import { calculateTier } from '@corklight/core/tiers';
-import { listPastWines, type PastWine } from '@corklight/core/transfer/pastWines';
+import type { PastWine } from '@corklight/core/transfer/pastWines';
 import pick from 'lodash/pick';
 import { useMemo } from 'react';
 import { createStore, useStore } from 'zustand';
@@ -22,14 +20,26 @@ import { predictPeakTriedCount } from '../stores/cellar/cacheUpdates';
 import { getReplica, requestCellarPull } from '../stores/cellar/cellarStore';
 import { isPendingEntry, type OutboxEntry } from '../stores/cellar/outboxStorage';
 import { INITIAL_REPLICA_STATE, type ReplicaState } from '../stores/cellar/replica';
+import {
+  selectCellarItems,
+  selectJournalEntries,
+  selectPastWines,
+  selectPendingIds,
+  type ReplicaSelector,
+} from '../stores/cellar/selectors';
 import type { QueryState } from './queryState';
+import { useScreenStore } from './useScreenStore';
 
 const guestStore = createStore((): ReplicaState => ({ ...INITIAL_REPLICA_STATE, isLoaded: true }));
 
-/** Selects from the signed-in member's replica. A guest's is empty. */
-export function useReplica<Value>(selector: (state: ReplicaState) => Value): Value {
+function useReplicaStore() {
   const userId = useAccountStore(state => state.user?.id);
-  return useStore(userId ? getReplica(userId).store : guestStore, selector);
+  return userId ? getReplica(userId).store : guestStore;
+}
+
+/** Selects from the signed-in member's replica. A guest's is empty. */
+export function useReplica<Value>(selector: ReplicaSelector<Value>): Value {
+  return useStore(useReplicaStore(), selector);
 }
 
 export function useCellarContents(): CellarContents {
@@ -41,28 +51,14 @@ export function useIsDownloaded(table: TableName): boolean {
   return useReplica(state => state.cache.cursors[table] !== undefined);
 }
 
-/** An empty list counts as data only after a download: a failed load must not look empty. */
-function useRecordList<Item>(
-  table: TableName,
-  listItems: (contents: CellarContents) => Item[],
-): QueryState<Item[]> {
-  // Selects only what the list reads, so that editing a bottle does not sort the journal again.
-  const tables = useReplica(
-    useShallow(state => pick(state.contents.tables, table, 'cellarCollections', 'privateWines')),
-  );
-  const wines = useReplica(state => state.contents.wines);
-  const privateStyles = useReplica(state => state.contents.privateStyles);
-  const items = useMemo(
-    () => listItems({ tables: { ...EMPTY_TABLES, ...tables }, wines, privateStyles }),
-    [tables, wines, privateStyles, listItems],
-  );
-  const hasData = useIsDownloaded(table) || items.length > 0;
-  const error = useReplica(state => (hasData ? null : state.syncError));
-  return { data: hasData ? items : undefined, error, refetch: requestCellarPull };
+function useRecordList<Item>(selectList: ReplicaSelector<Item[] | undefined>): QueryState<Item[]> {
+  const data = useScreenStore(useReplicaStore(), selectList);
+  const error = useReplica(state => (data ? null : state.syncError));
+  return { data, error, refetch: requestCellarPull };
 }
 
 export function useCellarItems(): QueryState<CellarItem[]> {
-  return useRecordList('cellarBottles', listCellarItems);
+  return useRecordList(selectCellarItems);
 }
 
 /** The entries that are past their best or due this year. Empty until the cellar has loaded. */
@@ -72,12 +68,12 @@ export function useDueBottles(): CellarItem[] {
 }
 
 export function usePastWines(): QueryState<PastWine[]> {
-  return useRecordList('cellarBottles', listPastWines);
+  return useRecordList(selectPastWines);
 }
 
 /** The member's tastings, newest first. */
 export function useJournalEntries(): QueryState<JournalEntry[]> {
-  return useRecordList('tastings', listJournalEntries);
+  return useRecordList(selectJournalEntries);
 }
 
 export function useCollections(userId: string): CollectionSummary[] {
@@ -87,11 +83,7 @@ export function useCollections(userId: string): CollectionSummary[] {
 
 /** Whether an edit of `recordId` is waiting to be sent. */
 export function useIsPending(recordId: string): boolean {
-  return useReplica(({ outbox }) =>
-    outbox.some(
-      entry => isPendingEntry(entry) && listChangedIds(entry.operation).includes(recordId),
-    ),
-  );
+  return useReplica(state => selectPendingIds(state).has(recordId));
 }
 
 export function useRefusedEntries(): OutboxEntry[] {

@@ -1,8 +1,9 @@
 import { getWinePhotoId, type WinePhoto } from '@corklight/core/cellar/winePhotos';
-import { skipToken, useQuery } from '@tanstack/react-query';
+import { skipToken, useQuery, type QueryFunctionContext } from '@tanstack/react-query';
 import { toPhotoUri } from '../device/types';
 import { useAccountStore } from '../stores/account';
-import { readWinePhoto } from '../stores/cellar/winePhotos';
+import { getPhotoStorage } from '../stores/cellar/cellarStore';
+import { downloadWinePhoto } from '../stores/cellar/winePhotos';
 import { createQueryKey } from '../stores/queryKeys';
 import { useReplica } from './useCellar';
 
@@ -18,19 +19,27 @@ export function useWinePhoto(wineId: string | undefined): WinePhoto | null {
   return photo && !photo.isDeleted ? photo : null;
 }
 
-/** The image of the member's photo of a wine. Null if there is none, or until it has loaded. */
-export function useWinePhotoUri(wineId: string | undefined): string | null {
-  const photo = useWinePhoto(wineId);
-  const { data } = useQuery({
+async function loadPhotoUri(photo: WinePhoto, { client, queryKey, signal }: QueryFunctionContext) {
+  let base64 = await getPhotoStorage(photo.userId).readFile(photo.fileId);
+  if (base64 === null) {
+    client.setQueryData(queryKey, null);
+    base64 = await downloadWinePhoto(photo, signal);
+  }
+  return base64 && toPhotoUri({ base64 });
+}
+
+/** The image of `photo`. Undefined while its file is read, and null while the device lacks it. */
+export function usePhotoUri(photo: WinePhoto | null): string | null | undefined {
+  const { data, isError } = useQuery({
     queryKey: createQueryKey('winePhoto', photo?.fileId),
-    queryFn: photo
-      ? async ({ signal }) => {
-          const base64 = await readWinePhoto(photo, signal);
-          return base64 && toPhotoUri({ base64 });
-        }
-      : skipToken,
-    staleTime: Infinity,
+    queryFn: photo ? context => loadPhotoUri(photo, context) : skipToken,
+    staleTime: query => (query.state.data ? Infinity : 0),
     gcTime: MEMORY_RETENTION_MS,
   });
-  return data ?? null;
+  return isError ? null : data;
+}
+
+/** The image of the member's photo of a wine. Null if there is none, or until it has loaded. */
+export function useWinePhotoUri(wineId: string | undefined): string | null {
+  return usePhotoUri(useWinePhoto(wineId)) ?? null;
 }

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { Platform } from 'react-native';
-import Svg, { G, Path, Text } from 'react-native-svg';
+import Svg, { G, Path, Text, TSpan, type ColumnMajorTransformMatrix } from 'react-native-svg';
 import { artColors } from '../../theme/artColors';
 import type { BottleDesign } from './bottleDesign';
 import { BOTTLE_SHAPES, BOTTLE_VIEW_BOX, LABEL_CENTER_Y } from './bottleShapes';
@@ -8,8 +8,8 @@ import { layOutLabelText } from './labelText';
 
 const SERIF_FONT = Platform.select({ ios: 'Georgia', default: 'serif' });
 const SANS_SERIF_FONT = Platform.select({ ios: 'Avenir Next', default: 'sans-serif' });
-/** Narrows the outline to the lit side of the glass. */
-const SHEEN_TRANSFORM = 'translate(-2 0) scale(0.7 1)';
+/** Narrows the outline to the lit side of the glass. A string would be parsed in every render. */
+const SHEEN_TRANSFORM: ColumnMajorTransformMatrix = [0.7, 0, 0, 1, -2, 0];
 
 /** Fills its parent. It has no gradients, masks or filters, because grids draw many at once. */
 export const BottleArt = memo(({ design }: { design: BottleDesign }) => {
@@ -41,26 +41,27 @@ export const BottleArt = memo(({ design }: { design: BottleDesign }) => {
         strokeWidth={2.5}
         strokeLinecap="round"
       />
-      <G transform={`translate(0 ${LABEL_CENTER_Y}) scale(${shape.labelScale})`}>
+      <G transform={[shape.labelScale, 0, 0, shape.labelScale, 0, LABEL_CENTER_Y]}>
         <Path d={layout.paper} fill={palette.paper} />
         {layout.ornament ? <Path d={layout.ornament} fill={palette.trim} /> : null}
         {layout.rules ? (
           <Path d={layout.rules} fill="none" stroke={palette.trim} strokeWidth={0.8} />
         ) : null}
-        {lines.map(({ text, baselineY }) => (
-          <Text
-            key={baselineY}
-            y={baselineY}
-            fontSize={fontSize}
-            fontFamily={layout.isSerif ? SERIF_FONT : SANS_SERIF_FONT}
-            fontStyle={layout.isItalic ? 'italic' : 'normal'}
-            fontWeight="bold"
-            textAnchor="middle"
-            fill={palette.ink}
-          >
-            {text}
-          </Text>
-        ))}
+        <Text
+          fontSize={fontSize}
+          fontFamily={layout.isSerif ? SERIF_FONT : SANS_SERIF_FONT}
+          fontStyle={layout.isItalic ? 'italic' : 'normal'}
+          fontWeight="bold"
+          textAnchor="middle"
+          fill={palette.ink}
+        >
+          {/* Index keys let a recycled tile reuse its native text nodes. */}
+          {lines.map(({ text, baselineY }, index) => (
+            <TSpan key={index} x={0} y={baselineY}>
+              {text}
+            </TSpan>
+          ))}
+        </Text>
       </G>
     </Svg>
   );

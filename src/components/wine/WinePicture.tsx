@@ -1,10 +1,43 @@
+import type { WinePhoto } from '@corklight/core/cellar/winePhotos';
 import { useMemo, useState, type ReactNode } from 'react';
 import { Image, StyleSheet, View, type DimensionValue } from 'react-native';
-import { useWinePhotoUri } from '../../hooks/useWinePhoto';
+import { usePhotoUri, useWinePhoto } from '../../hooks/useWinePhoto';
 import { artColors } from '../../theme/artColors';
+import { colors } from '../../theme/colors';
 import { radii } from '../../theme/scales';
 import { BottleArt } from '../art/BottleArt';
 import { designBottle, type DrawableWine } from '../art/bottleDesign';
+
+interface PhotoProps {
+  uri: string | null | undefined;
+  /** `contain` shows the whole image on white, as a catalog's bottle shots need. */
+  resizeMode: 'cover' | 'contain';
+  /** Shown if there is no `uri`, or if it fails to load. */
+  fallback: ReactNode;
+}
+
+function Photo({ uri, resizeMode, fallback }: PhotoProps) {
+  const [failedUri, setFailedUri] = useState<string | null>(null);
+  if (!uri || uri === failedUri) {
+    return fallback;
+  }
+  const image = (
+    <Image
+      aria-hidden
+      source={{ uri }}
+      resizeMode={resizeMode}
+      onError={() => setFailedUri(uri)}
+      style={styles[resizeMode]}
+    />
+  );
+  return resizeMode === 'contain' ? <View style={styles.backdrop}>{image}</View> : image;
+}
+
+/** Draws no `fallback` while a stored image is read, since it would flash for a frame. */
+function MemberPhoto({ photo, fallback }: { photo: WinePhoto; fallback: ReactNode }) {
+  const uri = usePhotoUri(photo);
+  return uri !== undefined && <Photo uri={uri} resizeMode="cover" fallback={fallback} />;
+}
 
 interface WinePictureProps {
   wine: DrawableWine & { id?: string; imageUrl?: string | null };
@@ -16,36 +49,39 @@ interface WinePictureProps {
 
 /** The member's photo, else the catalog's, or a drawn bottle when there is none or it fails to load. */
 export function WinePicture({ wine, width, height, children }: WinePictureProps) {
-  const [failedUrl, setFailedUrl] = useState<string | null>(null);
-  const memberPhotoUri = useWinePhotoUri(wine.id);
-  const imageUrl = memberPhotoUri ?? wine.imageUrl;
-  const hasPhoto = imageUrl && imageUrl !== failedUrl;
+  const photo = useWinePhoto(wine.id);
   const design = useMemo(() => designBottle(wine), [wine]);
-  const backgroundColor = hasPhoto ? artColors.highlight : design.palette.tile;
+  const catalogPicture = (
+    <Photo uri={wine.imageUrl} resizeMode="contain" fallback={<BottleArt design={design} />} />
+  );
+  const tint = { backgroundColor: design.palette.tile };
   return (
-    <View style={[styles.tile, { width, height, backgroundColor }]}>
-      {hasPhoto ? (
-        <Image
-          aria-hidden
-          source={{ uri: imageUrl }}
-          resizeMode={memberPhotoUri ? 'cover' : 'contain'}
-          onError={() => setFailedUrl(imageUrl)}
-          style={memberPhotoUri ? StyleSheet.absoluteFill : styles.photo}
+    // The light tint would show as a fringe at the corners of a dark photo.
+    <View style={[styles.tile, { width, height }, !photo && tint]}>
+      {photo ? (
+        <MemberPhoto
+          photo={photo}
+          fallback={<View style={[styles.cover, tint]}>{catalogPicture}</View>}
         />
       ) : (
-        <BottleArt design={design} />
+        catalogPicture
       )}
       {children}
     </View>
   );
 }
 
+const CENTERED = { alignItems: 'center', justifyContent: 'center' } as const;
+const FULL_SIZE = { width: '100%', height: '100%' } as const;
+
 const styles = StyleSheet.create({
   tile: {
-    alignItems: 'center',
-    justifyContent: 'center',
+    ...CENTERED,
     borderRadius: radii.tile,
     overflow: 'hidden',
+    backgroundColor: colors.track,
   },
-  photo: { width: '90%', height: '90%' },
+  backdrop: { ...CENTERED, ...FULL_SIZE, backgroundColor: artColors.highlight },
+  cover: FULL_SIZE,
+  contain: { width: '90%', height: '90%' },
 });

@@ -1,7 +1,6 @@
 import type { PullCursor } from '@corklight/core/cellar/pullCursor';
 import {
   EMPTY_TABLES,
-  mergeBatches,
   TABLE_NAMES,
   type TableName,
   type Tables,
@@ -52,6 +51,12 @@ function findShardName(wineId: string): string {
   );
 }
 
+function indexById<Item extends { id: string }>(items: Item[]): Map<string, Item> {
+  const itemsById = new Map<string, Item>();
+  items.forEach(item => itemsById.set(item.id, item));
+  return itemsById;
+}
+
 /** Stores one blob a table. Complete wines are sharded, and are read only when one is opened. */
 export function createCacheStorage(blobStore: KeyValueStore, userId: string, appVersion: string) {
   let savedCache = EMPTY_CACHE;
@@ -75,7 +80,7 @@ export function createCacheStorage(blobStore: KeyValueStore, userId: string, app
 
   async function readTable<Name extends TableName>(table: Name) {
     const content = await readBlob(table, TABLE_FORMATS[table]);
-    return { table, cursor: content?.cursor, records: content?.records ?? [] };
+    return { table, cursor: content?.cursor, records: indexById(content?.records ?? []) };
   }
 
   function writeTable<Name extends TableName>(table: Name, { cursors, tables }: CellarCache) {
@@ -95,15 +100,18 @@ export function createCacheStorage(blobStore: KeyValueStore, userId: string, app
   return {
     /** Never rejects: an unreadable blob is reported, and its content is downloaded again. */
     async readCache(): Promise<CellarCache> {
-      const [batches, wines, privateStyles] = await Promise.all([
+      const [storedTables, wines, privateStyles] = await Promise.all([
         Promise.all(TABLE_NAMES.map(readTable)),
         readBlob('wines', cachedWinesFormat),
         readPrivateStyles(),
       ]);
       savedCache = {
-        tables: mergeBatches(EMPTY_TABLES, batches),
-        cursors: Object.fromEntries(batches.map(({ table, cursor }) => [table, cursor])),
-        wines: new Map(wines?.map(wine => [wine.id, wine])),
+        tables: {
+          ...EMPTY_TABLES,
+          ...Object.fromEntries(storedTables.map(({ table, records }) => [table, records])),
+        },
+        cursors: Object.fromEntries(storedTables.map(({ table, cursor }) => [table, cursor])),
+        wines: indexById(wines ?? []),
         privateStyles: new Map(privateStyles.map(style => [style.wineId, style])),
       };
       return savedCache;

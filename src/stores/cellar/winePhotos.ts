@@ -65,17 +65,15 @@ export async function removeWinePhoto(userId: string, wine: WineSummary): Promis
   }
 }
 
-/** Resolves to the image in base64, from the device or else the server. Null if it was removed. */
-export async function readWinePhoto(photo: WinePhoto, signal: AbortSignal): Promise<string | null> {
-  const storage = getPhotoStorage(photo.userId);
-  const storedBase64 = await storage.readFile(photo.fileId);
-  if (storedBase64 !== null) {
-    return storedBase64;
-  }
+/** Downloads and stores the image. Resolves to it in base64, or to null if it was removed. */
+export async function downloadWinePhoto(
+  photo: WinePhoto,
+  signal: AbortSignal,
+): Promise<string | null> {
   await new Promise<void>(resolve => setTimeout(resolve, DOWNLOAD_DELAY_MS));
   const file = signal.aborted ? null : await fetchPhotoFile(photo);
   if (file?.fileId === photo.fileId) {
-    await storage
+    await getPhotoStorage(photo.userId)
       .saveFile(file.fileId, file.base64)
       .catch(error => reportError(error, { kind: 'storage', source: 'winePhoto' }));
   }

@@ -3,6 +3,7 @@ import type { CellarBottle, CellarCollection, Tasting } from '@corklight/core/ce
 import type { RecordByTable, TableName } from '@corklight/core/cellar/tables';
 import type { WinePhoto } from '@corklight/core/cellar/winePhotos';
 import type { PrivateWine } from '@corklight/core/privateWine';
+import isEqual from 'lodash/isEqual';
 import { z } from 'zod';
 import { defineStoredSchema, type StoredFormat } from './storedFormat';
 import {
@@ -73,6 +74,16 @@ const winePhotoSchema = defineStoredSchema<WinePhoto>()(
   syncedRecordSchema.extend({ wineId: z.string(), fileId: z.string() }),
 );
 
+/**
+ * An array that one app version wrote whole, from validated items with the same fields. If parsing
+ * leaves the first item unchanged, the others are current too and are not parsed.
+ */
+function createUniformArraySchema<Item>(itemSchema: z.ZodType<Item>) {
+  const isCurrent = (items: unknown) =>
+    Array.isArray(items) && isEqual(itemSchema.safeParse(items[0]).data, items[0]);
+  return z.union([z.custom<Item[]>(isCurrent), z.array(itemSchema)]);
+}
+
 type TableFormat<Item> = StoredFormat<{ cursor?: PullCursor; records: Item[] }>;
 
 function defineTableFormat<Item>(
@@ -81,7 +92,10 @@ function defineTableFormat<Item>(
 ): TableFormat<Item> {
   return {
     name,
-    schema: z.object({ cursor: cursorSchema.optional(), records: z.array(recordSchema) }),
+    schema: z.object({
+      cursor: cursorSchema.optional(),
+      records: createUniformArraySchema(recordSchema),
+    }),
   };
 }
 
@@ -101,7 +115,10 @@ const cachedWineSchema = storedWineSummarySchema.extend({
 });
 export type CachedWine = z.infer<typeof cachedWineSchema>;
 
-export const cachedWinesFormat = { name: 'cellarWines', schema: z.array(cachedWineSchema) };
+export const cachedWinesFormat = {
+  name: 'cellarWines',
+  schema: createUniformArraySchema(cachedWineSchema),
+};
 
 export const wineDetailsFormat = { name: 'cellarWineDetails', schema: z.array(storedWineSchema) };
 
