@@ -29,8 +29,9 @@ function AppContent({ device, settings, errorReporter }: AppDependencies) {
     <AppSettingsContext value={settings}>
       <QueryClientProvider client={queryClient}>
         <MemberModelProvider>
-          <AppNavigator />
+          {/* First, so that the sync has started when a screen's effect asks for a pull. */}
           {member && <MemberEffects key={member.id} member={member} />}
+          <AppNavigator />
           <OverlayHost />
         </MemberModelProvider>
       </QueryClientProvider>

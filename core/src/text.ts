@@ -60,6 +60,9 @@ export function createTextSchema(minLength: number, maxLength: number) {
     .refine(text => countCodePoints(text) >= minLength, tooShortMessage);
 }
 
+/** `toLocaleString` would build a formatter in each call, which is slow on Hermes. */
+const COUNT_FORMAT = new Intl.NumberFormat('en-US');
+
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count.toLocaleString('en-US')} ${count === 1 ? singular : plural}`;
+  return `${COUNT_FORMAT.format(count)} ${count === 1 ? singular : plural}`;
 }

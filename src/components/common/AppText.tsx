@@ -1,3 +1,4 @@
+import mapValues from 'lodash/mapValues';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { colors, type ColorRole } from '../../theme/colors';
 import { typography, type TextVariant } from '../../theme/scales';
@@ -29,18 +30,13 @@ export function AppText({
   return (
     <Text
       {...textProps}
-      style={[
-        styles.text,
-        typography[variant],
-        { color: colors[color] },
-        isCentered && styles.centered,
-        style,
-      ]}
+      style={[variantStyles[variant], colorStyles[color], isCentered && styles.centered, style]}
     />
   );
 }
 
-const styles = StyleSheet.create({
-  text: { flexShrink: 1, minWidth: 0 },
-  centered: { textAlign: 'center' },
-});
+const variantStyles = StyleSheet.create(
+  mapValues(typography, font => ({ ...font, flexShrink: 1, minWidth: 0 })),
+);
+const colorStyles = StyleSheet.create(mapValues(colors, color => ({ color })));
+const styles = StyleSheet.create({ centered: { textAlign: 'center' } });

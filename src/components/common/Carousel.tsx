@@ -1,16 +1,18 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { spacing, type SpacingSize } from '../../theme/scales';
 
 interface CarouselProps {
   children: ReactNode;
   gap?: SpacingSize;
+  ref?: Ref<ScrollView>;
 }
 
 /** A horizontally scrolling row of pills or cards that extends into the page gutters. */
-export function Carousel({ children, gap = 'sm' }: CarouselProps) {
+export function Carousel({ children, gap = 'sm', ref }: CarouselProps) {
   return (
     <ScrollView
+      ref={ref}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

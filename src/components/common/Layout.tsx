@@ -1,3 +1,4 @@
+import mapValues from 'lodash/mapValues';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { spacing, type SpacingSize } from '../../theme/scales';
 import { surfaceStyles } from '../../theme/surfaceStyles';
@@ -10,10 +11,7 @@ interface LayoutProps extends ViewProps {
 
 export function Column({ gap, isFlexible, style, ...viewProps }: LayoutProps) {
   return (
-    <View
-      {...viewProps}
-      style={[gap && { gap: spacing[gap] }, isFlexible && styles.flexible, style]}
-    />
+    <View {...viewProps} style={[gap && gapStyles[gap], isFlexible && styles.flexible, style]} />
   );
 }
 
@@ -41,6 +39,7 @@ export function Card({ gap = 'md', surface = 'card', style, ...layoutProps }: Ca
   return <Column {...layoutProps} gap={gap} style={[surfaceStyles[surface], styles.card, style]} />;
 }
 
+const gapStyles = StyleSheet.create(mapValues(spacing, gap => ({ gap })));
 const styles = StyleSheet.create({
   flexible: { flex: 1 },
   row: { flexDirection: 'row', alignItems: 'center' },

@@ -8,10 +8,10 @@ import { formatCount } from '@corklight/core/text';
 import type { WineType } from '@corklight/core/wine';
 import { useMemo, useState } from 'react';
 import { useRecordLayoutStore } from '../../stores/cellar/recordLayouts';
+import { FilterChipRow } from '../cellar/FilterChips';
 import { SortBar, TypeChips } from '../cellar/RecordControls';
 import { RecordGrid, useColumnCount } from '../cellar/RecordGrid';
 import { RefusalList } from '../cellar/RefusalList';
-import { Carousel } from '../common/Carousel';
 import { EmptyState } from '../common/EmptyState';
 import { Column } from '../common/Layout';
 import { Toolbar } from '../common/Screen';
@@ -55,9 +55,9 @@ export function JournalGrid({ userId, entries }: { userId: string; entries: Jour
         )}
         header={
           <>
-            <Carousel>
+            <FilterChipRow>
               <TypeChips records={entries} value={type} onChange={setType} />
-            </Carousel>
+            </FilterChipRow>
             <RefusalList screen="journal" />
             <TastingDrafts userId={userId} />
             <SortBar

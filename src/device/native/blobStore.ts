@@ -1,3 +1,4 @@
+import noop from 'lodash/noop';
 import { Dirs, FileSystem } from 'react-native-file-access';
 import type { KeyValueStore } from '../types';
 
@@ -41,17 +42,21 @@ async function deleteBlob(key: string): Promise<void> {
   }
 }
 
-let queueTail: Promise<unknown> = Promise.resolve();
+const queueTails = new Map<string, Promise<unknown>>();
 
-/** Runs operations in call order. The native module would run them on concurrent threads. */
-function enqueueOperation<Result>(operation: () => Promise<Result>): Promise<Result> {
-  const result = queueTail.then(operation);
-  queueTail = Promise.allSettled([result]);
+/**
+ * Runs the operations on one key in call order; the native module would run them on concurrent
+ * threads. Other keys do not wait, so a photo is read while a large table is being written.
+ */
+function enqueueOperation<Result>(key: string, operation: () => Promise<Result>): Promise<Result> {
+  const result = Promise.resolve(queueTails.get(key)).then(operation);
+  // The tail discards the result, which would otherwise keep every image in memory.
+  queueTails.set(key, result.then(noop, noop));
   return result;
 }
 
 export const blobStore: KeyValueStore = {
-  getItem: key => enqueueOperation(() => readBlob(key)),
-  setItem: (key, value) => enqueueOperation(() => writeBlob(key, value)),
-  removeItem: key => enqueueOperation(() => deleteBlob(key)),
+  getItem: key => enqueueOperation(key, () => readBlob(key)),
+  setItem: (key, value) => enqueueOperation(key, () => writeBlob(key, value)),
+  removeItem: key => enqueueOperation(key, () => deleteBlob(key)),
 };
