@@ -27,11 +27,13 @@ export const SETTING_WORDS = createWordSet(`
 `);
 
 const APOSTROPHE = /['’]/g;
+/** "How do you open it?" asks the same as "how do I open it?" */
+const GENERIC_SUBJECT = /\b(?:you|u|we)\b/gi;
 
 /** Drops filler, reduces a number to its kind, and replaces a word whose sense depends on its neighbors. */
 const REPLACEMENTS: [pattern: RegExp, replacement: string][] = [
   [APOSTROPHE, ''],
-  [/\b(dumb|stupid|silly|quick|random|noob) question\b/g, ''],
+  [/\b(dumb|stupid|silly|quick|random|noob) (question|q)\b/g, ''],
   [
     /\b(so (that )?i dont|without) (look|sound|seem)(ing)? (like )?(an? )?(total |complete )?(idiot|dumb|stupid|fool|noob)\b/g,
     '',
@@ -60,6 +62,11 @@ const REPLACEMENTS: [pattern: RegExp, replacement: string][] = [
   [/\b(a|the|this|wine|liquor|grocery) stores?\b/g, 'shop'],
   [/\b(have|ive|never|half|be|been|best)[ -]drunk/g, '$1 drink'],
   [/\b(good|bad|better|worse) for (you|u|me|my health|your health)\b/g, 'healthy'],
+  [/\b(in|from|of) (a can|cans)\b/g, 'canned'],
+  [/\b(one more|another) (thing|question)\b/g, ''],
+  [/\b(im|i am|were|shes) expecting\b(?! \w)/g, 'pregnant'],
+  [/\bhow ((do|would) (you|u|i)|to) say\b(?! (no|that i|what|i)\b)/g, 'pronounce'],
+  [/\bwine (fridge|refrigerator)/g, 'winefridge'],
   [/\bcorked\b/g, 'corktaint'],
   [/\bhouse (wine|red|white)/g, 'housewine'],
   [/\b(what|which|right|correct|serving) order\b/g, 'sequence'],
@@ -94,6 +101,6 @@ export function listSearchTerms(keyword: string): string[] {
 
 /** The pairs of adjacent words, stop words included. They tell "how do I know" from "I don't know". */
 export function listWordPairs(text: string): string[] {
-  const words = tokenizeText(text.replace(APOSTROPHE, ''));
+  const words = tokenizeText(text.replace(APOSTROPHE, '').replace(GENERIC_SUBJECT, 'I'));
   return words.slice(1).map((word, index) => `${words[index]} ${word}`);
 }

@@ -1,3 +1,4 @@
+import { getWinePrice } from '@corklight/core/advice/price';
 import { EMPTY_RATINGS } from '@corklight/core/ratings';
 import { formatWineTitle } from '@corklight/core/wine';
 import { readCatalog } from '../../../catalog/loadCatalog';
@@ -114,6 +115,26 @@ test.each([
 ])('"%s" is answered about the topic wine', async (question, pattern) => {
   const [topicWine] = catalog.searchCatalog({ text: 'Barefoot Moscato' }).wines;
   expect(await readLastReply([question], { topicWine })).toMatch(pattern);
+});
+
+test.each([
+  [
+    ['recommend a sweet wine', 'is there a red version'],
+    { styles: [{ traits: ['sweet', 'red'] }] },
+  ],
+  [['do i have any reds', 'which one goes with pasta'], { source: 'cellar' }],
+  [
+    ['whats champagne', 'is there a cheap alternative'],
+    { resembles: 'Champagne', isCheaper: true },
+  ],
+  [['i spilled wine on my shirt', 'its already dry'], { source: 'none' }],
+])('the follow-up of %j is planned as %j', async (questions, expectedFields) => {
+  expect((await holdConversation(questions))[1].plan).toMatchObject(expectedFields);
+});
+
+test('a costly style is suggested near the budget', async () => {
+  const [{ reply }] = await holdConversation(['recommend a Sauternes']);
+  expect(getWinePrice(reply.wines[0]).usd).toBeLessThan(100);
 });
 
 test('"the second one" refers to the last list of picks', async () => {

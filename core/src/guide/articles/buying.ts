@@ -30,10 +30,10 @@ export const BUYING_ROWS: ArticleRow[] = [
     title: 'Is expensive wine better?',
     paragraphs: [
       'Price buys quality only up to a point. From about $8 to $25, more money usually buys better grapes and more character. Above $50 or so, you pay increasingly for fame, costly land and scarcity.',
-      'With the labels hidden, most casual drinkers don’t prefer the costlier wine. For everyday bottles, $12 to $20 is plenty.',
+      'With the labels hidden, most casual drinkers don’t prefer the costlier wine. Cheap wine meets the same safety rules. For everyday bottles, $12 to $20 is plenty.',
     ],
     phrasings:
-      'does expensive wine taste better|how much should I spend on a decent bottle|is cheap wine bad|difference between a $10 and a $100 bottle|why are some wines so pricey|is it worth paying more|does price matter or mean quality|what is a normal price to pay|is a pricier bottle nicer|do you get what you pay for|can people taste the price|is a $6 wine any good|is budget wine awful|would I even notice if I spent $50 instead of $15|am I wasting money on the nicer bottle|I like the $7 one more than the fancy one|what is the least I can pay for something decent|why does one cost ten times as much as another|what is the sweet spot for price|will a $5 bottle be gross|why is some wine so expensive|can people really tell cheap from expensive|how much does a good bottle cost|is a $60 bottle four times better than a $15 one|do you have to be rich to be into wine',
+      'does expensive wine taste better|how much should I spend on a decent bottle|is cheap wine bad|difference between a $10 and a $100 bottle|why are some wines so pricey|is it worth paying more|does price matter or mean quality|what is a normal price to pay|is a pricier bottle nicer|do you get what you pay for|can people taste the price|is a $6 wine any good|is budget wine awful|would I even notice if I spent $50 instead of $15|am I wasting money on the nicer bottle|I like the $7 one more than the fancy one|what is the least I can pay for something decent|why does one cost ten times as much as another|what is the sweet spot for price|will a $5 bottle be gross|why is some wine so expensive|can people really tell cheap from expensive|how much does a good bottle cost|is a $60 bottle four times better than a $15 one|do you have to be rich to be into wine|is a $4 bottle safe to drink',
     keywords: 'expensive cheap price worth better nicer quality difference splurge much',
   },
   {
@@ -89,7 +89,7 @@ export const BUYING_ROWS: ArticleRow[] = [
       'Half bottles suit one or two people. A magnum looks festive, and ages more slowly.',
     ],
     phrasings:
-      'what is a magnum|names of wine bottle sizes|what is a split or half bottle|what are the big or giant bottles called|mini single-serve bottles|what do you call the double-size bottle|do they sell little ones for one person|the enormous bottles that racing drivers spray|how big is a normal bottle|the tiny ones that you get on a plane|what is the name for the comically large bottle|how many bottles is a magnum',
+      'what is a magnum|names of wine bottle sizes|what is a split or half bottle|what are the big or giant bottles called|mini single-serve bottles|what do you call the double-size bottle|do they sell little ones for one person|the enormous bottles that racing drivers spray|how big is a normal bottle|the tiny ones that you get on a plane|what is the name for the comically large bottle|how many bottles is a magnum|what are the little bottles of Champagne called',
     keywords: 'size magnum jeroboam split piccolo mini format oversized jumbo enormous double',
   },
   {
@@ -112,7 +112,7 @@ export const BUYING_ROWS: ArticleRow[] = [
       'Spain’s Cava and France’s Crémant are made like Champagne, and come closest to it for $12 to $25.',
     ],
     phrasings:
-      'difference between Champagne and Prosecco|is all sparkling wine Champagne|is Cava the same as Champagne|why is Champagne so expensive|cheaper alternative to Champagne|what is Crémant|why can’t it be called Champagne|what makes Champagne special|someone corrected me for calling Prosecco Champagne|why is one bubbly $12 and another $60|are all the fizzy ones the same thing|will anyone notice if I serve Cava instead|what tastes like Champagne for less|is Prosecco just cheap Champagne|why can’t they call it Champagne if it’s from California|is sparkling wine the same as Champagne',
+      'difference between Champagne and Prosecco|is all sparkling wine Champagne|is Cava the same as Champagne|why is Champagne so expensive|cheaper alternative to Champagne|what is Crémant|why can’t it be called Champagne|what makes Champagne special|someone corrected me for calling Prosecco Champagne|why is one bubbly $12 and another $60|are all the fizzy ones the same thing|will anyone notice if I serve Cava instead|what tastes like Champagne for less|is Prosecco just cheap Champagne|why can’t they call it Champagne if it’s from California|is sparkling wine the same as Champagne|is cheap Champagne just Prosecco',
     keywords: 'champagne prosecco cava cremant difference same called alternative dupe',
   },
   {

@@ -6,10 +6,10 @@ export const FAULTS_ROWS: ArticleRow[] = [
     title: 'How to tell if wine has gone bad',
     paragraphs: [
       'Trust your nose. Wet cardboard means a fault called cork taint, bruised apple and a brown tint mean too much air, and vinegar or nail polish means that it has spoiled. Unexpected fizz with a sour taste is another sign. A metallic taste often comes from the food, above all fish.',
-      'Faulty wine is unpleasant, but a sip won’t harm you. If it smells clean and you just don’t enjoy it, it’s simply not your style.',
+      'Faulty wine is unpleasant, also in cooking, but a sip won’t harm you. If it smells clean and you just don’t enjoy it, it’s simply not your style.',
     ],
     phrasings:
-      'how do I know if wine is bad|signs that wine is off or spoiled|my wine tastes weird, funny or strange|can bad wine make you sick|is something wrong with this bottle|has it turned|common wine faults and flaws|how can I tell that it has gone off|it smells bad|it doesn’t taste right|is it still OK to drink|it smells funny|I can’t tell whether it’s off or I just don’t like it|what does spoiled wine taste like|I drank some that tasted wrong, will I be ill|how do I check a bottle before serving it|something seems off about this one|should I pour it down the sink|it tastes like metal or has a film on top|how would I know if it has turned|it tastes funky, should I dump it|is it supposed to taste like this|it tastes metallic, like pennies|the wine that I just opened tastes sour, is it bad or is that normal',
+      'how do I know if wine is bad|signs that wine is off or spoiled|my wine tastes weird, funny or strange|can bad wine make you sick|is something wrong with this bottle|has it turned|common wine faults and flaws|how can I tell that it has gone off|it smells bad|it doesn’t taste right|is it still OK to drink|it smells funny|I can’t tell whether it’s off or I just don’t like it|what does spoiled wine taste like|I drank some that tasted wrong, will I be ill|how do I check a bottle before serving it|something seems off about this one|should I pour it down the sink|it tastes like metal or has a film on top|how would I know if it has turned|it tastes funky, should I dump it|is it supposed to taste like this|it tastes metallic, like pennies|the wine that I just opened tastes sour, is it bad or is that normal|can wine go bad, and how can I tell',
     keywords:
       'bad gone wrong weird odd strange funny faulty flawed spoil signs tell poisoning rancid dodgy iffy suspicious metallic pennies coins',
   },
@@ -41,11 +41,11 @@ export const FAULTS_ROWS: ArticleRow[] = [
     id: 'vinegar',
     title: 'Vinegar or nail polish',
     paragraphs: [
-      'A sharp smell of vinegar or nail polish remover comes from microbes that work on wine when it meets air. It’s common in a bottle that has been open too long. A sip won’t hurt you, but it won’t recover, so don’t cook with it either.',
+      'A sharp smell of vinegar or nail polish remover comes from microbes that work on wine when it meets air. Wine vinegar is made that way on purpose. It’s common in a bottle that has been open too long. A sip won’t hurt you, but it won’t recover, so don’t cook with it either.',
       'If you have only just opened the bottle, take it back.',
     ],
     phrasings:
-      'my wine tastes like vinegar|smells like nail polish remover, acetone or paint thinner|wine went sour|what is volatile acidity|smells like glue or chemicals|vinegary and sharp|it smells like salad dressing|it smells like a nail salon|it tastes like pickle juice|the smell is so sharp that it stings my nose|it smells like paint or a marker pen|it smells like nail polish',
+      'my wine tastes like vinegar|smells like nail polish remover, acetone or paint thinner|wine went sour|what is volatile acidity|smells like glue or chemicals|vinegary and sharp|it smells like salad dressing|it smells like a nail salon|it tastes like pickle juice|the smell is so sharp that it stings my nose|it smells like paint or a marker pen|it smells like nail polish|is wine vinegar just old wine',
     keywords:
       'vinegar vinegary pickle balsamic dressing acetone nail varnish solvent salon paint glue marker remover thinner nailpolish sauerkraut turpentine',
   },

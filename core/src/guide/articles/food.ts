@@ -140,11 +140,11 @@ export const FOOD_ROWS: ArticleRow[] = [
     id: 'cooking-white',
     title: 'Cooking with white wine',
     paragraphs: [
-      'When a recipe says “dry white wine”, use Pinot Grigio, Sauvignon Blanc or unoaked Chardonnay. Dry vermouth works too, and keeps longer. Avoid sweet or oaky wines, whose flavors grow as they boil down.',
+      'When a recipe says “dry white wine”, use Pinot Grigio, Sauvignon Blanc or unoaked Chardonnay. Dry rosé, brut sparkling wine and dry vermouth work too. Avoid sweet or oaky wines, whose flavors grow as they boil down.',
       'An $8 to $12 bottle is plenty for risotto, mussels or a pan sauce.',
     ],
     phrasings:
-      'which white wine should I cook with|recipe calls for dry white wine|what wine do I put in risotto, scampi or fondue|white wine for a cream or pasta sauce|best wine to use for cooking chicken or mussels|deglaze a pan|can I cook with Chardonnay or Moscato|the recipe just says a cup of white, which do I buy|what do I splash into a creamy mushroom sauce|which white for steaming clams|is Sauvignon Blanc dry enough for a recipe|what counts as a dry white for a recipe',
+      'which white wine should I cook with|recipe calls for dry white wine|what wine do I put in risotto, scampi or fondue|white wine for a cream or pasta sauce|best wine to use for cooking chicken or mussels|deglaze a pan|can I cook with Chardonnay or Moscato|the recipe just says a cup of white, which do I buy|what do I splash into a creamy mushroom sauce|which white for steaming clams|is Sauvignon Blanc dry enough for a recipe|what counts as a dry white for a recipe|can I cook with rosé or Champagne',
     keywords: 'cook white risotto scampi piccata sauce calls use',
   },
   {
@@ -177,7 +177,7 @@ export const FOOD_ROWS: ArticleRow[] = [
       'Wine that has been open in the fridge for a week or two is fine in the pan, unless it smells musty or of vinegar.',
     ],
     phrasings:
-      'is cooking wine the same as regular wine|can I cook with old or leftover wine|does the quality matter for cooking|can you drink cooking wine|should I cook with cheap or expensive wine|can I use any wine for cooking|which wine is best for cooking|is an opened bottle OK for a sauce|is the stuff next to the vinegar in the supermarket OK|do I need a good bottle if it’s just going in the pan|can last week’s open bottle go in a sauce|is it true that you should only cook with what you’d drink|can I cook with a bottle that has been open for two weeks|can you get drunk on cooking wine|is cooking Sherry drinkable',
+      'is cooking wine the same as regular wine|can I cook with old or leftover wine|does the quality matter for cooking|can you drink cooking wine|should I cook with cheap or expensive wine|can I use any wine for cooking|which wine is best for cooking|is an opened bottle OK for a sauce|is the stuff next to the vinegar in the supermarket OK|do I need a good bottle if it’s just going in the pan|can last week’s open bottle go in a sauce|is it true that you should only cook with what you’d drink|can I cook with a bottle that has been open for two weeks|can you get drunk on cooking wine|is cooking Sherry drinkable|can I cook with wine that has gone a bit off',
     keywords: 'cook leftover old quality cheap',
   },
   {
@@ -188,8 +188,8 @@ export const FOOD_ROWS: ArticleRow[] = [
       'In place of Marsala, use Madeira or a medium Sherry. Dry white can replace red in most dishes.',
     ],
     phrasings:
-      'what can I use instead of wine in a recipe|substitute for wine in cooking|alcohol-free replacement in a sauce|can I swap red for white in a recipe|I have no Marsala|can I leave out or skip the wine|I don’t have any wine for the recipe|the recipe wants wine and we don’t keep any in the house|will stock or grape juice do|can I make risotto without it|I don’t want to buy a bottle for half a cup|can I use vinegar instead|the recipe needs wine and I have none|can I use chicken stock instead',
-    keywords: 'substitute cook broth stock without omit none',
+      'what can I use instead of wine in a recipe|substitute for wine in cooking|alcohol-free replacement in a sauce|can I swap red for white in a recipe|I have no Marsala|can I leave out or skip the wine|I don’t have any wine for the recipe|the recipe wants wine and we don’t keep any in the house|will stock or grape juice do|can I make risotto without it|I don’t want to buy a bottle for half a cup|can I use vinegar instead|the recipe needs wine and I have none|can I use chicken stock instead|it calls for wine but we don’t keep alcohol',
+    keywords: 'substitute cook broth stock without omit none household',
   },
   {
     id: 'alcohol-in-cooking',

@@ -83,7 +83,7 @@ export const HEALTH_ROWS: ArticleRow[] = [
     id: 'calories',
     title: 'Calories in wine',
     paragraphs: [
-      'A 5-ounce glass of dry wine has about 120 calories, and a bottle about 600. Most come from the alcohol, so strength matters more than color. Sweet and fortified wines have more for each ounce.',
+      'A 5-ounce glass of dry wine has about 120 calories, and a bottle about 600. A regular 12-ounce beer has about 150. Most come from the alcohol, so strength matters more than color. Sweet and fortified wines have more for each ounce.',
       'The lightest choices are dry and low in alcohol, such as brut sparkling wine or Vinho Verde. A smaller pour saves the most.',
     ],
     phrasings:
@@ -211,7 +211,7 @@ export const HEALTH_ROWS: ArticleRow[] = [
       'Bottles marked non-alcoholic or dealcoholized can have up to 0.5%. If you must avoid alcohol entirely, look for 0.0% and ask your doctor.',
     ],
     phrasings:
-      'is non-alcoholic wine any good|how is dealcoholized wine made|is alcohol-free wine just grape juice|zero proof or no alcohol wine|mocktail alternative|does 0% wine taste like the real thing|wine without alcohol|I’ve quit but miss the taste|what do I pour for the designated driver|are the imitation ones worth buying|is there really nothing in the zero ones|something that feels like wine with no booze|is the fake wine any good',
+      'is non-alcoholic wine any good|how is dealcoholized wine made|is alcohol-free wine just grape juice|zero proof or no alcohol wine|mocktail alternative|does 0% wine taste like the real thing|wine without alcohol|I’ve quit but miss the taste|what do I pour for the designated driver|are the imitation ones worth buying|is there really nothing in the zero ones|something that feels like wine with no booze|is the fake wine any good|I’m doing Dry January, is there anything that feels like wine',
     keywords:
       'non nonalcoholic free zero dealcoholized imitation sober teetotal virgin removed fake NA',
   },

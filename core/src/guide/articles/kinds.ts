@@ -24,6 +24,17 @@ export const KINDS_ROWS: ArticleRow[] = [
     keywords: 'harvest grapes season bunches',
   },
   {
+    id: 'people-and-places',
+    title: 'Vineyard, winery and vintner',
+    paragraphs: [
+      'A vineyard is where the grapes grow, and a winery is where they are made into wine. Many producers have both, and some buy all of their grapes.',
+      'A winemaker makes the wine, and a vintner makes or sells it. Enology is the science of winemaking, and an oenophile (EE-nuh-file) is simply someone who loves wine.',
+    ],
+    phrasings:
+      'what is the difference between a winery and a vineyard|what do you call someone who loves wine|what is a vintner|what is an oenophile',
+    keywords: 'vintner oenophile enology winemaker',
+  },
+  {
     id: 'additives',
     title: 'What else is in wine',
     paragraphs: [
@@ -53,7 +64,7 @@ export const KINDS_ROWS: ArticleRow[] = [
       'The bottle way, called the traditional method, gives the fine, toasty fizz of Champagne and Cava. A tank keeps Prosecco fresh and fruity. Frizzante means lightly fizzy, and spumante fully sparkling.',
     ],
     phrasings:
-      'how is sparkling wine made|how do the bubbles get into Champagne|what is the traditional or Charmat method|what do frizzante and spumante mean|is Prosecco carbonated|why is Champagne fizzy|do they pump gas into it like soda|what makes it fizz|why are some only a little fizzy|what is méthode champenoise|are smaller bubbles better|how does the fizz get in there',
+      'how is sparkling wine made|how do the bubbles get into Champagne|what is the traditional or Charmat method|what do frizzante and spumante mean|is Prosecco carbonated|why is Champagne fizzy|do they pump gas into it like soda|what makes it fizz|why are some only a little fizzy|what is méthode champenoise|are smaller bubbles better|how does the fizz get in there|what makes Champagne bubbly',
     keywords: 'bubbles sparkling method second fermentation gas pressure come',
   },
   {

@@ -71,6 +71,17 @@ export const OCCASIONS_ROWS: ArticleRow[] = [
       'bring take host hostess invited house parents laws neighbor housewarming potluck empty handed someones',
   },
   {
+    id: 'disliked-as-guest',
+    title: 'When you dislike the wine that you’re served',
+    paragraphs: [
+      'Thank your host, take a sip or two and leave the rest: nobody has to finish a glass. Food often makes it easier, and it’s always fine to switch to water.',
+      'If you’re asked, “it’s not my usual style” is honest and kind.',
+    ],
+    phrasings:
+      'what do I do if I don’t like the wine that my host served|is it rude not to finish my glass at a friend’s house|how do I politely say that I don’t like a friend’s wine',
+    keywords: 'host served politely',
+  },
+  {
     id: 'gifts',
     title: 'Wine as a gift',
     paragraphs: [
@@ -157,7 +168,7 @@ export const OCCASIONS_ROWS: ArticleRow[] = [
       'Check that you may carry and drink it where you’re going, since open-container laws vary.',
     ],
     phrasings:
-      'can I put wine in a Hydro Flask or a thermos|is wine OK in a plastic water bottle|does a metal tumbler ruin wine|can I drink wine in a public park',
+      'can I put wine in a Hydro Flask or a thermos|is wine OK in a plastic water bottle|does a metal tumbler ruin wine|can I drink wine in a public park|can you put wine in a water bottle',
     keywords: 'flask Hydroflask thermos Yeti Stanley canteen public',
   },
   {

@@ -9,7 +9,7 @@ export const SERVING_ROWS: ArticleRow[] = [
       'With no thermometer: give sparkling wine three hours in the fridge, whites and rosés two, and reds 20 minutes. If a wine tastes of little, it’s too cold, so cup the glass in your hands.',
     ],
     phrasings:
-      'what temperature should wine be served at|how cold should white wine be|how long should I chill it in the fridge before serving|should rosé be served cold|which wines are served chilled|how many degrees|do I drink it warm or cold|does white wine go in the fridge|how warm should it be|when do I take it out of the fridge|how do I serve white wine|should white wine be ice cold|do I put this white in the fridge before we drink it|guests come at seven, when does it go in the fridge|is the pink one meant to be drunk cold|which ones go in the fridge and which stay out|how cold should bubbly be|does it need chilling first|can I drink white wine warm|does white need to be in the fridge before it’s opened|how long before dinner should the white go in to cool|should Pinot Grigio be fridge cold|what temperature for red wine|do you chill rosé|how cold is too cold for white',
+      'what temperature should wine be served at|how cold should white wine be|how long should I chill it in the fridge before serving|should rosé be served cold|which wines are served chilled|how many degrees|do I drink it warm or cold|does white wine go in the fridge|how warm should it be|when do I take it out of the fridge|how do I serve white wine|should white wine be ice cold|do I put this white in the fridge before we drink it|guests come at seven, when does it go in the fridge|is the pink one meant to be drunk cold|which ones go in the fridge and which stay out|how cold should bubbly be|does it need chilling first|can I drink white wine warm|does white need to be in the fridge before it’s opened|how long before dinner should the white go in to cool|should Pinot Grigio be fridge cold|what temperature for red wine|do you chill rosé|how cold is too cold for white|do I put Prosecco in the fridge before opening it',
     keywords: 'temperature temp degrees fahrenheit celsius serve chill ideal rose',
   },
   {
@@ -54,7 +54,7 @@ export const SERVING_ROWS: ArticleRow[] = [
       'Frozen grapes chill a glass without diluting it.',
     ],
     phrasings:
-      'can I put ice cubes in my wine|is it wrong or tacky to add ice|wine on the rocks|keep my glass cold without watering it down|my mom drops cubes in her glass, is that allowed|will people judge me if I ask for ice|does ice ruin it|my glass gets warm in the sun|can I use frozen grapes to keep it cool|is it weird to put ice in red wine',
+      'can I put ice cubes in my wine|is it wrong or tacky to add ice|wine on the rocks|keep my glass cold without watering it down|my mom drops cubes in her glass, is that allowed|will people judge me if I ask for ice|does ice ruin it|my glass gets warm in the sun|can I use frozen grapes to keep it cool|is it weird to put ice in red wine|is rosé served with ice',
     keywords: 'ice cubes rocks dilute faux pas sin classless',
   },
   {
@@ -88,7 +88,7 @@ export const SERVING_ROWS: ArticleRow[] = [
       'Stemless glasses, tumblers and even mugs are fine. Nobody needs a set for each grape.',
     ],
     phrasings:
-      'do I need different glasses for red and white|does the glass shape matter|what wine glasses should I buy|are stemless glasses OK|flute or coupe for Champagne|can I drink wine from a mug or plastic cup|glassware|does it matter what I drink it out of|are bigger, thinner or more expensive glasses better|does the glass make a difference|I only own mugs and water glasses|are those huge balloon glasses any better|why are some glasses fat and others tall and skinny|can I serve it in jam jars or paper cups|I have no flutes for the Prosecco|I’m buying my first set of glasses|do I need special wine glasses|can I serve Champagne in normal wine glasses|are expensive glasses worth it|which glass is for red and which for white|all I have is mason jars|why are wine glasses so big',
+      'do I need different glasses for red and white|does the glass shape matter|what wine glasses should I buy|are stemless glasses OK|flute or coupe for Champagne|can I drink wine from a mug or plastic cup|glassware|does it matter what I drink it out of|are bigger, thinner or more expensive glasses better|does the glass make a difference|I only own mugs and water glasses|are those huge balloon glasses any better|why are some glasses fat and others tall and skinny|can I serve it in jam jars or paper cups|I have no flutes for the Prosecco|I’m buying my first set of glasses|do I need special wine glasses|can I serve Champagne in normal wine glasses|are expensive glasses worth it|which glass is for red and which for white|all I have is mason jars|why are wine glasses so big|does the glass change the taste|is it OK to use a regular cup',
     keywords:
       'glassware shape stemware stemless flute coupe goblet tumbler cup mug crystal riedel special separate type set balloon jar solo fishbowl',
   },
@@ -100,7 +100,7 @@ export const SERVING_ROWS: ArticleRow[] = [
       'With a stemless glass, hold it low and set it down between sips. Nobody will mind either way.',
     ],
     phrasings:
-      'how do I hold a wine glass|stem or bowl|why do wine glasses have stems|proper way to grip the glass|where do my fingers go|someone told me off for cupping the round part|do I pick it up by the long, thin part|am I holding it wrong|why do people hold it by the stick|does my hand warm it up|do I grab it by the skinny bit',
+      'how do I hold a wine glass|stem or bowl|why do wine glasses have stems|proper way to grip the glass|where do my fingers go|someone told me off for cupping the round part|do I pick it up by the long, thin part|am I holding it wrong|why do people hold it by the stick|does my hand warm it up|do I grab it by the skinny bit|how do I hold a Champagne flute',
     keywords: 'hold stem bowl base fingers hand grab palm cradle pinky skinny',
   },
   {
@@ -108,10 +108,10 @@ export const SERVING_ROWS: ArticleRow[] = [
     title: 'How much to pour',
     paragraphs: [
       'A standard pour is 5 ounces (150 ml), which reaches about the widest part of most glasses. The space above it is for swirling and smelling.',
-      'To avoid drips, give the bottle a small twist as you lift it. Serve your guests first, and ask before topping up.',
+      'Hold the bottle by its lower half, and to avoid drips, give it a small twist as you lift it. Serve your guests first, and ask before topping up.',
     ],
     phrasings:
-      'how full should I fill a wine glass|what is a standard pour or serving size|how many ounces are in a glass|how do I pour without dripping|why do restaurants fill the glass so little|what is the right way to pour|how much goes in a glass|how big is a normal glass of wine|how much is one glass|I fill it to the top and people stare|why is the glass mostly empty when they serve it|how high up the glass should it come|it dribbles down the bottle whenever I serve|when do I stop pouring|who gets served first|the restaurant’s pour looked stingy|how much is one serving supposed to be',
+      'how full should I fill a wine glass|what is a standard pour or serving size|how many ounces are in a glass|how do I pour without dripping|why do restaurants fill the glass so little|what is the right way to pour|how much goes in a glass|how big is a normal glass of wine|how much is one glass|I fill it to the top and people stare|why is the glass mostly empty when they serve it|how high up the glass should it come|it dribbles down the bottle whenever I serve|when do I stop pouring|who gets served first|the restaurant’s pour looked stingy|how much is one serving supposed to be|how do I hold the bottle when pouring|do I pour for women first',
     keywords: 'pour fill ounces oz ml serving portion brim high halfway drip',
   },
   {
@@ -173,11 +173,11 @@ export const SERVING_ROWS: ArticleRow[] = [
     id: 'spritzers',
     title: 'Spritzers, mimosas and other mixes',
     paragraphs: [
-      'Mixing wine is an old habit, and an inexpensive bottle is best for it. A spritzer is white wine with soda water. A mimosa is half orange juice and half Cava or Prosecco. An Aperol spritz is three parts Prosecco, two of Aperol and one of soda.',
+      'Mixing wine is an old habit, and an inexpensive bottle is best for it. A spritzer is white wine with soda water. A mimosa is half orange juice and half Cava or Prosecco, and a bottle makes about eight. An Aperol spritz is three parts Prosecco, two of Aperol and one of soda.',
       'In Spain, red wine is mixed with lemon soda or cola.',
     ],
     phrasings:
-      'can I mix wine with soda, Sprite or Coke|what is a spritzer|best bubbly for mimosas at brunch|how do I make an Aperol spritz or Bellini|wine cocktails|is it a crime to add lemonade|can I top it up with sparkling water|what can I mix it with to make it weaker|the orange drink that everyone has in Italy|Champagne with orange juice|is red wine with cola a real thing|can I water it down|can I cut it with 7Up|is it OK to add seltzer or ginger ale|what do I need for mimosas',
+      'can I mix wine with soda, Sprite or Coke|what is a spritzer|best bubbly for mimosas at brunch|how do I make an Aperol spritz or Bellini|wine cocktails|is it a crime to add lemonade|can I top it up with sparkling water|what can I mix it with to make it weaker|the orange drink that everyone has in Italy|Champagne with orange juice|is red wine with cola a real thing|can I water it down|can I cut it with 7Up|is it OK to add seltzer or ginger ale|what do I need for mimosas|how many bottles for mimosas',
     keywords:
       'mix mixer spritz spritzer mimosa bellini kir cocktail soda lemonade cola tonic juice dilute 7Up seltzer Fanta Aperol kalimotxo',
   },
@@ -213,6 +213,16 @@ export const SERVING_ROWS: ArticleRow[] = [
     phrasings:
       'what wine is best for sangria|how do I make sangria|sangria recipe|wine punch with fruit in a pitcher|that Spanish drink with chopped fruit floating in it|a big jug of wine with oranges and apples for a party|the fruity pitcher that we had in Spain|which cheap red for a fruit punch',
     keywords: 'sangria punch',
+  },
+  {
+    id: 'frose',
+    title: 'Frosé and wine slushies',
+    paragraphs: [
+      'Freeze a bottle’s worth of fruity rosé in a shallow dish for six hours or more. Then blend it with a cup of strawberries, a little sugar and a squeeze of lemon.',
+      'White wine works the same way with peaches. Never freeze it in the bottle, which can crack.',
+    ],
+    phrasings: 'how do I make frosé|can I make a wine slushie|frozen wine drinks',
+    keywords: 'frose slushie blender',
   },
   {
     id: 'mulled-wine',

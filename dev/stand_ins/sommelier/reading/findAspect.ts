@@ -20,16 +20,16 @@ const ASPECT_RULES = {
   pronunciation: [/\b(?:prono?unc\w+|how\b.*\b(?:say|said)|silent)\b/, 'how pronounce pronounced pronouncing pronunciation name word loud properly correctly correct silent t without sounding looking idiot embarrassing order ordering waiter restaurant dont sound'],
   shops: [/\bwhere (?:can|do|could) i (?:buy|get|find)\b/, 'where buy find'],
   alcohol: [/\b(?:alcohol\w*|abv|strong(?:er)?|booz\w+)\b/, 'how alcohol alcoholic abv strong stronger boozy booze content percent percentage more less high higher low lower'],
-  price: [/\b(?:price|costs?|how much(?: (?:is|are|does|do|should|would|will|for)\b|$)|expensive|cheap(?:er)?|pric(?:ey|ier))\b/, 'how price cost costs expensive cheap cheaper pricey pricier pay spend more less good decent roughly average run expect fair'],
-  food: [/\b(?:foods?|eat|what (?:\w+ ){0,3}(?:cook|make)|dish\w*|snacks?|with|(?:that|it) (?:work|go))\b/, 'making food foods eat eating cook cooking dish dishes meal meals snack snacks go goes pair pairs pairing serve serving work works good best better fine nice drink match together weird bad wrong grilled roast baked'],
+  price: [/\b(?:price|costs?|how much(?: (?:is|are|does|do|should|would|will|for)\b|$)|expensive|cheap(?:er)?|pric(?:ey|ier))\b/, 'how range price cost costs expensive cheap cheaper pricey pricier pay spend more less good decent roughly average run expect fair'],
+  food: [/\b(?:foods?|eat|what (?:\w+ ){0,3}(?:cook|make)|dish\w*|snacks?|with|(?:that|it) (?:work|go))\b/, 'making food foods eat eating cooking dish dishes meal meals snack snacks go goes pair pairs pairing serve serving work works good best better fine nice drink match together weird bad wrong grilled roast baked'],
   decanting: [/\b(?:decant\w*|breathe?|aerat\w+)\b/, 'how decant decanted decanting decanter breathe breath aerate let first before long drinking serving'],
   serving: [/\b(?:serve[ds]?|serving|chill\w*|cold|warm|temp|temperature|fridge|refrigerat\w+|how (?:do|should) (?:i|you) drink)\b/, 'how when serve served serving chill chilled chilling cold warm room temp temperature fridge refrigerate refrigerated refrigerator put go drink drunk drinking first before long best better meant not'],
   keeping: [/\b(?:keep|last|age|ready|when (?:should|to|can) (?:i )?(?:drink|open)|how long|wait)\b/, 'how when wait hold keep keeps last lasts age ready long drink unopened good save'],
   sweetness: [/\b(?:is|are|how|will|isnt)\b.*\b(?:sweet|dry)\b|\b(?:sweet or dry|dry or sweet)\b/, 'how sweet dry not considered every taste side'],
-  comparison: [/\b(?:compare\w*|diff|differ\w*|vs|versus|the same|similar|or|which (?:one |of \w+ (?:two )?)?(?:is|would|should|do|has)|better|than|(?:is|are) .+ like NAME)\b/, `how compare compared comparison diff differ difference differences different between two vs versus same similar better best more less taste sweeter drier dryer lighter heavier bolder smoother fruitier fuller easier pick choose prefer buy try go beginner beginners drink explain ${TASTE_WORDS}`],
+  comparison: [/\b(?:compare\w*|diff|differ\w*|vs|versus|the same|similar|or|which (?:one |of \w+ (?:two )?)?(?:is|would|should|do|has)|better|than|(?:is|are) .+ like NAME|NAME.+ like NAME)\b/, `how compare compared comparison diff differ difference differences different between two love would enjoy vs versus same similar better best more less taste sweeter drier dryer lighter heavier bolder smoother fruitier fuller easier pick choose prefer buy try go beginner beginners drink explain ${TASTE_WORDS}`],
   origin: [/^wheres?\b|\b(?:where\b.*\b(?:from|made)|NAME from|grapes?|country|region|made (?:from|of|with|in))\b/, 'where wheres made grape grapes country region place comes originally used brand'],
-  verdict: [/\b(?:(?:will|would|might|do) i (?:like|enjoy)|i(?:ll|d) like it|any good|for me$|worth|should i (?:try|buy|get)|why (?:that|this|did|those|these)|^why$|(?:is|are)\b.*\b(?:good|nice|decent|bad)(?<!still good|gone bad))\b/, 'money price hype bad enjoy good nice decent worth try trying buy buying why pick choose recommend taste brand considered'],
-  description: [/\b(?:tell me|more about|tastes? (?:like|of)|explain|describe|hear(?:d|ing)|think (?:of|about)|deal with|means?)\b|\b(?:wh?ats|is|are|does|isnt) (?:\w+ ){0,2}(?:NAME|it|they|that|this|first|second)\b|^(?:\w+ ){0,2}NAME$|^(?!.*NAME)(?:wh?ats|what is|is) /, `more taste tastes flavor flavors explain describe mean means deal style known famous expect never tried mentioned ordered ordering talking keeps keep hearing called everyone menu label red white ${TASTE_WORDS}`],
+  verdict: [/\b(?:(?:will|would|might|do) i (?:like|enjoy)|i(?:ll|d) like it|any good|for me$|worth|should i (?:try|buy|get)|why (?:that|this|did|those|these)|^why$|(?:is|are)\b.*\b(?:good|nice|decent|bad)(?<!still good|gone bad))\b/, 'first starter beginner beginners money price hype bad enjoy good nice decent worth try trying buy buying why pick choose recommend taste brand considered'],
+  description: [/\b(?:tell me|more about|tastes? (?:like|of)|explain|describe|hear(?:d|ing)|think (?:of|about)|deal with|means?)\b|\b(?:wh?ats|is|are|does|isnt) (?:\w+ ){0,2}(?:NAME|it|they|that|this|first|second)\b|^(?:\w+ ){0,2}NAME$|^(?!.*NAME)(?:wh?ats|what is|is) /, `more taste tastes flavor flavors explain describe mean means deal style known famous expect never tried mentioned ordered ordering talking keeps keep hearing normal regular called everyone menu label red white ${TASTE_WORDS}`],
 } satisfies Record<string, [pattern: RegExp, words: string]>;
 export type Aspect = keyof typeof ASPECT_RULES;
 
@@ -46,11 +46,12 @@ function listUnreadWords(tokens: string[], aspect: Aspect | null): string[] {
     .flatMap(({ startIndex, endIndex }) => tokens.slice(startIndex, endIndex));
   const explainedWords = [
     ...listNameTokens(tokens),
+    ...(/\bas a (gift|present)\b/.exec(tokens.join(' ')) ?? []),
     ...(ORDINAL.exec(tokens.join(' '))?.slice(1) ?? []),
     ...(ASPECTS_WITH_TYPE.includes(aspect)
       ? tokens.filter(token => findTraits([token]).some(isTypeTrait))
       : []),
-    ...(aspect === 'food' && tokens.includes('what') ? ['make'] : []),
+    ...(aspect === 'food' && tokens.includes('what') ? ['make', 'cook'] : []),
     ...(aspect ? splitWords(ASPECT_RULES[aspect][1]) : []),
     ...(aspect === 'food' ? dishTokens : []),
   ];

@@ -15,12 +15,14 @@ const REQUEST_PATTERNS = [
   /\b(?:what|which)(?: \w+){0,4} (?:(?:should|can|could|shall|do|would|might|will) (?:i|we|you|she|he|they)|to) (?:buy|get|grab|try|drink|order|serve|bring|take|have|pick|choose|pour|pair|open|like|enjoy|go for|start)\b/,
   /\b(?:what|which|whats)\b.*\b(?:go|goes|pairs?|works?|match\w*|suits?|good|similar)\b(?: (?:well|best|good|nicely))?(?: with| to|$| [,.])/,
   /\b(?:what|which) (?:kind of )?(?:wines?|reds?|whites?|bottle)(?: (?:for|with|and|under|to|if|[,.]|(?:is|would be) (?:good|best|right|nice))|$)|\bwhich of my\b|\bwines? (?:for|with|to go)\b/,
+  /\b(?:like|similar to) (?:\w+ ){1,3}but (?:\w+ ){0,2}\w+er\b/,
+  /^(?:an? )?(?:\w+ )?(?:red|white|rose|bubbly|bottle) (?:under|around|for|please|to go)\b/,
   new RegExp(`${CLAUSE_START}(?:something|anything|any|other|another|best|pick|got any\\w*)\\b`),
   /\bwhat (?:else|now|next|other)\b|\b(?:is|are) there (?:an?|any|some|something|anything|wines)\b|\bdo you (?:have|know) (?:an?|any\w*)\b/,
 ];
 /** These outweigh the words of a request: "how do I pick a good wine?" */
 const EXPLANATION_QUESTION = new RegExp(
-  String.raw`\b(?:how (?!about|(?:do|can) i (?:level up|step up|upgrade))|why\b|means?\b|meaning|difference|examples?|versus|vs\b|what (?:do|should|can) i (?:do|say)|what (?:if|happens|makes)|what(?:s| is| was) (?:that|this)|on (?:it|the label)\b|(?:best|good|right) (?:way|time|place|temp\w*)|(?:kind|type|sort) of wine is(?! good| best| for))|${CLAUSE_START}(?:who|where|when (?:do|does|should|is|can|will|to)|(?:what|which) (?:kind of |type of )?(?:temp\w*|glass\w*|size|order|time))\b`,
+  String.raw`\b(?:how (?!about|(?:do|can) i (?:level up|step up|upgrade))|why\b|means?\b|meaning|difference|examples?|versus|vs\b|what (?:do|should|can) i (?:do|say)|what (?:if|happens|makes)|what(?:s| is| was) (?:that|this)|on (?:it|the label)\b|way to|(?:best|good|right) (?:way|time|place|temp\w*)|(?:kind|type|sort) of wine is(?! good| best| for))|${CLAUSE_START}(?:who|where|when (?:do|does|should|is|can|will|to)|(?:what|which) (?:kind of |type of )?(?:temp\w*|glass\w*|size|order|time))\b`,
 );
 const YES_NO_QUESTION = new RegExp(
   String.raw`${CLAUSE_START}(?:is|are|does|do|did|can|could|should|will|would|must|am|has|isnt|doesnt) (?!you (?:please )?(?:recommend|suggest|pick|find|give|help|have|know|name|show|choose)|there (?:an?|any\w*|some\w*|wines)\b|i get an?\b)|\b(?:is (?:it|that|this)|does (?:it|that)|do i (?:have|need) to)\b`,

@@ -33,10 +33,11 @@ const MAX_ARTICLE_COUNT = 2;
 /** An article is certain only for a question that is nearly one of its phrasings. */
 const MIN_CERTAIN = { relevance: 0.8, wordingSimilarity: 0.5, scoreLead: 0.1 };
 /** An article answers these words of a question without using them. */
-const IMPLIED_WORD = /\b(?:why|not|drink|still|(?:do|does|is|are|wo)n[’']?t)\b/gi;
+const IMPLIED_WORD =
+  /\b(?:why|not|drink|still|too|long|matter|work|give|example|good|least|most|(?:do|does|is|are|wo)n[’']?t)\b/gi;
 const CLAUSE_BOUNDARY = /[,.?!] /;
 const WINE_WORD =
-  /\b(?:wines?|vino|winer\w+|bottles?|glass\w*|cork\w*|dr[aiu]nk\w*|grapes?|labels?|pour\w*|sip\w*|waiter|server|sommelier|tast\w+|smells?|vineyard|alcohol|swirl\w*|aerat\w+|magnum|punt|legs|opener|order|cellar|steakhouse|menu|foil|ice in|chill\w*|hungover|screw ?(?:top|cap)s?|decant\w*|bartender|somm)\b/;
+  /\b(?:wines?|vino|winer\w+|bottles?|glass\w*|cork\w*|dr[aiu]nk\w*|grapes?|labels?|pour\w*|sip\w*|waiter|server|sommelier|tast\w+|smells?|vineyard|alcohol|swirl\w*|aerat\w+|magnum|punt|legs|opener|cup|mug|twist offs?|order|cellar|steakhouse|menu|foil|ice in|chill\w*|hungover|screw ?(?:top|cap)s?|decant\w*|bartender|somm)\b/;
 
 const OWN_TASTE = String.raw`\bi (?:only |really )?(?:like|love|prefer|drink|hate|cant stand|dont like)\b`;
 const OTHER_TASTE = String.raw`\b(?:my \w+|s?he) (?:only |really )?(?:likes|loves|prefers|drinks|hates|cant stand|doesnt like)\b`;
@@ -54,6 +55,7 @@ const UNRECORDED_ROWS: TopicRow[] = [
   ['calories', /\bcalories?\b/],
   ['sugar', /\b(?:keto|carbs?|(?:low|no|less|least|much|more|most) sugar|sugar free)\b/],
   ['how-wine-is-made', /^what(?:s| is| even is) wine$/],
+  ['similar-names', /\bpinots?$/],
   ['kosher', /\bkosher\b/],
   ['organic', /\b(?:organic|biodynamic)\b/],
   ['sangria', /\bsangria\b/],
@@ -180,10 +182,17 @@ export function findFollowUpTopic(
 ): GuideTopic | null {
   const isInPreviousArticle =
     previousArticle && hasEveryWord(formatArticleText(previousArticle), question);
-  return preferArticle(
-    searchTopic(question, context),
-    isInPreviousArticle ? previousArticle : null,
-  );
+  const topic = searchTopic(question, context);
+  if (isInPreviousArticle || !topic || !previousArticle) {
+    return preferArticle(topic, isInPreviousArticle ? previousArticle : null);
+  }
+  return {
+    ...topic,
+    articles: uniq([topic.articles[0], previousArticle, ...topic.articles]).slice(
+      0,
+      MAX_ARTICLE_COUNT,
+    ),
+  };
 }
 
 /** The article that introduces the picks for `request`, if one does. */

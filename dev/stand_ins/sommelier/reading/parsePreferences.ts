@@ -61,7 +61,7 @@ const REWORDINGS: [pattern: RegExp, replacement: string][] = [
   [/\b(?:wont|doesnt) (?:dry (?:out )?my mouth|make my mouth (?:\w+ )?(?:dry|pucker))/g, 'smooth'],
   [/\b(?:dont|doesnt|cant|never) eats? (?:red )?\w+/g, ''],
   [/\b(?:big|full|light|rich) (?=party|group|crowd|dinner|lunch|meal|day|night|fan|birthday)/g, ''],
-  [/\b(?:im|am|is|are) (?:a )?(?:vegetarian|vegan|pescatarian)\b/g, ''],
+  [/\b(?:im|am|is|are|s?hes|theyre) (?:a )?(?:vegetarian|vegan|pescatarian)\b/g, ''],
   [
     /^(?:what|which) (?:snacks?|appetizers?|nibbles|desserts?|meats?)\b(?= (?:go|goes|pairs?|should|to|do|can|works?)\b)/g,
     'what dish',

@@ -11,7 +11,8 @@ import { findNames, findTraits, isTypeTrait } from './findKinds';
 import { applyComplaint } from './parseComplaint';
 import { findExcludedBrands, parsePreferences, type Preferences } from './parsePreferences';
 import { BRAND_PLACEHOLDER } from './parseStatement';
-import { canonicalizeClauses } from './tokenizeMessage';
+import { canonicalizeClauses, tokenizeMessage } from './tokenizeMessage';
+import { listContentWords } from './vocabulary';
 
 const CELLAR_QUESTION =
   /\b(?:(?:in|from|of) my (?:own )?(?:cellar|collection|stash|rack|wine rack|bottles|wines|reds|whites)|any of my|my cellar|(?:bottles?|wines?|reds?|whites?|something|anything|what) (?:that )?(?:i|we) (?:have|own)(?! (?:to|had|been|tried|ever|never))|of mine|which of my|(?:what|which)(?: \w+){0,2} (?:(?:should|can|could|shall|do) (?:i|we)|to) (?:open|drink (?:first|soon|up))(?! (?:it|a|the|wine)\b)|have (?:i|we) got(?! to)|do (?:i|we) (?:already |still )?(?:have|own)(?! to)|(?:i|we) (?:already (?:have|own)|own a bottle|have at home)|(?:anything|bottles|wines|whats|what is)(?: \w+){0,2} (?:ready to drink|past (?:its|their) best|needs? drinking))\b/;
@@ -25,22 +26,23 @@ const RESEMBLANCE_PATTERNS = [
   /\bI (?:really )?(?:loved?|liked?|enjoy(?:ed)?|usually drink|always buy) (.+?)[,.]? (?:so |and )?(?:what else|what other|what should I try|what next|anything similar|something similar)/i,
 ];
 const LIKED_OBJECT =
-  /\b(?:I|we|s?he|my \w+) (?:(?:really|usually|always|only|normally) )?(?:love[ds]?|like[ds]?|enjoy(?:ed|s)?|drinks?|buys?) ((?:\S+ ){0,3}?\S+?)(?= (?:and|but|so|what|which|any\w*|is)\b|[,.?!]|$)/i;
+  /(?<!\b(?:can|could|should|do|would|will|if) )\b(?:I|we|s?he|my \w+) (?:(?:really|usually|always|only|normally) )?(?:love[ds]?|like[ds]?|enjoy(?:ed|s)?|drinks?|buys?) ((?:\S+ ){0,3}?\S+?)(?= (?:and|but|so|what|which|any\w*|is)\b|[,.?!]|$)/i;
 const TRIED_OBJECT =
   /\b(?:had|tried|drank|bought) (?:(?:an?|this|some) (?:\w+ (?:called|of) )?)?((?:\S+ ){0,3}?\S+?)(?: (?:at|last|on|the other) [^,.]*?)?(?:[,.]| and) (?:I )?(?:really )?(?:loved|liked|enjoyed)\b/i;
 const VARIATION_PATTERNS = [
   /(?<!\b(?:no|not|nothing) )\b(?<comparative>\w+er) than (?<name>.+)/,
   /\b(?:like|similar to) (?<name>.+) but (?:(?:a|bit|little|slightly|even|want|something) )*(?<comparative>\w+er)\b/,
 ];
+const SOFT_DRINK = /^(?:sprite|coke|pepsi|fanta)$/;
 const SIMILAR_QUESTION = /\b(?:similar|alternatives?)\b/;
 const CHEAPER =
-  /\b(?:cheaper|less (?:expensive|pricey)|too (?:expensive|pricey)|more affordable|for less(?: money)?|dupe|cant afford)\b/;
+  /\b(?:cheaper|less (?:expensive|pricey)|too (?:expensive|pricey)|more affordable|for less(?: money)?|dupe|cheap (?:alternative|version)|cant afford)\b/;
 const INEXPENSIVE =
   /\b(?:(?:wont|doesnt|without) (?:break\w* the bank|cost\w* (?:a fortune|much|a lot))|(?:im|am|a) broke|(?:not|isnt|nothing|arent) (?:too |super |crazy |that |very )?(?:expensive|pricey|fancy)|(?:dont want to|dont wanna|cant|without|not) spend\w* (?:too much|much|a lot|a fortune|a ton)|bargain)\b/;
 const SPLURGE =
   /\b(?:splurge|fancy|fancier|special|impressive|high end|nicer|more expensive|treat myself|money(?:s| is)? no object)\b/;
 export const BEGINNER =
-  /\b(?:beginners?|newbie|new to|start(?:ing)?|starter|get(?:ting)? into|never (?:really )?(?:had|tried|drunk|drank)|first(?= (?:wine|red|white|bottle|time)))\b/;
+  /\b(?:beginners?|newbie|new to|start(?:ing)?|starter|get(?:ting)? into|never (?:really )?(?:had|tried|drunk|drank)|(?:rarely|barely|hardly) drinks?|first(?= (?:wine|red|white|bottle|time)))\b/;
 const INEXPENSIVE_MAX_USD = 15;
 const NUMBERS_BY_WORD = new Map(
   Object.entries({
@@ -67,7 +69,7 @@ const PRICE_REWORDINGS: [pattern: RegExp, replacement: string][] = [
   [/\$?(\d+)(?: bucks| dollars| quid)? tops\b/gi, 'under $1'],
   [/\b(?:not|nothing|without|(?:does|is|wo)n[’']?t)(?: (?:too|look\w*|seem\w*|tast\w+|feel))? cheap\b/gi, 'nice'],
   // "Cheaper" is relative to another wine.
-  [/cheaper(?! than \W?\d)/gi, ''],
+  [/cheap (?=alternative|version)|cheaper(?! than \W?\d)/gi, ''],
 ];
 const OFF_DRY =
   /\b(?:not|nothing|neither|isnt) (?:too |super |very )?(?:sweet|dry) (?:, )?(?:(?:but|and|or|nor|also|not) )+(?:too |super |very )?(?:sweet|dry)|\b(?:a (?:little|bit|touch)(?: bit)?|kinda|slightly) sweet|\bin between\b|\bsweet (?:, )?but not (?:too|super|overly|very|crazy) sweet\b/;
@@ -86,11 +88,11 @@ const OTHER_PERSON =
 
 // prettier-ignore
 const OCCASION_PATTERNS: [Occasion, RegExp][] = [
-  ['cooking', /\b(?:cook(?:ing)? with|for cooking|recipe|(?:i|to) use (?:for|in)|goes in(?:to)? (?:it|the)|deglaz\w+|(?:put|use|add|goes|go|splash|wine) (?:in|into|to) (?:a |the |my )?(?:\w+ ){0,2}(?<!with |with \w+ )(?:risotto|stew|sauce|gravy|bolognese|pot|pan|soup|casserole))\b/],
+  ['cooking', /\b(?:cook(?:ing)? with|for cooking|recipe|substitut\w+|(?:i|to) use (?:for|in)|goes in(?:to)? (?:it|the)|deglaz\w+|(?:put|use|add|goes|go|splash|wine) (?:in|into|to) (?:a |the |my )?(?:\w+ ){0,2}(?<!with |with \w+ )(?:risotto|stew|sauce|gravy|bolognese|pot|pan|soup|casserole))\b/],
   ['celebration', /\b(?:celebrat\w+|(?<!on |french |avocado )toasts?|wedding(?! gift| present)|engage\w+|(?:bridal|baby) shower|bachelorette|new years?|promot\w+|graduat\w+)\b/],
   ['hostGift', /\b(?:bring(?!.* (?:picnic|camping|beach|pool|boat))|housewarming|host(?:ess)?|take to|invited)\b/],
   ['gift', /\b(?:gifts?|present|to give|retir\w+|(?:mothers|fathers) day|secret santa|thank you(?= \w*(?:wine|bottle))|turning \d\d|(?:his|her|their|\w+s) (?:birthday|\d\d ?(?:th|st)))\b/],
-  ['party', /\b(?:party|crowd|book club|(?:girls|game|movie) night|get together|everyone)\b/],
+  ['party', /\b(?:party|crowd|book club|potluck|(?:girls|game|movie) night|get together|everyone)\b/],
   ['date', /\b(?:a date|first date|date night|romantic|valentines?|anniversary)\b/],
   ['hotWeather', /\b(?:summer|picnic|camping|boat|beach|pool|patio|heatwave|(?:hot|warm|sunny) (?:day|weather|evening|afternoon|out\w*))\b/],
   ['coldWeather', /\b(?:winter|co[sz]y|fireplace|by the fire|(?:cold|rainy|snowy) (?:day|night|weather|evening))\b/],
@@ -173,7 +175,10 @@ function inferStyles(preferences: Preferences, text: string): Preferences {
 function findLikedBrand(message: string): string | undefined {
   const name = (TRIED_OBJECT.exec(message) ?? LIKED_OBJECT.exec(message))?.[1];
   const { unreadWords } = parsePreferences(name ?? '');
-  return unreadWords.some(word => !word.includes(' ') && !isGuideWord(word)) ? name : undefined;
+  return !/^wine\b/i.test(name ?? '') &&
+    unreadWords.some(word => !word.includes(' ') && !isGuideWord(word))
+    ? name
+    : undefined;
 }
 
 /** The name in "like Dom Pérignon", or "it". Null if the words only describe a taste: "I like dry reds". */
@@ -182,7 +187,7 @@ function findResembledName(message: string, text: string): string | null {
     findLikedBrand(message) ??
     RESEMBLANCE_PATTERNS.map(pattern => pattern.exec(message)?.[1]).find(Boolean);
   if (!name) {
-    return SIMILAR_QUESTION.test(text) && !/^(?:are|is|how)\b/.test(text)
+    return SIMILAR_QUESTION.test(text) && !/^(?:are|is|how)\b(?! there)/.test(text)
       ? (findNames(text.split(' '))[0] ?? 'it')
       : null;
   }
@@ -192,6 +197,15 @@ function findResembledName(message: string, text: string): string | null {
     !/\p{Lu}/u.test(name) &&
     styles.every(kind => kind.name === '') &&
     !findLikedBrand(message);
+  const isOrdinaryPhrase =
+    styles.length === 0 &&
+    !/^(?:it|th(?:at|is|ese|ose|em)|the (?:first|second|third|last))\b|favou?rite/i.test(name) &&
+    listContentWords(tokenizeMessage(name)).every(
+      word => isGuideWord(word) || SOFT_DRINK.test(word),
+    );
+  if (isOrdinaryPhrase && !/\p{Lu}\p{L}+ \p{Lu}/u.test(name)) {
+    return null;
+  }
   // A step up from a cheap Moscato is a better Moscato.
   return isDescription || (STEP_UP.test(text) && styles.length > 0) ? null : name;
 }

@@ -22,8 +22,8 @@ interface Statement {
 /** The words with which people ask for a bottle or describe a meal. They add no condition. */
 const REQUEST_WORDS = createWordSet(`
   ${BRAND_PLACEHOLDER} affordable after along alongside alternative alternatives amazing another
-  awesome baked basic best bet better big birthday blackened board bodied boiled braised bread
-  breaded breast breasts bringing broiled budget butter buy buying called casual cellar cheap
+  awesome baked basic best bet better big birthday blackened board bodied boil boiled bowl braised
+  bread breaded breast breasts bringing broiled budget butter buy buying called casual cellar cheap
   cheapest choice choose christmas classic collection complement cook cooked cooking couple couples
   craving crispy decent delicious delivery different dip dish drank drink drinker drinking drinks
   easter easy eat eating else enjoy enjoyed enjoys everyday fan favorite favourite feel feeling
@@ -33,12 +33,12 @@ const REQUEST_WORDS = createWordSet(`
   liked likes loaded look looking love loved lovely loves made make makes making marinated mashed
   match matches meal meet meeting men mood more most movie name netflix new next nice nicely only
   open option options order ordered ordering other others over pair paired pairing pairings pairs
-  pan parm perfect person pick picky place planning platter poached potato potatoes pour prefer
-  preferably prefers price prices recommend recommendation recommendations rice roast roasted
-  roasting safe sauce sauteed seared serve serving shop show side similar sip sipping skewers slow
-  smoked snob snobby snobs solid spend steamed still store stuffed style suggest suggestion
-  suggestions suit suits surprise take takeaway takeout taste tastes tasting tasty thigh thighs
-  time too tried try trying turning version wedding week women work works yummy
+  pan parm perfect person pick picky place planning platter pleaser poached potato potatoes pour
+  prefer preferably prefers price prices recommend recommendation recommendations rice roast
+  roasted roasting safe sauce sauteed seared serve serving shop show side similar sip sipping
+  skewers slow smoked snob snobby snobs solid spend steamed still store stuffed style suggest
+  suggestion suggestions suit suits surprise take takeaway takeout taste tastes tasting tasty thigh
+  thighs time too tried try trying turning version wedding week women work works yummy
 `);
 /** A negation reaches a kind of wine only across these: "don't really like any sweet reds". */
 const TRANSPARENT_WORDS = createWordSet(`

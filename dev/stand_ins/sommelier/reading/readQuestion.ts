@@ -40,10 +40,10 @@ export interface Reading {
 const MEMBER_QUESTION =
   /\b(?:(?:know|remember) about (?:me|my taste)|what do you remember|^what (?:(?:kind of )?wines? )?(?:do|did|have) i (?:like|love|hate|dislike|rate|enjoy)\w*|what(?:s| is| are) my (?:palate|taste|favou?rites?|budget|wine type))\b/;
 const BACK_REFERENCE =
-  /\b(?:it|(?:whats|is|about) its|they|them|those|these|either|ones|(?:that|this|which) (?:one|wine|bottle)|the (?:first|second|third|last|other|1st|2nd)(?: one| wine|$)|(?:is|does|about|would|will|say|pronounce) (?:that|this)|(?:with|like) (?:that|this)$|^why$|^tell me more$|^which is \w+$|^how (?:much|long|cold)$)\b/;
+  /\b(?:it|^its|(?:whats|is|about) its|they|them|those|these|either|ones|(?:that|this|which) (?:one|wine|bottle)|the (?:first|second|third|last|other|1st|2nd)(?: one| wine|$)|(?:is|does|about|would|will|say|pronounce) (?:that|this)|(?:with|like) (?:that|this)$|^why$|^tell me more$|^which is \w+$|^how (?:much|long|cold)$)\b/;
 /** The question brings its own subject, to which its "it" refers. */
 const OWN_SUBJECT =
-  /\b(?:(?:my|a|an|the|some|of) (?!first|second|third|last)(?:\w+ )?(?:wine|bottle|cork|red|white)\b.*\b(?:it|that)|is it (?:\w+ ){1,2}(?:to(?! \w+(?: it\b.*)?$)|if(?!.* it\b)|that)|(?:how|why) do they)\b/;
+  /\b(?:(?:my|a|an|the|some|of) (?!first|second|third|last)(?:\w+ )?(?:wine|bottle|cork|red|white)\b.*\b(?:it|that)|is it (?:\w+ ){1,2}(?:to(?! \w+(?: it\b.*)?$)|if(?!.* it\b)|that)|(?:how|why) do they|(?<!that |this |first |second |last )wines?\b.*\bit|is it true|does it (?:matter|mean) (?:if|when)|^is it\b.*\bwines?(?!$))\b/;
 /** Asks for a dish to suit a wine, not the reverse. */
 const FOOD_QUESTION =
   /\b(?:what|which) (?:\w+ ){0,3}(?:foods?|dish\w*|meals?|eat|cook|make)\b|\b(?:what|which) (?:kind of )?(?:cheese|snack|meat|dessert(?! wine))s?\b|\bwith (?:an? |my |this )?(?:\w+ )?(?:reds?|whites?|rose|bubbly|bubbles|wine)\b(?! (?:meat|sauce|curry|fish|beans?|rice|snapper|chocolate|pizza|velvet))|^(?:\w+ )?what (?!wine|red|white)(?:\w+ ){1,4}with (?:it|that|this|them)(?: one)?$/;
@@ -51,6 +51,9 @@ const WINE_NOUN =
   /\b(?:wines?|vino|bottles?|drink|something|anything|pair\w*|(?:go|goes|good|works?)(?: \w+)? with|serve|bring|pour|open|having|making|cooking|grilling|doing|tonight)\b/;
 /** No article or condition applies to "a wine to drink while knitting", so any good bottle does. */
 const PASTIME = /\b(?:wine|something) (?:for|to (?:drink|sip|have) (?:while|when|at|on|during))\b/;
+/** "A good movie for date night". */
+const OTHER_OBJECT =
+  /\b(?:good|best|great|nice|(?:recommend|suggest) (?:me )?an?) (?!good|nice|great|for|to|under|around|cheap|one|brand|gift|present|bet|choice|option|match|thing|house\w+|host\w*)\w/;
 /** Words of a complaint or an accident, which no bottle answers. */
 const OBJECTION =
   /^(?:bad|worst|wrong|awful|terrible|gross|nasty|sick|ill|hurts?|least|enough|quit|stop\w*|off|smell\w*|tasted|looks|spil\w+|left|old|opened|paid|intoleran\w+|sensitive|allerg\w+|muslim|mormon|buy|order|serve|bring|go|goes|pair)$/;
@@ -99,6 +102,9 @@ function isTooDoubtful({ text, request, styleNames, unreadRequestWords }: Readin
     styleNames.length > 0 ||
     request.resembles !== null ||
     request.styles.some(({ traits }) => traits.length > 0);
+  if (!asksForWine && OTHER_OBJECT.test(text)) {
+    return true;
+  }
   return unreadRequestWords.some(
     word =>
       !asksForWine ||
@@ -115,6 +121,14 @@ function asksForBottle(reading: Reading): boolean {
   const hasDish = request.dishes.length > 0;
   const needsArticle = request.occasion === 'cooking' || (findUnrecordedTopic(text) && !hasDish);
   if (needsArticle || FOOD_QUESTION.test(text) || isTooDoubtful(reading)) {
+    return false;
+  }
+  if (
+    reading.refersBack &&
+    reading.aspect &&
+    !hasConditions(request) &&
+    request.source !== 'cellar'
+  ) {
     return false;
   }
   if (request.source === 'cellar' || request.resembles) {
@@ -161,7 +175,7 @@ function findIntent(reading: Reading): Reading['intent'] {
     unreadSubjectWords.length <= unreadRequestWords.length &&
     ((aspect === 'food' && !hasDish && /\bwith\b/.test(text)) ||
       (styleNames.length > 1 && aspect !== null) ||
-      form === 'statement');
+      (form === 'statement' && !/\bi like\b/.test(text)));
   if (asksForBottle(reading) && !isAboutStyle) {
     return !hasPurpose(reading) && isBetterReadByGuide(reading, unreadRequestWords)
       ? 'guide'

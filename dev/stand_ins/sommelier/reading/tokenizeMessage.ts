@@ -1,5 +1,6 @@
 import { ARTICLES } from '@corklight/core/guide/guide';
 import { isLikelyTypo } from '@corklight/core/guide/isLikelyTypo';
+import { findFoods } from '@corklight/core/knowledge/foods';
 import { listStyles } from '@corklight/core/knowledge/styles';
 import { FOOD_ROWS } from '@corklight/core/knowledge/tables/foodGroups';
 import { GLOSSARY_ROWS } from '@corklight/core/knowledge/tables/glossaryTerms';
@@ -64,6 +65,7 @@ const QUESTION_WORDS = `
   pregnant medication medicine antibiotics driving cellar under about drink taste really
 `;
 
+const MIN_DISH_TYPO_LENGTH = 6;
 const MISSPELLED_TOO =
   /\bto(?= (?:sweet|expensive|pricey|heavy|strong|bitter|sour)\b)|(?<=\bnot )to(?= dry)/gi;
 
@@ -88,7 +90,11 @@ function correctToken(token: string): string {
       : speller.listCorrections(token);
   return (
     corrections.find(
-      correction => targetWords.has(correction.word) && isLikelyTypo(token, correction),
+      correction =>
+        targetWords.has(correction.word) &&
+        isLikelyTypo(token, correction) &&
+        // "Bunch" is no brunch.
+        (token.length >= MIN_DISH_TYPO_LENGTH || findFoods(correction.word).length === 0),
     )?.word ?? token
   );
 }

@@ -11,10 +11,10 @@ const FILLER_WORDS = createWordSet(`
   ill imo ish kind kindly kinds know lil literally little lmao lot lots mate mostly much myself nah
   need needs newb newbie noob nope normally now obviously oh ok okay ones oof ooh oops out perhaps
   plus possible possibly pretty probably promise quick quite rather real reckon right rofl said
-  shall shes silly simple simply smh sommelier soo sooo sorry sort sorta stuff stupid supposedly
-  sure thank theyre theyve think thinking tho though thought thoughts told total true truly ty type
-  types typically uh umm understand understood up usually wanted wants way well welp weve whatever
-  whys wonder wouldve wow ya yall yay yeah yep yes yikes yo youd youre
+  shall shes silly simple simply smh somebody sommelier soo sooo sorry sort sorta stuff stupid
+  supposedly sure thank theyre theyve think thinking tho though thought thoughts told total true
+  truly ty type types typically uh umm understand understood up usually wanted wants way well welp
+  weve whatever whys wonder wouldve wow ya yall yay yeah yep yes yikes yo youd youre
 `);
 
 export function splitWords(text: string): string[] {
@@ -24,6 +24,8 @@ export function splitWords(text: string): string[] {
 /** The `words` that a reading has to explain before it may answer without a caveat. */
 export function listContentWords(words: string[]): string[] {
   return words.filter(
-    word => ![STOP_WORDS, FILLER_WORDS, SETTING_WORDS].some(wordSet => wordSet.has(word)),
+    word =>
+      ![STOP_WORDS, FILLER_WORDS, SETTING_WORDS].some(wordSet => wordSet.has(word)) &&
+      !SETTING_WORDS.has(word.replace(/s$/, '')),
   );
 }

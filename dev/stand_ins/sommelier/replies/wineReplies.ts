@@ -200,11 +200,10 @@ export const answerAboutSubjects: ReplyRule = prompt => {
   const { aspect, topic, styleNames } = prompt.reading;
   // The guide knows how Champagne and Prosecco are made, and that Syrah is Shiraz.
   const isComparedByGuide =
-    aspect === 'comparison' &&
     styleNames.length > 1 &&
     COMPARING_ARTICLE_IDS.includes(topic?.articles[0].id ?? '') &&
     styleNames.every(name => topic?.articles[0].paragraphs[0].includes(name)) &&
-    /\b(?:same|diff\w*|vs|versus)\b/.test(prompt.reading.text);
+    /\b(?:same|just|diff\w*|vs|versus)\b/.test(prompt.reading.text);
   const isSaidInGuide =
     aspect === 'pronunciation' &&
     topic?.articles[0].id === 'saying-brands' &&

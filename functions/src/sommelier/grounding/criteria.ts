@@ -3,6 +3,7 @@ import { MIN_PAIRING_FITS } from '@corklight/core/advice/rankWines';
 import { isAlcoholFree } from '@corklight/core/advice/alcoholPreference';
 import type { Dish } from '@corklight/core/knowledge/dishes';
 import { calculateFoodFit, type PairedWine } from '@corklight/core/knowledge/foods';
+import { resolveStyle } from '@corklight/core/knowledge/resolveStyle';
 import type { WineSummary } from '@corklight/core/wine';
 import compact from 'lodash/compact';
 import overSome from 'lodash/overSome';
@@ -85,12 +86,15 @@ export function listCriteria(plan: Plan, dishes: Dish[], catalog: CatalogIndex):
     name,
     traits: name ? [] : traits.slice(-1),
   }));
+  const usualType = resolveStyle({ name: styles[0]?.name ?? '' })?.type;
   const createMealFilter = (minFit: number) => (wine: WineSummary) =>
     (calculateMealFit(dishes, wine) ?? minFit) >= minFit;
   return compact<Criterion>([
     alcohol !== 'any' && { condition: 'alcohol', accepts: ALCOHOL_FILTERS[alcohol] },
     styles.length > 0 && { accepts: createKindsFilter(looseStyles, catalog) },
     styles.length > 0 && { condition: 'styles', accepts: createKindsFilter(styles, catalog) },
+    // Failing a Moscato, the nearest wine is another white.
+    styles.length === 1 && { accepts: ({ type }) => type === usualType },
     alcohol === 'any' && { accepts: ALCOHOL_FILTERS.any },
     hasPrice && {
       condition: 'price',

@@ -1,5 +1,6 @@
 import { getWineStyle, resolveStyle } from '@corklight/core/knowledge/resolveStyle';
 import { requireStyle } from '@corklight/core/knowledge/styles';
+import { TASTE_THRESHOLDS } from '@corklight/core/knowledge/tasteThresholds';
 import { isEverydayWord } from '@corklight/core/names/everydayWords';
 import { tokenizeName } from '@corklight/core/names/tokenizeName';
 import { formatWineTitle, WINE_TYPES, type WineSummary } from '@corklight/core/wine';
@@ -56,6 +57,9 @@ function mayHaveTrait(wine: WineSummary, trait: PlanTrait): boolean {
   if (trait === 'sweet') {
     return !hasTrait(wine, 'dry');
   }
+  if (trait === 'crisp') {
+    return wine.acidity >= TASTE_THRESHOLDS.acidity.high;
+  }
   if (trait === 'tannic') {
     return !hasTrait(wine, 'low tannin');
   }
@@ -64,7 +68,10 @@ function mayHaveTrait(wine: WineSummary, trait: PlanTrait): boolean {
     return getWineStyle(wine).color === 'red';
   }
   // The catalog does not record oak, and nearly all bold or tannic wines are aged in it.
-  const phrases = trait === 'oaky' ? ['oaky', 'buttery', 'bold', 'tannic'] : [trait];
+  const phrases =
+    trait === 'oaky' || (trait === 'buttery' && wine.type === 'white')
+      ? ['oaky', 'buttery', 'bold', 'tannic']
+      : [trait];
   return phrases.some(phrase => hasTrait(wine, phrase));
 }
 

@@ -1,0 +1,125 @@
+import uniq from 'lodash/uniq';
+import type { Plan, PlanTrait, WineKind } from '../../../../functions/src/sommelier/plan/plan';
+import { isTypeTrait } from './findKinds';
+import { CONTINUATION, SUBSTITUTION } from './followUpCues';
+import { hasConditions, type Reading } from './readQuestion';
+
+const MAX_TRAIT_COUNT = 4;
+
+/** Asks for other wines than the last ones. */
+export const CHANGE =
+  /\b(?:another|else|next|others?|different|more|less|too|cheaper|sweeter|drier|lighter|bolder|smoother|fruitier|fancier|nicer)\b/;
+const REJECTED_PICK =
+  /\b(?:had|tried|hated?|(?:dont|didnt) (?:like|want|have)|cant find) (?:that|those|them|both|either)\b/;
+const OPPOSITE_TRAITS: PlanTrait[][] = [
+  ['dry', 'off dry', 'sweet'],
+  ['light', 'bold'],
+  ['smooth', 'tannic', 'crisp'],
+];
+
+/** A new name replaces the earlier kinds, a new type keeps their tastes, and a new taste adjusts them. */
+function mergeKinds(
+  earlierKinds: WineKind[],
+  kinds: WineKind[],
+  exclusions: WineKind[],
+): WineKind[] {
+  if (kinds.length > 0 && kinds.every(({ name, traits }) => !name && traits.every(isTypeTrait))) {
+    const tastes = earlierKinds[0]?.traits.filter(trait => !isTypeTrait(trait)) ?? [];
+    return kinds.map(kind => ({
+      ...kind,
+      traits: [...tastes, ...kind.traits].slice(-MAX_TRAIT_COUNT),
+    }));
+  }
+  if (
+    earlierKinds.length === 0 ||
+    kinds.some(({ name, traits }) => name || traits.some(isTypeTrait))
+  ) {
+    return kinds;
+  }
+  const newTraits = kinds.flatMap(({ traits }) => traits);
+  const replacedTraits = [
+    ...OPPOSITE_TRAITS.filter(group => group.some(trait => newTraits.includes(trait))).flat(),
+    ...exclusions.flatMap(({ traits }) => traits),
+  ];
+  return earlierKinds.map(({ name, traits }) => ({
+    name: exclusions.some(kind => kind.name === name) ? '' : name,
+    traits: uniq([...newTraits, ...traits.filter(trait => !replacedTraits.includes(trait))]).slice(
+      -MAX_TRAIT_COUNT,
+    ),
+  }));
+}
+
+export function mergeRequests(earlier: Plan, { request, text }: Reading): Plan {
+  const hasNewPrice =
+    request.minPriceUsd !== null || request.maxPriceUsd !== null || request.isCheaper;
+  const { minPriceUsd, maxPriceUsd } = hasNewPrice ? request : earlier;
+  const hasNewDish = request.dishes.length > 0;
+  const staysInCellar = earlier.source === 'cellar' && !hasNewPrice && !/\bbuy\b/.test(text);
+  return {
+    ...request,
+    source: staysInCellar ? 'cellar' : request.source,
+    styles: hasNewDish
+      ? request.styles
+      : mergeKinds(earlier.styles, request.styles, request.exclusions),
+    exclusions: [...request.exclusions, ...earlier.exclusions],
+    dishes: hasNewDish ? request.dishes : earlier.dishes,
+    minPriceUsd,
+    maxPriceUsd,
+    alcohol: request.alcohol === 'any' ? earlier.alcohol : request.alcohol,
+    occasion: request.occasion ?? earlier.occasion,
+    recipient: request.recipient === 'other' ? 'other' : earlier.recipient,
+    resembles: request.styles.length > 0 || hasNewDish ? null : earlier.resembles,
+    skipsEarlierWines: CHANGE.test(text),
+  };
+}
+
+/** True for "something cheaper", "under $15" and "what about a white?" */
+function continuesRequest(reading: Reading, isSameMessage: boolean): boolean {
+  const { text, form, intent, request, unreadRequestWords, refersBack } = reading;
+  if (REJECTED_PICK.test(text)) {
+    return true;
+  }
+  const hasCue = CONTINUATION.test(text) || CHANGE.test(text);
+  if (intent !== 'recommend') {
+    const isAboutPick =
+      refersBack && reading.unreadSubjectWords.length === 0 && !hasConditions(request);
+    const mayBeRequest = form !== 'question' || SUBSTITUTION.test(text);
+    return hasCue && mayBeRequest && !isAboutPick && unreadRequestWords.length === 0;
+  }
+  const addsCondition =
+    form === 'statement' &&
+    request.source === 'catalog' &&
+    request.dishes.length === 0 &&
+    request.occasion === null;
+  return (
+    (!request.resembles || request.source === 'cellar') &&
+    (hasCue ||
+      addsCondition ||
+      isSameMessage ||
+      (!hasConditions(request) && /\b(?:anything|one|that)\b/.test(text)))
+  );
+}
+
+/** Adds `reading` to the last request for a bottle. Returns null if it is no follow-up on that. */
+export function continueRequest(
+  earlier: Reading[],
+  reading: Reading,
+  isSameMessage: boolean,
+): Reading | null {
+  // A question about a pick, such as "is it sweet?", does not end the request.
+  const antecedent = earlier.findLast(
+    ({ intent, form, refersBack }) =>
+      intent === 'recommend' || (!refersBack && form !== 'statement'),
+  );
+  if (antecedent?.intent !== 'recommend' || !continuesRequest(reading, isSameMessage)) {
+    return null;
+  }
+  return {
+    ...reading,
+    intent: 'recommend',
+    refersBack: false,
+    unreadRequestWords: reading.unreadRequestWords.filter(word => !REJECTED_PICK.test(word)),
+    request: mergeRequests(antecedent.request, reading),
+    risks: [...reading.risks, ...antecedent.risks],
+  };
+}
