@@ -83,6 +83,7 @@ test.each([
   [['my wine smells like eggs']],
   [['what food goes with red wine']],
   [['which wines should be chilled']],
+  [['is there any wine thats actually good for you']],
   [['best pizza place near me']],
   [['im allergic to shellfish, any wine i should avoid']],
   [['my friend is sober, what do i bring to her party']],

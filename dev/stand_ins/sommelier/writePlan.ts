@@ -17,7 +17,7 @@ import { findFact } from './reading/findFact';
 import { findIntroduction } from './reading/findGuideTopic';
 import { parsePreferences } from './reading/parsePreferences';
 import { readConversation } from './reading/readConversation';
-import type { Reading } from './reading/readQuestion';
+import { mayNameBrand, type Reading } from './reading/readQuestion';
 
 const ORDINALS = [/\b(?:the first|first one|1st)\b/, /\b(?:second|2nd)\b/, /\b(?:third|3rd)\b/];
 const PRONOUN = /^(?:it|that|this|these|those|them|the (?:first|second|third|last))\b/i;
@@ -104,8 +104,9 @@ function listAskedWines(reading: Reading, question: PlanQuestion): string[] {
     ? findReferredWines(reading, question)
     : findShortenedTitles(reading, question);
   const unreadWords = intent === 'recommend' ? unreadRequestWords : unreadSubjectWords;
-  // Unlike a model, the stand-in knows no brands, so any word that it cannot read may be one.
-  const mayNameWine = intent !== 'canned' && !topic?.isCertain && unreadWords.length > 0;
+  const isReadByGuide =
+    topic?.isCertain || (topic?.unreadWords.length === 0 && !mayNameBrand(reading));
+  const mayNameWine = intent !== 'canned' && !isReadByGuide && unreadWords.length > 0;
   return mayNameWine ? [...titles, reading.question] : titles;
 }
 

@@ -114,7 +114,7 @@ export const OPENING_ROWS: ArticleRow[] = [
       'On carpet or a sofa, blot with water and a drop of dish soap, testing a hidden spot first. White wine is no cure.',
     ],
     phrasings:
-      'how do I get a red wine stain out|I spilled wine on my shirt, dress or jeans|wine on the carpet, rug, couch or tablecloth|does salt or club soda remove stains|how to clean up a spill|red wine all over my clothes|I knocked a glass over on the white sofa|someone tipped Merlot down my top|there’s a purple mark on the mattress|it has dried into the fabric, is it ruined|will it come out in the wash|a guest sloshed red on our cream carpet|I got some on my trousers|red wine all down my dress|does pouring white wine on a red spill work|how do I get wine out of the carpet',
+      'how do I get a red wine stain out|I spilled wine on my shirt, dress or jeans|wine on the carpet, rug, couch or tablecloth|does salt or club soda remove stains|how to clean up a spill|red wine all over my clothes|I knocked a glass over on the white sofa|someone tipped Merlot down my top|there’s a purple mark on the mattress|it has dried into the fabric, is it ruined|will it come out in the wash|a guest sloshed red on our cream carpet|I got some on my trousers|red wine all down my dress|does pouring white wine on a red spill work|how do I get wine out of the carpet|how do I clean red wine off a wooden table',
     keywords:
       'stain spill laundry fabric cotton linen upholstery sweater pants tablecloth sheets dropped remove mark blotch splatter trousers jacket suit dress cushion mattress bleach countertop marble floor tile beige',
   },

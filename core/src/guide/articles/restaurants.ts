@@ -90,7 +90,7 @@ export const RESTAURANTS_ROWS: ArticleRow[] = [
       'In the United States a glass usually costs $10 to $18. Choose glasses if you want different wines or just one each. You can usually ask for a small taste first. A carafe, often 500 ml, is about three glasses.',
     ],
     phrasings:
-      'should I order a glass or a bottle|is it cheaper to get the whole bottle|is wine by the glass a rip-off|can I ask to try a wine before ordering|is it rude to ask for a taste first|how big is a carafe|one bottle for two people at dinner|is a bottle better value than glasses|we’ll each have two glasses, should we just get the bottle|when does a whole bottle make more sense|can I sample one before I commit to a glass|I want red and my partner wants white|will the bartender let me try it first|is it smarter to get a bottle or separate glasses|what is a normal price for a glass at a restaurant',
+      'should I order a glass or a bottle|is it cheaper to get the whole bottle|is wine by the glass a rip-off|can I ask to try a wine before ordering|is it rude to ask for a taste first|how big is a carafe|one bottle for two people at dinner|is a bottle better value than glasses|we’ll each have two glasses, should we just get the bottle|when does a whole bottle make more sense|can I sample one before I commit to a glass|I want red and my partner wants white|will the bartender let me try it first|is it smarter to get a bottle or separate glasses|what is a normal price for a glass at a restaurant|what does by the glass mean',
     keywords: 'order glass bottle carafe whole share economical deal',
   },
   {

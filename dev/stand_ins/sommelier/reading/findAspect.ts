@@ -1,4 +1,5 @@
 import { findFoodMentions } from '@corklight/core/knowledge/findFoods';
+import { findGlossaryEntries } from '@corklight/core/knowledge/glossary';
 import minBy from 'lodash/minBy';
 import { findTraits, isTypeTrait, listNameTokens } from './findKinds';
 import { listContentWords, splitWords } from './vocabulary';
@@ -29,7 +30,7 @@ const ASPECT_RULES = {
   comparison: [/\b(?:compare\w*|diff|differ\w*|vs|versus|the same|similar|or|which (?:one |of \w+ (?:two )?)?(?:is|would|should|do|has)|better|than|(?:is|are) .+ like NAME|NAME.+ like NAME)\b/, `how compare compared comparison diff differ difference differences different between two love would enjoy vs versus same similar better best more less taste sweeter drier dryer lighter heavier bolder smoother fruitier fuller easier pick choose prefer buy try go beginner beginners drink explain ${TASTE_WORDS}`],
   origin: [/^wheres?\b|\b(?:where\b.*\b(?:from|made)|NAME from|grapes?|country|region|made (?:from|of|with|in))\b/, 'where wheres made grape grapes country region place comes originally used brand'],
   verdict: [/\b(?:(?:will|would|might|do) i (?:like|enjoy)|i(?:ll|d) like it|any good|for me$|worth|should i (?:try|buy|get)|why (?:that|this|did|those|these)|^why$|(?:is|are)\b.*\b(?:good|nice|decent|bad)(?<!still good|gone bad))\b/, 'first starter beginner beginners money price hype bad enjoy good nice decent worth try trying buy buying why pick choose recommend taste brand considered'],
-  description: [/\b(?:tell me|more about|tastes? (?:like|of)|explain|describe|hear(?:d|ing)|think (?:of|about)|deal with|means?)\b|\b(?:wh?ats|is|are|does|isnt) (?:\w+ ){0,2}(?:NAME|it|they|that|this|first|second)\b|^(?:\w+ ){0,2}NAME$|^(?!.*NAME)(?:wh?ats|what is|is) /, `more taste tastes flavor flavors explain describe mean means deal style known famous expect never tried mentioned ordered ordering talking keeps keep hearing normal regular called everyone menu label red white ${TASTE_WORDS}`],
+  description: [/\b(?:tell me|more about|tastes? (?:like|of)|explain|describe|hear(?:d|ing)|think (?:of|about)|deal with|means?)\b|\b(?:wh?ats|is|are|does|isnt) (?:\w+ ){0,2}(?:NAME|it|they|that|this|first|second)\b|^(?:\w+ ){0,2}NAME$|^(?!.*NAME)(?:wh?ats|what is|is) /, `more taste tastes flavor flavors explain describe deal style known famous expect never tried mentioned ordered ordering talking keeps keep hearing normal regular called everyone menu label red white ${TASTE_WORDS}`],
 } satisfies Record<string, [pattern: RegExp, words: string]>;
 export type Aspect = keyof typeof ASPECT_RULES;
 
@@ -53,6 +54,8 @@ function listUnreadWords(tokens: string[], aspect: Aspect | null): string[] {
       : []),
     ...(aspect === 'food' && tokens.includes('what') ? ['make', 'cook'] : []),
     ...(aspect ? splitWords(ASPECT_RULES[aspect][1]) : []),
+    // "What does unoaked mean on a Chardonnay?" is about the label word.
+    ...(findGlossaryEntries(tokens.join(' ')).length === 0 ? ['mean', 'means'] : []),
     ...(aspect === 'food' ? dishTokens : []),
   ];
   const questionWords = tokens.filter(token => QUESTION_WORDS.includes(token));

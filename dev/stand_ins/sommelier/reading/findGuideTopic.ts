@@ -58,6 +58,7 @@ const UNRECORDED_ROWS: TopicRow[] = [
   ['similar-names', /\bpinots?$/],
   ['kosher', /\bkosher\b/],
   ['organic', /\b(?:organic|biodynamic)\b/],
+  ['health-claims', /\b(?:good|bad|better|best) for (?:you|(?:your|my|the) (?:health|heart|liver))\b/],
   ['sangria', /\bsangria\b/],
   ['mulled-wine', /\bmull(?:ed|ing)\b/],
   ['spritzers', /\b(?:mimosas?|spritz\w*|bellinis?)\b/],

@@ -3,7 +3,7 @@ import { hasConditions, type Reading } from './readQuestion';
 export const CONTINUATION =
   /^(?:is (?:that|it|this)|and|or|but|no|nah|ok|okay|maybe|actually|hmm|even|just|so|not|any|anything|something)\b|\b(?:(?:what|how) about|what if|instead|make it|rather|then$|an? \w+ one|which (?:one|of)|that(?:d| would| will)? (?:works?|go|goes)$|with (?:it|that)$|option|version)\b|\b(?:have|got|own) (?:one|any|(?:one|any|anything|something) (?:like|for|of) (?:that|it|those))$/;
 export const ACCEPTANCE =
-  /^(?:yes|yeah|yep|sure|please|go on)\b|\b(?:ones?|brands?|some|a bottle|should i (?:get|buy))\b/;
+  /^(?:yes|yeah|yep|sure|please|go on)\b|\b(?:ones?|brands?|some|a bottle|like that|should i (?:get|buy))\b/;
 export const SUBSTITUTION =
   /^(?:ok |okay )?(?:and(?! (?:is|are|do|does|can|should|how|why|when|where)\b)|what about|how about|what if|same for)\b/;
 
@@ -24,6 +24,6 @@ export function asksForExample({ intent, text, request }: Reading): boolean {
   return (
     intent === 'recommend' &&
     ACCEPTANCE.test(text) &&
-    !hasConditions({ ...request, minPriceUsd: null, maxPriceUsd: null })
+    !hasConditions({ ...request, minPriceUsd: null, maxPriceUsd: null, resembles: null })
   );
 }

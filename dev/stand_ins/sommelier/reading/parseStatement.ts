@@ -38,7 +38,7 @@ const REQUEST_WORDS = createWordSet(`
   roasted roasting safe sauce sauteed seared serve serving shop show side similar sip sipping
   skewers slow smoked snob snobby snobs solid spend steamed still store stuffed style suggest
   suggestion suggestions suit suits surprise take takeaway takeout taste tastes tasting tasty thigh
-  thighs time too tried try trying turning version wedding week women work works yummy
+  thighs time timer too tried try trying turning version wedding week women work works yummy
 `);
 /** A negation reaches a kind of wine only across these: "don't really like any sweet reds". */
 const TRANSPARENT_WORDS = createWordSet(`

@@ -88,7 +88,7 @@ export const defineTerms: ReplyRule = ({
   const isDefinition =
     aspect === 'description' &&
     /\b(?:whats?|means?)\b/.test(text) &&
-    unreadSubjectWords.every(word => termWords.includes(word));
+    unreadSubjectWords.every(word => termWords.includes(word) || /^means?$/.test(word));
   return isDefinition && entries.some(({ term }) => !articleText.includes(normalizeText(term)))
     ? joinParagraphs(...entries.map(({ term, explanation }) => `${term}: ${explanation}`))
     : null;

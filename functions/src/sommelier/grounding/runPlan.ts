@@ -85,7 +85,14 @@ function findStyles(names: string[], catalog: CatalogIndex): Grounding['styles']
 export function runPlan(plan: Plan, member: MemberContext, catalog: CatalogIndex): Grounding {
   const dishes = plan.dishes.flatMap(splitMeal).slice(0, MAX_LOOKUP_COUNT);
   const model = plan.recipient === 'member' ? member.model : NEUTRAL_MODEL;
-  const selection: Selection = { plan, dishes, member, model, catalog };
+  const prefersAlcoholFree = plan.alcohol === 'any' && model.alcoholPreference === 'alcoholFree';
+  const selection: Selection = {
+    plan: prefersAlcoholFree ? { ...plan, alcohol: 'free' } : plan,
+    dishes,
+    member,
+    model,
+    catalog,
+  };
   const findWines = createWineFinder(member, catalog);
   const reference = plan.resembles ? findReference(plan.resembles, findWines) : undefined;
 
