@@ -2,7 +2,7 @@ import type { ExportKind } from '@corklight/core/transfer/exports';
 import { MemberGate } from '../components/account/MemberGate';
 import { AppText } from '../components/common/AppText';
 import { Button } from '../components/common/Button';
-import { InlineError } from '../components/common/InlineError';
+import { ErrorNotice } from '../components/common/ErrorNotice';
 import { Card, Column } from '../components/common/Layout';
 import { Screen } from '../components/common/Screen';
 import { IconHeading, type IconHeadingProps } from '../components/transfer/IconHeading';
@@ -29,7 +29,7 @@ const EXPORTS: (IconHeadingProps & { kind: ExportKind; buttonLabel: string })[] 
     icon: 'archive-outline',
     title: 'All your data',
     detail:
-      'A backup, as a JSON file. Importing it restores your cellar, journal, favorites, photos and palate. It also lists your reviews, tokens and chats.',
+      'A backup, as a JSON file. Importing it restores your cellar, journal, favorites, photos, palate and tier. It also lists your reviews, tokens and chats.',
     buttonLabel: 'Export everything',
   },
 ];
@@ -41,6 +41,7 @@ function ExportOptions({ userId }: { userId: string }) {
       {EXPORTS.map(({ kind, buttonLabel, ...heading }) => (
         <Card key={kind}>
           <IconHeading {...heading} />
+          <ErrorNotice message={error && kind === activeKind ? describeError(error) : null} />
           <Button
             label={buttonLabel}
             variant="secondary"
@@ -49,7 +50,6 @@ function ExportOptions({ userId }: { userId: string }) {
             isDisabled={isPending && kind !== activeKind}
             onPress={() => exportFile(kind)}
           />
-          <InlineError message={error && kind === activeKind ? describeError(error) : null} />
         </Card>
       ))}
     </Column>

@@ -125,6 +125,8 @@ export type RowPosition = z.infer<typeof rowPositionSchema>;
 const previewRowSchema = rowPositionSchema.extend({
   ...importCountsSchema.shape,
   vintageText: z.string(),
+  sizeMl: z.number().nullable(),
+  location: z.string(),
   /** Equal for the rows that state the same wine. */
   wineKey: idSchema,
   wine: z.object({ id: idSchema, title: z.string(), type: wineTypeSchema }),

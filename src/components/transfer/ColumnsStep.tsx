@@ -1,5 +1,6 @@
 import { COLUMN_MEANING_LABELS, COLUMN_MEANINGS } from '@corklight/core/transfer/columnMeanings';
 import type { PreviewColumn } from '@corklight/core/transfer/imports';
+import sortBy from 'lodash/sortBy';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../theme/scales';
@@ -81,7 +82,7 @@ export function ColumnsStep({
       {editedIndex !== null && (
         <OptionSheet
           title={`What’s in “${columns[editedIndex].header}”?`}
-          options={MEANING_OPTIONS}
+          options={sortBy(MEANING_OPTIONS, ({ value }) => value !== columns[editedIndex].meaning)}
           value={columns[editedIndex].meaning}
           onSelect={meaning =>
             meaning &&

@@ -29,7 +29,7 @@ const SOURCES: IconHeadingProps[] = [
     icon: 'archive-outline',
     title: 'A Corklight backup',
     detail:
-      'The file from “Export everything” restores your cellar, journal, favorites and photos.',
+      'The file from “Export everything” restores your cellar, journal, favorites, photos and tier.',
   },
 ];
 

@@ -1,8 +1,10 @@
+import { STANDARD_SIZE_ML } from '@corklight/core/cellar/forms';
 import type { ImportPreview, PreviewRow } from '@corklight/core/transfer/imports';
 import { isPrivateWineId, WINE_TYPE_LABELS } from '@corklight/core/wine';
 import { useMemo, useState, type ReactNode } from 'react';
 import { colorsByWineType } from '../../theme/colors';
 import { joinDetails } from '../../utils/joinDetails';
+import { formatSize } from '../cellar/bottleText';
 import { AppText } from '../common/AppText';
 import { Column } from '../common/Layout';
 import { QueryList } from '../common/QueryList';
@@ -33,6 +35,8 @@ function listRowItems({ rows, source }: ImportPreview, onChangeWine: (row: Previ
       detail: joinDetails(
         WINE_TYPE_LABELS[type],
         describeCounts(row),
+        row.sizeMl !== null && row.sizeMl !== STANDARD_SIZE_ML && formatSize(row.sizeMl),
+        row.location,
         isPrivateWineId(id) ? 'Your own wine' : 'In our catalog',
       ),
       color: colorsByWineType[type],

@@ -19,22 +19,35 @@ const SOURCE_LABELS: Record<ImportSource, string> = {
   spreadsheet: 'Your spreadsheet',
 };
 
-function CountTile({ count, noun }: { count: number; noun: string }) {
+const MAX_TILE_COUNT = 2;
+
+interface CountTileProps {
+  count: number;
+  noun: string;
+}
+
+function CountTile({ count, noun }: CountTileProps) {
   return (
     <Card accessible role="group" aria-label={formatCount(count, noun)} gap="xs" isFlexible>
-      <AppText variant="display" color={count > 0 ? 'heading' : 'hint'}>
-        {count.toLocaleString('en-US')}
-      </AppText>
+      <AppText variant="display">{count.toLocaleString('en-US')}</AppText>
       <AppText variant="small">{count === 1 ? noun : `${noun}s`}</AppText>
     </Card>
   );
 }
 
+function listTiles({ additions, entryChanges, skippedRows }: ImportPreview): CountTileProps[] {
+  const tiles = [
+    { count: additions.bottleCount, noun: 'new bottle' },
+    { count: additions.tastingCount, noun: 'new tasting' },
+    { count: entryChanges.length, noun: 'change' },
+    { count: skippedRows.length, noun: 'skipped row' },
+  ];
+  return tiles.filter(tile => tile.count > 0).slice(0, MAX_TILE_COUNT);
+}
+
 function describeCounting(preview: ImportPreview): string {
   const header = getQuantityHeader(preview);
-  return header
-    ? `Bottles are counted from “${header}”.`
-    : 'We found no column of counts, so each wine is one bottle unless its name says more.';
+  return header ? `Bottles are counted from “${header}”.` : 'A wine without a count is one bottle.';
 }
 
 function describeColumns(columns: PreviewColumn[]): string {
@@ -56,6 +69,11 @@ export function PreviewSummary({ fileName, onOpenColumns, ...answerProps }: Prev
   const { preview } = answerProps;
   const { additions, columns, recordCounts } = preview;
   const otherAdditions = describeOtherAdditions(additions);
+  const tiles = listTiles(preview);
+  const isCountExplained =
+    preview.source === 'spreadsheet' &&
+    preview.bottleCount > 0 &&
+    !columns.some(column => column.isCountCandidate);
   return (
     <Column gap="md">
       <IconHeading
@@ -63,15 +81,16 @@ export function PreviewSummary({ fileName, onOpenColumns, ...answerProps }: Prev
         title={fileName}
         detail={SOURCE_LABELS[preview.source]}
       />
-      <Row gap="md" style={styles.tiles}>
-        <CountTile count={additions.bottleCount} noun="new bottle" />
-        <CountTile count={additions.tastingCount} noun="new tasting" />
-      </Row>
-      {preview.source === 'spreadsheet' && preview.bottleCount > 0 && (
-        <IconNote icon="calculator-outline" text={describeCounting(preview)} />
+      {tiles.length > 0 && (
+        <Row gap="md" style={styles.tiles}>
+          {tiles.map(tile => (
+            <CountTile key={tile.noun} {...tile} />
+          ))}
+        </Row>
       )}
+      {isCountExplained && <IconNote icon="calculator-outline" text={describeCounting(preview)} />}
       {otherAdditions !== '' && (
-        <IconNote icon="add-circle-outline" text={`Also adds ${otherAdditions}.`} />
+        <IconNote icon="add-circle-outline" text={`This adds ${otherAdditions}.`} />
       )}
       {recordCounts.unchanged > 0 && (
         <IconNote

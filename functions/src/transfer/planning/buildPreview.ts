@@ -48,6 +48,8 @@ function listRows({ file, bottles, tastings }: PreviewInput): PreviewRow[] {
         vintageText: formatVintage(fields),
         wineKey: getFileWineKey(row.wine),
         wine: { id: wine.id, title: formatWineTitle(wine), type: wine.type },
+        sizeMl: row.bottle?.sizeMl ?? null,
+        location: row.bottle?.location ?? '',
         bottleCount: 0,
         tastingCount: 0,
         ...getRowPosition(row),

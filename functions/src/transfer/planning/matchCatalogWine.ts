@@ -1,5 +1,11 @@
+import { estimateWine } from '@corklight/core/knowledge/estimateWine';
+import { findFieldTerms } from '@corklight/core/knowledge/findWineTerms';
+import { FUNCTION_WORDS, TRADE_WORDS } from '@corklight/core/names/genericWords';
 import { containsPhrase } from '@corklight/core/text';
+import sortBy from 'lodash/sortBy';
 import uniq from 'lodash/uniq';
+import xor from 'lodash/xor';
+import { appendToGroup } from '../../../../server_core/appendToGroup';
 import type { CatalogIndex } from '../../catalog/catalogIndex';
 import { getWineIndex } from '../../matching/wineIndex';
 import { getWineMatcher } from '../../matching/wineMatcher';
@@ -9,6 +15,7 @@ import type { FileWine } from '../reading/rows/readWine';
 import { parseCountry } from '../reading/values/parseWineFacts';
 
 type CatalogEntries = CatalogIndex['entries'];
+type CatalogEntry = CatalogEntries[number];
 
 /** The matcher can drop or expand numbers and shorter tokens. */
 const WORD_PATTERN = /^[a-z]{5,}$/;
@@ -19,6 +26,18 @@ function hasUnknownWord({ wineryName, shortName }: FileWine, entries: CatalogEnt
   return correctTokens(tokenizeWineText(`${wineryName} ${shortName.split(',')[0]}`)).some(
     token => WORD_PATTERN.test(token) && !isKnown(token) && !isKnown(`${token}s`),
   );
+}
+
+/** Without a stated type, "Pinot Noir" is not the producer's "Pinot Noir Rosé" or "Brut". */
+function isSiblingOfOtherType(fileWine: FileWine, wine: CatalogEntry): boolean {
+  if (fileWine.type) {
+    return false;
+  }
+  const { types, sweetnessTerms } = findFieldTerms(wine.name);
+  const omitsType = [...types, ...sweetnessTerms].some(
+    ({ tokens }) => !containsPhrase(fileWine.name, tokens.join(' ')),
+  );
+  return omitsType && (estimateWine(fileWine).type ?? wine.type) !== wine.type;
 }
 
 /** Returns the catalog wine that `fileWine` surely is. */
@@ -38,8 +57,37 @@ export function matchCatalogWine(fileWine: FileWine, entries: CatalogEntries) {
   for (const text of uniq(texts)) {
     const wine = matcher.matchText({ text, wineryName, type, region, grapes, country });
     if (wine) {
-      return wine;
+      return isSiblingOfOtherType(fileWine, wine) ? undefined : wine;
     }
   }
   return undefined;
+}
+
+/** The words of `name` besides those for the producer, origin, color and grapes of `wine`. */
+function listCuveeTokens(name: string, wine: CatalogEntry): string[] {
+  const facts = [wine.wineryName, wine.region, wine.country, ...wine.grapes];
+  const typeTokens = findFieldTerms(name).types.flatMap(term => term.tokens);
+  const factTokens = new Set([...tokenizeWineText(facts.join(' ')), ...typeTokens]);
+  return tokenizeWineText(name).filter(
+    token => ![factTokens, FUNCTION_WORDS, TRADE_WORDS].some(words => words.has(token)),
+  );
+}
+
+/** Matches the wines of one file. Of different names that fit one wine, only the closest keeps it. */
+export function matchCatalogWines(fileWines: FileWine[], entries: CatalogEntries) {
+  const fileWinesByMatch = new Map<CatalogEntry | undefined, FileWine[]>();
+  for (const fileWine of fileWines) {
+    appendToGroup(fileWinesByMatch, matchCatalogWine(fileWine, entries), fileWine);
+  }
+  return [...fileWinesByMatch].flatMap(([wine, group]) => {
+    if (!wine || group.length === 1) {
+      return wine ? { fileWine: group[0], wine } : [];
+    }
+    const countDifferences = (first: string, second: string) =>
+      xor(listCuveeTokens(first, wine), listCuveeTokens(second, wine)).length;
+    const [closest] = sortBy(group, ({ name }) => countDifferences(name, wine.name));
+    return group
+      .filter(({ name }) => countDifferences(name, closest.name) === 0)
+      .map(fileWine => ({ fileWine, wine }));
+  });
 }

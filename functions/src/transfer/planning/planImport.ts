@@ -44,7 +44,16 @@ function createVersionReader(records: MemberRecords): PlanContext['getVersion'] 
 export function planImport(file: ImportFile, options: PlanOptions): ImportPlan {
   const { userId, today, records, catalog, profile = EMPTY_PROFILE, answers = {} } = options;
   const { backup } = file;
-  const wines = createWineResolver({ userId, records, catalog, wineChoices: answers.wineChoices });
+  const fileWines = file.rows
+    .filter(row => row.bottle ?? row.tasting ?? row.depletedBottle)
+    .map(row => row.wine);
+  const wines = createWineResolver({
+    userId,
+    records,
+    catalog,
+    fileWines,
+    wineChoices: answers.wineChoices,
+  });
   const collections = createCollectionResolver(userId, records.cellarCollections);
   const relocatedBottles = answers.relocatedBottles ?? 'moved';
   const deletedEntries = answers.deletedEntries ?? (backup ? 'restore' : 'skip');

@@ -4,12 +4,14 @@ import type { ImportAnswers } from '@corklight/core/transfer/imports';
 import { UNKNOWN_VINTAGE } from '@corklight/core/vintage';
 import { isPrivateWineId, PRIVATE_WINE_ID_PREFIX, type WineSummary } from '@corklight/core/wine';
 import memoize from 'lodash/memoize';
+import once from 'lodash/once';
+import uniqBy from 'lodash/uniqBy';
 import { hashText } from '../../../../server_core/hashText';
 import type { CatalogIndex } from '../../catalog/catalogIndex';
 import { parseCountry } from '../reading/values/parseWineFacts';
 import type { FileWine } from '../reading/rows/readWine';
 import { createIdAllocator } from './idAllocator';
-import { matchCatalogWine } from './matchCatalogWine';
+import { matchCatalogWine, matchCatalogWines } from './matchCatalogWine';
 import type { MemberRecords } from './memberRecords';
 import { createPrivateWineFinder, getTitleKey } from './privateWineFinder';
 import { buildCreation, type RecordChange } from './recordChange';
@@ -35,6 +37,8 @@ interface ResolverOptions extends Pick<ImportAnswers, 'wineChoices'> {
   userId: string;
   records: MemberRecords;
   catalog: ImportCatalog;
+  /** The wines of the rows that give or remove a record. */
+  fileWines: FileWine[];
 }
 
 /** The import log stores these keys, so the hashed fields and their order must not change. */
@@ -70,7 +74,7 @@ function buildPrivateWine(fileWine: FileWine) {
 
 /** Maps a file's wines to the member's private wines, sure catalog matches or new private wines. */
 export function createWineResolver(options: ResolverOptions): WineResolver {
-  const { userId, records, catalog } = options;
+  const { userId, records, catalog, fileWines } = options;
   const wineChoices = new Map(Object.entries(options.wineChoices ?? {}));
   const storedWines = records.privateWines.filter(wine => !wine.isDeleted);
   const allocateId = createIdAllocator(
@@ -129,6 +133,23 @@ export function createWineResolver(options: ResolverOptions): WineResolver {
     return wine;
   }
 
+  const getMatchesByKey = once(() => {
+    const newWines = uniqBy(fileWines, getFileWineKey).filter(
+      wine => !wine.exportedId && !getWine(importedWineIds.get(getFileWineKey(wine))),
+    );
+    const matches = matchCatalogWines(newWines, catalog.entries);
+    return new Map(matches.map(({ fileWine, wine }) => [getFileWineKey(fileWine), wine]));
+  });
+
+  function findCatalogWine(fileWine: FileWine, key: string): ResolvedWine | undefined {
+    if (!fileWine.exportedId) {
+      return getMatchesByKey().get(key);
+    }
+    return isPrivateWineId(fileWine.exportedId)
+      ? undefined
+      : matchCatalogWine(fileWine, catalog.entries);
+  }
+
   // Earlier results precede a new match, so that a catalog update cannot duplicate a repeated import.
   function findWine(fileWine: FileWine, key: string): ResolvedWine | undefined {
     const chosenId = wineChoices.get(key);
@@ -140,9 +161,7 @@ export function createWineResolver(options: ResolverOptions): WineResolver {
       findExportedWine(fileWine) ??
       getWine(importedWineIds.get(key)) ??
       findPrivateWine(fileWine) ??
-      (isPrivateWineId(fileWine.exportedId)
-        ? undefined
-        : matchCatalogWine(fileWine, catalog.entries))
+      findCatalogWine(fileWine, key)
     );
   }
 

@@ -7,6 +7,7 @@ import type { CatalogIndex } from '../../catalog/catalogIndex';
 import { parseOrigin } from '../recordOrigin';
 import { detectFormat } from './rows/detectFormat';
 import type { FileRow, ImportFile } from './importFile';
+import { listCountWarnings } from './columns/countColumns';
 import { allocateWithdrawals } from './rows/allocateWithdrawals';
 import { distinguishNamesakes } from './rows/distinguishNamesakes';
 import { resolveRows } from './rows/resolveRows';
@@ -52,6 +53,9 @@ function readWorksheets(worksheets: Worksheet[], answers: ImportAnswers): Import
   const [collectionReaders, wineReaders] = partition(readers, isCollectionRow);
   if (format.isLedger) {
     allocateWithdrawals(wineReaders);
+  }
+  if (format.fileKind === 'cellar') {
+    listCountWarnings(table.columns).forEach(warning => wineReaders.at(0)?.warnings.add(warning));
   }
   const rows = wineReaders.map(readFileRow);
   if (table.source === 'spreadsheet') {

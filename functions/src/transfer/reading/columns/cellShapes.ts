@@ -123,7 +123,7 @@ const REQUIRED_SHAPES: Partial<Record<Field, CellTest>> = {
   grapes: isText,
   winery: isText,
   note: isText,
-  quantity: createParseTest(parseQuantity),
+  quantity: cell => cell !== '750' && parseQuantity(cell) !== null,
   remainingQuantity: createParseTest(parseQuantity),
   consumed: cell => !isText(cell) || /\d/.test(cell),
   totalPrice: createParseTest(parsePrice),

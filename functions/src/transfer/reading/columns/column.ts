@@ -13,6 +13,10 @@ export interface Column {
   isCountCandidate?: boolean;
 }
 
+export function getColumnName({ header, index }: Column): string {
+  return header || `Column ${index + 1}`;
+}
+
 export function listColumns(columns: Column[], ...fields: Field[]): Column[] {
   return columns.filter(column => fields.some(field => field === column.field));
 }

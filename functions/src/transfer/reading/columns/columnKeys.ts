@@ -29,10 +29,30 @@ function createWordSet(words: string): Set<string> {
 const FILLER_WORDS = createWordSet(
   'wine vin vins wein weins weines vino vinho wijn vinets viinin of the in per each unit de du des d la le l en par der pro je di del della a al por do da em van pa i bottle btl bt bouteille flasche fl bottiglia botella garrafa fles flaske flaska cl ml liter liters litre litres vol pct percent eur euro euros usd gbp chf cad aud nzd dkk sek nok kr ttc ht main primary principal 1 2 3',
 );
+const ABBREVIATIONS = {
+  bottles: 'bott bot bots bts btles bout botl btlls',
+  qty: 'qnt qnty qtty qtt qt quant qta qtd qtde cant cnt amt',
+  cases: 'cs cse',
+  size: 'sz',
+  purchase: 'purch pur acq',
+  date: 'dt dte',
+  location: 'loc locn',
+  remaining: 'rem remain avail bal',
+  description: 'desc descr',
+  producer: 'prod',
+  appellation: 'app appel appell',
+  inventory: 'inv',
+};
+const WORDS_BY_ABBREVIATION = new Map(
+  Object.entries(ABBREVIATIONS).flatMap(([word, abbreviations]) =>
+    abbreviations.split(' ').map(abbreviation => [abbreviation, word] as const),
+  ),
+);
 const NAME_WORDS = createWordSet('name nom nome nombre naam navn namn');
 const COUNT_WORDS = createWordSet(
   'qty quantity count number num no n nr bottles btls nb nbr nbre nombre qte quantite bouteilles btles anzahl anz flaschen numero bottiglie cantidad botellas quantidade garrafas aantal flessen antal antall flasker flaskor',
 );
+const DATE_WORDS = createWordSet('date datum data fecha dato');
 const OWNER_WORDS = createWordSet(
   'my me your our own user personal moi ich io yo ik ma mon mes perso personnelle personnel mein meine eigene personliche mio mia personale mi minha meu pessoal mijn eigen min mitt mine egen oma',
 );
@@ -48,29 +68,16 @@ const COUNT_QUALIFIER_FIELDS = new Set<Field | undefined>([
 const OTHER_RATER_PATTERN =
   /\b(rp|wa|ws|we|js|jr|ct|parker|spectator|decanter|suckling|halliday|vinous|falstaff|penin|hachette|rvf|gambero|vivino|cellartracker|critics?|community|average|avg)\b/;
 const TECHNICAL_PATTERN =
-  /\b(id|uuid|url|link|sku|(?<!currency |country )code|ref|ean|upc|barcode|image|img|photo|foto|bild|created|updated|modified|timestamp|premium|tax|vat|fees?|shipping)\b/;
+  /\b(id|uuid|url|link|sku|(?<!currency |country )code|ref|ean|upc|barcode|image|img|photo|foto|bild|created|updated|modified|timestamp|premium|fees?|shipping)\b|^(tax|vat)$/;
 const TOTAL_PATTERN = /tota+l|gesamt|summ[ae]|\bi alt\b|samlet/;
 const DRINK_SOURCE =
-  'drink|cellar (to|until)|keep until|ready|peak|matur|window|boire|apogee|garde|trink|genuss|reif|lagerfahig|haltbar|bere\\b|beber|consum[oi]|consommer|dronk|bewa+r|houdbaar|drik|drick|juo';
+  'dr[iu]nk|use by|(cellar|keep|hold|store) (to|until|till)|ready|peak|matur|window|boire|apogee|garde|trink|genuss|reif|lagerfahig|haltbar|bere\\b|beber|consum[oi]|consommer|dronk|bewa+r|houdbaar|drik|drick|juo';
 
-/** Shorter keys, such as "qt" and "anz", are words of other meanings too. */
-const COUNT_KEYS = [
-  ...KEYS_BY_FIELD.quantity,
-  'giacenza',
-  'existencias',
-  'estoque',
-  'beholdning',
-].filter(key => key.length > 5);
-const COUNT_SOURCE = `\\b(qty|qte|btls|stock|${COUNT_KEYS.join('|')})\\b|how many|(qu|c)anti[td]|anzahl|bestand|a+ntal|voorraad|pullo`;
-
-const CASE_SOURCE = '\\b(case|caisse|[ck]arton|kiste|cassa|caja|caixa|doos|kasse)\\b';
+const COUNT_SOURCE = `\\b(${[...COUNT_WORDS].filter(word => word.length > 2).join('|')}|fl)\\b`;
+const CASE_SOURCE = '\\b(cases?|caisse|[ck]arton|kiste|cassa|caja|caixa|doos|kasse)\\b';
 const CASE_HEADER_PATTERN = new RegExp(CASE_SOURCE, 'i');
 const PRICE_SOURCE =
   'price|how much|cost|paid|prix|preis|prezzo|precio|preu\\b|preco|prijs|pris\\b|hinta|\\b(kr|euros?|chf)\\b';
-
-function createCountPattern(qualifierSource: string): RegExp {
-  return new RegExp(`^(?=.*(${COUNT_SOURCE})).*(${qualifierSource})`);
-}
 
 function createDrinkPattern(boundarySource: string): RegExp {
   return new RegExp(`^(?=.*(${DRINK_SOURCE})).*\\b(${boundarySource})\\b`);
@@ -81,14 +88,14 @@ function createDrinkPattern(boundarySource: string): RegExp {
 const STEM_PATTERNS: [Field, RegExp][] = [
   ['drinkFrom', createDrinkPattern('from|start|begin|open|after|earliest|mini?|debut|partir|des|ab|von|dal|da$|desde|vanaf|van|fra|fran|tidigast')],
   ['drinkBy', createDrinkPattern('by|to|until|till|end|close|before|latest|maxi?|fin|avant|jusqu|limite|bis|entro|fino|hasta|antes|ate|tot|t m|voor|til|inden|innen|senest|senast|fore')],
-  ['consumed', /dr[au]nk|consumed|consommee?s?\b|\bbues?\b|getrunken|bevut|bebid|consumid|gedronken|drukket|druck(en|na)\b|juotu/],
+  ['consumed', /(?<!be )dr[au]nk|consumed|removed|finished|opened|checked out|consommee?s?\b|\bbues?\b|\bsorti|ouverte? le|entnahme|geoffnet|uscita|(date|data|fecha)( de)? cons(ommation|umo)$|trinkdatum|getrunken|bevut|bebid|consumid|gedronken|drukket|druck(en|na)\b|juotu/],
   ['drinkWindow', new RegExp(DRINK_SOURCE)],
   ['currency', /currency/],
   ['status', /\bstatus\b/],
   ['totalPrice', new RegExp(`^(?=.*(${PRICE_SOURCE})).*(${TOTAL_PATTERN.source}|\\blot\\b)|hammer|adjudication|zuschlag`)],
   ['valuation', /valu[ea]|valeur|wert\b|valor\b|waarde\b|vaerdi|(market|current|retail) price/],
   ['casePrice', new RegExp(`^(?=.*(${PRICE_SOURCE})).*${CASE_SOURCE}`)],
-  ['caseSize', new RegExp(`(${COUNT_SOURCE}|btls|\\bfl\\b).*${CASE_SOURCE}`)],
+  ['caseSize', new RegExp(`${COUNT_SOURCE}.*${CASE_SOURCE}`)],
   ['price', new RegExp(PRICE_SOURCE)],
   ['purchaseDate', /purchas|bought|acqui|achat|kauf|compra|aankoop|kobs|kjop|inkop|osto/],
   ['tastingNote', /(tast|degust|verkost|cata|prova|proef|sma[gk]).*(not|comm)|^(not|comm).*(degust|cata|prova)/],
@@ -105,16 +112,14 @@ const STEM_PATTERNS: [Field, RegExp][] = [
   ['type', /\b(type|colou?r|style|tipo)\b/],
   ['bin', /\b(rack|shelf|bin|slot|row|col|column|box|casier|rangee|colonne|regal|reihe|fach)\b/],
   ['location', /locat|\bwhere\b.*\b(put|kept|is)\b|storage|stored|fridge|emplacement|lager(ort|platz)/],
-  ['winery', /produc(er|teur|tor|ent)|winery|\bmake[rs]\b|\bmade\b|weingut|domaine|chateau|bodega|vinicola|azienda/],
+  ['winery', /produc(er|teur|tor|ent)|winery|\bmake[rs]\b|who made|made by|weingut|domaine|chateau|bodega|vinicola|azienda/],
   ['name', /\bname of\b.*\bwine\b|^(lot|item|product|artikel) ?(title|name|descr|bezeichnung)/],
-  ['remainingQuantity', createCountPattern('current|remain|left|closing|final|\\bend|actu[ae]l|aktuell|attuale|huidig')],
-  ['purchasedQuantity', createCountPattern('ini[tcz]ial|original|opening|start|anfang|depart')],
-  ['quantity', new RegExp(COUNT_SOURCE)],
 ];
 
-/** Also splits camel case. */
-function listHeaderWords(header: string): string[] {
-  return tokenizeText(header.slice(0, MAX_HEADER_LENGTH).replace(/(\p{Ll})(\p{Lu})/gu, '$1 $2'));
+/** Also splits camel case, and expands abbreviations. */
+export function listHeaderWords(header: string): string[] {
+  const text = header.slice(0, MAX_HEADER_LENGTH).replace(/(\p{Ll})(\p{Lu})/gu, '$1 $2');
+  return tokenizeText(text).map(word => WORDS_BY_ABBREVIATION.get(word) ?? word);
 }
 
 export function toBaseKey(header: string): string {
@@ -140,23 +145,29 @@ export function isBottleHeader(header: string): boolean {
 }
 
 export function isCaseHeader(header: string): boolean {
-  return CASE_HEADER_PATTERN.test(header);
+  return CASE_HEADER_PATTERN.test(listHeaderWords(header).join(' '));
 }
 
 export function isOtherRaterHeader(header: string): boolean {
   return OTHER_RATER_PATTERN.test(listHeaderWords(header).join(' '));
 }
 
-/** True for an id, a link or a row's total, which is not the price or value of one bottle. */
-export function isUnusedHeader(header: string): boolean {
-  const text = listHeaderWords(header).join(' ');
-  return TECHNICAL_PATTERN.test(text) || TOTAL_PATTERN.test(text);
+/** True for an id, a link or a charge. */
+export function isTechnicalHeader(header: string): boolean {
+  return TECHNICAL_PATTERN.test(listHeaderWords(header).join(' '));
+}
+
+/** True for a row's total, which is not the price or value of one bottle. */
+export function isTotalHeader(header: string): boolean {
+  return TOTAL_PATTERN.test(listHeaderWords(header).join(' '));
 }
 
 /** Also reads the composed headers of spreadsheets: "Cost/Btl", "Wine/Description", "Qty drunk". */
 export function toSpreadsheetKey(header: string): string {
   // The parentheses of "Qty (cases)" hold the meaning, not a unit.
-  const qualifierKey = toColumnKey(removeCountWords(header));
+  const qualifierKey = listHeaderWords(header)
+    .filter(word => !COUNT_WORDS.has(word) && !DATE_WORDS.has(word))
+    .join('');
   if (COUNT_QUALIFIER_FIELDS.has(FIELDS_BY_KEY.get(qualifierKey))) {
     return qualifierKey;
   }
@@ -168,7 +179,7 @@ export function toSpreadsheetKey(header: string): string {
       /^n\.?$|^((bottle|btl|flaschen?)[ _-]?)?(#|n[°º]|nr\.?|no\.?|num\.?|nb\.?|number)$/i,
       'number',
     )
-    .replace(/^(\p{Sc}|eur|euro|chf|kr)(?= ?\/|$)/iu, 'price');
+    .replace(/^(\p{Sc}|eur|euro|chf|kr)(?= ?\/| per |$)/iu, 'price');
   const key = toColumnKey(name);
   if (FIELDS_BY_KEY.has(key) || key === 'number') {
     return key;

@@ -7,13 +7,19 @@ import {
   areSignedCounts,
   isScore,
 } from './cellShapes';
-import { assignField, findColumn, listColumns, type Column } from './column';
+import { assignField, findColumn, getColumnName, listColumns, type Column } from './column';
 import { QUANTITY_FIELDS } from './columnNames';
 
 const MAX_ABBREVIATION_LENGTH = 3;
 const MAX_SCALE_VALUE = 5;
 const MAX_TERM_COUNT = 4;
+const OTHER_NUMBER_PATTERN =
+  /^(age|lot|pos|rank|priority|level|tier|floor|etage|growth|month|day|page)$|index$|^is|favou?rit/;
 const STOCK_FLAG_PATTERN = /^(in_?(cellar|stock)|available|owned)$/i;
+
+function canBeCounts({ key, samples }: Column): boolean {
+  return !OTHER_NUMBER_PATTERN.test(key) && areQuantities(samples);
+}
 
 /** Beside a quantity, an "in_cellar" column of ones and zeros is a database's boolean. */
 function resolveStockFlag(columns: Column[]): void {
@@ -48,17 +54,20 @@ function hasRangeOfCounts(samples: string[]): boolean {
   );
 }
 
-/** Among known headers, an unknown word above 1 to 5 is more likely a scale than a count. */
+/** Among known headers, an unknown word above 2 to 5 is more likely a scale than a count. */
 function inferQuantity(columns: Column[], areHeadersKnown: boolean): void {
   const unknownColumns = columns.filter(column => !column.field);
-  const candidates = unknownColumns.filter(({ samples }) => areQuantities(samples));
+  const candidates = unknownColumns.filter(canBeCounts);
   // Several tasters each have a column of scores.
   const hasScoreColumns =
     candidates.filter(({ samples }) => areMostCells(samples, isScore)).length > 1;
+  const isStockList = !findColumn(columns, 'date', 'tastingNote');
   const canBeQuantity = ({ key, samples }: Column) =>
     !areHeadersKnown ||
     hasRangeOfCounts(samples) ||
-    (key.length <= MAX_ABBREVIATION_LENGTH && !hasScoreColumns);
+    (!hasScoreColumns &&
+      (key.length <= MAX_ABBREVIATION_LENGTH ||
+        (isStockList && samples.includes('1') && samples.some(cell => Number(cell) > 1))));
   assignField(
     unknownColumns.find(({ samples }) => areSignedCounts(samples)) ??
       candidates.find(canBeQuantity),
@@ -112,6 +121,10 @@ export function resolveCountColumns(
   }
 }
 
+function isUnusedCount(column: Column): boolean {
+  return column.field === 'ignored' && column.isInferred && canBeCounts(column);
+}
+
 /** Returns the columns that could count the bottles, or none if a known header settles it. */
 export function listCountCandidates(columns: Column[]): Column[] {
   const filledColumns = columns.filter(column => column.samples.length > 0);
@@ -120,9 +133,24 @@ export function listCountCandidates(columns: Column[]): Column[] {
   const isSettled =
     field === 'purchasedQuantity' || (chosenColumns.length === 1 && !chosenColumns[0].isInferred);
   return filledColumns.filter(
-    column =>
-      !isSettled &&
-      (findColumn([column], ...QUANTITY_FIELDS) ||
-        (column.field === 'ignored' && column.isInferred && areQuantities(column.samples))),
+    column => !isSettled && (findColumn([column], ...QUANTITY_FIELDS) || isUnusedCount(column)),
   );
+}
+
+/** Names each column of small whole numbers whose meaning is a guess. */
+export function listCountWarnings(columns: Column[]): string[] {
+  const guessedColumns = listColumns(columns, ...QUANTITY_FIELDS).filter(
+    column => column.isInferred,
+  );
+  return [
+    ...guessedColumns.map(
+      column => `We guessed that “${getColumnName(column)}” counts your bottles.`,
+    ),
+    ...columns
+      .filter(isUnusedCount)
+      .map(
+        column =>
+          `“${getColumnName(column)}” is left out. If it counts bottles, check your columns.`,
+      ),
+  ];
 }

@@ -1,3 +1,4 @@
+import { STANDARD_SIZE_ML } from '@corklight/core/cellar/forms';
 import { findFieldTerms } from '@corklight/core/knowledge/findWineTerms';
 import meanBy from 'lodash/meanBy';
 import sortBy from 'lodash/sortBy';
@@ -16,7 +17,6 @@ import { parseSizeMl } from '../values/parseValues';
 const MAX_MEAN_NAME_LENGTH = 70;
 const MIN_WINE_NAME_SHARE = 0.25;
 const MAX_RELEASE_DELAY_YEARS = 5;
-const STANDARD_SIZE_ML = 750;
 const USUAL_SIZES_ML = [375, 500, STANDARD_SIZE_ML, 1000, 1500, 3000];
 const DESCRIPTION_PATTERN = /^(descri|beschreib|omschrijv|beskriv)/;
 /** A few words, of which the first and the last are capitalized. */
@@ -110,7 +110,8 @@ function inferDesignation(columns: Column[], cellRows: string[][]): void {
   );
   for (const column of [...listUnknownNameColumns(columns), ...shortDescriptions]) {
     const isNearName =
-      titleColumns.some(({ index }) => Math.abs(index - column.index) === 1) ||
+      (titleColumns.some(({ index }) => Math.abs(index - column.index) === 1) &&
+        !areMostCells(column.samples, cell => /\b20\d\d\b/.test(cell))) ||
       areMostCells(column.samples, hasWineWord);
     if (
       isNearName &&

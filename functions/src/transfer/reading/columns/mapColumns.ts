@@ -5,9 +5,7 @@ import sortBy from 'lodash/sortBy';
 import { isCaseName } from '../values/parseQuantity';
 import { parseExactStatus, type StockStatus } from '../values/stockWords';
 import {
-  areBottleCounts,
   areMostCells,
-  areQuantities,
   canHoldField,
   isBoolean,
   isCount,
@@ -24,7 +22,8 @@ import {
   findFieldByStem,
   isOtherRaterHeader,
   isPersonalHeader,
-  isUnusedHeader,
+  isTechnicalHeader,
+  isTotalHeader,
   removeCountWords,
   toBaseKey,
   toSpreadsheetKey,
@@ -37,38 +36,16 @@ import {
   type Field,
 } from './columnNames';
 import { findColumn, listColumns, type Column } from './column';
+import { findCountField } from './countHeaders';
 import { listCountCandidates } from './countColumns';
 import { inferUnknownColumns } from './inferColumns';
 
-/** Keys that mean a number of bottles if their cells are counts. */
-const COUNT_KEYS = new Map([
-  ['nombre', 'quantity'],
-  ['btl', 'quantity'],
-  ['fl', 'quantity'],
-  ['balance', 'remaining'],
-  ['available', 'remaining'],
-  ['solde', 'remaining'],
-  ['saldo', 'remaining'],
-  ['lager', 'remaining'],
-  ['over', 'remaining'],
-  ['have', 'remaining'],
-  ['had', 'consumed'],
-]);
-/** Headers of a quantity, but also of a row number or a price. */
-const QUANTITY_TESTS = new Map([
-  ['number', areQuantities],
-  ['bottle', areQuantities],
-  ['bouteille', areQuantities],
-  ['flasche', areQuantities],
-  ['amount', areBottleCounts],
-  ['amt', areBottleCounts],
-  ['total', areBottleCounts],
-]);
 /** The headers below a merged cell such as "Drinking window". */
 const WINDOW_START_KEYS = 'from start de debut min von ab dal desde van vanaf fra fran'.split(' ');
 const WINDOW_END_KEYS = 'to until by a fin max jusqua bis al hasta ate tot til till'.split(' ');
 /** French, German, Spanish and Portuguese for a score. */
 const SCORE_KEYS = ['note', 'nota', 'classificacao'];
+const STOCK_FLAG_PATTERN = /^(stock|active|present|available|have|still\w+)$/;
 const TEXT_FIELDS: Field[] = ['winery', 'type', 'grapes', 'country', 'region', 'appellation'];
 const KEYS_BY_STATUS: Partial<Record<StockStatus, string>> = {
   consumed: 'consumed',
@@ -102,15 +79,11 @@ function findHeaderKey(header: string): string {
 /** Returns the key of a header that has several meanings, by its cells. */
 function resolveAmbiguousKey(key: string, samples: string[]): string {
   const field = FIELDS_BY_KEY.get(key);
-  const countKey = field === 'purchaseDate' ? 'purchasedquantity' : COUNT_KEYS.get(key);
-  if (countKey && areMostCells(samples, isCount)) {
-    return countKey;
-  }
   if (samples.some(isCaseName) && samples.every(isPackaging) && (!field || field === 'size')) {
     return 'casesize';
   }
-  if (QUANTITY_TESTS.get(key)?.(samples)) {
-    return 'inferredquantity';
+  if (field === 'date' && samples.every(cell => /^((19|20)\d\d|NV)$/.test(cell))) {
+    return 'year';
   }
   if (WINDOW_START_KEYS.includes(key) && areMostCells(samples, isDrinkYear)) {
     return 'drinkfrom';
@@ -118,10 +91,7 @@ function resolveAmbiguousKey(key: string, samples: string[]): string {
   if (WINDOW_END_KEYS.includes(key) && areMostCells(samples, isDrinkYear)) {
     return 'drinkby';
   }
-  const isStockKey =
-    field === 'remainingQuantity' ||
-    countKey === 'remaining' ||
-    /^(stock|active|present|still\w+)$/.test(key);
+  const isStockKey = field === 'remainingQuantity' || STOCK_FLAG_PATTERN.test(key);
   if (isStockKey && areMostCells(samples, isBoolean)) {
     return 'isinstock';
   }
@@ -140,13 +110,13 @@ function findSpreadsheetField(header: string, key: string, samples: string[]): C
   if ((!knownField || knownField === 'rating') && isOtherRaterHeader(header)) {
     return stemField === 'price' ? 'price' : 'ignored';
   }
-  const isUnused = isUnusedHeader(header) && stemField !== 'totalPrice';
-  if (
-    !knownField &&
-    (samples.length === 0 ||
-      (QUANTITY_TESTS.has(key) && areMostCells(samples, cell => !/\p{L}/u.test(cell))) ||
-      isUnused)
-  ) {
+  const countField = findCountField(header, samples);
+  if (countField) {
+    return countField;
+  }
+  const isUnused =
+    isTechnicalHeader(header) || (isTotalHeader(header) && stemField !== 'totalPrice');
+  if (!knownField && (samples.length === 0 || isUnused)) {
     return 'ignored';
   }
   if (!knownField && !stemField && isPersonalHeader(header) && areMostCells(samples, isScore)) {
@@ -165,7 +135,9 @@ function findSpreadsheetField(header: string, key: string, samples: string[]): C
   }
   // The cells can contradict the header, as sizes do under "Quantité".
   const shapeField = listFieldsByShape(samples).find(shape => SELF_EVIDENT_FIELDS.includes(shape));
-  return shapeField ?? knownField ?? (stemField && 'detail');
+  const isPurchasePrice =
+    field === 'purchaseDate' && areMostCells(samples, cell => /^\d{1,3}[.,]\d\d?$/.test(cell));
+  return shapeField ?? (isPurchasePrice ? 'price' : knownField) ?? (stemField && 'detail');
 }
 
 /** The columns of `field`, in order of precedence. */

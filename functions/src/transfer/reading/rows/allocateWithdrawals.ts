@@ -1,3 +1,4 @@
+import { STANDARD_SIZE_ML } from '@corklight/core/cellar/forms';
 import { normalizeText } from '@corklight/core/text';
 import { formatWineTitle } from '@corklight/core/wine';
 import { appendToGroup } from '../../../../../server_core/appendToGroup';
@@ -18,7 +19,6 @@ interface Movement {
   placeKey: string;
 }
 
-const STANDARD_SIZE_ML = 750;
 /** Keeps the search linear when thousands of purchases share a name. */
 const MAX_COMPARED_PURCHASES = 500;
 

@@ -41,6 +41,10 @@ function isStatedByRow(row: ImportRow, field: Field, headingText: string): boole
  */
 function replaceLevels(levels: HeadingCells[], headings: HeadingCells[]): HeadingCells[] {
   const fields = new Set(headings.flatMap(Object.keys));
+  if (fields.size === 0 && levels.at(-1)?.status) {
+    // An unknown heading must not turn drunk wines into stock.
+    return levels;
+  }
   const outerLevels = levels.slice(0, -headings.length);
   const endIndex = outerLevels.findIndex(level => Object.keys(level).some(key => fields.has(key)));
   return [...(endIndex === -1 ? outerLevels : outerLevels.slice(0, endIndex)), ...headings];

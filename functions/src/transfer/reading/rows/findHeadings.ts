@@ -6,6 +6,7 @@ import sumBy from 'lodash/sumBy';
 import takeWhile from 'lodash/takeWhile';
 import { areMostCells, hasWineryPrefix } from '../columns/cellShapes';
 import { QUANTITY_FIELDS } from '../columns/columnNames';
+import { findCountField } from '../columns/countHeaders';
 import { countFilledCells } from '../tables/findLayout';
 import { parseCount } from '../values/parseValues';
 import { isCategoryText } from '../values/parseWineFacts';
@@ -59,9 +60,9 @@ export function listTotalRows(table: ImportTable): ImportRow[] {
     !lastRow.getCell('vintage') &&
     lastRow.getTitleCells().length === 1 &&
     !YEAR_PATTERN.test(findLabel(lastRow)) &&
-    readCount(lastRow) > MAX_CASE_SIZE &&
+    (readCount(lastRow) > MAX_CASE_SIZE || findCountField(findLabel(lastRow), ['1'])) &&
     2 * readCount(lastRow) === sumBy(otherRows, readCount) &&
-    otherRows.length > MIN_SUMMED_ROW_COUNT;
+    otherRows.length >= MIN_SUMMED_ROW_COUNT;
   return isGrandTotal ? [...totalRows, lastRow] : totalRows;
 }
 
@@ -142,6 +143,9 @@ export function findHeadings(rows: ImportRow[]): Map<ImportRow, HeadingCells> {
   // A list that is divided by headings starts with one. Otherwise these rows are wines.
   const wineRows = rows.filter(row => !headings.has(row) && !unknownRows.has(row));
   const leadingRows = rows.slice(0, Math.max(0, rows.indexOf(wineRows[0])));
+  if (isPlainList && leadingRows.length === 0) {
+    return new Map([...headings].filter(([, cells]) => !cells.region && !cells.grapes));
+  }
   const areWinesDetailed =
     wineRows.some(readCount) ||
     wineRows.every(row => countFilledCells(row.source.cells) >= MIN_WINE_CELL_COUNT);
@@ -155,10 +159,7 @@ export function findHeadings(rows: ImportRow[]): Map<ImportRow, HeadingCells> {
       (areWinesDetailed || isEmphasized || unknownRows.size > 1 || row.getCell('winery'))
     ) {
       headings.set(row, { winery: cleanHeading(text) });
-    } else if (
-      leadingRows.length > 0 &&
-      (isEmphasized || (areWinesDetailed && startsWithUnknown))
-    ) {
+    } else if (leadingRows.length > 0 && (isEmphasized || areWinesDetailed)) {
       headings.set(row, {});
     }
   }

@@ -6,7 +6,7 @@ import truncate from 'lodash/truncate';
 import uniq from 'lodash/uniq';
 import { toColumnKey } from '../../../../../server_core/tables/readTable';
 import { getColumnMeaning, KEYS_BY_FIELD, TITLE_FIELDS, type Field } from '../columns/columnNames';
-import type { Column } from '../columns/column';
+import { getColumnName, type Column } from '../columns/column';
 import { listFieldColumns, mapColumns } from '../columns/mapColumns';
 import { countFilledCells, MISSING_HEADER_MESSAGE } from '../tables/findLayout';
 import type { SourceRow, SourceTable } from '../tables/sourceTable';
@@ -29,7 +29,8 @@ const SOURCE_SIGNATURES: [ImportSource, string[]][] = [
   ['cellartracker', ['iwine', 'mastervarietal', 'beginconsume', 'cscore', 'pscore', 'locale']],
 ];
 
-const PLACEHOLDER_PATTERN = /^(unknown|\(?n\/a\)?|#n\/a|null|nan|\\N|undefined|\[\]|[-–—?/]+)$/i;
+const PLACEHOLDER_PATTERN =
+  /^(unknown|\(?n\/a\)?|#n\/a|null|nan|\\N|undefined|\[\]|[-–—?/]+|[$£€] *-|- *€)$/i;
 const DITTO_PATTERN =
   /^(["”“„〃»^↑]|""|''|,,|-"-|-\/\/-|ditto|dito|idem|id\.|do\.|same|(same )?as above)$/i;
 /** Full-width digits, or the exponent form that a narrow spreadsheet column gives a number. */
@@ -69,10 +70,6 @@ function listSampleRows(rows: SourceRow[]): string[][] {
   const cellRows = rows.filter(row => !row.defect).map(row => row.cells);
   const wideRows = cellRows.filter(cells => countFilledCells(cells) > 1);
   return wideRows.length >= cellRows.length / 3 ? wideRows : cellRows;
-}
-
-function getColumnName({ header, index }: Column): string {
-  return header || `Column ${index + 1}`;
 }
 
 export function describeColumn(column: Column, isCounted: boolean): PreviewColumn {

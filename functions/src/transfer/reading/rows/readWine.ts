@@ -119,9 +119,13 @@ export function readWine(reader: RowReader): FileWine {
   };
 }
 
-/** A year in a date format is the first of January. */
+/** Also parses "c. 2015", "2015?" and "2015er". A year in a date format is the first of January. */
 function parseVintageCell(text: string): Vintage | null {
-  return parseVintage(text.replace(NON_VINTAGE_PATTERN, 'NV').replace(/-01-01$/, ''));
+  return parseVintage(
+    text
+      .replace(NON_VINTAGE_PATTERN, 'NV')
+      .replace(/^(?:ca?\.? ?|[(~])?(\d{4})(?:-01-01|er|[ ?*.()]*)$/, '$1'),
+  );
 }
 
 export function readVintage(reader: RowReader): Vintage {

@@ -7,9 +7,10 @@ import {
   findFieldByStem,
   findKnownField,
   isOtherRaterHeader,
-  isUnusedHeader,
+  isTechnicalHeader,
   removeCountWords,
 } from '../columns/columnKeys';
+import { findCountField } from '../columns/countHeaders';
 import { QUANTITY_FIELDS } from '../columns/columnNames';
 import { parseQuantity } from '../values/parseQuantity';
 import { parseCount, parseSizeMl } from '../values/parseValues';
@@ -23,8 +24,6 @@ interface CountColumn {
   label: string;
 }
 
-const STOCK_LEVEL_PATTERN = /\d|min|max|order|want|need|target|alert|seuil|reserv|soll/i;
-
 function listSizeColumns(columns: CountColumn[]): CountColumn[] {
   const sizeColumns = columns.filter(
     ({ label }) => /\D|^\d{3}$|00$/.test(label) && parseSizeMl(label),
@@ -36,20 +35,20 @@ function listSizeColumns(columns: CountColumn[]): CountColumn[] {
 function listPlaceColumns(columns: CountColumn[], header: string[]): CountColumn[] {
   const knownColumns = columns.filter(({ label }) => isStoragePlace(label));
   const hasQuantity = QUANTITY_FIELDS.some(field => header.map(findKnownField).includes(field));
-  const isOtherPlace = ({ index, header: name }: CountColumn) => {
+  const isOtherPlace = ({ index, header: name, label }: CountColumn) => {
     if (
       findKnownField(name) ||
-      isUnusedHeader(name) ||
+      findFieldByStem(name) ||
       isOtherRaterHeader(name) ||
-      STOCK_LEVEL_PATTERN.test(name)
+      /\d/.test(name)
     ) {
       return false;
     }
+    const field = findCountField(name, ['1']);
     const isBesidePlace = knownColumns.some(column => Math.abs(column.index - index) === 1);
-    const stemField = findFieldByStem(name);
-    return stemField
-      ? stemField === 'quantity'
-      : /\p{L}{3}/u.test(name) && isBesidePlace && !hasQuantity;
+    return field
+      ? field === 'quantity' && label !== name
+      : isBesidePlace && !hasQuantity && /\p{L}{3}/u.test(name) && !isTechnicalHeader(name);
   };
   return uniqBy(
     columns.filter(column => knownColumns.includes(column) || isOtherPlace(column)),

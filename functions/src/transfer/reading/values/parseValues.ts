@@ -93,7 +93,7 @@ function removeSizeName(text: string): string {
 export function parseSizeMl(text: string, defaultUnit?: string): number | null {
   const [, amountText = '', unit] =
     /(?<![\d.,])([\d.,]+) ?(ml|cl|dl|l|oz)/.exec(text.toLowerCase()) ??
-    /^([\d.,]+)$/.exec(removeSizeName(text)) ??
+    /^([\d.,]+)$/.exec(removeSizeName(text.replace(/^\d\d? ?[x×/] ?(?=\d\d|\d[.,])/, ''))) ??
     [];
   const amount = parseDecimal(
     unit === 'ml' ? amountText.replace(/[.,](?=\d{3}$)/, '') : amountText,

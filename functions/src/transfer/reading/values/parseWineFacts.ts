@@ -10,20 +10,20 @@ const TYPE_PRECEDENCE: WineType[] = ['fortified', 'sparkling', 'dessert', 'rose'
 /** Words that name a type in a type column, but not on a label. They match normalized text. */
 const TYPE_COLUMN_PATTERNS: Record<WineType, RegExp> = {
   fortified:
-    /\b(spirits?|distilled|liqueur|vermouth|vdn|mute|versterkte?|portvin|portwein|hedvin|hetvin|sterkvin|starkvin)\b/,
+    /\b(spirits?|distilled|liqueur|vermouth|vdn|mute|versterkte?|portvin|portwein|hedvin|hetvin|sterkvin|starkvin|porto|madeira|tawny|jerez)\b/,
   sparkling:
-    /\b(mo?usser[ae]nde?|bobler|bubbels?|bubbel|schuimwijn|escumos|kuohuviini|freydivin)\b/,
+    /\b(mo?usser[ae]nde?|bobler|bubbels?|bubbel|schuimwijn|escumos|kuohuviini|freydivin|spark(ler)?|spk|champ|bulle|schaum|pet nat)\b/,
   dessert:
-    /\b(moelleux|liquoreux|passito|dessertvin|jalkiruokaviini)\b|^(sweet|doux|dolce|dulce|doce|zoet|sott)$/,
-  rose: /\b(rosevin|rosewijn|roseeviini|roseviini)\b|^(rs|rse)$/,
+    /\b(moelleux|liquoreux|passito|dessertvin|jalkiruokaviini|sticky|ice ?wine|late harvest)\b|^(sweet|suss|sod|doux|dolce|dulce|doce|zoet|sott)$/,
+  rose: /\b(rosevin|rosewijn|roseeviini|roseviini)\b|^(ro|rs|rse|rosa)$/,
   white:
-    /\b(orange|amber|skin contact|witte|wit|hvid|hvidvin|hvit|hvitvin|vitt?|vittvin|valkoviini|valko)\b|^(w|ww|b|bl|blc|bco)$/,
-  red: /\b(rode|rod|rodt|rodvin|rott|punaviini|puna|raudvin)\b|^(r|rw|rg|rge|t|tto)$/,
+    /\b(orange|amber|skin contact|witte|wit|hvid|hvidvine?|vita|hvit|hvitvin|vitt?|vittvin|valkoviini|valko)\b|^(w|wh|wht|ww|b|bl|blc|bco)$/,
+  red: /\b(rode|rod|rodt|rodvine?|roda|rott|punaviini|puna|raudvin)\b|^(r|rw|rg|rge|t|tto)$/,
 };
 
 /** Words of a heading such as "Other Italian reds" that name no category. */
 const HEADING_FILLER_PATTERN =
-  /^(wines?|vins?|weine?|vin[io]s?|vinhos?|wijn(en)?|vine|viner|others?|misc|autres?|divers|sonstige|altri|otros|overige|my|mes|og|och|(north|south)(ern)?|nord|sud)$/;
+  /^(wines?|vins?|weine?|vin[io]s?|vinhos?|wijn(en)?|vine|viner|others?|misc|autres?|divers|sonstige|altri|otros|overige|my|mes|og|och|(north|south)(ern)?|nord|sud|blends?|dry|trocken|secs?)$/;
 const MAX_CATEGORY_LENGTH = 60;
 const CLASSIFICATION_GROUPS = ['aging', 'ripeness', 'rank'];
 

@@ -12,18 +12,18 @@ const STATUS_PATTERNS = {
   inStock:
     /^((in|en|im|op) (the )?(stock|cellar|bond|storage|cave|keller|cantina|bodega|kelder|voorraad)|cellared|stored|unopened)$/,
   ordered:
-    /^(pending|on order|ordered|pre ?(order|arrival)\w*|in transit|awaiting( \w+)?|not (yet )?(delivered|arrived|shipped)|undelivered|futures?\b|en primeur|(en )?commandee?s?|bestellt|subskription|ordinato|pedido|encomendado|besteld|voorinschrijving|bestilt|bestalld)/,
+    /^(pending|on order|ordered|pre ?(order|arrival)\w*|in transit|awaiting( \w+)?|not (yet )?(delivered|arrived|shipped)|undelivered|futures?\b|backorder(ed)?|allocated|incoming|a livrer|(en )?primeur|(en )?commandee?s?|bestellt|subskription|ordinato|pedido|encomendado|besteld|voorinschrijving|bestilt|bestalld)/,
   cancelled:
     /^(cancell?ed|refunded|returned|void|annulee?|storniert|annullat[ao]|cancelad[ao]|geannuleerd)\b/,
   consumed:
-    /^(already |all |deja |wines |bottles |vins |bouteilles )?(consumed|dr[au]nk|finished|empty|gone|sold|gifted|(given|gave)( away)?|out of stock|none left|enjoyed|used|depleted|removed|deleted|trash|broken|corked|spoiled|archiv\w*|histor(y|ique|ie)|bue?s?|consommee?s?|terminee?s?|epuisee?s?|vendue?s?|offerte?s?|donnee?s|cassee?s?(?<!casse)|regala[dt][aeio]s?|oferecid[ao]s?|weggegeven|verkocht|solgt|(aus)?getrunken\w*|leer|verkauft|verschenkt|bevut[aeio]|finit[aeio]|esaurit[aeio]|vendut[aeio]|bebid[ao]s?|consumid[ao]s?|agotad[ao]s?|esgotad[ao]s?|vendid[ao]s?|(op)?gedronken|leeg|op$|drukket|(ur|upp)?druck(en|et|na)|slut|juotu)\b/,
-  opened: /^(opened|tasted|tried|ouverte?s?|geoffnet)\b/,
+    /^(already |all |deja |wines |bottles |vins |bouteilles )?(consumed|dr[au]nk|finished|empty|gone|sold|gifted|(given|gave)( away)?|out of stock|none left|enjoyed|used|depleted|done|dumped|poured out|lost|missing|traded|donated|no longer( \w+)?|not in (stock|cellar)|inactive|unavailable|gift given|vide|finie?s?|plus en (stock|cave)|weg|(aufge|ver)braucht|konsumiert|(termina|consuma)t[aeio]|(acaba|termina|toma)d[ao]s?|tomt|removed|deleted|trash|broken|corked|spoiled|archiv\w*|histor(y|ique|ie)|bue?s?|consommee?s?|terminee?s?|epuisee?s?|vendue?s?|offerte?s?|donnee?s|cassee?s?(?<!casse)|regala[dt][aeio]s?|oferecid[ao]s?|weggegeven|verkocht|solgt|(aus)?getrunken\w*|leer|verkauft|verschenkt|bevut[aeio]|finit[aeio]|esaurit[aeio]|vendut[aeio]|bebid[ao]s?|consumid[ao]s?|agotad[ao]s?|esgotad[ao]s?|vendid[ao]s?|(op)?gedronken|leeg|(op|uit|(stock |gift )?out|sortie?s?)$|drukket|(ur|upp)?druck(en|et|na)|slut|juotu)\b/,
+  opened: /^(opened|tasted|tried|ouverte?s?|degustee?s?|geoffnet|apert[ao]|abiert[ao])\b/,
   wishList:
-    /^(wish( ?list)?|to (buy|try)|want(ed| to (buy|try))?|shopping( list)?|a acheter|envies|souhaits|wunsch(liste)?|einkaufsliste|da comprare|desideri|por comprar|deseos|desejos|verlanglijst|wensen|onske(list[ae])?)/,
+    /^(wish( ?list)?|to (buy|try)|want(ed| to (buy|try))?|looking for|shopping( list)?|a acheter|envies|souhaits|wunsch(liste)?|einkaufsliste|da comprare|desideri|por comprar|deseos|desejos|verlanglijst|wensen|onske(list[ae])?)/,
   purchased:
     /^(bought|buy|purchase[ds]?|add(ed)?|acquired|(gift )?received|(stock )?in|opening (stock|balance)|achats?|achetee?s?|entrees?|(ein)?kaufe?|gekauft|(zu|ein)gange?|acquist[io]|carico|entrat[ae]|compras?|entradas?|gekocht|(aan|in)ko(op|pen)|(ind)?kobt?|kjopt?|(in)?kopt?)$/,
   withdrawn:
-    /^(drink|consume|consumption|open|remove|sales?|sell|withdraw(n|als?)|(stock |gift )?out|gift given|sorties?|consommations?|ventes?|(ab|aus)gange?|entnahmen?|verbrauch|verkauf|scarico|uscit[ae]|consum[io]s?|salidas?|saidas?|uit|verbruik|uttag|forbru[gk])$/,
+    /^(drink|consume|consumption|open|remove|sales?|sell|withdraw(n|als?)|consommations?|ventes?|(ab|aus)gange?|entnahmen?|verbrauch|verkauf|scarico|uscit[ae]|consum[io]s?|salidas?|saidas?|verbruik|uttag|forbru[gk])$/,
 };
 const STATUSES = Object.keys(STATUS_PATTERNS) as StockStatus[];
 const HEADING_FILLER_PATTERN =
@@ -38,10 +38,10 @@ const EMPTY_SLOT_PATTERN =
   /^(|x|(empty|free|vide|libre|leer|frei|vuoto|vacio|vazio|leeg)( slot)?)$/;
 
 const ACCESSORY_PATTERN =
-  /\b(delivery|shipping|postage|carriage|discount|voucher|gift (box|card|wrap|bag)|glass(es)?$|glasses|corkscrew|decanter$|(storage|membership|handling) (fee|charge)s?|frais de|livraison|remise|verres|tire bouchon|versand\w*|rabatt|gutschein|pfand|glaser$|spedizione|sconto|gastos de|descuento|verzendkosten|korting|fra[gk]t)\b|^(vat|tax|duty|tva|mwst|iva|btw)( \d\d)?$/;
+  /\b(delivery|shipping|postage|carriage|discount|voucher|glass(es)?$|glasses|corkscrew|decanter$|(storage|membership|handling) (fee|charge)s?|frais de|livraison|remise|verres|tire bouchon|versand\w*|rabatt|gutschein|pfand|glaser$|spedizione|sconto|gastos de|descuento|verzendkosten|korting|fra[gk]t)\b|^gift (box|card|wrap|bag)|^(vat|tax|duty|tva|mwst|iva|btw)( \d\d)?$/;
 
 const TOTAL_WORD_SOURCE =
-  '(grand |sub ?|sous )?(totals?|totaux|totales?|totali|totais|totaal|totalt|sum|somme|(zwischen)?summe|summa|gesamt\\w*|insgesamt|ergebnis|i alt|yhteensa)';
+  '(grand |sub ?|sous )?(totals?|totaux|totales?|totali|totais|tot|sum+a|som+a|ialt|average|moyenne|totaal|totalt|sum|somme|(zwischen)?summe|gesamt\\w*|insgesamt|ergebnis|i alt|yhteensa)';
 const TOTAL_PATTERN = new RegExp(`^${TOTAL_WORD_SOURCE}\\b|\\b${TOTAL_WORD_SOURCE}$`);
 const TOTAL_OBJECT_PATTERN =
   /\b(\d+|de|des|in|number of|no of|aantal|antal|antall|anzahl|general|bottles|wines|value|cost|spent|stock|cellar|bouteilles|cave|flaschen|bottiglie|botellas|garrafas|flessen|flask[eo]r)\b/g;

@@ -1,0 +1,71 @@
+import { areBottleCounts, areMostCells, areQuantities, isCount } from './cellShapes';
+import {
+  findFieldByStem,
+  findKnownField,
+  isTechnicalHeader,
+  listHeaderWords,
+  toSpreadsheetKey,
+} from './columnKeys';
+import { KEYS_BY_FIELD, type Field } from './columnNames';
+
+// Each pattern matches the words of a header, in the languages of `columnNames.ts`.
+
+const COUNT_PATTERN = new RegExp(
+  `\\b(${KEYS_BY_FIELD.quantity.join('|')}|nb|nbre?|nombre|qtes|pcs|pieces|cols|exemplaires|stck|pz|ctd|unid|hoeveelheid|maengde)\\b|how many|(qu|c)anti[td]|(an|flaschen)zahl|menge\\b|bestand|a+ntal|pullo|^(btl|bt|fl|q|st|ud|un)$`,
+);
+/** The first match counts. */
+// prettier-ignore
+const ROLE_PATTERNS: [Field, RegExp][] = [
+  ['purchasedQuantity', /\b(ini[tcz]ial|orig|opening|start|anfang|depart|begin)/],
+  ['remainingQuantity', /\b(remain|left|closing|final|on hand|owned|un(opened|drunk)|availab|balance|current|still|h[eo]ld(ings?)?$|have$|now$|[qs]oh$|to drink$|cellared|(in|en|im|auf|op|pa|i) (stock|cellar|cave|keller|lager|cantina|bodega|kelder|voorraad)|rest(e|\b|an|menge)|solde|dispo|actu[ae]l|aktuell|ubrig|verbleib|vorrat|noch|ist\b|riman|residu|attuale|giacenz|scorta|qued|existenc|estoque|sobra|over$|tilbage|igjen|kvar|aterst)|saldo|beholdning/],
+  ['consumed', /\b(dr[au]nk|cons\b|conso|consum|opened|used|taken|gone|out\b|sold|gifted|given|removed|bue?s?\b|ouvert|sorti|vendu|getrunken|konsum|geleert|verbra?u|ve?rkauf|(ab|aus)gang|entn[ao]|bevut|apert|scaric|uscit|bebid|abiert|sal?ida|regala|gedronken|drukket|uttag)|druck(en|na)/],
+  ['pending', /\b(on order|ordered|pending|command|bestel)/],
+  ['purchasedQuantity', /\b(bought|purchas|received|acqui|added|ach[ae]t|entr[ae]|caric|compra|(zu|ein)gang)|kauf|koch?t|koop|k[oj]+[bp]t/],
+];
+const TOTAL_PATTERN = /tota+l|gesamt/;
+/** A level to reorder at, or a number of years. */
+const NOT_STOCK_PATTERN =
+  /\b(min|max|reorder|target|alert|seuil|soll|wanted|needed|years|ans|jahre)\b/;
+/** Headers of a quantity, but also of a row number, a size or a price. */
+const AMBIGUOUS_KEY_TESTS = new Map([
+  ...['number', 'bottle', 'bouteille', 'flasche'].map(key => [key, areQuantities] as const),
+  ...['amount', 'total'].map(key => [key, areBottleCounts] as const),
+]);
+/** These headers have another meaning above counts: "Bought", "In cellar", "Nombre". */
+const OVERRULED_FIELDS: (Field | undefined)[] = [
+  undefined,
+  'purchaseDate',
+  'consumed',
+  'drinkWindow',
+  'drinkBy',
+  'location',
+  'name',
+  'winery',
+];
+
+/** Reads the header of a column of whole numbers. Returns undefined unless they can be bottles. */
+export function findCountField(header: string, samples: string[]): Field | 'ignored' | undefined {
+  if (!areMostCells(samples, isCount) || isTechnicalHeader(header)) {
+    return undefined;
+  }
+  const testCells = AMBIGUOUS_KEY_TESTS.get(toSpreadsheetKey(header));
+  if (testCells) {
+    return testCells(samples) ? 'totalQuantity' : 'ignored';
+  }
+  const text = listHeaderWords(header).join(' ');
+  const knownField = findKnownField(header);
+  if (
+    !OVERRULED_FIELDS.includes(knownField ?? findFieldByStem(header)) ||
+    NOT_STOCK_PATTERN.test(text)
+  ) {
+    return undefined;
+  }
+  const roleField = ROLE_PATTERNS.find(([, pattern]) => pattern.test(text))?.[0];
+  if (COUNT_PATTERN.test(text)) {
+    return roleField ?? (TOTAL_PATTERN.test(text) ? 'totalQuantity' : 'quantity');
+  }
+  if (knownField === 'purchaseDate') {
+    return 'purchasedQuantity';
+  }
+  return areBottleCounts(samples) ? roleField : undefined;
+}
