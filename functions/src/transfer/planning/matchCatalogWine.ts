@@ -2,10 +2,12 @@ import { estimateWine } from '@corklight/core/knowledge/estimateWine';
 import { findFieldTerms } from '@corklight/core/knowledge/findWineTerms';
 import { FUNCTION_WORDS, TRADE_WORDS } from '@corklight/core/names/genericWords';
 import { containsPhrase } from '@corklight/core/text';
+import memoize from 'lodash/memoize';
 import sortBy from 'lodash/sortBy';
 import uniq from 'lodash/uniq';
 import xor from 'lodash/xor';
 import { appendToGroup } from '../../../../server_core/appendToGroup';
+import { hashText } from '../../../../server_core/hashText';
 import type { CatalogIndex } from '../../catalog/catalogIndex';
 import { getWineIndex } from '../../matching/wineIndex';
 import { getWineMatcher } from '../../matching/wineMatcher';
@@ -19,6 +21,7 @@ type CatalogEntry = CatalogEntries[number];
 
 /** The matcher can drop or expand numbers and shorter tokens. */
 const WORD_PATTERN = /^[a-z]{5,}$/;
+const MAX_CACHED_MATCH_COUNT = 100_000;
 
 /** A match accounts for every word, so one unknown word spares all queries for most private wines. */
 function hasUnknownWord({ wineryName, shortName }: FileWine, entries: CatalogEntries): boolean {
@@ -40,8 +43,7 @@ function isSiblingOfOtherType(fileWine: FileWine, wine: CatalogEntry): boolean {
   return omitsType && (estimateWine(fileWine).type ?? wine.type) !== wine.type;
 }
 
-/** Returns the catalog wine that `fileWine` surely is. */
-export function matchCatalogWine(fileWine: FileWine, entries: CatalogEntries) {
+function findMatch(fileWine: FileWine, entries: CatalogEntries) {
   if (hasUnknownWord(fileWine, entries)) {
     return undefined;
   }
@@ -61,6 +63,24 @@ export function matchCatalogWine(fileWine: FileWine, entries: CatalogEntries) {
     }
   }
   return undefined;
+}
+
+const getMatchCache = memoize(
+  (_entries: CatalogEntries) => new Map<string, CatalogEntry | undefined>(),
+);
+getMatchCache.cache = new WeakMap();
+
+/** Returns the sure match of `fileWine`. Cached, since each answer and commit plans a file again. */
+export function matchCatalogWine(fileWine: FileWine, entries: CatalogEntries) {
+  const cache = getMatchCache(entries);
+  const key = hashText(JSON.stringify(fileWine));
+  if (!cache.has(key)) {
+    if (cache.size >= MAX_CACHED_MATCH_COUNT) {
+      cache.clear();
+    }
+    cache.set(key, findMatch(fileWine, entries));
+  }
+  return cache.get(key);
 }
 
 /** The words of `name` besides those for the producer, origin, color and grapes of `wine`. */

@@ -52,6 +52,7 @@ const NAME_WORDS = createWordSet('name nom nome nombre naam navn namn');
 const COUNT_WORDS = createWordSet(
   'qty quantity count number num no n nr bottles btls nb nbr nbre nombre qte quantite bouteilles btles anzahl anz flaschen numero bottiglie cantidad botellas quantidade garrafas aantal flessen antal antall flasker flaskor',
 );
+const NUMBER_WORDS = createWordSet('number num no n nr nummer numero');
 const DATE_WORDS = createWordSet('date datum data fecha dato');
 const OWNER_WORDS = createWordSet(
   'my me your our own user personal moi ich io yo ik ma mon mes perso personnelle personnel mein meine eigene personliche mio mia personale mi minha meu pessoal mijn eigen min mitt mine egen oma',
@@ -97,7 +98,8 @@ const STEM_PATTERNS: [Field, RegExp][] = [
   ['casePrice', new RegExp(`^(?=.*(${PRICE_SOURCE})).*${CASE_SOURCE}`)],
   ['caseSize', new RegExp(`${COUNT_SOURCE}.*${CASE_SOURCE}`)],
   ['price', new RegExp(PRICE_SOURCE)],
-  ['purchaseDate', /purchas|bought|acqui|achat|kauf|compra|aankoop|kobs|kjop|inkop|osto/],
+  ['purchaseDate', /purchas|bought|\bbuy (date|at)|acqui|achat|kauf|compra|aankoop|kobs|kjop|inkop|osto/],
+  ['store', /\bbuy (location|place|from)|^source$/],
   ['tastingNote', /(tast|degust|verkost|cata|prova|proef|sma[gk]).*(not|comm)|^(not|comm).*(degust|cata|prova)/],
   ['tastingDate', /tast(ed|ing)|degust|verkost|probiert|\bcata\b|prova|proef|smagt|smakt/],
   ['rating', /^out of \d+$|rating|score|points|bewertung|punkte|punteggio|puntuacion|betyg/],
@@ -187,13 +189,19 @@ export function toSpreadsheetKey(header: string): string {
   const words = listHeaderWords(name).filter(
     word => !FILLER_WORDS.has(word) && !OWNER_WORDS.has(word),
   );
+  if (words.length > 0 && words.every(word => NUMBER_WORDS.has(word)) && !isBottleHeader(name)) {
+    return 'number';
+  }
   const joinWordsExcept = (omittedWords: Set<string>) =>
     words.filter(word => !omittedWords.has(word)).join('');
   const candidateKeys = [
     words.join(''),
     joinWordsExcept(NAME_WORDS),
     words.length > 0 ? joinWordsExcept(COUNT_WORDS) || 'quantity' : '',
-    ...name.split(/[/&+]| - /).map(toColumnKey),
+    ...name
+      .split(/[/&+]| - /)
+      .map(toColumnKey)
+      .filter((part, index) => index === 0 || !isBottleHeader(part)),
   ];
   return candidateKeys.find(candidate => FIELDS_BY_KEY.has(candidate)) ?? key;
 }

@@ -17,6 +17,7 @@ export interface Sheet {
 }
 
 const KEY_FIELDS: Field[] = [...TITLE_FIELDS, 'vintage'];
+const VERSION_NAME_PATTERN = /20\d\d|\(\d\)|\b([ck]op(y|ie|ia)|old|backup|ancien(ne)?|alt|oud)\b/i;
 const MIN_REPEATED_WINE_SHARE = 0.5;
 
 function listFields({ tables }: Sheet): Field[] {
@@ -29,10 +30,10 @@ function preferSheets(sheets: Sheet[], isPreferred: (sheet: Sheet) => boolean): 
   return preferredSheets.length > 0 ? preferredSheets : sheets;
 }
 
-function listWineKeys({ tables }: Sheet): string[] {
+function listWineKeys({ tables }: Sheet, keyFields: Field[]): string[] {
   return tables.flatMap(({ header, rows }) => {
     const fields = header.map(findKnownField);
-    const indexes = KEY_FIELDS.map(field => fields.indexOf(field));
+    const indexes = keyFields.map(field => fields.indexOf(field));
     return rows.map(({ cells }) => normalizeText(indexes.map(index => cells[index]).join(' ')));
   });
 }
@@ -41,8 +42,11 @@ function listWineKeys({ tables }: Sheet): string[] {
 function dropRepeatedSheets(sheets: Sheet[]): Sheet[] {
   const seenKeys = new Set<string>();
   const isPartition = sheets.every(({ name }) => isStoragePlace(name) || isCategoryText(name));
+  // Two places can hold the same wines, but rarely in the same numbers.
+  const hasVersions = sheets.some(({ name }) => VERSION_NAME_PATTERN.test(name));
+  const keyFields = hasVersions ? KEY_FIELDS : [...KEY_FIELDS, ...QUANTITY_FIELDS];
   return sheets.filter(sheet => {
-    const keys = isPartition ? [] : listWineKeys(sheet).filter(Boolean);
+    const keys = isPartition ? [] : listWineKeys(sheet, keyFields).filter(Boolean);
     const isRepeated = meanBy(keys, key => seenKeys.has(key)) >= MIN_REPEATED_WINE_SHARE;
     keys.forEach(key => seenKeys.add(key));
     return !isRepeated;

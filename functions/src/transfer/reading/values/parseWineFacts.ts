@@ -12,7 +12,7 @@ const TYPE_COLUMN_PATTERNS: Record<WineType, RegExp> = {
   fortified:
     /\b(spirits?|distilled|liqueur|vermouth|vdn|mute|versterkte?|portvin|portwein|hedvin|hetvin|sterkvin|starkvin|porto|madeira|tawny|jerez)\b/,
   sparkling:
-    /\b(mo?usser[ae]nde?|bobler|bubbels?|bubbel|schuimwijn|escumos|kuohuviini|freydivin|spark(ler)?|spk|champ|bulle|schaum|pet nat)\b/,
+    /\b(mo?usser[ae]nde?|bobler|bubbels?|bubbel|schuimwijn|escumos|kuohuviini|freydivin|spark(ler)?|spk|champ|bulle|eff|schaum|pet nat)\b/,
   dessert:
     /\b(moelleux|liquoreux|passito|dessertvin|jalkiruokaviini|sticky|ice ?wine|late harvest)\b|^(sweet|suss|sod|doux|dolce|dulce|doce|zoet|sott)$/,
   rose: /\b(rosevin|rosewijn|roseeviini|roseviini)\b|^(ro|rs|rse|rosa)$/,
