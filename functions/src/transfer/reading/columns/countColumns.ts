@@ -10,7 +10,6 @@ import {
 import { assignField, findColumn, getColumnName, listColumns, type Column } from './column';
 import { QUANTITY_FIELDS } from './columnNames';
 
-const MAX_ABBREVIATION_LENGTH = 3;
 const MAX_SCALE_VALUE = 5;
 const MAX_TERM_COUNT = 4;
 const OTHER_NUMBER_PATTERN =
@@ -54,7 +53,7 @@ function hasRangeOfCounts(samples: string[]): boolean {
   );
 }
 
-/** Among known headers, an unknown word above 2 to 5 is more likely a scale than a count. */
+/** In a dated log, an unknown word above 1 to 5 is more likely a scale than a count. */
 function inferQuantity(columns: Column[], areHeadersKnown: boolean): void {
   const unknownColumns = columns.filter(column => !column.field);
   const candidates = unknownColumns.filter(canBeCounts);
@@ -62,12 +61,8 @@ function inferQuantity(columns: Column[], areHeadersKnown: boolean): void {
   const hasScoreColumns =
     candidates.filter(({ samples }) => areMostCells(samples, isScore)).length > 1;
   const isStockList = !findColumn(columns, 'date', 'tastingNote');
-  const canBeQuantity = ({ key, samples }: Column) =>
-    !areHeadersKnown ||
-    hasRangeOfCounts(samples) ||
-    (!hasScoreColumns &&
-      (key.length <= MAX_ABBREVIATION_LENGTH ||
-        (isStockList && samples.includes('1') && samples.some(cell => Number(cell) > 1))));
+  const canBeQuantity = ({ samples }: Column) =>
+    !areHeadersKnown || hasRangeOfCounts(samples) || (isStockList && !hasScoreColumns);
   assignField(
     unknownColumns.find(({ samples }) => areSignedCounts(samples)) ??
       candidates.find(canBeQuantity),

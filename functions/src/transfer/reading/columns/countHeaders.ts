@@ -11,7 +11,7 @@ import { KEYS_BY_FIELD, type Field } from './columnNames';
 // Each pattern matches the words of a header, in the languages of `columnNames.ts`.
 
 const COUNT_PATTERN = new RegExp(
-  `\\b(${KEYS_BY_FIELD.quantity.join('|')}|nb|nbre?|nombre|qtes|pcs|pieces|cols|exemplaires|stck|pz|ctd|unid|hoeveelheid|maengde)\\b|how many|(qu|c)anti[td]|(an|flaschen)zahl|menge\\b|bestand|a+ntal|pullo|^(btl|bt|fl|q|st|ud|un)$`,
+  `\\b(${KEYS_BY_FIELD.quantity.join('|')}|nb|nbre?|nombre|qtes|pcs|pieces|cols|exemplaires|stck|pz|ctd|unid|hoeveelheid|maengde)\\b|how many|bottle amount|(qu|c)anti[td]|(an|flaschen)zahl|menge\\b|bestand|a+ntal|pullo|^(btl|bt|fl|q|st|ud|un)$`,
 );
 /** The first match counts. */
 // prettier-ignore

@@ -45,7 +45,7 @@ const WINDOW_START_KEYS = 'from start de debut min von ab dal desde van vanaf fr
 const WINDOW_END_KEYS = 'to until by a fin max jusqua bis al hasta ate tot til till'.split(' ');
 /** French, German, Spanish and Portuguese for a score. */
 const SCORE_KEYS = ['note', 'nota', 'classificacao'];
-const STOCK_FLAG_PATTERN = /^(stock|active|present|available|have|still\w+)$/;
+const STOCK_FLAG_PATTERN = /^(is)?(stock|active|present|available|have|still\w+)$/;
 const TEXT_FIELDS: Field[] = ['winery', 'type', 'grapes', 'country', 'region', 'appellation'];
 const KEYS_BY_STATUS: Partial<Record<StockStatus, string>> = {
   consumed: 'consumed',
@@ -92,7 +92,7 @@ function resolveAmbiguousKey(key: string, samples: string[]): string {
     return 'drinkby';
   }
   const isStockKey = field === 'remainingQuantity' || STOCK_FLAG_PATTERN.test(key);
-  if (isStockKey && areMostCells(samples, isBoolean)) {
+  if (isStockKey && (/^(is|active)/.test(key) || areMostCells(samples, isBoolean))) {
     return 'isinstock';
   }
   if ((field === 'region' || field === 'status') && areMostCells(samples, isCountry)) {

@@ -75,7 +75,7 @@ function detectScoreAuthor(table: ImportTable, fileKind: FileKind, answers: Impo
 }
 
 function detectSizeUnit(header: string): string | undefined {
-  return /\b(ml|cl|l)(it(er|re|ro)s?)?\b/.exec(normalizeText(header))?.[1];
+  return /\b(ml|cl|dl|l)(it(er|re|ro)s?)?\b/.exec(normalizeText(header))?.[1];
 }
 
 /** `isAmbiguous` marks ratings or dated notes without quantities, which can be of either kind. */

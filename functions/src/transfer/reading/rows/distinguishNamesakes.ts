@@ -53,7 +53,8 @@ export function distinguishNamesakes(rowWines: RowWine[]): void {
     const groups = new Map<string, RowWine[]>();
     for (const rowWine of candidates) {
       const { wineryName, name, type } = rowWine.wine;
-      appendToGroup(groups, `${wineryName}\n${name}\n${type}`.toLowerCase(), rowWine);
+      const color = type && isWineColor(type) ? type : '';
+      appendToGroup(groups, `${wineryName}\n${name}\n${color}`.toLowerCase(), rowWine);
     }
     const sharedGroups = [...groups.values()].filter(group => group.length > 1);
     for (const namesakes of sharedGroups.map(group => group.filter(readFact))) {

@@ -82,6 +82,7 @@ function listSubtotalHeadings(rows: ImportRow[]): ImportRow[] {
   let groupCount = 0;
   for (const row of rows.toReversed()) {
     const isCandidate =
+      readCount(row) >= groupCount &&
       !row.getCell('vintage') &&
       row.source.cells.filter(cell => /^\D*\p{L}/u.test(cell)).length === 1 &&
       isCategoryText(findLabel(row));

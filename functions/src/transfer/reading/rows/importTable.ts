@@ -4,6 +4,7 @@ import intersection from 'lodash/intersection';
 import mapValues from 'lodash/mapValues';
 import truncate from 'lodash/truncate';
 import uniq from 'lodash/uniq';
+import { memoizeByKey } from '../../../../../server_core/memoizeByKey';
 import { toColumnKey } from '../../../../../server_core/tables/readTable';
 import { getColumnMeaning, KEYS_BY_FIELD, TITLE_FIELDS, type Field } from '../columns/columnNames';
 import { getColumnName, type Column } from '../columns/column';
@@ -21,6 +22,8 @@ export interface ImportTable {
   hasField(field: Field): boolean;
   /** The header of the field's first column as written, or an empty string. */
   getHeader(field: Field): string;
+  /** The field's parsed values, by their text. */
+  getParsedValues(field: Field): Map<string, unknown>;
 }
 
 const SOURCE_SIGNATURES: [ImportSource, string[]][] = [
@@ -121,6 +124,7 @@ export function createImportTable(
     columns,
     columnsByField,
     hasField,
+    getParsedValues: memoizeByKey(() => new Map()),
     getHeader: field => columnsByField[field].map(getColumnName)[0] ?? '',
   };
 }

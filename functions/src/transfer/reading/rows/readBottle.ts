@@ -75,13 +75,13 @@ function readAmount(reader: RowReader, field: Field): number | null {
 
 /** Without a case size, the price of a case stays in the note. */
 function readPriceFromCase(reader: RowReader): number | null {
-  return reader.readValue('casePrice', text =>
+  return reader.readRowValue('casePrice', text =>
     divideAmount(parsePrice(text), findCaseSize(reader)),
   );
 }
 
 function readPriceFromTotal(reader: RowReader): number | null {
-  return reader.readValue('totalPrice', text => {
+  return reader.readRowValue('totalPrice', text => {
     const bottles = countBottles(reader);
     return divideAmount(parsePrice(text), 'count' in bottles ? Math.abs(bottles.count) : null);
   });

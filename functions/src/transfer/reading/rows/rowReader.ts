@@ -28,7 +28,18 @@ export class RowReader {
     this.nameCell = splitNameCell(row, format);
   }
 
+  /** Parses each distinct cell of a file once, so `parseText` must not depend on the row. */
   readValue<Value>(field: Field, parseText: (text: string) => Value | null): Value | null {
+    return this.readRowValue(field, text => {
+      const values = this.table.getParsedValues(field);
+      if (!values.has(text)) {
+        values.set(text, parseText(text));
+      }
+      return values.get(text) as Value | null;
+    });
+  }
+
+  readRowValue<Value>(field: Field, parseText: (text: string) => Value | null): Value | null {
     const text = this.row.getCell(field);
     const value = text ? parseText(text) : null;
     if (text && value === null) {
