@@ -65,6 +65,7 @@ const QUALITIES = {
 };
 /** One edit leaves the first or the last `AFFIX_LENGTH` letters intact. */
 const AFFIX_LENGTH = 2;
+const MAX_CACHED_TOKEN_COUNT = 10_000;
 const MIN_PART_LENGTH = 2;
 /** A final "e" is usually silent, so its loss is a misspelling. */
 const FINAL_VOWEL_PATTERN = /[aio]$/;
@@ -163,10 +164,11 @@ export function createSpeller({
 }: Vocabulary): Speller {
   const knownWords = new Set([...words, ...getTermTokens(), ...listGenericWords()]);
   const isKnown = (token: string) => knownWords.has(token);
+  const correctionsByToken = new Map<string, Correction[]>();
   const getCandidateFinder = once(() => createCandidateFinder([...knownWords]));
   const getKnownSoundKeys = memoize(listSoundKeys);
 
-  function listCorrections(token: string): Correction[] {
+  function findCorrections(token: string): Correction[] {
     // Bin 128 is not a typo of Bin 28.
     if (
       token.length < MIN_CORRECTED_LENGTH ||
@@ -181,6 +183,16 @@ export function createSpeller({
       return rateCorrection(token, word, sharedKey) ?? [];
     });
     return orderBy(corrections, ['quality', ({ word }) => getFrequency(word)], ['desc', 'desc']);
+  }
+
+  /** An import repeats a producer's name in many rows. */
+  function listCorrections(token: string): Correction[] {
+    if (correctionsByToken.size >= MAX_CACHED_TOKEN_COUNT) {
+      correctionsByToken.clear();
+    }
+    const corrections = correctionsByToken.get(token) ?? findCorrections(token);
+    correctionsByToken.set(token, corrections);
+    return [...corrections];
   }
 
   function splitToken(token: string, partCount: number): string[] | undefined {

@@ -1,5 +1,5 @@
 import { formatCount } from '@corklight/core/text';
-import { TIER_LABELS, type Tier } from '@corklight/core/tiers';
+import { TIER_LABELS, TIER_THRESHOLDS, type Tier } from '@corklight/core/tiers';
 import { useEffect } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { getDevice } from '../../device/deviceRegistry';
@@ -35,8 +35,10 @@ export function PromotionDialog({ tier, triedCount, onClose }: PromotionDialogPr
             {title}
           </AppText>
           <AppText isCentered>
-            That’s {formatCount(triedCount, 'different wine')} tried. Your food pairings and your
-            sommelier now go a step deeper.
+            {/* A restored tier can be above the count. */}
+            {triedCount >= TIER_THRESHOLDS[tier] &&
+              `That’s ${formatCount(triedCount, 'different wine')} tried. `}
+            Your food pairings and your sommelier now go a step deeper.
           </AppText>
           <Button label="Cheers" onPress={onClose} />
         </Card>
