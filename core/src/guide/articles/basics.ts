@@ -56,9 +56,9 @@ export const BASICS_ROWS: ArticleRow[] = [
       'Even Merlot’s poor image is only fashion, helped by the film Sideways. If someone sneers, “it’s what I enjoy” is a complete answer. Professionals hear every order, and think nothing of yours.',
     ],
     phrasings:
-      'is it bad that I only like sweet wine|is it embarrassing to like cheap wine|is rosé only for women|can a man order rosé or white|will people judge me for drinking Moscato or White Zinfandel|my friend is a wine snob and mocks what I drink|is sweet wine lower quality or just for beginners|does liking it make me basic|why do people look down on Merlot|why are wine people so pretentious|can I drink rosé in winter or red in summer|is Moscato real wine|people roll their eyes or make fun of me for what I order|is it weird for a guy to drink pink wine|is rosé just for girls|is it OK that I prefer the cheap stuff|my friends laugh at my taste|is sweet wine for amateurs|why does everyone hate Merlot or Chardonnay|is Merlot or Sherry only for old people|why does wine have so many rules',
+      'is it bad that I only like sweet wine|is it embarrassing to like cheap wine|is rosé only for women|can a man order rosé or white|will people judge me for drinking Moscato or White Zinfandel|my friend is a wine snob and ridicules what I drink|is sweet wine lower quality or just for beginners|does liking it make me basic|why do people look down on Merlot|why are wine people so pretentious|can I drink rosé in winter or red in summer|is Moscato real wine|people roll their eyes or make fun of me for what I order|is it weird for a guy to drink pink wine|is rosé just for girls|is it OK that I prefer the cheap stuff|my friends laugh at my taste|is sweet wine for amateurs|why does everyone hate Merlot or Chardonnay|is Merlot or Sherry only for old people|why does wine have so many rules',
     keywords:
-      'snob snobby snobbery pretentious girly manly feminine men women guy basic ashamed shame unsophisticated uncultured mock tease guilty laugh judge embarrassing trashy classy girls masculine',
+      'snob snobby snobbery pretentious girly manly feminine men women guy basic ashamed shame unsophisticated uncultured ridicule tease guilty laugh judge embarrassing trashy classy girls masculine',
   },
   {
     id: 'not-liking-wine',

@@ -41,7 +41,7 @@ export const BUYING_ROWS: ArticleRow[] = [
     title: 'The world’s most expensive wines',
     paragraphs: [
       'The costliest wines come from tiny, famous vineyards. Burgundy’s Romanée-Conti sells for around $20,000 a bottle, and a 1945 fetched $558,000 at auction in 2018. Pétrus and Screaming Eagle cost thousands.',
-      'That buys rarity, not a thousand times the pleasure. As an investment wine is risky: storage and selling cost money, fakes exist, and ordinary bottles never gain value.',
+      'That buys rarity, not a thousand times the pleasure. As an investment wine is risky: storage and selling cost money, forgeries exist, and ordinary bottles never gain value.',
     ],
     phrasings:
       'what is the most expensive wine in the world|what is the priciest bottle ever sold|is wine a good investment|why do people pay thousands for a bottle|what is the best wine in the world|can I make money from wine|what is the rarest or most famous wine|what do rich people drink|why would anyone pay ten grand for wine|what is the most expensive wine ever',

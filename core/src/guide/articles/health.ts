@@ -211,9 +211,8 @@ export const HEALTH_ROWS: ArticleRow[] = [
       'Bottles marked non-alcoholic or dealcoholized can have up to 0.5%. If you must avoid alcohol entirely, look for 0.0% and ask your doctor.',
     ],
     phrasings:
-      'is non-alcoholic wine any good|how is dealcoholized wine made|is alcohol-free wine just grape juice|zero proof or no alcohol wine|mocktail alternative|does 0% wine taste like the real thing|wine without alcohol|I’ve quit but miss the taste|what do I pour for the designated driver|are the imitation ones worth buying|is there really nothing in the zero ones|something that feels like wine with no booze|is the fake wine any good|I’m doing Dry January, is there anything that feels like wine',
-    keywords:
-      'non nonalcoholic free zero dealcoholized imitation sober teetotal virgin removed fake NA',
+      'is non-alcoholic wine any good|how is dealcoholized wine made|is alcohol-free wine just grape juice|zero proof or no alcohol wine|mocktail alternative|does 0% wine taste like the real thing|wine without alcohol|I’ve quit but miss the taste|what do I pour for the designated driver|are the imitation ones worth buying|is there really nothing in the zero ones|something that feels like wine with no booze|I’m doing Dry January, is there anything that feels like wine',
+    keywords: 'non nonalcoholic free zero dealcoholized imitation sober teetotal virgin removed NA',
   },
   {
     id: 'pregnancy',

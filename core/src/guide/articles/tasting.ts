@@ -171,9 +171,9 @@ export const TASTING_ROWS: ArticleRow[] = [
       'Even better, show a photo of a bottle that you enjoyed. Plain words work as well as wine words.',
     ],
     phrasings:
-      'how do I describe wine|what words should I use to talk about wine|how to sound like I know about wine|how do I explain my taste to someone|basic wine vocabulary, terms and jargon|what do I say about a wine|how to write a tasting note or review|they ask what I like and my mind goes blank|I know what I like but can’t put it into words|all I can ever say is that it’s nice|what can I say so that I don’t sound clueless with wine people|how do I tell the shop assistant what I’m after|a few phrases to bluff with|how do I fake knowing about wine at a dinner|what do I say when someone asks what I think of it|what do I say when someone asks what kind of wine I like',
+      'how do I describe wine|what words should I use to talk about wine|how to sound like I know about wine|how do I explain my taste to someone|basic wine vocabulary, terms and jargon|what do I say about a wine|how to write a tasting note or review|they ask what I like and my mind goes blank|I know what I like but can’t put it into words|all I can ever say is that it’s nice|what can I say so that I don’t sound clueless with wine people|how do I tell the shop assistant what I’m after|a few phrases to bluff with|how do I pretend to know about wine at a dinner|what do I say when someone asks what I think of it|what do I say when someone asks what kind of wine I like',
     keywords:
-      'describe words vocabulary lingo terminology adjectives talk bluff pretend smart knowledgeable sophisticated comment express phrases articulate fake impress sound',
+      'describe words vocabulary lingo terminology adjectives talk bluff pretend smart knowledgeable sophisticated comment express phrases articulate impress sound',
   },
   {
     id: 'alcohol-burn',
