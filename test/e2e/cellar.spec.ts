@@ -59,13 +59,7 @@ test('acceptance 10: a bottle added offline is pending, survives a restart, then
 });
 
 test('a bottle and its wine open after a cold start on a network that hangs', async ({ page }) => {
-  const { userId } = await openCellarWithBottle(page, { purchaseDate: '2026-03-01' });
-  // The journal is the last table that a sync saves.
-  await expect
-    .poll(() =>
-      page.evaluate(async key => Boolean(await caches.match(key)), `/cellar-${userId}-tastings`),
-    )
-    .toBe(true);
+  await openCellarWithBottle(page, { purchaseDate: '2026-03-01' });
   await page.route(
     url => Number(url.port) !== ports.app,
     () => {},
@@ -112,9 +106,10 @@ test('bottles moved to a collection return to My cellar when it is deleted', asy
 
   await getButton(page, 'Collections').click();
   await expectAccessible(page);
-  await getButton(page, 'Delete Party').click();
+  await getButton(page, 'Edit Party').click();
+  await getButton(page, 'Delete collection').click();
   await getButton(page, 'Delete').click();
-  await expect(page.getByText('3 bottles · Your main collection')).toBeVisible();
+  await expect(getButton(page, 'My cellar, 3 bottles')).toBeVisible();
   await pollBottles(userId).toMatchObject([{ collectionId }, { collectionId }]);
 });
 
