@@ -63,7 +63,7 @@ export function FitBanner({ verdict, ...comparison }: TasteComparisonProps & { v
       <Column gap="xs" style={[styles.verdict, { backgroundColor: tint }]}>
         <Row>
           <Icon name={GRADE_ICONS[verdict.grade]} color={foreground} />
-          <AppText variant="heading" color={foreground}>
+          <AppText role="heading" variant="heading" color={foreground}>
             {verdict.title}
           </AppText>
         </Row>
