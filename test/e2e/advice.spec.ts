@@ -22,7 +22,7 @@ test('Wine detail leads with a low rating instead of praising the match', async 
   ]);
   await signIn(page, member, `/wines/${wineId}`);
 
-  await expect(page.getByText('You didn’t like it')).toBeVisible();
+  await expect(getHeading(page, 'You didn’t like it')).toBeVisible();
   await expect(page.getByText(/^You gave it 1 star/)).toBeVisible();
   await expect(page.getByText('“Hated it”')).toBeVisible();
   await expectAccessible(page);
