@@ -305,6 +305,7 @@ describe('file variants', () => {
     ['a web page', Buffer.from('<!DOCTYPE html><html>Sign in</html>')],
     ['no column of wine names', Buffer.from('Date,Amount\n2020-01-01,5\n')],
     ['no column of wine names', Buffer.from('Date,Description,Amount\n2020-01-01,Rent,500\n')],
+    ['no wines below it', Buffer.from('Wine,Qty\n')],
     ['larger than 10 MB', Buffer.alloc(MAX_IMPORT_BYTES + 1)],
     ['more than 20,000 rows', Buffer.from(`Wine,Qty\n${'Alder,1\n'.repeat(MAX_IMPORT_ROWS + 1)}`)],
     ['a newer version', Buffer.from('Wine,Corklight format\nAlder,2\n')],

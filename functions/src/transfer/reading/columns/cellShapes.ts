@@ -65,6 +65,14 @@ export const isSizeText: CellTest = cell =>
   /^(?=.*\p{L}).{1,20}$|^0[.,]75$|^750$/u.test(cell) && parseSizeMl(cell) !== null;
 const isStatus = createParseTest(parseExactStatus);
 
+export function hasWineWord(cell: string): boolean {
+  const { grapes, regions, types, styleTerms, sweetnessTerms } = findFieldTerms(cell);
+  return (
+    hasWineryPrefix(cell) ||
+    [grapes, regions, types, styleTerms, sweetnessTerms].some(terms => terms.length)
+  );
+}
+
 export function areMostCells(cells: string[], test: CellTest): boolean {
   return cells.filter(test).length > cells.length / 2;
 }

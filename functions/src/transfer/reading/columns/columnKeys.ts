@@ -66,10 +66,11 @@ const COUNT_QUALIFIER_FIELDS = new Set<Field | undefined>([
   'purchaseDate',
 ]);
 
+export const DESCRIPTION_PATTERN = /^(descri|beschreib|omschrijv|beskriv)/;
 const OTHER_RATER_PATTERN =
   /\b(rp|wa|ws|we|js|jr|ct|parker|spectator|decanter|suckling|halliday|vinous|falstaff|penin|hachette|rvf|gambero|vivino|cellartracker|critics?|community|average|avg)\b/;
 const TECHNICAL_PATTERN =
-  /\b(id|uuid|url|link|sku|(?<!currency |country )code|ref|ean|upc|barcode|image|img|photo|foto|bild|created|updated|modified|timestamp|premium|fees?|shipping)\b|^(tax|vat)$/;
+  /\b(id|uuid|[fp]k|url|link|sku|(?<!currency |country )code|ref|ean|upc|barcode|image|img|photo|foto|bild|created|updated|modified|timestamp|premium|fees?|shipping)\b|^(tax|vat)$/;
 const TOTAL_PATTERN = /tota+l|gesamt|summ[ae]|\bi alt\b|samlet/;
 const DRINK_SOURCE =
   'dr[iu]nk|use by|(cellar|keep|hold|store) (to|until|till)|ready|peak|matur|window|boire|apogee|garde|trink|genuss|reif|lagerfahig|haltbar|bere\\b|beber|consum[oi]|consommer|dronk|bewa+r|houdbaar|drik|drick|juo';

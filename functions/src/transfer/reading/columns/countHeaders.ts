@@ -23,6 +23,9 @@ const ROLE_PATTERNS: [Field, RegExp][] = [
   ['purchasedQuantity', /\b(bought|purchas|received|acqui|added|ach[ae]t|entr[ae]|caric|compra|(zu|ein)gang)|kauf|koch?t|koop|k[oj]+[bp]t/],
 ];
 const TOTAL_PATTERN = /tota+l|gesamt/;
+/** Words that also head a price, such as "Current". */
+const AMOUNT_PATTERN =
+  /current|now|final|orig|\bini|start|opening|actu|aktuell|sold\b|purchas|achat|kauf|compra/;
 /** A level to reorder at, or a number of years. */
 const NOT_STOCK_PATTERN =
   /\b(min|max|reorder|target|alert|seuil|soll|wanted|needed|years|ans|jahre)\b/;
@@ -67,5 +70,5 @@ export function findCountField(header: string, samples: string[]): Field | 'igno
   if (knownField === 'purchaseDate') {
     return 'purchasedQuantity';
   }
-  return areBottleCounts(samples) ? roleField : undefined;
+  return AMOUNT_PATTERN.test(text) && !areBottleCounts(samples) ? undefined : roleField;
 }

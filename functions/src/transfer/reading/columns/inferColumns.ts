@@ -1,26 +1,25 @@
 import { STANDARD_SIZE_ML } from '@corklight/core/cellar/forms';
-import { findFieldTerms } from '@corklight/core/knowledge/findWineTerms';
 import meanBy from 'lodash/meanBy';
 import sortBy from 'lodash/sortBy';
 import {
   areMostCells,
   hasWineryPrefix,
+  hasWineWord,
   isWrittenDate,
   isText,
   listFieldsByShape,
 } from './cellShapes';
 import { assignField, findColumn, listColumns, type Column } from './column';
+import { DESCRIPTION_PATTERN } from './columnKeys';
 import { resolveCountColumns } from './countColumns';
-import { QUANTITY_FIELDS, TITLE_FIELDS, type Field } from './columnNames';
+import { inferDesignations } from './inferDesignations';
+import { QUANTITY_FIELDS, type Field } from './columnNames';
 import { parseSizeMl } from '../values/parseValues';
 
 const MAX_MEAN_NAME_LENGTH = 70;
 const MIN_WINE_NAME_SHARE = 0.25;
 const MAX_RELEASE_DELAY_YEARS = 5;
 const USUAL_SIZES_ML = [375, 500, STANDARD_SIZE_ML, 1000, 1500, 3000];
-const DESCRIPTION_PATTERN = /^(descri|beschreib|omschrijv|beskriv)/;
-/** A few words, of which the first and the last are capitalized. */
-const TITLE_CASE_PATTERN = /^(\p{Lu}\S* (\S+ ){0,3})?[\p{Lu}\d]\S*$/u;
 /** A table that has one of these fields needs no column inferred for their key. */
 const EQUIVALENT_FIELDS: Partial<Record<Field, Field[]>> = {
   date: ['purchaseDate', 'tastingDate', ...QUANTITY_FIELDS],
@@ -28,14 +27,6 @@ const EQUIVALENT_FIELDS: Partial<Record<Field, Field[]>> = {
   price: ['casePrice', 'totalPrice'],
 };
 const WINE_FIELDS: Field[] = ['grapes', 'appellation', 'abv', 'drinkWindow'];
-
-function hasWineWord(cell: string): boolean {
-  const { grapes, regions, types, styleTerms, sweetnessTerms } = findFieldTerms(cell);
-  return (
-    hasWineryPrefix(cell) ||
-    [grapes, regions, types, styleTerms, sweetnessTerms].some(terms => terms.length)
-  );
-}
 
 function isAboutWine(columns: Column[]): boolean {
   return (
@@ -85,41 +76,6 @@ function inferTitle(columns: Column[]): void {
     const isDescriptionFirst = description && description.index < (nameColumn?.index ?? Infinity);
     assignField(isDescriptionFirst ? description : nameColumn, 'name');
     assignField(isDescriptionFirst ? undefined : otherColumn, 'winery');
-  }
-}
-
-/** A column beside the name, or of wine words, is part of the name if it alone tells rows apart. */
-function inferDesignation(columns: Column[], cellRows: string[][]): void {
-  const titleColumns = listColumns(columns, ...TITLE_FIELDS);
-  const identifyingColumns = listColumns(
-    columns,
-    ...TITLE_FIELDS,
-    'vintage',
-    'type',
-    'grapes',
-    'size',
-    'tastingDate',
-  );
-  const countDistinctRows = (keyColumns: Column[]) =>
-    new Set(cellRows.map(cells => keyColumns.map(({ index }) => cells[index]).join('\n'))).size;
-  const shortDescriptions = columns.filter(
-    ({ field, key, samples }) =>
-      field === 'note' &&
-      DESCRIPTION_PATTERN.test(key) &&
-      areMostCells(samples, cell => TITLE_CASE_PATTERN.test(cell)),
-  );
-  for (const column of [...listUnknownNameColumns(columns), ...shortDescriptions]) {
-    const isNearName =
-      (titleColumns.some(({ index }) => Math.abs(index - column.index) === 1) &&
-        !areMostCells(column.samples, cell => /\b20\d\d\b/.test(cell))) ||
-      areMostCells(column.samples, hasWineWord);
-    if (
-      isNearName &&
-      countDistinctRows([...identifyingColumns, column]) > countDistinctRows(identifyingColumns)
-    ) {
-      assignField(column, 'designation');
-      identifyingColumns.push(column);
-    }
   }
 }
 
@@ -179,7 +135,7 @@ export function inferUnknownColumns(columns: Column[], cellRows: string[][]): vo
   inferSize(columns);
   inferDrinkWindow(columns);
   inferTitle(columns);
-  inferDesignation(columns, cellRows);
+  inferDesignations(columns, listUnknownNameColumns(columns), cellRows);
   resolveCountColumns(columns, cellRows, unknownColumns.length < columns.length / 2);
   for (const column of unknownColumns.filter(({ field }) => !field)) {
     column.field = areMostCells(column.samples, cell => isText(cell) || isWrittenDate(cell))

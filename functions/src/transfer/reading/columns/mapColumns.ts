@@ -21,7 +21,6 @@ import {
   findFieldBySpelling,
   findFieldByStem,
   isOtherRaterHeader,
-  isPersonalHeader,
   isTechnicalHeader,
   isTotalHeader,
   removeCountWords,
@@ -119,7 +118,7 @@ function findSpreadsheetField(header: string, key: string, samples: string[]): C
   if (!knownField && (samples.length === 0 || isUnused)) {
     return 'ignored';
   }
-  if (!knownField && !stemField && isPersonalHeader(header) && areMostCells(samples, isScore)) {
+  if (!knownField && /^(me|mine|moi|ich|io|yo|ik)$/.test(key) && areMostCells(samples, isScore)) {
     return 'rating';
   }
   const isStemMoreSpecific = stemField && GENERAL_FIELDS[stemField] === knownField;

@@ -10,3 +10,11 @@ test.each([
   const text = `Winery,Wine,${header}\nAlder,Reserve,${first}\nAlder,Reserve,${second}\n`;
   expect(readCsvFile(Buffer.from(text)).rows.map(row => row.wine.name)).toEqual(expected);
 });
+
+test.each([
+  ['Terroir', ['Riesling Brand', 'Riesling Rangen']],
+  ['Gift from', ['Riesling', 'Riesling']],
+])('rows that differ only in the unknown column "%s" are named %j', (header, expected) => {
+  const text = `Wine,Year,Qty,${header}\nRiesling,2017,1,Brand\nRiesling,2017,2,Rangen\n`;
+  expect(readCsvFile(Buffer.from(text)).rows.map(row => row.wine.name)).toEqual(expected);
+});

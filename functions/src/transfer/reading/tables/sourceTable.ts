@@ -32,12 +32,15 @@ function assertColumnCount(columnCount: number): void {
 }
 
 export function readTextSheet(bytes: Uint8Array): Worksheet {
-  const { layout, rows } = readCellRows(bytes, {
+  const { layout, rows, dataRows } = readCellRows(bytes, {
     findLayout,
     missingHeaderMessage: MISSING_HEADER_MESSAGE,
     maxRowCount: MAX_IMPORT_ROWS,
   });
   assertColumnCount(layout.header.length);
+  if (dataRows.length === 0) {
+    throw new AppError('invalid-argument', 'This file has a header, but no wines below it.');
+  }
   return { name: '', isHidden: false, rows };
 }
 

@@ -23,7 +23,7 @@ const STATUS_PATTERNS = {
   purchased:
     /^(bought|buy|purchase[ds]?|add(ed)?|acquired|(gift )?received|(stock )?in|opening (stock|balance)|achats?|achetee?s?|entrees?|(ein)?kaufe?|gekauft|(zu|ein)gange?|acquist[io]|carico|entrat[ae]|compras?|entradas?|gekocht|(aan|in)ko(op|pen)|(ind)?kobt?|kjopt?|(in)?kopt?)$/,
   withdrawn:
-    /^(drink|consume|consumption|open|remove|sales?|sell|withdraw(n|als?)|consommations?|ventes?|(ab|aus)gange?|entnahmen?|verbrauch|verkauf|scarico|uscit[ae]|consum[io]s?|salidas?|saidas?|verbruik|uttag|forbru[gk])$/,
+    /^(drink|tasting|degustation|verkostung|consume|consumption|open|remove|sales?|sell|withdraw(n|als?)|consommations?|ventes?|(ab|aus)gange?|entnahmen?|verbrauch|verkauf|scarico|uscit[ae]|consum[io]s?|salidas?|saidas?|verbruik|uttag|forbru[gk])$/,
 };
 const STATUSES = Object.keys(STATUS_PATTERNS) as StockStatus[];
 const HEADING_FILLER_PATTERN =

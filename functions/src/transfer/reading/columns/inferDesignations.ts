@@ -1,0 +1,65 @@
+import { areMostCells, hasWineWord, isBoolean } from './cellShapes';
+import { assignField, findColumn, listColumns, type Column } from './column';
+import { DESCRIPTION_PATTERN, listHeaderWords } from './columnKeys';
+import { TITLE_FIELDS, type Field } from './columnNames';
+
+const IDENTIFYING_FIELDS: Field[] = [
+  ...TITLE_FIELDS,
+  'vintage',
+  'type',
+  'grapes',
+  'size',
+  'tastingDate',
+];
+/** These explain why one wine has several rows. */
+const PURCHASE_FIELDS: Field[] = [
+  'location',
+  'bin',
+  'purchaseDate',
+  'date',
+  'store',
+  'status',
+  'consumed',
+];
+/** Matches a header about the owner, origin or state of a bottle, such as "Gift from". */
+const CIRCUMSTANCE_PATTERN =
+  /\b(by|from|for|with|who|par|pour|avec|von|fur|van|owner|gift|cadeau|occasion|condition|level|niveau|cork|closure|tags?|food|packaging|shipment|user|taster)\b/;
+/** Up to five words, of which the first and the last are capitalized, and no year. */
+const NAME_PART_PATTERN = /^(?!.*\b20\d\d\b)(\p{Lu}\S* (\S+ ){0,3})?\p{Lu}\p{L}\S*$/u;
+
+function hasNameParts({ samples }: Column): boolean {
+  return areMostCells(samples, cell => NAME_PART_PATTERN.test(cell) && !isBoolean(cell));
+}
+
+/** An unknown column is part of the name if it alone tells rows apart, so that no wines merge. */
+export function inferDesignations(
+  columns: Column[],
+  textColumns: Column[],
+  cellRows: string[][],
+): void {
+  const titleColumns = listColumns(columns, ...TITLE_FIELDS);
+  const identifyingColumns = listColumns(columns, ...IDENTIFYING_FIELDS);
+  const purchaseColumns = listColumns(columns, ...PURCHASE_FIELDS);
+  const vintageIndex = findColumn(columns, 'vintage')?.index ?? 0;
+  const countDistinctRows = (keyColumns: Column[]) =>
+    new Set(cellRows.map(cells => keyColumns.map(({ index }) => cells[index]).join('\n'))).size;
+  const isNearName = ({ index, header, samples }: Column) =>
+    titleColumns.some(
+      title => Math.abs(title.index - index) === 1 || (title.index < index && index < vintageIndex),
+    ) ||
+    hasWineWord(header) ||
+    areMostCells(samples, hasWineWord);
+  const candidates = columns.filter(
+    column =>
+      (!column.field || (column.field === 'note' && DESCRIPTION_PATTERN.test(column.key))) &&
+      !CIRCUMSTANCE_PATTERN.test(listHeaderWords(column.header).join(' ')) &&
+      (hasNameParts(column) || (textColumns.includes(column) && isNearName(column))),
+  );
+  for (const column of candidates) {
+    const keyColumns = [...identifyingColumns, ...(isNearName(column) ? [] : purchaseColumns)];
+    if (countDistinctRows([...keyColumns, column]) > countDistinctRows(keyColumns)) {
+      assignField(column, 'designation');
+      identifyingColumns.push(column);
+    }
+  }
+}
