@@ -17,7 +17,7 @@ export const labelReadingSchema = vintageSchema.extend({
   type: wineTypeSchema.nullable(),
   /** The types to ask about, most probable first. Empty unless `type` is null. */
   typeOptions: z.array(wineTypeSchema),
-  /** The style for `type`, or else the probable one. Null if no type is more probable than another. */
+  /** The style for `type`, or else for the first of `typeOptions`. Null if nothing suggests a wine. */
   styleId: z.string().nullable(),
 });
 export type LabelReading = z.infer<typeof labelReadingSchema>;

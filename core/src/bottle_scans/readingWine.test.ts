@@ -23,6 +23,7 @@ test('an overlong name still gives a valid private wine', () => {
 test.each([
   ['another vintage', { vintage: 2019 }],
   ['a misread letter', { wineryName: 'Chateau Belingaro' }],
+  ['a split and misread winery', { wineryName: 'Belin Garo', text: '' }],
   ['no estate prefix', { wineryName: 'Belingard' }],
   ['an unsettled type', { type: null }],
   [

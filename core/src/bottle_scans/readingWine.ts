@@ -9,6 +9,8 @@ import type { LabelReading } from './labelReading';
 
 /** A token of this length may differ by one misread character, or have lost a space beside it. */
 const MIN_FUZZY_TOKEN_LENGTH = 6;
+const LETTERS_PER_MISREADING = 5;
+const MAX_MISREAD_LETTER_COUNT = 2;
 /** The share of characters that two similar names have in common. */
 const MIN_NAME_SIMILARITY = 0.6;
 
@@ -48,6 +50,31 @@ function containsAllTokens(tokens: string[], expectedTokens: string[]): boolean 
   );
 }
 
+/** True if `text` has the letters of `name`, apart from spaces and a misread letter or two. */
+function containsWineryName(text: string, name: string): boolean {
+  const [letters, nameLetters] = [text, name].map(value => listDistinctiveTokens(value).join(''));
+  const maxDistance = Math.floor((nameLetters.length - 1) / LETTERS_PER_MISREADING);
+  return (
+    maxDistance > 0 &&
+    [...letters].some(
+      (_letter, index) =>
+        distance(letters.slice(index, index + nameLetters.length), nameLetters) <=
+        Math.min(maxDistance, MAX_MISREAD_LETTER_COUNT),
+    )
+  );
+}
+
+function containsTitle(
+  texts: string[],
+  { wineryName, name }: Pick<LabelReading, 'wineryName' | 'name'>,
+): boolean {
+  const tokens = listDistinctiveTokens(...texts);
+  const hasWinery =
+    containsAllTokens(tokens, listDistinctiveTokens(wineryName)) ||
+    texts.some(text => containsWineryName(text, wineryName));
+  return hasWinery && containsAllTokens(tokens, listDistinctiveTokens(name));
+}
+
 /**
  * Finds the private wine that the label shows, although two photos rarely read alike. The label
  * must carry the wine's whole name, and the reading must name nothing that the wine lacks.
@@ -58,16 +85,13 @@ export function findReadingWine<Wine extends PrivateWineFields>(
   type: WineType | null,
 ): Wine | undefined {
   const nameTokens = listDistinctiveTokens(reading.wineryName, reading.name);
-  const labelTokens = [...nameTokens, ...listDistinctiveTokens(reading.text)];
   const matches = privateWines.filter(wine => {
     const { wineryName, name, region, grapes } = wine;
+    const wineTexts = [wineryName, name, region, ...grapes, WINE_TYPE_LABELS[wine.type]];
     return (
       (type === null || wine.type === type) &&
-      containsAllTokens(labelTokens, listDistinctiveTokens(wineryName, name)) &&
-      containsAllTokens(
-        listDistinctiveTokens(wineryName, name, region, ...grapes, WINE_TYPE_LABELS[wine.type]),
-        nameTokens,
-      )
+      containsTitle([reading.wineryName, reading.name, reading.text], wine) &&
+      containsTitle(wineTexts, reading)
     );
   });
   return nameTokens.length > 0 && matches.length === 1 ? matches[0] : undefined;

@@ -30,6 +30,8 @@ const MAX_EDIT_COST = 8;
 const MAX_EDGE_INSERTION_COST = 3;
 const MAX_LOOKALIKE_COST = 3;
 const LOOKALIKE_GROUPS = ['o0', 'il1', 's5', 'b8', 'uv'];
+/** German labels write "2019er". */
+const YEAR_PATTERN = /(?<!\d)(19|20)\d\d(?!\d)(er)?/gi;
 
 const getSymbolIndex = memoize((character: string) => {
   const symbol = normalizeText(character);
@@ -64,6 +66,18 @@ function allowLookalikes(costs: Float32Array, symbol: string): Float32Array {
   );
 }
 
+/** Restores the spaces around a year, so that "SYRAH2019" is two words. */
+function separateYears(slots: Slot[]): Slot[] {
+  const text = slots.map(slot => slot.character).join('');
+  const boundaries = [...text.matchAll(YEAR_PATTERN)].flatMap(({ 0: year, index }) => [
+    index,
+    index + year.length,
+  ]);
+  return slots.map((slot, index) =>
+    index > 0 && boundaries.includes(index) ? { ...slot, separator: slot.separator || ' ' } : slot,
+  );
+}
+
 export function createLattice(frames: Frame[]): CharacterLattice {
   const slots: Slot[] = [];
   const insertionCosts: Float32Array[] = [];
@@ -89,5 +103,5 @@ export function createLattice(frames: Frame[]): CharacterLattice {
     }
   });
   insertionCosts.push(gapCosts.map(cost => Math.min(cost, MAX_EDGE_INSERTION_COST)));
-  return { slots, insertionCosts };
+  return { slots: separateYears(slots), insertionCosts };
 }

@@ -25,7 +25,7 @@ interface WordSpan {
   isFragment: boolean;
 }
 
-/** A word takes the lexicon's spelling if at most one letter in this many differs. */
+/** Each correction beyond one in this many letters needs MIN_CORRECTION_NET_GAIN again. */
 const LETTERS_PER_CORRECTION = 6;
 /** A short word in clear print lacks this gain, so that Merlet does not become Merlot. */
 const MIN_CORRECTION_NET_GAIN = 4;
@@ -44,9 +44,13 @@ function createAlignedSpan(
 ): WordSpan {
   const letters = tokenizeText(getSpanText(slots, startIndex, endIndex)).join('');
   const editCount = distance(letters, entry.spelling);
-  const isCorrectable =
-    editCount <= entry.spelling.length / LETTERS_PER_CORRECTION &&
-    gain - entry.cost >= MIN_CORRECTION_NET_GAIN;
+  const excessEditCount = Math.max(
+    0,
+    editCount - Math.floor(entry.spelling.length / LETTERS_PER_CORRECTION),
+  );
+  // A rare word pays its cost twice, so that the name Mustela does not become a Mistela.
+  const minNetGain = Math.max(entry.cost, (1 + excessEditCount) * MIN_CORRECTION_NET_GAIN);
+  const isCorrectable = gain - entry.cost >= minNetGain;
   return {
     startIndex,
     endIndex,

@@ -2,7 +2,8 @@ import { sortBy } from 'lodash';
 import { getKnownTermTokens } from '@corklight/core/knowledge/findWineTerms';
 import { getTermPhrases } from '@corklight/core/knowledge/termPhrases';
 import { listGenericWords } from '@corklight/core/names/genericWords';
-import { ESTATE_NOUNS } from './lexiconNouns';
+import { ALPHABET } from './characterLattice';
+import { ESTATE_NOUNS, LEGAL_PHRASES } from './lexiconNouns';
 import type { WineIndex } from './wineIndex';
 import { ABBREVIATIONS, tokenizeWineText } from './wineTokens';
 
@@ -19,6 +20,10 @@ export interface Lexicon {
   entries: LexiconEntry[];
   /** For each entry, the length of the prefix that it shares with the previous one. */
   sharedPrefixLengths: Uint8Array;
+  /** All spellings in one array, as indexes into `ALPHABET`. A walk over `entries` misses the cache. */
+  symbols: Uint8Array;
+  /** Entry i runs from element i to element i + 1. */
+  symbolOffsets: Uint32Array;
 }
 
 export const MAX_SPELLING_LENGTH = 32;
@@ -68,6 +73,7 @@ export function createLexicon({ postings, wineryPhrases, getRarity }: WineIndex)
   const termPhrases = getTermPhrases().flatMap(({ term }) => (term ? [term.tokens] : []));
   const phraseEntries = [
     ...listWineryPhraseEntries(wineryPhrases),
+    ...createPhraseEntries(LEGAL_PHRASES, GENERIC_WORD_COST),
     ...createPhraseEntries(termPhrases, TERM_PHRASE_COST).map(entry => ({
       ...entry,
       tokens: tokenizeWineText(entry.tokens.join(' ')),
@@ -86,5 +92,13 @@ export function compileLexicon(allEntries: LexiconEntry[]): Lexicon {
   const sharedPrefixLengths = Uint8Array.from(entries, ({ spelling }, index) =>
     getSharedPrefixLength(spelling, entries[index - 1]?.spelling ?? ''),
   );
-  return { entries, sharedPrefixLengths };
+  const letters = entries.map(({ spelling }) => spelling).join('');
+  const symbols = new Uint8Array(letters.length).map((_symbol, index) =>
+    ALPHABET.indexOf(letters[index]),
+  );
+  const symbolOffsets = new Uint32Array(entries.length + 1);
+  entries.forEach(({ spelling }, index) => {
+    symbolOffsets[index + 1] = symbolOffsets[index] + spelling.length;
+  });
+  return { entries, sharedPrefixLengths, symbols, symbolOffsets };
 }

@@ -57,6 +57,12 @@ test.each([
   expect(await matchLines(lines)).toEqual({ firstId: expect.any(String), isConfident: false });
 });
 
+test('is not sure of the plain varietal when a range is named as large as the grape', async () => {
+  const wines = [{ ...WINES[0], wineryName: 'Valdorna', name: 'Merlot' }];
+  const lines = ['VALDORNA', ...['PERFILES', 'MERLOT'].map(text => ({ text, prominence: 0.4 }))];
+  expect((await matchLines(lines, { wines })).isConfident).toBe(false);
+});
+
 test('prefers the photographed bottle to a neighbor with a longer name', async () => {
   const neighborLines = ['GERARD BERTRAND', 'Naturae', 'MERLOT'].map(text => ({
     text,

@@ -1,4 +1,3 @@
-import { isGenericWord } from '@corklight/core/names/genericWords';
 import { orderBy, uniqWith } from 'lodash';
 import { isWineColor, type WineColor } from '@corklight/core/knowledge/inferWineType';
 import {
@@ -10,12 +9,13 @@ import {
 } from './compareWine';
 import {
   joinLineTokens,
-  listForeignHeadlines,
   listNameLines,
+  measureForeignProminence,
   measureNameProminence,
   type NameLine,
   type WeightedLine,
 } from './matchLabelWords';
+import { shortlistLabelWines } from './shortlistLabelWines';
 import type { WineIndex } from './wineIndex';
 import { isSameWine, type Feature, type WineProfile } from './wineProfile';
 import type { WineTerm } from './wineTokens';
@@ -53,7 +53,6 @@ interface Candidate extends WineComparison {
 }
 
 const CANDIDATE_COUNT = 3;
-const SHORTLIST_SIZE = 100;
 const FINALIST_COUNT = 20;
 /** Mild, because an emptied bottle of red wine looks pale too. */
 const WRONG_COLOR_PENALTY = 3.5;
@@ -93,20 +92,6 @@ function collectEvidence({ lines, otherLines, terms }: LabelObservation): TextEv
   return { tokens, normalizedText: joinLineTokens(lines), terms };
 }
 
-function shortlistWines(evidence: TextEvidence, { postings, getRarity }: WineIndex): number[] {
-  const scores = new Map<number, number>();
-  for (const [token, { certainty, emphasis }] of evidence.tokens) {
-    const tokenScore = getRarity(token) * certainty * emphasis;
-    for (const wineIndex of isGenericWord(token) ? [] : (postings.get(token) ?? [])) {
-      scores.set(wineIndex, (scores.get(wineIndex) ?? 0) + tokenScore ** 2);
-    }
-  }
-  return [...scores]
-    .sort((first, second) => second[1] - first[1])
-    .slice(0, SHORTLIST_SIZE)
-    .map(([wineIndex]) => wineIndex);
-}
-
 /** Dark glass rules out only rosé, which is sold in clear glass. */
 function contradictsGlass({ type }: WineProfile, glassColors: WineColor[]): boolean {
   if (glassColors.includes('red')) {
@@ -140,10 +125,7 @@ function assessCandidate(
   const hasOtherTerms = isContradicted(comparison.relations) || comparison.missingTerms.length > 0;
   const isTypeStated = comparison.foundTerms.some(term => term.kind === 'type');
   const isColorWrong = !isTypeStated && contradictsGlass(profile, glassColors);
-  const foreignProminence = Math.max(
-    0,
-    ...listForeignHeadlines(lines, profile).map(line => line.prominence),
-  );
+  const foreignProminence = measureForeignProminence(lines, profile);
   return {
     ...comparison,
     isColorWrong,
@@ -276,7 +258,7 @@ export function matchLabel(
   getProfile: (wineIndex: number) => WineProfile,
 ): LabelMatch {
   const evidence = collectEvidence(label);
-  const comparisons = shortlistWines(evidence, index).map(wineIndex => {
+  const comparisons = shortlistLabelWines(evidence, index).map(wineIndex => {
     const profile = getProfile(wineIndex);
     const comparison = compareWine(evidence, profile);
     const penalty = lacksAppellation(comparison, profile, evidence)

@@ -3,7 +3,7 @@ import { BOILERPLATE_WORDS, isGenericWord } from '@corklight/core/names/genericW
 import type { DecodedWord } from './decodedWords';
 import type { DecodedLine } from './decodeLine';
 import type { Feature, WineProfile } from './wineProfile';
-import { listTerms, removeTerms } from './wineTokens';
+import { listTerms, removeTerms, type WineTerm } from './wineTokens';
 
 export interface WeightedLine extends DecodedLine {
   text: string;
@@ -23,6 +23,7 @@ export interface NameLine extends WeightedLine {
 }
 
 const MIN_HEADLINE_PROMINENCE = 0.5;
+const MIN_RANGE_NAME_PROMINENCE = 0.3;
 /** A longer line is a sentence or an address, not a name. */
 const MAX_HEADLINE_LENGTH = 24;
 const MIN_HEADLINE_CONFIDENCE = 0.75;
@@ -73,14 +74,38 @@ function isWordExplained({ tokens, readings }: DecodedWord, profile: WineProfile
   );
 }
 
-/** Returns the names in large, clear type that the wine does not account for. */
-export function listForeignHeadlines(lines: NameLine[], profile: WineProfile): NameLine[] {
-  return lines.filter(
+function hasTermKind({ words }: DecodedLine, kind: WineTerm['kind']): boolean {
+  return listTerms(words.flatMap(word => word.tokens)).some(term => term.kind === kind);
+}
+
+export function isTownAndCountry({ words }: DecodedLine): boolean {
+  return words.some(
+    ({ separator, tokens }) =>
+      /[-,·]/.test(separator) && listTerms(tokens).at(0)?.kind === 'country',
+  );
+}
+
+/** Below a large brand, the name of a range is often only as large as the grape: Trapiche "Perfiles". */
+function isHeadline(line: NameLine, lines: NameLine[]): boolean {
+  return (
+    line.prominence >= MIN_HEADLINE_PROMINENCE ||
+    (line.prominence >= MIN_RANGE_NAME_PROMINENCE &&
+      line.prominence >= (lines.find(other => hasTermKind(other, 'grape'))?.prominence ?? 1))
+  );
+}
+
+/** Returns the prominence of the largest clearly printed name that the wine does not account for, or 0. */
+export function measureForeignProminence(lines: NameLine[], profile: WineProfile): number {
+  const foreignLines = lines.filter(
     line =>
       line.text.length <= MAX_HEADLINE_LENGTH &&
-      line.prominence >= MIN_HEADLINE_PROMINENCE &&
       line.confidence >= MIN_HEADLINE_CONFIDENCE &&
+      !isTownAndCountry(line) &&
       line.nameWords.some(word => !isWordExplained(word, profile)),
+  );
+  return Math.max(
+    0,
+    ...foreignLines.filter(line => isHeadline(line, lines)).map(line => line.prominence),
   );
 }
 

@@ -14,11 +14,12 @@ export interface WordAlignment {
 
 /** For each slot index, the best alignment of a spelling's prefix that ends there. */
 interface AlignmentRow {
-  gains: number[];
-  startIndexes: number[];
-  /** The beam: outside these slot indexes every gain is below MIN_PREFIX_GAIN, and is not stored. */
-  firstIndex: number;
-  lastIndex: number;
+  /** -Infinity where no alignment reaches MIN_PREFIX_GAIN. */
+  gains: Float64Array;
+  startIndexes: Uint16Array;
+  /** The first `beamSize` elements are the slot indexes that have an alignment. */
+  beam: Uint16Array;
+  beamSize: number;
 }
 
 /** The cost of one letter of a word that the lexicon lacks. */
@@ -29,49 +30,56 @@ const MISSING_BOUNDARY_GAIN = -1.8;
 /** Widely spaced letters are sometimes read with a space between them. */
 const SPLIT_WORD_COST = 2.5;
 /** An alignment of a prefix that falls below this gain is not extended. */
-const MIN_PREFIX_GAIN = -5;
+const MIN_PREFIX_GAIN = -4.9;
 const MIN_WORD_GAIN = 2;
 
-/** Fills `row` with one step of a weighted edit distance, and returns its best gain. */
+function createRow(boundaryCount: number): AlignmentRow {
+  return {
+    gains: new Float64Array(boundaryCount).fill(-Infinity),
+    startIndexes: new Uint16Array(boundaryCount),
+    beam: new Uint16Array(boundaryCount),
+    beamSize: 0,
+  };
+}
+
+/** Records an alignment, and those that also skip the next slots, wherever it is the best so far. */
+function addAlignment(
+  row: AlignmentRow,
+  slots: Slot[],
+  startIndex: number,
+  endIndex: number,
+  gain: number,
+): void {
+  for (let index = endIndex; gain >= MIN_PREFIX_GAIN && gain > row.gains[index]; index++) {
+    if (row.gains[index] === -Infinity) {
+      row.beam[row.beamSize++] = index;
+    }
+    row.gains[index] = gain;
+    row.startIndexes[index] = startIndex;
+    gain -= index < slots.length ? slots[index].deletionCost : Infinity;
+  }
+}
+
+/** Replaces `row` with one step of a weighted edit distance from `previousRow`. */
 function extendAlignments(
   { slots, insertionCosts }: CharacterLattice,
   previousRow: AlignmentRow,
   row: AlignmentRow,
   symbolIndex: number,
-): number {
-  const { firstIndex, lastIndex } = previousRow;
-  let bestGain = -Infinity;
-  for (let index = firstIndex; index <= slots.length; index++) {
-    let gain =
-      index <= lastIndex
-        ? previousRow.gains[index] - insertionCosts[index][symbolIndex]
-        : -Infinity;
-    let startIndex = previousRow.startIndexes[index];
-    if (index > firstIndex) {
-      const { substitutionCosts, deletionCost } = slots[index - 1];
-      const substitutionGain =
-        previousRow.gains[index - 1] + UNKNOWN_LETTER_COST - substitutionCosts[symbolIndex];
-      if (index - 1 <= lastIndex && substitutionGain > gain) {
-        gain = substitutionGain;
-        startIndex = previousRow.startIndexes[index - 1];
-      }
-      const deletionGain = row.gains[index - 1] - deletionCost;
-      if (deletionGain > gain) {
-        gain = deletionGain;
-        startIndex = row.startIndexes[index - 1];
-      }
-    }
-    if (gain >= MIN_PREFIX_GAIN) {
-      row.firstIndex = bestGain < MIN_PREFIX_GAIN ? index : row.firstIndex;
-      row.lastIndex = index;
-    } else if (index > lastIndex) {
-      break;
-    }
-    row.gains[index] = gain;
-    row.startIndexes[index] = startIndex;
-    bestGain = Math.max(bestGain, gain);
+): void {
+  while (row.beamSize > 0) {
+    row.gains[row.beam[--row.beamSize]] = -Infinity;
   }
-  return bestGain;
+  for (let position = 0; position < previousRow.beamSize; position++) {
+    const index = previousRow.beam[position];
+    const gain = previousRow.gains[index];
+    const startIndex = previousRow.startIndexes[index];
+    addAlignment(row, slots, startIndex, index, gain - insertionCosts[index][symbolIndex]);
+    if (index < slots.length) {
+      const letterGain = UNKNOWN_LETTER_COST - slots[index].substitutionCosts[symbolIndex];
+      addAlignment(row, slots, startIndex, index + 1, gain + letterGain);
+    }
+  }
 }
 
 function getSplitCost(innerSlots: Slot[], { tokens }: LexiconEntry): number {
@@ -88,13 +96,13 @@ export function spotWords(lattice: CharacterLattice, lexicon: Lexicon): WordAlig
       : WORD_BOUNDARY_GAIN,
   );
   // Row n belongs to the current spelling's prefix of length n; the next spelling reuses shared rows.
-  const boundaryIndexes = times(boundaryCount);
-  const rows = times(MAX_SPELLING_LENGTH + 1, () => ({
-    gains: [...boundaryGains],
-    startIndexes: [...boundaryIndexes],
-    firstIndex: 0,
-    lastIndex: boundaryCount - 1,
-  }));
+  const rows = times(MAX_SPELLING_LENGTH + 1, () => createRow(boundaryCount));
+  rows[0] = {
+    gains: new Float64Array(boundaryGains),
+    startIndexes: new Uint16Array(times(boundaryCount)),
+    beam: new Uint16Array(times(boundaryCount)),
+    beamSize: boundaryCount,
+  };
 
   const alignments: WordAlignment[] = [];
   let prunedLength = Infinity;
@@ -103,20 +111,21 @@ export function spotWords(lattice: CharacterLattice, lexicon: Lexicon): WordAlig
     if (length >= prunedLength) {
       continue;
     }
-    const entry = lexicon.entries[entryIndex];
-    // An entry that is spelled like the previous one extends no row, and must still be aligned.
-    let bestGain = Infinity;
-    for (; length < entry.spelling.length && bestGain >= MIN_PREFIX_GAIN; length++) {
-      const symbolIndex = ALPHABET.indexOf(entry.spelling[length]);
-      bestGain = extendAlignments(lattice, rows[length], rows[length + 1], symbolIndex);
+    const symbolOffset = lexicon.symbolOffsets[entryIndex];
+    const spellingLength = lexicon.symbolOffsets[entryIndex + 1] - symbolOffset;
+    for (; length < spellingLength && rows[length].beamSize > 0; length++) {
+      const symbolIndex = lexicon.symbols[symbolOffset + length];
+      extendAlignments(lattice, rows[length], rows[length + 1], symbolIndex);
     }
-    prunedLength = bestGain < MIN_PREFIX_GAIN ? length : Infinity;
+    const { gains, startIndexes, beam, beamSize } = rows[length];
+    prunedLength = beamSize === 0 ? length : Infinity;
 
-    const { gains, startIndexes, firstIndex, lastIndex } = rows[length];
-    for (let endIndex = firstIndex; bestGain > 0 && endIndex <= lastIndex; endIndex++) {
+    for (let position = 0; position < beamSize; position++) {
+      const endIndex = beam[position];
       const startIndex = startIndexes[endIndex];
       const gain = gains[endIndex] + boundaryGains[endIndex];
       if (gain >= MIN_WORD_GAIN && startIndex < endIndex) {
+        const entry = lexicon.entries[entryIndex];
         const splitCost = getSplitCost(lattice.slots.slice(startIndex + 1, endIndex), entry);
         alignments.push({ entry, startIndex, endIndex, gain: gain - splitCost });
       }

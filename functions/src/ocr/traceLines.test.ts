@@ -3,14 +3,14 @@ import { traceLines } from './traceLines';
 const MAP_SIZE = 100;
 const SETTINGS = { pixelThreshold: 0.3, minPixelCount: 10, unclipRatio: 1.5 };
 
-function traceShape(isInside, imageSize = MAP_SIZE) {
+function traceShape(isInside, imageSize = MAP_SIZE, settings = SETTINGS) {
   const data = Float32Array.from({ length: MAP_SIZE ** 2 }, (_value, index) =>
     Number(isInside((index % MAP_SIZE) + 0.5, Math.floor(index / MAP_SIZE) + 0.5)),
   );
   return traceLines(
     { data, width: MAP_SIZE, height: MAP_SIZE },
     { width: imageSize, height: imageSize },
-    SETTINGS,
+    settings,
   );
 }
 
@@ -36,6 +36,16 @@ test('follows an arc', () => {
 
 test('does not join lines across the edge of the map', () => {
   expect(traceShape((x, y) => (x < 20 || x > 80) && y > 20 && y < 26)).toHaveLength(2);
+});
+
+test.each([
+  ['a narrow gap', 6, 0, 1],
+  ['a wide gap', 30, 0, 2],
+  ['a narrow gap between two rows', 6, 10, 2],
+])('with maxGap, traces the parts around %s', (_description, gap, rowOffset, expectedCount) => {
+  const isInside = (x, y) =>
+    (x < 35 && Math.abs(y - 23) < 3) || (x > 35 + gap && Math.abs(y - 23 - rowOffset) < 3);
+  expect(traceShape(isInside, MAP_SIZE, { ...SETTINGS, maxGap: 1 })).toHaveLength(expectedCount);
 });
 
 test('drops a component below minPixelCount', () => {

@@ -1,4 +1,4 @@
-import { sumBy, times } from 'lodash';
+import { sortBy, sumBy, times } from 'lodash';
 import { rotatePoint, type Point, type TextBand } from './geometry';
 import type { TextMap } from './textMap';
 
@@ -11,6 +11,8 @@ export interface TraceSettings {
   unclipRatio: number;
   /** Extends each end of a band by this share of its height, to take in ornate initials. */
   endPadding?: number;
+  /** Joins the parts of a line across gaps of up to this share of its height, such as glare leaves. */
+  maxGap?: number;
 }
 
 /** Lengths and points are in the pixels of the image, not of the map. */
@@ -39,6 +41,10 @@ const SEGMENT_COUNT = 8;
 const MIN_DIRECTED_ELONGATION = 2;
 /** A core that is less elongated is too short to fit a curve to. */
 const MIN_CURVED_ELONGATION = 5;
+/** Two parts of one line differ by at most this offset, in line heights, and this angle. */
+const MAX_JOINED_OFFSET = 0.3;
+const MAX_JOINED_ANGLE = Math.PI / 9;
+const MIN_JOINED_HEIGHT_RATIO = 0.7;
 
 /** Removes the component that contains `seedIndex` from `map`, and returns its pixels. */
 function extractComponent(
@@ -171,6 +177,19 @@ function traceComponent(
   return { center, angle, centerLine, coreLength, coreThickness, band, height, score };
 }
 
+/** True if `next` starts where `line` ends, in the same direction and type size. */
+function continuesLine(line: TracedLine, next: TracedLine, maxGap: number): boolean {
+  const [end, start] = [line.centerLine[SEGMENT_COUNT], next.centerLine[0]];
+  const gap = rotatePoint({ x: start.x - end.x, y: start.y - end.y }, -line.angle);
+  const height = Math.min(line.height, next.height);
+  return (
+    Math.abs(gap.x) < maxGap * height &&
+    Math.abs(gap.y) < MAX_JOINED_OFFSET * height &&
+    Math.abs(line.angle - next.angle) < MAX_JOINED_ANGLE &&
+    height >= MIN_JOINED_HEIGHT_RATIO * Math.max(line.height, next.height)
+  );
+}
+
 /** Finds the straight and curved text lines of `map`, at any angle. */
 export function traceLines(
   map: TextMap,
@@ -182,10 +201,30 @@ export function traceLines(
     .filter(pixels => pixels.length >= settings.minPixelCount)
     .map(findPrincipalAxis);
   const dominantAngle = findDominantAngle(components);
-  return components.map(component => {
+  const trace = (component: Component) => {
     const axisAngle =
       component.elongation >= MIN_DIRECTED_ELONGATION ? component.angle : dominantAngle;
     const angle = axisAngle + Math.PI * Math.round((dominantAngle - axisAngle) / Math.PI);
-    return traceComponent(component, angle, pixelSize.y, settings);
-  });
+    return {
+      pixels: component.pixels,
+      line: traceComponent(component, angle, pixelSize.y, settings),
+    };
+  };
+  const { maxGap } = settings;
+  if (!maxGap) {
+    return components.map(component => trace(component).line);
+  }
+
+  const joinedParts: ReturnType<typeof trace>[] = [];
+  for (const part of sortBy(components, ({ center }) => rotatePoint(center, -dominantAngle).x).map(
+    trace,
+  )) {
+    const index = joinedParts.findIndex(({ line }) => continuesLine(line, part.line, maxGap));
+    if (index < 0) {
+      joinedParts.push(part);
+    } else {
+      joinedParts[index] = trace(findPrincipalAxis(joinedParts[index].pixels.concat(part.pixels)));
+    }
+  }
+  return joinedParts.map(({ line }) => line);
 }

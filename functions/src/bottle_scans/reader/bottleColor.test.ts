@@ -9,7 +9,8 @@ test.each([
   ['mirroring blue', '#38424e', ['red']],
   ['pink', '#f0825a', ['rose']],
   ['yellow', '#c8b450', ['white']],
-  ['green', '#4e8c2c', []],
+  ['green', '#4e8c2c', ['white', 'red']],
+  ['dark brown', '#44291c', []],
   ['dim and faintly warm', '#6e6056', []],
 ])('%s glass, %s, fits %j', async (_description, bottleColor, expected) => {
   const image = await decodePhoto(await renderLabel([], { bottleColor }), 1600);

@@ -19,13 +19,14 @@ const MIN_GLASS_ROW_COUNT = 3;
 const MAX_GLASS_ROW_COUNT = 14;
 
 /** Levels and chroma run from 0 to 255, and hues are in degrees from red. */
-const MIN_PAPER_LEVEL = 80;
+const MIN_PAPER_LEVEL = 64;
 /** Paper in shadow keeps this share of its brightness. */
 const MIN_PAPER_BRIGHTNESS = 0.6;
 const MAX_PAPER_TINT_DIFFERENCE = 0.12;
 const MAX_NEUTRAL_SATURATION = 0.3;
-/** As a share of the paper's brightness. */
+/** As shares of the paper's brightness. */
 const MAX_BLACK_BRIGHTNESS = 0.25;
+const MIN_ROSE_BRIGHTNESS = 0.33;
 /** Between these two, a rosé in shadow and dark glass in warm light look alike. */
 const MAX_GRAY_CHROMA = 10;
 const MIN_WINE_CHROMA = 20;
@@ -35,6 +36,8 @@ const MIN_WHITE_HUE = 31;
 const MAX_ROSE_HUE = 39;
 /** A greener hue is that of the glass, which an emptied bottle of any wine shows. */
 const MAX_WHITE_HUE = 65;
+/** Light shines through tinted glass if the wine is white, or the bottle is empty. */
+const TINTED_GLASS_COLORS: GlassColors = ['white', 'red'];
 
 function getBrightness(color: Color): number {
   return Math.max(1, ...color);
@@ -83,19 +86,29 @@ function findGlassRows(rows: Color[][], paper: Color): Color[][] {
 
 function classifyGlass(glass: Color, paper: Color): GlassColors {
   // Nearly neutral paper shows the tint of the light.
-  const balanced =
-    getChroma(paper) <= MAX_NEUTRAL_SATURATION * getBrightness(paper)
-      ? glass.map((level, channel) => (level * getBrightness(paper)) / paper[channel])
-      : glass;
+  const isPaperNeutral = getChroma(paper) <= MAX_NEUTRAL_SATURATION * getBrightness(paper);
+  const balanced = isPaperNeutral
+    ? glass.map((level, channel) => (level * getBrightness(paper)) / paper[channel])
+    : glass;
   const [brightness, hue] = [getBrightness(balanced), getHue(balanced)];
-  const warmChroma = hue >= MIN_ROSE_HUE && hue <= MAX_WHITE_HUE ? getChroma(balanced) : 0;
+  if (getChroma(balanced) >= MIN_WINE_CHROMA && hue > MAX_WHITE_HUE) {
+    return TINTED_GLASS_COLORS;
+  }
   const isGrayOrBlue = getChroma(balanced) <= MAX_GRAY_CHROMA || balanced[2] > balanced[0];
   // Opaque glass is black, or gray to blue where it mirrors the room.
   const isMirroring = isGrayOrBlue && brightness < MIN_PAPER_BRIGHTNESS * getBrightness(paper);
   if (brightness <= MAX_BLACK_BRIGHTNESS * getBrightness(paper) || isMirroring) {
     return ['red'];
   }
-  if (warmChroma < MIN_WINE_CHROMA) {
+  if (getChroma(balanced) < MIN_WINE_CHROMA || hue < MIN_ROSE_HUE) {
+    return [];
+  }
+  // Beside reddish paper, a pink area is more often a part of the label.
+  const isPaperReddish = !isPaperNeutral && Math.abs(getHue(paper)) < MIN_WHITE_HUE;
+  if (
+    hue < MIN_WHITE_HUE &&
+    (isPaperReddish || brightness < MIN_ROSE_BRIGHTNESS * getBrightness(paper))
+  ) {
     return [];
   }
   const paleColors: GlassColors =
@@ -136,6 +149,9 @@ export function findGlassColors(
     .filter(colors => colors.length > 0)
     .map(colors => classifyGlass(getMedianColor(colors), paper))
     .filter(glassColors => glassColors.length > 0);
-  // If the sides disagree, either may be artwork or an emptied part of the bottle.
-  return intersection(...sides);
+  // A white wine in tinted glass glows on one side of the label and is dark on the other.
+  const colors = sides.flat();
+  const isTinted = TINTED_GLASS_COLORS.every(color => colors.includes(color));
+  // In any other disagreement, either side may be artwork.
+  return isTinted ? TINTED_GLASS_COLORS : intersection(...sides);
 }

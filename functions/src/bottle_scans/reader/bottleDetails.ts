@@ -19,7 +19,8 @@ const VINTAGE_WORD_PATTERN =
   /vintage|harvest|millesime|recolte|vendemmia|annata|cosecha|vendimia|colheita|safra|jahrgang/;
 const AWARD_PATTERN = /medaille|medal|concours|award|trophy|challenge/;
 const ABV_PATTERN = /(?<![\d.,])(\d{1,2}(?:[.,]\d{1,2})?)\s?[%°]/g;
-const ABV_CONTEXT_PATTERN = /vo[l1i]|alc|abv|^[\d.,\s]+[%°]\W*$/i;
+/** A bare percentage counts from 10 to 19; "5%" is the end of a "12.5%" that runs around the bottle. */
+const ABV_CONTEXT_PATTERN = /vo[l1i]|alc|abv|^1\d[\d.,\s]*[%°]\W*$/i;
 const MIN_ABV = 4;
 const MAX_ABV = 23;
 

@@ -1,4 +1,5 @@
 import { clamp } from 'lodash';
+import type { Region } from 'sharp';
 import { rotatePoint, type Point } from '../../ocr/geometry';
 import { createPipeline, renderPipeline, type RasterImage } from '../../ocr/photo';
 import type { TextBounds } from './labelLayout';
@@ -19,14 +20,13 @@ const MAX_CONTRAST_GAIN = 10;
 const HORIZONTAL_CROP_MARGIN = 0.25;
 const VERTICAL_CROP_MARGIN = 0.5;
 
-export async function stretchContrast(image: RasterImage): Promise<RasterImage> {
-  const step = image.data.length / CONTRAST_SAMPLE_COUNT;
-  const samples = Uint8Array.from(
-    { length: CONTRAST_SAMPLE_COUNT },
-    (_value, index) =>
-      // The offset varies the channel and the column.
-      image.data[Math.floor(index * step + ((index * 7) % step))],
-  ).sort();
+/** Expands the levels that `reference` has, which is by default the whole image, to the full range. */
+export async function stretchContrast(image: RasterImage, reference = image): Promise<RasterImage> {
+  const step = reference.data.length / CONTRAST_SAMPLE_COUNT;
+  const samples = new Uint8Array(CONTRAST_SAMPLE_COUNT)
+    // The offset varies the channel and the column.
+    .map((_value, index) => reference.data[Math.floor(index * step + ((index * 7) % step))])
+    .sort();
   const clippedCount = CLIPPED_SHARE * CONTRAST_SAMPLE_COUNT;
   const blackLevel = samples[clippedCount];
   const gain = Math.min(
@@ -38,6 +38,17 @@ export async function stretchContrast(image: RasterImage): Promise<RasterImage> 
     : renderPipeline(createPipeline(image).linear(gain, -gain * blackLevel));
 }
 
+/** Returns the pixels around `bounds` and a `margin` on each side. */
+function findRegion(image: RasterImage, angle: number, bounds: TextBounds, margin: Point): Region {
+  const corners = [bounds.left - margin.x, bounds.right + margin.x].flatMap(x =>
+    [bounds.top - margin.y, bounds.bottom + margin.y].map(y => rotatePoint({ x, y }, angle)),
+  );
+  const columns = corners.map(({ x }) => clamp(Math.round(image.width / 2 + x), 0, image.width));
+  const rows = corners.map(({ y }) => clamp(Math.round(image.height / 2 + y), 0, image.height));
+  const [left, top] = [Math.min(...columns), Math.min(...rows)];
+  return { left, top, width: Math.max(...columns) - left, height: Math.max(...rows) - top };
+}
+
 /** Returns the label without its surroundings. `angle` is the direction of its text. */
 export async function cropLabel(
   image: RasterImage,
@@ -45,17 +56,15 @@ export async function cropLabel(
   bounds: TextBounds,
 ): Promise<LabelCrop> {
   const labelWidth = Math.max(bounds.right - bounds.left, Math.min(image.width, image.height) / 2);
-  const marginX = HORIZONTAL_CROP_MARGIN * labelWidth;
-  const marginY = VERTICAL_CROP_MARGIN * labelWidth;
-  const corners = [bounds.left - marginX, bounds.right + marginX].flatMap(x =>
-    [bounds.top - marginY, bounds.bottom + marginY].map(y => rotatePoint({ x, y }, angle)),
+  const margin = { x: HORIZONTAL_CROP_MARGIN * labelWidth, y: VERTICAL_CROP_MARGIN * labelWidth };
+  const labelRegion = findRegion(image, angle, bounds, margin);
+  // The text area sets the contrast, because a label in shadow can stand before a bright room.
+  const textRegion = findRegion(image, angle, bounds, { x: 0, y: 0 });
+  const [labelImage, textImage] = await Promise.all(
+    [labelRegion, textRegion].map(region => renderPipeline(createPipeline(image).extract(region))),
   );
-  const columns = corners.map(({ x }) => clamp(Math.round(image.width / 2 + x), 0, image.width));
-  const rows = corners.map(({ y }) => clamp(Math.round(image.height / 2 + y), 0, image.height));
-  const [left, top] = [Math.min(...columns), Math.min(...rows)];
-  const region = { left, top, width: Math.max(...columns) - left, height: Math.max(...rows) - top };
   return {
-    image: await stretchContrast(await renderPipeline(createPipeline(image).extract(region))),
-    origin: { x: image.width / 2 - left, y: image.height / 2 - top },
+    image: await stretchContrast(labelImage, textImage),
+    origin: { x: image.width / 2 - labelRegion.left, y: image.height / 2 - labelRegion.top },
   };
 }

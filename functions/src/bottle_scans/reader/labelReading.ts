@@ -1,11 +1,13 @@
-import { findKey, uniqBy } from 'lodash';
+import { uniqBy } from 'lodash';
 import type { LabelReading } from '@corklight/core/bottle_scans/labelReading';
 import { isGenericWord } from '@corklight/core/names/genericWords';
-import { normalizeText } from '@corklight/core/text';
+import { normalizeText, tokenizeText } from '@corklight/core/text';
 import { toTitleCase } from '@corklight/core/toTitleCase';
+import type { MatchableWine } from '../../matching/wineIndex';
 import { tokenizeWineText, type WineTerm } from '../../matching/wineTokens';
 import type { GlassColors } from './bottleColor';
 import { findAbv, findVintage } from './bottleDetails';
+import { findLabelOrigin } from './labelOrigin';
 import { readLabelStyle } from './labelStyle';
 import { listLineTokens, type DecodedLabelLine } from './lineRoles';
 import { findNameBlocks, hasBoilerplate, type NameBlock } from './nameBlocks';
@@ -23,13 +25,6 @@ const MIN_NAME_CONFIDENCE = 0.85;
 /** The kinds of term in a wine's name, in their order. */
 const NAME_TERM_KINDS: WineTerm['kind'][] = ['region', 'grape', 'style', 'sweetness', 'type'];
 const MAX_TERMS_PER_KIND = 3;
-/** Legal wording that only one country's labels carry. */
-const COUNTRY_WORDING_PATTERNS = {
-  France: /\b(controlee|protegee|mise? en bouteilles?)\b/,
-  Italy: /\b(denominazione|controllata|indicazione|imbottigliato)\b/,
-  Portugal: /\b(origem controlada|vinho regional)\b/,
-  Germany: /\b(gutsabfullung|deutscher)\b/,
-};
 
 /** Returns the synonym that the label uses, with its accents. */
 function spellTerm(term: WineTerm): string {
@@ -83,12 +78,20 @@ function composeName(
   return parts.filter(part => !isInOtherPart(part)).join(' ');
 }
 
-/** Prefers a name that the catalog has as a winery. It takes the catalog's accents, never its letters. */
-function chooseWinery(blocks: NameBlock[], knownWineryNames: string[]): NameBlock | undefined {
-  const getKey = (tokens: string[]) => tokens.filter(token => !isGenericWord(token)).join();
-  const knownKeys = knownWineryNames.map(name => getKey(tokenizeWineText(name)));
+function filterWineryWines(wines: MatchableWine[], { tokens }: NameBlock): MatchableWine[] {
+  const getKey = (nameTokens: string[]) =>
+    nameTokens.filter(token => !isGenericWord(token)).join('');
+  return wines.filter(wine => getKey(tokenizeWineText(wine.wineryName)) === getKey(tokens));
+}
+
+/** Prefers a name that the catalog has as a winery. It takes the catalog's accents and spaces, never its letters. */
+function chooseWinery(
+  blocks: NameBlock[],
+  namedWineryWines: MatchableWine[],
+): NameBlock | undefined {
+  const getLetters = (text: string) => tokenizeText(text).join('');
   const winery =
-    blocks.find(block => knownKeys.includes(getKey(block.tokens))) ??
+    blocks.find(block => filterWineryWines(namedWineryWines, block).length > 0) ??
     blocks.find(block => block.isWinery && !block.isSite) ??
     blocks.find(block => !block.isSite) ??
     blocks.at(0);
@@ -96,8 +99,8 @@ function chooseWinery(blocks: NameBlock[], knownWineryNames: string[]): NameBloc
     winery && {
       ...winery,
       text:
-        knownWineryNames.find(name => normalizeText(name) === normalizeText(winery.text)) ??
-        winery.text,
+        namedWineryWines.find(wine => getLetters(wine.wineryName) === getLetters(winery.text))
+          ?.wineryName ?? winery.text,
     }
   );
 }
@@ -111,29 +114,22 @@ function isCuvee({ tokens, prominence, confidence }: NameBlock, wineryTokens: st
   );
 }
 
-function inferCountry(lines: DecodedLabelLine[]): string {
-  const text = lines.flatMap(listLineTokens).join(' ');
-  return findKey(COUNTRY_WORDING_PATTERNS, pattern => pattern.test(text)) ?? '';
-}
-
+/** `namedWineryWines` are catalog wines whose winery's words are all on the label. */
 export function createLabelReading(
   content: LabelContent,
-  knownWineryNames: string[],
+  namedWineryWines: MatchableWine[],
 ): LabelReading {
   const { lines, terms, glassColors } = content;
   const blocks = findNameBlocks(lines);
-  const winery = chooseWinery(blocks, knownWineryNames);
+  const winery = chooseWinery(blocks, namedWineryWines);
   const cuvee = blocks.find(block => isCuvee(block, winery?.tokens ?? []));
   const wineryName = winery?.text ?? '';
-  const region = terms.find(term => term.kind === 'region');
   const lineTexts = lines.map(line => line.text);
   const wine = {
     wineryName,
     name: composeName(content, winery, cuvee) || wineryName,
     abv: findAbv(lineTexts),
-    region: region?.name ?? '',
-    country:
-      region?.country ?? terms.find(term => term.kind === 'country')?.name ?? inferCountry(lines),
+    ...findLabelOrigin(lines, terms, winery ? filterWineryWines(namedWineryWines, winery) : []),
     grapes: terms.filter(term => term.kind === 'grape').map(grape => grape.label),
   };
   return {

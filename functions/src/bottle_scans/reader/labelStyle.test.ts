@@ -27,6 +27,8 @@ test.each([
   [['COTES DU RHONE'], ['white'], ['white', 'red']],
   [['BAROLO'], ['rose'], ['red', 'rose']],
   [['GRENACHE'], ['rose'], ['rose', 'red']],
+  [['MERCUREY'], ['white', 'red'], ['white', 'red']],
+  [[], ['rose'], ['rose', 'red', 'white', 'sparkling']],
   [[], [], ['red', 'white', 'rose', 'sparkling']],
 ])('%j in glass that fits %j asks about %j', async (lines, glassColors, types) => {
   expect(await readLabel(lines, glassColors)).toMatchObject({

@@ -6,20 +6,12 @@ import { resolveStyle } from '@corklight/core/knowledge/resolveStyle';
 import type { WineType } from '@corklight/core/wine';
 import type { WineTerm } from '../../matching/wineTokens';
 import type { GlassColors } from './bottleColor';
+import { getTermType } from './lineTerms';
 
 const COMMON_TYPES: WineType[] = ['red', 'white', 'rose', 'sparkling'];
 
-function statesColor(term: WineTerm): boolean {
-  return isWineColor(
-    term.kind === 'type' ? term.type : 'impliedType' in term ? term.impliedType : null,
-  );
-}
-
 /** Some whites come in dark glass too, so it settles only the red that the origin suggests. */
-function rankTypesInDarkGlass(labelColors: WineType[], hasRegion: boolean): WineType[] {
-  if (labelColors.length === 0) {
-    return hasRegion ? ['red'] : COMMON_TYPES;
-  }
+function rankTypesInDarkGlass(labelColors: WineType[]): WineType[] {
   return labelColors[0] === 'red' ? ['red'] : sortBy(labelColors, color => color !== 'red');
 }
 
@@ -28,7 +20,7 @@ function rankTypes(wine: WineDescription, terms: WineTerm[], glassColors: GlassC
   // The cuvée is left out, because it can be a name such as White Oak.
   const name = terms.flatMap(term => term.tokens).join(' ');
   const { styleType, region, statedGrapes } = identifyWine({ ...wine, name, wineryName: null });
-  if (styleType && (!isWineColor(styleType) || terms.some(statesColor))) {
+  if (styleType && (!isWineColor(styleType) || terms.map(getTermType).some(isWineColor))) {
     return [styleType];
   }
   const labelColors =
@@ -39,12 +31,15 @@ function rankTypes(wine: WineDescription, terms: WineTerm[], glassColors: GlassC
   if (!glassColor) {
     return labelColors;
   }
+  if (labelColors.length === 0) {
+    return region ? glassColors : uniq([...glassColors, ...COMMON_TYPES]);
+  }
   if (glassColor === 'red') {
-    return rankTypesInDarkGlass(labelColors, region !== undefined);
+    return rankTypesInDarkGlass(labelColors);
   }
   const sharedColors = intersection(glassColors, labelColors);
-  if (sharedColors.length > 0 || labelColors.length === 0) {
-    return sharedColors.length > 0 ? sharedColors : glassColors;
+  if (sharedColors.length > 0) {
+    return sharedColors;
   }
   // A red grape can be a rosé without saying so, and a region of red blends can make a white too.
   const isGrapeKnown = statedGrapes.length > 0 || region?.styles[0].certainGrapes.length === 1;
@@ -63,9 +58,14 @@ export function readLabelStyle(
   terms: WineTerm[],
   glassColors: GlassColors,
 ): Pick<LabelReading, 'type' | 'typeOptions' | 'styleId'> {
-  const rankedTypes = rankTypes(wine, terms, glassColors);
-  const types = rankedTypes.length > 0 ? rankedTypes : COMMON_TYPES;
-  const style = rankedTypes.length > 0 ? resolveStyle({ ...wine, type: types[0] }) : null;
+  const statedRegion = terms.find(term => term.kind === 'region')?.name;
+  const statedTypes = rankTypes({ ...wine, region: statedRegion }, terms, glassColors);
+  const possibleTypes = statedTypes.length > 0 ? statedTypes : COMMON_TYPES;
+  // A region that is only inferred suggests a type, but never settles it.
+  const probableTypes = possibleTypes.length > 1 ? rankTypes(wine, terms, glassColors) : [];
+  const types = uniq([...probableTypes, ...possibleTypes]);
+  const hasWineEvidence = statedTypes.length > 0 || terms.length > 0 || !!wine.country;
+  const style = hasWineEvidence ? resolveStyle({ ...wine, type: types[0] }) : null;
   return {
     type: types.length === 1 ? types[0] : null,
     typeOptions: types.length === 1 ? [] : types,

@@ -18,6 +18,11 @@ test.each([
   ['only an address', ['BELORME', 'POMMARD - FRANCE'], 'Burgundy'],
   ['an origin beside its country', ['BELORME', 'BAROSSA VALLEY, AUSTRALIA'], 'Barossa'],
   ['an appellation below its region', ['GRAND VIN DE BORDEAUX', 'PAUILLAC'], 'Pauillac'],
+  ['a year joined to it', ['BELORME', 'RIOJA2019'], 'Rioja'],
+  ['a foreign place in the cuvée', ['POMMARD CLONE', createSmallPrint('RUSSIAN RIVER VALLEY')], 'Russian River Valley'],
+  ['an ambiguous place beside the formula', ['BELORME', 'ALICANTE DENOMINACION DE ORIGEN'], 'Alicante'],
+  ['an ambiguous place as a cuvée', ['BELORME', 'VICTORIA', 'MALBEC', 'ARGENTINA'], ''],
+  ['several doubtful letters', ['BELORME', '[BG]E[UV]REY CHAM[HB]ER[FT]IN'], 'Gevrey-Chambertin'],
   ['an appellation after the bottling statement', ['BORDEAUX', 'MIS EN BOUTEILLE AU CHATEAU', 'MARGAUX'], 'Margaux'],
 ])('reads the region of a label with %s', async (_description, lines, expected) => {
   expect((await recognizeLines(lines)).reading.region).toBe(expected);
@@ -26,6 +31,32 @@ test.each([
 test('takes the country from an address', async () => {
   const { reading } = await recognizeLines(['MERLOT', 'MIS EN BOUTEILLE PAR BELORME, FRANCE']);
   expect(reading.country).toBe('France');
+});
+
+test('reads a short country name in legal text without spaces', async () => {
+  expect((await recognizeLines(['MERLOT', 'WINEOFCHILE'])).reading.country).toBe('Chile');
+});
+
+test.each([
+  [['BELORME', 'DORSHEIMER PITTERMANNCHEN RIESLING', 'NAHE'], ['Riesling']],
+  [['BELORME', '2018er ORTEGA', 'PFALZ'], ['Ortega']],
+  [['BELORME', 'BODEGAS ORTEGA'], []],
+  [['CANTINA CORTESE', 'BAROLO'], []],
+])('%j names the grapes %j', async (lines, expected) => {
+  expect((await recognizeLines(lines)).reading.grapes).toEqual(expected);
+});
+
+test.each([
+  [['FAMILIA BLANCO', 'MAIRENA BONARDA']],
+  [['QUINTA DO PORTAL', 'DOURO', 'TINTO']],
+  [['PORT PHILLIP', 'PINOT NOIR']],
+  [['BELORME', 'PORT', 'ALENTEJO', 'VINHO TINTO']],
+])('a type word in a name or a fragment does not change the red of %j', async lines => {
+  expect((await recognizeLines(lines)).reading.type).toBe('red');
+});
+
+test('keeps the Port of a varietal Port', async () => {
+  expect((await recognizeLines(['BELORME', 'ZINFANDEL PORT'])).reading.type).toBe('fortified');
 });
 
 test('reads a grape that runs over two lines', async () => {

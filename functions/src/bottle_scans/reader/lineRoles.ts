@@ -1,4 +1,8 @@
-import { isGenericWord } from '@corklight/core/names/genericWords';
+import {
+  isGenericWord,
+  WINERY_PREFIXES,
+  WINERY_SUFFIXES,
+} from '@corklight/core/names/genericWords';
 import type { DecodedLine } from '../../matching/decodeLine';
 import { listTerms, removeTerms } from '../../matching/wineTokens';
 import type { LabelLine } from './labelLayout';
@@ -10,6 +14,7 @@ const BOTTLING_PATTERN =
 const AGENT_PREPOSITIONS = ['par', 'by', 'da', 'dal', 'dall', 'dalla', 'por', 'von'];
 const BUSINESS_PATTERN =
   /\b(proprietaires?|viticulteurs?|recoltants?|negociants?|vignerons?|eleveurs?|scea|earl|sarl|srl|spa|lda|gmbh|ltd|abfuller)\b/;
+const FAMILY_WORD_PATTERN = /^(famiglia|familia|familie|famille)$/;
 const POSTAL_CODE_PATTERN = /(?<!\d)\d{5}[\s-]*\p{L}{3}/u;
 /** The bottler's name and town can follow "bottled by" on this many lines, in type of about its size. */
 const ADDRESS_LINE_COUNT = 2;
@@ -24,6 +29,20 @@ export function listLineTokens({ words }: DecodedLine): string[] {
 /** Returns the tokens that are neither generic words nor wine terms. */
 export function listProperTokens(tokens: string[]): string[] {
   return removeTerms(tokens, listTerms(tokens)).filter(token => !isGenericWord(token));
+}
+
+export function hasWineryWord(line: DecodedLine): boolean {
+  const tokens = listLineTokens(line);
+  return (
+    tokens.some(token => WINERY_PREFIXES.has(token) || FAMILY_WORD_PATTERN.test(token)) ||
+    WINERY_SUFFIXES.has(tokens[tokens.length - 1])
+  );
+}
+
+/** True if `line` has only wine terms, legal wording and numbers, and so is no part of a name. */
+export function isDescription(line: DecodedLine): boolean {
+  const properTokens = listProperTokens(listLineTokens(line));
+  return !hasWineryWord(line) && properTokens.every(token => /^\d/.test(token));
 }
 
 /** Returns the tokens after "bottled by", or null if `line` is no such statement. */

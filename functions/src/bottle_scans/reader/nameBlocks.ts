@@ -11,6 +11,7 @@ import {
   WINERY_SUFFIXES,
 } from '@corklight/core/names/genericWords';
 import { ESTATE_NOUNS } from '../../matching/lexiconNouns';
+import { isTownAndCountry } from '../../matching/matchLabelWords';
 import { listTerms, tokenizeWineText } from '../../matching/wineTokens';
 import { isClearlyRead } from '../../ocr/orientation';
 import { isFoundingStatement } from './bottleDetails';
@@ -29,6 +30,8 @@ export interface NameBlock {
 }
 
 const MIN_NAME_CONFIDENCE = 0.7;
+/** A line with this confidence has no misread letter: Taberner is not Cabernet. */
+const MIN_EXACT_CONFIDENCE = 0.98;
 const MAX_NAME_LENGTH = 32;
 /** Two shorter known words with no space between them are more likely one unknown name. */
 const MIN_STANDALONE_WORD_LENGTH = 7;
@@ -89,7 +92,7 @@ function formatLine(line: DecodedLabelLine): string {
 }
 
 /** True if a word of `line` is not generic, not a wine term, and not a misreading of a long one. */
-function hasProperWord(line: DecodedLine): boolean {
+function hasProperWord(line: DecodedLabelLine): boolean {
   const properTokens = listProperTokens(listLineTokens(line)).filter(token =>
     /[a-z]{3}/.test(token),
   );
@@ -98,7 +101,7 @@ function hasProperWord(line: DecodedLine): boolean {
   return line.words.some(
     word =>
       word.tokens.some(token => properTokens.includes(token)) &&
-      !word.readings.some(isLongCommonPhrase),
+      (line.confidence >= MIN_EXACT_CONFIDENCE || !word.readings.some(isLongCommonPhrase)),
   );
 }
 
@@ -113,13 +116,6 @@ function isOpenEnded(line: DecodedLabelLine): boolean {
 
 export function hasBoilerplate(line: DecodedLine): boolean {
   return listLineTokens(line).some(token => token.length > 2 && BOILERPLATE_WORDS.has(token));
-}
-
-function isTownAndCountry({ words }: DecodedLine): boolean {
-  return words.some(
-    ({ separator, tokens }) =>
-      /[-,·]/.test(separator) && listTerms(tokens).at(0)?.kind === 'country',
-  );
 }
 
 function isNameLine(line: DecodedLabelLine): boolean {

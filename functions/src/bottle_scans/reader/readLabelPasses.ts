@@ -1,10 +1,13 @@
-import { maxBy, orderBy, sumBy, takeWhile } from 'lodash';
+import { maxBy, meanBy, sumBy } from 'lodash';
 import { reverseBand } from '../../ocr/geometry';
-import { isClearlyRead, measureLegibility, readUprightSample } from '../../ocr/orientation';
+import {
+  countLetters,
+  isClearlyRead,
+  measureLegibility,
+  readUprightSample,
+} from '../../ocr/orientation';
 import { createPipeline, renderPipeline, type RasterImage } from '../../ocr/photo';
-import { recognizeBand } from '../../ocr/recognition';
-import { detectTextMap } from '../../ocr/textMap';
-import { traceLines, type TracedLine, type TraceSettings } from '../../ocr/traceLines';
+import type { TracedLine } from '../../ocr/traceLines';
 import { findGlassColors, type GlassColors } from './bottleColor';
 import { cropLabel, stretchContrast, type LabelCrop } from './labelImage';
 import {
@@ -17,6 +20,7 @@ import {
   type LocatedLine,
   type RecognizedLine,
 } from './labelLayout';
+import { detectLines, recognizeLines, selectLines, type PassSettings } from './readLines';
 
 export interface LabelPass {
   /** The lines of this pass and the earlier ones. A doubtful line can have several readings. */
@@ -26,34 +30,42 @@ export interface LabelPass {
   isHeadlinePending: boolean;
 }
 
-interface PassSettings extends TraceSettings {
-  /** The detector's input size. */
-  sideLength: number;
-  /** Bounds the recognizer's work: the summed length of the lines that are read, in line heights. */
-  maxTextLength: number;
-}
-
 const OVERVIEW_PASS: PassSettings = {
   sideLength: 640,
   pixelThreshold: 0.2,
   minPixelCount: 24,
   unclipRatio: 1.6,
   endPadding: 0.35,
+  maxGap: 1.2,
+  minLineScore: 0.7,
   maxTextLength: 100,
+  maxTextLengthWithSmallPrint: 100,
+  maxInputHeight: 48,
 };
+/** A low-resolution photo has little legible small print, so its overview leaves that to the detail pass. */
+const SMALL_PHOTO_OVERVIEW_PASS: PassSettings = {
+  ...OVERVIEW_PASS,
+  sideLength: 512,
+  minPixelCount: 14,
+  endPadding: 0.2,
+  minLineScore: 0.8,
+  maxTextLengthWithSmallPrint: 45,
+  maxInputHeight: 40,
+};
+const MAX_SMALL_PHOTO_SIDE_LENGTH = 800;
 /** Finds small and faint text. */
-const DETAIL_PASS: PassSettings = { ...OVERVIEW_PASS, sideLength: 800 };
+const DETAIL_PASS: PassSettings = { ...OVERVIEW_PASS, sideLength: 704 };
 /** At a low resolution the detector keeps large script lettering in one piece. */
 const HEADLINE_PASS: PassSettings = {
   ...OVERVIEW_PASS,
   sideLength: 320,
   pixelThreshold: 0.1,
   unclipRatio: 1.9,
+  minLineScore: 0.5,
   maxTextLength: 16,
+  maxTextLengthWithSmallPrint: 16,
 };
 
-/** Enlarging a line of fewer pixels to the recognizer's full height takes longer and reads no better. */
-const SMALL_PRINT_SETTINGS = { lineHeight: 36, widthScale: 1.04 };
 const MIN_HEADLINE_PROMINENCE = 0.6;
 /** Artwork can read as this many letters, which must not decide the rotation or the crop. */
 const MAX_NOISE_LEGIBILITY = 5;
@@ -66,41 +78,13 @@ function reverseLine(line: TracedLine): TracedLine {
   return { ...line, band: reverseBand(line.band), angle: line.angle + Math.PI };
 }
 
-/** Prefers large and short lines, so that the sentences of a wordy label are what is left out. */
-async function findLines(
-  image: RasterImage,
-  settings: PassSettings,
-  isUnread: (line: TracedLine) => boolean = () => true,
-): Promise<TracedLine[]> {
-  const lines = traceLines(await detectTextMap(image, settings.sideLength), image, settings);
-  const getLength = (line: TracedLine) => 1 + line.coreLength / line.height;
-  const getPriority = (line: TracedLine) =>
-    (line.score * line.height ** 2) / Math.sqrt(getLength(line));
-  let totalLength = 0;
-  return takeWhile(orderBy(lines.filter(isUnread), getPriority, 'desc'), line => {
-    totalLength += getLength(line);
-    return totalLength <= settings.maxTextLength;
-  });
-}
-
-function recognizeLines(image: RasterImage, lines: TracedLine[]): Promise<RecognizedLine[]> {
-  return Promise.all(
-    lines.map(async line => ({
-      ...line,
-      ...(await recognizeBand(
-        image,
-        line.band,
-        line.height < SMALL_PRINT_SETTINGS.lineHeight ? SMALL_PRINT_SETTINGS : undefined,
-      )),
-    })),
-  );
-}
-
 async function readImage(image: RasterImage) {
-  const lines = await findLines(image, OVERVIEW_PASS);
+  const isSmallPhoto = Math.max(image.width, image.height) <= MAX_SMALL_PHOTO_SIDE_LENGTH;
+  const settings = isSmallPhoto ? SMALL_PHOTO_OVERVIEW_PASS : OVERVIEW_PASS;
+  const lines = selectLines(await detectLines(image, settings), settings);
   return readUprightSample(async isReversed => ({
     image,
-    lines: await recognizeLines(image, isReversed ? lines.map(reverseLine) : lines),
+    lines: await recognizeLines(image, isReversed ? lines.map(reverseLine) : lines, settings),
   }));
 }
 
@@ -132,15 +116,26 @@ async function readRemainingLines(
   settings: PassSettings,
 ): Promise<LocatedLine[]> {
   const clearLines = knownLines.filter(isClearlyRead);
-  const lines = await findLines(
-    image,
-    settings,
+  const unreadLines = (await detectLines(image, settings)).filter(
     line => !clearLines.some(clearLine => isCoveredBy(locateLine(line, origin, angle), clearLine)),
   );
+  const lines = selectLines(unreadLines, settings);
   const directedLines = [...lines, ...lines.map(reverseLine)].filter(
     line => !isAligned(line, angle + Math.PI),
   );
-  return (await recognizeLines(image, directedLines)).map(line => locateLine(line, origin, angle));
+  const recognizedLines = await recognizeLines(image, directedLines, settings);
+  return recognizedLines.map(line => locateLine(line, origin, angle));
+}
+
+/** A doubtful space or hyphen is no reason to read a line again. */
+function isDoubtfulHeadline({ text, characters, prominence, isOnBottle }: LabelLine): boolean {
+  const letters = characters.filter(({ character }) => countLetters(character) > 0);
+  return (
+    isOnBottle &&
+    prominence >= MIN_HEADLINE_PROMINENCE &&
+    letters.length > 2 &&
+    !isClearlyRead({ text, confidence: meanBy(letters, 'probability') })
+  );
 }
 
 /** Yields successive readings of a label. Each is computed only when the caller asks for it. */
@@ -155,15 +150,7 @@ export async function* readLabelPasses(photo: RasterImage): AsyncGenerator<Label
   );
   const bounds = hasText ? findTextBounds(lines) : null;
   const glassColors = bounds ? findGlassColors(image, angle, bounds) : [];
-  const isHeadlinePending =
-    !bounds ||
-    lines.some(
-      line =>
-        line.isOnBottle &&
-        line.prominence >= MIN_HEADLINE_PROMINENCE &&
-        line.text.length > 2 &&
-        !isClearlyRead(line),
-    );
+  const isHeadlinePending = !bounds || lines.some(isDoubtfulHeadline);
   yield { lines, glassColors, isHeadlinePending };
 
   const crop = bounds ? await cropLabel(image, angle, bounds) : { image, origin };

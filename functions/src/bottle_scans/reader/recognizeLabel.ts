@@ -24,26 +24,31 @@ export async function matchPasses<Wine extends MatchableWine>(
     const bestLines = selectBestReadings(lines);
     const bottleLines = bestLines.filter(line => line.isOnBottle).map(decodeLine);
     const terms = readLabelTerms(bottleLines);
-    const { candidates, isConfident, wineryNames } = matcher.matchLabel({
+    const { candidates, isConfident, namedWineryWines } = matcher.matchLabel({
       lines: bottleLines,
       otherLines: [...lines, ...joinFragments(bestLines)].map(decodeLine),
       terms,
       glassColors,
     });
-    const reading = createLabelReading({ lines: bottleLines, terms, glassColors }, wineryNames);
-    return { candidates, isConfident, reading };
+    const reading = createLabelReading(
+      { lines: bottleLines, terms, glassColors },
+      namedWineryWines,
+    );
+    const isDescribed = reading.type !== null || terms.some(term => term.kind === 'region');
+    return {
+      recognition: { candidates, isConfident, reading },
+      isComplete: reading.wineryName !== '' && isDescribed,
+    };
   };
 
-  let recognition = matchPass({ lines: [], glassColors: [] });
+  let match = matchPass({ lines: [], glassColors: [] });
   for await (const pass of passes) {
-    recognition = matchPass(pass);
-    const { wineryName, region, type } = recognition.reading;
-    const isReadingComplete = !pass.isHeadlinePending && wineryName && (region || type);
-    if (recognition.isConfident || isReadingComplete) {
+    match = matchPass(pass);
+    if (match.recognition.isConfident || (match.isComplete && !pass.isHeadlinePending)) {
       break;
     }
   }
-  return recognition;
+  return match.recognition;
 }
 
 /** Computes the first pass at once, and each later one on demand. */
