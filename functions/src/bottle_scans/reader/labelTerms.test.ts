@@ -49,8 +49,8 @@ test.each([
 test.each([
   [['FAMILIA BLANCO', 'MAIRENA BONARDA']],
   [['QUINTA DO PORTAL', 'DOURO', 'TINTO']],
-  [['PORT PHILLIP', 'PINOT NOIR']],
-  [['BELORME', 'PORT', 'ALENTEJO', 'VINHO TINTO']],
+  [['COSTA BOAL', 'TOURIGA NACIONAL']],
+  [['BELORME', createSmallPrint('PORT'), 'ALENTEJO', 'VINHO TINTO']],
 ])('a type word in a name or a fragment does not change the red of %j', async lines => {
   expect((await recognizeLines(lines)).reading.type).toBe('red');
 });

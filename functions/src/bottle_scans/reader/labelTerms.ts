@@ -72,7 +72,7 @@ function omitOtherColors(
   );
 }
 
-/** True for the "Port" of an Alentejo red, or of Port Phillip's Pinot Noir. */
+/** True for the "Port" of an Alentejo red, or the "Boal" of Costa Boal's Touriga Nacional. */
 function isFalseFortifiedWord(
   { tokens }: WineTerm,
   descriptionTerms: WineTerm[],
