@@ -20,6 +20,7 @@ export interface StoredWineIndex {
 
 /** An inverted index over the tokens of each wine's name and winery. Search and matching share it. */
 export interface WineIndex {
+  wineCount: number;
   postings: Postings;
   wineryPhrases: StoredWineIndex['wineryPhrases'];
   /** The information that `token` gives about the wine, in nats. */
@@ -65,6 +66,7 @@ function createWineIndex(stored: StoredWineIndex, wineCount: number): WineIndex 
 
   const populationSize = Math.max(wineCount, MIN_POPULATION_SIZE);
   return {
+    wineCount,
     postings,
     wineryPhrases: stored.wineryPhrases,
     getRarity: token => Math.log(1 + populationSize / Math.max(1, getFrequency(token))),

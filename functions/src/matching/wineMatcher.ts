@@ -26,11 +26,11 @@ export interface WineMatcher<Wine> {
   matchText(query: TextQuery): Wine | null;
   /** Finds the catalog's words in one recognized line. */
   decodeLine(frames: Frame[]): DecodedLine;
-  /** Returns up to three wines for a label, best first, and the wineries that it names. */
+  /** Returns up to three wines for a label, best first, and wines of the wineries that it names. */
   matchLabel(label: LabelObservation): {
     candidates: Wine[];
     isConfident: boolean;
-    wineryNames: string[];
+    namedWineryWines: Wine[];
   };
 }
 
@@ -83,7 +83,7 @@ export function getWineMatcher<Wine extends MatchableWine>(
       return {
         candidates: wineIndexes.map(wineIndex => wines[wineIndex]),
         isConfident,
-        wineryNames: sameWineryIndexes.map(wineIndex => wines[wineIndex].wineryName),
+        namedWineryWines: sameWineryIndexes.map(wineIndex => wines[wineIndex]),
       };
     },
   };
