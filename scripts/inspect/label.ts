@@ -17,7 +17,10 @@ export const createInspector: CreateInspector = async loadWines => {
       await readFile(photoPath),
       wines,
     );
-    const style = isConfident ? getWineStyle(candidates[0]) : getStyle(reading.styleId);
+    const readingStyle = getStyle(reading.styleId);
+    // An unsure candidate is often a sibling, so it counts only if the label gives no more than a type.
+    const isCandidateStyle = isConfident || (candidates.length > 0 && !readingStyle?.parentId);
+    const style = isCandidateStyle ? getWineStyle(candidates[0]) : readingStyle;
     return [
       {
         confident: isConfident,

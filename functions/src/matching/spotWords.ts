@@ -1,5 +1,5 @@
 import { times } from 'lodash';
-import { ALPHABET, type CharacterLattice, type Slot } from './characterLattice';
+import type { CharacterLattice, Slot } from './characterLattice';
 import { MAX_SPELLING_LENGTH, type Lexicon, type LexiconEntry } from './lexicon';
 
 /** An alignment of a lexicon entry with a run of a lattice's slots. */
