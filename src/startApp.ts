@@ -5,7 +5,9 @@ import { initializeFirebase } from './api/firebase';
 import { registerDevice } from './device/deviceRegistry';
 import type { Device } from './device/types';
 import type { AppSettings } from './settings';
+import { getMember } from './stores/account';
 import { checkLostSession, handleLostSession } from './stores/accountDeletion';
+import { getReplica } from './stores/cellar/cellarStore';
 import { loadPersistedStores } from './stores/persistence';
 import { startQueryPersistence } from './stores/queryPersistence';
 import { watchScans } from './stores/scans/scanLifecycle';
@@ -17,6 +19,14 @@ export interface AppDependencies {
   device: Device;
   settings: AppSettings;
   errorReporter: ErrorReporter;
+}
+
+/** Lets the first screen render once, with the member's records. The first sync repeats a failed load. */
+async function loadReplica(): Promise<void> {
+  const member = getMember();
+  if (member) {
+    await Promise.allSettled([getReplica(member.id).load()]);
+  }
 }
 
 /** Connects the services and loads stored state. It never waits for the network. */
@@ -31,7 +41,10 @@ export const startApp = once(
     onlineManager.setEventListener(device.subscribeToConnectivity);
     AppState.addEventListener('change', state => focusManager.setFocused(state === 'active'));
 
-    await Promise.all([loadPersistedStores(), startQueryPersistence(device.blobStore)]);
+    await Promise.all([
+      loadPersistedStores().then(loadReplica),
+      startQueryPersistence(device.blobStore),
+    ]);
     watchScans();
     watchSession(handleLostSession);
     void checkLostSession();

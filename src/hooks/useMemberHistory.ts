@@ -24,14 +24,11 @@ function useVersionedList<Data extends object>(
   fetchList: () => Promise<Data>,
 ): Data | undefined {
   const userId = useMember()?.id;
-  const isReplicaLoaded = useReplica(state => state.isLoaded);
   return useQuery<Data>({
     queryKey: createQueryKey(name, userId),
     queryFn: userId
       ? async ({ queryKey }) => fetchIfChanged(queryKey, await fetchVersion(userId), fetchList)
       : skipToken,
-    // At launch, the stored records are shown before these requests start.
-    enabled: isReplicaLoaded,
     // A write on this device invalidates its query, so only other devices' writes wait this long.
     staleTime: HOUR_MS,
   }).data;

@@ -10,8 +10,7 @@ import { Column, Row } from '../components/common/Layout';
 import { QueryView } from '../components/common/QueryView';
 import { Screen, ScrollContent, Toolbar } from '../components/common/Screen';
 import { SearchField } from '../components/common/SearchField';
-import { SkeletonRows } from '../components/common/Skeleton';
-import { useCellarItems, useCollections, useReplica } from '../hooks/useCellar';
+import { useCellarItems, useCollections } from '../hooks/useCellar';
 import type { CellarTabParams } from '../navigation/params/cellarParams';
 import type { TabParams } from '../navigation/routes';
 import { requestCellarPull } from '../stores/cellar/cellarStore';
@@ -35,7 +34,6 @@ function EmptyCellar({ onAddBottle }: { onAddBottle(): void }) {
 function MemberCellar({ userId, params }: { userId: string; params: CellarTabParams }) {
   const navigation = useNavigation();
   const itemQuery = useCellarItems();
-  const isStorageRead = useReplica(state => state.isLoaded);
   const collections = useCollections(userId);
   const [filter, setFilter] = useState({ ...EMPTY_CELLAR_FILTER, ...params });
   useEffect(() => params && setFilter({ ...EMPTY_CELLAR_FILTER, ...params }), [params]);
@@ -91,10 +89,7 @@ function MemberCellar({ userId, params }: { userId: string; params: CellarTabPar
       ) : (
         <ScrollContent>
           <RefusalList screen="cellar" />
-          {/* Only a download is slow enough for a skeleton. */}
-          <QueryView query={itemQuery} skeleton={isStorageRead && <SkeletonRows />}>
-            {() => <EmptyCellar onAddBottle={addBottle} />}
-          </QueryView>
+          <QueryView query={itemQuery}>{() => <EmptyCellar onAddBottle={addBottle} />}</QueryView>
         </ScrollContent>
       )}
     </Screen>
