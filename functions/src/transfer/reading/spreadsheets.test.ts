@@ -225,6 +225,10 @@ test.each([
   expect(readRows(...lines)[0].bottle).toMatchObject(expected);
 });
 
+test('an unknown column of names beside the wine is its producer', () => {
+  expect(readRows('Viña;Nombre;Año', 'Alder;Reserva;2019')[0].wine.wineryName).toBe('Alder');
+});
+
 test('an unknown text column names a wine that has only a producer', () => {
   expect(readRows('Wijnhuis;Type;Benaming', 'Alder;Rood;Solstice')[0].wine.name).toBe('Solstice');
 });

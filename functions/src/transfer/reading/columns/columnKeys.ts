@@ -63,6 +63,7 @@ const COUNT_QUALIFIER_FIELDS = new Set<Field | undefined>([
   'remainingQuantity',
   'consumed',
   'pending',
+  'isRemoved',
   'purchaseDate',
 ]);
 

@@ -31,7 +31,7 @@ const COLUMN_KEYS = {
 
   remainingQuantity: 'remaining qtyremaining quantityremaining bottlesremaining bottlesleft qtyleft left instock onhand qtyonhand quantityonhand incellar currentquantity currentqty localquantityactual localquantity usercellarcount cellarcount currentstock owned reste restant restants restante restantes enstock encave stockactuel rest restbestand aktuellerbestand lagerbestand vorrat vorhanden ubrig giacenza rimanenza rimaste rimanenti disponibili existencias quedan estoque emstock voorraad opvoorraad resterend tilbage beholdning palager igjen kvar ilager jaljella varastossa',
   isInStock: 'isinstock',
-  isRemoved: 'isdeleted deleted deletedat isarchived archived archivedat isconsumed isdrunk isfinished isempty',
+  isRemoved: 'isdeleted deleted deletedat deletedon supprime geloscht isarchived archived archivedat isconsumed isdrunk isfinished isempty',
   isOnWishList: 'wishlist iswishlist onwishlist wunschliste',
   quantity: 'quantity qty qnty quant bottles btls bottlecount numberofbottles noofbottles ofbottles numbottles count stock inventory units quantite qte qt bouteilles btles anzahl anz menge bestand flaschen flaschenanzahl stuck stueck stuckzahl stk quantita qta bottiglie pezzi cantidad cant botellas unidades uds quantitat ampolles unitats quantidade qtd qtde garrafas aantal flessen stuks antal antall flasker flaskor maara lukumaara kpl pullot fjoldi magn howmany loose singles sueltas sfuse einzelflaschen losse',
   totalQuantity: 'totalquantity totalqty totalbottles actualinventory',

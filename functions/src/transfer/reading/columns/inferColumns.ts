@@ -9,10 +9,10 @@ import {
   isText,
   listFieldsByShape,
 } from './cellShapes';
-import { assignField, findColumn, listColumns, type Column } from './column';
+import { assignField, findColumn, type Column } from './column';
 import { DESCRIPTION_PATTERN } from './columnKeys';
 import { resolveCountColumns } from './countColumns';
-import { inferDesignations } from './inferDesignations';
+import { canHoldProducers, inferDesignations } from './inferDesignations';
 import { QUANTITY_FIELDS, type Field } from './columnNames';
 import { parseSizeMl } from '../values/parseValues';
 
@@ -59,8 +59,13 @@ function inferTitle(columns: Column[]): void {
   const description = columns.find(
     column => DESCRIPTION_PATTERN.test(column.key) && canHoldNames(column),
   );
-  if (findColumn(columns, 'name', 'designation')) {
-    const estateColumn = candidates.find(({ samples }) => areMostCells(samples, hasWineryPrefix));
+  const titleColumn = findColumn(columns, 'name', 'designation');
+  if (titleColumn) {
+    const estateColumn =
+      candidates.find(({ samples }) => areMostCells(samples, hasWineryPrefix)) ??
+      candidates.find(
+        column => Math.abs(column.index - titleColumn.index) === 1 && canHoldProducers(column),
+      );
     assignField(wineryColumn ? undefined : estateColumn, 'winery');
   } else if (wineryColumn) {
     const hasOtherName = findColumn(columns, 'appellation', 'grapes');

@@ -31,6 +31,15 @@ function hasNameParts({ samples }: Column): boolean {
   return areMostCells(samples, cell => NAME_PART_PATTERN.test(cell) && !isBoolean(cell));
 }
 
+function isAboutCircumstances({ header }: Column): boolean {
+  return CIRCUMSTANCE_PATTERN.test(listHeaderWords(header).join(' '));
+}
+
+/** True for a column of capitalized names that are not those of people or occasions. */
+export function canHoldProducers(column: Column): boolean {
+  return hasNameParts(column) && !isAboutCircumstances(column);
+}
+
 /** An unknown column is part of the name if it alone tells rows apart, so that no wines merge. */
 export function inferDesignations(
   columns: Column[],
@@ -52,7 +61,7 @@ export function inferDesignations(
   const candidates = columns.filter(
     column =>
       (!column.field || (column.field === 'note' && DESCRIPTION_PATTERN.test(column.key))) &&
-      !CIRCUMSTANCE_PATTERN.test(listHeaderWords(column.header).join(' ')) &&
+      !isAboutCircumstances(column) &&
       (hasNameParts(column) || (textColumns.includes(column) && isNearName(column))),
   );
   for (const column of candidates) {

@@ -38,7 +38,7 @@ const EMPTY_SLOT_PATTERN =
   /^(|x|(empty|free|vide|libre|leer|frei|vuoto|vacio|vazio|leeg)( slot)?)$/;
 
 const ACCESSORY_PATTERN =
-  /\b(delivery|shipping|postage|carriage|discount|voucher|glass(es)?$|glasses|corkscrew|decanter$|(storage|membership|handling) (fee|charge)s?|frais de|livraison|remise|verres|tire bouchon|versand\w*|rabatt|gutschein|pfand|glaser$|spedizione|sconto|gastos de|descuento|verzendkosten|korting|fra[gk]t)\b|^gift (box|card|wrap|bag)|^(vat|tax|duty|tva|mwst|iva|btw)( \d\d)?$/;
+  /\b(delivery|shipping|postage|carriage|discount|voucher|glass(es)?$|glasses|corkscrew|decanter$|(fee|charge|cost)s?$|frais de|livraison|remise|verres|tire bouchon|versand\w*|rabatt|gutschein|pfand|glaser$|spedizione|sconto|gastos de|descuento|\w+(kosten|gebuhr|avgift|gebyr)|portes$|korting|fra[gk]t)\b|^gift (box|card|wrap|bag)|^(vat|tax|duty|tva|mwst|iva|btw)( \d\d)?$/;
 
 const TOTAL_WORD_SOURCE =
   '(grand |sub ?|sous )?(totals?|totaux|totales?|totali|totais|tot|sum+a|som+a|ialt|average|moyenne|totaal|totalt|sum|somme|(zwischen)?summe|gesamt\\w*|insgesamt|ergebnis|i alt|yhteensa)';
