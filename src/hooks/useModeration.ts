@@ -8,7 +8,7 @@ import type {
   SuspendedMember,
 } from '@corklight/core/moderation';
 import { formatCount } from '@corklight/core/text';
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation, useMutationState, useQuery } from '@tanstack/react-query';
 import {
   dismissReports,
   fetchAllPerks,
@@ -165,8 +165,20 @@ export function useSetModeratorRole(onSaved: () => void) {
   });
 }
 
+function getReportMutationKey(targetId: string) {
+  return ['reportContent', targetId];
+}
+
+/** Whether the member has reported `targetId` since the app started. */
+export function useIsReported(targetId: string): boolean {
+  const mutationKey = getReportMutationKey(targetId);
+  return useMutationState({ filters: { mutationKey, status: 'success' } }).length > 0;
+}
+
 export function useReportContent(target: ReportTarget, onSent: () => void) {
   return useMutation({
+    mutationKey: getReportMutationKey(target.targetId),
+    gcTime: Infinity,
     mutationFn: (reason: ReportReason) => reportContent(target, reason),
     onSuccess: () => {
       onSent();

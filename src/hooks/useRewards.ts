@@ -13,7 +13,7 @@ import { getDevice } from '../device/deviceRegistry';
 import { updateAccount, useMember } from '../stores/account';
 import { invalidateQueries, queryClient } from '../stores/queryCache';
 import { createQueryKey } from '../stores/queryKeys';
-import { showErrorToast } from '../stores/toast';
+import { dismissAllToasts, showErrorToast } from '../stores/toast';
 
 export function useRewards(userId: string | undefined) {
   return useQuery({
@@ -34,6 +34,8 @@ export function useRedeemPerk(userId: string) {
     // The request id changes only once a redemption is on screen, so a retry cannot pay twice.
     mutationFn: ({ perk, redeemedCount }: { perk: Perk; redeemedCount: number }) =>
       redeemPerk({ perkId: perk.id, requestId: String(redeemedCount), expectedCost: perk.cost }),
+    // The error toast of an earlier attempt must not stay above the code.
+    onMutate: dismissAllToasts,
     onSuccess: ({ tokenBalance, unlockedFeatures }) => {
       getDevice().playHaptic('success');
       updateAccount(userId, { user: { tokenBalance, unlockedFeatures } });

@@ -24,7 +24,6 @@ function BlockedAuthorList({ userId }: { userId: string }) {
             <AppText variant="small">You don’t see their reviews. They aren’t told.</AppText>
           ) : null
         }
-        hasDividers
         renderItem={author => <BlockedAuthorRow key={author.id} author={author} />}
         emptyState={
           <EmptyState

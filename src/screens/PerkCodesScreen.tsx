@@ -103,10 +103,8 @@ function CodeList({ userId, perkId }: CodeListProps) {
         query={query}
         header={
           loadedCodes.length > 0 ? (
-            <Row isSpread isWrapping>
-              <AppText variant="small">
-                {hasSelection ? `${selectedCodes.length} selected` : 'Tap to move or remove'}
-              </AppText>
+            <Row isSpread>
+              <AppText variant="small">{selectedCodes.length} selected</AppText>
               <Button
                 label={hasSelection ? 'Clear' : `Select ${loadedCodes.length}`}
                 variant="plain"

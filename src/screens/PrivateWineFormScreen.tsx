@@ -12,7 +12,7 @@ import { formatVintage } from '@corklight/core/vintage';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { StackActions } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, type FieldErrors } from 'react-hook-form';
 import { RecordHeading } from '../components/cellar/RecordHeading';
 import { IconNote } from '../components/common/IconNote';
 import { Screen } from '../components/common/Screen';
@@ -38,6 +38,13 @@ interface WineEdit {
 function createInitialValues(params: StackParams['PrivateWineForm']): PrivateWineFormValues {
   const { name = '', wineryName = '', vintage = '', type = null, abv } = params;
   return { name, wineryName, vintage, type, abv: String(abv ?? ''), taste: null };
+}
+
+/** The type pills cannot take focus, so their inline error can be off screen. */
+function showWineTypeError({ type }: FieldErrors<PrivateWineFormValues>): void {
+  if (type?.message) {
+    showToast(type.message, { kind: 'error' });
+  }
 }
 
 export function PrivateWineFormScreen({ navigation, route }: ScreenProps<'PrivateWineForm'>) {
@@ -91,8 +98,9 @@ export function PrivateWineFormScreen({ navigation, route }: ScreenProps<'Privat
     saveInput: saveWine,
     onSaved: openNextScreen,
   });
-  const submitForm = handleSubmit(fields =>
-    requireMember('save this wine', member => submitInput({ userId: member.id, fields })),
+  const submitForm = handleSubmit(
+    fields => requireMember('save this wine', member => submitInput({ userId: member.id, fields })),
+    showWineTypeError,
   );
 
   function leaveDeletedWine(): void {

@@ -30,7 +30,6 @@ function SuspendedMemberList({ userId }: { userId: string }) {
             </AppText>
           ) : null
         }
-        hasDividers
         renderItem={member => <SuspendedMemberRow key={member.id} member={member} />}
         emptyState={
           <EmptyState

@@ -1,4 +1,4 @@
-/** Inserts zero-width spaces, so that a long address wraps before "@" or "." and not inside a word. */
+/** Inserts a zero-width space, so that a long address wraps before its "@" and not inside a word. */
 export function formatEmailAddress(email: string): string {
-  return email.replace(/[@.]/g, '\u200b$&');
+  return email.replace('@', '\u200b@');
 }

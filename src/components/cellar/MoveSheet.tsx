@@ -11,7 +11,6 @@ import { moveBottles } from '../../stores/cellar/edits';
 import { showToast } from '../../stores/toast';
 import { describeError } from '../../utils/describeError';
 import { ErrorNotice } from '../common/ErrorNotice';
-import { InlineError } from '../common/InlineError';
 import { Column } from '../common/Layout';
 import { MenuRow } from '../common/MenuRow';
 import { OptionList } from '../common/OptionSheet';
@@ -29,13 +28,13 @@ interface MoveSheetProps {
 
 export function MoveSheet({ item, onClose, onMovedAll }: MoveSheetProps) {
   const { bottle, wine } = item;
-  const [isCreatingCollection, setIsCreatingCollection] = useState(false);
   const targets = useCollections(bottle.userId).filter(({ id }) => id !== item.collectionId);
+  const [isCreatingCollection, setIsCreatingCollection] = useState(targets.length === 0);
   const schema = z.object({
-    collectionId: z.string().min(1, 'Create a collection to move to first.'),
+    collectionId: z.string(),
     count: createQuantityTextSchema(bottle.quantity),
   });
-  const { control, handleSubmit } = useForm({
+  const { control, getValues, handleSubmit } = useForm({
     resolver: zodResolver(schema),
     defaultValues: { collectionId: targets[0]?.id ?? '', count: String(bottle.quantity) },
   });
@@ -52,12 +51,20 @@ export function MoveSheet({ item, onClose, onMovedAll }: MoveSheetProps) {
     },
   });
 
+  function closeCollectionSheet(): void {
+    if (getValues('collectionId') === '') {
+      onClose();
+    } else {
+      setIsCreatingCollection(false);
+    }
+  }
+
   if (isCreatingCollection) {
     return (
       <CollectionSheet
         userId={bottle.userId}
         onSaved={target.field.onChange}
-        onClose={() => setIsCreatingCollection(false)}
+        onClose={closeCollectionSheet}
       />
     );
   }
@@ -75,9 +82,8 @@ export function MoveSheet({ item, onClose, onMovedAll }: MoveSheetProps) {
           label="New collection"
           onPress={() => setIsCreatingCollection(true)}
         />
-        <InlineError message={target.fieldState.error?.message} />
       </Column>
-      {bottle.quantity > 1 && (
+      {(bottle.quantity > 1 || count.fieldState.invalid) && (
         <QuantityField
           label="Bottles to move"
           value={count.field.value}

@@ -2,6 +2,7 @@ import { pickTaste, TASTE_AXES, type Taste, type TasteAxis } from '@corklight/co
 import { describeTasteLevel, TASTE_VOCABULARY } from '@corklight/core/tasteVocabulary';
 import Slider from '@react-native-community/slider';
 import { StyleSheet } from 'react-native';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { colors } from '../../theme/colors';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme/scales';
 import { AppText } from '../common/AppText';
@@ -26,12 +27,13 @@ interface TasteSliderProps {
 }
 
 function TasteSlider({ axis, value, onChange }: TasteSliderProps) {
+  const isNarrow = useIsNarrowWindow();
   const { label } = TASTE_VOCABULARY[axis];
   const level = describeTasteLevel(axis, value);
   const valueText = `${level}, ${value.toFixed(1)} of 5`;
   return (
     <Column style={styles.axis}>
-      <Row isSpread isWrapping style={styles.titleRow}>
+      <Row isSpread style={isNarrow && styles.stacked}>
         <Touchable
           label={`What is ${label.toLowerCase()}?`}
           onPress={() => showTasteExplanation(axis)}
@@ -42,8 +44,8 @@ function TasteSlider({ axis, value, onChange }: TasteSliderProps) {
             <Icon name="help-circle-outline" size={18} color="hint" />
           </Row>
         </Touchable>
-        <AppText variant="label">
-          {level} · {value.toFixed(1)}
+        <AppText variant="small">
+          {level} · <AppText variant="label">{value.toFixed(1)}</AppText>
         </AppText>
       </Row>
       <Slider
@@ -91,7 +93,8 @@ export function TasteSliders({ taste, onChange }: { taste: Taste; onChange(taste
 const styles = StyleSheet.create({
   card: { paddingVertical: 0 },
   axis: { paddingBottom: spacing.lg },
-  titleRow: { rowGap: 0 },
+  // A row that wrapped only for long levels would move the slider during a drag.
+  stacked: { flexDirection: 'column', alignItems: 'flex-start', gap: 0 },
   help: { justifyContent: 'center' },
   slider: { height: MIN_TOUCH_SIZE, marginVertical: -spacing.sm },
 });

@@ -3,7 +3,6 @@ import { formatCount } from '@corklight/core/text';
 import { useNavigation } from '@react-navigation/native';
 import { useAllPerks } from '../../hooks/useModeration';
 import { joinDetails } from '../../utils/joinDetails';
-import { Button } from '../common/Button';
 import { MenuGroup, MenuRow } from '../common/MenuRow';
 import { QueryView } from '../common/QueryView';
 import { ScrollContent } from '../common/Screen';
@@ -23,24 +22,22 @@ export function PerkList({ userId }: { userId: string }) {
     <ScrollContent>
       <QueryView query={useAllPerks(userId)}>
         {perks => (
-          <>
-            <Button
+          <MenuGroup>
+            <MenuRow
               label="New partner perk"
-              icon="add"
+              icon="add-circle-outline"
               onPress={() => navigation.navigate('PerkForm', {})}
             />
-            <MenuGroup>
-              {perks.map(perk => (
-                <MenuRow
-                  key={perk.id}
-                  label={perk.title}
-                  detail={describePerk(perk)}
-                  icon={perk.active ? getPerkIcon(perk) : 'pause-circle-outline'}
-                  onPress={() => navigation.navigate('PerkForm', { perkId: perk.id })}
-                />
-              ))}
-            </MenuGroup>
-          </>
+            {perks.map(perk => (
+              <MenuRow
+                key={perk.id}
+                label={perk.title}
+                detail={describePerk(perk)}
+                icon={perk.active ? getPerkIcon(perk) : 'pause-circle-outline'}
+                onPress={() => navigation.navigate('PerkForm', { perkId: perk.id })}
+              />
+            ))}
+          </MenuGroup>
         )}
       </QueryView>
     </ScrollContent>

@@ -7,6 +7,7 @@ import { useCellarContents } from '../../hooks/useCellar';
 import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { spacing } from '../../theme/scales';
 import { AppText } from '../common/AppText';
+import { DividedList } from '../common/Divider';
 import { Column } from '../common/Layout';
 import { MenuGroup, MenuRow } from '../common/MenuRow';
 import { WineRow } from '../wine/WineRow';
@@ -47,9 +48,11 @@ export function OwnWineChoices({ searchText, onSelect, onCreate }: OwnWineChoice
           <AppText role="heading" variant="heading">
             Your wines
           </AppText>
-          {wines.map(wine => (
-            <WineRow key={wine.id} wine={wine} onPress={() => onSelect(wine)} />
-          ))}
+          <DividedList>
+            {wines.map(wine => (
+              <WineRow key={wine.id} wine={wine} onPress={() => onSelect(wine)} />
+            ))}
+          </DividedList>
         </Column>
       )}
       <AppText role="heading" variant="heading">

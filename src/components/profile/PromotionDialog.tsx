@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { getDevice } from '../../device/deviceRegistry';
 import { colors } from '../../theme/colors';
-import { spacing } from '../../theme/scales';
+import { radii, spacing } from '../../theme/scales';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Card } from '../common/Layout';
@@ -53,8 +53,9 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
+    paddingHorizontal: spacing.lg,
     paddingVertical: 2 * spacing.xxl,
   },
-  card: { width: 300, padding: spacing.gutter },
+  card: { width: '100%', maxWidth: 320, padding: spacing.gutter, borderRadius: radii.sheet },
   art: { height: 176, alignItems: 'center', justifyContent: 'center' },
 });

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useJournalEntries } from '../../hooks/useCellar';
 import { useFavoriteIds } from '../../hooks/useFavorites';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { spacing } from '../../theme/scales';
 import { surfaceStyles } from '../../theme/surfaceStyles';
 import { RetryNote } from '../advice/RetryNote';
@@ -11,12 +12,13 @@ import { Icon } from '../common/Icon';
 import { Row } from '../common/Layout';
 import { Touchable } from '../common/Touchable';
 
-/** Fits the longest label at the default text size. */
+/** Fits the longest label, or a four-digit count, at the default text size. */
 const MIN_TILE_WIDTH = 62;
 
 export function StatTiles({ member }: { member: User }) {
   const navigation = useNavigation();
   const { fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrowWindow();
   const journalQuery = useJournalEntries();
   const favoriteQuery = useFavoriteIds();
   const failedQuery = [journalQuery, favoriteQuery].find(query => query.error && !query.data);
@@ -56,8 +58,10 @@ export function StatTiles({ member }: { member: User }) {
             style={[surfaceStyles.card, styles.tile, { flexBasis: MIN_TILE_WIDTH * fontScale }]}
           >
             <Icon name={icon} color={color} />
-            <AppText variant="title">{count?.toLocaleString('en-US') ?? '–'}</AppText>
-            <AppText variant="small">{label}</AppText>
+            <AppText variant={isNarrow ? 'heading' : 'title'}>
+              {count?.toLocaleString('en-US') ?? '–'}
+            </AppText>
+            <AppText variant="caption">{label}</AppText>
           </Touchable>
         ))}
       </Row>

@@ -1,11 +1,13 @@
 import type { PublicReview } from '@corklight/core/reviews';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useIsReported } from '../../hooks/useModeration';
 import { spacing } from '../../theme/scales';
 import { formatDay } from '../../utils/calendarDates';
 import { joinDetails } from '../../utils/joinDetails';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
+import { IconNote } from '../common/IconNote';
 import { Card, Column, Row } from '../common/Layout';
 import { Stars } from '../common/Stars';
 import { TierBadge } from '../wine/WineBadges';
@@ -17,6 +19,7 @@ interface ReviewItemProps {
 }
 
 export function ReviewItem({ review, onOpenMenu, children }: ReviewItemProps) {
+  const isReported = useIsReported(review.id);
   const authorName = review.authorName ?? 'Former member';
   return (
     <Card role="article" style={styles.card}>
@@ -45,6 +48,7 @@ export function ReviewItem({ review, onOpenMenu, children }: ReviewItemProps) {
         )}
       </Row>
       <AppText>{review.text}</AppText>
+      {isReported && <IconNote icon="flag-outline" text="You reported this review." />}
       {children}
     </Card>
   );

@@ -3,6 +3,7 @@ import { REVIEW_ORDERS, type ReviewOrder } from '@corklight/core/reviews';
 import { formatCount } from '@corklight/core/text';
 import { TIER_LABELS, TIERS } from '@corklight/core/tiers';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import type { ReviewSelection } from '../../hooks/useReviews';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
@@ -80,10 +81,15 @@ export function ReviewListHeader({
       )}
       {count > 0 && (
         <Row isSpread isWrapping>
-          <Row accessible role="img" aria-label={`${title}: ${avg.toFixed(1)} of 5, ${countText}`}>
+          <Row
+            accessible
+            role="img"
+            aria-label={`${title}: ${avg.toFixed(1)} of 5, ${countText}`}
+            style={styles.shrinkable}
+          >
             <Icon name="star" size={26} color="star" />
             <AppText variant="display">{avg.toFixed(1)}</AppText>
-            <Column>
+            <Column style={styles.shrinkable}>
               <AppText variant="label">{title}</AppText>
               <AppText variant="caption">{countText}</AppText>
             </Column>
@@ -102,3 +108,5 @@ export function ReviewListHeader({
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ shrinkable: { flexShrink: 1 } });

@@ -43,7 +43,7 @@ function PreferenceList({ title, preferences }: { title: string; preferences: Pr
     return null;
   }
   return (
-    <Section title={title} subtitle="By your stars and number of tastings">
+    <Section title={title} subtitle="By your stars and tastings">
       <Card>
         {preferences.map(({ name, averageRating, tastingCount }) => (
           <Row
