@@ -88,7 +88,9 @@ export function ReviewListHeader({
             style={styles.shrinkable}
           >
             <Icon name="star" size={26} color="star" />
-            <AppText variant="display">{avg.toFixed(1)}</AppText>
+            <AppText variant="display" style={styles.average}>
+              {avg.toFixed(1)}
+            </AppText>
             <Column style={styles.shrinkable}>
               <AppText variant="label">{title}</AppText>
               <AppText variant="caption">{countText}</AppText>
@@ -109,4 +111,4 @@ export function ReviewListHeader({
   );
 }
 
-const styles = StyleSheet.create({ shrinkable: { flexShrink: 1 } });
+const styles = StyleSheet.create({ shrinkable: { flexShrink: 1 }, average: { flexShrink: 0 } });
