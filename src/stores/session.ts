@@ -17,7 +17,10 @@ function confirmPalateReplacement(savedPalate: Palate, guestPalate: Palate): Pro
   const guestLabel = PALATE_STYLES[guestPalate.wineType].label;
   return confirmAction({
     title: 'Which palate should we keep?',
-    message: `Your account says “${savedLabel}”. The quiz on this phone says “${guestLabel}”.`,
+    message:
+      savedLabel === guestLabel
+        ? `Your account and the quiz on this phone both say “${savedLabel}”. Using the new result starts your palate afresh.`
+        : `Your account says “${savedLabel}”. The quiz on this phone says “${guestLabel}”.`,
     confirmLabel: 'Use the new quiz result',
     cancelLabel: 'Keep my saved palate',
   });

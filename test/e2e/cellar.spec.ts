@@ -94,7 +94,6 @@ test('bottles moved to a collection return to My cellar when it is deleted', asy
   const { userId, collectionId } = await openCellarWithBottle(page);
   await getTile(page).click();
   await getButton(page, 'Move to a collection').click();
-  await getButton(page, 'New collection').click();
   await page.getByRole('textbox', { name: 'Name' }).fill('Party');
   await getButton(page, 'Create').click();
   await getButton(page, 'One fewer').click();
@@ -162,7 +161,6 @@ test('a double tap on Drink one or Move is one action', async ({ page }) => {
   await expect(page.getByRole('heading', { name: 'Opened before' })).toBeVisible();
 
   await getButton(page, 'Move to a collection').click();
-  await getButton(page, 'New collection').click();
   await page.getByRole('textbox', { name: 'Name' }).fill('Party');
   await getButton(page, 'Create').click();
   await getButton(page, 'One fewer').click();

@@ -24,7 +24,7 @@ test('unsent edits wait for their own account after a sign-out', async ({ page }
 
   await setOffline(page, false);
   await signIn(page, nextMember, '/collections');
-  await expect(page.getByText('Your main collection')).toBeVisible();
+  await expect(getButton(page, 'My cellar, 0 bottles')).toBeVisible();
   await expect(page.getByText('Party')).toBeHidden();
 
   await signIn(page, member, '/collections');

@@ -62,10 +62,11 @@ test('acceptance 9: the expert filter shows only expert reviews and their averag
   await expectAccessible(page);
 });
 
-test('a review that fails offline keeps its text and can be posted later', async ({ page }) => {
+test('a review written offline keeps its text and can be posted later', async ({ page }) => {
   await signIn(page, await createMember(), `/wines/${await createWine()}`);
-  await fillReview(page);
+  await expect(getButton(page, 'Review')).toBeVisible();
   await setOffline(page, true);
+  await fillReview(page);
   await getButton(page, 'Post review').click();
   await expect(page.getByText('Needs a connection', { exact: true })).toBeVisible();
 
