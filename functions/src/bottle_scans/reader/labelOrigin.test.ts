@@ -1,9 +1,9 @@
 import { buildWine } from '../../../../test/support/catalog';
 import { recognizeLines } from '../../../../test/support/labelPasses';
 
-async function readLabel(lines, wineryRegion = { region: 'Rioja', country: 'Spain' }) {
+async function readLabel(lines, wineryFields = { region: 'Rioja', country: 'Spain' }) {
   const wines = [
-    buildWine({ wineryName: 'Valdorna', name: 'Primero', grapes: [], ...wineryRegion }),
+    buildWine({ wineryName: 'Valdorna', name: 'Primero', grapes: [], ...wineryFields }),
   ];
   return (await recognizeLines(lines, { wines, glassColors: ['red'] })).reading;
 }
@@ -24,6 +24,11 @@ test.each([
 test('does not take an unmarked wine by a Barolo producer for a Barolo', async () => {
   const reading = await readLabel(['VALDORNA', 'ALTOS'], { region: 'Barolo', country: 'Italy' });
   expect(reading.region).toBe('Piedmont');
+});
+
+test('does not take a brand for the estate of the same name', async () => {
+  const estate = { wineryName: 'Domaine de Valdorna', region: 'Graves', country: 'France' };
+  expect((await readLabel(['VALDORNA', 'BRUT'], estate)).region).toBe('');
 });
 
 test('an inferred region orders the types but does not settle one', async () => {

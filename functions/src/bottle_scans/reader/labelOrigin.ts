@@ -4,7 +4,7 @@ import { identifyWine } from '@corklight/core/knowledge/identifyWine';
 import { getRegionsByName, type Region } from '@corklight/core/knowledge/regions';
 import { joinLineTokens } from '../../matching/matchLabelWords';
 import type { MatchableWine } from '../../matching/wineIndex';
-import type { WineTerm } from '../../matching/wineTokens';
+import { tokenizeWineText, type WineTerm } from '../../matching/wineTokens';
 import { findAddressRegion, isTableWine } from './labelRegion';
 import { isAddress, type DecodedLabelLine } from './lineRoles';
 
@@ -36,6 +36,12 @@ const LANGUAGE_PATTERNS = {
 /** A producer is based in the smallest region that has at least this share of its wines. */
 const MIN_HOME_REGION_SHARE = 0.75;
 
+/** A brand called Chevalier is not Domaine de Chevalier. */
+function lacksEstatePrefix(labelText: string, { wineryName }: MatchableWine): boolean {
+  const [prefix] = tokenizeWineText(wineryName);
+  return ['chateau', 'domaine'].includes(prefix) && !labelText.includes(prefix);
+}
+
 function findHomeRegion(wineryWines: MatchableWine[]): Region | undefined {
   const paths = wineryWines.map(wine => identifyWine(wine).region?.path ?? []);
   const isHomeRegion = (name: string) =>
@@ -47,12 +53,12 @@ function findHomeRegion(wineryWines: MatchableWine[]): Region | undefined {
 
 /**
  * Returns the origin that the label states, or else the one that its producer, address or language
- * suggests. `wineryWines` are the catalog's wines by the label's producer.
+ * suggests. `namesakeWines` are the catalog's wines whose winery has the name of the label's.
  */
 export function findLabelOrigin(
   lines: DecodedLabelLine[],
   terms: WineTerm[],
-  wineryWines: MatchableWine[],
+  namesakeWines: MatchableWine[],
 ): LabelOrigin {
   const statedRegion = terms.find(term => term.kind === 'region');
   if (statedRegion) {
@@ -62,6 +68,7 @@ export function findLabelOrigin(
   const statedCountry =
     terms.find(term => term.kind === 'country')?.name ??
     findKey(LEGAL_WORDING_PATTERNS, pattern => pattern.test(text));
+  const wineryWines = namesakeWines.filter(wine => !lacksEstatePrefix(text, wine));
   const wineryCountries = uniq(wineryWines.map(wine => wine.country));
   const country = statedCountry ?? (wineryCountries.length === 1 ? wineryCountries[0] : '');
   // A grape describes the wine better than a guess at its region does.

@@ -31,7 +31,7 @@ export interface NameBlock {
 
 const MIN_NAME_CONFIDENCE = 0.7;
 /** A line with this confidence has no misread letter: Taberner is not Cabernet. */
-const MIN_EXACT_CONFIDENCE = 0.98;
+const MIN_EXACT_CONFIDENCE = 0.95;
 const MAX_NAME_LENGTH = 32;
 /** Two shorter known words with no space between them are more likely one unknown name. */
 const MIN_STANDALONE_WORD_LENGTH = 7;

@@ -26,7 +26,7 @@ export interface LabelPass {
   /** The lines of this pass and the earlier ones. A doubtful line can have several readings. */
   lines: LabelLine[];
   glassColors: GlassColors;
-  /** True if the next pass rereads large lettering that this one read poorly. */
+  /** True if the next pass rereads large lettering that this one may have misread. */
   isHeadlinePending: boolean;
 }
 
@@ -78,9 +78,12 @@ function reverseLine(line: TracedLine): TracedLine {
   return { ...line, band: reverseBand(line.band), angle: line.angle + Math.PI };
 }
 
+function isSmallPhoto({ width, height }: RasterImage): boolean {
+  return Math.max(width, height) <= MAX_SMALL_PHOTO_SIDE_LENGTH;
+}
+
 async function readImage(image: RasterImage) {
-  const isSmallPhoto = Math.max(image.width, image.height) <= MAX_SMALL_PHOTO_SIDE_LENGTH;
-  const settings = isSmallPhoto ? SMALL_PHOTO_OVERVIEW_PASS : OVERVIEW_PASS;
+  const settings = isSmallPhoto(image) ? SMALL_PHOTO_OVERVIEW_PASS : OVERVIEW_PASS;
   const lines = selectLines(await detectLines(image, settings), settings);
   return readUprightSample(async isReversed => ({
     image,
@@ -88,13 +91,18 @@ async function readImage(image: RasterImage) {
   }));
 }
 
-/** Reads the whole photo. The detector can miss vertical text, so an illegible one is rotated. */
+/** Reads the whole photo. The detector misses some vertical text, so a sideways or illegible one is rotated. */
 async function readOverview(photo: RasterImage) {
   const overview = await readImage(await stretchContrast(photo));
-  if (measureLegibility(overview.lines) > MAX_NOISE_LEGIBILITY) {
+  const angle = findTextAngle(overview.lines);
+  const isSideways = Math.abs(Math.sin(angle)) > Math.SQRT1_2;
+  if (!isSideways && measureLegibility(overview.lines) > MAX_NOISE_LEGIBILITY) {
     return overview;
   }
-  const rotated = await readImage(await renderPipeline(createPipeline(overview.image).rotate(90)));
+  const degrees = angle > 0 ? -90 : 90;
+  const rotated = await readImage(
+    await renderPipeline(createPipeline(overview.image).rotate(degrees)),
+  );
   return measureLegibility(rotated.lines) > MAX_NOISE_LEGIBILITY ? rotated : overview;
 }
 
@@ -127,14 +135,12 @@ async function readRemainingLines(
   return recognizedLines.map(line => locateLine(line, origin, angle));
 }
 
-/** A doubtful space or hyphen is no reason to read a line again. */
-function isDoubtfulHeadline({ text, characters, prominence, isOnBottle }: LabelLine): boolean {
-  const letters = characters.filter(({ character }) => countLetters(character) > 0);
+function isDoubtfulHeadline(line: LabelLine): boolean {
   return (
-    isOnBottle &&
-    prominence >= MIN_HEADLINE_PROMINENCE &&
-    letters.length > 2 &&
-    !isClearlyRead({ text, confidence: meanBy(letters, 'probability') })
+    line.isOnBottle &&
+    line.prominence >= MIN_HEADLINE_PROMINENCE &&
+    line.text.length > 2 &&
+    !isClearlyRead(line)
   );
 }
 
@@ -150,7 +156,8 @@ export async function* readLabelPasses(photo: RasterImage): AsyncGenerator<Label
   );
   const bounds = hasText ? findTextBounds(lines) : null;
   const glassColors = bounds ? findGlassColors(image, angle, bounds) : [];
-  const isHeadlinePending = !bounds || lines.some(isDoubtfulHeadline);
+  // In a camera's photo, glare or blur can cut a name short and leave the rest of it clear.
+  const isHeadlinePending = !bounds || !isSmallPhoto(image) || lines.some(isDoubtfulHeadline);
   yield { lines, glassColors, isHeadlinePending };
 
   const crop = bounds ? await cropLabel(image, angle, bounds) : { image, origin };

@@ -25,7 +25,7 @@ const MAX_SMALL_PRINT_HEIGHT_RATIO = 0.55;
 const MIN_SMALL_PRINT_LENGTH = 10;
 /** Enlarging small print any further takes longer and reads no better. */
 const MIN_INPUT_HEIGHT = 36;
-const WIDTH_SCALE = 1.04;
+const SMALL_PRINT_WIDTH_SCALE = 1.04;
 
 /** In line heights. The recognizer's time is proportional to it. */
 function getTextLength(line: TracedLine): number {
@@ -74,7 +74,8 @@ export function recognizeLines(
   return Promise.all(
     orderBy(lines, getTextLength, 'desc').map(async line => {
       const lineHeight = clamp(Math.round(line.height), MIN_INPUT_HEIGHT, maxInputHeight);
-      const text = await recognizeBand(image, line.band, { lineHeight, widthScale: WIDTH_SCALE });
+      const widthScale = lineHeight === MIN_INPUT_HEIGHT ? SMALL_PRINT_WIDTH_SCALE : 1;
+      const text = await recognizeBand(image, line.band, { lineHeight, widthScale });
       return { ...line, ...text };
     }),
   );
