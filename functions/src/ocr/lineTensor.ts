@@ -3,7 +3,7 @@ import { getBandHeight, getBandLength, type TextBand } from './geometry';
 import { CHANNEL_COUNT, type RasterImage } from './photo';
 import { straightenBand } from './straightenBand';
 
-const LINE_HEIGHT = 48;
+export const LINE_HEIGHT = 48;
 /** The recognizer emits one frame for this many input columns. */
 const FRAME_WIDTH = 8;
 const MIN_FRAME_COUNT = 3;

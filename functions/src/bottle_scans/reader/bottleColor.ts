@@ -150,7 +150,7 @@ export function findGlassColors(
     .map(colors => classifyGlass(getMedianColor(colors), paper))
     .filter(glassColors => glassColors.length > 0);
   // A white wine in tinted glass glows on one side of the label and is dark on the other.
-  const colors = sides.flat();
+  const colors = sides.map(([color]) => color);
   const isTinted = TINTED_GLASS_COLORS.every(color => colors.includes(color));
   // In any other disagreement, either side may be artwork.
   return isTinted ? TINTED_GLASS_COLORS : intersection(...sides);

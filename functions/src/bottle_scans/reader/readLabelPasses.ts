@@ -1,11 +1,6 @@
-import { maxBy, meanBy, sumBy } from 'lodash';
+import { maxBy, sumBy } from 'lodash';
 import { reverseBand } from '../../ocr/geometry';
-import {
-  countLetters,
-  isClearlyRead,
-  measureLegibility,
-  readUprightSample,
-} from '../../ocr/orientation';
+import { isClearlyRead, measureLegibility, readUprightSample } from '../../ocr/orientation';
 import { createPipeline, renderPipeline, type RasterImage } from '../../ocr/photo';
 import type { TracedLine } from '../../ocr/traceLines';
 import { findGlassColors, type GlassColors } from './bottleColor';

@@ -1,4 +1,5 @@
 import { clamp, orderBy, sumBy } from 'lodash';
+import { LINE_HEIGHT } from '../../ocr/lineTensor';
 import type { RasterImage } from '../../ocr/photo';
 import { recognizeBand } from '../../ocr/recognition';
 import { detectTextMap } from '../../ocr/textMap';
@@ -25,7 +26,8 @@ const MAX_SMALL_PRINT_HEIGHT_RATIO = 0.55;
 const MIN_SMALL_PRINT_LENGTH = 10;
 /** Enlarging small print any further takes longer and reads no better. */
 const MIN_INPUT_HEIGHT = 36;
-const SMALL_PRINT_WIDTH_SCALE = 1.04;
+/** An input of fewer rows has fewer frames for each letter. */
+const REDUCED_INPUT_WIDTH_SCALE = 1.04;
 
 /** In line heights. The recognizer's time is proportional to it. */
 function getTextLength(line: TracedLine): number {
@@ -74,7 +76,7 @@ export function recognizeLines(
   return Promise.all(
     orderBy(lines, getTextLength, 'desc').map(async line => {
       const lineHeight = clamp(Math.round(line.height), MIN_INPUT_HEIGHT, maxInputHeight);
-      const widthScale = lineHeight === MIN_INPUT_HEIGHT ? SMALL_PRINT_WIDTH_SCALE : 1;
+      const widthScale = lineHeight < LINE_HEIGHT ? REDUCED_INPUT_WIDTH_SCALE : 1;
       const text = await recognizeBand(image, line.band, { lineHeight, widthScale });
       return { ...line, ...text };
     }),
