@@ -7,7 +7,7 @@ export const SWEETNESS_TERM_ROWS: SweetnessTermRow[] = [
   ['Brut Nature|brut zéro|zéro dosage|dosage zéro|dosaggio zero|pas dosé|non dosé|non dosato|ultra brut|brut natur|bruto natural|brut sauvage|naturherb', 1, 1, 'sparkling'],
   ['Extra Brut|extra bruto|extra herb', 1.1, 1.2, 'sparkling'],
   ['Brut|bruto|dry sparkling', 1.2, 1.5, 'sparkling'],
-  ['Extra Dry|extra sec|extra seco|extra secco|extra trocken', 1, 2.2],
+  ['Extra Dry|extra sec|extra seco|extra secco|extra trocken', 1, 2.2, 'sparkling'],
   ['Dry|sec|secs|secco|asciutto|seco|trocken|bone dry|száraz', 1.2, 2.6],
   ['Off-Dry|feinherb|sec tendre|abboccato|abocado', 2.2, 2.6],
   ['Demi-Sec|medium dry|semi dry|halbtrocken|semi seco|semiseco|semi sec|semisecco|meio seco', 2.3, 3.2],

@@ -49,7 +49,8 @@ function resolveEntryStyle(entry: PageEntry, wines: readonly WineSummary[]): Win
   const { styleText, type } = entry;
   const style = resolveStyle({ name: styleText, type });
   // A region's best-known wine can be of another type than the one that the list gives.
-  if (style?.parentId && style.type === type) {
+  const isSweetWhite = type === 'white' && style?.type === 'dessert';
+  if (style?.parentId && (style.type === type || isSweetWhite)) {
     return style;
   }
   return findProducerStyle(entry, wines) ?? (type && requireStyle(ROOT_STYLE_IDS[type]));

@@ -166,6 +166,29 @@ describe('missing prices', () => {
     ).toEqual([['Muga Rioja', 30], ['Vajra Barolo'], ['Banfi Chianti', 32]]);
   });
 
+  it('keeps a wine whose price was not read, though it is alone under its heading', () => {
+    expect(
+      readNamesAndPrices(`
+      #Whites
+      Zenato Lugana 2022             26
+      Hugel Riesling 2021            28
+
+      #Rosé
+      Tempier Bandol 2023
+
+      #Reds
+      Muga Rioja 2019                30
+      Banfi Chianti 2020
+    `),
+    ).toEqual([
+      ['Zenato Lugana', 26],
+      ['Hugel Riesling', 28],
+      ['Tempier Bandol'],
+      ['Muga Rioja', 30],
+      ['Banfi Chianti'],
+    ]);
+  });
+
   it('does not take a page number for a price', () => {
     expect(readNamesAndPrices(`Muga Rioja      30\n\n\n\n\n        7`)).toEqual([
       ['Muga Rioja', 30],

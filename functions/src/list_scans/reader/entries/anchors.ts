@@ -1,3 +1,4 @@
+import { compact, intersection } from 'lodash';
 import type { ListLine } from '../layout/lines';
 import { getFraction, getQuantile } from '../statistics';
 import {
@@ -6,8 +7,8 @@ import {
   hasVintage,
   haveSameStyle,
   INNER_GAP_RATIO,
-  isCenteredOn,
   isMoreProminent,
+  isSetLike,
   measureEntryGap,
 } from './lineStyle';
 
@@ -15,6 +16,8 @@ import {
 const MAX_PRICE_GAP = 3;
 /** A dated line this short is a wine even if it is in lowercase. */
 const MAX_CUVEE_WORD_COUNT = 5;
+const MIN_TYPICAL_ENTRY_COUNT = 4;
+const MIN_MARKED_FRACTION = 0.7;
 
 /** With no prices, an entry starts at each vintage, or else at each line in the titles' style. */
 function findUnpricedAnchors(lines: ListLine[], title: ListLine): ListLine[] {
@@ -40,16 +43,26 @@ function findUnpricedAnchors(lines: ListLine[], title: ListLine): ListLine[] {
 }
 
 /** Finds the wines that are set like the priced ones but whose price is missing or unread. */
-function findAnchorsWithoutPrice(lines: ListLine[], title: ListLine): ListLine[] {
-  const pricedTitles = lines.filter(
-    line =>
-      hasPrice(line) &&
-      line.text !== '' &&
-      (!line.isProse || title.isProse) &&
-      !isMoreProminent(title, line),
-  );
+function findAnchorsWithoutPrice(
+  lines: ListLine[],
+  title: ListLine,
+  sections: ListLine[][],
+): ListLine[] {
+  // A short section has too few entries to show how they are set.
+  const peerSections = lines.filter(hasPrice).length < MIN_TYPICAL_ENTRY_COUNT ? sections : [lines];
+  const pricedTitles = peerSections
+    .flat()
+    .filter(
+      line =>
+        hasPrice(line) &&
+        line.text !== '' &&
+        (!line.isProse || title.isProse) &&
+        !isMoreProminent(title, line),
+    );
   const entryGap = getQuantile(
-    pricedTitles.filter(line => line !== lines[0]).map(line => line.gapAbove),
+    pricedTitles
+      .filter(line => peerSections.every(([first]) => first !== line))
+      .map(line => line.gapAbove),
     0.5,
   );
   const maxWidth = Math.max(...lines.map(({ left, right }) => right - left));
@@ -64,21 +77,19 @@ function findAnchorsWithoutPrice(lines: ListLine[], title: ListLine): ListLine[]
       upper.hasBinNumber ||
       (upper.right - upper.left > 0.85 * maxWidth && lower.right - lower.left < 0.45 * maxWidth));
 
-  const candidates = lines.filter(
-    line =>
-      !hasPrice(line) &&
-      line.text !== '' &&
-      !line.isProse &&
-      pricedTitles.some(
-        priced =>
-          haveSameStyle(priced, line) &&
-          (Math.abs(priced.left - line.left) < 0.6 || isCenteredOn(priced, line)),
-      ),
-  );
+  const candidates = peerSections
+    .flat()
+    .filter(
+      line =>
+        !hasPrice(line) &&
+        line.text !== '' &&
+        !line.isProse &&
+        pricedTitles.some(priced => isSetLike(line, priced)),
+    );
   if (candidates.length > 0.5 * pricedTitles.length) {
     return [];
   }
-  return candidates.filter(line => {
+  return intersection(candidates, lines).filter(line => {
     const index = lines.indexOf(line);
     const isPricedBelow =
       lines[index + 1] && hasPrice(lines[index + 1]) && !pricedTitles.includes(lines[index + 1]);
@@ -88,6 +99,26 @@ function findAnchorsWithoutPrice(lines: ListLine[], title: ListLine): ListLine[]
       Math.min(line.gapAbove, line.gapBelow) < entryGap / INNER_GAP_RATIO &&
       !isWrapped(lines[index - 1], line) &&
       !isWrapped(line, lines[index + 1])
+    );
+  });
+}
+
+/**
+ * Where the priced titles each have a vintage or a bin number, a further one starts a wine of its
+ * own, unless it completes a priced line beside it.
+ */
+function findMarkedAnchors(lines: ListLine[], pageLines: ListLine[]): ListLine[] {
+  const pricedTitles = pageLines.filter(line => hasPrice(line) && line.text !== '');
+  const marks = [hasVintage, (line: ListLine) => line.hasBinNumber].filter(
+    hasMark => getFraction(pricedTitles, hasMark) >= MIN_MARKED_FRACTION,
+  );
+  return lines.filter((line, index) => {
+    const pricedNeighbors = compact([lines[index - 1], lines[index + 1]]).filter(hasPrice);
+    return (
+      line.text !== '' &&
+      !line.isProse &&
+      pricedTitles.some(priced => isSetLike(line, priced)) &&
+      marks.some(hasMark => hasMark(line) && pricedNeighbors.every(hasMark))
     );
   });
 }
@@ -103,13 +134,21 @@ function isPageNumber(line: ListLine, lines: ListLine[]): boolean {
   return line.text === '' && !hasVintage(line) && (line.gapAbove >= MAX_PRICE_GAP || isOutOfLine);
 }
 
-/** Returns one line of each entry of a section, in order: usually the line with its price. */
-export function findAnchors(lines: ListLine[], title: ListLine): ListLine[] {
+/** Returns one line of each entry in `lines`, one of the page's `sections`: usually the line with its price. */
+export function findAnchors(
+  lines: ListLine[],
+  title: ListLine,
+  sections: ListLine[][],
+): ListLine[] {
   const pricedLines = lines.filter(line => hasPrice(line) && !isPageNumber(line, lines));
   const unpricedAnchors = findUnpricedAnchors(lines, title);
   const anchors =
     pricedLines.length > unpricedAnchors.length / 6
-      ? [...pricedLines, ...findAnchorsWithoutPrice(lines, title)]
+      ? [
+          ...pricedLines,
+          ...findAnchorsWithoutPrice(lines, title, sections),
+          ...findMarkedAnchors(lines, sections.flat()),
+        ]
       : unpricedAnchors;
   return lines.filter(line => anchors.includes(line));
 }

@@ -5,7 +5,7 @@ import type { ParsedListEntry } from '../../../services/listParsing';
 import type { ListLine } from '../layout/lines';
 import { getFraction } from '../statistics';
 import { describeText, hasWord } from '../text/describeText';
-import { PRODUCER_WORDS, TASTE_WORDS } from '../text/vocabulary';
+import { PRODUCER_WORDS, SENTENCE_WORDS, TASTE_WORDS } from '../text/vocabulary';
 import { getFactLines, isNoteLine, type ListItem } from './collectItems';
 import { continuesPhrase, hasPrice, hasVintage, haveSameStyle } from './lineStyle';
 import { readPrices } from './prices';
@@ -26,6 +26,8 @@ export interface PageEntry extends Omit<ParsedListEntry, 'wine' | 'styleId'>, En
 /** A page with this many headings that are proper names may be arranged by producer. */
 const MIN_PRODUCER_HEADING_COUNT = 3;
 const MAX_WINES_PER_PRODUCER = 2.5;
+/** "On the sweeter side". */
+const MIN_SLOGAN_LENGTH = 4;
 const MAX_RAW_LINE_COUNT = 4;
 
 /** True for a title such as `Meursault "Les Tillets"`, which has only a cuvée besides its terms. */
@@ -48,7 +50,10 @@ function findProducerHeadings(items: ListItem[]): ListLine[] {
       peers.length > 1 && peerItems.length <= MAX_WINES_PER_PRODUCER * peers.length,
     ];
     const areTastes = getFraction(peers, peer => hasWord(peer.tokens, TASTE_WORDS)) >= 0.5;
-    return !areTastes && (heading.isInMargin || signs.filter(Boolean).length >= 2);
+    const isSlogan =
+      heading.tokens.length >= MIN_SLOGAN_LENGTH &&
+      hasWord(heading.tokens, TASTE_WORDS, SENTENCE_WORDS);
+    return !areTastes && !isSlogan && (heading.isInMargin || signs.filter(Boolean).length >= 2);
   });
 }
 

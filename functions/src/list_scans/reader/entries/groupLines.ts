@@ -149,7 +149,9 @@ export function groupLines(lines: ListLine[]): LineGroup[] {
   const maxGap = Math.max(MAX_INNER_GAP, 1.6 * lineSpacing);
   const groups: LineGroup[] = [];
   let pendingHeadings: ListLine[] = [];
-  for (const section of splitSections(lines, title)) {
+  const sections = splitSections(lines, title);
+  const linesBySection = sections.map(section => section.lines);
+  for (const section of sections) {
     pendingHeadings.push(...section.headings);
     const isMinorHeading = (line: ListLine) =>
       line.isGeneric && !hasPrice(line) && !hasVintage(line);
@@ -159,7 +161,7 @@ export function groupLines(lines: ListLine[]): LineGroup[] {
     }
     // Wines that share their heading's prices are often set more plainly than the others.
     const sectionTitle = section.headings.some(hasPrice) && findTypicalTitle(section.lines);
-    const anchors = findAnchors(section.lines, sectionTitle || title);
+    const anchors = findAnchors(section.lines, sectionTitle || title, linesBySection);
     for (const group of assignLines(section.lines, anchors, maxGap)) {
       groups.push({ ...group, headings: pendingHeadings });
       pendingHeadings = [];

@@ -8,6 +8,8 @@ import { TASTE_WORDS } from '../text/vocabulary';
 export const STYLE_TOLERANCE = 0.13;
 /** Lines of one entry are closer together than this fraction of the gap between entries. */
 export const INNER_GAP_RATIO = 0.7;
+/** In heights of the usual text. */
+const ALIGNMENT_TOLERANCE = 0.6;
 
 export function hasPrice(line: ListLine): boolean {
   return line.prices.length > 0;
@@ -30,6 +32,14 @@ export function isMoreProminent(first: ListLine, second: ListLine): boolean {
 
 export function isCenteredOn(first: ListLine, second: ListLine): boolean {
   return Math.abs(first.left + first.right - second.left - second.right) < 2 * first.height;
+}
+
+/** True if the lines have one style and one alignment. */
+export function isSetLike(first: ListLine, second: ListLine): boolean {
+  return (
+    haveSameStyle(first, second) &&
+    (Math.abs(first.left - second.left) < ALIGNMENT_TOLERANCE || isCenteredOn(first, second))
+  );
 }
 
 /** True if at least half of the words are colors or tastes: "Big, bold reds", "Tiny bubbles". */

@@ -6,7 +6,7 @@ import { hasWord } from '../text/describeText';
 import { FOOD_WORDS, NOTICE_WORDS, OTHER_DRINK_WORDS } from '../text/nonWineVocabulary';
 import { LABEL_WORDS, WINE_WORDS } from '../text/vocabulary';
 import type { ListItem } from './collectItems';
-import { hasPrice, hasVintage } from './lineStyle';
+import { hasPrice, hasVintage, isSetLike } from './lineStyle';
 
 /** What an item's own words say that it is. `doubtful` mentions food or a cocktail's ingredient. */
 type ItemKind = 'wine' | 'drink' | 'doubtful' | 'notice' | 'unknown';
@@ -84,6 +84,17 @@ function isMostlyWine(items: ClassifiedItem[]): boolean {
 
 function isPriced({ lines, context }: ListItem): boolean {
   return lines.some(hasPrice) || context.pricedHeading !== null;
+}
+
+/** True for a clear wine that is set like the priced ones. */
+function hasUnreadPrice(
+  { wineSignCount, titleLines: [title] }: ClassifiedItem,
+  page: ListItem[],
+): boolean {
+  return (
+    wineSignCount + Number(title.hasBinNumber) >= 2 &&
+    page.some(other => isPriced(other) && isSetLike(title, other.titleLines[0]))
+  );
 }
 
 function getTypicalPrice(items: ClassifiedItem[]): number {
@@ -164,6 +175,7 @@ export function selectWines(items: ListItem[]): ListItem[] {
     const isRemark =
       isPagePriced &&
       !isPriced(item) &&
+      !hasUnreadPrice(item, page) &&
       (item.kind !== 'wine' || section.length < (section.some(isPriced) ? 2 : 3));
     return (
       item.kind !== 'drink' &&

@@ -55,3 +55,18 @@ it('takes an open color from the neighbors on a page without headings', () => {
     'white',
   ]);
 });
+
+it('ends the rosés at a gap where the heading of the reds was not read', () => {
+  const entries = parseTextPage(`
+    #Rosé
+    Miraval Provence         30
+    Muga Rosado              24
+
+
+    Muga Rioja               32
+    Guigal Côtes du Rhône    28
+    Drouhin Beaune           48
+    Vietti Barolo            70
+  `);
+  expect(entries.map(({ type }) => type)).toEqual(['rose', 'rose', 'red', 'red', 'red', 'red']);
+});

@@ -34,6 +34,7 @@ const INCLUDED_TYPES: Record<WineType, WineType[]> = {
 /** Neighbors settle a type if there are this many, and this fraction of them agrees. */
 const MIN_NEIGHBOR_COUNT = 2;
 const MIN_NEIGHBOR_AGREEMENT = 0.8;
+const MIN_LOST_SECTION_LENGTH = 3;
 
 function readTypeEvidence(item: ListItem, text: string): TypeEvidence {
   const { styleType, statedGrapes, region, regionStyle } = identifyWine({ name: text });
@@ -68,16 +69,37 @@ function contradictsHeading({
   );
 }
 
+/** True if the likely type changes where `run` starts, as it does after a heading that went unread. */
+function followsLostHeading(run: TypeEvidence[], earlierEntries: TypeEvidence[]): boolean {
+  const [{ context, startsBlock }] = run;
+  const [earlierTypes, laterTypes] = [earlierEntries, run].map(entries =>
+    entries.flatMap(({ likelyType }) => likelyType ?? []),
+  );
+  const isHeadingType = (type: WineType) => context.types.includes(type);
+  return (
+    startsBlock &&
+    laterTypes.length >= MIN_LOST_SECTION_LENGTH &&
+    getFraction(earlierTypes, isHeadingType) >= 0.5 &&
+    getFraction(laterTypes, type => isWineColor(type) && !isHeadingType(type)) >=
+      MIN_NEIGHBOR_AGREEMENT &&
+    run.some(entry => entry.certainType !== null && !agreesWithHeading(entry))
+  );
+}
+
 /** True if `run`, a series of entries under one heading, is about other wines than the heading. */
 function departsFromHeading(run: TypeEvidence[], scope: TypeEvidence[]): boolean {
   const [first] = run;
+  const earlierEntries = scope.slice(0, scope.indexOf(first));
+  if (followsLostHeading(run, earlierEntries)) {
+    return true;
+  }
   if (run.some(agreesWithHeading) || !(first.startsBlock || contradictsHeading(first))) {
     return false;
   }
   const isUnusual =
     run.length > 1 &&
     first.context.nameHeading === null &&
-    getFraction(scope.slice(0, scope.indexOf(first)), agreesWithHeading) > 0.5 &&
+    getFraction(earlierEntries, agreesWithHeading) > 0.5 &&
     getFraction(run, ({ certainType }) => certainType !== null) > 0.5;
   return isUnusual || getFraction(run, contradictsHeading) >= 1 / 3;
 }

@@ -16,6 +16,8 @@ type CountEntries = (boxes: ClassifiedBox[]) => number;
 const MIN_COLUMN_ENTRY_COUNT = 2;
 const MAX_LINES_PER_ENTRY = 7;
 const MIN_NAMED_PRICE_FRACTION = 0.45;
+/** In heights of the usual text. */
+const MAX_BIN_INDENT = 1.2;
 
 function classifyBox(box: TextBox): ClassifiedBox {
   const tokens = tokenizeRow(box.text);
@@ -116,10 +118,12 @@ function findGutter(boxes: ClassifiedBox[], countEntries: CountEntries): number 
   });
   const rows = groupRows(boxes);
   // A gutter inside a group of price columns leaves prices in front of the next column's names.
+  // Bin numbers stand there too, but they start at the gutter, under the column's headings.
   const countCutRows = (x: number) =>
     rows
       .map(row => row.filter(box => box.left >= x))
       .filter(([first, ...rest]) => first?.hasPrice && !first.hasName && countNames(rest) > 0)
+      .filter(([number]) => !/^\d+\.?$/.test(number.text) || number.left - x > MAX_BIN_INDENT)
       .length;
   return maxBy(
     candidates.filter(({ score }) => score > 0),

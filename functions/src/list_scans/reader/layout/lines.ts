@@ -1,11 +1,12 @@
 import { inRange, mapValues, pick } from 'lodash';
 import { getFraction, getMedian } from '../statistics';
-import { describeText, respellTerms, type TextTraits } from '../text/describeText';
+import { describeText, type TextTraits } from '../text/describeText';
 import { repairText } from '../text/repairText';
 import { tokenizeRow } from '../text/rowTokens';
 import type { TextBox } from '../textBox';
 import { alignColumns } from './alignColumns';
 import { findBlocks } from './blocks';
+import { correctPriceRatios } from './correctPriceRatios';
 import { findNumberConventions } from './numberConventions';
 import { parseRow, type ParsedRow } from './parseRow';
 import { areOnSameRow } from './rows';
@@ -120,7 +121,6 @@ export function findLines(pageBoxes: TextBox[]): ListLine[] {
       return {
         ...parsedRow,
         ...traits,
-        text: traits.isProse ? parsedRow.text : respellTerms(parsedRow.text, traits.terms),
         left,
         right: nameBoxes[nameBoxes.length - 1].right,
         height,
@@ -139,5 +139,8 @@ export function findLines(pageBoxes: TextBox[]): ListLine[] {
       };
     }),
   );
-  return markNoteEndings(lines);
+  const pagePrices = lines.map(({ prices }) => prices);
+  return markNoteEndings(
+    lines.map(line => ({ ...line, prices: correctPriceRatios(line.prices, pagePrices) })),
+  );
 }

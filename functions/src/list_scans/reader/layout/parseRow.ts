@@ -81,7 +81,11 @@ function findPrices(tokens: PositionedToken[], conventions: NumberConventions): 
     const endsInPriceColumn = conventions.priceColumnRights.some(
       right => Math.abs(right - box.right) < box.height,
     );
-    return !conventions.hasDistinctPrices || endsInPriceColumn;
+    // A price that follows the vintage on its line can lose its sign.
+    const followsVintage =
+      conventions.priceColumnRights.length === 0 &&
+      tokens[tokens.indexOf(token) - 1]?.kind === 'year';
+    return !conventions.hasDistinctPrices || endsInPriceColumn || followsVintage;
   };
   const prices = amounts.filter(token => distinctAmounts.includes(token) || isBarePrice(token));
   const lastYear = trailingTokens.findLast(token => token.kind === 'year' && token.isInOwnCell);

@@ -2,38 +2,22 @@ import { meanBy, sortBy } from 'lodash';
 import { AppError } from '@corklight/core/errors';
 import { readUprightSample } from '../../../ocr/orientation';
 import type { RasterImage } from '../../../ocr/photo';
-import { getQuantile } from '../statistics';
 import type { TextBox } from '../textBox';
 import { flattenLighting } from './flattenLighting';
-import { createGrayPipeline, renderGrayPipeline, type GrayImage } from './grayImage';
+import { createGrayPipeline, renderGrayPipeline } from './grayImage';
 import { readTraces, type RecognizedCell } from './readTraces';
 import { fitRowCurves } from './rowCurves';
-import { tracePage, type TracedPage } from './traces';
+import { MAX_TILT, tracePage, type TracedPage } from './traces';
 
-const DETECTOR_SIDE_LENGTH = 1088;
-const FINE_DETECTOR_SIDE_LENGTH = 1536;
-/** Thinner lines, in the detector's pixels, merge with their neighbors or are missed. */
-const MIN_DETECTED_THICKNESS = 4.7;
-/** The detector is unreliable on text that is tilted by more radians than this. */
-const MAX_TILT = Math.PI / 8;
 const ORIENTATION_SAMPLE_COUNT = 8;
 /** The typical error of a baseline point, in pixels. */
 const BASELINE_NOISE = 0.3;
 /** Bounds the time for one photo. A dense list has about 300 traces. */
 const MAX_TRACE_COUNT = 1200;
 
-async function traceText(image: GrayImage): Promise<TracedPage> {
-  const page = await tracePage(image, DETECTOR_SIDE_LENGTH);
-  const scale = DETECTOR_SIDE_LENGTH / Math.max(image.width, image.height);
-  const thicknesses = page.traces.map(({ thickness }) => thickness * scale);
-  const isPrintSmall =
-    thicknesses.length > 0 && getQuantile(thicknesses, 0.25) < MIN_DETECTED_THICKNESS;
-  return isPrintSmall ? tracePage(image, FINE_DETECTOR_SIDE_LENGTH) : page;
-}
-
 async function rotatePage({ image }: TracedPage, degrees: number): Promise<TracedPage> {
   const pipeline = createGrayPipeline(image).rotate(degrees, { background: 'lightgray' });
-  return traceText(await renderGrayPipeline(pipeline));
+  return tracePage(await renderGrayPipeline(pipeline));
 }
 
 /** Reads the longest lines first, because their confidence tells whether the page is upright. */
@@ -69,7 +53,7 @@ function straightenRows(cells: RecognizedCell[], photo: RasterImage): TextBox[] 
 
 /** Reads the text of a photographed page at any rotation, with tilt and curl removed. */
 export async function readPage(photo: RasterImage): Promise<TextBox[]> {
-  let page = await traceText(await flattenLighting(photo));
+  let page = await tracePage(await flattenLighting(photo));
   if (Math.abs(page.angle) > MAX_TILT) {
     page = await rotatePage(page, Math.round((-page.angle * 180) / Math.PI));
   }

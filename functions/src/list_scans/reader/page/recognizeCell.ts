@@ -5,25 +5,32 @@ import { measureStrokeWidth, type InkCell } from './inkProfile';
 import { STRIP_HEIGHT, type LineStrip } from './lineStrip';
 import { spellCell } from './spellCell';
 
-/** The margins around a cell, in heights of its capitals. */
-const SIDE_MARGIN = 0.3;
-const TOP_MARGIN = 0.25;
-const BOTTOM_MARGIN = 0.35;
+/** The margins around a cell, in heights of its capitals. Letters at a narrow margin are dropped. */
+const LEFT_MARGIN = 0.6;
+const RIGHT_MARGIN = 1;
+const TOP_MARGIN = 0.18;
+const BOTTOM_MARGIN = 0.32;
 const REFERENCE_DIGIT_MARGIN = 1.4;
 const MAX_SHORT_CELL_WIDTH = 3;
 const MIN_PHRASE_WIDTH = 7;
 const MIN_LAST_PHRASE_WIDTH = 5;
 const MIN_PHRASE_GAP = 0.38;
 
-/** The smallest input at which words are read as well as at the recognizer's full size. */
-const FAST_SETTINGS = { lineHeight: 36, widthScale: 1.1 };
-/** A wrong digit costs more than a wrong letter, so a doubtful number is read again, larger. */
-const RETRY_SETTINGS = [{ widthScale: 1 }, { widthScale: 1.6 }];
-const MIN_CERTAIN_PROBABILITY = 0.85;
-const MAX_PRICE_WIDTH = 5;
+interface ReadingSettings extends RecognitionSettings {
+  /** Above 255, so that clipping removes the paper's noise. A higher level also thins the strokes. */
+  paperLevel: number;
+}
 
-/** Both levels are outside 0..255, so that clipping removes the noise of paper and text. */
-const PAPER_LEVEL = 275;
+/** A small input with thin strokes, which keeps bold and narrow letters apart. */
+const FAST_SETTINGS: ReadingSettings = { lineHeight: 36, widthScale: 1.1, paperLevel: 310 };
+/** The full size with faint strokes kept, for small or blurred print. */
+const CAREFUL_SETTINGS: ReadingSettings = { widthScale: 1, paperLevel: 270 };
+/** A wrong digit costs more than a wrong letter, so a doubtful number gets this third reading. */
+const WIDE_SETTINGS: ReadingSettings = { widthScale: 1.6, paperLevel: 290 };
+const MIN_CERTAIN_PROBABILITY = 0.85;
+const MIN_CLEAR_CONFIDENCE = 0.92;
+const MAX_PRICE_WIDTH = 5;
+/** Below 0, so that clipping removes the noise inside the strokes. */
 const TEXT_LEVEL = -25;
 
 /** Draws the cell alone as black text on white, in one channel. Column 0 is the strip's `startColumn`. */
@@ -31,14 +38,15 @@ function drawCell(
   { ink, width: stripWidth }: LineStrip,
   cell: InkCell,
   startColumn: number,
+  paperLevel: number,
 ): RasterImage {
-  const width = Math.ceil(cell.end + SIDE_MARGIN * cell.height) + 2 - startColumn;
-  const data = new Uint8ClampedArray(width * STRIP_HEIGHT).fill(PAPER_LEVEL);
+  const width = Math.ceil(cell.end + RIGHT_MARGIN * cell.height) + 2 - startColumn;
+  const data = new Uint8ClampedArray(width * STRIP_HEIGHT).fill(paperLevel);
   const endColumn = Math.min(stripWidth, cell.end + 2);
   for (let row = 0; row < STRIP_HEIGHT; row++) {
     for (let column = Math.max(0, cell.start - 2); column < endColumn; column++) {
       data[row * width + column - startColumn] =
-        PAPER_LEVEL + (TEXT_LEVEL - PAPER_LEVEL) * ink[row * stripWidth + column];
+        paperLevel + (TEXT_LEVEL - paperLevel) * ink[row * stripWidth + column];
     }
   }
   return { data: new Uint8Array(data.buffer), width, height: STRIP_HEIGHT };
@@ -79,11 +87,11 @@ function splitIntoPhrases(cell: InkCell): InkCell[] {
   ];
 }
 
-async function recognizeCharacters(strip: LineStrip, cell: InkCell, settings: RecognitionSettings) {
+async function recognizeCharacters(strip: LineStrip, cell: InkCell, settings: ReadingSettings) {
   const isShort = cell.end - cell.start < MAX_SHORT_CELL_WIDTH * cell.height;
-  const leftMargin = (isShort ? REFERENCE_DIGIT_MARGIN : SIDE_MARGIN) * cell.height;
+  const leftMargin = (isShort ? REFERENCE_DIGIT_MARGIN : LEFT_MARGIN) * cell.height;
   const startColumn = Math.floor(cell.start - leftMargin) - 2;
-  const image = drawCell(strip, cell, startColumn);
+  const image = drawCell(strip, cell, startColumn, settings.paperLevel);
   if (isShort) {
     drawReferenceDigit(image, cell);
   }
@@ -109,6 +117,10 @@ function omitSpaces(reading: Reading): Reading {
   return reading.filter(({ character }) => character !== ' ');
 }
 
+function measureConfidence(reading: Reading): number {
+  return meanBy(omitSpaces(reading), 'probability') || 0;
+}
+
 /** True if `reading` may have a wrong or a missing digit. */
 function hasDoubtfulNumber(reading: Reading, { start, end, height, glyphs }: InkCell): boolean {
   const letters = omitSpaces(reading);
@@ -127,10 +139,12 @@ function hasDoubtfulNumber(reading: Reading, { start, end, height, glyphs }: Ink
 
 async function recognizePhrase(strip: LineStrip, phrase: InkCell): Promise<Reading> {
   const readings = [await recognizeCharacters(strip, phrase, FAST_SETTINGS)];
-  for (const settings of RETRY_SETTINGS) {
-    if (readings.every(reading => hasDoubtfulNumber(reading, phrase))) {
-      readings.push(await recognizeCharacters(strip, phrase, settings));
-    }
+  const isDoubtful = (reading: Reading) => hasDoubtfulNumber(reading, phrase);
+  if (isDoubtful(readings[0]) || measureConfidence(readings[0]) < MIN_CLEAR_CONFIDENCE) {
+    readings.push(await recognizeCharacters(strip, phrase, CAREFUL_SETTINGS));
+  }
+  if (readings.every(isDoubtful)) {
+    readings.push(await recognizeCharacters(strip, phrase, WIDE_SETTINGS));
   }
   // A reading that skips a character must not win by its mean probability.
   const getScore = (reading: Reading) =>
@@ -146,6 +160,6 @@ export async function recognizeCell(strip: LineStrip, cell: InkCell) {
   return {
     text: words.map(({ text }) => text).join(' '),
     wordWeights: words.map(word => measureStrokeWidth(strip, word, cell) / cell.strokeWidth),
-    confidence: meanBy(omitSpaces(phrases.flat()), 'probability') || 0,
+    confidence: measureConfidence(phrases.flat()),
   };
 }

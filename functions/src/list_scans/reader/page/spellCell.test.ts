@@ -54,3 +54,10 @@ it('keeps a last 6 that could be nothing else', () => {
 it('restores a dash that was skipped', () => {
   expect(spellPrintedText('MUGA – RIOJA', 'MUGA___RIOJA')).toBe('MUGA - RIOJA');
 });
+
+it.each([
+  ['2011', '2oi1'],
+  ['24.50', '2A.5o'],
+])('restores the old-style figures of %s from "%s"', (printed, recognized) => {
+  expect(spellPrintedText(printed, recognized)).toBe(printed);
+});

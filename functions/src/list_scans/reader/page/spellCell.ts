@@ -30,9 +30,25 @@ const UNREAD_GLYPH_DISTANCE = 0.8;
 const MIN_SIGN_PROBABILITY = 0.006;
 /** Two or more digits that are not a year. */
 const AMOUNT_PATTERN = /^(?!(?:19|20)\d\d$)\d[\d.,]*\d$/;
-/** A price in which blurred digits were read as letters: "2SE", "$ll0", "4,5O". */
-const MISREAD_NUMBER_PATTERN =
-  /^(?:[$£][\dSIlOoB.,]+|\d[\dSIOoB.,]*[\dSOoB%]|(?:\d[\dSIlOB]{1,2}|[SIl]\d|SS)[€Ee]|[Il]+\d*[.,]\d\d|[Il]\d+)$/;
+/** Numbers in which blurred or old-style digits were read as letters. */
+const MISREAD_NUMBER_PATTERNS = [
+  // After a currency sign: "$ll0", "e7s".
+  /^(?:[$£]|[EeCc](?=s?\d))[\dSsIilOoB.,]+$/,
+  // Before a euro sign: "2SE".
+  /^(?:\d[\dSIlOoB]{1,2}|[SIl]\d|SS)[€Ee]$/,
+  // With cents: "2A.50", "I2,5o".
+  /^[$£EL]?[\dSIlOoBbA]{1,3}[.,](?:\d[\dOo]|[OoSs]\d)[€EeC]?$/,
+  // "4,5O", "I2", "2oi1".
+  /^(?:\d[\dSIOoB.,]*[\dSOoB%]|[Il]\d+|\ds|2[0Oo][\dIilOo]{2})$/,
+];
+const LOOK_ALIKE_DIGITS: Record<string, string> = {
+  o: '0',
+  i: '1',
+  l: '1',
+  a: '4',
+  s: '5',
+  b: '8',
+};
 
 /** Splits at the gaps in the ink: the recognizer drops spaces, and adds them to spaced letters. */
 function splitWords(characters: CellCharacter[], { glyphs, height }: CellShape): CellCharacter[][] {
@@ -116,8 +132,10 @@ function spellWord(word: CellCharacter[], height: number): string {
   }
   const findBestDigit = (letter: string, index: number) =>
     word[index].alternatives.find(({ character }) => /\d/.test(character))?.character ??
-    letter.replace(/o/i, '0').replace(/[Il]/, '1');
-  return MISREAD_NUMBER_PATTERN.test(text) ? text.replace(/[SIlOoB]/g, findBestDigit) : text;
+    LOOK_ALIKE_DIGITS[letter.toLowerCase()];
+  return MISREAD_NUMBER_PATTERNS.some(pattern => pattern.test(text))
+    ? text.replace(/[oilasb]/gi, findBestDigit)
+    : text;
 }
 
 /** The recognizer skips long dashes. One is a flat glyph that stands alone between two words. */

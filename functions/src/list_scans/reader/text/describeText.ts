@@ -1,26 +1,16 @@
-import { normalizeText } from '@corklight/core/text';
-import { once, toUpper, upperFirst } from 'lodash';
 import { findTermsInTokens, type WineTerms } from '@corklight/core/knowledge/findWineTerms';
-import { FUNCTION_WORDS } from '@corklight/core/names/genericWords';
-import { countEdits, createSpeller } from '@corklight/core/names/speller';
 import { tokenizeName } from '@corklight/core/names/tokenizeName';
 import { getFraction } from '../statistics';
-import {
-  FOOD_WORDS,
-  MIXED_SECTION_WORDS,
-  NOTICE_WORDS,
-  OTHER_DRINK_WORDS,
-  OTHER_SECTION_WORDS,
-} from './nonWineVocabulary';
+import { correctToken, isKnownWord } from './correctToken';
+import { FOOD_WORDS, OTHER_DRINK_WORDS } from './nonWineVocabulary';
 import {
   FLAVOR_WORDS,
-  HEADING_WORDS,
   LABEL_WORDS,
+  NEUTRAL_WORD_SETS,
   PRODUCER_WORDS,
+  SECTION_WORD_SETS,
   SENTENCE_WORDS,
-  SERVING_WORDS,
   TASTE_WORDS,
-  VINTAGE_WORDS,
   WINE_WORDS,
 } from './vocabulary';
 
@@ -40,23 +30,7 @@ export interface TextTraits {
   mentionsWine: boolean;
 }
 
-const SECTION_WORD_SETS = [
-  WINE_WORDS,
-  MIXED_SECTION_WORDS,
-  OTHER_SECTION_WORDS,
-  ...Object.values(SERVING_WORDS),
-];
-const NEUTRAL_WORD_SETS = [HEADING_WORDS, TASTE_WORDS, FUNCTION_WORDS, VINTAGE_WORDS, LABEL_WORDS];
-/** Shorter names are often one letter away from a wine term: "Gravel" and "Graves". */
-const MIN_CORRECTED_LENGTH = 8;
-const LETTERS_PER_MISREADING = 6;
 const MIN_SENTENCE_LENGTH = 8;
-
-const getSpeller = once(() =>
-  createSpeller({
-    words: [...SECTION_WORD_SETS, ...NEUTRAL_WORD_SETS, FLAVOR_WORDS].flatMap(set => [...set]),
-  }),
-);
 
 export function hasWord(tokens: string[], ...wordSets: ReadonlySet<string>[]): boolean {
   return tokens.some(token => wordSets.some(words => words.has(token)));
@@ -66,23 +40,10 @@ function collectTokens(matches: { tokens: string[] }[]): Set<string> {
   return new Set(matches.flatMap(match => match.tokens));
 }
 
-/** Takes only the speller's close corrections, because the recognizer does not spell by ear. */
-function correctToken(token: string): string[] {
-  const isKept =
-    token.length < MIN_CORRECTED_LENGTH ||
-    hasWord([token], OTHER_DRINK_WORDS, FOOD_WORDS, NOTICE_WORDS);
-  const tokens = isKept ? [token] : getSpeller().correctTokens([token]);
-  return countEdits(token, tokens.join('')) <= token.length / LETTERS_PER_MISREADING
-    ? tokens
-    : [token];
-}
-
 /** Corrects misread terms, and joins a letter-spaced heading that was read in pieces: "RE D". */
 function readTokens(text: string): string[] {
   const joinedTokens = tokenizeName(text.replaceAll(' ', ''));
-  return joinedTokens.every(getSpeller().isKnown)
-    ? joinedTokens
-    : tokenizeName(text).flatMap(correctToken);
+  return joinedTokens.every(isKnownWord) ? joinedTokens : tokenizeName(text).flatMap(correctToken);
 }
 
 function isProse(text: string, tokens: string[], termTokens: Set<string>): boolean {
@@ -100,7 +61,8 @@ function isProse(text: string, tokens: string[], termTokens: Set<string>): boole
     termTokens.size > 0 &&
     noteWordCount === 0 &&
     words.length < MIN_SENTENCE_LENGTH &&
-    !hasWord(tokens, SENTENCE_WORDS);
+    !hasWord(tokens, SENTENCE_WORDS) &&
+    !/ (in|on) the \p{Ll}/u.test(text);
   return (isLowercase && !listsFacts) || noteWordCount >= (tokens.length >= 5 ? 2 : 3);
 }
 
@@ -136,15 +98,4 @@ export function describeText(text: string): TextTraits {
       [...grapes, ...regions, ...styleTerms].length > 0 ||
       hasWord(tokens, WINE_WORDS, PRODUCER_WORDS, LABEL_WORDS),
   };
-}
-
-/** Spells the misread grapes and places of `text` as `terms` has them: "Gewirztraminer". */
-export function respellTerms(text: string, { grapes, regions }: WineTerms): string {
-  const termTokens = collectTokens([...grapes, ...regions]);
-  return text.replace(/\p{L}+/gu, word => {
-    const spelling = correctToken(normalizeText(word)).join(' ');
-    const isMisread = spelling !== normalizeText(word);
-    const restoreCase = word === word.toUpperCase() ? toUpper : upperFirst;
-    return isMisread && termTokens.has(spelling) ? restoreCase(spelling) : word;
-  });
 }

@@ -17,6 +17,11 @@ it.each([
   ['Barolo DoCG', 'Barolo DOCG'],
   ['S55', '$55'],
   ['f9.50', '£9.50'],
+  ['Barolo 2012 c55', 'Barolo 2012 ¤55'],
+  ['$24 s29 s97', '$24 $29 $97'],
+  ['16,75156,50', '16,75|56,50'],
+  ['20200rvieto', '2020 Orvieto'],
+  ['75 ct', '75 cl'],
 ])('corrects "%s" to "%s"', (text, expectedText) => {
   expect(repairLines(text)).toEqual([expectedText]);
 });
@@ -56,4 +61,20 @@ it('restores a decimal point where the other prices have one', () => {
 
 it('keeps a high whole price where prices can be whole', () => {
   expect(repairLines('7.50', '8.50', '9.50', '28', '450')).toContain('450');
+});
+
+it.each(['74-50', '74·50'])('reads "%s" as one price among decimal prices', text => {
+  expect(repairLines('17.95', text, '23.95', '25.00')).toContain('74.50');
+});
+
+it('keeps a glass and a bottle price that a dash joins', () => {
+  expect(repairLines('9-35', '11-40', '12-45', '8.50')).toContain('9-35');
+});
+
+it('reads a point as a separator among pairs of whole prices', () => {
+  expect(repairLines('9 · 36', '11 · 44', '12 · 48', '17.68')).toContain('17 · 68');
+});
+
+it('keeps a vintage that stands in the column of decimal prices', () => {
+  expect(repairLines('17.95', '2015', '23.95', '25.00')).toContain('2015');
 });

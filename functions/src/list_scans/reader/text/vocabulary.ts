@@ -1,9 +1,11 @@
 import type { ServingKind } from '@corklight/core/list_scans/listPrice';
 import {
   createWordSet,
+  FUNCTION_WORDS,
   WINERY_PREFIXES,
   WINERY_SUFFIXES,
 } from '@corklight/core/names/genericWords';
+import { MIXED_SECTION_WORDS, OTHER_SECTION_WORDS } from './nonWineVocabulary';
 
 // Words of restaurant menus in English, French, Italian, Spanish, Portuguese, German and Dutch.
 
@@ -77,3 +79,17 @@ export const PRODUCER_WORDS = new Set([...WINERY_PREFIXES, ...WINERY_SUFFIXES]);
 
 /** Label words that the wine knowledge has no record for. */
 export const LABEL_WORDS = createWordSet('doc docg doca dop igt igp aoc aop qba vdp dac cuvee cru');
+
+export const SECTION_WORD_SETS = [
+  WINE_WORDS,
+  MIXED_SECTION_WORDS,
+  OTHER_SECTION_WORDS,
+  ...Object.values(SERVING_WORDS),
+];
+export const NEUTRAL_WORD_SETS = [
+  HEADING_WORDS,
+  TASTE_WORDS,
+  FUNCTION_WORDS,
+  VINTAGE_WORDS,
+  LABEL_WORDS,
+];
