@@ -28,6 +28,8 @@ export interface LineGroup {
 
 /** At the usual line spacing, lines more heights apart than this are not in one entry. */
 const MAX_INNER_GAP = 2.2;
+/** A line this close under a title, and above a note, continues the title. */
+const MAX_WRAP_GAP = 1;
 /** A line that starts more heights to the right of an entry is a centered heading. */
 const MAX_INDENT = 8;
 /** Boundary scores that differ by less than this are equal. */
@@ -65,6 +67,7 @@ function countTrailingLines(lines: ListLine[], isAnchorLast: boolean, maxGap: nu
         (line.text !== '' &&
           !line.isProse &&
           line.gapAbove > INNER_GAP_RATIO * line.gapBelow &&
+          (line.gapAbove > MAX_WRAP_GAP || !lines.at(index + 2)?.isProse) &&
           line.prominence >
             Math.max(lines[0].prominence, lines[index].prominence) + STYLE_TOLERANCE),
     );

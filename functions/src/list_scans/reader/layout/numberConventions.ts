@@ -71,8 +71,8 @@ export function findNumberConventions(rows: TextBox[][]): NumberConventions {
     hasShortYears: years.filter(({ text }) => text.length === 3).length >= 2,
     leadingNumberRole: findLeadingNumberRole(namedRows, lastAmounts.length),
     priceColumnRights: namedRows
-      .flat()
-      .filter(token => token.isInOwnCell && lastAmounts.includes(token))
+      .flatMap(getTrailingTokens)
+      .filter(({ kind, isInOwnCell }) => kind === 'amount' && isInOwnCell)
       .map(({ box }) => box.right),
     vintageColumnTitles: years.some(({ text }) => text.length === 4)
       ? []

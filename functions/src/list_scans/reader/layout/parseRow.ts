@@ -73,14 +73,15 @@ function findPrices(tokens: PositionedToken[], conventions: NumberConventions): 
     if (!trailingTokens.includes(token) || isInPhrase || PHONE_NUMBER_PATTERN.test(box.text)) {
       return false;
     }
-    if (distinctAmounts.length > 0) {
-      // The first of "9 / 32.50".
-      return /^ ?[/|]/.test(box.text.slice(index + text.length)) || token.x > distinctAmounts[0].x;
-    }
     // A long name can run into its price.
     const endsInPriceColumn = conventions.priceColumnRights.some(
       right => Math.abs(right - box.right) < box.height,
     );
+    if (distinctAmounts.length > 0) {
+      // The first of "9 / 32.50".
+      const isBeforeSeparator = /^ ?[/|]/.test(box.text.slice(index + text.length));
+      return isBeforeSeparator || endsInPriceColumn || token.x > distinctAmounts[0].x;
+    }
     // A price that follows the vintage on its line can lose its sign.
     const followsVintage =
       conventions.priceColumnRights.length === 0 &&

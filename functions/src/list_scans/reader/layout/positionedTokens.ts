@@ -1,7 +1,7 @@
 import { partition } from 'lodash';
 import { describeText } from '../text/describeText';
 import { isNameWord, tokenizeRow, type RowToken } from '../text/rowTokens';
-import { parseVolume } from '../text/servings';
+import { parseVolume, USUAL_POURS } from '../text/servings';
 import type { TextBox } from '../textBox';
 
 export interface PositionedToken extends RowToken {
@@ -10,9 +10,6 @@ export interface PositionedToken extends RowToken {
   /** Its box has no name, as in a price column. */
   isInOwnCell: boolean;
 }
-
-/** Column titles can omit the unit of these volumes in milliliters. */
-const USUAL_POURS = new Set(['125', '175', '250', '375', '500', '750']);
 
 function readPourTitles(tokens: PositionedToken[]): PositionedToken[] {
   const [amounts, others] = partition(tokens, ({ kind }) => kind === 'amount');

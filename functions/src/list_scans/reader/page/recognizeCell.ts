@@ -27,6 +27,8 @@ const FAST_SETTINGS: ReadingSettings = { lineHeight: 36, widthScale: 1.1, paperL
 const CAREFUL_SETTINGS: ReadingSettings = { widthScale: 1, paperLevel: 270 };
 /** A wrong digit costs more than a wrong letter, so a doubtful number gets this third reading. */
 const WIDE_SETTINGS: ReadingSettings = { widthScale: 1.6, paperLevel: 290 };
+/** The height of the capitals, in pixels of the photo. */
+const MIN_FAST_TEXT_HEIGHT = 9.5;
 const MIN_CERTAIN_PROBABILITY = 0.85;
 const MIN_CLEAR_CONFIDENCE = 0.92;
 const MAX_PRICE_WIDTH = 5;
@@ -138,10 +140,14 @@ function hasDoubtfulNumber(reading: Reading, { start, end, height, glyphs }: Ink
 }
 
 async function recognizePhrase(strip: LineStrip, phrase: InkCell): Promise<Reading> {
-  const readings = [await recognizeCharacters(strip, phrase, FAST_SETTINGS)];
+  const [firstSettings, secondSettings] =
+    phrase.height * strip.scale < MIN_FAST_TEXT_HEIGHT
+      ? [CAREFUL_SETTINGS, FAST_SETTINGS]
+      : [FAST_SETTINGS, CAREFUL_SETTINGS];
+  const readings = [await recognizeCharacters(strip, phrase, firstSettings)];
   const isDoubtful = (reading: Reading) => hasDoubtfulNumber(reading, phrase);
   if (isDoubtful(readings[0]) || measureConfidence(readings[0]) < MIN_CLEAR_CONFIDENCE) {
-    readings.push(await recognizeCharacters(strip, phrase, CAREFUL_SETTINGS));
+    readings.push(await recognizeCharacters(strip, phrase, secondSettings));
   }
   if (readings.every(isDoubtful)) {
     readings.push(await recognizeCharacters(strip, phrase, WIDE_SETTINGS));

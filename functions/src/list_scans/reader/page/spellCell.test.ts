@@ -61,3 +61,16 @@ it.each([
 ])('restores the old-style figures of %s from "%s"', (printed, recognized) => {
   expect(spellPrintedText(printed, recognized)).toBe(printed);
 });
+
+it('restores the second digit of a merged 11', () => {
+  const glyphs = [
+    { start: 0, end: 7, height: 16 },
+    { start: 8, end: 15, height: 16 },
+    { start: 17, end: 30, height: 16 },
+  ];
+  const characters = [
+    { character: '1', column: 7, alternatives: [] },
+    { character: '0', column: 23, alternatives: [] },
+  ];
+  expect(spellCell(characters, { start: 0, end: 30, glyphs, height: 16 })[0].text).toBe('110');
+});

@@ -27,6 +27,9 @@ const USUAL_LETTER_GAP = 0.13;
 const LETTER_SPACING = 0.28;
 /** Ink this far beyond the center of an outer digit belongs to another glyph. */
 const UNREAD_GLYPH_DISTANCE = 0.8;
+/** The size of the digit 1, in heights of the capitals. */
+const MAX_ONE_WIDTH = 0.5;
+const MIN_ONE_HEIGHT = 0.85;
 const MIN_SIGN_PROBABILITY = 0.006;
 /** Two or more digits that are not a year. */
 const AMOUNT_PATTERN = /^(?!(?:19|20)\d\d$)\d[\d.,]*\d$/;
@@ -39,7 +42,7 @@ const MISREAD_NUMBER_PATTERNS = [
   // With cents: "2A.50", "I2,5o".
   /^[$£EL]?[\dSIlOoBbA]{1,3}[.,](?:\d[\dOo]|[OoSs]\d)[€EeC]?$/,
   // "4,5O", "I2", "2oi1".
-  /^(?:\d[\dSIOoB.,]*[\dSOoB%]|[Il]\d+|\ds|2[0Oo][\dIilOo]{2})$/,
+  /^(?:\d[\dSIOoB.,]*[\dSOoB%]|[Il]\d+|\ds|2[0Oo][\dIilOo]{2}|z[0o][\do]{2})$/,
 ];
 const LOOK_ALIKE_DIGITS: Record<string, string> = {
   o: '0',
@@ -48,6 +51,7 @@ const LOOK_ALIKE_DIGITS: Record<string, string> = {
   a: '4',
   s: '5',
   b: '8',
+  z: '2',
 };
 
 /** Splits at the gaps in the ink: the recognizer drops spaces, and adds them to spaced letters. */
@@ -107,6 +111,29 @@ function restoreBar(letter: CellCharacter, { glyphs, height }: CellShape): CellC
   return isBar ? { ...letter, character: '|' } : letter;
 }
 
+/** The recognizer can merge the narrow digits of "11" into one, which it places between them. */
+function restoreDoubleOne(
+  letter: CellCharacter,
+  letters: CellCharacter[],
+  { glyphs, height }: CellShape,
+) {
+  const isNear = (column: number) => Math.abs(column - letter.column) < MAX_ONE_WIDTH * height;
+  const isOne = (glyph: CellShape['glyphs'][number]) =>
+    glyph.end - glyph.start <= MAX_ONE_WIDTH * height && glyph.height >= MIN_ONE_HEIGHT * height;
+  const ones = glyphs.filter(glyph => isOne(glyph) && isNear((glyph.start + glyph.end) / 2));
+  const printedLetters = letters.filter(({ character }) => character !== ' ');
+  const isMerged =
+    letter.character === '1' &&
+    ones.length === 2 &&
+    Math.abs(ones[0].end - ones[0].start - (ones[1].end - ones[1].start)) <= 1 &&
+    printedLetters.length === glyphs.length - 1 &&
+    printedLetters.every(
+      other =>
+        other === letter || Math.abs(other.column - letter.column) > UNREAD_GLYPH_DISTANCE * height,
+    );
+  return isMerged ? [letter, letter] : [letter];
+}
+
 /** A real digit leaves the letters that resemble € and £ next to no probability. */
 function isSignReadAsDigit({ alternatives }: CellCharacter, digitCount: number): boolean {
   const lookAlikes = alternatives.filter(({ character }) => /[Eef€£]/.test(character));
@@ -134,7 +161,7 @@ function spellWord(word: CellCharacter[], height: number): string {
     word[index].alternatives.find(({ character }) => /\d/.test(character))?.character ??
     LOOK_ALIKE_DIGITS[letter.toLowerCase()];
   return MISREAD_NUMBER_PATTERNS.some(pattern => pattern.test(text))
-    ? text.replace(/[oilasb]/gi, findBestDigit)
+    ? text.replace(/[oilasbz]/gi, findBestDigit)
     : text;
 }
 
@@ -148,9 +175,11 @@ function findDash(start: number, end: number, { glyphs, height }: CellShape): Sp
 /** Groups the recognized characters into words, corrected by the ink of their cell. */
 export function spellCell(characters: CellCharacter[], cell: CellShape): SpelledWord[] {
   const words = splitWords(
-    characters.map((letter, index) =>
-      /[\d ]/.test(characters[index - 1]?.character ?? '') ? restoreBar(letter, cell) : letter,
-    ),
+    characters
+      .map((letter, index) =>
+        /[\d ]/.test(characters[index - 1]?.character ?? '') ? restoreBar(letter, cell) : letter,
+      )
+      .flatMap(letter => restoreDoubleOne(letter, characters, cell)),
     cell,
   );
   const markUnreadGlyph = ({ character, column }: CellCharacter, edge: number) =>

@@ -1,5 +1,6 @@
 import { getFraction, getMedian } from '../statistics';
 import { UNREAD_GLYPH, type TextBox } from '../textBox';
+import { USUAL_POURS } from './servings';
 
 /** Where a currency sign can stand, and the digits that it is mistaken for there. */
 const SIGN_POSITIONS = [
@@ -114,6 +115,12 @@ function repairSigns(
   }));
 }
 
+/** A vintage, or a pour in a column's title, is a price only after a currency sign. */
+function canBePrice(number: string, { text }: TextBox): boolean {
+  const hasOtherMeaning = isYear(number) || USUAL_POURS.has(number);
+  return /^\d{2,3}[05]$/.test(number) && (!hasOtherMeaning || /^[$£€¤]\d+$/.test(text));
+}
+
 /** Where the other prices have two decimals, "1795" among "4.25" and "18.95" is "17.95". */
 function repairDecimalPoints(boxes: TextBox[]): TextBox[] {
   const numberPattern = /(?<![\p{L}\d.,'’])\d+(?:[.,]\d\d)?(?=[ €]*$| ?[/|]| [£$€¤]?\d)/gu;
@@ -137,9 +144,7 @@ function repairDecimalPoints(boxes: TextBox[]): TextBox[] {
   return boxes.map(box => ({
     ...box,
     text: box.text.replace(numberPattern, number =>
-      /^\d{2,3}[05]$/.test(number) &&
-      (!isYear(number) || /^[$£€¤]\d+$/.test(box.text)) &&
-      lacksPoint(number, box)
+      canBePrice(number, box) && lacksPoint(number, box)
         ? `${number.slice(0, -2)}.${number.slice(-2)}`
         : number,
     ),

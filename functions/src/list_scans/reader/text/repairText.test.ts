@@ -78,3 +78,7 @@ it('reads a point as a separator among pairs of whole prices', () => {
 it('keeps a vintage that stands in the column of decimal prices', () => {
   expect(repairLines('17.95', '2015', '23.95', '25.00')).toContain('2015');
 });
+
+it('keeps a pour that titles a column of decimal prices', () => {
+  expect(repairLines('750', '7.95', '9.95', '12.00')).toContain('750');
+});

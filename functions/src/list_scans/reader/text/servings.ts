@@ -21,6 +21,9 @@ const VOLUME_RANGES: [kind: ServingKind, minMl: number, maxMl: number][] = [
   ['magnum', 1400, Infinity],
 ];
 
+/** Column titles can omit the unit of these volumes in milliliters. */
+export const USUAL_POURS = new Set(['125', '175', '250', '375', '500', '750']);
+
 function classifyVolume(volumeMl: number): ServingKind {
   const range = VOLUME_RANGES.find(([, minMl, maxMl]) => minMl <= volumeMl && volumeMl <= maxMl);
   return range?.[0] ?? 'carafe';
