@@ -101,6 +101,10 @@ test.each([
   expect(estimateWine({ name }).region).toBe(expected);
 });
 
+test('a sweet white does not take the flavors of its region’s dry white', () => {
+  expect(estimateWine({ name: 'Bordeaux Moelleux' }).flavors).toContain('honey');
+});
+
 test('a sugar level outranks a label term', () => {
   expect(readTaste('Dry Riesling', { sugarGramsPerLiter: 35 }).sweetness).toBe(3);
 });

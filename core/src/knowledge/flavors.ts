@@ -32,8 +32,9 @@ function isSweetWine({ styleType, color, sweetnessTerm }: WineIdentity): boolean
 }
 
 function listBaseFlavors(identity: WineIdentity): string[] {
-  const { regionStyle, blend, color } = identity;
-  if (regionStyle?.flavors.length) {
+  const { styleType, regionStyle, blend, color } = identity;
+  // A region's white style has the flavors of its dry wine.
+  if (regionStyle?.flavors.length && !(styleType === 'white' && isSweetWine(identity))) {
     return regionStyle.flavors;
   }
   const grapeFlavors = uniq(

@@ -17,13 +17,14 @@ export function describeDishFit({ dishName, fit, grade }: DishFit): string {
   return `${fit >= MIN_CLASSIC_FIT ? 'A classic with' : DISH_FIT_PHRASES[grade]} ${dishName}`;
 }
 
+function hasTasteWords({ wine, tasteWords }: ListEntry): boolean {
+  return !wine && tasteWords.length > 0;
+}
+
 /** The list's own words where they shaped the estimate, or else the style's two main flavors. */
-export function describeEntryTaste(
-  { wine, tasteWords }: ListEntry,
-  { style }: EntryAdvice,
-): string {
-  if (!wine && tasteWords.length > 0) {
-    return `The list calls it ${tasteWords.slice(0, 2).join(' and ')}.`;
+export function describeEntryTaste(entry: ListEntry, { style }: EntryAdvice): string {
+  if (hasTasteWords(entry)) {
+    return `The list calls it ${entry.tasteWords.slice(0, 2).join(' and ')}.`;
   }
   return `${upperFirst(style.flavors.slice(0, 2).join(' and '))}.`;
 }
@@ -32,6 +33,9 @@ export function describeEntryTaste(
 export function writeEntryReason(entry: ListEntry, advice: EntryAdvice): string {
   const { wine, verdict } = advice;
   const taste = describeEntryTaste(entry, advice);
-  const reason = verdict?.reason ?? `${upperFirst(describeStyle(wine.type, wine))}.`;
-  return reason.startsWith(taste) ? reason : `${taste} ${reason}`;
+  if (!verdict) {
+    // The list's own words already describe the wine.
+    return hasTasteWords(entry) ? taste : `${taste} ${upperFirst(describeStyle(wine.type, wine))}.`;
+  }
+  return verdict.reason.startsWith(taste) ? verdict.reason : `${taste} ${verdict.reason}`;
 }

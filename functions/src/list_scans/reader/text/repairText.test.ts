@@ -8,6 +8,7 @@ function repairLines(...lines) {
 it.each([
   ['Chianti......18,00', 'Chianti 18,00'],
   ['PinotNoir,ltaly2019', 'Pinot Noir, Italy 2019'],
+  ["Barolo,'Bussia'", "Barolo, 'Bussia'"],
   ['R E D', 'RED'],
   ['Rioja 28E', 'Rioja 28€'],
   ['4, 50', '4,50'],

@@ -14,7 +14,7 @@ const CORRECTIONS: [pattern: RegExp, replacement: string][] = [
   // A sharp s: "WeiBwein", "Weifburgunder".
   [/(?<=[Ww]ei)(?:B|[fjl][Ss3]|f(?=[bwh]|e[rs]?\b))|(?<=Gro|[Ss][uü])B/g, 'ß'],
   // Dropped spaces: "PinotNoir", "Rioja,Spain", "Chablis2019", "125ml4.50".
-  [/(?<=\p{Ll}{3})(?=\p{Lu})|(?<=\p{L}[,)])(?=[\p{L}\d])|(?<=\p{L}{3})(?=\d)/gu, ' '],
+  [/(?<=\p{Ll}{3})(?=\p{Lu})|(?<=\p{L}[,)])(?=['"‘“]?[\p{L}\d])|(?<=\p{L}{3})(?=\d)/gu, ' '],
   [/(?<=\d ?[cm]l)(?=\d)|(?<=\p{L}{2})(?=\d+(?:\/|[.,]\d\d))/gu, ' '],
   [/(?<=\b(?:19|20)\d\d)(?=[\p{Lu}0]\p{L}{2})|(?<=\bNV)(?=\p{Lu}\p{Ll})/gu, ' '],
   // An added space: "Traminer ' 15".
