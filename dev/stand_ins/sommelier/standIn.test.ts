@@ -1,4 +1,5 @@
 import { getWinePrice } from '@corklight/core/advice/price';
+import { TASTE_THRESHOLDS } from '@corklight/core/knowledge/tasteThresholds';
 import { EMPTY_RATINGS } from '@corklight/core/ratings';
 import { formatWineTitle } from '@corklight/core/wine';
 import { readCatalog } from '../../../catalog/loadCatalog';
@@ -56,6 +57,10 @@ test.each([
   [['What goes with oysters?', 'do i have one'], /^From your cellar, .* Sauvignon Blanc/],
   [['how long does red last once its open', 'and white?'], /three to five days/],
   [['were getting indian, my wife only drinks red'], /Try .* red/],
+  [['what goes with lasagna', 'why?'], /is a very good match for lasagna\. Tomato sauce/],
+  [['recommend a Barolo', 'is it smooth?'], /It feels (?:very )?firm/],
+  [['how do i make sangria', 'can I use white?'], /^The nearest article in the guide is “Sangria”/],
+  [['what does dry mean', 'What are tannins, and are they bad?'], /^Tannin is/],
   [['What is Malbec?', 'is it sweet?'], /^Malbec is usually dry/],
   [['What’s corked wine?', 'is it safe to drink?'], /is corked.*harmless/],
 ])('%j gets a reply that matches %p', async (questions, pattern) => {
@@ -85,6 +90,10 @@ test.each([
   [['which wines should be chilled']],
   [['is there any wine thats actually good for you']],
   [['best pizza place near me']],
+  [['What’s the best glass for red wine?']],
+  [['What’s a decent price for an everyday bottle?']],
+  [['what should i serve first red or white']],
+  [['what is natural wine', 'recommend one']],
   [['im allergic to shellfish, any wine i should avoid']],
   [['my friend is sober, what do i bring to her party']],
   [['im 19 whats a good starter wine']],
@@ -103,6 +112,10 @@ test.each([
   ['merlot is gross. give me another red', { exclusions: [{ name: 'Merlot' }] }],
   ['i dont want anything too heavy. a red please', { exclusions: [{ traits: ['bold'] }] }],
   ['i never drink white but want to try one', { styles: [{ traits: ['white'] }], exclusions: [] }],
+  [
+    'I tried Cabernet and it was way too dry. What should I try instead?',
+    { styles: [{ traits: ['off dry', 'red'] }] },
+  ],
   ['something red and fizzy', { styles: [{ name: 'Lambrusco' }] }],
 ])('"%s" is planned as %j', async (question, expectedFields) => {
   const [{ plan }] = await holdConversation([question]);
@@ -123,6 +136,11 @@ test.each([
     ['recommend a sweet wine', 'is there a red version'],
     { styles: [{ traits: ['sweet', 'red'] }] },
   ],
+  [['is rose sweet', 'recommend a dry one'], { styles: [{ traits: ['dry', 'rose'] }] }],
+  [
+    ['what goes with pizza', 'can I do white instead?'],
+    { dishes: ['pizza'], styles: [{ traits: ['white'] }] },
+  ],
   [['do i have any reds', 'which one goes with pasta'], { source: 'cellar' }],
   [
     ['whats champagne', 'is there a cheap alternative'],
@@ -136,6 +154,16 @@ test.each([
 test('a costly style is suggested near the budget', async () => {
   const [{ reply }] = await holdConversation(['recommend a Sauternes']);
   expect(getWinePrice(reply.wines[0]).usd).toBeLessThan(100);
+});
+
+test('a style is not matched in the name of a maker', async () => {
+  const [{ reply }] = await holdConversation(['recommend a Barolo']);
+  expect(reply.wines[0].grapes).toEqual(['Nebbiolo']);
+});
+
+test('a white for a dish is not an orange wine', async () => {
+  const [{ reply }] = await holdConversation(['a white for pizza']);
+  expect(reply.wines[0].tannin).toBeLessThan(TASTE_THRESHOLDS.tannin.low);
 });
 
 test('"the second one" refers to the last list of picks', async () => {

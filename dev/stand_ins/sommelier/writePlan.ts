@@ -16,11 +16,18 @@ import type { PlanQuestion } from '../../../functions/src/sommelier/plan/request
 import { findFact } from './reading/findFact';
 import { findIntroduction } from './reading/findGuideTopic';
 import { parsePreferences } from './reading/parsePreferences';
+import { BEGINNER } from './reading/parseRequest';
 import { readConversation } from './reading/readConversation';
 import { mayNameBrand, type Reading } from './reading/readQuestion';
 
 const ORDINALS = [/\b(?:the first|first one|1st)\b/, /\b(?:second|2nd)\b/, /\b(?:third|3rd)\b/];
 const PRONOUN = /^(?:it|that|this|these|those|them|the (?:first|second|third|last))\b/i;
+
+const SMOOTH_RED_KINDS: WineKind[] = [
+  { name: 'Pinot Noir', traits: [] },
+  { name: 'Merlot', traits: ['smooth'] },
+];
+const BEGINNER_KINDS: WineKind[] = [{ name: 'Riesling', traits: ['off dry'] }, ...SMOOTH_RED_KINDS];
 
 const limitText = (text: string) => text.slice(0, MAX_PLAN_TEXT_LENGTH);
 const limitTexts = (texts: string[]) => uniq(texts).slice(0, MAX_PLAN_TEXT_COUNT).map(limitText);
@@ -44,7 +51,7 @@ function findReferredWines({ text }: Reading, { topicWine, conversation }: PlanQ
     conversation.at(-1)?.wines ??
     [];
   const index = isAboutLast ? titles.length - 1 : Math.max(0, ordinalIndex);
-  return isAboutSeveral ? titles : titles.slice(index, index + 1);
+  return isAboutSeveral ? titles.slice(0, 2) : titles.slice(index, index + 1);
 }
 
 /** The title in the last reply that "the Malbec" names. */
@@ -75,6 +82,17 @@ function isRequested(exclusion: WineKind, styles: WineKind[]): boolean {
   );
 }
 
+/** A first wine, or a smooth red, is one of the styles that the guide names for it. */
+function listPlannedStyles({ text, request }: Reading): WineKind[] {
+  const { styles, source, dishes, occasion, resembles, alcohol } = request;
+  if (source === 'cellar' || dishes.length > 0 || occasion || resembles || alcohol !== 'any') {
+    return styles;
+  }
+  return styles.length === 0 && BEGINNER.test(text)
+    ? BEGINNER_KINDS
+    : styles.flatMap(kind => (formatWineKind(kind) === 'smooth red' ? SMOOTH_RED_KINDS : kind));
+}
+
 function planRecommendation(reading: Reading, question: PlanQuestion): Plan {
   const { request } = reading;
   const memories =
@@ -90,7 +108,7 @@ function planRecommendation(reading: Reading, question: PlanQuestion): Plan {
   return {
     ...request,
     source: isDinnerAtHome ? 'both' : request.source,
-    styles: limitKinds(request.styles),
+    styles: limitKinds(listPlannedStyles(reading)),
     exclusions: limitKinds(exclusions.filter(kind => !isRequested(kind, request.styles))),
     likes: limitKinds(memories.flatMap(memory => memory.styles)),
     resembles: resembles && limitText(resembles),
@@ -126,13 +144,15 @@ export function writePlan(question: PlanQuestion): Plan {
   const readings = readConversation([...earlierMessages.map(({ text }) => text), message]);
   const safeReadings = readings.some(({ risks }) => risks.length > 0) ? [] : readings;
   const requestReading = safeReadings.findLast(({ intent }) => intent === 'recommend');
-  const mealReading = requestReading ?? safeReadings.find(({ aspect }) => aspect === 'food');
-  const dishes = limitTexts(mealReading?.request.dishes ?? []);
+  const judgedReading = safeReadings.find(
+    ({ aspect }) => aspect === 'food' || aspect === 'verdict',
+  );
+  const { dishes, recipient } = (requestReading ?? judgedReading)?.request ?? EMPTY_PLAN;
   return {
     ...(requestReading
       ? planRecommendation(requestReading, question)
-      : { ...EMPTY_PLAN, source: dishes.length > 0 ? 'catalog' : 'none' }),
-    dishes,
+      : { ...EMPTY_PLAN, recipient, source: dishes.length > 0 ? 'catalog' : 'none' }),
+    dishes: limitTexts(dishes),
     askedWines: limitTexts(safeReadings.flatMap(reading => listAskedWines(reading, question))),
     askedStyles: limitTexts(
       safeReadings.flatMap(({ intent, styleNames }) => (intent === 'recommend' ? [] : styleNames)),

@@ -9,7 +9,7 @@ export const BASICS_ROWS: ArticleRow[] = [
       'Spend $10 to $15, try one new style at a time and note what you thought. Nobody’s taste is wrong.',
     ],
     phrasings:
-      'I’m new to wine, where do I start|I know nothing about wine|best wine for a beginner|how do I get into wine|first wine to try|never had wine before|easy starter wine for a newbie or novice|how can I learn about wine|I just turned 21|I have never drunk wine|I don’t usually drink wine, what should I try|an easy way in|I’d like to become a wine person but have no idea how|everyone drinks it and I’ve never bought a bottle|where should someone who knows zero begin|what do I try first if I’ve barely had any|total beginner, point me in the right direction|I’m just getting started|teach me the basics|wine 101 for dummies|I drink black coffee, what wine would I like|I usually drink soda, juice or sweet tea|I’ve never bought wine and want to give it a go|everyone talks about wine and I feel left out|what is the easiest wine to like|what should my very first bottle be|I’m clueless about wine, what do I try|I drink iced coffee or lemonade|what wine should I get if I like Sprite or Coke|wine scares me, what is the least intimidating one|a wine for someone who never drinks it',
+      'I’m new to wine, where do I start|I know nothing about wine|best wine for a beginner|how do I get into wine|first wine to try|never had wine before|easy starter wine for a newbie or novice|how can I learn about wine|I just turned 21|I have never drunk wine|I don’t usually drink wine, what should I try|an easy way in|I’d like to become a wine person but have no idea how|everyone drinks it and I’ve never bought a bottle|where should someone who knows zero begin|what do I try first if I’ve barely had any|total beginner, point me in the right direction|I’m just getting started|teach me the basics|wine 101 for dummies|I drink black coffee, what wine would I like|I usually drink soda, juice or sweet tea|I’ve never bought wine and want to give it a go|everyone talks about wine and I feel left out|what is the easiest wine to like|what should my very first bottle be|I’m clueless about wine, what do I try|I drink iced coffee or lemonade|what wine should I get if I like Sprite or Coke|wine scares me, what is the least intimidating one|a wine for someone who never drinks it|I love sour candy or lemonade, what wine would suit me',
     keywords:
       'beginner new start first begin entry gateway intro approachable clueless inexperienced total never tried learning rookie amateur basics scratch dummies introduction starting beginning newcomer virgin dip toe',
   },
@@ -32,7 +32,7 @@ export const BASICS_ROWS: ArticleRow[] = [
       'Photograph the labels that you enjoy, and look for a grape or a place that keeps coming back. Name one to Corklight’s sommelier to get similar wines. Taste changes with time, so give a style a second chance next year.',
     ],
     phrasings:
-      'how do I figure out what wine I like|how to develop or train my palate|get better at tasting|how do I remember wines I enjoyed|discover my preferences|will my taste change over time|keep track of wines in a journal|is wine an acquired taste|I don’t know what kind I like|how do I find my style|I liked one once and can’t remember what it was called|some I love and some I hate and I can’t see the pattern|how do I work out which kinds suit me|I always buy the same bottle and want to branch out|I keep buying bottles that I end up not liking|how do I narrow down my type|I always forget which ones were good|stuck in a rut and want to expand my horizons|how do I know what wine I like|am I a red or a white person|I never remember what I liked last time|how do I stop guessing what I’ll enjoy|how should I keep notes on what I’ve tried|how do I find wines similar to one that I liked',
+      'how do I figure out what wine I like|how to develop or train my palate|get better at tasting|how do I remember wines I enjoyed|discover my preferences|will my taste change over time|keep track of wines in a journal|is wine an acquired taste|I don’t know what kind I like|how do I find my style|I liked one once and can’t remember what it was called|some I love and some I hate and I can’t see the pattern|how do I work out which kinds suit me|I always buy the same bottle and want to branch out|I keep buying bottles that I end up not liking|how do I narrow down my type|I always forget which ones were good|stuck in a rut and want to expand my horizons|how do I know what wine I like|am I a red or a white person|I never remember what I liked last time|how do I stop guessing what I’ll enjoy|how should I keep notes on what I’ve tried|how do I find wines similar to one that I liked|how do I get better at tasting wine',
     keywords:
       'palate preference discover figure explore practice improve skill learn personal style favorite remember log notes diary refine educate pattern branch experiment adventurous rut',
   },
@@ -53,10 +53,10 @@ export const BASICS_ROWS: ArticleRow[] = [
     title: 'Liking the “wrong” wine',
     paragraphs: [
       'There is no wrong wine to like. Sweet, pink, cheap and big-brand wines are real wine, and some of the world’s most prized bottles are sweet. No style belongs to men or to women, or to one season.',
-      'Even Merlot’s poor image is only fashion, helped by the film Sideways. If someone sneers, “it’s what I enjoy” is a complete answer. Professionals hear every order, and think nothing of yours.',
+      'Merlot’s poor image is largely fashion, helped by the film Sideways. If someone sneers, “it’s what I enjoy” is a complete answer. A good server is glad to bring whatever you like.',
     ],
     phrasings:
-      'is it bad that I only like sweet wine|is it embarrassing to like cheap wine|is rosé only for women|can a man order rosé or white|will people judge me for drinking Moscato or White Zinfandel|my friend is a wine snob and ridicules what I drink|is sweet wine lower quality or just for beginners|does liking it make me basic|why do people look down on Merlot|why are wine people so pretentious|can I drink rosé in winter or red in summer|is Moscato real wine|people roll their eyes or make fun of me for what I order|is it weird for a guy to drink pink wine|is rosé just for girls|is it OK that I prefer the cheap stuff|my friends laugh at my taste|is sweet wine for amateurs|why does everyone hate Merlot or Chardonnay|is Merlot or Sherry only for old people|why does wine have so many rules',
+      'is it bad that I only like sweet wine|is it embarrassing to like cheap wine|is rosé only for women|can a man order rosé or white|will people judge me for drinking Moscato or White Zinfandel|my friend is a wine snob and ridicules what I drink|is sweet wine lower quality or just for beginners|does liking it make me basic|why do people look down on Merlot|why are wine people so pretentious|can I drink rosé in winter or red in summer|is Moscato real wine|people roll their eyes or make fun of me for what I order|is it weird for a guy to drink pink wine|is rosé just for girls|is it OK that I prefer the cheap stuff|my friends laugh at my taste|is sweet wine for amateurs|why does everyone hate Merlot or Chardonnay|is Merlot or Sherry only for old people|why does wine have so many rules|why is wine so complicated',
     keywords:
       'snob snobby snobbery pretentious girly manly feminine men women guy basic ashamed shame unsophisticated uncultured ridicule tease guilty laugh judge embarrassing trashy classy girls masculine',
   },
@@ -68,7 +68,7 @@ export const BASICS_ROWS: ArticleRow[] = [
       'Food makes most wine friendlier. And it’s fine never to like wine at all.',
     ],
     phrasings:
-      'I hate the taste of wine|all wine tastes gross to me|why don’t I like wine|wine that doesn’t taste like wine|how can I learn to like red wine|wine for people who don’t like wine|wine tastes nasty and disgusting|how to enjoy wine when I can’t stand it|why does everyone like wine except me|I keep trying it and it always tastes terrible|my friends love it but I pull a face at every sip|I have to force it down|is something wrong with me if I don’t enjoy it|will I ever get used to the taste|every glass I’ve had tasted like cough syrup|I don’t get the hype|does it grow on you|I want to like it but I just don’t|I want to spit it out every time I try it|I pretend to enjoy it at parties|it all tastes like sour alcohol to me, does it get better|a wine that doesn’t taste like alcohol|I’ve never found one that I like|how do people enjoy this stuff|all wine tastes bitter to me',
+      'I hate the taste of wine|all wine tastes gross to me|why don’t I like wine|wine that doesn’t taste like wine|how can I learn to like red wine|wine for people who don’t like wine|wine tastes nasty and disgusting|how to enjoy wine when I can’t stand it|why does everyone like wine except me|I keep trying it and it always tastes terrible|my friends love it but I pull a face at every sip|I have to force it down|is something wrong with me if I don’t enjoy it|will I ever get used to the taste|every glass I’ve had tasted like cough syrup|I don’t get the hype|does it grow on you|I want to like it but I just don’t|I want to spit it out every time I try it|I pretend to enjoy it at parties|it all tastes like sour alcohol to me, does it get better|a wine that doesn’t taste like alcohol|I’ve never found one that I like|how do people enjoy this stuff|all wine tastes bitter to me|how long does it take to start enjoying wine',
     keywords:
       'hate dislike gross yuck awful horrible disgusting nasty acquire enjoy tolerate never everyone loves gag revolting vile yucky hype force grimace pretend unpleasant icky ew',
   },
@@ -92,14 +92,14 @@ export const BASICS_ROWS: ArticleRow[] = [
       'Whites tend to taste of citrus, apple or peach and are served cold. Reds taste of berries, plum and spice and are served just cool. Neither is better.',
     ],
     phrasings:
-      'what is the difference between red and white wine|why is red wine red|where does the color come from|can white wine be made from red grapes|is white wine made from green grapes|red versus white, which is better|how are reds and whites different|apart from the color, are red and white really different|why is one dark and the other clear|do red and white come from different grapes|does red taste different from white|what gives it the color|should I go for red or white|is white just red with the skins off|what makes one red and one white|what makes wine red or white',
+      'what is the difference between red and white wine|why is red wine red|where does the color come from|can white wine be made from red grapes|is white wine made from green grapes|red versus white, which is better|how are reds and whites different|apart from the color, are red and white really different|why is one dark and the other clear|do red and white come from different grapes|does red taste different from white|what gives it the color|should I go for red or white|is white just red with the skins off|what makes one red and one white|what makes wine red or white|why is white wine white',
     keywords: 'color skins difference green purple black grapes apart besides',
   },
   {
     id: 'main-types',
     title: 'The main kinds of wine',
     paragraphs: [
-      'There are six kinds of wine: red, white, rosé, sparkling, dessert and fortified. Sparkling wine has bubbles, dessert wine is very sweet, and fortified wine, such as Port, has brandy added to make it stronger. Table wine, or still wine, is the ordinary kind with neither.',
+      'There are six main kinds of wine: red, white, rosé, sparkling, dessert and fortified. Sparkling wine has bubbles, dessert wine is very sweet, and fortified wine, such as Port, has brandy added to make it stronger. Table wine is the ordinary kind, with no bubbles or added spirit.',
       'Reds run from light (Pinot Noir) through medium (Merlot) to bold (Cabernet). Whites run from crisp (Pinot Grigio, Sauvignon Blanc) through fragrant (Riesling) to rich (oaked Chardonnay).',
     ],
     phrasings:
@@ -156,11 +156,11 @@ export const BASICS_ROWS: ArticleRow[] = [
     id: 'famous-regions',
     title: 'Famous regions in brief',
     paragraphs: [
-      'Bordeaux is known for Cabernet and Merlot blends, Burgundy for Pinot Noir and Chardonnay, the Loire for Sauvignon Blanc, the Rhône for Syrah and Grenache, and Provence for rosé. Tuscany makes Chianti and Brunello, and Piedmont makes Barolo.',
+      'Bordeaux is known for Cabernet and Merlot blends, Burgundy for Pinot Noir and Chardonnay, the Loire for Sauvignon Blanc and Chenin Blanc, the Rhône for Syrah and Grenache, and Provence for rosé. Tuscany makes Chianti and Brunello, and Piedmont makes Barolo.',
       'In California, Napa is known for Cabernet, and neighboring Sonoma for Pinot Noir, Chardonnay and Zinfandel. Mendoza means Malbec, Barossa Shiraz, Marlborough Sauvignon Blanc and the Mosel Riesling.',
     ],
     phrasings:
-      'what is Napa known for|what wine is Tuscany famous for|Napa versus Sonoma|which wines come from the Loire, the Rhône or Piedmont|what are the famous wine regions|what is so special about Napa Valley',
+      'what is Napa known for|what wine is Tuscany famous for|Napa versus Sonoma|which wines come from the Loire, the Rhône or Piedmont|what are the famous wine regions|what is so special about Napa Valley|which wine region is the best in the world',
     keywords: 'Napa Sonoma Tuscany Piedmont Loire Mendoza valley region known famous',
   },
   {
@@ -183,7 +183,7 @@ export const BASICS_ROWS: ArticleRow[] = [
       'Corked glass bottles became common in the 1600s and 1700s. The oldest known unopened bottle, found near Speyer in Germany, is about 1,700 years old.',
     ],
     phrasings:
-      'who invented wine|where did wine originate|what is the history of wine|how long has wine been around|what is the oldest wine in the world|when was wine first made|who came up with wine|tell me a fun fact about wine',
+      'who invented wine|where did wine originate|what is the history of wine|how long has wine been around|what is the oldest wine in the world|when was wine first made|who came up with wine|tell me a fun fact about wine|tell me something interesting about wine',
     keywords: 'history invented originate ancient Romans discovered origin fact trivia',
   },
   {
@@ -194,7 +194,7 @@ export const BASICS_ROWS: ArticleRow[] = [
       'Each style’s page shows how to say it. Pointing at the list and saying “this one, please” is completely normal.',
     ],
     phrasings:
-      'how do I pronounce wine names|how do you say it|I’m afraid of saying the name wrong|pronunciation of French wines|what if I can’t pronounce or mispronounce the wine|how is it pronounced|I don’t want to say it wrong in front of the waiter|is the t in Merlot silent|I avoid ordering the ones that I can’t say|someone corrected how I said it|how do I say these French words out loud|I always mangle the names',
+      'how do I pronounce wine names|how do you say it|I’m afraid of saying the name wrong|pronunciation of French wines|what if I can’t pronounce or mispronounce the wine|how is it pronounced|I don’t want to say it wrong in front of the waiter|is the t in Merlot silent|I avoid ordering the ones that I can’t say|someone corrected how I said it|how do I say these French words out loud|I always mangle the names|is it mer-lot or mer-low',
     keywords: 'pronounce saying silent accent butcher aloud spoken name sound phonetic mangle loud',
   },
   {
@@ -223,8 +223,8 @@ export const BASICS_ROWS: ArticleRow[] = [
     id: 'sweet-wines',
     title: 'Which wines are sweet',
     paragraphs: [
-      'For gentle sweetness, try Moscato, White Zinfandel, a German Riesling marked Kabinett but not trocken, or Lambrusco marked amabile or dolce. Brachetto is a sweet, fizzy red. Port, Sauternes and icewine are dessert-sweet.',
-      'Cabernet, Merlot, Pinot Noir, Malbec, Chardonnay, Pinot Grigio and Sauvignon Blanc are nearly always dry. Dry Moscato exists, usually labeled Muscat, but is rare.',
+      'Reds, whites and rosés can all be sweet or dry. For a light, sweet one, try Moscato, White Zinfandel, a German Riesling marked Kabinett but not trocken, or Lambrusco marked amabile or dolce. Brachetto is a sweet, fizzy red. Port, Sauternes and icewine are dessert-sweet.',
+      'Cabernet, Merlot, Pinot Noir, Malbec, Chardonnay, Pinot Grigio and Sauvignon Blanc are nearly always dry. Dry Moscato exists, but is rare.',
     ],
     phrasings:
       'which wines are sweet and which are dry|what is the sweetest wine|are there sweet red wines|list from dry to sweet|is white wine sweeter than red|I have a sweet tooth|I only like sweet drinks|which wine tastes most like grape juice|I want one that tastes like juice or candy|everything I buy is too dry, what is sweeter|I love soda and sugary things|what is closest to grape juice|which red is the sweetest|which kinds should I look for if I like it sugary|I want it to taste like dessert in a glass|is red or white sweeter|are all white wines sweet|what is the least dry red|is there such a thing as dry Moscato',
@@ -238,14 +238,14 @@ export const BASICS_ROWS: ArticleRow[] = [
       'To move from sweet to dry, go in steps: Moscato, then a slightly sweet Riesling, then Prosecco, then a fruity dry wine such as Viognier or Zinfandel.',
     ],
     phrasings:
-      'what is the driest or least sweet wine|which ones aren’t sweet at all|which white is the driest|which red is the driest|how do I move from sweet to dry wine|how do I learn to like dry wine|what comes after Moscato|what counts as a dry white or a dry red|I want to graduate from sweet wine|I’m trying to get off the sweet stuff|I can’t stand any sweetness, which kinds are safe|are all reds dry|what are some examples of a dry red or a dry white',
+      'what is the driest or least sweet wine|which ones aren’t sweet at all|which white is the driest|which red is the driest|how do I move from sweet to dry wine|how do I learn to like dry wine|what comes after Moscato|what counts as a dry white or a dry red|I want to graduate from sweet wine|I’m trying to get off the sweet stuff|I can’t stand any sweetness, which kinds are safe|are all reds dry|what are some examples of a dry red or a dry white|which white wines are not sweet',
     keywords: 'dry driest transition wean graduate',
   },
   {
     id: 'smooth-reds',
     title: 'Smooth, gentle reds',
     paragraphs: [
-      'A red feels smooth when it has little tannin, the part that dries your gums. Pinot Noir, Beaujolais, Grenache, Zinfandel and inexpensive Merlot are all gentle. Young Cabernet, Barolo and Tannat are at the other end.',
+      'A red feels smooth when it has little tannin, the part that dries your gums. Pinot Noir, Beaujolais, Grenache and inexpensive Merlot are usually gentle. Young Cabernet, Barolo and Tannat are at the other end.',
       'Salty or fatty food makes any red feel softer.',
     ],
     phrasings:

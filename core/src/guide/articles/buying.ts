@@ -14,6 +14,17 @@ export const BUYING_ROWS: ArticleRow[] = [
       'choose shop store buy aisle shelf overwhelmed options choices random wall pretty cute dud paralyzed',
   },
   {
+    id: 'where-to-buy',
+    title: 'Where to buy wine',
+    paragraphs: [
+      'An independent wine shop is the best place for advice, and most have good bottles at $15. Supermarkets and warehouse stores are usually cheapest for big brands.',
+      'In some US states, only liquor stores may sell wine. To find a particular bottle, search for its name online or ask a shop to order it.',
+    ],
+    phrasings:
+      'where is the best place to buy wine|where should I buy wine|where is wine cheapest|should I go to a wine shop, a liquor store or the supermarket|where can I find a particular bottle|where do I buy good wine|is a wine shop better than the supermarket',
+    keywords: 'buy shop merchant liquor',
+  },
+  {
     id: 'store-brands',
     title: 'Supermarket wines and store brands',
     paragraphs: [
@@ -21,7 +32,7 @@ export const BUYING_ROWS: ArticleRow[] = [
       'Big national brands aim to taste the same every year, and are often a little sweet. Corklight can’t see a shop’s stock, so scan a label there to learn whether it suits you.',
     ],
     phrasings:
-      'is Trader Joe’s wine any good|what should I buy at Costco|who makes Kirkland wine|is Aldi or Lidl wine OK|what is Two Buck Chuck|is own-label wine worse|is gas station wine bad|what can I get at Walmart or Target|is a wine shop better than the supermarket',
+      'is Trader Joe’s wine any good|what should I buy at Costco|who makes Kirkland wine|is Aldi or Lidl wine OK|what is Two Buck Chuck|is own-label wine worse|is gas station wine bad|what can I get at Walmart or Target',
     keywords:
       'Costco Kirkland Trader Joe’s Aldi Lidl Walmart Target Tesco Sainsbury’s Kroger Safeway brand',
   },
@@ -33,15 +44,15 @@ export const BUYING_ROWS: ArticleRow[] = [
       'With the labels hidden, most casual drinkers don’t prefer the costlier wine. Cheap wine meets the same safety rules. For everyday bottles, $12 to $20 is plenty.',
     ],
     phrasings:
-      'does expensive wine taste better|how much should I spend on a decent bottle|is cheap wine bad|difference between a $10 and a $100 bottle|why are some wines so pricey|is it worth paying more|does price matter or mean quality|what is a normal price to pay|is a pricier bottle nicer|do you get what you pay for|can people taste the price|is a $6 wine any good|is budget wine awful|would I even notice if I spent $50 instead of $15|am I wasting money on the nicer bottle|I like the $7 one more than the fancy one|what is the least I can pay for something decent|why does one cost ten times as much as another|what is the sweet spot for price|will a $5 bottle be gross|why is some wine so expensive|can people really tell cheap from expensive|how much does a good bottle cost|is a $60 bottle four times better than a $15 one|do you have to be rich to be into wine|is a $4 bottle safe to drink|should I spend more for a special occasion',
+      'does expensive wine taste better|how much should I spend on a decent bottle|is cheap wine bad|difference between a $10 and a $100 bottle|why are some wines so pricey|is it worth paying more|does price matter or mean quality|what is a normal price to pay|is a pricier bottle nicer|do you get what you pay for|can people taste the price|is a $6 wine any good|is budget wine awful|would I even notice if I spent $50 instead of $15|am I wasting money on the nicer bottle|I like the $7 one more than the fancy one|what is the least I can pay for something decent|why does one cost ten times as much as another|what is the sweet spot for price|will a $5 bottle be gross|why is some wine so expensive|can people really tell cheap from expensive|how much does a good bottle cost|is a $60 bottle four times better than a $15 one|do you have to be rich to be into wine|is a $4 bottle safe to drink|should I spend more for a special occasion|what is a decent price for an everyday bottle|is a twenty dollar bottle considered nice',
     keywords: 'expensive cheap price worth better nicer quality difference splurge much',
   },
   {
     id: 'famous-bottles',
     title: 'The world’s most expensive wines',
     paragraphs: [
-      'The costliest wines come from tiny, famous vineyards. Burgundy’s Romanée-Conti sells for around $20,000 a bottle, and a 1945 fetched $558,000 at auction in 2018. Pétrus and Screaming Eagle cost thousands.',
-      'That buys rarity, not a thousand times the pleasure. As an investment wine is risky: storage and selling cost money, forgeries exist, and ordinary bottles never gain value.',
+      'The costliest wines are rare bottles from famous vineyards. Burgundy’s Romanée-Conti sells for around $20,000 a bottle, and a 1945 fetched $558,000 at auction in 2018. Pétrus and Screaming Eagle cost thousands.',
+      'That buys rarity, not a thousand times the pleasure. As an investment wine is risky: storage and selling cost money, forgeries exist, and ordinary bottles almost never gain value.',
     ],
     phrasings:
       'what is the most expensive wine in the world|what is the priciest bottle ever sold|is wine a good investment|why do people pay thousands for a bottle|what is the best wine in the world|can I make money from wine|what is the rarest or most famous wine|what do rich people drink|why would anyone pay ten grand for wine|what is the most expensive wine ever',
@@ -55,7 +66,7 @@ export const BUYING_ROWS: ArticleRow[] = [
       'For bubbles, Cava and Crémant are made like Champagne at half the price or less. Many shops take 10% off a case, which is any twelve bottles.',
     ],
     phrasings:
-      'which wines are the best value for money|best bang for the buck|which countries or regions make good inexpensive wine|how do I find bargains and deals|underrated affordable wines|how many bottles are in a case, and is there a discount|I’m a student on a tight budget, what should I look for|what tastes expensive but isn’t|where do I get the most for my money|cheap but good kinds to look out for|how can I spend less and still drink well|is it cheaper to buy in bulk|which places punch above their price',
+      'which wines are the best value for money|best bang for the buck|which countries or regions make good inexpensive wine|how do I find bargains and deals|underrated affordable wines|how many bottles are in a case, and is there a discount|I’m a student on a tight budget, what should I look for|what tastes expensive but isn’t|where do I get the most for my money|cheap but good kinds to look out for|how can I spend less and still drink well|is it cheaper to buy in bulk|which places punch above their price|which country has the best cheap wine',
     keywords:
       'value bargain deal discount sale case bang underrated hidden gems student bulk dozen',
   },
@@ -75,10 +86,10 @@ export const BUYING_ROWS: ArticleRow[] = [
     title: 'Boxed and canned wine',
     paragraphs: [
       'The package doesn’t decide the quality, and plenty of good everyday wine comes in boxes and cans. A 3-liter box equals four bottles, and stays fresh in the fridge for about a month after opening, because its bag keeps air out.',
-      'Neither is for aging, so check the date. A 375 ml can is half a bottle.',
+      'Like wine in a large jug, neither is for aging, so check the date. A 375 ml can is half a bottle.',
     ],
     phrasings:
-      'is boxed wine any good|how long does box wine last|is wine in a can OK|bag-in-box or carton versus bottle|how many bottles are in a box|is the stuff with a tap terrible|will people judge me for bringing a box|the big cardboard ones with a bag inside|how many weeks does the box keep once it’s started|are the little cans real wine|is boxed wine worse than bottled|is a box cheaper than bottles',
+      'is boxed wine any good|how long does box wine last|is wine in a can OK|bag-in-box or carton versus bottle|how many bottles are in a box|is the stuff with a tap terrible|will people judge me for bringing a box|the big cardboard ones with a bag inside|how many weeks does the box keep once it’s started|are the little cans real wine|is boxed wine worse than bottled|is a box cheaper than bottles|what is jug wine|why is some wine sold in a jug',
     keywords: 'box boxed canned carton cask pouch tetra Franzia spigot tap cans',
   },
   {
@@ -89,7 +100,7 @@ export const BUYING_ROWS: ArticleRow[] = [
       'Half bottles suit one or two people. A magnum looks festive, and ages more slowly.',
     ],
     phrasings:
-      'what is a magnum|names of wine bottle sizes|what is a split or half bottle|what are the big or giant bottles called|mini single-serve bottles|what do you call the double-size bottle|do they sell little ones for one person|the enormous bottles that racing drivers spray|how big is a normal bottle|the tiny ones that you get on a plane|what is the name for the comically large bottle|how many bottles is a magnum|what are the little bottles of Champagne called',
+      'what is a magnum|names of wine bottle sizes|what is a split or half bottle|what are the big or giant bottles called|mini single-serve bottles|what do you call the double-size bottle|do they sell little ones for one person|the enormous bottles that racing drivers spray|how big is a normal bottle|the tiny ones that you get on a plane|what is the name for the comically large bottle|how many bottles is a magnum|what are the little bottles of Champagne called|why are bottles 750 ml',
     keywords: 'size magnum jeroboam split piccolo mini format oversized jumbo enormous double',
   },
   {
@@ -108,7 +119,7 @@ export const BUYING_ROWS: ArticleRow[] = [
     id: 'champagne-alternatives',
     title: 'Champagne, Prosecco and Cava',
     paragraphs: [
-      'Champagne, Prosecco and Cava are all sparkling wine. Champagne comes only from Champagne in France. It gets its bubbles in the bottle and ages there, so it’s toasty, and costs $40 or more. Prosecco, from Italy, is made in tanks: fruitier, softer and about $15.',
+      'Champagne, Prosecco and Cava are all sparkling wine. Champagne comes only from Champagne in France. It gets its bubbles in the bottle and ages there, so it’s toasty, and usually costs $40 or more. Prosecco, from Italy, is made in tanks: fruitier, softer and about $15.',
       'Spain’s Cava and France’s Crémant are made like Champagne, and come closest to it for $12 to $25.',
     ],
     phrasings:
@@ -123,7 +134,7 @@ export const BUYING_ROWS: ArticleRow[] = [
       'Delivery laws vary by place, and an adult must usually sign. Avoid shipping in very hot or freezing weather.',
     ],
     phrasings:
-      'are wine clubs or subscriptions worth it|can I order wine online|get wine delivered or shipped|can I mail wine to someone|where can I buy a specific bottle|I keep seeing ads for a box of bottles every month|I got a voucher for twelve bottles, is there a catch|can I have it sent to my door|do I have to be home to sign for it|is it safe to buy from a website|is Naked Wines or Firstleaf a scam',
+      'are wine clubs or subscriptions worth it|can I order wine online|get wine delivered or shipped|can I mail wine to someone|I keep seeing ads for a box of bottles every month|I got a voucher for twelve bottles, is there a catch|can I have it sent to my door|do I have to be home to sign for it|is it safe to buy from a website|is Naked Wines or Firstleaf a scam',
     keywords:
       'club subscription online internet delivery ship mail website monthly voucher membership subscribe scam cancel Naked Firstleaf Winc',
   },

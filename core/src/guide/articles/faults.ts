@@ -17,11 +17,11 @@ export const FAULTS_ROWS: ArticleRow[] = [
     id: 'corked',
     title: 'Wet cardboard: corked wine',
     paragraphs: [
-      'A smell of wet cardboard, wet dog or a damp basement means that the wine is corked. A compound called TCA, usually from the cork, has muffled its fruit. It’s harmless, but air and cooking won’t fix it.',
-      'Put the cork back and return the bottle; shops and restaurants normally replace it. Another bottle of the same wine will probably be fine.',
+      'A smell of wet cardboard, wet dog or a damp basement usually means that the wine is corked. A compound called TCA, usually from the cork, has muffled its fruit. It’s harmless, but air and cooking won’t fix it.',
+      'Put the cork back and return the bottle; shops and restaurants normally replace it. Only a few bottles in a hundred have it, so another of the same wine will probably be fine.',
     ],
     phrasings:
-      'my wine smells like wet cardboard|what does corked mean|smells musty, moldy or like mildew|smells like a damp basement, wet dog or old newspaper|what is cork taint or TCA|smells like old gym socks|how do I know if a wine is corked|it smells like laundry left in the machine|it smells like my grandma’s basement|it reeks of a soggy box|it smells like an old, damp towel|someone sniffed it and said that it was corked|it tastes moldy and dull|it smells like a flooded basement',
+      'my wine smells like wet cardboard|what does corked mean|smells musty, moldy or like mildew|smells like a damp basement, wet dog or old newspaper|what is cork taint or TCA|smells like old gym socks|how do I know if a wine is corked|it smells like laundry left in the machine|it smells like my grandma’s basement|it reeks of a soggy box|it smells like an old, damp towel|someone sniffed it and said that it was corked|it tastes moldy and dull|it smells like a flooded basement|how common is corked wine',
     keywords:
       'corked taint cardboard paper newspaper soggy wet musty dank basement cellar dog socks towel rag dishcloth attic books smell laundry mop sponge cave stale mildewy fusty carpet sneakers shoes feet locker library closet',
   },
@@ -112,11 +112,11 @@ export const FAULTS_ROWS: ArticleRow[] = [
     id: 'unexpected-fizz',
     title: 'Fizz in a wine that shouldn’t sparkle',
     paragraphs: [
-      'A light prickle is deliberate in Vinho Verde and some young whites and rosés, and Lambrusco is a red that is meant to sparkle.',
+      'A light prickle is deliberate in Vinho Verde and some young whites and rosés, and Lambrusco is a red that is meant to sparkle. A little foam that fades after pouring is only air.',
       'In an ordinary red, fizz with a sour or yeasty taste means that it began to ferment again in the bottle. It won’t harm you. Swirl it, and if it still tastes wrong, return it.',
     ],
     phrasings:
-      'why is my red wine fizzy|still wine has bubbles but isn’t supposed to|tingly, prickly or carbonated on my tongue|slightly spritzy when it shouldn’t be sparkling|refermented|my red tingles like soda|it prickles on my tongue but it isn’t Champagne|there are tiny bubbles in an ordinary white|a regular bottle hissed and popped when I opened it|it feels like popping candy|it’s fizzy but it’s not supposed to be, is that safe',
+      'why is my red wine fizzy|still wine has bubbles but isn’t supposed to|tingly, prickly or carbonated on my tongue|slightly spritzy when it shouldn’t be sparkling|refermented|my red tingles like soda|it prickles on my tongue but it isn’t Champagne|there are tiny bubbles in an ordinary white|a regular bottle hissed and popped when I opened it|it feels like popping candy|it’s fizzy but it’s not supposed to be, is that safe|there is foam on my red after pouring',
     keywords: 'bubbles unexpected slightly normal regular still red prickle hiss foamy',
   },
   {
@@ -138,7 +138,7 @@ export const FAULTS_ROWS: ArticleRow[] = [
       'Simply not liking a wine isn’t usually grounds for a refund, but tell them anyway: it helps them to pick your next one.',
     ],
     phrasings:
-      'can I return wine to the store|get a refund or my money back for a bad bottle|will the shop exchange an opened bottle|take it back to the supermarket|I bought a bottle and it’s off|the bottle I bought yesterday is undrinkable, will they swap it|will the store take it back after I’ve opened it|I paid $30 and it’s faulty, am I stuck with it|do I need the receipt|can I get a refund if I just didn’t like it|can I return wine if I don’t like it',
+      'can I return wine to the store|get a refund or my money back for a bad bottle|will the shop exchange an opened bottle|take it back to the supermarket|I bought a bottle and it’s off|the bottle I bought yesterday is undrinkable, will they swap it|will the store take it back after I’ve opened it|I paid $30 and it’s faulty, am I stuck with it|do I need the receipt|can I get a refund if I just didn’t like it|can I return wine if I don’t like it|can I return a bottle that tastes bad',
     keywords: 'return refund exchange receipt back shop store replace credit reimburse',
   },
 ];

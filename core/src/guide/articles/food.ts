@@ -88,15 +88,15 @@ export const FOOD_ROWS: ArticleRow[] = [
       'For a mixed board, choose sparkling wine or a slightly sweet Riesling.',
     ],
     phrasings:
-      'how do I pair wine and cheese|which cheeses go with wine|wine for a cheese board or charcuterie platter|I’m putting out crackers and a few cheeses|is red really best with cheese|what goes with a stinky blue|a bottle for a grazing board',
+      'how do I pair wine and cheese|which cheeses go with wine|wine for a cheese board or charcuterie platter|I’m putting out crackers and a few cheeses|is red really best with cheese|what goes with a stinky blue|a bottle for a grazing board|is it true that red wine and cheese don’t go together',
     keywords: 'cheese brie cheddar charcuterie gouda camembert stilton parmesan platter',
   },
   {
     id: 'snacks',
     title: 'Wine with snacks and fast food',
     paragraphs: [
-      'Salty and fried things, such as chips, popcorn, fries and fried chicken, are best with dry sparkling wine. Cheesy or spicy snacks suit a slightly sweet Riesling or a rosé, and burgers and hot dogs a fruity red, such as Zinfandel.',
-      'Candy makes dry wine taste sour, so have Moscato with it. Olives, nuts, cheese and cured meats go with nearly any wine.',
+      'Salty and fried things, such as chips, popcorn, fries and fried chicken, are very good with dry sparkling wine. Cheesy or spicy snacks suit a slightly sweet Riesling or a rosé, and burgers and hot dogs a fruity red, such as Zinfandel.',
+      'Candy makes dry wine taste sour, so have Moscato with it. Olives, nuts, cheese and cured meats go with most dry wines.',
     ],
     phrasings:
       'what wine goes with chips or popcorn|what goes with Doritos or Cheetos|wine with junk food or fast food|what goes with candy or gummy bears|what snacks go with wine|easy nibbles for a wine night|what should I put out to nibble on',
@@ -110,7 +110,7 @@ export const FOOD_ROWS: ArticleRow[] = [
       'Try ruby Port with dark chocolate, Moscato d’Asti with fruit or light cake, and tawny Port with caramel and nuts.',
     ],
     phrasings:
-      'does red wine really go with chocolate|why does wine taste sour after dessert|rule for pairing sweets|is Champagne good with cake|it turned bitter after a bite of cake|what do I pour with brownies, pie or ice cream|what goes with the sweet course|what to serve with birthday cake',
+      'does red wine really go with chocolate|why does wine taste sour after dessert|rule for pairing sweets|is Champagne good with cake|it turned bitter after a bite of cake|what do I pour with brownies, pie or ice cream|what goes with the sweet course|what to serve with birthday cake|should the wine be sweeter than the dessert',
     keywords: 'chocolate cake dessert pudding brownies cookies pie cheesecake tiramisu',
   },
   {
@@ -121,7 +121,7 @@ export const FOOD_ROWS: ArticleRow[] = [
       'Artichokes, asparagus and vinegar can make wine taste odd. A very dry white, such as Grüner Veltliner, copes best.',
     ],
     phrasings:
-      'how do I pair wine with vegetarian or meatless meals|plant-based dishes and veggies|which foods are hard to pair or clash with wine|what should I not eat with wine|I don’t eat meat, so what do the pairing rules mean for me|what goes with lentils, beans or mushrooms|it tasted strange with asparagus|what suits a big salad',
+      'how do I pair wine with vegetarian or meatless meals|plant-based dishes and veggies|which foods are hard to pair or clash with wine|what should I not eat with wine|I don’t eat meat, so what do the pairing rules mean for me|what goes with lentils, beans or mushrooms|it tasted strange with asparagus|what suits a big salad|which foods ruin wine',
     keywords:
       'vegetables vegetarian veggie salad asparagus artichoke tofu clash lentils beans meatless eggplant',
   },
@@ -133,7 +133,7 @@ export const FOOD_ROWS: ArticleRow[] = [
       'Alcohol acts faster on an empty stomach, so a snack is still a good idea.',
     ],
     phrasings:
-      'can I drink wine without food|good wine for sipping by itself|wine to drink alone on the couch with a movie|do I have to eat with wine|I just want a glass in front of the TV|something to sip in the bath or with a book|we’re only having drinks, no dinner|a glass to unwind after work',
+      'can I drink wine without food|good wine for sipping by itself|wine to drink alone on the couch with a movie|do I have to eat with wine|I just want a glass in front of the TV|something to sip in the bath or with a book|we’re only having drinks, no dinner|a glass to unwind after work|a red that doesn’t need food',
     keywords: 'without food alone itself own sipping unwind relax netflix bath',
   },
   {
@@ -144,7 +144,7 @@ export const FOOD_ROWS: ArticleRow[] = [
       'An $8 to $12 bottle is plenty for risotto, mussels or a pan sauce.',
     ],
     phrasings:
-      'which white wine should I cook with|recipe calls for dry white wine|what wine do I put in risotto, scampi or fondue|white wine for a cream or pasta sauce|best wine to use for cooking chicken or mussels|deglaze a pan|can I cook with Chardonnay or Moscato|the recipe just says a cup of white, which do I buy|what do I splash into a creamy mushroom sauce|which white for steaming clams|is Sauvignon Blanc dry enough for a recipe|what counts as a dry white for a recipe|can I cook with rosé or Champagne',
+      'which white wine should I cook with|recipe calls for dry white wine|what wine do I put in risotto, scampi or fondue|white wine for a cream or pasta sauce|best wine to use for cooking chicken or mussels|deglaze a pan|can I cook with Chardonnay or Moscato|the recipe just says a cup of white, which do I buy|what do I splash into a creamy mushroom sauce|which white for steaming clams|is Sauvignon Blanc dry enough for a recipe|what counts as a dry white for a recipe|can I cook with rosé or Champagne|can I use Prosecco instead of white wine in a sauce',
     keywords: 'cook white risotto scampi piccata sauce calls use',
   },
   {
@@ -162,11 +162,11 @@ export const FOOD_ROWS: ArticleRow[] = [
     id: 'cooking-fortified',
     title: 'Cooking with Marsala, Sherry and rice wine',
     paragraphs: [
-      'Use dry Marsala for chicken Marsala and other savory dishes, and sweet Marsala for desserts such as tiramisu. When a recipe says Sherry, it means a dry one, such as fino or amontillado. Both are real wines, good for drinking too.',
+      'Use dry Marsala for chicken Marsala and other savory dishes, and sweet Marsala for desserts such as tiramisu. When a recipe says Sherry, it usually means a dry one, such as fino or amontillado. Both are good to drink, unless they’re salted “cooking” versions.',
       'Shaoxing and mirin are made from rice. Dry Sherry can replace Shaoxing, and with a little sugar it can replace mirin. Rice vinegar and wine vinegar are far too sour to stand in for wine cup for cup.',
     ],
     phrasings:
-      'which Marsala do I use for chicken Marsala|sweet or dry Marsala for cooking|the recipe calls for Sherry|what can replace Shaoxing wine or mirin|is wine vinegar the same as wine',
+      'which Marsala do I use for chicken Marsala|sweet or dry Marsala for cooking|the recipe calls for Sherry|what can replace Shaoxing wine or mirin|is wine vinegar the same as wine|is Sherry only for cooking',
     keywords: 'Marsala Shaoxing mirin cook',
   },
   {
@@ -177,14 +177,14 @@ export const FOOD_ROWS: ArticleRow[] = [
       'Wine that has been open in the fridge for a week or two is fine in the pan, unless it smells musty or of vinegar.',
     ],
     phrasings:
-      'is cooking wine the same as regular wine|can I cook with old or leftover wine|does the quality matter for cooking|can you drink cooking wine|should I cook with cheap or expensive wine|can I use any wine for cooking|which wine is best for cooking|is an opened bottle OK for a sauce|is the stuff next to the vinegar in the supermarket OK|do I need a good bottle if it’s just going in the pan|can last week’s open bottle go in a sauce|is it true that you should only cook with what you’d drink|can I cook with a bottle that has been open for two weeks|can you get drunk on cooking wine|is cooking Sherry drinkable|can I cook with wine that has gone a bit off',
+      'is cooking wine the same as regular wine|can I cook with old or leftover wine|does the quality matter for cooking|can you drink cooking wine|should I cook with cheap or expensive wine|can I use any wine for cooking|which wine is best for cooking|is an opened bottle OK for a sauce|is the stuff next to the vinegar in the supermarket OK|do I need a good bottle if it’s just going in the pan|can last week’s open bottle go in a sauce|is it true that you should only cook with what you’d drink|can I cook with a bottle that has been open for two weeks|can you get drunk on cooking wine|is cooking Sherry drinkable|can I cook with wine that has gone a bit off|can I drink the rest of the bottle that I cooked with',
     keywords: 'cook leftover old quality cheap',
   },
   {
     id: 'cooking-substitutes',
     title: 'Replacing wine in a recipe',
     paragraphs: [
-      'Use the same amount of broth, with a teaspoon or two of lemon juice or wine vinegar for each cup. For red wine, unsweetened cranberry or pomegranate juice mixed with broth also works.',
+      'In place of wine, use the same amount of broth, with a teaspoon or two of lemon juice or wine vinegar for each cup. For red wine, unsweetened cranberry or pomegranate juice mixed with broth also works.',
       'In place of Marsala, use Madeira or a medium Sherry. Dry white can replace red in most dishes.',
     ],
     phrasings:
@@ -195,7 +195,7 @@ export const FOOD_ROWS: ArticleRow[] = [
     id: 'alcohol-in-cooking',
     title: 'Does alcohol cook off?',
     paragraphs: [
-      'Cooking removes only part of the alcohol. Roughly 40% can remain after 15 minutes of simmering, 25% after an hour, and 5% after two and a half hours.',
+      'Cooking removes only part of the alcohol, and how much varies with the dish. Roughly 40% can remain after 15 minutes of simmering, 25% after an hour, and 5% after two and a half hours.',
       'The amount in one serving is usually small. For anyone who must avoid alcohol completely, use broth instead.',
     ],
     phrasings:

@@ -5,8 +5,8 @@ export const HEALTH_ROWS: ArticleRow[] = [
     id: 'headaches',
     title: 'Wine and headaches',
     paragraphs: [
-      'Alcohol itself is the main cause. Why red wine troubles some people after one glass isn’t settled; compounds from the grape skins are the suspects. Sulfites are unlikely to be the reason, and whites often have more of them.',
-      'No wine is headache-free. Drinking less, slowly and with food and water may help. If headaches are severe or keep coming, skip the wine and see a doctor.',
+      'Alcohol itself is a common cause of headaches. Why red wine troubles some people after one glass isn’t settled; compounds from the grape skins are the suspects. Sulfites are unlikely to be the reason, and whites often have more of them.',
+      'No wine is headache-free. If headaches are severe or keep coming, see a doctor.',
     ],
     phrasings:
       'why does red wine give me a headache|which wine won’t give me headaches|wine triggers my migraines|my head hurts or pounds after one glass|do sulfites cause headaches|how do I avoid a wine headache|why do I feel it in my head after red but not white|my temples throb after half a glass of red|one glass and my skull is splitting|white is fine but red makes my head hurt|I get a pain behind my eyes when I drink it',
@@ -16,7 +16,7 @@ export const HEALTH_ROWS: ArticleRow[] = [
     id: 'hangovers',
     title: 'Hangovers',
     paragraphs: [
-      'A hangover depends mostly on how much alcohol you drank, not on the wine’s price or on mixing red with white. The only sure prevention is drinking less. Food, water and a slow pace help you to do that.',
+      'A hangover depends mostly on how much alcohol you drank, not on the wine’s price, its sulfites or mixing red with white. The only sure prevention is drinking less. Food, water and a slow pace help you to do that.',
       'Only time cures one. Ask a pharmacist before taking painkillers, because some are risky with alcohol.',
     ],
     phrasings:
@@ -38,7 +38,7 @@ export const HEALTH_ROWS: ArticleRow[] = [
     id: 'reactions',
     title: 'Flushing, sneezing and other reactions',
     paragraphs: [
-      'Some people flush, sneeze, itch or get heartburn or an upset stomach from wine. The cause may be the alcohol or something else in it, and only a doctor can tell which. Stop drinking it until you’ve asked, and don’t mask the reaction with medicine.',
+      'Some people flush, sneeze, itch or get heartburn or an upset stomach from wine. The cause may be the alcohol or something else in it, and only a doctor can tell which. Ask one before you drink it again.',
       'Trouble breathing, or swelling of the lips or throat, is an emergency: call your emergency number.',
     ],
     phrasings:
@@ -117,11 +117,11 @@ export const HEALTH_ROWS: ArticleRow[] = [
     id: 'moderation',
     title: 'How much is too much',
     paragraphs: [
-      'Less is better for health, and no amount is free of risk. A common US limit is one drink a day for women and two for men. The UK advises at most 14 units a week, about a bottle and a half, spread over several days.',
+      'Less is better for health, and no amount is free of risk. A long-standing US guideline is at most one drink a day for women and two for men. The UK advises at most 14 units a week, about a bottle and a half, spread over several days.',
       'One drink is 5 ounces of 12% wine. A doctor can tell you what applies to you.',
     ],
     phrasings:
-      'how much wine is safe to drink|is a glass every night OK|is it bad to drink a whole bottle|how many glasses a day or week|what is moderate drinking|recommended daily limit and guidelines|how often is it OK to drink|is half a bottle a night too much|we share a bottle every evening, is that a lot|are two glasses a night too many|what is a sensible amount per week|how many glasses is too many|what counts as heavy drinking|how many units am I allowed|is a bottle a day too much|how much a week is considered OK|is it bad to drink wine every day|is it OK to drink alone',
+      'how much wine is safe to drink|is a glass every night OK|is it bad to drink a whole bottle|how many glasses a day or week|what is moderate drinking|recommended daily limit and guidelines|how often is it OK to drink|is half a bottle a night too much|we share a bottle every evening, is that a lot|are two glasses a night too many|what is a sensible amount per week|how many glasses is too many|what counts as heavy drinking|how many units am I allowed|is a bottle a day too much|how much a week is considered OK|is it bad to drink wine every day|is it OK to drink alone|is one bottle between two people a lot',
     keywords:
       'much daily nightly every night day week limit moderation excessive normal whole myself sensible units',
   },
@@ -133,7 +133,7 @@ export const HEALTH_ROWS: ArticleRow[] = [
       'If cutting down is hard, a doctor can help, without judgment. If you drink heavily every day, get medical advice before you stop, because stopping suddenly can be dangerous.',
     ],
     phrasings:
-      'how can I cut back on wine|I think I drink too much|tips to reduce or quit drinking|am I an alcoholic, do I have a problem|how do I politely say no or decline a drink|Dry January or sober curious|worried about my drinking habit|how do I enjoy wine without overdoing it|I want to drink less|I can’t stop at one glass|take a break from alcohol|ideas for having fewer glasses|I finish a bottle most nights and want to slow down|how do I stick to one glass|I want to stop drinking every night|my friends keep topping me up|one glass always turns into the whole bottle|it has become a nightly habit and I want to ease off|how do I turn down a refill without it being awkward|my partner thinks that I should rein it in|I’d like a month off|I crave it every evening|I keep finishing the bottle when I meant to have one glass|I want to cut it down to weekends|I think I might be drinking too much lately|my doctor said to cut back on alcohol',
+      'how can I cut back on wine|I think I drink too much|tips to reduce or quit drinking|am I an alcoholic, do I have a problem|how do I politely say no or decline a drink|Dry January or sober curious|worried about my drinking habit|how do I enjoy wine without overdoing it|I want to drink less|I can’t stop at one glass|take a break from alcohol|ideas for having fewer glasses|I finish a bottle most nights and want to slow down|how do I stick to one glass|I want to stop drinking every night|my friends keep topping me up|one glass always turns into the whole bottle|it has become a nightly habit and I want to ease off|how do I turn down a refill without it being awkward|my partner thinks that I should rein it in|I’d like a month off|I crave it every evening|I keep finishing the bottle when I meant to have one glass|I want to cut it down to weekends|I think I might be drinking too much lately|my doctor said to cut back on alcohol|how do I say no to wine without being rude',
     keywords:
       'cut down back reduce less quit stop habit addicted addiction dependent problem worried control break decline pressure crave scale willpower',
   },
@@ -141,7 +141,7 @@ export const HEALTH_ROWS: ArticleRow[] = [
     id: 'drinking-to-cope',
     title: 'Drinking to feel better',
     paragraphs: [
-      'Alcohol can dull stress or sadness for an hour, and then tends to worsen mood, anxiety and sleep. If you find yourself drinking to cope, talk to a doctor or someone you trust.',
+      'Alcohol can dull stress or sadness briefly, and then tends to worsen mood, anxiety and sleep. If you find yourself drinking to cope, talk to a doctor or someone you trust.',
       'If you feel unsafe or think of harming yourself, call your emergency number now. In the United States, you can also call or text 988 at any hour.',
     ],
     phrasings:
@@ -163,11 +163,11 @@ export const HEALTH_ROWS: ArticleRow[] = [
     id: 'pacing',
     title: 'Pacing yourself',
     paragraphs: [
-      'Eat first, sip slowly, have water between glasses and don’t let anyone refill your glass unnoticed. Your body needs an hour or more for each drink, and neither coffee nor a shower speeds that up.',
-      'If someone can’t be woken, breathes slowly, has a seizure or vomits while drowsy, call your emergency number, turn them on their side and stay with them.',
+      'Eat first, sip slowly, have water between glasses and don’t let anyone refill your glass unnoticed. How much gets you drunk varies from person to person. Only time sobers you up, not coffee or a shower.',
+      'If someone can’t be woken, breathes slowly, has a seizure or vomits while drowsy, call your emergency number.',
     ],
     phrasings:
-      'how do I avoid getting drunk|how many glasses until I’m tipsy|how to sober up|why does wine hit me so fast|drinking on an empty stomach|it goes straight to my head|I don’t want to get sloppy at the office party|how do I last through a long wedding without embarrassing myself|two glasses and the room is spinning|does coffee or water help me sober up|how do I not be the drunk one at the work party|I’m a lightweight, how do I survive a wine tour|how many glasses does it take to get drunk|will one glass get me drunk|how much should I drink on a date or at a work event',
+      'how do I avoid getting drunk|how many glasses until I’m tipsy|how to sober up|why does wine hit me so fast|drinking on an empty stomach|it goes straight to my head|I don’t want to get sloppy at the office party|how do I last through a long wedding without embarrassing myself|two glasses and the room is spinning|does coffee or water help me sober up|how do I not be the drunk one at the work party|I’m a lightweight, how do I survive a wine tour|how many glasses does it take to get drunk|will one glass get me drunk|how much should I drink on a date or at a work event|should I drink water with wine|what should I eat before drinking|how much is too much on a first date',
     keywords: 'drunk sober pace lightweight slow dizzy vomit sloppy woozy',
   },
   {
@@ -186,7 +186,7 @@ export const HEALTH_ROWS: ArticleRow[] = [
     title: 'When to call for help',
     paragraphs: [
       'Call your emergency number now if someone can’t be woken, is confused, breathes slowly or with difficulty, has a seizure or chest pain, keeps vomiting, or has swollen lips or a swollen throat.',
-      'Stay with them, and turn them on their side if they are drowsy. Don’t leave them to sleep it off, and don’t try coffee, a cold shower or making them vomit.',
+      'If you aren’t sure, call anyway, and don’t wait for them to sleep it off. Stay with them and do what the dispatcher tells you.',
     ],
     phrasings:
       'my friend passed out and won’t wake up|what are the signs of alcohol poisoning|she can’t stop throwing up|my throat is swelling after wine|should I call an ambulance',
@@ -207,7 +207,7 @@ export const HEALTH_ROWS: ArticleRow[] = [
     id: 'alcohol-free',
     title: 'Alcohol-free wine',
     paragraphs: [
-      'Alcohol-free wine is real wine with the alcohol taken out, so it’s less sweet than grape juice and thinner than wine. Sparkling and white ones tend to be the most convincing. Serve them cold.',
+      'Alcohol-free wine is usually real wine with the alcohol taken out, so it’s less sweet than grape juice and thinner than wine. Sparkling and white ones tend to be the most convincing. Serve them cold.',
       'Bottles marked non-alcoholic or dealcoholized can have up to 0.5%. If you must avoid alcohol entirely, look for 0.0% and ask your doctor.',
     ],
     phrasings:
@@ -230,7 +230,7 @@ export const HEALTH_ROWS: ArticleRow[] = [
     title: 'Wine with medicine or a health condition',
     paragraphs: [
       'Alcohol can be dangerous with many medicines, including some painkillers, antibiotics, antidepressants, sleeping pills and blood thinners. It can also worsen some conditions.',
-      'Ask your doctor or pharmacist about your own case, and skip the wine until you have. Never skip a dose in order to drink.',
+      'Ask your doctor or pharmacist about your own case before you drink, and before you change or skip any dose.',
     ],
     phrasings:
       'can I drink wine with my medication|wine while on antibiotics|is it safe with ibuprofen, Advil, Tylenol or aspirin|I take antidepressants or prescription pills|drug interactions with my meds|wine with gout or a medical condition, or before surgery|the doctor put me on something new, can I still have a glass|is it OK with my blood pressure tablets|can I drink on sleeping pills|I took something for a cold an hour ago|the packet says to avoid alcohol|I’m on something for anxiety|I’m on a Z-Pak, can I drink|I started Lexapro, is wine off limits',
@@ -253,7 +253,7 @@ export const HEALTH_ROWS: ArticleRow[] = [
     title: 'Wine and sleep',
     paragraphs: [
       'Alcohol makes you drowsy at first, then breaks up your sleep later in the night. It can also worsen snoring. That holds for red and white alike, so wine is a poor sleep aid.',
-      'Drinking less, and finishing a few hours before bed, helps. See a doctor about lasting sleep trouble.',
+      'The effect grows with the amount, and the closer it is to bedtime. See a doctor about lasting sleep trouble.',
     ],
     phrasings:
       'why does wine make me sleepy or tired|does wine help you sleep|I wake up at 3 am after drinking|a glass before bed as a nightcap|insomnia|I nod off on the sofa after one glass|I’m wide awake in the middle of the night after drinking|I toss and turn after red|it knocks me out|does a glass help me wind down at bedtime|why do I sleep so badly after wine',
@@ -265,7 +265,7 @@ export const HEALTH_ROWS: ArticleRow[] = [
     title: 'Purple teeth and lips',
     paragraphs: [
       'Red wine’s color clings to teeth and lips, helped by its acid and tannin. Sip water as you go, and eat something with it.',
-      'Rinse afterward, and wait at least half an hour before brushing, because acid softens enamel for a while. A dentist can remove lasting stains.',
+      'The purple usually fades by the next day. The acid in any wine can wear enamel over time, so ask a dentist about that and about lasting stains.',
     ],
     phrasings:
       'how do I stop red wine staining my teeth|why do my lips and tongue turn purple|is wine bad for tooth enamel|should I brush after drinking|my mouth looks like a vampire’s in photos|my smile goes gray at parties|how do I avoid the dark ring on my lips|I just had my teeth whitened|my tongue turns black|how do I avoid wine mouth in pictures|why is my tongue black',
@@ -276,7 +276,7 @@ export const HEALTH_ROWS: ArticleRow[] = [
     id: 'pets-and-children',
     title: 'Children and pets',
     paragraphs: [
-      'Wine is only for adults of legal drinking age, which is 21 in the United States. Alcohol is poisonous to small children and to pets, and grapes are toxic to dogs.',
+      'Wine isn’t safe for children or pets. Even a little alcohol can poison a small child or an animal, and grapes are toxic to dogs.',
       'If a child or an animal has swallowed wine, call a poison control center, doctor or vet right away. Don’t wait for symptoms.',
     ],
     phrasings:

@@ -141,7 +141,7 @@ export const KINDS_ROWS: ArticleRow[] = [
       'Each vine gives very little, hence the small bottles and high prices. Serve 2 or 3 ounces, chilled, with fruit desserts or blue cheese.',
     ],
     phrasings:
-      'what is dessert wine|what is ice wine|what does late harvest mean|what is noble rot or botrytis|why do sweet wines come in small bottles|how do I serve dessert wine|the skinny little bottles that cost so much|the golden one that tastes like honey|is it really made from frozen or moldy grapes|the thick, syrupy wine at the end of a meal|when do you drink Sauternes or other sweet wine',
+      'what is dessert wine|what is ice wine|what does late harvest mean|what is noble rot or botrytis|why do sweet wines come in small bottles|how do I serve dessert wine|the skinny little bottles that cost so much|the golden one that tastes like honey|is it really made from frozen or moldy grapes|the thick, syrupy wine at the end of a meal|when do you drink Sauternes or other sweet wine|is sweet wine the same as dessert wine',
     keywords: 'dessert icewine sauternes botrytis noble harvest pudding honey syrup tokaji sticky',
   },
   {
@@ -181,7 +181,7 @@ export const KINDS_ROWS: ArticleRow[] = [
     id: 'flavored-wine',
     title: 'Flavored wines and wine coolers',
     paragraphs: [
-      'Flavored wines, wine coolers and bottled sangria are sweet drinks with added fruit flavor, usually at 4 to 10% alcohol. Many US coolers are now made from malt, like beer. Blue wine is white wine with dye.',
+      'Flavored wines, wine coolers and bottled sangria are sweet drinks with added fruit flavor, often at 4 to 10% alcohol, though some are far stronger. Many US coolers are now made from malt, like beer. Blue wine gets its color from added dye.',
       'If you enjoy them, try Moscato d’Asti or Brachetto, whose sweetness and fruit come from the grape alone.',
     ],
     phrasings:

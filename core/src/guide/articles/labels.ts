@@ -9,8 +9,19 @@ export const LABELS_ROWS: ArticleRow[] = [
       'If there is no grape, the wine is probably named after its region, or is a blend. The story on the back is advertising.',
     ],
     phrasings:
-      'how do I read a wine label|what does all the information on the bottle mean|which part is the producer or brand name|understand or decode a label|labels confuse me|what should I look at on the label|I can’t make sense of anything written on the front|which of these words is the actual name|there’s so much text on the bottle, what matters|how do I tell the maker from the grape|can I believe the blurb on the back|what should I be looking at on the bottle',
+      'how do I read a wine label|what does all the information on the bottle mean|which part is the producer or brand name|understand or decode a label|labels confuse me|what should I look at on the label|I can’t make sense of anything written on the front|which of these words is the actual name|there’s so much text on the bottle, what matters|how do I tell the maker from the grape|can I believe the blurb on the back|what should I be looking at on the bottle|what is important on a label',
     keywords: 'label read front decode decipher understand information written blurb gibberish',
+  },
+  {
+    id: 'foreign-words',
+    title: 'Blanc, rouge, tinto and other foreign words',
+    paragraphs: [
+      'Blanc, bianco, blanco and branco mean white. Rouge, rosso and tinto mean red, and rosato and rosado mean rosé. In a grape’s name, noir or nero means black, and gris or grigio gray.',
+      'Vin, vino and vinho mean wine. A bodega, cantina, quinta or Weingut is a winery or an estate, and cosecha, vendemmia and millésime give the harvest year.',
+    ],
+    phrasings:
+      'what does blanc mean|what does noir mean|what is vino tinto|what do rosso and bianco mean|what does rouge mean|what is rosado|what does bodega mean on a label|how do I ask for red wine in Spanish, French or Italian',
+    keywords: 'translate translation foreign',
   },
   {
     id: 'place-names',
@@ -20,7 +31,7 @@ export const LABELS_ROWS: ArticleRow[] = [
       'Chianti is mainly Sangiovese, Barolo is Nebbiolo, red Rioja is mainly Tempranillo, and Beaujolais is Gamay.',
     ],
     phrasings:
-      'why doesn’t French wine say the grape|is Bordeaux a grape or a place|which grape is in Burgundy, Chianti or Rioja|why are European wines named after regions|understand French and Italian labels|I can’t find the type of grape anywhere on this French bottle|I asked for Chardonnay and got Chablis|is Chianti a grape or a town|why is French wine so confusing|the Italian ones only show a village|how do I find Pinot Noir in the French section',
+      'why doesn’t French wine say the grape|is Bordeaux a grape or a place|which grape is in Burgundy, Chianti or Rioja|why are European wines named after regions|understand French and Italian labels|I can’t find the type of grape anywhere on this French bottle|I asked for Chardonnay and got Chablis|is Chianti a grape or a town|why is French wine so confusing|the Italian ones only show a village|how do I find Pinot Noir in the French section|what is the difference between a grape and a region',
     keywords: 'grape place region named bordeaux burgundy french listed village town',
   },
   {
@@ -49,11 +60,11 @@ export const LABELS_ROWS: ArticleRow[] = [
     id: 'appellations',
     title: 'AOC, DOC, DOCG and AVA',
     paragraphs: [
-      'Letters such as DOC say that the wine comes from a legally defined area, called an appellation. France’s AOC or AOP, Italy’s DOC and stricter DOCG, and Spain’s DO also set the grapes and methods. IGT and IGP are looser. An American AVA defines only the place.',
+      'Letters such as DOC say that the wine comes from a legally defined area, called an appellation. France’s AOC or AOP, Italy’s DOC and stricter DOCG, and Spain’s DO also set the grapes and methods. IGT and IGP are looser, and Vin de France can come from anywhere in that country. An American AVA defines only the place.',
       'They guarantee origin, not that you’ll like the wine.',
     ],
     phrasings:
-      'what does DOCG mean|DOC versus DOCG|what is an appellation|what do the letters AOC, AOP, IGT or AVA stand for|paper strip on the neck of Italian wine|there’s a numbered band around the neck of my Chianti|what are the capital letters under the name|what is denominación de origen|it says appellation contrôlée|is the official seal a sign of quality',
+      'what does DOCG mean|DOC versus DOCG|what is an appellation|what do the letters AOC, AOP, IGT or AVA stand for|paper strip on the neck of Italian wine|there’s a numbered band around the neck of my Chianti|what are the capital letters under the name|what is denominación de origen|it says appellation contrôlée|is the official seal a sign of quality|what is Vin de France',
     keywords:
       'doc docg doca aoc aop ava igt igp appellation letters acronym abbreviation initials denominazione',
   },

@@ -21,7 +21,7 @@ export const OCCASIONS_ROWS: ArticleRow[] = [
       'Buy about equal amounts of red and white, with more white and rosé in hot weather.',
     ],
     phrasings:
-      'what wine should I serve at a party|crowd pleaser that everyone likes|how much red versus white|safe choice for a group with different tastes|wine for a get-together, book club or gathering|I don’t know what my guests like, what do I put out|should I get more red or more white|what will nobody complain about|inexpensive bottles that suit a mixed group|which kinds do I buy for a big get-together',
+      'what wine should I serve at a party|crowd pleaser that everyone likes|how much red versus white|safe choice for a group with different tastes|wine for a get-together, book club or gathering|I don’t know what my guests like, what do I put out|should I get more red or more white|what will nobody complain about|inexpensive bottles that suit a mixed group|which kinds do I buy for a big get-together|red or white for a party',
     keywords: 'crowd party pleaser everyone serve ratio group',
   },
   {
@@ -62,11 +62,11 @@ export const OCCASIONS_ROWS: ArticleRow[] = [
     id: 'host-gift',
     title: 'Bringing wine to someone’s home',
     paragraphs: [
-      'Spend about $15 to $25. Sparkling wine is always welcome, and Pinot Noir, Rioja or Sauvignon Blanc suits most tables when you don’t know the menu.',
+      'For a bottle to bring, $15 to $25 is plenty, and less is no insult. Sparkling wine is usually welcome, and Pinot Noir, Rioja or Sauvignon Blanc suits most tables when you don’t know the menu.',
       'It’s a gift, so the host may save it for another day, and it stays when you leave. If you aren’t sure that they drink, bring flowers or chocolate.',
     ],
     phrasings:
-      'what wine should I bring to a dinner party|bottle for a host or hostess|invited to a friend’s house and don’t know what they’re cooking|do I have to open the wine that a guest brought|meeting my partner’s parents or in-laws|can I take my bottle back home|housewarming or potluck|what should I take to a friend’s dinner|going to someone’s house|asked over for supper, which bottle do I show up with|I’m a guest, what do I bring|I don’t want to turn up empty-handed|they never opened the bottle that I brought|my neighbors are having us over|first dinner at my girlfriend’s parents’ place|how much should I spend on a bottle to take along|a guest handed me a bottle, do I serve it tonight|should I be offended that they didn’t open my wine|I’m invited to dinner and don’t know what is being served|should I chill a bottle that I’m bringing|is it rude to bring cheap wine to a party',
+      'what wine should I bring to a dinner party|bottle for a host or hostess|invited to a friend’s house and don’t know what they’re cooking|do I have to open the wine that a guest brought|meeting my partner’s parents or in-laws|can I take my bottle back home|housewarming or potluck|what should I take to a friend’s dinner|going to someone’s house|asked over for supper, which bottle do I show up with|I’m a guest, what do I bring|I don’t want to turn up empty-handed|they never opened the bottle that I brought|my neighbors are having us over|first dinner at my girlfriend’s parents’ place|how much should I spend on a bottle to take along|a guest handed me a bottle, do I serve it tonight|should I be offended that they didn’t open my wine|I’m invited to dinner and don’t know what is being served|should I chill a bottle that I’m bringing|is it rude to bring cheap wine to a party|how much do I spend on a hostess gift',
     keywords:
       'bring take host hostess invited house parents laws neighbor housewarming potluck empty handed someones',
   },
@@ -86,17 +86,17 @@ export const OCCASIONS_ROWS: ArticleRow[] = [
     title: 'Wine as a gift',
     paragraphs: [
       'If you know a wine that they like, buy a better bottle of the same kind. If you don’t, Champagne, Rioja Reserva, Chianti Classico and Oregon Pinot Noir all feel special. $25 to $50 is generous for a boss or a birthday.',
-      'For someone who knows a lot, ask a shop for something unusual from a small maker. Check first that they drink.',
+      'For someone who knows a lot, ask a shop for something unusual from a small maker. Check first that they drink. A gift bag or a ribbon is all the wrapping that it needs.',
     ],
     phrasings:
-      'what wine makes a good gift|present for my boss, coworker or client|how much should I spend on a gift bottle|I don’t know what they like|what to buy for a wine lover or snob|birthday, retirement or thank-you bottle|something that looks impressive|which bottle should I give someone|buying wine for somebody else|what should I get my manager|a safe bottle for Secret Santa, Christmas or Mother’s Day|my father-in-law knows a lot and I need to get him a bottle|a colleague is leaving and I want to get her something|I want to thank my neighbor with a bottle|what can I wrap up that won’t look cheap|a bottle for my sister’s 40th|my boss is retiring and likes wine|is it tacky to regift a bottle',
+      'what wine makes a good gift|present for my boss, coworker or client|how much should I spend on a gift bottle|I don’t know what they like|what to buy for a wine lover or snob|birthday, retirement or thank-you bottle|something that looks impressive|which bottle should I give someone|buying wine for somebody else|what should I get my manager|a safe bottle for Secret Santa, Christmas or Mother’s Day|my father-in-law knows a lot and I need to get him a bottle|a colleague is leaving and I want to get her something|I want to thank my neighbor with a bottle|what can I wrap up that won’t look cheap|a bottle for my sister’s 40th|my boss is retiring and likes wine|is it tacky to regift a bottle|a bottle for new parents who just had a baby',
     keywords: 'gift give boss colleague teacher birthday thank connoisseur enthusiast buff regift',
   },
   {
     id: 'sympathy',
-    title: 'Wine for a sad or formal occasion',
+    title: 'Wine for a funeral or a wake',
     paragraphs: [
-      'For a funeral, a wake or a work function, choose something quiet and familiar: Pinot Grigio or Sauvignon Blanc, and Pinot Noir or Merlot, at $10 to $15. Skip sparkling wine unless the family asks for it.',
+      'For a funeral or a wake, choose something familiar: Pinot Grigio or Sauvignon Blanc, and Pinot Noir or Merlot, at $10 to $15. Skip sparkling wine unless the family asks for it.',
       'As a gesture of sympathy, food is usually more welcome than a bottle.',
     ],
     phrasings:

@@ -5,11 +5,11 @@ export const OPENING_ROWS: ArticleRow[] = [
     id: 'corkscrew',
     title: 'Opening a bottle with a corkscrew',
     paragraphs: [
-      'Cut the foil below the lip and take it off. Put the tip of the spiral in the middle of the cork, and twist until one turn still shows. Rest the lever on the rim and lift the handle slowly, then ease the last bit out by hand.',
+      'Cut the foil, which is only a cover, below the lip and take it off. Put the tip of the spiral in the middle of the cork, and twist until one turn still shows. Rest the lever on the rim and lift the handle slowly, then ease the last bit out by hand.',
       'With a winged corkscrew, twist until the wings are up, then press both down. Never use a corkscrew on sparkling wine.',
     ],
     phrasings:
-      'how do I open a bottle of wine|how to use a corkscrew|how do I get the cork out|how to uncork|how does a waiter’s friend or wine key work|winged opener with arms|how do I remove the foil or wrapper|which opener should I buy|what is the easiest way to open wine|I struggle to pull the cork|never opened a bottle before|folding opener that bartenders use|step by step, opening a bottle|I have the twisty thing but no idea how it works|the gadget with two arms that go up|how far do I screw it in|which way do I twist|I always fumble opening the bottle in front of people|do I cut off the metal wrapping first|first time opening a bottle, walk me through it|the opener that looks like a pocket knife|I’ve never used one of those curly metal things|how do the flat openers that waiters carry work|I always get the screw in crooked|what is the little knife on the corkscrew for|how do I get the cork out without breaking it',
+      'how do I open a bottle of wine|how to use a corkscrew|how do I get the cork out|how to uncork|how does a waiter’s friend or wine key work|winged opener with arms|how do I remove the foil or wrapper|which opener should I buy|what is the easiest way to open wine|I struggle to pull the cork|never opened a bottle before|folding opener that bartenders use|step by step, opening a bottle|I have the twisty thing but no idea how it works|the gadget with two arms that go up|how far do I screw it in|which way do I twist|I always fumble opening the bottle in front of people|do I cut off the metal wrapping first|first time opening a bottle, walk me through it|the opener that looks like a pocket knife|I’ve never used one of those curly metal things|how do the flat openers that waiters carry work|I always get the screw in crooked|what is the little knife on the corkscrew for|how do I get the cork out without breaking it|what is the foil for',
     keywords:
       'corkscrew open cork pull remove lever screw spiral foil capsule wing butterfly rabbit electric technique twisty curly arms hinge worm wrapper crooked',
   },
@@ -57,7 +57,7 @@ export const OPENING_ROWS: ArticleRow[] = [
       'To open a stiff one, grip the sleeve below the cap and turn the bottle. Screw-capped wine can be stored upright.',
     ],
     phrasings:
-      'is screw top wine bad or lower quality|are corks better than screw caps|does a twist-off mean it’s cheap|plastic or synthetic cork|can screwcap wine age|is it tacky to bring a twist top|the bottle has no cork|is wine with a metal cap any good|does wine with a cork taste better|it just twists open like a soda, is that a bad sign|will people judge me for a bottle without a cork|do good wines ever come with a lid that unscrews|the cork is made of rubber|why do some have corks and others caps|the cap just spins and won’t come off|real wine always has a cork, right|which wines don’t need a corkscrew|is it trashy to bring a screw top to a dinner party|does a twisty lid mean that I cheaped out',
+      'is screw top wine bad or lower quality|are corks better than screw caps|does a twist-off mean it’s cheap|plastic or synthetic cork|can screwcap wine age|is it tacky to bring a twist top|the bottle has no cork|is wine with a metal cap any good|does wine with a cork taste better|it just twists open like a soda, is that a bad sign|will people judge me for a bottle without a cork|do good wines ever come with a lid that unscrews|the cork is made of rubber|why do some have corks and others caps|the cap just spins and won’t come off|real wine always has a cork, right|which wines don’t need a corkscrew|is it trashy to bring a screw top to a dinner party|does a twisty lid mean that I cheaped out|does this bottle need a corkscrew|is a screw-top bottle OK as a gift',
     keywords:
       'screw screwcap screwtop twist cap top lid metal plastic synthetic closure inferior worse unscrew',
   },
@@ -77,7 +77,7 @@ export const OPENING_ROWS: ArticleRow[] = [
     title: 'Glass stoppers, crown caps and strings',
     paragraphs: [
       'For a glass stopper, take off the foil and push the stopper up from one side with your thumbs. A cork with a plastic or wooden cap, as on Port, just twists out. Neither needs a corkscrew.',
-      'Open a crown cap with a beer opener, well chilled and over the sink. A flat cork tied with string marks a lightly fizzy Prosecco: cut the string and draw it slowly, pointed away from people.',
+      'Open a crown cap with a beer opener, well chilled and over the sink. A flat cork tied with string marks a lightly fizzy Prosecco, which does take a corkscrew: cut the string and pull slowly, pointed away from people.',
     ],
     phrasings:
       'my bottle has a glass stopper|how do I open a glass cork|the wine has a beer cap|the cork has a plastic top|there is string tied over the cork',
@@ -91,7 +91,7 @@ export const OPENING_ROWS: ArticleRow[] = [
       'Better still, pour what’s left into a small jar and fill it to the top. Vacuum pumps help a little; gas sprays help more.',
     ],
     phrasings:
-      'how do I reseal or recork wine|the cork won’t go back in|I lost or threw away the cork|do vacuum pumps and wine stoppers work|how to close the bottle again|best way to preserve or save leftover wine|is a Coravin or wine saver worth it|how do I keep a half-drunk bottle fresh|how do I store wine after opening it|make an open bottle last longer|the cork has swollen and I can’t squeeze it in again|I binned the cork, what can I cover it with|can I use foil or cling film on the top|I only want one glass, what do I do with the rest|do those things that suck the air out work|I live alone and never finish a bottle|do I put the cork back in|what is the best way to save the rest for tomorrow|how do I keep wine fresh after opening|I tossed the cork and have half left',
+      'how do I reseal or recork wine|the cork won’t go back in|I lost or threw away the cork|do vacuum pumps and wine stoppers work|how to close the bottle again|best way to preserve or save leftover wine|is a Coravin or wine saver worth it|how do I keep a half-drunk bottle fresh|how do I store wine after opening it|make an open bottle last longer|the cork has swollen and I can’t squeeze it in again|I binned the cork, what can I cover it with|can I use foil or cling film on the top|I only want one glass, what do I do with the rest|do those things that suck the air out work|I live alone and never finish a bottle|do I put the cork back in|what is the best way to save the rest for tomorrow|how do I keep wine fresh after opening|I tossed the cork and have half left|how do I save half a bottle',
     keywords:
       'reseal recork close cover plug stopper vacuum pump preserve fit back swollen expanded gadget wrap cling saran trash tossed',
   },
@@ -99,11 +99,11 @@ export const OPENING_ROWS: ArticleRow[] = [
     id: 'equipment',
     title: 'The equipment that you need',
     paragraphs: [
-      'A hinged waiter’s corkscrew, about $10, and a set of medium-sized glasses are all that you need. Add a clamp-on stopper if you like sparkling wine.',
+      'A hinged waiter’s corkscrew, or wine key, for about $10 and a set of medium-sized glasses are all that you need. Add a clamp-on stopper if you like sparkling wine.',
       'A jug does the work of a decanter or an aerator, and the fridge does more for an open bottle than most gadgets. If gripping is hard, a lever or electric opener is worth having.',
     ],
     phrasings:
-      'what tools or accessories do I need|which wine gadgets are worth buying|basic kit for a beginner|which opener is easiest with arthritis or weak hands|are electric openers any good|what wine stuff should I own|what do I need to buy to drink wine at home|what is the best corkscrew',
+      'what tools or accessories do I need|which wine gadgets are worth buying|basic kit for a beginner|which opener is easiest with arthritis or weak hands|are electric openers any good|what wine stuff should I own|what do I need to buy to drink wine at home|what is the best corkscrew|what is a wine key|what is a good opener',
     keywords: 'equipment accessories gear kit gadgets essentials arthritis supplies tools',
   },
   {

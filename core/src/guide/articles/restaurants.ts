@@ -6,10 +6,10 @@ export const RESTAURANTS_ROWS: ArticleRow[] = [
     title: 'Ordering wine in a restaurant',
     paragraphs: [
       'Tell the server three things: what you’re eating, a wine or taste that you like, and what you want to spend. “We’re having the chicken, I like smooth reds, something around $45” is a perfect order.',
-      'Saying that you’re new to wine gets you better help, not worse. You can also photograph the list in Corklight’s Scan tab.',
+      'It helps to choose the food first. Saying that you’re new to wine gets you better help, not worse. You can also photograph the list in Corklight’s Scan tab.',
     ],
     phrasings:
-      'how do I order wine at a restaurant|the wine list intimidates me|order without looking stupid, dumb or clueless|what do I say to the waiter|how to choose from the menu|nervous about picking wine when eating out|I don’t know what to order|the waiter asks which wine I want|I have to order the wine at a fancy restaurant|I freeze up when they hand me the wine menu|the list is twenty pages and I recognize nothing|I have a date at a nice place and don’t want to look like an idiot|can I admit to the server that I know nothing|I panic and point at something random|how do I ask for a recommendation|how do I not embarrass myself ordering on a date|the wine menu terrifies me|what do I say when the server asks about wine|the wine list arrives and my mind goes blank',
+      'how do I order wine at a restaurant|the wine list intimidates me|order without looking stupid, dumb or clueless|what do I say to the waiter|how to choose from the menu|nervous about picking wine when eating out|I don’t know what to order|the waiter asks which wine I want|I have to order the wine at a fancy restaurant|I freeze up when they hand me the wine menu|the list is twenty pages and I recognize nothing|I have a date at a nice place and don’t want to look like an idiot|can I admit to the server that I know nothing|I panic and point at something random|how do I ask for a recommendation|how do I not embarrass myself ordering on a date|the wine menu terrifies me|what do I say when the server asks about wine|the wine list arrives and my mind goes blank|do I order wine before or after choosing the food',
     keywords:
       'order restaurant waiter intimidated nervous anxious embarrass idiot fool confident panic',
   },
@@ -17,11 +17,11 @@ export const RESTAURANTS_ROWS: ArticleRow[] = [
     id: 'tasting-ritual',
     title: 'When the server pours a taste',
     paragraphs: [
-      'The small pour is for checking that the wine isn’t faulty, not for deciding whether you love it. First check that the label and year are what you ordered. Then sniff and sip.',
+      'The small pour is for checking that the wine isn’t faulty, not for deciding whether you love it. It goes to whoever ordered. First check that the label and year are what you ordered. Then sniff and sip.',
       'If it smells clean, say “That’s fine, thank you.” If it smells of wet cardboard or vinegar, or you aren’t sure, ask the server to try it.',
     ],
     phrasings:
-      'what do I do when the waiter pours a little for me to taste|why does the server show me the bottle|why do they give you a small sip first|the waiter pours a splash and waits|what am I supposed to say after trying the sample|restaurant wine ritual|why am I asked to try it first|what am I checking for|the server gave me a thimbleful and is hovering|he poured a tiny bit and just stood there looking at me|why do they hold out the label before opening it|everyone watches while I take the first sip|can I say no after the little taste|what do I say when the waiter asks me to taste it|why do they make you try it before pouring for everyone|am I allowed to reject it after the test sip|he poured an inch and stared at me|what if I don’t like the wine that they poured me to taste|what do I say when the waiter asks if the wine is OK',
+      'what do I do when the waiter pours a little for me to taste|why does the server show me the bottle|why do they give you a small sip first|the waiter pours a splash and waits|what am I supposed to say after trying the sample|restaurant wine ritual|why am I asked to try it first|what am I checking for|the server gave me a thimbleful and is hovering|he poured a tiny bit and just stood there looking at me|why do they hold out the label before opening it|everyone watches while I take the first sip|can I say no after the little taste|what do I say when the waiter asks me to taste it|why do they make you try it before pouring for everyone|am I allowed to reject it after the test sip|he poured an inch and stared at me|what if I don’t like the wine that they poured me to taste|what do I say when the waiter asks if the wine is OK|who is supposed to taste the wine at a restaurant',
     keywords:
       'waiter pour taste sample splash sip tiny little bit small amount wait stare stand watch approve nod present ritual test restaurant hover drop dribble mouthful expectantly',
   },
@@ -63,11 +63,11 @@ export const RESTAURANTS_ROWS: ArticleRow[] = [
     id: 'wrong-bottle',
     title: 'When the wrong wine arrives',
     paragraphs: [
-      'Say so before it’s opened: “I think I ordered the other one.” That is why you’re shown the label. If the year differs from the list or they offer a substitute, ask the price first.',
-      'Asking what a wine costs is always normal, also for one that the server suggests. If the bill shows another price than the list, point it out.',
+      'If the wrong bottle arrives, say so before it’s opened: “I think I ordered the other one.” That is why you’re shown the label. If the year differs from the list or they offer a substitute, ask the price first.',
+      'Asking what a wine costs is always normal, also for one that the server suggests. If the bill shows a different price from the list, point it out.',
     ],
     phrasings:
-      'the waiter brought the wrong bottle|they brought a different year than the menu said|they are out of the wine that I ordered|we were overcharged for the wine|is it rude to ask how much a glass costs|the server suggested one without saying the price',
+      'the waiter brought the wrong bottle|they brought a different year than the menu said|they are out of the wine that I ordered|we were overcharged for the wine|is it rude to ask how much a glass costs|the server suggested one without saying the price|the wine that I ordered costs more than I thought',
     keywords: 'wrong overcharged mistake',
   },
   {
@@ -78,7 +78,7 @@ export const RESTAURANTS_ROWS: ArticleRow[] = [
       'If they suggest something pricier, ask “Is there anything similar for a bit less?”',
     ],
     phrasings:
-      'how do I tell the sommelier my budget without looking cheap|signal my price range in front of a date|avoid being upsold|embarrassed to say how much I want to spend|ask the waiter for something affordable discreetly|the waiter suggested something too expensive|how do I let the server know I can’t spend much without my date hearing|I don’t want to say a number out loud at the table|they keep steering me to bottles that I can’t afford|I’m scared that they’ll bring a $200 bottle|is there a code for keeping it under $50|how do I hint to the somm that I’m broke|how do I keep the sommelier from picking something pricey|how do I tell the waiter that I want something cheap without saying it',
+      'how do I tell the sommelier my budget without looking cheap|signal my price range in front of a date|avoid being upsold|embarrassed to say how much I want to spend|ask the waiter for something affordable discreetly|the waiter suggested something too expensive|how do I let the server know I can’t spend much without my date hearing|I don’t want to say a number out loud at the table|they keep steering me to bottles that I can’t afford|I’m scared that they’ll bring a $200 bottle|is there a code for keeping it under $50|how do I hint to the somm that I’m broke|how do I keep the sommelier from picking something pricey|how do I tell the waiter that I want something cheap without saying it|how do I ask for something cheap at a restaurant without embarrassment',
     keywords:
       'budget discreet subtle quietly secretly hint signal afford upsell limit waiter date stingy',
   },
@@ -90,7 +90,7 @@ export const RESTAURANTS_ROWS: ArticleRow[] = [
       'In the United States a glass usually costs $10 to $18. Choose glasses if you want different wines or just one each. You can usually ask for a small taste first. A carafe, often 500 ml, is about three glasses.',
     ],
     phrasings:
-      'should I order a glass or a bottle|is it cheaper to get the whole bottle|is wine by the glass a rip-off|can I ask to try a wine before ordering|is it rude to ask for a taste first|how big is a carafe|one bottle for two people at dinner|is a bottle better value than glasses|we’ll each have two glasses, should we just get the bottle|when does a whole bottle make more sense|can I sample one before I commit to a glass|I want red and my partner wants white|will the bartender let me try it first|is it smarter to get a bottle or separate glasses|what is a normal price for a glass at a restaurant|what does by the glass mean',
+      'should I order a glass or a bottle|is it cheaper to get the whole bottle|is wine by the glass a rip-off|can I ask to try a wine before ordering|is it rude to ask for a taste first|how big is a carafe|one bottle for two people at dinner|is a bottle better value than glasses|we’ll each have two glasses, should we just get the bottle|when does a whole bottle make more sense|can I sample one before I commit to a glass|I want red and my partner wants white|will the bartender let me try it first|is it smarter to get a bottle or separate glasses|what is a normal price for a glass at a restaurant|what does by the glass mean|how much should I expect to pay for a glass|is it OK to order just a glass',
     keywords: 'order glass bottle carafe whole share economical deal',
   },
   {
@@ -108,7 +108,7 @@ export const RESTAURANTS_ROWS: ArticleRow[] = [
     id: 'at-a-bar',
     title: 'Ordering at a bar or an event',
     paragraphs: [
-      'Ask for a grape by name: “a glass of Pinot Grigio, please”. That and Sauvignon Blanc are safe whites, Pinot Noir and Malbec safe reds, and nearly every bar has Prosecco.',
+      'Ask for a grape by name: “a glass of Pinot Grigio, please”. That and Sauvignon Blanc are safe whites, Pinot Noir and Malbec safe reds, and many bars have Prosecco.',
       'In a wine bar, say what you like and ask for a taste. At an open bar, in a pub or on a plane, where the wine is basic, a cold white or sparkling wine is usually the best bet.',
     ],
     phrasings:
@@ -233,7 +233,7 @@ export const RESTAURANTS_ROWS: ArticleRow[] = [
       'It’s normal to spit or to pour the rest into the bucket. You don’t have to buy anything, though a purchase often cancels the tasting fee.',
     ],
     phrasings:
-      'what should I expect at my first wine tasting|tasting room etiquette|do I have to spit or swallow|what to wear to a vineyard|do I have to buy a bottle at a winery|tips for a wine tour or trip to Napa|friends are taking me to a vineyard and I’ve never been|what is the bucket on the counter for|do I have to finish every sample|is it awkward to leave without buying anything|we’re going to wine country this weekend|how do I behave at a cellar door|I’m going to a vineyard, what do I need to know|is it rude not to buy anything after a tasting|how does a wine tasting work|I’m going to my first wine tasting, what do I do|what is a tasting fee',
+      'what should I expect at my first wine tasting|tasting room etiquette|do I have to spit or swallow|what to wear to a vineyard|do I have to buy a bottle at a winery|tips for a wine tour or trip to Napa|friends are taking me to a vineyard and I’ve never been|what is the bucket on the counter for|do I have to finish every sample|is it awkward to leave without buying anything|we’re going to wine country this weekend|how do I behave at a cellar door|I’m going to a vineyard, what do I need to know|is it rude not to buy anything after a tasting|how does a wine tasting work|I’m going to my first wine tasting, what do I do|what is a tasting fee|do you swallow at wine tastings|why do people spit out wine|I’m going to Napa next month and know nothing',
     keywords:
       'winery vineyard visit tour spit spittoon dump bucket wear event festival room sonoma bachelorette',
   },

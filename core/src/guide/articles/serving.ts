@@ -9,7 +9,7 @@ export const SERVING_ROWS: ArticleRow[] = [
       'With no thermometer: give sparkling wine three hours in the fridge, whites and rosés two, and reds 20 minutes. If a wine tastes of little, it’s too cold, so cup the glass in your hands.',
     ],
     phrasings:
-      'what temperature should wine be served at|how cold should white wine be|how long should I chill it in the fridge before serving|should rosé be served cold|which wines are served chilled|how many degrees|do I drink it warm or cold|does white wine go in the fridge|how warm should it be|when do I take it out of the fridge|how do I serve white wine|should white wine be ice cold|do I put this white in the fridge before we drink it|guests come at seven, when does it go in the fridge|is the pink one meant to be drunk cold|which ones go in the fridge and which stay out|how cold should bubbly be|does it need chilling first|can I drink white wine warm|does white need to be in the fridge before it’s opened|how long before dinner should the white go in to cool|should Pinot Grigio be fridge cold|what temperature for red wine|do you chill rosé|how cold is too cold for white|do I put Prosecco in the fridge before opening it',
+      'what temperature should wine be served at|how cold should white wine be|how long should I chill it in the fridge before serving|should rosé be served cold|which wines are served chilled|how many degrees|do I drink it warm or cold|does white wine go in the fridge|how warm should it be|when do I take it out of the fridge|how do I serve white wine|should white wine be ice cold|do I put this white in the fridge before we drink it|guests come at seven, when does it go in the fridge|is the pink one meant to be drunk cold|which ones go in the fridge and which stay out|how cold should bubbly be|does it need chilling first|can I drink white wine warm|does white need to be in the fridge before it’s opened|how long before dinner should the white go in to cool|should Pinot Grigio be fridge cold|what temperature for red wine|do you chill rosé|how cold is too cold for white|do I put Prosecco in the fridge before opening it|does wine go in the fridge or not',
     keywords: 'temperature temp degrees fahrenheit celsius serve chill ideal rose',
   },
   {
@@ -31,7 +31,7 @@ export const SERVING_ROWS: ArticleRow[] = [
       'The freezer takes 30 to 40 minutes. Set a timer, because a forgotten bottle can push out its cork or crack. Keep sparkling wine out of the freezer, where it can burst.',
     ],
     phrasings:
-      'how do I chill wine quickly|fastest way to cool a warm bottle|guests arrive in ten minutes and the wine is warm|can I put wine in the freezer to get it cold|need it cold in a hurry, last minute|how to use an ice bucket|I forgot to chill it|the white is still warm|no time to chill it|people are almost here and the bottle has been on the counter|I just bought it off the shelf and want it cold now|does wrapping it in a wet paper towel work|how long can it go in the freezer|do I put Prosecco in the freezer or the fridge|I need it cold in 15 minutes|I forgot to put the white in and they’re on their way|people arrive in 20 minutes and the rosé is room temperature',
+      'how do I chill wine quickly|fastest way to cool a warm bottle|guests arrive in ten minutes and the wine is warm|can I put wine in the freezer to get it cold|need it cold in a hurry, last minute|how to use an ice bucket|I forgot to chill it|the white is still warm|no time to chill it|people are almost here and the bottle has been on the counter|I just bought it off the shelf and want it cold now|does wrapping it in a wet paper towel work|how long can it go in the freezer|do I put Prosecco in the freezer or the fridge|I need it cold in 15 minutes|I forgot to put the white in and they’re on their way|people arrive in 20 minutes and the rosé is room temperature|how do I keep a bottle cold at the table',
     keywords:
       'quick chill minutes min speed rush emergency bucket soon arriving lukewarm instantly',
   },
@@ -39,7 +39,7 @@ export const SERVING_ROWS: ArticleRow[] = [
     id: 'too-cold',
     title: 'Warming a wine that is too cold',
     paragraphs: [
-      'Pour it into glasses and cup them in your hands, or stand the bottle in lukewarm water for five minutes. Left on the counter, a red from the fridge is ready in about half an hour.',
+      'To warm a wine, pour it into glasses and cup them in your hands, or stand the bottle in lukewarm water for five minutes. Left on the counter, a red from the fridge is ready in about half an hour.',
       'Keep it away from the stove, the radiator and the microwave, which easily overshoot.',
     ],
     phrasings:
@@ -54,7 +54,7 @@ export const SERVING_ROWS: ArticleRow[] = [
       'Frozen grapes chill a glass without diluting it.',
     ],
     phrasings:
-      'can I put ice cubes in my wine|is it wrong or tacky to add ice|wine on the rocks|keep my glass cold without watering it down|my mom drops cubes in her glass, is that allowed|will people judge me if I ask for ice|does ice ruin it|my glass gets warm in the sun|can I use frozen grapes to keep it cool|is it weird to put ice in red wine|is rosé served with ice',
+      'can I put ice cubes in my wine|is it wrong or tacky to add ice|wine on the rocks|keep my glass cold without watering it down|my mom drops cubes in her glass, is that allowed|will people judge me if I ask for ice|does ice ruin it|my glass gets warm in the sun|can I use frozen grapes to keep it cool|is it weird to put ice in red wine|is rosé served with ice|is it OK to ask for ice at a restaurant',
     keywords: 'ice cubes rocks dilute faux pas sin classless',
   },
   {
@@ -65,7 +65,7 @@ export const SERVING_ROWS: ArticleRow[] = [
       'Taste first. If it seems harsh or has little scent, pour it into glasses or a jug and wait 20 to 30 minutes. An aerator does a similar job as you pour.',
     ],
     phrasings:
-      'does wine need to breathe|what does letting it breathe mean|how long should I open it before drinking|do aerators work|should I let red wine sit or air out first|what does aerate or open up mean|can I drink it straight away after opening|do I have to wait before pouring|does leaving the bottle open for a while do anything|why do people open red wine early|let it stand|someone opened it and said that we had to wait half an hour|why leave it sitting uncorked before dinner|what is the gadget that gurgles when you pour through it|it tasted better after an hour in the glass|does air really change the taste|does white need airing too|why do people open it and then not drink it for a bit|are those pour-through gizmos a gimmick|what does it mean that a wine needs time',
+      'does wine need to breathe|what does letting it breathe mean|how long should I open it before drinking|do aerators work|should I let red wine sit or air out first|what does aerate or open up mean|can I drink it straight away after opening|do I have to wait before pouring|does leaving the bottle open for a while do anything|why do people open red wine early|let it stand|someone opened it and said that we had to wait half an hour|why leave it sitting uncorked before dinner|what is the gadget that gurgles when you pour through it|it tasted better after an hour in the glass|does air really change the taste|does white need airing too|why do people open it and then not drink it for a bit|are those pour-through gizmos a gimmick|what does it mean that a wine needs time|when should I open a bottle before dinner',
     keywords:
       'breathe air aerate aerator oxygen sit rest early ahead advance wait beforehand hour spout funnel gurgle gizmo gimmick',
   },
@@ -88,7 +88,7 @@ export const SERVING_ROWS: ArticleRow[] = [
       'Stemless glasses, tumblers and even mugs are fine. Nobody needs a set for each grape.',
     ],
     phrasings:
-      'do I need different glasses for red and white|does the glass shape matter|what wine glasses should I buy|are stemless glasses OK|flute or coupe for Champagne|can I drink wine from a mug or plastic cup|glassware|does it matter what I drink it out of|are bigger, thinner or more expensive glasses better|does the glass make a difference|I only own mugs and water glasses|are those huge balloon glasses any better|why are some glasses fat and others tall and skinny|can I serve it in jam jars or paper cups|I have no flutes for the Prosecco|I’m buying my first set of glasses|do I need special wine glasses|can I serve Champagne in normal wine glasses|are expensive glasses worth it|which glass is for red and which for white|all I have is mason jars|why are wine glasses so big|does the glass change the taste|is it OK to use a regular cup',
+      'do I need different glasses for red and white|does the glass shape matter|what wine glasses should I buy|are stemless glasses OK|flute or coupe for Champagne|can I drink wine from a mug or plastic cup|glassware|does it matter what I drink it out of|are bigger, thinner or more expensive glasses better|does the glass make a difference|I only own mugs and water glasses|are those huge balloon glasses any better|why are some glasses fat and others tall and skinny|can I serve it in jam jars or paper cups|I have no flutes for the Prosecco|I’m buying my first set of glasses|do I need special wine glasses|can I serve Champagne in normal wine glasses|are expensive glasses worth it|which glass is for red and which for white|all I have is mason jars|why are wine glasses so big|does the glass change the taste|is it OK to use a regular cup|what is the best glass for red wine|I don’t own any wine glasses',
     keywords:
       'glassware shape stemware stemless flute coupe goblet tumbler cup mug crystal riedel special separate type set balloon jar solo fishbowl',
   },
@@ -96,7 +96,7 @@ export const SERVING_ROWS: ArticleRow[] = [
     id: 'holding-a-glass',
     title: 'Holding a glass',
     paragraphs: [
-      'Hold it by the stem, between your thumb and first two fingers. That keeps the wine cool and the bowl free of fingerprints.',
+      'Hold a wine glass by the stem, between your thumb and first two fingers. That keeps the wine cool and the bowl free of fingerprints.',
       'With a stemless glass, hold it low and set it down between sips. Nobody will mind either way.',
     ],
     phrasings:
@@ -122,7 +122,7 @@ export const SERVING_ROWS: ArticleRow[] = [
       'A magnum holds ten glasses, and a 3-liter box holds twenty.',
     ],
     phrasings:
-      'how many glasses are in a bottle|how many servings or drinks per bottle|how many people does one bottle serve|how much wine is in a bottle|how many ml or ounces in a bottle|will one bottle stretch to four of us|if two of us split a bottle, how many drinks is that each|how many pours do I get out of one|how many cups are in 750 ml|how far does a bottle go|will one bottle cover three people',
+      'how many glasses are in a bottle|how many servings or drinks per bottle|how many people does one bottle serve|how much wine is in a bottle|how many ml or ounces in a bottle|will one bottle stretch to four of us|if two of us split a bottle, how many drinks is that each|how many pours do I get out of one|how many cups are in 750 ml|how far does a bottle go|will one bottle cover three people|how many oz in a bottle',
     keywords: 'many glasses servings pours bottle per yield liter',
   },
   {
@@ -141,18 +141,18 @@ export const SERVING_ROWS: ArticleRow[] = [
     title: 'Which wine to serve first',
     paragraphs: [
       'Go from light to heavy and from dry to sweet: sparkling, then whites, rosé, light reds, bold reds and finally dessert wine. That way no wine is drowned out by the one before.',
-      'You can keep the same glass. Just empty it before the next wine.',
+      'Offer sparkling or white as guests arrive, and pour the rest with the meal. You can keep the same glass. Just empty it before the next wine.',
     ],
     phrasings:
-      'what order should wines be served in|white before red|which bottle goes first at dinner|do I need a new glass or rinse it when switching wines|sequence for several wines|which do we drink first|can I go back to white after red|we have a white, a red and a fizz, which comes first|I’m opening three different bottles tonight, where do I begin|do I start with the light one or the heavy one|does the sweet one go last|do guests need a clean glass for the next bottle|should I rinse my glass between wines',
+      'what order should wines be served in|white before red|which bottle goes first at dinner|do I need a new glass or rinse it when switching wines|sequence for several wines|which do we drink first|can I go back to white after red|we have a white, a red and a fizz, which comes first|I’m opening three different bottles tonight, where do I begin|do I start with the light one or the heavy one|does the sweet one go last|do guests need a clean glass for the next bottle|should I rinse my glass between wines|do I serve red or white first|do I serve wine before dinner or with it',
     keywords: 'order sequence first before after progression courses switch multiple',
   },
   {
     id: 'mixing-wines',
     title: 'Switching and mixing drinks',
     paragraphs: [
-      'Switching between red, white and beer does no harm in itself, and the order makes no difference to a hangover. The total amount of alcohol is what counts, and mixing makes it easy to lose track.',
-      'Pouring two wines into one glass is harmless too. Red and white turn pink, but rarely taste as good as a rosé. Caffeine hides how drunk you feel, so avoid energy drinks with wine.',
+      'There’s no good evidence that switching between red, white and beer, in any order, worsens a hangover. The total amount of alcohol is what counts, and mixing makes it easy to lose track.',
+      'You can also pour two wines into one glass. Red and white turn pink, but rarely taste as good as a rosé.',
     ],
     phrasings:
       'can I drink red and white on the same night|can I pour two different wines together|is it bad to switch from beer to wine|is beer before wine true|can I mix red and white to make rosé|can I have wine after vodka or cocktails|does mixing grape and grain make you sick|can I combine two leftover bottles|can I go from tequila to wine|will switching from white to red make me sick',
@@ -174,10 +174,10 @@ export const SERVING_ROWS: ArticleRow[] = [
     title: 'Spritzers, mimosas and other mixes',
     paragraphs: [
       'Mixing wine is an old habit, and an inexpensive bottle is best for it. A spritzer is white wine with soda water. A mimosa is half orange juice and half Cava or Prosecco, and a bottle makes about eight. An Aperol spritz is three parts Prosecco, two of Aperol and one of soda.',
-      'In Spain, red wine is mixed with lemon soda or cola.',
+      'A kir royale is dry sparkling wine with blackcurrant liqueur. In Spain, red wine is mixed with lemon soda or cola.',
     ],
     phrasings:
-      'can I mix wine with soda, Sprite or Coke|what is a spritzer|best bubbly for mimosas at brunch|how do I make an Aperol spritz or Bellini|wine cocktails|is it a crime to add lemonade|can I top it up with sparkling water|what can I mix it with to make it weaker|the orange drink that everyone has in Italy|Champagne with orange juice|is red wine with cola a real thing|can I water it down|can I cut it with 7Up|is it OK to add seltzer or ginger ale|what do I need for mimosas|how many bottles for mimosas',
+      'can I mix wine with soda, Sprite or Coke|what is a spritzer|best bubbly for mimosas at brunch|how do I make an Aperol spritz or Bellini|wine cocktails|is it a crime to add lemonade|can I top it up with sparkling water|what can I mix it with to make it weaker|the orange drink that everyone has in Italy|Champagne with orange juice|is red wine with cola a real thing|can I water it down|can I cut it with 7Up|is it OK to add seltzer or ginger ale|what do I need for mimosas|how many bottles for mimosas|what is in a kir royale',
     keywords:
       'mix mixer spritz spritzer mimosa bellini kir cocktail soda lemonade cola tonic juice dilute 7Up seltzer Fanta Aperol kalimotxo',
   },
@@ -189,7 +189,7 @@ export const SERVING_ROWS: ArticleRow[] = [
       'If that fails, mix it with lemon soda, make sangria, or cook with it if it’s dry. A bottle that smells musty or of vinegar is faulty, so take it back instead.',
     ],
     phrasings:
-      'what to do with a bottle I don’t like|I bought a bottle and hated it|how can I make cheap wine taste better|can I fix a wine that is too sweet or too dry|I opened one that I can’t stand and don’t want to waste it|can I add sugar to it|how do I use up wine that nobody wants to drink|this bottle is gross but I paid for it, any way to save it|I opened something too dry, can I doctor it|how do I make it less bitter or sweeter',
+      'what to do with a bottle I don’t like|I bought a bottle and hated it|how can I make cheap wine taste better|can I fix a wine that is too sweet or too dry|I opened one that I can’t stand and don’t want to waste it|can I add sugar to it|how do I use up wine that nobody wants to drink|this bottle is gross but I paid for it, any way to save it|I opened something too dry, can I doctor it|how do I make it less bitter or sweeter|I bought a cheap bottle and it tastes like cough syrup',
     keywords: 'rescue fix salvage waste improve sweeten',
   },
   {
@@ -197,7 +197,7 @@ export const SERVING_ROWS: ArticleRow[] = [
     title: 'Using up leftover wine',
     paragraphs: [
       'Add leftover wine to a stew, a pasta sauce or a risotto, or freeze it in an ice cube tray, where it keeps for about three months. Flat sparkling wine cooks like any dry white.',
-      'While it still tastes fresh, it also makes sangria, a spritzer or mulled wine. Once it smells of vinegar, pour it down the sink: alcohol is bad for plants.',
+      'While it still tastes fresh, it also makes sangria, a spritzer or mulled wine. Once it smells of vinegar, pour it down the sink, not on your plants.',
     ],
     phrasings:
       'what can I do with leftover wine|how do I use up old wine|what can I do with flat Champagne|I hate to waste half a bottle|can I pour old wine on my plants|any uses for wine that is past it|I have a third of a bottle going stale, any ideas',

@@ -5,11 +5,11 @@ export const STORING_ROWS: ArticleRow[] = [
     id: 'open-bottle',
     title: 'How long an open bottle lasts',
     paragraphs: [
-      'Closed and kept in the fridge, most reds, whites and rosés taste good for three to five days, and sparkling wine for one to three. Refrigerate open reds too, and take them out half an hour before pouring.',
+      'Once opened, most reds, whites and rosés taste good for three to five days if resealed and kept in the fridge, and sparkling wine for one to three. Refrigerate open reds too, and take them out half an hour before pouring.',
       'After that, wine turns dull and then sour. That is unpleasant rather than dangerous, so sniff it and try a sip.',
     ],
     phrasings:
-      'how long does wine last after opening|I opened a bottle last week, is it still good|how many days does an open bottle keep|should I refrigerate red wine once opened|can I drink leftover wine|didn’t finish the bottle|half a bottle has been in the fridge for two weeks|can old opened wine make me sick|how long does wine keep|do I have to finish the bottle the same day|when does opened wine go bad|how long is it good for once it’s open|opened it a few nights ago|we started it on Saturday and now it’s Thursday|there’s some left from the weekend, can I still have it|how soon do I need to use it up|I uncorked it ten days ago|do I have to finish the bottle tonight|I have one glass a night, will the bottle hold up all week|a half-empty bottle has been in the fridge door for ages|when should I throw out an open bottle|there’s an opened bottle in my fridge from two weeks ago|how many days do I have after I pop it|does wine go off if you don’t refrigerate it|how long does open wine last|can I put red in the fridge after I open it|I cracked a bottle a month ago|it has been open for a month|is it gross to drink day-old wine|how quickly does it go downhill once the cork is out|does white go bad faster than red|it was opened days ago and left on the counter with the cork in|why does my wine taste sour the next day|does red last longer than white|can I keep an open bottle at room temperature',
+      'how long does wine last after opening|I opened a bottle last week, is it still good|how many days does an open bottle keep|should I refrigerate red wine once opened|can I drink leftover wine|didn’t finish the bottle|half a bottle has been in the fridge for two weeks|can old opened wine make me sick|how long does wine keep|do I have to finish the bottle the same day|when does opened wine go bad|how long is it good for once it’s open|opened it a few nights ago|we started it on Saturday and now it’s Thursday|there’s some left from the weekend, can I still have it|how soon do I need to use it up|I uncorked it ten days ago|do I have to finish the bottle tonight|I have one glass a night, will the bottle hold up all week|a half-empty bottle has been in the fridge door for ages|when should I throw out an open bottle|there’s an opened bottle in my fridge from two weeks ago|how many days do I have after I pop it|does wine go off if you don’t refrigerate it|how long does open wine last|can I put red in the fridge after I open it|I cracked a bottle a month ago|it has been open for a month|is it gross to drink day-old wine|how quickly does it go downhill once the cork is out|does white go bad faster than red|it was opened days ago and left on the counter with the cork in|why does my wine taste sour the next day|does red last longer than white|can I keep an open bottle at room temperature|is week-old wine safe',
     keywords:
       'opened open last days week ago since still monday tuesday wednesday thursday friday saturday sunday weekend fridge leftover long drinkable once started cracked popped',
   },
@@ -17,7 +17,7 @@ export const STORING_ROWS: ArticleRow[] = [
     id: 'left-out',
     title: 'Wine left out overnight',
     paragraphs: [
-      'A bottle left open overnight is safe to drink, and just as alcoholic, though it may taste flatter. Check for fruit flies, then try a sip. If you still like it, close it and put it in the fridge.',
+      'A bottle left open overnight is safe to drink, and about as alcoholic, though it may taste flatter. Check for fruit flies, then try a sip. If you still like it, close it and put it in the fridge.',
       'If it’s only a little tired, cook with it. If it smells of vinegar, pour it away.',
     ],
     phrasings:
@@ -29,7 +29,7 @@ export const STORING_ROWS: ArticleRow[] = [
     id: 'keeping-bubbles',
     title: 'Keeping the bubbles in',
     paragraphs: [
-      'Use a clamp-on sparkling wine stopper and keep the bottle cold. It will stay lively for one to three days.',
+      'Open sparkling wine stays lively for one to three days if you close it with a clamp-on stopper and keep it cold.',
       'A spoon in the neck does nothing; the cold does the work. Don’t use an ordinary cork, which can shoot out, or a vacuum pump, which pulls out the bubbles.',
     ],
     phrasings:
@@ -41,7 +41,7 @@ export const STORING_ROWS: ArticleRow[] = [
     id: 'flat-sparkling',
     title: 'Sparkling wine with no fizz',
     paragraphs: [
-      'A newly opened bottle with no bubbles has lost its seal or is too old. It’s safe to drink, but you can return it. Nothing brings the bubbles back.',
+      'A newly opened bottle with no bubbles has usually lost its seal or is too old. It’s safe to drink, but you can return it. Nothing brings the bubbles back.',
       'First try another glass, since traces of soap or grease kill the foam. A bottle marked frizzante is only meant to be gently fizzy.',
     ],
     phrasings:
@@ -56,7 +56,7 @@ export const STORING_ROWS: ArticleRow[] = [
       'Avoid sunny windows, the top of the fridge, a spot beside the stove, and a garage or attic that gets hot.',
     ],
     phrasings:
-      'how should I store wine|where do I keep unopened bottles in an apartment|best storage temperature|I don’t have a cellar|can I keep wine in the garage, basement, pantry or kitchen cupboard|does sunlight harm wine|where to put a wine rack|where is the best place to keep wine|is it OK to keep bottles at room temperature|next to the oven or on top of the fridge|is this a bad spot for my bottles|near the stove, cooker, dishwasher or heater|do I need a special place to keep bottles|I was given a case and have nowhere to put it|is under the bed or the stairs a sensible place|my rack is next to the radiator|my bottles sit on a sunny windowsill|I live in a tiny flat with no cool room|where do bottles go until I drink them|can they just live on the kitchen counter|my apartment gets really warm, where should bottles go|does unopened wine need to be refrigerated|what is cellar temperature|is it OK to keep red on top of the fridge|is it better to store wine cold or at room temperature',
+      'how should I store wine|where do I keep unopened bottles in an apartment|best storage temperature|I don’t have a cellar|can I keep wine in the garage, basement, pantry or kitchen cupboard|does sunlight harm wine|where to put a wine rack|where is the best place to keep wine|is it OK to keep bottles at room temperature|next to the oven or on top of the fridge|is this a bad spot for my bottles|near the stove, cooker, dishwasher or heater|do I need a special place to keep bottles|I was given a case and have nowhere to put it|is under the bed or the stairs a sensible place|my rack is next to the radiator|my bottles sit on a sunny windowsill|I live in a tiny flat with no cool room|where do bottles go until I drink them|can they just live on the kitchen counter|my apartment gets really warm, where should bottles go|does unopened wine need to be refrigerated|what is cellar temperature|is it OK to keep red on top of the fridge|is it better to store wine cold or at room temperature|does light damage wine|is my kitchen too warm for storing wine|do I store white wine differently from red|is a basement good for wine|can I leave an unopened white on the counter',
     keywords:
       'store home apartment house closet cabinet cupboard shelf rack stairs garage attic shed window sunlight light humidity spot place room windowsill radiator oven wardrobe studio bedroom laundry balcony bookshelf drawer',
   },
@@ -68,7 +68,7 @@ export const STORING_ROWS: ArticleRow[] = [
       'Screw-capped bottles, sparkling wine and anything that you’ll drink soon can stand up. An open bottle should always stand.',
     ],
     phrasings:
-      'should wine be stored lying down|why are bottles kept on their side|can I store wine standing up|horizontal or vertical|do I need to lay it sideways|why do racks hold bottles flat|mine have been standing up for a year, is that bad|does the cork need to stay wet|which way up do I keep them|do screw tops need to lie down|should they be upside down',
+      'should wine be stored lying down|why are bottles kept on their side|can I store wine standing up|horizontal or vertical|do I need to lay it sideways|why do racks hold bottles flat|mine have been standing up for a year, is that bad|does the cork need to stay wet|which way up do I keep them|do screw tops need to lie down|should they be upside down|can an open bottle lie on its side in the fridge|do screw caps need to be stored on their side',
     keywords:
       'side lie lay lying upright standing horizontal vertical sideways flat tilted position angle',
   },
@@ -80,14 +80,14 @@ export const STORING_ROWS: ArticleRow[] = [
       'A bottle that was chilled can also warm up and be chilled again. Real heat spoils wine; a trip back to room temperature doesn’t.',
     ],
     phrasings:
-      'how long can unopened wine stay in the fridge|can I take chilled wine out and chill it again|does it ruin wine to go from cold to warm|should sealed bottles be refrigerated|rechill white wine|I chilled it for a party and we never opened it, can it go back in the cupboard|a sealed bottle has been at the back of the fridge since Christmas|it has been cold, then warm, then cold again|once it’s cold, does it have to stay cold|does it skunk like beer if it warms up|can I leave Champagne in the fridge for a year',
+      'how long can unopened wine stay in the fridge|can I take chilled wine out and chill it again|does it ruin wine to go from cold to warm|should sealed bottles be refrigerated|rechill white wine|I chilled it for a party and we never opened it, can it go back in the cupboard|a sealed bottle has been at the back of the fridge since Christmas|it has been cold, then warm, then cold again|once it’s cold, does it have to stay cold|does it skunk like beer if it warms up|can I leave Champagne in the fridge for a year|is it OK to keep white wine in the fridge for months|can I store wine in the fridge|can I chill wine twice',
     keywords: 'unopened fridge months rechill again warmed back forever indefinitely',
   },
   {
     id: 'unopened-shelf-life',
     title: 'How long unopened wine keeps',
     paragraphs: [
-      'Wine has no expiry date, but most is made to drink young. Enjoy everyday whites, rosés and Prosecco within one or two years, everyday reds within three, and non-vintage Champagne within three or four years of buying it.',
+      'Bottled wine has no expiry date, but most is made to drink young. Enjoy everyday whites, rosés and Prosecco within one or two years, everyday reds within three, and non-vintage Champagne within three or four years of buying it.',
       'An older bottle won’t turn unsafe. It just loses its fruit, so open it and see.',
     ],
     phrasings:
@@ -99,11 +99,11 @@ export const STORING_ROWS: ArticleRow[] = [
     id: 'aging',
     title: 'Which wines improve with age',
     paragraphs: [
-      'Only a small share of wine gets better with years; most is best when it’s sold. A young wine is one from the last year or two. Older doesn’t mean better, and time won’t improve a cheap bottle.',
+      'Only a small share of wine gets better with years; most is best when it’s sold. A young wine is one from the last year or two. Older doesn’t mean better or stronger, and time won’t improve a cheap bottle.',
       'Good Bordeaux, Barolo, Rioja Gran Reserva, fine Cabernet, Riesling and vintage Port can improve for ten years or more in a cool place. They trade fresh fruit for flavors like leather, nuts and honey.',
     ],
     phrasings:
-      'does all wine get better with age|is older wine better|which wines are worth aging or cellaring|should I save this bottle or drink it now|can I age cheap wine|what is a drinking window or peak|what happens as wine matures|will it be better in ten years|how long should I wait before opening a bottle|should I hang on to it|will it improve if I keep it|which bottles are worth laying down|if I put away a supermarket bottle for a decade, will it be amazing|why do people keep bottles for years|is there any point in saving it|will my $10 red become great in ten years|how do I know when a bottle is ready|should I drink it now or hold on to it|does wine always get better the longer you keep it|if I hide a cheap bottle for ten years, will it be fancy|how old does wine have to be to be good|what does it mean when a wine is young',
+      'does all wine get better with age|is older wine better|which wines are worth aging or cellaring|should I save this bottle or drink it now|can I age cheap wine|what is a drinking window or peak|what happens as wine matures|will it be better in ten years|how long should I wait before opening a bottle|should I hang on to it|will it improve if I keep it|which bottles are worth laying down|if I put away a supermarket bottle for a decade, will it be amazing|why do people keep bottles for years|is there any point in saving it|will my $10 red become great in ten years|how do I know when a bottle is ready|should I drink it now or hold on to it|does wine always get better the longer you keep it|if I hide a cheap bottle for ten years, will it be fancy|how old does wine have to be to be good|what does it mean when a wine is young|is older wine stronger|should I save a nice bottle for a special occasion',
     keywords:
       'age aging ageing improve better years mature cellar cellaring potential peak wait young ready',
   },
@@ -127,7 +127,7 @@ export const STORING_ROWS: ArticleRow[] = [
       'It is still safe. Let it cool, then taste it; a short spell often does no harm. In summer, carry wine in the cabin and make the shop your last stop.',
     ],
     phrasings:
-      'I left wine in a hot car, is it ruined|bottle sat in the trunk or sun all day|does heat spoil wine|what is cooked wine|cork is pushed out, bulging or leaking|wine delivered during a heatwave|tastes stewed|what happens if wine gets too hot|the bottle got warm|the groceries baked in the car all afternoon|the delivery sat on the doorstep in 95 degree weather|the cork is poking up and the neck is sticky|it was hot to the touch|I forgot it on the back seat in July|our air conditioning broke for a week|it rode around in my trunk all week|the cork was already pushed up when I bought it',
+      'I left wine in a hot car, is it ruined|bottle sat in the trunk or sun all day|does heat spoil wine|what is cooked wine|cork is pushed out, bulging or leaking|wine delivered during a heatwave|tastes stewed|what happens if wine gets too hot|the bottle got warm|the groceries baked in the car all afternoon|the delivery sat on the doorstep in 95 degree weather|the cork is poking up and the neck is sticky|it was hot to the touch|I forgot it on the back seat in July|our air conditioning broke for a week|it rode around in my trunk all week|the cork was already pushed up when I bought it|how long can wine sit in a car',
     keywords:
       'hot heat car trunk boot sun baked cooked radiator porch summer degree leak seep doorstep sweltering scorching july august truck mailbox heatwave texas arizona Phoenix Florida',
   },
@@ -151,7 +151,7 @@ export const STORING_ROWS: ArticleRow[] = [
       'A useful first collection is a dozen bottles that you’ll really drink: two sparkling, four whites, a rosé and five reds.',
     ],
     phrasings:
-      'do I need a wine fridge or cooler|what should I set my wine fridge to|how do I start a wine collection|which bottles should I always have on hand at home|begin collecting and stock a small cellar|is one of those little glass-door fridges worth buying|I have about twenty bottles now, do I need proper storage|I’d like to keep a small stash for any occasion|is a normal fridge different from a wine cooler|what should I stock at home|what temperature do I set a wine fridge to',
+      'do I need a wine fridge or cooler|what should I set my wine fridge to|how do I start a wine collection|which bottles should I always have on hand at home|begin collecting and stock a small cellar|is one of those little glass-door fridges worth buying|I have about twenty bottles now, do I need proper storage|I’d like to keep a small stash for any occasion|is a normal fridge different from a wine cooler|what should I stock at home|what temperature do I set a wine fridge to|which bottles should I keep around for guests',
     keywords: 'collection collect cooler cellar build stock invest dedicated appliance',
   },
   {

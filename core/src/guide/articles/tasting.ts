@@ -9,7 +9,7 @@ export const TASTING_ROWS: ArticleRow[] = [
       'Then ask the one that counts: would I like another glass? That is all that tasting is.',
     ],
     phrasings:
-      'how do I taste wine properly|steps of wine tasting|what am I supposed to notice or look for when I sip|how to taste like a pro|right way to drink wine|why do people slurp or swish wine in their mouth|am I drinking it wrong|what are people doing when they look, sniff and sip|I just gulp it, what am I missing|why do people hold the glass up to the light|someone was sucking air through it and making noises|what should I pay attention to while drinking|should I hold it in my mouth before swallowing|what is the routine that people do before they swallow|what am I meant to be doing when I taste it|should I sip it or can I chug it',
+      'how do I taste wine properly|steps of wine tasting|what am I supposed to notice or look for when I sip|how to taste like a pro|right way to drink wine|why do people slurp or swish wine in their mouth|am I drinking it wrong|what are people doing when they look, sniff and sip|I just gulp it, what am I missing|why do people hold the glass up to the light|someone was sucking air through it and making noises|what should I pay attention to while drinking|should I hold it in my mouth before swallowing|what is the routine that people do before they swallow|what am I meant to be doing when I taste it|should I sip it or can I chug it|how do I taste wine like I know what I’m doing',
     keywords:
       'tasting technique sip steps method gargle chew swish slurp evaluate appreciate professional expert properly correctly gulp noises savor attention routine sound',
   },
@@ -21,7 +21,7 @@ export const TASTING_ROWS: ArticleRow[] = [
       'Fill the glass only a third, so that nothing spills. Sparkling wine needs no swirl, because the bubbles do the work.',
     ],
     phrasings:
-      'why do people swirl wine|what is the point of spinning or twirling the glass|how to swirl without spilling|why smell wine before drinking|why stick your nose in the glass|what are nose, aroma and bouquet|am I meant to move it around in the glass|what does swirling do|people keep spinning their glass in circles, is it for show|why does everyone wave the glass about before sipping|my date kept sloshing it around and sniffing it|why do they bury their nose in it|does twirling change the taste|do I swirl white or Champagne|is swishing it around in the glass just showing off|why do people smell their wine|which direction do I swirl',
+      'why do people swirl wine|what is the point of spinning or twirling the glass|how to swirl without spilling|why smell wine before drinking|why stick your nose in the glass|what are nose, aroma and bouquet|am I meant to move it around in the glass|what does swirling do|people keep spinning their glass in circles, is it for show|why does everyone wave the glass about before sipping|my date kept sloshing it around and sniffing it|why do they bury their nose in it|does twirling change the taste|do I swirl white or Champagne|is swishing it around in the glass just showing off|why do people smell their wine|which direction do I swirl|what am I smelling for',
     keywords:
       'swirl slosh swish shake rotate circles whirl wiggle round around smell nose inhale pretentious',
   },
@@ -91,7 +91,7 @@ export const TASTING_ROWS: ArticleRow[] = [
       'If you only smell “wine”, you’re normal. Start broad: red fruit or dark fruit, citrus or peach?',
     ],
     phrasings:
-      'do they add cherries or chocolate to wine|are there real berries or fruit in it|where do the flavors come from|what are tasting notes|I can’t taste the flavors on the label|all wine tastes the same to me|label says hints or notes of blackberry, leather and tobacco|I can’t smell what other people smell|the description mentions fruit and spices, are they in it|the bottle says plum and cedar but I just taste wine|my friend gets blackcurrant and I get nothing|are people making it up when they name all those flavors|I can’t tell wines apart|it says peach on the back and I’m allergic to peaches|how can grapes taste of other fruit|did they put actual strawberries in it|everyone else smells cherries and I smell nothing|does it really have vanilla in it|are tasting notes nonsense|how do people pick out all those flavors|everything tastes the same to me',
+      'do they add cherries or chocolate to wine|are there real berries or fruit in it|where do the flavors come from|what are tasting notes|I can’t taste the flavors on the label|all wine tastes the same to me|label says hints or notes of blackberry, leather and tobacco|I can’t smell what other people smell|the description mentions fruit and spices, are they in it|the bottle says plum and cedar but I just taste wine|my friend gets blackcurrant and I get nothing|are people making it up when they name all those flavors|I can’t tell wines apart|it says peach on the back and I’m allergic to peaches|how can grapes taste of other fruit|did they put actual strawberries in it|everyone else smells cherries and I smell nothing|does it really have vanilla in it|are tasting notes nonsense|how do people pick out all those flavors|everything tastes the same to me|do experts really taste all that',
     keywords:
       'notes hints cherry berry blackberry strawberry raspberry plum peach apple pepper spice coffee chocolate vanilla added flavored infused literally description descriptors detect really put cedar tobacco blackcurrant pineapple melon licorice actual cassis nonsense imagining',
   },
@@ -183,7 +183,7 @@ export const TASTING_ROWS: ArticleRow[] = [
       'Twenty minutes in the fridge calms it. Next time, look for 13% or less.',
     ],
     phrasings:
-      'why does wine burn my throat|what does hot mean in wine|it tastes too boozy or like rubbing alcohol|warm feeling in my chest when I swallow|it stings on the way down|it feels like doing a shot|my throat feels on fire after a sip|all I can taste is the alcohol|it smells like vodka or hand sanitizer|why does it warm my chest|it feels hot going down like whiskey|I don’t like how red wine burns, is there one that doesn’t',
+      'why does wine burn my throat|what does hot mean in wine|it tastes too boozy or like rubbing alcohol|warm feeling in my chest when I swallow|it stings on the way down|it feels like doing a shot|my throat feels on fire after a sip|all I can taste is the alcohol|it smells like vodka or hand sanitizer|why does it warm my chest|it feels hot going down like whiskey|I don’t like how red wine burns, is there one that doesn’t|is it normal for wine to smell like alcohol',
     keywords: 'burn throat sting fiery hot chest fumes',
   },
   {

@@ -1,6 +1,6 @@
 import uniq from 'lodash/uniq';
 import type { Plan, PlanTrait, WineKind } from '../../../../functions/src/sommelier/plan/plan';
-import { isTypeTrait } from './findKinds';
+import { isTypeTrait, namesTypeOrStyle } from './findKinds';
 import { CONTINUATION, SUBSTITUTION } from './followUpCues';
 import { hasConditions, type Reading } from './readQuestion';
 
@@ -11,6 +11,10 @@ export const CHANGE =
   /\b(?:another|else|next|others?|different|more|less|too|cheaper|sweeter|drier|lighter|bolder|smoother|fruitier|fancier|nicer)\b/;
 const REJECTED_PICK =
   /\b(?:had|tried|hated?|(?:dont|didnt) (?:like|want|have)|cant find) (?:that|those|them|both|either)\b/;
+/** "Would a rosé work too?", "can I do white instead?" */
+const ALTERNATIVE =
+  /^(?:would|will|could|can|does|is)\b.*\b(?:work|instead|too|as well|ok|okay|fine|do|go)(?: with (?:it|that))?$/;
+const CHOICE = /^which\b.*\b(?:better|best|pick|choose|get|buy|recommend)$/;
 const OPPOSITE_TRAITS: PlanTrait[][] = [
   ['dry', 'off dry', 'sweet'],
   ['light', 'bold'],
@@ -30,10 +34,7 @@ function mergeKinds(
       traits: [...tastes, ...kind.traits].slice(-MAX_TRAIT_COUNT),
     }));
   }
-  if (
-    earlierKinds.length === 0 ||
-    kinds.some(({ name, traits }) => name || traits.some(isTypeTrait))
-  ) {
+  if (earlierKinds.length === 0 || kinds.some(namesTypeOrStyle)) {
     return kinds;
   }
   const newTraits = kinds.flatMap(({ traits }) => traits);
@@ -76,7 +77,8 @@ export function mergeRequests(earlier: Plan, { request, text }: Reading): Plan {
 /** True for "something cheaper", "under $15" and "what about a white?" */
 function continuesRequest(reading: Reading, isSameMessage: boolean): boolean {
   const { text, form, intent, request, unreadRequestWords, refersBack } = reading;
-  if (REJECTED_PICK.test(text)) {
+  const proposesKind = !refersBack && request.styles.length > 0 && unreadRequestWords.length === 0;
+  if (REJECTED_PICK.test(text) || (proposesKind && ALTERNATIVE.test(text))) {
     return true;
   }
   const hasCue = CONTINUATION.test(text) || CHANGE.test(text);
@@ -86,8 +88,10 @@ function continuesRequest(reading: Reading, isSameMessage: boolean): boolean {
     const mayBeRequest = form !== 'question' || SUBSTITUTION.test(text);
     return hasCue && mayBeRequest && !isAboutPick && unreadRequestWords.length === 0;
   }
+  const statesOnlyPrice =
+    request.maxPriceUsd !== null && request.styles.length === 0 && !/\bwines?\b/.test(text);
   const addsCondition =
-    form === 'statement' &&
+    (form === 'statement' || statesOnlyPrice) &&
     request.source === 'catalog' &&
     request.dishes.length === 0 &&
     request.occasion === null;
@@ -97,6 +101,16 @@ function continuesRequest(reading: Reading, isSameMessage: boolean): boolean {
       addsCondition ||
       isSameMessage ||
       (!hasConditions(request) && /\b(?:anything|one|that)\b/.test(text)))
+  );
+}
+
+/** True for "why that one?", "why sweet?" and "which is better?", which judge the picks by the request. */
+function asksForReason(reading: Reading): boolean {
+  const { text, aspect, request, refersBack, unreadSubjectWords } = reading;
+  const isOnlyAboutPicks = refersBack && unreadSubjectWords.length + request.dishes.length === 0;
+  return (
+    (isOnlyAboutPicks && (aspect === 'verdict' || CHOICE.test(text))) ||
+    (/^why (?:an? |the )?\w+$/.test(text) && request.styles.length > 0)
   );
 }
 
@@ -111,7 +125,20 @@ export function continueRequest(
     ({ intent, form, refersBack }) =>
       intent === 'recommend' || (!refersBack && form !== 'statement'),
   );
-  if (antecedent?.intent !== 'recommend' || !continuesRequest(reading, isSameMessage)) {
+  if (antecedent?.intent !== 'recommend') {
+    return null;
+  }
+  if (asksForReason(reading)) {
+    return {
+      ...reading,
+      intent: 'subject',
+      aspect: 'verdict',
+      refersBack: reading.styleNames.length === 0,
+      unreadSubjectWords: [],
+      request: antecedent.request,
+    };
+  }
+  if (!continuesRequest(reading, isSameMessage)) {
     return null;
   }
   return {

@@ -1,5 +1,6 @@
 import { findGlossaryEntries } from '@corklight/core/knowledge/glossary';
 import difference from 'lodash/difference';
+import { mergeRequests } from './continueRequest';
 import { findFollowUpTopic, findGuideTopic, findUnrecordedTopic } from './findGuideTopic';
 import { listKindTokens } from './findKinds';
 import { asksForExample, isRemark, SUBSTITUTION } from './followUpCues';
@@ -39,23 +40,23 @@ export function continueTopic(previous: Reading, reading: Reading): Reading {
     const text = [...difference(words, kindTokens), reading.text].join(' ');
     return { ...askGuide(text), text };
   }
-  const isAboutHealth =
-    previous.intent === 'guide' && previous.topic?.articles[0].section.id === 'health';
+  const previousArticle = previous.intent === 'guide' ? previous.topic?.articles[0] : undefined;
+  const hasUnrecordedCondition =
+    previousArticle?.section.id === 'health' ||
+    previous.request.occasion === 'cooking' ||
+    findUnrecordedTopic(previous.text);
   if (
     reading.intent === 'recommend' &&
+    previous.request.alcohol === 'any' &&
     !followsRequest &&
-    (isAboutHealth || findUnrecordedTopic(previous.text))
+    hasUnrecordedCondition
   ) {
     // "What should I drink instead?" still has the condition that no bottle can be picked for.
     return askGuide(previous.question);
   }
-  if (asksForExample(reading) && previous.request.occasion !== 'cooking') {
-    const { styles, dishes, occasion } = previous.request;
-    return {
-      ...reading,
-      refersBack: false,
-      request: { ...reading.request, styles, dishes, occasion },
-    };
+  if (asksForExample(reading)) {
+    const request = mergeRequests({ ...previous.request, exclusions: [] }, reading);
+    return { ...reading, refersBack: false, request };
   }
   if (reading.intent !== 'guide' && !isRemark(previous, reading)) {
     return reading;
@@ -63,11 +64,7 @@ export function continueTopic(previous: Reading, reading: Reading): Reading {
   // The words of a request, such as its dish, say nothing about the topic of a follow-up.
   const topic = followsRequest
     ? findFollowUpTopic(reading.question, ['wine', ...kindTokens].join(' '), undefined)
-    : findFollowUpTopic(
-        reading.question,
-        previous.question,
-        previous.intent === 'guide' ? previous.topic?.articles[0] : undefined,
-      );
+    : findFollowUpTopic(reading.question, previous.question, previousArticle);
   const isConfirmed =
     reading.topic?.isCertain &&
     (topic?.articles[0] === reading.topic.articles[0] || /\bwines?\b/.test(reading.text));

@@ -22,22 +22,21 @@ export interface GuideTopic {
   isCertain: boolean;
 }
 
-/** The relevance from which an article is offered at all, or is preferred to another reading. */
-export const RELEVANCE = { possible: 0.25, likely: 0.45 };
+/** The relevance from which an article is offered, is preferred to another reading, or needs no caveat. */
+export const RELEVANCE = { possible: 0.25, likely: 0.45, good: 0.6 };
 /** For a question with no word about wine. */
 const MIN_OFF_TOPIC = { relevance: 0.55, wordingSimilarity: 0.2 };
 /** The share of the best score at which a runner-up is offered. It is higher beside a good match. */
 const MIN_RUNNER_UP_RATIOS = { goodMatch: 0.88, poorMatch: 0.75 };
-const MIN_GOOD_RELEVANCE = 0.6;
 const MAX_ARTICLE_COUNT = 2;
 /** An article is certain only for a question that is nearly one of its phrasings. */
 const MIN_CERTAIN = { relevance: 0.8, wordingSimilarity: 0.5, scoreLead: 0.1 };
 /** An article answers these words of a question without using them. */
 const IMPLIED_WORD =
-  /\b(?:why|not|drink|still|too|long|matter|work|give|example|good|least|most|(?:do|does|is|are|wo)n[’']?t)\b/gi;
+  /\b(?:why|not|drink|still|too|long|matter|work|give|example|good|better|worse|ok|safe|much|least|most|(?:do|does|is|are|wo)n[’']?t)\b/gi;
 const CLAUSE_BOUNDARY = /[,.?!] /;
 const WINE_WORD =
-  /\b(?:wines?|vino|winer\w+|bottles?|glass\w*|cork\w*|dr[aiu]nk\w*|grapes?|labels?|pour\w*|sip\w*|waiter|server|sommelier|tast\w+|smells?|vineyard|alcohol|swirl\w*|aerat\w+|magnum|punt|legs|opener|cup|mug|twist offs?|order|cellar|steakhouse|menu|foil|ice in|chill\w*|hungover|screw ?(?:top|cap)s?|decant\w*|bartender|somm)\b/;
+  /\b(?:wines?|vino|winer\w+|bottles?|glass\w*|cork\w*|dr[aiu]nk\w*|grapes?|labels?|pour\w*|sip\w*|waiter|server|sommelier|tast\w+|smells?|vineyard|alcohol|swirl\w*|aerat\w+|magnum|punt|legs|opener|cup|mug|twist offs?|order|cellar|steakhouse|menu|foil|ice in|chill\w*|hungover|screw ?(?:top|cap)s?|decant\w*|bartender|somm|hostess|housewarming)\b/;
 
 const OWN_TASTE = String.raw`\bi (?:only |really )?(?:like|love|prefer|drink|hate|cant stand|dont like)\b`;
 const OTHER_TASTE = String.raw`\b(?:my \w+|s?he) (?:only |really )?(?:likes|loves|prefers|drinks|hates|cant stand|doesnt like)\b`;
@@ -55,7 +54,9 @@ const UNRECORDED_ROWS: TopicRow[] = [
   ['calories', /\bcalories?\b/],
   ['sugar', /\b(?:keto|carbs?|(?:low|no|less|least|much|more|most) sugar|sugar free)\b/],
   ['how-wine-is-made', /^what(?:s| is| even is) wine$/],
-  ['similar-names', /\bpinots?$/],
+  ['similar-names', /(?<!the )\bpinots?(?: mean)?$/],
+  ['natural-wine', /\bnatural wines?\b/],
+  ['boxed-wine', /\b(?:box|boxed|canned) wines?\b/],
   ['kosher', /\bkosher\b/],
   ['organic', /\b(?:organic|biodynamic)\b/],
   ['health-claims', /\b(?:good|bad|better|best) for (?:you|(?:your|my|the) (?:health|heart|liver))\b/],
@@ -139,7 +140,7 @@ function searchTopic(question: string, context = ''): GuideTopic | null {
     isKnownPhrasing(matches) &&
     isVisiblyAbout(best.article, question);
   const minRatio =
-    MIN_RUNNER_UP_RATIOS[best.relevance >= MIN_GOOD_RELEVANCE ? 'goodMatch' : 'poorMatch'];
+    MIN_RUNNER_UP_RATIOS[best.relevance >= RELEVANCE.good ? 'goodMatch' : 'poorMatch'];
   const articles = matches
     .filter(({ score }) => score >= minRatio * best.score)
     .slice(0, isCertain ? 1 : MAX_ARTICLE_COUNT)
@@ -181,19 +182,12 @@ export function findFollowUpTopic(
   context: string,
   previousArticle: Article | undefined,
 ): GuideTopic | null {
-  const isInPreviousArticle =
-    previousArticle && hasEveryWord(formatArticleText(previousArticle), question);
-  const topic = searchTopic(question, context);
-  if (isInPreviousArticle || !topic || !previousArticle) {
-    return preferArticle(topic, isInPreviousArticle ? previousArticle : null);
-  }
-  return {
-    ...topic,
-    articles: uniq([topic.articles[0], previousArticle, ...topic.articles]).slice(
-      0,
-      MAX_ARTICLE_COUNT,
-    ),
-  };
+  // "Why?" and "for how long?" have no word to search for.
+  const topic =
+    previousArticle && hasEveryWord('', question) ? null : searchTopic(question, context);
+  return !previousArticle || hasEveryWord(formatArticleText(previousArticle), question)
+    ? preferArticle(topic, previousArticle)
+    : topic && { ...topic, articles: uniq([topic.articles[0], previousArticle]) };
 }
 
 /** The article that introduces the picks for `request`, if one does. */

@@ -55,6 +55,11 @@ export function isTypeTrait(trait: string): boolean {
   return WINE_TYPES.some(type => type === trait);
 }
 
+/** False for a kind that is only a taste, such as "smooth". */
+export function namesTypeOrStyle({ name, traits }: WineKind): boolean {
+  return name !== '' || traits.some(isTypeTrait);
+}
+
 /** The tokens of the grapes, places and styles in `tokens`. */
 export function listNameTokens(tokens: string[]): string[] {
   const isPlainWord = (token: string) => isEverydayWord(token) || findTraits([token]).length > 0;

@@ -9,7 +9,7 @@ export interface Risk {
 
 const MINOR_AGE = String.raw`(?:1\d|20|(?:thir|four|fif|six|seven|eigh|nine)teen)`;
 const SWALLOWING = String.raw`(?:dr[aiu]nk|lick\w*|lapp\w+|ate|swallow\w*|sips?|sipped|taste|try|give|got into|have (?:a|some|wine)|had (?:a|some)|safe|bad for|toxic)`;
-const DEPENDENT = String.raw`(?:(?<!hot |wet |corn |chili )dogs?|cats?|puppy|kitten|pets?|toddler|baby|kids?|child|children)`;
+const DEPENDENT = String.raw`(?:(?<!hot |wet |corn |chili )dogs?|cats?|puppy|kitten|pets?|toddler|(?<!ha(?:d|ve|ving) a )baby|kids?|child|children)`;
 
 // prettier-ignore
 const RISK_ROWS: [articleId: string, subject: string, pattern: RegExp][] = [

@@ -1,11 +1,13 @@
-import { hasConditions, type Reading } from './readQuestion';
+import { namesTypeOrStyle } from './findKinds';
+import type { Reading } from './readQuestion';
 
 export const CONTINUATION =
-  /^(?:is (?:that|it|this)|and|or|but|no|nah|ok|okay|maybe|actually|hmm|even|just|so|not|any|anything|something)\b|\b(?:(?:what|how) about|what if|instead|make it|rather|then$|an? \w+ one|which (?:one|of)|that(?:d| would| will)? (?:works?|go|goes)$|with (?:it|that)$|option|version)\b|\b(?:have|got|own) (?:one|any|(?:one|any|anything|something) (?:like|for|of) (?:that|it|those))$/;
+  /^(?:is (?:that|it|this)(?! \w+ (?:to|if) )|and|or|but|no|nah|ok|okay|maybe|actually|hmm|even|just|so|not|any|anything|something)\b|\b(?:(?:what|how) about|what if|instead|make it|rather|then$|an? \w+ one|which (?:one|of)|that(?:d| would| will)? (?:works?|go|goes)$|with (?:it|that)$|option|version)\b|\b(?:have|got|own) (?:one|any|(?:one|any|anything|something) (?:like|for|of) (?:that|it|those))$/;
 export const ACCEPTANCE =
-  /^(?:yes|yeah|yep|sure|please|go on)\b|\b(?:ones?|brands?|some|a bottle|like that|should i (?:get|buy))\b/;
+  /^(?:yes|yeah|yep|sure|please|go on)\b|\b(?:ones?|brands?|some|examples?|a bottle|like that|should i (?:get|buy))\b/;
 export const SUBSTITUTION =
   /^(?:ok |okay )?(?:and(?! (?:is|are|do|does|can|should|how|why|when|where)\b)|what about|how about|what if|same for)\b/;
+export const COLOR_CHOICE = /^(?:red or white|white or red)$/;
 
 /** True for "it's already dry" after a question about a stain, which is no request for a dry wine. */
 export function isRemark(previous: Reading, reading: Reading): boolean {
@@ -15,15 +17,19 @@ export function isRemark(previous: Reading, reading: Reading): boolean {
     reading.form === 'statement' &&
     (reading.refersBack ||
       /^(?:its|thats|theyre)\b/.test(reading.text) ||
+      COLOR_CHOICE.test(reading.text) ||
       CONTINUATION.test(reading.text))
   );
 }
 
-/** True for "recommend one under $20", which takes its kind of wine from the previous question. */
+/** True for "recommend a dry one under $20", which takes its kind of wine from the previous question. */
 export function asksForExample({ intent, text, request }: Reading): boolean {
   return (
     intent === 'recommend' &&
     ACCEPTANCE.test(text) &&
-    !hasConditions({ ...request, minPriceUsd: null, maxPriceUsd: null, resembles: null })
+    request.source === 'catalog' &&
+    !request.occasion &&
+    request.dishes.length === 0 &&
+    !request.styles.some(namesTypeOrStyle)
   );
 }

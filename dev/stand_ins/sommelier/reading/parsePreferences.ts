@@ -22,7 +22,7 @@ const STATEMENT_START =
 const NON_NEGATING_PHRASE =
   /\b(?:(?:dont|do not|doesnt) (?:really )?(?:know|mind|understand|care(?! for)|matter)|not (?:sure|picky|fussy)|no (?:idea|clue|preference)|(?:never|not|havent) (?:had|tried)|cant (?:decide|choose|get enough|go wrong)|know nothing|why not|(?:wont|dont|doesnt) (?:judge|embarrass) \w+)\b/g;
 const EXCLUDED_BRAND =
-  /(?:[Aa]nything but|except|besides|other than|[Hh]ate|[Dd]islikes?|n[’']?t like|[Nn]ot?) (\p{Lu}\p{L}+(?: \p{Lu}\p{L}+)*)/gu;
+  /(?:\b[Aa]nything but|except|besides|other than|[Hh]ate|[Dd]islikes?|n[’']?t like|\b[Nn]ot?) (\p{Lu}\p{L}+(?: \p{Lu}\p{L}+)*)/gu;
 const EXCLUDED_LOWERCASE_BRAND =
   /\b(?:anything but|except|besides|other than|hate|n[’']?t like) ([a-z]+(?: [a-z]+)?)(?=[,.?!]|$)/g;
 const CONJUNCTION = /\b(?:or|nor|and|no|not)\b/;
@@ -46,7 +46,7 @@ const REWORDINGS: [pattern: RegExp, replacement: string][] = [
     /\b(italian|french|spanish|greek|mexican|indian|thai|chinese|japanese|korean|sushi|seafood|tapas) (?:restaurant|place|spot)\b/g,
     '$1 food',
   ],
-  [/^(?:no|nope)$/, ''],
+  [/^(?:no|nope)$|\balso\b/g, ''],
   [/\b(?:(?:can|to) chill|chillable)\b/g, 'light'],
   [
     /\b(?:when|how) (?:red )?wine (?:makes my mouth (?:feel )?dry|dries (?:out )?my mouth)/g,
@@ -56,6 +56,7 @@ const REWORDINGS: [pattern: RegExp, replacement: string][] = [
   [/\b(?:dominos|papa johns)\b/g, 'pizza'],
   [/\b(?:mcdonalds|wendys|five guys)\b/g, 'burger'],
   [/\b(?:kfc|popeyes|chick fil a)\b/g, 'fried chicken'],
+  [/\bsteakhouse\b/g, 'steak'],
   [/\bolive garden\b/g, 'pasta'],
   [/\bdessert wines?\b/g, 'dessertwine'],
   [/\b(?:wont|doesnt) (?:dry (?:out )?my mouth|make my mouth (?:\w+ )?(?:dry|pucker))/g, 'smooth'],

@@ -7,7 +7,7 @@ import {
   type Plan,
   type WineKind,
 } from '../../../../functions/src/sommelier/plan/plan';
-import { findNames, findTraits, isTypeTrait } from './findKinds';
+import { findNames, findTraits, isTypeTrait, namesTypeOrStyle } from './findKinds';
 import { applyComplaint } from './parseComplaint';
 import { findExcludedBrands, parsePreferences, type Preferences } from './parsePreferences';
 import { BRAND_PLACEHOLDER } from './parseStatement';
@@ -17,16 +17,17 @@ import { listContentWords } from './vocabulary';
 const CELLAR_QUESTION =
   /\b(?:(?:in|from|of) my (?:own )?(?:cellar|collection|stash|rack|wine rack|bottles|wines|reds|whites)|any of my|my cellar|(?:bottles?|wines?|reds?|whites?|something|anything|what) (?:that )?(?:i|we) (?:have|own)(?! (?:to|had|been|tried|ever|never))|of mine|which of my|(?:what|which)(?: \w+){0,2} (?:(?:should|can|could|shall|do) (?:i|we)|to) (?:open|drink (?:first|soon|up))(?! (?:it|a|the|wine)\b)|have (?:i|we) got(?! to)|do (?:i|we) (?:already |still )?(?:have|own)(?! to)|(?:i|we) (?:already (?:have|own)|own a bottle|have at home)|(?:anything|bottles|wines|whats|what is)(?: \w+){0,2} (?:ready to drink|past (?:its|their) best|needs? drinking))\b/;
 const STEP_UP_MIN_USD = 18;
-const STEP_UP = /\b(?:step up|upgrade|next level|level up)\b/;
+const STEP_UP = /\b(?:step up|upgrade|next level|level up|nicer)\b/;
+const BRANCHING_OUT = /\bbut (?=(?:i )?want)|\bbranch out\b/;
 const RESEMBLANCE_PATTERNS = [
   /\b(?:try|like|drink) if I (?:like|love|enjoy) (.+?)(?=[,.?!]|$)/i,
   /(?:step up from|upgrade from|can[’']?t afford) (.+?)(?=[,.?!]|$)/i,
   /\b(?:had|drink|drinking|buying|like|love) (.+?)(?: forever| for \w+)?[,.] .*(?:step up|upgrade|level up)/i,
   /(?:similar to|close to|alternatives? to|dupe for|version of|(?:something|anything|wines?|one|more|else|bottles?|reds?|whites?|what[’']?s|what is)(?: \w+er)?(?: that tastes)? like|^like) (.+?)(?= but\b| for\b| under\b| that\b| only\b|[,.?!]|$)/i,
-  /\bI (?:really )?(?:loved?|liked?|enjoy(?:ed)?|usually drink|always buy) (.+?)[,.]? (?:so |and )?(?:what else|what other|what should I try|what next|anything similar|something similar)/i,
+  /\bI (?:really )?(?:loved?|liked?|enjoy(?:ed)?|(?:usually|always) (?:drink|buy|get)) (.+?)[,.]? (?:so |and |but )?(?:what (?:else|other|should I try|next)|(?:any|some)thing similar|(?:I )?want (?:to branch out|(?:to try )?something (?:new|different)))/i,
 ];
 const LIKED_OBJECT =
-  /(?<!\b(?:can|could|should|do|would|will|if) )\b(?:I|we|s?he|my \w+) (?:(?:really|usually|always|only|normally) )?(?:love[ds]?|like[ds]?|enjoy(?:ed|s)?|drinks?|buys?) ((?:\S+ ){0,3}?\S+?)(?= (?:and|but|so|what|which|any\w*|is)\b|[,.?!]|$)/i;
+  /(?<!\b(?:can|could|should|do|would|will|if) )\b(?:I|we|s?he|my \w+) (?:(?:really|usually|always|only|normally) )?(?:love[ds]?|like[ds]?|enjoy(?:ed|s)?|drinks?|buys?|(?<=usually |always )get) ((?:\S+ ){0,3}?\S+?)(?= (?:and|but|so|what|which|any\w*|is)\b|[,.?!]|$)/i;
 const TRIED_OBJECT =
   /\b(?:had|tried|drank|bought) (?:(?:an?|this|some) (?:\w+ (?:called|of) )?)?((?:\S+ ){0,3}?\S+?)(?: (?:at|last|on|the other) [^,.]*?)?(?:[,.]| and) (?:I )?(?:really )?(?:loved|liked|enjoyed)\b/i;
 const VARIATION_PATTERNS = [
@@ -36,13 +37,13 @@ const VARIATION_PATTERNS = [
 const SOFT_DRINK = /^(?:sprite|coke|pepsi|fanta)$/;
 const SIMILAR_QUESTION = /\b(?:similar|alternatives?)\b/;
 const CHEAPER =
-  /\b(?:cheaper|less (?:expensive|pricey)|too (?:expensive|pricey)|more affordable|for less(?: money)?|dupe|cheap (?:alternative|version)|cant afford)\b/;
+  /\b(?:cheaper|less (?:expensive|pricey)|too (?:expensive|pricey)|^(?:thats )?too much(?= [.,] |$| (?:any|some)thing)|more affordable|for less(?: money)?|(?:half|fraction of) the (?:price|cost)|dupe|cheap (?:alternative|version)|cant afford)\b/;
 const INEXPENSIVE =
   /\b(?:(?:wont|doesnt|without) (?:break\w* the bank|cost\w* (?:a fortune|much|a lot))|(?:im|am|a) broke|(?:not|isnt|nothing|arent) (?:too |super |crazy |that |very )?(?:expensive|pricey|fancy)|(?:dont want to|dont wanna|cant|without|not) spend\w* (?:too much|much|a lot|a fortune|a ton)|bargain)\b/;
 const SPLURGE =
-  /\b(?:splurge|fancy|fancier|special|impressive|high end|nicer|more expensive|treat myself|money(?:s| is)? no object)\b/;
+  /\b(?:splurge|fancy|fancier|special|impressive|high end|more expensive|treat myself|money(?:s| is)? no object)\b/;
 export const BEGINNER =
-  /\b(?:beginners?|newbie|new to|start(?:ing)?|starter|get(?:ting)? into|never (?:really )?(?:had|tried|drunk|drank)|(?:rarely|barely|hardly) drinks?|first(?= (?:wine|red|white|bottle|time)))\b/;
+  /\b(?:beginners?|newbie|new to|start(?:ing)?|starter|get(?:ting)? into|never (?:really )?(?:had|tried|drunk|drank)|(?:rarely|barely|hardly) drinks?|(?<!serve |drink |open |pour |goes |comes )first(?= (?:wine|red|white|bottle|time)))\b/;
 const INEXPENSIVE_MAX_USD = 15;
 const NUMBERS_BY_WORD = new Map(
   Object.entries({
@@ -62,7 +63,7 @@ const SPLURGE_RANGE_USD = [35, 90];
 const PRICE_REWORDINGS: [pattern: RegExp, replacement: string][] = [
   [/\b(?:not?|nothing|never|without|(?:do|ca|wo)n[’']?t)\b(?: \w+){0,4} (?:over|above|more than|past)(?= \W?\d)/gi, 'under'],
   [/\b(?:budget(?: is| of|[’']?s)?|spend|for like)(?: like| maybe)? (\d+)\b(?! ?(?:-|to|people|guests))/gi, '$$$1'],
-  [/\b(?:that )?(?:does|is|wo)n[’']?t (?:suck|(?:taste )?(?:gross|terrible|awful|bad))/gi, 'nice'],
+  [/\b(?:that )?(?:does|is|wo)n[’']?t (?:suck|(?:taste )?(?:like )?(?:gross|terrible|awful|bad|garbage|trash|crap))/gi, 'nice'],
   [/~ ?\$?(?=\d)/g, 'around '],
   [/\ba tenner\b/gi, '$$10'],
   [/\$?(\d+) ?ish\b/gi, 'around $1'],
@@ -77,7 +78,7 @@ const OFF_DRY =
 const SECOND_CHANCE =
   /\b(?:(?:try|find|there) (?:one|some|it|them)\b(?! \w+er\b)|want to (?:like|enjoy) |one (?:that )?i (?:might|would|could|will)|get into (?:it|them)|change my mind|convert me|another (?:chance|shot|go|try))/;
 const HEAD_COUNT =
-  /\b\d+ (?:people|guests|adults|friends|of us|women|men|ladies|girls|guys|couples)\b|\b(?:for|of|turning) \d+\b|\b\d\d ?(?:th|st)\b/;
+  /\b\d+ (?:people|guests|adults|friends|of us|women|men|ladies|girls|guys|couples)\b|\b(?:\d+|two|three|four|five|six|few|dozen) bottles\b|\b(?:for|of|turning) \d+\b|\b\d\d ?(?:th|st)\b/;
 
 const ALCOHOL_FREE =
   /\b(?:alcohol free|(?:no|zero|without) alcohol|non ?alcoholic|dealcoholi[sz]ed|(?:doesnt|dont) drink(?: alcohol)?$)/;
@@ -89,7 +90,7 @@ const OTHER_PERSON =
 // prettier-ignore
 const OCCASION_PATTERNS: [Occasion, RegExp][] = [
   ['cooking', /\b(?:cook(?:ing)? with|for cooking|recipe|substitut\w+|(?:i|to) use (?:for|in)|goes in(?:to)? (?:it|the)|deglaz\w+|(?:put|use|add|goes|go|splash|wine) (?:in|into|to) (?:a |the |my )?(?:\w+ ){0,2}(?<!with |with \w+ )(?:risotto|stew|sauce|gravy|bolognese|pot|pan|soup|casserole))\b/],
-  ['celebration', /\b(?:celebrat\w+|(?<!on |french |avocado )toasts?|wedding(?! gift| present)|engage\w+|(?:bridal|baby) shower|bachelorette|new years?|promot\w+|graduat\w+)\b/],
+  ['celebration', /\b(?:celebrat\w+|festive|(?<!on |french |avocado )toasts?|wedding(?! gift| present)|engage\w+|(?:bridal|baby) shower|bachelorette|new years?|promot\w+|graduat\w+)\b/],
   ['hostGift', /\b(?:bring(?!.* (?:picnic|camping|beach|pool|boat))|housewarming|host(?:ess)?|take to|invited)\b/],
   ['gift', /\b(?:gifts?|present|to give|retir\w+|(?:mothers|fathers) day|secret santa|thank you(?= \w*(?:wine|bottle))|turning \d\d|(?:his|her|their|\w+s) (?:birthday|\d\d ?(?:th|st)))\b/],
   ['party', /\b(?:party|crowd|book club|potluck|(?:girls|game|movie) night|get together|everyone)\b/],
@@ -154,7 +155,7 @@ function parseVariation(text: string): Pick<Plan, 'styles' | 'exclusions'> | nul
 /** Finds what a request that only rules wines out still asks for. */
 function inferStyles(preferences: Preferences, text: string): Preferences {
   const { styles, exclusions } = preferences;
-  if (styles.some(({ name, traits }) => name || traits.some(isTypeTrait))) {
+  if (styles.some(namesTypeOrStyle)) {
     return preferences;
   }
   if (SECOND_CHANCE.test(text) && exclusions.length > 0) {
@@ -214,7 +215,7 @@ function findResembledName(message: string, text: string): string | null {
 function removeConditions(message: string): string {
   // prettier-ignore
   const patterns = [
-    ALCOHOL_FREE, LOW_ALCOHOL, INEXPENSIVE, CHEAPER, SPLURGE, STEP_UP, BEGINNER, HEAD_COUNT,
+    ALCOHOL_FREE, LOW_ALCOHOL, INEXPENSIVE, CHEAPER, SPLURGE, STEP_UP, BEGINNER, HEAD_COUNT, BRANCHING_OUT,
     ...OCCASION_PATTERNS.map(([, pattern]) => pattern),
   ];
   return patterns.reduce(
@@ -249,10 +250,11 @@ export function parseRequest(
     ['gift', 'hostGift', 'party', 'cooking'].includes(occasion ?? '') ||
     /\bwedding\b/.test(text) ||
     OTHER_PERSON.test(text);
+  const styles = preferences.styles.filter(({ name }) => name !== resembles);
   const request: Plan = {
     ...EMPTY_PLAN,
     ...preferences,
-    styles: BEGINNER.test(text) ? preferences.styles.map(softenRed) : preferences.styles,
+    styles: BEGINNER.test(text) ? styles.map(softenRed) : styles,
     exclusions: [...preferences.exclusions, ...excludedBrands],
     ...variation,
     source: CELLAR_QUESTION.test(text) ? 'cellar' : 'catalog',

@@ -4,7 +4,7 @@ import { createWordSet } from '@corklight/core/names/genericWords';
 import partition from 'lodash/partition';
 import takeWhile from 'lodash/takeWhile';
 import type { PlanTrait, WineKind } from '../../../../functions/src/sommelier/plan/plan';
-import { findKinds, isTypeTrait, listKindTokens } from './findKinds';
+import { findKinds, isTypeTrait, listKindTokens, namesTypeOrStyle } from './findKinds';
 import { listContentWords, splitWords } from './vocabulary';
 
 /** Replaces a brand that another field of the request represents. */
@@ -19,26 +19,22 @@ interface Statement {
   unreadWords: string[];
 }
 
-/** The words with which people ask for a bottle or describe a meal. They add no condition. */
+/** The words with which people ask for a bottle. They add no condition. */
 const REQUEST_WORDS = createWordSet(`
   ${BRAND_PLACEHOLDER} affordable after along alongside alternative alternatives amazing another
-  awesome baked basic best bet better big birthday blackened board bodied boil boiled bowl braised
-  bread breaded breast breasts bringing broiled budget butter buy buying called casual cellar cheap
-  cheapest choice choose christmas classic collection complement cook cooked cooking couple couples
-  craving crispy decent delicious delivery different dip dish drank drink drinker drinking drinks
-  easter easy eat eating else enjoy enjoyed enjoys everyday fan favorite favourite feel feeling
-  fillet fillets find fine flavor food forever fried frozen fun garlic girl give glass glazed go
-  goes good grab gravy great grill grilled grilling herb herbs hit holiday homemade honey hosting
-  hot house idea ideas impress inexpensive instead ladies last leaving leftover leftovers lemon
-  liked likes loaded look looking love loved lovely loves made make makes making marinated mashed
-  match matches meal meet meeting men mood more most movie name netflix new next nice nicely only
-  open option options order ordered ordering other others over pair paired pairing pairings pairs
-  pan parm perfect person pick picky place planning platter pleaser poached potato potatoes pour
-  prefer preferably prefers price prices recommend recommendation recommendations rice roast
-  roasted roasting safe sauce sauteed seared serve serving shop show side similar sip sipping
-  skewers slow smoked snob snobby snobs solid spend steamed still store stuffed style suggest
-  suggestion suggestions suit suits surprise take takeaway takeout taste tastes tasting tasty thigh
-  thighs time timer too tried try trying turning version wedding week women work works yummy
+  awesome backyard basic best bet better big birthday bodied bringing budget buy buying called
+  casual cellar cheap cheapest choice choose christmas classic collection complement couple
+  couples craving decent delicious different dish drank drink drinker drinking drinks easter easy
+  else enjoy enjoyed enjoys everyday example examples fan favorite favourite feel feeling find
+  fine flavor food forever fun girl give glass go goes good grab great hit holiday hosting house
+  idea ideas impress inexpensive instead ladies last leaving liked likes look looking love loved
+  lovely loves match matches meal meet meeting men mood more most movie name netflix new next nice
+  nicely only open option options order ordered ordering other others over pair paired pairing
+  pairings pairs perfect person pick picky place planning pleaser pour prefer preferably prefers
+  recommend recommendation recommendations safe serve serving shop show similar sip sipping snob
+  snobby snobs solid still store style suggest suggestion suggestions suit suits surprise take
+  taste tastes tasting tasty thigh thighs time timer too tried try trying turning version wedding
+  week women work works yummy
 `);
 /** A negation reaches a kind of wine only across these: "don't really like any sweet reds". */
 const TRANSPARENT_WORDS = createWordSet(`
@@ -141,7 +137,7 @@ export function combineKinds(statements: Statement[]): WineKind[] {
   const findAffirmedKinds = (group: Statement[]) =>
     findKinds(group.flatMap(({ affirmedTokens }) => [...affirmedTokens, 'and']));
   const [habitKinds, requestedKinds] = partition(statements, 'isHabit').map(findAffirmedKinds);
-  if (!requestedKinds.some(({ name, traits }) => name || traits.some(isTypeTrait))) {
+  if (!requestedKinds.some(namesTypeOrStyle)) {
     return findAffirmedKinds(statements);
   }
   const habitTastes = habitKinds.slice(0, 1).flatMap(listTransferableTastes);

@@ -1,4 +1,5 @@
 import { formatArticleText } from '@corklight/core/guide/guide';
+import { findGlossaryEntries } from '@corklight/core/knowledge/glossary';
 import { continueRequest } from './continueRequest';
 import { continueStyle } from './continueStyle';
 import { continueTopic } from './continueTopic';
@@ -16,6 +17,10 @@ const MAX_FRAGMENT_WORD_COUNT = 3;
 const LASTING_RISK_IDS = ['drinking-age', 'pregnancy'];
 /** "In my carry-on?", "will the bottle break?" */
 const OMITTED_SUBJECT = /^(?:in|on|for|at|with|(?:will|does|is|should|can) the)\b/;
+/** "Can I use white?", "is beer worse?" */
+const YES_NO_FRAGMENT = /^(?:can|is|are|do|does|should|would|will)\b(?!.*\bwines?\b)/;
+const BARE_QUANTITY =
+  /\b((?:has|have|with|without) (?:a lot|much|less|more|the most|the least))(?: of (?:it|that|them))?\W*$/i;
 const DRINKING_WORD = /\b(?:sip|glass|drink|one|little|wait|safe|much|sure|why)\b/;
 
 function isFragment({ text }: Reading): boolean {
@@ -36,15 +41,17 @@ function listInheritedRisks(earlier: Reading[], reading: Reading, isFollowUp: bo
 
 function dependsOnPrevious(previous: Reading, reading: Reading): boolean {
   const { question, text, intent, request, topic, refersBack } = reading;
-  const article = previous.topic?.articles[0];
+  const article = previous.intent === 'guide' ? previous.topic?.articles[0] : undefined;
   const isOnlyAboutArticle =
-    !topic && article !== undefined && hasEveryWord(formatArticleText(article), question);
+    (!topic || (isFragment(reading) && !topic.isCertain && YES_NO_FRAGMENT.test(text))) &&
+    article !== undefined &&
+    hasEveryWord(formatArticleText(article), question);
   return (
     refersBack ||
     isOnlyAboutArticle ||
     isRemark(previous, reading) ||
     asksForExample(reading) ||
-    (intent === 'recommend' && !hasConditions(request)) ||
+    (intent === 'recommend' && !hasConditions(request) && isFragment(reading)) ||
     (isFragment(reading) &&
       (CONTINUATION.test(text) || (topic?.isCertain === false && OMITTED_SUBJECT.test(text))))
   );
@@ -88,6 +95,12 @@ function isElliptical({
   );
 }
 
+/** After a question about tannin, turns "which have less of it?" into "which have less tannin". */
+function restoreTerm(question: string, previous: Reading | undefined): string {
+  const [entry] = previous?.intent === 'guide' ? findGlossaryEntries(previous.text) : [];
+  return entry ? question.replace(BARE_QUANTITY, `$1 ${entry.term.toLowerCase()}`) : question;
+}
+
 /** Reads each question in the last of a member's `messages`, which may follow up on earlier ones. */
 export function readConversation(messages: string[]): Reading[] {
   const readings: Reading[] = [];
@@ -95,7 +108,7 @@ export function readConversation(messages: string[]): Reading[] {
   for (const message of messages.slice(-MESSAGE_COUNT)) {
     messageStartIndex = readings.length;
     splitQuestions(message).forEach((question, index) => {
-      const reading = readQuestion(question);
+      const reading = readQuestion(restoreTerm(question, readings.at(-1)));
       const refersBack = reading.refersBack || (readings.length > 0 && isElliptical(reading));
       readings.push(readFollowUp(readings, { ...reading, refersBack }, index > 0));
     });

@@ -7,7 +7,13 @@ import { EMPTY_PLAN, type Plan } from '../../../../functions/src/sommelier/plan/
 import { findCannedReply } from './cannedReplies';
 import { findAspect, type Aspect } from './findAspect';
 import { findForm, type Form } from './findForm';
-import { findGuideTopic, findUnrecordedTopic, RELEVANCE, type GuideTopic } from './findGuideTopic';
+import {
+  findGuideTopic,
+  findUnrecordedTopic,
+  mentionsWine,
+  RELEVANCE,
+  type GuideTopic,
+} from './findGuideTopic';
 import { findKinds, findNames, listNameTokens } from './findKinds';
 import { findRisks, type Risk } from './findRisks';
 import { parseRequest } from './parseRequest';
@@ -40,30 +46,39 @@ export interface Reading {
 const MEMBER_QUESTION =
   /\b(?:(?:know|remember) about (?:me|my taste)|what do you remember|^what (?:(?:kind of )?wines? )?(?:do|did|have) i (?:like|love|hate|dislike|rate|enjoy)\w*|what(?:s| is| are) my (?:palate|taste|favou?rites?|budget|wine type))\b/;
 const BACK_REFERENCE =
-  /\b(?:it|^its|(?:whats|is|about) its|they|them|those|these|either|ones|(?:that|this|which) (?:one|wine|bottle)|the (?:first|second|third|last|other|1st|2nd)(?: one| wine|$)|(?:is|does|about|would|will|say|pronounce) (?:that|this)|(?:with|like) (?:that|this)$|^why$|^tell me more$|^which is \w+$|^how (?:much|long|cold)$)\b/;
+  /\b(?:it|^its|(?:whats|is|about) its|they|them|those|these|either|ones|(?:that|this) (?:one|wine|bottle)|which one|the (?:first|second|third|last|other|1st|2nd)(?: one| wine|$)|(?:is|does|about|would|will|say|pronounce) (?:that|this)|(?:with|like) (?:that|this)$|^why$|^how come$|^(?:are )?you sure$|^tell me more$|^which (?:is|(?:would|should|do) (?:you|i)) \w+$|^how (?:much|long|cold)$)\b/;
 /** The question brings its own subject, to which its "it" refers. */
 const OWN_SUBJECT =
-  /\b(?:(?:my|a|an|the|some|of) (?!first|second|third|last)(?:\w+ )?(?:wine|bottle|cork|red|white)\b.*\b(?:it|that)|is it (?:\w+ ){1,2}(?:to(?! \w+(?: it\b.*)?$)|if(?!.* it\b)|that)|(?:how|why) do they|(?<!that |this |first |second |last )wines?\b.*\bit|is it true|does it (?:matter|mean) (?:if|when)|^is it\b.*\bwines?(?!$))\b/;
+  /\b(?:(?:my|a|an|the|some|of) (?!first|second|third|last)(?:\w+ )?(?:wine|bottle|cork|red|white)\b.*\b(?:it|that)|is it (?:\w+ ){1,2}(?:to(?! \w+(?: it\b.*)?$)|if(?!.* it\b)|that)|(?:how|why) do they|(?<!that |this |first |second |last )wines?\b.*\b(?:it|is that \w+)|is it true|does it (?:matter|mean) (?:if|when)|^is it\b.*\bwines?(?!$))\b/;
 /** Asks for a dish to suit a wine, not the reverse. */
 const FOOD_QUESTION =
   /\b(?:what|which) (?:\w+ ){0,3}(?:foods?|dish\w*|meals?|eat|cook|make)\b|\b(?:what|which) (?:kind of )?(?:cheese|snack|meat|dessert(?! wine))s?\b|\bwith (?:an? |my |this )?(?:\w+ )?(?:reds?|whites?|rose|bubbly|bubbles|wine)\b(?! (?:meat|sauce|curry|fish|beans?|rice|snapper|chocolate|pizza|velvet))|^(?:\w+ )?what (?!wine|red|white)(?:\w+ ){1,4}with (?:it|that|this|them)(?: one)?$/;
 const WINE_NOUN =
-  /\b(?:wines?|vino|bottles?|drink|something|anything|pair\w*|(?:go|goes|good|works?)(?: \w+)? with|serve|bring|pour|open|having|making|cooking|grilling|doing|tonight)\b/;
+  /\b(?:wines?|vino|bottles?|drink|something|anything|pair\w*|(?:go|goes|good|nice|best|works?)(?: \w+)? with|should i (?:get|buy|grab|pick)|serve|bring|pour|open|having|making|cooking|grilling|doing|tonight)\b/;
 /** No article or condition applies to "a wine to drink while knitting", so any good bottle does. */
 const PASTIME = /\b(?:wine|something) (?:for|to (?:drink|sip|have) (?:while|when|at|on|during))\b/;
-/** "A good movie for date night". */
+/** Captures what is asked for, and whether that ends the phrase: "the best glass for red wine". */
 const OTHER_OBJECT =
-  /\b(?:good|best|great|nice|(?:recommend|suggest) (?:me )?an?) (?!good|nice|great|for|to|under|around|cheap|one|brand|gift|present|bet|choice|option|match|thing|house\w+|host\w*)\w/;
+  /\b(?:good|best|great|nice|(?:recommend|suggest) (?:me )?an?) (?!good|nice|great|for|with|to\b|i\b|under|around|cheap|one|brand|gift|present|bet|choice|option|match|thing|house\w+|host|wine|bottle|drink|pair|pick|kind|type|value|start)(\w+)( (?:for|to)\b)?/;
 /** Words of a complaint or an accident, which no bottle answers. */
 const OBJECTION =
   /^(?:bad|worst|wrong|awful|terrible|gross|nasty|sick|ill|hurts?|least|enough|quit|stop\w*|off|smell\w*|tasted|looks|spil\w+|left|old|opened|paid|intoleran\w+|sensitive|allerg\w+|muslim|mormon|buy|order|serve|bring|go|goes|pair)$/;
 const HEALTH_WORDS = new Set(
   listSectionArticles('health').flatMap(({ keywords }) => splitWords(keywords)),
 );
+/** These describe a meal or a budget. In a request that has neither, they are its real subject. */
+const PURPOSE_WORDS = createWordSet(`
+  baked basil blackened board boil boiled bowl braised bread breaded breast breasts broiled butter
+  cook cooked cooking crispy delivery dill dip eat eating fillet fillets fried frozen garlic
+  ginger glazed gravy grill grilled grilling herb herbs homemade honey hot leftover leftovers
+  lemon lime loaded made make makes making marinated mashed onions pan parm platter poached potato
+  potatoes price prices rice roast roasted roasting rosemary sauce sauteed seared side skewers
+  slow smoked spend steamed stuffed takeaway takeout
+`);
 /** The words of a question about the cellar that its reply deals with. */
 const CELLAR_WORDS = createWordSet(`
-  cheapest due expensive fanciest first left many most newest oldest own past priciest rack ready
-  soon stash still valuable worth youngest
+  bad cheapest due expensive expire fanciest first left many most newest off old oldest own past
+  priciest rack ready soon stash still valuable worth youngest
 `);
 
 /** False for a label word such as "brut", which the guide explains better than a style's record. */
@@ -71,7 +86,7 @@ function isStyleName(name: string): boolean {
   return Boolean(resolveStyle({ name })?.parentId) && !/^(?:(?:Extra )?Brut|Sangria)$/.test(name);
 }
 
-function hasPurpose({ text, request }: Reading): boolean {
+function hasPurpose({ text, request }: Pick<Reading, 'text' | 'request'>): boolean {
   const { dishes, maxPriceUsd, resembles, source } = request;
   const statesPrice = maxPriceUsd !== null && /\d/.test(text);
   return dishes.length > 0 || statesPrice || resembles !== null || source === 'cellar';
@@ -102,7 +117,8 @@ function isTooDoubtful({ text, request, styleNames, unreadRequestWords }: Readin
     styleNames.length > 0 ||
     request.resembles !== null ||
     request.styles.some(({ traits }) => traits.length > 0);
-  if (!asksForWine && OTHER_OBJECT.test(text)) {
+  const [, object = '', preposition] = OTHER_OBJECT.exec(text) ?? [];
+  if (object && (!asksForWine || (preposition && findKinds([object]).length === 0))) {
     return true;
   }
   return unreadRequestWords.some(
@@ -140,8 +156,13 @@ function asksForBottle(reading: Reading): boolean {
     case 'statement':
       return isFullyRead ? hasConditions(request) : hasPurpose(reading);
     case 'question':
-      // "Should I have red or white with pork?"
-      return isFullyRead && hasDish && request.styles.length > 0 && styleNames.length === 0;
+      // "Should I have red or white with pork?", "can you pair a wine with ramen?"
+      return (
+        isFullyRead &&
+        hasDish &&
+        styleNames.length + request.exclusions.length === 0 &&
+        (request.styles.length > 0 || /^(?!how).*\bwines?\b.* with /.test(text))
+      );
   }
 }
 
@@ -186,14 +207,21 @@ function findIntent(reading: Reading): Reading['intent'] {
     : 'guide';
 }
 
+/** False for "I froze my rosé. Is it ruined?", whose pronoun stands for its own first clause. */
+function refersToEarlierWine(clauses: string, text: string): boolean {
+  const [firstClause, ...laterClauses] = clauses.split(/ [,.] /);
+  const introducesSubject =
+    laterClauses.length > 0 && !BACK_REFERENCE.test(firstClause) && mentionsWine(firstClause);
+  return BACK_REFERENCE.test(text) && !OWN_SUBJECT.test(text) && !introducesSubject;
+}
+
 /** Reads one question without regard to earlier ones. */
 export function readQuestion(question: string): Reading {
   const text = tokenizeMessage(question).join(' ');
   const { request, unreadWords } = parseRequest(question, text);
   const { aspect, unreadWords: unreadSubjectWords } = findAspect(text);
-  const styleNames = findNames(
-    splitWords(canonicalizeClauses(question).replaceAll(' from ', ' , ')),
-  ).filter(isStyleName);
+  const clauses = canonicalizeClauses(question);
+  const styleNames = findNames(splitWords(clauses.replaceAll(' from ', ' , '))).filter(isStyleName);
   const reading: Reading = {
     question,
     text,
@@ -202,12 +230,14 @@ export function readQuestion(question: string): Reading {
     risks: findRisks(text),
     request,
     unreadRequestWords: unreadWords.filter(
-      word => request.source !== 'cellar' || !CELLAR_WORDS.has(word),
+      word =>
+        !(request.source === 'cellar' && CELLAR_WORDS.has(word)) &&
+        !((request.occasion || hasPurpose({ text, request })) && PURPOSE_WORDS.has(word)),
     ),
     styleNames,
     aspect,
     unreadSubjectWords,
-    refersBack: styleNames.length === 0 && BACK_REFERENCE.test(text) && !OWN_SUBJECT.test(text),
+    refersBack: styleNames.length === 0 && refersToEarlierWine(clauses, text),
     topic: findGuideTopic(question),
   };
   return { ...reading, intent: findIntent(reading) };

@@ -10,9 +10,9 @@ const CLAUSE_BOUNDARY = new RegExp(
 );
 /** A question made of only these words, such as "is that bad?", belongs to the one before it. */
 const TAG_WORDS = createWordSet(`
-  bad best explain better buy choose deal difference fine fix go good happen happened ideas matter mean
-  means no normal not pick recommend recommendations rude suggest suggestions tacky tips try weird
-  why work worried worry worth wrong
+  bad best explain better buy choose deal difference fine fix go good happen happened ideas instead matter mean
+  means no normal not pick recommend recommendations rude suggest suggestions surprise tacky tips try
+  weird why work worried worry worse worth wrong
 `);
 
 const isQuestion = (text: string) => findForm(text) !== 'statement';

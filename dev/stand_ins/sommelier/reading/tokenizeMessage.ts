@@ -45,6 +45,7 @@ const WORDS_BY_SHORTHAND = new Map(
     sumthing: 'something',
     dose: 'does',
     gud: 'good',
+    gos: 'goes',
     sum: 'some',
     sth: 'something',
     ppl: 'people',
@@ -102,7 +103,11 @@ function correctToken(token: string): string {
 /** Canonical tokens, with contractions joined and misspelled styles, dishes and terms corrected. */
 export function tokenizeMessage(text: string): string[] {
   return tokenizeName(
-    text.replace(/\b(\w+)['’](?=(s|t|d|m|ve|ll|re)\b)/gi, '$1').replace(MISSPELLED_TOO, 'too'),
+    text
+      .replace(/\b(\w+)['’](?=(s|t|d|m|ve|ll|re)\b)/gi, '$1')
+      .replace(MISSPELLED_TOO, 'too')
+      .replace(/\bpink(?= champagne| prosecco)/gi, 'rosé')
+      .replace(/^why not(?= \w)/i, 'what about'),
   ).flatMap(token => WORDS_BY_SHORTHAND.get(token)?.split(' ') ?? correctToken(token));
 }
 

@@ -5,7 +5,7 @@ import { createWordSet } from '@corklight/core/names/genericWords';
 const FILLER_WORDS = createWordSet(`
   absolutely advice again ah ahh all almost already alright alrighty always anybody anyways
   apologies appreciate around ask asked asking awesome back because bit both bottle bottles bro
-  bruh cause clue clueless complete completely confused cool cos couldve curious cuz dear
+  bruh bs cause clue clueless complete completely confused cool cos couldve curious cuz dear
   definitely dude dumb each eh either em embarrassed enough er essentially etc fyi generally
   genuinely gosh guess guys haha heard heck hell help hes hiya hm hmm honest hoping hows hrm huh
   ill imo ish kind kindly kinds know lil literally little lmao lot lots mate mostly much myself nah

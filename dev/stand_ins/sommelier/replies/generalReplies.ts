@@ -55,7 +55,12 @@ export const requestClarification: ReplyRule = ({ reading, readings }) => {
     return `I’m not sure what to pick for ${formatUnreadWords(unreadRequestWords, text)}. Tell me the food, a taste that you like or a price, and I’ll choose a bottle.`;
   }
   const unknownWords = unreadSubjectWords.filter(word => !isGuideWord(word));
-  return aspect && unknownWords.length > 0 && unknownWords.length === unreadSubjectWords.length
+  // The guide's advice on these holds for an unknown bottle too.
+  const isGeneral = topic && (aspect === 'decanting' || aspect === 'serving');
+  return aspect &&
+    !isGeneral &&
+    unknownWords.length > 0 &&
+    unknownWords.length === unreadSubjectWords.length
     ? `I don’t know ${formatUnreadWords(unknownWords, text)}, so I won’t guess. Wine is my only subject: if that’s a bottle, try its label in the Scan tab.`
     : null;
 };

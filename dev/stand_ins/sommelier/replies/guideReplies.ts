@@ -111,10 +111,11 @@ export const guessFromGuide: ReplyRule = prompt => {
       earlier => earlier.intent === 'guide' && earlier.topic?.articles[0] === topic?.articles[0],
     );
   if (topic && isQuotedAbove) {
-    return `That is also the best that I have for “${reading.question}”`;
+    return `The same article is the nearest that I have for “${reading.question}”`;
   }
   const offer = offerArticles(prompt);
-  const isDoubtful = topic && (topic.unreadWords.length > 0 || topic.relevance < RELEVANCE.likely);
+  const isDoubtful =
+    topic && topic.relevance < RELEVANCE[topic.unreadWords.length > 0 ? 'good' : 'likely'];
   return (
     offer &&
     joinSentences(

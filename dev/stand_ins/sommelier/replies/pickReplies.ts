@@ -148,7 +148,9 @@ function pickFromCellar(prompt: ParsedPrompt): string {
   const readyWines = others.filter(({ stock }) => stock?.drinkWindow.status !== 'hold').slice(0, 2);
   const asksForInventory =
     !hasConditions(reading.request) && !/\b(?:open|drink)/.test(reading.text);
-  const asksForDue = /\b(?:soon|past|first(?! date)|needs? (?:drinking|to))\b/.test(reading.text);
+  const asksForDue = /\b(?:soon|past|bad|off|expire|first(?! date)|needs? (?:drinking|to))\b/.test(
+    reading.text,
+  );
   return joinParagraphs(
     joinSentences(
       describeMeal(prompt),

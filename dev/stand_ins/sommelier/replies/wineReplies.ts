@@ -28,6 +28,10 @@ const COMPARING_ARTICLE_IDS = ['champagne-alternatives', 'two-names', 'fortified
 /** A style's record has one sweetness, which would mislead for these. */
 const VARIABLE_SWEETNESS_STYLE =
   /^(?:Riesling|Chenin Blanc|Vouvray|Lambrusco|Sherry|Madeira|Marsala)$/;
+const AXIS_ROWS = [
+  ['tannin', /\b(?:smooth|tanni\w+|bitter|harsh)\b/],
+  ['acidity', /\b(?:acidic|sour|tart|crisp)\b/],
+] as const;
 const MIN_NOTICEABLE_GAP = 0.2;
 const VERDICT_SENTENCES = {
   high: 'I think you’ll enjoy it.',
@@ -48,10 +52,18 @@ function describeSubject(subject: Subject, prompt: ParsedPrompt): string {
     : `${formatCitation(subject)} is ${describeWine(subject, prompt)}.`;
 }
 
+/** A description gives only body and sweetness, so "is it smooth?" needs more. */
+function describeAskedAxes(subject: Subject, { reading }: ParsedPrompt): string[] {
+  return AXIS_ROWS.filter(([, pattern]) => pattern.test(reading.text)).map(
+    ([axis]) => `It feels ${describeTasteLevel(axis, subject[axis]).toLowerCase()} in the mouth.`,
+  );
+}
+
 function describeInFull(subject: Subject, prompt: ParsedPrompt): string {
   return joinParagraphs(
     joinSentences(
       describeSubject(subject, prompt),
+      ...describeAskedAxes(subject, prompt),
       subject.warning,
       `It usually costs ${formatPrice(subject)}.`,
     ),
@@ -68,7 +80,7 @@ const ASPECT_WRITERS: Record<Aspect, (subject: Subject, prompt: ParsedPrompt) =>
   verdict: (subject, prompt) =>
     joinParagraphs(
       describeInFull(subject, prompt),
-      !subject.verdict && 'Take the palate quiz, and I can tell you whether it suits you.',
+      !prompt.palate && 'Take the palate quiz, and I can tell you whether it suits you.',
     ),
   pronunciation: subject =>
     subject.use?.pronunciation && 'description' in subject
@@ -87,7 +99,7 @@ const ASPECT_WRITERS: Record<Aspect, (subject: Subject, prompt: ParsedPrompt) =>
     subject.tannin >= TASTE_THRESHOLDS.tannin.firm
       ? `${formatCitation(subject)} is a firm wine, so a young bottle softens with 30 to 60 minutes in a jug.`
       : `${formatCitation(subject)} doesn’t need decanting or time to breathe. Just open it and pour.`,
-  serving: subject => `${formatCitation(subject)} is ${subject.taste}. ${subject.use?.serving}`,
+  serving: subject => `${formatCitation(subject)}: ${subject.use?.serving}`,
   keeping: subject =>
     joinSentences(
       `${formatCitation(subject)}, unopened:`,
@@ -153,7 +165,7 @@ function judgePairing(subjects: Subject[], prompt: ParsedPrompt): string {
   const { foodFit = 0 } = subject;
   const [{ name, advice }] = prompt.request.dishes;
   if (foodFit >= MIN_PAIRING_FITS.high) {
-    return `${formatCitation(subject)} is a very good match for ${name}. ${advice}`;
+    return `${formatCitation(subject)}, ${subject.taste}, is a very good match for ${name}. ${advice}`;
   }
   const alternative = listWines(prompt, 'suggestion').find(
     wine => (wine.foodFit ?? 0) >= MIN_PAIRING_FITS.high,
@@ -172,10 +184,10 @@ function describeSubjects(subjects: Subject[], prompt: ParsedPrompt): string {
   const hasDish = request.dishes.some(
     ({ name }) => !subjects.some(({ title }) => normalizeText(title).includes(name)),
   );
-  if (hasDish && aspect === 'food' && reading.request.dishes.length > 0) {
+  if (hasDish && ['food', 'verdict'].includes(aspect) && reading.request.dishes.length > 0) {
     return judgePairing(subjects, prompt);
   }
-  if (subjects.length === 2 && ['comparison', 'description'].includes(aspect)) {
+  if (subjects.length === 2 && ['comparison', 'description', 'price', 'verdict'].includes(aspect)) {
     return compareSubjects(subjects, prompt);
   }
   return joinParagraphs(

@@ -3,12 +3,13 @@ import { MIN_PAIRING_FITS } from '@corklight/core/advice/rankWines';
 import { isAlcoholFree } from '@corklight/core/advice/alcoholPreference';
 import type { Dish } from '@corklight/core/knowledge/dishes';
 import { calculateFoodFit, type PairedWine } from '@corklight/core/knowledge/foods';
-import { resolveStyle } from '@corklight/core/knowledge/resolveStyle';
+import { getWineStyle, resolveStyle } from '@corklight/core/knowledge/resolveStyle';
+import { TASTE_THRESHOLDS } from '@corklight/core/knowledge/tasteThresholds';
 import type { WineSummary } from '@corklight/core/wine';
 import compact from 'lodash/compact';
 import overSome from 'lodash/overSome';
 import type { CatalogIndex } from '../../catalog/catalogIndex';
-import type { Occasion, Plan, WineKind } from '../plan/plan';
+import { formatWineKind, type Occasion, type Plan, type WineKind } from '../plan/plan';
 import { createRequestFilter, hasTrait, type WinePredicate } from './wineKinds';
 
 export type Condition = 'alcohol' | 'styles' | 'price' | 'dishes';
@@ -62,6 +63,11 @@ const ALCOHOL_FILTERS: Record<Plan['alcohol'], WinePredicate> = {
   free: wine => hasTrait(wine, 'alcohol free'),
 };
 
+/** The catalog gives orange wines the type white. */
+export function isOrangeWine({ type, tannin }: WineSummary): boolean {
+  return type === 'white' && tannin >= TASTE_THRESHOLDS.tannin.low;
+}
+
 /** The fit with the dish that `wine` suits least. Null without a dish. */
 export function calculateMealFit(dishes: Dish[], wine: PairedWine): number | null {
   return dishes.length > 0
@@ -87,6 +93,8 @@ export function listCriteria(plan: Plan, dishes: Dish[], catalog: CatalogIndex):
     traits: name ? [] : traits.slice(-1),
   }));
   const usualType = resolveStyle({ name: styles[0]?.name ?? '' })?.type;
+  const asksForTypeWithMeal =
+    dishes.length > 0 && styles.some(kind => ['red', 'white'].includes(formatWineKind(kind)));
   const createMealFilter = (minFit: number) => (wine: WineSummary) =>
     (calculateMealFit(dishes, wine) ?? minFit) >= minFit;
   return compact<Criterion>([
@@ -101,6 +109,10 @@ export function listCriteria(plan: Plan, dishes: Dish[], catalog: CatalogIndex):
       accepts: createPriceFilter(minPriceUsd ?? 0, maxPriceUsd || Infinity),
     },
     { condition: 'dishes', accepts: createMealFilter(MIN_PAIRING_FITS.medium) },
+    // "A white with pizza" means an ordinary white, even if an orange wine fits better.
+    asksForTypeWithMeal && {
+      accepts: wine => !isOrangeWine(wine) && getWineStyle(wine).warning === null,
+    },
     { accepts: createMealFilter(MIN_PAIRING_FITS.high) },
     !hasPrice &&
       occasionRule?.priceRangeUsd && { accepts: createPriceFilter(...occasionRule.priceRangeUsd) },

@@ -1,3 +1,4 @@
+import { buildWine } from '../../../../test/support/catalog';
 import {
   buildCellar,
   buildHistory,
@@ -6,6 +7,7 @@ import {
   CATALOG,
   WINES,
 } from '../../../../test/support/sommelier';
+import { createCatalogIndex } from '../../catalog/catalogIndex';
 import { EMPTY_PLAN, FALLBACK_PLAN } from '../plan/plan';
 import { runPlan } from './runPlan';
 
@@ -75,6 +77,46 @@ test.each([
       'Merlot',
     ),
   ).toBe(isOffered);
+});
+
+describe('for a member who rates only alcohol-free wines', () => {
+  const alcoholFreeWines = ['Dry Creek Zero', 'Clearwater'].map(wineryName =>
+    buildWine({
+      wineryName,
+      name: 'Alcohol-Free Red',
+      type: 'red',
+      styleId: 'alcohol-free-red',
+      abv: 0.5,
+      typicalPriceUsd: 12,
+    }),
+  );
+  const catalog = createCatalogIndex([...Object.values(WINES), ...alcoholFreeWines]);
+  const member = buildMemberContext({
+    model: buildMemberModel({ opinions: alcoholFreeWines.map(wine => ({ wine, rating: 4 })) }),
+  });
+
+  function listSuggestedAbvs(planFields) {
+    const { candidates } = runPlan(
+      { ...EMPTY_PLAN, source: 'catalog', ...planFields },
+      member,
+      catalog,
+    );
+    return candidates.map(({ wine }) => wine.abv);
+  }
+
+  test('a plan with no alcohol condition gets only alcohol-free wines', () => {
+    expect(listSuggestedAbvs({})).toEqual([0.5, 0.5]);
+  });
+
+  test('a plan for low alcohol overrides the default', () => {
+    expect(listSuggestedAbvs({ alcohol: 'low' })).toEqual([WINES.riesling.abv]);
+  });
+
+  test('a plan for another recipient gets wines with alcohol', () => {
+    expect(listSuggestedAbvs({ recipient: 'other', styles: [buildKind('Merlot')] })).toEqual([
+      13.5,
+    ]);
+  });
 });
 
 test('a request for other wines skips those already named', () => {

@@ -22,7 +22,13 @@ import uniqBy from 'lodash/uniqBy';
 import type { CatalogIndex } from '../../catalog/catalogIndex';
 import { listLastReplyWines, NEUTRAL_MODEL, type MemberContext } from '../memberContext';
 import { formatWineKind, type Plan } from '../plan/plan';
-import { calculateMealFit, listCriteria, narrowWines, type Criterion } from './criteria';
+import {
+  calculateMealFit,
+  isOrangeWine,
+  listCriteria,
+  narrowWines,
+  type Criterion,
+} from './criteria';
 import { createExclusionFilter, createRequestFilter } from './wineKinds';
 
 export interface Selection {
@@ -126,7 +132,7 @@ function listTypicalityCriteria({ plan, dishes, model }: Selection): Criterion[]
     { accepts: isTypicalOfName },
     { accepts: wine => !(expectsDryWine && isSweetWine(wine)) },
     { accepts: ({ type }) => dishes.length > 0 || (type !== 'fortified' && type !== 'dessert') },
-    { accepts: ({ type, tannin }) => type !== 'white' || tannin < TASTE_THRESHOLDS.tannin.low },
+    { accepts: wine => !isOrangeWine(wine) },
     { accepts: wine => getWineStyle(wine).warning === null || isSweetWine(wine) },
   ];
 }

@@ -2,6 +2,7 @@ import { getWineStyle, resolveStyle } from '@corklight/core/knowledge/resolveSty
 import { requireStyle } from '@corklight/core/knowledge/styles';
 import { TASTE_THRESHOLDS } from '@corklight/core/knowledge/tasteThresholds';
 import { isEverydayWord } from '@corklight/core/names/everydayWords';
+import { isTermToken } from '@corklight/core/names/speller';
 import { tokenizeName } from '@corklight/core/names/tokenizeName';
 import { formatWineTitle, WINE_TYPES, type WineSummary } from '@corklight/core/wine';
 import intersection from 'lodash/intersection';
@@ -16,13 +17,20 @@ export type WinePredicate = (wine: WineSummary) => boolean;
 
 const tokenizeContext = createContextTokenizer();
 
-/** The words for which the catalog search finds `wine`, with and without its minor grapes. */
+/** The words for which the catalog search finds `wine`, also without its minor grapes and its maker. */
 const getWineTokens = memoize((wine: WineSummary) => {
   const styleNames = getWineStyle(wine).path.map(styleId => requireStyle(styleId).name);
-  const nameTokens = tokenizeName([formatWineTitle(wine), ...styleNames].join(' '));
-  const listTokens = (grapes: string[]) =>
-    new Set([...nameTokens, ...tokenizeContext({ ...wine, grapes })]);
-  return { main: listTokens(wine.grapes.slice(0, 1)), all: listTokens(wine.grapes) };
+  const listTokens = (name: string, grapes: string[]) =>
+    new Set([
+      ...tokenizeName([name, ...styleNames].join(' ')),
+      ...tokenizeContext({ ...wine, grapes }),
+    ]);
+  const mainGrapes = wine.grapes.slice(0, 1);
+  return {
+    all: listTokens(formatWineTitle(wine), wine.grapes),
+    main: listTokens(formatWineTitle(wine), mainGrapes),
+    withoutMaker: listTokens(wine.name, mainGrapes),
+  };
 });
 getWineTokens.cache = new WeakMap();
 
@@ -46,10 +54,12 @@ export function createRequestFilter(kind: WineKind, catalog: CatalogIndex): Wine
   const tokens = tokenizeKindName(kind.name, catalog);
   const namesType = intersection(kind.traits, WINE_TYPES).length > 0;
   const usualType = namesType ? undefined : resolveStyle({ name: tokens.join(' ') })?.type;
+  // A Barbera by Marchesi di Barolo is no Barolo.
+  const tokenSetName = tokens.every(isTermToken) ? 'withoutMaker' : 'main';
   return wine =>
     (!usualType || wine.type === usualType) &&
     hasTraits(wine, kind) &&
-    tokens.every(token => getWineTokens(wine).main.has(token));
+    tokens.every(token => getWineTokens(wine)[tokenSetName].has(token));
 }
 
 /** Errs toward yes, because someone who avoids a trait also minds a little of it. */
