@@ -161,6 +161,10 @@ test('a style is not matched in the name of a maker', async () => {
   expect(reply.wines[0].grapes).toEqual(['Nebbiolo']);
 });
 
+test('a white without oak is a light one', async () => {
+  expect(await readLastReply(['a white, nothing oaky'])).not.toMatch(/(?:medium|full)-bodied/);
+});
+
 test('a white for a dish is not an orange wine', async () => {
   const [{ reply }] = await holdConversation(['a white for pizza']);
   expect(reply.wines[0].tannin).toBeLessThan(TASTE_THRESHOLDS.tannin.low);

@@ -31,7 +31,7 @@ export const LABELS_ROWS: ArticleRow[] = [
       'Chianti is mainly Sangiovese, Barolo is Nebbiolo, red Rioja is mainly Tempranillo, and Beaujolais is Gamay.',
     ],
     phrasings:
-      'why doesn’t French wine say the grape|is Bordeaux a grape or a place|which grape is in Burgundy, Chianti or Rioja|why are European wines named after regions|understand French and Italian labels|I can’t find the type of grape anywhere on this French bottle|I asked for Chardonnay and got Chablis|is Chianti a grape or a town|why is French wine so confusing|the Italian ones only show a village|how do I find Pinot Noir in the French section|what is the difference between a grape and a region',
+      'why doesn’t French wine say the grape|is Bordeaux a grape or a place|which grape is in Burgundy, Chianti or Rioja|why are European wines named after regions|understand French and Italian labels|I can’t find the type of grape anywhere on this French bottle|I asked for Chardonnay and got Chablis|is Chianti a grape or a town|why is French wine so confusing|the Italian ones only show a village|how do I find Pinot Noir in the French section|what is the difference between a grape and a region|is Burgundy the same as Pinot Noir|is Chablis the same as Chardonnay|is Sancerre the same as Sauvignon Blanc',
     keywords: 'grape place region named bordeaux burgundy french listed village town',
   },
   {

@@ -10,6 +10,8 @@ export function continueStyle(earlier: Reading[], reading: Reading): Reading | n
   if (
     previous.styleNames.length === 0 ||
     previous.intent === 'recommend' ||
+    // A style's record gives no reasons, but the guide may.
+    reading.text === 'why' ||
     mayNameBrand(previous)
   ) {
     return null;

@@ -92,7 +92,7 @@ const OCCASION_PATTERNS: [Occasion, RegExp][] = [
   ['cooking', /\b(?:cook(?:ing)? with|for cooking|recipe|substitut\w+|(?:i|to) use (?:for|in)|goes in(?:to)? (?:it|the)|deglaz\w+|(?:put|use|add|goes|go|splash|wine) (?:in|into|to) (?:a |the |my )?(?:\w+ ){0,2}(?<!with |with \w+ )(?:risotto|stew|sauce|gravy|bolognese|pot|pan|soup|casserole))\b/],
   ['celebration', /\b(?:celebrat\w+|festive|(?<!on |french |avocado )toasts?|wedding(?! gift| present)|engage\w+|(?:bridal|baby) shower|bachelorette|new years?|promot\w+|graduat\w+)\b/],
   ['hostGift', /\b(?:bring(?!.* (?:picnic|camping|beach|pool|boat))|housewarming|host(?:ess)?|take to|invited)\b/],
-  ['gift', /\b(?:gifts?|present|to give|retir\w+|(?:mothers|fathers) day|secret santa|thank you(?= \w*(?:wine|bottle))|turning \d\d|(?:his|her|their|\w+s) (?:birthday|\d\d ?(?:th|st)))\b/],
+  ['gift', /\b(?:gifts?|present|to give|retir\w+|(?:mothers|fathers) day|secret santa|say thank(?:s| you)|thank you(?= \w*(?:wine|bottle))|turning \d\d|(?:his|her|their|\w+s) (?:birthday|\d\d ?(?:th|st)))\b/],
   ['party', /\b(?:party|crowd|book club|potluck|(?:girls|game|movie) night|get together|everyone)\b/],
   ['date', /\b(?:a date|first date|date night|romantic|valentines?|anniversary)\b/],
   ['hotWeather', /\b(?:summer|picnic|camping|boat|beach|pool|patio|heatwave|(?:hot|warm|sunny) (?:day|weather|evening|afternoon|out\w*))\b/],

@@ -24,7 +24,7 @@ import {
 } from './phrases';
 import { listArticles, listWines, type ParsedPrompt, type ReplyRule } from './readPrompt';
 
-const COMPARING_ARTICLE_IDS = ['champagne-alternatives', 'two-names', 'fortified'];
+const COMPARING_ARTICLE_IDS = ['champagne-alternatives', 'two-names', 'fortified', 'place-names'];
 /** A style's record has one sweetness, which would mislead for these. */
 const VARIABLE_SWEETNESS_STYLE =
   /^(?:Riesling|Chenin Blanc|Vouvray|Lambrusco|Sherry|Madeira|Marsala)$/;

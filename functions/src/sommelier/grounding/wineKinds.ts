@@ -77,11 +77,11 @@ function mayHaveTrait(wine: WineSummary, trait: PlanTrait): boolean {
     // Lambrusco has the type sparkling.
     return getWineStyle(wine).color === 'red';
   }
-  // The catalog does not record oak, and nearly all bold or tannic wines are aged in it.
-  const phrases =
-    trait === 'oaky' || (trait === 'buttery' && wine.type === 'white')
-      ? ['oaky', 'buttery', 'bold', 'tannic']
-      : [trait];
+  // The catalog does not record oak. Most bold or tannic wines have it, and many medium whites.
+  if (wine.type === 'white' && (trait === 'oaky' || trait === 'buttery')) {
+    return !hasTrait(wine, 'light') || hasTrait(wine, 'oaky') || hasTrait(wine, 'buttery');
+  }
+  const phrases = trait === 'oaky' ? ['oaky', 'buttery', 'bold', 'tannic'] : [trait];
   return phrases.some(phrase => hasTrait(wine, phrase));
 }
 
