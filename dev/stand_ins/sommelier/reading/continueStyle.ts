@@ -10,8 +10,6 @@ export function continueStyle(earlier: Reading[], reading: Reading): Reading | n
   if (
     previous.styleNames.length === 0 ||
     previous.intent === 'recommend' ||
-    // A style's record gives no reasons, but the guide may.
-    reading.text === 'why' ||
     mayNameBrand(previous)
   ) {
     return null;
