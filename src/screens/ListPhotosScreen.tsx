@@ -1,3 +1,4 @@
+import { hasErrorCode } from '@corklight/core/errors';
 import { mealSchema } from '@corklight/core/list_scans/listScan';
 import { Button } from '../components/common/Button';
 import { ErrorNotice } from '../components/common/ErrorNotice';
@@ -7,11 +8,12 @@ import { ListProgress } from '../components/list_scans/ListProgress';
 import { MealField } from '../components/list_scans/MealField';
 import { PhotoSlots } from '../components/list_scans/PhotoSlots';
 import { useListRequest, useListSubmission } from '../hooks/useListRequest';
-import type { ScreenProps } from '../navigation/routes';
-import { setDraftMeal, useKeptPhotoStore } from '../stores/keptPhotos';
+import { useScanNavigation } from '../hooks/useScanNavigation';
+import { discardPhotos, setDraftMeal, useKeptPhotoStore } from '../stores/keptPhotos';
 import { describeError } from '../utils/describeError';
 
-export function ListPhotosScreen({ navigation }: ScreenProps<'ListPhotos'>) {
+export function ListPhotosScreen() {
+  const { openCamera } = useScanNavigation();
   const { list: photoIds, meal } = useKeptPhotoStore(state => state);
   const request = useListRequest();
   const submitList = useListSubmission();
@@ -25,17 +27,28 @@ export function ListPhotosScreen({ navigation }: ScreenProps<'ListPhotos'>) {
   }
   // An error no longer applies once a page is added or removed.
   const hasFailed = request?.status === 'failed' && request.photoIds === photoIds;
+  const areAllPagesUnreadable = hasFailed && hasErrorCode(request.error, 'failed-precondition');
+
+  function retakePhotos(): void {
+    openCamera();
+    void discardPhotos(photoIds);
+  }
+
   return (
     <Screen
       title="Wine list"
       footer={
         <>
           <ErrorNotice message={hasFailed ? describeError(request.error) : null} />
-          <Button
-            label={hasFailed ? 'Try again' : 'Rank this list'}
-            isDisabled={photoIds.length === 0 || !mealSchema.safeParse(meal).success}
-            onPress={submitList}
-          />
+          {areAllPagesUnreadable ? (
+            <Button label="Retake" icon="camera-outline" onPress={retakePhotos} />
+          ) : (
+            <Button
+              label={hasFailed ? 'Try again' : 'Rank this list'}
+              isDisabled={photoIds.length === 0 || !mealSchema.safeParse(meal).success}
+              onPress={submitList}
+            />
+          )}
         </>
       }
     >
@@ -47,7 +60,7 @@ export function ListPhotosScreen({ navigation }: ScreenProps<'ListPhotos'>) {
             : 'They stay on this phone until the list is read.'
         }
       >
-        <PhotoSlots photoIds={photoIds} onAdd={navigation.goBack} />
+        <PhotoSlots photoIds={photoIds} onAdd={openCamera} />
       </Section>
       <MealField value={meal} onChangeText={setDraftMeal} />
     </Screen>

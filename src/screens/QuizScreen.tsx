@@ -11,6 +11,7 @@ import type { ScreenProps } from '../navigation/routes';
 import { storePreferences } from '../stores/preferences';
 
 const QUESTION_COUNT = QUIZ_QUESTIONS.length;
+const STEP_COUNT = QUESTION_COUNT + 1;
 
 /** The eight questions, and then the optional budget. */
 export function QuizScreen({ navigation }: ScreenProps<'Quiz'>) {
@@ -40,11 +41,7 @@ export function QuizScreen({ navigation }: ScreenProps<'Quiz'>) {
       }
     >
       <Toolbar>
-        <ProgressBar
-          label="Quiz progress"
-          value={Math.min(stepIndex + 1, QUESTION_COUNT)}
-          max={QUESTION_COUNT}
-        />
+        <ProgressBar label="Quiz progress" value={stepIndex + 1} max={STEP_COUNT} />
       </Toolbar>
       {/* Each step starts at the top. */}
       <ScrollContent key={stepIndex}>

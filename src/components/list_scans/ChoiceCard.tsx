@@ -35,6 +35,7 @@ export function ChoiceCard({
   const { wine, style } = advice;
   const title = getEntryTitle(entry);
   const subtitle = describeEntryStyle(advice);
+  const adviceLabels = listAdviceLabels(advice);
   const price = choice.price ? formatListPrice(choice.price, currency) : UNKNOWN_PRICE_TEXT;
   return (
     <Touchable
@@ -43,7 +44,7 @@ export function ChoiceCard({
         title,
         subtitle,
         price,
-        ...listAdviceLabels(advice),
+        ...adviceLabels,
         reason,
         style.warning,
         totalText,
@@ -61,9 +62,11 @@ export function ChoiceCard({
         </Column>
       </Row>
       <OwnRecordSummary wineId={wine.id} />
-      <Row isWrapping gap="xs">
-        <AdviceBadges advice={advice} />
-      </Row>
+      {adviceLabels.length > 0 && (
+        <Row isWrapping gap="xs">
+          <AdviceBadges advice={advice} />
+        </Row>
+      )}
       <AppText variant="small" color="body">
         {reason}
       </AppText>

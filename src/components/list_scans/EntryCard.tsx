@@ -1,7 +1,6 @@
 import type { AssessedEntry } from '@corklight/core/list_scans/assessEntries';
 import { writeEntryReason } from '@corklight/core/list_scans/describeEntry';
 import { StyleSheet } from 'react-native';
-import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { colors } from '../../theme/colors';
 import { spacing } from '../../theme/scales';
 import { surfaceStyles } from '../../theme/surfaceStyles';
@@ -26,9 +25,9 @@ interface EntryCardProps {
 export function EntryCard({ assessedEntry, currency, isHighlighted, onPress }: EntryCardProps) {
   const { entry, score, advice } = assessedEntry;
   const title = getEntryTitle(entry);
-  const isNarrow = useIsNarrowWindow();
   const prices = listPriceTexts(entry, currency);
-  const hasReason = isHighlighted || !entry.wine;
+  const adviceLabels = advice ? listAdviceLabels(advice) : [];
+  const hasReason = isHighlighted || score === null;
   const reason = hasReason && (advice ? writeEntryReason(entry, advice) : UNKNOWN_STYLE_HINT);
   return (
     <Touchable
@@ -39,7 +38,7 @@ export function EntryCard({ assessedEntry, currency, isHighlighted, onPress }: E
         !entry.wine && 'unmatched',
         advice?.style.name,
         ...prices,
-        ...(advice ? listAdviceLabels(advice) : []),
+        ...adviceLabels,
         reason,
       )}
       onPress={onPress}
@@ -53,16 +52,18 @@ export function EntryCard({ assessedEntry, currency, isHighlighted, onPress }: E
           </AppText>
           {advice && <AppText variant="small">{describeEntryStyle(advice)}</AppText>}
           <AppText variant="small" color="heading">
-            {isNarrow ? prices.join('\n') : joinDetails(...prices)}
+            {prices.join('\n')}
           </AppText>
         </Column>
         {score !== null && <MatchRing score={score} size="small" />}
       </Row>
       <OwnRecordSummary wineId={advice?.wine.id} />
-      <Row isWrapping gap="xs">
-        {advice && <AdviceBadges advice={advice} />}
-        {!entry.wine && <Badge label="unmatched" color="secondary" />}
-      </Row>
+      {(adviceLabels.length > 0 || !entry.wine) && (
+        <Row isWrapping gap="xs">
+          {advice && <AdviceBadges advice={advice} />}
+          {!entry.wine && <Badge label="unmatched" color="secondary" />}
+        </Row>
+      )}
       {reason ? (
         <AppText variant="small" color="body">
           {reason}

@@ -19,6 +19,11 @@ const STATUS_PHRASES: Record<FailedPageStatus, string> = {
   noWines: 'has no wines on it',
 };
 
+/** Resending a rejected photo would fail again. */
+function isPhotoRejected(error: Error): boolean {
+  return hasErrorCode(error, 'failed-precondition') || hasErrorCode(error, 'invalid-argument');
+}
+
 /** Says that a page is missing from the list, and reads a new photo of it. */
 export function PageNotice({ page, status }: { page: ListPage; status: FailedPageStatus }) {
   const retake = useRetakeListPage(page);
@@ -42,7 +47,7 @@ export function PageNotice({ page, status }: { page: ListPage; status: FailedPag
         <AppText variant="strong">{`Page ${pageNumber} ${STATUS_PHRASES[status]}`}</AppText>
       </Row>
       <InlineError message={retake.error && describeError(retake.error)} />
-      {retake.isError && hasErrorCode(retake.error, 'offline') && (
+      {retake.isError && !isPhotoRejected(retake.error) && (
         <Button
           label="Send it again"
           variant="secondary"

@@ -51,7 +51,7 @@ function QuizRow() {
       <MenuRow
         icon="sparkles-outline"
         label="Take the quiz"
-        detail="We’ll then rank this list for your taste"
+        detail="This list isn’t ranked for your taste yet"
         onPress={() => navigation.navigate('Quiz')}
       />
     </MenuGroup>

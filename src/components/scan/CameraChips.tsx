@@ -6,6 +6,7 @@ import { useListRequest } from '../../hooks/useListRequest';
 import type { WaitingScan } from '../../stores/formats/keptPhotos';
 import { useKeptPhotoStore } from '../../stores/keptPhotos';
 import { isCompared, listPhotoIds, useRecentScans } from '../../stores/scans/recentScans';
+import { dismissAllToasts } from '../../stores/toast';
 import { colors } from '../../theme/colors';
 import { radii, spacing } from '../../theme/scales';
 import { AppText } from '../common/AppText';
@@ -48,13 +49,20 @@ function ListPagesChip() {
   const navigation = useNavigation();
   const photoIds = useKeptPhotoStore(state => state.list);
   const request = useListRequest();
+
+  function openList(listScanId: string): void {
+    // A toast may still be offering to open this list.
+    dismissAllToasts();
+    navigation.navigate('ListScan', { listScanId });
+  }
+
   if (request?.status === 'done' && photoIds.length === 0) {
     return (
       <CameraChip
         icon="reader-outline"
         status="Wine list ready"
         actionLabel="Open list"
-        onPress={() => navigation.navigate('ListScan', { listScanId: request.listScanId })}
+        onPress={() => openList(request.listScanId)}
       />
     );
   }

@@ -28,10 +28,14 @@ function formatScanAge({ scannedAt }: RecentScan): string | undefined {
 }
 
 function UnconfirmedScanCard({ scan, onPress }: { scan: RecentScan; onPress(): void }) {
-  const readWine = useScanEstimate(scan)?.wine ?? scan.reading;
+  const estimate = useScanEstimate(scan);
+  const readWine = estimate?.wine ?? scan.reading;
   const wine = scan.isConfident || !readWine ? scan.candidates[0] : readWine;
   const title = wine.name === '' ? 'A label we couldn’t read' : formatWineTitle(wine);
-  const status = joinDetails('Not confirmed', formatScanAge(scan));
+  const status = joinDetails(
+    estimate?.isSaved ? 'One of your wines' : 'Not confirmed',
+    formatScanAge(scan),
+  );
   return (
     <Card surface="raised" style={styles.card}>
       <Row gap="xs">

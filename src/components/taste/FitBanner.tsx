@@ -10,7 +10,6 @@ import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { Column, Row } from '../common/Layout';
 import { Touchable } from '../common/Touchable';
-import { describeMatchScore } from './MatchCaption';
 import { MatchRing } from './MatchRing';
 import { TasteTracks } from './TasteTracks';
 
@@ -26,11 +25,11 @@ interface TasteComparisonProps {
 function TasteComparison({ wine, score, palate }: TasteComparisonProps & { palate: Taste }) {
   const [isExpanded, setIsExpanded] = useState(false);
   const isNarrow = useIsNarrowWindow();
-  const title = score === null ? 'Compare the basics' : 'Match on basics';
+  const title = score === null ? 'Compare with your palate' : 'Match with your palate';
   return (
     <View style={styles.comparison}>
       <Touchable
-        label={score === null ? title : describeMatchScore(score)}
+        label={score === null ? title : `${score}% match with your palate`}
         aria-expanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}
         style={styles.toggle}
@@ -38,7 +37,7 @@ function TasteComparison({ wine, score, palate }: TasteComparisonProps & { palat
         {score !== null && <MatchRing score={score} size="small" />}
         <Column isFlexible>
           <AppText variant="label">{title}</AppText>
-          {!isNarrow && <AppText variant="caption">Sweetness, acidity, tannin and body</AppText>}
+          {!isNarrow && <AppText variant="caption">Only sweetness, acidity, tannin, body</AppText>}
         </Column>
         <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} color="secondary" />
       </Touchable>
@@ -46,7 +45,7 @@ function TasteComparison({ wine, score, palate }: TasteComparisonProps & { palat
         <Column gap="md" style={styles.details}>
           <TasteTracks wine={wine} reference={palate} />
           <AppText variant="caption">
-            The advice above also weighs the wine’s style and what you’ve rated.
+            Go by the advice above. It also weighs the wine’s style and what you’ve rated.
           </AppText>
         </Column>
       )}

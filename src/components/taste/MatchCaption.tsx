@@ -1,10 +1,6 @@
 import { AppText } from '../common/AppText';
 
-export function describeMatchScore(score: number): string {
-  return `${score}% match on basics`;
-}
-
-/** The match percentage beside a verdict. It says what it measures, because the two can disagree. */
+/** The match percentage beside a verdict. It is grey, because it does not set the grade. */
 export function MatchCaption({ score }: { score: number }) {
-  return <AppText variant="caption">{describeMatchScore(score)}</AppText>;
+  return <AppText variant="caption">{`${score}% match`}</AppText>;
 }

@@ -2,6 +2,7 @@ import type { WinerySummary } from '@corklight/core/catalog';
 import { formatCount } from '@corklight/core/text';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { spacing } from '../../theme/scales';
 import { joinDetails } from '../../utils/joinDetails';
 import { AppText } from '../common/AppText';
@@ -11,30 +12,29 @@ import { WineryMonogram } from './WineryMonogram';
 
 export function WineryRow({ winery }: { winery: WinerySummary }) {
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowWindow();
   const { id, name, region, country, wineCount } = winery;
   const origin = joinDetails(region, country);
   const countText = formatCount(wineCount, 'wine');
+  const details = joinDetails(origin, countText);
   return (
     <Touchable
-      label={`${name}, ${joinDetails(origin, countText)}`}
+      label={`${name}, ${details}`}
       onPress={() => navigation.navigate('Winery', { wineryId: id })}
       style={styles.target}
     >
       <Row gap="md">
         <WineryMonogram name={name} size="small" />
         <Column isFlexible>
-          <Row isSpread isWrapping style={styles.title}>
-            <AppText variant="strong">{name}</AppText>
-            <AppText variant="caption">{countText}</AppText>
-          </Row>
-          <AppText variant="small">{origin}</AppText>
+          <AppText variant="strong">{name}</AppText>
+          <AppText variant="small">{isNarrow ? details : origin}</AppText>
         </Column>
+        {!isNarrow && <AppText variant="caption">{countText}</AppText>}
       </Row>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  title: { rowGap: 0 },
   target: { paddingVertical: spacing.md },
 });

@@ -1,6 +1,7 @@
 import type { BottleComparison } from '@corklight/core/bottle_scans/compareBottles';
 import { formatWineTitle } from '@corklight/core/wine';
 import { StyleSheet } from 'react-native';
+import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import { useScanNavigation } from '../../../hooks/useScanNavigation';
 import type { ScannedBottle } from '../../../hooks/useScannedBottles';
 import { updateRecentScan } from '../../../stores/scans/recentScans';
@@ -28,6 +29,7 @@ function RemoveButton({ scan, wine }: ScannedBottle) {
 export function WinnerCard({ winner, advantage }: BottleComparison<ScannedBottle>) {
   const { openScan } = useScanNavigation();
   const { scan, wine } = winner.option;
+  const photoStyle = useIsNarrowWindow() ? styles.photo : styles.winnerPhoto;
   return (
     <Card surface={winner.isSuitable ? 'selected' : 'card'} gap="xs" style={styles.winner}>
       <Row>
@@ -41,7 +43,7 @@ export function WinnerCard({ winner, advantage }: BottleComparison<ScannedBottle
       </Row>
       <BottleSummary
         wine={wine}
-        picture={scan.hasPhoto && <PhotoThumbnail photoId={scan.id} style={styles.winnerPhoto} />}
+        picture={scan.hasPhoto && <PhotoThumbnail photoId={scan.id} style={photoStyle} />}
         onPress={() => openScan(scan)}
       >
         <AppText color="heading">{winner.reason}</AppText>

@@ -1,7 +1,9 @@
+import { formatCount } from '@corklight/core/text';
 import { formatWineTitle, type WineSummary } from '@corklight/core/wine';
 import { useState } from 'react';
 import { applyScanVintage } from '../../../hooks/useScannedBottles';
 import { useWineById } from '../../../hooks/useWines';
+import { ActionBar, type BarAction } from '../../common/ActionBar';
 import { Carousel } from '../../common/Carousel';
 import { IconNote } from '../../common/IconNote';
 import { Column } from '../../common/Layout';
@@ -17,10 +19,12 @@ import { ResultHeadline, WineResultHeadline } from './ResultHeadline';
 import type { ResultProps } from './resultProps';
 import { WineDescription, WineVerdict } from './WineAnswer';
 
+const ACCEPT_LABEL = 'That’s it';
 const STATUSES = {
   sure: { icon: 'checkmark-circle', text: 'In our catalog' },
   guess: { icon: 'help-circle', text: 'Our best guess' },
-  several: { icon: 'help-circle', text: 'Similar names' },
+  similarNames: { icon: 'help-circle', text: 'Similar names' },
+  sharedBarcode: { icon: 'barcode-outline', text: 'Same barcode' },
 } as const;
 
 function getTitle({ reading, isConfident }: ResultProps['scan'], hasLeadingWine: boolean): string {
@@ -51,21 +55,40 @@ export function CandidateResult(props: ResultProps & { onReject(): void }) {
   const otherCards = otherWines.map(wine => (
     <BottleCard key={wine.id} wine={wine} onPress={() => acceptWine(wine)} />
   ));
-  const footer = leadingWine && (
-    <ResultActions
-      scanId={scan.id}
-      isForMatch={props.isForMatch}
-      label="That’s it"
-      onAccept={() => acceptWine(leadingWine)}
-      onBeforeCompare={() => confirmWine(leadingWine)}
-    />
-  );
+  const isGuess = hasLead && !scan.isConfident;
+  const rejectAction: BarAction = {
+    label: hasLead ? 'Not this one' : 'None of these',
+    icon: 'close',
+    onPress: hasLead && candidates.length > 1 ? () => setIsLeadRejected(true) : props.onReject,
+  };
+
+  // "Scan another" confirms the wine, so a guess offers only an explicit yes or no.
+  function renderFooter(wine: WineSummary) {
+    const onAccept = () => acceptWine(wine);
+    return isGuess ? (
+      <ActionBar
+        actions={[
+          rejectAction,
+          { label: ACCEPT_LABEL, icon: 'checkmark', isPrimary: true, onPress: onAccept },
+        ]}
+      />
+    ) : (
+      <ResultActions
+        scanId={scan.id}
+        isForMatch={props.isForMatch}
+        label={ACCEPT_LABEL}
+        onAccept={onAccept}
+        onBeforeCompare={() => confirmWine(wine)}
+      />
+    );
+  }
+
   return (
     <Screen
       title={getTitle(scan, hasLead)}
       background={<PhotoBackdrop photo={photo} />}
       onBack={isLeadRejected ? () => setIsLeadRejected(false) : undefined}
-      footer={footer}
+      footer={leadingWine && renderFooter(leadingWine)}
     >
       <Column gap="lg">
         {leadingWine ? (
@@ -87,8 +110,8 @@ export function CandidateResult(props: ResultProps & { onReject(): void }) {
           <>
             <ResultHeadline
               photo={photo}
-              status={STATUSES.several}
-              title="Check the name"
+              status={scan.reading ? STATUSES.similarNames : STATUSES.sharedBarcode}
+              title={formatCount(otherWines.length, 'possible wine')}
               detail="Tap the one whose name is on your bottle."
             />
             {readingNote}
@@ -97,13 +120,7 @@ export function CandidateResult(props: ResultProps & { onReject(): void }) {
         )}
         {props.barcodeChoice}
         <Carousel>
-          <Pill
-            label={hasLead ? 'Not this one' : 'None of these'}
-            icon="close"
-            onPress={
-              hasLead && candidates.length > 1 ? () => setIsLeadRejected(true) : props.onReject
-            }
-          />
+          {!isGuess && <Pill {...rejectAction} />}
           {props.correctionPills}
         </Carousel>
         {leadingWine && <CatalogDescription wine={leadingWine} />}
