@@ -16,10 +16,10 @@ export function WineryRow({ winery }: { winery: WinerySummary }) {
   const { id, name, region, country, wineCount } = winery;
   const origin = joinDetails(region, country);
   const countText = formatCount(wineCount, 'wine');
-  const details = joinDetails(origin, countText);
+  const countCaption = <AppText variant="caption">{countText}</AppText>;
   return (
     <Touchable
-      label={`${name}, ${details}`}
+      label={`${name}, ${joinDetails(origin, countText)}`}
       onPress={() => navigation.navigate('Winery', { wineryId: id })}
       style={styles.target}
     >
@@ -27,9 +27,10 @@ export function WineryRow({ winery }: { winery: WinerySummary }) {
         <WineryMonogram name={name} size="small" />
         <Column isFlexible>
           <AppText variant="strong">{name}</AppText>
-          <AppText variant="small">{isNarrow ? details : origin}</AppText>
+          <AppText variant="small">{origin}</AppText>
+          {isNarrow && countCaption}
         </Column>
-        {!isNarrow && <AppText variant="caption">{countText}</AppText>}
+        {!isNarrow && countCaption}
       </Row>
     </Touchable>
   );
