@@ -18,6 +18,8 @@ export interface RankedWine<Option> {
   verdict: Verdict;
   /** Null without a meal. */
   pairingFit: number | null;
+  /** True without a meal. */
+  suitsMeal: boolean;
   /** False if the member is unlikely to enjoy it or it clashes with the meal. Never call it a pick. */
   isSuitable: boolean;
   /** The fit with the meal and the budget, and the verdict's reason. Empty if nothing is known. */
@@ -63,7 +65,7 @@ function describeMealFit(pairingFit: number, foods: Food[]): string {
   return `${pairingFit >= MIN_PAIRING_FITS.high ? 'Great' : 'Good'} with ${meal}.`;
 }
 
-/** Orders `options` best first, the suitable ones before the others. Ties keep their order. */
+/** Orders `options` best first: suitable, suited only to the meal, the rest. Ties keep their order. */
 export function rankWines<Option extends WineOption>(
   model: MemberModel,
   options: readonly Option[],
@@ -88,7 +90,7 @@ export function rankWines<Option extends WineOption>(
       GRADE_BONUSES[verdict.grade] +
       (isOverBudget ? WEIGHTS.overBudget : 0);
     const isSuitable = suitsMeal && verdict.grade !== 'low';
-    return { option, verdict, pairingFit, isSuitable, reason, score };
+    return { option, verdict, pairingFit, suitsMeal, isSuitable, reason, score };
   });
-  return orderBy(rankedWines, ['isSuitable', 'score'], ['desc', 'desc']);
+  return orderBy(rankedWines, ['isSuitable', 'suitsMeal', 'score'], ['desc', 'desc', 'desc']);
 }

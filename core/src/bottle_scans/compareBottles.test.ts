@@ -31,6 +31,11 @@ test('the winner is unsuitable if every bottle clashes with the meal', () => {
   expect(winner.isSuitable).toBe(false);
 });
 
+test('a bottle that suits only the meal is nearer than one that suits only the palate', () => {
+  const { winner } = compareBottles(boldRedModel, [malbec, muscadet], findFoods('sea bass'));
+  expect(winner).toMatchObject({ option: muscadet, isSuitable: false });
+});
+
 test('there is no winner with neither a palate nor a meal', () => {
   expect(compareBottles(buildModel(), [malbec, muscadet], [])).toBeNull();
 });

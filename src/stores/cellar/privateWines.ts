@@ -12,6 +12,7 @@ import {
 import type { WineSummary } from '@corklight/core/wine';
 import isEqual from 'lodash/isEqual';
 import { removeDraft } from '../drafts';
+import { removeWineScans } from '../scans/recentScans';
 import { getReplica } from './cellarStore';
 import { deleteBottles, deleteRecord, saveRecord } from './edits';
 import { removeWinePhoto } from './winePhotos';
@@ -53,4 +54,5 @@ export async function deletePrivateWine(
   await removeWinePhoto(wine.userId, summary);
   await deleteRecord('privateWines', wine, summary);
   removeDraft(wine.userId, { kind: 'tasting', wineId: wine.id });
+  removeWineScans(wine.userId, wine.id);
 }

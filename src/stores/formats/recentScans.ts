@@ -54,6 +54,6 @@ function convertWineIds(content: unknown) {
 
 export const recentScansFormat = {
   name: 'recentScans',
-  schema: z.object({ scans: z.array(recentScanSchema) }),
+  schema: z.object({ scans: z.array(recentScanSchema), comparisonMeal: z.string().default('') }),
   migrations: [convertWineIds],
 };

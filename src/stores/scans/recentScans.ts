@@ -13,9 +13,10 @@ const COMPARISON_LIFETIME_MS = 3 * HOUR_MS;
 /** The scans that the server has read, confirmed or not, newest first. */
 export const recentScanStores = createUserStore(
   recentScansFormat,
-  { scans: [] },
+  { scans: [], comparisonMeal: '' },
   (guest, member) => ({
     scans: uniqBy([...guest.scans, ...member.scans], scan => scan.wineId ?? scan.id),
+    comparisonMeal: guest.comparisonMeal || member.comparisonMeal,
   }),
 );
 
@@ -69,8 +70,26 @@ export function removeRecentScan(scanId: string): void {
   updateRecentScans(scans => scans.filter(scan => scan.id !== scanId));
 }
 
-/** Returns false if the tray is full. */
+export function removeWineScans(userId: string, wineId: string): void {
+  updateRecentScans(
+    scans => scans.filter(scan => scan.wineId !== wineId),
+    recentScanStores.getMemberStore(userId),
+  );
+}
+
+export function useComparisonMeal(): string {
+  return recentScanStores.useCurrentState(state => state.comparisonMeal);
+}
+
+export function setComparisonMeal(comparisonMeal: string): void {
+  recentScanStores.getCurrentStore().setState({ comparisonMeal });
+}
+
+/** Returns false if the tray is full. The first bottle resets the previous comparison's meal. */
 export function addToComparison(scanId: string): boolean {
+  if (!getRecentScans().some(isCompared)) {
+    setComparisonMeal('');
+  }
   const otherScans = getRecentScans().filter(scan => isCompared(scan) && scan.id !== scanId);
   const hasFreeSlot = otherScans.length < MAX_COMPARED_BOTTLES;
   if (hasFreeSlot) {

@@ -12,7 +12,14 @@ import { keptPhotoStores, readKeptPhoto } from '../keptPhotos';
 import { settleTokens } from '../tokens';
 import { flushConfirmations, RETRY_DELAY_MS } from './confirmationQueue';
 import { confirmScan } from './confirmScan';
-import { addToComparison, getRecentScans, isCompared } from './recentScans';
+import {
+  addToComparison,
+  getRecentScans,
+  isCompared,
+  recentScanStores,
+  removeWineScans,
+  setComparisonMeal,
+} from './recentScans';
 import { estimateScan } from './scanEstimate';
 import { deleteScanPhotos, watchScans } from './scanLifecycle';
 import { keepBarcode, keepLabelPhoto, readWaitingBarcode, readWaitingLabel } from './waitingScans';
@@ -172,6 +179,7 @@ describe('the comparison tray', () => {
     getRecentScans()
       .filter(isCompared)
       .map(scan => scan.id);
+  const getMeal = () => recentScanStores.getCurrentStore().getState().comparisonMeal;
 
   test('refuses a sixth bottle', async () => {
     const outcomes = [];
@@ -187,6 +195,29 @@ describe('the comparison tray', () => {
     addToComparison(firstScan.id);
     confirmScan(secondScan, WINE);
     expect(listComparedIds()).toEqual([secondScan.id]);
+  });
+
+  test('releases the slot of a deleted wine', async () => {
+    const scan = await scanLabel();
+    confirmScan(scan, WINE);
+    addToComparison(scan.id);
+    removeWineScans(userId, WINE.id);
+    expect(listComparedIds()).toEqual([]);
+  });
+
+  test('keeps its meal when a bottle is added', async () => {
+    addToComparison((await scanLabel()).id);
+    setComparisonMeal('steak');
+    addToComparison((await scanLabel()).id);
+    expect(getMeal()).toBe('steak');
+  });
+
+  test('resets the meal of an expired comparison', async () => {
+    addToComparison((await scanLabel()).id);
+    setComparisonMeal('steak');
+    jest.advanceTimersByTime(3 * HOUR_MS);
+    addToComparison((await scanLabel()).id);
+    expect(getMeal()).toBe('');
   });
 
   test('is empty on the next visit to a shop', async () => {
