@@ -43,6 +43,11 @@ test('does not correct a name into that of a catalog winery', async () => {
   expect(reading.wineryName).toBe('Château La Tour de By');
 });
 
+test('does not continue a name that ends with By on the next line', async () => {
+  const reading = await readLines(['CHATEAU LA TOUR DE BY', { text: 'MEDOC', prominence: 1 }]);
+  expect(reading.wineryName).toBe('Château La Tour de By');
+});
+
 test('restores an ordinary word in a doubtful line', async () => {
   const reading = await readLines([{ text: 'Le [NM]oulin Belorme', confidence: 0.8 }]);
   expect(reading.wineryName).toBe('Le Moulin Belorme');

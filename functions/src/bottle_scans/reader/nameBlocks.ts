@@ -105,11 +105,12 @@ function hasProperWord(line: DecodedLabelLine): boolean {
   );
 }
 
+/** A final "by" either introduces another name or ends this one: La Tour de By. */
 function isOpenEnded(line: DecodedLabelLine): boolean {
   const lastToken = listLineTokens(line).at(-1) ?? '';
   return (
     WINERY_PREFIXES.has(lastToken) ||
-    FUNCTION_WORDS.has(lastToken) ||
+    (FUNCTION_WORDS.has(lastToken) && lastToken !== 'by') ||
     LEADING_ADJECTIVE_PATTERN.test(lastToken)
   );
 }
