@@ -5,8 +5,9 @@ import type { Dish } from '@corklight/core/knowledge/dishes';
 import { calculateFoodFit, type PairedWine } from '@corklight/core/knowledge/foods';
 import { getWineStyle, resolveStyle } from '@corklight/core/knowledge/resolveStyle';
 import { TASTE_THRESHOLDS } from '@corklight/core/knowledge/tasteThresholds';
-import type { WineSummary } from '@corklight/core/wine';
+import { WINE_TYPES, type WineSummary } from '@corklight/core/wine';
 import compact from 'lodash/compact';
+import intersection from 'lodash/intersection';
 import overSome from 'lodash/overSome';
 import type { CatalogIndex } from '../../catalog/catalogIndex';
 import { formatWineKind, type Occasion, type Plan, type WineKind } from '../plan/plan';
@@ -90,9 +91,11 @@ export function listCriteria(plan: Plan, dishes: Dish[], catalog: CatalogIndex):
   const hasPrice = Boolean(minPriceUsd || maxPriceUsd);
   const looseStyles = styles.map(({ name, traits }) => ({
     name,
-    traits: name ? [] : traits.slice(-1),
+    traits: name ? intersection(traits, WINE_TYPES) : traits.slice(-1),
   }));
-  const usualType = resolveStyle({ name: styles[0]?.name ?? '' })?.type;
+  const nearestType =
+    WINE_TYPES.findLast(type => styles[0]?.traits.includes(type)) ??
+    resolveStyle({ name: styles[0]?.name ?? '' })?.type;
   const asksForTypeWithMeal =
     dishes.length > 0 && styles.some(kind => ['red', 'white'].includes(formatWineKind(kind)));
   const createMealFilter = (minFit: number) => (wine: WineSummary) =>
@@ -102,7 +105,7 @@ export function listCriteria(plan: Plan, dishes: Dish[], catalog: CatalogIndex):
     styles.length > 0 && { accepts: createKindsFilter(looseStyles, catalog) },
     styles.length > 0 && { condition: 'styles', accepts: createKindsFilter(styles, catalog) },
     // Failing a Moscato, the nearest wine is another white.
-    styles.length === 1 && { accepts: ({ type }) => type === usualType },
+    styles.length === 1 && { accepts: ({ type }) => type === nearestType },
     alcohol === 'any' && { accepts: ALCOHOL_FILTERS.any },
     hasPrice && {
       condition: 'price',

@@ -60,6 +60,19 @@ test('a condition that no wine meets is reported', () => {
   expect(unmetConditions.catalog).toEqual(['price']);
 });
 
+test('a name with a type gets that type, not the name’s usual one', () => {
+  const buildRioja = (name, type) =>
+    buildWine({ name, type, grapes: [], styleId: null, country: 'Spain', region: 'Rioja' });
+  const catalog = createCatalogIndex([buildRioja('Crianza', 'red'), buildRioja('Blanco', 'white')]);
+  const plan = { ...FALLBACK_PLAN, styles: [buildKind('Rioja', 'white')] };
+  expect(listNames(runPlan(plan, buildMemberContext(), catalog))).toEqual(['Blanco']);
+});
+
+test('a name with a type that the catalog lacks gets other wines of that type', () => {
+  const { candidates } = runFields({ styles: [buildKind('Albariño', 'red')] });
+  expect(new Set(candidates.map(({ wine }) => wine.type))).toEqual(new Set(['red']));
+});
+
 test('a remembered like comes first', () => {
   expect(runFields({ likes: [buildKind('Merlot')] }).candidates[0]).toMatchObject({
     wine: { name: 'Merlot' },
