@@ -1,11 +1,12 @@
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { formatCount } from '@corklight/core/text';
+import { formatWineTitle } from '@corklight/core/wine';
 import groupBy from 'lodash/groupBy';
 import throttle from 'lodash/throttle';
 import { readMergedRecords, type SkippedRow } from '../catalog/loadCatalog';
-import { estimateMissingFacts } from '../catalog/merging/wineRecord';
 import type { PublishProgress } from './catalog/publishCatalog';
+import type { Replacement } from './catalog/publishEntries';
 import { runCommand } from './runCommand';
 import { assertEmulatorRunning, selectProject } from './selectProject';
 
@@ -20,6 +21,19 @@ function printSkippedRows(skippedRows: SkippedRow[], maxListedCount: number): vo
     const suffix = rows.length > maxListedCount ? ', … (--verbose lists all)' : '';
     console.log(
       `${reason}. Skipped ${formatCount(rows.length, 'row')}: ${rowNumbers.join(', ')}${suffix}`,
+    );
+  }
+}
+
+function printDuplicates(duplicates: Replacement[]): void {
+  for (const { entry, successor } of duplicates) {
+    console.log(
+      `Retired ${entry.id} (${formatWineTitle(entry)}), a duplicate of ${successor.id} (${formatWineTitle(successor)}).`,
+    );
+  }
+  if (duplicates.length > 0) {
+    console.log(
+      'Retired wines keep their pages, reviews and members’ records. catalog:edit can merge or restore them.',
     );
   }
 }
@@ -63,10 +77,11 @@ runCommand(async () => {
   await assertEmulatorRunning();
   console.log(`Importing into ${target}…`);
   const { publishCatalog } = await import('./catalog/publishCatalog');
-  const { addedCount, updatedCount, unchangedCount } = await publishCatalog(
-    { wines: records.map(estimateMissingFacts) },
+  const { addedCount, updatedCount, unchangedCount, retiredDuplicates } = await publishCatalog(
+    { records },
     printProgress,
   );
   printProgress.flush();
+  printDuplicates(retiredDuplicates);
   console.log(`Wines: ${addedCount} added, ${updatedCount} updated, ${unchangedCount} unchanged.`);
 });

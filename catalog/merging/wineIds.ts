@@ -4,8 +4,8 @@ import { hashText } from '../../server_core/hashText';
 import { memoizeByKey } from '../../server_core/memoizeByKey';
 import type { WineRecord } from './wineRecord';
 
-// Exports and links hold these ids, and the same file must give the same ids in every project and
-// release. This module is therefore frozen, and independent of the evolving rules in core/src/names.
+// Exports and links hold these ids, and the same row and winery must give the same id in every
+// project and release. This module is therefore frozen, and independent of core/src/names.
 
 // prettier-ignore
 const IGNORED_WINERY_TOKENS = new Set([

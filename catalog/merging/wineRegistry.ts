@@ -1,4 +1,5 @@
 import { getWineryKey } from '@corklight/core/names/wineryKey';
+import difference from 'lodash/difference';
 import { appendToGroup } from '../../server_core/appendToGroup';
 import { getPrecedence, mergeRecords } from './mergeRecords';
 import { deriveWineId } from './wineIds';
@@ -19,6 +20,8 @@ function identifyRecord(record: WineRecord, id: string, wineryId: string): Ident
 
 /** Assigns ids to records, and merges the records that describe one wine, in linear time. */
 export class WineRegistry {
+  /** For each published wine that turned out to be a duplicate, the wine that took its rows. */
+  readonly successorIds = new Map<string, string>();
   private readonly wineries = new WineryRegistry();
   private readonly winesById = new Map<string, WineOfWinery>();
   private readonly winesByRowKey = new Map<string, WineOfWinery>();
@@ -50,6 +53,7 @@ export class WineRegistry {
   private addRecord(record: WineRecord, siblings: WineRecord[]): WineOfWinery {
     const linkedWine = record.rowKeys.map(rowKey => this.winesByRowKey.get(rowKey)).find(Boolean);
     if (linkedWine) {
+      this.unlinkDuplicates(linkedWine, record);
       this.applyWineryEdit(linkedWine, record, siblings);
       return this.mergeRecord(linkedWine, record);
     }
@@ -62,6 +66,18 @@ export class WineRegistry {
       return this.mergeRecord(existingWine, record);
     }
     return this.insertWine(identifyRecord(record, id, winery.id), winery, name.key);
+  }
+
+  /** Newer rules can merge rows that were published as separate wines. All but `wine` lose them. */
+  private unlinkDuplicates(wine: WineOfWinery, { rowKeys }: WineRecord): void {
+    for (const rowKey of rowKeys) {
+      const other = this.winesByRowKey.get(rowKey);
+      if (other && other !== wine && difference(other.record.rowKeys, rowKeys).length === 0) {
+        other.record.rowKeys.forEach(otherKey => this.winesByRowKey.delete(otherKey));
+        other.record = { ...other.record, rowKeys: [] };
+        this.successorIds.set(other.record.id, wine.record.id);
+      }
+    }
   }
 
   /** A row that now names another winery moves its wine there. A respelling renames the winery. */

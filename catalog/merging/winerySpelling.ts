@@ -1,4 +1,5 @@
 import {
+  ESTATE_PREFIXES,
   FUNCTION_WORDS,
   isGenericWord,
   TRADE_WORDS,
@@ -74,5 +75,11 @@ function includesWords(spelling: Spelling, other: Spelling): boolean {
 
 /** True for "Cantine Lunae" and "Lunae", but not for "Domaine Leroy" and "Maison Leroy". */
 export function differOnlyByOmission(first: Spelling, second: Spelling): boolean {
-  return includesWords(first, second) || includesWords(second, first);
+  const [firstPrefixes, secondPrefixes] = [first, second].map(({ tokens }) =>
+    tokens.filter(token => ESTATE_PREFIXES.has(token)).join(' '),
+  );
+  // Château Clos Bel Air is not Château Bel-Air.
+  const arePrefixesCompatible =
+    !firstPrefixes || !secondPrefixes || firstPrefixes === secondPrefixes;
+  return arePrefixesCompatible && (includesWords(first, second) || includesWords(second, first));
 }

@@ -10,6 +10,7 @@ import {
   addDescriptions,
   estimateMissingFacts,
   identifiedRecordSchema,
+  type IdentifiedRecord,
   type UndescribedWine,
 } from '../../catalog/merging/wineRecord';
 import { WineRegistry } from '../../catalog/merging/wineRegistry';
@@ -23,11 +24,23 @@ import {
   writeImportStates,
   type ImportState,
 } from './importState';
-import { upsertEntries, writeWineries } from './publishEntries';
+import {
+  listReplacements,
+  retireEntries,
+  upsertEntries,
+  writeWineries,
+  type Replacement,
+} from './publishEntries';
 import { writeInBatches } from './writeInBatches';
 
 /** A wine from catalog files, or a complete one, which is published as it is. */
 type ImportedWine = UndescribedWine | (Wine & { record?: undefined });
+
+interface ImportedCatalog {
+  wines?: ImportedWine[];
+  /** Wines without estimates. They get them after merging, so that a rerun estimates each only once. */
+  records?: IdentifiedRecord[];
+}
 
 /** Keeps every import state shard below Firestore's document size limit of 1 MiB. */
 const MAX_WINE_COUNT = 350_000;
@@ -49,29 +62,33 @@ export interface PublishSummary {
   addedCount: number;
   updatedCount: number;
   unchangedCount: number;
+  retiredDuplicates: Replacement[];
 }
 
 /** Merges each wine with what earlier imports gave, and adds the wines whose winery that renames. */
-function mergeWithPublished(wines: ImportedWine[], states: ImportState[]): ImportedWine[] {
-  const records = wines.flatMap(({ record, barcodes }) => {
-    return record && record.barcodes !== barcodes ? { ...record, barcodes } : (record ?? []);
-  });
-  if (records.length === 0) {
-    return wines;
-  }
-  const publishedRecords = new Set(listPublishedRecords(states));
+function mergeWithPublished(catalog: ImportedCatalog, states: ImportState[]) {
+  const { wines = [] } = catalog;
+  const records = wines
+    .flatMap(({ record, barcodes }) =>
+      record && record.barcodes !== barcodes ? { ...record, barcodes } : (record ?? []),
+    )
+    .concat(catalog.records ?? []);
+  const publishedRecords = new Set(records.length > 0 ? listPublishedRecords(states) : []);
   let mergedRecords = records;
+  let successorIds = new Map<string, string>();
   if (publishedRecords.size > 0) {
     const registry = new WineRegistry([...publishedRecords]);
     const importedIds = new Set(registry.addRecords(records));
+    successorIds = registry.successorIds;
     mergedRecords = registry
       .listRecords()
       .filter(record => importedIds.has(record.id) || !publishedRecords.has(record));
   }
   const winesByRecord = new Map(wines.map(wine => [wine.record, wine]));
-  return mergedRecords
+  const mergedWines = mergedRecords
     .map(record => winesByRecord.get(record) ?? estimateMissingFacts(record))
     .concat(wines.filter(wine => !wine.record));
+  return { wines: mergedWines, successorIds };
 }
 
 /** Writes the documents whose content differs from `publishedHashes`, and returns their new states. */
@@ -94,33 +111,40 @@ async function writeChangedWines(wines: ImportedWine[], publishedHashes: Map<str
   return changes.map(change => change.state);
 }
 
-function publishIndex(changedWines: ImportedWine[]): Promise<void> {
-  const changedIds = new Set(changedWines.map(wine => wine.id));
-  return updatePublishedCatalog(async contents => {
+/** Returns the duplicates that it retired. One whose successor the operator withdrew stays listed. */
+async function publishIndex(changedWines: ImportedWine[], successorIds: Map<string, string>) {
+  const changedIds = new Map(changedWines.map(({ id }) => [id, id]));
+  let duplicates: Replacement[] = [];
+  await updatePublishedCatalog(async contents => {
     if (changedWines.length === 0) {
       return contents;
     }
-    const newContents = upsertEntries(contents, changedWines);
-    const replacedEntries = contents.entries.filter(entry => changedIds.has(entry.id));
-    await writeWineries(
-      newContents,
-      new Set([...changedWines, ...replacedEntries].map(wine => wine.wineryId)),
+    const updatedContents = upsertEntries(contents, changedWines);
+    const { entries } = updatedContents;
+    duplicates = listReplacements(entries, entries, successorIds);
+    const newContents = retireEntries(
+      updatedContents,
+      duplicates.map(({ entry }) => entry),
     );
+    const updates = listReplacements(contents.entries, newContents.entries, changedIds);
+    await writeWineries(newContents, changedWines, [...updates, ...duplicates]);
     return newContents;
   });
+  return duplicates;
 }
 
 /**
- * Adds and updates wines and their wineries, and builds the indexes. It deletes no wine and never
- * changes a rating. The import state is written last, so that a rerun completes an interrupted run.
+ * Adds and updates wines and their wineries, retires duplicates and builds the indexes. It deletes
+ * nothing and never changes a rating. The import state is written last, so that a rerun completes
+ * an interrupted run.
  */
 export async function publishCatalog(
-  catalog: { wines: ImportedWine[] },
+  catalog: ImportedCatalog,
   onProgress?: (progress: PublishProgress) => void,
 ): Promise<PublishSummary> {
   const states = await readImportStates();
   const publishedHashes = new Map(states.map(state => [state.id, state.contentHash]));
-  const wines = mergeWithPublished(catalog.wines, states);
+  const { wines, successorIds } = mergeWithPublished(catalog, states);
 
   const addedCount = wines.filter(wine => !publishedHashes.has(wine.id)).length;
   if (publishedHashes.size + addedCount > MAX_WINE_COUNT) {
@@ -139,11 +163,15 @@ export async function publishCatalog(
       onProgress?.({ checkedCount, totalCount: wines.length });
     }
   }
-  await publishIndex(wines.filter(wine => newStates.has(wine.id)));
+  const retiredDuplicates = await publishIndex(
+    wines.filter(wine => newStates.has(wine.id)),
+    successorIds,
+  );
   await writeImportStates([...newStates.values()]);
   return {
     addedCount,
     updatedCount: newStates.size - addedCount,
     unchangedCount: wines.length - newStates.size,
+    retiredDuplicates,
   };
 }

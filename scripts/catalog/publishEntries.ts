@@ -1,4 +1,7 @@
 import { COLLECTIONS } from '@corklight/core/collections';
+import type { Winery } from '@corklight/core/wine';
+import difference from 'lodash/difference';
+import uniqBy from 'lodash/uniqBy';
 import type { CatalogContents, UnratedEntry } from '../../functions/src/catalog/catalogEntry';
 import { firestore } from '../../functions/src/platform/database';
 import { buildWineries } from '../../server_core/wineries';
@@ -23,19 +26,68 @@ export function upsertEntries(
   return { entries: [...entries, ...unplacedEntries.values()], withdrawnWines };
 }
 
-/** Describes each of `wineryIds` from its wines, and deletes those that no wine refers to. */
-export async function writeWineries(
-  { entries, withdrawnWines }: CatalogContents,
-  wineryIds: Set<string>,
-) {
-  const collection = firestore.collection(COLLECTIONS.wineries);
-  const wineries = buildWineries(entries.filter(entry => wineryIds.has(entry.wineryId)));
-  await writeInBatches(wineries, (batch, winery) => batch.set(collection.doc(winery.id), winery));
+/** A listed wine, and the entry that takes its place: its new version, or the wine that it duplicates. */
+export interface Replacement {
+  entry: UnratedEntry;
+  successor: UnratedEntry;
+}
 
-  const usedIds = new Set([
-    ...wineries.map(winery => winery.id),
-    ...withdrawnWines.flatMap(({ entry, mergedIntoId }) => (mergedIntoId ? [] : entry.wineryId)),
+/** `successorIds` maps ids of `entries` to ids of `newEntries`. A pair with an unlisted wine is omitted. */
+export function listReplacements(
+  entries: UnratedEntry[],
+  newEntries: UnratedEntry[],
+  successorIds: Map<string, string>,
+): Replacement[] {
+  const newEntriesById = new Map(newEntries.map(entry => [entry.id, entry]));
+  return entries.flatMap(entry => {
+    const successor = newEntriesById.get(successorIds.get(entry.id) ?? '');
+    return successor ? { entry, successor } : [];
+  });
+}
+
+export function retireEntries(contents: CatalogContents, entries: UnratedEntry[]): CatalogContents {
+  return {
+    entries: difference(contents.entries, entries),
+    withdrawnWines: [
+      ...contents.withdrawnWines,
+      ...entries.map(entry => ({ entry, mergedIntoId: null })),
+    ],
+  };
+}
+
+function createRedirect({ entry, successor }: Replacement): Winery & { mergedIntoId: string } {
+  return {
+    id: entry.wineryId,
+    name: entry.wineryName,
+    country: entry.country,
+    region: '',
+    description: `Its wines are listed under “${successor.wineryName}”.`,
+    mergedIntoId: successor.wineryId,
+  };
+}
+
+/**
+ * Describes the wineries of `changedEntries` and `replacements` from their wines. One that lost its
+ * last wine to another winery redirects there, because links and cached wines hold its id.
+ */
+export async function writeWineries(
+  { entries }: CatalogContents,
+  changedEntries: UnratedEntry[],
+  replacements: Replacement[] = [],
+): Promise<void> {
+  const wineryIds = new Set([
+    ...changedEntries.map(entry => entry.wineryId),
+    ...replacements.flatMap(({ entry, successor }) => [entry.wineryId, successor.wineryId]),
   ]);
-  const unusedIds = [...wineryIds].filter(wineryId => !usedIds.has(wineryId));
-  await writeInBatches(unusedIds, (batch, wineryId) => batch.delete(collection.doc(wineryId)));
+  const wineries = buildWineries(entries.filter(entry => wineryIds.has(entry.wineryId)));
+  const listedIds = new Set(wineries.map(winery => winery.id));
+  const redirects = replacements
+    .filter(({ entry }) => !listedIds.has(entry.wineryId))
+    .map(createRedirect);
+  // The wineries come first, which removes their old redirects before a new one can form a loop.
+  for (const documents of [wineries, uniqBy(redirects, 'id')]) {
+    await writeInBatches(documents, (batch, winery) =>
+      batch.set(firestore.collection(COLLECTIONS.wineries).doc(winery.id), winery),
+    );
+  }
 }

@@ -60,7 +60,8 @@ async function withdrawWines(
   await updatePublishedCatalog(async contents => {
     wineIds.forEach(wineId => assertNotMerged(contents, wineId, mergedIntoId));
     const entries = contents.entries.filter(entry => !wineIds.includes(entry.id));
-    if (mergedIntoId && !entries.some(entry => entry.id === mergedIntoId)) {
+    const successor = entries.find(entry => entry.id === mergedIntoId);
+    if (mergedIntoId && !successor) {
       throw new Error(
         `The target ${mergedIntoId} is retired, merged or among the duplicates. Nothing was changed.`,
       );
@@ -75,7 +76,8 @@ async function withdrawWines(
       ...removedEntries.map(entry => ({ entry, mergedIntoId })),
     ];
     const newContents = { entries, withdrawnWines };
-    await writeWineries(newContents, new Set(removedEntries.map(entry => entry.wineryId)));
+    const replacements = removedEntries.flatMap(entry => (successor ? { entry, successor } : []));
+    await writeWineries(newContents, removedEntries, replacements);
     return newContents;
   });
   return withdrawnWines;
@@ -96,7 +98,7 @@ export function restoreWines(wineIds: string[]): Promise<void> {
       entries: [...contents.entries, ...restoredEntries],
       withdrawnWines: contents.withdrawnWines.filter(({ entry }) => !wineIds.includes(entry.id)),
     };
-    await writeWineries(newContents, new Set(restoredEntries.map(entry => entry.wineryId)));
+    await writeWineries(newContents, restoredEntries);
     return newContents;
   });
 }

@@ -72,6 +72,20 @@ describe('the averages of release 2.0', () => {
     expect(await readWithNewReplica()).toEqual({ merlot: EMPTY_RATINGS });
   });
 
+  test('lose no rating when an instance that has not seen it converts them', async () => {
+    const outdatedReplica = new RatingReplica(1);
+    await outdatedReplica.refreshRatings(noop);
+    await wineReference.set({ ...EMPTY_RATINGS, ratedAt: new Date() });
+    await outdatedReplica.renewCheckpoint([]);
+    expect(await readWithNewReplica()).toEqual({ merlot: EMPTY_RATINGS });
+  });
+
+  test('survive concurrent conversions', async () => {
+    await Promise.all([saveCheckpoint(), saveCheckpoint()]);
+    await snapshotCollection.doc('averages').delete();
+    expect(await readWithNewReplica()).toEqual({ merlot: RATINGS });
+  });
+
   test('are converted to a checkpoint', async () => {
     await saveCheckpoint();
     await snapshotCollection.doc('averages').delete();

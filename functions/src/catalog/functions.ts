@@ -10,13 +10,17 @@ import { createCallable } from '../platform/callable';
 import { firestore } from '../platform/database';
 import { RUNTIMES } from '../platform/runtime';
 import { consumeWineReads, getIndexWithinQuota } from './quotas';
+import { resolveWineryId } from './resolveWineId';
 
 export function createCatalogFunctions() {
   const options = { access: 'public', runtime: RUNTIMES.catalog } as const;
   return {
-    searchCatalog: createCallable(searchCatalogContract, options, async (query, caller) =>
-      (await getIndexWithinQuota(caller)).searchCatalog(query),
-    ),
+    searchCatalog: createCallable(searchCatalogContract, options, async (query, caller) => {
+      const index = await getIndexWithinQuota(caller);
+      const { filters } = query;
+      const wineryId = filters.wineryId && (await resolveWineryId(filters.wineryId));
+      return index.searchCatalog({ ...query, filters: { ...filters, wineryId } });
+    }),
 
     searchWineries: createCallable(searchWineriesContract, options, async (query, caller) =>
       (await getIndexWithinQuota(caller)).searchWineries(query),

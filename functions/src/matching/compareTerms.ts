@@ -12,7 +12,7 @@ import type { WineTerm } from './wineTokens';
 export type TermRelation = 'agrees' | 'unknown' | 'extra' | 'conflict';
 
 /** A label or list may say these of a wine whose name lacks them. */
-const DESCRIPTIVE_TERM_NAMES = ['Oaked', 'Sur Lie', 'Buttery'];
+const DESCRIPTIVE_TERM_NAMES = ['Oaked', 'Sur Lie'];
 /** One wine goes with and without these, as it does with a château's classification. */
 const OPTIONAL_TERM_NAMES = ['Brut', 'Cru Bourgeois', 'Traditional Method'];
 
@@ -39,18 +39,16 @@ function compareGrapes(
     return [otherGrapes.length < textGrapes.length ? 'extra' : 'conflict'];
   }
   const knownGrapes = [...identity.statedGrapes, ...(identity.regionStyle?.usualGrapes ?? [])];
+  // A range has its blend, "Rosário Tinto", beside its varietals, "Rosário Syrah".
+  const omitsType = filterTerms(nameTerms, 'type').some(term => !includesName(textTerms, term));
   if (otherGrapes.some(grape => includesName(knownGrapes, grape))) {
-    // A range has its blend, "Rosário Tinto", beside its varietals, "Rosário Syrah".
-    const isOtherBlend =
-      identity.statedGrapes.length > textGrapes.length &&
-      filterTerms(nameTerms, 'type').some(term => !includesName(textTerms, term));
-    return [isOtherBlend ? 'extra' : 'agrees'];
+    return [omitsType && identity.statedGrapes.length > textGrapes.length ? 'extra' : 'agrees'];
   }
   const hasGrapeColor = type === 'red' || type === 'white';
   if (hasGrapeColor && otherGrapes.every(grape => grape.color !== type)) {
     return ['conflict'];
   }
-  return [identity.statedGrapes.length > 0 ? 'extra' : 'unknown'];
+  return [omitsType || identity.statedGrapes.length > 0 ? 'extra' : 'unknown'];
 }
 
 function compareRegions(

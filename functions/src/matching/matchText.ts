@@ -5,6 +5,7 @@ import { isWineColor } from '@corklight/core/knowledge/inferWineType';
 import { FUNCTION_WORDS, isGenericWord, WINERY_PREFIXES } from '@corklight/core/names/genericWords';
 import { compareWine, isContradicted, type TextEvidence, type WineComparison } from './compareWine';
 import { includesIndex } from './postings';
+import { namesSiblingWine } from './siblingWines';
 import { areFactsCompatible, type StatedFacts } from './statedFacts';
 import type { WineIndex } from './wineIndex';
 import { isSameWine, NUMBERING_WORDS, type WineProfile } from './wineProfile';
@@ -25,6 +26,7 @@ interface ParsedText extends TextEvidence {
 interface Match extends WineComparison {
   wineIndex: number;
   profile: WineProfile;
+  title: string[];
   /** True if the text has every word of the wine's name. */
   isComplete: boolean;
 }
@@ -216,7 +218,7 @@ export function matchTokens(
     const isComplete = title.every(
       token => text.tokens.has(token) || winery.includes(token) || isGenericWord(token),
     );
-    const match = { wineIndex, profile, isComplete, ...compareWine(text, profile) };
+    const match = { wineIndex, profile, title, isComplete, ...compareWine(text, profile) };
     const sharedTokens = tokens.filter(token => title.includes(token) && !isGenericWord(token));
     const namesakes = candidates.filter(other =>
       sharedTokens.every(token => other.title.includes(token)),
@@ -234,5 +236,8 @@ export function matchTokens(
   const compatibleMatches = [verbatimMatches, matches]
     .map(group => group.filter(match => areFactsCompatible(text, facts, match)))
     .find(group => group.length > 0);
-  return selectClearMatch(compatibleMatches ?? [])?.wineIndex ?? null;
+  const bestMatch = selectClearMatch(compatibleMatches ?? []);
+  const isSure =
+    bestMatch && (verbatimMatches.includes(bestMatch) || !namesSiblingWine(text, facts, bestMatch));
+  return isSure ? bestMatch.wineIndex : null;
 }

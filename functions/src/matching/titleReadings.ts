@@ -1,3 +1,4 @@
+import { startsWithWineTerm } from '@corklight/core/knowledge/findWineTerms';
 import { listAliasReadings } from '@corklight/core/names/aliases';
 import { range, uniqBy } from 'lodash';
 import { listTerms, tokenizeWineText } from './wineTokens';
@@ -26,7 +27,9 @@ function removeBrandOwner(tokens: string[], isWinery: IsWinery): string[] {
   if (tokens[firstEnd] === 'by') {
     return tokens.slice(0, firstEnd).concat(tokens.slice(findWineryEnd(firstEnd + 1) ?? firstEnd));
   }
-  return findWineryEnd(firstEnd) ? tokens.slice(firstEnd) : tokens;
+  const brandTokens = tokens.slice(firstEnd);
+  // The Columbia of "L'Ecole No 41 Columbia Valley Merlot" is a place, although a winery has its name.
+  return findWineryEnd(firstEnd) && !startsWithWineTerm(brandTokens) ? brandTokens : tokens;
 }
 
 /** Lists write "Graham 1994" for Graham's. */

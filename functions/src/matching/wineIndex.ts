@@ -9,7 +9,8 @@ import { buildPostings, intersectIndexes, Postings, type StoredPostings } from '
 import type { ProminenceFields } from './prominence';
 
 export type MatchableWine = ProminenceFields &
-  Pick<WineSummary, 'id' | 'name' | 'wineryName' | 'type' | 'region' | 'country' | 'grapes'>;
+  Pick<WineSummary, 'id' | 'name' | 'wineryName' | 'type' | 'region' | 'country' | 'grapes'> &
+  Partial<Pick<WineSummary, 'sweetness'>>;
 
 /** The JSON form of a `WineIndex`, which a catalog import builds. */
 export interface StoredWineIndex {

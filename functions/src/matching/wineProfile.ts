@@ -1,6 +1,7 @@
 import { FUNCTION_WORDS, isGenericWord, WINERY_PREFIXES } from '@corklight/core/names/genericWords';
 import { difference, sumBy, uniq, xor } from 'lodash';
 import { identifyWine, type WineIdentity } from '@corklight/core/knowledge/identifyWine';
+import { TASTE_THRESHOLDS } from '@corklight/core/knowledge/tasteThresholds';
 import type { WineType } from '@corklight/core/wine';
 import { isWellKnown } from './prominence';
 import type { MatchableWine, WineIndex } from './wineIndex';
@@ -38,6 +39,8 @@ export interface WineProfile {
   type: WineType;
   identity: WineIdentity;
   isWellKnown: boolean;
+  /** False for a bulk source's wine, whose sweetness is only estimated from its name. */
+  isOffDryWhite: boolean;
 }
 
 const GENERIC_TOKEN_WEIGHT = 0.7;
@@ -135,6 +138,10 @@ export function createWineProfile(wine: MatchableWine, { getRarity }: WineIndex)
     type: wine.type,
     identity,
     isWellKnown: isWellKnown(wine),
+    isOffDryWhite:
+      isWellKnown(wine) &&
+      wine.type === 'white' &&
+      (wine.sweetness ?? 0) >= TASTE_THRESHOLDS.sweetness.offDry,
   };
 }
 
