@@ -4,7 +4,8 @@ import {
   recognizeLabelContract,
   rememberBarcodeContract,
 } from '@corklight/core/bottle_scans/bottleScan';
-import { getCatalogIndex } from '../catalog/getCatalogIndex';
+import { getMatchableWines } from '../catalog/getMatchableWines';
+import { readWineSummaries } from '../catalog/readWineSummaries';
 import { createCallable } from '../platform/callable';
 import { consumeQuota } from '../platform/quotas';
 import { RUNTIMES } from '../platform/runtime';
@@ -22,9 +23,10 @@ export function createBottleScanFunctions(services: Services) {
         await consumePhotoScan(caller);
         const { candidates, isConfident, reading } = await services.labelRecognition.recognizeLabel(
           Buffer.from(image, 'base64'),
-          getCatalogIndex().then(index => index.entries),
+          getMatchableWines(),
         );
-        const scan = await recordBottleScan(caller.user, candidates, reading);
+        const wines = await readWineSummaries(candidates.map(wine => wine.id));
+        const scan = await recordBottleScan(caller.user, wines, reading);
         return { ...scan, isConfident, reading };
       },
     ),

@@ -1,4 +1,3 @@
-import { estimateWine } from '@corklight/core/knowledge/estimateWine';
 import { findFieldTerms } from '@corklight/core/knowledge/findWineTerms';
 import { FUNCTION_WORDS, TRADE_WORDS } from '@corklight/core/names/genericWords';
 import { containsPhrase } from '@corklight/core/text';
@@ -31,18 +30,6 @@ function hasUnknownWord({ wineryName, shortName }: FileWine, entries: CatalogEnt
   );
 }
 
-/** Without a stated type, "Pinot Noir" is not the producer's "Pinot Noir Rosé" or "Brut". */
-function isSiblingOfOtherType(fileWine: FileWine, wine: CatalogEntry): boolean {
-  if (fileWine.type) {
-    return false;
-  }
-  const { types, sweetnessTerms } = findFieldTerms(wine.name);
-  const omitsType = [...types, ...sweetnessTerms].some(
-    ({ tokens }) => !containsPhrase(fileWine.name, tokens.join(' ')),
-  );
-  return omitsType && (estimateWine(fileWine).type ?? wine.type) !== wine.type;
-}
-
 function findMatch(fileWine: FileWine, entries: CatalogEntries) {
   if (hasUnknownWord(fileWine, entries)) {
     return undefined;
@@ -59,7 +46,7 @@ function findMatch(fileWine: FileWine, entries: CatalogEntries) {
   for (const text of uniq(texts)) {
     const wine = matcher.matchText({ text, wineryName, type, region, grapes, country });
     if (wine) {
-      return isSiblingOfOtherType(fileWine, wine) ? undefined : wine;
+      return wine;
     }
   }
   return undefined;

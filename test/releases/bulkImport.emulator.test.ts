@@ -1,0 +1,99 @@
+// Release 2.0.0 wrote bulk-2.0.0/firestore.json: it imported bulk-2.0.0/catalog, and a member
+// reviewed each wine. Today's rules merge two of its wineries and two pairs of its wines.
+import '../support/emptyProject';
+import { formatWineTitle } from '@corklight/core/wine';
+import { loadCatalog } from '../../catalog/loadCatalog';
+import { createDevServices } from '../../dev/stand_ins/createDevServices';
+import { getCatalogIndex } from '../../functions/src/catalog/getCatalogIndex';
+import { createFunctions } from '../../functions/src/createFunctions';
+import { publishCatalog } from '../../scripts/catalog/publishCatalog';
+import { mergeWines, restoreWines } from '../../scripts/catalog/withdrawWines';
+import { readData } from '../support/community';
+import { runCallable } from '../support/runCallable';
+import { openRelease } from './fixtures';
+import { resetDatabase } from './restoreDocuments';
+
+const { getPath, readJson, listDocuments } = openRelease('bulk-2.0.0');
+const WINES = listDocuments('wines');
+const BAROLO = WINES.find(wine => wine.name === 'Barolo Riserva');
+const DUPLICATE_BAROLO = WINES.find(wine => wine.name === 'Riserva Barolo');
+
+const functions = createFunctions(createDevServices());
+
+async function importAgain() {
+  return publishCatalog(await loadCatalog([getPath('catalog')]));
+}
+
+async function searchTitles(text, filters = {}) {
+  const { wines } = await runCallable(functions.searchCatalog, { text, filters });
+  return wines.map(formatWineTitle).sort();
+}
+
+describe('after importing the same files again', () => {
+  beforeAll(async () => {
+    await resetDatabase(readJson('firestore.json'));
+    await importAgain();
+  });
+
+  describe.each(WINES)('$wineryName $name', ({ id, ratingAvg, ratingByTier }) => {
+    const expected = { id, ratingAvg, ratingCount: 1, ratingByTier };
+
+    test('opens with its averages', async () => {
+      const { wines } = await runCallable(functions.getWines, { wineIds: [id] });
+      expect(wines).toMatchObject([expected]);
+      expect((await getCatalogIndex()).getWine(id)).toMatchObject(expected);
+    });
+
+    test('has its review', async () => {
+      const { items } = await runCallable(functions.listReviews, { wineId: id });
+      expect(items).toMatchObject([{ stars: ratingAvg }]);
+    });
+  });
+
+  test('search lists each wine once', async () => {
+    expect(await searchTitles('')).toEqual([
+      'Airone Fratelli Barolo Riserva',
+      'Airone Fratelli Piuma',
+      'Chateau Clos Heron Pomerol',
+      'Château Héron Pomerol',
+      'Heron Hill Chardonnay',
+    ]);
+  });
+
+  test('search lists a merged winery once', async () => {
+    const { wineries } = await runCallable(functions.searchWineries, { text: 'airone' });
+    expect(wineries).toMatchObject([{ id: BAROLO.wineryId, wineCount: 2 }]);
+  });
+
+  test.each(listDocuments('wineries'))('the winery $name opens', async ({ id, name }) => {
+    expect(await readData(`wineries/${id}`)).toMatchObject({ id, name });
+  });
+
+  test('the old id of a merged winery lists its wines', async () => {
+    expect(await searchTitles('', { wineryId: DUPLICATE_BAROLO.wineryId })).toEqual([
+      'Airone Fratelli Barolo Riserva',
+      'Airone Fratelli Piuma',
+    ]);
+  });
+
+  test('a third import changes nothing', async () => {
+    expect(await importAgain()).toMatchObject({ addedCount: 0, updatedCount: 0 });
+  });
+});
+
+describe('an import keeps the operator’s decision', () => {
+  beforeEach(() => resetDatabase(readJson('firestore.json')));
+
+  test('to restore a duplicate', async () => {
+    await importAgain();
+    await restoreWines([DUPLICATE_BAROLO.id]);
+    await importAgain();
+    expect(await searchTitles('barolo riserva')).toHaveLength(2);
+  });
+
+  test('to merge a pair in the other direction', async () => {
+    await mergeWines([BAROLO.id], DUPLICATE_BAROLO.id);
+    await importAgain();
+    expect(await searchTitles('barolo riserva')).toEqual(['Fratelli Airone Riserva Barolo']);
+  });
+});
