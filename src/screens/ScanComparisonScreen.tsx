@@ -1,7 +1,7 @@
 import { compareBottles, MAX_COMPARED_BOTTLES } from '@corklight/core/bottle_scans/compareBottles';
 import { findFoods } from '@corklight/core/knowledge/foods';
 import { mealSchema } from '@corklight/core/list_scans/listScan';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { UnknownDishNote } from '../components/advice/UnknownDishNote';
 import { Button } from '../components/common/Button';
 import { EmptyState } from '../components/common/EmptyState';
@@ -16,14 +16,14 @@ import { useScanNavigation } from '../hooks/useScanNavigation';
 import { useComparedBottles } from '../hooks/useScannedBottles';
 import { useMemberModel } from '../hooks/useVerdict';
 import type { ScreenProps } from '../navigation/routes';
-import { clearComparison } from '../stores/scans/recentScans';
+import { clearComparison, setComparisonMeal, useComparisonMeal } from '../stores/scans/recentScans';
 
 const TITLE = 'Compare';
 
 export function ScanComparisonScreen({ navigation }: ScreenProps<'ScanComparison'>) {
   const { openCamera } = useScanNavigation();
   const bottles = useComparedBottles();
-  const [mealText, setMealText] = useState('');
+  const mealText = useComparisonMeal();
   const meal = mealSchema.safeParse(useDebouncedValue(mealText)).data ?? '';
   const foods = useMemo(() => findFoods(meal), [meal]);
   const comparison = compareBottles(useMemberModel(), bottles, foods);
@@ -55,7 +55,7 @@ export function ScanComparisonScreen({ navigation }: ScreenProps<'ScanComparison
       footer={footer}
     >
       <Column gap="md">
-        <MealField value={mealText} onChangeText={setMealText} />
+        <MealField value={mealText} onChangeText={setComparisonMeal} />
         {meal !== '' && foods.length === 0 && <UnknownDishNote />}
         {comparison ? (
           <>
