@@ -61,6 +61,7 @@ test.each([
   ['a famous cuvée alone', 'Whispering Angel, Provence', 'Château d’Esclans / Whispering Angel Rosé'],
   ['a grape synonym', 'Jacobs Creek Syrah', 'Jacob’s Creek / Shiraz'],
   ['the grape of an appellation', 'Chardonnay, Jadot Chablis', 'Louis Jadot / Chablis'],
+  ['two words for one type', 'Mionetto Il Prosecco Spumante', 'Mionetto / Il Prosecco'],
   ['a typo', 'Robert Mondavl Cabernet Sauvignon', 'Robert Mondavi / Cabernet Sauvignon'],
   ['joined words', 'RobertMondavi CabernetSauvignon', 'Robert Mondavi / Cabernet Sauvignon'],
   ['a split word', 'Pen folds Bin 28 Shiraz', 'Penfolds / Bin 28 Shiraz'],

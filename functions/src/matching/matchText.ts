@@ -9,7 +9,7 @@ import { namesSiblingWine } from './siblingWines';
 import { areFactsCompatible, type StatedFacts } from './statedFacts';
 import type { WineIndex } from './wineIndex';
 import { isSameWine, NUMBERING_WORDS, type WineProfile } from './wineProfile';
-import { listTerms, removeTerms } from './wineTokens';
+import { isSameTerm, listTerms, removeTerms } from './wineTokens';
 
 export interface MatchingCatalog {
   index: WineIndex;
@@ -43,11 +43,16 @@ const PLACE_CODES = new Set(['ca', 'or', 'wa', 'ny', 'bc', 'nz', 'fr', 'it', 'es
 
 function parseTokens(tokens: string[]): ParsedText {
   const terms = listTerms(tokens);
+  const otherTokens = removeTerms(tokens, terms);
+  // `terms` has each meaning once, and so lacks the "Spumante" of "Prosecco Spumante".
+  const synonyms = listTerms(otherTokens).filter(term =>
+    terms.some(other => isSameTerm(term, other)),
+  );
   return {
     tokens: new Map(tokens.map(token => [token, { certainty: 1, emphasis: 1 }])),
     normalizedText: tokens.join(' '),
     terms,
-    properTokens: removeTerms(tokens, terms).filter(
+    properTokens: removeTerms(otherTokens, synonyms).filter(
       token => !isGenericWord(token) && !PLACE_CODES.has(token),
     ),
   };
