@@ -9,11 +9,15 @@ import {
 import uniq from 'lodash/uniq';
 import type { z } from 'zod';
 
+/** Holds a catalog snapshot. With gRPC's 64 KiB, its download stalls whenever the main thread is busy. */
+const FLOW_CONTROL_WINDOW_BYTES = 16 * 1024 * 1024;
+
 // The project and the emulator addresses come from the environment.
 const app = initializeApp();
 
 export const auth = getAuth(app);
 export const firestore = getFirestore(app);
+firestore.settings({ 'grpc-node.flow_control_window': FLOW_CONTROL_WINDOW_BYTES });
 
 /** Reads and validates a document, inside `transaction` if given. Returns null if it is missing. */
 export async function readDocument<Schema extends z.ZodType>(
