@@ -7,7 +7,7 @@ import {
 } from '@corklight/core/errors';
 import { z } from 'zod';
 
-/** The Functions SDK exposes the HTTP status only as a suffix of the message, such as "[500]". */
+/** The Functions SDK appends the HTTP status to its message: "[500]", or "[0]" for no response. */
 const HTTP_STATUS_PATTERN = /\[(\d{3})\]$/;
 /** Matches the message of a rejected `fetch`, which the Firestore SDK quotes in its own. */
 const FETCH_FAILURE_PATTERN = /network|fetch/i;
@@ -43,12 +43,9 @@ export function parseErrorDetails(details: unknown): AppError | null {
 }
 
 /** The SDK's code is `internal` for both HTTP 500 and a network failure, so the status decides. */
-function convertFunctionError(message: string, details: unknown): AppError {
+function parseFunctionStatus(message: string): AppError {
   const status = HTTP_STATUS_PATTERN.exec(message)?.[1];
-  if (status === undefined) {
-    return createOfflineError();
-  }
-  return parseErrorDetails(details) ?? createStatusError(Number(status));
+  return status === undefined ? createOfflineError() : createStatusError(Number(status));
 }
 
 /** Converts an error of a Firebase SDK. The code is `offline` only if no response arrived. */
@@ -58,7 +55,7 @@ export function toAppError(error: unknown): AppError {
   }
   const { code = '', message = '', details } = sdkErrorSchema.safeParse(error).data ?? {};
   if (code.startsWith('functions/')) {
-    return convertFunctionError(message, details);
+    return parseErrorDetails(details) ?? parseFunctionStatus(message);
   }
   switch (code) {
     case 'auth/network-request-failed':

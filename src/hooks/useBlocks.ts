@@ -3,7 +3,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { blockAuthor, fetchBlockedAuthors, unblockAuthor } from '../api/reviews';
 import { invalidateQueries } from '../stores/queryCache';
 import { createQueryKey } from '../stores/queryKeys';
-import { showErrorToast, showToast } from '../stores/toast';
+import { createErrorToastHandler, showToast } from '../stores/toast';
 
 async function applyBlockChange(message: string): Promise<void> {
   await invalidateQueries('reviews', 'blockedAuthors');
@@ -21,7 +21,7 @@ export function useBlockAuthor({ id, authorName }: PublicReview) {
   return useMutation({
     mutationFn: () => blockAuthor(id),
     onSuccess: () => applyBlockChange(`${authorName} is blocked. You can undo this in Settings.`),
-    onError: showErrorToast,
+    onError: createErrorToastHandler(`Couldn’t block ${authorName}`),
   });
 }
 
@@ -29,6 +29,6 @@ export function useUnblockAuthor({ id, authorName }: BlockedAuthor) {
   return useMutation({
     mutationFn: () => unblockAuthor(id),
     onSuccess: () => applyBlockChange(`${authorName} is unblocked`),
-    onError: showErrorToast,
+    onError: createErrorToastHandler(`Couldn’t unblock ${authorName}`),
   });
 }

@@ -3,7 +3,7 @@ import { summarizeHistory } from '@corklight/core/advice/memberHistory';
 import type { Opinion } from '@corklight/core/advice/opinions';
 import { findOwnRecord, type OwnRecord } from '@corklight/core/advice/ownRecord';
 import { EMPTY_TABLES, listLiveRecords } from '@corklight/core/cellar/tables';
-import { findWine } from '@corklight/core/cellar/wineLookup';
+import { findWine, type CellarContents } from '@corklight/core/cellar/wineLookup';
 import { HOUR_MS } from '@corklight/core/primitives';
 import type { WineSummary } from '@corklight/core/wine';
 import { skipToken, useQuery } from '@tanstack/react-query';
@@ -13,7 +13,7 @@ import { fetchFavoritesVersion, fetchReviewsVersion } from '../api/listVersions'
 import { useMember } from '../stores/account';
 import { createQueryKey } from '../stores/queryKeys';
 import { fetchIfChanged } from '../stores/versionedQueries';
-import { useReplica } from './useCellar';
+import { useIsDownloaded, useReplica } from './useCellar';
 
 const NO_REVIEWS: OwnReview[] = [];
 const NO_WINES: WineSummary[] = [];
@@ -34,34 +34,66 @@ function useVersionedList<Data extends object>(
   }).data;
 }
 
-export function useOwnReviews(): OwnReview[] {
-  return (
-    useVersionedList('ownReviews', fetchReviewsVersion, fetchOwnReviews)?.reviews ?? NO_REVIEWS
+function useDownloadedReviews(): OwnReview[] | undefined {
+  return useVersionedList('ownReviews', fetchReviewsVersion, fetchOwnReviews)?.reviews;
+}
+
+function useDownloadedFavorites(): WineSummary[] | undefined {
+  return useVersionedList('recentFavorites', fetchFavoritesVersion, fetchRecentFavorites)?.wines;
+}
+
+/** The replica's catalog and private wines, without the tables that change with every edit. */
+function useStoredWines(): CellarContents {
+  const privateWines = useReplica(state => state.contents.tables.privateWines);
+  const wines = useReplica(state => state.contents.wines);
+  const privateStyles = useReplica(state => state.contents.privateStyles);
+  return useMemo(
+    () => ({ tables: { ...EMPTY_TABLES, privateWines }, wines, privateStyles }),
+    [privateWines, wines, privateStyles],
   );
 }
 
-/** Newest first. */
+export function useOwnReviews(): OwnReview[] {
+  return useDownloadedReviews() ?? NO_REVIEWS;
+}
+
+/** Newest first. A private wine comes from the replica, because its edits change no list version. */
 export function useRecentFavorites(): WineSummary[] {
-  return (
-    useVersionedList('recentFavorites', fetchFavoritesVersion, fetchRecentFavorites)?.wines ??
-    NO_WINES
+  const favorites = useDownloadedFavorites() ?? NO_WINES;
+  const storedWines = useStoredWines();
+  return useMemo(
+    () =>
+      favorites.flatMap(wine =>
+        storedWines.tables.privateWines.has(wine.id)
+          ? (findWine(storedWines, wine.id) ?? [])
+          : wine,
+      ),
+    [favorites, storedWines],
   );
 }
 
 /** From the journal on the device, unsent tastings included, and the latest reviews and favorites. */
 export function useOpinions(): Opinion[] {
   const tastings = useReplica(state => state.contents.tables.tastings);
-  const privateWines = useReplica(state => state.contents.tables.privateWines);
-  const wines = useReplica(state => state.contents.wines);
-  const privateStyles = useReplica(state => state.contents.privateStyles);
+  const storedWines = useStoredWines();
   const reviews = useOwnReviews();
   const favorites = useRecentFavorites();
-  return useMemo(() => {
-    const contents = { tables: { ...EMPTY_TABLES, privateWines }, wines, privateStyles };
-    return summarizeHistory({ tastings: listLiveRecords(tastings), reviews, favorites }, wineId =>
-      findWine(contents, wineId),
-    );
-  }, [tastings, privateWines, wines, privateStyles, reviews, favorites]);
+  return useMemo(
+    () =>
+      summarizeHistory({ tastings: listLiveRecords(tastings), reviews, favorites }, wineId =>
+        findWine(storedWines, wineId),
+      ),
+    [tastings, storedWines, reviews, favorites],
+  );
+}
+
+/** False while `useOpinions` lacks records that this device has yet to download. */
+export function useIsHistoryDownloaded(): boolean {
+  const hasTastings = useIsDownloaded('tastings');
+  const hasWines = useReplica(state => state.remainingWineCount === 0 && state.syncError === null);
+  const hasReviews = useDownloadedReviews() !== undefined;
+  const hasFavorites = useDownloadedFavorites() !== undefined;
+  return hasTastings && hasWines && hasReviews && hasFavorites;
 }
 
 /** The member's tastings, review and bottles of a wine. Null if there are none. */

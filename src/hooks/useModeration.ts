@@ -29,7 +29,7 @@ import {
 import { confirmAction } from '../stores/dialog';
 import { invalidateQueries } from '../stores/queryCache';
 import { createQueryKey } from '../stores/queryKeys';
-import { showErrorToast, showToast } from '../stores/toast';
+import { createErrorToastHandler, showToast } from '../stores/toast';
 import { describeError } from '../utils/describeError';
 import { joinDetails } from '../utils/joinDetails';
 import { usePagedQuery } from './usePagedQuery';
@@ -74,7 +74,7 @@ export function useSetReviewHidden(reviewId: string, hidden: boolean) {
   return useMutation({
     mutationFn: () => setReviewHidden(reviewId, hidden),
     onSuccess: () => applyModeration(hidden ? 'Review hidden' : 'Review is visible again'),
-    onError: showErrorToast,
+    onError: createErrorToastHandler(`Couldn’t ${hidden ? 'hide' : 'unhide'} the review`),
     onSettled: invalidateReviews,
   });
 }
@@ -83,7 +83,7 @@ export function useDismissReports(target: ReportTarget) {
   return useMutation({
     mutationFn: () => dismissReports(target),
     onSuccess: () => applyModeration('Report closed'),
-    onError: showErrorToast,
+    onError: createErrorToastHandler('Couldn’t close the report'),
   });
 }
 
@@ -91,7 +91,7 @@ export function useSuspendAuthor({ id, authorName }: ModeratedReview) {
   return useMutation({
     mutationFn: () => suspendAuthor(id),
     onSuccess: () => applyModeration(`${authorName} is suspended`),
-    onError: showErrorToast,
+    onError: createErrorToastHandler(`Couldn’t suspend ${authorName}`),
     onSettled: invalidateReviews,
   });
 }
@@ -100,7 +100,7 @@ export function useReinstateMember({ id, displayName }: SuspendedMember) {
   return useMutation({
     mutationFn: () => reinstateMember(id),
     onSuccess: () => applyModeration(`${displayName} is reinstated`),
-    onError: showErrorToast,
+    onError: createErrorToastHandler(`Couldn’t reinstate ${displayName}`),
     onSettled: invalidateReviews,
   });
 }
@@ -109,7 +109,7 @@ export function useRemoveCodes(selection: CodeSelection) {
   return useMutation({
     mutationFn: () => removePartnerCodes(selection),
     onSuccess: ({ codeCount }) => applyModeration(`${formatCount(codeCount, 'code')} removed`),
-    onError: showErrorToast,
+    onError: createErrorToastHandler('Couldn’t remove the codes'),
   });
 }
 
@@ -117,7 +117,7 @@ export function useMoveCodes(selection: CodeSelection) {
   return useMutation({
     mutationFn: (targetPerkId: string) => movePartnerCodes(selection, targetPerkId),
     onSuccess: ({ codeCount }) => applyModeration(`${formatCount(codeCount, 'code')} moved`),
-    onError: showErrorToast,
+    onError: createErrorToastHandler('Couldn’t move the codes'),
   });
 }
 

@@ -24,6 +24,7 @@ import { invalidateQueries, queryClient } from '../stores/queryCache';
 import { createQueryKey } from '../stores/queryKeys';
 import { showErrorToast, showToast } from '../stores/toast';
 import { claimTokens } from '../stores/tokens';
+import { clearQueryVersion } from '../stores/versionedQueries';
 import { invalidateRatings } from './useCatalog';
 import { usePagedQuery } from './usePagedQuery';
 
@@ -77,7 +78,9 @@ function applyReviewChange(
   const state: OwnReviewState = { review, canEarnTokens: false };
   queryClient.setQueryData(getOwnReviewOptions(userId, wineId).queryKey, state);
   invalidateReviews();
-  void invalidateQueries('ownReviews');
+  // A favorite's row shows the wine's average, which no list version covers.
+  clearQueryVersion('recentFavorites');
+  void invalidateQueries('ownReviews', 'recentFavorites');
   void claimTokens(userId, { kind: 'review', refId: id });
 }
 

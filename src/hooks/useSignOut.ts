@@ -5,17 +5,26 @@ import { confirmAction } from '../stores/dialog';
 import { signOut } from '../stores/session';
 import { showErrorToast } from '../stores/toast';
 
-async function confirmAndSignOut(): Promise<void> {
+function confirmSignOut(): Promise<boolean> {
   const unsentCount = countUnsentEdits();
-  const isConfirmed = await confirmAction({
-    title: 'Sign out?',
-    message:
-      unsentCount > 0
-        ? `${formatCount(unsentCount, 'edit hasn’t', 'edits haven’t')} been sent yet. Unsent edits stay on this phone until you sign in here again.`
-        : 'Everything stays in your account for when you come back.',
-    confirmLabel: 'Sign out',
+  if (unsentCount === 0) {
+    return confirmAction({
+      title: 'Sign out?',
+      message: 'Everything stays in your account for when you come back.',
+      confirmLabel: 'Sign out',
+    });
+  }
+  return confirmAction({
+    title: `${formatCount(unsentCount, 'edit hasn’t', 'edits haven’t')} been sent yet`,
+    message: 'Unsent edits wait on this phone until you sign in here again.',
+    confirmLabel: 'Sign out anyway',
+    cancelLabel: 'Stay signed in',
+    isDestructive: true,
   });
-  if (isConfirmed) {
+}
+
+async function confirmAndSignOut(): Promise<void> {
+  if (await confirmSignOut()) {
     await signOut();
   }
 }

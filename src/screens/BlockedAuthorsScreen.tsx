@@ -4,6 +4,7 @@ import { AppText } from '../components/common/AppText';
 import { EmptyState } from '../components/common/EmptyState';
 import { QueryList } from '../components/common/QueryList';
 import { Screen } from '../components/common/Screen';
+import { SkeletonCards } from '../components/common/Skeleton';
 import { MemberRow } from '../components/moderation/MemberRow';
 import { useBlockedAuthors, useUnblockAuthor } from '../hooks/useBlocks';
 
@@ -19,6 +20,7 @@ function BlockedAuthorList({ userId }: { userId: string }) {
     <Screen title="Blocked authors" isScrollable={false}>
       <QueryList
         query={query}
+        skeleton={<SkeletonCards isCompact />}
         header={
           query.data?.length ? (
             <AppText variant="small">You don’t see their reviews. They aren’t told.</AppText>

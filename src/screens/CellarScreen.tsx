@@ -2,6 +2,7 @@ import { EMPTY_CELLAR_FILTER, type CellarFilter } from '@corklight/core/cellar/c
 import { useFocusEffect, useNavigation, type RouteProp } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { MemberGate } from '../components/account/MemberGate';
+import { BOTTLE_TILE_HEIGHT } from '../components/cellar/BottleTile';
 import { CellarGrid } from '../components/cellar/CellarGrid';
 import { RefusalList } from '../components/cellar/RefusalList';
 import { EmptyState } from '../components/common/EmptyState';
@@ -10,6 +11,7 @@ import { Column, Row } from '../components/common/Layout';
 import { QueryView } from '../components/common/QueryView';
 import { Screen, ScrollContent, Toolbar } from '../components/common/Screen';
 import { SearchField } from '../components/common/SearchField';
+import { SkeletonTiles } from '../components/common/Skeleton';
 import { useCellarItems, useCollections } from '../hooks/useCellar';
 import type { CellarTabParams } from '../navigation/params/cellarParams';
 import type { TabParams } from '../navigation/routes';
@@ -89,7 +91,12 @@ function MemberCellar({ userId, params }: { userId: string; params: CellarTabPar
       ) : (
         <ScrollContent>
           <RefusalList screen="cellar" />
-          <QueryView query={itemQuery}>{() => <EmptyCellar onAddBottle={addBottle} />}</QueryView>
+          <QueryView
+            query={itemQuery}
+            skeleton={<SkeletonTiles columnCount={2} height={BOTTLE_TILE_HEIGHT} />}
+          >
+            {() => <EmptyCellar onAddBottle={addBottle} />}
+          </QueryView>
         </ScrollContent>
       )}
     </Screen>

@@ -1,18 +1,22 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { MemberGate } from '../components/account/MemberGate';
+import { useColumnCount } from '../components/cellar/RecordGrid';
 import { RefusalList } from '../components/cellar/RefusalList';
 import { EmptyState } from '../components/common/EmptyState';
 import { IconButton } from '../components/common/IconButton';
 import { QueryView } from '../components/common/QueryView';
 import { Screen, ScrollContent } from '../components/common/Screen';
+import { SkeletonTiles } from '../components/common/Skeleton';
 import { JournalGrid } from '../components/journal/JournalGrid';
 import { TastingDrafts } from '../components/journal/TastingDrafts';
+import { TASTING_TILE_HEIGHT } from '../components/journal/TastingTile';
 import { useJournalEntries } from '../hooks/useCellar';
 import type { ScreenProps } from '../navigation/routes';
 import { requestCellarPull } from '../stores/cellar/cellarStore';
 
 export function JournalScreen({ navigation }: ScreenProps<'Journal'>) {
   const entryQuery = useJournalEntries();
+  const columnCount = useColumnCount();
   useFocusEffect(requestCellarPull);
   const logTasting = () => navigation.navigate('WinePicker', { next: 'TastingForm' });
   return (
@@ -36,7 +40,10 @@ export function JournalScreen({ navigation }: ScreenProps<'Journal'>) {
             <ScrollContent>
               <RefusalList screen="journal" />
               <TastingDrafts userId={member.id} />
-              <QueryView query={entryQuery}>
+              <QueryView
+                query={entryQuery}
+                skeleton={<SkeletonTiles columnCount={columnCount} height={TASTING_TILE_HEIGHT} />}
+              >
                 {() => (
                   <EmptyState
                     scene="journal"

@@ -8,6 +8,7 @@ import { IconTile } from '../components/common/IconTile';
 import { Column, Row } from '../components/common/Layout';
 import { QueryList } from '../components/common/QueryList';
 import { Screen } from '../components/common/Screen';
+import { SkeletonRows } from '../components/common/Skeleton';
 import { ModeratorGate } from '../components/moderation/ModeratorGate';
 import { useIsNarrowWindow } from '../hooks/useIsNarrowWindow';
 import { useModerationLog } from '../hooks/useModeration';
@@ -59,6 +60,7 @@ function LogList({ userId }: { userId: string }) {
     <Screen title="Action log" isScrollable={false}>
       <QueryList
         query={useModerationLog(userId)}
+        skeleton={<SkeletonRows hasPictures={false} />}
         hasDividers
         renderItem={entry => <LogRow entry={entry} />}
         emptyState={

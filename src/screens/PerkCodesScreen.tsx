@@ -11,6 +11,7 @@ import { Row } from '../components/common/Layout';
 import { OptionSheet } from '../components/common/OptionSheet';
 import { QueryList } from '../components/common/QueryList';
 import { Screen } from '../components/common/Screen';
+import { SkeletonRows } from '../components/common/Skeleton';
 import { ModeratorGate } from '../components/moderation/ModeratorGate';
 import { useAllPerks, useMoveCodes, usePartnerCodes, useRemoveCodes } from '../hooks/useModeration';
 import type { ScreenProps } from '../navigation/routes';
@@ -101,6 +102,7 @@ function CodeList({ userId, perkId }: CodeListProps) {
     >
       <QueryList
         query={query}
+        skeleton={<SkeletonRows hasPictures={false} />}
         header={
           loadedCodes.length > 0 ? (
             <Row isSpread>

@@ -4,6 +4,7 @@ import { MemberGate } from '../components/account/MemberGate';
 import { IconButton } from '../components/common/IconButton';
 import { QueryView } from '../components/common/QueryView';
 import { Screen } from '../components/common/Screen';
+import { SkeletonCards } from '../components/common/Skeleton';
 import { BalanceHero } from '../components/rewards/BalanceHero';
 import { RewardSections } from '../components/rewards/RewardSections';
 import { useAccountRefresh } from '../hooks/useAccountRefresh';
@@ -28,7 +29,7 @@ function MemberRewards({ member }: { member: User }) {
         tokenBalance={member.tokenBalance}
         hasMascot={!rewardsQuery.isLoadingError && !member.isSuspended}
       />
-      <QueryView query={rewardsQuery}>
+      <QueryView query={rewardsQuery} skeleton={<SkeletonCards />}>
         {rewards => <RewardSections member={member} {...rewards} />}
       </QueryView>
     </Screen>

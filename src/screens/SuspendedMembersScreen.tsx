@@ -3,6 +3,7 @@ import { AppText } from '../components/common/AppText';
 import { EmptyState } from '../components/common/EmptyState';
 import { QueryList } from '../components/common/QueryList';
 import { Screen } from '../components/common/Screen';
+import { SkeletonCards } from '../components/common/Skeleton';
 import { MemberRow } from '../components/moderation/MemberRow';
 import { ModeratorGate } from '../components/moderation/ModeratorGate';
 import { useReinstateMember, useSuspendedMembers } from '../hooks/useModeration';
@@ -23,6 +24,7 @@ function SuspendedMemberList({ userId }: { userId: string }) {
     <Screen title="Suspensions" isScrollable={false}>
       <QueryList
         query={query}
+        skeleton={<SkeletonCards isCompact />}
         header={
           query.data?.length ? (
             <AppText variant="small">

@@ -6,6 +6,7 @@ import { Button } from '../components/common/Button';
 import { EmptyState } from '../components/common/EmptyState';
 import { QueryList } from '../components/common/QueryList';
 import { Screen } from '../components/common/Screen';
+import { SkeletonRows } from '../components/common/Skeleton';
 import { BalanceHero } from '../components/rewards/BalanceHero';
 import { TokenEventRow } from '../components/rewards/TokenEventRow';
 import { useAccountRefresh } from '../hooks/useAccountRefresh';
@@ -33,6 +34,7 @@ function TokenHistory({ member }: { member: User }) {
     >
       <QueryList
         query={historyQuery}
+        skeleton={<SkeletonRows hasPictures={false} />}
         header={hasEvents ? <BalanceHero tokenBalance={member.tokenBalance} hasMascot /> : null}
         hasDividers
         renderItem={event => <TokenEventRow event={{ ...event, title: getTitle(event) }} />}

@@ -51,3 +51,8 @@ export function showToast(
 export function showErrorToast(error: unknown): void {
   showToast(describeError(error), { kind: 'error' });
 }
+
+/** Returns an error handler whose toast has `message`, which says what failed, above the cause. */
+export function createErrorToastHandler(message: string): (error: unknown) => void {
+  return error => showToast(message, { kind: 'error', detail: describeError(error) });
+}

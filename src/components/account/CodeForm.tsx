@@ -40,6 +40,7 @@ export function CodeForm({
   const verifyCode = useEmailCodeSignIn(email, onAuthenticated);
   const errorMessage = verifyCode.error && describeError(verifyCode.error);
   const isCodeWrong = hasErrorCode(verifyCode.error, 'invalid-argument');
+  const isCodeExpired = hasErrorCode(verifyCode.error, 'failed-precondition');
 
   function handleChangeText(text: string): void {
     const digits = text.replace(/\D/g, '');
@@ -47,6 +48,14 @@ export function CodeForm({
     if (digits !== code && isCompleteCode(digits) && !verifyCode.isPending) {
       verifyCode.mutate(digits);
     }
+  }
+
+  function handleCodeSent(newDelivery: CodeDelivery): void {
+    if (newDelivery.isNew) {
+      setCode('');
+      verifyCode.reset();
+    }
+    onCodeSent(newDelivery);
   }
 
   return (
@@ -67,14 +76,20 @@ export function CodeForm({
         style={styles.code}
       />
       <ErrorNotice message={isCodeWrong ? null : errorMessage} />
-      <Button
-        label="Continue"
-        isDisabled={!isCompleteCode(code)}
-        isLoading={verifyCode.isPending}
-        onPress={() => verifyCode.mutate(code)}
-      />
+      {!isCodeExpired && (
+        <Button
+          label="Continue"
+          isDisabled={!isCompleteCode(code)}
+          isLoading={verifyCode.isPending}
+          onPress={() => verifyCode.mutate(code)}
+        />
+      )}
       <Column>
-        <ResendButton delivery={delivery} onCodeSent={onCodeSent} />
+        <ResendButton
+          delivery={delivery}
+          variant={isCodeExpired ? 'primary' : 'plain'}
+          onCodeSent={handleCodeSent}
+        />
         <Button label="Use another address" variant="plain" onPress={onChangeAddress} />
       </Column>
     </Column>

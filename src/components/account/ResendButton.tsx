@@ -2,17 +2,22 @@ import { useEffect, useState } from 'react';
 import { useEmailCodeRequest, type CodeDelivery } from '../../hooks/useSignIn';
 import { showToast } from '../../stores/toast';
 import { describeError, formatResetTime } from '../../utils/describeError';
-import { Button } from '../common/Button';
+import { Button, type ButtonVariant } from '../common/Button';
 import { ErrorNotice } from '../common/ErrorNotice';
 
 const MAX_COUNTDOWN_SECONDS = 90;
 
 interface ResendButtonProps {
   delivery: CodeDelivery;
+  variant: ButtonVariant;
   onCodeSent(delivery: CodeDelivery): void;
 }
 
-export function ResendButton({ delivery: { email, resendAt }, onCodeSent }: ResendButtonProps) {
+export function ResendButton({
+  delivery: { email, resendAt },
+  variant,
+  onCodeSent,
+}: ResendButtonProps) {
   const [now, setNow] = useState(Date.now);
   useEffect(() => {
     const timer = setInterval(() => setNow(Date.now()), 1000);
@@ -33,7 +38,7 @@ export function ResendButton({ delivery: { email, resendAt }, onCodeSent }: Rese
       <ErrorNotice message={error && describeError(error)} />
       <Button
         label={remainingSeconds > 0 ? `Send a new code ${delayText}` : 'Send a new code'}
-        variant="plain"
+        variant={variant}
         isDisabled={remainingSeconds > 0}
         isLoading={isPending}
         onPress={() => requestCode(email)}

@@ -22,7 +22,7 @@ interface BottleFieldProps {
 function SizeField({ control }: BottleFieldProps) {
   const size = useController({ control, name: 'sizeMl' }).field;
   const [isCustomSize, setIsCustomSize] = useState(
-    COMMON_SIZE_OPTIONS.every(option => option.value !== size.value),
+    size.value !== '' && COMMON_SIZE_OPTIONS.every(option => option.value !== size.value),
   );
 
   function selectSize(sizeMl: string | null): void {

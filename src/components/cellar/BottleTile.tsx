@@ -12,6 +12,8 @@ import { formatSize } from './bottleText';
 import { DrinkWindowLine } from './DrinkStatus';
 import { RecordTile } from './RecordTile';
 
+export const BOTTLE_TILE_HEIGHT = 184;
+
 interface BottleTileProps {
   layout: ItemLayout;
   item: CellarItem;
@@ -27,7 +29,7 @@ export const BottleTile = memo(({ layout, item, rating }: BottleTileProps) => {
   return (
     <RecordTile
       layout={layout}
-      tileHeight={184}
+      tileHeight={BOTTLE_TILE_HEIGHT}
       record={bottle}
       wine={wine}
       badge={

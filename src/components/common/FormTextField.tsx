@@ -8,17 +8,16 @@ import { TextField, type TextFieldProps } from './TextField';
 
 interface FormTextFieldProps<Values extends FieldValues, Output> extends Omit<
   TextFieldProps,
-  'value' | 'onChangeText' | 'ref'
+  'value' | 'onChangeText' | 'error' | 'ref'
 > {
   control: Control<Values, unknown, Output>;
   name: FieldPathByValue<Values, string>;
 }
 
-/** A TextField bound to react-hook-form. A validation error takes precedence over `error`. */
+/** A TextField bound to react-hook-form. */
 export function FormTextField<Values extends FieldValues, Output>({
   control,
   name,
-  error,
   ...fieldProps
 }: FormTextFieldProps<Values, Output>) {
   const { field, fieldState } = useController({ control, name });
@@ -28,7 +27,7 @@ export function FormTextField<Values extends FieldValues, Output>({
       ref={field.ref}
       value={field.value}
       onChangeText={field.onChange}
-      error={fieldState.error?.message ?? error}
+      error={fieldState.error?.message}
     />
   );
 }

@@ -1,16 +1,14 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import type { QueryState } from '../../hooks/queryState';
+import { colors } from '../../theme/colors';
 import { spacing } from '../../theme/scales';
-import { describeError } from '../../utils/describeError';
-import { AppText } from './AppText';
-import { Button } from './Button';
+import { RetryNote } from '../advice/RetryNote';
 import { Divider } from './Divider';
 import { Column } from './Layout';
 import { QueryView, type QueryViewProps } from './QueryView';
 import { useScrollEndPadding } from './scrollInset';
-import { SkeletonRows } from './Skeleton';
 
 /** A query whose data is an array. An infinite query gets there with `select`. */
 interface ListQueryState<Item> extends QueryState<Item[]> {
@@ -20,7 +18,7 @@ interface ListQueryState<Item> extends QueryState<Item[]> {
   fetchNextPage?(): unknown;
 }
 
-interface QueryListProps<Item> extends Pick<QueryViewProps<Item[]>, 'ErrorComponent'> {
+interface QueryListProps<Item> extends Pick<QueryViewProps<Item[]>, 'skeleton' | 'ErrorComponent'> {
   query: ListQueryState<Item>;
   renderItem(item: Item, index: number): ReactElement;
   emptyState: ReactElement | null;
@@ -30,15 +28,13 @@ interface QueryListProps<Item> extends Pick<QueryViewProps<Item[]>, 'ErrorCompon
 }
 
 function NextPageStatus<Item>({ query }: { query: ListQueryState<Item> }) {
-  if (!query.isFetchNextPageError || query.isFetchingNextPage) {
-    return <SkeletonRows rowCount={1} />;
-  }
   return (
     <Column style={styles.footer}>
-      <AppText variant="small" isCentered>
-        {describeError(query.error)}
-      </AppText>
-      <Button label="Load more" variant="plain" onPress={() => query.fetchNextPage?.()} />
+      {query.isFetchNextPageError && !query.isFetchingNextPage ? (
+        <RetryNote error={query.error} onRetry={() => query.fetchNextPage?.()} />
+      ) : (
+        <ActivityIndicator aria-label="Loading" color={colors.accentText} />
+      )}
     </Column>
   );
 }
@@ -50,6 +46,7 @@ export function QueryList<Item extends { id: string }>({
   emptyState,
   header,
   hasDividers,
+  skeleton,
   ErrorComponent,
 }: QueryListProps<Item>) {
   const paddingBottom = useScrollEndPadding();
@@ -61,7 +58,7 @@ export function QueryList<Item extends { id: string }>({
       ItemSeparatorComponent={hasDividers ? Divider : null}
       ListHeaderComponent={header}
       ListEmptyComponent={
-        <QueryView query={query} ErrorComponent={ErrorComponent}>
+        <QueryView query={query} skeleton={skeleton} ErrorComponent={ErrorComponent}>
           {() => emptyState}
         </QueryView>
       }
@@ -81,5 +78,6 @@ export function QueryList<Item extends { id: string }>({
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingHorizontal: spacing.gutter, paddingTop: spacing.md },
-  footer: { paddingTop: spacing.lg },
+  // As tall as a RetryNote, so that a failure appears in view.
+  footer: { minHeight: 128, justifyContent: 'center', paddingTop: spacing.lg },
 });

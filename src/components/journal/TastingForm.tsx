@@ -126,7 +126,11 @@ export function TastingForm({ title, userId, wine, params }: TastingFormProps) {
       />
       <Section
         title="How did it taste?"
-        subtitle="Set to this wine’s usual taste. Move any that felt different."
+        subtitle={
+          initialFields
+            ? undefined
+            : 'Set to this wine’s usual taste. Move any that felt different.'
+        }
       >
         <TasteSliders taste={taste.value} onChange={taste.onChange} />
       </Section>

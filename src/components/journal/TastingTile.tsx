@@ -9,6 +9,8 @@ import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import type { ItemLayout } from '../common/ViewSwitch';
 
+export const TASTING_TILE_HEIGHT = 144;
+
 interface TastingTileProps extends Pick<JournalEntry, 'tasting' | 'wine'> {
   layout?: ItemLayout;
 }
@@ -19,7 +21,7 @@ export const TastingTile = memo(({ layout = 'grid', tasting, wine }: TastingTile
   return (
     <RecordTile
       layout={layout}
-      tileHeight={144}
+      tileHeight={TASTING_TILE_HEIGHT}
       record={tasting}
       wine={wine}
       badge={

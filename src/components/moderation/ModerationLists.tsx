@@ -4,6 +4,7 @@ import {
   type ReportedItem,
 } from '@corklight/core/moderation';
 import { formatCount } from '@corklight/core/text';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import {
   useDismissReports,
@@ -22,6 +23,7 @@ import { Icon } from '../common/Icon';
 import { IconNote } from '../common/IconNote';
 import { Card, Row } from '../common/Layout';
 import { QueryList } from '../common/QueryList';
+import { SkeletonCards } from '../common/Skeleton';
 import { ReviewItem } from '../reviews/ReviewItem';
 
 function VisibilityButton({ review }: { review: ModeratedReview }) {
@@ -53,7 +55,7 @@ function SuspendButton({ review }: { review: ModeratedReview }) {
     }
   }
 
-  if (review.authorName === null || review.isHiddenBySuspension) {
+  if (review.authorName === null) {
     return null;
   }
   return (
@@ -67,10 +69,39 @@ function SuspendButton({ review }: { review: ModeratedReview }) {
   );
 }
 
+/** The actions on a review. `children` are further buttons, which come first. */
+function ReviewActions({ review, children }: { review: ModeratedReview; children?: ReactNode }) {
+  // A visible review keeps its buttons, so that a moderator can repeat an interrupted suspension.
+  if (review.hidden && review.isAuthorSuspended) {
+    return (
+      <>
+        <IconNote icon="ban-outline" text="Its author is suspended" />
+        {children && <Row>{children}</Row>}
+      </>
+    );
+  }
+  return (
+    <Row isWrapping>
+      {children}
+      <VisibilityButton review={review} />
+      <SuspendButton review={review} />
+    </Row>
+  );
+}
+
 function ReportCard({ item }: { item: ReportedItem }) {
   const { review, replyText, reasons, reportCount } = item;
   const dismissal = useDismissReports(item);
   const reasonText = reasons.map(reason => REPORT_REASON_LABELS[reason]).join(', ');
+  const dismissButton = (
+    <Button
+      label={review?.hidden ? 'Keep hidden' : 'Dismiss'}
+      variant="secondary"
+      isFlexible
+      isLoading={dismissal.isPending}
+      onPress={dismissal.mutate}
+    />
+  );
   const decision = (
     <>
       <Divider />
@@ -80,17 +111,11 @@ function ReportCard({ item }: { item: ReportedItem }) {
           {formatCount(reportCount, 'report')}: {reasonText}
         </AppText>
       </Row>
-      <Row isWrapping>
-        <Button
-          label={review?.hidden ? 'Keep hidden' : 'Dismiss'}
-          variant="secondary"
-          isFlexible
-          isLoading={dismissal.isPending}
-          onPress={dismissal.mutate}
-        />
-        {review && <VisibilityButton review={review} />}
-      </Row>
-      {review && <SuspendButton review={review} />}
+      {review ? (
+        <ReviewActions review={review}>{dismissButton}</ReviewActions>
+      ) : (
+        <Row>{dismissButton}</Row>
+      )}
     </>
   );
   return review ? (
@@ -111,6 +136,7 @@ export function ReportList({ userId }: { userId: string }) {
   return (
     <QueryList
       query={useReportedItems(userId)}
+      skeleton={<SkeletonCards />}
       // The key keeps a recycled row from showing another report's pending action.
       renderItem={item => <ReportCard key={item.id} item={item} />}
       emptyState={
@@ -128,6 +154,7 @@ export function HiddenReviewList({ userId }: { userId: string }) {
   return (
     <QueryList
       query={useHiddenReviews(userId)}
+      skeleton={<SkeletonCards />}
       emptyState={
         <EmptyState
           icon="eye-off"
@@ -138,14 +165,7 @@ export function HiddenReviewList({ userId }: { userId: string }) {
       renderItem={review => (
         <ReviewItem review={review}>
           <IconNote icon="wine-outline" text={review.wineTitle} />
-          {review.isHiddenBySuspension ? (
-            <IconNote icon="ban-outline" text="Hidden while its author is suspended" />
-          ) : (
-            <Row key={review.id} isWrapping>
-              <VisibilityButton review={review} />
-              <SuspendButton review={review} />
-            </Row>
-          )}
+          <ReviewActions key={review.id} review={review} />
         </ReviewItem>
       )}
     />

@@ -6,6 +6,7 @@ import { joinDetails } from '../../utils/joinDetails';
 import { MenuGroup, MenuRow } from '../common/MenuRow';
 import { QueryView } from '../common/QueryView';
 import { ScrollContent } from '../common/Screen';
+import { SkeletonRows } from '../common/Skeleton';
 import { getPerkIcon } from '../rewards/featureScreens';
 
 function describePerk({ active, cost, stock }: Perk): string {
@@ -20,7 +21,7 @@ export function PerkList({ userId }: { userId: string }) {
   const navigation = useNavigation();
   return (
     <ScrollContent>
-      <QueryView query={useAllPerks(userId)}>
+      <QueryView query={useAllPerks(userId)} skeleton={<SkeletonRows hasPictures={false} />}>
         {perks => (
           <MenuGroup>
             <MenuRow

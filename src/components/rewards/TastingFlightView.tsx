@@ -5,10 +5,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useReplaceFlight, useRewards, useTastingFlight } from '../../hooks/useRewards';
 import { confirmAction } from '../../stores/dialog';
-import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
 import { PillGroup } from '../common/PillGroup';
 import { QueryView } from '../common/QueryView';
+import { SkeletonCards } from '../common/Skeleton';
 import { FlightSteps } from './FlightSteps';
 import { UnlockInvitation } from './UnlockInvitation';
 
@@ -45,19 +45,12 @@ function SavedFlight({ userId, axis, isUnlocked }: SavedFlightProps) {
       />
     );
   }
+  const nextAction = isUnlocked
+    ? { label: 'New flight', isLoading: replacement.isPending, onPress: confirmReplacement }
+    : { label: 'Unlock more flights', onPress: () => navigation.navigate('Rewards') };
   return (
-    <QueryView query={flightQuery}>
-      {flight => (
-        <>
-          <FlightSteps axis={axis} {...flight} />
-          <Button
-            label={isUnlocked ? 'New flight' : 'Unlock more flights'}
-            variant="secondary"
-            isLoading={replacement.isPending}
-            onPress={isUnlocked ? confirmReplacement : () => navigation.navigate('Rewards')}
-          />
-        </>
-      )}
+    <QueryView query={flightQuery} skeleton={<SkeletonCards />}>
+      {flight => <FlightSteps axis={axis} nextAction={nextAction} {...flight} />}
     </QueryView>
   );
 }
@@ -99,7 +92,7 @@ function FlightPicker({ member, savedAxes }: { member: User; savedAxes: TasteAxi
 
 export function TastingFlightView({ member }: { member: User }) {
   return (
-    <QueryView query={useRewards(member.id)}>
+    <QueryView query={useRewards(member.id)} skeleton={<SkeletonCards />}>
       {({ flightAxes }) => <FlightPicker member={member} savedAxes={flightAxes} />}
     </QueryView>
   );

@@ -10,7 +10,6 @@ import { getMember } from '../account';
 import { invalidateQueries } from '../queryCache';
 import { showToast } from '../toast';
 import { claimTokens } from '../tokens';
-import { clearQueryVersion } from '../versionedQueries';
 import { createCacheStorage } from './cacheStorage';
 import { createOutboxStorage, isPendingEntry, type OutboxEntry } from './outboxStorage';
 import { createPhotoStorage } from './photoStorage';
@@ -29,8 +28,7 @@ export function requestCellarPull(): void {
 }
 
 function handleSentEntry({ operation: { userId, change } }: OutboxEntry): void {
-  if (change.table === 'privateWines' && change.kind !== 'create') {
-    clearQueryVersion('recentFavorites');
+  if (change.table === 'privateWines' && change.kind === 'delete') {
     void invalidateQueries('favorites', 'recentFavorites');
   }
   if (change.table === 'tastings') {

@@ -4,6 +4,7 @@ import compact from 'lodash/compact';
 import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
 import type { z } from 'zod';
+import { reportError } from '../../utils/errorReporting';
 import { outboxEntryFormat } from '../formats/outbox';
 import { getFormatVersion } from '../formats/storedFormat';
 import { parseStoredJson } from '../storedJson';
@@ -56,7 +57,10 @@ export function createOutboxStorage(backend: OutboxBackend, userId: string) {
     },
     saveEntry(entry: OutboxEntry): Promise<void> {
       const text = JSON.stringify({ version: getFormatVersion(outboxEntryFormat), ...entry });
-      return backend.setItem(keyPrefix + entry.operation.id, text);
+      return backend.setItem(keyPrefix + entry.operation.id, text).catch(error => {
+        reportError(error, { kind: 'storage', source: outboxEntryFormat.name });
+        throw new AppError('internal', 'Couldn’t save that on this phone. Is its storage full?');
+      });
     },
     async removeEntries(operationIds: string[]): Promise<void> {
       if (operationIds.length > 0) {
