@@ -43,7 +43,10 @@ export const reportContentContract = defineContract(
   z.object({}),
 );
 
-const moderatedReviewSchema = publicReviewSchema.extend({ wineTitle: z.string() });
+const moderatedReviewSchema = publicReviewSchema.extend({
+  wineTitle: z.string(),
+  isAuthorSuspended: z.boolean().default(false),
+});
 export type ModeratedReview = z.infer<typeof moderatedReviewSchema>;
 
 /** The open reports of one target. Exactly one of `review` and `replyText` is set. */

@@ -1,5 +1,4 @@
 import type { TasteRequest } from '@corklight/core/advice/contracts';
-import { hasKnownTaste } from '@corklight/core/advice/memberModel';
 import { createTasteRequest } from '@corklight/core/advice/tasteRequest';
 import {
   appendChunk,
@@ -18,8 +17,8 @@ import { getDevice } from '../device/deviceRegistry';
 import { queryClient } from '../stores/queryCache';
 import { createQueryKey } from '../stores/queryKeys';
 import { showErrorToast } from '../stores/toast';
-import { useReplica } from './useCellar';
 import { useHistory } from './useHistory';
+import { useIsHistoryDownloaded } from './useMemberHistory';
 import { useRefetchOnFocus } from './useRefetchOnFocus';
 import { getStatusQueryOptions } from './useSommelierStatus';
 import { useMemberModel } from './useVerdict';
@@ -130,7 +129,7 @@ function startAttempt(
 export function useSommelierChat(userId: string) {
   const history = useHistory('chatMessages', chatMessageSchema, userId);
   const model = useMemberModel();
-  const isJournalLoaded = useReplica(state => state.isLoaded);
+  const isHistoryDownloaded = useIsHistoryDownloaded();
   const [request, setRequest] = useState<RequestState | null>(null);
   const attemptRef = useRef<Attempt | null>(null);
   useRefetchOnFocus('chatMessages');
@@ -174,8 +173,8 @@ export function useSommelierChat(userId: string) {
       userId,
       createdAt: Date.now(),
     });
-    // Until the device has loaded a taste, the server reads the stored one.
-    const taste = isJournalLoaded && hasKnownTaste(model) ? createTasteRequest(model) : null;
+    // Without `taste`, the server reads the stored ratings.
+    const taste = isHistoryDownloaded ? createTasteRequest(model) : null;
     attemptRef.current = startAttempt(exchange, taste, attemptRef.current, setRequest);
     const result = await attemptRef.current.result;
     if (result.status === 'answered') {

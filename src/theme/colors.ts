@@ -28,7 +28,6 @@ export const colors = {
   accentGraphic: '#a862c8',
   accentText: '#c795e5',
   accentGlow: '#9231bf55',
-  accentBorder: '#9231bf73',
   selectedCard: '#301d39',
   selectedChip: '#3e204a',
   selectedText: '#d4acfb',

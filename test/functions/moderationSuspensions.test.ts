@@ -40,6 +40,11 @@ describe('a suspended author', () => {
     expect(map(items, 'id')).toContain(suspension.author.uid);
   });
 
+  test('is marked on the review that caused the suspension', async () => {
+    const { items } = await callFunction('listHiddenReviews', {}, moderator);
+    expect(items.find(({ id }) => id === suspension.reviewId).isAuthorSuspended).toBe(true);
+  });
+
   test.each([
     ['postReview', async () => ({ ...REVIEW_INPUT, wineId: await createWine() })],
     ['editReview', () => ({ ...REVIEW_INPUT, reviewId: suspension.reviewId, stars: 1 })],

@@ -273,6 +273,15 @@ test('a plan about one wine reads only its bottles', async () => {
   expect(bottles.map(({ wine }) => wine.id)).toEqual([cabernet.id]);
 });
 
+test('a plan about a catalog wine reads the bottles of a private wine with its name', async () => {
+  const id = `private-${randomUUID()}`;
+  await saveSyncedRecord('privateWines', member.uid, { ...WINES.merlot, id });
+  await saveBottle(member.uid, { wineId: id });
+  const plan = { ...EMPTY_PLAN, askedWines: [formatWineTitle(WINES.merlot)] };
+  const { bottles } = await readCellarForPlan(member.uid, plan, await readContext(), CATALOG);
+  expect(bottles.map(({ wine }) => wine.id)).toEqual([id]);
+});
+
 test('the private wine of another member cannot be the topic', async () => {
   const id = `private-${randomUUID()}`;
   await saveSyncedRecord('privateWines', 'another-member', { ...WINES.merlot, id });

@@ -9,6 +9,7 @@ import { readNewestPage, readPage } from '../platform/readPage';
 import { toPublicReviews } from '../reviews/readReviews';
 import { queryReports, reportCollection, reportSchema, type Report } from '../reviews/reports';
 import { reviewCollection } from '../reviews/reviewDocuments';
+import { readSuspendedIds } from './suspensions';
 
 /** A response holds at least this many targets, unless the queue ends first. */
 const MIN_TARGETS_PER_PAGE = 10;
@@ -20,13 +21,15 @@ function getTargetKey({ kind, targetId }: Report): string {
 }
 
 async function toModeratedReviews(reviews: Review[]): Promise<ModeratedReview[]> {
-  const [publicReviews, wineTitles] = await Promise.all([
+  const [publicReviews, wineTitles, suspendedIds] = await Promise.all([
     toPublicReviews(reviews, null),
     readWineTitles(reviews.map(review => review.wineId)),
+    readSuspendedIds(reviews.flatMap(review => review.userId ?? [])),
   ]);
-  return publicReviews.map(review => ({
+  return publicReviews.map((review, index) => ({
     ...review,
     wineTitle: wineTitles.get(review.wineId) ?? '',
+    isAuthorSuspended: suspendedIds.some(id => id === reviews[index].userId),
   }));
 }
 

@@ -1,9 +1,10 @@
+import { userSchema } from '@corklight/core/account';
 import { COLLECTIONS } from '@corklight/core/collections';
 import { AppError } from '@corklight/core/errors';
 import { suspendedMemberSchema } from '@corklight/core/moderation';
 import type { TimeCursor } from '@corklight/core/reviews';
 import { readAddressCounter, readAddressHash } from '../accounts/addressCounters';
-import { firestore } from '../platform/database';
+import { firestore, readDocumentsById } from '../platform/database';
 import { readNewestPage } from '../platform/readPage';
 import { getUserReference, readActiveUser } from '../platform/users';
 import { readReview, runForEachReview } from '../reviews/reviewDocuments';
@@ -69,4 +70,13 @@ export async function reinstateMember(memberId: string, moderatorId: string): Pr
 export function listSuspendedMembers(cursor?: TimeCursor | null) {
   const query = firestore.collection(COLLECTIONS.users).where('isSuspended', '==', true);
   return readNewestPage(query, suspendedMemberSchema, cursor);
+}
+
+export async function readSuspendedIds(memberIds: string[]): Promise<string[]> {
+  const members = await readDocumentsById(
+    firestore.collection(COLLECTIONS.users),
+    memberIds,
+    userSchema.pick({ isSuspended: true }),
+  );
+  return memberIds.filter(id => members.get(id)?.isSuspended);
 }

@@ -1,8 +1,10 @@
 import { calculateDrinkWindow } from '@corklight/core/cellar/drinkWindow';
 import { cellarBottleSchema } from '@corklight/core/cellar/records';
 import { COLLECTIONS } from '@corklight/core/collections';
+import { formatWineTitle, type WineSummary } from '@corklight/core/wine';
 import type { Query } from 'firebase-admin/firestore';
 import compact from 'lodash/compact';
+import map from 'lodash/map';
 import uniqBy from 'lodash/uniqBy';
 import { createWineLookup } from '../advice/readMemberModel';
 import type { CatalogIndex } from '../catalog/catalogIndex';
@@ -14,8 +16,8 @@ import { searchesCellar, type Plan } from './plan/plan';
 const NEWEST_BOTTLE_COUNT = 200;
 const DUE_BOTTLE_COUNT = 50;
 const ASKED_BOTTLE_COUNT = 20;
-/** Firestore's limit for the values of an `in` filter. */
-const MAX_ASKED_WINE_COUNT = 30;
+/** With the topic wine, Firestore's limit for the values of an `in` filter. */
+const MAX_ASKED_WINE_COUNT = 29;
 
 const bottleRowSchema = cellarBottleSchema.pick({
   id: true,
@@ -67,16 +69,37 @@ async function readRowsOfWines(userId: string, wineIds: string[]) {
   return { rows, isPartial: true };
 }
 
-/** Returns null if a name is unknown or only a maker's, because it may then be a wine of the cellar. */
-function listAskedWineIds(plan: Plan, member: MemberContext, catalog: CatalogIndex) {
+/** Whether a private wine of the member has the producer or the title of one of `wines`. */
+async function hasSimilarPrivateWine(userId: string, wines: WineSummary[]): Promise<boolean> {
+  if (wines.length === 0) {
+    return false;
+  }
+  const query = firestore.collection(COLLECTIONS.privateWines).where('userId', '==', userId);
+  const snapshots = await Promise.all([
+    query.where('wineryName', 'in', map(wines, 'wineryName')).select().limit(1).get(),
+    query.where('name', 'in', wines.map(formatWineTitle)).select().limit(1).get(),
+  ]);
+  return snapshots.some(snapshot => !snapshot.empty);
+}
+
+/** Resolves to null if a name may mean another wine of the cellar than the one that is found. */
+async function readAskedWineIds(
+  userId: string,
+  plan: Plan,
+  member: MemberContext,
+  catalog: CatalogIndex,
+) {
   const matchesByName = compact([...plan.askedWines, plan.resembles]).map(
     createWineFinder(member, catalog),
   );
   const isResolved = matchesByName.every(
     matches => matches.length > 0 && matches.every(({ isExact }) => isExact),
   );
-  const wines = compact([member.topicWine, ...matchesByName.flat().map(({ wine }) => wine)]);
-  return isResolved ? wines.slice(0, MAX_ASKED_WINE_COUNT).map(({ id }) => id) : null;
+  const namedWines = map(matchesByName.flat(), 'wine').slice(0, MAX_ASKED_WINE_COUNT);
+  if (!isResolved || (await hasSimilarPrivateWine(userId, namedWines))) {
+    return null;
+  }
+  return map(compact([member.topicWine, ...namedWines]), 'id');
 }
 
 /** A large cellar costs hundreds of reads, so a plan about known wines gets only their bottles. */
@@ -86,7 +109,9 @@ export async function readCellarForPlan(
   member: MemberContext,
   catalog: CatalogIndex,
 ): Promise<Cellar> {
-  const wineIds = searchesCellar(plan) ? null : listAskedWineIds(plan, member, catalog);
+  const wineIds = searchesCellar(plan)
+    ? null
+    : await readAskedWineIds(userId, plan, member, catalog);
   const { rows, isPartial } = await (wineIds
     ? readRowsOfWines(userId, wineIds)
     : readCellarRows(userId));

@@ -9,7 +9,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { colors } from '../../theme/colors';
 import { radii, spacing } from '../../theme/scales';
-import { Column, Row } from './Layout';
+import { Card, Column, Row } from './Layout';
 
 const PULSE_DURATION_MS = 800;
 
@@ -36,16 +36,62 @@ export function SkeletonBlock({ width, height }: { width?: DimensionValue; heigh
   return <View style={[styles.block, { width, height }]} />;
 }
 
-export function SkeletonRows({ rowCount = 6 }: { rowCount?: number }) {
+function SkeletonLines() {
+  return (
+    <>
+      <SkeletonBlock width="80%" height={16} />
+      <SkeletonBlock width="50%" height={14} />
+    </>
+  );
+}
+
+interface SkeletonRowsProps {
+  rowCount?: number;
+  /** Pass false for rows that show no wine. */
+  hasPictures?: boolean;
+}
+
+export function SkeletonRows({ rowCount = 6, hasPictures = true }: SkeletonRowsProps) {
   return (
     <SkeletonGroup>
       {range(rowCount).map(index => (
         <Row key={index} gap="md" style={styles.row}>
-          <SkeletonBlock width={64} height={72} />
+          {hasPictures && <SkeletonBlock width={64} height={72} />}
           <Column isFlexible gap="sm">
-            <SkeletonBlock width="80%" height={16} />
-            <SkeletonBlock width="50%" height={14} />
+            <SkeletonLines />
           </Column>
+        </Row>
+      ))}
+    </SkeletonGroup>
+  );
+}
+
+/** Pass `isCompact` for cards that hold one row. */
+export function SkeletonCards({ isCompact }: { isCompact?: boolean }) {
+  return (
+    <SkeletonGroup>
+      {range(3).map(index => (
+        <Card key={index}>
+          <SkeletonLines />
+          {!isCompact && <SkeletonBlock height={72} />}
+        </Card>
+      ))}
+    </SkeletonGroup>
+  );
+}
+
+/** Two rows of a grid. `height` is that of a tile's picture. */
+export function SkeletonTiles({ columnCount, height }: { columnCount: number; height: number }) {
+  return (
+    <SkeletonGroup>
+      {range(2).map(rowIndex => (
+        <Row key={rowIndex} gap="md">
+          {range(columnCount).map(columnIndex => (
+            <Column key={columnIndex} isFlexible gap="sm">
+              <SkeletonBlock height={height} />
+              <SkeletonLines />
+            </Column>
+          ))}
         </Row>
       ))}
     </SkeletonGroup>
