@@ -93,7 +93,7 @@ test('a corrected entry is still corrected when the list is reopened', async ({ 
 
 test('a member with no palate is offered the quiz', async ({ page }) => {
   await submitList(page, [await renderRestaurantList()], null);
-  await expect(getButton(page, /^Take the quiz, We’ll then rank/)).toBeVisible();
+  await expect(getButton(page, /^Take the quiz, This list isn’t ranked/)).toBeVisible();
 });
 
 test('a page with no wines asks for a retake and keeps the photo', async ({ page }) => {
@@ -106,6 +106,7 @@ test('a page with no wines asks for a retake and keeps the photo', async ({ page
     "Couldn't read a wine list — retake in better light.",
   );
   await expect(getButton(page, 'Remove page 1')).toBeVisible();
+  await expect(getButton(page, 'Retake')).toBeVisible();
   await expectAccessible(page);
 });
 
