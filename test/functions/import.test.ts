@@ -59,6 +59,13 @@ test('a preview counts the bottles and writes none', async () => {
   expect(await readQuantities()).toEqual([]);
 });
 
+test('the same file with other column meanings adds no bottles', async () => {
+  await importText(CELLAR);
+  const request = { ...buildImportRequest(CELLAR), columnMeanings: { 0: 'ignored' } };
+  await callFunction('commitImport', request, member);
+  expect(await readQuantities()).toEqual([2, 6]);
+});
+
 test('unmatched wines become private wines, not catalog wines', async () => {
   await importText(CELLAR);
   const catalogWines = await firestore

@@ -37,6 +37,7 @@ export interface ChangeBatch {
 /** An `importBatches/{id}` document. `changes` is JSON text, which Firestore does not index by field. */
 const loggedBatchSchema = z.object({
   id: idSchema,
+  importId: idSchema,
   table: z.enum(IMPORTED_COLLECTIONS),
   changes: z
     .string()

@@ -2,6 +2,7 @@ import type { ImportRequest } from '@corklight/core/transfer/imports';
 import { getCatalogIndex } from '../catalog/getCatalogIndex';
 import { deriveId } from '../platform/deriveId';
 import { consumeQuota } from '../platform/quotas';
+import { listImports } from './importStore';
 import { assertAccountCapacity } from './planning/assertAccountCapacity';
 import { planImport } from './planning/planImport';
 import { readImportFile } from './reading/readImportFile';
@@ -14,9 +15,21 @@ export async function prepareImport(userId: string, request: ImportRequest) {
   await consumeQuota(IMPORT_QUOTA, { userId });
   const catalog = await getCatalogIndex();
   const file = await readImportFile(Buffer.from(content, encoding ?? 'base64'), request, catalog);
-  const records = await readMemberRecords(userId);
+  const fileHash = file.backup?.id ?? deriveId(content);
+  const [records, imports] = await Promise.all([readMemberRecords(userId), listImports(userId)]);
+  const sameFileImportIds = imports
+    .filter(record => record.fileHash === fileHash)
+    .map(({ id }) => id);
   const profile = file.backup && (await readMemberProfile(userId));
-  const plan = planImport(file, { userId, today, records, profile, catalog, answers: request });
+  const plan = planImport(file, {
+    userId,
+    today,
+    records,
+    profile,
+    catalog,
+    sameFileImportIds,
+    answers: request,
+  });
   assertAccountCapacity(records, plan.changes, profile);
-  return { ...plan, fileHash: file.backup?.id ?? deriveId(content) };
+  return { ...plan, fileHash };
 }

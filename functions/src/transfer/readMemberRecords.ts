@@ -19,6 +19,7 @@ import type { AnyFields, ImportTableName } from './planning/recordChange';
 
 type SyncedTableName = Exclude<ImportTableName, 'favorites'>;
 type ImportState = Pick<StoredRecord<AnyFields>, 'importedFields' | 'fileWineKey' | 'origin'> & {
+  importId: string;
   loggedAt: number;
 };
 
@@ -31,10 +32,10 @@ const metadataSchema = syncedRecordSchema.pick({
 /** What the latest import stated about each record, by record id. */
 async function readImportStates(userId: string): Promise<Map<string, ImportState>> {
   const states = new Map<string, ImportState>();
-  for await (const { changes, createdAt: loggedAt } of iterateLoggedBatches(userId)) {
+  for await (const { changes, importId, createdAt: loggedAt } of iterateLoggedBatches(userId)) {
     for (const { id, importedFields, fileWineKey, origin } of changes) {
       if (loggedAt >= (states.get(id)?.loggedAt ?? 0)) {
-        states.set(id, { importedFields, fileWineKey, origin, loggedAt });
+        states.set(id, { importedFields, fileWineKey, origin, importId, loggedAt });
       }
     }
   }
@@ -76,6 +77,7 @@ async function readRecords<Fields>(
         importedFields: (state?.importedFields ?? null) as Partial<Fields> | null,
         fileWineKey: state?.fileWineKey,
         origin: state?.origin,
+        importId: state?.importId,
       });
     }
   }

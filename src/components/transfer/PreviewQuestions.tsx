@@ -81,6 +81,14 @@ const QUESTIONS: Questions = {
       { value: 'none', label: 'I have none' },
     ],
   },
+  emptyGroupCells: {
+    title: 'Does an empty cell mean “same as above”?',
+    describe: () => 'Some rows leave a cell such as the producer or the region empty.',
+    options: [
+      { value: 'repeat', label: 'Yes, use the one above' },
+      { value: 'unknown', label: 'No, leave it empty' },
+    ],
+  },
   hiddenRows: {
     title: 'Import the hidden rows too?',
     describe: () => 'Some rows of your spreadsheet are hidden or filtered out.',

@@ -15,6 +15,8 @@ export interface StoredRecord<Fields> {
   /** `getFileWineKey` and the origin of the row that stated `importedFields`. */
   fileWineKey?: string;
   origin?: RecordOrigin;
+  /** The import that stated `importedFields`. */
+  importId?: string;
 }
 
 /** The records of a member, without the tombstones that imports and undos leave. */

@@ -18,21 +18,34 @@ const NO_CHANGES = {
   winePhotos: [],
   favorites: [],
 };
+const IMPORT_ID = 'earlier-import';
 const HEADER = 'Winery,Wine,Year,Qty,Price';
 const CELLAR = [HEADER, 'Heron Ridge,Solstice,2019,6,20'];
 
 function planLines(
   lines: string[],
-  { records = NO_RECORDS, catalog = CATALOG, today = '2026-03-01', answers = {} } = {},
+  {
+    records = NO_RECORDS,
+    catalog = CATALOG,
+    today = '2026-03-01',
+    answers = {},
+    sameFileImportIds = [],
+  } = {},
 ) {
   const file = readCsvFile(Buffer.from(`${lines.join('\n')}\n`));
-  return planImport(file, { userId: 'owner', today, records, catalog, answers });
+  return planImport(file, { userId: 'owner', today, records, catalog, answers, sameFileImportIds });
 }
 
 /** Returns the records of an empty account after the import of `lines`. */
 function importLines(lines: string[], catalog = CATALOG) {
   return mapValues(planLines(lines, { catalog }).changes, changes =>
-    changes.map(change => ({ ...change, isDeleted: false, isEdited: false, updatedAt: 0 })),
+    changes.map(change => ({
+      ...change,
+      importId: IMPORT_ID,
+      isDeleted: false,
+      isEdited: false,
+      updatedAt: 0,
+    })),
   ) as unknown as MemberRecords;
 }
 
@@ -308,5 +321,54 @@ describe('after edits in the app', () => {
     const records = importLines(lines);
     records.cellarCollections[0].fields = { name: 'Wedding', isDefault: false };
     expect(planLines(lines, { records }).changes).toEqual(NO_CHANGES);
+  });
+});
+
+describe('a file that an earlier release read differently', () => {
+  const LINES = [HEADER, 'Alder,Syrah,2019,6,20', 'Birch,Syrah,2019,6,20'];
+  const MISREAD_LINES = [HEADER, 'Birch,Syrah In Bond,2019,6,20', 'Alder,Syrah In Bond,2019,6,20'];
+  const planAgain = records =>
+    planLines(LINES, { records, sameFileImportIds: [IMPORT_ID] }).changes;
+
+  test('relinks the entry of each row', () => {
+    const records = importLines(MISREAD_LINES);
+    const { cellarBottles, privateWines } = planAgain(records);
+    expect(cellarBottles).toMatchObject([
+      { id: records.cellarBottles[1].id, kind: 'updated', fields: { wineId: privateWines[0].id } },
+      { id: records.cellarBottles[0].id, kind: 'updated', fields: { wineId: privateWines[1].id } },
+    ]);
+  });
+
+  test('removes an entry that no row gives now', () => {
+    const records = importLines([...MISREAD_LINES, 'Cedar,Heading,,1,']);
+    expect(planAgain(records).cellarBottles[2]).toMatchObject({
+      id: records.cellarBottles[2].id,
+      kind: 'removed',
+    });
+  });
+
+  test('keeps a wine that the member chose', () => {
+    const records = importLines(MISREAD_LINES);
+    records.cellarBottles[0].fields.wineId = CATALOG.entries[0].id;
+    expect(planAgain(records).cellarBottles).toMatchObject([{ id: records.cellarBottles[1].id }]);
+  });
+
+  test('leaves the entries of another file alone', () => {
+    const { changes } = planLines(LINES, { records: importLines(MISREAD_LINES) });
+    expect(changes.cellarBottles).toMatchObject([{ kind: 'created' }, { kind: 'created' }]);
+  });
+
+  test('a name that gains its grape is the stored wine', () => {
+    const records = importLines(['Winery,Wine,Grape', 'Alder,Steinberg,Riesling']);
+    const lines = ['Winery,Wine,Grape', 'Alder,Riesling Steinberg,Riesling'];
+    expect(planLines(lines, { records }).changes).toEqual(NO_CHANGES);
+  });
+
+  test('a tasting that gains its date is the stored tasting', () => {
+    const records = importLines(['Wine,Rating', 'Alder,4']);
+    const { changes } = planLines(['Wine,Rating,Tasted', 'Alder,4,2025-01-14'], { records });
+    expect(changes.tastings).toMatchObject([
+      { kind: 'updated', fields: { tastedOn: '2025-01-14' } },
+    ]);
   });
 });

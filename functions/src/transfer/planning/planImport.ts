@@ -16,6 +16,8 @@ interface PlanOptions {
   /** Needed only for a backup. */
   profile?: MemberProfile;
   answers?: ImportAnswers;
+  /** The member's earlier imports of a file with the same content. */
+  sameFileImportIds?: string[];
 }
 
 export interface ImportPlan {
@@ -57,23 +59,29 @@ export function planImport(file: ImportFile, options: PlanOptions): ImportPlan {
   const collections = createCollectionResolver(userId, records.cellarCollections);
   const relocatedBottles = answers.relocatedBottles ?? 'moved';
   const deletedEntries = answers.deletedEntries ?? (backup ? 'restore' : 'skip');
+  const isCorklightExport = file.source === 'corklight' || file.source === 'backup';
+  // The records of an unselected sheet are not earlier readings of the selected ones.
+  const canReread = !isCorklightExport && file.sheets.every(sheet => sheet.isSelected);
+  const { getWine, resolveWine } = wines;
   const context: PlanContext = {
     userId,
     today,
     records,
     rows: file.rows,
-    isCorklightExport: file.source === 'corklight' || file.source === 'backup',
+    isCorklightExport,
+    sameFileImportIds: new Set(canReread ? options.sameFileImportIds : []),
     shouldRelocate: relocatedBottles === 'moved',
     shouldRestoreDeleted: deletedEntries === 'restore',
     getVersion: createVersionReader(records),
-    resolveWine: wines.resolveWine,
+    getWine,
+    resolveWine,
     resolveCollectionId: collections.resolveCollectionId,
   };
   const listedCollectionIds = collections.registerCollections(
     file.collections,
     context.shouldRestoreDeleted,
   );
-  const listedWineIds = backup?.privateWines.map(wine => wines.resolveWine(wine).id) ?? [];
+  const listedWineIds = backup?.privateWines.map(wine => resolveWine(wine).id) ?? [];
   const bottles = planBottles(context);
   const tastings = planTastings(context);
   const { favorites, winePhotos, settings, palateSource } = backup
@@ -101,7 +109,6 @@ export function planImport(file: ImportFile, options: PlanOptions): ImportPlan {
       bottles.hasRestorableRecords || tastings.hasRestorableRecords ? deletedEntries : null,
     palateSource,
   };
-  const { getWine } = wines;
   const preview = buildPreview({ file, bottles, tastings, changes, settings, choices, getWine });
   return { preview, changes, settings };
 }

@@ -14,12 +14,14 @@ import { deriveId } from '../../platform/deriveId';
 import type { FileRow } from '../reading/importFile';
 import type { MemberRecords, StoredRecord } from './memberRecords';
 import { mergePairs, type MergeOptions, type MergeResult, type Revision } from './mergePairs';
-import { pairDrafts, serializeFields, type Draft, type Pair } from './pairDrafts';
+import { pairByKey, pairDrafts, serializeFields, type Draft, type Pair } from './pairDrafts';
+import { pairRereadRows, type RereadOptions } from './pairRereadRows';
 import { buildCreation, type RecordChange } from './recordChange';
 import { getStockKey, relocateBottles, type RelocationPlan } from './relocateBottles';
 import { getFileWineKey, type WineResolver } from './wineResolver';
 
-export interface PlanContext extends MergeOptions, Pick<WineResolver, 'resolveWine'> {
+export interface PlanContext
+  extends MergeOptions, RereadOptions, Pick<WineResolver, 'resolveWine'> {
   today: string;
   rows: FileRow[];
   records: MemberRecords;
@@ -50,6 +52,10 @@ function getBottleIdentity(fields: Partial<BottleFields>): string {
 
 function getTastingIdentity({ wineId, vintage, tastedOn }: Partial<TastingFields>): string {
   return JSON.stringify([wineId, vintage, tastedOn]);
+}
+
+function getRatedIdentity(fields: Partial<TastingFields>): string {
+  return getTastingIdentity(fields) + fields.rating;
 }
 
 function createDraftBuilder({ rows, resolveWine }: PlanContext) {
@@ -164,9 +170,14 @@ export function planBottles(context: PlanContext): BottlePlan {
     getIdentity: getBottleIdentity,
   });
   const relocation = relocateBottles(exactPairing);
-  const { pairs, unpairedRecords } = shouldRelocate ? relocation : exactPairing;
+  const pairing = shouldRelocate ? relocation : exactPairing;
+  const { pairs, unpairedRecords: misreadRecords } = pairRereadRows(
+    pairing.pairs,
+    records.cellarBottles,
+    context,
+  );
   const ownIdentities = new Set(
-    unpairedRecords
+    pairing.unpairedRecords
       .filter(record => !record.importedFields)
       .map(record => getBottleIdentity(record.fields)),
   );
@@ -179,6 +190,7 @@ export function planBottles(context: PlanContext): BottlePlan {
     ? []
     : [
         ...listReplacedRecords(pairs, context),
+        ...misreadRecords.filter(record => !record.isEdited),
         ...(shouldRelocate ? relocation.vacatedRecords : []),
       ];
   const removals = [...new Set(removedRecords)].map(buildRemoval);
@@ -219,7 +231,7 @@ export function planTastings(context: PlanContext): MergeResult<TastingFields> {
     drafts.push(buildDraft<TastingFields>(row, omitEmptyValues(tasting), fields));
   }
   const { tastings } = context.records;
-  const { pairs } = pairDrafts(
+  const exactPairing = pairDrafts(
     sortBy(drafts, draft => draft.fields.tastedOn),
     tastings,
     {
@@ -227,6 +239,13 @@ export function planTastings(context: PlanContext): MergeResult<TastingFields> {
       getIdentity: getTastingIdentity,
     },
   );
-  const result = mergePairs(pairs, tastings, context);
+  // An imported tasting without a date is the one that the file now dates.
+  const { pairs } = pairByKey(
+    exactPairing,
+    ({ origin, statedFields }) =>
+      origin ? undefined : getRatedIdentity({ ...statedFields, tastedOn: undefined }),
+    record => getRatedIdentity(record.importedFields ?? {}),
+  );
+  const result = mergePairs(pairRereadRows(pairs, tastings, context).pairs, tastings, context);
   return { ...result, rejectedRows: [...result.rejectedRows, ...repeatedRows] };
 }

@@ -101,6 +101,10 @@ export function createWineResolver(options: ResolverOptions): WineResolver {
     // The member may have edited the wine since its import.
     finder.indexWine({ ...wine, ...importedFields });
   }
+  // "Riesling Singerriedel" is the stored "Singerriedel" of that grape. Exact titles come first.
+  for (const { id, fields } of storedWines.filter(wine => wine.fields.grapes.length === 1)) {
+    finder.indexWine({ id, ...fields, name: `${fields.grapes[0]} ${fields.name}` });
+  }
 
   function getWine(wineId = ''): ResolvedWine | undefined {
     return catalog.getWine(wineId) ?? privateWinesById.get(wineId);

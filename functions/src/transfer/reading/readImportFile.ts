@@ -47,7 +47,8 @@ function readFileRow(reader: RowReader): FileRow {
 
 function readWorksheets(worksheets: Worksheet[], answers: ImportAnswers): ImportFile {
   const sourceTable = joinWorksheets(worksheets, answers.sheetNames);
-  const table = resolveRows(createImportTable(unpivotCounts(sourceTable), answers));
+  const unresolvedTable = createImportTable(unpivotCounts(sourceTable), answers);
+  const { table, choices } = resolveRows(unresolvedTable, answers);
   const format = detectFormat(table, answers);
   const readers = table.rows.map(row => new RowReader(row, format, table));
   const [collectionReaders, wineReaders] = partition(readers, isCollectionRow);
@@ -64,7 +65,7 @@ function readWorksheets(worksheets: Worksheet[], answers: ImportAnswers): Import
   const countColumn = format.quantityField && table.columnsByField[format.quantityField].at(0);
   return {
     source: table.source,
-    choices: format.choices,
+    choices: { ...choices, ...format.choices },
     sheets: sourceTable.sheets,
     columns: table.columns.map(column => describeColumn(column, column === countColumn)),
     rows,

@@ -79,7 +79,7 @@ test.each([
     ['Wine,Qty,Wish list', 'Alder,3,false', 'Birch,1,true'],
     [3, 'On your wish list'],
   ],
-  ['an empty slot', ['Slot,Wine', 'A1,Alder', 'A2,(empty)'], [1, 'No wine name']],
+  ['an empty slot', ['Slot,Wine', 'A1,Alder', 'A2,(empty)'], [1, 'An empty slot']],
   [
     'statuses under an unknown header',
     ['Wine,Fate', 'Alder,In cellar', 'Birch,Drunk'],

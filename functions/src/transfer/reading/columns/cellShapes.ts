@@ -48,6 +48,9 @@ const isYearRange: CellTest = cell => /^20\d\d ?[-–] ?20\d\d$/.test(cell);
 export const isDrinkYear: CellTest = cell => !isYearRange(cell) && parseDrinkYear(cell) !== null;
 /** "Bought" can also hold years. */
 export const isCount: CellTest = cell => !/\d{4}/.test(cell) && parseCount(cell) !== null;
+/** Also true for a count of cases, such as "1 caisse de 6". */
+export const isCountText: CellTest = cell =>
+  isCount(cell) || (/^\d\d? \p{L}{2}/u.test(cell) && parseQuantity(cell) !== null);
 export const isBoolean: CellTest = cell => /\D/.test(cell) && parseFlag(cell) !== null;
 export const isScore = createParseTest(cell => parseRating(cell, 20));
 export const isCountry = createParseTest(parseCountry);

@@ -89,6 +89,7 @@ function createDrinkPattern(boundarySource: string): RegExp {
 /** Word stems, for a header that is not a known key. The first match counts. */
 // prettier-ignore
 const STEM_PATTERNS: [Field, RegExp][] = [
+  ['name', /^(what|which) (wine|bottle) (did|do|are|is|was|have)\b/],
   ['drinkFrom', createDrinkPattern('from|start|begin|open|after|earliest|mini?|debut|partir|des|ab|von|dal|da$|desde|vanaf|van|fra|fran|tidigast')],
   ['drinkBy', createDrinkPattern('by|to|until|till|end|close|before|latest|maxi?|fin|avant|jusqu|limite|bis|entro|fino|hasta|antes|ate|tot|t m|voor|til|inden|innen|senest|senast|fore')],
   ['consumed', /(?<!be )dr[au]nk|consumed|removed|finished|opened|checked out|consommee?s?\b|\bbues?\b|\bsorti|ouverte? le|entnahme|geoffnet|uscita|(date|data|fecha)( de)? cons(ommation|umo)$|trinkdatum|getrunken|bevut|bebid|consumid|gedronken|drukket|druck(en|na)\b|juotu/],
@@ -104,7 +105,7 @@ const STEM_PATTERNS: [Field, RegExp][] = [
   ['store', /\bbuy (location|place|from)|^source$/],
   ['tastingNote', /(tast|degust|verkost|cata|prova|proef|sma[gk]).*(not|comm)|^(not|comm).*(degust|cata|prova)/],
   ['tastingDate', /tast(ed|ing)|degust|verkost|probiert|\bcata\b|prova|proef|smagt|smakt/],
-  ['rating', /^out of \d+$|rating|score|points|bewertung|punkte|punteggio|puntuacion|betyg/],
+  ['rating', /^out of \d+$|rating|\byou rate\b|score|points|bewertung|punkte|punteggio|puntuacion|betyg/],
   ['note', /\bnotes?\b|comment|remar[kq]|noti[zt]|merk(ung|ing)/],
   ['abv', /al[ck]oh?ol/],
   ['size', /size|format|volum|gro(e)?sse|storrelse|storlek|grootte/],
@@ -113,11 +114,11 @@ const STEM_PATTERNS: [Field, RegExp][] = [
   ['appellation', /appell?ation|denomina[czt]|\bao[cp]\b/],
   ['region', /regi[oa]|gebie[td]/],
   ['grapes', /grape|variet|cepage|rebsort|traube|vitign|\buvas?\b|drui[fv]|\bdru[ev]/],
-  ['type', /\b(type|colou?r|style|tipo)\b/],
+  ['type', /\b(type|colou?r|style|tipo|(item|product) ((sub)?category|class|group))\b/],
   ['bin', /\b(rack|shelf|bin|slot|row|col|column|box|casier|rangee|colonne|regal|reihe|fach)\b/],
   ['location', /locat|\bwhere\b.*\b(put|kept|is)\b|storage|stored|fridge|emplacement|lager(ort|platz)/],
   ['winery', /produc(er|teur|tor|ent)|winery|\bmake[rs]\b|who made|made by|weingut|domaine|chateau|bodega|vinicola|azienda/],
-  ['name', /\bname of\b.*\bwine\b|^(lot|item|product|artikel) ?(title|name|descr|bezeichnung)/],
+  ['name', /\bname of\b.*\bwine\b|^(lot|item|product|artikel) ?(long |full )?(title|name|descr|bezeichnung)/],
 ];
 
 /** Also splits camel case, and expands abbreviations. */
@@ -183,7 +184,7 @@ export function toSpreadsheetKey(header: string): string {
       /^n\.?$|^((bottle|btl|flaschen?)[ _-]?)?(#|n[°º]|nr\.?|no\.?|num\.?|nb\.?|number)$/i,
       'number',
     )
-    .replace(/^(\p{Sc}|eur|euro|chf|kr)(?= ?\/| per |$)/iu, 'price');
+    .replace(/^(\p{Sc}|eur|euro|usd|gbp|chf|kr)(?= ?\/| per |$)/iu, 'price');
   const key = toColumnKey(name);
   if (FIELDS_BY_KEY.has(key) || key === 'number') {
     return key;

@@ -5,9 +5,11 @@ import {
   areMostCells,
   areQuantities,
   areSignedCounts,
+  isCount,
   isScore,
 } from './cellShapes';
 import { assignField, findColumn, getColumnName, listColumns, type Column } from './column';
+import { findKnownField } from './columnKeys';
 import { QUANTITY_FIELDS } from './columnNames';
 
 const MAX_SCALE_VALUE = 5;
@@ -42,6 +44,26 @@ function resolveStocktakes(columns: Column[]): void {
   earlierColumns.forEach(column => assignField(column, 'ignored'));
   if (earlierColumns.length > 0) {
     assignField(latestColumn, 'remainingQuantity');
+  }
+}
+
+/** In an order history, "Qty ordered" is the only count, and every row has one. */
+function resolveOrderedQuantity(columns: Column[], cellRows: string[][]): void {
+  const column = findColumn(columns, 'pending');
+  if (
+    !column ||
+    findKnownField(column.header) === 'pending' ||
+    findColumn(columns, ...QUANTITY_FIELDS)
+  ) {
+    return;
+  }
+  if (
+    areMostCells(
+      cellRows.map(cells => cells[column.index]),
+      isCount,
+    )
+  ) {
+    column.field = 'purchasedQuantity';
   }
 }
 
@@ -91,7 +113,11 @@ function inferBalance(columns: Column[], cellRows: string[][]): void {
     )
     .filter(column => areBottleCounts(column.samples));
   const [balanceColumn, ...termColumns] = countColumns.toReversed();
-  if (termColumns.length < 2 || termColumns.length > MAX_TERM_COUNT || balanceColumn.field) {
+  if (termColumns.length < 2 || termColumns.length > MAX_TERM_COUNT) {
+    return;
+  }
+  // Numbered columns, such as the years of a drinking plan, are the parts of a total.
+  if (balanceColumn.field || /\d/.test(balanceColumn.header)) {
     return;
   }
   const readCounts = ({ index }: Column) => cellRows.map(cells => parseCount(cells[index]) ?? 0);
@@ -108,6 +134,7 @@ export function resolveCountColumns(
 ): void {
   resolveStockFlag(columns);
   resolveStocktakes(columns);
+  resolveOrderedQuantity(columns, cellRows);
   if (!findColumn(columns, 'remainingQuantity')) {
     inferBalance(columns, cellRows);
   }

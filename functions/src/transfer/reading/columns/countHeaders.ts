@@ -1,4 +1,4 @@
-import { areBottleCounts, areMostCells, areQuantities, isCount } from './cellShapes';
+import { areBottleCounts, areMostCells, areQuantities, isCount, isCountText } from './cellShapes';
 import {
   findFieldByStem,
   findKnownField,
@@ -48,11 +48,11 @@ const OVERRULED_FIELDS: (Field | undefined)[] = [
 
 /** Reads the header of a column of whole numbers. Returns undefined unless they can be bottles. */
 export function findCountField(header: string, samples: string[]): Field | 'ignored' | undefined {
-  if (!areMostCells(samples, isCount) || isTechnicalHeader(header)) {
+  if (!areMostCells(samples, isCountText) || isTechnicalHeader(header)) {
     return undefined;
   }
   const testCells = AMBIGUOUS_KEY_TESTS.get(toSpreadsheetKey(header));
-  if (testCells) {
+  if (testCells && areMostCells(samples, isCount)) {
     return testCells(samples) ? 'totalQuantity' : 'ignored';
   }
   const text = listHeaderWords(header).join(' ');

@@ -15,6 +15,7 @@ import {
   isSizeText,
   isText,
   isWineType,
+  isWrittenDate,
   listFieldsByShape,
 } from './cellShapes';
 import {
@@ -83,6 +84,9 @@ function resolveAmbiguousKey(key: string, samples: string[]): string {
   }
   if (field === 'date' && samples.every(cell => /^((19|20)\d\d|NV)$/.test(cell))) {
     return 'year';
+  }
+  if (key === 'timestamp' && areMostCells(samples, isWrittenDate)) {
+    return 'date';
   }
   if (WINDOW_START_KEYS.includes(key) && areMostCells(samples, isDrinkYear)) {
     return 'drinkfrom';

@@ -8,6 +8,7 @@ import type {
   ImportSource,
 } from '@corklight/core/transfer/imports';
 import type { WineType } from '@corklight/core/wine';
+import partition from 'lodash/partition';
 import uniq from 'lodash/uniq';
 import without from 'lodash/without';
 import { isPersonalHeader } from '../columns/columnKeys';
@@ -18,6 +19,8 @@ import { detectDateOrder } from '../values/parseDate';
 import { parseCurrency } from '../values/parseMoney';
 import { detectRatingScale, parseRating } from '../values/parseRating';
 import { parseWineType } from '../values/parseWineFacts';
+import { isOutflow } from '../values/stockWords';
+import { hasDrunkDate, hasDrunkFlag, readStatus } from './stockCells';
 
 /** The conventions that apply to every row of a file. */
 export interface FileFormat extends StockFormat {
@@ -65,13 +68,28 @@ function hasCriticScores({ rows, getHeader }: ImportTable): boolean {
   );
 }
 
+/** A critic scores unopened wines too. A member rates those that they have drunk. */
+function areOnlyDrunkWinesRated(table: ImportTable): boolean {
+  const [drunkRows, otherRows] = partition(
+    table.rows.filter(row => !row.skipReason),
+    row => isOutflow(readStatus(row)) || hasDrunkFlag(row) || hasDrunkDate(row),
+  );
+  return (
+    table.source === 'spreadsheet' &&
+    drunkRows.length > 0 &&
+    otherRows.length > 0 &&
+    !otherRows.some(row => row.getCell('rating')) &&
+    !hasCriticScores(table)
+  );
+}
+
 /** Returns null unless the file is a stock list with scores. */
 function detectScoreAuthor(table: ImportTable, fileKind: FileKind, answers: ImportAnswers) {
   if (fileKind === 'journal' || !hasValues(table, 'rating')) {
     return null;
   }
   const isStated = isPersonalHeader(table.getHeader('rating')) || hasValues(table, 'tastingDate');
-  return answers.scoreAuthor ?? (isStated ? 'member' : 'other');
+  return answers.scoreAuthor ?? (isStated || areOnlyDrunkWinesRated(table) ? 'member' : 'other');
 }
 
 function detectSizeUnit(header: string): string | undefined {
@@ -112,6 +130,7 @@ function detectFileKind(table: ImportTable): { fileKind: FileKind; isAmbiguous: 
     !hasValues(table, 'tastingDate') &&
     (isMostlyUnrated ||
       storageFields.some(hasField) ||
+      areOnlyDrunkWinesRated(table) ||
       (!hasField('date') && hasCriticScores(table)));
   return { fileKind: isCellar ? 'cellar' : 'journal', isAmbiguous: source !== 'corklight' };
 }

@@ -4,6 +4,7 @@ import meanBy from 'lodash/meanBy';
 import partition from 'lodash/partition';
 import { isBottleHeader } from '../columns/columnKeys';
 import { QUANTITY_FIELDS, type Field } from '../columns/columnNames';
+import { countFilledCells } from '../tables/findLayout';
 import { parseCaseSize } from '../values/parseQuantity';
 import { parseBoolean, parseFlag } from '../values/parseValues';
 import { isOutflow } from '../values/stockWords';
@@ -113,18 +114,18 @@ function detectEmptyQuantity(rows: ImportRow[]) {
     !readCaseCount(row) &&
     !readStatus(row) &&
     !row.source.hasUncalculatedFormula;
-  const namedRows = rows.filter(
-    row => row.getTitleCells().length > 0 && row.source.cells.filter(Boolean).length > 1,
-  );
-  const emptyCount = namedRows.filter(isEmpty).length;
-  if (emptyCount === 0) {
+  const namedRows = rows.filter(row => row.getTitleCells().length > 0);
+  if (!namedRows.some(isEmpty)) {
     return null;
   }
+  // A row of one cell can be an unrecognized heading, so it does not affect the default.
+  const wineRows = namedRows.filter(row => countFilledCells(row.source.cells) > 1);
+  const emptyCount = wineRows.filter(isEmpty).length;
   const statesSingleBottles = rows.some(row =>
     QUANTITY_FIELDS.some(field => /^[01]$/.test(row.getCell(field))),
   );
   return statesSingleBottles ||
-    emptyCount <= Math.max(1, MIN_EMPTY_QUANTITY_SHARE * namedRows.length)
+    emptyCount <= Math.max(1, MIN_EMPTY_QUANTITY_SHARE * wineRows.length)
     ? 'none'
     : 'one';
 }

@@ -4,6 +4,8 @@ test.each([
   ['Grape', 'Merlot', 'Malbec', ['Reserve Merlot', 'Reserve Malbec']],
   ['Type', 'Chianti', 'Brunello', ['Reserve Chianti', 'Reserve Brunello']],
   ['color_id', '1', '2', ['Reserve (color_id: 1)', 'Reserve (color_id: 2)']],
+  ['Couleur', 'rouge', 'blanc', ['Reserve Rouge', 'Reserve Blanc']],
+  ['Type', 'White wine', 'Sparkling wine', ['Reserve White', 'Reserve Sparkling']],
   ['Type', 'Red', 'Red wine', ['Reserve', 'Reserve']],
   ['Grapes', 'Merlot/Malbec', 'Merlot/Syrah', ['Reserve', 'Reserve']],
 ])('wines whose %s is %s and %s are named %j', (header, first, second, expected) => {

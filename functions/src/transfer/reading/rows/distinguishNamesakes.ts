@@ -1,7 +1,10 @@
 import { isWineColor } from '@corklight/core/knowledge/inferWineType';
 import { MAX_WINE_NAME_LENGTH } from '@corklight/core/privateWine';
 import { containsPhrase, normalizeText } from '@corklight/core/text';
+import { WINE_TYPE_LABELS } from '@corklight/core/wine';
+import capitalize from 'lodash/capitalize';
 import { appendToGroup } from '../../../../../server_core/appendToGroup';
+import { parseWineType } from '../values/parseWineFacts';
 import type { ImportRow } from './importRow';
 import { isCategoryName } from './readNames';
 import type { FileWine } from './readWine';
@@ -12,7 +15,7 @@ interface RowWine {
   wine: FileWine;
 }
 
-/** A blend changes with the vintage, and a color is shown beside every name. */
+/** A blend changes with the vintage, and `appendTypes` handles colors. */
 const FACT_READERS: ((rowWine: RowWine) => string)[] = [
   ({ row, wine }) => (wine.grapes.length > 1 ? '' : (wine.grapes.at(0) ?? row.getCell('grapes'))),
   ({ wine }) => wine.region,
@@ -32,6 +35,10 @@ function countDistinct(rowWines: RowWine[], readText: (rowWine: RowWine) => stri
   return new Set([...new Set(rowWines.map(readText))].map(normalizeText)).size;
 }
 
+function canAppend(name: string, fact: string): boolean {
+  return `${name} ${fact}`.length <= MAX_WINE_NAME_LENGTH && !containsPhrase(name, fact);
+}
+
 function appendFacts(namesakes: RowWine[], readFact: (rowWine: RowWine) => string): void {
   // `getFileWineKey` hashes `shortName`, so it changes only where the keys would be equal.
   const haveDistinctKeys =
@@ -40,23 +47,49 @@ function appendFacts(namesakes: RowWine[], readFact: (rowWine: RowWine) => strin
   for (const namesake of namesakes) {
     const { wine } = namesake;
     const name = `${wine.name} ${readFact(namesake)}`;
-    if (name.length <= MAX_WINE_NAME_LENGTH && !containsPhrase(wine.name, readFact(namesake))) {
+    if (canAppend(wine.name, readFact(namesake))) {
       Object.assign(wine, { name, hasNamesake: true }, !haveDistinctKeys && { shortName: name });
     }
   }
 }
 
-/** Appends the grape, place or style to the names of wines that differ in nothing else. */
-export function distinguishNamesakes(rowWines: RowWine[]): void {
-  let candidates = rowWines.filter(({ wine }) => wine.name);
-  for (const readFact of FACT_READERS) {
-    const groups = new Map<string, RowWine[]>();
-    for (const rowWine of candidates) {
-      const { wineryName, name, type } = rowWine.wine;
-      const color = type && isWineColor(type) ? type : '';
-      appendToGroup(groups, `${wineryName}\n${name}\n${color}`.toLowerCase(), rowWine);
+/** Uses the member's word for each type. `shortName` stays, since `getFileWineKey` hashes the type. */
+function appendTypes(namesakes: RowWine[]): void {
+  const labelsByType = new Map<FileWine['type'], string>();
+  for (const { row, wine } of namesakes) {
+    const text = row.getCell('type');
+    if (wine.type && !labelsByType.has(wine.type)) {
+      const isTypeWord = /^\p{L}{3,}$/u.test(text) && parseWineType(text) === wine.type;
+      labelsByType.set(wine.type, isTypeWord ? capitalize(text) : WINE_TYPE_LABELS[wine.type]);
     }
-    const sharedGroups = [...groups.values()].filter(group => group.length > 1);
+  }
+  for (const { wine } of labelsByType.size > 1 ? namesakes : []) {
+    const label = labelsByType.get(wine.type);
+    if (label && canAppend(wine.name, label)) {
+      wine.name = `${wine.name} ${label}`;
+    }
+  }
+}
+
+/** Returns the groups of several rows that have one producer, name and `getQualifier` result. */
+function groupNamesakes(rowWines: RowWine[], getQualifier?: (wine: FileWine) => string) {
+  const groups = new Map<string, RowWine[]>();
+  for (const rowWine of rowWines) {
+    const { wine } = rowWine;
+    const key = [wine.wineryName, wine.name, getQualifier?.(wine)].join('\n');
+    appendToGroup(groups, key.toLowerCase(), rowWine);
+  }
+  return [...groups.values()].filter(group => group.length > 1);
+}
+
+/** Appends the grape, place, style or color to the names of wines that differ in nothing else. */
+export function distinguishNamesakes(rowWines: RowWine[]): void {
+  const allNamesakes = groupNamesakes(rowWines.filter(({ wine }) => wine.name)).flat();
+  let candidates = allNamesakes;
+  for (const readFact of FACT_READERS) {
+    const sharedGroups = groupNamesakes(candidates, ({ type }) =>
+      type && isWineColor(type) ? type : '',
+    );
     for (const namesakes of sharedGroups.map(group => group.filter(readFact))) {
       if (countDistinct(namesakes, readFact) > 1) {
         appendFacts(namesakes, readFact);
@@ -64,4 +97,5 @@ export function distinguishNamesakes(rowWines: RowWine[]): void {
     }
     candidates = sharedGroups.flat();
   }
+  groupNamesakes(allNamesakes).forEach(appendTypes);
 }

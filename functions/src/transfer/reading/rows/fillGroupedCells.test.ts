@@ -39,3 +39,16 @@ test('a row with only a vintage repeats the wine above', () => {
     bottle: { vintage: 2020 },
   });
 });
+
+test('the member can keep a producer empty', () => {
+  const bytes = Buffer.from(`${HEADER}\nAlder,Syrah,2019\n,Merlot,2020\n`);
+  expect(readCsvFile(bytes, { emptyGroupCells: 'unknown' })).toMatchObject({
+    choices: { emptyGroupCells: 'unknown' },
+    rows: [{}, { wine: { wineryName: '' } }],
+  });
+});
+
+test('an isolated empty country stays empty if no name confirms it', () => {
+  const rows = readRows('Country,Wine,Year', 'Italy,Alder Barolo,2019', ',Birch Solstice,2020');
+  expect(rows[1].wine.country).toBe('');
+});

@@ -61,12 +61,16 @@ function groupRows(rows: ImportRow[], field: Field): RowGroup[] {
   return groups;
 }
 
+function findRegion({ getCell }: ImportRow) {
+  const text = [getCell('region'), getCell('appellation'), getCell('name')].join(', ');
+  return findFieldTerms(cleanName(text)).regions.at(0);
+}
+
 /** A region's wines share the top-level region, and those of a producer or country the country. */
 function hasCommonOrigin({ firstRow, otherRows }: RowGroup, field: Field): boolean {
   const rows = [firstRow, ...otherRows];
-  const origins = rows.map(({ getCell }) => {
-    const text = [getCell('region'), getCell('appellation'), getCell('name')].join(', ');
-    const region = findFieldTerms(cleanName(text)).regions.at(0);
+  const origins = rows.map(row => {
+    const region = findRegion(row);
     return field === 'region' || field === 'appellation' ? region?.path.at(-1) : region?.country;
   });
   const countries = rows.map(row => row.getCell('country'));
@@ -90,8 +94,12 @@ function isGroupedColumn(field: Field, groups: RowGroup[], columnIndex: number):
     emptyRows.length >= minShare * (emptyRows.length + groups.length) ||
     (columnIndex > 0 && emptyRows.every(isIndented));
   const areOriginsCommon = () => groups.every(group => hasCommonOrigin(group, field));
+  if (field === 'type' || !WINE_FIELDS.includes(field)) {
+    return isSparse;
+  }
   if (field !== 'winery') {
-    return isSparse && (field === 'type' || !WINE_FIELDS.includes(field) || areOriginsCommon());
+    // A wrong origin prevents a catalog match, so isolated empty cells need a row that confirms it.
+    return isSparse && (hasConsecutiveRows || emptyRows.some(findRegion)) && areOriginsCommon();
   }
   // A name such as "Barolo" needs a producer, and one such as "Château Musar" has its own.
   const names = emptyRows.map(row => cleanName(NAME_FIELDS.map(row.getCell).find(Boolean) ?? ''));
@@ -114,8 +122,15 @@ function isContinuation(row: ImportRow, rowAbove: ImportRow): boolean {
   );
 }
 
-/** Fills the cells that grouped rows leave empty. `rows` are the wines of one list. */
-export function fillGroupedCells(rows: ImportRow[], { columnsByField }: ImportTable): void {
+/**
+ * Fills the cells that grouped rows leave empty. `rows` are the wines of one list. Returns true if
+ * a column seems grouped, which fills it only if `shouldFillGroups`.
+ */
+export function fillGroupedCells(
+  rows: ImportRow[],
+  { columnsByField }: ImportTable,
+  shouldFillGroups: boolean,
+): boolean {
   const getIndex = (field: Field) => columnsByField[field].at(0)?.index;
   const nameIndex = getIndex('name') ?? Math.max(...NAME_FIELDS.map(field => getIndex(field) ?? 0));
   const rowsAbove = new Map(
@@ -125,13 +140,16 @@ export function fillGroupedCells(rows: ImportRow[], { columnsByField }: ImportTa
       .filter(pair => isContinuation(...pair)),
   );
   const namedRows = rows.filter(row => hasTitle(row) || rowsAbove.has(row));
+  let hasGroupedColumn = false;
   for (const field of GROUP_FIELDS.filter(name => Number(getIndex(name)) < nameIndex)) {
     const groups = groupRows(namedRows, field);
     if (isGroupedColumn(field, groups, Number(getIndex(field)))) {
-      for (const { firstRow, otherRows } of groups) {
+      hasGroupedColumn = true;
+      for (const { firstRow, otherRows } of shouldFillGroups ? groups : []) {
         otherRows.forEach(row => fillEmptyCells(row, firstRow, [field]));
       }
     }
   }
   rowsAbove.forEach((rowAbove, row) => fillEmptyCells(row, rowAbove, [...WINE_FIELDS, 'vintage']));
+  return hasGroupedColumn;
 }

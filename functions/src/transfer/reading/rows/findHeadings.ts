@@ -1,4 +1,4 @@
-import { startsWithWineTerm } from '@corklight/core/knowledge/findWineTerms';
+import { findFieldTerms, startsWithWineTerm } from '@corklight/core/knowledge/findWineTerms';
 import { WINERY_SUFFIXES } from '@corklight/core/names/genericWords';
 import { tokenizeText } from '@corklight/core/text';
 import partition from 'lodash/partition';
@@ -117,6 +117,20 @@ function canBeUnknownHeading(text: string, isPlainList: boolean): boolean {
   return !YEAR_PATTERN.test(text) && (!isPlainList || /:$|^(#|--|==|\*\*)/.test(text));
 }
 
+/** True for a bare "Chianti" or "Malbec", which neither its style nor an empty row sets off. */
+function canBeWineName(row: ImportRow, rowAbove: ImportRow | undefined, isPlainList: boolean) {
+  const text = row.source.cells.join('');
+  const { regions, grapes, types } = findFieldTerms(text);
+  const isSingularType = types.length > 0 && !text.endsWith('s');
+  return (
+    hasSingleCell(row) &&
+    (regions.length > 0 || grapes.length > 0 || (isPlainList && isSingularType)) &&
+    text === cleanHeading(text) &&
+    (isPlainList || text !== text.toUpperCase()) &&
+    (!rowAbove || rowAbove.source.rowNumber === row.source.rowNumber - 1)
+  );
+}
+
 /** Returns what each heading among `rows` states. `rows` are those of one list. */
 export function findHeadings(rows: ImportRow[]): Map<ImportRow, HeadingCells> {
   const headings = new Map<ImportRow, HeadingCells>();
@@ -144,8 +158,12 @@ export function findHeadings(rows: ImportRow[]): Map<ImportRow, HeadingCells> {
   // A list that is divided by headings starts with one. Otherwise these rows are wines.
   const wineRows = rows.filter(row => !headings.has(row) && !unknownRows.has(row));
   const leadingRows = rows.slice(0, Math.max(0, rows.indexOf(wineRows[0])));
-  if (isPlainList && leadingRows.length === 0) {
-    return new Map([...headings].filter(([, cells]) => !cells.region && !cells.grapes));
+  const startsWithHeading = leadingRows.length > 0 || rows[0].source.titles.some(isCategoryText);
+  const hasTooManyHeadings = isPlainList && headings.size >= Math.max(2, wineRows.length);
+  if (!startsWithHeading || hasTooManyHeadings) {
+    rows
+      .filter((row, index) => headings.has(row) && canBeWineName(row, rows[index - 1], isPlainList))
+      .forEach(row => headings.delete(row));
   }
   const areWinesDetailed =
     wineRows.some(readCount) ||

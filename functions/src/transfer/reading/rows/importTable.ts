@@ -33,7 +33,7 @@ const SOURCE_SIGNATURES: [ImportSource, string[]][] = [
 ];
 
 const PLACEHOLDER_PATTERN =
-  /^(unknown|\(?n\/a\)?|#n\/a|null|nan|\\N|undefined|\[\]|[-–—?/]+|[$£€] *-|- *€)$/i;
+  /^(unknown|\(?n\/a\)?|#n\/a|na|null|nan|\\N|undefined|\[\]|[-–—?/]+|[$£€] *-|- *€)$/i;
 const DITTO_PATTERN =
   /^(["”“„〃»^↑]|""|''|,,|-"-|-\/\/-|ditto|dito|idem|id\.|do\.|same|(same )?as above)$/i;
 /** Full-width digits, or the exponent form that a narrow spreadsheet column gives a number. */

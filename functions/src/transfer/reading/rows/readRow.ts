@@ -7,7 +7,7 @@ import { ON_WISH_LIST, readStock } from './readStock';
 import { readTasting } from './readTasting';
 import { readWine, type FileWine } from './readWine';
 import type { RowReader } from './rowReader';
-import { isAccessory, isEmptySlot } from '../values/stockWords';
+import { isAccessory } from '../values/stockWords';
 
 const UNMATCHED_WITHDRAWAL = 'More bottles out than this file shows you bought';
 const NOTE_FIELDS: Field[] = ['tastingNote', 'bottleNote', 'note'];
@@ -79,7 +79,7 @@ export function readRow(reader: RowReader): RowContent {
     !wine.wineryName &&
     !row.getCell('vintage') &&
     !reader.nameCell.vintageText;
-  if (!wine.name || (hasOnlyName && isEmptySlot(wine.name))) {
+  if (!wine.name) {
     return { wine, skipReason: 'No wine name' };
   }
   if (hasOnlyName && isAccessory(wine.name)) {

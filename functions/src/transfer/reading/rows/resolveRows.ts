@@ -1,4 +1,4 @@
-import { MAX_IMPORT_ROWS } from '@corklight/core/transfer/imports';
+import { MAX_IMPORT_ROWS, type ImportChoices } from '@corklight/core/transfer/imports';
 import compact from 'lodash/compact';
 import sumBy from 'lodash/sumBy';
 import { appendToGroup } from '../../../../../server_core/appendToGroup';
@@ -6,6 +6,7 @@ import { assertRowCount } from '../../../../../server_core/tables/readTable';
 import { QUANTITY_FIELDS, type Field } from '../columns/columnNames';
 import { parseQuantity } from '../values/parseQuantity';
 import { parseCount } from '../values/parseValues';
+import { isEmptySlot } from '../values/stockWords';
 import { applyHeadings } from './applyHeadings';
 import { fillGroupedCells } from './fillGroupedCells';
 import { listFootnoteRows, listTotalRows } from './findHeadings';
@@ -54,15 +55,31 @@ function splitByVintage(row: ImportRow): ImportRow[] {
   });
 }
 
+function isEmptySlotRow(row: ImportRow): boolean {
+  const cells = row.getTitleCells();
+  return (
+    cells.length > 0 &&
+    !row.getCell('vintage') &&
+    !row.getCell('grapes') &&
+    cells.every(isEmptySlot)
+  );
+}
+
 /** Makes each row of a spreadsheet stand alone, with all that its position states. */
-export function resolveRows(table: ImportTable): ImportTable {
+export function resolveRows(
+  table: ImportTable,
+  answers: ImportChoices,
+): { table: ImportTable; choices: ImportChoices } {
   if (table.source !== 'corklight') {
     for (const row of listTotalRows(table)) {
       row.skipReason ??= 'A total, not a wine';
     }
   }
   if (table.source !== 'spreadsheet') {
-    return table;
+    return { table, choices: {} };
+  }
+  for (const row of table.rows.filter(isEmptySlotRow)) {
+    row.skipReason ??= 'An empty slot';
   }
   const rowsByList = new Map<string[], ImportRow[]>();
   const listWineRows = (rows: ImportRow[]) => rows.filter(row => !row.skipReason);
@@ -71,8 +88,11 @@ export function resolveRows(table: ImportTable): ImportTable {
     row.skipReason = 'A note below the table, not a wine';
   }
   applyHeadings([...rowsByList.values()].map(listWineRows));
-  rowsByList.forEach(rows => fillGroupedCells(listWineRows(rows), table));
+  const emptyGroupCells = answers.emptyGroupCells ?? 'repeat';
+  const hasGroups = [...rowsByList.values()]
+    .map(rows => fillGroupedCells(listWineRows(rows), table, emptyGroupCells === 'repeat'))
+    .includes(true);
   const rows = table.rows.flatMap(splitByVintage).flatMap(splitBySize);
   assertRowCount(rows.length, MAX_IMPORT_ROWS);
-  return { ...table, rows };
+  return { table: { ...table, rows }, choices: hasGroups ? { emptyGroupCells } : {} };
 }

@@ -1,4 +1,6 @@
 import { Parser } from 'htmlparser2';
+import find from 'lodash/find';
+import uniqBy from 'lodash/uniqBy';
 import { parseCurrency } from '../values/parseMoney';
 
 export interface CellPosition {
@@ -96,17 +98,21 @@ function readSheetFormat(xml: Buffer | undefined, styles: CellStyle[], needsCalc
   const mergedRanges: SheetFormat['mergedRanges'] = [];
   const styledCells: SheetFormat['styledCells'] = [];
   let cell = { address: '', type: '', value: '' };
-  const formulaCells: (typeof cell)[] = [];
+  const formulaCells = new Set<typeof cell>();
+  let pendingStyle: CellStyle | undefined;
   parseXml(xml, {
     onElement([name, parent], { r = '', s, t = 'n', hidden, ref = '' }) {
       if (name === 'c') {
         cell = { address: r, type: t, value: '' };
-        const style = styles.at(Number(s));
-        if (style?.currency || style?.isStruck) {
-          styledCells.push({ ...parseCellAddress(r), ...style });
+        pendingStyle = styles.at(Number(s));
+      } else if (name === 'v' || name === 'is') {
+        // A formatted column can have a million empty cells, so only those with a value are kept.
+        if (pendingStyle?.currency || pendingStyle?.isStruck) {
+          styledCells.push({ ...parseCellAddress(cell.address), ...pendingStyle });
         }
+        pendingStyle = undefined;
       } else if (name === 'f' && parent === 'c') {
-        formulaCells.push(cell);
+        formulaCells.add(cell);
       } else if (name === 'row' && isTrue(hidden)) {
         hiddenRowIndexes.add(Number(r) - 1);
       } else if (name === 'mergeCell') {
@@ -118,8 +124,8 @@ function readSheetFormat(xml: Buffer | undefined, styles: CellStyle[], needsCalc
     },
   });
   // A writer that cannot calculate stores 0 for every formula, and requests a calculation on load.
-  const hasPlaceholders = needsCalculation && formulaCells.every(({ value }) => value === '0');
-  const uncalculatedCells = formulaCells
+  const hasPlaceholders = needsCalculation && [...formulaCells].every(({ value }) => value === '0');
+  const uncalculatedCells = [...formulaCells]
     .filter(({ type, value }) => hasPlaceholders || type === 'e' || (type === 'n' && !value))
     .map(({ address }) => parseCellAddress(address));
   return { hiddenRowIndexes, mergedRanges, styledCells, uncalculatedCells };
@@ -136,10 +142,19 @@ export function readSheetFormats(files: Record<string, Buffer>): Map<string, She
       Target.startsWith('/') ? Target.slice(1) : `xl/${Target}`,
     ]),
   );
+  const sheets = listElements(workbook, 'sheet').map(attributes => {
+    const { name = '', state = 'visible' } = attributes;
+    const id = find(attributes, (_value, key) => /(^|:)id$/.test(key));
+    return { name, isHidden: state !== 'visible', path: pathsById.get(id) ?? '' };
+  });
+  // The size limits count each part once, so no part may be parsed for several sheets.
+  if (uniqBy(sheets, sheet => sheet.path || sheet).length < sheets.length) {
+    throw new Error('xl/workbook.xml maps several sheets to one worksheet part.');
+  }
   return new Map(
-    listElements(workbook, 'sheet').map(({ name = '', state = 'visible', 'r:id': id }) => {
-      const format = readSheetFormat(files[pathsById.get(id) ?? ''], styles, needsCalculation);
-      return [name, { ...format, isHidden: state !== 'visible' }];
+    sheets.map(({ name, isHidden, path }) => {
+      const format = readSheetFormat(files[path], styles, needsCalculation);
+      return [name, { ...format, isHidden }];
     }),
   );
 }

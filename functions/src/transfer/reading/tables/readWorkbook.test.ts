@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { buildWorkbook } from '../../../../../test/support/buildWorkbook';
 import { readImportFile } from '../readImportFile';
 
@@ -99,6 +100,31 @@ describe('openpyxl-ledger.xlsx', () => {
   test('a quantity without a stored result is skipped with the cause', async () => {
     expect((await readFixture('openpyxl-ledger.xlsx')).rows[1].skipReason).toContain('formula');
   });
+});
+
+function replaceInPart(workbook: Buffer, partName: string, pattern: RegExp, replacement: string) {
+  const parts = unzipSync(workbook);
+  parts[partName] = strToU8(strFromU8(parts[partName]).replace(pattern, replacement));
+  return Buffer.from(zipSync(parts));
+}
+
+test('merged text counts toward the limit once for each row', async () => {
+  const rows = [['Note', 'Wine'], ['a'.repeat(30_000), 'Alder'], ...Array(400).fill(['', 'Birch'])];
+  const mergedRange = '$&<mergeCells><mergeCell ref="A2:A402"/></mergeCells>';
+  const workbook = replaceInPart(
+    buildWorkbook({ Cellar: rows }),
+    'xl/worksheets/sheet0.xml',
+    /<\/sheetData>/,
+    mergedRange,
+  );
+  await expect(readFile(workbook)).rejects.toThrow('more than 10 MB of text');
+});
+
+test('sheets that share one worksheet part are refused', async () => {
+  const workbook = buildWorkbook({ Cellar: [HEADER, ['Alder', 2019, 2]] });
+  await expect(
+    readFile(replaceInPart(workbook, 'xl/workbook.xml', /<sheet [^>]*>/, '$&$&')),
+  ).rejects.toThrow('a damaged workbook');
 });
 
 test.each([

@@ -71,6 +71,14 @@ function normalizeDateSystem(workbookXml: Buffer): Buffer {
   return Buffer.from(workbookXml.toString().replace('date1904="true"', 'date1904="1"'));
 }
 
+/** A shared string or a merged cell counts once for each cell that shows it. */
+function assertTextLength(rows: unknown[][]): void {
+  const getLength = (value: unknown) => (typeof value === 'string' ? value.length : 0);
+  if (sumBy(rows, values => sumBy(values, getLength)) > MAX_IMPORT_BYTES) {
+    throw createSizeError('holds more than 10 MB of text');
+  }
+}
+
 async function readSheets(bytes: Uint8Array): Promise<Worksheet[]> {
   const files = unpackXmlFiles(bytes);
   if (files['content.xml']) {
@@ -81,16 +89,15 @@ async function readSheets(bytes: Uint8Array): Promise<Worksheet[]> {
     throw createSizeError('spans more than 10 million cells');
   }
   files['xl/workbook.xml'] = normalizeDateSystem(files['xl/workbook.xml']);
+  const formats = readSheetFormats(files);
   // The library gets only the files that were measured.
   const sheets = await readExcelFile(zipSync(files, { level: 0 }));
-  const textLength = sumBy(sheets, ({ data }) =>
-    sumBy(data, values => sumBy(values, value => (typeof value === 'string' ? value.length : 0))),
+  assertTextLength(sheets.flatMap(sheet => sheet.data));
+  const worksheets = sheets.map(({ sheet, data }) =>
+    buildWorksheet(sheet, data, formats.get(sheet)),
   );
-  if (textLength > MAX_IMPORT_BYTES) {
-    throw createSizeError('holds more than 10 MB of text');
-  }
-  const formats = readSheetFormats(files);
-  return sheets.map(({ sheet, data }) => buildWorksheet(sheet, data, formats.get(sheet)));
+  assertTextLength(worksheets.flatMap(({ rows }) => rows.map(row => row.cells)));
+  return worksheets;
 }
 
 /** Reads the cells of an .xlsx file as text. */

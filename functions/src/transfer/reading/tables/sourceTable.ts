@@ -79,9 +79,10 @@ export function joinWorksheets(worksheets: Worksheet[], sheetNames?: string[] | 
     getColumnIds(header).forEach((id, index) => headersById.set(id, header[index]));
     assertColumnCount(headersById.size);
   }
-  const getIndexes = memoizeByKey((header: string[]) =>
-    [...headersById.keys()].map(id => getColumnIds(header).indexOf(id)),
-  );
+  const getIndexes = memoizeByKey((header: string[]) => {
+    const indexesById = new Map(getColumnIds(header).map((id, index) => [id, index]));
+    return [...headersById.keys()].map(id => indexesById.get(id) ?? -1);
+  });
   return {
     header: [...headersById.values()],
     rows: tables.flatMap(({ header, rows, titles, sheetName }) =>

@@ -10,9 +10,9 @@ export interface QuantityPart {
 }
 
 const CASE_SOURCE =
-  'cases?|cs|packs?|pk|owc|ohk|oc|cbo?|box(?:es)?|caisses?(?: bois)?|[ck]artons?|kisten?|cass[ae]|carton[ei]|cajas?|caixas?|doos|kasser?';
+  'cases?|cse?|cxs?|cjs?|ctns?|kr?t|packs?|pk|owc|ohk|oc|cbo?|box(?:es)?|caisses?(?: bois)?|[ck]artons?|kisten?|cass[ae]|carton[ei]|cajas?|caixas?|doos|kasser?';
 const CASE_PATTERN = new RegExp(
-  `^(?:(?<prefix>\\d\\d?)(?:er)?[ -]?)?(?:${CASE_SOURCE})\\.? ?(?:of|de|d[ai]|van|[aàx/-])? ?\\(?(?<suffix>\\d\\d?)?(?: ?(?:${UNIT_SOURCE}))?\\)?$`,
+  `^(?:(?<prefix>\\d\\d?)(?:er)?[ -]?)?(?:${CASE_SOURCE})\\.? ?(?:of|de|d[ai]|van|[aàx/-])? ?\\(?(?<suffix>\\d\\d?)?(?: ?(?:${UNIT_SOURCE})\\.?)?\\)?$`,
   'i',
 );
 /** Matches "6x75cl", "6 x 0,75" and "12/750ml". */

@@ -35,7 +35,7 @@ const ROOM_PATTERN =
 const SHELF_PATTERN =
   /^((top|middle|bottom|upper|lower|left|right) (rack|shelf)|(rack|shelf|bin|box|row|drawer|cabinet|casier|etagere|clayette|regal|fach|scaffale|estante|prateleira|rek|plank|reol|hyll[ae]|hylde) ([a-z]|[a-z]?\d{1,2}))$/;
 const EMPTY_SLOT_PATTERN =
-  /^(|x|(empty|free|vide|libre|leer|frei|vuoto|vacio|vazio|leeg)( slot)?)$/;
+  /^(|x|(empty|free|vacant|unused|vide|li[bv]re|leer|frei|vuoto|libero|vacio|vazio|leeg|vrij|ledig|tomt)( (slot|bin|space))?)$/;
 
 const ACCESSORY_PATTERN =
   /\b(delivery|shipping|postage|carriage|discount|voucher|glass(es)?$|glasses|corkscrew|decanter$|(fee|charge|cost)s?$|frais de|livraison|remise|verres|tire bouchon|versand\w*|rabatt|gutschein|pfand|glaser$|spedizione|sconto|gastos de|descuento|\w+(kosten|gebuhr|avgift|gebyr)|portes$|korting|fra[gk]t)\b|^gift (box|card|wrap|bag)|^(vat|tax|duty|tva|mwst|iva|btw)( \d\d)?$/;
