@@ -4,6 +4,7 @@ import { useEffect, useState } from 'react';
 import { MemberGate } from '../components/account/MemberGate';
 import { BOTTLE_TILE_HEIGHT } from '../components/cellar/BottleTile';
 import { CellarGrid } from '../components/cellar/CellarGrid';
+import { RecordSkeleton } from '../components/cellar/RecordSkeleton';
 import { RefusalList } from '../components/cellar/RefusalList';
 import { EmptyState } from '../components/common/EmptyState';
 import { IconButton } from '../components/common/IconButton';
@@ -11,7 +12,6 @@ import { Column, Row } from '../components/common/Layout';
 import { QueryView } from '../components/common/QueryView';
 import { Screen, ScrollContent, Toolbar } from '../components/common/Screen';
 import { SearchField } from '../components/common/SearchField';
-import { SkeletonTiles } from '../components/common/Skeleton';
 import { useCellarItems, useCollections } from '../hooks/useCellar';
 import type { CellarTabParams } from '../navigation/params/cellarParams';
 import type { TabParams } from '../navigation/routes';
@@ -93,7 +93,9 @@ function MemberCellar({ userId, params }: { userId: string; params: CellarTabPar
           <RefusalList screen="cellar" />
           <QueryView
             query={itemQuery}
-            skeleton={<SkeletonTiles columnCount={2} height={BOTTLE_TILE_HEIGHT} />}
+            skeleton={
+              <RecordSkeleton screen="cellar" gridColumnCount={2} tileHeight={BOTTLE_TILE_HEIGHT} />
+            }
           >
             {() => <EmptyCellar onAddBottle={addBottle} />}
           </QueryView>

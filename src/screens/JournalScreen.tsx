@@ -1,12 +1,12 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { MemberGate } from '../components/account/MemberGate';
 import { useColumnCount } from '../components/cellar/RecordGrid';
+import { RecordSkeleton } from '../components/cellar/RecordSkeleton';
 import { RefusalList } from '../components/cellar/RefusalList';
 import { EmptyState } from '../components/common/EmptyState';
 import { IconButton } from '../components/common/IconButton';
 import { QueryView } from '../components/common/QueryView';
 import { Screen, ScrollContent } from '../components/common/Screen';
-import { SkeletonTiles } from '../components/common/Skeleton';
 import { JournalGrid } from '../components/journal/JournalGrid';
 import { TastingDrafts } from '../components/journal/TastingDrafts';
 import { TASTING_TILE_HEIGHT } from '../components/journal/TastingTile';
@@ -42,7 +42,13 @@ export function JournalScreen({ navigation }: ScreenProps<'Journal'>) {
               <TastingDrafts userId={member.id} />
               <QueryView
                 query={entryQuery}
-                skeleton={<SkeletonTiles columnCount={columnCount} height={TASTING_TILE_HEIGHT} />}
+                skeleton={
+                  <RecordSkeleton
+                    screen="journal"
+                    gridColumnCount={columnCount}
+                    tileHeight={TASTING_TILE_HEIGHT}
+                  />
+                }
               >
                 {() => (
                   <EmptyState

@@ -91,7 +91,7 @@ export function DownloadCard() {
     <Card role="status" gap="xs">
       <AppText variant="strong">Downloading your wines</AppText>
       <AppText variant="small">
-        {formatCount(wineCount, 'wine')} to go. After that, they open with no signal.
+        {formatCount(wineCount, 'wine')} to go. Names and drink dates update when that’s done.
       </AppText>
     </Card>
   );
