@@ -46,6 +46,13 @@ module.exports = {
         'no-restricted-imports': [
           'error',
           {
+            paths: [
+              {
+                name: 'react',
+                importNames: ['startTransition', 'useDeferredValue', 'useTransition'],
+                message: 'FlashList mutates itself in render, and crashes after a discarded one.',
+              },
+            ],
             patterns: [
               { group: ['firebase/*'], message: 'Only src/api may import the Firebase SDK.' },
             ],
