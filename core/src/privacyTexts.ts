@@ -5,7 +5,7 @@ import { formatCount } from './text';
 const ABUSE_RECORDS_TOPIC = [
   'shield-checkmark-outline',
   'Preventing abuse',
-  'To enforce limits on sign-in codes, scans and partner perks, and suspensions, we keep counters under a scrambled form (a keyed hash) of your e-mail or network address. They hold no name or account id. They outlast a deleted account, and expire at most 30 days after their last use.',
+  'To enforce limits on sign-in codes, searches, scans and partner perks, and suspensions, we keep counters under a scrambled form (a keyed hash) of your e-mail or network address. They hold no name or account id. They outlast a deleted account, and expire at most 30 days after their last use.',
 ] as const;
 
 export const PRIVACY = {

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { HOUR_MS } from '@corklight/core/primitives';
 import times from 'lodash/times';
-import { consumeWineReads } from '../../functions/src/catalog/quotas';
+import { consumeCatalogRequest, consumeWineReads } from '../../functions/src/catalog/quotas';
 import { createBatchedQuota } from '../../functions/src/platform/batchedQuota';
 import { readQuota } from '../../functions/src/platform/quotas';
 import { callFunction, createClientAddress } from '../support/callFunction';
@@ -57,6 +57,18 @@ test('a guest who loads thousands of wines is refused', async () => {
   const caller = { user: null, clientAddress: createClientAddress() };
   await consumeWineReads(caller, 2000);
   await expect(consumeWineReads(caller, 300)).rejects.toMatchObject({ code: 'resource-exhausted' });
+});
+
+test('a guest’s searches past the hourly limit are refused within one batch', async () => {
+  await waitForQuotaWindow();
+  const caller = { user: null, clientAddress: createClientAddress() };
+  async function consumeRequests(requestCount) {
+    for (let index = 0; index < requestCount; index++) {
+      await consumeCatalogRequest(caller);
+    }
+  }
+  await consumeRequests(3000);
+  await expect(consumeRequests(100)).rejects.toThrow('limit of 3,000 searches an hour');
 });
 
 test('instances share a batched quota, and write it once a batch', async () => {

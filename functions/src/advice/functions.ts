@@ -20,7 +20,11 @@ import { RUNTIMES } from '../platform/runtime';
 import { readOwnReviews, readRecentFavorites } from './readMemberModel';
 
 export function createAdviceFunctions() {
-  const publicOptions = { access: 'public', runtime: RUNTIMES.catalog } as const;
+  const publicOptions = {
+    access: 'public',
+    runtime: RUNTIMES.catalog,
+    secrets: ['HASH_SECRET'],
+  } as const;
   const memberOptions = { access: 'member', runtime: RUNTIMES.catalog } as const;
   return {
     getDiscoverFeed: createCallable(

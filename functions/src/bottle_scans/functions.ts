@@ -44,7 +44,7 @@ export function createBottleScanFunctions(services: Services) {
 
     lookUpBarcode: createCallable(
       lookUpBarcodeContract,
-      { access: 'public', runtime: RUNTIMES.catalog },
+      { access: 'public', runtime: RUNTIMES.catalog, secrets: ['HASH_SECRET'] },
       async ({ barcode }, caller) => {
         await consumeBarcodeLookup(caller);
         return recordBottleScan(caller.user, await findWinesByBarcode(caller.user, barcode));

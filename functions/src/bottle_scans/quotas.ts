@@ -1,10 +1,7 @@
 import { DAY_MS, HOUR_MS } from '@corklight/core/primitives';
 import { createBatchedQuota } from '../platform/batchedQuota';
-import type { CallContext } from '../platform/callable';
-import { computeHmac } from '../platform/computeHmac';
+import { getQuotaSubject, type QuotaCaller } from '../platform/getQuotaSubject';
 import { consumeQuota, type Quota } from '../platform/quotas';
-
-type Caller = Pick<CallContext<'public'>, 'user' | 'clientAddress'>;
 
 export const MEMBER_LABEL_QUOTA: Quota = {
   name: 'memberLabelScans',
@@ -38,13 +35,12 @@ export const BARCODE_LINK_QUOTA: Quota = {
 
 const consumeLookups = createBatchedQuota(BARCODE_LOOKUP_QUOTA, BARCODE_LOOKUP_BATCH_SIZE);
 
-export function consumeBarcodeLookup({ user, clientAddress }: Caller): Promise<void> {
-  return consumeLookups(user ? { userId: user.id } : { key: clientAddress });
+export function consumeBarcodeLookup(caller: QuotaCaller): Promise<void> {
+  return consumeLookups(getQuotaSubject(caller));
 }
 
 /** Counts one photo of a label or a barcode. */
-export function consumePhotoScan({ user, clientAddress }: Caller): Promise<unknown> {
-  return user
-    ? consumeQuota(MEMBER_LABEL_QUOTA, { userId: user.id })
-    : consumeQuota(GUEST_LABEL_QUOTA, { key: computeHmac(clientAddress) });
+export function consumePhotoScan(caller: QuotaCaller): Promise<unknown> {
+  const quota = caller.user ? MEMBER_LABEL_QUOTA : GUEST_LABEL_QUOTA;
+  return consumeQuota(quota, getQuotaSubject(caller));
 }

@@ -13,7 +13,11 @@ import { consumeWineReads, getIndexWithinQuota } from './quotas';
 import { resolveWineryId } from './resolveWineId';
 
 export function createCatalogFunctions() {
-  const options = { access: 'public', runtime: RUNTIMES.catalog } as const;
+  const options = {
+    access: 'public',
+    runtime: RUNTIMES.catalog,
+    secrets: ['HASH_SECRET'],
+  } as const;
   return {
     searchCatalog: createCallable(searchCatalogContract, options, async (query, caller) => {
       const index = await getIndexWithinQuota(caller);
@@ -28,7 +32,7 @@ export function createCatalogFunctions() {
 
     getWines: createCallable(
       getWinesContract,
-      { access: 'public', runtime: RUNTIMES.standard },
+      { ...options, runtime: RUNTIMES.standard },
       async ({ wineIds }, caller) => {
         await consumeWineReads(caller, wineIds.length);
         const references = wineIds.map(wineId =>

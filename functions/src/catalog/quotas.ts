@@ -1,9 +1,7 @@
 import { DAY_MS, HOUR_MS } from '@corklight/core/primitives';
 import { createBatchedQuota } from '../platform/batchedQuota';
-import type { CallContext } from '../platform/callable';
+import { getQuotaSubject, type QuotaCaller } from '../platform/getQuotaSubject';
 import { getCatalogIndex } from './getCatalogIndex';
-
-type Caller = Pick<CallContext<'public'>, 'user' | 'clientAddress'>;
 
 const WINES_MESSAGE = 'That’s too many wines to load for now. Please try again later.';
 
@@ -28,20 +26,16 @@ const consumeGuestWines = createBatchedQuota(
 );
 
 /** Counts one search or other call that reads the catalog index. */
-export function consumeCatalogRequest({ user, clientAddress }: Caller): Promise<void> {
-  return consumeRequests(user ? { userId: user.id } : { key: clientAddress });
+export function consumeCatalogRequest(caller: QuotaCaller): Promise<void> {
+  return consumeRequests(getQuotaSubject(caller));
 }
 
-export async function getIndexWithinQuota(caller: Caller) {
+export async function getIndexWithinQuota(caller: QuotaCaller) {
   await consumeCatalogRequest(caller);
   return getCatalogIndex();
 }
 
-export function consumeWineReads(
-  { user, clientAddress }: Caller,
-  wineCount: number,
-): Promise<void> {
-  return user
-    ? consumeMemberWines({ userId: user.id }, wineCount)
-    : consumeGuestWines({ key: clientAddress }, wineCount);
+export function consumeWineReads(caller: QuotaCaller, wineCount: number): Promise<void> {
+  const consumeWines = caller.user ? consumeMemberWines : consumeGuestWines;
+  return consumeWines(getQuotaSubject(caller), wineCount);
 }

@@ -12,7 +12,7 @@ interface CallableOptions<Level extends Access> {
   access: Level;
   runtime: RuntimeOptions;
   /** Names of the Secret Manager secrets to expose as environment variables. */
-  secrets?: string[];
+  secrets?: readonly string[];
 }
 
 export type CallContext<Level extends Access> = CallerByAccess[Level] & {
@@ -85,7 +85,7 @@ export function createCallable<
     context: CallContext<Level>,
   ) => Promise<z.input<Response>>,
 ) {
-  return onCall({ ...runtime, secrets }, async (request, response) => {
+  return onCall({ ...runtime, secrets: [...secrets] }, async (request, response) => {
     if (request.acceptsStreaming) {
       // The SDK sets no type, so a client would hold back the first frames to guess one.
       request.rawRequest.res?.set({
