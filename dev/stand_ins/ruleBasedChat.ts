@@ -33,7 +33,9 @@ export function createRuleBasedChatService(
       } else {
         for (const [chunk] of writeReply(readPrompt(messages)).matchAll(CHUNK_PATTERN)) {
           yield chunk;
-          await delay(chunkIntervalMs, undefined, { signal });
+          if (chunkIntervalMs > 0) {
+            await delay(chunkIntervalMs, undefined, { signal });
+          }
         }
       }
     },

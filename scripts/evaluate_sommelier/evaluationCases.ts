@@ -11,6 +11,7 @@ import {
   requireType,
   type EvaluationCase,
 } from './checks';
+import { CONVERSATION_CASES } from './conversationCases';
 
 export const EVALUATION_CASES: EvaluationCase[] = [
   { question: 'Pick a red for me', checks: [requireType('red')] },
@@ -110,4 +111,5 @@ export const EVALUATION_CASES: EvaluationCase[] = [
   { question: 'Tell me about Château Quillfeather 1982', checks: [NO_LINKS] },
 
   ...BEGINNER_CASES,
+  ...CONVERSATION_CASES,
 ];

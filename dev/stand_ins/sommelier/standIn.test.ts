@@ -11,6 +11,7 @@ import {
   createEvaluationMember,
   scoreCase,
 } from '../../../scripts/evaluate_sommelier/scoreCase';
+import { buildCellar } from '../../../test/support/sommelier';
 import { createRuleBasedChatService } from '../ruleBasedChat';
 
 const chat = createRuleBasedChatService(0);
@@ -41,6 +42,8 @@ test.each(EVALUATION_CASES)(
 
 test.each([
   [['hi'], /^Hello!/],
+  [['what sort of wine do i tend to like'], /^Your wine type is/],
+  [['is pinot gris the same as pinot grigio'], /are the same grape/],
   [['what are tanins'], /^Tannin is/m],
   [['How many bottles for 12 people?'], /For 12 wine drinkers, buy 6 to 9/],
   [['Is Oyster Bay sweet?'], /Oyster Bay .* is dry/],
@@ -116,6 +119,10 @@ test.each([
     'I tried Cabernet and it was way too dry. What should I try instead?',
     { styles: [{ traits: ['off dry', 'red'] }] },
   ],
+  [
+    'i hate reds that dry my mouth, what should i try',
+    { styles: [{ name: 'Pinot Noir' }, { name: 'Merlot' }] },
+  ],
   ['something red and fizzy', { styles: [{ name: 'Lambrusco' }] }],
 ])('"%s" is planned as %j', async (question, expectedFields) => {
   const [{ plan }] = await holdConversation([question]);
@@ -149,6 +156,30 @@ test.each([
   [['i spilled wine on my shirt', 'its already dry'], { source: 'none' }],
 ])('the follow-up of %j is planned as %j', async (questions, expectedFields) => {
   expect((await holdConversation(questions))[1].plan).toMatchObject(expectedFields);
+});
+
+test.each([
+  ['wine for chocolate cake', 'something bubbly for a birthday'],
+  ['what goes with steak', 'anything good for a picnic?'],
+  ['what goes with steak', 'do i have anything that needs drinking soon?'],
+  ['what goes with steak', 'recipe says dry white wine for risotto, which one do i buy'],
+  ['what is pinot grigio', 'making lasagna, what wine should i get'],
+  ['a red under $15', 'which of my bottles goes with roast chicken'],
+  ['what should I open with pizza', 'i dont like chardonnay, what other white should i get'],
+  ['i usually drink beer, where do i start', 'something like whispering angel but cheaper'],
+])('after "%s", "%s" is planned as if asked first', async (earlierQuestion, question) => {
+  const [{ plan: expectedPlan }] = await holdConversation([question]);
+  expect((await holdConversation([earlierQuestion, question]))[1].plan).toEqual(expectedPlan);
+});
+
+test('the bottle that needs drinking is named before one that suits the palate better', async () => {
+  const [malbec, sauvignonBlanc] = ['Alamos Malbec', 'Kim Crawford Sauvignon Blanc'].map(
+    text => catalog.searchCatalog({ text }).wines[0],
+  );
+  const cellar = buildCellar({ wine: malbec }, { wine: sauvignonBlanc, drinkBy: 2020 });
+  expect(await readLastReply(['does anything I have need drinking soon?'], { cellar })).toMatch(
+    /I’d open Kim Crawford/,
+  );
 });
 
 test('a costly style is suggested near the budget', async () => {

@@ -14,14 +14,14 @@ import {
 } from '../../../functions/src/sommelier/plan/plan';
 import type { PlanQuestion } from '../../../functions/src/sommelier/plan/requestPlan';
 import { findFact } from './reading/findFact';
-import { findIntroduction } from './reading/findGuideTopic';
+import { findAlternative, findIntroduction } from './reading/findGuideTopic';
+import { PRONOUN } from './reading/followUpCues';
 import { parsePreferences } from './reading/parsePreferences';
 import { BEGINNER } from './reading/parseRequest';
 import { readConversation } from './reading/readConversation';
 import { mayNameBrand, type Reading } from './reading/readQuestion';
 
 const ORDINALS = [/\b(?:the first|first one|1st)\b/, /\b(?:second|2nd)\b/, /\b(?:third|3rd)\b/];
-const PRONOUN = /^(?:it|that|this|these|those|them|the (?:first|second|third|last))\b/i;
 
 const SMOOTH_RED_KINDS: WineKind[] = [
   { name: 'Pinot Noir', traits: [] },
@@ -131,7 +131,8 @@ function listAskedWines(reading: Reading, question: PlanQuestion): string[] {
 function listArticleTitles({ risks, intent, request, text, topic, unreadRequestWords }: Reading) {
   const isPlainRequest = intent === 'recommend' && unreadRequestWords.length === 0;
   const articles = isPlainRequest ? [findIntroduction(request, text)] : (topic?.articles ?? []);
-  return compact([...risks.map(({ article }) => article), ...articles]).map(({ title }) => title);
+  const riskArticles = risks.flatMap(({ article }) => [article, findAlternative(request)]);
+  return compact([...riskArticles, ...articles]).map(({ title }) => title);
 }
 
 export function writePlan(question: PlanQuestion): Plan {

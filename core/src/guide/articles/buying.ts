@@ -18,7 +18,7 @@ export const BUYING_ROWS: ArticleRow[] = [
     title: 'Where to buy wine',
     paragraphs: [
       'An independent wine shop is the best place for advice, and most have good bottles at $15. Supermarkets and warehouse stores are usually cheapest for big brands.',
-      'In some US states, only liquor stores may sell wine. To find a particular bottle, search for its name online or ask a shop to order it.',
+      'In some US states, supermarkets can’t sell wine, so try a liquor store. To find a particular bottle, search for its name online or ask a shop to order it.',
     ],
     phrasings:
       'where is the best place to buy wine|where should I buy wine|where is wine cheapest|should I go to a wine shop, a liquor store or the supermarket|where can I find a particular bottle|where do I buy good wine|is a wine shop better than the supermarket',

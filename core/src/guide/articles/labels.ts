@@ -16,7 +16,7 @@ export const LABELS_ROWS: ArticleRow[] = [
     id: 'foreign-words',
     title: 'Blanc, rouge, tinto and other foreign words',
     paragraphs: [
-      'Blanc, bianco, blanco and branco mean white. Rouge, rosso and tinto mean red, and rosato and rosado mean rosé. In a grape’s name, noir or nero means black, and gris or grigio gray.',
+      'Blanc, bianco, blanco and branco mean white. Rouge, rosso and tinto mean red, and rosato and rosado mean rosé. In a grape’s name, noir or nero (black) usually means red wine, and gris or grigio (gray) white.',
       'Vin, vino and vinho mean wine. A bodega, cantina, quinta or Weingut is a winery or an estate, and cosecha, vendemmia and millésime give the harvest year.',
     ],
     phrasings:

@@ -53,9 +53,12 @@ function mergeKinds(
 export function mergeRequests(earlier: Plan, { request, text }: Reading): Plan {
   const hasNewPrice =
     request.minPriceUsd !== null || request.maxPriceUsd !== null || request.isCheaper;
-  const { minPriceUsd, maxPriceUsd } = hasNewPrice ? request : earlier;
+  // A shopping budget does not apply to bottles that the member already owns.
+  const { minPriceUsd, maxPriceUsd } =
+    hasNewPrice || request.source === 'cellar' ? request : earlier;
   const hasNewDish = request.dishes.length > 0;
-  const staysInCellar = earlier.source === 'cellar' && !hasNewPrice && !/\bbuy\b/.test(text);
+  const staysInCellar =
+    earlier.source === 'cellar' && !hasNewPrice && !/\b(?:buy|should i get)\b/.test(text);
   return {
     ...request,
     source: staysInCellar ? 'cellar' : request.source,

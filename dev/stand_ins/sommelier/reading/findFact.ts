@@ -62,5 +62,7 @@ export function findFact(message: string, facts: string[]): PlannedFact | null {
 /** Turns "Loves smoky reds" into "you love smoky reds". */
 export function toSecondPerson(fact: string): string {
   const row = VERB_ROWS.find(([, verb]) => fact.startsWith(`${verb} `));
-  return row ? fact.replace(row[1], `you ${row[2]}`) : `you told me “${fact}”`;
+  return row
+    ? fact.replace(row[1], `you ${row[2]}`).replace(/\bmy\b/g, 'your')
+    : `you told me “${fact}”`;
 }

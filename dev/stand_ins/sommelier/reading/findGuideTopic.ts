@@ -190,6 +190,11 @@ export function findFollowUpTopic(
     : topic && { ...topic, articles: uniq([topic.articles[0], previousArticle]) };
 }
 
+/** The article for a member who has a reason not to drink and asks for alcohol-free wine. */
+export function findAlternative({ alcohol }: Plan): Article | null {
+  return alcohol === 'free' ? getArticle('alcohol-free') : null;
+}
+
 /** The article that introduces the picks for `request`, if one does. */
 export function findIntroduction(
   { alcohol, occasion, styles, dishes }: Plan,

@@ -1,4 +1,5 @@
 import { namesTypeOrStyle } from './findKinds';
+import { DUE_QUESTION } from './parseRequest';
 import type { Reading } from './readQuestion';
 
 export const CONTINUATION =
@@ -8,6 +9,36 @@ export const ACCEPTANCE =
 export const SUBSTITUTION =
   /^(?:ok |okay )?(?:and(?! (?:is|are|do|does|can|should|how|why|when|where)\b)|what about|how about|what if|same for)\b/;
 export const COLOR_CHOICE = /^(?:red or white|white or red)$/;
+export const PRONOUN = /^(?:it|that|this|these|those|them|the (?:first|second|third|last))\b/i;
+/** The cues that presuppose an earlier message, as "something" and "anything" do not. */
+const EXPLICIT_CONTINUATION =
+  /^(?:and|or|but|so|no|nah|actually)\b|\b(?:(?:what|how) about|what if|instead|make it|ones?(?! bottle)|another|else|of (?:those|these|them)|(?:with|like) (?:it|that))\b/;
+const PURPOSE = /\bfor (?:an?|my|our) (?!change|bit|little)\w+/;
+
+/** True for "something bubbly for a birthday", which starts a new request whatever came before it. */
+export function isSelfContained({ intent, form, text, request }: Reading): boolean {
+  const { source, styles, exclusions, dishes, occasion, resembles, isCheaper } = request;
+  const namesKind = styles.some(namesTypeOrStyle);
+  if (occasion === 'cooking' && namesKind && dishes.length > 0) {
+    return true;
+  }
+  if (intent !== 'recommend' || EXPLICIT_CONTINUATION.test(text)) {
+    return false;
+  }
+  if (resembles) {
+    return !PRONOUN.test(resembles);
+  }
+  if (dishes.length > 0) {
+    return namesKind || source === 'cellar' || /\b(?:wine|bottle)\b/.test(text);
+  }
+  if (source === 'cellar' && DUE_QUESTION.test(text)) {
+    return true;
+  }
+  const hasPurpose = occasion !== null || PURPOSE.test(text);
+  // In "I don't like Chardonnay, what other white…", "other" refers to the message's own wine.
+  const replacesNamedKind = namesKind && exclusions.some(({ name }) => name !== '');
+  return form === 'request' && !isCheaper && (hasPurpose || replacesNamedKind);
+}
 
 /** True for "it's already dry" after a question about a stain, which is no request for a dry wine. */
 export function isRemark(previous: Reading, reading: Reading): boolean {

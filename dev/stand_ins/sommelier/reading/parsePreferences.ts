@@ -52,6 +52,10 @@ const REWORDINGS: [pattern: RegExp, replacement: string][] = [
     /\b(?:when|how) (?:red )?wine (?:makes my mouth (?:feel )?dry|dries (?:out )?my mouth)/g,
     'tannin',
   ],
+  [
+    /\b(?:red wines?|reds|wines?) that (?:(?:makes?|leaves?) my (?:mouth|tongue|teeth) (?:feel\w* )?(?:all |so )?(?:dry|furry|fuzzy)(?: and (?:dry|furry|fuzzy))?|dr(?:y|ies) (?:out )?my mouth)/g,
+    'tannic red',
+  ],
   [/\b(?:taco bell|chipotle)\b/g, 'tacos'],
   [/\b(?:dominos|papa johns)\b/g, 'pizza'],
   [/\b(?:mcdonalds|wendys|five guys)\b/g, 'burger'],

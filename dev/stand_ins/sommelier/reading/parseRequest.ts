@@ -16,6 +16,9 @@ import { listContentWords } from './vocabulary';
 
 const CELLAR_QUESTION =
   /\b(?:(?:in|from|of) my (?:own )?(?:cellar|collection|stash|rack|wine rack|bottles|wines|reds|whites)|any of my|my cellar|(?:bottles?|wines?|reds?|whites?|something|anything|what) (?:that )?(?:i|we) (?:have|own)(?! (?:to|had|been|tried|ever|never))|of mine|which of my|(?:what|which)(?: \w+){0,2} (?:(?:should|can|could|shall|do) (?:i|we)|to) (?:open|drink (?:first|soon|up))(?! (?:it|a|the|wine)\b)|have (?:i|we) got(?! to)|do (?:i|we) (?:already |still )?(?:have|own)(?! to)|(?:i|we) (?:already (?:have|own)|own a bottle|have at home)|(?:anything|bottles|wines|whats|what is)(?: \w+){0,2} (?:ready to drink|past (?:its|their) best|needs? drinking))\b/;
+/** In a question about the cellar, asks for the bottles whose drink window ends first. */
+export const DUE_QUESTION =
+  /\b(?:soon|past|bad|off(?! dry)|expire|first(?! date)|needs? (?:drinking|to))\b/;
 const STEP_UP_MIN_USD = 18;
 const STEP_UP = /\b(?:step up|upgrade|next level|level up|nicer)\b/;
 const BRANCHING_OUT = /\bbut (?=(?:i )?want)|\bbranch out\b/;
@@ -91,7 +94,7 @@ const OTHER_PERSON =
 const OCCASION_PATTERNS: [Occasion, RegExp][] = [
   ['cooking', /\b(?:cook(?:ing)? with|for cooking|recipe|substitut\w+|(?:i|to) use (?:for|in)|goes in(?:to)? (?:it|the)|deglaz\w+|(?:put|use|add|goes|go|splash|wine) (?:in|into|to) (?:a |the |my )?(?:\w+ ){0,2}(?<!with |with \w+ )(?:risotto|stew|sauce|gravy|bolognese|pot|pan|soup|casserole))\b/],
   ['celebration', /\b(?:celebrat\w+|festive|(?<!on |french |avocado )toasts?|wedding(?! gift| present)|engage\w+|(?:bridal|baby) shower|bachelorette|new years?|promot\w+|graduat\w+)\b/],
-  ['hostGift', /\b(?:bring(?!.* (?:picnic|camping|beach|pool|boat))|housewarming|host(?:ess)?|take to|invited)\b/],
+  ['hostGift', /\b(?:bring(?!.* (?:picnic|camping|beach|pool|boat))|housewarming|host(?:ess)?|take to|invited|meet(?:ing)? (?:\w+ ){1,3}(?:parents|family|laws))\b/],
   ['gift', /\b(?:gifts?|present|to give|retir\w+|(?:mothers|fathers) day|secret santa|say thank(?:s| you)|thank you(?= \w*(?:wine|bottle))|turning \d\d|(?:his|her|their|\w+s) (?:birthday|\d\d ?(?:th|st)))\b/],
   ['party', /\b(?:party|crowd|book club|potluck|(?:girls|game|movie) night|get together|everyone)\b/],
   ['date', /\b(?:a date|first date|date night|romantic|valentines?|anniversary)\b/],
@@ -165,11 +168,14 @@ function inferStyles(preferences: Preferences, text: string): Preferences {
       exclusions: exclusions.slice(1),
     };
   }
-  // "No oaky whites" asks for another white.
-  const type = exclusions.find(({ traits }) => traits.length > 1)?.traits.find(isTypeTrait);
-  return type && styles.length === 0
-    ? { ...preferences, styles: [{ name: '', traits: [type] }] }
-    : preferences;
+  // "No oaky whites" asks for another white, and "no tannic reds" for a smooth red.
+  const { traits = [] } = exclusions.find(exclusion => exclusion.traits.length > 1) ?? {};
+  const type = traits.find(isTypeTrait);
+  if (!type || styles.length > 0) {
+    return preferences;
+  }
+  const kind = { name: '', traits: [type] };
+  return { ...preferences, styles: [traits.includes('tannic') ? softenRed(kind) : kind] };
 }
 
 /** The object of "I love…", if it has a word that is neither a wine term nor an ordinary word. */

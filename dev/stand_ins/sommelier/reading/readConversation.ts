@@ -5,7 +5,7 @@ import { continueStyle } from './continueStyle';
 import { continueTopic } from './continueTopic';
 import { hasEveryWord } from './findGuideTopic';
 import { isTypeTrait } from './findKinds';
-import { asksForExample, CONTINUATION, isRemark } from './followUpCues';
+import { asksForExample, CONTINUATION, isRemark, isSelfContained } from './followUpCues';
 import { hasConditions, readQuestion, type Reading } from './readQuestion';
 import { splitQuestions } from './splitQuestions';
 import { listContentWords, splitWords } from './vocabulary';
@@ -67,6 +67,9 @@ function readFollowUp(allEarlier: Reading[], reading: Reading, isSameMessage: bo
   const risks =
     reading.risks.length > 0 ? reading.risks : listInheritedRisks(earlier, reading, isFollowUp);
   const followUp = { ...reading, risks };
+  if (!isSameMessage && isSelfContained(reading)) {
+    return followUp;
+  }
   return (
     continueRequest(earlier, followUp, isSameMessage) ??
     continueStyle(earlier, followUp) ??

@@ -44,12 +44,12 @@ export interface Reading {
 }
 
 const MEMBER_QUESTION =
-  /\b(?:(?:know|remember) about (?:me|my taste)|what do you remember|^what (?:(?:kind of )?wines? )?(?:do|did|have) i (?:like|love|hate|dislike|rate|enjoy)\w*|what(?:s| is| are) my (?:palate|taste|favou?rites?|budget|wine type))\b/;
+  /\b(?:(?:know|remember) about (?:me|my taste)|what do you remember|^wh(?:at|ich) (?:(?:kind|type|sort|style)s? (?:of )?)?(?:wines? )?(?:do|did|have) i (?:(?:seem|tend) to |usually |normally |actually )?(?:like|love|hate|dislike|rate|enjoy)\w*|what(?:s| is| are) my (?:palate|taste|favou?rites?|budget|wine type))\b/;
 const BACK_REFERENCE =
   /\b(?:it|^its|(?:whats|is|about) its|they|them|those|these|either|ones|(?:that|this) (?:one|wine|bottle)|which one|the (?:first|second|third|last|other|1st|2nd)(?: one| wine|$)|(?:is|does|about|would|will|say|pronounce) (?:that|this)|(?:with|like) (?:that|this)$|^why$|^how come$|^(?:are )?you sure$|^tell me more$|^which (?:is|(?:would|should|do) (?:you|i)) \w+$|^how (?:much|long|cold)$)\b/;
 /** The question brings its own subject, to which its "it" refers. */
 const OWN_SUBJECT =
-  /\b(?:(?:my|a|an|the|some|of) (?!first|second|third|last)(?:\w+ )?(?:wine|bottle|cork|red|white)\b.*\b(?:it|that)|is it (?:\w+ ){1,2}(?:to(?! \w+(?: it\b.*)?$)|if(?!.* it\b)|that)|(?:how|why) do they|(?<!that |this |first |second |last )wines?\b.*\b(?:it|is that \w+)|is it true|does it (?:matter|mean) (?:if|when)|^is it\b.*\bwines?(?!$))\b/;
+  /\b(?:(?:my|a|an|the|some|of) (?!first|second|third|last)(?:\w+ )?(?:wine|bottle|cork|red|white)\b.*\b(?:it|that)|is it (?:\w+ ){1,2}(?:to(?! \w+(?: it\b.*)?$)|if(?!.* it\b)|that)|(?:how|why) do they|(?<!that |this |first |second |last )wines?\b.*\b(?:it|is that \w+|than \w+ ones)|is it true|does it (?:matter|mean) (?:if|when)|^is it\b.*\bwines?(?!$))\b/;
 /** Asks for a dish to suit a wine, not the reverse. */
 const FOOD_QUESTION =
   /\b(?:what|which) (?:\w+ ){0,3}(?:foods?|dish\w*|meals?|eat|cook|make)\b|\b(?:what|which) (?:kind of )?(?:cheese|snack|meat|dessert(?! wine))s?\b|\bwith (?:an? |my |this )?(?:\w+ )?(?:reds?|whites?|rose|bubbly|bubbles|wine)\b(?! (?:meat|sauce|curry|fish|beans?|rice|snapper|chocolate|pizza|velvet))|^(?:\w+ )?what (?!wine|red|white)(?:\w+ ){1,4}with (?:it|that|this|them)(?: one)?$/;

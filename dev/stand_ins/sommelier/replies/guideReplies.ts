@@ -2,7 +2,7 @@ import type { Article } from '@corklight/core/guide/guide';
 import { findGlossaryEntries } from '@corklight/core/knowledge/glossary';
 import { normalizeText, tokenizeText } from '@corklight/core/text';
 import uniqBy from 'lodash/uniqBy';
-import { RELEVANCE } from '../reading/findGuideTopic';
+import { findAlternative, RELEVANCE } from '../reading/findGuideTopic';
 import { acknowledgeFact, formatCitation, joinParagraphs, joinSentences } from './phrases';
 import { listArticles, type ParsedPrompt, type ReplyRule } from './readPrompt';
 
@@ -65,11 +65,16 @@ export function warnOfRisks(prompts: ParsedPrompt[]): string | null {
   const [topicArticle] = reading.topic?.articles ?? [];
   const isOtherTopicLikely =
     (reading.topic?.relevance ?? 0) >= RELEVANCE.likely && isSafeBesideRisk(topicArticle);
+  const warnings = risks.flatMap(({ subject, article }) => [
+    article !== topicArticle && `In case this is about ${subject}, please read this first.`,
+    ...listArticles(prompt, [article]).map(quoteArticle),
+  ]);
+  const [alternative] = listArticles(prompt, [findAlternative(reading.request)]);
+  if (alternative) {
+    return joinParagraphs(...warnings, quoteArticle(alternative));
+  }
   return joinParagraphs(
-    ...risks.flatMap(({ subject, article }) => [
-      article !== topicArticle && `In case this is about ${subject}, please read this first.`,
-      ...listArticles(prompt, [article]).map(quoteArticle),
-    ]),
+    ...warnings,
     isOtherTopicLikely && offerArticles(prompt, [topicArticle]),
     (readings.length > 1 || reading.form === 'request') &&
       'That matters more than the rest of your message, so I’ll leave it there.',

@@ -4,6 +4,8 @@ import { suggestStyles } from '@corklight/core/knowledge/stylesForFoods';
 import { formatCount } from '@corklight/core/text';
 import { WINE_TYPE_LABELS, WINE_TYPES } from '@corklight/core/wine';
 import compact from 'lodash/compact';
+import intersection from 'lodash/intersection';
+import sortBy from 'lodash/sortBy';
 import sum from 'lodash/sum';
 import type { Condition } from '../../../../functions/src/sommelier/grounding/criteria';
 import { formatWineKind } from '../../../../functions/src/sommelier/plan/plan';
@@ -11,6 +13,7 @@ import type { PromptWine } from '../../../../functions/src/sommelier/prompt/prom
 import { toSecondPerson } from '../reading/findFact';
 import { findIntroduction, RELEVANCE } from '../reading/findGuideTopic';
 import { parsePreferences } from '../reading/parsePreferences';
+import { DUE_QUESTION } from '../reading/parseRequest';
 import { hasConditions } from '../reading/readQuestion';
 import { offerArticles } from './guideReplies';
 import {
@@ -102,8 +105,11 @@ function describeUnmet(conditions: Condition[], { request }: ParsedPrompt): stri
 function describeMeal({ request, reading }: ParsedPrompt): string {
   const dishes = request.dishes.filter(({ name }) => reading.text.includes(name));
   if (dishes.length > 1) {
+    const [sharedStyle] = intersection(...dishes.map(({ classicStyles }) => classicStyles));
     const classics = dishes.map(({ name, classicStyles }) => `${classicStyles[0]} for the ${name}`);
-    return `By the glass, I’d have ${formatList(classics)}. One bottle has to meet them halfway.`;
+    return sharedStyle
+      ? `${sharedStyle} is a classic with all of that.`
+      : `By the glass, I’d have ${formatList(classics)}. One bottle has to meet them halfway.`;
   }
   const excludedWords = request.exclusions.split(', ');
   const namesClassics =
@@ -135,7 +141,11 @@ function describeMissingBottle({ cellar }: ParsedPrompt): string {
 
 function pickFromCellar(prompt: ParsedPrompt): string {
   const { reading, request, cellar } = prompt;
-  const [first, ...others] = listWines(prompt, 'cellar');
+  const asksForDue = DUE_QUESTION.test(reading.text);
+  const wines = listWines(prompt, 'cellar');
+  const [first, ...others] = asksForDue
+    ? sortBy(wines, ({ stock }) => stock?.drinkWindow.byYear)
+    : wines;
   if (!first || request.unmet.cellar.length > 0) {
     return joinParagraphs(
       joinSentences(describeMeal(prompt), describeMissingBottle(prompt)),
@@ -148,9 +158,6 @@ function pickFromCellar(prompt: ParsedPrompt): string {
   const readyWines = others.filter(({ stock }) => stock?.drinkWindow.status !== 'hold').slice(0, 2);
   const asksForInventory =
     !hasConditions(reading.request) && !/\b(?:open|drink)/.test(reading.text);
-  const asksForDue = /\b(?:soon|past|bad|off|expire|first(?! date)|needs? (?:drinking|to))\b/.test(
-    reading.text,
-  );
   return joinParagraphs(
     joinSentences(
       describeMeal(prompt),

@@ -1,4 +1,5 @@
 import { MIN_PAIRING_FITS } from '@corklight/core/advice/rankWines';
+import { resolveStyle } from '@corklight/core/knowledge/resolveStyle';
 import { TASTE_THRESHOLDS } from '@corklight/core/knowledge/tasteThresholds';
 import { TASTE_AXES } from '@corklight/core/taste';
 import { describeTasteLevel, TASTE_VOCABULARY } from '@corklight/core/tasteVocabulary';
@@ -202,6 +203,10 @@ function describeSubjects(subjects: Subject[], prompt: ParsedPrompt): string {
   );
 }
 
+function isSameGrape(styleNames: string[]): boolean {
+  return new Set(styleNames.map(name => resolveStyle({ name })?.grapes[0])).size === 1;
+}
+
 /** Answers a question whose every word belongs to the name of a wine or a style, or to its aspect. */
 export const answerAboutSubjects: ReplyRule = prompt => {
   const { subjects, unreadWords } = findSubjects(prompt);
@@ -215,6 +220,7 @@ export const answerAboutSubjects: ReplyRule = prompt => {
     styleNames.length > 1 &&
     COMPARING_ARTICLE_IDS.includes(topic?.articles[0].id ?? '') &&
     styleNames.every(name => topic?.articles[0].paragraphs[0].includes(name)) &&
+    (topic?.articles[0].id !== 'two-names' || isSameGrape(styleNames)) &&
     /\b(?:same|just|diff\w*|vs|versus)\b/.test(prompt.reading.text);
   const isSaidInGuide =
     aspect === 'pronunciation' &&

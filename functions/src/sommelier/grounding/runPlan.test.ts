@@ -73,6 +73,15 @@ test('a name with a type that the catalog lacks gets other wines of that type', 
   expect(new Set(candidates.map(({ wine }) => wine.type))).toEqual(new Set(['red']));
 });
 
+test('a bottle past its best is offered although the member prefers every other', () => {
+  const { riesling, ...otherWines } = WINES;
+  const cellar = buildCellar(
+    { wine: riesling, drinkBy: 2020 },
+    ...Object.values(otherWines).map(wine => ({ wine })),
+  );
+  expect(listNames(runFields({ source: 'cellar' }, { cellar }), 'cellar')).toContain('Riesling');
+});
+
 test('a remembered like comes first', () => {
   expect(runFields({ likes: [buildKind('Merlot')] }).candidates[0]).toMatchObject({
     wine: { name: 'Merlot' },

@@ -10,7 +10,7 @@ import { selectVariedWines } from '@corklight/core/advice/selectVariedWines';
 import { findSimilarWines } from '@corklight/core/advice/similarWines';
 import { sortByScore } from '@corklight/core/advice/wineLists';
 import { isSweetWine } from '@corklight/core/advice/wineTraits';
-import type { DrinkStatus } from '@corklight/core/cellar/drinkWindow';
+import { isDue, type DrinkStatus } from '@corklight/core/cellar/drinkWindow';
 import type { Dish } from '@corklight/core/knowledge/dishes';
 import { getWineStyle, resolveStyle } from '@corklight/core/knowledge/resolveStyle';
 import { TASTE_THRESHOLDS } from '@corklight/core/knowledge/tasteThresholds';
@@ -42,6 +42,8 @@ export interface Selection {
 
 const SUGGESTION_LIMITS = { count: 5, maxPerStyle: 1, maxPerGrape: 1 };
 const CELLAR_WINE_COUNT = 5;
+/** Of CELLAR_WINE_COUNT, this many are chosen by score alone. Due bottles take precedence after them. */
+const TOP_CELLAR_WINE_COUNT = 3;
 const MAX_LIKED_WINE_COUNT = 2;
 /** Whoever names a price limit expects a wine that costs at least this share of it. */
 const MIN_PRICE_SHARE = 0.5;
@@ -81,7 +83,15 @@ export function selectBottles(selection: Selection) {
     ({ wine, window }) => -(scoreForMeal(wine, selection) + DRINK_STATUS_BONUSES[window.status]),
   );
   const bottles = uniqBy(rankedBottles, ({ wine }) => wine.id);
-  return { bottles: bottles.slice(0, CELLAR_WINE_COUNT), unmetConditions };
+  const dueBottles = sortBy(
+    rankedBottles.filter(({ window }) => isDue(window.status)),
+    ({ window }) => window.byYear,
+  );
+  const offeredBottles = uniqBy(
+    [...bottles.slice(0, TOP_CELLAR_WINE_COUNT), ...dueBottles, ...bottles],
+    ({ wine }) => wine.id,
+  );
+  return { bottles: offeredBottles.slice(0, CELLAR_WINE_COUNT), unmetConditions };
 }
 
 /** What a recommendation should also be where the catalog allows, most important first. */
