@@ -12,6 +12,7 @@ test.each([
   ['2 cases of 6', [{ bottleCount: 12 }]],
   ['1 cx (6)', [{ bottleCount: 6 }]],
   ['1 Karton (6 Fl.)', [{ bottleCount: 6 }]],
+  ['2\u00a0cartons de\u00a06', [{ bottleCount: 12 }]],
   ['1 case', [{ bottleCount: 0, caseCount: 1 }]],
   ['3 x 1.5L', [{ bottleCount: 3, sizeMl: 1500 }]],
   ['2 + 1 mag', [{ bottleCount: 2 }, { bottleCount: 1, sizeMl: 1500 }]],

@@ -99,7 +99,7 @@ export function parseQuantity(cell: string): QuantityPart[] | null {
   if (cell === '' || cell.length > MAX_QUANTITY_TEXT_LENGTH) {
     return null;
   }
-  const text = cell.toLowerCase().replace(NOISE_PATTERN, '').trim();
+  const text = cell.toLowerCase().replace(/\s+/g, ' ').replace(NOISE_PATTERN, '').trim();
   const count = parseCount(text) ?? parseBalance(text);
   if (count !== null) {
     return [createPart(count)];
