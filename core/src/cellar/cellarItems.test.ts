@@ -8,6 +8,7 @@ import {
   listDueItems,
   sortCellarItems,
 } from './cellarItems';
+import { describeDrinkWindow } from './drinkWindow';
 import { EMPTY_TABLES } from './tables';
 
 const wine = buildWine({ wineryName: 'Château Bel Air', name: 'Bordeaux' });
@@ -92,4 +93,14 @@ test('drink by 2035, unknown and 2027 sorts as 2027, 2035, unknown', () => {
 test('a sort by price puts unknown prices last', () => {
   const items = buildItems({}, { price: 0 }, { price: 30 });
   expect(sortBottles(items, 'price').map(bottle => bottle.price)).toEqual([30, 0, null]);
+});
+
+test.each([
+  [{ vintage: 1990 }, 'Drink date unknown'],
+  [{ drinkFrom: 2020 }, 'Drink date unknown'],
+  [{ drinkFrom: 2030 }, 'Hold until 2030'],
+  [{ drinkBy: 2024 }, 'Best by 2024'],
+])('an unavailable wine with %j gets no estimated year: %s', (fields, expected) => {
+  const [item] = buildItems({ wineId: 'not-downloaded', ...fields });
+  expect(describeDrinkWindow(item.window)).toBe(expected);
 });

@@ -18,7 +18,7 @@ import {
 } from './records';
 import { listLiveRecords, resolveCollectionId, type Tables } from './tables';
 import { filterByText, getWineSearchText, normalizeCached } from './textFilter';
-import { getRecordWine, type CellarContents } from './wineLookup';
+import { findStoredWine, getRecordWine, type CellarContents } from './wineLookup';
 
 export interface CellarItem {
   id: string;
@@ -34,13 +34,12 @@ export function createCellarItem(
   bottle: CellarBottle,
   currentYear = new Date().getFullYear(),
 ): CellarItem {
-  const wine = getRecordWine(contents, bottle.wineId);
   return {
     id: bottle.id,
     bottle,
-    wine,
+    wine: getRecordWine(contents, bottle.wineId),
     collectionId: resolveCollectionId(contents.tables.cellarCollections, bottle),
-    window: calculateDrinkWindow(bottle, wine, currentYear),
+    window: calculateDrinkWindow(bottle, findStoredWine(contents, bottle.wineId), currentYear),
   };
 }
 

@@ -14,7 +14,7 @@ export const DRINK_STATUS_LABELS: Record<DrinkStatus, string> = {
 };
 
 export interface DrinkWindow {
-  /** Both years are inclusive. */
+  /** Both years are inclusive. A year that is neither stated nor estimated is infinite. */
   fromYear: number;
   byYear: number;
   status: DrinkStatus;
@@ -28,7 +28,10 @@ export type DatedBottle = Pick<
 >;
 type WindowYears = Pick<DrinkWindow, 'fromYear' | 'byYear'>;
 
-function estimateYears(bottle: DatedBottle, wine: StyledWine): WindowYears {
+function estimateYears(bottle: DatedBottle, wine: StyledWine | undefined): WindowYears {
+  if (!wine) {
+    return { fromYear: -Infinity, byYear: Infinity };
+  }
   const [readyFrom, bestBy] = getStyleRow(getWineStyleId(wine)).years;
   if (bottle.vintage !== null) {
     return { fromYear: bottle.vintage + readyFrom, byYear: bottle.vintage + bestBy };
@@ -41,14 +44,14 @@ function estimateYears(bottle: DatedBottle, wine: StyledWine): WindowYears {
 }
 
 /** Estimates each year that the member left out, without contradicting the other. */
-function completeYears(bottle: DatedBottle, wine: StyledWine): WindowYears {
+function completeYears(bottle: DatedBottle, wine: StyledWine | undefined): WindowYears {
   const { drinkFrom, drinkBy } = bottle;
   if (drinkFrom !== null && drinkBy !== null) {
     return { fromYear: drinkFrom, byYear: drinkBy };
   }
   const estimate = estimateYears(bottle, wine);
   const fromYear = drinkFrom ?? Math.min(estimate.fromYear, drinkBy ?? Infinity);
-  const delayYears = Math.max(0, fromYear - estimate.fromYear);
+  const delayYears = fromYear > estimate.fromYear ? fromYear - estimate.fromYear : 0;
   return { fromYear, byYear: drinkBy ?? estimate.byYear + delayYears };
 }
 
@@ -59,9 +62,10 @@ function getDrinkStatus({ fromYear, byYear }: WindowYears, currentYear: number):
   return currentYear < fromYear ? 'hold' : 'ready';
 }
 
+/** `wine` is undefined while its details are unavailable. */
 export function calculateDrinkWindow(
   bottle: DatedBottle,
-  wine: StyledWine,
+  wine: StyledWine | undefined,
   currentYear: number,
 ): DrinkWindow {
   const years = completeYears(bottle, wine);
@@ -82,6 +86,9 @@ export function isDue(status: DrinkStatus): boolean {
 /** The next step in a few words, such as "Hold until 2030" or "Drink by 2028 (estimate)". */
 export function describeDrinkWindow(window: DrinkWindow): string {
   const { fromYear, byYear, status, isEstimated } = window;
+  if (status === 'ready' && byYear === Infinity) {
+    return 'Drink date unknown';
+  }
   const text = {
     pastBest: `Best by ${byYear}`,
     thisYear: `Drink in ${byYear}`,

@@ -28,7 +28,7 @@ function summarizeWithStyle(wine: PrivateWine, style: ResolvedStyle | undefined)
   return { ...summarizePrivateWine(wine), styleId };
 }
 
-function findStoredWine(contents: CellarContents, wineId: string): WineSummary | undefined {
+export function findStoredWine(contents: CellarContents, wineId: string): WineSummary | undefined {
   const wine = contents.tables.privateWines.get(wineId);
   if (!wine) {
     return contents.wines.get(wineId);
