@@ -44,6 +44,12 @@ describe('the starter catalog', () => {
     expect(getWineMatcher(catalog.wines).matchText({ text: 'Mascot Cabernet' })).toBeNull();
   });
 
+  test('has the wine of the matchText example in docs/label-reading.md', () => {
+    expect(
+      getWineMatcher(catalog.wines).matchText({ text: 'Caymus Cab Sauv, Napa 2019', type: 'red' }),
+    ).toMatchObject({ wineryName: 'Caymus Vineyards', name: 'Napa Valley Cabernet Sauvignon' });
+  });
+
   test('has only valid wines', () => {
     expect(catalog.wines.filter(wine => !wineSchema.safeParse(wine).success)).toEqual([]);
   });
@@ -68,7 +74,7 @@ describe('the starter catalog', () => {
     expect(catalog.wineries.find(winery => winery.name === 'Louis Latour').region).toBe('Burgundy');
   });
 
-  // `npm run bench -- names` tries every title.
+  // The `catalogNames` benchmark tries every title.
   test.each([
     [
       'search',

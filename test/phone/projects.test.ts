@@ -56,6 +56,7 @@ describe('iOS', () => {
 
 describe('Android', () => {
   const manifest = readProjectFile('android/app/src/main/AndroidManifest.xml');
+  const buildScript = readProjectFile('android/app/build.gradle');
 
   test('declares the camera and internet permissions only', () => {
     expect(findCaptures(manifest, /"android\.permission\.(\w+)" \/>/g)).toEqual([
@@ -68,9 +69,14 @@ describe('Android', () => {
     expect(findCaptures(manifest, /android:scheme="(\w+)"/g)).toEqual(['corklight']);
   });
 
-  test('does not sign a release with the debug key', () => {
-    const buildScript = readProjectFile('android/app/build.gradle');
+  test('has the build number of the iOS project', () => {
+    const iosProject = readProjectFile('ios/Corklight.xcodeproj/project.pbxproj');
+    const [buildNumber] = findCaptures(iosProject, /CURRENT_PROJECT_VERSION = (\d+);/g);
 
+    expect(findCaptures(buildScript, /versionCode (\d+)/g)).toEqual([buildNumber]);
+  });
+
+  test('does not sign a release with the debug key', () => {
     expect(findCaptures(buildScript, /release \{\s+signingConfig (\S+)/g)).toEqual([
       'signingConfigs.release',
     ]);

@@ -1,16 +1,13 @@
-import { z } from 'zod';
-
 /** The longest time by which a commit is assumed to trail its server timestamp. */
 export const COMMIT_DELAY_MS = 10_000;
 
-export const pullCursorSchema = z.object({
+export interface PullCursor {
   /** The next pull reads the records whose `updatedAt` is at least this. */
-  minUpdatedAt: z.number(),
+  minUpdatedAt: number;
   /** The highest `updatedAt` read so far, and the device time at which it was read. */
-  latestUpdatedAt: z.number(),
-  observedAt: z.number(),
-});
-export type PullCursor = z.infer<typeof pullCursorSchema>;
+  latestUpdatedAt: number;
+  observedAt: number;
+}
 
 export const INITIAL_CURSOR: PullCursor = { minUpdatedAt: 0, latestUpdatedAt: 0, observedAt: 0 };
 

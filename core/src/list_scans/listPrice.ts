@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 /** `half` is any bottle that is smaller than the standard one, and `magnum` any that is larger. */
-export const servingKindSchema = z.enum(['glass', 'carafe', 'half', 'bottle', 'magnum']);
+const servingKindSchema = z.enum(['glass', 'carafe', 'half', 'bottle', 'magnum']);
 export type ServingKind = z.infer<typeof servingKindSchema>;
 
 /** One price of a list entry, and what it buys. */

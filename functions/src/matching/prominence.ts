@@ -6,7 +6,7 @@ import sortBy from 'lodash/sortBy';
 export type ProminenceFields = Partial<Pick<Wine, 'sources' | 'curatedTier'>>;
 
 const CURATED_PROMINENCE = 1;
-export const WELL_KNOWN_PROMINENCE = 0.75;
+const WELL_KNOWN_PROMINENCE = 0.75;
 const PROMINENCE_PER_EXTRA_SOURCE = 0.1;
 
 /**

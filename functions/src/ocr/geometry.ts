@@ -5,9 +5,6 @@ export interface Point {
   y: number;
 }
 
-/** Corners in pixels, clockwise from the top left of the text. */
-export type Quadrilateral = [Point, Point, Point, Point];
-
 /** A segment across a text line, from above the letters to below them. */
 export interface CrossSection {
   top: Point;
@@ -21,7 +18,7 @@ export function getDistance(first: Point, second: Point): number {
   return Math.hypot(first.x - second.x, first.y - second.y);
 }
 
-export function interpolatePoints(start: Point, end: Point, fraction: number): Point {
+function interpolatePoints(start: Point, end: Point, fraction: number): Point {
   return { x: start.x + (end.x - start.x) * fraction, y: start.y + (end.y - start.y) * fraction };
 }
 

@@ -99,7 +99,7 @@ export function setAppState(state) {
   return runAction(() => systemEvents.emit('change', state));
 }
 
-export function emitNativeEvent(name, payload) {
+function emitNativeEvent(name, payload) {
   return runAction(() => app.reactNative.DeviceEventEmitter.emit(name, payload));
 }
 

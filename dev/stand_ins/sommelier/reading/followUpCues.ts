@@ -8,7 +8,7 @@ export const ACCEPTANCE =
   /^(?:yes|yeah|yep|sure|please|go on)\b|\b(?:ones?|brands?|some|examples?|a bottle|like that|should i (?:get|buy))\b/;
 export const SUBSTITUTION =
   /^(?:ok |okay )?(?:and(?! (?:is|are|do|does|can|should|how|why|when|where)\b)|what about|how about|what if|same for)\b/;
-export const COLOR_CHOICE = /^(?:red or white|white or red)$/;
+const COLOR_CHOICE = /^(?:red or white|white or red)$/;
 export const PRONOUN = /^(?:it|that|this|these|those|them|the (?:first|second|third|last))\b/i;
 /** The cues that presuppose an earlier message, as "something" and "anything" do not. */
 const EXPLICIT_CONTINUATION =

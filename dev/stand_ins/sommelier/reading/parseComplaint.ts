@@ -13,7 +13,7 @@ const REMEDY_ROWS: [complaints: string[], remedy: PlanTrait][] = [
   [['oaky', 'buttery', 'woody'], 'crisp'],
 ];
 
-export const TASTE_COMPLAINT = new RegExp(
+const TASTE_COMPLAINT = new RegExp(
   `(?<!(?:not|nothing|isnt|arent|anything|something|being) )\\btoo (${REMEDY_ROWS.flatMap(([complaints]) => complaints).join('|')})\\b`,
 );
 

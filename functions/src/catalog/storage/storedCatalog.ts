@@ -43,7 +43,7 @@ export interface StoredCatalog {
 
 /** Raise it when `PrebuiltIndexes` or the tokenizer changes. A change of the aliases is detected. */
 const INDEX_VERSION = 1;
-export const INDEX_FORMAT = hashText(JSON.stringify([INDEX_VERSION, listAliasRules()]));
+const INDEX_FORMAT = hashText(JSON.stringify([INDEX_VERSION, listAliasRules()]));
 
 const ENTRY_FIELDS = unratedEntrySchema.keyof().options;
 const MATCHABLE_FIELDS = [

@@ -35,7 +35,7 @@ export const WINE_WORDS = createWordSet(`
 export const ORANGE_WINE_WORDS = createWordSet('orange amber skin maceration macerati');
 
 /** Words that can be part of a section heading without naming a wine. */
-export const HEADING_WORDS = createWordSet(`
+const HEADING_WORDS = createWordSet(`
   list menu carte carta lista karte selection selections selezione seleccion selecao auswahl our nos
   nostri nostre nuestros nossos unsere house maison other others more autres altri otros outros
   weitere international internazionali internacionales internacionais imported importados domestic
