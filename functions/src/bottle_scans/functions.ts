@@ -27,7 +27,12 @@ export function createBottleScanFunctions(services: Services) {
         );
         const wines = await readWineSummaries(candidates.map(wine => wine.id));
         const scan = await recordBottleScan(caller.user, wines, reading);
-        return { ...scan, isConfident, reading };
+        // An import can delete a wine's document before this instance reloads the catalog.
+        return {
+          ...scan,
+          isConfident: isConfident && wines.at(0)?.id === candidates[0].id,
+          reading,
+        };
       },
     ),
 

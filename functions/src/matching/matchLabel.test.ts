@@ -63,6 +63,38 @@ test('is not sure of the plain varietal when a range is named as large as the gr
   expect((await matchLines(lines, { wines })).isConfident).toBe(false);
 });
 
+test('is not sure of a cuvée that has another name in small type below it', async () => {
+  const lines = ['Naturae', { text: 'INDIGO', prominence: 0.35 }, 'SYRAH', 'GERARD BERTRAND'];
+  expect(await matchLines(lines)).toEqual({
+    firstId: 'Gérard Bertrand / Naturae Syrah',
+    isConfident: false,
+  });
+});
+
+describe('with a sibling that only adds an aging term', () => {
+  const wines = ['Solana Rioja', 'Solana Rioja Reserva'].map(name => ({
+    ...WINES[0],
+    id: name,
+    wineryName: 'Valdorna',
+    name,
+    country: 'Spain',
+  }));
+
+  test('offers both wines if the label lacks the term', async () => {
+    expect(await recognizeLines(['VALDORNA', 'SOLANA', 'RIOJA'], { wines })).toMatchObject({
+      candidates: wines,
+      isConfident: false,
+    });
+  });
+
+  test('is sure of the sibling if the label has the term', async () => {
+    expect(await matchLines(['VALDORNA', 'SOLANA', 'RIOJA', 'RESERVA'], { wines })).toEqual({
+      firstId: 'Solana Rioja Reserva',
+      isConfident: true,
+    });
+  });
+});
+
 test('prefers the photographed bottle to a neighbor with a longer name', async () => {
   const neighborLines = ['GERARD BERTRAND', 'Naturae', 'MERLOT'].map(text => ({
     text,

@@ -1,4 +1,4 @@
-import { orderBy, uniqWith } from 'lodash';
+import { orderBy, uniqWith, xor } from 'lodash';
 import { isWineColor, type WineColor } from '@corklight/core/knowledge/inferWineType';
 import {
   compareWine,
@@ -8,6 +8,7 @@ import {
   type WineComparison,
 } from './compareWine';
 import {
+  hasForeignSubtitle,
   joinLineTokens,
   listNameLines,
   measureForeignProminence,
@@ -18,7 +19,7 @@ import {
 import { shortlistLabelWines } from './shortlistLabelWines';
 import type { WineIndex } from './wineIndex';
 import { isSameWine, type Feature, type WineProfile } from './wineProfile';
-import type { WineTerm } from './wineTokens';
+import { removeTerms, type WineTerm } from './wineTokens';
 
 export interface LabelObservation {
   /** The best reading of each of the bottle's lines, from top to bottom. */
@@ -50,6 +51,7 @@ interface Candidate extends WineComparison {
   cuveeProminence: number;
   /** The same for a name that is not the wine's. */
   foreignProminence: number;
+  hasForeignSubtitle: boolean;
 }
 
 const CANDIDATE_COUNT = 3;
@@ -130,6 +132,7 @@ function assessCandidate(
     ...comparison,
     isColorWrong,
     foreignProminence,
+    hasForeignSubtitle: hasForeignSubtitle(lines, profile),
     wineryProminence: measureNameProminence(allLines, profile.winery, profile),
     cuveeProminence: measureNameProminence(allLines, profile.cuvee, profile),
     score:
@@ -216,18 +219,39 @@ function replaceOwnerListings(candidates: Candidate[]): Candidate[] {
   });
 }
 
+function isAgingTerm(term: WineTerm): boolean {
+  return term.kind === 'style' && term.group === 'aging';
+}
+
+/** An aging term such as Reserva may be printed only on the neck or the back label. */
+function addsOnlyAgingTerm({ profile, missingTerms }: Candidate, best: Candidate): boolean {
+  const agingTerms = missingTerms.filter(isAgingTerm);
+  const differentTokens = xor([...profile.titleTokens], [...best.profile.titleTokens]);
+  return (
+    agingTerms.length > 0 &&
+    !best.foundTerms.some(isAgingTerm) &&
+    removeTerms(differentTokens, agingTerms).length === 0
+  );
+}
+
 /** A wine that is far behind `best`, or that the bottle contradicts where `best` fits, is only its sibling. */
 function isAlternative(candidate: Candidate, best: Candidate): boolean {
   const maxMargin =
     isConsistent(best) && !isConsistent(candidate) ? MIN_CONFIDENT_MARGIN : MAX_CANDIDATE_MARGIN;
-  return getRankingScore(best) - getRankingScore(candidate) <= maxMargin;
+  return (
+    getRankingScore(best) - getRankingScore(candidate) <= maxMargin ||
+    addsOnlyAgingTerm(candidate, best)
+  );
 }
 
-function isConfidentMatch(
-  best: Candidate,
-  rival: Candidate | undefined,
-  evidence: TextEvidence,
-): boolean {
+function isRuledOut(candidate: Candidate, best: Candidate): boolean {
+  return (
+    getRankingScore(best) - getRankingScore(candidate) >= MIN_CONFIDENT_MARGIN &&
+    !addsOnlyAgingTerm(candidate, best)
+  );
+}
+
+function isConfidentMatch([best, ...others]: Candidate[], evidence: TextEvidence): boolean {
   const { score, profile, wineryCoverage, cuveeCoverage, foreignProminence } = best;
   const minWineryCoverage = profile.hasStandaloneCuvee
     ? MIN_WINERY_COVERAGE_WITH_CUVEE
@@ -242,11 +266,10 @@ function isConfidentMatch(
     (isBrandRead ||
       (isFeatureRead(profile.winery, evidence) && wineryCoverage >= minWineryCoverage)) &&
     score >= MIN_CONFIDENT_SCORE &&
-    (!rival || getRankingScore(best) - getRankingScore(rival) >= MIN_CONFIDENT_MARGIN) &&
+    others.every(candidate => isRuledOut(candidate, best)) &&
     (cuveeCoverage ?? 1) >= MIN_CONFIDENT_COVERAGE &&
-    best.missingTerms.length === 0 &&
-    !isContradicted(best.relations) &&
-    !best.isColorWrong &&
+    isConsistent(best) &&
+    !best.hasForeignSubtitle &&
     // Another name can be a sibling's cuvée, unless the wine's own is set larger.
     foreignProminence <= best.cuveeProminence
   );
@@ -285,8 +308,7 @@ export function matchLabel(
       .filter(candidate => isAlternative(candidate, candidates[0]))
       .slice(0, CANDIDATE_COUNT)
       .map(({ wineIndex }) => wineIndex),
-    isConfident:
-      candidates.length > 0 && isConfidentMatch(candidates[0], candidates.at(1), evidence),
+    isConfident: candidates.length > 0 && isConfidentMatch(candidates, evidence),
     sameWineryIndexes: comparisons
       .filter(({ wineryCoverage }) => wineryCoverage >= MIN_CONFIDENT_CERTAINTY)
       .map(({ wineIndex }) => wineIndex),

@@ -1,5 +1,6 @@
 import { sumBy } from 'lodash';
 import { BOILERPLATE_WORDS, isGenericWord } from '@corklight/core/names/genericWords';
+import { isClearlyRead } from '../ocr/orientation';
 import type { DecodedWord } from './decodedWords';
 import type { DecodedLine } from './decodeLine';
 import type { Feature, WineProfile } from './wineProfile';
@@ -94,19 +95,32 @@ function isHeadline(line: NameLine, lines: NameLine[]): boolean {
   );
 }
 
+function hasForeignName(line: NameLine, profile: WineProfile): boolean {
+  return (
+    line.text.length <= MAX_HEADLINE_LENGTH &&
+    line.confidence >= MIN_HEADLINE_CONFIDENCE &&
+    !isTownAndCountry(line) &&
+    line.nameWords.some(word => !isWordExplained(word, profile))
+  );
+}
+
+/** True if one word that the wine does not account for is directly below its cuvée, as a sibling's name is. */
+export function hasForeignSubtitle(lines: NameLine[], profile: WineProfile): boolean {
+  return lines.some(
+    (line, index) =>
+      index > 0 &&
+      line.words.length === 1 &&
+      line.prominence >= MIN_RANGE_NAME_PROMINENCE &&
+      isClearlyRead(line) &&
+      hasForeignName(line, profile) &&
+      measureNameProminence([lines[index - 1]], profile.cuvee, profile) > 0,
+  );
+}
+
 /** Returns the prominence of the largest clearly printed name that the wine does not account for, or 0. */
 export function measureForeignProminence(lines: NameLine[], profile: WineProfile): number {
-  const foreignLines = lines.filter(
-    line =>
-      line.text.length <= MAX_HEADLINE_LENGTH &&
-      line.confidence >= MIN_HEADLINE_CONFIDENCE &&
-      !isTownAndCountry(line) &&
-      line.nameWords.some(word => !isWordExplained(word, profile)),
-  );
-  return Math.max(
-    0,
-    ...foreignLines.filter(line => isHeadline(line, lines)).map(line => line.prominence),
-  );
+  const headlines = lines.filter(line => hasForeignName(line, profile) && isHeadline(line, lines));
+  return Math.max(0, ...headlines.map(line => line.prominence));
 }
 
 /**

@@ -1,4 +1,4 @@
-import { max, maxBy, orderBy, sortBy } from 'lodash';
+import { max, maxBy, sortBy } from 'lodash';
 import { rotatePoint, type Point } from '../../ocr/geometry';
 import { countLetters } from '../../ocr/orientation';
 import type { RasterImage } from '../../ocr/photo';
@@ -34,7 +34,6 @@ export interface TextBounds {
 
 type RowPosition = Pick<LabelLine, 'y' | 'height'>;
 
-const MIN_TEXT_CONFIDENCE = 0.6;
 /** A line covers another if it spans this share of its width. */
 const MIN_COVERED_SHARE = 0.7;
 const MIN_LEGIBLE_CONFIDENCE = 0.7;
@@ -83,26 +82,11 @@ export function isCoveredBy(line: LineBox, other: LineBox): boolean {
   );
 }
 
-/** Drops noise, and keeps the most legible of the readings that several passes have of one line. */
-export function selectBestReadings(lines: LabelLine[]): LabelLine[] {
-  const getScore = ({ text, confidence }: LabelLine) => text.length * confidence ** 2;
-  const selectedLines: LabelLine[] = [];
-  for (const line of orderBy(lines, getScore, 'desc')) {
-    const isDuplicate = selectedLines.some(
-      other => isCoveredBy(line, other) || isCoveredBy(other, line),
-    );
-    if (line.confidence >= MIN_TEXT_CONFIDENCE && !isDuplicate) {
-      selectedLines.push(line);
-    }
-  }
-  return lines.filter(line => selectedLines.includes(line));
-}
-
 /** Sorts `lines` into reading order and weighs them. */
-export function analyzeLayout(
-  lines: LocatedLine[],
+export function analyzeLayout<Line extends LocatedLine>(
+  lines: Line[],
   image: Pick<RasterImage, 'width' | 'height'>,
-): LabelLine[] {
+): (Line & LabelLine)[] {
   const legibleLines = lines.filter(isLegible);
   const sideLength = Math.min(image.width, image.height);
 

@@ -46,8 +46,8 @@ function isInWineryName({ tokens }: RegionTerm, lines: DecodedLabelLine[]): bool
   return words.every((word, index) => word !== firstWord || WINERY_PREFIXES.has(words[index - 1]));
 }
 
-/** A name can borrow a foreign place, as "Pommard Clone" does beside "Russian River Valley". */
-function omitBorrowedRegions(regions: RegionTerm[], lines: DecodedLabelLine[]): RegionTerm[] {
+/** A name can contain a foreign place, as "Pommard Clone" does beside "Russian River Valley". */
+function omitForeignRegions(regions: RegionTerm[], lines: DecodedLabelLine[]): RegionTerm[] {
   const countries = filterRegions(findTerms(lines.filter(isDescription))).map(term => term.country);
   return regions.filter(region => countries.length === 0 || countries.includes(region.country));
 }
@@ -100,7 +100,7 @@ export function findStatedRegion(
 ): RegionTerm | undefined {
   const [placeLists, otherLines] = partition(lines, isPlaceList);
   const [wineryRegions, statedRegions] = partition(
-    omitBorrowedRegions(filterRegions(findTerms(otherLines)), lines),
+    omitForeignRegions(filterRegions(findTerms(otherLines)), lines),
     term => isInWineryName(term, otherLines),
   );
   return (

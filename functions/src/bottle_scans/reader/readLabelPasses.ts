@@ -16,6 +16,7 @@ import {
   type RecognizedLine,
 } from './labelLayout';
 import { detectLines, recognizeLines, selectLines, type PassSettings } from './readLines';
+import { AUGMENTATIONS, DESLANT_AUGMENTATION, rereadDoubtfulNames } from './rereadDoubtfulNames';
 
 export interface LabelPass {
   /** The lines of this pass and the earlier ones. A doubtful line can have several readings. */
@@ -139,28 +140,40 @@ function isDoubtfulHeadline(line: LabelLine): boolean {
   );
 }
 
+/** A small photo's time limit allows one rereading, and only where two passes gave no answer. */
+function listLaterPasses(image: RasterImage) {
+  const isSmall = isSmallPhoto(image);
+  return [
+    { settings: HEADLINE_PASS, augmentations: isSmall ? [] : AUGMENTATIONS },
+    { settings: DETAIL_PASS, augmentations: isSmall ? [DESLANT_AUGMENTATION] : [] },
+  ];
+}
+
 /** Yields successive readings of a label. Each is computed only when the caller asks for it. */
 export async function* readLabelPasses(photo: RasterImage): AsyncGenerator<LabelPass> {
-  const { image, lines: overviewLines } = await readOverview(photo);
-  const hasText = measureLegibility(overviewLines) > MAX_NOISE_LEGIBILITY;
-  const angle = hasText ? findTextAngle(overviewLines) : 0;
+  const { image, lines: recognizedLines } = await readOverview(photo);
+  const hasText = measureLegibility(recognizedLines) > MAX_NOISE_LEGIBILITY;
+  const angle = hasText ? findTextAngle(recognizedLines) : 0;
   const origin = { x: image.width / 2, y: image.height / 2 };
-  let lines = analyzeLayout(
-    overviewLines.map(line => locateLine(line, origin, angle)),
+  const overviewLines = analyzeLayout(
+    recognizedLines.map(line => locateLine(line, origin, angle)),
     image,
   );
-  const bounds = hasText ? findTextBounds(lines) : null;
+  const bounds = hasText ? findTextBounds(overviewLines) : null;
   const glassColors = bounds ? findGlassColors(image, angle, bounds) : [];
   // In a camera's photo, glare or blur can cut a name short and leave the rest of it clear.
-  const isHeadlinePending = !bounds || !isSmallPhoto(image) || lines.some(isDoubtfulHeadline);
-  yield { lines, glassColors, isHeadlinePending };
+  const isHeadlinePending =
+    !bounds || !isSmallPhoto(image) || overviewLines.some(isDoubtfulHeadline);
+  yield { lines: overviewLines, glassColors, isHeadlinePending };
 
   const crop = bounds ? await cropLabel(image, angle, bounds) : { image, origin };
-  for (const settings of [HEADLINE_PASS, DETAIL_PASS]) {
-    lines = analyzeLayout(
-      [...lines, ...(await readRemainingLines(crop, angle, lines, settings))],
-      image,
-    );
+  let lines: LabelLine[] = overviewLines;
+  for (const { settings, augmentations } of listLaterPasses(image)) {
+    const newLines = await Promise.all([
+      readRemainingLines(crop, angle, lines, settings),
+      rereadDoubtfulNames(image, overviewLines, augmentations),
+    ]);
+    lines = analyzeLayout([...lines, ...newLines.flat()], image);
     yield { lines, glassColors, isHeadlinePending: false };
   }
 }

@@ -4,10 +4,11 @@ import { getWineMatcher } from '../../matching/wineMatcher';
 import { decodePhoto } from '../../ocr/photo';
 import type { LabelRecognition } from '../../services/labelRecognition';
 import { joinFragments } from './joinFragments';
-import { selectBestReadings, type LabelLine } from './labelLayout';
+import type { LabelLine } from './labelLayout';
 import { createLabelReading } from './labelReading';
 import { readLabelTerms } from './labelTerms';
 import { readLabelPasses, type LabelPass } from './readLabelPasses';
+import { selectBestReadings } from './selectBestReadings';
 
 const MAX_SIDE_LENGTH = 1600;
 
