@@ -18,7 +18,7 @@ export function getDistance(first: Point, second: Point): number {
   return Math.hypot(first.x - second.x, first.y - second.y);
 }
 
-function interpolatePoints(start: Point, end: Point, fraction: number): Point {
+export function interpolatePoints(start: Point, end: Point, fraction: number): Point {
   return { x: start.x + (end.x - start.x) * fraction, y: start.y + (end.y - start.y) * fraction };
 }
 
