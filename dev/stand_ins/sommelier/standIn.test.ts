@@ -148,6 +148,7 @@ test.each([
     ['what goes with pizza', 'can I do white instead?'],
     { dishes: ['pizza'], styles: [{ traits: ['white'] }] },
   ],
+  [['what goes with pizza', 'is there a white that would work?'], { dishes: ['pizza'] }],
   [['do i have any reds', 'which one goes with pasta'], { source: 'cellar' }],
   [
     ['whats champagne', 'is there a cheap alternative'],
@@ -161,6 +162,8 @@ test.each([
 test.each([
   ['wine for chocolate cake', 'something bubbly for a birthday'],
   ['what goes with steak', 'anything good for a picnic?'],
+  ['what goes with steak', 'can you suggest a white that isnt too acidic'],
+  ['what is malbec', 'is zinfandel red or pink'],
   ['what goes with steak', 'do i have anything that needs drinking soon?'],
   ['what goes with steak', 'recipe says dry white wine for risotto, which one do i buy'],
   ['what is pinot grigio', 'making lasagna, what wine should i get'],

@@ -4,6 +4,9 @@ import { CHANGE, mergeRequests } from './continueRequest';
 import { ACCEPTANCE, CONTINUATION, SUBSTITUTION } from './followUpCues';
 import { mayNameBrand, type Reading } from './readQuestion';
 
+/** "Is Zinfandel red or pink?" states both sides of its comparison. */
+const OWN_COMPARAND = /^(?!.*\b(?:it|that|this)\b).*(?:\w (?:or|vs) |\bbetween\b|\bwine\b)/;
+
 /** Applies "is it sweet?", "and Malbec?" or "recommend one" to the questions about styles before it. */
 export function continueStyle(earlier: Reading[], reading: Reading): Reading | null {
   const previous = earlier[earlier.length - 1];
@@ -52,6 +55,7 @@ export function continueStyle(earlier: Reading[], reading: Reading): Reading | n
     if (
       aspect === 'comparison' &&
       styleNames.length === 1 &&
+      !OWN_COMPARAND.test(text) &&
       !/^what(?:s| is) (?!the diff)/.test(text)
     ) {
       return { ...reading, intent: 'subject', styleNames: [previous.styleNames[0], ...styleNames] };
