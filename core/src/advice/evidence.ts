@@ -152,10 +152,10 @@ function findQuizEvidence(model: MemberModel, wine: AdviceWine): Evidence | null
     return null;
   }
   const evidence = describeQuizFit(palate, wine);
-  const isOverruled =
+  const isOverridden =
     (evidence.grade === 'low' && model.alcoholPreference === 'alcoholFree') ||
     (evidence.grade !== 'high' && gradeStyleOpinions(model, wine) === 'high');
-  return isOverruled ? null : evidence;
+  return isOverridden ? null : evidence;
 }
 
 function findCommunityEvidence({ ratingAvg = 0, ratingCount = 0 }: AdviceWine): Evidence | null {

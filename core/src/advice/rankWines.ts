@@ -38,6 +38,13 @@ interface RankingContext {
 /** The lowest pairing fit of each grade. */
 export const MIN_PAIRING_FITS = { high: 78, medium: 55 };
 
+/** Each precedes the name of a dish. */
+export const PAIRING_PHRASES: Record<Grade, string> = {
+  high: 'Great with',
+  medium: 'Fine with',
+  low: 'Not a natural match for',
+};
+
 /** Every weight is in stars. */
 const WEIGHTS = { perFitPoint: 0.025, overBudget: -0.5 };
 /** The share of a wine's price advantage that a ranking ignores. */
@@ -57,12 +64,16 @@ export function scoreWine(
   );
 }
 
+export function gradePairingFit(pairingFit: number): Grade {
+  if (pairingFit < MIN_PAIRING_FITS.medium) {
+    return 'low';
+  }
+  return pairingFit >= MIN_PAIRING_FITS.high ? 'high' : 'medium';
+}
+
 function describeMealFit(pairingFit: number, foods: Food[]): string {
   const meal = foods.length === 1 ? foods[0].name : 'your meal';
-  if (pairingFit < MIN_PAIRING_FITS.medium) {
-    return `Not a natural match for ${meal}.`;
-  }
-  return `${pairingFit >= MIN_PAIRING_FITS.high ? 'Great' : 'Good'} with ${meal}.`;
+  return `${PAIRING_PHRASES[gradePairingFit(pairingFit)]} ${meal}.`;
 }
 
 /** Orders `options` best first: suitable, suited only to the meal, the rest. Ties keep their order. */

@@ -1,7 +1,7 @@
 import chunk from 'lodash/chunk';
 import { tokenizeText } from '../text';
-import { findFoodMentions, findFoods, type Food } from './findFoods';
-import { ACCOMPANIMENT_NAMES, FILLED_DISH_NAMES, FILLING_NAMES } from './tables/foodGroups';
+import { ACCOMPANIMENTS, findFoodMentions, findFoods, type Food } from './findFoods';
+import { FILLED_DISH_NAMES, FILLING_NAMES } from './tables/foodGroups';
 import { parseListCell } from './tables/rows';
 
 export interface Dish {
@@ -20,7 +20,6 @@ const LEAD_IN_PATTERN =
 const DINER_PATTERN = /\s+for\s+(?:me|him|her|them|us|you|one|two|my\s.*|the\s.*)$|[.!?]+$/i;
 const GARNISH_PATTERN = /\b(?:with|avec|con|com|mit)\b/i;
 
-const ACCOMPANIMENTS = new Set(ACCOMPANIMENT_NAMES.flatMap(cell => parseListCell(cell)));
 const FILLINGS = new Set([...ACCOMPANIMENTS, ...parseListCell(FILLING_NAMES)]);
 const FILLED_DISHES = new Set(parseListCell(FILLED_DISH_NAMES));
 

@@ -61,7 +61,7 @@ function listGrapeNames(wine: WineEstimateInput, { statedGrapes, regionStyle }: 
 
 /**
  * A famous name stands for its region, unless the wine's origin, type or grape contradicts it. It
- * also narrows a region in the name: "Château Talbot, Bordeaux" is a Saint-Julien.
+ * also narrows a top-level region in the name: "Château Talbot, Bordeaux" is a Saint-Julien.
  */
 function identifyWithFamousRegion(wine: WineDescription): WineIdentity {
   const identity = identifyWine(wine);
@@ -74,7 +74,7 @@ function identifyWithFamousRegion(wine: WineDescription): WineIdentity {
   const regionalIdentity = identifyWine({ ...wine, region: region.name });
   const agreesWithNamedRegion =
     !identity.region ||
-    (region.path.includes(identity.region.name) &&
+    (region.path.at(-1) === identity.region.name &&
       regionalIdentity.styleType === identity.styleType);
   return regionalIdentity.regionStyle && agreesWithNamedRegion ? regionalIdentity : identity;
 }

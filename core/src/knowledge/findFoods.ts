@@ -5,7 +5,7 @@ import { tokenizeText } from '../text';
 import type { WineType } from '../wine';
 import { startsWithWineTerm } from './findWineTerms';
 import { createPhraseIndex, findPhrases } from './phraseIndex';
-import { FOOD_ROWS } from './tables/foodGroups';
+import { ACCOMPANIMENT_NAMES, FOOD_ROWS } from './tables/foodGroups';
 import { parseListCell, parseTasteCell } from './tables/rows';
 import { TASTE_THRESHOLDS } from './tasteThresholds';
 
@@ -18,6 +18,8 @@ export interface Food {
   taste: Taste;
   /** Its influence among the foods of one meal: a sauce or spice outweighs the meat under it. */
   weight: number;
+  /** How wide a range of wines is acceptable: 1 for oysters, over 2 for roast chicken. */
+  tolerance: number;
   /** One plain sentence. Foods of one group share it. */
   reason: string;
   /** The styles that a sommelier would name first, best first. Each includes its descendants. */
@@ -41,14 +43,17 @@ const NATIONALITY_NAMES = new Set(
   ),
 );
 const WINE_NOUNS = new Set(['wine', 'wines', 'bottle', 'bottles', 'grape', 'grapes']);
+const CHILI_NAMES = new Set(['chili', 'chilli']);
+
+export const ACCOMPANIMENTS = new Set(ACCOMPANIMENT_NAMES.flatMap(cell => parseListCell(cell)));
 
 const getFoodIndex = once(() =>
   createPhraseIndex(
-    FOOD_ROWS.flatMap(([names, types, tasteCell, weight, reason, styleIds]) => {
+    FOOD_ROWS.flatMap(([names, types, tasteCell, weight, tolerance, reason, styleIds]) => {
       const taste = parseTasteCell(tasteCell);
       const classicStyleIds = parseListCell(styleIds);
       return parseListCell(names).flatMap(name => {
-        const food: Food = { name, types, taste, weight, reason, classicStyleIds };
+        const food: Food = { name, types, taste, weight, tolerance, reason, classicStyleIds };
         const phrase = tokenizeText(name).join(' ');
         return ['', 's', 'es'].map(suffix => ({ food, tokens: (phrase + suffix).split(' ') }));
       });
@@ -63,20 +68,35 @@ function isWineOrigin({ food, endIndex }: FoodMention, tokens: string[]): boolea
   );
 }
 
-/** Returns the foods that normalized `tokens` mention and do not negate, in text order. */
-export function findFoodMentions(tokens: string[]): FoodMention[] {
-  return findPhrases(getFoodIndex(), tokens)
-    .flatMap(({ entries, startIndex, endIndex }) =>
-      entries.slice(0, 1).map(({ food }) => ({ food, startIndex, endIndex })),
-    )
-    .filter(
-      mention =>
-        !NEGATION_TOKENS.has(tokens[mention.startIndex - 1] ?? '') &&
-        !isWineOrigin(mention, tokens),
-    );
+function findFoodPhrases(tokens: string[]): FoodMention[] {
+  return findPhrases(getFoodIndex(), tokens).flatMap(({ entries, startIndex, endIndex }) =>
+    entries.slice(0, 1).map(({ food }) => ({ food, startIndex, endIndex })),
+  );
 }
 
-function needsSweetWine(food: Food): boolean {
+/** True in "chili prawns" and "pasta with chili", false in "turkey chili" and "chili with beans". */
+function isChiliSeasoning(mention: FoodMention, mentions: FoodMention[]): boolean {
+  const isSeasonedFood = (other: FoodMention) =>
+    other.endIndex < mention.startIndex ||
+    other.startIndex === mention.endIndex ||
+    (other.startIndex > mention.endIndex && !ACCOMPANIMENTS.has(other.food.name));
+  return CHILI_NAMES.has(mention.food.name) && mentions.some(isSeasonedFood);
+}
+
+/** Returns the foods that normalized `tokens` mention and do not negate, in text order. */
+export function findFoodMentions(tokens: string[]): FoodMention[] {
+  const mentions = findFoodPhrases(tokens).filter(
+    mention =>
+      !NEGATION_TOKENS.has(tokens[mention.startIndex - 1] ?? '') && !isWineOrigin(mention, tokens),
+  );
+  return mentions.map(mention =>
+    isChiliSeasoning(mention, mentions)
+      ? { ...mention, food: findFoodPhrases(['chili', 'pepper'])[0].food }
+      : mention,
+  );
+}
+
+function isSweetFood(food: Food): boolean {
   return food.taste.sweetness >= TASTE_THRESHOLDS.sweetness.sweet;
 }
 
@@ -84,8 +104,8 @@ function needsSweetWine(food: Food): boolean {
 export function findFoods(text: string): Food[] {
   const foods = findFoodMentions(tokenizeText(text.replace(/&/g, ' and '))).map(({ food }) => food);
   // Beside a savory dish, a sweet food is a garnish or a later course: "duck with berries".
-  const hasSavoryDish = foods.some(food => !needsSweetWine(food) && food.weight >= MIN_DISH_WEIGHT);
-  const mainFoods = hasSavoryDish ? foods.filter(food => !needsSweetWine(food)) : foods;
+  const hasSavoryDish = foods.some(food => !isSweetFood(food) && food.weight >= MIN_DISH_WEIGHT);
+  const mainFoods = hasSavoryDish ? foods.filter(food => !isSweetFood(food)) : foods;
   return uniqBy(mainFoods, food => food.reason).sort(
     (first, second) => second.weight - first.weight,
   );

@@ -30,6 +30,7 @@ function isInEstateName({ tokens: regionTokens }: Matched<Region>, tokens: strin
 
 /** A region whose name is also an ordinary word counts beside its country: "Nelson, New Zealand". */
 function listNamedRegions(tokens: string[], terms: WineTerms): Matched<Region>[] {
+  // "Orange, Australia" can also be an orange wine.
   const hasAmbiguousToken = tokens.some(
     token => token !== 'orange' && AMBIGUOUS_TOKENS.region.has(token),
   );

@@ -1,4 +1,5 @@
 import { findWineTerms } from './findWineTerms';
+import { MIN_PAIRING_FITS } from '../advice/rankWines';
 import { calculateFoodFit, findFoods } from './foods';
 import { estimateWine } from './estimateWine';
 import { suggestStyles } from './stylesForFoods';
@@ -16,6 +17,14 @@ test.each([
   ['pizza, no mushrooms', ['pizza']],
   ['an Italian red for Greek food', ['greek']],
   ['a blue cheese burger', ['burger']],
+  ['a bowl of chili', ['chili']],
+  ['turkey chilli', ['chilli', 'turkey']],
+  ['chili with cheese', ['chili', 'cheese']],
+  ['chili garlic prawns', ['chili pepper', 'prawn']],
+  ['chilli noodles', ['chili pepper', 'noodle']],
+  ['pasta with chili', ['chili pepper', 'pasta']],
+  ['chilli and garlic prawns', ['chilli and garlic', 'prawn']],
+  ['chillies', ['chillies']],
   ['something nice for Friday', []],
 ])('the foods of "%s" are %j', (meal, expected) => {
   expect(findFoods(meal).map(food => food.name)).toEqual(expected);
@@ -75,4 +84,28 @@ test.each([
   ['steak', { type: 'red', sweetness: 1.9, acidity: 2.8, tannin: 3, body: 4 }, 60],
 ])('%s has a fit with %j of at least %d', (dish, wine, minFit) => {
   expect(calculateFoodFit(findFoods(dish), wine)).toBeGreaterThanOrEqual(minFit);
+});
+
+test.each([
+  ['roast chicken', 'Malbec'],
+  ['roast chicken', 'Barossa Shiraz'],
+  ['roast chicken', 'Prosecco'],
+  ['pizza', 'Prosecco'],
+  ['pork chop', 'Mosel Kabinett'],
+  ['sea bass', 'California Chardonnay'],
+  ['paella', 'Rioja'],
+  ['tacos', 'Malbec'],
+  ['chili', 'Malbec'],
+])('%s accepts %s', (meal, name) => {
+  expect(calculateFit(meal, name)).toBeGreaterThanOrEqual(MIN_PAIRING_FITS.medium);
+});
+
+test.each([
+  ['roast chicken', 'Tawny Port'],
+  ['salmon', 'Napa Cabernet'],
+  ['bouillabaisse', 'Merlot'],
+  ['steak', 'Pinot Grigio'],
+  ['vindaloo', 'Barolo'],
+])('%s rejects %s', (meal, name) => {
+  expect(calculateFit(meal, name)).toBeLessThan(MIN_PAIRING_FITS.medium);
 });

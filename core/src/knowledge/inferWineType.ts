@@ -21,6 +21,7 @@ const MIN_FORTIFIED_ABV = 15;
 const MAX_UNFORTIFIED_ABV = 17.5;
 const MAX_DRY_SWEETNESS = 2;
 const STILL_SWEETNESS_TERMS = ['Dry', 'Off-Dry'];
+const FRENCH_SWEETNESS_TOKENS = new Set(['sec', 'secs', 'doux', 'moelleux']);
 
 export function isWineColor(type?: WineType | null): type is WineColor {
   return type === 'red' || type === 'white' || type === 'rose';
@@ -43,7 +44,10 @@ export function findNamedColor(terms: WineTerms, mainGrape?: Grape): WineColor |
  * only still wine is named after one grape: "English Chardonnay".
  */
 function findImpliedColor({ grapes, sweetnessTerms }: WineTerms, region?: Region) {
-  if (region?.country === 'France' && sweetnessTerms.length > 0) {
+  const hasFrenchSweetnessTerm = sweetnessTerms.some(({ tokens }) =>
+    tokens.some(token => FRENCH_SWEETNESS_TOKENS.has(token)),
+  );
+  if (region?.country === 'France' && hasFrenchSweetnessTerm) {
     return 'white';
   }
   return region?.styles[0]?.type === 'sparkling' && grapes.length === 1

@@ -118,7 +118,7 @@ test('an alcohol-free style leads only to alcohol-free styles', () => {
 });
 
 test('every classic style of a food is known', () => {
-  const styleIds = FOOD_ROWS.flatMap(row => parseListCell(row[5]));
+  const styleIds = FOOD_ROWS.flatMap(row => parseListCell(row.at(-1)));
   expect(styleIds.filter(styleId => !getStyle(styleId))).toEqual([]);
 });
 

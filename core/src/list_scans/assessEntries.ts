@@ -5,13 +5,19 @@ import { hasKnownTaste, type MemberModel } from '../advice/memberModel';
 import { rankWines } from '../advice/rankWines';
 import { findSamePrivateWine } from '../cellar/privateWineIdentity';
 import { EMPTY_TABLES, type Tables } from '../cellar/tables';
-import { calculateFoodFit, needsSweetWine } from '../knowledge/foods';
+import { needsSweetWine } from '../knowledge/foods';
 import { getWineStyle } from '../knowledge/resolveStyle';
 import type { WineStyle } from '../knowledge/styles';
 import { pickTaste } from '../taste';
 import { getEntryWine, toPrivateWineFields } from './entryWine';
 import type { ListEntry } from './listScan';
-import { createDishFit, listDishes, type DishFit, type ListContent } from './mealFit';
+import {
+  assessDishFit,
+  createDishFit,
+  listDishes,
+  type DishFit,
+  type ListContent,
+} from './mealFit';
 import { scoreEntries } from './scoreEntries';
 
 /** What an entry with a known style means for one member and meal. */
@@ -63,7 +69,7 @@ export function assessEntries(
   function listDishFits(wine: AdviceWine, pairingFit: number | null): DishFit[] {
     return dishes.length === 0 && pairingFit !== null
       ? [createDishFit('your meal', pairingFit)]
-      : dishes.map(dish => createDishFit(dish.name, calculateFoodFit(dish.foods, wine)));
+      : dishes.map(dish => assessDishFit(dish, wine));
   }
 
   function createAdvice(wine: AdviceWine, pairingFit: number | null): EntryAdvice {

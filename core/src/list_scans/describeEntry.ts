@@ -1,20 +1,19 @@
 import upperFirst from 'lodash/upperFirst';
-import type { Grade } from '../advice/evidence';
+import { PAIRING_PHRASES } from '../advice/rankWines';
 import { describeStyle } from '../knowledge/describeWine';
 import type { EntryAdvice } from './assessEntries';
 import type { ListEntry } from './listScan';
-import type { DishFit } from './mealFit';
+import { isClash, type DishFit } from './mealFit';
 
 const MIN_CLASSIC_FIT = 90;
 
-const DISH_FIT_PHRASES: Record<Grade, string> = {
-  high: 'Great with',
-  medium: 'Fine with',
-  low: 'Not a match for',
-};
-
-export function describeDishFit({ dishName, fit, grade }: DishFit): string {
-  return `${fit >= MIN_CLASSIC_FIT ? 'A classic with' : DISH_FIT_PHRASES[grade]} ${dishName}`;
+/** "Great with steak", "A little heavy for sea bass" or "Too dry for apple tart". */
+export function describeDishFit(dishFit: DishFit): string {
+  const { dishName, fit, grade, mismatch } = dishFit;
+  if (mismatch) {
+    return `${isClash(dishFit) ? 'Too' : 'A little'} ${mismatch} for ${dishName}`;
+  }
+  return `${fit >= MIN_CLASSIC_FIT ? 'A classic with' : PAIRING_PHRASES[grade]} ${dishName}`;
 }
 
 function hasTasteWords({ wine, tasteWords }: ListEntry): boolean {

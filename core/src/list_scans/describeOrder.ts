@@ -17,7 +17,7 @@ import {
 } from './listPrice';
 import { isAfterDinnerWine, type OrderCandidate } from './orderCandidates';
 
-const PRICE_RATIOS = { maxCheaper: 0.85, minDearer: 1.4 };
+const PRICE_RATIOS = { maxCheaper: 0.85, minCostlier: 1.4 };
 const MIN_NOTICEABLE_FIT_GAP = 8;
 
 function findPriceLabel({ price }: OrderCandidate, winner: OrderCandidate): string | null {
@@ -28,7 +28,7 @@ function findPriceLabel({ price }: OrderCandidate, winner: OrderCandidate): stri
   if (price.amount < winner.price.amount) {
     return priceRatio <= PRICE_RATIOS.maxCheaper ? 'For less' : null;
   }
-  return priceRatio >= PRICE_RATIOS.minDearer ? 'For a treat' : null;
+  return priceRatio >= PRICE_RATIOS.minCostlier ? 'For a treat' : null;
 }
 
 /** Names a dish of several that `advice` suits and `winnerAdvice` does not. */

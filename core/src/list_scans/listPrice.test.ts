@@ -10,3 +10,19 @@ test.each([
 ])('%j in %s is "%s"', (price, currency, expected) => {
   expect(formatListPrice(price, currency)).toBe(expected);
 });
+
+test.each([
+  [[6], ['£6 per glass']],
+  [
+    [8, 6],
+    ['£8 per large glass', '£6 per small glass'],
+  ],
+  [
+    [5, 6, 8],
+    ['£5 per small glass', '£6 per medium glass', '£8 per large glass'],
+  ],
+])('glasses at %j with no volume are %j', (amounts, expected) => {
+  const glasses = amounts.map(amount => buildPrice(amount, 'glass'));
+  const entryPrices = [...glasses, buildPrice(24)];
+  expect(glasses.map(price => formatListPrice(price, '£', entryPrices))).toEqual(expected);
+});

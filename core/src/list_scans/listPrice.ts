@@ -1,3 +1,4 @@
+import compact from 'lodash/compact';
 import { z } from 'zod';
 
 /** `half` is any bottle that is smaller than the standard one, and `magnum` any that is larger. */
@@ -69,7 +70,26 @@ export function describeServing(price: ListPrice): string {
     : SERVING_NOUNS[serving];
 }
 
-/** The amount and what it buys: "$80 per 5 oz glass". */
-export function formatListPrice(price: ListPrice, currency: string | null): string {
-  return `${formatListAmount(price.amount, currency)} per ${describeServing(price)}`;
+/** Null unless `entryPrices` has several sizes of this pour and prints no volume for them. */
+function findRelativeSize(price: ListPrice, entryPrices: ListPrice[]): string | null {
+  if (!isPoured(price) || price.volumeText) {
+    return null;
+  }
+  const peers = entryPrices.filter(other => other.serving === price.serving && !other.volumeText);
+  const hasSmaller = peers.some(({ amount }) => amount < price.amount);
+  const hasLarger = peers.some(({ amount }) => amount > price.amount);
+  if (hasSmaller) {
+    return hasLarger ? 'medium' : 'large';
+  }
+  return hasLarger ? 'small' : null;
+}
+
+/** The amount and what it buys: "$80 per 5 oz glass", or "£6 per small glass" among `entryPrices`. */
+export function formatListPrice(
+  price: ListPrice,
+  currency: string | null,
+  entryPrices: ListPrice[] = [],
+): string {
+  const serving = compact([findRelativeSize(price, entryPrices), describeServing(price)]).join(' ');
+  return `${formatListAmount(price.amount, currency)} per ${serving}`;
 }

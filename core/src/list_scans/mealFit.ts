@@ -2,9 +2,9 @@ import meanBy from 'lodash/meanBy';
 import uniqBy from 'lodash/uniqBy';
 import type { AdviceWine } from '../advice/adviceWine';
 import type { Grade } from '../advice/evidence';
-import { MIN_PAIRING_FITS } from '../advice/rankWines';
+import { gradePairingFit } from '../advice/rankWines';
 import { splitMeal, type Dish } from '../knowledge/dishes';
-import { calculateFoodFit } from '../knowledge/foods';
+import { calculateFoodFit, findFoodMismatch, type FoodMismatch } from '../knowledge/foods';
 import { getEntryWine } from './entryWine';
 import type { ListEntry, ListScan } from './listScan';
 
@@ -15,7 +15,12 @@ export interface DishFit {
   /** From 0 to 100. */
   fit: number;
   grade: Grade;
+  /** The cause of a low grade. Null for other grades, and for a fit from the model. */
+  mismatch: FoodMismatch | null;
 }
+
+/** From this fit up, a wine with the low grade is still a workable compromise. */
+const MIN_COMPROMISE_FIT = 38;
 
 /** A phone's keyboard capitalizes the first word. Cuisines and initialisms ("BBQ") keep their capital. */
 const AUTOMATIC_CAPITAL =
@@ -28,10 +33,18 @@ export function listDishes(meal: string | null): Dish[] {
 }
 
 export function createDishFit(dishName: string, fit: number): DishFit {
-  if (fit < MIN_PAIRING_FITS.medium) {
-    return { dishName, fit, grade: 'low' };
-  }
-  return { dishName, fit, grade: fit >= MIN_PAIRING_FITS.high ? 'high' : 'medium' };
+  return { dishName, fit, grade: gradePairingFit(fit), mismatch: null };
+}
+
+export function assessDishFit({ name, foods }: Dish, wine: AdviceWine): DishFit {
+  const dishFit = createDishFit(name, calculateFoodFit(foods, wine));
+  return dishFit.grade === 'low'
+    ? { ...dishFit, mismatch: findFoodMismatch(foods, wine) }
+    : dishFit;
+}
+
+export function isClash({ fit }: DishFit): boolean {
+  return fit < MIN_COMPROMISE_FIT;
 }
 
 function estimatePairingFit(dishes: Dish[], wine: AdviceWine | null): number | null {

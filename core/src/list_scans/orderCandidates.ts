@@ -13,6 +13,7 @@ import {
   type ListFilters,
 } from './filterEntries';
 import { calculateUnitPrice, isPoured, type ListPrice } from './listPrice';
+import { isClash } from './mealFit';
 
 /** An entry that passes the filters and has a known style, with the serving to order. */
 export interface OrderCandidate extends AssessedEntry {
@@ -140,6 +141,7 @@ export function listOrderCandidates(
     ({ advice }) => isAfterDinnerWine(advice) && advice.mealFit !== null,
     ({ isPriceOutlier }) => isPriceOutlier,
     ({ isDisliked }) => isDisliked,
+    ({ advice }) => advice.dishFits.filter(isClash).length,
     ({ advice }) => advice.dishFits.filter(({ grade }) => grade === 'low').length,
     ({ advice }) => !suitsTaste(advice) && !advice.isSweetMeal,
     candidate => -calculateOrderScore(candidate),

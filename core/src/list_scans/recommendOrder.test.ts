@@ -234,6 +234,12 @@ describe('two dishes', () => {
     expect(describeTotal(prices, '$')).toBe('2 glasses: $26.50 in total');
   });
 
+  test('the nearest bottle is a compromise that clashes with neither', () => {
+    expect(createOrder(entries, { meal: 'steak and sea bass' }).winner.entry.name).toBe(
+      'Pinot Noir',
+    );
+  });
+
   test('share the bottle that suits both', () => {
     const { winner } = createOrder(entries, { palate: null, meal: 'salmon and duck' });
     expect(describeSharedTotal(winner, '$')).toBe('One bottle to share: $48 in total');

@@ -1,5 +1,6 @@
 import type { WineType } from '../../wine';
 import type { WineColor } from '../inferWineType';
+import type { KeepingYears } from './keepingYears';
 import type { ListCell } from './rows';
 import type { SERVING_ADVICE } from './servingAdvice';
 
@@ -38,7 +39,7 @@ interface StyleRowFields {
   /** Omitted for a name in plain English. */
   pronunciation?: string;
   priceUsd: number;
-  years: [readyFrom: number, bestBy: number];
+  years: KeepingYears;
   /** The ids of the styles to try next. */
   next: ListCell;
   /** The first names of the first rule describe the typical wine, which gives the taste and flavors. */

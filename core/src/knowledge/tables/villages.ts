@@ -11,7 +11,7 @@ export const VILLAGE_ROWS: [region: string, names: ListCell][] = [
   ['Sancerre', 'Chavignol|Monts Damnés'],
   ['Muscadet', 'Clisson|Le Pallet'],
   ['Morgon', 'Côte du Py'],
-  ['Barolo', 'Cannubi|Brunate|Bussia|Monprivato|Monvigliero|Monfortino|Cerequio|Vigna Rionda|Serralunga|La Morra|Castiglione Falletto'],
+  ['Barolo', 'Cannubi|Brunate|Bussia|Monprivato|Monvigliero|Monfortino|Cerequio|Vigna Rionda'],
   ['Barbaresco', 'Rabajà|Asili|Montestefano|Ovello|Sorì Tildìn'],
   ['Mosel', 'Trittenheim|Trittenheimer|Leiwen|Leiwener|Zeltingen|Zeltinger|Ockfen|Ockfener|Kanzem|Kanzemer|Wiltinger|Saarburger|Ayler Kupp|Scharzhofberger|Kröver|Winninger|Zeller Schwarze Katz'],
   ['Rheingau', 'Kiedrich|Kiedricher|Erbach|Erbacher|Hattenheim|Hattenheimer|Oestrich|Oestricher|Rauenthaler|Eltville|Geisenheimer|Johannisberger|Assmannshausen|Assmannshäuser'],

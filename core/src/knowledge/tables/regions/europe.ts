@@ -120,7 +120,7 @@ export const EUROPE_ROWS: RegionRow[] = [
   ['Mukuzani', 'Kakheti', null, ['red', 'Saperavi']],
   ['Kindzmarauli', 'Kakheti', null, ['red', 'Saperavi', [3.2, 3.4, 3, 3.7]]],
   ['Tsinandali', 'Kakheti', null, ['white', 'Rkatsiteli|Mtsvane?']],
-  ['Bekaa Valley|Bekaa|Beqaa', 'Lebanon', null, ['red', 'Cabernet Sauvignon?|Cinsault?|Syrah?']],
+  ['Bekaa Valley|Bekaa|Beqaa', 'Lebanon', null, ['red', 'Cabernet Sauvignon?|Cinsault?|Syrah?'], ['white', 'Chardonnay?|Sauvignon Blanc?'], ['rose', 'Cinsault?']],
   ['Galilee|Galil', 'Israel'],
   ['Judean Hills', 'Israel'],
   ['Golan Heights', 'Galilee'],

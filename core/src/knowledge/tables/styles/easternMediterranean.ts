@@ -41,7 +41,7 @@ export const EASTERN_MEDITERRANEAN_STYLE_ROWS: StyleRow[] = [
   },
   {
     id: 'greek-red', name: 'Greek red', parent: 'red-wine', priceUsd: 17, years: [1, 6], next: 'agiorgitiko|xinomavro|sicilian-red',
-    rules: [{ areas: 'Peloponnese|Crete' }, { countries: 'Greece|Cyprus' }, { countries: 'Greece', isBlend: true }, { grapes: 'Kotsifali|Mavrodaphne' }, { grapes: 'Mavrotragano|Limnio|Liatiko|Mandilaria', isFallback: true }],
+    rules: [{ areas: 'Peloponnese|Crete' }, { countries: 'Greece|Cyprus' }, { countries: 'Greece', isBlend: true }, { grapes: 'Kotsifali|Mavrodaphne' }, { grapes: 'Mavrotragano|Limnio|Limniona|Liatiko|Mandilaria', isFallback: true }],
     description: 'Greek reds often mix native grapes with Syrah or Merlot. They are warm and savory, with red fruit and dried herbs.',
     pairings: ['Lamb kebabs, moussaka or meatballs.', 'Roast lamb or baked eggplant. Herbal fruit suits oregano and cinnamon.', 'Stifado, or kleftiko.'],
   },

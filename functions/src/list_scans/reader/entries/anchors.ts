@@ -8,7 +8,7 @@ import {
   haveSameStyle,
   INNER_GAP_RATIO,
   isMoreProminent,
-  isSetLike,
+  haveSameFormat,
   measureEntryGap,
 } from './lineStyle';
 
@@ -84,7 +84,7 @@ function findAnchorsWithoutPrice(
         !hasPrice(line) &&
         line.text !== '' &&
         !line.isProse &&
-        pricedTitles.some(priced => isSetLike(line, priced)),
+        pricedTitles.some(priced => haveSameFormat(line, priced)),
     );
   if (candidates.length > 0.5 * pricedTitles.length) {
     return [];
@@ -117,7 +117,7 @@ function findMarkedAnchors(lines: ListLine[], pageLines: ListLine[]): ListLine[]
     return (
       line.text !== '' &&
       !line.isProse &&
-      pricedTitles.some(priced => isSetLike(line, priced)) &&
+      pricedTitles.some(priced => haveSameFormat(line, priced)) &&
       marks.some(hasMark => hasMark(line) && pricedNeighbors.every(hasMark))
     );
   });

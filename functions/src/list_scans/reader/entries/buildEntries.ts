@@ -27,7 +27,7 @@ export interface PageEntry extends Omit<ParsedListEntry, 'wine' | 'styleId'>, En
 const MIN_PRODUCER_HEADING_COUNT = 3;
 const MAX_WINES_PER_PRODUCER = 2.5;
 /** "On the sweeter side". */
-const MIN_SLOGAN_LENGTH = 4;
+const MIN_SLOGAN_WORD_COUNT = 4;
 const MAX_RAW_LINE_COUNT = 4;
 
 /** True for a title such as `Meursault "Les Tillets"`, which has only a cuvée besides its terms. */
@@ -51,7 +51,7 @@ function findProducerHeadings(items: ListItem[]): ListLine[] {
     ];
     const areTastes = getFraction(peers, peer => hasWord(peer.tokens, TASTE_WORDS)) >= 0.5;
     const isSlogan =
-      heading.tokens.length >= MIN_SLOGAN_LENGTH &&
+      heading.tokens.length >= MIN_SLOGAN_WORD_COUNT &&
       hasWord(heading.tokens, TASTE_WORDS, SENTENCE_WORDS);
     return !areTastes && !isSlogan && (heading.isInMargin || signs.filter(Boolean).length >= 2);
   });
@@ -84,6 +84,30 @@ function addMissingTerms(text: string, source: string): string {
   return compact([text, joinTerms(missingTerms)]).join(', ');
 }
 
+/** The heading of a white style, such as "Orange wines", does not apply to a wine of red grapes. */
+function addHeadingStyle(text: string, styleName: string | null): string {
+  if (!styleName) {
+    return text;
+  }
+  const { styleType, statedGrapes, regionStyle } = identifyWine({ name: text });
+  const isRed =
+    styleType === 'red' && [...statedGrapes, ...(regionStyle?.certainGrapes ?? [])].length > 0;
+  return isRed && identifyWine({ name: styleName }).styleType === 'white'
+    ? text
+    : compact([text, styleName]).join(', ');
+}
+
+/** The recognizer drops brackets, and reads table rules as brackets. */
+function removeUnpairedBrackets(text: string): string {
+  return text
+    .replace(
+      /(\([^()]*\)|\[[^[\]]*\]|\{[^{}]*\})|[()[\]{}]/g,
+      (_match, pair?: string) => pair ?? ' ',
+    )
+    .replace(/ +(?=[ ,])/g, '')
+    .trim();
+}
+
 function describeItem(item: ListItem, producerLine: ListLine | undefined) {
   const { lines, titleLines, context } = item;
   const factLines = getFactLines(lines);
@@ -97,14 +121,14 @@ function describeItem(item: ListItem, producerLine: ListLine | undefined) {
   ).join(' ');
 
   // A heading can add the producer's village: "Domaine Raveneau, Chablis".
-  const producer = producerLine?.text.split(/, | - | \(/)[0];
+  const producer = producerLine && removeUnpairedBrackets(producerLine.text.split(/, | - | \(/)[0]);
   const [detailGrape, ...otherGrapes] = detailLines.flatMap(({ terms }) => terms.grapes);
   const needsVariety =
     otherGrapes.length === 0 && lines.every(({ terms }) => terms.regions.length === 0);
   const grape = titleLines.some(({ terms }) => terms.grapes.length > 0)
     ? null
     : (context.grape ?? (needsVariety ? detailGrape?.label : null));
-  const title = joinTitleLines(titleLines);
+  const title = removeUnpairedBrackets(joinTitleLines(titleLines));
   const datedLine = lines.find((line, index) => hasVintage(line) && (index <= 1 || !line.isProse));
 
   // A line that is shared with the entry above has that entry's vintage and price.
@@ -118,8 +142,9 @@ function describeItem(item: ListItem, producerLine: ListLine | undefined) {
         (!line.isProse && (hasPrice(line) || line === datedLine)),
     )
     .map(({ rawText }) => rawText);
-  const ownStyleText = compact([joinTerms(titleLines), details, grape, context.styleName]).join(
-    ', ',
+  const ownStyleText = addHeadingStyle(
+    compact([joinTerms(titleLines), details, grape]).join(', '),
+    context.styleName,
   );
   return {
     rawText: [...sharedTexts, ...ownTexts].join(' '),

@@ -35,7 +35,7 @@ export function isCenteredOn(first: ListLine, second: ListLine): boolean {
 }
 
 /** True if the lines have one style and one alignment. */
-export function isSetLike(first: ListLine, second: ListLine): boolean {
+export function haveSameFormat(first: ListLine, second: ListLine): boolean {
   return (
     haveSameStyle(first, second) &&
     (Math.abs(first.left - second.left) < ALIGNMENT_TOLERANCE || isCenteredOn(first, second))

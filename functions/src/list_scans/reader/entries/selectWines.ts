@@ -6,7 +6,7 @@ import { hasWord } from '../text/describeText';
 import { FOOD_WORDS, NOTICE_WORDS, OTHER_DRINK_WORDS } from '../text/nonWineVocabulary';
 import { LABEL_WORDS, WINE_WORDS } from '../text/vocabulary';
 import type { ListItem } from './collectItems';
-import { hasPrice, hasVintage, isSetLike } from './lineStyle';
+import { hasPrice, hasVintage, haveSameFormat } from './lineStyle';
 
 /** What an item's own words say that it is. `doubtful` mentions food or a cocktail's ingredient. */
 type ItemKind = 'wine' | 'drink' | 'doubtful' | 'notice' | 'unknown';
@@ -93,7 +93,7 @@ function hasUnreadPrice(
 ): boolean {
   return (
     wineSignCount + Number(title.hasBinNumber) >= 2 &&
-    page.some(other => isPriced(other) && isSetLike(title, other.titleLines[0]))
+    page.some(other => isPriced(other) && haveSameFormat(title, other.titleLines[0]))
   );
 }
 

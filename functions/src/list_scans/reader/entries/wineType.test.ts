@@ -12,7 +12,7 @@ it('gives a Cabernet in an untitled box below the whites its own color', () => {
   ).toEqual(['white', 'white', 'red']);
 });
 
-it('ends the rosés where an unread heading starts a block of reds', () => {
+it('ends the rosés at a gap before reds of which only one names its grape', () => {
   expect(
     readTypes(
       '#Rosés',
@@ -20,11 +20,41 @@ it('ends the rosés where an unread heading starts a block of reds', () => {
       'Minuty Rosé',
       '',
       '',
+      'Altamira',
+      'Belmondo',
+      'Simi Merlot',
+    ),
+  ).toEqual(['rose', 'rose', null, null, 'red']);
+});
+
+it('ends the reds at a gap before whites that include a sparkling wine', () => {
+  expect(
+    readTypes(
+      '#Reds',
+      'Simi Merlot',
+      'Catena Malbec',
+      '',
+      '',
+      'Hugel Riesling',
+      'Zonin Prosecco',
+      'Simi Chardonnay',
+    ),
+  ).toEqual(['red', 'red', 'white', 'sparkling', 'white']);
+});
+
+it('ends the orange wines at a gap before reds', () => {
+  expect(
+    readTypes(
+      '#Orange / Skin Contact',
+      'Altamira',
+      'Belmondo',
+      '',
+      '',
       'Catena Malbec',
       'Simi Merlot',
       'Vajra Barolo',
     ),
-  ).toEqual(['rose', 'rose', 'red', 'red', 'red']);
+  ).toEqual(['white', 'white', 'red', 'red', 'red']);
 });
 
 it('trusts the heading over one grape in the middle of its section', () => {

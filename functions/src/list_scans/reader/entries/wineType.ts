@@ -72,16 +72,18 @@ function contradictsHeading({
 /** True if the likely type changes where `run` starts, as it does after a heading that went unread. */
 function followsLostHeading(run: TypeEvidence[], earlierEntries: TypeEvidence[]): boolean {
   const [{ context, startsBlock }] = run;
-  const [earlierTypes, laterTypes] = [earlierEntries, run].map(entries =>
-    entries.flatMap(({ likelyType }) => likelyType ?? []),
-  );
   const isHeadingType = (type: WineType) => context.types.includes(type);
+  // Sparkling and sweet wines are listed under any color, so they are no evidence.
+  const [earlierTypes, laterTypes] = [earlierEntries, run].map(entries =>
+    entries
+      .flatMap(({ likelyType }) => likelyType ?? [])
+      .filter(type => isHeadingType(type) || isWineColor(type)),
+  );
   return (
     startsBlock &&
-    laterTypes.length >= MIN_LOST_SECTION_LENGTH &&
+    run.length >= MIN_LOST_SECTION_LENGTH &&
     getFraction(earlierTypes, isHeadingType) >= 0.5 &&
-    getFraction(laterTypes, type => isWineColor(type) && !isHeadingType(type)) >=
-      MIN_NEIGHBOR_AGREEMENT &&
+    getFraction(laterTypes, type => !isHeadingType(type)) >= MIN_NEIGHBOR_AGREEMENT &&
     run.some(entry => entry.certainType !== null && !agreesWithHeading(entry))
   );
 }

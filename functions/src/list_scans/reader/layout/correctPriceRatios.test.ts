@@ -18,6 +18,10 @@ it('keeps an unusual ratio that no single misreading explains', () => {
   expect(correctLastRow(...USUAL_ROWS, '48.00 80.00')).toEqual([48, 80]);
 });
 
+it('keeps the prices of a carafe and a bottle', () => {
+  expect(correctLastRow(...USUAL_ROWS, '29.00 38.00')).toEqual([29, 38]);
+});
+
 it('keeps prices on a page whose ratios vary', () => {
   expect(correctLastRow('6 12', '7 28', '9 80', '8.75 135')).toEqual([8.75, 135]);
 });

@@ -1,4 +1,4 @@
-import { minBy, range } from 'lodash';
+import { inRange, minBy, range } from 'lodash';
 import type { PrintedPrice } from './parseRow';
 import { getFraction, getMedian } from '../statistics';
 
@@ -45,7 +45,11 @@ export function correctPriceRatios(
   const measureDeviation = (row: PrintedPrice[]) =>
     Math.max(...listLogRatios(row).map((ratio, index) => Math.abs(ratio - usualRatios[index])));
   const isUsual = (row: PrintedPrice[]) => measureDeviation(row) <= DEVIATIONS.maxUsual;
+  // A carafe and a bottle, or a bottle and a magnum, are closer in price than a glass and a bottle.
+  const canBeOtherServings =
+    prices.length === 2 && inRange(listLogRatios(prices)[0], usualRatios[0], 0);
   if (
+    canBeOtherServings ||
     measureDeviation(prices) < DEVIATIONS.minMisread ||
     getFraction(peers, isUsual) < MIN_USUAL_FRACTION
   ) {

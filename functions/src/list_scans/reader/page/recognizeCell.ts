@@ -24,13 +24,13 @@ interface ReadingSettings extends RecognitionSettings {
 /** A small input with thin strokes, which keeps bold and narrow letters apart. */
 const FAST_SETTINGS: ReadingSettings = { lineHeight: 36, widthScale: 1.1, paperLevel: 310 };
 /** The full size with faint strokes kept, for small or blurred print. */
-const CAREFUL_SETTINGS: ReadingSettings = { widthScale: 1, paperLevel: 270 };
+const FULL_SIZE_SETTINGS: ReadingSettings = { widthScale: 1, paperLevel: 270 };
 /** A wrong digit costs more than a wrong letter, so a doubtful number gets this third reading. */
 const WIDE_SETTINGS: ReadingSettings = { widthScale: 1.6, paperLevel: 290 };
 /** The height of the capitals, in pixels of the photo. */
 const MIN_FAST_TEXT_HEIGHT = 9.5;
 const MIN_CERTAIN_PROBABILITY = 0.85;
-const MIN_CLEAR_CONFIDENCE = 0.92;
+const MIN_HIGH_CONFIDENCE = 0.92;
 const MAX_PRICE_WIDTH = 5;
 /** Below 0, so that clipping removes the noise inside the strokes. */
 const TEXT_LEVEL = -25;
@@ -142,11 +142,11 @@ function hasDoubtfulNumber(reading: Reading, { start, end, height, glyphs }: Ink
 async function recognizePhrase(strip: LineStrip, phrase: InkCell): Promise<Reading> {
   const [firstSettings, secondSettings] =
     phrase.height * strip.scale < MIN_FAST_TEXT_HEIGHT
-      ? [CAREFUL_SETTINGS, FAST_SETTINGS]
-      : [FAST_SETTINGS, CAREFUL_SETTINGS];
+      ? [FULL_SIZE_SETTINGS, FAST_SETTINGS]
+      : [FAST_SETTINGS, FULL_SIZE_SETTINGS];
   const readings = [await recognizeCharacters(strip, phrase, firstSettings)];
   const isDoubtful = (reading: Reading) => hasDoubtfulNumber(reading, phrase);
-  if (isDoubtful(readings[0]) || measureConfidence(readings[0]) < MIN_CLEAR_CONFIDENCE) {
+  if (isDoubtful(readings[0]) || measureConfidence(readings[0]) < MIN_HIGH_CONFIDENCE) {
     readings.push(await recognizeCharacters(strip, phrase, secondSettings));
   }
   if (readings.every(isDoubtful)) {

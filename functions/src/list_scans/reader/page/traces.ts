@@ -38,6 +38,7 @@ const SMALL_PRINT_LIMITS = [
 ];
 /** No run is thinner than this fraction of the page's median. */
 const MIN_THICKNESS_RATIO = 0.65;
+/** The pixels added at each end of a run for each pixel of thickness that it lacks. */
 const LENGTH_PER_DEFICIT = 2;
 const TRACE_SETTINGS = { pixelThreshold: 0.2, minPixelCount: 8, unclipRatio: 1.5 };
 /** The lengths, in thicknesses, from which a run's direction and its curve can be trusted. */

@@ -66,6 +66,15 @@ function isProse(text: string, tokens: string[], termTokens: Set<string>): boole
   return (isLowercase && !listsFacts) || noteWordCount >= (tokens.length >= 5 ? 2 : 3);
 }
 
+/** True for a note that is too short for `isProse`: "Sweet and honeyed", "Dry, steely". */
+function isSweetnessNote(text: string, { sweetnessTerms, grapes, regions }: WineTerms): boolean {
+  const firstWord = /^(\p{L}+)(?:,| and| &) \p{Ll}/u.exec(text)?.[1].toLowerCase();
+  return (
+    grapes.length + regions.length === 0 &&
+    sweetnessTerms.some(({ tokens, impliedType }) => !impliedType && tokens[0] === firstWord)
+  );
+}
+
 export function describeText(text: string): TextTraits {
   const tokens = readTokens(text);
   const terms = findTermsInTokens(tokens);
@@ -93,7 +102,7 @@ export function describeText(text: string): TextTraits {
       properTokens.every(namesOtherThing) &&
       specificTokens.every(token => typeTokens.has(token) || !termTokens.has(token)),
     isGeneric,
-    isProse: !isGeneric && isProse(text, tokens, termTokens),
+    isProse: !isGeneric && (isProse(text, tokens, termTokens) || isSweetnessNote(text, terms)),
     mentionsWine:
       [...grapes, ...regions, ...styleTerms].length > 0 ||
       hasWord(tokens, WINE_WORDS, PRODUCER_WORDS, LABEL_WORDS),

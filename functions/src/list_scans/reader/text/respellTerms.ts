@@ -22,13 +22,16 @@ interface WordRun {
 const MAX_TERM_WORD_COUNT = 4;
 /** A misread term still has this many of its first letters or, if it has several words, of its last. */
 const AFFIX_LENGTH = 2;
-const MIN_CLEAR_CONFIDENCE = 0.95;
+const MIN_HIGH_CONFIDENCE = 0.95;
 const MIN_TERM_LENGTH = 8;
 const UNKNOWN_LETTERS_PER_EDIT = 3;
 
 /** How far a term may be misread, and the shortest single word that is corrected. */
-const CLEAR_PRINT_LIMITS = { lettersPerEdit: 7, minWordLength: MIN_CORRECTED_LENGTHS.grapeOrPlace };
-const DOUBTFUL_PRINT_LIMITS = { lettersPerEdit: 5.5, minWordLength: MIN_TERM_LENGTH };
+const HIGH_CONFIDENCE_LIMITS = {
+  lettersPerEdit: 7,
+  minWordLength: MIN_CORRECTED_LENGTHS.grapeOrPlace,
+};
+const LOW_CONFIDENCE_LIMITS = { lettersPerEdit: 5.5, minWordLength: MIN_TERM_LENGTH };
 
 const getSpellingIndex = once(() => {
   const places = [...getRegionsByName().values(), ...getCountriesByName().values()];
@@ -65,7 +68,10 @@ function listWordRuns(text: string): WordRun[] {
 }
 
 /** Lists the terms that `run` spells exactly or nearly. */
-function listReadings(run: WordRun, { lettersPerEdit, minWordLength }: typeof CLEAR_PRINT_LIMITS) {
+function listReadings(
+  run: WordRun,
+  { lettersPerEdit, minWordLength }: typeof HIGH_CONFIDENCE_LIMITS,
+) {
   const { byPrefix, bySuffix } = getSpellingIndex();
   const letters = run.tokens.join('');
   const unknownLength = run.tokens.filter(token => !isKnownWord(token)).join('').length;
@@ -95,7 +101,7 @@ function listReadings(run: WordRun, { lettersPerEdit, minWordLength }: typeof CL
  * "Cannonaudiardegna". `confidence` is the recognizer's for the whole of `text`.
  */
 export function respellTerms(text: string, confidence: number): string {
-  const limits = confidence < MIN_CLEAR_CONFIDENCE ? DOUBTFUL_PRINT_LIMITS : CLEAR_PRINT_LIMITS;
+  const limits = confidence < MIN_HIGH_CONFIDENCE ? LOW_CONFIDENCE_LIMITS : HIGH_CONFIDENCE_LIMITS;
   const readings = listWordRuns(text).flatMap(run => listReadings(run, limits));
   const chosenReadings: typeof readings = [];
   for (const reading of sortBy(
