@@ -19,8 +19,8 @@ export const TASTE_VOCABULARY: Record<TasteAxis, AxisVocabulary> = {
   },
   acidity: {
     label: 'Acidity',
-    levels: ['Very mellow', 'Mellow', 'Fresh', 'Tangy', 'Very tangy'],
-    lower: 'mellower',
+    levels: ['Very rounded', 'Rounded', 'Fresh', 'Tangy', 'Very tangy'],
+    lower: 'less tangy',
     higher: 'tangier',
   },
   tannin: {

@@ -1,5 +1,5 @@
-import { getWineStyleId, type StyledWine } from '../knowledge/resolveStyle';
-import { getStyleRow } from '../knowledge/styleRules';
+import { estimateKeepingYears } from '../knowledge/estimateKeepingYears';
+import type { StyledWine } from '../knowledge/resolveStyle';
 import type { CellarBottle } from './records';
 
 /** Most urgent first. */
@@ -32,7 +32,7 @@ function estimateYears(bottle: DatedBottle, wine: StyledWine | undefined): Windo
   if (!wine) {
     return { fromYear: -Infinity, byYear: Infinity };
   }
-  const [readyFrom, bestBy] = getStyleRow(getWineStyleId(wine)).years;
+  const [readyFrom, bestBy] = estimateKeepingYears(wine, bottle.vintage !== null);
   if (bottle.vintage !== null) {
     return { fromYear: bottle.vintage + readyFrom, byYear: bottle.vintage + bestBy };
   }

@@ -36,7 +36,9 @@ export function ChoiceCard({
   const title = getEntryTitle(entry);
   const subtitle = describeEntryStyle(advice);
   const adviceLabels = listAdviceLabels(advice);
-  const price = choice.price ? formatListPrice(choice.price, currency) : UNKNOWN_PRICE_TEXT;
+  const price = choice.price
+    ? formatListPrice(choice.price, currency, entry.prices)
+    : UNKNOWN_PRICE_TEXT;
   return (
     <Touchable
       label={joinDetails(

@@ -19,7 +19,7 @@ interface DishOrderRowProps {
 function DishOrderRow({ item, currency, onPress }: DishOrderRowProps) {
   const { candidate, dishFit } = item;
   const title = getEntryTitle(candidate.entry);
-  const price = formatListPrice(item.price, currency);
+  const price = formatListPrice(item.price, currency, candidate.entry.prices);
   return (
     <Touchable
       label={joinDetails(describeDishFit(dishFit), title, price, candidate.advice.verdict?.title)}

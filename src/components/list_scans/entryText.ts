@@ -15,7 +15,7 @@ export function getEntryTitle(entry: ListEntry): string {
 /** Never empty. */
 export function listPriceTexts({ prices }: ListEntry, currency: string | null): string[] {
   return prices.length > 0
-    ? prices.map(price => formatListPrice(price, currency))
+    ? prices.map(price => formatListPrice(price, currency, prices))
     : [UNKNOWN_PRICE_TEXT];
 }
 
