@@ -11,7 +11,7 @@ export const ALCOHOL_FREE_STYLE_IDS = [
   'alcohol-free-red',
 ];
 
-const MAX_ALCOHOL_FREE_ABV = 1.2;
+export const MAX_ALCOHOL_FREE_ABV = 0.5;
 const MIN_ALCOHOL_FREE_OPINION_COUNT = 2;
 
 /** An unmatched list entry or a private wine can have the style and no `abv`. */

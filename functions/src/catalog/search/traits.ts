@@ -1,3 +1,4 @@
+import { MAX_ALCOHOL_FREE_ABV } from '@corklight/core/advice/alcoholPreference';
 import { getWinePrice } from '@corklight/core/advice/price';
 import { getWineStyle } from '@corklight/core/knowledge/resolveStyle';
 import { TASTE_THRESHOLDS } from '@corklight/core/knowledge/tasteThresholds';
@@ -19,7 +20,6 @@ const { sweetness: SWEETNESS, acidity: ACIDITY, tannin: TANNIN, body: BODY } = T
 const MAX_SMOOTH_TANNIN = 3;
 const MIN_OAKED_CHARDONNAY_BODY = 3.3;
 const MAX_LOW_ABV = 10;
-export const MAX_ALCOHOL_FREE_ABV = 0.5;
 const MAX_INGREDIENT_PRICE_USD = 16;
 const GIFT_PRICE_USD = { min: 25, max: 70 };
 

@@ -1,3 +1,4 @@
+import { MAX_ALCOHOL_FREE_ABV } from '@corklight/core/advice/alcoholPreference';
 import { getWinePrice } from '@corklight/core/advice/price';
 import type { PairedWine } from '@corklight/core/knowledge/foods';
 import { getWineStyle } from '@corklight/core/knowledge/resolveStyle';
@@ -6,7 +7,6 @@ import clamp from 'lodash/clamp';
 import { getProminence, isWellKnown } from '../../matching/prominence';
 import type { CatalogEntry } from '../catalogEntry';
 import type { TextMatch } from './textSearch';
-import { MAX_ALCOHOL_FREE_ABV } from './traits';
 
 /** What each property adds to a score, beside a text quality of about 1. */
 const APPEAL_WEIGHTS = { tableWine: 0.1, beginnerPick: 0.04, everydayPrice: 0.2 };
