@@ -69,7 +69,7 @@ const COUNT_QUALIFIER_FIELDS = new Set<Field | undefined>([
 
 export const DESCRIPTION_PATTERN = /^(descri|beschreib|omschrijv|beskriv)/;
 const OTHER_RATER_PATTERN =
-  /\b(rp|wa|ws|we|js|jr|ct|parker|spectator|decanter|suckling|halliday|vinous|falstaff|penin|hachette|rvf|gambero|vivino|cellartracker|critics?|community|average|avg)\b/;
+  /\b(rp|wa|ws|we|js|jr|ct|parker|spectator|decanter|suckling|halliday|vinous|falstaff|penin|hachette|rvf|gambero|vivino|cellartracker|critics?|experts?|professional|community|average|avg)\b/;
 const TECHNICAL_PATTERN =
   /\b(id|uuid|[fp]k|url|link|sku|(?<!currency |country )code|ref|ean|upc|barcode|image|img|photo|foto|bild|created|updated|modified|timestamp|premium|fees?|shipping)\b|^(tax|vat)$/;
 const TOTAL_PATTERN = /tota+l|gesamt|summ[ae]|\bi alt\b|samlet/;

@@ -12,7 +12,7 @@ import {
 import { assignField, findColumn, type Column } from './column';
 import { DESCRIPTION_PATTERN } from './columnKeys';
 import { resolveCountColumns } from './countColumns';
-import { canHoldProducers, inferDesignations } from './inferDesignations';
+import { canHoldProducers, hasNameParts, inferDesignations } from './inferDesignations';
 import { QUANTITY_FIELDS, type Field } from './columnNames';
 import { parseSizeMl } from '../values/parseValues';
 
@@ -69,10 +69,12 @@ function inferTitle(columns: Column[]): void {
     assignField(wineryColumn ? undefined : estateColumn, 'winery');
   } else if (wineryColumn) {
     const hasOtherName = findColumn(columns, 'appellation', 'grapes');
-    const neighbor = [...candidates, hasOtherName ? undefined : description].find(
+    const isDescriptionName = description && (!hasOtherName || hasNameParts(description));
+    const neighbor = [...candidates, isDescriptionName ? description : undefined].find(
       column => column && Math.abs(column.index - wineryColumn.index) === 1,
     );
-    assignField(neighbor ?? (hasOtherName ? undefined : candidates.at(0)), 'name');
+    const field = hasOtherName && neighbor === description ? 'designation' : 'name';
+    assignField(neighbor ?? (hasOtherName ? undefined : candidates.at(0)), field);
   } else if (isAboutWine(columns)) {
     const [nameColumn, otherColumn] = sortBy(
       candidates.slice(0, 2).reverse(),

@@ -1,3 +1,4 @@
+import difference from 'lodash/difference';
 import { areMostCells, hasWineWord, isBoolean } from './cellShapes';
 import { assignField, findColumn, listColumns, type Column } from './column';
 import { DESCRIPTION_PATTERN, listHeaderWords } from './columnKeys';
@@ -27,7 +28,7 @@ const CIRCUMSTANCE_PATTERN =
 /** Up to five words, of which the first and the last are capitalized, and no year. */
 const NAME_PART_PATTERN = /^(?!.*\b20\d\d\b)(\p{Lu}\S* (\S+ ){0,3})?\p{Lu}\p{L}\S*$/u;
 
-function hasNameParts({ samples }: Column): boolean {
+export function hasNameParts({ samples }: Column): boolean {
   return areMostCells(samples, cell => NAME_PART_PATTERN.test(cell) && !isBoolean(cell));
 }
 
@@ -40,6 +41,13 @@ export function canHoldProducers(column: Column): boolean {
   return hasNameParts(column) && !isAboutCircumstances(column);
 }
 
+/** True if some rows are equal in `keyColumns` and differ in `column`. */
+function separatesRows(column: Column, keyColumns: Column[], cellRows: string[][]): boolean {
+  const countDistinctRows = (columns: Column[]) =>
+    new Set(cellRows.map(cells => columns.map(({ index }) => cells[index]).join('\n'))).size;
+  return countDistinctRows([...keyColumns, column]) > countDistinctRows(keyColumns);
+}
+
 /** An unknown column is part of the name if it alone tells rows apart, so that no wines merge. */
 export function inferDesignations(
   columns: Column[],
@@ -50,14 +58,13 @@ export function inferDesignations(
   const identifyingColumns = listColumns(columns, ...IDENTIFYING_FIELDS);
   const purchaseColumns = listColumns(columns, ...PURCHASE_FIELDS);
   const vintageIndex = findColumn(columns, 'vintage')?.index ?? 0;
-  const countDistinctRows = (keyColumns: Column[]) =>
-    new Set(cellRows.map(cells => keyColumns.map(({ index }) => cells[index]).join('\n'))).size;
-  const isNearName = ({ index, header, samples }: Column) =>
-    titleColumns.some(
-      title => Math.abs(title.index - index) === 1 || (title.index < index && index < vintageIndex),
-    ) ||
-    hasWineWord(header) ||
-    areMostCells(samples, hasWineWord);
+  const isBesideTitle = ({ index }: Column) =>
+    titleColumns.some(title => Math.abs(title.index - index) === 1);
+  const isNearName = (column: Column) =>
+    isBesideTitle(column) ||
+    titleColumns.some(title => title.index < column.index && column.index < vintageIndex) ||
+    hasWineWord(column.header) ||
+    areMostCells(column.samples, hasWineWord);
   const candidates = columns.filter(
     column =>
       (!column.field || (column.field === 'note' && DESCRIPTION_PATTERN.test(column.key))) &&
@@ -66,7 +73,16 @@ export function inferDesignations(
   );
   for (const column of candidates) {
     const keyColumns = [...identifyingColumns, ...(isNearName(column) ? [] : purchaseColumns)];
-    if (countDistinctRows([...keyColumns, column]) > countDistinctRows(keyColumns)) {
+    // Two cuvées are still two wines if their vintages, sizes or places also differ.
+    const separatesWines = () =>
+      isBesideTitle(column) &&
+      hasNameParts(column) &&
+      separatesRows(
+        column,
+        difference(identifyingColumns, listColumns(columns, 'vintage', 'size')),
+        cellRows.filter(cells => cells[column.index]),
+      );
+    if (separatesRows(column, keyColumns, cellRows) || separatesWines()) {
       assignField(column, 'designation');
       identifyingColumns.push(column);
     }

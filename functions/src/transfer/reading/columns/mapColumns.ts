@@ -1,6 +1,7 @@
 import { TASTE_AXES } from '@corklight/core/taste';
 import type { ColumnMeaning } from '@corklight/core/transfer/columnMeanings';
 import type { ImportAnswers, ImportSource } from '@corklight/core/transfer/imports';
+import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
 import { isCaseName } from '../values/parseQuantity';
 import { parseExactStatus, type StockStatus } from '../values/stockWords';
@@ -22,6 +23,7 @@ import {
   findFieldBySpelling,
   findFieldByStem,
   isOtherRaterHeader,
+  isPersonalHeader,
   isTechnicalHeader,
   isTotalHeader,
   removeCountWords,
@@ -187,6 +189,16 @@ function resolveTasteColumns(columns: Column[]): void {
   }
 }
 
+/** Beside "My rating", another score is someone else's, and must not fill its empty cells. */
+function resolveRatingColumns(columns: Column[]): void {
+  const [personalColumns, otherColumns] = partition(listColumns(columns, 'rating'), column =>
+    isPersonalHeader(column.header),
+  );
+  for (const column of personalColumns.length > 0 ? otherColumns : []) {
+    column.field = 'detail';
+  }
+}
+
 /** A column that the member chose for a meaning replaces the ones that were found for it. */
 function applyMeanings(columns: Column[], meanings: Record<string, ColumnMeaning>): void {
   const exclusiveMeanings = new Set<ColumnMeaning | null>(
@@ -220,6 +232,7 @@ function mapSpreadsheetColumns({ header, cellRows, listSamples }: ColumnInput): 
   });
   resolveRepeatedTitles(columns);
   resolveTasteColumns(columns);
+  resolveRatingColumns(columns);
   inferUnknownColumns(columns, cellRows);
   for (const column of listCountCandidates(columns)) {
     column.isCountCandidate = true;

@@ -7,7 +7,7 @@ import type { ImportRow } from './importRow';
 import { parseHeading, type HeadingCells } from './parseHeading';
 import { cleanName } from './splitNameCell';
 
-const HEADING_SKIP_REASON = 'A heading, not a wine';
+export const HEADING_SKIP_REASON = 'A heading, not a wine';
 const MAX_LEVEL_COUNT = 6;
 
 /** True if the row's own words state `field`, so that a heading could contradict them. */

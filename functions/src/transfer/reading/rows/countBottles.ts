@@ -1,7 +1,7 @@
 import { MAX_QUANTITY } from '@corklight/core/cellar/records';
 import sumBy from 'lodash/sumBy';
 import { QUANTITY_FIELDS, type Field } from '../columns/columnNames';
-import { parseQuantity } from '../values/parseQuantity';
+import { findImpliedCaseSize, parseQuantity } from '../values/parseQuantity';
 import type { RowReader } from './rowReader';
 import { hasCase, readCaseCount, readCaseSize, readDrunkCount } from './stockCells';
 
@@ -58,7 +58,7 @@ export function countBottles(reader: RowReader): { count: number } | { skipReaso
   const parts = parseQuantity(text);
   const caseCount =
     sumBy(parts, 'caseCount') + (format.doesQuantityIncludeCases ? 0 : readCaseCount(row));
-  const caseSize = caseCount > 0 ? findCaseSize(reader) : 0;
+  const caseSize = caseCount > 0 ? (findCaseSize(reader) ?? findImpliedCaseSize(text)) : 0;
   if (caseSize === null) {
     return { skipReason: 'Counted in cases, with no case size' };
   }

@@ -20,3 +20,12 @@ test.each([
   const text = `Wine,Year,Qty,${header}\nRiesling,2017,1,Brand\nRiesling,2017,2,Rangen\n`;
   expect(readCsvFile(Buffer.from(text)).rows.map(row => row.wine.name)).toEqual(expected);
 });
+
+test.each([
+  ['Qty,Dosage', ['Noon Brut', 'Noon Demi-sec']],
+  ['Qty,Profile', ['Noon Brut', 'Noon Demi-sec']],
+  ['My rating,Profile', ['Noon', 'Noon']],
+])('vintages that differ in sweetness under "%s" are named %j', (headers, expected) => {
+  const text = `Wine,Year,${headers}\nNoon,2017,4,Brut\nNoon,2018,3,Demi-sec\n`;
+  expect(readCsvFile(Buffer.from(text)).rows.map(row => row.wine.name)).toEqual(expected);
+});

@@ -1,6 +1,7 @@
+import { findFieldTerms } from '@corklight/core/knowledge/findWineTerms';
 import { isWineColor } from '@corklight/core/knowledge/inferWineType';
 import { MAX_WINE_NAME_LENGTH } from '@corklight/core/privateWine';
-import { containsPhrase, normalizeText } from '@corklight/core/text';
+import { containsPhrase, normalizeText, tokenizeText } from '@corklight/core/text';
 import { WINE_TYPE_LABELS } from '@corklight/core/wine';
 import capitalize from 'lodash/capitalize';
 import { appendToGroup } from '../../../../../server_core/appendToGroup';
@@ -15,6 +16,18 @@ interface RowWine {
   wine: FileWine;
 }
 
+function isSweetnessTerm(cell: string): boolean {
+  const text = cleanName(cell);
+  const tokenCount = tokenizeText(text).length;
+  return findFieldTerms(text).sweetnessTerms.some(term => term.tokens.length === tokenCount);
+}
+
+/** In a tasting, sweetness is the member's impression, and does not identify the wine. */
+function readSweetness({ row }: RowWine): string {
+  const isTasting = row.getCell('tastingDate') || row.getCell('rating');
+  return isTasting ? '' : (row.getCells('detail').find(isSweetnessTerm) ?? '');
+}
+
 /** A blend changes with the vintage, and `appendTypes` handles colors. */
 const FACT_READERS: ((rowWine: RowWine) => string)[] = [
   ({ row, wine }) => (wine.grapes.length > 1 ? '' : (wine.grapes.at(0) ?? row.getCell('grapes'))),
@@ -24,6 +37,7 @@ const FACT_READERS: ((rowWine: RowWine) => string)[] = [
     const text = cleanName(row.getCells('type').join(' '));
     return wine.type && isWineColor(wine.type) && isCategoryName(text) ? '' : text;
   },
+  readSweetness,
   ({ row }) =>
     row
       .getLabeledCells('wineCode')

@@ -117,7 +117,7 @@ export function readNames(reader: RowReader, facts: WineFacts): WineNames {
   ]);
   // Without a producer column, the name cell starts with the producer.
   const name =
-    joinNameParts(wineryName ? [appellation, shortName] : [shortName, appellation]) ||
+    joinNameParts(wineryName || !firstPart ? [appellation, shortName] : [shortName, appellation]) ||
     (nameCell ? '' : facts.region || facts.typeText) ||
     wineryName;
   return { name, shortName: shortName || (nameCell ? wineryName : name), wineryName };

@@ -67,6 +67,8 @@ test.each([
   ['a deleted record', ['wine,qty,is_deleted', 'Alder,3,1', 'Birch,2,0'], [0, 2]],
   ['a cancelled order', ['Wine,Qty,Order status', 'Alder,6,Cancelled'], [0]],
   ['a delivery charge', ['Product,Qty', 'Alder 2019,6', 'Delivery charge,1'], [6, 0]],
+  ['a half case', ['Wine,Qty', 'Alder,Half case', 'Birch,1/2 case', 'Cedar,2'], [6, 6, 2]],
+  ['half of a stated case', ['Wine,Qty,Case size', 'Alder,half a case,6'], [3]],
   ['two sizes in a cell', ['Wine,Qty', 'Alder,2 + 1 mag'], [2, 1]],
   ['two vintages in a cell', ['Wine,Vintages', 'Alder,"2015 (2), 2017 x3"'], [2, 3]],
   ['the header Flaschen', ['Wein,Flaschen', 'Alder,2', 'Birch,3'], [2, 3]],

@@ -88,11 +88,8 @@ export function resolveRows(
     row.skipReason = 'A note below the table, not a wine';
   }
   applyHeadings([...rowsByList.values()].map(listWineRows));
-  const emptyGroupCells = answers.emptyGroupCells ?? 'repeat';
-  const hasGroups = [...rowsByList.values()]
-    .map(rows => fillGroupedCells(listWineRows(rows), table, emptyGroupCells === 'repeat'))
-    .includes(true);
+  const choices = fillGroupedCells([...rowsByList.values()].map(listWineRows), table, answers);
   const rows = table.rows.flatMap(splitByVintage).flatMap(splitBySize);
   assertRowCount(rows.length, MAX_IMPORT_ROWS);
-  return { table: { ...table, rows }, choices: hasGroups ? { emptyGroupCells } : {} };
+  return { table: { ...table, rows }, choices };
 }

@@ -14,6 +14,8 @@ test.each([
   ['1 Karton (6 Fl.)', [{ bottleCount: 6 }]],
   ['2\u00a0cartons de\u00a06', [{ bottleCount: 12 }]],
   ['1 case', [{ bottleCount: 0, caseCount: 1 }]],
+  ['a dozen', [{ bottleCount: 12 }]],
+  ['half a dozen', [{ bottleCount: 6 }]],
   ['3 x 1.5L', [{ bottleCount: 3, sizeMl: 1500 }]],
   ['2 + 1 mag', [{ bottleCount: 2 }, { bottleCount: 1, sizeMl: 1500 }]],
   ['3 dont 1 magnum', [{ bottleCount: 2 }, { bottleCount: 1, sizeMl: 1500 }]],

@@ -26,6 +26,7 @@ const PART_SEPARATOR_PATTERN = /[+&;]|,(?!\d)| (?:and|plus|et|und|en|og|och|[ey]
 const NOISE_PATTERN = /^(~|ca?\.|approx\.?|about|\+)|\?$| (left|remaining|restantes?|übrig|kvar)$/g;
 /** Matches "3 (1 magnum)" and "3 dont 1 magnum". */
 const INCLUDED_SIZE_PATTERN = /^(\d+) ?(?:\(|\(?(?:incl\.?|dont|davon|waarvan) )(\d[^)]*)\)?$/;
+const HALF_PATTERN = /^(?:(?:a )?half|1\/2|½)[ -]?(?:a )?(?<unit>case|cs|dozen|doz)\.?$/i;
 const MAX_QUANTITY_TEXT_LENGTH = 60;
 const DOZEN = 12;
 
@@ -38,6 +39,11 @@ export function isCaseName(text: string): boolean {
 export function parseCaseSize(text: string): number | null {
   const { prefix, suffix } = CASE_PATTERN.exec(text)?.groups ?? {};
   return Number(prefix ?? suffix ?? PACK_PATTERN.exec(text)?.[1]) || null;
+}
+
+/** In the wine trade, a "half case" is half of twelve bottles. */
+export function findImpliedCaseSize(text: string): number | null {
+  return HALF_PATTERN.test(text) ? DOZEN : null;
 }
 
 /** Parses a count, or tally marks such as "III" and "xx". */
@@ -70,7 +76,12 @@ function parsePart(text: string): QuantityPart | null {
   if (tally !== null) {
     return createPart(tally);
   }
-  const [, countText = '', unit = ''] = /^(\d+(?![\d.,])|[a-z]+\b) ?[x×]? ?(.*)$/.exec(text) ?? [];
+  const halvedUnit = HALF_PATTERN.exec(text)?.groups?.unit;
+  if (halvedUnit) {
+    return parseCountedUnit(0.5, halvedUnit);
+  }
+  const [, countText = '', unit = ''] =
+    /^(\d+(?![\d.,])|[a-z]+\b) ?[x×]? ?(.*)$/.exec(text.replace(/^a /, '1 ')) ?? [];
   const count = /\d/.test(countText) ? Number(countText) : NUMBER_WORDS.indexOf(countText);
   return count < 0
     ? null
