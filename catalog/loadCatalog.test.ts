@@ -44,6 +44,17 @@ describe('the starter catalog', () => {
     expect(getWineMatcher(catalog.wines).matchText({ text: 'Mascot Cabernet' })).toBeNull();
   });
 
+  test.each([
+    ["Stag's Leap Wine Cellars", undefined],
+    ["Stags' Leap Winery", "Stags' Leap Winery"],
+  ])('matches a plain Cabernet of %s to the winery %s', (wineryName, expected) => {
+    const wine = getWineMatcher(catalog.wines).matchText({
+      text: 'Cabernet Sauvignon',
+      wineryName,
+    });
+    expect(wine?.wineryName).toBe(expected);
+  });
+
   test('has the wine of the matchText example in docs/label-reading.md', () => {
     expect(
       getWineMatcher(catalog.wines).matchText({ text: 'Caymus Cab Sauv, Napa 2019', type: 'red' }),

@@ -1,6 +1,6 @@
 import { isTermToken } from '@corklight/core/names/speller';
 import { hasOtherEstatePrefix } from '@corklight/core/names/wineryKey';
-import { max, orderBy, sortBy } from 'lodash';
+import { difference, max, orderBy, sortBy, xor } from 'lodash';
 import { isWineColor } from '@corklight/core/knowledge/inferWineType';
 import { FUNCTION_WORDS, isGenericWord, WINERY_PREFIXES } from '@corklight/core/names/genericWords';
 import { compareWine, isContradicted, type TextEvidence, type WineComparison } from './compareWine';
@@ -84,6 +84,16 @@ function isWineryNamed(
   return (
     wineryCoverage >= (hasPrefix ? 1 : minCoverage) &&
     !hasOtherEstatePrefix(tokens, [...profile.titleTokens])
+  );
+}
+
+/** Only generic words tell Stag's Leap Wine Cellars from Stags' Leap Winery. */
+function namesOtherWinery(text: ParsedText, winery: string[], otherWinery: string[]): boolean {
+  return (
+    text.normalizedText.includes(otherWinery.join(' ')) &&
+    !winery.every(token => text.tokens.has(token)) &&
+    difference(otherWinery, winery).length > 0 &&
+    xor(winery, otherWinery).every(isGenericWord)
   );
 }
 
@@ -233,7 +243,8 @@ export function matchTokens(
     } else if (
       !isContradicted(match.relations) &&
       !isNamesakeCru(text, profile) &&
-      isTitleIdentified(text, match, namesakes.length)
+      isTitleIdentified(text, match, namesakes.length) &&
+      !candidates.some(other => namesOtherWinery(text, winery, other.winery))
     ) {
       matches.push(match);
     }
