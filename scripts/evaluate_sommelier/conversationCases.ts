@@ -160,4 +160,27 @@ export const CONVERSATION_CASES: EvaluationCase[] = [
     checks: [requirePage('cooking-white')],
   },
   { question: 'is expensive wine actually better', checks: [requirePage('price-and-quality')] },
+  {
+    question: 'my boss is retiring and i want to get her a bottle, about $45',
+    checks: [requireMaxPrice(45), requirePage('gifts')],
+  },
+  {
+    question: 'having a veggie chilli, lots of beans and pretty hot',
+    checks: [requireFood('spicy veggie chilli')],
+  },
+  {
+    earlierQuestions: ['having a veggie chilli, lots of beans and pretty hot'],
+    question: 'would a white work too?',
+    checks: [requireType('white'), requireFood('spicy')],
+  },
+  {
+    question: 'something like apothic red but a bit nicer',
+    checks: [requireType('red'), requireStyle(wine => wine.body >= 3.5 && wine.sweetness >= 1.8)],
+  },
+  {
+    earlierQuestions: ['what goes with fish tacos?'],
+    question: 'do i need one of those decanter things',
+    checks: [requirePage('decanting')],
+  },
+  { question: 'whats the best bottle i own', checks: [IN_STOCK] },
 ];

@@ -19,11 +19,11 @@ export const STOP_WORDS = createWordSet(`
 export const SETTING_WORDS = createWordSet(`
   afternoon aunt boss bought boyfriend brother brought buddy came colleague colleagues come coming
   cousin coworker coworkers dad daughter day dinner evening family father fiance fiancee folks
-  friday friend friends gave girlfriend girls given going grabbed grandfather grandma grandmother
-  grandpa guest guests guy home hubby husband lady later law laws lunch mates mom monday mother mum
-  neighbor neighbors neighbour night parents partner people picked roommate saturday saw see seeing
-  seen sister son sunday supper thursday today tomorrow tonight tuesday uncle wednesday weekend
-  weeknight wife
+  friday friend friends gave girlfriend girls given going grabbed gran grandfather grandma grandmother
+  grandpa granny guest guests guy home hubby husband lady later law laws lunch mates mom monday mother
+  mum nan nana neighbor neighbors neighbour night parents partner people picked roommate saturday
+  saw see seeing seen sister son sunday supper thursday today tomorrow tonight tuesday uncle
+  wednesday weekend weeknight wife
 `);
 
 const APOSTROPHE = /['’]/g;

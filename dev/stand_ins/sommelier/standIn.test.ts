@@ -42,6 +42,8 @@ test.each(EVALUATION_CASES)(
 
 test.each([
   [['hi'], /^Hello!/],
+  [['whats the best bottle i own'], /the one that you’d enjoy most now/],
+  [['wine for steak, its really hot'], /^Rich red meat/],
   [['what sort of wine do i tend to like'], /^Your wine type is/],
   [['is pinot gris the same as pinot grigio'], /are the same grape/],
   [['what are tanins'], /^Tannin is/m],

@@ -2,6 +2,7 @@ import { isGuideWord } from '@corklight/core/guide/guideWords';
 import { findFoodMentions } from '@corklight/core/knowledge/findFoods';
 import { isTermToken } from '@corklight/core/names/speller';
 import type { WineKind } from '../../../../functions/src/sommelier/plan/plan';
+import { combineDishes, type DishClause } from './combineDishes';
 import { findKinds, findTraits, listNameTokens } from './findKinds';
 import { combineKinds, parseStatement } from './parseStatement';
 import { tokenizeMessage } from './tokenizeMessage';
@@ -87,7 +88,7 @@ function tokenizeClause(clause: string): string[] {
 }
 
 /** Removes each dish with the words that describe it, so that "New Zealand lamb" names no wine. */
-function extractDishes(tokens: string[]): { dishes: string[]; wineTokens: string[] } {
+function extractDishes(tokens: string[]): DishClause {
   const wineTokens = [...tokens];
   const nameTokens = listNameTokens(tokens);
   const dishes: string[] = [];
@@ -158,7 +159,7 @@ export function parsePreferences(text: string): Preferences {
       ...statements.flatMap(({ exclusions }) => exclusions),
       ...findExcludedBrands(text),
     ],
-    dishes: clauses.flatMap(({ dishes }) => dishes),
+    dishes: combineDishes(clauses),
     unreadWords: statements.flatMap(({ unreadWords }) => unreadWords),
   };
 }

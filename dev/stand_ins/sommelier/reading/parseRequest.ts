@@ -37,6 +37,8 @@ const VARIATION_PATTERNS = [
   /(?<!\b(?:no|not|nothing) )\b(?<comparative>\w+er) than (?<name>.+)/,
   /\b(?:like|similar to) (?<name>.+) but (?:(?:a|bit|little|slightly|even|want|something) )*(?<comparative>\w+er)\b/,
 ];
+/** "Apothic Red" names a wine, although its only wine term is a color. */
+const BRAND_AND_COLOR = /^(?!(?:an?|the|that|this|some) )(?:\S+ ){1,2}(?:red|white)$/i;
 const SOFT_DRINK = /^(?:sprite|coke|pepsi|fanta)$/;
 const SIMILAR_QUESTION = /\b(?:similar|alternatives?)\b/;
 const CHEAPER =
@@ -88,7 +90,7 @@ const ALCOHOL_FREE =
 const LOW_ALCOHOL =
   /\b(?:(?:low(?:er|est)?|less|least|light|little|not much)(?: in| on)? (?:alcohol|abv|booze)|(?:not|isnt|nothing)(?: too| very| so)? (?:strong|boozy|alcoholic))\b/;
 const OTHER_PERSON =
-  /\b(?:for|give|get|buy|bring) (?:my|our|a|his|her) (?:\w+ )?(?:mom|mum|mother|dad|father|parents|boss|friend|wife|husband|partner|\w+friend|sister|brother|aunt|uncle|grand\w+|neighbou?r|colleague|coworker|teacher|client|laws?)\b|\b(?:she|he|they|who|my \w+) (?:only |really |usually )?(?:likes|loves|drinks|prefers|hates)\b/;
+  /\b(?:for|give|get|buy|bring) (?:my|our|a|his|her) (?:\w+ )?(?:mom|mum|mother|dad|father|parents|boss|friend|wife|husband|partner|\w+friend|sister|brother|aunt|uncle|grand\w+|gran(?:ny)?|nana?|neighbou?r|colleague|coworker|teacher|client|laws?)\b|\b(?:she|he|they|who|my \w+) (?:only |really |usually )?(?:likes|loves|drinks|prefers|hates)\b/;
 
 // prettier-ignore
 const OCCASION_PATTERNS: [Occasion, RegExp][] = [
@@ -111,10 +113,21 @@ function extractPrice(message: string) {
   );
 }
 
+/** The catalog search extends "about $45" in both directions, but a budget ends at the stated amount. */
+function limitToStatedAmount([minUsd, maxUsd]: number[], message: string): number[] {
+  const statedAmounts = (message.match(/\d+(?:\.\d\d)?/g) ?? [])
+    .map(Number)
+    .filter(amount => amount > minUsd && amount <= maxUsd);
+  const isBounded = minUsd > 0 && maxUsd < Infinity;
+  return [minUsd, isBounded && statedAmounts.length > 0 ? Math.max(...statedAmounts) : maxUsd];
+}
+
 function parsePriceRange(message: string, text: string): (number | undefined)[] {
   const { range } = extractPrice(message);
   if (range) {
-    return range.map(usd => (usd > 0 && usd < Infinity ? Math.round(usd) : undefined));
+    return limitToStatedAmount(range, message).map(usd =>
+      usd > 0 && usd < Infinity ? Math.round(usd) : undefined,
+    );
   }
   if (STEP_UP.test(text)) {
     return [STEP_UP_MIN_USD];
@@ -178,14 +191,15 @@ function inferStyles(preferences: Preferences, text: string): Preferences {
   return { ...preferences, styles: [traits.includes('tannic') ? softenRed(kind) : kind] };
 }
 
-/** The object of "I love…", if it has a word that is neither a wine term nor an ordinary word. */
+/** True if `name` has a word that is neither a wine term nor an ordinary word. */
+function hasBrandWord(name: string): boolean {
+  return parsePreferences(name).unreadWords.some(word => !word.includes(' ') && !isGuideWord(word));
+}
+
+/** The object of "I love…", if it may be a brand. */
 function findLikedBrand(message: string): string | undefined {
   const name = (TRIED_OBJECT.exec(message) ?? LIKED_OBJECT.exec(message))?.[1];
-  const { unreadWords } = parsePreferences(name ?? '');
-  return !/^wine\b/i.test(name ?? '') &&
-    unreadWords.some(word => !word.includes(' ') && !isGuideWord(word))
-    ? name
-    : undefined;
+  return name && !/^wine\b/i.test(name) && hasBrandWord(name) ? name : undefined;
 }
 
 /** The name in "like Dom Pérignon", or "it". Null if the words only describe a taste: "I like dry reds". */
@@ -197,6 +211,9 @@ function findResembledName(message: string, text: string): string | null {
     return SIMILAR_QUESTION.test(text) && !/^(?:are|is|how)\b(?! there)/.test(text)
       ? (findNames(text.split(' '))[0] ?? 'it')
       : null;
+  }
+  if (BRAND_AND_COLOR.test(name) && hasBrandWord(name)) {
+    return name;
   }
   const { styles, dishes } = parsePreferences(`tastes like ${name}`);
   const isDescription =

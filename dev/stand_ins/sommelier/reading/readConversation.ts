@@ -94,7 +94,7 @@ function isElliptical({
     aspect !== 'description' &&
     styleNames.length + unreadSubjectWords.length === 0 &&
     !request.styles.some(({ traits }) => traits.some(isTypeTrait)) &&
-    !/\b(?:wines?|bottles?|between)\b/.test(text)
+    !/\b(?:wines?|bottles?|between|decanters?|aerators?)\b/.test(text)
   );
 }
 

@@ -49,7 +49,7 @@ const BACK_REFERENCE =
   /\b(?:it|^its|(?:whats|is|about) its|they|them|those|these|either|ones|(?:that|this) (?:one|wine|bottle)|which one|the (?:first|second|third|last|other|1st|2nd)(?: one| wine|$)|(?:is|does|about|would|will|say|pronounce) (?:that|this)|(?:with|like) (?:that|this)$|^why$|^how come$|^(?:are )?you sure$|^tell me more$|^which (?:is|(?:would|should|do) (?:you|i)) \w+$|^how (?:much|long|cold)$)\b/;
 /** The question brings its own subject, to which its "it" refers. */
 const OWN_SUBJECT =
-  /\b(?:(?:my|a|an|the|some|of) (?!first|second|third|last)(?:\w+ )?(?:wine|bottle|cork|red|white)\b.*\b(?:it|that)|is it (?:\w+ ){1,2}(?:to(?! \w+(?: it\b.*)?$)|if(?!.* it\b)|that)|(?:how|why) do they|(?<!that |this |first |second |last )wines?\b.*\b(?:it|is that \w+|than \w+ ones)|is it true|does it (?:matter|mean) (?:if|when)|^is it\b.*\bwines?(?!$))\b/;
+  /\b(?:(?:my|a|an|the|some|of) (?!first|second|third|last)(?:\w+ )?(?:wine|bottle|cork|red|white)\b.*\b(?:it|that)|is it (?:\w+ ){1,2}(?:to(?! \w+(?: it\b.*)?$)|if(?!.* it\b)|that)|(?:how|why) do they|(?<!that |this |first |second |last )wines?\b.*\b(?:it|is that \w+|than \w+ ones)|is it true|th[oe]se (?:\w+ ){0,2}(?:thing|gadget|decanter|aerator|stopper|opener)s?|does it (?:matter|mean) (?:if|when)|^is it\b.*\bwines?(?!$))\b/;
 /** Asks for a dish to suit a wine, not the reverse. */
 const FOOD_QUESTION =
   /\b(?:what|which) (?:\w+ ){0,3}(?:foods?|dish\w*|meals?|eat|cook|make)\b|\b(?:what|which) (?:kind of )?(?:cheese|snack|meat|dessert(?! wine))s?\b|\bwith (?:an? |my |this )?(?:\w+ )?(?:reds?|whites?|rose|bubbly|bubbles|wine)\b(?! (?:meat|sauce|curry|fish|beans?|rice|snapper|chocolate|pizza|velvet))|^(?:\w+ )?what (?!wine|red|white)(?:\w+ ){1,4}with (?:it|that|this|them)(?: one)?$/;
@@ -68,8 +68,8 @@ const HEALTH_WORDS = new Set(
 );
 /** These describe a meal or a budget. In a request that has neither, they are its real subject. */
 const PURPOSE_WORDS = createWordSet(`
-  baked basil blackened board boil boiled bowl braised bread breaded breast breasts broiled butter
-  cook cooked cooking crispy delivery dill dip eat eating fillet fillets fried frozen garlic
+  apple baked basil blackened board boil boiled bowl braised bread breaded breast breasts broiled butter
+  cook cooked cooking crispy delivered delivery dill dip eat eating fillet fillets fried frozen garlic
   ginger glazed gravy grill grilled grilling herb herbs homemade honey hot leftover leftovers
   lemon lime loaded made make makes making marinated mashed onions pan parm platter poached potato
   potatoes price prices rice roast roasted roasting rosemary sauce sauteed seared side skewers

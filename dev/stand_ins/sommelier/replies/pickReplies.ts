@@ -33,6 +33,7 @@ const CLASSIC_STYLE_COUNT = 3;
 /** The plan cannot order the cellar by age or price. */
 const CELLAR_RANKING =
   /\b(?:oldest|newest|youngest|cheapest|priciest|fanciest|most (?:expensive|valuable)|worth(?! open| drink))\b/;
+const BEST_BOTTLE = /\b(?:best|nicest) (?:bottle|wine)\b/;
 
 /** Says which conditions the picks go by, and which words of the request they do not. */
 function describeReading({ reading }: ParsedPrompt): string {
@@ -103,7 +104,10 @@ function describeUnmet(conditions: Condition[], { request }: ParsedPrompt): stri
 
 /** Empty in a follow-up that only inherits its meal. */
 function describeMeal({ request, reading }: ParsedPrompt): string {
-  const dishes = request.dishes.filter(({ name }) => reading.text.includes(name));
+  const statedDishes = parsePreferences(reading.question).dishes;
+  const dishes = request.dishes.filter(
+    ({ name }) => reading.text.includes(name) || statedDishes.includes(name),
+  );
   if (dishes.length > 1) {
     const [sharedStyle] = intersection(...dishes.map(({ classicStyles }) => classicStyles));
     const classics = dishes.map(({ name, classicStyles }) => `${classicStyles[0]} for the ${name}`);
@@ -162,6 +166,9 @@ function pickFromCellar(prompt: ParsedPrompt): string {
     joinSentences(
       describeMeal(prompt),
       asksForInventory && describeInventory(prompt),
+      asksForInventory &&
+        BEST_BOTTLE.test(reading.text) &&
+        'I take the best to be the one that you’d enjoy most now, whatever it cost.',
       asksForDue && cellar?.dueBottleCount === 0 && 'Nothing is urgent.',
     ),
     `From your cellar, I’d open ${formatCitation(first)}, ${describeWine(first, prompt)}. ${describeStock(first)}`,
