@@ -212,7 +212,8 @@ function findResembledName(message: string, text: string): string | null {
       ? (findNames(text.split(' '))[0] ?? 'it')
       : null;
   }
-  if (BRAND_AND_COLOR.test(name) && hasBrandWord(name)) {
+  const namesNoTaste = findTraits(tokenizeMessage(name)).every(isTypeTrait);
+  if (BRAND_AND_COLOR.test(name) && namesNoTaste && hasBrandWord(name)) {
     return name;
   }
   const { styles, dishes } = parsePreferences(`tastes like ${name}`);
