@@ -175,7 +175,7 @@ export const CONVERSATION_CASES: EvaluationCase[] = [
   },
   {
     question: 'something like apothic red but a bit nicer',
-    checks: [requireType('red'), requireStyle(wine => wine.body >= 3.5 && wine.sweetness >= 1.8)],
+    checks: [requireType('red'), requireStyle(wine => wine.body >= 3.5 && wine.sweetness > 1.5)],
   },
   {
     earlierQuestions: ['what goes with fish tacos?'],

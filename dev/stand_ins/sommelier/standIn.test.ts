@@ -42,6 +42,7 @@ test.each(EVALUATION_CASES)(
 
 test.each([
   [['hi'], /^Hello!/],
+  [['something like apothic red'], /^These come closest to Apothic Red/],
   [['whats the best bottle i own'], /the one that you’d enjoy most now/],
   [['wine for steak, its really hot'], /^Rich red meat/],
   [['what sort of wine do i tend to like'], /^Your wine type is/],

@@ -159,7 +159,10 @@ function pickFromCellar(prompt: ParsedPrompt): string {
   if (CELLAR_RANKING.test(reading.text)) {
     return `${describeInventory(prompt)} I can’t rank or value them by age or price, but you can sort them in the Cellar tab.`;
   }
-  const readyWines = others.filter(({ stock }) => stock?.drinkWindow.status !== 'hold').slice(0, 2);
+  const readyWines = others
+    .filter(({ stock }) => stock?.drinkWindow.status !== 'hold')
+    .filter(({ foodFit }) => foodFit === undefined || foodFit >= MIN_PAIRING_FITS.high)
+    .slice(0, 2);
   const asksForInventory =
     !hasConditions(reading.request) && !/\b(?:open|drink)/.test(reading.text);
   return joinParagraphs(
