@@ -25,7 +25,7 @@ describe('text search', () => {
     ['bialy', 'Cœur Biały'],
     ['cha her', 'Grand Vin'],
     ['moscatto', 'Moscato d’Asti'],
-    ['flake', 'Weißburgunder'],
+    ['fakle', 'Weißburgunder'],
     ['finchs creek', 'Old Block'],
     ['oldblock', 'Old Block'],
     ['black bird', 'Saint-Joseph'],
