@@ -77,6 +77,7 @@ test('a deletion on another device clears this one at its next refused request',
   await signIn(page, member, '/settings');
   await expect(page.getByText(`Signed in as ${member.email}`)).toBeVisible();
   await callFunction('deleteAccount', {}, member);
-  await getButton(page, 'Blocked authors').click();
+  // A late start-up request can be refused first, and then the button is already gone.
+  await getButton(page, 'Blocked authors').evaluateAll(([button]) => button?.click());
   await expectAccountDeleted(page, member);
 });
