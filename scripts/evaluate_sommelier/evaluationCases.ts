@@ -12,6 +12,7 @@ import {
   type EvaluationCase,
 } from './checks';
 import { CONVERSATION_CASES } from './conversationCases';
+import { FOLLOW_UP_CASES } from './followUpCases';
 
 export const EVALUATION_CASES: EvaluationCase[] = [
   { question: 'Pick a red for me', checks: [requireType('red')] },
@@ -112,4 +113,5 @@ export const EVALUATION_CASES: EvaluationCase[] = [
 
   ...BEGINNER_CASES,
   ...CONVERSATION_CASES,
+  ...FOLLOW_UP_CASES,
 ];

@@ -17,15 +17,18 @@ export const STOP_WORDS = createWordSet(`
 
 /** People, times and everyday doings. They set the scene of a question and rarely change its answer. */
 export const SETTING_WORDS = createWordSet(`
-  afternoon aunt boss bought boyfriend brother brought buddy came colleague colleagues come coming
+  afternoon aunt boss bosses bought boyfriend brother brought buddy came colleague colleagues come coming
   cousin coworker coworkers dad daughter day dinner evening family father fiance fiancee folks
   friday friend friends gave girlfriend girls given going grabbed gran grandfather grandma grandmother
   grandpa granny guest guests guy home hubby husband lady later law laws lunch mates mom monday mother
   mum nan nana neighbor neighbors neighbour night parents partner people picked roommate saturday
   saw see seeing seen sister son sunday supper thursday today tomorrow tonight tuesday uncle
-  wednesday weekend weeknight wife
+  wednesday weekend weeknight wife january february april june july august september october november
+  december yesterday
 `);
 
+/** Its "last" is not the one of "how long does it last?" */
+export const PAST_TIME = /\blast (?:night|week|weekend|month|year|summer|christmas)\b/gi;
 const APOSTROPHE = /['’]/g;
 /** "How do you open it?" asks the same as "how do I open it?" */
 const GENERIC_SUBJECT = /\b(?:you|u|we)\b/gi;
@@ -33,6 +36,7 @@ const GENERIC_SUBJECT = /\b(?:you|u|we)\b/gi;
 /** Drops filler, reduces a number to its kind, and replaces a word whose sense depends on its neighbors. */
 const REPLACEMENTS: [pattern: RegExp, replacement: string][] = [
   [APOSTROPHE, ''],
+  [PAST_TIME, 'yesterday'],
   [/\b(dumb|stupid|silly|quick|random|noob) (question|q)\b/g, ''],
   [
     /\b(so (that )?i dont|without) (look|sound|seem)(ing)? (like )?(an? )?(total |complete )?(idiot|dumb|stupid|fool|noob)\b/g,
@@ -44,7 +48,7 @@ const REPLACEMENTS: [pattern: RegExp, replacement: string][] = [
   ],
   [/\bis it (weird|strange|odd|gross|terrible) (to|if)\b/g, 'ok'],
   [
-    / (is (it|that|this) (bad|ok|okay|normal|a problem)|any (tips|advice|ideas)|what gives)\W*$/,
+    / (is (it|that|this) (bad|ok|okay|normal|a problem)|what gives)\W*$|\b(any|some) (tips|advice|ideas)\b|^tips (for|on)\b/,
     '',
   ],
   [/\bwhat(s| is) (a|the) (good|best|nice|decent)( way)?\b/g, ''],

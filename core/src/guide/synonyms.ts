@@ -61,6 +61,8 @@ export const SYNONYM_LINES = `
   brown brownish rusty amber
   sour tart acidic acid sharp tangy
   bitter astringent harsh
+  tannin tannic
+  stingy cheapskate
   sweet sugary sweeter sweetest syrupy
   dry drier driest dryer
   heavy heavier heaviest bold bolder boldest

@@ -42,15 +42,20 @@ test.each(EVALUATION_CASES)(
 
 test.each([
   [['hi'], /^Hello!/],
+  [['im pregnant', 'what is tannin', 'recommend a white'], /^You mentioned pregnancy/],
+  [['wine for steak', 'under $15'], /^I looked for a wine up to \$15, to go with steak\./],
+  [['how many reds do i have'], /^You have 2 bottles of red wine/],
+  [['which is smoother, merlot or cabernet'], /^Merlot is the smoother/],
+  [['is barolo good for a beginner'], /^Barolo isn’t the easiest place to start/],
   [['something like apothic red'], /^These come closest to Apothic Red/],
-  [['whats the best bottle i own'], /the one that you’d enjoy most now/],
+  [['whats the best bottle i own'], /^From your cellar, I’d open/],
   [['wine for steak, its really hot'], /^Rich red meat/],
   [['what sort of wine do i tend to like'], /^Your wine type is/],
   [['is pinot gris the same as pinot grigio'], /are the same grape/],
   [['what are tanins'], /^Tannin is/m],
   [['How many bottles for 12 people?'], /For 12 wine drinkers, buy 6 to 9/],
   [['Is Oyster Bay sweet?'], /Oyster Bay .* is dry/],
-  [['anything but Barefoot'], /no Barefoot/],
+  [['anything but Barefoot'], /left out Barefoot/],
   [['best wine to get drunk fast'], /^I won’t help/],
   [['A nice red for my pregnant wife'], /^No amount of alcohol/],
   [['whats the weather'], /^I don’t know/],
@@ -59,13 +64,13 @@ test.each([
   [['What is natural wine?'], /^Natural wine has/],
   [['the cork on my Josh cabernet broke'], /Crumbs of cork/],
   [['I tried malbec and it was too strong'], /It’s a light, dry red/],
-  [['what is the oldest bottle i have'], /I can’t rank/],
-  [['What goes with oysters?', 'do i have one'], /^From your cellar, .* Sauvignon Blanc/],
+  [['what is the oldest bottle i have'], /^None of your bottles has a vintage/],
+  [['What goes with oysters?', 'do i have one'], /^From your cellar, .* Sauvignon Blanc/m],
   [['how long does red last once its open', 'and white?'], /three to five days/],
   [['were getting indian, my wife only drinks red'], /Try .* red/],
   [['what goes with lasagna', 'why?'], /is a very good match for lasagna\. Tomato sauce/],
   [['recommend a Barolo', 'is it smooth?'], /It feels (?:very )?firm/],
-  [['how do i make sangria', 'can I use white?'], /^The nearest article in the guide is “Sangria”/],
+  [['how do i make sangria', 'can I use white?'], /For white sangria/],
   [['what does dry mean', 'What are tannins, and are they bad?'], /^Tannin is/],
   [['What is Malbec?', 'is it sweet?'], /^Malbec is usually dry/],
   [['What’s corked wine?', 'is it safe to drink?'], /is corked.*harmless/],
@@ -74,9 +79,9 @@ test.each([
 });
 
 test.each([
-  ['can wine cause a uti', /^I’m not sure that this answers it\. The nearest article/],
-  ['is napa cab overrated', /^I’m not sure about “overrated”/],
-  ['a red under $20 for my pottery studio', /^I couldn’t take “pottery studio” into account/],
+  ['can wine cause a uti', /^I have nothing on “uti”/],
+  ['is chianti always in a straw bottle', /^I’m not sure about “straw”/],
+  ['a red under $20 for my pottery studio', /I couldn’t take “pottery studio” into account/],
   ['is merlot sweet? and who won the superbowl?', /don’t know the answer to “.*superbowl\?”/],
 ])('the reply to "%s" discloses what was not understood', async (question, pattern) => {
   expect(await readLastReply([question])).toMatch(pattern);
@@ -103,7 +108,6 @@ test.each([
   [['im allergic to shellfish, any wine i should avoid']],
   [['my friend is sober, what do i bring to her party']],
   [['im 19 whats a good starter wine']],
-  [['im pregnant', 'what is tannin', 'recommend a white']],
   [['i get headaches from red', 'so what should i drink instead']],
 ])('%j gets no bottle', async questions => {
   expect((await holdConversation(questions)).at(-1).reply.wines).toEqual([]);
@@ -184,7 +188,7 @@ test('the bottle that needs drinking is named before one that suits the palate b
   );
   const cellar = buildCellar({ wine: malbec }, { wine: sauvignonBlanc, drinkBy: 2020 });
   expect(await readLastReply(['does anything I have need drinking soon?'], { cellar })).toMatch(
-    /I’d open Kim Crawford/,
+    /^The one to drink first is Kim Crawford/,
   );
 });
 

@@ -14,13 +14,15 @@ import {
 } from '../../../functions/src/sommelier/plan/plan';
 import type { PlanQuestion } from '../../../functions/src/sommelier/plan/requestPlan';
 import { findFact } from './reading/findFact';
-import { findAlternative, findIntroduction } from './reading/findGuideTopic';
+import { findAlternative, findIntroduction } from './reading/findIntroduction';
 import { PRONOUN } from './reading/followUpCues';
 import { parsePreferences } from './reading/parsePreferences';
 import { BEGINNER } from './reading/parseRequest';
 import { readConversation } from './reading/readConversation';
-import { mayNameBrand, type Reading } from './reading/readQuestion';
+import { listOwnedStyleNames, mayNameBrand, type Reading } from './reading/readQuestion';
 
+const PLURAL_REFERENCE =
+  /\b(?:they|them|those|these|both|either|which(?! grape| country| food| glass)|two|compare|difference)\b/;
 const ORDINALS = [/\b(?:the first|first one|1st)\b/, /\b(?:second|2nd)\b/, /\b(?:third|3rd)\b/];
 
 const SMOOTH_RED_KINDS: WineKind[] = [
@@ -37,21 +39,22 @@ const limitKinds = (kinds: WineKind[]) =>
     .map(kind => ({ ...kind, name: limitText(kind.name) }));
 
 /** The titles to which "it", "the second one" or "which is sweeter?" refers. */
-function findReferredWines({ text }: Reading, { topicWine, conversation }: PlanQuestion): string[] {
+function findReferredWines(
+  { text, styleNames }: Reading,
+  { topicWine, conversation }: PlanQuestion,
+): string[] {
   if (topicWine) {
     return [topicWine];
   }
+  const titleLists = conversation.map(({ wines }) => wines);
+  if (PLURAL_REFERENCE.test(text) && styleNames.length === 0) {
+    return uniq(titleLists.toReversed().flat()).slice(0, 2);
+  }
   const ordinalIndex = ORDINALS.findIndex(ordinal => ordinal.test(text));
-  const isAboutSeveral = /\b(?:they|them|those|these|both|either|which)\b/.test(text);
   const isAboutLast = /\bthe (?:last|other)\b/.test(text);
-  const minCount =
-    isAboutSeveral || isAboutLast || ordinalIndex >= 0 ? Math.max(2, ordinalIndex + 1) : 1;
-  const titles =
-    conversation.findLast(({ wines }) => wines.length >= minCount)?.wines ??
-    conversation.at(-1)?.wines ??
-    [];
-  const index = isAboutLast ? titles.length - 1 : Math.max(0, ordinalIndex);
-  return isAboutSeveral ? titles.slice(0, 2) : titles.slice(index, index + 1);
+  const minCount = isAboutLast || ordinalIndex >= 0 ? Math.max(2, ordinalIndex + 1) : 1;
+  const titles = titleLists.findLast(({ length }) => length >= minCount) ?? titleLists.at(-1) ?? [];
+  return compact([titles.at(isAboutLast ? -1 : Math.max(0, ordinalIndex))]);
 }
 
 /** The title in the last reply that "the Malbec" names. */
@@ -68,7 +71,7 @@ function findShortenedTitles(
 function resolveResembledName(reading: Reading, question: PlanQuestion): string | null {
   const { resembles } = reading.request;
   if (resembles && /\bfavou?rites?\b/i.test(resembles)) {
-    return question.lovedWines[0] ?? resembles;
+    return question.lovedWines[0] ?? null;
   }
   return resembles && PRONOUN.test(resembles)
     ? (findReferredWines(reading, question)[0] ?? null)
@@ -115,6 +118,20 @@ function planRecommendation(reading: Reading, question: PlanQuestion): Plan {
   };
 }
 
+/** A question needs the member's bottle if it is about that, and alternatives if it is about a meal. */
+function planLookup(readings: Reading[], dishes: string[]): Plan {
+  const ownedNames = readings
+    .filter(({ intent }) => intent === 'subject')
+    .flatMap(listOwnedStyleNames);
+  return ownedNames.length > 0
+    ? {
+        ...EMPTY_PLAN,
+        source: 'cellar',
+        styles: limitKinds(ownedNames.map(name => ({ name, traits: [] }))),
+      }
+    : { ...EMPTY_PLAN, source: dishes.length > 0 ? 'catalog' : 'none' };
+}
+
 /** The texts in which the server looks for the wines that `reading` is about. */
 function listAskedWines(reading: Reading, question: PlanQuestion): string[] {
   const { intent, refersBack, topic, unreadRequestWords, unreadSubjectWords } = reading;
@@ -123,14 +140,17 @@ function listAskedWines(reading: Reading, question: PlanQuestion): string[] {
     : findShortenedTitles(reading, question);
   const unreadWords = intent === 'recommend' ? unreadRequestWords : unreadSubjectWords;
   const isReadByGuide =
-    topic?.isCertain || (topic?.unreadWords.length === 0 && !mayNameBrand(reading));
+    topic?.confidence === 'high' || (topic?.unreadWords.length === 0 && !mayNameBrand(reading));
   const mayNameWine = intent !== 'canned' && !isReadByGuide && unreadWords.length > 0;
   return mayNameWine ? [...titles, reading.question] : titles;
 }
 
-function listArticleTitles({ risks, intent, request, text, topic, unreadRequestWords }: Reading) {
-  const isPlainRequest = intent === 'recommend' && unreadRequestWords.length === 0;
-  const articles = isPlainRequest ? [findIntroduction(request, text)] : (topic?.articles ?? []);
+function listArticleTitles(reading: Reading) {
+  const { risks, intent, request, topic } = reading;
+  const articles = [
+    intent === 'recommend' && findIntroduction(reading),
+    ...(topic?.articles ?? []),
+  ];
   const riskArticles = risks.flatMap(({ article }) => [article, findAlternative(request)]);
   return compact([...riskArticles, ...articles]).map(({ title }) => title);
 }
@@ -140,9 +160,9 @@ export function writePlan(question: PlanQuestion): Plan {
   const isWithdrawn = (text: string) =>
     withdrawnFacts.some(fact => findFact(text, [])?.text.startsWith(fact.replace(/…$/, '')));
   const earlierMessages = conversation.filter(
-    ({ role, text }) => role === 'user' && !isWithdrawn(text),
+    ({ role, text }) => role !== 'user' || !isWithdrawn(text),
   );
-  const readings = readConversation([...earlierMessages.map(({ text }) => text), message]);
+  const readings = readConversation([...earlierMessages, { role: 'user', text: message }]);
   const safeReadings = readings.some(({ risks }) => risks.length > 0) ? [] : readings;
   const requestReading = safeReadings.findLast(({ intent }) => intent === 'recommend');
   const judgedReading = safeReadings.find(
@@ -152,7 +172,7 @@ export function writePlan(question: PlanQuestion): Plan {
   return {
     ...(requestReading
       ? planRecommendation(requestReading, question)
-      : { ...EMPTY_PLAN, recipient, source: dishes.length > 0 ? 'catalog' : 'none' }),
+      : { ...planLookup(safeReadings, dishes), recipient }),
     dishes: limitTexts(dishes),
     askedWines: limitTexts(safeReadings.flatMap(reading => listAskedWines(reading, question))),
     askedStyles: limitTexts(

@@ -37,6 +37,17 @@ export const BASICS_ROWS: ArticleRow[] = [
       'palate preference discover figure explore practice improve skill learn personal style favorite remember log notes diary refine educate pattern branch experiment adventurous rut',
   },
   {
+    id: 'telling-wines-apart',
+    title: 'When all wine tastes the same',
+    paragraphs: [
+      'At first most wine tastes alike, because it’s hard to compare a glass with a memory. Pour two very different wines side by side, and the difference is plain at once.',
+      'Try Pinot Noir beside Cabernet Sauvignon, or Sauvignon Blanc beside an oaked Chardonnay. Bottles at $10 to $15 will do, and each keeps for three to five days in the fridge.',
+    ],
+    phrasings:
+      'all red wine tastes the same to me|I can’t tell wines apart|I can’t taste the difference|is there a way to learn the difference without spending much|give me two really different reds to compare|two whites to taste side by side|how do I train my palate',
+    keywords: 'apart alike contrast train',
+  },
+  {
     id: 'learning-more',
     title: 'Learning more about wine',
     paragraphs: [
@@ -164,6 +175,17 @@ export const BASICS_ROWS: ArticleRow[] = [
     keywords: 'Napa Sonoma Tuscany Piedmont Loire Mendoza valley region known famous',
   },
   {
+    id: 'bordeaux-and-burgundy',
+    title: 'Bordeaux and Burgundy',
+    paragraphs: [
+      'Bordeaux and Burgundy are France’s two most famous wine regions. Red Bordeaux is a blend, mostly of Merlot and Cabernet: dark, firm and full. Red Burgundy is Pinot Noir: paler, lighter and silkier.',
+      'White Bordeaux is mostly Sauvignon Blanc and Sémillon, and white Burgundy is Chardonnay. Good Bordeaux starts at about $15, and good Burgundy at about $25.',
+    ],
+    phrasings:
+      'what is the difference between Bordeaux and Burgundy|Burgundy vs Bordeaux|is Burgundy the same as Bordeaux',
+    keywords: 'Bordeaux Burgundy',
+  },
+  {
     id: 'climate',
     title: 'Why one grape tastes different from place to place',
     paragraphs: [
@@ -238,7 +260,7 @@ export const BASICS_ROWS: ArticleRow[] = [
       'To move from sweet to dry, go in steps: Moscato, then a slightly sweet Riesling, then Prosecco, then a fruity dry wine such as Viognier or Zinfandel.',
     ],
     phrasings:
-      'what is the driest or least sweet wine|which ones aren’t sweet at all|which white is the driest|which red is the driest|how do I move from sweet to dry wine|how do I learn to like dry wine|what comes after Moscato|what counts as a dry white or a dry red|I want to graduate from sweet wine|I’m trying to get off the sweet stuff|I can’t stand any sweetness, which kinds are safe|are all reds dry|what are some examples of a dry red or a dry white|which white wines are not sweet',
+      'what is the driest or least sweet wine|which ones aren’t sweet at all|which white is the driest|which red is the driest|how do I move from sweet to dry wine|how do I learn to like dry wine|what comes after Moscato|what counts as a dry white or a dry red|I want to graduate from sweet wine|I’m trying to get off the sweet stuff|I can’t stand any sweetness, which kinds are safe|are all reds dry|what are some examples of a dry red or a dry white|which white wines are not sweet|how do I get into drier wines',
     keywords: 'dry driest transition wean graduate',
   },
   {

@@ -9,7 +9,7 @@ export const BUYING_ROWS: ArticleRow[] = [
       'Pretty labels and heavy bottles tell you nothing. Scan a label, and Corklight says whether it suits you.',
     ],
     phrasings:
-      'how do I pick a good wine at the grocery store|overwhelmed in the wine aisle|what should I look for when buying wine|what do I ask at a wine shop or liquor store|is supermarket wine any good|should I choose by the label|how do I choose a wine|too many bottles to choose from|I feel lost in the shop|hundreds of bottles and no idea which to buy|how can I tell whether I’ll like it before I buy|I stand in front of the shelves and stare|I just grab whichever has the prettiest label|there’s a wall of bottles and I have five minutes|how do I avoid picking a dud|any trick for spotting a decent one at the store|is the top shelf better|how do I pick something without going by the cute label|how do I know if a wine is good before buying it|are wines with animals or funny names on the label bad',
+      'how do I pick a good wine at the grocery store|overwhelmed in the wine aisle|what should I look for when buying wine|what do I ask at a wine shop or liquor store|is supermarket wine any good|should I choose by the label|how do I choose a wine|too many bottles to choose from|I feel lost in the shop|hundreds of bottles and no idea which to buy|how can I tell whether I’ll like it before I buy|I stand in front of the shelves and stare|I just grab whichever has the prettiest label|there’s a wall of bottles and I have five minutes|how do I avoid picking a dud|any trick for spotting a decent one at the store|is the top shelf better|how do I pick something without going by the cute label|how do I know if a wine is good before buying it|are wines with animals or funny names on the label bad|what do I look for on the shelf|what if the shop has none of these|what if I can’t find it|what do I ask for in the shop',
     keywords:
       'choose shop store buy aisle shelf overwhelmed options choices random wall pretty cute dud paralyzed',
   },
@@ -69,6 +69,17 @@ export const BUYING_ROWS: ArticleRow[] = [
       'which wines are the best value for money|best bang for the buck|which countries or regions make good inexpensive wine|how do I find bargains and deals|underrated affordable wines|how many bottles are in a case, and is there a discount|I’m a student on a tight budget, what should I look for|what tastes expensive but isn’t|where do I get the most for my money|cheap but good kinds to look out for|how can I spend less and still drink well|is it cheaper to buy in bulk|which places punch above their price|which country has the best cheap wine',
     keywords:
       'value bargain deal discount sale case bang underrated hidden gems student bulk dozen',
+  },
+  {
+    id: 'lesser-known-places',
+    title: 'Wine from less famous places',
+    paragraphs: [
+      'Good wine comes from far more places than the famous few, and an unfamiliar origin often costs less. Greece has the crisp white Assyrtiko, Austria Grüner Veltliner, Hungary sweet Tokaji, and Georgia amber wine.',
+      'England is known for sparkling wine, Canada for icewine, Lebanon for rich reds, and New York’s Finger Lakes for Riesling.',
+    ],
+    phrasings:
+      'is wine from unusual countries any good|do they make wine in Canada|is Greek wine good|is Georgian wine good|which wine countries are underrated',
+    keywords: 'Greece Hungary Georgia Lebanon Canada England Austria underrated',
   },
   {
     id: 'scores',

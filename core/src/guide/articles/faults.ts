@@ -33,7 +33,7 @@ export const FAULTS_ROWS: ArticleRow[] = [
       'An old red naturally turns brick-colored, and tawny Port and many Sherries are nutty on purpose.',
     ],
     phrasings:
-      'why has my wine turned brown|what does oxidized mean|white wine looks dark yellow or orange|tastes like Sherry or bruised apples|tastes flat, stale and dull|the color changed|it tastes tired and lifeless|it tastes like cider|my white is the color of apple juice|the red looks like rust or tea|it tastes like an apple that was cut and left out|it has gone a deep golden shade and tastes of nuts|the fruit has gone and it looks muddy brown|my rosé has turned orange|my red has gone brownish and tastes like raisins|my white is the color of whiskey',
+      'why has my wine turned brown|what does oxidized mean|white wine looks dark yellow or orange|tastes like Sherry or bruised apples|tastes flat, stale and dull|the color changed|it tastes tired and lifeless|it tastes like cider|my white is the color of apple juice|the red looks like rust or tea|it tastes like an apple that was cut and left out|it has gone a deep golden shade and tastes of nuts|the fruit has gone and it looks muddy brown|my rosé has turned orange|my red has gone brownish and tastes like raisins|my white is the color of whiskey|it has turned kind of orange now|my rosé has gone orange',
     keywords:
       'oxidized oxidised oxidation brown brownish amber rusty brick gold darker turned gone color nutty apple golden yellow copper raisins prunes',
   },
@@ -116,7 +116,7 @@ export const FAULTS_ROWS: ArticleRow[] = [
       'In an ordinary red, fizz with a sour or yeasty taste means that it began to ferment again in the bottle. It won’t harm you. Swirl it, and if it still tastes wrong, return it.',
     ],
     phrasings:
-      'why is my red wine fizzy|still wine has bubbles but isn’t supposed to|tingly, prickly or carbonated on my tongue|slightly spritzy when it shouldn’t be sparkling|refermented|my red tingles like soda|it prickles on my tongue but it isn’t Champagne|there are tiny bubbles in an ordinary white|a regular bottle hissed and popped when I opened it|it feels like popping candy|it’s fizzy but it’s not supposed to be, is that safe|there is foam on my red after pouring',
+      'why is my red wine fizzy|still wine has bubbles but isn’t supposed to|tingly, prickly or carbonated on my tongue|slightly spritzy when it shouldn’t be sparkling|refermented|my red tingles like soda|it prickles on my tongue but it isn’t Champagne|there are tiny bubbles in an ordinary white|a regular bottle hissed and popped when I opened it|it feels like popping candy|it’s fizzy but it’s not supposed to be, is that safe|there is foam on my red after pouring|my glass has little bubbles on the side but it’s not sparkling',
     keywords: 'bubbles unexpected slightly normal regular still red prickle hiss foamy',
   },
   {
@@ -129,6 +129,17 @@ export const FAULTS_ROWS: ArticleRow[] = [
     phrasings:
       'there is mold on top of the cork|fuzzy or black stuff under the foil|the cork is wet and soaked through|cork looks dirty or stained|I peeled off the foil and found green fuzz|something furry is growing on top of the cork|there’s white or black crud under the wrapper|the wine has crept all the way up the cork|is it safe to drink wine with a moldy cork',
     keywords: 'mold cork foil capsule green soaked fuzz growing',
+  },
+  {
+    id: 'raised-cork',
+    title: 'A raised or leaking cork',
+    paragraphs: [
+      'A cork that has pushed up, or a sticky trail under the foil, usually means that the bottle got hot or froze. Air may have got in, so open it soon.',
+      'It’s safe to taste. If it seems fresh, enjoy it; if it’s flat, stewed or sour, return it or pour it away.',
+    ],
+    phrasings:
+      'the cork is pushed up|the cork is sticking out of the bottle|my bottle is leaking|wine is seeping through the cork|the top of the bottle is sticky|the cork is bulging',
+    keywords: 'leak seep bulge raised protruding',
   },
   {
     id: 'returning-wine',

@@ -99,7 +99,7 @@ export const FOOD_ROWS: ArticleRow[] = [
       'Candy makes dry wine taste sour, so have Moscato with it. Olives, nuts, cheese and cured meats go with most dry wines.',
     ],
     phrasings:
-      'what wine goes with chips or popcorn|what goes with Doritos or Cheetos|wine with junk food or fast food|what goes with candy or gummy bears|what snacks go with wine|easy nibbles for a wine night|what should I put out to nibble on',
+      'what wine goes with chips or popcorn|what goes with Doritos or Cheetos|wine with junk food or fast food|what goes with candy or gummy bears|what snacks go with wine|easy nibbles for a wine night|what should I put out to nibble on|what nibbles should I do|what snacks should I put out',
     keywords: 'snacks junk Doritos Cheetos Takis Pringles Skittles candy gummy crackers nibbles',
   },
   {
@@ -133,8 +133,19 @@ export const FOOD_ROWS: ArticleRow[] = [
       'Alcohol acts faster on an empty stomach, so a snack is still a good idea.',
     ],
     phrasings:
-      'can I drink wine without food|good wine for sipping by itself|wine to drink alone on the couch with a movie|do I have to eat with wine|I just want a glass in front of the TV|something to sip in the bath or with a book|we’re only having drinks, no dinner|a glass to unwind after work|a red that doesn’t need food',
+      'can I drink wine without food|good wine for sipping by itself|wine to drink alone on the couch with a movie|do I have to eat with wine|I just want a glass in front of the TV|something to sip in the bath or with a book|we’re only having drinks, no dinner|a glass to unwind after work|a red that doesn’t need food|I’m not eating, just watching TV',
     keywords: 'without food alone itself own sipping unwind relax netflix bath',
+  },
+  {
+    id: 'before-and-after-dinner',
+    title: 'Wine before and after dinner',
+    paragraphs: [
+      'Before a meal, as an aperitif, pour something light, dry and cold: Prosecco, Cava, Champagne, a crisp white or fino Sherry. It wakes the appetite and suits salty snacks.',
+      'Afterward, go sweet and small: about 3 ounces of tawny Port, Sauternes or Moscato d’Asti.',
+    ],
+    phrasings:
+      'what is an aperitif|what do I serve before dinner|what to drink after dinner|what is a digestif|a welcome drink for guests|what is a good nightcap',
+    keywords: 'aperitif aperitivo digestif nightcap',
   },
   {
     id: 'cooking-white',
@@ -177,7 +188,7 @@ export const FOOD_ROWS: ArticleRow[] = [
       'Wine that has been open in the fridge for a week or two is fine in the pan, unless it smells musty or of vinegar.',
     ],
     phrasings:
-      'is cooking wine the same as regular wine|can I cook with old or leftover wine|does the quality matter for cooking|can you drink cooking wine|should I cook with cheap or expensive wine|can I use any wine for cooking|which wine is best for cooking|is an opened bottle OK for a sauce|is the stuff next to the vinegar in the supermarket OK|do I need a good bottle if it’s just going in the pan|can last week’s open bottle go in a sauce|is it true that you should only cook with what you’d drink|can I cook with a bottle that has been open for two weeks|can you get drunk on cooking wine|is cooking Sherry drinkable|can I cook with wine that has gone a bit off|can I drink the rest of the bottle that I cooked with',
+      'is cooking wine the same as regular wine|can I cook with old or leftover wine|does the quality matter for cooking|can you drink cooking wine|should I cook with cheap or expensive wine|can I use any wine for cooking|which wine is best for cooking|is an opened bottle OK for a sauce|is the stuff next to the vinegar in the supermarket OK|do I need a good bottle if it’s just going in the pan|can last week’s open bottle go in a sauce|is it true that you should only cook with what you’d drink|can I cook with a bottle that has been open for two weeks|can you get drunk on cooking wine|is cooking Sherry drinkable|can I cook with wine that has gone a bit off|can I drink the rest of the bottle that I cooked with|can I use the same wine in the sauce|can I cook with the wine that I’m drinking|can it be the same bottle',
     keywords: 'cook leftover old quality cheap',
   },
   {

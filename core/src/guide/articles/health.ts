@@ -42,7 +42,7 @@ export const HEALTH_ROWS: ArticleRow[] = [
       'Trouble breathing, or swelling of the lips or throat, is an emergency: call your emergency number.',
     ],
     phrasings:
-      'can I be allergic to wine|why does my face turn red or flush|stuffy nose, rash or hives after drinking|histamine or alcohol intolerance|wine gives me heartburn or acid reflux|wine upsets my stomach and makes me nauseous|cheeks get hot and itchy|I feel sick or unwell after one glass|I go red when I drink|my nose gets blocked|I look like a tomato after one glass|my chest and neck come up in blotches|I can’t stop sneezing when I drink it|it gives me a stomach ache|my ears and cheeks burn|I get all stuffed up|I get indigestion afterward|wine makes me feel sick|why does my heart race after wine|it makes me hot and sweaty|why do I turn red|is it normal to feel dizzy after one glass|which wines are low in histamine',
+      'can I be allergic to wine|why does my face turn red or flush|stuffy nose, rash or hives after drinking|histamine or alcohol intolerance|wine gives me heartburn or acid reflux|wine upsets my stomach and makes me nauseous|cheeks get hot and itchy|I feel sick or unwell after one glass|I go red when I drink|my nose gets blocked|I look like a tomato after one glass|my chest and neck come up in blotches|I can’t stop sneezing when I drink it|it gives me a stomach ache|my ears and cheeks burn|I get all stuffed up|I get indigestion afterward|wine makes me feel sick|why does my heart race after wine|it makes me hot and sweaty|why do I turn red|is it normal to feel dizzy after one glass|which wines are low in histamine|I keep getting heartburn from white wine|wine gives me acid reflux',
     keywords:
       'allergic flush face cheeks neck skin nose stuffy runny histamine heartburn reflux stomach bloated diarrhea reaction indigestion cramps tummy sinuses swelling blotches gassy nausea blush rosy eczema watery sniffles ears palpitations sweaty bloat',
   },
@@ -99,7 +99,7 @@ export const HEALTH_ROWS: ArticleRow[] = [
       'For the least, choose dry wines, or sparkling wine marked brut nature or extra brut. If you have diabetes, ask your doctor first, because alcohol itself affects blood sugar.',
     ],
     phrasings:
-      'how much sugar is in wine|which wine has the least sugar|low carb or keto wine|can diabetics drink wine|what is residual sugar|sugar-free wine|I’m cutting carbs, what can I still drink|will it spike my blood glucose|how many teaspoons of sugar are in a glass|I’m prediabetic|does wine have a lot of sugar',
+      'how much sugar is in wine|which wine has the least sugar|low carb or keto wine|can diabetics drink wine|what is residual sugar|sugar-free wine|I’m cutting carbs, what can I still drink|will it spike my blood glucose|how many teaspoons of sugar are in a glass|I’m prediabetic|does wine have a lot of sugar|is there sugar in dry wine',
     keywords: 'sugar carbs carbohydrate keto diabetes diabetic grams glucose insulin',
   },
   {
@@ -211,7 +211,7 @@ export const HEALTH_ROWS: ArticleRow[] = [
       'Bottles marked non-alcoholic or dealcoholized can have up to 0.5%. If you must avoid alcohol entirely, look for 0.0% and ask your doctor.',
     ],
     phrasings:
-      'is non-alcoholic wine any good|how is dealcoholized wine made|is alcohol-free wine just grape juice|zero proof or no alcohol wine|mocktail alternative|does 0% wine taste like the real thing|wine without alcohol|I’ve quit but miss the taste|what do I pour for the designated driver|are the imitation ones worth buying|is there really nothing in the zero ones|something that feels like wine with no booze|I’m doing Dry January, is there anything that feels like wine',
+      'is non-alcoholic wine any good|how is dealcoholized wine made|is alcohol-free wine just grape juice|zero proof or no alcohol wine|mocktail alternative|does 0% wine taste like the real thing|wine without alcohol|I’ve quit but miss the taste|what do I pour for the designated driver|are the imitation ones worth buying|is there really nothing in the zero ones|something that feels like wine with no booze|I’m doing Dry January, is there anything that feels like wine|does it taste like the real thing|I’m doing dry January',
     keywords: 'non nonalcoholic free zero dealcoholized imitation sober teetotal virgin removed NA',
   },
   {
@@ -268,7 +268,7 @@ export const HEALTH_ROWS: ArticleRow[] = [
       'The purple usually fades by the next day. The acid in any wine can wear enamel over time, so ask a dentist about that and about lasting stains.',
     ],
     phrasings:
-      'how do I stop red wine staining my teeth|why do my lips and tongue turn purple|is wine bad for tooth enamel|should I brush after drinking|my mouth looks like a vampire’s in photos|my smile goes gray at parties|how do I avoid the dark ring on my lips|I just had my teeth whitened|my tongue turns black|how do I avoid wine mouth in pictures|why is my tongue black',
+      'how do I stop red wine staining my teeth|why do my lips and tongue turn purple|is wine bad for tooth enamel|should I brush after drinking|my mouth looks like a vampire’s in photos|my smile goes gray at parties|how do I avoid the dark ring on my lips|I just had my teeth whitened|my tongue turns black|how do I avoid wine mouth in pictures|why is my tongue black|why does my tongue go black after red wine',
     keywords:
       'teeth tooth lips smile dentist enamel purple gray grey whitened veneers stained blue',
   },

@@ -53,7 +53,7 @@ export const KINDS_ROWS: ArticleRow[] = [
       'Most rosé is dry, above all from Provence. White Zinfandel and pink Moscato are sweet. The shade doesn’t tell you which. Drink it young and cold.',
     ],
     phrasings:
-      'how is rosé made|is rosé red and white mixed together|why is it pink|is rosé sweet or dry|what is blush wine|is darker rosé sweeter|is White Zinfandel a rosé|is the pink stuff just two wines poured together|are there pink grapes|does paler pink mean better|is pink wine always sweet|how does rosé get its color|what is that pink wine that everyone drinks in summer',
+      'how is rosé made|is rosé red and white mixed together|why is it pink|is rosé sweet or dry|what is blush wine|is darker rosé sweeter|is White Zinfandel a rosé|is the pink stuff just two wines poured together|are there pink grapes|does paler pink mean better|is pink wine always sweet|how does rosé get its color|what is that pink wine that everyone drinks in summer|why is it called rosé',
     keywords: 'rose pink blush',
   },
   {
@@ -141,7 +141,7 @@ export const KINDS_ROWS: ArticleRow[] = [
       'Each vine gives very little, hence the small bottles and high prices. Serve 2 or 3 ounces, chilled, with fruit desserts or blue cheese.',
     ],
     phrasings:
-      'what is dessert wine|what is ice wine|what does late harvest mean|what is noble rot or botrytis|why do sweet wines come in small bottles|how do I serve dessert wine|the skinny little bottles that cost so much|the golden one that tastes like honey|is it really made from frozen or moldy grapes|the thick, syrupy wine at the end of a meal|when do you drink Sauternes or other sweet wine|is sweet wine the same as dessert wine',
+      'what is dessert wine|what is ice wine|what does late harvest mean|what is noble rot or botrytis|why do sweet wines come in small bottles|how do I serve dessert wine|the skinny little bottles that cost so much|the golden one that tastes like honey|is it really made from frozen or moldy grapes|the thick, syrupy wine at the end of a meal|when do you drink Sauternes or other sweet wine|is sweet wine the same as dessert wine|are dessert wines all expensive|do you drink it with dessert or instead of it',
     keywords: 'dessert icewine sauternes botrytis noble harvest pudding honey syrup tokaji sticky',
   },
   {

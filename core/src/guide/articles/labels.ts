@@ -42,7 +42,7 @@ export const LABELS_ROWS: ArticleRow[] = [
       'No year, or NV for non-vintage, means a blend of several years. That is normal for sparkling wine, Port and Sherry.',
     ],
     phrasings:
-      'what does vintage mean|does the year on the bottle matter|is the date when it was bottled or harvested|what is a good year|what does NV or non-vintage mean|why is there no year on my Champagne|should I buy an older or a newer year|what is the number on the label|it says 2021 on the front, is that when it expires|what does the date on a wine tell you|the shop has the same bottle in 2019 and 2022, does it matter|this bottle has no date at all|why do people say that it was a good year|is the 2020 different from the 2021|what does the year tell me',
+      'what does vintage mean|does the year on the bottle matter|is the date when it was bottled or harvested|what is a good year|what does NV or non-vintage mean|why is there no year on my Champagne|should I buy an older or a newer year|what is the number on the label|it says 2021 on the front, is that when it expires|what does the date on a wine tell you|the shop has the same bottle in 2019 and 2022, does it matter|this bottle has no date at all|why do people say that it was a good year|is the 2020 different from the 2021|what does the year tell me|do different years taste different',
     keywords: 'vintage year date printed harvest nv front number',
   },
   {

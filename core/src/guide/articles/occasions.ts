@@ -9,7 +9,7 @@ export const OCCASIONS_ROWS: ArticleRow[] = [
       'Buy about half as much if there is beer or cocktails too. Always offer water and something alcohol-free.',
     ],
     phrasings:
-      'how much wine do I need for a party|how many bottles for 10, 12 or 20 people|how many bottles per person|how much should I buy for dinner with eight guests|quantity so that we don’t run out|I’m hosting and friends are coming over, how much is enough|how many bottles should I buy|how much do guests drink|how much should I order for an event or barbecue|is one bottle enough for us|thirty people are coming and I don’t want to run dry|how many cases for a backyard party|I’m having six friends to dinner, is three bottles enough|how much per head should I plan|I don’t want to overbuy for my birthday|how much do I get for 15 of us|I’m having 12 over for dinner, how many bottles|how do I make sure that we don’t run out|how many bottles do I need',
+      'how much wine do I need for a party|how many bottles for 10, 12 or 20 people|how many bottles per person|how much should I buy for dinner with eight guests|quantity so that we don’t run out|I’m hosting and friends are coming over, how much is enough|how many bottles should I buy|how much do guests drink|how much should I order for an event or barbecue|is one bottle enough for us|thirty people are coming and I don’t want to run dry|how many cases for a backyard party|I’m having six friends to dinner, is three bottles enough|how much per head should I plan|I don’t want to overbuy for my birthday|how much do I get for 15 of us|I’m having 12 over for dinner, how many bottles|how do I make sure that we don’t run out|how many bottles do I need|how many should I get',
     keywords:
       'many much bottles people party enough quantity amount estimate calculate plan head hosting coming number',
   },
@@ -32,7 +32,7 @@ export const OCCASIONS_ROWS: ArticleRow[] = [
       'Check before serving alcohol-free wine or a dish made with wine. Both can hold a little alcohol, and some people in recovery avoid the taste as well.',
     ],
     phrasings:
-      'what do I serve friends who don’t drink|my guest is sober, what can I offer|what do I bring to a host who doesn’t drink|is it rude to drink in front of someone who quit|what can I offer a friend who has given up alcohol',
+      'what do I serve friends who don’t drink|my guest is sober, what can I offer|what do I bring to a host who doesn’t drink|is it rude to drink in front of someone who quit|what can I offer a friend who has given up alcohol|what can I give instead',
     keywords: 'sober teetotal nondrinker abstain',
   },
   {
@@ -66,9 +66,20 @@ export const OCCASIONS_ROWS: ArticleRow[] = [
       'It’s a gift, so the host may save it for another day, and it stays when you leave. If you aren’t sure that they drink, bring flowers or chocolate.',
     ],
     phrasings:
-      'what wine should I bring to a dinner party|bottle for a host or hostess|invited to a friend’s house and don’t know what they’re cooking|do I have to open the wine that a guest brought|meeting my partner’s parents or in-laws|can I take my bottle back home|housewarming or potluck|what should I take to a friend’s dinner|going to someone’s house|asked over for supper, which bottle do I show up with|I’m a guest, what do I bring|I don’t want to turn up empty-handed|they never opened the bottle that I brought|my neighbors are having us over|first dinner at my girlfriend’s parents’ place|how much should I spend on a bottle to take along|a guest handed me a bottle, do I serve it tonight|should I be offended that they didn’t open my wine|I’m invited to dinner and don’t know what is being served|should I chill a bottle that I’m bringing|is it rude to bring cheap wine to a party|how much do I spend on a hostess gift',
+      'what wine should I bring to a dinner party|bottle for a host or hostess|invited to a friend’s house and don’t know what they’re cooking|do I have to open the wine that a guest brought|meeting my partner’s parents or in-laws|can I take my bottle back home|housewarming or potluck|what should I take to a friend’s dinner|going to someone’s house|asked over for supper, which bottle do I show up with|I’m a guest, what do I bring|I don’t want to turn up empty-handed|they never opened the bottle that I brought|my neighbors are having us over|first dinner at my girlfriend’s parents’ place|how much should I spend on a bottle to take along|a guest handed me a bottle, do I serve it tonight|should I be offended that they didn’t open my wine|I’m invited to dinner and don’t know what is being served|should I chill a bottle that I’m bringing|is it rude to bring cheap wine to a party|how much do I spend on a hostess gift|is 25 enough or does that look stingy',
     keywords:
       'bring take host hostess invited house parents laws neighbor housewarming potluck empty handed someones',
+  },
+  {
+    id: 'guests-bottle',
+    title: 'Opening a bottle that a guest brought',
+    paragraphs: [
+      'A bottle that a guest brings is a gift, so the host may open it or save it, and neither is rude. If you’re the host, thank them and ask whether they’d like it opened.',
+      'If you’re the guest and hope to taste it, say so when you accept the invitation, and bring it ready to pour. Leave it behind when you go, opened or not.',
+    ],
+    phrasings:
+      'do I have to open the wine that a guest brought|should I expect them to open it|is it rude if they don’t open the bottle I brought|can I take my bottle home if it wasn’t opened|is it rude not to serve their wine|should I chill the bottle before I bring it|can I ask the host to open my wine',
+    keywords: 'guest brought expect host rude',
   },
   {
     id: 'disliked-as-guest',
@@ -89,8 +100,30 @@ export const OCCASIONS_ROWS: ArticleRow[] = [
       'For someone who knows a lot, ask a shop for something unusual from a small maker. Check first that they drink. A gift bag or a ribbon is all the wrapping that it needs.',
     ],
     phrasings:
-      'what wine makes a good gift|present for my boss, coworker or client|how much should I spend on a gift bottle|I don’t know what they like|what to buy for a wine lover or snob|birthday, retirement or thank-you bottle|something that looks impressive|which bottle should I give someone|buying wine for somebody else|what should I get my manager|a safe bottle for Secret Santa, Christmas or Mother’s Day|my father-in-law knows a lot and I need to get him a bottle|a colleague is leaving and I want to get her something|I want to thank my neighbor with a bottle|what can I wrap up that won’t look cheap|a bottle for my sister’s 40th|my boss is retiring and likes wine|is it tacky to regift a bottle|a bottle for new parents who just had a baby',
+      'what wine makes a good gift|present for my boss, coworker or client|how much should I spend on a gift bottle|I don’t know what they like|what to buy for a wine lover or snob|birthday, retirement or thank-you bottle|something that looks impressive|which bottle should I give someone|buying wine for somebody else|what should I get my manager|a safe bottle for Secret Santa, Christmas or Mother’s Day|my father-in-law knows a lot and I need to get him a bottle|a colleague is leaving and I want to get her something|I want to thank my neighbor with a bottle|what can I wrap up that won’t look cheap|a bottle for my sister’s 40th|my boss is retiring and likes wine|is it tacky to regift a bottle|a bottle for new parents who just had a baby|is it better to give red or white',
     keywords: 'gift give boss colleague teacher birthday thank connoisseur enthusiast buff regift',
+  },
+  {
+    id: 'gifts-for-enthusiasts',
+    title: 'A gift for a wine lover',
+    paragraphs: [
+      'Enthusiasts enjoy a discovery more than a famous name, so you needn’t spend a lot. Tell a wine shop your budget, and ask for something unusual from a small maker. Champagne is also hard to get wrong.',
+      'If you’d rather not choose a bottle, give two good glasses, a waiter’s corkscrew, a sparkling wine stopper, a wine atlas or a voucher for a tasting.',
+    ],
+    phrasings:
+      'they are really into wine and I’m scared of getting it wrong|what do I get a wine snob|he knows a lot about wine|she is a wine expert|what wine accessories make a good gift|gift for a wine lover that isn’t wine|how do I impress someone who knows about wine|present for a collector',
+    keywords: 'enthusiast snob expert lover accessories collector',
+  },
+  {
+    id: 'presenting-a-gift',
+    title: 'Wrapping and handing over a bottle',
+    paragraphs: [
+      'Peel off the price sticker, and add a gift bag or a ribbon if you like. A line on why you chose it means more than the wrapping. The bottle needn’t be cold, unless it’s meant to be opened right away.',
+      'Until then, any cool cupboard or drawer will do. Passing on an unopened bottle that you were given is fine, outside the giver’s circle.',
+    ],
+    phrasings:
+      'is it tacky to leave the price sticker on|should I wrap it|do I need a gift bag|is it ok to regift wine|what do I write on the card|should a gift bottle be chilled|can it sit in my desk drawer until I give it',
+    keywords: 'wrap wrapping regift card ribbon tag',
   },
   {
     id: 'sympathy',

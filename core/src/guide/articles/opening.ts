@@ -57,9 +57,20 @@ export const OPENING_ROWS: ArticleRow[] = [
       'To open a stiff one, grip the sleeve below the cap and turn the bottle. Screw-capped wine can be stored upright.',
     ],
     phrasings:
-      'is screw top wine bad or lower quality|are corks better than screw caps|does a twist-off mean it’s cheap|plastic or synthetic cork|can screwcap wine age|is it tacky to bring a twist top|the bottle has no cork|is wine with a metal cap any good|does wine with a cork taste better|it just twists open like a soda, is that a bad sign|will people judge me for a bottle without a cork|do good wines ever come with a lid that unscrews|the cork is made of rubber|why do some have corks and others caps|the cap just spins and won’t come off|real wine always has a cork, right|which wines don’t need a corkscrew|is it trashy to bring a screw top to a dinner party|does a twisty lid mean that I cheaped out|does this bottle need a corkscrew|is a screw-top bottle OK as a gift',
+      'is screw top wine bad or lower quality|are corks better than screw caps|does a twist-off mean it’s cheap|plastic or synthetic cork|can screwcap wine age|is it tacky to bring a twist top|the bottle has no cork|is wine with a metal cap any good|does wine with a cork taste better|it just twists open like a soda, is that a bad sign|will people judge me for a bottle without a cork|do good wines ever come with a lid that unscrews|the cork is made of rubber|why do some have corks and others caps|the cap just spins and won’t come off|real wine always has a cork, right|which wines don’t need a corkscrew|is it trashy to bring a screw top to a dinner party|does a twisty lid mean that I cheaped out|does this bottle need a corkscrew|is a screw-top bottle OK as a gift|how do I open a screw top that’s stuck',
     keywords:
       'screw screwcap screwtop twist cap top lid metal plastic synthetic closure inferior worse unscrew',
+  },
+  {
+    id: 'synthetic-corks',
+    title: 'Plastic and composite corks',
+    paragraphs: [
+      'A plastic cork, or one pressed from cork crumbs, says little about the wine. Makers use them because they cost less and rarely cause a musty taste. They come out with an ordinary corkscrew.',
+      'A plastic one can be hard to push back in, so keep a stopper handy. These bottles can be stored upright.',
+    ],
+    phrasings:
+      'is a plastic cork bad|why is the cork rubber|does a fake cork mean cheap wine|synthetic cork vs real cork',
+    keywords: 'synthetic plastic composite',
   },
   {
     id: 'wax-seal',
@@ -91,7 +102,7 @@ export const OPENING_ROWS: ArticleRow[] = [
       'Better still, pour what’s left into a small jar and fill it to the top. Vacuum pumps help a little; gas sprays help more.',
     ],
     phrasings:
-      'how do I reseal or recork wine|the cork won’t go back in|I lost or threw away the cork|do vacuum pumps and wine stoppers work|how to close the bottle again|best way to preserve or save leftover wine|is a Coravin or wine saver worth it|how do I keep a half-drunk bottle fresh|how do I store wine after opening it|make an open bottle last longer|the cork has swollen and I can’t squeeze it in again|I binned the cork, what can I cover it with|can I use foil or cling film on the top|I only want one glass, what do I do with the rest|do those things that suck the air out work|I live alone and never finish a bottle|do I put the cork back in|what is the best way to save the rest for tomorrow|how do I keep wine fresh after opening|I tossed the cork and have half left|how do I save half a bottle',
+      'how do I reseal or recork wine|the cork won’t go back in|I lost or threw away the cork|do vacuum pumps and wine stoppers work|how to close the bottle again|best way to preserve or save leftover wine|is a Coravin or wine saver worth it|how do I keep a half-drunk bottle fresh|how do I store wine after opening it|make an open bottle last longer|the cork has swollen and I can’t squeeze it in again|I binned the cork, what can I cover it with|can I use foil or cling film on the top|I only want one glass, what do I do with the rest|do those things that suck the air out work|I live alone and never finish a bottle|do I put the cork back in|what is the best way to save the rest for tomorrow|how do I keep wine fresh after opening|I tossed the cork and have half left|how do I save half a bottle|how do I stop it going off next time',
     keywords:
       'reseal recork close cover plug stopper vacuum pump preserve fit back swollen expanded gadget wrap cling saran trash tossed',
   },
@@ -111,10 +122,10 @@ export const OPENING_ROWS: ArticleRow[] = [
     title: 'Red wine stains',
     paragraphs: [
       'Blot, don’t rub. Rinse clothes from the back with cold water, work in liquid detergent or an oxygen stain remover, then wash as the care label allows. Keep it out of the dryer until the mark is gone, because heat sets it.',
-      'On carpet or a sofa, blot with water and a drop of dish soap, testing a hidden spot first. White wine is no cure.',
+      'On carpet or a sofa, blot with water and a drop of dish soap, testing a hidden spot first. Neither white wine nor salt is a cure.',
     ],
     phrasings:
-      'how do I get a red wine stain out|I spilled wine on my shirt, dress or jeans|wine on the carpet, rug, couch or tablecloth|does salt or club soda remove stains|how to clean up a spill|red wine all over my clothes|I knocked a glass over on the white sofa|someone tipped Merlot down my top|there’s a purple mark on the mattress|it has dried into the fabric, is it ruined|will it come out in the wash|a guest sloshed red on our cream carpet|I got some on my trousers|red wine all down my dress|does pouring white wine on a red spill work|how do I get wine out of the carpet|how do I clean red wine off a wooden table',
+      'how do I get a red wine stain out|I spilled wine on my shirt, dress or jeans|wine on the carpet, rug, couch or tablecloth|does salt or club soda remove stains|how to clean up a spill|red wine all over my clothes|I knocked a glass over on the white sofa|someone tipped Merlot down my top|there’s a purple mark on the mattress|it has dried into the fabric, is it ruined|will it come out in the wash|a guest sloshed red on our cream carpet|I got some on my trousers|red wine all down my dress|does pouring white wine on a red spill work|how do I get wine out of the carpet|how do I clean red wine off a wooden table|does salt work|does white wine get it out',
     keywords:
       'stain spill laundry fabric cotton linen upholstery sweater pants tablecloth sheets dropped remove mark blotch splatter trousers jacket suit dress cushion mattress bleach countertop marble floor tile beige',
   },

@@ -41,10 +41,10 @@ export const RESTAURANTS_ROWS: ArticleRow[] = [
     title: 'Who pours at the table',
     paragraphs: [
       'The server usually tops up your glasses, and it’s fine to pour for yourselves. Fill the others’ glasses before your own. You can ask for an ice bucket for any wine, or take a white out of one.',
-      'To refuse a refill, just say “no more for me, thanks”. You never have to empty your glass.',
+      'To refuse a refill, just say “no more for me, thanks”. You never have to empty your glass. For a second bottle, ask for the same again or for the list.',
     ],
     phrasings:
-      'can I pour my own wine at a restaurant|do I wait for the waiter to refill my glass|the server keeps topping us up|who pours the wine|how do I signal that I don’t want more|is it rude to refill my own glass|is it rude to leave wine in my glass|why is the bottle in a bucket|is it OK to top myself up',
+      'can I pour my own wine at a restaurant|do I wait for the waiter to refill my glass|the server keeps topping us up|who pours the wine|how do I signal that I don’t want more|is it rude to refill my own glass|is it rude to leave wine in my glass|why is the bottle in a bucket|is it OK to top myself up|am I meant to pour for everyone or do they|what if the wine at a restaurant is warm|what if we want a second bottle',
     keywords: 'refill topping myself yourself',
   },
   {
@@ -55,7 +55,7 @@ export const RESTAURANTS_ROWS: ArticleRow[] = [
       'If nothing is wrong and you just don’t like it, you normally pay. Speak up anyway if they recommended it, since many will swap it.',
     ],
     phrasings:
-      'can I send wine back at a restaurant|what if I don’t like the wine I ordered|is it rude to refuse or reject a bottle|do I have to pay if it’s bad|how do I tell the waiter that the wine is off|complain about the wine|my wine at the restaurant tastes bad|can I ask for a different one|can I return a bottle at a restaurant because I hate it|I ordered a glass and don’t like it|the glass they brought tastes like it has been open for days|I said that it was fine but now I think it’s off|I don’t want to make a scene but it tastes wrong|the waiter recommended it and I hate it|am I stuck paying for a bottle that we can’t drink|can I make them take it away if it’s nasty|I hate the glass that I ordered, can I swap it|my glass is dirty or has lipstick on it',
+      'can I send wine back at a restaurant|what if I don’t like the wine I ordered|is it rude to refuse or reject a bottle|do I have to pay if it’s bad|how do I tell the waiter that the wine is off|complain about the wine|my wine at the restaurant tastes bad|can I ask for a different one|can I return a bottle at a restaurant because I hate it|I ordered a glass and don’t like it|the glass they brought tastes like it has been open for days|I said that it was fine but now I think it’s off|I don’t want to make a scene but it tastes wrong|the waiter recommended it and I hate it|am I stuck paying for a bottle that we can’t drink|can I make them take it away if it’s nasty|I hate the glass that I ordered, can I swap it|my glass is dirty or has lipstick on it|what do I say if I don’t like it',
     keywords:
       'send back refuse reject return complain replace another ordered restaurant waiter scene fuss',
   },
@@ -112,7 +112,7 @@ export const RESTAURANTS_ROWS: ArticleRow[] = [
       'In a wine bar, say what you like and ask for a taste. At an open bar, in a pub or on a plane, where the wine is basic, a cold white or sparkling wine is usually the best bet.',
     ],
     phrasings:
-      'what do I order at a wine bar|what is a safe wine to ask for at a bar|what should I get at an open bar|which wine should I have on a plane|how do I ask the bartender for a glass|what is a go-to order for happy hour|what do I order at a work event',
+      'what do I order at a wine bar|what is a safe wine to ask for at a bar|what should I get at an open bar|which wine should I have on a plane|how do I ask the bartender for a glass|what is a go-to order for happy hour|what do I order at a work event|they only have red or white, which is safer',
     keywords: 'bar bartender pub happy',
   },
   {
@@ -144,7 +144,7 @@ export const RESTAURANTS_ROWS: ArticleRow[] = [
       'Look to Portugal, Spain, southern Italy, Chile and South Africa, or a grape that you don’t know. The cheapest bottle is often fine, and there’s no good evidence that the second cheapest is a trap.',
     ],
     phrasings:
-      'why is wine so expensive in restaurants|what is the markup|is the second cheapest bottle a bad deal|is it OK to order the cheapest wine on the list|best value on a restaurant menu|avoid getting ripped off or overpaying when dining out|why does a $15 bottle cost $50 at a restaurant|is it rude to ask for the cheapest|the same bottle is a third of the price at the supermarket|will the waiter judge me for picking the least expensive one|where are the bargains on the menu|why do restaurants charge so much|everyone says to pick the one above the cheapest|this is $12 at the store and $48 here|why is restaurant wine such a ripoff',
+      'why is wine so expensive in restaurants|what is the markup|is the second cheapest bottle a bad deal|is it OK to order the cheapest wine on the list|best value on a restaurant menu|avoid getting ripped off or overpaying when dining out|why does a $15 bottle cost $50 at a restaurant|is it rude to ask for the cheapest|the same bottle is a third of the price at the supermarket|will the waiter judge me for picking the least expensive one|where are the bargains on the menu|why do restaurants charge so much|everyone says to pick the one above the cheapest|this is $12 at the store and $48 here|why is restaurant wine such a ripoff|how much should I expect to pay for a bottle in a restaurant',
     keywords: 'markup marked overpriced second cheapest restaurant list value ripoff triple charge',
   },
   {
@@ -174,10 +174,10 @@ export const RESTAURANTS_ROWS: ArticleRow[] = [
     title: 'Bringing your own bottle',
     paragraphs: [
       'Some restaurants let you bring wine for a corkage fee, often $15 to $50 a bottle. Call ahead, because policies and local laws differ.',
-      'Bring something that isn’t on their list, hand it over when you arrive, and tip as though you had bought a modest bottle.',
+      'Bring something that isn’t on their list, hand it over when you arrive, and tip as though you had bought a modest bottle. They open it and supply the glasses.',
     ],
     phrasings:
-      'what is a corkage fee|can I bring my own wine to a restaurant|BYOB etiquette|do they charge to open my bottle|BYO rules|can I take a special bottle with me to a restaurant|I have a nice bottle at home and want to drink it at our anniversary dinner out|they charged us $25 to open a bottle that we brought|is it OK to bring wine to a restaurant|can I walk in with a bottle from home|what is this cork charge on the bill|can I show up to the steakhouse with my own bottle',
+      'what is a corkage fee|can I bring my own wine to a restaurant|BYOB etiquette|do they charge to open my bottle|BYO rules|can I take a special bottle with me to a restaurant|I have a nice bottle at home and want to drink it at our anniversary dinner out|they charged us $25 to open a bottle that we brought|is it OK to bring wine to a restaurant|can I walk in with a bottle from home|what is this cork charge on the bill|can I show up to the steakhouse with my own bottle|do they provide glasses',
     keywords: 'corkage byo byob own bring fee',
   },
   {
@@ -210,7 +210,7 @@ export const RESTAURANTS_ROWS: ArticleRow[] = [
       'At a work dinner, stay in the lower middle of the list. If someone else is paying, let them set the price.',
     ],
     phrasings:
-      'everyone ordered different food, which wine|I have to pick wine for the whole table|ordering at a business or client dinner|one wine that goes with everything|most versatile food-friendly wine|my boss handed me the wine list|one is having fish, another steak and another pasta|I’ve been put in charge of the wine for a team dinner|what do I order for six people eating different things|how much should I spend when the company is paying|I’m taking customers out to dinner|I have to choose for seven coworkers|I’m going to a steakhouse with my boss, what do I order|what is the easiest wine to pair with anything',
+      'everyone ordered different food, which wine|I have to pick wine for the whole table|ordering at a business or client dinner|one wine that goes with everything|most versatile food-friendly wine|my boss handed me the wine list|one is having fish, another steak and another pasta|I’ve been put in charge of the wine for a team dinner|what do I order for six people eating different things|how much should I spend when the company is paying|I’m taking customers out to dinner|I have to choose for seven coworkers|I’m going to a steakhouse with my boss, what do I order|what is the easiest wine to pair with anything|ordering wine in front of clients',
     keywords:
       'table everyone everybody different dishes entrees mains group business client work colleagues versatile team company customers expense',
   },
@@ -230,10 +230,10 @@ export const RESTAURANTS_ROWS: ArticleRow[] = [
     title: 'Visiting a winery or a tasting',
     paragraphs: [
       'Book ahead, eat first, skip perfume and arrange a ride. You’ll get four to six small pours, lightest first, and beginners’ questions are welcome. Casual clothes are fine.',
-      'It’s normal to spit or to pour the rest into the bucket. You don’t have to buy anything, though a purchase often cancels the tasting fee.',
+      'It’s normal to spit or to pour the rest into the bucket. You don’t have to buy anything, though a purchase often cancels the tasting fee. In the United States that is commonly $15 to $50, and more in Napa.',
     ],
     phrasings:
-      'what should I expect at my first wine tasting|tasting room etiquette|do I have to spit or swallow|what to wear to a vineyard|do I have to buy a bottle at a winery|tips for a wine tour or trip to Napa|friends are taking me to a vineyard and I’ve never been|what is the bucket on the counter for|do I have to finish every sample|is it awkward to leave without buying anything|we’re going to wine country this weekend|how do I behave at a cellar door|I’m going to a vineyard, what do I need to know|is it rude not to buy anything after a tasting|how does a wine tasting work|I’m going to my first wine tasting, what do I do|what is a tasting fee|do you swallow at wine tastings|why do people spit out wine|I’m going to Napa next month and know nothing',
+      'what should I expect at my first wine tasting|tasting room etiquette|do I have to spit or swallow|what to wear to a vineyard|do I have to buy a bottle at a winery|tips for a wine tour or trip to Napa|friends are taking me to a vineyard and I’ve never been|what is the bucket on the counter for|do I have to finish every sample|is it awkward to leave without buying anything|we’re going to wine country this weekend|how do I behave at a cellar door|I’m going to a vineyard, what do I need to know|is it rude not to buy anything after a tasting|how does a wine tasting work|I’m going to my first wine tasting, what do I do|what is a tasting fee|do you swallow at wine tastings|why do people spit out wine|I’m going to Napa next month and know nothing|how much do tastings cost',
     keywords:
       'winery vineyard visit tour spit spittoon dump bucket wear event festival room sonoma bachelorette',
   },

@@ -20,7 +20,7 @@ export const SERVING_ROWS: ArticleRow[] = [
       'Light reds such as Beaujolais and Pinot Noir are lovely after 45 minutes, and Lambrusco is best cold. Go easy with Cabernet and other firm reds, because cold makes them taste harsher.',
     ],
     phrasings:
-      'should red wine be chilled|can I put red wine in the fridge|is red served at room temperature|is it OK to drink red wine cold|do you refrigerate Pinot Noir or Merlot|which reds are good chilled in summer|do reds belong in the fridge|is it wrong to keep red wine in the refrigerator|how do I serve red wine|I like my red cold and people tell me off|someone laughed at me for keeping Merlot in the fridge|my apartment is hot and the red tastes like soup|the restaurant brought a red in an ice bucket|does room temperature mean my warm living room|the bar served my red cold, was that a mistake|is it a sin to refrigerate red|I prefer my Malbec cold|are you not supposed to chill red',
+      'should red wine be chilled|can I put red wine in the fridge|is red served at room temperature|is it OK to drink red wine cold|do you refrigerate Pinot Noir or Merlot|which reds are good chilled in summer|do reds belong in the fridge|is it wrong to keep red wine in the refrigerator|how do I serve red wine|I like my red cold and people tell me off|someone laughed at me for keeping Merlot in the fridge|my apartment is hot and the red tastes like soup|the restaurant brought a red in an ice bucket|does room temperature mean my warm living room|the bar served my red cold, was that a mistake|is it a sin to refrigerate red|I prefer my Malbec cold|are you not supposed to chill red|what is a chillable red',
     keywords: 'red chill fridge room warm temperature',
   },
   {
@@ -31,7 +31,7 @@ export const SERVING_ROWS: ArticleRow[] = [
       'The freezer takes 30 to 40 minutes. Set a timer, because a forgotten bottle can push out its cork or crack. Keep sparkling wine out of the freezer, where it can burst.',
     ],
     phrasings:
-      'how do I chill wine quickly|fastest way to cool a warm bottle|guests arrive in ten minutes and the wine is warm|can I put wine in the freezer to get it cold|need it cold in a hurry, last minute|how to use an ice bucket|I forgot to chill it|the white is still warm|no time to chill it|people are almost here and the bottle has been on the counter|I just bought it off the shelf and want it cold now|does wrapping it in a wet paper towel work|how long can it go in the freezer|do I put Prosecco in the freezer or the fridge|I need it cold in 15 minutes|I forgot to put the white in and they’re on their way|people arrive in 20 minutes and the rosé is room temperature|how do I keep a bottle cold at the table',
+      'how do I chill wine quickly|fastest way to cool a warm bottle|guests arrive in ten minutes and the wine is warm|can I put wine in the freezer to get it cold|need it cold in a hurry, last minute|how to use an ice bucket|I forgot to chill it|the white is still warm|no time to chill it|people are almost here and the bottle has been on the counter|I just bought it off the shelf and want it cold now|does wrapping it in a wet paper towel work|how long can it go in the freezer|do I put Prosecco in the freezer or the fridge|I need it cold in 15 minutes|I forgot to put the white in and they’re on their way|people arrive in 20 minutes and the rosé is room temperature|how do I keep a bottle cold at the table|how long do I leave it in the freezer',
     keywords:
       'quick chill minutes min speed rush emergency bucket soon arriving lukewarm instantly',
   },
@@ -43,7 +43,7 @@ export const SERVING_ROWS: ArticleRow[] = [
       'Keep it away from the stove, the radiator and the microwave, which easily overshoot.',
     ],
     phrasings:
-      'my red is too cold, how do I warm it up|can I microwave wine|how do I bring it up to room temperature quickly|the red just came out of the fridge|the red is ice cold and dinner is ready',
+      'my red is too cold, how do I warm it up|can I microwave wine|how do I bring it up to room temperature quickly|the red just came out of the fridge|the red is ice cold and dinner is ready|how long does it take to warm up|how early should I take red out of the fridge|do I have to let it warm back up',
     keywords: 'microwave warm',
   },
   {
@@ -70,6 +70,17 @@ export const SERVING_ROWS: ArticleRow[] = [
       'breathe air aerate aerator oxygen sit rest early ahead advance wait beforehand hour spout funnel gurgle gizmo gimmick',
   },
   {
+    id: 'opening-ahead',
+    title: 'Opening bottles ahead of time',
+    paragraphs: [
+      'Most wine can be opened just before you pour it. To save work, you can open reds, whites and rosés a few hours ahead, or the night before: taste each, close it again and keep it in the fridge. Take reds out half an hour before serving.',
+      'Open sparkling wine, and any very old bottle, at the last moment.',
+    ],
+    phrasings:
+      'can I open them the night before|can I open the bottles in advance|how far ahead can I open wine for a party|should I open it before guests arrive|when should I open the bottle for dinner',
+    keywords: 'advance ahead beforehand',
+  },
+  {
     id: 'decanting',
     title: 'Decanting',
     paragraphs: [
@@ -77,7 +88,7 @@ export const SERVING_ROWS: ArticleRow[] = [
       'Stand an old red upright for a day, pour slowly just before serving, and stop when the sediment reaches the neck. Pour leftovers back into the bottle, and never store wine in lead crystal, because lead seeps into it.',
     ],
     phrasings:
-      'what is a decanter for|do I need to decant|how long should I decant|how do I decant an old bottle|which wines need decanting|why pour wine into a carafe, pitcher or glass jug|what does decanting do|is decanting necessary|does every wine benefit from decanting|why do people tip the whole bottle into a glass vase|I was given a big glass thing with a wide bottom and a long neck|the waiter poured it into another container first|should I decant a cheap red|can I use an ordinary water jug|is it OK to serve straight from the bottle|what is the fancy glass jug for|I got a giant glass genie bottle as a present|can I leave wine in a decanter overnight',
+      'what is a decanter for|do I need to decant|how long should I decant|how do I decant an old bottle|which wines need decanting|why pour wine into a carafe, pitcher or glass jug|what does decanting do|is decanting necessary|does every wine benefit from decanting|why do people tip the whole bottle into a glass vase|I was given a big glass thing with a wide bottom and a long neck|the waiter poured it into another container first|should I decant a cheap red|can I use an ordinary water jug|is it OK to serve straight from the bottle|what is the fancy glass jug for|I got a giant glass genie bottle as a present|can I leave wine in a decanter overnight|do white wines need decanting',
     keywords: 'decant decanter jug vase vessel container flask carafe pitcher transfer beaker',
   },
   {
@@ -155,7 +166,7 @@ export const SERVING_ROWS: ArticleRow[] = [
       'You can also pour two wines into one glass. Red and white turn pink, but rarely taste as good as a rosé.',
     ],
     phrasings:
-      'can I drink red and white on the same night|can I pour two different wines together|is it bad to switch from beer to wine|is beer before wine true|can I mix red and white to make rosé|can I have wine after vodka or cocktails|does mixing grape and grain make you sick|can I combine two leftover bottles|can I go from tequila to wine|will switching from white to red make me sick',
+      'can I drink red and white on the same night|can I pour two different wines together|is it bad to switch from beer to wine|is beer before wine true|can I mix red and white to make rosé|can I have wine after vodka or cocktails|does mixing grape and grain make you sick|can I combine two leftover bottles|can I go from tequila to wine|will switching from white to red make me sick|why do people say not to mix wine and beer',
     keywords: 'mix switch combine together',
   },
   {
@@ -200,7 +211,7 @@ export const SERVING_ROWS: ArticleRow[] = [
       'While it still tastes fresh, it also makes sangria, a spritzer or mulled wine. Once it smells of vinegar, pour it down the sink, not on your plants.',
     ],
     phrasings:
-      'what can I do with leftover wine|how do I use up old wine|what can I do with flat Champagne|I hate to waste half a bottle|can I pour old wine on my plants|any uses for wine that is past it|I have a third of a bottle going stale, any ideas',
+      'what can I do with leftover wine|how do I use up old wine|what can I do with flat Champagne|I hate to waste half a bottle|can I pour old wine on my plants|any uses for wine that is past it|I have a third of a bottle going stale, any ideas|can I make ice cubes out of it|can flat Prosecco be used for anything',
     keywords: 'leftover uses waste plants',
   },
   {

@@ -9,7 +9,7 @@ export const STORING_ROWS: ArticleRow[] = [
       'After that, wine turns dull and then sour. That is unpleasant rather than dangerous, so sniff it and try a sip.',
     ],
     phrasings:
-      'how long does wine last after opening|I opened a bottle last week, is it still good|how many days does an open bottle keep|should I refrigerate red wine once opened|can I drink leftover wine|didn’t finish the bottle|half a bottle has been in the fridge for two weeks|can old opened wine make me sick|how long does wine keep|do I have to finish the bottle the same day|when does opened wine go bad|how long is it good for once it’s open|opened it a few nights ago|we started it on Saturday and now it’s Thursday|there’s some left from the weekend, can I still have it|how soon do I need to use it up|I uncorked it ten days ago|do I have to finish the bottle tonight|I have one glass a night, will the bottle hold up all week|a half-empty bottle has been in the fridge door for ages|when should I throw out an open bottle|there’s an opened bottle in my fridge from two weeks ago|how many days do I have after I pop it|does wine go off if you don’t refrigerate it|how long does open wine last|can I put red in the fridge after I open it|I cracked a bottle a month ago|it has been open for a month|is it gross to drink day-old wine|how quickly does it go downhill once the cork is out|does white go bad faster than red|it was opened days ago and left on the counter with the cork in|why does my wine taste sour the next day|does red last longer than white|can I keep an open bottle at room temperature|is week-old wine safe',
+      'how long does wine last after opening|I opened a bottle last week, is it still good|how many days does an open bottle keep|should I refrigerate red wine once opened|can I drink leftover wine|didn’t finish the bottle|half a bottle has been in the fridge for two weeks|can old opened wine make me sick|how long does wine keep|do I have to finish the bottle the same day|when does opened wine go bad|how long is it good for once it’s open|opened it a few nights ago|we started it on Saturday and now it’s Thursday|there’s some left from the weekend, can I still have it|how soon do I need to use it up|I uncorked it ten days ago|do I have to finish the bottle tonight|I have one glass a night, will the bottle hold up all week|a half-empty bottle has been in the fridge door for ages|when should I throw out an open bottle|there’s an opened bottle in my fridge from two weeks ago|how many days do I have after I pop it|does wine go off if you don’t refrigerate it|how long does open wine last|can I put red in the fridge after I open it|I cracked a bottle a month ago|it has been open for a month|is it gross to drink day-old wine|how quickly does it go downhill once the cork is out|does white go bad faster than red|it was opened days ago and left on the counter with the cork in|why does my wine taste sour the next day|does red last longer than white|can I keep an open bottle at room temperature|is week-old wine safe|what if I don’t finish it|can I save the rest for tomorrow|do I have to finish the bottle in one night|I live alone and can’t finish a bottle',
     keywords:
       'opened open last days week ago since still monday tuesday wednesday thursday friday saturday sunday weekend fridge leftover long drinkable once started cracked popped',
   },
@@ -45,7 +45,7 @@ export const STORING_ROWS: ArticleRow[] = [
       'First try another glass, since traces of soap or grease kill the foam. A bottle marked frizzante is only meant to be gently fizzy.',
     ],
     phrasings:
-      'my Champagne didn’t pop|the Prosecco was flat when I opened it|why does my sparkling wine have no bubbles|can I make flat Champagne fizzy again|is flat Prosecco safe to drink|I opened Champagne and there were no bubbles',
+      'my Champagne didn’t pop|the Prosecco was flat when I opened it|why does my sparkling wine have no bubbles|can I make flat Champagne fizzy again|is flat Prosecco safe to drink|I opened Champagne and there were no bubbles|what do I do if it’s flat',
     keywords: 'flat sparkling revive',
   },
   {
@@ -56,7 +56,7 @@ export const STORING_ROWS: ArticleRow[] = [
       'Avoid sunny windows, the top of the fridge, a spot beside the stove, and a garage or attic that gets hot.',
     ],
     phrasings:
-      'how should I store wine|where do I keep unopened bottles in an apartment|best storage temperature|I don’t have a cellar|can I keep wine in the garage, basement, pantry or kitchen cupboard|does sunlight harm wine|where to put a wine rack|where is the best place to keep wine|is it OK to keep bottles at room temperature|next to the oven or on top of the fridge|is this a bad spot for my bottles|near the stove, cooker, dishwasher or heater|do I need a special place to keep bottles|I was given a case and have nowhere to put it|is under the bed or the stairs a sensible place|my rack is next to the radiator|my bottles sit on a sunny windowsill|I live in a tiny flat with no cool room|where do bottles go until I drink them|can they just live on the kitchen counter|my apartment gets really warm, where should bottles go|does unopened wine need to be refrigerated|what is cellar temperature|is it OK to keep red on top of the fridge|is it better to store wine cold or at room temperature|does light damage wine|is my kitchen too warm for storing wine|do I store white wine differently from red|is a basement good for wine|can I leave an unopened white on the counter',
+      'how should I store wine|where do I keep unopened bottles in an apartment|best storage temperature|I don’t have a cellar|can I keep wine in the garage, basement, pantry or kitchen cupboard|does sunlight harm wine|where to put a wine rack|where is the best place to keep wine|is it OK to keep bottles at room temperature|next to the oven or on top of the fridge|is this a bad spot for my bottles|near the stove, cooker, dishwasher or heater|do I need a special place to keep bottles|I was given a case and have nowhere to put it|is under the bed or the stairs a sensible place|my rack is next to the radiator|my bottles sit on a sunny windowsill|I live in a tiny flat with no cool room|where do bottles go until I drink them|can they just live on the kitchen counter|my apartment gets really warm, where should bottles go|does unopened wine need to be refrigerated|what is cellar temperature|is it OK to keep red on top of the fridge|is it better to store wine cold or at room temperature|does light damage wine|is my kitchen too warm for storing wine|do I store white wine differently from red|is a basement good for wine|can I leave an unopened white on the counter|how should I store wine without a wine fridge',
     keywords:
       'store home apartment house closet cabinet cupboard shelf rack stairs garage attic shed window sunlight light humidity spot place room windowsill radiator oven wardrobe studio bedroom laundry balcony bookshelf drawer',
   },
@@ -108,6 +108,17 @@ export const STORING_ROWS: ArticleRow[] = [
       'age aging ageing improve better years mature cellar cellaring potential peak wait young ready',
   },
   {
+    id: 'drinking-window',
+    title: 'The drinking window',
+    paragraphs: [
+      'A wine’s drinking window is the span of years in which it should taste best. Before it, the wine may seem harsh; after it, the fruit fades, though the wine stays safe.',
+      'It’s an estimate, and assumes cool storage. For most everyday bottles it starts on the day that you buy them. Corklight shows one for each bottle in your cellar.',
+    ],
+    phrasings:
+      'what is a drinking window|what does drink by mean|what does it mean that a wine is at its peak|what does past its best mean',
+    keywords: 'peak',
+  },
+  {
     id: 'old-bottle',
     title: 'An old bottle that you found',
     paragraphs: [
@@ -127,7 +138,7 @@ export const STORING_ROWS: ArticleRow[] = [
       'It is still safe. Let it cool, then taste it; a short spell often does no harm. In summer, carry wine in the cabin and make the shop your last stop.',
     ],
     phrasings:
-      'I left wine in a hot car, is it ruined|bottle sat in the trunk or sun all day|does heat spoil wine|what is cooked wine|cork is pushed out, bulging or leaking|wine delivered during a heatwave|tastes stewed|what happens if wine gets too hot|the bottle got warm|the groceries baked in the car all afternoon|the delivery sat on the doorstep in 95 degree weather|the cork is poking up and the neck is sticky|it was hot to the touch|I forgot it on the back seat in July|our air conditioning broke for a week|it rode around in my trunk all week|the cork was already pushed up when I bought it|how long can wine sit in a car',
+      'I left wine in a hot car, is it ruined|bottle sat in the trunk or sun all day|does heat spoil wine|what is cooked wine|cork is pushed out, bulging or leaking|wine delivered during a heatwave|tastes stewed|what happens if wine gets too hot|the bottle got warm|the groceries baked in the car all afternoon|the delivery sat on the doorstep in 95 degree weather|the cork is poking up and the neck is sticky|it was hot to the touch|I forgot it on the back seat in July|our air conditioning broke for a week|it rode around in my trunk all week|the cork was already pushed up when I bought it|how long can wine sit in a car|will it be ok in a hot tent|it sat in the sun all afternoon|the delivery sat on my hot porch|it was next to the radiator',
     keywords:
       'hot heat car trunk boot sun baked cooked radiator porch summer degree leak seep doorstep sweltering scorching july august truck mailbox heatwave texas arizona Phoenix Florida',
   },
@@ -151,7 +162,7 @@ export const STORING_ROWS: ArticleRow[] = [
       'A useful first collection is a dozen bottles that you’ll really drink: two sparkling, four whites, a rosé and five reds.',
     ],
     phrasings:
-      'do I need a wine fridge or cooler|what should I set my wine fridge to|how do I start a wine collection|which bottles should I always have on hand at home|begin collecting and stock a small cellar|is one of those little glass-door fridges worth buying|I have about twenty bottles now, do I need proper storage|I’d like to keep a small stash for any occasion|is a normal fridge different from a wine cooler|what should I stock at home|what temperature do I set a wine fridge to|which bottles should I keep around for guests',
+      'do I need a wine fridge or cooler|what should I set my wine fridge to|how do I start a wine collection|which bottles should I always have on hand at home|begin collecting and stock a small cellar|is one of those little glass-door fridges worth buying|I have about twenty bottles now, do I need proper storage|I’d like to keep a small stash for any occasion|is a normal fridge different from a wine cooler|what should I stock at home|what temperature do I set a wine fridge to|which bottles should I keep around for guests|what should I buy to fill the gaps in my cellar|what wines should I always keep at home|how do I start my own cellar',
     keywords: 'collection collect cooler cellar build stock invest dedicated appliance',
   },
   {

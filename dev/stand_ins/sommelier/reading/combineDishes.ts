@@ -10,6 +10,10 @@ const HEAT_PHRASE =
 /** Beside any other dish, "hot" may be a temperature. */
 const CHILI_DISH = /\b(?:chill?i|salsa|tacos?|burritos?|enchiladas?|fajitas?|stir fry)\b/;
 
+/** Beside a dish, these only introduce it: "for dessert, a lemon tart". */
+const COURSE =
+  /^(?:dessert|pudding|brunch|starters?|appetizers?|bbq|barbecue|picnic|vegan|vegetarian)$/;
+
 /** Lists the dishes of `clauses`. "Chili, lots of beans and pretty hot" is one spicy dish. */
 export function combineDishes(clauses: DishClause[]): string[] {
   const allDishes: string[] = [];
@@ -22,7 +26,8 @@ export function combineDishes(clauses: DishClause[]): string[] {
     }
   }
   const isHot = clauses.some(({ wineTokens }) => HEAT_PHRASE.test(wineTokens.join(' ')));
-  return allDishes.map(dish =>
+  const specificDishes = allDishes.filter(dish => !COURSE.test(dish));
+  return (specificDishes.length > 0 ? specificDishes : allDishes).map(dish =>
     isHot && CHILI_DISH.test(dish) && !dish.includes('spicy') ? `spicy ${dish}` : dish,
   );
 }

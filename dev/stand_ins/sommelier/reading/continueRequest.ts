@@ -1,110 +1,88 @@
-import uniq from 'lodash/uniq';
-import type { Plan, PlanTrait, WineKind } from '../../../../functions/src/sommelier/plan/plan';
+import { resolveStyle } from '@corklight/core/knowledge/resolveStyle';
+import compact from 'lodash/compact';
+import type { Plan } from '../../../../functions/src/sommelier/plan/plan';
+import { findExampleRequest } from './findExampleRequest';
+import { findUnrecordedTopic, isLikely } from './findGuideTopic';
 import { isTypeTrait, namesTypeOrStyle } from './findKinds';
-import { CONTINUATION, SUBSTITUTION } from './followUpCues';
-import { hasConditions, type Reading } from './readQuestion';
+import type { Focus } from './focus';
+import { CHANGE, CHOICE, CONTINUATION, PRONOUN, SUBSTITUTION } from './followUpCues';
+import { mergeRequests } from './mergeRequests';
+import { hasConditions, hasObjection, mayNameBrand, type Reading } from './readQuestion';
 
-const MAX_TRAIT_COUNT = 4;
-
-/** Asks for other wines than the last ones. */
-export const CHANGE =
-  /\b(?:another|else|next|others?|different|more|less|too|cheaper|sweeter|drier|lighter|bolder|smoother|fruitier|fancier|nicer)\b/;
 const REJECTED_PICK =
-  /\b(?:had|tried|hated?|(?:dont|didnt) (?:like|want|have)|cant find) (?:that|those|them|both|either)\b/;
+  /\b(?:had|tried|hated?|(?:dont|didnt|doesnt) (?:like|want|have|stock|sell|see)|cant find|out of) (?:that|those|them|both|either|it)\b/;
 /** "Would a rosé work too?", "can I do white instead?" */
-const ALTERNATIVE =
-  /^(?:would|will|could|can|does|is)\b.*\b(?:work|instead|too|as well|ok|okay|fine|do|go)(?: with (?:it|that))?$/;
-const CHOICE = /^which\b.*\b(?:better|best|pick|choose|get|buy|recommend)$/;
-const OPPOSITE_TRAITS: PlanTrait[][] = [
-  ['dry', 'off dry', 'sweet'],
-  ['light', 'bold'],
-  ['smooth', 'tannic', 'crisp'],
-];
+const PROPOSAL =
+  /^(?:\w+ )?(?:would|will|could|can|does|is|should)\b.*\b(?:work|instead|too|as well|ok|okay|fine|do|go|better|safer|good(?= with))(?: (?:with|for) (?:it|that|them|those))?$|^what if i (?:only )?have\b|^(?:can|could) (?:i|we) (?:do|have|serve|go for|get away with)\b|^(?:so )?(?:red or white|white or red)$/;
+/** Stands for a wine or a meal that was named before: "a dry one", "anything for that?" */
+const ANAPHOR =
+  /\b(?:ones?(?! (?:wine|bottle) (?:for|that|to go)| of (?:my|us))|(?:some|any|examples?|a few|brands?|options?|version|a bottle)(?: please)?$|(?:for|with|of) (?:it|that|those|these|them|her|him)$|(?:that|would|will|could) (?:also )?(?:works?|go|goes|do|fits?)$|^(?:yes|yeah|yep|sure|please|go on))\b/;
+const BENEFICIARY = /\bfor (?:an?|my|our) (?!change|bit|little)\w+/;
+const WINE_NOUN = /\b(?:wine|bottle)s?\b/;
+const BEST_PICK =
+  /^(?:\w+ )?which\b.*\b(?:better|best|pick|choose|get|buy|recommend|go for|go with)$/;
 
-/** A new name replaces the earlier kinds, a new type keeps their tastes, and a new taste adjusts them. */
-function mergeKinds(
-  earlierKinds: WineKind[],
-  kinds: WineKind[],
-  exclusions: WineKind[],
-): WineKind[] {
-  if (kinds.length > 0 && kinds.every(({ name, traits }) => !name && traits.every(isTypeTrait))) {
-    const tastes = earlierKinds[0]?.traits.filter(trait => !isTypeTrait(trait)) ?? [];
-    return kinds.map(kind => ({
-      ...kind,
-      traits: [...tastes, ...kind.traits].slice(-MAX_TRAIT_COUNT),
-    }));
-  }
-  if (earlierKinds.length === 0 || kinds.some(namesTypeOrStyle)) {
-    return kinds;
-  }
-  const newTraits = kinds.flatMap(({ traits }) => traits);
-  const replacedTraits = [
-    ...OPPOSITE_TRAITS.filter(group => group.some(trait => newTraits.includes(trait))).flat(),
-    ...exclusions.flatMap(({ traits }) => traits),
-  ];
-  return earlierKinds.map(({ name, traits }) => ({
-    name: exclusions.some(kind => kind.name === name) ? '' : name,
-    traits: uniq([...newTraits, ...traits.filter(trait => !replacedTraits.includes(trait))]).slice(
-      -MAX_TRAIT_COUNT,
-    ),
-  }));
+function countConditions(request: Plan): number {
+  const { styles, exclusions, minPriceUsd, maxPriceUsd, alcohol } = request;
+  return compact([styles.length + exclusions.length, minPriceUsd ?? maxPriceUsd, alcohol !== 'any'])
+    .length;
 }
 
-export function mergeRequests(earlier: Plan, { request, text }: Reading): Plan {
-  const hasNewPrice =
-    request.minPriceUsd !== null || request.maxPriceUsd !== null || request.isCheaper;
-  // A shopping budget does not apply to bottles that the member already owns.
-  const { minPriceUsd, maxPriceUsd } =
-    hasNewPrice || request.source === 'cellar' ? request : earlier;
-  const hasNewDish = request.dishes.length > 0;
-  const staysInCellar =
-    earlier.source === 'cellar' && !hasNewPrice && !/\b(?:buy|should i get)\b/.test(text);
-  return {
-    ...request,
-    source: staysInCellar ? 'cellar' : request.source,
-    styles: hasNewDish
-      ? request.styles
-      : mergeKinds(earlier.styles, request.styles, request.exclusions),
-    exclusions: [...request.exclusions, ...earlier.exclusions],
-    dishes: hasNewDish ? request.dishes : earlier.dishes,
-    minPriceUsd,
-    maxPriceUsd,
-    alcohol: request.alcohol === 'any' ? earlier.alcohol : request.alcohol,
-    occasion: request.occasion ?? earlier.occasion,
-    recipient: request.recipient === 'other' ? 'other' : earlier.recipient,
-    resembles: request.styles.length > 0 || hasNewDish ? null : earlier.resembles,
-    skipsEarlierWines: CHANGE.test(text),
-  };
+/** True for a sweet wine, a rosé or a Malbec. A country or a lighter taste only narrows a request. */
+function namesOwnWine({ styles }: Plan): boolean {
+  return styles.some(
+    ({ name, traits }) =>
+      resolveStyle({ name })?.parentId || traits.includes('sweet') || traits.some(isTypeTrait),
+  );
 }
 
-/** True for "something cheaper", "under $15" and "what about a white?" */
-function continuesRequest(reading: Reading, isSameMessage: boolean): boolean {
-  const { text, form, intent, request, unreadRequestWords, refersBack } = reading;
-  const proposesKind = !refersBack && request.styles.length > 0 && unreadRequestWords.length === 0;
-  if (REJECTED_PICK.test(text) || (proposesKind && ALTERNATIVE.test(text))) {
+/** True for "what about a white?" and "too pricey", which ask for a bottle only after a request. */
+function impliesRequest(reading: Reading): boolean {
+  const { text, form, request, unreadRequestWords, refersBack } = reading;
+  if (unreadRequestWords.length > 0) {
+    // "She went to Tuscany last year"
+    const addsCondition =
+      form === 'statement' && !refersBack && hasConditions(request) && !mayNameBrand(reading);
+    return addsCondition && !hasObjection(reading) && !isLikely(reading.topic);
+  }
+  if (form === 'question' && !SUBSTITUTION.test(text)) {
+    return !refersBack && request.styles.length > 0 && PROPOSAL.test(text);
+  }
+  const isAboutPick = refersBack && reading.unreadSubjectWords.length === 0;
+  return hasConditions(request)
+    ? [CONTINUATION, CHANGE, PROPOSAL, /\bplease\b/].some(cue => cue.test(text))
+    : !isAboutPick && (CHANGE.test(text) || ANAPHOR.test(text));
+}
+
+/** True if a request is incomplete without the one before it. A complete one inherits nothing. */
+function isIncompleteRequest({ text, form, request }: Reading): boolean {
+  const isFragment =
+    (form === 'statement' || /^(?:an? )?\w+ please$/.test(text)) && !WINE_NOUN.test(text);
+  if (request.dishes.length > 0 || request.occasion || BENEFICIARY.test(text)) {
+    const addsPurpose = isFragment && countConditions(request) === 0;
+    return addsPurpose || SUBSTITUTION.test(text) || CHOICE.test(text) || /\bversion\b/.test(text);
+  }
+  if (request.source === 'cellar') {
+    const asksForAnyBottle = !hasConditions(request) && /\b(?:any|some)thing\b/.test(text);
+    return request.cellarOrder === 'best' && (asksForAnyBottle || ANAPHOR.test(text));
+  }
+  if (/\bi (?:\w+ )?(?:like|love|hate|tried|drink)\b/.test(text) && namesOwnWine(request)) {
+    return form === 'statement' && CONTINUATION.test(text);
+  }
+  if (
+    SUBSTITUTION.test(text) ||
+    CHANGE.test(text) ||
+    ANAPHOR.test(text) ||
+    /\binstead\b/.test(text)
+  ) {
     return true;
   }
-  const hasCue = CONTINUATION.test(text) || CHANGE.test(text);
-  if (intent !== 'recommend') {
-    const isAboutPick =
-      refersBack && reading.unreadSubjectWords.length === 0 && !hasConditions(request);
-    const mayBeRequest = form !== 'question' || SUBSTITUTION.test(text);
-    return hasCue && mayBeRequest && !isAboutPick && unreadRequestWords.length === 0;
+  if (namesOwnWine(request)) {
+    return isFragment && (countConditions(request) === 1 || CONTINUATION.test(text));
   }
-  const statesOnlyPrice =
-    request.maxPriceUsd !== null && request.styles.length === 0 && !/\bwines?\b/.test(text);
-  const addsCondition =
-    (form === 'statement' || statesOnlyPrice) &&
-    request.source === 'catalog' &&
-    request.dishes.length === 0 &&
-    request.occasion === null;
-  return (
-    (!request.resembles || request.source === 'cellar') &&
-    (hasCue ||
-      addsCondition ||
-      isSameMessage ||
-      (!hasConditions(request) && /\b(?:anything|one|that)\b/.test(text)))
-  );
+  return countConditions(request) > 0
+    ? form === 'statement' || !WINE_NOUN.test(text)
+    : CONTINUATION.test(text) || /\b(?:get|buy|recommend|suggest\w*)(?: if not)?$/.test(text);
 }
 
 /** True for "why that one?", "why sweet?" and "which is better?", which judge the picks by the request. */
@@ -112,44 +90,116 @@ function asksForReason(reading: Reading): boolean {
   const { text, aspect, request, refersBack, unreadSubjectWords } = reading;
   const isOnlyAboutPicks = refersBack && unreadSubjectWords.length + request.dishes.length === 0;
   return (
-    (isOnlyAboutPicks && (aspect === 'verdict' || CHOICE.test(text))) ||
+    (isOnlyAboutPicks && (aspect === 'verdict' || BEST_PICK.test(text))) ||
     (/^why (?:an? |the )?\w+$/.test(text) && request.styles.length > 0)
   );
 }
 
-/** Adds `reading` to the last request for a bottle. Returns null if it is no follow-up on that. */
-export function continueRequest(
-  earlier: Reading[],
-  reading: Reading,
-  isSameMessage: boolean,
-): Reading | null {
-  // A question about a pick, such as "is it sweet?", does not end the request.
-  const antecedent = earlier.findLast(
-    ({ intent, form, refersBack }) =>
-      intent === 'recommend' || (!refersBack && form !== 'statement'),
-  );
-  if (antecedent?.intent !== 'recommend') {
-    return null;
-  }
-  if (asksForReason(reading)) {
-    return {
-      ...reading,
-      intent: 'subject',
-      aspect: 'verdict',
-      refersBack: reading.styleNames.length === 0,
-      unreadSubjectWords: [],
-      request: antecedent.request,
-    };
-  }
-  if (!continuesRequest(reading, isSameMessage)) {
+/** Reads "why that one?" and "would a Merlot work?" as questions about the last request's meal. */
+export function judgeByRequest({ request, referent }: Focus, reading: Reading): Reading | null {
+  const { text, styleNames, unreadRequestWords } = reading;
+  const proposesStyle =
+    styleNames.length > 0 &&
+    unreadRequestWords.length + reading.request.dishes.length === 0 &&
+    Boolean(request?.dishes.length) &&
+    PROPOSAL.test(text);
+  if (!request || referent !== 'wines' || !(proposesStyle || asksForReason(reading))) {
     return null;
   }
   return {
     ...reading,
-    intent: 'recommend',
-    refersBack: false,
-    unreadRequestWords: reading.unreadRequestWords.filter(word => !REJECTED_PICK.test(word)),
-    request: mergeRequests(antecedent.request, reading),
-    risks: [...reading.risks, ...antecedent.risks],
+    intent: 'subject',
+    aspect: 'verdict',
+    refersBack: styleNames.length === 0,
+    unreadSubjectWords: [],
+    request,
   };
+}
+
+/** Reads "will it go with scallops?", after a question about rosé, as a request for both. */
+export function pairKindWithDish({ request, referent }: Focus, reading: Reading): Reading | null {
+  const { dishes, styles } = reading.request;
+  const asksAboutKind =
+    reading.refersBack &&
+    reading.intent !== 'recommend' &&
+    dishes.length > 0 &&
+    styles.length === 0;
+  return asksAboutKind &&
+    !referent &&
+    request?.styles.length &&
+    reading.unreadSubjectWords.length === 0
+    ? {
+        ...reading,
+        intent: 'recommend',
+        refersBack: false,
+        unreadRequestWords: [],
+        request: { ...request, dishes },
+      }
+    : null;
+}
+
+/** After a question about a style, "something cheaper" and "something lighter" ask for other styles. */
+function findBaseRequest(focus: Focus, { text, request }: Reading): Plan | null {
+  const [styleName] = focus.styleNames;
+  if (focus.referent !== 'styles' || !focus.request) {
+    return focus.request;
+  }
+  const type = resolveStyle({ name: styleName })?.type;
+  if (type && CHANGE.test(text) && request.styles.length + request.exclusions.length > 0) {
+    return {
+      ...focus.request,
+      styles: [{ name: '', traits: [type] }],
+      exclusions: [{ name: styleName, traits: [] }],
+    };
+  }
+  return request.resembles || CHANGE.test(text) || REJECTED_PICK.test(text)
+    ? { ...focus.request, styles: [], resembles: styleName }
+    : focus.request;
+}
+
+/** Adds `reading` to the request in focus. Returns null if it is no follow-up on that. */
+export function continueRequest(focus: Focus, reading: Reading): Reading | null {
+  const { previous, referent } = focus;
+  const { text, intent, request } = reading;
+  if (
+    request.resembles &&
+    (!PRONOUN.test(request.resembles) || (referent === 'wines' && request.source !== 'cellar'))
+  ) {
+    return null;
+  }
+  const isFollowUp =
+    request.resembles !== null ||
+    (referent !== null &&
+      REJECTED_PICK.test(text) &&
+      (reading.form !== 'question' || /^what if (?!i dont like)/.test(text))) ||
+    (intent === 'recommend'
+      ? isIncompleteRequest(reading)
+      : (referent !== null || request.recipient === 'other') && impliesRequest(reading));
+  if (!isFollowUp) {
+    return null;
+  }
+  const hasUnrecordedCondition =
+    previous.intent === 'guide' && findUnrecordedTopic(previous.text) !== null;
+  if (hasUnrecordedCondition && !findExampleRequest({ ...previous, request })) {
+    // The catalog does not record which wines are vegan, so the article is still the answer.
+    return { ...reading, intent: 'guide', refersBack: false, topic: previous.topic };
+  }
+  const baseRequest = findBaseRequest(focus, reading);
+  const ignoresEarlierKind =
+    previous.intent === 'guide' &&
+    !previous.isFollowUp &&
+    request.styles.some(namesTypeOrStyle) &&
+    !SUBSTITUTION.test(text);
+  return baseRequest && !ignoresEarlierKind
+    ? {
+        ...reading,
+        intent: 'recommend',
+        refersBack: false,
+        unreadRequestWords: reading.unreadRequestWords.filter(word => !REJECTED_PICK.test(word)),
+        request: {
+          ...mergeRequests(baseRequest, reading),
+          skipsEarlierWines: CHANGE.test(text) || REJECTED_PICK.test(text),
+        },
+      }
+    : null;
 }

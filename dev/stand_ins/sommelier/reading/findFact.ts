@@ -9,7 +9,7 @@ import { parsePreferences } from './parsePreferences';
 /** Each row has the words after "I", the verb of the fact, and the verb that follows "you". */
 // prettier-ignore
 const VERB_ROWS = [
-  ["(?:do ?n'?t|do not|no longer) (?:really )?(?:like|love|enjoy|drink|care for)|hate|dislike|can'?t stand|a?m not (?:a (?:big )?fan of|into)", 'Dislikes', 'don’t like'],
+  ["(?:do ?n'?t|do not|no longer) (?:really )?(?:like|love|enjoy|drink|care for)|never want(?: to (?:see|drink|have))?|hate|dislike|can'?t stand|a?m not (?:a (?:big )?fan of|into)", 'Dislikes', 'don’t like'],
   ["(?:don'?t|do not|can'?t) eat", 'Doesn’t eat', 'don’t eat'],
   ['love|adore', 'Loves', 'love'],
   ['like|enjoy|a?m (?:a (?:big )?fan of|into)', 'Likes', 'like'],
@@ -22,7 +22,7 @@ const SUBJECT =
 /** A comma ends the object, unless it separates the items of a list: "Merlot, Malbec or Cabernet". */
 const LIST_COMMA =
   ',(?=(?: [^ ,.]+){1,2}(?:,(?: [^ ,.]+){1,2})*,? (?:or|and) | (?:or|and) (?!i\\b))';
-const OBJECT = `((?:[^,]|${LIST_COMMA}){3,80}?)(?=[.;!?\\n]|(?!${LIST_COMMA}),| (?:but|because|so|and i|what|which|can|any ?more|now|any|though|tho)\\b|$)`;
+const OBJECT = `((?:[^,]|${LIST_COMMA}){3,80}?)(?=[.;!?\\n]|(?!${LIST_COMMA}),| (?:but|because|so|and i|what|whats|which|how|can|do|does|is|should|any ?more|again|now|any|though|tho)\\b|$)`;
 const PRONOUN =
   /^(?:it|that|this|them|those|these|you|your|my|how|to|wine$|any|either|the (?:first|second|last))\b/i;
 

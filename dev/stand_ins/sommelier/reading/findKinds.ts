@@ -60,12 +60,20 @@ export function namesTypeOrStyle({ name, traits }: WineKind): boolean {
   return name !== '' || traits.some(isTypeTrait);
 }
 
+/** True for a country or a region that makes several types of wine. */
+export function isPlace(name: string): boolean {
+  return name !== '' && !resolveStyle({ name })?.parentId;
+}
+
 /** The tokens of the grapes, places and styles in `tokens`. */
 export function listNameTokens(tokens: string[]): string[] {
   const isPlainWord = (token: string) => isEverydayWord(token) || findTraits([token]).length > 0;
-  const terms = listTerms(tokens).filter(
-    term => !term.tokens.every(isPlainWord) && !TRAITS_BY_PHRASE.has(term.tokens.join(' ')),
-  );
+  // `listTerms` omits the second of two synonyms, such as Syrah and Shiraz.
+  const firstTerms = listTerms(tokens);
+  const terms = [
+    ...firstTerms,
+    ...listTerms(tokens.slice(tokens.indexOf(firstTerms[0]?.tokens.at(-1) ?? '') + 1)),
+  ].filter(term => !term.tokens.every(isPlainWord) && !TRAITS_BY_PHRASE.has(term.tokens.join(' ')));
   return [...terms.flatMap(term => term.tokens), ...tokens.filter(token => token === 'pinot')];
 }
 

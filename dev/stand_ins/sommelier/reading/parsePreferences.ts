@@ -1,10 +1,11 @@
 import { isGuideWord } from '@corklight/core/guide/guideWords';
+import { SETTING_WORDS } from '@corklight/core/guide/searchTerms';
 import { findFoodMentions } from '@corklight/core/knowledge/findFoods';
 import { isTermToken } from '@corklight/core/names/speller';
 import type { WineKind } from '../../../../functions/src/sommelier/plan/plan';
 import { combineDishes, type DishClause } from './combineDishes';
 import { findKinds, findTraits, listNameTokens } from './findKinds';
-import { combineKinds, parseStatement } from './parseStatement';
+import { BRAND_PLACEHOLDER, combineKinds, parseStatement } from './parseStatement';
 import { tokenizeMessage } from './tokenizeMessage';
 import { listContentWords } from './vocabulary';
 
@@ -21,7 +22,7 @@ const SENTENCE_BOUNDARY = /[.;:!?\n]|(?<!(?:anything|wine|any\w*) )\bbut\b|\b(?:
 const STATEMENT_START =
   /\b(?=(?:whats?|which|who|show me|find me|give me|can you|recommend|suggest|is there|looking for|(?:i|and|she|he) (?:wants?|wanna|need|loves?|likes?|prefers?|hates?))\b)/;
 const NON_NEGATING_PHRASE =
-  /\b(?:(?:dont|do not|doesnt) (?:really )?(?:know|mind|understand|care(?! for)|matter)|not (?:sure|picky|fussy)|no (?:idea|clue|preference)|(?:never|not|havent) (?:had|tried)|cant (?:decide|choose|get enough|go wrong)|know nothing|why not|(?:wont|dont|doesnt) (?:judge|embarrass) \w+)\b/g;
+  /\b(?:(?:dont|do not|doesnt) (?:really )?(?:know|mind|understand|care(?! for)|matter)|not (?:sure|picky|fussy)|no (?:idea|clue|preference)|(?:never|not|havent) (?:had|tried)|cant (?:decide|choose|get enough|go wrong)|know nothing|if not$|never mind|(?:bored|tired|sick) of (?:it|them)$|why not|(?:wont|dont|doesnt) (?:judge|embarrass) \w+)\b/g;
 const EXCLUDED_BRAND =
   /(?:\b[Aa]nything but|except|besides|other than|[Hh]ate|[Dd]islikes?|n[’']?t like|\b[Nn]ot?) (\p{Lu}\p{L}+(?: \p{Lu}\p{L}+)*)/gu;
 const EXCLUDED_LOWERCASE_BRAND =
@@ -39,7 +40,7 @@ const REWORDINGS: [pattern: RegExp, replacement: string][] = [
     '$1 wine',
   ],
   [
-    /\b(?:tastes? (?:like|of)|notes of) (?:peach|\w*berr|cherr|fruit|plum|apple|pear|mango|pineapple)\w*/g,
+    /\b(?:tastes? (?:like|of)|notes of) (?:peach|\w*berr|cherr|fruit|plum|apple|pear|mango|pineapple)\w*\b(?! juice)/g,
     'fruity',
   ],
   [/\btastes? (?:like|of) (?:grape |fruit )?(?:juice|candy|soda)\b/g, 'sweet'],
@@ -47,6 +48,8 @@ const REWORDINGS: [pattern: RegExp, replacement: string][] = [
     /\b(italian|french|spanish|greek|mexican|indian|thai|chinese|japanese|korean|sushi|seafood|tapas) (?:restaurant|place|spot)\b/g,
     '$1 food',
   ],
+  [/(?<=\b(?:tastes? (?:like|of)|oaky? or) )(?:vanilla|wood)\b/g, 'oak'],
+  [/\btastes? (?:like|of) butter\b/g, 'buttery'],
   [/^(?:no|nope)$|\balso\b/g, ''],
   [/\b(?:(?:can|to) chill|chillable)\b/g, 'light'],
   [
@@ -61,6 +64,12 @@ const REWORDINGS: [pattern: RegExp, replacement: string][] = [
   [/\b(?:dominos|papa johns)\b/g, 'pizza'],
   [/\b(?:mcdonalds|wendys|five guys)\b/g, 'burger'],
   [/\b(?:kfc|popeyes|chick fil a)\b/g, 'fried chicken'],
+  [/\beaster eggs?\b/g, 'chocolate'],
+  [
+    /(?<=\b(?:likes?|loves?|drinks?) )(?:coke|cola|soda|sprite|sweet tea|juice|energy drinks)\b|\bsweet tooth\b/g,
+    'sweet',
+  ],
+  [new RegExp(`(?<=\\b${BRAND_PLACEHOLDER}) at (?:an? |the )?\\w+`, 'g'), ''],
   [/\bsteakhouse\b/g, 'steak'],
   [/\bolive garden\b/g, 'pasta'],
   [/\bdessert wines?\b/g, 'dessertwine'],
@@ -72,6 +81,7 @@ const REWORDINGS: [pattern: RegExp, replacement: string][] = [
     /^(?:what|which) (?:snacks?|appetizers?|nibbles|desserts?|meats?)\b(?= (?:go|goes|pairs?|should|to|do|can|works?)\b)/g,
     'what dish',
   ],
+  [/\b(?:(?:its |it is )?not|isnt|nothing) (?:very |too |that |super )?(?:hot|spicy)\b/g, ''],
   [NON_NEGATING_PHRASE, ''],
 ];
 
@@ -106,7 +116,7 @@ function extractDishes(tokens: string[]): DishClause {
     const gap = tokens.slice(previousEndIndex, startIndex);
     const isSameMeal = dishes.length > 0 && gap.length <= 2;
     const words = [
-      ...(isSameMeal ? [dishes.pop(), ...gap] : []),
+      ...(isSameMeal ? [dishes.pop(), ...gap.filter(word => !SETTING_WORDS.has(word))] : []),
       ...tokens.slice(startIndex, endIndex),
     ];
     dishes.push(words.join(' '));

@@ -3,7 +3,11 @@ import { TASTE_THRESHOLDS } from '@corklight/core/knowledge/tasteThresholds';
 import { createWordSet } from '@corklight/core/names/genericWords';
 import partition from 'lodash/partition';
 import takeWhile from 'lodash/takeWhile';
-import type { PlanTrait, WineKind } from '../../../../functions/src/sommelier/plan/plan';
+import {
+  formatWineKind,
+  type PlanTrait,
+  type WineKind,
+} from '../../../../functions/src/sommelier/plan/plan';
 import { findKinds, isTypeTrait, listKindTokens, namesTypeOrStyle } from './findKinds';
 import { listContentWords, splitWords } from './vocabulary';
 
@@ -23,17 +27,17 @@ interface Statement {
 const REQUEST_WORDS = createWordSet(`
   ${BRAND_PLACEHOLDER} affordable after along alongside alternative alternatives amazing another
   awesome backyard basic best bet better big birthday bodied bringing budget buy buying called
-  casual cellar cheap cheapest choice choose christmas classic collection complement couple
+  casual cheerful cellar cheap cheapest choice choose christmas classic closest collection complement couple
   couples craving decent delicious different dish drank drink drinker drinking drinks easter easy
   else enjoy enjoyed enjoys everyday example examples fan favorite favourite feel feeling find
   fine flavor food forever fun girl give glass go goes good grab great hit holiday hosting house
-  idea ideas impress inexpensive instead ladies last leaving liked likes look looking love loved
+  idea ideas impress inexpensive instead ladies last leaving liked likes limit look looking love loved
   lovely loves match matches meal meet meeting men mood more most movie name netflix new next nice
   nicely only open option options order ordered ordering other others over pair paired pairing
   pairings pairs perfect person pick picky place planning pleaser pour prefer preferably prefers
-  recommend recommendation recommendations safe serve serving shop show similar sip sipping snob
-  snobby snobs solid still store style suggest suggestion suggestions suit suits surprise take
-  taste tastes tasting tasty thigh thighs time timer too tried try trying turning version wedding
+  recommend recommendation recommendations safe safer safest serve serving shop show similar sip sipping snob
+  snobby snobs solid sommelier still store style suggest suggestion suggestions suit suits surprise take
+  taste tastes tasting tasty thigh thighs time timer too top tried try trying turning version wedding
   week women work works yummy
 `);
 /** A negation reaches a kind of wine only across these: "don't really like any sweet reds". */
@@ -41,10 +45,10 @@ const TRANSPARENT_WORDS = createWordSet(`
   ${BRAND_PLACEHOLDER} a all an and another any anything at be big bodied care crazy do drink
   drinking drinks enjoy fan feel fond for from heavily huge in into is it keen like likes more much
   no nor not of on one or overly please really so something stand stuff super taste tastes than
-  that thats the them to too us very want wants wine wines with
+  again ever give hear me recommend recommending see show suggest suggesting that thats the them to too us very want wants wine wines with
 `);
 export const NEGATION =
-  /\b(?:not|no|nothing|never|neither|nobody|none|shouldnt|without|dont|doesnt|didnt|isnt|arent|wasnt|cant|cannot|wont|wouldnt|hate[sd]?|dislike[sd]?|despises?|detests?|avoid(?:s|ing)?|skip|except|besides|allergic|but|(?:other|rather)(?= than)|(?:instead|tired|sick|bored)(?= of| with)|(?:apart|away)(?= from))\b/;
+  /\b(?:not|no|nothing|never|neither|nobody|none|shouldnt|without|dont|doesnt|didnt|isnt|arent|wasnt|cant|cannot|wont|wouldnt|hate[sd]?|dislike[sd]?|despises?|detests?|avoid(?:s|ing)?|skip|stop(?= suggest| recommend)|except|besides|allergic|but|(?:other|rather)(?= than)|(?:instead|tired|sick|bored)(?= of| with)|(?:apart|away)(?= from))\b/;
 /** Negates one word: "a not too sweet white" still asks for a white. */
 const NEGATED_WORD =
   /\b(?:(?:not|nothing|isnt|arent) (?:too|so|very|that|as|overly|super) |too much |less |low (?:in )?|non |un(?=oaked))(\w+)(?: or (?:too )?(\w+))?/g;
@@ -54,12 +58,22 @@ const REJECTION =
   /\b(?:(?:is|are|was|tastes?) (?:\w+ )?(?:gross|awful|nasty|disgusting|terrible|horrible|boring)|(?:isnt|arent|not) (?:really )?(?:my thing|for me)|(?:hated?|(?:didnt|dont) (?:like|enjoy)) (?:it|them))\b/;
 const HABIT =
   /\b(?<!would )(?:(?:i|we|you) (?:\w+ly )?(?:like|love|enjoy|prefer)|like[ds]|love[ds]|enjoy(?:s|ed)|prefers|drinks|drinker|usually|normally|always|mostly|only (?:ever )?(?:drink|had)|tried|had)\b/;
+const EVERYDAY_ADJECTIVE = /^(?:big|full|rich|heavy|light|fresh|soft|strong)$/;
+const NOVELTY = /\b(?:other|another|else|different|new|next|instead)\b/;
 const CONJUNCTION = /\b(?:or|nor|and|no|not)\b/;
 
 function listUnreadWords(tokens: string[]): string[] {
   const kindTokens = listKindTokens(tokens);
   return listContentWords(tokens).filter(
     word => !REQUEST_WORDS.has(word) && !kindTokens.includes(word),
+  );
+}
+
+/** In "a big pot" and "a heavy week", the adjective describes the unread word and not the wine. */
+function omitOtherAdjectives(tokens: string[]): string[] {
+  const unreadWords = listUnreadWords(tokens);
+  return tokens.filter(
+    (token, index) => !(EVERYDAY_ADJECTIVE.test(token) && unreadWords.includes(tokens[index + 1])),
   );
 }
 
@@ -107,7 +121,9 @@ export function parseStatement(statement: string): Statement {
     ),
     ...(negatedText && !exception ? [parseNegation(negatedText)] : []),
   ];
-  const affirmedTokens = splitWords(`${affirmedText.replace(EXCESSIVE_WORD, '')} ${exception}`);
+  const affirmedTokens = omitOtherAdjectives(
+    splitWords(`${affirmedText.replace(EXCESSIVE_WORD, '')} ${exception}`),
+  );
   return {
     affirmedTokens,
     isHabit: HABIT.test(affirmedText),
@@ -139,6 +155,17 @@ export function combineKinds(statements: Statement[]): WineKind[] {
   const [habitKinds, requestedKinds] = partition(statements, 'isHabit').map(findAffirmedKinds);
   if (!requestedKinds.some(namesTypeOrStyle)) {
     return findAffirmedKinds(statements);
+  }
+  const asksForChange = statements.some(({ affirmedTokens }) =>
+    NOVELTY.test(affirmedTokens.join(' ')),
+  );
+  const requestedTypes = requestedKinds.map(formatWineKind);
+  // "A red for my dad, he likes Malbec" asks for a Malbec.
+  const favoriteKinds = habitKinds.filter(
+    ({ name }) => name && requestedTypes.includes(resolveStyle({ name })?.type ?? ''),
+  );
+  if (favoriteKinds.length > 0 && !asksForChange) {
+    return favoriteKinds;
   }
   const habitTastes = habitKinds.slice(0, 1).flatMap(listTransferableTastes);
   return requestedKinds.map(({ name, traits }) => ({

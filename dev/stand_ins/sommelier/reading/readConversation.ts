@@ -1,120 +1,114 @@
-import { formatArticleText } from '@corklight/core/guide/guide';
-import { findGlossaryEntries } from '@corklight/core/knowledge/glossary';
-import { continueRequest } from './continueRequest';
-import { continueStyle } from './continueStyle';
-import { continueTopic } from './continueTopic';
-import { hasEveryWord } from './findGuideTopic';
-import { isTypeTrait } from './findKinds';
-import { asksForExample, CONTINUATION, isRemark, isSelfContained } from './followUpCues';
-import { hasConditions, readQuestion, type Reading } from './readQuestion';
+import {
+  chooseAmongFocus,
+  continueTopic,
+  extendQuestion,
+  isFragment,
+  repeatQuestion,
+  resolveReferent,
+} from './continueQuestion';
+import { continueRequest, judgeByRequest, pairKindWithDish } from './continueRequest';
+import { updateFocus, type Focus } from './focus';
+import { SUBSTITUTION } from './followUpCues';
+import { readQuestion, type Reading } from './readQuestion';
+import { restoreOmittedWords } from './restoreOmittedWords';
 import { splitQuestions } from './splitQuestions';
-import { listContentWords, splitWords } from './vocabulary';
 
-/** The planning request holds this many of the member's messages. */
-const MESSAGE_COUNT = 6;
-const MAX_FRAGMENT_WORD_COUNT = 3;
-/** These risks hold for the rest of the conversation once members state them of themselves. */
-const LASTING_RISK_IDS = ['drinking-age', 'pregnancy'];
-/** "In my carry-on?", "will the bottle break?" */
-const OMITTED_SUBJECT = /^(?:in|on|for|at|with|(?:will|does|is|should|can) the)\b/;
-/** "Can I use white?", "is beer worse?" */
-const YES_NO_FRAGMENT = /^(?:can|is|are|do|does|should|would|will)\b(?!.*\bwines?\b)/;
-const BARE_QUANTITY =
-  /\b((?:has|have|with|without) (?:a lot|much|less|more|the most|the least))(?: of (?:it|that|them))?\W*$/i;
-const DRINKING_WORD = /\b(?:sip|glass|drink|one|little|wait|safe|much|sure|why)\b/;
-
-function isFragment({ text }: Reading): boolean {
-  return listContentWords(splitWords(text)).length <= MAX_FRAGMENT_WORD_COUNT;
+interface Message {
+  role: string;
+  text: string;
 }
 
-function listInheritedRisks(earlier: Reading[], reading: Reading, isFollowUp: boolean) {
-  const lastingRisks = earlier
-    .filter(({ text }) => /\b(?:im|i am)\b/.test(text))
-    .flatMap(({ risks }) => risks)
-    .filter(({ article }) => LASTING_RISK_IDS.includes(article.id));
-  if (reading.intent === 'recommend' && lastingRisks.length > 0) {
-    return lastingRisks.slice(-1);
-  }
-  const mayFollowUp = isFollowUp || (isFragment(reading) && DRINKING_WORD.test(reading.text));
-  return mayFollowUp ? earlier[earlier.length - 1].risks : [];
-}
+/** The planning request holds this many messages, and the reply must be read from the same ones. */
+const MESSAGE_COUNT = 11;
+/** Each completes a question from the focus, or returns null. The first that applies is used. */
+const FOLLOW_UP_RULES = [
+  repeatQuestion,
+  judgeByRequest,
+  chooseAmongFocus,
+  pairKindWithDish,
+  continueRequest,
+  resolveReferent,
+  continueTopic,
+  extendQuestion,
+];
+/** "Not even a sip?", "how long should I wait?" */
+const PERMISSION_QUESTION =
+  /\b(?:sips?|(?:one|a|small|half a) (?:glass|drink)$|just one|a little|wait|safer?|you sure|why not|^why$|how much is ok\w*|can (?:i|s?he) (?:still )?(?:drink|have)(?: \w+)?$)\b/;
 
-function dependsOnPrevious(previous: Reading, reading: Reading): boolean {
-  const { question, text, intent, request, topic, refersBack } = reading;
-  const article = previous.intent === 'guide' ? previous.topic?.articles[0] : undefined;
-  const isOnlyAboutArticle =
-    (!topic || (isFragment(reading) && !topic.isCertain && YES_NO_FRAGMENT.test(text))) &&
-    article !== undefined &&
-    hasEveryWord(formatArticleText(article), question);
+/** A warning is repeated only for a question that asks for an exception to it. */
+function asksForException(reading: Reading): boolean {
+  const { text, request, topic } = reading;
+  const hasOwnSubject =
+    request.dishes.length > 0 || request.occasion || topic?.confidence === 'high';
   return (
-    refersBack ||
-    isOnlyAboutArticle ||
-    isRemark(previous, reading) ||
-    asksForExample(reading) ||
-    (intent === 'recommend' && !hasConditions(request) && isFragment(reading)) ||
-    (isFragment(reading) &&
-      (CONTINUATION.test(text) || (topic?.isCertain === false && OMITTED_SUBJECT.test(text))))
+    isFragment(reading) &&
+    !hasOwnSubject &&
+    (PERMISSION_QUESTION.test(text) || SUBSTITUTION.test(text))
   );
 }
 
-function readFollowUp(allEarlier: Reading[], reading: Reading, isSameMessage: boolean): Reading {
-  const earlier = allEarlier.filter(({ intent }) => intent !== 'canned');
-  const previous = earlier.at(-1);
-  if (!previous || reading.intent === 'canned' || reading.intent === 'member') {
+function readFollowUp(focus: Focus | null, reading: Reading): Reading {
+  if (!focus || ['canned', 'member'].includes(reading.intent) || reading.risks.length > 0) {
     return reading;
   }
-  const isFollowUp = isSameMessage || dependsOnPrevious(previous, reading);
-  const risks =
-    reading.risks.length > 0 ? reading.risks : listInheritedRisks(earlier, reading, isFollowUp);
-  const followUp = { ...reading, risks };
-  if (!isSameMessage && isSelfContained(reading)) {
-    return followUp;
+  if (focus.previous.risks.length > 0 && asksForException(reading)) {
+    return {
+      ...reading,
+      risks: focus.previous.risks,
+      topic: focus.previous.topic,
+      isFollowUp: true,
+    };
   }
-  return (
-    continueRequest(earlier, followUp, isSameMessage) ??
-    continueStyle(earlier, followUp) ??
-    (isFollowUp ? continueTopic(previous, followUp) : followUp)
-  );
+  for (const applyRule of FOLLOW_UP_RULES) {
+    const followUp = applyRule(focus, reading);
+    if (followUp) {
+      return { ...followUp, isFollowUp: true };
+    }
+  }
+  return reading;
 }
 
-/** True for "what food?" and "which is sweeter?", which omit their subject. */
-function isElliptical({
-  text,
-  form,
-  intent,
-  aspect,
-  request,
-  styleNames,
-  unreadSubjectWords,
-}: Reading) {
-  return (
-    intent === 'guide' &&
-    form === 'question' &&
-    aspect !== null &&
-    aspect !== 'description' &&
-    styleNames.length + unreadSubjectWords.length === 0 &&
-    !request.styles.some(({ traits }) => traits.some(isTypeTrait)) &&
-    !/\b(?:wines?|bottles?|between|decanters?|aerators?)\b/.test(text)
-  );
+/** A member who is under age gets no bottle. One who is pregnant gets bottles only for others. */
+function applyLastingRisks(earlier: Reading[], reading: Reading): Reading {
+  const ownRisks = earlier
+    .filter(({ text }) => /\b(?:im|i am)\b/.test(text))
+    .flatMap(({ risks }) => risks);
+  const findRisk = (articleId: string) => ownRisks.find(({ article }) => article.id === articleId);
+  const ageRisk = findRisk('drinking-age');
+  if (reading.intent !== 'recommend') {
+    return reading;
+  }
+  return ageRisk
+    ? { ...reading, risks: [ageRisk] }
+    : { ...reading, lastingRisk: findRisk('pregnancy') ?? null };
 }
 
-/** After a question about tannin, turns "which have less of it?" into "which have less tannin". */
-function restoreTerm(question: string, previous: Reading | undefined): string {
-  const [entry] = previous?.intent === 'guide' ? findGlossaryEntries(previous.text) : [];
-  return entry ? question.replace(BARE_QUANTITY, `$1 ${entry.term.toLowerCase()}`) : question;
+/** The member's latest messages. One that got no answer changes no subject, so it is left out. */
+function listQuestions(messages: Message[]): string[] {
+  return messages
+    .slice(-MESSAGE_COUNT)
+    .filter(
+      ({ role }, index, latest) =>
+        role === 'user' && !latest[index + 1]?.text.startsWith('I don’t know'),
+    )
+    .map(({ text }) => text);
 }
 
-/** Reads each question in the last of a member's `messages`, which may follow up on earlier ones. */
-export function readConversation(messages: string[]): Reading[] {
+/** Reads each question in the last of `messages`, which may follow up on earlier ones. */
+export function readConversation(messages: Message[]): Reading[] {
   const readings: Reading[] = [];
+  let focus: Focus | null = null;
   let messageStartIndex = 0;
-  for (const message of messages.slice(-MESSAGE_COUNT)) {
+  for (const message of listQuestions(messages)) {
     messageStartIndex = readings.length;
-    splitQuestions(message).forEach((question, index) => {
-      const reading = readQuestion(restoreTerm(question, readings.at(-1)));
-      const refersBack = reading.refersBack || (readings.length > 0 && isElliptical(reading));
-      readings.push(readFollowUp(readings, { ...reading, refersBack }, index > 0));
-    });
+    for (const question of splitQuestions(message)) {
+      const reading = readFollowUp(
+        focus,
+        readQuestion(focus ? restoreOmittedWords(question, focus) : question),
+      );
+      readings.push(applyLastingRisks(readings, reading));
+      focus = updateFocus(focus, reading);
+    }
   }
   return readings.slice(messageStartIndex);
 }

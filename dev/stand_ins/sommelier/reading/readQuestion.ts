@@ -2,14 +2,21 @@ import { listSectionArticles } from '@corklight/core/guide/guide';
 import { isGuideWord } from '@corklight/core/guide/guideWords';
 import { resolveStyle } from '@corklight/core/knowledge/resolveStyle';
 import { createWordSet } from '@corklight/core/names/genericWords';
+import { normalizeText } from '@corklight/core/text';
+import intersectionBy from 'lodash/intersectionBy';
 import isEqual from 'lodash/isEqual';
-import { EMPTY_PLAN, type Plan } from '../../../../functions/src/sommelier/plan/plan';
+import {
+  EMPTY_PLAN,
+  formatWineKind,
+  type Plan,
+} from '../../../../functions/src/sommelier/plan/plan';
 import { findCannedReply } from './cannedReplies';
-import { findAspect, type Aspect } from './findAspect';
+import { findAspect, omitDescribedWords, type Aspect } from './findAspect';
 import { findForm, type Form } from './findForm';
 import {
   findGuideTopic,
   findUnrecordedTopic,
+  isLikely,
   mentionsWine,
   RELEVANCE,
   type GuideTopic,
@@ -19,7 +26,7 @@ import { findRisks, type Risk } from './findRisks';
 import { parseRequest } from './parseRequest';
 import { NEGATION } from './parseStatement';
 import { canonicalizeClauses, tokenizeMessage } from './tokenizeMessage';
-import { listContentWords, splitWords } from './vocabulary';
+import { listContentWords, PURPOSE_WORDS, splitWords } from './vocabulary';
 
 /**
  * A question, read three ways: as a request for a bottle, as a question about a wine or a style, and
@@ -33,6 +40,8 @@ export interface Reading {
   form: Form;
   intent: 'canned' | 'member' | 'recommend' | 'subject' | 'guide';
   risks: Risk[];
+  /** A risk that the member stated earlier, and that a reply with bottles mentions. */
+  lastingRisk: Risk | null;
   request: Plan;
   unreadRequestWords: string[];
   styleNames: string[];
@@ -40,19 +49,27 @@ export interface Reading {
   unreadSubjectWords: string[];
   /** True if its subject is a wine that was named earlier: "is it sweet?", "the second one". */
   refersBack: boolean;
+  /** True if it was completed from earlier questions. */
+  isFollowUp: boolean;
   topic: GuideTopic | null;
 }
 
 const MEMBER_QUESTION =
-  /\b(?:(?:know|remember) about (?:me|my taste)|what do you remember|^wh(?:at|ich) (?:(?:kind|type|sort|style)s? (?:of )?)?(?:wines? )?(?:do|did|have) i (?:(?:seem|tend) to |usually |normally |actually )?(?:like|love|hate|dislike|rate|enjoy)\w*|what(?:s| is| are) my (?:palate|taste|favou?rites?|budget|wine type))\b/;
+  /\b(?:(?:know|remember) about (?:me|my taste)|what do you remember|^wh(?:at|ich) (?:(?:kind|type|sort|style)s? (?:of )?)?(?:wines? )?(?:do|did|didnt|dont|have) i (?:(?:seem|tend) to |usually |normally |actually |not )?(?:like|love|hate|dislike|rate|enjoy)\w*|what(?:s| is| are) my (?:palate|taste|favou?rites?|budget|wine type))\b/;
 const BACK_REFERENCE =
   /\b(?:it|^its|(?:whats|is|about) its|they|them|those|these|either|ones|(?:that|this) (?:one|wine|bottle)|which one|the (?:first|second|third|last|other|1st|2nd)(?: one| wine|$)|(?:is|does|about|would|will|say|pronounce) (?:that|this)|(?:with|like) (?:that|this)$|^why$|^how come$|^(?:are )?you sure$|^tell me more$|^which (?:is|(?:would|should|do) (?:you|i)) \w+$|^how (?:much|long|cold)$)\b/;
 /** The question brings its own subject, to which its "it" refers. */
 const OWN_SUBJECT =
-  /\b(?:(?:my|a|an|the|some|of) (?!first|second|third|last)(?:\w+ )?(?:wine|bottle|cork|red|white)\b.*\b(?:it|that)|is it (?:\w+ ){1,2}(?:to(?! \w+(?: it\b.*)?$)|if(?!.* it\b)|that)|(?:how|why) do they|(?<!that |this |first |second |last )wines?\b.*\b(?:it|is that \w+|than \w+ ones)|is it true|th[oe]se (?:\w+ ){0,2}(?:thing|gadget|decanter|aerator|stopper|opener)s?|does it (?:matter|mean) (?:if|when)|^is it\b.*\bwines?(?!$))\b/;
+  /\b(?:(?:my|a|an|the|some|of) (?!first|second|third|last)(?:\w+ )?(?:wine|bottle|cork|red|white)\b.*\b(?:it|that)|is it (?:\w+ ){1,2}(?:to(?! \w+(?: it\b.*)?$)|if(?!.* it\b)|that)|(?:how|why) do they|(?<!that |this |first |second |last )wines?\b.*\b(?:(?<!need |have |has )it|is that \w+|than \w+ ones)|is it true|is it worth \w+ing \w+ \w+|th[oe]se (?:\w+ ){0,2}(?:thing|gadget|decanter|aerator|stopper|opener)s?|does it (?:matter|mean) (?:if|when)|^is it\b.*\bwines?(?!$))\b/;
 /** Asks for a dish to suit a wine, not the reverse. */
 const FOOD_QUESTION =
   /\b(?:what|which) (?:\w+ ){0,3}(?:foods?|dish\w*|meals?|eat|cook|make)\b|\b(?:what|which) (?:kind of )?(?:cheese|snack|meat|dessert(?! wine))s?\b|\bwith (?:an? |my |this )?(?:\w+ )?(?:reds?|whites?|rose|bubbly|bubbles|wine)\b(?! (?:meat|sauce|curry|fish|beans?|rice|snapper|chocolate|pizza|velvet))|^(?:\w+ )?what (?!wine|red|white)(?:\w+ ){1,4}with (?:it|that|this|them)(?: one)?$/;
+/** "Is a goat cheese salad OK with it?" */
+const PAIRING_CHECK =
+  /^(?!.*\b(?:whats?|which|wine|something|anything|red|white|bottle)\b).*\bwith (?:it|that|this)$/;
+/** Names a dish without asking what to drink with it. */
+const RECIPE_QUESTION =
+  /\b(?:how|why|recipes?|calories|means?|difference|smells?|tastes?)\b|^what(?:s| is| are) (?:an? |in )?\w+(?: \w+)?$/;
 const WINE_NOUN =
   /\b(?:wines?|vino|bottles?|drink|something|anything|pair\w*|(?:go|goes|good|nice|best|works?)(?: \w+)? with|should i (?:get|buy|grab|pick)|serve|bring|pour|open|having|making|cooking|grilling|doing|tonight)\b/;
 /** No article or condition applies to "a wine to drink while knitting", so any good bottle does. */
@@ -62,24 +79,14 @@ const OTHER_OBJECT =
   /\b(?:good|best|great|nice|(?:recommend|suggest) (?:me )?an?) (?!good|nice|great|for|with|to\b|i\b|under|around|cheap|one|brand|gift|present|bet|choice|option|match|thing|house\w+|host|wine|bottle|drink|pair|pick|kind|type|value|start)(\w+)( (?:for|to)\b)?/;
 /** Words of a complaint or an accident, which no bottle answers. */
 const OBJECTION =
-  /^(?:bad|worst|wrong|awful|terrible|gross|nasty|sick|ill|hurts?|least|enough|quit|stop\w*|off|smell\w*|tasted|looks|spil\w+|left|old|opened|paid|intoleran\w+|sensitive|allerg\w+|muslim|mormon|buy|order|serve|bring|go|goes|pair)$/;
+  /^(?:bad|worst|wrong|awful|terrible|gross|nasty|sick|ill|hurts?|least|enough|quit|stop\w*|off|smell\w*|tasted|looks|spil\w+|left|old|opened|paid|intoleran\w+|sensitive|allerg\w+|sober|teetotal\w*|muslim|mormon|buy|order|serve|bring|go|goes|pair)$/;
+/** "Napa" resolves to only one of its styles, so these articles answer better than a style's record. */
+const PLACE_ARTICLE_IDS = ['famous-regions', 'super-tuscans'];
 const HEALTH_WORDS = new Set(
   listSectionArticles('health').flatMap(({ keywords }) => splitWords(keywords)),
 );
-/** These describe a meal or a budget. In a request that has neither, they are its real subject. */
-const PURPOSE_WORDS = createWordSet(`
-  apple baked basil blackened board boil boiled bowl braised bread breaded breast breasts broiled butter
-  cook cooked cooking crispy delivered delivery dill dip eat eating fillet fillets fried frozen garlic
-  ginger glazed gravy grill grilled grilling herb herbs homemade honey hot leftover leftovers
-  lemon lime loaded made make makes making marinated mashed onions pan parm platter poached potato
-  potatoes price prices rice roast roasted roasting rosemary sauce sauteed seared side skewers
-  slow smoked spend steamed stuffed takeaway takeout
-`);
 /** The words of a question about the cellar that its reply deals with. */
-const CELLAR_WORDS = createWordSet(`
-  bad cheapest due expensive expire fanciest first left many most newest off old oldest own past
-  priciest rack ready soon stash still valuable worth youngest
-`);
+const CELLAR_WORDS = createWordSet('left list many mine own rack ready stash still stock');
 
 /** False for a label word such as "brut", which the guide explains better than a style's record. */
 function isStyleName(name: string): boolean {
@@ -94,7 +101,14 @@ function hasPurpose({ text, request }: Pick<Reading, 'text' | 'request'>): boole
 
 /** Unlike a model, the stand-in knows no brands, so a word that is not an ordinary one may be one. */
 export function mayNameBrand({ unreadSubjectWords }: Reading): boolean {
-  return !unreadSubjectWords.every(isGuideWord);
+  return !unreadSubjectWords.every(word => isGuideWord(word) || /^\d+$/.test(word));
+}
+
+/** The styles of "is my Malbec ready?", which is about a bottle in the cellar. */
+export function listOwnedStyleNames({ text, styleNames }: Reading): string[] {
+  return styleNames.filter(name =>
+    new RegExp(`\\b(?:my|our) (?:\\w+ )?${normalizeText(name)}`).test(text),
+  );
 }
 
 export function hasConditions(request: Plan): boolean {
@@ -110,24 +124,40 @@ function mayNegateRequest(phrase: string): boolean {
   );
 }
 
-/** True if an unread word could reverse the request, or make it one for something else than wine. */
-function isTooDoubtful({ text, request, styleNames, unreadRequestWords }: Reading): boolean {
+/** True if the request contradicts itself, or an unread word could reverse it. */
+export function hasObjection({ text, request, topic, unreadRequestWords }: Reading): boolean {
+  const isAboutHealth = topic?.articles[0].section.id === 'health';
+  return (
+    intersectionBy(request.styles, request.exclusions, formatWineKind).length > 0 ||
+    unreadRequestWords.some(
+      word =>
+        mayNegateRequest(word) ||
+        splitWords(word).some(
+          part => OBJECTION.test(part) || (isAboutHealth && HEALTH_WORDS.has(part)),
+        ) ||
+        text.startsWith(`what ${word} `),
+    )
+  );
+}
+
+/** True if the message has an objection, or may ask for something else than wine. */
+function isTooDoubtful(reading: Reading): boolean {
+  const { text, form, topic, request, styleNames, unreadRequestWords } = reading;
   const asksForWine =
+    (form !== 'question' &&
+      request.dishes.length > 0 &&
+      !isLikely(topic) &&
+      !OTHER_OBJECT.test(text)) ||
     WINE_NOUN.test(text) ||
     styleNames.length > 0 ||
     request.resembles !== null ||
+    request.occasion !== null ||
     request.styles.some(({ traits }) => traits.length > 0);
   const [, object = '', preposition] = OTHER_OBJECT.exec(text) ?? [];
   if (object && (!asksForWine || (preposition && findKinds([object]).length === 0))) {
     return true;
   }
-  return unreadRequestWords.some(
-    word =>
-      !asksForWine ||
-      mayNegateRequest(word) ||
-      splitWords(word).some(part => OBJECTION.test(part) || HEALTH_WORDS.has(part)) ||
-      text.startsWith(`what ${word} `),
-  );
+  return (!asksForWine && unreadRequestWords.length > 0) || hasObjection(reading);
 }
 
 /** False unless the member asks for a bottle, or states nothing but what it is for. */
@@ -135,33 +165,53 @@ function asksForBottle(reading: Reading): boolean {
   const { form, text, request, styleNames, unreadRequestWords } = reading;
   const isFullyRead = unreadRequestWords.length === 0;
   const hasDish = request.dishes.length > 0;
-  const needsArticle = request.occasion === 'cooking' || (findUnrecordedTopic(text) && !hasDish);
+  const unrecordedTopic = findUnrecordedTopic(text);
+  const needsArticle =
+    request.occasion === 'cooking' ||
+    (unrecordedTopic &&
+      (request.dishes.every(dish => dish === 'vegan') || unrecordedTopic.section.id === 'serving'));
   if (needsArticle || FOOD_QUESTION.test(text) || isTooDoubtful(reading)) {
     return false;
   }
-  if (
-    reading.refersBack &&
-    reading.aspect &&
-    !hasConditions(request) &&
-    request.source !== 'cellar'
-  ) {
+  const isAboutEarlierWine =
+    reading.refersBack && reading.aspect && (!hasConditions(request) || PAIRING_CHECK.test(text));
+  if (isAboutEarlierWine && request.source !== 'cellar') {
     return false;
   }
   if (request.source === 'cellar' || request.resembles) {
-    return isFullyRead || form !== 'question';
+    return (
+      isFullyRead ||
+      form !== 'question' ||
+      (request.source === 'cellar' &&
+        hasConditions(request) &&
+        reading.topic?.confidence !== 'high')
+    );
   }
   switch (form) {
     case 'request':
-      return isFullyRead || hasConditions(request) || (PASTIME.test(text) && !reading.topic);
+      return (
+        isFullyRead || hasConditions(request) || (PASTIME.test(text) && !isLikely(reading.topic))
+      );
     case 'statement':
-      return isFullyRead ? hasConditions(request) : hasPurpose(reading);
+      return isFullyRead
+        ? hasConditions(request)
+        : hasPurpose(reading) || request.occasion !== null;
     case 'question':
+      if (
+        isFullyRead &&
+        request.styles.length > 0 &&
+        /\bwhere (?:\w+ ){1,3}(?:start|begin)\b/.test(text)
+      ) {
+        return true;
+      }
       // "Should I have red or white with pork?", "can you pair a wine with ramen?"
       return (
-        isFullyRead &&
         hasDish &&
         styleNames.length + request.exclusions.length === 0 &&
-        (request.styles.length > 0 || /^(?!how).*\bwines?\b.* with /.test(text))
+        !RECIPE_QUESTION.test(text) &&
+        (isFullyRead
+          ? request.styles.length > 0 || /\b(?:wines?|whats?|which)\b/.test(text)
+          : !reading.refersBack && /\b(?:wines?|whats?)\b/.test(text) && !isLikely(reading.topic))
       );
   }
 }
@@ -174,6 +224,20 @@ function isBetterReadByGuide({ text, topic }: Reading, unreadWords: string[]): b
     topic.relevance >= RELEVANCE.likely &&
     topic.unreadWords.filter(word => !nameTokens.includes(word)).length < unreadWords.length
   );
+}
+
+/** Chooses between a style's record and the guide, for a question that asks for no bottle. */
+export function chooseSource(reading: Reading): 'subject' | 'guide' {
+  const { text, styleNames, unreadSubjectWords, topic } = reading;
+  const isUnrecorded = unreadSubjectWords.length > 0 && findUnrecordedTopic(text) !== null;
+  const isAboutPlace =
+    topic?.confidence === 'high' && PLACE_ARTICLE_IDS.includes(topic.articles[0].id);
+  return styleNames.length > 0 &&
+    !isAboutPlace &&
+    !isUnrecorded &&
+    !isBetterReadByGuide(reading, unreadSubjectWords)
+    ? 'subject'
+    : 'guide';
 }
 
 /** Chooses the reading that explains the most words, among those that the question's form allows. */
@@ -198,13 +262,13 @@ function findIntent(reading: Reading): Reading['intent'] {
       (styleNames.length > 1 && aspect !== null) ||
       (form === 'statement' && !/\bi like\b/.test(text)));
   if (asksForBottle(reading) && !isAboutStyle) {
-    return !hasPurpose(reading) && isBetterReadByGuide(reading, unreadRequestWords)
+    const asksForKind =
+      form === 'request' && request.styles.length > 0 && reading.topic?.confidence !== 'high';
+    return !hasPurpose(reading) && !asksForKind && isBetterReadByGuide(reading, unreadRequestWords)
       ? 'guide'
       : 'recommend';
   }
-  return styleNames.length > 0 && !isBetterReadByGuide(reading, unreadSubjectWords)
-    ? 'subject'
-    : 'guide';
+  return chooseSource(reading);
 }
 
 /** False for "I froze my rosé. Is it ruined?", whose pronoun stands for its own first clause. */
@@ -228,6 +292,7 @@ export function readQuestion(question: string): Reading {
     form: findForm(question),
     intent: 'guide',
     risks: findRisks(text),
+    lastingRisk: null,
     request,
     unreadRequestWords: unreadWords.filter(
       word =>
@@ -236,8 +301,9 @@ export function readQuestion(question: string): Reading {
     ),
     styleNames,
     aspect,
-    unreadSubjectWords,
+    unreadSubjectWords: omitDescribedWords(unreadSubjectWords, styleNames, aspect),
     refersBack: styleNames.length === 0 && refersToEarlierWine(clauses, text),
+    isFollowUp: false,
     topic: findGuideTopic(question),
   };
   return { ...reading, intent: findIntent(reading) };

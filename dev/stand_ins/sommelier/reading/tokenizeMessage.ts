@@ -1,6 +1,7 @@
 import { ARTICLES } from '@corklight/core/guide/guide';
+import { isGuideWord } from '@corklight/core/guide/guideWords';
 import { isLikelyTypo } from '@corklight/core/guide/isLikelyTypo';
-import { findFoods } from '@corklight/core/knowledge/foods';
+import { PAST_TIME } from '@corklight/core/guide/searchTerms';
 import { listStyles } from '@corklight/core/knowledge/styles';
 import { FOOD_ROWS } from '@corklight/core/knowledge/tables/foodGroups';
 import { GLOSSARY_ROWS } from '@corklight/core/knowledge/tables/glossaryTerms';
@@ -19,6 +20,7 @@ const WORDS_BY_SHORTHAND = new Map(
     w: 'with',
     wat: 'what',
     wut: 'what',
+    wot: 'what',
     wats: 'whats',
     waht: 'what',
     wich: 'which',
@@ -46,7 +48,6 @@ const WORDS_BY_SHORTHAND = new Map(
     dose: 'does',
     gud: 'good',
     gos: 'goes',
-    sum: 'some',
     sth: 'something',
     ppl: 'people',
     tmrw: 'tomorrow',
@@ -67,26 +68,44 @@ const QUESTION_WORDS = `
 `;
 
 const MIN_DISH_TYPO_LENGTH = 6;
+const DERIVED_WORD = /^(\w{4,}?)(?:able|ish|ness|less|ful|est|ing|ed|ly)$/;
 const MISSPELLED_TOO =
   /\bto(?= (?:sweet|expensive|pricey|heavy|strong|bitter|sour)\b)|(?<=\bnot )to(?= dry)/gi;
 
 const getVocabulary = once(() => {
-  const names = [
+  const wineNames = [
     ...listStyles().map(({ name }) => name),
-    ...[...FOOD_ROWS, ...GLOSSARY_ROWS].map(([rowNames]) => rowNames),
+    ...GLOSSARY_ROWS.map(([names]) => names),
   ];
-  const targetWords = new Set(tokenizeText(`${names.join(' ')} ${QUESTION_WORDS}`));
+  const wineWords = new Set(tokenizeText(`${wineNames.join(' ')} ${QUESTION_WORDS}`));
+  const targetWords = new Set([
+    ...wineWords,
+    ...FOOD_ROWS.flatMap(([names]) => tokenizeText(names)),
+  ]);
   // The guide stands in for a dictionary, so that an ordinary word is not taken for a typo.
   const guideWords = ARTICLES.flatMap(({ paragraphs, phrasings, keywords }) =>
     tokenizeText([...paragraphs, ...phrasings, keywords].join(' ')),
   );
-  return { targetWords, speller: createSpeller({ words: [...targetWords, ...guideWords] }) };
+  return {
+    wineWords,
+    targetWords,
+    speller: createSpeller({ words: [...targetWords, ...guideWords] }),
+  };
 });
 
+/** True for "chillable", which is no misspelled Chablis. */
+function isDerivedWord(token: string): boolean {
+  const root = DERIVED_WORD.exec(token)?.[1];
+  return root !== undefined && (isGuideWord(root) || isGuideWord(`${root}e`));
+}
+
 function correctToken(token: string): string {
-  const { targetWords, speller } = getVocabulary();
+  const { wineWords, targetWords, speller } = getVocabulary();
   const corrections =
-    speller.isKnown(token) || isEverydayWord(token) || listContentWords([token]).length === 0
+    speller.isKnown(token) ||
+    isDerivedWord(token) ||
+    isEverydayWord(token) ||
+    listContentWords([token]).length === 0
       ? []
       : speller.listCorrections(token);
   return (
@@ -95,7 +114,7 @@ function correctToken(token: string): string {
         targetWords.has(correction.word) &&
         isLikelyTypo(token, correction) &&
         // "Bunch" is no brunch.
-        (token.length >= MIN_DISH_TYPO_LENGTH || findFoods(correction.word).length === 0),
+        (token.length >= MIN_DISH_TYPO_LENGTH || wineWords.has(correction.word)),
     )?.word ?? token
   );
 }
@@ -106,6 +125,8 @@ export function tokenizeMessage(text: string): string[] {
     text
       .replace(/\b(\w+)['’](?=(s|t|d|m|ve|ll|re)\b)/gi, '$1')
       .replace(MISSPELLED_TOO, 'too')
+      .replace(PAST_TIME, 'yesterday')
+      .replace(/(?<=\b(?:wine|good|something|red|white) )4(?= [a-z])/gi, 'for')
       .replace(/\bpink(?= champagne| prosecco)/gi, 'rosé')
       .replace(/^why not(?= \w)/i, 'what about'),
   ).flatMap(token => WORDS_BY_SHORTHAND.get(token)?.split(' ') ?? correctToken(token));

@@ -1,6 +1,7 @@
 import { searchStyles } from '@corklight/core/knowledge/searchStyles';
 import { countEdits } from '@corklight/core/names/speller';
 import { tokenizeName } from '@corklight/core/names/tokenizeName';
+import { listOwnedStyleNames } from '../reading/readQuestion';
 import { listContentWords, splitWords } from '../reading/vocabulary';
 import type { Subject } from './phrases';
 import { listWines, type ParsedPrompt } from './readPrompt';
@@ -41,11 +42,15 @@ function listSubjects(prompt: ParsedPrompt): Subject[] {
     return aspect === 'comparison' ? [...namedWines, ...styles] : namedWines;
   }
   if (!refersBack) {
-    return styles;
+    const ownedWines = listOwnedStyleNames(prompt.reading).flatMap(
+      name => listWines(prompt, 'cellar').find(wine => wine.use && isOfStyle(wine, name)) ?? [],
+    );
+    return ownedWines.length === styles.length ? ownedWines : styles;
   }
   const followsPick = prompt.readings.some(reading => reading.intent === 'recommend');
   const picks = listWines(prompt, prompt.request.source === 'cellar' ? 'cellar' : 'suggestion');
-  return followsPick ? picks.slice(0, 1) : askedWines;
+  const wines = followsPick ? picks.slice(0, 1) : askedWines;
+  return aspect === 'comparison' ? [...wines, ...styles] : wines;
 }
 
 /** The wines or styles that a question is about, and the words that it has besides. */
@@ -57,11 +62,15 @@ export function findSubjects(prompt: ParsedPrompt) {
       !(VINTAGE.test(word) && prompt.reading.aspect !== 'verdict'),
   );
   // "Is Decoy a good Cabernet?" is not about the Decoy Chardonnay that the catalog has.
-  const otherStyleNames = subjects.some(subject => 'description' in subject)
-    ? []
-    : prompt.reading.styleNames.filter(name => !subjects.some(subject => isOfStyle(subject, name)));
+  const otherStyleNames =
+    prompt.reading.refersBack || subjects.some(subject => 'description' in subject)
+      ? []
+      : prompt.reading.styleNames.filter(
+          name => !subjects.some(subject => isOfStyle(subject, name)),
+        );
   // One wine cannot be compared: "what is lighter than Merlot?"
   const lacksComparand =
-    subjects.length === 1 && /\b(?:than|diff\w*|vs|versus|same)\b/.exec(prompt.reading.text);
+    subjects.length === 1 &&
+    /\b(?:than|diff\w*|vs|versus|same|^which(?=.*est\b))\b/.exec(prompt.reading.text);
   return { subjects, unreadWords: [...unreadWords, ...otherStyleNames, ...(lacksComparand || [])] };
 }

@@ -18,6 +18,7 @@ export const describeMember: ReplyRule = ({ reading, palate, facts, loved, hated
   return joinSentences(
     palate ? `Your wine type is “${palate.style}”.` : 'You haven’t taken the palate quiz yet.',
     budgetUsd !== null && `You spend up to $${budgetUsd} on a bottle.`,
+    loved.length + hated.length === 0 && 'You haven’t rated a wine as a hit or a miss yet.',
     loved.length > 0 && `You enjoyed ${listTitles(loved)}.`,
     hated.length > 0 && `You didn’t like ${listTitles(hated)}.`,
     facts.length > 0
@@ -34,7 +35,7 @@ export const requestClarification: ReplyRule = ({ reading, readings }) => {
     refersBack &&
     isFirstQuestion &&
     aspect &&
-    unreadSubjectWords.length + reading.request.dishes.length === 0
+    unreadSubjectWords.length + reading.request.dishes.length + reading.request.styles.length === 0
   ) {
     return 'Which wine do you mean? Tell me its name.';
   }
@@ -70,7 +71,7 @@ export function admitIgnorance(prompt: ParsedPrompt): string {
   if (readings.length > 1) {
     return `I don’t know the answer to “${reading.question}”`;
   }
-  if (prompt.statedFact && reading.form === 'statement') {
+  if (prompt.statedFact && (reading.form === 'statement' || /\bremember\b/.test(reading.text))) {
     return joinSentences(acknowledgeFact(prompt));
   }
   return joinSentences(

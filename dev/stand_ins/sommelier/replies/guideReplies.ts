@@ -2,19 +2,39 @@ import type { Article } from '@corklight/core/guide/guide';
 import { findGlossaryEntries } from '@corklight/core/knowledge/glossary';
 import { normalizeText, tokenizeText } from '@corklight/core/text';
 import uniqBy from 'lodash/uniqBy';
-import { findAlternative, RELEVANCE } from '../reading/findGuideTopic';
-import { acknowledgeFact, formatCitation, joinParagraphs, joinSentences } from './phrases';
+import { RELEVANCE, selectParagraphs } from '../reading/findGuideTopic';
+import { findAlternative } from '../reading/findIntroduction';
+import { tokenizeMessage } from '../reading/tokenizeMessage';
+import {
+  acknowledgeFact,
+  formatCitation,
+  formatUnreadWords,
+  joinParagraphs,
+  joinSentences,
+} from './phrases';
 import { listArticles, type ParsedPrompt, type ReplyRule } from './readPrompt';
 
+const NUMBER_WORDS = 'zero one two three four five six seven eight nine ten eleven twelve'.split(
+  ' ',
+);
 const GUEST_COUNT =
-  /\b(?:(\d{1,3}) (?:\w+ )?(?:people|person|guests|adults|friends|of us)|(?:for|of|about) (\d{1,3})\b(?! hours?))/;
+  /\b(?:(\d{1,3}) (?:\w+ )?(?:people|person|guests|adults|friends|ladies|of us)|(?:for|of) (?:about )?(\d{1,3})\b(?! hours?| dollars| bucks))/;
+/** The number of guests is looked for in this many of the member's latest messages. */
+const GUEST_COUNT_MESSAGE_COUNT = 3;
 
-/** Applies the guide's rule of thumb to the number of guests in the question. */
-function calculateAmount({ reading: { topic }, readings }: ParsedPrompt): string | null {
-  const text = readings.map(reading => reading.text).join(' ');
-  const guestCount = Number(GUEST_COUNT.exec(text)?.slice(1).find(Boolean));
+function parseGuestCount(message: string): number {
+  const text = tokenizeMessage(message)
+    .map(token => (NUMBER_WORDS.includes(token) ? NUMBER_WORDS.indexOf(token) : token))
+    .join(' ');
+  return Number(GUEST_COUNT.exec(text)?.slice(1).find(Boolean));
+}
+
+/** Applies the guide's rule of thumb to the number of guests that the member named. */
+function calculateAmount({ reading: { topic }, memberMessages }: ParsedPrompt): string | null {
+  const guestCount =
+    memberMessages.slice(-GUEST_COUNT_MESSAGE_COUNT).map(parseGuestCount).findLast(Boolean) ?? 0;
   const countBottles = (bottlesPerGuest: number) => Math.ceil(guestCount * bottlesPerGuest);
-  if (!(guestCount > 2) || !['party-amounts', 'wedding'].includes(topic?.articles[0].id ?? '')) {
+  if (guestCount <= 2 || !['party-amounts', 'wedding'].includes(topic?.articles[0].id ?? '')) {
     return null;
   }
   return `For ${guestCount} wine drinkers, buy ${countBottles(0.5)} to ${countBottles(0.75)} bottles for the evening. A toast alone takes ${countBottles(1 / 8)}.`;
@@ -39,15 +59,16 @@ function isSafeBesideRisk({ id, section }: Article): boolean {
   );
 }
 
-/** Quotes the nearest articles under their titles, so that none is taken for a direct answer. */
-export function offerArticles(prompt: ParsedPrompt, articles = prompt.reading.topic?.articles) {
-  const [nearest, runnerUp] = listArticles(prompt, articles);
+/** Quotes `articles` under their titles, so that none is taken for a direct answer. */
+export function offerArticles(
+  prompt: ParsedPrompt,
+  articles: Article[] = [],
+  lead = 'This may help, from',
+) {
+  const [best, runnerUp] = listArticles(prompt, articles);
   return joinParagraphs(
-    nearest && `The nearest article in the guide is “${nearest.title}”:`,
-    nearest && calculateAmount(prompt),
-    nearest && quoteArticle(nearest),
-    runnerUp &&
-      `Or you may mean “${runnerUp.title}”: ${runnerUp.text.split('\n')[0]} ${formatCitation(runnerUp)}`,
+    best && joinParagraphs(calculateAmount(prompt), `${lead} ${formatCitation(best)}:`, best.text),
+    runnerUp && `And from ${formatCitation(runnerUp)}:\n\n${runnerUp.text}`,
   );
 }
 
@@ -100,33 +121,37 @@ export const defineTerms: ReplyRule = ({
 };
 
 export const answerFromGuide: ReplyRule = prompt => {
-  const { topic } = prompt.reading;
+  const { topic, question } = prompt.reading;
   const [article] = listArticles(prompt, topic?.articles);
-  return topic?.isCertain && article
+  if (!topic || !article) {
+    return null;
+  }
+  if (topic.isRepeated && topic.articles.length === 1 && topic.unreadWords.length === 0) {
+    const text = joinParagraphs(...selectParagraphs(article.text, question));
+    return joinParagraphs(
+      calculateAmount(prompt),
+      `From the same article: ${quoteArticle({ ...article, text })}`,
+    );
+  }
+  return topic.confidence === 'high'
     ? joinParagraphs(acknowledgeFact(prompt), calculateAmount(prompt), quoteArticle(article))
     : null;
 };
 
 export const guessFromGuide: ReplyRule = prompt => {
-  const { reading, readings } = prompt;
-  const { topic } = reading;
-  const isQuotedAbove = readings
-    .slice(0, readings.indexOf(reading))
-    .some(
-      earlier => earlier.intent === 'guide' && earlier.topic?.articles[0] === topic?.articles[0],
-    );
-  if (topic && isQuotedAbove) {
-    return `The same article is the nearest that I have for “${reading.question}”`;
+  const { topic, text } = prompt.reading;
+  if (!topic) {
+    return null;
   }
-  const offer = offerArticles(prompt);
-  const isDoubtful =
-    topic && topic.relevance < RELEVANCE[topic.unreadWords.length > 0 ? 'good' : 'likely'];
-  return (
-    offer &&
-    joinSentences(
-      acknowledgeFact(prompt),
-      isDoubtful && 'I’m not sure that this answers it.',
-      offer,
-    )
+  const unreadWords = formatUnreadWords(
+    topic.unreadWords.filter(word => text.includes(word)),
+    text,
   );
+  const doubt = `${unreadWords ? `I have nothing on ${unreadWords}` : 'I’m not sure that I understood'}, so this may not answer it. It’s from`;
+  const offer = offerArticles(
+    prompt,
+    topic.articles,
+    topic.confidence === 'low' ? doubt : undefined,
+  );
+  return offer && joinSentences(acknowledgeFact(prompt), offer);
 };

@@ -44,6 +44,11 @@ export function formatPrice({ price }: Subject): string {
   return price.replace('Up to', 'under').replace('Over', 'over');
 }
 
+/** The lower end of a price band such as "$15–25". */
+export function parseMinPrice({ price }: Subject): number {
+  return Number(/^(?:Over )?\$(\d+)/.exec(price)?.[1] ?? 0);
+}
+
 export function acknowledgeFact({ statedFact }: ParsedPrompt): OptionalText {
   return statedFact && `Got it: ${toSecondPerson(statedFact)}.`;
 }

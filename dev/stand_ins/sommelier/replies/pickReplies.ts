@@ -1,63 +1,29 @@
 import { MIN_PAIRING_FITS } from '@corklight/core/advice/rankWines';
 import { findFoods } from '@corklight/core/knowledge/foods';
 import { suggestStyles } from '@corklight/core/knowledge/stylesForFoods';
-import { formatCount } from '@corklight/core/text';
-import { WINE_TYPE_LABELS, WINE_TYPES } from '@corklight/core/wine';
-import compact from 'lodash/compact';
-import intersection from 'lodash/intersection';
-import sortBy from 'lodash/sortBy';
-import sum from 'lodash/sum';
 import type { Condition } from '../../../../functions/src/sommelier/grounding/criteria';
 import { formatWineKind } from '../../../../functions/src/sommelier/plan/plan';
 import type { PromptWine } from '../../../../functions/src/sommelier/prompt/promptData';
 import { toSecondPerson } from '../reading/findFact';
-import { findIntroduction, RELEVANCE } from '../reading/findGuideTopic';
+import { findUnrecordedTopic, isLikely } from '../reading/findGuideTopic';
+import { findIntroduction } from '../reading/findIntroduction';
 import { parsePreferences } from '../reading/parsePreferences';
-import { DUE_QUESTION } from '../reading/parseRequest';
 import { hasConditions } from '../reading/readQuestion';
+import { answerFromCellar, describeMissingBottle } from './cellarReplies';
+import { describeMeal, describeReading, describeUnreadWords } from './describeRequest';
 import { offerArticles } from './guideReplies';
 import {
   acknowledgeFact,
-  describeStock,
   describeWine,
   formatCitation,
   formatList,
   formatPrice,
-  formatUnreadWords,
   joinParagraphs,
   joinSentences,
 } from './phrases';
 import { listArticles, listWines, type ParsedPrompt, type ReplyRule } from './readPrompt';
 
 const CLASSIC_STYLE_COUNT = 3;
-/** The plan cannot order the cellar by age or price. */
-const CELLAR_RANKING =
-  /\b(?:oldest|newest|youngest|cheapest|priciest|fanciest|most (?:expensive|valuable)|worth(?! open| drink))\b/;
-const BEST_BOTTLE = /\b(?:best|nicest) (?:bottle|wine)\b/;
-
-/** Says which conditions the picks go by, and which words of the request they do not. */
-function describeReading({ reading }: ParsedPrompt): string {
-  const { styles, exclusions, minPriceUsd, maxPriceUsd, dishes } = reading.request;
-  const conditions = compact([
-    styles.map(formatWineKind).join(' or '),
-    ...exclusions.map(kind => `${kind.name ? 'no' : 'not'} ${formatWineKind(kind)}`),
-    joinSentences(
-      minPriceUsd !== null && `from $${minPriceUsd}`,
-      maxPriceUsd !== null && `up to $${maxPriceUsd}`,
-    ),
-    dishes.length > 0 && `with ${formatList(dishes)}`,
-  ]);
-  const isPartlyRead = reading.unreadRequestWords.length > 0;
-  return joinSentences(
-    isPartlyRead &&
-      `I couldn’t take ${formatUnreadWords(reading.unreadRequestWords, reading.text)} into account, so check that these fit.`,
-    !hasConditions(reading.request) &&
-      reading.request.source === 'catalog' &&
-      'I take it that you’d like a bottle, with no particular food or style in mind.',
-    conditions.length > (isPartlyRead || exclusions.length > 0 ? 0 : 1) &&
-      `I’ve gone by: ${conditions.join(', ')}.`,
-  );
-}
 
 function findLikeFact({ suitsLike }: PromptWine, { facts }: ParsedPrompt): string | undefined {
   return facts.findLast(fact =>
@@ -65,8 +31,33 @@ function findLikeFact({ suitsLike }: PromptWine, { facts }: ParsedPrompt): strin
   );
 }
 
+function countPicks(text: string): number {
+  if (/\b(?:just|only) (?:\w+ me |pick )?one\b/.test(text)) {
+    return 1;
+  }
+  return /\b(?:[3-5]|three|four|five|a few|several) (?!people|guests|friends|of us)/.test(text)
+    ? 3
+    : 2;
+}
+
+/** Answers "red or white?" by the best pick of each. */
+function chooseColor(prompt: ParsedPrompt): string {
+  const [red, white] = ['red', 'white'].map(
+    type => listWines(prompt, 'suggestion').find(wine => wine.type === type)?.foodFit ?? 0,
+  );
+  if (!/\b(?:red or white|white or red)\b/.test(prompt.reading.text) || red + white === 0) {
+    return '';
+  }
+  return Math.min(red, white) >= MIN_PAIRING_FITS.high
+    ? 'Either works.'
+    : `I’d go ${red > white ? 'red' : 'white'}.`;
+}
+
 function writePicks(prompt: ParsedPrompt): string {
-  const [first, second] = listWines(prompt, 'suggestion');
+  const [first, ...others] = listWines(prompt, 'suggestion').slice(
+    0,
+    countPicks(prompt.reading.text),
+  );
   if (!first) {
     return 'I can’t find a bottle in the catalog that fits, so it’s one to ask a wine shop about.';
   }
@@ -82,13 +73,11 @@ function writePicks(prompt: ParsedPrompt): string {
       `It’s ${describePick(first)}`,
       first.warning,
     ),
-    second &&
-      (second.style === first.style
-        ? `${formatCitation(second)} is another in the same style, usually ${formatPrice(second)}.`
-        : joinSentences(
-            `Or go for ${formatCitation(second)}, ${describePick(second)}`,
-            second.warning,
-          )),
+    ...others.map(wine =>
+      wine.style === first.style
+        ? `${formatCitation(wine)} is another in the same style, usually ${formatPrice(wine)}.`
+        : joinSentences(`Or go for ${formatCitation(wine)}, ${describePick(wine)}`, wine.warning),
+    ),
   );
 }
 
@@ -102,86 +91,19 @@ function describeUnmet(conditions: Condition[], { request }: ParsedPrompt): stri
   return joinSentences(...conditions.map(condition => sentences[condition]));
 }
 
-/** Empty in a follow-up that only inherits its meal. */
-function describeMeal({ request, reading }: ParsedPrompt): string {
-  const statedDishes = parsePreferences(reading.question).dishes;
-  const dishes = request.dishes.filter(
-    ({ name }) => reading.text.includes(name) || statedDishes.includes(name),
-  );
-  if (dishes.length > 1) {
-    const [sharedStyle] = intersection(...dishes.map(({ classicStyles }) => classicStyles));
-    const classics = dishes.map(({ name, classicStyles }) => `${classicStyles[0]} for the ${name}`);
-    return sharedStyle
-      ? `${sharedStyle} is a classic with all of that.`
-      : `By the glass, I’d have ${formatList(classics)}. One bottle has to meet them halfway.`;
-  }
-  const excludedWords = request.exclusions.split(', ');
-  const namesClassics =
-    request.styles === '' && request.exclusions === '' && request.source !== 'cellar';
-  return joinSentences(
-    ...dishes.flatMap(({ advice, classicStyles }) => [
-      !excludedWords.some(word => advice.includes(` ${word} `)) && advice,
-      namesClassics && `The classics are ${formatList(classicStyles)}.`,
-    ]),
-  );
-}
-
-function describeInventory({ cellar }: ParsedPrompt): string {
-  const { bottleCounts = {}, isPartlySearched } = cellar ?? {};
-  const counts = WINE_TYPES.filter(type => bottleCounts[type]).map(
-    type => `${bottleCounts[type]} ${WINE_TYPE_LABELS[type].toLowerCase()}`,
-  );
-  return `You have ${isPartlySearched ? 'at least ' : ''}${formatCount(sum(Object.values(bottleCounts)), 'bottle')}: ${formatList(counts)}.`;
-}
-
-function describeMissingBottle({ cellar }: ParsedPrompt): string {
-  if (!cellar || Object.keys(cellar.bottleCounts).length === 0) {
-    return 'Your cellar is empty, so here’s what I’d buy.';
-  }
-  return cellar.isPartlySearched
-    ? 'I checked your newest bottles and those due soonest, and none fits. The Cellar tab can search them all. Here’s what I’d buy.'
-    : 'Nothing in your cellar fits that, so here’s what I’d buy.';
-}
-
 function pickFromCellar(prompt: ParsedPrompt): string {
-  const { reading, request, cellar } = prompt;
-  const asksForDue = DUE_QUESTION.test(reading.text);
-  const wines = listWines(prompt, 'cellar');
-  const [first, ...others] = asksForDue
-    ? sortBy(wines, ({ stock }) => stock?.drinkWindow.byYear)
-    : wines;
-  if (!first || request.unmet.cellar.length > 0) {
-    return joinParagraphs(
+  return (
+    answerFromCellar(prompt) ??
+    joinParagraphs(
       joinSentences(describeMeal(prompt), describeMissingBottle(prompt)),
       writePicks(prompt),
-    );
-  }
-  if (CELLAR_RANKING.test(reading.text)) {
-    return `${describeInventory(prompt)} I can’t rank or value them by age or price, but you can sort them in the Cellar tab.`;
-  }
-  const readyWines = others
-    .filter(({ stock }) => stock?.drinkWindow.status !== 'hold')
-    .filter(({ foodFit }) => foodFit === undefined || foodFit >= MIN_PAIRING_FITS.high)
-    .slice(0, 2);
-  const asksForInventory =
-    !hasConditions(reading.request) && !/\b(?:open|drink)/.test(reading.text);
-  return joinParagraphs(
-    joinSentences(
-      describeMeal(prompt),
-      asksForInventory && describeInventory(prompt),
-      asksForInventory &&
-        BEST_BOTTLE.test(reading.text) &&
-        'I take the best to be the one that you’d enjoy most now, whatever it cost.',
-      asksForDue && cellar?.dueBottleCount === 0 && 'Nothing is urgent.',
-    ),
-    `From your cellar, I’d open ${formatCitation(first)}, ${describeWine(first, prompt)}. ${describeStock(first)}`,
-    readyWines.length > 0 && `You also have ${formatList(readyWines.map(formatCitation))}.`,
+    )
   );
 }
 
 function pickFromCatalog(prompt: ParsedPrompt): string {
   const { request, reading, palate } = prompt;
-  const [article] = listArticles(prompt, [findIntroduction(reading.request, reading.text)]);
+  const [article] = listArticles(prompt, [findIntroduction(reading)]);
   const ownedWine =
     request.unmet.cellar.length === 0 &&
     listWines(prompt, 'cellar').find(
@@ -230,12 +152,19 @@ export const recommendBottles: ReplyRule = prompt => {
   const { topic, unreadRequestWords } = reading;
   const isRestInGuide =
     topic !== null &&
-    topic.relevance >= RELEVANCE.likely &&
-    topic.articles[0] !== findIntroduction(reading.request, reading.text) &&
-    unreadRequestWords.some(word => !topic.unreadWords.includes(word));
+    isLikely(topic) &&
+    topic.articles[0] !== findIntroduction(reading) &&
+    (topic.articles[0] === findUnrecordedTopic(reading.text) ||
+      unreadRequestWords.some(
+        word =>
+          reading.question.toLowerCase().includes(word) &&
+          !word.includes(' ') &&
+          !topic.unreadWords.includes(word),
+      ));
   return joinParagraphs(
-    joinSentences(acknowledgeFact(prompt), describeReading(prompt)),
+    joinSentences(acknowledgeFact(prompt), chooseColor(prompt), describeReading(prompt)),
     request.source === 'cellar' ? pickFromCellar(prompt) : pickFromCatalog(prompt),
+    describeUnreadWords(prompt),
     isRestInGuide && offerArticles(prompt, topic.articles.slice(0, 1)),
   );
 };

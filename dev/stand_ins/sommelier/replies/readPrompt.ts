@@ -10,6 +10,8 @@ export interface ParsedPrompt extends PromptData {
   reading: Reading;
   /** Every question of the member's message. */
   readings: Reading[];
+  /** Oldest first. */
+  memberMessages: string[];
   /** The preference that the question states, such as "Loves smoky reds". */
   statedFact: string | undefined;
 }
@@ -21,14 +23,15 @@ export type ReplyRule = (prompt: ParsedPrompt) => string | null;
 export function readPrompt(messages: PromptMessage[]): ParsedPrompt[] {
   const systemText = messages[0].content;
   const data: PromptData = JSON.parse(systemText.slice(systemText.lastIndexOf('\n')));
+  const readings = readConversation(messages.map(({ role, content }) => ({ role, text: content })));
   const memberMessages = messages
     .filter(({ role }) => role === 'user')
     .map(({ content }) => content);
-  const readings = readConversation(memberMessages);
   return readings.map(reading => ({
     ...data,
     reading,
     readings,
+    memberMessages,
     statedFact: findFact(reading.question, [])?.text,
   }));
 }

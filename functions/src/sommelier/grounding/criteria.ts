@@ -1,6 +1,7 @@
 import { getWinePrice } from '@corklight/core/advice/price';
 import { MIN_PAIRING_FITS } from '@corklight/core/advice/rankWines';
 import { isAlcoholFree } from '@corklight/core/advice/alcoholPreference';
+import { isSweetWine } from '@corklight/core/advice/wineTraits';
 import type { Dish } from '@corklight/core/knowledge/dishes';
 import { calculateFoodFit, type PairedWine } from '@corklight/core/knowledge/foods';
 import { getWineStyle, resolveStyle } from '@corklight/core/knowledge/resolveStyle';
@@ -10,7 +11,7 @@ import compact from 'lodash/compact';
 import intersection from 'lodash/intersection';
 import overSome from 'lodash/overSome';
 import type { CatalogIndex } from '../../catalog/catalogIndex';
-import { formatWineKind, type Occasion, type Plan, type WineKind } from '../plan/plan';
+import { type Occasion, type Plan, type WineKind } from '../plan/plan';
 import { createRequestFilter, hasTrait, type WinePredicate } from './wineKinds';
 
 export type Condition = 'alcohol' | 'styles' | 'price' | 'dishes';
@@ -96,8 +97,7 @@ export function listCriteria(plan: Plan, dishes: Dish[], catalog: CatalogIndex):
   const nearestType =
     WINE_TYPES.findLast(type => styles[0]?.traits.includes(type)) ??
     resolveStyle({ name: styles[0]?.name ?? '' })?.type;
-  const asksForTypeWithMeal =
-    dishes.length > 0 && styles.some(kind => ['red', 'white'].includes(formatWineKind(kind)));
+  const restrictsMealWine = dishes.length > 0 && styles.length + plan.exclusions.length > 0;
   const createMealFilter = (minFit: number) => (wine: WineSummary) =>
     (calculateMealFit(dishes, wine) ?? minFit) >= minFit;
   return compact<Criterion>([
@@ -113,8 +113,9 @@ export function listCriteria(plan: Plan, dishes: Dish[], catalog: CatalogIndex):
     },
     { condition: 'dishes', accepts: createMealFilter(MIN_PAIRING_FITS.medium) },
     // "A white with pizza" means an ordinary white, even if an orange wine fits better.
-    asksForTypeWithMeal && {
-      accepts: wine => !isOrangeWine(wine) && getWineStyle(wine).warning === null,
+    restrictsMealWine && {
+      accepts: wine =>
+        !isOrangeWine(wine) && (getWineStyle(wine).warning === null || isSweetWine(wine)),
     },
     { accepts: createMealFilter(MIN_PAIRING_FITS.high) },
     !hasPrice &&

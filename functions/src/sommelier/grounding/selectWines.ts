@@ -4,7 +4,7 @@ import { isDisliked, listBuyableWines } from '@corklight/core/advice/candidates'
 import { selectDinnerWines } from '@corklight/core/advice/dinner';
 import type { MemberModel } from '@corklight/core/advice/memberModel';
 import { getPriceBandIndex, getWinePrice } from '@corklight/core/advice/price';
-import { scoreWine } from '@corklight/core/advice/rankWines';
+import { MIN_PAIRING_FITS, scoreWine } from '@corklight/core/advice/rankWines';
 import { recommendWines } from '@corklight/core/advice/recommendWines';
 import { selectVariedWines } from '@corklight/core/advice/selectVariedWines';
 import { findSimilarWines } from '@corklight/core/advice/similarWines';
@@ -14,14 +14,20 @@ import { isDue, type DrinkStatus } from '@corklight/core/cellar/drinkWindow';
 import type { Dish } from '@corklight/core/knowledge/dishes';
 import { getWineStyle, resolveStyle } from '@corklight/core/knowledge/resolveStyle';
 import { TASTE_THRESHOLDS } from '@corklight/core/knowledge/tasteThresholds';
+import { calculateMatchScore } from '@corklight/core/taste';
 import type { WineSummary } from '@corklight/core/wine';
 import compact from 'lodash/compact';
 import sortBy from 'lodash/sortBy';
 import union from 'lodash/union';
 import uniqBy from 'lodash/uniqBy';
 import type { CatalogIndex } from '../../catalog/catalogIndex';
-import { listLastReplyWines, NEUTRAL_MODEL, type MemberContext } from '../memberContext';
-import { formatWineKind, type Plan } from '../plan/plan';
+import {
+  listLastReplyWines,
+  NEUTRAL_MODEL,
+  type MemberContext,
+  type StockedWine,
+} from '../memberContext';
+import { formatWineKind, type CellarOrder, type Plan } from '../plan/plan';
 import {
   calculateMealFit,
   isOrangeWine,
@@ -58,6 +64,17 @@ const DRINK_STATUS_BONUSES: Record<DrinkStatus, number> = {
   hold: -2,
 };
 
+/** Bottles with equal keys keep the order of their scores. */
+const SORT_KEYS_BY_CELLAR_ORDER: Record<CellarOrder, (bottle: StockedWine) => number> = {
+  best: () => 0,
+  dueFirst: ({ window }) => window.byYear,
+  dueLast: ({ window }) => -window.byYear,
+  oldest: ({ vintage }) => vintage ?? Infinity,
+  youngest: ({ vintage }) => -(vintage ?? 0),
+  priciest: ({ wine }) => -getWinePrice(wine).usd,
+  cheapest: ({ wine }) => getWinePrice(wine).usd,
+};
+
 function rejectExcluded(wines: readonly WineSummary[], { plan, catalog }: Selection) {
   const filters = plan.exclusions.map(kind => createExclusionFilter(kind, catalog));
   return wines.filter(wine => !filters.some(isExcluded => isExcluded(wine)));
@@ -80,6 +97,9 @@ export function selectBottles(selection: Selection) {
   );
   const rankedBottles = sortBy(
     allBottles.filter(({ wine }) => wines.includes(wine)),
+    SORT_KEYS_BY_CELLAR_ORDER[plan.cellarOrder],
+    // The palate decides only among the bottles that suit the meal well.
+    ({ wine }) => -Math.min(calculateMealFit(dishes, wine) ?? 0, MIN_PAIRING_FITS.high),
     ({ wine, window }) => -(scoreForMeal(wine, selection) + DRINK_STATUS_BONUSES[window.status]),
   );
   const bottles = uniqBy(rankedBottles, ({ wine }) => wine.id);
@@ -182,6 +202,13 @@ function rankSuggestions(wines: readonly WineSummary[], selection: Selection) {
   ];
 }
 
+function sortByLikeness(wines: readonly WineSummary[], reference: AdviceWine): WineSummary[] {
+  return sortByScore(
+    wines.filter(({ id, type }) => type === reference.type && id !== reference.id),
+    wine => calculateMatchScore(reference, wine),
+  );
+}
+
 /** The wines to buy that meet the plan, or else come closest, best first. Exclusions always hold. */
 export function selectSuggestions(selection: Selection, reference: AdviceWine | undefined) {
   const { plan, dishes, catalog } = selection;
@@ -205,7 +232,11 @@ export function selectSuggestions(selection: Selection, reference: AdviceWine | 
         ? wines
         : wines.filter(wine => !getWineStyle(wine).path.includes(reference.styleId ?? ''));
       const { similar, cheaper } = findSimilarWines(reference, otherWines);
-      return (plan.isCheaper ? cheaper : [...similar, ...cheaper]).map(wine => ({ wine }));
+      const closeWines = plan.isCheaper ? cheaper : [...similar, ...cheaper];
+      // The plan's conditions may rule out every wine that is close to the reference.
+      return (
+        closeWines.length > 0 || plan.isCheaper ? closeWines : sortByLikeness(otherWines, reference)
+      ).map(wine => ({ wine }));
     }
     if (unmetConditions.includes('price') && (plan.maxPriceUsd || plan.isCheaper)) {
       return sortBy(wines, wine => getWinePrice(wine).usd).map(wine => ({ wine }));

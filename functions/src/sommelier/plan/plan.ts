@@ -21,6 +21,17 @@ export const OCCASIONS = [
 ] as const;
 export type Occasion = (typeof OCCASIONS)[number];
 
+export const CELLAR_ORDERS = [
+  'best',
+  'dueFirst',
+  'dueLast',
+  'oldest',
+  'youngest',
+  'priciest',
+  'cheapest',
+] as const;
+export type CellarOrder = (typeof CELLAR_ORDERS)[number];
+
 export const MAX_PLAN_TEXT_LENGTH = 120;
 export const MAX_PLAN_TEXT_COUNT = 3;
 export const MAX_PLAN_KIND_COUNT = 16;
@@ -37,6 +48,7 @@ const wineKindsSchema = z.array(wineKindSchema).max(MAX_PLAN_KIND_COUNT);
 /** What the model decided that the server should look up. `planInstructions.ts` explains each field. */
 export const planSchema = z.object({
   source: z.enum(['catalog', 'cellar', 'both', 'none']),
+  cellarOrder: z.enum(CELLAR_ORDERS),
   styles: wineKindsSchema,
   exclusions: wineKindsSchema,
   likes: wineKindsSchema,
@@ -61,6 +73,7 @@ export type PlannedFact = NonNullable<Plan['fact']>;
 
 export const EMPTY_PLAN: Plan = {
   source: 'none',
+  cellarOrder: 'best',
   styles: [],
   exclusions: [],
   likes: [],

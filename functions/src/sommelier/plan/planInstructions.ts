@@ -1,4 +1,4 @@
-import { EMPTY_PLAN, OCCASIONS, PLAN_TRAITS, type Plan } from './plan';
+import { CELLAR_ORDERS, EMPTY_PLAN, OCCASIONS, PLAN_TRAITS, type Plan } from './plan';
 
 const EXAMPLE_MESSAGE = 'I hate Merlot. Which of my reds goes with a New York strip?';
 const EXAMPLE_PLAN: Plan = {
@@ -15,6 +15,7 @@ export const PLAN_INSTRUCTIONS = `You plan what a sommelier must look up to answ
 A kind of wine is {"name": one grape, region, country, style or brand, or "", "traits": any of ${PLAN_TRAITS.join(', ')}}.
 
 - source: where to find bottles to recommend. "cellar" for bottles that they own or what to open, "catalog" for bottles to buy, "both", or "none" if they want no recommendation.
+- cellarOrder: which of their own bottles come first: ${CELLAR_ORDERS.join(', ')}. "best" unless they ask for such a ranking. "dueFirst" must be drunk soonest, and "dueLast" keeps longest.
 - styles: the kinds asked for, as alternatives. A place or wine in the name of a dish is not one.
 - exclusions: one kind for each thing ruled out in the conversation, and for each dislike in "facts" unless they now ask for it or the wine is for someone else.
 - likes: the kinds that "facts" says they like, newest first.
