@@ -28,7 +28,8 @@ export const SETTING_WORDS = createWordSet(`
 `);
 
 /** Its "last" is not the one of "how long does it last?" */
-export const PAST_TIME = /\blast (?:night|week|weekend|month|year|summer|christmas)\b/gi;
+export const PAST_TIME =
+  /\b(?:last night|(?<!since |from )last (?:week|weekend|month|year|summer))\b/gi;
 const APOSTROPHE = /['’]/g;
 /** "How do you open it?" asks the same as "how do I open it?" */
 const GENERIC_SUBJECT = /\b(?:you|u|we)\b/gi;
@@ -62,6 +63,7 @@ const REPLACEMENTS: [pattern: RegExp, replacement: string][] = [
   [/\b(dont|didnt|doesnt|do not|did not) (like|enjoy)\b|\bcant stand\b/g, 'dislike'],
   [/\b(nice|fancy|posh|italian|french) place\b/g, 'restaurant'],
   [/[$£€] ?\d+|\d+ ?(\$|dollars?|bucks|quid|euros?)/g, ' price '],
+  [/(?<=\d)ml\b/g, ' ml'],
   [/[\d.]* ?%/g, ' percent '],
   [/\b((19|20)\d\ds?|\d0s)\b/g, ' year '],
   [

@@ -62,7 +62,9 @@ function findShortenedTitles(
   { text, styleNames }: Reading,
   { conversation }: PlanQuestion,
 ): string[] {
-  const names = styleNames.map(normalizeText).filter(name => text.includes(`the ${name}`));
+  const names = styleNames
+    .map(normalizeText)
+    .filter(name => text.includes(`the ${name}`) && !text.includes(`${name} i have`));
   return (conversation.at(-1)?.wines ?? []).filter(title =>
     names.some(name => normalizeText(title).includes(name)),
   );

@@ -21,7 +21,7 @@ export const BUYING_ROWS: ArticleRow[] = [
       'In some US states, supermarkets can’t sell wine, so try a liquor store. To find a particular bottle, search for its name online or ask a shop to order it.',
     ],
     phrasings:
-      'where is the best place to buy wine|where should I buy wine|where is wine cheapest|should I go to a wine shop, a liquor store or the supermarket|where can I find a particular bottle|where do I buy good wine|is a wine shop better than the supermarket',
+      'where is the best place to buy wine|where should I buy wine|where is wine cheapest|should I go to a wine shop, a liquor store or the supermarket|where can I find a particular bottle|where do I buy good wine|is a wine shop better than the supermarket|can I get it at Walmart',
     keywords: 'buy shop merchant liquor',
   },
   {

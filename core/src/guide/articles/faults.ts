@@ -93,7 +93,7 @@ export const FAULTS_ROWS: ArticleRow[] = [
       'They dissolve in hot water, which glass won’t. If the bottle itself is chipped, don’t drink from it.',
     ],
     phrasings:
-      'there are crystals in my wine|looks like shards of glass in white wine|sugar or salt on the cork|what are wine diamonds or tartrates|sparkly clear bits|white stuff at the bottom of a chilled bottle|is that broken glass in my wine|it looks like tiny bits of glass in my white|the underside of the cork is glittery|crunchy, clear grains like salt at the bottom|something like rock sugar formed after it was in the fridge|it looks like ice but doesn’t melt',
+      'there are crystals in my wine|looks like shards of glass in white wine|sugar or salt on the cork|what are wine diamonds or tartrates|sparkly clear bits|white stuff at the bottom of a chilled bottle|is that broken glass in my wine|it looks like tiny bits of glass in my white|the underside of the cork is glittery|crunchy, clear grains like salt at the bottom|something like rock sugar formed after it was in the fridge|it looks like ice but doesn’t melt|my wine has little flakes floating in it|what are the white flaky things on the cork',
     keywords:
       'crystal shards tartrate diamonds sparkly glitter shiny salt granules tiny underside crunchy gems splinters',
   },

@@ -55,7 +55,7 @@ export const OCCASIONS_ROWS: ArticleRow[] = [
       'Keep the words short, raise your glass and sip. Clinking is optional, and gentlest bowl to bowl. Any drink counts, water included.',
     ],
     phrasings:
-      'how do I give a toast|etiquette for clinking glasses and saying cheers|what to drink to celebrate|New Year’s Eve, graduation or promotion|can I toast with water|I have to say a few words and raise a glass|do I have to clink with everyone|we got good news, what do we pop|what do we drink at midnight|is it bad luck to say cheers without alcohol',
+      'how do I give a toast|etiquette for clinking glasses and saying cheers|what to drink to celebrate|New Year’s Eve, graduation or promotion|can I toast with water|I have to say a few words and raise a glass|do I have to clink with everyone|we got good news, what do we pop|what do we drink at midnight|is it bad luck to say cheers without alcohol|what is the right way to do cheers',
     keywords: 'toast cheers clink speech celebrate celebration',
   },
   {
@@ -122,7 +122,7 @@ export const OCCASIONS_ROWS: ArticleRow[] = [
       'Until then, any cool cupboard or drawer will do. Passing on an unopened bottle that you were given is fine, outside the giver’s circle.',
     ],
     phrasings:
-      'is it tacky to leave the price sticker on|should I wrap it|do I need a gift bag|is it ok to regift wine|what do I write on the card|should a gift bottle be chilled|can it sit in my desk drawer until I give it',
+      'is it tacky to leave the price sticker on|should I wrap it|do I need a gift bag|is it ok to regift wine|what do I write on the card|should a gift bottle be chilled|can it sit in my desk drawer until I give it|do I bring it cold',
     keywords: 'wrap wrapping regift card ribbon tag',
   },
   {

@@ -99,7 +99,7 @@ export const OPENING_ROWS: ArticleRow[] = [
     title: 'Closing an open bottle',
     paragraphs: [
       'Push the cork back in, stained end first, or screw the cap on tight, and stand the bottle in the fridge. If the cork is gone or won’t fit, use plastic wrap and a rubber band. Sparkling wine needs a clamp-on stopper, because a cork can shoot out.',
-      'Better still, pour what’s left into a small jar and fill it to the top. Vacuum pumps help a little; gas sprays help more.',
+      'Better still, pour what’s left into a small jar and fill it to the top. Vacuum pumps help a little; gas sprays help more. A Coravin pours through the cork with a needle, so the rest keeps for months.',
     ],
     phrasings:
       'how do I reseal or recork wine|the cork won’t go back in|I lost or threw away the cork|do vacuum pumps and wine stoppers work|how to close the bottle again|best way to preserve or save leftover wine|is a Coravin or wine saver worth it|how do I keep a half-drunk bottle fresh|how do I store wine after opening it|make an open bottle last longer|the cork has swollen and I can’t squeeze it in again|I binned the cork, what can I cover it with|can I use foil or cling film on the top|I only want one glass, what do I do with the rest|do those things that suck the air out work|I live alone and never finish a bottle|do I put the cork back in|what is the best way to save the rest for tomorrow|how do I keep wine fresh after opening|I tossed the cork and have half left|how do I save half a bottle|how do I stop it going off next time',

@@ -44,7 +44,7 @@ export const RESTAURANTS_ROWS: ArticleRow[] = [
       'To refuse a refill, just say “no more for me, thanks”. You never have to empty your glass. For a second bottle, ask for the same again or for the list.',
     ],
     phrasings:
-      'can I pour my own wine at a restaurant|do I wait for the waiter to refill my glass|the server keeps topping us up|who pours the wine|how do I signal that I don’t want more|is it rude to refill my own glass|is it rude to leave wine in my glass|why is the bottle in a bucket|is it OK to top myself up|am I meant to pour for everyone or do they|what if the wine at a restaurant is warm|what if we want a second bottle',
+      'can I pour my own wine at a restaurant|do I wait for the waiter to refill my glass|the server keeps topping us up|who pours the wine|how do I signal that I don’t want more|is it rude to refill my own glass|is it rude to leave wine in my glass|why is the bottle in a bucket|is it OK to top myself up|am I meant to pour for everyone or do they|what if the wine at a restaurant is warm|what if we want a second bottle|what is a polite way to say that I don’t want more',
     keywords: 'refill topping myself yourself',
   },
   {

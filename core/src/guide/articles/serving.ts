@@ -71,7 +71,7 @@ export const SERVING_ROWS: ArticleRow[] = [
   },
   {
     id: 'opening-ahead',
-    title: 'Opening bottles ahead of time',
+    title: 'Opening bottles in advance',
     paragraphs: [
       'Most wine can be opened just before you pour it. To save work, you can open reds, whites and rosés a few hours ahead, or the night before: taste each, close it again and keep it in the fridge. Take reds out half an hour before serving.',
       'Open sparkling wine, and any very old bottle, at the last moment.',

@@ -80,7 +80,7 @@ export const STORING_ROWS: ArticleRow[] = [
       'A bottle that was chilled can also warm up and be chilled again. Real heat spoils wine; a trip back to room temperature doesn’t.',
     ],
     phrasings:
-      'how long can unopened wine stay in the fridge|can I take chilled wine out and chill it again|does it ruin wine to go from cold to warm|should sealed bottles be refrigerated|rechill white wine|I chilled it for a party and we never opened it, can it go back in the cupboard|a sealed bottle has been at the back of the fridge since Christmas|it has been cold, then warm, then cold again|once it’s cold, does it have to stay cold|does it skunk like beer if it warms up|can I leave Champagne in the fridge for a year|is it OK to keep white wine in the fridge for months|can I store wine in the fridge|can I chill wine twice',
+      'how long can unopened wine stay in the fridge|can I take chilled wine out and chill it again|does it ruin wine to go from cold to warm|should sealed bottles be refrigerated|rechill white wine|I chilled it for a party and we never opened it, can it go back in the cupboard|a sealed bottle has been at the back of the fridge since Christmas|it has been cold, then warm, then cold again|once it’s cold, does it have to stay cold|does it skunk like beer if it warms up|can I leave Champagne in the fridge for a year|is it OK to keep white wine in the fridge for months|can I store wine in the fridge|can I chill wine twice|it has been in the fridge since last Christmas',
     keywords: 'unopened fridge months rechill again warmed back forever indefinitely',
   },
   {
@@ -173,7 +173,7 @@ export const STORING_ROWS: ArticleRow[] = [
       'Old vintage Port is the exception: finish it in two or three days.',
     ],
     phrasings:
-      'how long does Port last once opened|does Sherry go bad|how long does open dessert wine keep|should vermouth or Marsala be refrigerated|fortified wine shelf life|the Port from last Christmas is still open|my grandma’s Sherry has been open for a year|I used a splash of Marsala months ago, is the rest OK|does the strong, sweet stuff keep longer after opening',
+      'how long does Port last once opened|does Sherry go bad|how long does open dessert wine keep|should vermouth or Marsala be refrigerated|fortified wine shelf life|the Port from last Christmas is still open|my grandma’s Sherry has been open for a year|I used a splash of Marsala months ago, is the rest OK|does the strong, sweet stuff keep longer after opening|do you keep Port in the fridge',
     keywords: 'port sherry madeira marsala vermouth opened last',
   },
   {

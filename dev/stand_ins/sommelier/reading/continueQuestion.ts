@@ -160,7 +160,7 @@ export function resolveReferent(focus: Focus, reading: Reading): Reading | null 
 /** Searches the guide for a question that depends on the previous one, in the context of that. */
 export function continueTopic(focus: Focus, reading: Reading): Reading | null {
   const { previous, kindWords } = focus;
-  const { question, text, form, intent, topic, refersBack } = reading;
+  const { text, form, intent, topic, refersBack } = reading;
   const article = findPreviousArticle(focus);
   const [term] = findGlossaryEntries(previous.text);
   if (term && DEFINITION_REQUEST.test(text)) {
@@ -192,7 +192,7 @@ export function continueTopic(focus: Focus, reading: Reading): Reading | null {
     confidence: 'low',
     isRepeated: true,
   };
-  return dependsOnPrevious || followUpTopic?.isRepeated
+  return dependsOnPrevious || (followUpTopic?.isRepeated && followUpTopic.unreadWords.length === 0)
     ? askGuide(reading, followUpTopic ?? lastResort)
     : null;
 }

@@ -16,7 +16,10 @@ const PROPOSAL =
   /^(?:\w+ )?(?:would|will|could|can|does|is|should)\b.*\b(?:work|instead|too|as well|ok|okay|fine|do|go|better|safer|good(?= with))(?: (?:with|for) (?:it|that|them|those))?$|^what if i (?:only )?have\b|^(?:can|could) (?:i|we) (?:do|have|serve|go for|get away with)\b|^(?:so )?(?:red or white|white or red)$/;
 /** Stands for a wine or a meal that was named before: "a dry one", "anything for that?" */
 const ANAPHOR =
-  /\b(?:ones?(?! (?:wine|bottle) (?:for|that|to go)| of (?:my|us))|(?:some|any|examples?|a few|brands?|options?|version|a bottle)(?: please)?$|(?:for|with|of) (?:it|that|those|these|them|her|him)$|(?:that|would|will|could) (?:also )?(?:works?|go|goes|do|fits?)$|^(?:yes|yeah|yep|sure|please|go on))\b/;
+  /\b(?:ones?(?! (?:wine|bottle) (?:for|that|to go)| of (?:my|us))|(?:some|any|examples?|a few|brands?|options?|version|a bottle)(?: please)?$|(?:for|with|of) (?:it|that|those|these|them|her|him)$|(?:have|own) (?:it|that|either|them)|(?:that|would|will|could) (?:also )?(?:works?|go|goes|do|fits?)$|^(?:yes|yeah|yep|sure|please|go on))\b/;
+/** The request has its own point of comparison: "lighter than Merlot", "red is too bitter for me". */
+const OWN_EXPERIENCE =
+  /\b(?:i (?:\w+ )?(?:like|love|hate|tried|drink)|(?:than|like) (?!th\w+|it\b)\w+|for me)\b/;
 const BENEFICIARY = /\bfor (?:an?|my|our) (?!change|bit|little)\w+/;
 const WINE_NOUN = /\b(?:wine|bottle)s?\b/;
 const BEST_PICK =
@@ -66,23 +69,23 @@ function isIncompleteRequest({ text, form, request }: Reading): boolean {
     const asksForAnyBottle = !hasConditions(request) && /\b(?:any|some)thing\b/.test(text);
     return request.cellarOrder === 'best' && (asksForAnyBottle || ANAPHOR.test(text));
   }
-  if (/\bi (?:\w+ )?(?:like|love|hate|tried|drink)\b/.test(text) && namesOwnWine(request)) {
-    return form === 'statement' && CONTINUATION.test(text);
+  if (SUBSTITUTION.test(text)) {
+    return true;
   }
-  if (
-    SUBSTITUTION.test(text) ||
-    CHANGE.test(text) ||
-    ANAPHOR.test(text) ||
-    /\binstead\b/.test(text)
-  ) {
+  if (request.alcohol === 'free' || (namesOwnWine(request) && OWN_EXPERIENCE.test(text))) {
+    return isFragment && CONTINUATION.test(text);
+  }
+  if (CHANGE.test(text) || ANAPHOR.test(text) || /\binstead\b/.test(text)) {
     return true;
   }
   if (namesOwnWine(request)) {
     return isFragment && (countConditions(request) === 1 || CONTINUATION.test(text));
   }
-  return countConditions(request) > 0
-    ? form === 'statement' || !WINE_NOUN.test(text)
-    : CONTINUATION.test(text) || /\b(?:get|buy|recommend|suggest\w*)(?: if not)?$/.test(text);
+  if (countConditions(request) === 0) {
+    return CONTINUATION.test(text) || /\b(?:get|buy|recommend|suggest\w*)(?: if not)?$/.test(text);
+  }
+  const onlyExcludes = request.exclusions.length > 0 && request.styles.length === 0;
+  return onlyExcludes || !(WINE_NOUN.test(text) || /^i (?:want|need)\b/.test(text));
 }
 
 /** True for "why that one?", "why sweet?" and "which is better?", which judge the picks by the request. */

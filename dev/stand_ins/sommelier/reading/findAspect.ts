@@ -11,14 +11,14 @@ import { listContentWords, PURPOSE_WORDS, splitWords } from './vocabulary';
 const QUESTION_WORDS = ['how', 'when', 'where', 'who'];
 /** These change no aspect's answer. */
 const LIGHT_WORDS = splitWords(
-  'only too two restaurant choices options menu list buys drinks loves likes take put try suggested recommended supermarket holiday vacation',
+  'only too two second considered makes restaurant choices options menu list buys drinks loves likes take put try suggested recommended supermarket holiday vacation',
 );
 const ORDINAL = /\bthe (first|second|third|last|other)\b/;
 /** Their answers also say whether the wine is red or white. */
 const ASPECTS_WITH_TYPE = ['description', 'comparison', 'serving', 'origin', 'verdict', null];
 const ASPECTS_WITH_DESCRIPTION = ['description', 'comparison', 'sweetness', 'origin', null];
 const TASTE_WORDS =
-  'sweet dry light heavy bold smooth fruity oaky buttery bodied body full medium fizzy bubbly bubbles carbonated tannic tannin tannins acidic sour tart harsh bitter crisp rich color colour high low';
+  'sweet dry light heavy bold smooth fruity oaky buttery bodied body full medium fizzy bubbly bubbles carbonated tannic tannin tannins acidic sour tart harsh bitter crisp rich spicy peppery earthy color colour high low';
 
 /**
  * What a question about a particular wine or style asks. Each aspect has the pattern that suggests
@@ -36,7 +36,7 @@ const ASPECT_RULES = {
   food: [/\b(?:foods?|eat|what (?:\w+ ){0,3}(?:cook|make)|dish\w*|snacks?|(?:go|goes|good|well|best|nice|pair\w*|serve|have|works?|it|NAME) with|with what|(?:that|it) (?:work|go))\b/, 'open making food foods eat eating cooking dish dishes meal meals snack snacks go goes pair pairs pairing serve serving work works good best better fine nice drink match together weird bad wrong grilled roast baked'],
   decanting: [/\b(?:decant\w*|breathe?|aerat\w+|do anything (?:\w+ ){0,2}(?:before|first))\b/, 'how decant decanted decanting decanter breathe breath aerate let first before long drinking serving'],
   serving: [/\b(?:serve[ds]?|serving|chill\w*|cold|warm|temp|temperature|fridge|refrigerat\w+|how (?:do|should) (?:i|you) drink)\b/, 'how when early far advance serve served serving chill chilled chilling cold warm room temp temperature fridge refrigerate refrigerated refrigerator put go drink drunk drinking first before long good best better meant not'],
-  keeping: [/\b(?:keep|last(?! year| night| week| time| one)|save|needs? drinking|drink it by|this year|too old|still (?:good|ok\w*|drinkable)|age|ready|when (?:should|to|can) (?:i )?(?:drink|open)|how long|wait)\b/, 'how when wait hold keep keeps last lasts age ready long drink unopened good save drinking few year years old still drinkable'],
+  keeping: [/\b(?:keep|last(?! year| night| week| time| one)|save|needs? drinking|(?:drink|open) it (?:by|now|yet)|this year|too old|still (?:good|ok\w*|drinkable)|age|ready|when (?:should|to|can) (?:i )?(?:drink|open)|how long|wait)\b/, 'how when wait hold keep keeps last lasts age ready long drink unopened good save drinking few year years old still drinkable'],
   sweetness: [/\b(?:is|are|how|will|isnt)\b.*\b(?:sweet|dry)\b|\b(?:sweet or dry|dry or sweet)\b/, 'how sweet dry not considered every taste side'],
   comparison: [/\b(?:compare\w*|diff|differ\w*|vs|versus|the same|similar|or|which (?:one |of \w+ (?:two )?)?(?:is|would|should|do|has)|better|than|(?:is|are) .+ like NAME|NAME.+ like NAME)\b/, `how compare compared comparison diff differ difference differences different between two love would enjoy vs versus same similar better best more less taste sweeter sweetest drier driest dryer lighter lightest heavier heaviest bolder boldest smoother smoothest softer richer fruitier fuller easier easiest cheapest least most recommend pick choose prefer buy try go beginner beginners drink explain ${TASTE_WORDS}`],
   origin: [/^wheres?\b|\b(?:where\b.*\b(?:from|made)|NAME from|grapes?|country|region|made (?:from|of|with|in))\b/, 'where wheres made grape grapes country region place comes originally used brand'],
@@ -80,7 +80,7 @@ function listUnreadWords(tokens: string[], aspect: Aspect | null): string[] {
 
 /** The aspect that leaves the fewest words of `text` unexplained. The earlier one wins a tie. */
 export function findAspect(text: string): AspectReading {
-  const tokens = splitWords(text);
+  const tokens = splitWords(text.replace(/\b(?:no (?:idea|clue)|dont know)\b/, ''));
   const nameTokens = listNameTokens(tokens);
   const outline = tokens.map(token => (nameTokens.includes(token) ? 'NAME' : token)).join(' ');
   const hasDish =

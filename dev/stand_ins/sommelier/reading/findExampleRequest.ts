@@ -1,4 +1,6 @@
 import { EMPTY_PLAN, type Plan } from '../../../../functions/src/sommelier/plan/plan';
+import { YES_NO_QUESTION } from './findForm';
+import { isTypeTrait } from './findKinds';
 import { parseRequest } from './parseRequest';
 import type { Reading } from './readQuestion';
 
@@ -30,7 +32,7 @@ const EXAMPLES_BY_ARTICLE_ID: Partial<Record<string, string>> = {
 };
 
 /** The advice of the article for-beer-drinkers. */
-const EXAMPLE_ROWS_BY_DRINK: [pattern: RegExp, example: string][] = [
+const DRINK_ROWS: [pattern: RegExp, example: string][] = [
   [/\bipas?\b/, 'sauvignon blanc'],
   [/\bstouts?\b/, 'shiraz'],
   [/\b(?:ciders?|seltzers?|claws?)\b/, 'chenin blanc or prosecco'],
@@ -44,12 +46,18 @@ export function findExampleRequest({ text, topic, request }: Reading): Plan | nu
   const articleId = topic?.articles[0].id ?? '';
   const example =
     articleId === 'for-beer-drinkers'
-      ? EXAMPLE_ROWS_BY_DRINK.find(([pattern]) => pattern.test(text))?.[1]
+      ? DRINK_ROWS.find(([pattern]) => pattern.test(text))?.[1]
       : EXAMPLES_BY_ARTICLE_ID[articleId];
   if (example) {
     return parseRequest(example, example).request;
   }
-  const { styles, dishes, alcohol, occasion, recipient } = request;
+  const { dishes, alcohol, occasion, recipient } = request;
+  // "Is rosé sweet?" asks about a taste, and not for it.
+  const styles = request.styles.map(({ name, traits }) => ({
+    name,
+    traits:
+      YES_NO_QUESTION.test(text) && traits.some(isTypeTrait) ? traits.filter(isTypeTrait) : traits,
+  }));
   return styles.length + dishes.length > 0 || alcohol !== 'any'
     ? { ...EMPTY_PLAN, source: 'catalog', styles, dishes, alcohol, occasion, recipient }
     : null;

@@ -33,7 +33,7 @@ const MAX_ARTICLE_COUNT = 2;
 const MIN_HIGH_CONFIDENCE = { relevance: 0.72, wordingSimilarity: 0.3, scoreLead: 0.1 };
 /** An article answers these words of a question without using them. */
 const IMPLIED_WORD =
-  /\b(?:why|not|no|often|happens?|common|wrong|instead|go|fix|wait|normal|ruined|(?:pour|throw|tip) (?:it )?(?:away|out)|another|between|difference|put|means?|vs|without|else|only|try\w*|goes|decent|same|fine|drink|still|too|long|matter|work|give|example|good|better|worse|ok|safe|much|least|most|(?:do|does|is|are|wo|ca|should|would)n[’']?t)\b/gi;
+  /\b(?:why|not|no|after|easy|never|use|often|happens?|common|wrong|instead|go|fix|wait|normal|ruined|(?:pour|throw|tip) (?:it )?(?:away|out)|another|between|difference|put|means?|vs|without|else|only|try\w*|goes|decent|same|fine|drink|still|too|long|matter|work|give|example|good|better|worse|ok|safe|much|least|most|(?:do|does|is|are|wo|ca|should|would)n[’']?t)\b/gi;
 const COLOR_WORD = /\b(?:red|white)s?\b/gi;
 const VAGUE_WORD = /\b(?:good|best|nice|great|better|less|more|\d+)\b/gi;
 const CLAUSE_BOUNDARY = /[,.?!] /;
@@ -129,7 +129,9 @@ function rateMatches(
   const isInTitle = isVisible && hasEveryWord(article.title, question);
   const isOnTopic = hasContext || isInTitle || mentionsWine(tokens.join(' '));
   const mayBeOnTopic =
-    (isFullyRead && relevance >= RELEVANCE.likely && listSpecificTerms(question).length > 0) ||
+    (isFullyRead &&
+      relevance >= RELEVANCE.likely &&
+      listContentTerms(question.replace(VAGUE_WORD, '')).length > 1) ||
     (relevance >= MIN_OFF_TOPIC.relevance && wordingSimilarity >= MIN_OFF_TOPIC.wordingSimilarity);
   if (relevance < RELEVANCE.possible || !(isOnTopic || mayBeOnTopic)) {
     return null;

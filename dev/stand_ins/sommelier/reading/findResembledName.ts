@@ -12,6 +12,7 @@ const RESEMBLANCE_PATTERNS = [
   /(?:step up from|upgrade from|can[’']?t afford) (.+?)(?=[,.?!]|$)/i,
   /\b(?:had|drink|drinking|buying|like|love) (.+?)(?: forever| for \w+)?[,.] .*(?:step up|upgrade|level up)/i,
   /(?:similar to|close to|closest (?:thing )?to|alternatives? to|dupe for|version of|(?:something|anything|wines?|one|more|else|bottles?|reds?|whites?|what[’']?s|what is)(?: \w+er)?(?: that tastes)? like|^like) (.+?)(?= but\b| for\b| under\b| that\b| only\b|[,.?!]|$)/i,
+  /\bI (?:only|usually|always) (?:drink|buy|get|order) (.+?)(?:[,.]| and| but).*\b(?:bored|rut|a change|something (?:new|else|different))/i,
   /\bI (?:really )?(?:loved?|liked?|enjoy(?:ed)?|(?:usually|always) (?:drink|buy|get)) (.+?)[,.]? (?:so |and |but )?(?:what (?:else|other|should I try|next)|(?:any|some)thing similar|(?:I )?want (?:to branch out|(?:to try )?something (?:new|different)))/i,
 ];
 const LIKED_OBJECT =

@@ -43,7 +43,7 @@ const REWORDINGS: [pattern: RegExp, replacement: string][] = [
     /\b(?:tastes? (?:like|of)|notes of) (?:peach|\w*berr|cherr|fruit|plum|apple|pear|mango|pineapple)\w*\b(?! juice)/g,
     'fruity',
   ],
-  [/\btastes? (?:like|of) (?:grape |fruit )?(?:juice|candy|soda)\b/g, 'sweet'],
+  [/\btastes? (?:like|of) (?:\w+ )?(?:juice|candy|soda)\b/g, 'sweet'],
   [
     /\b(italian|french|spanish|greek|mexican|indian|thai|chinese|japanese|korean|sushi|seafood|tapas) (?:restaurant|place|spot)\b/g,
     '$1 food',
@@ -70,6 +70,11 @@ const REWORDINGS: [pattern: RegExp, replacement: string][] = [
     'sweet',
   ],
   [new RegExp(`(?<=\\b${BRAND_PLACEHOLDER}) at (?:an? |the )?\\w+`, 'g'), ''],
+  [
+    /(?<=\b(?:(?:not|isnt|arent) as|less) \w+ )(?:as|than)\b(?! (?:that|this|it|those|the)\b)/g,
+    'and not',
+  ],
+  [/\bfull english\b/g, 'bacon and eggs'],
   [/\bsteakhouse\b/g, 'steak'],
   [/\bolive garden\b/g, 'pasta'],
   [/\bdessert wines?\b/g, 'dessertwine'],

@@ -21,7 +21,7 @@ interface ParsedRequest {
 }
 
 const STEP_UP_MIN_USD = 18;
-const BRANCHING_OUT = /\bbut (?=(?:i )?want)|\bbranch out\b/;
+const BRANCHING_OUT = /\bbut (?=(?:i )?want)|\b(?:branch out|bored(?! of| with)|in a rut)\b/;
 const VARIATION_PATTERNS = [
   /(?<!\b(?:no|not|nothing) )\b(?<comparative>\w+er) than (?<name>.+)/,
   /\b(?:like|similar to) (?<name>.+) but (?:(?:a|bit|little|slightly|even|want|something) )*(?<comparative>\w+er)\b/,
@@ -60,7 +60,7 @@ const PRICE_REWORDINGS: [pattern: RegExp, replacement: string][] = [
   [/\ba tenner\b/gi, '$$10'],
   [/\$?(\d+) ?ish\b/gi, 'around $1'],
   [/\$?(\d+)(?: bucks| dollars| quid)? tops\b/gi, 'under $1'],
-  [/\b(?:not|nothing|without|(?:does|is|wo)n[’']?t)(?: (?:too|look\w*|seem\w*|tast\w+|feel))? cheap\b/gi, 'nice'],
+  [/\b(?:not|nothing|without|(?:does|is|wo)n[’']?t|don[’']?t want to)(?: (?:too|look\w*|seem\w*|tast\w+|feel))? cheap\b/gi, 'nice'],
   // "Cheaper" is relative to another wine.
   [/cheap (?=alternative|version)|cheaper(?! than \W?\d)/gi, ''],
 ];

@@ -29,10 +29,10 @@ const REQUEST_WORDS = createWordSet(`
   awesome backyard basic best bet better big birthday bodied bringing budget buy buying called
   casual cheerful cellar cheap cheapest choice choose christmas classic closest collection complement couple
   couples craving decent delicious different dish drank drink drinker drinking drinks easter easy
-  else enjoy enjoyed enjoys everyday example examples fan favorite favourite feel feeling find
+  else enjoy enjoyed enjoys everyday example examples fan favorite favourite feel feeling feels find
   fine flavor food forever fun girl give glass go goes good grab great hit holiday hosting house
   idea ideas impress inexpensive instead ladies last leaving liked likes limit look looking love loved
-  lovely loves match matches meal meet meeting men mood more most movie name netflix new next nice
+  lovely loves match matches meal meet meeting men month mood more most movie name netflix new next nice
   nicely only open option options order ordered ordering other others over pair paired pairing
   pairings pairs perfect person pick picky place planning pleaser pour prefer preferably prefers
   recommend recommendation recommendations safe safer safest serve serving shop show similar sip sipping snob

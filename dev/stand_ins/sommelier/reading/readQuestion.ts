@@ -5,6 +5,7 @@ import { createWordSet } from '@corklight/core/names/genericWords';
 import { normalizeText } from '@corklight/core/text';
 import intersectionBy from 'lodash/intersectionBy';
 import isEqual from 'lodash/isEqual';
+import memoize from 'lodash/memoize';
 import {
   EMPTY_PLAN,
   formatWineKind,
@@ -57,7 +58,7 @@ export interface Reading {
 const MEMBER_QUESTION =
   /\b(?:(?:know|remember) about (?:me|my taste)|what do you remember|^wh(?:at|ich) (?:(?:kind|type|sort|style)s? (?:of )?)?(?:wines? )?(?:do|did|didnt|dont|have) i (?:(?:seem|tend) to |usually |normally |actually |not )?(?:like|love|hate|dislike|rate|enjoy)\w*|what(?:s| is| are) my (?:palate|taste|favou?rites?|budget|wine type))\b/;
 const BACK_REFERENCE =
-  /\b(?:it|^its|(?:whats|is|about) its|they|them|those|these|either|ones|(?:that|this) (?:one|wine|bottle)|which one|the (?:first|second|third|last|other|1st|2nd)(?: one| wine|$)|(?:is|does|about|would|will|say|pronounce) (?:that|this)|(?:with|like) (?:that|this)$|^why$|^how come$|^(?:are )?you sure$|^tell me more$|^which (?:is|(?:would|should|do) (?:you|i)) \w+$|^how (?:much|long|cold)$)\b/;
+  /\b(?:it|^its|(?:whats|is|about) its|they|them|those|these|either|ones|(?:that|this) (?:one|wine|bottle)|which one|the (?:first|second|third|last|other|1st|2nd)(?: one| wine|$)|(?:is|does|about|would|will|say|pronounce) (?:that|this)|whats that (?:taste )?like|(?:with|like) (?:that|this)$|^why$|^how come$|^(?:are )?you sure$|^tell me more$|^which (?:is|(?:would|should|do) (?:you|i)) \w+$|^how (?:much|long|cold)$)\b/;
 /** The question brings its own subject, to which its "it" refers. */
 const OWN_SUBJECT =
   /\b(?:(?:my|a|an|the|some|of) (?!first|second|third|last)(?:\w+ )?(?:wine|bottle|cork|red|white)\b.*\b(?:it|that)|is it (?:\w+ ){1,2}(?:to(?! \w+(?: it\b.*)?$)|if(?!.* it\b)|that)|(?:how|why) do they|(?<!that |this |first |second |last )wines?\b.*\b(?:(?<!need |have |has )it|is that \w+|than \w+ ones)|is it true|is it worth \w+ing \w+ \w+|th[oe]se (?:\w+ ){0,2}(?:thing|gadget|decanter|aerator|stopper|opener)s?|does it (?:matter|mean) (?:if|when)|^is it\b.*\bwines?(?!$))\b/;
@@ -93,6 +94,19 @@ function isStyleName(name: string): boolean {
   return Boolean(resolveStyle({ name })?.parentId) && !/^(?:(?:Extra )?Brut|Sangria)$/.test(name);
 }
 
+/** "White Rioja" is another style than Rioja. */
+function applyColor(name: string, text: string): string {
+  const coloredName = `White ${name}`;
+  const [style, coloredStyle] = [name, coloredName].map(styleName =>
+    resolveStyle({ name: styleName }),
+  );
+  return text.includes(normalizeText(coloredName)) &&
+    coloredStyle?.parentId &&
+    coloredStyle !== style
+    ? coloredName
+    : name;
+}
+
 function hasPurpose({ text, request }: Pick<Reading, 'text' | 'request'>): boolean {
   const { dishes, maxPriceUsd, resembles, source } = request;
   const statesPrice = maxPriceUsd !== null && /\d/.test(text);
@@ -107,7 +121,9 @@ export function mayNameBrand({ unreadSubjectWords }: Reading): boolean {
 /** The styles of "is my Malbec ready?", which is about a bottle in the cellar. */
 export function listOwnedStyleNames({ text, styleNames }: Reading): string[] {
   return styleNames.filter(name =>
-    new RegExp(`\\b(?:my|our) (?:\\w+ )?${normalizeText(name)}`).test(text),
+    new RegExp(
+      `\\b(?:my|our) (?:\\w+ )?${normalizeText(name)}|${normalizeText(name)} (?:that )?(?:i have|i own|ive got|in my)\\b`,
+    ).test(text),
   );
 }
 
@@ -210,8 +226,10 @@ function asksForBottle(reading: Reading): boolean {
         styleNames.length + request.exclusions.length === 0 &&
         !RECIPE_QUESTION.test(text) &&
         (isFullyRead
-          ? request.styles.length > 0 || /\b(?:wines?|whats?|which)\b/.test(text)
-          : !reading.refersBack && /\b(?:wines?|whats?)\b/.test(text) && !isLikely(reading.topic))
+          ? request.styles.length > 0 || /\b(?:wines?\b.* (?:with|for)|whats?|which)\b/.test(text)
+          : !reading.refersBack &&
+            /\b(?:wines?\b.* (?:with|for)|whats?)\b/.test(text) &&
+            !isLikely(reading.topic))
       );
   }
 }
@@ -279,13 +297,15 @@ function refersToEarlierWine(clauses: string, text: string): boolean {
   return BACK_REFERENCE.test(text) && !OWN_SUBJECT.test(text) && !introducesSubject;
 }
 
-/** Reads one question without regard to earlier ones. */
-export function readQuestion(question: string): Reading {
+/** Reads one question without regard to earlier ones. Memoized, because each request repeats the history. */
+export const readQuestion = memoize((question: string): Reading => {
   const text = tokenizeMessage(question).join(' ');
   const { request, unreadWords } = parseRequest(question, text);
   const { aspect, unreadWords: unreadSubjectWords } = findAspect(text);
   const clauses = canonicalizeClauses(question);
-  const styleNames = findNames(splitWords(clauses.replaceAll(' from ', ' , '))).filter(isStyleName);
+  const styleNames = findNames(splitWords(clauses.replaceAll(' from ', ' , ')))
+    .filter(isStyleName)
+    .map(name => applyColor(name, text));
   const reading: Reading = {
     question,
     text,
@@ -307,4 +327,4 @@ export function readQuestion(question: string): Reading {
     topic: findGuideTopic(question),
   };
   return { ...reading, intent: findIntent(reading) };
-}
+});

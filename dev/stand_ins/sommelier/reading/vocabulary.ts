@@ -19,7 +19,7 @@ const FILLER_WORDS = createWordSet(`
 
 /** Words of the story around a question. No answer depends on them. */
 const STORY_WORDS = createWordSet(`
-  actual ago ahead embarrassing everything happy meant mins altogether called chipping classy currently decided ended exactly finally flatmate
+  actual ago ahead embarrassing everything happy meant mins altogether called chipping classy currently daytime decided ended exactly finally flatmate
   gang gorgeous hopefully housemate lately mentioned moment noticed panicked parent planned recently remember
   round seem seemed seems sometimes team treat went whole worried
 `);

@@ -46,6 +46,9 @@ function describeSubjects(subjects: Subject[], prompt: ParsedPrompt): string {
   if (hasDish && ['food', 'verdict'].includes(aspect) && reading.request.dishes.length > 0) {
     return judgePairing(subjects, prompt);
   }
+  if (subjects.length === 2 && subjects[0] === subjects[1]) {
+    return `Those are two names for the same wine. ${describeSubject(subjects[0], prompt)}`;
+  }
   if (subjects.length === 2 && ['comparison', 'description', 'price', 'verdict'].includes(aspect)) {
     return joinParagraphs(
       compareSubjects(subjects, reading.text),
