@@ -109,3 +109,7 @@ test.each([
 ])('%s rejects %s', (meal, name) => {
   expect(calculateFit(meal, name)).toBeLessThan(MIN_PAIRING_FITS.medium);
 });
+
+test.each(['pumpkin pie', 'tiramisu'])('%s suits a tawny Port better than a ruby', meal => {
+  expect(calculateFit(meal, 'Tawny Port')).toBeGreaterThan(calculateFit(meal, 'Ruby Port'));
+});

@@ -83,8 +83,19 @@ function addRegionalGrapes(terms: WineTerms, tokens: string[], region?: Region):
   return { ...terms, grapes };
 }
 
-function readStatedBlend(wine: WineDescription, terms: WineTerms): BlendPart[] {
-  const givenBlend = parseBlend(wine.grapes ?? []);
+/** Some sources take the town of "Vino Nobile di Montepulciano" for the grape. */
+function isPlaceName(grape: Grape, region?: Region): boolean {
+  return (
+    region !== undefined &&
+    region.name.endsWith(` ${grape.name}`) &&
+    !region.styles.some(style => isStyleCompatible(style, grape))
+  );
+}
+
+function readStatedBlend(wine: WineDescription, terms: WineTerms, region?: Region): BlendPart[] {
+  const givenBlend = parseBlend(wine.grapes ?? []).filter(
+    ({ grape }) => !isPlaceName(grape, region),
+  );
   const blend = givenBlend.length > 0 ? givenBlend : createBlend(terms.grapes);
   const contradictsType = wine.type === 'red' && blend.every(part => part.grape.color === 'white');
   return contradictsType ? [] : blend;
@@ -136,7 +147,7 @@ export function identifyWine(wine: WineDescription): WineIdentity {
   const nameTerms = findTermsInTokens(tokens);
   const { country, region } = findOrigin(wine, tokens, nameTerms);
   const terms = addRegionalGrapes(nameTerms, tokens, region);
-  const statedBlend = readStatedBlend(wine, terms);
+  const statedBlend = readStatedBlend(wine, terms, region);
   const mainGrape = statedBlend.at(0)?.grape;
   return completeIdentity({
     normalizedName,

@@ -29,10 +29,12 @@ export function isWineColor(type?: WineType | null): type is WineColor {
 
 /**
  * The last color word wins, because a brand precedes the description: "Red Bicycle White".
- * White grapes cannot make a red wine, so "Red Slate Riesling" names no color.
+ * White grapes cannot make a red wine, so "Red Slate Riesling" names no color. Beside a grape,
+ * "Roses" are flowers: "Tar & Roses Pinot Grigio".
  */
 export function findNamedColor(terms: WineTerms, mainGrape?: Grape): WineColor | undefined {
   const color = terms.types
+    .filter(({ tokens }) => !(mainGrape && tokens[0] === 'roses'))
     .map(term => term.type)
     .filter(isWineColor)
     .pop();

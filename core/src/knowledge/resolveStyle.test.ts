@@ -9,6 +9,8 @@ test.each([
   ['Sancerre Rosé', 'sancerre-rose'],
   ['Sancerre Rouge', 'red-sancerre'],
   ['Bourgogne Aligoté', 'aligote'],
+  ['Tar & Roses Pinot Grigio', 'pinot-grigio'],
+  ['Taglio bordolese', 'bordeaux-style-blend'],
   ['La Tâche', 'grand-cru-red-burgundy'],
   ['Chablis 1er Cru', 'chablis-premier-cru'],
   ['Bordeaux Moelleux', 'french-moelleux'],
@@ -101,4 +103,9 @@ test('an edited wine gets a new style', () => {
   const wine = { name: 'Sancerre', type: 'white' };
   getWineStyle(wine);
   expect(getWineStyle({ ...wine, type: 'rose' }).id).toBe('sancerre-rose');
+});
+
+test('a source’s grape that is the appellation’s town does not change the style', () => {
+  const wine = { name: 'Vino Nobile di Montepulciano', grapes: ['Montepulciano'] };
+  expect(resolveStyle(wine).name).toBe('Vino Nobile di Montepulciano');
 });

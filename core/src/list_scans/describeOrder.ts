@@ -3,9 +3,10 @@ import sumBy from 'lodash/sumBy';
 import upperFirst from 'lodash/upperFirst';
 import { isAlcoholFree } from '../advice/alcoholPreference';
 import { getStyleNoun, isSweetWine } from '../advice/wineTraits';
+import type { FoodMismatch } from '../knowledge/foods';
 import { containsPhrase } from '../text';
 import { describeLargestGap } from '../verdict';
-import { WINE_TYPE_LABELS } from '../wine';
+import { WINE_TYPE_LABELS, type WineType } from '../wine';
 import { isSuitable, suitsMeal, suitsTaste, type EntryAdvice } from './assessEntries';
 import { describeEntryTaste, writeEntryReason } from './describeEntry';
 import {
@@ -19,6 +20,7 @@ import { isAfterDinnerWine, type OrderCandidate } from './orderCandidates';
 
 const PRICE_RATIOS = { maxCheaper: 0.85, minCostlier: 1.4 };
 const MIN_NOTICEABLE_FIT_GAP = 8;
+const REMEDYING_TYPES: Partial<Record<FoodMismatch, WineType>> = { light: 'red', heavy: 'white' };
 
 function findPriceLabel({ price }: OrderCandidate, winner: OrderCandidate): string | null {
   if (!price || !winner.price) {
@@ -137,6 +139,18 @@ export function writeRunnerUpReason(
   ]).join(' ');
 }
 
+/** Names the kind of wine to ask for if `candidates` have none of it, as on a page of whites. */
+function findMissingKind(candidates: OrderCandidate[], isFiltered: boolean): string | null {
+  const [{ advice }] = candidates;
+  if (advice.isSweetMeal) {
+    return 'a dessert wine';
+  }
+  const mismatch = advice.mealFit?.mismatch;
+  const type = mismatch && REMEDYING_TYPES[mismatch];
+  const isListed = candidates.some(candidate => candidate.advice.wine.type === type);
+  return type && !isListed && !isFiltered ? `a ${type}` : null;
+}
+
 /** Says why the first of `candidates` is only the nearest wine. Null if it is suitable. */
 export function writeOrderCaveat(candidates: OrderCandidate[], isFiltered: boolean): string | null {
   const [{ advice }] = candidates;
@@ -151,7 +165,7 @@ export function writeOrderCaveat(candidates: OrderCandidate[], isFiltered: boole
     isFiltered ? 'within your filters' : 'here',
   ]).join(' ');
   const subject = `${advice.dishFits.length > 1 ? 'No one wine' : 'Nothing'} ${hasSuitableOutlier ? 'at an everyday price' : scope}`;
-  const { dishFits, isSweetMeal } = advice;
+  const { dishFits } = advice;
   if (dishFits.length === 0) {
     return `${subject} is quite your style.`;
   }
@@ -159,7 +173,8 @@ export function writeOrderCaveat(candidates: OrderCandidate[], isFiltered: boole
   if (suitsMeal(advice)) {
     return `${subject} suits both your taste and ${meal}.`;
   }
-  return `${subject} suits ${meal}.${isSweetMeal ? ' Ask if they have a dessert wine.' : ''}`;
+  const missingKind = findMissingKind(candidates, isFiltered);
+  return `${subject} suits ${meal}.${missingKind ? ` Ask if they have ${missingKind}.` : ''}`;
 }
 
 /** "2 glasses: $35 in total". */

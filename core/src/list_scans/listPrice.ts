@@ -56,7 +56,7 @@ export function formatListAmount(amount: number, currency: string | null): strin
   if (currency === null) {
     return digits;
   }
-  return /[$€£¥]/.test(currency) ? `${currency}${digits}` : `${digits} ${currency}`;
+  return /[$€£¥]|^R$/.test(currency) ? `${currency}${digits}` : `${digits} ${currency}`;
 }
 
 /** "glass", "5 oz glass", "half bottle" or "187 ml bottle". */

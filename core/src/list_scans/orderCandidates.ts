@@ -1,4 +1,5 @@
 import orderBy from 'lodash/orderBy';
+import { calculateTasteDistance } from '../advice/adviceWine';
 import { hasUnwantedAlcohol, matchesAlcoholPreference } from '../advice/alcoholPreference';
 import { getPriceLimitUsd } from '../advice/budget';
 import type { MemberModel } from '../advice/memberModel';
@@ -43,6 +44,9 @@ const PENALTIES = {
   perClashingFitPoint: 0.06,
   /** Nearly every dry wine has a fit of 0 with a dessert, and the sweetest of them is the nearest. */
   perMissingSweetness: 4,
+  /** The expected rating has a floor, so it does not tell the nearest of the wines outside the taste. */
+  perTasteDistance: 0.2,
+  perMissingPalateSweetness: 1,
   belowHighMealFit: 0.25,
   rootStyle: 0.3,
   styleWarning: 0.3,
@@ -63,6 +67,23 @@ function calculateStylePenalty(advice: EntryAdvice, { alcoholPreference }: Membe
     (style.warning && verdict?.grade !== 'high' ? PENALTIES.styleWarning : 0) +
     (isAfterDinnerWine(advice) ? PENALTIES.afterDinnerWine : 0) +
     (matchesAlcoholPreference(alcoholPreference, wine) ? 0 : PENALTIES.otherAlcoholPreference)
+  );
+}
+
+/** The meal alone decides for a dessert, and among wines that clash with every dish. */
+function losesOnTaste(advice: EntryAdvice): boolean {
+  const { isSweetMeal, mealFit, dishFits } = advice;
+  return !suitsTaste(advice) && !isSweetMeal && !(mealFit && dishFits.every(isClash));
+}
+
+function calculateDistancePenalty(advice: EntryAdvice, { palate }: MemberModel): number {
+  if (!palate || !losesOnTaste(advice)) {
+    return 0;
+  }
+  const missingSweetness = Math.max(0, palate.sweetness - advice.wine.sweetness);
+  return (
+    PENALTIES.perTasteDistance * calculateTasteDistance(palate, advice.wine) +
+    PENALTIES.perMissingPalateSweetness * missingSweetness
   );
 }
 
@@ -132,7 +153,8 @@ export function listOrderCandidates(
     }
     const price = selectPrice(assessedEntry.entry, filters);
     const { isPriceOutlier, pricePenalty } = assessPrice(price, advice);
-    const penalty = pricePenalty + calculateStylePenalty(advice, model);
+    const penalty =
+      pricePenalty + calculateStylePenalty(advice, model) + calculateDistancePenalty(advice, model);
     const isDisliked = !suitsTaste(advice) && model.findOpinion(advice.wine) !== undefined;
     return [{ ...assessedEntry, advice, price, isPriceOutlier, isDisliked, penalty }];
   });
@@ -143,7 +165,7 @@ export function listOrderCandidates(
     ({ isDisliked }) => isDisliked,
     ({ advice }) => advice.dishFits.filter(isClash).length,
     ({ advice }) => advice.dishFits.filter(({ grade }) => grade === 'low').length,
-    ({ advice }) => !suitsTaste(advice) && !advice.isSweetMeal,
+    ({ advice }) => losesOnTaste(advice),
     candidate => -calculateOrderScore(candidate),
   ]);
 }

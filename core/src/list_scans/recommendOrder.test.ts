@@ -41,6 +41,33 @@ describe('the winner', () => {
     });
   });
 
+  test('the sweetest of the wines that suit the meal is the nearest for a sweet palate', () => {
+    const entries = ['sonoma-chardonnay', 'washington-riesling'].map(styleId =>
+      buildListEntry(styleId),
+    );
+    const order = createOrder(entries, { palate: SWEET_PALATE, meal: 'grilled salmon' });
+    expect(order.winner.advice.style.id).toBe('washington-riesling');
+  });
+
+  test('a page of whites advises asking for a red with steak', () => {
+    const order = createOrder([buildListEntry('chablis')], { meal: 'steak' });
+    expect(order.caveat).toBe('Nothing here suits steak. Ask if they have a red.');
+  });
+
+  test('the lightest red is the nearest for oysters on a page of reds', () => {
+    const entries = ['rioja-crianza', 'beaujolais'].map(styleId => buildListEntry(styleId));
+    expect(createOrder(entries, { meal: 'oysters' }).winner.advice.style.id).toBe('beaujolais');
+  });
+
+  test('a bottle budget that hides a suitable glass suggests the glass filter', () => {
+    const entries = [
+      buildListEntry('chablis', [50]),
+      buildListEntry('malbec', [buildPrice(20, 'glass')]),
+    ];
+    const order = createOrder(entries, { meal: 'steak', filters: { budget: 50 } });
+    expect(order.caveat).toBe('Nothing within your filters suits steak. Try “By the glass”.');
+  });
+
   test('the cheaper of two equal wines wins', () => {
     const entries = [90, 45].map(price =>
       buildListEntry('malbec', [price], { name: `Malbec ${price}` }),

@@ -1,10 +1,10 @@
 import isEqual from 'lodash/isEqual';
 import type { MemberModel } from '../advice/memberModel';
-import { suitsMeal, suitsTaste, type AssessedEntry } from './assessEntries';
+import { isSuitable, suitsMeal, suitsTaste, type AssessedEntry } from './assessEntries';
 import { writeEntryReason } from './describeEntry';
 import { listRunnerUpLabels, writeOrderCaveat, writeRunnerUpReason } from './describeOrder';
 import { selectDishOrder, type DishOrder } from './dishOrder';
-import { NO_LIST_FILTERS, type ListFilters } from './filterEntries';
+import { NO_LIST_FILTERS, passesListFilters, type ListFilters } from './filterEntries';
 import { listOrderCandidates, type OrderCandidate } from './orderCandidates';
 import { selectRunnersUp } from './runnersUp';
 
@@ -31,6 +31,20 @@ interface OrderContext {
   currency: string | null;
 }
 
+/** A bottle budget hides the wines that are sold only by the glass, although one glass is affordable. */
+function hidesSuitableGlass(
+  assessedEntries: readonly AssessedEntry[],
+  filters: ListFilters,
+): boolean {
+  return assessedEntries.some(
+    ({ entry, advice }) =>
+      advice &&
+      isSuitable(advice) &&
+      !passesListFilters(entry, filters) &&
+      passesListFilters(entry, { ...filters, isByTheGlass: true }),
+  );
+}
+
 /** Chooses from all entries, matched or not. Null if none with a known style passes the filters. */
 export function recommendOrder(
   assessedEntries: readonly AssessedEntry[],
@@ -41,7 +55,10 @@ export function recommendOrder(
   if (!best) {
     return null;
   }
-  const caveat = writeOrderCaveat(candidates, !isEqual(filters, NO_LIST_FILTERS));
+  let caveat = writeOrderCaveat(candidates, !isEqual(filters, NO_LIST_FILTERS));
+  if (caveat && hidesSuitableGlass(assessedEntries, filters)) {
+    caveat += ' Try “By the glass”.';
+  }
   const winner = {
     ...best,
     label: caveat ? 'The nearest' : 'Order this',

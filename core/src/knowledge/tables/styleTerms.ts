@@ -70,7 +70,7 @@ export const STYLE_TERM_ROWS: [names: string, group: StyleGroup, effect: StyleEf
   ['Alcohol-Free|non alcoholic|nonalcoholic|no alcohol|zero alcohol|alcohol removed|dealcoholized|dealcoholised|de alcoholized|de alcoholised|sans alcool|désalcoolisé|alkoholfrei|alkoholfreier|entalkoholisiert|sin alcohol|desalcoholizado|sem álcool|analcolico|dealcolato', 'method', { sweetness: 2.3, offset: { body: -1, tannin: -0.6 } }],
   ['Low Alcohol|lower alcohol|reduced alcohol|lighter in alcohol|low calorie', 'method', { sweetness: 1.5, offset: { body: -0.7, tannin: -0.5 } }],
 
-  ['Traditional Method|méthode traditionnelle|méthode champenoise|metodo classico|método tradicional|método clássico|método champenoise|champenoise|cap classique|flaschengärung|satèn', 'other', { impliedType: 'sparkling', offset: { body: 0.2 }, flavors: ['brioche'] }],
+  ['Traditional Method|méthode traditionnelle|méthode champenoise|metodo classico|método tradicional|método clássico|método champenoise|champenoise|cap classique|méthode cap classique|MCC|late disgorged|dégorgé|sboccatura|flaschengärung|satèn', 'other', { impliedType: 'sparkling', offset: { body: 0.2 }, flavors: ['brioche'] }],
   ['Charmat|metodo martinotti', 'other', { impliedType: 'sparkling' }],
   ['Pét-Nat|petnat|pétillant naturel|méthode ancestrale|metodo ancestrale|método ancestral|col fondo', 'other', { impliedType: 'sparkling', sweetness: 1.2, flavors: ['fresh bread'] }],
   ['Vintage|millésime|millésimé|millesimato', 'other', { requiredType: 'fortified', offset: { tannin: 0.9, body: 0.3 } }],
@@ -81,6 +81,6 @@ export const STYLE_TERM_ROWS: [names: string, group: StyleGroup, effect: StyleEf
   ['Buttery', 'other', { offset: { body: 0.3, acidity: -0.3 }, flavors: ['butter'] }],
   ['Carbonic Maceration|macération carbonique|maceración carbónica', 'other', { offset: { body: -0.4, tannin: -0.7 }, flavors: ['banana'] }],
   ['GSM', 'other', { impliedType: 'red' }],
-  ['Meritage', 'other', { impliedType: 'red', offset: { body: 0.5, tannin: 0.5 } }],
+  ['Meritage|Bordeaux blend|Bordeaux blends|Bordeaux style|taglio bordolese|corte bordalês', 'other', { impliedType: 'red', offset: { body: 0.5, tannin: 0.5 } }],
   ['Classico', 'other', {}],
 ];

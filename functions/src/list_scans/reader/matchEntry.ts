@@ -18,18 +18,24 @@ function listProperTokens(text: string): string[] {
   return removeTerms(tokens, listTerms(tokens)).filter(token => !isGenericWord(token));
 }
 
-/** Returns the catalog's wines whose producer or cuvée makes up at least half of `name`. */
+/** Returns the catalog's wines whose producer opens `name`, or whose producer or cuvée is half of it. */
 function findRelatedWines(name: string, wines: readonly WineSummary[]): WineSummary[] {
   const index = getWineIndex(wines);
-  const tokens = index.getSpeller().correctTokens(listProperTokens(name));
+  const printedTokens = listProperTokens(name);
+  const tokens = index.getSpeller().correctTokens(printedTokens);
   const wineIndexes = tokens
     .map(token => [...(index.postings.get(token) ?? [])])
     .filter(postings => postings.length <= MAX_PRODUCER_WINE_COUNT);
   const isNamed = (part: string[]) =>
     2 * part.length >= tokens.length && part.every(token => tokens.includes(token));
+  const opensName = (part: string[]) =>
+    part.length > 0 && part.every((token, position) => token === printedTokens[position]);
   return uniq(wineIndexes.flat())
     .map(wineIndex => wines[wineIndex])
-    .filter(wine => [wine.wineryName, wine.name].map(listProperTokens).some(isNamed));
+    .filter(wine => {
+      const [producer, cuvee] = [wine.wineryName, wine.name].map(listProperTokens);
+      return opensName(producer) || isNamed(producer) || isNamed(cuvee);
+    });
 }
 
 /** Many lists print only a brand. Its style is then the narrowest that most of its wines share. */

@@ -7,6 +7,38 @@ function readNamesAndPrices(page) {
 }
 
 describe('columns', () => {
+  it('keeps a table whole although some of its names end in a number', () => {
+    const entries = parseTextPage(`
+      Tyrrell's Vat 1      Semillon      Hunter Valley     155
+      Pikes                Riesling      Clare Valley      66
+      Vasse Felix          Chardonnay    Margaret River    75
+      Penfolds Bin 28      Shiraz        Barossa           90
+      Giant Steps          Pinot Noir    Yarra Valley      88
+      Wynns                Cabernet      Coonawarra        95
+    `);
+    expect(entries.map(({ amounts }) => amounts)).toEqual([[155], [66], [75], [90], [88], [95]]);
+  });
+
+  it('reads the headings in the margin of a table', () => {
+    const entries = parseTextPage(`
+      #Brancos     Planalto       Douro       16
+                   Monte Velho    Alentejo    14
+                   Cabriz         Dão         13
+      #Tintos      Papa Figos     Douro       18
+                   Cartuxa        Alentejo    35
+    `);
+    expect(entries.map(({ type }) => type)).toEqual(['white', 'white', 'white', 'red', 'red']);
+  });
+
+  it('reads a short year that lost its apostrophe and stands apart from the name', () => {
+    const entries = parseTextPage(`
+      pepiere muscadet '22        52
+      foradori teroldego '21      76
+      breton bourgueil  22        60
+    `);
+    expect(entries.at(-1)).toMatchObject({ vintage: 2022, amounts: [60] });
+  });
+
   it('reads the left column to its end before the right one', () => {
     expect(
       readNamesAndPrices(`
@@ -236,4 +268,38 @@ it('ignores a digit that was read a second time as a fragment', () => {
 
 it('finds no list on the label of a bottle', () => {
   expect(readNamesAndPrices('#Château Belmont\nAppellation Bordeaux Contrôlée\n2019')).toEqual([]);
+});
+
+it('keeps Martini’s sparkling wine and drops the cocktail', () => {
+  expect(
+    readNamesAndPrices(`
+    #Sparkling
+    Asti Martini        21
+    Zonin Prosecco      24
+    Pornstar Martini    12
+  `),
+  ).toEqual([
+    ['Asti Martini', 21],
+    ['Zonin Prosecco', 24],
+  ]);
+});
+
+it.each(['White flowers and almond', 'Italy. The famous slightly sparkling favourite'])(
+  'reads "%s" under a name as its description',
+  note => {
+    const [entry] = parseTextPage(`*La Meirana Gavi      39\n~${note}\n\n*Zenato Lugana        30`);
+    expect(entry).toMatchObject({ name: 'La Meirana Gavi', description: note });
+  },
+);
+
+it('keeps the house wines of an Italian list', () => {
+  const entries = parseTextPage(`
+    #Vino della casa
+    Rosso della casa       4,00
+    Bianco della casa      4,00
+    #Vini in bottiglia
+    Greco di Tufo DOCG     22,00
+    Chianti DOCG           18,00
+  `);
+  expect(entries.map(({ type }) => type)).toEqual(['red', 'white', 'white', 'red']);
 });

@@ -117,7 +117,7 @@ function findMarkedAnchors(lines: ListLine[], pageLines: ListLine[]): ListLine[]
     return (
       line.text !== '' &&
       !line.isProse &&
-      pricedTitles.some(priced => haveSameFormat(line, priced)) &&
+      pricedTitles.some(priced => !priced.isProse && haveSameFormat(line, priced)) &&
       marks.some(hasMark => hasMark(line) && pricedNeighbors.every(hasMark))
     );
   });

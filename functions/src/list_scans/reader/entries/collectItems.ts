@@ -1,4 +1,4 @@
-import { isEqual, takeWhile } from 'lodash';
+import { inRange, isEqual, takeWhile } from 'lodash';
 import type { ListLine } from '../layout/lines';
 import { getMedian } from '../statistics';
 import { hasWord } from '../text/describeText';
@@ -12,6 +12,7 @@ import {
   INNER_GAP_RATIO,
   isMoreProminent,
   namesCategory,
+  STYLE_TOLERANCE,
 } from './lineStyle';
 
 /** Something that the page offers, which may not be a wine. */
@@ -116,13 +117,27 @@ function isFurtherPrice(line: ListLine, { lines }: ListItem): boolean {
   );
 }
 
+/** A word as short as "pink" can be measured too large. Limits the type headings to their median. */
+function equalizeTypeHeadings(groups: LineGroup[]): LineGroup[] {
+  const typeHeadings = groups
+    .flatMap(({ headings }) => headings)
+    .filter(({ terms }) => terms.types.length > 0);
+  const prominence = getMedian(typeHeadings.map(heading => heading.prominence));
+  const equalize = (heading: ListLine) =>
+    typeHeadings.includes(heading) &&
+    inRange(heading.prominence - prominence, 1.5 * STYLE_TOLERANCE)
+      ? { ...heading, prominence }
+      : heading;
+  return groups.map(group => ({ ...group, headings: group.headings.map(equalize) }));
+}
+
 /** Gives each group its title and the context of its headings. */
 export function collectItems(groups: LineGroup[]): ListItem[] {
   const items: ListItem[] = [];
   const entryGap = getMedian(groups.map(group => (group.leadingLines[0] ?? group.anchor).gapAbove));
   let headings: ListLine[] = [];
   let context = readHeadingContext(headings);
-  for (const group of groups) {
+  for (const group of equalizeTypeHeadings(groups)) {
     if (group.headings.length > 0) {
       headings = updateHeadings(headings, group.headings);
       context = readHeadingContext(headings);

@@ -43,9 +43,12 @@ function scoreBoundary(upper: ListLine, lower: ListLine): number {
     return -1;
   }
   const prominenceStep = upper.text === '' ? 0.2 : lower.prominence - upper.prominence;
+  // An entry can open with a small line above its title, such as its region.
+  const opensParagraph =
+    !lower.isProse && lower.gapAbove > 2 * Math.max(upper.gapAbove, lower.gapBelow);
   return (
     Math.min(lower.gapAbove, 2 * MAX_INNER_GAP) +
-    2.5 * clamp(prominenceStep, -0.3, 0.3) +
+    2.5 * clamp(prominenceStep, opensParagraph ? 0 : -0.3, 0.3) +
     (lower.hasBinNumber || lower.note !== '' ? 1 : 0) -
     (lower.isProse ? 0.5 : 0) -
     (continuesPhrase(upper, lower) ? 0.5 : 0)

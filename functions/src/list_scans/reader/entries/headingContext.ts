@@ -13,7 +13,13 @@ import {
 import { tokenizeRow } from '../text/rowTokens';
 import type { Serving } from '../text/servings';
 import { ORANGE_WINE_WORDS, TASTE_WORDS, WINE_WORDS } from '../text/vocabulary';
-import { hasPrice, haveSameStyle, INNER_GAP_RATIO, STYLE_TOLERANCE } from './lineStyle';
+import {
+  hasPrice,
+  haveSameStyle,
+  INNER_GAP_RATIO,
+  isMoreProminent,
+  STYLE_TOLERANCE,
+} from './lineStyle';
 
 /** What the headings above an entry say about it. */
 export interface HeadingContext {
@@ -92,6 +98,21 @@ function endsSection(older: ListLine, newer: ListLine): boolean {
   return !isSmaller && !isSubdivision;
 }
 
+/** On a list arranged by place, a new place ends the colors under the previous one. */
+function isUnderEarlierPlace(
+  heading: ListLine,
+  outerHeadings: ListLine[],
+  newer: ListLine,
+): boolean {
+  const isPlace = (line: ListLine) => classifyHeading(line) === 'place';
+  return (
+    classifyHeading(heading) === 'type' &&
+    isPlace(newer) &&
+    isMoreProminent(newer, heading) &&
+    outerHeadings.some(outer => isPlace(outer) && haveSameStyle(outer, newer))
+  );
+}
+
 /** Returns the headings that apply after `newHeadings`, which follow each other on the page. */
 export function updateHeadings(headings: ListLine[], newHeadings: ListLine[]): ListLine[] {
   const remainingHeadings = headings.filter(
@@ -103,7 +124,10 @@ export function updateHeadings(headings: ListLine[], newHeadings: ListLine[]): L
           .some(
             peer => classifyHeading(peer) === classifyHeading(newer) && haveSameStyle(peer, newer),
           );
-        return !hasCloserPeer && endsSection(older, newer);
+        return (
+          !hasCloserPeer &&
+          (endsSection(older, newer) || isUnderEarlierPlace(older, headings.slice(0, index), newer))
+        );
       }),
   );
   return [...remainingHeadings, ...newHeadings];

@@ -82,5 +82,9 @@ export function findTypicalTitle(lines: ListLine[]): ListLine | undefined {
     nameLines.length / 2.5,
   );
   const rank = Math.floor(0.5 * Math.min(entryCount, textLines.length));
-  return sortBy(textLines, line => -line.prominence)[rank] ?? lines.find(hasPrice);
+  const candidates = sortBy(textLines, line => -line.prominence).slice(rank);
+  // Headings in capitals can be as prominent as the titles, but there are few of them.
+  const hasFrequentStyle = (line: ListLine) =>
+    textLines.filter(other => haveSameStyle(line, other)).length >= rank;
+  return candidates.find(hasFrequentStyle) ?? candidates.at(0) ?? lines.find(hasPrice);
 }

@@ -110,3 +110,19 @@ it('reads column titles without a unit as pours', () => {
 it('reads the bottle column under "Half bottles" as halves', () => {
   expect(readServings('#Half bottles     Bottle\nMuga Rioja        24')).toEqual(['24 half']);
 });
+
+it('takes an unread column title from another section', () => {
+  const entries = parseTextPage(`
+    #Whites             175ml    250ml    Bottle
+    Hugel Riesling      6.20     8.40     24.00
+
+    #Reds               175ml             Bottle
+    Catena Malbec       7.60     10.40    30.00
+  `);
+  expect(entries[1].prices[1].volumeMl).toBe(250);
+});
+
+it('reads a fraction of a liter in a name as a carafe', () => {
+  const [entry] = parseTextPage('Chianti 1/2 l      7,00');
+  expect(entry.prices[0].serving).toBe('carafe');
+});

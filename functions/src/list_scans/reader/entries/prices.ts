@@ -1,8 +1,8 @@
 import { FUNCTION_WORDS } from '@corklight/core/names/genericWords';
-import { compact, map, max, min, minBy } from 'lodash';
+import { compact, differenceWith, isEqual, map, max, maxBy, min, minBy } from 'lodash';
 import type { ListPrice, ServingKind } from '@corklight/core/list_scans/listPrice';
 import type { ListLine } from '../layout/lines';
-import type { PrintedPrice } from '../layout/parseRow';
+import type { PrintedPrice, ServingLabel } from '../layout/parseRow';
 import { getMedian } from '../statistics';
 import { findCurrency } from '../text/currency';
 import { tokenizeRow } from '../text/rowTokens';
@@ -33,9 +33,25 @@ function findNearestByX<Item extends { x: number }>(items: Item[], { x }: { x: n
   return minBy(items, item => Math.abs(item.x - x));
 }
 
+/** Lists repeat their column titles, so another section supplies those that were misread in this one. */
+function completeColumnLabels(labels: ServingLabel[], items: ListItem[]): ServingLabel[] {
+  const isSameLabel = (first: ServingLabel, second: ServingLabel) =>
+    isEqual(first.serving, second.serving) && Math.abs(first.x - second.x) < MAX_COLUMN_DISTANCE;
+  const supersets = items
+    .map(({ context }) => context.columnLabels)
+    .filter(
+      others => labels.length > 0 && differenceWith(labels, others, isSameLabel).length === 0,
+    );
+  return maxBy(supersets, 'length') ?? labels;
+}
+
 /** Finds the title of the column that `price`, one of an entry's `prices`, stands in. */
-function findColumnServing({ context }: ListItem, price: PrintedPrice, prices: PrintedPrice[]) {
-  const labels = context.columnLabels;
+function findColumnServing(
+  { context }: ListItem,
+  labels: ServingLabel[],
+  price: PrintedPrice,
+  prices: PrintedPrice[],
+) {
   const nearestLabel = findNearestByX(labels, price);
   const isInColumn =
     nearestLabel &&
@@ -90,7 +106,7 @@ function compareWithinEntry({ value }: LabeledPrice, prices: LabeledPrice[]): Se
   return createServing(value === bottleValue ? 'bottle' : isGlass ? 'glass' : 'carafe');
 }
 
-function labelPrices(item: ListItem): LabeledPrice[] {
+function labelPrices(item: ListItem, columnLabels: ServingLabel[]): LabeledPrice[] {
   const { lines, context } = item;
   const ownLines = lines.filter(hasPrice);
   const pricedLines = ownLines.length > 0 ? ownLines : compact([context.pricedHeading]);
@@ -103,7 +119,7 @@ function labelPrices(item: ListItem): LabeledPrice[] {
     const isBottled = serving && isOnlyPrice && context.serving?.serving !== 'carafe';
     return isBottled
       ? toBottledServing(serving)
-      : (serving ?? findColumnServing(item, price, prices));
+      : (serving ?? findColumnServing(item, columnLabels, price, prices));
   };
   return pricedLines
     .flatMap(line => line.prices.map(price => ({ ...price, serving: findServing(line, price) })))
@@ -135,7 +151,9 @@ function inferBottleKind(value: number, values: number[]): ServingKind {
 
 /** Reads the prices of a page's `items`, and decides what each one buys. */
 export function readPrices(items: ListItem[]): EntryPrices[] {
-  const pricesByItem = items.map(labelPrices);
+  const pricesByItem = items.map(item =>
+    labelPrices(item, completeColumnLabels(item.context.columnLabels, items)),
+  );
   const pagePrices = pricesByItem.flat();
   const maxGlassPrice =
     MAX_GLASS_PRICES[findCurrency(pagePrices.map(({ text }) => text)) ?? ''] ??

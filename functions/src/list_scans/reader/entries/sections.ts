@@ -1,7 +1,9 @@
+import { difference, partition } from 'lodash';
 import type { ListLine } from '../layout/lines';
 import {
   hasPrice,
   hasVintage,
+  haveSameFormat,
   haveSameStyle,
   INNER_GAP_RATIO,
   isMoreProminent,
@@ -50,6 +52,20 @@ function isHeading(
   return isMoreProminent(line, title) || (!isDetail && !isTitle);
 }
 
+/** Where each wine takes one line, a color that is set like another color's heading is a heading too. */
+function findPlainHeadings(lines: ListLine[], headings: ListLine[]): ListLine[] {
+  const [pricedLines, unpricedLines] = partition(difference(lines, headings), hasPrice);
+  if (unpricedLines.length > pricedLines.length / 2) {
+    return [];
+  }
+  const namesType = (line: ListLine) =>
+    line.isSectionName && line.terms.types.length > 0 && !hasVintage(line);
+  const typeHeadings = headings.filter(namesType);
+  return unpricedLines.filter(
+    line => namesType(line) && typeHeadings.some(heading => haveSameFormat(line, heading)),
+  );
+}
+
 /** Prices that stand between a heading and several unpriced wines belong to the heading. */
 function promoteSharedPrices(section: Section): Section {
   const [first, ...rest] = section.lines;
@@ -67,9 +83,13 @@ function promoteSharedPrices(section: Section): Section {
 export function splitSections(lines: ListLine[], title: ListLine): Section[] {
   const sections: Section[] = [{ headings: [], lines: [] }];
   const entryGap = measureEntryGap(lines);
-  for (const [index, line] of lines.entries()) {
+  const clearHeadings = lines.filter((line, index) =>
+    isHeading(line, lines[index + 1], title, entryGap),
+  );
+  const headings = new Set([...clearHeadings, ...findPlainHeadings(lines, clearHeadings)]);
+  for (const line of lines) {
     const section = sections[sections.length - 1];
-    if (!isHeading(line, lines[index + 1], title, entryGap)) {
+    if (!headings.has(line)) {
       section.lines.push(line);
     } else if (section.lines.length === 0) {
       section.headings.push(line);

@@ -1,6 +1,7 @@
 import { identifyWine } from '@corklight/core/knowledge/identifyWine';
 import { isWineColor } from '@corklight/core/knowledge/inferWineType';
 import { max } from 'lodash';
+import type { ListLine } from '../layout/lines';
 import { getFraction, getMedian } from '../statistics';
 import { hasWord } from '../text/describeText';
 import { FOOD_WORDS, NOTICE_WORDS, OTHER_DRINK_WORDS } from '../text/nonWineVocabulary';
@@ -27,6 +28,13 @@ function hasIngredients({ lines }: ListItem): boolean {
   return lines.some(({ tokens }) => hasWord(tokens, OTHER_DRINK_WORDS, FOOD_WORDS));
 }
 
+/** Martini also makes Asti and Prosecco. */
+function isMartiniWine({ tokens }: ListLine): boolean {
+  return (
+    tokens.includes('martini') && tokens.some(token => /^(asti|prosecco|spumante)$/.test(token))
+  );
+}
+
 function classifyItem(item: ListItem): ClassifiedItem {
   const [title] = item.titleLines;
   const nameLines = [...item.titleLines, ...item.lines.filter(line => !line.isProse)];
@@ -40,6 +48,9 @@ function classifyItem(item: ListItem): ClassifiedItem {
   ].filter(Boolean).length;
   const withKind = (kind: ItemKind) => ({ ...item, kind, wineSignCount });
 
+  if (isMartiniWine(title)) {
+    return withKind('wine');
+  }
   // A wine can be named "Whiskey Ridge" or "Louis Martini", and a grappa after its grape.
   if (wineSignCount < 2 && hasWord(title.tokens, OTHER_DRINK_WORDS)) {
     const isHeadWord = hasWord([title.tokens[0], ...title.tokens.slice(-1)], OTHER_DRINK_WORDS);

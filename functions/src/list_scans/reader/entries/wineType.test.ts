@@ -72,6 +72,8 @@ it.each([
   ['Orange / Skin Contact', 'Altamira', 'white'],
   ['Whites', 'Altamira Prosecco', 'sparkling'],
   ['Whites', 'Altamira Moscato d’Asti', 'sparkling'],
+  ['Dessert wines', 'Campbells Muscat, Rutherglen', 'fortified'],
+  ['Sparkling', 'Kopke Tawny Port', 'fortified'],
   ['RE D', 'Altamira', 'red'],
   ['WeiBweine', 'Altamira', 'white'],
 ])('under "%s", reads "%s" as %s', (heading, name, type) => {
@@ -99,4 +101,42 @@ it('ends the rosés at a gap where the heading of the reds was not read', () => 
     Vietti Barolo            70
   `);
   expect(entries.map(({ type }) => type)).toEqual(['rose', 'rose', 'red', 'red', 'red', 'red']);
+});
+
+describe('reds after rosés that do not name their color', () => {
+  const ROSES = ['#Rosé', 'Tempier Bandol', 'Turkey Flat Grenache'];
+  const RED_GRAPE_WINES = ['Foillard Morgon', 'Vajra Dolcetto', 'Balthazar Cornas'];
+
+  it('ends the rosés at a gap if the page has no heading for reds', () => {
+    expect(readTypes(...ROSES, '', '', ...RED_GRAPE_WINES).at(-1)).toBe('red');
+  });
+
+  it('keeps the rosés across a gap if the reds have their own heading', () => {
+    const types = readTypes(...ROSES, '', '', ...RED_GRAPE_WINES, '#Reds', 'Simi Merlot');
+    expect(types.at(-2)).toBe('rose');
+  });
+});
+
+describe('a list arranged by place, with colors as plain subheadings', () => {
+  const page = `
+    #Bordeaux
+
+    Blanc
+    Bonnet Entre-Deux-Mers    22
+    Carbonnieux Graves        48
+    Rouge
+    Chantegrive Graves        39
+
+    #Alsace
+    Trimbach Riesling         34
+    Wolfberger Pinot Noir     27
+  `;
+
+  it('reads a color between two wines as a heading', () => {
+    expect(parseTextPage(page)[2].type).toBe('red');
+  });
+
+  it('ends the color at the next place', () => {
+    expect(parseTextPage(page)[3].type).toBe('white');
+  });
 });

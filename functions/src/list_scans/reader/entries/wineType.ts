@@ -1,4 +1,4 @@
-import { countBy, difference, maxBy, takeWhile, uniq } from 'lodash';
+import { countBy, difference, dropWhile, maxBy, takeRightWhile, takeWhile, uniq } from 'lodash';
 import { findWineTerms } from '@corklight/core/knowledge/findWineTerms';
 import { identifyWine } from '@corklight/core/knowledge/identifyWine';
 import { isWineColor } from '@corklight/core/knowledge/inferWineType';
@@ -27,7 +27,7 @@ const INCLUDED_TYPES: Record<WineType, WineType[]> = {
   white: ['sparkling', 'rose', 'dessert', 'fortified'],
   rose: ['sparkling'],
   red: ['sparkling', 'dessert', 'fortified'],
-  sparkling: [],
+  sparkling: ['fortified'],
   dessert: ['fortified', 'sparkling'],
   fortified: ['dessert'],
 };
@@ -116,6 +116,25 @@ function findStrayEntries(scope: TypeEvidence[]): TypeEvidence[] {
   });
 }
 
+/**
+ * Rosés and sparkling wines come from red grapes too, so no red contradicts their heading. On a page
+ * with no heading for reds, finds their final blocks in which nothing suggests the heading's type.
+ */
+function findUnheadedReds(entries: TypeEvidence[]): TypeEvidence[] {
+  if (entries.some(({ context }) => context.types.includes('red'))) {
+    return [];
+  }
+  const scope = entries.filter(({ context }) =>
+    context.types.some(type => type === 'rose' || type === 'sparkling'),
+  );
+  const tail = takeRightWhile(scope.slice(1), ({ likelyType, context }) =>
+    context.types.every(type => type !== likelyType),
+  );
+  const run = dropWhile(tail, ({ startsBlock, context }) => !startsBlock || context.origin !== '');
+  const redCount = run.filter(({ certainType }) => certainType === 'red').length;
+  return run.length >= MIN_LOST_SECTION_LENGTH && redCount >= run.length / 2 ? run : [];
+}
+
 function chooseHeadingType(entry: TypeEvidence): WineType {
   const {
     usualTypes,
@@ -123,7 +142,10 @@ function chooseHeadingType(entry: TypeEvidence): WineType {
   } = entry;
   // Under "White and rosé", a red grape is a rosé.
   const fallbackType = usualTypes[0] === 'red' && types.includes('rose') ? 'rose' : types[0];
-  return usualTypes.find(type => agreesWithHeading(entry) || types.includes(type)) ?? fallbackType;
+  const isUnderHeading = (type: WineType) =>
+    types.includes(type) ||
+    (types.includes('dessert') && type === 'fortified' && type === usualTypes[0]);
+  return usualTypes.find(type => agreesWithHeading(entry) || isUnderHeading(type)) ?? fallbackType;
 }
 
 /** Returns the type that nearly all of the `neighbors` with a certain type have. */
@@ -147,7 +169,10 @@ export function readEntryTypes(items: ListItem[], texts: string[]): EntryType[] 
     heading =>
       findStrayEntries(headedEntries.filter(({ context }) => context.typeHeading === heading)),
   );
-  const looseEntries = difference(entries, difference(headedEntries, strayEntries));
+  const looseEntries = difference(
+    entries,
+    difference(headedEntries, strayEntries, findUnheadedReds(headedEntries)),
+  );
 
   return entries.map(entry => {
     if (!looseEntries.includes(entry)) {

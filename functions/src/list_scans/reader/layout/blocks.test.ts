@@ -41,3 +41,14 @@ it('reads a two-line table cell in one piece', () => {
   ];
   expect(readRows(boxes)).toEqual(['Muga Rioja Reserva Spain 30']);
 });
+
+it('reads the cells of a top-aligned table row one after the other', () => {
+  const boxes = [0, 4.5, 9].flatMap(y => [
+    createBox('Da Luca Pinot', 0, y),
+    createBox('Sicily,', 15, y),
+    createBox('27', 30, y),
+    createBox('Grigio', 0, y + 1.7),
+    createBox('Italy', 15, y + 1.7),
+  ]);
+  expect(readRows(boxes)).toEqual(times(3, () => 'Da Luca Pinot Grigio Sicily, Italy 27'));
+});

@@ -12,6 +12,10 @@ const MAX_MARGIN_FRACTION = 0.6;
 const MAX_DRIFT = 0.025;
 /** Rows that are closer than this many heights overlap, so they are parts of one row. */
 const MAX_OVERLAP_DISTANCE = 1.25;
+/** The lines of one cell are closer than this fraction of the distance between two entries. */
+const MAX_WRAP_DISTANCE_RATIO = 0.85;
+/** The lines of one cell start within this many heights of each other. */
+const MAX_CELL_INDENT = 0.6;
 
 function hasName(row: Row): boolean {
   return row.some(box => box.hasName);
@@ -96,11 +100,47 @@ function joinWrappedCells(rows: Row[]): Row[] {
   return joinedRows;
 }
 
+/** Appends the further lines of a table row's cells to their first lines, which are level with its price. */
+function joinTopAlignedCells(rows: Row[]): Row[] {
+  const entryDistance = getMedian(
+    rows.slice(1).flatMap((row, index) => (hasPrice(row) ? getDistance(row, rows[index]) : [])),
+  );
+  const startsAlike = (first: TextBox, second: TextBox) =>
+    Math.abs(first.left - second.left) < MAX_CELL_INDENT;
+  const joinedRows: Row[] = [];
+  for (const [index, row] of rows.entries()) {
+    const cells = joinedRows.at(-1) ?? [];
+    const isJoining = cells !== rows[index - 1];
+    const continuesCells =
+      hasPrice(cells) &&
+      !hasPrice(row) &&
+      (row.length > 1 || isJoining) &&
+      getDistance(row, rows[index - 1]) < MAX_WRAP_DISTANCE_RATIO * entryDistance &&
+      row.every(box => cells.some(cell => !cell.hasPrice && startsAlike(cell, box)));
+    if (continuesCells) {
+      joinedRows[joinedRows.length - 1] = cells.map(cell => {
+        const line = row.find(box => startsAlike(cell, box));
+        return line ? { ...cell, text: `${cell.text} ${line.text}` } : cell;
+      });
+    } else {
+      joinedRows.push(row);
+    }
+  }
+  return joinedRows;
+}
+
 /** Finds the headings or producers that stand in a margin, beside the first of their entries. */
 function findMarginHeadings(rows: Row[]): ClassifiedBox[] {
   const entryRows = rows.filter(row => row.some(box => box.hasPrice || box.hasVintage));
   const names = entryRows.filter(hasName).map(row => row.filter(box => box.hasName));
-  const pairs = names.filter(([first, second]) => second && !first.hasPrice && !first.hasVintage);
+  const entriesLeft = getQuantile(
+    names.map(([first]) => first.left),
+    (1 + MAX_MARGIN_FRACTION) / 2,
+  );
+  const pairs = names.filter(
+    ([first, second]) =>
+      second && !first.hasPrice && !first.hasVintage && first.right < entriesLeft,
+  );
   const marginRight = getMedian(pairs.map(([first]) => first.right));
   const [marginRows, indentedRows] = partition(names, ([first]) => first.left < marginRight);
   const isMargin =
@@ -142,5 +182,6 @@ export function findBlocks(boxes: TextBox[]): TextBox[][][] {
     .map(groupRows)
     .map(attachLoosePrices)
     .map(joinWrappedCells)
+    .map(joinTopAlignedCells)
     .map(separateMarginHeadings);
 }

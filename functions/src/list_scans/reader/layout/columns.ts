@@ -16,6 +16,8 @@ type CountEntries = (boxes: ClassifiedBox[]) => number;
 const MIN_COLUMN_ENTRY_COUNT = 2;
 const MAX_LINES_PER_ENTRY = 7;
 const MIN_NAMED_PRICE_FRACTION = 0.45;
+/** If more names than this end in a number, for each price cell, those numbers are prices too. */
+const MAX_NUMBERED_NAME_RATIO = 0.4;
 /** In heights of the usual text. */
 const MAX_BIN_INDENT = 1.2;
 
@@ -29,6 +31,23 @@ function classifyBox(box: TextBox): ClassifiedBox {
       tokens.some(isFormattedAmount) || trailingTokens.some(({ kind }) => kind === 'amount'),
     hasVintage: tokens.some(({ kind }) => kind === 'year' || kind === 'nonVintage'),
   };
+}
+
+/** Where prices have columns, a bare number that ends a name outside them is no price: "Bin 389". */
+function unmarkNameNumbers(page: ClassifiedBox[]): ClassifiedBox[] {
+  const priceCells = groupRows(page)
+    .map(row => row[row.length - 1])
+    .filter(box => box.hasPrice && !box.hasName);
+  const numberedNames = page.filter(
+    ({ text, right, hasName, hasPrice }) =>
+      hasName &&
+      hasPrice &&
+      /[^\d$£€¤.,/| ] ?\d+[?°"”']?$/.test(text) &&
+      priceCells.every(cell => Math.abs(cell.right - right) > cell.height),
+  );
+  return numberedNames.length <= MAX_NUMBERED_NAME_RATIO * priceCells.length
+    ? page.map(box => (numberedNames.includes(box) ? { ...box, hasPrice: false } : box))
+    : page;
 }
 
 function countNames(boxes: ClassifiedBox[]): number {
@@ -193,6 +212,6 @@ function splitAtGutters(boxes: ClassifiedBox[], countEntries: CountEntries): Cla
 
 /** Splits a page into columns and full-width parts, in reading order. */
 export function splitColumns(boxes: TextBox[]): ClassifiedBox[][] {
-  const page = sortBy(boxes, 'centerY').map(classifyBox);
+  const page = unmarkNameNumbers(sortBy(boxes, 'centerY').map(classifyBox));
   return splitAtGutters(page, selectEntryCounter(page));
 }

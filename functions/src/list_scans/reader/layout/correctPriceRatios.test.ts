@@ -25,3 +25,7 @@ it('keeps the prices of a carafe and a bottle', () => {
 it('keeps prices on a page whose ratios vary', () => {
   expect(correctLastRow('6 12', '7 28', '9 80', '8.75 135')).toEqual([8.75, 135]);
 });
+
+it('corrects a digit that was read twice', () => {
+  expect(correctLastRow(...USUAL_ROWS, '8.75 355.00')).toEqual([8.75, 35]);
+});

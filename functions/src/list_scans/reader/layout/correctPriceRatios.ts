@@ -7,9 +7,10 @@ const MIN_PEER_COUNT = 3;
 const DEVIATIONS = { maxUsual: Math.log(1.3), minMisread: Math.log(2.2) };
 const MIN_USUAL_FRACTION = 0.6;
 
-/** A currency sign or a bar can be read as a first digit, and a decimal point can be lost. */
+/** A currency sign or a bar can be read as a first digit, a digit doubled, and a decimal point lost. */
 const CORRECTIONS: [pattern: RegExp, replacement: string][] = [
   [/^\d(?=[1-9])/, ''],
+  [/(\d)\1/, '$1'],
   [/(?<=^\d+)(?=\d\d$)/, '.'],
 ];
 

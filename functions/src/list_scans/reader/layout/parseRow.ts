@@ -38,6 +38,8 @@ const NUMBER_LABEL_PATTERN =
 /** Codes for diets and sweetness: "(VG)", "(org, v)", "(2)". */
 const TAG_PATTERN = /[([](?:(?:v[eg]?|org|bio|bd|gf|\w)\b[,/ ]*)+[)\]]/gi;
 const PHONE_NUMBER_PATTERN = /\d{3}[-.]\d{4}|(?<![\d.,'’])0\d+ \d+ \d/;
+/** In heights: a space and an unread apostrophe in a monospaced font. */
+const MAX_WORD_GAP = 2.5;
 
 /** True for a whole number that is too small for a bottle, or that precedes a lower price. */
 function isStrayNumber(token: PositionedToken, tokens: PositionedToken[]): boolean {
@@ -96,6 +98,17 @@ function findPrices(tokens: PositionedToken[], conventions: NumberConventions): 
     : prices;
 }
 
+/** True if `token` is in the name's cell, or much nearer to it than to the row's last cell. */
+function adjoinsName(token: PositionedToken, tokens: PositionedToken[]): boolean {
+  const nameRight = tokens.findLast(isNameWord)?.box.right ?? -Infinity;
+  const { left, right, height } = token.box;
+  const maxGap = MAX_WORD_GAP * height;
+  return (
+    !token.isInOwnCell ||
+    (left - nameRight < maxGap && tokens[tokens.length - 1].box.left - right > maxGap)
+  );
+}
+
 function findVintageToken(tokens: PositionedToken[], conventions: NumberConventions) {
   const isUnderVintageTitle = ({ x }: PositionedToken) =>
     conventions.vintageColumnTitles.some(title => title.left < x && x < title.right);
@@ -109,10 +122,10 @@ function findVintageToken(tokens: PositionedToken[], conventions: NumberConventi
         (token.isInOwnCell && isUnderVintageTitle(token)) ||
         // The recognizer often drops the apostrophe of a short year.
         (token === firstTrailingToken &&
-          !token.isInOwnCell &&
           conventions.hasShortYears &&
           conventions.hasDistinctPrices &&
-          secondTrailingToken !== undefined)),
+          secondTrailingToken !== undefined &&
+          adjoinsName(token, tokens))),
   );
 }
 

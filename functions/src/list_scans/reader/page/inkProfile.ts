@@ -1,5 +1,6 @@
-import { range } from 'lodash';
+import { range, takeWhile } from 'lodash';
 import { getQuantile } from '../statistics';
+import type { GlyphIndents } from '../textBox';
 import { STRIP_HEIGHT, type LineStrip } from './lineStrip';
 
 /** Columns or rows of a strip. `end` is exclusive. */
@@ -23,6 +24,8 @@ const INK_THRESHOLD = 0.45;
 const MIN_LETTER_HEIGHT = 0.4;
 /** A gap or leader of this many heights separates two cells. */
 const MIN_CELL_GAP = 1.3;
+/** The top and the bottom of a glyph are each this fraction of its height. */
+const GLYPH_EDGE_FRACTION = 0.12;
 
 export function findSpans(
   bounds: Span,
@@ -82,6 +85,26 @@ export function measureStrokeWidth(
     }
   }
   return area / crossingCount;
+}
+
+export function measureFirstGlyphIndents(
+  { ink, width }: LineStrip,
+  { start, baseline, height }: InkCell,
+): GlyphIndents {
+  const columns = range(start, start + height / 2);
+  const hasInk = (row: number, column: number) => ink[row * width + column] > INK_THRESHOLD;
+  // Old-style figures descend, so the glyph's rows can differ from the cell's.
+  const margin = Math.round(height / 4);
+  const rows = range(baseline - height - margin, baseline + margin).filter(row =>
+    columns.some(column => hasInk(row, column)),
+  );
+  const rowCount = Math.ceil(GLYPH_EDGE_FRACTION * height);
+  const measureIndent = (edgeRows: number[]) =>
+    takeWhile(columns, column => !edgeRows.some(row => hasInk(row, column))).length / height;
+  return {
+    top: measureIndent(rows.slice(0, rowCount)),
+    bottom: measureIndent(rows.slice(-rowCount)),
+  };
 }
 
 /** Splits a strip at wide gaps and at dot or line leaders, and measures the type of each part. */

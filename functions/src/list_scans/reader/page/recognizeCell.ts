@@ -1,7 +1,7 @@
 import { maxBy, meanBy, sumBy } from 'lodash';
 import type { RasterImage } from '../../../ocr/photo';
 import { recognizeBand, type RecognitionSettings } from '../../../ocr/recognition';
-import { measureStrokeWidth, type InkCell } from './inkProfile';
+import { measureFirstGlyphIndents, measureStrokeWidth, type InkCell } from './inkProfile';
 import { STRIP_HEIGHT, type LineStrip } from './lineStrip';
 import { spellCell } from './spellCell';
 
@@ -166,6 +166,7 @@ export async function recognizeCell(strip: LineStrip, cell: InkCell) {
   return {
     text: words.map(({ text }) => text).join(' '),
     wordWeights: words.map(word => measureStrokeWidth(strip, word, cell) / cell.strokeWidth),
+    firstGlyphIndents: measureFirstGlyphIndents(strip, cell),
     confidence: measureConfidence(phrases.flat()),
   };
 }

@@ -1,7 +1,7 @@
 import { max, sum, sumBy } from 'lodash';
 import type { Frame } from '../../../ocr/recognition';
 import { getMedian } from '../statistics';
-import { UNREAD_GLYPH } from '../textBox';
+import { LOOK_ALIKE_DIGITS, UNREAD_GLYPH } from '../textBox';
 import type { InkCell, Span } from './inkProfile';
 
 export interface CellCharacter {
@@ -44,15 +44,6 @@ const MISREAD_NUMBER_PATTERNS = [
   // "4,5O", "I2", "2oi1".
   /^(?:\d[\dSIOoB.,]*[\dSOoB%]|[Il]\d+|\ds|2[0Oo][\dIilOo]{2}|z[0o][\do]{2})$/,
 ];
-const LOOK_ALIKE_DIGITS: Record<string, string> = {
-  o: '0',
-  i: '1',
-  l: '1',
-  a: '4',
-  s: '5',
-  b: '8',
-  z: '2',
-};
 
 /** Splits at the gaps in the ink: the recognizer drops spaces, and adds them to spaced letters. */
 function splitWords(characters: CellCharacter[], { glyphs, height }: CellShape): CellCharacter[][] {

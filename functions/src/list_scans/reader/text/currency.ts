@@ -9,8 +9,12 @@ const CURRENCY_PATTERNS: [currency: string, pattern: RegExp][] = [
   ['¥', /¥/],
   ['CHF', /CHF|Fr/i],
   ['kr', /kr|[DNS][EKO]K/i],
-  ['zł', /zl/i],
-  ['Kč', /Kc/i],
+  ['zł', /zl|PLN/i],
+  ['Kč', /Kc|CZK/i],
+  ['Ft', /Ft|HUF/i],
+  ['AED', /AED/i],
+  ['THB', /THB/i],
+  ['R', /^R\d/],
 ];
 
 /** A sign on fewer of the prices is a misreading, such as $ for £. */

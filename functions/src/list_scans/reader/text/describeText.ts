@@ -46,7 +46,8 @@ function readTokens(text: string): string[] {
   return joinedTokens.every(isKnownWord) ? joinedTokens : tokenizeName(text).flatMap(correctToken);
 }
 
-function isProse(text: string, tokens: string[], termTokens: Set<string>): boolean {
+function isProse(text: string, tokens: string[], terms: WineTerms): boolean {
+  const termTokens = collectTokens(Object.values(terms).flat());
   const words = (text.match(/\p{L}{3,}/gu) ?? []).filter(
     word => !hasWord(tokenizeName(word), termTokens, LABEL_WORDS, PRODUCER_WORDS),
   );
@@ -55,14 +56,18 @@ function isProse(text: string, tokens: string[], termTokens: Set<string>): boole
   // German capitalizes its nouns, so a long line needs fewer lowercase words.
   const isLowercase =
     lowercaseFraction >= (words.length >= 7 ? 0.3 : 0.5) &&
-    words.filter(word => word.length > 3).length >= 2;
+    (words.filter(word => word.length > 3).length >= 2 || hasWord(tokens, SENTENCE_WORDS));
+  // A color or a sweetness can open a note: "White flowers and almond".
+  const hasFact = /^\p{Lu}\P{Lu}+ and \P{Lu}+$/u.test(text)
+    ? [...terms.grapes, ...terms.regions, ...terms.countries].length > 0
+    : termTokens.size > 0;
   // Some lists print grapes, producers and places in lowercase.
   const listsFacts =
-    termTokens.size > 0 &&
+    hasFact &&
     noteWordCount === 0 &&
     words.length < MIN_SENTENCE_LENGTH &&
     !hasWord(tokens, SENTENCE_WORDS) &&
-    !/ (in|on) the \p{Ll}/u.test(text);
+    !/( in the| on the|\. The|\. An?) \p{Ll}/u.test(text);
   return (isLowercase && !listsFacts) || noteWordCount >= (tokens.length >= 5 ? 2 : 3);
 }
 
@@ -102,7 +107,7 @@ export function describeText(text: string): TextTraits {
       properTokens.every(namesOtherThing) &&
       specificTokens.every(token => typeTokens.has(token) || !termTokens.has(token)),
     isGeneric,
-    isProse: !isGeneric && (isProse(text, tokens, termTokens) || isSweetnessNote(text, terms)),
+    isProse: !isGeneric && (isProse(text, tokens, terms) || isSweetnessNote(text, terms)),
     mentionsWine:
       [...grapes, ...regions, ...styleTerms].length > 0 ||
       hasWord(tokens, WINE_WORDS, PRODUCER_WORDS, LABEL_WORDS),

@@ -4,19 +4,19 @@ import { createWordSet } from '@corklight/core/names/genericWords';
 
 /** Headings under which Champagne, port or sherry can stand among other things. */
 export const MIXED_SECTION_WORDS = createWordSet(`
-  drinks beverages aperitif aperitifs digestif digestifs dessert desserts puddings boissons digestivi
+  drinks beverages aperitif aperitifs digestif digestifs dessert desserts pudding puddings boissons digestivi
   aperitivi aperitivo bevande bebidas aperitivos digestivos getranke postres sobremesas`);
 
-/** Headings of sections that list no wine. */
+/** Headings of sections that list no wine. One of several words is written without its spaces. */
 export const OTHER_SECTION_WORDS = createWordSet(`
   beers brews ales lagers draft drafts draught tap cans ciders seltzers cocktails mocktails martinis
   margaritas mules spritzes highballs spirits liqueurs liquor liquors whiskies whiskeys whiskys malt
   malts bourbons brandies cognacs gins rums vodkas tequilas agave shots softs mixers sodas juices
-  waters coffee coffees tea teas proof alcoholic
-  bieres pression cidres spiritueux alcools rhums eaux cafes jus
+  waters coffee coffees tea teas proof alcoholic notwine otherthanwine alcoholfree
+  bieres pression cidres spiritueux alcools rhums eaux cafes jus sansalcool
   birre spina liquori distillati amari grappe bibite analcolici caffetteria
   cervezas cocteles combinados licores destilados ginebras rones refrescos aguas zumos infusiones
-  vermuts sangrias cervejas coqueteis caipirinhas sucos sumos refrigerantes aguardentes sakes saques
+  sinalcohol vermuts sangrias cervejas coqueteis caipirinhas sucos sumos refrigerantes aguardentes sakes saques
   spirituosen schnapse edelbrande brande likore heissgetranke alkoholfrei alkoholfreie longdrinks
   safte fass bieren frisdranken
   food starters appetizers appetisers mains courses entrees sides salads soups snacks nibbles bites
@@ -41,7 +41,7 @@ const SPIRITS = `
 
 const BEERS = `
   beer lager ale ipa pils pilsner pilsener stout weissbier weizen hefeweizen radler bier biere birra
-  cerveza cerveja chopp pint cider cidre sidra seltzer sake junmai ginjo daiginjo
+  cerveza cerveja chopp pint cider cidre sidra seltzer sake junmai ginjo daiginjo shochu soju
   heineken guinness peroni budweiser coors michelob carlsberg artois mahou`;
 
 const SOFT_DRINKS = `

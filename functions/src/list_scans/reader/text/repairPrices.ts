@@ -1,5 +1,6 @@
+import { inRange } from 'lodash';
 import { getFraction, getMedian } from '../statistics';
-import { UNREAD_GLYPH, type TextBox } from '../textBox';
+import { LOOK_ALIKE_DIGITS, UNREAD_GLYPH, type TextBox } from '../textBox';
 import { USUAL_POURS } from './servings';
 
 /** Where a currency sign can stand, and the digits that it is mistaken for there. */
@@ -23,6 +24,8 @@ const MIN_NOTATION_COUNT = 3;
 /** In heights of a price. */
 const COLUMN_WIDTH = 4;
 const MAX_PRICE_COLUMN_COUNT = 3;
+const BOTTLE_TO_GLASS_RATIOS = [3, 5.5] as const;
+const LITERS_PATTERN = /\d ?[lI](?![\dSO])/i;
 
 function countMatches(boxes: TextBox[], pattern: RegExp): number {
   return boxes.filter(({ text }) => text.search(pattern) >= 0).length;
@@ -47,6 +50,20 @@ function repairSeparatorDots(boxes: TextBox[]): TextBox[] {
   return pairCount >= Math.max(MIN_NOTATION_COUNT, countMatches(boxes, /\d[.,]\d\d$/))
     ? replaceText(boxes, /(?<=(?<![\d.,])\d\d?)\.(?=\d[1-46-8]$|\d{3}$)/, ' · ')
     : boxes;
+}
+
+/** Where the "cents" of nearly every price are about four times its units, they are a bottle's price. */
+function repairJoinedPairs(boxes: TextBox[]): TextBox[] {
+  const pairPattern = /(?<![\d.,])(\d\d?) ?\. ?(\d{2,3})$/;
+  const pairs = boxes.flatMap(({ text }) => {
+    const match = pairPattern.exec(text);
+    return match ? [{ glass: Number(match[1]), bottle: Number(match[2]) }] : [];
+  });
+  const arePairs =
+    pairs.filter(({ bottle }) => !/[059]$/.test(String(bottle))).length >= MIN_NOTATION_COUNT &&
+    getFraction(pairs, ({ glass, bottle }) => inRange(bottle / glass, ...BOTTLE_TO_GLASS_RATIOS)) >=
+      0.8;
+  return arePairs ? replaceText(boxes, pairPattern, '$1 · $2') : boxes;
 }
 
 /** On a page whose prices have two decimals, a third decimal is a misread sign: "4,000". */
@@ -85,6 +102,22 @@ function arePositionedAlike(first: TextBox, second: TextBox, columnCount = 1): b
     nameCount === 2 ||
     (nameCount === 0 &&
       Math.abs(first.right - second.right) < columnCount * COLUMN_WIDTH * first.height)
+  );
+}
+
+/** Old-style figures resemble letters. In a column of numbers, "ISS / 6so" is "155 / 650". */
+function repairLookAlikeDigits(boxes: TextBox[]): TextBox[] {
+  const cells = boxes.filter(({ text }) => /^[\dSIlO$£€¤.,:/| -]{2,}$/i.test(text));
+  const numbers = cells.filter(({ text }) => !/\p{L}/u.test(text));
+  const isInNumberColumn = ({ right, height }: TextBox) =>
+    numbers.filter(number => Math.abs(number.right - right) < 2 * height).length >=
+    MIN_NOTATION_COUNT;
+  const toDigits = (text: string) =>
+    text.replace(/\p{L}/gu, letter => LOOK_ALIKE_DIGITS[letter.toLowerCase()]);
+  return boxes.map(box =>
+    cells.includes(box) && !LITERS_PATTERN.test(box.text) && isInNumberColumn(box)
+      ? { ...box, text: toDigits(box.text) }
+      : box,
   );
 }
 
@@ -153,7 +186,14 @@ function repairDecimalPoints(boxes: TextBox[]): TextBox[] {
 
 /** Corrects misread prices by the notation and the range of the page's other prices. */
 export function repairPrices(boxes: TextBox[]): TextBox[] {
-  const repairs = [repairRaisedPoints, repairSeparatorDots, repairInnerSigns, repairDecimalPoints];
+  const repairs = [
+    repairLookAlikeDigits,
+    repairRaisedPoints,
+    repairSeparatorDots,
+    repairJoinedPairs,
+    repairInnerSigns,
+    repairDecimalPoints,
+  ];
   const repairedBoxes = repairs.reduce((result, repair) => repair(result), boxes);
   return SIGN_POSITIONS.reduce(repairSigns, [',', '.'].reduce(repairThirdDecimals, repairedBoxes));
 }

@@ -23,6 +23,13 @@ it.each([
   ['16,75156,50', '16,75|56,50'],
   ['20200rvieto', '2020 Orvieto'],
   ['75 ct', '75 cl'],
+  ['bti 78', 'btl 78'],
+  ['fles E31,-', 'fles ¤31,-'],
+  ['PasO Robles', 'Paso Robles'],
+  ["Clos de I'Oratoire", "Clos de l'Oratoire"],
+  ['II Bruciato', 'Il Bruciato'],
+  ["pheasant ' s tears", "pheasant's tears"],
+  ['Morgon " Cote du Py " AOP', 'Morgon "Cote du Py" AOP'],
 ])('corrects "%s" to "%s"', (text, expectedText) => {
   expect(repairLines(text)).toEqual([expectedText]);
 });
@@ -82,4 +89,20 @@ it('keeps a vintage that stands in the column of decimal prices', () => {
 
 it('keeps a pour that titles a column of decimal prices', () => {
   expect(repairLines('750', '7.95', '9.95', '12.00')).toContain('750');
+});
+
+it('reads look-alike letters as digits in a column of numbers', () => {
+  expect(repairLines('139 / 625', '119 / 525', '185 / 995', 'ISS / 6so').at(-1)).toBe('155 / 650');
+});
+
+it('keeps the unit of a volume in a column of numbers', () => {
+  expect(repairLines('24,50', '19,00', '34,00', '0,75l').at(-1)).toBe('0,75l');
+});
+
+it('splits glass and bottle prices that a dot joins', () => {
+  expect(repairLines('17.68', '18.72', '14.56')).toEqual(['17 · 68', '18 · 72', '14 · 56']);
+});
+
+it('keeps usual cents that happen to be four times the units', () => {
+  expect(repairLines('22.95', '24.95', '26.95')).toEqual(['22.95', '24.95', '26.95']);
 });

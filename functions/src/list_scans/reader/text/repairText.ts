@@ -1,6 +1,8 @@
+import { capitalize } from 'lodash';
 import { UNREAD_GLYPH, type TextBox } from '../textBox';
 import { repairPrices } from './repairPrices';
 import { respellTerms } from './respellTerms';
+import { markRandSigns, restoreLeadingSigns } from './restoreSigns';
 
 /** The recognizer's usual errors, in the order in which they are corrected. */
 const CORRECTIONS: [pattern: RegExp, replacement: string][] = [
@@ -29,6 +31,12 @@ const CORRECTIONS: [pattern: RegExp, replacement: string][] = [
   [/\bCE(?=\p{Ll}{2})/gu, 'Œ'],
   [/[<>]+|["“”]{2,}/g, '"'],
   [/`/g, "'"],
+  // Articles: "Clos de I'Oratoire", "II Molo".
+  [/(?<=\p{Ll} )I(?=['’]\p{Lu})/gu, 'l'],
+  [/(?<=^|[,"“-] ?)(?:II|ll)(?= \p{Lu}\p{Ll})/gu, 'Il'],
+  // Spaces added inside quotation marks, and around the apostrophe of a possessive.
+  [/(?<=\p{L}) ?(['’]) ?(?=s(?:[ ,]|$))/gu, '$1'],
+  [/(?<=^| )(["“'‘]) ?(\p{L}[^"“”'‘’]*?) ?(["”'’])(?=[ ,]|$)/gu, '$1$2$3'],
   [/(?<=[$£]\d+)[ilI](?!\p{L})/gu, '1'],
   // A bar between prices: "16,75156,50".
   [/(?<=\d[.,]\d\d)1(?=[1-9]\d*(?:[.,]|$))/g, '|'],
@@ -39,8 +47,11 @@ const CORRECTIONS: [pattern: RegExp, replacement: string][] = [
   [/(?<=\d):(?=\d0$)/g, '.'],
   [/(?<=(?<!\d)\d{1,3})['’´`](?=\d[05](?!\d\b)|\d[05][68]$)/g, ','],
   [/(?<=^| )0(?=3?75[1l]\b|[1257]l\b)/g, '0,'],
+  // Servings: "bti", "Bottie", "giass".
+  [/(?<=\b[Bb]t)[iI1!](?![\p{L}\d])|(?<=\b[Bb]ott)[iI1](?=e\b)|(?<=\b[Gg])[iI1](?=ass\b)/gu, 'l'],
   // Units: "500mml", "75 ct", "70d".
   [/(?<=\b\d{1,2})[oO](?=[cm]l\b)/g, '0'],
+  [/(?<=(?<!\d{3})\d ?)It\b/g, 'lt'],
   [/(?<=\d ?)(?:mm|rn|nn)l\b/g, 'ml'],
   [/(?<=\b(?:37[.,]5|[257]0|75) ?)(?:ct|d)\b(?!['’])/g, 'cl'],
   // A sign before an amount. E and C can be € or £, so they are left unread.
@@ -50,7 +61,7 @@ const CORRECTIONS: [pattern: RegExp, replacement: string][] = [
     /(?<=^|[/|·¤] ?|\D )[EeCc] ?(?=[1-9][\d.,]*(?:$| ?[/|·]| [EeCc] ?\d))|(?<=\d )[EeCc](?=[1-9])/g,
     UNREAD_GLYPH,
   ],
-  [/(?<=^| )E(?=[1-9]\d*(?:[-.,:]\d\d| ?\p{L}{3}))/gu, UNREAD_GLYPH],
+  [/(?<=^| )E(?=[1-9]\d*(?:[-.,:]\d\d|[.,]-| ?\p{L}{3}))/gu, UNREAD_GLYPH],
   [/(?<=^| )[CcFLt(](?=\d+[-.,:·]\d\d(?: |$))|^[Lt(](?=\d{2,4}$)/g, UNREAD_GLYPH],
   [/[£¤]¤/g, UNREAD_GLYPH],
   // A euro sign after an amount: "28E", "12E50", "4,50 6".
@@ -61,9 +72,12 @@ const CORRECTIONS: [pattern: RegExp, replacement: string][] = [
   [/(?<=[1-9]\d*[.,]\d\d ?)(?:[EeC](?= )|[68](?=$| ?\/))/g, '€'],
 ];
 
-/** Letters such as C, O and V differ from their lowercase only in size: "DoCG", "CLICQUOt". */
+/** Letters such as C, O and V differ from their lowercase only in size: "DoCG", "COtes", "PasO". */
 function restoreCapitals(word: string): string {
-  return word.replace(/\P{Lu}/gu, '').length > word.length / 2 ? word.toUpperCase() : word;
+  if (word.replace(/\P{Lu}/gu, '').length > word.length / 2) {
+    return word.toUpperCase();
+  }
+  return /^\p{Lu}(?:[COSUVWXZ]\p{Ll}+|\p{Ll}+[COSUVWXZ])$/u.test(word) ? capitalize(word) : word;
 }
 
 function correctText(text: string): string {
@@ -75,9 +89,8 @@ function correctText(text: string): string {
 
 /** Corrects the recognizer's usual errors. It has no class for `€`, so most concern prices. */
 export function repairText(boxes: TextBox[]): TextBox[] {
-  return repairPrices(
-    boxes
-      .map(box => ({ ...box, text: respellTerms(correctText(box.text), box.confidence) }))
-      .filter(({ text }) => /[\p{L}\d&]/u.test(text)),
-  );
+  const correctedBoxes = boxes
+    .map(box => ({ ...box, text: respellTerms(correctText(box.text), box.confidence) }))
+    .filter(({ text }) => /[\p{L}\d&]/u.test(text));
+  return restoreLeadingSigns(repairPrices(markRandSigns(correctedBoxes)));
 }

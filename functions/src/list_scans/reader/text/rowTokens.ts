@@ -19,7 +19,7 @@ export interface RowToken {
   serving: Serving | null;
 }
 
-const CURRENCY = String.raw`(?:R?\$|[€£¥¤]|(?<!\p{L})(?:CHF|EUR|euros?|USD|GBP|S?Fr|kr|[DNS][EKO]K|zl|Kc|Rs)(?!\p{L})\.?)`;
+const CURRENCY = String.raw`(?:R?[$¤]|[€£¥]|(?<!\p{L})(?:CHF|EUR|euros?|USD|GBP|S?Fr|kr|[DNS][EKO]K|zl|PLN|Kc|CZK|Ft|HUF|AED|THB|Rs)(?!\p{L})\.?)`;
 /** "1 250" is one amount, but "25 100" is a glass and a bottle. */
 const SPACED_THOUSANDS = String.raw`(?:[1-9] \d|1\d [2-9]|\d\d 0)\d\d(?!\d| ?m)`;
 const NUMBER = String.raw`(?:\d{1,3}(?:[.,'’]\d{3})+(?:[.,]\d\d)?(?!\d)|(?:${SPACED_THOUSANDS}|\d+)(?:[.,]\d{1,2}(?!\d))?)(?:[.,:][-–—]+)?`;

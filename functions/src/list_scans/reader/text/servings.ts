@@ -62,9 +62,13 @@ export function parseServingWord(word: string): Serving | null {
   return kind ? createServing(kind) : null;
 }
 
-/** Returns `serving` as a sealed bottle: 50 cl is then a small bottle, and not a carafe. */
+/** Returns `serving` as a sealed bottle: 50 cl is then a small bottle, and not a carafe. "1/2 l" is a jug. */
 export function toBottledServing(serving: Serving): Serving {
-  if (serving.serving !== 'carafe' || serving.volumeMl === null) {
+  if (
+    serving.serving !== 'carafe' ||
+    serving.volumeMl === null ||
+    serving.volumeText?.includes('/')
+  ) {
     return serving;
   }
   return { ...serving, serving: serving.volumeMl < 750 ? 'half' : 'bottle' };

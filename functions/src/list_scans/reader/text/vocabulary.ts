@@ -37,7 +37,7 @@ export const ORANGE_WINE_WORDS = createWordSet('orange amber skin maceration mac
 /** Words that can be part of a section heading without naming a wine. */
 const HEADING_WORDS = createWordSet(`
   list menu carte carta lista karte selection selections selezione seleccion selecao auswahl our nos
-  nostri nostre nuestros nossos unsere house maison other others more autres altri otros outros
+  nostri nostre nuestros nossos unsere house maison casa other others more autres altri otros outros
   weitere international internazionali internacionales internacionais imported importados domestic
   nacionales nacionais local world old new monde mondo mundo interesting premium featured classic
   varietals varieties blends still fermi fermo tranquilles tranquilos sweet orange amber maceration macerati natural skin
