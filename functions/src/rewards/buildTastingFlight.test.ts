@@ -1,4 +1,4 @@
-import { buildModel, buildStyleWine, rateStyles } from '../../../test/support/advice';
+import { buildModel, buildPalate, buildStyleWine, rateStyles } from '../../../test/support/advice';
 import { buildWine } from '../../../test/support/catalog';
 import { buildTastingFlight } from './buildTastingFlight';
 import { FLIGHT_GUIDANCE } from './flightGuidance';
@@ -40,6 +40,16 @@ test('omits a style that the member dislikes', () => {
   const ratings = rateStyles(1, 'chianti-classico');
   expect(selectWineIds(wines, 2)).toContain('a-chianti');
   expect(selectWineIds(wines, 2, { ratings })).not.toContain('a-chianti');
+});
+
+test('omits a wine whose verdict is "Not your style"', () => {
+  const wines = [
+    buildStyleWine('barolo', { ...TASTE, id: 'a-barolo', tannin: 5, body: 5 }),
+    ...WINES.slice(1, 3),
+  ];
+  const palate = buildPalate('crisp_white');
+  expect(selectWineIds(wines, 2)).toContain('a-barolo');
+  expect(selectWineIds(wines, 2, { palate })).not.toContain('a-barolo');
 });
 
 test('moves down for a member who finds fuller wines too heavy', () => {

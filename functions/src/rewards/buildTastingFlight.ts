@@ -1,4 +1,4 @@
-import { isDisliked, listAffordableWines } from '@corklight/core/advice/candidates';
+import { isRecommendable, listAffordableWines } from '@corklight/core/advice/candidates';
 import type { MemberModel } from '@corklight/core/advice/memberModel';
 import { calculateLimitExcess } from '@corklight/core/advice/tasteLimits';
 import type { TastingFlight } from '@corklight/core/premiumFeatures';
@@ -77,7 +77,7 @@ export function buildTastingFlight(
     wine =>
       // Its alcohol would mask the stretched taste.
       wine.type !== 'fortified' &&
-      !isDisliked(model, wine) &&
+      isRecommendable(model, wine) &&
       model.tasteLimits.every(limit => calculateLimitExcess(limit, wine) < 1),
   );
   const directions: Direction[] =
