@@ -58,6 +58,16 @@ function areRows([first, ...rest]: string[][], delimiter: string, columnCount: n
   return alignedLines.length >= Math.max(minAlignedCount, 0.8 * lines.length);
 }
 
+/** An open quotation mark means truncation, unless complete rows follow it. */
+function areCompleteRows(rows: string[][], delimiter: string, columnCount: number): boolean {
+  const lines = rows.filter(cells => cells.some(Boolean));
+  const openQuoteIndex = lines.findLastIndex(cells => cells.some(hasOpenQuote));
+  return (
+    lines.every(cells => cells.length === columnCount) &&
+    (openQuoteIndex === -1 || areRows(lines.slice(openQuoteIndex), delimiter, columnCount))
+  );
+}
+
 /**
  * A CSV parser pairs stray and ditto quotation marks, and joins all cells between them. Returns the
  * rows that `record` was joined from, or null if its quotation marks are not known to be text.
@@ -80,10 +90,8 @@ export function splitJoinedRows(
   }
   const rows = lines.map(line => splitLine(line, delimiter));
   if (hasQuoteError) {
-    // Most TSV writers do not escape quotation marks. In a CSV, an open one can mean truncation.
-    const isComplete = (cells: string[]) =>
-      !cells.some(Boolean) || (cells.length === columnCount && !cells.some(hasOpenQuote));
-    return delimiter === '\t' || rows.every(isComplete) ? rows : null;
+    // Most TSV writers do not escape quotation marks.
+    return delimiter === '\t' || areCompleteRows(rows, delimiter, columnCount) ? rows : null;
   }
   const isJoined =
     rows.length === 1 ? rows[0].some(isDittoMark) : areRows(rows, delimiter, columnCount);

@@ -48,6 +48,8 @@ const importChoicesSchema = z.object({
   hiddenRows: z.enum(['include', 'skip']).nullish(),
   /** What bottles are that differ from stored ones only in their location. */
   relocatedBottles: z.enum(['moved', 'new']).nullish(),
+  /** What the rows of an edited file are that name stored entries differently. */
+  renamedWines: z.enum(['same', 'new']).nullish(),
   /** What happens to the entries of a Corklight export that the member has deleted since. */
   deletedEntries: z.enum(['restore', 'skip']).nullish(),
   palateSource: z.enum(['backup', 'account']).nullish(),

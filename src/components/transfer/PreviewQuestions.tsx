@@ -105,6 +105,15 @@ const QUESTIONS: Questions = {
       { value: 'new', label: 'No, add them as new bottles' },
     ],
   },
+  renamedWines: {
+    title: 'Did you import these wines before?',
+    describe: () =>
+      'Some rows look like wines from an earlier import, now with a fuller or corrected name.',
+    options: [
+      { value: 'same', label: 'Yes, correct those entries' },
+      { value: 'new', label: 'No, add them as new wines' },
+    ],
+  },
   deletedEntries: {
     title: 'Bring back what you deleted?',
     describe: () =>

@@ -1,91 +1,96 @@
-import { tokenizeText } from '@corklight/core/text';
-import { formatWineTitle, isPrivateWineId } from '@corklight/core/wine';
-import intersection from 'lodash/intersection';
-import sortBy from 'lodash/sortBy';
-import uniq from 'lodash/uniq';
-import { memoizeByKey } from '../../../../server_core/memoizeByKey';
+import { isPrivateWineId } from '@corklight/core/wine';
+import countBy from 'lodash/countBy';
+import groupBy from 'lodash/groupBy';
+import { matchRecordsToRows, type MatchOptions, type RecordFields } from './matchRecordsToRows';
 import type { StoredRecord } from './memberRecords';
-import { pairByKey, type Pair, type Pairing } from './pairDrafts';
-import type { AnyFields } from './recordChange';
-import type { WineResolver } from './wineResolver';
+import type { Pair } from './pairDrafts';
 
-export interface RereadOptions extends Pick<WineResolver, 'getWine'> {
-  /** The earlier imports of the same rows. */
-  sameFileImportIds: Set<string | undefined>;
+export interface RereadOptions extends MatchOptions {
+  isCorklightExport: boolean;
+  /** Whether the rows of an edited file can be stored records that now have another name. */
+  shouldRename: boolean;
 }
 
-type RecordFields = AnyFields & { wineId: string };
+interface Rereading<Fields> {
+  pairs: Pair<Fields>[];
+  /** The records of the same file that no row gives now. */
+  obsoleteRecords: StoredRecord<Fields>[];
+  /** True if `shouldRename` changes the result. */
+  hasRenamedRows: boolean;
+}
 
-/** The values that two readings of a row share, most specific first. */
-const KEY_LISTS = [
-  ['title', 'vintage', 'location', 'quantity', 'tastedOn'],
-  ['title', 'vintage'],
-  ['vintage', 'quantity', 'price', 'rating', 'tastedOn'],
-  ['title'],
-];
+/** The file is an edited copy of each import most of whose records it lists. */
+function findEditedImportIds(
+  records: StoredRecord<RecordFields>[],
+  pairs: Pair<RecordFields>[],
+): Set<string | undefined> {
+  const liveCounts = countBy(
+    records.filter(record => !record.isDeleted),
+    'importId',
+  );
+  // One pair can be a coincidence, such as a Rioja and a later Rioja Reserva.
+  const isConclusive = ([{ draft, record }, ...otherPairs]: Pair<RecordFields>[]) =>
+    otherPairs.length > 0 ||
+    ['quantity', 'rating'].every(key => draft.fields[key] === record?.importedFields?.[key]);
+  const editedImports = Object.entries(groupBy(pairs, pair => pair.record?.importId)).filter(
+    ([importId, group]) => group.length > (liveCounts[importId] ?? 0) / 2 && isConclusive(group),
+  );
+  return new Set(editedImports.map(([importId]) => importId));
+}
 
-/** A new reading replaces neither the member's choice of wine, nor a catalog wine by a private one. */
-function preserveLinkedWine<Fields extends RecordFields>(pair: Pair<Fields>): Pair<Fields> {
-  const { draft, record } = pair;
-  const wineId = record?.importedFields?.wineId;
+/** A new reading never replaces the member's choice of wine. The same file also keeps its matches. */
+function preserveLinkedWine<Fields extends RecordFields>(
+  { draft, record }: Required<Pair<Fields>>,
+  isSameFile: boolean,
+): Pair<Fields> {
+  const wineId = record.importedFields?.wineId ?? '';
   const isLinked =
-    wineId &&
-    (record.fields.wineId !== wineId ||
-      (!isPrivateWineId(wineId) && isPrivateWineId(draft.wine.id)));
-  return isLinked
-    ? { record, draft: { ...draft, statedFields: { ...draft.statedFields, wineId } } }
-    : pair;
+    record.fields.wineId !== wineId ||
+    (isSameFile && !isPrivateWineId(wineId) && isPrivateWineId(draft.wine.id));
+  return {
+    record,
+    draft: isLinked ? { ...draft, statedFields: { ...draft.statedFields, wineId } } : draft,
+  };
 }
 
 /**
- * Pairs the remaining drafts with the remaining records of the same file. They differ because
- * another release or other column meanings read its rows differently.
+ * Pairs the remaining drafts with the remaining records of the same file or an earlier version of
+ * it. They differ because another release or other column meanings read its rows differently.
  */
 export function pairRereadRows<Fields extends RecordFields>(
   pairs: Pair<Fields>[],
   records: StoredRecord<Fields>[],
-  { sameFileImportIds, getWine }: RereadOptions,
-): Pairing<Fields> {
-  const draftWineIds = pairs.flatMap(({ draft, record }) => (record ? [] : draft.wine.id));
-  if (draftWineIds.length === 0 || sameFileImportIds.size === 0) {
-    return { pairs, unpairedRecords: [] };
+  options: RereadOptions,
+): Rereading<Fields> {
+  const { isCorklightExport, sameFileImportIds, shouldRename } = options;
+  const drafts = pairs.flatMap(({ draft, record }) => (record ? [] : draft));
+  if (drafts.length === 0 || isCorklightExport) {
+    return { pairs, obsoleteRecords: [], hasRenamedRows: false };
   }
-  const pairedRecords = new Set(pairs.map(pair => pair.record));
+  const pairedRecords = new Set(pairs.flatMap(pair => pair.record ?? []));
   const unpairedRecords = records.filter(
     record =>
-      sameFileImportIds.has(record.importId) &&
-      !pairedRecords.has(record) &&
-      (!record.isDeleted || record.isEdited),
+      record.importId && !pairedRecords.has(record) && (!record.isDeleted || record.isEdited),
   );
-  const listTitleTokens = memoizeByKey((wineId: string) => {
-    const wine = getWine(wineId);
-    return wine ? uniq(tokenizeText(formatWineTitle(wine))).sort() : [];
-  });
-  // A token that only one reading has comes from a column that the other one ignores.
-  const sharedTokens = new Set(
-    intersection(
-      draftWineIds.flatMap(listTitleTokens),
-      unpairedRecords.flatMap(record => listTitleTokens(record.importedFields?.wineId ?? '')),
-    ),
+  const recordsByDraft = matchRecordsToRows(unpairedRecords, drafts, options);
+  const matchedRecords = new Set(recordsByDraft.values());
+  const editedImportIds = findEditedImportIds(
+    records,
+    pairs.map(({ draft, record }) => ({ draft, record: record ?? recordsByDraft.get(draft) })),
   );
-
-  function buildKey(fields: Partial<RecordFields>, keys: string[]): string {
-    const title = listTitleTokens(fields.wineId ?? '').filter(token => sharedTokens.has(token));
-    return JSON.stringify(keys.map(key => (key === 'title' ? title : fields[key])));
-  }
-
-  let pairing: Pairing<Fields> = { pairs, unpairedRecords: sortBy(unpairedRecords, 'isDeleted') };
-  for (const keys of KEY_LISTS) {
-    pairing = pairByKey(
-      pairing,
-      draft => buildKey(draft.statedFields, keys),
-      record => buildKey(record.importedFields ?? {}, keys),
-    );
-  }
+  const isFromSameFile = (record: StoredRecord<Fields>) => sameFileImportIds.has(record.importId);
+  const isRenamed = (record: StoredRecord<Fields>) =>
+    !isFromSameFile(record) && editedImportIds.has(record.importId);
   return {
-    ...pairing,
-    pairs: pairing.pairs.map((pair, index) =>
-      pairs[index].record ? pair : preserveLinkedWine(pair),
+    pairs: pairs.map(pair => {
+      const record = recordsByDraft.get(pair.draft);
+      return record && (isFromSameFile(record) || (shouldRename && isRenamed(record)))
+        ? preserveLinkedWine({ draft: pair.draft, record }, isFromSameFile(record))
+        : pair;
+    }),
+    obsoleteRecords: unpairedRecords.filter(
+      record => isFromSameFile(record) && !matchedRecords.has(record),
     ),
+    hasRenamedRows: [...matchedRecords].some(isRenamed),
   };
 }

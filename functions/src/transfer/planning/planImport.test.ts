@@ -49,6 +49,15 @@ function importLines(lines: string[], catalog = CATALOG) {
   ) as unknown as MemberRecords;
 }
 
+function countBottlesAfter(storedLines: string[], lines: string[], answers = {}) {
+  const records = importLines(storedLines);
+  const bottles = new Map(records.cellarBottles.map(({ id, fields }) => [id, fields]));
+  for (const { id, fields } of planLines(lines, { records, answers }).changes.cellarBottles) {
+    bottles.set(id, { ...bottles.get(id), ...fields });
+  }
+  return sumBy([...bottles.values()], bottle => (bottle.isDeleted ? 0 : bottle.quantity));
+}
+
 describe('wines', () => {
   test('only a sure match links to the catalog', () => {
     expect(
@@ -239,15 +248,6 @@ describe('a newer file', () => {
 describe('bottles in another location', () => {
   const buildLines = (...rows: string[]) => ['Wine,Qty,Bin', ...rows.map(row => `Alder,${row}`)];
 
-  function countBottlesAfter(storedLines: string[], lines: string[], answers = {}) {
-    const records = importLines(storedLines);
-    const bottles = new Map(records.cellarBottles.map(({ id, fields }) => [id, fields]));
-    for (const { id, fields } of planLines(lines, { records, answers }).changes.cellarBottles) {
-      bottles.set(id, { ...bottles.get(id), ...fields });
-    }
-    return sumBy([...bottles.values()], bottle => (bottle.isDeleted ? 0 : bottle.quantity));
-  }
-
   test.each([
     ['moved', ['5,A'], ['5,B']],
     ['split', ['5,A'], ['3,B', '2,C']],
@@ -321,6 +321,42 @@ describe('after edits in the app', () => {
     const records = importLines(lines);
     records.cellarCollections[0].fields = { name: 'Wedding', isDefault: false };
     expect(planLines(lines, { records }).changes).toEqual(NO_CHANGES);
+  });
+});
+
+describe('an edited copy of a file that was read differently', () => {
+  const buildLines = (...rows: string[]) => ['Winery,Grape,Vineyard,Year,Qty', ...rows];
+  const MISREAD_LINES = buildLines('Alder,Syrah,,2019,5', 'Birch,Merlot,,2019,2');
+  const EDITED_LINES = buildLines(
+    'Birch,Merlot,Crest,2019,1',
+    'Alder,Syrah,North,2019,3',
+    'Alder,Syrah,South,2019,2',
+    'Cedar,Malbec,,2021,4',
+  );
+
+  test('leaves the bottles that it lists', () => {
+    expect(countBottlesAfter(MISREAD_LINES, EDITED_LINES)).toBe(10);
+  });
+
+  test('raises a question, and the preview names each change', () => {
+    const { preview } = planLines(EDITED_LINES, { records: importLines(MISREAD_LINES) });
+    expect(preview.choices.renamedWines).toBe('same');
+    expect(preview.entryChanges[0].details).toEqual([
+      'Wine: Birch Merlot → Birch Merlot Crest',
+      'Bottles: 2 → 1',
+    ]);
+  });
+
+  test('adds its wines if the member says that they are new', () => {
+    expect(countBottlesAfter(MISREAD_LINES, EDITED_LINES, { renamedWines: 'new' })).toBe(17);
+  });
+
+  test.each([
+    ['other vintages', ['Alder,Syrah,North,2020,1', 'Birch,Merlot,Crest,2020,1']],
+    ['other wines of its producers', ['Alder,Malbec,North,2019,1', 'Birch,Syrah,Crest,2019,1']],
+    ['one similar wine', ['Alder,Syrah,North,2019,1', 'Cedar,Malbec,,2021,1']],
+  ])('is not a file of %s', (_name, rows) => {
+    expect(countBottlesAfter(MISREAD_LINES, buildLines(...rows))).toBe(9);
   });
 });
 

@@ -58,10 +58,11 @@ export function planImport(file: ImportFile, options: PlanOptions): ImportPlan {
   });
   const collections = createCollectionResolver(userId, records.cellarCollections);
   const relocatedBottles = answers.relocatedBottles ?? 'moved';
+  const renamedWines = answers.renamedWines ?? 'same';
   const deletedEntries = answers.deletedEntries ?? (backup ? 'restore' : 'skip');
   const isCorklightExport = file.source === 'corklight' || file.source === 'backup';
   // The records of an unselected sheet are not earlier readings of the selected ones.
-  const canReread = !isCorklightExport && file.sheets.every(sheet => sheet.isSelected);
+  const isWholeFile = file.sheets.every(sheet => sheet.isSelected);
   const { getWine, resolveWine } = wines;
   const context: PlanContext = {
     userId,
@@ -69,8 +70,9 @@ export function planImport(file: ImportFile, options: PlanOptions): ImportPlan {
     records,
     rows: file.rows,
     isCorklightExport,
-    sameFileImportIds: new Set(canReread ? options.sameFileImportIds : []),
+    sameFileImportIds: new Set(isWholeFile ? options.sameFileImportIds : []),
     shouldRelocate: relocatedBottles === 'moved',
+    shouldRename: renamedWines === 'same',
     shouldRestoreDeleted: deletedEntries === 'restore',
     getVersion: createVersionReader(records),
     getWine,
@@ -105,6 +107,7 @@ export function planImport(file: ImportFile, options: PlanOptions): ImportPlan {
   const choices = {
     ...file.choices,
     relocatedBottles: bottles.relocation ? relocatedBottles : null,
+    renamedWines: bottles.hasRenamedRows || tastings.hasRenamedRows ? renamedWines : null,
     deletedEntries:
       bottles.hasRestorableRecords || tastings.hasRestorableRecords ? deletedEntries : null,
     palateSource,

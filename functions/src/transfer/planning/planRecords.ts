@@ -30,7 +30,8 @@ export interface PlanContext
   resolveCollectionId(name: string): string;
 }
 
-export type BottlePlan = MergeResult<BottleFields> & { relocation: RelocationPlan['example'] };
+type RecordPlan<Fields> = MergeResult<Fields> & { hasRenamedRows: boolean };
+export type BottlePlan = RecordPlan<BottleFields> & { relocation: RelocationPlan['example'] };
 
 function isStated(value: unknown): boolean {
   return Array.isArray(value) ? value.length > 0 : (value ?? '') !== '';
@@ -171,7 +172,7 @@ export function planBottles(context: PlanContext): BottlePlan {
   });
   const relocation = relocateBottles(exactPairing);
   const pairing = shouldRelocate ? relocation : exactPairing;
-  const { pairs, unpairedRecords: misreadRecords } = pairRereadRows(
+  const { pairs, obsoleteRecords, hasRenamedRows } = pairRereadRows(
     pairing.pairs,
     records.cellarBottles,
     context,
@@ -190,7 +191,7 @@ export function planBottles(context: PlanContext): BottlePlan {
     ? []
     : [
         ...listReplacedRecords(pairs, context),
-        ...misreadRecords.filter(record => !record.isEdited),
+        ...obsoleteRecords.filter(record => !record.isEdited),
         ...(shouldRelocate ? relocation.vacatedRecords : []),
       ];
   const removals = [...new Set(removedRecords)].map(buildRemoval);
@@ -203,11 +204,12 @@ export function planBottles(context: PlanContext): BottlePlan {
     ],
     revisions: [...result.revisions, ...removals],
     relocation: relocation.example,
+    hasRenamedRows,
   };
 }
 
 /** The changes are in date order, which is the order of the palate drift. */
-export function planTastings(context: PlanContext): MergeResult<TastingFields> {
+export function planTastings(context: PlanContext): RecordPlan<TastingFields> {
   const buildDraft = createDraftBuilder(context);
   const drafts: Draft<TastingFields>[] = [];
   const rowNumbersByContent = new Map<string, number>();
@@ -246,6 +248,11 @@ export function planTastings(context: PlanContext): MergeResult<TastingFields> {
       origin ? undefined : getRatedIdentity({ ...statedFields, tastedOn: undefined }),
     record => getRatedIdentity(record.importedFields ?? {}),
   );
-  const result = mergePairs(pairRereadRows(pairs, tastings, context).pairs, tastings, context);
-  return { ...result, rejectedRows: [...result.rejectedRows, ...repeatedRows] };
+  const rereading = pairRereadRows(pairs, tastings, context);
+  const result = mergePairs(rereading.pairs, tastings, context);
+  return {
+    ...result,
+    rejectedRows: [...result.rejectedRows, ...repeatedRows],
+    hasRenamedRows: rereading.hasRenamedRows,
+  };
 }

@@ -5,7 +5,7 @@ import intersection from 'lodash/intersection';
 import once from 'lodash/once';
 import uniq from 'lodash/uniq';
 import { appendToGroup } from '../../../../server_core/appendToGroup';
-import { parseCountry } from '../reading/values/parseWineFacts';
+import { isCategoryText, parseCountry } from '../reading/values/parseWineFacts';
 import type { FileWine, WineDescription } from '../reading/rows/readWine';
 
 /** Keeps the search linear when thousands of different wines share a title. */
@@ -45,12 +45,18 @@ function canBeSameRegion(first: string, second: string): boolean {
   );
 }
 
+/** A wine of the estate Margaux has the title of any Margaux whose producer is unknown. */
+function canBeSameProducer(first: string, second: string): boolean {
+  return Boolean(first && second) || !isCategoryText(first || second);
+}
+
 /** A stored wine's facts can be estimated or come from another file, so only contradictions count. */
 function canBeStoredWine(wine: WineDescription, storedWine: WineDescription): boolean {
   const grapeLists = [wine, storedWine].map(listGrapeKeys);
   const [typeKey, countryKey] = listFactKeys(wine);
   return (
     areEqualWhereStated([typeKey, countryKey], listFactKeys(storedWine)) &&
+    canBeSameProducer(wine.wineryName, storedWine.wineryName) &&
     canBeSameRegion(wine.region, storedWine.region) &&
     (grapeLists.some(list => list.length === 0) || intersection(...grapeLists).length > 0)
   );

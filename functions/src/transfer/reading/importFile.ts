@@ -29,6 +29,8 @@ export interface RowContent {
 export interface FileRow extends RowContent {
   rowNumber: number;
   sheetName: string;
+  /** Absent in a backup. */
+  cells?: string[];
   warnings: string[];
   ambiguousDate: AmbiguousDate | null;
   origin?: RecordOrigin;

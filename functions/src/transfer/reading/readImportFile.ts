@@ -1,8 +1,16 @@
 import { MAX_COLLECTION_NAME_LENGTH } from '@corklight/core/cellar/records';
 import { isBackupText, parseBackup } from '@corklight/core/transfer/backup';
 import { assertFormatVersion } from '@corklight/core/transfer/exports';
-import { assertImportSize, type ImportAnswers } from '@corklight/core/transfer/imports';
+import {
+  assertImportSize,
+  type FileKind,
+  type ImportAnswers,
+} from '@corklight/core/transfer/imports';
+import compact from 'lodash/compact';
+import mapKeys from 'lodash/mapKeys';
 import partition from 'lodash/partition';
+import pick from 'lodash/pick';
+import pickBy from 'lodash/pickBy';
 import type { CatalogIndex } from '../../catalog/catalogIndex';
 import { parseOrigin } from '../recordOrigin';
 import { detectFormat } from './rows/detectFormat';
@@ -17,10 +25,11 @@ import { readBackup } from './readBackup';
 import { readRow } from './rows/readRow';
 import { readWorkbook } from './tables/readWorkbook';
 import { RowReader } from './rows/rowReader';
-import { joinWorksheets, readTextSheet } from './tables/sourceTable';
+import { joinWorksheets, readTextSheet, type SourceTable } from './tables/sourceTable';
 import { unpivotCounts } from './tables/unpivotCounts';
+import { hasWorkbookSignature } from './tables/workbookFormats';
 
-const ZIP_SIGNATURE = 'PK\x03\x04';
+type TableContent = Omit<ImportFile, 'sheets'>;
 
 /** A cellar export has a row without a wine for each empty collection. */
 function isCollectionRow({ row, format }: RowReader): boolean {
@@ -39,17 +48,21 @@ function readFileRow(reader: RowReader): FileRow {
     skipReason,
     rowNumber: source.rowNumber,
     sheetName: source.sheetName,
+    cells: source.cells,
     warnings: [...reader.warnings],
     ambiguousDate: reader.ambiguousDate,
     origin: parseOrigin(getCell('entryId')),
   };
 }
 
-function readWorksheets(worksheets: Worksheet[], answers: ImportAnswers): ImportFile {
-  const sourceTable = joinWorksheets(worksheets, answers.sheetNames);
+function readSourceTable(
+  sourceTable: SourceTable,
+  answers: ImportAnswers,
+  fileKind?: FileKind,
+): TableContent {
   const unresolvedTable = createImportTable(unpivotCounts(sourceTable), answers);
   const { table, choices } = resolveRows(unresolvedTable, answers);
-  const format = detectFormat(table, answers);
+  const format = detectFormat(table, answers, fileKind);
   const readers = table.rows.map(row => new RowReader(row, format, table));
   const [collectionReaders, wineReaders] = partition(readers, isCollectionRow);
   if (format.isLedger) {
@@ -66,13 +79,44 @@ function readWorksheets(worksheets: Worksheet[], answers: ImportAnswers): Import
   return {
     source: table.source,
     choices: { ...choices, ...format.choices },
-    sheets: sourceTable.sheets,
     columns: table.columns.map(column => describeColumn(column, column === countColumn)),
     rows,
     collections: collectionReaders.map(reader => ({
       id: parseOrigin(reader.row.getCell('entryId'))?.id,
       name: reader.truncateText(reader.row.getCell('collection'), MAX_COLLECTION_NAME_LENGTH),
     })),
+  };
+}
+
+/** The preview lists the columns of a tasting log after the `columnOffset` of the main table. */
+function readTastingLog(logTable: SourceTable, answers: ImportAnswers, columnOffset: number) {
+  const columnMeanings = mapKeys(
+    answers.columnMeanings,
+    (_meaning, index) => Number(index) - columnOffset,
+  );
+  const content = readSourceTable(logTable, { ...answers, columnMeanings }, 'journal');
+  const { sheetName } = logTable.rows[0];
+  const columns = content.columns.map(column => ({
+    ...column,
+    header: `${column.header} (${sheetName})`,
+    isCounted: false,
+    isCountCandidate: false,
+  }));
+  return { ...content, choices: pick(content.choices, 'emptyGroupCells', 'hiddenRows'), columns };
+}
+
+function readWorksheets(worksheets: Worksheet[], answers: ImportAnswers): ImportFile {
+  const { mainTable, logTable, sheets } = joinWorksheets(worksheets, answers.sheetNames);
+  const main = mainTable && readSourceTable(mainTable, answers);
+  const log = logTable && readTastingLog(logTable, answers, main?.columns.length ?? 0);
+  const contents = compact<TableContent>([main, log]);
+  return {
+    source: contents[0].source,
+    choices: { ...log?.choices, ...pickBy(main?.choices) },
+    sheets,
+    columns: contents.flatMap(content => content.columns),
+    rows: contents.flatMap(content => content.rows),
+    collections: contents.flatMap(content => content.collections),
   };
 }
 
@@ -87,7 +131,7 @@ export async function readImportFile(
   catalog: Pick<CatalogIndex, 'getWine'>,
 ): Promise<ImportFile> {
   assertImportSize(bytes.byteLength);
-  if (bytes.toString('latin1', 0, ZIP_SIGNATURE.length) === ZIP_SIGNATURE) {
+  if (hasWorkbookSignature(bytes)) {
     return readWorksheets(await readWorkbook(bytes), answers);
   }
   const text = bytes.toString();

@@ -131,6 +131,28 @@ test('scores under Note are ratings', () => {
   expect(readRows('Vin;Note', 'Alder;16/20')[0].tasting?.rating).toBe(4);
 });
 
+test.each([
+  ['Yum (1-5)', '4'],
+  ['Yum', '★★★★'],
+  ['Yum', '8/10'],
+  ['Oordeel', '"8,5"'],
+  ['Sua nota (0 a 10)', '8'],
+])('the column "%s" with %s is a rating', (header, cell) => {
+  expect(readRows(`Wine,Year,${header}`, `Alder,2019,${cell}`)[0].tasting?.rating).toBe(4);
+});
+
+test.each([
+  ['in_stock', 'false', 'true'],
+  ['Qty', '0', '2'],
+])('ratings of only the wines whose %s is %s are tastings', (header, drunkCell, stockCell) => {
+  const rows = readRows(`Wine,${header},Rating`, `Alder,${drunkCell},4`, `Birch,${stockCell},`);
+  expect(rows[0].tasting?.rating).toBe(4);
+});
+
+test('a status that says nothing about stock is kept in the note', () => {
+  expect(readRows('Wine,Qty,Status', 'Alder,2,Hold')[0].bottle?.note).toBe('Status: Hold');
+});
+
 test('one mistyped rating does not change the scale of the others', () => {
   const rows = readRows('Wine,Rating', ...Array(10).fill('Alder,4'), 'Birch,6');
   expect(rows[0].tasting?.rating).toBe(4);

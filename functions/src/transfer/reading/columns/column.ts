@@ -25,6 +25,10 @@ export function findColumn(columns: Column[], ...fields: Field[]): Column | unde
   return listColumns(columns, ...fields).at(0);
 }
 
+export function countDistinctRows(columns: Column[], cellRows: string[][]): number {
+  return new Set(cellRows.map(cells => columns.map(({ index }) => cells[index]).join('\n'))).size;
+}
+
 /** Gives `column` a field that its header does not state. */
 export function assignField(column: Column | undefined, field: Field | 'ignored'): void {
   if (column) {

@@ -55,7 +55,7 @@ const COUNT_WORDS = createWordSet(
 const NUMBER_WORDS = createWordSet('number num no n nr nummer numero');
 const DATE_WORDS = createWordSet('date datum data fecha dato');
 const OWNER_WORDS = createWordSet(
-  'my me your our own user personal moi ich io yo ik ma mon mes perso personnelle personnel mein meine eigene personliche mio mia personale mi minha meu pessoal mijn eigen min mitt mine egen oma',
+  'my me your our own user personal moi ich io yo ik ma mon mes perso personnelle personnel mein meine eigene personliche mio mia personale mi minha meu pessoal mijn eigen min mitt mine egen oma notre votre unsere deine nostro tuo nuestra tu nossa sua onze jouw din ditt',
 );
 
 const COUNT_QUALIFIER_FIELDS = new Set<Field | undefined>([
@@ -69,7 +69,7 @@ const COUNT_QUALIFIER_FIELDS = new Set<Field | undefined>([
 
 export const DESCRIPTION_PATTERN = /^(descri|beschreib|omschrijv|beskriv)/;
 const OTHER_RATER_PATTERN =
-  /\b(rp|wa|ws|we|js|jr|ct|parker|spectator|decanter|suckling|halliday|vinous|falstaff|penin|hachette|rvf|gambero|vivino|cellartracker|critics?|experts?|professional|community|average|avg)\b/;
+  /^(rp|wa|ws|we|js|jr|ct)\b|(?<!btl|bottles?) (rp|wa|ws|we|js|jr|ct)( \d+)?$|\b(parker|spectator|decanter|suckling|halliday|vinous|falstaff|penin|hachette|rvf|gambero|vivino|cellartracker|critics?|experts?|professional|community|average|avg)\b/;
 const TECHNICAL_PATTERN =
   /\b(id|uuid|[fp]k|url|link|sku|(?<!currency |country )code|ref|ean|upc|barcode|image|img|photo|foto|bild|created|updated|modified|timestamp|premium|fees?|shipping)\b|^(tax|vat)$/;
 const TOTAL_PATTERN = /tota+l|gesamt|summ[ae]|\bi alt\b|samlet/;
@@ -80,7 +80,7 @@ const COUNT_SOURCE = `\\b(${[...COUNT_WORDS].filter(word => word.length > 2).joi
 const CASE_SOURCE = '\\b(cases?|caisse|[ck]arton|kiste|cassa|caja|caixa|doos|kasse)\\b';
 const CASE_HEADER_PATTERN = new RegExp(CASE_SOURCE, 'i');
 const PRICE_SOURCE =
-  'price|how much|cost|paid|prix|preis|prezzo|precio|preu\\b|preco|prijs|pris\\b|hinta|\\b(kr|euros?|chf)\\b';
+  'price|how much|cost|paid|bought for|prix|preis|prezzo|precio|preu\\b|preco|prijs|pris\\b|hinta|\\b(kr|euros?|chf)\\b';
 
 function createDrinkPattern(boundarySource: string): RegExp {
   return new RegExp(`^(?=.*(${DRINK_SOURCE})).*\\b(${boundarySource})\\b`);
@@ -104,8 +104,8 @@ const STEM_PATTERNS: [Field, RegExp][] = [
   ['purchaseDate', /purchas|bought|\bbuy (date|at)|acqui|achat|kauf|compra|aankoop|kobs|kjop|inkop|osto/],
   ['store', /\bbuy (location|place|from)|^source$/],
   ['tastingNote', /(tast|degust|verkost|cata|prova|proef|sma[gk]).*(not|comm)|^(not|comm).*(degust|cata|prova)/],
-  ['tastingDate', /tast(ed|ing)|degust|verkost|probiert|\bcata\b|prova|proef|smagt|smakt/],
-  ['rating', /^out of \d+$|rating|\byou rate\b|score|points|bewertung|punkte|punteggio|puntuacion|betyg/],
+  ['tastingDate', /tast(ed|ing)|\btried\b|degust|verkost|probiert|\bcata\b|prova|proef|smagt|smakt/],
+  ['rating', /^out of \d+$|rating|\b(you|we|i) rated?\b|score|points|wertung|punkte|punteggio|puntuacion|betyg/],
   ['note', /\bnotes?\b|comment|remar[kq]|noti[zt]|merk(ung|ing)/],
   ['abv', /al[ck]oh?ol/],
   ['size', /size|format|volum|gro(e)?sse|storrelse|storlek|grootte/],
@@ -115,7 +115,7 @@ const STEM_PATTERNS: [Field, RegExp][] = [
   ['region', /regi[oa]|gebie[td]/],
   ['grapes', /grape|variet|cepage|rebsort|traube|vitign|\buvas?\b|drui[fv]|\bdru[ev]/],
   ['type', /\b(type|colou?r|style|tipo|(item|product) ((sub)?category|class|group))\b/],
-  ['bin', /\b(rack|shelf|bin|slot|row|col|column|box|casier|rangee|colonne|regal|reihe|fach)\b/],
+  ['bin', /\b(rack|shelf|bin|slot|row|col|column|depth|box|casier|rangee|ligne|colonne|regal|reihe|spalte|fach)\b/],
   ['location', /locat|\bwhere\b.*\b(put|kept|is)\b|storage|stored|fridge|emplacement|lager(ort|platz)/],
   ['winery', /produc(er|teur|tor|ent)|winery|\bmake[rs]\b|who made|made by|weingut|domaine|chateau|bodega|vinicola|azienda/],
   ['name', /\bname of\b.*\bwine\b|^(lot|item|product|artikel) ?(long |full )?(title|name|descr|bezeichnung)/],

@@ -74,7 +74,7 @@ const COLUMN_KEYS = {
 
   date: 'date datum fecha data dato paivamaara',
   note: 'note notes mynotes comment comments remarks thoughts impressions description commentaire commentaires remarque remarques observations avis notiz notizen bemerkung bemerkungen anmerkung anmerkungen kommentar beschreibung commento commenti descrizione nota notas comentario comentarios observaciones descripcion observacoes obs descricao notitie notities opmerking opmerkingen omschrijving noter notater kommentarer bemaerkninger beskrivelse anteckningar beskrivning muistiinpanot kommentti',
-  detail: 'foodpairing pairing',
+  detail: 'foodpairing pairing artnr',
 };
 export type Field = keyof typeof COLUMN_KEYS;
 

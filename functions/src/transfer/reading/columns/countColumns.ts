@@ -8,18 +8,39 @@ import {
   isCount,
   isScore,
 } from './cellShapes';
-import { assignField, findColumn, getColumnName, listColumns, type Column } from './column';
+import {
+  assignField,
+  countDistinctRows,
+  findColumn,
+  getColumnName,
+  listColumns,
+  type Column,
+} from './column';
 import { findKnownField } from './columnKeys';
-import { QUANTITY_FIELDS } from './columnNames';
+import { QUANTITY_FIELDS, TITLE_FIELDS } from './columnNames';
 
 const MAX_SCALE_VALUE = 5;
 const MAX_TERM_COUNT = 4;
+const MAX_WINES_PER_BOTTLE = 0.8;
 const OTHER_NUMBER_PATTERN =
   /^(age|lot|pos|rank|priority|level|tier|floor|etage|growth|month|day|page)$|index$|^is|favou?rit/;
 const STOCK_FLAG_PATTERN = /^(in_?(cellar|stock)|available|owned)$/i;
 
+/** No count has a fraction or cents, and a list of wines is not mostly of those with 0 bottles. */
 function canBeCounts({ key, samples }: Column): boolean {
-  return !OTHER_NUMBER_PATTERN.test(key) && areQuantities(samples);
+  return (
+    !OTHER_NUMBER_PATTERN.test(key) &&
+    areQuantities(samples) &&
+    !samples.some(cell => /\d[.,]([1-9]|\d\d)$/.test(cell)) &&
+    !areMostCells(samples, cell => parseCount(cell) === 0)
+  );
+}
+
+/** True if the rows have rack positions and often repeat a wine, so that each is one bottle. */
+function hasRowPerBottle(columns: Column[], cellRows: string[][]): boolean {
+  const wineColumns = listColumns(columns, ...TITLE_FIELDS, 'grapes', 'type', 'vintage', 'size');
+  const wineCount = countDistinctRows(wineColumns, cellRows);
+  return Boolean(findColumn(columns, 'bin')) && wineCount <= MAX_WINES_PER_BOTTLE * cellRows.length;
 }
 
 /** Beside a quantity, an "in_cellar" column of ones and zeros is a database's boolean. */
@@ -76,9 +97,9 @@ function hasRangeOfCounts(samples: string[]): boolean {
 }
 
 /** In a dated log, an unknown word above 1 to 5 is more likely a scale than a count. */
-function inferQuantity(columns: Column[], areHeadersKnown: boolean): void {
+function inferQuantity(columns: Column[], cellRows: string[][], areHeadersKnown: boolean): void {
   const unknownColumns = columns.filter(column => !column.field);
-  const candidates = unknownColumns.filter(canBeCounts);
+  const candidates = hasRowPerBottle(columns, cellRows) ? [] : unknownColumns.filter(canBeCounts);
   // Several tasters each have a column of scores.
   const hasScoreColumns =
     candidates.filter(({ samples }) => areMostCells(samples, isScore)).length > 1;
@@ -139,7 +160,7 @@ export function resolveCountColumns(
     inferBalance(columns, cellRows);
   }
   if (!findColumn(columns, ...QUANTITY_FIELDS, 'caseCount', 'tastingDate')) {
-    inferQuantity(columns, areHeadersKnown);
+    inferQuantity(columns, cellRows, areHeadersKnown);
   }
 }
 

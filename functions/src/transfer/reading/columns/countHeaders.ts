@@ -28,7 +28,7 @@ const AMOUNT_PATTERN =
   /current|now|final|orig|\bini|start|opening|actu|aktuell|sold\b|purchas|achat|kauf|compra/;
 /** A level to reorder at, or a number of years. */
 const NOT_STOCK_PATTERN =
-  /\b(min|max|reorder|target|alert|seuil|soll|wanted|needed|years|ans|jahre)\b/;
+  /\b(min|mini|minimum|mindest\w*|max|maxi|maximum|reorder|target|alert|seuil|soll|wanted|needed|years|ans|jahre)\b/;
 /** Headers of a quantity, but also of a row number, a size or a price. */
 const AMBIGUOUS_KEY_TESTS = new Map([
   ...['number', 'bottle', 'bouteille', 'flasche'].map(key => [key, areQuantities] as const),
@@ -57,10 +57,10 @@ export function findCountField(header: string, samples: string[]): Field | 'igno
   }
   const text = listHeaderWords(header).join(' ');
   const knownField = findKnownField(header);
-  if (
-    !OVERRULED_FIELDS.includes(knownField ?? findFieldByStem(header)) ||
-    NOT_STOCK_PATTERN.test(text)
-  ) {
+  if (NOT_STOCK_PATTERN.test(text)) {
+    return COUNT_PATTERN.test(text) ? 'ignored' : undefined;
+  }
+  if (!OVERRULED_FIELDS.includes(knownField ?? findFieldByStem(header))) {
     return undefined;
   }
   const roleField = ROLE_PATTERNS.find(([, pattern]) => pattern.test(text))?.[0];

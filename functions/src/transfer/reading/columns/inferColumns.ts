@@ -6,6 +6,7 @@ import {
   hasWineryPrefix,
   hasWineWord,
   isWrittenDate,
+  isScore,
   isText,
   listFieldsByShape,
 } from './cellShapes';
@@ -19,6 +20,7 @@ import { parseSizeMl } from '../values/parseValues';
 const MAX_MEAN_NAME_LENGTH = 70;
 const MIN_WINE_NAME_SHARE = 0.25;
 const MAX_RELEASE_DELAY_YEARS = 5;
+const SCALE_PATTERN = /(\/|\bmax\.?|\b[01] ?(-|–|to|bis|tot|till?|[aà])) ?(5|10|20|100)\b/i;
 const USUAL_SIZES_ML = [375, 500, STANDARD_SIZE_ML, 1000, 1500, 3000];
 /** A table that has one of these fields needs no column inferred for their key. */
 const EQUIVALENT_FIELDS: Partial<Record<Field, Field[]>> = {
@@ -128,6 +130,16 @@ function inferSize(columns: Column[]): void {
   }
 }
 
+/** A header such as "Yum (1-5)" states a scale. Several of them are scales of taste. */
+function inferRating(columns: Column[]): void {
+  const scaleColumns = columns.filter(
+    ({ header, samples }) => SCALE_PATTERN.test(header) && areMostCells(samples, isScore),
+  );
+  if (scaleColumns.length === 1 && !scaleColumns[0].field && !findColumn(columns, 'rating')) {
+    assignField(scaleColumns[0], 'rating');
+  }
+}
+
 /** Gives each column that has no field yet the one that its cells suggest. */
 export function inferUnknownColumns(columns: Column[], cellRows: string[][]): void {
   const unknownColumns = columns.filter(column => !column.field);
@@ -140,6 +152,7 @@ export function inferUnknownColumns(columns: Column[], cellRows: string[][]): vo
     }
   }
   inferSize(columns);
+  inferRating(columns);
   inferDrinkWindow(columns);
   inferTitle(columns);
   inferDesignations(columns, listUnknownNameColumns(columns), cellRows);

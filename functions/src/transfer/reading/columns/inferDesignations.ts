@@ -1,6 +1,6 @@
 import difference from 'lodash/difference';
 import { areMostCells, hasWineWord, isBoolean } from './cellShapes';
-import { assignField, findColumn, listColumns, type Column } from './column';
+import { assignField, countDistinctRows, findColumn, listColumns, type Column } from './column';
 import { DESCRIPTION_PATTERN, listHeaderWords } from './columnKeys';
 import { TITLE_FIELDS, type Field } from './columnNames';
 
@@ -43,9 +43,9 @@ export function canHoldProducers(column: Column): boolean {
 
 /** True if some rows are equal in `keyColumns` and differ in `column`. */
 function separatesRows(column: Column, keyColumns: Column[], cellRows: string[][]): boolean {
-  const countDistinctRows = (columns: Column[]) =>
-    new Set(cellRows.map(cells => columns.map(({ index }) => cells[index]).join('\n'))).size;
-  return countDistinctRows([...keyColumns, column]) > countDistinctRows(keyColumns);
+  return (
+    countDistinctRows([...keyColumns, column], cellRows) > countDistinctRows(keyColumns, cellRows)
+  );
 }
 
 /** An unknown column is part of the name if it alone tells rows apart, so that no wines merge. */

@@ -45,9 +45,12 @@ import { inferUnknownColumns } from './inferColumns';
 /** The headers below a merged cell such as "Drinking window". */
 const WINDOW_START_KEYS = 'from start de debut min von ab dal desde van vanaf fra fran'.split(' ');
 const WINDOW_END_KEYS = 'to until by a fin max jusqua bis al hasta ate tot til till'.split(' ');
-/** French, German, Spanish and Portuguese for a score. */
-const SCORE_KEYS = ['note', 'nota', 'classificacao'];
-const STOCK_FLAG_PATTERN = /^(is)?(stock|active|present|available|have|still\w+)$/;
+/** These head a score, or else words. */
+const SCORE_KEYS =
+  'verdict overall grade mark note avis appreciation evaluation urteil giudizio nota classificacao oordeel omdome'.split(
+    ' ',
+  );
+const STOCK_FLAG_PATTERN = /^(is)?(stock|active|present|available|(have|own)(it)?|still\w+)$/;
 const TEXT_FIELDS: Field[] = ['winery', 'type', 'grapes', 'country', 'region', 'appellation'];
 const KEYS_BY_STATUS: Partial<Record<StockStatus, string>> = {
   consumed: 'consumed',

@@ -2,8 +2,16 @@ import { MAX_QUANTITY } from '@corklight/core/cellar/records';
 import sumBy from 'lodash/sumBy';
 import { QUANTITY_FIELDS, type Field } from '../columns/columnNames';
 import { findImpliedCaseSize, parseQuantity } from '../values/parseQuantity';
+import { isWineRow } from './detectEmptyQuantity';
 import type { RowReader } from './rowReader';
-import { hasCase, readCaseCount, readCaseSize, readDrunkCount } from './stockCells';
+import {
+  hasCase,
+  hasDrunkMark,
+  hasEmptyQuantity,
+  readCaseCount,
+  readCaseSize,
+  readDrunkCount,
+} from './stockCells';
 
 const INVALID_QUANTITY = `The quantity isn’t a whole number from 0 to ${MAX_QUANTITY}`;
 const UNCALCULATED_QUANTITY =
@@ -28,9 +36,18 @@ export function findCaseSize({ row, format }: RowReader): number | null {
   return readCaseSize(row) ?? format.headerCaseSize;
 }
 
+export function isAssumedSingleBottle({ row, format }: RowReader): boolean {
+  return (
+    format.stockChoices.emptyQuantity === 'one' &&
+    hasEmptyQuantity(row) &&
+    isWineRow(row) &&
+    !hasDrunkMark(row)
+  );
+}
+
 /** Several columns of purchases, such as "Opening stock" and "Bought", are summed. */
 function readQuantityText(reader: RowReader): string {
-  const { row, format } = reader;
+  const { row } = reader;
   const field = findQuantityField(reader);
   const cells = row.getCells(field ?? 'quantity');
   if (cells.length > 0) {
@@ -43,7 +60,7 @@ function readQuantityText(reader: RowReader): string {
   if (!field) {
     return String(reader.nameCell.quantity ?? 1);
   }
-  return format.stockChoices.emptyQuantity === 'one' ? '1' : '';
+  return isAssumedSingleBottle(reader) ? '1' : '';
 }
 
 /** The bottles that a row states, drunk or not. The count is negative for a ledger's "-1". */

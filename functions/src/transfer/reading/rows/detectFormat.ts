@@ -11,6 +11,7 @@ import type { WineType } from '@corklight/core/wine';
 import partition from 'lodash/partition';
 import uniq from 'lodash/uniq';
 import without from 'lodash/without';
+import { isScore } from '../columns/cellShapes';
 import { isPersonalHeader } from '../columns/columnKeys';
 import { MONEY_FIELDS, QUANTITY_FIELDS, STORAGE_FIELDS, type Field } from '../columns/columnNames';
 import { detectStockFormat, type StockFormat } from './detectStockFormat';
@@ -19,8 +20,7 @@ import { detectDateOrder } from '../values/parseDate';
 import { parseCurrency } from '../values/parseMoney';
 import { detectRatingScale, parseRating } from '../values/parseRating';
 import { parseWineType } from '../values/parseWineFacts';
-import { isOutflow } from '../values/stockWords';
-import { hasDrunkDate, hasDrunkFlag, readStatus } from './stockCells';
+import { hasDrunkMark } from './stockCells';
 
 /** The conventions that apply to every row of a file. */
 export interface FileFormat extends StockFormat {
@@ -72,13 +72,13 @@ function hasCriticScores({ rows, getHeader }: ImportTable): boolean {
 function areOnlyDrunkWinesRated(table: ImportTable): boolean {
   const [drunkRows, otherRows] = partition(
     table.rows.filter(row => !row.skipReason),
-    row => isOutflow(readStatus(row)) || hasDrunkFlag(row) || hasDrunkDate(row),
+    row => hasDrunkMark(row) || QUANTITY_FIELDS.map(row.getCell).find(Boolean) === '0',
   );
   return (
     table.source === 'spreadsheet' &&
     drunkRows.length > 0 &&
     otherRows.length > 0 &&
-    !otherRows.some(row => row.getCell('rating')) &&
+    !otherRows.some(row => isScore(row.getCell('rating'))) &&
     !hasCriticScores(table)
   );
 }
@@ -135,9 +135,15 @@ function detectFileKind(table: ImportTable): { fileKind: FileKind; isAmbiguous: 
   return { fileKind: isCellar ? 'cellar' : 'journal', isAmbiguous: source !== 'corklight' };
 }
 
-export function detectFormat(table: ImportTable, answers: ImportAnswers): FileFormat {
+export function detectFormat(
+  table: ImportTable,
+  answers: ImportAnswers,
+  knownKind?: FileKind,
+): FileFormat {
   const { source, rows, columnKeys, hasField, getHeader } = table;
-  const { fileKind: detectedKind, isAmbiguous } = detectFileKind(table);
+  const { fileKind: detectedKind, isAmbiguous } = knownKind
+    ? { fileKind: knownKind, isAmbiguous: false }
+    : detectFileKind(table);
   const fileKind = isAmbiguous ? (answers.fileKind ?? detectedKind) : detectedKind;
   const scoreAuthor = detectScoreAuthor(table, fileKind, answers);
   const provenDateOrder = detectDateOrder(

@@ -4,10 +4,10 @@ import meanBy from 'lodash/meanBy';
 import partition from 'lodash/partition';
 import { isBottleHeader } from '../columns/columnKeys';
 import { QUANTITY_FIELDS, type Field } from '../columns/columnNames';
-import { countFilledCells } from '../tables/findLayout';
 import { parseCaseSize } from '../values/parseQuantity';
 import { parseBoolean, parseFlag } from '../values/parseValues';
 import { isOutflow } from '../values/stockWords';
+import { detectEmptyQuantity } from './detectEmptyQuantity';
 import type { ImportRow } from './importRow';
 import type { ImportTable } from './importTable';
 import {
@@ -54,7 +54,6 @@ const CURRENT_STOCK_PATTERN = /stock|invent|bestand/i;
 const SMALLEST_USUAL_CASE_SIZE = 6;
 const DOZEN = 12;
 const MIN_FULL_CASE_SHARE = 1 / 3;
-const MIN_EMPTY_QUANTITY_SHARE = 0.25;
 
 /** True if the status, the sign or a count of drunk bottles alone says that bottles left. */
 function isWithdrawal(row: ImportRow, field: Field | null, hasMovementWords: boolean): boolean {
@@ -107,29 +106,6 @@ function detectQuantityUnit(rows: ImportRow[], field: Field, table: ImportTable)
   return meanBy(caseRows, isWholeCases) >= MIN_FULL_CASE_SHARE ? 'bottles' : 'cases';
 }
 
-/** Some members write a quantity only where they have more than one bottle. */
-function detectEmptyQuantity(rows: ImportRow[]) {
-  const isEmpty = (row: ImportRow) =>
-    !QUANTITY_FIELDS.some(row.getCell) &&
-    !readCaseCount(row) &&
-    !readStatus(row) &&
-    !row.source.hasUncalculatedFormula;
-  const namedRows = rows.filter(row => row.getTitleCells().length > 0);
-  if (!namedRows.some(isEmpty)) {
-    return null;
-  }
-  // A row of one cell can be an unrecognized heading, so it does not affect the default.
-  const wineRows = namedRows.filter(row => countFilledCells(row.source.cells) > 1);
-  const emptyCount = wineRows.filter(isEmpty).length;
-  const statesSingleBottles = rows.some(row =>
-    QUANTITY_FIELDS.some(field => /^[01]$/.test(row.getCell(field))),
-  );
-  return statesSingleBottles ||
-    emptyCount <= Math.max(1, MIN_EMPTY_QUANTITY_SHARE * wineRows.length)
-    ? 'none'
-    : 'one';
-}
-
 function detectDefaultChoices(
   table: ImportTable,
   rows: ImportRow[],
@@ -145,7 +121,7 @@ function detectDefaultChoices(
   return {
     quantityMeaning: isPurchased ? 'purchased' : null,
     quantityUnit: quantityField && detectQuantityUnit(rows, quantityField, table),
-    emptyQuantity: isPlainQuantity ? detectEmptyQuantity(rows) : null,
+    emptyQuantity: quantityField && !isLedger ? detectEmptyQuantity(rows) : null,
     hiddenRows: rows.some(row => row.source.isHidden) ? 'include' : null,
   };
 }

@@ -6,8 +6,14 @@ import truncate from 'lodash/truncate';
 import uniq from 'lodash/uniq';
 import { memoizeByKey } from '../../../../../server_core/memoizeByKey';
 import { toColumnKey } from '../../../../../server_core/tables/readTable';
-import { getColumnMeaning, KEYS_BY_FIELD, TITLE_FIELDS, type Field } from '../columns/columnNames';
-import { getColumnName, type Column } from '../columns/column';
+import {
+  getColumnMeaning,
+  KEYS_BY_FIELD,
+  QUANTITY_FIELDS,
+  TITLE_FIELDS,
+  type Field,
+} from '../columns/columnNames';
+import { getColumnName, listColumns, type Column } from '../columns/column';
 import { listFieldColumns, mapColumns } from '../columns/mapColumns';
 import { countFilledCells, MISSING_HEADER_MESSAGE } from '../tables/findLayout';
 import type { SourceRow, SourceTable } from '../tables/sourceTable';
@@ -38,8 +44,8 @@ const DITTO_PATTERN =
   /^(["”“„〃»^↑]|""|''|,,|-"-|-\/\/-|ditto|dito|idem|id\.|do\.|same|(same )?as above)$/i;
 /** Full-width digits, or the exponent form that a narrow spreadsheet column gives a number. */
 const UNUSUAL_NUMBER_PATTERN = /^([０-９][０-９.,]*|\d([.,]\d+)?e\+0?[0-5])$/i;
-/** Notion appends the address of each linked page to its title. */
-const PAGE_LINK_PATTERN = / \((https:\/\/www\.notion\.so\/[^\s()]*|[^\s()]+\.md)\)/g;
+/** Notion appends the address of each linked page to its title, and Obsidian brackets it. */
+const PAGE_LINK_PATTERN = / \((https:\/\/www\.notion\.so\/[^\s()]*|[^\s()]+\.md)\)|\[\[|\]\]/g;
 const SAMPLE_COUNT = 100;
 const MAX_SAMPLE_LENGTH = 200;
 const PREVIEW_SAMPLE_COUNT = 3;
@@ -66,6 +72,17 @@ function cleanCells(rows: SourceRow[], source: ImportSource): void {
       return isDitto ? (rows[rowIndex - 1]?.cells[columnIndex] ?? '') : removeMarkup(cell);
     });
   });
+}
+
+/** Among counts a dash is no placeholder but 0, as in a spreadsheet's accounting format. */
+function restoreZeroCounts(rows: SourceRow[], originalCellRows: string[][], columns: Column[]) {
+  for (const { index } of listColumns(columns, ...QUANTITY_FIELDS)) {
+    rows.forEach(({ cells }, rowIndex) => {
+      if (/^[-–—]$/.test(originalCellRows[rowIndex][index])) {
+        cells[index] = '0';
+      }
+    });
+  }
 }
 
 /** Headings would distort what the cells of their column suggest. */
@@ -98,6 +115,7 @@ export function createImportTable(
   const source =
     SOURCE_SIGNATURES.find(([, keys]) => intersection(columnKeys, keys).length > 0)?.[0] ??
     'spreadsheet';
+  const originalCellRows = rows.map(row => row.cells);
   if (source !== 'corklight') {
     cleanCells(rows, source);
   }
@@ -109,6 +127,7 @@ export function createImportTable(
       .slice(0, SAMPLE_COUNT)
       .map(cell => cell.slice(0, MAX_SAMPLE_LENGTH));
   const columns = mapColumns({ source, header, cellRows, listSamples }, answers);
+  restoreZeroCounts(rows, originalCellRows, columns);
   const columnsByField = mapValues(KEYS_BY_FIELD, (_keys, field) =>
     listFieldColumns(columns, field as Field),
   );

@@ -14,6 +14,7 @@ import { parseDrinkWindow, parseDrinkYear, parseSizeMl } from '../values/parseVa
 import { countBottles, findCaseSize, isCountedInCases } from './countBottles';
 import { readVintage } from './readWine';
 import type { RowReader } from './rowReader';
+import { readStatus } from './stockCells';
 
 export function readBottleIdentity(reader: RowReader): BottleIdentity {
   const { getCell, getCells } = reader.row;
@@ -31,6 +32,11 @@ export function readBottleIdentity(reader: RowReader): BottleIdentity {
   };
 }
 
+/** Advice such as "Hold" says nothing about stock, but is the member's own. */
+function listUnknownStatuses({ row }: RowReader): string[] {
+  return readStatus(row) ? [] : row.getLabeledCells('status');
+}
+
 function readBottleNote(reader: RowReader, hasTasting: boolean): string {
   const { getCells, getLabeledCells } = reader.row;
   // This score averages the member's notes, which CellarTracker exports with dates in another file.
@@ -46,6 +52,7 @@ function readBottleNote(reader: RowReader, hasTasting: boolean): string {
     ...(hasTasting ? [] : [...getCells('tastingNote'), ...getLabeledCells('flavors')]),
     ...getCells('store').map(store => `Bought from ${store}`),
     ...scores,
+    ...listUnknownStatuses(reader),
     ...(reader.format.hasOwnScores ? [] : getLabeledCells('rating')),
   ]);
 }

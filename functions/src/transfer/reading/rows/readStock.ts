@@ -2,7 +2,7 @@ import { formatCount } from '@corklight/core/text';
 import { parseDecimal } from '../../../../../server_core/tables/parseDecimal';
 import { parseBoolean, parseCount, parseFlag } from '../values/parseValues';
 import { isOutflow, type StockStatus } from '../values/stockWords';
-import { countBottles, findQuantityField } from './countBottles';
+import { countBottles, findQuantityField, isAssumedSingleBottle } from './countBottles';
 import type { RowReader } from './rowReader';
 import {
   hasDrunkDate,
@@ -121,6 +121,9 @@ function countStock(reader: RowReader, isWithdrawal: boolean): Stock {
     return createWithdrawal(-balance);
   }
   const quantity = Math.max(0, balance);
+  if (quantity > 0 && isAssumedSingleBottle(reader)) {
+    reader.warnings.add('An empty count is read as one bottle.');
+  }
   const pendingCount = parseCount(reader.row.getCell('pending')) ?? 0;
   if (pendingCount > 0) {
     const partialReason = `${formatCount(pendingCount, 'more bottle')} on order`;

@@ -1,7 +1,7 @@
 import sumBy from 'lodash/sumBy';
 import { parseDecimal } from '../../../../../server_core/tables/parseDecimal';
 import { isDate } from '../columns/cellShapes';
-import type { Field } from '../columns/columnNames';
+import { QUANTITY_FIELDS, type Field } from '../columns/columnNames';
 import { isCaseName, parseCaseSize, parseQuantity, parseTally } from '../values/parseQuantity';
 import { parseBoolean, parseCount, parseFlag } from '../values/parseValues';
 import {
@@ -16,6 +16,7 @@ import type { ImportRow } from './importRow';
 
 /** Shorter words in a location column, such as "Bu" and "Op", are the names of racks. */
 const MIN_LOCATION_STATUS_LENGTH = 4;
+const COUNT_FIELDS: Field[] = [...QUANTITY_FIELDS, 'caseCount', 'pending'];
 const MAX_STATUS_NOTE_LENGTH = 30;
 const GIFT_PATTERN = /^(gi[fv]|off?er|regal|donn)/i;
 /** Matches "not yet", and the zero date of a database. */
@@ -43,6 +44,10 @@ export function readBottleCount(row: ImportRow, field: Field | null): number {
 export function readCaseCount(row: ImportRow): number {
   const cell = row.getCell('caseCount');
   return (cell && parseDecimal(cell)) || 0;
+}
+
+export function hasEmptyQuantity({ getCell, source }: ImportRow): boolean {
+  return !COUNT_FIELDS.some(getCell) && !source.hasUncalculatedFormula;
 }
 
 export function readCaseSize({ getCell }: ImportRow): number | null {
@@ -88,6 +93,18 @@ export function hasDrunkFlag(row: ImportRow): boolean {
     .some(
       cell => parseBoolean(cell) || /^(all|t)$/i.test(cell) || parseStatus(cell) === 'consumed',
     );
+}
+
+/** True if a status, flag or date says that a bottle of the row was drunk. */
+export function hasDrunkMark(row: ImportRow): boolean {
+  const status = readStatus(row);
+  return (
+    status === 'consumed' ||
+    status === 'opened' ||
+    parseFlag(row.getCell('isInStock')) === false ||
+    hasDrunkFlag(row) ||
+    hasDrunkDate(row)
+  );
 }
 
 /** True for a note of only "Drunk" or "Bu le 3/4/21". "Gifted" can mean received. */

@@ -63,6 +63,38 @@ test.each([
   expect((await readFile(workbook)).rows).toMatchObject([{ bottle: { quantity: 4 } }]);
 });
 
+describe('a tasting log beside the stock', () => {
+  const WORKBOOK = buildWorkbook({
+    Cellar: [
+      [...HEADER, 'Score'],
+      ['Alder', 2019, 4, 94],
+    ],
+    Drunk: [
+      ['Wine', 'Year', 'Score', 'Host'],
+      ['Birch', 2021, 3, 'Ann'],
+    ],
+  });
+
+  test('gives tastings and no bottles', async () => {
+    expect((await readFile(WORKBOOK)).rows).toMatchObject([
+      { bottle: { quantity: 4 }, tasting: undefined },
+      { bottle: undefined, tasting: { rating: 3 } },
+    ]);
+  });
+
+  test('has columns that the member can correct', async () => {
+    const { columns } = await readFile(WORKBOOK);
+    const index = columns.findIndex(column => column.header === 'Host (Drunk)');
+    const { rows } = await readFile(WORKBOOK, { columnMeanings: { [index]: 'note' } });
+    expect(rows[1].tasting.notes).toBe('Ann');
+  });
+
+  test('can be imported alone', async () => {
+    const { rows } = await readFile(WORKBOOK, { sheetNames: ['Drunk'] });
+    expect(rows).toMatchObject([{ tasting: { rating: 3 } }]);
+  });
+});
+
 function readFixture(fileName: string, answers = {}) {
   return readFile(
     readFileSync(path.join(__dirname, '../../../../../test/imports', fileName)),
@@ -108,6 +140,16 @@ function replaceInPart(workbook: Buffer, partName: string, pattern: RegExp, repl
   return Buffer.from(zipSync(parts));
 }
 
+test('a chart sheet is left out', async () => {
+  const workbook = replaceInPart(
+    buildWorkbook({ Chart: [], Cellar: [HEADER, ['Alder', 2019, 2]] }),
+    'xl/_rels/workbook.xml.rels',
+    /\/worksheet"/,
+    '/chartsheet"',
+  );
+  expect((await readFile(workbook)).rows).toMatchObject([{ bottle: { quantity: 2 } }]);
+});
+
 test('merged text counts toward the limit once for each row', async () => {
   const rows = [['Note', 'Wine'], ['a'.repeat(30_000), 'Alder'], ...Array(400).fill(['', 'Birch'])];
   const mergedRange = '$&<mergeCells><mergeCell ref="A2:A402"/></mergeCells>';
@@ -127,7 +169,24 @@ test('sheets that share one worksheet part are refused', async () => {
   ).rejects.toThrow('a damaged workbook');
 });
 
+function buildArchive(partName: string): Buffer {
+  return Buffer.from(zipSync({ [partName]: strToU8('') }));
+}
+
+function buildCompoundFile(streamName: string): Buffer {
+  return Buffer.concat([
+    Buffer.from('d0cf11e0a1b11ae1', 'hex'),
+    Buffer.from(streamName, 'utf16le'),
+  ]);
+}
+
 test.each([
+  ['protected by a password', () => buildCompoundFile('EncryptedPackage')],
+  ['old format (.xls)', () => buildCompoundFile('Workbook')],
+  ['binary format (.xlsb)', () => buildArchive('xl/workbook.bin')],
+  ['OpenDocument', () => buildArchive('META-INF/manifest.xml')],
+  ['a Numbers spreadsheet', () => buildArchive('Index/Document.iwa')],
+  ['a ZIP archive', () => buildArchive('wines.csv')],
   [
     'larger than 64 MB when unpacked',
     () => buildWorkbook({ Cellar: ' '.repeat(65 * 1024 * 1024) }),

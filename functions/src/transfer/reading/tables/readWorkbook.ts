@@ -4,6 +4,7 @@ import { Unzip, UnzipInflate, zipSync } from 'fflate';
 import sumBy from 'lodash/sumBy';
 import readExcelFile from 'read-excel-file/universal';
 import { parseCellAddress, readSheetFormats } from './readSheetFormats';
+import { describeUnreadableWorkbook } from './workbookFormats';
 import { buildWorksheet, type Worksheet } from './worksheet';
 
 const MAX_UNPACKED_BYTES = 64 * 1024 * 1024;
@@ -81,17 +82,15 @@ function assertTextLength(rows: unknown[][]): void {
 
 async function readSheets(bytes: Uint8Array): Promise<Worksheet[]> {
   const files = unpackXmlFiles(bytes);
-  if (files['content.xml']) {
-    const message = 'This file is an OpenDocument spreadsheet (.ods). Save it as .xlsx or CSV.';
-    throw new AppError('invalid-argument', message);
-  }
   if (sumBy(Object.values(files), countGridCells) > MAX_GRID_CELL_COUNT) {
     throw createSizeError('spans more than 10 million cells');
   }
   files['xl/workbook.xml'] = normalizeDateSystem(files['xl/workbook.xml']);
   const formats = readSheetFormats(files);
   // The library gets only the files that were measured.
-  const sheets = await readExcelFile(zipSync(files, { level: 0 }));
+  const allSheets = await readExcelFile(zipSync(files, { level: 0 }));
+  // A chart sheet has no `data`.
+  const sheets = allSheets.filter(sheet => sheet.data);
   assertTextLength(sheets.flatMap(sheet => sheet.data));
   const worksheets = sheets.map(({ sheet, data }) =>
     buildWorksheet(sheet, data, formats.get(sheet)),
@@ -100,17 +99,13 @@ async function readSheets(bytes: Uint8Array): Promise<Worksheet[]> {
   return worksheets;
 }
 
-/** Reads the cells of an .xlsx file as text. */
-export async function readWorkbook(bytes: Uint8Array): Promise<Worksheet[]> {
+/** Reads the cells of an .xlsx file as text. Throws an AppError that names any other format. */
+export async function readWorkbook(bytes: Buffer): Promise<Worksheet[]> {
   try {
     return await readSheets(bytes);
   } catch (error) {
-    if (error instanceof AppError) {
-      throw error;
-    }
-    throw new AppError(
-      'invalid-argument',
-      'This file is a ZIP archive or a damaged workbook. Unzip it, or save the table as .xlsx or CSV.',
-    );
+    throw error instanceof AppError
+      ? error
+      : new AppError('invalid-argument', describeUnreadableWorkbook(bytes));
   }
 }

@@ -1,12 +1,19 @@
 import { normalizeText } from '@corklight/core/text';
+import difference from 'lodash/difference';
 import intersection from 'lodash/intersection';
 import meanBy from 'lodash/meanBy';
 import orderBy from 'lodash/orderBy';
-import { findKnownField } from '../columns/columnKeys';
-import { QUANTITY_FIELDS, TITLE_FIELDS, type Field } from '../columns/columnNames';
+import without from 'lodash/without';
+import { findFieldByStem, findKnownField } from '../columns/columnKeys';
+import { QUANTITY_FIELDS, STORAGE_FIELDS, TITLE_FIELDS, type Field } from '../columns/columnNames';
 import { isCategoryText } from '../values/parseWineFacts';
-import { isOutflow, isStoragePlace, parseHeadingStatus } from '../values/stockWords';
-import { hasTitleField, listHeaderFields } from './findLayout';
+import {
+  isOutflow,
+  isStoragePlace,
+  parseHeadingStatus,
+  type StockStatus,
+} from '../values/stockWords';
+import { listHeaderFields } from './findLayout';
 import { isSimilarHeader, type SheetTable } from './findTables';
 
 export interface Sheet {
@@ -16,12 +23,48 @@ export interface Sheet {
   tables: SheetTable[];
 }
 
+export interface SheetSelection {
+  mainSheets: Sheet[];
+  /** The tasting logs beside `mainSheets`. They have their own columns, and give no bottles. */
+  logSheets: Sheet[];
+}
+
 const KEY_FIELDS: Field[] = [...TITLE_FIELDS, 'vintage'];
 const VERSION_NAME_PATTERN = /20\d\d|\(\d\)|\b([ck]op(y|ie|ia)|old|backup|ancien(ne)?|alt|oud)\b/i;
 const MIN_REPEATED_WINE_SHARE = 0.5;
+const OPINION_FIELDS: Field[] = ['rating', 'tastingNote', 'note'];
+/** The fields whose word stems also name a tasting log, such as "Ratings". */
+const LOG_NAME_FIELDS: (Field | undefined)[] = ['rating', 'tastingNote', 'tastingDate', 'consumed'];
 
 function listFields({ tables }: Sheet): Field[] {
   return listHeaderFields(tables[0].header);
+}
+
+function hasAnyField(sheet: Sheet, fields: Field[]): boolean {
+  return intersection(listFields(sheet), fields).length > 0;
+}
+
+function hasQuantity(sheet: Sheet): boolean {
+  return hasAnyField(sheet, QUANTITY_FIELDS);
+}
+
+function getStatus({ name }: Sheet): StockStatus {
+  return parseHeadingStatus(name) ?? 'inStock';
+}
+
+/** True for opinions under a name such as "Drunk", and for dated ratings without quantities. */
+function isTastingLog(sheet: Sheet): boolean {
+  if (!hasAnyField(sheet, TITLE_FIELDS)) {
+    return false;
+  }
+  if (isOutflow(getStatus(sheet)) || LOG_NAME_FIELDS.includes(findFieldByStem(sheet.name))) {
+    return hasAnyField(sheet, OPINION_FIELDS);
+  }
+  return (
+    hasAnyField(sheet, ['rating', 'tastingNote']) &&
+    hasAnyField(sheet, ['tastingDate', 'date']) &&
+    !hasAnyField(sheet, [...QUANTITY_FIELDS, ...without(STORAGE_FIELDS, 'location')])
+  );
 }
 
 /** Returns the sheets that satisfy `isPreferred`, or all if none does. */
@@ -54,13 +97,7 @@ function dropRepeatedSheets(sheets: Sheet[]): Sheet[] {
 }
 
 /** The main sheet and those like it, such as Reds and Whites, but no summary or wish list. */
-export function selectDefaultSheets(sheets: Sheet[]): Sheet[] {
-  const wineSheets = preferSheets(
-    preferSheets(sheets, sheet => !sheet.isHidden),
-    sheet => hasTitleField(listFields(sheet)) || listFields(sheet).includes('vintage'),
-  );
-  const getStatus = ({ name }: Sheet) => parseHeadingStatus(name) ?? 'inStock';
-  const hasQuantity = (sheet: Sheet) => intersection(listFields(sheet), QUANTITY_FIELDS).length > 0;
+function selectMainSheets(wineSheets: Sheet[]): Sheet[] {
   const hasStockSheet = wineSheets.some(
     sheet => getStatus(sheet) === 'inStock' && hasQuantity(sheet),
   );
@@ -72,6 +109,7 @@ export function selectDefaultSheets(sheets: Sheet[]): Sheet[] {
   const candidates = orderBy(
     preferSheets(wineSheets, sheet => getStatus(sheet) === 'inStock'),
     [
+      sheet => !isTastingLog(sheet) && (hasQuantity(sheet) || hasAnyField(sheet, ['vintage'])),
       sheet => hasQuantity(sheet) && listFields(sheet).length > 2,
       sheet => listFields(sheet).length,
       ({ name }) => Number(/20\d\d/.exec(name)?.[0] ?? Infinity),
@@ -79,8 +117,28 @@ export function selectDefaultSheets(sheets: Sheet[]): Sheet[] {
     ],
     ['desc', 'desc', 'desc', 'desc'],
   );
-  const similarSheets = candidates.filter(({ tables }) =>
-    isSimilarHeader(tables[0].header, candidates[0].tables[0].header),
+  const [mainSheet] = candidates;
+  const similarSheets = candidates.filter(
+    sheet =>
+      isTastingLog(sheet) === isTastingLog(mainSheet) &&
+      isSimilarHeader(sheet.tables[0].header, mainSheet.tables[0].header),
   );
-  return intersection(sheets, dropRepeatedSheets(similarSheets));
+  return intersection(wineSheets, dropRepeatedSheets(similarSheets));
+}
+
+/** Selects the sheets in `sheetNames`, or by default the main sheets and the tasting logs. */
+export function selectSheets(sheets: Sheet[], sheetNames?: string[] | null): SheetSelection {
+  if (sheets.length <= 1) {
+    return { mainSheets: sheets, logSheets: [] };
+  }
+  const wineSheets = preferSheets(
+    preferSheets(sheets, sheet => !sheet.isHidden),
+    sheet => hasAnyField(sheet, KEY_FIELDS),
+  );
+  const defaultMainSheets = selectMainSheets(wineSheets);
+  const selectedSheets = sheetNames
+    ? sheets.filter(({ name }) => sheetNames.includes(name))
+    : wineSheets.filter(sheet => defaultMainSheets.includes(sheet) || isTastingLog(sheet));
+  const logSheets = difference(selectedSheets, defaultMainSheets).filter(isTastingLog);
+  return { mainSheets: difference(selectedSheets, logSheets), logSheets };
 }

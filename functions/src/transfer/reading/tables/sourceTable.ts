@@ -6,7 +6,7 @@ import { assertRowCount, readCellRows } from '../../../../../server_core/tables/
 import { findKnownField, toSpreadsheetKey } from '../columns/columnKeys';
 import { findLayout, MISSING_HEADER_MESSAGE } from './findLayout';
 import { findTables, type TableRow } from './findTables';
-import { selectDefaultSheets, type Sheet } from './selectSheets';
+import { selectSheets, type Sheet } from './selectSheets';
 import type { Worksheet } from './worksheet';
 
 export interface SourceRow extends TableRow {
@@ -16,10 +16,16 @@ export interface SourceRow extends TableRow {
   titles: string[];
 }
 
-/** The tables of a text file, or of the selected sheets of a workbook, under one header. */
+/** The tables of a text file, or of some sheets of a workbook, under one header. */
 export interface SourceTable {
   header: string[];
   rows: SourceRow[];
+}
+
+interface SourceTables {
+  /** Null if the member selected only tasting logs. */
+  mainTable: SourceTable | null;
+  logTable: SourceTable | null;
   sheets: ImportPreview['sheets'];
 }
 
@@ -58,20 +64,9 @@ function countRows({ tables }: Sheet): number {
   return sumBy(tables, table => table.rows.length);
 }
 
-/** Joins the tables of the sheets in `sheetNames`, or of the default sheets. */
-export function joinWorksheets(worksheets: Worksheet[], sheetNames?: string[] | null): SourceTable {
-  const sheets = worksheets
-    .map(({ name, isHidden, rows }): Sheet => ({ name, isHidden, tables: findTables(rows) }))
-    .filter(sheet => countRows(sheet) > 0);
-  const hasSeveralSheets = sheets.length > 1;
-  const defaultSheets = hasSeveralSheets ? selectDefaultSheets(sheets) : sheets;
-  const selectedSheets = sheetNames
-    ? sheets.filter(({ name }) => sheetNames.includes(name))
-    : defaultSheets;
-  assertRowCount(sumBy(selectedSheets, countRows), MAX_IMPORT_ROWS);
-
+function joinSheets(sheets: Sheet[], hasSeveralSheets: boolean): SourceTable {
   const getColumnIds = memoizeByKey(listColumnIds);
-  const tables = selectedSheets.flatMap(sheet =>
+  const tables = sheets.flatMap(sheet =>
     sheet.tables.map(table => ({ ...table, sheetName: hasSeveralSheets ? sheet.name : '' })),
   );
   const headersById = new Map<string, string>();
@@ -91,6 +86,29 @@ export function joinWorksheets(worksheets: Worksheet[], sheetNames?: string[] | 
         return Object.assign(row, { cells, titles, sheetName });
       }),
     ),
+  };
+}
+
+/** Joins the tables of the sheets in `sheetNames`, or of the default sheets. */
+export function joinWorksheets(
+  worksheets: Worksheet[],
+  sheetNames?: string[] | null,
+): SourceTables {
+  const sheets = worksheets
+    .map(({ name, isHidden, rows }): Sheet => ({ name, isHidden, tables: findTables(rows) }))
+    .filter(sheet => countRows(sheet) > 0);
+  const { mainSheets, logSheets } = selectSheets(sheets, sheetNames);
+  const selectedSheets = [...mainSheets, ...logSheets];
+  if (selectedSheets.length === 0) {
+    throw new AppError('invalid-argument', MISSING_HEADER_MESSAGE);
+  }
+  assertRowCount(sumBy(selectedSheets, countRows), MAX_IMPORT_ROWS);
+  const [mainTable, logTable] = [mainSheets, logSheets].map(group =>
+    group.length > 0 ? joinSheets(group, sheets.length > 1) : null,
+  );
+  return {
+    mainTable,
+    logTable,
     sheets: sheets
       .filter(sheet => sheet.name)
       .map(sheet => ({

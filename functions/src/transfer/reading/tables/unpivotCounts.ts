@@ -15,6 +15,7 @@ import { QUANTITY_FIELDS } from '../columns/columnNames';
 import { parseQuantity } from '../values/parseQuantity';
 import { parseCount, parseSizeMl } from '../values/parseValues';
 import { isStoragePlace } from '../values/stockWords';
+import { countFilledCells } from './findLayout';
 import type { SourceRow, SourceTable } from './sourceTable';
 
 interface CountColumn {
@@ -93,7 +94,9 @@ function unpivotColumns(
     const counts = [...labelsByIndex].map(([index, label]) => [label, cells[index] ?? '']);
     const statedCounts = counts.filter(([, count]) => isQuantity(count));
     const positiveCounts = statedCounts.filter(([, count]) => parseCount(count) !== 0);
-    return positiveCounts.length > 0 ? positiveCounts : [statedCounts.at(0) ?? ['', '']];
+    // In these columns an empty cell is 0. A row of one cell can be a heading.
+    const emptyCount = ['', countFilledCells(cells) > 1 ? '0' : ''];
+    return positiveCounts.length > 0 ? positiveCounts : [statedCounts.at(0) ?? emptyCount];
   }
 
   assertRowCount(

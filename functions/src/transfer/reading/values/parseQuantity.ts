@@ -18,6 +18,11 @@ const CASE_PATTERN = new RegExp(
 /** Matches "6x75cl", "6 x 0,75" and "12/750ml". */
 const PACK_PATTERN =
   /(?<![\d.,])(\d\d?) ?(?:[x×] ?(?=[\d.,]+ ?[mc]?l|0[.,]|750?\b)|\/(?=(750|375)\b|\d{3,4} ?ml))/i;
+/** Matches "(Case of 6)" and "6er Karton" in a product's name. */
+const NAMED_CASE_PATTERN = new RegExp(
+  `(?<=\\b(?:${CASE_SOURCE}) (?:of|de|d[ai]|van) )\\d\\d?\\b|\\b\\d\\d?(?=(?:er[ -]?|-| (?=pack))(?:${CASE_SOURCE})\\b)`,
+  'i',
+);
 const UNIT_PATTERN = new RegExp(`^(${UNIT_SOURCE})?\\.?$`);
 const NUMBER_WORDS = 'none one two three four five six seven eight nine ten eleven twelve'.split(
   ' ',
@@ -38,7 +43,9 @@ export function isCaseName(text: string): boolean {
 /** Finds the number of bottles in "6x75cl", "Case of 6" or "6-pack". */
 export function parseCaseSize(text: string): number | null {
   const { prefix, suffix } = CASE_PATTERN.exec(text)?.groups ?? {};
-  return Number(prefix ?? suffix ?? PACK_PATTERN.exec(text)?.[1]) || null;
+  const digits =
+    prefix ?? suffix ?? PACK_PATTERN.exec(text)?.[1] ?? NAMED_CASE_PATTERN.exec(text)?.[0];
+  return Number(digits) || null;
 }
 
 /** In the wine trade, a "half case" is half of twelve bottles. */

@@ -10,7 +10,7 @@ export type StockStatus = keyof typeof STATUS_PATTERNS;
 
 const STATUS_PATTERNS = {
   inStock:
-    /^((in|en|im|op) (the )?(stock|cellar|bond|storage|cave|keller|cantina|bodega|kelder|voorraad)|cellared|stored|unopened)$/,
+    /^((in|en|im|op) (the )?(stock|cellar|bond|storage|cave|keller|cantina|bodega|kelder|voorraad)|cellared|stored|unopened|delivered|shipped|fulfilled|active|available|owned)$/,
   ordered:
     /^(pending|on order|ordered|pre ?(order|arrival)\w*|in transit|awaiting( \w+)?|not (yet )?(delivered|arrived|shipped)|undelivered|futures?\b|backorder(ed)?|allocated|incoming|a livrer|(en )?primeur|(en )?commandee?s?|bestellt|subskription|ordinato|pedido|encomendado|besteld|voorinschrijving|bestilt|bestalld)/,
   cancelled:
