@@ -42,10 +42,8 @@ describe('the winner', () => {
   });
 
   test('the sweetest of the wines that suit the meal is the nearest for a sweet palate', () => {
-    const entries = ['sonoma-chardonnay', 'washington-riesling'].map(styleId =>
-      buildListEntry(styleId),
-    );
-    const order = createOrder(entries, { palate: SWEET_PALATE, meal: 'grilled salmon' });
+    const entries = ['bourgueil', 'washington-riesling'].map(styleId => buildListEntry(styleId));
+    const order = createOrder(entries, { palate: SWEET_PALATE, meal: 'pork belly' });
     expect(order.winner.advice.style.id).toBe('washington-riesling');
   });
 

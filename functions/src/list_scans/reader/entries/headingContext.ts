@@ -64,7 +64,13 @@ function classifyHeading(line: ListLine): HeadingKind {
     return 'mixed';
   }
   if (text === '') {
-    return 'columns';
+    // "Half bottles" and "Magnums" head a section, whereas "Glass" and "375 ml" title a column.
+    const headsSection =
+      line.servingLabels.length === 1 &&
+      line.servingLabels.every(
+        ({ serving }) => ['half', 'magnum'].includes(serving.serving) && serving.volumeMl === null,
+      );
+    return headsSection ? 'general' : 'columns';
   }
   if (listTypes(line).length > 0) {
     return 'type';

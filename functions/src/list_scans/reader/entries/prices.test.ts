@@ -126,3 +126,14 @@ it('reads a fraction of a liter in a name as a carafe', () => {
   const [entry] = parseTextPage('Chianti 1/2 l      7,00');
   expect(entry.prices[0].serving).toBe('carafe');
 });
+
+it('ends the half bottles at the next heading of their size', () => {
+  const entries = parseTextPage(`
+    #Half bottles
+    Ridge Zinfandel      55
+
+    #American reds
+    Heitz Cabernet       240
+  `);
+  expect(entries.map(({ prices }) => prices[0].serving)).toEqual(['half', 'bottle']);
+});
