@@ -69,6 +69,14 @@ export function DrinkWindowLine({ window }: { window: DrinkWindow }) {
 }
 
 export function DrinkWindowCard({ window, styleName }: { window: DrinkWindow; styleName: string }) {
+  // Without the wine's details, neither its status nor its style is known.
+  if (window.byYear === Infinity) {
+    return (
+      <Card>
+        <AppText>{describeDrinkWindow(window)}. Edit the bottle to set your own years.</AppText>
+      </Card>
+    );
+  }
   return (
     <Card gap="xs">
       <StatusTitle status={window.status} />
