@@ -23,7 +23,7 @@ test('a winery key keeps the estate prefix', () => {
 
 describe('createSpeller', () => {
   const speller = createSpeller({
-    words: ['caymus', 'clicquot', 'sassicaia', 'prum', '389', 'rolando'],
+    words: ['caymus', 'clicquot', 'sassicaia', 'prum', '389', 'rolando', 'bon'],
   });
 
   test.each([
@@ -49,7 +49,7 @@ describe('createSpeller', () => {
     expect(speller.correctTokens([token])).toEqual([expected]);
   });
 
-  test.each(['barely', 'sorry', 'camus', 'roland', '398', 'constructor'])(
+  test.each(['barely', 'sorry', 'camus', 'roland', 'boen', '398', 'constructor'])(
     'leaves %s as it is',
     token => {
       expect(speller.correctTokens([token])).toEqual([token]);

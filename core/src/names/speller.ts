@@ -5,8 +5,9 @@ import once from 'lodash/once';
 import orderBy from 'lodash/orderBy';
 import range from 'lodash/range';
 import { getKnownTermTokens } from '../knowledge/findWineTerms';
+import { memoizeBounded } from '../memoizeBounded';
 import { isEverydayWord } from './everydayWords';
-import { listGenericWords } from './genericWords';
+import { isGenericWord, listGenericWords, WINERY_PREFIXES } from './genericWords';
 import {
   countConsonantSounds,
   getSoundPartition,
@@ -47,6 +48,7 @@ const MAX_CORRECTED_LENGTH = 32;
 const MIN_LENGTH_FOR_TWO_EDITS = 7;
 /** The shortest token for which each kind of correction is reliable. */
 const MIN_RELIABLE_LENGTHS = {
+  umlaut: 5,
   oneEdit: 6,
   otherInitial: 7,
   finalVowel: 9,
@@ -65,7 +67,6 @@ const QUALITIES = {
 };
 /** One edit leaves the first or the last `AFFIX_LENGTH` letters intact. */
 const AFFIX_LENGTH = 2;
-const MAX_CACHED_TOKEN_COUNT = 10_000;
 const MIN_PART_LENGTH = 2;
 /** A final "e" is usually silent, so its loss is a misspelling. */
 const FINAL_VOWEL_PATTERN = /[aio]$/;
@@ -87,6 +88,9 @@ export function countEdits(first: string, second: string): number {
 
 /** Many pairs of names differ only by a final vowel: Martin and Martini, Mascot and Mascota. */
 function classifyEdit(token: string, word: string, soundsAlike: boolean) {
+  if (token.replace(/([aou])e/, '$1') === word) {
+    return 'umlaut';
+  }
   const differsByFinalVowel =
     word.replace(FINAL_VOWEL_PATTERN, '') === token ||
     token.replace(FINAL_VOWEL_PATTERN, '') === word;
@@ -105,13 +109,11 @@ function rateCorrection(token: string, word: string, sharedKey?: string): Correc
     (token.length >= MIN_RELIABLE_LENGTHS.sameSound ||
       (isTermToken(word) && countConsonantSounds(sharedKey) >= MIN_TERM_CONSONANT_COUNT));
   if (editCount === 1) {
-    const isUmlaut = token.replace(/([aou])e/, '$1') === word;
     return {
       word,
       quality: QUALITIES.oneEdit + (soundsAlike ? QUALITIES.sameSoundBonus : 0),
       soundsAlike,
-      isReliable:
-        isUmlaut || token.length >= MIN_RELIABLE_LENGTHS[classifyEdit(token, word, soundsAlike)],
+      isReliable: token.length >= MIN_RELIABLE_LENGTHS[classifyEdit(token, word, soundsAlike)],
     };
   }
   const isTwoEdits = editCount === 2 && token.length >= MIN_LENGTH_FOR_TWO_EDITS;
@@ -121,6 +123,16 @@ function rateCorrection(token: string, word: string, sharedKey?: string): Correc
     ? QUALITIES.sameSound - QUALITIES.perSoundEdit * editCount
     : QUALITIES.twoEdits;
   return soundsAlike || isTwoEdits ? { word, quality, soundsAlike, isReliable } : null;
+}
+
+/** Between a name and its grape or color, a word is a cuvée: "Banfi Centine Rosso" has no "Cantine". */
+function isCuveePosition(previousToken?: string, nextToken?: string): boolean {
+  const followsName =
+    previousToken !== undefined &&
+    ![isGenericWord, isTermToken, isEverydayWord].some(isOtherWord => isOtherWord(previousToken));
+  const precedesName =
+    nextToken !== undefined && (!isTermToken(nextToken) || isGenericWord(nextToken));
+  return followsName && !precedesName;
 }
 
 /** Returns a function that lists the few of `words` that are near a token in spelling or sound. */
@@ -164,7 +176,6 @@ export function createSpeller({
 }: Vocabulary): Speller {
   const knownWords = new Set([...words, ...getTermTokens(), ...listGenericWords()]);
   const isKnown = (token: string) => knownWords.has(token);
-  const correctionsByToken = new Map<string, Correction[]>();
   const getCandidateFinder = once(() => createCandidateFinder([...knownWords]));
   const getKnownSoundKeys = memoize(listSoundKeys);
 
@@ -186,14 +197,8 @@ export function createSpeller({
   }
 
   /** An import repeats a producer's name in many rows. */
-  function listCorrections(token: string): Correction[] {
-    if (correctionsByToken.size >= MAX_CACHED_TOKEN_COUNT) {
-      correctionsByToken.clear();
-    }
-    const corrections = correctionsByToken.get(token) ?? findCorrections(token);
-    correctionsByToken.set(token, corrections);
-    return [...corrections];
-  }
+  const getCorrections = memoizeBounded(findCorrections);
+  const listCorrections = (token: string) => [...getCorrections(token)];
 
   function splitToken(token: string, partCount: number): string[] | undefined {
     if (partCount === 1) {
@@ -270,7 +275,10 @@ export function createSpeller({
         } else if (isMisspelled(token)) {
           const neighbors = [...correctedTokens.slice(-1), ...nextTokens];
           const nameNeighbors = neighbors.filter(neighbor => !isProtected(neighbor));
-          correctedTokens.push(...correctToken(token, nameNeighbors));
+          const isCuvee =
+            WINERY_PREFIXES.has(getCorrections(token).at(0)?.word ?? '') &&
+            isCuveePosition(correctedTokens.at(-1), nextTokens.at(0));
+          correctedTokens.push(...(isCuvee ? [token] : correctToken(token, nameNeighbors)));
         } else {
           correctedTokens.push(token);
         }

@@ -17,6 +17,21 @@ const WINES = [
   ['Columbia Winery', 'Merlot', 'red', 'United States', 'Columbia Valley'],
   ['Villa Wolf', 'Riesling', 'white', 'Germany', 'Pfalz', 2.6],
   ['Trimbach', 'Riesling', 'white', 'France', 'Alsace', 1.2],
+  ['Fontanafredda', 'Briccotondo Barbera', 'red', 'Italy', 'Piedmont'],
+  ['Caymus', 'Napa Valley Cabernet Sauvignon', 'red', 'United States', 'Napa Valley'],
+  ['McGuigan', 'Black Label Red', 'red', 'Australia', 'South Eastern Australia'],
+  ['Yellow Tail', 'Rosé', 'rose', 'Australia', 'South Eastern Australia'],
+  ['Pacific Rim', 'Dry Riesling', 'white', 'United States', 'Columbia Valley'],
+  ['Oremus', 'Mandolás Dry Furmint', 'white', 'Hungary', 'Tokaj'],
+  ['Inniskillin', 'Vidal Icewine', 'dessert', 'Canada', 'Niagara Peninsula'],
+  ['Pillitteri', 'Sparkling Vidal Icewine', 'dessert', 'Canada', 'Niagara Peninsula'],
+  ['La Linda', 'Malbec', 'red', 'Argentina', 'Mendoza'],
+  ['Santa Carolina', 'Reserva Carménère', 'red', 'Chile', 'Rapel Valley'],
+  ['Kleine Zalze', 'Vineyard Selection Chenin Blanc', 'white', 'South Africa', 'Stellenbosch'],
+  ['Frank Family', 'Reserve Zinfandel', 'red', 'United States', 'Napa Valley'],
+  ['Banfi', 'Rosso di Montalcino', 'red', 'Italy', 'Rosso di Montalcino'],
+  ['Château Thivin', 'Côte de Brouilly', 'red', 'France', 'Côte de Brouilly'],
+  ['Château Batailley', 'Pauillac', 'red', 'France', 'Pauillac'],
 ].map(([wineryName, name, type, country, region, sweetness]) => (
   { id: wineryName, wineryName, name, type, country, region, sweetness, grapes: [] }
 ));
@@ -35,6 +50,18 @@ test.each([
   ['"Buttery"', 'Barefoot Buttery Chardonnay'],
   ['a region that is another winery’s name', 'Barefoot Columbia Valley Merlot'],
   ['"Dry", for an off-dry wine', 'Villa Wolf Dry Riesling'],
+  ['a château’s neighboring appellation', 'Brouilly, Château Thivin'],
+  ['an appellation of another grape', 'Fontanafredda Briccotondo Gavi'],
+  ['a larger region in place of the name’s', 'Caymus California Cabernet Sauvignon'],
+  ['a grape in place of the blend’s color', 'McGuigan Black Label Shiraz'],
+  ['a sweet grape, for a dry wine', 'Yellow Tail Pink Moscato'],
+  ['no "Dry" before its grape', 'Pacific Rim Riesling'],
+  ['"Sparkling", for a still dessert wine', 'Inniskillin Sparkling Vidal Icewine'],
+  ['no "Sparkling", for a sparkling dessert wine', 'Pillitteri Vidal Icewine'],
+  ['"Brut", for a still wine', 'La Linda Brut Malbec'],
+  ['"de Familia" after Reserva', 'Santa Carolina Reserva de Familia Carménère'],
+  ['another selection', 'Kleine Zalze Cellar Selection Chenin Blanc'],
+  ['a cuvée that resembles a winery prefix', 'Banfi Centine Rosso'],
 ])('refuses a title with %s', (_description, text) => {
   expect(matchText({ text })).toBeNull();
 });
@@ -47,6 +74,12 @@ test.each([
   ['no "Brut", for a Champagne', 'Billecart-Salmon Rosé', 'Billecart-Salmon'],
   ['no "Classico"', 'Castellare Chianti', 'Castellare'],
   ['"Dry", for a dry wine', 'Trimbach Dry Riesling', 'Trimbach'],
+  ['a larger region after the grape', 'Caymus Cabernet Sauvignon, California', 'Caymus'],
+  ['a dry grape, for a dry wine', 'Yellow Tail Rosé, Grenache', 'Yellow Tail'],
+  ['a cuvée but no "Dry"', 'Oremus Mandolás Furmint', 'Oremus'],
+  ['no "Family" at the end of the winery', 'Frank Reserve Zinfandel', 'Frank Family'],
+  ['a misspelled winery prefix', 'Cantinne Banfi Rosso di Montalcino', 'Banfi'],
+  ['a château’s surrounding appellation', 'Château Batailley, Médoc', 'Château Batailley'],
 ])('matches a title with %s', (_description, text, expectedId) => {
   expect(matchText({ text })?.id).toBe(expectedId);
 });

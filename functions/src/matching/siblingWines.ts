@@ -1,10 +1,14 @@
+import { estimateTaste } from '@corklight/core/knowledge/estimateTaste';
+import { areRegionsCompatible } from '@corklight/core/knowledge/findWineTerms';
 import { identifyWine } from '@corklight/core/knowledge/identifyWine';
+import { isStyleCompatible } from '@corklight/core/knowledge/regions';
 import { isGenericWord } from '@corklight/core/names/genericWords';
 import { isTermToken } from '@corklight/core/names/speller';
+import xor from 'lodash/xor';
 import type { TextEvidence, WineComparison } from './compareWine';
 import type { StatedFacts } from './statedFacts';
 import type { WineProfile } from './wineProfile';
-import { listTerms, type WineTerm } from './wineTokens';
+import { isSameTerm, listTerms, type WineTerm } from './wineTokens';
 
 // A catalog lacks most wines, so the closest title is often that of another wine by the same maker.
 
@@ -14,6 +18,11 @@ type Match = WineComparison & { profile: WineProfile; title: string[] };
 const LETTERS_PATTERN = /(?<= )([a-z](?: [a-z]\b)*)\b(?= (\w+)|$)/g;
 /** Prepositions, conjunctions, and a wine list's mark for "vegan". */
 const UNDISTINCTIVE_LETTERS = ['a', 'd', 'e', 'o', 'y', 'v'];
+/** Words that are optional elsewhere, but name a range in "Family Reserve" or "Cellar Selection". */
+const RANGE_QUALIFIER_PATTERN =
+  /\b(cellar|family|private|vineyard)(?= (collection|reserve|selection)\b)|(?<=reserva (d[ae] )?(la )?)familia\b/g;
+/** As much as lies between a dry wine and a medium-sweet one. */
+const MAX_SWEETNESS_DIFFERENCE = 1.2;
 
 /** Returns the letters that are a name, as in "Alpha M", and not an initial, an article or "D.O.C.". */
 function listNameLetters(normalizedText: string): string[] {
@@ -35,11 +44,23 @@ function differsByLetter(text: TextEvidence, { profile, title }: Match): boolean
   );
 }
 
+function listOmittedTerms({ profile, foundTerms }: Match): WineTerm[] {
+  return profile.terms.map(({ term }) => term).filter(term => !foundTerms.includes(term));
+}
+
+function listAddedTerms(text: TextEvidence, { profile }: Match): WineTerm[] {
+  return text.terms.filter(
+    term =>
+      !profile.terms.some(other => isSameTerm(term, other.term)) &&
+      !term.tokens.every(token => profile.titleTokens.has(token)),
+  );
+}
+
 /** Without a stated type, a "Sancerre" is not the Sancerre Rouge, nor a "Malbec" the Rosé of Malbec. */
 function impliesOtherType(text: TextEvidence, facts: StatedFacts, match: Match): boolean {
-  const { profile, foundTerms } = match;
-  const omittedTerms = profile.terms.filter(({ term }) => !foundTerms.includes(term));
-  const omitsKind = (kind: WineTerm['kind']) => omittedTerms.some(({ term }) => term.kind === kind);
+  const { profile } = match;
+  const omitsKind = (kind: WineTerm['kind']) =>
+    listOmittedTerms(match).some(term => term.kind === kind);
   if (facts.type || !(omitsKind('type') || omitsKind('sweetness'))) {
     return false;
   }
@@ -62,7 +83,6 @@ function namesOtherAppellation(text: TextEvidence, { profile, cuveeCoverage }: M
   const isNamedByAppellation =
     titleAppellations.length > 0 &&
     cuveeCoverage === null &&
-    !profile.titleTokens.has('chateau') &&
     titleTerms.every(term => term.kind !== 'grape');
   if (!isNamedByAppellation) {
     return false;
@@ -75,13 +95,96 @@ function namesOtherAppellation(text: TextEvidence, { profile, cuveeCoverage }: M
   // Lists leave out the Classico of a Chianti.
   const isInTitle = ({ name }: WineTerm) =>
     titleAppellations.some(term => [name, `${name} Classico`].includes(term.name));
-  return appellations.length > 0 && !appellations.some(isInTitle);
+  // They also file a château of Pauillac under Médoc, but no Côte de Brouilly under Brouilly.
+  const isChateauOrigin = (term: WineTerm) =>
+    profile.titleTokens.has('chateau') &&
+    term.kind === 'region' &&
+    titleAppellations.some(other => other.kind === 'region' && areRegionsCompatible(term, other));
+  return (
+    appellations.length > 0 && !appellations.some(term => isInTitle(term) || isChateauOrigin(term))
+  );
 }
 
-/** Many makers have a Dry Riesling beside their off-dry one. */
-function namesDrierWine(text: TextEvidence, { profile, foundTerms }: Match): boolean {
+/** A range's Gavi is not its Barbera, because a Gavi is made from Cortese. */
+function impliesOtherGrape(text: TextEvidence, match: Match): boolean {
+  const omittedGrape = listOmittedTerms(match).find(term => term.kind === 'grape');
+  return listAddedTerms(text, match).some(
+    term =>
+      term.kind === 'region' &&
+      term.styles.some(style => style.certainGrapes.length > 0) &&
+      !term.styles.some(style => isStyleCompatible(style, omittedGrape)),
+  );
+}
+
+/** A region before the grape is part of the name: a "California Cabernet" is not the "Napa Valley Cabernet". */
+function namesOtherVarietalOrigin(text: TextEvidence, match: Match): boolean {
+  const isRegionBeforeGrape = (term: WineTerm, terms: WineTerm[], phrase: string) =>
+    term.kind === 'region' &&
+    terms.some(
+      ({ kind, tokens }) =>
+        kind === 'grape' && phrase.includes(` ${[...term.tokens, ...tokens].join(' ')}`),
+    );
+  return (
+    match.cuveeCoverage === null &&
+    listOmittedTerms(match).some(term =>
+      isRegionBeforeGrape(term, match.foundTerms, match.title.join(' ')),
+    ) &&
+    listAddedTerms(text, match).some(term =>
+      isRegionBeforeGrape(term, text.terms, text.normalizedText),
+    )
+  );
+}
+
+/** Many makers have a Dry Riesling beside their off-dry one. Lists omit only a German "trocken". */
+function differsByDry(text: TextEvidence, match: Match): boolean {
+  const { profile, foundTerms, title, cuveeCoverage } = match;
   const isDry = (term: WineTerm) => term.name === 'Dry';
-  return profile.isOffDryWhite && text.terms.some(isDry) && !foundTerms.some(isDry);
+  if (text.terms.some(isDry)) {
+    return profile.isOffDryWhite && !foundTerms.some(isDry);
+  }
+  const omitsDry = cuveeCoverage === null && !text.tokens.has('dry');
+  return (
+    omitsDry &&
+    foundTerms.some(
+      ({ kind, tokens }) => kind === 'grape' && title.join(' ').includes(` dry ${tokens[0]}`),
+    )
+  );
+}
+
+/** Catalogs file a sparkling Icewine under dessert, so its type does not tell it from the still one. */
+function differsByBubbles(text: TextEvidence, match: Match): boolean {
+  const { type } = match.profile;
+  const statesBubbles = (term: WineTerm) => term.name === 'Brut' || term.tokens[0] === 'sparkling';
+  const terms = [...listAddedTerms(text, match), ...listOmittedTerms(match)];
+  return type !== 'sparkling' && terms.some(statesBubbles) && !match.foundTerms.some(statesBubbles);
+}
+
+/** A range has varietals beside its blends: Black Label Shiraz and Red, or Pink Moscato and Rosé. */
+function namesOtherVarietal(text: TextEvidence, match: Match): boolean {
+  const { identity, type } = match.profile;
+  const addedGrapes = listAddedTerms(text, match).filter(term => term.kind === 'grape');
+  if (addedGrapes.length !== 1 || text.tokens.has('blend')) {
+    return false;
+  }
+  const omitsBlendName = listOmittedTerms(match).some(
+    ({ kind, tokens }) => kind === 'type' && ['red', 'white'].includes(tokens[0]),
+  );
+  const { sweetness } = estimateTaste(identifyWine({ name: text.normalizedText, type }));
+  return (
+    omitsBlendName ||
+    Math.abs(sweetness - estimateTaste(identity).sweetness) > MAX_SWEETNESS_DIFFERENCE
+  );
+}
+
+function differsByRange(text: TextEvidence, { profile, title }: Match): boolean {
+  const [textQualifiers, titleQualifiers] = [text.normalizedText, title.join(' ')].map(
+    phrase => phrase.match(RANGE_QUALIFIER_PATTERN) ?? [],
+  );
+  // The Family of "Frank Family Reserve" only ends the winery's name.
+  const lastWineryToken = profile.winery.tokens.at(-1)?.token;
+  return xor(textQualifiers, titleQualifiers).some(
+    token => token !== lastWineryToken && text.tokens.has(token) !== profile.titleTokens.has(token),
+  );
 }
 
 /** True if `text` fits the wine of `match`, but more probably names another wine of its maker. */
@@ -89,7 +192,12 @@ export function namesSiblingWine(text: TextEvidence, facts: StatedFacts, match: 
   return (
     differsByLetter(text, match) ||
     impliesOtherType(text, facts, match) ||
+    impliesOtherGrape(text, match) ||
     namesOtherAppellation(text, match) ||
-    namesDrierWine(text, match)
+    namesOtherVarietalOrigin(text, match) ||
+    namesOtherVarietal(text, match) ||
+    differsByDry(text, match) ||
+    differsByBubbles(text, match) ||
+    differsByRange(text, match)
   );
 }
