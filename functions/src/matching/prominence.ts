@@ -37,16 +37,17 @@ function removeClassification(text: string): string {
   return normalizeText(text).replace(CLASSIFICATION_PATTERN, '');
 }
 
-/** A château's main wine has no name but its appellation, unlike its second wine. */
+/** A château's main wine has no name but its appellation or the château's, unlike its second wine. */
 function isGrandVin({ wineryName, name, region }: RangeWine): boolean {
   return (
-    CHATEAU_PATTERN.test(wineryName) && removeClassification(name) === removeClassification(region)
+    CHATEAU_PATTERN.test(wineryName) &&
+    [region, wineryName].map(removeClassification).includes(removeClassification(name))
   );
 }
 
 /**
  * Orders one winery's wines by fame. Unless the catalog names a flagship, the best-known one is
- * usually the grand vin, or else the cheapest, of its main kind.
+ * usually the grand vin, or else the cheapest, of its main kind. Ties keep the order of `wines`.
  */
 export function sortByFame<Item extends RangeWine>(wines: Item[]): Item[] {
   const getKind = ({ type, grapes }: RangeWine) => `${type} ${grapes[0]}`;
@@ -54,7 +55,7 @@ export function sortByFame<Item extends RangeWine>(wines: Item[]): Item[] {
   return sortBy(
     wines,
     wine => !wine.isFlagship,
-    wine => -getProminence(wine),
+    wine => (isWellKnown(wine) ? -getProminence(wine) : 0),
     wine => -(kindCounts[getKind(wine)] ?? 0),
     wine => !isGrandVin(wine),
     wine => wine.typicalPriceUsd ?? Infinity,

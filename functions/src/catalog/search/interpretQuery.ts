@@ -31,7 +31,7 @@ const FOOD_WORDS = FOOD_ROWS.flatMap(([names]) => parseListCell(names)).filter(n
 );
 
 function createTextSearch(
-  { entries, areWellKnown }: WineFeatures,
+  { entries, areWellKnown, hasWellKnownWines }: WineFeatures,
   titles: Postings,
   contexts: Postings,
 ) {
@@ -45,7 +45,7 @@ function createTextSearch(
     contexts,
     traits: new Map(traitWords.map(([word, trait]) => [word, once(() => listIndexes(trait))])),
     otherWords: FOOD_WORDS,
-    isPreferred: index => areWellKnown[index],
+    isPreferred: index => areWellKnown[index] || !hasWellKnownWines,
   });
 }
 
@@ -78,6 +78,9 @@ export function createQueryInterpreter(
     const compareCoverage = (first: TextMatch, second: TextMatch) =>
       second.titleCoverage - first.titleCoverage;
     const hasPrefix = tokens.some(token => WINERY_PREFIXES.has(token));
+    if (hasPrefix && features.listWineryPositions(tokens, matches).length > 0) {
+      return true;
+    }
     return selectTop(
       hasPrefix ? matches : matches.filter(isWellKnownMatch),
       NAME_CANDIDATE_COUNT,
@@ -102,7 +105,9 @@ export function createQueryInterpreter(
       if (!description.properTokens.includes(token)) {
         return token;
       }
-      const isInCatalog = titles.getByPrefix(token).some(isWellKnownIndex);
+      const isInCatalog = features.hasWellKnownWines
+        ? titles.getByPrefix(token).some(isWellKnownIndex)
+        : titles.has(token);
       const corrections = isInCatalog ? [] : textSearch.getSpeller().listCorrections(token);
       const soundAlike =
         corrections.find(

@@ -1,4 +1,5 @@
 import { formatWineTitle } from '@corklight/core/wine';
+import times from 'lodash/times';
 import { buildWine } from '../../../../test/support/catalog';
 import { createCatalogIndex } from '../catalogIndex';
 
@@ -35,6 +36,36 @@ test('without a flagship, a château’s grand vin precedes its second wine', ()
     { ...estate, name: 'Pauillac (Grand Cru Classé)', typicalPriceUsd: 200 },
   ];
   expect(searchTitles('heron', wines)[0]).toBe('Château Héron Pauillac (Grand Cru Classé)');
+});
+
+describe('with bulk sources alone', () => {
+  test('a château that is named after its appellation gives its grand vin', () => {
+    const neighbors = times(80, index => ({ wineryName: `Château Clos${index}`, name: 'Margaux' }));
+    const wines = [
+      ...neighbors,
+      { wineryName: 'Château Margaux', name: 'Margaux du Château Margaux' },
+      { wineryName: 'Château Margaux', name: 'Château Margaux (Premier Grand Cru Classé)' },
+    ].map(wine => ({ ...wine, region: 'Margaux', sources: ['xwines'] }));
+    expect(searchTitles('chateau margaux', wines)[0]).toBe(
+      'Château Margaux (Premier Grand Cru Classé)',
+    );
+  });
+
+  test('a winery that sounds like a food is read as a name', () => {
+    const wines = [
+      { name: 'Merlot', sources: ['xwines'] },
+      { wineryName: 'Moët & Chandon', name: 'Brut', type: 'sparkling', sources: ['xwines'] },
+    ];
+    expect(searchTitles('moet', wines)).toEqual(['Moët & Chandon Brut']);
+  });
+
+  test('a winery gives its first listed wine', () => {
+    const wines = [
+      { name: 'Old Block Merlot', sources: ['xwines'] },
+      { name: 'Gamay', sources: ['xwines', 'lwin'] },
+    ];
+    expect(searchTitles('heron ridge', wines)[0]).toBe('Heron Ridge Old Block Merlot');
+  });
 });
 
 test('a whole cuvée precedes a part of a winery’s name', () => {

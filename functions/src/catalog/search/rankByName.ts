@@ -4,6 +4,8 @@ import { formatWineTitle } from '@corklight/core/wine';
 import groupBy from 'lodash/groupBy';
 import isEqual from 'lodash/isEqual';
 import mapValues from 'lodash/mapValues';
+import sortBy from 'lodash/sortBy';
+import union from 'lodash/union';
 import { isWellKnown, sortByFame } from '../../matching/prominence';
 import type { CatalogEntry } from '../catalogEntry';
 import { selectTopPositions } from '../paging';
@@ -26,7 +28,7 @@ const WEIGHTS = {
   /** Breaks ties between wineries: "veuve" is more often Clicquot than Monsigny. */
   wellKnownSibling: 0.001,
 };
-/** Only this many of the best results have their title compared with the query. */
+/** Only this many of the best results, and as many of a named winery, have their title compared with the query. */
 const REFINED_RESULT_COUNT = 60;
 
 function scoreTitle(tokens: string[], wine: CatalogEntry): number {
@@ -38,7 +40,11 @@ function scoreTitle(tokens: string[], wine: CatalogEntry): number {
   if (isEqual(titleTokens, tokens)) {
     return WEIGHTS.verbatimTitle;
   }
-  const isWholeTitle = titleTokens.every(token => tokens.includes(token) || isGenericWord(token));
+  // "Château Margaux" has each word of "Margaux du Château Margaux", but not as often.
+  const nameTokens = listNameTokens(tokenizeName(wine.name));
+  const isWholeTitle =
+    titleTokens.every(token => tokens.includes(token) || isGenericWord(token)) &&
+    tokens.filter(token => nameTokens.includes(token)).length >= nameTokens.length;
   return isWholeTitle ? WEIGHTS.verbatimTitle / 2 : 0;
 }
 
@@ -85,6 +91,27 @@ function scoreFame(wine: CatalogEntry, siblingsByFame: CatalogEntry[]): number {
   );
 }
 
+/** Their order breaks ties in fame: by rating, then as a bulk source lists them, popular wines first. */
+function listRefinedPositions(
+  features: WineFeatures,
+  ranking: WineRanking,
+  getSpelling: (itemIndex: number) => string[],
+): number[] {
+  const { matches } = ranking;
+  const bestPositions = selectTopPositions(ranking, REFINED_RESULT_COUNT);
+  const tokens = getSpelling(matches[bestPositions[0]].itemIndex);
+  const wineryPositions = features
+    .listWineryPositions(tokens, matches)
+    .slice(0, REFINED_RESULT_COUNT);
+  const getBulkIndex = ({ itemIndex }: TextMatch) =>
+    features.areWellKnown[itemIndex] ? 0 : itemIndex;
+  return sortBy(
+    union(bestPositions, wineryPositions),
+    position => -ranking.weights[position],
+    position => getBulkIndex(matches[position]),
+  );
+}
+
 /** Orders the matches of a name. `getSpelling` gives the query's tokens as a match spells them. */
 export function rankByName(
   features: WineFeatures,
@@ -96,7 +123,7 @@ export function rankByName(
     matches,
     match => scoreMatch(features, match) + WEIGHTS.coverage * match.titleCoverage,
   );
-  const positions = selectTopPositions(ranking, REFINED_RESULT_COUNT);
+  const positions = listRefinedPositions(features, ranking, getSpelling);
   const wines = positions.map(position => ranking.items[position]);
   const winesByWineryId = mapValues(groupBy(wines, 'wineryId'), sortByFame);
   for (const position of positions) {

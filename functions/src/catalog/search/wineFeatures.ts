@@ -3,16 +3,21 @@ import { getWinePrice } from '@corklight/core/advice/price';
 import type { PairedWine } from '@corklight/core/knowledge/foods';
 import { getWineStyle } from '@corklight/core/knowledge/resolveStyle';
 import type { WineStyle } from '@corklight/core/knowledge/styles';
+import { tokenizeName } from '@corklight/core/names/tokenizeName';
 import clamp from 'lodash/clamp';
+import { memoizeByKey } from '../../../../server_core/memoizeByKey';
 import { getProminence, isWellKnown } from '../../matching/prominence';
 import type { CatalogEntry } from '../catalogEntry';
-import type { TextMatch } from './textSearch';
+import { isBottleDetail, type TextMatch } from './textSearch';
+import { listNameTokens } from './wineryNames';
 
 /** What each property adds to a score, beside a text quality of about 1. */
 const APPEAL_WEIGHTS = { tableWine: 0.1, beginnerPick: 0.04, everydayPrice: 0.2 };
 /** Between these prices a wine loses its `everydayPrice` weight. */
 const EVERYDAY_PRICE_USD = 25;
 const LUXURY_PRICE_USD = 120;
+/** Bounds the winery names that one query tokenizes. */
+const MAX_WINERY_MATCH_COUNT = 2000;
 
 function calculateAppeal(wine: CatalogEntry): number {
   const luxuryShare =
@@ -34,16 +39,21 @@ export class WineFeatures {
   readonly entries: CatalogEntry[];
   readonly prominences: number[];
   readonly areWellKnown: boolean[];
+  readonly hasWellKnownWines: boolean;
   private readonly appeals: Float64Array;
   private readonly pricesUsd: Float64Array;
   private readonly styles: (WineStyle | undefined)[];
   private readonly pairedWines: (PairedWine | undefined)[];
   private readonly pairedWinesByKey = new Map<string, PairedWine>();
+  private readonly getWineryPhrase = memoizeByKey((wineryName: string) =>
+    listNameTokens(tokenizeName(wineryName)).join(' '),
+  );
 
   constructor(entries: CatalogEntry[]) {
     this.entries = entries;
     this.prominences = entries.map(getProminence);
     this.areWellKnown = entries.map(isWellKnown);
+    this.hasWellKnownWines = this.areWellKnown.includes(true);
     this.appeals = new Float64Array(entries.length);
     this.pricesUsd = new Float64Array(entries.length);
     this.styles = new Array(entries.length);
@@ -57,6 +67,18 @@ export class WineFeatures {
   selectDecisiveMatches(matches: TextMatch[]): TextMatch[] {
     const wellKnownMatches = matches.filter(match => this.areWellKnown[match.itemIndex]);
     return wellKnownMatches.length > 0 ? wellKnownMatches : matches;
+  }
+
+  /** Returns the positions of the `matches` whose winery's name is `tokens`, but for generic words. */
+  listWineryPositions(tokens: string[], matches: TextMatch[]): number[] {
+    if (matches.length > MAX_WINERY_MATCH_COUNT) {
+      return [];
+    }
+    const phrase = listNameTokens(tokens.filter(token => !isBottleDetail(token))).join(' ');
+    return [...matches.keys()].filter(
+      position =>
+        this.getWineryPhrase(this.entries[matches[position].itemIndex].wineryName) === phrase,
+    );
   }
 
   /** How well the wine suits an everyday purchase. */
