@@ -210,6 +210,17 @@ describe('merging', () => {
     ).toHaveLength(2);
   });
 
+  test.each(['Garza', 'Garza Reserva'])(
+    'the name %s merges although one source adds a trade word to the winery',
+    async name => {
+      const wines = await loadWines(
+        writeCatalogFile('csv', [{ winery: 'Garza', name }]),
+        writeCatalogFile('xwines', [{ WineryName: 'Bodega Garza', WineName: name }]),
+      );
+      expect(wines).toHaveLength(1);
+    },
+  );
+
   test('a name that fits two wines joins neither', async () => {
     const wines = await loadWines(
       writeCatalogFile('csv', [{ name: 'Tradition Morgon' }, { name: 'Tradition Fleurie' }]),
@@ -263,6 +274,15 @@ describe('merging', () => {
       expect(wineries).toHaveLength(expectedCount);
     },
   );
+
+  test.each([
+    ['Château de Héron', 1],
+    ['Château le Héron', 2],
+  ])('Château du Héron and %s give %d wineries', async (otherName, expectedCount) => {
+    const rows = [{ WineryName: 'Château du Héron' }, { WineryName: otherName }];
+    const { wineries } = await loadCatalog([writeCatalogFile('xwines', rows)]);
+    expect(wineries).toHaveLength(expectedCount);
+  });
 
   test('similar winery names in one curated source are two wineries', async () => {
     const rows = [{ WineryName: "Finch's Leap Cellars" }, { WineryName: "Finchs' Leap Winery" }];

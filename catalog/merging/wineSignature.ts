@@ -4,7 +4,7 @@ import {
   findWineTerms,
 } from '@corklight/core/knowledge/findWineTerms';
 import type { Region } from '@corklight/core/knowledge/regions';
-import { FUNCTION_WORDS } from '@corklight/core/names/genericWords';
+import { FUNCTION_WORDS, TRADE_WORDS } from '@corklight/core/names/genericWords';
 import { tokenizeName } from '@corklight/core/names/tokenizeName';
 import { normalizeText } from '@corklight/core/text';
 import type { CatalogSource } from '@corklight/core/wine';
@@ -47,16 +47,20 @@ function tokenizeIdentity(name: string): string[] {
   return tokenizeName(name).filter(token => token !== 'and' && token !== 'et');
 }
 
-const tokenizeWinery = memoizeByKey(tokenizeIdentity);
+/** A name may repeat "Bodega Numanthia" in full or as "Numanthia". */
+const listWineryForms = memoizeByKey((wineryName: string) => {
+  const tokens = tokenizeIdentity(wineryName);
+  return [tokens, tokens.filter(token => !TRADE_WORDS.has(token))];
+});
 const findFieldTerms = memoizeByKey(findWineTerms);
 
 /** The name of `record` without a leading winery, with its `nameKey`. It costs less than a signature. */
 export function parseWineName({ name, wineryName }: WineRecord) {
-  const wineryTokens = tokenizeWinery(wineryName);
+  const wineryForms = listWineryForms(wineryName);
   const allTokens = tokenizeIdentity(name);
-  const startsWithWinery = wineryTokens.every((token, index) => token === allTokens[index]);
-  const tokens = startsWithWinery ? allTokens.slice(wineryTokens.length) : allTokens;
-  return { tokens, wineryTokens, key: joinKey(tokens) };
+  const prefix = wineryForms.find(form => form.every((token, index) => token === allTokens[index]));
+  const tokens = prefix ? allTokens.slice(prefix.length) : allTokens;
+  return { tokens, wineryTokens: wineryForms[0], key: joinKey(tokens) };
 }
 
 function removeOptionalWording(tokens: string[]): string[] {

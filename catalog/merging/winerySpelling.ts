@@ -73,6 +73,15 @@ function includesWords(spelling: Spelling, other: Spelling): boolean {
   return other.tokens.every(token => FUNCTION_WORDS.has(token) || spelling.tokens.includes(token));
 }
 
+/** Sources confuse "de", "du" and "des", but Château du Barry and Château le Barry are two estates. */
+function differByChateauArticle(first: Spelling, second: Spelling): boolean {
+  const names = [first, second].map(({ tokens }) => tokens.join(' '));
+  return (
+    names.some(name => /^chateau (le|les) /.test(name)) &&
+    names.some(name => /^chateau (du|des) /.test(name))
+  );
+}
+
 /** True for "Cantine Lunae" and "Lunae", but not for "Domaine Leroy" and "Maison Leroy". */
 export function differOnlyByOmission(first: Spelling, second: Spelling): boolean {
   const [firstPrefixes, secondPrefixes] = [first, second].map(({ tokens }) =>
@@ -81,5 +90,9 @@ export function differOnlyByOmission(first: Spelling, second: Spelling): boolean
   // Château Clos Bel Air is not Château Bel-Air.
   const arePrefixesCompatible =
     !firstPrefixes || !secondPrefixes || firstPrefixes === secondPrefixes;
-  return arePrefixesCompatible && (includesWords(first, second) || includesWords(second, first));
+  return (
+    arePrefixesCompatible &&
+    !differByChateauArticle(first, second) &&
+    (includesWords(first, second) || includesWords(second, first))
+  );
 }
