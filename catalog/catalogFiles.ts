@@ -1,28 +1,36 @@
 import { readdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { AppError } from '@corklight/core/errors';
-import { readTable, type TableRow } from '../server_core/tables/readTable';
+import { readTable, type Table } from '../server_core/tables/readTable';
 import { BC_PRICE_LIST_FORMAT } from './formats/bcPriceList';
 import type { CatalogFormat } from './formats/catalogFormat';
 import { CORKLIGHT_CSV_FORMAT, STARTER_FORMAT } from './formats/corklightCsv';
 import { LWIN_FORMAT } from './formats/lwin';
 import { X_WINES_FORMAT } from './formats/xWines';
 
-/** Also resolves from build/, where `catalog:import` runs as a bundle. */
+/** Also resolves from build/, where the commands run as bundles. */
 const STARTER_DIRECTORY = path.join(__dirname, '../catalog/starter');
 const MAX_FILE_SIZE_MB = 200;
 const FORMATS = [X_WINES_FORMAT, BC_PRICE_LIST_FORMAT, LWIN_FORMAT, CORKLIGHT_CSV_FORMAT];
 const MISSING_HEADER_MESSAGE =
   'No catalog header found. A catalog CSV needs the columns winery, name and type, unless it is an X-Wines, BC price list or LWIN file.';
 
-export interface CatalogFile {
+export interface CatalogFile extends Pick<Table, 'visitRows' | 'listRows'> {
   filePath: string;
   format: CatalogFormat;
-  rows: TableRow[];
 }
 
 function createFileError(filePath: string, message: string): AppError {
   return new AppError('invalid-argument', `${filePath}: ${message}`);
+}
+
+/** Adds `filePath` to the message of an AppError that `readFile` throws. */
+function withFilePath<Result>(filePath: string, readFile: () => Result): Result {
+  try {
+    return readFile();
+  } catch (error) {
+    throw error instanceof AppError ? createFileError(filePath, error.message) : error;
+  }
 }
 
 function findFormat(columnKeys: string[]): CatalogFormat | undefined {
@@ -44,7 +52,7 @@ export function listCatalogFiles(catalogPath: string): string[] {
   return fileNames.sort().map(fileName => path.join(absolutePath, fileName));
 }
 
-/** Reads a file's rows and recognizes its format. Throws an AppError that names the file and the cause. */
+/** Recognizes a file's format. This and reading its rows throw an AppError that names the file and the cause. */
 export function readCatalogFile(filePath: string): CatalogFile {
   const stats = statSync(filePath, { throwIfNoEntry: false });
   if (!stats || stats.isDirectory()) {
@@ -53,18 +61,21 @@ export function readCatalogFile(filePath: string): CatalogFile {
   if (stats.size > MAX_FILE_SIZE_MB * 1e6) {
     throw createFileError(filePath, `This file is larger than ${MAX_FILE_SIZE_MB} MB.`);
   }
-  try {
-    const { columnKeys, rows } = readTable(readFileSync(filePath), {
+  const table = withFilePath(filePath, () =>
+    readTable(readFileSync(filePath), {
       isHeader: keys => findFormat(keys) !== undefined,
       missingHeaderMessage: MISSING_HEADER_MESSAGE,
-    });
-    const format =
-      path.dirname(filePath) === STARTER_DIRECTORY ? STARTER_FORMAT : findFormat(columnKeys);
-    if (!format || rows.length === 0) {
-      throw new AppError('invalid-argument', 'This file has a header but no rows.');
-    }
-    return { filePath, format, rows };
-  } catch (error) {
-    throw error instanceof AppError ? createFileError(filePath, error.message) : error;
+    }),
+  );
+  const format =
+    path.dirname(filePath) === STARTER_DIRECTORY ? STARTER_FORMAT : findFormat(table.columnKeys);
+  if (!format) {
+    throw createFileError(filePath, MISSING_HEADER_MESSAGE);
   }
+  return {
+    filePath,
+    format,
+    visitRows: visitRow => withFilePath(filePath, () => table.visitRows(visitRow)),
+    listRows: () => withFilePath(filePath, table.listRows),
+  };
 }

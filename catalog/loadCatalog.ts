@@ -1,6 +1,5 @@
 import { AppError } from '@corklight/core/errors';
 import once from 'lodash/once';
-import sortBy from 'lodash/sortBy';
 import uniq from 'lodash/uniq';
 import { getPrecedence } from './merging/mergeRecords';
 import { addDescriptions, estimateMissingFacts, type WineRecord } from './merging/wineRecord';
@@ -34,15 +33,14 @@ function readCatalogRecords(paths: string[]): {
   let skippedRows: SkippedRow[] = [];
   const getKnownWines = () => [...getStarterRecords(), ...records];
 
-  function addFile({ filePath, format, rows }: CatalogFile): void {
-    const result = readRows(rows, format.createRowReader({ rows, getKnownWines }));
-    const [firstSkippedRow] = result.skippedRows;
-    if (result.values.length === 0 && firstSkippedRow) {
-      const { rowNumber, reason } = firstSkippedRow;
-      throw new AppError(
-        'invalid-argument',
-        `${filePath}: No row is a usable wine. Row ${rowNumber}: ${reason}.`,
-      );
+  function addFile({ filePath, format, visitRows, listRows }: CatalogFile): void {
+    const result = readRows(visitRows, format.createRowReader({ listRows, getKnownWines }));
+    if (result.values.length === 0) {
+      const skippedRow = result.skippedRows.at(0);
+      const message = skippedRow
+        ? `No row is a usable wine. Row ${skippedRow.rowNumber}: ${skippedRow.reason}.`
+        : 'This file has a header but no rows.';
+      throw new AppError('invalid-argument', `${filePath}: ${message}`);
     }
     records = records.concat(result.values);
     skippedRows = skippedRows.concat(result.skippedRows.map(row => ({ filePath, ...row })));
@@ -62,6 +60,14 @@ function readCatalogRecords(paths: string[]): {
   return { records, skippedRows };
 }
 
+/** The most trusted source comes first. Within a source a later record wins, so the latest vintage comes last. */
+function sortForMerging(records: WineRecord[]): WineRecord[] {
+  return records.sort(
+    (first, second) =>
+      getPrecedence(first) - getPrecedence(second) || (first.vintage ?? 0) - (second.vintage ?? 0),
+  );
+}
+
 /**
  * Reads catalog files and merges each wine across sources, vintages and sizes. Each of `paths` is a
  * file, a directory or the word `starter`. Throws an AppError if any file is unusable.
@@ -69,8 +75,7 @@ function readCatalogRecords(paths: string[]): {
 export function readMergedRecords(paths: string[]) {
   const { records, skippedRows } = readCatalogRecords(paths);
   const registry = new WineRegistry();
-  // Within a source a later record wins, so the latest vintage is added last.
-  const rows = sortBy(records, getPrecedence, ({ vintage }) => vintage ?? 0);
+  const rows = sortForMerging(records);
   const rowNames = registry.addRecords(rows).map((wineId, index): RowName => ({
     wineId,
     wineryName: rows[index].wineryName,

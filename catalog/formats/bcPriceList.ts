@@ -82,17 +82,21 @@ function orderNameParts({ cuvee, style }: SplitName): string[] {
   return (isStyleFirst ? [style, cuvee] : [cuvee, style]).filter(Boolean);
 }
 
-function createRowReader({ rows, getKnownWines }: ReaderContext) {
+function createRowReader({ listRows, getKnownWines }: ReaderContext) {
   const knownWines = getKnownWines();
-  const wineRows = rows.filter(row => !findOtherCategory(row));
+  const wineRows = listRows().filter(row => !findOtherCategory(row));
   const knownText = [
     ...wineRows.map(row => row.getCell('productlongname')),
     ...knownWines.map(wine => ` ${normalizeText(`${wine.wineryName} ${wine.name}`)} `),
   ]
     .join('\n')
     .toUpperCase();
-  const getProduct = memoize((row: TableRow) => readProduct(row, knownText));
-  const splitter = new WinerySplitter(readRows(wineRows, getProduct).values, knownWines);
+  const getProduct = memoize(
+    (row: TableRow) => readProduct(row, knownText),
+    row => row.rowNumber,
+  );
+  const products = readRows(visitRow => wineRows.forEach(visitRow), getProduct).values;
+  const splitter = new WinerySplitter(products, knownWines);
   const restoreSpelling = createSpellingRestorer(knownWines);
 
   return (row: TableRow): WineRecord => {

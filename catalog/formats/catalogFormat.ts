@@ -1,12 +1,12 @@
 import type { WineRecord } from '../merging/wineRecord';
-import type { TableRow } from '../../server_core/tables/readTable';
+import type { Table, TableRow } from '../../server_core/tables/readTable';
 
 /** Thrown while reading a row, to skip it. `message` is the reason that the operator sees. */
 export class RowError extends Error {}
 
 export interface ReaderContext {
-  /** Every row of the file. */
-  rows: TableRow[];
+  /** Every row of the file. The row reader receives equal rows, but not the same objects. */
+  listRows(): TableRow[];
   /** Well-spelled wines from the starter catalog and the files already read. */
   getKnownWines(): WineRecord[];
 }
@@ -18,10 +18,10 @@ export interface CatalogFormat {
 }
 
 /** Applies `readRow` to each well-formed row, and collects the reason for each other row. */
-export function readRows<Value>(rows: TableRow[], readRow: (row: TableRow) => Value) {
+export function readRows<Value>(visitRows: Table['visitRows'], readRow: (row: TableRow) => Value) {
   const values: Value[] = [];
   const skippedRows: Array<{ rowNumber: number; reason: string }> = [];
-  for (const row of rows) {
+  visitRows(row => {
     try {
       if (row.defect) {
         throw new RowError(row.defect);
@@ -33,6 +33,6 @@ export function readRows<Value>(rows: TableRow[], readRow: (row: TableRow) => Va
       }
       skippedRows.push({ rowNumber: row.rowNumber, reason: error.message });
     }
-  }
+  });
   return { values, skippedRows };
 }

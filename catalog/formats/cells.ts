@@ -21,9 +21,14 @@ export function parseRequiredText(text: string, columnName: string): string {
   return parseText(text, columnName);
 }
 
+const MIXED_ASCII_CASE_PATTERN = /[A-Z][a-z]/;
+
 /** Recases text that is all in one letter case, unless it is short enough to be an acronym. */
 function restoreCase(text: string): string {
-  const hasOneCase = text === text.toUpperCase() || text === text.toLowerCase();
+  // The pattern is redundant, but spares most names two case conversions.
+  const hasOneCase =
+    !MIXED_ASCII_CASE_PATTERN.test(text) &&
+    (text === text.toUpperCase() || text === text.toLowerCase());
   return hasOneCase && /\p{L}{5}|\p{L}{3} \p{L}{3}/u.test(text) ? toTitleCase(text) : text;
 }
 

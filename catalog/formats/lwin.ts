@@ -1,6 +1,7 @@
 import { estimateWine, type WineEstimateInput } from '@corklight/core/knowledge/estimateWine';
 import { normalizeText } from '@corklight/core/text';
-import type { WineType } from '@corklight/core/wine';
+import type { CatalogSource, WineType } from '@corklight/core/wine';
+import uniq from 'lodash/uniq';
 import { memoizeByKey } from '../../server_core/memoizeByKey';
 import { createWineRecord, type WineRecord } from '../merging/wineRecord';
 import type { TableRow } from '../../server_core/tables/readTable';
@@ -16,7 +17,9 @@ import {
 import { refineType } from './refineType';
 
 const COLORS: WineType[] = ['red', 'white', 'rose'];
+const SOURCES: CatalogSource[] = ['lwin'];
 
+const normalizeColor = memoizeByKey(normalizeText);
 const parseProducer = memoizeByKey((text: string) => parseOptionalName(text, 'producer'));
 
 function getValue(row: TableRow, columnKey: string): string {
@@ -24,28 +27,34 @@ function getValue(row: TableRow, columnKey: string): string {
 }
 
 function joinValues(row: TableRow, columnKeys: string[]): string {
-  return [...new Set(columnKeys.map(columnKey => getValue(row, columnKey)))].join(' ').trim();
+  return uniq(columnKeys.map(columnKey => getValue(row, columnKey)))
+    .join(' ')
+    .trim();
 }
 
 /** DISPLAY_NAME is "Producer, Wine, Appellation". Unlike WINE, it includes the site and the rank. */
-function readName(row: TableRow): string {
+function readDisplayName(row: TableRow): string {
+  const cell = getValue(row, 'displayname');
+  if (!cell) {
+    return '';
+  }
   const producerPartCount = getValue(row, 'producername').split(',').length;
-  const displayName = getValue(row, 'displayname')
-    .split(',')
-    .slice(producerPartCount)
-    .join(' ')
-    .trim();
-  const wine = getValue(row, 'wine');
+  return cell.split(',').slice(producerPartCount).join(' ').trim();
+}
+
+function readName(row: TableRow): string {
+  const displayName = readDisplayName(row);
   if (!displayName) {
     return joinValues(row, ['wine', 'subregion', 'site', 'parcel']) || getValue(row, 'region');
   }
+  const wine = getValue(row, 'wine');
   return normalizeText(displayName).includes(normalizeText(wine))
     ? displayName
     : `${wine} ${displayName}`;
 }
 
 function readType(row: TableRow, wine: WineEstimateInput): WineType {
-  const color = normalizeText(getValue(row, 'colour'));
+  const color = normalizeColor(getValue(row, 'colour'));
   if (color === 'mixed' || /\bassortment\b/i.test(wine.name)) {
     throw new RowError('An assortment, not one wine');
   }
@@ -71,17 +80,17 @@ function readRow(row: TableRow): WineRecord {
   }
   const producerName = parseRequiredText(getValue(row, 'producername'), 'producer');
   const wineryName = parseProducer(`${getValue(row, 'producertitle')} ${producerName}`);
-  const facts = {
-    wineryName,
-    name: parseOptionalName(readName(row), 'name') || wineryName,
-    country: parseCountry(row.getCell('country')),
-    region: parseRegion(getValue(row, 'subregion') || getValue(row, 'region')),
-  };
+  const name = parseOptionalName(readName(row), 'name') || wineryName;
+  const country = parseCountry(row.getCell('country'));
+  const region = parseRegion(getValue(row, 'subregion') || getValue(row, 'region'));
   return createWineRecord({
-    type: readType(row, facts),
-    sources: ['lwin'],
+    wineryName,
+    name,
+    country,
+    region,
+    type: readType(row, { wineryName, name, country, region }),
+    sources: SOURCES,
     rowKeys: [`lwin:${parseRowId(row.getCell('lwin'), 'LWIN')}`],
-    ...facts,
   });
 }
 

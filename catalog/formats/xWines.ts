@@ -1,6 +1,6 @@
 import { normalizeText } from '@corklight/core/text';
 import type { Vintage } from '@corklight/core/vintage';
-import type { WineType } from '@corklight/core/wine';
+import type { CatalogSource, WineType } from '@corklight/core/wine';
 import max from 'lodash/max';
 import { memoizeByKey } from '../../server_core/memoizeByKey';
 import { createWineRecord, type WineRecord } from '../merging/wineRecord';
@@ -26,13 +26,14 @@ const TYPES = new Map<string, WineType>([
 ]);
 
 /** The classes describe a style rather than the wine, so they only bound the estimate. */
-const BODY_RANGES = new Map<string, [number, number]>([
-  ['very light bodied', [1, 2.2]],
-  ['light bodied', [1, 3]],
-  ['medium bodied', [1.5, 4]],
-  ['full bodied', [2.5, 5]],
-  ['very full bodied', [3.5, 5]],
+const TASTE_RANGES_BY_BODY_CLASS = new Map<string, WineRecord['tasteRanges']>([
+  ['very light bodied', { body: [1, 2.2] }],
+  ['light bodied', { body: [1, 3] }],
+  ['medium bodied', { body: [1.5, 4] }],
+  ['full bodied', { body: [2.5, 5] }],
+  ['very full bodied', { body: [3.5, 5] }],
 ]);
+const SOURCES: CatalogSource[] = ['xwines'];
 
 const normalizeClassName = memoizeByKey(normalizeText);
 const parseWinery = memoizeByKey((text: string) => parseName(text, 'winery'));
@@ -55,22 +56,29 @@ function readRow(row: TableRow): WineRecord {
   if (!listedType) {
     throw new RowError(`The type "${row.getCell('type')}" is not an X-Wines type`);
   }
-  const facts = {
-    wineryName: parseWinery(row.getCell('wineryname')),
-    name: parseName(row.getCell('winename'), 'name'),
-    country: parseCountry(row.getCell('country')),
-    region: parseRegion(row.getCell('regionname')),
-    grapes: parseStringList(row.getCell('grapes')),
-    abv: readAbvCell(row.getCell('abv')),
-  };
-  const type = listedType === 'dessert' ? refineType(listedType, ['fortified'], facts) : listedType;
-  const bodyRange = BODY_RANGES.get(normalizeClassName(row.getCell('body')));
+  const wineryName = parseWinery(row.getCell('wineryname'));
+  const name = parseName(row.getCell('winename'), 'name');
+  const country = parseCountry(row.getCell('country'));
+  const region = parseRegion(row.getCell('regionname'));
+  const grapes = parseStringList(row.getCell('grapes'));
+  const abv = readAbvCell(row.getCell('abv'));
+  const type =
+    listedType === 'dessert'
+      ? refineType(listedType, ['fortified'], { wineryName, name, country, region, grapes, abv })
+      : listedType;
+  const { vintage, isNonVintage } = parseVintages(row.getCell('vintages'), type);
   return createWineRecord({
+    wineryName,
+    name,
     type,
-    ...facts,
-    ...parseVintages(row.getCell('vintages'), type),
-    tasteRanges: bodyRange ? { body: bodyRange } : {},
-    sources: ['xwines'],
+    country,
+    region,
+    grapes,
+    abv,
+    vintage,
+    isNonVintage,
+    tasteRanges: TASTE_RANGES_BY_BODY_CLASS.get(normalizeClassName(row.getCell('body'))),
+    sources: SOURCES,
     rowKeys: [`xwines:${parseRowId(row.getCell('wineid'), 'WineID')}`],
   });
 }

@@ -32,7 +32,7 @@ function listIdTokens(name: string): string[] {
 }
 
 const listWineryTokens = memoizeByKey(listIdTokens);
-const normalizeFacts = memoizeByKey(normalizeText);
+const normalizeFact = memoizeByKey(normalizeText);
 
 /** The id of the winery that `record` is the first wine of. */
 export function deriveWineryId({ wineryName, country }: WineRecord): string {
@@ -52,8 +52,9 @@ export function deriveWineId(record: WineRecord, wineryId: string): string {
   const nameKey = uniq(nameTokens.slice(startsWithWinery ? wineryTokens.length : 0))
     .sort()
     .join(' ');
-  const facts = normalizeFacts(
-    [record.type, record.country, record.region, ...record.grapes].join(' '),
-  );
+  const facts = [record.type, record.country, record.region, ...record.grapes]
+    .map(normalizeFact)
+    .filter(Boolean)
+    .join(' ');
   return hashText(`${wineryId}|${nameKey}|${facts}`);
 }

@@ -1,5 +1,5 @@
 import { writePairings, writeTastingNotes } from '@corklight/core/knowledge/describeWine';
-import { estimateWine } from '@corklight/core/knowledge/estimateWine';
+import { estimateWineFacts } from '@corklight/core/knowledge/estimateWine';
 import { EMPTY_RATINGS } from '@corklight/core/ratings';
 import { createTaste, TASTE_AXES, tasteSchema } from '@corklight/core/taste';
 import { wineSchema, type Wine } from '@corklight/core/wine';
@@ -57,36 +57,40 @@ const MAX_RANGE_CORRECTION = 2.5;
 const EMPTY_LIST: never[] = [];
 const EMPTY_OBJECT = {};
 
+/** Lists every field, because V8 copies a spread several times more slowly. */
 export function createWineRecord(
   fields: Pick<WineRecord, 'wineryName' | 'name' | 'type' | 'sources'> & Partial<WineRecord>,
 ): WineRecord {
   return {
-    country: '',
-    region: '',
-    grapes: EMPTY_LIST,
-    abv: null,
-    vintage: null,
-    isNonVintage: false,
-    barcodes: EMPTY_LIST,
-    imageUrl: null,
-    curatedTier: null,
-    rowKeys: EMPTY_LIST,
-    isFlagship: undefined,
-    knownTaste: EMPTY_OBJECT,
-    knownNotes: '',
-    knownPriceUsd: null,
-    labeledTaste: EMPTY_OBJECT,
-    labeledNotes: '',
-    labeledPriceUsd: null,
-    tasteRanges: EMPTY_OBJECT,
-    ...fields,
+    wineryName: fields.wineryName,
+    name: fields.name,
+    type: fields.type,
+    sources: fields.sources,
+    country: fields.country ?? '',
+    region: fields.region ?? '',
+    grapes: fields.grapes ?? EMPTY_LIST,
+    abv: fields.abv ?? null,
+    vintage: fields.vintage ?? null,
+    isNonVintage: fields.isNonVintage ?? false,
+    barcodes: fields.barcodes ?? EMPTY_LIST,
+    imageUrl: fields.imageUrl ?? null,
+    curatedTier: fields.curatedTier ?? null,
+    rowKeys: fields.rowKeys ?? EMPTY_LIST,
+    isFlagship: fields.isFlagship,
+    knownTaste: fields.knownTaste ?? EMPTY_OBJECT,
+    knownNotes: fields.knownNotes ?? '',
+    knownPriceUsd: fields.knownPriceUsd ?? null,
+    labeledTaste: fields.labeledTaste ?? EMPTY_OBJECT,
+    labeledNotes: fields.labeledNotes ?? '',
+    labeledPriceUsd: fields.labeledPriceUsd ?? null,
+    tasteRanges: fields.tasteRanges ?? EMPTY_OBJECT,
   };
 }
 
 /** Fills in the taste, style, region and grapes that the sources lack. */
 export function estimateMissingFacts(record: IdentifiedRecord): UndescribedWine {
   const { barcodes, knownTaste } = record;
-  const estimate = estimateWine(record);
+  const estimate = estimateWineFacts(record).facts;
   const taste = createTaste(axis => {
     const value = record.labeledTaste[axis] ?? estimate.taste[axis];
     // A sweetness code is measured, whereas a body class only describes the style.
@@ -99,7 +103,7 @@ export function estimateMissingFacts(record: IdentifiedRecord): UndescribedWine 
   const { styleId } =
     taste.sweetness === estimate.taste.sweetness
       ? estimate
-      : estimateWine({ ...record, knownTaste: taste });
+      : estimateWineFacts({ ...record, knownTaste: taste }).facts;
   return {
     id: record.id,
     wineryId: record.wineryId,
@@ -124,8 +128,13 @@ export function estimateMissingFacts(record: IdentifiedRecord): UndescribedWine 
     isFlagship: record.isFlagship ?? false,
     sources: record.sources,
     record,
-    ...taste,
-    ...EMPTY_RATINGS,
+    sweetness: taste.sweetness,
+    acidity: taste.acidity,
+    tannin: taste.tannin,
+    body: taste.body,
+    ratingAvg: EMPTY_RATINGS.ratingAvg,
+    ratingCount: EMPTY_RATINGS.ratingCount,
+    ratingByTier: EMPTY_RATINGS.ratingByTier,
   };
 }
 

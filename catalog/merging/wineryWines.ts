@@ -1,5 +1,5 @@
 import type { CatalogSource } from '@corklight/core/wine';
-import union from 'lodash/union';
+import uniq from 'lodash/uniq';
 import { appendToGroup } from '../../server_core/appendToGroup';
 import type { IdentifiedRecord, WineRecord } from './wineRecord';
 import {
@@ -39,12 +39,13 @@ export class WineryWines {
   /** Returns the one wine that `record` describes. An ambiguous record matches none. */
   findSameWine(record: WineRecord, name = parseWineName(record)): RegisteredWine | undefined {
     this.analyzeOtherSources(record);
-    const namesakes = this.winesByName.get(name.key);
-    if (!namesakes && this.winesByCuvee.size === 0) {
+    const namesakes = this.winesByName.get(name.key) ?? [];
+    if (namesakes.length === 0 && this.winesByCuvee.size === 0) {
       return undefined;
     }
     const signature = createSignature(record, name);
-    const matches = union(namesakes, this.winesByCuvee.get(signature.cuveeKey)).filter(
+    const sameCuveeWines = this.winesByCuvee.get(signature.cuveeKey) ?? [];
+    const matches = uniq([...namesakes, ...sameCuveeWines]).filter(
       wine => wine.record.type === record.type && isSameWine(getSignature(wine), signature),
     );
     const nameMatches = matches.filter(wine => getSignature(wine).nameKey === name.key);

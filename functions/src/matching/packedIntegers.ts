@@ -1,3 +1,4 @@
+import chunk from 'lodash/chunk';
 import { Reader, Writer } from 'protobufjs/minimal';
 
 /** Unsigned 32-bit integers as varints. In JSON they parse several times faster than an array. */
@@ -6,10 +7,18 @@ export interface PackedIntegers {
   base64: string;
 }
 
-export function packIntegers(integers: number[]): PackedIntegers {
+/** A Writer holds an object for each integer until it finishes, so a long one is slow to collect. */
+const INTEGERS_PER_WRITER = 4096;
+
+function encodeVarints(integers: number[]): Uint8Array {
   const writer = Writer.create();
   integers.forEach(integer => writer.uint32(integer));
-  return { count: integers.length, base64: Buffer.from(writer.finish()).toString('base64') };
+  return writer.finish();
+}
+
+export function packIntegers(integers: number[]): PackedIntegers {
+  const bytes = Buffer.concat(chunk(integers, INTEGERS_PER_WRITER).map(encodeVarints));
+  return { count: integers.length, base64: bytes.toString('base64') };
 }
 
 export function unpackIntegers({ count, base64 }: PackedIntegers): Uint32Array {
