@@ -154,6 +154,25 @@ describe('getMatchableWines', () => {
     expect((await getMatchableWines()).at(-1)).toMatchObject({ id, name, wineryName });
   });
 
+  describe('with a snapshot that has no excerpt, as releases 2.0 and 2.1 wrote it', () => {
+    let wine;
+
+    beforeEach(async () => {
+      [wine] = await publishTestWines();
+      const { generation, value } = await readSnapshot('index');
+      await writeSnapshot('index', value, generation);
+    });
+
+    test('lists its wines', async () => {
+      expect((await getMatchableWines()).at(-1)).toMatchObject({ id: wine.id });
+    });
+
+    test('an import that changes no wine adds the excerpt', async () => {
+      await publishCatalog({ wines: [] });
+      expect(await readSnapshot('index', 'excerpt')).not.toBeNull();
+    });
+  });
+
   test('returns the same array while the catalog is unchanged', async () => {
     expect(await getMatchableWines()).toBe(await getMatchableWines());
   });

@@ -1,30 +1,28 @@
 import { getWineIndex, type MatchableWine } from '../matching/wineIndex';
-import { readLegacyEntries } from './storage/legacyShards';
+import { readPublishedCatalog } from './storage/catalogStore';
+import { decodeLabelCatalog, type LabelCatalog } from './storage/labelCatalog';
 import { readGeneration, readSnapshot } from './storage/snapshotStore';
-import {
-  decodeMatchableWines,
-  getCurrentIndexes,
-  type StoredCatalog,
-} from './storage/storedCatalog';
 
-let catalog: { generation: string | null; wines: MatchableWine[] } | undefined;
+let catalog: { generation: string | null; wines: readonly MatchableWine[] } | undefined;
 
 async function readMatchableCatalog() {
-  const snapshot = await readSnapshot<StoredCatalog>('index');
-  if (!snapshot) {
-    return { generation: null, wines: await readLegacyEntries() };
+  const excerpt = await readSnapshot<LabelCatalog>('index', 'excerpt');
+  const wines = excerpt && decodeLabelCatalog(excerpt.value);
+  if (wines) {
+    return { generation: excerpt.generation, wines };
   }
-  const wines = decodeMatchableWines(snapshot.value);
-  // Registers the stored index, which the matcher then finds by `wines`.
-  getWineIndex(wines, getCurrentIndexes(snapshot.value)?.titles);
-  return { generation: snapshot.generation, wines };
+  const { generation, entries, indexes } = await readPublishedCatalog();
+  // Registers the stored index, which the matcher then finds by `entries`.
+  getWineIndex(entries, indexes?.titles);
+  return { generation, wines: entries };
 }
 
 /**
  * Returns the listed wines with only the fields that matching a label reads. A new instance loads
- * them sooner than `getCatalogIndex`. It is the same array until an import changes the catalog.
+ * them sooner than `getCatalogIndex`, because it decodes only those that are read. It is the same
+ * array until an import changes the catalog.
  */
-export async function getMatchableWines(): Promise<MatchableWine[]> {
+export async function getMatchableWines(): Promise<readonly MatchableWine[]> {
   if (!catalog || catalog.generation !== (await readGeneration('index'))) {
     catalog = await readMatchableCatalog();
   }

@@ -64,6 +64,15 @@ export class Postings {
     return this.tokens;
   }
 
+  /** The tokens of the items with the ascending `itemIndexes`, in ascending order. */
+  listTokens(itemIndexes: number[]): string[] {
+    const mask = new Uint8Array((itemIndexes.at(-1) ?? 0) + 1);
+    itemIndexes.forEach(itemIndex => (mask[itemIndex] = 1));
+    return this.tokens.filter((_token, position) =>
+      this.getRange(position, position + 1).some(itemIndex => mask[itemIndex]),
+    );
+  }
+
   has(token: string): boolean {
     return sortedIndexOf(this.tokens, token) >= 0;
   }

@@ -1,4 +1,5 @@
 import type { Slot } from './characterLattice';
+import { buildCoreVocabulary, MAX_CORE_WINE_COUNT } from './coreVocabulary';
 import {
   compileLexicon,
   createLexicon,
@@ -6,12 +7,8 @@ import {
   type Lexicon,
   type LexiconEntry,
 } from './lexicon';
-import { isWellKnown } from './prominence';
 import { createTrigramIndex } from './trigramIndex';
-import { getWineIndex, type MatchableWine, type WineIndex } from './wineIndex';
-
-/** The time that a line takes grows with the lexicon, so only this many wines' words are always tried. */
-const MAX_CORE_WINE_COUNT = 15_000;
+import type { MatchableWine, WineIndex } from './wineIndex';
 
 /**
  * Returns a function that gives the lexicons for one line. In a large catalog those are the words of
@@ -22,23 +19,25 @@ export function createLexiconSelector(
   index: WineIndex,
   maxCoreWineCount = MAX_CORE_WINE_COUNT,
 ): (slots: Slot[]) => Lexicon[] {
+  const { postings, wineryPhrases, coreVocabulary, getRarity } = index;
+  const words = postings.keys();
   if (wines.length <= maxCoreWineCount) {
-    const lexicons = [createLexicon(index)];
+    const lexicons = [createLexicon({ tokens: words, wineryPhrases }, getRarity)];
     return () => lexicons;
   }
-  const { getRarity } = index;
-  const coreWines = wines.filter(isWellKnown).slice(0, maxCoreWineCount);
-  const coreLexicon = createLexicon({ ...getWineIndex(coreWines), getRarity });
+  const coreLexicon = createLexicon(
+    coreVocabulary ?? buildCoreVocabulary(wines, postings, maxCoreWineCount),
+    getRarity,
+  );
   const corePhrases = new Set(coreLexicon.entries.map(({ tokens }) => tokens.join(' ')));
 
   // Entries are created only for the shortlist, which keeps a cold start short.
-  const words = index.postings.keys();
-  const findPositions = createTrigramIndex(words.concat(index.wineryPhrases));
+  const findPositions = createTrigramIndex(words.concat(wineryPhrases));
   function listEntries(position: number): LexiconEntry[] {
     const word = words[position];
     return word
       ? [{ spelling: word, tokens: [word], cost: getRarity(word) }]
-      : listWineryPhraseEntries([index.wineryPhrases[position - words.length]]);
+      : listWineryPhraseEntries([wineryPhrases[position - words.length]]);
   }
   return slots => {
     const entries = findPositions(slots).flatMap(listEntries);

@@ -11,20 +11,42 @@ const SYMBOLS_BY_CHARACTER_CODE = Array.from({ length: 128 }, (_symbol, code) =>
 );
 
 /** Skips spaces and other characters outside the alphabet. */
-function listTrigrams(spelling: string): number[] {
-  const trigrams: number[] = [];
-  let trigram = 0;
-  let symbolCount = 0;
-  for (let index = 0; index < spelling.length; index++) {
-    const symbol = SYMBOLS_BY_CHARACTER_CODE[spelling.charCodeAt(index)];
-    if (symbol >= 0) {
-      trigram = (trigram * ALPHABET.length + symbol) % TRIGRAM_COUNT;
-      if (++symbolCount >= 3) {
-        trigrams.push(trigram);
+function visitTrigrams(
+  spellings: string[],
+  visitTrigram: (trigram: number, spellingIndex: number) => void,
+): void {
+  spellings.forEach((spelling, spellingIndex) => {
+    let trigram = 0;
+    let symbolCount = 0;
+    for (let index = 0; index < spelling.length; index++) {
+      const symbol = SYMBOLS_BY_CHARACTER_CODE[spelling.charCodeAt(index)];
+      if (symbol >= 0) {
+        trigram = (trigram * ALPHABET.length + symbol) % TRIGRAM_COUNT;
+        if (++symbolCount >= 3) {
+          visitTrigram(trigram, spellingIndex);
+        }
       }
     }
+  });
+}
+
+/** A counting sort. The spellings of trigram t are `spellingIndexes` from `offsets[t]` to `offsets[t + 1]`. */
+function groupByTrigram(spellings: string[]) {
+  const trigramCounts = new Uint8Array(spellings.length);
+  const offsets = new Uint32Array(TRIGRAM_COUNT + 1);
+  visitTrigrams(spellings, (trigram, spellingIndex) => {
+    offsets[trigram + 1]++;
+    trigramCounts[spellingIndex]++;
+  });
+  for (let trigram = 0; trigram < TRIGRAM_COUNT; trigram++) {
+    offsets[trigram + 1] += offsets[trigram];
   }
-  return trigrams;
+  const spellingIndexes = new Uint32Array(offsets[TRIGRAM_COUNT]);
+  const nextOffsets = offsets.slice();
+  visitTrigrams(spellings, (trigram, spellingIndex) => {
+    spellingIndexes[nextOffsets[trigram]++] = spellingIndex;
+  });
+  return { spellingIndexes, offsets, trigramCounts };
 }
 
 function listPlausibleSymbols({ substitutionCosts }: Slot): number[] {
@@ -48,21 +70,16 @@ function listPlausibleTrigrams(slots: Slot[]): Set<number> {
 
 /** Returns a function that lists the indexes of those `spellings` that a recognized line may contain. */
 export function createTrigramIndex(spellings: string[]): (slots: Slot[]) => number[] {
-  const indexesByTrigram = Array.from({ length: TRIGRAM_COUNT }, (): number[] => []);
-  const requiredCounts = Uint8Array.from(spellings, (spelling, index) => {
-    const trigrams = listTrigrams(spelling);
-    trigrams.forEach(trigram => indexesByTrigram[trigram].push(index));
-    return Math.max(
-      Math.min(2, trigrams.length),
-      Math.round(trigrams.length * MIN_SHARED_TRIGRAM_SHARE),
-    );
-  });
+  const { spellingIndexes, offsets, trigramCounts } = groupByTrigram(spellings);
+  const requiredCounts = trigramCounts.map(count =>
+    Math.max(Math.min(2, count), Math.round(count * MIN_SHARED_TRIGRAM_SHARE)),
+  );
 
   return slots => {
     const sharedCounts = new Uint8Array(spellings.length);
     const indexes: number[] = [];
     for (const trigram of listPlausibleTrigrams(slots)) {
-      for (const index of indexesByTrigram[trigram]) {
+      for (const index of spellingIndexes.subarray(offsets[trigram], offsets[trigram + 1])) {
         if (++sharedCounts[index] === requiredCounts[index]) {
           indexes.push(index);
         }

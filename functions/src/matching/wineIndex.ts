@@ -12,18 +12,25 @@ export type MatchableWine = ProminenceFields &
   Pick<WineSummary, 'id' | 'name' | 'wineryName' | 'type' | 'region' | 'country' | 'grapes'> &
   Partial<Pick<WineSummary, 'sweetness'>>;
 
-/** The JSON form of a `WineIndex`, which a catalog import builds. */
-export interface StoredWineIndex {
-  postings: StoredPostings;
+/** The words that the titles of some wines have. */
+export interface TitleVocabulary {
+  tokens: readonly string[];
   /** The tokens of each distinct winery name after its "Château" or "Domaine", joined by spaces. */
   wineryPhrases: string[];
 }
 
+/** The JSON form of a `WineIndex`, which a catalog import builds. */
+export interface StoredWineIndex {
+  postings: StoredPostings;
+  wineryPhrases: TitleVocabulary['wineryPhrases'];
+  /** The result of `buildCoreVocabulary`, which would otherwise read every wine. */
+  coreVocabulary?: TitleVocabulary;
+}
+
 /** An inverted index over the tokens of each wine's name and winery. Search and matching share it. */
-export interface WineIndex {
+export interface WineIndex extends Omit<StoredWineIndex, 'postings'> {
   wineCount: number;
   postings: Postings;
-  wineryPhrases: StoredWineIndex['wineryPhrases'];
   /** The information that `token` gives about the wine, in nats. */
   getRarity(token: string): number;
   getSpeller(): Speller;
@@ -34,11 +41,15 @@ const MIN_POPULATION_SIZE = 5000;
 /** A token predicts the tokens that at least this share of its wines have. */
 const MIN_PREDICTED_SHARE = 0.05;
 
+export function joinWineryPhrase(wineryTokens: string[]): string {
+  return dropWhile(wineryTokens, token => WINERY_PREFIXES.has(token)).join(' ');
+}
+
 export function buildWineIndex(wines: readonly MatchableWine[]): StoredWineIndex {
   const wineryPhrases = new Set<string>();
   const tokenizeWinery = memoizeByKey((wineryName: string) => {
     const tokens = tokenizeName(wineryName);
-    wineryPhrases.add(dropWhile(tokens, token => WINERY_PREFIXES.has(token)).join(' '));
+    wineryPhrases.add(joinWineryPhrase(tokens));
     return tokens;
   });
   const postings = buildPostings(wines, wine =>
@@ -70,6 +81,7 @@ function createWineIndex(stored: StoredWineIndex, wineCount: number): WineIndex 
     wineCount,
     postings,
     wineryPhrases: stored.wineryPhrases,
+    coreVocabulary: stored.coreVocabulary,
     getRarity: token => Math.log(1 + populationSize / Math.max(1, getFrequency(token))),
     getSpeller: once(() => createSpeller({ words: postings.keys(), getFrequency, isPredictedBy })),
   };

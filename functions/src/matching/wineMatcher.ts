@@ -24,6 +24,8 @@ export interface TextQuery extends StatedFacts {
 export interface WineMatcher<Wine> {
   /** Returns the wine that `query` names, or null if there is any doubt. */
   matchText(query: TextQuery): Wine | null;
+  /** Builds what the first `decodeLine` would, for a caller that is still waiting for its lines. */
+  prepareLexicons(): void;
   /** Finds the catalog's words in one recognized line. */
   decodeLine(frames: Frame[]): DecodedLine;
   /** Returns up to three wines for a label, best first, and wines of the wineries that it names. */
@@ -77,6 +79,7 @@ export function getWineMatcher<Wine extends MatchableWine>(
       }
       return null;
     },
+    prepareLexicons: getLexiconSelector,
     decodeLine: frames => decodeLine(frames, getLexiconSelector()),
     matchLabel(label) {
       const { wineIndexes, isConfident, sameWineryIndexes } = matchLabel(label, index, getProfile);

@@ -1,6 +1,7 @@
 import type { CatalogContents } from '../catalogEntry';
+import { encodeLabelCatalog } from './labelCatalog';
 import { readLegacyEntries } from './legacyShards';
-import { readSnapshot, writeSnapshot } from './snapshotStore';
+import { hasExcerpt, readSnapshot, writeSnapshot } from './snapshotStore';
 import { decodeCatalog, encodeCatalog, type StoredCatalog } from './storedCatalog';
 
 export async function readPublishedCatalog() {
@@ -19,10 +20,13 @@ export async function updatePublishedCatalog(
 ): Promise<void> {
   for (;;) {
     const { generation, indexes, ...contents } = await readPublishedCatalog();
-    const areIndexesCurrent = indexes !== null;
     const newContents = await changeContents(contents);
-    const isUnchanged = newContents === contents && areIndexesCurrent;
-    if (isUnchanged || (await writeSnapshot('index', encodeCatalog(newContents), generation))) {
+    if (newContents === contents && indexes && (await hasExcerpt('index'))) {
+      return;
+    }
+    const stored = encodeCatalog(newContents);
+    const excerpt = encodeLabelCatalog(newContents.entries, stored);
+    if (await writeSnapshot('index', stored, generation, excerpt)) {
       return;
     }
   }

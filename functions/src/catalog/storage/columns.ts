@@ -39,18 +39,24 @@ export function encodeTable<Row>(rows: readonly Row[], fields: (keyof Row & stri
   return { rowCount: rows.length, columns: Object.fromEntries(columns) };
 }
 
-function decodeColumn(column: Column): (rowIndex: number) => unknown {
-  const { values } = column;
-  if (values.length === column.positions.count) {
-    return rowIndex => values[rowIndex];
-  }
-  const positions = unpackIntegers(column.positions);
+/** For each row, the 1-based position of its value. */
+export function decodePositions(packedPositions: PackedIntegers): Uint32Array {
+  const positions = unpackIntegers(packedPositions);
   let valueCount = 0;
   for (let rowIndex = 0; rowIndex < positions.length; rowIndex++) {
     if (positions[rowIndex] === NEXT_VALUE) {
       positions[rowIndex] = ++valueCount;
     }
   }
+  return positions;
+}
+
+function decodeColumn(column: Column): (rowIndex: number) => unknown {
+  const { values } = column;
+  if (values.length === column.positions.count) {
+    return rowIndex => values[rowIndex];
+  }
+  const positions = decodePositions(column.positions);
   return rowIndex => values[positions[rowIndex] - 1];
 }
 

@@ -6,37 +6,66 @@ import { firestore, readDocument } from '../../platform/database';
 import { gzipJson, parseGzippedJson } from './gzippedJson';
 
 // A snapshot is a JSON value of any size. It is stored gzipped in immutable chunk documents, and
-// replaced at once by changing the manifest document that names them.
+// replaced at once by changing the manifest document that names them. It can have an excerpt: a
+// second, smaller value for a reader that needs less.
 
 /** Only release 2.0 writes `averages`. */
 export type SnapshotName = 'index' | 'ratingCheckpoint' | 'averages';
+type SnapshotPart = 'whole' | 'excerpt';
 
 /** Firestore's limit for a document is 1 MiB. */
 const CHUNK_SIZE = 1_000_000;
 
-const manifestSchema = z.object({ generation: z.string(), chunkCount: z.int() });
+const manifestSchema = z.object({
+  generation: z.string(),
+  chunkCount: z.int(),
+  excerptChunkCount: z.int().default(0),
+});
 type Manifest = z.infer<typeof manifestSchema>;
 
 export const snapshotCollection = firestore.collection(COLLECTIONS.catalogSnapshots);
 
-function listChunkReferences(name: SnapshotName, { generation, chunkCount }: Manifest) {
-  return times(chunkCount, index => snapshotCollection.doc(`${name}-${generation}-${index}`));
+/** The chunks of the whole value, followed by those of the excerpt. */
+function listChunkReferences(name: SnapshotName, manifest: Manifest) {
+  return times(manifest.chunkCount + manifest.excerptChunkCount, index =>
+    snapshotCollection.doc(`${name}-${manifest.generation}-${index}`),
+  );
+}
+
+async function encodeChunks(value: unknown): Promise<Buffer[]> {
+  const bytes = await gzipJson(value);
+  return times(Math.ceil(bytes.length / CHUNK_SIZE), index =>
+    bytes.subarray(index * CHUNK_SIZE, (index + 1) * CHUNK_SIZE),
+  );
+}
+
+function readManifest(name: SnapshotName): Promise<Manifest | null> {
+  return readDocument(snapshotCollection.doc(name), manifestSchema);
 }
 
 /** Costs one read. The generation changes with each write, and is null before the first. */
 export async function readGeneration(name: SnapshotName): Promise<string | null> {
-  return (await readDocument(snapshotCollection.doc(name), manifestSchema))?.generation ?? null;
+  return (await readManifest(name))?.generation ?? null;
 }
 
+export async function hasExcerpt(name: SnapshotName): Promise<boolean> {
+  return Boolean((await readManifest(name))?.excerptChunkCount);
+}
+
+/** Returns null if the snapshot or its `part` does not exist. */
 export async function readSnapshot<Value>(
   name: SnapshotName,
+  part: SnapshotPart = 'whole',
 ): Promise<{ generation: string; value: Value } | null> {
-  const manifest = await readDocument(snapshotCollection.doc(name), manifestSchema);
-  if (!manifest) {
+  const manifest = await readManifest(name);
+  if (!manifest || (part === 'excerpt' && manifest.excerptChunkCount === 0)) {
     return null;
   }
-  const { generation } = manifest;
-  const chunks = await firestore.getAll(...listChunkReferences(name, manifest));
+  const { generation, chunkCount } = manifest;
+  const references = listChunkReferences(name, manifest);
+  const chunks = await firestore.getAll(
+    ...(part === 'whole' ? references.slice(0, chunkCount) : references.slice(chunkCount)),
+  );
   if (chunks.every(chunk => chunk.exists)) {
     return {
       generation,
@@ -46,7 +75,7 @@ export async function readSnapshot<Value>(
   if ((await readGeneration(name)) === generation) {
     throw new Error(`A chunk of snapshot "${name}", generation ${generation}, is missing.`);
   }
-  return readSnapshot(name);
+  return readSnapshot(name, part);
 }
 
 /** Returns false, and changes nothing, if the stored generation is not `expectedGeneration`. */
@@ -54,12 +83,21 @@ export async function writeSnapshot(
   name: SnapshotName,
   value: unknown,
   expectedGeneration: string | null,
+  excerpt?: object,
 ): Promise<boolean> {
-  const bytes = await gzipJson(value);
-  const manifest = { generation: randomUUID(), chunkCount: Math.ceil(bytes.length / CHUNK_SIZE) };
+  const [wholeChunks, excerptChunks] = await Promise.all([
+    encodeChunks(value),
+    excerpt ? encodeChunks(excerpt) : [],
+  ]);
+  const manifest = {
+    generation: randomUUID(),
+    chunkCount: wholeChunks.length,
+    excerptChunkCount: excerptChunks.length,
+  };
+  const chunks = [...wholeChunks, ...excerptChunks];
   await Promise.all(
     listChunkReferences(name, manifest).map((reference, index) =>
-      reference.set({ bytes: bytes.subarray(index * CHUNK_SIZE, (index + 1) * CHUNK_SIZE) }),
+      reference.set({ bytes: chunks[index] }),
     ),
   );
   const obsoleteManifest = await firestore.runTransaction(async transaction => {

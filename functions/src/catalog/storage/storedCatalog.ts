@@ -3,12 +3,11 @@ import { listAliasRules } from '@corklight/core/names/aliases';
 import { tokenizeName } from '@corklight/core/names/tokenizeName';
 import { EMPTY_RATINGS } from '@corklight/core/ratings';
 import mapValues from 'lodash/mapValues';
-import pick from 'lodash/pick';
 import times from 'lodash/times';
 import { hashText } from '../../../../server_core/hashText';
 import { summarizeWineries } from '../../../../server_core/wineries';
 import { buildPostings, type StoredPostings } from '../../matching/postings';
-import { buildWineIndex, type MatchableWine, type StoredWineIndex } from '../../matching/wineIndex';
+import { buildWineIndex, type StoredWineIndex } from '../../matching/wineIndex';
 import {
   unratedEntrySchema,
   type CatalogContents,
@@ -41,22 +40,11 @@ export interface StoredCatalog {
   indexes: PrebuiltIndexes;
 }
 
-/** Raise it when `PrebuiltIndexes` or the tokenizer changes. A change of the aliases is detected. */
+/** Raise it when `PrebuiltIndexes`, `LabelCatalog` or the tokenizer changes. A change of the aliases is detected. */
 const INDEX_VERSION = 1;
-const INDEX_FORMAT = hashText(JSON.stringify([INDEX_VERSION, listAliasRules()]));
+export const INDEX_FORMAT = hashText(JSON.stringify([INDEX_VERSION, listAliasRules()]));
 
 const ENTRY_FIELDS = unratedEntrySchema.keyof().options;
-const MATCHABLE_FIELDS = [
-  'id',
-  'name',
-  'wineryName',
-  'type',
-  'country',
-  'region',
-  'grapes',
-  'curatedTier',
-  'sources',
-] as const;
 export const ENTRY_DEFAULTS = {
   ...mapValues(unratedEntrySchema.shape, field => field.safeParse(undefined).data ?? null),
   ...EMPTY_RATINGS,
@@ -141,31 +129,7 @@ export function encodeCatalog({ entries, withdrawnWines }: CatalogContents): Sto
   };
 }
 
-/** Returns null if other rules than today's built the indexes. */
-export function getCurrentIndexes(stored: StoredCatalog): PrebuiltIndexes | null {
-  return stored.indexFormat === INDEX_FORMAT ? stored.indexes : null;
-}
-
-export function decodeMatchableWines({ entries }: StoredCatalog): MatchableWine[] {
-  const table = { ...entries, columns: pick(entries.columns, MATCHABLE_FIELDS) };
-  const columns = decodeColumns<Pick<CatalogEntry, (typeof MATCHABLE_FIELDS)[number]>>(
-    table,
-    ENTRY_DEFAULTS,
-  );
-  return times(table.rowCount, index => ({
-    id: columns.id(index),
-    name: columns.name(index),
-    wineryName: columns.wineryName(index),
-    type: columns.type(index),
-    country: columns.country(index),
-    region: columns.region(index),
-    grapes: columns.grapes(index),
-    curatedTier: columns.curatedTier(index),
-    sources: columns.sources(index),
-  }));
-}
-
-/** The entries have no ratings yet. */
+/** The entries have no ratings yet. `indexes` is null if other rules than today's built them. */
 export function decodeCatalog(
   stored: StoredCatalog,
 ): CatalogContents<CatalogEntry> & { indexes: PrebuiltIndexes | null } {
@@ -175,6 +139,6 @@ export function decodeCatalog(
       entry,
       mergedIntoId: stored.mergedIntoIds[index],
     })),
-    indexes: getCurrentIndexes(stored),
+    indexes: stored.indexFormat === INDEX_FORMAT ? stored.indexes : null,
   };
 }
