@@ -26,9 +26,9 @@ function inspectRow(row: TableRow): object {
 }
 
 export const createInspector: CreateInspector = async () => async filePath => {
-  const { format, rows } = readCatalogFile(filePath);
+  const { format, listRows } = readCatalogFile(filePath);
   if (format !== CORKLIGHT_CSV_FORMAT && format !== STARTER_FORMAT) {
     throw new Error(`${filePath}: inspect taste needs the columns winery, name and type.`);
   }
-  return rows.map(row => ({ row: row.rowNumber, ...inspectRow(row) }));
+  return listRows().map(row => ({ row: row.rowNumber, ...inspectRow(row) }));
 };

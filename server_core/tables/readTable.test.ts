@@ -1,11 +1,12 @@
 import { readTable } from './readTable';
 
 function readTestTable(content, options = {}) {
-  return readTable(Buffer.from(content), {
+  const table = readTable(Buffer.from(content), {
     isHeader: columnKeys => columnKeys.includes('name'),
     missingHeaderMessage: 'No name column.',
     ...options,
   });
+  return { ...table, rows: table.listRows() };
 }
 
 test('row numbers count the title, the header and empty rows', () => {

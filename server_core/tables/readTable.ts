@@ -4,6 +4,7 @@ import escapeRegExp from 'lodash/escapeRegExp';
 import isEqual from 'lodash/isEqual';
 import maxBy from 'lodash/maxBy';
 import Papa from 'papaparse';
+import { memoizeByKey } from '../memoizeByKey';
 import { decodeText } from './decodeText';
 import { QUOTED_CELL_SOURCE, splitJoinedRows } from './strayQuotes';
 
@@ -30,8 +31,9 @@ export interface Table {
   header: string[];
   /** `toColumnKey` of each header cell. */
   columnKeys: string[];
-  /** The non-empty rows below the header. */
-  rows: TableRow[];
+  /** Parses the non-empty rows below the header one at a time, so that none stays in memory. */
+  visitRows(visitRow: (row: TableRow) => void): void;
+  listRows(): TableRow[];
 }
 
 export interface Layout {
@@ -40,6 +42,19 @@ export interface Layout {
   firstRowIndex: number;
   /** Decides between the layouts that different delimiters give. The highest wins. */
   score: number;
+}
+
+interface TableSource {
+  text: string;
+  delimiter: string;
+  layout: Layout;
+  maxRowCount: number;
+}
+
+interface ColumnLookup {
+  count: number;
+  /** Returns -1 for a key that no column has. */
+  getIndex(columnKey: string): number;
 }
 
 interface LayoutOptions {
@@ -94,17 +109,18 @@ export function findRowDefect(cells: string[], columnCount: number): string | nu
     : null;
 }
 
-function createRow({ rowNumber, cells }: CellRow, columnKeys: string[]): TableRow {
+function createRow({ rowNumber, cells }: CellRow, columns: ColumnLookup): TableRow {
   return {
     rowNumber,
     cells,
-    defect: findRowDefect(cells, columnKeys.length),
-    getCell: (...keys) => keys.map(key => cells[columnKeys.indexOf(key)]).find(Boolean) ?? '',
+    defect: findRowDefect(cells, columns.count),
+    getCell: (...keys) =>
+      keys.reduce((cell, key) => cell || cells[columns.getIndex(key)] || '', ''),
   };
 }
 
 function isDataRow({ rowNumber, cells }: CellRow, { header, firstRowIndex }: Layout): boolean {
-  return rowNumber > firstRowIndex && !isEqual(cells, header);
+  return rowNumber > firstRowIndex && (cells[0] !== header[0] || !isEqual(cells, header));
 }
 
 export function assertRowCount(rowCount: number, maxRowCount: number): void {
@@ -116,10 +132,16 @@ export function assertRowCount(rowCount: number, maxRowCount: number): void {
   }
 }
 
-function parseRows(text: string, delimiter: string, layout: Layout, maxRowCount = Infinity) {
-  const rows: CellRow[] = [];
-  const dataRows: CellRow[] = [];
+/** Calls `visitRow` for each non-empty row. `isData` is false for titles and headers. */
+function parseRows(
+  { text, delimiter, layout, maxRowCount }: TableSource,
+  visitRow: (row: CellRow, isData: boolean) => void,
+): void {
+  const columnCount = layout.header.length;
+  const rowCounts = { data: 0, other: 0 };
   let rowNumber = 0;
+  let firstShortRow: CellRow | undefined;
+  let lastDataRow: CellRow | undefined;
 
   function addRow(untrimmedCells: string[]): void {
     rowNumber += 1;
@@ -127,12 +149,14 @@ function parseRows(text: string, delimiter: string, layout: Layout, maxRowCount 
     if (!row.cells.some(Boolean)) {
       return;
     }
-    rows.push(row);
-    if (isDataRow(row, layout)) {
-      dataRows.push(row);
-    }
+    const isData = isDataRow(row, layout);
     // Repeated headers are not data, but their number is bounded too.
-    assertRowCount(Math.max(dataRows.length, rows.length - dataRows.length), maxRowCount);
+    assertRowCount(++rowCounts[isData ? 'data' : 'other'], maxRowCount);
+    if (isData) {
+      lastDataRow = row;
+      firstShortRow ??= row.cells.length < columnCount ? row : undefined;
+    }
+    visitRow(row, isData);
   }
 
   const source = unpadQuotedCells(text, delimiter).concat('\n');
@@ -146,7 +170,7 @@ function parseRows(text: string, delimiter: string, layout: Layout, maxRowCount 
         hasQuoteError: errors.length > 0,
       };
       offset = meta.cursor;
-      const joinedRows = splitJoinedRows(record, delimiter, layout.header.length);
+      const joinedRows = splitJoinedRows(record, delimiter, columnCount);
       if (record.hasQuoteError && !joinedRows) {
         throw new AppError(
           'invalid-argument',
@@ -156,18 +180,25 @@ function parseRows(text: string, delimiter: string, layout: Layout, maxRowCount 
       (joinedRows ?? [data]).forEach(addRow);
     },
   });
-  return { rows, dataRows };
-}
 
-/** A file is truncated if it ends without a line break, in the only row that lacks columns. */
-function assertNotTruncated(text: string, rows: CellRow[], columnCount: number): void {
-  const shortRow = rows.find(row => row.cells.length < columnCount);
-  if (shortRow && shortRow === rows.at(-1) && rows.length > 1 && !text.endsWith('\n')) {
+  // A file is truncated if it ends without a line break, in the only row that lacks columns.
+  if (
+    firstShortRow &&
+    firstShortRow === lastDataRow &&
+    rowCounts.data > 1 &&
+    !text.endsWith('\n')
+  ) {
     throw new AppError(
       'invalid-argument',
-      `This file is cut short: row ${shortRow.rowNumber} has ${shortRow.cells.length} of its ${columnCount} columns.`,
+      `This file is cut short: row ${firstShortRow.rowNumber} has ${firstShortRow.cells.length} of its ${columnCount} columns.`,
     );
   }
+}
+
+function openSource(bytes: Uint8Array, options: LayoutOptions): TableSource {
+  const text = decodeText(bytes).replace(/\r\n?/g, '\n').normalize('NFC');
+  const { delimiter, layout } = detectDelimiter(text.slice(0, HEADER_SEARCH_LENGTH), options);
+  return { text, delimiter, layout, maxRowCount: options.maxRowCount ?? Infinity };
 }
 
 /**
@@ -175,16 +206,21 @@ function assertNotTruncated(text: string, rows: CellRow[], columnCount: number):
  * and headers. Throws an AppError that names what is wrong.
  */
 export function readCellRows(bytes: Uint8Array, options: LayoutOptions) {
-  const text = decodeText(bytes).replace(/\r\n?/g, '\n').normalize('NFC');
-  const { delimiter, layout } = detectDelimiter(text.slice(0, HEADER_SEARCH_LENGTH), options);
-  const { rows, dataRows } = parseRows(text, delimiter, layout, options.maxRowCount);
-  assertNotTruncated(text, dataRows, layout.header.length);
-  return { layout, rows, dataRows };
+  const source = openSource(bytes, options);
+  const rows: CellRow[] = [];
+  const dataRows: CellRow[] = [];
+  parseRows(source, (row, isData) => {
+    rows.push(row);
+    if (isData) {
+      dataRows.push(row);
+    }
+  });
+  return { layout: source.layout, rows, dataRows };
 }
 
 /** Reads a file whose header is the first row that satisfies `isHeader`. */
 export function readTable(bytes: Uint8Array, { isHeader, ...options }: ReadTableOptions): Table {
-  const { layout, dataRows } = readCellRows(bytes, {
+  const source = openSource(bytes, {
     ...options,
     findLayout(cellRows) {
       const headerIndex = cellRows.findIndex(cells => isHeader(cells.map(toColumnKey), cells));
@@ -192,7 +228,22 @@ export function readTable(bytes: Uint8Array, { isHeader, ...options }: ReadTable
       return header ? { header, firstRowIndex: headerIndex + 1, score: header.length } : null;
     },
   });
-  const { header } = layout;
+  const { header } = source.layout;
   const columnKeys = header.map(toColumnKey);
-  return { header, columnKeys, rows: dataRows.map(row => createRow(row, columnKeys)) };
+  const columns = {
+    count: header.length,
+    getIndex: memoizeByKey((columnKey: string) => columnKeys.indexOf(columnKey)),
+  };
+
+  function visitRows(visitRow: (row: TableRow) => void): void {
+    parseRows(source, (row, isData) => isData && visitRow(createRow(row, columns)));
+  }
+
+  function listRows(): TableRow[] {
+    const rows: TableRow[] = [];
+    visitRows(row => rows.push(row));
+    return rows;
+  }
+
+  return { header, columnKeys, visitRows, listRows };
 }

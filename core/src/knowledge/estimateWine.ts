@@ -79,8 +79,8 @@ function identifyWithFamousRegion(wine: WineDescription): WineIdentity {
   return regionalIdentity.regionStyle && agreesWithNamedRegion ? regionalIdentity : identity;
 }
 
-/** Estimates what `wine` leaves out. A given type, region, grape, sugar level or taste is kept. */
-export function estimateWine(wine: WineEstimateInput): WineEstimate {
+/** Like `estimateWine`, with the wine's identity in place of its flavors and confidence. */
+export function estimateWineFacts(wine: WineEstimateInput) {
   const { name, wineryName, type, country, region, grapes } = wine;
   const { sugarGramsPerLiter, knownTaste = {} } = wine;
   const abv = wine.abv && wine.abv >= MIN_ABV && wine.abv <= MAX_ABV ? wine.abv : undefined;
@@ -97,14 +97,22 @@ export function estimateWine(wine: WineEstimateInput): WineEstimate {
   if (typeof sugarGramsPerLiter === 'number' && sugarGramsPerLiter >= 0) {
     taste.sweetness = convertSugarToSweetness(sugarGramsPerLiter);
   }
-  return {
+  const facts = {
     type: type ?? identity.styleType,
     styleId: matchStyleId(identity, knownTaste.sweetness ?? taste.sweetness),
     taste: createTaste(axis => knownTaste[axis] ?? taste[axis]),
-    flavors: listFlavors(identity),
-    confidence: calculateConfidence(identity, knownTaste),
     grapes: listGrapeNames(wine, identity),
     region: region || (identity.region?.name ?? ''),
     country: identity.country?.name ?? country ?? '',
   };
+  return { facts, identity };
+}
+
+/** Estimates what `wine` leaves out. A given type, region, grape, sugar level or taste is kept. */
+export function estimateWine(wine: WineEstimateInput): WineEstimate {
+  const { facts, identity } = estimateWineFacts(wine);
+  return Object.assign(facts, {
+    flavors: listFlavors(identity),
+    confidence: calculateConfidence(identity, wine.knownTaste ?? {}),
+  });
 }

@@ -1,5 +1,6 @@
 import once from 'lodash/once';
 import uniq from 'lodash/uniq';
+import { memoizeBounded } from '../memoizeBounded';
 import { tokenizeText } from '../text';
 import type { Grape } from './grapes';
 import type { StyleTerm, SweetnessTerm, TypeTerm } from './labelTerms';
@@ -100,25 +101,19 @@ export function startsWithWineTerm(tokens: string[]): boolean {
   return match?.startIndex === 0 && match.entries.some(({ term }) => term !== null);
 }
 
-const MAX_CACHED_FIELD_COUNT = 10_000;
-const fieldCaches: Record<FieldKind | 'other', Map<string, WineTerms>> = {
-  grape: new Map(),
-  region: new Map(),
-  other: new Map(),
+function createFieldReader(fieldKind?: FieldKind) {
+  return memoizeBounded(text => findTermsInTokens(tokenizeText(text), fieldKind));
+}
+
+const FIELD_READERS = {
+  grape: createFieldReader('grape'),
+  region: createFieldReader('region'),
+  other: createFieldReader(),
 };
 
 /** Cached, because a catalog repeats its regions, countries and grapes. Do not change the result. */
 export function findFieldTerms(text: string, fieldKind?: FieldKind): WineTerms {
-  const termsByText = fieldCaches[fieldKind ?? 'other'];
-  let terms = termsByText.get(text);
-  if (!terms) {
-    if (termsByText.size >= MAX_CACHED_FIELD_COUNT) {
-      termsByText.clear();
-    }
-    terms = findTermsInTokens(tokenizeText(text), fieldKind);
-    termsByText.set(text, terms);
-  }
-  return terms;
+  return FIELD_READERS[fieldKind ?? 'other'](text);
 }
 
 /** Finds the terms in free text. Each list has the longest match first, then follows the text. */

@@ -1,4 +1,5 @@
 import maxBy from 'lodash/maxBy';
+import { memoizeBounded } from '../memoizeBounded';
 import { normalizeText } from '../text';
 import type { WineType } from '../wine';
 import { type BlendPart, createBlend, parseBlend } from './blend';
@@ -62,10 +63,14 @@ interface StatedIdentity extends Omit<
 /** Sparkling wine from any other red grape is usually pressed white. */
 const RED_SPARKLING_GRAPES = ['Lambrusco', 'Brachetto', 'Syrah', 'Croatina', 'Barbera'];
 
+const normalizeWineryName = memoizeBounded(normalizeText);
+
 /** Ignores the winery inside the name, unless nothing else remains: "Château Margaux". */
 function normalizeName({ name, wineryName }: WineDescription): string {
   const fullName = normalizeText(name);
-  const remainder = ` ${fullName} `.replace(` ${normalizeText(wineryName ?? '')} `, ' ').trim();
+  const remainder = ` ${fullName} `
+    .replace(` ${normalizeWineryName(wineryName ?? '')} `, ' ')
+    .trim();
   return /[a-z]/.test(remainder) ? remainder : fullName;
 }
 

@@ -4,7 +4,7 @@ import { getTermPhrases } from '@corklight/core/knowledge/termPhrases';
 import { listGenericWords } from '@corklight/core/names/genericWords';
 import { ALPHABET } from './characterLattice';
 import { ESTATE_NOUNS, LEGAL_PHRASES } from './lexiconNouns';
-import type { WineIndex } from './wineIndex';
+import type { TitleVocabulary, WineIndex } from './wineIndex';
 import { ABBREVIATIONS, tokenizeWineText } from './wineTokens';
 
 export interface LexiconEntry {
@@ -53,8 +53,11 @@ export function listWineryPhraseEntries(wineryPhrases: string[]): LexiconEntry[]
   return createPhraseEntries(phrases, WINERY_PHRASE_COST);
 }
 
-export function createLexicon({ postings, wineryPhrases, getRarity }: WineIndex): Lexicon {
-  const tokenCosts = new Map([...postings.keys()].map(token => [token, getRarity(token)]));
+export function createLexicon(
+  vocabulary: TitleVocabulary,
+  getRarity: WineIndex['getRarity'],
+): Lexicon {
+  const tokenCosts = new Map(vocabulary.tokens.map(token => [token, getRarity(token)]));
   for (const token of getKnownTermTokens()) {
     tokenCosts.set(token, Math.min(getRarity(token), MAX_TERM_COST));
   }
@@ -72,7 +75,7 @@ export function createLexicon({ postings, wineryPhrases, getRarity }: WineIndex)
 
   const termPhrases = getTermPhrases().flatMap(({ term }) => (term ? [term.tokens] : []));
   const phraseEntries = [
-    ...listWineryPhraseEntries(wineryPhrases),
+    ...listWineryPhraseEntries(vocabulary.wineryPhrases),
     ...createPhraseEntries(LEGAL_PHRASES, GENERIC_WORD_COST),
     ...createPhraseEntries(termPhrases, TERM_PHRASE_COST).map(entry => ({
       ...entry,

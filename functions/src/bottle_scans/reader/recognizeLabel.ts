@@ -1,6 +1,7 @@
 import { memoize } from 'lodash';
 import type { MatchableWine } from '../../matching/wineIndex';
 import { getWineMatcher } from '../../matching/wineMatcher';
+import { loadModels } from '../../ocr/models';
 import { decodePhoto } from '../../ocr/photo';
 import type { LabelRecognition } from '../../services/labelRecognition';
 import { joinFragments } from './joinFragments';
@@ -54,7 +55,8 @@ export async function matchPasses<Wine extends MatchableWine>(
 
 /** Computes the first pass at once, and each later one on demand. */
 async function startLabelPasses(image: Buffer): Promise<AsyncIterable<LabelPass>> {
-  const passes = readLabelPasses(await decodePhoto(image, MAX_SIDE_LENGTH));
+  const [photo] = await Promise.all([decodePhoto(image, MAX_SIDE_LENGTH), loadModels()]);
+  const passes = readLabelPasses(photo);
   const { value: firstPass } = await passes.next();
   async function* resumePasses() {
     yield firstPass;
@@ -67,6 +69,8 @@ export async function recognizeLabel<Wine extends MatchableWine>(
   image: Buffer,
   wines: readonly Wine[] | Promise<readonly Wine[]>,
 ): Promise<LabelRecognition<Wine>> {
-  const [passes, loadedWines] = await Promise.all([startLabelPasses(image), wines]);
+  // On a new instance, the main thread builds the lexicons while the workers read the photo.
+  const preparation = Promise.resolve(wines).then(list => getWineMatcher(list).prepareLexicons());
+  const [passes, loadedWines] = await Promise.all([startLabelPasses(image), wines, preparation]);
   return matchPasses(passes, loadedWines);
 }
