@@ -13,6 +13,7 @@ import { fetchFavoritesVersion, fetchReviewsVersion } from '../api/listVersions'
 import { useMember } from '../stores/account';
 import { createQueryKey } from '../stores/queryKeys';
 import { fetchIfChanged } from '../stores/versionedQueries';
+import { waitForIdle } from '../utils/waitForIdle';
 import { useIsDownloaded, useReplica } from './useCellar';
 
 const NO_REVIEWS: OwnReview[] = [];
@@ -27,7 +28,11 @@ function useVersionedList<Data extends object>(
   return useQuery<Data>({
     queryKey: createQueryKey(name, userId),
     queryFn: userId
-      ? async ({ queryKey }) => fetchIfChanged(queryKey, await fetchVersion(userId), fetchList)
+      ? async ({ queryKey }) => {
+          // At app start, sending these requests would delay the first screen.
+          await waitForIdle();
+          return fetchIfChanged(queryKey, await fetchVersion(userId), fetchList);
+        }
       : skipToken,
     // A write on this device invalidates its query, so only other devices' writes wait this long.
     staleTime: HOUR_MS,

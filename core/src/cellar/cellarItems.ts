@@ -34,12 +34,13 @@ export function createCellarItem(
   bottle: CellarBottle,
   currentYear = new Date().getFullYear(),
 ): CellarItem {
+  const storedWine = findStoredWine(contents, bottle.wineId);
   return {
     id: bottle.id,
     bottle,
-    wine: getRecordWine(contents, bottle.wineId),
+    wine: storedWine ?? getRecordWine(contents, bottle.wineId),
     collectionId: resolveCollectionId(contents.tables.cellarCollections, bottle),
-    window: calculateDrinkWindow(bottle, findStoredWine(contents, bottle.wineId), currentYear),
+    window: calculateDrinkWindow(bottle, storedWine, currentYear),
   };
 }
 

@@ -1,5 +1,4 @@
-import { estimateKeepingYears } from '../knowledge/estimateKeepingYears';
-import type { StyledWine } from '../knowledge/resolveStyle';
+import { estimateKeepingYears, type KeptWine } from '../knowledge/estimateKeepingYears';
 import type { CellarBottle } from './records';
 
 /** Most urgent first. */
@@ -28,7 +27,7 @@ export type DatedBottle = Pick<
 >;
 type WindowYears = Pick<DrinkWindow, 'fromYear' | 'byYear'>;
 
-function estimateYears(bottle: DatedBottle, wine: StyledWine | undefined): WindowYears {
+function estimateYears(bottle: DatedBottle, wine: KeptWine | undefined): WindowYears {
   if (!wine) {
     return { fromYear: -Infinity, byYear: Infinity };
   }
@@ -44,7 +43,7 @@ function estimateYears(bottle: DatedBottle, wine: StyledWine | undefined): Windo
 }
 
 /** Estimates each year that the member left out, without contradicting the other. */
-function completeYears(bottle: DatedBottle, wine: StyledWine | undefined): WindowYears {
+function completeYears(bottle: DatedBottle, wine: KeptWine | undefined): WindowYears {
   const { drinkFrom, drinkBy } = bottle;
   if (drinkFrom !== null && drinkBy !== null) {
     return { fromYear: drinkFrom, byYear: drinkBy };
@@ -65,7 +64,7 @@ function getDrinkStatus({ fromYear, byYear }: WindowYears, currentYear: number):
 /** `wine` is undefined while its details are unavailable. */
 export function calculateDrinkWindow(
   bottle: DatedBottle,
-  wine: StyledWine | undefined,
+  wine: KeptWine | undefined,
   currentYear: number,
 ): DrinkWindow {
   const years = completeYears(bottle, wine);

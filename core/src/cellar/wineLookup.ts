@@ -1,34 +1,51 @@
 import orderBy from 'lodash/orderBy';
 import uniq from 'lodash/uniq';
+import { listYearsByName } from '../knowledge/estimateKeepingYears';
+import { getWineStyleId, type StyledWine } from '../knowledge/resolveStyle';
+import type { KeepingYears } from '../knowledge/tables/keepingYears';
 import { summarizePrivateWine, type PrivateWine } from '../privateWine';
 import { createTaste } from '../taste';
 import type { WineSummary } from '../wine';
 import { listLiveRecords, type Tables } from './tables';
 
-/** The style that one version of a private wine resolves to. */
-export interface ResolvedStyle {
+/** What a wine's names resolve to. The device stores it, so that a launch resolves no names. */
+interface ResolvedNames {
+  styleId: string;
+  /** Absent if a release before 2.2 stored the wine. */
+  yearsByName?: KeepingYears[];
+}
+
+export function resolveNames(wine: StyledWine): ResolvedNames {
+  return { styleId: getWineStyleId(wine), yearsByName: listYearsByName(wine) };
+}
+
+/** What one version of a private wine resolves to. */
+export interface ResolvedStyle extends ResolvedNames {
   wineId: string;
   updatedAt: number;
-  styleId: string;
 }
+
+type StoredWine = WineSummary & Pick<ResolvedNames, 'yearsByName'>;
 
 /** A member's records and the catalog wines that they refer to. */
 export interface CellarContents {
   tables: Tables;
-  wines: ReadonlyMap<string, WineSummary>;
-  /** By wine id. Resolving thousands of imported wines at each launch would be slow. */
+  wines: ReadonlyMap<string, StoredWine>;
+  /** By wine id. */
   privateStyles?: ReadonlyMap<string, ResolvedStyle>;
 }
 
 /** Keeps one summary for each version of a record, so that its rows do not render again. */
-const summariesByPrivateWine = new WeakMap<PrivateWine, WineSummary>();
+const summariesByPrivateWine = new WeakMap<PrivateWine, StoredWine>();
 
-function summarizeWithStyle(wine: PrivateWine, style: ResolvedStyle | undefined): WineSummary {
-  const styleId = style?.updatedAt === wine.updatedAt ? style.styleId : null;
-  return { ...summarizePrivateWine(wine), styleId };
+function summarizeWithStyle(wine: PrivateWine, style: ResolvedStyle | undefined): StoredWine {
+  const summary = summarizePrivateWine(wine);
+  return style?.updatedAt === wine.updatedAt
+    ? { ...summary, styleId: style.styleId, yearsByName: style.yearsByName }
+    : summary;
 }
 
-export function findStoredWine(contents: CellarContents, wineId: string): WineSummary | undefined {
+export function findStoredWine(contents: CellarContents, wineId: string): StoredWine | undefined {
   const wine = contents.tables.privateWines.get(wineId);
   if (!wine) {
     return contents.wines.get(wineId);

@@ -9,6 +9,7 @@ import {
 import { DRINK_STATUSES } from '@corklight/core/cellar/drinkWindow';
 import { createRatingLookup } from '@corklight/core/cellar/wineHistory';
 import { formatCount } from '@corklight/core/text';
+import groupBy from 'lodash/groupBy';
 import { useCallback, useMemo, useState } from 'react';
 import { useReplica } from '../../hooks/useCellar';
 import { useRecordLayoutStore } from '../../stores/cellar/recordLayouts';
@@ -57,8 +58,9 @@ function describeEmptyResult({
 }
 
 function groupByStatus(sortedItems: CellarItem[]): RecordSection<CellarItem>[] {
+  const itemsByStatus = groupBy(sortedItems, ({ window }) => window.status);
   return DRINK_STATUSES.map(status => {
-    const items = sortedItems.filter(({ window }) => window.status === status);
+    const items = itemsByStatus[status] ?? [];
     return {
       heading: <DrinkStatusHeading status={status} bottleCount={countBottles(items)} />,
       items,

@@ -2,13 +2,14 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useMutation } from '@tanstack/react-query';
 import chunk from 'lodash/chunk';
 import range from 'lodash/range';
-import { useCallback, useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { RefreshControl, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useRefusedEntries } from '../../hooks/useCellar';
 import { pullCellarChanges } from '../../stores/cellar/cellarStore';
 import { showErrorToast } from '../../stores/toast';
 import { colors } from '../../theme/colors';
 import { spacing } from '../../theme/scales';
+import { waitForIdle } from '../../utils/waitForIdle';
 import { Column } from '../common/Layout';
 import { useScrollEndPadding } from '../common/scrollInset';
 
@@ -17,6 +18,9 @@ const MIN_WIDTH_FOR_THREE_COLUMNS = 340;
 
 /** In points. More than a row of tiles, so that its photos are read before it scrolls into view. */
 const DRAW_DISTANCE = 300;
+
+/** Fills a phone's screen below the header, with headings counted as rows. */
+const INITIAL_ROW_COUNT = 5;
 
 /** The number of tasting tiles that fit across the screen. */
 export function useColumnCount(): number {
@@ -67,6 +71,12 @@ export function RecordGrid<Item extends { id: string }>({
   emptyState,
 }: RecordGridProps<Item>) {
   const rows = useMemo(() => listGridRows(sections, columnCount), [sections, columnCount]);
+  // The first paint lays out and renders only the top rows. The others follow when the thread is idle.
+  const [isOpening, setIsOpening] = useState(true);
+  const listedRows = useMemo(
+    () => (isOpening ? rows.slice(0, INITIAL_ROW_COUNT) : rows),
+    [rows, isOpening],
+  );
   const refresh = useMutation({ mutationFn: pullCellarChanges, onError: showErrorToast });
   const paddingBottom = useScrollEndPadding();
   const list = useRef<FlashListRef<GridRow<Item>>>(null);
@@ -94,8 +104,10 @@ export function RecordGrid<Item extends { id: string }>({
   return (
     <FlashList
       ref={list}
-      data={rows}
-      drawDistance={DRAW_DISTANCE}
+      data={listedRows}
+      drawDistance={isOpening ? 0 : DRAW_DISTANCE}
+      overrideProps={{ initialDrawBatchSize: INITIAL_ROW_COUNT }}
+      onLoad={() => waitForIdle().then(() => setIsOpening(false))}
       keyExtractor={row => `${columnCount} ${row.key}`}
       getItemType={row => (row.heading ? 'heading' : columnCount)}
       renderItem={renderRow}

@@ -2,8 +2,8 @@ import { MAX_WINES_PER_REQUEST } from '@corklight/core/catalog';
 import { applyOperation } from '@corklight/core/cellar/applyOperation';
 import { createTablesDraft, listLiveRecords, type Tables } from '@corklight/core/cellar/tables';
 import { calculatePeakTriedCount } from '@corklight/core/cellar/triedCount';
+import { resolveNames } from '@corklight/core/cellar/wineLookup';
 import { AppError } from '@corklight/core/errors';
-import { getWineStyleId } from '@corklight/core/knowledge/resolveStyle';
 import { DAY_MS } from '@corklight/core/primitives';
 import { isPastWine } from '@corklight/core/transfer/pastWines';
 import {
@@ -25,9 +25,8 @@ type CachedWines = CellarCache['wines'];
 /** The records and wines that the member sees. */
 export type VisibleContents = Omit<CellarCache, 'cursors'>;
 
-/** A wine from a catalog without style ids is resolved once, when it is stored. */
-export function toStoredSummary(wine: WineSummary): WineSummary {
-  return { ...wineSummarySchema.parse(wine), styleId: getWineStyleId(wine) };
+export function toStoredSummary(wine: WineSummary) {
+  return { ...wineSummarySchema.parse(wine), ...resolveNames(wine) };
 }
 
 export function addWines(
@@ -51,6 +50,14 @@ export function addEntryWines(wines: CachedWines, entries: OutboxEntry[]): Cache
   return addWines(wines, newWines, { hasDetails: false, fetchedAt: 0 });
 }
 
+/** Resolves the names of the catalog wines that an earlier release stored. */
+function resolveOutdatedWines(wines: CachedWines): CachedWines {
+  const newEntries = [...wines.values()]
+    .filter(wine => wine.yearsByName === undefined)
+    .map(wine => [wine.id, { ...wine, ...resolveNames(wine) }] as const);
+  return newEntries.length > 0 ? new Map([...wines, ...newEntries]) : wines;
+}
+
 /** Adds the style of each private wine that is new or has changed. */
 function resolvePrivateStyles({
   tables,
@@ -60,16 +67,13 @@ function resolvePrivateStyles({
     .filter(wine => privateStyles.get(wine.id)?.updatedAt !== wine.updatedAt)
     .map(
       wine =>
-        [
-          wine.id,
-          { wineId: wine.id, updatedAt: wine.updatedAt, styleId: getWineStyleId(wine) },
-        ] as const,
+        [wine.id, { wineId: wine.id, updatedAt: wine.updatedAt, ...resolveNames(wine) }] as const,
     );
   return newEntries.length > 0 ? new Map([...privateStyles, ...newEntries]) : privateStyles;
 }
 
 /**
- * Resolves to `cache` with `downloadedWines` and current private styles, once that is saved. It
+ * Resolves to `cache` with `downloadedWines` and all names resolved, once that is saved. It
  * also resolves if the save fails, which the sync's final checkpoint then repeats and reports.
  */
 export async function saveWithWines(
@@ -81,7 +85,7 @@ export async function saveWithWines(
   const status = { hasDetails: detailsResult.status === 'fulfilled', fetchedAt: Date.now() };
   const newCache = {
     ...cache,
-    wines: addWines(cache.wines, downloadedWines, status),
+    wines: addWines(resolveOutdatedWines(cache.wines), downloadedWines, status),
     privateStyles: resolvePrivateStyles(cache),
   };
   await Promise.allSettled([storage.saveCache(newCache)]);

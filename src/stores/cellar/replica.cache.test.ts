@@ -1,6 +1,7 @@
 import { buildUpdate } from '@corklight/core/cellar/changes';
 import { findWine } from '@corklight/core/cellar/wineLookup';
 import { HOUR_MS } from '@corklight/core/primitives';
+import omit from 'lodash/omit';
 import { createFakeServer, createTestDevice } from '../../../test/app/replicaHarness';
 import { buildWine } from '../../../test/support/catalog';
 import {
@@ -74,6 +75,34 @@ describe('the stored style of a private wine', () => {
     jest.advanceTimersByTime(1);
     await phone.submitChange(buildUpdate('privateWines', wine, { name: 'Rioja' }));
     expect(getSummary().styleId).toBeNull();
+  });
+});
+
+describe('the keeping years of a long-lived name are stored', () => {
+  const NAMES = { wineryName: 'Penfolds', name: 'Grange', type: 'red' };
+
+  async function syncAndReadYears(wineId) {
+    await phone.syncReplica();
+    await phone.restartApp();
+    return findWine(phone.replica.state.contents, wineId).yearsByName;
+  }
+
+  test('for a private wine', async () => {
+    const wine = buildPrivateWine(NAMES);
+    await phone.submitChange({
+      kind: 'create',
+      table: 'privateWines',
+      recordId: wine.id,
+      fields: wine,
+    });
+    expect(await syncAndReadYears(wine.id)).toEqual([[10, 45]]);
+  });
+
+  test('for a catalog wine that an earlier release stored', async () => {
+    const wine = { ...omit(phone.replica.state.cache.wines.get('wine'), 'yearsByName'), ...NAMES };
+    await phone.blobStore.setItem(`cellar-${OWNER_ID}-wines`, JSON.stringify({ content: [wine] }));
+    await phone.restartApp();
+    expect(await syncAndReadYears(wine.id)).toEqual([[10, 45]]);
   });
 });
 

@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '@corklight/core/primitives';
 import { focusManager } from '@tanstack/react-query';
+import { waitForIdle } from '../../utils/waitForIdle';
 import { subscribeToOnline } from '../connectivity';
 import { WINE_MAX_AGE_MS } from './cacheUpdates';
 import { isPendingEntry } from './outboxStorage';
@@ -60,7 +61,8 @@ export function startSyncScheduler(replica: Replica) {
   function requestPull(): void {
     isPullNeeded = true;
     retryDelayMs = INITIAL_RETRY_DELAY_MS;
-    void runSync();
+    // A screen that requests a pull is painted before the requests are sent.
+    void waitForIdle().then(runSync);
   }
 
   /** Stale wines cost one read each, so the scheduler's own pulls do not download them. */

@@ -107,7 +107,10 @@ export const TABLE_FORMATS: { [Name in TableName]: TableFormat<RecordByTable[Nam
   tastings: defineTableFormat('tastings', tastingSchema),
 };
 
+const yearsByNameSchema = z.array(z.tuple([z.number(), z.number()])).optional();
+
 const cachedWineSchema = storedWineSummarySchema.extend({
+  yearsByName: yearsByNameSchema,
   /** Whether the complete wine is stored too. */
   hasDetails: z.boolean(),
   /** The device time of the last download. */
@@ -127,6 +130,13 @@ export const privateStylesFormat = {
   schema: z.object({
     /** Another version can have other style rules. */
     appVersion: z.string(),
-    styles: z.array(z.object({ wineId: z.string(), updatedAt: z.number(), styleId: z.string() })),
+    styles: z.array(
+      z.object({
+        wineId: z.string(),
+        updatedAt: z.number(),
+        styleId: z.string(),
+        yearsByName: yearsByNameSchema,
+      }),
+    ),
   }),
 };
