@@ -1,16 +1,19 @@
 // Release 2.0.0 wrote bulk-2.0.0/firestore.json: it imported bulk-2.0.0/catalog, and a member
 // reviewed each wine. Today's rules merge two of its wineries and two pairs of its wines.
 import '../support/emptyProject';
+import { ratingsSchema } from '@corklight/core/ratings';
 import { formatWineTitle } from '@corklight/core/wine';
 import { loadCatalog } from '../../catalog/loadCatalog';
 import { createDevServices } from '../../dev/stand_ins/createDevServices';
 import { getCatalogIndex } from '../../functions/src/catalog/getCatalogIndex';
+import { decodeCheckpoint } from '../../functions/src/catalog/storage/ratingCheckpoint';
+import { readSnapshot } from '../../functions/src/catalog/storage/snapshotStore';
 import { createFunctions } from '../../functions/src/createFunctions';
 import { publishCatalog } from '../../scripts/catalog/publishCatalog';
 import { mergeWines, restoreWines } from '../../scripts/catalog/withdrawWines';
 import { readData } from '../support/community';
 import { runCallable } from '../support/runCallable';
-import { openRelease } from './fixtures';
+import { ADDITIONS_2_1, openRelease } from './fixtures';
 import { resetDatabase } from './restoreDocuments';
 
 const { getPath, readJson, listDocuments } = openRelease('bulk-2.0.0');
@@ -95,5 +98,32 @@ describe('an import keeps the operator’s decision', () => {
     await mergeWines([BAROLO.id], DUPLICATE_BAROLO.id);
     await importAgain();
     expect(await searchTitles('barolo riserva')).toEqual(['Fratelli Airone Riserva Barolo']);
+  });
+});
+
+describe('the catalog as release 2.1.0 imported it again', () => {
+  beforeAll(() => resetDatabase(ADDITIONS_2_1.readJson('firestore.json')));
+
+  test('has every average in its rating checkpoint', async () => {
+    const { value } = await readSnapshot('ratingCheckpoint');
+    const ratingsById = {};
+    decodeCheckpoint(value)((id, ratings) => (ratingsById[id] = ratings));
+    expect(WINES.map(({ id }) => ratingsById[id])).toEqual(
+      WINES.map(wine => ratingsSchema.parse(wine)),
+    );
+  });
+
+  test('lists a winery’s flagship first', async () => {
+    const { wines } = (await getCatalogIndex()).searchCatalog({ text: 'kestrel creek' });
+    expect(wines.map(wine => wine.name)).toEqual(['Talon', 'Estate Shiraz']);
+  });
+
+  test('lists the wines of a merged winery under its old id', async () => {
+    expect(await searchTitles('', { wineryId: DUPLICATE_BAROLO.wineryId })).toHaveLength(2);
+  });
+
+  test('gains no wine from the same files', async () => {
+    const catalog = await loadCatalog([getPath('catalog'), ADDITIONS_2_1.getPath('catalog.csv')]);
+    expect((await publishCatalog(catalog)).addedCount).toBe(0);
   });
 });

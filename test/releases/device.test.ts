@@ -8,7 +8,7 @@ import { errorReportsFormat } from '../../src/stores/formats/errorReports';
 import { scanConfirmationsFormat } from '../../src/stores/formats/scanConfirmations';
 import { createQueryKey } from '../../src/stores/queryKeys';
 import { parseStoredJson } from '../../src/stores/storedJson';
-import { MALBEC_ID, MEMBER_ID, OLD_BLOCK_ID, RELEASES } from './fixtures';
+import { ADDITIONS_2_1, MALBEC_ID, MEMBER_ID, OLD_BLOCK_ID, RELEASES } from './fixtures';
 
 const PALATE_FIELDS = ['wineType', 'sweetness', 'acidity', 'tannin', 'body'];
 const MEMBER_KEY_PREFIX = `member:${MEMBER_ID}:`;
@@ -37,6 +37,12 @@ function parseByPrefix(textsByKey, keyPrefix) {
     .map(key => JSON.parse(textsByKey[key]));
 }
 
+/** Loads the modules again, because the stores are singletons that read the storage once. */
+function restartDevice(storedTexts, files) {
+  jest.resetModules();
+  return require('./startDevice').startDevice(storedTexts, files);
+}
+
 describe.each(RELEASES)('release $version', ({ readJson, listDocuments }) => {
   const storedTexts = readJson('async-storage.json');
   const files = readJson('files.json');
@@ -49,9 +55,7 @@ describe.each(RELEASES)('release $version', ({ readJson, listDocuments }) => {
   const getQueryData = (...key) => device.queryClient.getQueryData(createQueryKey(...key));
 
   beforeAll(async () => {
-    // The stores are singletons that read the storage once.
-    jest.resetModules();
-    device = await require('./startDevice').startDevice(storedTexts, files);
+    device = await restartDevice(storedTexts, files);
   });
 
   test('nothing is unreadable', () => {
@@ -175,6 +179,23 @@ describe.each(RELEASES)('release $version', ({ readJson, listDocuments }) => {
       const documents = listDocuments(name).filter(document => document.userId === MEMBER_ID);
       expect(getQueryData(name, MEMBER_ID).pages[0].items).toHaveLength(documents.length);
     });
+  });
+});
+
+describe('the additions of release 2.1.0 keep', () => {
+  const files = ADDITIONS_2_1.readJson('files.json');
+  let device;
+
+  beforeAll(async () => {
+    device = await restartDevice(ADDITIONS_2_1.readJson('async-storage.json'), files);
+  });
+
+  test('the meal of a comparison', () => {
+    expect(device.stores.recentScans.getState().comparisonMeal).toBe('grilled salmon');
+  });
+
+  test.each(JSON.parse(files.queryCache).queries)('$queryKey.0 with its list version', query => {
+    expect(device.queryClient.getQueryData(query.queryKey)).toMatchObject(query.data);
   });
 });
 

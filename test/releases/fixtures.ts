@@ -44,3 +44,9 @@ export function openRelease(version: string, transformText = (text: string) => t
 export const RELEASES = readdirSync(__dirname)
   .filter(name => VERSION_PATTERN.test(name))
   .map(version => openRelease(version));
+
+/**
+ * What release 2.1.0 stores beyond the formats of 2.0.0. It wrote the catalog documents by importing
+ * bulk-2.0.0/catalog and this directory's catalog.csv into bulk-2.0.0/firestore.json.
+ */
+export const ADDITIONS_2_1 = openRelease('additions-2.1.0');

@@ -73,6 +73,9 @@ export function RecordGrid<Item extends { id: string }>({
   const rows = useMemo(() => listGridRows(sections, columnCount), [sections, columnCount]);
   // The first paint lays out and renders only the top rows. The others follow when the thread is idle.
   const [isOpening, setIsOpening] = useState(true);
+  useEffect(() => {
+    requestAnimationFrame(() => waitForIdle().then(() => setIsOpening(false)));
+  }, []);
   const listedRows = useMemo(
     () => (isOpening ? rows.slice(0, INITIAL_ROW_COUNT) : rows),
     [rows, isOpening],
@@ -107,7 +110,6 @@ export function RecordGrid<Item extends { id: string }>({
       data={listedRows}
       drawDistance={isOpening ? 0 : DRAW_DISTANCE}
       overrideProps={{ initialDrawBatchSize: INITIAL_ROW_COUNT }}
-      onLoad={() => waitForIdle().then(() => setIsOpening(false))}
       keyExtractor={row => `${columnCount} ${row.key}`}
       getItemType={row => (row.heading ? 'heading' : columnCount)}
       renderItem={renderRow}
