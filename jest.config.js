@@ -31,6 +31,7 @@ const reactNativeProject = {
   preset: '@react-native/jest-preset',
   resolver: 'react-native-reanimated/jest/resolver.js',
   clearMocks: true,
+  setupFilesAfterEnv: ['<rootDir>/test/app/idleCallback.js'],
   transform: { '\\.(m?js|tsx?)$': '<rootDir>/test/app/transformer.js' },
   transformIgnorePatterns: [
     '/node_modules/(?!(.*react-native|@react-navigation|@shopify|@?firebase|uuid))',

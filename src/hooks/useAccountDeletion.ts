@@ -33,6 +33,7 @@ export function useDeletionResume({ id, status }: User): void {
     enabled: !isDeleting,
     staleTime: 0,
     retry: RESUME_RETRY_COUNT,
+    notifyOnChangeProps: [],
   });
 }
 

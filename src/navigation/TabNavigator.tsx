@@ -4,7 +4,7 @@ import {
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
 import { StyleSheet, View } from 'react-native';
-import { FloatingTabBar } from '../components/common/FloatingTabBar';
+import { FloatingTabBar, TAB_BUTTON_HEIGHT } from '../components/common/FloatingTabBar';
 import { Icon, type IconName } from '../components/common/Icon';
 import { CellarScreen } from '../screens/CellarScreen';
 import { DiscoverScreen } from '../screens/DiscoverScreen';
@@ -97,7 +97,12 @@ export function TabNavigator() {
 }
 
 const styles = StyleSheet.create({
-  tabBar: { height: '100%', borderTopWidth: 0, elevation: 0, backgroundColor: 'transparent' },
+  tabBar: {
+    height: TAB_BUTTON_HEIGHT,
+    borderTopWidth: 0,
+    elevation: 0,
+    backgroundColor: 'transparent',
+  },
   // The negative margin cancels the item's padding, so that "Sommelier" fits at 320 points.
   label: { ...typography.caption, letterSpacing: -0.3, marginHorizontal: -5, maxWidth: 80 },
   scanIcon: {

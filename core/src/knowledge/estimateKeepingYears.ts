@@ -33,7 +33,7 @@ const getLongLivedWineIndex = once(() =>
 /** The cellar estimates every bottle again after each edit. */
 const yearsByWine = new WeakMap<StyledWine, KeepingYears[]>();
 
-function listYearsByName(wine: StyledWine): KeepingYears[] {
+export function listYearsByName(wine: StyledWine): KeepingYears[] {
   const cachedYears = yearsByWine.get(wine);
   if (cachedYears) {
     return cachedYears;
@@ -55,14 +55,17 @@ function scaleYearsByPrice(style: StyleRow, priceUsd: number): KeepingYears {
   return [Math.round(readyFrom * Math.min(1, factor)), bestBy + addedYears];
 }
 
+export interface KeptWine extends StyledWine, Partial<Pick<WineSummary, 'typicalPriceUsd'>> {
+  /** A stored result of listYearsByName. */
+  yearsByName?: KeepingYears[];
+}
+
 /** The longest of the estimates from the wine's style and price, its name, and its having a vintage. */
-export function estimateKeepingYears(
-  wine: StyledWine & Partial<Pick<WineSummary, 'typicalPriceUsd'>>,
-  hasVintage: boolean,
-): KeepingYears {
+export function estimateKeepingYears(wine: KeptWine, hasVintage: boolean): KeepingYears {
   const style = getStyleRow(getWineStyleId(wine));
   const styleYears = scaleYearsByPrice(style, wine.typicalPriceUsd || style.priceUsd);
   const vintageYears = hasVintage ? VINTAGE_YEARS_BY_STYLE_ID.get(style.id) : undefined;
-  const estimates = compact([styleYears, vintageYears, ...listYearsByName(wine)]);
+  const yearsByName = wine.yearsByName ?? listYearsByName(wine);
+  const estimates = compact([styleYears, vintageYears, ...yearsByName]);
   return maxBy(estimates, ([, bestBy]) => bestBy) ?? styleYears;
 }
