@@ -8,7 +8,7 @@ import { CORKLIGHT_CSV_FORMAT, STARTER_FORMAT } from './formats/corklightCsv';
 import { LWIN_FORMAT } from './formats/lwin';
 import { X_WINES_FORMAT } from './formats/xWines';
 
-/** Also resolves from build/, where the commands run as bundles. */
+/** Also resolves from scripts/ and build/, where this module runs in a bundle. */
 const STARTER_DIRECTORY = path.join(__dirname, '../catalog/starter');
 const MAX_FILE_SIZE_MB = 200;
 const FORMATS = [X_WINES_FORMAT, BC_PRICE_LIST_FORMAT, LWIN_FORMAT, CORKLIGHT_CSV_FORMAT];

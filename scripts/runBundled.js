@@ -1,8 +1,7 @@
 // Usage: node scripts/runBundled.js ENTRY [ARGUMENT]...
 // Runs a command as one bundle, as the functions run. Under tsx, every call of an imported function
-// goes through a getter, which slows a large catalog by a fifth.
-const { mkdirSync, renameSync, writeFileSync } = require('node:fs');
-const path = require('node:path');
+// goes through a getter, which slows the reading of a large catalog.
+const { compileFunction } = require('node:vm');
 const { buildSync } = require('esbuild');
 
 /** These load native code or other files of their own package. */
@@ -15,19 +14,19 @@ const EXTERNAL_PACKAGES = [
 ];
 
 const [entryPath] = process.argv.splice(2, 1);
-const bundlePath = path.join(__dirname, '../build', `${entryPath.replace(/\W/g, '-')}.js`);
 const { outputFiles } = buildSync({
   entryPoints: [entryPath],
   bundle: true,
   platform: 'node',
   external: EXTERNAL_PACKAGES,
+  // Code from `compileFunction` cannot call import(), so it is compiled to require().
+  supported: { 'dynamic-import': false },
   logLevel: 'error',
   write: false,
 });
 
-// Renaming is atomic, so a concurrent run never loads a partial bundle.
-const temporaryPath = `${bundlePath}.${process.pid}`;
-mkdirSync(path.dirname(bundlePath), { recursive: true });
-writeFileSync(temporaryPath, outputFiles[0].contents);
-renameSync(temporaryPath, bundlePath);
-require(bundlePath);
+// The bundle stays in memory, so commands can run concurrently and in a read-only checkout.
+const runBundle = compileFunction(outputFiles[0].text, ['require', '__filename', '__dirname'], {
+  filename: entryPath,
+});
+runBundle(require, __filename, __dirname);
