@@ -6,9 +6,11 @@ const MAX_EXTRA_COST = 3;
 const MAX_SYMBOLS_PER_SLOT = 3;
 const MIN_SHARED_TRIGRAM_SHARE = 0.4;
 
-const SYMBOLS_BY_CHARACTER_CODE = Array.from({ length: 128 }, (_symbol, code) =>
-  ALPHABET.indexOf(String.fromCharCode(code)),
-);
+/** -1 for a UTF-16 code unit outside the alphabet. */
+const SYMBOLS_BY_CHARACTER_CODE = new Int8Array(2 ** 16).fill(-1);
+[...ALPHABET].forEach((character, symbol) => {
+  SYMBOLS_BY_CHARACTER_CODE[character.charCodeAt(0)] = symbol;
+});
 
 /** Skips spaces and other characters outside the alphabet. */
 function visitTrigrams(
@@ -16,15 +18,17 @@ function visitTrigrams(
   visitTrigram: (trigram: number, spellingIndex: number) => void,
 ): void {
   spellings.forEach((spelling, spellingIndex) => {
-    let trigram = 0;
-    let symbolCount = 0;
+    let firstSymbol = -1;
+    let secondSymbol = -1;
     for (let index = 0; index < spelling.length; index++) {
       const symbol = SYMBOLS_BY_CHARACTER_CODE[spelling.charCodeAt(index)];
       if (symbol >= 0) {
-        trigram = (trigram * ALPHABET.length + symbol) % TRIGRAM_COUNT;
-        if (++symbolCount >= 3) {
-          visitTrigram(trigram, spellingIndex);
+        if (firstSymbol >= 0) {
+          const bigram = firstSymbol * ALPHABET.length + secondSymbol;
+          visitTrigram(bigram * ALPHABET.length + symbol, spellingIndex);
         }
+        firstSymbol = secondSymbol;
+        secondSymbol = symbol;
       }
     }
   });
