@@ -55,6 +55,13 @@ describe('the starter catalog', () => {
     expect(wine?.wineryName).toBe(expected);
   });
 
+  test.each([
+    ['Whispering Angel, Côtes de Provence', 'Whispering Angel Rosé'],
+    ['Veuve Clicquot Yellow Label, Reims', 'Veuve Clicquot Yellow Label Brut'],
+  ])('matches "%s", as wine lists print it', (text, expectedTitle) => {
+    expect(formatWineTitle(getWineMatcher(catalog.wines).matchText({ text }))).toBe(expectedTitle);
+  });
+
   test('has the wine of the matchText example in docs/label-reading.md', () => {
     expect(
       getWineMatcher(catalog.wines).matchText({ text: 'Caymus Cab Sauv, Napa 2019', type: 'red' }),

@@ -118,6 +118,10 @@ function hasOwnRegion(text: ParsedText, { identity }: WineProfile): boolean {
   return text.terms.some(({ kind, name }) => kind === 'region' && name === identity.region?.name);
 }
 
+function isUsualWineOfAppellation({ type, identity: { region } }: WineProfile): boolean {
+  return region !== undefined && region.path.length > 1 && region.styles.at(0)?.type === type;
+}
+
 /** `namesakeCount` counts the wines whose titles have every word that the text shares with this one. */
 function isTitleIdentified(text: ParsedText, match: Match, namesakeCount: number): boolean {
   const { profile, cuveeCoverage, foundTerms } = match;
@@ -151,6 +155,11 @@ function isTitleIdentified(text: ParsedText, match: Match, namesakeCount: number
   const isEstateWine =
     profile.titleTokens.has('chateau') ||
     (namesakeCount === 1 && profile.terms.every(({ term }) => term.kind === 'region'));
+  // So does a wine that has only a color for a name, with its appellation: Whispering Angel.
+  const isNamedByOrigin =
+    profile.terms.every(({ term }) => term.kind === 'type') &&
+    hasOwnRegion(text, profile) &&
+    isUsualWineOfAppellation(profile);
   // "Bourgogne Blanc" is an appellation of its own, not the origin of a Meursault Blanc.
   const isOtherAppellation =
     foundTerms.every(term => term.kind === 'type') &&
@@ -158,7 +167,10 @@ function isTitleIdentified(text: ParsedText, match: Match, namesakeCount: number
       terms.some(term => term.kind === 'region'),
     );
   return (
-    (foundTerms.length > 0 && !isOtherAppellation) || profile.terms.length === 0 || isEstateWine
+    (foundTerms.length > 0 && !isOtherAppellation) ||
+    profile.terms.length === 0 ||
+    isEstateWine ||
+    isNamedByOrigin
   );
 }
 

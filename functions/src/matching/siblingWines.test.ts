@@ -32,6 +32,7 @@ const WINES = [
   ['Banfi', 'Rosso di Montalcino', 'red', 'Italy', 'Rosso di Montalcino'],
   ['Château Thivin', 'Côte de Brouilly', 'red', 'France', 'Côte de Brouilly'],
   ['Château Batailley', 'Pauillac', 'red', 'France', 'Pauillac'],
+  ['Contadi Castaldi', 'Franciacorta Brut', 'sparkling', 'Italy', 'Franciacorta'],
 ].map(([wineryName, name, type, country, region, sweetness]) => (
   { id: wineryName, wineryName, name, type, country, region, sweetness, grapes: [] }
 ));
@@ -60,6 +61,7 @@ test.each([
   ['no "Sparkling", for a sparkling dessert wine', 'Pillitteri Vidal Icewine'],
   ['"Brut", for a still wine', 'La Linda Brut Malbec'],
   ['"de Familia" after Reserva', 'Santa Carolina Reserva de Familia Carménère'],
+  ['"Satèn"', 'Contadi Castaldi Franciacorta Satèn'],
   ['another selection', 'Kleine Zalze Cellar Selection Chenin Blanc'],
   ['a cuvée that resembles a winery prefix', 'Banfi Centine Rosso'],
 ])('refuses a title with %s', (_description, text) => {

@@ -21,6 +21,8 @@ const UNDISTINCTIVE_LETTERS = ['a', 'd', 'e', 'o', 'y', 'v'];
 /** Words that are optional elsewhere, but name a range in "Family Reserve" or "Cellar Selection". */
 const RANGE_QUALIFIER_PATTERN =
   /\b(cellar|family|private|vineyard)(?= (collection|reserve|selection)\b)|(?<=reserva (d[ae] )?(la )?)familia\b/g;
+/** Each implies the traditional method, which is optional in a title, but also names a bottling. */
+const BOTTLING_TOKENS = ['saten', 'disgorged'];
 /** As much as lies between a dry wine and a medium-sweet one. */
 const MAX_SWEETNESS_DIFFERENCE = 1.2;
 
@@ -187,6 +189,10 @@ function differsByRange(text: TextEvidence, { profile, title }: Match): boolean 
   );
 }
 
+function differsByBottling(text: TextEvidence, { profile }: Match): boolean {
+  return BOTTLING_TOKENS.some(token => text.tokens.has(token) && !profile.titleTokens.has(token));
+}
+
 /** True if `text` fits the wine of `match`, but more probably names another wine of its maker. */
 export function namesSiblingWine(text: TextEvidence, facts: StatedFacts, match: Match): boolean {
   return (
@@ -198,6 +204,7 @@ export function namesSiblingWine(text: TextEvidence, facts: StatedFacts, match: 
     namesOtherVarietal(text, match) ||
     differsByDry(text, match) ||
     differsByBubbles(text, match) ||
-    differsByRange(text, match)
+    differsByRange(text, match) ||
+    differsByBottling(text, match)
   );
 }

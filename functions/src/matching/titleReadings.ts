@@ -7,6 +7,8 @@ type IsWinery = (tokens: string[]) => boolean;
 
 const SHORT_VINTAGE_PATTERN = /['‘’]\d\d(\/\d\d)?\b/g;
 const VINTAGE_PATTERN = /\b(19|20)\d\d\b/;
+/** Lists give a Champagne house's town as the wine's origin. */
+const CHAMPAGNE_TOWN_PATTERN = /(?<=[\s,(])(reims|[ée]pernay)\b/gi;
 
 /** Removes the "(Gaja)" of "Ca' Marcanda (Gaja)", which names the winery's owner. */
 function removeOwnerNote(title: string, isWinery: IsWinery): string {
@@ -40,7 +42,9 @@ function addPossessive([first, ...otherTokens]: string[], isWinery: IsWinery): s
 /** Returns the token lists that `title` can stand for, the most literal first. */
 export function listTitleReadings(title: string, isWinery: IsWinery): string[][] {
   const bareTokens = tokenizeWineText(
-    removeOwnerNote(title, isWinery).replace(SHORT_VINTAGE_PATTERN, ' '),
+    removeOwnerNote(title, isWinery)
+      .replace(SHORT_VINTAGE_PATTERN, ' ')
+      .replace(CHAMPAGNE_TOWN_PATTERN, 'Champagne'),
   );
   const readings = [
     tokenizeWineText(title),

@@ -24,6 +24,13 @@ describe('the flagship', () => {
     },
   );
 
+  test('precedes a sibling that fits the query equally', () => {
+    const sibling = { name: 'New Block Rosé', ratingAvg: 4.5, ratingCount: 2 };
+    expect(searchTitles('heron ridge rose', [sibling, wines[1]])[0]).toBe(
+      'Heron Ridge Old Block Rosé',
+    );
+  });
+
   test('follows a sibling that the query names', () => {
     expect(searchTitles('heron ridge rose', wines)[0]).toBe('Heron Ridge Rosé');
   });

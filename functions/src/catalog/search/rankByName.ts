@@ -25,6 +25,8 @@ const WEIGHTS = {
   coverage: 0.2,
   /** Half of it exceeds the lead of a curated wine, so that the flagship precedes that wine. */
   fame: 0.16,
+  /** Breaks ties within a winery: "Jacob's Creek Shiraz" is the Classic, not the Reserve. */
+  flagship: 0.0005,
   /** Breaks ties between wineries: "veuve" is more often Clicquot than Monsigny. */
   wellKnownSibling: 0.001,
 };
@@ -133,6 +135,9 @@ export function rankByName(
       token => !isBottleDetail(token) || formatWineTitle(wine).includes(token),
     );
     ranking.scores[position] += scoreWineryName(tokens, wine.wineryName) + scoreTitle(tokens, wine);
+    if (wine.isFlagship) {
+      ranking.scores[position] += WEIGHTS.flagship;
+    }
     if (isClosest) {
       ranking.scores[position] += scoreUncorrectedWinery(tokens, wine, wines);
     }
