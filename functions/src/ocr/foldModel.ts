@@ -1,4 +1,4 @@
-import { partition, sum } from 'lodash';
+import { partition } from 'lodash';
 import {
   ATTRIBUTE_TYPES,
   createConstant,
@@ -75,15 +75,21 @@ function foldConvolution(
   const { scale, shift } = readTransform([multiply, add], constants);
   const [weights, biases] = convolution.input.slice(1).map(name => readConstant(constants, name));
   const filterSize = weights.values.length / biases.values.length;
-  return createConvolution(
-    convolution,
-    add.output[0],
-    { ...weights, values: weights.values.map(weight => weight * inputTransform.scale * scale) },
-    biases.values.map((bias, index) => {
-      const filter = weights.values.subarray(index * filterSize, (index + 1) * filterSize);
-      return (bias + inputTransform.shift * sum(filter)) * scale + shift;
-    }),
-  );
+  // In place and without callbacks, because a cold start waits for millions of weights.
+  for (let filterIndex = 0; filterIndex < biases.values.length; filterIndex++) {
+    const filter = weights.values.subarray(
+      filterIndex * filterSize,
+      (filterIndex + 1) * filterSize,
+    );
+    let weightSum = 0;
+    for (let index = 0; index < filterSize; index++) {
+      weightSum += filter[index];
+      filter[index] = filter[index] * inputTransform.scale * scale;
+    }
+    biases.values[filterIndex] =
+      (biases.values[filterIndex] + inputTransform.shift * weightSum) * scale + shift;
+  }
+  return createConvolution(convolution, add.output[0], weights, biases.values);
 }
 
 /** Groups the operators of each backbone layer. Any other operator is a group of one. */

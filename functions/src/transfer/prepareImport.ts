@@ -5,7 +5,6 @@ import { consumeQuota } from '../platform/quotas';
 import { listImports } from './importStore';
 import { assertAccountCapacity } from './planning/assertAccountCapacity';
 import { planImport } from './planning/planImport';
-import { readImportFile } from './reading/readImportFile';
 import { readMemberProfile, readMemberRecords } from './readMemberRecords';
 import { IMPORT_QUOTA } from './transferQuotas';
 
@@ -14,6 +13,8 @@ export async function prepareImport(userId: string, request: ImportRequest) {
   const { content, encoding, today } = request;
   await consumeQuota(IMPORT_QUOTA, { userId });
   const catalog = await getCatalogIndex();
+  // Imported on first use, so that the other functions load no file reader.
+  const { readImportFile } = await import('./reading/readImportFile');
   const file = await readImportFile(Buffer.from(content, encoding ?? 'base64'), request, catalog);
   const fileHash = file.backup?.id ?? deriveId(content);
   const [records, imports] = await Promise.all([readMemberRecords(userId), listImports(userId)]);
