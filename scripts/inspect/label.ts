@@ -13,7 +13,7 @@ export const createInspector: CreateInspector = async loadWines => {
   const service = createOcrLabelRecognitionService();
 
   return async photoPath => {
-    const { candidates, isConfident, reading } = await service.recognizeLabel(
+    const { candidates, isConfident, reading, nonWineProduct } = await service.recognizeLabel(
       await readFile(photoPath),
       wines,
     );
@@ -27,6 +27,7 @@ export const createInspector: CreateInspector = async loadWines => {
         candidates: candidates.map(({ wineryName, name }) => ({ winery: wineryName, name })),
         style: style && { name: style.name, type: style.type },
         vintage: reading.vintage,
+        nonWineProduct,
         reading,
       },
     ];

@@ -44,6 +44,7 @@ describe('recognizeLabel', () => {
     ],
     ['a blank photo', () => renderBlankPhoto(500), /blank/],
     ['a photo over 25 megapixels', () => renderBlankPhoto(5100), /25 megapixel/],
+    ['a bottle of grappa', () => renderLabel(['MEIOMI', 'Grappa di Pinot Noir']), /strong spirit/],
     ['a file over 5 MB', async () => Buffer.alloc(6_000_000), /5 MB/],
   ])('rejects %s with a typed error', async (_title, createPhoto, expectedMessage) => {
     await expect(recognizeLabel(await createPhoto())).rejects.toMatchObject({

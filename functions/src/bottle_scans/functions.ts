@@ -4,6 +4,8 @@ import {
   recognizeLabelContract,
   rememberBarcodeContract,
 } from '@corklight/core/bottle_scans/bottleScan';
+import { NON_WINE_MESSAGES } from '@corklight/core/bottle_scans/nonWineProducts';
+import { AppError } from '@corklight/core/errors';
 import { getMatchableWines } from '../catalog/getMatchableWines';
 import { readWineSummaries } from '../catalog/readWineSummaries';
 import { createCallable } from '../platform/callable';
@@ -21,10 +23,14 @@ export function createBottleScanFunctions(services: Services) {
       { access: 'public', runtime: RUNTIMES.ocr, secrets: ['HASH_SECRET'] },
       async ({ image }, caller) => {
         await consumePhotoScan(caller);
-        const { candidates, isConfident, reading } = await services.labelRecognition.recognizeLabel(
-          Buffer.from(image, 'base64'),
-          getMatchableWines(),
-        );
+        const { candidates, isConfident, reading, nonWineProduct } =
+          await services.labelRecognition.recognizeLabel(
+            Buffer.from(image, 'base64'),
+            getMatchableWines(),
+          );
+        if (nonWineProduct && candidates.length === 0) {
+          throw new AppError('invalid-argument', NON_WINE_MESSAGES[nonWineProduct]);
+        }
         const wines = await readWineSummaries(candidates.map(wine => wine.id));
         const scan = await recordBottleScan(caller.user, wines, reading);
         // An import can delete a wine's document before this instance reloads the catalog.

@@ -1,4 +1,5 @@
 import { distance } from 'fastest-levenshtein';
+import { isGenericWord } from '@corklight/core/names/genericWords';
 import { tokenizeText } from '@corklight/core/text';
 import type { Slot } from './characterLattice';
 import type { LexiconEntry } from './lexicon';
@@ -30,6 +31,7 @@ const LETTERS_PER_CORRECTION = 6;
 /** A short word in clear print lacks this gain, so that Merlet does not become Merlot. */
 const MIN_CORRECTION_NET_GAIN = 4;
 const MIN_EMBEDDED_WORD_LENGTH = 6;
+const WORD_ENDING_PATTERN = /^[aeiouy][lmn]?$/i;
 
 function getSpanText(slots: Slot[], startIndex: number, endIndex: number): string {
   return slots
@@ -59,11 +61,25 @@ function createAlignedSpan(
   };
 }
 
+/** True for the "al" of "Portal", which is a function word too, but not for the "en" of "Misen". */
+function isWordEnding(span: WordSpan, previous: WordSpan, slots: Slot[]): boolean {
+  return (
+    slots[span.endIndex]?.separator !== '' &&
+    WORD_ENDING_PATTERN.test(getSpanText(slots, span.startIndex, span.endIndex)) &&
+    !previous.entry?.tokens.every(isGenericWord)
+  );
+}
+
 /** A short known word that touches unknown letters, such as the "port" of "porte", is chance. */
 function appendSpan(spans: WordSpan[], span: WordSpan, slots: Slot[]): void {
   const previous = spans.at(-1);
   const isJoined = slots[span.startIndex].separator === '';
-  if (isJoined && previous?.isFragment && span.isFragment && !(previous.entry && span.entry)) {
+  if (
+    isJoined &&
+    previous?.isFragment &&
+    span.isFragment &&
+    (!previous.entry || !span.entry || isWordEnding(span, previous, slots))
+  ) {
     spans.pop();
     appendSpan(
       spans,

@@ -1,4 +1,5 @@
 import type { LabelReading } from '@corklight/core/bottle_scans/labelReading';
+import type { NonWineProduct } from '@corklight/core/bottle_scans/nonWineProducts';
 import type { MatchableWine } from '../matching/wineIndex';
 
 export interface LabelRecognition<Wine> {
@@ -7,6 +8,8 @@ export interface LabelRecognition<Wine> {
   /** True if the first candidate is a sure match and not a guess. */
   isConfident: boolean;
   reading: LabelReading;
+  /** What the bottle holds, if its label says that this is not wine. */
+  nonWineProduct: NonWineProduct | null;
 }
 
 export interface LabelRecognitionService {

@@ -20,6 +20,23 @@ test('takes the line that says Vineyards as the winery, and the larger one as th
   });
 });
 
+test.each([
+  ['a known producer', ['SOLATIO', 'SARONSBERG'], 'Saronsberg'],
+  ['a person’s name', ['SOLATIO', 'ROBERTO BELORME'], 'Roberto Belorme'],
+  ['a word for a business', ['SOLATIO', 'FRATELLI BELORME'], 'Fratelli Belorme'],
+  ['the bottling statement', ['SOLATIO', 'BELORME', 'BOTTLED BY BELORME, ITALY'], 'Belorme'],
+  ['the word Cuvée before the other name', ['CUVEE SOLATIO', 'BELORME'], 'Belorme'],
+])('tells the producer from a larger cuvée by %s', async (_cue, lines, expected) => {
+  expect((await readLines(lines)).wineryName).toBe(expected);
+});
+
+test.each(['Quinta do Portal', 'Vignerons de Mancey', 'Three Wine Company', 'Belorme & Cie'])(
+  'keeps the name %s, whose parts resemble legal text',
+  async name => {
+    expect((await readLines([name, 'MERLOT'])).wineryName).toBe(name);
+  },
+);
+
 test('names the wine by its smallest appellation, with accents', async () => {
   const reading = await readLines(['PEYROUQUET', 'GRAND VIN DE BORDEAUX', 'SAINTEMILION']);
   expect(reading.name).toBe('Saint-Émilion');

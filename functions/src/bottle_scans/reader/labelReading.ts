@@ -1,13 +1,14 @@
 import { uniqBy } from 'lodash';
 import type { LabelReading } from '@corklight/core/bottle_scans/labelReading';
 import { isGenericWord } from '@corklight/core/names/genericWords';
-import { normalizeText, tokenizeText } from '@corklight/core/text';
+import { normalizeText } from '@corklight/core/text';
 import { toTitleCase } from '@corklight/core/toTitleCase';
 import type { MatchableWine } from '../../matching/wineIndex';
-import { tokenizeWineText, type WineTerm } from '../../matching/wineTokens';
+import type { WineTerm } from '../../matching/wineTokens';
 import type { GlassColors } from './bottleColor';
 import { findAbv, findVintage } from './bottleDetails';
 import { findLabelOrigin } from './labelOrigin';
+import { findProducer } from './labelProducer';
 import { readLabelStyle } from './labelStyle';
 import { listLineTokens, type DecodedLabelLine } from './lineRoles';
 import { findNameBlocks, hasBoilerplate, type NameBlock } from './nameBlocks';
@@ -78,33 +79,6 @@ function composeName(
   return parts.filter(part => !isInOtherPart(part)).join(' ');
 }
 
-function filterWineryWines(wines: MatchableWine[], { tokens }: NameBlock): MatchableWine[] {
-  const getKey = (nameTokens: string[]) =>
-    nameTokens.filter(token => !isGenericWord(token)).join('');
-  return wines.filter(wine => getKey(tokenizeWineText(wine.wineryName)) === getKey(tokens));
-}
-
-/** Prefers a name that the catalog has as a winery. It takes the catalog's accents and spaces, never its letters. */
-function chooseWinery(
-  blocks: NameBlock[],
-  namedWineryWines: MatchableWine[],
-): NameBlock | undefined {
-  const getLetters = (text: string) => tokenizeText(text).join('');
-  const winery =
-    blocks.find(block => filterWineryWines(namedWineryWines, block).length > 0) ??
-    blocks.find(block => block.isWinery && !block.isSite) ??
-    blocks.find(block => !block.isSite) ??
-    blocks.at(0);
-  return (
-    winery && {
-      ...winery,
-      text:
-        namedWineryWines.find(wine => getLetters(wine.wineryName) === getLetters(winery.text))
-          ?.wineryName ?? winery.text,
-    }
-  );
-}
-
 function isCuvee({ tokens, prominence, confidence }: NameBlock, wineryTokens: string[]): boolean {
   return (
     prominence >= MIN_CUVEE_PROMINENCE &&
@@ -121,7 +95,7 @@ export function createLabelReading(
 ): LabelReading {
   const { lines, terms, glassColors } = content;
   const blocks = findNameBlocks(lines);
-  const winery = chooseWinery(blocks, namedWineryWines);
+  const winery = findProducer(blocks, lines, namedWineryWines);
   const cuvee = blocks.find(block => isCuvee(block, winery?.tokens ?? []));
   const wineryName = winery?.text ?? '';
   const lineTexts = lines.map(line => line.text);
@@ -129,7 +103,7 @@ export function createLabelReading(
     wineryName,
     name: composeName(content, winery, cuvee) || wineryName,
     abv: findAbv(lineTexts),
-    ...findLabelOrigin(lines, terms, winery ? filterWineryWines(namedWineryWines, winery) : []),
+    ...findLabelOrigin(lines, terms, winery?.origin),
     grapes: terms.filter(term => term.kind === 'grape').map(grape => grape.label),
   };
   return {

@@ -1,9 +1,18 @@
 import { maxBy, partition } from 'lodash';
 import { getRegionsByName } from '@corklight/core/knowledge/regions';
-import { FUNCTION_WORDS, WINERY_PREFIXES } from '@corklight/core/names/genericWords';
+import {
+  FUNCTION_WORDS,
+  WINERY_PREFIXES,
+  WINERY_SUFFIXES,
+} from '@corklight/core/names/genericWords';
 import { joinLineTokens } from '../../matching/matchLabelWords';
 import type { WineTerm } from '../../matching/wineTokens';
-import { isDescription, listLineTokens, type DecodedLabelLine } from './lineRoles';
+import {
+  isDescription,
+  listLineTokens,
+  listProperTokens,
+  type DecodedLabelLine,
+} from './lineRoles';
 import { findAmbiguousTerms, findTerms, hasTerm } from './lineTerms';
 
 export type RegionTerm = Extract<WineTerm, { kind: 'region' }>;
@@ -15,6 +24,7 @@ const APPELLATION_FORMULA_PATTERN =
 const APPELLATION_COUNTRIES = ['France', 'Italy', 'Spain', 'Portugal', 'Germany', 'Austria'];
 /** A table wine may come from anywhere in its country. */
 const TABLE_WINE_PATTERN = /\b(vin de (france|table)|vino (da tavola|de mesa|d italia))\b/;
+const GENITIVE_PATTERN = /^d([aeiou]|el)?$/;
 
 function filterRegions(terms: WineTerm[]): RegionTerm[] {
   return terms.filter(term => term.kind === 'region');
@@ -37,13 +47,32 @@ function isPlaceList(line: DecodedLabelLine): boolean {
   return kinds.includes('region') && kinds.includes('country') && !hasAppellationFormula(line);
 }
 
-/** True if the region occurs only in a producer's name, such as Château de Meursault. */
-function isInWineryName({ tokens }: RegionTerm, lines: DecodedLabelLine[]): boolean {
-  const words = joinLineTokens(lines)
-    .split(' ')
-    .filter(token => !FUNCTION_WORDS.has(token));
-  const firstWord = tokens.find(token => !FUNCTION_WORDS.has(token));
-  return words.every((word, index) => word !== firstWord || WINERY_PREFIXES.has(words[index - 1]));
+/** True if the region occurs only in names such as Château de Meursault or Hospices de Beaune. */
+function isInWineryName(region: RegionTerm, lines: DecodedLabelLine[]): boolean {
+  return lines.every((line, index) => {
+    if (!hasTerm(line, region)) {
+      return true;
+    }
+    const tokens = listLineTokens(line);
+    const precedingTokens = tokens.slice(0, Math.max(0, tokens.indexOf(region.tokens[0])));
+    const continuesName =
+      GENITIVE_PATTERN.test(precedingTokens.at(-1) ?? '') &&
+      listProperTokens(precedingTokens).length > 0;
+    const previousLineTokens = index > 0 ? listLineTokens(lines[index - 1]) : [];
+    const previousLineEnd = previousLineTokens
+      .filter(token => !FUNCTION_WORDS.has(token))
+      .slice(-1);
+    const followsPrefix = [...previousLineEnd, ...precedingTokens].some(token =>
+      WINERY_PREFIXES.has(token),
+    );
+    const isBottlingStatement = [...previousLineTokens, ...precedingTokens].includes('au');
+    return (
+      !hasAppellationFormula(line) &&
+      (continuesName ||
+        (followsPrefix && !isBottlingStatement) ||
+        WINERY_SUFFIXES.has(tokens[tokens.length - 1]))
+    );
+  });
 }
 
 /** A name can contain a foreign place, as "Pommard Clone" does beside "Russian River Valley". */
@@ -76,9 +105,14 @@ function chooseRegion(regions: RegionTerm[], lines: DecodedLabelLine[]): RegionT
   return maxBy(subregions, ({ region, prominence }) => region.path.length + prominence)?.region;
 }
 
+/** Beaujolais lies in Burgundy, but its wine is made from another grape. */
+export function getWidestRegionName(path: string[]): string {
+  return path.includes('Beaujolais') ? 'Beaujolais' : path[path.length - 1];
+}
+
 /** "Meursault – France" places the wine in Burgundy at best. */
 function widenAddressRegion(term: RegionTerm): RegionTerm {
-  const widest = getRegionsByName().get(term.path[term.path.length - 1]);
+  const widest = getRegionsByName().get(getWidestRegionName(term.path));
   return widest && isAppellation(term) ? { ...term, ...widest } : term;
 }
 
@@ -86,9 +120,14 @@ export function findAddressRegion(addressLines: DecodedLabelLine[]): RegionTerm 
   return chooseRegion(filterRegions(findTerms(addressLines)).map(widenAddressRegion), addressLines);
 }
 
-/** A place that is also a name or a word needs its country or an appellation formula on the label. */
+/** Returns the places that are also names or words, such as Rutherford, and have a line of their own. */
+export function listAmbiguousRegions(lines: DecodedLabelLine[]): RegionTerm[] {
+  return filterRegions(lines.flatMap(findAmbiguousTerms));
+}
+
+/** To be stated, an ambiguous place needs its country or an appellation formula on the label. */
 function findAmbiguousRegion(lines: DecodedLabelLine[], country?: string): RegionTerm | undefined {
-  return filterRegions(lines.flatMap(findAmbiguousTerms)).find(region =>
+  return listAmbiguousRegions(lines).find(region =>
     country ? region.country === country : lines.some(hasAppellationFormula),
   );
 }

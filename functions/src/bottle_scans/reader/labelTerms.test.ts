@@ -12,6 +12,9 @@ test.each([
   ['a postal code', ['LANGHE', '12060 BAROLO'], 'Langhe'],
   ['a bottler on several lines', ['ZINFANDEL', 'BOTTLED BY', 'BELORME CELLARS', 'NAPA, CALIFORNIA'], ''],
   ['a village in the producer’s name', ['CHATEAU DE MEURSAULT', 'BOURGOGNE'], 'Burgundy'],
+  ['another appellation later in the producer’s name', ['CHATEAU CAP DE FAUGERES', 'CASTILLON'], 'Castillon'],
+  ['a producer named after its town', ['HOSPICES DE BEAUNE', 'POUILLY-FUISSE'], 'Pouilly-Fuissé'],
+  ['a vineyard named after a place', ['BENDIGO VINEYARD', 'CENTRAL OTAGO'], 'Central Otago'],
   ['an origin after the importer', ['IMPORTED BY ACME, NAPA', 'MALBEC', 'MENDOZA'], 'Mendoza'],
   ['a table wine’s address', ['VIN DE FRANCE', 'MEURSAULT - FRANCE'], ''],
   ['dropped spaces', ['ESPUMANTEDEVINHO VERDE'], 'Vinho Verde'],
@@ -57,6 +60,19 @@ test.each([
 
 test('keeps the Port of a varietal Port', async () => {
   expect((await recognizeLines(['BELORME', 'ZINFANDEL PORT'])).reading.type).toBe('fortified');
+});
+
+test('takes the aging term in the largest type', async () => {
+  const lines = ['BELORME', 'RIOJA RESERVA', createSmallPrint('CRIANZA EN BOTELLA')];
+  expect((await recognizeLines(lines)).reading.styleId).toBe('rioja-reserva');
+});
+
+test.each([
+  ['SWEET RED', 'red'],
+  ['Xqa red Wzk', null],
+])('the doubtful line %s gives the type %s', async (text, expected) => {
+  const { reading } = await recognizeLines(['BELORME', { text, confidence: 0.7 }]);
+  expect(reading.type).toBe(expected);
 });
 
 test('reads a grape that runs over two lines', async () => {

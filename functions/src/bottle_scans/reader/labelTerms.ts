@@ -1,4 +1,4 @@
-import { once } from 'lodash';
+import { max, maxBy, once, orderBy } from 'lodash';
 import { areRegionsCompatible } from '@corklight/core/knowledge/findWineTerms';
 import type { Grape } from '@corklight/core/knowledge/grapes';
 import { getRegionsByName } from '@corklight/core/knowledge/regions';
@@ -12,7 +12,7 @@ import {
   isSentence,
   type DecodedLabelLine,
 } from './lineRoles';
-import { findAmbiguousTerms, findTerms, getTermType } from './lineTerms';
+import { findAmbiguousTerms, findTerms, getTermType, hasTerm } from './lineTerms';
 
 /** These are also parts of Portugal, Tinto Fino and surnames. */
 const AMBIGUOUS_FORTIFIED_WORDS = ['port', 'fino', 'boal'];
@@ -88,6 +88,16 @@ function isFalseFortifiedWord(
   return isVarietal || (region !== undefined && isAppellation(region));
 }
 
+/** A wine has one aging category. The "crianza en barrica" in a Reserva's small print is not it. */
+function omitMinorAgingTerms(terms: WineTerm[], lines: DecodedLabelLine[]): WineTerm[] {
+  const agingTerms = terms.filter(term => term.kind === 'style' && term.group === 'aging');
+  // Gran Reserva comes first, because its line also counts as one with Reserva.
+  const mainTerm = maxBy(orderBy(agingTerms, 'tokens.length', 'desc'), term =>
+    max(lines.filter(line => hasTerm(line, term)).map(line => line.prominence)),
+  );
+  return terms.filter(term => term === mainTerm || !agingTerms.includes(term));
+}
+
 /**
  * Returns what the label states about the wine, with at most one region and one country. An address
  * gives only the country.
@@ -107,7 +117,11 @@ export function readLabelTerms(allLines: DecodedLabelLine[]): WineTerm[] {
   // The producer's name counts least: Familia Blanco makes Bonarda, and Cantina Cortese Barolo.
   const regionGrape = region?.styles.length === 1 ? region.styles[0].certainGrapes[0] : undefined;
   const nonWineryTerms = findTerms(lines.filter(line => !hasWineryWord(line)));
-  const wineTerms = omitOtherColors(plausibleTerms, nonWineryTerms, regionGrape);
+  const wineTerms = omitOtherColors(
+    omitMinorAgingTerms(plausibleTerms, lines),
+    nonWineryTerms,
+    regionGrape,
+  );
   const isGrapeKnown = wineTerms.some(isGrape) || regionGrape !== undefined;
   const ambiguousGrapes = isGrapeKnown ? [] : lines.flatMap(findAmbiguousTerms).filter(isGrape);
   return [region, country, ...ambiguousGrapes, ...wineTerms].filter(term => term !== undefined);

@@ -3,17 +3,17 @@ import { findTermsInTokens } from '@corklight/core/knowledge/findWineTerms';
 import type { WineType } from '@corklight/core/wine';
 import type { DecodedWord } from '../../matching/decodedWords';
 import { listLabelTerms, type WineTerm } from '../../matching/wineTokens';
+import { countLetters } from '../../ocr/orientation';
 import {
   hasWineryWord,
+  isDescription,
   listLineTokens,
   listProperTokens,
   type DecodedLabelLine,
 } from './lineRoles';
 
 const COLOR_ADJECTIVES = ['red', 'white', 'pink'];
-/** These are function words too, so the decoder can split them off. */
-const WORD_ENDING_PATTERN = /^[aeiouy][lmn]?$/i;
-/** Garbled text spells a short term by chance. */
+const MIN_DESCRIPTION_LETTER_COUNT = 4;
 const MIN_SHORT_TERM_CONFIDENCE = 0.8;
 const MAX_SHORT_TERM_LENGTH = 5;
 
@@ -23,11 +23,9 @@ function listDescriptiveTokens(line: DecodedLabelLine): string[] {
   const isProper = (word?: DecodedWord) =>
     !!word && /\p{L}{2}/u.test(word.text) && properTokens.includes(word.tokens[0]);
   const isJoined = (index: number) => index > 0 && line.words[index]?.separator === '';
-  const isEnding = (index: number) =>
-    WORD_ENDING_PATTERN.test(line.words[index].text) && !isJoined(index + 1);
   const isPartOfName = (index: number) =>
     (isJoined(index) && isProper(line.words[index - 1])) ||
-    (isJoined(index + 1) && (isProper(line.words[index + 1]) || isEnding(index + 1)));
+    (isJoined(index + 1) && isProper(line.words[index + 1]));
   return line.words.flatMap(({ text, tokens }, index) => {
     const isBrandColor =
       COLOR_ADJECTIVES.includes(tokens.join()) && isProper(line.words[index + 1]);
@@ -61,11 +59,19 @@ export function findAmbiguousTerms(line: DecodedLabelLine): WineTerm[] {
   ];
 }
 
+/** Garbled text spells a short term by chance, but not a line of nothing else. */
+function isReliableLine(line: DecodedLabelLine): boolean {
+  return (
+    line.confidence >= MIN_SHORT_TERM_CONFIDENCE ||
+    (isDescription(line) && countLetters(line.text) >= MIN_DESCRIPTION_LETTER_COUNT)
+  );
+}
+
 /** A term may run over two lines: "Cabernet / Sauvignon". */
 export function findTerms(lines: DecodedLabelLine[]): WineTerm[] {
   return listLabelTerms(lines.flatMap(listDescriptiveTokens)).filter(
     term =>
       term.tokens.join('').length > MAX_SHORT_TERM_LENGTH ||
-      lines.some(line => line.confidence >= MIN_SHORT_TERM_CONFIDENCE && hasTerm(line, term)),
+      lines.some(line => hasTerm(line, term) && isReliableLine(line)),
   );
 }

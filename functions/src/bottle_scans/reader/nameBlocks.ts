@@ -1,10 +1,12 @@
-import { dropRightWhile, max, meanBy, orderBy, upperFirst } from 'lodash';
+import { distance } from 'fastest-levenshtein';
+import { compact, dropRightWhile, max, meanBy, orderBy, upperFirst } from 'lodash';
 import { getKnownTermTokens } from '@corklight/core/knowledge/findWineTerms';
 import { toTitleCase } from '@corklight/core/toTitleCase';
 import type { DecodedWord } from '../../matching/decodedWords';
 import type { DecodedLine } from '../../matching/decodeLine';
 import {
   BOILERPLATE_WORDS,
+  createWordSet,
   FUNCTION_WORDS,
   isGenericWord,
   WINERY_PREFIXES,
@@ -15,7 +17,9 @@ import { isTownAndCountry } from '../../matching/matchLabelWords';
 import { listTerms, tokenizeWineText } from '../../matching/wineTokens';
 import { isClearlyRead } from '../../ocr/orientation';
 import { isFoundingStatement } from './bottleDetails';
+import { GIVEN_NAMES } from './gazetteer/givenNames';
 import { isSentence, listLineTokens, listProperTokens, type DecodedLabelLine } from './lineRoles';
+import { joinLetters } from './phraseFinder';
 
 /** One name, which a label may set on several lines: "Baron / de la / Varière". */
 export interface NameBlock {
@@ -23,22 +27,34 @@ export interface NameBlock {
   tokens: string[];
   prominence: number;
   confidence: number;
-  /** True if it starts with a word such as Château, or ends with one such as Vineyards. */
+  /** True if it has a word such as Château, Fratelli or Vineyards. */
   isWinery: boolean;
-  /** True if it is in quotation marks or ends with Vineyard, as the name of a site does. */
-  isSite: boolean;
+  /** True if it is in quotation marks, follows Cuvée, ends with Vineyard or is only a place. */
+  isSiteOrCuvee: boolean;
 }
 
 const MIN_NAME_CONFIDENCE = 0.7;
 /** A line with this confidence has no misread letter: Taberner is not Cabernet. */
-const MIN_EXACT_CONFIDENCE = 0.95;
+export const MIN_EXACT_CONFIDENCE = 0.95;
+const MAX_MISREAD_SHARE = 0.3;
 const MAX_NAME_LENGTH = 32;
+const MAX_HEADLINE_NAME_LENGTH = 40;
 /** Two shorter known words with no space between them are more likely one unknown name. */
 const MIN_STANDALONE_WORD_LENGTH = 7;
 /** Lines of one name are at most this far apart, as a multiple of their mean height. */
 const MAX_LINE_SPACING = 1.9;
 const MIN_SIMILAR_HEIGHT_RATIO = 0.8;
-const LEADING_ADJECTIVE_PATTERN = /^(grand|haut|petit)e?s?$/;
+/** Adjectives, titles and nouns that the rest of a name follows. */
+const LEADING_WORD_PATTERN =
+  /^((grand|haut|petit|saint)e?s?|san|sant[ao]|sao|dona?|casa|villa|hacienda|masseria|agricola)$/;
+/** Words for a business or a family, beyond those that matching ignores in a winery's name. */
+const PRODUCER_WORDS = createWordSet(`
+  agricola bros brothers cellers cie co company cooperativa crama famiglia familia familie famille
+  filhos fratelli gebruder hacienda hermanos hijos kellerei ktima marchesi masseria pinceszet
+  produttori vignerons vinarija vinarstvi weinhaus weinkellerei winzer winzerhof
+`);
+/** A short word of legal text, such as "alc" or "vin", occurs inside a name by chance. */
+const MIN_JOINED_WORD_LENGTH = 5;
 const ACCENTED_WORDS = new Map([
   ['Chateau', 'Château'],
   ['Cuvee', 'Cuvée'],
@@ -56,9 +72,10 @@ function isCommonWord({ tokens }: DecodedWord): boolean {
 
 function isSpaceDropped(previous: DecodedWord, word: DecodedWord): boolean {
   return (
-    isCommonWord(previous) ||
-    isCommonWord(word) ||
-    Math.max(previous.text.length, word.text.length) >= MIN_STANDALONE_WORD_LENGTH
+    word.text.length > 1 &&
+    (isCommonWord(previous) ||
+      isCommonWord(word) ||
+      Math.max(previous.text.length, word.text.length) >= MIN_STANDALONE_WORD_LENGTH)
   );
 }
 
@@ -91,42 +108,90 @@ function formatLine(line: DecodedLabelLine): string {
     .replace(/\s*&\s*/g, ' & ');
 }
 
+function isMisreadCommonPhrase({ text, readings }: DecodedWord): boolean {
+  const letters = joinLetters(text);
+  return readings
+    .filter(reading => listProperTokens(reading).length === 0)
+    .map(reading => reading.join(''))
+    .some(
+      phrase =>
+        phrase.length >= MIN_STANDALONE_WORD_LENGTH &&
+        (phrase.includes(letters) ||
+          distance(phrase, letters) <= MAX_MISREAD_SHARE * phrase.length),
+    );
+}
+
 /** True if a word of `line` is not generic, not a wine term, and not a misreading of a long one. */
 function hasProperWord(line: DecodedLabelLine): boolean {
   const properTokens = listProperTokens(listLineTokens(line)).filter(token =>
     /[a-z]{3}/.test(token),
   );
-  const isLongCommonPhrase = (reading: string[]) =>
-    reading.join('').length >= MIN_STANDALONE_WORD_LENGTH && listProperTokens(reading).length === 0;
   return line.words.some(
     word =>
       word.tokens.some(token => properTokens.includes(token)) &&
-      (line.confidence >= MIN_EXACT_CONFIDENCE || !word.readings.some(isLongCommonPhrase)),
+      (line.confidence >= MIN_EXACT_CONFIDENCE || !isMisreadCommonPhrase(word)),
   );
+}
+
+/** True if the decoder split the word at `index` off a name, as it does the "le" of Lamiable. */
+function isWordPart({ words }: DecodedLine, index: number): boolean {
+  const joinedWords = compact([
+    words[index].separator === '' && words[index - 1],
+    words[index + 1]?.separator === '' && words[index + 1],
+  ]);
+  const isWholeWord = (word: DecodedWord) =>
+    isCommonWord(word) || (word.text.length > 1 && word.tokens.every(isGenericWord));
+  return words[index].text.length < MIN_JOINED_WORD_LENGTH && !joinedWords.every(isWholeWord);
 }
 
 /** A final "by" either introduces another name or ends this one: La Tour de By. */
 function isOpenEnded(line: DecodedLabelLine): boolean {
   const lastToken = listLineTokens(line).at(-1) ?? '';
-  return (
+  const isLeadingWord =
     WINERY_PREFIXES.has(lastToken) ||
     (FUNCTION_WORDS.has(lastToken) && lastToken !== 'by') ||
-    LEADING_ADJECTIVE_PATTERN.test(lastToken)
+    LEADING_WORD_PATTERN.test(lastToken);
+  const letters = joinLetters(line.text);
+  return (
+    (isLeadingWord && !isWordPart(line, line.words.length - 1)) ||
+    letters === 'cuvee' ||
+    (GIVEN_NAMES.has(letters) && line.prominence < 1)
   );
 }
 
+function listBoilerplateTokens(line: DecodedLine): string[] {
+  return line.words
+    .flatMap((word, index) => (isWordPart(line, index) ? [] : word.tokens))
+    .filter(token => token.length > 2 && BOILERPLATE_WORDS.has(token));
+}
+
 export function hasBoilerplate(line: DecodedLine): boolean {
-  return listLineTokens(line).some(token => token.length > 2 && BOILERPLATE_WORDS.has(token));
+  return listBoilerplateTokens(line).length > 0;
+}
+
+function isWineryName(tokens: string[]): boolean {
+  return (
+    WINERY_PREFIXES.has(tokens[0]) ||
+    WINERY_SUFFIXES.has(tokens[tokens.length - 1]) ||
+    tokens.some(token => PRODUCER_WORDS.has(token))
+  );
+}
+
+/** "Vignerons de Mancey" and "Three Wine Company" are names, although legal text has their words. */
+function isLegalText(line: DecodedLabelLine): boolean {
+  const isNameWord = (token: string) =>
+    PRODUCER_WORDS.has(token) || (token === 'wine' && isWineryName(listLineTokens(line)));
+  return !listBoilerplateTokens(line).every(isNameWord);
 }
 
 function isNameLine(line: DecodedLabelLine): boolean {
+  const isProse = line.text.length > MAX_NAME_LENGTH || isSentence(line);
   return (
     line.confidence >= MIN_NAME_CONFIDENCE &&
     /\p{L}{2}/u.test(line.text) &&
     !/%|\d\s?[mc]l/i.test(line.text) &&
-    line.text.length <= MAX_NAME_LENGTH &&
-    !hasBoilerplate(line) &&
-    !isSentence(line) &&
+    (!isProse || (line.prominence === 1 && line.text.length <= MAX_HEADLINE_NAME_LENGTH)) &&
+    !isLegalText(line) &&
     !isFoundingStatement(line.text) &&
     !isTownAndCountry(line)
   );
@@ -159,10 +224,11 @@ function createBlock(lines: DecodedLabelLine[]): NameBlock {
     tokens,
     prominence: max(lines.map(line => line.prominence)) ?? 0,
     confidence: meanBy(lines, 'confidence'),
-    isSite:
+    isSiteOrCuvee:
       lines.some(line => /^["“«]/.test(line.text)) ||
-      /(?<!family) vineyard$/.test(tokens.join(' ')),
-    isWinery: WINERY_PREFIXES.has(tokens[0]) || WINERY_SUFFIXES.has(tokens[tokens.length - 1]),
+      /^cuvee |(?<!family|estate) vineyard$/.test(tokens.join(' ')) ||
+      listTerms(tokens).some(term => term.tokens.length === tokens.length),
+    isWinery: isWineryName(tokenizeWineText(text)),
   };
 }
 

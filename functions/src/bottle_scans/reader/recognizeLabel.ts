@@ -1,4 +1,5 @@
 import { memoize } from 'lodash';
+import { formatWineTitle } from '@corklight/core/wine';
 import type { MatchableWine } from '../../matching/wineIndex';
 import { getWineMatcher } from '../../matching/wineMatcher';
 import { loadModels } from '../../ocr/models';
@@ -8,10 +9,24 @@ import { joinFragments } from './joinFragments';
 import type { LabelLine } from './labelLayout';
 import { createLabelReading } from './labelReading';
 import { readLabelTerms } from './labelTerms';
+import { findNonWineProduct, isNonWineTitle } from './nonWineProduct';
 import { readLabelPasses, type LabelPass } from './readLabelPasses';
 import { selectBestReadings } from './selectBestReadings';
 
 const MAX_SIDE_LENGTH = 1600;
+
+/** A maker's grappa is not their wine. Only the catalog's listing of the grappa itself remains. */
+function removeWineAnswers<Wine extends MatchableWine>(
+  recognition: LabelRecognition<Wine>,
+): LabelRecognition<Wine> {
+  const candidates = recognition.candidates.filter(wine => isNonWineTitle(formatWineTitle(wine)));
+  return {
+    ...recognition,
+    candidates,
+    isConfident: recognition.isConfident && candidates[0] === recognition.candidates[0],
+    reading: { ...recognition.reading, styleId: null },
+  };
+}
 
 /** Stops at the first pass that gives a sure match, or a name with a grape, region or type. */
 export async function matchPasses<Wine extends MatchableWine>(
@@ -37,8 +52,10 @@ export async function matchPasses<Wine extends MatchableWine>(
       namedWineryWines,
     );
     const isDescribed = reading.type !== null || terms.some(term => term.kind === 'region');
+    const nonWineProduct = findNonWineProduct(bottleLines, terms);
+    const recognition = { candidates, isConfident, reading, nonWineProduct };
     return {
-      recognition: { candidates, isConfident, reading },
+      recognition: nonWineProduct ? removeWineAnswers(recognition) : recognition,
       isComplete: reading.wineryName !== '' && isDescribed,
     };
   };

@@ -1,0 +1,80 @@
+import { findKey, once } from 'lodash';
+import { getCountriesByName, getRegionsByName } from '@corklight/core/knowledge/regions';
+import { parseListCell, type ListCell } from '@corklight/core/knowledge/tables/rows';
+import { isGenericWord } from '@corklight/core/names/genericWords';
+import { tokenizeText } from '@corklight/core/text';
+import { createPhraseFinder, joinLetters } from '../phraseFinder';
+import { PLACE_ROWS } from './places';
+import { ADDRESS_CODE_FORMATS } from './postalCodes';
+import { PRODUCER_ROWS } from './producers';
+
+/** Unknown fields are empty. */
+export interface Origin {
+  region: string;
+  country: string;
+}
+
+/** These stay in a producer's key, because a brand called Chevalier is not Domaine de Chevalier. */
+const FRENCH_ESTATE_PREFIXES = ['chateau', 'domaine', 'clos', 'mas'];
+/** A shorter remainder, such as the "Mayor" of Adega Mayor, does not identify a producer. */
+const MIN_SHORT_NAME_LENGTH = 7;
+
+/** `name` is the canonical name of a region or a country. */
+export function getOrigin(name: string): Origin {
+  const region = getRegionsByName().get(name);
+  if (!region && !getCountriesByName().has(name)) {
+    throw new Error(`Origin name "${name}" is not the canonical name of a region or country.`);
+  }
+  return { region: region?.name ?? '', country: region?.country ?? name };
+}
+
+function listEntries(rows: [origin: string, names: ListCell][]): [string, Origin][] {
+  return rows.flatMap(([originName, names]) =>
+    parseListCell(names).map((name): [string, Origin] => [name, getOrigin(originName)]),
+  );
+}
+
+/** Equal for "Quinta do Vallado" and "VALLADO". */
+function getProducerKey(name: string): string {
+  return tokenizeText(name)
+    .filter(token => !isGenericWord(token) || FRENCH_ESTATE_PREFIXES.includes(token))
+    .join('');
+}
+
+const getOriginsByProducer = once(() => {
+  const origins = new Map<string, Origin>();
+  for (const [name, origin] of listEntries(PRODUCER_ROWS)) {
+    origins.set(joinLetters(name), origin);
+    if (getProducerKey(name).length >= MIN_SHORT_NAME_LENGTH) {
+      origins.set(getProducerKey(name), origin);
+    }
+  }
+  return origins;
+});
+
+const getPlaceFinder = once(() => createPhraseFinder(listEntries(PLACE_ROWS)));
+
+export function findProducerOrigin(name: string): Origin | undefined {
+  const origins = getOriginsByProducer();
+  return origins.get(joinLetters(name)) ?? origins.get(getProducerKey(name));
+}
+
+export function listPlaceOrigins(text: string): Origin[] {
+  return getPlaceFinder()(text).map(({ value }) => value);
+}
+
+/** Several countries' codes look alike, so most count only if the label gives the `country`. */
+export function listAddressCodeOrigins(text: string, country?: string): Origin[] {
+  const formats = ADDRESS_CODE_FORMATS.filter(
+    format => format.isUnique || format.country === country,
+  );
+  return formats.flatMap(({ pattern, prefixesByRegion }) => {
+    const code = pattern.exec(text)?.[1];
+    const regionName =
+      code &&
+      findKey(prefixesByRegion, cell =>
+        parseListCell(cell).some(prefix => code.startsWith(prefix)),
+      );
+    return regionName ? [getOrigin(regionName)] : [];
+  });
+}

@@ -1,0 +1,97 @@
+import { once } from 'lodash';
+import type { NonWineProduct } from '@corklight/core/bottle_scans/nonWineProducts';
+import { parseListCell, type ListCell } from '@corklight/core/knowledge/tables/rows';
+import { joinLineTokens } from '../../matching/matchLabelWords';
+import type { WineTerm } from '../../matching/wineTokens';
+import { findAbv } from './bottleDetails';
+import { isAddress, type DecodedLabelLine } from './lineRoles';
+import { createPhraseFinder, joinLetters } from './phraseFinder';
+
+/**
+ * A legal name counts even beside a grape or a region: "Grappa di Barolo". Other wording is also
+ * found in the names of wines, as in "Brandy Creek Shiraz".
+ */
+// prettier-ignore
+const PRODUCT_ROWS: [product: NonWineProduct, legalNames: ListCell, otherWording: ListCell][] = [
+  ['pomaceBrandy', 'grappa|eau-de-vie de marc|vieux marc|marc de Bourgogne|marc de Champagne|marc d’Alsace|marc de Provence|marc de Savoie|marc du Jura|marc de Gewurztraminer|marc de Muscat|marc de Cava|orujo|bagaceira|tresterbrand|tsipouro|tsikoudia', 'vinaccia|vinacce|chacha|zivania'],
+  ['brandy', 'eau-de-vie|brandy de Jerez|grape brandy|Fine Champagne Cognac|Grande Champagne Cognac|Petite Champagne Cognac|appellation Cognac|cru de Cognac|Bas-Armagnac|fine de Bourgogne|aguardente|aguardiente|acquavite|weinbrand|obstbrand|edelbrand|VSOP', 'brandy|cognac|armagnac|calvados|pisco|kirsch|slivovitz|rakija|pálinka|schnaps|schnapps'],
+  ['spirit', 'single malt|Scotch whisky|Irish whiskey|blended whisky|straight bourbon|bourbon whiskey|rye whiskey|Tennessee whiskey|dry gin|rhum agricole|de agave', 'whisky|whiskey|vodka|gin|rum|rhum|ron añejo|tequila|mezcal|cachaça|ouzo|pastis|absinthe|aquavit|soju|distilled|distillery|distillerie|distilleria'],
+  ['liqueur', 'crème de cassis|cream liqueur|triple sec|limoncello', 'liqueur|liquore|licor|likör|amaretto'],
+  ['beer', 'pale ale|lager beer|imperial stout|pilsner|pilsener|weissbier|hefeweizen|barley wine', 'beer|bier|bière|birra|cerveza|cerveja|lager|IPA|amber ale|brown ale|blonde ale|brewery|brewing|brewed|brauerei|brouwerij|birrificio'],
+  ['cider', 'hard cider|apple cider|pear cider|cidre|sidra|apfelwein', 'cider|sidro'],
+  ['sake', 'junmai|ginjo|daiginjo|honjozo', 'sake'],
+  ['oliveOil', 'olive oil|extra virgin|extra vergine|virgen extra|virgem extra|extra virgem|vierge extra|huile d’olive|olio di oliva|aceite de oliva|azeite|olivenöl', 'olio|frantoio'],
+  ['vinegar', 'wine vinegar|sherry vinegar|cider vinegar|balsamic vinegar|vinaigre|vinagre|aceto|weinessig', 'vinegar|balsamico|essig'],
+  ['softDrink', 'grape juice|apple juice|jus de raisin|jus de pomme|succo d’uva|suco de uva|zumo de uva|traubensaft|mineral water|eau minérale|acqua minerale|agua mineral|mineralwasser', 'lemonade|limonade|kombucha|tonic water|sparkling water'],
+];
+
+/** The recognizer often misses an ornate initial. A phrase this long is distinct without it. */
+const MIN_INITIAL_OPTIONAL_LENGTH = 8;
+/** A longer line is a tasting note or a story, which may mention any drink. */
+const MAX_STATEMENT_LETTER_COUNT = 36;
+/** These match letters with no spaces: a wine aged in "bourbon whiskey barrels". */
+const CASK_PATTERN = /^(barrel|cask|barrique|finish)/;
+const PLACE_NAME_PATTERN = /(del|monte)grappa/;
+const WINE_WORD_PATTERN = /\b(wines?|winery|vineyards?|vins?|vino|vinho|wein|weingut)\b/;
+const SPIRIT_STRENGTH_PATTERN = /(?<![\d.,])(3[7-9]|[45]\d)([.,]\d)?\s?%\s?(vol|alc|abv)/i;
+const DISTILLED_PRODUCTS: NonWineProduct[] = ['pomaceBrandy', 'brandy', 'spirit'];
+
+interface ProductWording {
+  product: NonWineProduct;
+  isLegalName: boolean;
+}
+
+function listEntries(cell: ListCell, wording: ProductWording): [string, ProductWording][] {
+  return parseListCell(cell)
+    .map(joinLetters)
+    .flatMap(letters =>
+      letters.length >= MIN_INITIAL_OPTIONAL_LENGTH ? [letters, letters.slice(1)] : letters,
+    )
+    .map(letters => [letters, wording]);
+}
+
+const getWordingFinder = once(() =>
+  createPhraseFinder(
+    PRODUCT_ROWS.flatMap(([product, legalNames, otherWording]) => [
+      ...listEntries(legalNames, { product, isLegalName: true }),
+      ...listEntries(otherWording, { product, isLegalName: false }),
+    ]),
+  ),
+);
+
+function listProductWording(text: string): ProductWording[] {
+  const isPlaceName = PLACE_NAME_PATTERN.test(joinLetters(text));
+  return getWordingFinder()(text)
+    .filter(({ followingLetters }) => !CASK_PATTERN.test(followingLetters))
+    .filter(({ letters }) => !(isPlaceName && letters === 'grappa'))
+    .map(({ value }) => value);
+}
+
+/** Some catalog sources list grappa and the like among their wines. */
+export function isNonWineTitle(title: string): boolean {
+  return listProductWording(title).length > 0;
+}
+
+/** Returns what the bottle holds if its label says that this is not wine, or else null. */
+export function findNonWineProduct(
+  lines: DecodedLabelLine[],
+  terms: WineTerm[],
+): NonWineProduct | null {
+  const hasWineStrength = findAbv(lines.map(line => line.text)) !== null;
+  const hasWineWording =
+    terms.some(({ kind }) => kind === 'grape' || kind === 'region') ||
+    WINE_WORD_PATTERN.test(joinLineTokens(lines));
+  const statementLines = lines.filter(
+    line => joinLetters(line.text).length <= MAX_STATEMENT_LETTER_COUNT && !isAddress(line, lines),
+  );
+  const wordings = listProductWording(statementLines.map(line => line.text).join(' ')).filter(
+    ({ product }) => !(hasWineStrength && DISTILLED_PRODUCTS.includes(product)),
+  );
+  // The last legal name is the product: "apple cider vinegar".
+  const legalName = wordings.filter(wording => wording.isLegalName).at(-1);
+  if (legalName || hasWineWording) {
+    return legalName?.product ?? null;
+  }
+  const hasSpiritStrength = lines.some(line => SPIRIT_STRENGTH_PATTERN.test(line.text));
+  return wordings.at(0)?.product ?? (hasSpiritStrength ? 'spirit' : null);
+}
