@@ -1,3 +1,4 @@
+import { isNonWineError } from '@corklight/core/bottle_scans/nonWineProducts';
 import { hasErrorCode } from '@corklight/core/errors';
 import { useNavigation } from '@react-navigation/native';
 import { confirmAction } from '../../../stores/dialog';
@@ -28,6 +29,19 @@ export function LabelFailure({ scanId, error, onRetry }: LabelFailureProps) {
     }
   }
 
+  if (isNonWineError(error)) {
+    return (
+      <EmptyState
+        scene="search"
+        title="That doesn’t look like wine"
+        hint={error.message}
+        actions={[
+          { label: 'Scan another bottle', onPress: navigation.goBack },
+          { label: 'Search for a wine', onPress: () => navigation.navigate('Search') },
+        ]}
+      />
+    );
+  }
   const actions: ButtonProps[] = hasErrorCode(error, 'invalid-argument')
     ? [{ label: 'Scan again', onPress: navigation.goBack }]
     : listWaitingScanActions(error, {
