@@ -19,6 +19,7 @@ const hasGrape = (grape: string) => requireStyle(({ grapes }) => grapes[0] === g
 const CHAT_ROWS: [messages: string[], ...checks: ReplyCheck[]][] = [
   // A complete request inherits nothing.
   [['what goes with steak', 'any sweet whites?'], requireStyle(isSweet)],
+  [['what goes with roast duck?', 'Compare Barolo and Barbaresco'], requirePage('barolo'), requirePage('barbaresco')],
   [['a cheap rosé', 'what goes with lamb'], requireType('red')],
   // An incomplete one changes only what it names.
   [['i want something from new zealand', 'red though'], requireType('red'), requireStyle(({ country }) => country === 'New Zealand')],

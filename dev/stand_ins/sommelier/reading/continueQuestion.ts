@@ -18,6 +18,7 @@ import { chooseSource, mayNameBrand, type Reading } from './readQuestion';
 import { listContentWords, splitWords } from './vocabulary';
 
 const MAX_FRAGMENT_WORD_COUNT = 3;
+const QUOTED_TERM = /["“].+["”]/;
 const DEFINITION_REQUEST =
   /^(?:\w+ )?what(?:s| is| are| does) (?:that|they|those)(?: even)?(?: mean| anyway| exactly)?$/;
 /** "Is Zinfandel red or pink?" states both sides of its comparison. */
@@ -112,7 +113,7 @@ function omitsWine(reading: Reading): boolean {
 export function resolveReferent(focus: Focus, reading: Reading): Reading | null {
   const { referent, styleNames, kindWords } = focus;
   const { question, text, intent, aspect } = reading;
-  if (intent === 'recommend') {
+  if (intent === 'recommend' || QUOTED_TERM.test(question)) {
     return null;
   }
   if (reading.styleNames.length > 0) {

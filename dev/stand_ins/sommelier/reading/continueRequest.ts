@@ -19,7 +19,9 @@ const ANAPHOR =
   /\b(?:ones?(?! (?:wine|bottle) (?:for|that|to go)| of (?:my|us))|(?:some|any|examples?|a few|brands?|options?|version|a bottle)(?: please)?$|(?:for|with|of) (?:it|that|those|these|them|her|him)$|(?:have|own) (?:it|that|either|them)|(?:that|would|will|could) (?:also )?(?:works?|go|goes|do|fits?)$|^(?:yes|yeah|yep|sure|please|go on))\b/;
 /** The request has its own point of comparison: "lighter than Merlot", "red is too bitter for me". */
 const OWN_EXPERIENCE =
-  /\b(?:i (?:\w+ )?(?:like|love|hate|tried|drink)|(?:than|like) (?!th\w+|it\b)\w+|for me)\b/;
+  /\b(?:i (?:\w+ )?(?:like|love|hated?|tried|drink)|(?:than|like|similar to|bored of) (?!th\w+|it\b)\w+|for me)\b/;
+/** A sentence of three or more words that precedes the request. */
+const PREMISE = /^(?:[^\s.]+ ){2,}[^\s.]+\. \w/;
 const BENEFICIARY = /\bfor (?:an?|my|our) (?!change|bit|little)\w+/;
 const WINE_NOUN = /\b(?:wine|bottle)s?\b/;
 const BEST_PICK =
@@ -58,7 +60,7 @@ function impliesRequest(reading: Reading): boolean {
 }
 
 /** True if a request is incomplete without the one before it. A complete one inherits nothing. */
-function isIncompleteRequest({ text, form, request }: Reading): boolean {
+function isIncompleteRequest({ question, text, form, request }: Reading): boolean {
   const isFragment =
     (form === 'statement' || /^(?:an? )?\w+ please$/.test(text)) && !WINE_NOUN.test(text);
   if (request.dishes.length > 0 || request.occasion || BENEFICIARY.test(text)) {
@@ -72,7 +74,9 @@ function isIncompleteRequest({ text, form, request }: Reading): boolean {
   if (SUBSTITUTION.test(text)) {
     return true;
   }
-  if (request.alcohol === 'free' || (namesOwnWine(request) && OWN_EXPERIENCE.test(text))) {
+  const hasOwnPremise =
+    OWN_EXPERIENCE.test(text) || (PREMISE.test(question) && !ANAPHOR.test(text));
+  if (request.alcohol === 'free' || (request.styles.length > 0 && hasOwnPremise)) {
     return isFragment && CONTINUATION.test(text);
   }
   if (CHANGE.test(text) || ANAPHOR.test(text) || /\binstead\b/.test(text)) {
@@ -85,7 +89,9 @@ function isIncompleteRequest({ text, form, request }: Reading): boolean {
     return CONTINUATION.test(text) || /\b(?:get|buy|recommend|suggest\w*)(?: if not)?$/.test(text);
   }
   const onlyExcludes = request.exclusions.length > 0 && request.styles.length === 0;
-  return onlyExcludes || !(WINE_NOUN.test(text) || /^i (?:want|need)\b/.test(text));
+  const isFullRequest =
+    WINE_NOUN.test(text) || /^i (?:want|need|have)\b/.test(text) || countConditions(request) > 1;
+  return (onlyExcludes && form === 'statement') || !isFullRequest;
 }
 
 /** True for "why that one?", "why sweet?" and "which is better?", which judge the picks by the request. */
@@ -168,6 +174,11 @@ export function continueRequest(focus: Focus, reading: Reading): Reading | null 
     request.resembles &&
     (!PRONOUN.test(request.resembles) || (referent === 'wines' && request.source !== 'cellar'))
   ) {
+    return null;
+  }
+  // After a question about Malbec, "something fruity" is not about Malbec.
+  const hasCue = [CHANGE, ANAPHOR, SUBSTITUTION].some(cue => cue.test(text));
+  if (referent === 'styles' && request.styles.length > 0 && !request.resembles && !hasCue) {
     return null;
   }
   const isFollowUp =

@@ -22,7 +22,7 @@ const REQUEST_PATTERNS = [
 ];
 /** These outweigh the words of a request: "how do I pick a good wine?" */
 const EXPLANATION_QUESTION = new RegExp(
-  String.raw`\b(?:how (?!about|(?:do|can) i (?:level up|step up|upgrade))|why\b|means?\b|meaning|difference|examples? of(?! (?:one|that|those|it|them|an?)\b)|versus|vs\b|what (?:do|should|can) i (?:do|say)|what (?:if|happens|makes)|what(?:s| is| was) (?:that|this)|on (?:it|the label)\b|way to\b|(?:best|good|right) (?:way|time|place|temp\w*)|(?:kind|type|sort) of wine is(?! good| best| for))|${CLAUSE_START}(?:who|where|when (?:do|does|should|is|can|will|to)|(?:what|which) (?:kind of |type of )?(?:temp\w*|glass\w*|size|order|time))\b`,
+  String.raw`\b(?:how (?!about|(?:do|can) i (?:level up|step up|upgrade))|why\b|means?\b|meaning|difference|examples? of(?! (?:one|that|those|it|them|an?)\b)|versus|vs\b|what (?:do|should|can) i (?:do|say)|what (?:if|happens|makes)|what(?:s| is| was) (?:that|this)|on (?:it|the label)\b|way to\b|(?:best|good|right) (?:way|time|place|temp\w*)|(?:kind|type|sort) of wine is(?! good| best| for))|${CLAUSE_START}(?:compare|describe|explain|tell me about|who|where|when (?:do|does|should|is|can|will|to)|(?:what|which) (?:kind of |type of )?(?:temp\w*|glass\w*|size|order|time))\b`,
 );
 export const YES_NO_QUESTION = new RegExp(
   String.raw`${CLAUSE_START}(?:is|are|does|do|did|can|could|should|will|would|must|am|has|isnt|doesnt) (?!you (?:please )?(?:recommend|suggest|pick|find|give|help|have|know|name|show|choose)|there (?:an?|any\w*|some\w*|wines)\b|i get an?\b)|\b(?:is (?:it|that|this)|does (?:it|that)|do i (?:have|need) to)\b`,

@@ -109,7 +109,8 @@ function listSpecificTerms(text: string): string[] {
 
 /** False if `article` matches `question` only by its hidden phrasings and keywords. */
 function sharesVisibleWord(article: Article, question: string): boolean {
-  return intersection(...[question, formatVisibleText(article)].map(listSpecificTerms)).length > 0;
+  const spellings = `${question} ${tokenizeMessage(question).join(' ')}`;
+  return intersection(...[spellings, formatVisibleText(article)].map(listSpecificTerms)).length > 0;
 }
 
 function listUnreadWords({ unmatchedWords }: GuideMatch): string[] {

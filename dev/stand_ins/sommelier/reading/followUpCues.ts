@@ -1,6 +1,6 @@
 /** Repeats the previous question about something else: "and Champagne?", "what about fish?" */
 export const SUBSTITUTION =
-  /^(?:ok |okay |hmm |oh |cool |thanks )?(?:and(?! (?:is|are|do|does|can|should|how(?! about)|why|when|where|whats?(?! about| if))\b)|what about|how about|what if|same for)\b/;
+  /^(?:ok |okay |hmm |oh |cool |thanks )?(?:and(?! (?:is|are|do|does|can|should|how(?! about)|why|when|where|whats?(?! about| if))\b)|what about|how about|what if(?!(?: \w+){9})|same for)\b/;
 /** Opens or ends a message that goes on from the previous one. */
 export const CONTINUATION =
   /^(?:is (?:that|it|this)(?! \w+ (?:to|if) )|and|or|but|no|nah|ok|okay|maybe|actually|hmm|even|just|so|not)\b|\b(?:(?:what|how) about|what if|instead|then$|though$|tho$)\b/;

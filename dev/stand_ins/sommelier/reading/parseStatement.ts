@@ -37,7 +37,7 @@ const REQUEST_WORDS = createWordSet(`
   pairings pairs perfect person pick picky place planning pleaser pour prefer preferably prefers
   recommend recommendation recommendations safe safer safest serve serving shop show similar sip sipping snob
   snobby snobs solid sommelier still store style suggest suggestion suggestions suit suits surprise take
-  taste tastes tasting tasty thigh thighs time timer too top tried try trying turning version wedding
+  taste tastes tasting tasty thigh thighs time timer too top tried try trying turning version watching wedding
   week women work works yummy
 `);
 /** A negation reaches a kind of wine only across these: "don't really like any sweet reds". */
