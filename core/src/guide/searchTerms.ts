@@ -63,7 +63,8 @@ const REPLACEMENTS: [pattern: RegExp, replacement: string][] = [
   [/\b(dont|didnt|doesnt|do not|did not) (like|enjoy)\b|\bcant stand\b/g, 'dislike'],
   [/\b(nice|fancy|posh|italian|french) place\b/g, 'restaurant'],
   [/[$£€] ?\d+|\d+ ?(\$|dollars?|bucks|quid|euros?)/g, ' price '],
-  [/(?<=\d)ml\b/g, ' ml'],
+  [/(?<=\d)(ml|am)\b/g, ' $1'],
+  [/(?<=\d)x\b/g, ' times'],
   [/[\d.]* ?%/g, ' percent '],
   [/\b((19|20)\d\ds?|\d0s)\b/g, ' year '],
   [

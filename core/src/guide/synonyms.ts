@@ -70,6 +70,7 @@ export const SYNONYM_LINES = `
   smooth smoother smoothest soft softer mellow gentle
   strong stronger strongest strength potent boozy abv
   alcohol booze alcoholic
+  high higher highest
   low lower lowest least less fewer fewest
   old older oldest age aged decades
   big bigger biggest large giant huge massive enormous

@@ -33,7 +33,7 @@ export const STORING_ROWS: ArticleRow[] = [
       'A spoon in the neck does nothing; the cold does the work. Don’t use an ordinary cork, which can shoot out, or a vacuum pump, which pulls out the bubbles.',
     ],
     phrasings:
-      'how do I keep Champagne from going flat|does the spoon trick work|how long does open Prosecco last|save leftover sparkling wine|keep it fizzy until tomorrow|we didn’t finish the Champagne|stop it losing its sparkle|will it still be fizzy in the morning|the Prosecco cork won’t go back in|my grandma puts a teaspoon in the neck|half a bottle of bubbly is left from last night|how do I close Champagne again|will Prosecco still be good tomorrow if I open it now|how long does Champagne last once opened',
+      'how do I keep Champagne from going flat|does the spoon trick work|how long does open Prosecco last|save leftover sparkling wine|keep it fizzy until tomorrow|we didn’t finish the Champagne|stop it losing its sparkle|will it still be fizzy in the morning|the Prosecco cork won’t go back in|my grandma puts a teaspoon in the neck|half a bottle of bubbly is left from last night|how do I close Champagne again|will Prosecco still be good tomorrow if I open it now|how long does Champagne last once opened|why does my Prosecco go flat so quickly',
     keywords:
       'sparkling flat bubbles spoon fork stopper save tomorrow next day leftover opened reseal teaspoon',
   },
@@ -65,10 +65,10 @@ export const STORING_ROWS: ArticleRow[] = [
     title: 'On its side or upright',
     paragraphs: [
       'Lay a bottle with a natural cork on its side if you’ll keep it for more than a few months. That is the traditional way to keep the cork from drying out.',
-      'Screw-capped bottles, sparkling wine and anything that you’ll drink soon can stand up. An open bottle should always stand.',
+      'Screw-capped bottles, sparkling wine and anything that you’ll drink soon can stand up. An open bottle should always stand. No bottle needs turning.',
     ],
     phrasings:
-      'should wine be stored lying down|why are bottles kept on their side|can I store wine standing up|horizontal or vertical|do I need to lay it sideways|why do racks hold bottles flat|mine have been standing up for a year, is that bad|does the cork need to stay wet|which way up do I keep them|do screw tops need to lie down|should they be upside down|can an open bottle lie on its side in the fridge|do screw caps need to be stored on their side',
+      'should wine be stored lying down|why are bottles kept on their side|can I store wine standing up|horizontal or vertical|do I need to lay it sideways|why do racks hold bottles flat|mine have been standing up for a year, is that bad|does the cork need to stay wet|which way up do I keep them|do screw tops need to lie down|should they be upside down|can an open bottle lie on its side in the fridge|do screw caps need to be stored on their side|do I need to turn my bottles',
     keywords:
       'side lie lay lying upright standing horizontal vertical sideways flat tilted position angle',
   },
@@ -162,7 +162,7 @@ export const STORING_ROWS: ArticleRow[] = [
       'A useful first collection is a dozen bottles that you’ll really drink: two sparkling, four whites, a rosé and five reds.',
     ],
     phrasings:
-      'do I need a wine fridge or cooler|what should I set my wine fridge to|how do I start a wine collection|which bottles should I always have on hand at home|begin collecting and stock a small cellar|is one of those little glass-door fridges worth buying|I have about twenty bottles now, do I need proper storage|I’d like to keep a small stash for any occasion|is a normal fridge different from a wine cooler|what should I stock at home|what temperature do I set a wine fridge to|which bottles should I keep around for guests|what should I buy to fill the gaps in my cellar|what wines should I always keep at home|how do I start my own cellar',
+      'do I need a wine fridge or cooler|what should I set my wine fridge to|how do I start a wine collection|which bottles should I always have on hand at home|begin collecting and stock a small cellar|is one of those little glass-door fridges worth buying|I have about twenty bottles now, do I need proper storage|I’d like to keep a small stash for any occasion|is a normal fridge different from a wine cooler|what should I stock at home|what temperature do I set a wine fridge to|which bottles should I keep around for guests|what should I buy to fill the gaps in my cellar|what wines should I always keep at home|how do I start my own cellar|can I store red and white together',
     keywords: 'collection collect cooler cellar build stock invest dedicated appliance',
   },
   {

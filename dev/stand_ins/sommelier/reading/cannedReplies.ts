@@ -1,7 +1,7 @@
 export const ABILITIES =
   'I can pick a wine for you, a meal or a gift, choose a bottle from your cellar, compare two wines, or explain a wine word or custom.';
 
-const ACKNOWLEDGMENT = String.raw`ok|okay|k|lol|haha|oh|ah|wow|yay|love it|amazing|brilliant|lovely|interesting|gotcha|i see|fair enough|phew|(?:that )?makes sense|good to know|will do|never ?mind|nvm|good ?(?:bye|night)|see you|(?:thats|that was|youre|very|so|super) (?:\w+ )?(?:helpful|great|perfect|the best|all)|great|cool|perfect|awesome|nice|cheers(?: mate)?|bye|got it|sounds (?:good|great)|that help(?:s|ed)|ill (?:try|get|grab|go with|go for|take) (?:it|that|the \w+)(?: one)?(?: then)?`;
+const ACKNOWLEDGMENT = String.raw`ok|okay|k|lol|haha|oh|ah|wow|yay|love it|amazing|brilliant|lovely|interesting|gotcha|i see|fair enough|phew|(?:that )?makes sense|good to know|will do|never ?mind|nvm|good ?(?:bye|night)|see y(?:ou|a)|(?:thats|that was|youre|very|so|super) (?:\w+ )?(?:helpful|great|perfect|the best|all)|great|cool|perfect|awesome|nice|cheers(?: mate)?|bye|got it|sounds (?:good|great)|that help(?:s|ed)|ill (?:try|get|grab|go with|go for|take) (?:it|that|the \w+)(?: one)?(?: then)?`;
 /** Thanks, in a message that asks for nothing more. */
 const THANKS = String.raw`^(?!.*\b(?:wh\w+|how|can|could|should|is|are|do|does|any\w*|something|also|but|now|need|want|gift|say|wine|bottle|red|white|no|under|\w+er)\b).*\b(?:thanks|thank you|thx|ty)\b`;
 
@@ -12,7 +12,7 @@ const REPLY_ROWS: [pattern: RegExp, reply: string][] = [
   [new RegExp(`^(?:(?:${ACKNOWLEDGMENT}) ?)+$|${THANKS}`), 'Enjoy! If you try a bottle, log a tasting, and my picks will get closer to your taste.'],
   [/^(?!.*\b(?:wines?|likes?|loves?|drinks?|drinker|lover|fan)\b).*\b(?:recommend|suggest|best|good|which|what)(?: me)?(?: an?)?(?: good| nice)? (?:beer|whiske?y|vodka|gin|tequila|rum|bourbon|cocktail|coffee|restaurant)s?\b/, 'I only know wine, so I can’t help with that. Tell me what you like to drink, and I’ll find a wine in the same spirit.'],
   [/^(?:huh|i (?:still )?dont (?:get it|understand)|im (?:still )?confused|(?:can you )?(?:explain|say|put)(?: it| that)? (?:simpler|more simply|again)| |please)+$/, 'I can’t put it another way, but I can explain any wine word in it. Ask me, for example, “What does crisp mean?”'],
-  [/^help$|\b(?:what can (?:you (?:do|help)|i ask you)|who are you|what are you$|are you (?:a |an )?(?:real|human|bot|robot|ai|chatgpt)|how does this work)\b/, `I’m Corklight’s automated sommelier. ${ABILITIES}`],
+  [/^help$|\b(?:what can (?:you (?:do|help)|i ask you)|who (?:are|made) you|what are you$|are you (?:a |an )?(?:real|human|bot|robot|ai|chatgpt)|how does this work)\b/, `I’m Corklight’s automated sommelier. ${ABILITIES}`],
   [/\b(?:how|can|where)\b.*\bscan\w*/, 'Open the Scan tab, choose Label, Barcode or Wine list, and point the camera. Corklight then says how the wine suits you.'],
   [/\bbest wine (?:in the world|ever|there is)\b/, 'There isn’t one. The most famous bottles cost thousands because they’re rare, and the best wine for you is simply one that you enjoy. Tell me what you like to drink, and I’ll pick one.'],
   [/\b(?:your (?:own )?favou?rite|do you (?:even )?(?:drink|like) wine|have you (?:ever )?(?:tried|tasted|had))\b/, 'I’m software, so I’ve never had a sip. Tell me what you enjoy, and I’ll find you a favorite.'],

@@ -102,7 +102,8 @@ export function omitDescribedWords(
   styleNames: string[],
   aspect: Aspect | null,
 ): string[] {
-  if (!ASPECTS_WITH_DESCRIPTION.includes(aspect)) {
+  // "My wine smells like Sherry" reports a fault.
+  if (!ASPECTS_WITH_DESCRIPTION.includes(aspect) || words.includes('smells')) {
     return words;
   }
   const descriptionWords = styleNames.flatMap(name =>

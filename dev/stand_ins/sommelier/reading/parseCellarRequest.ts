@@ -17,7 +17,7 @@ const ADDITION =
 // prettier-ignore
 const ORDER_ROWS: [CellarOrder, RegExp][] = [
   ['dueLast', /\b(?:(?:keep|last|age|save|hold on to|lay down)(?: for)?(?: the)?(?: longest| years| later| a while| well)|longest|(?:keep|save|age|hold|saving|aging|keeping)$)\b/],
-  ['dueFirst', /\b(?:soon(?:est)?|past(?: (?:its|their) \w+)?|(?:go\w* )?(?:bad|off(?! dry))|too old|expir\w+|due|urgent\w*|first(?! date)|needs? (?:drinking|to be \w+|to))\b/],
+  ['dueFirst', /\b(?:soon(?:est)?|past(?: (?:its|their) \w+)?|(?:go\w* )?(?:bad|off(?! dry))|(?:too|getting) old|be drinking|expir\w+|due|urgent\w*|first(?! date)|needs? (?:drinking|to be \w+|to))\b/],
   ['oldest', /\boldest\b/],
   ['youngest', /\b(?:youngest|newest)\b/],
   ['priciest', /\b(?:priciest|fanciest|dearest|most (?:expensive|valuable|special)|worth(?! open| drink)(?: the most)?|special(?: occasion)?|fancy|impress\w*)\b/],

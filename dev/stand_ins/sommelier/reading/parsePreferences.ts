@@ -74,6 +74,7 @@ const REWORDINGS: [pattern: RegExp, replacement: string][] = [
     /(?<=\b(?:(?:not|isnt|arent) as|less) \w+ )(?:as|than)\b(?! (?:that|this|it|those|the)\b)/g,
     'and not',
   ],
+  [/\bsunday (?=roast (?:chicken|pork|lamb|turkey))/g, ''],
   [/\bfull english\b/g, 'bacon and eggs'],
   [/\bsteakhouse\b/g, 'steak'],
   [/\bolive garden\b/g, 'pasta'],

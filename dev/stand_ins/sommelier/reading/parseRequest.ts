@@ -76,16 +76,16 @@ const ALCOHOL_FREE =
   /\b(?:alcohol free|(?:no|zero|without) alcohol|non ?alcoholic|dealcoholi[sz]ed|dry january|sober october|(?:fake|pretend)(?= wine)|(?:doesnt|dont) drink(?: alcohol)?$)/;
 const LOW_ALCOHOL =
   /\b(?:(?:low(?:er|est)?|less|least|light|little|not much)(?: in| on)? (?:alcohol|abv|booze)|(?:not|isnt|nothing)(?: too| very| so)? (?:strong|boozy|alcoholic))\b/;
-const ACQUAINTANCE = /\b(?:boss|manager|colleague|coworker|teacher|client|neighbou?r)s?\b/;
+const ACQUAINTANCE = /\b(?:boss|manager|landlord|colleague|coworker|teacher|client|neighbou?r)s?\b/;
 const OTHER_PERSON =
-  /\b(?:for|give|get|buy|bring) (?:my|our|a|his|her) (?:\w+ )?(?:mom|mum|mother|dad|father|parents|boss|friend|wife|husband|partner|\w+friend|sister|brother|aunt|uncle|grand\w+|gran(?:ny)?|nana?|neighbou?r|colleague|coworker|teacher|client|laws?)\b|\b(?:she|he|they|who|my \w+) (?:only |really |usually )?(?:likes|loves|drinks|prefers|hates)\b/;
+  /\b(?:for|give|get|buy|bring) (?:my|our|a|his|her) (?:\w+ )?(?:mom|mum|mother|dad|father|parents|boss|friend|wife|husband|partner|\w+friend|sister|brother|aunt|uncle|grand\w+|gran(?:ny)?|nana?|neighbou?r|colleague|coworker|teacher|client|laws?)\b|\b(?:get|buy|give) (?:him|her|them) (?:an?|some\w*)\b|\b(?:she|he|they|who|my \w+) (?:only |really |usually )?(?:likes|loves|drinks|prefers|hates)\b/;
 
 // prettier-ignore
 const OCCASION_PATTERNS: [Occasion, RegExp][] = [
   ['cooking', /\b(?:cook(?:ing)? with|for cooking|for (?:making |an? |the )?(?:gravy|marinade|sauce)|recipe|substitut\w+|(?:i|to) use (?:for|in)|goes in(?:to)? (?:it|the)|deglaz\w+|(?:put|use|add|goes|go|splash|wine) (?:in|into|to) (?:a |the |my )?(?:\w+ ){0,2}(?<!with |with \w+ )(?:risotto|stew|sauce|gravy|bolognese|pot|pan|soup|casserole))\b/],
   ['celebration', /\b(?:celebrat\w+|festive|(?<!on |french |avocado )toasts?|wedding(?! gift| present)|married|engage\w+|(?:bridal|baby) shower|bachelorette|new years?(?: eve)?|promot\w+|graduat\w+)\b/],
   ['hostGift', /\b(?:bring(?:ing)?(?!.* (?:picnic|camping|beach|pool|boat))|housewarming|host(?:ess)?|take to|invited|meet(?:ing)? (?:\w+ ){1,3}(?:parents|family|laws))\b/],
-  ['gift', /\b(?:gifts?|present|to give|retir\w+|(?:mothers|fathers) day|secret santa|say thank(?:s| you)|thank you(?= \w*(?:wine|bottle))|turn(?:s|ing) \d\d|(?:his|her|their|\w+s) (?:birthday|\d\d ?(?:th|st)))\b/],
+  ['gift', /\b(?:gifts?|present|to give|retir\w+|(?:mothers|fathers) day|secret santa|as a thank you|say thank(?:s| you)|thank you(?= \w*(?:wine|bottle))|turn(?:s|ing) \d\d|(?:his|her|their|\w+s) (?:birthday|\d\d ?(?:th|st)))\b/],
   ['party', /\b(?:party|crowd|book club|potluck|(?:girls|game|movie) night|get together|everyone)\b/],
   ['date', /\b(?:a date|first date|date night|romantic|valentines?|anniversary)\b/],
   ['hotWeather', /\b(?:summer|picnic|camping|boat|beach|pool|patio|garden|porch|heatwave|(?:hot|warm|sunny) (?:day|weather|evening|afternoon|out\w*))\b/],

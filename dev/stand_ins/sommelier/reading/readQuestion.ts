@@ -72,7 +72,7 @@ const PAIRING_CHECK =
 const RECIPE_QUESTION =
   /\b(?:how|why|recipes?|calories|means?|difference|smells?|tastes?)\b|^what(?:s| is| are) (?:an? |in )?\w+(?: \w+)?$/;
 const WINE_NOUN =
-  /\b(?:wines?|vino|bottles?|drink|something|anything|pair\w*|(?:go|goes|good|nice|best|works?)(?: \w+)? with|should i (?:get|buy|grab|pick)|serve|bring|pour|open|having|making|cooking|grilling|doing|tonight)\b/;
+  /\b(?:wines?|vino|bottles?|drink|something|anything|pair\w*|(?:go|goes|good|nice|best|works?)(?: \w+)? with|should i (?:get|buy|grab|pick|order)|serve|bring|pour|open|having|making|cooking|grilling|doing|tonight)\b/;
 /** No article or condition applies to "a wine to drink while knitting", so any good bottle does. */
 const PASTIME = /\b(?:wine|something) (?:for|to (?:drink|sip|have) (?:while|when|at|on|during))\b/;
 /** Captures what is asked for, and whether that ends the phrase: "the best glass for red wine". */

@@ -14,7 +14,7 @@ const FILLER_WORDS = createWordSet(`
   shall shes silly simple simply smh somebody soo sooo sorry sort sorta stuff stupid
   supposedly sure thank theyre theyve think thinking tho though thought thoughts told total true
   truly ty type types typically uh umm understand understood up usually wanted wants way well welp
-  weve whatever whys wonder wouldve wow ya yall yay yeah yep yes yikes yo youd youre
+  weve whatever whys wonder wouldve wow ya yall yay yeah yep yes yikes yo youd youre youve
 `);
 
 /** Words of the story around a question. No answer depends on them. */

@@ -51,6 +51,16 @@ test.each([
   expect(listNames(runFields(planFields))).toEqual(expectedNames);
 });
 
+test('a cellar order outranks the palate', () => {
+  const cellar = buildCellar(
+    { wine: WINES.cabernet, vintage: 2024 },
+    { wine: WINES.riesling, vintage: 2019 },
+  );
+  const plan = { ...EMPTY_PLAN, source: 'cellar', cellarOrder: 'oldest' } as const;
+  const { candidates } = runPlan(plan, buildMemberContext({ cellar }), CATALOG);
+  expect(candidates[0].wine).toBe(WINES.riesling);
+});
+
 test('an empty exclusion rules out nothing', () => {
   expect(listNames(runFields({ exclusions: [buildKind('')] }))[0]).toBe('Cabernet Sauvignon');
 });
