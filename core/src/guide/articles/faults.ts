@@ -33,7 +33,7 @@ export const FAULTS_ROWS: ArticleRow[] = [
       'An old red naturally turns brick-colored, and tawny Port and many Sherries are nutty on purpose.',
     ],
     phrasings:
-      'why has my wine turned brown|what does oxidized mean|white wine looks dark yellow or orange|tastes like Sherry or bruised apples|tastes flat, stale and dull|the color changed|it tastes tired and lifeless|it tastes like cider|my white is the color of apple juice|the red looks like rust or tea|it tastes like an apple that was cut and left out|it has gone a deep golden shade and tastes of nuts|the fruit has gone and it looks muddy brown|my rosé has turned orange|my red has gone brownish and tastes like raisins|my white is the color of whiskey|it has turned kind of orange now|my rosé has gone orange',
+      'why has my wine turned brown|what does oxidized mean|white wine looks dark yellow or orange|tastes like Sherry or bruised apples|tastes flat, stale and dull|the color changed|it tastes tired and lifeless|it tastes like cider|my white is the color of apple juice|the red looks like rust or tea|it tastes like an apple that was cut and left out|it has gone a deep golden shade and tastes of nuts|the fruit has gone and it looks muddy brown|my rosé has turned orange|my red has gone brownish and tastes like raisins|my white is the color of whiskey|it has turned kind of orange now|my rosé has gone orange|my wine smells like Sherry',
     keywords:
       'oxidized oxidised oxidation brown brownish amber rusty brick gold darker turned gone color nutty apple golden yellow copper raisins prunes',
   },

@@ -69,7 +69,7 @@ export const OPENING_ROWS: ArticleRow[] = [
       'A plastic one can be hard to push back in, so keep a stopper handy. These bottles can be stored upright.',
     ],
     phrasings:
-      'is a plastic cork bad|why is the cork rubber|does a fake cork mean cheap wine|synthetic cork vs real cork',
+      'is a plastic cork bad|why is the cork rubber|does an artificial cork mean cheap wine|synthetic cork vs real cork',
     keywords: 'synthetic plastic composite',
   },
   {

@@ -18,7 +18,7 @@ import { listWines, type ParsedPrompt } from './readPrompt';
 
 const OTHER_BOTTLE_COUNT = 2;
 const INVENTORY_QUESTION =
-  /^(?!.*\b(?:open|drink|something|best|nicest|pick|choose|suggest|recommend|tonight|good|one)\b).*\b(?:have|own|got|many|list|show|(?:whats|what is|there|any \w+) in my)\b/;
+  /^(?!.*\b(?:open|drink|something|best|nicest|pick|choose|suggest|recommend|tonight|good|one)\b).*\b(?:have|own|got|many|list|show|(?:whats|is|are|there|any \w+) in my)\b/;
 const RANK_PHRASES: Record<Exclude<CellarOrder, 'best'>, string> = {
   dueFirst: 'The one to drink first is',
   dueLast: 'The one that will keep longest is',
