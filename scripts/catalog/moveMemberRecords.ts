@@ -3,6 +3,7 @@ import { FieldValue, type DocumentReference, type Query } from 'firebase-admin/f
 import uniq from 'lodash/uniq';
 import { recountJourney } from '../../functions/src/journal/recountJourney';
 import { firestore } from '../../functions/src/platform/database';
+import { advanceListVersion } from './advanceListVersion';
 import { moveReviews } from './moveReviews';
 import { writeInBatches } from './writeInBatches';
 
@@ -87,13 +88,14 @@ export async function moveMemberRecords(sourceId: string, targetId: string): Pro
     targetId,
   );
 
+  const favoriteCollection = firestore.collection(COLLECTIONS.favorites);
   const [tasters, favorites, photos] = await Promise.all([
     firestore
       .collection(COLLECTIONS.tastings)
       .where('wineId', '==', targetId)
       .select('userId')
       .get(),
-    firestore.collection(COLLECTIONS.favorites).where('wineId', '==', sourceId).select().get(),
+    favoriteCollection.where('wineId', '==', sourceId).select('userId').get(),
     firestore
       .collection(COLLECTIONS.winePhotos)
       .where('wineId', '==', sourceId)
@@ -105,6 +107,9 @@ export async function moveMemberRecords(sourceId: string, targetId: string): Pro
   }
   for (const favorite of favorites.docs) {
     await moveFavorite(favorite.ref, targetId);
+    await advanceListVersion(
+      favoriteCollection.where('userId', '==', favorite.get('userId')).orderBy('createdAt', 'desc'),
+    );
   }
   for (const photo of photos.docs) {
     await movePhoto(photo.get('userId'), sourceId, targetId);

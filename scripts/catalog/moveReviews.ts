@@ -12,6 +12,7 @@ import {
   readReviewSlot,
   reviewCollection,
 } from '../../functions/src/reviews/reviewDocuments';
+import { advanceListVersion } from './advanceListVersion';
 
 /** Moves one review with its share of the averages. */
 function moveReview(reviewId: string, sourceId: string, targetId: string): Promise<void> {
@@ -62,8 +63,14 @@ function moveReview(reviewId: string, sourceId: string, targetId: string): Promi
 }
 
 export async function moveReviews(sourceId: string, targetId: string): Promise<void> {
-  const { docs } = await reviewCollection.where('wineId', '==', sourceId).select().get();
-  for (const { id } of docs) {
-    await moveReview(id, sourceId, targetId);
+  const { docs } = await reviewCollection.where('wineId', '==', sourceId).select('userId').get();
+  for (const review of docs) {
+    await moveReview(review.id, sourceId, targetId);
+    const userId: string | null = review.get('userId');
+    if (userId) {
+      await advanceListVersion(
+        reviewCollection.where('userId', '==', userId).orderBy('createdAt', 'desc'),
+      );
+    }
   }
 }

@@ -59,7 +59,12 @@ describe('the shards of release 1.0', () => {
 });
 
 describe('mergeWines', () => {
-  let duplicate, target, userId, doubleReviewerId;
+  let duplicate, target, userId, doubleReviewerId, timesBeforeMerge;
+
+  async function readCreationTime(collectionName) {
+    const { docs } = await firestore.collection(collectionName).where('userId', '==', userId).get();
+    return docs[0].get('createdAt').toMillis();
+  }
 
   beforeAll(async () => {
     [duplicate, target] = await publishTestWines([{}, {}]);
@@ -74,13 +79,19 @@ describe('mergeWines', () => {
     await firestore
       .doc(`winePhotoFiles/${userId}_${duplicate.id}`)
       .set({ ...link, base64: '/9j/' });
-    await firestore.doc(`favorites/${userId}_${duplicate.id}`).set(link);
+    await firestore
+      .doc(`favorites/${userId}_${duplicate.id}`)
+      .set({ ...link, createdAt: new Date() });
     await firestore
       .doc('matches/match')
       .set({ favoriteWineId: duplicate.id, scannedWineId: duplicate.id });
     await postReview(userId, duplicate.id, { ...REVIEW_INPUT, stars: 5 });
     await postReview(doubleReviewerId, duplicate.id, { ...REVIEW_INPUT, stars: 1 });
     await postReview(doubleReviewerId, target.id, { ...REVIEW_INPUT, stars: 3 });
+    timesBeforeMerge = {
+      favorites: await readCreationTime('favorites'),
+      reviews: await readCreationTime('reviews'),
+    };
     await mergeWines([duplicate.id], target.id);
   });
 
@@ -92,6 +103,10 @@ describe('mergeWines', () => {
   test.each(['favorites', 'winePhotoFiles'])('moves %s to the id of the target', async name => {
     const { docs } = await firestore.collection(name).where('userId', '==', userId).get();
     expect(docs.map(document => document.id)).toEqual([`${userId}_${target.id}`]);
+  });
+
+  test.each(['favorites', 'reviews'])('changes the list version of the member’s %s', async name => {
+    expect(await readCreationTime(name)).toBe(timesBeforeMerge[name] + 1);
   });
 
   test('moves saved matches', async () => {
