@@ -45,6 +45,16 @@ describe('iOS', () => {
     expect(findCaptures(project, /MARKETING_VERSION = (.+);/g)).toEqual([version, version]);
   });
 
+  // react_native_post_install raises only each pod's own target, and not its resource bundles.
+  test('raises the deployment target of every target in the Pods project after installing', () => {
+    const podfile = readProjectFile('ios/Podfile');
+    const [hook] = findCaptures(podfile, /post_install do \|installer\|(.+?)\n {2}end/gs);
+    const [helper] = findCaptures(podfile, /def raise_deployment_targets(.+?)\nend/gs);
+
+    expect(hook).toContain('raise_deployment_targets(installer)');
+    expect(helper).toContain('installer.pods_project.targets');
+  });
+
   test.each(icons)('has an opaque $size icon at $scale', async ({ filename, size, scale }) => {
     const width = parseFloat(size) * parseFloat(scale);
 
@@ -75,6 +85,27 @@ describe('Android', () => {
 
     expect(findCaptures(buildScript, /versionCode (\d+)/g)).toEqual([buildNumber]);
   });
+
+  test('declares the Kotlin version of the compiler that React Native selects', () => {
+    const versionCatalog = readProjectFile(
+      'node_modules/@react-native/gradle-plugin/gradle/libs.versions.toml',
+    );
+    const [compilerVersion] = findCaptures(versionCatalog, /^kotlin = "(.+)"/gm);
+
+    expect(
+      findCaptures(readProjectFile('android/build.gradle'), /kotlinVersion = "(.+)"/g),
+    ).toEqual([compilerVersion]);
+  });
+
+  test.each(['react-native-vision-camera', 'react-native-vision-camera-barcode-scanner'])(
+    '%s uses the CameraX version whose Kotlin compatibility is documented',
+    packageName => {
+      const libraryScript = readProjectFile(`node_modules/${packageName}/android/build.gradle`);
+      const [cameraXVersion] = findCaptures(libraryScript, /camerax_version = "(.+)"/g);
+
+      expect(readProjectFile('docs/phone-release.md')).toContain(`CameraX ${cameraXVersion} `);
+    },
+  );
 
   test('does not sign a release with the debug key', () => {
     expect(findCaptures(buildScript, /release \{\s+signingConfig (\S+)/g)).toEqual([
