@@ -17,53 +17,30 @@ import {
   setAppState,
   setConnected,
 } from './appDriver';
-import { listDocuments } from './fakeFirestore';
 import {
-  listRequestBodies,
-  listRequestedMethods,
-  resetServer,
-  storeUser,
-  WINE,
-} from './fakeServer';
+  APPLE_BUTTON,
+  GOOGLE_BUTTON,
+  openAsMember,
+  openBarcodeSheet,
+  openCamera,
+  openSignIn,
+  waitForRequest,
+} from './appFlows';
+import { listDocuments } from './fakeFirestore';
+import { listRequestBodies, listRequestedMethods, resetServer, WINE } from './fakeServer';
 import { camera, CAPTURED_PHOTO, WIDE_LENS_ZOOM } from './nativeCamera';
-import { connectivity, nativeModules, readStoredFile, storedFiles } from './nativeModules';
+import {
+  connectivity,
+  nativeModules,
+  readStoredFile,
+  selectLibraryPhoto,
+  storedFiles,
+} from './nativeModules';
 
 jest.useFakeTimers({ now: new Date(2026, 5, 15, 12) });
 
-const APPLE_BUTTON = 'RNAppleAuthButtonViewManagerWhiteSignIn';
-const GOOGLE_BUTTON = 'RNGoogleSigninButton';
 const WINE_PATH = `wines/${WINE.id}`;
 const OFFLINE_BANNER = /You’re offline/;
-
-async function openSignIn() {
-  await openApp('export');
-  await pressControl('Sign up or sign in');
-}
-
-async function openAsMember(path, providerButton = GOOGLE_BUTTON) {
-  storeUser();
-  await openSignIn();
-  await sendEvent(queryNativeView(providerButton), 'press');
-  await app.screen.findByLabelText('Export cellar');
-  await openLink(path);
-}
-
-async function openCamera() {
-  await openApp('scan');
-  await app.waitFor(() => expect(app.screen.getByLabelText('Take photo')).toBeEnabled());
-}
-
-async function openBarcodeSheet() {
-  await openCamera();
-  await pressControl('Barcode');
-  await pressControl('Type the number');
-  return app.screen.findByLabelText('Barcode number');
-}
-
-async function waitForRequest(method) {
-  await app.waitFor(() => expect(listRequestedMethods()).toContain(method));
-  return listRequestBodies(method).at(-1);
-}
 
 beforeAll(() => {
   resetServer();
@@ -134,18 +111,37 @@ describe('scanning', () => {
 
   test('with the permission denied, a picked photo is scanned', async () => {
     camera.promptResult = 'denied';
-    storedFiles.set('/cache/picked.jpg', 'picked');
-    nativeModules.ImagePicker.launchImageLibrary.mockImplementationOnce((_options, respond) =>
-      respond({ assets: [{ uri: 'file:///cache/picked.jpg' }] }),
-    );
+    selectLibraryPhoto({ format: 'jpeg' });
     await openApp('scan');
     await app.screen.findByText('Camera access is off');
 
     await pressControl('Pick from photos');
 
     const { data } = await waitForRequest('recognizeLabel');
-    expect(atob(data.image)).toBe('picked at 1600 px');
+    expect(atob(data.image)).toBe('jpeg photo at 1600 px');
   });
+
+  test('a picked HEIC photo is sent as a JPEG', async () => {
+    selectLibraryPhoto({ format: 'heic' });
+    await openCamera();
+
+    await pressControl('Pick from photos');
+
+    const { data } = await waitForRequest('recognizeLabel');
+    expect(atob(data.image)).toBe('jpeg photo at 1600 px');
+  });
+
+  if (!isIos) {
+    test('without a HEIC decoder, as on Android 8, another photo is requested', async () => {
+      selectLibraryPhoto({ format: 'heic', hasHeicDecoder: false });
+      await openCamera();
+
+      await pressControl('Pick from photos');
+
+      expect(await app.screen.findByText(/^Couldn’t open that photo/)).toBeOnTheScreen();
+      expect(listRequestedMethods()).not.toContain('recognizeLabel');
+    });
+  }
 
   test('the camera starts after the permission is granted in the system settings', async () => {
     camera.permissionStatus = 'denied';

@@ -36,14 +36,15 @@ export function loadApp() {
   );
 
   const reactNative = require('react-native');
-  const { AppRegistry, AppState, Linking, NativeModules } = reactNative;
+  const { AppState, Linking, NativeModules } = reactNative;
   Object.assign(NativeModules, isIos ? nativeModules : omit(nativeModules, 'RNAppleAuthModule'));
   AppState.currentState = 'active';
   AppState.addEventListener = addSystemListener;
   Linking.addEventListener = addSystemListener;
   // eslint-disable-next-line @react-native/no-deep-imports -- the Jest preset skips its installation
   global.XMLHttpRequest = require('react-native/Libraries/Network/XMLHttpRequest').default;
-  const registerComponent = jest.spyOn(AppRegistry, 'registerComponent').mockImplementation();
+  const registerComponent = jest.fn();
+  jest.spyOn(reactNative, 'AppRegistry', 'get').mockReturnValue({ registerComponent });
   require('../../../index');
 
   const [componentName, getRoot] = registerComponent.mock.lastCall;

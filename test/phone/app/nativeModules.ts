@@ -37,6 +37,10 @@ export const nativeModules = {
   ImagePicker: { launchImageLibrary: jest.fn() },
   ImageResizer: {
     async createResizedImage(uri, width) {
+      // The picker leaves a photo in this format when the system has no decoder for it.
+      if (uri.endsWith('.heic')) {
+        throw new Error(`Cannot decode ${uri}.`);
+      }
       storedFiles.set('/cache/resized.jpg', `${readStoredFile(uri)} at ${width} px`);
       return { uri: 'file:///cache/resized.jpg' };
     },
@@ -84,3 +88,17 @@ export const nativeModules = {
     open: jest.fn(async () => ({ success: true })),
   },
 };
+
+/**
+ * Sets the photo that the next picker returns. Like the library's Utils.java, the picker converts
+ * HEIC to JPEG unless the options ask for the current representation or the conversion fails.
+ */
+export function selectLibraryPhoto({ format, hasHeicDecoder = true }) {
+  nativeModules.ImagePicker.launchImageLibrary.mockImplementationOnce((options, respond) => {
+    const isConverted = hasHeicDecoder && options.assetRepresentationMode !== 'current';
+    const outputFormat = isConverted ? 'jpeg' : format;
+    const filePath = `/cache/picked.${outputFormat}`;
+    storedFiles.set(filePath, `${outputFormat} photo`);
+    respond({ assets: [{ uri: `file://${filePath}` }] });
+  });
+}
