@@ -12,8 +12,8 @@ module.exports = {
       excludedFiles: ['*.test.*'],
       extends: ['./test/phone/hermes.eslintrc.js'],
     },
-    // React Native's parser fails on a file that mentions the Flow pragma.
-    { files: ['test/app/transformer.js'], parser: 'espree' },
+    // import/no-cycle parses the whole import graph once for each parser in use.
+    { files: ['*.js'], parser: '@typescript-eslint/parser' },
     // tsc does not check tests, so ESLint must find their undefined names.
     {
       files: ['test/**', '*.test.*'],
@@ -33,6 +33,7 @@ module.exports = {
         'import/resolver': 'typescript',
         'import/extensions': ['.js', '.ts', '.tsx'],
         'import/ignore': ['node_modules'],
+        'import/parsers': { [require.resolve('./test/static/dependencyParser')]: ['.ts', '.tsx'] },
       },
       rules: {
         'import/no-restricted-paths': ['error', { basePath: __dirname, zones: importZones }],

@@ -1,3 +1,6 @@
+import { mkdtempSync, realpathSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
 import { ESLint } from 'eslint';
 import { PROJECT_ROOT } from './runProgram';
 
@@ -29,4 +32,22 @@ describe.each(['src/example.tsx', 'core/src/example.ts'])('linting %s', filePath
       expect(await findHermesErrors(source, filePath)).toEqual([]);
     },
   );
+});
+
+test('an import cycle through a re-export at the end of a module is reported', async () => {
+  const directory = mkdtempSync(path.join(realpathSync(tmpdir()), 'corklight-cycle-'));
+  const entryPath = path.join(directory, 'first.ts');
+  writeFileSync(entryPath, "export { count } from './second';");
+  writeFileSync(
+    path.join(directory, 'second.ts'),
+    "export const count = 1; export * from './first';",
+  );
+  const overrideConfigFile = path.join(PROJECT_ROOT, '.eslintrc.js');
+
+  const [{ messages }] = await new ESLint({ cwd: PROJECT_ROOT, overrideConfigFile }).lintFiles(
+    entryPath,
+  );
+  rmSync(directory, { recursive: true });
+
+  expect(messages).toMatchObject([{ ruleId: 'import/no-cycle' }]);
 });
