@@ -16,7 +16,11 @@ const sandboxInjectedGlobals = [
   'Symbol',
 ];
 
+// Node's crawler skips node_modules, which the default `find` command walks for each project.
+const haste = { forceNodeFilesystemAPI: true };
+
 const nodeProject = {
+  haste,
   sandboxInjectedGlobals,
   testEnvironment: '<rootDir>/test/support/nodeEnvironment.js',
   transform: {
@@ -42,7 +46,7 @@ function createPlatformProject(platform) {
   return {
     ...reactNativeProject,
     displayName: platform,
-    haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
+    haste: { ...haste, defaultPlatform: platform, platforms: [platform, 'native'] },
     setupFiles: ['@shopify/flash-list/jestSetup.js'],
     testMatch: ['<rootDir>/test/phone/app/*.test.ts'],
   };

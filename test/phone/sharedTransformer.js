@@ -5,10 +5,21 @@ const { existsSync, readFileSync, writeFileSync } = require('node:fs');
 const path = require('node:path');
 const metroTransformer = require('metro-transform-worker');
 
+const INLINED_PLATFORM_PATTERN = /Platform\W*\.(OS|select)\b/;
+
+/** The tests read only the file list of a source map, and its mappings are slow to serialize. */
+async function transformWithoutMappings(...transformArguments) {
+  const result = await metroTransformer.transform(...transformArguments);
+  for (const { data } of result.output) {
+    data.map = [];
+  }
+  return result;
+}
+
 async function transform(config, projectRoot, filePath, source, options) {
   const runTransform = () =>
-    metroTransformer.transform(config, projectRoot, filePath, source, options);
-  if (options.type === 'asset' || source.includes('Platform')) {
+    transformWithoutMappings(config, projectRoot, filePath, source, options);
+  if (options.type === 'asset' || INLINED_PLATFORM_PATTERN.test(source.toString())) {
     return runTransform();
   }
   const cacheKey = createHash('sha1')

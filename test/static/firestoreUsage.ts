@@ -44,13 +44,17 @@ function isLastConstraintMethod({ expression, parent }: ts.CallExpression): bool
 }
 
 export function createProgram(filePaths: string[]): ts.Program {
-  return ts.createProgram(filePaths, {
+  const options = {
     module: ts.ModuleKind.Preserve,
     lib: ['lib.es2023.d.ts'],
     target: ts.ScriptTarget.ES2023,
     strict: true,
     types: [],
-  });
+  };
+  const host = ts.createCompilerHost(options);
+  // Most of the text in the libraries' declaration files is JSDoc.
+  host.jsDocParsingMode = ts.JSDocParsingMode.ParseNone;
+  return ts.createProgram(filePaths, options, host);
 }
 
 /** Finds the collections and queries in `filePaths`. Throws for a query that it cannot analyze. */
