@@ -9,8 +9,13 @@ const JEST_ARGUMENTS = [
   '--runInBand',
 ];
 const PLAYWRIGHT_ARGUMENTS = [require.resolve('@playwright/test/cli'), 'test'];
-/** The emulator's optimizing compiler costs more CPU time than it saves in a test run. */
-const JAVA_OPTIONS = '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC';
+const JAVA_OPTIONS = [
+  // The optimizing compiler costs more CPU time than it saves in a test run.
+  '-XX:TieredStopAtLevel=1',
+  '-XX:+UseSerialGC',
+  // The Firestore emulator scans every document for each query.
+  ...(process.platform === 'linux' ? ['-XX:+UseTransparentHugePages'] : []),
+].join(' ');
 
 async function serveStack(signal: AbortSignal): Promise<void> {
   const stack = await startTestStack({ webMode: 'development', signal });
