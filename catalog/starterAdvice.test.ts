@@ -13,13 +13,9 @@ import fc from 'fast-check';
 import countBy from 'lodash/countBy';
 import map from 'lodash/map';
 import { buildModel, buildPalate } from '../test/support/advice';
-import { loadCatalog } from './loadCatalog';
+import { readDescribedStarterWines } from '../test/support/starterWines';
 
-let wines;
-
-beforeAll(async () => {
-  ({ wines } = await loadCatalog(['starter']));
-});
+const wines = readDescribedStarterWines();
 
 const findWine = title => wines.find(wine => formatWineTitle(wine) === title);
 const rateWines = (rating, ...titles) => titles.map(title => ({ wine: findWine(title), rating }));

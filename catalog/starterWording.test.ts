@@ -2,12 +2,9 @@ import { getWineStyle } from '@corklight/core/knowledge/resolveStyle';
 import { describeTasteLevel } from '@corklight/core/tasteVocabulary';
 import { formatWineTitle } from '@corklight/core/wine';
 import countBy from 'lodash/countBy';
-import { loadCatalog } from './loadCatalog';
+import { readDescribedStarterWines } from '../test/support/starterWines';
 
-let wines;
-beforeAll(async () => {
-  ({ wines } = await loadCatalog(['starter']));
-});
+const wines = readDescribedStarterWines();
 
 function listTitlesWhere(predicate) {
   return wines.filter(predicate).map(formatWineTitle);

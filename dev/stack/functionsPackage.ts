@@ -16,8 +16,19 @@ function formatSecretsFile(ports: Ports): string {
     .join('');
 }
 
-/** Writes the package that the Functions emulator loads, and rebuilds it when a source changes. */
-export async function watchFunctionsPackage(stackDirectory: string, ports: Ports) {
+interface PackageOptions {
+  stackDirectory: string;
+  ports: Ports;
+  /** Whether to rebuild the package when a source changes. */
+  shouldWatch: boolean;
+}
+
+/** Writes the package that the Functions emulator loads. */
+export async function buildFunctionsPackage({
+  stackDirectory,
+  ports,
+  shouldWatch,
+}: PackageOptions) {
   const directory = path.join(stackDirectory, 'functions');
   await rm(directory, { recursive: true, force: true });
   await mkdir(directory, { recursive: true });
@@ -39,7 +50,9 @@ export async function watchFunctionsPackage(stackDirectory: string, ports: Ports
   });
   try {
     await bundler.rebuild();
-    await bundler.watch();
+    if (shouldWatch) {
+      await bundler.watch();
+    }
   } catch (error) {
     await bundler.dispose();
     throw error;

@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import times from 'lodash/times';
 import { getAppSettings, getOrigin, getPorts, getServerEnvironment, type Ports } from './addresses';
 import { MAX_PARALLEL_INVOCATIONS, startEmulators } from './emulators';
-import { watchFunctionsPackage } from './functionsPackage';
+import { buildFunctionsPackage } from './functionsPackage';
 import { startInbox } from './inbox';
 import { getStackDirectory } from './paths';
 import { assertPortsAvailable, assertProgramsInstalled } from './prerequisites';
@@ -61,7 +61,11 @@ export async function startStack(options: StackOptions) {
     console.log('Starting the Firebase emulators…');
     const inbox = await startInbox(ports);
     services.push(inbox);
-    const functionsPackage = await watchFunctionsPackage(stackDirectory, ports);
+    const functionsPackage = await buildFunctionsPackage({
+      stackDirectory,
+      ports,
+      shouldWatch: webMode === 'development',
+    });
     services.push(functionsPackage);
     const emulators = await startEmulators({ stackDirectory, ports, dataDirectory });
     services.push(emulators);

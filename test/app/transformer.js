@@ -11,20 +11,31 @@ function createSwcTransformer(parser) {
 
 const typescriptTransformer = createSwcTransformer({ syntax: 'typescript' });
 const javascriptTransformer = createSwcTransformer({ syntax: 'ecmascript', jsx: true });
+const flowTransformer = createSwcTransformer({
+  syntax: 'flow',
+  all: true,
+  components: true,
+  enums: true,
+  jsx: true,
+  patternMatching: true,
+});
 
 const configurationHash = createHash('sha1');
 for (const fileName of [__filename, '../../babel.config.js', '../../package-lock.json']) {
   configurationHash.update(readFileSync(require.resolve(fileName)));
 }
 
-/** SWC is many times faster, but Flow types and the app's worklets need Babel. */
+/** SWC is many times faster, but the app's worklets need Babel. */
 function selectTransformer(source, filePath) {
   const hasFlowTypes =
     /@(no)?flow\b/.test(source) || /node_modules\/@?react-native\//.test(filePath);
   const hasWorklets =
     !filePath.includes('node_modules') && source.includes('react-native-reanimated');
-  if (hasFlowTypes || hasWorklets) {
+  if (hasWorklets) {
     return getBabelTransformer();
+  }
+  if (hasFlowTypes) {
+    return flowTransformer;
   }
   return /\.tsx?$/.test(filePath) ? typescriptTransformer : javascriptTransformer;
 }

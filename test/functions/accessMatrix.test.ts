@@ -12,7 +12,7 @@ import {
 import { initializeApp } from 'firebase-admin/app';
 import { getFirestore } from 'firebase-admin/firestore';
 import { isEqual, mapValues, omit } from 'lodash';
-import { getUserReference } from '../../functions/src/platform/users';
+import { getPalateReference, getUserReference } from '../../functions/src/platform/users';
 import { createFunctions } from '../../functions/src/createFunctions';
 import { createServices } from '../../functions/src/createServices';
 import { firestore } from '../support/admin';
@@ -142,8 +142,12 @@ describe('functions', () => {
   async function measureAccess(name, { createRecords, getFields }) {
     const callers = await createCallers();
     const recordFields = await createRecords?.(callers);
-    const references = await listOwnedReferences(callers.owner.uid);
-    const privateValues = [callers.owner.uid, callers.owner.email, PRIVATE_TEXT];
+    const ownerId = callers.owner.uid;
+    // Queries are slow in the emulator, and a new member owns only these two documents.
+    const references = createRecords
+      ? await listOwnedReferences(ownerId)
+      : [getUserReference(ownerId), getPalateReference(ownerId)];
+    const privateValues = [ownerId, callers.owner.email, PRIVATE_TEXT];
     const access = { errors: {}, readers: [], writers: [] };
     for (const role of ROLES) {
       const request = { ...recordFields, ...(await getFields?.()) };

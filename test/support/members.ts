@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 import type { User } from '@corklight/core/account';
 import type { Palate } from '@corklight/core/palate';
 import { tasteSchema } from '@corklight/core/taste';
@@ -13,6 +13,9 @@ import {
   getPalateReference,
   getUserReference,
 } from '../../functions/src/platform/users';
+
+/** The length of the ids that Firebase Authentication generates. */
+const UID_LENGTH = 28;
 
 export interface Session {
   uid: string;
@@ -54,8 +57,12 @@ export async function createAuthUser({
   emailVerified = true,
   claims = {},
 } = {}): Promise<Member> {
-  const { uid } = await auth.createUser({ email, emailVerified });
-  await auth.setCustomUserClaims(uid, claims);
+  const uid = randomBytes(UID_LENGTH / 2).toString('hex');
+  // One request; createUser and setCustomUserClaims would make three.
+  const { errors } = await auth.importUsers([{ uid, email, emailVerified, customClaims: claims }]);
+  if (errors.length > 0) {
+    throw errors[0].error;
+  }
   return { email, ...(await createSession(await auth.createCustomToken(uid))) };
 }
 

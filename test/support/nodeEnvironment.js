@@ -1,9 +1,13 @@
 const { TestEnvironment } = require('jest-environment-node');
 
-/** Shares the host's typed arrays with the test sandbox, as native addons use `instanceof` on them. */
+/** Serialized fixtures that are slow to build, shared by the test files of one Jest worker. */
+const fixtureCache = new Map();
+
 module.exports = class NodeEnvironment extends TestEnvironment {
   constructor(config, context) {
     super(config, context);
+    this.global.fixtureCache = fixtureCache;
+    // Native addons use `instanceof` on the host's typed arrays.
     Object.assign(this.global, { ArrayBuffer, Float32Array, Uint8Array });
     // The sandbox has a copy of process.env; native code reads the host's.
     process.env.ORT_DISABLE_TELEMETRY = '1';

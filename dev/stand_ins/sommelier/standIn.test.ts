@@ -2,7 +2,6 @@ import { getWinePrice } from '@corklight/core/advice/price';
 import { TASTE_THRESHOLDS } from '@corklight/core/knowledge/tasteThresholds';
 import { EMPTY_RATINGS } from '@corklight/core/ratings';
 import { formatWineTitle } from '@corklight/core/wine';
-import { readCatalog } from '../../../catalog/loadCatalog';
 import { createCatalogIndex } from '../../../functions/src/catalog/catalogIndex';
 import { FALLBACK_PLAN } from '../../../functions/src/sommelier/plan/plan';
 import { EVALUATION_CASES } from '../../../scripts/evaluate_sommelier/evaluationCases';
@@ -12,12 +11,11 @@ import {
   scoreCase,
 } from '../../../scripts/evaluate_sommelier/scoreCase';
 import { buildCellar } from '../../../test/support/sommelier';
+import { readStarterWines } from '../../../test/support/starterWines';
 import { createRuleBasedChatService } from '../ruleBasedChat';
 
 const chat = createRuleBasedChatService(0);
-const catalog = createCatalogIndex(
-  readCatalog(['starter']).wines.map(wine => ({ ...wine, ...EMPTY_RATINGS })),
-);
+const catalog = createCatalogIndex(readStarterWines().map(wine => ({ ...wine, ...EMPTY_RATINGS })));
 
 function holdConversation(questions, memberFields = {}) {
   return askQuestions(

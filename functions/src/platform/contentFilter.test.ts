@@ -1,6 +1,6 @@
 import { listStyles } from '@corklight/core/knowledge/styles';
 import uniq from 'lodash/uniq';
-import { loadStarterWines } from '../../../test/support/loadStarterWines';
+import { readDescribedStarterWines } from '../../../test/support/starterWines';
 import { findObjectionableWord } from './contentFilter';
 
 test.each([
@@ -41,7 +41,7 @@ test('accepts a word of the wine’s own name', () => {
 });
 
 test('accepts every text of the starter catalog and the styles', async () => {
-  const records = [...(await loadStarterWines()), ...listStyles()];
+  const records = [...readDescribedStarterWines(), ...listStyles()];
   const texts = uniq(JSON.stringify(records).match(/"(?:[^"\\]|\\.)*"/g));
   expect(texts.length).toBeGreaterThan(5000);
   expect(texts.filter(text => findObjectionableWord(text))).toEqual([]);

@@ -4,7 +4,7 @@
  */
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-import { readCatalog } from '../../../catalog/loadCatalog';
+import { readStarterWines } from '../../../test/support/starterWines';
 import { createCatalogIndex } from '../catalog/catalogIndex';
 import { NO_RECORDS } from './planning/memberRecords';
 import { planImport } from './planning/planImport';
@@ -14,7 +14,7 @@ const FIXTURE_DIRECTORY = path.join(__dirname, '../../../test/imports');
 const readFixture = (fileName: string) => readFileSync(path.join(FIXTURE_DIRECTORY, fileName));
 const expectedByFile = JSON.parse(readFixture('expected.json').toString());
 
-const catalog = createCatalogIndex(readCatalog(['starter']).wines);
+const catalog = createCatalogIndex(readStarterWines());
 
 function importFile(fileName: string) {
   const file = readCsvFile(readFixture(fileName));

@@ -1,5 +1,7 @@
+import { readFileSync } from 'node:fs';
 import { expect, type Page } from '@playwright/test';
-import { source as axeSource } from 'axe-core';
+
+const AXE_SOURCE = readFileSync(require.resolve('axe-core/axe.min.js'), 'utf8');
 
 /** Runs in the page. */
 async function findViolations(): Promise<string[]> {
@@ -47,7 +49,7 @@ function observeMutations(): () => Promise<boolean> {
  */
 export async function expectAccessible(page: Page): Promise<void> {
   if (!(await page.evaluate(() => 'axe' in window))) {
-    await page.evaluate(axeSource);
+    await page.evaluate(AXE_SOURCE);
   }
   let violations: string[];
   let hasChanged: boolean;

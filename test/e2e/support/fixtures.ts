@@ -23,7 +23,11 @@ export const test = baseTest.extend({
       }
     });
     await synchronizeTimers(context);
-    await context.setExtraHTTPHeaders({ 'X-Forwarded-For': resetClientAddress() });
+    await context.setExtraHTTPHeaders({
+      // Vite's preview server would otherwise compress the app's bundle again for every test.
+      'Accept-Encoding': 'identity',
+      'X-Forwarded-For': resetClientAddress(),
+    });
 
     await waitForQuotaWindow();
     await runTest(context);
