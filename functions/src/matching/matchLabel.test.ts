@@ -45,6 +45,7 @@ test.each([
   ['another sweetness', ['DOMAINE HUET', 'VOUVRAY', 'DEMI-SEC']],
   ['an appellation that is also a winery', ['MARGAUX', 'MIS EN BOUTEILLE AU CHATEAU']],
   ['only the appellation in common', ['CHATEAU BELORME', 'MEDOC']],
+  ['a winery as the start of a longer name', ['CHATEAU GREYSAC DE BY', 'MEDOC']],
   ['a winery as part of a longer name', ['CHATEAU BELLEVUE GREYSAC', 'MEDOC']],
 ])('offers no candidate for a label with %s', async (_description, lines) => {
   expect((await matchLines(lines)).firstId).toBeUndefined();
@@ -173,4 +174,9 @@ describe('among the wines of bulk sources', () => {
     const wines = [other, expected].map(buildSourceWine);
     expect((await matchLines(lines, { wines })).firstId).toBe(wines[1].id);
   });
+});
+
+test('offers no candidate for a label that shares only a number with a wine', async () => {
+  const wines = [buildWine({ wineryName: 'J Vineyards', name: 'Cuvée 20 Brut' })];
+  expect((await matchLines(['20'], { wines })).firstId).toBeUndefined();
 });

@@ -8,6 +8,7 @@ import {
   type WineComparison,
 } from './compareWine';
 import {
+  continuesWineryName,
   hasForeignSubtitle,
   joinLineTokens,
   listNameLines,
@@ -133,7 +134,9 @@ function assessCandidate(
     isColorWrong,
     foreignProminence,
     hasForeignSubtitle: hasForeignSubtitle(lines, profile),
-    wineryProminence: measureNameProminence(allLines, profile.winery, profile),
+    wineryProminence: lines.some(line => continuesWineryName(line, profile))
+      ? 0
+      : measureNameProminence(allLines, profile.winery, profile),
     cuveeProminence: measureNameProminence(allLines, profile.cuvee, profile),
     score:
       comparison.score +
@@ -158,8 +161,14 @@ function couldBeBottle(candidate: Candidate, evidence: TextEvidence): boolean {
   if (score < MIN_CANDIDATE_SCORE || relations.includes('conflict')) {
     return false;
   }
+  const isOnlyNumberRead =
+    candidate.wineryProminence === 0 &&
+    candidate.foundTerms.length === 0 &&
+    profile.cuvee.tokens.every(({ token }) => /^\d+$/.test(token) || !evidence.tokens.has(token));
   const isCuveeNamed =
-    candidate.cuveeProminence > 0 && (cuveeCoverage ?? 0) > MIN_CANDIDATE_COVERAGE;
+    !isOnlyNumberRead &&
+    candidate.cuveeProminence > 0 &&
+    (cuveeCoverage ?? 0) > MIN_CANDIDATE_COVERAGE;
   const isWineryNamed =
     (candidate.wineryProminence > 0 || isCuveeNamed) && wineryCoverage > MIN_CANDIDATE_COVERAGE;
   const hasOtherName = candidate.foreignProminence > 0;
@@ -170,6 +179,10 @@ function couldBeBottle(candidate: Candidate, evidence: TextEvidence): boolean {
   }
   const isWineryClear =
     wineryCoverage >= MIN_CONFIDENT_COVERAGE && isFeatureRead(profile.winery, evidence);
+  // Garbled lettering resembles some winery, so an unclear one needs a word of the wine beside it.
+  if (!isWineryClear && !isCuveeNamed && candidate.foundTerms.length === 0) {
+    return false;
+  }
   // One difference can be a misreading or text on the back label. Several make it another wine.
   const doubts = [
     !isWineryClear && !isCuveeNamed,

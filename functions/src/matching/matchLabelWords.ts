@@ -1,4 +1,4 @@
-import { sumBy } from 'lodash';
+import { sumBy, takeRightWhile } from 'lodash';
 import { BOILERPLATE_WORDS, isGenericWord } from '@corklight/core/names/genericWords';
 import { isClearlyRead } from '../ocr/orientation';
 import type { DecodedWord } from './decodedWords';
@@ -32,6 +32,7 @@ const MIN_HEADLINE_CONFIDENCE = 0.75;
 const MIN_MISREAD_WORD_LENGTH = 7;
 const MIN_NAMED_CERTAINTY = 0.5;
 const MIN_NAMED_LETTER_SHARE = 0.6;
+export const GENITIVE_PATTERN = /^d([aeiou]|el)?$/;
 const PRAISE_WORDS = ['grand', 'limited', 'edition', 'selection'];
 
 /** Leaves out the château of "mis en bouteille au château", which starts no name. */
@@ -121,6 +122,24 @@ export function hasForeignSubtitle(lines: NameLine[], profile: WineProfile): boo
 export function measureForeignProminence(lines: NameLine[], profile: WineProfile): number {
   const headlines = lines.filter(line => hasForeignName(line, profile) && isHeadline(line, lines));
   return Math.max(0, ...headlines.map(line => line.prominence));
+}
+
+/** True if "de" and a word that the wine lacks follow its winery: La Tour de By is not Latour. */
+export function continuesWineryName(line: NameLine, profile: WineProfile): boolean {
+  const lastToken = profile.winery.tokens.at(-1)?.token ?? '';
+  const followingWords = takeRightWhile(
+    line.words,
+    word => !word.readings.flat().includes(lastToken),
+  );
+  const [preposition, nextToken] = followingWords.flatMap(word => word.tokens);
+  return (
+    followingWords.length < line.words.length &&
+    line.prominence >= MIN_HEADLINE_PROMINENCE &&
+    nextToken !== undefined &&
+    GENITIVE_PATTERN.test(preposition) &&
+    !profile.knownTokens.has(nextToken) &&
+    !line.termTokens.has(nextToken)
+  );
 }
 
 /**

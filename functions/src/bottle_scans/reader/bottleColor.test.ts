@@ -1,3 +1,4 @@
+import sharp from 'sharp';
 import { renderLabel } from '../../../../test/support/renderLabel';
 import { decodePhoto } from '../../ocr/photo';
 import { findGlassColors } from './bottleColor';
@@ -15,4 +16,14 @@ test.each([
 ])('%s glass, %s, fits %j', async (_description, bottleColor, expected) => {
   const image = await decodePhoto(await renderLabel([], { bottleColor }), 1600);
   expect(findGlassColors(image, 0, TEXT_BOUNDS)).toEqual(expected);
+});
+
+test('a pink area on one side of a dark label tells nothing', async () => {
+  const photo = await sharp({
+    create: { width: 800, height: 700, channels: 3, background: '#303850' },
+  })
+    .extend({ top: 200, background: '#f0825a' })
+    .jpeg()
+    .toBuffer();
+  expect(findGlassColors(await decodePhoto(photo, 1600), 0, TEXT_BOUNDS)).toEqual([]);
 });

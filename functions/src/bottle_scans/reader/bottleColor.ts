@@ -20,6 +20,7 @@ const MAX_GLASS_ROW_COUNT = 14;
 
 /** Levels and chroma run from 0 to 255, and hues are in degrees from red. */
 const MIN_PAPER_LEVEL = 64;
+const MIN_LIGHT_PAPER_LEVEL = 112;
 /** Paper in shadow keeps this share of its brightness. */
 const MIN_PAPER_BRIGHTNESS = 0.6;
 const MAX_PAPER_TINT_DIFFERENCE = 0.12;
@@ -149,6 +150,10 @@ export function findGlassColors(
     .filter(colors => colors.length > 0)
     .map(colors => classifyGlass(getMedianColor(colors), paper))
     .filter(glassColors => glassColors.length > 0);
+  // Beside a dark label, one pale area is as often its artwork as the wine.
+  if (getBrightness(paper) < MIN_LIGHT_PAPER_LEVEL && sides.length === 1 && sides[0][0] !== 'red') {
+    return [];
+  }
   // A white wine in tinted glass glows on one side of the label and is dark on the other.
   const colors = sides.map(([color]) => color);
   const isTinted = TINTED_GLASS_COLORS.every(color => colors.includes(color));

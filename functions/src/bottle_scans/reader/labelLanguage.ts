@@ -7,7 +7,7 @@ const LEGAL_WORDING_PATTERNS = {
   Portugal: /\b(origem controlada|vinho regional|lda)\b/,
   Spain: /\b(calificada|vino de la tierra|vino de pago|denominacio|embotellat)\b/,
   Austria: /\b(dac|ried|osterreichischer)\b/,
-  Germany: /\b(gutsabfullung|deutscher|vdp|gutswein|a ?p ?nr)\b/,
+  Germany: /\b(gutsabfullung|deutscher|vdp|a ?p ?nr)\b/,
   Brazil: /\b(safra|vinho (\w+ ){0,2}fino|industria brasileira|cnpj|(tinto|branco) suave)\b/,
   'South Africa': /\b(wine of origin|oorsprong)\b/,
   Canada: /\bvqa\b/,
@@ -17,12 +17,11 @@ const LEGAL_WORDING_PATTERNS = {
 const LANGUAGE_PATTERNS = {
   Italy:
     /\b(tenut[ae]|cantin[ae]|azienda|fattoria|poder[ei]|cascina|masseria|castello|poggio|borgo|feud[oi]|marches[ei]|fratelli|famiglia|vign(a|et[oi]|aioli)|vini|vendemmia|riserva|superiore|rosso|bianco|rosato|dolce|spumante|millesimato|della|delle|degli)\b/,
-  Portugal:
-    /\b(quinta|herdade|adega|vinh[ao]s?|colheita|escolha|garrafeira|encostas?|branco|sao)\b/,
+  Portugal: /\b(quinta|herdade|adega|vinh[ao]s?|colheita|escolha|garrafeira|encostas?|branco)\b/,
   Spain:
     /\b(bodegas|cellers?|crianza|denominacion|senorio|castillo|pagos?|vendimia|joven|vinyes|negre|rosat)\b/,
   Germany:
-    /\b(weingut|weinhaus|winzer|qualitatswein|trocken|halbtrocken|feinherb|lieblich|weiss|weisswein|rotwein)\b/,
+    /\b(weingut|weinhaus|gutswein|winzer|qualitatswein|trocken|halbtrocken|feinherb|lieblich|weiss|weisswein|rotwein)\b/,
   Hungary: /\b(pinceszet|pince|boraszat|birtok|szaraz|vorosbor|feherbor)\b/,
   Romania: /\b(crama|cramele|domeniul|domeniile|podgoria)\b/,
   'Czech Republic': /\b(vinarstvi|pozdni sber|jakostni|zemske)\b/,

@@ -5,7 +5,7 @@ import {
   WINERY_PREFIXES,
   WINERY_SUFFIXES,
 } from '@corklight/core/names/genericWords';
-import { joinLineTokens } from '../../matching/matchLabelWords';
+import { GENITIVE_PATTERN, joinLineTokens } from '../../matching/matchLabelWords';
 import type { WineTerm } from '../../matching/wineTokens';
 import {
   isDescription,
@@ -24,7 +24,6 @@ const APPELLATION_FORMULA_PATTERN =
 const APPELLATION_COUNTRIES = ['France', 'Italy', 'Spain', 'Portugal', 'Germany', 'Austria'];
 /** A table wine may come from anywhere in its country. */
 const TABLE_WINE_PATTERN = /\b(vin de (france|table)|vino (da tavola|de mesa|d italia))\b/;
-const GENITIVE_PATTERN = /^d([aeiou]|el)?$/;
 
 function filterRegions(terms: WineTerm[]): RegionTerm[] {
   return terms.filter(term => term.kind === 'region');
@@ -116,8 +115,14 @@ function widenAddressRegion(term: RegionTerm): RegionTerm {
   return widest && isAppellation(term) ? { ...term, ...widest } : term;
 }
 
+/** "La Rioja, Argentina" is not in Spain. */
 export function findAddressRegion(addressLines: DecodedLabelLine[]): RegionTerm | undefined {
-  return chooseRegion(filterRegions(findTerms(addressLines)).map(widenAddressRegion), addressLines);
+  const terms = findTerms(addressLines);
+  const countries = terms.filter(term => term.kind === 'country').map(term => term.name);
+  const regions = filterRegions(terms).filter(
+    region => countries.length === 0 || countries.includes(region.country),
+  );
+  return chooseRegion(regions.map(widenAddressRegion), addressLines);
 }
 
 /** Returns the places that are also names or words, such as Rutherford, and have a line of their own. */

@@ -21,6 +21,7 @@ test.each([
   ['only an address', ['BELORME', 'POMMARD - FRANCE'], 'Burgundy'],
   ['an origin beside its country', ['BELORME', 'BAROSSA VALLEY, AUSTRALIA'], 'Barossa'],
   ['an appellation below its region', ['GRAND VIN DE BORDEAUX', 'PAUILLAC'], 'Pauillac'],
+  ['a namesake region in another country', ['BELORME', 'LA RIOJA, ARGENTINA'], ''],
   ['a year joined to it', ['BELORME', 'RIOJA2019'], 'Rioja'],
   ['a foreign place in the cuvée', ['POMMARD CLONE', createSmallPrint('RUSSIAN RIVER VALLEY')], 'Russian River Valley'],
   ['an ambiguous place beside the formula', ['BELORME', 'ALICANTE DENOMINACION DE ORIGEN'], 'Alicante'],

@@ -32,8 +32,8 @@ export const ADDRESS_CODE_FORMATS: AddressCodeFormat[] = [
     isUnique: false,
     prefixesByRegion: {
       Lazio: '00|01|02|03|04', Umbria: '05|06', Sardinia: '07|08|09', Piedmont: '10|12|13|14|15|28',
-      'Aosta Valley': '11', Liguria: '16|17|18|19', 'Emilia-Romagna': '29|40|41|42|43|44|47|48',
-      Lombardy: '2|46', Veneto: '30|31|32|35|36|37|45', 'Friuli-Venezia Giulia': '33|34',
+      'Aosta Valley': '11', Liguria: '16|17|18|19', 'Emilia-Romagna': '29|40|41|42|43|44',
+      Romagna: '47|48', Lombardy: '2|46', Veneto: '30|31|32|35|36|37|45', 'Friuli-Venezia Giulia': '33|34',
       'Trentino-Alto Adige': '38|39', Tuscany: '5', Marche: '60|61|62|63', Abruzzo: '64|65|66|67',
       Basilicata: '75|85', Puglia: '7', Campania: '80|81|82|83|84', Molise: '86',
       Calabria: '87|88|89', Sicily: '9',
@@ -46,7 +46,7 @@ export const ADDRESS_CODE_FORMATS: AddressCodeFormat[] = [
     prefixesByRegion: {
       Piedmont: 'AL|AT|BI|CN|NO|TO|VC', Lombardy: 'BG|BS|MN|PV|SO', Liguria: 'GE|IM|SP|SV',
       Veneto: 'PD|TV|VE|VI|VR', 'Friuli-Venezia Giulia': 'GO|PN|TS|UD', 'Trentino-Alto Adige': 'BZ|TN',
-      'Emilia-Romagna': 'BO|FC|MO|PC|PR|RA|RE|RN', Tuscany: 'AR|FI|GR|LI|LU|MS|PI|PO|PT|SI',
+      'Emilia-Romagna': 'BO|MO|PC|PR|RE', Romagna: 'FC|RA|RN', Tuscany: 'AR|FI|GR|LI|LU|MS|PI|PO|PT|SI',
       Umbria: 'PG|TR', Marche: 'AN|AP|FM|MC|PU', Lazio: 'FR|LT|RM|VT', Abruzzo: 'AQ|CH|PE|TE',
       Molise: 'CB|IS', Campania: 'AV|BN|CE|NA|SA', Basilicata: 'MT|PZ', Puglia: 'BA|BR|BT|FG|LE|TA',
       Calabria: 'CS|CZ|KR|RC', Sicily: 'AG|CL|CT|ME|PA|RG|SR|TP', Sardinia: 'CA|NU|OR|SS|SU',
