@@ -303,3 +303,9 @@ it('keeps the house wines of an Italian list', () => {
   `);
   expect(entries.map(({ type }) => type)).toEqual(['red', 'white', 'white', 'red']);
 });
+
+it('leaves "per glass" and "per bottle" out of the name', () => {
+  expect(readNamesAndPrices('Catena Malbec $9 per glass, $34 per bottle')).toEqual([
+    ['Catena Malbec', 9, 34],
+  ]);
+});

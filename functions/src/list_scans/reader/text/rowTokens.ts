@@ -9,7 +9,7 @@ import {
 } from './servings';
 
 export interface RowToken {
-  /** `filler` is a strength or the mark of an empty price cell. */
+  /** `filler` is a strength, the "per" of "per glass" or the mark of an empty price cell. */
   kind: 'word' | 'amount' | 'year' | 'nonVintage' | 'serving' | 'filler';
   text: string;
   /** The offset of `text` in the tokenized string. */
@@ -36,7 +36,7 @@ const TOKEN_PATTERN = new RegExp(
   [
     String.raw`(?<volume>\b(?:[cm]l|lt)\.? ?${USUAL_VOLUME}(?![.,]?\d)|\d+(?:[.,]\d+)?? ?(?:${UNIT})(?![\p{L}\d'’])|(?<!\d[.,]?)(?:(?:0[.,]\d+|1/[248])(?: ?[lI1])?|1[.,][05] ?[1I])(?![\p{L}\d]|[.,]\d))`,
     String.raw`(?<halfBottle>(?:demi|medias?)[ -]?bo(?:uteille|tella)s?)`,
-    String.raw`(?<filler>${SCORE}|\d+(?:[.,]\d+)? ?[%°](?: ?(?:vol|abv|alc)\b)?|\d+(?:[.,]\d+)? ?(?:vol\b\.? ?%?|g/[l1I]|k?cal\b)|\b[n0]/[ad]?(?![\p{L}\d])|\bM\.?P\b)`,
+    String.raw`(?<filler>${SCORE}|\bper(?= (?:glass|bottle|carafe)\b)|\d+(?:[.,]\d+)? ?[%°](?: ?(?:vol|abv|alc)\b)?|\d+(?:[.,]\d+)? ?(?:vol\b\.? ?%?|g/[l1I]|k?cal\b)|\b[n0]/[ad]?(?![\p{L}\d])|\bM\.?P\b)`,
     String.raw`(?<nonVintage>\b(?:[NM][./]?V|non[- ]vintage|s\.a|o\.J)\b\.?)`,
     String.raw`(?<shortYear>(?<!\d)['‘’"”]\d\d(?:/\d\d)?(?![\d\p{L}]|[.,]\d))`,
     String.raw`(?<suffixedYear>(?:19|20)\d\d(?:er| er\b))`,
