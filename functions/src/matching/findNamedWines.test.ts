@@ -28,6 +28,8 @@ test.each([
   ['I love voov clicko', ['Yellow Label']],
   ['Compare Mondavi, Caymus zin and tignanello', ['Merlot', 'Zinfandel', 'Tignanello']],
   ['is oyster bay sweet', ['Sauvignon Blanc']],
+  ['is bread & butter chardonnay buttery', ['Chardonnay']],
+  ['the difference between tignanello and oyster bay', ['Tignanello', 'Sauvignon Blanc']],
   ['is mud house any good', ['Pinot Noir']],
 ])('"%s" names %j', (sentence, expected) => {
   expect(findNames(sentence)).toEqual(expected);

@@ -53,8 +53,8 @@ interface Span {
 
 /** One lowercase word is a name only after these: "about Tignanello", not "for graduation". */
 const NAME_CUES = createWordSet(`
-  about and bought compare does drank drink enjoy enjoyed had hate hated have is like liked love
-  loved of open or prefer than to tried try versus vs whats with
+  about and between bought compare does drank drink enjoy enjoyed had hate hated have is like liked
+  love loved of open or prefer than to tried try versus vs whats with
 `);
 const ARTICLES = createWordSet('a an my that the this');
 /** Words for tastes and flavors, many of which are also a wine's name. */
@@ -63,7 +63,7 @@ const TASTE_WORDS = createWordSet(`
   fresh fruit fruity full heavy honey jam jammy juicy light medium mellow mild oak oaky peach plum
   rich sharp silky smoke smoky smooth soft sour spicy strong tart toast vanilla velvet velvety
 `);
-/** A color or a sweetness after a name is usually a question about it: "Is Oyster Bay sweet?" */
+/** A color or a taste after a name is usually a question about it: "Is Oyster Bay sweet?" */
 const NAME_TERM_KINDS = ['grape', 'region', 'style'];
 const CONTRACTION_APOSTROPHE = /['’](?=(t|d|m|ve|ll|re)\b)/gi;
 const CAPITALIZED_WORD = /\p{Lu}[\p{L}'’]+/gu;
@@ -113,7 +113,11 @@ function isContinuedByOtherName(
   const nextTerms = listTerms(followingTokens).filter(
     ({ kind, tokens }) => tokens[0] === nextToken && NAME_TERM_KINDS.includes(kind),
   );
-  return nextTerms.length > 0
+  // "Buttery" is a style term in "Barefoot Buttery Chardonnay", and a question at the end.
+  const isTasteQuestion =
+    TASTE_WORDS.has(nextToken) &&
+    listTerms(followingTokens.slice(1)).every(term => term.kind !== 'grape');
+  return nextTerms.length > 0 && !isTasteQuestion
     ? isContradicted(compareTerms(nextTerms, createWineProfile(wine, getWineIndex(wines))))
     : !isWholeWinery && nextToken !== '' && !isGenericWord(nextToken) && !isOrdinaryWord(nextToken);
 }

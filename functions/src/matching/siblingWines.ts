@@ -154,11 +154,14 @@ function differsByDry(text: TextEvidence, match: Match): boolean {
 }
 
 /** Catalogs file a sparkling Icewine under dessert, so its type does not tell it from the still one. */
-function differsByBubbles(text: TextEvidence, match: Match): boolean {
+function differsBySparkling(text: TextEvidence, match: Match): boolean {
   const { type } = match.profile;
-  const statesBubbles = (term: WineTerm) => term.name === 'Brut' || term.tokens[0] === 'sparkling';
+  const isSparklingTerm = (term: WineTerm) =>
+    term.name === 'Brut' || term.tokens[0] === 'sparkling';
   const terms = [...listAddedTerms(text, match), ...listOmittedTerms(match)];
-  return type !== 'sparkling' && terms.some(statesBubbles) && !match.foundTerms.some(statesBubbles);
+  return (
+    type !== 'sparkling' && terms.some(isSparklingTerm) && !match.foundTerms.some(isSparklingTerm)
+  );
 }
 
 /** A range has varietals beside its blends: Black Label Shiraz and Red, or Pink Moscato and Rosé. */
@@ -203,7 +206,7 @@ export function namesSiblingWine(text: TextEvidence, facts: StatedFacts, match: 
     namesOtherVarietalOrigin(text, match) ||
     namesOtherVarietal(text, match) ||
     differsByDry(text, match) ||
-    differsByBubbles(text, match) ||
+    differsBySparkling(text, match) ||
     differsByRange(text, match) ||
     differsByBottling(text, match)
   );
