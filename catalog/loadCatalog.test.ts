@@ -228,6 +228,20 @@ describe('merging', () => {
     },
   );
 
+  test('a name merges although it starts with another source’s name of its winery', async () => {
+    const wines = await loadWines(
+      writeCatalogFile(
+        'csv',
+        ['Plume', 'Merlot'].map(name => ({ winery: 'Héron', name })),
+      ),
+      writeCatalogFile(
+        'xwines',
+        ['Plume', 'Héron Merlot'].map(WineName => ({ WineryName: 'Lucien Héron', WineName })),
+      ),
+    );
+    expect(wines).toHaveLength(2);
+  });
+
   test('a name that fits two wines joins neither', async () => {
     const wines = await loadWines(
       writeCatalogFile('csv', [{ name: 'Tradition Morgon' }, { name: 'Tradition Fleurie' }]),

@@ -7,7 +7,6 @@ import { createWineRecord, type IdentifiedRecord, type WineRecord } from './wine
 import { WineryRegistry, type RegisteredWinery } from './wineryRegistry';
 import { getSpellingKey } from './winerySpelling';
 import type { RegisteredWine } from './wineryWines';
-import { parseWineName } from './wineSignature';
 
 interface WineOfWinery extends RegisteredWine {
   winery: RegisteredWinery;
@@ -58,7 +57,7 @@ export class WineRegistry {
       return this.mergeRecord(linkedWine, record);
     }
     const winery = this.wineries.resolveWinery(siblings);
-    const name = parseWineName(record);
+    const name = winery.wines.parseName(record);
     const sameWine = winery.wines.findSameWine(record, name);
     const id = sameWine?.record.id ?? deriveWineId(record, winery.id);
     const existingWine = this.winesById.get(id);
@@ -73,11 +72,18 @@ export class WineRegistry {
     for (const rowKey of rowKeys) {
       const other = this.winesByRowKey.get(rowKey);
       if (other && other !== wine && difference(other.record.rowKeys, rowKeys).length === 0) {
-        other.record.rowKeys.forEach(otherKey => this.winesByRowKey.delete(otherKey));
-        other.record = { ...other.record, rowKeys: [] };
-        this.successorIds.set(other.record.id, wine.record.id);
+        this.unlinkWine(other, wine);
       }
     }
+  }
+
+  /** Returns the record of `duplicate` with the rows that it had. */
+  private unlinkWine(duplicate: WineOfWinery, successor: WineOfWinery): WineRecord {
+    const { record } = duplicate;
+    record.rowKeys.forEach(rowKey => this.winesByRowKey.delete(rowKey));
+    duplicate.record = { ...record, rowKeys: [] };
+    this.successorIds.set(record.id, successor.record.id);
+    return record;
   }
 
   /** A row that now names another winery moves its wine there. A respelling renames the winery. */
@@ -91,7 +97,21 @@ export class WineRegistry {
       Object.assign(wine.winery, { name: record.wineryName, namePrecedence: precedence });
     } else {
       wine.winery = namedWinery ?? this.wineries.resolveWinery(siblings);
+      this.absorbNamesake(wine, record);
       wine.winery.wines.indexWine(wine);
+    }
+  }
+
+  /** A winery that `wine` moves to may list it already, from a less trusted source. */
+  private absorbNamesake(wine: WineOfWinery, record: WineRecord): void {
+    const other = this.winesById.get(wine.winery.wines.findSameWine(record)?.record.id ?? '');
+    const isDuplicate =
+      other?.winery === wine.winery &&
+      other.record.name === record.name &&
+      other.record.rowKeys.length > 0 &&
+      getPrecedence(other.record) > getPrecedence(wine.record);
+    if (isDuplicate) {
+      this.mergeRecord(wine, this.unlinkWine(other, wine));
     }
   }
 

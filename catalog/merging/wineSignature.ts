@@ -54,9 +54,14 @@ const listWineryForms = memoizeByKey((wineryName: string) => {
 });
 const findFieldTerms = memoizeByKey(findWineTerms);
 
-/** The name of `record` without a leading winery, with its `nameKey`. It costs less than a signature. */
-export function parseWineName({ name, wineryName }: WineRecord) {
-  const wineryForms = listWineryForms(wineryName);
+/**
+ * The name of `record` without a leading winery, in its own spelling or as `shownWineryName`, with
+ * its `nameKey`. It costs less than a signature.
+ */
+export function parseWineName({ name, wineryName }: WineRecord, shownWineryName = wineryName) {
+  const ownForms = listWineryForms(wineryName);
+  const wineryForms =
+    shownWineryName === wineryName ? ownForms : [...ownForms, ...listWineryForms(shownWineryName)];
   const allTokens = tokenizeIdentity(name);
   const prefix = wineryForms.find(form => form.every((token, index) => token === allTokens[index]));
   const tokens = prefix ? allTokens.slice(prefix.length) : allTokens;

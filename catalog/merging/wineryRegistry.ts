@@ -175,7 +175,7 @@ export class WineryRegistry {
       name: record.wineryName,
       namePrecedence: getPrecedence(record),
       spellings: [],
-      wines: new WineryWines(),
+      wines: new WineryWines(record.wineryName),
     };
     this.wineriesById.set(id, winery);
     return winery;

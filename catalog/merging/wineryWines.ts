@@ -16,13 +16,6 @@ export interface RegisteredWine {
   signature: WineSignature | null;
 }
 
-function getSignature(wine: RegisteredWine): WineSignature {
-  if (wine.signature?.record !== wine.record) {
-    wine.signature = createSignature(wine.record);
-  }
-  return wine.signature;
-}
-
 /** The wines of one winery, indexed so that a row is compared only with its namesakes. */
 export class WineryWines {
   private readonly winesByName = new Map<string, RegisteredWine[]>();
@@ -30,14 +23,24 @@ export class WineryWines {
   /** A name is analyzed only once a row of another source needs comparing with it. */
   private readonly unanalyzedWines = new Map<CatalogSource, RegisteredWine[]>();
 
+  private readonly wineryName: string;
+
+  constructor(wineryName: string) {
+    this.wineryName = wineryName;
+  }
+
+  parseName(record: WineRecord) {
+    return parseWineName(record, this.wineryName);
+  }
+
   /** Call it again after the name of `wine` changes. */
-  indexWine(wine: RegisteredWine, nameKey = parseWineName(wine.record).key): void {
+  indexWine(wine: RegisteredWine, nameKey = this.parseName(wine.record).key): void {
     appendToGroup(this.winesByName, nameKey, wine);
     appendToGroup(this.unanalyzedWines, wine.record.sources[0], wine);
   }
 
   /** Returns the one wine that `record` describes. An ambiguous record matches none. */
-  findSameWine(record: WineRecord, name = parseWineName(record)): RegisteredWine | undefined {
+  findSameWine(record: WineRecord, name = this.parseName(record)): RegisteredWine | undefined {
     this.analyzeOtherSources(record);
     const namesakes = this.winesByName.get(name.key) ?? [];
     if (namesakes.length === 0 && this.winesByCuvee.size === 0) {
@@ -46,9 +49,9 @@ export class WineryWines {
     const signature = createSignature(record, name);
     const sameCuveeWines = this.winesByCuvee.get(signature.cuveeKey) ?? [];
     const matches = uniq([...namesakes, ...sameCuveeWines]).filter(
-      wine => wine.record.type === record.type && isSameWine(getSignature(wine), signature),
+      wine => wine.record.type === record.type && isSameWine(this.getSignature(wine), signature),
     );
-    const nameMatches = matches.filter(wine => getSignature(wine).nameKey === name.key);
+    const nameMatches = matches.filter(wine => this.getSignature(wine).nameKey === name.key);
     return (
       nameMatches.find(wine => wine.record.region === record.region) ??
       [nameMatches, matches].find(candidates => candidates.length === 1)?.[0]
@@ -56,13 +59,22 @@ export class WineryWines {
   }
 
   listSignatures(): WineSignature[] {
-    return [...this.winesByName.values()].flat().map(getSignature);
+    return [...this.winesByName.values()].flat().map(wine => this.getSignature(wine));
+  }
+
+  private getSignature(wine: RegisteredWine): WineSignature {
+    if (wine.signature?.record !== wine.record) {
+      wine.signature = createSignature(wine.record, this.parseName(wine.record));
+    }
+    return wine.signature;
   }
 
   private analyzeOtherSources(record: WineRecord): void {
     for (const [source, wines] of this.unanalyzedWines) {
       if (!hasConsistentSource(record, source)) {
-        wines.forEach(wine => appendToGroup(this.winesByCuvee, getSignature(wine).cuveeKey, wine));
+        wines.forEach(wine =>
+          appendToGroup(this.winesByCuvee, this.getSignature(wine).cuveeKey, wine),
+        );
         this.unanalyzedWines.delete(source);
       }
     }
