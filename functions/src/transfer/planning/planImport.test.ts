@@ -389,8 +389,9 @@ describe('a file that an earlier release read differently', () => {
     expect(planAgain(records).cellarBottles).toMatchObject([{ id: records.cellarBottles[1].id }]);
   });
 
-  test('leaves the entries of another file alone', () => {
-    const { changes } = planLines(LINES, { records: importLines(MISREAD_LINES) });
+  test('leaves the entries of a file with other prices alone', () => {
+    const lines = [HEADER, 'Alder,Syrah,2019,6,25', 'Birch,Syrah,2019,6,25'];
+    const { changes } = planLines(lines, { records: importLines(MISREAD_LINES) });
     expect(changes.cellarBottles).toMatchObject([{ kind: 'created' }, { kind: 'created' }]);
   });
 

@@ -90,7 +90,7 @@ function createDrinkPattern(boundarySource: string): RegExp {
 // prettier-ignore
 const STEM_PATTERNS: [Field, RegExp][] = [
   ['name', /^(what|which) (wine|bottle) (did|do|are|is|was|have)\b/],
-  ['drinkFrom', createDrinkPattern('from|start|begin|open|after|earliest|mini?|debut|partir|des|ab|von|dal|da$|desde|vanaf|van|fra|fran|tidigast')],
+  ['drinkFrom', createDrinkPattern('from|start|begin|open|after|earliest|mini?|debut|partir|des|ab|von|dal|d[ae]$|desde|vanaf|van|fra|fran|tidigast')],
   ['drinkBy', createDrinkPattern('by|to|until|till|end|close|before|latest|maxi?|fin|avant|jusqu|limite|bis|entro|fino|hasta|antes|ate|tot|t m|voor|til|inden|innen|senest|senast|fore')],
   ['consumed', /(?<!be )dr[au]nk|consumed|removed|finished|opened|checked out|consommee?s?\b|\bbues?\b|\bsorti|ouverte? le|entnahme|geoffnet|uscita|(date|data|fecha)( de)? cons(ommation|umo)$|trinkdatum|getrunken|bevut|bebid|consumid|gedronken|drukket|druck(en|na)\b|juotu/],
   ['drinkWindow', new RegExp(DRINK_SOURCE)],
@@ -116,7 +116,7 @@ const STEM_PATTERNS: [Field, RegExp][] = [
   ['grapes', /grape|variet|cepage|rebsort|traube|vitign|\buvas?\b|drui[fv]|\bdru[ev]/],
   ['type', /\b(type|colou?r|style|tipo|(item|product) ((sub)?category|class|group))\b/],
   ['bin', /\b(rack|shelf|bin|slot|row|col|column|depth|box|casier|rangee|ligne|colonne|regal|reihe|spalte|fach)\b/],
-  ['location', /locat|\bwhere\b.*\b(put|kept|is)\b|storage|stored|fridge|emplacement|lager(ort|platz)/],
+  ['location', /locat|posi[cz]|ubica|\bwhere\b.*\b(put|kept|is)\b|storage|stored|fridge|emplacement|lager(ort|platz)/],
   ['winery', /produc(er|teur|tor|ent)|winery|\bmake[rs]\b|who made|made by|weingut|domaine|chateau|bodega|vinicola|azienda/],
   ['name', /\bname of\b.*\bwine\b|^(lot|item|product|artikel) ?(long |full )?(title|name|descr|bezeichnung)/],
 ];
@@ -165,6 +165,10 @@ export function isTechnicalHeader(header: string): boolean {
 /** True for a row's total, which is not the price or value of one bottle. */
 export function isTotalHeader(header: string): boolean {
   return TOTAL_PATTERN.test(listHeaderWords(header).join(' '));
+}
+
+export function isOverallHeader(header: string): boolean {
+  return isTotalHeader(header) || /overall|final|global/i.test(header);
 }
 
 /** Also reads the composed headers of spreadsheets: "Cost/Btl", "Wine/Description", "Qty drunk". */

@@ -99,7 +99,9 @@ function hasRangeOfCounts(samples: string[]): boolean {
 /** In a dated log, an unknown word above 1 to 5 is more likely a scale than a count. */
 function inferQuantity(columns: Column[], cellRows: string[][], areHeadersKnown: boolean): void {
   const unknownColumns = columns.filter(column => !column.field);
-  const candidates = hasRowPerBottle(columns, cellRows) ? [] : unknownColumns.filter(canBeCounts);
+  const isTastingLog = findColumn(columns, 'date') && findColumn(columns, 'rating');
+  const candidates =
+    isTastingLog || hasRowPerBottle(columns, cellRows) ? [] : unknownColumns.filter(canBeCounts);
   // Several tasters each have a column of scores.
   const hasScoreColumns =
     candidates.filter(({ samples }) => areMostCells(samples, isScore)).length > 1;

@@ -26,9 +26,9 @@ const TOTAL_PATTERN = /tota+l|gesamt/;
 /** Words that also head a price, such as "Current". */
 const AMOUNT_PATTERN =
   /current|now|final|orig|\bini|start|opening|actu|aktuell|sold\b|purchas|achat|kauf|compra/;
-/** A level to reorder at, or a number of years. */
+/** A level to reorder at, or a number of years or occasions. */
 const NOT_STOCK_PATTERN =
-  /\b(min|mini|minimum|mindest\w*|max|maxi|maximum|reorder|target|alert|seuil|soll|wanted|needed|years|ans|jahre)\b/;
+  /\b(min|mini|minimum|mindest\w*|max|maxi|maximum|reorder|target|alert|seuil|soll|wanted|needed|years|ans|jahre|times|fois)\b/;
 /** Headers of a quantity, but also of a row number, a size or a price. */
 const AMBIGUOUS_KEY_TESTS = new Map([
   ...['number', 'bottle', 'bouteille', 'flasche'].map(key => [key, areQuantities] as const),

@@ -8,6 +8,10 @@ test.each(['Expert Rating', 'Points'])('"%s" does not fill an empty personal rat
   expect(rows.map(row => row.tasting?.rating)).toEqual([undefined, 2]);
 });
 
+test('the total of partial scores is the rating', () => {
+  expect(readRows('Wine,Nose score,Total score', 'Alder,3,19')[0].tasting?.rating).toBe(5);
+});
+
 test('an unknown column beside the name separates wines of different vintages', () => {
   const names = readNames(
     'Producer,Wine,Hillside,Year',

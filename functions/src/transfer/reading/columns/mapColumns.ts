@@ -1,7 +1,6 @@
 import { TASTE_AXES } from '@corklight/core/taste';
 import type { ColumnMeaning } from '@corklight/core/transfer/columnMeanings';
 import type { ImportAnswers, ImportSource } from '@corklight/core/transfer/imports';
-import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
 import { isCaseName } from '../values/parseQuantity';
 import { parseExactStatus, type StockStatus } from '../values/stockWords';
@@ -23,6 +22,7 @@ import {
   findFieldBySpelling,
   findFieldByStem,
   isOtherRaterHeader,
+  isOverallHeader,
   isPersonalHeader,
   isTechnicalHeader,
   isTotalHeader,
@@ -118,12 +118,13 @@ function findSpreadsheetField(header: string, key: string, samples: string[]): C
   if ((!knownField || knownField === 'rating') && isOtherRaterHeader(header)) {
     return stemField === 'price' ? 'price' : 'ignored';
   }
-  const countField = findCountField(header, samples);
+  const countField = knownField !== 'isInStock' && findCountField(header, samples);
   if (countField) {
     return countField;
   }
   const isUnused =
-    isTechnicalHeader(header) || (isTotalHeader(header) && stemField !== 'totalPrice');
+    isTechnicalHeader(header) ||
+    (isTotalHeader(header) && stemField !== 'totalPrice' && stemField !== 'rating');
   if (!knownField && (samples.length === 0 || isUnused)) {
     return 'ignored';
   }
@@ -192,13 +193,14 @@ function resolveTasteColumns(columns: Column[]): void {
   }
 }
 
-/** Beside "My rating", another score is someone else's, and must not fill its empty cells. */
+/** Beside "My rating" or "Total score", another score is someone else's or a part, and is no rating. */
 function resolveRatingColumns(columns: Column[]): void {
-  const [personalColumns, otherColumns] = partition(listColumns(columns, 'rating'), column =>
-    isPersonalHeader(column.header),
+  const ratingColumns = listColumns(columns, 'rating');
+  const isPreferred = [isPersonalHeader, isOverallHeader].find(testHeader =>
+    ratingColumns.some(column => testHeader(column.header)),
   );
-  for (const column of personalColumns.length > 0 ? otherColumns : []) {
-    column.field = 'detail';
+  for (const column of ratingColumns) {
+    column.field = isPreferred && !isPreferred(column.header) ? 'detail' : 'rating';
   }
 }
 

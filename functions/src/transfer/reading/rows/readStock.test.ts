@@ -91,6 +91,13 @@ describe('an empty quantity', () => {
 
 test.each([
   ['an order’s discount', ['Item,Qty Ordered,Discount', 'Alder,6,0.00', 'Birch,1,5.00'], [6, 1]],
+  ['an availability flag', ['wine,stock_quantity,is_available', 'Alder,7,1'], [7]],
+  ['a count of occasions', ['Wine,Year,Times purchased', 'Alder,2019,5'], [1]],
+  [
+    'the guests of a tasting',
+    ['Date,Wine,Stars,People', '2023-01-14,Alder,4,2', '2023-01-15,Birch,3,6'],
+    [0, 0],
+  ],
   ['a reorder level', ['Wine,Inventory Count,Min Qty', 'Alder,3,6'], [3]],
   [
     'unknown fractions',

@@ -63,6 +63,14 @@ test.each([
   expect((await readFile(workbook)).rows).toMatchObject([{ bottle: { quantity: 4 } }]);
 });
 
+test('a sheet without counts is not added to a counted stock', async () => {
+  const workbook = buildWorkbook({
+    Cellar: [HEADER, ['Alder', 2019, 4]],
+    Ideas: [HEADER, ['Birch', 2019]],
+  });
+  expect((await readFile(workbook)).rows).toHaveLength(1);
+});
+
 describe('a tasting log beside the stock', () => {
   const WORKBOOK = buildWorkbook({
     Cellar: [

@@ -81,10 +81,19 @@ function listWineKeys({ tables }: Sheet, keyFields: Field[]): string[] {
   });
 }
 
+function hasCounts(sheet: Sheet): boolean {
+  return listWineKeys(sheet, QUANTITY_FIELDS).some(Boolean);
+}
+
+/** True for a sheet such as "Whites" or "Offsite". */
+function isCellarPart({ name }: Sheet): boolean {
+  return isStoragePlace(name) || isCategoryText(name);
+}
+
 /** A copy, a filtered view or last year's inventory repeats the wines of an earlier sheet. */
 function dropRepeatedSheets(sheets: Sheet[]): Sheet[] {
   const seenKeys = new Set<string>();
-  const isPartition = sheets.every(({ name }) => isStoragePlace(name) || isCategoryText(name));
+  const isPartition = sheets.every(isCellarPart);
   // Two places can hold the same wines, but rarely in the same numbers.
   const hasVersions = sheets.some(({ name }) => VERSION_NAME_PATTERN.test(name));
   const keyFields = hasVersions ? KEY_FIELDS : [...KEY_FIELDS, ...QUANTITY_FIELDS];
@@ -118,8 +127,10 @@ function selectMainSheets(wineSheets: Sheet[]): Sheet[] {
     ['desc', 'desc', 'desc', 'desc'],
   );
   const [mainSheet] = candidates;
+  const isMainSheetCounted = hasCounts(mainSheet);
   const similarSheets = candidates.filter(
     sheet =>
+      (!isMainSheetCounted || hasCounts(sheet) || isCellarPart(sheet)) &&
       isTastingLog(sheet) === isTastingLog(mainSheet) &&
       isSimilarHeader(sheet.tables[0].header, mainSheet.tables[0].header),
   );
