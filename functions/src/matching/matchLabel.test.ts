@@ -180,3 +180,13 @@ test('offers no candidate for a label that shares only a number with a wine', as
   const wines = [buildWine({ wineryName: 'J Vineyards', name: 'Cuvée 20 Brut' })];
   expect((await matchLines(['20'], { wines })).firstId).toBeUndefined();
 });
+
+test('also offers the shorter title of a wine that a bulk source lists with its vineyard', async () => {
+  const fields = { wineryName: 'Belorme', region: '', country: '', grapes: [] };
+  const wines = [
+    buildWine({ ...fields, name: 'Lost Canyon Zinfandel Lodi', sources: ['lwin'] }),
+    buildWine({ ...fields, name: 'Zinfandel', sources: ['xwines'] }),
+  ];
+  const lines = ['BELORME', 'ZINFANDEL', { text: 'LOST CANYON', prominence: 0.3 }, 'LODI'];
+  expect((await recognizeLines(lines, { wines })).candidates).toEqual(wines);
+});

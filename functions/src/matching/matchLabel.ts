@@ -247,12 +247,26 @@ function addsOnlyAgingTerm({ profile, missingTerms }: Candidate, best: Candidate
   );
 }
 
+/** Bulk sources add a vineyard or a region to a title, so the shorter one can be the same wine. */
+function isShorterListing({ profile }: Candidate, best: Candidate): boolean {
+  return (
+    !best.profile.isWellKnown &&
+    profile.type === best.profile.type &&
+    [...profile.titleTokens].every(token => best.profile.titleTokens.has(token)) &&
+    best.profile.terms.every(
+      ({ term }) =>
+        term.kind === 'region' || term.tokens.every(token => profile.titleTokens.has(token)),
+    )
+  );
+}
+
 /** A wine that is far behind `best`, or that the bottle contradicts where `best` fits, is only its sibling. */
 function isAlternative(candidate: Candidate, best: Candidate): boolean {
   const maxMargin =
     isConsistent(best) && !isConsistent(candidate) ? MIN_CONFIDENT_MARGIN : MAX_CANDIDATE_MARGIN;
   return (
     getRankingScore(best) - getRankingScore(candidate) <= maxMargin ||
+    isShorterListing(candidate, best) ||
     addsOnlyAgingTerm(candidate, best)
   );
 }

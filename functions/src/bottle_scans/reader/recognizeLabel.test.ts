@@ -26,6 +26,7 @@ test.each([
   ['a sure match', ['NIEPOORT', 'REDOMA'], true, 0],
   ['a name and an origin', ['BELORME', 'DOURO'], false, 0],
   ['a doubtful headline', ['BELORME', 'DOURO'], true, 1],
+  ['a barely legible name', [{ text: 'BELORME', confidence: 0.72 }, 'DOURO'], false, 1],
   ['only a name', ['BELORME'], false, 1],
 ])(
   'after %s, %j with isHeadlinePending %s requests %i more passes',

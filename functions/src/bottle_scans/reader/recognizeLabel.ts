@@ -9,11 +9,18 @@ import { joinFragments } from './joinFragments';
 import type { LabelLine } from './labelLayout';
 import { createLabelReading } from './labelReading';
 import { readLabelTerms } from './labelTerms';
+import type { DecodedLabelLine } from './lineRoles';
+import { findNameBlocks } from './nameBlocks';
 import { findNonWineProduct, isNonWineTitle } from './nonWineProduct';
 import { readLabelPasses, type LabelPass } from './readLabelPasses';
 import { selectBestReadings } from './selectBestReadings';
 
 const MAX_SIDE_LENGTH = 1600;
+const MIN_LEGIBLE_NAME_CONFIDENCE = 0.8;
+
+function hasLegibleName(lines: DecodedLabelLine[]): boolean {
+  return findNameBlocks(lines).some(block => block.confidence >= MIN_LEGIBLE_NAME_CONFIDENCE);
+}
 
 /** A maker's grappa is not their wine. Only the catalog's listing of the grappa itself remains. */
 function removeWineAnswers<Wine extends MatchableWine>(
@@ -56,7 +63,7 @@ export async function matchPasses<Wine extends MatchableWine>(
     const recognition = { candidates, isConfident, reading, nonWineProduct };
     return {
       recognition: nonWineProduct ? removeWineAnswers(recognition) : recognition,
-      isComplete: reading.wineryName !== '' && isDescribed,
+      isComplete: hasLegibleName(bottleLines) && isDescribed,
     };
   };
 
