@@ -71,26 +71,6 @@ describe('wines', () => {
     ).toHaveLength(1);
   });
 
-  test.each([
-    ['Appellation', 'Chablis', 'Chablis Grand Cru'],
-    ['Region', 'Napa Valley', 'Lodi'],
-    ['Grapes', 'Merlot/Syrah', 'Merlot/Malbec'],
-    ['Vineyard', 'North', 'South'],
-    ['Prädikat', 'Kabinett', 'Auslese'],
-    ['Couleur', 'Blanc sec', 'Blanc demi-sec'],
-    ['Country', 'Chile', 'Frankrijk'],
-    ['Crianza', 'Reserva', 'Gran Reserva'],
-    ['Tipo', 'Tinto Crianza', 'Tinto Reserva'],
-    ['Batch', 'Oaked', 'Steel'],
-  ])('rows that differ under %s are two wines', (header, first, second) => {
-    const lines = [
-      `Winery,Wine,${header}`,
-      `Alder,Tradition,${first}`,
-      `Alder,Tradition,${second}`,
-    ];
-    expect(planLines(lines).changes.privateWines).toHaveLength(2);
-  });
-
   test('the member can link a row to another wine', () => {
     const lines = ['Wine,Qty', 'HR Sol,2'];
     const [{ id }] = CATALOG.entries;

@@ -79,3 +79,23 @@ test('an estate named after its appellation differs from an unknown producer the
   ]);
   expect(new Set(wineIds).size).toBe(2);
 });
+
+test.each([
+  ['Appellation', 'Chablis', 'Chablis Grand Cru'],
+  ['Region', 'Napa Valley', 'Lodi'],
+  ['Grapes', 'Merlot/Syrah', 'Merlot/Malbec'],
+  ['Vineyard', 'North', 'South'],
+  ['Prädikat', 'Kabinett', 'Auslese'],
+  ['Couleur', 'Blanc sec', 'Blanc demi-sec'],
+  ['Country', 'Chile', 'Frankrijk'],
+  ['Crianza', 'Reserva', 'Gran Reserva'],
+  ['Tipo', 'Tinto Crianza', 'Tinto Reserva'],
+  ['Batch', 'Oaked', 'Steel'],
+])('rows that differ under %s are two wines', (header, first, second) => {
+  const rows = [first, second].map(cell => ({
+    Winery: 'Alder',
+    Wine: 'Tradition',
+    [header]: cell,
+  }));
+  expect(new Set(listWineIds(rows)).size).toBe(2);
+});
