@@ -87,6 +87,11 @@ function getSplitCost(innerSlots: Slot[], { tokens }: LexiconEntry): number {
   return separatorCount >= tokens.length ? SPLIT_WORD_COST : 0;
 }
 
+/** How much lower the gain is, in nats, than if the entry were printed clearly between spaces. */
+export function measureAlignmentLoss({ entry, gain }: WordAlignment): number {
+  return UNKNOWN_LETTER_COST * entry.spelling.length + 2 * WORD_BOUNDARY_GAIN - gain;
+}
+
 /** Finds every plausible occurrence of a lexicon entry in `lattice`. Occurrences may overlap. */
 export function spotWords(lattice: CharacterLattice, lexicon: Lexicon): WordAlignment[] {
   const boundaryCount = lattice.slots.length + 1;

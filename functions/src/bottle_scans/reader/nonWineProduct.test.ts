@@ -4,7 +4,7 @@ import { recognizeLines } from '../../../../test/support/labelPasses';
 test.each([
   [['GRAPPA DI BAROLO'], 'pomaceBrandy'],
   [['MARCDEBOURGOGNE'], 'pomaceBrandy'],
-  [['au-de-Vie de Poire'], 'brandy'],
+  [['au-de-[YV]ie de Poire'], 'brandy'],
   [['COGNAC', 'FINE CHAMPAGNE', 'V.S.O.P.'], 'brandy'],
   [['BRANDY DE JEREZ', 'SOLERA GRAN RESERVA'], 'brandy'],
   [['SINGLE MALT', 'OLOROSO SHERRY CASK'], 'spirit'],
@@ -25,6 +25,7 @@ test.each([
   ['a name', ['BRANDY CREEK', 'SHIRAZ']],
   ['a person', ['MARC DE GRAZIA']],
   ['a longer name', ['CHATEAU DE VIEUX MOULIN']],
+  ['a similar phrase', ['BELORME', 'VIN DE BOURGOGNE']],
   ['a town', ['BELORME', 'BASSANO DEL GRAPPA']],
   ['a cask', ['BELORME', 'AGED IN SCOTCH WHISKY', 'BARRELS']],
   ['a tasting note', ['BELORME', 'Enjoy it with warm bread and a little olive oil or cheese']],

@@ -1,7 +1,11 @@
-import { once } from 'lodash';
+import { minBy, once } from 'lodash';
 import type { NonWineProduct } from '@corklight/core/bottle_scans/nonWineProducts';
 import { parseListCell, type ListCell } from '@corklight/core/knowledge/tables/rows';
+import { tokenizeText } from '@corklight/core/text';
+import { createLattice } from '../../matching/characterLattice';
+import { compileLexicon } from '../../matching/lexicon';
 import { joinLineTokens } from '../../matching/matchLabelWords';
+import { measureAlignmentLoss, spotWords } from '../../matching/spotWords';
 import type { WineTerm } from '../../matching/wineTokens';
 import { findAbv } from './bottleDetails';
 import { isAddress, type DecodedLabelLine } from './lineRoles';
@@ -25,8 +29,10 @@ const PRODUCT_ROWS: [product: NonWineProduct, legalNames: ListCell, otherWording
   ['softDrink', 'grape juice|apple juice|jus de raisin|jus de pomme|succo d’uva|suco de uva|zumo de uva|traubensaft|mineral water|eau minérale|acqua minerale|agua mineral|mineralwasser', 'lemonade|limonade|kombucha|tonic water|sparkling water'],
 ];
 
-/** The recognizer often misses an ornate initial. A phrase this long is distinct without it. */
-const MIN_INITIAL_OPTIONAL_LENGTH = 8;
+/** A shorter name is one letter from an ordinary word, as Grappa is from "grappe". */
+const MIN_CORRECTED_LETTER_COUNT = 8;
+/** In nats. It allows a missed ornate initial and a doubtful letter, but no clear other letter. */
+const MAX_CORRECTION_LOSS = 7;
 /** A longer line is a tasting note or a story, which may mention any drink. */
 const MAX_STATEMENT_LETTER_COUNT = 36;
 /** These match letters with no spaces: a wine aged in "bourbon whiskey barrels". */
@@ -42,12 +48,7 @@ interface ProductWording {
 }
 
 function listEntries(cell: ListCell, wording: ProductWording): [string, ProductWording][] {
-  return parseListCell(cell)
-    .map(joinLetters)
-    .flatMap(letters =>
-      letters.length >= MIN_INITIAL_OPTIONAL_LENGTH ? [letters, letters.slice(1)] : letters,
-    )
-    .map(letters => [letters, wording]);
+  return parseListCell(cell).map(phrase => [phrase, wording]);
 }
 
 const getWordingFinder = once(() =>
@@ -58,6 +59,28 @@ const getWordingFinder = once(() =>
     ]),
   ),
 );
+
+const getLegalNameLexicon = once(() =>
+  compileLexicon(
+    PRODUCT_ROWS.flatMap(([, legalNames]) => parseListCell(legalNames))
+      .map(name => ({ spelling: joinLetters(name), tokens: tokenizeText(name), cost: 0 }))
+      .filter(({ spelling }) => spelling.length >= MIN_CORRECTED_LETTER_COUNT),
+  ),
+);
+
+/** Returns the line's text, with a legal name that starts it restored from the runner-up letters. */
+function correctLegalName({ text, frames }: DecodedLabelLine): string {
+  const lattice = createLattice(frames);
+  const alignment = minBy(
+    spotWords(lattice, getLegalNameLexicon()).filter(({ startIndex }) => startIndex === 0),
+    measureAlignmentLoss,
+  );
+  if (!alignment || measureAlignmentLoss(alignment) > MAX_CORRECTION_LOSS) {
+    return text;
+  }
+  const rest = lattice.slots.slice(alignment.endIndex).map(slot => slot.separator + slot.character);
+  return `${alignment.entry.spelling} ${rest.join('')}`;
+}
 
 function listProductWording(text: string): ProductWording[] {
   const isPlaceName = PLACE_NAME_PATTERN.test(joinLetters(text));
@@ -84,7 +107,7 @@ export function findNonWineProduct(
   const statementLines = lines.filter(
     line => joinLetters(line.text).length <= MAX_STATEMENT_LETTER_COUNT && !isAddress(line, lines),
   );
-  const wordings = listProductWording(statementLines.map(line => line.text).join(' ')).filter(
+  const wordings = listProductWording(statementLines.map(correctLegalName).join(' ')).filter(
     ({ product }) => !(hasWineStrength && DISTILLED_PRODUCTS.includes(product)),
   );
   // The last legal name is the product: "apple cider vinegar".
