@@ -18,6 +18,9 @@ export interface EvaluationCase {
   earlierQuestions?: string[];
 }
 
+/** The checks apply to the reply to the last message. */
+export type ChatRow = [messages: string[], ...checks: ReplyCheck[]];
+
 type WineCheck = (wine: WineSummary, member: MemberContext) => boolean;
 
 const MIN_FOOD_FIT = 65;
@@ -48,6 +51,10 @@ export function requireType(type: WineType): ReplyCheck {
   return requireStyle(wine => wine.type === type);
 }
 
+export function requireGrape(grape: string): ReplyCheck {
+  return requireStyle(({ grapes }) => grapes[0] === grape);
+}
+
 export function requireFood(food: string): ReplyCheck {
   return checkWines(
     'food respected',
@@ -73,4 +80,12 @@ export function requirePage(...pageIds: string[]): ReplyCheck {
 
 export function isSweet({ sweetness }: WineSummary): boolean {
   return sweetness >= TASTE_THRESHOLDS.sweetness.offDry;
+}
+
+export function toEvaluationCase([messages, ...checks]: ChatRow): EvaluationCase {
+  return {
+    earlierQuestions: messages.slice(0, -1),
+    question: messages[messages.length - 1],
+    checks,
+  };
 }

@@ -13,6 +13,7 @@ import {
 } from './checks';
 import { CONVERSATION_CASES } from './conversationCases';
 import { FOLLOW_UP_CASES } from './followUpCases';
+import { MIXED_TOPIC_CASES } from './mixedTopicCases';
 
 export const EVALUATION_CASES: EvaluationCase[] = [
   { question: 'Pick a red for me', checks: [requireType('red')] },
@@ -114,4 +115,5 @@ export const EVALUATION_CASES: EvaluationCase[] = [
   ...BEGINNER_CASES,
   ...CONVERSATION_CASES,
   ...FOLLOW_UP_CASES,
+  ...MIXED_TOPIC_CASES,
 ];

@@ -4,19 +4,18 @@ import {
   isSweet,
   NO_LINKS,
   requireFood,
+  requireGrape,
   requireMaxPrice,
   requirePage,
   requireStyle,
   requireType,
-  type EvaluationCase,
-  type ReplyCheck,
+  toEvaluationCase,
+  type ChatRow,
 } from './checks';
-
-const hasGrape = (grape: string) => requireStyle(({ grapes }) => grapes[0] === grape);
 
 /** Model-written chats, one for each way in which a message does or does not build on earlier ones. */
 // prettier-ignore
-const CHAT_ROWS: [messages: string[], ...checks: ReplyCheck[]][] = [
+const CHAT_ROWS: ChatRow[] = [
   // A complete request inherits nothing.
   [['what goes with steak', 'any sweet whites?'], requireStyle(isSweet)],
   [['what goes with roast duck?', 'Compare Barolo and Barbaresco'], requirePage('barolo'), requirePage('barbaresco')],
@@ -41,17 +40,13 @@ const CHAT_ROWS: [messages: string[], ...checks: ReplyCheck[]][] = [
   [['im on antibiotics, can i drink', 'ok. what should i bring to a bbq'], requireFood('bbq')],
   // The cellar can be ranked and searched.
   [['how many bottles do i own', 'which is the most expensive'], IN_STOCK],
-  [['is my malbec ready to drink?'], IN_STOCK, hasGrape('Malbec')],
+  [['is my malbec ready to drink?'], IN_STOCK, requireGrape('Malbec')],
   [['which of my wines goes best with salmon'], IN_STOCK, forbidWines(({ body }) => body >= 3.8)],
   // Words that look like conditions and are none.
   [['wine for chilli, not very hot'], requireFood('chilli'), { rule: 'no stray article', accepts: ({ links }) => links.length === 0 }],
   [['im doing dry january, any decent fake wine?'], requireStyle(({ abv }) => (abv ?? 0) <= 0.5)],
-  [['a really nice red for my dads 60th, he likes malbec'], hasGrape('Malbec')],
+  [['a really nice red for my dads 60th, he likes malbec'], requireGrape('Malbec')],
   [['thx ur the best'], NO_LINKS],
 ];
 
-export const FOLLOW_UP_CASES: EvaluationCase[] = CHAT_ROWS.map(([messages, ...checks]) => ({
-  earlierQuestions: messages.slice(0, -1),
-  question: messages[messages.length - 1],
-  checks,
-}));
+export const FOLLOW_UP_CASES = CHAT_ROWS.map(toEvaluationCase);

@@ -40,6 +40,7 @@ test('each article is among the first two results for its title', () => {
 test.each([
   ['a question', 'My wine smells like wet cardboard. Is it bad?', 'corked'],
   ['synonyms', 'can merlot go in the refrigerator', 'chilling-red'],
+  ['“flat” as a dwelling', 'where do bottles go in a small flat', 'storing-at-home'],
   ['another number', 'how many bottles for 37 guests', 'party-amounts'],
   ['a typo', 'what is a decantor', 'decanting'],
   ['typos in short words', 'the crok borke', 'broken-cork'],

@@ -72,6 +72,12 @@ test.each([
   [['what does dry mean', 'What are tannins, and are they bad?'], /^Tannin is/],
   [['What is Malbec?', 'is it sweet?'], /^Malbec is usually dry/],
   [['What’s corked wine?', 'is it safe to drink?'], /is corked.*harmless/],
+  [['wine for beef stew', 'can i cook with it too'], /is dry, so you can cook with it .* red wine/],
+  [['can i use moscato in the sauce'], /^Moscato may be too sweet/],
+  [['can i cook with barolo'], /cook with a cheaper one/],
+  [['what does sur lie mean'], /^Lees \(“sur lie”\)/],
+  [['a rioja please'], /^Try /],
+  [['what should i order at a steakhouse'], /Restaurants charge two to three times/],
 ])('%j gets a reply that matches %p', async (questions, pattern) => {
   expect(await readLastReply(questions)).toMatch(pattern);
 });
@@ -128,6 +134,7 @@ test.each([
     'i hate reds that dry my mouth, what should i try',
     { styles: [{ name: 'Pinot Noir' }, { name: 'Merlot' }] },
   ],
+  ['im at an italian restaurant having carbonara, what do i order', { dishes: ['carbonara'] }],
   ['something red and fizzy', { styles: [{ name: 'Lambrusco' }] }],
 ])('"%s" is planned as %j', async (question, expectedFields) => {
   const [{ plan }] = await holdConversation([question]);

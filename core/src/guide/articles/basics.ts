@@ -41,7 +41,7 @@ export const BASICS_ROWS: ArticleRow[] = [
     title: 'When all wine tastes the same',
     paragraphs: [
       'At first most wine tastes alike, because it’s hard to compare a glass with a memory. Pour two very different wines side by side, and the difference is plain at once.',
-      'Try Pinot Noir beside Cabernet Sauvignon, or Sauvignon Blanc beside an oaked Chardonnay. Bottles at $10 to $15 will do, and each keeps for three to five days in the fridge.',
+      'Try Pinot Noir beside Cabernet Sauvignon, or Sauvignon Blanc beside an oaked Chardonnay. Bottles at $10 to $15 will do, and once open each keeps for three to five days in the fridge.',
     ],
     phrasings:
       'all red wine tastes the same to me|I can’t tell wines apart|I can’t taste the difference|is there a way to learn the difference without spending much|give me two really different reds to compare|two whites to taste side by side|how do I train my palate',

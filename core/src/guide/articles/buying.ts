@@ -74,7 +74,7 @@ export const BUYING_ROWS: ArticleRow[] = [
     id: 'lesser-known-places',
     title: 'Wine from less famous places',
     paragraphs: [
-      'Good wine comes from far more places than the famous few, and an unfamiliar origin often costs less. Greece has the crisp white Assyrtiko, Austria Grüner Veltliner, Hungary sweet Tokaji, and Georgia amber wine.',
+      'Good wine comes from far more places than the famous few, and an unfamiliar origin often costs less. Greece has the crisp white Assyrtiko, Austria Grüner Veltliner, Hungary sweet Tokaji, and the country of Georgia amber wine.',
       'England is known for sparkling wine, Canada for icewine, Lebanon for rich reds, and New York’s Finger Lakes for Riesling.',
     ],
     phrasings:

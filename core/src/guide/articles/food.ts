@@ -129,7 +129,7 @@ export const FOOD_ROWS: ArticleRow[] = [
     id: 'without-food',
     title: 'Wine on its own',
     paragraphs: [
-      'Wines that are soft and fruity are the easiest without food: Prosecco, rosé, Pinot Grigio, Riesling, Pinot Noir and Merlot. Very tart or mouth-drying ones, such as Chianti and Barolo, are built for the table.',
+      'Wines that are soft and fruity are the easiest without food, as with a movie or a book: Prosecco, rosé, Pinot Grigio, Riesling, Pinot Noir and Merlot. Very tart or mouth-drying ones, such as Chianti and Barolo, are built for the table.',
       'Alcohol acts faster on an empty stomach, so a snack is still a good idea.',
     ],
     phrasings:

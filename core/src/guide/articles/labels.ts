@@ -128,7 +128,7 @@ export const LABELS_ROWS: ArticleRow[] = [
     title: 'How strong wine is',
     paragraphs: [
       'ABV means alcohol by volume. Most wine has 11 to 15%, against about 5% for beer. Moscato d’Asti has about 5.5%, Zinfandel and Amarone often 15% or more, and Port about 20%. Reds average a little more than whites, and sweet table wines less than dry ones. A higher figure doesn’t mean better wine.',
-      'A 5-ounce glass at 12% is one US standard drink, the same alcohol as a 12-ounce beer or a shot of spirits.',
+      'A 5-ounce glass at 12% is one US standard drink, the same alcohol as a 12-ounce beer or a 1.5-ounce shot of spirits.',
     ],
     phrasings:
       'how much alcohol is in wine|what does ABV or the percentage mean|is wine stronger than beer|is 14% a lot|does red have more alcohol than white|what is a standard drink or unit|alcohol content|which wine is the strongest|how many beers equal one glass|what is the 13.5% on the bottle|is a glass the same as a shot|which kind has the most kick|is there much difference between 12% and 15%|what does alc by vol mean|how many shots is a bottle of wine|how does a glass stack up against a beer|what percent is wine|does sweet wine have more alcohol|what do numbers such as 13.5% mean|is a higher alcohol wine better',

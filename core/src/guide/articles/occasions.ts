@@ -119,7 +119,7 @@ export const OCCASIONS_ROWS: ArticleRow[] = [
     title: 'Wrapping and handing over a bottle',
     paragraphs: [
       'Peel off the price sticker, and add a gift bag or a ribbon if you like. A line on why you chose it means more than the wrapping. The bottle needn’t be cold, unless it’s meant to be opened right away.',
-      'Until then, any cool cupboard or drawer will do. Passing on an unopened bottle that you were given is fine, outside the giver’s circle.',
+      'Until you give it, any cool cupboard or drawer will do. Passing on an unopened bottle that you were given is fine, outside the giver’s circle.',
     ],
     phrasings:
       'is it tacky to leave the price sticker on|should I wrap it|do I need a gift bag|is it ok to regift wine|what do I write on the card|should a gift bottle be chilled|can it sit in my desk drawer until I give it|do I bring it cold',

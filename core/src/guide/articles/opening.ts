@@ -65,8 +65,8 @@ export const OPENING_ROWS: ArticleRow[] = [
     id: 'synthetic-corks',
     title: 'Plastic and composite corks',
     paragraphs: [
-      'A plastic cork, or one pressed from cork crumbs, says little about the wine. Makers use them because they cost less and rarely cause a musty taste. They come out with an ordinary corkscrew.',
-      'A plastic one can be hard to push back in, so keep a stopper handy. These bottles can be stored upright.',
+      'A plastic cork, or one pressed from cork crumbs, says little about the wine. Both cost less than a whole cork, and plastic avoids the musty fault that cork can cause. They come out with an ordinary corkscrew.',
+      'A plastic one can be hard to push back in, so keep a stopper handy. It can’t dry out, so the bottle can be stored upright.',
     ],
     phrasings:
       'is a plastic cork bad|why is the cork rubber|does an artificial cork mean cheap wine|synthetic cork vs real cork',
@@ -99,7 +99,7 @@ export const OPENING_ROWS: ArticleRow[] = [
     title: 'Closing an open bottle',
     paragraphs: [
       'Push the cork back in, stained end first, or screw the cap on tight, and stand the bottle in the fridge. If the cork is gone or won’t fit, use plastic wrap and a rubber band. Sparkling wine needs a clamp-on stopper, because a cork can shoot out.',
-      'Better still, pour what’s left into a small jar and fill it to the top. Vacuum pumps help a little; gas sprays help more. A Coravin pours through the cork with a needle, so the rest keeps for months.',
+      'Wine without bubbles keeps longer in a small jar, filled to the top. Vacuum pumps help a little; gas sprays help more. A Coravin pours through a natural cork with a needle, so the rest keeps for months.',
     ],
     phrasings:
       'how do I reseal or recork wine|the cork won’t go back in|I lost or threw away the cork|do vacuum pumps and wine stoppers work|how to close the bottle again|best way to preserve or save leftover wine|is a Coravin or wine saver worth it|how do I keep a half-drunk bottle fresh|how do I store wine after opening it|make an open bottle last longer|the cork has swollen and I can’t squeeze it in again|I binned the cork, what can I cover it with|can I use foil or cling film on the top|I only want one glass, what do I do with the rest|do those things that suck the air out work|I live alone and never finish a bottle|do I put the cork back in|what is the best way to save the rest for tomorrow|how do I keep wine fresh after opening|I tossed the cork and have half left|how do I save half a bottle|how do I stop it going off next time',
@@ -121,7 +121,7 @@ export const OPENING_ROWS: ArticleRow[] = [
     id: 'stains',
     title: 'Red wine stains',
     paragraphs: [
-      'Blot, don’t rub. Rinse clothes from the back with cold water, work in liquid detergent or an oxygen stain remover, then wash as the care label allows. Keep it out of the dryer until the mark is gone, because heat sets it.',
+      'Blot, don’t rub. Rinse clothes from the back with cold water, work in liquid detergent or, except on wool and silk, an oxygen stain remover, then wash as the care label allows. Keep it out of the dryer until the mark is gone, because heat sets it.',
       'On carpet or a sofa, blot with water and a drop of dish soap, testing a hidden spot first. Neither white wine nor salt is a cure.',
     ],
     phrasings:

@@ -230,7 +230,7 @@ export const RESTAURANTS_ROWS: ArticleRow[] = [
     title: 'Visiting a winery or a tasting',
     paragraphs: [
       'Book ahead, eat first, skip perfume and arrange a ride. You’ll get four to six small pours, lightest first, and beginners’ questions are welcome. Casual clothes are fine.',
-      'It’s normal to spit or to pour the rest into the bucket. You don’t have to buy anything, though a purchase often cancels the tasting fee. In the United States that is commonly $15 to $50, and more in Napa.',
+      'It’s normal to spit or to pour the rest into the bucket. You don’t have to buy anything, though a purchase often cancels the tasting fee. In the United States the fee is commonly $15 to $50, and more in Napa.',
     ],
     phrasings:
       'what should I expect at my first wine tasting|tasting room etiquette|do I have to spit or swallow|what to wear to a vineyard|do I have to buy a bottle at a winery|tips for a wine tour or trip to Napa|friends are taking me to a vineyard and I’ve never been|what is the bucket on the counter for|do I have to finish every sample|is it awkward to leave without buying anything|we’re going to wine country this weekend|how do I behave at a cellar door|I’m going to a vineyard, what do I need to know|is it rude not to buy anything after a tasting|how does a wine tasting work|I’m going to my first wine tasting, what do I do|what is a tasting fee|do you swallow at wine tastings|why do people spit out wine|I’m going to Napa next month and know nothing|how much do tastings cost',

@@ -40,7 +40,7 @@ export const TASTING_ROWS: ArticleRow[] = [
     id: 'tannin',
     title: 'Tannin: why red wine dries your mouth',
     paragraphs: [
-      'Tannin is the drying, slightly bitter grip that you also get from strong black tea. It comes from grape skins, seeds and oak barrels, so it’s mostly found in reds. It isn’t a fault, and it softens with age.',
+      'Tannin is the drying, slightly bitter grip that you also get from strong black tea. It clings to the proteins that make saliva slippery, so your mouth feels rough. It comes from grape skins, seeds and oak barrels, so it’s mostly found in reds. It isn’t a fault, and it softens with age.',
       'Cabernet and Barolo have a lot; Pinot Noir and Beaujolais have little. Steak, cheese or anything salty makes it feel gentler.',
     ],
     phrasings:

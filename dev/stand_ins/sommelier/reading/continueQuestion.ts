@@ -11,7 +11,7 @@ import {
   type GuideTopic,
 } from './findGuideTopic';
 import { findOccasionArticle } from './findIntroduction';
-import { isTypeTrait, listKindTokens } from './findKinds';
+import { isTypeTrait, listKindTokens, listNameTokens } from './findKinds';
 import { findPreviousArticle, type Focus } from './focus';
 import { CHOICE, CONTINUATION, PICK_REFERENCE, SUBSTITUTION } from './followUpCues';
 import { chooseSource, mayNameBrand, type Reading } from './readQuestion';
@@ -28,7 +28,6 @@ const OWN_COMPARAND =
 const OMITTED_SUBJECT = /^(?:in|on|for|at|with|(?:will|does|is|should|can) the)\b/;
 /** "Can I use white?", "is beer worse?" */
 const YES_NO_FRAGMENT = /^(?:can|is|are|do|does|should|would|will)\b(?!.*\bwines?\b)/;
-
 /** "It's already dry", after a question about a stain, is no request for a dry wine. */
 const REMARK = /^(?:it|its|thats|theyre|mine|mines|even|but|so|only|red or white|white or red)\b/;
 
@@ -36,7 +35,7 @@ export function isFragment({ text }: Reading): boolean {
   return listContentWords(splitWords(text)).length <= MAX_FRAGMENT_WORD_COUNT;
 }
 
-function askGuide(reading: Reading, topic: GuideTopic | null): Reading {
+function toGuideReading(reading: Reading, topic: GuideTopic | null): Reading {
   return { ...reading, intent: 'guide', refersBack: false, styleNames: [], topic };
 }
 
@@ -52,7 +51,7 @@ export function repeatQuestion(focus: Focus, reading: Reading): Reading | null {
   if (findPreviousArticle(focus)) {
     const words = splitWords(previous.text);
     const question = [...difference(words, listKindTokens(words)), text].join(' ');
-    return namesOnlyWine ? askGuide(reading, findGuideTopic(question)) : null;
+    return namesOnlyWine ? toGuideReading(reading, findGuideTopic(question)) : null;
   }
   if (previous.aspect === 'food' && request.dishes.length > 0 && request.styles.length === 0) {
     return { ...previous, question: reading.question, text, request };
@@ -98,12 +97,12 @@ export function chooseAmongFocus(
 
 /** True for "what food?" and "which is sweeter?", which ask about a wine without naming it. */
 function omitsWine(reading: Reading): boolean {
-  const { text, form, aspect, request, styleNames, unreadSubjectWords } = reading;
+  const { text, form, aspect, request, unreadSubjectWords } = reading;
   return (
     form === 'question' &&
     aspect !== null &&
     aspect !== 'description' &&
-    styleNames.length + unreadSubjectWords.length === 0 &&
+    listNameTokens(splitWords(text)).length + unreadSubjectWords.length === 0 &&
     !request.styles.some(({ traits }) => traits.some(isTypeTrait)) &&
     !/\b(?:wines?|bottles?|between|spend|decanters?|aerators?)\b/.test(text)
   );
@@ -165,7 +164,7 @@ export function continueTopic(focus: Focus, reading: Reading): Reading | null {
   const article = findPreviousArticle(focus);
   const [term] = findGlossaryEntries(previous.text);
   if (term && DEFINITION_REQUEST.test(text)) {
-    return askGuide(reading, findGuideTopic(`what does ${term.term} mean`));
+    return toGuideReading(reading, findGuideTopic(`what does ${term.term} mean`));
   }
   const isRemark = form === 'statement' && REMARK.test(text) && reading.request.dishes.length === 0;
   if (!article || (intent !== 'guide' && !isRemark)) {
@@ -186,7 +185,7 @@ export function continueTopic(focus: Focus, reading: Reading): Reading | null {
     [previous.question, ...kindWords].join(' '),
     article,
   );
-  const lastResort: GuideTopic = {
+  const fallbackTopic: GuideTopic = {
     articles: [article],
     relevance: 0,
     unreadWords: reading.unreadSubjectWords,
@@ -194,7 +193,7 @@ export function continueTopic(focus: Focus, reading: Reading): Reading | null {
     isRepeated: true,
   };
   return dependsOnPrevious || (followUpTopic?.isRepeated && followUpTopic.unreadWords.length === 0)
-    ? askGuide(reading, followUpTopic ?? lastResort)
+    ? toGuideReading(reading, followUpTopic ?? fallbackTopic)
     : null;
 }
 
@@ -203,7 +202,7 @@ export function extendQuestion({ previous }: Focus, reading: Reading): Reading |
   const { question, text, intent, topic } = reading;
   const isEmpty = listContentWords(splitWords(text)).length === 0 && !/\bwines?\b/.test(text);
   return intent === 'guide' && isEmpty && topic?.confidence !== 'high'
-    ? askGuide(
+    ? toGuideReading(
         reading,
         findFollowUpTopic(
           { ...reading, question: `${question} ${previous.question}` },

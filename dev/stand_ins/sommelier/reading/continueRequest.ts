@@ -24,6 +24,7 @@ const OWN_EXPERIENCE =
 const PREMISE = /^(?:[^\s.]+ ){2,}[^\s.]+\. \w/;
 const BENEFICIARY = /\bfor (?:an?|my|our) (?!change|bit|little)\w+/;
 const WINE_NOUN = /\b(?:wine|bottle)s?\b/;
+const ANY_BOTTLE = /\b(?:any|one) of (?:them|those|these)\b/;
 const BEST_PICK =
   /^(?:\w+ )?which\b.*\b(?:better|best|pick|choose|get|buy|recommend|go for|go with)$/;
 
@@ -125,24 +126,29 @@ export function judgeByRequest({ request, referent }: Focus, reading: Reading): 
   };
 }
 
-/** Reads "will it go with scallops?", after a question about rosé, as a request for both. */
-export function pairKindWithDish({ request, referent }: Focus, reading: Reading): Reading | null {
+/**
+ * Adds a dish to the request in focus: "will it go with scallops?" after a question about rosé, or
+ * "would any of them go with pork?" after one about the cellar, of which a reply names only a part.
+ */
+export function addDishToRequest({ request, referent }: Focus, reading: Reading): Reading | null {
   const { dishes, styles } = reading.request;
-  const asksAboutKind =
+  const asksAboutPairing =
     reading.refersBack &&
     reading.intent !== 'recommend' &&
     dishes.length > 0 &&
-    styles.length === 0;
-  return asksAboutKind &&
-    !referent &&
-    request?.styles.length &&
-    reading.unreadSubjectWords.length === 0
+    styles.length + reading.unreadSubjectWords.length === 0;
+  if (!request || !asksAboutPairing) {
+    return null;
+  }
+  const isAboutKind = !referent && request.styles.length > 0;
+  const isAboutCellar = request.source === 'cellar' && ANY_BOTTLE.test(reading.text);
+  return isAboutKind || isAboutCellar
     ? {
         ...reading,
         intent: 'recommend',
         refersBack: false,
         unreadRequestWords: [],
-        request: { ...request, dishes },
+        request: { ...request, dishes, cellarOrder: 'best' },
       }
     : null;
 }

@@ -10,7 +10,7 @@ import { listContentWords, PURPOSE_WORDS, splitWords } from './vocabulary';
 /** These are stop words for the guide, but each asks for another aspect. */
 const QUESTION_WORDS = ['how', 'when', 'where', 'who'];
 /** These change no aspect's answer. */
-const LIGHT_WORDS = splitWords(
+const IGNORED_WORDS = splitWords(
   'only too two second considered makes restaurant choices options menu list buys drinks loves likes take put try suggested recommended supermarket holiday vacation',
 );
 const ORDINAL = /\bthe (first|second|third|last|other)\b/;
@@ -34,6 +34,7 @@ const ASPECT_RULES = {
   alcohol: [/\b(?:alcohol\w*|abv|strong(?:er)?|booz\w+)\b/, 'how alcohol alcoholic abv strong stronger boozy booze content percent percentage more less high higher low lower'],
   price: [/\b(?:price|costs?|how much(?: (?:is|are|does|do|should|would|will|for)\b|$)|expensive|cheap(?:er)?|pric(?:ey|ier))\b/, 'how paying worth range price cost costs expensive cheap cheaper pricey pricier pay spend more less good decent roughly average run expect fair'],
   food: [/\b(?:foods?|eat|what (?:\w+ ){0,3}(?:cook|make)|dish\w*|snacks?|(?:go|goes|good|well|best|nice|pair\w*|serve|have|works?|it|NAME) with|with what|(?:that|it) (?:work|go))\b/, 'open making food foods eat eating cooking dish dishes meal meals snack snacks go goes pair pairs pairing serve serving work works good best better fine nice drink match together weird bad wrong grilled roast baked'],
+  cooking: [/^(?:\w+ )?(?:can|could|should|is|would)\b.*\b(?:cook with|for cooking|(?:use|put|add|pour)\b.* (?:in|into|to|for) (?:an? |the |my )?(?:sauce|stew|gravy|risotto|recipe|pot|pan)\b)/, 'cook cooking use put add pour same also good splash sauce stew gravy risotto recipe pot pan'],
   decanting: [/\b(?:decant\w*|breathe?|aerat\w+|do anything (?:\w+ ){0,2}(?:before|first))\b/, 'how decant decanted decanting decanter breathe breath aerate let first before long drinking serving'],
   serving: [/\b(?:serve[ds]?|serving|chill\w*|cold|warm|temp|temperature|fridge|refrigerat\w+|how (?:do|should) (?:i|you) drink)\b/, 'how when early far advance serve served serving chill chilled chilling cold warm room temp temperature fridge refrigerate refrigerated refrigerator put go drink drunk drinking first before long good best better meant not'],
   keeping: [/\b(?:keep|last(?! year| night| week| time| one)|save|needs? drinking|(?:drink|open) it (?:by|now|yet)|this year|too old|still (?:good|ok\w*|drinkable)|age|ready|when (?:should|to|can) (?:i )?(?:drink|open)|how long|wait)\b/, 'how when wait hold keep keeps last lasts age ready long drink unopened good save drinking few year years old still drinkable'],
@@ -45,7 +46,7 @@ const ASPECT_RULES = {
 } satisfies Record<string, [pattern: RegExp, words: string]>;
 export type Aspect = keyof typeof ASPECT_RULES;
 
-export interface AspectReading {
+interface AspectReading {
   /** Null if the text asks nothing that a wine's or a style's record answers. */
   aspect: Aspect | null;
   unreadWords: string[];
@@ -57,7 +58,7 @@ function listUnreadWords(tokens: string[], aspect: Aspect | null): string[] {
     .filter(({ startIndex }) => !['what', 'which'].includes(tokens[startIndex - 1]))
     .flatMap(({ startIndex, endIndex }) => tokens.slice(startIndex, endIndex));
   const explainedWords = [
-    ...LIGHT_WORDS,
+    ...IGNORED_WORDS,
     ...listNameTokens(tokens),
     ...(/\b(open)\b.* (?:now|yet|wait|keep it|save it)$|^when\b.* (open)\b/.exec(
       tokens.join(' '),

@@ -11,6 +11,7 @@ const EXAMPLES_BY_ARTICLE_ID: Partial<Record<string, string>> = {
   'sweet-wines': 'sweet',
   'dry-wines': 'dry',
   'smooth-reds': 'smooth red',
+  'without-food': 'prosecco, riesling or pinot noir',
   'good-value': 'garnacha, malbec or vinho verde under $15',
   'champagne-alternatives': 'cava or cremant',
   'different-tastes': 'dry rose',

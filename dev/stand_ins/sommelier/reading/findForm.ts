@@ -17,6 +17,7 @@ const REQUEST_PATTERNS = [
   /\b(?:what|which) (?:kind of )?(?:wines?|reds?|whites?|bottle)(?: (?:for|with|and|under|to|if|[,.]|(?:is|would be) (?:good|best|right|nice))|$)|\bwhich of my\b|\bbest i can\b|\bwines? (?:for|with|to go)\b/,
   /\b(?:like|similar to) (?:\w+ ){1,3}but (?:\w+ ){0,2}\w+er\b/,
   /^(?:an? )?(?:\w+ )?(?:red|white|rose|bubbly|bottle) (?:under|around|for|please|to go)\b/,
+  /^an? (?:\w+ ){1,3}(?:, )?please\b/,
   new RegExp(`${CLAUSE_START}(?:something|anything|any|other|another|best|pick|got any\\w*)\\b`),
   /\bwhat (?:else|now|next|other)\b|\b(?:is|are) there (?:an?|any|some|something|anything|wines)\b|\bdo you (?:have|know) (?:an?|any\w*)\b/,
 ];

@@ -140,13 +140,13 @@ function rateMatches(
   const isKnownPhrasing =
     relevance >= MIN_HIGH_CONFIDENCE.relevance &&
     (isInTitle || relevance === 1 || wordingSimilarity >= MIN_HIGH_CONFIDENCE.wordingSimilarity);
-  const isUnrivaled = score - (runnerUp?.score ?? 0) >= MIN_HIGH_CONFIDENCE.scoreLead;
+  const hasScoreLead = score - (runnerUp?.score ?? 0) >= MIN_HIGH_CONFIDENCE.scoreLead;
   const hasEveryName = findNames(tokens).every(name => formatVisibleText(article).includes(name));
   // Most articles mention red and white.
   const isSpecific = isInTitle || sharesVisibleWord(article, question.replace(COLOR_WORD, ''));
   if (
     isKnownPhrasing &&
-    isUnrivaled &&
+    hasScoreLead &&
     isFullyRead &&
     isSpecific &&
     hasEveryName &&

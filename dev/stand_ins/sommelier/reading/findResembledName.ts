@@ -64,7 +64,7 @@ export function findResembledName(message: string, text: string): string | null 
     !findLikedBrand(message);
   const isOrdinaryPhrase =
     styles.length === 0 &&
-    !/^(?:it|th(?:at|is|ese|ose|em)|the (?:first|second|third|last))\b|favou?rite/i.test(name) &&
+    !/favou?rite/i.test(name) &&
     listContentWords(tokenizeMessage(name)).every(
       word => isGuideWord(word) || SOFT_DRINK.test(word),
     );

@@ -44,6 +44,11 @@ const REWORDINGS: [pattern: RegExp, replacement: string][] = [
     'fruity',
   ],
   [/\btastes? (?:like|of) (?:\w+ )?(?:juice|candy|soda)\b/g, 'sweet'],
+  // These cuisines have no one flavor, so a dish that is named decides alone.
+  [
+    /\b(?:italian|french|spanish|greek) (?:restaurant|place|spot)(?= (?:\w+ ){0,2}(?:having|eating|getting|ordering) )/g,
+    '',
+  ],
   [
     /\b(italian|french|spanish|greek|mexican|indian|thai|chinese|japanese|korean|sushi|seafood|tapas) (?:restaurant|place|spot)\b/g,
     '$1 food',

@@ -6,7 +6,7 @@ import {
   repeatQuestion,
   resolveReferent,
 } from './continueQuestion';
-import { continueRequest, judgeByRequest, pairKindWithDish } from './continueRequest';
+import { addDishToRequest, continueRequest, judgeByRequest } from './continueRequest';
 import { updateFocus, type Focus } from './focus';
 import { SUBSTITUTION } from './followUpCues';
 import { readQuestion, type Reading } from './readQuestion';
@@ -25,7 +25,7 @@ const FOLLOW_UP_RULES = [
   repeatQuestion,
   judgeByRequest,
   chooseAmongFocus,
-  pairKindWithDish,
+  addDishToRequest,
   continueRequest,
   resolveReferent,
   continueTopic,

@@ -58,7 +58,7 @@ export interface Reading {
 const MEMBER_QUESTION =
   /\b(?:(?:know|remember) about (?:me|my taste)|what do you remember|^wh(?:at|ich) (?:(?:kind|type|sort|style)s? (?:of )?)?(?:wines? )?(?:do|did|didnt|dont|have) i (?:(?:seem|tend) to |usually |normally |actually |not )?(?:like|love|hate|dislike|rate|enjoy)\w*|what(?:s| is| are) my (?:palate|taste|favou?rites?|budget|wine type))\b/;
 const BACK_REFERENCE =
-  /\b(?:it|^its|(?:whats|is|about) its|they|them|those|these|either|ones|(?:that|this) (?:one|wine|bottle)|which one|the (?:first|second|third|last|other|1st|2nd)(?: one| wine|$)|(?:is|does|about|would|will|say|pronounce) (?:that|this)|whats that (?:taste )?like|(?:with|like) (?:that|this)$|^why$|^how come$|^(?:are )?you sure$|^tell me more$|^which (?:is|(?:would|should|do) (?:you|i)) \w+$|^how (?:much|long|cold)$)\b/;
+  /\b(?:it|^its|(?:whats|is|about) its|they|them|those|these|either|ones|(?:that|this|the same) (?:one|wine|bottle)|which one|the (?:first|second|third|last|other|1st|2nd)(?: one| wine|$)|(?:is|does|about|would|will|say|pronounce) (?:that|this)|whats that (?:taste )?like|(?:with|like) (?:that|this)$|^why$|^how come$|^(?:are )?you sure$|^tell me more$|^which (?:is|(?:would|should|do) (?:you|i)) \w+$|^how (?:much|long|cold)$)\b/;
 /** The question brings its own subject, to which its "it" refers. */
 const OWN_SUBJECT =
   /\b(?:(?:my|a|an|the|some|of) (?!first|second|third|last)(?:\w+ )?(?:wine|bottle|cork|red|white)\b.*\b(?:it|that)|is it (?:\w+ ){1,2}(?:to(?! \w+(?: it\b.*)?$)|if(?!.* it\b)|that)|(?:how|why) do they|(?<!that |this |first |second |last )wines?\b.*\b(?:(?<!need |have |has )it|is that \w+|than \w+ ones)|is it true|is it worth \w+ing \w+ \w+|th[oe]se (?:\w+ ){0,2}(?:thing|gadget|decanter|aerator|stopper|opener)s?|does it (?:matter|mean) (?:if|when)|^is it\b.*\bwines?(?!$))\b/;
@@ -71,7 +71,7 @@ const PAIRING_CHECK =
 /** Names a dish without asking what to drink with it. */
 const RECIPE_QUESTION =
   /\b(?:how|why|recipes?|calories|means?|difference|smells?|tastes?)\b|^what(?:s| is| are) (?:an? |in )?\w+(?: \w+)?$/;
-const WINE_NOUN =
+const WINE_REQUEST_CUE =
   /\b(?:wines?|vino|bottles?|drink|something|anything|pair\w*|(?:go|goes|good|nice|best|works?)(?: \w+)? with|should i (?:get|buy|grab|pick|order)|serve|bring|pour|open|having|making|cooking|grilling|doing|tonight)\b/;
 /** No article or condition applies to "a wine to drink while knitting", so any good bottle does. */
 const PASTIME = /\b(?:wine|something) (?:for|to (?:drink|sip|have) (?:while|when|at|on|during))\b/;
@@ -157,14 +157,14 @@ export function hasObjection({ text, request, topic, unreadRequestWords }: Readi
 }
 
 /** True if the message has an objection, or may ask for something else than wine. */
-function isTooDoubtful(reading: Reading): boolean {
+function isAmbiguousRequest(reading: Reading): boolean {
   const { text, form, topic, request, styleNames, unreadRequestWords } = reading;
   const asksForWine =
     (form !== 'question' &&
       request.dishes.length > 0 &&
       !isLikely(topic) &&
       !OTHER_OBJECT.test(text)) ||
-    WINE_NOUN.test(text) ||
+    WINE_REQUEST_CUE.test(text) ||
     styleNames.length > 0 ||
     request.resembles !== null ||
     request.occasion !== null ||
@@ -186,7 +186,7 @@ function asksForBottle(reading: Reading): boolean {
     request.occasion === 'cooking' ||
     (unrecordedTopic &&
       (request.dishes.every(dish => dish === 'vegan') || unrecordedTopic.section.id === 'serving'));
-  if (needsArticle || FOOD_QUESTION.test(text) || isTooDoubtful(reading)) {
+  if (needsArticle || FOOD_QUESTION.test(text) || isAmbiguousRequest(reading)) {
     return false;
   }
   const isAboutEarlierWine =

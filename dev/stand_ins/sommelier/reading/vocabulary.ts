@@ -30,7 +30,7 @@ export const PURPOSE_WORDS = createWordSet(`
   ginger glazed gravy grill grilled grilling herb herbs homemade honey hot leftover leftovers
   lemon lime loaded made make makes making marinated mashed onions pan parm platter poached potato
   potatoes price prices rice roast roasted roasting rosemary sauce sauteed seared side skewers
-  apricots batch byo byob feast hour mash run covered deep frying main board course creamy figs honey nuts olives peppers plate pot salad spread tray veg veggies
+  apricots batch byo byob feast hour mash run covered deep frying main board course creamy figs nuts olives peppers plate pot salad spread tray veg veggies
   slow smoked spend steamed stuffed takeaway takeout
 `);
 

@@ -17,6 +17,7 @@ import type { ParsedPrompt } from './readPrompt';
 
 /** The same amounts as in the guide's articles on price and on gifts. */
 const MIN_PRICES_USD = { hostGift: 15, gift: 25, famousName: 50 };
+const MAX_COOKING_PRICE_USD = 15;
 /** A style's record has one sweetness, which would mislead for these. */
 const VARIABLE_SWEETNESS_STYLE =
   /^(?:Riesling|Chenin Blanc|Vouvray|Lambrusco|Sherry|Madeira|Marsala)$/;
@@ -103,12 +104,32 @@ function describeAsGift(subject: Subject): string {
   return `${price}, which makes it ${priceUsd >= MIN_PRICES_USD.gift ? 'a generous gift' : 'a good bottle to bring or give'}.`;
 }
 
+function describeCookingUse(subject: Subject): string {
+  const { title, type, sweetness, body } = subject;
+  const citation = formatCitation(subject);
+  if (type === 'fortified') {
+    return `${citation} is fortified, so cook with it only where the recipe calls for that kind of wine.`;
+  }
+  if (sweetness >= TASTE_THRESHOLDS.sweetness.offDry || VARIABLE_SWEETNESS_STYLE.test(title)) {
+    return `${citation} may be too sweet for a savory dish, because sugar concentrates as wine boils down. A dry wine is safer.`;
+  }
+  return joinSentences(
+    `${citation} is dry, so you can cook with it wherever a recipe calls for ${type === 'red' ? 'red' : 'white'} wine.`,
+    type === 'white' &&
+      body >= TASTE_THRESHOLDS.body.full &&
+      'If it tastes oaky, a lighter white is better.',
+    parseMinPrice(subject) > MAX_COOKING_PRICE_USD &&
+      `At ${formatPrice(subject)} I’d drink it, and cook with a cheaper one.`,
+  );
+}
+
 export const ASPECT_WRITERS: Record<Aspect, (subject: Subject, prompt: ParsedPrompt) => string> = {
   description: describeInFull,
   comparison: describeInFull,
   value: describeValue,
   ease: describeEase,
   gift: describeAsGift,
+  cooking: describeCookingUse,
   verdict: (subject, prompt) =>
     joinParagraphs(
       describeInFull(subject, prompt),

@@ -71,6 +71,8 @@ export function findSubjects(prompt: ParsedPrompt) {
   // One wine cannot be compared: "what is lighter than Merlot?"
   const lacksComparand =
     subjects.length === 1 &&
-    /\b(?:than|diff\w*|vs|versus|same|^which(?=.*est\b))\b/.exec(prompt.reading.text);
+    /\b(?:than|diff\w*|vs|versus|same(?! (?:one|wine|bottle)(?! as))|^which(?=.*est\b))\b/.exec(
+      prompt.reading.text,
+    );
   return { subjects, unreadWords: [...unreadWords, ...otherStyleNames, ...(lacksComparand || [])] };
 }

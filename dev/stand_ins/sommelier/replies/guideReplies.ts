@@ -1,5 +1,5 @@
 import type { Article } from '@corklight/core/guide/guide';
-import { findGlossaryEntries } from '@corklight/core/knowledge/glossary';
+import { findGlossaryEntries, type GlossaryEntry } from '@corklight/core/knowledge/glossary';
 import { normalizeText, tokenizeText } from '@corklight/core/text';
 import uniqBy from 'lodash/uniqBy';
 import { RELEVANCE, selectParagraphs } from '../reading/findGuideTopic';
@@ -102,6 +102,12 @@ export function warnOfRisks(prompts: ParsedPrompt[]): string | null {
   );
 }
 
+/** Names the alias that `text` uses, so that "Lees" is seen to answer a question about "sur lie". */
+function formatDefinition({ term, aliases, explanation }: GlossaryEntry, text: string): string {
+  const usedName = [term, ...aliases].find(name => text.includes(normalizeText(name))) ?? term;
+  return `${usedName === term ? term : `${term} (“${usedName}”)`}: ${explanation}`;
+}
+
 /** Defines the glossary terms of a question that asks nothing else, unless its article explains them. */
 export const defineTerms: ReplyRule = ({
   reading: { text, aspect, topic, unreadSubjectWords },
@@ -116,7 +122,7 @@ export const defineTerms: ReplyRule = ({
     /\b(?:whats?|means?)\b/.test(text) &&
     unreadSubjectWords.every(word => termWords.includes(word) || /^means?$/.test(word));
   return isDefinition && entries.some(({ term }) => !articleText.includes(normalizeText(term)))
-    ? joinParagraphs(...entries.map(({ term, explanation }) => `${term}: ${explanation}`))
+    ? joinParagraphs(...entries.map(entry => formatDefinition(entry, text)))
     : null;
 };
 

@@ -24,6 +24,7 @@ import {
 import { listArticles, listWines, type ParsedPrompt, type ReplyRule } from './readPrompt';
 
 const CLASSIC_STYLE_COUNT = 3;
+const RESTAURANT_ORDER = /^(?=.*\border\b).*\b(?:restaurant|steak ?house|bistro|bar|eating out)\b/;
 
 function findLikeFact({ suitsLike }: PromptWine, { facts }: ParsedPrompt): string | undefined {
   return facts.findLast(fact =>
@@ -118,6 +119,8 @@ function pickFromCatalog(prompt: ParsedPrompt): string {
       describeUnmet(request.unmet.catalog, prompt),
     ),
     writePicks(prompt),
+    RESTAURANT_ORDER.test(reading.text) &&
+      'If the list doesn’t have these, ask for the same style. Restaurants charge two to three times these shop prices.',
     ownedWine &&
       describeMeal(prompt) &&
       `Or skip the shop: ${formatCitation(ownedWine)} in your cellar suits it too.`,

@@ -36,12 +36,12 @@ function writeAnswer(prompt: ParsedPrompt): string {
 
 /** Answers each question of a message. A paragraph or an article that answers two of them is written once. */
 export function writeReply(prompts: ParsedPrompt[]): string {
-  const openPrompts = prompts.filter(
+  const unansweredPrompts = prompts.filter(
     ({ reading: { intent, topic } }, index) =>
       index === 0 || intent !== 'guide' || !topic?.isRepeated || topic.unreadWords.length > 0,
   );
   return (
     warnOfRisks(prompts) ??
-    joinParagraphs(...uniq(openPrompts.flatMap(prompt => writeAnswer(prompt).split('\n\n'))))
+    joinParagraphs(...uniq(unansweredPrompts.flatMap(prompt => writeAnswer(prompt).split('\n\n'))))
   );
 }

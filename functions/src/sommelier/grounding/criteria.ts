@@ -11,7 +11,7 @@ import compact from 'lodash/compact';
 import intersection from 'lodash/intersection';
 import overSome from 'lodash/overSome';
 import type { CatalogIndex } from '../../catalog/catalogIndex';
-import { type Occasion, type Plan, type WineKind } from '../plan/plan';
+import type { Occasion, Plan, WineKind } from '../plan/plan';
 import { createRequestFilter, hasTrait, type WinePredicate } from './wineKinds';
 
 export type Condition = 'alcohol' | 'styles' | 'price' | 'dishes';

@@ -202,7 +202,7 @@ function rankSuggestions(wines: readonly WineSummary[], selection: Selection) {
   ];
 }
 
-function sortByLikeness(wines: readonly WineSummary[], reference: AdviceWine): WineSummary[] {
+function sortBySimilarity(wines: readonly WineSummary[], reference: AdviceWine): WineSummary[] {
   return sortByScore(
     wines.filter(({ id, type }) => type === reference.type && id !== reference.id),
     wine => calculateMatchScore(reference, wine),
@@ -235,7 +235,9 @@ export function selectSuggestions(selection: Selection, reference: AdviceWine | 
       const closeWines = plan.isCheaper ? cheaper : [...similar, ...cheaper];
       // The plan's conditions may rule out every wine that is close to the reference.
       return (
-        closeWines.length > 0 || plan.isCheaper ? closeWines : sortByLikeness(otherWines, reference)
+        closeWines.length > 0 || plan.isCheaper
+          ? closeWines
+          : sortBySimilarity(otherWines, reference)
       ).map(wine => ({ wine }));
     }
     if (unmetConditions.includes('price') && (plan.maxPriceUsd || plan.isCheaper)) {
