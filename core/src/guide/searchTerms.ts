@@ -80,7 +80,10 @@ const REPLACEMENTS: [pattern: RegExp, replacement: string][] = [
   [/\b(im|i am|were|shes) expecting\b(?! \w)/g, 'pregnant'],
   [/\bhow ((do|would) (you|u|i)|to) say\b(?! (no|that i|what|i)\b)/g, 'pronounce'],
   [/\bwine (fridge|refrigerator)/g, 'winefridge'],
-  [/\bapartments?\b|\bin (a|my|our) (\w+ )?flat\b/g, 'dwelling'],
+  [
+    /\bapartments?\b|\bin (a|my|our) (\w+ )?flat\b|\b(my|our) flat(?= (is|gets|has)\b)/g,
+    'dwelling',
+  ],
   [/\bcorked\b/g, 'corktaint'],
   [/\bhouse (wine|red|white)/g, 'housewine'],
   [/\b(what|which|right|correct|serving) order\b/g, 'sequence'],

@@ -73,6 +73,7 @@ test.each([
   [['What is Malbec?', 'is it sweet?'], /^Malbec is usually dry/],
   [['What’s corked wine?', 'is it safe to drink?'], /is corked.*harmless/],
   [['wine for beef stew', 'can i cook with it too'], /is dry, so you can cook with it .* red wine/],
+  [['pick me a wine', 'it smells like vinegar', 'can i cook with it'], /don’t cook with it/],
   [['can i use moscato in the sauce'], /^Moscato may be too sweet/],
   [['can i cook with barolo'], /cook with a cheaper one/],
   [['what does sur lie mean'], /^Lees \(“sur lie”\)/],

@@ -134,6 +134,10 @@ export function resolveReferent(focus: Focus, reading: Reading): Reading | null 
       : { ...reading, refersBack: true, aspect: aspect === 'comparison' ? aspect : 'origin' };
   }
   const article = findPreviousArticle(focus);
+  // A wine's record says nothing about cooking with a faulty bottle of it.
+  if (aspect === 'cooking' && article?.section.id === 'faults') {
+    return null;
+  }
   const isAboutArticle =
     article &&
     !focus.previous.isFollowUp &&

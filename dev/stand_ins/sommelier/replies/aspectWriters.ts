@@ -114,7 +114,7 @@ function describeCookingUse(subject: Subject): string {
     return `${citation} may be too sweet for a savory dish, because sugar concentrates as wine boils down. A dry wine is safer.`;
   }
   return joinSentences(
-    `${citation} is dry, so you can cook with it wherever a recipe calls for ${type === 'red' ? 'red' : 'white'} wine.`,
+    `${citation} is dry, so you can cook with it wherever a recipe calls for ${type === 'red' ? 'red' : 'white'} wine, unless it smells musty or of vinegar.`,
     type === 'white' &&
       body >= TASTE_THRESHOLDS.body.full &&
       'If it tastes oaky, a lighter white is better.',
