@@ -1,6 +1,7 @@
 import { onlineManager } from '@tanstack/react-query';
 import { createFakeServer, createTestDevice } from '../../../test/app/replicaHarness';
 import { buildBottle } from '../../../test/support/cellarRecords';
+import { IDLE_TIMEOUT_MS } from '../../utils/waitForIdle';
 import { WINE_MAX_AGE_MS } from './cacheUpdates';
 import { startSyncScheduler } from './syncScheduler';
 
@@ -52,6 +53,21 @@ test('sends on reconnection without waiting for the retry', async () => {
   await failFirstAttempt();
   onlineManager.setOnline(true);
   expect(await countSentAfter(0)).toBe(1);
+});
+
+test('sends on reconnection although the thread never becomes idle', async () => {
+  onlineManager.setOnline(false);
+  await failFirstAttempt();
+  jest.spyOn(global, 'requestIdleCallback').mockReturnValueOnce(0);
+  onlineManager.setOnline(true);
+  expect([await countSentAfter(0), await countSentAfter(IDLE_TIMEOUT_MS)]).toEqual([0, 1]);
+});
+
+test('skips a deferred sync once it is stopped', async () => {
+  await failFirstAttempt();
+  scheduler.requestPullWithWines();
+  scheduler.stopScheduler();
+  expect(await countSentAfter(IDLE_TIMEOUT_MS)).toBe(0);
 });
 
 test('sends nothing once it is stopped', async () => {
