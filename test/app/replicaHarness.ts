@@ -7,6 +7,7 @@ import {
   type TableName,
 } from '@corklight/core/cellar/tables';
 import { AppError } from '@corklight/core/errors';
+import type { WineSummary } from '@corklight/core/wine';
 import uniqueId from 'lodash/uniqueId';
 import { createCacheStorage } from '../../src/stores/cellar/cacheStorage';
 import { createOutboxStorage } from '../../src/stores/cellar/outboxStorage';
@@ -116,9 +117,9 @@ export function createTestDevice(server: ReturnType<typeof createFakeServer>) {
     network: 'online' as NetworkState,
     replica: createReplica(OWNER_ID),
     getTables: () => device.replica.state.contents.tables,
-    async submitChange(change: Change) {
+    async submitChange(change: Change, wine: WineSummary | null = null) {
       const id = uniqueId('operation');
-      await device.replica.enqueueOperation({ id, userId: OWNER_ID, change }, null);
+      await device.replica.enqueueOperation({ id, userId: OWNER_ID, change }, wine);
       return id;
     },
     async syncReplica() {

@@ -95,12 +95,20 @@ test('a sort by price puts unknown prices last', () => {
   expect(sortBottles(items, 'price').map(bottle => bottle.price)).toEqual([30, 0, null]);
 });
 
-test.each([
-  [{ vintage: 1990 }, 'Drink date unknown'],
-  [{ drinkFrom: 2020 }, 'Drink date unknown'],
-  [{ drinkFrom: 2030 }, 'Hold until 2030'],
-  [{ drinkBy: 2024 }, 'Best by 2024'],
-])('an unavailable wine with %j gets no estimated year: %s', (fields, expected) => {
-  const [item] = buildItems({ wineId: 'not-downloaded', ...fields });
-  expect(describeDrinkWindow(item.window)).toBe(expected);
+describe('a bottle of an unavailable wine', () => {
+  test.each([
+    [{ vintage: 1990 }, 'unknown', 'Drink date unknown'],
+    [{ drinkFrom: 2020 }, 'unknown', 'Drink date unknown'],
+    [{ drinkBy: 2040 }, 'unknown', 'Drink by 2040'],
+    [{ drinkFrom: 2020, drinkBy: 2040 }, 'ready', 'Drink by 2040'],
+    [{ drinkFrom: 2030 }, 'hold', 'Hold until 2030'],
+    [{ drinkBy: 2024 }, 'pastBest', 'Best by 2024'],
+  ])('with %j has the status %s', (fields, expectedStatus, expectedText) => {
+    const [{ window }] = buildItems({ wineId: 'not-downloaded', ...fields });
+    expect([window.status, describeDrinkWindow(window)]).toEqual([expectedStatus, expectedText]);
+  });
+
+  test.each([{ type: 'red' }, { text: 'red' }])('does not pass the filter %j', filter => {
+    expect(filterBottles(buildItems({ wineId: 'not-downloaded' }), filter)).toEqual([]);
+  });
 });

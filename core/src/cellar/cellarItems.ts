@@ -18,7 +18,12 @@ import {
 } from './records';
 import { listLiveRecords, resolveCollectionId, type Tables } from './tables';
 import { filterByText, getWineSearchText, normalizeCached } from './textFilter';
-import { findStoredWine, getRecordWine, type CellarContents } from './wineLookup';
+import {
+  getKnownWineType,
+  getRecordWine,
+  isWineUnavailable,
+  type CellarContents,
+} from './wineLookup';
 
 export interface CellarItem {
   id: string;
@@ -34,13 +39,13 @@ export function createCellarItem(
   bottle: CellarBottle,
   currentYear = new Date().getFullYear(),
 ): CellarItem {
-  const storedWine = findStoredWine(contents, bottle.wineId);
+  const wine = getRecordWine(contents, bottle.wineId);
   return {
     id: bottle.id,
     bottle,
-    wine: storedWine ?? getRecordWine(contents, bottle.wineId),
+    wine,
     collectionId: resolveCollectionId(contents.tables.cellarCollections, bottle),
-    window: calculateDrinkWindow(bottle, storedWine, currentYear),
+    window: calculateDrinkWindow(bottle, isWineUnavailable(wine) ? undefined : wine, currentYear),
   };
 }
 
@@ -93,7 +98,7 @@ export function filterCellarItems(items: CellarItem[], filter: CellarFilter): Ce
   const candidates = items.filter(
     item =>
       (filter.collectionId === null || item.collectionId === filter.collectionId) &&
-      (filter.type === null || item.wine.type === filter.type) &&
+      (filter.type === null || getKnownWineType(item.wine) === filter.type) &&
       (filter.country === null || item.wine.country === filter.country) &&
       (filter.status === null || hasStatus(item, filter.status)),
   );

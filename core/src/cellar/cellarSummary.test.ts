@@ -34,3 +34,22 @@ test('a chart counts bottles, largest group first', () => {
     { key: 'Spain', bottleCount: 4 },
   ]);
 });
+
+test('the unknown status is omitted while no bottle has it', () => {
+  expect(summary.statusCounts.map(({ key }) => key)).not.toContain('unknown');
+});
+
+describe('bottles of an unavailable wine are counted under', () => {
+  const bottle = buildBottle({ quantity: 3, wineId: 'not-downloaded' });
+  const { typeCounts, statusCounts } = summarizeCellar([
+    createCellarItem({ tables: EMPTY_TABLES, wines }, bottle),
+  ]);
+
+  test('no type', () => {
+    expect(typeCounts).toEqual([{ key: null, bottleCount: 3 }]);
+  });
+
+  test('the unknown status', () => {
+    expect(statusCounts).toContainEqual({ key: 'unknown', bottleCount: 3 });
+  });
+});

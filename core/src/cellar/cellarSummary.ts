@@ -5,6 +5,7 @@ import sumBy from 'lodash/sumBy';
 import { countBottles, type CellarItem } from './cellarItems';
 import { DRINK_STATUSES } from './drinkWindow';
 import type { Tables } from './tables';
+import { getKnownWineType } from './wineLookup';
 
 /** The catalog's prices are in this currency too. */
 const DEFAULT_CURRENCY = 'USD';
@@ -16,7 +17,10 @@ export interface MoneyTotal {
 }
 
 /** Largest group first. */
-function countBy<Key extends string>(items: CellarItem[], getKey: (item: CellarItem) => Key) {
+function countBy<Key extends string | null>(
+  items: CellarItem[],
+  getKey: (item: CellarItem) => Key,
+) {
   const groups = Object.values(groupBy(items, getKey)).map(group => ({
     key: getKey(group[0]),
     bottleCount: countBottles(group),
@@ -46,8 +50,9 @@ export function summarizeCellar(items: CellarItem[]) {
     statusCounts: DRINK_STATUSES.map(key => ({
       key,
       bottleCount: countBottles(items.filter(({ window }) => window.status === key)),
-    })),
-    typeCounts: countBy(items, ({ wine }) => wine.type),
+    })).filter(({ key, bottleCount }) => key !== 'unknown' || bottleCount > 0),
+    /** The key is null for an unknown type. */
+    typeCounts: countBy(items, ({ wine }) => getKnownWineType(wine)),
     /** The key is empty for an unknown country. */
     countryCounts: countBy(items, ({ wine }) => wine.country),
   };

@@ -2,7 +2,7 @@ import { estimateKeepingYears, type KeptWine } from '../knowledge/estimateKeepin
 import type { CellarBottle } from './records';
 
 /** Most urgent first. */
-export const DRINK_STATUSES = ['pastBest', 'thisYear', 'ready', 'hold'] as const;
+export const DRINK_STATUSES = ['pastBest', 'thisYear', 'ready', 'hold', 'unknown'] as const;
 export type DrinkStatus = (typeof DRINK_STATUSES)[number];
 
 export const DRINK_STATUS_LABELS: Record<DrinkStatus, string> = {
@@ -10,6 +10,7 @@ export const DRINK_STATUS_LABELS: Record<DrinkStatus, string> = {
   thisYear: 'Drink this year',
   ready: 'Ready',
   hold: 'Hold',
+  unknown: 'Unknown',
 };
 
 export interface DrinkWindow {
@@ -58,7 +59,10 @@ function getDrinkStatus({ fromYear, byYear }: WindowYears, currentYear: number):
   if (currentYear >= byYear) {
     return currentYear > byYear ? 'pastBest' : 'thisYear';
   }
-  return currentYear < fromYear ? 'hold' : 'ready';
+  if (currentYear < fromYear) {
+    return 'hold';
+  }
+  return Number.isFinite(fromYear) && Number.isFinite(byYear) ? 'ready' : 'unknown';
 }
 
 /** `wine` is undefined while its details are unavailable. */
@@ -85,7 +89,7 @@ export function isDue(status: DrinkStatus): boolean {
 /** The next step in a few words, such as "Hold until 2030" or "Drink by 2028 (estimate)". */
 export function describeDrinkWindow(window: DrinkWindow): string {
   const { fromYear, byYear, status, isEstimated } = window;
-  if (status === 'ready' && byYear === Infinity) {
+  if (status === 'unknown' && byYear === Infinity) {
     return 'Drink date unknown';
   }
   const text = {
@@ -93,6 +97,7 @@ export function describeDrinkWindow(window: DrinkWindow): string {
     thisYear: `Drink in ${byYear}`,
     ready: `Drink by ${byYear}`,
     hold: `Hold until ${fromYear}`,
+    unknown: `Drink by ${byYear}`,
   }[status];
   return isEstimated ? `${text} (estimate)` : text;
 }

@@ -16,6 +16,11 @@ test('the journal lists the newest day first, then the latest entry', () => {
   expect(entries.map(entry => entry.id)).toEqual(['dinner', 'lunch', 'backdated']);
 });
 
+test('a tasting of an unavailable wine passes no type filter', () => {
+  const entries = listJournalEntries({ tables, wines: new Map() });
+  expect(filterJournalEntries(entries, '', 'red')).toEqual([]);
+});
+
 describe('a journal of three tastings', () => {
   const entries = [
     { id: 'newest', tasting: buildTasting({ rating: 3 }), wine: buildWine({ type: 'white' }) },

@@ -4,7 +4,7 @@ import type { WineSummary, WineType } from '../wine';
 import type { Tasting } from './records';
 import { listLiveRecords } from './tables';
 import { filterByText, getWineSearchText } from './textFilter';
-import { getRecordWine, type CellarContents } from './wineLookup';
+import { getKnownWineType, getRecordWine, type CellarContents } from './wineLookup';
 
 export interface JournalEntry {
   id: string;
@@ -34,7 +34,7 @@ export function filterJournalEntries(
   type: WineType | null = null,
 ): JournalEntry[] {
   return filterByText(
-    entries.filter(({ wine }) => type === null || wine.type === type),
+    entries.filter(({ wine }) => type === null || getKnownWineType(wine) === type),
     query,
     ({ wine, tasting }) =>
       [getWineSearchText(wine), formatVintage(tasting), tasting.notes, ...tasting.flavors].join(

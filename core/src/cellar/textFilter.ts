@@ -1,11 +1,15 @@
 import memoize from 'lodash/memoize';
 import { normalizeText } from '../text';
 import { WINE_TYPE_LABELS, type WineSummary } from '../wine';
+import { isWineUnavailable } from './wineLookup';
 
 /** Each keystroke and each edit filters and sorts the same few thousand strings again. */
 export const normalizeCached = memoize(normalizeText);
 
 export function getWineSearchText(wine: WineSummary): string {
+  if (isWineUnavailable(wine)) {
+    return wine.name;
+  }
   const { wineryName, name, region, country, grapes, type } = wine;
   return [wineryName, name, region, country, ...grapes, WINE_TYPE_LABELS[type]].join(' ');
 }

@@ -5,13 +5,13 @@ import { getWineStyleId, type StyledWine } from '../knowledge/resolveStyle';
 import type { KeepingYears } from '../knowledge/tables/keepingYears';
 import { summarizePrivateWine, type PrivateWine } from '../privateWine';
 import { createTaste } from '../taste';
-import type { WineSummary } from '../wine';
+import type { WineSummary, WineType } from '../wine';
 import { listLiveRecords, type Tables } from './tables';
 
 /** What a wine's names resolve to. The device stores it, so that a launch resolves no names. */
 interface ResolvedNames {
   styleId: string;
-  /** Absent if a release before 2.2 stored the wine. */
+  /** Absent if release 2.1.0 or an earlier one stored the wine. */
   yearsByName?: KeepingYears[];
 }
 
@@ -64,6 +64,7 @@ export function findWine(contents: CellarContents, wineId: string): WineSummary 
     : findStoredWine(contents, wineId);
 }
 
+/** Its type and taste only satisfy WineSummary. Check isWineUnavailable before using them. */
 const UNAVAILABLE_WINE: Omit<WineSummary, 'id'> = {
   name: 'Wine details unavailable',
   wineryName: '',
@@ -86,6 +87,15 @@ const UNAVAILABLE_WINE: Omit<WineSummary, 'id'> = {
 /** A record stays visible when its wine is not downloaded yet, or no longer exists. */
 export function getRecordWine(contents: CellarContents, wineId: string): WineSummary {
   return findStoredWine(contents, wineId) ?? { ...UNAVAILABLE_WINE, id: wineId };
+}
+
+/** Compares the name, because outbox entries store copies of the placeholder. */
+export function isWineUnavailable(wine: Pick<WineSummary, 'name'>): boolean {
+  return wine.name === UNAVAILABLE_WINE.name;
+}
+
+export function getKnownWineType(wine: WineSummary): WineType | null {
+  return isWineUnavailable(wine) ? null : wine.type;
 }
 
 /** The member's private, cellared and tasted wines, most recently used first. */

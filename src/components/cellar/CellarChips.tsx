@@ -52,9 +52,10 @@ function CollectionChips({ userId, filter, onChangeFilter }: CellarChipsProps) {
   );
 }
 
-function StatusChip({ filter: { status }, onChangeFilter }: CellarChipsProps) {
+function StatusChip({ items, filter: { status }, onChangeFilter }: CellarChipsProps) {
   const [isOpen, setIsOpen] = useState(false);
   const selectedOption = STATUS_OPTIONS.find(({ value }) => status !== null && value === status);
+  const hasUnknownStatus = items.some(({ window }) => window.status === 'unknown');
   return (
     <>
       <FilterChip
@@ -66,7 +67,7 @@ function StatusChip({ filter: { status }, onChangeFilter }: CellarChipsProps) {
       {isOpen && (
         <OptionSheet
           title="When to drink"
-          options={STATUS_OPTIONS}
+          options={STATUS_OPTIONS.filter(({ value }) => value !== 'unknown' || hasUnknownStatus)}
           value={status}
           onSelect={value => onChangeFilter({ status: value })}
           onClose={() => setIsOpen(false)}

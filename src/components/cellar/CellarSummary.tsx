@@ -44,6 +44,16 @@ export function CellarSummary({ items }: { items: CellarItem[] }) {
   const openCellar = useOpenCellar();
   const summary = useMemo(() => summarizeCellar(items), [items]);
 
+  const typeBars = summary.typeCounts.map(({ key, bottleCount }): Bar =>
+    key === null
+      ? { label: 'Unknown', bottleCount, color: colors.secondary }
+      : {
+          label: WINE_TYPE_LABELS[key],
+          bottleCount,
+          color: colorsByWineType[key],
+          onPress: () => openCellar({ type: key }),
+        },
+  );
   const countryBars = summary.countryCounts
     .filter(({ key }) => key !== '')
     .slice(0, MAX_COUNTRY_BARS)
@@ -78,15 +88,7 @@ export function CellarSummary({ items }: { items: CellarItem[] }) {
           onPress: () => openCellar({ status: key }),
         }))}
       />
-      <BarChart
-        title="By type"
-        bars={summary.typeCounts.map(({ key, bottleCount }) => ({
-          label: WINE_TYPE_LABELS[key],
-          bottleCount,
-          color: colorsByWineType[key],
-          onPress: () => openCellar({ type: key }),
-        }))}
-      />
+      <BarChart title="By type" bars={typeBars} />
       <BarChart
         title="By country"
         bars={otherCount > 0 ? [...countryBars, otherBar] : countryBars}

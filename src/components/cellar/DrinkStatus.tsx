@@ -24,6 +24,11 @@ export const DRINK_STATUS_STYLES: Record<
   thisYear: { icon: 'time', color: 'warning', advice: 'It won’t get better by waiting.' },
   ready: { icon: 'checkmark-circle', color: 'success', advice: 'Good now, and there’s no hurry.' },
   hold: { icon: 'hourglass', color: 'secondary', advice: 'It should taste better if you wait.' },
+  unknown: {
+    icon: 'help-circle',
+    color: 'secondary',
+    advice: 'Without the wine’s details, we can’t tell if it’s at its best.',
+  },
 };
 
 function StatusTitle({ status }: { status: DrinkStatus }) {
@@ -69,14 +74,6 @@ export function DrinkWindowLine({ window }: { window: DrinkWindow }) {
 }
 
 export function DrinkWindowCard({ window, styleName }: { window: DrinkWindow; styleName: string }) {
-  // Without the wine's details, neither its status nor its style is known.
-  if (window.byYear === Infinity) {
-    return (
-      <Card>
-        <AppText>{describeDrinkWindow(window)}. Edit the bottle to set your own years.</AppText>
-      </Card>
-    );
-  }
   return (
     <Card gap="xs">
       <StatusTitle status={window.status} />
@@ -85,7 +82,8 @@ export function DrinkWindowCard({ window, styleName }: { window: DrinkWindow; st
       </AppText>
       {window.isEstimated && (
         <AppText variant="caption">
-          Typical for {styleName}. Edit the bottle to set your own years.
+          {window.status !== 'unknown' && `Typical for ${styleName}. `}
+          Edit the bottle to set your own years.
         </AppText>
       )}
     </Card>

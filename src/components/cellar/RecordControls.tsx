@@ -1,3 +1,4 @@
+import { getKnownWineType } from '@corklight/core/cellar/wineLookup';
 import {
   WINE_TYPE_LABELS,
   WINE_TYPES,
@@ -21,7 +22,10 @@ interface TypeChipsProps {
 
 /** A chip for each type among `records`. Tapping the selected one clears it. */
 export function TypeChips({ records, value, onChange }: TypeChipsProps) {
-  const presentTypes = useMemo(() => new Set(records.map(({ wine }) => wine.type)), [records]);
+  const presentTypes = useMemo(
+    () => new Set(records.map(({ wine }) => getKnownWineType(wine))),
+    [records],
+  );
   return WINE_TYPES.filter(type => presentTypes.has(type) || type === value).map(type => (
     <FilterChip
       key={type}

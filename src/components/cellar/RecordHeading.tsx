@@ -1,3 +1,4 @@
+import { isWineUnavailable } from '@corklight/core/cellar/wineLookup';
 import { appendVintage, type Vintage } from '@corklight/core/vintage';
 import type { WineSummary } from '@corklight/core/wine';
 import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
@@ -41,7 +42,7 @@ export function RecordHeading({ userId, wine, record }: RecordHeadingProps) {
         </AppText>
         {subtitle !== '' && <AppText variant="small">{subtitle}</AppText>}
         <Row isWrapping>
-          <WineTypeBadge type={wine.type} />
+          {!isWineUnavailable(wine) && <WineTypeBadge type={wine.type} />}
           {record && <PendingBadge recordId={record.id} />}
         </Row>
       </Column>

@@ -1,3 +1,4 @@
+import { isWineUnavailable } from '@corklight/core/cellar/wineLookup';
 import type { WinePhoto } from '@corklight/core/cellar/winePhotos';
 import { useMemo, useState, type ReactNode } from 'react';
 import { Image, StyleSheet, View, type DimensionValue } from 'react-native';
@@ -7,6 +8,7 @@ import { colors } from '../../theme/colors';
 import { radii } from '../../theme/scales';
 import { BottleArt } from '../art/BottleArt';
 import { designBottle, type DrawableWine } from '../art/bottleDesign';
+import { Icon } from '../common/Icon';
 
 interface PhotoProps {
   uri: string | null | undefined;
@@ -51,10 +53,13 @@ interface WinePictureProps {
 export function WinePicture({ wine, width, height, children }: WinePictureProps) {
   const photo = useWinePhoto(wine.id);
   const design = useMemo(() => designBottle(wine), [wine]);
-  const catalogPicture = (
+  const isUnavailable = isWineUnavailable(wine);
+  const catalogPicture = isUnavailable ? (
+    <Icon name="help-circle" size={height / 3} color="secondary" />
+  ) : (
     <Photo uri={wine.imageUrl} resizeMode="contain" fallback={<BottleArt design={design} />} />
   );
-  const tint = { backgroundColor: design.palette.tile };
+  const tint = !isUnavailable && { backgroundColor: design.palette.tile };
   return (
     // The light tint would show as a fringe at the corners of a dark photo.
     <View style={[styles.tile, { width, height }, !photo && tint]}>

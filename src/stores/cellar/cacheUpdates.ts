@@ -2,7 +2,7 @@ import { MAX_WINES_PER_REQUEST } from '@corklight/core/catalog';
 import { applyOperation } from '@corklight/core/cellar/applyOperation';
 import { createTablesDraft, listLiveRecords, type Tables } from '@corklight/core/cellar/tables';
 import { calculatePeakTriedCount } from '@corklight/core/cellar/triedCount';
-import { resolveNames } from '@corklight/core/cellar/wineLookup';
+import { isWineUnavailable, resolveNames } from '@corklight/core/cellar/wineLookup';
 import { AppError } from '@corklight/core/errors';
 import { DAY_MS } from '@corklight/core/primitives';
 import { isPastWine } from '@corklight/core/transfer/pastWines';
@@ -46,7 +46,7 @@ export function addWines(
 export function addEntryWines(wines: CachedWines, entries: OutboxEntry[]): CachedWines {
   const newWines = entries
     .flatMap(entry => entry.wine ?? [])
-    .filter(wine => !isPrivateWineId(wine.id) && !wines.has(wine.id));
+    .filter(wine => !isPrivateWineId(wine.id) && !isWineUnavailable(wine) && !wines.has(wine.id));
   return addWines(wines, newWines, { hasDetails: false, fetchedAt: 0 });
 }
 

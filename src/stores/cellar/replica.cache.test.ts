@@ -1,5 +1,5 @@
 import { buildUpdate } from '@corklight/core/cellar/changes';
-import { findWine } from '@corklight/core/cellar/wineLookup';
+import { findWine, getRecordWine } from '@corklight/core/cellar/wineLookup';
 import { HOUR_MS } from '@corklight/core/primitives';
 import omit from 'lodash/omit';
 import { createFakeServer, createTestDevice } from '../../../test/app/replicaHarness';
@@ -104,6 +104,24 @@ describe('the keeping years of a long-lived name are stored', () => {
     await phone.restartApp();
     expect(await syncAndReadYears(wine.id)).toEqual([[10, 45]]);
   });
+});
+
+test('outdated keeping years are replaced when the wine becomes stale', async () => {
+  const wine = { ...phone.replica.state.cache.wines.get('wine'), yearsByName: [[1, 99]] };
+  await phone.blobStore.setItem(`cellar-${OWNER_ID}-wines`, JSON.stringify({ content: [wine] }));
+  await phone.restartApp();
+  jest.advanceTimersByTime(WINE_MAX_AGE_MS);
+  await phone.syncReplica();
+  expect(findWine(phone.replica.state.contents, wine.id).yearsByName).toEqual([]);
+});
+
+test('an edit does not store the placeholder of an unavailable wine', async () => {
+  const bottle = buildBottle({ wineId: 'not-downloaded' });
+  await phone.submitChange(
+    { kind: 'create', table: 'cellarBottles', recordId: bottle.id, fields: bottle },
+    getRecordWine(phone.replica.state.contents, bottle.wineId),
+  );
+  expect(findWine(phone.replica.state.contents, bottle.wineId)).toBeUndefined();
 });
 
 describe('a photo', () => {
