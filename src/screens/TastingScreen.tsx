@@ -1,5 +1,5 @@
 import { DISLIKE_REASON_LABELS } from '@corklight/core/advice/dislikeReasons';
-import { getRecordWine } from '@corklight/core/cellar/wineLookup';
+import { getRecordWine, isWineUnavailable } from '@corklight/core/cellar/wineLookup';
 import upperFirst from 'lodash/upperFirst';
 import { RecordHeading } from '../components/cellar/RecordHeading';
 import { WineMenuRows } from '../components/cellar/WineMenuRows';
@@ -78,7 +78,7 @@ export function TastingScreen({ navigation, route }: ScreenProps<'Tasting'>) {
       <Section title="How it tasted to you">
         <TasteBars taste={tasting} />
       </Section>
-      <LessonCard tasting={tasting} wine={wine} />
+      {!isWineUnavailable(wine) && <LessonCard tasting={tasting} wine={wine} />}
       <MenuGroup>
         <WineMenuRows table="tastings" recordId={tasting.id} wineId={wine.id} />
         <MenuRow

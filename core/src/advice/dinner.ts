@@ -2,6 +2,7 @@ import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
 import type { CellarItem } from '../cellar/cellarItems';
+import { isWineUnavailable } from '../cellar/wineLookup';
 import { calculateFoodFit, calculateStyleFoodFit, type Food } from '../knowledge/foods';
 import { getWineStyle, getWineStyleId } from '../knowledge/resolveStyle';
 import type { WineStyle } from '../knowledge/styles';
@@ -81,7 +82,7 @@ export function selectDinnerBottles(
   cellarItems: readonly CellarItem[],
 ): RankedWine<CellarItem>[] {
   const readyItems = uniqBy(
-    cellarItems.filter(item => item.window.status !== 'hold'),
+    cellarItems.filter(item => item.window.status !== 'hold' && !isWineUnavailable(item.wine)),
     item => item.wine.id,
   );
   return rankWines(model, readyItems, { foods })

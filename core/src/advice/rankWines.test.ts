@@ -1,4 +1,6 @@
 import { buildModel, buildPalate, buildStyleWine } from '../../../test/support/advice';
+import { EMPTY_TABLES } from '../cellar/tables';
+import { getRecordWine } from '../cellar/wineLookup';
 import { findFoods } from '../knowledge/foods';
 import { selectDinnerBottles } from './dinner';
 import { rankWines } from './rankWines';
@@ -35,4 +37,12 @@ test('dinner from the cellar omits a bottle on hold and one that clashes', () =>
   expect(listStyleIds(selectDinnerBottles(boldRedModel, findFoods('steak'), items))).toEqual([
     'malbec',
   ]);
+});
+
+test('dinner from the cellar omits a bottle whose wine is unavailable', () => {
+  const wine = getRecordWine({ tables: EMPTY_TABLES, wines: new Map() }, 'not-downloaded');
+  const items = [
+    { wine: { ...buildStyleWine('malbec'), name: wine.name }, window: { status: 'ready' } },
+  ];
+  expect(selectDinnerBottles(boldRedModel, findFoods('steak'), items)).toEqual([]);
 });

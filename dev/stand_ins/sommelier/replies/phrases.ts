@@ -65,6 +65,7 @@ export function describeStock({ stock }: PromptWine): string {
     thisYear: `It’s ${hedge}best this year, so now is the time.`,
     ready: `It’s ready, and should keep until ${byYear}.`,
     hold: `It will ${hedge}be better from ${fromYear}, if you can wait.`,
+    unknown: 'I can’t tell when it’s best.',
   }[status];
   return `You have ${formatCount(quantity, 'bottle')}${vintage ? ` of the ${vintage}` : ''}. ${advice}`;
 }

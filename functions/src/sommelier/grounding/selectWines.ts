@@ -62,6 +62,7 @@ const DRINK_STATUS_BONUSES: Record<DrinkStatus, number> = {
   thisYear: 0.5,
   ready: 0,
   hold: -2,
+  unknown: 0,
 };
 
 /** Bottles with equal keys keep the order of their scores. */
