@@ -2,6 +2,7 @@ import type { WineType } from '../wine';
 import type { WineTerms } from './findWineTerms';
 import type { Grape } from './grapes';
 import { isStyleCompatible, type Region } from './regions';
+import { PLURAL_COLOR_TOKENS } from './tables/typeTerms';
 import { TASTE_THRESHOLDS } from './tasteThresholds';
 
 export type WineColor = 'red' | 'white' | 'rose';
@@ -29,12 +30,12 @@ export function isWineColor(type?: WineType | null): type is WineColor {
 
 /**
  * The last color word wins, because a brand precedes the description: "Red Bicycle White".
- * White grapes cannot make a red wine, so "Red Slate Riesling" names no color. Beside a grape,
- * "Roses" are flowers: "Tar & Roses Pinot Grigio".
+ * White grapes cannot make a red wine, so "Red Slate Riesling" names no color. Beside a grape, a
+ * plural is part of a name: "Tar & Roses Pinot Grigio", "Bianchi Malbec".
  */
 export function findNamedColor(terms: WineTerms, mainGrape?: Grape): WineColor | undefined {
   const color = terms.types
-    .filter(({ tokens }) => !(mainGrape && tokens[0] === 'roses'))
+    .filter(({ tokens }) => !(mainGrape && PLURAL_COLOR_TOKENS.has(tokens.join(' '))))
     .map(term => term.type)
     .filter(isWineColor)
     .pop();

@@ -20,7 +20,7 @@ import { isAfterDinnerWine, type OrderCandidate } from './orderCandidates';
 
 const PRICE_RATIOS = { maxCheaper: 0.85, minCostlier: 1.4 };
 const MIN_NOTICEABLE_FIT_GAP = 8;
-const REMEDYING_TYPES: Partial<Record<FoodMismatch, WineType>> = { light: 'red', heavy: 'white' };
+const TYPES_BY_MISMATCH: Partial<Record<FoodMismatch, WineType>> = { light: 'red', heavy: 'white' };
 
 function findPriceLabel({ price }: OrderCandidate, winner: OrderCandidate): string | null {
   if (!price || !winner.price) {
@@ -139,16 +139,14 @@ export function writeRunnerUpReason(
   ]).join(' ');
 }
 
-/** Names the kind of wine to ask for if `candidates` have none of it, as on a page of whites. */
-function findMissingKind(candidates: OrderCandidate[], isFiltered: boolean): string | null {
-  const [{ advice }] = candidates;
-  if (advice.isSweetMeal) {
-    return 'a dessert wine';
+/** Advises asking for the type that the meal needs, if `candidates` have none of it. */
+function suggestMissingType(candidates: OrderCandidate[]): string | null {
+  const { isSweetMeal, mealFit } = candidates[0].advice;
+  const type = isSweetMeal ? 'dessert' : mealFit?.mismatch && TYPES_BY_MISMATCH[mealFit.mismatch];
+  if (!type || candidates.some(({ advice }) => advice.wine.type === type)) {
+    return null;
   }
-  const mismatch = advice.mealFit?.mismatch;
-  const type = mismatch && REMEDYING_TYPES[mismatch];
-  const isListed = candidates.some(candidate => candidate.advice.wine.type === type);
-  return type && !isListed && !isFiltered ? `a ${type}` : null;
+  return `Ask if they have a ${type === 'dessert' ? 'dessert wine' : type}.`;
 }
 
 /** Says why the first of `candidates` is only the nearest wine. Null if it is suitable. */
@@ -173,8 +171,9 @@ export function writeOrderCaveat(candidates: OrderCandidate[], isFiltered: boole
   if (suitsMeal(advice)) {
     return `${subject} suits both your taste and ${meal}.`;
   }
-  const missingKind = findMissingKind(candidates, isFiltered);
-  return `${subject} suits ${meal}.${missingKind ? ` Ask if they have ${missingKind}.` : ''}`;
+  // A filter may hide the very type that the suggestion would name.
+  const suggestion = isFiltered ? null : suggestMissingType(candidates);
+  return compact([`${subject} suits ${meal}.`, suggestion]).join(' ');
 }
 
 /** "2 glasses: $35 in total". */

@@ -52,6 +52,12 @@ describe('the winner', () => {
     expect(order.caveat).toBe('Nothing here suits steak. Ask if they have a red.');
   });
 
+  test('a dessert wine that a filter hides is not reported as missing', () => {
+    const entries = ['chablis', 'sauternes'].map(styleId => buildListEntry(styleId));
+    const order = createOrder(entries, { meal: 'apple tart', filters: { type: 'white' } });
+    expect(order.caveat).toBe('Nothing within your filters suits apple tart.');
+  });
+
   test('the lightest red is the nearest for oysters on a page of reds', () => {
     const entries = ['rioja-crianza', 'beaujolais'].map(styleId => buildListEntry(styleId));
     expect(createOrder(entries, { meal: 'oysters' }).winner.advice.style.id).toBe('beaujolais');

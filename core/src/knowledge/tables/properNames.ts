@@ -20,7 +20,7 @@ export const PROPER_NAME_SUFFIXES = createTokenSet(
 // prettier-ignore
 export const PROPER_NAMES = [
   'Concha y Toro', 'Sangre de Toro', 'Toro Albalá', 'Toro Bravo', 'Toro Loco', 'Toro de Piedra',
-  'Porto Carras', 'Porto Palo', 'Martini & Rossi', 'Carlo Rossi', 'Valentin Bianchi', 'Elsa Bianchi', 'Giovanni Rosso',
+  'Porto Carras', 'Porto Palo', 'Martini & Rossi', 'Carlo Rossi', 'Valentin Bianchi', 'Elsa Bianchi', 'Giovanni Rosso', 'Gambero Rosso',
   'Vidal-Fleury', 'Cuvée Bacchus', 'Giuseppe Cortese', 'Dolce Vita', 'Vinho Fino', 'Vino Fino',
   'La Rose', 'di Rose', 'delle Rose', 'Peyre Rose', 'Coupe-Roses', 'Raventós i Blanc',
   'Vega Sicilia', 'Enrique Mendoza', 'Abel Mendoza', 'Ribeiro Real', 'Ribeiro Santo', 'Cascina Francia', 'Lingua Franca', 'New England',

@@ -67,7 +67,7 @@ export const STYLE_TERM_ROWS: [names: string, group: StyleGroup, effect: StyleEf
   ['Mulled Wine|glühwein|vin chaud|glögg', 'method', { impliedType: 'red', sweetness: 4, flavors: ['orange peel', 'cinnamon', 'clove'] }],
   ['Vin Jaune', 'method', { impliedType: 'white', taste: [1, 4.5, 1.1, 3.9], flavors: ['walnut', 'curry spice', 'yellow apple'] }],
   ['Skin Contact|skin fermented|orange wine|amber wine|vin orange|ramato|macerato|curtimenta|vinho laranja|vino naranjo|brisat|orangewein|maischevergoren', 'method', { impliedType: 'white', taste: [1.1, 3.6, 2.3, 3.2], flavors: ['dried apricot', 'orange peel', 'black tea'] }],
-  ['Alcohol-Free|non alcoholic|nonalcoholic|no alcohol|zero alcohol|alcohol removed|dealcoholized|dealcoholised|de alcoholized|de alcoholised|sans alcool|désalcoolisé|alkoholfrei|alkoholfreier|entalkoholisiert|sin alcohol|desalcoholizado|sem álcool|analcolico|dealcolato', 'method', { sweetness: 2.3, offset: { body: -1, tannin: -0.6 } }],
+  ['Alcohol-Free|non alcoholic|nonalcoholic|no alcohol|zero alcohol|alcohol removed|dealcoholized|dealcoholised|de alcoholized|de alcoholised|sans alcool|désalcoolisé|zero proof|alkoholfrei|alkoholfreie|alkoholfreier|entalkoholisiert|sin alcohol|desalcoholizado|sem álcool|analcolico|dealcolato', 'method', { sweetness: 2.3, offset: { body: -1, tannin: -0.6 } }],
   ['Low Alcohol|lower alcohol|reduced alcohol|lighter in alcohol|low calorie', 'method', { sweetness: 1.5, offset: { body: -0.7, tannin: -0.5 } }],
 
   ['Traditional Method|méthode traditionnelle|méthode champenoise|metodo classico|método tradicional|método clássico|método champenoise|champenoise|cap classique|méthode cap classique|MCC|late disgorged|dégorgé|sboccatura|flaschengärung|satèn', 'other', { impliedType: 'sparkling', offset: { body: 0.2 }, flavors: ['brioche'] }],
@@ -81,6 +81,7 @@ export const STYLE_TERM_ROWS: [names: string, group: StyleGroup, effect: StyleEf
   ['Buttery', 'other', { offset: { body: 0.3, acidity: -0.3 }, flavors: ['butter'] }],
   ['Carbonic Maceration|macération carbonique|maceración carbónica', 'other', { offset: { body: -0.4, tannin: -0.7 }, flavors: ['banana'] }],
   ['GSM', 'other', { impliedType: 'red' }],
+  ['SSB|SBS|Sem Sauv|Sem Sauv Blanc|Sem Sauvignon Blanc|Sauv Blanc Sem', 'other', { impliedType: 'white' }],
   ['Meritage|Bordeaux blend|Bordeaux blends|Bordeaux style|taglio bordolese|corte bordalês', 'other', { impliedType: 'red', offset: { body: 0.5, tannin: 0.5 } }],
   ['Classico', 'other', {}],
 ];

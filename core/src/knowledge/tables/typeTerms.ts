@@ -19,3 +19,10 @@ export const TYPE_TERM_ROWS: [type: WineType, aliases: string][] = [
   ['fortified', 'fortified wine|fortified wines|Port|ports|Sherry|sherries|vin doux naturel|vins doux naturels|doux naturel|vin muté|vin de liqueur|liquoroso|vini liquorosi|generoso|generosos|vinos generosos|vino de licor'],
   ['fortified', 'licoroso|vinho licoroso|fortificado|fortificados|likörwein|likörweine|floc de gascogne|macvin|ratafia|mistela|jeropiga|jerepigo|muscadel|abafado|liqueur muscat|topaque'],
 ];
+
+/** The one-word aliases of colors that head a section, and never describe a single wine. */
+export const PLURAL_COLOR_TOKENS = new Set(
+  'reds rouges rossi tintos negres whites blancs bianchi blancos brancos roses rosati rosados'.split(
+    ' ',
+  ),
+);

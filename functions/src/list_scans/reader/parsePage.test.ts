@@ -309,3 +309,13 @@ it('leaves "per glass" and "per bottle" out of the name', () => {
     ['Catena Malbec', 9, 34],
   ]);
 });
+
+it('reads a large "ROSE" with a vintage and a price as a wine', () => {
+  const entries = parseTextPage(`
+    2021 Altamira Chardonnay     40
+    2022 Belmondo Riesling       42
+    #2020 ROSE                   75
+    2019 Orvane Merlot           44
+  `);
+  expect(entries.map(({ amounts }) => amounts)).toEqual([[40], [42], [75], [44]]);
+});

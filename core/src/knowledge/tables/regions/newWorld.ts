@@ -247,7 +247,7 @@ export const NEW_WORLD_ROWS: RegionRow[] = [
   ['Mount Barker', 'Great Southern'],
   ['Pemberton', 'Western Australia'],
   ['Swan Valley', 'Western Australia', 'hot'],
-  ['Tasmania|Tasmanian', 'Australia', 'cool', ['red', 'Pinot Noir?'], ['white', 'Chardonnay?'], ['sparkling', 'Chardonnay?|Pinot Noir?', null, 'lemon|green apple|brioche']],
+  ['Tasmania|Tasmanian|TAS', 'Australia', 'cool', ['red', 'Pinot Noir?'], ['white', 'Chardonnay?'], ['sparkling', 'Chardonnay?|Pinot Noir?', null, 'lemon|green apple|brioche']],
   // New Zealand
   ['Marlborough', 'New Zealand', null, ['white', 'Sauvignon Blanc?', [1.3, 4.5, 1, 2.1], 'passion fruit|gooseberry|cut grass'], ['red', 'Pinot Noir?']],
   ['Awatere Valley|Awatere', 'Marlborough'],

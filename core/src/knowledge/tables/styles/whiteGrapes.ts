@@ -89,7 +89,7 @@ export const WHITE_GRAPES_STYLE_ROWS: StyleRow[] = [
   },
   {
     id: 'sauvignon-semillon', name: 'Sauvignon-Sémillon', pronunciation: 'soh-vin-YOHN say-mee-YOHN', parent: 'white-blend', priceUsd: 16, years: [0, 4], next: 'white-bordeaux|sauvignon-blanc|hunter-valley-semillon',
-    rules: [{ grapes: 'Sauvignon Blanc|Sémillon', blendedWith: 'Sémillon|Sauvignon Blanc' }],
+    rules: [{ grapes: 'Sauvignon Blanc|Sémillon', blendedWith: 'Sémillon|Sauvignon Blanc' }, { terms: 'SSB', priority: 1 }],
     description: 'Sauvignon Blanc gives the zest and Sémillon rounds it out. It is the white Bordeaux recipe, and a specialty of Western Australia.',
     pairings: ['Fish and chips, shrimp or salad.', 'Calamari or asparagus. It is herby enough for greens and softer than Sauvignon alone.', 'Grilled barramundi, or crab with lime.'],
   },

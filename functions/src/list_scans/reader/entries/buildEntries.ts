@@ -1,5 +1,5 @@
 import { compact, difference, uniq } from 'lodash';
-import { findWineTerms } from '@corklight/core/knowledge/findWineTerms';
+import { areRegionsCompatible, findWineTerms } from '@corklight/core/knowledge/findWineTerms';
 import { identifyWine } from '@corklight/core/knowledge/identifyWine';
 import type { ParsedListEntry } from '../../../services/listParsing';
 import type { ListLine } from '../layout/lines';
@@ -29,6 +29,9 @@ const MAX_WINES_PER_PRODUCER = 2.5;
 /** "On the sweeter side". */
 const MIN_SLOGAN_WORD_COUNT = 4;
 const MAX_RAW_LINE_COUNT = 4;
+/** ", 13,5% vol" or "(12% ABV)". A strength under 5% stays, since it sets the wine apart. */
+const STRENGTH_PATTERN =
+  /[\s,|·–-]*\(?(?:(?:grad|alc)\. ?)*(?<!\d[.,]?)(?:[5-9]|[12]\d)(?:[.,]\d)? ?% ?(?:vol|abv)\b\.?\)?/gi;
 
 /** True for a title such as `Meursault "Les Tillets"`, which has only a cuvée besides its terms. */
 function lacksProducer({ titleLines: [title] }: ListItem): boolean {
@@ -71,6 +74,21 @@ function joinTitleLines(lines: ListLine[]): string {
       return !next || isWrapped(line, next) ? line.text : `${line.text},`;
     })
     .join(' ');
+}
+
+/** Above a dated line with another appellation, "Domaine Roulot, Meursault" is an address. */
+function omitProducerAddress(titleLines: ListLine[]): ListLine[] {
+  const [first, ...rest] = titleLines;
+  const [producer, ...places] = first.text.split(', ').map(part => findWineTerms(part));
+  const village = places.at(0)?.regions.at(0);
+  const appellation = rest.find(hasVintage)?.terms.regions.at(0);
+  const isAddress =
+    producer.regions.length + producer.grapes.length === 0 &&
+    !hasPrice(first) &&
+    village !== undefined &&
+    appellation !== undefined &&
+    !areRegionsCompatible(village, appellation);
+  return isAddress ? rest : titleLines;
 }
 
 /** Adds to `text` the grapes and places of `source`, if it has none of its own. */
@@ -128,7 +146,7 @@ function describeItem(item: ListItem, producerLine: ListLine | undefined) {
   const grape = titleLines.some(({ terms }) => terms.grapes.length > 0)
     ? null
     : (context.grape ?? (needsVariety ? detailGrape?.label : null));
-  const title = removeUnpairedBrackets(joinTitleLines(titleLines));
+  const title = removeUnpairedBrackets(joinTitleLines(titleLines).replace(STRENGTH_PATTERN, ''));
   const datedLine = lines.find((line, index) => hasVintage(line) && (index <= 1 || !line.isProse));
 
   // A line that is shared with the entry above has that entry's vintage and price.
@@ -143,7 +161,7 @@ function describeItem(item: ListItem, producerLine: ListLine | undefined) {
     )
     .map(({ rawText }) => rawText);
   const ownStyleText = addHeadingStyle(
-    compact([joinTerms(titleLines), details, grape]).join(', '),
+    compact([joinTerms(omitProducerAddress(titleLines)), details, grape]).join(', '),
     context.styleName,
   );
   return {

@@ -14,6 +14,7 @@ import {
   namesCategory,
   STYLE_TOLERANCE,
 } from './lineStyle';
+import { isNotice } from './notices';
 
 /** Something that the page offers, which may not be a wine. */
 export interface ListItem {
@@ -91,7 +92,7 @@ function hasDistinctPrice({ prices: [price] }: ListLine, { prices: [other] }: Li
 
 /** True if `line`, the first of its group, only adds another serving's price to `previous`. */
 function isFurtherPrice(line: ListLine, { lines }: ListItem): boolean {
-  if (hasVintage(line) && lines.some(hasVintage)) {
+  if (isNotice(line) || (hasVintage(line) && lines.some(hasVintage))) {
     return false;
   }
   const [first] = lines;
@@ -134,7 +135,7 @@ function equalizeTypeHeadings(groups: LineGroup[]): LineGroup[] {
 /** Gives each group its title and the context of its headings. */
 export function collectItems(groups: LineGroup[]): ListItem[] {
   const items: ListItem[] = [];
-  const entryGap = getMedian(groups.map(group => (group.leadingLines[0] ?? group.anchor).gapAbove));
+  const entryGap = getMedian(groups.map(group => group.gapAbove));
   let headings: ListLine[] = [];
   let context = readHeadingContext(headings);
   for (const group of equalizeTypeHeadings(groups)) {
@@ -163,7 +164,9 @@ export function collectItems(groups: LineGroup[]): ListItem[] {
       titleLines: titleLines.length > 0 ? titleLines : textHeadings.slice(-1),
       lines,
       context,
-      startsBlock: group.headings.length > 0 || INNER_GAP_RATIO * lines[0].gapAbove > entryGap,
+      startsBlock:
+        group.headings.length > 0 ||
+        INNER_GAP_RATIO * Math.max(group.gapAbove, lines[0].gapAbove) > entryGap,
     });
   }
   return items.filter(({ titleLines }) => titleLines.length > 0);

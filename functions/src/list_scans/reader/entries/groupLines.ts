@@ -14,6 +14,7 @@ import {
   namesCategory,
   STYLE_TOLERANCE,
 } from './lineStyle';
+import { isNotice } from './notices';
 import { splitSections } from './sections';
 
 /** The lines of one entry, and the headings between it and the previous entry. */
@@ -24,6 +25,8 @@ export interface LineGroup {
   /** The line with the entry's price, or with its vintage or title if it has no price. */
   anchor: ListLine;
   trailingLines: ListLine[];
+  /** The gap that follows the previous entry, even if a misread heading comes after it. */
+  gapAbove: number;
 }
 
 /** At the usual line spacing, lines more heights apart than this are not in one entry. */
@@ -97,7 +100,8 @@ function assignLines(lines: ListLine[], anchors: ListLine[], maxGap: number): Li
       headings: [],
       leadingLines,
       anchor: lines[anchorIndex],
-      trailingLines: lines.slice(anchorIndex + 1, startIndex),
+      trailingLines: takeWhile(lines.slice(anchorIndex + 1, startIndex), line => !isNotice(line)),
+      gapAbove: (leadingLines[0] ?? lines[anchorIndex]).gapAbove,
     };
   });
 }

@@ -1,9 +1,9 @@
-import { uniq, uniqBy } from 'lodash';
+import { difference, uniq, uniqBy } from 'lodash';
 import { areRegionsCompatible } from '@corklight/core/knowledge/findWineTerms';
 import type { WineType } from '@corklight/core/wine';
 import type { ListLine } from '../layout/lines';
 import type { ServingLabel } from '../layout/parseRow';
-import { hasWord } from '../text/describeText';
+import { findAlcoholFreeTerms, hasWord } from '../text/describeText';
 import {
   FOOD_WORDS,
   MIXED_SECTION_WORDS,
@@ -56,7 +56,11 @@ function listTypes({ terms, tokens, isGeneric }: ListLine): WineType[] {
 function classifyHeading(line: ListLine): HeadingKind {
   const { text, tokens, terms, isGeneric } = line;
   const namesWine = terms.types.length > 0 || hasWord(tokens, WINE_WORDS);
-  if (hasWord(tokens, OTHER_SECTION_WORDS, OTHER_DRINK_WORDS)) {
+  const alcoholFreeTokens = findAlcoholFreeTerms(terms).flatMap(term => term.tokens);
+  if (alcoholFreeTokens.length > 0 && !namesWine) {
+    return 'other';
+  }
+  if (hasWord(difference(tokens, alcoholFreeTokens), OTHER_SECTION_WORDS, OTHER_DRINK_WORDS)) {
     // "Wine & beer" lists both, and "Champagne cocktails" no wine.
     return namesWine && CONJUNCTION_PATTERN.test(text) ? 'mixed' : 'other';
   }

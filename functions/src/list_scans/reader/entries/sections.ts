@@ -30,7 +30,7 @@ function isHeading(
     line.height > MIN_HEADING_HEIGHT_RATIO * title.height &&
     excessProminence > 1.5 * STYLE_TOLERANCE;
   if (hasPrice(line)) {
-    return line.isSectionName && isLarge;
+    return line.isSectionName && isLarge && !hasVintage(line);
   }
   if (line.text === '') {
     // The titles of price columns.

@@ -85,3 +85,46 @@ it('keeps only the wines of a section that has spirits too', () => {
 it('keeps a wine whose producer is named like a cocktail', () => {
   expect(readNames('#Reds\nLouis Martini Cabernet Sauvignon     48')).toHaveLength(1);
 });
+
+describe('a name with a word for another drink, under a wine heading', () => {
+  const readLastName = (name, price) =>
+    readNames(`
+      #Reds
+      Muga Rioja                    9 / 36
+      Catena Malbec                 11 / 44
+      ${name.padEnd(30)}${price}
+    `).at(-1);
+
+  it.each(['Kir Yianni Naoussa', 'Bellini Chianti', 'Bourbon Barrel Zinfandel'])(
+    'keeps "%s" at the price of a bottle',
+    name => {
+      expect(readLastName(name, '12 / 48')).toBe(name);
+    },
+  );
+
+  it('keeps a hyphenated producer at the price of a glass', () => {
+    expect(readLastName('Kir-Yianni Xinomavro', '12')).toBe('Kir-Yianni Xinomavro');
+  });
+
+  it.each(['Kir au Bourgogne', 'Merlot-Schorle'])('drops "%s" at the price of a glass', name => {
+    expect(readLastName(name, '12')).toBe('Catena Malbec');
+  });
+});
+
+it.each(['Alcohol Free', 'Zero Proof', 'Non-Alcoholic Wines', 'Alkoholfreie Weine'])(
+  'keeps only the wine under "%s", as an alcohol-free one',
+  heading => {
+    const page = `
+      #Reds
+      Muga Rioja           9 / 36
+      Catena Malbec        11 / 44
+
+      #${heading}
+      Leitz Riesling       7 / 28
+      Virgin Mojito        7
+    `;
+    expect(parsePage(createTextBoxes(page)).slice(2)).toMatchObject([
+      { name: 'Leitz Riesling', styleText: expect.stringContaining('Alcohol-Free') },
+    ]);
+  },
+);

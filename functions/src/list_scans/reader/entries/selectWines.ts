@@ -1,85 +1,14 @@
 import { identifyWine } from '@corklight/core/knowledge/identifyWine';
 import { isWineColor } from '@corklight/core/knowledge/inferWineType';
 import { max } from 'lodash';
-import type { ListLine } from '../layout/lines';
 import { getFraction, getMedian } from '../statistics';
-import { hasWord } from '../text/describeText';
-import { FOOD_WORDS, NOTICE_WORDS, OTHER_DRINK_WORDS } from '../text/nonWineVocabulary';
-import { LABEL_WORDS, WINE_WORDS } from '../text/vocabulary';
+import { ALCOHOL_FREE_TERM } from '../text/describeText';
+import { classifyItems, hasIngredients, type ClassifiedItem } from './classifyItems';
 import type { ListItem } from './collectItems';
-import { hasPrice, hasVintage, haveSameFormat } from './lineStyle';
-
-/** What an item's own words say that it is. `doubtful` mentions food or a cocktail's ingredient. */
-type ItemKind = 'wine' | 'drink' | 'doubtful' | 'notice' | 'unknown';
-
-interface ClassifiedItem extends ListItem {
-  kind: ItemKind;
-  /** How many of a vintage, a label word, a grape and a place it has. */
-  wineSignCount: number;
-}
+import { hasPrice, haveSameFormat } from './lineStyle';
 
 /** With no heading to go by, this fraction of the items must be recognizable wines. */
 const MIN_WINE_FRACTION = 0.3;
-/** A shot, a can, a beer bottle or the strength of a beer. */
-const OTHER_MEASURE_PATTERN =
-  /(?<![\d.,])(?:(?:[234]|33|66) ?cl|(?:25|35|330|355|440|568) ?ml|0[.,]33|(?:12|16) ?oz)\b|\bcl\.? ?(?:33|66)\b|(?<![\d.,])[3-8][.,]\d ?%/i;
-
-function hasIngredients({ lines }: ListItem): boolean {
-  return lines.some(({ tokens }) => hasWord(tokens, OTHER_DRINK_WORDS, FOOD_WORDS));
-}
-
-/** Martini also makes Asti and Prosecco. */
-function isMartiniWine({ tokens }: ListLine): boolean {
-  return (
-    tokens.includes('martini') && tokens.some(token => /^(asti|prosecco|spumante)$/.test(token))
-  );
-}
-
-function classifyItem(item: ListItem): ClassifiedItem {
-  const [title] = item.titleLines;
-  const nameLines = [...item.titleLines, ...item.lines.filter(line => !line.isProse)];
-  const isDated = nameLines.some(hasVintage);
-  const hasGrape = nameLines.some(({ terms }) => terms.grapes.length > 0);
-  const wineSignCount = [
-    isDated,
-    hasGrape,
-    hasWord(title.tokens, LABEL_WORDS),
-    nameLines.some(({ terms }) => terms.regions.length + terms.countries.length > 0),
-  ].filter(Boolean).length;
-  const withKind = (kind: ItemKind) => ({ ...item, kind, wineSignCount });
-
-  if (isMartiniWine(title)) {
-    return withKind('wine');
-  }
-  // A wine can be named "Whiskey Ridge" or "Louis Martini", and a grappa after its grape.
-  if (wineSignCount < 2 && hasWord(title.tokens, OTHER_DRINK_WORDS)) {
-    const isHeadWord = hasWord([title.tokens[0], ...title.tokens.slice(-1)], OTHER_DRINK_WORDS);
-    return withKind(hasGrape && !isHeadWord ? 'unknown' : 'drink');
-  }
-  if (wineSignCount < 2 && hasWord(title.tokens, FOOD_WORDS)) {
-    return withKind('doubtful');
-  }
-  const isSentence = title.isProse && title.tokens.length >= 8;
-  if (wineSignCount === 0 && (isSentence || hasWord(title.tokens, NOTICE_WORDS))) {
-    return withKind('notice');
-  }
-  if (isDated || title.terms.grapes.length > 0) {
-    return withKind('wine');
-  }
-  // A cocktail lists its spirits, but a tasting note can mention cola or espresso too.
-  if (item.lines.some(({ tokens }) => hasWord(tokens, OTHER_DRINK_WORDS))) {
-    return withKind('doubtful');
-  }
-  if (title.mentionsWine || (title.isGeneric && title.terms.types.length > 0)) {
-    return withKind('wine');
-  }
-  if (!hasGrape && item.lines.some(({ rawText }) => OTHER_MEASURE_PATTERN.test(rawText))) {
-    return withKind('drink');
-  }
-  // The "red wine" of a sauce is no origin.
-  const hasOrigin = nameLines.some(line => line.mentionsWine && !hasWord(line.tokens, WINE_WORDS));
-  return withKind((hasGrape || hasOrigin) && !hasIngredients(item) ? 'wine' : 'unknown');
-}
 
 function getWineFraction(items: ClassifiedItem[]): number {
   return getFraction(items, ({ kind }) => kind === 'wine');
@@ -127,6 +56,17 @@ function isWineAfterOtherSection(item: ClassifiedItem, section: ClassifiedItem[]
   return item.kind === 'wine' && rest.includes(item) && isWineList;
 }
 
+/** Alcohol-free wines are listed among the soft drinks. */
+function isAlcoholFreeWine({ kind, context, titleLines: [title] }: ClassifiedItem): boolean {
+  return (
+    kind === 'wine' && context.styleName === ALCOHOL_FREE_TERM && title.terms.grapes.length > 0
+  );
+}
+
+function isWineInOtherSection(item: ClassifiedItem, section: ClassifiedItem[]): boolean {
+  return isAlcoholFreeWine(item) || isWineAfterOtherSection(item, section);
+}
+
 function isWineInMixedSection(item: ClassifiedItem, section: ClassifiedItem[]): boolean {
   if (section.length > 1 && getWineFraction(section) > 0.5) {
     return item.kind === 'wine' || resemblesWines([item], section);
@@ -172,13 +112,13 @@ function isWineInUntitledSection(
 const WINE_PREDICATES = {
   wine: isWineInWineSection,
   mixed: isWineInMixedSection,
-  other: isWineAfterOtherSection,
+  other: isWineInOtherSection,
   untitled: isWineInUntitledSection,
 };
 
 /** Drops the items that are food, other drinks or notices. */
 export function selectWines(items: ListItem[]): ListItem[] {
-  const page = items.map(classifyItem);
+  const page = classifyItems(items);
   const isPagePriced = getFraction(page, isPriced) > 0.5;
   return page.filter(item => {
     const section = page.filter(({ context }) => context === item.context);

@@ -140,3 +140,26 @@ describe('a list arranged by place, with colors as plain subheadings', () => {
     expect(parseTextPage(page)[3].type).toBe('white');
   });
 });
+
+it.each([
+  ['Reds', 'White Oak Reserve', 'red'],
+  ['Rosés', 'Bertrand Gris Blanc', 'rose'],
+])('keeps the type of "%s" for the color word in "%s"', (heading, name, expectedType) => {
+  const entries = parseTextPage(`#${heading}\n${'Altamira'.padEnd(30)}30\n${name.padEnd(30)}34`);
+  expect(entries.map(({ type }) => type)).toEqual([expectedType, expectedType]);
+});
+
+it('ends the rosés at a heading that was misread as small print', () => {
+  const entries = parseTextPage(`
+    #Vini rosati
+    Bulgarini Chiaretto           28
+    De Vigili Rosato              25
+
+
+    ~vinl rossl qxz wkuter
+    Oddo Merlot                   24
+    Casetta Barbaresco            49
+    Hofstatter Cabernet           39
+  `);
+  expect(entries.map(({ type }) => type)).toEqual(['rose', 'rose', 'red', 'red', 'red']);
+});

@@ -16,6 +16,7 @@ export interface EntryType {
 interface TypeEvidence extends ListItem {
   likelyType: WineType | null;
   isNamed: boolean;
+  hasGrapes: boolean;
   /** The types that its words usually stand for: one for "Merlot", three for "Rioja". */
   usualTypes: WineType[];
   /** Set if it names the type, or grapes of one color, or an appellation for one kind of wine. */
@@ -49,7 +50,7 @@ function readTypeEvidence(item: ListItem, text: string): TypeEvidence {
   const usualTypes = styleType ? [...new Set([styleType, ...(isNamed ? [] : otherTypes)])] : [];
   const hasGrapes = [...statedGrapes, ...(regionStyle?.certainGrapes ?? [])].length > 0;
   const certainType = usualTypes.length === 1 && (isNamed || hasGrapes) ? styleType : null;
-  return { ...item, likelyType: styleType, isNamed, usualTypes, certainType };
+  return { ...item, likelyType: styleType, isNamed, hasGrapes, usualTypes, certainType };
 }
 
 function agreesWithHeading({ context: { types }, certainType }: TypeEvidence): boolean {
@@ -88,6 +89,15 @@ function followsLostHeading(run: TypeEvidence[], earlierEntries: TypeEvidence[])
   );
 }
 
+/** A color word that no grape, gap or other entry confirms is part of a name: "White Oak Reserve". */
+function countContradictions(run: TypeEvidence[], scope: TypeEvidence[]): number {
+  const contradictions = run.filter(contradictsHeading);
+  const isConfirmed = contradictions.some(
+    (entry, index) => index > 0 || entry.hasGrapes || (entry.startsBlock && entry !== scope[0]),
+  );
+  return isConfirmed ? contradictions.length : 0;
+}
+
 /** True if `run`, a series of entries under one heading, is about other wines than the heading. */
 function departsFromHeading(run: TypeEvidence[], scope: TypeEvidence[]): boolean {
   const [first] = run;
@@ -103,7 +113,7 @@ function departsFromHeading(run: TypeEvidence[], scope: TypeEvidence[]): boolean
     first.context.nameHeading === null &&
     getFraction(earlierEntries, agreesWithHeading) > 0.5 &&
     getFraction(run, ({ certainType }) => certainType !== null) > 0.5;
-  return isUnusual || getFraction(run, contradictsHeading) >= 1 / 3;
+  return isUnusual || countContradictions(run, scope) >= run.length / 3;
 }
 
 /** Finds the entries that follow a heading but are not under it, as in a box without a title. */

@@ -30,10 +30,16 @@ export interface TextTraits {
   mentionsWine: boolean;
 }
 
+/** The name of a style term in the wine knowledge. */
+export const ALCOHOL_FREE_TERM = 'Alcohol-Free';
 const MIN_SENTENCE_LENGTH = 8;
 
 export function hasWord(tokens: string[], ...wordSets: ReadonlySet<string>[]): boolean {
   return tokens.some(token => wordSets.some(words => words.has(token)));
+}
+
+export function findAlcoholFreeTerms({ styleTerms }: WineTerms) {
+  return styleTerms.filter(({ name }) => name === ALCOHOL_FREE_TERM);
 }
 
 function collectTokens(matches: { tokens: string[] }[]): Set<string> {
@@ -84,7 +90,8 @@ export function describeText(text: string): TextTraits {
   const tokens = readTokens(text);
   const terms = findTermsInTokens(tokens);
   const { grapes, regions, countries, types, sweetnessTerms, styleTerms } = terms;
-  const typeTokens = collectTokens([...types, ...sweetnessTerms, ...countries]);
+  const categories = [...types, ...findAlcoholFreeTerms(terms)];
+  const typeTokens = collectTokens([...categories, ...sweetnessTerms, ...countries]);
   const termTokens = collectTokens(Object.values(terms).flat());
   const specificTokens = tokens.filter(
     token =>
@@ -103,7 +110,9 @@ export function describeText(text: string): TextTraits {
     properTokens,
     terms,
     isSectionName:
-      (types.length > 0 || hasWord(tokens, ...SECTION_WORD_SETS) || tokens.some(namesOtherThing)) &&
+      (categories.length > 0 ||
+        hasWord(tokens, ...SECTION_WORD_SETS) ||
+        tokens.some(namesOtherThing)) &&
       properTokens.every(namesOtherThing) &&
       specificTokens.every(token => typeTokens.has(token) || !termTokens.has(token)),
     isGeneric,

@@ -12,12 +12,12 @@ export const OTHER_SECTION_WORDS = createWordSet(`
   beers brews ales lagers draft drafts draught tap cans ciders seltzers cocktails mocktails martinis
   margaritas mules spritzes highballs spirits liqueurs liquor liquors whiskies whiskeys whiskys malt
   malts bourbons brandies cognacs gins rums vodkas tequilas agave shots softs mixers sodas juices
-  waters coffee coffees tea teas proof alcoholic notwine otherthanwine alcoholfree
-  bieres pression cidres spiritueux alcools rhums eaux cafes jus sansalcool
+  waters coffee coffees tea teas proof alcoholic notwine otherthanwine
+  bieres pression cidres spiritueux alcools rhums eaux cafes jus
   birre spina liquori distillati amari grappe bibite analcolici caffetteria
   cervezas cocteles combinados licores destilados ginebras rones refrescos aguas zumos infusiones
-  sinalcohol vermuts sangrias cervejas coqueteis caipirinhas sucos sumos refrigerantes aguardentes sakes saques
-  spirituosen schnapse edelbrande brande likore heissgetranke alkoholfrei alkoholfreie longdrinks
+  vermuts sangrias cervejas coqueteis caipirinhas sucos sumos refrigerantes aguardentes sakes saques
+  spirituosen schnapse edelbrande brande likore heissgetranke longdrinks
   safte fass bieren frisdranken
   food starters appetizers appetisers mains courses entrees sides salads soups snacks nibbles bites
   sandwiches burgers pizzas pastas plates cheeses plats viandes poissons salades fromages antipasti
@@ -62,11 +62,15 @@ export const FOOD_WORDS = createWordSet(`
   ensalada patatas croquetas arroz salsa frango bacalhau polvo camarao queijo salada sopa batatas molho
   schnitzel braten wurst kase suppe salat kartoffeln pommes`);
 
-/** Words of footnotes, fees and addresses. */
+/** Fees that no wine is named after. */
+export const FEE_WORDS = createWordSet(
+  'corkage cakeage byo byob gratuity surcharge coperto descorche korkgeld zapfengeld',
+);
+
+/** Words of footnotes, offers and addresses, which a wine's name or note can have too. */
 export const NOTICE_WORDS = createWordSet(`
-  corkage gratuity surcharge vat tax taxes included inclusive prices tva compris nets prix iva incluido
-  incluida incluso inclusa coperto prezzi precios descorche precos rolha taxa mwst inkl preise korkgeld
-  zapfengeld btw sulphites sulfites sulfite solfiti sulfitos allergens tel phone www page pagina seite
-  hour hours request responsibly flight flights supplement suplemento supplemento cubierto couvert
-  bouchon tappo person persona personne guests fee charge monday tuesday wednesday thursday friday
-  saturday sunday`);
+  vat tax taxes included inclusive prices tva compris nets prix iva incluido incluida incluso inclusa
+  prezzi precios precos rolha taxa mwst inkl preise btw sulphites sulfites sulfite solfiti sulfitos
+  allergens tel phone www page pagina seite hour hours request responsibly flight
+  flights supplement suplemento supplemento cubierto couvert bouchon tappo person persona personne
+  guests fee charge monday tuesday wednesday thursday friday saturday sunday`);

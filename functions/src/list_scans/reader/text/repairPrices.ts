@@ -107,7 +107,7 @@ function arePositionedAlike(first: TextBox, second: TextBox, columnCount = 1): b
 
 /** Old-style figures resemble letters. In a column of numbers, "ISS / 6so" is "155 / 650". */
 function repairLookAlikeDigits(boxes: TextBox[]): TextBox[] {
-  const cells = boxes.filter(({ text }) => /^[\dSIlO$£€¤.,:/| -]{2,}$/i.test(text));
+  const cells = boxes.filter(({ text }) => /^[\dSsIilOo$£€¤.,:/| -]{2,}$/.test(text));
   const numbers = cells.filter(({ text }) => !/\p{L}/u.test(text));
   const isInNumberColumn = ({ right, height }: TextBox) =>
     numbers.filter(number => Math.abs(number.right - right) < 2 * height).length >=

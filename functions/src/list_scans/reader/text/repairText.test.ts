@@ -8,7 +8,7 @@ function repairLines(...lines) {
 it.each([
   ['Chianti......18,00', 'Chianti 18,00'],
   ['PinotNoir,ltaly2019', 'Pinot Noir, Italy 2019'],
-  ["Barolo,'Bussia'", "Barolo, 'Bussia'"],
+  ["Barolo,'Bussia'", 'Barolo, "Bussia"'],
   ['R E D', 'RED'],
   ['Rioja 28E', 'Rioja 28€'],
   ['4, 50', '4,50'],
@@ -28,6 +28,8 @@ it.each([
   ['PasO Robles', 'Paso Robles'],
   ["Clos de I'Oratoire", "Clos de l'Oratoire"],
   ['II Bruciato', 'Il Bruciato'],
+  ["Vouvray “Le Mont', Huet", 'Vouvray "Le Mont", Huet'],
+  ['Prosecco, lItaly', 'Prosecco, Italy'],
   ["pheasant ' s tears", "pheasant's tears"],
   ['Morgon " Cote du Py " AOP', 'Morgon "Cote du Py" AOP'],
 ])('corrects "%s" to "%s"', (text, expectedText) => {

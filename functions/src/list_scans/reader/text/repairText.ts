@@ -31,12 +31,15 @@ const CORRECTIONS: [pattern: RegExp, replacement: string][] = [
   [/\bCE(?=\p{Ll}{2})/gu, 'Œ'],
   [/[<>]+|["“”]{2,}/g, '"'],
   [/`/g, "'"],
+  // One stroke that was read twice: "lItaly".
+  [/(?<=^| )lI(?=\p{Ll}{3})/gu, 'I'],
   // Articles: "Clos de I'Oratoire", "II Molo".
   [/(?<=\p{Ll} )I(?=['’]\p{Lu})/gu, 'l'],
   [/(?<=^|[,"“-] ?)(?:II|ll)(?= \p{Lu}\p{Ll})/gu, 'Il'],
-  // Spaces added inside quotation marks, and around the apostrophe of a possessive.
+  // Spaces added around the apostrophe of a possessive.
   [/(?<=\p{L}) ?(['’]) ?(?=s(?:[ ,]|$))/gu, '$1'],
-  [/(?<=^| )(["“'‘]) ?(\p{L}[^"“”'‘’]*?) ?(["”'’])(?=[ ,]|$)/gu, '$1$2$3'],
+  // Quotation marks of two kinds, and spaces added inside them.
+  [/(?<=^| )["“'‘] ?(\p{L}[^"“”'‘’]*?) ?["”'’](?=[ ,]|$)/gu, '"$1"'],
   [/(?<=[$£]\d+)[ilI](?!\p{L})/gu, '1'],
   // A bar between prices: "16,75156,50".
   [/(?<=\d[.,]\d\d)1(?=[1-9]\d*(?:[.,]|$))/g, '|'],

@@ -19,7 +19,7 @@ export interface RowToken {
   serving: Serving | null;
 }
 
-const CURRENCY = String.raw`(?:R?[$¤]|[€£¥]|(?<!\p{L})(?:CHF|EUR|euros?|USD|GBP|S?Fr|kr|[DNS][EKO]K|zl|PLN|Kc|CZK|Ft|HUF|AED|THB|Rs)(?!\p{L})\.?)`;
+const CURRENCY = String.raw`(?:R?[$¤]|[€£¥]|(?<!\p{L})(?:CHF|EUR|euros?|USD|GBP|S?Fr|kr|[DNS][EKO]K|zl|PLN|Kc|CZK|Ft(?!\. ?\p{L})|HUF|AED|THB|Rs)(?!\p{L})\.?)`;
 /** "1 250" is one amount, but "25 100" is a glass and a bottle. */
 const SPACED_THOUSANDS = String.raw`(?:[1-9] \d|1\d [2-9]|\d\d 0)\d\d(?!\d| ?m)`;
 const NUMBER = String.raw`(?:\d{1,3}(?:[.,'’]\d{3})+(?:[.,]\d\d)?(?!\d)|(?:${SPACED_THOUSANDS}|\d+)(?:[.,]\d{1,2}(?!\d))?)(?:[.,:][-–—]+)?`;
@@ -49,6 +49,8 @@ const TOKEN_PATTERN = new RegExp(
 );
 
 const OLDEST_VINTAGE = 1920;
+/** Only its case tells "3,600 ft" from a price in forints. */
+const ALTITUDE_PATTERN = /\d ?ft/;
 
 /** Reads "1.250,50", "1,250.50", "12,5" and "12€50". */
 function parseAmount(text: string): number {
@@ -74,7 +76,7 @@ function createToken({ 0: text, index, groups = {} }: RegExpExecArray): RowToken
   if (groups.suffixedYear) {
     return { ...token, kind: 'year', value: parseInt(text, 10) };
   }
-  if (groups.amount) {
+  if (groups.amount && !ALTITUDE_PATTERN.test(text)) {
     const value = parseAmount(text);
     const isYear =
       /^¤?\d{4}¤?$/.test(text) && value >= OLDEST_VINTAGE && value <= new Date().getFullYear();

@@ -1,0 +1,40 @@
+import type { ListLine } from '../layout/lines';
+import { hasWord } from '../text/describeText';
+import { FEE_WORDS, NOTICE_WORDS } from '../text/nonWineVocabulary';
+import { isNameWord, tokenizeRow } from '../text/rowTokens';
+import { FLAVOR_WORDS, TASTE_WORDS } from '../text/vocabulary';
+import { hasPrice, hasVintage } from './lineStyle';
+
+/** A line with fewer lowercase words may be a name. */
+const MIN_LOWERCASE_WORD_COUNT = 3;
+
+function describesWine(line: ListLine): boolean {
+  const { grapes, regions, countries } = line.terms;
+  return (
+    [...grapes, ...regions, ...countries].length > 0 ||
+    hasVintage(line) ||
+    hasWord(line.tokens, TASTE_WORDS, FLAVOR_WORDS)
+  );
+}
+
+/** True if words precede and follow the line's only amount: "Take any bottle home for $10 off". */
+function hasEmbeddedAmount({ rawText, prices }: ListLine): boolean {
+  const tokens = tokenizeRow(rawText);
+  const amountIndex = tokens.findIndex(({ value }) => value === prices.at(0)?.value);
+  return prices.length === 1 && amountIndex > 0 && tokens.slice(-1).every(isNameWord);
+}
+
+function isOffer(line: ListLine): boolean {
+  const lowercaseWords = line.text.split(' ').filter(word => /^\p{Ll}/u.test(word));
+  return (
+    hasPrice(line) &&
+    lowercaseWords.length >= MIN_LOWERCASE_WORD_COUNT &&
+    !describesWine(line) &&
+    (hasWord(line.tokens, NOTICE_WORDS) || hasEmbeddedAmount(line))
+  );
+}
+
+/** True for a fee or an offer, whose amounts are not the prices of a wine. */
+export function isNotice(line: ListLine): boolean {
+  return hasWord(line.tokens, FEE_WORDS) || isOffer(line);
+}
