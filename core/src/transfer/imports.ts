@@ -43,6 +43,8 @@ const importChoicesSchema = z.object({
   quantityUnit: z.enum(['bottles', 'cases']).nullish(),
   /** How many bottles a row with an empty quantity has. */
   emptyQuantity: z.enum(['one', 'none']).nullish(),
+  /** How many bottles remain where only the purchased ones are counted. */
+  emptyRemainder: z.enum(['all', 'none']).nullish(),
   /** What an empty producer, place or color below a stated one means. */
   emptyGroupCells: z.enum(['repeat', 'unknown']).nullish(),
   hiddenRows: z.enum(['include', 'skip']).nullish(),

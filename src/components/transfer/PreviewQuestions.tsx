@@ -32,6 +32,10 @@ export function getQuantityHeader({ columns }: ImportPreview): string | undefine
   return columns.find(column => column.isCounted)?.header;
 }
 
+function describeEmptyCounts(preview: ImportPreview): string {
+  return `Some wines have nothing under “${getQuantityHeader(preview)}”.`;
+}
+
 function describeRelocation({ relocationExample }: ImportPreview): string {
   const { title, storedLocation, fileLocation } = relocationExample ?? {};
   const describePlace = (location = '') => (location ? `in “${location}”` : 'with no location');
@@ -75,9 +79,17 @@ const QUESTIONS: Questions = {
   },
   emptyQuantity: {
     title: 'What does an empty count mean?',
-    describe: preview => `Some wines have nothing under “${getQuantityHeader(preview)}”.`,
+    describe: describeEmptyCounts,
     options: [
       { value: 'one', label: 'I have one bottle' },
+      { value: 'none', label: 'I have none' },
+    ],
+  },
+  emptyRemainder: {
+    title: 'How many bottles are left?',
+    describe: describeEmptyCounts,
+    options: [
+      { value: 'all', label: 'What I bought, less any drunk' },
       { value: 'none', label: 'I have none' },
     ],
   },

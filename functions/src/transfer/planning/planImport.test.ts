@@ -1,62 +1,15 @@
-import mapValues from 'lodash/mapValues';
-import sumBy from 'lodash/sumBy';
-import { buildWine } from '../../../../test/support/catalog';
+import {
+  CATALOG,
+  countBottlesAfter,
+  importLines,
+  NO_CHANGES,
+  planLines,
+} from '../../../../test/support/importPlans';
 import { createCatalogIndex } from '../../catalog/catalogIndex';
-import { readCsvFile } from '../reading/readImportFile';
-import { NO_RECORDS, type MemberRecords } from './memberRecords';
-import { planImport } from './planImport';
 
-const CATALOG = createCatalogIndex([
-  buildWine({ wineryName: 'Heron Ridge', name: 'Solstice', grapes: ['Syrah'] }),
-]);
 const EMPTY_CATALOG = createCatalogIndex([]);
-const NO_CHANGES = {
-  cellarCollections: [],
-  privateWines: [],
-  cellarBottles: [],
-  tastings: [],
-  winePhotos: [],
-  favorites: [],
-};
-const IMPORT_ID = 'earlier-import';
 const HEADER = 'Winery,Wine,Year,Qty,Price';
 const CELLAR = [HEADER, 'Heron Ridge,Solstice,2019,6,20'];
-
-function planLines(
-  lines: string[],
-  {
-    records = NO_RECORDS,
-    catalog = CATALOG,
-    today = '2026-03-01',
-    answers = {},
-    sameFileImportIds = [],
-  } = {},
-) {
-  const file = readCsvFile(Buffer.from(`${lines.join('\n')}\n`));
-  return planImport(file, { userId: 'owner', today, records, catalog, answers, sameFileImportIds });
-}
-
-/** Returns the records of an empty account after the import of `lines`. */
-function importLines(lines: string[], catalog = CATALOG) {
-  return mapValues(planLines(lines, { catalog }).changes, changes =>
-    changes.map(change => ({
-      ...change,
-      importId: IMPORT_ID,
-      isDeleted: false,
-      isEdited: false,
-      updatedAt: 0,
-    })),
-  ) as unknown as MemberRecords;
-}
-
-function countBottlesAfter(storedLines: string[], lines: string[], answers = {}) {
-  const records = importLines(storedLines);
-  const bottles = new Map(records.cellarBottles.map(({ id, fields }) => [id, fields]));
-  for (const { id, fields } of planLines(lines, { records, answers }).changes.cellarBottles) {
-    bottles.set(id, { ...bottles.get(id), ...fields });
-  }
-  return sumBy([...bottles.values()], bottle => (bottle.isDeleted ? 0 : bottle.quantity));
-}
 
 describe('wines', () => {
   test('only a sure match links to the catalog', () => {
@@ -301,91 +254,5 @@ describe('after edits in the app', () => {
     const records = importLines(lines);
     records.cellarCollections[0].fields = { name: 'Wedding', isDefault: false };
     expect(planLines(lines, { records }).changes).toEqual(NO_CHANGES);
-  });
-});
-
-describe('an edited copy of a file that was read differently', () => {
-  const buildLines = (...rows: string[]) => ['Winery,Grape,Vineyard,Year,Qty', ...rows];
-  const MISREAD_LINES = buildLines('Alder,Syrah,,2019,5', 'Birch,Merlot,,2019,2');
-  const EDITED_LINES = buildLines(
-    'Birch,Merlot,Crest,2019,1',
-    'Alder,Syrah,North,2019,3',
-    'Alder,Syrah,South,2019,2',
-    'Cedar,Malbec,,2021,4',
-  );
-
-  test('leaves the bottles that it lists', () => {
-    expect(countBottlesAfter(MISREAD_LINES, EDITED_LINES)).toBe(10);
-  });
-
-  test('raises a question, and the preview names each change', () => {
-    const { preview } = planLines(EDITED_LINES, { records: importLines(MISREAD_LINES) });
-    expect(preview.choices.renamedWines).toBe('same');
-    expect(preview.entryChanges[0].details).toEqual([
-      'Wine: Birch Merlot → Birch Merlot Crest',
-      'Bottles: 2 → 1',
-    ]);
-  });
-
-  test('adds its wines if the member says that they are new', () => {
-    expect(countBottlesAfter(MISREAD_LINES, EDITED_LINES, { renamedWines: 'new' })).toBe(17);
-  });
-
-  test.each([
-    ['other vintages', ['Alder,Syrah,North,2020,1', 'Birch,Merlot,Crest,2020,1']],
-    ['other wines of its producers', ['Alder,Malbec,North,2019,1', 'Birch,Syrah,Crest,2019,1']],
-    ['one similar wine', ['Alder,Syrah,North,2019,1', 'Cedar,Malbec,,2021,1']],
-  ])('is not a file of %s', (_name, rows) => {
-    expect(countBottlesAfter(MISREAD_LINES, buildLines(...rows))).toBe(9);
-  });
-});
-
-describe('a file that an earlier release read differently', () => {
-  const LINES = [HEADER, 'Alder,Syrah,2019,6,20', 'Birch,Syrah,2019,6,20'];
-  const MISREAD_LINES = [HEADER, 'Birch,Syrah In Bond,2019,6,20', 'Alder,Syrah In Bond,2019,6,20'];
-  const planAgain = records =>
-    planLines(LINES, { records, sameFileImportIds: [IMPORT_ID] }).changes;
-
-  test('relinks the entry of each row', () => {
-    const records = importLines(MISREAD_LINES);
-    const { cellarBottles, privateWines } = planAgain(records);
-    expect(cellarBottles).toMatchObject([
-      { id: records.cellarBottles[1].id, kind: 'updated', fields: { wineId: privateWines[0].id } },
-      { id: records.cellarBottles[0].id, kind: 'updated', fields: { wineId: privateWines[1].id } },
-    ]);
-  });
-
-  test('removes an entry that no row gives now', () => {
-    const records = importLines([...MISREAD_LINES, 'Cedar,Heading,,1,']);
-    expect(planAgain(records).cellarBottles[2]).toMatchObject({
-      id: records.cellarBottles[2].id,
-      kind: 'removed',
-    });
-  });
-
-  test('keeps a wine that the member chose', () => {
-    const records = importLines(MISREAD_LINES);
-    records.cellarBottles[0].fields.wineId = CATALOG.entries[0].id;
-    expect(planAgain(records).cellarBottles).toMatchObject([{ id: records.cellarBottles[1].id }]);
-  });
-
-  test('leaves the entries of a file with other prices alone', () => {
-    const lines = [HEADER, 'Alder,Syrah,2019,6,25', 'Birch,Syrah,2019,6,25'];
-    const { changes } = planLines(lines, { records: importLines(MISREAD_LINES) });
-    expect(changes.cellarBottles).toMatchObject([{ kind: 'created' }, { kind: 'created' }]);
-  });
-
-  test('a name that gains its grape is the stored wine', () => {
-    const records = importLines(['Winery,Wine,Grape', 'Alder,Steinberg,Riesling']);
-    const lines = ['Winery,Wine,Grape', 'Alder,Riesling Steinberg,Riesling'];
-    expect(planLines(lines, { records }).changes).toEqual(NO_CHANGES);
-  });
-
-  test('a tasting that gains its date is the stored tasting', () => {
-    const records = importLines(['Wine,Rating', 'Alder,4']);
-    const { changes } = planLines(['Wine,Rating,Tasted', 'Alder,4,2025-01-14'], { records });
-    expect(changes.tastings).toMatchObject([
-      { kind: 'updated', fields: { tastedOn: '2025-01-14' } },
-    ]);
   });
 });

@@ -8,7 +8,7 @@ import { planBottles, planTastings, type PlanContext } from './planRecords';
 import type { ChangesByTable } from './recordChange';
 import { createWineResolver, type ImportCatalog } from './wineResolver';
 
-interface PlanOptions {
+export interface PlanOptions {
   userId: string;
   today: string;
   records: MemberRecords;
@@ -58,7 +58,6 @@ export function planImport(file: ImportFile, options: PlanOptions): ImportPlan {
   });
   const collections = createCollectionResolver(userId, records.cellarCollections);
   const relocatedBottles = answers.relocatedBottles ?? 'moved';
-  const renamedWines = answers.renamedWines ?? 'same';
   const deletedEntries = answers.deletedEntries ?? (backup ? 'restore' : 'skip');
   const isCorklightExport = file.source === 'corklight' || file.source === 'backup';
   // The records of an unselected sheet are not earlier readings of the selected ones.
@@ -72,7 +71,7 @@ export function planImport(file: ImportFile, options: PlanOptions): ImportPlan {
     isCorklightExport,
     sameFileImportIds: new Set(isWholeFile ? options.sameFileImportIds : []),
     shouldRelocate: relocatedBottles === 'moved',
-    shouldRename: renamedWines === 'same',
+    renamedWines: answers.renamedWines,
     shouldRestoreDeleted: deletedEntries === 'restore',
     getVersion: createVersionReader(records),
     getWine,
@@ -85,7 +84,11 @@ export function planImport(file: ImportFile, options: PlanOptions): ImportPlan {
   );
   const listedWineIds = backup?.privateWines.map(wine => resolveWine(wine).id) ?? [];
   const bottles = planBottles(context);
-  const tastings = planTastings(context);
+  // One question covers bottles and tastings, so both get the same default.
+  const tastings = planTastings({
+    ...context,
+    renamedWines: answers.renamedWines ?? bottles.renamedWines,
+  });
   const { favorites, winePhotos, settings, palateSource } = backup
     ? planProfile(backup, profile, context, answers)
     : EMPTY_PROFILE_PLAN;
@@ -107,7 +110,7 @@ export function planImport(file: ImportFile, options: PlanOptions): ImportPlan {
   const choices = {
     ...file.choices,
     relocatedBottles: bottles.relocation ? relocatedBottles : null,
-    renamedWines: bottles.hasRenamedRows || tastings.hasRenamedRows ? renamedWines : null,
+    renamedWines: bottles.renamedWines ?? tastings.renamedWines,
     deletedEntries:
       bottles.hasRestorableRecords || tastings.hasRestorableRecords ? deletedEntries : null,
     palateSource,

@@ -30,7 +30,7 @@ export interface PlanContext
   resolveCollectionId(name: string): string;
 }
 
-type RecordPlan<Fields> = MergeResult<Fields> & { hasRenamedRows: boolean };
+type RecordPlan<Fields> = MergeResult<Fields> & Pick<RereadOptions, 'renamedWines'>;
 export type BottlePlan = RecordPlan<BottleFields> & { relocation: RelocationPlan['example'] };
 
 function isStated(value: unknown): boolean {
@@ -172,7 +172,7 @@ export function planBottles(context: PlanContext): BottlePlan {
   });
   const relocation = relocateBottles(exactPairing);
   const pairing = shouldRelocate ? relocation : exactPairing;
-  const { pairs, obsoleteRecords, hasRenamedRows } = pairRereadRows(
+  const { pairs, obsoleteRecords, renamedWines } = pairRereadRows(
     pairing.pairs,
     records.cellarBottles,
     context,
@@ -204,7 +204,7 @@ export function planBottles(context: PlanContext): BottlePlan {
     ],
     revisions: [...result.revisions, ...removals],
     relocation: relocation.example,
-    hasRenamedRows,
+    renamedWines,
   };
 }
 
@@ -253,6 +253,6 @@ export function planTastings(context: PlanContext): RecordPlan<TastingFields> {
   return {
     ...result,
     rejectedRows: [...result.rejectedRows, ...repeatedRows],
-    hasRenamedRows: rereading.hasRenamedRows,
+    renamedWines: rereading.renamedWines,
   };
 }

@@ -15,6 +15,7 @@ import {
   parseFlag,
   parseSizeMl,
 } from '../values/parseValues';
+import { parseVerdict } from '../values/parseVerdict';
 import { findClassification, parseCountry, parseWineType } from '../values/parseWineFacts';
 import { isStoragePlace, parseExactStatus } from '../values/stockWords';
 
@@ -52,7 +53,8 @@ export const isCount: CellTest = cell => !/\d{4}/.test(cell) && parseCount(cell)
 export const isCountText: CellTest = cell =>
   isCount(cell) || (/^\d\d? \p{L}{2}/u.test(cell) && parseQuantity(cell) !== null);
 export const isBoolean: CellTest = cell => /\D/.test(cell) && parseFlag(cell) !== null;
-export const isScore = createParseTest(cell => parseRating(cell, 20));
+export const isVerdict = createParseTest(parseVerdict);
+export const isScore: CellTest = cell => parseRating(cell, 20) !== null && !isVerdict(cell);
 export const isCountry = createParseTest(parseCountry);
 export const isWineType: CellTest = cell =>
   tokenizeText(cell).length <= MAX_TYPE_WORD_COUNT && parseWineType(cell) !== null;
@@ -75,6 +77,10 @@ export function hasWineWord(cell: string): boolean {
     [grapes, regions, types, styleTerms, sweetnessTerms].some(terms => terms.length)
   );
 }
+
+/** True for a list of impressions, or lowercase words that no label has. */
+export const isProse: CellTest = cell =>
+  /[,;\n]/.test(cell) || (/^\p{Ll}/u.test(cell) && !hasWineWord(cell));
 
 export function areMostCells(cells: string[], test: CellTest): boolean {
   return cells.filter(test).length > cells.length / 2;
@@ -166,5 +172,9 @@ const DISTINCTIVE_SHAPES: [Field, CellTest][] = [
 ];
 
 export function listFieldsByShape(cells: string[]): Field[] {
+  // "Sí" and "No" are also country codes, and "t" also abbreviates a color.
+  if (areMostCells(cells, isBoolean)) {
+    return [];
+  }
   return DISTINCTIVE_SHAPES.filter(([, test]) => areMostCells(cells, test)).map(([field]) => field);
 }

@@ -89,7 +89,8 @@ function createDrinkPattern(boundarySource: string): RegExp {
 /** Word stems, for a header that is not a known key. The first match counts. */
 // prettier-ignore
 const STEM_PATTERNS: [Field, RegExp][] = [
-  ['name', /^(what|which) (wine|bottle) (did|do|are|is|was|have)\b/],
+  ['name', /^(what|which) (wine|bottle) (did|do|are|is|was|have)\b|^(quel vin|welche[nr] wein|(quale|che|que) vino|(que|qual) vinho|welke wijn)\b/],
+  ['rating', /\b(you|we|i) (rated?|liked?|enjoy(ed)?|think|thought)\b|\b(vous aime|geschmeckt|gefallen|piaciuto|te gusto|gostou)\b/],
   ['drinkFrom', createDrinkPattern('from|start|begin|open|after|earliest|mini?|debut|partir|des|ab|von|dal|d[ae]$|desde|vanaf|van|fra|fran|tidigast')],
   ['drinkBy', createDrinkPattern('by|to|until|till|end|close|before|latest|maxi?|fin|avant|jusqu|limite|bis|entro|fino|hasta|antes|ate|tot|t m|voor|til|inden|innen|senest|senast|fore')],
   ['consumed', /(?<!be )dr[au]nk|consumed|removed|finished|opened|checked out|consommee?s?\b|\bbues?\b|\bsorti|ouverte? le|entnahme|geoffnet|uscita|(date|data|fecha)( de)? cons(ommation|umo)$|trinkdatum|getrunken|bevut|bebid|consumid|gedronken|drukket|druck(en|na)\b|juotu/],
@@ -105,7 +106,7 @@ const STEM_PATTERNS: [Field, RegExp][] = [
   ['store', /\bbuy (location|place|from)|^source$/],
   ['tastingNote', /(tast|degust|verkost|cata|prova|proef|sma[gk]).*(not|comm)|^(not|comm).*(degust|cata|prova)/],
   ['tastingDate', /tast(ed|ing)|\btried\b|degust|verkost|probiert|\bcata\b|prova|proef|smagt|smakt/],
-  ['rating', /^out of \d+$|rating|\b(you|we|i) rated?\b|score|points|wertung|punkte|punteggio|puntuacion|betyg/],
+  ['rating', /^out of \d+$|rating|score|points|wertung|punkte|punteggio|puntuacion|betyg/],
   ['note', /\bnotes?\b|comment|remar[kq]|noti[zt]|merk(ung|ing)/],
   ['abv', /al[ck]oh?ol/],
   ['size', /size|format|volum|gro(e)?sse|storrelse|storlek|grootte/],

@@ -50,14 +50,14 @@ const COLUMN_KEYS = {
   totalPrice: 'totalprice',
   valuation: 'valuation currentvalue marketvalue estimatedvalue value worth currentprice marketprice valeur estimation cote prixactuel wert marktwert valore valor waarde vaerdi verdi varde arvo',
   currency: 'bottlecostcurrency currency devise monnaie wahrung valuta moneda divisa moeda valuutta',
-  location: 'location storagelocation cellarlocation storage warehouse cellar where emplacement rangement cave lagerort lagerplatz standort keller lager ubicazione posizione ubicacion lugar ubicacio localizacao local adega locatie plaats kelder placering plassering plats sijainti place spot kept lieu localisation platz kellerplatz collocazione posto posicion plek',
+  location: 'location storagelocation cellarlocation storage warehouse cellar where emplacement rangement cave lagerort lagerplatz standort keller lager ubicazione posizione ubicacion lugar sitio ubicacio localizacao local adega locatie plaats kelder placering plassering plats sijainti place spot kept lieu localisation platz kellerplatz collocazione posto posicion plek',
   bin: 'rack shelf bin slot position casier etagere clayette regal fach scaffale estante prateleira rek plank vak reol hylde hylle hylla fack hylly cubby bay drawer cabinet rang regalplatz ripiano hueco hylleplass',
   collection: 'collection',
   purchaseDate: 'purchasedate datepurchased dateofpurchase purchasedon purchased datebought boughton bought dateacquired acquired orderdate invoicedate saledate datedachat dateachat achetele achete achetees achat kaufdatum gekauftam gekauft acquistato acquistate fechadecompra comprado compradas gekocht ingekocht gekochtop kobt kjopt kopt kopta inkopt ostettu in entree entrees dateentree datedentree zugang eingang carico entrate entrada entradas',
   drinkFrom: 'drinkfrom beginconsume begindrinking drinkafter drinkstart readyfrom holduntil begin',
   drinkBy: 'drinkby endconsume enddrinking drinkuntil drinkto drinkbefore drinkend bestbefore bestby end',
   drinkWindow: 'drinkingwindow drinkwindow drinkingdates drinkdates whentodrink window maturity drink apogee trinkreife trinkfenster drinkvenster',
-  store: 'store storename shop merchant retailer vendor supplier seller purchasedfrom boughtfrom boughtat wherebought wherepurchased purchaselocation fournisseur caviste vendeur lieudachat achetechez handler bezugsquelle gekauftbei lieferant fornitore negozio enoteca tienda proveedor loja fornecedor winkel leverancier gekochtbij waargekocht forhandler butik butikk kobthos inkopsstalle ostopaikka',
+  store: 'store storename shop merchant retailer vendor supplier seller purchasedfrom boughtfrom boughtat wherebought wherepurchased purchaselocation fournisseur caviste vendeur lieudachat achetechez handler bezugsquelle gekauftbei lieferant acquistatoda fornitore negozio enoteca tienda proveedor loja fornecedor winkel leverancier gekochtbij waargekocht forhandler butik butikk kobthos inkopsstalle ostopaikka',
   bottleNote: 'bottlenote bottlenotes purchasenote purchasenotes cellarnote cellarnotes',
 
   rating: 'yourrating myrating personalrating userrating ourrating myscore yourscore personalscore rating stars starrating score points pts notation etoiles bewertung punkte sterne voto punteggio valutazione punti stelle puntuacion puntos valoracion calificacion estrellas puntuacio pontuacao pontos avaliacao estrelas beoordeling waardering cijfer punten sterren vurdering bedommelse karakter point stjerner poeng terningkast betyg poang arvosana pisteet einkunn',
@@ -73,7 +73,7 @@ const COLUMN_KEYS = {
   dislikeReason: 'dislikereason',
 
   date: 'date datum fecha data dato paivamaara',
-  note: 'note notes mynotes comment comments remarks thoughts impressions description commentaire commentaires remarque remarques observations avis notiz notizen bemerkung bemerkungen anmerkung anmerkungen kommentar beschreibung commento commenti descrizione nota notas comentario comentarios observaciones descripcion observacoes obs descricao notitie notities opmerking opmerkingen omschrijving noter notater kommentarer bemaerkninger beskrivelse anteckningar beskrivning muistiinpanot kommentti',
+  note: 'note notes mynotes comment comments remarks thoughts impressions impression opinion verdict description commentaire commentaires remarque remarques observations avis notiz notizen bemerkung bemerkungen anmerkung anmerkungen kommentar eindruck fazit beschreibung commento commenti giudizio descrizione nota notas comentario comentarios observaciones descripcion observacoes obs descricao notitie notities opmerking opmerkingen omschrijving noter notater kommentarer bemaerkninger beskrivelse anteckningar beskrivning muistiinpanot kommentti',
   detail: 'foodpairing pairing artnr',
 };
 export type Field = keyof typeof COLUMN_KEYS;

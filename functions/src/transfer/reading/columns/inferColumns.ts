@@ -8,6 +8,7 @@ import {
   isWrittenDate,
   isScore,
   isText,
+  isVerdict,
   listFieldsByShape,
 } from './cellShapes';
 import { assignField, findColumn, type Column } from './column';
@@ -15,12 +16,13 @@ import { DESCRIPTION_PATTERN } from './columnKeys';
 import { resolveCountColumns } from './countColumns';
 import { canHoldProducers, hasNameParts, inferDesignations } from './inferDesignations';
 import { QUANTITY_FIELDS, type Field } from './columnNames';
+import { canHeadRatings, isOpinionHeader, statesScale } from './ratingHeaders';
 import { parseSizeMl } from '../values/parseValues';
 
 const MAX_MEAN_NAME_LENGTH = 70;
 const MIN_WINE_NAME_SHARE = 0.25;
 const MAX_RELEASE_DELAY_YEARS = 5;
-const SCALE_PATTERN = /(\/|\bmax\.?|\b[01] ?(-|–|to|bis|tot|till?|[aà])) ?(5|10|20|100)\b/i;
+const PERSONAL_VERDICT_PATTERN = /^(love|(dis)?like|meh|👍|👎)/iu;
 const USUAL_SIZES_ML = [375, 500, STANDARD_SIZE_ML, 1000, 1500, 3000];
 /** A table that has one of these fields needs no column inferred for their key. */
 const EQUIVALENT_FIELDS: Partial<Record<Field, Field[]>> = {
@@ -130,13 +132,24 @@ function inferSize(columns: Column[]): void {
   }
 }
 
-/** A header such as "Yum (1-5)" states a scale. Several of them are scales of taste. */
+/** One column with a stated scale is the rating. Several are scales of taste. */
 function inferRating(columns: Column[]): void {
   const scaleColumns = columns.filter(
-    ({ header, samples }) => SCALE_PATTERN.test(header) && areMostCells(samples, isScore),
+    ({ header, samples }) => statesScale(header) && areMostCells(samples, isScore),
   );
   if (scaleColumns.length === 1 && !scaleColumns[0].field && !findColumn(columns, 'rating')) {
     assignField(scaleColumns[0], 'rating');
+  }
+}
+
+/** Words are the rating only without scores. "Excellent" alone can be a bottle's condition. */
+function inferVerdicts(columns: Column[]): void {
+  const holdsVerdicts = ({ field, header, samples }: Column) =>
+    (!field || field === 'detail' || (field === 'note' && canHeadRatings(header))) &&
+    areMostCells(samples, isVerdict) &&
+    (isOpinionHeader(header) || samples.some(cell => PERSONAL_VERDICT_PATTERN.test(cell)));
+  if (!findColumn(columns, 'rating')) {
+    assignField(columns.find(holdsVerdicts), 'rating');
   }
 }
 
@@ -153,6 +166,7 @@ export function inferUnknownColumns(columns: Column[], cellRows: string[][]): vo
   }
   inferSize(columns);
   inferRating(columns);
+  inferVerdicts(columns);
   inferDrinkWindow(columns);
   inferTitle(columns);
   inferDesignations(columns, listUnknownNameColumns(columns), cellRows);

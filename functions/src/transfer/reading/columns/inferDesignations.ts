@@ -24,7 +24,7 @@ const PURCHASE_FIELDS: Field[] = [
 ];
 /** Matches a header about the owner, origin or state of a bottle, such as "Gift from". */
 const CIRCUMSTANCE_PATTERN =
-  /\b(by|from|for|with|who|par|pour|avec|von|fur|van|owner|gift|cadeau|occasion|condition|level|niveau|cork|closure|tags?|food|packaging|shipment|user|taster)\b/;
+  /\b(by|from|for|with|who|par|pour|avec|von|fur|van|owner|gift|cadeau|occasion|condition|level|niveau|cork|closure|tags?|food|packaging|shipment|user|taster|host|guests?|person|member|event|theme|venue|restaurant|chez|hote|invites|anlass|gastgeber|gaste|thema|occasione|ocasion|anfitrion|gelegenheid)\b/;
 /** Up to five words, of which the first and the last are capitalized, and no year. */
 const NAME_PART_PATTERN = /^(?!.*\b20\d\d\b)(\p{Lu}\S* (\S+ ){0,3})?\p{Lu}\p{L}\S*$/u;
 

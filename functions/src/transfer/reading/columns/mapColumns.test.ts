@@ -27,3 +27,55 @@ test.each([
 ])('the description "%s" between producer and grape gives the name "%s"', (cell, expected) => {
   expect(readNames('Producer,Description,Varietal', `Alder,${cell},Syrah`)).toEqual([expected]);
 });
+
+test.each(['My mark', 'How much did you like it? (1-5)'])(
+  'scores under "%s" are ratings',
+  header => {
+    expect(readRows(`Wine,${header}`, 'Alder,4')[0].tasting?.rating).toBe(4);
+  },
+);
+
+test.each(['Verdict', 'Rating', 'Reaction'])(
+  'words under "%s" give tastings and no bottles',
+  header => {
+    expect(readRows(`Wine,${header}`, 'Alder,Loved', 'Birch,Meh')).toMatchObject([
+      { bottle: undefined, tasting: { rating: 5, notes: 'Original rating: Loved' } },
+      { bottle: undefined, tasting: { rating: 2, notes: 'Original rating: Meh' } },
+    ]);
+  },
+);
+
+test('the condition of a bottle is not a rating', () => {
+  expect(readRows('Wine,Condition', 'Alder,Excellent')[0].tasting).toBeUndefined();
+});
+
+test('a column of "Sí" and "No" does not hold countries', () => {
+  const rows = readRows('Vino,¿Repetir?', 'Alder,Sí', 'Alder,Sí', 'Alder,No');
+  expect(rows.map(row => row.wine.country)).toEqual(['', '', '']);
+});
+
+test('the host of a tasting is not the producer', () => {
+  expect(readRows('Host,Wine,Stars', 'Pat,Alder,4')[0].wine.wineryName).toBe('');
+});
+
+test.each([
+  ['feinherb', 'Steinberg feinherb'],
+  ['saftig und lang', 'Steinberg'],
+])('"%s" under Geschmack gives the name "%s"', (cell, expected) => {
+  expect(readNames('Winzer,Wein,Geschmack', `Alder,Steinberg,${cell}`)).toEqual([expected]);
+});
+
+test('a drunk date beside a drunk flag dates the tasting', () => {
+  const [row] = readRows('Wine,Opened?,Date opened,My score', 'Alder,yes,2024-03-14,4');
+  expect(row.tasting?.tastedOn).toBe('2024-03-14');
+});
+
+test('a verdict beside a score is a note', () => {
+  const [row] = readRows('Vino,Note,Voto', 'Alder,Buono,7');
+  expect(row.tasting?.notes).toBe('Original rating: 7/10\nBuono');
+});
+
+test('a sentence among verdicts is kept as a past wine', () => {
+  const rows = readRows('Wine,Verdict', 'Alder,Loved', 'Birch,Meh', 'Cedar,Needs food');
+  expect(rows[2].bottle).toMatchObject({ quantity: 0, note: 'Verdict: Needs food' });
+});

@@ -11,6 +11,7 @@ import {
   isCount,
   isCountry,
   isDrinkYear,
+  isProse,
   isScore,
   isSizeText,
   isText,
@@ -41,15 +42,11 @@ import { findColumn, listColumns, type Column } from './column';
 import { findCountField } from './countHeaders';
 import { listCountCandidates } from './countColumns';
 import { inferUnknownColumns } from './inferColumns';
+import { canHeadRatings } from './ratingHeaders';
 
 /** The headers below a merged cell such as "Drinking window". */
 const WINDOW_START_KEYS = 'from start de debut min von ab dal desde van vanaf fra fran'.split(' ');
 const WINDOW_END_KEYS = 'to until by a fin max jusqua bis al hasta ate tot til till'.split(' ');
-/** These head a score, or else words. */
-const SCORE_KEYS =
-  'verdict overall grade mark note avis appreciation evaluation urteil giudizio nota classificacao oordeel omdome'.split(
-    ' ',
-  );
 const STOCK_FLAG_PATTERN = /^(is)?(stock|active|present|available|(have|own)(it)?|still\w+)$/;
 const TEXT_FIELDS: Field[] = ['winery', 'type', 'grapes', 'country', 'region', 'appellation'];
 const KEYS_BY_STATUS: Partial<Record<StockStatus, string>> = {
@@ -82,7 +79,8 @@ function findHeaderKey(header: string): string {
 }
 
 /** Returns the key of a header that has several meanings, by its cells. */
-function resolveAmbiguousKey(key: string, samples: string[]): string {
+function resolveAmbiguousKey(header: string, samples: string[]): string {
+  const key = findHeaderKey(header);
   const field = FIELDS_BY_KEY.get(key);
   if (samples.some(isCaseName) && samples.every(isPackaging) && (!field || field === 'size')) {
     return 'casesize';
@@ -106,10 +104,8 @@ function resolveAmbiguousKey(key: string, samples: string[]): string {
   if ((field === 'region' || field === 'status') && areMostCells(samples, isCountry)) {
     return 'country';
   }
-  return SCORE_KEYS.includes(key) &&
-    areMostCells(samples, cell => isScore(cell) || Number(cell) === 0)
-    ? 'rating'
-    : key;
+  const hasScores = () => areMostCells(samples, cell => isScore(cell) || Number(cell) === 0);
+  return canHeadRatings(header) && hasScores() ? 'rating' : key;
 }
 
 function findSpreadsheetField(header: string, key: string, samples: string[]): Column['field'] {
@@ -127,9 +123,6 @@ function findSpreadsheetField(header: string, key: string, samples: string[]): C
     (isTotalHeader(header) && stemField !== 'totalPrice' && stemField !== 'rating');
   if (!knownField && (samples.length === 0 || isUnused)) {
     return 'ignored';
-  }
-  if (!knownField && /^(me|mine|moi|ich|io|yo|ik)$/.test(key) && areMostCells(samples, isScore)) {
-    return 'rating';
   }
   const isStemMoreSpecific = stemField && GENERAL_FIELDS[stemField] === knownField;
   const field = isStemMoreSpecific
@@ -193,6 +186,13 @@ function resolveTasteColumns(columns: Column[]): void {
   }
 }
 
+/** "Geschmack" heads a label's "trocken" in one file, and a description of the taste in another. */
+function resolveClassificationColumns(columns: Column[]): void {
+  for (const column of listColumns(columns, 'classification')) {
+    column.field = areMostCells(column.samples, isProse) ? 'detail' : 'classification';
+  }
+}
+
 /** Beside "My rating" or "Total score", another score is someone else's or a part, and is no rating. */
 function resolveRatingColumns(columns: Column[]): void {
   const ratingColumns = listColumns(columns, 'rating');
@@ -231,12 +231,13 @@ interface ColumnInput {
 function mapSpreadsheetColumns({ header, cellRows, listSamples }: ColumnInput): Column[] {
   const columns = header.map((name, index) => {
     const samples = listSamples(index);
-    const key = resolveAmbiguousKey(findHeaderKey(name), samples);
+    const key = resolveAmbiguousKey(name, samples);
     const field = findSpreadsheetField(name, key, samples);
     return { index, header: name, key, samples, field, isInferred: false };
   });
   resolveRepeatedTitles(columns);
   resolveTasteColumns(columns);
+  resolveClassificationColumns(columns);
   resolveRatingColumns(columns);
   inferUnknownColumns(columns, cellRows);
   for (const column of listCountCandidates(columns)) {

@@ -19,12 +19,8 @@ const UNCALCULATED_QUANTITY =
 
 /** Where the remaining bottles are left empty until one is drunk, the bought ones count. */
 export function findQuantityField({ row, format }: RowReader): Field | null {
-  const { quantityField, hasZeroQuantity, hasField, source } = format;
-  const canFallBack =
-    source === 'spreadsheet' &&
-    quantityField === 'remainingQuantity' &&
-    (hasZeroQuantity || hasField('consumed'));
-  return (canFallBack && QUANTITY_FIELDS.find(row.getCell)) || quantityField;
+  const canFallBack = format.stockChoices.emptyRemainder === 'all';
+  return (canFallBack && QUANTITY_FIELDS.find(row.getCell)) || format.quantityField;
 }
 
 /** True if the row's quantity, and so its price, is of cases. */

@@ -1,6 +1,7 @@
 import type { ImportChoices } from '@corklight/core/transfer/imports';
 import meanBy from 'lodash/meanBy';
 import partition from 'lodash/partition';
+import without from 'lodash/without';
 import { hasWineWord } from '../columns/cellShapes';
 import { QUANTITY_FIELDS } from '../columns/columnNames';
 import { countFilledCells } from '../tables/findLayout';
@@ -8,7 +9,9 @@ import { parseRating } from '../values/parseRating';
 import { parseCount } from '../values/parseValues';
 import type { ImportRow } from './importRow';
 import { cleanName } from './splitNameCell';
-import { hasDrunkMark, hasEmptyQuantity, readDrunkCount } from './stockCells';
+import { hasDrunkMark, hasEmptyQuantity, readBottleCount, readDrunkCount } from './stockCells';
+
+const PURCHASE_COUNT_FIELDS = without(QUANTITY_FIELDS, 'remainingQuantity');
 
 /** A row of one cell, with no wine word or year, can be a remark or an unrecognized heading. */
 export function isWineRow(row: ImportRow): boolean {
@@ -56,4 +59,27 @@ export function detectEmptyQuantity(rows: ImportRow[]): ImportChoices['emptyQuan
       ? wereMostTasted(emptyRows) || statesCount(countedRows, 1)
       : wereMostTasted(emptyRows) && !wereMostTasted(countedRows);
   return isEmptyZero ? 'none' : 'one';
+}
+
+function statesFullRemainder(row: ImportRow): boolean {
+  const remainder = readBottleCount(row, 'remainingQuantity');
+  return (
+    remainder > 0 && PURCHASE_COUNT_FIELDS.some(field => readBottleCount(row, field) === remainder)
+  );
+}
+
+/**
+ * An empty "Left" beside "Bought" means that no bottle was drunk, unless the file fills it in for
+ * such wines and has no other way to say that none remain. Returns null if no row raises the question.
+ */
+export function detectEmptyRemainder(
+  rows: ImportRow[],
+  hasDrunkColumn: boolean,
+): ImportChoices['emptyRemainder'] {
+  const getRemainder = (row: ImportRow) => row.getCell('remainingQuantity');
+  if (!rows.some(row => !getRemainder(row) && PURCHASE_COUNT_FIELDS.some(row.getCell))) {
+    return null;
+  }
+  const canStateZero = hasDrunkColumn || rows.some(row => getRemainder(row) === '0');
+  return !canStateZero && rows.some(statesFullRemainder) ? 'none' : 'all';
 }

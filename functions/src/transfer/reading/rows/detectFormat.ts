@@ -11,7 +11,7 @@ import type { WineType } from '@corklight/core/wine';
 import partition from 'lodash/partition';
 import uniq from 'lodash/uniq';
 import without from 'lodash/without';
-import { isScore } from '../columns/cellShapes';
+import { areMostCells, isVerdict } from '../columns/cellShapes';
 import { isPersonalHeader } from '../columns/columnKeys';
 import { MONEY_FIELDS, QUANTITY_FIELDS, STORAGE_FIELDS, type Field } from '../columns/columnNames';
 import { detectStockFormat, type StockFormat } from './detectStockFormat';
@@ -78,7 +78,7 @@ function areOnlyDrunkWinesRated(table: ImportTable): boolean {
     table.source === 'spreadsheet' &&
     drunkRows.length > 0 &&
     otherRows.length > 0 &&
-    !otherRows.some(row => isScore(row.getCell('rating'))) &&
+    !otherRows.some(row => parseRating(row.getCell('rating'), 20)) &&
     !hasCriticScores(table)
   );
 }
@@ -88,7 +88,9 @@ function detectScoreAuthor(table: ImportTable, fileKind: FileKind, answers: Impo
   if (fileKind === 'journal' || !hasValues(table, 'rating')) {
     return null;
   }
-  const isStated = isPersonalHeader(table.getHeader('rating')) || hasValues(table, 'tastingDate');
+  const [{ header, samples }] = table.columnsByField.rating;
+  const isStated =
+    isPersonalHeader(header) || areMostCells(samples, isVerdict) || hasValues(table, 'tastingDate');
   return answers.scoreAuthor ?? (isStated || areOnlyDrunkWinesRated(table) ? 'member' : 'other');
 }
 
@@ -96,7 +98,7 @@ function detectSizeUnit(header: string): string | undefined {
   return /\b(ml|cl|dl|l)(it(er|re|ro)s?)?\b/.exec(normalizeText(header))?.[1];
 }
 
-/** `isAmbiguous` marks ratings or dated notes without quantities, which can be of either kind. */
+/** `isAmbiguous` marks ratings, dates or notes without quantities, which can be of either kind. */
 function detectFileKind(table: ImportTable): { fileKind: FileKind; isAmbiguous: boolean } {
   const { source, rows, hasField, columnKeys } = table;
   const isHistory = hasField('tastingDate') || hasField('wishlistDate');
@@ -115,13 +117,15 @@ function detectFileKind(table: ImportTable): { fileKind: FileKind; isAmbiguous: 
     return { fileKind: 'cellar', isAmbiguous: false };
   }
   if (!hasTastings) {
-    const isDiary =
-      source === 'spreadsheet' &&
-      hasField('date') &&
-      (hasField('note') || hasField('tastingNote')) &&
-      !without(STORAGE_FIELDS, 'location').some(hasField);
+    const canBeDiary =
+      source === 'spreadsheet' && !without(STORAGE_FIELDS, 'location').some(hasField);
+    const hasNotes = hasField('note') || hasField('tastingNote');
     const isPurchaseLog = hasField('price') && !hasField('tastingNote');
-    return { fileKind: isDiary && !isPurchaseLog ? 'journal' : 'cellar', isAmbiguous: isDiary };
+    const isDiary = canBeDiary && hasField('date') && hasNotes && !isPurchaseLog;
+    return {
+      fileKind: isDiary ? 'journal' : 'cellar',
+      isAmbiguous: canBeDiary && (hasField('date') || (hasNotes && !hasField('location'))),
+    };
   }
   const isMostlyUnrated = ratedRowCount < rows.length / 2;
   // Beside a date and a rating, a location is where the wine was tasted.

@@ -7,7 +7,7 @@ import { QUANTITY_FIELDS, type Field } from '../columns/columnNames';
 import { parseCaseSize } from '../values/parseQuantity';
 import { parseBoolean, parseFlag } from '../values/parseValues';
 import { isOutflow } from '../values/stockWords';
-import { detectEmptyQuantity } from './detectEmptyQuantity';
+import { detectEmptyQuantity, detectEmptyRemainder } from './detectEmptyQuantity';
 import type { ImportRow } from './importRow';
 import type { ImportTable } from './importTable';
 import {
@@ -21,7 +21,7 @@ import {
 
 type StockChoices = Pick<
   ImportChoices,
-  'quantityMeaning' | 'quantityUnit' | 'emptyQuantity' | 'hiddenRows'
+  'quantityMeaning' | 'quantityUnit' | 'emptyQuantity' | 'emptyRemainder' | 'hiddenRows'
 >;
 
 /** How a file counts its bottles. */
@@ -122,6 +122,10 @@ function detectDefaultChoices(
     quantityMeaning: isPurchased ? 'purchased' : null,
     quantityUnit: quantityField && detectQuantityUnit(rows, quantityField, table),
     emptyQuantity: quantityField && !isLedger ? detectEmptyQuantity(rows) : null,
+    emptyRemainder:
+      quantityField === 'remainingQuantity'
+        ? detectEmptyRemainder(rows, table.hasField('consumed'))
+        : null,
     hiddenRows: rows.some(row => row.source.isHidden) ? 'include' : null,
   };
 }
@@ -151,6 +155,8 @@ export function detectStockFormat(table: ImportTable, answers: StockChoices): St
       quantityMeaning: defaults.quantityMeaning && (answers.quantityMeaning ?? 'purchased'),
       quantityUnit: defaults.quantityUnit && (answers.quantityUnit ?? defaults.quantityUnit),
       emptyQuantity: defaults.emptyQuantity && (answers.emptyQuantity ?? defaults.emptyQuantity),
+      emptyRemainder:
+        defaults.emptyRemainder && (answers.emptyRemainder ?? defaults.emptyRemainder),
       hiddenRows: defaults.hiddenRows && (answers.hiddenRows ?? 'include'),
     },
     hasSignedQuantity: ledger.isLedger && rows.some(row => readBottleCount(row, quantityField) < 0),

@@ -118,7 +118,7 @@ function canBeGrouped(column: GroupedColumn): boolean {
   // A name such as "Barolo" needs a producer, and one such as "Château Musar" has its own.
   const names = emptyRows.map(row => cleanName(NAME_FIELDS.map(row.getCell).find(Boolean) ?? ''));
   return (
-    (isSparse || names.some(isCategoryText)) &&
+    (isSparse || names.some(isCategoryText) || (isIndented(column) && emptyRows.length > 1)) &&
     !names.some(name => hasWineryPrefix(name) && !/^(clos|vi[nñ]a) /i.test(name)) &&
     areOriginsCommon()
   );

@@ -112,12 +112,14 @@ function readMoney(reader: RowReader, quantity: number) {
 
 function readDrunkDates(reader: RowReader): string[] {
   const { row, format } = reader;
-  const cell = row.getCell('consumed');
   if (format.source === 'corklight') {
-    const dates = cell.split('|').flatMap(text => parseDate(text, format.dateOrder) ?? []);
+    const dates = row
+      .getCell('consumed')
+      .split('|')
+      .flatMap(text => parseDate(text, format.dateOrder) ?? []);
     return dates.sort().slice(-MAX_DRUNK_DATES);
   }
-  const date = cell && parseDate(cell, format.dateOrder) && reader.readDate('consumed');
+  const date = reader.readDrunkDate();
   return date ? [date] : [];
 }
 

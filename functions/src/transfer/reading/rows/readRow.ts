@@ -1,3 +1,4 @@
+import { isText } from '../columns/cellShapes';
 import type { Field } from '../columns/columnNames';
 import type { RowContent } from '../importFile';
 import { parseRating } from '../values/parseRating';
@@ -17,7 +18,7 @@ function keepNote(reader: RowReader, wine: FileWine, skipReason: string | null):
   const { row, format } = reader;
   const hasScoreNote =
     !format.hasOwnScores && parseRating(row.getCell('rating'), format.ratingScale);
-  if (!hasScoreNote && !NOTE_FIELDS.some(row.getCell)) {
+  if (!hasScoreNote && !isText(row.getCell('rating')) && !NOTE_FIELDS.some(row.getCell)) {
     return { wine, skipReason };
   }
   const bottle = readBottle(reader, 0, false);

@@ -45,6 +45,10 @@ test.each([
   ['quantityUnit', ['Wine,Qty,Size', 'Alder,6,6x75cl'], 6, 'cases', 36],
   ['emptyQuantity', ['Wine,Year,Qty', 'Alder,2019,', 'Birch,2019,1'], 1, 'none', 0],
   ['emptyQuantity', ['Wine,Year,Qty', 'Alder,2019,', 'Birch,2019,', 'Cedar,2019,1'], 0, 'one', 1],
+  ['emptyRemainder', ['Wine,Bought,Left', 'Alder,6,', 'Birch,6,2'], 6, 'none', 0],
+  ['emptyRemainder', ['Wine,Bought,Left', 'Alder,6,', 'Birch,3,3'], 0, 'all', 6],
+  ['emptyRemainder', ['Wine,Bought,Left', 'Alder,6,', 'Birch,3,3', 'Cedar,2,0'], 6, 'none', 0],
+  ['fileKind', ['Wine,Comments', 'Alder,too oaky for me'], 1, 'journal', 0],
 ])(
   'the question %s decides the count of %j',
   (name, lines, defaultCount, answer, answeredCount) => {

@@ -4,7 +4,6 @@ import { TASTE_AXES, tasteSchema, type Taste } from '@corklight/core/taste';
 import { parseDecimal } from '../../../../../server_core/tables/parseDecimal';
 import type { Field } from '../columns/columnNames';
 import type { FileTasting } from '../importFile';
-import { parseDate } from '../values/parseDate';
 import { parseRating, STAR_SCALE, type Rating } from '../values/parseRating';
 import { readVintage } from './readWine';
 import type { RowReader } from './rowReader';
@@ -19,9 +18,7 @@ function readRating(reader: RowReader): Rating | null {
 }
 
 function readTastingDate(reader: RowReader): string | undefined {
-  const hasConsumedDate = parseDate(reader.row.getCell('consumed'), reader.format.dateOrder);
-  const date =
-    reader.readDate('tastingDate') ?? reader.readDate(hasConsumedDate ? 'consumed' : 'date');
+  const date = reader.readDate('tastingDate') ?? reader.readDrunkDate() ?? reader.readDate('date');
   if (!date) {
     reader.warnings.add('A tasting with no date gets the day of the import.');
   }
@@ -54,28 +51,37 @@ function listOccasionCells({ row, format }: RowReader): string[] {
   return isOwnJournal ? OCCASION_FIELDS.flatMap(row.getLabeledCells) : [];
 }
 
+/** Returns null if the file states whole stars. */
+function describeConversion({ stars, score, scale, verdict }: Rating): string | null {
+  if (verdict) {
+    return 'Ratings in words become stars';
+  }
+  if (scale !== STAR_SCALE) {
+    return `Scores out of ${scale} become stars`;
+  }
+  return score === stars ? null : 'Ratings round to whole stars';
+}
+
 /** Returns undefined unless the member rated the row's wine. */
 export function readTasting(reader: RowReader): FileTasting | undefined {
   const rating = reader.format.hasOwnScores ? readRating(reader) : null;
   if (!rating) {
     return undefined;
   }
-  const { stars, score, scale } = rating;
-  const isConverted = scale !== STAR_SCALE || score !== stars;
-  if (isConverted) {
-    const conversion =
-      scale === STAR_SCALE ? 'Ratings round to whole stars' : `Scores out of ${scale} become stars`;
+  const conversion = describeConversion(rating);
+  if (conversion) {
     reader.warnings.add(`${conversion}. The original stays in the notes.`);
   }
+  const originalRating = rating.verdict ?? `${rating.score}/${rating.scale}`;
   return {
     ...readVintage(reader),
     ...readTaste(reader),
-    rating: stars,
+    rating: rating.stars,
     tastedOn: readTastingDate(reader),
     flavors: readFlavors(reader),
     dislikeReason: reader.readValue('dislikeReason', parseDislikeReason),
     notes: reader.buildNote([
-      ...(isConverted ? [`Original rating: ${score}/${scale}`] : []),
+      ...(conversion ? [`Original rating: ${originalRating}`] : []),
       ...reader.row.getCells('tastingNote'),
       ...reader.row.getCells('note'),
       ...listOccasionCells(reader),

@@ -51,10 +51,26 @@ export class RowReader {
   }
 
   readDate(field: Field): string | null {
-    if (!this.format.isDateOrderProven && this.row.getCell(field)) {
-      this.ambiguousDate ??= findAmbiguousDate(this.row.getCell(field));
-    }
+    this.recordAmbiguousDate(this.row.getCell(field));
     return this.readValue(field, text => parseDate(text, this.format.dateOrder));
+  }
+
+  /** The columns of drunk bottles also hold flags and counts, which are not unreadable dates. */
+  readDrunkDate(): string | null {
+    for (const cell of this.row.getCells('consumed')) {
+      const date = parseDate(cell, this.format.dateOrder);
+      if (date) {
+        this.recordAmbiguousDate(cell);
+        return date;
+      }
+    }
+    return null;
+  }
+
+  private recordAmbiguousDate(cell: string): void {
+    if (cell && !this.format.isDateOrderProven) {
+      this.ambiguousDate ??= findAmbiguousDate(cell);
+    }
   }
 
   /** Call it after the record's other fields are read: it appends their unparsed cells. */

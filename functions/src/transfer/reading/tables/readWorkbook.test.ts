@@ -71,6 +71,51 @@ test('a sheet without counts is not added to a counted stock', async () => {
   expect((await readFile(workbook)).rows).toHaveLength(1);
 });
 
+describe('beside the whole cellar', () => {
+  const ROWS = ['Alder', 'Birch', 'Cedar', 'Damson', 'Elm'].map(name => [name, 2019, 2]);
+
+  test.each([
+    ['a short extract', 'Drink soon', ROWS.slice(0, 1)],
+    ['a long extract', 'Drink soon', ROWS.slice(0, 3)],
+    ['a longer backup', 'Old list', [...ROWS, ['Fir', 2019, 2]]],
+  ])('%s is left out', async (_name, sheetName, sheetRows) => {
+    const workbook = buildWorkbook({
+      [sheetName]: [HEADER, ...sheetRows],
+      Wines: [HEADER, ...ROWS],
+    });
+    const { sheets } = await readFile(workbook);
+    expect(sheets.filter(sheet => sheet.isSelected)).toMatchObject([{ name: 'Wines' }]);
+  });
+});
+
+test('a sheet of unopened wines is not a tasting log', async () => {
+  const workbook = buildWorkbook({
+    Cellar: [
+      [...HEADER, 'Notes'],
+      ['Alder', 2019, 4],
+    ],
+    'Unopened cases': [
+      [...HEADER, 'Notes'],
+      ['Birch', 2019, 6],
+    ],
+  });
+  expect((await readFile(workbook)).rows.map(row => row.bottle?.quantity)).toEqual([4, 6]);
+});
+
+test.each(['Verdict', '/5', 'Sam’s score'])(
+  'a sheet of drunk wines with "%s" is a tasting log',
+  async header => {
+    const workbook = buildWorkbook({
+      Cellar: [HEADER, ['Alder', 2019, 4]],
+      Drunk: [
+        ['Wine', 'Year', header],
+        ['Birch', 2019, 3],
+      ],
+    });
+    expect((await readFile(workbook)).rows[1].tasting.rating).toBe(3);
+  },
+);
+
 describe('a tasting log beside the stock', () => {
   const WORKBOOK = buildWorkbook({
     Cellar: [
@@ -156,6 +201,24 @@ test('a chart sheet is left out', async () => {
     '/chartsheet"',
   );
   expect((await readFile(workbook)).rows).toMatchObject([{ bottle: { quantity: 2 } }]);
+});
+
+test.each([
+  ['19:30:00', { quantity: 2, purchaseDate: null }],
+  ['2021-03-14', { quantity: 2, purchaseDate: '2021-03-14' }],
+])('reads the ISO 8601 cell %s', async (value, expected) => {
+  const workbook = replaceInPart(
+    buildWorkbook({
+      Cellar: [
+        [...HEADER, 'Purchase date'],
+        ['Alder', 2019, 2, 0],
+      ],
+    }),
+    'xl/worksheets/sheet0.xml',
+    /<c r="D2"><v>0/,
+    `<c r="D2" t="d"><v>${value}`,
+  );
+  expect((await readFile(workbook)).rows[0].bottle).toMatchObject(expected);
 });
 
 test('merged text counts toward the limit once for each row', async () => {

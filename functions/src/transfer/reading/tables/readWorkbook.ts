@@ -1,6 +1,7 @@
 import { AppError } from '@corklight/core/errors';
 import { MAX_IMPORT_BYTES } from '@corklight/core/transfer/imports';
 import { Unzip, UnzipInflate, zipSync } from 'fflate';
+import mapValues from 'lodash/mapValues';
 import sumBy from 'lodash/sumBy';
 import readExcelFile from 'read-excel-file/universal';
 import { parseCellAddress, readSheetFormats } from './readSheetFormats';
@@ -13,6 +14,7 @@ const MAX_GRID_CELL_COUNT = 10_000_000;
 /** Deflate expands a chunk about a thousandfold at most. */
 const ARCHIVE_CHUNK_BYTES = 16_384;
 const POSITION_TAG_PATTERN = /<(?:\w+:)?(?:c|row)\s[^<>]*?\br=["']([A-Z]*)(\d+)["'][^<>]*>/g;
+const TIME_CELL_TYPE_PATTERN = / t="d"(?=[^<>]{0,50}><(?:\w{1,9}:)?v>(?!\d{4}-))/g;
 
 function createSizeError(cause: string): AppError {
   const message = `This workbook ${cause}. Copy your wines into a new one, or save them as CSV.`;
@@ -72,6 +74,13 @@ function normalizeDateSystem(workbookXml: Buffer): Buffer {
   return Buffer.from(workbookXml.toString().replace('date1904="true"', 'date1904="1"'));
 }
 
+/** The library refuses a date cell that holds only a time or a duration, so it is marked as text. */
+function convertTimeCellsToText(xml: Buffer): Buffer {
+  return xml.includes(' t="d"')
+    ? Buffer.from(xml.toString('latin1').replace(TIME_CELL_TYPE_PATTERN, ' t="str"'), 'latin1')
+    : xml;
+}
+
 /** A shared string or a merged cell counts once for each cell that shows it. */
 function assertTextLength(rows: unknown[][]): void {
   const getLength = (value: unknown) => (typeof value === 'string' ? value.length : 0);
@@ -88,7 +97,8 @@ async function readSheets(bytes: Uint8Array): Promise<Worksheet[]> {
   files['xl/workbook.xml'] = normalizeDateSystem(files['xl/workbook.xml']);
   const formats = readSheetFormats(files);
   // The library gets only the files that were measured.
-  const allSheets = await readExcelFile(zipSync(files, { level: 0 }));
+  const archive = zipSync(mapValues(files, convertTimeCellsToText), { level: 0 });
+  const allSheets = await readExcelFile(archive);
   // A chart sheet has no `data`.
   const sheets = allSheets.filter(sheet => sheet.data);
   assertTextLength(sheets.flatMap(sheet => sheet.data));

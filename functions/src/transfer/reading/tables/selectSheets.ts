@@ -2,10 +2,11 @@ import { normalizeText } from '@corklight/core/text';
 import difference from 'lodash/difference';
 import intersection from 'lodash/intersection';
 import meanBy from 'lodash/meanBy';
-import orderBy from 'lodash/orderBy';
+import sortBy from 'lodash/sortBy';
 import without from 'lodash/without';
 import { findFieldByStem, findKnownField } from '../columns/columnKeys';
 import { QUANTITY_FIELDS, STORAGE_FIELDS, TITLE_FIELDS, type Field } from '../columns/columnNames';
+import { isOpinionHeader } from '../columns/ratingHeaders';
 import { isCategoryText } from '../values/parseWineFacts';
 import {
   isOutflow,
@@ -30,9 +31,10 @@ export interface SheetSelection {
 }
 
 const KEY_FIELDS: Field[] = [...TITLE_FIELDS, 'vintage'];
-const VERSION_NAME_PATTERN = /20\d\d|\(\d\)|\b([ck]op(y|ie|ia)|old|backup|ancien(ne)?|alt|oud)\b/i;
+const YEAR_PATTERN = /20\d\d/;
+const COPY_NAME_PATTERN = /\(\d\)|\b([ck]op(y|ie|ia)|old|backup|ancien(ne)?|alt|oud)\b/i;
 const MIN_REPEATED_WINE_SHARE = 0.5;
-const OPINION_FIELDS: Field[] = ['rating', 'tastingNote', 'note'];
+const NEGATED_NAME_PATTERN = /\b(un(opened|drunk|tasted)|not|non|nicht|niet)\b/i;
 /** The fields whose word stems also name a tasting log, such as "Ratings". */
 const LOG_NAME_FIELDS: (Field | undefined)[] = ['rating', 'tastingNote', 'tastingDate', 'consumed'];
 
@@ -54,11 +56,11 @@ function getStatus({ name }: Sheet): StockStatus {
 
 /** True for opinions under a name such as "Drunk", and for dated ratings without quantities. */
 function isTastingLog(sheet: Sheet): boolean {
-  if (!hasAnyField(sheet, TITLE_FIELDS)) {
+  if (!hasAnyField(sheet, TITLE_FIELDS) || NEGATED_NAME_PATTERN.test(sheet.name)) {
     return false;
   }
   if (isOutflow(getStatus(sheet)) || LOG_NAME_FIELDS.includes(findFieldByStem(sheet.name))) {
-    return hasAnyField(sheet, OPINION_FIELDS);
+    return sheet.tables[0].header.some(isOpinionHeader);
   }
   return (
     hasAnyField(sheet, ['rating', 'tastingNote']) &&
@@ -95,7 +97,9 @@ function dropRepeatedSheets(sheets: Sheet[]): Sheet[] {
   const seenKeys = new Set<string>();
   const isPartition = sheets.every(isCellarPart);
   // Two places can hold the same wines, but rarely in the same numbers.
-  const hasVersions = sheets.some(({ name }) => VERSION_NAME_PATTERN.test(name));
+  const hasVersions = sheets.some(
+    ({ name }) => YEAR_PATTERN.test(name) || COPY_NAME_PATTERN.test(name),
+  );
   const keyFields = hasVersions ? KEY_FIELDS : [...KEY_FIELDS, ...QUANTITY_FIELDS];
   return sheets.filter(sheet => {
     const keys = isPartition ? [] : listWineKeys(sheet, keyFields).filter(Boolean);
@@ -103,6 +107,18 @@ function dropRepeatedSheets(sheets: Sheet[]): Sheet[] {
     keys.forEach(key => seenKeys.add(key));
     return !isRepeated;
   });
+}
+
+/** The most detailed, recent and complete stock list comes first. */
+function rankSheets(sheets: Sheet[]): Sheet[] {
+  return sortBy(sheets, [
+    sheet => isTastingLog(sheet) || !hasAnyField(sheet, [...QUANTITY_FIELDS, 'vintage']),
+    sheet => !hasQuantity(sheet) || listFields(sheet).length <= 2,
+    sheet => -listFields(sheet).length,
+    ({ name }) => COPY_NAME_PATTERN.test(name),
+    ({ name }) => -Number(YEAR_PATTERN.exec(name)?.[0] ?? Infinity),
+    ({ tables }) => -tables[0].rows.length,
+  ]);
 }
 
 /** The main sheet and those like it, such as Reds and Whites, but no summary or wish list. */
@@ -115,17 +131,7 @@ function selectMainSheets(wineSheets: Sheet[]): Sheet[] {
       sheet => getStatus(sheet) === 'purchased' || isOutflow(getStatus(sheet)),
     );
   }
-  const candidates = orderBy(
-    preferSheets(wineSheets, sheet => getStatus(sheet) === 'inStock'),
-    [
-      sheet => !isTastingLog(sheet) && (hasQuantity(sheet) || hasAnyField(sheet, ['vintage'])),
-      sheet => hasQuantity(sheet) && listFields(sheet).length > 2,
-      sheet => listFields(sheet).length,
-      ({ name }) => Number(/20\d\d/.exec(name)?.[0] ?? Infinity),
-      ({ tables }) => tables[0].rows.length,
-    ],
-    ['desc', 'desc', 'desc', 'desc'],
-  );
+  const candidates = rankSheets(preferSheets(wineSheets, sheet => getStatus(sheet) === 'inStock'));
   const [mainSheet] = candidates;
   const isMainSheetCounted = hasCounts(mainSheet);
   const similarSheets = candidates.filter(

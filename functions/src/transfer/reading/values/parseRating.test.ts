@@ -13,11 +13,22 @@ test.each([
   ['92+', 4],
   ['7/10', 3],
   ['17/20', 4],
+  ['15 sur 20', 3],
+  ['4 Sterne', 4],
+  ['3 - It was fine', 3],
+  ['❤️❤️', 2],
+  ['Loved it!', 5],
+  ['Coup de cœur', 5],
+  ['Très bon', 4],
+  ['OK', 3],
+  ['Didn’t like', 2],
+  ['👎', 2],
+  ['Never again', 1],
 ])('%s is %s stars', (text, stars) => {
   expect(parseRating(text, 5)?.stars).toBe(stars);
 });
 
-test.each(['', '0', '101', '6/5', 'great'])('"%s" is not a rating', text => {
+test.each(['', '0', '101', '6/5', 'good with fish', '❤️'])('"%s" is not a rating', text => {
   expect(parseRating(text, 5)).toBeNull();
 });
 

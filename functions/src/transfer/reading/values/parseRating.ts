@@ -1,5 +1,6 @@
 import clamp from 'lodash/clamp';
 import { parseDecimal } from '../../../../../server_core/tables/parseDecimal';
+import { parseVerdict } from './parseVerdict';
 
 export const STAR_SCALE = 5;
 const SCALES = [STAR_SCALE, 10, 20, 100];
@@ -10,20 +11,30 @@ const MIN_SHARE_IN_SCALE = 0.9;
 /** The lowest 100-point score of 2, 3, 4 and 5 stars. */
 const POINT_THRESHOLDS = [80, 85, 90, 95];
 
-/** Matches "4.5", "92+", "90-92", "92 pts", "8/10" and "4 out of 5 stars". */
-const SCORE_PATTERN =
-  /^(\d+(?:[.,]\d+)?)(?: ?[-–] ?\d+)?[+-]?(?: ?(?:\/|out of|of) ?(\d+))? ?(?:stars?|points?|pts?\.?|[*★%])?$/i;
+const SCALE_SOURCE = ' ?(?:/|out of|of|sur|von|su|sobre|de|van|av|af) ?(\\d+)';
+const UNIT_SOURCE =
+  'stars?|points?|pts?\\.?|[ée]toiles?|sterne?|punkte?|stell[ae]|punt(?:i|os|en)|estrell?as?|pontos|ster(?:ren)?|[*★%]';
+const LABEL_SOURCE = '[-–=(] ?\\p{L}[^\\d]*';
+/** Matches "4.5", "92+", "90-92", "92 pts", "8/10", "4 out of 5 stars" and "5 - Loved it". */
+const SCORE_PATTERN = new RegExp(
+  `^(\\d+(?:[.,]\\d+)?)(?: ?[-–] ?\\d+)?[+-]?(?:${SCALE_SOURCE})? ?(?:${UNIT_SOURCE}|${LABEL_SOURCE})?$`,
+  'iu',
+);
+/** A single heart can also mark a favorite, so it is not one star. */
+const SYMBOL_SCORE_PATTERN = /^(?:(?:[★⭐*🍷☆½ ]|\ufe0f)+|(?:[❤♥]\ufe0f?){2,})$/u;
 
 export interface Rating {
   stars: number;
   /** The score as the file states it, out of `scale`. */
   score: number;
   scale: number;
+  /** The cell, if it states the rating in words. */
+  verdict?: string;
 }
 
 function parseScore(text: string): { score: number; scale: number | null } | null {
-  if (/^(?:[★⭐*☆½ ]|\ufe0f)+$/u.test(text)) {
-    const starCount = text.match(/[★⭐*]/gu)?.length ?? 0;
+  if (SYMBOL_SCORE_PATTERN.test(text)) {
+    const starCount = text.match(/[★⭐*🍷❤♥]/gu)?.length ?? 0;
     return { score: starCount + (text.includes('½') ? 0.5 : 0), scale: STAR_SCALE };
   }
   const [, scoreText = '', scaleText] = SCORE_PATTERN.exec(text) ?? [];
@@ -62,7 +73,8 @@ function convertToStars(score: number, scale: number): number {
 export function parseRating(text: string, columnScale: number): Rating | null {
   const { score, scale: statedScale } = parseScore(text) ?? {};
   if (!score) {
-    return null;
+    const stars = parseVerdict(text);
+    return stars ? { stars, score: stars, scale: STAR_SCALE, verdict: text } : null;
   }
   const scale = statedScale ?? (score > 20 ? 100 : columnScale);
   return [...SCALES, DIE_SCALE].includes(scale) && score <= scale
