@@ -1,6 +1,5 @@
 import mapValues from 'lodash/mapValues';
 import sumBy from 'lodash/sumBy';
-import times from 'lodash/times';
 import { buildWine } from './catalog';
 import { createCatalogIndex } from '../../functions/src/catalog/catalogIndex';
 import { readCsvFile } from '../../functions/src/transfer/reading/readImportFile';

@@ -1,3 +1,4 @@
+import { buildWine } from '../../../../test/support/catalog';
 import {
   CATALOG,
   countBottlesAfter,
