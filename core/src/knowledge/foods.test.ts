@@ -103,6 +103,7 @@ test.each([
 test.each([
   ['roast chicken', 'Tawny Port'],
   ['salmon', 'Napa Cabernet'],
+  ['salmon', 'Saint-Joseph'],
   ['bouillabaisse', 'Merlot'],
   ['steak', 'Pinot Grigio'],
   ['vindaloo', 'Barolo'],

@@ -4,6 +4,7 @@ import { collectItems } from './entries/collectItems';
 import { groupLines } from './entries/groupLines';
 import { hasPrice, hasVintage } from './entries/lineStyle';
 import { selectWines } from './entries/selectWines';
+import { splitVarietals } from './entries/splitVarietals';
 import { findLines, type ListLine } from './layout/lines';
 import type { TextBox } from './textBox';
 
@@ -27,5 +28,9 @@ function isBottleLabel(lines: ListLine[]): boolean {
 /** Finds the wines among the text boxes of one straightened page, in reading order. */
 export function parsePage(boxes: TextBox[]): PageEntry[] {
   const lines = findLines(boxes);
-  return isBottleLabel(lines) ? [] : buildEntries(selectWines(collectItems(groupLines(lines))));
+  if (isBottleLabel(lines)) {
+    return [];
+  }
+  const items = collectItems(groupLines(lines)).flatMap(splitVarietals);
+  return buildEntries(selectWines(items));
 }

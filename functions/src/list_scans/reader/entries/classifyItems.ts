@@ -16,6 +16,8 @@ export interface ClassifiedItem extends ListItem {
   kind: ItemKind;
   /** How many of a vintage, a label word, a grape and a place it has. */
   wineSignCount: number;
+  /** It is sold by the bottle, and not among the dessert wines, where spirits cost as much. */
+  hasBottlePrice: boolean;
 }
 
 /** A shot, a can, a beer bottle or the strength of a beer. */
@@ -56,6 +58,10 @@ function namesWine(nameLines: ListLine[]): boolean {
   );
 }
 
+function isAfterDinnerItem({ context }: ListItem): boolean {
+  return context.types.some(type => type === 'dessert' || type === 'fortified');
+}
+
 function classifyItem(item: ListItem, hasBottlePrice: boolean): ClassifiedItem {
   const [title] = item.titleLines;
   const nameLines = [...item.titleLines, ...item.lines.filter(line => !line.isProse)];
@@ -67,7 +73,7 @@ function classifyItem(item: ListItem, hasBottlePrice: boolean): ClassifiedItem {
     hasWord(title.tokens, LABEL_WORDS),
     nameLines.some(({ terms }) => terms.regions.length + terms.countries.length > 0),
   ].filter(Boolean).length;
-  const withKind = (kind: ItemKind) => ({ ...item, kind, wineSignCount });
+  const withKind = (kind: ItemKind) => ({ ...item, kind, wineSignCount, hasBottlePrice });
 
   if (isNotice(title)) {
     return withKind('notice');
@@ -97,7 +103,8 @@ function classifyItem(item: ListItem, hasBottlePrice: boolean): ClassifiedItem {
   if (item.lines.some(({ tokens }) => hasWord(tokens, OTHER_DRINK_WORDS))) {
     return withKind('doubtful');
   }
-  if (title.mentionsWine || (title.isGeneric && title.terms.types.length > 0)) {
+  const impliesType = title.terms.sweetnessTerms.some(({ impliedType }) => impliedType);
+  if (title.mentionsWine || impliesType || (title.isGeneric && title.terms.types.length > 0)) {
     return withKind('wine');
   }
   if (!hasGrape && item.lines.some(({ rawText }) => OTHER_MEASURE_PATTERN.test(rawText))) {
@@ -115,5 +122,7 @@ export function classifyItems(items: ListItem[]): ClassifiedItem[] {
   );
   // A cocktail's only price can stand in the column of the bottles.
   const minBottlePrice = getMedian(compact(bottlePrices)) / 2;
-  return items.map((item, index) => classifyItem(item, bottlePrices[index] > minBottlePrice));
+  return items.map((item, index) =>
+    classifyItem(item, bottlePrices[index] > minBottlePrice && !isAfterDinnerItem(item)),
+  );
 }

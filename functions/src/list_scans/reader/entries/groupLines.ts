@@ -11,6 +11,7 @@ import {
   INNER_GAP_RATIO,
   isCenteredOn,
   isMoreProminent,
+  listsVarietals,
   namesCategory,
   STYLE_TOLERANCE,
 } from './lineStyle';
@@ -164,7 +165,7 @@ export function groupLines(lines: ListLine[]): LineGroup[] {
   for (const section of sections) {
     pendingHeadings.push(...section.headings);
     const isMinorHeading = (line: ListLine) =>
-      line.isGeneric && !hasPrice(line) && !hasVintage(line);
+      line.isGeneric && !hasPrice(line) && !hasVintage(line) && !listsVarietals(line);
     if (section.lines.length === 1 && isMinorHeading(section.lines[0])) {
       pendingHeadings.push(...section.lines);
       continue;

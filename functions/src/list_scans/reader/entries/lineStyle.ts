@@ -1,5 +1,5 @@
 import { FUNCTION_WORDS } from '@corklight/core/names/genericWords';
-import { sortBy } from 'lodash';
+import { partition, sortBy } from 'lodash';
 import type { ListLine } from '../layout/lines';
 import { getFraction, getQuantile } from '../statistics';
 import { TASTE_WORDS } from '../text/vocabulary';
@@ -50,6 +50,11 @@ export function namesCategory({ tokens, terms, mentionsWine }: ListLine): boolea
     !mentionsWine &&
     getFraction(words, word => typeTokens.has(word) || TASTE_WORDS.has(word)) >= 0.5
   );
+}
+
+/** True for several grapes of each color, which few blends have. */
+export function listsVarietals({ terms }: ListLine): boolean {
+  return partition(terms.grapes, { color: 'red' }).every(grapes => grapes.length > 1);
 }
 
 /** Returns the usual gap between two entries, which is larger than most gaps inside one. */

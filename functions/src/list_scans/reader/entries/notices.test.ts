@@ -13,6 +13,7 @@ it.each([
   'Corkage $25 per bottle',
   'BYO Tuesday $15 per bottle.',
   'Make any glass a large for $4 extra',
+  '$2 off all wines by the glass',
   'All bottles under $60 are half price',
 ])('takes neither a wine nor a price from "%s"', notice => {
   expect(parsePageEndingWith(notice).at(-1)).toMatchObject({

@@ -7,6 +7,7 @@ import { hasPrice, hasVintage } from './lineStyle';
 
 /** A line with fewer lowercase words may be a name. */
 const MIN_LOWERCASE_WORD_COUNT = 3;
+const DISCOUNT_PATTERN = /[$£€]\d+ off\b(?![ -]dry)/;
 
 function describesWine(line: ListLine): boolean {
   const { grapes, regions, countries } = line.terms;
@@ -17,7 +18,7 @@ function describesWine(line: ListLine): boolean {
   );
 }
 
-/** True if words precede and follow the line's only amount: "Take any bottle home for $10 off". */
+/** True if words precede and follow the line's only amount: "Make it a large for $4 extra". */
 function hasEmbeddedAmount({ rawText, prices }: ListLine): boolean {
   const tokens = tokenizeRow(rawText);
   const amountIndex = tokens.findIndex(({ value }) => value === prices.at(0)?.value);
@@ -36,5 +37,5 @@ function isOffer(line: ListLine): boolean {
 
 /** True for a fee or an offer, whose amounts are not the prices of a wine. */
 export function isNotice(line: ListLine): boolean {
-  return hasWord(line.tokens, FEE_WORDS) || isOffer(line);
+  return hasWord(line.tokens, FEE_WORDS) || DISCOUNT_PATTERN.test(line.rawText) || isOffer(line);
 }

@@ -137,3 +137,13 @@ it('ends the half bottles at the next heading of their size', () => {
   `);
   expect(entries.map(({ prices }) => prices[0].serving)).toEqual(['half', 'bottle']);
 });
+
+it('takes one high price among unlabeled glasses for a bottle', () => {
+  const entries = parseTextPage(`
+    #Sparkling
+    Altamira Prosecco     11
+    Belmondo Cava         9
+    Orvane Champagne      110
+  `);
+  expect(entries.map(({ prices }) => prices[0].serving)).toEqual(['glass', 'glass', 'bottle']);
+});

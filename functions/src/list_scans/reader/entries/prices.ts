@@ -28,6 +28,8 @@ const MAX_COLUMN_DISTANCE = 3;
 /** A section of bottles has a higher median price than this, by currency. */
 const MAX_GLASS_PRICES: Record<string, number> = { $: 19, '£': 12, '€': 8, CHF: 16, R$: 45 };
 const DEFAULT_MAX_GLASS_PRICE = 13;
+/** A bottle costs about as much as this many glasses. */
+const USUAL_BOTTLE_TO_GLASS_RATIO = 4;
 
 function findNearestByX<Item extends { x: number }>(items: Item[], { x }: { x: number }) {
   return minBy(items, item => Math.abs(item.x - x));
@@ -170,8 +172,11 @@ export function readPrices(items: ListItem[]): EntryPrices[] {
       if (context.serving && context.serving.serving !== 'bottle' && !isPricedLikeBottle) {
         return prices.length === 1 ? context.serving : createServing(context.serving.serving);
       }
+      const isOutlier =
+        value > Math.max(maxGlassPrice, USUAL_BOTTLE_TO_GLASS_RATIO * sectionMedian);
       const isGlass =
         !context.serving &&
+        !isOutlier &&
         (sectionMedian <= maxGlassPrice || isPricedLikeGlass(Math.min(...values), pagePrices));
       return createServing(isGlass ? 'glass' : inferBottleKind(value, values));
     };

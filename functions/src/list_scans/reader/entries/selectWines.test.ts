@@ -128,3 +128,20 @@ it.each(['Alcohol Free', 'Zero Proof', 'Non-Alcoholic Wines', 'Alkoholfreie Wein
     ]);
   },
 );
+
+it('drops a costly grappa among the dessert wines', () => {
+  const page = '#Dessert Wines\nGuiraud Sauternes    22\nGrappa di Barolo     38';
+  expect(readNames(page)).toEqual(['Guiraud Sauternes']);
+});
+
+it('keeps the brands of a sparkling section that is half cocktails', () => {
+  expect(
+    readNames(`
+    #Sparkling
+    Korbel Brut       9
+    Mimosa            9
+    Aperol Spritz     12
+    Moet Imperial     110
+  `),
+  ).toEqual(['Korbel Brut', 'Moet Imperial']);
+});

@@ -57,10 +57,10 @@ function isWineAfterOtherSection(item: ClassifiedItem, section: ClassifiedItem[]
 }
 
 /** Alcohol-free wines are listed among the soft drinks. */
-function isAlcoholFreeWine({ kind, context, titleLines: [title] }: ClassifiedItem): boolean {
-  return (
-    kind === 'wine' && context.styleName === ALCOHOL_FREE_TERM && title.terms.grapes.length > 0
-  );
+function isAlcoholFreeWine({ kind, context, titleLines, hasBottlePrice }: ClassifiedItem): boolean {
+  const { grapes, types } = titleLines[0].terms;
+  const isWine = (kind === 'wine' && grapes.length > 0) || (hasBottlePrice && types.length > 0);
+  return isWine && context.styleName === ALCOHOL_FREE_TERM;
 }
 
 function isWineInOtherSection(item: ClassifiedItem, section: ClassifiedItem[]): boolean {
@@ -82,7 +82,10 @@ function isWineInMixedSection(item: ClassifiedItem, section: ClassifiedItem[]): 
   );
 }
 
-function isWineInWineSection({ kind }: ClassifiedItem, section: ClassifiedItem[]): boolean {
+function isWineInWineSection(
+  { kind, hasBottlePrice }: ClassifiedItem,
+  section: ClassifiedItem[],
+): boolean {
   const otherFraction = getOtherFraction(section);
   // One odd name, such as Canard-Duchêne, does not outweigh the heading.
   if (section.filter(item => item.kind === 'doubtful').length === 1 && otherFraction <= 0.5) {
@@ -90,7 +93,10 @@ function isWineInWineSection({ kind }: ClassifiedItem, section: ClassifiedItem[]
   }
   return kind === 'doubtful'
     ? otherFraction < 0.5
-    : kind === 'wine' || isMostlyWine(section) || otherFraction <= MIN_WINE_FRACTION;
+    : kind === 'wine' ||
+        hasBottlePrice ||
+        isMostlyWine(section) ||
+        otherFraction <= MIN_WINE_FRACTION;
 }
 
 function isWineInUntitledSection(

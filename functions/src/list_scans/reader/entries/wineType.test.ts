@@ -163,3 +163,7 @@ it('ends the rosés at a heading that was misread as small print', () => {
   `);
   expect(entries.map(({ type }) => type)).toEqual(['rose', 'rose', 'red', 'red', 'red']);
 });
+
+it('keeps a White Zinfandel under "Sweet Wines" a rosé', () => {
+  expect(parseTextPage('#Sweet Wines\nBeringer White Zinfandel    26')[0].type).toBe('rose');
+});

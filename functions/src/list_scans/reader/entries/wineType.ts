@@ -29,7 +29,7 @@ const INCLUDED_TYPES: Record<WineType, WineType[]> = {
   rose: ['sparkling'],
   red: ['sparkling', 'dessert', 'fortified'],
   sparkling: ['fortified'],
-  dessert: ['fortified', 'sparkling'],
+  dessert: ['fortified', 'sparkling', 'rose'],
   fortified: ['dessert'],
 };
 /** Neighbors settle a type if there are this many, and this fraction of them agrees. */

@@ -44,7 +44,7 @@ const HEADING_WORDS = createWordSet(`
   contact large medium small format formats bin price prices prix prezzo precio preco preis region
   producer name grape grapes varietal country appellation continued cont suite bins north south
   east west northern southern eastern western hemisphere europe european america americas iberia
-  rest otras denominaciones regions regionen`);
+  low rest otras denominaciones regions regionen`);
 
 /** Words of headings that group wines by style, and of tasting notes. */
 export const TASTE_WORDS = createWordSet(`
