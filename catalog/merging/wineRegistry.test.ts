@@ -25,3 +25,24 @@ describe('a published wine that moves to a winery which lists it already', () =>
     ]);
   });
 });
+
+test('one import renames a winery that its more trusted wine leaves', () => {
+  const registry = new WineRegistry([
+    buildRecord('xwines', 'Nibbio'),
+    buildRecord('lwin', 'Nibbio'),
+  ]);
+  registry.addRecords([buildRecord('xwines', 'Airone'), buildRecord('lwin', 'Tenuta Nibbio')]);
+  expect(registry.listRecords().map(record => record.wineryName)).toEqual([
+    'Airone',
+    'Tenuta Nibbio',
+  ]);
+});
+
+test('one shared wine joins a winery name that adds its owner in parentheses', () => {
+  const registry = new WineRegistry();
+  registry.addRecords([
+    { ...buildRecord('xwines', 'Nibbio'), name: 'Barbera' },
+    { ...buildRecord('lwin', 'Nibbio (Airone)'), name: 'Barbera' },
+  ]);
+  expect(registry.listRecords()).toMatchObject([{ wineryName: 'Nibbio' }]);
+});

@@ -24,6 +24,8 @@ export class WineRegistry {
   private readonly wineries = new WineryRegistry();
   private readonly winesById = new Map<string, WineOfWinery>();
   private readonly winesByRowKey = new Map<string, WineOfWinery>();
+  /** The previous winery of each wine that moved. */
+  private readonly formerWineries = new Set<RegisteredWinery>();
 
   constructor(publishedRecords: IdentifiedRecord[] = []) {
     publishedRecords.forEach(record =>
@@ -46,7 +48,27 @@ export class WineRegistry {
     const siblingLists = records.map(record =>
       appendToGroup(recordsBySpelling, getSpellingKey(record), record),
     );
-    return records.map((record, index) => this.addRecord(record, siblingLists[index]).record.id);
+    const wines = records.map((record, index) => this.addRecord(record, siblingLists[index]));
+    // The wines that remain in a winery name it, once those of a more trusted source have left.
+    const wineries = this.resetNamePrecedences();
+    wines.forEach((wine, index) => {
+      if (wineries.has(wine.winery)) {
+        this.applyWineryEdit(wine, records[index], siblingLists[index]);
+      }
+    });
+    return wines.map(wine => wine.record.id);
+  }
+
+  /** Gives each winery that lost a wine the precedence of its remaining wines. Returns those wineries. */
+  private resetNamePrecedences(): Set<RegisteredWinery> {
+    const wineries = new Set(this.formerWineries);
+    wineries.forEach(winery => (winery.namePrecedence = Infinity));
+    for (const { record, winery } of this.winesById.values()) {
+      if (wineries.has(winery)) {
+        winery.namePrecedence = Math.min(winery.namePrecedence, getPrecedence(record));
+      }
+    }
+    return wineries;
   }
 
   private addRecord(record: WineRecord, siblings: WineRecord[]): WineOfWinery {
@@ -96,6 +118,7 @@ export class WineRegistry {
     if (!namedWinery && getWineryKey(record.wineryName) === getWineryKey(wine.winery.name)) {
       Object.assign(wine.winery, { name: record.wineryName, namePrecedence: precedence });
     } else {
+      this.formerWineries.add(wine.winery);
       wine.winery = namedWinery ?? this.wineries.resolveWinery(siblings);
       this.absorbNamesake(wine, record);
       wine.winery.wines.indexWine(wine);

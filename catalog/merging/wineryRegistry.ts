@@ -1,8 +1,10 @@
 import { listAliasReadings } from '@corklight/core/names/aliases';
 import { isGenericWord } from '@corklight/core/names/genericWords';
 import { isTermToken } from '@corklight/core/names/speller';
+import { tokenizeName } from '@corklight/core/names/tokenizeName';
 import { createWineryKey, hasOtherEstatePrefix } from '@corklight/core/names/wineryKey';
 import type { CatalogSource } from '@corklight/core/wine';
+import difference from 'lodash/difference';
 import minBy from 'lodash/minBy';
 import uniq from 'lodash/uniq';
 import xor from 'lodash/xor';
@@ -81,7 +83,9 @@ function isConfirmedByWines(winery: RegisteredWinery, spelling: Spelling, record
     return false;
   }
   const sharedRecords = records.filter(record => winery.wines.findSameWine(record));
-  const minSharedCount = xor(tokens, spelling.tokens).every(isGenericWord)
+  // LWIN adds an owner in parentheses: "Flechas Andes (Rothschild)".
+  const noteTokens = tokenizeName(records[0].wineryName.match(/\(.*\)/)?.[0] ?? '');
+  const minSharedCount = difference(xor(tokens, spelling.tokens), noteTokens).every(isGenericWord)
     ? 1
     : MIN_SHARED_WINE_COUNT;
   return sharedRecords.length >= minSharedCount || sharedRecords.some(hasOwnCuvee);
