@@ -4,6 +4,7 @@ import { randomUUID } from 'node:crypto';
 import { gzipSync } from 'node:zlib';
 import omit from 'lodash/omit';
 import { getCatalogIndex } from '../../functions/src/catalog/getCatalogIndex';
+import { getMatchableWines } from '../../functions/src/catalog/getMatchableWines';
 import { createUser } from '../../functions/src/platform/users';
 import { postReview } from '../../functions/src/reviews/writeReviews';
 import { publishCatalog } from '../../scripts/catalog/publishCatalog';
@@ -160,6 +161,13 @@ test('a retired wine can be restored', async () => {
   expect(await isListed(id)).toBe(false);
   await restoreWines([id]);
   expect(await isListed(id)).toBe(true);
+});
+
+test('a retired wine leaves the wines that labels are matched with', async () => {
+  const [{ id }] = await publishTestWines();
+  await getMatchableWines();
+  await retireWines([id]);
+  expect((await getMatchableWines()).map(wine => wine.id)).not.toContain(id);
 });
 
 test('catalog:edit merges wines by title', async () => {

@@ -75,7 +75,7 @@ export function createCatalogIndex(
   const getWineSearch = once(() =>
     createWineSearch(
       entries,
-      getWineIndex(entries).postings,
+      getWineIndex(entries),
       new Postings(indexes?.contexts ?? buildContexts(entries)),
     ),
   );

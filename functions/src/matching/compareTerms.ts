@@ -54,7 +54,7 @@ function compareGrapes(
 function compareRegions(
   textTerms: WineTerm[],
   nameTerms: WineTerm[],
-  { identity: { region }, hasStandaloneCuvee }: WineProfile,
+  { identity: { region }, hasStandaloneCuvee, isNamedByWinery }: WineProfile,
 ): TermRelation[] {
   const textRegions = filterTerms(textTerms, 'region');
   const nameRegions = filterTerms(nameTerms, 'region');
@@ -75,8 +75,8 @@ function compareRegions(
     const isAppellation = subregions.some(
       ({ styles, path }) => styles.length > 0 && path.length > 1,
     );
-    const isNamedByCuvee = hasStandaloneCuvee && nameRegions.length === 0;
-    return [isAppellation && !isNamedByCuvee ? 'extra' : 'unknown'];
+    const hasOwnName = isNamedByWinery || (hasStandaloneCuvee && nameRegions.length === 0);
+    return [isAppellation && !hasOwnName ? 'extra' : 'unknown'];
   }
   // The region field often holds the winery's address, so only the name can conflict.
   const isContradicted =

@@ -1,5 +1,7 @@
 import { getWineMatcher } from './wineMatcher';
 
+const FLAGSHIP = { isFlagship: true };
+
 // prettier-ignore
 const WINES = [
   ['Dr. Loosen', 'Wehlener Sonnenuhr Riesling Spätlese', 'white', 'Germany', 'Mosel', ['Riesling']],
@@ -27,7 +29,7 @@ const WINES = [
   ['Mionetto', 'Il Prosecco', 'sparkling', 'Italy', 'Prosecco', []],
   ['Mionetto', 'Prestige Prosecco Treviso Brut', 'sparkling', 'Italy', 'Prosecco', []],
   ['Ca’ Marcanda', 'Promis', 'red', 'Italy', 'Tuscany', []],
-  ['Gaja', 'Barbaresco', 'red', 'Italy', 'Barbaresco', []],
+  ['Gaja', 'Barbaresco', 'red', 'Italy', 'Barbaresco', [], FLAGSHIP],
   ['Berlucchi', '’61 Franciacorta Satèn', 'sparkling', 'Italy', 'Franciacorta', []],
   ['Taylor Fladgate', '10 Year Tawny Port', 'fortified', 'Portugal', 'Porto', []],
   ['Ravenswood', 'Lodi Old Vine Zinfandel', 'red', 'United States', 'Lodi', []],
@@ -42,8 +44,18 @@ const WINES = [
   ['Graham’s', 'Vintage Port', 'fortified', 'Portugal', 'Porto', []],
   ['Graham Beck', 'Brut', 'sparkling', 'South Africa', '', []],
   ['Louis Jadot', 'Chassagne-Montrachet Blanc', 'white', 'France', 'Chassagne-Montrachet', []],
-].map(([wineryName, name, type, country, region, grapes]) => (
-  { id: `${wineryName} / ${name}`, wineryName, name, type, country, region, grapes }
+  ['Wieninger', 'Wiener Gemischter Satz', 'white', 'Austria', 'Vienna', []],
+  ['Joh. Jos. Prüm', 'Riesling Kabinett', 'white', 'Germany', 'Mosel', []],
+  ['S.A. Prüm', 'Riesling Auslese', 'white', 'Germany', 'Mosel', []],
+  ['JP Chenet', 'Merlot', 'red', 'France', '', []],
+  ['Jean-Paul Chenet', 'Syrah', 'red', 'France', '', []],
+  ['Opus One', 'Napa Valley', 'red', 'United States', 'Napa Valley', [], FLAGSHIP],
+  ['Opus One', 'Overture', 'red', 'United States', 'Napa Valley', []],
+  ['The Prisoner Wine Co', 'The Prisoner Red Blend', 'red', 'United States', 'California', [], FLAGSHIP],
+  ['The Prisoner Wine Co', 'The Prisoner Pinot Noir', 'red', 'United States', 'California', []],
+  ['Gaja', 'Sperss', 'red', 'Italy', 'Barolo', []],
+].map(([wineryName, name, type, country, region, grapes, fields]) => (
+  { id: `${wineryName} / ${name}`, wineryName, name, type, country, region, grapes, ...fields }
 ));
 
 function matchId(query) {
@@ -80,6 +92,11 @@ test.each([
   ['a year for "Vintage"', 'Dom Perignon 2012', 'Dom Pérignon / Vintage Brut'],
   ['an age in words', 'Taylor Fladgate Ten Year Old Tawny', 'Taylor Fladgate / 10 Year Tawny Port'],
   ['all of one name and part of its sibling’s', 'Jolivet Sancerre, Loire', 'Pascal Jolivet / Sancerre'],
+  ['initials for the winery’s given names', 'Riesling Kabinett, JJ Prüm', 'Joh. Jos. Prüm / Riesling Kabinett'],
+  ['initials that the winery joins too', 'JP Chenet Merlot', 'JP Chenet / Merlot'],
+  ['the winery of a flagship and its subregion', 'Opus One, Oakville', 'Opus One / Napa Valley'],
+  ['the name that a flagship shares with its winery', 'The Prisoner, California', 'The Prisoner Wine Co / The Prisoner Red Blend'],
+  ['a dotted abbreviation before a surname', 'Chablis A.C., Jadot', 'Louis Jadot / Chablis'],
   ['no possessive', 'Graham Port 1994', 'Graham’s / Vintage Port'],
 ])('matches a title with %s', (_description, text, expectedId) => {
   expect(matchId({ text })).toBe(expectedId);
@@ -110,6 +127,9 @@ test.each([
   ['the larger appellation and a color', 'Jadot Bourgogne Blanc'],
   ['a blend for a varietal', 'Penfolds Bin 28 Red Blend'],
   ['a winery alone', 'Louis Jadot'],
+  ['the winery of a flagship that is named by its appellation', 'Gaja, Piedmont'],
+  ['two phrases for one appellation and no winery', 'Wiener Gemischter Satz'],
+  ['another winery’s initials', 'J.J. Prüm Riesling Auslese'],
   ['a grape alone', 'Cabernet Sauvignon'],
   ['no words', ' – '],
 ])('refuses a title with %s', (_description, text) => {

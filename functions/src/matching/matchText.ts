@@ -9,7 +9,8 @@ import { namesSiblingWine } from './siblingWines';
 import { areFactsCompatible, type StatedFacts } from './statedFacts';
 import type { WineIndex } from './wineIndex';
 import { isSameWine, NUMBERING_WORDS, type WineProfile } from './wineProfile';
-import { isSameTerm, listTerms, removeTerms } from './wineTokens';
+import { hasOtherInitials } from './wineryInitials';
+import { listTerms, removeTermsAndSynonyms } from './wineTokens';
 
 export interface MatchingCatalog {
   index: WineIndex;
@@ -43,16 +44,11 @@ const PLACE_CODES = new Set(['ca', 'or', 'wa', 'ny', 'bc', 'nz', 'fr', 'it', 'es
 
 function parseTokens(tokens: string[]): ParsedText {
   const terms = listTerms(tokens);
-  const otherTokens = removeTerms(tokens, terms);
-  // `terms` has each meaning once, and so lacks the "Spumante" of "Prosecco Spumante".
-  const synonyms = listTerms(otherTokens).filter(term =>
-    terms.some(other => isSameTerm(term, other)),
-  );
   return {
     tokens: new Map(tokens.map(token => [token, { certainty: 1, emphasis: 1 }])),
     normalizedText: tokens.join(' '),
     terms,
-    properTokens: removeTerms(otherTokens, synonyms).filter(
+    properTokens: removeTermsAndSynonyms(tokens, terms).filter(
       token => !isGenericWord(token) && !PLACE_CODES.has(token),
     ),
   };
@@ -154,6 +150,7 @@ function isTitleIdentified(text: ParsedText, match: Match, namesakeCount: number
   // An estate's main wine goes by the estate's name alone: Château Talbot, Opus One.
   const isEstateWine =
     profile.titleTokens.has('chateau') ||
+    (profile.isNamedByWinery && match.wineryCoverage === 1) ||
     (namesakeCount === 1 && profile.terms.every(({ term }) => term.kind === 'region'));
   // So does a wine that has only a color for a name, with its appellation: Whispering Angel.
   const isNamedByOrigin =
@@ -255,6 +252,7 @@ export function matchTokens(
     } else if (
       !isContradicted(match.relations) &&
       !isNamesakeCru(text, profile) &&
+      !hasOtherInitials(text.normalizedText, winery) &&
       isTitleIdentified(text, match, namesakes.length) &&
       !candidates.some(other => namesOtherWinery(text, winery, other.winery))
     ) {

@@ -3,7 +3,9 @@ import type { Wine } from '@corklight/core/wine';
 import countBy from 'lodash/countBy';
 import sortBy from 'lodash/sortBy';
 
-export type ProminenceFields = Partial<Pick<Wine, 'sources' | 'curatedTier'>>;
+export type ProminenceFields = Partial<Pick<Wine, 'sources' | 'curatedTier'>> & {
+  isFlagship?: boolean | null;
+};
 
 const CURATED_PROMINENCE = 1;
 const WELL_KNOWN_PROMINENCE = 0.75;
@@ -28,7 +30,7 @@ export function isWellKnown(wine: ProminenceFields): boolean {
 
 type RangeWine = ProminenceFields &
   Pick<Wine, 'name' | 'wineryName' | 'region' | 'type' | 'grapes'> &
-  Partial<Pick<Wine, 'typicalPriceUsd'>> & { isFlagship?: boolean | null };
+  Partial<Pick<Wine, 'typicalPriceUsd'>>;
 
 const CHATEAU_PATTERN = /^ch[aâ]teau\b/i;
 const CLASSIFICATION_PATTERN = /( premier)? (grand )?cru\b.*/;

@@ -32,6 +32,8 @@ const WINES = [
   ['Banfi', 'Rosso di Montalcino', 'red', 'Italy', 'Rosso di Montalcino'],
   ['Château Thivin', 'Côte de Brouilly', 'red', 'France', 'Côte de Brouilly'],
   ['Château Batailley', 'Pauillac', 'red', 'France', 'Pauillac'],
+  ['Château Rauzan-Ségla', 'Margaux', 'red', 'France', 'Margaux'],
+  ['Ferghettina', 'Franciacorta Satèn', 'sparkling', 'Italy', 'Franciacorta'],
   ['Contadi Castaldi', 'Franciacorta Brut', 'sparkling', 'Italy', 'Franciacorta'],
 ].map(([wineryName, name, type, country, region, sweetness]) => (
   { id: wineryName, wineryName, name, type, country, region, sweetness, grapes: [] }
@@ -52,6 +54,8 @@ test.each([
   ['a region that is another winery’s name', 'Barefoot Columbia Valley Merlot'],
   ['"Dry", for an off-dry wine', 'Villa Wolf Dry Riesling'],
   ['a château’s neighboring appellation', 'Brouilly, Château Thivin'],
+  ['a neighboring appellation and the surrounding one', 'Château Thivin Brouilly, Beaujolais'],
+  ['a part of a Bordeaux château’s name', 'Ségla, Margaux'],
   ['an appellation of another grape', 'Fontanafredda Briccotondo Gavi'],
   ['a larger region in place of the name’s', 'Caymus California Cabernet Sauvignon'],
   ['a grape in place of the blend’s color', 'McGuigan Black Label Shiraz'],
@@ -62,6 +66,7 @@ test.each([
   ['"Brut", for a still wine', 'La Linda Brut Malbec'],
   ['"de Familia" after Reserva', 'Santa Carolina Reserva de Familia Carménère'],
   ['"Satèn"', 'Contadi Castaldi Franciacorta Satèn'],
+  ['no "Satèn"', 'Ferghettina Franciacorta Brut'],
   ['another selection', 'Kleine Zalze Cellar Selection Chenin Blanc'],
   ['a cuvée that resembles a winery prefix', 'Banfi Centine Rosso'],
 ])('refuses a title with %s', (_description, text) => {

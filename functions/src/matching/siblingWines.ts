@@ -74,7 +74,7 @@ function impliesOtherType(text: TextEvidence, facts: StatedFacts, match: Match):
   });
 }
 
-function isAppellation(term: WineTerm): boolean {
+function isAppellation(term: WineTerm): term is Extract<WineTerm, { kind: 'region' }> {
   return term.kind === 'region' && term.styles.length > 0 && term.path.length > 1;
 }
 
@@ -85,6 +85,7 @@ function namesOtherAppellation(text: TextEvidence, { profile, cuveeCoverage }: M
   const isNamedByAppellation =
     titleAppellations.length > 0 &&
     cuveeCoverage === null &&
+    !profile.isNamedByWinery &&
     titleTerms.every(term => term.kind !== 'grape');
   if (!isNamedByAppellation) {
     return false;
@@ -98,13 +99,10 @@ function namesOtherAppellation(text: TextEvidence, { profile, cuveeCoverage }: M
   const isInTitle = ({ name }: WineTerm) =>
     titleAppellations.some(term => [name, `${name} Classico`].includes(term.name));
   // They also file a château of Pauillac under Médoc, but no Côte de Brouilly under Brouilly.
-  const isChateauOrigin = (term: WineTerm) =>
+  const isChateauOrigin =
     profile.titleTokens.has('chateau') &&
-    term.kind === 'region' &&
-    titleAppellations.some(other => other.kind === 'region' && areRegionsCompatible(term, other));
-  return (
-    appellations.length > 0 && !appellations.some(term => isInTitle(term) || isChateauOrigin(term))
-  );
+    appellations.every(term => titleAppellations.some(other => areRegionsCompatible(term, other)));
+  return appellations.length > 0 && !appellations.some(isInTitle) && !isChateauOrigin;
 }
 
 /** A range's Gavi is not its Barbera, because a Gavi is made from Cortese. */
@@ -193,7 +191,13 @@ function differsByRange(text: TextEvidence, { profile, title }: Match): boolean 
 }
 
 function differsByBottling(text: TextEvidence, { profile }: Match): boolean {
-  return BOTTLING_TOKENS.some(token => text.tokens.has(token) && !profile.titleTokens.has(token));
+  return BOTTLING_TOKENS.some(token => text.tokens.has(token) !== profile.titleTokens.has(token));
+}
+
+/** In Bordeaux, a part of a château's name is its second wine or a neighbor: Ségla is not Rauzan-Ségla. */
+function shortensChateauName({ profile, title, wineryCoverage, cuveeCoverage }: Match): boolean {
+  const isInBordeaux = profile.identity.region?.path.includes('Bordeaux') ?? false;
+  return isInBordeaux && title[0] === 'chateau' && cuveeCoverage === null && wineryCoverage < 1;
 }
 
 /** True if `text` fits the wine of `match`, but more probably names another wine of its maker. */
@@ -208,6 +212,7 @@ export function namesSiblingWine(text: TextEvidence, facts: StatedFacts, match: 
     differsByDry(text, match) ||
     differsBySparkling(text, match) ||
     differsByRange(text, match) ||
-    differsByBottling(text, match)
+    differsByBottling(text, match) ||
+    shortensChateauName(match)
   );
 }

@@ -13,6 +13,7 @@ import type { StatedFacts } from './statedFacts';
 import { listTitleReadings } from './titleReadings';
 import { getWineIndex, type MatchableWine } from './wineIndex';
 import { createWineProfile } from './wineProfile';
+import { expandInitials } from './wineryInitials';
 import { tokenizeWineText } from './wineTokens';
 
 export interface TextQuery extends StatedFacts {
@@ -72,7 +73,8 @@ export function getWineMatcher<Wine extends MatchableWine>(
     matchText({ text, wineryName, ...facts }) {
       const title = formatWineTitle({ wineryName: wineryName ?? '', name: text });
       for (const tokens of listTitleReadings(title, isWellKnownWinery)) {
-        const wineIndex = matchTokens(index.getSpeller().correctTokens(tokens), facts, catalog);
+        const correctedTokens = index.getSpeller().correctTokens(expandInitials(tokens, index));
+        const wineIndex = matchTokens(correctedTokens, facts, catalog);
         if (wineIndex !== null) {
           return wines[wineIndex];
         }

@@ -5,7 +5,13 @@ import { TASTE_THRESHOLDS } from '@corklight/core/knowledge/tasteThresholds';
 import type { WineType } from '@corklight/core/wine';
 import { isWellKnown } from './prominence';
 import type { MatchableWine, WineIndex } from './wineIndex';
-import { listTerms, removeTerms, tokenizeWineText, type WineTerm } from './wineTokens';
+import {
+  listTerms,
+  removeTerms,
+  removeTermsAndSynonyms,
+  tokenizeWineText,
+  type WineTerm,
+} from './wineTokens';
 
 export interface WeightedToken {
   token: string;
@@ -32,6 +38,8 @@ export interface WineProfile {
   cuvee: Feature;
   /** True if the cuvée is rare enough to identify the wine without its winery, as Tignanello is. */
   hasStandaloneCuvee: boolean;
+  /** True for a flagship that goes by its winery's name alone: Opus One, The Prisoner. */
+  isNamedByWinery: boolean;
   terms: TermFeature[];
   titleTokens: Set<string>;
   /** `titleTokens` and the tokens of the region, the country and grapes that are not wine terms. */
@@ -64,6 +72,16 @@ const SHARED_VINEYARD_REGIONS = [
   'Rheinhessen',
   'Wachau',
 ];
+/** Here a region is only a wine's origin, whereas a European appellation is also its name. */
+const NEW_WORLD_COUNTRIES = [
+  'United States',
+  'Canada',
+  'Argentina',
+  'Chile',
+  'Australia',
+  'New Zealand',
+  'South Africa',
+];
 const MIN_STANDALONE_CUVEE_WEIGHT = 7.5;
 const MIN_STANDALONE_TOKEN_WEIGHT = 7;
 /** Before a number these are optional: "Penfolds 389" is Bin 389. */
@@ -75,6 +93,12 @@ function isOriginOf(wine: MatchableWine, { region }: WineIdentity, term: WineTer
     [wine.name, wine.region, ...(region?.path.slice(1) ?? [])].join(' '),
   );
   return !region || term.tokens.every(token => originTokens.includes(token));
+}
+
+/** For a name without a cuvée: true if it is only a region, or the winery's name with a color. */
+function isOnlyOriginOrWinery(nameTokens: string[], terms: WineTerm[]): boolean {
+  const repeatsWinery = removeTerms(nameTokens, terms).length > 0;
+  return terms.every(({ kind }) => kind === 'region' || (kind === 'type' && repeatsWinery));
 }
 
 export function calculateTermWeight(term: WineTerm, getRarity: WineIndex['getRarity']): number {
@@ -116,6 +140,7 @@ export function createWineProfile(wine: MatchableWine, { getRarity }: WineIndex)
     (token, index, tokens) => !NUMBERING_WORDS.includes(token) || !/^\d/.test(tokens[index + 1]),
   );
   const cuvee = createFeature(cuveeTokens);
+  const properTokens = removeTermsAndSynonyms(nameTokens, terms);
   const originTerms = listTerms(wineryTokens).filter(
     term => term.kind !== 'region' || isOriginOf(wine, identity, term),
   );
@@ -126,7 +151,15 @@ export function createWineProfile(wine: MatchableWine, { getRarity }: WineIndex)
     hasStandaloneCuvee:
       !identity.region?.path.some(name => SHARED_VINEYARD_REGIONS.includes(name)) &&
       cuvee.weight >= MIN_STANDALONE_CUVEE_WEIGHT &&
-      cuvee.tokens.some(({ weight }) => weight >= MIN_STANDALONE_TOKEN_WEIGHT),
+      cuvee.tokens.some(
+        ({ token, weight }) =>
+          weight >= MIN_STANDALONE_TOKEN_WEIGHT && properTokens.includes(token),
+      ),
+    isNamedByWinery:
+      Boolean(wine.isFlagship) &&
+      NEW_WORLD_COUNTRIES.includes(wine.country) &&
+      cuveeTokens.length === 0 &&
+      isOnlyOriginOrWinery(nameTokens, terms),
     terms: terms.map(createTermFeature),
     titleTokens: new Set([...wineryTokens, ...nameTokens]),
     knownTokens: new Set([

@@ -41,6 +41,15 @@ export function removeTerms(tokens: string[], terms: WineTerm[]): string[] {
   return tokens.filter(token => !terms.some(term => term.tokens.includes(token)));
 }
 
+/** Also removes a second phrase for one of `terms`, such as the "Spumante" of "Prosecco Spumante". */
+export function removeTermsAndSynonyms(tokens: string[], terms: WineTerm[]): string[] {
+  const otherTokens = removeTerms(tokens, terms);
+  const synonyms = listTerms(otherTokens).filter(term =>
+    terms.some(other => isSameTerm(term, other)),
+  );
+  return removeTerms(otherTokens, synonyms);
+}
+
 export function isSameTerm(first: WineTerm, second: WineTerm): boolean {
   return first.kind === second.kind && first.name === second.name;
 }

@@ -2,6 +2,7 @@ import { findGlossaryEntries } from '@corklight/core/knowledge/glossary';
 import { FOOD_ROWS } from '@corklight/core/knowledge/tables/foodGroups';
 import { parseListCell } from '@corklight/core/knowledge/tables/rows';
 import { WINERY_PREFIXES } from '@corklight/core/names/genericWords';
+import { tokenizeName } from '@corklight/core/names/tokenizeName';
 import difference from 'lodash/difference';
 import isEqual from 'lodash/isEqual';
 import maxBy from 'lodash/maxBy';
@@ -9,7 +10,7 @@ import once from 'lodash/once';
 import type { Postings } from '../../matching/postings';
 import { selectTop } from '../paging';
 import { parseDescription, type Description } from './parseDescription';
-import { TextSearch, type TextMatch, type TextResult } from './textSearch';
+import { isBottleDetail, TextSearch, type TextMatch, type TextResult } from './textSearch';
 import { TRAITS_BY_PHRASE, type Trait } from './traits';
 import type { WineFeatures } from './wineFeatures';
 import { includesWinery } from './wineryNames';
@@ -86,6 +87,19 @@ export function createQueryInterpreter(
       NAME_CANDIDATE_COUNT,
       compareCoverage,
     ).some(match => includesWinery(tokens, entries[match.itemIndex].wineryName));
+  }
+
+  /** For a wine that the catalog lacks, such as "Caymus Merlot", finds the other wines of its winery. */
+  function searchWineryAlone(tokens: string[], properTokens: string[]) {
+    const nameTokens = properTokens.filter(token => !isBottleDetail(token));
+    const listWineryTokens = ({ itemIndex }: TextMatch) =>
+      tokenizeName(entries[itemIndex].wineryName);
+    const matches = features
+      .selectDecisiveMatches(textSearch.searchLiterally(nameTokens).matches)
+      .filter(match => difference(nameTokens, listWineryTokens(match)).length === 0);
+    const ignoredTokens =
+      matches.length > 0 ? difference(tokens, listWineryTokens(matches[0])) : [];
+    return { matches, ignoredTokens, getSpelling: () => nameTokens };
   }
 
   /** Respells "piza" as a food, and otherwise each token as the best of `result` spells it. */
@@ -171,7 +185,9 @@ export function createQueryInterpreter(
       return interpretQuery(respelledTokens);
     }
     if (!isSentence) {
-      return asName;
+      return asName.matches.length > 0
+        ? asName
+        : { ...asName, ...searchWineryAlone(tokens, properTokens) };
     }
     // In "a lovely sweet wine" and "homemade lasagne", the unknown word is not a name.
     const isDescriptive = meal !== null || traits.length + wordTraits.length > 0;

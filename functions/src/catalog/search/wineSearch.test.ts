@@ -14,6 +14,7 @@ const WINES = [
   ['La Posta', 'Pinot Grigio', 'white', 'Argentina', 'Mendoza', { sweetness: 2.2, acidity: 2.5, tannin: 1 }],
   ['Hazel', 'Chianti', 'red', 'Italy', 'Chianti', { acidity: 4, body: 3, typicalPriceUsd: 18 }],
   ['Oyster Bay', 'Pinot Noir', 'red', 'New Zealand', 'Marlborough', { tannin: 2, body: 2.5 }],
+  ['Joh. Jos. Prüm', 'Spätlese', 'white', 'Germany', 'Mosel', { sweetness: 2.4, tannin: 1, body: 2 }],
 ].map(([wineryName, name, type, country, region, fields]) =>
   buildWine({ wineryName, name, type, country, region, typicalPriceUsd: 30, ...fields }),
 );
@@ -36,6 +37,7 @@ test.each([
   ["Taylor's", 'Dry White Port'],
   ['bottle of birch 750ml', 'Old Block'],
   ['veuve clicko', 'Brut'],
+  ['JJ Prum Spatlese', 'Spätlese'],
   ['pinot grijo', 'Pinot Grigio'],
   ['pinot nwar', 'Pinot Noir'],
   ['pasta', 'Chianti'],
@@ -85,6 +87,18 @@ test('reports a corrected spelling', () => {
 
 test('a glossary term is not corrected', () => {
   expect(index.searchCatalog({ text: 'tannin' }).reading.correctedText).toBeNull();
+});
+
+describe('a wine that its winery lacks', () => {
+  const { wines, reading } = index.searchCatalog({ text: 'Birch Malbec 2020' });
+
+  test('finds the other wines of the winery', () => {
+    expect(wines).toMatchObject([{ name: 'Old Block' }]);
+  });
+
+  test('reports the winery as the corrected text, and the other words as ignored', () => {
+    expect(reading).toMatchObject({ ignoredWords: ['malbec', '2020'], correctedText: 'birch' });
+  });
 });
 
 test('an unknown name beside a color finds nothing', () => {

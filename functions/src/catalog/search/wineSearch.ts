@@ -6,6 +6,8 @@ import compact from 'lodash/compact';
 import isEqual from 'lodash/isEqual';
 import uniq from 'lodash/uniq';
 import type { Postings } from '../../matching/postings';
+import type { WineIndex } from '../../matching/wineIndex';
+import { expandInitials } from '../../matching/wineryInitials';
 import type { CatalogEntry } from '../catalogEntry';
 import { selectPage, selectTopPositions } from '../paging';
 import { createQueryInterpreter, type Interpretation } from './interpretQuery';
@@ -68,9 +70,9 @@ function rankMatches(
   });
 }
 
-export function createWineSearch(entries: CatalogEntry[], titles: Postings, contexts: Postings) {
+export function createWineSearch(entries: CatalogEntry[], titles: WineIndex, contexts: Postings) {
   const features = new WineFeatures(entries);
-  const interpretQuery = createQueryInterpreter(features, titles, contexts);
+  const interpretQuery = createQueryInterpreter(features, titles.postings, contexts);
 
   function filterByTraits(candidates: TextMatch[], traits: Trait[]): TextMatch[] {
     return traits.reduce(
@@ -88,7 +90,7 @@ export function createWineSearch(entries: CatalogEntry[], titles: Postings, cont
 
   return ({ text, filters = {}, cursor }: WineQuery): WinePage => {
     const { priceTrait: statedPriceTrait, isRelative, remainingText } = parsePrice(text);
-    const tokens = tokenizeName(remainingText);
+    const tokens = expandInitials(tokenizeName(remainingText), titles);
     const interpretation = interpretQuery(tokens, findTypedPrefix(remainingText));
     const priceTrait = isRelative
       ? createCheapTrait(

@@ -20,6 +20,7 @@ const MATCHABLE_FIELDS: (keyof MatchableWine)[] = [
   'region',
   'grapes',
   'curatedTier',
+  'isFlagship',
   'sources',
 ];
 
