@@ -53,9 +53,11 @@ export function CatalogSearchScreen() {
             {searchText === '' && <RecentSearches onSelect={setText} />}
             {searchText === '' && !hasFilters && <SearchExamples onSelect={setText} />}
             <GuideSearchResult text={searchText} hasNoWineResults={results.totalCount === 0} />
-            {reading && <QuerySummary reading={reading} />}
+            {reading && <QuerySummary text={searchText} reading={reading} />}
             <StyleSearchResults
-              text={reading?.correctedText ?? searchText}
+              text={
+                reading?.ignoredWords.length ? searchText : (reading?.correctedText ?? searchText)
+              }
               styleIds={reading?.styleIds}
             />
             {results.totalCount ? (

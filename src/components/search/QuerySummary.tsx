@@ -1,10 +1,13 @@
 import type { QueryReading } from '@corklight/core/catalog';
+import { useNavigation } from '@react-navigation/native';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
+import { Button } from '../common/Button';
 import { Column, Row } from '../common/Layout';
 
 /** Says how the search understood its text. It shows nothing for a name that matched as typed. */
-export function QuerySummary({ reading }: { reading: QueryReading }) {
+export function QuerySummary({ text, reading }: { text: string; reading: QueryReading }) {
+  const navigation = useNavigation();
   const { traits, meal, correctedText, ignoredWords } = reading;
   const labels = meal ? [...traits, `Goes with ${meal}`] : traits;
   if (labels.length === 0 && !correctedText) {
@@ -25,6 +28,13 @@ export function QuerySummary({ reading }: { reading: QueryReading }) {
       )}
       {ignoredWords.length > 0 && (
         <AppText variant="caption">We left out “{ignoredWords.join(' ')}”.</AppText>
+      )}
+      {ignoredWords.length > 0 && labels.length === 0 && (
+        <Button
+          label="Add it myself"
+          variant="secondary"
+          onPress={() => navigation.navigate('PrivateWineForm', { name: text })}
+        />
       )}
     </Column>
   );
