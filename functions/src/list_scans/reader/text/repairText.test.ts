@@ -108,3 +108,7 @@ it('splits glass and bottle prices that a dot joins', () => {
 it('keeps usual cents that happen to be four times the units', () => {
   expect(repairLines('22.95', '24.95', '26.95')).toEqual(['22.95', '24.95', '26.95']);
 });
+
+it('reads an F as a currency sign between slashes too', () => {
+  expect(repairLines('F7.25/F28.95')).toEqual(['¤7.25/¤28.95']);
+});

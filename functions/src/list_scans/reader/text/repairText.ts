@@ -65,7 +65,7 @@ const CORRECTIONS: [pattern: RegExp, replacement: string][] = [
     UNREAD_GLYPH,
   ],
   [/(?<=^| )E(?=[1-9]\d*(?:[-.,:]\d\d|[.,]-| ?\p{L}{3}))/gu, UNREAD_GLYPH],
-  [/(?<=^| )[CcFLt(](?=\d+[-.,:·]\d\d(?: |$))|^[Lt(](?=\d{2,4}$)/g, UNREAD_GLYPH],
+  [/(?<=^|[ /|])[CcFLt(](?=\d+[-.,:·]\d\d(?:[ /|]|$))|^[Lt(](?=\d{2,4}$)/g, UNREAD_GLYPH],
   [/[£¤]¤/g, UNREAD_GLYPH],
   // A euro sign after an amount: "28E", "12E50", "4,50 6".
   [
