@@ -9,6 +9,8 @@ interface LineOptions {
   prominence?: number;
   confidence?: number;
   isOnBottle?: boolean;
+  /** In pixels from the photo's center. Every line is 400 wide. */
+  x?: number;
 }
 
 const MAX_LINE_HEIGHT = 100;
@@ -33,6 +35,7 @@ export function createLabelPass(lines: (string | LineOptions)[]): LabelPass {
       prominence = index === 0 ? 1 : 0.6,
       confidence = 0.99,
       isOnBottle = true,
+      x = 0,
     }: LineOptions = typeof line === 'string' ? { text: line } : line;
     const frames = createFrames(text);
     return {
@@ -42,13 +45,13 @@ export function createLabelPass(lines: (string | LineOptions)[]): LabelPass {
       confidence,
       prominence,
       isOnBottle,
-      x: 0,
+      x,
       y: index * MAX_LINE_HEIGHT,
       width: 400,
       height: prominence * MAX_LINE_HEIGHT,
     };
   });
-  return { lines: labelLines, glassColors: [], isHeadlinePending: false };
+  return { lines: labelLines, glassColors: [], isHeadlinePending: false, isHighResolution: false };
 }
 
 /** Runs everything after OCR on one pass. */

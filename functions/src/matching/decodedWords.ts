@@ -31,7 +31,23 @@ const LETTERS_PER_CORRECTION = 6;
 /** A short word in clear print lacks this gain, so that Merlet does not become Merlot. */
 const MIN_CORRECTION_NET_GAIN = 4;
 const MIN_EMBEDDED_WORD_LENGTH = 6;
+/** Any garbled name resembles some short word. */
+const MIN_MISREAD_WORD_LENGTH = 7;
+const MAX_MISREAD_SHARE = 0.3;
 const WORD_ENDING_PATTERN = /^[aeiouy][lmn]?$/i;
+
+/** Returns the long `readings` of a word that it is a part of, or differs from in few letters. */
+export function listCloseReadings({ text, readings }: DecodedWord): string[][] {
+  const letters = tokenizeText(text).join('');
+  return readings.filter(reading => {
+    const spelling = reading.join('');
+    return (
+      spelling.length >= MIN_MISREAD_WORD_LENGTH &&
+      (spelling.includes(letters) ||
+        distance(spelling, letters) <= MAX_MISREAD_SHARE * spelling.length)
+    );
+  });
+}
 
 function getSpanText(slots: Slot[], startIndex: number, endIndex: number): string {
   return slots

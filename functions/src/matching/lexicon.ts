@@ -3,7 +3,7 @@ import { getKnownTermTokens } from '@corklight/core/knowledge/findWineTerms';
 import { getTermPhrases } from '@corklight/core/knowledge/termPhrases';
 import { listGenericWords } from '@corklight/core/names/genericWords';
 import { ALPHABET } from './characterLattice';
-import { ESTATE_NOUNS, LEGAL_PHRASES } from './lexiconNouns';
+import { ESTATE_NOUNS, LEGAL_PHRASES, PRODUCER_WORDS, STATEMENT_WORDS } from './lexiconNouns';
 import type { TitleVocabulary, WineIndex } from './wineIndex';
 import { ABBREVIATIONS, tokenizeWineText } from './wineTokens';
 
@@ -32,6 +32,12 @@ const ESTATE_NOUN_COST = 5;
 const MAX_TERM_COST = 8;
 const TERM_PHRASE_COST = 6;
 const WINERY_PHRASE_COST = 11;
+/** The recognizer drops the superscript of "1er Cru", or merges it with the digit into a P. */
+const PREMIER_CRU_ENTRIES = ['1cru', 'icru', 'pcru'].map(spelling => ({
+  spelling,
+  tokens: ['premier', 'cru'],
+  cost: TERM_PHRASE_COST,
+}));
 
 function getSharedPrefixLength(first: string, second: string): number {
   let length = 0;
@@ -58,7 +64,7 @@ export function createLexicon(
   getRarity: WineIndex['getRarity'],
 ): Lexicon {
   const tokenCosts = new Map(vocabulary.tokens.map(token => [token, getRarity(token)]));
-  for (const token of getKnownTermTokens()) {
+  for (const token of [...getKnownTermTokens(), ...PRODUCER_WORDS, ...STATEMENT_WORDS]) {
     tokenCosts.set(token, Math.min(getRarity(token), MAX_TERM_COST));
   }
   ESTATE_NOUNS.forEach(token =>
@@ -82,7 +88,7 @@ export function createLexicon(
       tokens: tokenizeWineText(entry.tokens.join(' ')),
     })),
   ];
-  return compileLexicon([...wordEntries, ...phraseEntries]);
+  return compileLexicon([...wordEntries, ...phraseEntries, ...PREMIER_CRU_ENTRIES]);
 }
 
 export function compileLexicon(allEntries: LexiconEntry[]): Lexicon {

@@ -9,6 +9,21 @@ export const ESTATE_NOUNS = createWordSet(`
   creek hill house lake mountain ranch ridge river road rock stone
 `);
 
+/** Words for a business or a family, beyond those that matching ignores in a winery's name. */
+export const PRODUCER_WORDS = createWordSet(`
+  agricola bros brothers cellers cie co company cooperativa crama famiglia familia familie famille
+  filhos fratelli gebruder hacienda hermanos hijos kellerei ktima marchesi masseria pinceszet
+  produttori schlosskellerei sektkellerei vignaioli vignerons vinarija vinarstvi viticoltori
+  viticultores weinbau weinhaus weinkellerei winzer winzergenossenschaft winzerhof
+`);
+
+/** Words that tell of a producer's history or methods, and so name no wine. */
+export const STATEMENT_WORDS = createWordSet(`
+  established estd founded since depuis fonde fondee fondata fondato desde fundada fundado gegrundet
+  seit biodynamic cellared certified grapes grown handcrafted organically origin proprietor
+  sustainable sustainably vinted biologico ecologico annata jahrgang vendimia
+`);
+
 /** Small print often loses its spaces. Without these, the "of" of "WINEOFCHILE" would hide the country. */
 export const LEGAL_PHRASES = [
   'product of|produce of|wine of|wine of origin|bottled by|produced by|imported by',

@@ -190,3 +190,56 @@ test('also offers the shorter title of a wine that a bulk source lists with its 
   const lines = ['BELORME', 'ZINFANDEL', { text: 'LOST CANYON', prominence: 0.3 }, 'LODI'];
   expect((await recognizeLines(lines, { wines })).candidates).toEqual(wines);
 });
+
+describe('with one catalog wine', () => {
+  function matchWine([wineryName, name, region], lines, glassColors = []) {
+    const wines = [buildWine({ wineryName, name, region, type: 'red', country: '', grapes: [] })];
+    return matchLines(lines, { wines, glassColors });
+  }
+
+  // prettier-ignore
+  test.each([
+    ['a founding statement', ['Belorme', 'Merlot', ''], ['BELORME', 'FOUNDED 1790', 'MERLOT']],
+    ['a word for a winery', ['Belorme', 'Merlot', ''], ['BELORME', 'KELLEREI', 'MERLOT']],
+    ['a misread region', ['Belorme', 'Merlot', ''], ['BELORME', '[OU]DTIROL', 'MERLOT']],
+    ['an unread ordinary word of the winery', ['Belorme Hill', 'Sweet Merlot', ''], ['BELORME', 'SWEET MERLOT']],
+    ['"Single Vineyard" beside the vineyard', ['Belorme', 'Solana Syrah', ''], ['BELORME', 'SINGLE VINEYARD', 'SOLANA', 'SYRAH']],
+    ['a vineyard whose rank is unread', ['Belorme', 'Volnay 1er Cru Les Solanes', 'Volnay'], ['VOLNAY', 'LES SOLANES', 'DOMAINE BELORME']],
+    ['a misread superscript', ['Belorme', 'Volnay 1er Cru', 'Volnay'], ['BELORME', 'VOLNAY PCRU']],
+    ['a cuvée of two words and no producer', ['Belorme', 'Solana Primata', ''], ['SOLANA PRIMATA']],
+    ['a grape that implies the title’s color', ['Belorme', 'Merlot Rosso', ''], ['BELORME', 'MERLOT']],
+  ])('is sure of a label with %s', async (_description, wine, lines) => {
+    expect((await matchWine(wine, lines)).isConfident).toBe(true);
+  });
+
+  // prettier-ignore
+  test.each([
+    ['a cuvée of one word and no producer', ['Belorme', 'Solana', ''], ['SOLANA']],
+    ['a cuvée in small type and no producer', ['Belorme', 'Solana Primata', ''], [{ text: 'SOLANA PRIMATA', prominence: 0.6 }]],
+    ['an illegible name in its largest type', ['Belorme', 'Merlot', ''], [{ text: 'Ptikolor', confidence: 0.65 }, 'BELORME', 'MERLOT']],
+  ])('only guesses at a label with %s', async (_description, wine, lines) => {
+    expect(await matchWine(wine, lines)).toEqual({ firstId: expect.any(String), isConfident: false });
+  });
+
+  test('an appellation of red wine outweighs the pale glass of an emptied bottle', async () => {
+    const match = await matchWine(
+      ['Belorme', 'Barolo', 'Barolo'],
+      ['BELORME', 'BAROLO'],
+      ['white'],
+    );
+    expect(match.isConfident).toBe(true);
+  });
+
+  test.each([
+    ['Solana Rosso', false],
+    ['Solana Rouge', true],
+  ])('with dark glass and no color on the label, %s has isConfident %s', async (name, expected) => {
+    const match = await matchWine(['Belorme', name, ''], ['BELORME', 'SOLANA'], ['red']);
+    expect(match).toEqual({ firstId: expect.any(String), isConfident: expected });
+  });
+
+  test('does not offer a varietal for a blend', async () => {
+    const match = await matchWine(['Belorme', 'Merlot', ''], ['BELORME', 'RED BLEND']);
+    expect(match.firstId).toBeUndefined();
+  });
+});

@@ -1,37 +1,21 @@
-import { orderBy, uniqWith, xor } from 'lodash';
-import { isWineColor, type WineColor } from '@corklight/core/knowledge/inferWineType';
+import { difference, orderBy, uniqWith, xor } from 'lodash';
+import { isContradicted, type TextEvidence } from './compareWine';
 import {
-  compareWine,
-  isContradicted,
-  scoreUntitledOrigin,
-  type TextEvidence,
-  type WineComparison,
-} from './compareWine';
-import {
-  continuesWineryName,
-  hasForeignSubtitle,
-  joinLineTokens,
-  listNameLines,
-  measureForeignProminence,
-  measureNameProminence,
-  type NameLine,
-  type WeightedLine,
-} from './matchLabelWords';
+  assessCandidate,
+  compareLabelWine,
+  MIN_CANDIDATE_COVERAGE,
+  MIN_CONFIDENT_CERTAINTY,
+  type Candidate,
+  type LabelObservation,
+} from './labelCandidate';
+import { ESTATE_NOUNS, PRODUCER_WORDS } from './lexiconNouns';
+import { joinLineTokens, listNameLines } from './matchLabelWords';
 import { shortlistLabelWines } from './shortlistLabelWines';
 import type { WineIndex } from './wineIndex';
-import { isSameWine, type Feature, type WineProfile } from './wineProfile';
+import { isSameWine, type Feature, type WeightedToken, type WineProfile } from './wineProfile';
 import { removeTerms, type WineTerm } from './wineTokens';
 
-export interface LabelObservation {
-  /** The best reading of each of the bottle's lines, from top to bottom. */
-  lines: WeightedLine[];
-  /** Readings that only suggest tokens: runners-up, joined fragments and neighboring text. */
-  otherLines: WeightedLine[];
-  /** What the label states about the wine. */
-  terms: WineTerm[];
-  /** The wine colors that fit the look of the glass; empty if it tells nothing. */
-  glassColors: WineColor[];
-}
+export type { LabelObservation };
 
 interface LabelMatch {
   /** Best first. */
@@ -41,43 +25,22 @@ interface LabelMatch {
   sameWineryIndexes: number[];
 }
 
-interface Candidate extends WineComparison {
-  wineIndex: number;
-  profile: WineProfile;
-  /** Ranks a wine among its siblings, but is no evidence that the label names any of them. */
-  originScore: number;
-  isColorWrong: boolean;
-  /** The prominence of the largest line with the winery or the cuvée; 0 if there is none. */
-  wineryProminence: number;
-  cuveeProminence: number;
-  /** The same for a name that is not the wine's. */
-  foreignProminence: number;
-  hasForeignSubtitle: boolean;
-}
-
 const CANDIDATE_COUNT = 3;
 const FINALIST_COUNT = 20;
-/** Mild, because an emptied bottle of red wine looks pale too. */
-const WRONG_COLOR_PENALTY = 3.5;
-/** A label chooses its terms more carefully than a wine list does. */
-const OTHER_TERM_PENALTY = 1;
-const MISSING_APPELLATION_PENALTY = 5;
-const FOREIGN_NAME_PENALTY = 3;
-const WELL_KNOWN_BONUS = 0.5;
 const SMALL_PRINT_EMPHASIS = 0.6;
 const NEIGHBOR_EMPHASIS = 0.35;
 
 const MIN_CANDIDATE_SCORE = 3;
-/** Glare can hide one word of two. */
-const MIN_CANDIDATE_COVERAGE = 0.4;
 const MIN_TWO_DOUBT_SCORE = 11;
 const MAX_CANDIDATE_MARGIN = 7;
+const BLEND_PATTERN = /\b(red|white) blend\b/;
 
 const MIN_CONFIDENT_SCORE = 8;
 const MIN_CONFIDENT_MARGIN = 2;
 const MIN_CONFIDENT_COVERAGE = 0.7;
-const MIN_CONFIDENT_CERTAINTY = 0.95;
 const MIN_WINERY_COVERAGE_WITH_CUVEE = 0.4;
+const MIN_PARTIAL_WINERY_COVERAGE = 0.5;
+const MIN_BRAND_PROMINENCE = 0.75;
 
 function collectEvidence({ lines, otherLines, terms }: LabelObservation): TextEvidence {
   const tokens: TextEvidence['tokens'] = new Map();
@@ -95,61 +58,9 @@ function collectEvidence({ lines, otherLines, terms }: LabelObservation): TextEv
   return { tokens, normalizedText: joinLineTokens(lines), terms };
 }
 
-/** Dark glass rules out only rosé, which is sold in clear glass. */
-function contradictsGlass({ type }: WineProfile, glassColors: WineColor[]): boolean {
-  if (glassColors.includes('red')) {
-    return type === 'rose';
-  }
-  return glassColors.length > 0 && isWineColor(type) && !glassColors.includes(type);
-}
-
-/** A label that says Médoc and not Pauillac is rarely a Pauillac. */
-function lacksAppellation(
-  { foundTerms }: WineComparison,
-  profile: WineProfile,
-  evidence: TextEvidence,
-): boolean {
-  const hasRegion = (terms: WineTerm[]) => terms.some(term => term.kind === 'region');
-  return (
-    hasRegion(profile.terms.map(({ term }) => term)) &&
-    hasRegion(evidence.terms) &&
-    !hasRegion(foundTerms)
-  );
-}
-
-function assessCandidate(
-  comparison: WineComparison & Pick<Candidate, 'wineIndex' | 'profile' | 'originScore'>,
-  lines: NameLine[],
-  otherLines: NameLine[],
-  glassColors: WineColor[],
-): Candidate {
-  const { profile } = comparison;
-  const allLines = [...lines, ...otherLines];
-  const hasOtherTerms = isContradicted(comparison.relations) || comparison.missingTerms.length > 0;
-  const isTypeStated = comparison.foundTerms.some(term => term.kind === 'type');
-  const isColorWrong = !isTypeStated && contradictsGlass(profile, glassColors);
-  const foreignProminence = measureForeignProminence(lines, profile);
-  return {
-    ...comparison,
-    isColorWrong,
-    foreignProminence,
-    hasForeignSubtitle: hasForeignSubtitle(lines, profile),
-    wineryProminence: lines.some(line => continuesWineryName(line, profile))
-      ? 0
-      : measureNameProminence(allLines, profile.winery, profile),
-    cuveeProminence: measureNameProminence(allLines, profile.cuvee, profile),
-    score:
-      comparison.score +
-      (profile.isWellKnown ? WELL_KNOWN_BONUS : 0) -
-      (isColorWrong ? WRONG_COLOR_PENALTY : 0) -
-      (hasOtherTerms ? OTHER_TERM_PENALTY : 0) -
-      FOREIGN_NAME_PENALTY * foreignProminence,
-  };
-}
-
 /** A resemblance, such as that of a misread Suduiraut to Guiraud, does not count. */
-function isFeatureRead({ tokens }: Feature, evidence: TextEvidence): boolean {
-  return tokens.some(
+function listReadTokens({ tokens }: Feature, evidence: TextEvidence): WeightedToken[] {
+  return tokens.filter(
     ({ token, isGeneric }) =>
       !isGeneric && (evidence.tokens.get(token)?.certainty ?? 0) >= MIN_CONFIDENT_CERTAINTY,
   );
@@ -158,7 +69,10 @@ function isFeatureRead({ tokens }: Feature, evidence: TextEvidence): boolean {
 /** A shared grape or appellation is not enough: the label must name the maker or the cuvée. */
 function couldBeBottle(candidate: Candidate, evidence: TextEvidence): boolean {
   const { score, profile, wineryCoverage, cuveeCoverage, relations } = candidate;
-  if (score < MIN_CANDIDATE_SCORE || relations.includes('conflict')) {
+  const isVarietalForBlend =
+    BLEND_PATTERN.test(evidence.normalizedText) &&
+    candidate.missingTerms.filter(term => term.kind === 'grape').length === 1;
+  if (score < MIN_CANDIDATE_SCORE || relations.includes('conflict') || isVarietalForBlend) {
     return false;
   }
   const isOnlyNumberRead =
@@ -172,13 +86,19 @@ function couldBeBottle(candidate: Candidate, evidence: TextEvidence): boolean {
   const isWineryNamed =
     (candidate.wineryProminence > 0 || isCuveeNamed) && wineryCoverage > MIN_CANDIDATE_COVERAGE;
   const hasOtherName = candidate.foreignProminence > 0;
+  const readTokens = [profile.winery, profile.cuvee].flatMap(feature =>
+    listReadTokens(feature, evidence),
+  );
+  if (hasOtherName && readTokens.length === 0) {
+    return false;
+  }
   if (!isWineryNamed) {
     return (
       isCuveeNamed && !hasOtherName && (profile.hasStandaloneCuvee || score >= MIN_CONFIDENT_SCORE)
     );
   }
   const isWineryClear =
-    wineryCoverage >= MIN_CONFIDENT_COVERAGE && isFeatureRead(profile.winery, evidence);
+    wineryCoverage >= MIN_CONFIDENT_COVERAGE && listReadTokens(profile.winery, evidence).length > 0;
   // Garbled lettering resembles some winery, so an unclear one needs a word of the wine beside it.
   if (!isWineryClear && !isCuveeNamed && candidate.foundTerms.length === 0) {
     return false;
@@ -189,7 +109,7 @@ function couldBeBottle(candidate: Candidate, evidence: TextEvidence): boolean {
     cuveeCoverage !== null && !isCuveeNamed,
     candidate.missingTerms.length > 0,
     hasOtherName,
-    isContradicted(relations),
+    ...relations.map(relation => relation === 'extra'),
     candidate.isColorWrong,
   ];
   const isWellSupported = score >= MIN_TWO_DOUBT_SCORE || candidate.cuveeProminence > 0;
@@ -278,27 +198,53 @@ function isRuledOut(candidate: Candidate, best: Candidate): boolean {
   );
 }
 
-function isConfidentMatch([best, ...others]: Candidate[], evidence: TextEvidence): boolean {
-  const { score, profile, wineryCoverage, cuveeCoverage, foreignProminence } = best;
-  const minWineryCoverage = profile.hasStandaloneCuvee
+/** An ordinary word of the name, such as Hill or Fratelli, is often set small or inside a logo. */
+function isWineryRead(candidate: Candidate, evidence: TextEvidence): boolean {
+  const { profile, wineryCoverage, wineryProminence, foreignProminence } = candidate;
+  const minCoverage = profile.hasStandaloneCuvee
     ? MIN_WINERY_COVERAGE_WITH_CUVEE
     : MIN_CONFIDENT_COVERAGE;
-  // A second wine or a brand may leave its maker to the back label.
-  const isBrandRead =
-    profile.hasStandaloneCuvee &&
-    isFeatureRead(profile.cuvee, evidence) &&
-    best.foundTerms.length > 0 &&
-    foreignProminence === 0;
+  const readTokens = listReadTokens(profile.winery, evidence);
+  const lacksOnlyOrdinaryWords =
+    wineryCoverage >= MIN_PARTIAL_WINERY_COVERAGE &&
+    difference(profile.winery.tokens, readTokens).every(
+      ({ token, isGeneric }) => isGeneric || ESTATE_NOUNS.has(token) || PRODUCER_WORDS.has(token),
+    );
+  // Makers share vineyards and parts of their names, so another name can be the real producer's.
+  const outweighsOtherName =
+    wineryProminence > 0 &&
+    (profile.hasStandaloneCuvee || wineryCoverage >= MIN_CONFIDENT_CERTAINTY);
   return (
-    (isBrandRead ||
-      (isFeatureRead(profile.winery, evidence) && wineryCoverage >= minWineryCoverage)) &&
-    score >= MIN_CONFIDENT_SCORE &&
+    readTokens.length > 0 &&
+    (wineryCoverage >= minCoverage || lacksOnlyOrdinaryWords) &&
+    (foreignProminence === 0 || outweighsOtherName)
+  );
+}
+
+/** A second wine or a brand may leave its maker to the back label. One word alone is not enough. */
+function isBrandRead(candidate: Candidate, evidence: TextEvidence): boolean {
+  const { score, profile, foundTerms, relations, cuveeProminence, foreignProminence } = candidate;
+  const wordCount = listReadTokens(profile.cuvee, evidence).length;
+  if (!profile.hasStandaloneCuvee || foreignProminence > 0 || wordCount === 0) {
+    return false;
+  }
+  // In smaller type, words such as "Edición Limitada" can be any maker's.
+  const isHeadline = cuveeProminence >= MIN_BRAND_PROMINENCE;
+  const hasSupportingTerm = foundTerms.length > 0 || (isHeadline && relations.includes('agrees'));
+  return (hasSupportingTerm && score >= MIN_CONFIDENT_SCORE) || (isHeadline && wordCount > 1);
+}
+
+function isConfidentMatch([best, ...others]: Candidate[], evidence: TextEvidence): boolean {
+  return (
+    (isBrandRead(best, evidence) ||
+      (isWineryRead(best, evidence) && best.score >= MIN_CONFIDENT_SCORE)) &&
     others.every(candidate => isRuledOut(candidate, best)) &&
-    (cuveeCoverage ?? 1) >= MIN_CONFIDENT_COVERAGE &&
+    (best.cuveeCoverage ?? 1) >= MIN_CONFIDENT_COVERAGE &&
     isConsistent(best) &&
-    !best.hasForeignSubtitle &&
+    !best.isColorUnconfirmed &&
+    !best.hasOtherCuvee &&
     // Another name can be a sibling's cuvée, unless the wine's own is set larger.
-    foreignProminence <= best.cuveeProminence
+    best.foreignProminence <= best.cuveeProminence
   );
 }
 
@@ -308,23 +254,15 @@ export function matchLabel(
   getProfile: (wineIndex: number) => WineProfile,
 ): LabelMatch {
   const evidence = collectEvidence(label);
-  const comparisons = shortlistLabelWines(evidence, index).map(wineIndex => {
-    const profile = getProfile(wineIndex);
-    const comparison = compareWine(evidence, profile);
-    const penalty = lacksAppellation(comparison, profile, evidence)
-      ? MISSING_APPELLATION_PENALTY
-      : 0;
-    const isNamed =
-      comparison.missingTerms.length === 0 &&
-      (comparison.cuveeCoverage ?? 1) > MIN_CANDIDATE_COVERAGE;
-    const originScore = isNamed ? scoreUntitledOrigin(evidence, profile, index) : 0;
-    return { ...comparison, score: comparison.score - penalty, originScore, wineIndex, profile };
-  });
+  const comparisons = shortlistLabelWines(evidence, index).map(wineIndex => ({
+    ...compareLabelWine(evidence, getProfile(wineIndex), index),
+    wineIndex,
+  }));
   const lines = listNameLines(label.lines);
   const otherLines = listNameLines(label.otherLines.filter(line => line.isOnBottle));
   const finalists = orderBy(comparisons, getRankingScore, 'desc')
     .slice(0, FINALIST_COUNT)
-    .map(comparison => assessCandidate(comparison, lines, otherLines, label.glassColors));
+    .map(comparison => assessCandidate(comparison, lines, otherLines, label));
   const plausibleWines = finalists.filter(finalist => couldBeBottle(finalist, evidence));
   const candidates = uniqWith(
     replaceOwnerListings(orderBy(plausibleWines, getRankingScore, 'desc')),

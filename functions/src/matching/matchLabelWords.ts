@@ -1,8 +1,9 @@
 import { sumBy, takeRightWhile } from 'lodash';
 import { BOILERPLATE_WORDS, isGenericWord } from '@corklight/core/names/genericWords';
 import { isClearlyRead } from '../ocr/orientation';
-import type { DecodedWord } from './decodedWords';
+import { listCloseReadings, type DecodedWord } from './decodedWords';
 import type { DecodedLine } from './decodeLine';
+import { PRODUCER_WORDS, STATEMENT_WORDS } from './lexiconNouns';
 import type { Feature, WineProfile } from './wineProfile';
 import { listTerms, removeTerms, type WineTerm } from './wineTokens';
 
@@ -28,12 +29,13 @@ const MIN_RANGE_NAME_PROMINENCE = 0.3;
 /** A longer line is a sentence or an address, not a name. */
 const MAX_HEADLINE_LENGTH = 24;
 const MIN_HEADLINE_CONFIDENCE = 0.75;
-/** Any garbled name resembles some short common word. */
-const MIN_MISREAD_WORD_LENGTH = 7;
+/** Artwork reads as fewer letters. */
+const MIN_ILLEGIBLE_TITLE_LENGTH = 6;
 const MIN_NAMED_CERTAINTY = 0.5;
 const MIN_NAMED_LETTER_SHARE = 0.6;
 export const GENITIVE_PATTERN = /^d([aeiou]|el)?$/;
 const PRAISE_WORDS = ['grand', 'limited', 'edition', 'selection'];
+const NON_NAME_WORDS = new Set([...PRAISE_WORDS, ...PRODUCER_WORDS, ...STATEMENT_WORDS]);
 
 /** Leaves out the château of "mis en bouteille au château", which starts no name. */
 export function joinLineTokens(lines: DecodedLine[]): string {
@@ -45,13 +47,11 @@ export function joinLineTokens(lines: DecodedLine[]): string {
 export function listNameLines(lines: WeightedLine[]): NameLine[] {
   const terms = listTerms(lines.flatMap(line => line.words.flatMap(word => word.tokens)));
   const isCommon = (tokens: string[]) =>
-    removeTerms(tokens, terms).every(token => isGenericWord(token) || PRAISE_WORDS.includes(token));
-  const isNameWord = ({ text, tokens, readings }: DecodedWord) =>
-    /\p{L}{4}/u.test(text) &&
-    !isCommon(tokens) &&
-    !readings.some(
-      reading => reading.join('').length >= MIN_MISREAD_WORD_LENGTH && isCommon(reading),
+    removeTerms(tokens, [...terms, ...listTerms(tokens)]).every(
+      token => isGenericWord(token) || NON_NAME_WORDS.has(token),
     );
+  const isNameWord = (word: DecodedWord) =>
+    /\p{L}{4}/u.test(word.text) && ![word.tokens, ...listCloseReadings(word)].some(isCommon);
   const termTokens = new Set(terms.flatMap(term => term.tokens));
   return lines.map(line => {
     // Alone in the largest type, even a word of legal text is a name: "Origem".
@@ -92,6 +92,7 @@ function isHeadline(line: NameLine, lines: NameLine[]): boolean {
   return (
     line.prominence >= MIN_HEADLINE_PROMINENCE ||
     (line.prominence >= MIN_RANGE_NAME_PROMINENCE &&
+      isClearlyRead(line) &&
       line.prominence >= (lines.find(other => hasTermKind(other, 'grape'))?.prominence ?? 1))
   );
 }
@@ -115,6 +116,16 @@ export function hasForeignSubtitle(lines: NameLine[], profile: WineProfile): boo
       isClearlyRead(line) &&
       hasForeignName(line, profile) &&
       measureNameProminence([lines[index - 1]], profile.cuvee, profile) > 0,
+  );
+}
+
+/** True if the largest line is a name in script that was misread, and resembles no word of the wine. */
+export function hasIllegibleTitle(lines: NameLine[], profile: WineProfile): boolean {
+  return lines.some(
+    ({ prominence, nameWords }) =>
+      prominence === 1 &&
+      nameWords.some(word => word.text.length >= MIN_ILLEGIBLE_TITLE_LENGTH) &&
+      !nameWords.some(word => isWordExplained(word, profile)),
   );
 }
 

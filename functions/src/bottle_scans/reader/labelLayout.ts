@@ -68,7 +68,7 @@ export function locateLine<Line extends TracedLine>(
   return { ...line, ...offset, width: coreLength + height / 2 };
 }
 
-function measureHorizontalOverlap(first: LineBox, second: LineBox): number {
+export function measureHorizontalOverlap(first: LineBox, second: LineBox): number {
   return (
     Math.min(first.x + first.width / 2, second.x + second.width / 2) -
     Math.max(first.x - first.width / 2, second.x - second.width / 2)

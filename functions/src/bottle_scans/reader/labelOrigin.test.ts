@@ -25,6 +25,7 @@ test.each([
   ['a postal code', ['BELORME', 'SCEA BELORME 33420 MOULINET'], 'Bordeaux', 'France'],
   ['a province code', ['BELORME', 'CANTINA BELORME, BORGATA (CN)'], 'Piedmont', 'Italy'],
   ['a place that is also a name, on its own line', ['BELORME', 'RUTHERFORD'], 'Rutherford', 'United States'],
+  ['a town below an importer’s strip', ['IMPORTED BY', 'ACME', 'HEALDSBURG', 'BELORME', 'LAGUARDIA'], 'Rioja', 'Spain'],
   ['a village', ['BELORME', 'EPERNAY'], 'Champagne', 'France'],
 ])('infers the origin from %s', async (_source, lines, region, country) => {
   expect(await readLabel(lines)).toMatchObject({ region, country });

@@ -1,4 +1,4 @@
-import { compact, partition, reject, takeWhile } from 'lodash';
+import { compact, partition, reject } from 'lodash';
 import { findFamousRegion } from '@corklight/core/knowledge/famousRegion';
 import type { Region } from '@corklight/core/knowledge/regions';
 import { joinLineTokens } from '../../matching/matchLabelWords';
@@ -11,12 +11,21 @@ import {
 } from './gazetteer/gazetteer';
 import { findLanguageCountry, findLegalWordingCountry } from './labelLanguage';
 import { findAddressRegion, isTableWine, listAmbiguousRegions } from './labelRegion';
-import { isAddress, isSentence, type DecodedLabelLine } from './lineRoles';
+import { ADDRESS_LINE_COUNT, isAddress, isSentence, type DecodedLabelLine } from './lineRoles';
 
 const IMPORTER_PATTERN = /import(e|ad|at|s)/i;
 
 function listRegionOrigins(...regions: (Region | undefined)[]): Origin[] {
   return compact(regions).map(region => getOrigin(region.name));
+}
+
+/** An importer's name and address can be on a strip above the label, as well as at its end. */
+function omitImporterLines(lines: DecodedLabelLine[]): DecodedLabelLine[] {
+  return reject(lines, (_line, index) =>
+    lines
+      .slice(Math.max(0, index - ADDRESS_LINE_COUNT), index + 1)
+      .some(line => IMPORTER_PATTERN.test(line.text)),
+  );
 }
 
 /**
@@ -36,8 +45,7 @@ export function findLabelOrigin(
   const statedCountry =
     terms.find(term => term.kind === 'country')?.name ?? findLegalWordingCountry(text);
   const languageCountry = findLanguageCountry(text);
-  // What follows an importer's name is the importer's address.
-  const ownLines = takeWhile(lines, line => !IMPORTER_PATTERN.test(line.text));
+  const ownLines = omitImporterLines(lines);
   const [addressLines, otherLines] = partition(ownLines, line => isAddress(line, lines));
   const addressOrigins = [
     ...addressLines.flatMap(line => listPlaceOrigins(line.text)),

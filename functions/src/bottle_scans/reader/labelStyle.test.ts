@@ -16,6 +16,7 @@ test.each([
   [['ILE DE BEAUTE'], ['rose'], 'rose'],
   [['BORDEAUX'], ['white'], 'white'],
   [['BORDEAUX'], ['red'], 'red'],
+  [['BEAUJOLAIS'], ['red'], 'red'],
 ])('%j in glass that fits %j is %s', async (lines, glassColors, type) => {
   expect(await readLabel(lines, glassColors)).toMatchObject({ type, typeOptions: [] });
 });
@@ -27,6 +28,7 @@ test.each([
   [['COTES DU RHONE'], ['white'], ['white', 'red']],
   [['BAROLO'], ['rose'], ['red', 'rose']],
   [['GRENACHE'], ['rose'], ['rose', 'red']],
+  [['MERCUREY'], ['red'], ['red', 'white']],
   [['MERCUREY'], ['white', 'red'], ['white', 'red']],
   [[], ['rose'], ['rose', 'red', 'white', 'sparkling']],
   [[], [], ['red', 'white', 'rose', 'sparkling']],

@@ -1,18 +1,26 @@
-import { intersection, sortBy, uniq } from 'lodash';
+import { intersection, sortBy, union, uniq } from 'lodash';
 import type { LabelReading } from '@corklight/core/bottle_scans/labelReading';
 import { identifyWine, type WineDescription } from '@corklight/core/knowledge/identifyWine';
 import { isWineColor } from '@corklight/core/knowledge/inferWineType';
+import type { Region } from '@corklight/core/knowledge/regions';
 import { resolveStyle } from '@corklight/core/knowledge/resolveStyle';
 import type { WineType } from '@corklight/core/wine';
 import type { WineTerm } from '../../matching/wineTokens';
 import type { GlassColors } from './bottleColor';
+import { getWidestRegionName } from './labelRegion';
 import { getTermType } from './lineTerms';
 
 const COMMON_TYPES: WineType[] = ['red', 'white', 'rose', 'sparkling'];
 
-/** Some whites come in dark glass too, so it settles only the red that the origin suggests. */
-function rankTypesInDarkGlass(labelColors: WineType[]): WineType[] {
-  return labelColors[0] === 'red' ? ['red'] : sortBy(labelColors, color => color !== 'red');
+/**
+ * Some whites come in dark glass too, so it settles only the red that the origin suggests. Burgundy
+ * uses the same glass for both colors.
+ */
+function rankTypesInDarkGlass(labelColors: WineType[], region?: Region): WineType[] {
+  const isBurgundy = !!region && getWidestRegionName(region.path) === 'Burgundy';
+  return labelColors[0] === 'red' && !isBurgundy
+    ? ['red']
+    : sortBy(labelColors, color => color !== 'red');
 }
 
 /** Returns the types that the bottle may be, most probable first, or none if nothing hints at one. */
@@ -35,7 +43,7 @@ function rankTypes(wine: WineDescription, terms: WineTerm[], glassColors: GlassC
     return region ? glassColors : uniq([...glassColors, ...COMMON_TYPES]);
   }
   if (glassColor === 'red') {
-    return rankTypesInDarkGlass(labelColors);
+    return rankTypesInDarkGlass(labelColors, region);
   }
   const sharedColors = intersection(glassColors, labelColors);
   if (sharedColors.length > 0) {
@@ -51,6 +59,13 @@ function rankTypes(wine: WineDescription, terms: WineTerm[], glassColors: GlassC
   return isGrapeKnown && statedGrapes.length === 0
     ? [...labelColors, glassColor]
     : [glassColor, ...labelColors];
+}
+
+/** Returns the one type that `terms` allow, or null if they allow several or the glass casts doubt on it. */
+export function findStatedType(terms: WineTerm[], glassColors: GlassColors): WineType | null {
+  const wine = { name: '', region: terms.find(term => term.kind === 'region')?.name };
+  const types = union(rankTypes(wine, terms, []), rankTypes(wine, terms, glassColors));
+  return types.length === 1 ? types[0] : null;
 }
 
 export function readLabelStyle(

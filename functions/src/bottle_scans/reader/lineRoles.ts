@@ -17,7 +17,7 @@ const BUSINESS_PATTERN =
 const FAMILY_WORD_PATTERN = /^(famiglia|familia|familie|famille)$/;
 const POSTAL_CODE_PATTERN = /(?<!\d)\d{5}[\s-]*\p{L}{3}/u;
 /** The bottler's name and town can follow "bottled by" on this many lines, in type of about its size. */
-const ADDRESS_LINE_COUNT = 2;
+export const ADDRESS_LINE_COUNT = 2;
 const MAX_ADDRESS_HEIGHT_RATIO = 1.25;
 /** A line with more letters outside wine terms and legal wording is a sentence. */
 const MAX_NAME_LETTER_COUNT = 20;

@@ -60,7 +60,7 @@ export function findAmbiguousTerms(line: DecodedLabelLine): WineTerm[] {
 }
 
 /** Garbled text spells a short term by chance, but not a line of nothing else. */
-function isReliableLine(line: DecodedLabelLine): boolean {
+export function isReliableLine(line: DecodedLabelLine): boolean {
   return (
     line.confidence >= MIN_SHORT_TERM_CONFIDENCE ||
     (isDescription(line) && countLetters(line.text) >= MIN_DESCRIPTION_LETTER_COUNT)

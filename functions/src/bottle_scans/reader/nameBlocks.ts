@@ -1,18 +1,16 @@
-import { distance } from 'fastest-levenshtein';
 import { compact, dropRightWhile, max, meanBy, orderBy, upperFirst } from 'lodash';
 import { getKnownTermTokens } from '@corklight/core/knowledge/findWineTerms';
 import { toTitleCase } from '@corklight/core/toTitleCase';
-import type { DecodedWord } from '../../matching/decodedWords';
+import { listCloseReadings, type DecodedWord } from '../../matching/decodedWords';
 import type { DecodedLine } from '../../matching/decodeLine';
 import {
   BOILERPLATE_WORDS,
-  createWordSet,
   FUNCTION_WORDS,
   isGenericWord,
   WINERY_PREFIXES,
   WINERY_SUFFIXES,
 } from '@corklight/core/names/genericWords';
-import { ESTATE_NOUNS } from '../../matching/lexiconNouns';
+import { ESTATE_NOUNS, PRODUCER_WORDS } from '../../matching/lexiconNouns';
 import { isTownAndCountry } from '../../matching/matchLabelWords';
 import { listTerms, tokenizeWineText } from '../../matching/wineTokens';
 import { isClearlyRead } from '../../ocr/orientation';
@@ -36,7 +34,6 @@ export interface NameBlock {
 const MIN_NAME_CONFIDENCE = 0.7;
 /** A line with this confidence has no misread letter: Taberner is not Cabernet. */
 export const MIN_EXACT_CONFIDENCE = 0.95;
-const MAX_MISREAD_SHARE = 0.3;
 const MAX_NAME_LENGTH = 32;
 const MAX_HEADLINE_NAME_LENGTH = 40;
 /** Two shorter known words with no space between them are more likely one unknown name. */
@@ -47,12 +44,6 @@ const MIN_SIMILAR_HEIGHT_RATIO = 0.8;
 /** Adjectives, titles and nouns that the rest of a name follows. */
 const LEADING_WORD_PATTERN =
   /^((grand|haut|petit|saint)e?s?|san|sant[ao]|sao|dona?|casa|villa|hacienda|masseria|agricola)$/;
-/** Words for a business or a family, beyond those that matching ignores in a winery's name. */
-const PRODUCER_WORDS = createWordSet(`
-  agricola bros brothers cellers cie co company cooperativa crama famiglia familia familie famille
-  filhos fratelli gebruder hacienda hermanos hijos kellerei ktima marchesi masseria pinceszet
-  produttori vignerons vinarija vinarstvi weinhaus weinkellerei winzer winzerhof
-`);
 /** A short word of legal text, such as "alc" or "vin", occurs inside a name by chance. */
 const MIN_JOINED_WORD_LENGTH = 5;
 const ACCENTED_WORDS = new Map([
@@ -108,17 +99,8 @@ function formatLine(line: DecodedLabelLine): string {
     .replace(/\s*&\s*/g, ' & ');
 }
 
-function isMisreadCommonPhrase({ text, readings }: DecodedWord): boolean {
-  const letters = joinLetters(text);
-  return readings
-    .filter(reading => listProperTokens(reading).length === 0)
-    .map(reading => reading.join(''))
-    .some(
-      phrase =>
-        phrase.length >= MIN_STANDALONE_WORD_LENGTH &&
-        (phrase.includes(letters) ||
-          distance(phrase, letters) <= MAX_MISREAD_SHARE * phrase.length),
-    );
+function isMisreadCommonPhrase(word: DecodedWord): boolean {
+  return listCloseReadings(word).some(reading => listProperTokens(reading).length === 0);
 }
 
 /** True if a word of `line` is not generic, not a wine term, and not a misreading of a long one. */

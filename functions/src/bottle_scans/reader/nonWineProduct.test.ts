@@ -28,9 +28,24 @@ test.each([
   ['a similar phrase', ['BELORME', 'VIN DE BOURGOGNE']],
   ['a town', ['BELORME', 'BASSANO DEL GRAPPA']],
   ['a cask', ['BELORME', 'AGED IN SCOTCH WHISKY', 'BARRELS']],
+  ['a cask with a long name', ['BELORME', 'STRAIGHT BOURBON WHISKEY BARRELS']],
+  ['a cask statement that is cut off', ['BELORME', 'RED BLEND', 'AGED IN IRISH WHISKEY BA']],
+  ['a varietal’s range', ['BELORME', 'RYE WHISKEY EDITION', 'ZINFANDEL']],
+  ['a fortification statement', ['BELORME', 'FORTIFIED WITH', 'GRAPE BRANDY']],
+  ['a list of ingredients', ['BELORME', 'INGREDIENTES: UVAS, AGUARDENTE']],
+  ['the name of a fortified wine', ['BELORME', 'LIQUEUR TAWNY']],
+  ['the start of a longer word', ['CHATEAU VIEUX MARCHAND']],
+  ['a bottler’s name', ['BELORME', 'MIS EN BOUTEILLE PAR', 'MARC DE BOURGOGNE']],
+  ['personal names', ['OLIVE PORTER']],
+  ['garbled text', ['BELORME', { text: 'GIN', confidence: 0.65 }]],
   ['a tasting note', ['BELORME', 'Enjoy it with warm bread and a little olive oil or cheese']],
   ['a label with a wine’s strength', ['COGNAC BELORME', '17% VOL']],
 ])('the wording of another product in %s leaves the bottle a wine', async (_context, lines) => {
+  expect((await recognizeLines(lines)).nonWineProduct).toBeNull();
+});
+
+test('a beer that stands close beside a wine leaves the bottle a wine', async () => {
+  const lines = ['BELORME', 'RIOJA', { text: 'PALE ALE', x: 450 }];
   expect((await recognizeLines(lines)).nonWineProduct).toBeNull();
 });
 

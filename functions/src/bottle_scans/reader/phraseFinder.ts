@@ -3,8 +3,9 @@ import { tokenizeText } from '@corklight/core/text';
 
 interface FoundPhrase<Value> {
   value: Value;
-  /** The phrase's letters, and those of the text after it. */
+  /** The phrase's letters, and those of the text before and after it. */
   letters: string;
+  precedingLetters: string;
   followingLetters: string;
 }
 
@@ -44,8 +45,11 @@ export function createPhraseFinder<Value>(entries: [phrase: string, value: Value
           (letters.length >= MIN_EMBEDDED_LETTER_COUNT ||
             (boundaries.includes(start) && boundaries.includes(end)))
         ) {
-          const followingLetters = textLetters.slice(end);
-          phrases.push(...matches.map(([, value]) => ({ value, letters, followingLetters })));
+          const context = {
+            precedingLetters: textLetters.slice(0, start),
+            followingLetters: textLetters.slice(end),
+          };
+          phrases.push(...matches.map(([, value]) => ({ value, letters, ...context })));
         }
       }
     }

@@ -24,6 +24,8 @@ export interface LabelPass {
   glassColors: GlassColors;
   /** True if the next pass rereads large lettering that this one may have misread. */
   isHeadlinePending: boolean;
+  /** True if the photo has enough pixels for the detail pass to read small print. */
+  isHighResolution: boolean;
 }
 
 const OVERVIEW_PASS: PassSettings = {
@@ -161,10 +163,10 @@ export async function* readLabelPasses(photo: RasterImage): AsyncGenerator<Label
   );
   const bounds = hasText ? findTextBounds(overviewLines) : null;
   const glassColors = bounds ? findGlassColors(image, angle, bounds) : [];
+  const isHighResolution = !isSmallPhoto(image);
   // In a camera's photo, glare or blur can cut a name short and leave the rest of it clear.
-  const isHeadlinePending =
-    !bounds || !isSmallPhoto(image) || overviewLines.some(isDoubtfulHeadline);
-  yield { lines: overviewLines, glassColors, isHeadlinePending };
+  const isHeadlinePending = !bounds || isHighResolution || overviewLines.some(isDoubtfulHeadline);
+  yield { lines: overviewLines, glassColors, isHeadlinePending, isHighResolution };
 
   const crop = bounds ? await cropLabel(image, angle, bounds) : { image, origin };
   let lines: LabelLine[] = overviewLines;
@@ -174,6 +176,6 @@ export async function* readLabelPasses(photo: RasterImage): AsyncGenerator<Label
       rereadDoubtfulNames(image, overviewLines, augmentations),
     ]);
     lines = analyzeLayout([...lines, ...newLines.flat()], image);
-    yield { lines, glassColors, isHeadlinePending: false };
+    yield { lines, glassColors, isHeadlinePending: false, isHighResolution };
   }
 }

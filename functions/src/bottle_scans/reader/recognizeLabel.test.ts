@@ -40,3 +40,19 @@ test.each([
     expect(onSecondPass).toHaveBeenCalledTimes(expected);
   },
 );
+
+test.each([
+  [true, 1],
+  [false, 0],
+])(
+  'a candidate with an unread producer and isHighResolution %s requests %i more passes',
+  async (isHighResolution, expected) => {
+    const onSecondPass = jest.fn();
+    async function* readPasses() {
+      yield { ...createLabelPass(['REDOMA', 'DOURO']), isHighResolution };
+      onSecondPass();
+    }
+    await matchPasses(readPasses(), WINES);
+    expect(onSecondPass).toHaveBeenCalledTimes(expected);
+  },
+);

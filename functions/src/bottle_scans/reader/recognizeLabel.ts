@@ -8,6 +8,7 @@ import type { LabelRecognition } from '../../services/labelRecognition';
 import { joinFragments } from './joinFragments';
 import type { LabelLine } from './labelLayout';
 import { createLabelReading } from './labelReading';
+import { findStatedType } from './labelStyle';
 import { readLabelTerms } from './labelTerms';
 import type { DecodedLabelLine } from './lineRoles';
 import { findNameBlocks } from './nameBlocks';
@@ -35,7 +36,10 @@ function removeWineAnswers<Wine extends MatchableWine>(
   };
 }
 
-/** Stops at the first pass that gives a sure match, or a name with a grape, region or type. */
+/**
+ * Stops at the first pass that gives a sure match, or a name with a grape, region or type and no
+ * candidate whose producer is still unread.
+ */
 export async function matchPasses<Wine extends MatchableWine>(
   passes: AsyncIterable<LabelPass>,
   wines: readonly Wine[],
@@ -44,7 +48,7 @@ export async function matchPasses<Wine extends MatchableWine>(
   const decodeFrames = memoize(matcher.decodeLine);
   const decodeLine = (line: LabelLine) => ({ ...line, ...decodeFrames(line.frames) });
 
-  const matchPass = ({ lines, glassColors }: Omit<LabelPass, 'isHeadlinePending'>) => {
+  const matchPass = ({ lines, glassColors }: Pick<LabelPass, 'lines' | 'glassColors'>) => {
     const bestLines = selectBestReadings(lines);
     const bottleLines = bestLines.filter(line => line.isOnBottle).map(decodeLine);
     const terms = readLabelTerms(bottleLines);
@@ -52,6 +56,7 @@ export async function matchPasses<Wine extends MatchableWine>(
       lines: bottleLines,
       otherLines: [...lines, ...joinFragments(bestLines)].map(decodeLine),
       terms,
+      statedType: findStatedType(terms, glassColors),
       glassColors,
     });
     const reading = createLabelReading(
@@ -64,13 +69,17 @@ export async function matchPasses<Wine extends MatchableWine>(
     return {
       recognition: nonWineProduct ? removeWineAnswers(recognition) : recognition,
       isComplete: hasLegibleName(bottleLines) && isDescribed,
+      isProducerUnread: candidates.length > 0 && !namedWineryWines.includes(candidates[0]),
     };
   };
 
   let match = matchPass({ lines: [], glassColors: [] });
   for await (const pass of passes) {
     match = matchPass(pass);
-    if (match.recognition.isConfident || (match.isComplete && !pass.isHeadlinePending)) {
+    // Below a large cuvée or vineyard, the producer is often in small print.
+    const needsNextPass =
+      pass.isHeadlinePending || (pass.isHighResolution && match.isProducerUnread);
+    if (match.recognition.isConfident || (match.isComplete && !needsNextPass)) {
       break;
     }
   }

@@ -30,3 +30,7 @@ test('finds a producer without its generic words', () => {
 test('does not take a château for the producer of the same name', () => {
   expect(findProducerOrigin('Château Pessegueiro')).toBeUndefined();
 });
+
+test('does not take a bottle count for a postal code', () => {
+  expect(listAddressCodeOrigins('12000 BOUTEILLES', 'France')).toEqual([]);
+});

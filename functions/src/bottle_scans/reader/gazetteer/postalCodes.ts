@@ -10,7 +10,8 @@ interface AddressCodeFormat {
   prefixesByRegion: Record<string, ListCell>;
 }
 
-const FIVE_DIGIT_PATTERN = /(?<!\d)(\d{5})[\s-]*\p{L}{2}/u;
+/** Excludes the size of a bottling: "12000 bouteilles". */
+const FIVE_DIGIT_PATTERN = /(?<!\d)(\d{5})[\s-]*(?!bouteil|bottigl|botell)\p{L}{2}/iu;
 
 /** The postal codes, and Italy's province codes, of the areas that lie in one wine region. */
 // prettier-ignore
@@ -68,8 +69,9 @@ export const ADDRESS_CODE_FORMATS: AddressCodeFormat[] = [
     pattern: /\bD\s?-\s?(\d{5})/,
     isUnique: true,
     prefixesByRegion: {
-      Ahr: '534|535', Mosel: '54|568', Nahe: '555', Rheinhessen: '551|552|675', Rheingau: '652|653',
-      Pfalz: '671|672|674|768', Württemberg: '70|71|73|74', Baden: '77|79', Franken: '97',
+      Ahr: '534|5350', Mosel: '54|568', Nahe: '5554|5555|5556|5558|55595',
+      Rheinhessen: '551|552|675', Rheingau: '652|653', Pfalz: '671|672|674|768',
+      Württemberg: '70|71|73|74', Baden: '77|79', Franken: '97',
     },
   },
   {
