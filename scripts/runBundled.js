@@ -1,7 +1,7 @@
 // Usage: node scripts/runBundled.js ENTRY [ARGUMENT]...
 // Runs a command as one bundle, as the functions run. Under tsx, every call of an imported function
 // goes through a getter, which slows the reading of a large catalog. Callers also pass Node a larger
-// --max-semi-space-size, which saves a tenth of that time in garbage collection.
+// --max-semi-space-size, which makes garbage collections less frequent.
 const { compileFunction } = require('node:vm');
 const { buildSync } = require('esbuild');
 
