@@ -50,6 +50,11 @@ function createTextSearch(
   });
 }
 
+function listProperAndMealTokens(tokens: string[], { properTokens, meal }: Description): string[] {
+  const mealTokens = meal?.text.split(' ') ?? [];
+  return tokens.filter(token => properTokens.includes(token) || mealTokens.includes(token));
+}
+
 /** Returns a function that decides whether a query's tokens are a name or a description. */
 export function createQueryInterpreter(
   features: WineFeatures,
@@ -188,6 +193,11 @@ export function createQueryInterpreter(
       return asName.matches.length > 0
         ? asName
         : { ...asName, ...searchWineryAlone(tokens, properTokens) };
+    }
+    // In "Oyster Bay Malbec", the food is part of a winery's name.
+    const winery = meal && searchWineryAlone(tokens, listProperAndMealTokens(tokens, description));
+    if (winery?.matches.length) {
+      return { ...asName, ...winery };
     }
     // In "a lovely sweet wine" and "homemade lasagne", the unknown word is not a name.
     const isDescriptive = meal !== null || traits.length + wordTraits.length > 0;

@@ -99,6 +99,10 @@ describe('a wine that its winery lacks', () => {
   test('reports the winery as the corrected text, and the other words as ignored', () => {
     expect(reading).toMatchObject({ ignoredWords: ['malbec', '2020'], correctedText: 'birch' });
   });
+
+  test('reads a food in the winery’s name as part of that name', () => {
+    expect(searchNames('Oyster Bay Malbec')).toEqual(['Pinot Noir']);
+  });
 });
 
 test('an unknown name beside a color finds nothing', () => {
