@@ -124,7 +124,7 @@ function detectFileKind(table: ImportTable): { fileKind: FileKind; isAmbiguous: 
     const isDiary = canBeDiary && hasField('date') && hasNotes && !isPurchaseLog;
     return {
       fileKind: isDiary ? 'journal' : 'cellar',
-      isAmbiguous: canBeDiary && (hasField('date') || (hasNotes && !hasField('location'))),
+      isAmbiguous: canBeDiary && (hasField('date') || hasNotes),
     };
   }
   const isMostlyUnrated = ratedRowCount < rows.length / 2;

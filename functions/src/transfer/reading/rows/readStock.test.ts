@@ -49,6 +49,7 @@ test.each([
   ['emptyRemainder', ['Wine,Bought,Left', 'Alder,6,', 'Birch,3,3'], 0, 'all', 6],
   ['emptyRemainder', ['Wine,Bought,Left', 'Alder,6,', 'Birch,3,3', 'Cedar,2,0'], 6, 'none', 0],
   ['fileKind', ['Wine,Comments', 'Alder,too oaky for me'], 1, 'journal', 0],
+  ['fileKind', ['Wine,Where,Comments', 'Alder,Costco,too oaky'], 1, 'journal', 0],
 ])(
   'the question %s decides the count of %j',
   (name, lines, defaultCount, answer, answeredCount) => {
