@@ -88,7 +88,7 @@ describe('a purchase', () => {
     ['emptied', [DRINK, DRINK, DRINK]],
   ])('lands on an entry that was %s meanwhile', async (_name, changes) => {
     await addBottles(phone, 6);
-    await Promise.all(changes.map(tablet.submitChange));
+    await Promise.all(changes.map(change => tablet.submitChange(change)));
     await syncBothDevices();
     expect(getBottle(server.tables)).toMatchObject({ quantity: 6, isDeleted: false });
   });
