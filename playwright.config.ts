@@ -10,7 +10,8 @@ export default defineConfig({
   testDir: 'test/e2e',
   reporter: 'list',
   retries: 0,
-  workers: 2,
+  // A test often waits for a timer or a response, so two workers leave two cores partly idle.
+  workers: 3,
   // On a busy machine, the cold start of a function takes over 20 seconds.
   timeout: 240_000,
   expect: { timeout: 45_000 },
