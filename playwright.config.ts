@@ -10,8 +10,7 @@ export default defineConfig({
   testDir: 'test/e2e',
   reporter: 'list',
   retries: 0,
-  // A test often waits for a timer or a response, so two workers leave two cores partly idle.
-  workers: 3,
+  workers: 2,
   // On a busy machine, the cold start of a function takes over 20 seconds.
   timeout: 240_000,
   expect: { timeout: 45_000 },
