@@ -32,6 +32,13 @@ const CHAT_ROWS: ChatRow[] = [
   [['is darker rose sweeter', 'im cooking salmon, will it go'], requireType('rose'), requireFood('salmon')],
   [['how do i get red wine out of a shirt', 'does salt work'], requirePage('stains')],
   [['housewarming gift under 30', 'should i expect them to open it'], requirePage('guests-bottle', 'host-gift')],
+  // An occasion starts a new request, unless it is given as the purpose of the last one.
+  [['Any low alcohol wine?', 'A wedding toast?'], requireType('sparkling'), forbidWines(({ abv }) => (abv ?? 12) < 10.5)],
+  [['Pick a red for me', 'Wedding toast?'], requireType('sparkling')],
+  [['Pick a red for me', 'for a wedding'], requireType('red')],
+  // An occasion keeps its type of wine when none of its styles meets the other conditions.
+  [['a low alcohol wine for a wedding toast'], requireType('sparkling')],
+  [['an alcohol free wine for a wedding toast'], requireType('sparkling')],
   // A pronoun stands for the style in focus.
   [['what is vinho verde', 'is it actually green?'], requirePage('vinho-verde')],
   [['whats sancerre like', 'goat cheese salad ok with it?'], requirePage('sancerre')],

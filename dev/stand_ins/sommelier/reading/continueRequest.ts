@@ -22,6 +22,7 @@ const OWN_EXPERIENCE =
   /\b(?:i (?:\w+ )?(?:like|love|hated?|tried|drink)|(?:than|like|similar to|bored of) (?!th\w+|it\b)\w+|for me)\b/;
 /** A sentence of three or more words that precedes the request. */
 const PREMISE = /^(?:[^\s.]+ ){2,}[^\s.]+\. \w/;
+const PURPOSE_OPENING = /^(?:for|as|to)\b/;
 const BENEFICIARY = /\bfor (?:an?|my|our) (?!change|bit|little)\w+/;
 const WINE_NOUN = /\b(?:wine|bottle)s?\b/;
 const ANY_BOTTLE = /\b(?:any|one) of (?:them|those|these)\b/;
@@ -65,7 +66,13 @@ function isIncompleteRequest({ question, text, form, request }: Reading): boolea
   const isFragment =
     (form === 'statement' || /^(?:an? )?\w+ please$/.test(text)) && !WINE_NOUN.test(text);
   if (request.dishes.length > 0 || request.occasion || BENEFICIARY.test(text)) {
-    const addsPurpose = isFragment && countConditions(request) === 0;
+    // "A wedding toast?" is a new request, and "for a wedding" adds to the last one.
+    const namesOwnOccasion =
+      request.occasion !== null &&
+      !PURPOSE_OPENING.test(text) &&
+      !CONTINUATION.test(text) &&
+      (question.endsWith('?') || /^an? /.test(text));
+    const addsPurpose = isFragment && countConditions(request) === 0 && !namesOwnOccasion;
     return addsPurpose || SUBSTITUTION.test(text) || CHOICE.test(text) || /\bversion\b/.test(text);
   }
   if (request.source === 'cellar') {

@@ -6,7 +6,7 @@ import type { Dish } from '@corklight/core/knowledge/dishes';
 import { calculateFoodFit, type PairedWine } from '@corklight/core/knowledge/foods';
 import { getWineStyle, resolveStyle } from '@corklight/core/knowledge/resolveStyle';
 import { TASTE_THRESHOLDS } from '@corklight/core/knowledge/tasteThresholds';
-import { WINE_TYPES, type WineSummary } from '@corklight/core/wine';
+import { WINE_TYPES, type WineSummary, type WineType } from '@corklight/core/wine';
 import compact from 'lodash/compact';
 import intersection from 'lodash/intersection';
 import overSome from 'lodash/overSome';
@@ -85,6 +85,15 @@ function createKindsFilter(kinds: WineKind[], catalog: CatalogIndex): WinePredic
   return overSome(kinds.map(kind => createRequestFilter(kind, catalog)));
 }
 
+function findKindType({ name, traits }: WineKind): WineType | undefined {
+  return WINE_TYPES.findLast(type => traits.includes(type)) ?? resolveStyle({ name })?.type;
+}
+
+function createTypesFilter(kinds: WineKind[]): WinePredicate {
+  const types = kinds.map(findKindType);
+  return ({ type }) => types.includes(type);
+}
+
 /** The conditions of `plan`, most essential first. A looser form precedes each strict one. */
 export function listCriteria(plan: Plan, dishes: Dish[], catalog: CatalogIndex): Criterion[] {
   const { alcohol, styles, minPriceUsd, maxPriceUsd } = plan;
@@ -94,9 +103,6 @@ export function listCriteria(plan: Plan, dishes: Dish[], catalog: CatalogIndex):
     name,
     traits: name ? intersection(traits, WINE_TYPES) : traits.slice(-1),
   }));
-  const nearestType =
-    WINE_TYPES.findLast(type => styles[0]?.traits.includes(type)) ??
-    resolveStyle({ name: styles[0]?.name ?? '' })?.type;
   const restrictsMealWine = dishes.length > 0 && styles.length + plan.exclusions.length > 0;
   const createMealFilter = (minFit: number) => (wine: WineSummary) =>
     (calculateMealFit(dishes, wine) ?? minFit) >= minFit;
@@ -105,7 +111,7 @@ export function listCriteria(plan: Plan, dishes: Dish[], catalog: CatalogIndex):
     styles.length > 0 && { accepts: createKindsFilter(looseStyles, catalog) },
     styles.length > 0 && { condition: 'styles', accepts: createKindsFilter(styles, catalog) },
     // Failing a Moscato, the nearest wine is another white.
-    styles.length === 1 && { accepts: ({ type }) => type === nearestType },
+    styles.length === 1 && { accepts: createTypesFilter(styles) },
     alcohol === 'any' && { accepts: ALCOHOL_FILTERS.any },
     hasPrice && {
       condition: 'price',
@@ -118,6 +124,7 @@ export function listCriteria(plan: Plan, dishes: Dish[], catalog: CatalogIndex):
         !isOrangeWine(wine) && (getWineStyle(wine).warning === null || isSweetWine(wine)),
     },
     { accepts: createMealFilter(MIN_PAIRING_FITS.high) },
+    occasionRule && { accepts: createTypesFilter(occasionRule.kinds) },
     !hasPrice &&
       occasionRule?.priceRangeUsd && { accepts: createPriceFilter(...occasionRule.priceRangeUsd) },
     occasionRule && { accepts: createKindsFilter(occasionRule.kinds, catalog) },
