@@ -10,6 +10,7 @@ import { listPriceSchema, type ListPrice, type ServingKind } from './listPrice';
 
 export const MAX_LIST_PHOTOS = 4;
 export const NO_WINE_LIST_MESSAGE = "Couldn't read a wine list — retake in better light.";
+export const RETAKE_HINT = 'Move closer, and photograph one page at a time.';
 
 export const mealSchema = createTextSchema(0, 200);
 export const listNameSchema = createTextSchema(0, 60);

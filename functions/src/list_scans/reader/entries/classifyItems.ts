@@ -1,15 +1,20 @@
-import { compact, uniq } from 'lodash';
-import type { ListLine } from '../layout/lines';
+import type { ListPrice } from '@corklight/core/list_scans/listPrice';
+import { compact } from 'lodash';
 import { getMedian } from '../statistics';
-import { describeText, hasWord } from '../text/describeText';
+import { hasWineOrigin, hasWord } from '../text/describeText';
 import { FOOD_WORDS, NOTICE_WORDS, OTHER_DRINK_WORDS } from '../text/nonWineVocabulary';
-import { LABEL_WORDS, PRODUCER_WORDS, WINE_WORDS } from '../text/vocabulary';
-import type { ListItem } from './collectItems';
+import { LABEL_WORDS } from '../text/vocabulary';
+import { getNameLines, type ListItem } from './collectItems';
+import { isFlight } from './flights';
 import { hasVintage } from './lineStyle';
+import { isWineDespiteName } from './misleadingNames';
 import { isNotice } from './notices';
 import { readPrices } from './prices';
 
-/** What an item's own words say that it is. `doubtful` mentions food or a cocktail's ingredient. */
+/**
+ * What an item's own words say that it is. `doubtful` mentions food or a cocktail's ingredient, and
+ * `notice` includes flights.
+ */
 type ItemKind = 'wine' | 'drink' | 'doubtful' | 'notice' | 'unknown';
 
 export interface ClassifiedItem extends ListItem {
@@ -28,43 +33,20 @@ export function hasIngredients({ lines }: ListItem): boolean {
   return lines.some(({ tokens }) => hasWord(tokens, OTHER_DRINK_WORDS, FOOD_WORDS));
 }
 
-function countDrinkWords(tokens: string[]): number {
-  return uniq(tokens).filter(token => OTHER_DRINK_WORDS.has(token)).length;
-}
-
-/** Martini also makes Asti and Prosecco. */
-function isMartiniWine({ tokens }: ListLine): boolean {
-  return (
-    tokens.includes('martini') && tokens.some(token => /^(asti|prosecco|spumante)$/.test(token))
-  );
-}
-
-/** True if a drink's name is hyphenated to a proper name, as in "Kir-Yianni" but not "Gin-Tonic". */
-function hasCompoundName({ text }: ListLine): boolean {
-  return (text.match(/\p{L}+-\p{L}+/gu) ?? []).some(compound => {
-    const { properTokens } = describeText(compound);
-    return properTokens.length === 2 && countDrinkWords(properTokens) === 1;
-  });
-}
-
-/** True if the lines have a grape, a region or a winery, and list no ingredients. */
-function namesWine(nameLines: ListLine[]): boolean {
-  const tokens = nameLines.flatMap(line => line.tokens);
-  const terms = nameLines.flatMap(line => [...line.terms.grapes, ...line.terms.regions]);
-  return (
-    (terms.length > 0 || hasWord(tokens, PRODUCER_WORDS)) &&
-    countDrinkWords(tokens) <= 1 &&
-    !hasWord(tokens, FOOD_WORDS)
-  );
-}
-
 function isAfterDinnerItem({ context }: ListItem): boolean {
   return context.types.some(type => type === 'dessert' || type === 'fortified');
 }
 
-function classifyItem(item: ListItem, hasBottlePrice: boolean): ClassifiedItem {
+function getBottlePrice(prices: ListPrice[]): number {
+  return prices.find(({ serving }) => serving === 'bottle')?.amount ?? 0;
+}
+
+function classifyItem(item: ListItem, prices: ListPrice[], minBottlePrice: number): ClassifiedItem {
   const [title] = item.titleLines;
-  const nameLines = [...item.titleLines, ...item.lines.filter(line => !line.isProse)];
+  const nameLines = getNameLines(item);
+  const hasBottlePrice = getBottlePrice(prices) > minBottlePrice && !isAfterDinnerItem(item);
+  const hasGlassAndBottlePrice =
+    hasBottlePrice && prices.some(({ serving }) => serving === 'glass');
   const isDated = nameLines.some(hasVintage);
   const hasGrape = nameLines.some(({ terms }) => terms.grapes.length > 0);
   const wineSignCount = [
@@ -75,16 +57,13 @@ function classifyItem(item: ListItem, hasBottlePrice: boolean): ClassifiedItem {
   ].filter(Boolean).length;
   const withKind = (kind: ItemKind) => ({ ...item, kind, wineSignCount, hasBottlePrice });
 
-  if (isNotice(title)) {
+  if (isNotice(title) || (isFlight(item) && !hasGlassAndBottlePrice)) {
     return withKind('notice');
   }
-  // A producer can be named like a cocktail, which is not sold by the bottle: "Bellini Chianti".
-  const isListedAsWine =
-    item.context.subject === 'wine' && (hasBottlePrice || hasCompoundName(title));
-  if ((isListedAsWine && namesWine(nameLines)) || isMartiniWine(title)) {
+  if (isWineDespiteName(item, hasBottlePrice)) {
     return withKind('wine');
   }
-  // A wine can be named "Whiskey Ridge" or "Louis Martini", and a grappa after its grape.
+  // A wine can be named "Villa Mimosa", and a grappa after its grape.
   if (wineSignCount < 2 && hasWord(title.tokens, OTHER_DRINK_WORDS)) {
     const isHeadWord = hasWord([title.tokens[0], ...title.tokens.slice(-1)], OTHER_DRINK_WORDS);
     return withKind(hasGrape && !isHeadWord ? 'unknown' : 'drink');
@@ -93,7 +72,8 @@ function classifyItem(item: ListItem, hasBottlePrice: boolean): ClassifiedItem {
     return withKind('doubtful');
   }
   const isSentence = title.isProse && title.tokens.length >= 8;
-  if (wineSignCount === 0 && (isSentence || hasWord(title.tokens, NOTICE_WORDS))) {
+  const resemblesNotice = hasWord(title.tokens, NOTICE_WORDS) && !hasGlassAndBottlePrice;
+  if (wineSignCount === 0 && (isSentence || resemblesNotice)) {
     return withKind('notice');
   }
   if (isDated || title.terms.grapes.length > 0) {
@@ -110,19 +90,14 @@ function classifyItem(item: ListItem, hasBottlePrice: boolean): ClassifiedItem {
   if (!hasGrape && item.lines.some(({ rawText }) => OTHER_MEASURE_PATTERN.test(rawText))) {
     return withKind('drink');
   }
-  // The "red wine" of a sauce is no origin.
-  const hasOrigin = nameLines.some(line => line.mentionsWine && !hasWord(line.tokens, WINE_WORDS));
+  const hasOrigin = nameLines.some(hasWineOrigin);
   return withKind((hasGrape || hasOrigin) && !hasIngredients(item) ? 'wine' : 'unknown');
 }
 
 /** Says what each item of a page is by its own words and price, whatever its neighbors are. */
 export function classifyItems(items: ListItem[]): ClassifiedItem[] {
-  const bottlePrices = readPrices(items).map(
-    ({ prices }) => prices.find(({ serving }) => serving === 'bottle')?.amount ?? 0,
-  );
+  const pricesByItem = readPrices(items).map(({ prices }) => prices);
   // A cocktail's only price can stand in the column of the bottles.
-  const minBottlePrice = getMedian(compact(bottlePrices)) / 2;
-  return items.map((item, index) =>
-    classifyItem(item, bottlePrices[index] > minBottlePrice && !isAfterDinnerItem(item)),
-  );
+  const minBottlePrice = getMedian(compact(pricesByItem.map(getBottlePrice))) / 2;
+  return items.map((item, index) => classifyItem(item, pricesByItem[index], minBottlePrice));
 }

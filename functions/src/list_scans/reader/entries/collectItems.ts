@@ -46,6 +46,11 @@ export function getFactLines(lines: ListLine[]): ListLine[] {
   return takeWhile(textLines, (line, index) => index === 0 || !isNoteLine(line));
 }
 
+/** Returns the item's title and its other lines that are no sentence. */
+export function getNameLines({ titleLines, lines }: ListItem): ListLine[] {
+  return [...titleLines, ...lines.filter(line => !line.isProse)];
+}
+
 /** The title runs to the price, and on through lines that add a producer or a cuvée. */
 function findTitleLines({ leadingLines, anchor, trailingLines }: LineGroup): ListLine[] {
   return getFactLines([...leadingLines, anchor, ...trailingLines])

@@ -5,6 +5,7 @@ import type { ListLine } from '../layout/lines';
 import type { ServingLabel } from '../layout/parseRow';
 import { findAlcoholFreeTerms, hasWord } from '../text/describeText';
 import {
+  FLIGHT_WORDS,
   FOOD_WORDS,
   MIXED_SECTION_WORDS,
   OTHER_DRINK_WORDS,
@@ -12,7 +13,7 @@ import {
 } from '../text/nonWineVocabulary';
 import { tokenizeRow } from '../text/rowTokens';
 import type { Serving } from '../text/servings';
-import { ORANGE_WINE_WORDS, TASTE_WORDS, WINE_WORDS } from '../text/vocabulary';
+import { ORANGE_WINE_WORDS, PRODUCER_WORDS, TASTE_WORDS, WINE_WORDS } from '../text/vocabulary';
 import {
   hasPrice,
   haveSameStyle,
@@ -25,6 +26,8 @@ import {
 export interface HeadingContext {
   /** What the section lists. `mixed` is for "Port & brandy" or "Aperitifs". */
   subject: 'wine' | 'mixed' | 'other' | null;
+  /** A heading says that the section lists flights, and nothing else. */
+  isFlightSection: boolean;
   /** The heading of `types`, which the contexts of its subheadings share. */
   typeHeading: ListLine | null;
   /** More than one for a heading such as "Rosé and sparkling". */
@@ -60,7 +63,13 @@ function classifyHeading(line: ListLine): HeadingKind {
   if (alcoholFreeTokens.length > 0 && !namesWine) {
     return 'other';
   }
-  if (hasWord(difference(tokens, alcoholFreeTokens), OTHER_SECTION_WORDS, OTHER_DRINK_WORDS)) {
+  // A winery can be named like a drink: "Two Mule Vineyards".
+  const namesWinery = !namesWine && !line.isSectionName && hasWord(tokens, PRODUCER_WORDS);
+  const otherTokens = difference(tokens, alcoholFreeTokens);
+  if (
+    hasWord(otherTokens, OTHER_SECTION_WORDS) ||
+    (hasWord(otherTokens, OTHER_DRINK_WORDS) && !namesWinery)
+  ) {
     // "Wine & beer" lists both, and "Champagne cocktails" no wine.
     return namesWine && CONJUNCTION_PATTERN.test(text) ? 'mixed' : 'other';
   }
@@ -172,6 +181,10 @@ function readSubject(heading: ListLine): HeadingContext['subject'] {
   return kind === 'type' || (heading.isGeneric && heading.mentionsWine) ? 'wine' : null;
 }
 
+function headsFlights({ text, tokens }: ListLine): boolean {
+  return hasWord(tokens, FLIGHT_WORDS) && !CONJUNCTION_PATTERN.test(text);
+}
+
 /** `headings` is ordered from the outermost to the innermost. */
 export function readHeadingContext(headings: ListLine[]): HeadingContext {
   const findHeading = (...kinds: HeadingKind[]) =>
@@ -189,6 +202,7 @@ export function readHeadingContext(headings: ListLine[]): HeadingContext {
   );
   return {
     subject: headings.map(readSubject).findLast(Boolean) ?? null,
+    isFlightSection: headings.some(headsFlights),
     typeHeading,
     types: typeHeading ? listTypes(typeHeading) : [],
     grape: grapes.length === 1 ? grapes[0].label : null,

@@ -13,6 +13,7 @@ it.each([
   'Corkage $25 per bottle',
   'BYO Tuesday $15 per bottle.',
   'Make any glass a large for $4 extra',
+  'Happy Hour Until 6pm House Red $5',
   '$2 off all wines by the glass',
   'All bottles under $60 are half price',
 ])('takes neither a wine nor a price from "%s"', notice => {

@@ -7,7 +7,8 @@ import { hasPrice, hasVintage } from './lineStyle';
 
 /** A line with fewer lowercase words may be a name. */
 const MIN_LOWERCASE_WORD_COUNT = 3;
-const DISCOUNT_PATTERN = /[$£€]\d+ off\b(?![ -]dry)/;
+/** A discount or a time of day. */
+const OFFER_PATTERN = /[$£€]\d+ off\b(?![ -]dry)|\b\d\d? ?(?:pm|PM)\b/;
 
 function describesWine(line: ListLine): boolean {
   const { grapes, regions, countries } = line.terms;
@@ -37,5 +38,5 @@ function isOffer(line: ListLine): boolean {
 
 /** True for a fee or an offer, whose amounts are not the prices of a wine. */
 export function isNotice(line: ListLine): boolean {
-  return hasWord(line.tokens, FEE_WORDS) || DISCOUNT_PATTERN.test(line.rawText) || isOffer(line);
+  return hasWord(line.tokens, FEE_WORDS) || OFFER_PATTERN.test(line.rawText) || isOffer(line);
 }

@@ -2,7 +2,7 @@ import { groupBy, once } from 'lodash';
 import { findTermsInTokens, getKnownTermTokens } from '@corklight/core/knowledge/findWineTerms';
 import { createWordSet, FUNCTION_WORDS } from '@corklight/core/names/genericWords';
 import { countEdits, createSpeller } from '@corklight/core/names/speller';
-import { FOOD_WORDS, NOTICE_WORDS, OTHER_DRINK_WORDS } from './nonWineVocabulary';
+import { FLIGHT_WORDS, FOOD_WORDS, NOTICE_WORDS, OTHER_DRINK_WORDS } from './nonWineVocabulary';
 import { FLAVOR_WORDS, NEUTRAL_WORD_SETS, SECTION_WORD_SETS, WINE_WORDS } from './vocabulary';
 
 /** The shortest word for each kind of correction. Shorter names resemble terms: Rousseau, Trousseau. */
@@ -38,7 +38,9 @@ const getWordsByShape = once(
 export function isKnownWord(token: string): boolean {
   return (
     getSpeller().isKnown(token) ||
-    [OTHER_DRINK_WORDS, FOOD_WORDS, NOTICE_WORDS, NAME_WORDS].some(words => words.has(token))
+    [OTHER_DRINK_WORDS, FOOD_WORDS, NOTICE_WORDS, FLIGHT_WORDS, NAME_WORDS].some(words =>
+      words.has(token),
+    )
   );
 }
 

@@ -38,6 +38,11 @@ export function hasWord(tokens: string[], ...wordSets: ReadonlySet<string>[]): b
   return tokens.some(token => wordSets.some(words => words.has(token)));
 }
 
+/** True for a grape, a region or a word from labels, but not for the "red wine" of a sauce. */
+export function hasWineOrigin({ mentionsWine, tokens }: TextTraits): boolean {
+  return mentionsWine && !hasWord(tokens, WINE_WORDS);
+}
+
 export function findAlcoholFreeTerms({ styleTerms }: WineTerms) {
   return styleTerms.filter(({ name }) => name === ALCOHOL_FREE_TERM);
 }

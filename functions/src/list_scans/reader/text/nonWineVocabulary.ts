@@ -25,31 +25,40 @@ export const OTHER_SECTION_WORDS = createWordSet(`
   pescados arroces entradas petiscos pratos peixes vorspeisen suppen salate
   hauptgerichte hauptspeisen nachspeisen speisen speisekarte voorgerechten hoofdgerechten`);
 
+const WINE_LIKE_DRINKS = `
+  cocktail spritz spritzer sprizz gespritzter gespritzt schorle weinschorle gluhwein mulled sangria
+  verano kalimotxo rebujito mimosa bellini kir frose negroni sbagliato aperol campari lillet vermouth
+  vermut cognac armagnac grappa orujo aguardente aguardiente pisco liqueur liquore likor
+  cider cidre sidra sake junmai ginjo daiginjo tequila mezcal rum rhum bacardi`;
+
 const MIXED_DRINKS = `
-  cocktail spritz spritzer sprizz gespritzter gespritzt schorle weinschorle apfelschorle gluhwein mulled
-  sangria verano kalimotxo rebujito mimosa bellini kir frose negroni sbagliato martini margarita
-  manhattan cosmopolitan fashioned mule mojito caipirinha daiquiri colada sazerac gimlet`;
+  martini margarita manhattan cosmopolitan fashioned mule mojito caipirinha daiquiri colada sazerac
+  gimlet`;
 
 const SPIRITS = `
-  gin ginebra vodka wodka rum rhum tequila mezcal whisky whiskey bourbon scotch rye cognac armagnac vsop
-  xo calvados brandy grappa orujo aguardente aguardiente cachaca pisco liqueur liquore likor schnaps
-  obstler amaro amaretto limoncello sambuca pastis ouzo pacharan vermouth vermut bitters
-  aperol campari cointreau marnier baileys kahlua disaronno fernet averna ramazzotti jagermeister
-  ricard pernod suze lillet pimm pimms hennessy courvoisier martell tanqueray hendricks bombay
-  beefeater absolut smirnoff titos bacardi havana jameson macallan glenlivet glenfiddich glenmorangie
+  gin ginebra vodka wodka whisky whiskey bourbon scotch rye vsop xo calvados
+  brandy cachaca schnaps obstler amaro amaretto limoncello sambuca pastis ouzo pacharan bitters
+  cointreau marnier baileys kahlua disaronno fernet averna ramazzotti jagermeister
+  ricard pernod suze pimm pimms hennessy courvoisier martell tanqueray hendricks bombay
+  beefeater absolut smirnoff titos havana jameson macallan glenlivet glenfiddich glenmorangie
   balvenie lagavulin laphroaig talisker chivas`;
 
 const BEERS = `
   beer lager ale ipa pils pilsner pilsener stout weissbier weizen hefeweizen radler bier biere birra
-  cerveza cerveja chopp pint cider cidre sidra seltzer sake junmai ginjo daiginjo shochu soju
+  cerveza cerveja chopp pint seltzer shochu soju
   heineken guinness peroni budweiser coors michelob carlsberg artois mahou`;
 
 const SOFT_DRINKS = `
   cola coke pepsi fanta sprite lemonade limonade tonic soda juice syrup sirop kombucha water
-  mineralwasser pellegrino espresso cappuccino latte americano`;
+  mineralwasser apfelschorle pellegrino espresso cappuccino latte americano`;
+
+/** Drinks that are made from wine or labeled like it, and so can state a grape, a color or "brut". */
+export const WINE_LIKE_DRINK_WORDS = createWordSet(WINE_LIKE_DRINKS);
 
 /** Drinks that are not wine, even when a grape or a wine region is part of their name. */
-export const OTHER_DRINK_WORDS = createWordSet(MIXED_DRINKS + SPIRITS + BEERS + SOFT_DRINKS);
+export const OTHER_DRINK_WORDS = createWordSet(
+  WINE_LIKE_DRINKS + MIXED_DRINKS + SPIRITS + BEERS + SOFT_DRINKS,
+);
 
 export const FOOD_WORDS = createWordSet(`
   chicken beef pork lamb steak ribs bacon ham salmon tuna shrimp prawns mussels oysters scallops
@@ -62,6 +71,13 @@ export const FOOD_WORDS = createWordSet(`
   ensalada patatas croquetas arroz salsa frango bacalhau polvo camarao queijo salada sopa batatas molho
   schnitzel braten wurst kase suppe salat kartoffeln pommes`);
 
+/** Small pours of several wines at one price. */
+export const FLIGHT_WORDS = createWordSet('flight flights sampler weinprobe wijnproeverij');
+
+/** These name a flight in an item's title, but not in a heading such as "Tasting notes". */
+export const TASTING_WORDS = createWordSet(`
+  tasting pairing degustation degustazione degustacion degustacao cata maridaje weinbegleitung`);
+
 /** Fees that no wine is named after. */
 export const FEE_WORDS = createWordSet(
   'corkage cakeage byo byob gratuity surcharge coperto descorche korkgeld zapfengeld',
@@ -71,6 +87,6 @@ export const FEE_WORDS = createWordSet(
 export const NOTICE_WORDS = createWordSet(`
   vat tax taxes included inclusive prices tva compris nets prix iva incluido incluida incluso inclusa
   prezzi precios precos rolha taxa mwst inkl preise btw sulphites sulfites sulfite solfiti sulfitos
-  allergens tel phone www page pagina seite hour hours request responsibly flight
-  flights supplement suplemento supplemento cubierto couvert bouchon tappo person persona personne
+  allergens tel phone www page pagina seite hour hours request responsibly
+  supplement suplemento supplemento cubierto couvert bouchon tappo person persona personne
   guests fee charge monday tuesday wednesday thursday friday saturday sunday`);
