@@ -1,5 +1,6 @@
 import { hasErrorCode } from '@corklight/core/errors';
-import { mealSchema } from '@corklight/core/list_scans/listScan';
+import { mealSchema, RETAKE_HINT } from '@corklight/core/list_scans/listScan';
+import { AppText } from '../components/common/AppText';
 import { Button } from '../components/common/Button';
 import { ErrorNotice } from '../components/common/ErrorNotice';
 import { Screen } from '../components/common/Screen';
@@ -41,7 +42,10 @@ export function ListPhotosScreen() {
         <>
           <ErrorNotice message={hasFailed ? describeError(request.error) : null} />
           {areAllPagesUnreadable ? (
-            <Button label="Retake" icon="camera-outline" onPress={retakePhotos} />
+            <>
+              <AppText variant="small">{RETAKE_HINT}</AppText>
+              <Button label="Retake" icon="camera-outline" onPress={retakePhotos} />
+            </>
           ) : (
             <Button
               label={hasFailed ? 'Try again' : 'Rank this list'}

@@ -1,4 +1,4 @@
-import type { ListPage, PageStatus } from '@corklight/core/list_scans/listScan';
+import { RETAKE_HINT, type ListPage, type PageStatus } from '@corklight/core/list_scans/listScan';
 import { hasErrorCode } from '@corklight/core/errors';
 import { acquirePhoto, type PhotoSource } from '../../device/acquirePhoto';
 import { getDevice } from '../../device/deviceRegistry';
@@ -13,10 +13,13 @@ import { Card, Row } from '../common/Layout';
 
 type FailedPageStatus = Exclude<PageStatus, 'read'>;
 
-const STATUS_PHRASES: Record<FailedPageStatus, string> = {
-  unreadable: "couldn't be read",
-  partlyRead: 'was only partly read',
-  noWines: 'has no wines on it',
+const STATUS_TEXTS: Record<FailedPageStatus, { phrase: string; hint?: string }> = {
+  unreadable: { phrase: "couldn't be read", hint: RETAKE_HINT },
+  partlyRead: {
+    phrase: 'was only partly read',
+    hint: `Some wines or prices may be missing or wrong. ${RETAKE_HINT}`,
+  },
+  noWines: { phrase: 'has no wines on it' },
 };
 
 /** Resending a rejected photo would fail again. */
@@ -28,6 +31,7 @@ function isPhotoRejected(error: Error): boolean {
 export function PageNotice({ page, status }: { page: ListPage; status: FailedPageStatus }) {
   const retake = useRetakeListPage(page);
   const pageNumber = page.pageIndex + 1;
+  const { phrase, hint } = STATUS_TEXTS[status];
 
   async function retakePage(source: PhotoSource): Promise<void> {
     try {
@@ -44,8 +48,9 @@ export function PageNotice({ page, status }: { page: ListPage; status: FailedPag
     <Card surface="raised" gap="sm">
       <Row>
         <Icon name="alert-circle-outline" color="warning" />
-        <AppText variant="strong">{`Page ${pageNumber} ${STATUS_PHRASES[status]}`}</AppText>
+        <AppText variant="strong">{`Page ${pageNumber} ${phrase}`}</AppText>
       </Row>
+      {hint && <AppText variant="small">{hint}</AppText>}
       <InlineError message={retake.error && describeError(retake.error)} />
       {retake.isError && !isPhotoRejected(retake.error) && (
         <Button
