@@ -12,6 +12,17 @@ test.each([
   expect(formatPriceBand(usd)).toBe(expected);
 });
 
+test.each([
+  [18, null, 20, '$15–20'],
+  [7, null, 8, 'Up to $8'],
+  [12, null, 20, '$10–15'],
+  [48, 45, 60, '$45–50'],
+  [100, 100, null, '$100'],
+  [22, null, 20, '$15–25'],
+])('%d dollars, requested from %p to %p, is in the band %s', (usd, minUsd, maxUsd, expected) => {
+  expect(formatPriceBand(usd, { minUsd, maxUsd })).toBe(expected);
+});
+
 test('a wine without a price takes that of its style', () => {
   expect(getWinePrice(buildStyleWine('barolo'))).toEqual({
     usd: requireStyle('barolo').typicalPriceUsd,

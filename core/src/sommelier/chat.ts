@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { getDiscoverFeedContract } from '../advice/contracts';
+import { pickRequestSchema } from '../advice/judgePick';
 import { defineContract } from '../callable';
 import { idSchema, timestampSchema } from '../primitives';
 import { createTextSchema } from '../text';
@@ -18,10 +19,14 @@ const pageLinkSchema = z.object({
 });
 export type PageLink = z.infer<typeof pageLinkSchema>;
 
+/** A wine that the sommelier picked also has the request that it answers. */
+export const linkedWineSchema = wineSummarySchema.extend({ request: pickRequestSchema.optional() });
+export type LinkedWine = z.infer<typeof linkedWineSchema>;
+
 /** A text with the wines and pages that it links. */
 const linkedTextSchema = z.object({
   text: z.string(),
-  wines: z.array(wineSummarySchema).default([]),
+  wines: z.array(linkedWineSchema).default([]),
   links: z.array(pageLinkSchema).default([]),
 });
 export type LinkedText = z.infer<typeof linkedTextSchema>;

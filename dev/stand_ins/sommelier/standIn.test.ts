@@ -168,6 +168,13 @@ test.each([
     { resembles: 'Champagne', isCheaper: true },
   ],
   [['i spilled wine on my shirt', 'its already dry'], { source: 'none' }],
+  [['wine for roast chicken', 'for a crowd?'], { dishes: ['roast chicken'], occasion: 'party' }],
+  [
+    ['something italian for lasagna', 'a spanish one?'],
+    { dishes: ['lasagna'], styles: [{ name: 'Spanish' }] },
+  ],
+  [['a low alcohol red for steak', 'and for my dad?'], { dishes: ['steak'], alcohol: 'any' }],
+  [['bubbles for a toast', 'and for the salmon?'], { styles: [], occasion: null }],
 ])('the follow-up of %j is planned as %j', async (questions, expectedFields) => {
   expect((await holdConversation(questions))[1].plan).toMatchObject(expectedFields);
 });
@@ -183,6 +190,12 @@ test.each([
   ['a red under $15', 'which of my bottles goes with roast chicken'],
   ['what should I open with pizza', 'i dont like chardonnay, what other white should i get'],
   ['i usually drink beer, where do i start', 'something like whispering angel but cheaper'],
+  ['a red for steak under $15', 'and for a toast?'],
+  ['recommend a malbec', 'what about a wedding toast?'],
+  ['what should i open with lamb', 'and a gift for my aunt?'],
+  ['a white for a hot day', 'and for a cold night?'],
+  ['a gift for my boss', 'and with pizza tonight?'],
+  ['a sweet wine for my mom', 'and for me, with salmon?'],
 ])('after "%s", "%s" is planned as if asked first', async (earlierQuestion, question) => {
   const [{ plan: expectedPlan }] = await holdConversation([question]);
   expect((await holdConversation([earlierQuestion, question]))[1].plan).toEqual(expectedPlan);
@@ -196,6 +209,26 @@ test('the bottle that needs drinking is named before one that suits the palate b
   expect(await readLastReply(['does anything I have need drinking soon?'], { cellar })).toMatch(
     /^The one to drink first is Kim Crawford/,
   );
+});
+
+test('a pick states no price above the limit that was asked for', async () => {
+  const [{ reply }] = await holdConversation(['a red under $20']);
+  expect(reply.text).toContain('$15–20');
+  expect(reply.text).not.toContain('25');
+});
+
+test('a pick keeps its request when a later reply names it again', async () => {
+  const answers = await holdConversation(['a gift for my boss under $40', 'why that one?']);
+  expect(answers[1].reply.wines[0].request).toEqual({
+    isForMember: false,
+    isMet: true,
+    priceRange: { minUsd: null, maxUsd: 40 },
+  });
+});
+
+test('a cheaper gift is below the usual price of a gift', async () => {
+  const answers = await holdConversation(['a gift for my boss', 'something cheaper?']);
+  expect(getWinePrice(answers[1].reply.wines[0]).usd).toBeLessThanOrEqual(25);
 });
 
 test('a costly style is suggested near the budget', async () => {

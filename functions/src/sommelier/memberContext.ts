@@ -1,6 +1,6 @@
 import { createMemberModel, type MemberModel } from '@corklight/core/advice/memberModel';
 import type { DrinkWindow } from '@corklight/core/cellar/drinkWindow';
-import type { ChatMessage } from '@corklight/core/sommelier/chat';
+import type { ChatMessage, LinkedWine } from '@corklight/core/sommelier/chat';
 import type { Tier } from '@corklight/core/tiers';
 import type { WineSummary } from '@corklight/core/wine';
 
@@ -49,7 +49,7 @@ export const EMPTY_MEMBER_CONTEXT: MemberContext = {
 };
 
 /** The wines of the latest reply that named any, in the order in which it named them. */
-export function listLastReplyWines({ history }: MemberContext): WineSummary[] {
+export function listLastReplyWines({ history }: MemberContext): LinkedWine[] {
   return (
     history.findLast(({ role, wines }) => role === 'assistant' && wines.length > 0)?.wines ?? []
   );

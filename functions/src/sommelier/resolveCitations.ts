@@ -1,10 +1,11 @@
 import {
   EMPTY_LINKED_TEXT,
+  linkedWineSchema,
   type LinkedText,
   type ReplyChunk,
 } from '@corklight/core/sommelier/chat';
 import { normalizeText } from '@corklight/core/text';
-import { formatWineTitle, wineSummarySchema } from '@corklight/core/wine';
+import { formatWineTitle } from '@corklight/core/wine';
 import { REASONING_END_TAG } from '../services/chat';
 import type { Citations } from './prompt/citations';
 
@@ -69,7 +70,7 @@ function createChunkResolver(citations: Citations) {
       text,
       wines: newIds
         .flatMap(id => citations.wines.get(id) ?? [])
-        .map(wine => wineSummarySchema.parse(wine)),
+        .map(wine => linkedWineSchema.parse(wine)),
       links: newIds.flatMap(id => citations.links.get(id) ?? []),
     };
   };

@@ -110,7 +110,7 @@ function ReplyBubble({ message }: MessageProps) {
       </Row>
       {message.wines.map(wine => (
         <View key={wine.id} style={[surfaceStyles.card, styles.card]}>
-          <WineLinkRow wine={wine} />
+          <WineLinkRow wine={wine} request={wine.request} />
         </View>
       ))}
       {message.links.map(link => (

@@ -5,7 +5,15 @@ import { findExampleRequest } from './findExampleRequest';
 import { findUnrecordedTopic, isLikely } from './findGuideTopic';
 import { isTypeTrait, namesTypeOrStyle } from './findKinds';
 import type { Focus } from './focus';
-import { CHANGE, CHOICE, CONTINUATION, PRONOUN, SUBSTITUTION } from './followUpCues';
+import {
+  BENEFICIARY,
+  CHANGE,
+  CHOICE,
+  CONTINUATION,
+  FOR_MEMBER,
+  PRONOUN,
+  SUBSTITUTION,
+} from './followUpCues';
 import { mergeRequests } from './mergeRequests';
 import { hasConditions, hasObjection, mayNameBrand, type Reading } from './readQuestion';
 
@@ -23,7 +31,6 @@ const OWN_EXPERIENCE =
 /** A sentence of three or more words that precedes the request. */
 const PREMISE = /^(?:[^\s.]+ ){2,}[^\s.]+\. \w/;
 const PURPOSE_OPENING = /^(?:for|as|to)\b/;
-const BENEFICIARY = /\bfor (?:an?|my|our) (?!change|bit|little)\w+/;
 const WINE_NOUN = /\b(?:wine|bottle)s?\b/;
 const ANY_BOTTLE = /\b(?:any|one) of (?:them|those|these)\b/;
 const BEST_PICK =
@@ -196,6 +203,7 @@ export function continueRequest(focus: Focus, reading: Reading): Reading | null 
   }
   const isFollowUp =
     request.resembles !== null ||
+    (focus.request?.recipient === 'other' && FOR_MEMBER.test(text)) ||
     (referent !== null &&
       REJECTED_PICK.test(text) &&
       (reading.form !== 'question' || /^what if (?!i dont like)/.test(text))) ||

@@ -7,6 +7,10 @@ export const CONTINUATION =
 /** Asks for other wines than the last ones. */
 export const CHANGE =
   /\b(?:another|else|next one|others?|different|more|less|(?<!(?:not|nothing|isnt|arent|anything) )too \w+|cheaper|pricier|sweeter|drier|lighter|heavier|fuller|richer|bolder|softer|smoother|fruitier|crisper|fancier|nicer)\b/;
+export const BENEFICIARY = /\bfor (?:an?|my|our) (?!change|bit|little)\w+/;
+/** Asks for the member's own wine after one for someone else: "and for me?" */
+export const FOR_MEMBER =
+  /^(?:(?:and|what about|how about|now|ok|one|something) )*for (?:me|myself)\b/;
 export const PRONOUN = /^(?:it|that|this|these|those|them|the (?:first|second|third|last))\b/i;
 /** Can only mean a wine that a reply named. */
 export const PICK_REFERENCE =

@@ -2,8 +2,15 @@ import { resolveStyle } from '@corklight/core/knowledge/resolveStyle';
 import compact from 'lodash/compact';
 import difference from 'lodash/difference';
 import uniq from 'lodash/uniq';
-import type { Plan, PlanTrait, WineKind } from '../../../../functions/src/sommelier/plan/plan';
+import {
+  EMPTY_PLAN,
+  type Occasion,
+  type Plan,
+  type PlanTrait,
+  type WineKind,
+} from '../../../../functions/src/sommelier/plan/plan';
 import { isPlace, isTypeTrait, namesTypeOrStyle } from './findKinds';
+import { BENEFICIARY, FOR_MEMBER, SUBSTITUTION } from './followUpCues';
 import type { Reading } from './readQuestion';
 
 const MAX_TRAIT_COUNT = 4;
@@ -12,6 +19,9 @@ const OPPOSITE_TRAITS: PlanTrait[][] = [
   ['light', 'bold'],
   ['smooth', 'tannic', 'crisp'],
 ];
+
+/** A meal can be part of these occasions. Each other one calls for its own kind of wine. */
+const MEAL_OCCASIONS: Occasion[] = ['party', 'date', 'hostGift'];
 
 function widenToType({ name, traits }: WineKind): WineKind {
   return { name: '', traits: compact([...traits, resolveStyle({ name })?.type]) };
@@ -52,7 +62,52 @@ function mergeKinds(
     }));
 }
 
-export function mergeRequests(earlier: Plan, { request, text }: Reading): Plan {
+function isMealOccasion(occasion: Occasion | null): boolean {
+  return occasion === null || MEAL_OCCASIONS.includes(occasion);
+}
+
+/** True for "and for a toast?", but not for "it's for a toast" or, after a dish, "for a crowd?" */
+function changesOccasion(
+  earlier: Plan,
+  { request: { occasion }, question, text }: Reading,
+): boolean {
+  const asksAnew = SUBSTITUTION.test(text) || question.endsWith('?');
+  const addsToMeal = earlier.occasion === null && isMealOccasion(occasion);
+  return occasion !== null && occasion !== earlier.occasion && asksAnew && !addsToMeal;
+}
+
+/** The conditions of `earlier` that still apply. Those of another occasion or person do not. */
+function selectLastingConditions(earlier: Plan, reading: Reading): Plan {
+  const { request, text } = reading;
+  const { dishes, styles, occasion, recipient } = earlier;
+  if (changesOccasion(earlier, reading)) {
+    return EMPTY_PLAN;
+  }
+  if (recipient === 'other' && FOR_MEMBER.test(text)) {
+    return { ...EMPTY_PLAN, dishes };
+  }
+  if (occasion === 'cooking' && /\bto drink\b/.test(text)) {
+    return { ...EMPTY_PLAN, dishes, styles };
+  }
+  const namesOtherPerson =
+    request.recipient === 'other' && request.occasion === null && BENEFICIARY.test(text);
+  if (namesOtherPerson && SUBSTITUTION.test(text)) {
+    return { ...earlier, styles: [], exclusions: [], alcohol: 'any', resembles: null };
+  }
+  if (request.dishes.length > 0 && !isMealOccasion(occasion)) {
+    // The guests of a toast stay for the meal.
+    return {
+      ...earlier,
+      occasion: null,
+      recipient: occasion === 'celebration' ? recipient : 'member',
+    };
+  }
+  return earlier;
+}
+
+export function mergeRequests(earlierRequest: Plan, reading: Reading): Plan {
+  const { request, text } = reading;
+  const earlier = selectLastingConditions(earlierRequest, reading);
   const hasNewPrice =
     request.minPriceUsd !== null || request.maxPriceUsd !== null || request.isCheaper;
   // A shopping budget does not apply to bottles that the member already owns.

@@ -36,7 +36,7 @@ const REWORDINGS: [pattern: RegExp, replacement: string][] = [
   [/\bspicy(?= (?:reds?|wines?)\b(?! curry))/g, 'peppery'],
   [/\b(?:easy (?:to drink|drinking|going)|goes down easy|drinkable|approachable)\b/g, 'smooth'],
   [
-    /(?<!(?:with|for|having|eating|getting|making|cooking|order\w*|doing) )\b(italian|spanish|portuguese|greek)\b(?= (?:and|or|please|under|for|that\w*)\b|$)/g,
+    /(?<!(?:with|for|having|eating|getting|making|cooking|order\w*|doing) )\b(italian|spanish|portuguese|greek)\b(?= (?:and|or|ones?|please|under|for|that\w*)\b|$)/g,
     '$1 wine',
   ],
   [

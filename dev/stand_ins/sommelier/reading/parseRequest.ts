@@ -89,7 +89,7 @@ const OCCASION_PATTERNS: [Occasion, RegExp][] = [
   ['party', /\b(?:party|crowd|book club|potluck|(?:girls|game|movie) night|get together|everyone)\b/],
   ['date', /\b(?:a date|first date|date night|romantic|valentines?|anniversary)\b/],
   ['hotWeather', /\b(?:summer|picnic|camping|boat|beach|pool|patio|garden|porch|heatwave|(?:hot|warm|sunny) (?:day|weather|evening|afternoon|out\w*))\b/],
-  ['coldWeather', /\b(?:winter|co[sz]y|fireplace|by the fire|rainy|snowy|(?:cold|chilly) (?:day|night|weather|evening))\b/],
+  ['coldWeather', /\b(?:winter|co[sz]y|fireplace|by the fire|rainy|snowy|(?:cold|chilly) (?:winters?|day|night|weather|evening))\b/],
 ];
 
 function extractPrice(message: string) {

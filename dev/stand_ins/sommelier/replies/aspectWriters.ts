@@ -2,6 +2,7 @@ import { TASTE_THRESHOLDS } from '@corklight/core/knowledge/tasteThresholds';
 import { describeTasteLevel } from '@corklight/core/tasteVocabulary';
 import lowerFirst from 'lodash/lowerFirst';
 import type { Aspect } from '../reading/findAspect';
+import { hasConditions } from '../reading/readQuestion';
 import {
   describeStock,
   describeWine,
@@ -36,7 +37,12 @@ const VERDICT_SENTENCES = {
   low: 'It may not be your style.',
 };
 
-function describeVerdict({ verdict }: Subject): string {
+function describeVerdict({ verdict }: Subject, { reading }: ParsedPrompt): string {
+  const isRequestedPick =
+    reading.refersBack && reading.isFollowUp && hasConditions(reading.request);
+  if (verdict?.grade === 'low' && isRequestedPick) {
+    return 'I picked it for what you asked, though it isn’t your usual style.';
+  }
   return verdict ? `${VERDICT_SENTENCES[verdict.grade]} ${verdict.reason}` : '';
 }
 
@@ -66,20 +72,20 @@ function describeInFull(subject: Subject, prompt: ParsedPrompt): string {
       `It usually costs ${formatPrice(subject)}.`,
     ),
     joinSentences(
-      !prompt.statedFact && describeVerdict(subject),
+      !prompt.statedFact && describeVerdict(subject, prompt),
       'stock' in subject && describeStock(subject),
     ),
   );
 }
 
-function describeValue(subject: Subject): string {
+function describeValue(subject: Subject, prompt: ParsedPrompt): string {
   const isCostly = parseMinPrice(subject) >= MIN_PRICES_USD.famousName;
   return joinSentences(
     `${formatCitation(subject)} usually costs ${formatPrice(subject)} in a shop.`,
     isCostly
       ? 'At that level you pay partly for the name, and most casual drinkers don’t prefer it with the label hidden.'
       : 'That’s a fair price if you like the style, though a less known bottle often tastes as good for less.',
-    describeVerdict(subject),
+    describeVerdict(subject, prompt),
     'Ask me for something like it but cheaper, and I’ll look.',
   );
 }

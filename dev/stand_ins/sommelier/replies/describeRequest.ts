@@ -14,6 +14,12 @@ import type { ParsedPrompt } from './readPrompt';
 
 const NATIONALITY = /(?:an|ish|ch|ese|ek|ine)$/;
 
+const ALCOHOL_PHRASES: Record<Plan['alcohol'], string> = {
+  any: '',
+  low: 'low in alcohol',
+  free: 'without alcohol',
+};
+
 function formatKind({ name, traits }: WineKind): string {
   const adjectives = traits.join(' ').replace('rose', 'rosé').replace('off dry', 'slightly sweet');
   if (!isPlace(name)) {
@@ -37,6 +43,7 @@ function listConditions(request: Plan): string[] {
   const { styles, exclusions, minPriceUsd, maxPriceUsd, dishes, isCheaper, resembles } = request;
   return compact([
     styles.map(formatKind).join(' or '),
+    ALCOHOL_PHRASES[request.alcohol],
     joinSentences(
       minPriceUsd !== null && `from $${minPriceUsd}`,
       maxPriceUsd !== null && `up to $${maxPriceUsd}`,

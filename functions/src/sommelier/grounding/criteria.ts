@@ -24,7 +24,7 @@ export interface Criterion {
 
 const toKinds = (...names: string[]): WineKind[] => names.map(name => ({ name, traits: [] }));
 
-/** The same advice as the guide's articles on each occasion. */
+/** The same advice as the guide's articles on each occasion, whose prices are whole bands. */
 const OCCASION_RULES: Record<Occasion, { kinds: WineKind[]; priceRangeUsd?: [number, number] }> = {
   celebration: {
     kinds: toKinds('Champagne Brut', 'Cava Brut', 'Crémant', 'Prosecco'),
@@ -32,7 +32,7 @@ const OCCASION_RULES: Record<Occasion, { kinds: WineKind[]; priceRangeUsd?: [num
   },
   gift: {
     kinds: toKinds('Champagne', 'Rioja Reserva', 'Chianti Classico', 'Pinot Noir', 'Sancerre'),
-    priceRangeUsd: [25, 50],
+    priceRangeUsd: [26, 50],
   },
   hostGift: {
     kinds: toKinds('Crémant', 'Prosecco', 'Pinot Noir', 'Rioja', 'Sauvignon Blanc'),
@@ -40,7 +40,7 @@ const OCCASION_RULES: Record<Occasion, { kinds: WineKind[]; priceRangeUsd?: [num
   },
   party: {
     kinds: toKinds('Pinot Grigio', 'Sauvignon Blanc', 'Pinot Noir', 'Malbec', 'Prosecco'),
-    priceRangeUsd: [10, 16],
+    priceRangeUsd: [11, 15],
   },
   date: {
     kinds: [...toKinds('Pinot Noir'), { name: '', traits: ['sparkling', 'rose', 'dry'] }],
@@ -126,6 +126,7 @@ export function listCriteria(plan: Plan, dishes: Dish[], catalog: CatalogIndex):
     { accepts: createMealFilter(MIN_PAIRING_FITS.high) },
     occasionRule && { accepts: createTypesFilter(occasionRule.kinds) },
     !hasPrice &&
+      !plan.isCheaper &&
       occasionRule?.priceRangeUsd && { accepts: createPriceFilter(...occasionRule.priceRangeUsd) },
     occasionRule && { accepts: createKindsFilter(occasionRule.kinds, catalog) },
   ]);

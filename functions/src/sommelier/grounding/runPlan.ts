@@ -1,4 +1,5 @@
 import { createStyleWine } from '@corklight/core/advice/adviceWine';
+import type { PickRequest } from '@corklight/core/advice/judgePick';
 import { ARTICLES, type Article } from '@corklight/core/guide/guide';
 import { searchGuide } from '@corklight/core/guide/searchGuide';
 import { interleaveLists } from '@corklight/core/advice/wineLists';
@@ -37,6 +38,8 @@ export interface Candidate {
   /** The remembered like that the wine satisfies. */
   suitsLike?: string;
   stock?: StockedWine;
+  /** What the wine is picked for, or was in the last reply. */
+  request?: PickRequest;
 }
 
 /** What the server found for a plan. */
@@ -81,6 +84,14 @@ function findStyles(names: string[], catalog: CatalogIndex): Grounding['styles']
   });
 }
 
+function toPickRequest(plan: Plan, unmetConditions: Condition[]): PickRequest {
+  return {
+    isForMember: plan.recipient === 'member',
+    isMet: unmetConditions.length === 0,
+    priceRange: { minUsd: plan.minPriceUsd, maxUsd: plan.maxPriceUsd },
+  };
+}
+
 /** Looks up what `plan` asks for. It reads the plan's fields, never the member's question. */
 export function runPlan(plan: Plan, member: MemberContext, catalog: CatalogIndex): Grounding {
   const dishes = plan.dishes.flatMap(splitMeal).slice(0, MAX_LOOKUP_COUNT);
@@ -104,10 +115,21 @@ export function runPlan(plan: Plan, member: MemberContext, catalog: CatalogIndex
 
   const askedWines = uniqBy(plan.askedWines.flatMap(findWines), ({ wine }) => wine.id);
   const topicWines = member.topicWine ? [{ wine: member.topicWine, isExact: true }] : [];
+  const lastReplyWines = listLastReplyWines(member);
+  function findRequest(wineId: string): PickRequest | undefined {
+    const isSameWine = ({ wine }: { wine: WineSummary }) => wine.id === wineId;
+    if (shop?.suggestions.some(isSameWine)) {
+      return toPickRequest(plan, shop.unmetConditions);
+    }
+    return cellar?.bottles.some(isSameWine)
+      ? toPickRequest(plan, cellar.unmetConditions)
+      : lastReplyWines.find(({ id }) => id === wineId)?.request;
+  }
   function toCandidates(source: Candidate['source'], entries: Omit<Candidate, 'source'>[] = []) {
     return uniqBy(entries, ({ wine }) => wine.id).map(entry => ({
       source,
       stock: member.cellar?.bottles.find(({ wine }) => wine.id === entry.wine.id),
+      request: findRequest(entry.wine.id),
       ...entry,
     }));
   }
@@ -129,7 +151,7 @@ export function runPlan(plan: Plan, member: MemberContext, catalog: CatalogIndex
       ...toCandidates('suggestion', shop?.suggestions),
       ...toCandidates(
         'lastReply',
-        listLastReplyWines(member).map(wine => ({ wine })),
+        lastReplyWines.map(wine => ({ wine })),
       ).slice(0, MAX_LAST_REPLY_WINE_COUNT),
     ],
     unmetConditions: {

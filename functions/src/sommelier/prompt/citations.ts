@@ -1,5 +1,4 @@
-import type { PageLink } from '@corklight/core/sommelier/chat';
-import type { WineSummary } from '@corklight/core/wine';
+import type { LinkedWine, PageLink } from '@corklight/core/sommelier/chat';
 
 const LINK_PREFIXES: Record<PageLink['kind'], string> = { article: 'a', style: 's' };
 
@@ -8,7 +7,7 @@ const LINK_PREFIXES: Record<PageLink['kind'], string> = { article: 'a', style: '
  * a small model copies them more reliably.
  */
 export class Citations {
-  readonly wines = new Map<string, WineSummary>();
+  readonly wines = new Map<string, LinkedWine>();
   readonly links = new Map<string, PageLink>();
 
   findWineCitation(wineId: string): string | undefined {
@@ -16,7 +15,7 @@ export class Citations {
   }
 
   /** Offers `wine` and returns its id, which is the same for each call. */
-  citeWine(wine: WineSummary): string {
+  citeWine(wine: LinkedWine): string {
     const citationId = this.findWineCitation(wine.id) ?? `w${this.wines.size + 1}`;
     this.wines.set(citationId, wine);
     return citationId;

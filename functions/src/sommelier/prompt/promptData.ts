@@ -1,7 +1,7 @@
 import { createStyleWine, type AdviceWine } from '@corklight/core/advice/adviceWine';
 import { judgeWine } from '@corklight/core/advice/judgeWine';
 import { hasKnownTaste } from '@corklight/core/advice/memberModel';
-import { formatPriceBand, getWinePrice } from '@corklight/core/advice/price';
+import { formatPriceBand, getWinePrice, type PriceRange } from '@corklight/core/advice/price';
 import { formatArticleText } from '@corklight/core/guide/guide';
 import { describeKeeping } from '@corklight/core/knowledge/describeKeeping';
 import { describeStyle } from '@corklight/core/knowledge/describeWine';
@@ -60,7 +60,7 @@ export function buildPromptData(member: MemberContext, grounding: Grounding, cit
   const { plan, dishes, candidates } = grounding;
   const isJudged = plan.recipient === 'member' && hasKnownTaste(model);
 
-  function describeWine(wine: AdviceWine) {
+  function describeWine(wine: AdviceWine, priceRange?: PriceRange) {
     const style = getWineStyle(wine);
     const { grade, reason } = judgeWine(model, wine);
     return {
@@ -69,7 +69,7 @@ export function buildPromptData(member: MemberContext, grounding: Grounding, cit
       flavors: style.flavors.slice(0, 3).join(', '),
       origin: formatField([wine.region, wine.country].filter(Boolean).join(', ')),
       grapes: formatField(wine.grapes?.slice(0, 3).join(', ') ?? ''),
-      price: formatPriceBand(getWinePrice(wine).usd),
+      price: formatPriceBand(getWinePrice(wine).usd, priceRange),
       warning: style.warning ?? undefined,
       verdict: isJudged ? { grade, reason } : undefined,
       foodFit: calculateMealFit(dishes, wine) ?? undefined,
@@ -78,13 +78,13 @@ export function buildPromptData(member: MemberContext, grounding: Grounding, cit
 
   // A message can ask for a bottle and also how to serve it.
   const leadingWines = uniqBy(candidates, 'source').map(({ wine }) => wine);
-  const wines = candidates.map(({ wine, stock, ...details }) => ({
-    id: citations.citeWine(wine),
+  const wines = candidates.map(({ wine, stock, request, ...details }) => ({
+    id: citations.citeWine(request ? { ...wine, request } : wine),
     ...details,
     title: formatTitle(wine),
     type: wine.type,
     style: getWineStyle(wine).name,
-    ...describeWine(wine),
+    ...describeWine(wine, request?.priceRange),
     abv: wine.abv,
     match: isJudged && model.palate ? calculateMatchScore(model.palate, wine) : undefined,
     stock: stock && { quantity: stock.quantity, vintage: stock.vintage, drinkWindow: stock.window },
