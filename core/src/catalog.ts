@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { priceRangeSchema } from './advice/price';
 import { defineContract } from './callable';
 import { idSchema } from './primitives';
 import { EMPTY_RATINGS } from './ratings';
@@ -34,6 +35,7 @@ const queryReadingSchema = z.object({
   /** The text as the first result spells it, if that differs. */
   correctedText: z.string().nullable(),
   ignoredWords: z.array(z.string()),
+  priceRange: priceRangeSchema.nullish(),
   isBudgetFirst: z.boolean(),
   /** The styles of the first results, if the text has traits. */
   styleIds: z.array(z.string()).nullable(),

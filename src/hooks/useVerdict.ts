@@ -1,4 +1,5 @@
 import type { AdviceWine } from '@corklight/core/advice/adviceWine';
+import { judgePick, type PickRequest } from '@corklight/core/advice/judgePick';
 import { judgeWine, type Verdict } from '@corklight/core/advice/judgeWine';
 import {
   createMemberModel,
@@ -17,7 +18,10 @@ export function useMemberModel(): MemberModel {
 }
 
 /** Null until there is a quiz result, a rating or a favorite to judge by. */
-export function useVerdict(wine: AdviceWine): Verdict | null {
+export function useVerdict(wine: AdviceWine, request?: PickRequest): Verdict | null {
   const model = useMemberModel();
-  return hasKnownTaste(model) ? judgeWine(model, wine) : null;
+  if (!hasKnownTaste(model)) {
+    return null;
+  }
+  return request ? judgePick(model, wine, request) : judgeWine(model, wine);
 }

@@ -73,7 +73,12 @@ export function CatalogSearchScreen() {
         }
         hasDividers
         renderItem={wine => (
-          <WineLinkRow wine={wine} rating={tier && wine.ratingByTier[tier]} onOpen={recordSearch} />
+          <WineLinkRow
+            wine={wine}
+            rating={tier && wine.ratingByTier[tier]}
+            priceRange={reading?.priceRange}
+            onOpen={recordSearch}
+          />
         )}
         emptyState={
           <NoResults

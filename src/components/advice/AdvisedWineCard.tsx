@@ -1,3 +1,4 @@
+import type { PickRequest } from '@corklight/core/advice/judgePick';
 import type { WineSummary } from '@corklight/core/wine';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../theme/scales';
@@ -5,11 +6,17 @@ import { AppText } from '../common/AppText';
 import { Card } from '../common/Layout';
 import { WineLinkRow } from '../wine/WineLinkRow';
 
+interface AdvisedWineCardProps {
+  wine: WineSummary;
+  reason: string;
+  request?: PickRequest;
+}
+
 /** A wine row above the reason that it is advised. */
-export function AdvisedWineCard({ wine, reason }: { wine: WineSummary; reason: string }) {
+export function AdvisedWineCard({ wine, reason, request }: AdvisedWineCardProps) {
   return (
     <Card style={styles.card}>
-      <WineLinkRow wine={wine} />
+      <WineLinkRow wine={wine} request={request} />
       <AppText variant="small" color="body">
         {reason}
       </AppText>

@@ -1,5 +1,5 @@
 import type { Verdict } from '@corklight/core/advice/judgeWine';
-import { formatWinePrice } from '@corklight/core/advice/price';
+import { formatWinePrice, type PriceRange } from '@corklight/core/advice/price';
 import type { WineSummary } from '@corklight/core/wine';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../theme/scales';
@@ -14,15 +14,21 @@ interface WineBadgeRowsProps {
   wine: WineSummary;
   verdict?: Verdict | null;
   matchScore?: number | null;
+  priceRange?: PriceRange | null;
 }
 
 /** A wine's type, price and stars on one line, and its verdict and match on the next. */
-export function WineBadgeRows({ wine, verdict = null, matchScore = null }: WineBadgeRowsProps) {
+export function WineBadgeRows({
+  wine,
+  verdict = null,
+  matchScore = null,
+  priceRange,
+}: WineBadgeRowsProps) {
   return (
     <Column gap="xs">
       <Row isWrapping style={styles.row}>
         <WineTypeBadge type={wine.type} />
-        <Badge label={formatWinePrice(wine)} />
+        <Badge label={formatWinePrice(wine, priceRange)} />
         {wine.ratingCount > 0 && (
           <RatingSummary average={wine.ratingAvg} count={wine.ratingCount} />
         )}

@@ -14,6 +14,8 @@ import { Section } from '../common/Section';
 import { SkeletonRows } from '../common/Skeleton';
 import { StyleRow } from '../styles/StyleRow';
 
+const MEAL_REQUEST = { isForMember: true, isMet: true };
+
 function ShopBottles({ name, foods, ownedWineIds }: Dish & { ownedWineIds: string[] }) {
   const model = useMemberModel();
   const { data, error, refetch } = useDinnerWines(name);
@@ -30,7 +32,7 @@ function ShopBottles({ name, foods, ownedWineIds }: Dish & { ownedWineIds: strin
     );
   }
   return rankWines(model, options, { foods }).map(({ option: { wine }, reason }) => (
-    <AdvisedWineCard key={wine.id} wine={wine} reason={reason} />
+    <AdvisedWineCard key={wine.id} wine={wine} reason={reason} request={MEAL_REQUEST} />
   ));
 }
 

@@ -1,5 +1,5 @@
 import type { Verdict } from '@corklight/core/advice/judgeWine';
-import { formatWinePrice } from '@corklight/core/advice/price';
+import { formatWinePrice, type PriceRange } from '@corklight/core/advice/price';
 import { appendVintage, formatVintage } from '@corklight/core/vintage';
 import { formatWineTitle, WINE_TYPE_LABELS, type WineSummary } from '@corklight/core/wine';
 import { StyleSheet } from 'react-native';
@@ -20,6 +20,8 @@ interface WineRowProps {
   onPress?: () => void;
   matchScore?: number | null;
   verdict?: Verdict | null;
+  /** The prices that the member asked for. */
+  priceRange?: PriceRange | null;
   /** Pass false where the member compares the row with a real label. */
   hasPicture?: boolean;
 }
@@ -28,12 +30,13 @@ export function getWineAccessibleLabel(
   wine: WineSummary,
   matchScore: number | null,
   verdict: Verdict | null = null,
+  priceRange?: PriceRange | null,
 ): string {
   return joinDetails(
     formatWineTitle(wine),
     formatVintage(wine),
     WINE_TYPE_LABELS[wine.type],
-    formatWinePrice(wine),
+    formatWinePrice(wine, priceRange),
     verdict?.title,
     matchScore !== null && `${matchScore}% match`,
     describeRating(wine.ratingAvg, wine.ratingCount),
@@ -45,12 +48,15 @@ export function WineRow({
   onPress,
   matchScore = null,
   verdict = null,
+  priceRange,
   hasPicture = true,
 }: WineRowProps) {
   const { title, subtitle } = getWineHeading(wine);
   // Beside the picture in a narrow window, each badge would take a line of its own.
   const isNarrow = useIsNarrowWindow();
-  const badges = <WineBadgeRows wine={wine} verdict={verdict} matchScore={matchScore} />;
+  const badges = (
+    <WineBadgeRows wine={wine} verdict={verdict} matchScore={matchScore} priceRange={priceRange} />
+  );
   const content = (
     <Column gap="sm">
       <Row gap="md">
@@ -68,7 +74,7 @@ export function WineRow({
   );
   return onPress ? (
     <Touchable
-      label={getWineAccessibleLabel(wine, matchScore, verdict)}
+      label={getWineAccessibleLabel(wine, matchScore, verdict, priceRange)}
       onPress={onPress}
       style={styles.target}
     >

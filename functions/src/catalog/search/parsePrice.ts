@@ -53,6 +53,7 @@ function formatRange([minUsd, maxUsd]: PriceRange): string {
 function createPriceTrait([minUsd, maxUsd]: PriceRange): Trait {
   return {
     label: formatRange([minUsd, maxUsd]),
+    priceRange: { minUsd, maxUsd: maxUsd === Infinity ? null : maxUsd },
     isTrueOf(wine) {
       const { usd } = getWinePrice(wine);
       return usd >= minUsd && usd <= maxUsd;

@@ -1,5 +1,5 @@
 import { MAX_ALCOHOL_FREE_ABV } from '@corklight/core/advice/alcoholPreference';
-import { getWinePrice } from '@corklight/core/advice/price';
+import { getWinePrice, type PriceRange } from '@corklight/core/advice/price';
 import { getWineStyle } from '@corklight/core/knowledge/resolveStyle';
 import { TASTE_THRESHOLDS } from '@corklight/core/knowledge/tasteThresholds';
 import type { WineSummary } from '@corklight/core/wine';
@@ -12,6 +12,7 @@ export interface Trait {
   isTrueOf(wine: WineSummary): boolean;
   /** A purpose is ignored if the rest of the query contradicts it, as in "gift under $20". */
   isPurpose?: boolean;
+  priceRange?: PriceRange;
 }
 
 type TraitRow = [phrases: string, label: string, isTrueOf: Trait['isTrueOf']];

@@ -71,6 +71,7 @@ test.each([
 test('reports how it read a description', () => {
   expect(index.searchCatalog({ text: 'a lovely red for lasagne under $20' }).reading).toEqual({
     traits: ['Red', 'Up to $20'],
+    priceRange: { minUsd: 0, maxUsd: 20 },
     meal: 'lasagne',
     correctedText: null,
     ignoredWords: ['lovely'],

@@ -126,6 +126,7 @@ export function createWineSearch(entries: CatalogEntry[], titles: WineIndex, con
       correctedText: isEqual(spelling, tokens) ? null : spelling.join(' '),
       ignoredWords: interpretation.ignoredTokens,
       styleIds: traits.length > 0 ? uniq(styles.map(style => style.id)) : null,
+      priceRange: priceTrait?.priceRange ?? null,
       isBudgetFirst:
         budgetUsd !== null &&
         ranking.matches.some(match => features.getPriceUsd(match.itemIndex) <= budgetUsd),
