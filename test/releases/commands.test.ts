@@ -8,12 +8,13 @@ import { findInFile, listSourcePaths } from '../static/sourceFiles';
 import { writeTemporaryFile } from '../support/catalogFiles';
 import { renderLabel } from '../support/renderLabel';
 import { renderWineList } from '../support/renderWineList';
-import { ADDITIONS_2_1, OLD_BLOCK_ID, RELEASES } from './fixtures';
+import { ADDITIONS_2_1, ADDITIONS_2_2, OLD_BLOCK_ID, RELEASES } from './fixtures';
 
 const FIXTURE_HASHES = {
   '1.0.0': 'eb397d8365bb627189c76b08d2f0a7653b4937702f246f012d6487c3809eeddc',
   '2.0.0': '184eda36fcb906d66ba5738b8e8c9485dfa459677318aa3d2fe61e7e3e34137e',
   'additions-2.1.0': '1ab8e878bbc248c96d32b7f4a03d2e80d070a4c4829777161f4affb83458ed8a',
+  'additions-2.2.0': '255d239c49704d5fa69a76aec48c5979667a9617f3c0bf18adce6790fff13bce',
 };
 /** Every release imported the same file. */
 const CATALOG_PATH = RELEASES[0].getPath('catalog.csv');
@@ -29,7 +30,7 @@ function runScript(name, ...scriptArguments) {
 
 afterEach(() => jest.restoreAllMocks());
 
-test.each([...RELEASES, ADDITIONS_2_1])(
+test.each([...RELEASES, ADDITIONS_2_1, ADDITIONS_2_2])(
   'the fixtures of $version are unedited',
   ({ version, directory, getPath }) => {
     const contents = readdirSync(directory)

@@ -4,11 +4,19 @@ import pick from 'lodash/pick';
 import sortBy from 'lodash/sortBy';
 import { parseSettings } from '../../src/device/native/parseSettings';
 import { accountFormat } from '../../src/stores/formats/account';
+import { cachedWinesFormat, privateStylesFormat } from '../../src/stores/formats/cellarCache';
 import { errorReportsFormat } from '../../src/stores/formats/errorReports';
 import { scanConfirmationsFormat } from '../../src/stores/formats/scanConfirmations';
 import { createQueryKey } from '../../src/stores/queryKeys';
 import { parseStoredJson } from '../../src/stores/storedJson';
-import { ADDITIONS_2_1, MALBEC_ID, MEMBER_ID, OLD_BLOCK_ID, RELEASES } from './fixtures';
+import {
+  ADDITIONS_2_1,
+  ADDITIONS_2_2,
+  MALBEC_ID,
+  MEMBER_ID,
+  OLD_BLOCK_ID,
+  RELEASES,
+} from './fixtures';
 
 const PALATE_FIELDS = ['wineType', 'sweetness', 'acidity', 'tannin', 'body'];
 const MEMBER_KEY_PREFIX = `member:${MEMBER_ID}:`;
@@ -196,6 +204,18 @@ describe('the additions of release 2.1.0 keep', () => {
 
   test.each(JSON.parse(files.queryCache).queries)('$queryKey.0 with its list version', query => {
     expect(device.queryClient.getQueryData(query.queryKey)).toMatchObject(query.data);
+  });
+});
+
+describe('the additions of release 2.2.0 keep the keeping years of', () => {
+  const files = ADDITIONS_2_2.readJson('files.json');
+
+  test.each([
+    ['a catalog wine', 'wines', cachedWinesFormat],
+    ['a private wine', 'privateStyles', privateStylesFormat],
+  ])('%s', (_description, name, format) => {
+    const text = files[`cellar-${MEMBER_ID}-${name}`];
+    expect(parseStoredJson(text, format, 'content')).toMatchObject(JSON.parse(text).content);
   });
 });
 

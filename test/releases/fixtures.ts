@@ -50,3 +50,9 @@ export const RELEASES = readdirSync(__dirname)
  * bulk-2.0.0/catalog and this directory's catalog.csv into bulk-2.0.0/firestore.json.
  */
 export const ADDITIONS_2_1 = openRelease('additions-2.1.0');
+
+/**
+ * What release 2.2.0 added: the keeping years in the cellar cache, and a catalog snapshot with an
+ * excerpt. It wrote the catalog documents by importing this directory's catalog.csv.
+ */
+export const ADDITIONS_2_2 = openRelease('additions-2.2.0');
