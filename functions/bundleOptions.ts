@@ -2,8 +2,9 @@ import type { BuildOptions } from 'esbuild';
 import { dependencies } from './package.json';
 
 /**
- * Returns the esbuild options for a functions entry point. The dependencies in package.json stay
- * external, and `core` is bundled because only this directory is deployed. A dynamically imported
+ * Returns the esbuild options for a functions entry point. The `dependencies` in package.json stay
+ * external. `core` is bundled because only this directory is deployed, and the `devDependencies`
+ * because every cold start would otherwise open hundreds of their files. A dynamically imported
  * module is evaluated on first use.
  */
 export function createBundleOptions(entryPath: string, outputPath: string): BuildOptions {

@@ -1,9 +1,12 @@
 import '../support/emptyProject';
+import { randomBytes } from 'node:crypto';
 import { EMPTY_RATINGS } from '@corklight/core/ratings';
 import noop from 'lodash/noop';
 import { getCatalogIndex } from '../../functions/src/catalog/getCatalogIndex';
+import { gzipJson } from '../../functions/src/catalog/storage/gzippedJson';
 import { RatingReplica } from '../../functions/src/catalog/storage/ratingReplica';
 import {
+  readSnapshot,
   snapshotCollection,
   writeSnapshot,
 } from '../../functions/src/catalog/storage/snapshotStore';
@@ -35,10 +38,10 @@ async function readWithNewReplica() {
   return ratingsByWineId;
 }
 
-async function saveCheckpoint(entries = []) {
+async function saveCheckpoint(wineIds = []) {
   const replica = new RatingReplica(1);
   await replica.refreshRatings(noop);
-  await replica.renewCheckpoint(entries);
+  await replica.renewCheckpoint(() => wineIds);
 }
 
 afterEach(() =>
@@ -55,13 +58,23 @@ test('a new instance gets old ratings from the checkpoint that another one saved
 test('a rating reaches its wine when the position in the checkpoint is outdated', async () => {
   await publishTestWines([{ id: 'syrah' }, { id: 'merlot' }]);
   await wineReference.update({ ...RATINGS, ratedAt: new Date() });
-  await saveCheckpoint([{ id: 'merlot' }]);
+  await saveCheckpoint(['merlot']);
   await wineReference.update({ ratedAt: new Date(0) });
   expect((await getCatalogIndex()).entries).toMatchObject([EMPTY_RATINGS, RATINGS]);
 });
 
+test('a snapshot larger than a document is stored whole', async () => {
+  const value = randomBytes(1_500_000).toString('base64');
+  await writeSnapshot('ratingTable', value, null);
+  expect((await readSnapshot('ratingTable')).value).toBe(value);
+});
+
 describe('the averages of release 2.0', () => {
-  beforeEach(() => writeSnapshot('averages', RELEASE_2_0_SNAPSHOT, null));
+  beforeEach(async () => {
+    const bytes = await gzipJson(RELEASE_2_0_SNAPSHOT);
+    await snapshotCollection.doc('averages-first-0').set({ bytes });
+    await snapshotCollection.doc('averages').set({ generation: 'first', chunkCount: 1 });
+  });
 
   test('are served', async () => {
     expect(await readWithNewReplica()).toEqual({ merlot: RATINGS });
@@ -76,7 +89,7 @@ describe('the averages of release 2.0', () => {
     const outdatedReplica = new RatingReplica(1);
     await outdatedReplica.refreshRatings(noop);
     await wineReference.set({ ...EMPTY_RATINGS, ratedAt: new Date() });
-    await outdatedReplica.renewCheckpoint([]);
+    await outdatedReplica.renewCheckpoint(() => []);
     expect(await readWithNewReplica()).toEqual({ merlot: EMPTY_RATINGS });
   });
 

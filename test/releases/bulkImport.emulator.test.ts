@@ -5,15 +5,22 @@ import { ratingsSchema } from '@corklight/core/ratings';
 import { formatWineTitle } from '@corklight/core/wine';
 import { loadCatalog } from '../../catalog/loadCatalog';
 import { createDevServices } from '../../dev/stand_ins/createDevServices';
+import { openStoredCatalog } from '../../functions/src/catalog/catalogIndex';
 import { getCatalogIndex } from '../../functions/src/catalog/getCatalogIndex';
-import { decodeCheckpoint } from '../../functions/src/catalog/storage/ratingCheckpoint';
-import { readSnapshot } from '../../functions/src/catalog/storage/snapshotStore';
+import { getMatchableWines } from '../../functions/src/catalog/getMatchableWines';
+import { readStoredCatalog } from '../../functions/src/catalog/storage/catalogStore';
+import { readLegacyRatings } from '../../functions/src/catalog/storage/legacyRatings';
+import {
+  readGeneration,
+  snapshotCollection,
+} from '../../functions/src/catalog/storage/snapshotStore';
 import { createFunctions } from '../../functions/src/createFunctions';
+import { getWineMatcher } from '../../functions/src/matching/wineMatcher';
 import { publishCatalog } from '../../scripts/catalog/publishCatalog';
 import { mergeWines, restoreWines } from '../../scripts/catalog/withdrawWines';
 import { readData } from '../support/community';
 import { runCallable } from '../support/runCallable';
-import { ADDITIONS_2_1, openRelease } from './fixtures';
+import { ADDITIONS_2_1, ADDITIONS_2_2, openRelease } from './fixtures';
 import { resetDatabase } from './restoreDocuments';
 
 const { getPath, readJson, listDocuments } = openRelease('bulk-2.0.0');
@@ -105,9 +112,10 @@ describe('the catalog as release 2.1.0 imported it again', () => {
   beforeAll(() => resetDatabase(ADDITIONS_2_1.readJson('firestore.json')));
 
   test('has every average in its rating checkpoint', async () => {
-    const { value } = await readSnapshot('ratingCheckpoint');
+    await snapshotCollection.doc('averages').delete();
+    const { visitRatings } = await readLegacyRatings();
     const ratingsById = {};
-    decodeCheckpoint(value)((id, ratings) => (ratingsById[id] = ratings));
+    visitRatings((id, ratings) => (ratingsById[id] = ratings));
     expect(WINES.map(({ id }) => ratingsById[id])).toEqual(
       WINES.map(wine => ratingsSchema.parse(wine)),
     );
@@ -125,5 +133,27 @@ describe('the catalog as release 2.1.0 imported it again', () => {
   test('gains no wine from the same files', async () => {
     const catalog = await loadCatalog([getPath('catalog'), ADDITIONS_2_1.getPath('catalog.csv')]);
     expect((await publishCatalog(catalog)).addedCount).toBe(0);
+  });
+});
+
+describe('the catalog as release 2.2.0 imported it', () => {
+  beforeAll(() => resetDatabase(ADDITIONS_2_2.readJson('firestore.json')));
+
+  test('serves a search', async () => {
+    const { wines } = openStoredCatalog((await readStoredCatalog()).value).searchCatalog({
+      text: 'shiraz',
+    });
+    expect(wines.map(formatWineTitle).sort()).toEqual(['Kestrel Creek Talon', 'Penfolds Grange']);
+  });
+
+  test('serves the matcher', async () => {
+    const { matchText } = getWineMatcher(await getMatchableWines());
+    expect(matchText({ text: 'Penfolds Grange 2018' })).toMatchObject({ name: 'Grange' });
+  });
+
+  test('is converted by an import that changes no wine', async () => {
+    await publishCatalog({ wines: [] });
+    expect(await readGeneration('catalog')).not.toBeNull();
+    expect(await searchTitles('grange')).toEqual(['Penfolds Grange']);
   });
 });

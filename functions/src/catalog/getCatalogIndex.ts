@@ -1,8 +1,8 @@
 import type { Ratings } from '@corklight/core/ratings';
 import { TIERS, type Tier } from '@corklight/core/tiers';
 import type { CatalogEntry } from './catalogEntry';
-import { createCatalogIndex, type CatalogIndex } from './catalogIndex';
-import { readPublishedCatalog } from './storage/catalogStore';
+import { createCatalogIndex, openStoredCatalog, type CatalogIndex } from './catalogIndex';
+import { readStoredCatalog } from './storage/catalogStore';
 import { RatingReplica } from './storage/ratingReplica';
 import { readGeneration } from './storage/snapshotStore';
 import { buildTierCollection } from './tierCollections';
@@ -15,25 +15,16 @@ let tierCollections: { tier: Tier; wines: CatalogEntry[] }[] | null = null;
 let previousRefresh: Promise<unknown> = Promise.resolve();
 let queuedRefresh: Promise<CatalogIndex> | null = null;
 
-/** Updates the entry in place, so that a rating invalidates nothing that is derived from its text. */
-function applyRatings(wineId: string, ratings: Ratings, entryIndex = 0): void {
-  // A current `entryIndex` saves a cold start from indexing every wine by id.
-  const entry =
-    index.entries[entryIndex]?.id === wineId ? index.entries[entryIndex] : index.getWine(wineId);
-  // The id of a merged wine resolves to another wine, which has its own averages.
-  if (entry?.id === wineId) {
-    entry.ratingAvg = ratings.ratingAvg;
-    entry.ratingCount = ratings.ratingCount;
-    entry.ratingByTier = ratings.ratingByTier;
-    tierCollections = null;
-  }
+function applyRatings(wineId: string, ratings: Ratings, entryIndex?: number): void {
+  index.setRatings(wineId, ratings, entryIndex);
+  tierCollections = null;
 }
 
 /** Returns null if `index` has the published catalog. */
 async function readChangedCatalog() {
   const isCurrent =
-    indexGeneration !== undefined && indexGeneration === (await readGeneration('index'));
-  return isCurrent ? null : readPublishedCatalog();
+    indexGeneration !== undefined && indexGeneration === (await readGeneration('catalog'));
+  return isCurrent ? null : readStoredCatalog();
 }
 
 async function refreshIndex(): Promise<CatalogIndex> {
@@ -42,14 +33,13 @@ async function refreshIndex(): Promise<CatalogIndex> {
   await Promise.allSettled(reads);
   const [catalog] = await Promise.all(reads);
   if (catalog) {
-    const { generation, entries, ...options } = catalog;
-    index = createCatalogIndex(entries, options);
-    indexGeneration = generation;
+    index = openStoredCatalog(catalog.value);
+    indexGeneration = catalog.generation;
     tierCollections = null;
     ratingReplica.visitRatings(applyRatings);
   } else {
     // A call that loads the catalog is slow already, so the next call does this.
-    await ratingReplica.renewCheckpoint(index.entries);
+    await ratingReplica.renewCheckpoint(index.listWineIds);
   }
   return index;
 }

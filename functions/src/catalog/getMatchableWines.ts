@@ -1,29 +1,25 @@
 import { getWineIndex, type MatchableWine } from '../matching/wineIndex';
-import { readPublishedCatalog } from './storage/catalogStore';
-import { decodeLabelCatalog, type LabelCatalog } from './storage/labelCatalog';
-import { readGeneration, readSnapshot } from './storage/snapshotStore';
+import { readStoredCatalog } from './storage/catalogStore';
+import { readGeneration } from './storage/snapshotStore';
+import { getCurrentIndexes } from './storage/storedCatalog';
+import { decodeEntriesLazily } from './storage/storedEntries';
 
 let catalog: { generation: string | null; wines: readonly MatchableWine[] } | undefined;
 
 async function readMatchableCatalog() {
-  const excerpt = await readSnapshot<LabelCatalog>('index', 'excerpt');
-  const wines = excerpt && decodeLabelCatalog(excerpt.value);
-  if (wines) {
-    return { generation: excerpt.generation, wines };
-  }
-  const { generation, entries, indexes } = await readPublishedCatalog();
-  // Registers the stored index, which the matcher then finds by `entries`.
-  getWineIndex(entries, indexes?.titles);
-  return { generation, wines: entries };
+  const { generation, value } = await readStoredCatalog();
+  const wines = decodeEntriesLazily(value.entries);
+  // Registers the stored index, which the matcher then finds by `wines`.
+  getWineIndex(wines, getCurrentIndexes(value)?.titles);
+  return { generation, wines };
 }
 
 /**
- * Returns the listed wines with only the fields that matching a label reads. A new instance loads
- * them sooner than `getCatalogIndex`, because it decodes only those that are read. It is the same
- * array until an import changes the catalog.
+ * Returns the listed wines without their ratings, for a caller that reads few of them. It is the
+ * same array until an import changes the catalog.
  */
 export async function getMatchableWines(): Promise<readonly MatchableWine[]> {
-  if (!catalog || catalog.generation !== (await readGeneration('index'))) {
+  if (!catalog || catalog.generation !== (await readGeneration('catalog'))) {
     catalog = await readMatchableCatalog();
   }
   return catalog.wines;

@@ -1,4 +1,3 @@
-import { sortBy } from 'lodash';
 import { getKnownTermTokens } from '@corklight/core/knowledge/findWineTerms';
 import { getTermPhrases } from '@corklight/core/knowledge/termPhrases';
 import { listGenericWords } from '@corklight/core/names/genericWords';
@@ -47,6 +46,10 @@ function getSharedPrefixLength(first: string, second: string): number {
   return length;
 }
 
+function compareSpellings(first: LexiconEntry, second: LexiconEntry): number {
+  return first.spelling < second.spelling ? -1 : Number(first.spelling !== second.spelling);
+}
+
 function createPhraseEntries(tokenLists: string[][], cost: number): LexiconEntry[] {
   return tokenLists
     .filter(tokens => tokens.length > 1)
@@ -92,12 +95,11 @@ export function createLexicon(
 }
 
 export function compileLexicon(allEntries: LexiconEntry[]): Lexicon {
-  const entries = sortBy(
-    allEntries.filter(
+  const entries = allEntries
+    .filter(
       ({ spelling }) => spelling.length <= MAX_SPELLING_LENGTH && /^[a-z0-9]+$/.test(spelling),
-    ),
-    'spelling',
-  );
+    )
+    .sort(compareSpellings);
   const sharedPrefixLengths = Uint8Array.from(entries, ({ spelling }, index) =>
     getSharedPrefixLength(spelling, entries[index - 1]?.spelling ?? ''),
   );

@@ -1,10 +1,10 @@
 import chunk from 'lodash/chunk';
 import { Reader, Writer } from 'protobufjs/minimal';
 
-/** Unsigned 32-bit integers as varints. In JSON they parse several times faster than an array. */
+/** Unsigned 32-bit integers as varints. */
 export interface PackedIntegers {
   count: number;
-  base64: string;
+  bytes: Uint8Array;
 }
 
 /** A Writer holds an object for each integer until it finishes, so a long one is slow to collect. */
@@ -18,11 +18,11 @@ function encodeVarints(integers: number[]): Uint8Array {
 
 export function packIntegers(integers: number[]): PackedIntegers {
   const bytes = Buffer.concat(chunk(integers, INTEGERS_PER_WRITER).map(encodeVarints));
-  return { count: integers.length, base64: bytes.toString('base64') };
+  return { count: integers.length, bytes };
 }
 
-export function unpackIntegers({ count, base64 }: PackedIntegers): Uint32Array {
-  const reader = Reader.create(Buffer.from(base64, 'base64'));
+export function unpackIntegers({ count, bytes }: PackedIntegers): Uint32Array {
+  const reader = Reader.create(bytes);
   const integers = new Uint32Array(count);
   for (let index = 0; index < count; index++) {
     integers[index] = reader.uint32();

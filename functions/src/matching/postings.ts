@@ -1,11 +1,12 @@
 import sortedIndex from 'lodash/sortedIndex';
 import sortedIndexOf from 'lodash/sortedIndexOf';
 import { packIntegers, unpackIntegers, type PackedIntegers } from './packedIntegers';
+import { packStrings, unpackStrings, type PackedStrings } from './packedStrings';
 
-/** The JSON form of `Postings`. */
+/** The stored form of `Postings`. */
 export interface StoredPostings {
   /** Ascending. */
-  tokens: string[];
+  tokens: PackedStrings;
   /** For each token, the number of items that have it. */
   counts: PackedIntegers;
   /** Each token's item indexes in turn, as differences from the previous one, which compress well. */
@@ -37,7 +38,7 @@ export function buildPostings<Item>(
       gaps.push(position === 0 ? index : index - indexes[position - 1]),
     );
   }
-  return { tokens, counts: packIntegers(counts), gaps: packIntegers(gaps) };
+  return { tokens: packStrings(tokens), counts: packIntegers(counts), gaps: packIntegers(gaps) };
 }
 
 /** An inverted index: for each token, the ascending indexes of the items that have it. */
@@ -47,8 +48,8 @@ export class Postings {
   private readonly itemIndexes: Uint32Array;
 
   constructor({ tokens, counts, gaps }: StoredPostings) {
-    this.tokens = tokens;
-    this.offsets = new Uint32Array(tokens.length + 1);
+    this.tokens = unpackStrings(tokens);
+    this.offsets = new Uint32Array(this.tokens.length + 1);
     this.itemIndexes = unpackIntegers(gaps);
     unpackIntegers(counts).forEach((count, position) => {
       const start = this.offsets[position];

@@ -3,8 +3,10 @@ import { createSpeller, type Speller } from '@corklight/core/names/speller';
 import { tokenizeName } from '@corklight/core/names/tokenizeName';
 import type { WineSummary } from '@corklight/core/wine';
 import dropWhile from 'lodash/dropWhile';
+import mapValues from 'lodash/mapValues';
 import once from 'lodash/once';
 import { memoizeByKey } from '../../../server_core/memoizeByKey';
+import { packStrings, unpackStrings, type PackedStrings } from './packedStrings';
 import { buildPostings, intersectIndexes, Postings, type StoredPostings } from './postings';
 import type { ProminenceFields } from './prominence';
 
@@ -19,18 +21,20 @@ export interface TitleVocabulary {
   wineryPhrases: string[];
 }
 
-/** The JSON form of a `WineIndex`, which a catalog import builds. */
+/** The stored form of a `WineIndex`, which a catalog import builds. */
 export interface StoredWineIndex {
   postings: StoredPostings;
-  wineryPhrases: TitleVocabulary['wineryPhrases'];
-  /** The result of `buildCoreVocabulary`, which would otherwise read every wine. */
-  coreVocabulary?: TitleVocabulary;
+  wineryPhrases: PackedStrings;
+  coreVocabulary?: Record<keyof TitleVocabulary, PackedStrings>;
 }
 
 /** An inverted index over the tokens of each wine's name and winery. Search and matching share it. */
-export interface WineIndex extends Omit<StoredWineIndex, 'postings'> {
+export interface WineIndex {
   wineCount: number;
   postings: Postings;
+  wineryPhrases: TitleVocabulary['wineryPhrases'];
+  /** The result of `buildCoreVocabulary`, which would otherwise read every wine. */
+  coreVocabulary?: TitleVocabulary;
   /** The information that `token` gives about the wine, in nats. */
   getRarity(token: string): number;
   getSpeller(): Speller;
@@ -55,7 +59,7 @@ export function buildWineIndex(wines: readonly MatchableWine[]): StoredWineIndex
   const postings = buildPostings(wines, wine =>
     tokenizeWinery(wine.wineryName).concat(tokenizeName(wine.name)),
   );
-  return { postings, wineryPhrases: [...wineryPhrases] };
+  return { postings, wineryPhrases: packStrings([...wineryPhrases]) };
 }
 
 function createWineIndex(stored: StoredWineIndex, wineCount: number): WineIndex {
@@ -80,8 +84,8 @@ function createWineIndex(stored: StoredWineIndex, wineCount: number): WineIndex 
   return {
     wineCount,
     postings,
-    wineryPhrases: stored.wineryPhrases,
-    coreVocabulary: stored.coreVocabulary,
+    wineryPhrases: unpackStrings(stored.wineryPhrases),
+    coreVocabulary: stored.coreVocabulary && mapValues(stored.coreVocabulary, unpackStrings),
     getRarity: token => Math.log(1 + populationSize / Math.max(1, getFrequency(token))),
     getSpeller: once(() => createSpeller({ words: postings.keys(), getFrequency, isPredictedBy })),
   };

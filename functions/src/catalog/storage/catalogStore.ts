@@ -1,32 +1,53 @@
 import type { CatalogContents } from '../catalogEntry';
-import { encodeLabelCatalog } from './labelCatalog';
 import { readLegacyEntries } from './legacyShards';
-import { hasExcerpt, readSnapshot, writeSnapshot } from './snapshotStore';
-import { decodeCatalog, encodeCatalog, type StoredCatalog } from './storedCatalog';
+import { readLegacySnapshot } from './legacySnapshots';
+import { readSnapshot, writeSnapshot } from './snapshotStore';
+import {
+  decodeWithdrawnWines,
+  encodeCatalog,
+  getCurrentIndexes,
+  type StoredCatalog,
+} from './storedCatalog';
+import { decodeEntries } from './storedEntries';
 
+async function readLegacyCatalog(): Promise<StoredCatalog> {
+  return (
+    (await readLegacySnapshot<StoredCatalog>('index')) ??
+    encodeCatalog({ entries: await readLegacyEntries(), withdrawnWines: [] })
+  );
+}
+
+/** `generation` is null if an earlier release stored the catalog, or none did. */
+export async function readStoredCatalog() {
+  const snapshot = await readSnapshot<StoredCatalog>('catalog');
+  return snapshot ?? { generation: null, value: await readLegacyCatalog() };
+}
+
+/** The entries have no ratings. */
 export async function readPublishedCatalog() {
-  const snapshot = await readSnapshot<StoredCatalog>('index');
-  return snapshot
-    ? { generation: snapshot.generation, ...decodeCatalog(snapshot.value) }
-    : { generation: null, entries: await readLegacyEntries(), withdrawnWines: [], indexes: null };
+  const { generation, value } = await readStoredCatalog();
+  return {
+    generation,
+    hasCurrentFormat: generation !== null && getCurrentIndexes(value) !== null,
+    entries: decodeEntries(value.entries),
+    withdrawnWines: decodeWithdrawnWines(value),
+  };
 }
 
 /**
  * Publishes the result of `changeContents` with new indexes, and repeats it if another command
- * published meanwhile. If it returns its argument, only missing or outdated indexes are written.
+ * published meanwhile. If it returns its argument, only a catalog in an outdated format is written.
  */
 export async function updatePublishedCatalog(
   changeContents: (contents: CatalogContents) => CatalogContents | Promise<CatalogContents>,
 ): Promise<void> {
   for (;;) {
-    const { generation, indexes, ...contents } = await readPublishedCatalog();
+    const { generation, hasCurrentFormat, ...contents } = await readPublishedCatalog();
     const newContents = await changeContents(contents);
-    if (newContents === contents && indexes && (await hasExcerpt('index'))) {
+    if (newContents === contents && hasCurrentFormat) {
       return;
     }
-    const stored = encodeCatalog(newContents);
-    const excerpt = encodeLabelCatalog(newContents.entries, stored);
-    if (await writeSnapshot('index', stored, generation, excerpt)) {
+    if (await writeSnapshot('catalog', encodeCatalog(newContents), generation)) {
       return;
     }
   }

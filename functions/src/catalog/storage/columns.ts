@@ -1,37 +1,58 @@
+import chunk from 'lodash/chunk';
 import isObject from 'lodash/isObject';
 import mapValues from 'lodash/mapValues';
 import { memoizeByKey } from '../../../../server_core/memoizeByKey';
-import { packIntegers, unpackIntegers, type PackedIntegers } from '../../matching/packedIntegers';
 
-/** One field of many rows: its distinct values, and for each row the 1-based position of its value. */
+/** One field of many rows. Reading a cell parses only the block that has its value. */
 interface Column {
-  values: unknown[];
-  positions: PackedIntegers;
+  valueCount: number;
+  /** The distinct values. Each block is a JSON array of `BLOCK_SIZE` of them, in UTF-8. */
+  valueBlocks: Uint8Array[];
+  /** For each row, the index of its value, as the bytes of a `getIndexArrayType` array. */
+  valueIndexes: Uint8Array;
 }
 
-/** As JSON, columns are a fifth of the size of rows, and the decoded rows share equal values. */
+/** Columns are a fifth of the size of rows, and the decoded rows share equal values. */
 export interface Table {
   rowCount: number;
   columns: Record<string, Column>;
 }
 
-/** Stands for the first value that no earlier row has. It compresses better than a rising number. */
-const NEXT_VALUE = 0;
+/** Part of the stored format. */
+const BLOCK_SIZE = 128;
+
+const textDecoder = new TextDecoder();
+
+function getIndexArrayType(valueCount: number) {
+  if (valueCount <= 2 ** 8) {
+    return Uint8Array;
+  }
+  return valueCount <= 2 ** 16 ? Uint16Array : Uint32Array;
+}
+
+export function packColumn(values: unknown[], valueIndexes: ArrayLike<number>): Column {
+  const IndexArray = getIndexArrayType(values.length);
+  return {
+    valueCount: values.length,
+    valueBlocks: chunk(values, BLOCK_SIZE).map(block => Buffer.from(JSON.stringify(block))),
+    valueIndexes: new Uint8Array(new IndexArray(valueIndexes).buffer),
+  };
+}
 
 function encodeColumn(cells: unknown[]): Column {
   const values: unknown[] = [];
-  const positionsByKey = new Map<unknown, number>();
+  const indexesByKey = new Map<unknown, number>();
   const serializeObject = memoizeByKey((cell: object) => JSON.stringify(cell));
-  const positions = cells.map(cell => {
+  const valueIndexes = cells.map(cell => {
     const key = isObject(cell) ? serializeObject(cell) : cell;
-    const position = positionsByKey.get(key);
-    if (position !== undefined) {
-      return position;
+    let valueIndex = indexesByKey.get(key);
+    if (valueIndex === undefined) {
+      valueIndex = values.push(cell) - 1;
+      indexesByKey.set(key, valueIndex);
     }
-    positionsByKey.set(key, values.push(cell));
-    return NEXT_VALUE;
+    return valueIndex;
   });
-  return { values, positions: packIntegers(positions) };
+  return packColumn(values, valueIndexes);
 }
 
 export function encodeTable<Row>(rows: readonly Row[], fields: (keyof Row & string)[]): Table {
@@ -39,29 +60,23 @@ export function encodeTable<Row>(rows: readonly Row[], fields: (keyof Row & stri
   return { rowCount: rows.length, columns: Object.fromEntries(columns) };
 }
 
-/** For each row, the 1-based position of its value. */
-export function decodePositions(packedPositions: PackedIntegers): Uint32Array {
-  const positions = unpackIntegers(packedPositions);
-  let valueCount = 0;
-  for (let rowIndex = 0; rowIndex < positions.length; rowIndex++) {
-    if (positions[rowIndex] === NEXT_VALUE) {
-      positions[rowIndex] = ++valueCount;
-    }
-  }
-  return positions;
-}
-
 function decodeColumn(column: Column): (rowIndex: number) => unknown {
-  const { values } = column;
-  if (values.length === column.positions.count) {
-    return rowIndex => values[rowIndex];
-  }
-  const positions = decodePositions(column.positions);
-  return rowIndex => values[positions[rowIndex] - 1];
+  const IndexArray = getIndexArrayType(column.valueCount);
+  // The copy is aligned, which a typed array requires.
+  const valueIndexes = new IndexArray(new Uint8Array(column.valueIndexes).buffer);
+  const blocks = new Array<unknown[] | undefined>(column.valueBlocks.length);
+  return rowIndex => {
+    const valueIndex = valueIndexes[rowIndex];
+    const blockIndex = Math.floor(valueIndex / BLOCK_SIZE);
+    const block = (blocks[blockIndex] ??= JSON.parse(
+      textDecoder.decode(column.valueBlocks[blockIndex]),
+    ));
+    return block[valueIndex % BLOCK_SIZE];
+  };
 }
 
 /** For each field, a function that returns its value in one row. */
-type CellReaders<Row> = { [Field in keyof Row]-?: (rowIndex: number) => Row[Field] };
+export type CellReaders<Row> = { [Field in keyof Required<Row>]: (rowIndex: number) => Row[Field] };
 
 /** `defaults` supplies the fields that `table` lacks. */
 export function decodeColumns<Row>(

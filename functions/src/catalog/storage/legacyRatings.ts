@@ -1,9 +1,9 @@
 import type { Ratings, TierRating } from '@corklight/core/ratings';
 import { readShards } from './legacyShards';
-import type { RatingsVisitor } from './ratingCheckpoint';
-import { readSnapshot } from './snapshotStore';
+import { readLegacySnapshot } from './legacySnapshots';
+import { decodeCheckpoint, type RatingCheckpoint, type RatingsVisitor } from './ratingCheckpoint';
 
-// Earlier releases stored the averages as rows. They are read until a checkpoint replaces them.
+// The averages that earlier releases stored are read until a new checkpoint replaces them.
 
 /** The average and the count: overall, for each tier, then since 2.0 for each tier's former members. */
 type LegacyRow = [wineId: string, numbers: number[]];
@@ -38,10 +38,15 @@ async function readShardRows(): Promise<LegacyRow[]> {
     .map(([wineId, json]) => [wineId, JSON.parse(json).flat()]);
 }
 
-/** Reads the `averages` snapshot of release 2.0, or else the shards of release 1.0. */
+/** Reads the checkpoint of releases 2.1 and 2.2, or else the rows of 2.0, or else the shards of 1.0. */
 export async function readLegacyRatings() {
-  const snapshot = await readSnapshot<{ readTimeMs: number; rows: LegacyRow[] }>('averages');
-  const { readTimeMs, rows } = snapshot?.value ?? { readTimeMs: 0, rows: await readShardRows() };
+  const checkpoint = await readLegacySnapshot<RatingCheckpoint>('ratingCheckpoint');
+  if (checkpoint) {
+    const { readTimeMs, table } = checkpoint;
+    return { readTimeMs, visitRatings: decodeCheckpoint(checkpoint), wineCount: table.rowCount };
+  }
+  const averages = await readLegacySnapshot<{ readTimeMs: number; rows: LegacyRow[] }>('averages');
+  const { readTimeMs, rows } = averages ?? { readTimeMs: 0, rows: await readShardRows() };
   const visitRatings: RatingsVisitor = callback =>
     rows.forEach(([wineId, numbers]) => callback(wineId, unpackRatings(numbers)));
   return { readTimeMs, visitRatings, wineCount: rows.length };

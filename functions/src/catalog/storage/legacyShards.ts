@@ -1,9 +1,9 @@
 import times from 'lodash/times';
 import { firestore } from '../../platform/database';
-import type { CatalogEntry } from '../catalogEntry';
+import type { UnratedEntry } from '../catalogEntry';
 import { parseGzippedJson } from './gzippedJson';
 import { snapshotCollection } from './snapshotStore';
-import { ENTRY_DEFAULTS } from './storedCatalog';
+import { ENTRY_DEFAULTS } from './storedEntries';
 
 // Release 1.0 stored the catalog in fixed shards. They are read until a snapshot replaces them.
 
@@ -14,10 +14,10 @@ export async function readShards(prefix: string, shardCount: number) {
   return (await firestore.getAll(...references)).filter(shard => shard.exists);
 }
 
-export async function readLegacyEntries(): Promise<CatalogEntry[]> {
+export async function readLegacyEntries(): Promise<UnratedEntry[]> {
   const shards = await readShards('items', WINE_SHARD_COUNT);
   const entryLists = await Promise.all(
-    shards.map(shard => parseGzippedJson<Required<CatalogEntry>[]>(shard.get('gzippedJson'))),
+    shards.map(shard => parseGzippedJson<Required<UnratedEntry>[]>(shard.get('gzippedJson'))),
   );
   return entryLists.flat().map(entry => ({ ...ENTRY_DEFAULTS, ...entry }));
 }

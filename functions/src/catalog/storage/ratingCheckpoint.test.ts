@@ -13,7 +13,7 @@ test('decoding restores every average', () => {
     ['syrah', buildRatings({ avg: 13 / 3, count: 3, former: { avg: 5, count: 1 } })],
     ['gamay', EMPTY_RATINGS],
   ]);
-  const checkpoint = JSON.parse(JSON.stringify(encodeCheckpoint(expected, [{ id: 'syrah' }], 0)));
+  const checkpoint = encodeCheckpoint(expected, ['syrah'], 0);
   const actual = new Map();
   decodeCheckpoint(checkpoint)((wineId, ratings) => actual.set(wineId, ratings));
   expect(actual).toEqual(expected);
@@ -21,7 +21,7 @@ test('decoding restores every average', () => {
 
 test('each wine comes with its position in the catalog', () => {
   const ratingsByWineId = new Map([['syrah', EMPTY_RATINGS]]);
-  const checkpoint = encodeCheckpoint(ratingsByWineId, [{ id: 'gamay' }, { id: 'syrah' }], 0);
+  const checkpoint = encodeCheckpoint(ratingsByWineId, ['gamay', 'syrah'], 0);
   const callback = jest.fn();
   decodeCheckpoint(checkpoint)(callback);
   expect(callback.mock.calls).toEqual([['syrah', EMPTY_RATINGS, 1]]);
@@ -30,5 +30,5 @@ test('each wine comes with its position in the catalog', () => {
 test('equal averages are stored once', () => {
   const entries = times(3, index => [`wine-${index}`, buildRatings({ avg: 4, count: 1 })]);
   const { table } = encodeCheckpoint(new Map(entries), [], 0);
-  expect(table.columns.expert.values).toEqual([{ avg: 4, count: 1 }]);
+  expect(table.columns.expert.valueCount).toBe(1);
 });

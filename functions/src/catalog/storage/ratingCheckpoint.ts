@@ -23,22 +23,22 @@ function createRow(wineId: string, ratings: Ratings, entryIndex: number): Rating
   return { wineId, entryIndex, overall, beginner, intermediate, expert };
 }
 
-/** Stores the rated wines in the order of `entries`, followed by those that `entries` lacks. */
+/** Stores the rated wines in the order of `wineIds`, followed by those that `wineIds` lacks. */
 export function encodeCheckpoint(
   ratingsByWineId: Map<string, Ratings>,
-  entries: readonly { id: string }[],
+  wineIds: string[],
   readTimeMs: number,
 ): RatingCheckpoint {
   const unplacedRatings = new Map(ratingsByWineId);
   const rows: RatingRow[] = [];
-  entries.forEach(({ id }, entryIndex) => {
+  wineIds.forEach((id, entryIndex) => {
     const ratings = unplacedRatings.get(id);
     if (ratings) {
       rows.push(createRow(id, ratings, entryIndex));
       unplacedRatings.delete(id);
     }
   });
-  unplacedRatings.forEach((ratings, id) => rows.push(createRow(id, ratings, entries.length)));
+  unplacedRatings.forEach((ratings, id) => rows.push(createRow(id, ratings, wineIds.length)));
   return { readTimeMs, table: encodeTable(rows, ['wineId', 'entryIndex', 'overall', ...TIERS]) };
 }
 

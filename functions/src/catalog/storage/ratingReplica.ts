@@ -61,10 +61,10 @@ export class RatingReplica {
   }
 
   /** Does nothing until enough changes have accumulated. A failure is logged, not thrown. */
-  async renewCheckpoint(entries: readonly { id: string }[]): Promise<void> {
+  async renewCheckpoint(listWineIds: () => string[]): Promise<void> {
     if (this.readTimeMs !== null && this.unsavedChangeCount >= this.changesPerCheckpoint) {
       this.unsavedChangeCount = 0;
-      await this.saveCheckpoint(entries, this.readTimeMs).catch(error =>
+      await this.saveCheckpoint(listWineIds(), this.readTimeMs).catch(error =>
         logError('Saving the rating checkpoint failed', error),
       );
     }
@@ -72,7 +72,7 @@ export class RatingReplica {
 
   /** Returns the time as of which the checkpoint is complete. */
   private async loadCheckpoint(): Promise<number> {
-    const snapshot = await readSnapshot<RatingCheckpoint>('ratingCheckpoint');
+    const snapshot = await readSnapshot<RatingCheckpoint>('ratingTable');
     if (snapshot) {
       this.visitInitialRatings = decodeCheckpoint(snapshot.value);
       this.checkpointGeneration = snapshot.generation;
@@ -85,19 +85,16 @@ export class RatingReplica {
   }
 
   /** Every instance sees the same changes, so only the first to get here writes. */
-  private async saveCheckpoint(
-    entries: readonly { id: string }[],
-    readTimeMs: number,
-  ): Promise<void> {
-    if ((await readGeneration('ratingCheckpoint')) === this.checkpointGeneration) {
+  private async saveCheckpoint(wineIds: string[], readTimeMs: number): Promise<void> {
+    if ((await readGeneration('ratingTable')) === this.checkpointGeneration) {
       const ratingsByWineId = new Map<string, Ratings>();
       this.visitRatings((wineId, ratings) => ratingsByWineId.set(wineId, ratings));
       await writeSnapshot(
-        'ratingCheckpoint',
-        encodeCheckpoint(ratingsByWineId, entries, readTimeMs),
+        'ratingTable',
+        encodeCheckpoint(ratingsByWineId, wineIds, readTimeMs),
         this.checkpointGeneration,
       );
     }
-    this.checkpointGeneration = await readGeneration('ratingCheckpoint');
+    this.checkpointGeneration = await readGeneration('ratingTable');
   }
 }

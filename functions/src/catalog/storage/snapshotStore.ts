@@ -1,45 +1,40 @@
 import { randomUUID } from 'node:crypto';
+import { promisify } from 'node:util';
+import { gzip } from 'node:zlib';
 import { COLLECTIONS } from '@corklight/core/collections';
+import { decode, encode } from '@msgpack/msgpack';
 import times from 'lodash/times';
 import { z } from 'zod';
 import { firestore, readDocument } from '../../platform/database';
-import { gzipJson, parseGzippedJson } from './gzippedJson';
+import { gunzipBytes } from './gzippedJson';
 
-// A snapshot is a JSON value of any size. It is stored gzipped in immutable chunk documents, and
-// replaced at once by changing the manifest document that names them. It can have an excerpt: a
-// second, smaller value for a reader that needs less.
+// A snapshot is a value of any size. It is stored as gzipped MessagePack in immutable chunk
+// documents, and replaced at once by changing the manifest document that names them.
 
-/** Only release 2.0 writes `averages`. */
-export type SnapshotName = 'index' | 'ratingCheckpoint' | 'averages';
-type SnapshotPart = 'whole' | 'excerpt';
+type SnapshotName = 'catalog' | 'ratingTable';
 
 /** Firestore's limit for a document is 1 MiB. */
 const CHUNK_SIZE = 1_000_000;
 
-const manifestSchema = z.object({
-  generation: z.string(),
-  chunkCount: z.int(),
-  excerptChunkCount: z.int().default(0),
-});
+const manifestSchema = z.object({ generation: z.string(), chunkCount: z.int() });
 type Manifest = z.infer<typeof manifestSchema>;
 
 export const snapshotCollection = firestore.collection(COLLECTIONS.catalogSnapshots);
 
-/** The chunks of the whole value, followed by those of the excerpt. */
-function listChunkReferences(name: SnapshotName, manifest: Manifest) {
-  return times(manifest.chunkCount + manifest.excerptChunkCount, index =>
+function listChunkReferences(name: string, manifest: Manifest) {
+  return times(manifest.chunkCount, index =>
     snapshotCollection.doc(`${name}-${manifest.generation}-${index}`),
   );
 }
 
 async function encodeChunks(value: unknown): Promise<Buffer[]> {
-  const bytes = await gzipJson(value);
+  const bytes = await promisify(gzip)(encode(value));
   return times(Math.ceil(bytes.length / CHUNK_SIZE), index =>
     bytes.subarray(index * CHUNK_SIZE, (index + 1) * CHUNK_SIZE),
   );
 }
 
-function readManifest(name: SnapshotName): Promise<Manifest | null> {
+function readManifest(name: string): Promise<Manifest | null> {
   return readDocument(snapshotCollection.doc(name), manifestSchema);
 }
 
@@ -48,34 +43,33 @@ export async function readGeneration(name: SnapshotName): Promise<string | null>
   return (await readManifest(name))?.generation ?? null;
 }
 
-export async function hasExcerpt(name: SnapshotName): Promise<boolean> {
-  return Boolean((await readManifest(name))?.excerptChunkCount);
-}
-
-/** Returns null if the snapshot or its `part` does not exist. */
-export async function readSnapshot<Value>(
-  name: SnapshotName,
-  part: SnapshotPart = 'whole',
-): Promise<{ generation: string; value: Value } | null> {
+/** Returns the gzipped value, or null if the snapshot does not exist. */
+export async function readSnapshotBytes(
+  name: string,
+): Promise<{ generation: string; bytes: Buffer } | null> {
   const manifest = await readManifest(name);
-  if (!manifest || (part === 'excerpt' && manifest.excerptChunkCount === 0)) {
+  if (!manifest) {
     return null;
   }
-  const { generation, chunkCount } = manifest;
-  const references = listChunkReferences(name, manifest);
-  const chunks = await firestore.getAll(
-    ...(part === 'whole' ? references.slice(0, chunkCount) : references.slice(chunkCount)),
-  );
+  const { generation } = manifest;
+  const chunks = await firestore.getAll(...listChunkReferences(name, manifest));
   if (chunks.every(chunk => chunk.exists)) {
-    return {
-      generation,
-      value: await parseGzippedJson<Value>(Buffer.concat(chunks.map(chunk => chunk.get('bytes')))),
-    };
+    return { generation, bytes: Buffer.concat(chunks.map(chunk => chunk.get('bytes'))) };
   }
-  if ((await readGeneration(name)) === generation) {
+  if ((await readManifest(name))?.generation === generation) {
     throw new Error(`A chunk of snapshot "${name}", generation ${generation}, is missing.`);
   }
-  return readSnapshot(name, part);
+  return readSnapshotBytes(name);
+}
+
+/** Returns null if the snapshot does not exist. */
+export async function readSnapshot<Value>(name: SnapshotName) {
+  const snapshot = await readSnapshotBytes(name);
+  if (!snapshot) {
+    return null;
+  }
+  const value = decode(await gunzipBytes(snapshot.bytes)) as Value;
+  return { generation: snapshot.generation, value };
 }
 
 /** Returns false, and changes nothing, if the stored generation is not `expectedGeneration`. */
@@ -83,18 +77,9 @@ export async function writeSnapshot(
   name: SnapshotName,
   value: unknown,
   expectedGeneration: string | null,
-  excerpt?: object,
 ): Promise<boolean> {
-  const [wholeChunks, excerptChunks] = await Promise.all([
-    encodeChunks(value),
-    excerpt ? encodeChunks(excerpt) : [],
-  ]);
-  const manifest = {
-    generation: randomUUID(),
-    chunkCount: wholeChunks.length,
-    excerptChunkCount: excerptChunks.length,
-  };
-  const chunks = [...wholeChunks, ...excerptChunks];
+  const chunks = await encodeChunks(value);
+  const manifest = { generation: randomUUID(), chunkCount: chunks.length };
   await Promise.all(
     listChunkReferences(name, manifest).map((reference, index) =>
       reference.set({ bytes: chunks[index] }),

@@ -1,8 +1,12 @@
+import { EMPTY_RATINGS } from '@corklight/core/ratings';
+import { decode, encode } from '@msgpack/msgpack';
 import { buildWine } from '../../../../test/support/catalog';
+import { getWineIndex } from '../../matching/wineIndex';
 import { catalogEntrySchema } from '../catalogEntry';
-import { createCatalogIndex } from '../catalogIndex';
-import { decodeCatalog, encodeCatalog } from './storedCatalog';
+import { createCatalogIndex, openStoredCatalog } from '../catalogIndex';
+import { encodeCatalog } from './storedCatalog';
 
+const RATINGS = { ...EMPTY_RATINGS, ratingAvg: 4.5, ratingCount: 2 };
 const BARCODE = '02000000000015';
 const [merlot, syrah, duplicate, retired] = [
   { name: 'Merlot', grapes: ['Merlot'], vintage: 2020, isFlagship: true },
@@ -18,15 +22,55 @@ const CONTENTS = {
   ],
 };
 
-const storeCatalog = () => JSON.parse(JSON.stringify(encodeCatalog(CONTENTS)));
+const storeCatalog = () => decode(encode(encodeCatalog(CONTENTS)));
 
 function openCatalog(stored = storeCatalog()) {
-  const { entries, ...options } = decodeCatalog(stored);
-  return createCatalogIndex(entries, options);
+  return openStoredCatalog(stored);
 }
 
-test('decoding restores the contents', () => {
-  expect(decodeCatalog(storeCatalog())).toMatchObject(CONTENTS);
+test('opening restores the entries', () => {
+  expect(openCatalog().entries).toEqual(CONTENTS.entries);
+});
+
+test.each(['', 'heron', 'merlto', 'bold red under $500', 'steak'])(
+  'a search for "%s" gives the same plain entries as before storing',
+  text => {
+    const expected = createCatalogIndex(CONTENTS.entries).searchCatalog({ text });
+    expect(expected.wines).not.toEqual([]);
+    expect(openCatalog().searchCatalog({ text })).toEqual(expected);
+  },
+);
+
+test.each([
+  ['a current position', syrah, 1],
+  ['an outdated position', syrah, 0],
+  ['a retired wine', retired, 2],
+])('a rating with %s reaches its wine', (_description, { id }, entryIndex) => {
+  const index = openCatalog();
+  index.setRatings(id, RATINGS, entryIndex);
+  expect(index.getWine(id)).toMatchObject(RATINGS);
+});
+
+test('a rating reaches a wine that is already decoded', () => {
+  const index = openCatalog();
+  const wine = index.getWine(syrah.id);
+  index.setRatings(syrah.id, RATINGS);
+  expect(wine).toMatchObject(RATINGS);
+});
+
+test('the rating of a merged wine does not reach its replacement', () => {
+  const index = openCatalog();
+  index.setRatings(duplicate.id, RATINGS);
+  expect(index.getWine(merlot.id)).toMatchObject(EMPTY_RATINGS);
+});
+
+test('a wine is one object, however it is read', () => {
+  const index = openCatalog();
+  expect(index.getWine(syrah.id)).toBe(index.entries[1]);
+});
+
+test('the matchers get the stored title index', () => {
+  expect(getWineIndex(openCatalog().entries).coreVocabulary.tokens).toContain('syrah');
 });
 
 test('the stored indexes serve wine and winery search', () => {

@@ -1,21 +1,18 @@
 import type { WinerySummary } from '@corklight/core/catalog';
 import { listAliasRules } from '@corklight/core/names/aliases';
 import { tokenizeName } from '@corklight/core/names/tokenizeName';
-import { EMPTY_RATINGS } from '@corklight/core/ratings';
 import mapValues from 'lodash/mapValues';
 import times from 'lodash/times';
 import { hashText } from '../../../../server_core/hashText';
 import { summarizeWineries } from '../../../../server_core/wineries';
-import { buildPostings, type StoredPostings } from '../../matching/postings';
+import { buildCoreVocabulary } from '../../matching/coreVocabulary';
+import { packStrings } from '../../matching/packedStrings';
+import { buildPostings, Postings, type StoredPostings } from '../../matching/postings';
 import { buildWineIndex, type StoredWineIndex } from '../../matching/wineIndex';
-import {
-  unratedEntrySchema,
-  type CatalogContents,
-  type CatalogEntry,
-  type UnratedEntry,
-} from '../catalogEntry';
+import type { CatalogContents, UnratedEntry } from '../catalogEntry';
 import { createContextTokenizer } from '../search/contextTokens';
 import { decodeColumns, encodeTable, type Table } from './columns';
+import { decodeEntries, encodeEntries } from './storedEntries';
 
 export interface StoredWineries {
   table: Table;
@@ -30,7 +27,7 @@ export interface PrebuiltIndexes {
   wineries: StoredWineries;
 }
 
-/** The JSON that an import publishes. */
+/** The value that an import publishes. */
 export interface StoredCatalog {
   entries: Table;
   withdrawnEntries: Table;
@@ -40,15 +37,15 @@ export interface StoredCatalog {
   indexes: PrebuiltIndexes;
 }
 
-/** Raise it when `PrebuiltIndexes`, `LabelCatalog` or the tokenizer changes. A change of the aliases is detected. */
+/** Raise it when `PrebuiltIndexes` or the tokenizer changes. A change of the aliases is detected. */
 const INDEX_VERSION = 1;
 export const INDEX_FORMAT = hashText(JSON.stringify([INDEX_VERSION, listAliasRules()]));
 
-const ENTRY_FIELDS = unratedEntrySchema.keyof().options;
-export const ENTRY_DEFAULTS = {
-  ...mapValues(unratedEntrySchema.shape, field => field.safeParse(undefined).data ?? null),
-  ...EMPTY_RATINGS,
-};
+function buildTitles(entries: UnratedEntry[]): StoredWineIndex {
+  const titles = buildWineIndex(entries);
+  const coreVocabulary = buildCoreVocabulary(entries, new Postings(titles.postings));
+  return { ...titles, coreVocabulary: mapValues(coreVocabulary, packStrings) };
+}
 
 export function buildContexts(entries: UnratedEntry[]): StoredPostings {
   return buildPostings(entries, createContextTokenizer());
@@ -76,69 +73,28 @@ export function decodeWineries({ table }: StoredWineries): WinerySummary[] {
   }));
 }
 
-/** One object literal is several times faster than a loop over the fields. */
-function decodeEntries(table: Table): CatalogEntry[] {
-  const columns = decodeColumns<CatalogEntry>(table, ENTRY_DEFAULTS);
-  const decodeEntry = (index: number): CatalogEntry => ({
-    id: columns.id(index),
-    name: columns.name(index),
-    wineryId: columns.wineryId(index),
-    wineryName: columns.wineryName(index),
-    type: columns.type(index),
-    country: columns.country(index),
-    region: columns.region(index),
-    grapes: columns.grapes(index),
-    styleId: columns.styleId(index),
-    abv: columns.abv(index),
-    typicalPriceUsd: columns.typicalPriceUsd(index),
-    isPriceEstimated: columns.isPriceEstimated(index),
-    imageUrl: columns.imageUrl(index),
-    vintage: columns.vintage(index),
-    isNonVintage: columns.isNonVintage(index),
-    sweetness: columns.sweetness(index),
-    acidity: columns.acidity(index),
-    tannin: columns.tannin(index),
-    body: columns.body(index),
-    barcodes: columns.barcodes(index),
-    curatedTier: columns.curatedTier(index),
-    isFlagship: columns.isFlagship(index),
-    sources: columns.sources(index),
-    ratingAvg: columns.ratingAvg(index),
-    ratingCount: columns.ratingCount(index),
-    ratingByTier: columns.ratingByTier(index),
-  });
-  // Unless V8 has seen a fraction in this field, the first average makes it reallocate every entry.
-  decodeEntry(0).ratingAvg = 0.5;
-  return times(table.rowCount, decodeEntry);
-}
-
 export function encodeCatalog({ entries, withdrawnWines }: CatalogContents): StoredCatalog {
   return {
-    entries: encodeTable(entries, ENTRY_FIELDS),
-    withdrawnEntries: encodeTable(
-      withdrawnWines.map(wine => wine.entry),
-      ENTRY_FIELDS,
-    ),
+    entries: encodeEntries(entries),
+    withdrawnEntries: encodeEntries(withdrawnWines.map(wine => wine.entry)),
     mergedIntoIds: withdrawnWines.map(wine => wine.mergedIntoId),
     indexFormat: INDEX_FORMAT,
     indexes: {
-      titles: buildWineIndex(entries),
+      titles: buildTitles(entries),
       contexts: buildContexts(entries),
       wineries: buildWineryIndex(entries),
     },
   };
 }
 
-/** The entries have no ratings yet. `indexes` is null if other rules than today's built them. */
-export function decodeCatalog(
-  stored: StoredCatalog,
-): CatalogContents<CatalogEntry> & { indexes: PrebuiltIndexes | null } {
-  return {
-    entries: decodeEntries(stored.entries),
-    withdrawnWines: decodeEntries(stored.withdrawnEntries).map((entry, index) => ({
-      entry,
-      mergedIntoId: stored.mergedIntoIds[index],
-    })),
-    indexes: stored.indexFormat === INDEX_FORMAT ? stored.indexes : null,
-  };
+/** Returns null if other rules than today's built the indexes. */
+export function getCurrentIndexes(stored: StoredCatalog): PrebuiltIndexes | null {
+  return stored.indexFormat === INDEX_FORMAT ? stored.indexes : null;
+}
+
+export function decodeWithdrawnWines({ withdrawnEntries, mergedIntoIds }: StoredCatalog) {
+  return decodeEntries(withdrawnEntries).map((entry, index) => ({
+    entry,
+    mergedIntoId: mergedIntoIds[index],
+  }));
 }
