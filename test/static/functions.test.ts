@@ -5,7 +5,7 @@ import { build } from 'esbuild';
 import { intersection, uniq, without } from 'lodash';
 import { ROOT_DIRECTORY } from '../../dev/stack/paths';
 import { createBundleOptions } from '../../functions/bundleOptions';
-import { dependencies } from '../../functions/package.json';
+import { dependencies, devDependencies } from '../../functions/package.json';
 import { createFunctions } from '../../functions/src/createFunctions';
 import { createServices } from '../../functions/src/createServices';
 import { findInFile, listSourcePaths, readProjectFile } from './sourceFiles';
@@ -80,10 +80,13 @@ describe('the production bundle', () => {
     }));
   });
 
-  test('contains only functions/src, core/src and server_core', () => {
+  test('contains only functions/src, core/src, server_core and the devDependencies', () => {
+    const packageDirectories = Object.keys(devDependencies).map(name => `node_modules/${name}`);
+    const directories = ['functions/src', 'core/src', 'server_core', ...packageDirectories];
     const otherPaths = Object.keys(metafile.inputs).filter(
       filePath =>
-        !/^(functions\/src|core\/src|server_core)\//.test(filePath) || filePath.includes('.test.'),
+        !directories.some(directory => filePath.startsWith(`${directory}/`)) ||
+        filePath.includes('.test.'),
     );
     expect(otherPaths).toEqual([]);
   });
