@@ -22,14 +22,15 @@ export type RegionStyleCell = [
 ];
 
 /**
- * `parent` is the canonical name of an earlier row or of a country. The usual style comes first.
- * A row without a climate or styles inherits them from its parent.
+ * `parent` is the canonical name of an earlier row or of a country. A row without a climate or
+ * styles inherits them from its parent. `styles` covers each color of about 3% or more of the
+ * region's wines, the usual one first. A bare type inherits the nearest ancestor's styles of it.
  */
 export type RegionRow = [
   names: ListCell,
   parent: string,
   climate?: Climate | null,
-  ...styles: RegionStyleCell[],
+  ...styles: (RegionStyleCell | WineType)[],
 ];
 
 export function parseListCell(cell: ListCell = ''): string[] {
