@@ -16,7 +16,7 @@ import {
   type RegionStyleCell,
 } from './tables/rows';
 
-const REGION_ROWS = [
+export const REGION_ROWS = [
   ...FRANCE_ROWS,
   ...ITALY_ROWS,
   ...IBERIA_ROWS,
@@ -78,6 +78,20 @@ function parseStyleCell(
   };
 }
 
+function listStylesOnPath(
+  regions: Map<string, Region>,
+  path: string[],
+  type: WineType,
+): RegionStyle[] {
+  for (const name of path) {
+    const styles = getRecord(regions, name).styles.filter(style => style.type === type);
+    if (styles.length > 0) {
+      return styles;
+    }
+  }
+  return [];
+}
+
 export const getCountriesByName = once(() => {
   const countries = new Map<string, Country>();
   for (const [names, climate] of COUNTRY_ROWS) {
@@ -94,7 +108,11 @@ export const getRegionsByName = once(() => {
     const parent = regions.get(parentName);
     const country = getRecord(getCountriesByName(), parent?.country ?? parentName);
     const climate = ownClimate ?? parent?.climate ?? country.climate;
-    const styles = styleCells.map(cell => parseStyleCell(cell, climate));
+    const styles = styleCells.flatMap(cell =>
+      typeof cell === 'string'
+        ? listStylesOnPath(regions, parent?.path ?? [], cell)
+        : parseStyleCell(cell, climate),
+    );
     regions.set(name, {
       kind: 'region',
       name,
@@ -130,11 +148,5 @@ export function findRegionStyle(
 
 /** Returns the styles of `type` of the smallest region on the path of `region` that has any. */
 export function listNearestStyles(region: Region, type: WineType): RegionStyle[] {
-  for (const name of region.path) {
-    const styles = getRecord(getRegionsByName(), name).styles.filter(style => style.type === type);
-    if (styles.length > 0) {
-      return styles;
-    }
-  }
-  return [];
+  return listStylesOnPath(getRegionsByName(), region.path, type);
 }

@@ -25,7 +25,7 @@ test.each([
   [['BORDEAUX'], [], ['red', 'white', 'rose']],
   [['SANCERRE'], ['red'], ['red', 'white', 'rose']],
   [['LANGUEDOC'], ['rose', 'white'], ['rose', 'white']],
-  [['COTES DU RHONE'], ['white'], ['white', 'red']],
+  [['RASTEAU'], ['white'], ['white', 'red']],
   [['BAROLO'], ['rose'], ['red', 'rose']],
   [['GRENACHE'], ['rose'], ['rose', 'red']],
   [['MERCUREY'], ['red'], ['red', 'white']],
