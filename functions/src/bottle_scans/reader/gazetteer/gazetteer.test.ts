@@ -1,3 +1,5 @@
+import { isEqual } from 'lodash';
+import { parseListCell } from '@corklight/core/knowledge/tables/rows';
 import { findProducerOrigin, getOrigin, listAddressCodeOrigins } from './gazetteer';
 import { PLACE_ROWS } from './places';
 import { ADDRESS_CODE_FORMATS } from './postalCodes';
@@ -25,6 +27,25 @@ test.each([
 
 test('finds a producer without its generic words', () => {
   expect(findProducerOrigin('Pessegueiro')?.region).toBe('Douro');
+});
+
+test('every producer resolves to the origin of its own row', () => {
+  const conflictingNames = PRODUCER_ROWS.flatMap(([originName, names]) =>
+    parseListCell(names).filter(name => !isEqual(findProducerOrigin(name), getOrigin(originName))),
+  );
+  expect(conflictingNames).toEqual([]);
+});
+
+test.each(['Château', 'Domaine'])('the bare prefix %s is not a producer', prefix => {
+  expect(findProducerOrigin(prefix)).toBeUndefined();
+});
+
+test('finds a French grower after the prefix Domaine', () => {
+  expect(findProducerOrigin('Domaine Anne Gros')?.region).toBe('Burgundy');
+});
+
+test('does not take a domaine for a producer outside France', () => {
+  expect(findProducerOrigin('Domaine Pessegueiro')).toBeUndefined();
 });
 
 test('does not take a château for the producer of the same name', () => {

@@ -1,0 +1,23 @@
+import type { ListCell } from '@corklight/core/knowledge/tables/rows';
+
+// prettier-ignore
+export const OCEANIA_PRODUCER_ROWS: [origin: string, names: ListCell][] = [
+  ['South Eastern Australia', 'Chalmers'],
+  ['South Australia', 'Ashton Hills|Berri Estates|BK Wines|Bremerton|Brothers in Arms|Byrne Vineyards|Commune of Buttons|Deviation Road|First Drop|Gentle Folk|Geoff Weaver|Hahndorf Hill|Henry’s Drive|Jauma|Jip Jip Rocks|Leo Buring|Lucy Margaux|Metala|Mr. Riggs|Murdoch Hill|Nepenthe|Ochota Barrels|RedHeads|Renmano|Shottesbrooke|Sidewood|St Hugo|Stonehaven|Tapanappa|Tatachilla|The Lane Vineyard|Thistledown|Unico Zelo|Zonte’s Footstep'],
+  ['Barossa', 'Alkina|Burge Family|Château Yaldara|Chris Ringland|Dutschke|Eperosa|Greenock Creek|Hayes Family|Heggies|Hewitson|Kalleske|Kies Family|Krondorf|Massena|Mountadam|Murray Street|Poonawatta|Powell & Son|Rolf Binder|Ruggabellus|Rusden|Saltram|Sami-Odi|Schild Estate|Smallfry|Sons of Eden|Soul Growers|Spinifex|Standish|Teusner|Tim Smith|Tomfoolery|Torzi Matthews|Tscharke|Whistler Wines|Yelland & Papps'],
+  ['Clare Valley', 'Annie’s Lane|Knappstein|Koerner|Leasingham|Mount Horrocks|O’Leary Walker|Paulett|Pikes|Rieslingfreak|Sevenhill|Skillogalee|Tim Adams|Wendouree'],
+  ['McLaren Vale', 'Battle of Bosworth|Bekkers|Chateau Reynella|Coriole|Fox Creek|Gemtree|Geoff Merrill|Hickinbotham|Hither & Yon|Hugh Hamilton|Kay Brothers|Ministry of Clouds|Oliver’s Taranga|Paxton|Penny’s Hill|Pirramimma|Primo Estate|Richard Hamilton|S.C. Pannell|Samuel’s Gorge|Serafino|Shingleback'],
+  ['Coonawarra', 'Balnaves|Bowen Estate|Brand’s Laira|Hollick|Jack Estate|Leconfield|Parker Coonawarra Estate|Redman|Rymill|Wynns|Zema Estate'],
+  ['Murray Darling', 'Deakin Estate|Trentham Estate|Zilzie'],
+  ['Victoria', 'All Saints Estate|Baileys of Glenrowan|Balgownie|Bass Phillip|Best’s|Bindi|Blue Pyrenees|Buller|By Farr|Crittenden|Curly Flat|Dal Zotto|Dalwhinnie|Fowles|Jasper Hill|Kooyong|Lethbridge|Main Ridge Estate|Mitchelton|Moorooduc|Morris of Rutherglen|Paringa Estate|Pfeiffer|Pizzini|Sam Miranda|Savaterre|Scotchmans Hill|Seppelt|Sorrenberg|Stanton & Killeen|Stonier|Taltarni|Tar & Roses|Ten Minutes by Tractor|Wild Duck Creek|William Downie|Yabby Lake'],
+  ['Yarra Valley', 'Coldstream Hills|Dominique Portet|Gembrook Hill|Hoddles Creek|Levantine Hill|Luke Lambert|Mac Forbes|Punt Road|Rochford|Soumah|TarraWarra|Timo Mayer|Wantirna Estate|Yarra Burn|Yeringberg'],
+  ['Hunter Valley', 'Audrey Wilkinson|Bimbadgen|Briar Ridge|De Iuliis|Drayton’s|First Creek|Hungerford Hill|Keith Tulloch|Lake’s Folly|Margan|Meerea Park|Thomas Wines|Tulloch'],
+  ['Western Australia', 'Alkoomi|Capel Vale|Ferngrove|Frankland Estate|Goundrey|Larry Cherubino|MadFish|Singlefile|West Cape Howe'],
+  ['Margaret River', 'Amelia Park|Ashbrook|Brookland Valley|Clairault|Deep Woods|Devil’s Lair|Domaine Naturaliste|Evans & Tate|Flametree|Fraser Gallop|Hay Shed Hill|Lenton Brae|McHenry Hohnen|Pierro|Ringbolt|Stella Bella|Wills Domain'],
+  ['Tasmania', 'Bay of Fires|Clover Hill|Dalrymple|Devil’s Corner|Freycinet Vineyard|Frogmore Creek|Holm Oak|Josef Chromy|Moorilla|Ninth Island|Pipers Brook|Pooley|Stefano Lubiana|Tamar Ridge'],
+  ['Australia', 'Angove|Black Opal|Bleasdale|Chapel Hill|Charles Melton|Clarendon Hills|Eden Road|George Wyndham|Hentley Farm|Houghton|Huntington Estate|Jamiesons Run|Jindalee|John Duval|Kaesler|Kangarilla Road|Katnook|Lindemans|Little Boomey|Logan Wines|Majella|McWilliam’s|Mitolo|Nugan Estate|Pepper Tree|Philip Shaw|Ravensworth|Rawson’s Retreat|Robert Stein|Salena Estate|Sandalford|Sirromet|Voyager Estate|Warburn Estate|Whistling Duck|Wyndham Estate|Xanadu|Yangarra|Yarra Yering'],
+  ['Marlborough', 'Ara Wines|Auntsfield|Blank Canvas|Catalina Sounds|Churton|Clifford Bay|Clos Marguerite|Corofin|Drylands|Eradus|Grove Mill|Hans Herzog|Isabel Estate|Jules Taylor|Lake Chalice|Little Beauty|Marisco|Misty Cove|Mount Riley|No. 1 Family Estate|Rapaura Springs|Staete Landt|Te Whare Ra|Tinpot Hut|Vavasour'],
+  ['Central Otago', 'Akarua|Burn Cottage|Carrick|Chard Farm|Gibbston Valley|Grasshopper Rock|Misha’s Vineyard|Mount Difficulty|Mount Edward|Nanny Goat|Prophet’s Rock|Rockburn|Sato Wines|Terra Sancta|Two Paddocks|Wild Earth|Wooing Tree'],
+  ['Hawke’s Bay', 'Alpha Domus|Bilancia|Black Barn|C.J. Pask|Clearview Estate|Elephant Hill|Paritua|Sacred Hill|Smith & Sheth|Stonecroft|Te Awa'],
+  ['New Zealand', 'Bell Hill|Cable Bay|Coopers Creek|Delegat|Destiny Bay|Dry River|Gladstone Vineyard|Greenhough|Greystone|Kusuda|Main Divide|Matawhero|Mills Reef|Millton|Mountford|Mudbrick|Ngatarawa|Old Coach Road|Pyramid Valley|Seifried|Selaks|Sileni|Stonyridge|Te Kairanga|Te Motu|Toi Toi|Urlar|Waimea|Waipara Hills|Waipara Springs'],
+];
