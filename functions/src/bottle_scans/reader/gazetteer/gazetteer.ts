@@ -3,7 +3,7 @@ import { getCountriesByName, getRegionsByName } from '@corklight/core/knowledge/
 import { parseListCell, type ListCell } from '@corklight/core/knowledge/tables/rows';
 import { isGenericWord } from '@corklight/core/names/genericWords';
 import { tokenizeText } from '@corklight/core/text';
-import { createPhraseFinder, joinLetters } from '../phraseFinder';
+import { createPhraseFinder } from '../phraseFinder';
 import { PLACE_ROWS } from './places';
 import { ADDRESS_CODE_FORMATS } from './postalCodes';
 import { PRODUCER_ROWS } from './producers';
@@ -34,19 +34,23 @@ function listEntries(rows: [origin: string, names: ListCell][]): [string, Origin
   );
 }
 
-/** Equal for "Quinta do Vallado" and "VALLADO". */
-function getProducerKey(name: string): string {
-  return tokenizeText(name)
+/** Equal for the tokens of "Quinta do Vallado" and "VALLADO". */
+function getProducerKey(tokens: string[]): string {
+  return tokens
     .filter(token => !isGenericWord(token) || FRENCH_ESTATE_PREFIXES.includes(token))
     .join('');
 }
 
 const getOriginsByProducer = once(() => {
   const origins = new Map<string, Origin>();
-  for (const [name, origin] of listEntries(PRODUCER_ROWS)) {
-    origins.set(joinLetters(name), origin);
-    if (getProducerKey(name).length >= MIN_SHORT_NAME_LENGTH) {
-      origins.set(getProducerKey(name), origin);
+  for (const [originName, names] of PRODUCER_ROWS) {
+    const origin = getOrigin(originName);
+    for (const tokens of parseListCell(names).map(tokenizeText)) {
+      const key = getProducerKey(tokens);
+      origins.set(tokens.join(''), origin);
+      if (key.length >= MIN_SHORT_NAME_LENGTH) {
+        origins.set(key, origin);
+      }
     }
   }
   return origins;
@@ -54,9 +58,20 @@ const getOriginsByProducer = once(() => {
 
 const getPlaceFinder = once(() => createPhraseFinder(listEntries(PLACE_ROWS)));
 
-export function findProducerOrigin(name: string): Origin | undefined {
+function findOriginByTokens(tokens: string[]): Origin | undefined {
   const origins = getOriginsByProducer();
-  return origins.get(joinLetters(name)) ?? origins.get(getProducerKey(name));
+  return origins.get(tokens.join('')) ?? origins.get(getProducerKey(tokens));
+}
+
+/** French growers are listed by their own names, which a label can prefix: "Domaine Anne Gros". */
+function findGrowerOrigin([prefix, ...tokens]: string[]): Origin | undefined {
+  const origin = prefix === 'domaine' ? findOriginByTokens(tokens) : undefined;
+  return origin?.country === 'France' ? origin : undefined;
+}
+
+export function findProducerOrigin(name: string): Origin | undefined {
+  const tokens = tokenizeText(name);
+  return findOriginByTokens(tokens) ?? findGrowerOrigin(tokens);
 }
 
 export function listPlaceOrigins(text: string): Origin[] {
