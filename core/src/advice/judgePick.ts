@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { AdviceWine } from './adviceWine';
+import { hasUnwantedAlcohol } from './alcoholPreference';
 import { judgeWine, type Verdict } from './judgeWine';
 import type { MemberModel } from './memberModel';
 import { priceRangeSchema } from './price';
@@ -13,9 +14,12 @@ export const pickRequestSchema = z.object({
 });
 export type PickRequest = z.infer<typeof pickRequestSchema>;
 
+export const MET_MEMBER_REQUEST: PickRequest = { isForMember: true, isMet: true };
+
 /**
  * The verdict on a pick's card. The member's usual taste is no objection to what they asked for, and
- * says nothing about a wine for someone else. Their own rating of the wine still counts.
+ * says nothing about a wine for someone else. Their own rating of the wine still counts, and so does
+ * their avoiding alcohol.
  */
 export function judgePick(
   model: MemberModel,
@@ -23,7 +27,9 @@ export function judgePick(
   { isForMember, isMet }: PickRequest,
 ): Verdict | null {
   const verdict = judgeWine(model, wine);
-  if (isForMember && (verdict.grade !== 'low' || model.findOpinion(wine))) {
+  const overridesRequest =
+    model.findOpinion(wine) || hasUnwantedAlcohol(model.alcoholPreference, wine);
+  if (isForMember && (verdict.grade !== 'low' || overridesRequest)) {
     return verdict;
   }
   return isMet

@@ -78,6 +78,15 @@ describe('groupEntries', () => {
     expect(listNames(entries)).toEqual(['Matched', 'Malbec']);
   });
 
+  test('a wine that suits the member and one of two dishes is not among the less suited', () => {
+    const entries = [buildListEntry('chablis'), buildListEntry('malbec')];
+    const groups = groupEntries(assessEntries({ meal: 'steak and sea bass', entries }, model));
+    expect(groups).toMatchObject([
+      { kind: 'someDishes', entries: [{ entry: { name: 'Malbec' } }] },
+      { kind: 'low', entries: [{ entry: { name: 'Chablis' } }] },
+    ]);
+  });
+
   test('unmatched entries are ordered by fit, with unknown styles last', () => {
     const entries = [
       buildListEntry('malbec', [], { name: 'Unknown', estimatedStyle: null }),

@@ -102,6 +102,11 @@ export function suitsMeal({ mealFit }: EntryAdvice): boolean {
   return mealFit?.grade !== 'low';
 }
 
+/** True for a wine that suits the member and at least one of the meal's dishes. */
+export function suitsSomeDish(advice: EntryAdvice): boolean {
+  return suitsTaste(advice) && advice.dishFits.some(({ grade }) => grade !== 'low');
+}
+
 export function isSuitable(advice: EntryAdvice): boolean {
   return suitsTaste(advice) && suitsMeal(advice);
 }

@@ -89,8 +89,10 @@ export function listRunnerUpLabels(runnerUp: OrderCandidate, winner: OrderCandid
 function compareTaste(runnerUp: OrderCandidate, winner: OrderCandidate, reason: string) {
   const gap = describeLargestGap(winner.advice.wine, runnerUp.advice.wine);
   const comparative = gap?.replace(/^(a little|much) /, '');
+  const { style } = winner.advice;
+  const winnerNoun = `${style === runnerUp.advice.style ? 'other ' : ''}${getStyleNoun(style)}`;
   return gap && comparative && !containsPhrase(reason, comparative)
-    ? `${upperFirst(gap)} than the first choice.`
+    ? `${upperFirst(gap)} than the ${winnerNoun}.`
     : null;
 }
 

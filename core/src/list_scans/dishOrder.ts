@@ -1,6 +1,8 @@
 import maxBy from 'lodash/maxBy';
+import type { Verdict } from '../advice/judgeWine';
 import type { MemberModel } from '../advice/memberModel';
 import { scoreWine } from '../advice/rankWines';
+import { suitsTaste } from './assessEntries';
 import { selectPrice, type ListFilters } from './filterEntries';
 import type { ListPrice } from './listPrice';
 import type { DishFit } from './mealFit';
@@ -10,6 +12,8 @@ export interface DishOrderItem {
   candidate: OrderCandidate;
   dishFit: DishFit;
   price: ListPrice;
+  /** Null for a wine outside the member's taste, which is chosen for its dish alone. */
+  verdict: Verdict | null;
 }
 
 /** One serving for each dish of the meal. */
@@ -34,7 +38,8 @@ export function selectDishOrder(
   const servings = candidates.flatMap(candidate => {
     const price = selectPrice(candidate.entry, filters);
     const isEligible = !candidate.isPriceOutlier && !candidate.isDisliked;
-    return price && isEligible ? [{ candidate, price }] : [];
+    const verdict = suitsTaste(candidate.advice) ? candidate.advice.verdict : null;
+    return price && isEligible ? [{ candidate, price, verdict }] : [];
   });
   const items = (candidates.at(0)?.advice.dishFits ?? []).map((_dishFit, dishIndex) =>
     selectItem(

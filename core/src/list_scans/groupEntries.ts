@@ -1,14 +1,23 @@
 import groupBy from 'lodash/groupBy';
 import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
-import { GRADES } from '../advice/evidence';
 import { compareByRating } from '../ratings';
-import { isSuitable, type AssessedEntry } from './assessEntries';
+import { isSuitable, suitsSomeDish, type AssessedEntry } from './assessEntries';
 
 const HIGHLIGHTED_ENTRY_COUNT = 5;
 
-/** `ungraded` has a style but no verdict or meal to judge it by. `unknown` has no style. */
-const UNMATCHED_GROUP_KINDS = [...GRADES, 'ungraded', 'unknown'] as const;
+/**
+ * `someDishes` suits the member and a part of the meal. `ungraded` has a style but no verdict or meal
+ * to judge it by. `unknown` has no style.
+ */
+const UNMATCHED_GROUP_KINDS = [
+  'high',
+  'medium',
+  'someDishes',
+  'low',
+  'ungraded',
+  'unknown',
+] as const;
 export type EntryGroupKind =
   'topScores' | 'lowerScores' | 'unscored' | (typeof UNMATCHED_GROUP_KINDS)[number];
 
@@ -32,7 +41,7 @@ function getUnmatchedGroupKind({ advice }: AssessedEntry): EntryGroupKind {
     return 'unknown';
   }
   if (!isSuitable(advice)) {
-    return 'low';
+    return suitsSomeDish(advice) ? 'someDishes' : 'low';
   }
   const grades = [advice.verdict, advice.mealFit].flatMap(judgment => judgment?.grade ?? []);
   if (grades.length === 0) {

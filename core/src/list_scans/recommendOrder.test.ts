@@ -41,6 +41,14 @@ describe('the winner', () => {
     });
   });
 
+  test('a red drinker who filters by sparkling wine gets an order', () => {
+    const entries = ['prosecco', 'malbec'].map(styleId => buildListEntry(styleId));
+    expect(createOrder(entries, { filters: { type: 'sparkling' } })).toMatchObject({
+      caveat: null,
+      winner: { label: 'Order this', advice: { verdict: { title: 'Fits your request' } } },
+    });
+  });
+
   test('the sweetest of the wines that suit the meal is the nearest for a sweet palate', () => {
     const entries = ['bourgueil', 'washington-riesling'].map(styleId => buildListEntry(styleId));
     const order = createOrder(entries, { palate: SWEET_PALATE, meal: 'pork belly' });
@@ -251,6 +259,27 @@ describe('two dishes', () => {
   test('the glasses are recommended when no one wine suits', () => {
     const order = createOrder(entries.slice(0, 2), { meal: 'steak and sea bass' });
     expect(order.isDishOrderRecommended).toBe(true);
+  });
+
+  test('a glass outside the member’s taste has no verdict against it', () => {
+    const { dishOrder } = createOrder(entries, { meal: 'steak and sea bass' });
+    expect(dishOrder.map(({ verdict }) => verdict?.grade)).toEqual(['high', undefined]);
+  });
+
+  test('the one wine under the recommended glasses is labeled as the alternative', () => {
+    const order = createOrder(entries.slice(0, 2), { meal: 'steak and sea bass' });
+    expect(order.winner.label).toBe('If you want just one wine');
+  });
+
+  test('a bottle budget that hides a glass for one dish suggests that filter', () => {
+    const { caveat } = createOrder(
+      [
+        buildListEntry('chablis', [40]),
+        buildListEntry('malbec', [], { prices: [buildPrice(18, 'glass')] }),
+      ],
+      { meal: 'steak and sea bass', filters: { budget: 50 } },
+    );
+    expect(caveat).toContain('Try “By the glass”.');
   });
 
   test('the glasses are not recommended when none suits the member’s taste', () => {

@@ -1,6 +1,13 @@
 import isEqual from 'lodash/isEqual';
+import { judgePick } from '../advice/judgePick';
 import type { MemberModel } from '../advice/memberModel';
-import { isSuitable, suitsMeal, suitsTaste, type AssessedEntry } from './assessEntries';
+import {
+  isSuitable,
+  suitsMeal,
+  suitsSomeDish,
+  suitsTaste,
+  type AssessedEntry,
+} from './assessEntries';
 import { writeEntryReason } from './describeEntry';
 import { listRunnerUpLabels, writeOrderCaveat, writeRunnerUpReason } from './describeOrder';
 import { selectDishOrder, type DishOrder } from './dishOrder';
@@ -39,10 +46,24 @@ function hidesSuitableGlass(
   return assessedEntries.some(
     ({ entry, advice }) =>
       advice &&
-      isSuitable(advice) &&
+      (isSuitable(advice) || suitsSomeDish(advice)) &&
       !passesListFilters(entry, filters) &&
       passesListFilters(entry, { ...filters, isByTheGlass: true }),
   );
+}
+
+/** A red drinker who filters by Sparkling wants one of those, and knows that it is not their usual. */
+function acceptRequestedType(candidates: OrderCandidate[], model: MemberModel): OrderCandidate[] {
+  if (candidates.some(({ advice }) => suitsTaste(advice))) {
+    return candidates;
+  }
+  return candidates.map(({ advice, ...candidate }) => ({
+    ...candidate,
+    advice: {
+      ...advice,
+      verdict: judgePick(model, advice.wine, { isForMember: true, isMet: suitsMeal(advice) }),
+    },
+  }));
 }
 
 /** Chooses from all entries, matched or not. Null if none with a known style passes the filters. */
@@ -50,7 +71,8 @@ export function recommendOrder(
   assessedEntries: readonly AssessedEntry[],
   { model, filters, currency }: OrderContext,
 ): Order | null {
-  const candidates = listOrderCandidates(assessedEntries, model, filters);
+  const rankedCandidates = listOrderCandidates(assessedEntries, model, filters);
+  const candidates = filters.type ? acceptRequestedType(rankedCandidates, model) : rankedCandidates;
   const best = candidates.at(0);
   if (!best) {
     return null;
@@ -59,9 +81,15 @@ export function recommendOrder(
   if (caveat && hidesSuitableGlass(assessedEntries, filters)) {
     caveat += ' Try “By the glass”.';
   }
+  const dishOrder =
+    selectDishOrder(candidates, model, { ...filters, isByTheGlass: true }) ??
+    (suitsMeal(best.advice) ? null : selectDishOrder(candidates, model, filters));
+  const isDishOrderRecommended =
+    caveat !== null && (dishOrder ?? []).some(({ candidate }) => suitsTaste(candidate.advice));
+  const nearestLabel = isDishOrderRecommended ? 'If you want just one wine' : 'The nearest';
   const winner = {
     ...best,
-    label: caveat ? 'The nearest' : 'Order this',
+    label: caveat ? nearestLabel : 'Order this',
     reason: writeEntryReason(best.entry, best.advice),
   };
 
@@ -74,10 +102,5 @@ export function recommendOrder(
     runnersUp.push({ ...candidate, label, reason });
   }
 
-  const dishOrder =
-    selectDishOrder(candidates, model, { ...filters, isByTheGlass: true }) ??
-    (suitsMeal(best.advice) ? null : selectDishOrder(candidates, model, filters));
-  const isDishOrderRecommended =
-    caveat !== null && (dishOrder ?? []).some(({ candidate }) => suitsTaste(candidate.advice));
   return { winner, runnersUp, caveat, dishOrder, isDishOrderRecommended };
 }

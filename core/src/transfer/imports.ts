@@ -167,6 +167,8 @@ const importPreviewSchema = importCountsSchema.extend({
     removed: z.int(),
     unchanged: z.int(),
   }),
+  /** The bottles of earlier imports that no row lists, and that the file's new entries may repeat. */
+  possibleDuplicateCount: z.int().default(0),
   rows: z.array(previewRowSchema),
   entryChanges: z.array(entryChangeSchema),
   skippedRows: z.array(rowPositionSchema.extend({ reason: z.string() })),

@@ -114,6 +114,14 @@ function countRecords({ bottles, tastings }: PreviewInput): ImportPreview['recor
   return { created: creations.length, updated, removed, unchanged };
 }
 
+/** Only a spreadsheet's columns are inferred, so only its new rows can be earlier entries in other words. */
+function countPossibleDuplicates({ file, bottles }: PreviewInput): number {
+  const addsEntries = listCreations(bottles.changes).some(({ fields }) => fields.quantity);
+  return file.source === 'spreadsheet' && addsEntries
+    ? sumBy(bottles.unlistedRecords, ({ fields }) => fields.quantity)
+    : 0;
+}
+
 function describeRelocation({ relocation }: BottlePlan): Relocation | null {
   if (!relocation) {
     return null;
@@ -140,6 +148,7 @@ export function buildPreview(input: PreviewInput): ImportPreview {
     tastingCount: sumBy(rows, 'tastingCount'),
     additions: countAdditions(input),
     recordCounts: countRecords(input),
+    possibleDuplicateCount: countPossibleDuplicates(input),
     rows,
     entryChanges: [...bottles.revisions, ...tastings.revisions].map(revision =>
       describeRevision(revision, getWine),

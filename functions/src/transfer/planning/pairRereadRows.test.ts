@@ -44,6 +44,24 @@ describe('an edited copy of a file that was read differently', () => {
   });
 });
 
+describe('the count of possible duplicates', () => {
+  const STORED_LINES = ['Wine,Qty', 'Alder Syrah Purchase,6', 'Alder Syrah Tasting,2'];
+  const countDuplicates = lines =>
+    planLines(lines, { records: importLines(STORED_LINES) }).preview.possibleDuplicateCount;
+
+  test('has the imported bottles that a file with new entries does not list', () => {
+    expect(countDuplicates(['Wine,Qty', 'Alder Syrah,4'])).toBe(8);
+  });
+
+  test('is 0 if the file lists every imported entry', () => {
+    expect(countDuplicates([...STORED_LINES, 'Birch Merlot,1'])).toBe(0);
+  });
+
+  test('is 0 if the file adds no entry', () => {
+    expect(countDuplicates(STORED_LINES.slice(0, 2))).toBe(0);
+  });
+});
+
 describe('a different file with similar names', () => {
   const SHORT_LIST = ['Wine,Qty,Location', 'Chablis,2,Home', 'Rioja,2,Home'];
   const WAREHOUSE_LIST = [

@@ -31,7 +31,11 @@ export interface PlanContext
 }
 
 type RecordPlan<Fields> = MergeResult<Fields> & Pick<RereadOptions, 'renamedWines'>;
-export type BottlePlan = RecordPlan<BottleFields> & { relocation: RelocationPlan['example'] };
+export type BottlePlan = RecordPlan<BottleFields> & {
+  relocation: RelocationPlan['example'];
+  /** The imported entries that no row lists, and that stay in the cellar. */
+  unlistedRecords: StoredRecord<BottleFields>[];
+};
 
 function isStated(value: unknown): boolean {
   return Array.isArray(value) ? value.length > 0 : (value ?? '') !== '';
@@ -195,6 +199,7 @@ export function planBottles(context: PlanContext): BottlePlan {
         ...(shouldRelocate ? relocation.vacatedRecords : []),
       ];
   const removals = [...new Set(removedRecords)].map(buildRemoval);
+  const listedRecords = new Set([...pairs.map(pair => pair.record), ...removedRecords]);
   return {
     ...result,
     changes: [
@@ -204,6 +209,9 @@ export function planBottles(context: PlanContext): BottlePlan {
     ],
     revisions: [...result.revisions, ...removals],
     relocation: relocation.example,
+    unlistedRecords: records.cellarBottles.filter(
+      record => record.importId && !record.isDeleted && !listedRecords.has(record),
+    ),
     renamedWines,
   };
 }

@@ -23,6 +23,8 @@ it.each([
   ['16,75156,50', '16,75|56,50'],
   ['20200rvieto', '2020 Orvieto'],
   ['75 ct', '75 cl'],
+  ['24/40 3oz/502', '24/40 3oz/5oz'],
+  ['602 / 9o2', '6oz / 9oz'],
   ['bti 78', 'btl 78'],
   ['fles E31,-', 'fles ¤31,-'],
   ['PasO Robles', 'Paso Robles'],

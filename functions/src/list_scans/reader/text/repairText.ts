@@ -52,7 +52,8 @@ const CORRECTIONS: [pattern: RegExp, replacement: string][] = [
   [/(?<=^| )0(?=3?75[1l]\b|[1257]l\b)/g, '0,'],
   // Servings: "bti", "Bottie", "giass".
   [/(?<=\b[Bb]t)[iI1!](?![\p{L}\d])|(?<=\b[Bb]ott)[iI1](?=e\b)|(?<=\b[Gg])[iI1](?=ass\b)/gu, 'l'],
-  // Units: "500mml", "75 ct", "70d".
+  // Units: "500mml", "75 ct", "70d", "3oz/502".
+  [/\b([1-9])[o0][z2]( ?\/ ?)([2-9])[o0][z2]\b/gi, '$1oz$2$3oz'],
   [/(?<=\b\d{1,2})[oO](?=[cm]l\b)/g, '0'],
   [/(?<=(?<!\d{3})\d ?)It\b/g, 'lt'],
   [/(?<=\d ?)(?:mm|rn|nn)l\b/g, 'ml'],
