@@ -1,5 +1,6 @@
 import { isDisliked } from '@corklight/core/advice/candidates';
 import { selectDinnerBottles, selectDinnerStyles } from '@corklight/core/advice/dinner';
+import { MET_MEMBER_REQUEST } from '@corklight/core/advice/judgePick';
 import { rankWines } from '@corklight/core/advice/rankWines';
 import type { Dish } from '@corklight/core/knowledge/dishes';
 import { useMemo } from 'react';
@@ -13,8 +14,6 @@ import { DividedList } from '../common/Divider';
 import { Section } from '../common/Section';
 import { SkeletonRows } from '../common/Skeleton';
 import { StyleRow } from '../styles/StyleRow';
-
-const MEAL_REQUEST = { isForMember: true, isMet: true };
 
 function ShopBottles({ name, foods, ownedWineIds }: Dish & { ownedWineIds: string[] }) {
   const model = useMemberModel();
@@ -32,7 +31,7 @@ function ShopBottles({ name, foods, ownedWineIds }: Dish & { ownedWineIds: strin
     );
   }
   return rankWines(model, options, { foods }).map(({ option: { wine }, reason }) => (
-    <AdvisedWineCard key={wine.id} wine={wine} reason={reason} request={MEAL_REQUEST} />
+    <AdvisedWineCard key={wine.id} wine={wine} reason={reason} request={MET_MEMBER_REQUEST} />
   ));
 }
 

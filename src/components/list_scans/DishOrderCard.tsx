@@ -17,12 +17,12 @@ interface DishOrderRowProps {
 }
 
 function DishOrderRow({ item, currency, onPress }: DishOrderRowProps) {
-  const { candidate, dishFit } = item;
+  const { candidate, dishFit, verdict } = item;
   const title = getEntryTitle(candidate.entry);
   const price = formatListPrice(item.price, currency, candidate.entry.prices);
   return (
     <Touchable
-      label={joinDetails(describeDishFit(dishFit), title, price, candidate.advice.verdict?.title)}
+      label={joinDetails(describeDishFit(dishFit), title, price, verdict?.title)}
       onPress={onPress}
     >
       <Row gap="md">
@@ -31,7 +31,7 @@ function DishOrderRow({ item, currency, onPress }: DishOrderRowProps) {
           <AppText variant="strong">{title}</AppText>
           <AppText variant="label">{price}</AppText>
           <Row isWrapping gap="xs">
-            <AdviceBadges advice={{ ...candidate.advice, dishFits: [dishFit] }} />
+            <AdviceBadges advice={{ ...candidate.advice, verdict, dishFits: [dishFit] }} />
           </Row>
         </Column>
       </Row>

@@ -20,6 +20,11 @@ const GROUP_HEADINGS: Record<
     subtitle: UNMATCHED_SUBTITLE,
     dotColor: fitColors.medium.foreground,
   },
+  someDishes: {
+    title: 'For part of the meal',
+    subtitle: UNMATCHED_SUBTITLE,
+    dotColor: fitColors.medium.foreground,
+  },
   low: { title: 'Less suited', subtitle: UNMATCHED_SUBTITLE, dotColor: fitColors.low.foreground },
   ungraded: { title: 'Not in our catalog' },
   unknown: { title: 'Style unknown' },

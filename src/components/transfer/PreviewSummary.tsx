@@ -50,6 +50,11 @@ function describeCounting(preview: ImportPreview): string {
   return header ? `Bottles are counted from “${header}”.` : 'A wine without a count is one bottle.';
 }
 
+function describePossibleDuplicates(bottleCount: number): string {
+  const bottles = formatCount(bottleCount, 'bottle');
+  return `Your cellar keeps ${bottles} from an earlier import that this file doesn’t match. If this is a newer copy of that file, undo that import first, so nothing counts twice.`;
+}
+
 function describeColumns(columns: PreviewColumn[]): string {
   const filledColumns = columns.filter(column => column.samples.length > 0);
   const usedColumns = filledColumns.filter(column => column.meaning !== 'ignored');
@@ -67,7 +72,7 @@ interface PreviewSummaryProps extends AnswerProps {
 
 export function PreviewSummary({ fileName, onOpenColumns, ...answerProps }: PreviewSummaryProps) {
   const { preview } = answerProps;
-  const { additions, columns, recordCounts } = preview;
+  const { additions, columns, recordCounts, possibleDuplicateCount } = preview;
   const otherAdditions = describeOtherAdditions(additions);
   const tiles = listTiles(preview);
   const isCountExplained =
@@ -96,6 +101,12 @@ export function PreviewSummary({ fileName, onOpenColumns, ...answerProps }: Prev
         <IconNote
           icon="checkmark-circle-outline"
           text={`${describeEntries(recordCounts.unchanged)} you already have won’t be added twice.`}
+        />
+      )}
+      {possibleDuplicateCount > 0 && (
+        <IconNote
+          icon="alert-circle-outline"
+          text={describePossibleDuplicates(possibleDuplicateCount)}
         />
       )}
       <PreviewQuestions {...answerProps} />
