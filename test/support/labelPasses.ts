@@ -51,16 +51,21 @@ export function createLabelPass(lines: (string | LineOptions)[]): LabelPass {
       height: prominence * MAX_LINE_HEIGHT,
     };
   });
-  return { lines: labelLines, glassColors: [], isHeadlinePending: false, isHighResolution: false };
+  return {
+    lines: labelLines,
+    glassTone: 'hidden',
+    isHeadlinePending: false,
+    isHighResolution: false,
+  };
 }
 
 /** Runs everything after OCR on one pass. */
 export function recognizeLines(
   lines: (string | LineOptions)[],
-  { wines = [], glassColors = [] }: { wines?: MatchableWine[] } & Partial<LabelPass> = {},
+  { wines = [], glassTone = 'hidden' }: { wines?: MatchableWine[] } & Partial<LabelPass> = {},
 ) {
   async function* readPasses() {
-    yield { ...createLabelPass(lines), glassColors };
+    yield { ...createLabelPass(lines), glassTone };
   }
   return matchPasses(readPasses(), wines);
 }

@@ -30,8 +30,8 @@ const MAX_EDIT_COST = 8;
 const MAX_EDGE_INSERTION_COST = 3;
 const MAX_LOOKALIKE_COST = 3;
 const LOOKALIKE_GROUPS = ['o0', 'il1', 's5', 'b8', 'uv'];
-/** German labels write "2019er". */
-const YEAR_PATTERN = /(?<!\d)(19|20)\d\d(?!\d)(er)?/gi;
+/** German labels write "2019er", and the bottle's edge can leave only the start of a year. */
+const YEAR_PATTERN = /(?<!\d)((1\d|20)\d\d(?!\d)(er)?|2(0\d?)?$)/gi;
 
 const getSymbolIndex = memoize((character: string) => {
   const symbol = normalizeText(character);

@@ -1,5 +1,4 @@
-import { isEqual } from 'lodash';
-import { isWineColor, type WineColor } from '@corklight/core/knowledge/inferWineType';
+import { isWineColor } from '@corklight/core/knowledge/inferWineType';
 import type { WineType } from '@corklight/core/wine';
 import {
   compareWine,
@@ -12,14 +11,22 @@ import {
   continuesWineryName,
   hasForeignSubtitle,
   hasIllegibleTitle,
+  isOwnerLine,
   measureForeignProminence,
   measureNameProminence,
+  spellsWinery,
   type NameLine,
   type WeightedLine,
 } from './matchLabelWords';
 import type { WineIndex } from './wineIndex';
 import type { WineProfile } from './wineProfile';
 import type { WineTerm } from './wineTokens';
+
+export interface PossibleType {
+  type: WineType;
+  probability: number;
+  fitsGlass: boolean;
+}
 
 export interface LabelObservation {
   /** The best reading of each of the bottle's lines, from top to bottom. */
@@ -28,10 +35,8 @@ export interface LabelObservation {
   otherLines: WeightedLine[];
   /** What the label states about the wine. */
   terms: WineTerm[];
-  /** The one type that `terms` allow, if any. */
-  statedType: WineType | null;
-  /** The wine colors that fit the look of the glass; empty if it tells nothing. */
-  glassColors: WineColor[];
+  /** The types that `terms` and the glass allow, most probable first. */
+  types: PossibleType[];
 }
 
 export interface Candidate extends WineComparison {
@@ -39,9 +44,12 @@ export interface Candidate extends WineComparison {
   profile: WineProfile;
   /** Ranks a wine among its siblings, but is no evidence that the label names any of them. */
   originScore: number;
+  /** True if the glass shows another color, which the label allows. */
   isColorWrong: boolean;
-  /** True if the title names a color that neither the label nor the glass confirms. */
-  isColorUnconfirmed: boolean;
+  /** Below 1 if the title names a color that the label does not. */
+  titleColorProbability: number;
+  /** True if the label has a word of the winery as a whole word, exactly unless it is long. */
+  isWinerySpelled: boolean;
   /** The prominence of the largest line with the winery or the cuvée; 0 if there is none. */
   wineryProminence: number;
   cuveeProminence: number;
@@ -62,24 +70,24 @@ const WELL_KNOWN_BONUS = 0.5;
 export const MIN_CANDIDATE_COVERAGE = 0.4;
 export const MIN_CONFIDENT_CERTAINTY = 0.95;
 
-/** Dark glass rules out only rosé, which is sold in clear glass. */
-function contradictsGlass({ type }: WineProfile, glassColors: WineColor[]): boolean {
-  if (glassColors.includes('red')) {
-    return type === 'rose';
-  }
-  return glassColors.length > 0 && isWineColor(type) && !glassColors.includes(type);
+export function getRankingScore({
+  score,
+  originScore,
+}: Pick<Candidate, 'score' | 'originScore'>): number {
+  return score + originScore;
 }
 
-/**
- * A color in a title implies a sibling of another color, and dark glass can hold either. French labels
- * print Blanc and Rosé but rarely Rouge.
- */
-function isTitleColorVisible({ type, terms }: WineProfile, glassColors: WineColor[]): boolean {
-  const colorTerm = terms.find(({ term }) => term.kind === 'type' && isWineColor(term.type))?.term;
-  if (!colorTerm || !isWineColor(type)) {
-    return true;
+/** A color says nothing of a sparkling, dessert or fortified wine, whose type `compareTerms` judges. */
+function findPossibleColor({ type }: WineProfile, types: PossibleType[]): PossibleType {
+  if (!isWineColor(type) || !isWineColor(types[0].type)) {
+    return { type, probability: 1, fitsGlass: true };
   }
-  return isEqual(glassColors, [type]) && (type !== 'red' || colorTerm.tokens.includes('rouge'));
+  return types.find(other => other.type === type) ?? { type, probability: 0, fitsGlass: false };
+}
+
+/** A color in a title implies a sibling of another color. */
+function hasTitleColor({ terms }: WineProfile): boolean {
+  return terms.some(({ term }) => term.kind === 'type' && isWineColor(term.type));
 }
 
 /** A label that says Médoc and not Pauillac is rarely a Pauillac. */
@@ -96,7 +104,9 @@ function lacksAppellation(
   );
 }
 
-/** "Single Vineyard" only describes a wine whose title has the vineyard's name. */
+/** These only describe a wine whose title has its vineyard's name. */
+const SITE_TERM_NAMES = ['Single Vineyard', 'Old Vines'];
+
 function omitSiteDescription(evidence: TextEvidence, profile: WineProfile): TextEvidence {
   const namesSite =
     profile.hasStandaloneCuvee ||
@@ -104,7 +114,7 @@ function omitSiteDescription(evidence: TextEvidence, profile: WineProfile): Text
       evidence.normalizedText.includes(`${term.tokens.join(' ')} vineyard`),
     );
   return namesSite
-    ? { ...evidence, terms: evidence.terms.filter(term => term.name !== 'Single Vineyard') }
+    ? { ...evidence, terms: evidence.terms.filter(term => !SITE_TERM_NAMES.includes(term.name)) }
     : evidence;
 }
 
@@ -139,19 +149,23 @@ export function assessCandidate(
   comparison: WineComparison & Pick<Candidate, 'wineIndex' | 'profile' | 'originScore'>,
   lines: NameLine[],
   otherLines: NameLine[],
-  { statedType, glassColors }: LabelObservation,
+  { types }: LabelObservation,
 ): Candidate {
   const { profile } = comparison;
   const allLines = [...lines, ...otherLines];
   const hasOtherTerms = isContradicted(comparison.relations) || comparison.missingTerms.length > 0;
-  const isTypeStated =
-    statedType === profile.type || comparison.foundTerms.some(term => term.kind === 'type');
-  const isColorWrong = !isTypeStated && contradictsGlass(profile, glassColors);
-  const foreignProminence = measureForeignProminence(lines, profile);
+  const isTypeFound = comparison.foundTerms.some(({ kind }) => kind === 'type');
+  const { probability, fitsGlass } = findPossibleColor(profile, types);
+  const isColorWrong = !isTypeFound && !fitsGlass && types[0].type !== profile.type;
+  // Beside its winery, a person or a family is the owner, and no other maker.
+  const isWineryRead = comparison.wineryCoverage >= MIN_CONFIDENT_CERTAINTY;
+  const nameLines = lines.filter(line => !(isWineryRead && isOwnerLine(line)));
+  const foreignProminence = measureForeignProminence(nameLines, profile);
   return {
     ...comparison,
     isColorWrong,
-    isColorUnconfirmed: !isTypeStated && !isTitleColorVisible(profile, glassColors),
+    titleColorProbability: hasTitleColor(profile) && !isTypeFound ? probability : 1,
+    isWinerySpelled: allLines.some(line => spellsWinery(line, profile)),
     foreignProminence,
     hasOtherCuvee:
       comparison.cuveeCoverage === null

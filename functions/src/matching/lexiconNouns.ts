@@ -9,6 +9,8 @@ export const ESTATE_NOUNS = createWordSet(`
   creek hill house lake mountain ranch ridge river road rock stone
 `);
 
+export const FAMILY_WORDS = createWordSet('famiglia familia familie famille');
+
 /** Words for a business or a family, beyond those that matching ignores in a winery's name. */
 export const PRODUCER_WORDS = createWordSet(`
   agricola bros brothers cellers cie co company cooperativa crama famiglia familia familie famille
@@ -22,6 +24,8 @@ export const STATEMENT_WORDS = createWordSet(`
   established estd founded since depuis fonde fondee fondata fondato desde fundada fundado gegrundet
   seit biodynamic cellared certified grapes grown handcrafted organically origin proprietor
   sustainable sustainably vinted biologico ecologico annata jahrgang vendimia
+  anno monopole landwein sulfite solfiti sulfitos unfiltered filtre unfiltriert elabore elaborado
+  vinifie abgefullt abfullung protected designation medal winner trophy award awards
 `);
 
 /** Small print often loses its spaces. Without these, the "of" of "WINEOFCHILE" would hide the country. */

@@ -107,7 +107,7 @@ test('prefers the photographed bottle to a neighbor with a longer name', async (
 });
 
 test('prefers the white wine when the bottle is pale', async () => {
-  expect((await matchLines(['MOUTON CADET', 'BORDEAUX'], { glassColors: ['white'] })).firstId).toBe(
+  expect((await matchLines(['MOUTON CADET', 'BORDEAUX'], { glassTone: 'yellow' })).firstId).toBe(
     'Mouton Cadet / Bordeaux Blanc',
   );
 });
@@ -192,9 +192,9 @@ test('also offers the shorter title of a wine that a bulk source lists with its 
 });
 
 describe('with one catalog wine', () => {
-  function matchWine([wineryName, name, region], lines, glassColors = []) {
+  function matchWine([wineryName, name, region], lines, glassTone = 'hidden') {
     const wines = [buildWine({ wineryName, name, region, type: 'red', country: '', grapes: [] })];
-    return matchLines(lines, { wines, glassColors });
+    return matchLines(lines, { wines, glassTone });
   }
 
   // prettier-ignore
@@ -207,6 +207,13 @@ describe('with one catalog wine', () => {
     ['a vineyard whose rank is unread', ['Belorme', 'Volnay 1er Cru Les Solanes', 'Volnay'], ['VOLNAY', 'LES SOLANES', 'DOMAINE BELORME']],
     ['a misread superscript', ['Belorme', 'Volnay 1er Cru', 'Volnay'], ['BELORME', 'VOLNAY PCRU']],
     ['a cuvée of two words and no producer', ['Belorme', 'Solana Primata', ''], ['SOLANA PRIMATA']],
+    ['a cuvée as its only name', ['Belorme', 'Solana', ''], ['SOLANA']],
+    ['a cuvée whose grape is not printed', ['Belorme', 'Solana Merlot', ''], ['BELORME', 'SOLANA']],
+    ['a cuvée that runs around the bottle', ['Belorme', 'Solana Primaverata', ''], ['BELORME', 'SOLANA PRIMA']],
+    ['legal text that runs around the bottle', ['Belorme', 'Merlot', ''], ['BELORME', 'DENOM', 'ROLLATA', 'MERLOT']],
+    ['a founding year without its space', ['Belorme', 'Merlot', ''], ['BELORME', 'DESDE1870', 'MERLOT']],
+    ['its owner’s name', ['Belorme', 'Merlot', ''], ['BELORME', 'MERLOT', 'Famille Sichel']],
+    ['a statement on sulfites', ['Belorme', 'Merlot', ''], ['BELORME', 'MERLOT', 'sans sulfite ajoute']],
     ['a grape that implies the title’s color', ['Belorme', 'Merlot Rosso', ''], ['BELORME', 'MERLOT']],
   ])('is sure of a label with %s', async (_description, wine, lines) => {
     expect((await matchWine(wine, lines)).isConfident).toBe(true);
@@ -214,7 +221,7 @@ describe('with one catalog wine', () => {
 
   // prettier-ignore
   test.each([
-    ['a cuvée of one word and no producer', ['Belorme', 'Solana', ''], ['SOLANA']],
+    ['only the range of a longer cuvée', ['Belorme', 'Solana Primata Indigo Verano', ''], ['BELORME', 'SOLANA PRIMATA']],
     ['a cuvée in small type and no producer', ['Belorme', 'Solana Primata', ''], [{ text: 'SOLANA PRIMATA', prominence: 0.6 }]],
     ['an illegible name in its largest type', ['Belorme', 'Merlot', ''], [{ text: 'Ptikolor', confidence: 0.65 }, 'BELORME', 'MERLOT']],
   ])('only guesses at a label with %s', async (_description, wine, lines) => {
@@ -222,20 +229,36 @@ describe('with one catalog wine', () => {
   });
 
   test('an appellation of red wine outweighs the pale glass of an emptied bottle', async () => {
-    const match = await matchWine(
-      ['Belorme', 'Barolo', 'Barolo'],
-      ['BELORME', 'BAROLO'],
-      ['white'],
-    );
+    const match = await matchWine(['Belorme', 'Barolo', 'Barolo'], ['BELORME', 'BAROLO'], 'yellow');
     expect(match.isConfident).toBe(true);
   });
 
   test.each([
-    ['Solana Rosso', false],
-    ['Solana Rouge', true],
-  ])('with dark glass and no color on the label, %s has isConfident %s', async (name, expected) => {
-    const match = await matchWine(['Belorme', name, ''], ['BELORME', 'SOLANA'], ['red']);
-    expect(match).toEqual({ firstId: expect.any(String), isConfident: expected });
+    ['dark', true],
+    ['hidden', false],
+    ['tinted', false],
+  ])(
+    'with %s glass and no color on the label, a Rosso has isConfident %s',
+    async (glassTone, expected) => {
+      const match = await matchWine(
+        ['Belorme', 'Solana Rosso', ''],
+        ['BELORME', 'SOLANA'],
+        glassTone,
+      );
+      expect(match).toEqual({ firstId: expect.any(String), isConfident: expected });
+    },
+  );
+
+  test('is not sure of a winery with a word of which the label has no trace', async () => {
+    const match = await matchWine(
+      ['Château Valdorna Belorme', 'Pomerol', ''],
+      ['CHATEAU BELORME', 'POMEROL'],
+    );
+    expect(match.isConfident).toBe(false);
+  });
+
+  test('does not offer a winery that an unknown name only resembles', async () => {
+    expect((await matchWine(['Belorme', 'Merlot', ''], ['DELORME'])).firstId).toBeUndefined();
   });
 
   test('does not offer a varietal for a blend', async () => {

@@ -1,26 +1,33 @@
-import { difference, orderBy, uniqWith, xor } from 'lodash';
+import { orderBy, uniqWith } from 'lodash';
 import { isContradicted, type TextEvidence } from './compareWine';
 import {
   assessCandidate,
   compareLabelWine,
+  getRankingScore,
   MIN_CANDIDATE_COVERAGE,
   MIN_CONFIDENT_CERTAINTY,
   type Candidate,
   type LabelObservation,
 } from './labelCandidate';
-import { ESTATE_NOUNS, PRODUCER_WORDS } from './lexiconNouns';
+import {
+  addsOnlyAgingTerm,
+  assessConfidence,
+  listReadTokens,
+  MIN_CONFIDENT_COVERAGE,
+  MIN_CONFIDENT_MARGIN,
+  MIN_CONFIDENT_SCORE,
+  type LabelConfidence,
+} from './labelConfidence';
 import { joinLineTokens, listNameLines } from './matchLabelWords';
 import { shortlistLabelWines } from './shortlistLabelWines';
 import type { WineIndex } from './wineIndex';
-import { isSameWine, type Feature, type WeightedToken, type WineProfile } from './wineProfile';
-import { removeTerms, type WineTerm } from './wineTokens';
+import { isSameWine, type WineProfile } from './wineProfile';
 
 export type { LabelObservation };
 
-interface LabelMatch {
+interface LabelMatch extends LabelConfidence {
   /** Best first. */
   wineIndexes: number[];
-  isConfident: boolean;
   /** Wines, candidates or not, whose winery the label names. */
   sameWineryIndexes: number[];
 }
@@ -34,13 +41,6 @@ const MIN_CANDIDATE_SCORE = 3;
 const MIN_TWO_DOUBT_SCORE = 11;
 const MAX_CANDIDATE_MARGIN = 7;
 const BLEND_PATTERN = /\b(red|white) blend\b/;
-
-const MIN_CONFIDENT_SCORE = 8;
-const MIN_CONFIDENT_MARGIN = 2;
-const MIN_CONFIDENT_COVERAGE = 0.7;
-const MIN_WINERY_COVERAGE_WITH_CUVEE = 0.4;
-const MIN_PARTIAL_WINERY_COVERAGE = 0.5;
-const MIN_BRAND_PROMINENCE = 0.75;
 
 function collectEvidence({ lines, otherLines, terms }: LabelObservation): TextEvidence {
   const tokens: TextEvidence['tokens'] = new Map();
@@ -56,14 +56,6 @@ function collectEvidence({ lines, otherLines, terms }: LabelObservation): TextEv
     }
   }
   return { tokens, normalizedText: joinLineTokens(lines), terms };
-}
-
-/** A resemblance, such as that of a misread Suduiraut to Guiraud, does not count. */
-function listReadTokens({ tokens }: Feature, evidence: TextEvidence): WeightedToken[] {
-  return tokens.filter(
-    ({ token, isGeneric }) =>
-      !isGeneric && (evidence.tokens.get(token)?.certainty ?? 0) >= MIN_CONFIDENT_CERTAINTY,
-  );
 }
 
 /** A shared grape or appellation is not enough: the label must name the maker or the cuvée. */
@@ -99,8 +91,12 @@ function couldBeBottle(candidate: Candidate, evidence: TextEvidence): boolean {
   }
   const isWineryClear =
     wineryCoverage >= MIN_CONFIDENT_COVERAGE && listReadTokens(profile.winery, evidence).length > 0;
-  // Garbled lettering resembles some winery, so an unclear one needs a word of the wine beside it.
-  if (!isWineryClear && !isCuveeNamed && candidate.foundTerms.length === 0) {
+  // Any garbled or unknown name resembles some winery, so that needs a word of the wine beside it.
+  const isMainName = candidate.foreignProminence <= candidate.wineryProminence;
+  const hasSupportingTerm = candidate.foundTerms.some(
+    ({ kind }) => kind === 'region' || (isMainName && (isWineryClear || kind !== 'type')),
+  );
+  if (!(isWineryClear && candidate.isWinerySpelled) && !isCuveeNamed && !hasSupportingTerm) {
     return false;
   }
   // One difference can be a misreading or text on the back label. Several make it another wine.
@@ -114,10 +110,6 @@ function couldBeBottle(candidate: Candidate, evidence: TextEvidence): boolean {
   ];
   const isWellSupported = score >= MIN_TWO_DOUBT_SCORE || candidate.cuveeProminence > 0;
   return doubts.filter(Boolean).length <= (isWellSupported ? 2 : 1);
-}
-
-function getRankingScore({ score, originScore }: Pick<Candidate, 'score' | 'originScore'>): number {
-  return score + originScore;
 }
 
 function isConsistent({ relations, missingTerms, isColorWrong }: Candidate): boolean {
@@ -152,21 +144,6 @@ function replaceOwnerListings(candidates: Candidate[]): Candidate[] {
   });
 }
 
-function isAgingTerm(term: WineTerm): boolean {
-  return term.kind === 'style' && term.group === 'aging';
-}
-
-/** An aging term such as Reserva may be printed only on the neck or the back label. */
-function addsOnlyAgingTerm({ profile, missingTerms }: Candidate, best: Candidate): boolean {
-  const agingTerms = missingTerms.filter(isAgingTerm);
-  const differentTokens = xor([...profile.titleTokens], [...best.profile.titleTokens]);
-  return (
-    agingTerms.length > 0 &&
-    !best.foundTerms.some(isAgingTerm) &&
-    removeTerms(differentTokens, agingTerms).length === 0
-  );
-}
-
 /** Bulk sources add a vineyard or a region to a title, so the shorter one can be the same wine. */
 function isShorterListing({ profile }: Candidate, best: Candidate): boolean {
   return (
@@ -188,63 +165,6 @@ function isAlternative(candidate: Candidate, best: Candidate): boolean {
     getRankingScore(best) - getRankingScore(candidate) <= maxMargin ||
     isShorterListing(candidate, best) ||
     addsOnlyAgingTerm(candidate, best)
-  );
-}
-
-function isRuledOut(candidate: Candidate, best: Candidate): boolean {
-  return (
-    getRankingScore(best) - getRankingScore(candidate) >= MIN_CONFIDENT_MARGIN &&
-    !addsOnlyAgingTerm(candidate, best)
-  );
-}
-
-/** An ordinary word of the name, such as Hill or Fratelli, is often set small or inside a logo. */
-function isWineryRead(candidate: Candidate, evidence: TextEvidence): boolean {
-  const { profile, wineryCoverage, wineryProminence, foreignProminence } = candidate;
-  const minCoverage = profile.hasStandaloneCuvee
-    ? MIN_WINERY_COVERAGE_WITH_CUVEE
-    : MIN_CONFIDENT_COVERAGE;
-  const readTokens = listReadTokens(profile.winery, evidence);
-  const lacksOnlyOrdinaryWords =
-    wineryCoverage >= MIN_PARTIAL_WINERY_COVERAGE &&
-    difference(profile.winery.tokens, readTokens).every(
-      ({ token, isGeneric }) => isGeneric || ESTATE_NOUNS.has(token) || PRODUCER_WORDS.has(token),
-    );
-  // Makers share vineyards and parts of their names, so another name can be the real producer's.
-  const outweighsOtherName =
-    wineryProminence > 0 &&
-    (profile.hasStandaloneCuvee || wineryCoverage >= MIN_CONFIDENT_CERTAINTY);
-  return (
-    readTokens.length > 0 &&
-    (wineryCoverage >= minCoverage || lacksOnlyOrdinaryWords) &&
-    (foreignProminence === 0 || outweighsOtherName)
-  );
-}
-
-/** A second wine or a brand may leave its maker to the back label. One word alone is not enough. */
-function isBrandRead(candidate: Candidate, evidence: TextEvidence): boolean {
-  const { score, profile, foundTerms, relations, cuveeProminence, foreignProminence } = candidate;
-  const wordCount = listReadTokens(profile.cuvee, evidence).length;
-  if (!profile.hasStandaloneCuvee || foreignProminence > 0 || wordCount === 0) {
-    return false;
-  }
-  // In smaller type, words such as "Edición Limitada" can be any maker's.
-  const isHeadline = cuveeProminence >= MIN_BRAND_PROMINENCE;
-  const hasSupportingTerm = foundTerms.length > 0 || (isHeadline && relations.includes('agrees'));
-  return (hasSupportingTerm && score >= MIN_CONFIDENT_SCORE) || (isHeadline && wordCount > 1);
-}
-
-function isConfidentMatch([best, ...others]: Candidate[], evidence: TextEvidence): boolean {
-  return (
-    (isBrandRead(best, evidence) ||
-      (isWineryRead(best, evidence) && best.score >= MIN_CONFIDENT_SCORE)) &&
-    others.every(candidate => isRuledOut(candidate, best)) &&
-    (best.cuveeCoverage ?? 1) >= MIN_CONFIDENT_COVERAGE &&
-    isConsistent(best) &&
-    !best.isColorUnconfirmed &&
-    !best.hasOtherCuvee &&
-    // Another name can be a sibling's cuvée, unless the wine's own is set larger.
-    best.foreignProminence <= best.cuveeProminence
   );
 }
 
@@ -273,7 +193,7 @@ export function matchLabel(
       .filter(candidate => isAlternative(candidate, candidates[0]))
       .slice(0, CANDIDATE_COUNT)
       .map(({ wineIndex }) => wineIndex),
-    isConfident: candidates.length > 0 && isConfidentMatch(candidates, evidence),
+    ...assessConfidence(candidates, evidence),
     sameWineryIndexes: comparisons
       .filter(({ wineryCoverage }) => wineryCoverage >= MIN_CONFIDENT_CERTAINTY)
       .map(({ wineIndex }) => wineIndex),

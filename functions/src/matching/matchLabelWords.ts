@@ -1,11 +1,17 @@
+import { distance } from 'fastest-levenshtein';
 import { sumBy, takeRightWhile } from 'lodash';
-import { BOILERPLATE_WORDS, isGenericWord } from '@corklight/core/names/genericWords';
+import {
+  BOILERPLATE_WORDS,
+  isGenericWord,
+  listGenericWords,
+} from '@corklight/core/names/genericWords';
 import { isClearlyRead } from '../ocr/orientation';
 import { listCloseReadings, type DecodedWord } from './decodedWords';
 import type { DecodedLine } from './decodeLine';
-import { PRODUCER_WORDS, STATEMENT_WORDS } from './lexiconNouns';
+import { GIVEN_NAMES } from './givenNames';
+import { FAMILY_WORDS, PRODUCER_WORDS, STATEMENT_WORDS } from './lexiconNouns';
 import type { Feature, WineProfile } from './wineProfile';
-import { listTerms, removeTerms, type WineTerm } from './wineTokens';
+import { listTerms, removeTerms, tokenizeWineText, type WineTerm } from './wineTokens';
 
 export interface WeightedLine extends DecodedLine {
   text: string;
@@ -31,11 +37,26 @@ const MAX_HEADLINE_LENGTH = 24;
 const MIN_HEADLINE_CONFIDENCE = 0.75;
 /** Artwork reads as fewer letters. */
 const MIN_ILLEGIBLE_TITLE_LENGTH = 6;
+const LETTERS_PER_MISREADING = 8;
 const MIN_NAMED_CERTAINTY = 0.5;
 const MIN_NAMED_LETTER_SHARE = 0.6;
 export const GENITIVE_PATTERN = /^d([aeiou]|el)?$/;
-const PRAISE_WORDS = ['grand', 'limited', 'edition', 'selection'];
+const PRAISE_WORDS = ['grand', 'limited', 'edition', 'selection', 'original', 'quality', 'terroir'];
 const NON_NAME_WORDS = new Set([...PRAISE_WORDS, ...PRODUCER_WORDS, ...STATEMENT_WORDS]);
+/** Shorter text is the end of a longer word by chance. */
+const MIN_TRUNCATED_WORD_LENGTH = 4;
+const LONG_COMMON_WORDS = [...listGenericWords(), ...NON_NAME_WORDS].filter(
+  word => word.length > MIN_TRUNCATED_WORD_LENGTH + 2,
+);
+
+/** The bottle's edge cuts long lines of legal text short: "DENOM", "ROLLATA". */
+function isTruncatedCommonWord({ tokens }: DecodedWord): boolean {
+  const letters = tokens.join('');
+  return (
+    letters.length >= MIN_TRUNCATED_WORD_LENGTH &&
+    LONG_COMMON_WORDS.some(word => word.startsWith(letters) || word.endsWith(letters))
+  );
+}
 
 /** Leaves out the château of "mis en bouteille au château", which starts no name. */
 export function joinLineTokens(lines: DecodedLine[]): string {
@@ -51,7 +72,9 @@ export function listNameLines(lines: WeightedLine[]): NameLine[] {
       token => isGenericWord(token) || NON_NAME_WORDS.has(token),
     );
   const isNameWord = (word: DecodedWord) =>
-    /\p{L}{4}/u.test(word.text) && ![word.tokens, ...listCloseReadings(word)].some(isCommon);
+    /\p{L}{4}/u.test(word.text) &&
+    !isTruncatedCommonWord(word) &&
+    ![word.tokens, ...listCloseReadings(word)].some(isCommon);
   const termTokens = new Set(terms.flatMap(term => term.tokens));
   return lines.map(line => {
     // Alone in the largest type, even a word of legal text is a name: "Origem".
@@ -87,6 +110,20 @@ export function isTownAndCountry({ words }: DecodedLine): boolean {
   );
 }
 
+export function isOwnerLine({ words, prominence }: WeightedLine): boolean {
+  const [firstToken, ...otherTokens] = words.flatMap(word => word.tokens);
+  return (
+    prominence < 1 &&
+    otherTokens.length > 0 &&
+    (FAMILY_WORDS.has(firstToken) || GIVEN_NAMES.has(firstToken))
+  );
+}
+
+/** True for a line such as "Sans sulfite ajouté" or "Founded by our grandfather". */
+function isStatement({ words }: DecodedLine): boolean {
+  return words.some(({ tokens }) => tokens.some(token => STATEMENT_WORDS.has(token)));
+}
+
 /** Below a large brand, the name of a range is often only as large as the grape: Trapiche "Perfiles". */
 function isHeadline(line: NameLine, lines: NameLine[]): boolean {
   return (
@@ -102,6 +139,7 @@ function hasForeignName(line: NameLine, profile: WineProfile): boolean {
     line.text.length <= MAX_HEADLINE_LENGTH &&
     line.confidence >= MIN_HEADLINE_CONFIDENCE &&
     !isTownAndCountry(line) &&
+    !isStatement(line) &&
     line.nameWords.some(word => !isWordExplained(word, profile))
   );
 }
@@ -133,6 +171,22 @@ export function hasIllegibleTitle(lines: NameLine[], profile: WineProfile): bool
 export function measureForeignProminence(lines: NameLine[], profile: WineProfile): number {
   const headlines = lines.filter(line => hasForeignName(line, profile) && isHeadline(line, lines));
   return Math.max(0, ...headlines.map(line => line.prominence));
+}
+
+/** False for the King of "Kingpin", and for a Mayor that is only close to "Major". */
+export function spellsWinery({ text }: WeightedLine, { winery }: WineProfile): boolean {
+  const words = tokenizeWineText(text);
+  const tokens = winery.tokens.map(({ token }) => token);
+  return (
+    winery.tokens.some(
+      ({ token, isGeneric }) =>
+        !isGeneric &&
+        words.some(
+          word => distance(word, token) <= Math.floor(token.length / LETTERS_PER_MISREADING),
+        ),
+    ) ||
+    (tokens.length > 1 && words.join('').includes(tokens.join('')))
+  );
 }
 
 /** True if "de" and a word that the wine lacks follow its winery: La Tour de By is not Latour. */

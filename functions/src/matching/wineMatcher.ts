@@ -5,6 +5,7 @@ import { formatWineTitle } from '@corklight/core/wine';
 import { memoizeByKey } from '../../../server_core/memoizeByKey';
 import type { Frame } from '../ocr/recognition';
 import { decodeLine, type DecodedLine } from './decodeLine';
+import type { LabelConfidence } from './labelConfidence';
 import { matchLabel, type LabelObservation } from './matchLabel';
 import { matchTokens } from './matchText';
 import { isWellKnown } from './prominence';
@@ -30,9 +31,8 @@ export interface WineMatcher<Wine> {
   /** Finds the catalog's words in one recognized line. */
   decodeLine(frames: Frame[]): DecodedLine;
   /** Returns up to three wines for a label, best first, and wines of the wineries that it names. */
-  matchLabel(label: LabelObservation): {
+  matchLabel(label: LabelObservation): LabelConfidence & {
     candidates: Wine[];
-    isConfident: boolean;
     namedWineryWines: Wine[];
   };
 }
@@ -84,10 +84,14 @@ export function getWineMatcher<Wine extends MatchableWine>(
     prepareLexicons: getLexiconSelector,
     decodeLine: frames => decodeLine(frames, getLexiconSelector()),
     matchLabel(label) {
-      const { wineIndexes, isConfident, sameWineryIndexes } = matchLabel(label, index, getProfile);
+      const { wineIndexes, sameWineryIndexes, ...confidence } = matchLabel(
+        label,
+        index,
+        getProfile,
+      );
       return {
         candidates: wineIndexes.map(wineIndex => wines[wineIndex]),
-        isConfident,
+        ...confidence,
         namedWineryWines: sameWineryIndexes.map(wineIndex => wines[wineIndex]),
       };
     },

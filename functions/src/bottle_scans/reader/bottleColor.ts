@@ -1,11 +1,10 @@
-import { dropWhile, intersection, range, takeWhile, times } from 'lodash';
-import type { WineColor } from '@corklight/core/knowledge/inferWineType';
+import { maxBy, range, takeWhile, times, uniq, without } from 'lodash';
 import { rotatePoint } from '../../ocr/geometry';
 import { CHANNEL_COUNT, type RasterImage } from '../../ocr/photo';
 import type { TextBounds } from './labelLayout';
 
-/** The wine colors that fit the look of the glass, most probable first. Empty if it tells nothing. */
-export type GlassColors = WineColor[];
+/** `tinted` is green or brown glass that light shines through. `amber` lies between yellow and pink. */
+export type GlassTone = 'dark' | 'tinted' | 'yellow' | 'amber' | 'pink' | 'hidden';
 
 /** Red, green and blue. */
 type Color = number[];
@@ -24,6 +23,8 @@ const MIN_LIGHT_PAPER_LEVEL = 112;
 /** Paper in shadow keeps this share of its brightness. */
 const MIN_PAPER_BRIGHTNESS = 0.6;
 const MAX_PAPER_TINT_DIFFERENCE = 0.12;
+/** A larger step from one row to the next is an edge. Glass has few, and artwork many. */
+const MAX_SMOOTH_LEVEL_STEP = 20;
 const MAX_NEUTRAL_SATURATION = 0.3;
 /** As shares of the paper's brightness. */
 const MAX_BLACK_BRIGHTNESS = 0.25;
@@ -37,8 +38,6 @@ const MIN_WHITE_HUE = 31;
 const MAX_ROSE_HUE = 39;
 /** A greener hue is that of the glass, which an emptied bottle of any wine shows. */
 const MAX_WHITE_HUE = 65;
-/** Light shines through tinted glass if the wine is white, or the bottle is empty. */
-const TINTED_GLASS_COLORS: GlassColors = ['white', 'red'];
 
 function getBrightness(color: Color): number {
   return Math.max(1, ...color);
@@ -72,20 +71,32 @@ function isPaperColor(color: Color, paper: Color): boolean {
   );
 }
 
-/** `rows` run outward from the text. Returns the first run of them that shows no paper. */
-function findGlassRows(rows: Color[][], paper: Color): Color[][] {
-  const isOffLabel = (row: Color[]) =>
-    row.filter(color => isPaperColor(color, paper)).length < row.length / 4;
-  const outerRows = dropWhile(
-    rows,
-    (_row, index) =>
-      rows.slice(index, index + MIN_GLASS_ROW_COUNT).filter(isOffLabel).length <
-      MIN_GLASS_ROW_COUNT,
+function isEdge(color: Color, nextColor?: Color): boolean {
+  return (
+    !nextColor ||
+    color.some((level, channel) => Math.abs(level - nextColor[channel]) > MAX_SMOOTH_LEVEL_STEP)
   );
-  return takeWhile(outerRows, isOffLabel).slice(0, MAX_GLASS_ROW_COUNT);
 }
 
-function classifyGlass(glass: Color, paper: Color): GlassColors {
+/** `rows` run outward from the text. Returns the first long run of them with no paper or artwork. */
+function findGlassRows(rows: Color[][], paper: Color): Color[][] {
+  const glassRows = rows.filter((row, index) => {
+    const paperColors = row.filter(color => isPaperColor(color, paper));
+    const edgeColors = row.filter((color, column) => isEdge(color, rows[index + 1]?.[column]));
+    return Math.max(paperColors.length, edgeColors.length) < row.length / 4;
+  });
+  const runs = rows.map((_row, index) =>
+    takeWhile(rows.slice(index, index + MAX_GLASS_ROW_COUNT), row => glassRows.includes(row)),
+  );
+  return (
+    maxBy(
+      runs.filter(run => run.length >= MIN_GLASS_ROW_COUNT),
+      'length',
+    ) ?? []
+  );
+}
+
+function classifyGlass(glass: Color, paper: Color): GlassTone {
   // Nearly neutral paper shows the tint of the light.
   const isPaperNeutral = getChroma(paper) <= MAX_NEUTRAL_SATURATION * getBrightness(paper);
   const balanced = isPaperNeutral
@@ -93,16 +104,16 @@ function classifyGlass(glass: Color, paper: Color): GlassColors {
     : glass;
   const [brightness, hue] = [getBrightness(balanced), getHue(balanced)];
   if (getChroma(balanced) >= MIN_WINE_CHROMA && hue > MAX_WHITE_HUE) {
-    return TINTED_GLASS_COLORS;
+    return 'tinted';
   }
   const isGrayOrBlue = getChroma(balanced) <= MAX_GRAY_CHROMA || balanced[2] > balanced[0];
   // Opaque glass is black, or gray to blue where it mirrors the room.
   const isMirroring = isGrayOrBlue && brightness < MIN_PAPER_BRIGHTNESS * getBrightness(paper);
   if (brightness <= MAX_BLACK_BRIGHTNESS * getBrightness(paper) || isMirroring) {
-    return ['red'];
+    return 'dark';
   }
   if (getChroma(balanced) < MIN_WINE_CHROMA || hue < MIN_ROSE_HUE) {
-    return [];
+    return 'hidden';
   }
   // Beside reddish paper, a pink area is more often a part of the label.
   const isPaperReddish = !isPaperNeutral && Math.abs(getHue(paper)) < MIN_WHITE_HUE;
@@ -110,19 +121,34 @@ function classifyGlass(glass: Color, paper: Color): GlassColors {
     hue < MIN_WHITE_HUE &&
     (isPaperReddish || brightness < MIN_ROSE_BRIGHTNESS * getBrightness(paper))
   ) {
-    return [];
+    return 'hidden';
   }
-  const paleColors: GlassColors =
-    hue < (MIN_WHITE_HUE + MAX_ROSE_HUE) / 2 ? ['rose', 'white'] : ['white', 'rose'];
-  return hue >= MIN_WHITE_HUE && hue <= MAX_ROSE_HUE ? paleColors : paleColors.slice(0, 1);
+  if (hue < MIN_WHITE_HUE) {
+    return 'pink';
+  }
+  return hue <= MAX_ROSE_HUE ? 'amber' : 'yellow';
+}
+
+/** Combines the tones above and below the label. In a disagreement, either side may be artwork. */
+function mergeTones(sideTones: GlassTone[]): GlassTone {
+  const tones = uniq(sideTones);
+  if (tones.length < 2) {
+    return tones.at(0) ?? 'hidden';
+  }
+  // A white wine in tinted glass glows on one side of the label and is dark on the other.
+  if (without(tones, 'dark', 'tinted', 'yellow').length === 0) {
+    return 'tinted';
+  }
+  const paleTone = tones.find(tone => tone === 'yellow' || tone === 'pink');
+  return tones.includes('amber') && paleTone ? paleTone : 'hidden';
 }
 
 /** Looks at the glass just above and below the label. `angle` is the direction of its text. */
-export function findGlassColors(
+export function findGlassTone(
   image: RasterImage,
   angle: number,
   { left, right, top, bottom }: TextBounds,
-): GlassColors {
+): GlassTone {
   const textWidth = right - left;
   const samplePixel = (x: number, y: number): Color[] => {
     const offset = rotatePoint({ x, y }, angle);
@@ -140,23 +166,23 @@ export function findGlassColors(
   const paper = getMedianColor(sampleRows(top, bottom).flat());
   // A dark label has no visible edge on a dark bottle.
   if (getBrightness(paper) < MIN_PAPER_LEVEL) {
-    return [];
+    return 'hidden';
   }
-  const sides = [
+  const sideTones = [
     sampleRows(top, top - SEARCH_DISTANCE * textWidth),
     sampleRows(bottom, bottom + SEARCH_DISTANCE * textWidth),
   ]
     .map(rows => findGlassRows(rows, paper).flat())
     .filter(colors => colors.length > 0)
     .map(colors => classifyGlass(getMedianColor(colors), paper))
-    .filter(glassColors => glassColors.length > 0);
+    .filter(tone => tone !== 'hidden');
   // Beside a dark label, one pale area is as often its artwork as the wine.
-  if (getBrightness(paper) < MIN_LIGHT_PAPER_LEVEL && sides.length === 1 && sides[0][0] !== 'red') {
-    return [];
+  if (
+    getBrightness(paper) < MIN_LIGHT_PAPER_LEVEL &&
+    sideTones.length === 1 &&
+    sideTones[0] !== 'dark'
+  ) {
+    return 'hidden';
   }
-  // A white wine in tinted glass glows on one side of the label and is dark on the other.
-  const colors = sides.map(([color]) => color);
-  const isTinted = TINTED_GLASS_COLORS.every(color => colors.includes(color));
-  // In any other disagreement, either side may be artwork.
-  return isTinted ? TINTED_GLASS_COLORS : intersection(...sides);
+  return mergeTones(sideTones);
 }

@@ -5,7 +5,7 @@ async function readLabel(lines, wineryFields = { region: 'Rioja', country: 'Spai
   const wines = [
     buildWine({ wineryName: 'Valdorna', name: 'Primero', grapes: [], ...wineryFields }),
   ];
-  return (await recognizeLines(lines, { wines, glassColors: ['red'] })).reading;
+  return (await recognizeLines(lines, { wines, glassTone: 'dark' })).reading;
 }
 
 // prettier-ignore
@@ -26,6 +26,10 @@ test.each([
   ['a province code', ['BELORME', 'CANTINA BELORME, BORGATA (CN)'], 'Piedmont', 'Italy'],
   ['a place that is also a name, on its own line', ['BELORME', 'RUTHERFORD'], 'Rutherford', 'United States'],
   ['a town below an importer’s strip', ['IMPORTED BY', 'ACME', 'HEALDSBURG', 'BELORME', 'LAGUARDIA'], 'Rioja', 'Spain'],
+  ['an appellation that runs around the bottle', ['BELORME', 'CHATEAUNEUF-DU'], 'Châteauneuf-du-Pape', 'France'],
+  ['an appellation in misread script', ['BELORME', 'Paligny-Mentrachat'], 'Puligny-Montrachet', 'France'],
+  ['a long producer’s name with a misread letter', ['QUINTA DO PESSEGUFIRO'], 'Douro', 'Portugal'],
+  ['the stated country rather than a place that the brand resembles', ['CHA[LB]LIS', 'PRODOTTO IN ITALIA'], '', 'Italy'],
   ['a village', ['BELORME', 'EPERNAY'], 'Champagne', 'France'],
 ])('infers the origin from %s', async (_source, lines, region, country) => {
   expect(await readLabel(lines)).toMatchObject({ region, country });
@@ -34,6 +38,7 @@ test.each([
 test.each([
   ['an importer’s town', ['BELORME', 'IMPORTED BY ACME', 'HEALDSBURG']],
   ['a postal code with no country', ['BELORME', '33420 MOULINET']],
+  ['a short name that resembles a region', ['ALFREDO PARANGA']],
   ['a producer whose name differs by a clear letter', ['BALDORNA']],
 ])('infers no origin from %s', async (_source, lines) => {
   expect(await readLabel(lines)).toMatchObject({ region: '', country: '' });

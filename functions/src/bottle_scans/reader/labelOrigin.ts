@@ -12,6 +12,7 @@ import {
 import { findLanguageCountry, findLegalWordingCountry } from './labelLanguage';
 import { findAddressRegion, isTableWine, listAmbiguousRegions } from './labelRegion';
 import { ADDRESS_LINE_COUNT, isAddress, isSentence, type DecodedLabelLine } from './lineRoles';
+import { findMisreadRegion } from './misreadRegion';
 
 const IMPORTER_PATTERN = /import(e|ad|at|s)/i;
 
@@ -60,7 +61,10 @@ export function findLabelOrigin(
     return { region: '', country: country ?? '' };
   }
   const origins = compact([
-    ...listRegionOrigins(findFamousRegion(text)),
+    ...listRegionOrigins(
+      findFamousRegion(text),
+      findMisreadRegion(otherLines, producerOrigin?.region),
+    ),
     producerOrigin,
     ...addressOrigins,
     ...reject(otherLines, isSentence).flatMap(line => listPlaceOrigins(line.text)),

@@ -2,11 +2,16 @@ import { maxBy, sum, uniq } from 'lodash';
 import { identifyWine } from '@corklight/core/knowledge/identifyWine';
 import { isGenericWord } from '@corklight/core/names/genericWords';
 import { tokenizeText } from '@corklight/core/text';
+import { GIVEN_NAMES } from '../../matching/givenNames';
 import { joinLineTokens } from '../../matching/matchLabelWords';
 import type { MatchableWine } from '../../matching/wineIndex';
 import { tokenizeWineText } from '../../matching/wineTokens';
-import { findProducerOrigin, getOrigin, type Origin } from './gazetteer/gazetteer';
-import { GIVEN_NAMES } from './gazetteer/givenNames';
+import {
+  findMisreadProducerOrigin,
+  findProducerOrigin,
+  getOrigin,
+  type Origin,
+} from './gazetteer/gazetteer';
 import { getWidestRegionName } from './labelRegion';
 import { isAddress, listProperTokens, type DecodedLabelLine } from './lineRoles';
 import { MIN_EXACT_CONFIDENCE, type NameBlock } from './nameBlocks';
@@ -121,6 +126,7 @@ export function findProducer(
     text: namesake?.wineryName ?? producer.text,
     origin:
       findSharedOrigin(wines.filter(wine => !lacksEstatePrefix(lines, wine))) ??
-      findProducerOrigin(producer.text),
+      findProducerOrigin(producer.text) ??
+      findMisreadProducerOrigin(producer.text),
   };
 }

@@ -5,7 +5,7 @@ import { normalizeText } from '@corklight/core/text';
 import { toTitleCase } from '@corklight/core/toTitleCase';
 import type { MatchableWine } from '../../matching/wineIndex';
 import type { WineTerm } from '../../matching/wineTokens';
-import type { GlassColors } from './bottleColor';
+import type { GlassTone } from './bottleColor';
 import { findAbv, findVintage } from './bottleDetails';
 import { findLabelOrigin } from './labelOrigin';
 import { findProducer } from './labelProducer';
@@ -13,11 +13,11 @@ import { readLabelStyle } from './labelStyle';
 import { listLineTokens, type DecodedLabelLine } from './lineRoles';
 import { findNameBlocks, hasBoilerplate, type NameBlock } from './nameBlocks';
 
-interface LabelContent {
+export interface LabelContent {
   /** The bottle's own lines, from top to bottom. */
   lines: DecodedLabelLine[];
   terms: WineTerm[];
-  glassColors: GlassColors;
+  glassTone: GlassTone;
 }
 
 const MIN_CUVEE_PROMINENCE = 0.5;
@@ -93,7 +93,7 @@ export function createLabelReading(
   content: LabelContent,
   namedWineryWines: MatchableWine[],
 ): LabelReading {
-  const { lines, terms, glassColors } = content;
+  const { lines, terms, glassTone } = content;
   const blocks = findNameBlocks(lines);
   const winery = findProducer(blocks, lines, namedWineryWines);
   const cuvee = blocks.find(block => isCuvee(block, winery?.tokens ?? []));
@@ -110,6 +110,6 @@ export function createLabelReading(
     text: lineTexts.join('\n'),
     ...wine,
     ...findVintage(lines, new Date().getUTCFullYear()),
-    ...readLabelStyle(wine, terms, glassColors),
+    ...readLabelStyle(wine, terms, glassTone),
   };
 }

@@ -1,5 +1,5 @@
 import { maxBy, partition } from 'lodash';
-import { getRegionsByName } from '@corklight/core/knowledge/regions';
+import { getRegionsByName, type Region } from '@corklight/core/knowledge/regions';
 import {
   FUNCTION_WORDS,
   WINERY_PREFIXES,
@@ -14,6 +14,7 @@ import {
   type DecodedLabelLine,
 } from './lineRoles';
 import { findAmbiguousTerms, findTerms, hasTerm } from './lineTerms';
+import { joinLetters } from './phraseFinder';
 
 export type RegionTerm = Extract<WineTerm, { kind: 'region' }>;
 
@@ -29,7 +30,7 @@ function filterRegions(terms: WineTerm[]): RegionTerm[] {
   return terms.filter(term => term.kind === 'region');
 }
 
-export function isAppellation(region: RegionTerm): boolean {
+export function isAppellation(region: Region): boolean {
   return APPELLATION_COUNTRIES.includes(region.country);
 }
 
@@ -74,10 +75,23 @@ function isInWineryName(region: RegionTerm, lines: DecodedLabelLine[]): boolean 
   });
 }
 
-/** A name can contain a foreign place, as "Pommard Clone" does beside "Russian River Valley". */
-function omitForeignRegions(regions: RegionTerm[], lines: DecodedLabelLine[]): RegionTerm[] {
+/** False if the decoder corrected the letters, as it does those of a brand called Challis. */
+function isSpelledOut({ tokens }: RegionTerm, lines: DecodedLabelLine[]): boolean {
+  return tokens.every(token => lines.some(line => joinLetters(line.text).includes(token)));
+}
+
+/** A name can contain or resemble a foreign place, as "Pommard Clone" does beside "Russian River Valley". */
+function omitForeignRegions(
+  regions: RegionTerm[],
+  lines: DecodedLabelLine[],
+  statedCountry?: string,
+): RegionTerm[] {
   const countries = filterRegions(findTerms(lines.filter(isDescription))).map(term => term.country);
-  return regions.filter(region => countries.length === 0 || countries.includes(region.country));
+  return regions.filter(
+    region =>
+      (countries.length === 0 || countries.includes(region.country)) &&
+      (!statedCountry || region.country === statedCountry || isSpelledOut(region, lines)),
+  );
 }
 
 /** Takes the declared appellation or else the largest place name, and narrows it where that is safe. */
@@ -144,7 +158,7 @@ export function findStatedRegion(
 ): RegionTerm | undefined {
   const [placeLists, otherLines] = partition(lines, isPlaceList);
   const [wineryRegions, statedRegions] = partition(
-    omitForeignRegions(filterRegions(findTerms(otherLines)), lines),
+    omitForeignRegions(filterRegions(findTerms(otherLines)), lines, country),
     term => isInWineryName(term, otherLines),
   );
   return (

@@ -1,46 +1,49 @@
 import { recognizeLines } from '../../../../test/support/labelPasses';
 
-async function readLabel(lines, glassColors = []) {
-  return (await recognizeLines(['BELORME', ...lines], { glassColors })).reading;
+async function readLabel(lines, glassTone = 'hidden') {
+  return (await recognizeLines(['BELORME', ...lines], { glassTone })).reading;
 }
 
 test.each([
-  [['CHABLIS'], [], 'white'],
-  [['BAROLO'], ['white'], 'red'],
-  [['SYRAH ROSE'], [], 'rose'],
-  [['WHITE ZINFANDEL'], [], 'rose'],
-  [['WHITE OAK', 'MERLOT'], [], 'red'],
-  [['CHARDONNAY'], ['red'], 'white'],
-  [['BRUT ROSE'], [], 'sparkling'],
-  [['MOELLEUX', 'COTES DE BERGERAC'], [], 'white'],
-  [['ILE DE BEAUTE'], ['rose'], 'rose'],
-  [['BORDEAUX'], ['white'], 'white'],
-  [['BORDEAUX'], ['red'], 'red'],
-  [['BEAUJOLAIS'], ['red'], 'red'],
-])('%j in glass that fits %j is %s', async (lines, glassColors, type) => {
-  expect(await readLabel(lines, glassColors)).toMatchObject({ type, typeOptions: [] });
+  [['CHABLIS'], 'hidden', 'white'],
+  [['BAROLO'], 'yellow', 'red'],
+  [['SAINT-EMILION'], 'yellow', 'red'],
+  [['SYRAH ROSE'], 'hidden', 'rose'],
+  [['WHITE ZINFANDEL'], 'hidden', 'rose'],
+  [['WHITE OAK', 'MERLOT'], 'hidden', 'red'],
+  [['CHARDONNAY'], 'dark', 'white'],
+  [['BRUT ROSE'], 'hidden', 'sparkling'],
+  [['MOELLEUX', 'COTES DE BERGERAC'], 'hidden', 'white'],
+  [['BERGERAC SEC'], 'dark', 'white'],
+  [['ILE DE BEAUTE'], 'pink', 'rose'],
+  [['BORDEAUX'], 'dark', 'red'],
+  [['BEAUJOLAIS'], 'dark', 'red'],
+])('%j in %s glass is %s', async (lines, glassTone, type) => {
+  expect(await readLabel(lines, glassTone)).toMatchObject({ type, typeOptions: [] });
 });
 
 test.each([
-  [['BORDEAUX'], [], ['red', 'white', 'rose']],
-  [['SANCERRE'], ['red'], ['red', 'white', 'rose']],
-  [['LANGUEDOC'], ['rose', 'white'], ['rose', 'white']],
-  [['RASTEAU'], ['white'], ['white', 'red']],
-  [['BAROLO'], ['rose'], ['red', 'rose']],
-  [['GRENACHE'], ['rose'], ['rose', 'red']],
-  [['MERCUREY'], ['red'], ['red', 'white']],
-  [['MERCUREY'], ['white', 'red'], ['white', 'red']],
-  [[], ['rose'], ['rose', 'red', 'white', 'sparkling']],
-  [[], [], ['red', 'white', 'rose', 'sparkling']],
-])('%j in glass that fits %j asks about %j', async (lines, glassColors, types) => {
-  expect(await readLabel(lines, glassColors)).toMatchObject({
+  [['BORDEAUX'], 'hidden', ['red', 'white', 'rose']],
+  [['BORDEAUX'], 'yellow', ['white', 'red', 'rose']],
+  [['SANCERRE'], 'dark', ['white', 'red', 'rose']],
+  [['CHASSAGNE-MONTRACHET'], 'dark', ['white', 'red']],
+  [['LANGUEDOC'], 'amber', ['rose', 'white', 'red']],
+  [['BAROLO'], 'pink', ['red', 'rose']],
+  [['GRENACHE'], 'pink', ['rose', 'red']],
+  [['MERCUREY'], 'dark', ['red', 'white']],
+  [['MERCUREY'], 'tinted', ['white', 'red']],
+  [['WASHINGTON STATE'], 'dark', ['red', 'white', 'rose']],
+  [[], 'pink', ['rose', 'white', 'red', 'sparkling']],
+  [[], 'hidden', ['red', 'white', 'rose', 'sparkling']],
+])('%j in %s glass asks about %j', async (lines, glassTone, types) => {
+  expect(await readLabel(lines, glassTone)).toMatchObject({
     type: null,
     typeOptions: types,
   });
 });
 
 test('resolves the most specific style', async () => {
-  expect((await readLabel(['RIOJA', 'RESERVA'], ['red'])).styleId).toBe('rioja-reserva');
+  expect((await readLabel(['RIOJA', 'RESERVA'], 'dark')).styleId).toBe('rioja-reserva');
 });
 
 test('takes a Fino made of Pedro Ximénez as dry', async () => {

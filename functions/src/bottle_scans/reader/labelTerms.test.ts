@@ -44,6 +44,7 @@ test('reads a short country name in legal text without spaces', async () => {
 test.each([
   [['BELORME', 'DORSHEIMER PITTERMANNCHEN RIESLING', 'NAHE'], ['Riesling']],
   [['BELORME', '2018er ORTEGA', 'PFALZ'], ['Ortega']],
+  [['BELORME', 'PINOT NOIR2'], ['Pinot Noir']],
   [['BELORME', 'BODEGAS ORTEGA'], []],
   [['CANTINA CORTESE', 'BAROLO'], []],
 ])('%j names the grapes %j', async (lines, expected) => {

@@ -4,6 +4,7 @@ import {
   WINERY_SUFFIXES,
 } from '@corklight/core/names/genericWords';
 import type { DecodedLine } from '../../matching/decodeLine';
+import { FAMILY_WORDS } from '../../matching/lexiconNouns';
 import { listTerms, removeTerms } from '../../matching/wineTokens';
 import type { LabelLine } from './labelLayout';
 
@@ -14,7 +15,6 @@ const BOTTLING_PATTERN =
 const AGENT_PREPOSITIONS = ['par', 'by', 'da', 'dal', 'dall', 'dalla', 'por', 'von'];
 const BUSINESS_PATTERN =
   /\b(proprietaires?|viticulteurs?|recoltants?|negociants?|vignerons?|eleveurs?|scea|earl|sarl|srl|spa|lda|gmbh|ltd|abfuller)\b/;
-const FAMILY_WORD_PATTERN = /^(famiglia|familia|familie|famille)$/;
 const POSTAL_CODE_PATTERN = /(?<!\d)\d{5}[\s-]*\p{L}{3}/u;
 /** The bottler's name and town can follow "bottled by" on this many lines, in type of about its size. */
 export const ADDRESS_LINE_COUNT = 2;
@@ -34,7 +34,7 @@ export function listProperTokens(tokens: string[]): string[] {
 export function hasWineryWord(line: DecodedLine): boolean {
   const tokens = listLineTokens(line);
   return (
-    tokens.some(token => WINERY_PREFIXES.has(token) || FAMILY_WORD_PATTERN.test(token)) ||
+    tokens.some(token => WINERY_PREFIXES.has(token) || FAMILY_WORDS.has(token)) ||
     WINERY_SUFFIXES.has(tokens[tokens.length - 1])
   );
 }

@@ -10,12 +10,12 @@ import {
   WINERY_PREFIXES,
   WINERY_SUFFIXES,
 } from '@corklight/core/names/genericWords';
+import { GIVEN_NAMES } from '../../matching/givenNames';
 import { ESTATE_NOUNS, PRODUCER_WORDS } from '../../matching/lexiconNouns';
 import { isTownAndCountry } from '../../matching/matchLabelWords';
 import { listTerms, tokenizeWineText } from '../../matching/wineTokens';
 import { isClearlyRead } from '../../ocr/orientation';
 import { isFoundingStatement } from './bottleDetails';
-import { GIVEN_NAMES } from './gazetteer/givenNames';
 import { isSentence, listLineTokens, listProperTokens, type DecodedLabelLine } from './lineRoles';
 import { joinLetters } from './phraseFinder';
 

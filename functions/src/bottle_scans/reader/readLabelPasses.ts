@@ -3,7 +3,7 @@ import { reverseBand } from '../../ocr/geometry';
 import { isClearlyRead, measureLegibility, readUprightSample } from '../../ocr/orientation';
 import { createPipeline, renderPipeline, type RasterImage } from '../../ocr/photo';
 import type { TracedLine } from '../../ocr/traceLines';
-import { findGlassColors, type GlassColors } from './bottleColor';
+import { findGlassTone, type GlassTone } from './bottleColor';
 import { cropLabel, stretchContrast, type LabelCrop } from './labelImage';
 import {
   analyzeLayout,
@@ -21,7 +21,7 @@ import { AUGMENTATIONS, DESLANT_AUGMENTATION, rereadDoubtfulNames } from './rere
 export interface LabelPass {
   /** The lines of this pass and the earlier ones. A doubtful line can have several readings. */
   lines: LabelLine[];
-  glassColors: GlassColors;
+  glassTone: GlassTone;
   /** True if the next pass rereads large lettering that this one may have misread. */
   isHeadlinePending: boolean;
   /** True if the photo has enough pixels for the detail pass to read small print. */
@@ -162,11 +162,11 @@ export async function* readLabelPasses(photo: RasterImage): AsyncGenerator<Label
     image,
   );
   const bounds = hasText ? findTextBounds(overviewLines) : null;
-  const glassColors = bounds ? findGlassColors(image, angle, bounds) : [];
+  const glassTone = bounds ? findGlassTone(image, angle, bounds) : 'hidden';
   const isHighResolution = !isSmallPhoto(image);
   // In a camera's photo, glare or blur can cut a name short and leave the rest of it clear.
   const isHeadlinePending = !bounds || isHighResolution || overviewLines.some(isDoubtfulHeadline);
-  yield { lines: overviewLines, glassColors, isHeadlinePending, isHighResolution };
+  yield { lines: overviewLines, glassTone, isHeadlinePending, isHighResolution };
 
   const crop = bounds ? await cropLabel(image, angle, bounds) : { image, origin };
   let lines: LabelLine[] = overviewLines;
@@ -176,6 +176,6 @@ export async function* readLabelPasses(photo: RasterImage): AsyncGenerator<Label
       rereadDoubtfulNames(image, overviewLines, augmentations),
     ]);
     lines = analyzeLayout([...lines, ...newLines.flat()], image);
-    yield { lines, glassColors, isHeadlinePending: false, isHighResolution };
+    yield { lines, glassTone, isHeadlinePending: false, isHighResolution };
   }
 }

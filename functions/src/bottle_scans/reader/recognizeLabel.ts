@@ -5,12 +5,12 @@ import { getWineMatcher } from '../../matching/wineMatcher';
 import { loadModels } from '../../ocr/models';
 import { decodePhoto } from '../../ocr/photo';
 import type { LabelRecognition } from '../../services/labelRecognition';
+import { getOriginsByProducer } from './gazetteer/gazetteer';
 import { joinFragments } from './joinFragments';
 import type { LabelLine } from './labelLayout';
-import { createLabelReading } from './labelReading';
-import { findStatedType } from './labelStyle';
+import { createLabelReading, type LabelContent } from './labelReading';
 import { readLabelTerms } from './labelTerms';
-import type { DecodedLabelLine } from './lineRoles';
+import { estimateTypes } from './labelTypes';
 import { findNameBlocks } from './nameBlocks';
 import { findNonWineProduct, isNonWineTitle } from './nonWineProduct';
 import { readLabelPasses, type LabelPass } from './readLabelPasses';
@@ -19,8 +19,12 @@ import { selectBestReadings } from './selectBestReadings';
 const MAX_SIDE_LENGTH = 1600;
 const MIN_LEGIBLE_NAME_CONFIDENCE = 0.8;
 
-function hasLegibleName(lines: DecodedLabelLine[]): boolean {
-  return findNameBlocks(lines).some(block => block.confidence >= MIN_LEGIBLE_NAME_CONFIDENCE);
+/** True if the label has given a legible name, and a grape or a region. */
+function isComplete({ lines, terms }: LabelContent): boolean {
+  return (
+    terms.some(term => term.kind === 'grape' || term.kind === 'region') &&
+    findNameBlocks(lines).some(block => block.confidence >= MIN_LEGIBLE_NAME_CONFIDENCE)
+  );
 }
 
 /** A maker's grappa is not their wine. Only the catalog's listing of the grappa itself remains. */
@@ -37,7 +41,7 @@ function removeWineAnswers<Wine extends MatchableWine>(
 }
 
 /**
- * Stops at the first pass that gives a sure match, or a name with a grape, region or type and no
+ * Stops at the first pass that gives an exact match, or a name with a grape or region and no
  * candidate whose producer is still unread.
  */
 export async function matchPasses<Wine extends MatchableWine>(
@@ -48,42 +52,38 @@ export async function matchPasses<Wine extends MatchableWine>(
   const decodeFrames = memoize(matcher.decodeLine);
   const decodeLine = (line: LabelLine) => ({ ...line, ...decodeFrames(line.frames) });
 
-  const matchPass = ({ lines, glassColors }: Pick<LabelPass, 'lines' | 'glassColors'>) => {
+  const matchPass = ({ lines, glassTone }: Pick<LabelPass, 'lines' | 'glassTone'>) => {
     const bestLines = selectBestReadings(lines);
     const bottleLines = bestLines.filter(line => line.isOnBottle).map(decodeLine);
     const terms = readLabelTerms(bottleLines);
-    const { candidates, isConfident, namedWineryWines } = matcher.matchLabel({
+    const region = terms.find(term => term.kind === 'region');
+    const match = matcher.matchLabel({
       lines: bottleLines,
       otherLines: [...lines, ...joinFragments(bestLines)].map(decodeLine),
       terms,
-      statedType: findStatedType(terms, glassColors),
-      glassColors,
+      types: estimateTypes({ region: region?.name }, terms, glassTone),
     });
-    const reading = createLabelReading(
-      { lines: bottleLines, terms, glassColors },
-      namedWineryWines,
-    );
-    const isDescribed = reading.type !== null || terms.some(term => term.kind === 'region');
-    const nonWineProduct = findNonWineProduct(bottleLines, terms);
-    const recognition = { candidates, isConfident, reading, nonWineProduct };
-    return {
-      recognition: nonWineProduct ? removeWineAnswers(recognition) : recognition,
-      isComplete: hasLegibleName(bottleLines) && isDescribed,
-      isProducerUnread: candidates.length > 0 && !namedWineryWines.includes(candidates[0]),
-    };
+    return { content: { lines: bottleLines, terms, glassTone }, match };
   };
 
-  let match = matchPass({ lines: [], glassColors: [] });
+  let { content, match } = matchPass({ lines: [], glassTone: 'hidden' });
   for await (const pass of passes) {
-    match = matchPass(pass);
+    ({ content, match } = matchPass(pass));
     // Below a large cuvée or vineyard, the producer is often in small print.
-    const needsNextPass =
-      pass.isHeadlinePending || (pass.isHighResolution && match.isProducerUnread);
-    if (match.recognition.isConfident || (match.isComplete && !needsNextPass)) {
+    const isProducerUnread =
+      match.candidates.length > 0 && !match.namedWineryWines.includes(match.candidates[0]);
+    const needsNextPass = pass.isHeadlinePending || (pass.isHighResolution && isProducerUnread);
+    if (match.isExact || (!needsNextPass && isComplete(content))) {
       break;
     }
   }
-  return match.recognition;
+  const recognition = {
+    candidates: match.candidates,
+    isConfident: match.isConfident,
+    reading: createLabelReading(content, match.namedWineryWines),
+    nonWineProduct: findNonWineProduct(content.lines, content.terms),
+  };
+  return recognition.nonWineProduct ? removeWineAnswers(recognition) : recognition;
 }
 
 /** Computes the first pass at once, and each later one on demand. */
@@ -102,8 +102,11 @@ export async function recognizeLabel<Wine extends MatchableWine>(
   image: Buffer,
   wines: readonly Wine[] | Promise<readonly Wine[]>,
 ): Promise<LabelRecognition<Wine>> {
-  // On a new instance, the main thread builds the lexicons while the workers read the photo.
-  const preparation = Promise.resolve(wines).then(list => getWineMatcher(list).prepareLexicons());
+  // On a new instance, the main thread builds its tables while the workers read the photo.
+  const preparation = Promise.resolve(wines).then(list => {
+    getWineMatcher(list).prepareLexicons();
+    getOriginsByProducer();
+  });
   const [passes, loadedWines] = await Promise.all([startLabelPasses(image), wines, preparation]);
   return matchPasses(passes, loadedWines);
 }

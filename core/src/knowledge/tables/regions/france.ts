@@ -206,7 +206,7 @@ export const FRANCE_ROWS: RegionRow[] = [
   ['Bourgueil', 'Touraine', null, ['red', 'Cabernet Franc', [1, 3.9, 3.1, 2.9]], ['rose', 'Cabernet Franc']],
   ['Saint-Nicolas-de-Bourgueil', 'Touraine', null, ['red', 'Cabernet Franc', [1, 3.9, 3.1, 2.9]]],
   ['Jasnières', 'Loire', null, ['white', 'Chenin Blanc']],
-  ['Anjou', 'Loire', null, ['white', 'Chenin Blanc'], ['red', 'Cabernet Franc?|Gamay?'], ['rose', 'Grolleau?|Cabernet Franc?', [2.2, 3.6, 1, 1.8]]],
+  ['Anjou', 'Loire', null, ['red', 'Cabernet Franc?|Gamay?'], ['white', 'Chenin Blanc'], ['rose', 'Grolleau?|Cabernet Franc?', [2.2, 3.6, 1, 1.8]]],
   ['Rosé d’Anjou', 'Anjou', null, ['rose', 'Grolleau?|Gamay?', [2.4, 3.6, 1, 1.7], 'strawberry|candied fruit|mint']],
   ['Anjou-Villages', 'Anjou', null, ['red', 'Cabernet Franc']],
   ['Cabernet d’Anjou', 'Anjou', null, ['rose', 'Cabernet Franc|Cabernet Sauvignon?', [2.7, 3.6, 1.1, 2]]],

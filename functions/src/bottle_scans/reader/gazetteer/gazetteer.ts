@@ -1,4 +1,5 @@
-import { findKey, once } from 'lodash';
+import { distance } from 'fastest-levenshtein';
+import { findKey, once, uniq } from 'lodash';
 import { getCountriesByName, getRegionsByName } from '@corklight/core/knowledge/regions';
 import { parseListCell, type ListCell } from '@corklight/core/knowledge/tables/rows';
 import { isGenericWord } from '@corklight/core/names/genericWords';
@@ -18,6 +19,8 @@ export interface Origin {
 const FRENCH_ESTATE_PREFIXES = ['chateau', 'domaine', 'clos', 'mas'];
 /** A shorter remainder, such as the "Mayor" of Adega Mayor, does not identify a producer. */
 const MIN_SHORT_NAME_LENGTH = 7;
+/** A shorter name is one letter away from some other producer's. */
+const MIN_MISREAD_NAME_LENGTH = 8;
 
 /** `name` is the canonical name of a region or a country. */
 export function getOrigin(name: string): Origin {
@@ -41,7 +44,7 @@ function getProducerKey(tokens: string[]): string {
     .join('');
 }
 
-const getOriginsByProducer = once(() => {
+export const getOriginsByProducer = once(() => {
   const origins = new Map<string, Origin>();
   for (const [originName, names] of PRODUCER_ROWS) {
     const origin = getOrigin(originName);
@@ -72,6 +75,21 @@ function findGrowerOrigin([prefix, ...tokens]: string[]): Origin | undefined {
 export function findProducerOrigin(name: string): Origin | undefined {
   const tokens = tokenizeText(name);
   return findOriginByTokens(tokens) ?? findGrowerOrigin(tokens);
+}
+
+/** Like `findProducerOrigin`, for a long name with one letter wrong, added or lost. */
+export function findMisreadProducerOrigin(name: string): Origin | undefined {
+  const tokens = tokenizeText(name);
+  if (tokens.filter(token => !isGenericWord(token)).join('').length < MIN_MISREAD_NAME_LENGTH) {
+    return undefined;
+  }
+  const nameKey = getProducerKey(tokens);
+  const origins = uniq(
+    [...getOriginsByProducer()]
+      .filter(([key]) => distance(key, nameKey) <= 1)
+      .map(([, origin]) => origin),
+  );
+  return origins.length === 1 ? origins[0] : undefined;
 }
 
 export function listPlaceOrigins(text: string): Origin[] {
