@@ -16,6 +16,9 @@ export function createBundleOptions(entryPath: string, outputPath: string): Buil
     format: 'cjs',
     target: 'node20',
     external: Object.keys(dependencies),
+    // A smaller file compiles sooner. Stack traces keep their function names.
+    minifyWhitespace: true,
+    lineLimit: 200,
     sourcemap: true,
   };
 }

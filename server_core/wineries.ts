@@ -5,13 +5,14 @@ import { WINE_TYPE_LABELS, type Wine, type Winery } from '@corklight/core/wine';
 import countBy from 'lodash/countBy';
 import groupBy from 'lodash/groupBy';
 import maxBy from 'lodash/maxBy';
+import once from 'lodash/once';
 import orderBy from 'lodash/orderBy';
 import { memoizeByKey } from './memoizeByKey';
 
 type WineryWine = Pick<Wine, 'wineryId' | 'wineryName' | 'type' | 'country' | 'region' | 'grapes'>;
 
 const MAX_LISTED_VALUE_COUNT = 3;
-const listFormat = new Intl.ListFormat('en-GB');
+const getListFormat = once(() => new Intl.ListFormat('en-GB'));
 
 /** The distinct non-empty `values`, most frequent first, then in alphabetical order. */
 export function sortByFrequency(values: string[]): string[] {
@@ -55,14 +56,14 @@ function getWineryFacts(wines: WineryWine[]) {
 
 function formatExamples(label: string, values: string[]): string {
   const examples = sortByFrequency(values).slice(0, MAX_LISTED_VALUE_COUNT);
-  return examples.length > 0 ? ` ${label} include ${listFormat.format(examples)}.` : '';
+  return examples.length > 0 ? ` ${label} include ${getListFormat().format(examples)}.` : '';
 }
 
 /** States only what the winery's catalog wines show. */
 function writeDescription(name: string, wines: WineryWine[]): string {
   const types = sortByFrequency(wines.map(wine => WINE_TYPE_LABELS[wine.type].toLowerCase()));
   return (
-    `We list ${formatCount(wines.length, `${listFormat.format(types)} wine`)} from ${name.replace(/\.$/, '')}.` +
+    `We list ${formatCount(wines.length, `${getListFormat().format(types)} wine`)} from ${name.replace(/\.$/, '')}.` +
     formatExamples(
       'Regions',
       wines.map(wine => wine.region),

@@ -1,3 +1,5 @@
+import { findTermsInTokens } from '@corklight/core/knowledge/findWineTerms';
+import { listStyles } from '@corklight/core/knowledge/styles';
 import type { Ratings } from '@corklight/core/ratings';
 import { TIERS, type Tier } from '@corklight/core/tiers';
 import type { CatalogEntry } from './catalogEntry';
@@ -20,11 +22,17 @@ function applyRatings(wineId: string, ratings: Ratings, entryIndex?: number): vo
   tierCollections = null;
 }
 
+/** Builds the memoized tables that the first search or pick would otherwise wait for. */
+function prepareWineKnowledge(): void {
+  findTermsInTokens([]);
+  listStyles();
+}
+
 /** Returns null if `index` has the published catalog. */
 async function readChangedCatalog() {
   const isCurrent =
     indexGeneration !== undefined && indexGeneration === (await readGeneration('catalog'));
-  return isCurrent ? null : readStoredCatalog();
+  return isCurrent ? null : readStoredCatalog(prepareWineKnowledge);
 }
 
 async function refreshIndex(): Promise<CatalogIndex> {

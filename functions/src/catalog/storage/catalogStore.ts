@@ -1,4 +1,5 @@
 import type { CatalogContents } from '../catalogEntry';
+import { extractLabelCatalog } from './labelCatalog';
 import { readLegacyEntries } from './legacyShards';
 import { readLegacySnapshot } from './legacySnapshots';
 import { readSnapshot, writeSnapshot } from './snapshotStore';
@@ -18,8 +19,8 @@ async function readLegacyCatalog(): Promise<StoredCatalog> {
 }
 
 /** `generation` is null if an earlier release stored the catalog, or none did. */
-export async function readStoredCatalog() {
-  const snapshot = await readSnapshot<StoredCatalog>('catalog');
+export async function readStoredCatalog(onDownloaded?: () => void) {
+  const snapshot = await readSnapshot<StoredCatalog>('catalog', { onDownloaded });
   return snapshot ?? { generation: null, value: await readLegacyCatalog() };
 }
 
@@ -47,7 +48,8 @@ export async function updatePublishedCatalog(
     if (newContents === contents && hasCurrentFormat) {
       return;
     }
-    if (await writeSnapshot('catalog', encodeCatalog(newContents), generation)) {
+    const stored = encodeCatalog(newContents);
+    if (await writeSnapshot('catalog', stored, generation, extractLabelCatalog(stored))) {
       return;
     }
   }

@@ -8,8 +8,8 @@ interface Column {
   valueCount: number;
   /** The distinct values. Each block is a JSON array of `BLOCK_SIZE` of them, in UTF-8. */
   valueBlocks: Uint8Array[];
-  /** For each row, the index of its value, as the bytes of a `getIndexArrayType` array. */
-  valueIndexes: Uint8Array;
+  /** For each row, the 1-based position of its value or `NEXT_VALUE`, as a typed array's bytes. */
+  positions: Uint8Array;
 }
 
 /** Columns are a fifth of the size of rows, and the decoded rows share equal values. */
@@ -20,39 +20,41 @@ export interface Table {
 
 /** Part of the stored format. */
 const BLOCK_SIZE = 128;
+/** Stands for the first value that no earlier row has. It compresses better than a rising number. */
+const NEXT_VALUE = 0;
 
 const textDecoder = new TextDecoder();
 
-function getIndexArrayType(valueCount: number) {
-  if (valueCount <= 2 ** 8) {
+function getPositionArrayType(valueCount: number) {
+  if (valueCount < 2 ** 8) {
     return Uint8Array;
   }
-  return valueCount <= 2 ** 16 ? Uint16Array : Uint32Array;
+  return valueCount < 2 ** 16 ? Uint16Array : Uint32Array;
 }
 
-export function packColumn(values: unknown[], valueIndexes: ArrayLike<number>): Column {
-  const IndexArray = getIndexArrayType(values.length);
+export function packColumn(values: unknown[], positions: ArrayLike<number>): Column {
+  const PositionArray = getPositionArrayType(values.length);
   return {
     valueCount: values.length,
     valueBlocks: chunk(values, BLOCK_SIZE).map(block => Buffer.from(JSON.stringify(block))),
-    valueIndexes: new Uint8Array(new IndexArray(valueIndexes).buffer),
+    positions: new Uint8Array(new PositionArray(positions).buffer),
   };
 }
 
 function encodeColumn(cells: unknown[]): Column {
   const values: unknown[] = [];
-  const indexesByKey = new Map<unknown, number>();
+  const positionsByKey = new Map<unknown, number>();
   const serializeObject = memoizeByKey((cell: object) => JSON.stringify(cell));
-  const valueIndexes = cells.map(cell => {
+  const positions = cells.map(cell => {
     const key = isObject(cell) ? serializeObject(cell) : cell;
-    let valueIndex = indexesByKey.get(key);
-    if (valueIndex === undefined) {
-      valueIndex = values.push(cell) - 1;
-      indexesByKey.set(key, valueIndex);
+    const position = positionsByKey.get(key);
+    if (position !== undefined) {
+      return position;
     }
-    return valueIndex;
+    positionsByKey.set(key, values.push(cell));
+    return NEXT_VALUE;
   });
-  return packColumn(values, valueIndexes);
+  return packColumn(values, positions);
 }
 
 export function encodeTable<Row>(rows: readonly Row[], fields: (keyof Row & string)[]): Table {
@@ -60,13 +62,24 @@ export function encodeTable<Row>(rows: readonly Row[], fields: (keyof Row & stri
   return { rowCount: rows.length, columns: Object.fromEntries(columns) };
 }
 
-function decodeColumn(column: Column): (rowIndex: number) => unknown {
-  const IndexArray = getIndexArrayType(column.valueCount);
+/** For each row, the 1-based position of its value. */
+function decodePositions(column: Column): ArrayLike<number> {
+  const PositionArray = getPositionArrayType(column.valueCount);
   // The copy is aligned, which a typed array requires.
-  const valueIndexes = new IndexArray(new Uint8Array(column.valueIndexes).buffer);
+  const positions = new PositionArray(new Uint8Array(column.positions).buffer);
+  let rowIndex = 0;
+  for (let position = 1; position <= column.valueCount; position++) {
+    rowIndex = positions.indexOf(NEXT_VALUE, rowIndex);
+    positions[rowIndex] = position;
+  }
+  return positions;
+}
+
+function decodeColumn(column: Column): (rowIndex: number) => unknown {
+  const positions = decodePositions(column);
   const blocks = new Array<unknown[] | undefined>(column.valueBlocks.length);
   return rowIndex => {
-    const valueIndex = valueIndexes[rowIndex];
+    const valueIndex = positions[rowIndex] - 1;
     const blockIndex = Math.floor(valueIndex / BLOCK_SIZE);
     const block = (blocks[blockIndex] ??= JSON.parse(
       textDecoder.decode(column.valueBlocks[blockIndex]),

@@ -17,7 +17,6 @@ interface LegacyIntegers {
 
 interface LegacyColumn {
   values: unknown[];
-  /** For each row, the 1-based position of its value, or 0 for the first value that no earlier row has. */
   positions: LegacyIntegers;
 }
 
@@ -26,11 +25,7 @@ function convertIntegers({ count, base64 }: LegacyIntegers): PackedIntegers {
 }
 
 function convertColumn({ values, positions }: LegacyColumn) {
-  let nextValueIndex = 0;
-  const valueIndexes = unpackIntegers(convertIntegers(positions)).map(position =>
-    position === 0 ? nextValueIndex++ : position - 1,
-  );
-  return packColumn(values, valueIndexes);
+  return packColumn(values, unpackIntegers(convertIntegers(positions)));
 }
 
 /** Returns undefined for a node whose form has not changed. */

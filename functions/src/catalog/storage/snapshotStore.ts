@@ -9,20 +9,33 @@ import { firestore, readDocument } from '../../platform/database';
 import { gunzipBytes } from './gzippedJson';
 
 // A snapshot is a value of any size. It is stored as gzipped MessagePack in immutable chunk
-// documents, and replaced at once by changing the manifest document that names them.
+// documents, and replaced at once by changing the manifest document that names them. It can have an
+// excerpt: a second, smaller value for a reader that needs less.
 
 type SnapshotName = 'catalog' | 'ratingTable';
+type SnapshotPart = 'whole' | 'excerpt';
+
+interface ReadOptions {
+  part?: SnapshotPart;
+  /** Runs on the main thread while another thread decompresses the snapshot. */
+  onDownloaded?(): void;
+}
 
 /** Firestore's limit for a document is 1 MiB. */
 const CHUNK_SIZE = 1_000_000;
 
-const manifestSchema = z.object({ generation: z.string(), chunkCount: z.int() });
+const manifestSchema = z.object({
+  generation: z.string(),
+  chunkCount: z.int(),
+  excerptChunkCount: z.int().default(0),
+});
 type Manifest = z.infer<typeof manifestSchema>;
 
 export const snapshotCollection = firestore.collection(COLLECTIONS.catalogSnapshots);
 
+/** The chunks of the whole value, followed by those of the excerpt. */
 function listChunkReferences(name: string, manifest: Manifest) {
-  return times(manifest.chunkCount, index =>
+  return times(manifest.chunkCount + manifest.excerptChunkCount, index =>
     snapshotCollection.doc(`${name}-${manifest.generation}-${index}`),
   );
 }
@@ -46,30 +59,38 @@ export async function readGeneration(name: SnapshotName): Promise<string | null>
 /** Returns the gzipped value, or null if the snapshot does not exist. */
 export async function readSnapshotBytes(
   name: string,
+  part: SnapshotPart = 'whole',
 ): Promise<{ generation: string; bytes: Buffer } | null> {
   const manifest = await readManifest(name);
   if (!manifest) {
     return null;
   }
-  const { generation } = manifest;
-  const chunks = await firestore.getAll(...listChunkReferences(name, manifest));
+  const { generation, chunkCount } = manifest;
+  const references = listChunkReferences(name, manifest);
+  const chunks = await firestore.getAll(
+    ...(part === 'whole' ? references.slice(0, chunkCount) : references.slice(chunkCount)),
+  );
   if (chunks.every(chunk => chunk.exists)) {
     return { generation, bytes: Buffer.concat(chunks.map(chunk => chunk.get('bytes'))) };
   }
   if ((await readManifest(name))?.generation === generation) {
     throw new Error(`A chunk of snapshot "${name}", generation ${generation}, is missing.`);
   }
-  return readSnapshotBytes(name);
+  return readSnapshotBytes(name, part);
 }
 
 /** Returns null if the snapshot does not exist. */
-export async function readSnapshot<Value>(name: SnapshotName) {
-  const snapshot = await readSnapshotBytes(name);
+export async function readSnapshot<Value>(
+  name: SnapshotName,
+  { part, onDownloaded }: ReadOptions = {},
+) {
+  const snapshot = await readSnapshotBytes(name, part);
   if (!snapshot) {
     return null;
   }
-  const value = decode(await gunzipBytes(snapshot.bytes)) as Value;
-  return { generation: snapshot.generation, value };
+  const decompression = gunzipBytes(snapshot.bytes);
+  onDownloaded?.();
+  return { generation: snapshot.generation, value: decode(await decompression) as Value };
 }
 
 /** Returns false, and changes nothing, if the stored generation is not `expectedGeneration`. */
@@ -77,9 +98,18 @@ export async function writeSnapshot(
   name: SnapshotName,
   value: unknown,
   expectedGeneration: string | null,
+  excerpt?: object,
 ): Promise<boolean> {
-  const chunks = await encodeChunks(value);
-  const manifest = { generation: randomUUID(), chunkCount: chunks.length };
+  const [wholeChunks, excerptChunks] = await Promise.all([
+    encodeChunks(value),
+    excerpt ? encodeChunks(excerpt) : [],
+  ]);
+  const manifest = {
+    generation: randomUUID(),
+    chunkCount: wholeChunks.length,
+    excerptChunkCount: excerptChunks.length,
+  };
+  const chunks = [...wholeChunks, ...excerptChunks];
   await Promise.all(
     listChunkReferences(name, manifest).map((reference, index) =>
       reference.set({ bytes: chunks[index] }),

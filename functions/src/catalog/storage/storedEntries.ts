@@ -73,11 +73,7 @@ export function decodeEntriesLazily(table: Table): readonly CatalogEntry[] {
  */
 export function createEntryViews(table: Table) {
   const columns = decodeColumns<UnratedEntry>(table, ENTRY_DEFAULTS);
-
-  class EntryView implements Ratings {
-    ratingAvg = EMPTY_RATINGS.ratingAvg;
-    ratingCount = EMPTY_RATINGS.ratingCount;
-    ratingByTier = EMPTY_RATINGS.ratingByTier;
+  class EntryView {
     readonly index: number;
 
     constructor(index: number) {
@@ -91,11 +87,24 @@ export function createEntryViews(table: Table) {
       },
     });
   }
-  // Unless V8 has seen a fraction in this field, the first average makes it reallocate every view.
-  new EntryView(0).ratingAvg = 0.5;
+  const ratingColumns: Record<keyof Ratings, { [index: number]: unknown }> = {
+    ratingAvg: new Float64Array(table.rowCount),
+    ratingCount: new Uint32Array(table.rowCount),
+    ratingByTier: new Array(table.rowCount).fill(EMPTY_RATINGS.ratingByTier),
+  };
+  for (const [field, cells] of Object.entries(ratingColumns)) {
+    Object.defineProperty(EntryView.prototype, field, {
+      get(this: EntryView) {
+        return cells[this.index];
+      },
+      set(this: EntryView, value: unknown) {
+        cells[this.index] = value;
+      },
+    });
+  }
   const views = times<CatalogEntry>(
     table.rowCount,
-    index => new EntryView(index) as EntryView & UnratedEntry,
+    index => new EntryView(index) as EntryView & CatalogEntry,
   );
 
   /** Returns the plain entry, which replaces `view` in `views`. */
