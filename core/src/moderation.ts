@@ -144,8 +144,8 @@ export const listModerationLogContract = defineContract(
 );
 
 function createCountSchema(max: number) {
-  const message = `Enter a whole number from 1 to ${max.toLocaleString('en-US')}.`;
-  return z.int(message).min(1, message).max(max, message);
+  const error = () => `Enter a whole number from 1 to ${max.toLocaleString('en-US')}.`;
+  return z.int({ error }).min(1, { error }).max(max, { error });
 }
 
 export const perkInputSchema = z.object({

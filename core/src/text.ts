@@ -1,3 +1,4 @@
+import once from 'lodash/once';
 import { z } from 'zod';
 
 /** Letters that Unicode normalization does not decompose into a base letter and a diacritic. */
@@ -54,15 +55,15 @@ export function createTextSchema(minLength: number, maxLength: number) {
     .string()
     .trim()
     .refine(text => text.length <= 2 * maxLength && countCodePoints(text) <= maxLength, {
-      message: `Use at most ${maxLength.toLocaleString('en-US')} characters.`,
+      error: () => `Use at most ${formatCount(maxLength, 'character')}.`,
       abort: true,
     })
     .refine(text => countCodePoints(text) >= minLength, tooShortMessage);
 }
 
 /** `toLocaleString` would build a formatter in each call, which is slow on Hermes. */
-const COUNT_FORMAT = new Intl.NumberFormat('en-US');
+const getCountFormat = once(() => new Intl.NumberFormat('en-US'));
 
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${COUNT_FORMAT.format(count)} ${count === 1 ? singular : plural}`;
+  return `${getCountFormat().format(count)} ${count === 1 ? singular : plural}`;
 }
