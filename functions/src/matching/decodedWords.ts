@@ -4,7 +4,7 @@ import { tokenizeText } from '@corklight/core/text';
 import type { Slot } from './characterLattice';
 import type { LexiconEntry } from './lexicon';
 import type { WordAlignment } from './spotWords';
-import { tokenizeWineText } from './wineTokens';
+import { listTerms, tokenizeWineText } from './wineTokens';
 
 export interface DecodedWord {
   /** As recognized. */
@@ -33,7 +33,9 @@ const MIN_CORRECTION_NET_GAIN = 4;
 const MIN_EMBEDDED_WORD_LENGTH = 6;
 /** Any garbled name resembles some short word. */
 const MIN_MISREAD_WORD_LENGTH = 7;
-const MAX_MISREAD_SHARE = 0.3;
+export const MAX_MISREAD_SHARE = 0.3;
+const MIN_TRUNCATED_LETTER_COUNT = 4;
+const MIN_VISIBLE_SHARE = 0.65;
 const WORD_ENDING_PATTERN = /^[aeiouy][lmn]?$/i;
 
 /** Returns the long `readings` of a word that it is a part of, or differs from in few letters. */
@@ -56,6 +58,20 @@ function getSpanText(slots: Slot[], startIndex: number, endIndex: number): strin
     .join('');
 }
 
+/** The bottle's edge hides the outer letters of a line: "YRAH", "AMPAGN". */
+function isCutByLineEnd(
+  letters: string,
+  spelling: string,
+  startsLine: boolean,
+  endsLine: boolean,
+): boolean {
+  return (
+    spelling.includes(letters) &&
+    (startsLine || spelling.startsWith(letters)) &&
+    (endsLine || spelling.endsWith(letters))
+  );
+}
+
 function createAlignedSpan(
   slots: Slot[],
   { startIndex, endIndex, entry, gain }: WordAlignment,
@@ -68,7 +84,12 @@ function createAlignedSpan(
   );
   // A rare word pays its cost twice, so that the name Mustela does not become a Mistela.
   const minNetGain = Math.max(entry.cost, (1 + excessEditCount) * MIN_CORRECTION_NET_GAIN);
-  const isCorrectable = gain - entry.cost >= minNetGain;
+  const isTruncated =
+    letters.length >=
+      Math.max(MIN_TRUNCATED_LETTER_COUNT, MIN_VISIBLE_SHARE * entry.spelling.length) &&
+    isCutByLineEnd(letters, entry.spelling, startIndex === 0, endIndex === slots.length) &&
+    listTerms(entry.tokens).some(({ kind }) => kind === 'grape' || kind === 'region');
+  const isCorrectable = isTruncated || gain - entry.cost >= minNetGain;
   return {
     startIndex,
     endIndex,

@@ -1,5 +1,6 @@
 import { isWineColor } from '@corklight/core/knowledge/inferWineType';
 import type { WineType } from '@corklight/core/wine';
+import { isClearlyRead } from '../ocr/orientation';
 import {
   compareWine,
   isContradicted,
@@ -55,6 +56,8 @@ export interface Candidate extends WineComparison {
   cuveeProminence: number;
   /** The same for a name that is not the wine's. */
   foreignProminence: number;
+  /** A doubtful one can be the wine's own cuvée in script. */
+  hasClearForeignName: boolean;
   /** True if the label has a name where a sibling's cuvée would stand. */
   hasOtherCuvee: boolean;
 }
@@ -167,6 +170,9 @@ export function assessCandidate(
     titleColorProbability: hasTitleColor(profile) && !isTypeFound ? probability : 1,
     isWinerySpelled: allLines.some(line => spellsWinery(line, profile)),
     foreignProminence,
+    hasClearForeignName:
+      foreignProminence > 0 &&
+      measureForeignProminence(nameLines.filter(isClearlyRead), profile) > 0,
     hasOtherCuvee:
       comparison.cuveeCoverage === null
         ? hasIllegibleTitle(lines, profile)

@@ -212,6 +212,8 @@ describe('with one catalog wine', () => {
     ['a cuvée that runs around the bottle', ['Belorme', 'Solana Primaverata', ''], ['BELORME', 'SOLANA PRIMA']],
     ['legal text that runs around the bottle', ['Belorme', 'Merlot', ''], ['BELORME', 'DENOM', 'ROLLATA', 'MERLOT']],
     ['a founding year without its space', ['Belorme', 'Merlot', ''], ['BELORME', 'DESDE1870', 'MERLOT']],
+    ['a garbled legal formula', ['Belorme', 'Merlot', ''], ['BELORME', 'NEDIORIGINECONTR', 'MERLOT']],
+    ['a name with a wrong letter and no spaces', ['Clos du Marquis', 'Saint-Julien', 'Saint-Julien'], ['CLOSDUMAR[OQ]UIS', 'SAINT-JULIEN']],
     ['its owner’s name', ['Belorme', 'Merlot', ''], ['BELORME', 'MERLOT', 'Famille Sichel']],
     ['a statement on sulfites', ['Belorme', 'Merlot', ''], ['BELORME', 'MERLOT', 'sans sulfite ajoute']],
     ['a grape that implies the title’s color', ['Belorme', 'Merlot Rosso', ''], ['BELORME', 'MERLOT']],
@@ -259,6 +261,20 @@ describe('with one catalog wine', () => {
 
   test('does not offer a winery that an unknown name only resembles', async () => {
     expect((await matchWine(['Belorme', 'Merlot', ''], ['DELORME'])).firstId).toBeUndefined();
+  });
+
+  test('offers a wine whose appellation stands beside a part of its winery', async () => {
+    const match = await matchWine(
+      ['Château Valdorna Belorme Solana', 'Pomerol', 'Pomerol'],
+      ['POMEROL', 'BELORME'],
+    );
+    expect(match).toEqual({ firstId: expect.any(String), isConfident: false });
+  });
+
+  test('does not offer a winery whose only trace is the appellation', async () => {
+    expect(
+      (await matchWine(['Belorme del Barolo', 'Barolo', 'Barolo'], ['BAROLO'])).firstId,
+    ).toBeUndefined();
   });
 
   test('does not offer a varietal for a blend', async () => {

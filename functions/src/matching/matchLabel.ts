@@ -1,4 +1,4 @@
-import { orderBy, uniqWith } from 'lodash';
+import { inRange, orderBy, uniqWith } from 'lodash';
 import { isContradicted, type TextEvidence } from './compareWine';
 import {
   assessCandidate,
@@ -38,6 +38,8 @@ const SMALL_PRINT_EMPHASIS = 0.6;
 const NEIGHBOR_EMPHASIS = 0.35;
 
 const MIN_CANDIDATE_SCORE = 3;
+const MIN_TRACED_SCORE = 6;
+const MIN_TRACED_COVERAGE = 0.3;
 const MIN_TWO_DOUBT_SCORE = 11;
 const MAX_CANDIDATE_MARGIN = 7;
 const BLEND_PATTERN = /\b(red|white) blend\b/;
@@ -56,6 +58,21 @@ function collectEvidence({ lines, otherLines, terms }: LabelObservation): TextEv
     }
   }
   return { tokens, normalizedText: joinLineTokens(lines), terms };
+}
+
+/** With no other name on the label, a trace of the winery beside the wine's grape or region is enough. */
+function isWineryTraced(candidate: Candidate, evidence: TextEvidence): boolean {
+  const { profile, score, wineryCoverage, foreignProminence, foundTerms } = candidate;
+  const termTokens = [...foundTerms, ...evidence.terms].flatMap(term => term.tokens);
+  return (
+    score >= MIN_TRACED_SCORE &&
+    inRange(wineryCoverage, MIN_TRACED_COVERAGE, MIN_CONFIDENT_CERTAINTY) &&
+    foreignProminence === 0 &&
+    isConsistent(candidate) &&
+    foundTerms.some(({ kind }) => kind === 'region' || kind === 'grape') &&
+    // Every Barolo has a trace of a winery called Terre del Barolo.
+    profile.winery.tokens.every(({ token, isGeneric }) => isGeneric || !termTokens.includes(token))
+  );
 }
 
 /** A shared grape or appellation is not enough: the label must name the maker or the cuvée. */
@@ -84,6 +101,9 @@ function couldBeBottle(candidate: Candidate, evidence: TextEvidence): boolean {
   if (hasOtherName && readTokens.length === 0) {
     return false;
   }
+  if (isWineryTraced(candidate, evidence)) {
+    return true;
+  }
   if (!isWineryNamed) {
     return (
       isCuveeNamed && !hasOtherName && (profile.hasStandaloneCuvee || score >= MIN_CONFIDENT_SCORE)
@@ -104,7 +124,7 @@ function couldBeBottle(candidate: Candidate, evidence: TextEvidence): boolean {
     !isWineryClear && !isCuveeNamed,
     cuveeCoverage !== null && !isCuveeNamed,
     candidate.missingTerms.length > 0,
-    hasOtherName,
+    candidate.hasClearForeignName,
     ...relations.map(relation => relation === 'extra'),
     candidate.isColorWrong,
   ];

@@ -6,7 +6,7 @@ import {
   listGenericWords,
 } from '@corklight/core/names/genericWords';
 import { isClearlyRead } from '../ocr/orientation';
-import { listCloseReadings, type DecodedWord } from './decodedWords';
+import { listCloseReadings, MAX_MISREAD_SHARE, type DecodedWord } from './decodedWords';
 import type { DecodedLine } from './decodeLine';
 import { GIVEN_NAMES } from './givenNames';
 import { FAMILY_WORDS, PRODUCER_WORDS, STATEMENT_WORDS } from './lexiconNouns';
@@ -41,6 +41,8 @@ const LETTERS_PER_MISREADING = 8;
 const MIN_NAMED_CERTAINTY = 0.5;
 const MIN_NAMED_LETTER_SHARE = 0.6;
 export const GENITIVE_PATTERN = /^d([aeiou]|el)?$/;
+const LEGAL_FRAGMENT_PATTERN =
+  /pellation|controll?[ae]|protege|origine|denomina|bouteil|imbottigli|prodotto/;
 const PRAISE_WORDS = ['grand', 'limited', 'edition', 'selection', 'original', 'quality', 'terroir'];
 const NON_NAME_WORDS = new Set([...PRAISE_WORDS, ...PRODUCER_WORDS, ...STATEMENT_WORDS]);
 /** Shorter text is the end of a longer word by chance. */
@@ -49,12 +51,18 @@ const LONG_COMMON_WORDS = [...listGenericWords(), ...NON_NAME_WORDS].filter(
   word => word.length > MIN_TRUNCATED_WORD_LENGTH + 2,
 );
 
-/** The bottle's edge cuts long lines of legal text short: "DENOM", "ROLLATA". */
-function isTruncatedCommonWord({ tokens }: DecodedWord): boolean {
+function isMisreadingOf(letters: string, word: string): boolean {
+  return distance(letters, word) <= Math.floor(MAX_MISREAD_SHARE * word.length);
+}
+
+/** Small legal text is often misread, or cut short by the bottle's edge: "DENOM", "ROLLATA". */
+function isDamagedCommonWord({ tokens }: DecodedWord): boolean {
   const letters = tokens.join('');
   return (
     letters.length >= MIN_TRUNCATED_WORD_LENGTH &&
-    LONG_COMMON_WORDS.some(word => word.startsWith(letters) || word.endsWith(letters))
+    LONG_COMMON_WORDS.some(
+      word => word.startsWith(letters) || word.endsWith(letters) || isMisreadingOf(letters, word),
+    )
   );
 }
 
@@ -73,7 +81,7 @@ export function listNameLines(lines: WeightedLine[]): NameLine[] {
     );
   const isNameWord = (word: DecodedWord) =>
     /\p{L}{4}/u.test(word.text) &&
-    !isTruncatedCommonWord(word) &&
+    !isDamagedCommonWord(word) &&
     ![word.tokens, ...listCloseReadings(word)].some(isCommon);
   const termTokens = new Set(terms.flatMap(term => term.tokens));
   return lines.map(line => {
@@ -88,9 +96,11 @@ export function listNameLines(lines: WeightedLine[]): NameLine[] {
 function isWordExplained({ tokens, readings }: DecodedWord, profile: WineProfile): boolean {
   const isWineToken = (token: string) => profile.knownTokens.has(token) && !isGenericWord(token);
   // Glare or the bottle's edge may leave only a part of a word.
-  const isFragment = [...profile.knownTokens].join('').includes(tokens.join(''));
+  const letters = tokens.join('');
+  const knownTokens = [...profile.knownTokens];
   return (
-    isFragment ||
+    knownTokens.join('').includes(letters) ||
+    knownTokens.some(token => isMisreadingOf(letters, token)) ||
     readings.some(
       reading =>
         reading.some(isWineToken) &&
@@ -119,9 +129,27 @@ export function isOwnerLine({ words, prominence }: WeightedLine): boolean {
   );
 }
 
-/** True for a line such as "Sans sulfite ajouté" or "Founded by our grandfather". */
+/** True for a line such as "Sans sulfite ajouté", or the "NEDIORIGINECONTR" of a legal formula. */
 function isStatement({ words }: DecodedLine): boolean {
-  return words.some(({ tokens }) => tokens.some(token => STATEMENT_WORDS.has(token)));
+  const tokens = words.flatMap(word => word.tokens);
+  return (
+    tokens.some(token => STATEMENT_WORDS.has(token)) || LEGAL_FRAGMENT_PATTERN.test(tokens.join(''))
+  );
+}
+
+/** True if the whole line is `feature` with some letters or spaces wrong: "CLOSDUMAROUIS". */
+function isMisreadName({ text, tokenCertainties }: WeightedLine, { tokens }: Feature): boolean {
+  const letters = tokenizeWineText(text).join('');
+  const nameLetters = tokens.map(({ token }) => token).join('');
+  return (
+    tokens.length > 1 &&
+    letters.length <= nameLetters.length + 1 &&
+    tokens.every(
+      ({ token, isGeneric }) =>
+        isGeneric || (tokenCertainties.get(token) ?? 0) >= MIN_NAMED_CERTAINTY,
+    ) &&
+    isMisreadingOf(letters, nameLetters)
+  );
 }
 
 /** Below a large brand, the name of a range is often only as large as the grape: Trapiche "Perfiles". */
@@ -140,6 +168,7 @@ function hasForeignName(line: NameLine, profile: WineProfile): boolean {
     line.confidence >= MIN_HEADLINE_CONFIDENCE &&
     !isTownAndCountry(line) &&
     !isStatement(line) &&
+    ![profile.winery, profile.cuvee].some(feature => isMisreadName(line, feature)) &&
     line.nameWords.some(word => !isWordExplained(word, profile))
   );
 }
@@ -232,5 +261,6 @@ export function measureNameProminence(
       countLetters(nameWords.filter(word => isWordExplained(word, profile))) >=
         MIN_NAMED_LETTER_SHARE * countLetters(nameWords),
   );
-  return Math.max(0, ...namingLines.map(line => line.prominence));
+  const misreadLines = lines.filter(line => isMisreadName(line, feature));
+  return Math.max(0, ...[...namingLines, ...misreadLines].map(line => line.prominence));
 }

@@ -46,6 +46,10 @@ test.each([
   [['12.5%'], 12.5],
   [['85% Merlot 15% Malbec'], null],
   [['100%'], null],
+  [['5%vol'], null],
+  [['14-5% ALCOHOL'], null],
+  [['ALC. 5% BY VOL'], 5],
+  [['5,5% vol'], 5.5],
 ])('findAbv(%j) gives %s', (lines, abv) => {
   expect(findAbv(lines)).toBe(abv);
 });

@@ -21,6 +21,8 @@ const AWARD_PATTERN = /medaille|medal|concours|award|trophy|challenge/;
 const ABV_PATTERN = /(?<![\d.,])(\d{1,2}(?:[.,]\d{1,2})?)\s?[%°]/g;
 /** A bare percentage counts from 10 to 19; "5%" is the end of a "12.5%" that runs around the bottle. */
 const ABV_CONTEXT_PATTERN = /vo[l1i]|alc|abv|^1\d[\d.,\s]*[%°]\W*$/i;
+/** The same half degree beside its unit. A wine of 5% has a decimal, or "alc" before the number. */
+const TRUNCATED_ABV_PATTERN = /(?<!(alc\D*|\d[.,]?))5\s?%/i;
 const MIN_ABV = 4;
 const MAX_ABV = 23;
 
@@ -66,7 +68,7 @@ export function findVintage(lines: DetailLine[], currentYear: number): Vintage {
 
 export function findAbv(lineTexts: string[]): number | null {
   const abv = lineTexts
-    .filter(text => ABV_CONTEXT_PATTERN.test(text))
+    .filter(text => ABV_CONTEXT_PATTERN.test(text) && !TRUNCATED_ABV_PATTERN.test(text))
     .flatMap(text => [...text.matchAll(ABV_PATTERN)])
     .map(([, digits]) => parseAbv(digits))
     .find(value => value !== null && value >= MIN_ABV && value <= MAX_ABV);

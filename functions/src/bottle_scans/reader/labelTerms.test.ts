@@ -45,6 +45,10 @@ test.each([
   [['BELORME', 'DORSHEIMER PITTERMANNCHEN RIESLING', 'NAHE'], ['Riesling']],
   [['BELORME', '2018er ORTEGA', 'PFALZ'], ['Ortega']],
   [['BELORME', 'PINOT NOIR2'], ['Pinot Noir']],
+  [
+    ['BELORME', 'YRAH & VIOGNIER'],
+    ['Syrah', 'Viognier'],
+  ],
   [['BELORME', 'BODEGAS ORTEGA'], []],
   [['CANTINA CORTESE', 'BAROLO'], []],
 ])('%j names the grapes %j', async (lines, expected) => {
