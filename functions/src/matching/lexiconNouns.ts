@@ -24,7 +24,7 @@ export const STATEMENT_WORDS = createWordSet(`
   established estd founded since depuis fonde fondee fondata fondato desde fundada fundado gegrundet
   seit biodynamic cellared certified grapes grown handcrafted organically origin proprietor
   sustainable sustainably vinted biologico ecologico annata jahrgang vendimia
-  anno monopole landwein sulfite solfiti sulfitos unfiltered filtre unfiltriert elabore elaborado
+  annee anno monopole landwein sulfite solfiti sulfitos unfiltered filtre unfiltriert elabore elaborado
   vinifie abgefullt abfullung protected designation medal winner trophy award awards
 `);
 

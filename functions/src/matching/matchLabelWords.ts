@@ -189,10 +189,11 @@ export function hasForeignSubtitle(lines: NameLine[], profile: WineProfile): boo
 /** True if the largest line is a name in script that was misread, and resembles no word of the wine. */
 export function hasIllegibleTitle(lines: NameLine[], profile: WineProfile): boolean {
   return lines.some(
-    ({ prominence, nameWords }) =>
-      prominence === 1 &&
-      nameWords.some(word => word.text.length >= MIN_ILLEGIBLE_TITLE_LENGTH) &&
-      !nameWords.some(word => isWordExplained(word, profile)),
+    line =>
+      line.prominence === 1 &&
+      line.nameWords.some(word => word.text.length >= MIN_ILLEGIBLE_TITLE_LENGTH) &&
+      !line.nameWords.some(word => isWordExplained(word, profile)) &&
+      !isMisreadName(line, profile.winery),
   );
 }
 

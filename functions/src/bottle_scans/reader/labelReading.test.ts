@@ -37,6 +37,13 @@ test.each(['Quinta do Portal', 'Vignerons de Mancey', 'Three Wine Company', 'Bel
   },
 );
 
+test.each([
+  ['BELORME 2011', 'Belorme'],
+  ['BELORME 1858', 'Belorme 1858'],
+])('the line %s gives the winery %s', async (line, expected) => {
+  expect((await readLines([line, 'MERLOT'])).wineryName).toBe(expected);
+});
+
 test('names the wine by its smallest appellation, with accents', async () => {
   const reading = await readLines(['PEYROUQUET', 'GRAND VIN DE BORDEAUX', 'SAINTEMILION']);
   expect(reading.name).toBe('Saint-Émilion');

@@ -13,8 +13,7 @@ import {
   listProperTokens,
   type DecodedLabelLine,
 } from './lineRoles';
-import { findAmbiguousTerms, findTerms, hasTerm } from './lineTerms';
-import { joinLetters } from './phraseFinder';
+import { findAmbiguousTerms, findTerms, hasTerm, isSpelledOut } from './lineTerms';
 
 export type RegionTerm = Extract<WineTerm, { kind: 'region' }>;
 
@@ -73,11 +72,6 @@ function isInWineryName(region: RegionTerm, lines: DecodedLabelLine[]): boolean 
         WINERY_SUFFIXES.has(tokens[tokens.length - 1]))
     );
   });
-}
-
-/** False if the decoder corrected the letters, as it does those of a brand called Challis. */
-function isSpelledOut({ tokens }: RegionTerm, lines: DecodedLabelLine[]): boolean {
-  return tokens.every(token => lines.some(line => joinLetters(line.text).includes(token)));
 }
 
 /** A name can contain or resemble a foreign place, as "Pommard Clone" does beside "Russian River Valley". */

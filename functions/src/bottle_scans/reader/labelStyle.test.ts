@@ -29,6 +29,7 @@ test.each([
   [['CHASSAGNE-MONTRACHET'], 'dark', ['white', 'red']],
   [['LANGUEDOC'], 'amber', ['rose', 'white', 'red']],
   [['BAROLO'], 'pink', ['red', 'rose']],
+  [['PINOT GRIGIO'], 'pink', ['white', 'rose']],
   [['GRENACHE'], 'pink', ['rose', 'red']],
   [['MERCUREY'], 'dark', ['red', 'white']],
   [['MERCUREY'], 'tinted', ['white', 'red']],

@@ -6,6 +6,7 @@ import type { WineType } from '@corklight/core/wine';
 import type { WineTerm } from '../../matching/wineTokens';
 import type { GlassTone } from './bottleColor';
 import { estimateTypes } from './labelTypes';
+import { isGrapeOrRegion } from './lineTerms';
 
 /** Below this the member is asked. */
 const MIN_SETTLED_PROBABILITY = 0.88;
@@ -17,7 +18,7 @@ function listTypeOptions(
 ): WineType[] {
   const statedRegion = terms.find(term => term.kind === 'region');
   const statedTypes = estimateTypes({ ...wine, region: statedRegion?.name }, terms, glassTone);
-  const isDescribed = terms.some(({ kind }) => kind === 'grape' || kind === 'region');
+  const isDescribed = terms.some(isGrapeOrRegion);
   const [{ type, probability }] = statedTypes;
   if (probability === 1 || (isDescribed && probability >= MIN_SETTLED_PROBABILITY)) {
     return [type];

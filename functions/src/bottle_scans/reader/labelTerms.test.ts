@@ -49,6 +49,7 @@ test.each([
     ['BELORME', 'YRAH & VIOGNIER'],
     ['Syrah', 'Viognier'],
   ],
+  [['BELORME', 'CHABLIS', 'RIESL[EI]NG'], []],
   [['BELORME', 'BODEGAS ORTEGA'], []],
   [['CANTINA CORTESE', 'BAROLO'], []],
 ])('%j names the grapes %j', async (lines, expected) => {

@@ -2,6 +2,7 @@ import { max, maxBy, once, orderBy } from 'lodash';
 import { areRegionsCompatible } from '@corklight/core/knowledge/findWineTerms';
 import type { Grape } from '@corklight/core/knowledge/grapes';
 import { getRegionsByName } from '@corklight/core/knowledge/regions';
+import { isStyleCompatible } from '@corklight/core/knowledge/regions';
 import type { WineType } from '@corklight/core/wine';
 import { isSameTerm, type WineTerm } from '../../matching/wineTokens';
 import { findStatedRegion, isAppellation, type RegionTerm } from './labelRegion';
@@ -12,7 +13,7 @@ import {
   isSentence,
   type DecodedLabelLine,
 } from './lineRoles';
-import { findAmbiguousTerms, findTerms, getTermType, hasTerm } from './lineTerms';
+import { findAmbiguousTerms, findTerms, getTermType, hasTerm, isSpelledOut } from './lineTerms';
 
 /** These are also parts of Portugal, Tinto Fino and surnames. */
 const AMBIGUOUS_FORTIFIED_WORDS = ['port', 'fino', 'boal'];
@@ -88,6 +89,20 @@ function isFalseFortifiedWord(
   return isVarietal || (region !== undefined && isAppellation(region));
 }
 
+/** A name can resemble a grape that its appellation does not grow: the Laurent of a Clos de Vougeot. */
+function isFalseGrape(term: WineTerm, lines: DecodedLabelLine[], region?: RegionTerm): boolean {
+  return (
+    isGrape(term) &&
+    region !== undefined &&
+    isAppellation(region) &&
+    region.styles.length > 0 &&
+    region.styles.every(
+      style => style.certainGrapes.length > 0 && !isStyleCompatible(style, term),
+    ) &&
+    !isSpelledOut(term, lines)
+  );
+}
+
 /** A wine has one aging category. The "crianza en barrica" in a Reserva's small print is not it. */
 function omitMinorAgingTerms(terms: WineTerm[], lines: DecodedLabelLine[]): WineTerm[] {
   const agingTerms = terms.filter(term => term.kind === 'style' && term.group === 'aging');
@@ -112,7 +127,9 @@ export function readLabelTerms(allLines: DecodedLabelLine[]): WineTerm[] {
   const descriptionTerms = findTerms(lines.filter(isDescription));
   const plausibleTerms = omitOtherColors(terms, descriptionTerms).filter(
     term =>
-      !isPartOfOtherGrape(term, terms) && !isFalseFortifiedWord(term, descriptionTerms, region),
+      !isPartOfOtherGrape(term, terms) &&
+      !isFalseGrape(term, lines, region) &&
+      !isFalseFortifiedWord(term, descriptionTerms, region),
   );
   // The producer's name counts least: Familia Blanco makes Bonarda, and Cantina Cortese Barolo.
   const regionGrape = region?.styles.length === 1 ? region.styles[0].certainGrapes[0] : undefined;

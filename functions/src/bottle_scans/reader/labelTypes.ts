@@ -25,7 +25,7 @@ const TONE_LIKELIHOODS: Record<GlassTone, ColorWeights> = {
 /** The prior weights of the colors on a label that names none. Most rosés say that they are. */
 const UNKNOWN_ORIGIN_WEIGHTS: ColorWeights = { red: 1, white: 0.6, rose: 0.05 };
 const RED_GRAPE_WEIGHTS: ColorWeights = { red: 1, white: 0, rose: 0.02 };
-const WHITE_GRAPE_WEIGHTS: ColorWeights = { red: 0, white: 1, rose: 0 };
+const WHITE_GRAPE_WEIGHTS: ColorWeights = { red: 0, white: 1, rose: 0.015 };
 /** Relative to a region's usual color. */
 const SECOND_COLOR_WEIGHT = 0.2;
 /** Burgundy, the Loire and the regions outside Europe make much of both red and white. */

@@ -11,6 +11,7 @@ import {
   listProperTokens,
   type DecodedLabelLine,
 } from './lineRoles';
+import { joinLetters } from './phraseFinder';
 
 const COLOR_ADJECTIVES = ['red', 'white', 'pink'];
 const MIN_DESCRIPTION_LETTER_COUNT = 4;
@@ -43,8 +44,17 @@ export function getTermType(term: WineTerm): WineType | undefined {
   return 'impliedType' in term ? term.impliedType : undefined;
 }
 
+export function isGrapeOrRegion({ kind }: WineTerm): boolean {
+  return kind === 'grape' || kind === 'region';
+}
+
 export function hasTerm(line: DecodedLabelLine, { tokens }: WineTerm): boolean {
   return listLineTokens(line).includes(maxBy(tokens, 'length') ?? '');
+}
+
+/** False if the decoder corrected the letters, as it does those of a brand called Challis. */
+export function isSpelledOut({ tokens }: WineTerm, lines: DecodedLabelLine[]): boolean {
+  return tokens.every(token => lines.some(line => joinLetters(line.text).includes(token)));
 }
 
 /** Darling and Ortega are also names, but not below the headline with only wine words beside them. */

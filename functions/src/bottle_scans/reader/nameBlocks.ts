@@ -46,6 +46,8 @@ const LEADING_WORD_PATTERN =
   /^((grand|haut|petit|saint)e?s?|san|sant[ao]|sao|dona?|casa|villa|hacienda|masseria|agricola)$/;
 /** A short word of legal text, such as "alc" or "vin", occurs inside a name by chance. */
 const MIN_JOINED_WORD_LENGTH = 5;
+/** A year of this century at either end of a name is the vintage. An older one can be a brand. */
+const VINTAGE_PATTERN = /^20\d\d\W*|\W*20\d\d$/g;
 const ACCENTED_WORDS = new Map([
   ['Chateau', 'Château'],
   ['Cuvee', 'Cuvée'],
@@ -95,6 +97,7 @@ function formatLine(line: DecodedLabelLine): string {
   });
   return parts
     .join('')
+    .replace(VINTAGE_PATTERN, '')
     .replace(/(?<=\p{Ll}{2})(?=\p{Lu}\p{Ll})/gu, ' ')
     .replace(/\s*&\s*/g, ' & ');
 }

@@ -11,10 +11,11 @@ import type { LabelLine } from './labelLayout';
 import { createLabelReading, type LabelContent } from './labelReading';
 import { readLabelTerms } from './labelTerms';
 import { estimateTypes } from './labelTypes';
+import { isGrapeOrRegion } from './lineTerms';
 import { findNameBlocks } from './nameBlocks';
 import { findNonWineProduct, isNonWineTitle } from './nonWineProduct';
 import { readLabelPasses, type LabelPass } from './readLabelPasses';
-import { selectBestReadings } from './selectBestReadings';
+import { preferTermReading, selectBestReadings } from './selectBestReadings';
 
 const MAX_SIDE_LENGTH = 1600;
 const MIN_LEGIBLE_NAME_CONFIDENCE = 0.8;
@@ -22,7 +23,7 @@ const MIN_LEGIBLE_NAME_CONFIDENCE = 0.8;
 /** True if the label has given a legible name, and a grape or a region. */
 function isComplete({ lines, terms }: LabelContent): boolean {
   return (
-    terms.some(term => term.kind === 'grape' || term.kind === 'region') &&
+    terms.some(isGrapeOrRegion) &&
     findNameBlocks(lines).some(block => block.confidence >= MIN_LEGIBLE_NAME_CONFIDENCE)
   );
 }
@@ -54,12 +55,15 @@ export async function matchPasses<Wine extends MatchableWine>(
 
   const matchPass = ({ lines, glassTone }: Pick<LabelPass, 'lines' | 'glassTone'>) => {
     const bestLines = selectBestReadings(lines);
-    const bottleLines = bestLines.filter(line => line.isOnBottle).map(decodeLine);
+    const readings = lines.map(decodeLine);
+    const bottleLines = bestLines
+      .filter(line => line.isOnBottle)
+      .map(line => preferTermReading(decodeLine(line), readings));
     const terms = readLabelTerms(bottleLines);
     const region = terms.find(term => term.kind === 'region');
     const match = matcher.matchLabel({
       lines: bottleLines,
-      otherLines: [...lines, ...joinFragments(bestLines)].map(decodeLine),
+      otherLines: [...readings, ...joinFragments(bestLines).map(decodeLine)],
       terms,
       types: estimateTypes({ region: region?.name }, terms, glassTone),
     });

@@ -1,4 +1,5 @@
 import { createLabelPass } from '../../../../test/support/labelPasses';
+import { matchPasses } from './recognizeLabel';
 import { selectBestReadings } from './selectBestReadings';
 
 function selectTexts(readings) {
@@ -25,4 +26,18 @@ test('keeps a letter that two of five readings have', () => {
 test('drops a letter that one of five readings has', () => {
   const texts = ['JHaute', 'Haute', 'Haute', 'Haute', 'Haute'];
   expect(selectTexts(texts.map(text => [text, 0.8]))).toEqual(['Haute']);
+});
+
+test('prefers the reading of a doubtful line that spells a region', async () => {
+  const readings = [
+    { text: 'Vxlmnay', confidence: 0.85 },
+    { text: 'Volnay', confidence: 0.7 },
+  ];
+  async function* readPasses() {
+    yield {
+      ...createLabelPass([]),
+      lines: readings.flatMap(reading => createLabelPass([reading]).lines),
+    };
+  }
+  expect((await matchPasses(readPasses(), [])).reading.region).toBe('Volnay');
 });

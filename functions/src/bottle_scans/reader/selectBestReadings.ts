@@ -1,5 +1,8 @@
 import { countBy, maxBy, meanBy, orderBy, sumBy } from 'lodash';
+import { isClearlyRead } from '../../ocr/orientation';
 import { isCoveredBy, type LabelLine } from './labelLayout';
+import type { DecodedLabelLine } from './lineRoles';
+import { findTerms, isGrapeOrRegion } from './lineTerms';
 
 const MIN_TEXT_CONFIDENCE = 0.6;
 const MIN_CONSENSUS_READING_COUNT = 3;
@@ -42,4 +45,18 @@ export function selectBestReadings(lines: LabelLine[]): LabelLine[] {
   return lines
     .filter(line => selectedLines.includes(line))
     .map(line => applyConsensus(line, rankedLines));
+}
+
+/** Of the readings of a doubtful line, one that spells a grape or a region is more likely right. */
+export function preferTermReading(
+  line: DecodedLabelLine,
+  lines: DecodedLabelLine[],
+): DecodedLabelLine {
+  const readings = lines.filter(
+    other => other.confidence >= MIN_TEXT_CONFIDENCE && isCoveredBy(line, other),
+  );
+  const termReading = isClearlyRead(line)
+    ? line
+    : [line, ...readings].find(reading => findTerms([reading]).some(isGrapeOrRegion));
+  return termReading ? { ...termReading, prominence: line.prominence } : line;
 }

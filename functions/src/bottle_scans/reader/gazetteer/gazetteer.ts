@@ -21,6 +21,7 @@ const FRENCH_ESTATE_PREFIXES = ['chateau', 'domaine', 'clos', 'mas'];
 const MIN_SHORT_NAME_LENGTH = 7;
 /** A shorter name is one letter away from some other producer's. */
 const MIN_MISREAD_NAME_LENGTH = 8;
+const MIN_EMBEDDED_NAME_LENGTH = 10;
 
 /** `name` is the canonical name of a region or a country. */
 export function getOrigin(name: string): Origin {
@@ -77,7 +78,7 @@ export function findProducerOrigin(name: string): Origin | undefined {
   return findOriginByTokens(tokens) ?? findGrowerOrigin(tokens);
 }
 
-/** Like `findProducerOrigin`, for a long name with one letter wrong, added or lost. */
+/** Like `findProducerOrigin`, for a long name with one letter wrong, or with stray letters beside it. */
 export function findMisreadProducerOrigin(name: string): Origin | undefined {
   const tokens = tokenizeText(name);
   if (tokens.filter(token => !isGenericWord(token)).join('').length < MIN_MISREAD_NAME_LENGTH) {
@@ -86,7 +87,11 @@ export function findMisreadProducerOrigin(name: string): Origin | undefined {
   const nameKey = getProducerKey(tokens);
   const origins = uniq(
     [...getOriginsByProducer()]
-      .filter(([key]) => distance(key, nameKey) <= 1)
+      .filter(
+        ([key]) =>
+          distance(key, nameKey) <= 1 ||
+          (key.length >= MIN_EMBEDDED_NAME_LENGTH && nameKey.includes(key)),
+      )
       .map(([, origin]) => origin),
   );
   return origins.length === 1 ? origins[0] : undefined;
