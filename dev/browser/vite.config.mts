@@ -10,14 +10,17 @@ const extensions = [
   '.json',
 ];
 
-/** Without this transform, Reanimated cannot see a worklet's dependencies and animations freeze. */
+/**
+ * Without this transform, Reanimated cannot see the dependencies of the app's worklets and animations
+ * freeze. In a browser, the libraries' own worklets run as plain functions.
+ */
 const workletsPlugin: Plugin = {
   name: 'worklets',
   enforce: 'pre',
   transform: {
     filter: {
-      id: { include: /\.[jt]sx?$/, exclude: /\/\.vite\// },
-      code: /['"](worklet|react-native-reanimated)['"]/,
+      id: { include: /\.[jt]sx?$/, exclude: /\/node_modules\// },
+      code: 'react-native-reanimated',
     },
     async handler(code, filename) {
       const result = await transformAsync(code, {
@@ -45,7 +48,6 @@ export default defineConfig(({ mode }) => {
       rolldownOptions: {
         resolve: { extensions },
         transform: { define },
-        plugins: [workletsPlugin],
       },
     },
     server: { warmup: { clientFiles: ['./renderApp.tsx'] } },
