@@ -11,6 +11,8 @@ const DISABLED_FEATURES = [
   'WebUIOmniboxFullPopup',
   'WebUIOmniboxPopup',
   'WebUIReloadButton',
+  // Each navigation would otherwise create a new frame host and compositor.
+  'RenderDocument',
   // This switch replaces Playwright's own, which disables the following.
   'AimEnabled',
   'AvoidCorsURLLoaderRestartOnRedirect',

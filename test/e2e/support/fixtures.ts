@@ -2,6 +2,7 @@ import { test as baseTest, expect } from '@playwright/test';
 import { HOST } from '../../../dev/stack/addresses';
 import { resetClientAddress } from '../../support/callFunction';
 import { waitForQuotaWindow } from '../../support/waitForQuotaWindow';
+import { clearDeviceStorage } from './storage';
 import { synchronizeTimers } from './timers';
 
 export { expect };
@@ -34,5 +35,12 @@ export const test = baseTest.extend({
 
     expect(pageErrors, 'uncaught page errors').toEqual([]);
     expect(externalUrls, 'requests off loopback').toEqual([]);
+  },
+
+  // Playwright's reset of a reused context omits Cache Storage and permissions.
+  async page({ page }, runTest) {
+    await clearDeviceStorage(page);
+    await page.context().clearPermissions();
+    await runTest(page);
   },
 });

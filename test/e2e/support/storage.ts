@@ -1,4 +1,6 @@
 import { expect, type Page } from '@playwright/test';
+import { getOrigin } from '../../../dev/stack/addresses';
+import { ports } from '../../support/environment';
 
 /** Resolves to the content of a file in the device's blob store, or to '' if it does not exist. */
 export function readBlob(page: Page, key: string): Promise<string> {
@@ -23,4 +25,14 @@ export async function writeDeviceStorage(
       await blobCache.put(`/${key}`, new Response(text));
     }
   }, storage);
+}
+
+/** Empties AsyncStorage and the blob store. The app must not be open in `page`. */
+export async function clearDeviceStorage(page: Page): Promise<void> {
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('Storage.clearDataForOrigin', {
+    origin: getOrigin(ports.app),
+    storageTypes: 'all',
+  });
+  await devTools.detach();
 }

@@ -1,5 +1,7 @@
 import { expectAccessible } from './accessibility';
+import { denyCamera, setOffline } from './device';
 import { expect, test } from './fixtures';
+import { writeDeviceStorage } from './storage';
 
 function showBody(page, body) {
   return page.goto(`data:text/html,<html lang="en"><title>Test</title>${body}</html>`);
@@ -33,4 +35,40 @@ test('a toast’s timer does not expire while the test process is stalled', asyn
 
   expect(await page.getByText('Saved').count()).toBe(1);
   await expect(page.getByText('Saved')).toHaveCount(0);
+});
+
+test.describe.serial('the reused browser context', () => {
+  /** Runs in the page. */
+  async function readDeviceState() {
+    return {
+      storageKeys: [...Object.keys(localStorage), ...Object.keys(sessionStorage)],
+      cacheNames: await caches.keys(),
+      cameraPermission: (await navigator.permissions.query({ name: 'camera' })).state,
+      isOnline: navigator.onLine,
+    };
+  }
+
+  test('holds the state that a test sets', async ({ page }) => {
+    await writeDeviceStorage(page, { asyncStorage: { account: '{}' }, files: { photo: '' } });
+    await denyCamera(page);
+    await setOffline(page, true);
+
+    expect(await page.evaluate(readDeviceState)).toEqual({
+      storageKeys: ['account', 'test:isOffline'],
+      cacheNames: ['blobStore'],
+      cameraPermission: 'denied',
+      isOnline: false,
+    });
+  });
+
+  test('holds none of that state in the next test', async ({ page }) => {
+    await page.goto('/favicon.svg');
+
+    expect(await page.evaluate(readDeviceState)).toEqual({
+      storageKeys: [],
+      cacheNames: [],
+      cameraPermission: 'prompt',
+      isOnline: true,
+    });
+  });
 });
