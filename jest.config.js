@@ -1,3 +1,6 @@
+require('./test/support/v8Flags');
+const { createBatchedProject } = require('./test/support/createBatchedProject');
+
 // West of UTC, so that a calendar date that is read as UTC shows the wrong day.
 process.env.TZ = 'America/Los_Angeles';
 
@@ -52,6 +55,25 @@ function createPlatformProject(platform) {
   };
 }
 
+const serverProject = {
+  ...nodeProject,
+  displayName: 'server',
+  testMatch: [
+    '<rootDir>/{core,server_core,functions,catalog,scripts,dev,test/static}/**/*.test.ts',
+    '<rootDir>/test/releases/commands.test.ts',
+  ],
+};
+
+const emulatorProject = {
+  ...nodeProject,
+  displayName: 'emulator',
+  setupFilesAfterEnv: ['<rootDir>/test/support/emulatorSetup.ts'],
+  testMatch: [
+    '<rootDir>/test/{rules,functions}/**/*.test.ts',
+    '<rootDir>/test/releases/*.emulator.test.ts',
+  ],
+};
+
 module.exports = {
   testTimeout: 180_000,
   projects: [
@@ -69,26 +91,13 @@ module.exports = {
         '<rootDir>/test/releases/device.test.ts',
       ],
     },
-    {
-      ...nodeProject,
-      displayName: 'server',
-      testMatch: [
-        '<rootDir>/{core,server_core,functions,catalog,scripts,dev,test/static}/**/*.test.ts',
-        '<rootDir>/test/releases/commands.test.ts',
-      ],
-    },
+    serverProject,
+    createBatchedProject(serverProject),
     { ...nodeProject, displayName: 'llama', testMatch: ['<rootDir>/test/llama/**/*.test.ts'] },
     { ...nodeProject, displayName: 'phone', testMatch: ['<rootDir>/test/phone/*.test.ts'] },
     createPlatformProject('ios'),
     createPlatformProject('android'),
-    {
-      ...nodeProject,
-      displayName: 'emulator',
-      setupFilesAfterEnv: ['<rootDir>/test/support/emulatorSetup.ts'],
-      testMatch: [
-        '<rootDir>/test/{rules,functions}/**/*.test.ts',
-        '<rootDir>/test/releases/*.emulator.test.ts',
-      ],
-    },
+    emulatorProject,
+    createBatchedProject(emulatorProject),
   ],
 };

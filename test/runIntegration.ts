@@ -5,7 +5,7 @@ import { startTestStack } from './support/stack';
 
 const JEST_ARGUMENTS = [
   require.resolve('jest/bin/jest'),
-  '--selectProjects=emulator',
+  '--selectProjects=emulator-batched',
   '--runInBand',
 ];
 const PLAYWRIGHT_ARGUMENTS = [require.resolve('@playwright/test/cli'), 'test'];
@@ -16,9 +16,11 @@ const JAVA_OPTIONS = [
   // The Firestore emulator scans every document for each query.
   ...(process.platform === 'linux' ? ['-XX:+UseTransparentHugePages'] : []),
 ].join(' ');
+const NODE_OPTIONS = `--require "${require.resolve('./support/v8Flags')}"`;
+const seedArguments = ['--no-samples', '--catalog-subset'];
 
 async function serveStack(signal: AbortSignal): Promise<void> {
-  const stack = await startTestStack({ webMode: 'development', signal });
+  const stack = await startTestStack({ seedArguments, webMode: 'development', signal });
   console.log(`The test stack is ready at ${stack.appUrl}. Function logs: ${stack.logPath}`);
   await stack.waitForShutdown();
 }
@@ -26,7 +28,7 @@ async function serveStack(signal: AbortSignal): Promise<void> {
 async function runTests(signal: AbortSignal): Promise<void> {
   // Reports a missing browser before the stack starts.
   findChromium();
-  const stack = await startTestStack({ webMode: 'production', signal });
+  const stack = await startTestStack({ seedArguments, webMode: 'production', signal });
   try {
     const options = { env: stack.environment, signal };
     const hasJestPassed = await runNode(JEST_ARGUMENTS, options);
@@ -41,6 +43,7 @@ async function runTests(signal: AbortSignal): Promise<void> {
 
 runCommand(async () => {
   process.env.JAVA_TOOL_OPTIONS = `${JAVA_OPTIONS} ${process.env.JAVA_TOOL_OPTIONS ?? ''}`;
+  process.env.NODE_OPTIONS = `${NODE_OPTIONS} ${process.env.NODE_OPTIONS ?? ''}`;
   const command = process.argv[2];
   if (command === 'serve') {
     await serveStack(createShutdownSignal());

@@ -161,7 +161,7 @@ describe('premium features', () => {
     expect(history).toEqual([pickTaste(PALATE), pickTaste(palate)]);
   });
 
-  test.each(TASTE_AXES)('the starter catalog has a flight for %s', async axis => {
+  test.each(TASTE_AXES)('a flight for %s has three steps', async axis => {
     const member = await createMember({ palate: PALATE, unlockedFeatures: ['tasting_flights'] });
     expect((await callFunction('getTastingFlight', { axis }, member)).steps).toHaveLength(3);
   });

@@ -1,0 +1,5 @@
+/* global batchedTestPaths -- set by support/createBatchedProject.js */
+
+describe.each(batchedTestPaths)('%s', testPath => {
+  require(`../${testPath}`);
+});
