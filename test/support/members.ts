@@ -5,11 +5,11 @@ import { tasteSchema } from '@corklight/core/taste';
 import { deleteApp, initializeApp } from 'firebase/app';
 import { connectAuthEmulator, initializeAuth, signInWithCustomToken } from 'firebase/auth';
 import { Timestamp } from 'firebase-admin/firestore';
-import { auth } from './admin';
+import { auth, firestore } from './admin';
 import { appSettings, ports } from './environment';
 import { getOrigin } from '../../dev/stack/addresses';
 import {
-  createUser,
+  buildUserDocument,
   getPalateReference,
   getUserReference,
 } from '../../functions/src/platform/users';
@@ -73,10 +73,10 @@ export async function createMember(options: MemberOptions = {}): Promise<Member>
     email,
     claims: role === 'moderator' ? { moderator: true } : {},
   });
-  await createUser(member.uid, displayName);
-  await getUserReference(member.uid).update({ role, ...userFields });
+  const user = { ...buildUserDocument(member.uid, displayName), role, ...userFields };
+  const batch = firestore.batch().create(getUserReference(member.uid), user);
   if (palate) {
-    await getPalateReference(member.uid).set({
+    batch.create(getPalateReference(member.uid), {
       ...palate,
       userId: member.uid,
       quizTaste: tasteSchema.parse(palate),
@@ -84,5 +84,6 @@ export async function createMember(options: MemberOptions = {}): Promise<Member>
       updatedAt: Timestamp.now(),
     });
   }
+  await batch.commit();
   return member;
 }
