@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 import Papa from 'papaparse';
 
@@ -69,8 +68,8 @@ const DEFAULT_ROWS = {
 };
 type FormatName = keyof typeof DEFAULT_ROWS;
 
-const directory = mkdtempSync(path.join(tmpdir(), 'corklight-catalog-'));
-afterAll(() => rmSync(directory, { recursive: true }));
+/** Set by nodeEnvironment.js. */
+declare const temporaryDirectory: string;
 
 /** Returns the header, then one row of `format` for each of `overrides`. */
 export function buildCatalogTable(format: FormatName, overrides: Cells[] = [{}]): string[][] {
@@ -78,9 +77,9 @@ export function buildCatalogTable(format: FormatName, overrides: Cells[] = [{}])
   return [Object.keys(DEFAULT_ROWS[format](0)), ...rows.map(row => Object.values(row).map(String))];
 }
 
-/** Returns the path of a new file that is deleted after the test file has run. */
+/** Returns the path of a new file that is deleted after the tests have run. */
 export function writeTemporaryFile(content: string | Buffer): string {
-  const filePath = path.join(directory, `${randomUUID()}.csv`);
+  const filePath = path.join(temporaryDirectory, `${randomUUID()}.csv`);
   writeFileSync(filePath, content);
   return filePath;
 }

@@ -44,6 +44,22 @@ export function readPalateProfile(
   return readDocument(getPalateReference(userId), palateProfileSchema, transaction);
 }
 
+export function buildUserDocument(uid: string, displayName: string, isSuspended = false) {
+  return {
+    id: uid,
+    authId: uid,
+    displayName,
+    tier: 'beginner',
+    triedCount: 0,
+    tokenBalance: 0,
+    role: 'member',
+    unlockedFeatures: [],
+    status: 'active',
+    isSuspended,
+    createdAt: Timestamp.now(),
+  };
+}
+
 /** Creates the user document for the Auth user `uid`, or returns the existing one. */
 export function createUser(
   uid: string,
@@ -55,19 +71,7 @@ export function createUser(
     if (existingUser) {
       return existingUser;
     }
-    const document = {
-      id: uid,
-      authId: uid,
-      displayName,
-      tier: 'beginner',
-      triedCount: 0,
-      tokenBalance: 0,
-      role: 'member',
-      unlockedFeatures: [],
-      status: 'active',
-      isSuspended,
-      createdAt: Timestamp.now(),
-    };
+    const document = buildUserDocument(uid, displayName, isSuspended);
     transaction.create(getUserReference(uid), document);
     return userSchema.parse(document);
   });
