@@ -55,7 +55,6 @@ export function createLabelPass(lines: (string | LineOptions)[]): LabelPass {
     lines: labelLines,
     glassTone: 'hidden',
     isHeadlinePending: false,
-    isHighResolution: false,
   };
 }
 

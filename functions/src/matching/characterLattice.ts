@@ -27,7 +27,7 @@ export interface CharacterLattice {
 const PROBABILITY_EXPONENT = 0.7;
 const MAX_EDIT_COST = 8;
 /** Letters go missing at the ends of a line: drop capitals, and text around the bottle's edge. */
-const MAX_EDGE_INSERTION_COST = 3;
+const MAX_EDGE_INSERTION_COST = 2.4;
 const MAX_LOOKALIKE_COST = 3;
 const LOOKALIKE_GROUPS = ['o0', 'il1', 's5', 'b8', 'uv'];
 /** German labels write "2019er", and the bottle's edge can leave only the start of a year. */

@@ -42,6 +42,7 @@ const RELATION_SCORES: Record<TermRelation, number> = {
 const MISSING_FEATURE_PENALTY = 0.4;
 /** A term whose tokens are this well covered is present, although garbled or out of order. */
 const MIN_TERM_COVERAGE = 0.7;
+const MIN_APPELLATION_EMPHASIS = 0.8;
 const AMBIGUOUS_WINERY_COVERAGE = 0.45;
 
 function measureCoverage(tokens: Feature['tokens'], evidence: TextEvidence) {
@@ -92,6 +93,15 @@ function isPartOfVillageName(term: WineTerm, evidence: TextEvidence): boolean {
   );
 }
 
+/** In small print beside another appellation, a village is the bottler's. */
+function isOnlyAddress(term: WineTerm, evidence: TextEvidence): boolean {
+  return (
+    term.kind === 'region' &&
+    evidence.terms.some(other => other.kind === 'region' && !other.path.includes(term.name)) &&
+    measureCoverage(toWeightedTokens(term), evidence).emphasis < MIN_APPELLATION_EMPHASIS
+  );
+}
+
 /** What the score would gain if the title had the wine's places that the text names, as LWIN's do. */
 export function scoreUntitledOrigin(
   evidence: TextEvidence,
@@ -126,7 +136,8 @@ export function compareWine(evidence: TextEvidence, profile: WineProfile): WineC
   for (const { term, tokens, weight } of profile.terms) {
     // The text may use a synonym: Shiraz for Syrah.
     const textTerm = evidence.terms.find(other => isSameTerm(other, term));
-    const titleTokens = isPartOfVillageName(term, evidence) ? [] : tokens;
+    const titleTokens =
+      isPartOfVillageName(term, evidence) || isOnlyAddress(term, evidence) ? [] : tokens;
     const { coverage, emphasis } = measureCoverage(
       textTerm ? toWeightedTokens(textTerm) : titleTokens,
       evidence,

@@ -35,7 +35,8 @@ const MIN_EMBEDDED_WORD_LENGTH = 6;
 const MIN_MISREAD_WORD_LENGTH = 7;
 export const MAX_MISREAD_SHARE = 0.3;
 const MIN_TRUNCATED_LETTER_COUNT = 4;
-const MIN_VISIBLE_SHARE = 0.65;
+/** With more, a grower called Vignon would be a Sauvignon. */
+const MAX_RESTORED_LETTER_COUNT = 2;
 const WORD_ENDING_PATTERN = /^[aeiouy][lmn]?$/i;
 
 /** Returns the long `readings` of a word that it is a part of, or differs from in few letters. */
@@ -85,11 +86,12 @@ function createAlignedSpan(
   // A rare word pays its cost twice, so that the name Mustela does not become a Mistela.
   const minNetGain = Math.max(entry.cost, (1 + excessEditCount) * MIN_CORRECTION_NET_GAIN);
   const isTruncated =
-    letters.length >=
-      Math.max(MIN_TRUNCATED_LETTER_COUNT, MIN_VISIBLE_SHARE * entry.spelling.length) &&
+    letters.length >= MIN_TRUNCATED_LETTER_COUNT &&
     isCutByLineEnd(letters, entry.spelling, startIndex === 0, endIndex === slots.length) &&
     listTerms(entry.tokens).some(({ kind }) => kind === 'grape' || kind === 'region');
-  const isCorrectable = isTruncated || gain - entry.cost >= minNetGain;
+  const isMostlyVisible =
+    !entry.spelling.includes(letters) || editCount <= MAX_RESTORED_LETTER_COUNT;
+  const isCorrectable = isMostlyVisible && (isTruncated || gain - entry.cost >= minNetGain);
   return {
     startIndex,
     endIndex,

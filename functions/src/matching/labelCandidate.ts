@@ -1,6 +1,5 @@
 import { isWineColor } from '@corklight/core/knowledge/inferWineType';
 import type { WineType } from '@corklight/core/wine';
-import { isClearlyRead } from '../ocr/orientation';
 import {
   compareWine,
   isContradicted,
@@ -12,10 +11,11 @@ import {
   continuesWineryName,
   hasForeignSubtitle,
   hasIllegibleTitle,
+  isLegibleName,
   isOwnerLine,
   measureForeignProminence,
   measureNameProminence,
-  spellsWinery,
+  spellsName,
   type NameLine,
   type WeightedLine,
 } from './matchLabelWords';
@@ -51,6 +51,7 @@ export interface Candidate extends WineComparison {
   titleColorProbability: number;
   /** True if the label has a word of the winery as a whole word, exactly unless it is long. */
   isWinerySpelled: boolean;
+  isCuveeSpelled: boolean;
   /** The prominence of the largest line with the winery or the cuvée; 0 if there is none. */
   wineryProminence: number;
   cuveeProminence: number;
@@ -168,11 +169,12 @@ export function assessCandidate(
     ...comparison,
     isColorWrong,
     titleColorProbability: hasTitleColor(profile) && !isTypeFound ? probability : 1,
-    isWinerySpelled: allLines.some(line => spellsWinery(line, profile)),
+    isWinerySpelled: allLines.some(line => spellsName(line, profile.winery)),
+    isCuveeSpelled: allLines.some(line => spellsName(line, profile.cuvee)),
     foreignProminence,
     hasClearForeignName:
       foreignProminence > 0 &&
-      measureForeignProminence(nameLines.filter(isClearlyRead), profile) > 0,
+      measureForeignProminence(nameLines.filter(isLegibleName), profile) > 0,
     hasOtherCuvee:
       comparison.cuveeCoverage === null
         ? hasIllegibleTitle(lines, profile)

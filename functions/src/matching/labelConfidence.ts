@@ -1,5 +1,6 @@
-import { difference, xor } from 'lodash';
-import { isContradicted, type TextEvidence } from './compareWine';
+import { difference, reject, xor } from 'lodash';
+import { isGenericWord } from '@corklight/core/names/genericWords';
+import { isContradicted, type TextEvidence, type TokenEvidence } from './compareWine';
 import { GIVEN_NAMES } from './givenNames';
 import { getRankingScore, MIN_CONFIDENT_CERTAINTY, type Candidate } from './labelCandidate';
 import { ESTATE_NOUNS, PRODUCER_WORDS } from './lexiconNouns';
@@ -10,6 +11,8 @@ export interface LabelConfidence {
   isConfident: boolean;
   /** True if every part of the title was read, so that a further pass can add nothing. */
   isExact: boolean;
+  /** True if a part of the title is unread, and no other name has its place. */
+  hasMissingPart: boolean;
 }
 
 /** How well the label shows one part of a title. */
@@ -23,6 +26,9 @@ const MIN_PARTIAL_WINERY_COVERAGE = 0.5;
 const MIN_INFERRED_NAME_SCORE = 7;
 const MIN_BRAND_PROMINENCE = 0.75;
 const MIN_INFERRED_COLOR_PROBABILITY = 0.75;
+const MIN_TRACE_CERTAINTY = 0.45;
+/** Garbled small print resembles many words. */
+const MIN_TRACE_EMPHASIS = 0.78;
 const MIN_FRAGMENT_LENGTH = 4;
 
 /** A resemblance, such as that of a misread Suduiraut to Guiraud, does not count. */
@@ -33,16 +39,23 @@ export function listReadTokens({ tokens }: Feature, evidence: TextEvidence): Wei
   );
 }
 
+function isTrace({ certainty, emphasis }: TokenEvidence = { certainty: 0, emphasis: 0 }): boolean {
+  return (
+    certainty >= MIN_CONFIDENT_CERTAINTY ||
+    (certainty >= MIN_TRACE_CERTAINTY && emphasis >= MIN_TRACE_EMPHASIS)
+  );
+}
+
 /**
  * Script, glare or the bottle's edge garbles a word but leaves a trace of it. A word with no trace
  * belongs to another name: Clinet is not L'Église-Clinet.
  */
 function hasTraceOfEachToken({ tokens }: Feature, evidence: TextEvidence): boolean {
-  const letters = evidence.normalizedText.replaceAll(' ', '');
+  const letters = reject(evidence.normalizedText.split(' '), isGenericWord).join('');
   return tokens.every(
     ({ token, isGeneric }) =>
       isGeneric ||
-      evidence.tokens.has(token) ||
+      isTrace(evidence.tokens.get(token)) ||
       (token.length > MIN_FRAGMENT_LENGTH &&
         [token.slice(0, MIN_FRAGMENT_LENGTH), token.slice(-MIN_FRAGMENT_LENGTH)].some(fragment =>
           letters.includes(fragment),
@@ -62,6 +75,20 @@ export function addsOnlyAgingTerm({ profile, missingTerms }: Candidate, best: Ca
     agingTerms.length > 0 &&
     !best.foundTerms.some(isAgingTerm) &&
     removeTerms(differentTokens, agingTerms).length === 0
+  );
+}
+
+/** Two sources list one wine with and without its region: "Douro Tinto" and "Tinto". */
+function isOtherListing({ profile }: Candidate, best: Candidate): boolean {
+  const regionName = profile.identity.region?.name;
+  const regionTerms = [...profile.terms, ...best.profile.terms]
+    .map(({ term }) => term)
+    .filter(term => term.name === regionName);
+  const differentTokens = xor([...profile.titleTokens], [...best.profile.titleTokens]);
+  return (
+    profile.type === best.profile.type &&
+    regionName === best.profile.identity.region?.name &&
+    removeTerms(differentTokens, regionTerms).every(isGenericWord)
   );
 }
 
@@ -117,7 +144,7 @@ function gradeBrand(candidate: Candidate, evidence: TextEvidence): Grade {
     return 'missing';
   }
   // In smaller type, words such as "Edición Limitada" can be any maker's.
-  const isHeadline = cuveeProminence >= MIN_BRAND_PROMINENCE;
+  const isHeadline = cuveeProminence >= MIN_BRAND_PROMINENCE && candidate.isCuveeSpelled;
   const hasSupportingTerm = foundTerms.length > 0 || (isHeadline && relations.includes('agrees'));
   if ((hasSupportingTerm && score >= MIN_CONFIDENT_SCORE) || (isHeadline && wordCount > 1)) {
     return 'read';
@@ -133,11 +160,16 @@ function gradeName(candidate: Candidate, evidence: TextEvidence): Grade {
   return wineryGrade === 'missing' || brandGrade === 'read' ? brandGrade : wineryGrade;
 }
 
-function gradeCuvee({ cuveeCoverage, profile }: Candidate, evidence: TextEvidence): Grade {
+function gradeCuvee(
+  { cuveeCoverage, profile, foreignProminence }: Candidate,
+  evidence: TextEvidence,
+): Grade {
   if ((cuveeCoverage ?? 1) >= MIN_CONFIDENT_COVERAGE) {
     return 'read';
   }
-  return hasTraceOfEachToken(profile.cuvee, evidence) ? 'inferred' : 'missing';
+  return foreignProminence === 0 && hasTraceOfEachToken(profile.cuvee, evidence)
+    ? 'inferred'
+    : 'missing';
 }
 
 /** A shop adds the grape to the title of a wine whose label has only its cuvée: "Serpico Aglianico". */
@@ -158,7 +190,7 @@ function gradeTitleColor({ titleColorProbability }: Candidate): Grade {
 
 function isUnopposed(best: Candidate, others: Candidate[]): boolean {
   return (
-    others.every(candidate => isRuledOut(candidate, best)) &&
+    others.every(candidate => isRuledOut(candidate, best) || isOtherListing(candidate, best)) &&
     !isContradicted(best.relations) &&
     !best.isColorWrong &&
     !best.hasOtherCuvee &&
@@ -172,8 +204,8 @@ export function assessConfidence(
   [best, ...others]: Candidate[],
   evidence: TextEvidence,
 ): LabelConfidence {
-  if (!best || !isUnopposed(best, others)) {
-    return { isConfident: false, isExact: false };
+  if (!best) {
+    return { isConfident: false, isExact: false, hasMissingPart: false };
   }
   const unreadGrades = [
     gradeName(best, evidence),
@@ -181,8 +213,11 @@ export function assessConfidence(
     gradeTerms(best),
     gradeTitleColor(best),
   ].filter(grade => grade !== 'read');
+  const isIncomplete = unreadGrades.length > 1 || unreadGrades.includes('missing');
+  const isConfident = !isIncomplete && isUnopposed(best, others);
   return {
-    isConfident: unreadGrades.length <= 1 && !unreadGrades.includes('missing'),
-    isExact: unreadGrades.length === 0,
+    isConfident,
+    isExact: isConfident && unreadGrades.length === 0,
+    hasMissingPart: isIncomplete && !best.hasClearForeignName && !isContradicted(best.relations),
   };
 }

@@ -124,6 +124,18 @@ test('stays sure when the catalog lists the wine twice', async () => {
   expect((await matchLines(['CHATEAU GREYSAC', 'MEDOC'], { wines })).isConfident).toBe(true);
 });
 
+test('stays sure when the catalog lists the wine with and without its region', async () => {
+  const fields = {
+    wineryName: 'Valdorna',
+    region: 'Douro',
+    country: 'Portugal',
+    type: 'red',
+    grapes: [],
+  };
+  const wines = ['Douro Tinto', 'Tinto'].map(name => buildWine({ ...fields, name }));
+  expect((await matchLines(['VALDORNA', 'DOURO', 'TINTO'], { wines })).isConfident).toBe(true);
+});
+
 test('offers no candidate for text that is not a wine label', async () => {
   expect((await matchLines(['KETCHUP', 'Shake well'])).firstId).toBeUndefined();
 });
@@ -214,6 +226,7 @@ describe('with one catalog wine', () => {
     ['a founding year without its space', ['Belorme', 'Merlot', ''], ['BELORME', 'DESDE1870', 'MERLOT']],
     ['a garbled legal formula', ['Belorme', 'Merlot', ''], ['BELORME', 'NEDIORIGINECONTR', 'MERLOT']],
     ['a name with a wrong letter and no spaces', ['Clos du Marquis', 'Saint-Julien', 'Saint-Julien'], ['CLOSDUMAR[OQ]UIS', 'SAINT-JULIEN']],
+    ['a date in other words', ['Belorme', 'Merlot', ''], ['BELORME', 'GRANTED 1689', 'MERLOT']],
     ['its owner’s name', ['Belorme', 'Merlot', ''], ['BELORME', 'MERLOT', 'Famille Sichel']],
     ['a statement on sulfites', ['Belorme', 'Merlot', ''], ['BELORME', 'MERLOT', 'sans sulfite ajoute']],
     ['a grape that implies the title’s color', ['Belorme', 'Merlot Rosso', ''], ['BELORME', 'MERLOT']],
@@ -274,6 +287,13 @@ describe('with one catalog wine', () => {
   test('does not offer a winery whose only trace is the appellation', async () => {
     expect(
       (await matchWine(['Belorme del Barolo', 'Barolo', 'Barolo'], ['BAROLO'])).firstId,
+    ).toBeUndefined();
+  });
+
+  test('does not offer the wine of the village in the bottler’s address', async () => {
+    const address = { text: 'VITICULTEUR A POMMARD', prominence: 0.3 };
+    expect(
+      (await matchWine(['Belorme', 'Pommard', 'Pommard'], ['BELORME', 'VOLNAY', address])).firstId,
     ).toBeUndefined();
   });
 

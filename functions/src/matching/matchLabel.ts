@@ -202,6 +202,10 @@ export function matchLabel(
   const otherLines = listNameLines(label.otherLines.filter(line => line.isOnBottle));
   const finalists = orderBy(comparisons, getRankingScore, 'desc')
     .slice(0, FINALIST_COUNT)
+    .filter(
+      ({ wineryCoverage, cuveeCoverage }) =>
+        Math.max(wineryCoverage, cuveeCoverage ?? 0) >= MIN_TRACED_COVERAGE,
+    )
     .map(comparison => assessCandidate(comparison, lines, otherLines, label));
   const plausibleWines = finalists.filter(finalist => couldBeBottle(finalist, evidence));
   const candidates = uniqWith(

@@ -31,6 +31,7 @@ export interface NameLine extends WeightedLine {
 }
 
 const MIN_HEADLINE_PROMINENCE = 0.5;
+const MIN_TITLE_PROMINENCE = 0.9;
 const MIN_RANGE_NAME_PROMINENCE = 0.3;
 /** A longer line is a sentence or an address, not a name. */
 const MAX_HEADLINE_LENGTH = 24;
@@ -43,6 +44,8 @@ const MIN_NAMED_LETTER_SHARE = 0.6;
 export const GENITIVE_PATTERN = /^d([aeiou]|el)?$/;
 const LEGAL_FRAGMENT_PATTERN =
   /pellation|controll?[ae]|protege|origine|denomina|bouteil|imbottigli|prodotto/;
+/** A strength, a volume, or one word before a year of an earlier century: "Granted 1689". */
+const MEASURE_OR_DATE_PATTERN = /\d\s?(%|[mc]l\b)|^\p{L}+\W*1[0-8]\d\d$/iu;
 const PRAISE_WORDS = ['grand', 'limited', 'edition', 'selection', 'original', 'quality', 'terroir'];
 const NON_NAME_WORDS = new Set([...PRAISE_WORDS, ...PRODUCER_WORDS, ...STATEMENT_WORDS]);
 /** Shorter text is the end of a longer word by chance. */
@@ -120,6 +123,18 @@ export function isTownAndCountry({ words }: DecodedLine): boolean {
   );
 }
 
+/** True if the recognizer is sure of `line`, or it spells a long word of the catalog. */
+export function isLegibleName(line: NameLine): boolean {
+  return (
+    isClearlyRead(line) ||
+    line.nameWords.some(
+      ({ text, tokens }) =>
+        text.length >= MIN_ILLEGIBLE_TITLE_LENGTH &&
+        tokens.every(token => line.tokenCertainties.get(token) === 1),
+    )
+  );
+}
+
 export function isOwnerLine({ words, prominence }: WeightedLine): boolean {
   const [firstToken, ...otherTokens] = words.flatMap(word => word.tokens);
   return (
@@ -130,25 +145,33 @@ export function isOwnerLine({ words, prominence }: WeightedLine): boolean {
 }
 
 /** True for a line such as "Sans sulfite ajouté", or the "NEDIORIGINECONTR" of a legal formula. */
-function isStatement({ words }: DecodedLine): boolean {
+function isStatement({ words, text }: WeightedLine): boolean {
   const tokens = words.flatMap(word => word.tokens);
   return (
-    tokens.some(token => STATEMENT_WORDS.has(token)) || LEGAL_FRAGMENT_PATTERN.test(tokens.join(''))
+    tokens.some(token => STATEMENT_WORDS.has(token)) ||
+    LEGAL_FRAGMENT_PATTERN.test(tokens.join('')) ||
+    MEASURE_OR_DATE_PATTERN.test(text)
   );
 }
 
 /** True if the whole line is `feature` with some letters or spaces wrong: "CLOSDUMAROUIS". */
-function isMisreadName({ text, tokenCertainties }: WeightedLine, { tokens }: Feature): boolean {
+function isMisreadName(
+  { text, tokenCertainties, nameWords }: NameLine,
+  { tokens }: Feature,
+): boolean {
   const letters = tokenizeWineText(text).join('');
   const nameLetters = tokens.map(({ token }) => token).join('');
   return (
     tokens.length > 1 &&
+    nameWords.length > 0 &&
     letters.length <= nameLetters.length + 1 &&
     tokens.every(
       ({ token, isGeneric }) =>
         isGeneric || (tokenCertainties.get(token) ?? 0) >= MIN_NAMED_CERTAINTY,
     ) &&
-    isMisreadingOf(letters, nameLetters)
+    letters.length >= MIN_NAMED_LETTER_SHARE * nameLetters.length &&
+    distance(letters, nameLetters) - Math.max(0, nameLetters.length - letters.length) <=
+      MAX_MISREAD_SHARE * letters.length
   );
 }
 
@@ -190,7 +213,7 @@ export function hasForeignSubtitle(lines: NameLine[], profile: WineProfile): boo
 export function hasIllegibleTitle(lines: NameLine[], profile: WineProfile): boolean {
   return lines.some(
     line =>
-      line.prominence === 1 &&
+      line.prominence >= MIN_TITLE_PROMINENCE &&
       line.nameWords.some(word => word.text.length >= MIN_ILLEGIBLE_TITLE_LENGTH) &&
       !line.nameWords.some(word => isWordExplained(word, profile)) &&
       !isMisreadName(line, profile.winery),
@@ -204,11 +227,11 @@ export function measureForeignProminence(lines: NameLine[], profile: WineProfile
 }
 
 /** False for the King of "Kingpin", and for a Mayor that is only close to "Major". */
-export function spellsWinery({ text }: WeightedLine, { winery }: WineProfile): boolean {
+export function spellsName({ text }: WeightedLine, feature: Feature): boolean {
   const words = tokenizeWineText(text);
-  const tokens = winery.tokens.map(({ token }) => token);
+  const tokens = feature.tokens.map(({ token }) => token);
   return (
-    winery.tokens.some(
+    feature.tokens.some(
       ({ token, isGeneric }) =>
         !isGeneric &&
         words.some(

@@ -16,9 +16,8 @@ const CLIPPED_SHARE = 0.005;
 /** A smaller gain is not worth a pass over the pixels. */
 const MIN_CONTRAST_GAIN = 1.25;
 const MAX_CONTRAST_GAIN = 10;
-/** Margins around the text that has been found, as shares of its width. */
+/** The margin beside the text that has been found, as a share of its width. */
 const HORIZONTAL_CROP_MARGIN = 0.25;
-const VERTICAL_CROP_MARGIN = 0.5;
 
 /** Expands the levels that `reference` has, which is by default the whole image, to the full range. */
 export async function stretchContrast(image: RasterImage, reference = image): Promise<RasterImage> {
@@ -49,14 +48,18 @@ function findRegion(image: RasterImage, angle: number, bounds: TextBounds, margi
   return { left, top, width: Math.max(...columns) - left, height: Math.max(...rows) - top };
 }
 
-/** Returns the label without its surroundings. `angle` is the direction of its text. */
+/**
+ * Returns the label without its surroundings. `angle` is the direction of its text, and
+ * `verticalMargin` a share of the text's width.
+ */
 export async function cropLabel(
   image: RasterImage,
   angle: number,
   bounds: TextBounds,
+  verticalMargin: number,
 ): Promise<LabelCrop> {
   const labelWidth = Math.max(bounds.right - bounds.left, Math.min(image.width, image.height) / 2);
-  const margin = { x: HORIZONTAL_CROP_MARGIN * labelWidth, y: VERTICAL_CROP_MARGIN * labelWidth };
+  const margin = { x: HORIZONTAL_CROP_MARGIN * labelWidth, y: verticalMargin * labelWidth };
   const labelRegion = findRegion(image, angle, bounds, margin);
   // The text area sets the contrast, because a label in shadow can stand before a bright room.
   const textRegion = findRegion(image, angle, bounds, { x: 0, y: 0 });

@@ -50,6 +50,7 @@ test.each([
     ['Syrah', 'Viognier'],
   ],
   [['BELORME', 'CHABLIS', 'RIESL[EI]NG'], []],
+  [['XAVIER', 'VIGNON'], []],
   [['BELORME', 'BODEGAS ORTEGA'], []],
   [['CANTINA CORTESE', 'BAROLO'], []],
 ])('%j names the grapes %j', async (lines, expected) => {

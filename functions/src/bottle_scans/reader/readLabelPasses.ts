@@ -24,8 +24,6 @@ export interface LabelPass {
   glassTone: GlassTone;
   /** True if the next pass rereads large lettering that this one may have misread. */
   isHeadlinePending: boolean;
-  /** True if the photo has enough pixels for the detail pass to read small print. */
-  isHighResolution: boolean;
 }
 
 const OVERVIEW_PASS: PassSettings = {
@@ -62,6 +60,13 @@ const HEADLINE_PASS: PassSettings = {
   minLineScore: 0.5,
   maxTextLength: 16,
   maxTextLengthWithSmallPrint: 16,
+};
+/** Finds faint text, and text beyond the artwork or on a second label. */
+const WIDE_PASS: PassSettings = {
+  ...OVERVIEW_PASS,
+  sideLength: 832,
+  pixelThreshold: 0.12,
+  minLineScore: 0.5,
 };
 
 const MIN_HEADLINE_PROMINENCE = 0.6;
@@ -142,14 +147,21 @@ function isDoubtfulHeadline(line: LabelLine): boolean {
   );
 }
 
-/** A small photo's time limit allows one rereading, and only where two passes gave no answer. */
-function listLaterPasses(image: RasterImage) {
-  const isSmall = isSmallPhoto(image);
-  return [
-    { settings: HEADLINE_PASS, augmentations: isSmall ? [] : AUGMENTATIONS },
-    { settings: DETAIL_PASS, augmentations: isSmall ? [DESLANT_AUGMENTATION] : [] },
-  ];
-}
+/** `verticalMargin` is that of the label's crop. */
+const LARGE_PHOTO_PASSES = [
+  { settings: HEADLINE_PASS, verticalMargin: 0.5, augmentations: AUGMENTATIONS },
+  { settings: DETAIL_PASS, verticalMargin: 0.5, augmentations: [] },
+  { settings: WIDE_PASS, verticalMargin: 0.9, augmentations: [] },
+];
+/** A small photo has no detail to enlarge, and its time limit allows one rereading. */
+const SMALL_PHOTO_PASSES = [
+  { settings: HEADLINE_PASS, verticalMargin: 0.5, augmentations: [] },
+  {
+    settings: { ...DETAIL_PASS, sideLength: 608 },
+    verticalMargin: 0.7,
+    augmentations: [DESLANT_AUGMENTATION],
+  },
+];
 
 /** Yields successive readings of a label. Each is computed only when the caller asks for it. */
 export async function* readLabelPasses(photo: RasterImage): AsyncGenerator<LabelPass> {
@@ -166,16 +178,18 @@ export async function* readLabelPasses(photo: RasterImage): AsyncGenerator<Label
   const isHighResolution = !isSmallPhoto(image);
   // In a camera's photo, glare or blur can cut a name short and leave the rest of it clear.
   const isHeadlinePending = !bounds || isHighResolution || overviewLines.some(isDoubtfulHeadline);
-  yield { lines: overviewLines, glassTone, isHeadlinePending, isHighResolution };
+  yield { lines: overviewLines, glassTone, isHeadlinePending };
 
-  const crop = bounds ? await cropLabel(image, angle, bounds) : { image, origin };
   let lines: LabelLine[] = overviewLines;
-  for (const { settings, augmentations } of listLaterPasses(image)) {
+  for (const { settings, verticalMargin, augmentations } of isHighResolution
+    ? LARGE_PHOTO_PASSES
+    : SMALL_PHOTO_PASSES) {
+    const crop = bounds ? await cropLabel(image, angle, bounds, verticalMargin) : { image, origin };
     const newLines = await Promise.all([
       readRemainingLines(crop, angle, lines, settings),
       rereadDoubtfulNames(image, overviewLines, augmentations),
     ]);
     lines = analyzeLayout([...lines, ...newLines.flat()], image);
-    yield { lines, glassTone, isHeadlinePending: false, isHighResolution };
+    yield { lines, glassTone, isHeadlinePending: false };
   }
 }

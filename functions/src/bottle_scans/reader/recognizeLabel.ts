@@ -43,7 +43,7 @@ function removeWineAnswers<Wine extends MatchableWine>(
 
 /**
  * Stops at the first pass that gives an exact match, or a name with a grape or region and no
- * candidate whose producer is still unread.
+ * candidate with a part of its title still unread.
  */
 export async function matchPasses<Wine extends MatchableWine>(
   passes: AsyncIterable<LabelPass>,
@@ -73,10 +73,7 @@ export async function matchPasses<Wine extends MatchableWine>(
   let { content, match } = matchPass({ lines: [], glassTone: 'hidden' });
   for await (const pass of passes) {
     ({ content, match } = matchPass(pass));
-    // Below a large cuvée or vineyard, the producer is often in small print.
-    const isProducerUnread =
-      match.candidates.length > 0 && !match.namedWineryWines.includes(match.candidates[0]);
-    const needsNextPass = pass.isHeadlinePending || (pass.isHighResolution && isProducerUnread);
+    const needsNextPass = pass.isHeadlinePending || match.hasMissingPart;
     if (match.isExact || (!needsNextPass && isComplete(content))) {
       break;
     }

@@ -16,7 +16,6 @@ export const DESLANT_AUGMENTATION: Augmentation = { slant: 0.4, heightScale: 1, 
 export const AUGMENTATIONS: Augmentation[] = [
   DESLANT_AUGMENTATION,
   { slant: 0.3, heightScale: 1.15, widthScale: 1.35 },
-  { slant: 0, heightScale: 1, widthScale: 1.4 },
   { slant: 0, heightScale: 1.3, widthScale: 1.7 },
 ];
 
