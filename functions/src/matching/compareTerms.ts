@@ -48,7 +48,8 @@ function compareGrapes(
   if (hasGrapeColor && otherGrapes.every(grape => grape.color !== type)) {
     return ['conflict'];
   }
-  return [omitsType || identity.statedGrapes.length > 0 ? 'extra' : 'unknown'];
+  const isWhiteForRose = type === 'rose' && otherGrapes.every(grape => grape.color === 'white');
+  return [omitsType || isWhiteForRose || identity.statedGrapes.length > 0 ? 'extra' : 'unknown'];
 }
 
 function compareRegions(

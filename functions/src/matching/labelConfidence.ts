@@ -4,7 +4,7 @@ import { isContradicted, type TextEvidence, type TokenEvidence } from './compare
 import { GIVEN_NAMES } from './givenNames';
 import { getRankingScore, MIN_CONFIDENT_CERTAINTY, type Candidate } from './labelCandidate';
 import { ESTATE_NOUNS, PRODUCER_WORDS } from './lexiconNouns';
-import type { Feature, WeightedToken } from './wineProfile';
+import { NEW_WORLD_COUNTRIES, type Feature, type WeightedToken } from './wineProfile';
 import { removeTerms, type WineTerm } from './wineTokens';
 
 export interface LabelConfidence {
@@ -172,13 +172,19 @@ function gradeCuvee(
     : 'missing';
 }
 
-/** A shop adds the grape to the title of a wine whose label has only its cuvée: "Serpico Aglianico". */
-function gradeTerms({ missingTerms, profile }: Candidate): Grade {
+/**
+ * A shop adds the grape to the title of a European wine whose label has only its cuvée: "Serpico
+ * Aglianico". Elsewhere one name covers a range of grapes.
+ */
+function gradeTerms({ missingTerms, foundTerms, profile }: Candidate): Grade {
   if (missingTerms.length === 0) {
     return 'read';
   }
-  const lacksOnlyGrapes = missingTerms.every(term => term.kind === 'grape');
-  return profile.hasStandaloneCuvee && lacksOnlyGrapes ? 'inferred' : 'missing';
+  const isGrapeUnprinted =
+    missingTerms.every(term => term.kind === 'grape') &&
+    !foundTerms.some(term => term.kind === 'grape') &&
+    !NEW_WORLD_COUNTRIES.includes(profile.identity.country?.name ?? '');
+  return profile.hasStandaloneCuvee && isGrapeUnprinted ? 'inferred' : 'missing';
 }
 
 function gradeTitleColor({ titleColorProbability }: Candidate): Grade {

@@ -213,7 +213,7 @@ describe('with one catalog wine', () => {
   test.each([
     ['a founding statement', ['Belorme', 'Merlot', ''], ['BELORME', 'FOUNDED 1790', 'MERLOT']],
     ['a word for a winery', ['Belorme', 'Merlot', ''], ['BELORME', 'KELLEREI', 'MERLOT']],
-    ['a misread region', ['Belorme', 'Merlot', ''], ['BELORME', '[OU]DTIROL', 'MERLOT']],
+    ['a misread region', ['Belorme', 'Merlot', ''], ['BELORME', { text: '[OU]DTIROL', confidence: 0.85 }, 'MERLOT']],
     ['an unread ordinary word of the winery', ['Belorme Hill', 'Sweet Merlot', ''], ['BELORME', 'SWEET MERLOT']],
     ['"Single Vineyard" beside the vineyard', ['Belorme', 'Solana Syrah', ''], ['BELORME', 'SINGLE VINEYARD', 'SOLANA', 'SYRAH']],
     ['a vineyard whose rank is unread', ['Belorme', 'Volnay 1er Cru Les Solanes', 'Volnay'], ['VOLNAY', 'LES SOLANES', 'DOMAINE BELORME']],
@@ -236,6 +236,10 @@ describe('with one catalog wine', () => {
 
   // prettier-ignore
   test.each([
+    ['a numbered cuvée', ['Belorme', 'Margaux', 'Margaux'], ['BELORME', 'CUVEE 1762', 'MARGAUX']],
+    ['a clear name that resembles a region', ['Belorme', 'Margaux', 'Margaux'], ['LES GRI[FS]FONS', 'BELORME', 'MARGAUX']],
+    ['one of its two grapes', ['Belorme', 'Solana Syrah Merlot', ''], ['BELORME', 'SOLANA', 'SYRAH']],
+    ['a New World range and no grape', ['Belorme', 'Solana Merlot', 'Maipo Valley'], ['BELORME', 'SOLANA']],
     ['only the range of a longer cuvée', ['Belorme', 'Solana Primata Indigo Verano', ''], ['BELORME', 'SOLANA PRIMATA']],
     ['a cuvée in small type and no producer', ['Belorme', 'Solana Primata', ''], [{ text: 'SOLANA PRIMATA', prominence: 0.6 }]],
     ['an illegible name in its largest type', ['Belorme', 'Merlot', ''], [{ text: 'Ptikolor', confidence: 0.65 }, 'BELORME', 'MERLOT']],

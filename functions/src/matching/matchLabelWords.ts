@@ -5,7 +5,7 @@ import {
   isGenericWord,
   listGenericWords,
 } from '@corklight/core/names/genericWords';
-import { isClearlyRead } from '../ocr/orientation';
+import { isClearlyRead, MIN_EXACT_CONFIDENCE } from '../ocr/orientation';
 import { listCloseReadings, MAX_MISREAD_SHARE, type DecodedWord } from './decodedWords';
 import type { DecodedLine } from './decodeLine';
 import { GIVEN_NAMES } from './givenNames';
@@ -45,7 +45,9 @@ export const GENITIVE_PATTERN = /^d([aeiou]|el)?$/;
 const LEGAL_FRAGMENT_PATTERN =
   /pellation|controll?[ae]|protege|origine|denomina|bouteil|imbottigli|prodotto/;
 /** A strength, a volume, or one word before a year of an earlier century: "Granted 1689". */
-const MEASURE_OR_DATE_PATTERN = /\d\s?(%|[mc]l\b)|^\p{L}+\W*1[0-8]\d\d$/iu;
+const MEASURE_OR_DATE_PATTERN = /\d\s?(%|[mc]l\b)|^(?!cuv)\p{L}+\W*1[0-8]\d\d$/iu;
+/** "Cuvée 1762" names a wine, whereas "Cuvée 2019" dates it. */
+const NUMBERED_CUVEE_PATTERN = /cuv[ée]e\W*(no?\W*)?(?!(19|20)\d\d)\d/i;
 const PRAISE_WORDS = ['grand', 'limited', 'edition', 'selection', 'original', 'quality', 'terroir'];
 const NON_NAME_WORDS = new Set([...PRAISE_WORDS, ...PRODUCER_WORDS, ...STATEMENT_WORDS]);
 /** Shorter text is the end of a longer word by chance. */
@@ -75,6 +77,13 @@ export function joinLineTokens(lines: DecodedLine[]): string {
   return tokens.join(' ').replace(/\bau (chateau|domaine)\b/g, 'au');
 }
 
+/** An exactly read word can be cut short, but has no wrong letter: Griffons is not the Grisons. */
+function listPossibleReadings(word: DecodedWord, { confidence }: WeightedLine): string[][] {
+  return listCloseReadings(word).filter(
+    reading => confidence < MIN_EXACT_CONFIDENCE || reading.join('').includes(word.tokens.join('')),
+  );
+}
+
 /** `lines` run from top to bottom. */
 export function listNameLines(lines: WeightedLine[]): NameLine[] {
   const terms = listTerms(lines.flatMap(line => line.words.flatMap(word => word.tokens)));
@@ -82,17 +91,22 @@ export function listNameLines(lines: WeightedLine[]): NameLine[] {
     removeTerms(tokens, [...terms, ...listTerms(tokens)]).every(
       token => isGenericWord(token) || NON_NAME_WORDS.has(token),
     );
-  const isNameWord = (word: DecodedWord) =>
+  const isNameWord = (word: DecodedWord, line: WeightedLine) =>
     /\p{L}{4}/u.test(word.text) &&
     !isDamagedCommonWord(word) &&
-    ![word.tokens, ...listCloseReadings(word)].some(isCommon);
+    ![word.tokens, ...listPossibleReadings(word, line)].some(isCommon);
   const termTokens = new Set(terms.flatMap(term => term.tokens));
   return lines.map(line => {
     // Alone in the largest type, even a word of legal text is a name: "Origem".
     const isTitle =
       line.prominence === 1 &&
       BOILERPLATE_WORDS.has(line.words.flatMap(word => word.tokens).join());
-    return { ...line, termTokens, nameWords: isTitle ? line.words : line.words.filter(isNameWord) };
+    const isName = isTitle || NUMBERED_CUVEE_PATTERN.test(line.text);
+    return {
+      ...line,
+      termTokens,
+      nameWords: isName ? line.words : line.words.filter(word => isNameWord(word, line)),
+    };
   });
 }
 

@@ -73,7 +73,7 @@ const SHARED_VINEYARD_REGIONS = [
   'Wachau',
 ];
 /** Here a region is only a wine's origin, whereas a European appellation is also its name. */
-const NEW_WORLD_COUNTRIES = [
+export const NEW_WORLD_COUNTRIES = [
   'United States',
   'Canada',
   'Argentina',

@@ -6,6 +6,8 @@ interface ScoredText {
 }
 
 const MIN_CLEAR_CONFIDENCE = 0.9;
+/** A line with this confidence has no misread letter: Taberner is not Cabernet. */
+export const MIN_EXACT_CONFIDENCE = 0.95;
 /** Upside-down text never has this share of its letters clearly read. */
 const UPRIGHT_CLEAR_SHARE = 0.25;
 

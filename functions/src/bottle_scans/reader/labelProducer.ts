@@ -6,6 +6,7 @@ import { GIVEN_NAMES } from '../../matching/givenNames';
 import { joinLineTokens } from '../../matching/matchLabelWords';
 import type { MatchableWine } from '../../matching/wineIndex';
 import { tokenizeWineText } from '../../matching/wineTokens';
+import { MIN_EXACT_CONFIDENCE } from '../../ocr/orientation';
 import {
   findMisreadProducerOrigin,
   findProducerOrigin,
@@ -14,7 +15,7 @@ import {
 } from './gazetteer/gazetteer';
 import { getWidestRegionName } from './labelRegion';
 import { isAddress, listProperTokens, type DecodedLabelLine } from './lineRoles';
-import { MIN_EXACT_CONFIDENCE, type NameBlock } from './nameBlocks';
+import type { NameBlock } from './nameBlocks';
 import { joinLetters } from './phraseFinder';
 
 export interface Producer extends NameBlock {

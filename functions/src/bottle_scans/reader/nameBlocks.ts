@@ -14,7 +14,7 @@ import { GIVEN_NAMES } from '../../matching/givenNames';
 import { ESTATE_NOUNS, PRODUCER_WORDS } from '../../matching/lexiconNouns';
 import { isTownAndCountry } from '../../matching/matchLabelWords';
 import { listTerms, tokenizeWineText } from '../../matching/wineTokens';
-import { isClearlyRead } from '../../ocr/orientation';
+import { isClearlyRead, MIN_EXACT_CONFIDENCE } from '../../ocr/orientation';
 import { isFoundingStatement } from './bottleDetails';
 import { isSentence, listLineTokens, listProperTokens, type DecodedLabelLine } from './lineRoles';
 import { joinLetters } from './phraseFinder';
@@ -32,8 +32,6 @@ export interface NameBlock {
 }
 
 const MIN_NAME_CONFIDENCE = 0.7;
-/** A line with this confidence has no misread letter: Taberner is not Cabernet. */
-export const MIN_EXACT_CONFIDENCE = 0.95;
 const MAX_NAME_LENGTH = 32;
 const MAX_HEADLINE_NAME_LENGTH = 40;
 /** Two shorter known words with no space between them are more likely one unknown name. */
