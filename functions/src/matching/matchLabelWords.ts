@@ -26,6 +26,8 @@ export interface WeightedLine extends DecodedLine {
 /** A line with its words that are neither generic nor wine terms. */
 export interface NameLine extends WeightedLine {
   nameWords: DecodedWord[];
+  /** The tokens of `text`, without the decoder's corrections. */
+  textTokens: string[];
   /** The tokens that the label uses as part of a grape, place or other wine term. */
   termTokens: Set<string>;
 }
@@ -105,6 +107,7 @@ export function listNameLines(lines: WeightedLine[]): NameLine[] {
     return {
       ...line,
       termTokens,
+      textTokens: tokenizeWineText(line.text),
       nameWords: isName ? line.words : line.words.filter(word => isNameWord(word, line)),
     };
   });
@@ -170,10 +173,10 @@ function isStatement({ words, text }: WeightedLine): boolean {
 
 /** True if the whole line is `feature` with some letters or spaces wrong: "CLOSDUMAROUIS". */
 function isMisreadName(
-  { text, tokenCertainties, nameWords }: NameLine,
+  { textTokens, tokenCertainties, nameWords }: NameLine,
   { tokens }: Feature,
 ): boolean {
-  const letters = tokenizeWineText(text).join('');
+  const letters = textTokens.join('');
   const nameLetters = tokens.map(({ token }) => token).join('');
   return (
     tokens.length > 1 &&
@@ -241,8 +244,7 @@ export function measureForeignProminence(lines: NameLine[], profile: WineProfile
 }
 
 /** False for the King of "Kingpin", and for a Mayor that is only close to "Major". */
-export function spellsName({ text }: WeightedLine, feature: Feature): boolean {
-  const words = tokenizeWineText(text);
+export function spellsName({ textTokens: words }: NameLine, feature: Feature): boolean {
   const tokens = feature.tokens.map(({ token }) => token);
   return (
     feature.tokens.some(
